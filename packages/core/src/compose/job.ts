@@ -1,0 +1,41 @@
+import * as v from 'valibot';
+import { AFFIRMING_INSTRUCTION } from '../safety/instruction';
+import { oneLine } from '../text/words';
+import type { AnswerSchema, ChatMessage, Completion } from './models';
+
+/** One narrow piece of work for the model: lines of text out, never a whole result. */
+export interface Job {
+  instruction: string;
+  /** Fixed, so that the engine can reuse what it has already read. */
+  examples: readonly { input: string; answer: readonly string[] }[];
+  minLines: number;
+  maxLines: number;
+  /** The longest acceptable line, in characters. */
+  maxLength: number;
+}
+
+// Engines cut a string at its limit, mid-word. Asking for more than we accept exposes a cut line.
+const SLACK = 30;
+
+export function completionFor(job: Job, input: string): Omit<Completion, 'signal'> {
+  const line: AnswerSchema = { type: 'string', maxLength: job.maxLength + SLACK };
+  const lines: AnswerSchema = { type: 'array', items: line, minItems: job.minLines, maxItems: job.maxLines };
+  const messages: ChatMessage[] = [
+    { role: 'system', content: `${AFFIRMING_INSTRUCTION}\n\n${job.instruction}` },
+    ...job.examples.flatMap((example): ChatMessage[] => [
+      { role: 'user', content: example.input },
+      { role: 'assistant', content: JSON.stringify(example.answer) },
+    ]),
+    { role: 'user', content: input },
+  ];
+  return { messages, schema: lines, temperature: 0, maxTokens: Math.ceil((job.maxLines * job.maxLength) / 3) + 16 };
+}
+
+/** The answer's usable lines: whole, and not copied from the job's own examples. */
+export function usableLines(job: Job, answer: unknown): string[] {
+  const parsed = v.safeParse(v.array(v.string()), answer);
+  const copied = new Set(job.examples.flatMap((example) => example.answer));
+  return (parsed.success ? parsed.output : [])
+    .map(oneLine)
+    .filter((line) => line !== '' && line.length <= job.maxLength && !copied.has(line));
+}

@@ -1,0 +1,47 @@
+import { inputsFromPrompt } from '../generation/prompt';
+import type { GenerateReply, GenerationService } from '../generation/wire';
+import { writeDoc } from '../shapes/write';
+import { findTool } from '../tools';
+import { checkInputs } from '../tools/inputs';
+import { sendableFields, type Inputs, type ToolDef } from '../tools/tool';
+import { typedText } from '../tools/typed-text';
+import { oneLine } from '../text/words';
+import { compose } from './compose';
+import { createKit, type Kit } from './kit';
+import type { Models } from './models';
+import { UnusableInput, type Plan } from './plan';
+
+/** Each tool's server-only half sits beside its form, so the app never bundles it. */
+async function loadDrafter(tool: ToolDef): Promise<(inputs: Inputs, kit: Kit) => Promise<Plan>> {
+  return (await import(`../tools/${tool.id}/draft.ts`)).draft;
+}
+
+const rejected = (code: string, message: string): GenerateReply => ({ text: '', status: 'error', code, message });
+
+/** Read, draft and check, for every tool. `notes` go above each result. Rejects only when a model fails. */
+export function createComposer(models: Models, notes: readonly string[] = []): GenerationService {
+  return {
+    async generate(request, { signal, onEvent } = {}) {
+      const tool = findTool(request.toolId);
+      if (!tool) return rejected('unknown-tool', 'This server does not have that tool. Ask for it to be updated.');
+      const checked = checkInputs(sendableFields(tool), request.inputs ?? inputsFromPrompt(tool, request.prompt));
+      if (!checked.ok) {
+        return rejected('invalid-input', checked.problems.map((p) => `${p.label} (${p.key}): ${p.message}`).join(' '));
+      }
+      const progress = (message: string) => onEvent?.({ type: 'progress', message });
+      const { context, activity } = request;
+      const kit = createKit(models, { context, activity, signal, onAsk: () => progress('Choosing the words') });
+      progress('Reading');
+      try {
+        const plan = await (await loadDrafter(tool))(checked.inputs, kit);
+        const source = oneLine(typedText(tool, checked.inputs));
+        const doc = await compose(plan, { mode: tool.mode, source, onEvent });
+        if (doc.sections.length === 0) return { text: '', status: 'refused' };
+        return { text: writeDoc({ ...doc, notes: [...notes, ...doc.notes] }), status: 'ok' };
+      } catch (error) {
+        if (error instanceof UnusableInput) return rejected('unusable-input', error.message);
+        throw error;
+      }
+    },
+  };
+}

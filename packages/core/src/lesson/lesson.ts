@@ -1,0 +1,30 @@
+/** `pupil`: something pupils do. `teacher`: something only the adult does. `content`: facts, story, explanation. */
+export type Role = 'pupil' | 'teacher' | 'content';
+
+/** One sentence of the lesson proper. Standards, materials, preparation and assessment notes yield none. */
+export interface Moment {
+  /** Cleaned, with shorthand spelled out: for matching and rewording. */
+  text: string;
+  /** The input's exact words, unbroken, with white space folded. */
+  quote: string;
+  role: Role;
+  /** The nearest heading or lead-in above it, such as "Plenary", as the input has it. */
+  heading?: string;
+}
+
+export interface Activity {
+  title: string;
+  moments: Moment[];
+}
+
+export interface Lesson {
+  /** The title or topic, empty if there is none. */
+  title: string;
+  /** What pupils are to learn (LO, WALT, objective), without its label. */
+  goal?: string;
+  materials: string[];
+  /** Every moment, in order. */
+  moments: Moment[];
+  /** The same moments, grouped. */
+  activities: Activity[];
+}

@@ -1,0 +1,20 @@
+const ABBREVIATION = /(?:^|[\s(])(?:e\.g|i\.e|vs|approx|Mr|Mrs|Ms|Dr|St|Fig|No|pp?|pg|ex|[A-Z])\.$/;
+const SENTENCE_END = /[.!?]+["'”’)\]]*(?=\s+[^\s\p{Ll}])|\.(?=\s)/gu;
+
+/** Splits one line of prose. Each sentence is an exact piece of the line. */
+export function splitSentences(line: string): string[] {
+  const sentences: string[] = [];
+  let start = 0;
+  for (const match of line.matchAll(SENTENCE_END)) {
+    const end = match.index + match[0].length;
+    const tail = line.slice(Math.max(start, end - 9), end);
+    const isListNumber = end - start < 6 && /^\s*\d+\.$/.test(tail);
+    const runsOn = /(?:\.\.|etc|mins?)\.$/.test(tail) && /^\s\p{Ll}/u.test(line.slice(end, end + 2));
+    if (ABBREVIATION.test(tail) || isListNumber || runsOn) continue;
+    sentences.push(line.slice(start, end).trim());
+    start = end;
+  }
+  return [...sentences, line.slice(start).trim()].filter(Boolean);
+}
+
+export const sentencesOf = (text: string): string[] => text.split(/[\r\n]+/).flatMap(splitSentences);

@@ -1,0 +1,1 @@
+export { stepCards } from './step-cards/form';
