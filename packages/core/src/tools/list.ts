@@ -8,3 +8,7 @@ export { studentMultiTool } from './student-multi-tool/form';
 export { conceptExplainer } from './concept-explainer/form';
 export { spoonTheoryPlanner } from './spoon-theory-planner/form';
 export { pathway } from './pathway/form';
+export { udlLessonPlanner } from './udl-lesson-planner/form';
+export { differentiationLevels } from './differentiation-levels/form';
+export { taskAnalysis } from './task-analysis/form';
+export { assignmentHelper } from './assignment-helper/form';
