@@ -12,3 +12,8 @@ export { udlLessonPlanner } from './udl-lesson-planner/form';
 export { differentiationLevels } from './differentiation-levels/form';
 export { taskAnalysis } from './task-analysis/form';
 export { assignmentHelper } from './assignment-helper/form';
+export { newDay } from './new-day/form';
+export { reflectiveLens } from './reflective-lens/form';
+export { socialScript } from './social-script/form';
+export { visualSupports } from './visual-supports/form';
+export { skillChaining } from './skill-chaining/form';
