@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+import { declinedRequestNote } from './declined';
+
+test.each([
+  ['I want him to make eye contact when I talk.', /^Eye contact/],
+  ['Making eye contact with adults', /^Eye contact/],
+  ['She needs to sit still on the carpet.', /^Sitting still/],
+  ['How do I stop him flapping in assembly?', /stim/],
+  ['What consequence should I give when he calls out?', /sanction/],
+  ['Should he lose his break if the work is not done?', /^Breaks/],
+  ['Anyone who has not finished will miss playtime.', /^Breaks/],
+  ['Make a sticker chart for good sitting', /chart/],
+  ['We tried a timer. Now I want a reward chart.', /chart/],
+])('declines: %s', (text, note) => expect(declinedRequestNote(text)).toMatch(note));
+
+test.each([
+  'Crime and punishment in Tudor England',
+  'I want my class to understand the sanctions on South Africa.',
+  'Write an essay on capital punishment.',
+  'We need to list the consequences of flooding.',
+  'We tried a sticker chart and detentions, and they did not work.',
+  'I kept him in at break and felt awful.',
+  'He rarely makes eye contact.',
+  'I want to help him listen without having to sit still.',
+  'How can we stop the rock from rolling?',
+])('leaves alone: %s', (text) => expect(declinedRequestNote(text)).toBeUndefined());
