@@ -1,6 +1,24 @@
 import type { Activity, Lesson } from './lesson';
 
-/** What the teacher may pick from. A request's `activity` is a position in `choices`. */
+export const WHOLE_LESSON = 'Whole lesson';
+
+const FEWEST_STEPS = 2;
+const ENOUGH_STEPS = 5;
+
+const stepCount = ({ moments }: Activity) => moments.filter((moment) => moment.role === 'pupil').length;
+
+/**
+ * What the teacher may pick from. A request's `activity` is a position in `choices`.
+ * The suggestion is the first activity that can fill a set of cards alone, or else the whole lesson.
+ */
 export function activityChoices(lesson: Lesson): { choices: Activity[]; suggested: number } {
-  return { choices: lesson.activities, suggested: 0 };
+  const whole = { title: WHOLE_LESSON, moments: lesson.moments };
+  const separate = lesson.activities
+    .filter((activity) => stepCount(activity) >= FEWEST_STEPS)
+    .map((activity) => ({ ...activity, title: activity.title || 'Opening' }));
+  if (separate.length < 2) return { choices: [whole], suggested: 0 };
+  return {
+    choices: [whole, ...separate],
+    suggested: 1 + separate.findIndex((each) => stepCount(each) >= ENOUGH_STEPS),
+  };
 }

@@ -1,3 +1,5 @@
+import type { Directive } from './directive';
+
 /** `pupil`: something pupils do. `teacher`: something only the adult does. `content`: facts, story, explanation. */
 export type Role = 'pupil' | 'teacher' | 'content';
 
@@ -10,6 +12,9 @@ export interface Moment {
   role: Role;
   /** The nearest heading or lead-in above it, such as "Plenary", as the input has it. */
   heading?: string;
+  /** What it asks of pupils. A doubtful one may be here even when the role is not `pupil`. */
+  directive?: Directive;
+  listed?: 'bullet' | 'number';
 }
 
 export interface Activity {

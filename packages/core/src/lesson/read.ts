@@ -1,8 +1,41 @@
-import { sentencesOf } from '../text/sentences';
-import { oneLine } from '../text/words';
-import type { Lesson, Moment } from './lesson';
+import { capitalise, shorten, withoutFullStop } from '../text/words';
+import type { Lesson } from './lesson';
+import { momentsOf, voiceOf } from './moments';
+import { outline } from './outline';
 
+const ACTIVITY_TITLE_LIMIT = 60;
+const GOAL_OPENING =
+  /^(?:(?:the |all )?(?:students?|pupils?|learners?|children|chn|we|i) (?:will be able to|are learning to|will|can)|to be able to|to) /i;
+
+const tidyTitle = (title: string) =>
+  withoutFullStop(
+    title
+      .replace(/\[[^[\]]*\]/g, '')
+      .replace(/^["“]|["”]$/g, '')
+      .trim(),
+  );
+
+/** Reads a published plan, a worksheet, a table or a teacher's shorthand. Rules only, so it runs on the device too. */
 export function readLesson(text: string): Lesson {
-  const moments = sentencesOf(text).map((s): Moment => ({ text: oneLine(s), quote: oneLine(s), role: 'pupil' }));
-  return { title: moments[0]?.text ?? '', materials: [], moments, activities: [{ title: 'Whole lesson', moments }] };
+  const { title, goals, materials, parts } = outline(text);
+  const lessonVoice = voiceOf(parts.flatMap((part) => part.passages)) ?? 'pupil';
+  const activities = parts
+    .map((part) => {
+      // A worksheet may carry a section for the teacher, but a plan's own voice holds throughout.
+      const own = voiceOf(part.passages);
+      const voice = lessonVoice === 'notes' || own === undefined ? lessonVoice : own;
+      return { title: shorten(tidyTitle(part.title), ACTIVITY_TITLE_LIMIT), moments: momentsOf(part.passages, voice) };
+    })
+    .filter((activity) => activity.moments.length > 0);
+  const goal = goals.find((each) => !each.endsWith(':'));
+  return {
+    title: tidyTitle(title),
+    ...(goal && { goal: capitalise(withoutFullStop(goal.replace(GOAL_OPENING, ''))) }),
+    materials: materials
+      .flatMap((line) => line.replace(/\([^()]*\)/g, '').split(/[,;] /))
+      .map((each) => withoutFullStop(each.trim()))
+      .filter(Boolean),
+    moments: activities.flatMap((activity) => activity.moments),
+    activities,
+  };
 }

@@ -1,0 +1,100 @@
+// What a heading, a lead-in ("Plenary: …") or a column head says about the text under it.
+
+export type LabelKind =
+  | 'title'
+  | 'goal'
+  | 'materials'
+  /** Standards and marking. It has sub-headings of its own, so only the lesson resuming ends it. */
+  | 'assessment'
+  /** Beside the lesson: notes, options, homework, groupings by attainment. */
+  | 'aside'
+  | 'preparation'
+  | 'activity'
+  /** A stage of one lesson. */
+  | 'phase'
+  | 'teacher'
+  | 'pupils';
+
+const label = (pattern: string) => new RegExp(`^(?:${pattern.replace(/\s*\n\s*/g, '')})$`, 'i');
+
+const KINDS: readonly [LabelKind, RegExp][] = [
+  ['title', label('(?:lesson )?(?:title|topic|name)|lesson')],
+  [
+    'goal',
+    label(`l\\.?[oi]\\.?|walt|swbat|ilo|big question|(?:lesson |learning )?(?:objectives?|intentions?|aims?|goals?|targets?)
+      |(?:learning|lesson) outcomes?|purpose`),
+  ],
+  [
+    'materials',
+    label(`(?:required |lesson )?(?:materials?|resources?|equipment|supplies|apparatus|kit|ingredients)
+      (?: needed| required| list| for .{1,20})?|(?:what )?you(?: will|['’]ll)? need`),
+  ],
+  [
+    'assessment',
+    label(`(?:\\w+ )?assessment(?: \\w+){0,2}|(?:\\w+ ){0,2}standards?(?: \\w+)?|evaluation|rubric|memorandum|answers?(?: key)?
+      |mark scheme|afl|ngss|ccss|learning outcomes?\\W.*|.{0,20}curriculum.{0,20}|goals and .*`),
+  ],
+  [
+    'preparation',
+    label('(?:materials and |teacher |advance )?prep(?:aration)?|set[- ]?up|before (?:the )?(?:lesson|class)'),
+  ],
+  [
+    'aside',
+    label(`home ?work|hw|(?:possible |optional )?(?:extensions?|variations?|adaptations?|modifications?|accommodations?)(?: \\w+)?
+      |ext|challenge|stretch|support|scaffold(?:s|ing)?|differentiation|follow[- ]?up|next steps|going further|further \\w+
+      |[lmh]ap?s?|send?|eal|ell|gds?|wts|ta|(?:early|fast) finishers|optional
+      |success criteria|sc|wilf|(?:key )?(?:vocab(?:ulary)?|words|terms)|glossary|(?:\\w+ )?prerequisites?|prior \\w+
+      |(?:teach(?:er|ing)(?:['’]s)? |safety )?(?:notes?|tips?|observations?|expertise|background)|(?:other )?hints?|nb
+      |(?:common )?misconceptions?|(?:\\w+ )?(?:overview|summary)|references?|sources?|credits?|contact|licen[cs]e|acknowledge?ments?
+      |grades?(?: level.*)?|year(?: group)?|ages?|subjects?|class|date|name|duration|time(?: \\w+)?|planned by|authors?|links?(?: to .*)?
+      |other .{1,30} available|key points.*|(?:key|essential) questions`),
+  ],
+  [
+    'activity',
+    label(
+      '(?:activity|game|station|experiment|exercise|project|investigation|lesson|session|day) ?(?:\\d{1,2}|[a-f]|one|two|three|four|five)',
+    ),
+  ],
+  [
+    'phase',
+    label(`(?:lesson |main |in[- ]class |class |group |paired? |whole[- ]class |independent |guided |partner |final |closing |opening |during the )?
+      (?:starter|do now|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
+      |practice|practical|procedures?|method|instructions|directions|steps|what to do|discussion|assignment|questions|reflections?
+      |plenary|mini[- ]plenary|recap|review|retrieval|closure|closing|conclusion|wrap[- ]?up|cool[- ]?down|exit (?:ticket|slip|card)
+      |development|independent|guided|engage|explore|elaborate|we do|you do|finish|end|(?:task|part|step|round) ?(?:\\d{1,2}|[a-f]))`),
+  ],
+  [
+    'teacher',
+    label(
+      'i do|model(?:l?ing)?|demo(?:nstration)?|direct instruction|t|ct|(?:what )?(?:the )?teach(?:er|ing)(?:\\W.*)?',
+    ),
+  ],
+  ['pupils', label('chn|ss|(?:what )?(?:the )?(?:pupil|student|learner|children)s?(?:\\W.*)?')],
+];
+
+const TIMING =
+  /\(?\b\d{1,3}(?:\s?[-–]\s?\d{1,3})?\s?(?:min(?:ute)?s?\b\.?|m\b|['’])\)?|\b\d{1,2}[:.]\d\d(?:\s?[-–]\s?\d{1,2}[:.]\d\d)?/g;
+
+const bare = (text: string) =>
+  text
+    .replace(TIMING, '')
+    .replace(/\([^()]*\)|\[[^[\]]*\]/g, '')
+    .replace(/^[\s\d.:–—-]+|[\s:–—-]+$/g, '');
+
+export const isTiming = (text: string): boolean => /\d/.test(text) && bare(text) === '';
+
+export function labelKind(text: string): LabelKind | undefined {
+  const words = text.length <= 80 ? bare(text) : '';
+  return KINDS.find(([, pattern]) => pattern.test(words))?.[0];
+}
+
+const LEAD_IN = /^(?:(.{1,50}?)(?:\s?:(?!\d\d)[*\s]*|\s[-–—]\s+)|((?:WALT|SWBAT|L\.?O\.?|Do [Nn]ow|Exit ticket)\s+))/;
+
+/** Splits "Plenary (5 min): share ideas" into its label and the exact rest, when the label is one we know. */
+export function splitLeadIn(raw: string): { label: string; kind?: LabelKind; rest: string } | undefined {
+  const match = LEAD_IN.exec(raw);
+  if (!match) return undefined;
+  const text = (match[1] ?? match[2] ?? '').replace(/\*/g, '').trim();
+  const kind = labelKind(text);
+  return kind || isTiming(text) ? { label: text, kind, rest: raw.slice(match[0].length) } : undefined;
+}

@@ -1,0 +1,99 @@
+// Turns a lesson as it was typed, pasted or exported into logical lines. Each keeps the input's exact words.
+import { oneLine } from '../text/words';
+
+export interface Line {
+  /** An exact piece of the input with white space folded, without its bullet or heading marks. */
+  raw: string;
+  listed?: 'bullet' | 'number';
+  /** Set as a heading by Markdown, or wholly in bold. */
+  marked?: boolean;
+  /** For a table cell: the head of its column. */
+  column?: string;
+  /** For a table cell: it is the first of its row. */
+  leadsRow?: boolean;
+}
+
+const BULLET = /^(?:[-*+–—>]\s+|[•●○◦▪■□☐·➢➤✓\uf0b7\uf0a7]\s*)+/;
+const NUMBER =
+  /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\s+|\d{1,2}[.)](?=\p{L})|Q\d{1,2}[.):]\s*|step \d{1,2}\s?[.):–-]\s*)/iu;
+const NOT_PROSE = /^(?:\{(?!pupil\}).*\}|!\[.*|<[^>]*>|[\W_]*|\d{1,3}|page \d+(?: of \d+)?|(?:https?:|www\.)\S+)$/i;
+const COLUMN_HEAD =
+  /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|part|step|section|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
+const UNFINISHED = /(?:,|\b(?:the|a|an|of|to|and|or|in|on|for|with|that|their|your|from|by|is|are))$/;
+
+/** A line without Markdown's marks, links and invisible characters. */
+export function withoutMarkup(raw: string): string {
+  return oneLine(
+    raw
+      .normalize('NFKC')
+      .replace(/[\u00ad\u200b-\u200f\ufeff]|\p{Cc}/gu, '')
+      .replace(/\[([^[\]]*)\]\([^()]*\)/g, '$1')
+      .replace(/\{(?!pupil\})[^{}]*\}|<\/?(?:b|i|u|em|strong|br|span|p)\b[^<>]*>/g, '')
+      .replace(/\*\*|`|(?<![\w*])\*(?=\S)|(?<=[^\s*])\*(?![\w*])/g, ''),
+  );
+}
+
+function toLine(text: string): Line {
+  const heading = /^#{1,6}\s+/.exec(text);
+  if (heading) return { raw: text.slice(heading[0].length), marked: true };
+  const unbulleted = text.replace(BULLET, '');
+  const raw = unbulleted.replace(NUMBER, '');
+  const listed = raw !== unbulleted ? 'number' : raw !== text ? 'bullet' : undefined;
+  return { raw, listed, marked: /^\*\*[^*]{1,60}\*\*:?$/.test(raw) };
+}
+
+const cellsOf = (text: string) =>
+  text
+    .replace(/^\s*\|/, '')
+    .split(/\t|(?<=\s)\|(?=\s|$)/)
+    .map(oneLine);
+
+/** Whether `next` only carries on a line that a PDF or an editor wrapped. */
+function isWrapped(previous: string, next: string, wrapWidth: number): boolean {
+  if (BULLET.test(next) || NUMBER.test(next) || /^#/.test(previous) || /^#/.test(next)) return false;
+  if (/[.!?:]["'”’)*]*$/.test(previous) || /^[\p{L} ]{1,20}:/u.test(next)) return false;
+  const looksFull = previous.length >= Math.max(55, wrapWidth * 0.8);
+  return (UNFINISHED.test(previous) && previous.length > 30) || (looksFull && /^[\p{Ll}(]/u.test(next));
+}
+
+/** The width that the text was wrapped at, judged by several lines reaching it; Infinity when it was not wrapped. */
+function wrapWidthOf(physical: string[]): number {
+  const lengths = physical.map((line) => line.length).sort((a, b) => b - a);
+  const [longest = 0, , third = 0] = lengths;
+  const hasSentences = physical.some((line) => /[.!?]$/.test(line.trim()));
+  return hasSentences && longest <= 140 && third > longest * 0.85 ? third : Infinity;
+}
+
+export function toLines(text: string): Line[] {
+  const physical = text.split(/\r\n|[\r\n\f\v\u2028\u2029]/);
+  const wrapWidth = wrapWidthOf(physical);
+  const lines: Line[] = [];
+  let columns: string[] = [];
+  let previous = '';
+  let inAside = false;
+  for (const each of physical) {
+    const folded = oneLine(each);
+    // Code blocks and the panels of lesson-site Markdown sit beside the lesson, not in it.
+    const isFence = /^(?:```|\{panel\b)/.test(folded);
+    if (isFence) inAside = folded.startsWith('`') ? !inAside : !/\bend\b/.test(folded);
+    if (isFence || inAside || NOT_PROSE.test(folded.replace(/\p{L}/gu, (letter) => (letter > 'z' ? 'a' : letter)))) {
+      previous = '';
+      continue;
+    }
+    const cells = BULLET.test(folded) || NUMBER.test(folded) ? [folded] : cellsOf(each.replace(/^\s+/, ''));
+    const filled = cells.filter(Boolean);
+    if (filled.length > 1) {
+      if (filled.every((cell) => COLUMN_HEAD.test(withoutMarkup(cell)))) columns = cells.map(withoutMarkup);
+      else {
+        const cellLines = cells.map((cell, i) => ({ ...toLine(cell), column: columns[i] ?? '', leadsRow: i === 0 }));
+        lines.push(...cellLines.filter((cell) => cell.raw));
+      }
+      previous = '';
+    } else {
+      if (previous && isWrapped(previous, folded, wrapWidth)) lines[lines.length - 1]!.raw += ` ${folded}`;
+      else lines.push(toLine(filled[0] ?? folded));
+      previous = folded;
+    }
+  }
+  return lines;
+}

@@ -1,0 +1,70 @@
+import { wordSet } from '../text/words';
+
+/** Things that a pupil can be seen to do. */
+const DOING = wordSet(`
+  act adapt add adjust agree aim analyse analyze annotate answer apply appoint arrange assemble assess attach bake balance
+  bat beat begin bend blend blow bounce bowl box brainstorm breathe bring build calculate carry catch categorise categorize
+  change chant chart check choose chop choreograph circle clap classify clean clear click climb close code collect color
+  colour combine come compare complete compose conduct connect construct consult continue contrast convert cook copy correct
+  count cover crawl create cross crouch cut dance debate debug decide decode decorate define deliver derive describe design
+  determine develop devise dig dip discuss dissect divide do dodge download draft drag draw dribble drop dry echo edit
+  empty enlarge enter estimate evaluate exaggerate examine exchange execute exhale expand experiment explain explore
+  express factor factorise feed feel fetch figure fill film find finish fix flip fold follow form freeze gather generate get
+  give glue go graph grate group guess hand hang heat help highlight hit hold hop identify illustrate imitate improve
+  improvise include inhale insert inspect interpret interview invent investigate jog join jot jump justify keep kick kneel
+  label land lay lean leave lie lift light line link list listen load locate log look lower lunge make map march mark match
+  measure mime mirror mix model modify mould move multiply name note number observe offer open order organise organize
+  outline pack paint pair participate partition pass paste pat peel peer-assess perform photograph pick pin place plan plant
+  play plot plug point pose post pour practice practise predict prepare present press pretend print produce program
+  proofread prove publish pull push put race raise rank rate reach read re-read rearrange recall recite reconstruct record
+  recreate redraft reflect rehearse remove repeat replace report represent reread research respond retell return review
+  revise rewrite rinse role-play roll rotate round rub run save say scan score search select self-assess separate sequence
+  serve set sew shade shake shape share shoot show shuffle sieve simplify simulate sing sit sketch skim skip slice slide
+  smell snap soak solve sort sound speak spell spin split spot spread sprinkle sprint squat squeeze stack stamp stand start
+  state step stick stir stomp stop straighten stretch study submit substitute subtract suggest summarise summarize supply
+  survey swap swing switch tag take talk tally tap tape taste teach tear tell test think throw tick tidy tie time toss touch
+  trace track trade translate travel try turn twist type underline unfold update upload use verify view visit vote wait walk
+  warm wash watch water wave wear weigh whisk whisper wipe work wrap write ask
+`);
+
+/** In a plan written for the teacher, an order that opens with one of these is the teacher's job. */
+const TEACHING = wordSet(`
+  address allow announce ask assign assist assure begin break call check circulate clarify collect confirm continue
+  define demo demonstrate describe designate display distribute divide elicit emphasise emphasize encourage end ensure
+  establish explain facilitate give go guide hand have help highlight hold instruct interrupt introduce invite keep lead let
+  mention model monitor note observe offer pair pause point pose praise prepare present print project prompt provide
+  question recap reinforce remind reveal review revisit set show start stress suggest supply support take teach tell welcome
+`);
+
+/** Real verbs that open a sentence without naming anything a pupil can be seen doing. */
+const UNSEEN = wordSet(
+  'assume be become consider enjoy gain have imagine know learn need notice remember see suppose understand',
+);
+
+const IRREGULAR: Readonly<Record<string, string>> = { does: 'do', goes: 'go', lying: 'lie', tying: 'tie' };
+
+export const isDoingVerb = (word: string): boolean => DOING.has(word.toLowerCase());
+export const isTeachingVerb = (word: string): boolean => TEACHING.has(word.toLowerCase());
+export const isVerb = (word: string): boolean =>
+  isDoingVerb(word) || isTeachingVerb(word) || UNSEEN.has(word.toLowerCase());
+
+/** "writes" or "writing" to "write", for the verbs above. */
+export function baseVerb(word: string): string | undefined {
+  const lower = word.toLowerCase();
+  const stem = lower.replace(/(?:ing|s)$/, '');
+  const guesses = lower.endsWith('ing')
+    ? [stem.replace(/^(.*[^aeiou][aeiou][^aeiouwxy])$/, '$1e'), stem, `${stem}e`, stem.replace(/(.)\1$/, '$1')]
+    : [IRREGULAR[lower] ?? lower, stem, stem.replace(/ie$/, 'y'), stem.replace(/e$/, '')];
+  return [IRREGULAR[lower] ?? '', ...guesses].find(isVerb);
+}
+
+export const firstWord = (text: string): string => /^[\p{L}-]*/u.exec(text)![0];
+
+// "Group members take turns", "Design is", "Use of colour" and "Role-play: …" open with a noun.
+const OPENS_WITH_NOUN =
+  /^(?!think of)[\w-]+(?:$| of\b| ?[:=,] (?!\w+,? (?:and|or) )|(?: (?!what|which|who|how|why|that|if|whe|this|these|it\b|the\b|an?\b|you|they|sure)[\w-]+){0,2} (?:is|are|was|were|has|can|will|should|must|may)\b| (?:members?|leaders?|work)\b(?! (?:in|on|for|with|out)))/i;
+
+export const isImperative = (text: string): boolean =>
+  isVerb(firstWord(text)) &&
+  !OPENS_WITH_NOUN.test(text) &&
+  !/^(?:do|have) (?:you|they|we|not|all|any)\b.*\?/i.test(text);
