@@ -1,0 +1,29 @@
+import { pictureSvg } from '@inclusive/core/pictures/art';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { useTheme } from './theme';
+import { radius } from './tokens';
+
+/** A bundled picture on its light square, always beside a word. An unknown id draws nothing. */
+export const Picture = memo(function Picture({ id, size }: { id: string | undefined; size: number }) {
+  const { colors } = useTheme();
+  const svg = id && pictureSvg(id);
+  if (!svg) return null;
+  const drawn = Math.round(size * 0.84);
+  return (
+    <View
+      aria-hidden
+      style={{
+        width: size,
+        height: size,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: Math.min(radius.sheet, size / 5),
+        backgroundColor: colors.pictureGround,
+      }}
+    >
+      <SvgXml xml={svg} width={drawn} height={drawn} />
+    </View>
+  );
+});

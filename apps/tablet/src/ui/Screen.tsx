@@ -1,0 +1,110 @@
+import type { Mode } from '@inclusive/core/tools/tool';
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Hand from 'lucide-react-native/icons/hand';
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { makeStyles, Side, useLayout } from './theme';
+import { OUTLINE, space, widths } from './tokens';
+
+/** A screen opened from a link has nothing behind it, so Back leads Home. */
+export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+
+export function HelpButton() {
+  return (
+    <Side side="student">
+      <Button label="Help" icon={Hand} onPress={() => router.push('/help')} />
+    </Side>
+  );
+}
+
+interface ScreenProps {
+  title: string;
+  side?: Mode;
+  /** `null` for a screen with no way back. */
+  onBack?: (() => void) | null;
+  /** Top right. On a pupil's screen this is Help unless something else is given. */
+  actions?: ReactNode;
+  /** The bar along the bottom, with the main action last. */
+  footer?: ReactNode;
+  /** Turn off for a screen that holds its own scrolling list. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Screen({ side = 'teacher', ...props }: ScreenProps) {
+  return (
+    <Side side={side}>
+      <Frame actions={side === 'student' && <HelpButton />} {...props} />
+    </Side>
+  );
+}
+
+function Frame({ title, onBack = goBack, actions, footer, scroll = true, scrollRef, children }: ScreenProps) {
+  const styles = useStyles();
+  const { isPhone } = useLayout();
+  const column = [styles.column, { paddingHorizontal: isPhone ? space.lg : space.xxl }];
+  return (
+    <SafeAreaView style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View role="banner" style={[column, styles.header, !isPhone && styles.roomyHeader]}>
+          {onBack && (
+            <View style={styles.back}>
+              <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />
+            </View>
+          )}
+          <Text variant={isPhone ? 'heading' : 'title'} level={1} style={styles.fill}>
+            {title}
+          </Text>
+          {actions}
+        </View>
+        <View role="main" style={styles.fill}>
+          {scroll ? (
+            // Focusable, so that a keyboard can scroll a page that holds no control.
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[column, styles.content]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[column, styles.fill, styles.fixedContent]}>{children}</View>
+          )}
+          {!!footer && (
+            <View style={styles.bar}>
+              <View style={[column, styles.barContent]}>{footer}</View>
+            </View>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: widths.page, alignSelf: 'center', marginHorizontal: 'auto' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  roomyHeader: { minHeight: 88 },
+  back: { marginLeft: -space.md },
+  content: { flexGrow: 1, gap: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
+  fixedContent: { gap: space.lg, paddingTop: space.sm },
+  bar: { borderTopWidth: OUTLINE, borderColor: colors.line },
+  barContent: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+    rowGap: space.sm,
+    paddingVertical: space.md,
+  },
+}));
