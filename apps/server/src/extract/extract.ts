@@ -1,0 +1,46 @@
+import { Worker } from 'node:worker_threads';
+import { UPLOAD_LIMIT_BYTES, type ExtractReply } from '@inclusive/core/generation/wire';
+import PQueue from 'p-queue';
+import { LIMITS } from './limits';
+import { refuse } from './refusal';
+
+const queue = new PQueue({ concurrency: LIMITS.filesAtOnce });
+
+/** A thread for each file, so that one that hangs can be stopped and nothing of a lesson outlives its request. */
+function readInWorker(bytes: Uint8Array, seconds: number, signal?: AbortSignal): Promise<ExtractReply> {
+  const worker = new Worker(new URL('./worker.mjs', import.meta.url), {
+    workerData: new Uint8Array(bytes),
+    execArgv: [],
+    resourceLimits: { maxOldGenerationSizeMb: LIMITS.memoryMegabytes },
+    // The parsers' warnings can quote the file, so the thread's output goes nowhere.
+    stdout: true,
+    stderr: true,
+  });
+  worker.stdout.resume();
+  worker.stderr.resume();
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(refuse('effort')), seconds * 1000);
+    const onAbort = () => reject(signal?.reason);
+    signal?.addEventListener('abort', onAbort);
+    worker.once('message', resolve);
+    worker.once('error', (error: NodeJS.ErrnoException) =>
+      resolve(refuse(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? 'effort' : 'damaged')),
+    );
+    worker.once('exit', () => {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', onAbort);
+      resolve(refuse('damaged'));
+    });
+  }).finally(() => worker.terminate()) as Promise<ExtractReply>;
+}
+
+/** A document's text, one paragraph or table row a line, or why there is none. Rejects only when `signal` aborts. */
+export async function extractText(
+  bytes: Uint8Array,
+  signal?: AbortSignal,
+  seconds: number = LIMITS.seconds,
+): Promise<ExtractReply> {
+  if (bytes.length > UPLOAD_LIMIT_BYTES) return refuse('file-size');
+  if (queue.size >= LIMITS.filesWaiting) return refuse('busy');
+  return queue.add(() => readInWorker(bytes, seconds, signal), { signal });
+}

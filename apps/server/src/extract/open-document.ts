@@ -1,0 +1,27 @@
+import { LIMITS } from './limits';
+import { findAll, linesOf, nameOf, parseXml, type Dialect } from './markup';
+import { Refusal } from './refusal';
+import { BULLET } from './tidy';
+
+const HIDDEN = ['tracked-changes', 'annotation', 'note', 'binary-data', 'desc', 'title', 'forms'];
+const FURNITURE = ['page-number', 'footer', 'header', 'date-time'];
+
+const OPEN_DOCUMENT: Dialect = {
+  paragraphs: ['p', 'h', 'list-item'],
+  row: 'table-row',
+  cells: ['table-cell'],
+  lineBreak: 'line-break',
+  spaces: ['s', 'tab'],
+  isHidden: (element) =>
+    HIDDEN.includes(nameOf(element)) || FURNITURE.includes(element.attribs['presentation:class'] ?? ''),
+  marker: (element) => (nameOf(element) === 'list-item' ? BULLET : ''),
+};
+
+/** Text documents (.odt) and presentations (.odp). */
+export function readOpenDocument(readPart: (path: string) => string): string[] {
+  if (readPart('META-INF/manifest.xml').includes('encryption-data')) throw new Refusal('password');
+  const [body] = findAll(parseXml(readPart('content.xml')), 'body');
+  if (!body) throw new Refusal('damaged');
+  if (findAll(body, 'page').length > LIMITS.pages) throw new Refusal('pages');
+  return linesOf(body, OPEN_DOCUMENT);
+}
