@@ -1,0 +1,16 @@
+const path = require('node:path');
+
+// These ship only as ES modules, so Babel must see them as it does React Native's own packages.
+const TRANSFORMED = ['.*react-native', '@?expo', '@react-navigation', 'standard-navigation', '@noble'];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
+  moduleNameMapper: {
+    '^marked$': path.join(path.dirname(require.resolve('marked/package.json')), 'lib/marked.umd.js'),
+  },
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 30_000 };

@@ -1,0 +1,12 @@
+/** What the store needs from the device, besides SQLite. */
+export interface Device {
+  /** The wall clock in milliseconds, which anyone can change. */
+  now(): number;
+  randomId(): string;
+  secrets: {
+    read(key: string): Promise<string | null>;
+    write(key: string, value: string): Promise<void>;
+  };
+  /** Removes exported PDFs and copies of picked files. */
+  clearCaches(): Promise<void>;
+}
