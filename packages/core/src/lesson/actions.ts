@@ -44,6 +44,7 @@ function toSecondPerson(words: string): string {
       /\b(?:he(?: or |\/)she|they)\b(?= ?(?:['’](?:ve|d|ll)|have|had|can|could|would|will|might|think|thought|know|feel|felt|want|need|like|see|saw|hear|notice|learn|found|find|got|get|made|chose|did|do|agree|read|wrote|use|work|go|finish|observe|predict|remember|just|already|roll|play|collect|creat|drew|built|are \w+ing))/gi,
       'you',
     )
+    .replace(/^((?:(?!\w{3}[^s]s\b)[^])*?)\bthey\b(?! (?:are|were)\b)/i, '$1you')
     .replace(/\byou (?:has|is)\b/g, (phrase) => (phrase.endsWith('has') ? 'you have' : 'you are'));
 }
 
@@ -62,7 +63,9 @@ function inPlainWords(words: string): string {
       (_, company: string, task: string) => withSetting(task, company),
     )
     .replace(/^(?:begin|start|finish) by (\w+ing\b.*)/i, (_, task: string) => withBaseVerbs(task))
-    .replace(/^talk to your partner ?[-–—:,] ?(?:about )?/i, 'talk to your partner: ');
+    .replace(/^talk to your partner(?: ?[-–—:,] ?| (?=(?:wh|how).*\?))/i, 'talk to your partner: ')
+    .replace(/\b(tell|ask|show|with|to|\w+(?<!your|the|own|\ba)(?= own)) (partner|own)\b/gi, '$1 your $2')
+    .replace(/\b(your \w+ (?:notebook|book|journal))s\b/gi, '$1');
 }
 
 /** The setting goes with the first action, where a pupil needs it. */
@@ -81,7 +84,10 @@ function splitActions(words: string): string[] {
     const rest = words.slice(joint.index + joint[0].length);
     const isThen = /then|;/.test(joint[0]);
     const nextClause = rest.split(JOINT)[0]!;
-    const startsAction = isImperative(rest) && isDoingVerb(firstWord(rest)) && (isThen || OBJECT_FOLLOWS.test(rest));
+    const startsAction =
+      isImperative(rest) &&
+      isDoingVerb(firstWord(rest)) &&
+      (isThen || OBJECT_FOLLOWS.test(rest) || (joint[0] === ', ' && !/\b(?:and|or)\b/.test(rest)));
     const standsAlone =
       head.split(' ').length >= 3 && nextClause.split(' ').length >= (isThen ? 2 : 3) && !POINTS_BACK.test(nextClause);
     if (startsAction && standsAlone && (isThen ? !/["“:]/.test(head) : !INNER_CLAUSE.test(head))) {

@@ -1,5 +1,6 @@
 // Finds what, if anything, one sentence asks pupils to do.
-import { baseVerb, firstWord, isDoingVerb, isImperative, isTeachingVerb } from './verbs';
+import { whileTeacherLeads } from './teacher-led';
+import { baseVerb, couldBeEithers, firstWord, isDoingVerb, isImperative, isTeachingVerb } from './verbs';
 
 /** Who the text speaks to. `notes` is a teacher's own short plan, where a bare order is usually for the class. */
 export type Voice = 'teacher' | 'pupil' | 'notes';
@@ -24,11 +25,15 @@ const pattern = (source: string) => new RegExp(source, 'i');
 
 const ADVERBS = '(?:(?:then|now|next|first|also|each|all|both|again|finally|\\w{3,}[^p]ly),? )*';
 const FILLER = pattern(
-  `^(?:["“‘(]|(?:and|but|so|then|now|next|first|second|third|also|please|finally|lastly|afterwards?|later|after (?:that|this)|to (?:begin|start|finish|end)(?: with)?|at this point|in this \\w+|today|ok|(?!apply|supply|multiply|tally)\\w{3,}ly)\\b,? )+`,
+  `^(?:["“‘(]|(?:and|but|so|then|now|next|first|second|third|also|please|finally|lastly|afterwards?|later|after (?:that|this)|to (?:begin|start|finish|end)(?: with)?|at this point|today|ok|(?!apply|supply|multiply|tally)\\w{3,}ly)\\b,? )+`,
 );
 const OPENING_CLAUSE = pattern(
   `^((?:when|once|after|before|while|as|if|unless|for|in|on|at|with|using|working|during|from|by|where|without|towards?|based|since|because|to)\\b[^,]{1,90}?)(?:, (?:then )?| (?=(?:they|${PUPILS}) (?:will |to |must )?\\w+ )(?<=minutes |pairs |groups |of \\d |books |then ))`,
 );
+const OPENING_PHRASE = /^((?!.*["“])(?:[\w-]+ ){0,3}[\w-]+)(?:,|:| [-–—]) (?:then )?/;
+// An overview says what the steps below will say again, and out of order.
+const OVERVIEW =
+  /^(?:in|during|by the end of|throughout) (?:this|these|the) (?:lesson|activity|unit|module|notebook|project|session)s?,? /i;
 const KEPT_SETTING =
   /^(?:(?:working )?(?:in|with|on) (?!this|that|order|addition|particular|other|general|the (?:end|next|last|first|following))|using|where|without|after \d|for \d|for each)/i;
 
@@ -54,6 +59,8 @@ const GROUPING = pattern(
 const TEACHERS_BUSINESS = pattern(
   `\\b(?:(?:the|your|each|a|to|for|all|some|any) ${PUPIL_NOUN.replace('|tables?', '').replace('|partners?', '')}|students|pupils|learners|children|volunteers?|on the (?:white|black|chalk|smart)?board|aloud to|in advance|ahead of time|beforehand|make sure)\\b`,
 );
+const PUPILS_IN_NOTES =
+  /^(?:describe|define|highlight|check|collect|present|take (?!the register)|explain (?:why|your)|set up|observe)/i;
 const NEEDS_PUPILS = pattern(`\\b(?:must|should|will|can|is|are) (?:then |now )?(?:be )?\\w+(?:ed|en|wn)\\b`);
 const MENTIONS_PUPILS = pattern(`\\b(?:students?|pupils?|learners?|children)\\b`);
 
@@ -104,23 +111,24 @@ function aboutPupils(text: string, voice: Voice): Directive | undefined {
 
 function toReader(text: string, voice: Voice): Directive | undefined {
   const spoken = READER_ACTS.exec(text);
-  if (spoken)
-    return voice === 'pupil'
-      ? order(text.slice(spoken[0].length), /\b(?:can|may)\b/.test(spoken[0]) ? 0.5 : 0.8, false)
+  if (spoken) {
+    const certainty = /\b(?:can|may)\b/.test(spoken[0]) ? 0.45 : 0.8;
+    return voice === 'pupil' ? order(text.slice(spoken[0].length), certainty, false) : undefined;
+  }
+  const verb = firstWord(text);
+  if (voice === 'pupil') {
+    return isImperative(text) && !(MENTIONS_PUPILS.test(text) && isTeachingVerb(verb))
+      ? order(text, 0.9, false)
       : undefined;
-  if (!isImperative(text) || !isDoingVerb(firstWord(text))) return undefined;
-  if (voice === 'pupil')
-    return MENTIONS_PUPILS.test(text) && isTeachingVerb(firstWord(text)) ? undefined : order(text, 0.9, false);
-  if (/\b(?:to|with) (?:your|a) partner\b/i.test(text)) return order(text, 0.9, false);
-  if (TEACHERS_BUSINESS.test(text) || /^\w+ them\b(?<=(?:ask|tell|give|show|help|teach) them)/i.test(text))
-    return undefined;
-  if (/\btheir\b/.test(text) && !isTeachingVerb(firstWord(text))) return order(text, 0.7, true);
-  if (isTeachingVerb(firstWord(text)))
-    return voice === 'notes' &&
-      /^(?:describe|define|highlight|check|collect|present|take|explain (?:why|your)|set up)/i.test(text)
-      ? order(text, 0.6, false)
-      : undefined;
-  return order(text, voice === 'notes' ? 0.8 : 0.4, false);
+  }
+  if (!isImperative(text)) return whileTeacherLeads(text);
+  if (/\b(?:to|with) (?:your|a) partner\b/i.test(text) && !MENTIONS_PUPILS.test(text)) return order(text, 0.9, false);
+  const isTeachers =
+    TEACHERS_BUSINESS.test(text) || (isTeachingVerb(verb) && !(voice === 'notes' && PUPILS_IN_NOTES.test(text)));
+  if (voice === 'notes' && !isTeachers) return order(text, 0.8, /\btheir\b/.test(text));
+  const led = whileTeacherLeads(text);
+  if (led || isTeachers || /\btheir\b/.test(text)) return led;
+  return order(text, couldBeEithers(verb) ? 0.4 : 0.6, false);
 }
 
 function namedRole(text: string): Directive | undefined {
@@ -148,15 +156,19 @@ const LATER_DELEGATION = pattern(
 
 export function findDirective(sentence: string, voice: Voice): Directive | undefined {
   const text = sentence.replace(FILLER, '');
+  if (OVERVIEW.test(text)) {
+    const summary = mainClause(text.replace(OVERVIEW, ''), voice);
+    return summary && { ...summary, certainty: Math.min(0.5, summary.certainty) };
+  }
   const direct = mainClause(text, voice);
   if (direct && !(direct.certainty < 0.5 && LATER_DELEGATION.test(text))) return direct;
 
-  const [opening, clause = ''] = OPENING_CLAUSE.exec(text) ?? [];
+  const [opening, clause = ''] = OPENING_CLAUSE.exec(text) ?? OPENING_PHRASE.exec(text) ?? [];
   const after = opening && mainClause(text.slice(opening.length).replace(FILLER, ''), voice);
   const isConditional =
     /^(?:if|unless|for (?:\w+ ){0,3}(?:students|pupils|children|learners|those|example|instance)|as an? )/i.test(text);
   const discount = isConditional ? 0.35 : 1;
-  if (after) {
+  if (after && !(after.certainty < 0.5 && LATER_DELEGATION.test(text))) {
     const setting = KEPT_SETTING.test(clause) ? clause : undefined;
     const isForPupils = /pairs|groups|partner|\btheir\b/.test(setting ?? '');
     return { ...after, certainty: isForPupils ? Math.max(0.9, after.certainty) : after.certainty * discount, setting };

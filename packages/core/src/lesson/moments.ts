@@ -6,7 +6,7 @@ import { withoutMarkup } from './lines';
 import { namedTask } from './named-task';
 import type { Passage } from './outline';
 import { expandShorthand } from './shorthand';
-import { baseVerb, firstWord, isImperative } from './verbs';
+import { baseVerb, firstWord, isImperative, isTeachingVerb } from './verbs';
 
 const ABOUT_PUPILS =
   /\b(?:have|let|ask|tell|invite|encourage|remind|give|show|get|help) (?:the |each |your |a )?(?:students?|pupils?|learners?|children|class|them)\b|\b(?:students|pupils)\b|\b(?:children|learners) (?:will|to|should|can|work)\b/gi;
@@ -43,7 +43,10 @@ export function voiceOf(passages: readonly Passage[]): Voice | undefined {
 }
 
 function sentencesIn({ raw }: Passage, voice: Voice): string[] {
-  const pieces = voice === 'notes' ? raw.split(/\s*(?:->|→|=>|;)\s*|\s[•●]\s/) : raw.split(/\s[•●]\s/);
+  const pieces =
+    voice === 'notes'
+      ? raw.split(/\s*(?:->|→|=>|;)\s*|\s[•●]\s|, (?=(?:chn|Ss|pupils|students|children|TTYP)\b)/)
+      : raw.split(/\s[•●]\s/);
   return pieces.flatMap(splitSentences);
 }
 
@@ -53,11 +56,17 @@ function directiveIn(text: string, passage: Passage, voice: Voice, previous?: Mo
   if (passage.kind === 'teacher')
     return found?.reported && found.certainty > 0.8 ? { ...found, certainty: 0.7 } : undefined;
   if (passage.kind === 'preparation') return found && found.certainty >= 0.75 ? found : undefined;
-  if (!found) return (passage.labelled || voice === 'notes') && !isImperative(text) ? namedTask(text) : undefined;
+  if (!found)
+    return (passage.labelled || voice === 'notes') && !(isImperative(text) && isTeachingVerb(firstWord(text)))
+      ? namedTask(text)
+      : undefined;
   if (isPupilsColumn) return { ...found, reported: true, certainty: Math.max(found.certainty, 0.9) };
   const isSetQuestion =
     found.form === 'question' &&
-    (passage.listed || passage.labelled || /\b(?:ask|discuss|answer)/i.test(previous?.text ?? ''));
+    (passage.listed ||
+      passage.labelled ||
+      (passage.kind === 'phase' && passage.raw.length <= text.length + 4) ||
+      /\b(?:ask|discuss|answer)/i.test(previous?.text ?? ''));
   return isSetQuestion ? { ...found, certainty: Math.max(found.certainty, passage.labelled ? 0.75 : 0.6) } : found;
 }
 

@@ -18,7 +18,9 @@ const VERB_FOR_TASK: readonly [RegExp, string][] = [
 /** The order implied by a task that is named under a stage of the lesson, with no verb of its own. */
 export function namedTask(text: string): Directive | undefined {
   const name = text.replace(/[.!]$/, '');
-  if (name.split(' ').length > 12 || /\b(?:is|are|was|were|will|has|have|teacher)\b/i.test(name)) return undefined;
+  if (name.split(' ').length > 16 || /\b(?:is|are|was|were|will|has|have|teacher|i do)\b/i.test(name)) return undefined;
+  if (/^[\d(][\d\s/.,+×x÷*()%=?-]*(?:of [\d.,]+)?$/.test(name) && /\d\D+\d/.test(name))
+    return { form: 'order', words: `work out ${name}`, certainty: 0.75 };
   const first = firstWord(name);
   if (
     /.{3}ing$/i.test(first) &&
@@ -27,9 +29,14 @@ export function namedTask(text: string): Directive | undefined {
   ) {
     return { form: 'order', words: name, certainty: 0.7, reported: true };
   }
-  const head = name.split(/ (?:on|about|of|in|from|with|to|for|using|that|\w+ing) |[,:(]| [-–] /)[0]!;
+  const head = name.split(
+    / (?:on|about|of|in|from|with|to|for|using|that|(?:describ|explain|compar|show)ing) |[,:(]| [-–] /,
+  )[0]!;
   const verb = VERB_FOR_TASK.find(([task]) => task.test(head))?.[1];
-  if (!verb) return undefined;
+  if (!verb)
+    return /\b(?:in (?:pairs|groups|teams)|pupils)\b/.test(name)
+      ? { form: 'unclear', words: name, certainty: 0.6 }
+      : undefined;
   const isCounted = /^(?:\d|(?:an?|the|one|two|three|four|five|six|ten) |questions? \d)/i.test(name);
   const article =
     isCounted || (verb === 'play' && !/game|match|relay/i.test(head))

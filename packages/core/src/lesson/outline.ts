@@ -1,6 +1,7 @@
 // Walks a lesson's lines, keeping the teaching itself and setting aside standards, materials and notes.
 import { isTiming, labelKind, splitLeadIn, type LabelKind } from './labels';
 import { toLines, withoutMarkup, type Line } from './lines';
+import { expandShorthand } from './shorthand';
 import { firstWord, isImperative, isVerb } from './verbs';
 
 export interface Passage extends Pick<Line, 'raw' | 'listed'> {
@@ -25,7 +26,9 @@ export interface Outline {
 
 const SET_ASIDE: readonly (LabelKind | undefined)[] = ['goal', 'materials', 'assessment', 'aside'];
 const STANDARD_CODE = /^\[?(?:LO|AS) ?\d|^[A-Z0-9]{1,5}(?:[.-][A-Z0-9]{1,8}){2,}\b|^\S+@\S+|©|^\(?adapted from/i;
-const FRONT_MATTER = /^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$/i;
+const FRONT_MATTER = /^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\b\W*_{3}/i;
+
+const asksSomething = (text: string) => /^(?:pupils|students|children|in pairs|talk to)\b/i.test(expandShorthand(text));
 
 function looksLikeHeading(text: string, line: Line, next?: Line): boolean {
   if (line.marked) return true;
@@ -33,10 +36,7 @@ function looksLikeHeading(text: string, line: Line, next?: Line): boolean {
   if (!isShort || line.listed || line.column !== undefined || !/^[\p{Lu}\d"“]/u.test(text)) return false;
   const isCapitals = !/\p{Ll}/u.test(text) && /\p{Lu}{3}/u.test(text);
   const opensProse = next !== undefined && /[.?!:]["”)*]*$/.test(next.raw) && !/:$/.test(text);
-  return (
-    isCapitals ||
-    (opensProse && !isImperative(text) && !/^(?:chn|pupils|students|children|in pairs|ttyp)\b/i.test(text))
-  );
+  return isCapitals || (opensProse && !isImperative(text) && !asksSomething(text));
 }
 
 /** A list of aims or materials with no heading after it ends where the teaching starts. */
@@ -98,10 +98,7 @@ export function outline(source: string): Outline {
     } else if (lead?.kind === 'activity') {
       const isName =
         line.marked ||
-        (!/[.?]$/.test(text) &&
-          !isVerb(firstWord(lead.rest)) &&
-          !/^(?:chn|pupils|students)/i.test(lead.rest) &&
-          text.length < 70);
+        (!/[.?]$/.test(text) && !isVerb(firstWord(lead.rest)) && !asksSomething(lead.rest) && text.length < 70);
       open(isName ? text : lead.label, 'activity');
       if (!isName) keep({ raw: lead.rest, kind: 'phase', labelled: true });
     } else if (lead && line.marked && lead.kind !== 'title') {
@@ -111,12 +108,15 @@ export function outline(source: string): Outline {
       const kind = SET_ASIDE.includes(zone) && !SET_ASIDE.includes(lead.kind) ? zone : (lead.kind ?? 'phase');
       if (lead.rest) keep({ raw: lead.rest, listed: line.listed, kind, labelled: true });
     } else if (
-      index === 0 &&
+      !found.title &&
+      index <= 1 &&
+      !zone &&
+      part().passages.length === 0 &&
       lines.length > 1 &&
       text.length <= 80 &&
       (line.marked || !/\.$/.test(text)) &&
       !line.listed &&
-      (line.marked || !/^(?:chn|pupils|students)\b/i.test(text))
+      (line.marked || !asksSomething(text))
     ) {
       found.title = text;
     } else if (

@@ -2,6 +2,8 @@ const SHORTHAND: readonly [RegExp, string][] = [
   [/\b(?:[Cc]hn|[Cc]hdn|[Cc]hdrn|Ss|[Ss]ts|[Ss]tds)\b|^[Cc]h\b/g, 'pupils'],
   [/\b(?:CT|Tchr)\b|^T(?= [a-z])/g, 'teacher'],
   [/\b(?:TTYP|TYP|TPS|think[-, ]+pair[-, ]+share|turn (?:and|&) talk|talk partners)\b/gi, 'talk to your partner'],
+  [/\bpeer[- ](?:assess|mark|review|edit)(?:ment|ing)?(?: work)?\b/gi, 'check a partner’s work'],
+  [/\bself[- ](?:assess|mark)(?:ment|ing)?(?: work)?\b/gi, 'check own work'],
   [/\bw\/o\b/g, 'without'],
   [/\bw\/ ?/g, 'with '],
   [/ [&+] (?=\p{L}{2})(?<=\p{L}{2} . )/gu, ' and '],

@@ -41,9 +41,16 @@ const UNSEEN = wordSet(
   'assume be become consider enjoy gain have imagine know learn need notice remember see suppose understand',
 );
 
+/** Orders that a plan gives the teacher as often as the pupils: "Draw a number line", "Choose a song". */
+const EITHER = wordSet(`
+  add adjust answer bring build change choose come create decide do draw explore find finish get include list look make
+  move pick place plan play put read record repeat return say select share switch talk think try turn use wait walk work write
+`);
+
 const IRREGULAR: Readonly<Record<string, string>> = { does: 'do', goes: 'go', lying: 'lie', tying: 'tie' };
 
 export const isDoingVerb = (word: string): boolean => DOING.has(word.toLowerCase());
+export const couldBeEithers = (word: string): boolean => EITHER.has(word.toLowerCase());
 export const isTeachingVerb = (word: string): boolean => TEACHING.has(word.toLowerCase());
 export const isVerb = (word: string): boolean =>
   isDoingVerb(word) || isTeachingVerb(word) || UNSEEN.has(word.toLowerCase());
@@ -67,4 +74,4 @@ const OPENS_WITH_NOUN =
 export const isImperative = (text: string): boolean =>
   isVerb(firstWord(text)) &&
   !OPENS_WITH_NOUN.test(text) &&
-  !/^(?:do|have) (?:you|they|we|not|all|any)\b.*\?/i.test(text);
+  !/^(?:do|have) (?:not\b|(?:you|they|we|all|any)\b.*\?)/i.test(text);

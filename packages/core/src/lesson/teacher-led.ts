@@ -1,0 +1,33 @@
+// What pupils do while the teacher leads. These are true steps, but they matter less than the pupils' own work.
+import type { Directive } from './directive';
+
+const AUDIENCE =
+  / (?:(?:to|with|for) )?(?:the |your )?(?:whole )?(?:students|pupils|learners|children|class)\b| as a (?:whole )?(?:class|group)| (?:aloud|out loud|together)\b/gi;
+
+const PUPILS_PART: readonly [RegExp, string, number][] = [
+  [/^(?:show|play|watch) (.*\b(?:video|clip|film|animation)\b.*)/i, 'watch $1', 0.7],
+  [/^play (.*\b(?:song|music|recording|audio|track)\b.*)/i, 'listen to $1', 0.6],
+  [
+    /^(?:discuss|talk about|(?:lead|have|hold|facilitate) an? (?:\w+ ){0,2}discussion (?:about|on|of)) (.+)/i,
+    'talk about $1',
+    0.55,
+  ],
+  [/^shared (write|read)(?:ing)? (?:of )?(.+)/i, 'help the class $1 $2', 0.55],
+  [/^read (?!through|over)(.+)/i, 'listen to the teacher read $1', 0.49],
+  [/^(?:model|demo|demonstrate|show) (how .+)/i, 'watch $1', 0.45],
+  [/^(?:model|demo|demonstrate) (.+)/i, 'watch the teacher model $1', 0.45],
+  [/^(?:show|display|project) (?!that)(.+)/i, 'look at $1', 0.42],
+  [/^(?:hand out|give out|pass out|distribute) (.+?)(?: to (?:each|every|all) .*)?$/i, 'get $1', 0.42],
+  [/^(explain|introduce) (?!that)(.+)/i, 'listen to the teacher $1 $2', 0.35],
+];
+
+export function whileTeacherLeads(sentence: string): Directive | undefined {
+  const text = sentence
+    .replace(/^(show|play) them\b/i, '$1')
+    .replace(AUDIENCE, '')
+    .split(/,? (?:and|then) (?=(?:ask|tell|explain|give|show|have|hand|model|point|remind|discuss|distribute)\b)/)[0]!;
+  const [pattern, order = '', certainty = 0] = PUPILS_PART.find(([each]) => each.test(text)) ?? [];
+  if (!pattern) return undefined;
+  const words = text.replace(/^\w/, (letter) => letter.toLowerCase()).replace(pattern, order);
+  return { form: 'order', words, certainty, reported: true };
+}

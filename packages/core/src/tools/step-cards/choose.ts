@@ -1,0 +1,40 @@
+import { firstWord } from '../../lesson/verbs';
+import { overlap } from '../../text/words';
+import type { Step } from './steps';
+
+const SURE = 0.7;
+const SAME_STEP = 0.6;
+
+const wording = (step: Step) => step.text ?? step.moment.text;
+
+/** The best `count` steps, in lesson order: sure ones, the first and the last, and no two alike. */
+export function chooseSteps(steps: readonly Step[], count: number, settled: readonly Step[] = []): Step[] {
+  const sure = steps.filter((step) => step.worth >= SURE);
+  const ends = [settled.length === 0 ? sure[0] : undefined, sure[sure.length - 1]];
+  const chosen = [...settled];
+
+  function gain(step: Step): number {
+    const likeness = Math.max(0, ...chosen.map((other) => overlap(wording(step), wording(other))));
+    if (
+      likeness >= SAME_STEP &&
+      chosen.some(
+        (other) =>
+          firstWord(wording(other)) === firstWord(wording(step)) &&
+          overlap(wording(step), wording(other)) >= SAME_STEP + 0.15,
+      )
+    )
+      return -Infinity;
+    const sameVerb = chosen.filter((other) => firstWord(wording(other)) === firstWord(wording(step))).length;
+    return step.worth + (ends.includes(step) ? 0.2 : 0) - 0.4 * likeness - 0.04 * sameVerb;
+  }
+
+  while (chosen.length < settled.length + count) {
+    const [best] = steps
+      .filter((step) => !chosen.includes(step))
+      .map((step) => ({ step, gain: gain(step) }))
+      .sort((a, b) => b.gain - a.gain);
+    if (!best || best.gain === -Infinity) break;
+    chosen.push(best.step);
+  }
+  return steps.filter((step) => chosen.includes(step));
+}

@@ -1,0 +1,60 @@
+import { CARD_LIMIT } from '../../shapes/doc';
+import { characterCount, withoutFullStop } from '../../text/words';
+
+/** Leaves room for the full stop. */
+const fits = (text: string) => characterCount(text) < CARD_LIMIT;
+
+// Where a sentence can end with its action whole: before a reason, an example, a manner or a second action.
+const CLAUSE_BREAK =
+  /[;:] | ?[–—] ?| - |,? (?:so that|so (?=you|it|they|the)|because|in order to|for example|for instance|e\.g\.|i\.e\.|such as|making sure|being careful|remembering|as long as|as shown|as follows|even if|but|while|whilst|until|before|after|when|if (?=possible|necessary|needed|you)|or (?=\w+ (?:the|an?|your) ))|, (?=(?:which|who|where|as|with|and|or|then|like|including|\w+ing)\b)| and (?=\w+ (?:the|an?|your|it|them|up|down|what|how)\b)| to (?=(?:see|find|show|make|help|get|check|determine|create|form|explore|ensure|keep|produce|understand|represent)\b)| (?:by|using) (?=\w+ing\b|the |an? |your )/g;
+const PHRASE_BREAK = / (?=(?:that|which|with|for|in|on|from|at|about|during|by) )/g;
+const LEFT_HANGING =
+  /\b(?:the|an?|of|to|and|or|in|on|for|with|your|is|are|be|that|what|how|which|whether|if|sure|each|both|either|between \w+(?: \w+)?|as (?:many|much)(?: \w+){0,2}|you|think|happens?)$/i;
+const POINTS_AHEAD = /\b(?:the following|as follows|these steps)\b/i;
+
+const isBalanced = (text: string) =>
+  (text.match(/["“”]/g)?.length ?? 0) % 2 === 0 && text.split('(').length === text.split(')').length;
+
+function longestHead(text: string, breaks: RegExp, fewestWords: number): string | undefined {
+  const heads = [...text.matchAll(breaks)].map((match) => withoutFullStop(text.slice(0, match.index)));
+  return heads
+    .reverse()
+    .find(
+      (head) => fits(head) && head.split(' ').length >= fewestWords && !LEFT_HANGING.test(head) && isBalanced(head),
+    );
+}
+
+/** A card has no list under it, so "the following" has to go. */
+function selfContained(order: string): string | undefined {
+  if (!POINTS_AHEAD.test(order)) return order;
+  const trimmed = order
+    .replace(/,? (?:as follows|(?:that has|with|using|in|exploring|including) the following\b.*)$/i, '')
+    .replace(/\bthe following (?=(?!and|in|on|as|with|to)\w)/i, 'the ');
+  return POINTS_AHEAD.test(trimmed) ? undefined : trimmed;
+}
+
+export interface Fitted {
+  text: string;
+  /** `phrase` may have lost something that the action needs. */
+  cutAt?: 'clause' | 'phrase';
+}
+
+/** An order that fits on a card, or undefined when no cut leaves it whole. */
+export function fitToCard(order: string): Fitted | undefined {
+  const text = selfContained(order);
+  if (
+    !text ||
+    text.split(' ').length < 2 ||
+    LEFT_HANGING.test(text.replace(/\b(?:think|happens?|is|are|you|each|in|on)$/, 'x'))
+  )
+    return undefined;
+  if (fits(text)) return isBalanced(text) ? { text } : undefined;
+  const [, question] = /^Answer the question: (.*)/.exec(text) ?? [];
+  if (question) return fits(`Answer: ${question}`) ? { text: `Answer: ${question}` } : undefined;
+  const clause = longestHead(text, CLAUSE_BREAK, 3);
+  if (clause) return { text: clause, cutAt: 'clause' };
+  const phrase = longestHead(text, PHRASE_BREAK, 5);
+  return phrase ? { text: phrase, cutAt: 'phrase' } : undefined;
+}
+
+export const withFullStop = (text: string): string => (/[.?!]["”]?$/.test(text) ? text : `${text}.`);
