@@ -1,0 +1,71 @@
+import { generateRequestSchema, NDJSON, type GenerateEvent, type GenerateReply } from '@inclusive/core/generation/wire';
+import { Hono } from 'hono';
+import * as v from 'valibot';
+import type { Reporter } from '../reporter';
+import type { Backend } from './backend';
+import { failure, refuse, reportFailure } from './failure';
+import { createAllowance, sizeLimit } from './limits';
+import { streamed, whole } from './replies';
+
+/** Room for the longest form twice over, as `inputs` and `prompt`, with every character escaped. */
+export const GENERATE_LIMIT_BYTES = 512 * 1024;
+
+export interface Timing {
+  keepAliveMs: number;
+  ceilingMs: number;
+}
+
+const TIMING: Timing = { keepAliveMs: 10_000, ceilingMs: 180_000 };
+const TOO_SLOW = failure('timeout', 'The server took too long. It may be busy: try again in a minute.');
+
+/** Runs `work` until it ends, the client leaves or time is up. Never rejects. */
+async function supervise(
+  work: (signal: AbortSignal) => Promise<GenerateReply>,
+  left: AbortSignal,
+  ceilingMs: number,
+  reporter: Reporter,
+) {
+  const controller = new AbortController();
+  const stop = () => controller.abort();
+  const stopped = new Promise<GenerateReply>((resolve) => (controller.signal.onabort = () => resolve(TOO_SLOW)));
+  const timer = setTimeout(stop, ceilingMs);
+  left.addEventListener('abort', stop);
+  try {
+    if (left.aborted) stop();
+    return await Promise.race([stopped, work(controller.signal)]);
+  } catch (error) {
+    return reportFailure(error, reporter);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export function generateRoute(backend: () => Backend, reporter: Reporter, { keepAliveMs, ceilingMs } = TIMING): Hono {
+  const spend = createAllowance('results');
+  const tooLarge = sizeLimit(GENERATE_LIMIT_BYTES, 'The request is too large. Shorten the text and try again.');
+
+  return new Hono().post('/', tooLarge, async (c) => {
+    const request = v.safeParse(generateRequestSchema, await c.req.json().catch(() => undefined), { abortEarly: true });
+    if (!request.success) {
+      const field = v.getDotPath(request.issues[0]);
+      const fault = field ? `The request's "${field}" is missing or wrong.` : 'The request is not a JSON object.';
+      return refuse(c, 'bad-request', `${fault} Send {system, prompt, toolId, options} as JSON.`);
+    }
+    const { service } = backend();
+    if (!service) {
+      c.header('Retry-After', '10');
+      return refuse(c, 'loading', 'The server is still loading its model. Try again in a minute.');
+    }
+    const refusal = await spend(c);
+    if (refusal) return refusal;
+
+    const run = (onEvent?: (event: GenerateEvent) => void) =>
+      supervise(
+        (signal) => service.generate(request.output, { signal, onEvent }),
+        c.req.raw.signal,
+        ceilingMs,
+        reporter,
+      );
+    return c.req.header('Accept')?.includes(NDJSON) ? streamed(c, keepAliveMs, run) : whole(c, await run());
+  });
+}

@@ -1,0 +1,57 @@
+import { createComposer } from '@inclusive/core/compose/service';
+import { readConfig } from './config';
+import { startDemo } from './demo';
+import type { Engine } from './engines/engine';
+import { openEmbedder, openEngine } from './engines/open-models';
+import { createApp } from './http/app';
+import type { Backend } from './http/backend';
+import { listen } from './http/listen';
+import { Problem, safeDescription } from './problem';
+import { createReporter } from './reporter';
+import { warmUp } from './warm-up';
+
+const GRACE_MS = 20_000;
+const reporter = createReporter();
+
+/** Node's own report of a crash would print the error's words, which may be someone's. */
+function fail(error: unknown): never {
+  const description = safeDescription(error);
+  console.error(
+    error instanceof Problem
+      ? description
+      : `The server stopped on a fault of its own (${description}). Start it again.`,
+  );
+  process.exit(1);
+}
+
+async function serve(): Promise<void> {
+  const config = readConfig();
+  let backend: Backend = { model: '' };
+  let engine: Engine | undefined = undefined;
+  const server = await listen(createApp({ ...config, reporter, backend: () => backend }), config);
+
+  // Ctrl+C can arrive more than once, from the terminal and again through npm.
+  let stopping: Promise<void> | undefined;
+  async function stop() {
+    reporter.say('Stopping once the running requests have finished.');
+    await server.close(GRACE_MS);
+    await engine?.close?.();
+    process.exit(0);
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
+
+  if (config.demo) {
+    backend = startDemo(config.demo, reporter);
+  } else {
+    reporter.say('Loading the models.');
+    const embedder = await openEmbedder(config, reporter);
+    // On a first start this runs while the language model downloads.
+    void warmUp(embedder);
+    engine = await openEngine(config, reporter);
+    backend = { model: engine.name, service: createComposer({ embedder, language: engine }) };
+  }
+  reporter.say(`\nInclusive Classroom is ready at ${server.url}`);
+}
+
+process.on('uncaughtException', fail);
+await serve().catch(fail);

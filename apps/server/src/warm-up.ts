@@ -1,0 +1,19 @@
+import type { Embedder } from '@inclusive/core/compose/models';
+import { createComposer } from '@inclusive/core/compose/service';
+import { buildRequest } from '@inclusive/core/generation/request';
+import { standInModels } from '@inclusive/core/generation/stand-in';
+import { tools } from '@inclusive/core/tools';
+import PQueue from 'p-queue';
+
+/** Loads each tool and the vectors of the library it draws on, by drafting its example with no language model. */
+export async function warmUp(embedder: Embedder): Promise<void> {
+  // One phrase at a time, so that a real request never queues behind the whole library.
+  const trickle = new PQueue({ concurrency: 1 });
+  const embedFixed: Embedder['embedFixed'] = async (phrases) =>
+    (await trickle.addAll(phrases.map((phrase) => () => embedder.embedFixed([phrase])))).flat();
+  const composer = createComposer({ language: standInModels.language, embedder: { ...embedder, embedFixed } });
+  for (const tool of tools) {
+    // A tool that fails here will say so to the first person who uses it.
+    await composer.generate(buildRequest(tool, tool.example)).catch(() => undefined);
+  }
+}
