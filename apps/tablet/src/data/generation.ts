@@ -48,8 +48,9 @@ export function stepCardSetOf(generation: Generation, doc: Doc): StepCardSet | u
   return { generationId: generation.id, childName: childName(generation) || undefined, stepCount: steps.length, steps };
 }
 
-/** Both sides of a search pass through this. Tablet keyboards type curly apostrophes and others straight ones. */
-export const searchable = (text: string): string => fold(text).replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+/** Both sides of a search pass through this. Keyboards differ in their quote marks, and a Greek sigma differs at the end of a word. */
+export const searchable = (text: string): string =>
+  fold(text).replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/ς/g, 'σ');
 
 /** The title and the words a reader sees. Annotations and spare items are not among them. */
 export function searchTextOf(generation: Generation): string {

@@ -25,7 +25,6 @@ export async function openFile(bytes?: Uint8Array) {
       return rows;
     },
   };
-  // Reading the bytes reopens the connection, so it is the last thing to do with a store.
   return { sql, bytes: () => Buffer.from(file.export()) };
 }
 
