@@ -1,0 +1,39 @@
+import type { Kit } from '../../compose/kit';
+import type { TaskKind } from './kind';
+import { MAKING_AND_PERFORMING } from './making-and-performing';
+import { MATHS_AND_SCIENCE } from './maths-and-science';
+import { ROUTINES } from './routines';
+import { STUDY } from './study';
+import { WRITING } from './writing';
+
+const KINDS = [...WRITING, ...STUDY, ...MATHS_AND_SCIENCE, ...MAKING_AND_PERFORMING, ...ROUTINES];
+
+export type TaskKindId = (typeof KINDS)[number]['id'];
+export type KnownTask = TaskKind & { id: TaskKindId };
+export const TASK_KINDS: readonly KnownTask[] = KINDS;
+
+const SURE_WITHOUT_CUE = 0.52;
+const BEFORE_TOPIC_BONUS = 0.35;
+const FIRST_BONUS = 0.1;
+// These words also describe a step on the way to something else, or the sheet that it is printed on.
+const BROAD: readonly TaskKindId[] = ['research', 'worksheet', 'reading', 'group-project', 'tidying', 'letter'];
+const BROAD_PENALTY = 0.3;
+const TOPIC_STARTS = /\b(?:about|on|showing|explaining|that|which|with|using|including)\b|[.\n]|$/i;
+
+/** The kind of task, or nothing when unsure. What is made counts above what it is about: a poster on fractions is a poster. */
+export async function findTaskKind(kit: Kit, text: string): Promise<KnownTask | undefined> {
+  const matches = await kit.rank(TASK_KINDS, text);
+  const cued = matches.filter((match) => match.cued).map((match) => ({ ...match, at: text.search(match.entry.cue) }));
+  if (cued.length === 0) return matches[0]!.score >= SURE_WITHOUT_CUE ? matches[0]!.entry : undefined;
+  const first = Math.min(...cued.map(({ at }) => at));
+  const isBeforeTopic = (at: number) => {
+    const sentenceStart = Math.max(text.lastIndexOf('. ', at) + 1, text.lastIndexOf('\n', at) + 1);
+    return at <= sentenceStart + text.slice(sentenceStart).search(TOPIC_STARTS);
+  };
+  const weight = ({ entry, score, at }: (typeof cued)[number]) =>
+    score +
+    (isBeforeTopic(at) ? BEFORE_TOPIC_BONUS : 0) +
+    (at === first ? FIRST_BONUS : 0) -
+    (BROAD.includes(entry.id) ? BROAD_PENALTY : 0);
+  return cued.sort((a, b) => weight(b) - weight(a))[0]!.entry;
+}
