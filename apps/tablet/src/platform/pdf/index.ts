@@ -3,5 +3,19 @@ import { deliverPdf } from './deliver';
 
 export type { PrintJob };
 
-/** Makes one PDF file and hands it over. Closing the share sheet is not a failure. */
-export const exportPdf = (job: PrintJob): Promise<void> => deliverPdf(job);
+let queue: Promise<unknown> = Promise.resolve();
+const waiting = new Map<string, Promise<void>>();
+
+/**
+ * Makes one PDF file and hands it over. Closing the share sheet is not a failure.
+ * Exports take turns, because two at once hang on Android, and a double tap makes one file.
+ */
+export function exportPdf(job: PrintJob): Promise<void> {
+  const key = JSON.stringify([job.doc, job.childName]);
+  const same = waiting.get(key);
+  if (same) return same;
+  const exported = queue.then(() => deliverPdf(job)).finally(() => waiting.delete(key));
+  waiting.set(key, exported);
+  queue = exported.catch(() => undefined);
+  return exported;
+}
