@@ -1,0 +1,349 @@
+import { anyOf, does, says } from '../triggers/cues';
+import type { Situation } from './situation';
+
+export const PRACTICAL: readonly Situation[] = [
+  {
+    id: 'messy',
+    kind: 'touch-mess',
+    weight: 3,
+    part: 'hands-on work',
+    cue: anyOf(
+      does('paint|glue|knead|mould|sculpt|smear'),
+      says(
+        '(?:use|using|with|mix|add|spread|apply|pour|shape|roll|dip|fill|pack|press|scoop)(?:e?s)? (?:\\w+ ){0,3}(?:paints?|glue|clay|play ?dough|dough|plasticine|papier[- ]m[aâ]ch[eé]|slime|soil|compost|sand|mud|charcoal|pastels|flour|cornflour|shaving foam|watercolou?rs?|ink)',
+      ),
+    ),
+    unless: says(
+      'stuck in the mud|paints? a picture (?:of|in|with)|with words|glue (?:it )?in(?:to)? (?:\\w+ )?books?',
+    ),
+    thing: says(
+      'paint|glue|clay|play ?dough|dough|plasticine|slime|soil|compost|sand|mud|charcoal|pastels|flour|cornflour|shaving foam|ink',
+    ),
+    phrases: [
+      'Paint the picture',
+      'Shape the clay with your hands',
+      'Mix the sand and water',
+      'Fill the pot with soil',
+      'Use glue',
+    ],
+    moves: [
+      [
+        'sensory',
+        '4.2',
+        'Put out gloves or a tool for anyone who would rather not touch the {thing}, and a damp cloth on each table. Let pupils wash their hands whenever they need to.',
+      ],
+      [
+        'sensory',
+        '4.2',
+        'Put out gloves, long-handled tools and a damp cloth before the messy part. Let pupils wash their hands whenever they need to, without asking.',
+      ],
+      [
+        'executive function',
+        '6.3',
+        'Set out only what this stage needs, in the order it is used, with a picture of each step. Say where finished work goes before anyone starts.',
+      ],
+    ],
+  },
+  {
+    id: 'painting',
+    kind: 'touch-mess',
+    weight: 2,
+    part: 'painting',
+    cue: anyOf(
+      does('paint|print', '\\w+'),
+      says('(?:use|uses|using|with|mix|mixes) (?:\\w+ ){0,2}(?:paints?|watercolou?rs?)'),
+    ),
+    unless: says('paints? a picture (?:of|in|with)|with words|prints? (?:out|off|the|a|one|copies)'),
+    phrases: ['Paint the picture', 'Mix the paints', 'Paint it with watercolours'],
+    moves: [
+      [
+        'anxiety',
+        '9.1',
+        'Give everyone a scrap to try things on first, and show how you would rescue a slip. Paint cannot be rubbed out, which makes it hard to begin for a pupil who fears spoiling it.',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Let pupils paint standing up, and make changing the water a reason to walk. Give a five-minute warning before the end, as it is hard to pull out of absorbing work.',
+      ],
+    ],
+  },
+  {
+    id: 'drawing',
+    kind: 'drawing-making',
+    weight: 1,
+    part: 'drawing',
+    cue: does('draw|sketch|illustrate'),
+    unless: says(
+      'draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|a line|lines|inferences?|comparisons?|connections?|graphs?|chart|together|parallels)|on the board|from the (?:bag|hat)|you can draw|illustrates|grid|arrows|number line|chalk',
+    ),
+    phrases: ['Draw a picture of it', 'Sketch what you see', 'Draw and label a diagram', 'Illustrate your work'],
+    lookalikes: ['Draw a conclusion', 'Draw a card from the pile', 'This illustrates the point'],
+    moves: [
+      [
+        'anxiety',
+        '9.1',
+        'Show a quick, rough drawing of your own and say what this one needs to show. Offer spare paper or an outline to start from, for pupils who rub out until time is up.',
+      ],
+      [
+        'executive function',
+        '6.2',
+        'Name the first thing to draw and the two or three things that must be there. Give a half-way reminder, so one detail does not take all the time.',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Let pupils draw standing up, at a wall or on a clipboard. Give a two-minute warning before the end, as it is hard to pull out of absorbing work.',
+      ],
+      [
+        'sensory',
+        '4.2',
+        'Offer a choice of drawing tools and a sheet to pad underneath. The scratch or drag of one pencil or pen can be unpleasant enough to stop a pupil.',
+      ],
+    ],
+  },
+  {
+    id: 'cutting',
+    kind: 'drawing-making',
+    weight: 2,
+    part: 'cutting and sticking',
+    cue: anyOf(
+      says('cut (?:out|and (?:stick|paste|glue))|(?:use|using|with) scissors'),
+      does('cut|fold', 'paper|card|strips?|shapes?|template|nets?'),
+    ),
+    phrases: ['Cut out the shapes and stick them down', 'Fold the paper in half', 'Use scissors to cut the card'],
+    moves: [
+      [
+        'sensory',
+        '4.2',
+        'Have a ready-prepared set and easy-grip tools for anyone to take. Fiddly handwork can use up a pupil’s patience before the thinking starts.',
+      ],
+      [
+        'executive function',
+        '6.3',
+        'Show one example at each stage, laid out in order, and give each pupil a tray for their pieces. Have them lay everything out before anything is fixed.',
+      ],
+    ],
+  },
+  {
+    id: 'building',
+    kind: 'drawing-making',
+    weight: 2,
+    part: 'making',
+    cue: does(
+      'build|construct|assemble|make|design',
+      'model|tower|bridge|circuits?|structure|prototype|boat|car|cart|vehicle|sculpture|collage|mask|puppet|shelter|machine|instrument|rocket|parachute',
+    ),
+    unless: says('sentence structure|bar model|area model'),
+    phrases: ['Build a model', 'Construct a bridge from straws', 'Make a circuit', 'Design and make a vehicle'],
+    moves: [
+      [
+        'executive function',
+        '6.2',
+        'Split the making into plan, collect, build and check, with a tick for each. Have pupils sketch or point to their first step before they pick up any materials.',
+      ],
+      [
+        'anxiety',
+        '9.1',
+        'Say before pupils start that first tries often do not work, and keep spare parts in view. Tell them whether what they make will be kept or taken apart.',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Let pupils build standing up or on the floor, and fetch their own materials. Ask for hands off only for a few seconds at a time when you need to speak.',
+      ],
+    ],
+  },
+  {
+    id: 'experiment',
+    kind: 'several-steps',
+    weight: 2,
+    part: 'practical',
+    cue: anyOf(
+      does(
+        'carry out|conduct|do|perform|set up|run|plan|complete',
+        'experiments?|investigations?|practical|fair test|lab',
+      ),
+      says('follow the (?:method|recipe)'),
+      does('test', 'materials?|objects?|samples?|solutions?|substances?|liquids?|magnets?'),
+      does('pour|heat|stir|dissolve|filter|wrap', 'water|liquid|mixture|solution|acid|beaker|test tube|cube'),
+    ),
+    phrases: [
+      'Carry out the experiment',
+      'Follow the method',
+      'Pour the water into the beaker',
+      'Set up the investigation',
+    ],
+    moves: [
+      [
+        'executive function',
+        '6.3',
+        'Give the method as a picture checklist, one action to a line, with the equipment laid out in that order. Pupils move a peg down the list to keep their place.',
+      ],
+      [
+        'literacy',
+        '2.5',
+        'Label the things pupils will use, and put a photo or sketch beside any written step. They can then follow the method without decoding it mid-task.',
+      ],
+      [
+        'anxiety',
+        '7.4',
+        'Say what pupils will do, and what to do if something spills or breaks: “Stop, tell me, and we will sort it out.” Let anyone watch the first go before trying.',
+      ],
+      [
+        'sensory',
+        '7.4',
+        'Tell pupils about any smell, noise or wet hands before the practical starts. Offer a place at the end of a bench or table, with room to step back.',
+      ],
+    ],
+  },
+  {
+    id: 'lab-kit',
+    kind: 'touch-mess',
+    weight: 3,
+    adult: true,
+    cue: says('goggles|safety glasses|lab coats?|aprons?|bunsen(?: burners?)?'),
+    phrases: ['Wear safety goggles', 'Put on aprons', 'Light the Bunsen burner'],
+    moves: [
+      [
+        'sensory',
+        '4.2',
+        'Let pupils choose and adjust their protective kit before the work begins, as tight straps and stiff fabric can hurt. If someone needs it off, they step well away from the activity first.',
+      ],
+    ],
+  },
+  {
+    id: 'taste-smell',
+    kind: 'touch-mess',
+    weight: 3,
+    adult: true,
+    part: 'sensory activity',
+    cue: anyOf(
+      does('taste|smell|sniff'),
+      does('feel|touch|handle', 'objects?|materials?|textures?|samples?|fabrics?|rocks?|artefacts?'),
+      says('feely (?:bag|box)|taste test|blindfold\\w*'),
+    ),
+    phrases: ['Taste the fruit', 'Smell each sample', 'Feel the objects in the bag', 'Touch the materials'],
+    moves: [
+      [
+        'sensory',
+        '7.1',
+        'Say what each thing is beforehand, and let pupils choose how close to get. Looking, using a tool or noting what a partner finds all count, with no coaxing to try.',
+      ],
+    ],
+  },
+  {
+    id: 'sorting',
+    kind: 'several-steps',
+    weight: 2,
+    part: 'sorting',
+    cue: anyOf(
+      does(
+        'sort|match|classify|categori[sz]e|order|rank|sequence|group|arrange',
+        'cards?|words|pictures|objects|shapes|statements|items|events|animals|materials|numbers|fractions|sentences|rocks|definitions|foods?',
+      ),
+      says('card sort|diamond (?:nine|9)'),
+    ),
+    unless: says('in order to'),
+    phrases: [
+      'Sort the cards into groups',
+      'Match the words to the pictures',
+      'Put the events in order',
+      'Rank the statements',
+    ],
+    moves: [
+      [
+        'executive function',
+        '6.3',
+        'Start with four or five items and a labelled place for each to go, then add the rest. Include a “not sure” pile, so one hard item does not stop the sort.',
+      ],
+      [
+        'literacy',
+        '2.2',
+        'Read any words aloud before the sorting starts, and add a small picture where you can. Pupils then sort by what they know, not by what they can decode.',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Make the items large enough to move by hand, and spread the sort over a table or the floor. Pupils can stand and shift things as they think.',
+      ],
+      [
+        'communication',
+        '5.4',
+        'Take the finished arrangement as the pupil’s answer. Ask about just one choice, and let them point to what decided it.',
+      ],
+    ],
+  },
+  {
+    id: 'observing',
+    kind: 'movement',
+    weight: 2,
+    part: 'observation',
+    cue: does(
+      'hunt|search|look|observe|examine|collect|explore',
+      'minibeasts|insects|bugs|leaves|plants|seeds|rocks|specimens?|microscopes?|magnif\\w+|habitats?|shadows|clouds',
+    ),
+    phrases: ['Hunt for minibeasts', 'Observe the plants with a magnifier', 'Examine the rocks', 'Collect leaves'],
+    lookalikes: ['Look for bugs in the program'],
+    moves: [
+      [
+        'sensory',
+        '7.1',
+        'Let pupils look through a clear pot or use a tool, with gloves on offer. Nobody has to touch anything to take part.',
+      ],
+      [
+        'executive function',
+        '6.3',
+        'Give a picture card with three things to look for and a box to tick for each. Warn two minutes before the end, as close looking is hard to leave.',
+      ],
+    ],
+  },
+  {
+    id: 'collect',
+    kind: 'transitions',
+    weight: 1,
+    adult: true,
+    cue: does(
+      'hand out|distribute|pass out|collect|gather|fetch',
+      'equipment|materials|supplies|resources|instruments|apparatus',
+    ),
+    phrases: ['Hand out the equipment', 'Pupils collect their materials', 'Distribute the supplies'],
+    moves: [
+      [
+        'attention and movement',
+        '4.1',
+        'Give the handing out or fetching to pupils who need to move. Finish explaining before things reach the tables, since objects in reach win over a voice.',
+      ],
+      [
+        'executive function',
+        '6.3',
+        'Show a picture list of what each pupil needs, or bundle it in one tray. Nobody then starts late because they are hunting for one thing.',
+      ],
+    ],
+  },
+  {
+    id: 'coding',
+    kind: 'screens',
+    weight: 2,
+    part: 'programming',
+    cue: anyOf(does('write|create|build|debug|test|fix', 'programs?|code|algorithms?'), says('debugs|debugging')),
+    phrases: ['Write a program', 'Debug the code', 'Create an algorithm', 'Test the program'],
+    moves: [
+      [
+        'executive function',
+        '6.4',
+        'Have pupils add two or three instructions at a time and test them, marking the line they have reached. A short piece is easier to hold in mind and to fix.',
+      ],
+      [
+        'anxiety',
+        '9.1',
+        'Show a bug of your own first, and say: “Programs rarely work first time.” Talk about what the program did, not who got it wrong.',
+      ],
+      [
+        'literacy',
+        '5.2',
+        'Give the commands as cards or blocks to arrange, each with a symbol. Pupils can then work on the logic without spelling or handwriting in the way.',
+      ],
+    ],
+  },
+];

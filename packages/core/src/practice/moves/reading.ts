@@ -1,0 +1,346 @@
+import { anyOf, does, PUPILS, says } from '../triggers/cues';
+import type { Situation } from './situation';
+
+export const READING: readonly Situation[] = [
+  {
+    id: 'read-aloud-pupils',
+    kind: 'performing',
+    weight: 3,
+    adult: true,
+    part: 'reading aloud',
+    cue: says(
+      `(?:${PUPILS}|volunteers?) (?:\\w+ ){0,3}reads? (?:\\w+ ){0,4}(?:aloud|out loud|out(?= ))|popcorn reading|round[- ]robin reading|take turns (?:to read|reading)|read (?:a)?round the (?:class|room)|be read (?:out|aloud)|read (?:your|their) \\w+ (?:aloud|out|to)`,
+    ),
+    phrases: [
+      'Pupils take turns reading aloud',
+      'Students read their work out loud',
+      'Popcorn reading round the class',
+    ],
+    moves: [
+      [
+        'anxiety',
+        '7.4',
+        'Make reading aloud something pupils opt into, and let them see their part first. A pupil who is dreading their turn hears nothing that comes before it.',
+      ],
+      [
+        'literacy',
+        '2.2',
+        'Give time to rehearse the lines with a partner before anyone reads aloud. Supply a hard word straight away, without making the pupil sound it out in public.',
+      ],
+    ],
+  },
+  {
+    id: 'story-time',
+    kind: 'waiting-listening',
+    weight: 2,
+    adult: true,
+    part: 'reading',
+    cue: anyOf(
+      does('read', 'aloud|to the (?:class|children|students|pupils)|with the class|as a class'),
+      does('listen', 'story|poem|passage|extract'),
+      says('shared reading|story ?time'),
+      /^(?:the )?(?:teacher|T) reads\b/i,
+    ),
+    unless: says(`(?:${PUPILS}) (?:\\w+ ){0,2}read|your|their`),
+    phrases: ['Read the story aloud to the class', 'Listen to the poem', 'Shared reading with the class'],
+    moves: [
+      [
+        'attention and movement',
+        '4.1',
+        'Let pupils draw what they hear or hold something while the text is read. Give one thing to listen for, and stop at a natural break to collect it.',
+      ],
+      [
+        'literacy',
+        '1.2',
+        'Let pupils see the words as they are read, and explain two or three hard ones first. Following along should be a choice: some understand more by only listening.',
+      ],
+      [
+        'communication',
+        '3.1',
+        'Say in a sentence or two what the text is about before reading it. Stop at any figure of speech and give its plain meaning.',
+      ],
+    ],
+  },
+  {
+    id: 'reading',
+    kind: 'long-reading',
+    weight: 2,
+    part: 'reading',
+    cue: anyOf(
+      does(
+        'read|re-?read|skim|study',
+        'text|passage|article|chapter|extract|excerpt|story|poem|paragraphs?|pages?|information|sources?|book|case study|sentences|statements|scene|letter|handout',
+      ),
+      says('(?:silent|independent|guided|close) reading'),
+    ),
+    unless: says('aloud|out loud|to the class|with the class'),
+    thing: says(
+      'text|passage|article|chapter|extract|excerpt|story|poem|information|sources?|case study|statements|handout',
+    ),
+    phrases: ['Read the passage', 'Students read the article', 'Study the sources', 'Read chapter three'],
+    moves: [
+      [
+        'literacy',
+        '2.2',
+        'Offer the {thing} read aloud, by a partner or as audio, and explain the three hardest words first. Pupils then get to the same ideas without decoding in the way.',
+      ],
+      [
+        'literacy',
+        '1.1',
+        'Offer a copy in larger type with wide spacing, and the choice of hearing it read. Explain the three hardest words before pupils meet them.',
+      ],
+      [
+        'attention and movement',
+        '3.2',
+        'Mark two or three stopping points in the reading, with one thing to underline or sketch at each. Let pupils read standing up or in a different spot.',
+      ],
+      [
+        'executive function',
+        '8.1',
+        'Tell pupils what they will do with this reading before they start, and give one question to read for. They then know what to hold on to and what to let go.',
+      ],
+      [
+        'sensory',
+        '1.1',
+        'Offer the reading on off-white paper or a dimmed screen, with a plain card to cover the lines below. Glare and crowded print are tiring for some eyes.',
+      ],
+    ],
+  },
+  {
+    id: 'annotate',
+    kind: 'long-reading',
+    weight: 2,
+    part: 'annotation',
+    cue: does(
+      'underline|highlight|annotate|circle',
+      'words?|phrases?|text|evidence|sentences?|verbs|nouns|adjectives|examples|features|quot\\w+|poem|key \\w+|extract',
+    ),
+    unless: says('on the board|^highlight (?:that|the (?:fact|importance))'),
+    phrases: ['Underline the key words in the text', 'Highlight the evidence', 'Annotate the poem'],
+    moves: [
+      [
+        'executive function',
+        '6.3',
+        'Have pupils look for one kind of thing at a time, and say roughly how many to find. Mark the first together, or some will mark everything and some nothing.',
+      ],
+      [
+        'literacy',
+        '2.2',
+        'Read the text aloud once before any marking starts, and give a copy with wide line spacing. Pupils can then hunt for meaning rather than decode and judge at once.',
+      ],
+    ],
+  },
+  {
+    id: 'answer-questions',
+    kind: 'writing',
+    weight: 2,
+    questions: true,
+    cue: anyOf(does('answer|complete|do|attempt', 'questions|questionnaire'), says('comprehension questions')),
+    phrases: ['Answer the questions', 'Complete the questionnaire', 'Answer the comprehension questions'],
+    moves: [
+      [
+        'literacy',
+        '5.1',
+        'Read the questions aloud first, and accept answers as key words, highlighting or speech. Keep full written sentences for one answer, so writing does not hide what is understood.',
+      ],
+      [
+        'executive function',
+        '6.4',
+        'Show one question at a time, by folding the page or covering the rest, and star the ones that matter most. Pupils tick each off and can see the end coming.',
+      ],
+      [
+        'communication',
+        '2.1',
+        'Go through what each question is asking for: a fact, a reason or an opinion. Show one answer of the right length, since that expectation is rarely written down.',
+      ],
+    ],
+  },
+  {
+    id: 'vocabulary',
+    kind: 'vocabulary',
+    weight: 2,
+    adult: true,
+    part: 'new words',
+    cue: anyOf(
+      does(
+        'introduce|teach|pre-teach|discuss|explain|review|define|go over|display|learn',
+        'vocab(?:ulary)?|terms?|terminology|key ?words|new words|definitions?|notation',
+      ),
+      says('key (?:words|vocab(?:ulary)?|terms):|the word [“"\']\\w+'),
+    ),
+    phrases: ['Introduce the key vocabulary', 'Discuss the difficult words', 'Define the new term', 'Key words'],
+    moves: [
+      [
+        'literacy',
+        '2.1',
+        'Show each new term with a picture or example and a meaning in everyday words. Say it in syllables, and leave it on a desk card so nobody has to remember or spell it unaided.',
+      ],
+      [
+        'communication',
+        '2.1',
+        'Check whether a term also has an everyday meaning, and say so outright: “In this lesson it means…”. Let pupils show they understand by pointing to an example.',
+      ],
+    ],
+  },
+  {
+    id: 'phonics',
+    kind: 'vocabulary',
+    weight: 2,
+    adult: true,
+    part: 'word work',
+    cue: anyOf(
+      says(
+        'phonics?(?: words)?|graphemes?|phonemes?|digraphs?|spelling (?:words|list|patterns?)|sound (?:it |them )?out|sound buttons|(?:correct|the) \\W?\\w{1,3}\\W? (?:or \\w{1,3} )?sound(?<!same sound|new sound)',
+      ),
+      does('blend|segment|spell', 'words?|sounds'),
+    ),
+    phrases: [
+      'Blend the sounds to read the words',
+      'Practise the spelling words',
+      'Introduce the new phoneme',
+      'Phonics work',
+    ],
+    lookalikes: ['Sound travels as a wave', 'Make a loud sound on the drum'],
+    moves: [
+      [
+        'literacy',
+        '1.2',
+        'Let pupils build each word with letter tiles, saying the sounds, before they read or write it. Work on a few words well, with the target letters in one colour.',
+      ],
+      [
+        'sensory',
+        '1.2',
+        'Do the sound work in the quietest part of the room, facing pupils so they can see your mouth. Similar sounds blur together against background noise.',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Give each sound an action, or have pupils write it large in the air or on a wall board. Short, active bursts hold attention better than one long list.',
+      ],
+    ],
+  },
+  {
+    id: 'gap-fill',
+    kind: 'writing',
+    weight: 2,
+    part: 'gap-fill',
+    cue: anyOf(
+      does('fill in|enter|complete', 'blanks|gaps|missing \\w+|sentences|names'),
+      says('cloze|gap[- ]fill'),
+      does('label', 'diagram|pictures?|map|parts|drawing'),
+    ),
+    unless: says('missing numbers?|variables|axes'),
+    phrases: ['Fill in the missing words', 'Label the diagram', 'Complete the sentences'],
+    moves: [
+      [
+        'literacy',
+        '5.2',
+        'Supply the words on a list or as labels to place, and read them aloud once. Pupils show what goes where without spelling getting in the way.',
+      ],
+      [
+        'executive function',
+        '6.4',
+        'Do the first one together, then say: “Do the ones you know, and come back to the rest.” One hard blank can otherwise stop a pupil for the whole task.',
+      ],
+    ],
+  },
+  {
+    id: 'find-in-text',
+    kind: 'long-reading',
+    weight: 2,
+    part: 'reading',
+    cue: does(
+      'find|identify|locate|look for|pick out|scan|search|retrieve|select|cite',
+      'evidence|quotations?|quotes|clues|main ideas?|key (?:details|points|information)|in the (?:text|poem|story|passage|extract)|similes|metaphors|adjectives|verbs|nouns',
+    ),
+    phrases: ['Find evidence in the text', 'Identify the main idea', 'Pick out the adjectives', 'Select a quotation'],
+    moves: [
+      [
+        'literacy',
+        '2.2',
+        'Read the section aloud first, and tell pupils which few lines to search. Let them highlight or point to what they find instead of copying it.',
+      ],
+      [
+        'executive function',
+        '6.3',
+        'Put one example of what pupils are looking for at the top of the page, and say how many to find. A search needs a clear target and a clear end.',
+      ],
+    ],
+  },
+  {
+    id: 'translate',
+    kind: 'vocabulary',
+    weight: 2,
+    part: 'translation',
+    cue: does('translate', 'sentences?|phrases?|words|text|paragraph|passage|into'),
+    unless: says('shape|triangle|vector|units'),
+    phrases: ['Translate the sentences into French', 'Translate the phrases into English', 'Translate the paragraph'],
+    moves: [
+      [
+        'literacy',
+        '2.3',
+        'Give a word list set out in the order it is needed, and say each line aloud first. Colour matching parts in both languages, so word order can be seen.',
+      ],
+      [
+        'executive function',
+        '6.3',
+        'Have pupils split each line into chunks and take one at a time, with a finished example beside them. Words, endings and order are too much to juggle at once.',
+      ],
+    ],
+  },
+  {
+    id: 'picture-study',
+    kind: 'vocabulary',
+    weight: 1,
+    adult: true,
+    part: 'picture work',
+    cue: does(
+      'look|study|examine|show|display|project|observe|analy[sz]e',
+      'pictures?|photo(?:graph)?s?|images?|maps?|diagrams?|paintings?|cartoon|illustrations?|still life|artwork',
+    ),
+    thing: says(
+      'picture|photo(?:graph)?s?|images?|maps?|diagrams?|paintings?|cartoon|illustrations?|still life|artwork',
+    ),
+    phrases: ['Look at the picture', 'Show the photographs', 'Study the map', 'Examine the diagram'],
+    moves: [
+      [
+        'sensory',
+        '1.1',
+        'Let pupils see the {thing} close up, with a card window to look at one part at a time. Clear what is around it, as a busy view can swamp the detail that matters.',
+      ],
+      [
+        'communication',
+        '5.4',
+        'Let pupils point to or circle what they notice before they put it into words. Start with “What can you see?” and only then ask what it might mean.',
+      ],
+      [
+        'attention and movement',
+        '3.2',
+        'Set a hunt before pupils look: “Find three details that someone else might miss.” A target keeps attention there longer than being asked to look.',
+      ],
+    ],
+  },
+  {
+    id: 'board',
+    kind: 'waiting-listening',
+    weight: 1,
+    adult: true,
+    cue: does(
+      'write|put|display|show|project|list|record|draw',
+      'on the (?:white|black|chalk|smart)?board|on the (?:screen|IWB|slide)|on (?:chart|flipchart) paper|anchor chart',
+    ),
+    phrases: ['Write it on the board', 'Display the question on the screen', 'Record ideas on chart paper'],
+    moves: [
+      [
+        'literacy',
+        '1.2',
+        'Read aloud whatever goes up, and keep it in large, clear print. Offer a desk copy or a photo to pupils who lose their place looking up and down.',
+      ],
+      [
+        'sensory',
+        '7.4',
+        'Clear everything else from that space first, and check for glare from the back seats. One thing on a plain background is much easier to take in.',
+      ],
+    ],
+  },
+];

@@ -1,0 +1,19 @@
+import type { ActivityKind, Lens } from '../tags';
+import type { Trigger } from '../triggers/trigger';
+import type { UdlNumber } from '../udl';
+
+export const MOVE_LIMIT = 240;
+
+/** The first sentence is the action and can stand alone. The text must hold for any moment its trigger matches. */
+export type Move = readonly [lens: Lens, udl: UdlNumber, text: string];
+
+/** A narrow kind of moment in a lesson, with what helps there. Its moves are listed best first. */
+export interface Situation extends Trigger {
+  id: string;
+  kind: ActivityKind;
+  /** Its name in a running order, after "the". Left out when it is not a part of the lesson in itself. */
+  part?: string;
+  /** 3: often shuts a pupil out. 2: a common snag. 1: a broad cue, used when nothing closer fits. */
+  weight: 1 | 2 | 3;
+  moves: readonly Move[];
+}

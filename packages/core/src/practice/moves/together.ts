@@ -1,0 +1,346 @@
+import { anyOf, does, says } from '../triggers/cues';
+import type { Situation } from './situation';
+
+export const TOGETHER: readonly Situation[] = [
+  {
+    id: 'forming-groups',
+    kind: 'groups',
+    weight: 3,
+    adult: true,
+    part: 'group work',
+    cue: anyOf(
+      does('divide|split|break|put|organi[sz]e|arrange|get|place|sort', 'into (?:\\w+ ){0,2}(?:groups|teams|pairs)'),
+      says(
+        '(?:divided|split|breaking (?:\\w+ ){1,2}|put) ?into (?:\\w+ )?(?:groups|teams|pairs)|form (?:\\w+ )?(?:groups|teams|pairs)|pair (?:up|students|pupils)|(?:find|choose|pick) a partner|pick (?:their |your )?teams',
+      ),
+    ),
+    unless: says(
+      '^once|^after|shapes|objects|counters|cubes|words|cards|numbers|items|animals|materials|equal groups|pictures',
+    ),
+    phrases: ['Divide the class into groups', 'Put students into pairs', 'Find a partner', 'Form teams of four'],
+    lookalikes: ['Sort the objects into groups', 'Divide twelve sweets into equal groups'],
+    moves: [
+      [
+        'social',
+        '8.4',
+        'Decide who works with whom beforehand and show the names, so nobody has to ask to join or is left until last. Put a pupil who finds groups hard with someone they trust.',
+      ],
+      [
+        'anxiety',
+        '7.4',
+        'Tell a pupil who worries about change who they will be with, and where, before you announce it to the class. Let them settle in their place first.',
+      ],
+      [
+        'sensory',
+        '7.4',
+        'Send pupils to their places a few at a time, to cut the scraping and jostling. Keep the quietest corner for whoever finds noise hardest.',
+      ],
+      [
+        'executive function',
+        '6.2',
+        'Give the task instructions after pupils have moved and settled, not before. Directions heard before a move are often lost on the way.',
+      ],
+    ],
+  },
+  {
+    id: 'group-work',
+    kind: 'groups',
+    weight: 2,
+    adult: true,
+    part: 'group work',
+    cue: anyOf(
+      says(
+        'in (?:small |their |your |table |mixed )?(?:groups|teams|threes|fours|trios)|as a team|group work|(?:with|in) (?:your|their) (?:group|team)',
+      ),
+      /^(?:each group|groups|each team|group members) (?:then |will |must )?(?:work|discuss|creat|mak|plan|decid|build|design|prepar|choos|writ)\w*/i,
+    ),
+    unless: says('counters|cubes|count in|equal groups'),
+    phrases: ['Work in small groups', 'In groups of four, pupils do the task', 'Each group plans together'],
+    lookalikes: ['Elements are arranged in groups', 'Wolves live in groups'],
+    moves: [
+      [
+        'social',
+        '8.3',
+        'Give each group member a named job with one line saying what it involves, and let pupils choose. Include one that needs little talk, such as checking or looking after the materials.',
+      ],
+      [
+        'sensory',
+        '7.4',
+        'Spread the groups out and offer one a quiet spot, as the noise will build here. Leave ear defenders where anyone can take them without asking.',
+      ],
+      [
+        'communication',
+        '5.4',
+        'Put one shared sheet in the middle of each group and have everyone add an idea before the talk starts. Ideas then count whether they are spoken, written or drawn.',
+      ],
+      [
+        'executive function',
+        '6.4',
+        'Give each group a card saying what must be finished and by when. Call a half-way check: “Point to what you have done and what comes next.”',
+      ],
+    ],
+  },
+  {
+    id: 'pair-work',
+    kind: 'groups',
+    weight: 2,
+    adult: true,
+    part: 'pair work',
+    cue: says('in pairs|with (?:a|your|their) partner|pairs (?:then )?(?:work|take|make|complete)|partner work'),
+    unless: says('discuss|talk|TTYP|share|socks|factor pairs'),
+    phrases: ['Work in pairs', 'Complete the task with a partner', 'In pairs, pupils do the activity'],
+    moves: [
+      [
+        'social',
+        '8.3',
+        'Set the pairs yourself and say how to split the work: one does, one checks, then swap. Working side by side and comparing at the end counts as partnership too.',
+      ],
+      [
+        'communication',
+        '5.3',
+        'Show three lines partners can say or point to: “Your turn”, “I need a moment” and “Can you show me?” They help a pair get going again without an adult.',
+      ],
+    ],
+  },
+  {
+    id: 'roles',
+    kind: 'groups',
+    weight: 2,
+    adult: true,
+    cue: says(
+      '(?:switch|swap|change|rotate|assign|allocate|give out|choose) (?:the |their |group )?(?:roles|jobs)|roles (?:will )?rotate|(?:designated?|appoint\\w*|chosen|choose|assign\\w*) (?:\\w+ ){0,4}(?:leader|recorder|scribe|captain|spokesperson|timekeeper)',
+    ),
+    phrases: ['Switch roles', 'Assign roles in each group', 'One student is appointed leader and another recorder'],
+    moves: [
+      [
+        'social',
+        '8.3',
+        'Put each role on a card with what that person does and one thing they might say. Let a pupil watch someone else in the most exposed role before trying it.',
+      ],
+      [
+        'executive function',
+        '6.2',
+        'Give each role an object or card that stays with whoever holds the job. Warn a minute before any swap, so pupils can finish the thought they are on.',
+      ],
+    ],
+  },
+  {
+    id: 'turns',
+    kind: 'waiting-listening',
+    weight: 2,
+    adult: true,
+    cue: says(
+      'tak(?:e|es|ing) (?:it in )?turns|one at a time|go (?:a)?round the (?:circle|room|class|table)|(?:has|have|gets?) (?:had )?(?:a|their) turn',
+    ),
+    unless: says('(?:cards?|words?|drops?|cubes?|questions?|them|items?|pictures?|slides?) one at a time'),
+    phrases: ['Pupils take turns', 'Go round the circle', 'Everyone has a turn', 'Students go one at a time'],
+    moves: [
+      [
+        'social',
+        '8.3',
+        'Fix the order of turns and mark whose go it is with an object that passes along. Nobody has to read faces to know when to come in.',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Keep the wait short by running turns in the smallest groups you can. Give whoever is waiting something to do, such as keeping count or getting ready for their own go.',
+      ],
+      [
+        'anxiety',
+        '7.4',
+        'Say before the first turn that anyone can pass and come back in later. Waiting for a turn that cannot be refused can fill a pupil’s whole attention.',
+      ],
+    ],
+  },
+  {
+    id: 'peer-feedback',
+    kind: 'groups',
+    weight: 3,
+    adult: true,
+    part: 'peer feedback',
+    cue: anyOf(
+      says(
+        "peer[- ](?:assess|review|mark|edit|feedback|check)\\w*|two stars and a wish|each other['’]s (?:work|writing|stories|drafts?)|give (?:each other |\\w+ )?feedback to|give each other feedback",
+      ),
+      does('swap|exchange|trade', 'books|work|papers|stories|drafts|answers'),
+    ),
+    phrases: [
+      "Swap books and mark each other's work",
+      'Peer assess with two stars and a wish',
+      'Give feedback to a partner',
+    ],
+    moves: [
+      [
+        'social',
+        '8.5',
+        'Give one thing to look for and the words to use: “This part works because…” and “You could try…”. Pupils then need not guess how honest is too honest.',
+      ],
+      [
+        'anxiety',
+        '7.1',
+        'Let each pupil choose which part a classmate sees, or check their own work against the same list. Say early on that the work will be shared.',
+      ],
+      [
+        'literacy',
+        '5.2',
+        'Let authors read or describe their own work to the partner. Keep the feedback on ideas, so handwriting and spelling are not put on show.',
+      ],
+    ],
+  },
+  {
+    id: 'winning',
+    kind: 'competition',
+    weight: 3,
+    adult: true,
+    part: 'game',
+    cue: says(
+      '(?:is|are) the winners?|wins(?! the (?:war|battle|election))|winning (?:team|group|pair)|(?:highest|most) (?:score|points)|(?:gets?|scores?|earns?|wins?) (?:a|one|two|\\d+) points?|points? (?:is|are) (?:awarded|scored|allocated)|leaderboard|first (?:\\w+ )?to (?:finish|get|reach)|(?:class|team) (?:competition|tournament)',
+    ),
+    unless: says('suppose|basket'),
+    phrases: [
+      'The team with the most points wins',
+      'The first to finish is the winner',
+      'One point is scored each time',
+    ],
+    moves: [
+      [
+        'anxiety',
+        '7.4',
+        'Say beforehand how the game ends and what happens if you do not win. Offer a way to play against your own last try, or to keep score for a round.',
+      ],
+      [
+        'social',
+        '9.4',
+        'Agree before play who settles a disputed result, and practise what to say at the end: “Good game.” Unclear or changing rules feel deeply unfair to some pupils.',
+      ],
+      [
+        'sensory',
+        '7.4',
+        'Agree a quiet way to celebrate, such as arms in the air, before play starts. Cheering comes without warning, so let pupils choose a place away from it.',
+      ],
+    ],
+  },
+  {
+    id: 'elimination',
+    kind: 'competition',
+    weight: 3,
+    adult: true,
+    part: 'game',
+    cue: says(
+      "(?:is|are|you['’]re) (?:out(?=[.,;!]|$| of the game| if| when)|eliminated)|(?:has|have|must) (?:to )?sit (?:down|out)(?! (?:at|on|in a circle))|sits? out|last (?:\\w+ ){1,2}standing|last remaining|(?:been|is|are|gets?) (?:caught|tagged)",
+    ),
+    phrases: ['Anyone who is caught is out', 'Students have to sit down if they miss', 'The last one standing wins'],
+    moves: [
+      [
+        'attention and movement',
+        '4.1',
+        'Give a quick way back in, such as five jumps or one practice go, in place of sitting out. The pupils who go out first are often those who most need to move.',
+      ],
+      [
+        'social',
+        '8.4',
+        'Let anyone who is out join a helper team or start a second game straight away. Nobody is then left on show, watching the others play.',
+      ],
+      [
+        'anxiety',
+        '7.4',
+        'Play a first round in which nobody can be out, and say so. Pupils can learn how it works before a mistake costs them anything in front of the class.',
+      ],
+    ],
+  },
+  {
+    id: 'game',
+    kind: 'competition',
+    weight: 1,
+    adult: true,
+    part: 'game',
+    cue: does('play', 'game|bingo|snap|dominoes|charades|loto|lotto|pairs'),
+    phrases: ['Play a game in pairs', 'Play bingo with the class', 'Play the matching game'],
+    moves: [
+      [
+        'executive function',
+        '6.3',
+        'Play one slow practice round, and leave the rules on show in three short lines. Pupils can then think about the content instead of remembering how to play.',
+      ],
+      [
+        'social',
+        '8.3',
+        'Say who starts, how turns pass and how the game ends before anyone plays. Let a pupil watch one round before joining.',
+      ],
+    ],
+  },
+  {
+    id: 'personal',
+    kind: 'sensitive',
+    weight: 3,
+    questions: true,
+    part: 'sharing',
+    cue: does(
+      'share|describe|tell|write|say|talk|think|discuss|draw|recall|remember',
+      'a time (?:when|that|you|they)|(?:your|their) (?:own )?(?:feelings|family|families|worries|fears|memories)|personal experiences?|(?:made|makes?) (?:you|them|him/her) feel',
+    ),
+    phrases: ['Share a time when you felt sad', 'Write about your family', 'Say what made you feel happy or unhappy'],
+    moves: [
+      [
+        'anxiety',
+        '7.1',
+        'Say first: “You can use a made-up person, and you choose what you share.” Agree a quiet way to step out, and tell pupils which adult they can talk to afterwards.',
+      ],
+      [
+        'communication',
+        '5.4',
+        'Offer words and pictures to point to, including “not sure”. Some pupils find their own experiences hard to put into words on demand, so give the prompt early.',
+      ],
+      [
+        'social',
+        '9.2',
+        'Share a small, ordinary example of your own first, to show how much to tell. Agree how listeners respond: “Thank you”, with no questions or comments.',
+      ],
+    ],
+  },
+  {
+    id: 'hard-topic',
+    kind: 'sensitive',
+    weight: 3,
+    adult: true,
+    cue: does(
+      'discuss|read|watch|study|write|learn|explore|research|talk|describe|examine',
+      'death|slavery|slave trade|holocaust|genocide|bullying|racism|abuse|puberty|bereavement|refugees?|the trenches|the blitz|apartheid|famine',
+    ),
+    phrases: ['Discuss bullying and racism', 'Read an account of slavery', 'Watch a film about death in the war'],
+    moves: [
+      [
+        'anxiety',
+        '7.4',
+        'Tell pupils in plain words what this part will cover before it starts, and speak privately to anyone it may touch closely. Offer a way to step out, and end with a calm, familiar task.',
+      ],
+    ],
+  },
+  {
+    id: 'perspective',
+    kind: 'open-choice',
+    weight: 2,
+    questions: true,
+    cue: says(
+      "(?:imagine|suppose|pretend) (?:that )?(?:you|they) (?:are|were)|put yoursel(?:f|ves) in|(?:from the|a character['’]s) (?:point of view|perspective)|how (?:\\w+ ){1,4}(?:feels?|felt|feeling)\\?|would have (?:written|felt|said|thought)",
+    ),
+    unless: says('you feel|^how (?:does|did) (?:it|the \\w+) feel'),
+    phrases: [
+      'Imagine you are the character',
+      'Write from the point of view of someone who was there',
+      'How do you think she felt?',
+    ],
+    moves: [
+      [
+        'social',
+        '9.4',
+        'List what this person knows, wants and has just been through before asking for their view. Pupils can then reason from evidence, and more than one reading can be right.',
+      ],
+      [
+        'communication',
+        '2.1',
+        'Say plainly that this is a reasoned guess about someone else, not a fact to find. Offer the frame “They might think… because…” for pupils who dislike saying what may not be true.',
+      ],
+    ],
+  },
+];

@@ -1,0 +1,341 @@
+import { anyOf, does, says } from '../triggers/cues';
+import type { Situation } from './situation';
+
+export const WRITING: readonly Situation[] = [
+  {
+    id: 'long-writing',
+    kind: 'writing',
+    weight: 3,
+    part: 'writing',
+    cue: anyOf(
+      does(
+        'write|draft|compose|rewrite|redraft',
+        'story|stories|letter|essay|paragraphs?|report|diary|poem|description|recount|article|speech|narrative|review|account|script|summary|instructions|explanation|conclusion|opening|ending|postcard|leaflet|journal|biography|response|argument',
+      ),
+      says('(?:extended|independent|big) writ(?:e|ing)|(?:PEEL?|PETAL|CER) paragraphs?'),
+    ),
+    unless: says('on the board|the letter \\w\\b|capital letter|program|\\bbot\\b'),
+    thing: says(
+      'story|letter|essay|paragraph|report|diary|poem|description|recount|article|speech|narrative|review|script|summary|explanation|conclusion|postcard|leaflet|biography',
+    ),
+    phrases: [
+      'Write a story',
+      'Students draft a paragraph',
+      'Write a letter to a friend',
+      'Write a diary entry',
+      'Write a short report',
+      'PEEL paragraph',
+    ],
+    moves: [
+      [
+        'executive function',
+        '6.3',
+        'Break the {thing} into three boxes to plan in, with a few words or a sketch in each. Offer a first line to borrow, as the blank page is often the hardest part.',
+      ],
+      [
+        'executive function',
+        '6.2',
+        'Have pupils say or sketch what they want to write first, then tackle one part at a time. Offer a first line to borrow, as the blank page is often the hardest part.',
+      ],
+      [
+        'literacy',
+        '5.2',
+        'Let pupils type, dictate or handwrite this, with a bank of the words they are likely to need. Say that spelling is for later, so they use their best words and not just the safe ones.',
+      ],
+      [
+        'anxiety',
+        '8.1',
+        'Show an example of about the length you expect, with a crossing-out left in. Say: “This is a first go. It does not have to be right yet.”',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Run the writing in bursts of about eight minutes, with a stretch or hand shake-out between. Let anyone who is in full flow keep going.',
+      ],
+      [
+        'sensory',
+        '4.2',
+        'Offer a choice of pen, pencil, grip or keyboard, and a quiet seat for the writing. The feel and effort of handwriting can wear a pupil out before the ideas do.',
+      ],
+    ],
+  },
+  {
+    id: 'short-writing',
+    kind: 'writing',
+    weight: 1,
+    part: 'writing',
+    cue: anyOf(
+      does(
+        'write|jot|note|list',
+        'down|sentences?|answers?|ideas?|reasons?|list|examples?|things|predictions?|captions?|questions?|facts',
+      ),
+      does('make', 'list|sentences'),
+    ),
+    unless: says('on the board|chart paper|note that|number sentences?|equation'),
+    phrases: ['Write down your answer', 'Write a sentence about it', 'List three things', 'Jot down ideas'],
+    moves: [
+      [
+        'literacy',
+        '5.2',
+        'Let pupils say it aloud first, then write, type or dictate it. Put the words they are likely to need where they can see them, and respond to the idea rather than the spelling.',
+      ],
+      [
+        'executive function',
+        '5.3',
+        'Give the first few words to start from, and say exactly how much is enough. Keep the prompt next to where pupils write, so they need not hold it in mind.',
+      ],
+    ],
+  },
+  {
+    id: 'copying',
+    kind: 'writing',
+    weight: 2,
+    part: 'copying',
+    cue: anyOf(
+      does('copy', 'down|out|from the board|into (?:\\w+ ){0,2}books?|neatly|date|notes|table|definitions?|sentences'),
+      does('take|make', 'notes'),
+    ),
+    unless: says('rhythm|movement'),
+    phrases: ['Copy the notes from the board', 'Take notes', 'Copy it out neatly into your book'],
+    moves: [
+      [
+        'literacy',
+        '4.2',
+        'Offer a typed or printed version in place of writing it all out, with the key parts to highlight. Getting words down by hand can take all of a pupil’s effort and leave none for meaning.',
+      ],
+      [
+        'executive function',
+        '6.3',
+        'Give a part-filled page with the headings already in place, and time set aside just for writing. Looking, remembering and writing at once makes pupils lose their place.',
+      ],
+    ],
+  },
+  {
+    id: 'editing',
+    kind: 'writing',
+    weight: 2,
+    part: 'editing',
+    cue: anyOf(
+      does(
+        'edit|proof-?read|revise|correct|improve|up-?level',
+        'work|writing|drafts?|sentences?|mistakes|errors|paragraphs?|spelling|punctuation|message|story',
+      ),
+      says('purple pen'),
+    ),
+    phrases: ['Edit your writing', 'Proofread the draft for mistakes', 'Correct the punctuation'],
+    moves: [
+      [
+        'executive function',
+        '6.4',
+        'Give two things to check and have pupils make one pass for each. “Check it over” is too wide a search for anyone to run.',
+      ],
+      [
+        'literacy',
+        '1.2',
+        'Let pupils hear the writing read back exactly as it stands, by a partner or a device. Many catch by ear what they cannot see on the page.',
+      ],
+      [
+        'anxiety',
+        '8.5',
+        'Set a limit: “Find two things to change and one to keep.” Correcting with no end point can feel like proof that the whole piece is wrong.',
+      ],
+    ],
+  },
+  {
+    id: 'table',
+    kind: 'writing',
+    weight: 2,
+    part: 'recording',
+    cue: does(
+      'record|complete|fill in|fill out|enter|write|add|note|tally',
+      'table|chart|organi[sz]er|results|observations|data|findings|measurements|venn diagram',
+    ),
+    unless: says('times table|at (?:the|your|their) table|on the board|chart paper|periodic'),
+    phrases: [
+      'Record the results in a table',
+      'Complete the chart',
+      'Fill in the graphic organiser',
+      'Record observations',
+    ],
+    moves: [
+      [
+        'executive function',
+        '6.3',
+        'Hand out a ready-made grid with the headings in and one entry done. Build in a stop for recording, since doing and noting at the same time is where results get lost.',
+      ],
+      [
+        'literacy',
+        '5.1',
+        'Let pupils record with numbers, ticks, sketches or photos as well as words. Read any headings aloud and put a small picture beside each.',
+      ],
+    ],
+  },
+  {
+    id: 'worksheet',
+    kind: 'writing',
+    weight: 1,
+    adult: true,
+    part: 'worksheet',
+    cue: does(
+      'complete|do|work through|hand out|distribute|give|finish|pass out|fill in',
+      'worksheets?|handouts?|activity sheets?|workbooks?|packet|sheet(?! of)',
+    ),
+    phrases: ['Complete the worksheet', 'Hand out the activity sheet', 'Work through the workbook'],
+    moves: [
+      [
+        'sensory',
+        '1.1',
+        'Offer a plain copy of the sheet with more white space and no decoration, or fold it so one part shows. A crowded page can overwhelm before a word is read.',
+      ],
+      [
+        'literacy',
+        '1.2',
+        'Read the sheet’s instructions aloud and have pupils circle the word that says what to do. Keep a copy in larger type for anyone who wants it.',
+      ],
+      [
+        'executive function',
+        '6.4',
+        'Mark where to start on the sheet and which parts matter most, and do the first item together. Pupils tick off each part as they go.',
+      ],
+    ],
+  },
+  {
+    id: 'poster',
+    kind: 'drawing-making',
+    weight: 2,
+    part: 'poster',
+    cue: does(
+      'make|create|design|produce|prepare|put together',
+      'posters?|leaflet|brochure|infographic|wall chart|comic strip|storyboard|fact ?file|timeline|slideshow|booklet',
+    ),
+    thing: says(
+      'poster|leaflet|brochure|infographic|wall chart|comic strip|storyboard|fact ?file|timeline|slideshow|booklet',
+    ),
+    phrases: ['Design a poster', 'Create a leaflet', 'Make a storyboard or timeline'],
+    moves: [
+      [
+        'executive function',
+        '6.3',
+        'List the three things the {thing} must show, and offer a layout with a box for each. Content goes in first and decoration last, so the title does not take all the time.',
+      ],
+      [
+        'literacy',
+        '5.1',
+        'Let pictures, labels and typed or printed words carry the meaning on the {thing}. Say that you are looking at the ideas, not the handwriting.',
+      ],
+    ],
+  },
+  {
+    id: 'summarise',
+    kind: 'writing',
+    weight: 2,
+    part: 'summary',
+    cue: anyOf(does('summari[sz]e|retell|sum up|paraphrase'), says('in (?:your|their) own words')),
+    phrases: ['Summarise the main points', 'Retell the story', 'Put it in your own words'],
+    moves: [
+      [
+        'executive function',
+        '3.2',
+        'Have pupils pick three key words or pictures first, then build on only those. Deciding what to leave out is the hard part when every detail seems to matter.',
+      ],
+      [
+        'communication',
+        '5.1',
+        'Let pupils do this as a comic strip, a list or a recording. Leave the original in view, and let them borrow its key words.',
+      ],
+    ],
+  },
+  {
+    id: 'planning',
+    kind: 'several-steps',
+    weight: 2,
+    part: 'planning',
+    cue: does(
+      'plan|outline|storyboard',
+      'story|writing|essay|investigation|experiment|design|project|poster|presentation|answer|letter|route|own',
+    ),
+    phrases: ['Plan your story', 'Students plan their investigation', 'Outline the essay'],
+    moves: [
+      [
+        'executive function',
+        '6.3',
+        'Have pupils put one idea on each sticky note, then move them into order. Show a finished plan first, so they can see how little it needs to say.',
+      ],
+      [
+        'literacy',
+        '5.2',
+        'Let the plan be sketches, single words or a voice note. Save the effort of writing for the work itself.',
+      ],
+    ],
+  },
+  {
+    id: 'explain-why',
+    kind: 'open-choice',
+    weight: 1,
+    part: 'explanation',
+    cue: anyOf(
+      /^(?:then |now )?(?:explain|describe|suggest) (?:why|how|what)\b/i,
+      /\b(?:pupils|students|children|them|they) (?:to |then |will )?(?:explain|describe) (?:why|how|what)\b/i,
+    ),
+    unless: says('how to|what (?:they|you) (?:will|are going)'),
+    phrases: ['Explain why it happens', 'Describe how it works', 'Students explain what they saw'],
+    moves: [
+      [
+        'communication',
+        '5.1',
+        'Accept a labelled drawing or a spoken answer here as well as a written one. Offer an opening to finish, and say how many points a full answer needs.',
+      ],
+      [
+        'literacy',
+        '5.3',
+        'Read this prompt aloud and list three or four words that a good answer might use. Let pupils say their answer before putting any of it on paper.',
+      ],
+    ],
+  },
+  {
+    id: 'compare',
+    kind: 'several-steps',
+    weight: 1,
+    part: 'comparison',
+    cue: anyOf(does('compare|contrast'), says('similarities and differences')),
+    unless: says('partner|neighbou?r|answers|fractions|numbers'),
+    phrases: ['Compare the two examples', 'Find similarities and differences', 'Compare and contrast them'],
+    moves: [
+      [
+        'executive function',
+        '6.3',
+        'Put the things being compared side by side, with two columns: “Same” and “Different”. Take one feature at a time, so pupils need not hold both in mind.',
+      ],
+      [
+        'communication',
+        '5.3',
+        'Offer two frames: “Both…” and “One… but the other…”. Pupils can point to a difference first and find the words afterwards.',
+      ],
+    ],
+  },
+  {
+    id: 'predict',
+    kind: 'open-choice',
+    weight: 2,
+    adult: true,
+    questions: true,
+    part: 'prediction',
+    cue: anyOf(
+      does('predict|estimate|guess|hypothesi[sz]e'),
+      says('(?:make|write|record)s? (?:a |an |their |your )?(?:predictions?|estimates?|hypothesis)'),
+    ),
+    phrases: ['Predict what will happen', 'Make an estimate first', 'Guess the answer'],
+    moves: [
+      [
+        'anxiety',
+        '9.1',
+        'Say: “This is a best guess, and it is not marked right or wrong.” Make one of your own that turns out to be off, for pupils who hate to commit before they know.',
+      ],
+      [
+        'communication',
+        '5.3',
+        'Offer two or three possible outcomes to point to, and the frame “I think… because…”. Choosing is an easier way in than producing a guess from nothing.',
+      ],
+    ],
+  },
+];

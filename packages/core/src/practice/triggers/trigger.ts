@@ -1,0 +1,97 @@
+import { similarity, type Findable, type Kit } from '../../compose/kit';
+import type { Moment } from '../../lesson/lesson';
+import { actorIn } from './actor';
+import { excerpt } from './excerpt';
+
+/** How a kind of moment is recognised: its cue must be there, and the words around the cue must mean the same. */
+export interface Trigger extends Findable {
+  cue: RegExp;
+  /** Rules the moment out. */
+  unless?: RegExp;
+  /** Other senses of the cue. A moment nearer to one of these than to `phrases` is not a match. */
+  lookalikes?: readonly string[];
+  /** Finds the moment's own word for `{thing}`. */
+  thing?: RegExp;
+  /** Also matches what only the adult does. */
+  adult?: boolean;
+  /** Also matches a question. Most cues inside one are its subject, not something that happens. */
+  questions?: boolean;
+  /** Also matches the first moment under a heading that fits this. */
+  heading?: RegExp;
+}
+
+export interface Hit<T> {
+  trigger: T;
+  moment: Moment;
+  /** The moment's place in the lesson. */
+  index: number;
+  /** The part of the moment that holds the cue. */
+  quote: string;
+  thing?: string;
+  /** Cosine to the trigger's nearest phrase. */
+  agreement: number;
+}
+
+const LEAST_AGREEMENT = 0.2;
+// Embedding is the slow step, so a kind of moment that keeps recurring is sampled across the lesson.
+const MOST_PER_TRIGGER = 4;
+const DENIED = /(?:\b(?:no|not|never|without|avoid|instead of|rather than)|n['’]t) (?:\S+ ){0,3}$/i;
+
+type Cued<T> = Omit<Hit<T>, 'agreement'> & { sense: string };
+
+function cuedAt<T extends Trigger>(trigger: T, moments: readonly Moment[], index: number): Cued<T> | undefined {
+  const moment = moments[index]!;
+  const { text, heading = '' } = moment;
+  const actor = actorIn(moment, moments.length);
+  if (!actor || (actor === 'teacher' && !trigger.adult) || trigger.unless?.test(text)) return undefined;
+  if (trigger.heading?.test(heading) && moments[index - 1]?.heading !== heading) {
+    return { trigger, moment, index, quote: excerpt(moment.quote), sense: heading };
+  }
+  if (/\?\W{0,3}$/.test(text) && !trigger.questions) return undefined;
+  const inQuote = trigger.cue.exec(moment.quote);
+  const match = trigger.cue.exec(text) ?? inQuote;
+  if (!match || DENIED.test(match.input.slice(Math.max(0, match.index - 40), match.index))) return undefined;
+  const quote = inQuote
+    ? excerpt(moment.quote, inQuote.index, inQuote.index + inQuote[0].length)
+    : excerpt(moment.quote);
+  if (!inQuote && quote !== moment.quote) return undefined;
+  const thing = trigger.thing?.exec(quote)?.[0].toLowerCase();
+  return { trigger, moment, index, quote, thing, sense: around(match) };
+}
+
+/** The cue with a few words either side: a whole sentence would be scored on its topic instead. */
+function around({ 0: cue, input, index }: RegExpExecArray): string {
+  const before = input.slice(0, index).split(' ').slice(-4).join(' ');
+  const after = input
+    .slice(index + cue.length)
+    .split(' ')
+    .slice(0, 5)
+    .join(' ');
+  return before + cue + after;
+}
+
+function spread<T>(items: T[], count: number): T[] {
+  if (items.length <= count) return items;
+  return Array.from({ length: count }, (_, i) => items[Math.round((i * (items.length - 1)) / (count - 1))]!);
+}
+
+/** Every moment that each trigger recognises. Only moments that hold a cue are embedded. */
+export async function findHits<T extends Trigger>(
+  kit: Kit,
+  triggers: readonly T[],
+  moments: readonly Moment[],
+): Promise<Hit<T>[]> {
+  const hits: Hit<T>[] = [];
+  for (const trigger of triggers) {
+    const cued = moments.flatMap((_, index) => cuedAt(trigger, moments, index) ?? []);
+    for (const { sense, ...hit } of spread(cued, MOST_PER_TRIGGER)) {
+      const vector = await kit.embed(sense);
+      const nearest = async (phrases: readonly string[]) =>
+        Math.max(0, ...(await kit.embedFixed(phrases)).map((phrase) => similarity(vector, phrase)));
+      const agreement = await nearest(trigger.phrases);
+      const rival = trigger.lookalikes ? await nearest(trigger.lookalikes) : 0;
+      if (agreement >= LEAST_AGREEMENT && agreement > rival) hits.push({ ...hit, agreement });
+    }
+  }
+  return hits;
+}

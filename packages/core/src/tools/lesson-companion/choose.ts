@@ -1,0 +1,95 @@
+// Decides which of the moves that fit a lesson go on its one page.
+import type { Situation } from '../../practice/moves/situation';
+import type { Lens } from '../../practice/tags';
+import type { Hit } from '../../practice/triggers/trigger';
+import { fill } from '../../text/template';
+import { overlap } from '../../text/words';
+
+export interface Option {
+  lens: Lens;
+  text: string;
+  hit: Hit<Situation>;
+  merit: number;
+}
+
+/** By how many lenses are ticked. */
+const MOVES_ON_A_PAGE = [0, 3, 6, 6, 8, 7, 7, 7];
+const MOST_PER_LENS = 3;
+const MOST_PER_MOMENT = 2;
+const TOO_ALIKE = 0.3;
+const OPTIONAL =
+  /^\W?(?:if|or|for (?:more|students|pupils|older|younger)|optional\w*|extension|alternatively|depending|you (?:may|might|could|can) (?:also|want|wish))\b/i;
+const SIDELINE = /extension|variation|adaptation|optional|differentiat|further/i;
+
+/** How plainly the quote shows the activity, to someone who reads only the quote. */
+function clarity({ quote, moment }: Hit<Situation>): number {
+  const doubts = [
+    OPTIONAL.test(moment.text) || SIDELINE.test(moment.heading ?? ''),
+    quote !== moment.quote,
+    /^[\p{Ll}("“]/u.test(quote) && !moment.heading,
+    quote.endsWith(':'),
+    quote.length < 20,
+    moment.role !== 'pupil',
+  ];
+  return -0.5 * doubts.filter(Boolean).length;
+}
+
+export function optionsFor(hits: readonly Hit<Situation>[], lenses: readonly Lens[]): Option[] {
+  return hits.flatMap((hit) =>
+    hit.trigger.moves.flatMap(([lens, , template], rank) => {
+      if (!lenses.includes(lens) || (template.includes('{thing}') && !hit.thing)) return [];
+      const merit = 0.7 * hit.trigger.weight + 2 * hit.agreement + clarity(hit) + (rank === 0 ? 0.3 : -0.1 * rank);
+      return [{ lens, text: fill(template, { thing: hit.thing }), hit, merit }];
+    }),
+  );
+}
+
+const repeats = (option: Option, other: Option) =>
+  (option.lens === other.lens && (option.hit.trigger === other.hit.trigger || option.hit.index === other.hit.index)) ||
+  overlap(option.text, other.text) >= TOO_ALIKE;
+
+/** Merit, less what it would cost in variety and in spread across the lesson. */
+function meritBeside(option: Option, chosen: readonly Option[], momentCount: number): number {
+  const { index, trigger } = option.hit;
+  const gap = Math.min(momentCount, ...chosen.map(({ hit }) => Math.abs(hit.index - index)));
+  const sameKind = chosen.filter(({ hit }) => hit.trigger === trigger).length;
+  const likeness = Math.max(0, ...chosen.map(({ text }) => overlap(text, option.text)));
+  return option.merit + Math.min(0.6, (4 * gap) / momentCount) - (gap === 0 ? 1 : 0) - 0.7 * sameKind - 5 * likeness;
+}
+
+/** Options that could join `chosen`, best first. */
+export function ranked(options: readonly Option[], chosen: readonly Option[], momentCount: number): Option[] {
+  const hasRoom = ({ hit }: Option) => chosen.filter((other) => other.hit.index === hit.index).length < MOST_PER_MOMENT;
+  return options
+    .filter((option) => hasRoom(option) && !chosen.some((other) => repeats(option, other)))
+    .map((option) => ({ option, merit: meritBeside(option, chosen, momentCount) }))
+    .sort((a, b) => b.merit - a.merit)
+    .map(({ option }) => option);
+}
+
+/** The fewest moves a ticked lens gets, whole-lesson ones included. */
+export const leastPerLens = (lenses: readonly Lens[]): number => (lenses.length <= 2 ? 2 : 1);
+
+/** Fills the page a round at a time, so that no lens gets another move before the rest have had their turn. */
+export function chooseMoves(options: readonly Option[], lenses: readonly Lens[], momentCount: number): Option[] {
+  // A lens with little to choose from goes early, before its moment is taken.
+  const weighted = options.map((option) => {
+    const rivals = options.filter(({ lens }) => lens === option.lens).length;
+    return { ...option, merit: option.merit + 1 / rivals };
+  });
+  const chosen: Option[] = [];
+  const countFor = (lens: Lens) => chosen.filter((option) => option.lens === lens).length;
+  const taken = () => lenses.reduce((sum, lens) => sum + Math.max(countFor(lens), leastPerLens(lenses)), 0);
+  for (let round = 1; round <= MOST_PER_LENS; round++) {
+    while (round <= leastPerLens(lenses) || taken() < MOVES_ON_A_PAGE[lenses.length]!) {
+      const [best] = ranked(
+        weighted.filter(({ lens }) => countFor(lens) < round),
+        chosen,
+        momentCount,
+      );
+      if (!best) break;
+      chosen.push(best);
+    }
+  }
+  return chosen.sort((a, b) => a.hit.index - b.hit.index);
+}

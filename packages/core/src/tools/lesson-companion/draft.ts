@@ -1,0 +1,70 @@
+import type { Draft, Drafter } from '../../compose/plan';
+import { readLesson } from '../../lesson/read';
+import { alreadyIncluding } from '../../practice/inclusive-signs/find';
+import { SITUATIONS } from '../../practice/moves';
+import type { Lens } from '../../practice/tags';
+import { findHits } from '../../practice/triggers/trigger';
+import { splitSentences } from '../../text/sentences';
+import { chooseMoves, leastPerLens, optionsFor, ranked, type Option } from './choose';
+import { HEADINGS, type lessonCompanion } from './form';
+import { wholeLessonMoves } from './whole-lesson';
+
+const WHY_FIRST: Record<Lens, string> = {
+  sensory: 'a pupil who is overloaded cannot use any other support',
+  'executive function': 'pupils who understand the idea can still get lost in the doing',
+  communication: 'you will hear from pupils whose thinking you would otherwise miss',
+  social: 'guessing at unwritten rules takes effort away from the learning',
+  'attention and movement': 'it works with a pupil’s need to move and focus, not against it',
+  literacy: 'reading and writing can hide how much a pupil understands',
+  anxiety: 'a pupil who feels safe has attention left for the learning',
+};
+const NO_MOMENTS =
+  'No particular activity was recognised, so these moves are for the lesson as a whole. Add a line or two on what pupils will do to get closer ones.';
+
+const asDraft = ({ lens, text, hit }: Option): Draft => ({ label: lens, text, quote: hit.quote });
+
+function oneThing({ label, text, quote }: Draft): Draft {
+  const [action] = splitSentences(text);
+  return { label, quote, text: `${action} Start here because ${WHY_FIRST[label as Lens]}.` };
+}
+
+export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, lenses }, kit) => {
+  const lesson = readLesson(source);
+  const count = lesson.moments.length;
+  const hits = await findHits(kit, SITUATIONS, lesson.moments);
+  const options = optionsFor(hits, lenses);
+  const chosen = chooseMoves(options, lenses, count);
+
+  const general = lenses.flatMap((lens) => {
+    const missing = leastPerLens(lenses) - chosen.filter((option) => option.lens === lens).length;
+    if (missing <= 0) return [];
+    const drafts = wholeLessonMoves(source, lesson, hits, lens);
+    return Array.from({ length: missing }, () => drafts);
+  });
+  const specific = chosen.map((option) => {
+    const rivals = options.filter((other) => other.lens === option.lens && other.text !== option.text);
+    const spares = ranked(
+      rivals,
+      chosen.filter((other) => other !== option),
+      count,
+    );
+    const distinct = spares.filter((spare, at) => spares.findIndex(({ text }) => text === spare.text) === at);
+    return [option, ...distinct].map(asDraft);
+  });
+  const byMerit = [...chosen].sort((a, b) => b.merit - a.merit).map(asDraft);
+
+  return {
+    title: lesson.title || 'Lesson guide',
+    page: 'single',
+    notes: chosen.length === 0 ? [NO_MOMENTS] : [],
+    sections: [
+      { heading: HEADINGS.working, shape: 'moves', slots: await alreadyIncluding(kit, lesson.moments, 1) },
+      { heading: HEADINGS.moves, shape: 'moves', slots: [...general, ...specific] },
+      {
+        heading: HEADINGS.oneThing,
+        shape: 'moves',
+        slots: [(chosen.length > 0 ? byMerit : general[0]!).map(oneThing)],
+      },
+    ],
+  };
+};

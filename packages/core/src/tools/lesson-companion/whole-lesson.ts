@@ -1,0 +1,71 @@
+import type { Draft } from '../../compose/plan';
+import type { Lesson } from '../../lesson/lesson';
+import { MOVE_LIMIT, type Move, type Situation } from '../../practice/moves/situation';
+import { MOVES_BY_CHARACTER, WHOLE_LESSON_MOVES } from '../../practice/moves/whole-lesson';
+import type { Lens } from '../../practice/tags';
+import { excerpt } from '../../practice/triggers/excerpt';
+import type { Hit } from '../../practice/triggers/trigger';
+import { fill } from '../../text/template';
+import { listOf, oneLine, uncapitalise } from '../../text/words';
+import { keyWords } from './key-words';
+
+export const WHOLE_LESSON = 'Whole lesson: ';
+const MOST_PARTS = 4;
+
+/** The parts of the lesson that were recognised, in order: one for each moment, and the weightiest if there are many. */
+function runningOrder(hits: readonly Hit<Situation>[]): string[] {
+  const parts: Hit<Situation>[] = [];
+  for (const hit of [...hits].sort((a, b) => b.trigger.weight - a.trigger.weight || a.index - b.index)) {
+    const isNew = !parts.some(({ index, trigger }) => index === hit.index || trigger.part === hit.trigger.part);
+    if (hit.trigger.part && isNew) parts.push(hit);
+  }
+  return parts
+    .slice(0, MOST_PARTS)
+    .sort((a, b) => a.index - b.index)
+    .map(({ trigger }) => trigger.part!);
+}
+
+function particulars(source: string, lesson: Lesson, hits: readonly Hit<Situation>[]) {
+  const parts = runningOrder(hits);
+  const words = keyWords(source, lesson).map((word) => `“${word}”`);
+  const materials = lesson.materials
+    .filter((each) => /^(?!an? |one |the )\p{L}+(?: \p{L}+)?$/iu.test(each))
+    .slice(0, 3);
+  return {
+    parts: parts.length >= 2 ? listOf(parts) : undefined,
+    last: parts.length >= 2 ? parts[parts.length - 1] : undefined,
+    words: words.length >= 2 ? listOf(words) : undefined,
+    materials: materials.length >= 2 ? listOf(materials.map(uncapitalise)) : undefined,
+  };
+}
+
+/** Moves for the sort of lesson this is, when one sort of activity makes up a good share of it. */
+function characteristicMoves(hits: readonly Hit<Situation>[]): Move[] {
+  const momentsWith = (some: readonly Hit<Situation>[]) => new Set(some.map(({ index }) => index)).size;
+  return MOVES_BY_CHARACTER.map(({ situations, moves }) => ({
+    moves,
+    count: momentsWith(hits.filter(({ trigger }) => situations.includes(trigger.id))),
+  }))
+    .filter(({ count }) => count >= Math.max(2, momentsWith(hits) / 4))
+    .sort((a, b) => b.count - a.count)
+    .flatMap(({ moves }) => moves);
+}
+
+/** Where the teaching starts: the first thing anyone is asked to do, or failing that the first words. */
+function opening(source: string, { moments }: Lesson, hits: readonly Hit<Situation>[]): string {
+  const first = moments.find(
+    ({ role, text }, index) => hits.some((hit) => hit.index === index) || (role === 'pupil' && !text.endsWith('?')),
+  );
+  return excerpt((first ?? moments[0])?.quote ?? oneLine(source));
+}
+
+/** A lens's whole-lesson moves that this lesson can fill, best first. */
+export function wholeLessonMoves(source: string, lesson: Lesson, hits: readonly Hit<Situation>[], lens: Lens): Draft[] {
+  const values = particulars(source, lesson, hits);
+  const quote = opening(source, lesson, hits);
+  return [...characteristicMoves(hits), ...WHOLE_LESSON_MOVES]
+    .filter(([own]) => own === lens)
+    .map(([, , template]) => WHOLE_LESSON + uncapitalise(fill(template, values)))
+    .filter((text) => !/\{\w+\}/.test(text) && text.length <= MOVE_LIMIT)
+    .map((text) => ({ label: lens, text, quote }));
+}
