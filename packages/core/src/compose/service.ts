@@ -1,5 +1,6 @@
 import { inputsFromPrompt } from '../generation/prompt';
 import type { GenerateReply, GenerationService } from '../generation/wire';
+import { cautions, needsHelpCard } from '../safety/screen';
 import { writeDoc } from '../shapes/write';
 import { findTool } from '../tools';
 import { checkInputs } from '../tools/inputs';
@@ -28,16 +29,19 @@ export function createComposer(models: Models, notes: readonly string[] = []): G
       if (!checked.ok) {
         return rejected('invalid-input', checked.problems.map((p) => `${p.label} (${p.key}): ${p.message}`).join(' '));
       }
+      const typed = typedText(tool, checked.inputs);
+      if (await needsHelpCard(tool, checked.inputs, request.schoolwork))
+        return { text: '', status: 'refused', reason: 'help' };
       const progress = (message: string) => onEvent?.({ type: 'progress', message });
       const { context, activity } = request;
       const kit = createKit(models, { context, activity, signal, onAsk: () => progress('Choosing the words') });
       progress('Reading');
       try {
         const plan = await (await loadDrafter(tool))(checked.inputs, kit);
-        const source = oneLine(typedText(tool, checked.inputs));
-        const doc = await compose(plan, { mode: tool.mode, source, onEvent });
+
+        const doc = await compose(plan, { mode: tool.mode, source: oneLine(typed), onEvent });
         if (doc.sections.length === 0) return { text: '', status: 'refused' };
-        return { text: writeDoc({ ...doc, notes: [...notes, ...doc.notes] }), status: 'ok' };
+        return { text: writeDoc({ ...doc, notes: [...notes, ...cautions(tool, typed), ...doc.notes] }), status: 'ok' };
       } catch (error) {
         if (error instanceof UnusableInput) return rejected('unusable-input', error.message);
         throw error;

@@ -32,14 +32,21 @@ function withBaseVerbs(words: string): string {
   });
 }
 
+// "Have them vote, and then show them the answer": the end is the teacher's again.
+const BACK_TO_TEACHER =
+  /(?:(?:,? and|[,;—]) ?(?:then )?(?:show|tell|ask|remind|give|challenge|help|encourage) (?:them|the class|students|pupils)\b|, and (?:show|explain|point out|remind|model)\b).*/;
+
 /** Words about pupils, turned to face one pupil. */
 function toSecondPerson(words: string): string {
   return words
-    .replace(/\b(to|with|for|from|after|at) you\b/gi, '$1 the teacher')
+    .replace(BACK_TO_TEACHER, '')
+    .replace(/,? (?:and )?(?:then )?(?:have|let) them /, ', then ')
+    .replace(/\b(to|with|for|from|after|at|give|tell|show|ask) you\b/gi, '$1 the teacher')
     .replace(/(?<!talk to )\byour\b/gi, 'the teacher’s')
     .replace(/\b(?:his(?: or |\/)her|their)\b/gi, 'your')
     .replace(/\b(?:themselves|(?:him|her)self)\b/gi, 'yourself')
     .replace(/\btheirs\b/gi, 'yours')
+    .replace(/\bhim(?: or |\/)her\b/gi, 'you')
     .replace(
       /\b(?:he(?: or |\/)she|they)\b(?= ?(?:['’](?:ve|d|ll)|have|had|can|could|would|will|might|think|thought|know|feel|felt|want|need|like|see|saw|hear|notice|learn|found|find|got|get|made|chose|did|do|agree|read|wrote|use|work|go|finish|observe|predict|remember|just|already|roll|play|collect|creat|drew|built|are \w+ing))/gi,
       'you',
@@ -89,7 +96,9 @@ function splitActions(words: string): string[] {
       isDoingVerb(firstWord(rest)) &&
       (isThen || OBJECT_FOLLOWS.test(rest) || (joint[0] === ', ' && !/\b(?:and|or)\b/.test(rest)));
     const standsAlone =
-      head.split(' ').length >= 3 && nextClause.split(' ').length >= (isThen ? 2 : 3) && !POINTS_BACK.test(nextClause);
+      head.split(' ').length >= 3 &&
+      nextClause.split(' ').length >= 3 &&
+      !POINTS_BACK.test(nextClause.replace(/post[- ]its?/i, ''));
     if (startsAction && standsAlone && (isThen ? !/["“:]/.test(head) : !INNER_CLAUSE.test(head))) {
       actions.push(head);
       start = joint.index + joint[0].length;
@@ -115,7 +124,9 @@ export function ordersFrom({ form, words, setting, reported, role }: Directive):
   const facing = (text: string) => inPlainWords(reported ? toSecondPerson(text) : text);
   const actions = splitActions(withSetting(facing(withBaseVerbs(bare)), setting && facing(setting)));
   const whose = role ? ` if you are ${uncapitalise(role).replace(/^(?:one|another) .*/, 'chosen')}` : '';
-  return actions.map((action) => capitalise(withoutFullStop(action)) + whose);
+  return actions.map(
+    (action) => capitalise(withoutFullStop(role ? action.replace(/\b(?:his|her)(?= \w)/g, 'your') : action)) + whose,
+  );
 }
 
 /** What a sentence of the lesson asks pupils to do, as orders with no full stop. Empty when it asks nothing. */

@@ -3,7 +3,7 @@ import type { Activity, Lesson } from './lesson';
 export const WHOLE_LESSON = 'Whole lesson';
 
 const FEWEST_STEPS = 2;
-const ENOUGH_STEPS = 5;
+const ENOUGH_STEPS = 4;
 
 const stepCount = ({ moments }: Activity) => moments.filter((moment) => moment.role === 'pupil').length;
 

@@ -16,9 +16,14 @@ export interface Directive {
   /** The words were about pupils, so "their" means the reader and "you" means the teacher. */
   reported?: boolean;
   role?: string;
+  /** From shorthand, so small words may be missing. */
+  clipped?: boolean;
 }
 
-export const PUPIL_NOUN =
+/** The certainty of a bare order that could be the teacher's or the pupils'. */
+export const EITHER = 0.31;
+
+const PUPIL_NOUN =
   '(?:students?|pupils?|learners?|children|child|kids?|class|groups?|pairs?|teams?|partners?|players?|members?|participants?|tables?)';
 const PUPILS = `(?:(?:(?:all|both|each|every|the|your|a|of|small|whole|two|group|team|other) ){0,3}${PUPIL_NOUN}(?: (?:in|of) (?:the|each|their) (?:pair|group|team|class))?|everyone|everybody|\\{pupil\\})`;
 const pattern = (source: string) => new RegExp(source, 'i');
@@ -30,6 +35,7 @@ const FILLER = pattern(
 const OPENING_CLAUSE = pattern(
   `^((?:when|once|after|before|while|as|if|unless|for|in|on|at|with|using|working|during|from|by|where|without|towards?|based|since|because|to)\\b[^,]{1,90}?)(?:, (?:then )?| (?=(?:they|${PUPILS}) (?:will |to |must )?\\w+ )(?<=minutes |pairs |groups |of \\d |books |then ))`,
 );
+const OPENING_WORD = /^(?:for|then|when|after|once|in|now)\b[^,]*?—/i;
 const OPENING_PHRASE = /^((?!.*["“])(?:[\w-]+ ){0,3}[\w-]+)(?:,|:| [-–—]) (?:then )?/;
 // An overview says what the steps below will say again, and out of order.
 const OVERVIEW =
@@ -38,7 +44,7 @@ const KEPT_SETTING =
   /^(?:(?:working )?(?:in|with|on) (?!this|that|order|addition|particular|other|general|the (?:end|next|last|first|following))|using|where|without|after \d|for \d|for each)/i;
 
 const DELEGATED = pattern(
-  `^(?:(?:have|let) (?:${PUPILS}|them) |(?:ask|tell|invite|instruct|get|encourage|challenge|direct|allow|prompt|remind|help|guide|(?:give|allow) (?=.*(?:time|minutes))) ?(?:${PUPILS}|them) (?:(?:\\S+ ){0,3}(?:time|minutes) )?to |(?:tell|explain to|explain) (?:${PUPILS} |them )?(?:that )?(?:they|${PUPILS}) (?:will|are going to|should|must|need to|are to) )${ADVERBS}`,
+  `^(?:(?:have|let) (?:${PUPILS}|them|volunteers) (?:(?:in pairs|in groups),? )?|(?:ask|tell|invite|instruct|get|encourage|challenge|direct|allow|prompt|remind|help|guide|give) (?:${PUPILS}|them) (?:(?:\\S+ ){0,3}(?:time|minutes) )?to |(?:tell|explain to|explain) (?:${PUPILS} |them )?(?:that )?(?:they|${PUPILS}) (?:will|are going to|should|must|need to|are to) )${ADVERBS}`,
 );
 const ASKED = pattern(`^ask (?:(?:${PUPILS}|them) )?(?=(?:if|whether|what|which|why|how|where|who)\\b)`);
 const MODAL =
@@ -54,10 +60,10 @@ const NAMED_ROLE = pattern(
 );
 const PERSON = /(?:er|or|ist|ain|pupil|student|child|person|scribe|[12ab])[”"]? $|^the [“"]/i;
 const GROUPING = pattern(
-  `^(?:(?:begin|start) by )?(?:(?:divid|split|put|break|organi[sz]|arrang|sort|plac|group)\\w* (?:up )?(?:${PUPILS}|them) (?:up )?in(?:to)?|(?:${PUPILS}|you) (?:is|are|will(?: now)? be) (?:divided|split|put) into|divide into) ((?:\\w+ ){0,2}?)(pairs|groups|teams)( of (?:about )?\\w+(?: ?(?:-|–|to|or) ?\\d+)?)?`,
+  `^(?:(?:begin|start) by )?(?:(?:divid|split|put|break|organi[sz]|arrang|sort|plac|group)\\w* (?:up )?(?:${PUPILS}|them) (?:up )?in(?:to)?|(?:${PUPILS}|you) (?:is|are|will(?: now)? be) (?:divided|split|put) into|divide into) ((?:\\w+ ){0,2}?)(pairs|groups|teams)( of (?:about )?(?!the|equal|similar|mixed)\\w+(?: ?(?:-|–|to|or) ?\\d+)?)?`,
 );
 const TEACHERS_BUSINESS = pattern(
-  `\\b(?:(?:the|your|each|a|to|for|all|some|any) ${PUPIL_NOUN.replace('|tables?', '').replace('|partners?', '')}|students|pupils|learners|children|volunteers?|on the (?:white|black|chalk|smart)?board|aloud to|in advance|ahead of time|beforehand|make sure)\\b`,
+  `\\b(?:(?:the|your|each|a|to|for|all|some|any) ${PUPIL_NOUN.replace('|tables?', '').replace('|partners?', '')}|students|pupils|learners|children|volunteers?|your classroom|on the (?:white|black|chalk|smart)?board|aloud to|in advance|ahead of time|beforehand|make sure)\\b`,
 );
 const PUPILS_IN_NOTES =
   /^(?:describe|define|highlight|check|collect|present|take (?!the register)|explain (?:why|your)|set up|observe)/i;
@@ -76,7 +82,7 @@ function grouping(text: string): Directive | undefined {
 
 /** The rest of a sentence as an order, if it starts with something a pupil can be seen doing. */
 function order(rest: string, certainty: number, reported: boolean): Directive | undefined {
-  const words = rest.replace(/^(?:tr(?:y|ies)|attempts?|learns? how|be ready|needs?) to /i, '');
+  const words = rest.replace(/^(?:tr(?:y|ies)|attempts?|learns? how|be ready|needs?|continues?|gets?) to /i, '');
   const verb = baseVerb(firstWord(words));
   return verb && isDoingVerb(verb) && !/^\w+ (?:is|are|of(?<!think of))\b/.test(words)
     ? { form: 'order', words, certainty, reported }
@@ -103,7 +109,7 @@ function aboutPupils(text: string, voice: Voice): Directive | undefined {
   const isOptional = /\b(?:can|may|encouraged)\b/.test(subject[1] ?? '') || /^a /i.test(text);
   const rest = text.slice(subject[0].length);
   // "Pupils use…" is a plan, but "Children work in mines" would be too; a bare verb after "they" is the weakest sign.
-  const certainty = isOptional ? 0.55 : isThey ? 0.75 : 0.95;
+  const certainty = isOptional ? 0.55 : isThey ? 0.85 : 0.95;
   return /^\w+ing\b/.test(rest) && !/be $/.test(subject[0]) && !/^(?:s|br|str|sw)ing/.test(rest)
     ? undefined
     : order(rest, certainty, true);
@@ -128,7 +134,7 @@ function toReader(text: string, voice: Voice): Directive | undefined {
   if (voice === 'notes' && !isTeachers) return order(text, 0.8, /\btheir\b/.test(text));
   const led = whileTeacherLeads(text);
   if (led || isTeachers || /\btheir\b/.test(text)) return led;
-  return order(text, couldBeEithers(verb) ? 0.4 : 0.6, false);
+  return order(text, couldBeEithers(verb) ? EITHER : 0.6, false);
 }
 
 function namedRole(text: string): Directive | undefined {
@@ -136,7 +142,9 @@ function namedRole(text: string): Directive | undefined {
   if (
     !whole ||
     !PERSON.test(role) ||
-    /teacher|educator|instructor|answer|number|water|paper|computer|order/i.test(role)
+    /teacher|educator|instructor|answer|number|water|paper|computer|order|\b(?:who|which|that) |^(?:one|another) person/i.test(
+      role,
+    )
   )
     return undefined;
   const found = order(text.slice(whole.length), 0.6, true);
@@ -148,14 +156,16 @@ function mainClause(text: string, voice: Voice): Directive | undefined {
 }
 
 const QUESTION =
-  /^(?:what|which|why|how|where|when|who|is|are|do|does|did|can|could|would|will|was|were|have|has|if|should)\b.*\?["”’)]?$/i;
+  /^(?:what|which|why|how|where|when|who|is|are|do|does|did|can|could|would|will|was|were|have(?! a )|has|if|should)(?: \S+){3}.*\?["”’)]?$/i;
 // "Give out the cards and have pupils sort them": the pupils' part starts mid-sentence.
 const LATER_DELEGATION = pattern(
-  `(?:[,;:] | and | then )(?:and |then )*(?=(?:have|let|ask|tell|invite|instruct|get|challenge) (?:${PUPILS}|them) |${PUPILS} (?:will|must|should|to) |pupils )`,
+  `(?:[,;:] |—| and | then )(?:and |then )*(?=(?:have|let|ask|tell|invite|instruct|get|challenge) (?:${PUPILS}|them) |(?:${PUPILS}|they) (?:will|must|should) |pupils )`,
 );
 
 export function findDirective(sentence: string, voice: Voice): Directive | undefined {
-  const text = sentence.replace(FILLER, '');
+  const text = sentence
+    .replace(/ ?—[^—]*— ?/, (aside) => (OPENING_WORD.test(sentence) ? ', ' : aside))
+    .replace(FILLER, '');
   if (OVERVIEW.test(text)) {
     const summary = mainClause(text.replace(OVERVIEW, ''), voice);
     return summary && { ...summary, certainty: Math.min(0.5, summary.certainty) };

@@ -31,7 +31,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   ],
   [
     'assessment',
-    label(`(?:\\w+ )?assessment(?: \\w+){0,2}|(?:\\w+ ){0,2}standards?(?: \\w+)?|evaluation|rubric|memorandum|answers?(?: key)?
+    label(`(?:\\w+ )?assessment(?: \\w+){0,2}|(?:\\w+ ){0,2}standards?(?: \\w+)?|evaluation|rubric|answers?(?: key)?
       |mark scheme|afl|ngss|ccss|learning outcomes?\\W.*|.{0,20}curriculum.{0,20}|goals and .*`),
   ],
   [
@@ -61,15 +61,20 @@ const KINDS: readonly [LabelKind, RegExp][] = [
       (?:starter|do now|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
       |practice|practical|procedures?|method|instructions|directions|steps|what to do|discussion|assignment|questions|reflections?
       |plenary|mini[- ]plenary|recap|review|retrieval|closure|closing|conclusion|wrap[- ]?up|cool[- ]?down|exit (?:ticket|slip|card)
-      |development|independent|guided|engage|explore|elaborate|we do|you do|finish|end|(?:task|part|step|round) ?(?:\\d{1,2}|[a-f]))`),
+      |development|independent|guided|engage|explore|elaborate|we do|you do|finish|end|clean[- ]?up|tidy[- ]?up|(?:task|part|step|round) ?(?:\\d{1,2}|[a-f]))`),
   ],
   [
     'teacher',
     label(
-      'i do|model(?:l?ing)?|demo(?:nstration)?|direct instruction|t|ct|(?:what )?(?:the )?teach(?:er|ing)(?:\\W.*)?',
+      "i do|model(?:l?ing)?|demo(?:nstration)?|direct instruction|t|ct|(?:what )?(?:the )?teach(?:er|ing)(?:[’']s)?(?: (?:activit(?:y|ies)|actions?|does|input|role|script|says))?",
     ),
   ],
-  ['pupils', label('chn|ss|(?:what )?(?:the )?(?:pupil|student|learner|children)s?(?:\\W.*)?')],
+  [
+    'pupils',
+    label(
+      'chn|ss|(?:what )?(?:the )?(?:pupil|student|learner|children|learning)s?(?: (?:activit(?:y|ies)|actions?|do|tasks?))?',
+    ),
+  ],
 ];
 
 const TIMING =
@@ -84,14 +89,20 @@ const bare = (text: string) =>
 export const isTiming = (text: string): boolean => /\d/.test(text) && bare(text) === '';
 
 export function labelKind(text: string): LabelKind | undefined {
-  const words = text.length <= 80 ? bare(text) : '';
+  const words = text.length <= 80 && !/\w+ \w+ \w+[.?!]$/.test(text) ? bare(text) : '';
   return KINDS.find(([, pattern]) => pattern.test(words))?.[0];
 }
 
 const LEAD_IN = /^(?:(.{1,50}?)(?:\s?:(?!\d\d)[*\s]*|\s[-–—]\s+)|((?:WALT|SWBAT|L\.?O\.?|Do [Nn]ow|Exit ticket)\s+))/;
 
+export interface LeadIn {
+  label: string;
+  kind?: LabelKind;
+  rest: string;
+}
+
 /** Splits "Plenary (5 min): share ideas" into its label and the exact rest, when the label is one we know. */
-export function splitLeadIn(raw: string): { label: string; kind?: LabelKind; rest: string } | undefined {
+export function splitLeadIn(raw: string): LeadIn | undefined {
   const match = LEAD_IN.exec(raw);
   if (!match) return undefined;
   const text = (match[1] ?? match[2] ?? '').replace(/\*/g, '').trim();

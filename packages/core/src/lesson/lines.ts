@@ -26,7 +26,7 @@ export function withoutMarkup(raw: string): string {
   return oneLine(
     raw
       .normalize('NFKC')
-      .replace(/[\u00ad\u200b-\u200f\ufeff]|\p{Cc}/gu, '')
+      .replace(/[\u00ad\u200b-\u200f\ufeff]|\p{Cc}|\p{Co}/gu, '')
       .replace(/\[([^[\]]*)\]\([^()]*\)/g, '$1')
       .replace(/\{(?!pupil\})[^{}]*\}|<\/?(?:b|i|u|em|strong|br|span|p)\b[^<>]*>/g, '')
       .replace(/\*\*|`|(?<![\w*])\*(?=\S)|(?<=[^\s*])\*(?![\w*])/g, ''),

@@ -1,6 +1,6 @@
 // Splits an activity's passages into sentences and decides who acts in each.
 import { splitSentences } from '../text/sentences';
-import { findDirective, type Directive, type Voice } from './directive';
+import { EITHER, findDirective, type Directive, type Voice } from './directive';
 import type { Moment } from './lesson';
 import { withoutMarkup } from './lines';
 import { namedTask } from './named-task';
@@ -9,7 +9,7 @@ import { expandShorthand } from './shorthand';
 import { baseVerb, firstWord, isImperative, isTeachingVerb } from './verbs';
 
 const ABOUT_PUPILS =
-  /\b(?:have|let|ask|tell|invite|encourage|remind|give|show|get|help) (?:the |each |your |a )?(?:students?|pupils?|learners?|children|class|them)\b|\b(?:students|pupils)\b|\b(?:children|learners) (?:will|to|should|can|work)\b/gi;
+  /\b(?:have|let|ask|tell|invite|encourage|remind|give|show|get|help) (?:the |each |your |a (?!class))?(?:students?|pupils?|learners?|children|class|them)\b|\b(?:students|pupils)\b|\b(?:children|learners) (?:will|to|should|can|work)\b/gi;
 const TO_PUPIL = /\b(?:your|yourself)\b(?! (?:students|pupils|class|learners|children))/gi;
 const TEACHER_ACTS =
   /^(?:(?:the |your )?(?:teacher|educator|instructor)\b|(?:you|i)(?:['’]ll| (?:will|may|can|might|should|also)))/i;
@@ -38,7 +38,7 @@ export function voiceOf(passages: readonly Passage[]): Voice | undefined {
   const isBrief = text.length / passages.length < NOTES_LENGTH;
   const hasShorthand = passages.some(({ raw }) => /\b(?:chn|ttyp|m?wbs?|ss)\b/i.test(raw));
   if (hasShorthand || (isBrief && labelled >= 2)) return 'notes';
-  if (aboutPupils > 0 && aboutPupils * 2 >= toPupil) return 'teacher';
+  if (aboutPupils > 0 && aboutPupils * 3 >= toPupil) return 'teacher';
   return toPupil > 0 ? 'pupil' : undefined;
 }
 
@@ -50,6 +50,9 @@ function sentencesIn({ raw }: Passage, voice: Voice): string[] {
   return pieces.flatMap(splitSentences);
 }
 
+// "Pass Law" and "plot complications;" only look like orders.
+const isFragment = (text: string) => /^\S+(?: \p{Lu}\S*){1,3}(?: \(.*\))?$(?<![.!])|^\p{Ll}\S* \S+[;,.]?$/u.test(text);
+
 function directiveIn(text: string, passage: Passage, voice: Voice, previous?: Moment): Directive | undefined {
   const isPupilsColumn = passage.kind === 'pupils';
   const found = findDirective(text, isPupilsColumn ? 'pupil' : voice);
@@ -57,17 +60,29 @@ function directiveIn(text: string, passage: Passage, voice: Voice, previous?: Mo
     return found?.reported && found.certainty > 0.8 ? { ...found, certainty: 0.7 } : undefined;
   if (passage.kind === 'preparation') return found && found.certainty >= 0.75 ? found : undefined;
   if (!found)
-    return (passage.labelled || voice === 'notes') && !(isImperative(text) && isTeachingVerb(firstWord(text)))
+    return (passage.labelled || voice === 'notes') &&
+      !text.endsWith(':') &&
+      !(isImperative(text) && isTeachingVerb(firstWord(text)))
       ? namedTask(text)
       : undefined;
+  if (voice !== 'notes' && !passage.labelled && isFragment(text)) return undefined;
   if (isPupilsColumn) return { ...found, reported: true, certainty: Math.max(found.certainty, 0.9) };
+  if (found.certainty === EITHER && (passage.listed === 'number' || previous?.role === 'pupil'))
+    return { ...found, certainty: 0.45 };
   const isSetQuestion =
     found.form === 'question' &&
     (passage.listed ||
       passage.labelled ||
-      (passage.kind === 'phase' && passage.raw.length <= text.length + 4) ||
+      ((passage.kind === 'phase' || voice === 'pupil') &&
+        /^(?:wh|how)/i.test(text) &&
+        passage.raw.length <= text.length + 4) ||
       /\b(?:ask|discuss|answer)/i.test(previous?.text ?? ''));
-  return isSetQuestion ? { ...found, certainty: Math.max(found.certainty, passage.labelled ? 0.75 : 0.6) } : found;
+  return isSetQuestion
+    ? {
+        ...found,
+        certainty: Math.max(found.certainty, passage.labelled ? 0.75 : /^(?:wh|how)/i.test(text) ? 0.62 : 0.5),
+      }
+    : found;
 }
 
 export function momentsOf(passages: readonly Passage[], voice: Voice): Moment[] {
@@ -97,14 +112,21 @@ export function momentsOf(passages: readonly Passage[], voice: Voice): Moment[] 
         TEACHER_ACTS.test(text) ||
         (voice !== 'pupil' && baseVerb(firstWord(text)) === firstWord(text).toLowerCase());
       const role = directive && directive.certainty >= 0.5 ? 'pupil' : isTeachers ? 'teacher' : 'content';
-      moments.push({ text, quote: quotable(raw), role, heading: passage.heading, directive, listed: passage.listed });
+      moments.push({
+        text,
+        quote: quotable(raw),
+        role,
+        heading: passage.heading,
+        directive: directive && { ...directive, clipped: voice === 'notes' },
+        listed: passage.listed,
+      });
     }
     const [before, last] = [moments[moments.length - 2], moments[moments.length - 1]];
     if (!passage.listed && last && HANDS_OVER.test(last.text)) {
       listIsForPupils =
         last.role === 'pupil' ||
         /\b(?:students|pupils|groups?|pairs?) (?:will|should|must|to):$/i.test(last.text) ||
-        (last.role === 'content' && before?.role === 'pupil');
+        (last.text.length < 40 && before?.role === 'pupil');
     }
   }
   return moments;

@@ -1,5 +1,5 @@
 // Walks a lesson's lines, keeping the teaching itself and setting aside standards, materials and notes.
-import { isTiming, labelKind, splitLeadIn, type LabelKind } from './labels';
+import { isTiming, labelKind, splitLeadIn, type LabelKind, type LeadIn } from './labels';
 import { toLines, withoutMarkup, type Line } from './lines';
 import { expandShorthand } from './shorthand';
 import { firstWord, isImperative, isVerb } from './verbs';
@@ -24,111 +24,129 @@ export interface Outline {
   parts: Part[];
 }
 
-const SET_ASIDE: readonly (LabelKind | undefined)[] = ['goal', 'materials', 'assessment', 'aside'];
-const STANDARD_CODE = /^\[?(?:LO|AS) ?\d|^[A-Z0-9]{1,5}(?:[.-][A-Z0-9]{1,8}){2,}\b|^\S+@\S+|©|^\(?adapted from/i;
-const FRONT_MATTER = /^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\b\W*_{3}/i;
+const STANDARD =
+  /^\[?(?:LO|AS) ?\d(?![:–-])|^[A-Z0-9]{1,5}(?:[.-][A-Z0-9]{1,8}){2,}\b|\[LO ?\d[^\]]*\]$(?<=^To .*)|^(?:learning outcome|assessment standard)s? ?\d|\bwe know this when\b|\bthe learners? (?:is|are|will be) able to/i;
+const SMALL_PRINT =
+  /^\S+@\S+|©|^\(?adapted from|^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\b\W*_{3}/i;
+const TITLE_LENGTH = 80;
 
+const isSetAside = (kind?: LabelKind) =>
+  kind === 'goal' || kind === 'materials' || kind === 'assessment' || kind === 'aside';
 const asksSomething = (text: string) => /^(?:pupils|students|children|in pairs|talk to)\b/i.test(expandShorthand(text));
+const isCapitals = (text: string) => !/\p{Ll}/u.test(text) && /\p{Lu}{3}/u.test(text);
 
 function looksLikeHeading(text: string, line: Line, next?: Line): boolean {
   if (line.marked) return true;
-  const isShort = text.length <= 60 && text.split(' ').length <= 8 && !/[.?!,;…_]["”)]?$|[=+]/.test(text);
-  if (!isShort || line.listed || line.column !== undefined || !/^[\p{Lu}\d"“]/u.test(text)) return false;
-  const isCapitals = !/\p{Ll}/u.test(text) && /\p{Lu}{3}/u.test(text);
-  const opensProse = next !== undefined && /[.?!:]["”)*]*$/.test(next.raw) && !/:$/.test(text);
-  return isCapitals || (opensProse && !isImperative(text) && !asksSomething(text));
+  const isShort = text.length <= 60 && text.split(' ').length <= 8 && !/[.?!,;:…_]["”)]?$|[=+]/.test(text);
+  if (!isShort || line.listed || !/^[\p{Lu}\d"“]/u.test(text)) return false;
+  const opensProse = next !== undefined && /[.?!:]["”)*]*$/.test(next.raw);
+  return isCapitals(text) || (opensProse && !isImperative(text) && !asksSomething(text));
 }
 
-/** A list of aims or materials with no heading after it ends where the teaching starts. */
-const resumesLesson = (text: string, line: Line, previous?: Line) =>
-  (line.listed === 'number' && previous?.listed === 'bullet' && isVerb(firstWord(text))) ||
-  (!line.listed && previous?.listed !== undefined && isImperative(text));
+class Outliner {
+  readonly found: Outline = { title: '', goals: [], materials: [], parts: [{ title: '', passages: [] }] };
+  /** What the last heading said of the lines under it. */
+  private zone?: LabelKind;
+  private linesInZone = 0;
+  private heading?: string;
+  private rowKind?: LabelKind;
+  private isStarted = false;
 
-export function outline(source: string): Outline {
-  const found: Outline = { title: '', goals: [], materials: [], parts: [{ title: '', passages: [] }] };
-  const lines = toLines(source);
-  const hasNumberedActivities = lines.some(
-    (line) => labelKind(splitLeadIn(line.raw)?.label ?? withoutMarkup(line.raw)) === 'activity',
-  );
-  let zone: LabelKind | undefined;
-  let heading: string | undefined;
-  let rowKind: LabelKind | undefined;
-  const part = () => found.parts[found.parts.length - 1]!;
+  constructor(private readonly splitsAtAnyHeading: boolean) {}
 
-  function open(title: string, kind: LabelKind | undefined): void {
-    if (zone === 'assessment' && (!kind || SET_ASIDE.includes(kind))) return;
-    if (kind === 'activity' || (!kind && !hasNumberedActivities)) found.parts.push({ title, passages: [] });
-    zone = kind;
-    heading = title;
+  add(line: Line, previous?: Line, next?: Line): void {
+    const text = withoutMarkup(line.raw);
+    if (!text || STANDARD.test(text) || SMALL_PRINT.test(text) || isTiming(text)) return;
+    const lead = splitLeadIn(line.raw);
+    const kind = lead?.rest ? undefined : (lead?.kind ?? labelKind(text));
+    if (line.column !== undefined) this.addCell(line, text, kind, lead);
+    else if (kind && kind !== 'title') this.open(text, kind);
+    else if (lead) this.addLabelled(line, text, lead);
+    else if (!this.isStarted && next && this.isTitle(line, text)) this.found.title = text;
+    else if (looksLikeHeading(text, line, next) && !this.continuesZone(line, text, previous)) {
+      this.open(text, isImperative(text) ? 'phase' : undefined);
+    } else {
+      if (this.endsZone(line, text, previous)) this.zone = undefined;
+      this.keep({ raw: line.raw, listed: line.listed, kind: this.zone });
+    }
+    this.isStarted = true;
   }
 
-  function keep(passage: Passage): void {
+  private isTitle({ marked, listed }: Line, text: string): boolean {
+    return text.length <= TITLE_LENGTH && !listed && (marked || (!text.endsWith('.') && !asksSomething(text)));
+  }
+
+  /** Standards have sub-headings in capitals, and the last of a plain list of materials can look like a heading. */
+  private continuesZone({ marked }: Line, text: string, previous?: Line): boolean {
+    return (
+      !marked && ((this.zone === 'assessment' && isCapitals(text)) || (this.zone === 'materials' && !previous?.listed))
+    );
+  }
+
+  /** Aims, materials or notes with no heading after them end where their list does, or where the teaching starts. */
+  private endsZone({ listed }: Line, text: string, previous?: Line): boolean {
+    if (!isSetAside(this.zone) || this.zone === 'assessment' || this.linesInZone === 0) return false;
+    if (listed)
+      return (
+        listed === 'number' && previous?.listed !== 'number' && !previous?.raw.endsWith(':') && isVerb(firstWord(text))
+      );
+    return previous?.listed !== undefined || (this.zone !== 'aside' && (isImperative(text) || asksSomething(text)));
+  }
+
+  private addCell(line: Line, text: string, kind?: LabelKind, lead?: LeadIn): void {
+    if (line.leadsRow) this.rowKind = undefined;
+    const columnKind = labelKind(line.column ?? '');
+    if (kind && !isSetAside(columnKind)) {
+      this.rowKind = kind;
+      if (kind === 'phase' || kind === 'activity') this.open(text, kind);
+      return;
+    }
+    const kinds = [lead?.kind, columnKind, this.rowKind];
+    const setAside = [this.zone === 'assessment' ? this.zone : undefined, ...kinds].find(isSetAside);
+    this.keep({ raw: lead?.rest ?? line.raw, kind: setAside ?? kinds.find(Boolean), labelled: true });
+  }
+
+  private addLabelled(line: Line, text: string, { label, kind = 'phase', rest }: LeadIn): void {
+    const namesActivity =
+      kind === 'activity' &&
+      text.length < 70 &&
+      !/[.?]$/.test(text) &&
+      (rest.split(' ').length <= 4 || !isImperative(rest)) &&
+      !asksSomething(rest);
+    if (namesActivity || (line.marked && kind !== 'title')) return this.open(text, kind);
+    if (kind === 'phase' || kind === 'activity') this.open(label, kind);
+    this.keep({
+      raw: rest,
+      listed: line.listed,
+      kind: isSetAside(this.zone) && !isSetAside(kind) ? this.zone : kind,
+      labelled: true,
+    });
+  }
+
+  private open(text: string, kind?: LabelKind): void {
+    const title = text.replace(/\s*:$/, '');
+    if (kind === 'activity' || (!kind && this.splitsAtAnyHeading)) this.found.parts.push({ title, passages: [] });
+    this.zone = kind;
+    this.linesInZone = 0;
+    this.heading = title;
+  }
+
+  private keep(passage: Passage): void {
+    const { found } = this;
     const text = withoutMarkup(passage.raw);
+    this.linesInZone++;
     if (passage.kind === 'title') found.title ||= text;
     else if (passage.kind === 'goal') found.goals.push(text);
     else if (passage.kind === 'materials') found.materials.push(text);
-    else if (!SET_ASIDE.includes(passage.kind)) part().passages.push({ ...passage, heading });
+    else if (!isSetAside(passage.kind))
+      found.parts[found.parts.length - 1]!.passages.push({ ...passage, heading: this.heading });
   }
+}
 
-  lines.forEach((line, index) => {
-    const text = withoutMarkup(line.raw);
-    if (!text || (STANDARD_CODE.test(text) && !/^LO ?\d?[:–-]/.test(text)) || FRONT_MATTER.test(text) || isTiming(text))
-      return;
-    const wholeKind = labelKind(text);
-    const lead = wholeKind ? undefined : splitLeadIn(line.raw);
-
-    if (line.column !== undefined) {
-      if (line.leadsRow) rowKind = undefined;
-      const columnKind = labelKind(line.column);
-      if (wholeKind && !SET_ASIDE.includes(columnKind)) {
-        rowKind = wholeKind;
-        if (wholeKind === 'phase' || wholeKind === 'activity') open(text, wholeKind);
-      } else {
-        const kind = [
-          zone === 'assessment' ? zone : undefined,
-          lead?.kind,
-          SET_ASIDE.includes(rowKind) ? rowKind : undefined,
-          columnKind,
-          rowKind,
-        ].find(Boolean);
-        keep({ raw: lead?.rest ?? line.raw, kind, labelled: true });
-      }
-    } else if (wholeKind && wholeKind !== 'title') {
-      open(text.replace(/\s*:$/, ''), wholeKind);
-    } else if (lead?.kind === 'activity') {
-      const isName =
-        line.marked ||
-        (!/[.?]$/.test(text) && !isVerb(firstWord(lead.rest)) && !asksSomething(lead.rest) && text.length < 70);
-      open(isName ? text : lead.label, 'activity');
-      if (!isName) keep({ raw: lead.rest, kind: 'phase', labelled: true });
-    } else if (lead && line.marked && lead.kind !== 'title') {
-      open(text, lead.kind);
-    } else if (lead) {
-      if (lead.kind === 'phase') open(lead.label, 'phase');
-      const kind = SET_ASIDE.includes(zone) && !SET_ASIDE.includes(lead.kind) ? zone : (lead.kind ?? 'phase');
-      if (lead.rest) keep({ raw: lead.rest, listed: line.listed, kind, labelled: true });
-    } else if (
-      !found.title &&
-      index <= 1 &&
-      !zone &&
-      part().passages.length === 0 &&
-      lines.length > 1 &&
-      text.length <= 80 &&
-      (line.marked || !/\.$/.test(text)) &&
-      !line.listed &&
-      (line.marked || !asksSomething(text))
-    ) {
-      found.title = text;
-    } else if (
-      looksLikeHeading(text, line, lines[index + 1]) &&
-      !(zone === 'materials' && !line.marked && !lines[index - 1]?.listed)
-    ) {
-      open(text, undefined);
-    } else {
-      if (zone !== 'assessment' && SET_ASIDE.includes(zone) && resumesLesson(text, line, lines[index - 1]))
-        zone = undefined;
-      keep({ raw: line.raw, listed: line.listed, kind: zone });
-    }
-  });
-  return found;
+export function outline(source: string): Outline {
+  const lines = toLines(source);
+  const numbered = lines.filter(({ raw }) => (splitLeadIn(raw)?.kind ?? labelKind(withoutMarkup(raw))) === 'activity');
+  const outliner = new Outliner(numbered.length < 2);
+  lines.forEach((line, index) => outliner.add(line, lines[index - 1], lines[index + 1]));
+  return outliner.found;
 }

@@ -1,4 +1,4 @@
-import { capitalise, shorten, withoutFullStop } from '../text/words';
+import { capitalise, oneLine, shorten, withoutFullStop } from '../text/words';
 import type { Lesson } from './lesson';
 import { momentsOf, voiceOf } from './moments';
 import { outline } from './outline';
@@ -7,13 +7,8 @@ const ACTIVITY_TITLE_LIMIT = 60;
 const GOAL_OPENING =
   /^(?:(?:the |all )?(?:students?|pupils?|learners?|children|chn|we|i) (?:will be able to|are learning to|will|can)|to be able to|to) /i;
 
-const tidyTitle = (title: string) =>
-  withoutFullStop(
-    title
-      .replace(/\[[^[\]]*\]/g, '')
-      .replace(/^["“]|["”]$/g, '')
-      .trim(),
-  );
+const unshouted = (title: string) => (/\p{Ll}/u.test(title) ? title : capitalise(title.toLowerCase()));
+const tidyTitle = (title: string) => withoutFullStop(oneLine(title.replace(/\[[^[\]]*\]|\([^()]*\)|["“”]/g, '')));
 
 /** Reads a published plan, a worksheet, a table or a teacher's shorthand. Rules only, so it runs on the device too. */
 export function readLesson(text: string): Lesson {
@@ -24,7 +19,10 @@ export function readLesson(text: string): Lesson {
       // A worksheet may carry a section for the teacher, but a plan's own voice holds throughout.
       const own = voiceOf(part.passages);
       const voice = lessonVoice === 'notes' || own === undefined ? lessonVoice : own;
-      return { title: shorten(tidyTitle(part.title), ACTIVITY_TITLE_LIMIT), moments: momentsOf(part.passages, voice) };
+      return {
+        title: shorten(unshouted(tidyTitle(part.title)), ACTIVITY_TITLE_LIMIT),
+        moments: momentsOf(part.passages, voice),
+      };
     })
     .filter((activity) => activity.moments.length > 0);
   const goal = goals.find((each) => !each.endsWith(':'));

@@ -4,6 +4,8 @@ const SHORTHAND: readonly [RegExp, string][] = [
   [/\b(?:TTYP|TYP|TPS|think[-, ]+pair[-, ]+share|turn (?:and|&) talk|talk partners)\b/gi, 'talk to your partner'],
   [/\bpeer[- ](?:assess|mark|review|edit)(?:ment|ing)?(?: work)?\b/gi, 'check a partner’s work'],
   [/\bself[- ](?:assess|mark)(?:ment|ing)?(?: work)?\b/gi, 'check own work'],
+  [/\bpost[- ]?it(s?)(?: notes?)?\b/gi, 'sticky note$1'],
+  [/\bwagoll\b/gi, 'example text'],
   [/\bw\/o\b/g, 'without'],
   [/\bw\/ ?/g, 'with '],
   [/ [&+] (?=\p{L}{2})(?<=\p{L}{2} . )/gu, ' and '],

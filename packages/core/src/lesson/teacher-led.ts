@@ -8,13 +8,13 @@ const PUPILS_PART: readonly [RegExp, string, number][] = [
   [/^(?:show|play|watch) (.*\b(?:video|clip|film|animation)\b.*)/i, 'watch $1', 0.7],
   [/^play (.*\b(?:song|music|recording|audio|track)\b.*)/i, 'listen to $1', 0.6],
   [
-    /^(?:discuss|talk about|(?:lead|have|hold|facilitate) an? (?:\w+ ){0,2}discussion (?:about|on|of)) (.+)/i,
+    /^(?:discuss|(?:lead|have|hold|facilitate) an? (?:\w+ ){0,2}discussion (?:about|on|of)) (.+)/i,
     'talk about $1',
     0.55,
   ],
   [/^shared (write|read)(?:ing)? (?:of )?(.+)/i, 'help the class $1 $2', 0.55],
-  [/^read (?!through|over)(.+)/i, 'listen to the teacher read $1', 0.49],
-  [/^(?:model|demo|demonstrate|show) (how .+)/i, 'watch $1', 0.45],
+  [/^read (?!through|over|the following)(.+)/i, 'listen to the teacher read $1', 0.49],
+  [/^(?:model|demo|demonstrate|show) (how to .+)/i, 'watch $1', 0.45],
   [/^(?:model|demo|demonstrate) (.+)/i, 'watch the teacher model $1', 0.45],
   [/^(?:show|display|project) (?!that)(.+)/i, 'look at $1', 0.42],
   [/^(?:hand out|give out|pass out|distribute) (.+?)(?: to (?:each|every|all) .*)?$/i, 'get $1', 0.42],
@@ -27,7 +27,7 @@ export function whileTeacherLeads(sentence: string): Directive | undefined {
     .replace(AUDIENCE, '')
     .split(/,? (?:and|then) (?=(?:ask|tell|explain|give|show|have|hand|model|point|remind|discuss|distribute)\b)/)[0]!;
   const [pattern, order = '', certainty = 0] = PUPILS_PART.find(([each]) => each.test(text)) ?? [];
-  if (!pattern) return undefined;
+  if (!pattern || /\byou\b/.test(text)) return undefined;
   const words = text.replace(/^\w/, (letter) => letter.toLowerCase()).replace(pattern, order);
   return { form: 'order', words, certainty, reported: true };
 }

@@ -11,20 +11,20 @@ const DOING = wordSet(`
   empty enlarge enter estimate evaluate exaggerate examine exchange execute exhale expand experiment explain explore
   express factor factorise feed feel fetch figure fill film find finish fix flip fold follow form freeze gather generate get
   give glue go graph grate group guess hand hang heat help highlight hit hold hop identify illustrate imitate improve
-  improvise include inhale insert inspect interpret interview invent investigate jog join jot jump justify keep kick kneel
+  improvise include inhale insert inspect interpret interview invent investigate jog join jot knead knit jump justify keep kick kneel
   label land lay lean leave lie lift light line link list listen load locate log look lower lunge make map march mark match
   measure mime mirror mix model modify mould move multiply name note number observe offer open order organise organize
-  outline pack paint pair participate partition pass paste pat peel peer-assess perform photograph pick pin place plan plant
+  outline pack paint pair participate partition pass paste pat peel peer-assess perform photograph pick pin pinch place plan plant
   play plot plug point pose post pour practice practise predict prepare present press pretend print produce program
   proofread prove publish pull push put race raise rank rate reach read re-read rearrange recall recite reconstruct record
   recreate redraft reflect rehearse remove repeat replace report represent reread research respond retell return review
   revise rewrite rinse role-play roll rotate round rub run save say scan score search select self-assess separate sequence
   serve set sew shade shake shape share shoot show shuffle sieve simplify simulate sing sit sketch skim skip slice slide
-  smell snap soak solve sort sound speak spell spin split spot spread sprinkle sprint squat squeeze stack stamp stand start
+  smell snap soak solve smooth sort sound speak spell spin split spot spread sprinkle sprint squat squeeze stack stamp stand start
   state step stick stir stomp stop straighten stretch study submit substitute subtract suggest summarise summarize supply
   survey swap swing switch tag take talk tally tap tape taste teach tear tell test think throw tick tidy tie time toss touch
   trace track trade translate travel try turn twist type underline unfold update upload use verify view visit vote wait walk
-  warm wash watch water wave wear weigh whisk whisper wipe work wrap write ask
+  warm wash watch water wave wear weave weigh wet whisk whisper wipe work wrap write ask
 `);
 
 /** In a plan written for the teacher, an order that opens with one of these is the teacher's job. */
@@ -69,9 +69,14 @@ export const firstWord = (text: string): string => /^[\p{L}-]*/u.exec(text)![0];
 
 // "Group members take turns", "Design is", "Use of colour" and "Role-play: …" open with a noun.
 const OPENS_WITH_NOUN =
-  /^(?!think of)[\w-]+(?:$| of\b| ?[:=,] (?!\w+,? (?:and|or) )|(?: (?!what|which|who|how|why|that|if|whe|this|these|it\b|the\b|an?\b|you|they|sure)[\w-]+){0,2} (?:is|are|was|were|has|can|will|should|must|may)\b| (?:members?|leaders?|work)\b(?! (?:in|on|for|with|out)))/i;
+  /^(?:figure|page|step|part|line|map|chart|list|group|round|test|play|scene|act) [\dA-D]\b(?! \w)|^time (?:for|to)\b|^(?!think of)[\w-]+(?:$| of\b| ?[:=,] (?!\w+,? (?:and|or) )|(?: (?!what|which|who|how|why|that|if|whe|this|these|it\b|the\b|an?\b|you|they|sure)[\w-]+){0,2} (?:is|are|was|were|has|can|will|should|must|may)\b| (?:members?|leaders?|work)\b(?! (?:in|on|for|with|out)))/i;
+
+// "Complete tribes died out": a past tense straight after what would be the object.
+const IS_NARRATIVE =
+  /^\S+ (?!(?:the|an?|your|wh\w+|how|if|that|all|each|any)\b)(?:[\w-]+ ){0,2}\w+s (?:became|were|had|came|went|grew|began|died|lived)\b/;
 
 export const isImperative = (text: string): boolean =>
   isVerb(firstWord(text)) &&
   !OPENS_WITH_NOUN.test(text) &&
+  !IS_NARRATIVE.test(text) &&
   !/^(?:do|have) (?:not\b|(?:you|they|we|all|any)\b.*\?)/i.test(text);

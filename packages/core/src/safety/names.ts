@@ -12,7 +12,7 @@ const EVERYDAY_WORDS = wordSet(`
   green brown white black grey gray young little small hill wood stone king park field bell read short west north
 `);
 const BEFORE_A_PERSON =
-  /\b(?:with|for|to|ask|asks|give|gives|help|helps|tell|remind|let|sit|pair|support|beside|by) $/i;
+  /\b(?:with|for|next to|ask|asks|give|gives|help|helps|tell|remind|let|sit|pair|support|beside|by) $/i;
 const AFTER_A_PERSON = /^(?:['’]s\b| (?:is|has|was|will|can|needs?|sits?|works?|uses?|finds?|likes?|gets?|to)\b)/i;
 const AS_A_VERB = /^ (?:the|a|an|your|their|each|every|it|this|that|these|they|you|we|I|there|where|out|off)\b/i;
 const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Hangul}]/u;
@@ -21,10 +21,11 @@ const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}\u00ad\u200b-\u200d]*/gu;
 const comparable = (word: string) => fold(word).replace(/[\u00ad\u200b-\u200d]/g, '');
 
 function isUsedAsName(word: string, before: string, after: string): boolean {
-  if (word.length < 3) return false;
+  if (word.length < 2) return false;
   const startsSentence = /(?:^|[.!?:\n•*-])\s*$/.test(before);
-  if (/^\p{Lu}/u.test(word)) return !startsSentence || !AS_A_VERB.test(after);
-  if (/\b(?:the|a|an|of|in) $/i.test(before)) return false;
+  if (/^\p{Lu}/u.test(word))
+    return !startsSentence || (word.length < 3 ? AFTER_A_PERSON.test(after) : !AS_A_VERB.test(after));
+  if (word.length < 3 || /\b(?:the|a|an|of|in) $/i.test(before)) return false;
   return AFTER_A_PERSON.test(after) || (BEFORE_A_PERSON.test(before) && !AS_A_VERB.test(after));
 }
 
@@ -39,7 +40,7 @@ export function removeName(text: string, name: string): string {
   }
   swapped = swapped.replace(WORD, (word: string, at: number, whole: string) => {
     const plain = comparable(word);
-    if (!words.has(plain) || whole[at - 1] === '{') return word;
+    if (!words.has(plain) || whole.startsWith(NAME_PLACEHOLDER, at - 1)) return word;
     const before = whole.slice(Math.max(0, at - 12), at);
     const after = whole.slice(at + word.length, at + word.length + 12);
     // A lone initial ("Ari B") is a name only straight after another part of it.

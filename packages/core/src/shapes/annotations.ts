@@ -5,15 +5,17 @@ import { PAGE_STYLES, SHAPES } from './doc';
 
 const unseenParts = { picture: v.optional(v.string()), minutes: v.optional(v.number()) };
 
+// Seen in every shape but a table, whose rows have no place for them.
+const asides = { label: v.optional(v.string()), quote: v.optional(v.string()) };
+
 const spare = v.object({
   text: v.string(),
-  label: v.optional(v.string()),
-  quote: v.optional(v.string()),
+  ...asides,
   cells: v.optional(v.array(v.string())),
   ...unseenParts,
 });
 
-const itemAnnotation = v.object({ id: v.string(), spares: v.optional(v.array(spare)), ...unseenParts });
+const itemAnnotation = v.object({ id: v.string(), spares: v.optional(v.array(spare)), ...unseenParts, ...asides });
 
 const sectionParts = {
   shape: v.picklist(SHAPES),

@@ -24,11 +24,16 @@ function content(markdown: string): ItemContent {
 }
 
 // The lexer overflows the stack on thousands of nested quotes or lists, and no result nests at all.
-const flattened = (markdown: string) => markdown.replace(/^[ \t]+/gm, '');
-const NESTED = /^(?:(?:>|[-*+] |\d+[.)] ) *){2,}.*$/gm;
+// A blank that Markdown takes for text, and that `oneLine` takes out again, keeps each block flat.
+const SHIELD = '\ufeff';
+const NESTED = /^((?:[-*+]|\d+[.)])[ \t]+)(?=>|(?:[-*+]|\d+[.)])[ \t])/gm;
 
 function blocks(markdown: string): MarkedToken[] {
-  const shielded = flattened(markdown.replace(/\r\n?/g, '\n')).replace(/^> ?/gm, '> \u200b').replace(NESTED, '\\$&');
+  const shielded = markdown
+    .replace(/\r\n?/g, '\n')
+    .replace(/^[ \t]+/gm, '')
+    .replace(/^> ?/gm, `> ${SHIELD}`)
+    .replace(NESTED, `$1${SHIELD}`);
   return new Lexer().blockTokens(shielded) as MarkedToken[];
 }
 
@@ -47,7 +52,7 @@ function addBlock(part: Part, token: MarkedToken): void {
       part.contents.push({ text, cells });
     }
   } else if (token.type === 'blockquote') {
-    const quote = oneLine(token.raw.replace(/^> \u200b/gm, ''));
+    const quote = oneLine(token.raw.replace(/^>/gm, ''));
     const last = part.contents[part.contents.length - 1];
     if (last && !last.quote) last.quote = quote;
     else if (quote) part.contents.push({ text: quote });
@@ -89,9 +94,15 @@ export function readDoc(markdown: string): Doc {
   const newPart = (heading: string): Part => ({ heading, contents: [], shape: 'paragraph', annotation: {} });
   const opening = newPart('');
   const parts: Part[] = [];
+  const hasSections = /^## /m.test(markdown);
   for (const token of blocks(markdown)) {
     if (token.type !== 'heading') addBlock(parts[parts.length - 1] ?? opening, token);
-    else if (token.depth === 1 && !opening.heading && parts.length === 0 && !CARD_HEADING.test(token.text))
+    else if (
+      token.depth === 1 &&
+      !opening.heading &&
+      parts.length === 0 &&
+      (hasSections || !CARD_HEADING.test(token.text))
+    )
       opening.heading = plain(token.text);
     else parts.push(newPart(plain(token.text)));
   }

@@ -12,6 +12,7 @@ const words = ({ label, text }: Item) => (label ? `**${escape(label)}:** ${escap
 // A quote is not escaped: it has to stay the input's exact words, and the reader takes it raw.
 const quoteBlock = ({ quote }: Item) => (quote ? [`> ${quote}`] : []);
 const unseen = ({ id, picture, minutes, spares }: Item) => ({ id, picture, minutes, spares });
+const unseenInRow = (item: Item) => ({ ...unseen(item), label: item.label, quote: item.quote });
 const tableRow = (cells: string[]) => `| ${cells.map(escape).join(' | ')} |`;
 
 function bodyBlocks({ shape, items, columns = [] }: Section): string[] {
@@ -32,7 +33,12 @@ function sectionBlocks(section: Section): string[] {
       writeAnnotation({ items: [unseen(item)] }),
     ]);
   }
-  const annotation = writeAnnotation({ shape, meter, ownPage, items: items.map(unseen) });
+  const annotation = writeAnnotation({
+    shape,
+    meter,
+    ownPage,
+    items: items.map(shape === 'table' ? unseenInRow : unseen),
+  });
   return [`## ${escape(heading)}`, ...bodyBlocks(section), annotation];
 }
 

@@ -3,7 +3,7 @@ import { overlap } from '../../text/words';
 import type { Step } from './steps';
 
 const SURE = 0.7;
-const SAME_STEP = 0.6;
+const SAME_STEP = 0.7;
 
 const wording = (step: Step) => step.text ?? step.moment.text;
 
@@ -14,18 +14,18 @@ export function chooseSteps(steps: readonly Step[], count: number, settled: read
   const chosen = [...settled];
 
   function gain(step: Step): number {
-    const likeness = Math.max(0, ...chosen.map((other) => overlap(wording(step), wording(other))));
-    if (
-      likeness >= SAME_STEP &&
-      chosen.some(
-        (other) =>
-          firstWord(wording(other)) === firstWord(wording(step)) &&
-          overlap(wording(step), wording(other)) >= SAME_STEP + 0.15,
-      )
-    )
-      return -Infinity;
-    const sameVerb = chosen.filter((other) => firstWord(wording(other)) === firstWord(wording(step))).length;
-    return step.worth + (ends.includes(step) ? 0.2 : 0) - 0.4 * likeness - 0.04 * sameVerb;
+    const sameVerb = chosen.filter((other) => firstWord(wording(other)) === firstWord(wording(step)));
+    const likeness = (others: Step[]) => Math.max(0, ...others.map((other) => overlap(wording(step), wording(other))));
+    if (likeness(sameVerb) >= SAME_STEP) return -Infinity;
+    // One card from each of two sentences covers more of the lesson than two from one.
+    const sameSentence = chosen.some((other) => other.moment === step.moment);
+    return (
+      step.worth +
+      (ends.includes(step) ? 0.2 : 0) -
+      0.3 * likeness(chosen) -
+      0.04 * sameVerb.length -
+      (sameSentence ? 0.15 : 0)
+    );
   }
 
   while (chosen.length < settled.length + count) {

@@ -4,6 +4,7 @@ import type { Lesson, Moment } from '../../lesson/lesson';
 import { firstWord } from '../../lesson/verbs';
 import { isAffirming } from '../../safety/affirming';
 import { contentStems } from '../../text/words';
+import { withArticles } from './articles';
 import { fitToCard } from './shorten';
 
 export interface Step {
@@ -23,7 +24,7 @@ const CENTRAL_VERB =
 const VAGUE_VERB =
   /^(?:think|try|use|keep|continue|note|explore|come|work|do|repeat|include|reflect|feel|start|begin|add|follow|wait)$/i;
 const NOTHING_TO_SEE =
-  /^(?:note|think|feel|keep in mind|make sure|take (?:care|note)|find out|come to|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b(?! (?:of|about|down))/i;
+  /^(?:note|think|feel|keep in mind|make sure|take (?:care|note)|find out|come to|get to|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b(?! (?:of|about|down))/i;
 // Left in a card, these show that it still speaks about pupils, or to the teacher.
 const WRONG_VOICE = /\b(?:students?|pupils?|learners?|children|I|we|my|our)\b(?<!(?:another|other|one|each) \w+)/;
 
@@ -32,18 +33,21 @@ function dangles(text: string): boolean {
   const at = text.search(POINTS_BACK);
   const hasAntecedent =
     at >= 0 &&
-    /\b(?:the|an?|your|each|every|some|one|two|three|\d+|what|which) \w+|^\w+ .*\w{3}s\b/i.test(
-      text.slice(0, at).replace(/^Answer the question:|your (?:partner|group)/, ''),
+    /\b(?:the|an?|your|each|every|some|one|two|three|\d+) \w+|^\w+ .*\w{3}s\b/i.test(
+      text.slice(0, at).replace(/^Answer the question:|your (?:partner|group)|the teacher/, ''),
     );
   return (
     (at >= 0 && !hasAntecedent) ||
     /^(?:repeat|continue|do the same|alternate)\b(?! (?:the|your|with|steps?) )/i.test(text) ||
-    /\bsteps? \d/i.test(text)
+    /\bsteps? \d|\bthat way\b/i.test(text)
   );
 }
 
 const isForPupil = (text: string) =>
-  !NOTHING_TO_SEE.test(text) && !WRONG_VOICE.test(text.replace(/["“].*["”]/, '')) && isAffirming(text);
+  !NOTHING_TO_SEE.test(text) &&
+  !/\(\s*\)|<.*>|https?:|\bclick here\b/i.test(text) &&
+  !WRONG_VOICE.test(text.replace(/["“].*["”]/, '')) &&
+  isAffirming(text);
 
 export const isSoundCard = (text: string): boolean => isForPupil(text) && !dangles(text);
 
@@ -72,7 +76,7 @@ export function stepsOf(lesson: Lesson, moments: readonly Moment[]): Step[] {
     const orders = ordersFrom(directive);
     if (orders.length === 0) return forModel;
     const steps = orders.flatMap((order): Step[] => {
-      const { text, cutAt } = fitToCard(order) ?? {};
+      const { text, cutAt } = fitToCard(directive.clipped ? withArticles(order) : order) ?? {};
       if (!text || !isForPupil(text)) return [];
       const verb = firstWord(text);
       const isDangling = dangles(text);
@@ -82,11 +86,13 @@ export function stepsOf(lesson: Lesson, moments: readonly Moment[]): Step[] {
         (CENTRAL_VERB.test(verb) ? 0.12 : VAGUE_VERB.test(verb) ? -0.15 : 0) +
         (moment.listed === 'number' ? 0.08 : 0) -
         (isDangling ? 0.4 : 0) -
+        (/^Answer the following questions$/.test(order) ? 0.45 : 0) -
         (cutAt === 'phrase' ? 0.25 : cutAt ? 0.05 : 0) -
         (text.split(' ').length < 3 ? 0.15 : 0);
       return [{ ...base, text, worth, wantsRewording: isDangling }];
     });
-    return steps.length > 0 || orders.some((order) => NOTHING_TO_SEE.test(order) || /the following$/i.test(order))
+    return steps.length > 0 ||
+      orders.some((order) => NOTHING_TO_SEE.test(order) || /^\S+$|^Answer the question:|the following$/i.test(order))
       ? steps
       : forModel;
   });

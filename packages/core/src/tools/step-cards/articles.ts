@@ -1,0 +1,24 @@
+import nlp from 'compromise';
+
+// The verb or a preposition, then the words up to the next one.
+const NOUN_SLOT =
+  /(?<=^\w+ (?:up |out |down )?|\b(?:at|of|using|with|on|in|from|into|onto) )(?!(?:up|out|down|at|of|with|on|in|from|into|to|for) )[\p{L}-]+(?: [\p{L}-]+){0,2}?(?=$|[,.:]| (?:[-–]|at|of|using|with|on|in|from|into|onto|to|for|and|about|as|together)\b)/gu;
+const NEEDS_NO_ARTICLE =
+  /\b(?:the|an?|your|each|every|own|some|this|that|one|two|three|four|five|another|it|them|what|how|why|at|of|with|on|in|to|for|and|using|back|aloud|part|turns|direction|order|silence|front|place|time|half)\b/i;
+
+/** Shorthand drops "the" and "a", which a child reading a card needs: "Look at picture" to "Look at the picture". */
+export function withArticles(order: string): string {
+  return order.replace(NOUN_SLOT, (words, at: number) => {
+    const isOneThing =
+      !/s$/.test(words) && nlp(`the ${words}`).has('^the (#Adjective|#Noun|#Gerund)* #Noun$') && !/ly$/.test(words);
+    if (
+      !isOneThing ||
+      NEEDS_NO_ARTICLE.test(words) ||
+      /^in pen/.test(order.slice(at - 3)) ||
+      /[:?]/.test(order.slice(0, at))
+    )
+      return words;
+    const isNew = /^(?:write|draw|make|create|design|build|plan) $/i.test(order.slice(0, at));
+    return `${isNew ? (/^[aeiou]/i.test(words) ? 'an' : 'a') : 'the'} ${words}`;
+  });
+}

@@ -1,0 +1,68 @@
+import { describe, expect, it } from 'vitest';
+import { createComposer } from '../../compose/service';
+import { buildRequest } from '../../generation/request';
+import { standInModels } from '../../generation/stand-in';
+import { readDoc } from '../../shapes/read';
+import { stepCards } from './form';
+import { fitToCard } from './shorten';
+
+async function run(inputs, { answer, activity } = {}) {
+  const models = { ...standInModels, language: { complete: async () => answer && [answer] } };
+  const streamed = [];
+  const reply = await createComposer(models).generate(buildRequest(stepCards, inputs, { activity }), {
+    onEvent: (event) => event.type === 'item' && streamed.push(event.item.text),
+  });
+  const cards = readDoc(reply.text).sections[0]?.items ?? [];
+  return { reply, cards, streamed, texts: cards.map((card) => card.text) };
+}
+
+describe('step cards', () => {
+  it.each([3, 4, 5, 6, 7])('gives exactly %i, in lesson order, each quoting the lesson', async (stepCount) => {
+    const { lesson } = stepCards.example;
+    const { cards, texts, streamed } = await run({ lesson, stepCount });
+    const places = cards.map((card) => lesson.indexOf(card.quote));
+    expect(cards).toHaveLength(stepCount);
+    expect(places).not.toContain(-1);
+    expect(places).toEqual([...places].sort((a, b) => a - b));
+    expect(texts.at(-1)).toBe('Write one sentence that explains your result.');
+    expect(streamed).toEqual(texts);
+  });
+
+  it('gives fewer cards rather than inventing steps', async () => {
+    const { texts } = await run({ lesson: 'Pupils draw a leaf. Pupils label the veins.', stepCount: 6 });
+    expect(texts).toEqual(['Draw a leaf.', 'Label the veins.']);
+  });
+
+  it('says so when the text asks nothing of pupils', async () => {
+    const { reply } = await run({ lesson: 'The Nile is a long river. It floods every year.', stepCount: 3 });
+    expect(reply).toMatchObject({ status: 'error', code: 'unusable-input' });
+  });
+
+  it('keeps to the activity that was picked', async () => {
+    const lesson = 'Art\nActivity 1\nDraw a cat. Paint the cat.\nActivity 2\nFold the card. Cut a window.';
+    expect((await run({ lesson, stepCount: 3 }, { activity: 2 })).texts).toEqual(['Fold the card.', 'Cut a window.']);
+    expect((await run({ lesson, stepCount: 3 }, { activity: 9 })).reply.status).toBe('error');
+  });
+
+  it('never puts masking on a card', async () => {
+    const lesson = 'Pupils read the poem. Pupils make eye contact with the audience. Pupils perform the poem.';
+    expect((await run({ lesson, stepCount: 3 })).texts).toEqual(['Read the poem.', 'Perform the poem.']);
+  });
+
+  it.each([
+    ['Count the beads.', true],
+    ['Count the dinosaurs.', false],
+    ['Thread the beads again.', false],
+    ['The beads are counted.', false],
+  ])('keeps the model’s "%s" only if it is the lesson’s own action', async (answer, isKept) => {
+    const lesson = 'Sort your beads by colour. Count them. Draw a bar chart.';
+    const { texts } = await run({ lesson, stepCount: 3 }, { answer });
+    expect(texts).toEqual(['Sort your beads by colour.', ...(isKept ? [answer] : []), 'Draw a bar chart.']);
+  });
+
+  it('shortens at a clause, never mid-phrase', () => {
+    const order =
+      'Measure the height of each seedling in millimetres so that you can compare the two trays at the end of the week';
+    expect(fitToCard(order)?.text).toBe('Measure the height of each seedling in millimetres');
+  });
+});
