@@ -1,0 +1,104 @@
+// A result with the wrong number of cards or a missing section gets one more request, and is then made to fit.
+import { CARD_LIMIT, CARDS_HEADING, type Doc, type Item } from '../shapes/doc';
+import { readDoc } from '../shapes/read';
+import { writeDoc } from '../shapes/write';
+import { listOf, shorten, wordsOf } from '../text/words';
+import type { Inputs, ToolDef } from '../tools/tool';
+import { FailureError } from './failure';
+import type { GenerateOptions, GenerateReply, GenerateRequest, GenerationService } from './wire';
+
+export const PADDING_CARD = 'Check with your teacher';
+
+const REJECTING_CODES = new Set(['invalid-input', 'unusable-input', 'unknown-tool']);
+
+/** What a whole result has, for one filled-in form. */
+interface Wanted {
+  cardCount?: number;
+  headings: string[];
+  /** Sections that a switch on the form has turned off. */
+  switchedOff: string[];
+}
+
+function wantedOf(tool: ToolDef, inputs: Inputs): Wanted {
+  const headings = tool.outputSections(inputs);
+  const allOn = Object.fromEntries(tool.fields.filter(({ kind }) => kind === 'toggle').map(({ key }) => [key, true]));
+  return {
+    headings,
+    switchedOff: tool.outputSections({ ...inputs, ...allOn }).filter((heading) => !headings.includes(heading)),
+    ...(tool.cardCountKey && { cardCount: Number(inputs[tool.cardCountKey]) }),
+  };
+}
+
+// Another backend may number its headings, or change their case and punctuation.
+const headingKey = (heading: string) => wordsOf(heading.replace(/^\d+[.)]/, '')).join(' ');
+
+function missingHeadings({ sections }: Doc, { headings }: Wanted): string[] {
+  const present = new Set(sections.filter(({ items }) => items.length > 0).map(({ heading }) => headingKey(heading)));
+  return headings.filter((heading) => !present.has(headingKey(heading)));
+}
+
+/** A numbered list stands in for cards when a backend gave none. */
+function cardsOf({ sections }: Doc): Item[] {
+  const shape = sections.some((section) => section.shape === 'cards') ? 'cards' : 'steps';
+  return sections.filter((section) => section.shape === shape).flatMap((section) => section.items);
+}
+
+const faultCount = (doc: Doc, wanted: Wanted): number =>
+  wanted.cardCount === undefined
+    ? missingHeadings(doc, wanted).length
+    : Math.abs(cardsOf(doc).length - wanted.cardCount);
+
+function withCardCount(doc: Doc, count: number): Doc {
+  const cards = cardsOf(doc);
+  if (cards.length === 0) throw new FailureError({ kind: 'empty' });
+  const items = Array.from({ length: count }, (_, index): Item => {
+    const card = cards[index] ?? { id: `padding-${index + 1}`, text: PADDING_CARD, picture: 'teacher' };
+    return { ...card, text: shorten(card.text, CARD_LIMIT) };
+  });
+  return { ...doc, sections: [{ heading: CARDS_HEADING, shape: 'cards', items }] };
+}
+
+function withWantedSections(doc: Doc, wanted: Wanted): Doc {
+  const switchedOff = new Set(wanted.switchedOff.map(headingKey));
+  const missing = missingHeadings(doc, wanted).map((heading) => `“${heading}”`);
+  return {
+    ...doc,
+    notes:
+      missing.length > 0 ? [...doc.notes, `This result is not whole. It has no ${listOf(missing, 'or')}.`] : doc.notes,
+    sections: doc.sections.filter(({ heading }) => !switchedOff.has(headingKey(heading))),
+  };
+}
+
+function docOf({ status, text, reason, code = '', message }: GenerateReply): Doc {
+  if (status === 'refused') throw new FailureError({ kind: reason === 'help' ? 'help' : 'refused' });
+  if (status === 'error') {
+    throw new FailureError({ kind: REJECTING_CODES.has(code) ? 'rejected' : 'service', detail: message });
+  }
+  const doc = readDoc(text);
+  if (doc.sections.every(({ items }) => items.length === 0)) throw new FailureError({ kind: 'empty' });
+  return doc;
+}
+
+/** The Markdown to store, after at most two requests. An error, a refusal or an empty answer is never retried. */
+export async function generateWhole(
+  service: GenerationService,
+  tool: ToolDef,
+  request: GenerateRequest,
+  { signal, onEvent }: GenerateOptions = {},
+): Promise<string> {
+  const wanted = wantedOf(tool, request.inputs as Inputs);
+  let doc = docOf(await service.generate(request, { signal, onEvent }));
+  if (faultCount(doc, wanted) > 0) {
+    onEvent?.({ type: 'progress', message: 'Checking once more' });
+    try {
+      const second = docOf(await service.generate(request, { signal }));
+      if (faultCount(second, wanted) <= faultCount(doc, wanted)) doc = second;
+    } catch (error) {
+      // The first answer is still worth having, unless the second leads to help.
+      if (!(error instanceof FailureError) || error.failure.kind === 'help') throw error;
+    }
+  }
+  return writeDoc(
+    wanted.cardCount === undefined ? withWantedSections(doc, wanted) : withCardCount(doc, wanted.cardCount),
+  );
+}
