@@ -17,8 +17,8 @@ export function useAnnouncement(message: string): void {
 
 interface NoticeProps {
   message: string;
-  /** `problem` is ochre and interrupts a screen reader. `info` waits its turn. */
-  kind?: 'problem' | 'info';
+  /** `problem` is ochre and interrupts a screen reader. `caution` is ochre and waits its turn, as `info` does. */
+  kind?: 'problem' | 'caution' | 'info';
   icon?: LucideIcon;
   /** Buttons for what to do next. */
   children?: ReactNode;
@@ -26,15 +26,15 @@ interface NoticeProps {
 
 export function Notice({ message, kind = 'problem', icon, children }: NoticeProps) {
   const styles = useStyles();
-  const isProblem = kind === 'problem';
+  const isOchre = kind !== 'info';
   useAnnouncement(message);
   return (
-    <View style={[styles.notice, styles[kind]]}>
-      <View role={isProblem ? 'alert' : 'status'} aria-live="polite" style={styles.message}>
+    <View style={[styles.notice, isOchre ? styles.problem : styles.info]}>
+      <View role={kind === 'problem' ? 'alert' : 'status'} aria-live="polite" style={styles.message}>
         <View style={styles.icon}>
-          <Icon icon={icon ?? (isProblem ? CircleAlert : Info)} tone={isProblem ? 'notice' : 'accent'} size={20} />
+          <Icon icon={icon ?? (isOchre ? CircleAlert : Info)} tone={isOchre ? 'notice' : 'accent'} size={20} />
         </View>
-        <Text tone={isProblem ? 'notice' : 'ink'}>{message}</Text>
+        <Text tone={isOchre ? 'notice' : 'ink'}>{message}</Text>
       </View>
       {children}
     </View>

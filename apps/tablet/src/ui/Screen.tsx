@@ -29,6 +29,8 @@ interface ScreenProps {
   onBack?: (() => void) | null;
   /** Top right. On a pupil's screen this is Help unless something else is given. */
   actions?: ReactNode;
+  /** Stays in view just above the bottom bar: the outcome of its actions. */
+  notice?: ReactNode;
   /** The bar along the bottom, with the main action last. */
   footer?: ReactNode;
   /** Turn off for a screen that holds its own scrolling list. */
@@ -45,7 +47,7 @@ export function Screen({ side = 'teacher', ...props }: ScreenProps) {
   );
 }
 
-function Frame({ title, onBack = goBack, actions, footer, scroll = true, scrollRef, children }: ScreenProps) {
+function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true, scrollRef, children }: ScreenProps) {
   const styles = useStyles();
   const { isPhone } = useLayout();
   const column = [styles.column, { paddingHorizontal: isPhone ? space.lg : space.xxl }];
@@ -79,6 +81,7 @@ function Frame({ title, onBack = goBack, actions, footer, scroll = true, scrollR
           )}
           {!!footer && (
             <View style={styles.bar}>
+              {!!notice && <View style={[column, styles.notice]}>{notice}</View>}
               <View style={[column, styles.barContent]}>{footer}</View>
             </View>
           )}
@@ -98,6 +101,7 @@ const useStyles = makeStyles(({ colors }) => ({
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
   fixedContent: { gap: space.lg, paddingTop: space.sm },
   bar: { borderTopWidth: OUTLINE, borderColor: colors.line },
+  notice: { paddingTop: space.md },
   barContent: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,0 +1,45 @@
+import { Lexend_400Regular } from '@expo-google-fonts/lexend/400Regular';
+import { Lexend_600SemiBold } from '@expo-google-fonts/lexend/600SemiBold';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSettings } from '../data/hooks';
+import { DataProvider } from '../data/provider';
+import { ThemeProvider, useTheme } from '../ui/theme';
+
+export { CrashScreen as ErrorBoundary } from '../features/home/CrashScreen';
+
+function Screens() {
+  const { colors, reduceMotion } = useTheme();
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: reduceMotion ? 'none' : 'default',
+        contentStyle: { backgroundColor: colors.ground },
+      }}
+    />
+  );
+}
+
+function WithSettings() {
+  const { textSize, reduceMotion } = useSettings();
+  return (
+    <ThemeProvider largeText={textSize === 'large'} reduceMotion={reduceMotion}>
+      <Screens />
+    </ThemeProvider>
+  );
+}
+
+export default function RootLayout() {
+  const [fontsLoaded, fontError] = useFonts({ Lexend_400Regular, Lexend_600SemiBold });
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="auto" />
+      <ThemeProvider>
+        <DataProvider>{(fontsLoaded || fontError) && <WithSettings />}</DataProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,5 @@
+import { HubScreen } from '../features/hub/HubScreen';
+
+export default function StudentHub() {
+  return <HubScreen mode="student" />;
+}

@@ -1,0 +1,136 @@
+import { totalCost } from '@inclusive/core/tools/inputs';
+import type { ListField, ListRow } from '@inclusive/core/tools/tool';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { Field } from '../../ui/Field';
+import { IconButton } from '../../ui/IconButton';
+import { Meter } from '../../ui/Meter';
+import { Stepper } from '../../ui/Stepper';
+import { Text } from '../../ui/Text';
+import { Input } from '../../ui/TextField';
+import { makeStyles } from '../../ui/theme';
+import { OUTLINE, space } from '../../ui/tokens';
+import { Options } from './Options';
+
+interface RowProps {
+  field: ListField;
+  row: ListRow;
+  position: number;
+  onChange: (row: ListRow) => void;
+  onRemove: () => void;
+}
+
+function Row({ field: { min, max, unit }, row, position, onChange, onRemove }: RowProps) {
+  const styles = useStyles();
+  const name = row.name.trim() || `row ${position}`;
+  return (
+    <View role="group" aria-label={`Row ${position}`} style={styles.row}>
+      <View style={styles.cells}>
+        <Input
+          label={`Name ${position}`}
+          placeholder="What is it?"
+          autoFocus={row.name === ''}
+          value={row.name}
+          onChangeText={(typed) => onChange({ ...row, name: typed })}
+          style={styles.name}
+        />
+        <Stepper
+          label={`${unit} for ${name}`}
+          min={min}
+          max={max}
+          value={row.cost}
+          onChange={(cost) => onChange({ ...row, cost })}
+        />
+        <Chip
+          role="checkbox"
+          label="Must do"
+          selected={row.must}
+          onPress={() => onChange({ ...row, must: !row.must })}
+        />
+      </View>
+      <IconButton label={`Remove ${name}`} icon={X} onPress={onRemove} />
+    </View>
+  );
+}
+
+function budgetLine(used: number, budget: number, unit: string): string {
+  const rest = used > budget ? `That is ${used - budget} more than I have.` : `${budget - used} left.`;
+  return `${used} of ${budget} ${unit} used. ${rest}`;
+}
+
+interface ListControlProps {
+  field: ListField;
+  rows: readonly ListRow[];
+  budget: number;
+  error?: string;
+  onChange: (rows: ListRow[]) => void;
+  onNeedsHelp: () => void;
+}
+
+/** Going over the budget is allowed: the result says what could change. */
+export function ListControl({ field, rows, budget, error, onChange, onNeedsHelp }: ListControlProps) {
+  const styles = useStyles();
+  const isFull = rows.length >= field.maxRows;
+  const used = totalCost(rows);
+  const add = (name: string, cost: number) => onChange([...rows, { name, cost, must: false }]);
+  return (
+    <Field
+      label={field.label}
+      hint={field.hint ?? `Tap to add. Then set the ${field.unit} that each one takes.`}
+      error={error}
+    >
+      {field.chips && (
+        <Options
+          label={`Add to ${field.label}`}
+          options={field.chips}
+          role="button"
+          disabled={isFull}
+          onChoose={({ value, cost }) => add(value, cost)}
+          onNeedsHelp={onNeedsHelp}
+        />
+      )}
+      {rows.map((row, index) => (
+        <Row
+          key={index}
+          field={field}
+          row={row}
+          position={index + 1}
+          onChange={(changed) => onChange(rows.map((each, at) => (at === index ? changed : each)))}
+          onRemove={() => onChange(rows.filter((_, at) => at !== index))}
+        />
+      ))}
+      <Button
+        label={isFull ? `The list is full at ${field.maxRows}` : 'Add my own'}
+        icon={Plus}
+        disabled={isFull}
+        onPress={() => add('', Math.max(field.min, 1))}
+        style={styles.add}
+      />
+      <View style={styles.total}>
+        <Meter used={used} total={budget} label={`${used} of ${budget}`} />
+        <Text role="status" aria-live="polite" tone={used > budget ? 'notice' : 'ink'}>
+          {budgetLine(used, budget, field.unit)}
+        </Text>
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = makeStyles(({ colors, scale }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.xs,
+    paddingTop: space.md,
+    marginTop: space.xs,
+    borderTopWidth: OUTLINE,
+    borderColor: colors.line,
+  },
+  cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * scale },
+  add: { alignSelf: 'flex-start', marginTop: space.xs },
+  total: { gap: space.sm, marginTop: space.md },
+}));

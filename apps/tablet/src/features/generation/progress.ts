@@ -1,0 +1,23 @@
+import type { GenerateEvent } from '@inclusive/core/generation/wire';
+import type { Section } from '@inclusive/core/shapes/doc';
+
+/** A result on its way: what the server last said it was doing, and the items finished so far. */
+export interface Progress {
+  message: string;
+  sections: Section[];
+}
+
+export const STARTING: Progress = { message: 'Waiting for the server', sections: [] };
+
+export function withEvent({ message, sections }: Progress, event: GenerateEvent): Progress {
+  if (event.type === 'progress') return { message: event.message, sections };
+  const { section: head, item } = event;
+  const last = sections[sections.length - 1];
+  return {
+    message,
+    sections:
+      last?.heading === head.heading
+        ? [...sections.slice(0, -1), { ...last, items: [...last.items, item] }]
+        : [...sections, { ...head, items: [item] }],
+  };
+}

@@ -1,0 +1,50 @@
+import { helpForRegion } from '@inclusive/core/safety/helplines';
+import { StyleSheet, View } from 'react-native';
+import { useSettings } from '../../data/hooks';
+import { deviceRegion } from '../../platform/region';
+import { Card } from '../../ui/Card';
+import { Picture } from '../../ui/Picture';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
+
+function Helper({ picture, name, line }: { picture: string; name: string; line: string }) {
+  return (
+    <View role="listitem" style={styles.helper}>
+      <Picture id={picture} size={56} />
+      <View style={styles.words}>
+        <Text strong>{name}</Text>
+        <Text>{line}</Text>
+      </View>
+    </View>
+  );
+}
+
+export function WhoCanHelp() {
+  const { trustedAdult } = useSettings();
+  const region = helpForRegion(deviceRegion());
+  return (
+    <Card>
+      <Text variant="heading" level={2}>
+        Who can help
+      </Text>
+      <View role="list" style={styles.list}>
+        {!!trustedAdult && <Helper picture="school" name={trustedAdult} line="It is their job to help you." />}
+        <Helper
+          picture="people-holding-hands"
+          name="Any adult you trust"
+          line="You choose who. You can ask for a friend too."
+        />
+        {region?.helplines.map(({ name, contact }) => (
+          <Helper key={name} picture="telephone-receiver" name={name} line={contact} />
+        ))}
+        {region && <Helper picture="sos-button" name="If someone is in danger now" line={`Call ${region.emergency}`} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.lg },
+  helper: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  words: { flex: 1 },
+});

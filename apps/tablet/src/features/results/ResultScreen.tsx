@@ -1,0 +1,117 @@
+import { failureMessage } from '@inclusive/core/generation/failure';
+import { childNameOf } from '@inclusive/core/generation/request';
+import { restoreName } from '@inclusive/core/safety/names';
+import type { Inputs, ToolDef } from '@inclusive/core/tools/tool';
+import { useMutation } from '@tanstack/react-query';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Check from 'lucide-react-native/icons/check';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import type { Generation } from '../../data/generation';
+import { useOnline, useStore } from '../../data/hooks';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { useAskBeforeClosing, useBackHandler } from '../../ui/leaving';
+import { Notice, useAnnouncement } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { useLayout } from '../../ui/theme';
+import type { GenerateSession } from '../generation/useGenerate';
+import { Waiting } from '../generation/Waiting';
+import { FinishedSheet } from './FinishedSheet';
+import { Sheet } from './Sheet';
+import { useExport } from './useExport';
+
+interface ResultScreenProps {
+  tool: ToolDef;
+  inputs: Inputs;
+  session: GenerateSession;
+  onRegenerate: () => Promise<Generation | undefined>;
+}
+
+export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScreenProps) {
+  const { result, progress, failure } = session;
+  const { generations } = useStore();
+  const { isPhone } = useLayout();
+  const online = useOnline();
+  const pdf = useExport(result);
+  const save = useMutation({ mutationFn: generations.save, onSuccess: session.update });
+  const [unchanged, setUnchanged] = useState(false);
+  const [asking, setAsking] = useState(false);
+  const isSaved = result?.status === 'saved';
+  const isUnsaved = result?.status === 'done';
+  const back = isUnsaved ? () => setAsking(true) : session.close;
+  useBackHandler(true, back);
+  useAskBeforeClosing(isUnsaved);
+  useAnnouncement(isSaved ? 'Saved' : result ? 'The result is ready' : '');
+
+  async function regenerate() {
+    setUnchanged(false);
+    const made = await onRegenerate();
+    setUnchanged(made !== undefined && made.outputMarkdown === result?.outputMarkdown);
+  }
+
+  function notice() {
+    if (save.isError) return <Notice message={failureMessage({ kind: 'storage' })} />;
+    if (failure) return <Notice message={`${failureMessage(failure, tool.mode)} The earlier result is still here.`} />;
+    if (unchanged)
+      return (
+        <Notice kind="info" message="That came out the same. For a different result, go back and change something." />
+      );
+    return undefined;
+  }
+
+  const childName = childNameOf(tool, inputs);
+  const regenerateButton = (
+    <Button
+      label={failure ? 'Retry' : 'Regenerate'}
+      icon={RefreshCw}
+      disabled={!online || !!progress}
+      onPress={regenerate}
+    />
+  );
+  return (
+    <Screen
+      side={tool.mode}
+      title={tool.name}
+      onBack={back}
+      notice={pdf.notice ?? notice()}
+      footer={
+        progress || !result ? (
+          progress && <Waiting progress={progress} onCancel={session.cancel} />
+        ) : (
+          <>
+            {!isPhone && regenerateButton}
+            <Button
+              label={isSaved ? 'Saved' : 'Save'}
+              icon={isSaved ? Check : Bookmark}
+              disabled={isSaved || save.isPending}
+              onPress={() => save.mutate(result.id)}
+            />
+            {pdf.button}
+          </>
+        )
+      }
+    >
+      {!online && <Notice message={failureMessage({ kind: 'offline' })} />}
+      {result ? (
+        <FinishedSheet generation={result} onRenamed={session.update} />
+      ) : (
+        <Sheet
+          doc={restoreName({ title: 'On its way', notes: [], sections: progress?.sections ?? [] }, childName)}
+          caption={tool.name}
+          childName={childName}
+        />
+      )}
+      {result && isPhone && regenerateButton}
+      {asking && (
+        <Dialog
+          title="Discard?"
+          message="This result is not saved. Your form stays as it is."
+          cancelLabel="Keep it"
+          onCancel={() => setAsking(false)}
+          confirm={{ label: 'Discard', onPress: session.close }}
+        />
+      )}
+    </Screen>
+  );
+}

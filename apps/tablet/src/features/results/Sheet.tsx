@@ -1,0 +1,84 @@
+import type { Doc } from '@inclusive/core/shapes/doc';
+import Quote from 'lucide-react-native/icons/quote';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { useWidth } from '../../ui/Grid';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import { useLayout } from '../../ui/theme';
+import { space, widths } from '../../ui/tokens';
+import { SectionView } from './SectionView';
+import { SourcesShown } from './shapes/parts';
+
+const ROOM_FOR_MARGIN = 820;
+
+interface SheetProps {
+  /** With names restored. */
+  doc: Doc;
+  /** The tool and the date. */
+  caption: string;
+  childName: string;
+  /** Buttons that change the result. */
+  controls?: ReactNode;
+}
+
+/** A result as a sheet of paper. It draws from the Doc alone, whatever tool made it. */
+export function Sheet({ doc, caption, childName, controls }: SheetProps) {
+  const { width, onLayout } = useWidth();
+  const { textScale } = useLayout();
+  const [sourcesShown, setSourcesShown] = useState(false);
+  const hasSources = doc.sections.some(({ shape, items }) => shape !== 'moves' && items.some(({ quote }) => quote));
+  const isRoomy = width >= widths.phone;
+  return (
+    <Card onLayout={onLayout} style={[styles.sheet, isRoomy && styles.roomy]}>
+      <View style={styles.head}>
+        <View style={styles.titles}>
+          <Text variant="hint">{caption}</Text>
+          {!!childName && (
+            <Text variant="title" tone="accent">
+              {childName}
+            </Text>
+          )}
+          <Text variant={isRoomy && !childName ? 'title' : 'heading'} level={2}>
+            {doc.title}
+          </Text>
+        </View>
+        <View style={styles.controls}>
+          {hasSources && (
+            <Button
+              kind="quiet"
+              icon={Quote}
+              label={sourcesShown ? 'Hide source words' : 'Show source words'}
+              expanded={sourcesShown}
+              onPress={() => setSourcesShown(!sourcesShown)}
+            />
+          )}
+          {controls}
+        </View>
+      </View>
+      {doc.notes.length > 0 && (
+        <View style={styles.notes}>
+          {doc.notes.map((note, index) => (
+            <Notice key={index} kind="caution" message={note} />
+          ))}
+        </View>
+      )}
+      <SourcesShown value={sourcesShown}>
+        {doc.sections.map((section, index) => (
+          <SectionView key={index} section={section} hasMargin={width / textScale >= ROOM_FOR_MARGIN} />
+        ))}
+      </SourcesShown>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { gap: space.xl },
+  roomy: { padding: space.xxl },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.xl, rowGap: space.xs },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 420 },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginHorizontal: -space.md },
+  notes: { gap: space.sm },
+});

@@ -1,0 +1,96 @@
+import { View } from 'react-native';
+import { useWidth } from '../../../ui/Grid';
+import { Text } from '../../../ui/Text';
+import { makeStyles, useLayout } from '../../../ui/theme';
+import { OUTLINE, radius, space } from '../../../ui/tokens';
+import { Source, type ShapeProps } from './parts';
+
+const LETTER_WIDTH = 8.6;
+const LETTERS_A_LINE = 22;
+
+/** The least width at which a column reads well: no broken word, and a few words to a line. */
+function columnWidth(head: string, cells: string[]): number {
+  const longest = (texts: string[]) => Math.max(0, ...texts.map((text) => text.length));
+  const longestWord = longest([head, ...cells].flatMap((text) => text.split(' ')));
+  return Math.max(longestWord, Math.min(longest(cells), LETTERS_A_LINE)) * LETTER_WIDTH + 2 * space.sm;
+}
+
+/** A grid where it fits. Otherwise each row becomes a block, with the column heads as its labels. */
+export function Table({ section: { heading, columns = [], items } }: ShapeProps) {
+  const styles = useStyles();
+  const { width, onLayout } = useWidth();
+  const { textScale } = useLayout();
+  const rows = items.map(({ text, cells = [] }) => [text, ...cells]);
+  const needed = columns.map((head, at) =>
+    columnWidth(
+      head,
+      rows.map((row) => row[at] ?? ''),
+    ),
+  );
+  const cell = (at: number) => [styles.cell, { flex: needed[at] }, at > 0 && styles.ruled];
+
+  if (needed.reduce((sum, each) => sum + each, 0) * textScale > width) {
+    return (
+      <View role="list" onLayout={onLayout} style={styles.blocks}>
+        {items.map((item) => (
+          <View key={item.id} role="listitem" style={styles.frame}>
+            <Text strong style={[styles.head, styles.blockPart]}>
+              {item.text}
+            </Text>
+            <View style={styles.blockPart}>
+              {item.cells?.map(
+                (words, at) =>
+                  !!words && (
+                    <View key={at}>
+                      <Text variant="hint" strong tone="accent">
+                        {columns[at + 1]}
+                      </Text>
+                      <Text>{words}</Text>
+                    </View>
+                  ),
+              )}
+              <Source item={item} />
+            </View>
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <View role="table" aria-label={heading} onLayout={onLayout} style={styles.frame}>
+      <View role="row" style={[styles.row, styles.head]}>
+        {columns.map((head, at) => (
+          <View key={at} role={head ? 'columnheader' : 'cell'} style={cell(at)}>
+            <Text variant="hint" strong tone="accent">
+              {head}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {items.map((item, index) => (
+        <View key={item.id} role="row" style={[styles.row, styles.below]}>
+          {columns.map((_, at) => (
+            <View key={at} role={at === 0 ? 'rowheader' : 'cell'} style={cell(at)}>
+              <Text variant="hint" tone="ink" strong={at === 0}>
+                {rows[index]?.[at]}
+              </Text>
+              {at === 0 && <Source item={item} />}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { overflow: 'hidden', borderWidth: OUTLINE, borderColor: colors.line, borderRadius: radius.control },
+  row: { flexDirection: 'row' },
+  head: { backgroundColor: colors.wash },
+  below: { borderTopWidth: OUTLINE, borderColor: colors.line },
+  cell: { gap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.md },
+  ruled: { borderLeftWidth: OUTLINE, borderColor: colors.line },
+  blocks: { gap: space.md },
+  blockPart: { gap: space.md, padding: space.md },
+}));

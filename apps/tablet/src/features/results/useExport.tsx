@@ -1,0 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
+import Share from 'lucide-react-native/icons/share';
+import type { Generation } from '../../data/generation';
+import { exportPdf } from '../../platform/pdf';
+import { deviceRegion } from '../../platform/region';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { printable } from './printable';
+
+/** The Export PDF button, and the notice to show if it fails. */
+export function useExport(generation: Generation | null | undefined) {
+  const { mutate, isPending, isError } = useMutation({
+    mutationFn: (result: Generation) => exportPdf({ ...printable(result), region: deviceRegion() }),
+  });
+  return {
+    button: (
+      <Button
+        kind="primary"
+        label="Export PDF"
+        icon={Share}
+        disabled={!generation || isPending}
+        onPress={() => generation && mutate(generation)}
+      />
+    ),
+    notice: isError ? (
+      <Notice message="The PDF could not be made. The result is still here, so try again." />
+    ) : undefined,
+  };
+}
