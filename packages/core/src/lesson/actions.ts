@@ -2,7 +2,7 @@
 import { capitalise, oneLine, uncapitalise, withoutFullStop } from '../text/words';
 import type { Directive } from './directive';
 import type { Moment } from './lesson';
-import { baseVerb, firstWord, isDoingVerb, isImperative } from './verbs';
+import { baseVerb, firstWord, isDoingVerb, isImperative, opensWithAction } from './verbs';
 
 const JOINT = /,? (?:and )?then,? |[;,]? and (?:also |finally )?|; |, /g;
 const OBJECT_FOLLOWS =
@@ -69,7 +69,9 @@ function inPlainWords(words: string): string {
       /^work (with a partner|in (?:your \w+|a \w+ of \w+)|on your own|together) to (.+)/i,
       (_, company: string, task: string) => withSetting(task, company),
     )
-    .replace(/^(?:begin|start|finish) by (\w+ing\b.*)/i, (_, task: string) => withBaseVerbs(task))
+    .replace(/^(?:begin|start|finish) (?:by )?(?=\w+ing (?:the|an?|your|up|to|on) )(.*)/i, (_, task: string) =>
+      withBaseVerbs(task),
+    )
     .replace(/^talk to your partner(?: ?[-–—:,] ?| (?=(?:wh|how).*\?))/i, 'talk to your partner: ')
     .replace(/\b(tell|ask|show|with|to|\w+(?<!your|the|own|\ba)(?= own)) (partner|own)\b/gi, '$1 your $2')
     .replace(/\b(your \w+ (?:notebook|book|journal))s\b/gi, '$1');
@@ -93,7 +95,7 @@ function splitActions(words: string): string[] {
     const nextClause = rest.split(JOINT)[0]!;
     const startsAction =
       isImperative(rest) &&
-      isDoingVerb(firstWord(rest)) &&
+      opensWithAction(rest) &&
       (isThen || OBJECT_FOLLOWS.test(rest) || (joint[0] === ', ' && !/\b(?:and|or)\b/.test(rest)));
     const standsAlone =
       head.split(' ').length >= 3 &&

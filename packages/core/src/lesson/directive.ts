@@ -1,6 +1,6 @@
 // Finds what, if anything, one sentence asks pupils to do.
 import { whileTeacherLeads } from './teacher-led';
-import { baseVerb, couldBeEithers, firstWord, isDoingVerb, isImperative, isTeachingVerb } from './verbs';
+import { baseVerb, couldBeEithers, firstWord, isImperative, isTeachingVerb, opensWithAction } from './verbs';
 
 /** Who the text speaks to. `notes` is a teacher's own short plan, where a bare order is usually for the class. */
 export type Voice = 'teacher' | 'pupil' | 'notes';
@@ -25,7 +25,7 @@ export const EITHER = 0.31;
 
 const PUPIL_NOUN =
   '(?:students?|pupils?|learners?|children|child|kids?|class|groups?|pairs?|teams?|partners?|players?|members?|participants?|tables?)';
-const PUPILS = `(?:(?:(?:all|both|each|every|the|your|a|of|small|whole|two|group|team|other) ){0,3}${PUPIL_NOUN}(?: (?:in|of) (?:the|each|their) (?:pair|group|team|class))?|everyone|everybody|\\{pupil\\})`;
+const PUPILS = `(?:(?:(?:all|both|each|every|the|your|a|of|few|some|several|small|whole|two|group|team|other) ){0,3}${PUPIL_NOUN}(?: (?:in|of) (?:the|each|their) (?:pair|group|team|class))?|everyone|everybody|\\{pupil\\})`;
 const pattern = (source: string) => new RegExp(source, 'i');
 
 const ADVERBS = '(?:(?:then|now|next|first|also|each|all|both|again|finally|\\w{3,}[^p]ly),? )*';
@@ -44,7 +44,7 @@ const KEPT_SETTING =
   /^(?:(?:working )?(?:in|with|on) (?!this|that|order|addition|particular|other|general|the (?:end|next|last|first|following))|using|where|without|after \d|for \d|for each)/i;
 
 const DELEGATED = pattern(
-  `^(?:(?:have|let) (?:${PUPILS}|them|volunteers) (?:(?:in pairs|in groups),? )?|(?:ask|tell|invite|instruct|get|encourage|challenge|direct|allow|prompt|remind|help|guide|give) (?:${PUPILS}|them) (?:(?:\\S+ ){0,3}(?:time|minutes) )?to |(?:tell|explain to|explain) (?:${PUPILS} |them )?(?:that )?(?:they|${PUPILS}) (?:will|are going to|should|must|need to|are to) )${ADVERBS}`,
+  `^(?:(?:have|let) (?:${PUPILS}|them|volunteers) (?:(?:in pairs|in groups),? )?|(?:ask|tell|invite|instruct|get|encourage|challenge|direct|allow|prompt|remind|help|guide|give) (?:${PUPILS}|them) (?:(?:\\S+ ){0,3}(?:time|minutes|chance|opportunity) )?to |(?:guide|support|lead) (?:${PUPILS}|them) (?:in|through) (?=\\w+ing )|(?:provide|allow|give|leave) (?:\\S+ ){1,4}for (?:${PUPILS}|them) to |(?:tell|explain to|explain) (?:${PUPILS} |them )?(?:that )?(?:they|${PUPILS}) (?:will|are going to|should|must|need to|are to) )${ADVERBS}`,
 );
 const ASKED = pattern(`^ask (?:(?:${PUPILS}|them) )?(?=(?:if|whether|what|which|why|how|where|who)\\b)`);
 const MODAL =
@@ -60,7 +60,7 @@ const NAMED_ROLE = pattern(
 );
 const PERSON = /(?:er|or|ist|ain|pupil|student|child|person|scribe|[12ab])[”"]? $|^the [“"]/i;
 const GROUPING = pattern(
-  `^(?:(?:begin|start) by )?(?:(?:divid|split|put|break|organi[sz]|arrang|sort|plac|group)\\w* (?:up )?(?:${PUPILS}|them) (?:up )?in(?:to)?|(?:${PUPILS}|you) (?:is|are|will(?: now)? be) (?:divided|split|put) into|divide into) ((?:\\w+ ){0,2}?)(pairs|groups|teams)( of (?:about )?(?!the|equal|similar|mixed)\\w+(?: ?(?:-|–|to|or) ?\\d+)?)?`,
+  `^(?:(?:divid|split|put|break|organi[sz]|arrang|sort|plac|group)\\w* (?:up )?(?:${PUPILS}|them) (?:up )?in(?:to)?|(?:${PUPILS}|you) (?:is|are|will(?: now)? be) (?:divided|split|put) into|divide into) ((?:\\w+ ){0,2}?)(pairs|groups|teams)( of (?:about )?(?!the|equal|similar|mixed)\\w+(?: ?(?:-|–|to|or) ?\\d+)?)?`,
 );
 const TEACHERS_BUSINESS = pattern(
   `\\b(?:(?:the|your|each|a|to|for|all|some|any) ${PUPIL_NOUN.replace('|tables?', '').replace('|partners?', '')}|students|pupils|learners|children|volunteers?|your classroom|on the (?:white|black|chalk|smart)?board|aloud to|in advance|ahead of time|beforehand|make sure)\\b`,
@@ -83,8 +83,7 @@ function grouping(text: string): Directive | undefined {
 /** The rest of a sentence as an order, if it starts with something a pupil can be seen doing. */
 function order(rest: string, certainty: number, reported: boolean): Directive | undefined {
   const words = rest.replace(/^(?:tr(?:y|ies)|attempts?|learns? how|be ready|needs?|continues?|gets?) to /i, '');
-  const verb = baseVerb(firstWord(words));
-  return verb && isDoingVerb(verb) && !/^\w+ (?:is|are|of(?<!think of))\b/.test(words)
+  return opensWithAction(words) && !/^\w+ (?:is|are|of(?<!think of))\b/.test(words)
     ? { form: 'order', words, certainty, reported }
     : undefined;
 }
@@ -151,7 +150,15 @@ function namedRole(text: string): Directive | undefined {
   return found && { ...found, form: 'role', role: role.trim() };
 }
 
-function mainClause(text: string, voice: Voice): Directive | undefined {
+/** "Begin by asking pupils to…" is "Ask pupils to…". */
+const withoutRunUp = (text: string) =>
+  text.replace(
+    /^(?:begin|start|end|finish|close|conclude|open|continue|wrap up|follow up)(?: [\w-]+){0,3}? by (\w+ing)\b/i,
+    (whole, verb: string) => baseVerb(verb) ?? whole,
+  );
+
+function mainClause(clause: string, voice: Voice): Directive | undefined {
+  const text = withoutRunUp(clause);
   return grouping(text) ?? aboutPupils(text, voice) ?? toReader(text, voice) ?? namedRole(text);
 }
 

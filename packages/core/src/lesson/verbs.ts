@@ -71,12 +71,33 @@ export const firstWord = (text: string): string => /^[\p{L}-]*/u.exec(text)![0];
 const OPENS_WITH_NOUN =
   /^(?:figure|page|step|part|line|map|chart|list|group|round|test|play|scene|act) [\dA-D]\b(?! \w)|^time (?:for|to)\b|^(?!think of)[\w-]+(?:$| of\b| ?[:=,] (?!\w+,? (?:and|or) )|(?: (?!what|which|who|how|why|that|if|whe|this|these|it\b|the\b|an?\b|you|they|sure)[\w-]+){0,2} (?:is|are|was|were|has|can|will|should|must|may)\b| (?:members?|leaders?|work)\b(?! (?:in|on|for|with|out)))/i;
 
+const NEVER_A_VERB = wordSet(`
+  about above across after against all almost along also although among and are around as at because before behind below beneath
+  beside between both but by can could despite did during either even except few for from had half here how however if in inside
+  into is just like many may maybe might most much must near neither next nor not now of off often on once only onto or out
+  outside over perhaps quite rather said shall should since so sometimes soon such than that then there though through throughout
+  thus till to today tomorrow toward twice under unless unlike until up upon via was were what when whenever where whereas wherever
+  whether which while whilst who why will with within without would yesterday yet
+`);
+
+/** Our list cannot hold every verb, but "Thread the needle" shows what its first word is. */
+export function opensWithAction(text: string): boolean {
+  const word = firstWord(text).toLowerCase();
+  const known = baseVerb(word);
+  if (known) return isDoingVerb(known);
+  return (
+    /^\w{3,} (?:the|an?|your|their|each) /.test(text) &&
+    !NEVER_A_VERB.has(word) &&
+    !/(?:ing|ed|ly|en|[^s]s)$/.test(word)
+  );
+}
+
 // "Complete tribes died out": a past tense straight after what would be the object.
 const IS_NARRATIVE =
   /^\S+ (?!(?:the|an?|your|wh\w+|how|if|that|all|each|any)\b)(?:[\w-]+ ){0,2}\w+s (?:became|were|had|came|went|grew|began|died|lived)\b/;
 
 export const isImperative = (text: string): boolean =>
-  isVerb(firstWord(text)) &&
+  (isVerb(firstWord(text)) || (!baseVerb(firstWord(text)) && opensWithAction(text))) &&
   !OPENS_WITH_NOUN.test(text) &&
   !IS_NARRATIVE.test(text) &&
   !/^(?:do|have) (?:not\b|(?:you|they|we|all|any)\b.*\?)/i.test(text);

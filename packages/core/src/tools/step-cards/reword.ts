@@ -1,6 +1,6 @@
 import type { Job } from '../../compose/job';
 import type { Kit } from '../../compose/kit';
-import { firstWord, isDoingVerb, isImperative } from '../../lesson/verbs';
+import { isImperative, opensWithAction } from '../../lesson/verbs';
 import { CARD_LIMIT } from '../../shapes/doc';
 import { capitalise, contentStems, shorten, withoutFullStop } from '../../text/words';
 import { isSoundCard, type Step } from './steps';
@@ -45,5 +45,5 @@ export async function reword(kit: Kit, { moment, before = '', text }: Step): Pro
   const [verb = '', ...rest] = contentStems(card);
   const keepsTheAction = own.has(verb) || (!text && /^(?:Play|Do) /.test(card));
   const isGrounded = keepsTheAction && rest.length > 0 && rest.every((stem) => known.has(stem));
-  return isGrounded && isImperative(card) && isDoingVerb(firstWord(card)) && isSoundCard(card) ? card : undefined;
+  return isGrounded && isImperative(card) && opensWithAction(card) && isSoundCard(card) ? card : undefined;
 }
