@@ -120,6 +120,7 @@ export const PICTURE_IDS = [
   'hourglass-not-done',
   'house',
   'ice',
+  'inbox-tray',
   'index-pointing-up',
   'input-latin-letters',
   'input-numbers',

@@ -31,40 +31,42 @@ const strokeOf = ({ weight, colour = INK, dashed }: Stroke) => ({
   'stroke-dasharray': dashed ? '2.5 2' : undefined,
 });
 
-// An isolate keeps the numbers and full stop after an Arabic name from being drawn before it.
-const runSpan = ({ text, bold, rightToLeft }: Run) =>
-  tag('tspan', { 'font-weight': bold ? 'bold' : undefined }, escapeXml(rightToLeft ? `\u2067${text}\u2069` : text));
+const weightOf = ({ bold }: Run) => ({ 'font-weight': bold ? 'bold' : undefined });
 
-function textLine({ size, colour }: TextMark, runs: readonly Run[], x: number, anchor: TextMark['align']): string {
-  const style = { 'font-family': 'Lexend, sans-serif', 'font-size': size, fill: colour, 'text-anchor': anchor };
-  return tag('text', { x, y: 0, ...style, 'xml:space': 'preserve' }, runs.map(runSpan).join(''));
+/** For a web view, which places the runs itself and falls back on the device's fonts. */
+function flowedLine({ align }: TextMark, runs: readonly Run[]): string {
+  // An isolate keeps the numbers after an Arabic name from being drawn before it.
+  const isolated = (run: Run) => (run.rightToLeft ? `\u2067${run.text}\u2069` : run.text);
+  const spans = runs.map((run) => tag('tspan', weightOf(run), escapeXml(isolated(run))));
+  return tag('text', { 'text-anchor': align }, spans.join(''));
 }
 
-function paintedLine(mark: TextMark, runs: readonly Run[], paint: RunPainter): string {
-  const { size, colour, align } = mark;
+/** For a PDF writer, which has only Lexend and keeps no space between runs: each is given its place. */
+function placedLine({ size, colour, align }: TextMark, runs: readonly Run[], paint: RunPainter): string {
   const pieces = runs.map((run) => {
     const image = run.foreign ? paint(run, colour) : undefined;
     return { run, image, width: image ? image.width * size : widthOf(run, size) };
   });
   let next = -pieces.reduce((sum, piece) => sum + piece.width, 0) * { start: 0, middle: 0.5, end: 1 }[align];
-  return pieces
-    .map(({ run, image, width }) => {
-      const x = next;
-      next += width;
-      if (!image) return textLine(mark, [run], x, 'start');
-      const pad = image.pad * size;
-      const area = { x: x - pad, y: -image.ascent * size, width: width + 2 * pad, height: image.height * size };
-      return tag('image', { ...area, preserveAspectRatio: 'none', href: image.dataUrl });
-    })
-    .join('');
+  const drawn = pieces.map(({ run, image, width }) => {
+    const x = next;
+    next += width;
+    if (!image) {
+      const indent = run.text.startsWith(' ') ? widthOf({ ...run, text: ' ' }, size) : 0;
+      return tag('text', { x: x + indent, ...weightOf(run) }, escapeXml(run.text.trim()));
+    }
+    const pad = image.pad * size;
+    const area = { x: x - pad, y: -image.ascent * size, width: width + 2 * pad, height: image.height * size };
+    return tag('image', { ...area, preserveAspectRatio: 'none', href: image.dataUrl });
+  });
+  return drawn.join('');
 }
 
 function drawText(mark: TextMark, paint?: RunPainter): string {
   const runs = mark.spans.flatMap(runsOf);
-  const needsPaint = paint && runs.some((run) => run.foreign);
-  const inner = needsPaint ? paintedLine(mark, runs, paint) : textLine(mark, runs, 0, mark.align);
   const transform = `translate(${mark.x.toFixed(2)} ${mark.y.toFixed(2)})${mark.turned ? ' rotate(-90)' : ''}`;
-  return tag('g', { transform }, inner);
+  const style = { 'font-family': 'Lexend, sans-serif', 'font-size': mark.size, fill: mark.colour };
+  return tag('g', { transform, ...style }, paint ? placedLine(mark, runs, paint) : flowedLine(mark, runs));
 }
 
 function draw(mark: Mark, paint?: RunPainter): string {

@@ -5,7 +5,7 @@ import { hasPicture, numberRing, pictureOf, spansOf, tickBox } from './parts';
 
 const SIZES = [28, 26, 24, 22, 20, 19, 18, 17, 16, 15];
 const SMALLEST = SIZES[SIZES.length - 1]!;
-const [SHORTEST, TALLEST] = [50, 180];
+const [SHORTEST, TALLEST] = [50, 215];
 const INSET = 5;
 
 const within = (value: number, low: number, high: number) => Math.min(high, Math.max(low, value));
