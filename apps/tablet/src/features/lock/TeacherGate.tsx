@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLock } from '../../data/hooks';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
@@ -8,9 +8,11 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { PinEntry } from './PinEntry';
 
-export function PinScreen({ onBack }: { onBack?: () => void }) {
+export function PinScreen() {
+  // Every teacher screen in the stack shows this, and only the top one should take the keyboard.
+  if (!useIsFocused()) return null;
   return (
-    <Screen title="For teachers" onBack={onBack}>
+    <Screen title="For teachers">
       <Card style={styles.card}>
         <Text>Type the 4-digit PIN to open the teacher’s side.</Text>
         <PinEntry />
@@ -21,21 +23,9 @@ export function PinScreen({ onBack }: { onBack?: () => void }) {
 
 /** Wraps a whole screen, and shows the PIN screen in its place while the teacher's side is locked. */
 export function TeacherGate({ children }: { children: ReactNode }) {
-  const { locked } = useLock();
-  const isFocused = useIsFocused();
-  // A screen that was open is hidden rather than closed, so that locking when idle loses no typing.
-  const [wasOpen, setWasOpen] = useState(!locked);
-  if (!locked && !wasOpen) setWasOpen(true);
-  return (
-    <>
-      {wasOpen && <View style={locked ? styles.hidden : styles.shown}>{children}</View>}
-      {locked && isFocused && <PinScreen />}
-    </>
-  );
+  return useLock().locked ? <PinScreen /> : children;
 }
 
 const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  hidden: { display: 'none' },
   card: { width: '100%', maxWidth: 440, alignSelf: 'center', marginTop: space.xl },
 });

@@ -1,0 +1,24 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { STORED, useStore } from '../../data/hooks';
+import { PAGE_SIZE, type LibraryFilter } from '../../data/library';
+
+export function useLibrary(filter: LibraryFilter) {
+  const { library } = useStore();
+  const pages = useInfiniteQuery({
+    queryKey: [STORED, 'library', filter],
+    queryFn: ({ pageParam }) => library.list(filter, pageParam),
+    initialPageParam: 0,
+    getNextPageParam: (last, all) => (last.length === PAGE_SIZE ? all.length * PAGE_SIZE : undefined),
+    // The rows stay put between keystrokes.
+    placeholderData: keepPreviousData,
+  });
+  const tools = useQuery({ queryKey: [STORED, 'library-tools'], queryFn: library.toolIds });
+  return {
+    rows: pages.data?.pages.flat(),
+    /** Empty when nothing at all is saved. */
+    toolIds: tools.data,
+    failed: pages.isError || tools.isError,
+    retry: () => Promise.all([pages.refetch(), tools.refetch()]),
+    loadMore: () => pages.hasNextPage && !pages.isFetching && pages.fetchNextPage(),
+  };
+}
