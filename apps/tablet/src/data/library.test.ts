@@ -1,5 +1,5 @@
 import { stepCards } from '@inclusive/core/tools/step-cards/form';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { PAGE_SIZE } from './library';
 import { openTestStore, saveResult, titles, toolFor } from './test/test-store';
 
