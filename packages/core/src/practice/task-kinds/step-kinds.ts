@@ -13,6 +13,7 @@ const STEP_KINDS = [
   { id: 'copy', minutes: 4, opens: /^(?:copy|write (?:down )?the (?:date|title))\b/i, phrase: 'copy from the board' },
   { id: 'redraft', minutes: 8, opens: /^(?:edit|redraft|improve|rewrite|correct|revise your|publish|type up)\b/i, phrase: 'edit and improve the draft' },
   { id: 'check', minutes: 4, opens: /^(?:check|proofread|re-?read|review|self-assess|peer-assess|mark your|read (?:it|your \w+) (?:through|back))\b/i, phrase: 'check the work for mistakes' },
+  { id: 'example', minutes: 4, opens: /^(?:follow|study|look at) (?:\w+ ){1,2}(?:example|model)\b/i, phrase: 'follow the worked example' },
   { id: 'listen', minutes: 6, opens: /^(?:listen|watch|observe|look at)\b/i, phrase: 'listen to the explanation' },
   { id: 'read', minutes: 10, opens: /^(?:read|study|skim|scan|examine)\b/i, phrase: 'read the text' },
   { id: 'mark', minutes: 4, opens: /^(?:highlight|underline|circle|annotate|identify|tick|spot)\b/i, phrase: 'highlight the key words' },

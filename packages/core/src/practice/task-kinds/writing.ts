@@ -59,7 +59,7 @@ export const WRITING = [
     needs: ['paper or a device to write on', 'an example of this kind of poem'],
     start: ['ideas', 2, 'Jot down five words about {topic}.'],
     prepare: [
-      ['read', 4, 'Read an example poem and mark its pattern.'],
+      ['example', 4, 'Read an example poem and mark its pattern.'],
       ['ideas', 5, 'Grow your best words into short phrases.'],
     ],
     make: [
@@ -320,7 +320,7 @@ export const WRITING = [
     ],
     needs: ['one correct example to look at', 'a pen or pencil'],
     start: ['mark', 2, 'Underline the feature you are practising in the example.'],
-    prepare: [['rehearse', 3, 'Say or think your first sentence before you write it.']],
+    prepare: [['ideas', 3, 'Say or think your first sentence before you write it.']],
     make: [['write', 14, 'Write your sentences one at a time, like the example.']],
     finish: ['check', 4, 'Underline the feature in each of your own sentences.'],
     done: 'Each sentence makes sense and shows the feature you are practising.',

@@ -1,0 +1,94 @@
+import { MAKING_AND_PERFORMING } from './making-and-performing';
+import { MATHS_AND_SCIENCE } from './maths-and-science';
+import type { Criterion, Rubric } from './rubric';
+import { STUDY } from './study';
+import { WRITING } from './writing';
+
+export const RUBRICS: readonly Rubric[] = [...WRITING, ...STUDY, ...MATHS_AND_SCIENCE, ...MAKING_AND_PERFORMING];
+
+/** For a goal of knowing or understanding something, with no product named. */
+export const UNDERSTANDING: Rubric = {
+  kinds: [],
+  criteria: [
+    {
+      name: 'Knowledge',
+      levels: [
+        'Picks out one true fact about {topic}',
+        'Describes the main facts, with notes or pictures nearby',
+        'Gives the main facts accurately, with own examples',
+        'Spots and corrects a common mistake about it',
+      ],
+    },
+    {
+      name: 'Explaining',
+      levels: [
+        'Matches two ideas that go together',
+        'Links two ideas with “because” or “so”',
+        'Explains how the main ideas connect, with evidence',
+        'Applies the ideas to a new case and justifies the answer',
+      ],
+    },
+    {
+      name: 'Subject words',
+      levels: [
+        'Matches a key word to its picture or meaning',
+        'Uses key words from a word bank',
+        'Uses key words correctly in own explanation',
+        'Tells apart terms that are easily confused',
+      ],
+    },
+  ],
+  supports: [
+    'Give fact and picture cards about {topic} to sort and link before explaining.',
+    'Keep the key words on the desk, each with a picture and an example.',
+  ],
+};
+
+/** For a goal of doing something that the library does not know. */
+export const ANY_SKILL: Rubric = {
+  kinds: [],
+  criteria: [
+    {
+      name: 'Doing it',
+      levels: [
+        'Does one step alongside someone',
+        'Does several steps with a model or checklist',
+        'Does all the steps in order, with any supports they choose',
+        'Adapts the steps to a new situation',
+      ],
+    },
+    {
+      name: 'Knowing why',
+      levels: [
+        'Picks a good example from two',
+        'Says or shows what comes next',
+        'Explains what each step is for',
+        'Shows someone else how, with a tip for the hard part',
+      ],
+    },
+    {
+      name: 'Checking',
+      levels: [
+        'Shows when they have finished',
+        'Compares the result with an example',
+        'Notices a slip and puts it right',
+        'Predicts where slips happen and plans for them',
+      ],
+    },
+  ],
+  supports: [
+    'Show the whole task once, then leave a photo of each step on the desk.',
+    'Let anyone practise one step at a time before joining them up.',
+  ],
+};
+
+/** For a teacher's own criterion that the library has no levels for. */
+export const anyCriterion = (name: string): Criterion => ({
+  name,
+  levels: [
+    `Points to “${name}” in a shared example`,
+    `Shows “${name}” in one place in own work, using a model`,
+    `Shows “${name}” in own work wherever the task calls for it`,
+    `Explains own choices about “${name}” and improves one of them`,
+  ],
+});

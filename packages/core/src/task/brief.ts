@@ -1,0 +1,101 @@
+// Reads a task as it was set: what to do, what it must have, and the words it was set in.
+import { pupilActions, POINTS_BACK } from '../lesson/actions';
+import { activityChoices } from '../lesson/choices';
+import type { Moment } from '../lesson/lesson';
+import { readLesson } from '../lesson/read';
+import { stepKindByVerb } from '../practice/task-kinds/step-kinds';
+import { alternativeTo, declinedRequestNote, namesDeclinedPractice } from '../safety/declined';
+import { sentencesOf } from '../text/sentences';
+import { capitalise, oneLine, withoutFullStop } from '../text/words';
+
+export interface Order {
+  /** To the pupil, verb first, with no full stop. */
+  text: string;
+  quote: string;
+}
+
+export interface Brief {
+  /** The task's own words, less any that ask for masking or a sanction. */
+  text: string;
+  title: string;
+  orders: Order[];
+  /** Things that the work must contain: "a title", "5 facts". */
+  parts: string[];
+  materials: string[];
+  /** Set when it is a whole lesson plan and only this activity was read. */
+  activity?: string;
+  notes: string[];
+}
+
+const PLAN_LENGTH = 2000;
+// These say how the work must be, and are not a step of their own.
+const CONDITION =
+  /^(?:include|show (?:all )?(?:of )?(?:your|the) (?:work|method)|make sure|remember|keep|aim|bring your|use(?!.* to \w+ )|write (?:in|neatly)|answer in|work (?:on your own|alone|quietly|in silence|silently)$|cite|do not|try)/i;
+const NEXT_ORDER =
+  /(?:,? and (?:then )?|, (?:then )?)(?=\w+ (?:the|an?|your|their|up|in|out|\d\w*|one|two|three|four|five|some|each|to|for|\w+s\b))/gi;
+const INNER_CLAUSE = /\b(?:how|what|why|whether|if|when|which|who|that|so|because|including)\b|["“:]/i;
+const PARTS_FOLLOW =
+  /\b(?:with(?= (?:an?|\d+|at least|two|three|four|five|six) )|includ(?:e|es|ing)|contain(?:s|ing)?|(?:must|should) have|needs(?! to)):? (.+)/i;
+const COMPANY = /^(?:an?|your|\w+) (?:partner|friend|group|adult|parent|classmates?|family|ruler|pencil)\b/i;
+const IMPOSED = /\b(?:if|otherwise|or (?:else|you)|anyone|will|must|should|eye[- ]contact|still)\b/i;
+const STUDIED = /\b(?:about|essay|explain|discuss|debate|research|why|how|whether)\b|\?/i;
+
+const isDeclined = (sentence: string) =>
+  declinedRequestNote(sentence) !== undefined ||
+  (namesDeclinedPractice(sentence) && IMPOSED.test(sentence) && !STUDIED.test(sentence));
+
+/** Keeps what a sentence says before it turns to masking or a sanction: "Give a talk" from "Give a talk and keep eye contact". */
+function withoutDeclined(sentence: string): string {
+  if (!isDeclined(sentence)) return sentence;
+  const clauses = sentence.split(/(?=,| (?:and|or|otherwise|while|with) )/);
+  const kept = clauses.slice(0, Math.max(0, clauses.findIndex(namesDeclinedPractice))).join('');
+  return /^(?:if|anyone|i )/i.test(kept) ? '' : kept;
+}
+
+/** A card may hold two small actions, but each has its own demands and minutes. */
+function separateOrders(order: string): string[] {
+  for (const joint of order.matchAll(NEXT_ORDER)) {
+    const [head, rest] = [order.slice(0, joint.index), order.slice(joint.index + joint[0].length)];
+    const standsAlone = head.includes(' ') && !INNER_CLAUSE.test(head) && !POINTS_BACK.test(rest.split(/,| and /)[0]!);
+    if (standsAlone && stepKindByVerb(rest)) return [head, ...separateOrders(capitalise(rest))];
+  }
+  return [order];
+}
+
+function partsOf(moments: readonly Moment[]): string[] {
+  let inList = false;
+  const parts = moments.flatMap(({ text, listed, role }) => {
+    if (listed && inList && role !== 'pupil') return [text];
+    inList = /\b(?:includ\w+|have|contain\w*|needs?|show|cover)\b.{0,20}:$/i.test(text);
+    const list = PARTS_FOLLOW.exec(text)?.[1]?.split(/,? (?:and )?then | (?:about|by|due) (?!\d+ words)/i)[0];
+    return list && !COMPANY.test(list) ? list.split(/,? and (?=an? |the |\d|at least|some |your |\w+\.?$)|, /) : [];
+  });
+  const isThing = (part: string) => part.length > 2 && !/^(?:use|hand|write|make|then|check|give|present) /i.test(part);
+  return [...new Set(parts.map((part) => withoutFullStop(part)).filter(isThing))];
+}
+
+export function readBrief(typed: string): Brief {
+  const declined = sentencesOf(typed).filter(isDeclined);
+  const keptLine = (line: string) => sentencesOf(line).map(withoutDeclined).filter(Boolean).join(' ');
+  const text = declined.length > 0 ? typed.split('\n').map(keptLine).join('\n') : typed;
+  const lesson = readLesson(text);
+  const { choices, suggested } = activityChoices(lesson);
+  const chosen = choices[text.length > PLAN_LENGTH ? suggested : 0]!;
+  const orders = chosen.moments.flatMap((moment) =>
+    pupilActions(moment)
+      .flatMap(separateOrders)
+      .filter((order) => !CONDITION.test(order))
+      .map((order) => ({ text: order, quote: moment.quote })),
+  );
+  // The pipeline adds its own sentence for a request that it recognises.
+  const reason = declinedRequestNote(typed) ? undefined : alternativeTo(declined.join(' '));
+  return {
+    text,
+    title: lesson.title || withoutFullStop(oneLine(sentencesOf(text)[0] ?? '')),
+    orders,
+    parts: partsOf(chosen.moments),
+    materials: lesson.materials,
+    ...(chosen !== choices[0] && { activity: chosen.title }),
+    notes: reason ? [reason] : [],
+  };
+}

@@ -1,0 +1,94 @@
+// How long steps take. Only amounts that the assignment states can make it not fit: the rest stretches or shrinks.
+import type { AgeBand } from '../../generation/wire';
+import { shareOut, sum } from '../../task/minutes';
+import type { Step } from '../../task/steps';
+
+export interface TimedStep extends Step {
+  /** The fewest minutes it could be done in, and the most that it is worth giving. `minutes` is the usual. */
+  least: number;
+  most: number;
+  /** Its share of a stated word count. */
+  words?: number;
+  /** Numbered questions, so that a long run can be split by number. */
+  questions?: { from: number; to: number };
+}
+
+/** Words composed in a minute, thinking included. */
+const WRITING_PACE: Record<AgeBand, number> = { '5-7': 3, '7-11': 7, '11-14': 11, '14-18': 14 };
+const NUMBER_WORDS = 'one two three four five six seven eight nine ten'.split(' ');
+const COUNT = `(\\d{1,3}(?:,\\d{3})|\\d{1,5}|${NUMBER_WORDS.join('|')})`;
+const SQUEEZE = 0.25;
+const QUICK_PACE = 0.6;
+const STRETCH = 2.5;
+const MINUTES_A_SOURCE = 7;
+
+const toNumber = (count: string) => NUMBER_WORDS.indexOf(count.toLowerCase()) + 1 || Number(count.replace(',', ''));
+
+/** The lower end of "500-800 words". */
+function countOf(text: string, unit: string): number | undefined {
+  const count = new RegExp(`\\b${COUNT}(?: ?(?:-|–|to) ?[\\d,]{1,6})?[- ](?:[a-z]+ )?${unit}\\b`, 'i').exec(text)?.[1];
+  return count ? toNumber(count) : undefined;
+}
+
+function rangeOf(text: string, unit: string) {
+  const [, from, to] = new RegExp(`\\b${unit} (\\d{1,3}) ?(?:-|–|to) ?(\\d{1,3})\\b`, 'i').exec(text) ?? [];
+  return Number(to) > Number(from) ? { from: Number(from), to: Number(to) } : undefined;
+}
+
+const sizeOf = (range?: { from: number; to: number }) => range && range.to - range.from + 1;
+
+function statedMinutes(text: string): number | undefined {
+  const [, count, unit] =
+    new RegExp(`(?:\\b(?:for|in|spend|do) (?:at least |about )?|\\()${COUNT} ?(min|hour)`, 'i').exec(text) ?? [];
+  return count ? toNumber(count) * (unit!.toLowerCase() === 'hour' ? 60 : 1) : undefined;
+}
+
+function minutesForAmount({ text, kind }: Pick<Step, 'text' | 'kind'>, age: AgeBand): number | undefined {
+  const perWord = 1 / WRITING_PACE[age];
+  const amounts: [number | undefined, number][] =
+    kind === 'read'
+      ? [
+          [sizeOf(rangeOf(text, 'pages')) ?? countOf(text, 'pages'), 2],
+          [countOf(text, 'chapters'), 15],
+        ]
+      : [
+          [kind === 'write' ? countOf(text, 'words?') : undefined, perWord],
+          [kind === 'write' ? countOf(text, '(?:pages?|sides?)') : undefined, 200 * perWord],
+          [countOf(text, 'paragraphs?'), 8],
+          [countOf(text, 'sentences?'), 2],
+          [countOf(text, 'slides?'), 4],
+          [sizeOf(rangeOf(text, 'questions')) ?? countOf(text, '(?:questions|problems|sums|equations)'), 1.5],
+        ];
+  const [count, each] = amounts.find(([amount]) => amount) ?? [];
+  return count && Math.max(2, Math.round(count * each!));
+}
+
+function timed(step: Step, measured?: number): TimedStep {
+  const minutes = measured ?? step.minutes;
+  const least = Math.min(minutes, Math.max(2, Math.round(minutes * (measured ? QUICK_PACE : SQUEEZE))));
+  const isChore = minutes <= 3 || step.kind === 'tidy' || step.kind === 'gather';
+  return { ...step, minutes, least, most: isChore ? minutes + 1 : Math.round(minutes * STRETCH) };
+}
+
+function timeOwnStep(step: Step, age: AgeBand): TimedStep {
+  const stated = statedMinutes(step.text);
+  if (stated) return { ...step, minutes: stated, least: stated, most: stated };
+  return { ...timed(step, minutesForAmount(step, age)), questions: rangeOf(step.text, 'questions') };
+}
+
+/** An amount stated for the whole piece ("800 words") is shared between the steps that write it. */
+export function estimate(steps: readonly Step[], assignment: string, age: AgeBand): TimedStep[] {
+  const writing = steps.filter((step) => step.piece && step.kind === 'write');
+  const weights = writing.map((step) => step.minutes);
+  const whole = minutesForAmount({ text: assignment, kind: 'write' }, age);
+  const shares = whole && whole > sum(weights) / 2 ? shareOut(whole, weights) : [];
+  const words = countOf(assignment, 'words?') ?? 0;
+  const wordShares = words >= 100 && words % 10 === 0 && writing.length > 1 ? shareOut(words / 10, weights) : [];
+  const sources = countOf(assignment, 'sources');
+  return steps.map((step) => {
+    if (step.own) return timeOwnStep(step, age);
+    const place = writing.indexOf(step);
+    const measured = step.kind === 'research' && sources ? sources * MINUTES_A_SOURCE : shares[place];
+    return { ...timed(step, measured || undefined), words: (wordShares[place] ?? 0) * 10 };
+  });
+}

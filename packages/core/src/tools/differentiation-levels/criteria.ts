@@ -1,0 +1,92 @@
+import type { Kit } from '../../compose/kit';
+import { COMMON_CRITERIA } from '../../practice/rubrics/common-criteria';
+import type { Criterion, Rubric } from '../../practice/rubrics/rubric';
+import { anyCriterion } from '../../practice/rubrics/rubrics';
+import { isAffirming } from '../../safety/affirming';
+import { alternativeTo, declinedRequestNote, namesDeclinedPractice } from '../../safety/declined';
+import type { Brief } from '../../task/brief';
+import { capitalise, contentStems, listOf, oneLine, withoutFullStop } from '../../text/words';
+
+const FEWEST = 3;
+const MOST = 4;
+const SAME_MEANING = 0.62;
+const LONGEST_PARTS = 130;
+const ASKS_FOR = /\b(?:using|use|uses|with|includ\w+|focus\w* on|show your|in (?=pairs|groups))\b[^.]*/gi;
+
+export interface Chosen {
+  criteria: Criterion[];
+  notes: string[];
+}
+
+function namesIn(typed: string): string[] {
+  const separated = /[,;\n]/.test(typed) ? typed.split(/[,;\n]/) : typed.split(/ and /);
+  const names = separated.map((name) => capitalise(withoutFullStop(oneLine(name).replace(/^(?:and |\d[.)] )/, ''))));
+  return [...new Set(names.filter(Boolean))];
+}
+
+/** The task's own row of that name, or a common one, or the task's own row of that meaning. */
+async function levelsFor(kit: Kit, name: string, unused: readonly Criterion[], own: readonly Criterion[]) {
+  const words = contentStems(name).filter((word) => word !== 'use' && word !== 'skill');
+  const mine = unused.filter((each) => own.includes(each));
+  const sameName = mine.find((each) => contentStems(each.name).some((word) => words.includes(word)));
+  if (sameName) return sameName;
+  const common = await kit.rank(
+    COMMON_CRITERIA.filter((each) => unused.includes(each)),
+    name,
+  );
+  const cued = common.find((match) => match.cued);
+  if (cued) return cued.entry;
+  const near = await kit.rank(
+    mine.map((criterion) => ({ criterion, phrases: [criterion.name, ...criterion.levels] })),
+    name,
+  );
+  if (near[0] && near[0].score >= SAME_MEANING) return near[0].entry.criterion;
+  return common[0] && common[0].score >= SAME_MEANING ? common[0].entry : undefined;
+}
+
+/** A row for what the task itself says the work must have. */
+function askedFor({ parts, text }: Brief, own: readonly Criterion[]): Criterion[] {
+  const list = listOf(parts);
+  if (parts.length >= 2 && list.length <= LONGEST_PARTS && isAffirming(list)) {
+    const levels = [
+      `Makes a start on one of these: ${listOf(parts, 'or')}`,
+      'Completes one of the parts asked for and starts another',
+      `Includes ${list}`,
+      'Links the parts so that each adds something the others do not',
+    ] as const;
+    return [{ name: 'Parts asked for', levels }];
+  }
+  const asked = text.match(ASKS_FOR)?.join(' ') ?? '';
+  const isNew = ({ name }: Criterion) =>
+    !own.some((each) => contentStems(each.name).some((word) => contentStems(name).includes(word)));
+  return COMMON_CRITERIA.filter((each) => each.cue?.test(asked) && isNew(each)).slice(0, 1);
+}
+
+/** The teacher's own criteria first, under their own names, made up to three from the task's. */
+export async function chooseCriteria(kit: Kit, typed: string, rubric: Rubric, brief: Brief): Promise<Chosen> {
+  const given = namesIn(typed);
+  const names = given.filter((name) => !namesDeclinedPractice(name) && isAffirming(name));
+  let unused = [...rubric.criteria, ...COMMON_CRITERIA];
+  const [criteria, unknown]: [Criterion[], string[]] = [[], []];
+  for (const name of names.slice(0, MOST)) {
+    const found = await levelsFor(kit, name, unused, rubric.criteria);
+    unused = unused.filter((each) => each !== found);
+    if (!found) unknown.push(`“${name}”`);
+    criteria.push({ name, levels: (found ?? anyCriterion(name.toLowerCase())).levels });
+  }
+  const usual = [...rubric.criteria.filter((each) => unused.includes(each)), ...askedFor(brief, rubric.criteria)];
+  const room = Math.max(0, (names.length > 0 ? FEWEST : MOST) - criteria.length);
+  const declined = declinedRequestNote(typed) ? undefined : alternativeTo(typed);
+  return {
+    criteria: [...criteria, ...usual.slice(0, room)],
+    notes: [
+      ...(declined ? [declined] : []),
+      ...(unknown.length > 0
+        ? [`The levels for ${listOf(unknown)} are general ones. Add an example from your subject to each.`]
+        : []),
+      ...(names.length > MOST
+        ? [`A rubric is easiest to use with four criteria, so this leaves out: ${names.slice(MOST).join(', ')}.`]
+        : []),
+    ],
+  };
+}

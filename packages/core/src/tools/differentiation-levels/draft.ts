@@ -1,0 +1,71 @@
+import type { Drafter } from '../../compose/plan';
+import type { AgeBand } from '../../generation/wire';
+import { ANY_SKILL, RUBRICS, UNDERSTANDING } from '../../practice/rubrics/rubrics';
+import { findTaskKind } from '../../practice/task-kinds/kinds';
+import { ageNamedIn } from '../../task/age';
+import { readBrief } from '../../task/brief';
+import { readGoal } from '../../task/goal';
+import { topicOf } from '../../task/topic';
+import { fill } from '../../text/template';
+import { chooseCriteria } from './criteria';
+import { HEADINGS, type differentiationLevels } from './form';
+
+const LEVEL_NAMES: Record<number, string[]> = {
+  2: ['Starting', 'Secure'],
+  3: ['Starting', 'Secure', 'Extending'],
+  4: ['Starting', 'Developing', 'Secure', 'Extending'],
+};
+
+const GENERAL_NOTE =
+  'The library has no rubric for this kind of task, so these levels are general ones. Say what pupils will make or do for a closer fit.';
+const ANY_LEVEL = 'Supports are open at every level and never lower the level that the work reaches.';
+
+/** Which of a criterion's four written levels to show. The youngest classes stop sooner, and the oldest start further on. */
+function rungs(levels: number, age?: AgeBand): number[] {
+  if (levels === 4) return [0, 1, 2, 3];
+  const three = age === '5-7' ? [0, 1, 2] : age === '14-18' ? [1, 2, 3] : [0, 2, 3];
+  return levels === 3 ? three : [three[0]!, 2];
+}
+
+export const draft: Drafter<typeof differentiationLevels> = async ({ task, levels, criteria: typed }, kit) => {
+  const brief = readBrief(task);
+  const goal = readGoal(brief.text);
+  const kind = await findTaskKind(kit, brief.text);
+  const known = RUBRICS.find(({ kinds }) => kind && kinds.includes(kind.id));
+  const rubric = known ?? (goal.isSkill ? ANY_SKILL : UNDERSTANDING);
+  const { criteria, notes } = await chooseCriteria(kit, typed, rubric, brief);
+  const topic = (rubric === UNDERSTANDING ? goal.topic : topicOf(brief.text)) ?? 'the topic';
+  const shown = rungs(levels, ageNamedIn(task) ?? kit.context.age);
+
+  return {
+    title: goal.title,
+    notes: [...brief.notes, ...(known ? [] : [GENERAL_NOTE]), ...notes],
+    page: 'landscape',
+    sections: [
+      {
+        heading: HEADINGS.goal,
+        shape: 'paragraph',
+        slots: [
+          {
+            text: `Everyone works towards the same goal: “${goal.words}”. The levels describe the work, and one piece can sit at a different level in each row.`,
+            fixed: true,
+          },
+        ],
+      },
+      {
+        heading: HEADINGS.rubric,
+        shape: 'table',
+        columns: ['Criterion', ...LEVEL_NAMES[levels]!],
+        slots: criteria.map((criterion) => ({
+          text: criterion.name,
+          cells: shown.map((rung) => fill(criterion.levels[rung]!, { topic })),
+        })),
+      },
+      {
+        heading: HEADINGS.supports,
+        shape: 'list',
+        slots: [...rubric.supports.map((text) => fill(text, { topic })), ANY_LEVEL],
+      },
+    ],
+  };
+};

@@ -1,0 +1,86 @@
+import type { Kit } from '../../compose/kit';
+import { ANY_STEP, STEP_DEMANDS } from '../../practice/demands/by-step';
+import type { Demand, Load, Pressure } from '../../practice/demands/demand';
+import { IN_THE_WORDING } from '../../practice/demands/pressures';
+import { STALLS } from '../../practice/demands/stalls';
+import type { Step } from '../../task/steps';
+import { contentStems } from '../../text/words';
+
+export interface RatedStep extends Step {
+  number: number;
+  high: Load[];
+  /** Lighter demands that are still worth explaining. */
+  light: Load[];
+  some: Demand[];
+}
+
+export interface StickingPoint {
+  step: RatedStep;
+  load: Load;
+  /** The teacher's account points at this step, as opposed to its being the heaviest. */
+  observed: boolean;
+}
+
+const SURE_STALL = 0.45;
+// These bite at the first step that has them, however heavy the later ones are.
+const AT_THE_OUTSET: readonly Demand[] = ['starting', 'holding back a response'];
+
+export function rate(step: Step, index: number): RatedStep {
+  const usual = step.kind ? STEP_DEMANDS[step.kind] : ANY_STEP;
+  const raised = step.own ? IN_THE_WORDING.filter(({ cue }) => cue.test(step.text)) : [];
+  return {
+    ...step,
+    number: index + 1,
+    high: [...(usual.high ? [usual] : []), ...raised],
+    light: usual.high ? [] : [usual],
+    some: [usual.demand, ...usual.also],
+  };
+}
+
+/** "Fine with the reading, but then the writing stalls" is about the writing. */
+const troubleIn = (account: string) =>
+  account
+    .split(/[.;]|\b(?:but|then|until)\b/i)
+    .filter((clause) => clause.trim() && !/\b(?:fine|okay|ok|happily|well|no problem|gets? done)\b/i.test(clause))
+    .at(-1) ?? account;
+
+/** The step that shares most words with the account. A word counts for less the more steps have it, and a verb double. */
+function stepNamedIn(account: string, steps: readonly RatedStep[]): RatedStep | undefined {
+  const said = new Set(contentStems(troubleIn(account)));
+  const words = steps.map((step) => [...new Set(contentStems(step.text))]);
+  const worth = (word: string, place: number) =>
+    said.has(word) && !/^(?:get|work|tim|start|go)$/.test(word)
+      ? (place === 0 ? 2 : 1) / words.filter((each) => each.includes(word)).length
+      : 0;
+  const scores = words.map((each) => each.reduce((total, word, place) => total + worth(word, place), 0));
+  const best = Math.max(...scores);
+  return best >= 0.6 ? steps[scores.indexOf(best)] : undefined;
+}
+
+async function stallIn(kit: Kit, account: string): Promise<Pressure | undefined> {
+  const ranked = await kit.rank(STALLS, account);
+  return (ranked.find((match) => match.cued) ?? ranked.find((match) => match.score >= SURE_STALL))?.entry;
+}
+
+const weight = ({ high, some, minutes }: RatedStep) => high.length * 10 + some.length + Math.min(minutes, 20) / 4;
+const heaviest = (steps: readonly RatedStep[]) => [...steps].sort((a, b) => weight(b) - weight(a))[0];
+
+export async function findStickingPoint(
+  kit: Kit,
+  steps: readonly RatedStep[],
+  account: string,
+): Promise<StickingPoint> {
+  const stall = account ? await stallIn(kit, account) : undefined;
+  const named = account ? stepNamedIn(account, steps) : undefined;
+  const hasHigh = steps.filter((step) => step.high.some((load) => load.demand === stall?.demand));
+  const hasSome = steps.filter((step) => stall && step.some.includes(stall.demand));
+  const byDemand =
+    stall && AT_THE_OUTSET.includes(stall.demand)
+      ? (hasHigh[0] ?? hasSome[0] ?? steps[0])
+      : (heaviest(hasHigh) ?? heaviest(hasSome));
+  const step = named ?? byDemand ?? heaviest(steps)!;
+  const own = [...step.high, ...step.light][0]!;
+  // Once the step is known, "takes too long" says less than the step's own demand does.
+  const load = named && stall?.demand === 'time' ? own : (stall ?? own);
+  return { step, load, observed: (named ?? stall) !== undefined };
+}
