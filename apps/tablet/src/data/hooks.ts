@@ -16,7 +16,7 @@ export function useStore(): Store {
   return store;
 }
 
-const useObservable = <T>({ subscribe, get }: Observable<T>) => useSyncExternalStore(subscribe, get);
+export const useObservable = <T>({ subscribe, get }: Observable<T>) => useSyncExternalStore(subscribe, get);
 
 /** Setting `lastMode` to student also locks the teacher's side. */
 export function useSettings() {

@@ -1,9 +1,10 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { claimStorage, restart } from '../platform/storage-access';
-import { STORED, StoreContext } from './hooks';
+import { STORED, StoreContext, useObservable } from './hooks';
 import { IdleLock } from './idle-lock';
 import { NewerDatabaseError } from './migrations';
+import { observable } from './observable';
 import { openOnDevice } from './open-on-device';
 import { StartProblem, type Problem } from './start-problem';
 import type { Store } from './store';
@@ -30,22 +31,28 @@ function withQueries(store: Store): Opened {
   return { store, client };
 }
 
+// Outside React, because the router can mount its root again, and the database can be opened only once.
+const outcome = observable<Opened | Problem | undefined>(undefined);
+let hasStarted = false;
+
+function start() {
+  hasStarted = true;
+  outcome.set(undefined);
+  claimStorage(outcome.set)
+    .then(openOnDevice)
+    .then((store) => outcome.set(withQueries(store)))
+    .catch((error) => outcome.set(error instanceof NewerDatabaseError ? 'newer' : 'unreadable'));
+}
+
 /** Opens the database, then draws its children. If it cannot, it says why and leaves the file alone. */
-export function DataProvider({ children, open = openOnDevice }: { children: ReactNode; open?: () => Promise<Store> }) {
-  const [opened, setOpened] = useState<Opened>();
-  const [problem, setProblem] = useState<Problem>();
-  const [attempt, setAttempt] = useState(0);
-
+export function DataProvider({ children }: { children: ReactNode }) {
+  const opened = useObservable(outcome);
   useEffect(() => {
-    claimStorage(setProblem)
-      .then(open)
-      .then((store) => setOpened(withQueries(store)))
-      .catch((error) => setProblem(error instanceof NewerDatabaseError ? 'newer' : 'unreadable'));
-  }, [open, attempt]);
+    if (!hasStarted) start();
+  }, []);
 
-  if (!opened) {
-    return problem && <StartProblem problem={problem} onRetry={() => restart(() => setAttempt(attempt + 1))} />;
-  }
+  if (!opened) return null;
+  if (typeof opened === 'string') return <StartProblem problem={opened} onRetry={() => restart(start)} />;
   return (
     <StoreContext value={opened.store}>
       <QueryClientProvider client={opened.client}>

@@ -3,7 +3,6 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { ThemeProvider } from '../ui/theme';
 import { widths } from '../ui/tokens';
 
 export type Problem = StorageObstacle | 'newer' | 'unreadable';
@@ -36,16 +35,14 @@ const WORDS: Record<Problem, { heading: string; advice: string; canRetry?: boole
 export function StartProblem({ problem, onRetry }: { problem: Problem; onRetry: () => void }) {
   const { heading, advice, canRetry } = WORDS[problem];
   return (
-    <ThemeProvider>
-      <Screen title="Inclusive Classroom" onBack={null}>
-        <Card role="alert" style={{ maxWidth: widths.text, alignItems: 'flex-start' }}>
-          <Text variant="heading" level={2}>
-            {heading}
-          </Text>
-          <Text>{advice}</Text>
-          {canRetry && <Button kind="primary" label="Try again" onPress={onRetry} />}
-        </Card>
-      </Screen>
-    </ThemeProvider>
+    <Screen title="Inclusive Classroom" onBack={null}>
+      <Card role="alert" style={{ maxWidth: widths.text, alignItems: 'flex-start' }}>
+        <Text variant="heading" level={2}>
+          {heading}
+        </Text>
+        <Text>{advice}</Text>
+        {canRetry && <Button kind="primary" label="Try again" onPress={onRetry} />}
+      </Card>
+    </Screen>
   );
 }
