@@ -44,7 +44,7 @@ test.describe('on a narrow screen, where an item has an address of its own', () 
     await expect(app.rows).toHaveText([/My poem/]);
     await app.press('Filter by tool: All tools');
     await expect(app.dialog.getByRole('radio')).toHaveText(['All tools', 'First Strings']);
-    await app.confirm('Cancel');
+    await app.confirm('Close');
     await app.search('quokka');
     await expect(app.text('Nothing matches.')).toBeVisible();
 

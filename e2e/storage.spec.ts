@@ -11,7 +11,7 @@ test('the Library filters, opens, renames and deletes', async ({ app, page }) =>
   await page.goto('/library');
   await page.getByRole('radio', { name: 'Teacher' }).click();
   await expect(app.rows).toHaveText([/Cold things/, /After lunch/]);
-  await app.press('Filter by tool: All tools');
+  await app.press('Filter by tool: All teacher tools');
   await app.dialog.getByRole('radio', { name: 'Step Cards' }).click();
   await expect(app.rows).toHaveText([/Cold things/]);
 

@@ -7,6 +7,8 @@ const forever = () => new Promise<never>(() => {});
 export const claimStorage: typeof Native.claimStorage = (onObstacle) =>
   new Promise((resolve, reject) => {
     if (!window.isSecureContext) return onObstacle('insecure-address');
+    // Otherwise the browser may clear the saved items when it is short of space. The app works whatever it answers.
+    navigator.storage.persist().catch(() => undefined);
     const hold = () => (resolve(), forever());
     navigator.locks
       .request(LOCK, { ifAvailable: true }, (granted) => {

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Dialog } from '../../ui/Dialog';
 import { Input } from '../../ui/TextField';
+import { useLayout } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 
 const MODES: [string, Mode | undefined][] = [
@@ -25,8 +26,24 @@ interface FiltersProps {
 
 export function Filters({ filter, onChange, toolIds, showModes }: FiltersProps) {
   const [choosingTool, setChoosingTool] = useState(false);
-  const toolName = findTool(filter.toolId ?? '')?.name ?? 'All tools';
+  // A phone has no room for the modes, so they join the tools in the dialog.
+  const { isPhone } = useLayout();
+  const everyTool = filter.mode ? `All ${filter.mode} tools` : 'All tools';
+  const toolName = findTool(filter.toolId ?? '')?.name ?? everyTool;
   const offered = tools.filter(({ id, mode }) => toolIds.includes(id) && mode === (filter.mode ?? mode));
+
+  const modes = showModes && (
+    <ChipGroup label="Filter by mode">
+      {MODES.map(([label, mode]) => (
+        <Chip
+          key={label}
+          label={label}
+          selected={filter.mode === mode}
+          onPress={() => onChange({ search: filter.search, mode })}
+        />
+      ))}
+    </ChipGroup>
+  );
 
   function chooseTool(toolId?: string) {
     onChange({ ...filter, toolId });
@@ -54,22 +71,12 @@ export function Filters({ filter, onChange, toolIds, showModes }: FiltersProps) 
           onPress={() => setChoosingTool(true)}
         />
       </View>
-      {showModes && (
-        <ChipGroup label="Filter by mode">
-          {MODES.map(([label, mode]) => (
-            <Chip
-              key={label}
-              label={label}
-              selected={filter.mode === mode}
-              onPress={() => onChange({ search: filter.search, mode })}
-            />
-          ))}
-        </ChipGroup>
-      )}
+      {!isPhone && modes}
       {choosingTool && (
-        <Dialog title="Filter by tool" onCancel={() => setChoosingTool(false)}>
+        <Dialog title="Filter by tool" cancelLabel="Close" onCancel={() => setChoosingTool(false)}>
+          {isPhone && modes}
           <ChipGroup label="Tools">
-            <Chip label="All tools" selected={!filter.toolId} onPress={() => chooseTool()} />
+            <Chip label={everyTool} selected={!filter.toolId} onPress={() => chooseTool()} />
             {offered.map(({ id, name, picture }) => (
               <Chip
                 key={id}
@@ -89,5 +96,5 @@ export function Filters({ filter, onChange, toolIds, showModes }: FiltersProps) 
 const styles = StyleSheet.create({
   filters: { gap: space.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  search: { flexGrow: 1, flexBasis: 160 },
+  search: { flexGrow: 1, flexBasis: 120 },
 });

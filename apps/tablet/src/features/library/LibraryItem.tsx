@@ -32,7 +32,8 @@ export const LibraryItem = memo(function LibraryItem({ row, selected, onAction }
   const dragged = useRef(false);
   const press = (action: RowAction) => !dragged.current && onAction(action, row);
   const tool = findTool(row.toolId);
-  const detail = [tool?.name, DATE.format(new Date(row.createdAt))].filter(Boolean).join(' · ');
+  const unbrokenDate = DATE.format(new Date(row.createdAt)).replace(/ /g, '\u00a0');
+  const detail = [tool?.name, unbrokenDate].filter(Boolean).join(' · ');
 
   return (
     <View role="listitem">

@@ -21,7 +21,7 @@ export function Privacy() {
         a random ID used only to limit requests.
       </Text>
       <Text>
-        A name typed in a name box is never sent. Names typed anywhere else are not detected, so leave them out.
+        A child’s name, where a form asks for one, is never sent. Other names are not detected, so leave them out.
       </Text>
       <Text>{KEPT} There are no accounts, adverts or analytics.</Text>
     </Group>
