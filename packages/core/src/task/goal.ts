@@ -44,7 +44,9 @@ function withoutOpening(text: string): string {
 }
 
 function gerund(verb: string): string | undefined {
-  const [forms] = nlp(verb.toLowerCase()).tag('Infinitive').verbs().conjugate() as { Gerund?: string }[];
+  const word = nlp(verb.toLowerCase());
+  word.tag('Infinitive');
+  const [forms] = word.verbs().conjugate() as { Gerund?: string }[];
   return forms?.Gerund;
 }
 

@@ -43,7 +43,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
     levels: [
       'Picks a fitting word from a word bank',
       'Uses several taught words correctly',
-      'Chooses exact words throughout, without the word bank',
+      'Chooses exact words throughout',
       'Explains why one word works better than a similar one',
     ],
   },
@@ -265,6 +265,61 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
       'Gives a conclusion that answers the question',
       'Backs the conclusion with the main evidence',
       'Says how sure they are, and what would change their mind',
+    ],
+  },
+  {
+    name: 'Diagrams',
+    cue: /\bdiagrams?|\bpictures?|\billustrations?|\bimages|\bdrawings?|\blabel\w*/i,
+    phrases: ['diagram', 'use of pictures', 'labelled illustrations'],
+    levels: [
+      'Includes a picture or diagram on the subject',
+      'Labels its main parts',
+      'Uses an accurate, labelled picture or diagram to explain a point',
+      'Adds notes or arrows that show how the parts connect',
+    ],
+  },
+  {
+    name: 'Colour',
+    cue: /\bcolou?rs?\b|\bcomposition\b/i,
+    phrases: ['use of colour', 'colour choices', 'composition'],
+    levels: [
+      'Chooses colours and places them on the page',
+      'Uses colour to separate parts or pick one out',
+      'Uses colour and placing to create a planned effect',
+      'Tries two schemes and explains which works better',
+    ],
+  },
+  {
+    name: 'Being heard',
+    cue: /\bvolume|\bpace\b|\baudib\w+|\bprojection|\bexpression$/i,
+    phrases: ['volume', 'pace of speaking', 'can be heard'],
+    levels: [
+      'Gets the message to one listener, by voice, device or recording',
+      'Gets it to a small group, with any aid',
+      'Makes every point easy to catch, using a microphone, captions or recording if wanted',
+      'Uses a pause or emphasis to mark a key point',
+    ],
+  },
+  {
+    name: 'Length',
+    cue: /\btiming|\blength|\bword count|\btime limit/i,
+    phrases: ['timing', 'length', 'keeps to the time limit'],
+    levels: [
+      'Produces one part of the piece',
+      'Covers each part, at any length',
+      'Covers each part within the length that was set',
+      'Gives the most space to what matters most, and says what was cut',
+    ],
+  },
+  {
+    name: 'Technique',
+    cue: /\btechniques?\b|\bskills?$|\bcontrol|\bcraft\w*/i,
+    phrases: ['technique', 'skill', 'control'],
+    levels: [
+      'Tries a taught technique alongside a model',
+      'Uses it in one part of own work',
+      'Uses taught techniques wherever the task calls for them',
+      'Adapts a technique for an effect they can name',
     ],
   },
 ];

@@ -218,6 +218,42 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
     ],
   },
   {
+    kinds: ['graphic'],
+    criteria: [
+      {
+        name: 'Fit to the brief',
+        levels: [
+          'Chooses an image or word that suits the subject',
+          'Makes a design that shows what it is for',
+          'Makes a design that suits its audience and meets the whole brief',
+          'Tests it on someone and adapts it to their response',
+        ],
+      },
+      {
+        name: 'Visual choices',
+        levels: [
+          'Picks colours or shapes from a set',
+          'Uses colours and lettering that go together',
+          'Uses size, colour and space so that the main thing stands out',
+          'Explains what each choice signals to the viewer',
+        ],
+      },
+      {
+        name: 'Developing ideas',
+        levels: [
+          'Sketches or assembles one idea',
+          'Tries two or more ideas',
+          'Refines one idea through stages, with notes',
+          'Compares versions against the brief to justify the final one',
+        ],
+      },
+    ],
+    supports: [
+      'Give real examples to sort by what works, and cut-out shapes and letters to move around.',
+      'Offer stencils, tracing or a design app, so that drawing is not what is assessed.',
+    ],
+  },
+  {
     kinds: ['model'],
     criteria: [
       {

@@ -9,7 +9,7 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
         levels: [
           'Completes the missing step in a worked example',
           'Follows the method with an example alongside',
-          'Carries out the whole method on new questions',
+          'Carries out the whole method for new questions on {goal}',
           'Chooses between methods and says why one is more efficient',
         ],
       },
@@ -54,14 +54,14 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
         levels: [
           'Answers a question using a ready-made model',
           'Answers questions by making own model',
-          'Answers new questions with a reliable method',
+          'Answers new questions on {goal} with a reliable method',
           'Solves missing-number or open questions and finds more than one answer',
         ],
       },
       {
         name: 'Reasoning',
         levels: [
-          'Points to the one that is larger or the same',
+          'Points to the model that shows an answer',
           'Describes a pattern they notice',
           'Explains why an answer is right, using a model',
           'Tests whether a statement is always, sometimes or never true',
@@ -117,7 +117,7 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
         levels: [
           'Points to the shape, part or measure that is named',
           'Describes it with the right words',
-          'Uses its properties or rule to answer new questions',
+          'Uses properties or a rule to answer new questions on {goal}',
           'Works backwards from an answer to a missing value',
         ],
       },

@@ -290,6 +290,42 @@ export const WRITING: readonly Rubric[] = [
     ],
   },
   {
+    kinds: ['retelling'],
+    criteria: [
+      {
+        name: 'Events',
+        levels: [
+          'Names or points to one event from the story',
+          'Puts the main events in order, with pictures',
+          'Retells the beginning, middle and end with the key details',
+          'Explains how one event leads to the next',
+        ],
+      },
+      {
+        name: 'Characters and setting',
+        levels: [
+          'Names or points to a character',
+          'Says who is in the story and where it happens',
+          'Says what the main characters want or feel',
+          'Retells a part as one character would tell it',
+        ],
+      },
+      {
+        name: 'Story language',
+        levels: [
+          'Joins in with a word, action or phrase from the story',
+          'Uses time words such as “first” and “then”',
+          'Uses phrases from the story in own retelling',
+          'Adds description or speech of their own that fits',
+        ],
+      },
+    ],
+    supports: [
+      'Give story pictures to order, and puppets or props to tell it with.',
+      'Let pupils hear the story again, and retell it to one person or a recorder.',
+    ],
+  },
+  {
     kinds: ['report'],
     criteria: [
       {
@@ -522,7 +558,7 @@ export const WRITING: readonly Rubric[] = [
         levels: [
           'Completes a started sentence',
           'Writes a sentence that follows a model',
-          'Uses the feature correctly in own sentences',
+          'Gets {goal} right in own sentences',
           'Uses it in different ways and says how the effect changes',
         ],
       },

@@ -268,4 +268,26 @@ export const MAKING_AND_PERFORMING = [
     done: 'Each part is done, and they are joined into one piece.',
     core: 'Agree which part matters most and finish that together.',
   },
+  {
+    id: 'graphic',
+    name: 'a graphic design',
+    picture: 'crayon',
+    udl: '5.2',
+    lenses: ['executive function'],
+    cue: /\b(?:logo|(?:book|album|front) cover|packaging|menu|badge|coat of arms|invitation|greetings? card)\b/i,
+    phrases: ['design a logo', 'design a new book cover', 'create packaging for a product'],
+    needs: ['paper and pens, or a design app', 'a few real examples'],
+    start: ['ideas', 2, 'Jot down who your design is for.'],
+    prepare: [
+      ['plan', 8, 'Sketch three small, rough ideas.'],
+      ['choose', 2, 'Pick the one that best fits the task.'],
+    ],
+    make: [
+      ['draw', 10, 'Lay out the main shapes and words, full size.'],
+      ['draw', 12, 'Add colour and detail.'],
+    ],
+    finish: ['check', 3, 'Show it to someone and ask what it tells them.'],
+    done: 'Someone can tell what it is for at a glance.',
+    core: 'Finish the shapes and words. Colour one part as a sample.',
+  },
 ] as const satisfies readonly TaskKind[];

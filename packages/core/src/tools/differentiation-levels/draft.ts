@@ -18,7 +18,7 @@ const LEVEL_NAMES: Record<number, string[]> = {
 
 const GENERAL_NOTE =
   'The library has no rubric for this kind of task, so these levels are general ones. Say what pupils will make or do for a closer fit.';
-const ANY_LEVEL = 'Supports are open at every level and never lower the level that the work reaches.';
+const ANY_LEVEL = 'Show an example of the work at each level, and let pupils choose what to aim for in each row.';
 
 /** Which of a criterion's four written levels to show. The youngest classes stop sooner, and the oldest start further on. */
 function rungs(levels: number, age?: AgeBand): number[] {
@@ -58,7 +58,7 @@ export const draft: Drafter<typeof differentiationLevels> = async ({ task, level
         columns: ['Criterion', ...LEVEL_NAMES[levels]!],
         slots: criteria.map((criterion) => ({
           text: criterion.name,
-          cells: shown.map((rung) => fill(criterion.levels[rung]!, { topic })),
+          cells: shown.map((rung) => fill(criterion.levels[rung]!, { topic, goal: goal.topic ?? 'this topic' })),
         })),
       },
       {

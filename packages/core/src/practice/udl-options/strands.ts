@@ -1,0 +1,32 @@
+import type { Kit } from '../../compose/kit';
+import { LITERACY } from './literacy';
+import { MATHS } from './maths';
+import { PEOPLE_AND_PLACES } from './people-and-places';
+import { PRACTICAL } from './practical';
+import { SCIENCE } from './science';
+import type { Strand } from './strand';
+
+export const STRANDS: readonly Strand[] = [...MATHS, ...LITERACY, ...SCIENCE, ...PEOPLE_AND_PLACES, ...PRACTICAL];
+
+// With its cue a strand needs only a loose likeness, which "the mean streets of London" still fails.
+const SURE = 0.45;
+const SUBJECT_BONUS = 0.3;
+const SUBJECTS: readonly [RegExp, readonly Strand[]][] = [
+  [/\bmath(?:s|ematics)?\b/i, MATHS],
+  [/\b(?:english|literacy|ELA|writ(?:e|ing)|french|spanish|german)\b(?! (?:revolution|civil|armada))/i, LITERACY],
+  [/\b(?:science|biology|chemistry|physics)\b/i, [...SCIENCE, ...PEOPLE_AND_PLACES.filter(({ id }) => id === 'earth')]],
+  [/\b(?:history|geography|PSHE|RE|social studies)\b/, PEOPLE_AND_PLACES],
+  [/\b(?:art|music|drama|computing|dance|PE|DT)\b/i, PRACTICAL],
+];
+
+/** The strand of learning that a topic belongs to, or nothing when unsure. */
+export async function findStrand(kit: Kit, text: string): Promise<Strand | undefined> {
+  const named = SUBJECTS.flatMap(([subject, strands]) => (subject.test(text) ? strands : []));
+  const [best] = (await kit.rank(STRANDS, text))
+    .map(({ entry, score, cued }) => ({
+      entry,
+      score: score + (named.includes(entry) ? SUBJECT_BONUS / (cued ? 1 : 3) : 0),
+    }))
+    .sort((a, b) => b.score - a.score);
+  return best && best.score >= SURE ? best.entry : undefined;
+}
