@@ -3,7 +3,11 @@ import { createComposer } from '@inclusive/core/compose/service';
 import { buildRequest } from '@inclusive/core/generation/request';
 import { standInModels } from '@inclusive/core/generation/stand-in';
 import { tools } from '@inclusive/core/tools';
+import { initialInputs } from '@inclusive/core/tools/inputs';
+import type { Inputs, ToolDef } from '@inclusive/core/tools/tool';
 import PQueue from 'p-queue';
+
+export const exampleForm = (tool: ToolDef): Inputs => ({ ...initialInputs(tool.fields), ...tool.example });
 
 /** Loads each tool and the vectors of the library it draws on, by drafting its example with no language model. */
 export async function warmUp(embedder: Embedder): Promise<void> {
@@ -14,6 +18,6 @@ export async function warmUp(embedder: Embedder): Promise<void> {
   const composer = createComposer({ language: standInModels.language, embedder: { ...embedder, embedFixed } });
   for (const tool of tools) {
     // A tool that fails here will say so to the first person who uses it.
-    await composer.generate(buildRequest(tool, tool.example)).catch(() => undefined);
+    await composer.generate(buildRequest(tool, exampleForm(tool))).catch(() => undefined);
   }
 }

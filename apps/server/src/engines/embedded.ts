@@ -1,3 +1,4 @@
+import { gguf } from '@huggingface/gguf';
 import type { ChatMessage, Completion } from '@inclusive/core/compose/models';
 import {
   getLlama,
@@ -10,6 +11,7 @@ import {
   type Token,
 } from 'node-llama-cpp';
 import PQueue from 'p-queue';
+import { sizeOf } from '../models/files';
 import { ModelUnavailable } from '../models/hub';
 import { Problem } from '../problem';
 import { parseAnswer, type Engine } from './engine';
@@ -29,7 +31,17 @@ export interface EmbeddedEngine extends Engine {
 const historyItem = ({ role, content }: ChatMessage): ChatHistoryItem =>
   role === 'assistant' ? { type: 'model', response: [content] } : { type: role, text: content };
 
+/** The engine's own reader can run on for minutes past the end of a damaged file. */
+async function isWhole(modelPath: string): Promise<boolean> {
+  const header = await gguf(modelPath, { allowLocalFile: true }).catch(() => undefined);
+  const last = header?.tensorInfos.at(-1);
+  return last !== undefined && header!.tensorDataOffset + last.offset < (await sizeOf(modelPath));
+}
+
 async function loadModel(modelPath: string, threads: number) {
+  if (!(await isWhole(modelPath))) {
+    throw new ModelUnavailable(`${modelPath} is damaged, or is not a GGUF file. Delete it and fetch it again.`);
+  }
   const llama = await getLlama({ build: 'never', logLevel: LlamaLogLevel.disabled, maxThreads: threads }).catch(() => {
     throw new Problem(
       'The built-in engine has no build for this computer. Run "npm ci" again, or set MODEL_URL to a model server.',

@@ -1,5 +1,16 @@
-import { generateRequestSchema, NDJSON, type GenerateEvent, type GenerateReply } from '@inclusive/core/generation/wire';
-import { Hono } from 'hono';
+import { inputsFromPrompt } from '@inclusive/core/generation/prompt';
+import {
+  generateRequestSchema,
+  NDJSON,
+  type GenerateEvent,
+  type GenerateReply,
+  type GenerateRequest,
+} from '@inclusive/core/generation/wire';
+import { needsHelpCard } from '@inclusive/core/safety/screen';
+import { findTool } from '@inclusive/core/tools';
+import { checkInputs } from '@inclusive/core/tools/inputs';
+import { sendableFields } from '@inclusive/core/tools/tool';
+import { Hono, type Context } from 'hono';
 import * as v from 'valibot';
 import type { Reporter } from '../reporter';
 import type { Backend } from './backend';
@@ -8,7 +19,7 @@ import { createAllowance, sizeLimit } from './limits';
 import { streamed, whole } from './replies';
 
 /** Room for the longest form twice over, as `inputs` and `prompt`, with every character escaped. */
-export const GENERATE_LIMIT_BYTES = 512 * 1024;
+const GENERATE_LIMIT_BYTES = 512 * 1024;
 
 export interface Timing {
   keepAliveMs: number;
@@ -16,6 +27,7 @@ export interface Timing {
 }
 
 const TIMING: Timing = { keepAliveMs: 10_000, ceilingMs: 180_000 };
+const HELP: GenerateReply = { text: '', status: 'refused', reason: 'help' };
 const TOO_SLOW = failure('timeout', 'The server took too long. It may be busy: try again in a minute.');
 
 /** Runs `work` until it ends, the client leaves or time is up. Never rejects. */
@@ -40,6 +52,19 @@ async function supervise(
   }
 }
 
+function stillLoading(c: Context): Response {
+  c.header('Retry-After', '10');
+  return refuse(c, 'loading', 'The server is still loading its model. Try again in a minute.');
+}
+
+/** A pupil who may be in danger is never told to come back later. */
+async function needsHelp({ toolId, inputs, prompt, schoolwork }: GenerateRequest): Promise<boolean> {
+  const tool = findTool(toolId);
+  if (!tool) return false;
+  const checked = checkInputs(sendableFields(tool), inputs ?? inputsFromPrompt(tool, prompt));
+  return checked.ok && needsHelpCard(tool, checked.inputs, schoolwork);
+}
+
 export function generateRoute(backend: () => Backend, reporter: Reporter, { keepAliveMs, ceilingMs } = TIMING): Hono {
   const spend = createAllowance('results');
   const tooLarge = sizeLimit(GENERATE_LIMIT_BYTES, 'The request is too large. Shorten the text and try again.');
@@ -52,12 +77,8 @@ export function generateRoute(backend: () => Backend, reporter: Reporter, { keep
       return refuse(c, 'bad-request', `${fault} Send {system, prompt, toolId, options} as JSON.`);
     }
     const { service } = backend();
-    if (!service) {
-      c.header('Retry-After', '10');
-      return refuse(c, 'loading', 'The server is still loading its model. Try again in a minute.');
-    }
-    const refusal = await spend(c);
-    if (refusal) return refusal;
+    const refusal = service ? await spend(c) : stillLoading(c);
+    if (!service || refusal) return (await needsHelp(request.output)) ? c.json(HELP) : refusal;
 
     const run = (onEvent?: (event: GenerateEvent) => void) =>
       supervise(

@@ -4,7 +4,7 @@ import { bodyLimit } from 'hono/body-limit';
 import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 import { refuse } from './failure';
 
-export const REQUESTS_AN_HOUR = 30;
+const REQUESTS_AN_HOUR = 30;
 
 const INSTALL_ID = /^[\x21-\x7e]{1,128}$/;
 

@@ -18,7 +18,7 @@ export const LANGUAGE_MODELS: readonly ListedModel[] = [
     revision: 'b4243c156154b6dca9324415f8c7ccc098b4aed1',
     memory: 6e9,
   },
-  { repo: 'HuggingFaceTB/SmolLM2-1.7B-Instruct', memory: 3.8e9 },
+  { repo: 'HuggingFaceTB/SmolLM2-1.7B-Instruct', memory: 4.5e9 },
 ];
 
 /** The library's match thresholds and the classifiers were set with this model, so it is not a setting. */
