@@ -4,9 +4,9 @@ import { activityChoices } from '../lesson/choices';
 import type { Moment } from '../lesson/lesson';
 import { readLesson } from '../lesson/read';
 import { stepKindByVerb } from '../practice/task-kinds/step-kinds';
-import { alternativeTo, declinedRequestNote, namesDeclinedPractice } from '../safety/declined';
 import { sentencesOf } from '../text/sentences';
 import { capitalise, oneLine, withoutFullStop } from '../text/words';
+import { leftOutNotes, withoutDeclined } from './left-out';
 
 export interface Order {
   /** To the pupil, verb first, with no full stop. */
@@ -37,20 +37,6 @@ const INNER_CLAUSE = /\b(?:how|what|why|whether|if|when|which|who|that|so|becaus
 const PARTS_FOLLOW =
   /\b(?:with(?= (?:an?|\d+|at least|two|three|four|five|six) )|includ(?:e|es|ing)|contain(?:s|ing)?|(?:must|should) have|needs(?! to)):? (.+)/i;
 const COMPANY = /^(?:an?|your|\w+) (?:partner|friend|group|adult|parent|classmates?|family|ruler|pencil)\b/i;
-const IMPOSED = /\b(?:if|otherwise|or (?:else|you)|anyone|will|must|should|eye[- ]contact|still)\b/i;
-const STUDIED = /\b(?:about|essay|explain|discuss|debate|research|why|how|whether)\b|\?/i;
-
-const isDeclined = (sentence: string) =>
-  declinedRequestNote(sentence) !== undefined ||
-  (namesDeclinedPractice(sentence) && IMPOSED.test(sentence) && !STUDIED.test(sentence));
-
-/** Keeps what a sentence says before it turns to masking or a sanction: "Give a talk" from "Give a talk and keep eye contact". */
-function withoutDeclined(sentence: string): string {
-  if (!isDeclined(sentence)) return sentence;
-  const clauses = sentence.split(/(?=,| (?:and|or|otherwise|while|with) )/);
-  const kept = clauses.slice(0, Math.max(0, clauses.findIndex(namesDeclinedPractice))).join('');
-  return /^(?:if|anyone|i )/i.test(kept) ? '' : kept;
-}
 
 /** A card may hold two small actions, but each has its own demands and minutes. */
 function separateOrders(order: string): string[] {
@@ -75,9 +61,7 @@ function partsOf(moments: readonly Moment[]): string[] {
 }
 
 export function readBrief(typed: string): Brief {
-  const declined = sentencesOf(typed).filter(isDeclined);
-  const keptLine = (line: string) => sentencesOf(line).map(withoutDeclined).filter(Boolean).join(' ');
-  const text = declined.length > 0 ? typed.split('\n').map(keptLine).join('\n') : typed;
+  const text = withoutDeclined(typed);
   const lesson = readLesson(text);
   const { choices, suggested } = activityChoices(lesson);
   const chosen = choices[text.length > PLAN_LENGTH ? suggested : 0]!;
@@ -87,8 +71,6 @@ export function readBrief(typed: string): Brief {
       .filter((order) => !CONDITION.test(order))
       .map((order) => ({ text: order, quote: moment.quote })),
   );
-  // The pipeline adds its own sentence for a request that it recognises.
-  const reason = declinedRequestNote(typed) ? undefined : alternativeTo(declined.join(' '));
   return {
     text,
     title: lesson.title || withoutFullStop(oneLine(sentencesOf(text)[0] ?? '')),
@@ -96,6 +78,6 @@ export function readBrief(typed: string): Brief {
     parts: partsOf(chosen.moments),
     materials: lesson.materials,
     ...(chosen !== choices[0] && { activity: chosen.title }),
-    notes: reason ? [reason] : [],
+    notes: text === typed ? [] : leftOutNotes(typed),
   };
 }

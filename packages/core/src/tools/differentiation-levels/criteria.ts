@@ -3,8 +3,9 @@ import { COMMON_CRITERIA } from '../../practice/rubrics/common-criteria';
 import type { Criterion, Rubric } from '../../practice/rubrics/rubric';
 import { anyCriterion } from '../../practice/rubrics/rubrics';
 import { isAffirming } from '../../safety/affirming';
-import { alternativeTo, declinedRequestNote, namesDeclinedPractice } from '../../safety/declined';
+import { namesDeclinedPractice } from '../../safety/declined';
 import type { Brief } from '../../task/brief';
+import { leftOutNotes } from '../../task/left-out';
 import { capitalise, contentStems, listOf, oneLine, withoutFullStop } from '../../text/words';
 
 const FEWEST = 3;
@@ -76,11 +77,10 @@ export async function chooseCriteria(kit: Kit, typed: string, rubric: Rubric, br
   }
   const usual = [...rubric.criteria.filter((each) => unused.includes(each)), ...askedFor(brief, rubric.criteria)];
   const room = Math.max(0, (names.length > 0 ? FEWEST : MOST) - criteria.length);
-  const declined = declinedRequestNote(typed) ? undefined : alternativeTo(typed);
   return {
     criteria: [...criteria, ...usual.slice(0, room)],
     notes: [
-      ...(declined ? [declined] : []),
+      ...(names.length < given.length ? leftOutNotes(typed) : []),
       ...(unknown.length > 0
         ? [`The levels for ${listOf(unknown)} are general ones. Add an example from your subject to each.`]
         : []),

@@ -39,7 +39,7 @@ export const draft: Drafter<typeof differentiationLevels> = async ({ task, level
 
   return {
     title: goal.title,
-    notes: [...brief.notes, ...(known ? [] : [GENERAL_NOTE]), ...notes],
+    notes: [...new Set([...brief.notes, ...(known ? [] : [GENERAL_NOTE]), ...notes])],
     page: 'landscape',
     sections: [
       {
