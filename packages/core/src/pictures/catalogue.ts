@@ -106,6 +106,7 @@ export const PICTURE_IDS = [
   'glass-of-milk',
   'globe-showing-europe-africa',
   'gloves',
+  'glue-stick',
   'goal-net',
   'goggles',
   'guitar',

@@ -19,8 +19,8 @@ const ENTRIES = [...CLASSWORK, ...SUBJECTS, ...ROUTINES].map(({ picture, phrases
 /** The least score, cue bonus included, for a card that names the thing in the picture. */
 const SURE_WITH_CUE = 0.7;
 /** The least score for one that only sounds like the picture's phrases, and its lead over the next picture. */
-const SURE_WITHOUT_CUE = 0.68;
-const CLEAR_LEAD = 0.06;
+const SURE_WITHOUT_CUE = 0.72;
+const CLEAR_LEAD = 0.04;
 /** How many words into a card a thing can come and still be what the action is done to. */
 const OBJECT_REACH = 7;
 
@@ -30,6 +30,8 @@ const LEAD_IN =
 const BY_MEANS_OF = /^use\b.{1,60}? to (?:help you )?/i;
 // A picture of running says "run", whatever the words beside it say.
 const FORBIDS = /^(?:do not|don['’]t|never|no|not|avoid|stop \w+ing)\b/i;
+const FIGURE_OF_SPEECH =
+  /^(?:draw (?:on|upon)|walk (?:\w+ )?through|cut (?:down|back)|watch (?:out|your step)|stick to)\b/i;
 
 /** The length of the longest opening that the words start with. */
 const openingLength = (words: readonly string[], known: readonly string[][]) =>
@@ -62,7 +64,7 @@ async function pictureOfSense(kit: Kit, text: string): Promise<PictureId | undef
 /** The picture that fits a step or label, or undefined when unsure: a wrong picture is worse than none. */
 export async function choosePicture(kit: Kit, text: string): Promise<PictureId | undefined> {
   const action = text.trim().replace(LEAD_IN, '').replace(SCENE_SETTING, '').replace(LEAD_IN, '');
-  if (FORBIDS.test(action)) return undefined;
+  if (FORBIDS.test(action) || FIGURE_OF_SPEECH.test(action)) return undefined;
   return (
     pictureOfAction(action) ?? (await pictureOfSense(kit, action)) ?? pictureOfAction(action.replace(BY_MEANS_OF, ''))
   );

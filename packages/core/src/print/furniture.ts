@@ -42,7 +42,7 @@ export function header(job: PrintJob, title: string, width: number, size: number
   return stack([topLine(job, width), space(3), main, space(7), at(line(width, 0, { weight: 1.2 }), 0, 1), space(12)]);
 }
 
-export function noteRows(notes: readonly string[], { width, size }: Frame): Row[] {
+export function noteRows(notes: readonly string[], width: number, size: number): Row[] {
   return notes.map((note) => {
     const words = typeset(note, { size: Math.min(SMALL, size), width: width - 16, colour: SOFT_INK });
     const outline = box(width, words.height + 8, { weight: 0.7, colour: RULE, radius: 4, dashed: true });

@@ -2,7 +2,7 @@ import type { Section } from '../shapes/doc';
 import { footer, header, headingRow, noteRows } from './furniture';
 import type { PrintJob } from './job';
 import { at, shift, stack, type Block, type Frame, type Mark, type Row } from './marks';
-import { paginate } from './paginate';
+import { paginate, roomFor } from './paginate';
 import { MARGIN, paperFor, type Paper } from './paper';
 import { DRAW } from './shapes';
 
@@ -12,53 +12,76 @@ export interface Printout {
   pages: Mark[][];
 }
 
-// Sizes of body type. A part takes the largest that costs no extra page.
-const SIZES = [13, 12, 11.5, 11, 10.5, 10];
-const OWN_PAGE_SIZES = [17, 15, 14, ...SIZES];
-const TIGHT_SIZES = [10.5, 10, 9.5, 9, 8.5, 8, 7.5];
-const TITLE_SIZE = { first: 20, tight: 16, later: 12 };
-
-/** Runs of sections that share pages. */
-function partsOf(sections: readonly Section[]): Section[][] {
-  const parts: Section[][] = [];
-  sections.forEach((section, index) => {
-    if (index === 0 || section.ownPage || sections[index - 1]!.ownPage) parts.push([]);
-    parts[parts.length - 1]!.push(section);
-  });
-  return parts.length > 0 ? parts : [[]];
+interface Setting {
+  /** The size of body type. */
+  size: number;
+  tight?: boolean;
+  /** A section starts a new page rather than straddle two. */
+  whole?: boolean;
 }
 
-function sectionRows(section: Section, frame: Frame, headed: boolean): Row[] {
-  const rows = DRAW[section.shape](section, frame);
-  if (!headed || rows.length === 0) return rows;
-  return [headingRow(section.heading, frame), { ...rows[0]!, gap: frame.size * 0.5 }, ...rows.slice(1)];
+const settings = (sizes: number[], more?: Partial<Setting>): Setting[] => sizes.map((size) => ({ size, ...more }));
+
+// Best first. A part takes the first setting that costs no extra page.
+const STAFF = [...settings([13, 12, 11], { whole: true }), ...settings([13, 12, 11.5, 11, 10.5, 10])];
+const PUPIL = [...settings([17, 15, 14], { whole: true }), ...STAFF];
+const TIGHT = settings([10.5, 10, 9.5, 9, 8.5, 8, 7.5], { tight: true });
+const TITLE_SIZE = { first: 20, tight: 16, later: 12 };
+
+/** Sections that share pages come first, together. Each `ownPage` section follows, so that it can be taken off. */
+function partsOf(sections: readonly Section[]): Section[][] {
+  const shared = sections.filter((section) => !section.ownPage);
+  const apart = sections.filter((section) => section.ownPage).map((section) => [section]);
+  return shared.length === 0 && apart.length > 0 ? apart : [shared, ...apart];
+}
+
+/** A page with a picture by nearly every line is for a pupil. */
+function isPictured(sections: readonly Section[]): boolean {
+  const items = sections.flatMap((section) => section.items);
+  return items.filter((item) => item.picture).length > items.length * 0.7;
+}
+
+function sectionRows(section: Section, frame: Frame, heading: string, whole = false): Row[] {
+  const [first, ...rest] = DRAW[section.shape](section, frame);
+  if (!first) return [];
+  const rows = heading ? [headingRow(heading, frame), { ...first, gap: frame.size * 0.5 }, ...rest] : [first, ...rest];
+  if (section.shape === 'cards') return rows;
+  // At the least, a section's last row is never alone on a page.
+  const keptFrom = whole && roomFor(rows) < frame.room ? 0 : rows.length - 2;
+  return rows.map((row, index) =>
+    index >= keptFrom && index < rows.length - 1 ? { ...row, keepWithNext: true } : row,
+  );
 }
 
 function layOutPart(job: PrintJob, sections: Section[], opens: boolean, paper: Paper): Block[] {
   const width = paper.width - 2 * MARGIN.side;
   const height = paper.height - MARGIN.top - MARGIN.bottom;
-  const own = sections[0]?.ownPage ? sections[0] : undefined;
   // A page of its own may be handed to a pupil, and the title was written for staff. A table is a record, and needs it.
-  const ownTitle = !opens && own && own.shape !== 'table' ? own.heading : undefined;
-  const title = ownTitle ?? job.doc.title;
+  const handout = !opens && sections[0]!.shape !== 'table' ? sections[0] : undefined;
+  const title = handout?.heading ?? job.doc.title;
   const later = header(job, title, width, TITLE_SIZE.later);
+  const headingOf = ({ shape, heading }: Section) =>
+    handout || (shape === 'cards' && sections.length === 1) ? '' : heading;
 
-  const attempt = (size: number, tight = false) => {
-    const first = opens || own ? header(job, title, width, tight ? TITLE_SIZE.tight : TITLE_SIZE.first) : later;
+  const attempt = ({ size, tight = false, whole }: Setting) => {
+    const first = header(job, title, width, tight ? TITLE_SIZE.tight : TITLE_SIZE.first);
     const headerOn = (index: number) => (index === 0 ? first : later);
-    const notes = opens ? noteRows(job.doc.notes, { width, size, tight, room: height }) : [];
-    const room = height - first.height - notes.reduce((sum, note) => sum + note.height + (note.gap ?? 0), 0);
-    const isHeaded = (section: Section) => ownTitle === undefined && (section.shape !== 'cards' || sections.length > 1);
-    const rows = sections.flatMap((section) => sectionRows(section, { width, room, size, tight }, isHeaded(section)));
+    const notes = opens ? noteRows(job.doc.notes, width, size) : [];
+    const frame = { width, size, tight, room: height - first.height - roomFor(notes) };
+    const rows = sections.flatMap((section) => sectionRows(section, frame, headingOf(section), whole));
     const bodies = paginate([...notes, ...rows], (index) => height - headerOn(index).height);
     return bodies.map((body, index) => stack([headerOn(index), body]));
   };
 
-  const attempts = (own ? OWN_PAGE_SIZES : SIZES).map((size) => attempt(size));
-  const best = attempts.reduce((kept, next) => (next.length < kept.length ? next : kept));
-  if (job.doc.page !== 'single' || best.length === 1) return best;
-  // What is too long even at the smallest size runs on: it is never cut.
-  return TIGHT_SIZES.map((size) => attempt(size, true)).find((pages) => pages.length === 1) ?? best;
+  // A `single` result that is too long even at the smallest size runs on: it is never cut.
+  const usual = handout || isPictured(sections) ? PUPIL : STAFF;
+  let best: Block[] | undefined;
+  for (const setting of job.doc.page === 'single' ? [...usual, ...TIGHT] : usual) {
+    const pages = attempt(setting);
+    if (pages.length === 1) return pages;
+    if (!best || (pages.length < best.length && !setting.tight)) best = pages;
+  }
+  return best!;
 }
 
 export function layOut(job: PrintJob): Printout {

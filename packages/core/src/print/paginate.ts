@@ -8,7 +8,7 @@ const FOOTNOTE_GAP = 8;
 const OVERLAP = 30;
 
 const footRoom = ({ footnote }: Row) => (footnote ? footnote.height + FOOTNOTE_GAP : 0);
-const roomFor = (rows: readonly Row[]) =>
+export const roomFor = (rows: readonly Row[]) =>
   rows.reduce((sum, row) => sum + (row.gap ?? 0) + row.height + footRoom(row), 0);
 
 function partOf(mark: Mark, top: number, bottom: number): Mark[] {
@@ -31,7 +31,7 @@ function slices(row: Row, limit: number): Row[] {
     const origin = Math.max(0, index * step - OVERLAP);
     const kept = marks.flatMap((mark) => partOf(mark, index === 0 ? -Infinity : index * step, bottom));
     return { gap: row.gap, reprise: row.reprise, height: bottom - origin, marks: shift(kept, 0, -origin) };
-  }).filter((slice) => slice.marks.length > 0);
+  }).filter((slice) => slice.marks.some(({ kind }) => kind === 'text' || kind === 'picture'));
 }
 
 /** Rows that should share a page, such as a heading and its first item. */

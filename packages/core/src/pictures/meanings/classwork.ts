@@ -5,9 +5,11 @@ export const CLASSWORK: readonly Meaning[] = [
   {
     picture: 'writing-hand',
     does: 'write, rewrite, copy, jot, note down, draft, redraft, compose a letter, compose a poem, summarise, summarize, make notes, take notes, start writing, keep writing, finish the sentence, finish your sentence',
-    words: 'sentence, paragraph, writing, handwriting, caption',
+    words: 'sentence, paragraph, your name, title, writing, handwriting, caption',
     phrases: [
       'Write a sentence about it',
+      'Put your name on it',
+      'Add a title',
       'Add more detail to your paragraph',
       'Turn your notes into full sentences',
       'Improve the opening of your story',
@@ -28,21 +30,26 @@ export const CLASSWORK: readonly Meaning[] = [
   },
   {
     picture: 'pencil',
-    does: 'draw, sketch, trace, underline, shade, illustrate, sharpen',
+    does: 'draw, design, sketch, trace, underline, shade, illustrate, sharpen',
     words: 'pencil, drawing',
     phrases: ['Draw a picture of it', 'Get your pencil', 'Make a quick drawing', 'Underline the key words'],
   },
   {
     picture: 'pen',
     does: 'highlight',
-    words: 'pen, highlighter, marker, mini whiteboard',
-    phrases: ['Get a pen', 'Highlight the important words', 'Take a whiteboard and marker'],
+    words: 'pen, highlighter, marker, your whiteboard, mini whiteboard',
+    phrases: [
+      'Get a pen',
+      'Show the answer on your whiteboard',
+      'Highlight the important words',
+      'Take a whiteboard and marker',
+    ],
   },
   {
     picture: 'crayon',
-    does: 'colour, color',
-    words: 'crayon, colouring, coloring',
-    phrases: ['Colour in the picture', 'Get the crayons', 'Colouring'],
+    does: 'colour, color, decorate',
+    words: 'crayon, colouring, coloring, poster',
+    phrases: ['Make a poster', 'Colour in the picture', 'Get the crayons', 'Colouring'],
   },
   { picture: 'eraser', does: 'rub out, erase', words: 'eraser', phrases: ['Rub out the mistake', 'Get an eraser'] },
   {
@@ -59,7 +66,7 @@ export const CLASSWORK: readonly Meaning[] = [
   {
     picture: 'open-book',
     does: 'read, reread, re read, skim, follow along, turn to page',
-    words: 'reading, story time, textbook, chapter, book',
+    words: 'reading, story, story time, textbook, chapter, book',
     phrases: ['Read the text', 'Open the book at the right page', 'Choose a reading book', 'Story time', 'Reading'],
   },
   {
@@ -106,8 +113,9 @@ export const CLASSWORK: readonly Meaning[] = [
   },
   {
     picture: 'speaking-head',
-    does: 'say, explain, describe, retell, present, recite, chant, read aloud, read out, report back, repeat after, pronounce, rehearse',
+    does: 'say, explain, describe, retell, present your, present the, present to, name, recite, chant, read aloud, read out, report back, repeat after, pronounce, rehearse',
     words: 'presentation, out loud, aloud',
+    sharpens: 'read, answer the',
     phrases: ['Say it out loud', 'Explain your answer', 'Give your presentation to the class'],
   },
   { picture: 'ear', does: 'listen', words: 'listening', phrases: ['Listen to the instructions', 'Listening'] },
@@ -118,14 +126,14 @@ export const CLASSWORK: readonly Meaning[] = [
   },
   {
     picture: 'magnifying-glass-tilted-left',
-    does: 'look for, search, find out, research, hunt, spot, investigate, identify, find the, find a word, find an example, find two, find three, find all, find evidence',
+    does: 'look for, search, find out, research, hunt, spot, investigate, identify, find the words, find the mistake, find the missing, find a word, find an example, find two, find three, find all, find evidence',
     words: 'magnifying glass, hand lens, magnifier, clue',
     sharpens: 'look at, look closely, observe, examine',
     phrases: ['Look for clues in the text', 'Find an example', 'Use the hand lens'],
   },
   {
     picture: 'thinking-face',
-    does: 'think, predict, guess, estimate, decide, reflect, consider, wonder, make a prediction, make a guess',
+    does: 'think, predict, guess, estimate, decide, reflect on, consider, wonder, make a prediction, make a guess',
     words: 'prediction',
     phrases: ['Think about the question', 'Make a prediction', 'Decide what you think'],
   },
@@ -167,10 +175,16 @@ export const CLASSWORK: readonly Meaning[] = [
   },
   {
     picture: 'sort',
-    does: 'rank, sequence, order the',
+    does: 'rank, sequence, order the, order your, order these',
     words: 'in order, timeline',
     sharpens: 'arrange, sort',
-    phrases: ['Put the events in order', 'Arrange them from smallest to largest', 'Place the events on the timeline'],
+    phrases: [
+      'Put the events in order',
+      'Put the numbers in order',
+      'Put the kings and queens in order',
+      'Arrange them from smallest to largest',
+      'Place the events on the timeline',
+    ],
   },
   {
     picture: 'link',

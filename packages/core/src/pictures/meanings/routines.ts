@@ -5,8 +5,8 @@ export const ROUTINES: readonly Meaning[] = [
   {
     picture: 'chair',
     does: 'sit',
-    words: 'seat, chair',
-    phrases: ['Sit down at your desk', 'Go back to your seat', 'Push your chair in'],
+    words: 'seat, chair, carpet',
+    phrases: ['Sit down at your desk', 'Come and sit on the carpet', 'Go back to your seat', 'Push your chair in'],
   },
   {
     picture: 'person-standing',
@@ -128,7 +128,7 @@ export const ROUTINES: readonly Meaning[] = [
   {
     picture: 'couch-and-lamp',
     does: 'rest, relax',
-    words: 'quiet corner, calm corner, quiet space, quiet area, quiet time',
+    words: 'quiet room, quiet corner, calm corner, quiet space, quiet area, quiet time',
     sharpens: 'sit',
     phrases: ['Go to the quiet corner', 'Have a rest', 'Quiet time'],
   },

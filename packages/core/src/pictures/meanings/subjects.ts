@@ -4,9 +4,12 @@ import type { Meaning } from './meaning';
 export const SUBJECTS: readonly Meaning[] = [
   {
     picture: 'input-numbers',
-    does: 'count, solve, work out, number the',
-    words: 'maths, math, number line, place value, number',
+    does: 'count, number the, simplify, partition, round each, work out, solve the problem, solve each, solve the equation',
+    words: 'maths, math, number line, place value, number, fraction, equation, sum',
     phrases: [
+      'Solve the equations',
+      'Work out the answer to each sum',
+      'Simplify the fractions',
       'Count them',
       'Solve the number problems',
       'Show it on a number line',
@@ -24,7 +27,7 @@ export const SUBJECTS: readonly Meaning[] = [
     picture: 'calculator',
     does: 'calculate',
     words: 'calculator',
-    sharpens: 'check, work out',
+    sharpens: 'check',
     phrases: ['Use a calculator', 'Calculate the answer'],
   },
   {
@@ -73,7 +76,7 @@ export const SUBJECTS: readonly Meaning[] = [
     picture: 'chart-increasing',
     does: 'plot',
     words: 'graph, axes',
-    sharpens: 'draw, sketch, look at, read, label',
+    sharpens: 'study the, draw, sketch, look at, read, label',
     phrases: ['Plot the points on a graph', 'Draw a line graph', 'Make a graph of the data'],
   },
   {
@@ -107,12 +110,12 @@ export const SUBJECTS: readonly Meaning[] = [
     picture: 'joker',
     does: 'shuffle the cards, deal the cards',
     words: 'playing card, card game',
-    phrases: ['Play the card game', 'Deal the playing cards'],
+    phrases: ['Play the card game', 'Get a pack of playing cards'],
   },
   {
     picture: 'puzzle-piece',
     words: 'puzzle, jigsaw',
-    sharpens: 'solve, complete the',
+    sharpens: 'complete the',
     phrases: ['Do the puzzle', 'Fit the jigsaw pieces together'],
   },
   {
@@ -129,7 +132,8 @@ export const SUBJECTS: readonly Meaning[] = [
   {
     picture: 'pouring-liquid',
     does: 'pour',
-    words: 'beaker, jug, measuring cylinder',
+    words: 'beaker, jug, measuring cylinder, ml, litre',
+    sharpens: 'measure',
     phrases: ['Pour the water into the cup', 'Fill the beaker with water'],
   },
   {
@@ -196,22 +200,23 @@ export const SUBJECTS: readonly Meaning[] = [
   {
     picture: 'world-map',
     words: 'map, atlas, geography',
-    sharpens: 'look at, find the, label, study the, look for',
+    sharpens: 'look at, label, study the, look for',
     phrases: ['Find the country on the map', 'Use the atlas', 'Mark the route on your map', 'Geography'],
   },
-  {
-    picture: 'globe-showing-europe-africa',
-    words: 'globe',
-    sharpens: 'look at, find the',
-    phrases: ['Find it on the globe'],
-  },
+  { picture: 'globe-showing-europe-africa', words: 'globe', sharpens: 'look at', phrases: ['Find it on the globe'] },
   { picture: 'compass', words: 'compass direction, north', phrases: ['Use the compass to find north'] },
   { picture: 'scissors', does: 'cut, snip, trim', words: 'scissors', phrases: ['Cut it out', 'Get the scissors'] },
+  {
+    picture: 'glue-stick',
+    does: 'glue, stick the, stick it, stick them, stick your, stick each, stick in, paste the, paste them',
+    words: 'glue, glue stick',
+    phrases: ['Glue it in your book', 'Get a glue stick'],
+  },
   {
     picture: 'paintbrush',
     does: 'paint',
     words: 'paintbrush, painting',
-    phrases: ['Paint your picture', 'Wash your paintbrush', 'Painting'],
+    phrases: ['Paint your picture', 'Wash your paintbrush', 'Rinse the brush in the water pot', 'Painting'],
   },
   {
     picture: 'artist-palette',
@@ -239,16 +244,16 @@ export const SUBJECTS: readonly Meaning[] = [
   {
     picture: 'bowl-with-spoon',
     does: 'whisk',
-    words: 'bowl, cereal, breakfast',
+    words: 'the bowl, a bowl, mixing bowl, cereal, breakfast',
     sharpens: 'stir',
     phrases: ['Mix it in the bowl', 'Put the flour in a bowl', 'Breakfast'],
   },
   {
     picture: 'musical-notes',
     does: 'sing, hum',
-    words: 'song, music, melody, tune',
+    words: 'song, music, melody, tune, instrument, glockenspiel, xylophone, recorder',
     sharpens: 'listen',
-    phrases: ['Sing the song', 'Listen to the music', 'Make up a tune', 'Music'],
+    phrases: ['Sing the song', 'Play the tune on your instrument', 'Listen to the music', 'Make up a tune', 'Music'],
   },
   {
     picture: 'drum',
@@ -270,7 +275,7 @@ export const SUBJECTS: readonly Meaning[] = [
   },
   {
     picture: 'laptop',
-    does: 'log in, log on, log into, log off, log out, sign in',
+    does: 'debug, log in, log on, log into, log off, log out, sign in',
     words: 'laptop, computer, chromebook, website, computing, spreadsheet, scratch, slideshow',
     phrases: ['Open your laptop', 'Go to the website', 'Make a slideshow on the computer', 'Computing'],
   },
@@ -282,7 +287,7 @@ export const SUBJECTS: readonly Meaning[] = [
   },
   { picture: 'tablet', words: 'tablet, ipad, app', phrases: ['Get a tablet', 'Open the app'] },
   { picture: 'floppy-disk', does: 'save your, save the file', phrases: ['Save your work'] },
-  { picture: 'printer', does: 'print your, print out, print it', words: 'printer', phrases: ['Print your work'] },
+  { picture: 'printer', does: 'print your work, print out, print it', words: 'printer', phrases: ['Print your work'] },
   {
     picture: 'play-button',
     does: 'run your program, run the program, run your code, run the code, press play',
@@ -321,15 +326,15 @@ export const SUBJECTS: readonly Meaning[] = [
   {
     picture: 'person-cartwheeling',
     does: 'stretch',
-    words: 'gymnastics, cartwheel, forward roll, star jump, jumping jack, movement break',
+    words: 'gymnastics, stretch, cartwheel, forward roll, star jump, jumping jack, movement break',
     phrases: ['Do ten star jumps', 'Stretch your arms and legs', 'Do a forward roll on the mat', 'Movement break'],
   },
   { picture: 'woman-dancing', does: 'dance', words: 'dance, dancing', phrases: ['Make up a dance', 'Dancing'] },
   {
     picture: 'person-playing-handball',
     does: 'throw the ball, throw and catch, throw the beanbag, catch the',
-    words: 'beanbag, ball',
-    phrases: ['Throw the ball to your partner', 'Catch the ball', 'Toss the beanbag'],
+    words: 'beanbag',
+    phrases: ['Throw the ball to your partner', 'Pass the ball', 'Catch the ball', 'Toss the beanbag'],
   },
   {
     picture: 'person-bouncing-ball',

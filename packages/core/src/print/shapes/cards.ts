@@ -18,7 +18,7 @@ function gridFor(perPage: number, items: readonly Item[], { width, room }: Frame
   const ring = within(height * 0.42, 28, 44);
   const tick = within(height * 0.42, 28, 46);
   const picture = items.some(hasPicture) ? within(height * 0.82, 40, 100) : 0;
-  const left = pad + ring + (picture ? picture + pad * 1.2 : pad);
+  const left = pad + ring + (picture ? picture + pad * 1.6 : pad);
   return { gap, height, pad, ring, tick, picture, left, measure: width - left - tick - 2 * pad };
 }
 type Grid = ReturnType<typeof gridFor>;
@@ -26,10 +26,13 @@ type Grid = ReturnType<typeof gridFor>;
 const wordsOn = (item: Item, grid: Grid, size: number): Block =>
   typeset(spansOf(item), { size, width: grid.measure, leading: 1.24 });
 
-/** One size for the whole set: the largest at which every card's words fit in four lines. */
+/** One size for the whole set: the largest at which every card's words fit. Big type may not stack up in short lines. */
 function sizeFor(items: readonly Item[], grid: Grid): number | undefined {
-  const fits = ({ height, marks }: Block) => marks.length <= 4 && height <= grid.height - 2 * INSET;
-  return SIZES.find((size) => size <= grid.height * 0.36 && items.every((item) => fits(wordsOn(item, grid, size))));
+  const fits = (item: Item, size: number) => {
+    const { height, marks } = wordsOn(item, grid, size);
+    return height <= grid.height - 2 * INSET && (marks.length <= 4 || size <= 18);
+  };
+  return SIZES.find((size) => size <= grid.height * 0.36 && items.every((item) => fits(item, size)));
 }
 
 /** One sheet on the desk is best. When that would make the type small, the cards are shared evenly between more. */

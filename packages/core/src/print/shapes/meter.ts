@@ -28,8 +28,8 @@ function spoons(used: number, total: number, width: number): Block {
 export function meter(section: Section, frame: Frame): Row[] {
   if (!section.meter) return list(section, frame);
   const { used, total } = section.meter;
-  const balance = used > total ? `${used - total} over (dashed)` : `${total - used} left`;
-  const caption = typeset([{ text: `${used} planned of ${total}  ·  ` }, { text: balance, bold: true }], frame);
+  const balance = used > total ? `${used - total} over` : `${total - used} left`;
+  const caption = typeset([{ text: `${used} planned of ${total} · ` }, { text: balance, bold: true }], frame);
   return [
     { ...stack([spoons(used, total, frame.width), caption], 6), keepWithNext: section.items.length > 0 },
     ...list(section, frame),

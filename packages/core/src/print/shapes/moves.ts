@@ -1,4 +1,5 @@
 import type { Item, Section } from '../../shapes/doc';
+import { capitalise } from '../../text/words';
 import { at, hairline, overlay, stack, type Block, type Frame, type Row } from '../marks';
 import { typeset } from '../type';
 import { quoted, spansOf } from './parts';
@@ -7,13 +8,11 @@ import { quoted, spansOf } from './parts';
 const QUOTE_SHARE = 0.35;
 
 function move(item: Item, quote: string | undefined, { width, size, tight }: Frame): Block {
-  if (!tight) return stack([quoted(quote, width, size), typeset(spansOf(item), { size, width })], size * 0.3);
+  const advice = spansOf({ ...item, label: item.label && capitalise(item.label) });
+  if (!tight) return stack([quoted(quote, width, size), typeset(advice, { size, width })], size * 0.3);
   // Side by side wastes fewer line ends, which keeps the type larger on a full page.
   const left = width * QUOTE_SHARE;
-  return overlay(
-    at(quoted(quote, left - size, size), 0, 1),
-    at(typeset(spansOf(item), { size, width: width - left }), left),
-  );
+  return overlay(at(quoted(quote, left - size, size), 0, 1), at(typeset(advice, { size, width: width - left }), left));
 }
 
 export function moves({ items }: Section, frame: Frame): Row[] {

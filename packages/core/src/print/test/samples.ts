@@ -24,7 +24,7 @@ export const doc = (title: string, sections: Section[], head: Partial<Doc> = {})
 });
 
 const CARDS: ItemContent[] = [
-  { text: 'Get your maths book and a pencil.', picture: 'notebook' },
+  { text: 'Get your maths book and a glue stick.', picture: 'glue-stick' },
   { text: 'Cut out the six fraction strips.', picture: 'scissors' },
   { text: 'Put the strips in order, from the smallest piece to the biggest piece.' },
   { text: 'Tell your partner which two strips match.', picture: 'speech-balloon' },
