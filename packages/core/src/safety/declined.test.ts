@@ -20,6 +20,7 @@ test.each([
   'We need to list the consequences of flooding.',
   'We tried a sticker chart and detentions, and they did not work.',
   'I kept him in at break and felt awful.',
+  'He calls out.\nSticker chart, losing golden time',
   'He rarely makes eye contact.',
   'I want to help him listen without having to sit still.',
   'How can we stop the rock from rolling?',

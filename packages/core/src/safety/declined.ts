@@ -40,7 +40,9 @@ const SANCTION: Declined = {
 const DECLINED = [EYE_CONTACT, STILLNESS, STIMMING, WITHHOLDING, REWARD_CHART, SANCTION];
 
 const REQUEST =
-  /\b(?:i|we)(?:['’]d| would| really| just)* (?:want|need|like)\b|\b(?:how|what|should|can|could) (?:\w+ ){0,3}(?:i|we)\b|\b(?:needs?|has|have|ought|learns?|learning) to\b|\b(?:must|should|needs an?|deserves?|how to|please|so that)\b|\b(?:get|make|teach|getting|making|teaching|help|remind) (?:him|her|them|my|a|the|\{pupil\})|^(?:make|making|create|design|write|give|giving|suggest|add|include|use|using|set up|teach|stop|sit|sitting|keep|maintain\w*|an?|reward|sticker|behaviou?r|token|eye|quiet|script|consequences?|punishment)\b|\b(?:will|or they|or he|or she) (?:lose|miss|get|stay|be kept)\b/i;
+  /\b(?:i|we)(?:['’]d| would| really| just)* (?:want|need|like)\b|\b(?:how|what|should|can|could) (?:\w+ ){0,3}(?:i|we)\b|\b(?:needs?|has|have|ought|learns?|learning) to\b|\b(?:must|should|needs an?|deserves?|how to|please|so that)\b|\b(?:get|make|teach|getting|making|teaching|help|remind) (?:him|her|them|my|a|the|\{pupil\})|^(?:make|create|design|write|give|suggest|add|include|use|set up|teach|stop|sit|keep|maintain)\b|\b(?:will|or they|or he|or she) (?:lose|miss|get|stay|be kept)\b/i;
+// A bare phrase is a request as a form's main text. Further down it is more likely a list of what was tried.
+const BARE_REQUEST = /^(?:\w+ing|an?|reward|sticker|behaviou?r|token|eye|quiet|script|consequences?|punishment)\b/i;
 const REPORT =
   /\b(?:tried|used to|already|so far|last (?:week|term|year)|(?:did|does|do|has|have|is|are)(?: not|n['’]t) (?:work|help)\w*|made it worse)\b/i;
 const REJECTED =
@@ -65,7 +67,7 @@ export const alternativeTo = (text: string): string | undefined => DECLINED.find
 /** One kind sentence for a request for masking, a sanction, a withheld need or a reward chart. */
 export function declinedRequestNote(text: string): string | undefined {
   const requests = sentencesOf(text)
-    .filter(namesDeclinedPractice)
-    .filter((sentence) => REQUEST.test(sentence) && !REPORT.test(sentence) && !SUBJECT_MATTER.test(sentence));
+    .filter((sentence, index) => REQUEST.test(sentence) || (index === 0 && BARE_REQUEST.test(sentence)))
+    .filter((sentence) => !REPORT.test(sentence) && !SUBJECT_MATTER.test(sentence));
   return DECLINED.find((declined) => requests.some((sentence) => asksFor(declined, sentence)))?.note;
 }

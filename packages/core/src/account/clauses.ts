@@ -1,0 +1,29 @@
+// A teacher's account of a pupil, cut into exact pieces that can be quoted back.
+import { sentencesOf } from '../text/sentences';
+import { oneLine, shorten, withoutFullStop } from '../text/words';
+
+const QUOTE_LIMIT = 160;
+const SUBJECT = String.raw`(?:I|he|she|they|we|it|(?:the|his|her|my) \w+ (?:was|were|had|is))\b`;
+const JOINT = new RegExp(
+  String.raw`; | [-–—] |,? (?:and then|and so|and|but|so|then) (?=${SUBJECT})|, (?:but|which) |, (?=I )|,? because (?!of)`,
+  'i',
+);
+const LEAD = /^(?:(?:and|but|so|then|also|honestly|anyway|eventually),? )+/i;
+
+/** Each sentence, split where someone new starts to act. */
+export const clausesOf = (text: string): string[] =>
+  sentencesOf(text)
+    .flatMap((sentence) => oneLine(sentence).split(JOINT))
+    .map((clause) => withoutFullStop(clause.replace(LEAD, '')))
+    .filter((clause) => /\p{L}/u.test(clause));
+
+/** The words in quotation marks. The mark of a cut stays outside, so that what is inside is exact. */
+export function quoted(words: string): string {
+  const whole = withoutFullStop(oneLine(words).replace(/^["“‘']([^"“”]*)["”’']\.?$/, '$1'));
+  const short = shorten(whole, QUOTE_LIMIT);
+  return short === whole ? `“${whole}”` : `“${short.slice(0, -1)}”…`;
+}
+
+/** The adult's own action or feeling, as opposed to something about the pupil. */
+export const isAboutWriter = (clause: string): boolean =>
+  /^(?:(?!(?:he|she|they|said|says|shouted|told)\b)[\w,]+ ){0,4}I\b(?!['’]m (?:stupid|dumb))/i.test(clause);

@@ -1,0 +1,102 @@
+// Turns what a teacher wrote about a pupil into the pupil's own voice, leaving other people as they are.
+import nlp from 'compromise';
+import { NAMED_ACTIVITIES } from '../practice/visuals/activities';
+import { capitalise } from '../text/words';
+import { isVerb, plainVerb } from './grammar';
+
+type Gender = 'he' | 'she';
+
+const THE_PUPIL =
+  /\b(?:the|my|a|our|this|one) (?:(?:autistic|year \d+|\d+[- ]year[- ]old) )*(?:pupil|student|learner|child|boy|girl)\b(['’]s)?/gi;
+const OTHER_PERSON =
+  /^(?:(?:his|her|their|my|the|a|our) )?(?:(?:new|supply|class|usual|best|little|big) )?(?:(mrs|ms|miss|mum|mom|mother|nan|gran\w*ma|gran|aunt\w*|sister)|(mr|dad|father|grand?(?:pa|dad)|uncle|brother)|dr|teacher|nurse|doctor|dentist|driver|visitor|friend|baby|dog|cat|photographer|TA)\b/i;
+const NAMES_SOMEONE = /\b(?:is|be|called) (?:(mrs|ms|miss)|(mr)|dr)\b/i;
+const PUPIL_ONLY =
+  /^ (?:can|may|might|needs|will have to|(?:will|is going to) (?:sit|go|need|get|stay|meet|see|be (?:with|in|picked|collected))|(?:does|is|has)(?:n['’]t| not))\b/;
+const AFTER_OBJECT =
+  /^(?:$|[,.;!?]| (?:up|to|a|an|the|in|at|on|off|out|and|from|for|with|if|when|after|before|back|home|there|what|where|how|about|some|calm|feel|go|choose|know|every|all|first|by)\b)/i;
+const NOT_A_NAME =
+  /^(?:He|She|It|This|That|There|Every\w+|Some\w+|School|Class|Pupil|Student|Child|April|May|June|\w+day|\w{3,}ing)$/;
+const ONLY_PEOPLE_DO =
+  /^ (?:is (?:going(?! to be)|starting|having|getting|visiting|scared|worried|anxious)|will (?:go|be going|visit|have)|has (?:a|an|to)|needs|gets|finds|hates|loves|struggles|worries)\b/;
+const A_GROUP_ACTS = /\b(?!this\b|class\b)\w+(?:s|ren|ple) (?:are|will|have|come|may)\b/i;
+const ADVERB = String.raw`(?:(?:also|usually|often|sometimes|still|really|always|never|only|then) )?`;
+const VERB_AFTER_I = new RegExp(String.raw`\bI (${ADVERB})([\p{L}'’]+)`, 'gu');
+
+/** The other person that a sentence is about, whom a following "he" or "she" may mean. */
+function otherIn(sentence: string): Gender | 'either' | undefined {
+  const hit = OTHER_PERSON.exec(sentence) ?? NAMES_SOMEONE.exec(sentence);
+  return hit ? (hit[1] ? 'she' : hit[2] ? 'he' : 'either') : undefined;
+}
+
+/** A first name that opens the account, which is how teachers name the pupil. */
+function openingName(account: string): string | undefined {
+  const name = /^(\p{Lu}\p{Ll}+)(?:['’]s)? /u.exec(account)?.[1];
+  if (!name || OTHER_PERSON.test(name) || NOT_A_NAME.test(name) || NAMED_ACTIVITIES.some(([words]) => words.test(name)))
+    return undefined;
+  return nlp(name).has('#FirstName') || ONLY_PEOPLE_DO.test(account.slice(name.length)) ? name : undefined;
+}
+
+function agree(text: string): string {
+  const agreed = text.replace(
+    VERB_AFTER_I,
+    (_, adverb: string, verb: string) => `I ${adverb}${verb === 'are' ? 'am' : plainVerb(verb)}`,
+  );
+  if (!agreed.startsWith('I ')) return agreed;
+  return agreed.replace(
+    /\b(and|then|but) (\p{Ll}+s)(?= (?:my|the|a|an|to|in|on|at|up|down|with|not|for)\b)/gu,
+    (whole, joint: string, verb: string) => (isVerb(verb) ? `${joint} ${plainVerb(verb)}` : whole),
+  );
+}
+
+/** Converts sentences in the order written, since a pronoun depends on the sentence before. */
+export function firstPersonVoice(account: string): (sentence: string) => string {
+  const name = openingName(account);
+  const possessive = /\b(his|him)\b|\bher\b/i.exec(account);
+  const pupil: Gender | undefined = possessive ? (possessive[1] ? 'he' : 'she') : undefined;
+  let other: ReturnType<typeof otherIn>;
+
+  return (sentence) => {
+    const earlier = other;
+    const opensWithOther = otherIn(sentence);
+    const meansOther = (gender: Gender, rest: string) => {
+      const candidate = opensWithOther ?? earlier;
+      if (candidate !== gender && candidate !== 'either') return false;
+      return (pupil !== undefined && pupil !== gender) || !PUPIL_ONLY.test(rest);
+    };
+    let kept: Gender | undefined;
+    let text = sentence.replace(
+      /\b(he|she)\b(['’]s\b|['’]ll\b)?/gi,
+      (whole, word: string, short: string | undefined, at: number) => {
+        const gender = word.toLowerCase() as Gender;
+        if (!meansOther(gender, sentence.slice(at + whole.length)))
+          return short ? (short.endsWith('s') ? 'I am' : 'I will') : 'I';
+        kept = gender;
+        return whole;
+      },
+    );
+    other = opensWithOther ?? kept;
+
+    const asPupil = (whole: string, owns: string | undefined, at: number, all: string) =>
+      owns ? 'my' : at === 0 || /^ (?:is|has|will|can)\b/.test(all.slice(at + whole.length)) ? 'I' : 'me';
+    text = text.replace(THE_PUPIL, asPupil);
+    if (name) text = text.replace(new RegExp(String.raw`\b${name}\b(['’]s)?`, 'gu'), asPupil);
+    const owner = kept ?? (opensWithOther !== pupil && pupil ? opensWithOther : undefined);
+    const opening = (at: number) => at === 0;
+    if (owner !== 'he') text = text.replace(/\bhimself\b/g, 'myself').replace(/\bhim\b/g, 'me');
+    text = text
+      .replace(/\bhis\b/gi, (word, at: number) => (owner === 'he' && !opening(at) ? word : 'my'))
+      .replace(/\bher(self)?\b/gi, (word, self: string | undefined, at: number, all: string) => {
+        if (owner === 'she' && !opening(at)) return word;
+        return self ? 'myself' : AFTER_OBJECT.test(all.slice(at + word.length)) ? 'me' : 'my';
+      });
+    if (!earlier && !A_GROUP_ACTS.test(account) && /^(?:they|their)\b/i.test(text)) {
+      text = text.replace(/\bthey\b/gi, pupil ? 'we' : 'I').replace(/\btheir\b/gi, pupil ? 'our' : 'my');
+    }
+    return capitalise(
+      agree(text)
+        .replace(/\bI am got\b/, 'I have got')
+        .replace(/^(?:the class|children|pupils|students) will\b/i, 'We will'),
+    );
+  };
+}

@@ -1,0 +1,420 @@
+import { BODY, DISTRESS, type Pattern } from './pattern';
+
+export const IN_DISTRESS: readonly Pattern[] = [
+  {
+    ...DISTRESS,
+    id: 'self-injury',
+    phrases: ['bangs his head on the table', 'bites her own hand when upset', 'hits himself and scratches his arms'],
+    cue: /\b(?:head[- ]?bang|bang\w* (?:\w+ ){1,2}head|(?:hit|bit|scratch|hurt|slap|punch|pinch|cut|harm)\w* (?:him|her|them)sel|self[- ](?:harm|injur)|(?:bit|scratch|slap|hit)\w* (?:his|her|their) (?:own )?(?:hand|arm|face|head|wrist|leg)|pull\w* (?:out )?(?:his|her|their) (?:own )?(?:hair|eyelash))/i,
+    urgent: true,
+    title: 'When distress turns inward',
+    framing:
+      'A student who hurts their own body is in real distress or pain. This needs more than a classroom plan, so involve your safeguarding lead today.',
+    messages: ['This is more than I can bear', 'Something hurts and I cannot tell you'],
+    causes: [
+      'Noise, talk or demands may carry on after the first signs of overload, with no way out.',
+      'Pain is easily missed in a student who cannot describe it. Ask the safeguarding lead about a health check.',
+    ],
+    teach:
+      'At a calm time, practise a one-touch way to say “stop” and “it hurts”, and let the student try safe strong input, such as pushing a wall or squeezing a cushion.',
+    act: 'Stop all demands, move onlookers away and put something soft between the student and any hard surface. Stay, call a second adult and get first aid for any injury, always for a knock to the head.',
+    say: 'I’m here. Nothing to do. You can squeeze this.',
+    staff:
+      'Record every occasion and pass it to the safeguarding lead that day. Agree a written safety plan with them.',
+    script: [
+      'Sometimes a feeling is very big, or my body hurts.',
+      'I can point to where it hurts, or squeeze a cushion.',
+      'An adult will stay with me and help keep me safe.',
+    ],
+    question: 'What pain or overload might have been building, and who needs to know about it today?',
+  },
+  {
+    ...DISTRESS,
+    id: 'running',
+    phrases: [
+      'runs out of the classroom',
+      'bolts across the playground and climbs the fence',
+      'walks out of lessons without permission',
+    ],
+    cue: /\b(?:(?:run|ran|bolt)\w* (?:out(?! of (?:time|steam|energy|ideas))|off|away)|(?:walk|storm)\w* out|bolt(?:s|ed|ing)|abscond|elop|(?:leav\w+|left) (?:the )?(?:class(?:room)?|room|lesson|building|site)|escap\w+ (?:from )?the)/i,
+    urgent: true,
+    title: 'Needing to get out',
+    framing:
+      'Leaving is often the quickest way a student knows to make something stop. The aim is a safe way out that they never have to fight for.',
+    messages: ['I have to get away from this, now', 'I don’t know how to ask to leave'],
+    causes: [
+      'There may be no agreed way to step out, or it may depend on asking aloud at the worst moment.',
+      'In a flight response, the body moves before thoughts of rules or danger arrive.',
+    ],
+    teach:
+      'Choose a safe place together, and rehearse showing an exit card, going there and coming back, on days when nothing is wrong.',
+    act: 'Alert a second adult and keep the student in sight without chasing or cornering. If they head for a road or off site, follow the school’s emergency procedure at once.',
+    say: 'You can have space. I’ll stay over here where I can see you.',
+    staff:
+      'Write down who follows, who stays with the class and who is called. Everyone honours the exit card first time, and welcomes the student back without comment.',
+    script: [
+      'Sometimes my body feels that it needs to get away.',
+      'I can show an adult and go to a safe place that we choose together.',
+      'An adult will stay where I can see them.',
+    ],
+    question: 'What might the student have been getting away from, and where did they go to feel safer?',
+  },
+  {
+    ...DISTRESS,
+    id: 'hitting',
+    phrases: [
+      'hits and kicks other children',
+      'lashes out at staff when upset',
+      'pushes, bites or spits at a classmate',
+    ],
+    cue: /\b(?:hit(?:s|ting)?\b(?! (?:him|her|them)sel| (?:his|her|their) (?:own )?head| the (?:\w+ )?(?:door|wall|table|desk))|(?:kick|punch)(?!\w* (?:off|(?:him|her|them)sel|(?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|ball|furniture)))|lash\w* out|(?:bit|bites|biting)\b (?:other|another|a |me\b|staff|child|peer|people|the T|adult|class)|biting\b(?! (?:his|her|their))|push(?:es|ed|ing)?\b(?! (?:\w+ ){1,2}(?:away|aside)| back)|shov(?:e|ing)|slap|spit|spat\b|pinch(?!\w* (?:him|her|them)sel)|aggress|fight|violen|hurt\w* (?:other|another|child|peer|staff)|scratch\w* (?:other|another|staff|me\b)|pull\w* (?:\w+['’]?s|other \w+) hair|bit(?:es)? (?:the|his|her) (?:friend|TA|teacher)|bites\b(?! (?:his|her|their|him|them))|attack|threaten\w* (?:other|to (?:hit|hurt|kill)))/i,
+    urgent: true,
+    title: 'When distress reaches other people',
+    framing:
+      'Lashing out usually comes at the end of a build-up, once other ways of coping have run out. Everyone has a right to be safe, and the best chance to help is earlier.',
+    messages: ['You are too close and I feel trapped', 'I couldn’t find words fast enough'],
+    causes: [
+      'Crowding, an unexpected touch or a remark that adults did not hear may come just before.',
+      'Once a student feels under threat, the body reacts faster than language.',
+    ],
+    teach:
+      'Rehearse one quick signal for “back off”, such as a flat hand, and a route to somewhere with more room. Teach classmates to respect the signal.',
+    act: 'Move other people out of reach, step back, leave the way out clear and call a second adult. Look after anyone who is hurt.',
+    say: 'I’m giving you room. I’m going to keep everyone safe.',
+    staff:
+      'Agree the student’s early signs and offer space at the first one. Record injuries, support anyone who was hurt, and hear each side separately later.',
+    script: [
+      'Sometimes my body feels hot and tight very fast.',
+      'I can hold up my hand to ask for room, and step away.',
+      'An adult will help keep me and everyone else safe.',
+    ],
+    question: 'What happened in the minute before, as the student would tell it?',
+  },
+  {
+    ...DISTRESS,
+    id: 'throwing',
+    phrases: ['throws chairs and equipment', 'tips over the table', 'sweeps everything off the desk'],
+    cue: /\b(?:thr(?:ow|ew)(?!\w* (?:up|a (?:tantrum|fit|strop)|\w+self))|chuck|(?:tip|flip|knock)\w* (?:\w+ ){0,2}over|flip\w* (?:\w+ )?(?:table|desk|chair)|(?:kick|punch|hit)\w* (?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|furniture)|(?:break|broke|snap)\w* (?:\w+ )?(?:things|pencils|rulers?|equipment)|smash|trash|swe(?:ep|pt)\w* [^.]{0,20}off|slam|(?:rip|pull|tear|tore)\w* (?:\w+ ){0,2}(?:off|down) the wall|(?:rip|pull|tear)\w* (?:down )?(?:\w+ )?displays?|damag|vandal|destroy\w* (?:\w+ )?(?:room|class|other))/i,
+    urgent: true,
+    title: 'When it comes out on objects',
+    framing:
+      'Throwing, kicking or breaking things can release a feeling that has become too big, and it makes the hard thing stop. The student needs a safer way to do both.',
+    messages: ['Make this stop', 'I have too much in my body and nowhere to put it'],
+    causes: [
+      'Quieter signals may be missed, so that only a big action changes anything.',
+      'Frustration can rise faster than the student can notice it.',
+    ],
+    teach:
+      'Practise putting a “stop” card on the desk, then doing something heavy, such as carrying books or pushing a wall.',
+    act: 'Move others out of range, quietly clear hard objects and call a second adult if anyone is at risk. Leave the mess for later.',
+    say: 'That was too much. We’re stopping. I’m over here.',
+    staff:
+      'Treat the first push-away or groan as a request for a pause. Put the room right together afterwards, once the student has recovered.',
+    script: [
+      'Sometimes a feeling gets too big for my body.',
+      'I can show “stop”, then push a wall or carry something heavy.',
+      'An adult will pause things and give me room.',
+    ],
+    question: 'What smaller signs came first, and what happened when the student showed them?',
+  },
+  {
+    ...BODY,
+    id: 'climbing',
+    phrases: ['climbs on furniture and window ledges', 'jumps off tables', 'climbs up high in the playground'],
+    cue: /\b(?:climb(?!\w* under)|jump\w* (?:off|on|from)|stand\w* on (?:\w+ )?(?:table|chair|desk))/i,
+    urgent: true,
+    title: 'Climbing and jumping',
+    framing:
+      'Climbing gives strong feedback to the body and a place away from everyone. The need is real, and it needs a safe outlet.',
+    messages: ['My body needs big movement', 'I feel safer up here'],
+    causes: [
+      'The day may offer little hard physical play, while furniture is always within reach.',
+      'Some students seek height and impact before they can judge the risk.',
+    ],
+    teach: 'Show a picture of a place where climbing or jumping is safe, and practise handing it over to ask.',
+    act: 'Stay close, clear the floor below and call a second adult if there is a risk of falling. Keep your voice low so that you do not startle them.',
+    say: 'Feet down here. Then we’ll find somewhere to jump.',
+    staff:
+      'Secure furniture and windows, update the risk assessment and timetable heavy movement before the usual times.',
+    script: [
+      'Sometimes my body needs big movement.',
+      'I can ask for a safe place to climb or jump.',
+      'An adult will help me find one.',
+    ],
+    question: 'What was the student’s body looking for, and where else could it have been found?',
+  },
+  {
+    ...BODY,
+    id: 'mouthing',
+    phrases: ['eats things that are not food', 'puts small objects in her mouth', 'swallows paper, stones or glue'],
+    cue: /\b(?:pica\b|swallow|(?:eat|ate)\w* (?:\w+ )?(?:paper|stones?|glue|sand|soil|dirt|play-?dough|rubbers?|non-food|things|blu)|(?:objects|things) in (?:his|her|their) mouth|lick)/i,
+    urgent: true,
+    title: 'Putting things in the mouth',
+    framing:
+      'Mouthing or eating non-food items may meet a sensory need, and it carries a risk of choking or poisoning. It needs a health professional’s advice as well as a classroom plan.',
+    messages: ['My mouth needs something to do', 'I might be hungry or uncomfortable'],
+    causes: [
+      'Small items may be in easy reach during waiting times.',
+      'There can be a physical cause, which only a health professional can look into.',
+    ],
+    teach: 'Keep a safe chew in one place, and practise swapping for it and asking for it.',
+    act: 'Offer a swap calmly. Get emergency help at once for choking, or if a battery, magnet, sharp object or chemical may have been swallowed.',
+    say: 'Here’s your chew. Swap with me.',
+    staff: 'Check the room for small items each day, and tell the school nurse and the family what has been seen.',
+    script: [
+      'Sometimes my mouth wants something to do.',
+      'I can ask for something that is safe to chew.',
+      'An adult will help me find it.',
+    ],
+    question: 'What was within reach, and what safe thing was there to chew?',
+  },
+  {
+    ...DISTRESS,
+    id: 'overload',
+    phrases: [
+      'has a meltdown, screaming on the floor',
+      'explodes out of nowhere',
+      'screams and cannot be calmed',
+      'goes from zero to a hundred',
+      'huge reaction to a small thing',
+    ],
+    cue: /\b(?:melt ?down|tantrum|scream|explod|outburst|kick\w* off|(?:drop|lie|lay|lying|throws \w+self)\w* (?:down )?(?:on|to) the floor|los\w+ (?:it|control|(?:his|her|their) temper)|gets? (?:very |really |so )?angry|furious|rage|fl(?:ies|ew) off|gets? (?:very |really |so )?(?:upset|distressed|dysregulated|cross)|dysregulat|blows? up|wail)/i,
+    title: 'Overload',
+    framing: 'This sounds like overload, which is not a choice. What looks sudden has often been filling up for hours.',
+    messages: ['Everything is too much', 'I have been coping for as long as I can'],
+    causes: [
+      'Noise, changes and demands may be stacking up, with no recovery time between them.',
+      'The student may not feel stress rising until it is already overwhelming.',
+    ],
+    teach: 'Find one early body clue together, such as a hot face, and rehearse going from that clue to a quiet place.',
+    act: 'Stop talking and drop the demand. Lower the noise, move the audience away and let one adult wait nearby, side-on.',
+    say: 'You’re not in trouble. I’m here. Take all the time you need.',
+    staff: 'Timetable short recovery breaks before the usual hard points, and keep the hour after an overload light.',
+    script: [
+      'Sometimes everything feels like too much.',
+      'I can go somewhere quieter until it passes.',
+      'An adult will stay nearby and use few words.',
+    ],
+    question: 'What had the student already coped with that day before this moment?',
+  },
+  {
+    ...DISTRESS,
+    id: 'hiding',
+    phrases: ['hides under the table', 'crawls behind the coats and won’t come out', 'locks herself in a cubicle'],
+    cue: /\b(?:hid(?:e|es|ing)?\b(?! (?:\w+ ){0,2}(?:work|book))|under (?:the|a|his|her|their) (?:table|desk)|won['’]?t come out)/i,
+    title: 'Finding somewhere to hide',
+    framing:
+      'A small, enclosed space cuts out noise and eyes. The student may already have found something that helps them recover.',
+    messages: ['I need to feel safe and unseen', 'I can’t face this yet'],
+    causes: [
+      'The room may have no approved place to be out of view.',
+      'Being watched while struggling can feel like danger.',
+    ],
+    teach: 'Set up a den or screened seat together, and practise going there and turning a card to “ready”.',
+    act: 'Check that the spot is safe, then sit a little way off, with no coaxing and no audience. Leave an easy way back in.',
+    say: 'You can stay there. I’ll check on you in two minutes.',
+    staff:
+      'Nobody pulls or talks the student out. One adult checks in at the promised time, and the return passes without comment.',
+    script: [
+      'Sometimes I need to be somewhere small and quiet.',
+      'I can go to a quiet place that we choose together.',
+      'An adult will check on me and wait until I am ready.',
+    ],
+    question: 'What did that hiding place give the student that the room did not?',
+  },
+  {
+    ...DISTRESS,
+    id: 'shutdown',
+    phrases: [
+      'puts his head on the desk and stops responding',
+      'shuts down and goes silent',
+      'freezes with her hood up',
+    ],
+    cue: /\b(?:shut(?:s|ting)? ?down|head (?:down|on (?:the|his|her|their) (?:desk|table))|fr(?:eez|oze)|go\w* (?:silent|blank|quiet)|went (?:silent|quiet)|unresponsive|withdraw|(?:stops?|not|won['’]?t) respond)/i,
+    title: 'Shutting down',
+    framing:
+      'Going still and silent can be as much distress as shouting. Speech and movement may really be out of reach for a while.',
+    messages: ['I can’t take in any more', 'I want to answer and I can’t'],
+    causes: [
+      'Each well-meant question may add to the load.',
+      'Some students respond to overload by switching off, and recover slowly.',
+    ],
+    teach: 'Practise pointing to one of three cards: “time”, “help” or “somewhere else”.',
+    act: 'Stop asking questions. Put a short note or the cards within reach, then step away and look in every few minutes.',
+    say: 'No need to talk. I’ll come back in five minutes.',
+    staff: 'Everyone treats silence as “not yet”, and offers one small way back in, with no catching up demanded.',
+    script: [
+      'Sometimes my words go away and my body feels heavy.',
+      'I can rest, and point when I am ready.',
+      'An adult will wait without asking lots of questions.',
+    ],
+    question: 'What if the student could not answer just then: what would they have needed?',
+  },
+  {
+    ...DISTRESS,
+    id: 'crying',
+    phrases: ['bursts into tears over small things', 'cries most days', 'gets tearful and panicky'],
+    cue: /\b(?:cr(?:y|ies|ied)\b|crying|tearful|(?:in|into) tears|sob(?:s|bed|bing)|panic|anxious|worrie[sd]|gets? (?:very )?nervous)/i,
+    title: 'Tears and worry',
+    framing:
+      'Tears show that something matters or has become too much. The visible trigger may only be the last of many.',
+    messages: ['I am more worried than I look', 'I need to know that someone is with me'],
+    causes: [
+      'The student may not know what is coming, or what happens if they cannot do it.',
+      'Feelings can arrive at full strength before the student can name them.',
+    ],
+    teach:
+      'Practise pointing to a picture scale for the size of the feeling, then choosing between company, space and help.',
+    act: 'Come alongside, shield the student from onlookers and let the tears finish before solving anything.',
+    say: 'This feels big. It’s OK to cry. Company or space?',
+    staff: 'One familiar adult has a two-minute check-in before the hard time and goes through what will happen.',
+    script: [
+      'Sometimes I feel worried or sad, and it comes on fast.',
+      'I can choose company or space.',
+      'An adult will give me time.',
+    ],
+    question: 'What might have made this matter so much to the student just then?',
+  },
+  {
+    ...BODY,
+    id: 'ears',
+    phrases: [
+      'covers his ears when the room is loud',
+      'distressed by noise and the bell',
+      'complains that lights and smells hurt',
+    ],
+    cue: /\b(?:(?:cover|hold|block)\w* (?:\w+ )?ears|hands over (?:\w+ )?ears|too (?:loud|bright|noisy)|sensory overload)/i,
+    title: 'Too much for the senses',
+    framing:
+      'A sound or light that others barely notice can be painful. Believe the reaction, and start with the room.',
+    messages: ['This hurts', 'I can’t think with all this going on'],
+    causes: [
+      'Echo, scraping chairs, bells and overlapping voices may be adding up.',
+      'Sensitivity often rises with tiredness, so the same place can be bearable one day and too much the next.',
+    ],
+    teach: 'Let the student try ear defenders and a quieter spot, and practise getting either without having to ask.',
+    act: 'Turn down the source or walk with the student to somewhere quieter. Let them keep their ears covered.',
+    say: 'It’s too much in here. Let’s find somewhere quieter.',
+    staff:
+      'Warn before planned noise, keep ear defenders within reach in every room and never ask the student to get used to it.',
+    script: [
+      'Some sounds and lights feel too strong for me.',
+      'I can cover my ears or move somewhere quieter.',
+      'An adult will try to warn me before loud times.',
+    ],
+    question: 'What could the student hear, see or smell that you had stopped noticing?',
+  },
+  {
+    ...DISTRESS,
+    id: 'swearing',
+    phrases: ['swears at staff', 'shouts insults and says shut up', 'is rude and tells me he hates me'],
+    cue: /\b(?:sw(?:ear|ore)|f[- ]?(?:word|off)|f\*|fuck|shut up|insult|curs(?:e|ing)|(?:shout|yell)\w* at (?:me|staff|adults|the t|us)|hates? (?:me|you)|call\w* (?:me|staff|her TA|the TA) (?:a|an|names)|rude to (?:me|staff|adults|teachers))/i,
+    title: 'Strong words',
+    framing:
+      'Strong language is often the last speech left when a student feels cornered. It can hurt, and it is rarely the whole message.',
+    messages: ['Back off, I’m at my limit', 'I’d rather look angry than look stuck'],
+    causes: [
+      'Being corrected in front of peers may leave no way to back down with dignity.',
+      'Under stress, automatic words come more easily than careful ones.',
+    ],
+    teach:
+      'Agree a phrase that the student would really use, such as “I need a minute”, and show that it works every time.',
+    act: 'Answer the feeling and leave the wording until later. Lower your voice, move on and give time. Check on anyone the words were aimed at.',
+    say: 'I can hear you’ve had enough. Take a minute. We’ll talk later.',
+    staff:
+      'Give corrections privately. Talk about the effect of the words once calm, and give the adult involved a moment to recover too.',
+    script: [
+      'Sometimes I feel cornered or fed up.',
+      'I can say or show, “I need a minute.”',
+      'An adult will give me that minute and listen later.',
+    ],
+    question: 'If you set the wording aside, what was the student telling you?',
+  },
+  {
+    ...DISTRESS,
+    id: 'masking',
+    phrases: [
+      'fine at school but falls apart at home',
+      'parents report meltdowns after school',
+      'holds it together all day then collapses',
+    ],
+    cue: /\b(?:(?:fine|perfect|quiet|angel|model \w+|no problems?) (?:at|in) (?:school|class)|mask(?:s|ing)\b|holds? it (?:together|in)|(?:melt ?downs?|explod\w+|falls? apart) (?:\w+ ){0,2}(?:at home|after school|gets? home))/i,
+    explainsAll: true,
+    title: 'Holding it in all day',
+    framing:
+      'Seeming fine at school and falling apart afterwards are often the same story. The effort of coping is being paid for later.',
+    messages: ['I use everything I have to get through the day', 'I only let go where I feel safest'],
+    causes: [
+      'Support may go only to students whose distress shows.',
+      'Copying others and hiding discomfort all day is exhausting.',
+    ],
+    teach:
+      'Go through the timetable together, marking what drains and what restores, and agree a private signal for “less, please”.',
+    act: 'When the student goes quiet or very careful, offer a low-key job or a rest without waiting to be asked.',
+    say: 'You don’t have to be fine. Would a quiet five minutes help?',
+    staff:
+      'Believe the family’s account. Timetable two rests a day, lighten the last half hour and ask weekly how the evenings are.',
+    script: [
+      'School can use a lot of my energy, even when it does not show.',
+      'I can rest before I run out.',
+      'An adult will believe me when I say it is hard.',
+    ],
+    question: 'What might it be costing the student to look fine?',
+  },
+  {
+    ...DISTRESS,
+    id: 'attendance',
+    phrases: [
+      'won’t come into school in the morning',
+      'clings to mum at the gate',
+      'often absent or late with tummy aches',
+    ],
+    cue: /\b(?:school (?:refus|avoid)|(?:refus\w+|won['’]?t|will not|can['’]?t) (?:to )?(?:come|go|get) (?:(?:in)?to school|in (?:\w+ ){0,2}mornings?|out of the car)|cling|attendance|absen(?:t|ce)|ebsa|separat\w+ from)/i,
+    title: 'Getting through the door',
+    framing:
+      'Trouble coming in is usually “I can’t” more than “I won’t”. The distress is real even if it seems to lift later.',
+    messages: ['Something in there feels unsafe', 'I don’t know how today will go'],
+    causes: [
+      'The entrance may be crowded, or one lesson or relationship may be dreaded. Ask about bullying.',
+      'Worry can cause real sickness and pain, and it grows with each day away.',
+    ],
+    teach:
+      'Sort pictures of the school day into “fine”, “hard” and “too hard” together, and plan one small step that the student picks.',
+    act: 'Have one familiar adult meet the student at a quiet door, with something familiar to do first. Nobody is carried or pulled in.',
+    say: 'I’m glad to see you. We’ll only do the first bit.',
+    staff:
+      'Keep the same greeter and first ten minutes every day, make no remarks about lateness, and plan each step with the family.',
+    script: [
+      'Coming into school can feel very hard.',
+      'I can start with one small, quiet thing.',
+      'An adult will meet me and tell me the plan.',
+    ],
+    question: 'Which part of the day might the student be dreading, and how could you find out?',
+  },
+  {
+    ...DISTRESS,
+    id: 'self-criticism',
+    phrases: ['says I’m stupid and can’t do anything', 'calls herself useless', 'puts himself down all the time'],
+    cue: /\b(?:(?:i['’]?m|i am|he['’]?s|she['’]?s|he is|she is|they['’]?re|self) (?:so |just )?(?:stupid|dumb|thick|rubbish|useless|an idiot|worthless)|hates? (?:my|him|her)self|puts? \w+self down|self[- ]esteem)/i,
+    title: 'Hard on themselves',
+    framing:
+      'Harsh words about themselves often follow years of finding things harder than others seem to. Take them seriously.',
+    messages: ['I’m ashamed that this is hard', 'If I say it first, it will hurt less'],
+    causes: [
+      'The student may hear far more correction than recognition, or see their work compared.',
+      'One setback can feel like proof about their whole self.',
+    ],
+    teach:
+      'Practise swapping a verdict for a request, such as “This bit is hard, show me”, and keep a folder of things that have become easier.',
+    act: 'Acknowledge the feeling before any reassurance, then name one true thing they did. Any talk of self-harm or not wanting to live goes to the safeguarding lead at once.',
+    say: 'That sounds horrible to feel. This part is hard, and I’ll do it with you.',
+    staff:
+      'Each adult notices one specific success a day, privately. Tell the pastoral lead if the low mood spreads or lasts.',
+    script: [
+      'When things are hard, I can feel bad about myself.',
+      'I can say or show, “This bit is hard.”',
+      'An adult will help, and remind me what I can do.',
+    ],
+    question: 'What does the student hear about themselves in an ordinary day here?',
+  },
+];

@@ -1,0 +1,45 @@
+import type { Entry } from '../entry';
+
+/** Something a pupil keeps doing, and what may lie behind it. Worded to hold wherever it happens. */
+export interface Pattern extends Entry {
+  title: string;
+  framing: string;
+  /** Things the pupil might say if they could, in the first person. */
+  messages: readonly string[];
+  /** A possible cause in the setting, then one in how the pupil's body or mind works. */
+  causes: readonly string[];
+  /** A way of meeting the same need. */
+  teach: string;
+  /** What to do, then the exact words. */
+  act: string;
+  say: string;
+  /** The change that all staff make. */
+  staff: string;
+  /** For the pupil: how it can feel, what they can do and what an adult will do. Never the behaviour itself. */
+  script: readonly string[];
+  /** An open question for the adult to think over afterwards. */
+  question: string;
+  /** Someone could be hurt, so this comes before any other pattern. */
+  urgent?: boolean;
+  /** Whatever else the account describes is part of this one. */
+  explainsAll?: boolean;
+}
+
+/** A time, place or demand that the account names. */
+export interface Setting extends Entry {
+  cue: RegExp;
+  /** Such as "during writing". */
+  when: string;
+  /** Says less than the others, so it comes after them. */
+  broad?: boolean;
+  cause: string;
+  change: string;
+  question: string;
+  script: string;
+}
+
+export const DISTRESS = { udl: '9.2', lenses: ['anxiety', 'sensory'] } as const;
+export const LEARNING = { udl: '8.2', lenses: ['executive function', 'anxiety'] } as const;
+export const BODY = { udl: '4.1', lenses: ['sensory', 'attention and movement'] } as const;
+export const CONNECTION = { udl: '8.4', lenses: ['social', 'communication'] } as const;
+export const CONTEXT = { udl: '7.4', lenses: ['anxiety', 'executive function'] } as const;

@@ -1,0 +1,56 @@
+/** What staff commonly try, and how to build on it or why to let it go. Those to let go come first. */
+export const TRIED: readonly { cue: RegExp; next: string }[] = [
+  {
+    cue: /\b(?:restrain|holding (?:him|her|them)|carr(?:y|ied|ying) (?:him|her|them)|seclu)/i,
+    next: 'Being held or shut in is frightening and raises the next alarm. Review each occasion with your safeguarding lead, and plan for space in its place.',
+  },
+  {
+    cue: /\b(?:(?:los|miss|tak|remov)\w* (?:\w+ ){0,3}(?:break|play|recess|lunch|golden)|ke(?:pt|ep\w*) (?:\w+ )?in\b|stay\w* in\b)/i,
+    next: 'Breaks are when the student recovers, so give them back in full and shrink the unfinished work.',
+  },
+  {
+    cue: /\b(?:detention|sanction|consequence|punish|isolation|suspen|exclu|warnings\b|tell\w* (?:\w+ )?off)/i,
+    next: 'Penalties leave the difficulty where it was. Set them aside for this pattern, and solve one problem together afterwards.',
+  },
+  {
+    cue: /\b(?:sticker|reward|chart|token|points|dojo|prize|brib)/i,
+    next: 'An incentive cannot supply a missing skill or quieten a room, and missing it adds shame. Put that effort into removing one barrier.',
+  },
+  {
+    cue: /\b(?:sen[dt]\w* (?:\w+ )?(?:out|to)|time[- ]?out|remov\w+ from)/i,
+    next: 'Being sent away may bring relief and shame together. Offer the relief earlier, as a break that the student chooses.',
+  },
+  { cue: /\bignor/i, next: 'An unanswered message tends to get louder. Respond early and briefly to the need.' },
+  {
+    cue: /\b(?:calm|quiet|safe|sensory) (?:down )?(?:corner|space|area|room)|break card|(?:movement|sensory|brain) breaks?/i,
+    next: 'Keep it, and offer it before the hard point. Asking for it mid-distress may be out of reach.',
+  },
+  {
+    cue: /\b(?:timer|countdown|minute warning)/i,
+    next: 'Counting down calms some students and alarms others. Ask which, and try ending at a natural stopping point.',
+  },
+  {
+    cue: /\b(?:visual|timetable|now and next|first.then|checklist)/i,
+    next: 'Keep it within the student’s reach, let them mark it off themselves and use it on easy days too.',
+  },
+  {
+    cue: /\b(?:seat|mov\w+ (?:him|her|them)|sitting (?:him|her|them))/i,
+    next: 'A new seat helps only if the place was the problem. Let the student test two spots and tell you the difference.',
+  },
+  {
+    cue: /\b(?:fidget|wobble|ear defenders|headphones|weighted)/i,
+    next: 'Ask the student whether it helps, offer a choice of two, and have it out before it is needed.',
+  },
+  {
+    cue: /\b(?:remind|prompt|telling|asking|explain|reason|talk\w* (?:to|it|with)|reassur)/i,
+    next: 'Spoken words are the first thing lost under stress. Swap them for one written or picture cue agreed in advance.',
+  },
+  {
+    cue: /\b(?:parents?|home|mum|mom|dad|family|carers?)\b/i,
+    next: 'Keep talking with the family: ask what helps at home, and share good moments too.',
+  },
+  {
+    cue: /\b(?:prais|encourag)/i,
+    next: 'Praise can feel like a spotlight. Try noticing one specific thing, in private.',
+  },
+];

@@ -1,0 +1,69 @@
+/** Wording that reads a mind or sums up a person, with another reading to hold beside it. */
+export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
+  {
+    cue: /\b(?:(?:just |only )?(?:for|wants?|wanted|seeking|after|to get) (?:\w+ )?attention|attention[- ]seek\w+|show(?:ing|ed)? off|playing to the)/i,
+    otherwise: 'This names a motive. It could also have been a bid for help or for a place in the group.',
+  },
+  {
+    cue: /\b(?:(?:to |trying to )?(?:wind|winding|annoy|provoke|undermine|embarrass|spite|test|testing) (?:me|us|my \w+|(?:the )?boundaries)(?: up)?|push\w* my buttons|personal(?:ly)?\b(?! space)|(?:hates|doesn['’]?t like|has it in for) me)/i,
+    otherwise: 'It landed on you, but it may not have been aimed at you. Stress often spills onto whoever is nearest.',
+  },
+  {
+    cue: /\b(?:manipulat\w+|(?:to )?get(?:ting)? (?:out of (?:the |doing )?(?:work|it|\w+ing)|(?:his|her|their) own way)|fak(?:e|ed|ing)|putting it on|crocodile tears|(?:making|an?|just) excuses?|pretend\w*|trying it on|(?:was|is) lying|making it up)/i,
+    otherwise: 'This assumes a plan. The difficulty may have been real, even if it came at a convenient time.',
+  },
+  {
+    cue: /\b(?:on purpose|deliberate(?:ly)?|intentional(?:ly)?|purposely|cho(?:se|oses|osing) (?:not )?to|knew (?:exactly|full well|what)|knows? (?:exactly|better|the rules|full well))/i,
+    otherwise: 'Intent cannot be seen. Knowing what to do and being able to do it under stress are different things.',
+  },
+  {
+    cue: /\b(?:lazy|laziness|unmotivated|(?:can|could)(?:n?['’]?t| not) be bothered|(?:does|did)(?:n['’]?t| not) (?:even )?(?:care|try|want to)|(?:not|n['’]t) (?:even )?trying|no effort|not interested|couldn['’]?t care)/i,
+    otherwise: 'Effort and caring are hidden. Being stuck, tired or afraid of failing can look just the same.',
+  },
+  {
+    cue: /\b(?:rude(?:ly|ness)?|disrespect\w*|cheeky|insolent|attitude|no respect|smirk\w*|thought it was funny|sarcastic(?:ally)?|mocking)/i,
+    otherwise:
+      'This is a reading of tone or face. Nerves, embarrassment and plain speaking can all come across this way.',
+  },
+  {
+    cue: /\b(?:ignor(?:ed|ing|es) (?:me|us|my|the)|(?:was|is)(?:n['’]?t| not) (?:listening|paying attention)|not listening)/i,
+    otherwise:
+      'What could be seen was no response. The words may not have got through yet, or may have needed more time.',
+  },
+  {
+    cue: /\b(?:defian\w+|stubborn|naughty|oppositional|non-?compliant|(?:being|so|just) (?:difficult|awkward|silly|disruptive)|spoil[te]d?\b|selfish|nasty|spiteful|a bully|aggressive(?:ly)?|immature|badly behaved|playing up)/i,
+    otherwise:
+      'This is a label for the student, where a camera would show only actions. “Could not, just then” may fit the same facts.',
+  },
+  {
+    cue: /\b(?:for no (?:\w+ )?reason|out of (?:nowhere|the blue)|over nothing|no trigger|unprovoked|without warning)/i,
+    otherwise: 'No reason was visible from where you stood. There may have been a build-up that only the student felt.',
+  },
+  {
+    cue: /\b(?:over-?react\w*|dramatic|drama\b|tantrum|a fuss|too sensitive|(?:tiny|trivial|such a (?:small|little)) thing|no big deal)/i,
+    otherwise:
+      'This measures the event by how it felt to you. It may have been much bigger for the student, or the last of many.',
+  },
+  {
+    cue: /\b(?:(?:perfectly |more than )?capable|can do it when|(?:he|she|they) (?:could|can) (?:easily|do it)|should (?:know|be able)|old enough|(?:was|were|is) fine (?:yesterday|earlier))/i,
+    otherwise: 'Managing something on one day does not show that it was within reach on this one.',
+  },
+  {
+    cue: /\b(?:no boundaries|parenting|(?:parents?|mum|mom|dad) (?:\w+ )?(?:lets?|spoils?|blames?|do(?:es)?n['’]?t)|gets away with)/i,
+    otherwise:
+      'This is a guess about things outside your view. The family may be seeing a different part of the same difficulty.',
+  },
+  {
+    cue: /\b(?:(?:bad|terrible|rubbish|useless|awful) teacher|I(?:['’]ve| have)? (?:failed|ruined)|all my fault|(?:everyone|they all|the class|colleagues?|the head|she|he) (?:must )?thinks? I|lost (?:the class|their respect)|not cut out)/i,
+    otherwise:
+      'This is a verdict on you, drawn from one moment. What would you say to a colleague who told you the same story?',
+  },
+  {
+    cue: /\b(?:always|never (?:listens|does|tries|stops)|every single|as usual|typical(?:ly)?|yet again|constantly)\b/i,
+    otherwise: 'This joins one moment to many others. The times when it did not happen may hold the best clue.',
+  },
+  {
+    cue: /\b(?:I (?:just )?(?:assumed|thought|think|figured|presumed|reckon|suspect|was sure|bet)\b(?! (?:I|about|of)\b)|obviously|clearly (?:did|was|just|want|had)\w*|seem(?:ed|s)|must have|probably|(?:he|she|they) (?:just |only )?want(?:ed|s) to|(?:was|were) trying to (?:get|make|avoid))/i,
+    otherwise: 'This is an interpretation, and it may be right. Only the person themselves can confirm it.',
+  },
+];

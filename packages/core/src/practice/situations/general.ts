@@ -1,0 +1,17 @@
+import { CHANGE, type Situation } from './situation';
+
+/** For a situation that nothing in the collection fits: only what is true of anything unfamiliar. */
+export const GENERAL_SITUATION: Situation = {
+  ...CHANGE,
+  id: 'general',
+  phrases: [],
+  title: 'Knowing what to expect',
+  happens: [['Some parts may be new to me. Other parts may be things I already know.', 'Something new', 'sparkles']],
+  why: 'Knowing what to expect can make things easier. An adult can tell me the reason for this.',
+  feel: 'I might feel curious, unsure or worried. I might not know how I feel yet.',
+  can: [
+    ['I can ask what will happen first, and how long it takes.', 'red-question-mark'],
+    ['I can ask to watch first, or to see a picture.', 'eyes'],
+  ],
+  adult: 'An adult can go through it with me, one part at a time.',
+};

@@ -1,0 +1,5 @@
+import { EVENTS } from './events';
+import { WITH_PEOPLE } from './people';
+import { SCHOOL_DAY } from './school-day';
+
+export const SITUATIONS = [...SCHOOL_DAY, ...EVENTS, ...WITH_PEOPLE];

@@ -1,0 +1,89 @@
+/** Outlines that hold for a whole family of skills. The cue captures the `{thing}`. */
+export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
+  {
+    cue: /^put(?:ting)? on (.+)/i,
+    steps: [
+      'Pick up the {thing}',
+      'Find the front and turn it the right way round',
+      'Put the {thing} on',
+      'Close any fastening',
+      'Check the fit and adjust it until comfortable',
+    ],
+  },
+  {
+    cue: /^(?:tak(?:e|ing) off|remov(?:e|ing)) (.+)/i,
+    steps: [
+      'Undo any fastening on the {thing}',
+      'Pull one side free',
+      'Pull the other side free',
+      'Put the {thing} away',
+    ],
+  },
+  {
+    cue: /^pack(?:ing)? (.+?)(?: for .*)?$/i,
+    steps: [
+      'Open the {thing}',
+      'Lay out everything on the packing list',
+      'Put in one item at a time, ticking it off',
+      'Close the {thing}',
+      'Put it where it will be picked up',
+    ],
+  },
+  {
+    cue: /^(?:clean|wip|wash)(?:e|ing)? (?:down )?(?!(?:his|her|their|my|own) )(.+)/i,
+    steps: [
+      'Move anything that is in the way',
+      'Wet a cloth and squeeze it out',
+      'Wipe the {thing} from one side to the other',
+      'Check for missed spots and wipe them',
+      'Rinse the cloth and put it away',
+    ],
+  },
+  {
+    cue: /^(?:sort(?:ing)?|organi[sz](?:e|ing)) (?:out )?(.+)/i,
+    steps: [
+      'Bring the {thing} to a clear space',
+      'Set out a labelled place for each group',
+      'Pick up one item and match it to a label',
+      'Put it in that place',
+      'Repeat until nothing is left',
+    ],
+  },
+  {
+    cue: /^feed(?:ing)? (?!\w+sel)(.+)/i,
+    steps: [
+      'Fetch the food for the {thing}',
+      'Measure out the marked amount',
+      'Put it in the feeding place',
+      'Close the food and put it away',
+      'Wash hands',
+    ],
+  },
+  {
+    cue: /^(?:tak(?:e|ing)|deliver(?:ing)?|carry(?:ing)?) (.+?) to (?:the )?\w+/i,
+    steps: [
+      'Collect the {thing}',
+      'Check where to go on the picture card',
+      'Walk there by the agreed route',
+      'Hand over the {thing}',
+      'Walk back and let the adult know',
+    ],
+  },
+  {
+    cue: /^(?:build|assembl|construct)(?:e|ing)? (.+)/i,
+    steps: [
+      'Lay out the parts for the {thing}',
+      'Open the instructions at the first picture',
+      'Find the parts that it shows',
+      'Join them to match the picture',
+      'Repeat for each picture until the last',
+    ],
+  },
+];
+
+export const ANY_SKILL: readonly string[] = [
+  'Collect what is needed for {skill}',
+  'Do the first action that the adult has shown',
+  'Do each of the middle actions in turn',
+  'Do the finishing action and put things back',
+];

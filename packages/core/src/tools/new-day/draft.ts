@@ -1,0 +1,130 @@
+import { clausesOf, quoted } from '../../account/clauses';
+import { cueIn } from '../../account/match';
+import { findPatterns, findSettings } from '../../account/patterns';
+import type { Drafter, SectionPlan, Slot } from '../../compose/plan';
+import { GENERAL_PATTERN } from '../../practice/patterns/general';
+import type { Pattern, Setting } from '../../practice/patterns/pattern';
+import { TRIED } from '../../practice/patterns/tried';
+import { isAffirming } from '../../safety/affirming';
+import { namesDeclinedPractice } from '../../safety/declined';
+import { capitalise, listOf } from '../../text/words';
+import type { newDay } from './form';
+
+const GENERAL_NOTE =
+  'This is a general plan, because the pattern is not one that the library knows. Add what the student does, when and where, for a closer one.';
+const ENDS_THE_DEMAND =
+  /\b(?:sent (?:out|to|home)|gets? (?:sent|taken|removed|out of)|taken out|removed|goes home|(?:does|did)n['’]?t have to)\b/i;
+
+const list = (heading: string, slots: Slot[]): SectionPlan => ({ heading, shape: 'list', slots });
+
+function framing(account: string, pattern: Pattern): Slot[] {
+  const clauses = clausesOf(account).filter((clause) => isAffirming(clause) && !namesDeclinedPractice(clause));
+  const described = clauses.find((clause) => cueIn(pattern.cue, clause)) ?? clauses[0];
+  const close = 'What follows are possibilities to check with the student. Tomorrow starts fresh for both of you.';
+  return [`${described ? `You noticed: ${quoted(described)}. ` : ''}${pattern.framing} ${close}`];
+}
+
+function communicating([main, second]: Pattern[], pupilWords: string, beforeAfter: string): Slot[] {
+  const messages = [...main!.messages, ...(second?.messages.slice(0, 1) ?? [])];
+  const after = clausesOf(beforeAfter).find((clause) => ENDS_THE_DEMAND.test(clause));
+  return [
+    ...(pupilWords
+      ? [
+          {
+            label: 'In their words',
+            text: `${quoted(pupilWords)}. Start here, since it is the best evidence you have. At a calm time, say it back and add: “I’d like to understand. Tell me or show me more.”`,
+          },
+        ]
+      : []),
+    {
+      label: 'It may mean',
+      text: `${listOf(
+        messages.map((message) => `“${message}”`),
+        'or',
+      )}.`,
+    },
+    ...(after
+      ? [
+          {
+            label: 'What follows',
+            text: `${quoted(after)}. If that brings relief, the student may need an easier way to get the same pause.`,
+          },
+        ]
+      : []),
+  ];
+}
+
+function contributing({ causes: [around, within] }: Pattern, settings: Setting[]): Slot[] {
+  return [
+    ...settings.map(({ when, cause }) => ({ label: capitalise(when), text: cause })),
+    { label: 'In the setting', text: around! },
+    { label: 'For the student', text: within! },
+  ];
+}
+
+function inTheMoment([main, second]: Pattern[]): Slot[] {
+  const urgent = main!.urgent;
+  return [
+    { label: 'Do', text: main!.act, fixed: urgent },
+    { label: 'Say', text: `“${main!.say}”`, fixed: urgent },
+    ...(second ? [{ label: second.title, text: `${second.act} Say: “${second.say}”`, fixed: second.urgent }] : []),
+  ];
+}
+
+function staffApproach(pattern: Pattern, settings: Setting[], tried: string): Slot[] {
+  const pieces = clausesOf(tried).flatMap((clause) => clause.split(/, | and /));
+  const reviewed = TRIED.flatMap(({ cue, next }) => {
+    const piece = pieces.find((each) => cue.test(each));
+    return piece ? [{ piece, next }] : [];
+  }).filter(({ piece }, index, all) => all.findIndex((other) => other.piece === piece) === index);
+  const where = settings[0]?.when ?? 'just beforehand';
+  return [
+    { label: 'Everyone', text: pattern.staff, fixed: pattern.urgent },
+    ...settings.map(({ when, change }) => ({ label: capitalise(when), text: change })),
+    ...reviewed.slice(0, 2).map(({ piece, next }) => ({ label: 'Already tried', text: `${quoted(piece)}. ${next}` })),
+    {
+      label: 'Review',
+      text: `For two weeks, note what happens ${where}, on good days too. Then ask the student what helped, and keep that.`,
+    },
+  ];
+}
+
+function script({ script: [feeling, can, adult] }: Pattern, [setting]: Setting[]): SectionPlan {
+  return {
+    heading: 'Script',
+    shape: 'list',
+    ownPage: true,
+    slots: [
+      { text: setting ? `${setting.script} ${feeling}` : feeling!, picture: 'thought-balloon' },
+      { text: can!, picture: 'light-bulb' },
+      { text: 'To ask for a break without speaking, I can point to this picture.', picture: 'pause-button' },
+      { text: adult!, picture: 'teacher' },
+      { text: 'I belong here, on easy days and hard days. Each day is a new day.', picture: 'sunrise' },
+    ],
+  };
+}
+
+export const draft: Drafter<typeof newDay> = async (inputs, kit) => {
+  const account = [inputs.pattern, inputs.beforeAfter].filter(Boolean).join('\n');
+  const inPattern = await findPatterns(kit, inputs.pattern);
+  const found = inPattern.length > 0 ? inPattern : await findPatterns(kit, account);
+  const [main = GENERAL_PATTERN, second] = found;
+  const patterns = second ? [main, second] : [main];
+  const settings = findSettings(account).slice(0, 2);
+  return {
+    title: settings[0] ? `${main.title} (${settings[0].when})` : main.title,
+    notes: found.length > 0 ? [] : [GENERAL_NOTE],
+    sections: [
+      { heading: 'Framing', shape: 'paragraph', slots: framing(inputs.pattern, main) },
+      list('Communicating', communicating(patterns, inputs.pupilWords, inputs.beforeAfter)),
+      list('Contributing', contributing(main, settings)),
+      list(
+        'Teach next',
+        patterns.map(({ teach }) => teach),
+      ),
+      list('In the moment', inTheMoment(patterns)),
+      list('Staff approach', staffApproach(main, settings, inputs.tried)),
+      ...(inputs.includeScript ? [script(main, settings)] : []),
+    ],
+  };
+};

@@ -1,0 +1,71 @@
+import { findSafetySituation, findSituation } from '../../account/situations';
+import type { Kit } from '../../compose/kit';
+import type { Draft, Drafter, SectionPlan } from '../../compose/plan';
+import type { PictureId } from '../../pictures/catalogue';
+import { choosePicture } from '../../pictures/choose';
+import { GENERAL_SITUATION } from '../../practice/situations/general';
+import { SAFETY_SITUATIONS } from '../../practice/situations/safety';
+import { sentencesOf } from '../../text/sentences';
+import type { socialScript } from './form';
+import { readParticulars } from './particulars';
+
+const MOST_FACTS = 8;
+/** Sentences that describe, for each one that coaches. */
+const DESCRIBING_RATIO = 4;
+const PAUSE = 'To ask for a break without speaking, I can point to this picture.';
+const GENERAL_NOTE =
+  'This situation is not in the library, so the script is general apart from your own details. Add what will happen, in order, under Known facts.';
+
+const sentenceCount = (lines: Draft[]) => lines.flatMap(({ text }) => sentencesOf(text)).length;
+
+const pictured = (kit: Kit, texts: string[], otherwise: PictureId): Promise<Draft[]> =>
+  Promise.all(texts.map(async (text) => ({ text, picture: (await choosePicture(kit, text)) ?? otherwise })));
+
+function leftOutNote(leftOut: string[]): string[] {
+  const count = leftOut.length === 1 ? 'One detail was' : `${leftOut.length} details were`;
+  return leftOut.length === 0
+    ? []
+    : [
+        `${count} left out. A script uses short sentences about what happens, and nothing about behaviour, masking or anything that delays getting safe.`,
+      ];
+}
+
+export const draft: Drafter<typeof socialScript> = async (inputs, kit) => {
+  const found =
+    findSafetySituation(`${inputs.situation}\n${inputs.facts}`) ?? (await findSituation(kit, inputs.situation));
+  const safety = SAFETY_SITUATIONS.find((entry) => entry === found);
+  const situation = found ?? GENERAL_SITUATION;
+  const { opening, facts, helps, leftOut } = readParticulars(inputs, safety !== undefined);
+  const line = (text: string, picture: PictureId): Draft => ({ text, picture, fixed: safety !== undefined });
+
+  // An account of getting on with people is usually about the pupil's behaviour, so it stays out of their script.
+  const plans = situation.lenses.includes('social') ? [] : opening.slice(0, 2);
+  const known = await pictured(kit, [...plans, ...facts.slice(0, MOST_FACTS)], 'pushpin');
+  const usual = situation.happens.map(([text, , picture]) => line(text, picture));
+  const happens = safety ? [...usual, ...known] : [...known, ...usual];
+  const why = [line(situation.why, 'light-bulb')];
+  const feel = [line(`${situation.feel} Whatever I feel is OK.`, 'thought-balloon')];
+  const who = [
+    line(situation.adult, 'teacher'),
+    line('I choose who to go to. It can be any adult I trust.', 'people-holding-hands'),
+  ];
+  const helping = await pictured(kit, helps, 'red-heart');
+  if (safety?.safetyFirst && helping.length > 0) helping.push(line(safety.safetyFirst, 'warning'));
+
+  const describing = sentenceCount([...happens, ...why, ...feel, ...who, ...helping]);
+  const room = safety ? situation.can.length : Math.max(1, Math.floor(describing / DESCRIBING_RATIO) - 1);
+  const can = situation.can.slice(0, room).map(([text, picture]) => line(text, picture));
+
+  const section = (heading: string, slots: Draft[]): SectionPlan => ({ heading, shape: 'list', slots });
+  return {
+    title: situation.title,
+    notes: [...(found ? [] : [GENERAL_NOTE]), ...leftOutNote([...leftOut, ...facts.slice(MOST_FACTS)])],
+    sections: [
+      section('What happens', happens),
+      section('Why', why),
+      section('What I might feel', feel),
+      section('What I can do', [...can, ...helping, line(safety?.pause ?? PAUSE, 'pause-button')]),
+      section('Who can help', safety ? who.slice(0, 1) : who),
+    ],
+  };
+};
