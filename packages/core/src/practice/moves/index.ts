@@ -1,3 +1,4 @@
+import { EVERYDAY } from './everyday';
 import { MOVING } from './moving';
 import { NUMBER } from './number';
 import { PRACTICAL } from './practical';
@@ -17,4 +18,5 @@ export const SITUATIONS: readonly Situation[] = [
   NUMBER,
   PRACTICAL,
   MOVING,
+  EVERYDAY,
 ].flat();

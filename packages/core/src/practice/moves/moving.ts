@@ -271,6 +271,7 @@ export const MOVING: readonly Situation[] = [
       ),
       does('present|show', '(?:scene|dance|skit|routine|sequence) to'),
       says('(?:have|give|final|class|group) (?:a )?\\W?performances?'),
+      /^(?:then )?(?:groups |pupils |students )?perform(?= and|[.,]|$)/i,
     ),
     phrases: ['Perform to the class', 'Groups perform their piece', 'Present the scene to the rest of the class'],
     lookalikes: ['Perform the calculation', 'Perform the experiment'],
@@ -303,7 +304,7 @@ export const MOVING: readonly Situation[] = [
         'play|use|provide|give|choose|explore|add|hand out',
         '(?:percussion|instruments?|drums?|glockenspiels?|xylophones?|recorders|ukuleles?|keyboards|shakers|boomwhackers|tambourines?|chime bars)',
       ),
-      says('body percussion|on (?:\\w+ ){0,2}(?:instruments?|drums?|glockenspiels?|xylophones?)'),
+      says('on (?:\\w+ ){0,2}(?:instruments?|drums?|glockenspiels?|xylophones?)'),
     ),
     unless: says('measur|scientific'),
     phrases: ['Play the percussion instruments', 'Give each student a drum', 'Play it on the glockenspiel'],
@@ -331,8 +332,17 @@ export const MOVING: readonly Situation[] = [
     weight: 2,
     adult: true,
     part: 'rhythm work',
-    cue: does('clap|tap|stomp|stamp|echo|copy|play|imitate|keep', 'rhythms?|beat|pulse|along|ostinatos?|syllables'),
-    phrases: ['Clap the rhythm back', 'Keep a steady beat', 'Clap along to the music', 'Copy the rhythm'],
+    cue: anyOf(
+      does('clap|tap|stomp|stamp|echo|copy|play|imitate|keep', 'rhythms?|beat|pulse|along|ostinatos?|syllables'),
+      says('body percussion'),
+    ),
+    phrases: [
+      'Clap the rhythm back',
+      'Keep a steady beat',
+      'Clap along to the music',
+      'Copy the rhythm',
+      'Body percussion',
+    ],
     moves: [
       [
         'executive function',

@@ -85,7 +85,7 @@ export const NUMBER: readonly Situation[] = [
     adult: true,
     part: 'hands-on maths',
     cue: says(
-      '(?:use|uses|using|with|give|out) (?:\\w+ ){0,3}(?:counters|(?<!ice |sugar )cubes|base[- ](?:ten|10)(?: blocks)?|dienes|numicon|fraction (?:strips|tiles|walls?)|ten frames?|manipulatives|algebra tiles|pattern blocks|cuisenaire rods|bead strings?|coins)',
+      '(?:use|uses|using|with|give|out|of) (?:\\w+ ){0,3}(?:counters|(?<!ice |sugar )cubes|base[- ](?:ten|10)(?: blocks)?|dienes|numicon|fraction (?:strips|tiles|walls?)|ten frames?|manipulatives|algebra tiles|pattern blocks|cuisenaire rods|bead strings?|coins)',
     ),
     thing: says(
       'counters|cubes|dienes|numicon|fraction (?:strips|tiles)|manipulatives|algebra tiles|pattern blocks|cuisenaire rods|coins',

@@ -73,7 +73,7 @@ export const PRACTICAL: readonly Situation[] = [
     kind: 'drawing-making',
     weight: 1,
     part: 'drawing',
-    cue: does('draw|sketch|illustrate'),
+    cue: anyOf(does('draw|sketch|illustrate'), does('make', 'drawing|sketch')),
     unless: says(
       'draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|a line|lines|inferences?|comparisons?|connections?|graphs?|chart|together|parallels)|on the board|from the (?:bag|hat)|you can draw|illustrates|grid|arrows|number line|chalk',
     ),
@@ -164,15 +164,16 @@ export const PRACTICAL: readonly Situation[] = [
         'carry out|conduct|do|perform|set up|run|plan|complete',
         'experiments?|investigations?|practical|fair test|lab',
       ),
-      says('follow the (?:method|recipe)'),
+      says('follow the (?:method|recipe)|req(?:uired)?\\.? prac(?:tical)?|class prac(?:tical)?'),
       does('test', 'materials?|objects?|samples?|solutions?|substances?|liquids?|magnets?'),
-      does('pour|heat|stir|dissolve|filter|wrap', 'water|liquid|mixture|solution|acid|beaker|test tube|cube'),
+      does('pour|add|heat|stir|dissolve|filter|wrap', 'water|liquid|mixture|solution|acid|beaker|test tube|cube'),
     ),
     phrases: [
       'Carry out the experiment',
       'Follow the method',
       'Pour the water into the beaker',
       'Set up the investigation',
+      'Required practical',
     ],
     moves: [
       [
@@ -236,6 +237,7 @@ export const PRACTICAL: readonly Situation[] = [
     id: 'sorting',
     kind: 'several-steps',
     weight: 2,
+    adult: true,
     part: 'sorting',
     cue: anyOf(
       does(

@@ -38,6 +38,7 @@ export const READING: readonly Situation[] = [
     cue: anyOf(
       does('read', 'aloud|to the (?:class|children|students|pupils)|with the class|as a class'),
       does('listen', 'story|poem|passage|extract'),
+      /^(?:then )?(?:read|share) the (?:picture )?book\b/i,
       says('shared reading|story ?time'),
       /^(?:the )?(?:teacher|T) reads\b/i,
     ),
@@ -134,7 +135,7 @@ export const READING: readonly Situation[] = [
     id: 'answer-questions',
     kind: 'writing',
     weight: 2,
-    questions: true,
+    part: 'written questions',
     cue: anyOf(does('answer|complete|do|attempt', 'questions|questionnaire'), says('comprehension questions')),
     phrases: ['Answer the questions', 'Complete the questionnaire', 'Answer the comprehension questions'],
     moves: [
@@ -166,14 +167,14 @@ export const READING: readonly Situation[] = [
         'introduce|teach|pre-teach|discuss|explain|review|define|go over|display|learn',
         'vocab(?:ulary)?|terms?|terminology|key ?words|new words|definitions?|notation',
       ),
-      says('key (?:words|vocab(?:ulary)?|terms):|the word [“"\']\\w+'),
+      says('key (?:words|vocab(?:ulary)?|terms):|the word [“"\']\\w+|define [“"\']\\w+'),
     ),
     phrases: ['Introduce the key vocabulary', 'Discuss the difficult words', 'Define the new term', 'Key words'],
     moves: [
       [
         'literacy',
         '2.1',
-        'Show each new term with a picture or example and a meaning in everyday words. Say it in syllables, and leave it on a desk card so nobody has to remember or spell it unaided.',
+        'Show each new term with a picture or example and a meaning in everyday words. Say it slowly, and leave it on a desk card so nobody has to remember or spell it unaided.',
       ],
       [
         'communication',
@@ -296,17 +297,14 @@ export const READING: readonly Situation[] = [
     part: 'picture work',
     cue: does(
       'look|study|examine|show|display|project|observe|analy[sz]e',
-      'pictures?|photo(?:graph)?s?|images?|maps?|diagrams?|paintings?|cartoon|illustrations?|still life|artwork',
-    ),
-    thing: says(
-      'picture|photo(?:graph)?s?|images?|maps?|diagrams?|paintings?|cartoon|illustrations?|still life|artwork',
+      'pics?|pictures?|photo(?:graph)?s?|images?|maps?|diagrams?|paintings?|cartoon|illustrations?|still life|artwork',
     ),
     phrases: ['Look at the picture', 'Show the photographs', 'Study the map', 'Examine the diagram'],
     moves: [
       [
         'sensory',
         '1.1',
-        'Let pupils see the {thing} close up, with a card window to look at one part at a time. Clear what is around it, as a busy view can swamp the detail that matters.',
+        'Let pupils look close up, with a card window to see one part at a time. Clear the space around the display, as a busy view can swamp the detail that matters.',
       ],
       [
         'communication',

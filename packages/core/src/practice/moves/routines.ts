@@ -172,7 +172,7 @@ export const ROUTINES: readonly Situation[] = [
     questions: true,
     part: 'reflection',
     cue: anyOf(
-      says('self[- ](?:assess|evaluat|reflect|mark)\\w*|traffic[- ]light\\w*|fist to five|thumbs up'),
+      says('self[- ](?:assess|evaluat|reflect|mark)\\w*|check own work|traffic[- ]light\\w*|fist to five|thumbs up'),
       does('reflect on'),
       does(
         'evaluate|assess|rate|check',
@@ -185,6 +185,7 @@ export const ROUTINES: readonly Situation[] = [
       'Self-assess against the success criteria',
       'Evaluate their own work',
       'Thumbs up if you understand',
+      'Check own work',
     ],
     moves: [
       [

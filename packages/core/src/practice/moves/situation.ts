@@ -13,7 +13,7 @@ export interface Situation extends Trigger {
   kind: ActivityKind;
   /** Its name in a running order, after "the". Left out when it is not a part of the lesson in itself. */
   part?: string;
-  /** 3: often shuts a pupil out. 2: a common snag. 1: a broad cue, used when nothing closer fits. */
-  weight: 1 | 2 | 3;
+  /** 3: often shuts a pupil out. 2: a common snag. 1: a mild one. 0: an everyday verb, used when nothing closer fits. */
+  weight: 0 | 1 | 2 | 3;
   moves: readonly Move[];
 }

@@ -11,7 +11,7 @@ export const TALKING: readonly Situation[] = [
     part: 'discussion',
     cue: anyOf(
       says(
-        '(?:class|whole[- ]class|whole[- ]group) (?:discussion|conversation)|(?:lead|hold|have|conduct|facilitate|start|begin|open|participate in) an? (?:\\w+ )?discussion|circle time',
+        '(?:class|whole[- ]class|whole[- ]group) (?:discussion|conversation)|debrief|(?:lead|hold|have|conduct|facilitate|start|begin|open|participate in) an? (?:\\w+ )?discussion|circle time',
       ),
       does('discuss', 'as a (?:whole )?(?:class|group)|with the (?:whole )?class'),
       says('as a (?:whole )?class,? (?:we )?(?:discuss|talk)'),
@@ -175,7 +175,7 @@ export const TALKING: readonly Situation[] = [
     kind: 'answering-aloud',
     weight: 1,
     questions: true,
-    questions: true,
+    part: 'questioning',
     cue: /^(?:(?:then |now )?ask\b[^?]{0,30}?[:,] ?)?\W?(?:why (?:do|does|did|is|are|might|would)|how (?:do|does|did|could|might|would|can)|what (?:do you|would|might|could|happen))\b[^?]{12,100}\?/i,
     phrases: [
       'Why do you think that happened?',
@@ -202,7 +202,7 @@ export const TALKING: readonly Situation[] = [
     weight: 1,
     adult: true,
     questions: true,
-    questions: true,
+    part: 'questioning',
     cue: /^(?:then |now |next,? )?ask(?: (?:the )?(?:students|pupils|children|chn|class|learners|them))?(?:[:,] ?\W?| )(?:what|why|how|which|whether|if|who|where)\b/i,
     phrases: ['Ask the class what they think', 'Ask students why it happened', 'Ask: how do you know?'],
     moves: [
@@ -298,7 +298,7 @@ export const TALKING: readonly Situation[] = [
     weight: 2,
     adult: true,
     cue: says(
-      '(?:ask for|choose|invite|select|pick|call(?: up)?|have|get) (?:\\w+ ){0,2}volunteers?|(?:come|comes|stand|stands) (?:up )?(?:to|at|in) (?:the )?(?:front|board)(?! of (?!the class))',
+      '(?:ask for|choose|invite|select|pick|call(?: up)?|have|get) (?:\\w+ ){0,2}volunteers?(?! (?:to )?(?:read|share|answer))|(?:choose|pick|select|invite) an? (?:child|student|pupil) to (?:show|demonstrate|model)|(?:come|comes|stand|stands) (?:up )?(?:to|at|in) (?:the )?(?:front|board)(?! of (?!the class))',
     ),
     phrases: [
       'Ask for a volunteer to come up',
@@ -356,11 +356,16 @@ export const TALKING: readonly Situation[] = [
     cue: anyOf(
       does('debate'),
       says(
-        '(?:hold|have|run|class|stage) (?:a )?debate|argue (?:for|against)|for and against|socratic seminar|four corners|(?:reach|come to) (?:a |an )?(?:consensus|agreement)',
+        '(?:hold|have|run|class|stage) (?:a )?debate|argue (?:for|against)|for and against|socratic seminar|four corners|agree[/ -](?:or )?disagree|(?:reach|come to) (?:a |an )?(?:consensus|agreement)',
       ),
     ),
     unless: says('write|essay|list'),
-    phrases: ['Hold a class debate', 'Argue for or against the motion', 'Discuss and reach a consensus'],
+    phrases: [
+      'Hold a class debate',
+      'Argue for or against the motion',
+      'Agree or disagree',
+      'Discuss and reach a consensus',
+    ],
     moves: [
       [
         'social',
@@ -434,13 +439,15 @@ export const TALKING: readonly Situation[] = [
     adult: true,
     part: 'explanation',
     cue: anyOf(
-      /^(?:then |now |next,? |first,? |finally,? )?(?:the )?(?:teacher |T |CT )?(?:explains? (?:that|to (?:the )?(?:class|students|pupils|children|chn))|tells? (?:the )?(?:class|students|pupils|children|chn|them) (?:that|about)|introduces? (?:the )?(?:idea|concept|topic))\b/i,
+      /^(?:then |now |next,? |first,? |finally,? )?(?:the )?(?:teacher |T |CT )?(?:explains? (?:that|to (?:the )?(?:class|students|pupils|children|chn))|tells? (?:the )?(?:class|students|pupils|children|chn|them) (?:that|about)|introduces? (?:the )?(?:idea|concept|topic)|(?:point out|emphasi[sz]e|stress|remind (?:them|students|pupils)) that)\b/i,
       says('lecture|teacher talk|teacher input|direct instruction'),
     ),
     phrases: [
       'Explain that this is how it works',
       'Tell the students about the topic',
       'Introduce the idea to the class',
+      'Point out that this matters',
+      'Emphasise the key point',
     ],
     moves: [
       [
@@ -464,7 +471,7 @@ export const TALKING: readonly Situation[] = [
     cue: anyOf(
       /^(?:then |now |next,? |first,? )?(?:the )?(?:teacher |T |CT |I )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|shows?|(?:an? |their |your )?(?:understanding|knowledge))\b)/i,
       says(
-        '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|worked examples?|walk (?:\\w+ ){0,2}through (?:a|an|the)|think[- ]aloud',
+        '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|worked examples?|walk (?:\\w+ ){0,2}through (?:a|an|the)|think[- ]aloud|watch me',
       ),
     ),
     phrases: [
@@ -472,7 +479,10 @@ export const TALKING: readonly Situation[] = [
       'Demonstrate the method to the class',
       'Walk through a worked example',
       'Teacher models the first one',
+      'Watch me do it',
+      'Think aloud',
     ],
+    heading: /^(?:teacher )?(?:demo(?:nstration)?|modell?ing|I do)\W*$/i,
     lookalikes: ['Make a model of the cell', 'The model predicts the outcome'],
     moves: [
       [

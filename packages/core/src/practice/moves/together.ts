@@ -162,7 +162,7 @@ export const TOGETHER: readonly Situation[] = [
       says(
         "peer[- ](?:assess|review|mark|edit|feedback|check)\\w*|two stars and a wish|each other['’]s (?:work|writing|stories|drafts?)|give (?:each other |\\w+ )?feedback to|give each other feedback",
       ),
-      does('swap|exchange|trade', 'books|work|papers|stories|drafts|answers'),
+      does('swap|exchange|trade', 'books|work|papers|drafts|answers'),
     ),
     phrases: [
       "Swap books and mark each other's work",

@@ -67,7 +67,7 @@ export const WHOLE_LESSON_MOVES: readonly Move[] = [
   [
     'social',
     '8.3',
-    'Before you begin, say whether the {parts} are done alone or with others. Name who pupils can check with, so nobody has to guess or ask to join.',
+    'Before you begin, say who pupils will be with, and whether talking is welcome, during the {parts}. Name one person each can check with, so nobody has to ask to join.',
   ],
   [
     'social',
@@ -100,11 +100,6 @@ export const WHOLE_LESSON_MOVES: readonly Move[] = [
     'literacy',
     '2.1',
     'Before you begin, show and say {words}, each with a picture or example. Leave them on display, so pupils can use them without having to decode or spell them alone.',
-  ],
-  [
-    'literacy',
-    '1.2',
-    'Read aloud anything shown in print for the {parts}, with a sketch beside each key word. Accept spoken or drawn answers wherever writing is not the goal.',
   ],
   [
     'literacy',

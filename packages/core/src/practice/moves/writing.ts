@@ -203,6 +203,7 @@ export const WRITING: readonly Situation[] = [
     id: 'poster',
     kind: 'drawing-making',
     weight: 2,
+    adult: true,
     part: 'poster',
     cue: does(
       'make|create|design|produce|prepare|put together',

@@ -1,5 +1,6 @@
 import { similarity, type Findable, type Kit } from '../../compose/kit';
 import type { Moment } from '../../lesson/lesson';
+import { baseVerb } from '../../lesson/verbs';
 import { actorIn } from './actor';
 import { excerpt } from './excerpt';
 
@@ -39,17 +40,30 @@ const DENIED = /(?:\b(?:no|not|never|without|avoid|instead of|rather than)|n['â€
 
 type Cued<T> = Omit<Hit<T>, 'agreement'> & { sense: string };
 
+type Admits = (trigger: Trigger, moment: Moment, momentCount: number) => boolean;
+
+const happensInClass: Admits = ({ adult, questions }, moment, momentCount) => {
+  if (!questions && /\?\W{0,3}$/.test(moment.text)) return false;
+  const actor = actorIn(moment, momentCount);
+  return actor === 'pupil' || (actor === 'teacher' && adult === true);
+};
+
+/** "Begin by reading the poem" says "read the poem". */
+const asInstruction = (text: string) =>
+  text.replace(
+    /^(?:begin|start|finish|end|open|close)(?: \w+){0,2} by (\w+ing)\b/i,
+    (all, verb: string) => baseVerb(verb) ?? all,
+  );
+
 function cuedAt<T extends Trigger>(trigger: T, moments: readonly Moment[], index: number): Cued<T> | undefined {
   const moment = moments[index]!;
   const { text, heading = '' } = moment;
-  const actor = actorIn(moment, moments.length);
-  if (!actor || (actor === 'teacher' && !trigger.adult) || trigger.unless?.test(text)) return undefined;
+  if (trigger.unless?.test(text)) return undefined;
   if (trigger.heading?.test(heading) && moments[index - 1]?.heading !== heading) {
     return { trigger, moment, index, quote: excerpt(moment.quote), sense: heading };
   }
-  if (/\?\W{0,3}$/.test(text) && !trigger.questions) return undefined;
   const inQuote = trigger.cue.exec(moment.quote);
-  const match = trigger.cue.exec(text) ?? inQuote;
+  const match = trigger.cue.exec(asInstruction(text)) ?? inQuote;
   if (!match || DENIED.test(match.input.slice(Math.max(0, match.index - 40), match.index))) return undefined;
   const quote = inQuote
     ? excerpt(moment.quote, inQuote.index, inQuote.index + inQuote[0].length)
@@ -80,10 +94,13 @@ export async function findHits<T extends Trigger>(
   kit: Kit,
   triggers: readonly T[],
   moments: readonly Moment[],
+  admits: Admits = happensInClass,
 ): Promise<Hit<T>[]> {
   const hits: Hit<T>[] = [];
   for (const trigger of triggers) {
-    const cued = moments.flatMap((_, index) => cuedAt(trigger, moments, index) ?? []);
+    const cued = moments.flatMap(
+      (moment, index) => (admits(trigger, moment, moments.length) && cuedAt(trigger, moments, index)) || [],
+    );
     for (const { sense, ...hit } of spread(cued, MOST_PER_TRIGGER)) {
       const vector = await kit.embed(sense);
       const nearest = async (phrases: readonly string[]) =>

@@ -15,7 +15,7 @@ export interface Option {
 /** By how many lenses are ticked. */
 const MOVES_ON_A_PAGE = [0, 3, 6, 6, 8, 7, 7, 7];
 const MOST_PER_LENS = 3;
-const MOST_PER_MOMENT = 2;
+const MOST_PER_MOMENT = 3;
 const TOO_ALIKE = 0.3;
 const OPTIONAL =
   /^\W?(?:if|or|for (?:more|students|pupils|older|younger)|optional\w*|extension|alternatively|depending|you (?:may|might|could|can) (?:also|want|wish))\b/i;
@@ -52,9 +52,10 @@ const repeats = (option: Option, other: Option) =>
 function meritBeside(option: Option, chosen: readonly Option[], momentCount: number): number {
   const { index, trigger } = option.hit;
   const gap = Math.min(momentCount, ...chosen.map(({ hit }) => Math.abs(hit.index - index)));
+  const sameMoment = chosen.filter(({ hit }) => hit.index === index).length;
   const sameKind = chosen.filter(({ hit }) => hit.trigger === trigger).length;
   const likeness = Math.max(0, ...chosen.map(({ text }) => overlap(text, option.text)));
-  return option.merit + Math.min(0.6, (4 * gap) / momentCount) - (gap === 0 ? 1 : 0) - 0.7 * sameKind - 5 * likeness;
+  return option.merit + Math.min(0.6, (4 * gap) / momentCount) - sameMoment - 0.7 * sameKind - 5 * likeness;
 }
 
 /** Options that could join `chosen`, best first. */

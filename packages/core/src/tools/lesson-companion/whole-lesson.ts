@@ -10,7 +10,7 @@ import { listOf, oneLine, uncapitalise } from '../../text/words';
 import { keyWords } from './key-words';
 
 export const WHOLE_LESSON = 'Whole lesson: ';
-const MOST_PARTS = 4;
+const MOST_PARTS = 3;
 
 /** The parts of the lesson that were recognised, in order: one for each moment, and the weightiest if there are many. */
 function runningOrder(hits: readonly Hit<Situation>[]): string[] {
@@ -46,7 +46,7 @@ function characteristicMoves(hits: readonly Hit<Situation>[]): Move[] {
     moves,
     count: momentsWith(hits.filter(({ trigger }) => situations.includes(trigger.id))),
   }))
-    .filter(({ count }) => count >= Math.max(2, momentsWith(hits) / 4))
+    .filter(({ count }) => count >= Math.max(2, momentsWith(hits) / 5))
     .sort((a, b) => b.count - a.count)
     .flatMap(({ moves }) => moves);
 }

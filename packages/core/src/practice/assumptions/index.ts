@@ -1,0 +1,18 @@
+import type { Assumption } from './assumption';
+import { BODY } from './body';
+import { COMMUNICATION } from './communication';
+import { CULTURE } from './culture';
+import { FAMILY } from './family';
+import { MONEY } from './money';
+import { SENSORY } from './sensory';
+import { WORDING } from './wording';
+
+export const ASSUMPTIONS: readonly Assumption[] = [
+  WORDING,
+  FAMILY,
+  MONEY,
+  CULTURE,
+  BODY,
+  COMMUNICATION,
+  SENSORY,
+].flat();
