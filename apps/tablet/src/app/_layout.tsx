@@ -6,6 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSettings } from '../data/hooks';
 import { DataProvider } from '../data/provider';
+import '../platform/leaving';
 import { ThemeProvider, useTheme } from '../ui/theme';
 
 export { CrashScreen as ErrorBoundary } from '../features/home/CrashScreen';

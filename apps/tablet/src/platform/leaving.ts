@@ -1,7 +1,11 @@
-/** Call after refusing a navigation action. Only a browser has a history of its own to put right. */
-export function undoRefusedNavigation(_actionType: string): void {}
+// Only a browser has ways to leave that the navigator cannot refuse. Each function returns its own undo.
 
-/** Has the browser ask before the page closes or reloads. Returns a function that stops it asking. */
+/** Keeps the browser at `path`, and calls `onBack` when its Back button is pressed. */
+export function holdBrowserAt(_path: string, _onBack: () => void): () => void {
+  return () => {};
+}
+
+/** Has the browser ask before the page closes or reloads. */
 export function askBeforeClosing(): () => void {
   return () => {};
 }

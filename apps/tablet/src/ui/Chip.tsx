@@ -4,7 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Grid } from './Grid';
 import { Icon } from './Icon';
 import { Picture } from './Picture';
 import { Text } from './Text';
@@ -21,10 +22,22 @@ interface ChipProps {
   role?: keyof typeof MARKS;
   selected?: boolean;
   picture?: string;
+  /** The picture goes above the word, as on a symbol card. */
+  upright?: boolean;
+  style?: StyleProp<ViewStyle>;
   disabled?: boolean;
 }
 
-export function Chip({ label, onPress, role = 'radio', selected = false, picture, disabled }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  role = 'radio',
+  selected = false,
+  picture,
+  upright,
+  style,
+  disabled,
+}: ChipProps) {
   const styles = useStyles();
   const { target } = useTheme();
   return (
@@ -34,11 +47,27 @@ export function Chip({ label, onPress, role = 'radio', selected = false, picture
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.chip, !!picture && styles.pictured, selected && styles.selected, disabled && styles.disabled]}
+      style={[
+        styles.chip,
+        !!picture && styles.pictured,
+        upright && styles.upright,
+        selected && styles.selected,
+        disabled && styles.disabled,
+        style,
+      ]}
     >
-      <Picture id={picture} size={target - space.sm} />
-      <Text style={styles.label}>{label}</Text>
-      <Icon icon={MARKS[role][selected ? 1 : 0]} tone={selected ? 'accent' : 'softInk'} size={20} />
+      <Picture id={picture} size={upright ? target : target - space.sm} />
+      <Text
+        variant={upright ? 'hint' : 'body'}
+        tone="ink"
+        strong={upright}
+        style={[styles.label, upright && styles.centred]}
+      >
+        {label}
+      </Text>
+      <View style={upright && styles.corner}>
+        <Icon icon={MARKS[role][selected ? 1 : 0]} tone={selected ? 'accent' : 'softInk'} size={upright ? 18 : 20} />
+      </View>
     </Touchable>
   );
 }
@@ -47,14 +76,22 @@ interface ChipGroupProps {
   label: string;
   /** `group` unless its chips are radios. */
   role?: 'radiogroup' | 'group';
+  /** Lines the chips up in columns at least this wide, instead of letting them flow. */
+  columnWidth?: number;
   children: ReactNode;
 }
 
-export function ChipGroup({ label, role = 'radiogroup', children }: ChipGroupProps) {
+export function ChipGroup({ label, role = 'radiogroup', columnWidth, children }: ChipGroupProps) {
   const styles = useStyles();
   return (
-    <View role={role} aria-label={label} style={styles.group}>
-      {children}
+    <View role={role} aria-label={label} style={!columnWidth && styles.group}>
+      {columnWidth ? (
+        <Grid minCellWidth={columnWidth} gap={space.sm}>
+          {children}
+        </Grid>
+      ) : (
+        children
+      )}
     </View>
   );
 }
@@ -75,6 +112,9 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   label: { flexGrow: 1 },
   pictured: { paddingLeft: space.xs },
+  upright: { flexDirection: 'column', gap: space.xs, paddingHorizontal: space.xs, paddingVertical: space.sm },
+  centred: { textAlign: 'center', maxWidth: '100%' },
+  corner: { position: 'absolute', top: space.sm, right: space.sm },
   selected: { borderColor: colors.accent, backgroundColor: colors.wash, boxShadow: `0 0 0 1px ${colors.accent}` },
   disabled: { opacity: 0.5 },
 }));

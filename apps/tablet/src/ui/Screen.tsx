@@ -2,9 +2,10 @@ import type { Mode } from '@inclusive/core/tools/tool';
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Hand from 'lucide-react-native/icons/hand';
-import type { ReactNode, Ref } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { startReadingAt } from '../platform/focus';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -35,7 +36,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Turn off for a screen that holds its own scrolling list. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -47,9 +47,14 @@ export function Screen({ side = 'teacher', ...props }: ScreenProps) {
   );
 }
 
-function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true, scrollRef, children }: ScreenProps) {
+function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true, children }: ScreenProps) {
   const styles = useStyles();
   const { isPhone } = useLayout();
+  const [scrolled, setScrolled] = useState(false);
+  const heading = useRef<View>(null);
+  useEffect(() => {
+    if (heading.current) startReadingAt(heading.current);
+  }, []);
   const column = [styles.column, { paddingHorizontal: isPhone ? space.lg : space.xxl }];
   return (
     <SafeAreaView style={styles.screen}>
@@ -60,16 +65,19 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
               <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />
             </View>
           )}
-          <Text variant={isPhone ? 'heading' : 'title'} level={1} style={styles.fill}>
-            {title}
-          </Text>
+          <View ref={heading} style={styles.fill}>
+            <Text variant={isPhone ? 'heading' : 'title'} level={1}>
+              {title}
+            </Text>
+          </View>
           {actions}
         </View>
-        <View role="main" style={styles.fill}>
+        <View role="main" style={[styles.main, scrolled && styles.underHeader]}>
           {scroll ? (
             // Focusable, so that a keyboard can scroll a page that holds no control.
             <ScrollView
-              ref={scrollRef}
+              onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+              scrollEventThrottle={100}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[column, styles.content]}
@@ -94,6 +102,8 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1 },
+  main: { flex: 1, borderTopWidth: OUTLINE, borderColor: 'transparent' },
+  underHeader: { borderColor: colors.line },
   column: { width: '100%', maxWidth: widths.page, alignSelf: 'center', marginHorizontal: 'auto' },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
   roomyHeader: { minHeight: 88 },

@@ -67,7 +67,6 @@ export function FormField({ field, ...props }: FormFieldProps<FieldDef>) {
         <ListControl
           field={field}
           rows={value as ListRow[]}
-          budget={Number(form.inputs[field.budgetKey])}
           error={error}
           onChange={(rows) => form.set(key, rows)}
           onNeedsHelp={onNeedsHelp}

@@ -16,6 +16,7 @@ import { ServerNotices } from '../generation/ServerNotices';
 import type { GenerateSession } from '../generation/useGenerate';
 import { Waiting } from '../generation/Waiting';
 import { AgeBandField } from './AgeBandField';
+import { Budget } from './Budget';
 import { FormField } from './FormField';
 import { ExampleButton, NamesTip, Purpose, Tips } from './ToolGuide';
 import type { ToolForm } from './useToolForm';
@@ -33,6 +34,7 @@ export function FormScreen({ tool, form, session, onGenerate, onNeedsHelp }: For
   const { isWide } = useLayout();
   const reason = whyDisabled(form.problems, useOnline());
   const { progress, failure } = session;
+  const list = tool.fields.find((field) => field.kind === 'list');
 
   const [leaving, setLeaving] = useState<'asking' | 'agreed'>();
   useBackHandler(form.hasUnusedWords && leaving !== 'agreed', () => setLeaving('asking'));
@@ -58,6 +60,7 @@ export function FormScreen({ tool, form, session, onGenerate, onNeedsHelp }: For
       footer={
         <>
           {progress && <Waiting progress={progress} onCancel={session.cancel} />}
+          {!progress && !reason && list && <Budget field={list} inputs={form.inputs} />}
           {!progress && reason && (
             <Text role="status" aria-live="polite" variant="hint" style={styles.reason}>
               {reason}
@@ -80,6 +83,7 @@ export function FormScreen({ tool, form, session, onGenerate, onNeedsHelp }: For
               <Purpose tool={tool} />
             </View>
             <ExampleButton form={form} />
+            <NamesTip tool={tool} />
           </View>
         )}
         {fields}
@@ -87,7 +91,7 @@ export function FormScreen({ tool, form, session, onGenerate, onNeedsHelp }: For
           {isWide && <Purpose tool={tool} />}
           <Tips tool={tool} />
           {isWide && <ExampleButton form={form} />}
-          <NamesTip tool={tool} />
+          {isWide && <NamesTip tool={tool} />}
         </Card>
       </View>
       {leaving === 'asking' && (

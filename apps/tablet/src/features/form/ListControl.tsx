@@ -1,4 +1,3 @@
-import { totalCost } from '@inclusive/core/tools/inputs';
 import type { ListField, ListRow } from '@inclusive/core/tools/tool';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -7,9 +6,7 @@ import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
-import { Meter } from '../../ui/Meter';
 import { Stepper } from '../../ui/Stepper';
-import { Text } from '../../ui/Text';
 import { Input } from '../../ui/TextField';
 import { makeStyles } from '../../ui/theme';
 import { OUTLINE, space } from '../../ui/tokens';
@@ -56,25 +53,17 @@ function Row({ field: { min, max, unit }, row, position, onChange, onRemove }: R
   );
 }
 
-function budgetLine(used: number, budget: number, unit: string): string {
-  const rest = used > budget ? `That is ${used - budget} more than I have.` : `${budget - used} left.`;
-  return `${used} of ${budget} ${unit} used. ${rest}`;
-}
-
 interface ListControlProps {
   field: ListField;
   rows: readonly ListRow[];
-  budget: number;
   error?: string;
   onChange: (rows: ListRow[]) => void;
   onNeedsHelp: () => void;
 }
 
-/** Going over the budget is allowed: the result says what could change. */
-export function ListControl({ field, rows, budget, error, onChange, onNeedsHelp }: ListControlProps) {
+export function ListControl({ field, rows, error, onChange, onNeedsHelp }: ListControlProps) {
   const styles = useStyles();
   const isFull = rows.length >= field.maxRows;
-  const used = totalCost(rows);
   const add = (name: string, cost: number) => onChange([...rows, { name, cost, must: false }]);
   return (
     <Field
@@ -109,12 +98,6 @@ export function ListControl({ field, rows, budget, error, onChange, onNeedsHelp 
         onPress={() => add('', Math.max(field.min, 1))}
         style={styles.add}
       />
-      <View style={styles.total}>
-        <Meter used={used} total={budget} label={`${used} of ${budget}`} />
-        <Text role="status" aria-live="polite" tone={used > budget ? 'notice' : 'ink'}>
-          {budgetLine(used, budget, field.unit)}
-        </Text>
-      </View>
     </Field>
   );
 }
@@ -132,5 +115,4 @@ const useStyles = makeStyles(({ colors, scale }) => ({
   cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * scale },
   add: { alignSelf: 'flex-start', marginTop: space.xs },
-  total: { gap: space.sm, marginTop: space.md },
 }));

@@ -41,7 +41,7 @@ export function Tips({ tool }: { tool: ToolDef }) {
 export function NamesTip({ tool }: { tool: ToolDef }) {
   if (!tool.fields.some((field) => isTextField(field) || field.kind === 'list')) return null;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.wholeLine]}>
       <Icon icon={ShieldCheck} tone="softInk" size={20} />
       <Text variant="hint">{NAMES_TIP[tool.mode]}</Text>
     </View>
@@ -72,5 +72,6 @@ export function ExampleButton({ form }: { form: ToolForm }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  wholeLine: { width: '100%' },
   tips: { gap: space.sm },
 });

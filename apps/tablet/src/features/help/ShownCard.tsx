@@ -13,7 +13,7 @@ export interface HelpCard {
 export const GROWN_UP: HelpCard = { words: 'I need a grown-up', picture: 'person-raising-hand' };
 
 export const HELP_CARDS: readonly HelpCard[] = [
-  { words: 'I need a break', picture: 'pause-button' },
+  { words: 'I need a break', picture: 'couch-and-lamp' },
   { words: 'It’s too loud', picture: 'headphone' },
   { words: 'I can’t talk', picture: 'face-without-mouth' },
   { words: 'It hurts', picture: 'adhesive-bandage' },

@@ -37,7 +37,9 @@ export function WhoCanHelp() {
         {region?.helplines.map(({ name, contact }) => (
           <Helper key={name} picture="telephone-receiver" name={name} line={contact} />
         ))}
-        {region && <Helper picture="sos-button" name="If someone is in danger now" line={`Call ${region.emergency}`} />}
+        {region && (
+          <Helper picture="health-worker" name="If someone is in danger now" line={`Call ${region.emergency}`} />
+        )}
       </View>
     </Card>
   );

@@ -17,14 +17,14 @@ import { Touchable } from '../../ui/Touchable';
 import { ServerNotices } from '../generation/ServerNotices';
 
 const SIDES = {
-  teacher: { name: 'Teacher', line: 'Plan lessons, make supports and think things through' },
-  student: { name: 'Student', line: 'Get started, get unstuck and plan my day' },
+  teacher: { name: 'Teacher', picture: 'teacher', line: 'Plan lessons, make supports and think things through' },
+  student: { name: 'Student', picture: 'backpack', line: 'Get started, get unstuck and plan my day' },
 };
 
 function SideCard({ mode, needsPin }: { mode: Mode; needsPin?: boolean }) {
   const styles = useStyles();
   const { isPhone } = useLayout();
-  const { name, line } = SIDES[mode];
+  const { name, picture, line } = SIDES[mode];
   return (
     <Touchable
       label={name}
@@ -32,7 +32,7 @@ function SideCard({ mode, needsPin }: { mode: Mode; needsPin?: boolean }) {
       onPress={() => router.navigate(`/${mode}`)}
       style={[styles.card, isPhone && styles.phoneCard]}
     >
-      <Picture id={mode} size={isPhone ? 96 : 176} />
+      <Picture id={picture} size={isPhone ? 96 : 176} />
       {/* Both cards take one text size, so that they sit level. */}
       <Side side="student">
         <View style={styles.words}>
@@ -93,6 +93,6 @@ const useStyles = makeStyles(({ colors }) => ({
   phoneCard: { gap: space.sm, paddingVertical: space.lg },
   words: { alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   name: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  centred: { textAlign: 'center', maxWidth: 340 },
+  centred: { textAlign: 'center', maxWidth: 300 },
   shared: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.md },
 }));

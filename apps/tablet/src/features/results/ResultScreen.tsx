@@ -37,6 +37,7 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
   const save = useMutation({ mutationFn: generations.save, onSuccess: session.update });
   const [unchanged, setUnchanged] = useState(false);
   const [asking, setAsking] = useState(false);
+  const [ownTitle, setOwnTitle] = useState<string>();
   const isSaved = result?.status === 'saved';
   const isUnsaved = result?.status === 'done';
   const back = isUnsaved ? () => setAsking(true) : session.close;
@@ -48,6 +49,13 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
     setUnchanged(false);
     const made = await onRegenerate();
     setUnchanged(made !== undefined && made.outputMarkdown === result?.outputMarkdown);
+    // Failing to carry the title over leaves the new result with its own, which is no loss worth a message.
+    if (made && ownTitle) await generations.rename(made.id, ownTitle).then(session.update, () => undefined);
+  }
+
+  function onRenamed(renamed: Generation) {
+    setOwnTitle(renamed.title);
+    session.update(renamed);
   }
 
   function notice() {
@@ -94,7 +102,7 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
     >
       {!online && <Notice message={failureMessage({ kind: 'offline' })} />}
       {result ? (
-        <FinishedSheet generation={result} onRenamed={session.update} />
+        <FinishedSheet generation={result} onRenamed={onRenamed} />
       ) : (
         <Sheet
           doc={restoreName({ title: 'On its way', notes: [], sections: progress?.sections ?? [] }, childName)}
