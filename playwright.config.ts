@@ -9,6 +9,7 @@ const onPath = ['chromium', 'chromium-browser', 'google-chrome']
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: 3,
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 90_000,

@@ -11,7 +11,6 @@ const BUILD_OFFLINE = path.join(import.meta.dirname, '../apps/tablet/scripts/bui
 
 /** These tests stop their server and change its files, so each has its own. */
 const test = base.extend<{ site: DemoServer & { folder: string } }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   site: async ({}, use, { outputDir }) => {
     const folder = path.join(outputDir, 'site');
     cpSync(WEB_DIR, folder, { recursive: true });

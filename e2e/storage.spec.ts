@@ -144,6 +144,7 @@ test('a plain-http address gets an explanation', async ({ page, server }) => {
   });
   await page.goto(address);
   await expect(page.getByText('This address is not secure')).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('the Library and Settings pass axe, in light and dark', async ({ app, page }) => {

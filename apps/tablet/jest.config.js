@@ -1,7 +1,7 @@
 const path = require('node:path');
 
 // These ship only as ES modules, so Babel must see them as it does React Native's own packages.
-const TRANSFORMED = ['.*react-native', '@?expo', '@react-navigation', 'standard-navigation', '@noble'];
+const TRANSFORMED = ['.*react-native', '@?expo', '@react-navigation', 'standard-navigation', '@noble', '@exodus'];
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,

@@ -7,7 +7,6 @@ export { expect };
 /** Each test gets a fresh install. Any request to another site, blocked or not, and any uncaught error fails it. */
 export const test = base.extend<{ app: App }, { server: DemoServer }>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
       const server = await startServer();
       await use(server);
