@@ -1,0 +1,23 @@
+import type { Kit } from '../../compose/kit';
+import { createFinder } from '../pupil-words/finder';
+import { DAY_ACTIVITIES } from './activities';
+import type { DayActivity } from './activity';
+
+export type ActivityAdvice = Pick<DayActivity, 'give' | 'lighter' | 'recharge'>;
+
+const finder = createFinder(DAY_ACTIVITIES);
+const SURE_WITHOUT_CUE = 0.5;
+
+const ANY_ACTIVITY: ActivityAdvice = {
+  give: 'move',
+  lighter: 'Ask to do a shorter part, or to have help with it.',
+  recharge: 'Take ten quiet minutes, or move in a way you like.',
+};
+
+/** Any word for a basic need wins, since wrongly keeping something is safer than wrongly cutting it. */
+export async function adviceFor(kit: Kit, name: string): Promise<ActivityAdvice> {
+  const matches = await finder.rank(kit, name);
+  const cued = matches.filter((match) => match.cued);
+  const need = cued.find(({ entry }) => entry.give === 'never');
+  return (need ?? cued[0] ?? matches.find(({ score }) => score >= SURE_WITHOUT_CUE))?.entry ?? ANY_ACTIVITY;
+}

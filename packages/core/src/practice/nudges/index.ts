@@ -1,0 +1,21 @@
+import type { TaskFamily } from '../pupil-tasks/task';
+import { createFinder } from '../pupil-words/finder';
+import { NEEDS } from './needs';
+import type { Need, Nudge, StuckReason } from './nudge';
+import { NUDGES } from './nudges';
+
+const { respell } = createFinder(NEEDS);
+
+/** With no reason to go on, a known task is treated as hard to start. */
+export function nudgeFor(reason: StuckReason, family: TaskFamily): Nudge {
+  const forFamily = NUDGES.filter((nudge) => nudge.family === family);
+  return (
+    forFamily.find((nudge) => nudge.reason === reason) ?? forFamily.find(({ reason }) => reason === "can't start")!
+  );
+}
+
+/** A need is taken only from the pupil's plain words, and not from a topic such as "a story about a hungry wolf". */
+export function findNeed(text: string): Need | undefined {
+  const words = respell(text).replace(/\b(?:about|on|clean\w*|read\w*) (?:(?!i\b|im\b|but\b|and\b)\w+ ?){1,5}/g, '');
+  return NEEDS.find((need) => need.cue.test(words));
+}

@@ -1,0 +1,52 @@
+import { oneLine, withoutFullStop, wordsOf } from '../../text/words';
+
+const TOPIC = /\b(?:about|abowt|abot|abut|on|research|revise|revising|describe) (?!for\b|about\b|on\b)([^.,;:!?“”"]+)/i;
+const AFTER_THE_TOPIC =
+  / (?:for|by|due|before|but|because|cos|so|tom+or+ow?|today|tonight|next week|and (?:i|it|its|it['’]s|then|my)|on \w+day|i|is due|with an?)\b.*/i;
+const NOT_A_TOPIC = /^(?:\w+day|page|p\d|paper|time|it|this|that|my own|the (?:board|computer|sheet|floor|table)|\d)/i;
+const PLACE = /\b(?:pages?|chapters?|exercise|unit) \d{1,4}[a-z]?\b/i;
+const RANGE = /\b(?:questions?|qs?) ?(\d{1,3}) ?(?:to|-|–) ?(\d{1,3})\b/i;
+const COUNT = /\b(\d{1,3}) (?:\w+ ){0,2}(?:questions|sums|problems|equations)\b/i;
+const SUBJECT = /\b(?:biology|chemistry|physics|science|history|geography|french|spanish|german|computing|maths)\b/i;
+const AMOUNT = /\b\d{1,4} (?:words|pages|sentences|paragraphs|slides|chapters|facts|lines)\b/i;
+const PARTS =
+  /\b(?:needs?(?: to (?:have|include))?(?! to\b)|(?:must|should|has to) (?:have|include)|includes?|including):? ([^.!?]+)/i;
+const LONGEST_QUOTE = 8;
+
+const quoted = (words: string) => (words && wordsOf(words).length <= LONGEST_QUOTE ? `“${words}”` : undefined);
+
+function topicOf(text: string): string | undefined {
+  const words = TOPIC.exec(text)?.[1]?.replace(AFTER_THE_TOPIC, '').trim() ?? '';
+  return NOT_A_TOPIC.test(words) ? undefined : quoted(words);
+}
+
+function questionsOf(text: string): { first: string; rest: string } {
+  const range = RANGE.exec(text);
+  const [from, to] = range ? [Number(range[1]), Number(range[2])] : [1, Number(COUNT.exec(text)?.[1] ?? 0)];
+  if (to - from < 2) return { first: 'the first question', rest: 'the next questions' };
+  const rest = `questions ${from + 1} to ${to}`;
+  return { first: `question ${from}`, rest: to - from > 5 ? `${rest}, three at a time` : rest };
+}
+
+export const amountOf = (text: string): string | undefined => AMOUNT.exec(text)?.[0];
+
+/** The things that a piece of work must have, where the pupil listed them: "needs a map, 3 facts and a title". */
+export function partsOf(text: string): string[] {
+  const parts =
+    PARTS.exec(text)?.[1]
+      ?.split(/,? and |, /)
+      .map((part) => part.trim()) ?? [];
+  return parts.every((part) => quoted(part) && !/\b(?:i|im|help|is|its|due)\b/i.test(part)) ? parts : [];
+}
+
+/** The pupil's own topic, page and question numbers, with plain words for any that they did not give. */
+export function particularsOf(typed: string) {
+  const text = oneLine(typed);
+  const place = PLACE.exec(text)?.[0].toLowerCase().replace(/s /, ' ');
+  return {
+    task: quoted(withoutFullStop(text).replace(/[“”]/g, '')) ?? 'your task',
+    topic: topicOf(text) ?? SUBJECT.exec(text)?.[0] ?? 'your topic',
+    place: place ?? 'the right page',
+    ...questionsOf(text),
+  };
+}

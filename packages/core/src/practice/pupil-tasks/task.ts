@@ -1,0 +1,33 @@
+import type { Entry } from '../entry';
+import type { Action } from '../pupil-words/action';
+
+export type TaskFamily =
+  | 'writing'
+  | 'reading'
+  | 'maths'
+  | 'worksheet'
+  | 'revising'
+  | 'project'
+  | 'making'
+  | 'tidying'
+  | 'getting ready'
+  | 'any';
+
+export interface Chunk extends Action {
+  /** How long it usually takes. */
+  minutes: number;
+}
+
+/** A kind of task, broken down. Its wording may use the slots that `particularsOf` fills. */
+export interface PupilTask extends Entry {
+  family: TaskFamily;
+  /** What the pupil would call it, to go after "help me with". */
+  name: string;
+  /** Stands for its whole family, and is used only when no narrower task fits. */
+  general?: boolean;
+  /** Something to see happen in two minutes or less. */
+  start: Action;
+  chunks: readonly Chunk[];
+  canWait: string;
+  done: string;
+}

@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+import { GLOSSARY } from '../../practice/glossary';
+import { resultOf } from '../../practice/pupil-words/test/result';
+import { conceptExplainer } from './form';
+
+const explain = (concept, more = {}) => resultOf(conceptExplainer, { concept, ...more });
+
+test('shows every entry whole, with its answer hidden', async () => {
+  for (const { term, subject, definition, example, steps, watchOut, question, answer, withInterest } of GLOSSARY) {
+    const { items, texts } = await explain(`${term} in ${subject.replace('the arts', 'art')}`, { likes: 'trains' });
+    expect(texts[0]).toBe(definition);
+    expect(texts[1]).toBe([example, withInterest?.replace('{likes}', 'trains'), watchOut].filter(Boolean).join('\n'));
+    expect(texts[2]).toBe(steps.join('\n'));
+    expect(items[4].map(({ label, text }) => [label, text])).toEqual([
+      [undefined, question],
+      ['Answer', answer],
+    ]);
+  }
+});
+
+test('every chip is in the glossary', async () => {
+  for (const { value } of conceptExplainer.fields[0].chips)
+    expect((await explain(value)).texts[0]).not.toMatch(/cannot explain/);
+});
+
+test('is honest about an unknown concept, with words for asking the teacher', async () => {
+  const { texts, items } = await explain('What is nuclear energy?');
+  expect(texts[0]).toMatch(/cannot explain “nuclear energy”/);
+  expect(texts[1]).toBe('Please can you explain “nuclear energy” and show me one example?');
+  expect(items[3][0].label).toBe('Energy (in science)');
+});
+
+test('explains the idea behind a sum without working it out', async () => {
+  const { doc, all, notes } = await explain('what is 17 x 23');
+  expect([doc.title, all.includes('391')]).toEqual(['Multiplication', false]);
+  expect(notes).toMatch(/does not do your work/);
+});
+
+test('names a second meaning, and says when it has mended a spelling', async () => {
+  expect((await explain('variable')).items[3].map((item) => item.label)).toContain('In computing');
+  expect((await explain('gravaty')).notes).toMatch(/This is about “gravity”/);
+});

@@ -1,0 +1,95 @@
+import type { Draft, Drafter } from '../../compose/plan';
+import { relatedTo } from '../../practice/glossary';
+import type { Concept } from '../../practice/glossary/concept';
+import { lookUp } from '../../practice/glossary/look-up';
+import { fill } from '../../text/template';
+import { capitalise, listOf, oneLine, withoutFullStop, wordsOf } from '../../text/words';
+import { HEADINGS, type conceptExplainer } from './form';
+import { asksForTheWork, ideaBehindSum } from './homework';
+import { unknownConcept } from './unknown';
+
+const NO_HOMEWORK = 'This tool does not do your work for you. It explains the idea, so you can try it.';
+const LONGEST_INTEREST = 4;
+
+const defined = ({ term, definition }: Concept): Draft => ({ label: capitalise(term), text: definition });
+
+/** The first thing that the pupil likes, if it is short enough to sit in a sentence. */
+function interestOf(likes: string): string | undefined {
+  const [first = ''] = oneLine(likes)
+    .replace(/^i (?:really )?(?:like|love) /i, '')
+    .split(/,| and /);
+  const interest = withoutFullStop(first);
+  return interest !== '' && wordsOf(interest).length <= LONGEST_INTEREST ? interest : undefined;
+}
+
+function examplesOf(concept: Concept, how: string, interest?: string): Draft[] {
+  const own = concept.withInterest && interest && fill(concept.withInterest, { likes: interest });
+  const another = concept.withInterest && how === 'example' && fill(concept.withInterest, { likes: 'animals' });
+  const second = own || another;
+  return [
+    { text: concept.example },
+    ...(second ? [{ label: own ? 'With something you like' : 'One more', text: second }] : []),
+    ...(how === 'short' ? [] : [{ label: 'Watch out', text: concept.watchOut }]),
+  ];
+}
+
+export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, how, likes }) => {
+  const idea = ideaBehindSum(typed);
+  const notes = idea || asksForTheWork(typed) ? [NO_HOMEWORK] : [];
+  const { concepts, otherMeanings, mentioned, wasRespelt } = lookUp(idea ?? typed);
+  const [main, second] = concepts;
+  if (!main) return unknownConcept(typed, mentioned, notes);
+
+  const terms = listOf(concepts.map(({ term }) => term));
+  const interest = interestOf(likes);
+  if (wasRespelt)
+    notes.push(`This is about “${terms}”. If you meant another word, check how it is spelt in your book.`);
+  if (otherMeanings.length > 0)
+    notes.push(`This is the meaning in ${main.subject}. Other meanings are in “${HEADINGS.words}”.`);
+  if (likes && !(interest && main.withInterest))
+    notes.push('There is no example about what you like for this idea, so here is the usual one.');
+
+  const labelled = (concept: Concept, text: string): Draft => ({
+    text,
+    ...(second && { label: capitalise(concept.term) }),
+  });
+  const helpful = [
+    ...concepts
+      .flatMap(({ words = [] }) => words)
+      .map(({ word, meaning }) => ({ label: capitalise(word), text: meaning })),
+    ...concepts
+      .flatMap(relatedTo)
+      .filter((each) => !concepts.includes(each))
+      .map(defined),
+  ];
+  const words = [
+    ...otherMeanings.map(({ subject, definition }) => ({ label: `In ${subject}`, text: definition })),
+    ...(helpful.length > 0 ? helpful : concepts.map((each) => labelled(each, each.watchOut))).slice(
+      0,
+      how === 'short' ? 1 : 3,
+    ),
+  ];
+  return {
+    title: capitalise(terms),
+    notes,
+    sections: [
+      { heading: HEADINGS.definition, shape: 'paragraph', slots: concepts.map(defined) },
+      {
+        heading: HEADINGS.example,
+        shape: 'paragraph',
+        slots: second ? concepts.map((each) => labelled(each, each.example)) : examplesOf(main, how, interest),
+      },
+      {
+        heading: HEADINGS.steps,
+        shape: how === 'steps' ? 'steps' : 'list',
+        slots: concepts.flatMap((each) => each.steps.map((step) => ({ ...labelled(each, step), fixed: true }))),
+      },
+      { heading: HEADINGS.words, shape: 'list', slots: words },
+      {
+        heading: HEADINGS.question,
+        shape: 'reveal',
+        slots: [main.question, { label: 'Answer', text: main.answer, fixed: true }],
+      },
+    ],
+  };
+};

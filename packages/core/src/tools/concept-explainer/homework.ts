@@ -1,0 +1,25 @@
+const ASKS_FOR_THE_WORK =
+  /\b(?:(?:do|write|finish|answer|solve) (?:my|this|these|question)|for me|the answers?|write (?:me )?an? (?:essay|story|poem|paragraph))\b/i;
+const FRACTION = String.raw`\d+\s?/\s?\d+`;
+
+/** A sum that a pupil typed, and the idea that it practises. The first that fits is taken. */
+const SUMS: readonly (readonly [RegExp, string])[] = [
+  [/[a-z](?:²|\^2).*=/i, 'quadratic'],
+  [/\d[a-z]\b.*=|\b[a-z] ?[-+−] ?\d+ ?=/i, 'equation'],
+  [/\d\([^)]*[a-z]/i, 'expanding brackets'],
+  [/\d ?% of/i, 'percentage'],
+  [new RegExp(`${FRACTION} of \\d`), 'fraction of an amount'],
+  [new RegExp(`${FRACTION} ?(?:[-+−]|plus|add|minus) ?${FRACTION}`), 'adding fractions'],
+  [new RegExp(`${FRACTION} ?(?:[x×*]|times) ?${FRACTION}`), 'multiplying fractions'],
+  [new RegExp(`${FRACTION} ?(?:÷|divided by) ?${FRACTION}`), 'dividing fractions'],
+  [new RegExp(`simplify ${FRACTION}`, 'i'), 'simplifying fractions'],
+  [/\d ?[-+−] ?\d+ ?[x×*÷] ?\d/, 'order of operations'],
+  [/\d ?(?:[x×*]|times) ?\d/i, 'multiplication'],
+  [/\d ?(?:÷|divided by|shared by) ?\d/i, 'division'],
+  [/\d ?(?:\+|plus|add) ?\d/i, 'addition'],
+  [/\d(?: - | ?(?:−|minus|take away) ?)\d/i, 'subtraction'],
+];
+
+export const ideaBehindSum = (typed: string): string | undefined => SUMS.find(([sum]) => sum.test(typed))?.[1];
+
+export const asksForTheWork = (typed: string): boolean => ASKS_FOR_THE_WORK.test(typed);

@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { PUPIL_TASKS } from '../../practice/pupil-tasks';
+import { optionsOf, resultOf } from '../../practice/pupil-words/test/result';
+import { wordsOf } from '../../text/words';
+import { firstStrings } from './form';
+
+const reasons = optionsOf(firstStrings, 'reason');
+const tasks = ['', 'a long story about the last dragon in the north', ...PUPIL_TASKS.map((task) => task.phrases[0])];
+
+test.each(reasons)('%s stays within 60 words, with no pressure, for every kind of task', async (reason) => {
+  for (const task of tasks) {
+    const { doc, items, all } = await resultOf(firstStrings, { reason, task });
+    const shown = [
+      ...doc.sections.map((section) => section.heading),
+      ...items.flat().map((item) => item.label ?? ''),
+      all,
+    ];
+    expect(wordsOf(shown.join(' ')).length, task).toBeLessThanOrEqual(60);
+    expect(all).not.toMatch(/\b(?:just|easy|try harder)\b|[{}]/i);
+    expect(items.map((section) => section.length)).toEqual([1, 1, 1]);
+  }
+});
+
+test('each reason gets its own action with nothing typed', async () => {
+  const results = await Promise.all(reasons.map((reason) => resultOf(firstStrings, { reason })));
+  expect(new Set(results.map(({ texts }) => texts[0])).size).toBe(reasons.length);
+});
+
+test('uses the pupil’s own task, however it is spelt', async () => {
+  expect((await resultOf(firstStrings, { reason: "can't start", task: 'storey about a shark' })).texts[0]).toMatch(
+    /character.*“a shark”/,
+  );
+  expect((await resultOf(firstStrings, { reason: 'tired', task: 'history essay' })).texts[2]).toContain(
+    'my history essay',
+  );
+});
+
+test('meets a need before the work, but not a need in a story', async () => {
+  expect(
+    (await resultOf(firstStrings, { reason: "don't know", task: 'maths but i need the toylet' })).texts[0],
+  ).toMatch(/toilet first/);
+  expect((await resultOf(firstStrings, { reason: 'too big', task: 'story about a hungry wolf' })).texts[0]).not.toMatch(
+    /food/,
+  );
+});

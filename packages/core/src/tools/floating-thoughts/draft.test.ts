@@ -1,0 +1,56 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { PUPIL_TASKS } from '../../practice/pupil-tasks';
+import { optionsOf, resultOf } from '../../practice/pupil-words/test/result';
+import { floatingThoughts } from './form';
+
+const result = (kind, task = '', minutes = 30) => resultOf(floatingThoughts, { kind, task, minutes });
+
+test('gives 3 to 6 chunks that fit the time, the first of two minutes or less', async () => {
+  const phrase = fc.constantFrom(...PUPIL_TASKS.flatMap((task) => task.phrases));
+  const task = fc.oneof(
+    fc.array(phrase, { maxLength: 9 }).map((phrases) => phrases.join(', ')),
+    fc.string(),
+  );
+  const kind = fc.constantFrom(...optionsOf(floatingThoughts, 'kind'));
+  await fc.assert(
+    fc.asyncProperty(kind, task, fc.integer({ min: 5, max: 120 }), async (kind, task, minutes) => {
+      const chunks = (await result(kind, task, minutes)).items.slice(0, 2).flat();
+      expect(chunks.length).toBeGreaterThanOrEqual(3);
+      expect(chunks.length).toBeLessThanOrEqual(6);
+      expect(chunks[0].minutes).toBeLessThanOrEqual(2);
+      expect(chunks.every((chunk) => Number.isInteger(chunk.minutes) && chunk.minutes >= 1)).toBe(true);
+      expect(chunks.reduce((sum, chunk) => sum + chunk.minutes, 0)).toBeLessThanOrEqual(minutes);
+    }),
+    { seed: 1, numRuns: 200 },
+  );
+});
+
+test('keeps the page, the question numbers and the amount', async () => {
+  expect((await result('maths', 'page 17 questions 4-9')).all).toMatch(/page 17.*question 4[^]*questions 5 to 9/);
+  expect((await result('writing', 'write 400 words about rivers')).all).toMatch(/“rivers”[^]*“400 words”/);
+});
+
+test('sets out copied instructions, and listed parts, in the pupil’s words', async () => {
+  expect((await result('something else', 'Cut out the cards, sort them and then glue them in')).texts[1]).toBe(
+    'Cut out the cards.\nSort them.\nGlue them in.',
+  );
+  expect((await result('project', 'Egypt project. It needs a map, 4 facts and a title')).texts[1]).toMatch(
+    /“a map”[^]*“4 facts”[^]*“a title”/,
+  );
+});
+
+test('from many thoughts, starts the most pressing, parks the rest and sends a worry to an adult', async () => {
+  const { doc, texts, notes } = await result(
+    'lots of things',
+    'tidy my desk, spellings for tomorrow, im worried about my dog, buy glue',
+  );
+  expect(doc.title).toBe('Spellings for tomorrow');
+  expect(texts[2]).toBe('“tidy my desk”\n“buy glue”');
+  expect(notes).toMatch(/worried about my dog.*adult/);
+});
+
+test('leaves what does not fit for next time, and says when its steps are general', async () => {
+  expect((await result('writing', 'my essay', 5)).items[2][0].label).toBe('Next time');
+  expect((await result('something else', 'mend the kite')).notes).toMatch(/general steps/);
+});

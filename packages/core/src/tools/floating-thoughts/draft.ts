@@ -1,0 +1,72 @@
+import type { Draft, Drafter } from '../../compose/plan';
+import { findNeed } from '../../practice/nudges';
+import { taskById } from '../../practice/pupil-tasks';
+import { amountOf } from '../../practice/pupil-tasks/particulars';
+import { readThoughts } from '../../practice/pupil-tasks/thoughts';
+import { capitalise, oneLine } from '../../text/words';
+import type { InputsOf } from '../tool';
+import { HEADINGS, type floatingThoughts } from './form';
+import { inQuotes, outline } from './outline';
+import { FIRST_MINUTES, fitChunks } from './timing';
+
+const TASK_OF_KIND: Record<InputsOf<typeof floatingThoughts>['kind'], string> = {
+  writing: 'task-writing',
+  reading: 'task-reading',
+  maths: 'task-maths',
+  revising: 'task-revising',
+  project: 'task-project',
+  making: 'task-making',
+  tidying: 'task-tidying',
+  'getting ready': 'task-getting-ready',
+  'lots of things': 'task-many',
+  'something else': 'task-any',
+};
+
+const GENERAL_NOTE = 'These are general steps that fit most tasks. An adult can help you make them fit yours.';
+const LONG_STRETCH = 25;
+
+export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: typed, minutes }, kit) => {
+  const chosen = taskById(TASK_OF_KIND[kind]);
+  const thoughts = readThoughts(typed, kind === 'lots of things');
+  const { focus, start, chunks, canWait, done, isGeneral } = await outline(kit, oneLine(typed), thoughts, chosen);
+  const { today, nextTime } = fitChunks(chunks, minutes);
+  const planned = today.reduce((total, chunk) => total + chunk.minutes, FIRST_MINUTES);
+
+  const need = findNeed(typed);
+  const feeling = thoughts.find((thought) => thought.isFeeling);
+  const notes = [
+    need && `Before you start: ${need.tiny.text}`,
+    feeling && `You wrote ${inQuotes(feeling.words)}. That matters too. Tell or show an adult you trust.`,
+    isGeneral && GENERAL_NOTE,
+    planned >= LONG_STRETCH && 'You can take a break to move or drink between any two steps.',
+  ].filter((note) => typeof note === 'string');
+
+  const later = nextTime.map(({ minutes: _, ...chunk }): Draft => ({ ...chunk, label: 'Next time' }));
+  const finished: Draft = { text: done, picture: 'chequered-flag', fixed: true };
+  const forToday: Draft = {
+    label: 'For now',
+    text: `The first ${today.length + 1} steps are ticked. You can stop there.`,
+  };
+  const amount = amountOf(focus);
+  const target = amount
+    ? [{ text: `Your task is ${inQuotes(amount)} in all. It can take more than one go.`, picture: 'bullseye' }]
+    : [];
+  return {
+    title: capitalise(focus || chosen.name),
+    notes,
+    sections: [
+      {
+        heading: HEADINGS.now,
+        shape: 'steps',
+        slots: [{ ...start, minutes: FIRST_MINUTES, quote: focus, fixed: true }],
+      },
+      { heading: HEADINGS.next, shape: 'steps', slots: today },
+      { heading: HEADINGS.later, shape: 'list', slots: [...later, ...canWait] },
+      {
+        heading: HEADINGS.done,
+        shape: 'list',
+        slots: [...(later.length > 0 ? [forToday, { ...finished, label: 'In the end' }] : [finished]), ...target],
+      },
+    ],
+  };
+};

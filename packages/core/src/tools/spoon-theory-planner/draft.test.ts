@@ -1,0 +1,63 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { resultOf } from '../../practice/pupil-words/test/result';
+import { smallestChanges } from './budget';
+import { spoonTheoryPlanner } from './form';
+
+const row = (name, cost, must = false) => ({ name, cost, must });
+const plan = (spoons, activities) => resultOf(spoonTheoryPlanner, { spoons, activities });
+const sum = (numbers) => numbers.reduce((a, b) => a + b, 0);
+
+const NEEDS = ['Lunch', 'Take my meds', 'Toilet', 'Rest', 'Drink', 'Brekfast', 'Inhaler'];
+const cost = fc.integer({ min: 0, max: 7 });
+
+test('flags 10 spoons against 8 as 2 over, and says where they run out', async () => {
+  const { doc, texts } = await plan(8, [row('Maths', 4), row('PE', 3), row('Chess club', 3)]);
+  expect(doc.sections[0].meter).toEqual({ used: 10, total: 8 });
+  expect(texts[0]).toMatch(/2 spoons over[^]*run out at “Chess club”/);
+});
+
+test('every number shown adds up, and no need or must-do is cut', async () => {
+  const name = fc.constantFrom(...NEEDS, 'Maths', 'Bus', 'Party', 'Zorbing');
+  const day = fc.array(fc.record({ name, cost, must: fc.boolean() }), { minLength: 1, maxLength: 10 });
+  await fc.assert(
+    fc.asyncProperty(fc.integer({ min: 1, max: 20 }), day, async (spoons, rows) => {
+      const { items, texts } = await plan(spoons, rows);
+      const needed = sum(rows.map((each) => each.cost));
+      expect(items[1]).toHaveLength(rows.length);
+      expect(Number(/(\d+) spoons? over/.exec(texts[0])?.[1] ?? 0)).toBe(Math.max(0, needed - spoons));
+
+      const cuts = items[2].filter((item) => /That saves/.test(item.text));
+      const cuttable = rows.filter((each) => !each.must && !NEEDS.includes(each.name)).map((each) => each.name);
+      for (const cut of cuts) expect(cuttable).toContain(cut.label);
+      const after = needed - sum(cuts.map((cut) => Number(/saves (\d+)/.exec(cut.text)[1])));
+      if (cuts.length > 0) expect(texts[2]).toContain(`needs ${after} spoon`);
+      if (after > spoons)
+        expect(items[2].at(-1).text).toMatch(new RegExp(`adult.*I am ${after - spoons} spoons? over`));
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test('changes cover the overage whenever that is possible, and none could be left out', () => {
+  const give = fc.constantFrom('never', 'shrink', 'move');
+  const day = fc.array(fc.record({ name: fc.constant('x'), cost, must: fc.boolean(), give }), { maxLength: 9 });
+  fc.assert(
+    fc.property(day, fc.integer({ min: 1, max: 25 }), (rows, over) => {
+      const changes = smallestChanges(rows, over);
+      const saved = sum(changes.map((change) => change.saves));
+      const flexible = rows.filter((each) => !each.must && each.give !== 'never');
+      const byShrinking = sum(flexible.map((each) => Math.floor(each.cost / 2)));
+      const most = sum(flexible.map((each) => (each.give === 'move' ? each.cost : Math.floor(each.cost / 2))));
+      expect(saved).toBeGreaterThanOrEqual(Math.min(over, most));
+      for (const change of changes) expect(saved - change.saves).toBeLessThan(over);
+      if (byShrinking >= over) expect([saved, changes.some((change) => change.moved)]).toEqual([over, false]);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
+
+test('says so when what must stay is already too much', async () => {
+  const { texts } = await plan(3, [row('Exam', 4, true), row('Dinner', 1)]);
+  expect(texts[2]).toMatch(/alone take 5 spoons[^]*adult/);
+});

@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import { SITUATIONS } from '../../practice/pupil-situations';
+import { optionsOf, resultOf } from '../../practice/pupil-words/test/result';
+import { findSaying, SAYINGS } from '../../practice/sayings';
+import { studentMultiTool } from './form';
+
+const topics = optionsOf(studentMultiTool, 'helpWith');
+const result = (helpWith, details = '') => resultOf(studentMultiTool, { helpWith, details });
+
+test('a chip alone gives three options, one with no talking', async () => {
+  const results = await Promise.all(topics.map((topic) => result(topic)));
+  for (const { items } of results)
+    expect(items[1].map((item) => item.label)).toEqual([undefined, undefined, 'With no talking']);
+  expect(new Set(results.map(({ all }) => all)).size).toBe(topics.length);
+});
+
+test.each(SITUATIONS.filter((situation) => !situation.general))(
+  '$id is found, and shown whole',
+  async ({ topic, phrases, why }) => {
+    const { texts, items } = await result(topic, phrases[0]);
+    expect(texts[0]).toBe(why);
+    expect(items[1]).toHaveLength(3);
+  },
+);
+
+test.each(topics)('bullying leads to an adult and never to facing anyone, under “%s”', async (topic) => {
+  for (const details of ['they make fun of me', 'she trips me up every day', 'he says I must give him my money']) {
+    const { texts } = await result(topic, details);
+    expect(texts[1]).toMatch(/^Tell an adult you trust today[^]*do not have to face anyone/);
+  }
+});
+
+test('every saying is found by its own words', () => {
+  expect(SAYINGS.filter(({ saying }) => findSaying(`she said ${saying}`)?.saying !== saying)).toEqual([]);
+});
+
+test('explains a misspelt saying, and does not guess at one it lacks', async () => {
+  expect((await result('what did they mean', 'he sed hold yor horsis')).texts[0]).toMatch(/“hold your horses”. Wait/);
+  expect((await result('what did they mean', 'gran told me to gild the lily')).notes).toMatch(/will not guess/);
+});
+
+test('sets out copied instructions, and gives hints in place of answers', async () => {
+  expect((await result('instructions', 'Draw a leaf, then label it')).texts[0]).toMatch(
+    /Part 1 is “Draw a leaf”. Part 2 is “label it”/,
+  );
+  expect((await result('checking my work', 'what is 9 x 6')).all).not.toContain('54');
+});
