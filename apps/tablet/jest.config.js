@@ -6,6 +6,7 @@ const TRANSFORMED = ['.*react-native', '@?expo', '@react-navigation', 'standard-
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
   moduleNameMapper: {
