@@ -4,6 +4,7 @@ import PQueue from 'p-queue';
 import { LIMITS } from './limits';
 import { refuse } from './refusal';
 
+const WATCH_MS = 100;
 const queue = new PQueue({ concurrency: LIMITS.filesAtOnce });
 
 /** A thread for each file, so that one that hangs can be stopped and nothing of a lesson outlives its request. */
@@ -11,15 +12,18 @@ function readInWorker(bytes: Uint8Array, seconds: number, signal?: AbortSignal):
   const worker = new Worker(new URL('./worker.mjs', import.meta.url), {
     workerData: new Uint8Array(bytes),
     execArgv: [],
-    resourceLimits: { maxOldGenerationSizeMb: LIMITS.memoryMegabytes },
+    resourceLimits: { maxOldGenerationSizeMb: LIMITS.heapMegabytes },
     // The parsers' warnings can quote the file, so the thread's output goes nowhere.
     stdout: true,
     stderr: true,
   });
   worker.stdout.resume();
   worker.stderr.resume();
-  return new Promise((resolve, reject) => {
+  return new Promise<ExtractReply>((resolve, reject) => {
     const timer = setTimeout(() => resolve(refuse('effort')), seconds * 1000);
+    // The heap limit does not cover buffers, which is where a PDF's compressed streams unpack.
+    const ceiling = process.memoryUsage.rss() + LIMITS.growthMegabytes * 2 ** 20;
+    const watch = setInterval(() => process.memoryUsage.rss() > ceiling && resolve(refuse('effort')), WATCH_MS);
     const onAbort = () => reject(signal?.reason);
     signal?.addEventListener('abort', onAbort);
     worker.once('message', resolve);
@@ -28,10 +32,11 @@ function readInWorker(bytes: Uint8Array, seconds: number, signal?: AbortSignal):
     );
     worker.once('exit', () => {
       clearTimeout(timer);
+      clearInterval(watch);
       signal?.removeEventListener('abort', onAbort);
       resolve(refuse('damaged'));
     });
-  }).finally(() => worker.terminate()) as Promise<ExtractReply>;
+  }).finally(() => worker.terminate());
 }
 
 /** A document's text, one paragraph or table row a line, or why there is none. Rejects only when `signal` aborts. */

@@ -4,7 +4,8 @@ export const LIMITS = {
   pages: 100,
   unzippedMegabytes: 30,
   characters: 200_000,
-  memoryMegabytes: 512,
+  heapMegabytes: 512,
+  growthMegabytes: 1024,
   filesAtOnce: 2,
   filesWaiting: 16,
 } as const;

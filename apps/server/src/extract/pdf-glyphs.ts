@@ -7,13 +7,13 @@ const TEX_GLYPHS: Record<string, string> = {
   '\x1b': 'ff', '\x1c': 'fi', '\x1d': 'fl', '\x1e': 'ffi', '\x1f': 'ffl',
 };
 // They also draw an accent as a sign of its own, before its letter.
-const ACCENTS: Record<string, string> = { '´': '\u0301', '¨': '\u0308', ˆ: '\u0302', '˜': '\u0303' };
+const ACCENTS: Record<string, string> = { '`': '\u0300', '´': '\u0301', '¨': '\u0308', ˆ: '\u0302', '˜': '\u0303' };
 
 export const repairGlyphs = (text: string): string =>
   text
     .replace(/[\x10-\x1f\x88]/g, (code) => TEX_GLYPHS[code] ?? code)
     .replace(
-      /([´¨ˆ˜])([aeiouın])/gi,
+      /([´¨ˆ˜]|(?<=\p{L})`|`(?=a\b(?!`)))([aeiouın])/giu,
       (_, accent: string, letter: string) => letter.replace('ı', 'i') + ACCENTS[accent],
     );
 

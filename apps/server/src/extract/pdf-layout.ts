@@ -9,6 +9,7 @@ const LONG_LINE = 45;
 const TALLEST_ROW = 0.35;
 const MOST_PARAGRAPHS_IN_ROW = 40;
 const CLOSED = /[.!?:。！？]["'”’)]?$/;
+const LEAD_IN = /^\p{Lu}[\p{L} ]{1,25}:/u;
 const CJK_END = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}，、]$/u;
 
 function isDirectlyBelow(above: Run, below: Run): boolean {
@@ -30,14 +31,14 @@ function stacksOf(runs: readonly Run[]): Run[][] {
 
 /** A line was only wrapped when the next one's first word would not have fitted on it, or plainly carries on. */
 function wasWrapped(line: Run, next: Run, edge: number): boolean {
-  if (STARTS_ITEM.test(next.text)) return false;
+  if (STARTS_ITEM.test(next.text) || LEAD_IN.test(next.text)) return false;
   const letterWidth = (next.right - next.left) / next.text.length;
   const firstWord = CJK_END.test(line.text) ? 1 : next.text.split(' ', 1)[0]!.length;
   const isFull = line.right + (firstWord + 2) * letterWidth > edge;
   const isLong = line.text.length >= (CJK_END.test(line.text) ? LONG_LINE / 3 : LONG_LINE);
   if (CLOSED.test(line.text)) return isFull && isLong && next.left <= line.left + 1 && !line.text.endsWith(':');
   if (/^[\p{Ll}(]/u.test(next.text)) return isLong || (isFull && /[ -]/.test(line.text));
-  return isFull && isLong && !/^\p{Lu}[\p{L} ]{1,25}:/u.test(next.text);
+  return isFull && isLong;
 }
 
 /** A hyphen at a line's end stays when the document has both halves as words, but never as one word. */

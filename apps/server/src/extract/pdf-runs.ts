@@ -15,7 +15,7 @@ export interface Page {
 // Distances are in ems of the text they are measured against.
 const CELL_GAP = 1.4;
 const WORD_GAP = 0.15;
-const MARKER = String.raw`(?:[\p{Co}\x88•●○◦▪■□➢❖‣·*–-]|\(?(?:\d{1,2}|\p{L})[.)])`;
+const MARKER = String.raw`(?:[\p{Co}\x88•●○◦▪■□➢❖‣·*—–-]|\(?(?:\d{1,2}|\p{L})[.)])`;
 const ONLY_MARKER = new RegExp(`^(?:${MARKER}|o)[ \u200b]*$`, 'u');
 export const STARTS_ITEM = new RegExp(`^${MARKER}[ \u200b]|^[\\p{Co}•●]`, 'u');
 

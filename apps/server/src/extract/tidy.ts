@@ -22,7 +22,8 @@ export const tidyLine = (line: string): string =>
 /** A cell's paragraphs on one line, with a stop between those that would otherwise run together. */
 function cellText(paragraphs: readonly string[]): string {
   const kept = paragraphs.map(tidyLine).filter(Boolean);
-  const isOpen = (text: string, index: number) => index < kept.length - 1 && !/[.!?:;,…]["'”’)]?$/.test(text);
+  const isOpen = (text: string, index: number) =>
+    /^\P{Ll}/u.test(kept[index + 1] ?? '') && !/[.!?:;,…]["'”’)]?$/.test(text);
   return kept.map((text, index) => (isOpen(text, index) ? `${text}.` : text)).join(' ');
 }
 
