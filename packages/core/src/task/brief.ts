@@ -1,8 +1,9 @@
 // Reads a task as it was set: what to do, what it must have, and the words it was set in.
-import { pupilActions, POINTS_BACK } from '../lesson/actions';
+import { pupilActions } from '../lesson/actions';
 import { activityChoices } from '../lesson/choices';
 import type { Moment } from '../lesson/lesson';
 import { readLesson } from '../lesson/read';
+import { firstWord, isDoingVerb } from '../lesson/verbs';
 import { stepKindByVerb } from '../practice/task-kinds/step-kinds';
 import { sentencesOf } from '../text/sentences';
 import { capitalise, oneLine, withoutFullStop } from '../text/words';
@@ -30,20 +31,24 @@ export interface Brief {
 const PLAN_LENGTH = 2000;
 // These say how the work must be, and are not a step of their own.
 const CONDITION =
-  /^(?:include|show (?:all )?(?:of )?(?:your|the) (?:work|method)|make sure|remember|keep|aim|bring your|use(?!.* to \w+ )|write (?:in|neatly)|answer in|work (?:on your own|alone|quietly|in silence|silently)$|cite|do not|try)/i;
+  /^(?:include|show (?:all )?(?:of )?(?:your|the) (?:work|method)|make sure|remember|keep(?! an? )|aim|bring your|use(?!.* to \w+ )|write (?:in|neatly)|answer in|work (?:on your own|alone|quietly|in silence|silently)$|cite|do not|try)/i;
 const NEXT_ORDER =
-  /(?:,? and (?:then )?|, (?:then )?)(?=\w+ (?:the|an?|your|their|up|in|out|\d\w*|one|two|three|four|five|some|each|to|for|\w+s\b))/gi;
+  /,? (?:and then|then) |,? and (?=\w+ (?:the|an?|your|their|it|them|up|in|out|\d\w*|one|two|three|four|five|some|each|to|for|\w+s)\b)|, (?!and )(?=\w+ \w)/gi;
 const INNER_CLAUSE = /\b(?:how|what|why|whether|if|when|which|who|that|so|because|including)\b|["“:]/i;
 const PARTS_FOLLOW =
   /\b(?:with(?= (?:an?|\d+|at least|two|three|four|five|six) )|includ(?:e|es|ing)|contain(?:s|ing)?|(?:must|should) have|needs(?! to)):? (.+)/i;
 const COMPANY = /^(?:an?|your|\w+) (?:partner|friend|group|adult|parent|classmates?|family|ruler|pencil)\b/i;
 
+export const withStop = (text: string): string => (/[?.!]["”]?$/.test(text) ? text : `${text}.`);
+
 /** A card may hold two small actions, but each has its own demands and minutes. */
 function separateOrders(order: string): string[] {
   for (const joint of order.matchAll(NEXT_ORDER)) {
     const [head, rest] = [order.slice(0, joint.index), order.slice(joint.index + joint[0].length)];
-    const standsAlone = head.includes(' ') && !INNER_CLAUSE.test(head) && !POINTS_BACK.test(rest.split(/,| and /)[0]!);
-    if (standsAlone && stepKindByVerb(rest)) return [head, ...separateOrders(capitalise(rest))];
+    const isListed = PARTS_FOLLOW.test(head) && !joint[0].includes('then');
+    const standsAlone = head.includes(' ') && !INNER_CLAUSE.test(head) && !isListed;
+    if (standsAlone && (stepKindByVerb(rest) ?? isDoingVerb(firstWord(rest))))
+      return [head, ...separateOrders(capitalise(rest))];
   }
   return [order];
 }
@@ -68,7 +73,7 @@ export function readBrief(typed: string): Brief {
   const orders = chosen.moments.flatMap((moment) =>
     pupilActions(moment)
       .flatMap(separateOrders)
-      .filter((order) => !CONDITION.test(order))
+      .filter((order) => order.includes(' ') && !CONDITION.test(order))
       .map((order) => ({ text: order, quote: moment.quote })),
   );
   return {

@@ -1,12 +1,13 @@
 // A task's steps: its own where it gives them, filled out with the usual steps for its kind where it does not.
 import type { Kit } from '../compose/kit';
+import { expandShorthand } from '../lesson/shorthand';
 import type { TaskKind, UsualStep } from '../practice/task-kinds/kind';
 import { findTaskKind, type KnownTask, type TaskKindId } from '../practice/task-kinds/kinds';
 import { findStepKind, usualMinutes, type StepKindId } from '../practice/task-kinds/step-kinds';
 import { TITLE_LIMIT } from '../shapes/doc';
 import { fill } from '../text/template';
 import { shorten, uncapitalise } from '../text/words';
-import type { Brief, Order } from './brief';
+import { withStop, type Brief, type Order } from './brief';
 import { topicOf } from './topic';
 
 export interface Step {
@@ -33,13 +34,20 @@ const MAKES =
   /^(?:write|make|create|design|produce|prepare|build|paint|compose|record|plan and|give|code|draft|carry out)\b/i;
 const SMALL = /\b(?:an?|one|two|three|four|five|six|ten|\d+) (?:\w+ )?(?:sentences?|paragraphs?|lines?|questions)\b/i;
 // Work that is put together from separate parts, so the parts that were asked for are its steps.
-const MADE_OF_PARTS: readonly TaskKindId[] = ['poster', 'report', 'diagram', 'map', 'presentation', 'lab-report'];
+const MADE_OF_PARTS: readonly TaskKindId[] = [
+  'poster',
+  'report',
+  'diagram',
+  'map',
+  'presentation',
+  'lab-report',
+  'review',
+];
 const SEPARATE_PART =
   /\b(?:bibliography|reference list|references|glossary|diagram|pictures?|illustrations?|map|graph)\b/i;
 const SAME_JOB: Partial<Record<StepKindId, StepKindId>> = { read: 'research', notes: 'research', redraft: 'check' };
 
 const jobOf = (kind?: StepKindId) => (kind && SAME_JOB[kind]) ?? kind;
-const withStop = (text: string) => (/[?.!]["”]?$/.test(text) ? text : `${text}.`);
 
 async function ownStep(kit: Kit, { text }: Order): Promise<Step> {
   const kind = await findStepKind(kit, text.replace(/^use .*? to (?=\w+ )/i, ''));
@@ -68,7 +76,7 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
   const own = await Promise.all(brief.orders.map((order) => ownStep(kit, order)));
   const gist =
     brief.text.length > KIND_TEXT_LIMIT ? [brief.title, ...own.map((step) => step.text)].join(' ') : brief.text;
-  const kind = await findTaskKind(kit, gist.slice(0, KIND_TEXT_LIMIT));
+  const kind = await findTaskKind(kit, expandShorthand(gist.slice(0, KIND_TEXT_LIMIT)));
   if (!kind || own.length >= enough) return { kind, steps: own };
 
   const topic = topicOf(brief.text) ?? 'your topic';

@@ -6,7 +6,7 @@ const TOPIC =
   /\b(?:about|on (?:the (?:topic|theme|subject) of)?|explaining|describing|showing|comparing|research(?:ing)?|revise(?! for)|(?:explain|describe)(?= how| why)|(?:timeline|biography|diagram|model|map|summary|description|review|study) of) ?(?<= )([^.;:?!\n(]{3,140})/gi;
 // What follows these belongs to the task, not to its subject.
 const TOPIC_ENDS =
-  /,| [-–—] | (?:and |then )+(?:then|write|make|create|present|include|use|draw|hand|answer|explain|give|produce|prepare|design|share|add|label|complete)\b| (?:using|including|with|that|which|due|to (?:the class|present|share|show)|in (?:your|their|pairs|groups|at least|no more|\d{1,3} |the style|French|Spanish|German)|for (?:homework|\d|the (?:class|school|test|exam)|an? |your|year|younger)|by (?:next|\w+day|\d|tomorrow)|on (?:\w+day|an? |A\d)|from (?:the point|memory))/i;
+  /,| [-–—] | (?:and |then )+(?:then|write|make|create|present|include|use|draw|hand|answer|explain|give|produce|prepare|design|share|add|label|complete)\b| (?:using|under (?:timed|exam|test)|including|with|that|which|due|to (?:the class|present|share|show)|in (?:your|their|pairs|groups|at least|no more|\d{1,3} |the style|French|Spanish|German)|for (?:homework|\d|the (?:class|school|test|exam)|an? |your|year|younger)|by (?:next|\w+day|\d|tomorrow)|on (?:\w+day|an? |A\d)|from (?:the point|memory))/i;
 const NOT_A_SUBJECT =
   /^(?:\d|(?:it|them|this|these|that|time|each|one|your own|their|his|her|A\d|\w+day|pages?|p\.|paper|lined|squared|google|teams|scratch|how to|what you)\b|(?:(?:the|an?|your|mini) )+(?:board|sheet|worksheet|back|table|desk|carpet|computer|laptop|tablet|page|whiteboard|floor|grid|line|map|graph|piece|poster|topic|working|number line|sticky|recorder|keyboard))/i;
 

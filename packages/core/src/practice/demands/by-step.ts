@@ -40,7 +40,7 @@ export const STEP_DEMANDS: Record<StepKindId, StepDemand> = {
     high: true,
     also: ['switching'],
     udl: '6.3',
-    hidden: '“Tidy” has no clear first move or end point, and means leaving something unfinished.',
+    hidden: 'Each thing has its own place to remember, and there is no clear first move or end point.',
     supports: [
       'Name one kind of thing to put away at a time, and show a photo of the finished space.',
       'Give a two-minute notice and a safe place for unfinished work.',
@@ -48,7 +48,7 @@ export const STEP_DEMANDS: Record<StepKindId, StepDemand> = {
   },
   travel: {
     demand: 'switching',
-    high: true,
+    high: false,
     also: ['holding back a response'],
     udl: '6.2',
     hidden: 'Moving on means dropping one activity and waiting among other bodies with nothing to do.',

@@ -146,7 +146,7 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['data'],
+    kinds: ['data', 'log'],
     criteria: [
       {
         name: 'Recording data',
@@ -368,7 +368,7 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
         name: 'Order',
         levels: [
           'Puts two events in order',
-          'Puts several events in order',
+          'Orders a set of events using their dates',
           'Places events by date on an even scale',
           'Shows periods that overlap or happen at once',
         ],

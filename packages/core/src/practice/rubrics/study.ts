@@ -110,7 +110,7 @@ export const STUDY: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['research', 'revision'],
+    kinds: ['research', 'revision', 'interview'],
     criteria: [
       {
         name: 'Questions',
@@ -179,6 +179,78 @@ export const STUDY: readonly Rubric[] = [
     supports: [
       'Give each source large, with hard words explained beside it and a reading of it.',
       'Use three prompts around the source: I can see, this suggests, I still wonder.',
+    ],
+  },
+  {
+    kinds: ['sorting'],
+    criteria: [
+      {
+        name: 'Grouping',
+        levels: [
+          'Matches one item to a given example',
+          'Sorts familiar items into given groups',
+          'Sorts new items correctly by a stated feature',
+          'Creates own groups or a key that works for new items',
+        ],
+      },
+      {
+        name: 'Reasons',
+        levels: [
+          'Points to a feature that two items share',
+          'Names the feature behind a choice',
+          'Uses subject words to say why an item belongs',
+          'Explains why a borderline item is hard to place',
+        ],
+      },
+      {
+        name: 'Checking',
+        levels: [
+          'Picks out an item that does not fit',
+          'Moves an item after a question',
+          'Checks each group against its rule',
+          'Changes a rule when an item breaks it',
+        ],
+      },
+    ],
+    supports: [
+      'Put a picture and one placed example on each heading, and add a “not sure” space.',
+      'Hand over a few items at a time, as real objects or large cards.',
+    ],
+  },
+  {
+    kinds: ['by-heart'],
+    criteria: [
+      {
+        name: 'Recall',
+        levels: [
+          'Joins in with a repeated line or action',
+          'Gives a section with picture or first-word cues',
+          'Gives the whole piece in order, with a cue card to hand',
+          'Picks up again smoothly from any point',
+        ],
+      },
+      {
+        name: 'Meaning',
+        levels: [
+          'Points to a picture that matches a line',
+          'Says what a section is about',
+          'Uses pauses or stress to bring out the meaning',
+          'Explains a choice about how to deliver a line',
+        ],
+      },
+      {
+        name: 'Practising',
+        levels: [
+          'Picks a line to practise',
+          'Practises in chunks with a partner or recording',
+          'Finds the hard places and works on them',
+          'Compares two ways of learning it and says which works',
+        ],
+      },
+    ],
+    supports: [
+      'Give a recording to listen to, and a picture or action for each line.',
+      'Let pupils perform to one person, in a group or on a recording.',
     ],
   },
   {

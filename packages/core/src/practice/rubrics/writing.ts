@@ -290,6 +290,42 @@ export const WRITING: readonly Rubric[] = [
     ],
   },
   {
+    kinds: ['paragraph'],
+    criteria: [
+      {
+        name: 'Main point',
+        levels: [
+          'Gives one idea about {topic}',
+          'Opens with a sentence that says what it is about',
+          'Keeps every sentence to one clear main point',
+          'Closes by showing why the point matters',
+        ],
+      },
+      {
+        name: 'Details',
+        levels: [
+          'Adds one detail that fits',
+          'Adds several details or examples',
+          'Explains how each detail supports the point',
+          'Chooses the strongest details and leaves out the rest',
+        ],
+      },
+      {
+        name: 'Linking',
+        levels: [
+          'Gives each idea as a phrase or sentence',
+          'Joins ideas with “and”, “but” or “because”',
+          'Uses linking words so that each sentence follows from the last',
+          'Varies sentence shape to stress the key idea',
+        ],
+      },
+    ],
+    supports: [
+      'Give a frame with one box for the main point and three for details.',
+      'Let pupils say each sentence to a partner or a recorder before writing it.',
+    ],
+  },
+  {
     kinds: ['retelling'],
     criteria: [
       {

@@ -14,7 +14,7 @@ export const STEP_NEEDS: Partial<Record<StepKindId, string>> = {
   plan: 'scrap paper or sticky notes',
   ideas: 'scrap paper or sticky notes',
   calculate: 'the questions and a worked example',
-  research: 'books, websites or people to find out from',
+  research: 'your sources, and a page for notes',
   notes: PEN,
   recall: 'the list or notes to learn from',
   reason: PEN,

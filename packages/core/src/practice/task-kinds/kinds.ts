@@ -16,7 +16,15 @@ const SURE_WITHOUT_CUE = 0.52;
 const BEFORE_TOPIC_BONUS = 0.35;
 const FIRST_BONUS = 0.1;
 // These words also describe a step on the way to something else, or the sheet that it is printed on.
-const BROAD: readonly TaskKindId[] = ['research', 'worksheet', 'reading', 'group-project', 'tidying', 'letter'];
+const BROAD: readonly TaskKindId[] = [
+  'research',
+  'worksheet',
+  'reading',
+  'group-project',
+  'tidying',
+  'letter',
+  'paragraph',
+];
 const BROAD_PENALTY = 0.3;
 const TOPIC_STARTS = /\b(?:about|on|showing|explaining|that|which|with|using|including)\b|[.\n]|$/i;
 

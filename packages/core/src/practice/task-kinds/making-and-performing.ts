@@ -114,7 +114,7 @@ export const MAKING_AND_PERFORMING = [
     picture: 'artist-palette',
     udl: '5.2',
     lenses: ['executive function'],
-    cue: /\b(?:paint(?:ing)?|portraits?|still life|collage|sculpture|clay|artwork|watercolou?r|printmaking|observational drawing|sketchbook|in the style of|mosaic)\b/i,
+    cue: /\b(?:paint(?:ing)?|portraits?|still life|collage|sculpture|clay|artwork|watercolou?r|printmaking|observational drawing|sketchbook|in the style of|mosaic|mask|shield)\b/i,
     phrases: ['paint a landscape in the style of an artist', 'draw a self-portrait', 'make a clay sculpture'],
     needs: ['your art materials', 'something to look at for ideas', 'an apron, and gloves if you like'],
     start: ['gather', 2, 'Set out your materials.'],

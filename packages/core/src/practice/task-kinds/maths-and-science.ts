@@ -27,7 +27,7 @@ export const MATHS_AND_SCIENCE = [
     picture: 'input-numbers',
     udl: '6.3',
     lenses: ['executive function'],
-    cue: /\b(?:fractions?|decimals?|place value|number line|counting|count (?:to|in|on)|order(?:ing)? numbers|ratios?|negative numbers)\b/i,
+    cue: /\b(?:fractions?|decimals?|place value|number line|counting|count (?:\w+ )?(?:to|in|on)|order(?:ing)? numbers|ratios?|negative numbers)\b/i,
     phrases: ['find equivalent fractions', 'compare and order decimals', 'show numbers using place value'],
     needs: ['the questions', 'a number line, counters or a fraction wall', 'a pencil'],
     start: ['copy', 2, 'Copy out the first question.'],
@@ -79,7 +79,7 @@ export const MATHS_AND_SCIENCE = [
     picture: 'bar-chart',
     udl: '6.3',
     lenses: ['executive function'],
-    cue: /\b(?:graphs?|bar charts?|pie charts?|pictograms?|tally|histogram|survey)\b/i,
+    cue: /\b(?:graphs?|bar charts?|pie charts?|pictograms?|tally|histogram|median|survey)\b/i,
     phrases: [
       'collect data and draw a bar chart',
       'plot a line graph of the results',

@@ -96,7 +96,7 @@ export const WRITING = [
     picture: 'memo',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
-    cue: /\bessay\b|\bto what extent\b|\bhow far do you agree\b|\bbalanced argument\b|\bdiscussion text\b|\bextended (?:answer|response)\b/i,
+    cue: /\bessay\b|\bto what extent\b|\bhow far (?:do|was|were|did|is)\b|\b(?:evaluate|assess|discuss) the (?:impact|importance|significance|view|causes|role)\b|\bbalanced argument\b|\bdiscussion text\b|\bextended (?:answer|response)\b/i,
     phrases: [
       'write an essay answering the question',
       'to what extent do you agree with this statement',
@@ -105,7 +105,7 @@ export const WRITING = [
     needs: ['the essay question', 'your notes or the text', 'paper or a device to write on'],
     start: ['mark', 2, 'Copy the essay question and underline its key words.'],
     prepare: [
-      ['research', 10, 'Find evidence about {topic} in your notes or the text.'],
+      ['research', 10, 'Gather your evidence about {topic}.'],
       ['plan', 7, 'List your main points in order, each with its evidence.'],
     ],
     make: [
@@ -123,7 +123,7 @@ export const WRITING = [
     picture: 'magnifying-glass-tilted-left',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
-    cue: /\bhow (?:does|do) (?:the (?:writer|author|poet)|\w+) (?:present|use|show|create|portray)|\b(?:analy[sz]\w+|annotate|compare) (?:\w+ ){0,4}(?:poems?|extract|passage|language|characters?|themes?|novel|imagery)\b|\bPEEL? paragraph|\bliterary analysis/i,
+    cue: /\bhow (?:does|do) (?:the (?:writer|author|poet)|\w+) (?:present|use|show|create|portray)|\b(?:analy[sz]\w+|annotate|compare) (?:\w+ ){0,4}(?:poems?|extract|passage|language|characters?|themes?|novel|imagery)\b|\bPEEL? paragraph|\bliterary analysis|\b(?:using|with) (?:quotes|quotations)\b/i,
     phrases: [
       'analyse how the writer uses language',
       'how does the author present the character',
@@ -189,7 +189,7 @@ export const WRITING = [
     picture: 'page-facing-up',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
-    cue: /\bfact ?(?:file|sheet)|\b(?:non-?chronological|information|research) (?:report|text|paper|project)|\bbiography\b|\b(?:write|writing|produce) (?:a|an|your) (?:short |[\w-]+[- ](?:word|page) )?report\b|\bcase study\b/i,
+    cue: /\bfact ?(?:file|sheet)|\b(?:non-?chronological|information|research) (?:report|text|paper|project)|\bbiography\b|\b(?:write|writing|produce) (?:a|an|your) (?:short |[\w-]+[- ](?:word|page) )?report\b|\bcase study\b|\b(?:fieldwork|project) report\b/i,
     phrases: ['write a non-chronological report', 'make a fact file', 'research a famous person and write a biography'],
     needs: ['books or websites on the topic', 'paper or a device to write on'],
     start: ['ideas', 2, 'Jot down one thing you want to find out about {topic}.'],
@@ -345,5 +345,25 @@ export const WRITING = [
     finish: ['check', 3, 'Check your retelling against the story.'],
     done: 'The main events are there, in order.',
     core: 'Give one sentence each for the beginning, middle and end.',
+  },
+  {
+    id: 'paragraph',
+    name: 'a short piece of writing',
+    picture: 'writing-hand',
+    udl: '6.3',
+    lenses: ['executive function'],
+    cue: /\bwrite (?:an? |one |two |three |\d )(?:\w+ )?paragraphs?\b|\bwrite about\b|\bparagraph writing\b/i,
+    phrases: [
+      'write a paragraph about a topic',
+      'write a short response with a topic sentence',
+      'write a few lines giving your view',
+    ],
+    needs: ['paper or a device to write on', 'your key words'],
+    start: ['ideas', 2, 'Jot down three words about {topic}.'],
+    prepare: [['plan', 4, 'Note your main point and the details that go with it.']],
+    make: [['write', 14, 'Write your main point, then add one detail at a time.']],
+    finish: ['check', 3, 'Read it in a whisper and fix any missing words.'],
+    done: 'It makes a clear point, with details that fit.',
+    core: 'Keep your main point and your best detail.',
   },
 ] as const satisfies readonly TaskKind[];

@@ -3,12 +3,16 @@ import type { Strand } from './strand';
 export const MATHS: readonly Strand[] = [
   {
     id: 'number',
-    cue: /\b(?:place value|count(?:ing)?|number (?:lines?|bonds?)|round(?:ing)?|negative numbers|odd and even|primes?|factors|multiples|numerals?|(?:order|compar|partition)\w* (?:[\w-]+ ){0,3}numbers|tens and ones|standard form|indices)\b/i,
+    cue: /\b(?:place value|count(?:ing)?|number (?:lines?|bonds?)|round(?:ing)?|negative numbers|odd and even|primes?|factors|multiples|numerals?|(?:order|compar|partition)\w* (?:[\w-]+ ){0,3}numbers|tens and ones|standard form|surds|repeating patterns|indices)\b/i,
     phrases: [
       'place value of three digit numbers',
       'counting in twos',
       'number bonds to ten',
       'rounding and ordering numbers',
+      'comparing numbers to 100',
+      'prime numbers and factors',
+      'one more and one less',
+      'Roman numerals',
     ],
     goal: 'show their thinking about {topic} with objects, a drawing and numbers',
     barrier: 'Digits on their own are abstract, and quick-fire questions reward speed over understanding.',
@@ -44,6 +48,10 @@ export const MATHS: readonly Strand[] = [
       'long division',
       'multiplication using arrays',
       'solve two step word problems',
+      'mental addition strategies',
+      'sharing and grouping',
+      'multiplying two digit numbers',
+      'times tables',
     ],
     goal: 'solve questions about {topic} and show how the method works',
     barrier:
@@ -73,12 +81,14 @@ export const MATHS: readonly Strand[] = [
   },
   {
     id: 'fractions',
-    cue: /\b(?:fractions?|decimals?|percent\w*|ratios?|proportion|halves|quarters|numerators?|denominators?)\b(?<!distillation)(?!al)/i,
+    cue: /\b(?:fractions?|decimals?|percent\w*|(?:simple|compound) interest|ratios?|proportion|halves|quarters|numerators?|denominators?)\b(?<!distillation)(?!al)/i,
     phrases: [
       'equivalent fractions',
       'add fractions with different denominators',
       'percentages of amounts',
       'ratio and proportion',
+      'converting decimals',
+      'finding a half and a quarter',
     ],
     goal: 'solve questions about {topic} and show why the answer works with a bar or number line',
     barrier:
@@ -123,6 +133,9 @@ export const MATHS: readonly Strand[] = [
       'expand and factorise brackets',
       'straight line graphs and gradient',
       'nth term of a sequence',
+      'rearranging formulae',
+      'solving quadratics',
+      'simultaneous equations',
     ],
     goal: 'solve problems about {topic} and justify each step',
     barrier: 'Dense notation hides its meaning, and one copying slip can undo a line of sound reasoning.',
@@ -159,7 +172,16 @@ export const MATHS: readonly Strand[] = [
   {
     id: 'geometry',
     cue: /\b(?:shapes?|angles?|symmetry|geometry|triangles?|polygons?|quadrilaterals?|circles?|pythagoras\w*|trigonometry|coordinates|transformations|rotations?|vectors|nets)\b/i,
-    phrases: ['properties of 2D and 3D shapes', 'measuring angles', 'Pythagoras theorem', 'lines of symmetry'],
+    phrases: [
+      'properties of 2D and 3D shapes',
+      'measuring angles',
+      'Pythagoras theorem',
+      'lines of symmetry',
+      'circle theorems',
+      'reflection and translation',
+      'angles in a triangle',
+      'sine and cosine',
+    ],
     goal: 'use diagrams and the right words to solve problems about {topic}',
     barrier: 'Accurate drawing and a load of new words can get in the way of seeing the relationships.',
     options: [
@@ -193,6 +215,9 @@ export const MATHS: readonly Strand[] = [
       'telling the time',
       'money and giving change',
       'measuring length and mass',
+      'converting units',
+      'volume of a cuboid',
+      'elapsed time',
     ],
     goal: 'solve practical problems about {topic}, using the right units',
     barrier:
@@ -217,7 +242,14 @@ export const MATHS: readonly Strand[] = [
   {
     id: 'data',
     cue: /\b(?:statistics|data|bar charts?|pie charts?|pictograms?|line graphs?|scatter|histograms?|averages?|mean|median|probability|tally|chance)\b/i,
-    phrases: ['draw and interpret bar charts', 'mean median and mode', 'probability with dice', 'scatter graphs'],
+    phrases: [
+      'draw and interpret bar charts',
+      'mean median and mode',
+      'probability with dice',
+      'scatter graphs',
+      'tree diagrams',
+      'collecting data with a tally',
+    ],
     goal: 'use data to answer a question about {topic}',
     barrier: 'Copying numbers and ruling tables can use up the lesson before any thinking about the data.',
     options: [

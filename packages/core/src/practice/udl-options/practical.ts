@@ -4,7 +4,15 @@ export const PRACTICAL: readonly Strand[] = [
   {
     id: 'computing',
     cue: /\b(?:comput\w+|cod(?:e|ing)|program\w*|algorithms?|scratch|python|debug\w*|loops?|binary|spreadsheets?|bee-?bots?|html|networks?|robot\w*)\b/i,
-    phrases: ['loops in Scratch', 'write and debug an algorithm', 'binary numbers', 'introduction to Python'],
+    phrases: [
+      'loops in Scratch',
+      'write and debug an algorithm',
+      'binary numbers',
+      'introduction to Python',
+      'variables and selection in code',
+      'how the internet works',
+      'databases',
+    ],
     goal: 'predict, test and change an example of {topic}',
     barrier: 'A tiny slip stops everything, and following a demonstration while working splits attention.',
     options: [
@@ -22,7 +30,7 @@ export const PRACTICAL: readonly Strand[] = [
       },
     ],
     opener: 'Show a short working example. Pupils predict what it will do or mean.',
-    model: 'Trace one example of {topic} a step at a time, showing what changes.',
+    model: 'Trace one example for {topic} a step at a time, showing what changes.',
     practice: 'Pupils try the example, change one part and note the effect.',
     stretch: 'Pupils create their own version for a new purpose, and judge it with a test they choose.',
     check: 'Show a new example with one fault. Pupils point to it and say how to fix it.',
@@ -30,8 +38,17 @@ export const PRACTICAL: readonly Strand[] = [
   {
     id: 'art',
     cue: /\b(?:art|artists?|paint\w*|drawing|portraits?|colou?r (?:mixing|wheel|theory)|(?:primary|secondary) colou?rs|collage|sculpt\w+|clay|print(?:ing|making)|sketch\w*|perspective drawing|van gogh|picasso|kandinsky|monet|shading)\b/i,
-    phrases: ['colour mixing', 'self portraits', 'painting in the style of an artist', 'clay sculpture'],
-    goal: 'try a technique and explain a choice, in a lesson about {topic}',
+    phrases: [
+      'colour mixing',
+      'self portraits',
+      'painting in the style of an artist',
+      'clay sculpture',
+      'pop art',
+      'tone and texture',
+      'landscape watercolour',
+      'photography',
+    ],
+    goal: 'try a technique and explain a choice',
     barrier: 'Textures, smells and the fear of spoiling a piece can stop pupils before they start.',
     options: [
       { udl: '7.1', text: 'Keep the technique the same for everyone, and let pupils choose the subject and size.' },
@@ -53,8 +70,16 @@ export const PRACTICAL: readonly Strand[] = [
   {
     id: 'music',
     cue: /\b(?:music\w*|rhythms?|pulse|pitch|tempo|melod\w+|sing(?:ing)?|songs?|compos(?:e|ing|ers?)|instruments?|notation|chords?|drum\w*|orchestra)\b/i,
-    phrases: ['keeping a steady pulse', 'compose a rhythm', 'pitch and melody', 'instruments of the orchestra'],
-    goal: 'recognise and use a musical idea, in a lesson about {topic}',
+    phrases: [
+      'keeping a steady pulse',
+      'compose a rhythm',
+      'pitch and melody',
+      'instruments of the orchestra',
+      'twelve bar blues',
+      'reading notes on the stave',
+      'dynamics loud and quiet',
+    ],
+    goal: 'recognise and use a musical idea',
     barrier: 'Many sounds at once can be painful, and music is gone before it can be studied.',
     options: [
       {
@@ -68,7 +93,7 @@ export const PRACTICAL: readonly Strand[] = [
       { udl: '5.2', text: 'Let pupils set down ideas with counters on a grid, their own symbols or notation.' },
     ],
     opener: 'Play or perform two short contrasting examples. Pupils show what changed.',
-    model: 'Demonstrate {topic} in a short pattern, which pupils echo while following the picture.',
+    model: 'Demonstrate a short pattern for {topic}, which pupils echo while following the picture.',
     practice: 'Pupils practise and vary the pattern, alone or in small groups.',
     stretch: 'Pupils create two short versions and judge which better suits a mood they choose.',
     check: 'Play one new example. Pupils show today’s idea by a gesture, a card or playing it back.',
@@ -77,7 +102,7 @@ export const PRACTICAL: readonly Strand[] = [
     id: 'drama',
     cue: /\b(?:drama|role[- ]?play|freeze[- ]frames?|improvis\w+|acting|mime|monologues?|theatre|tableaux?|hot[- ]seat\w*|public speaking)\b/i,
     phrases: ['freeze frames', 'improvising a scene', 'creating a character with voice and movement'],
-    goal: 'use a performance technique to show an idea, in a lesson about {topic}',
+    goal: 'use a performance technique to show an idea',
     barrier: 'Being watched, being touched and making things up on the spot can each feel unsafe.',
     options: [
       { udl: '7.4', text: 'Keep the work no-contact, set the groups yourself and agree a signal for stepping out.' },
@@ -96,7 +121,15 @@ export const PRACTICAL: readonly Strand[] = [
   {
     id: 'sport',
     cue: /\b(?:PE|throw\w*|catch\w*|dribbl\w+|passing|football|soccer|netball|basketball|hockey|tennis|cricket|rounders|athletics|rugby|badminton|volleyball|dodgeball|sprint\w*|fitness|swim\w*|invasion games)\b/i,
-    phrases: ['throwing and catching', 'dribbling in basketball', 'passing in football', 'athletics and fitness'],
+    phrases: [
+      'throwing and catching',
+      'dribbling in basketball',
+      'passing in football',
+      'athletics and fitness',
+      'long jump technique',
+      'batting and fielding',
+      'relay races',
+    ],
     goal: 'show and improve one key point of {topic}',
     barrier: 'Echoing spaces, fast spoken rules and public comparison can hide what pupils are able to do.',
     options: [
@@ -111,7 +144,7 @@ export const PRACTICAL: readonly Strand[] = [
       { udl: '6.4', text: 'Give a private card for noting a first try and a later one.' },
     ],
     opener: 'Warm up with the same routine as usual, adding one move from today’s skill.',
-    model: 'Demonstrate {topic} with three short cues.',
+    model: 'Demonstrate the key skill for {topic}, with three short cues.',
     practice: 'Pupils practise at a station they choose, then use the skill with a partner.',
     stretch: 'Pairs analyse each other’s attempt against one cue, then design a challenge that improves it.',
     check: 'During a gentle cool-down, pupils show the skill slowly or point to the cue that helped most.',
@@ -120,7 +153,7 @@ export const PRACTICAL: readonly Strand[] = [
     id: 'dance',
     cue: /\b(?:danc\w+|gymnastics?|choreograph\w+|balances|yoga)\b/i,
     phrases: ['create a dance sequence', 'gymnastics balances and rolls', 'movement to music'],
-    goal: 'link and repeat movements, in a lesson about {topic}',
+    goal: 'link and repeat movements',
     barrier: 'A sequence has to be remembered while moving, often to loud music and with others watching.',
     options: [
       { udl: '7.1', text: 'Let pupils choose their moves from a set, and whether to work alone or with a partner.' },
@@ -139,8 +172,16 @@ export const PRACTICAL: readonly Strand[] = [
   {
     id: 'making',
     cue: /\b(?:DT|design(?:ing)? (?:and|a|an)|bridges?|structures|mechanisms?|sew\w*|textiles|woodwork|cook\w*|bak(?:e|ing)|recipes?|prototypes?|engineering|build(?:ing)? a)\b/i,
-    phrases: ['design and build a bridge', 'make a moving toy', 'sewing a simple stitch', 'follow a recipe'],
-    goal: 'plan, make and test something, in a lesson about {topic}',
+    phrases: [
+      'design and build a bridge',
+      'make a moving toy',
+      'sewing a simple stitch',
+      'follow a recipe',
+      'making a healthy sandwich',
+      'knitting and weaving',
+      'levers and linkages',
+    ],
+    goal: 'plan, make and test something',
     barrier: 'Tools, textures and a long chain of steps can hide good design thinking.',
     options: [
       { udl: '7.2', text: 'Let pupils choose who they are making it for, and one feature for that person.' },

@@ -8,8 +8,9 @@ import type { Strand } from './strand';
 
 export const STRANDS: readonly Strand[] = [...MATHS, ...LITERACY, ...SCIENCE, ...PEOPLE_AND_PLACES, ...PRACTICAL];
 
-// With its cue a strand needs only a loose likeness, which "the mean streets of London" still fails.
-const SURE = 0.45;
+// A cue alone is not enough, as many cue words have a second meaning.
+const SURE = 0.42;
+const SURE_WITHOUT_CUE = 0.47;
 const SUBJECT_BONUS = 0.3;
 const SUBJECTS: readonly [RegExp, readonly Strand[]][] = [
   [/\bmath(?:s|ematics)?\b/i, MATHS],
@@ -25,8 +26,9 @@ export async function findStrand(kit: Kit, text: string): Promise<Strand | undef
   const [best] = (await kit.rank(STRANDS, text))
     .map(({ entry, score, cued }) => ({
       entry,
+      cued,
       score: score + (named.includes(entry) ? SUBJECT_BONUS / (cued ? 1 : 3) : 0),
     }))
     .sort((a, b) => b.score - a.score);
-  return best && best.score >= SURE ? best.entry : undefined;
+  return best && best.score >= (best.cued ? SURE : SURE_WITHOUT_CUE) ? best.entry : undefined;
 }

@@ -19,7 +19,7 @@ const GET_READY: Step = { text: 'Put the things on your list in front of you.', 
 const TICK_OFF: Step = { text: `Tick off each line under “${HEADINGS.done}”.`, kind: 'check', minutes: 2 };
 
 const fixed = (text: string): Draft => ({ text, fixed: true });
-const named = ({ text }: Step) => `“${shorten(withoutFullStop(text), 70)}”`;
+const named = ({ text }: Step) => `“${shorten(withoutFullStop(text.replace(/[“”]/g, '')), 70)}”`;
 
 /** Opens with something small, and ends with a check, before anything is handed in. */
 function withStartAndCheck(steps: readonly TimedStep[], start: Step, hasSeveralParts: boolean): TimedStep[] {
@@ -99,7 +99,7 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
   const byStep = steps
     .filter((step) => step.own || !isOneKind)
     .flatMap((step) => (step.kind && STEP_NEEDS[step.kind]) ?? []);
-  const usualNeeds = isOneKind ? kind!.needs : byStep;
+  const usualNeeds = isOneKind ? kind!.needs : isGeneral ? ['the instructions, and anything they name'] : byStep;
   const needs = [...new Set([...brief.materials, ...usualNeeds])].slice(
     0,
     Math.max(MOST_NEEDS, brief.materials.length),

@@ -19,7 +19,7 @@ const NUMBER_WORDS = 'one two three four five six seven eight nine ten'.split(' 
 const COUNT = `(\\d{1,3}(?:,\\d{3})|\\d{1,5}|${NUMBER_WORDS.join('|')})`;
 const SQUEEZE = 0.25;
 const QUICK_PACE = 0.6;
-const STRETCH = 2.5;
+const STRETCH = 5;
 const MINUTES_A_SOURCE = 7;
 
 const toNumber = (count: string) => NUMBER_WORDS.indexOf(count.toLowerCase()) + 1 || Number(count.replace(',', ''));
@@ -67,7 +67,7 @@ function timed(step: Step, measured?: number): TimedStep {
   const minutes = measured ?? step.minutes;
   const least = Math.min(minutes, Math.max(2, Math.round(minutes * (measured ? QUICK_PACE : SQUEEZE))));
   const isChore = minutes <= 3 || step.kind === 'tidy' || step.kind === 'gather';
-  return { ...step, minutes, least, most: isChore ? minutes + 1 : Math.round(minutes * STRETCH) };
+  return { ...step, minutes, least, most: isChore ? minutes + 1 : minutes * (measured || minutes < 8 ? 3 : STRETCH) };
 }
 
 function timeOwnStep(step: Step, age: AgeBand): TimedStep {

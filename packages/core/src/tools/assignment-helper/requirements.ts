@@ -1,7 +1,7 @@
 import { pupilActions } from '../../lesson/actions';
 import { readLesson } from '../../lesson/read';
 import { expandShorthand } from '../../lesson/shorthand';
-import type { Brief } from '../../task/brief';
+import { withStop, type Brief } from '../../task/brief';
 import { sentencesOf } from '../../text/sentences';
 import { capitalise, oneLine, uncapitalise, withoutFullStop } from '../../text/words';
 
@@ -45,13 +45,13 @@ function withListsJoined(lines: readonly string[]): string[] {
 export function requirementsOf({ text, title, orders }: Brief): string[] {
   const sentences = withListsJoined(text.split('\n')).flatMap(sentencesOf);
   if (text.length > SHORT_ASSIGNMENT) {
-    const asked = orders.map((order) => `${order.text}.`);
+    const asked = orders.map((order) => withStop(order.text));
     const limits = sentences.filter(
       (each) => STATES_A_NEED.test(each) && !orders.some(({ quote }) => quote.includes(each)),
     );
     return [...new Set([...asked, ...limits])];
   }
   const isBareTitle = (each: string) =>
-    each === title && sentences.length > 1 && orders[0]?.quote !== each && !/\d/.test(each);
+    each === title && sentences.length > 1 && orders[0]?.quote !== each && !/[\d?]/.test(each);
   return [...new Set(sentences.filter((each) => !isBareTitle(each)).map(toPupil))];
 }

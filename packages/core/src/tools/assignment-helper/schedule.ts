@@ -13,9 +13,10 @@ export interface Schedule {
   tight: boolean;
 }
 
+const FEW_MINUTES = 6;
 const SLACK = 0.08;
 const TIGHT_PACE = 0.55;
-const PACES = Array.from({ length: 126 }, (_, index) => 2.5 - index * 0.02);
+const PACES = Array.from({ length: 251 }, (_, index) => 5 - index * 0.02);
 
 export const minutesOf = (blocks: readonly Block[]): number => sum(blocks.map((block) => block.minutes));
 const breakLength = (session: number) => (session <= 10 ? 2 : session <= 20 ? 3 : 5);
@@ -25,9 +26,14 @@ function layOut(steps: readonly TimedStep[], pace: number, session: number): Blo
   const blocks: Block[] = [];
   let worked = 0;
   for (const step of steps) {
-    const total = Math.min(step.most, Math.max(step.least, Math.round(step.minutes * pace)));
-    const parts = Math.ceil(total / session);
-    for (const [part, minutes] of shareOut(total, Array(parts).fill(1)).entries()) {
+    // A break just after getting ready helps nobody, so the step shares that first session.
+    const carried = worked < Math.min(FEW_MINUTES, session / 2) ? worked : 0;
+    const wanted = Math.min(step.most, Math.max(step.least, Math.round(step.minutes * pace)));
+    const trimmed = Math.ceil(wanted / session) * session - carried;
+    const total = trimmed >= step.least ? Math.min(wanted, trimmed) : wanted;
+    const parts = Math.ceil((total + carried) / session);
+    for (const [part, share] of shareOut(total + carried, Array(parts).fill(1)).entries()) {
+      const minutes = part === 0 ? share - carried : share;
       if (worked + minutes > session) {
         blocks.push({ type: 'break', minutes: breakLength(session) });
         worked = 0;

@@ -80,7 +80,7 @@ export async function chooseCriteria(kit: Kit, typed: string, rubric: Rubric, br
   return {
     criteria: [...criteria, ...usual.slice(0, room)],
     notes: [
-      ...(names.length < given.length ? leftOutNotes(typed) : []),
+      ...(names.length < given.length ? leftOutNotes(`${brief.text}\n${typed}`) : []),
       ...(unknown.length > 0
         ? [`The levels for ${listOf(unknown)} are general ones. Add an example from your subject to each.`]
         : []),

@@ -47,7 +47,7 @@ export const draft: Drafter<typeof taskAnalysis> = async ({ task, setting, stall
   const isGeneral = found.length < 2 && !start;
   const all = isGeneral
     ? generalSteps(brief, found)
-    : [...(start && (found.length < 4 || start.kind === 'ideas') ? [start] : []), ...found];
+    : [...(start && (found.length < 4 || start.kind === 'ideas' || start.kind === 'gather') ? [start] : []), ...found];
   const rated = all.slice(0, MOST_STEPS).map(rate);
 
   const sticking = await findStickingPoint(kit, rated, stalls);
@@ -59,7 +59,7 @@ export const draft: Drafter<typeof taskAnalysis> = async ({ task, setting, stall
   const high = placed(steps, (step) => step.high);
   const light = placed(steps, (step) => step.light).filter(({ load }) => load !== stuckOn);
   const inWholeTask = IN_THE_WORDING.filter(
-    (load) => !brief.activity && load.cue.test(brief.text) && !high.some((each) => each.load === load),
+    (load) => !brief.activity && load.cue.test(brief.text) && !high.some((each) => each.load.demand === load.demand),
   );
   const hasCompany = [...high.map(({ load }) => load), ...inWholeTask].some(
     ({ demand }) => demand === 'holding back a response',

@@ -27,7 +27,9 @@ const AT_THE_OUTSET: readonly Demand[] = ['starting', 'holding back a response']
 
 export function rate(step: Step, index: number): RatedStep {
   const usual = step.kind ? STEP_DEMANDS[step.kind] : ANY_STEP;
-  const raised = step.own ? IN_THE_WORDING.filter(({ cue }) => cue.test(step.text)) : [];
+  const raised = step.own
+    ? IN_THE_WORDING.filter(({ cue, demand }) => cue.test(step.text) && !(usual.high && usual.demand === demand))
+    : [];
   return {
     ...step,
     number: index + 1,

@@ -4,11 +4,11 @@ import { UDL } from '../../practice/udl';
 import { BARRIERS } from '../../practice/udl-options/barriers';
 import { GENERAL_DESIGN } from '../../practice/udl-options/general';
 import { RESOURCE_USES } from '../../practice/udl-options/resources';
-import type { Barrier, UdlOption } from '../../practice/udl-options/strand';
+import type { Barrier, Design, UdlOption } from '../../practice/udl-options/strand';
 import { findStrand } from '../../practice/udl-options/strands';
 import { ageNamedIn } from '../../task/age';
 import { readBrief } from '../../task/brief';
-import { readGoal } from '../../task/goal';
+import { readGoal, type Goal } from '../../task/goal';
 import { fill } from '../../text/template';
 import { capitalise, uncapitalise } from '../../text/words';
 import { HEADINGS, type udlLessonPlanner } from './form';
@@ -48,6 +48,13 @@ function resourceOptions(typed: string): UdlOption[] {
 
 const answered = ({ label, text, option }: Barrier): Draft => ({ label, text: `${text} See UDL ${option.udl} below.` });
 
+function aimOf({ words, isAction }: Goal, design: Design): string {
+  if (isAction)
+    return `By the end, everyone can ${words.replace(/^(?=understand|know|appreciate)/, 'show that they ').replace(/^learn(?= about)/, 'explain something new')}.`;
+  if (words.endsWith('?')) return `By the end, everyone can give a reasoned answer to “${words}”`;
+  return `The topic is “${words}”. By the end, everyone can ${fill(design.goal, { topic: 'this topic' })}.`;
+}
+
 export const draft: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
   const { text, notes } = readBrief(inputs.topic);
   const goal = readGoal(text);
@@ -64,7 +71,6 @@ export const draft: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
       .map(({ udl, text }) => ({ label: `${capitalise(UDL[udl])} (UDL ${udl})`, text: about(text) })),
   });
   const isYoung = (ageNamedIn(text) ?? kit.context.age) === '5-7';
-  const aim = `By the end, everyone can ${goal.isAction ? goal.words : about(design.goal)}.`;
 
   return {
     title: goal.title,
@@ -78,7 +84,10 @@ export const draft: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
         heading: HEADINGS.goal,
         shape: 'paragraph',
         slots: [
-          { text: `${aim} The goal is the same for all, and every option below is open to anyone.`, fixed: true },
+          {
+            text: `${aimOf(goal, design)} The goal is the same for all, and every option below is open to anyone.`,
+            fixed: true,
+          },
         ],
       },
       {

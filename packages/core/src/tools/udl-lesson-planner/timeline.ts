@@ -24,7 +24,7 @@ export function timeline(design: Design, minutes: number, isYoung: boolean): Dra
   const rest = (label: string, text: string, most: number): Part => ({ label, text, share: 0.06, most });
   const isLong = minutes >= NEEDS_TWO_ROUNDS;
   const parts: Part[] = [
-    { label: 'Open', text: `Show the goal and the order of the lesson. ${design.opener}`, share: 0.12, most: 8 },
+    { label: 'Open', text: `Share the goal and the order of the lesson. ${design.opener}`, share: 0.12, most: 8 },
     { label: 'Model', text: design.model, share: 0.19, most: isYoung ? 7 : 12 },
     practice('Practise', design.practice),
     ...(isLong

@@ -1,0 +1,93 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { TASK_KINDS } from '../../practice/task-kinds/kinds';
+import { sum } from '../../task/minutes';
+import { run } from '../../task/test/run';
+import { assignmentHelper, HEADINGS } from './form';
+
+const plan = (assignment, totalMinutes = 60, sessionMinutes = 20) =>
+  run(assignmentHelper, { assignment, totalMinutes, sessionMinutes });
+
+it('adds up exactly or states the exact overage, starts small and breaks in time', async () => {
+  const assignment = fc.constantFrom(
+    ...TASK_KINDS.map(({ phrases }) => phrases[0]),
+    'Write a 900-word essay about tides.',
+    'Read for 25 minutes, then answer questions 1-30.',
+    'Something unheard of',
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      assignment,
+      fc.integer({ min: 10, max: 600 }),
+      fc.integer({ min: 5, max: 90 }),
+      async (text, total, session) => {
+        const { section, notes } = await plan(text, total, session);
+        const { items } = section(HEADINGS.steps);
+        const over = Number(/which is (\d+) more/.exec(notes)?.[1] ?? 0);
+        expect(sum(items.map(({ minutes }) => minutes))).toBe(total + over);
+        expect(items.every(({ minutes }) => Number.isInteger(minutes) && minutes > 0)).toBe(true);
+        expect(items[0].minutes).toBeLessThanOrEqual(5);
+        let worked = 0;
+        for (const item of items) {
+          worked = /^Take a break|spare time/.test(item.text) ? 0 : worked + item.minutes;
+          expect(worked).toBeLessThanOrEqual(session);
+        }
+      },
+    ),
+    { seed: 3, numRuns: 250 },
+  );
+});
+
+it('keeps every deliverable and number, in a list or a bracket', async () => {
+  const { texts } = await plan(
+    'Students must make a leaflet (A5) about bees.\nIt must include:\n- 7 facts\n- a map\nDue 14 June.',
+  );
+  const done = texts(HEADINGS.done).join(' ');
+  for (const words of ['leaflet', 'A5', 'bees', '7 facts', 'a map', '14 June']) expect(done).toContain(words);
+  expect(texts(HEADINGS.steps)).toEqual(expect.arrayContaining(['Add 7 facts.', 'Add a map.']));
+});
+
+it('says when the work cannot fit, and only then', async () => {
+  const essay = 'Write a 2000-word essay about tides.';
+  expect((await plan(essay, 30)).notes).toContain('does not fit');
+  expect((await plan(essay, 400)).notes).not.toContain('fit');
+});
+
+it('shares a word count and a run of questions between steps without losing any', async () => {
+  const essay = await plan('Write an 800-word essay about tides.', 150);
+  expect(
+    sum(
+      [
+        ...essay
+          .texts(HEADINGS.steps)
+          .join()
+          .matchAll(/about (\d+) words/g),
+      ].map(([, words]) => Number(words)),
+    ),
+  ).toBe(800);
+  const sums = await plan('Complete questions 3-22.', 40, 15);
+  const runs = [
+    ...sums
+      .texts(HEADINGS.steps)
+      .join()
+      .matchAll(/questions (\d+) to (\d+)/g),
+  ];
+  expect(runs.flatMap(([, from, to]) => Array.from({ length: to - from + 1 }, (_, i) => +from + i))).toEqual(
+    Array.from({ length: 20 }, (_, i) => i + 3),
+  );
+});
+
+it('gives a stated time exactly', async () => {
+  const { section } = await plan('Read for 15 minutes. Draw your favourite part.', 60, 30);
+  expect(section(HEADINGS.steps).items.find(({ text }) => text.startsWith('Read')).minutes).toBe(15);
+});
+
+it('leaves out masking and sanctions, but not a subject that names them', async () => {
+  const { body, notes } = await plan(
+    'Give a talk about owls and keep eye contact. Anyone who forgets will get a detention.',
+  );
+  expect(body).toContain('owls');
+  expect(body).not.toMatch(/eye contact|detention/i);
+  expect(notes).toMatch(/left out/);
+  expect((await plan('Write an essay about punishment in Tudor times.')).body).toContain('punishment in Tudor times');
+});

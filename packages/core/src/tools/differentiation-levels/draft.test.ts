@@ -1,0 +1,57 @@
+import { expect, it } from 'vitest';
+import { COMMON_CRITERIA } from '../../practice/rubrics/common-criteria';
+import { RUBRICS } from '../../practice/rubrics/rubrics';
+import { TASK_KINDS } from '../../practice/task-kinds/kinds';
+import { run } from '../../task/test/run';
+import { overlap } from '../../text/words';
+import { differentiationLevels, HEADINGS } from './form';
+
+const rubric = (task, more = {}) => run(differentiationLevels, { task, ...more });
+
+it('has one rubric for every kind of task', () => {
+  expect(RUBRICS.flatMap(({ kinds }) => kinds).sort()).toEqual(TASK_KINDS.map(({ id }) => id).sort());
+});
+
+it('writes levels that differ by more than a word, the first saying what is there', () => {
+  for (const { levels } of [...RUBRICS.flatMap(({ criteria }) => criteria), ...COMMON_CRITERIA]) {
+    expect(levels[0]).not.toMatch(/\b(?:cannot|unable|limited|lacks?|fails?|struggles?|little|poor)\b/i);
+    for (const [index, level] of levels.slice(1).entries())
+      expect(overlap(level, levels[index]), level).toBeLessThan(0.6);
+  }
+});
+
+it.each(TASK_KINDS.map(({ phrases }, index) => [phrases[0], 2 + (index % 3)]))(
+  'fills every cell for %s at %i levels',
+  async (task, levels) => {
+    const { doc, section } = await rubric(task, { levels });
+    const { columns, items } = section(HEADINGS.rubric);
+    expect(doc.page).toBe('landscape');
+    expect(columns).toHaveLength(levels + 1);
+    expect([3, 4]).toContain(items.length);
+    for (const { cells } of items) expect(new Set(cells.filter(Boolean)).size).toBe(levels);
+  },
+);
+
+it('puts the teacher’s criteria first, and says which have only general levels', async () => {
+  const { texts, notes } = await rubric('Write a story about a fox', { criteria: 'spelling, comic twists' });
+  expect(texts(HEADINGS.rubric)).toEqual(['Spelling', 'Comic twists', 'Plot']);
+  expect(notes).toMatch(/“Comic twists” are general/);
+});
+
+it('names the criteria that it has no room for', async () => {
+  expect((await rubric('Write a story', { criteria: 'plot, setting, spelling, grammar, dialogue' })).notes).toContain(
+    'leaves out: Dialogue',
+  );
+});
+
+it('never grades masking', async () => {
+  const { body, notes } = await rubric('Give a talk about owls', { criteria: 'eye contact, sitting still, content' });
+  expect(body).not.toMatch(/eye contact|sitting still/i);
+  expect(notes).toMatch(/left out/);
+});
+
+it('adds a row for the parts that the task asks for', async () => {
+  expect((await rubric('Make a poster about bees with a map and 4 facts')).body).toContain(
+    'Includes a map and 4 facts',
+  );
+});
