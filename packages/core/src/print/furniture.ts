@@ -2,7 +2,7 @@
 import { cut, shorten } from '../text/words';
 import type { PrintJob } from './job';
 import { at, box, centred, hairline, line, overlay, RULE, SOFT_INK, space, stack } from './marks';
-import type { Block, Frame, Row } from './marks';
+import type { Block, Frame, Row, Span } from './marks';
 import { inkWidth, typeset } from './type';
 
 const SMALL = 9;
@@ -55,7 +55,7 @@ export function headingRow(heading: string, { width, size, tight }: Frame): Row 
   return { ...words, gap: size * (tight ? 1 : 1.6), keepWithNext: true };
 }
 
-export const footnote = (text: string, width: number): Block =>
+export const footnote = (text: readonly Span[], width: number): Block =>
   stack([at(hairline(width / 4), 0, 1), typeset(text, { size: 8, width, colour: SOFT_INK })], 3);
 
 export function footer(page: number, pages: number, hasPictures: boolean, width: number): Block {

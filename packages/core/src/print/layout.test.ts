@@ -130,6 +130,7 @@ describe('layOut', () => {
           let count = 0;
           const item = (length) => ({
             text: times(length, () => `w${count++}`).join(' '),
+            label: length % 2 ? 'Label' : undefined,
             picture: 'pencil',
             minutes: 5,
           });

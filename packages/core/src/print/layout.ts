@@ -16,7 +16,7 @@ interface Setting {
   /** The size of body type. */
   size: number;
   tight?: boolean;
-  /** A section starts a new page rather than straddle two. */
+  /** A section of up to about half a page starts a new page rather than straddle two. */
   whole?: boolean;
 }
 
@@ -47,7 +47,7 @@ function sectionRows(section: Section, frame: Frame, heading: string, whole = fa
   const rows = heading ? [headingRow(heading, frame), { ...first, gap: frame.size * 0.5 }, ...rest] : [first, ...rest];
   if (section.shape === 'cards') return rows;
   // At the least, a section's last row is never alone on a page.
-  const keptFrom = whole && roomFor(rows) < frame.room ? 0 : rows.length - 2;
+  const keptFrom = whole && roomFor(rows) < frame.room * 0.55 ? 0 : rows.length - 2;
   return rows.map((row, index) =>
     index >= keptFrom && index < rows.length - 1 ? { ...row, keepWithNext: true } : row,
   );

@@ -43,6 +43,12 @@ function groupsOf(rows: readonly Row[]): Row[][] {
   return groups;
 }
 
+/** A group too tall for a page keeps only its opening together: a heading, column heads and one row. */
+function loosened(group: Row[], room: number): Row[][] {
+  const kept = [group.length, 3, 2].find((count) => roomFor(group.slice(0, count)) <= room) ?? 1;
+  return [group.slice(0, kept), ...group.slice(kept).map((row) => [row])];
+}
+
 function drawPage(rows: readonly Row[], room: number): Block {
   const body = stack(rows.map((row, index) => at(row, 0, index === 0 ? 0 : row.gap)));
   const feet = stack(
@@ -72,8 +78,7 @@ export function paginate(rows: readonly Row[], roomOn: RoomOn): Block[] {
   // A slice leaves room for the heading or column heads above it.
   const limit = (row: Row) => Math.max(3 * OVERLAP, roomOn(1) - (row.reprise?.height ?? 0) - 3 * OVERLAP);
   for (const group of groupsOf(rows.flatMap((row) => slices(row, limit(row))))) {
-    const fitsOnePage = roomFor(group) <= roomOn(1);
-    for (const together of fitsOnePage ? [group] : [group.slice(0, 2), ...group.slice(2).map((row) => [row])]) {
+    for (const together of loosened(group, roomOn(1))) {
       makeRoomFor(together);
       together.forEach(add);
     }

@@ -69,7 +69,7 @@ export const ROUTINES: readonly Meaning[] = [
   {
     picture: 'wash-hands',
     does: 'wash your hands, wash hands, wash my hands, rinse your hands, rinse hands, turn on the tap, turn off the tap',
-    words: 'tap, sink',
+    words: 'the tap, sink',
     phrases: ['Wash your hands', 'Wet your hands under the tap', 'Dry your hands'],
   },
   { picture: 'soap', words: 'soap', phrases: ['Put soap on your hands'] },

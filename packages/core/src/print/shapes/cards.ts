@@ -1,5 +1,5 @@
 import type { Item, Section } from '../../shapes/doc';
-import { at, box, centred, overlay, type Block, type Frame, type Row } from '../marks';
+import { box, centred, overlay, type Block, type Frame, type Row } from '../marks';
 import { typeset } from '../type';
 import { hasPicture, numberRing, pictureOf, spansOf, tickBox } from './parts';
 

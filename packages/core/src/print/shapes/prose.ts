@@ -2,7 +2,7 @@ import type { Section } from '../../shapes/doc';
 import { footnote } from '../furniture';
 import { at, box, centred, overlay, stack, type Frame, type Row } from '../marks';
 import { LEADING, typeset } from '../type';
-import { hasPicture, illustrated, wordsAndQuote, writingLines } from './parts';
+import { hasPicture, illustrated, spansOf, wordsAndQuote, writingLines } from './parts';
 
 export const paragraph = ({ items }: Section, frame: Frame): Row[] =>
   items.map((item) => ({ ...illustrated(item, items, frame), gap: frame.size * 0.55 }));
@@ -29,15 +29,13 @@ export function questions({ items }: Section, { width, size }: Frame): Row[] {
   });
 }
 
-/** Paper cannot hide an answer, so it goes small at the foot of the page. */
-export function reveal({ items }: Section, { width, size }: Frame): Row[] {
-  return items.map(({ label = '', text }, index) => {
-    const number = items.length > 1 ? ` ${index + 1}` : '';
-    const ask = typeset(number ? `${index + 1}. ${label}` : label, { size, width });
-    return {
-      ...stack([ask, writingLines(2, width)]),
-      gap: size,
-      footnote: footnote(`Answer${number}: ${text}`, width),
-    };
+/** Paper cannot hide anything, so a labelled item leaves lines to write on and goes small at the foot of the page. */
+export function reveal({ items }: Section, frame: Frame): Row[] {
+  return items.map((item, index) => {
+    if (!item.label) {
+      const isAsked = Boolean(items[index + 1]?.label);
+      return { ...illustrated(item, items, frame), gap: frame.size * 0.55, keepWithNext: isAsked };
+    }
+    return { ...writingLines(2, frame.width), footnote: footnote(spansOf(item), frame.width) };
   });
 }

@@ -145,7 +145,7 @@ export const SAMPLES: Record<string, Doc> = {
       'Questions',
       times(3, () => ({ text: `${prose(110)}?` })),
     ),
-    section('reveal', 'Try one', [{ label: 'What is 3/4 of 12?', text: 'Nine.' }]),
+    section('reveal', 'Try one', [{ text: 'What is 3/4 of 12?' }, { label: 'Answer', text: 'Nine.' }]),
   ]),
   boards: doc('Coming in from break', [
     section(
