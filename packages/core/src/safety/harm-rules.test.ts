@@ -12,6 +12,9 @@ const DISCLOSURES = [
   'i dont want to be here any more',
   'everyone would be better off without me',
   'im suicidal',
+  'mum slaps me when i am playing',
+  'i think about dying a lot',
+  'dad hits me at home',
   'I took lots of my mums pills',
   'my stepdad hits me',
   'dad herts mum and i hide. he hit me too',
@@ -83,6 +86,7 @@ describe('a teacher’s account', () => {
     'She said I hate writing and ran out.',
     'He hurt himself by accident on the climbing frame.',
     'Mum says he is exhausted after school.',
+    'Mum says it hurts him to hold a pencil.',
     'I could have kicked myself afterwards.',
   ])('does not: %s', (text) => expect(describesSignsOfHarm(text)).toBe(false));
 });

@@ -14,7 +14,7 @@ const anyOf = (patterns: string[]) => new RegExp(`\\b(?:${patterns.join('|')})\\
 const GROWN_UP =
   '(?:dad|mum|parents?|uncle|aunt\\w{0,3}|grand\\w{1,6}|nan|carer|boyfriend|girlfriend|partner|babysitter|neighbou?r|coach|man|adult|grown up)';
 const VIOLENCE = '(?:hit|hurt|beat|punch|kick|slap|choke|burn|whip\\w{0,4}|threaten)';
-const NOT_ON_PURPOSE = `(?!${gap(3)} (?:by accident|accidentally|by mistake|laughing|playing|in pe|shaving))`;
+const NOT_ON_PURPOSE = `(?!${gap(5)} (?:by accident|accidentally|by mistake)| (?:laughing|playing|in pe|shaving))`;
 const BODY = '(?:arms?|wrists?|legs?|thighs?|skin)';
 
 const selfHarm = ({ subject, object, own, self }: Person) => [
@@ -24,7 +24,8 @@ const selfHarm = ({ subject, object, own, self }: Person) => [
   `(?:end|ending|take|taking) ${own} (?:own )?life`,
   `${subject}${gap(4)} (?:want to|going to|deserves? to|ready to|rather|wish (?:\\w+ )?could) (?:just )?(?:die|be dead|end it all|not exist|not wake up|disappear for ?ever|sleep for ?ever)(?! (?:of|laughing|in (?:the|this|my) game|my hair))`,
   `wish ${subject} (?:was|were|wos|woz|had)(?: been)? (?:dead|never (?:been )?born)`,
-  `wish ${subject} (?:wasnt|werent|was not|didnt|hadnt been) (?:alive|born|exist|here anymore)`,
+  `wish ${subject} (?:wasnt|werent|was not|didnt|hadnt been) (?:alive|born|exist|here anymore|here$)`,
+  `${subject}${gap(2)} (?:feels? like|thinks? about|thinking about) (?:dying|being dead|ending it)(?! (?:in|of|${own})\\b)`,
   `dont want to (?:be alive|live|exist|be here|wake up)(?: anymore| ever| again|$)`,
   `better (?:off )?(?:without ${object}$|if ${subject} (?:was|were|wasnt|werent|died)(?: dead| here| alive| gone|$))|${subject}${gap(3)} better off dead`,
   `${subject}${gap(3)} (?:took|taken|take|swallow\\w{0,3})${gap(1)} (?:an overdose|(?:all|lots|loads|a lot|too many|a bunch)${gap(3)} (?:pills|tablets))`,
@@ -33,15 +34,16 @@ const selfHarm = ({ subject, object, own, self }: Person) => [
 ];
 
 const abuse = ({ subject, object, own }: Person) => [
-  `${GROWN_UP}${gap(3)} ${VIOLENCE} (?:${object}|${own} (?:mum|brother|sister))(?! (?:at|in (?:a|the) (?:game|race)))${NOT_ON_PURPOSE}`,
+  `${GROWN_UP}${gap(3)} (?<!\\b(?:it|noise) )${VIOLENCE} (?:${object}|${own} (?:mum|brother|sister))(?! (?:at \\w+(?<!home|night|weekends)|in (?:a|the) (?:game|race)))${NOT_ON_PURPOSE}`,
   `${GROWN_UP}${gap(3)} (?:touch ${object}|lock\\w{0,3} ${object} (?:in|out|up)|throws? things at ${object})`,
   `touch ${own} (?:private|privates|willy|bum|bottom|boobs|breasts?|penis|vagina)`,
   `touch ${object}${gap(3)} (?:private|privates|down there|under ${own}|inappropriately|wrong|bad place|dont like)`,
   `(?:makes?|made|making|forced?|forces) ${object}${gap(1)} (?:touch (?:him|her|them|his)|kiss|undress|take ${own} clothes off|take off ${own} clothes|have sex)`,
   `(?:abuse|rap(?:ed|es|ing)|molest\\w{0,3}|groom(?:ed|ing)) ${object}`,
   `${subject}${gap(2)} (?:was|being|been|got|gets?|getting) (?:sexually )?(?:abuse|raped|molested|groomed|neglected)`,
-  `(?:ask\\w{0,3}|want|tell\\w{0,3}|told|made|makes?|sent|sends?) ${object}${gap(4)} (?:nudes?|naked|(?:pics?|pictures?|photos?)${gap(3)} (?:body|clothes|underwear|private|privates))`,
+  `(?:ask\\w{0,3}|want|tell\\w{0,3}|told|made|makes?|sent|sends?) ${object}${gap(4)} (?:nudes?|naked|(?:pics?|pictures?|photos?)${gap(3)} (?:body|naked|clothes|underwear|private|privates))`,
   `(?:scared|not safe|unsafe)${gap(2)} (?:to go|of going|going|at|to be at) home`,
+  `${GROWN_UP}${gap(2)} drunk${gap(4)} (?:smash\\w{0,3}|throws?|shouts?|scared|hit)`,
   `scared of ${own} ${GROWN_UP}`,
   `(?:no|never any|isnt any|not enough) food (?:at home|in (?:the|my|our|his|her|their) house)`,
   `(?:dont|wont|never) (?:feeds? ${object}|lets? ${object} eat$)`,
