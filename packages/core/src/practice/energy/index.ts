@@ -8,9 +8,10 @@ export type ActivityAdvice = Pick<DayActivity, 'give' | 'lighter' | 'recharge'>;
 const finder = createFinder(DAY_ACTIVITIES);
 const SURE_WITHOUT_CUE = 0.5;
 
+// Something unrecognised may be a need, so it is never put off.
 const ANY_ACTIVITY: ActivityAdvice = {
-  give: 'move',
-  lighter: 'Ask to do a shorter part, or to have help with it.',
+  give: 'shrink',
+  lighter: 'Ask someone to help with this, or to make it lighter.',
   recharge: 'Take ten quiet minutes, or move in a way you like.',
 };
 

@@ -49,7 +49,8 @@ export interface LookUp {
   wasRespelt: boolean;
 }
 
-const isFiller = (word: string) => ASKING.has(word) || SUBJECT_WORDS.has(word);
+const isNumber = (word = '') => /^\d+$/.test(word);
+const isFiller = (word: string) => ASKING.has(word) || SUBJECT_WORDS.has(word) || isNumber(word);
 
 function mentionsIn(words: string[]): Mention[] {
   const mentions: Mention[] = [];
@@ -96,7 +97,10 @@ export function lookUp(typed: string): LookUp {
   const isQuestion = /^(?:how|why) do/.test(words.join(' '));
   const narrows = (at: number) => isMeaningful(at) && (isInName(at) ? !isList : !isQuestion);
   const isNarrowed = ({ from, to }: Mention) =>
-    narrows(from - 1) || narrows(to) || words[to] === 'of' || (words[from - 1] === 'of' && isMeaningful(from - 2));
+    narrows(from - 1) ||
+    narrows(to) ||
+    (words[to] === 'of' && !isNumber(words[to + 1])) ||
+    (words[from - 1] === 'of' && isMeaningful(from - 2));
   const covered = concepts.map(wordsAbout);
   const isCovered = (word: string, at: number) =>
     isInName(at) || !isMeaningful(at) || covered.some((own) => own.has(stem(word)));

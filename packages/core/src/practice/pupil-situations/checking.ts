@@ -19,7 +19,7 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     topic: 'checking my work',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /\b(?:story|writing|sentences?|paragraphs?|punctuation|full stops?|capital letters?|makes? sense|grammar)\b/,
+    cue: /\b(?:story|writing|sentences?|paragraphs?|punctuation|commas?|apostrophes?|speech marks|tenses?|full stops?|capital letters?|makes? sense|grammar)\b/,
     phrases: ['check my story', 'does my writing make sense', 'check my full stops and capital letters'],
     why: 'Your brain knows what you meant, so it can skip over gaps. Check for one thing at a time.',
     options: [
@@ -131,11 +131,11 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     topic: 'checking my work',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /\b(?:graph|chart|table|results|experiment|diagram|science)\b/,
+    cue: /\b(?:graph|chart|table|results|experiment|diagram|science|poster|map|slides)\b/,
     phrases: ['check my graph', 'is my results table right', 'check my science write up'],
     why: 'Small parts, like labels and units, are often the ones that get missed.',
     options: [
-      'Check for a title, labels and units.',
+      'Check for a title, labels and any units.',
       'Ask someone to tell you what it shows. See if that is what you meant.',
     ],
     silent: 'Point to each number or label. Match it with your notes.',

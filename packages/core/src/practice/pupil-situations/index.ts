@@ -21,7 +21,7 @@ export const SITUATIONS = [
 
 const finder = createFinder(SITUATIONS);
 
-const FITS_ITS_TOPIC = 0.58;
+const FITS_ITS_TOPIC = 0.66;
 const FITS_ANOTHER_TOPIC = 0.75;
 const URGENT_WITHOUT_CUE = 0.62;
 const TOPIC_BONUS = 0.15;

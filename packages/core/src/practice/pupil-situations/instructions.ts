@@ -52,7 +52,7 @@ export const INSTRUCTIONS_SITUATIONS: readonly Situation[] = [
     topic: 'instructions',
     udl: '2.1',
     lenses: ['executive function'],
-    cue: /\b(?:cant (?:read|see) (?:the|it|what)|words (?:move|are too)|too many words)\b/,
+    cue: /\b(?:cant (?:read|see) (?:the|it|what)|words (?:move|are too)|too many words|too much (?:writing|text|reading))\b/,
     phrases: ['I can’t read the question', 'the words are too hard to read', 'I can’t see the board'],
     why: 'The way the words are shown may be the problem. You can get them another way.',
     options: ['Ask someone to read it to you.', 'Ask for your own copy in bigger print.'],

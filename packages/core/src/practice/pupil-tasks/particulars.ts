@@ -1,6 +1,7 @@
 import { oneLine, withoutFullStop, wordsOf } from '../../text/words';
 
-const TOPIC = /\b(?:about|abowt|abot|abut|on|research|revise|revising|describe) (?!for\b|about\b|on\b)([^.,;:!?“”"]+)/i;
+const TOPIC =
+  /\b(?:about|abowt|abot|abut|on|research|learn|revise|revising|describe) (?!for\b|about\b|on\b)([^.,;:!?“”"]+)/i;
 const AFTER_THE_TOPIC =
   / (?:for|by|due|before|but|because|cos|so|tom+or+ow?|today|tonight|next week|and (?:i|it|its|it['’]s|then|my)|on \w+day|i|is due|with an?)\b.*/i;
 const NOT_A_TOPIC = /^(?:\w+day|page|p\d|paper|time|it|this|that|my own|the (?:board|computer|sheet|floor|table)|\d)/i;

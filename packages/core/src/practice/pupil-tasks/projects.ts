@@ -134,7 +134,7 @@ export const PROJECTS_TASKS: readonly PupilTask[] = [
     name: 'my picture',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:draw|drawing|paint|painting|sketch\w*|portrait|comic)\b/,
+    cue: /\b(?:draw|drawing|paint|painting|sketch\w*|portrait|comic|logo)\b/,
     phrases: ['draw a picture of my pet', 'paint a landscape', 'sketchbook page'],
     start: { text: 'Draw one big, light shape for the main thing in your picture.', picture: 'pencil' },
     chunks: [

@@ -13,6 +13,7 @@ const LEAD_IN =
   /^(?:(?:and|but|so|first|next|finally|oh|i|we|still|really|have|ive|i['’]ve|need|got|gotta|must|should|want|to) )+/i;
 const NEW_SUBJECT = /^(?:i|im|ive|my)\b/;
 const SOON = /\b(?:today|tonight|tomorrow|now|next lesson|overdue|late|urgent|this (?:morning|afternoon))\b/;
+const DUE = /^(?:it['’]?s |it is |that['’]?s )?due\b/i;
 const LATER = /\b(?:next (?:week|month|term)|weekend|weeks|holidays?|no rush)\b/;
 const FEELING =
   /\b(?:worried|worry|scared|nervous|anxious|stressed|panic\w*|upset|sad|crying|angry|(?:mad|cross) (?:at|with)|fell out|ignoring me|hates? me)\b/;
@@ -54,11 +55,22 @@ function readThought(piece: string): Thought {
   return { words, isInstruction: startsWithVerb(words), isFeeling, isRemark, urgency };
 }
 
+/** "Due tomorrow" is not a thought of its own: it dates the one before. */
+function withDueDates(thoughts: Thought[]): Thought[] {
+  const isDate = (thought?: Thought) => thought !== undefined && DUE.test(thought.words);
+  return thoughts.flatMap((thought, at) => {
+    const next = thoughts[at + 1];
+    if (at > 0 && isDate(thought)) return [];
+    return [next && isDate(next) ? { ...thought, urgency: next.urgency } : thought];
+  });
+}
+
 export function readThoughts(text: string, isList: boolean): Thought[] {
-  return text
+  const thoughts = text
     .split(BREAK)
     .flatMap((piece) => splitAtAnd(oneLine(piece), isList))
     .map((piece) => withoutFullStop(piece.trim()))
     .filter((piece) => /\p{L}{2}/u.test(piece))
     .map(readThought);
+  return withDueDates(thoughts);
 }

@@ -75,11 +75,17 @@ function slipCost(typed: Spelling, meant: Spelling): number {
 
 /** Finds the word of `vocabulary` that a slip is nearest to, and how near. */
 export function createGuesser(vocabulary: Iterable<string>) {
-  const spellings = [...new Set(vocabulary)].map(spellingOf);
+  // Children nearly always get the first sound right, so only words that share it are compared.
+  const byFirstSound = new Map<string, Spelling[]>();
+  for (const spelling of [...new Set(vocabulary)].map(spellingOf)) {
+    const first = spelling.sound.charAt(0);
+    if (!byFirstSound.has(first)) byFirstSound.set(first, []);
+    byFirstSound.get(first)!.push(spelling);
+  }
   return (word: string): { word: string; cost: number } => {
     const typed = spellingOf(word);
     let best = { word, cost: Infinity };
-    for (const meant of spellings) {
+    for (const meant of byFirstSound.get(typed.sound.charAt(0)) ?? []) {
       const cost = slipCost(typed, meant);
       if (cost < best.cost) best = { word: meant.word, cost };
     }

@@ -3,6 +3,13 @@ import type { Saying } from './saying';
 /** Instructions that leave something unsaid, and the command words of tasks. */
 export const CLASSROOM_SAYINGS: readonly Saying[] = [
   {
+    saying: 'use your words',
+    cue: /\b(?:use (?:your|my) words)\b/,
+    meaning: 'They want you to tell them what you need.',
+    action: 'Tell them in any way you can. Pointing, writing and cards all count.',
+    ask: 'Talking is hard right now. Can I show you?',
+  },
+  {
     saying: 'in a minute',
     cue: /\b(?:in a (?:minute|min|sec|second|moment|bit|while)|(?:one|just a|two) (?:sec|second|minute|ticks))\b/,
     meaning: 'Soon, but not now. It is often longer than one real minute.',
@@ -67,7 +74,7 @@ export const CLASSROOM_SAYINGS: readonly Saying[] = [
   },
   {
     saying: 'show your working',
-    cue: /\b(?:show (?:your|my) work\w*)\b/,
+    cue: /\b(?:show (?:your|my) (?:work\w*|method))\b/,
     meaning: 'Write down each step, as well as the answer.',
     action: 'Write each sum you did in your head on its own line.',
     ask: 'Can you show me how much working you want?',
@@ -225,5 +232,12 @@ export const CLASSROOM_SAYINGS: readonly Saying[] = [
     meaning: 'Give only the main points.',
     action: 'Choose three main points. Write one sentence for each.',
     ask: 'How long should it be?',
+  },
+  {
+    saying: 'I’m disappointed',
+    cue: /\b(?:disappointed|expected (?:better|more)|let (?:me|yourself) down)\b/,
+    meaning: 'They hoped for something different. It is about one event, not all of you.',
+    action: 'Ask what they hoped for. Tell them if something got in the way.',
+    ask: 'What would you like me to do next time?',
   },
 ];

@@ -45,7 +45,7 @@ export const IDIOMS: readonly Saying[] = [
   },
   {
     saying: 'keep an eye on it',
-    cue: /\b(?:keep\w* (?:an|my|your) eye on)\b/,
+    cue: /\b(?:keep\w* (?:an|my|your) eye on(?! the ball))\b/,
     meaning: 'Watch something, or check it often.',
     action: 'Look at it now and then. Tell them if it changes.',
     ask: 'What should I watch, and for how long?',
@@ -525,5 +525,12 @@ export const IDIOMS: readonly Saying[] = [
     meaning: 'They think there is a problem that you have not noticed.',
     action: 'Find out which problem they mean.',
     ask: 'What do you want me to notice?',
+  },
+  {
+    saying: 'keep your eye on the ball',
+    cue: /\b(?:eyes? on the ball)\b/,
+    meaning: 'Keep your mind on the main thing. In sport, it means watch the real ball.',
+    action: 'Find out which thing matters most, and do that.',
+    ask: 'What should I focus on?',
   },
 ];

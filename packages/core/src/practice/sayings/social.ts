@@ -2,15 +2,23 @@ import type { Saying } from './saying';
 
 export const SOCIAL_SAYINGS: readonly Saying[] = [
   {
+    saying: 'you’re killing me',
+    cue: /\b(?:killing me|im dead|cracking me up|crack me up)\b/,
+    meaning:
+      'If they are laughing, you are very funny. If they are groaning, they find something hard. No one is dying.',
+    action: 'Notice if they are laughing or groaning.',
+    ask: 'Do you mean it was funny?',
+  },
+  {
     saying: 'I’m fine',
-    cue: /\b(?:(?:im|its|shes|hes|she was|he was) fine|said fine)\b/,
+    cue: /\b(?:(?:im|its|shes|hes|she was|he was) fine|(?<=said )fine)\b/,
     meaning: 'They may be okay. Or they may be upset and not ready to talk.',
     action: 'Believe them for now. Let them know they can tell you later.',
     ask: 'Okay. If you are upset, please tell me in words.',
   },
   {
     saying: 'whatever',
-    cue: /\b(?:(?:said|says|saying) whatever|^whatever$|suit yourself)\b/,
+    cue: /\b(?:(?<=said |says |saying )whatever|(?<=fine )do what you want|^whatever$|suit yourself)\b/,
     meaning: 'They may not mind. Or they may be annoyed and want to stop talking.',
     action: 'Leave it for a bit, then check once.',
     ask: 'Do you really not mind, or are you annoyed?',

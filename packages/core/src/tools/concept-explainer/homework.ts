@@ -1,5 +1,5 @@
 const ASKS_FOR_THE_WORK =
-  /\b(?:(?:do|write|finish|answer|solve) (?:my|this|these|question)|for me|the answers?|write (?:me )?an? (?:essay|story|poem|paragraph))\b/i;
+  /\b(?:(?:do|write|finish|answer|solve) (?:my|this|these|question)|for me|of \d+|the answers?|write (?:me )?an? (?:essay|story|poem|paragraph))\b/i;
 const FRACTION = String.raw`\d+\s?/\s?\d+`;
 
 /** A sum that a pupil typed, and the idea that it practises. The first that fits is taken. */

@@ -48,9 +48,10 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: type
     text: `The first ${today.length + 1} steps are ticked. You can stop there.`,
   };
   const amount = amountOf(focus);
-  const target = amount
-    ? [{ text: `Your task is ${inQuotes(amount)} in all. It can take more than one go.`, picture: 'bullseye' }]
-    : [];
+  const target =
+    amount && !done.includes(amount)
+      ? [{ text: `Your task is ${inQuotes(amount)} in all. It can take more than one go.`, picture: 'bullseye' }]
+      : [];
   return {
     title: capitalise(focus || chosen.name),
     notes,

@@ -55,7 +55,7 @@ async function ownSteps(kit: Kit, typed: string, steps: Thought[]): Promise<Outl
     start: { text: `Get what you need for the first part: ${inQuotes(steps[0]!.words)}.`, picture: 'open-hands' },
     chunks,
     canWait: [NEATENING],
-    done: `All ${steps.length} parts are ticked. The last one is ${inQuotes(steps[steps.length - 1]!.words)}.`,
+    done: `Each part is ticked. The last one is ${inQuotes(steps[steps.length - 1]!.words)}.`,
     isGeneral: false,
   };
 }
@@ -71,7 +71,7 @@ function ownParts(task: PupilTask, typed: string, parts: string[]): Outline {
       fixed: true,
     })),
     canWait: [NEATENING],
-    done: `You have all ${parts.length} parts: ${listOf(parts.map(inQuotes))}.`,
+    done: `You have each part: ${listOf(parts.map(inQuotes))}.`,
     isGeneral: false,
   };
 }
@@ -81,11 +81,11 @@ interface Job {
   task?: PupilTask;
 }
 
-function oneOfMany(jobs: Job[]): Outline {
+function oneOfMany(jobs: Job[], reminders: Thought[]): Outline {
   const [first, ...others] = [...jobs].sort((a, b) => a.thought.urgency - b.thought.urgency) as [Job, ...Job[]];
   const plan = brokenDown(first.task ?? taskById('task-any'), first.thought.words);
   const pressing = others.filter(({ thought }) => thought.urgency === 0);
-  const waiting = others.filter(({ thought }) => thought.urgency > 0);
+  const waiting = others.map(({ thought }) => thought).filter(({ urgency }) => urgency > 0);
   return {
     ...plan,
     focus: first.thought.words,
@@ -96,7 +96,7 @@ function oneOfMany(jobs: Job[]): Outline {
         picture: 'alarm-clock',
         fixed: true,
       })),
-      ...waiting.map(({ thought }) => ({ text: inQuotes(thought.words), picture: 'pushpin', fixed: true })),
+      ...[...waiting, ...reminders].map(({ words }) => ({ text: inQuotes(words), picture: 'pushpin', fixed: true })),
     ],
     isGeneral: first.task === undefined,
   };
@@ -118,9 +118,11 @@ export async function outline(kit: Kit, typed: string, thoughts: Thought[], chos
   const found = await findTask(kit, typed, chosen.family);
 
   if (!isList && isSequence && (steps.length > 2 || !found || found.general)) return ownSteps(kit, typed, steps);
-  if (jobs.length > 1 && (isList || (families.size > 1 && !isSequence))) return oneOfMany(jobs);
+  const reminders = doable.filter((each) => each.urgency !== 1 && !jobs.some(({ thought }) => thought === each));
+  if (jobs.length > 1 && (isList || (families.size > 1 && !isSequence))) return oneOfMany(jobs, reminders);
   // A vague word such as "homework" says less than the chip does.
-  const task = found && (!isVague(found) || chosen.id === 'task-any') ? found : chosen;
+  const isWrittenQuestions = chosen.family === 'writing' && /question|sheet/i.test(typed);
+  const task = found && (!isVague(found) || chosen.id === 'task-any' || isWrittenQuestions) ? found : chosen;
   const parts = partsOf(typed);
   if (parts.length > 1) return ownParts(task, typed, parts);
   return { ...brokenDown(task, typed), focus: typed, isGeneral: typed !== '' && task.id === 'task-any' };

@@ -5,12 +5,16 @@ import { readThoughts, type Thought } from '../../practice/pupil-tasks/thoughts'
 import { findSaying, type FoundSaying } from '../../practice/sayings';
 import { capitalise, oneLine, shorten } from '../../text/words';
 import { HEADINGS, type studentMultiTool } from './form';
+import { ownQuestion } from './own-question';
 
 type Advice = Pick<Situation, 'why' | 'options' | 'silent' | 'words' | 'who'>;
 
-const GENERAL_NOTE = 'These are general ideas. They may not fit all that you wrote, so show it to an adult you trust.';
+const GENERAL_NOTE = 'These are general ideas. They may not fit all that you wrote.';
 const UNKNOWN_SAYING_NOTE = 'This tool does not know those words, and will not guess. Here is how to find out.';
 const TAKES_A_SAYING: readonly HelpTopic[] = ['what did they mean', 'instructions'];
+const FOR_A_TEACHER: readonly HelpTopic[] = ['asking a teacher', 'instructions'];
+const SHOW_THE_SCREEN = 'Show this screen to an adult you trust. Point to the words you typed.';
+const READ_MY_WORDS = 'I need your help with something. Can you read what I wrote here?';
 const LONGEST_QUOTE = 240;
 
 function explained({ heard, meaning, action, ask }: FoundSaying): Advice {
@@ -78,7 +82,13 @@ export const draft: Drafter<typeof studentMultiTool> = async ({ helpWith, detail
   const saying = TAKES_A_SAYING.includes(helpWith) || !situation ? findSaying(details) : undefined;
   if (saying) return plan(titleOf('what did they mean'), explained(saying), details);
   if (situation && situation.id !== 'situation-meaning') return plan(titleOf(situation.topic), situation, details);
-  return plan(titleOf(helpWith), general, details, {
+  const question = FOR_A_TEACHER.includes(helpWith) ? await ownQuestion(kit, details) : undefined;
+  const advice = {
+    ...general,
+    words: question ?? (helpWith === 'asking a teacher' ? READ_MY_WORDS : general.words),
+    silent: SHOW_THE_SCREEN,
+  };
+  return plan(titleOf(helpWith), advice, details, {
     note: helpWith === 'what did they mean' ? UNKNOWN_SAYING_NOTE : GENERAL_NOTE,
   });
 };
