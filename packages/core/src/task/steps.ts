@@ -45,6 +45,9 @@ const MADE_OF_PARTS: readonly TaskKindId[] = [
 ];
 const SEPARATE_PART =
   /\b(?:bibliography|reference list|references|glossary|diagram|pictures?|illustrations?|map|graph)\b/i;
+const COUNTED = /^(?:an?|the|your|their|some|at least|\d\S*|one|two|three|four|five|six|ten|what|how|why|where|who)\b/i;
+// Work that needs a base first, to which the parts are then added.
+const BUILT_ON: readonly TaskKindId[] = ['model', 'program'];
 const SAME_JOB: Partial<Record<StepKindId, StepKindId>> = { read: 'research', notes: 'research', redraft: 'check' };
 
 const jobOf = (kind?: StepKindId) => (kind && SAME_JOB[kind]) ?? kind;
@@ -58,11 +61,20 @@ function partStep(part: string): Step {
   const isDrawn = /\b(?:diagram|drawing|pictures?|illustrations?|map|graph|photos?|images?)\b/i.test(part);
   const isTitle = /\b(?:title|name|heading)\b/i.test(part);
   const kind = isDrawn ? 'draw' : isTitle || /bibliography|reference|glossary/i.test(part) ? 'copy' : 'write';
-  return { text: `Add ${uncapitalise(part)}.`, kind, minutes: isTitle ? 2 : PART_MINUTES, piece: true };
+  return {
+    text: `Add ${COUNTED.test(part) ? '' : 'the '}${uncapitalise(part)}.`,
+    kind,
+    minutes: isTitle ? 2 : PART_MINUTES,
+    piece: true,
+  };
 }
 
 function piecesOf(kind: KnownTask, { parts }: Brief, usual: (step: UsualStep) => Step): Step[] {
   const pieces = kind.make.map((step) => ({ ...usual(step), piece: true }));
+  if (BUILT_ON.includes(kind.id) && parts.length >= 2) {
+    const [base, added] = pieces as [Step, Step];
+    return [base, ...parts.map((part) => ({ ...partStep(part), kind: added.kind })), ...pieces.slice(2)];
+  }
   if (MADE_OF_PARTS.includes(kind.id) && parts.length >= 2) {
     return [...parts.map(partStep), ...pieces.filter((piece) => piece.kind === 'rehearse')];
   }
@@ -92,12 +104,14 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
   const isNew = (step: Step) => ![...before, ...after].some((other) => jobOf(other.kind) === jobOf(step.kind));
   const start = usual(kind.start);
   const work = main && !isBig(main, kind) ? [main] : piecesOf(kind, brief, usual);
+  const isLast = (step: Step) => step.kind === 'present' || step.kind === 'hand-in';
   const steps = [
     ...before,
     ...kind.prepare.map(usual).filter(isNew),
     ...work,
+    ...after.filter((step) => !isLast(step)),
     ...[usual(kind.finish)].filter(isNew),
-    ...after,
+    ...after.filter(isLast),
   ];
   return { kind, steps, ...(before.length === 0 && { start }) };
 }

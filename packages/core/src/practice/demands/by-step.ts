@@ -74,7 +74,7 @@ export const STEP_DEMANDS: Record<StepKindId, StepDemand> = {
     high: false,
     also: ['working memory'],
     udl: '6.3',
-    hidden: 'The list of things has to be held in mind while crossing a busy room.',
+    hidden: 'The list of things has to be held in mind while each one is found.',
     supports: [
       'Put the equipment in one tray for each table, with a picture checklist.',
       'Send one table at a time, with a list to carry.',

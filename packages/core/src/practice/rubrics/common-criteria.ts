@@ -27,7 +27,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
   },
   {
     name: 'Sentences',
-    cue: /\bgrammar|\bSPaG\b|\bsentence\w*|\bconventions|\bmechanics/i,
+    cue: /\bgrammar|\bwrit(?:ten|ing)\b|\bSPaG\b|\bsentence\w*|\bconventions|\bmechanics/i,
     phrases: ['grammar', 'sentence structure', 'varied sentences'],
     levels: [
       'Gives an idea as a phrase or sentence',
@@ -159,7 +159,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
   },
   {
     name: 'Communication',
-    cue: /\bdelivery|\bspeaking|\bvoice|\bconfiden\w*|\bcommunicat\w*|\bclarity|\boracy/i,
+    cue: /\bdelivery|\bspeaking|\bvoice|\bconfiden\w*|(?<!written )\bcommunicat\w*|\bclarity|\boracy/i,
     phrases: ['delivery', 'clear communication', 'speaking skills'],
     levels: [
       'Gets one idea across, in any form',

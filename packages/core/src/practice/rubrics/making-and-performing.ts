@@ -495,8 +495,8 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
         levels: [
           'Adds one piece to the shared work',
           'Helps to make work that meets part of the brief',
-          'Helps to make work that meets the whole brief',
-          'Checks the work against the brief and leads an improvement',
+          'Checks with the others that every part of the brief is covered',
+          'Proposes an improvement and helps to carry it out',
         ],
       },
     ],

@@ -74,7 +74,7 @@ export const STUDY: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['spelling'],
+    kinds: ['spelling', 'spoken-test'],
     criteria: [
       {
         name: 'Getting the word',

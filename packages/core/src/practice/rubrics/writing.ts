@@ -594,7 +594,7 @@ export const WRITING: readonly Rubric[] = [
         levels: [
           'Completes a started sentence',
           'Writes a sentence that follows a model',
-          'Gets {goal} right in own sentences',
+          'Applies what was taught about {goal} correctly in own sentences',
           'Uses it in different ways and says how the effect changes',
         ],
       },

@@ -12,7 +12,7 @@ export type TaskKindId = (typeof KINDS)[number]['id'];
 export type KnownTask = TaskKind & { id: TaskKindId };
 export const TASK_KINDS: readonly KnownTask[] = KINDS;
 
-const SURE_WITHOUT_CUE = 0.52;
+const SURE_WITHOUT_CUE = 0.56;
 const BEFORE_TOPIC_BONUS = 0.35;
 const FIRST_BONUS = 0.1;
 // These words also describe a step on the way to something else, or the sheet that it is printed on.

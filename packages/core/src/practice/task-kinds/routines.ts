@@ -34,7 +34,7 @@ export const ROUTINES = [
     prepare: [['gather', 2, 'Fetch your bag and coat.']],
     make: [
       ['gather', 3, 'Put each thing that goes home in your bag.'],
-      ['dress', 1, 'Put on your coat.'],
+      ['gather', 1, 'Put on your coat.'],
     ],
     finish: ['travel', 2, 'Go to the place where you wait to leave.'],
     done: 'Everything on your list is in your bag.',

@@ -46,7 +46,7 @@ export const STUDY = [
     picture: 'input-latin-letters',
     udl: '6.3',
     lenses: ['executive function', 'literacy'],
-    cue: /\bspellings?\b(?= (?:test|list|words|for|homework|practice))|\b(?:learn|practi[sc]e|memori[sz]e)\b[^.]{0,30}\b(?:spellings?|vocab\w*|words)\b|\bphonics\b|\bspell\b/i,
+    cue: /\bspellings?\b(?= (?:list|words|for|homework|practice))|\b(?:learn|practi[sc]e|memori[sz]e)\b[^.]{0,30}\b(?:spellings?|vocab\w*|words)\b|\bphonics\b|\bspell\b/i,
     phrases: [
       "learn this week's spellings",
       'practise the vocabulary list for a test',
@@ -263,5 +263,24 @@ export const STUDY = [
     finish: ['reason', 4, 'Give the reason for one of your choices.'],
     done: 'Every item has a place, and you can say why.',
     core: 'Place the ones you are sure of, and leave the rest in “not sure”.',
+  },
+  {
+    id: 'spoken-test',
+    name: 'a test that is read out',
+    picture: 'ear',
+    udl: '6.3',
+    lenses: ['executive function', 'anxiety'],
+    cue: /^(?!.*\b(?:learn|practi[sc]e|revise)\b).*\b(?:(?:spelling|tables?|mental maths?) (?:test|quiz)|dictation)\b/i,
+    phrases: ['weekly spelling test', 'times tables quiz read out by the teacher', 'dictation'],
+    needs: ['paper and a pencil'],
+    start: ['gather', 2, 'Get your paper ready and number the lines.'],
+    prepare: [],
+    make: [
+      ['listen', 4, 'Listen to each word or question.'],
+      ['write', 6, 'Write each answer before the next one is read.'],
+    ],
+    finish: ['check', 3, 'Go back to any gaps.'],
+    done: 'Every line has an answer or a try.',
+    core: 'Leave a gap and go on to the next one.',
   },
 ] as const satisfies readonly TaskKind[];

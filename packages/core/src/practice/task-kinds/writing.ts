@@ -289,7 +289,7 @@ export const WRITING = [
     picture: 'memo',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
-    cue: /\bsummar(?:y|i[sz]\w+)\b|\b(?:take|make) notes\b/i,
+    cue: /\bsummar(?:y|i[sz]\w+)\b|\b(?:take|make) notes\b|\bmain ideas?\b/i,
     phrases: [
       'summarise the chapter in your own words',
       'write a summary of the article',

@@ -91,3 +91,10 @@ it('leaves out masking and sanctions, but not a subject that names them', async 
   expect(notes).toMatch(/left out/);
   expect((await plan('Write an essay about punishment in Tudor times.')).body).toContain('punishment in Tudor times');
 });
+
+it('gives every part of a mixed homework its own step', async () => {
+  const { texts } = await plan('Learn 12 words for Monday and write 4 sentences using them');
+  expect(texts(HEADINGS.steps)).toEqual(
+    expect.arrayContaining(['Learn 12 words for Monday.', 'Write 4 sentences using them.']),
+  );
+});

@@ -92,7 +92,7 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
       'One part of this would take more than 50 hours. Check its numbers, or plan one stage at a time.',
     );
   }
-  const steps = withStartAndCheck(work, start ?? GET_READY, requirements.length > 1 || brief.parts.length > 0);
+  const steps = withStartAndCheck(work, start ?? GET_READY, requirements.length > 1 || /\d/.test(brief.text));
   const plan = schedule(steps, totalMinutes, sessionMinutes);
 
   const isOneKind = found.some((step) => !step.own);

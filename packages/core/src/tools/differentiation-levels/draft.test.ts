@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { COMMON_CRITERIA } from '../../practice/rubrics/common-criteria';
 import { RUBRICS } from '../../practice/rubrics/rubrics';
+import { SINGLE_SKILLS } from '../../practice/rubrics/single-skills';
 import { TASK_KINDS } from '../../practice/task-kinds/kinds';
 import { run } from '../../task/test/run';
 import { overlap } from '../../text/words';
@@ -13,7 +14,10 @@ it('has one rubric for every kind of task', () => {
 });
 
 it('writes levels that differ by more than a word, the first saying what is there', () => {
-  for (const { levels } of [...RUBRICS.flatMap(({ criteria }) => criteria), ...COMMON_CRITERIA]) {
+  for (const { levels } of [
+    ...[...RUBRICS, ...SINGLE_SKILLS].flatMap(({ criteria }) => criteria),
+    ...COMMON_CRITERIA,
+  ]) {
     expect(levels[0]).not.toMatch(/\b(?:cannot|unable|limited|lacks?|fails?|struggles?|little|poor)\b/i);
     for (const [index, level] of levels.slice(1).entries())
       expect(overlap(level, levels[index]), level).toBeLessThan(0.6);
@@ -54,4 +58,9 @@ it('adds a row for the parts that the task asks for', async () => {
   expect((await rubric('Make a poster about bees with a map and 4 facts')).body).toContain(
     'Includes a map and 4 facts',
   );
+});
+
+it('tells a single skill from a piece of work about it', async () => {
+  expect((await rubric('Tell the time to the hour')).texts(HEADINGS.rubric)).toContain('Reading a clock');
+  expect((await rubric('Make a poster about clocks')).texts(HEADINGS.rubric)).toContain('Layout');
 });

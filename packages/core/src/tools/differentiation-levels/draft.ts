@@ -1,6 +1,7 @@
 import type { Drafter } from '../../compose/plan';
 import type { AgeBand } from '../../generation/wire';
 import { ANY_SKILL, RUBRICS, UNDERSTANDING } from '../../practice/rubrics/rubrics';
+import { SINGLE_SKILLS } from '../../practice/rubrics/single-skills';
 import { findTaskKind } from '../../practice/task-kinds/kinds';
 import { ageNamedIn } from '../../task/age';
 import { readBrief } from '../../task/brief';
@@ -31,7 +32,10 @@ export const draft: Drafter<typeof differentiationLevels> = async ({ task, level
   const brief = readBrief(task);
   const goal = readGoal(brief.text);
   const kind = await findTaskKind(kit, brief.text);
-  const known = RUBRICS.find(({ kinds }) => kind && kinds.includes(kind.id));
+  // A poster about money is still a poster, so only the goal's first words can name a single skill.
+  const opening = goal.words.split(/ (?:about|with|for|using|to (?!\d))/)[0]!;
+  const known =
+    SINGLE_SKILLS.find(({ cue }) => cue.test(opening)) ?? RUBRICS.find(({ kinds }) => kind && kinds.includes(kind.id));
   const rubric = known ?? (goal.isSkill ? ANY_SKILL : UNDERSTANDING);
   const { criteria, notes } = await chooseCriteria(kit, typed, rubric, brief);
   const topic = (rubric === UNDERSTANDING ? goal.topic : topicOf(brief.text)) ?? 'the topic';

@@ -42,6 +42,7 @@ export const taskAnalysis = defineTool({
     `Find the executive-function demands in this task. Use these headings: ${Object.values(HEADINGS).join(', ')}. ` +
     'Tie each demand to a step, and give each high demand a support. Rate the task, never the child.' +
     '\n\nTask:\n{task}\n\nSetting:\n{setting}\n\nWhere it stalls:\n{stalls}',
+  safeguarding: true,
   outputSections: () => Object.values(HEADINGS),
   example: {
     task:

@@ -59,9 +59,15 @@ function stepNamedIn(account: string, steps: readonly RatedStep[]): RatedStep | 
   return best >= 0.6 ? steps[scores.indexOf(best)] : undefined;
 }
 
-async function stallIn(kit: Kit, account: string): Promise<Pressure | undefined> {
-  const ranked = await kit.rank(STALLS, account);
-  return (ranked.find((match) => match.cued) ?? ranked.find((match) => match.score >= SURE_STALL))?.entry;
+/** Of several signs, the last is usually the outcome: "wanders off and forgets". */
+function stallNamedIn(account: string): Pressure | undefined {
+  const named = STALLS.filter(({ cue }) => cue.test(account));
+  return named.sort((a, b) => account.search(b.cue) - account.search(a.cue))[0];
+}
+
+async function stallLike(kit: Kit, account: string): Promise<Pressure | undefined> {
+  const [best] = await kit.rank(STALLS, account);
+  return best && best.score >= SURE_STALL ? best.entry : undefined;
 }
 
 const weight = ({ high, some, minutes }: RatedStep) => high.length * 10 + some.length + Math.min(minutes, 20) / 4;
@@ -72,8 +78,8 @@ export async function findStickingPoint(
   steps: readonly RatedStep[],
   account: string,
 ): Promise<StickingPoint> {
-  const stall = account ? await stallIn(kit, account) : undefined;
-  const named = account ? stepNamedIn(account, steps) : undefined;
+  const named = stepNamedIn(account, steps);
+  const stall = stallNamedIn(account) ?? (account && !named ? await stallLike(kit, account) : undefined);
   const hasHigh = steps.filter((step) => step.high.some((load) => load.demand === stall?.demand));
   const hasSome = steps.filter((step) => stall && step.some.includes(stall.demand));
   const byDemand =
