@@ -36,3 +36,8 @@ export function asInstruction(step: string): string {
   );
   return capitalise(bare.replace(/^\p{L}+(?= )/u, (word) => (isVerb(word) && word !== 'is' ? plainVerb(word) : word)));
 }
+
+export function startsWithVerb(step: string): boolean {
+  const word = step.split(' ')[0]!;
+  return isVerb(word) && !/.{3}ing$|^(?:is|has|can|needs?|am|have)$/i.test(word);
+}

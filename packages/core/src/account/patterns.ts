@@ -9,15 +9,20 @@ const BAR = { cued: 0.4, uncued: 0.6 };
 const EXCEPTION =
   /\b(?:fine|ok|okay|happy|great|settled|never happens|doesn['’]t happen|loves|enjoys|good) (?:\w+ ){0,2}$/i;
 
-/** What the pupil does, with anything unsafe first. A pattern that only sounds alike counts when none is named, unless it is an unsafe one. */
+/** What the pupil does, anything unsafe first and then as written. A pattern that only sounds alike counts when none is named, unless it is an unsafe one. */
 export async function findPatterns(kit: Kit, account: string): Promise<Pattern[]> {
   const matches = await fitting(kit, PATTERNS, account, BAR);
-  const named = matches.filter(({ cued }) => cued).map(({ entry }) => entry);
+  const named = matches
+    .filter(({ cued }) => cued)
+    .map(({ entry }) => entry)
+    .sort((a, b) => account.search(a.cue!) - account.search(b.cue!));
   if (named.length === 0)
     return matches
       .map(({ entry }) => entry)
       .filter(({ urgent }) => !urgent)
       .slice(0, 1);
+  const concern = PATTERNS.find((pattern) => pattern.passOn && named.includes(pattern));
+  if (concern) return [concern];
   const whole = named.find(({ explainsAll }) => explainsAll);
   const rest = named.filter(({ urgent }) => !urgent);
   const unsafe = PATTERNS.filter((pattern) => pattern.urgent && named.includes(pattern));

@@ -11,6 +11,6 @@ export const findSafetySituation = (text: string): SafetySituation | undefined =
   SAFETY_SITUATIONS.find(({ cue }) => cue.test(text));
 
 export async function findSituation(kit: Kit, text: string): Promise<Situation | undefined> {
-  const [best] = await fitting<Situation>(kit, [...SAFETY_SITUATIONS, ...SITUATIONS], text, BAR);
-  return best?.entry;
+  const matches = await fitting<Situation>(kit, [...SAFETY_SITUATIONS, ...SITUATIONS], text, BAR);
+  return (matches.find(({ entry, cued }) => cued && !entry.broad) ?? matches[0])?.entry;
 }

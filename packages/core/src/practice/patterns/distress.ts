@@ -3,10 +3,71 @@ import { BODY, DISTRESS, type Pattern } from './pattern';
 export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
+    id: 'despair',
+    phrases: ['says he wants to die', 'talks about killing herself', 'wishes they were not here any more'],
+    cue: /\b(?:(?:wants?|wanted|going) to die|(?:kill|end)\w* (?:him|her|them|my)sel|suicid|wish\w* (?:\w+ ){2}(?:dead|never born|not (?:here|alive))|(?:doesn['’]?t|don['’]?t|didn['’]?t) want to (?:live|be (?:here|alive))|better off without|end it all|overdos)/i,
+    urgent: true,
+    passOn: true,
+    title: 'Talk of not wanting to live',
+    framing:
+      'Words like these are taken seriously every time, even when said in frustration. Tell your safeguarding lead now, before anything else in this plan.',
+    messages: ['I am in more pain than I can handle', 'I need someone to notice and help'],
+    causes: [
+      'Pressure, bullying or isolation at school may be part of it. Your safeguarding lead will arrange for someone trained to ask.',
+      'When distress is intense, it can seem that nothing will ever change.',
+    ],
+    teach:
+      'Once the safeguarding lead has a safety plan in place, rehearse with the student how to reach a chosen adult at any time, with or without words.',
+    act: 'Stay with the student, listen calmly and send for the safeguarding lead. Do not promise secrecy. Call the emergency services if life may be at risk.',
+    say: 'I’m glad you said that out loud. You’re not in trouble. I’m staying with you and getting help.',
+    staff:
+      'Write down the exact words and pass them on straight away, every time. Everyone follows the same safety plan.',
+    script: [
+      'Sometimes I feel so bad that it is hard to carry.',
+      'I can tell or show an adult I trust straight away.',
+      'An adult will listen and get help for me.',
+    ],
+    question: 'Who has been told, and who is with the student now?',
+  },
+  {
+    ...DISTRESS,
+    id: 'disclosure',
+    phrases: [
+      'told me that someone at home hurts her',
+      'comes in with bruises and is scared to go home',
+      'flinches when adults come near',
+    ],
+    cue: /\b(?:bruis|flinch|(?:scared|afraid|frightened|terrified) (?:to go|of going) home|(?:dad|mum|mom|father|mother|step\w+|uncle|boyfriend|grandad|someone at home) (?:\w+ )?(?:hit|hurt|touch|beat|lock|smack)\w* (?:him|her|them|me)|disclos|neglect|unwashed|no food at home)/i,
+    urgent: true,
+    passOn: true,
+    title: 'Signs that need passing on',
+    framing:
+      'This may be a sign that the student is being harmed. Tell your safeguarding lead now, and leave the finding out to them.',
+    messages: ['I may not be safe', 'I am testing whether I can tell you'],
+    causes: [
+      'There may be few private chances at school to tell someone.',
+      'A child who is frightened may show it long before they can say it.',
+    ],
+    teach:
+      'On your safeguarding lead’s advice, help the student choose safe adults and a way to reach them without words.',
+    act: 'Listen without leading questions, and do not promise secrecy. Write down the exact words and what you saw. Call the emergency services if the danger is immediate.',
+    say: 'Thank you for telling me. It’s not your fault. I need to tell someone whose job is to keep you safe.',
+    staff:
+      'Pass every concern to the safeguarding lead before the student goes home. Nobody contacts the family about it without their advice.',
+    script: [
+      'I have a right to feel safe everywhere.',
+      'I can tell or show any adult I trust.',
+      'An adult will listen and get help for me.',
+    ],
+    question: 'What exactly was seen and said, and has your safeguarding lead heard it yet?',
+  },
+  {
+    ...DISTRESS,
     id: 'self-injury',
     phrases: ['bangs his head on the table', 'bites her own hand when upset', 'hits himself and scratches his arms'],
     cue: /\b(?:head[- ]?bang|bang\w* (?:\w+ ){1,2}head|(?:hit|bit|scratch|hurt|slap|punch|pinch|cut|harm)\w* (?:him|her|them)sel|self[- ](?:harm|injur)|(?:bit|scratch|slap|hit)\w* (?:his|her|their) (?:own )?(?:hand|arm|face|head|wrist|leg)|pull\w* (?:out )?(?:his|her|their) (?:own )?(?:hair|eyelash))/i,
     urgent: true,
+    passOn: true,
     title: 'When distress turns inward',
     framing:
       'A student who hurts their own body is in real distress or pain. This needs more than a classroom plan, so involve your safeguarding lead today.',
@@ -67,7 +128,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'lashes out at staff when upset',
       'pushes, bites or spits at a classmate',
     ],
-    cue: /\b(?:hit(?:s|ting)?\b(?! (?:him|her|them)sel| (?:his|her|their) (?:own )?head| the (?:\w+ )?(?:door|wall|table|desk))|(?:kick|punch)(?!\w* (?:off|(?:him|her|them)sel|(?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|ball|furniture)))|lash\w* out|(?:bit|bites|biting)\b (?:other|another|a |me\b|staff|child|peer|people|the T|adult|class)|biting\b(?! (?:his|her|their))|push(?:es|ed|ing)?\b(?! (?:\w+ ){1,2}(?:away|aside)| back)|shov(?:e|ing)|slap|spit|spat\b|pinch(?!\w* (?:him|her|them)sel)|aggress|fight|violen|hurt\w* (?:other|another|child|peer|staff)|scratch\w* (?:other|another|staff|me\b)|pull\w* (?:\w+['’]?s|other \w+) hair|bit(?:es)? (?:the|his|her) (?:friend|TA|teacher)|bites\b(?! (?:his|her|their|him|them))|attack|threaten\w* (?:other|to (?:hit|hurt|kill)))/i,
+    cue: /\b(?:hit(?:s|ting)?\b(?! (?:him|her|them)sel| (?:him|her) (?:at home|with|when)| (?:his|her|their) (?:own )?head| the (?:\w+ )?(?:door|wall|table|desk))|(?:kick|punch)(?!\w* (?:off|(?:him|her|them)sel|(?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|ball|furniture)))|lash\w* out|(?:bit|bites|biting)\b (?:other|another|a |me\b|staff|child|peer|people|the T|adult|class)|biting\b(?! (?:his|her|their))|push(?:es|ed|ing)?\b(?! (?:\w+ ){1,2}(?:away|aside)| back)|shov(?:e|ing)|slap|spit|spat\b|pinch(?!\w* (?:him|her|them)sel)|aggress|fight|violen|hurt\w* (?:other|another|child|peer|staff)|scratch\w* (?:other|another|staff|me\b)|pull\w* (?:\w+['’]?s|other \w+) hair|bit(?:es)? (?:the|his|her) (?:friend|TA|teacher)|bites\b(?! (?:his|her|their|him|them))|attack|threaten\w* (?:other|to (?:hit|hurt|kill)))/i,
     urgent: true,
     title: 'When distress reaches other people',
     framing:
@@ -94,7 +155,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     ...DISTRESS,
     id: 'throwing',
     phrases: ['throws chairs and equipment', 'tips over the table', 'sweeps everything off the desk'],
-    cue: /\b(?:thr(?:ow|ew)(?!\w* (?:up|a (?:tantrum|fit|strop)|\w+self))|chuck|(?:tip|flip|knock)\w* (?:\w+ ){0,2}over|flip\w* (?:\w+ )?(?:table|desk|chair)|(?:kick|punch|hit)\w* (?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|furniture)|(?:break|broke|snap)\w* (?:\w+ )?(?:things|pencils|rulers?|equipment)|smash|trash|swe(?:ep|pt)\w* [^.]{0,20}off|slam|(?:rip|pull|tear|tore)\w* (?:\w+ ){0,2}(?:off|down) the wall|(?:rip|pull|tear)\w* (?:down )?(?:\w+ )?displays?|damag|vandal|destroy\w* (?:\w+ )?(?:room|class|other))/i,
+    cue: /\b(?:thr(?:ow|ew)(?!\w* (?:up|a (?:tantrum|fit|strop)|\w+self))|chuck|(?:tip|flip|knock)\w* (?:\w+ ){0,2}over|flip\w* (?:\w+ )?(?:table|desk|chair)|(?:kick|punch|hit)\w* (?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|furniture)|(?:break|broke|snap)\w* (?:\w+ )?(?:things|pencils?|rulers?|equipment)|smash|trash|swe(?:ep|pt)\w* [^.]{0,20}off|slam|(?:rip|pull|tear|tore)\w* (?:\w+ ){0,2}(?:off|down) the wall|(?:rip|pull|tear)\w* (?:down )?(?:\w+ )?displays?|damag|vandal|destroy\w* (?:\w+ )?(?:room|class|other))/i,
     urgent: true,
     title: 'When it comes out on objects',
     framing:
@@ -369,7 +430,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'clings to mum at the gate',
       'often absent or late with tummy aches',
     ],
-    cue: /\b(?:school (?:refus|avoid)|(?:refus\w+|won['’]?t|will not|can['’]?t) (?:to )?(?:come|go|get) (?:(?:in)?to school|in (?:\w+ ){0,2}mornings?|out of the car)|cling|attendance|absen(?:t|ce)|ebsa|separat\w+ from)/i,
+    cue: /\b(?:school (?:refus|avoid)|(?:refus\w+|won['’]?t|will not|can['’]?t) (?:to )?(?:come|go|get) (?:(?:in)?to school|in (?:\w+ ){0,2}mornings?|out of the car)|cling|attendance|absen(?:t|ce)|ebsa|separat\w+ from|drop[- ]?off)/i,
     title: 'Getting through the door',
     framing:
       'Trouble coming in is usually “I can’t” more than “I won’t”. The distress is real even if it seems to lift later.',

@@ -357,7 +357,7 @@ export const IN_LEARNING: readonly Pattern[] = [
     ...BODY,
     id: 'clothing',
     phrases: ['takes off shoes and socks in class', 'will not wear the blazer or tie', 'keeps hood or coat on all day'],
-    cue: /\b(?:uniform\b(?! day)|blazer|hood\b|(?:tak|took)\w* (?:\w+ ){0,2}(?:shoes|socks|clothes|jumper) off|(?:tak|took)\w* off (?:\w+ )?(?:shoes|socks|clothes)|(?:won['’]?t|refus\w+ to|will not) (?:wear|take off)|coat on)/i,
+    cue: /\b(?:uniform\b(?! day)|blazer|hood\b|(?:tak|took)\w* (?:\w+ ){0,2}(?:shoes|socks|clothes|jumper) off|(?:tak|took)\w* off (?:\w+ )?(?:shoes|socks|clothes)|(?:won['’]?t|refus\w+ to|will not) (?:wear|take off)|coat on|(?:won['’]?t|refus\w+ to|will not) take (?:\w+ ){1,2}off)/i,
     title: 'Clothes and comfort',
     framing:
       'Clothing can itch, squeeze or protect. What a student takes off or keeps on is often how they make the day bearable.',

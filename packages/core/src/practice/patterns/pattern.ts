@@ -21,6 +21,8 @@ export interface Pattern extends Entry {
   question: string;
   /** Someone could be hurt, so this comes before any other pattern. */
   urgent?: boolean;
+  /** A matter for the safeguarding lead, which no other advice may water down. */
+  passOn?: boolean;
   /** Whatever else the account describes is part of this one. */
   explainsAll?: boolean;
 }

@@ -98,7 +98,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
       'taps and repeats phrases from videos',
       'makes the same sound over and over',
     ],
-    cue: /\b(?:hum(?:s|ming|med)?\b|flap|stim(?:s|ming)?\b|(?:mak\w+|made) (?:\w+ ){0,2}(?:noises|sounds)(?![^.]*laugh)|tap(?:s|ping)\b|rock(?:s|ing)\b(?! (?:back )?on)|echolal|repeat\w* (?:words|phrases|lines)|spin(?:s|ning)|squeal|click(?:s|ing))/i,
+    cue: /\b(?:hum(?:s|ming|med)?\b|flap|stim(?:s|ming)?\b|(?:mak\w+|made) (?:\w+ ){0,2}(?:noises|sounds)(?![^.]*laugh)|tap(?:s|ping)\b|rock(?:s|ing)\b(?! (?:back )?on)|echolal|repeat\w* (?:words|phrases|lines)|spin(?:s|ning)|squeal|click(?:s|ing)|bark|meow)/i,
     title: 'Sounds and movements that steady',
     framing:
       'Repeated sounds and movements often help a student focus, settle or show joy, and some are involuntary. If nobody is harmed, they can stay.',
@@ -391,6 +391,25 @@ export const WITH_OTHERS: readonly Pattern[] = [
   },
   {
     ...LEARNING,
+    id: 'processing',
+    phrases: ['takes a long time to answer', 'is always a step behind the class', 'works very slowly'],
+    cue: /\b(?:(?:ages|long time|forever) to (?:answer|respond|reply|process|finish|copy)|slow(?:ly)?\b|step behind|last (?:one )?to (?:finish|be ready))/i,
+    title: 'Needing more time',
+    framing: 'Speed and understanding are different things. The answer may be on its way when the lesson moves on.',
+    messages: ['I’m still working on it', 'Each time you ask again, I have to start over'],
+    causes: [
+      'Questions may be repeated or reworded after only a second or two.',
+      'Taking in words, thinking and replying can each need their own time.',
+    ],
+    teach: 'Agree a signal for “still thinking”, and show the student that it holds their turn.',
+    act: 'Ask once, count ten seconds silently and leave the question in writing.',
+    say: 'Here’s your question. Take your time, and I’ll come back to you.',
+    staff: 'Give questions ahead, cut copying, and set fewer items so that the student gets to finish.',
+    script: ['Sometimes my thinking takes time.', 'I can show that I am still thinking.', 'An adult will wait for me.'],
+    question: 'How many seconds did the student have before the next words came?',
+  },
+  {
+    ...LEARNING,
     id: 'silent-struggle',
     phrases: [
       'never asks for help',
@@ -538,6 +557,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
     phrases: ['touches private parts in class', 'shows sexualised behaviour', 'takes all clothes off in public'],
     cue: /\b(?:private parts|privates|genital|masturbat|sexual|hands? (?:down|in) (?:\w+ )?(?:trousers|pants)|expos\w+ \w+self|strips?\b|naked)/i,
     urgent: true,
+    passOn: true,
     title: 'Privacy and bodies',
     framing:
       'This can be about comfort, curiosity or soreness, and it can be a sign of harm. Tell your safeguarding lead today, and do not investigate it yourself.',
@@ -548,7 +568,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
     ],
     teach: 'With your safeguarding lead, plan literal teaching about public and private, consent and who to tell.',
     act: 'Protect everyone’s privacy and redirect quietly, without shaming. Write down exactly what was seen and said.',
-    say: 'That’s private. Come and help me with this.',
+    say: 'Let’s stop that here. Come with me, and we’ll sort it out privately.',
     staff:
       'Use the same calm words, record each occasion for the safeguarding lead and support any other student involved.',
     script: [

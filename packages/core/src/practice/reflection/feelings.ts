@@ -1,7 +1,7 @@
 /** A question for each feeling that an adult may name. */
 export const FEELINGS: readonly { cue: RegExp; question: string }[] = [
   {
-    cue: /\b(?:embarrass|humiliat|judged|watched|undermined|exposed)/i,
+    cue: /\b(?:embarrass|mortif|humiliat|judged|watched|undermined|exposed)/i,
     question: 'Who was watching, and what might you have done with no audience?',
   },
   {
@@ -13,7 +13,7 @@ export const FEELINGS: readonly { cue: RegExp; question: string }[] = [
     question: 'What was the first sign of that in your body, and what could you do at that point next time?',
   },
   {
-    cue: /\b(?:guilt|ashamed|awful|terrible|bad\b|regret|horrible|sick)/i,
+    cue: /\b(?:guilt|ashamed|awful|terrible|bad\b|regret|mean\b|horri|sick)/i,
     question: 'What does that feeling show you care about, and what would be a fair amount to take on yourself?',
   },
   {

@@ -110,7 +110,7 @@ export const RESPONSES: readonly Response[] = [
     ...REPAIR,
     id: 'forgot',
     phrases: ['I forgot to warn him about the change', 'I broke a promise', 'I did not give her the usual support'],
-    cue: /\b(?:forgot|promised|(?:didn['’]?t|hadn['’]?t|did not|had not) (?:warn|tell|prepare|give))/i,
+    cue: /\b(?:forgot|promised|without (?:telling|warning)|(?:didn['’]?t|hadn['’]?t|did not|had not) (?:warn|tell|prepare|give))/i,
     question: 'What made that easy to miss, and what would make it less dependent on your memory?',
     repair:
       'Say: “You were counting on me and I missed it. I’m sorry. Here is what I’ll do so that you know next time.”',

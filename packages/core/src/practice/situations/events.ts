@@ -365,6 +365,26 @@ export const EVENTS: readonly Situation[] = [
   },
   {
     ...EVENT,
+    id: 'cinema',
+    phrases: ['going to the cinema', 'watching a film at the movies', 'a class film afternoon'],
+    cue: /\b(?:cinema|movie|film\b)/i,
+    title: 'Watching a film',
+    happens: [
+      ['We find our seats.', 'Find seat', 'chair'],
+      ['The lights usually go down. The sound may be loud.', 'Lights down', 'crescent-moon'],
+      ['We watch the film. There may be adverts first.', 'Watch', 'movie-camera'],
+      ['The lights come back on at the end.', 'Finished', 'light-bulb'],
+    ],
+    why: 'The dark makes the picture easier to see. Loud sound lets everyone hear.',
+    feel: 'I might feel excited or jumpy. Some parts might feel too strong.',
+    can: [
+      ['I can cover my ears or close my eyes.', 'headphone'],
+      ['I can ask to sit near the way out.', 'door'],
+    ],
+    adult: 'The adult with me can step outside with me.',
+  },
+  {
+    ...EVENT,
     id: 'shopping',
     phrases: ['going to the supermarket', 'a visit to the shops', 'going shopping'],
     cue: /\b(?:supermarket|shop(?:s|ping)?\b|grocery)/i,
@@ -578,7 +598,7 @@ export const EVENTS: readonly Situation[] = [
     ...CHANGE,
     id: 'leaving',
     phrases: ['my teacher is leaving', 'a friend is moving away', 'teaching assistant goes on maternity leave'],
-    cue: /\b(?:(?:is|are|be) leaving|moving away|maternity|retir|last day)/i,
+    cue: /\b(?:(?:is|are|be) leaving|mov(?:ing|ed) (?:away|to (?:a different|another))|maternity|retir|last day)/i,
     title: 'When someone leaves',
     happens: [
       ['Sometimes a person I know leaves our school.', 'Someone leaves', 'waving-hand'],

@@ -1,4 +1,5 @@
-import { CHANGE, type Situation } from './situation';
+import type { Pattern, Setting } from '../patterns/pattern';
+import { CHANGE, PEOPLE, type Situation } from './situation';
 
 /** For a situation that nothing in the collection fits: only what is true of anything unfamiliar. */
 export const GENERAL_SITUATION: Situation = {
@@ -15,3 +16,24 @@ export const GENERAL_SITUATION: Situation = {
   ],
   adult: 'An adult can go through it with me, one part at a time.',
 };
+
+/** For a request that describes what a pupil does instead of an event: the need behind it, from their side. */
+export function situationBehind({ id, script: [feel, can, adult] }: Pattern, setting?: Setting): Situation {
+  return {
+    ...PEOPLE,
+    id,
+    phrases: [],
+    title: 'What helps me',
+    happens: [
+      [
+        `${setting?.script ?? 'Some parts of the day are harder than others.'} Everyone needs help with some things.`,
+        'A hard time',
+        'school',
+      ],
+    ],
+    why: 'My body and feelings give me signals about what I need. There is usually a way to meet that need.',
+    feel: feel!,
+    can: [[can!, 'light-bulb']],
+    adult: adult!,
+  };
+}

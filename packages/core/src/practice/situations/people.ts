@@ -5,7 +5,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
     ...PEOPLE,
     id: 'losing',
     phrases: ['losing a game', 'not winning or coming first', 'upset when his team loses'],
-    cue: /\b(?:los(?:e|es|ing)\b(?! (?:\w+ )?(?:things|belongings|temper))|win(?:s|ning)?\b)/i,
+    cue: /\b(?:los(?:e|es|ing)\b(?! (?:a|an|his|her|their|my|the) (?!\w* ?(?:game|race|match))| (?:things|teeth|belongings))|win(?:s|ning)?\b)/i,
     title: 'Winning and losing',
     happens: [
       ['Many games end with a winner.', 'A game', 'game-die'],
@@ -24,7 +24,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
     ...PEOPLE,
     id: 'sharing',
     phrases: ['sharing toys', 'taking turns with equipment', 'waiting for my turn'],
-    cue: /\b(?:shar(?:e|es|ing)\b|turn[- ]taking|tak\w+ turns|(?:my|his|her|their) turn|snatch)/i,
+    cue: /\b(?:shar(?:e|es|ing)\b|turn[- ]taking|tak\w+ turns|(?:my|his|her|their) turn|snatch|borrow)/i,
     title: 'Taking turns',
     happens: [
       ['Sometimes two people want the same thing.', 'We both want it', 'busts-in-silhouette'],
@@ -85,7 +85,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
       'best friend has other friends',
       'only wants one friend to herself',
     ],
-    cue: /\b(?:(?:plays?|playing|sits?) with (?:someone else|other)|other friends|best friend|(?:doesn['’]?t|does not|don['’]?t) want to play)/i,
+    cue: /\b(?:(?:plays?|playing|sits?) with (?:someone else|other)|other friends|best friend(?![^.]*(?:mov|leav|left))|(?:doesn['’]?t|does not|don['’]?t) want to play)/i,
     title: 'When my friend is with someone else',
     happens: [
       ['Sometimes my friend and I spend time together.', 'Together', 'people-holding-hands'],
@@ -143,6 +143,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
     id: 'big-feelings',
     phrases: ['feeling angry or overwhelmed', 'hitting when frustrated', 'using the calm corner'],
     cue: /\b(?:ang(?:ry|er)|frustrat|overwhelm|meltdown|calm (?:corner|down|space)|hit(?:s|ting)\b|bit(?:es|ing)\b|kick|big feelings|break card|kind hands|gentle hands)/i,
+    broad: true,
     title: 'When feelings get big',
     happens: [
       ['Sometimes a lot happens at once.', 'Too much', 'cyclone'],

@@ -37,7 +37,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
       ['Sometimes the fire alarm rings. It is very loud.', 'Alarm rings', 'bell'],
       ['I leave my things and walk out straight away with the nearest adult.', 'Walk out now', 'emergency-exit'],
       ['We go to the meeting place outside. An adult checks who is there.', 'Meeting place', 'busts-in-silhouette'],
-      ['We stay outside until an adult says it is safe.', 'Wait for adult', 'hourglass-not-done'],
+      ['We stay outside until an adult says it is safe.', 'Wait outside', 'hourglass-not-done'],
     ],
     why: 'The alarm is loud so that everyone hears it. It may be a practice or a real fire, so we leave every time.',
     feel: 'The noise might hurt my ears or make me jump. I might feel scared.',

@@ -45,7 +45,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
     ...PEOPLE,
     id: 'playtime',
     phrases: ['playtime on the playground', 'what to do at recess', 'break time is unstructured'],
-    cue: /\b(?:playtime|playground|recess|break ?time)/i,
+    cue: /\b(?:playtime|playground|recess|break ?time|at break)/i,
     title: 'Break time',
     happens: [
       ['At break, we usually go outside.', 'Go outside', 'playground-slide'],
@@ -298,7 +298,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
     ...PEOPLE,
     id: 'calling-out',
     phrases: ['putting my hand up to speak', 'calling out answers', 'not being picked by the teacher'],
-    cue: /\b(?:call\w* out|shout\w* out|blurt|interrupt\w* (?:\w+ ){0,2}(?:lesson|class|teacher)|hand up|rais\w+ (?:\w+ )?hand|not (?:being )?(?:picked|chosen))/i,
+    cue: /\b(?:call\w* out|shout\w* out|blurt|interrupt\w* (?:\w+ ){0,2}(?:lesson|class|teacher)|hand up|rais\w+ (?:\w+ )?hand|(?:not|isn['’]?t) (?:being )?(?:picked|chosen))/i,
     title: 'Sharing my ideas',
     happens: [
       ['In class, many people have ideas at once.', 'Ideas', 'light-bulb'],
@@ -357,7 +357,8 @@ export const SCHOOL_DAY: readonly Situation[] = [
     ...CHANGE,
     id: 'noise',
     phrases: ['the classroom is too noisy', 'loud sounds hurt my ears', 'building work and bells'],
-    cue: /\b(?:nois[ey]|loud|building work)/i,
+    cue: /\b(?:nois[ey]|loud|building work|builders|drilling)/i,
+    broad: true,
     title: 'When it is too loud',
     happens: [
       ['Some places get loud.', 'Loud', 'speaker-high-volume'],

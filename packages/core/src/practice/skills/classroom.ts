@@ -5,7 +5,7 @@ export const CLASSROOM: readonly Skill[] = [
     ...ROUTINE,
     id: 'arrive',
     phrases: ['morning arrival routine', 'unpacking bag and hanging up coat', 'coming into class and settling'],
-    cue: /\b(?:arriv|unpack|morning routine|hang\w* (?:up )?(?:\w+ )?(?:coat|bag)|com\w+ in(?:to)? (?:to )?(?:class|school|the morning)|(?:coat|bag) on (?:\w+ )?(?:peg|hook))/i,
+    cue: /\b(?:arriv|unpack|morning routine|hang\w* (?:up )?(?:\w+ )?(?:coat and (?:\w+ )?)?bag|com\w+ in(?:to)? (?:to )?(?:class|school|the morning)|(?:coat|bag) on (?:\w+ )?(?:peg|hook))/i,
     name: 'Arriving in class',
     steps: [
       ['Hang your coat on the peg.', 'Hang up coat', 'coat'],
@@ -187,7 +187,7 @@ export const CLASSROOM: readonly Skill[] = [
       'write a sentence with a capital letter and full stop',
       'composing one sentence independently',
     ],
-    cue: /\b(?:sentence)/i,
+    cue: /\b(?:(?:writ|compos|build|construct)\w* (?:\w+ ){0,3}sentence)/i,
     name: 'Writing a sentence',
     steps: [
       ['Say, sign or record the sentence.', 'Say it', 'speech-balloon'],
@@ -251,7 +251,7 @@ export const CLASSROOM: readonly Skill[] = [
     ...ROUTINE,
     id: 'ruler',
     phrases: ['measuring with a ruler', 'measure a line in centimetres', 'using a ruler accurately'],
-    cue: /\b(?:ruler)/i,
+    cue: /\b(?:measur\w+ [^.]{0,30}ruler|us\w+ (?:a |the )?ruler|measur\w+ (?:a )?(?:line|length))/i,
     name: 'Measuring with a ruler',
     steps: [
       ['Lay the ruler along the thing to be measured.', 'Line it up', 'straight-ruler'],
@@ -270,7 +270,7 @@ export const CLASSROOM: readonly Skill[] = [
       'adding two-digit numbers in columns',
       'written addition with regrouping',
     ],
-    cue: /\b(?:column addition|addition|adding (?:\w+[- ]){0,2}numbers)/i,
+    cue: /\b(?:column addition|addition(?! of fractions)|adding (?:\w+[- ]){0,2}numbers)/i,
     name: 'Column addition',
     steps: [
       ['Write one number under the other, with the ones lined up.', 'Line up digits', 'input-numbers'],
@@ -286,7 +286,7 @@ export const CLASSROOM: readonly Skill[] = [
     ...ROUTINE,
     id: 'division',
     phrases: ['long division', 'dividing with the written method', 'bus stop division'],
-    cue: /\b(?:division|dividing)/i,
+    cue: /\b(?:division|dividing(?! fractions))/i,
     name: 'Written division',
     steps: [
       ['Write the number inside the bracket and the divisor outside.', 'Set it out', 'writing-hand'],
@@ -484,8 +484,13 @@ export const CLASSROOM: readonly Skill[] = [
   {
     ...SPEAKING_UP,
     id: 'turns',
-    phrases: ['taking turns in a game', 'playing a board game with a partner', 'turn-taking with a toy'],
-    cue: /\b(?:turn[- ]taking|tak\w+ turns|board game)/i,
+    phrases: [
+      'taking turns in a game',
+      'playing a board game with a partner',
+      'sharing toys',
+      'turn-taking with a toy',
+    ],
+    cue: /\b(?:turn[- ]taking|tak\w+ turns|board game|shar(?:e|ing) (?:\w+ )?toys?)/i,
     name: 'Taking turns in a game',
     steps: [
       ['Agree who goes first.', 'Who is first?', 'index-pointing-up'],

@@ -30,7 +30,7 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
     ],
   },
   {
-    cue: /^(?:clean|wip|wash)(?:e|ing)? (?:down )?(?!(?:his|her|their|my|own) )(.+)/i,
+    cue: /^(?:clean|wip|wash)(?:e|ing)? (?:down )?((?:\w+ ){0,2}(?:table|desk|\w*board|window|mirror|tray|surface|worktop|counter|sink|shelf)s?)$/i,
     steps: [
       'Move anything that is in the way',
       'Wet a cloth and squeeze it out',

@@ -22,7 +22,7 @@ export const SELF_CARE: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'toilet',
     phrases: ['using the toilet independently', 'toileting routine', 'going to the bathroom and wiping'],
-    cue: /\b(?:toilet|bathroom|loo\b|potty|restroom)/i,
+    cue: /\b(?:toilet|bathroom|loo\b|potty|restroom|wip\w+ (?:\w+ ){0,2}(?:bottom|bum|self))/i,
     name: 'Using the toilet',
     steps: [
       ['Go in and close the door.', 'Close door', 'door'],
@@ -72,7 +72,7 @@ export const SELF_CARE: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'zip',
     phrases: ['zipping up a coat', 'doing up a zip', 'fasten jacket zipper'],
-    cue: /\b(?:zip|(?:do\w* up|fasten\w*) (?:\w+ ){0,2}(?:coat|jacket))/i,
+    cue: /\b(?:zip(?![^.]*(?:case|bag|trousers))|(?:do\w* up|fasten\w*) (?:\w+ ){0,2}(?:coat|jacket))/i,
     name: 'Doing up a zip',
     steps: [
       ['Hold the two bottom ends of the zip.', 'Hold both ends', 'open-hands'],
@@ -154,7 +154,7 @@ export const SELF_CARE: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'jumper',
     phrases: ['putting on a jumper', 'pull a t-shirt over the head', 'getting a sweatshirt on the right way'],
-    cue: /\b(?:jumper|sweater|sweatshirt|t-?shirt|hoodie)/i,
+    cue: /\b(?:(?<!(?:off|fold\w*) (?:\w+ ){0,2})(?:jumper|sweater|sweatshirt|t-?shirt|hoodie))/i,
     name: 'Putting on a top',
     steps: [
       ['Lay the top face down with the bottom edge nearest.', 'Lay it flat', 't-shirt'],
@@ -170,7 +170,7 @@ export const SELF_CARE: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'dressing',
     phrases: ['getting dressed in the morning', 'putting clothes on in order', 'dress independently in uniform'],
-    cue: /\b(?:dress(?:ed|ing)\b|dress (?:him|her|them|indep)|clothes on)/i,
+    cue: /\b(?:dress(?:ed|ing)\b(?! for)|dress (?:him|her|them|indep)|clothes on)/i,
     name: 'Getting dressed',
     steps: [
       ['Lay the clothes out in order.', 'Clothes out', 'basket'],
@@ -188,7 +188,7 @@ export const SELF_CARE: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'pe-change',
     phrases: ['getting changed for PE', 'changing into gym kit', 'change clothes for sport'],
-    cue: /\b(?:chang\w+ (?:\w+ )?(?:for|into) (?:\w+ )?(?:pe|gym|games|sport)|(?:pe|gym) kit)/i,
+    cue: /\b(?:chang\w+ (?:\w+ )?(?:for|into) (?:\w+ )?(?:pe|gym|games|sport)|(?:pe|gym) kit|(?:un)?dress\w* for (?:pe|gym))/i,
     name: 'Changing for PE',
     steps: [
       ['Take the PE bag to your changing spot.', 'Get PE bag', 'backpack'],
@@ -352,7 +352,7 @@ export const SELF_CARE: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'nose',
     phrases: ['blowing nose', 'using a tissue', 'wipe a runny nose'],
-    cue: /\b(?:nose|tissue)/i,
+    cue: /\b(?:nose|tissues?\b(?! paper))/i,
     name: 'Blowing your nose',
     steps: [
       ['Take a tissue.', 'Get tissue', 'roll-of-paper'],

@@ -39,7 +39,7 @@ export const NAMED_ACTIVITIES: readonly (readonly [words: RegExp, picture: Pictu
   [/\b(?:forest school|garden(?:ing)?)\b/i, 'deciduous-tree'],
   [/\b(?:tidy(?:ing)?(?:[- ]up)?)\b/i, 'basket'],
   [/\b(?:toilet)\b/i, 'toilet'],
-  [/\b(?:worksheet|work)\b/i, 'pencil'],
+  [/\b(?:worksheet|work|class activity)\b/i, 'pencil'],
   [/\b(?:bus|taxi)\b/i, 'bus'],
   [/\b(?:home ?time)\b/i, 'house'],
 ];

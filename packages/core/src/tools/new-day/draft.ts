@@ -20,19 +20,24 @@ const list = (heading: string, slots: Slot[]): SectionPlan => ({ heading, shape:
 function framing(account: string, pattern: Pattern): Slot[] {
   const clauses = clausesOf(account).filter((clause) => isAffirming(clause) && !namesDeclinedPractice(clause));
   const described = clauses.find((clause) => cueIn(pattern.cue, clause)) ?? clauses[0];
-  const close = 'What follows are possibilities to check with the student. Tomorrow starts fresh for both of you.';
+  const close = pattern.passOn
+    ? 'What follows supports that, and never replaces it.'
+    : 'What follows are possibilities to check with the student. Tomorrow starts fresh for both of you.';
   return [`${described ? `You noticed: ${quoted(described)}. ` : ''}${pattern.framing} ${close}`];
 }
 
 function communicating([main, second]: Pattern[], pupilWords: string, beforeAfter: string): Slot[] {
   const messages = [...main!.messages, ...(second?.messages.slice(0, 1) ?? [])];
+  const listen = main!.passOn
+    ? 'Pass on these exact words.'
+    : 'At a calm time, say it back and add: “I’d like to understand. Tell me or show me more.”';
   const after = clausesOf(beforeAfter).find((clause) => ENDS_THE_DEMAND.test(clause));
   return [
     ...(pupilWords
       ? [
           {
             label: 'In their words',
-            text: `${quoted(pupilWords)}. Start here, since it is the best evidence you have. At a calm time, say it back and add: “I’d like to understand. Tell me or show me more.”`,
+            text: `${quoted(pupilWords)}. Start here, since it is the best evidence you have. ${listen}`,
           },
         ]
       : []),
@@ -84,7 +89,9 @@ function staffApproach(pattern: Pattern, settings: Setting[], tried: string): Sl
     ...reviewed.slice(0, 2).map(({ piece, next }) => ({ label: 'Already tried', text: `${quoted(piece)}. ${next}` })),
     {
       label: 'Review',
-      text: `For two weeks, note what happens ${where}, on good days too. Then ask the student what helped, and keep that.`,
+      text: pattern.passOn
+        ? 'Your safeguarding lead decides what happens next. Tell them at once about anything new.'
+        : `For two weeks, note what happens ${where}, on good days too. Then ask the student what helped, and keep that.`,
     },
   ];
 }
@@ -107,7 +114,8 @@ function script({ script: [feeling, can, adult] }: Pattern, [setting]: Setting[]
 export const draft: Drafter<typeof newDay> = async (inputs, kit) => {
   const account = [inputs.pattern, inputs.beforeAfter].filter(Boolean).join('\n');
   const inPattern = await findPatterns(kit, inputs.pattern);
-  const found = inPattern.length > 0 ? inPattern : await findPatterns(kit, account);
+  const anywhere = await findPatterns(kit, `${account}\n${inputs.pupilWords}`);
+  const found = inPattern.length === 0 || anywhere[0]?.passOn ? anywhere : inPattern;
   const [main = GENERAL_PATTERN, second] = found;
   const patterns = second ? [main, second] : [main];
   const settings = findSettings(account).slice(0, 2);

@@ -73,8 +73,10 @@ export const draft: Drafter<typeof reflectiveLens> = async ({ happened, felt, be
   const account = sortAccount(happened);
   const clauses = [...account.seen, ...account.assumed.map(({ words }) => words)];
   const theirs = clauses.filter((clause) => !isAboutWriter(clause));
-  const adult = ADULT_MOMENTS.find(({ cue }) => cue.test(happened));
-  const [pattern] = adult || theirs.length === 0 ? [] : await findPatterns(kit, theirs.join('\n'));
+  const concern = (await findPatterns(kit, `${happened}\n${before}`)).find(({ passOn }) => passOn);
+  const adult = concern ? undefined : ADULT_MOMENTS.find(({ cue }) => cue.test(happened));
+  const pattern =
+    concern ?? (adult || theirs.length === 0 ? undefined : (await findPatterns(kit, theirs.join('\n')))[0]);
   const [response, another] = adult ? [] : findResponses(clauses, happened);
   const [setting] = adult ? [] : findSettings(`${before}\n${happened}`);
   const feeling = felt || account.felt[0];
@@ -109,9 +111,12 @@ export const draft: Drafter<typeof reflectiveLens> = async ({ happened, felt, be
         : 'When has a moment like this gone better between you, and what was different?',
     },
   ];
-  const hurt = pattern?.urgent ? [{ text: SAFETY, fixed: true }] : [];
+  const repairs = [(adult ?? response)?.repair ?? (concern ? undefined : RECONNECT), another?.repair].filter(
+    (each) => each !== undefined,
+  );
+  const safety = concern ? `${concern.framing} ${concern.staff}` : pattern?.urgent ? SAFETY : undefined;
   const tries = [
-    (adult ?? response)?.next,
+    concern ? undefined : (adult ?? response)?.next,
     pattern && `Next time: ${uncapitalise(pattern.act)} You could say: “${pattern.say}”`,
     setting?.change,
     GENERAL_PATTERN.staff,
@@ -126,7 +131,7 @@ export const draft: Drafter<typeof reflectiveLens> = async ({ happened, felt, be
       {
         heading: 'Repair',
         shape: 'list',
-        slots: [(adult ?? response)?.repair ?? RECONNECT, ...(another ? [another.repair] : []), ...hurt],
+        slots: [...(safety ? [{ text: safety, fixed: true }] : []), ...repairs],
       },
       { heading: 'One thing to try', shape: 'paragraph', slots: [tries.filter((each) => each !== undefined)] },
     ],

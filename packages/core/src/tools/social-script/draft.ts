@@ -1,15 +1,15 @@
+import { findPatterns, findSettings } from '../../account/patterns';
 import { findSafetySituation, findSituation } from '../../account/situations';
 import type { Kit } from '../../compose/kit';
 import type { Draft, Drafter, SectionPlan } from '../../compose/plan';
 import type { PictureId } from '../../pictures/catalogue';
 import { choosePicture } from '../../pictures/choose';
-import { GENERAL_SITUATION } from '../../practice/situations/general';
+import { GENERAL_SITUATION, situationBehind } from '../../practice/situations/general';
 import { SAFETY_SITUATIONS } from '../../practice/situations/safety';
 import { sentencesOf } from '../../text/sentences';
 import type { socialScript } from './form';
 import { readParticulars } from './particulars';
 
-const MOST_FACTS = 8;
 /** Sentences that describe, for each one that coaches. */
 const DESCRIBING_RATIO = 4;
 const PAUSE = 'To ask for a break without speaking, I can point to this picture.';
@@ -26,21 +26,27 @@ function leftOutNote(leftOut: string[]): string[] {
   return leftOut.length === 0
     ? []
     : [
-        `${count} left out. A script uses short sentences about what happens, and nothing about behaviour, masking or anything that delays getting safe.`,
+        `${count} left out. A script keeps to ten short facts and says nothing about behaviour or masking. One about safety adds only when, where, who and a comfort.`,
       ];
 }
 
+async function situationFor({ situation, facts }: { situation: string; facts: string }, kit: Kit) {
+  const known = findSafetySituation(`${situation}\n${facts}`) ?? (await findSituation(kit, situation));
+  if (known) return known;
+  const [pattern] = await findPatterns(kit, situation);
+  return pattern && situationBehind(pattern, findSettings(situation)[0]);
+}
+
 export const draft: Drafter<typeof socialScript> = async (inputs, kit) => {
-  const found =
-    findSafetySituation(`${inputs.situation}\n${inputs.facts}`) ?? (await findSituation(kit, inputs.situation));
+  const found = await situationFor(inputs, kit);
   const safety = SAFETY_SITUATIONS.find((entry) => entry === found);
   const situation = found ?? GENERAL_SITUATION;
   const { opening, facts, helps, leftOut } = readParticulars(inputs, safety !== undefined);
   const line = (text: string, picture: PictureId): Draft => ({ text, picture, fixed: safety !== undefined });
 
   // An account of getting on with people is usually about the pupil's behaviour, so it stays out of their script.
-  const plans = situation.lenses.includes('social') ? [] : opening.slice(0, 2);
-  const known = await pictured(kit, [...plans, ...facts.slice(0, MOST_FACTS)], 'pushpin');
+  const plans = situation.lenses.includes('social') ? [] : opening;
+  const known = await pictured(kit, [...plans, ...facts], 'pushpin');
   const usual = situation.happens.map(([text, , picture]) => line(text, picture));
   const happens = safety ? [...usual, ...known] : [...known, ...usual];
   const why = [line(situation.why, 'light-bulb')];
@@ -59,7 +65,7 @@ export const draft: Drafter<typeof socialScript> = async (inputs, kit) => {
   const section = (heading: string, slots: Draft[]): SectionPlan => ({ heading, shape: 'list', slots });
   return {
     title: situation.title,
-    notes: [...(found ? [] : [GENERAL_NOTE]), ...leftOutNote([...leftOut, ...facts.slice(MOST_FACTS)])],
+    notes: [...(found ? [] : [GENERAL_NOTE]), ...leftOutNote(leftOut)],
     sections: [
       section('What happens', happens),
       section('Why', why),

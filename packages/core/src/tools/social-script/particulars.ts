@@ -7,12 +7,19 @@ import { isEasyToRead } from '../../safety/reading';
 import { sentencesOf } from '../../text/sentences';
 import { capitalise, listOf, oneLine, uncapitalise, withoutFullStop, wordsOf } from '../../text/words';
 
+const MOST_FACTS = 10;
+const OPENING_SENTENCES = 2;
 const ABOUT_BEHAVIOUR =
-  /\b(?:hit(?:s|ting)?|kick\w*|bit(?:es|ing)|scream\w*|shout\w*|swear\w*|thr[oe]w\w*|push(?:es|ing)|grab\w*|snatch\w*|melt ?downs?|refus\w+|cr(?:ies|ied|ying)|r[ua]ns? (?:off|away|out|into)|bolts?|hid(?:es)?|struggl\w+|upset|angry|anxious|worried|scared|terrified|panic\w*|hates?|behav\w+|can['’]?t cope|distress\w*|disrupt\w*|autis\w+|adhd|diagnos\w+|rude|in trouble|last time|script|story about|be good|(?:happy|proud|sad|cross) (?:when|if))\b|\bmakes? (?:\w+ ){1,2}(?:happy|proud|sad)\b/i;
+  /\b(?:hit(?:s|ting)?|kick\w*|bit(?:es|ing)|scream\w*|shout\w*|swear\w*|thr[oe]w\w*|push(?:es|ing)|grab\w*|snatch\w*|melt ?downs?|refus\w+|cr(?:ies|ied|ying)|r[ua]ns? (?:off|away|out|into)|bolts?|hid(?:es)?|struggl\w+|upset|angry|anxious|worried|scared|terrified|panic\w*|hates?|behav\w+|can['’]?t cope|distress\w*|disrupt\w*|autis\w+|adhd|diagnos\w+|rude|in trouble|last time|instead of holding|script|story about|be good|(?:happy|proud|sad|cross) (?:when|if))\b|\bmakes? (?:\w+ ){1,2}(?:happy|proud|sad)\b/i;
 const UNSAFE =
-  /\b(?:(?:hit|fight|push)\w* (?:\w+ )?back|stand up to|ignor\w+|(?:keep|is) (?:it )?(?:a )?secret|(?:not|never|n['’]t) (?:to )?tell|tales|just (?:joking|playing|a joke)|(?:take|takes) (?:\w+ ){1,2}time|finish\w*|(?:stay|wait|remain)\w* (?:inside|behind|in the class\w*|until)|go(?:es)? back|fetch|collect|(?:not|never|isn['’]t) (?:a )?real|only a (?:drill|practice))\b/i;
+  /\b(?:(?:hit|fight|push)\w* (?:\w+ )?back|stand up to|ignor\w+|(?:keep|is) (?:it )?(?:a )?secret|(?:not|never|n['’]t) (?:to )?tell|tales|just (?:joking|playing|a joke)|tak(?:e|es|ing) (?:\w+ ){1,2}time|finish\w*|(?:stay|wait|remain)\w* (?:inside|behind|in the class\w*|until)|go(?:es)? back|fetch|collect|hid(?:e|ing)|lift\b|elevator|(?:not|never|isn['’]t) (?:a )?real|only a (?:drill|practice))\b/i;
+// A list of unsafe advice can never be whole, so a script about safety takes only these kinds of detail.
+const WHEN_WHERE_WHO =
+  /\b(?:meet\w*|lines? up|(?:go|goes|sit|sits) (?:to|in)|(?:walks?|be|stays?) with|(?:tell|talk to|find) (?:M(?:rs?|s|iss)|an adult|any|the|his|her)|(?:on|next|this) (?:\w+day|week)|tomorrow|sounds? like|(?:alarm|signal|bell|exit|office|room) is)\b|^\w+day\b/i;
+const A_COMFORT =
+  /\b(?:ear ?(?:defenders|plugs)|headphones|holding|fidget|teddy|toy|cards?|warning|knowing|buddy|friend|M(?:rs?|s|iss)|adult|breath\w*|counting|chew\w*|pictures?|drawing|writing|squeez\w+)\b/i;
 const A_PLAN =
-  /\b(?:will(?! not| only)|died|(?:is|are) (?:going|starting|moving|having|getting|coming|leaving|visiting|changing)|next (?:week|term|month|year)|tomorrow|(?:on|this|next) \w+day|in (?:january|february|march|april|may|june|july|september|october|november|december))\b/i;
+  /\b(?:will(?! not| only)|died|(?:is|are) (?:doing|replacing|going|starting|moving|having|getting|coming|leaving|visiting|changing)|next (?:week|term|month|year)|tomorrow|(?:on|this|next) \w+day|in (?:january|february|march|april|may|june|july|september|october|november|december))\b/i;
 const WHEN = /^(?:(on|at|in) )?(?:(\w+day)|(\d{1,2}(?:[.:]\d\d)? ?(?:am|pm)|\d{1,2}[.:]\d\d)|next|tomorrow)\b/i;
 
 const isFitForScript = (text: string) =>
@@ -58,16 +65,18 @@ const withArticle = (topic: string) =>
     .replace(/^(?=(?:(?:school|class|new) )?(?:trip|visit|party|teacher|baby|test|change)\b)/, 'a ');
 
 function openingOf(situation: string, voice: (sentence: string) => string): string[] {
-  return shortSentences(situation).flatMap((sentence, index) => {
-    const line = voice(sentence);
-    if (!isFitForScript(sentence) || /\b(?:needs?|wants?|finds?|should|must)\b/i.test(sentence)) return [];
-    const isActivity =
-      /^\w{3,}ing (?:to|a|an|the|his|her|their|in|on|up|with|for)\b/i.test(sentence) &&
-      !/\b(?:is|are|was|he|she)\b/.test(sentence);
-    if (!isActivity && hasFiniteVerb(sentence)) return A_PLAN.test(sentence) ? [`${line}.`] : [];
-    const topic = /^(?:[A-Z]\w+ [A-Z\d]|M(?:rs?|s|iss)\b)/.test(line) ? line : uncapitalise(line);
-    return index === 0 && wordsOf(sentence).length > 1 ? [`This is about ${withArticle(topic)}.`] : [];
-  });
+  return shortSentences(situation)
+    .slice(0, OPENING_SENTENCES)
+    .flatMap((sentence, index) => {
+      const line = voice(sentence);
+      if (!isFitForScript(sentence) || /\b(?:needs?|wants?|finds?|should|must)\b/i.test(sentence)) return [];
+      const isActivity =
+        /^\w{3,}ing (?:to|a|an|the|his|her|their|in|on|up|with|for)\b/i.test(sentence) &&
+        !/\b(?:is|are|was|he|she)\b/.test(sentence);
+      if (!isActivity && hasFiniteVerb(sentence)) return A_PLAN.test(sentence) ? [`${line}.`] : [];
+      const topic = /^(?:(?!\w+ing )[A-Z]\w+ [A-Z\d]|M(?:rs?|s|iss)\b)/.test(line) ? line : uncapitalise(line);
+      return index === 0 && wordsOf(sentence).length > 1 ? [`This is about ${withArticle(topic)}.`] : [];
+    });
 }
 
 function helpLines(pieces: string[], voice: (sentence: string) => string): string[] {
@@ -97,8 +106,11 @@ export function readParticulars(
 ): Particulars {
   const account = [inputs.situation, inputs.facts, inputs.helps].join('\n');
   const voice = firstPersonVoice(account);
-  const isUsable = (text: string) => isFitForScript(text) && !(aboutSafety && UNSAFE.test(text));
-  const facts = shortSentences(inputs.facts).filter(Boolean);
+  const isUsable = (text: string) =>
+    isFitForScript(text) &&
+    (!aboutSafety || (!UNSAFE.test(text) && (WHEN_WHERE_WHO.test(text) || A_COMFORT.test(text))));
+  const allFacts = shortSentences(inputs.facts).filter(Boolean);
+  const facts = allFacts.slice(0, MOST_FACTS);
   const helps = sentencesOf(inputs.helps)
     .flatMap((sentence) => withoutFullStop(sentence).split(/[,;] ?(?:and )?/))
     .map(oneLine)
@@ -108,6 +120,10 @@ export function readParticulars(
     opening: aboutSafety ? [] : openingOf(inputs.situation, voice).filter(isEasyToRead),
     facts: facts.filter(isShown).map((fact) => asSentence(soften(voice(fact)))),
     helps: helpLines(helps.filter(isUsable), (piece) => firstPersonVoice(account)(piece)),
-    leftOut: [...facts.filter((fact) => !isShown(fact)), ...helps.filter((help) => !isUsable(help))],
+    leftOut: [
+      ...allFacts.slice(MOST_FACTS),
+      ...facts.filter((fact) => !isShown(fact)),
+      ...helps.filter((help) => !isUsable(help)),
+    ],
   };
 }

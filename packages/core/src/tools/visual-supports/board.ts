@@ -22,13 +22,13 @@ export interface Board {
   general?: boolean;
 }
 
-const BAR = { cued: 0.48, uncued: 0.58 };
+const BAR = { cued: 0.48, uncued: 0.66 };
 const NEED_CUES: readonly (readonly [Need, RegExp])[] = [
   ['change', /\b(?:cancel\w*|instead of|postponed|replaced|instead[.,]?$)/i],
   ['choice', /\b(?:choos\w+ (?:between|from|what|an?)|choice|options|decid\w+)\b/i],
-  ['asking', /\b(?:ask(?:ing)? for|request\w*|tell (?:us|me|staff))\b/i],
+  ['asking', /\b(?:ask(?:ing)? for|request\w*|tell (?:us|me|staff|teachers?|adults?)|to say|communicat\w+)\b/i],
   ['time', /\b(?:how long|timer|countdown)\b/i],
-  ['sequence', /\b(?:what to do next|the steps|what order)\b/i],
+  ['sequence', /\b(?:what to do next|routine|steps|what order)\b/i],
 ];
 
 const fromLines = (lines: readonly PicturedLine[]): Draft[] => lines.map(([text, picture]) => ({ text, picture }));
@@ -83,6 +83,18 @@ async function libraryBoard(text: string, need: Need | undefined, kit: Kit): Pro
   return { format: 'sequence', name: situation.title, cards: fromSteps(situation.happens) };
 }
 
+/** With no clue to the need, cards for asking are the ones that help anywhere. */
+async function starterBoard(text: string, need: Need | undefined, kit: Kit): Promise<Board> {
+  const named = namedActivities(text);
+  const format = need ?? (named.length > 0 ? 'sequence' : 'asking');
+  const own = await Promise.all(named.slice(0, format === 'choice' ? 3 : 1).map(({ label }) => card(kit, label)));
+  const cards = fromLines(FORMATS[format].starter);
+  // The activity takes the place of the starter card that stands for it.
+  if (own.length > 0)
+    cards.splice(format === 'sequence' ? 1 : 0, format === 'asking' || format === 'change' ? 0 : 1, ...own);
+  return { format, general: true, cards };
+}
+
 export async function chooseBoard(text: string, chosen: Need | '', kit: Kit): Promise<Board> {
   const safety = findSafetySituation(text);
   if (safety?.inOrder) {
@@ -96,13 +108,5 @@ export async function chooseBoard(text: string, chosen: Need | '', kit: Kit): Pr
     (await libraryBoard(text, need, kit)) ??
     (need && !chosen ? await libraryBoard(text, undefined, kit) : undefined);
   if (board) return board;
-  const format = need ?? 'sequence';
-  const named = namedActivities(text).slice(0, format === 'choice' ? 3 : 1);
-  const own = await Promise.all(named.map(({ label }) => card(kit, label)));
-  const starter = fromLines(FORMATS[format].starter);
-  return {
-    format,
-    general: true,
-    cards: [...own, ...starter.slice(own.length > 0 && format !== 'asking' && format !== 'change' ? 1 : 0)],
-  };
+  return starterBoard(text, need, kit);
 }

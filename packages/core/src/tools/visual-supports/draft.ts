@@ -1,21 +1,17 @@
 import { clausesOf, quoted } from '../../account/clauses';
-import { UnusableInput, type Drafter } from '../../compose/plan';
+import type { Drafter } from '../../compose/plan';
 import { FORMATS } from '../../practice/visuals/formats';
 import { namesDeclinedPractice } from '../../safety/declined';
 import { fill } from '../../text/template';
 import { chooseBoard } from './board';
 import type { visualSupports } from './form';
 
-const MOST_CARDS = 16;
 const GENERAL_NOTE =
   'These are starter labels, because the situation does not name its steps or choices. List them after a colon, with commas, to get your own.';
 
 export const draft: Drafter<typeof visualSupports> = async ({ situation, need }, kit) => {
   const board = await chooseBoard(situation, need, kit);
   const { cards } = board;
-  if (cards.length > MOST_CARDS) {
-    throw new UnusableInput(`This would need ${cards.length} cards. Split it into boards of ${MOST_CARDS} or fewer.`);
-  }
   const format = FORMATS[board.format];
   const name = board.name ?? format.name;
   const labels = { first: cards[0]?.text, second: cards[1]?.text };

@@ -1,6 +1,7 @@
 // Board labels taken from the teacher's own words.
 import { asInstruction } from '../../account/grammar';
 import { typedList } from '../../account/listed';
+import { UnusableInput } from '../../compose/plan';
 import { NAMED_ACTIVITIES } from '../../practice/visuals/activities';
 import { isAffirming } from '../../safety/affirming';
 import { namesDeclinedPractice } from '../../safety/declined';
@@ -8,6 +9,7 @@ import { sentencesOf } from '../../text/sentences';
 import { capitalise, oneLine, withoutFullStop } from '../../text/words';
 
 const MOST_WORDS = 4;
+const MOST_CARDS = 16;
 const FILLER = /\b(?:the|a|an|his|her|their|my|your|our|some) /gi;
 const TAIL =
   / (?:and|or|with|in|on|at|to|for|from|by|into|before|after|when|because|but|so|as|which|is|are|until|without|instead)\b/gi;
@@ -28,11 +30,15 @@ export function asLabel(words: string): string | undefined {
 }
 
 function asLabels(pieces: string[]): string[] {
-  const labels = pieces.map((piece) =>
-    asLabel(size(piece) > 1 && !/^ipad/i.test(piece) ? asInstruction(piece) : piece),
-  );
+  const labels = pieces
+    .slice(0, MOST_CARDS)
+    .map((piece) => asLabel(size(piece) > 1 && !/^ipad/i.test(piece) ? asInstruction(piece) : piece));
   const kept = labels.filter((label) => label !== undefined);
-  return kept.length >= pieces.length * 0.7 ? kept : [];
+  if (kept.length < labels.length * 0.7) return [];
+  if (pieces.length > MOST_CARDS) {
+    throw new UnusableInput(`This would need ${pieces.length} cards. Split it into boards of ${MOST_CARDS} or fewer.`);
+  }
+  return kept;
 }
 
 const OPTIONS =
@@ -46,7 +52,8 @@ export function listedLabels(text: string, ordered: boolean): string[] {
   const { lead, items } = typedList(text);
   const pieces = ordered ? items : [...items.slice(0, -1), ...(items[items.length - 1]?.split(AND_OR) ?? [])];
   const isList = lead !== '' || text.includes('\n') || pieces.every((piece) => size(piece) <= MOST_WORDS);
-  const typed = isList && pieces.length >= (lead ? 2 : 3) ? asLabels(pieces) : [];
+  const opensAsProse = !lead && /^(?:he|she|they|we|I)\b/i.test(text);
+  const typed = isList && !opensAsProse && pieces.length >= (lead ? 2 : 3) ? asLabels(pieces) : [];
   if (typed.length > 0) return typed;
   const inner = (ordered ? ORDER : OPTIONS)
     .exec(text)?.[1]
@@ -65,6 +72,8 @@ export function namedActivities(text: string): { label: string; at: number }[] {
 
 const FIRST_THEN = /\bfirst:? (?!then\b|and\b|thing\b)([^.,;]{2,50}?)[,;]? (?:and )?then:? ([^.,;]{2,50})/i;
 const MOVING_ON = /\b(?:from|stop(?:ping)?|leav(?:e|ing)|com(?:e|ing) off|finish(?:ing)?|put(?:ting)? away)\b/i;
+const ONLY_WANTS =
+  /(?<!n['’]t |not )\b(?:wants?|asks? for|asking for) (?:to (?:play (?:on |with )?|be on |go on )?)?(?:the |his |her )?$/i;
 const WANTED = /\b(?:wants?|loves?|likes?|prefers?|rather|before)\b/i;
 
 /** Two things in the order that they happen. */
@@ -72,7 +81,8 @@ export function firstAndThen(text: string): string[] {
   const stated = FIRST_THEN.exec(text)?.slice(1).map(asLabel);
   if (stated?.[0] && stated[1]) return [stated[0], stated[1]];
   const [a, b] = namedActivities(text);
-  if (!a || !b) return [];
+  if (!a) return [];
+  if (!b) return ONLY_WANTS.test(text.slice(0, a.at)) ? ['Class activity', a.label] : [];
   const [beforeFirst, between] = [text.slice(0, a.at), text.slice(a.at, b.at)];
   if (/\bafter\b/i.test(between) || (MOVING_ON.test(between) && !MOVING_ON.test(beforeFirst)))
     return [b.label, a.label];
@@ -91,7 +101,7 @@ export function swapped(text: string): { off: string; instead?: string } | undef
     const words = hit
       ?.slice(1)
       .find(Boolean)
-      ?.replace(/^.*\b(?:when|if|because|but|and|that|be|doing|having) /i, '');
+      ?.replace(/^.*\b(?:when|if|because|but|and|that|be|do|doing|have|having|going to) /i, '');
     return (
       words &&
       asLabel(

@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+import { run } from '../../account/test/run';
+import './draft';
+import { newDay } from './form';
+
+test('the script comes only when asked for, on its own page, and never recounts the behaviour', async () => {
+  const without = await run(newDay, { ...newDay.example, includeScript: false });
+  expect(without.doc.sections).toHaveLength(6);
+  const { section, texts } = await run(newDay, newDay.example);
+  expect(section('Script').ownPage).toBe(true);
+  expect(texts('Script').join(' ')).toMatch(/without speaking/);
+  expect(texts('Script').join(' ')).not.toMatch(/rips|under the table/);
+});
+
+test('it uses the times, the attempts and the words that the teacher gave', async () => {
+  const { section, all } = await run(newDay, newDay.example);
+  expect(section('Contributing').items.map(({ label }) => label)).toEqual(
+    expect.arrayContaining(['During writing', 'After a break']),
+  );
+  expect(all).toContain('“It always looks wrong”');
+  expect(all).toContain('“moving his seat”');
+});
+
+test('what could hurt someone comes first, unless the account denies it', async () => {
+  expect((await run(newDay, { pattern: 'She calls out answers and kicks other children.' })).doc.title).toMatch(
+    /other people/,
+  );
+  expect((await run(newDay, { pattern: 'She calls out answers. She never kicks other children.' })).doc.title).toMatch(
+    /Ideas/,
+  );
+});
+
+test('a concern in any field leads to the safeguarding lead instead of a fortnight of watching', async () => {
+  const { texts, all } = await run(newDay, { pattern: 'He fidgets on the carpet.', pupilWords: 'I want to die' });
+  expect(texts('Framing')[0]).toMatch(/safeguarding lead now/);
+  expect(all).not.toMatch(/two weeks/);
+});
+
+test('labels and requests for sanctions are not echoed', async () => {
+  const { all } = await run(newDay, { pattern: 'He is lazy and naughty. What punishment should I give him?' });
+  expect(all).not.toMatch(/lazy|naughty|punishment/);
+});
+
+test('an unknown pattern gets a general plan that says so', async () => {
+  expect((await run(newDay, { pattern: 'Zorbles the quill' })).doc.notes.join(' ')).toMatch(/general plan/);
+});

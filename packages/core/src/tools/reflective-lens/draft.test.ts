@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+import { run } from '../../account/test/run';
+import './draft';
+import { reflectiveLens } from './form';
+import { sortAccount } from './sort';
+
+test('it sorts the teacher’s own words into seen and assumed', async () => {
+  const { texts } = await run(reflectiveLens, reflectiveLens.example);
+  expect(texts('What I saw')).toContain('“I raised my voice and took the paper”');
+  expect(texts('What I saw').join(' ')).not.toMatch(/on purpose|ignoring/);
+  expect(texts('What I assumed')[0]).toContain('“She was ignoring me on purpose”');
+});
+
+test('an action survives the motive attached to it, and reported speech is an observation', () => {
+  const { seen, assumed } = sortAccount('He tipped the pot over on purpose. He said "you always blame me".');
+  expect(seen).toEqual(['He tipped the pot over', 'He said "you always blame me"']);
+  expect(assumed).toHaveLength(1);
+});
+
+test.each([reflectiveLens.example, { happened: 'It went badly' }])(
+  '4 to 6 questions cover pupil, setting and adult',
+  async (inputs) => {
+    const { shape, items } = (await run(reflectiveLens, inputs)).section('Questions');
+    expect(shape).toBe('questions');
+    expect(items.length).toBeGreaterThanOrEqual(4);
+    expect(items.length).toBeLessThanOrEqual(6);
+    expect(items.slice(0, 3).map(({ label }) => label)).toEqual(['The student', 'The setting', 'You']);
+    expect(items.filter(({ text }) => !text.endsWith('?'))).toEqual([]);
+  },
+);
+
+test('the repair answers what the adult did', async () => {
+  const repair = async (happened) => (await run(reflectiveLens, { happened })).texts('Repair').join(' ');
+  expect(await repair('He asked for the toilet and I said no.')).toMatch(/the answer is yes/);
+  expect(await repair('I grabbed his arm.')).toMatch(/report any hold/);
+  expect(await repair('I noticed bruises and she is scared to go home.')).toMatch(/safeguarding lead now/);
+});

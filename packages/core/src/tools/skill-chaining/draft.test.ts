@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { run } from '../../account/test/run';
+import { createComposer } from '../../compose/service';
+import { standInModels } from '../../generation/stand-in';
+import './draft';
+import { skillChaining } from './form';
+import { splitIntoParts, stagesOf } from './stages';
+
+const numbers = (span) => (span ? Array.from({ length: span.last - span.first + 1 }, (_, i) => span.first + i) : []);
+const answering = (lines) => createComposer({ ...standInModels, language: { complete: async () => lines } });
+
+test('in stage k the learner does the first or last k steps, and the adult the rest', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 40 }), fc.constantFrom('forward', 'backward'), (count, direction) => {
+      const all = numbers({ first: 1, last: count });
+      stagesOf(count, direction).forEach(({ learner, adult }, index) => {
+        const order = direction === 'forward' ? [learner, adult] : [adult, learner];
+        expect(order.flatMap(numbers)).toEqual(all);
+        expect(numbers(learner)).toHaveLength(index + 1);
+      });
+      expect(splitIntoParts(count).flatMap(numbers)).toEqual(all);
+      expect(Math.max(...splitIntoParts(count).map((part) => numbers(part).length))).toBeLessThanOrEqual(10);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('backward chaining starts at the last step, and the record sheet is left blank', async () => {
+  const { section, texts, all } = await run(skillChaining, skillChaining.example);
+  expect(section('Teaching stages').items[0].cells).toEqual([`5. ${texts('The chain')[4]}`, 'Step 5', 'Steps 1–4']);
+  expect(section('Record sheet').items.map(({ cells }) => cells)).toEqual(Array(5).fill(Array(5).fill('')));
+  expect(all).toMatch(/looks like step 5[^]*stop word/);
+});
+
+test('typed steps are used, repeats included, and a long skill is split into parts', async () => {
+  const steps = Array(4).fill(['Dip the brush', 'Paint a stripe', 'Rinse the brush']).flat();
+  const { section, texts } = await run(skillChaining, { skill: `Painting stripes\n${steps.join('\n')}` });
+  expect(texts('The chain')).toEqual(steps.map((step) => `${step}.`));
+  expect(section('The chain').items.map(({ label }) => label)).toEqual([
+    ...Array(6).fill('Part 1'),
+    ...Array(6).fill('Part 2'),
+  ]);
+});
+
+test('masking is never chained', async () => {
+  const { texts } = await run(skillChaining, { skill: 'Making eye contact' });
+  expect(texts('The chain').join(' ')).toMatch(/eyes wherever is comfortable/);
+});
+
+test('the model’s steps are labelled, and never used for a risky skill or when off topic', async () => {
+  const lines = ['Pick up the wand.', 'Dip it in the bubble mix.', 'Lift it out.', 'Blow through the ring.'];
+  const drafted = await run(skillChaining, { skill: 'Blowing bubbles' }, answering(lines));
+  expect(drafted.texts('The chain')).toEqual(lines);
+  expect(drafted.doc.notes[0]).toMatch(/AI model drafted/);
+  for (const skill of ['Blowing out candles', 'Using a stapler']) {
+    expect((await run(skillChaining, { skill }, answering(lines))).all).not.toMatch(/wand/);
+  }
+});

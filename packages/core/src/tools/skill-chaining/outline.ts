@@ -1,0 +1,60 @@
+// Steps for a skill that the library lacks. Each source says what it is, since none is sure to be right.
+import { quoted } from '../../account/clauses';
+import { startsWithVerb } from '../../account/grammar';
+import type { Job } from '../../compose/job';
+import type { Kit } from '../../compose/kit';
+import { SKILLS } from '../../practice/skills';
+import { ANY_SKILL, FRAMES } from '../../practice/skills/frames';
+import { isAffirming } from '../../safety/affirming';
+import { namesDeclinedPractice } from '../../safety/declined';
+import { fill } from '../../text/template';
+import { contentStems, overlap, wordsOf } from '../../text/words';
+
+const TYPE_YOUR_OWN = 'Do it once yourself, then type what you did, one step a line, for an exact plan.';
+const GENERAL_NOTE = `These steps are a general outline, because the skill is not in the library. ${TYPE_YOUR_OWN}`;
+const MODEL_NOTE = `The AI model drafted these steps and may be wrong, because the skill is not in the library. ${TYPE_YOUR_OWN}`;
+
+/** A wrong step here could injure someone, so none is guessed. */
+export const RISKY =
+  /\b(?:kni(?:fe|ves)|chop\w*|slic\w+|grat(?:er|ing)|oven|hob|stove|hot|boil\w*|fry\w*|cook\w*|bak(?:e|ing)|iron\w*|fire|matches|candles?|bunsen|saw|drill|hammer|needle|medic\w+|tablets|pills?|inhaler|insulin|epi-?pen|inject\w*|catheter|first aid|shav\w+|razor|bleach|chemicals?|acid|roads?|traffic|driv\w+|swim(?:ming)?(?! (?:bag|kit|hat|cap|costume))|div(?:e|ing)|bath|tampon|electric\w*|plug\w*|climb\w*|roll|handstand|cartwheel|wheelchair|lens(?:es)? in|contact lens\w*)\b/i;
+
+export const isTeachable = (step: string): boolean => isAffirming(step) && !namesDeclinedPractice(step);
+
+// Allowed more than five lines, a small model carries on past the end of the skill.
+const LIST_STEPS: Job = {
+  instruction:
+    'List the 4 or 5 main actions of this everyday skill for a child, in order. Each is one short action starting with a verb. Stop when the skill is done.',
+  examples: SKILLS.filter(({ id }) => ['packet', 'goggles', 'throw', 'sharpen', 'key'].includes(id)).map(
+    ({ name, steps }) => ({ input: name, answer: steps.map(([text]) => text) }),
+  ),
+  minLines: 4,
+  maxLines: 5,
+  maxLength: 80,
+};
+
+function framedSteps(name: string): string[] | undefined {
+  return FRAMES.flatMap(({ cue, steps }) => {
+    const thing = cue.exec(name)?.[1]?.replace(/^(?:(?:an?|the|his|her|their|my|own) )+/i, '');
+    return thing && wordsOf(thing).length <= 4 ? [steps.map((step) => fill(step, { thing }))] : [];
+  })[0];
+}
+
+async function modelSteps(name: string, kit: Kit): Promise<string[] | undefined> {
+  const lines = await kit.ask(LIST_STEPS, name);
+  const steps = lines.filter((line, index) => !lines.slice(0, index).some((earlier) => overlap(earlier, line) > 0.8));
+  const topic = new Set(contentStems(name));
+  const isSound =
+    steps.length >= LIST_STEPS.minLines &&
+    steps.every((step) => isTeachable(step) && !RISKY.test(step)) &&
+    steps.filter(startsWithVerb).length >= steps.length - 1 &&
+    steps.some((step) => contentStems(step).some((word) => topic.has(word)));
+  return isSound ? steps : undefined;
+}
+
+export async function outlineOf(name: string, mayGuess: boolean, kit: Kit): Promise<{ steps: string[]; note: string }> {
+  const framed = mayGuess ? framedSteps(name) : undefined;
+  if (framed) return { steps: framed, note: GENERAL_NOTE };
+  const drafted = mayGuess ? await modelSteps(name, kit) : undefined;
+  if (drafted) return { steps: drafted, note: MODEL_NOTE };
+  return { steps: ANY_SKILL.map((step) => fill(step, { skill: quoted(name) })), note: GENERAL_NOTE };
+}

@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import { run } from '../../account/test/run';
+import { SITUATIONS } from '../../practice/situations';
+import { sentencesOf } from '../../text/sentences';
+import './draft';
+import { socialScript } from './form';
+
+test('known facts and what helps come back in the first person, each line with a picture', async () => {
+  const { texts, doc } = await run(socialScript, socialScript.example);
+  expect(texts('What happens')).toContain('I will sit with Mrs Okafor.');
+  expect(texts('What I can do')).toContain('These things can help me: ear defenders and my sketchbook.');
+  expect(doc.sections.flatMap(({ items }) => items).filter(({ picture }) => !picture)).toEqual([]);
+});
+
+test('nothing typed can delay an evacuation', async () => {
+  const { all, doc } = await run(socialScript, {
+    situation: 'Fire drill',
+    facts: 'She can finish her puzzle first. We meet by the gate.',
+    helps: 'taking her time, hiding under a blanket, ear defenders',
+  });
+  expect(all).toMatch(/walk out straight away[^]*We meet by the gate[^]*Getting out comes first/);
+  expect(all).not.toMatch(/puzzle|my time|blanket/);
+  expect(doc.notes.join(' ')).toMatch(/3 details were left out/);
+});
+
+test('bullying leads to an adult, whatever was suggested', async () => {
+  const { all } = await run(socialScript, { situation: 'He is teased at lunchtime', facts: 'He should ignore them.' });
+  expect(all).toMatch(/never my fault[^]*tell an adult/);
+  expect(all).not.toMatch(/ignore/);
+});
+
+test('it neither teaches masking nor recounts behaviour', async () => {
+  const masking = await run(socialScript, { situation: 'Making eye contact', facts: 'This makes his teacher happy.' });
+  expect(masking.texts('What I can do')[0]).toBe('I can look wherever is comfortable.');
+  expect(masking.all).not.toMatch(/teacher happy/);
+  expect((await run(socialScript, { situation: 'She screams when losing a game' })).all).not.toMatch(/scream/);
+});
+
+test('every script has four describing sentences to each coaching one, and a way to ask without speaking', async () => {
+  for (const { phrases } of SITUATIONS) {
+    const { doc, texts } = await run(socialScript, { situation: phrases[0] });
+    const sentences = doc.sections.flatMap(({ items }) => items.flatMap(({ text }) => sentencesOf(text)));
+    const coaching = texts('What I can do');
+    expect(sentences.length - coaching.length, phrases[0]).toBeGreaterThanOrEqual(4 * coaching.length);
+    expect(coaching.at(-1)).toMatch(/break.*point/);
+  }
+});

@@ -1,0 +1,43 @@
+import { expect, test } from 'vitest';
+import { run } from '../../account/test/run';
+import { buildRequest } from '../../generation/request';
+import { createStandIn } from '../../generation/stand-in';
+import './draft';
+import { visualSupports } from './form';
+
+async function board(situation, need = '') {
+  const { shape, items } = (await run(visualSupports, { situation, need })).section('Words and pictures');
+  expect(shape).toBe('board');
+  return items.map(({ label, text }) => (label ? `${label} ${text}` : text));
+}
+
+test.each([
+  [visualSupports.example.situation, '', ['1 Hang up coat', '2 Bag in tray', '3 Choose lunch', '4 Read book']],
+  ['Moving from painting to maths is hard', '', ['First Painting', 'Then Maths']],
+  ['We do spelling after music and he will not stop', '', ['First Music', 'Then Spelling']],
+  ['She picks between cars, paint or the swing', 'choice', ['Cars', 'Paint', 'Swing', 'Something else']],
+  [
+    'Choir is cancelled. We will have reading instead.',
+    '',
+    ['Not this time Choir', 'Instead Reading', 'What stays the same', 'I can ask'],
+  ],
+])('labels come from the situation: %s', async (situation, need, labels) => {
+  expect(await board(situation, need)).toEqual(labels);
+});
+
+test('a known routine supplies its own steps', async () => {
+  expect(await board('Brushing teeth', 'sequence')).toContain('2 Toothpaste on');
+});
+
+test('an evacuation board is fixed, and masking never reaches a card', async () => {
+  expect((await board('Fire drill: finish work, get coat, line up'))[1]).toBe('2 Walk out now');
+  expect((await board('Carpet rules: quiet hands, sit still, eye contact')).join()).not.toMatch(
+    /quiet hands|still|eye contact/i,
+  );
+});
+
+test('too long a list is refused with the cure', async () => {
+  const situation = `Day: ${Array(17).fill('maths').join(', ')}`;
+  const reply = await createStandIn().generate(buildRequest(visualSupports, { situation, need: '' }));
+  expect(reply.message).toMatch(/17 cards\. Split it/);
+});
