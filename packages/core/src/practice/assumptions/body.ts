@@ -51,7 +51,7 @@ export const BODY: readonly Assumption[] = [
     udl: '1.2',
     cue: anyOf(
       says(
-        'red (?:and|or) green (?:cards?|cups?|pens?|counters|dots)|(?:in|use) (?:red|green) (?:for|if) |(?:red|green) (?:for|if|means) (?:\\w+ ){1,4}(?:and |or )?(?:red|green)|colou?r[- ]cod\\w+',
+        'red (?:and|or) green (?:cards?|cups?|pens?|counters|dots)|(?:red|green) (?:for|if|means) (?:\\w+ ){1,4}(?:and |or )?(?:red|green)|colou?r[- ]cod\\w+',
       ),
       /\bin (?:red|green)\b[^.]{1,50}\bin (?:red|green)\b/i,
     ),

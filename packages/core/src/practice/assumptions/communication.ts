@@ -60,7 +60,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
       does('present|perform|recite', '(?:to|in front of) the (?:whole |rest of the )?class'),
     ),
-    unless: says('^present (?!your|the scene)| or (?:record|write)'),
+    unless: says('^present(?! your| the scene| to)|or (?:record|write)'),
     phrases: ['Everyone must speak', 'Present to the whole class', 'Give an oral presentation'],
     leavesOut: 'non-speaking pupils, pupils with selective mutism and those for whom an audience is frightening',
     rewrite: '“Share it live, as a recording or through a partner. Each way counts the same.”',

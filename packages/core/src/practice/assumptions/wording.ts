@@ -86,7 +86,7 @@ export const WORDING: readonly Assumption[] = [
     weight: 1,
     udl: '9.1',
     cue: says(
-      "(?:this|it|that) (?:is|should be|will be) (?:really |very |so )?(?:easy|obvious)(?! to)|(?:everyone|you all|they all|you should all) (?:already )?knows?|they['’]ve all seen",
+      "(?:this|it|that) (?:is|should be|will be) (?:really |very |so )?(?:easy|obvious)(?! to)|(?:everyone|you all|they all|you should all) (?:already )?knows?|they(?:['’]ve| have) all seen",
     ),
     phrases: ['This should be easy', 'Everyone knows this already', 'They have all seen this'],
     leavesOut: 'pupils who missed it or find it hard, and will now not ask',

@@ -50,11 +50,18 @@ export const SIGNS: readonly Sign[] = [
     adult: true,
     cue: anyOf(
       /^(?:then |now |first,? )?(?:the )?(?:teacher |T |CT )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|understanding)\b)/i,
+      /[,;] (?:then )?(?:model|demonstrate) (?:that|the|how|an?)\b/i,
       says(
-        '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|worked examples?|walk (?:\\w+ ){0,2}through (?:a|an) |WAGOLL|give (?:\\w+ ){1,3}examples',
+        '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|worked examples?|walk (?:\\w+ ){0,2}through (?:a|an)|watch me|WAGOLL|give (?:\\w+ ){1,3}examples',
       ),
     ),
-    phrases: ['Model how to do it', 'Demonstrate the method', 'Walk through an example', 'Give them a few examples'],
+    phrases: [
+      'Model how to do it',
+      'Demonstrate the method',
+      'Walk through an example',
+      'Give them a few examples',
+      'Watch me do it',
+    ],
     text: 'Pupils are shown an example, so they do not have to work out what is wanted from words alone.',
   },
   {
@@ -81,14 +88,20 @@ export const SIGNS: readonly Sign[] = [
     adult: true,
     cue: anyOf(
       says(
-        '(?:use|uses|using|with) (?:\\w+ ){0,2}(?:counters|cubes|dienes|numicon|manipulatives|tiles|base[- ]ten|fraction strips)',
+        '(?:use|uses|using|with|of|on) (?:\\w+ ){0,2}(?:glockenspiels|instruments|counters|cubes|dienes|numicon|manipulatives|tiles|base[- ]ten|fraction strips)',
       ),
       does(
-        'sort|match|build|handle|measure|mix|construct|pour|weigh',
-        'cards?|objects|models?|materials|water|circuits?|shapes|colou?rs',
+        'sort|match|build|handle|measure|mix|construct|pour|weigh|collect',
+        'cards?|objects|models?|materials|water|circuits?|soil|leaves|shapes|colou?rs',
       ),
     ),
-    phrases: ['Use counters and cubes', 'Sort the cards', 'Build a model', 'Measure and mix the materials'],
+    phrases: [
+      'Use counters and cubes',
+      'Sort the cards',
+      'Build a model',
+      'Measure and mix the materials',
+      'Play the instruments',
+    ],
     text: 'Pupils work with something they can handle, so understanding does not depend on listening or reading alone.',
   },
   {
@@ -97,7 +110,7 @@ export const SIGNS: readonly Sign[] = [
     adult: true,
     cue: does(
       'show|display|project|look|watch|use|study',
-      'pictures?|photo(?:graph)?s?|images?|diagrams?|video|clip|episode|maps?|number line|bar model|still life',
+      'pics?|pictures?|photo(?:graph)?s?|images?|diagrams?|video|clip|episode|maps?|number line|bar model|still life',
     ),
     phrases: ['Show the picture', 'Watch the video', 'Look at the map or diagram'],
     text: 'Pupils have something to look at here, which gives a second way in alongside the words.',
@@ -107,16 +120,25 @@ export const SIGNS: readonly Sign[] = [
     udl: '4.1',
     adult: true,
     cue: anyOf(
-      does('act out|role[- ]?play|mime|dance|clap|stretch|jog|march|throw|dribble'),
-      says('gallery walk|(?:move|run)s? around'),
+      does('act out|dramati[sz]e|role[- ]?play|mime|dance|clap|stretch|jog|march|throw|dribble'),
+      does('stand|step', 'line|lines|corners?'),
+      says('jumping jacks|rotate through|gallery walk|(?:move|run)s? around'),
     ),
-    phrases: ['Act it out', 'Move around the room', 'Clap the rhythm', 'Stretch and jog'],
+    phrases: [
+      'Act it out',
+      'Move around the room',
+      'Clap the rhythm',
+      'Stretch and jog',
+      'Rotate through the stations',
+      'Stand on the line',
+    ],
     text: 'Movement is part of the task itself, which suits pupils who think and focus best when their bodies are busy.',
   },
   {
     id: 'prior',
     udl: '3.1',
     adult: true,
+    questions: true,
     cue: anyOf(
       does('recap|revisit'),
       says(
@@ -190,9 +212,22 @@ export const SIGNS: readonly Sign[] = [
     id: 'small-groups',
     udl: '8.3',
     adult: true,
-    cue: says('in (?:small )?(?:groups|teams)|into (?:small )?(?:groups|teams|pairs)'),
+    cue: says(
+      'in (?:small |your |their )?(?:groups?|teams|threes|fours)|^groups (?:read|discuss|decide|work)|into (?:small )?(?:groups|teams|pairs)',
+    ),
     phrases: ['Work in small groups', 'Divide the class into groups', 'In teams of four'],
     text: 'Pupils work with a few classmates here, so they can see how others start and need not manage alone.',
+  },
+  {
+    id: 'open-question',
+    udl: '3.3',
+    adult: true,
+    questions: true,
+    cue: says(
+      'what (?:do|did) (?:you|they) (?:notice|wonder|think)|what can you see|notice and wonder|what surprised you|in your own words',
+    ),
+    phrases: ['What do you notice?', 'What do you think?', 'What can you see?', 'What surprised you?'],
+    text: 'This has more than one good answer, so every pupil has something to offer.',
   },
   {
     id: 'drawn',

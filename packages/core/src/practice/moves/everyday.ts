@@ -10,7 +10,7 @@ export const EVERYDAY: readonly Situation[] = [
     cue: anyOf(
       does('write|free-?write|rewrite|jot|note down|respond|notate'),
       says(
-        'quick[- ]?write|shared writ(?:e|ing)|index cards?|in (?:their |your )?(?:books|journals?|notebooks?)|\\d+[- ]mark(?:er| question)',
+        'quick[- ]?write|shared writ(?:e|ing)|index cards?|in (?:their |your )?(?:books|journals?|notebooks?)|(?:\\d+|six|four|twelve)[- ]mark(?:er| question)',
       ),
     ),
     unless: says('on the board|chart paper|program|respond (?!in writing|to the (?:prompt|question))'),
@@ -61,7 +61,7 @@ export const EVERYDAY: readonly Situation[] = [
     part: 'reading',
     cue: does('read|re-?read'),
     unless: says(
-      'aloud|out loud|to the class|read (?:the |a )?(?:scale|thermometer|clock|time|temperature|music|rhythm)|reads off',
+      'as you read|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:scale|thermometer|clock|time|temperature|music|rhythm)|reads off',
     ),
     phrases: ['Students read each scenario', 'Read the card', 'Groups read the information'],
     moves: [
@@ -121,7 +121,7 @@ export const EVERYDAY: readonly Situation[] = [
       says('(?:each|every|your|their|per) (?:group|team|table group)|count off'),
       /^(?:the )?(?:groups|teams) \w/i,
     ),
-    unless: says('print|copies|prepare|need|equal groups|groups of (?:people|animals)'),
+    unless: says('print|copies|prepare|need\\w*|called|materials? for|equal groups|groups of (?:people|animals)'),
     phrases: ['Each group does the task', 'Groups decide together', 'Tell your group', 'Each team has a turn'],
     moves: [
       [
@@ -264,7 +264,7 @@ export const EVERYDAY: readonly Situation[] = [
       says('on the (?:slides?|IWB|screen|projector)|under the (?:visuali[sz]er|document camera)'),
     ),
     unless: says('your|their|how to|video|clip|episode|film|to the (?:rest|class)|show (?:the )?work'),
-    phrases: ['Show the slides', 'Display the problem', 'Project the text on the screen', 'Look at it on the board'],
+    phrases: ['Show the slides', 'Display the problem', 'Project the text on the screen', 'Look at it on the screen'],
     moves: [
       [
         'sensory',
@@ -274,7 +274,7 @@ export const EVERYDAY: readonly Situation[] = [
       [
         'literacy',
         '1.2',
-        'Read aloud any words or symbols in what you show, pointing as you go. Leave it in view afterwards, so slower reading costs nobody the next step.',
+        'Read aloud any words or symbols in what you show, pointing as you go. Leave it in view afterwards, so nobody has to read at your speed.',
       ],
       [
         'attention and movement',
@@ -359,7 +359,7 @@ export const EVERYDAY: readonly Situation[] = [
       does('share|give', 'reasons|examples|opinions?|views?|work|ideas?|sentences|feedback'),
       says('show (?:their|your) work (?:to|under)'),
     ),
-    unless: says('^give (?!your|reasons)'),
+    unless: says('^give(?! your| reasons)'),
     phrases: ['Pupils give reasons', 'Share good examples', 'Share their work', 'The class gives feedback'],
     moves: [
       [

@@ -10,7 +10,7 @@ export const MOVING: readonly Situation[] = [
     cue: anyOf(
       does('run|sprint|jog|chase|dodge'),
       says(
-        'relay(?: races?)?|(?:game of|play) (?:tag|tig)|tr(?:y|ies) to (?:catch|tag) (?:some|the other|them|as many)',
+        'relay(?: races?)?|(?:game of|play) (?:tag|tig)|pulse[- ]raiser|stuck in the mud|tr(?:y|ies) to (?:catch|tag) (?:some|the others?|them|as many)',
       ),
     ),
     unless: says(
@@ -22,6 +22,8 @@ export const MOVING: readonly Situation[] = [
       'Sprint to the cone',
       'A relay race',
       'Try to catch the others',
+      'Pulse raiser',
+      'Warm up with stuck in the mud',
     ],
     lookalikes: ['Run the program', 'Run the activity again', 'The river runs to the sea'],
     moves: [
@@ -180,6 +182,45 @@ export const MOVING: readonly Situation[] = [
     ],
   },
   {
+    id: 'gymnastics',
+    kind: 'movement',
+    weight: 2,
+    part: 'gymnastics',
+    cue: does(
+      'explore|practi[sc]e|try|hold|link|perform|show|make',
+      'balances|(?:a|forward|log|pencil) rolls?|jumps?|cartwheels?|apparatus|ways of (?:moving|travelling)',
+    ),
+    unless: says('number line|equation|dice|die|scales?'),
+    phrases: [
+      'Explore balances on the mats',
+      'Practise a forward roll',
+      'Link a roll and a jump',
+      'Try ways of travelling',
+    ],
+    moves: [
+      [
+        'sensory',
+        '4.1',
+        'Offer a low, upright version of each move, with a wall or bench to hold. Tipping, turning or leaving the ground can be frightening for pupils who are sensitive to movement.',
+      ],
+      [
+        'communication',
+        '2.5',
+        'Show each move yourself or on a picture card, and name it in two or three words. Let pupils show you their idea rather than describe it.',
+      ],
+      [
+        'anxiety',
+        '7.1',
+        'Show three levels of each move and let pupils pick, with everyone working at once. Say that wobbling and stepping out are part of learning it.',
+      ],
+      [
+        'executive function',
+        '6.3',
+        'Have pupils lay out a picture card for each move, in order, where they can see it. They can then attend to their bodies instead of remembering what comes next.',
+      ],
+    ],
+  },
+  {
     id: 'breathing',
     kind: 'movement',
     weight: 2,
@@ -236,10 +277,16 @@ export const MOVING: readonly Situation[] = [
     cue: anyOf(
       does('role[- ]?play|act out|mime|re-?enact|dramati[sz]e'),
       does('improvise', 'scene|dialogue|conversation'),
-      says('freeze[- ]frames?|tableaux?|conscience alley'),
+      says('hot[- ]?seat\\w*|freeze[- ]frames?|tableaux?|conscience alley'),
       does('re-?create|work out|rehearse|devise|prepare', 'scene|skit|that moment'),
     ),
-    phrases: ['Role-play the situation', 'Act out the scene', 'Make a freeze frame', 'Rehearse a short skit'],
+    phrases: [
+      'Role-play the situation',
+      'Act out the scene',
+      'Make a freeze frame',
+      'Rehearse a short skit',
+      'Hot seat a character',
+    ],
     moves: [
       [
         'social',
@@ -271,7 +318,7 @@ export const MOVING: readonly Situation[] = [
       ),
       does('present|show', '(?:scene|dance|skit|routine|sequence) to'),
       says('(?:have|give|final|class|group) (?:a )?\\W?performances?'),
-      /^(?:then )?(?:groups |pupils |students )?perform(?= and|[.,]|$)/i,
+      /(?:^|\b(?:then|groups|pupils|students|pairs|half) )perform(?= and|[.,]|$)/i,
     ),
     phrases: ['Perform to the class', 'Groups perform their piece', 'Present the scene to the rest of the class'],
     lookalikes: ['Perform the calculation', 'Perform the experiment'],

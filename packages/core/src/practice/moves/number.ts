@@ -13,6 +13,7 @@ export const NUMBER: readonly Situation[] = [
         'problems?|equations?|calculations?|sums|expressions?|fractions?|decimals?|percentages?|area|perimeter|mean|total|value|missing (?:numbers?|angles?)|angles?|volume|gradient|slope|probability|exercises \\d+',
       ),
       does('calculate'),
+      /\bsolves? [\d(]{0,4}[a-z]? ?[-+×÷=]/i,
       says('column (?:addition|subtraction|method)|long (?:division|multiplication)|bus stop method'),
     ),
     unless: says('word problems?|conflict|scene|social'),
@@ -22,6 +23,7 @@ export const NUMBER: readonly Situation[] = [
       'Work through the maths problems',
       'Add the fractions',
       'Find the value',
+      'Solve 3x + 1 = 7',
     ],
     lookalikes: ['Solve the problem of litter in our town', 'Find an area of the room'],
     moves: [

@@ -9,6 +9,7 @@ export const PRACTICAL: readonly Situation[] = [
     part: 'hands-on work',
     cue: anyOf(
       does('paint|glue|knead|mould|sculpt|smear'),
+      does('make', 'clay|dough|slime|papier[- ]m[aâ]ch[eé]'),
       says(
         '(?:use|using|with|mix|add|spread|apply|pour|shape|roll|dip|fill|pack|press|scoop)(?:e?s)? (?:\\w+ ){0,3}(?:paints?|glue|clay|play ?dough|dough|plasticine|papier[- ]m[aâ]ch[eé]|slime|soil|compost|sand|mud|charcoal|pastels|flour|cornflour|shaving foam|watercolou?rs?|ink)',
       ),
@@ -25,6 +26,7 @@ export const PRACTICAL: readonly Situation[] = [
       'Mix the sand and water',
       'Fill the pot with soil',
       'Use glue',
+      'Make a clay pot',
     ],
     moves: [
       [
@@ -242,7 +244,7 @@ export const PRACTICAL: readonly Situation[] = [
     cue: anyOf(
       does(
         'sort|match|classify|categori[sz]e|order|rank|sequence|group|arrange',
-        'cards?|words|pictures|objects|shapes|statements|items|events|animals|materials|numbers|fractions|sentences|rocks|definitions|foods?',
+        'cards?|words|pics|pictures|objects|shapes|statements|items|events|animals|materials|numbers|fractions|sentences|rocks|definitions|foods?',
       ),
       says('card sort|diamond (?:nine|9)'),
     ),

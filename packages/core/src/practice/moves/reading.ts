@@ -39,26 +39,31 @@ export const READING: readonly Situation[] = [
       does('read', 'aloud|to the (?:class|children|students|pupils)|with the class|as a class'),
       does('listen', 'story|poem|passage|extract'),
       /^(?:then )?(?:read|share) the (?:picture )?book\b/i,
-      says('shared reading|story ?time'),
+      says('shared reading|story ?time|^(?:then )?tell the story'),
       /^(?:the )?(?:teacher|T) reads\b/i,
     ),
     unless: says(`(?:${PUPILS}) (?:\\w+ ){0,2}read|your|their`),
-    phrases: ['Read the story aloud to the class', 'Listen to the poem', 'Shared reading with the class'],
+    phrases: [
+      'Read the story aloud to the class',
+      'Listen to the poem',
+      'Shared reading with the class',
+      'Tell the story',
+    ],
     moves: [
       [
         'attention and movement',
         '4.1',
-        'Let pupils draw what they hear or hold something while the text is read. Give one thing to listen for, and stop at a natural break to collect it.',
+        'Let pupils draw what they hear or hold something while they listen. Give one thing to listen for, and stop at a natural break to collect it.',
       ],
       [
         'literacy',
         '1.2',
-        'Let pupils see the words as they are read, and explain two or three hard ones first. Following along should be a choice: some understand more by only listening.',
+        'Show and explain two or three hard words, with pictures, before pupils hear them. Make following any printed text a choice, since some understand more by only listening.',
       ],
       [
         'communication',
         '3.1',
-        'Say in a sentence or two what the text is about before reading it. Stop at any figure of speech and give its plain meaning.',
+        'Say in a sentence or two what it is about before you begin. Stop at any figure of speech and give its plain meaning.',
       ],
     ],
   },
@@ -165,7 +170,7 @@ export const READING: readonly Situation[] = [
     cue: anyOf(
       does(
         'introduce|teach|pre-teach|discuss|explain|review|define|go over|display|learn',
-        'vocab(?:ulary)?|terms?|terminology|key ?words|new words|definitions?|notation',
+        'vocab(?:ulary)?|terms?|terminology|key ?words|(?:new|difficult|tricky) words|definitions?|notation',
       ),
       says('key (?:words|vocab(?:ulary)?|terms):|the word [“"\']\\w+|define [“"\']\\w+'),
     ),

@@ -206,8 +206,8 @@ export const ROUTINES: readonly Situation[] = [
     weight: 2,
     adult: true,
     part: 'tidying up',
-    cue: anyOf(does('tidy|pack|clean|clear', 'up|away'), does('put away'), says('tidy[- ]up|clean[- ]up')),
-    phrases: ['Tidy up the equipment', 'Pack away', 'Clean up the tables'],
+    cue: anyOf(does('tidy|pack|clean|clear', 'up|away'), does('put', 'away'), says('tidy[- ]up|clean[- ]up')),
+    phrases: ['Tidy up the equipment', 'Pack away', 'Clean up the tables', 'Put the things away'],
     moves: [
       [
         'executive function',
@@ -233,7 +233,7 @@ export const ROUTINES: readonly Situation[] = [
     adult: true,
     part: 'moving round',
     cue: anyOf(
-      says('gallery walk|carousel|scavenger hunt|(?:at|to|between|through|each|visit) (?:\\w+ ){0,2}stations?'),
+      says('gallery walk|carousel|scavenger hunt|(?:at|to|between|through|around|each|visit) (?:\\w+ ){0,2}stations?'),
       does('rotate|move|walk|circulate|mingle', 'a?round the (?:room|classroom|tables)'),
     ),
     unless: says(
@@ -289,7 +289,7 @@ export const ROUTINES: readonly Situation[] = [
     adult: true,
     part: 'time outside',
     cue: anyOf(
-      does('go|take|head|move|walk|lead', 'outside|outdoors|to the (?:hall|gym|library|playground|field)'),
+      does('go|take|head|move|walk|lead', 'outside|outdoors|to the (?:school )?(?:hall|gym|library|playground|field)'),
       says(
         '(?:done|played|held) (?:outside|outdoors|out of doors)|(?:in|on|around) the (?:school grounds|playground|playing field|school hall)|field trip|nature walk',
       ),
@@ -339,11 +339,16 @@ export const ROUTINES: readonly Situation[] = [
     part: 'independent work',
     cue: anyOf(
       says(
-        'work\\w* (?:\\w+ )?(?:independently|individually|alone|in silence|silently|on (?:their|your) own)|independent (?:work|practice|task)',
+        'work\\w* (?:\\w+ )?(?:independently|individually|alone|in silence|silently|on (?:their|your) own)|independent (?:work|practice|task)|on (?:their|your) own(?=[.,]|$)',
       ),
       /^(?:independently|individually|on their own),/i,
     ),
-    phrases: ['Pupils work independently', 'Work on your own', 'Independent practice in silence'],
+    phrases: [
+      'Pupils work independently',
+      'Work on your own',
+      'Independent practice in silence',
+      'Solve it on their own',
+    ],
     moves: [
       [
         'executive function',
@@ -431,6 +436,28 @@ export const ROUTINES: readonly Situation[] = [
         'attention and movement',
         '7.2',
         'Invite pupils to base this on something they love, however specialised. Interest holds attention better than reminders, so give a warning before they have to stop.',
+      ],
+    ],
+  },
+  {
+    id: 'lights',
+    kind: 'noise',
+    weight: 2,
+    adult: true,
+    cue: says(
+      'lights (?:off|out|down)|(?:turn|switch) off the lights|dim the lights|darken(?:ed)? (?:the )?(?:class)?room',
+    ),
+    phrases: ['Turn off the lights', 'Lights off', 'Darken the room'],
+    moves: [
+      [
+        'sensory',
+        '7.4',
+        'Count down before the light changes, both going dark and coming back, and leave one lamp or blind as it is. Let pupils choose a seat near that light.',
+      ],
+      [
+        'anxiety',
+        '7.4',
+        'Tell pupils beforehand that it will be dark, why, and for how long. Let anyone who is uneasy sit by you or be the one who works the switch.',
       ],
     ],
   },

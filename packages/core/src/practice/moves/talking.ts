@@ -93,7 +93,7 @@ export const TALKING: readonly Situation[] = [
         'talk|discuss|share|explain|turn|compare',
         '(?:to|with) (?:a|an|your|their|the) (?:\\w+ )?(?:partner|neighbou?r)|in pairs',
       ),
-      does('tell', 'partner|neighbou?r'),
+      does('tell', 'partner|neighbou?r|a friend'),
     ),
     phrases: ['Talk to your partner', 'Turn and talk with a neighbour', 'Discuss in pairs', 'Think, pair, share'],
     moves: [
@@ -230,7 +230,9 @@ export const TALKING: readonly Situation[] = [
       does('tell the class'),
       does('share', '(?:answers|ideas|findings|results|thinking|responses|strategies)'),
     ),
-    unless: says('partners?|neighbou?r|in pairs|^(?:then )?(?:explain|tell|read|share (?:the|with))'),
+    unless: says(
+      'partners?|neighbou?r|in pairs|^(?:then )?(?:explain|read|share (?:the|with)|tell(?! the class what))',
+    ),
     phrases: [
       'Groups report back to the class',
       'Pupils share their answers with the class',
@@ -267,7 +269,7 @@ export const TALKING: readonly Situation[] = [
       ),
       does('give|deliver|make', '(?:presentation|speech)'),
     ),
-    unless: says('^(?:then )?present (?!your)|scene|dance'),
+    unless: says('^(?:then )?present(?! your)|scene|dance'),
     phrases: ['Each group presents to the class', 'Give a short presentation', 'Students present their posters'],
     moves: [
       [
@@ -416,7 +418,7 @@ export const TALKING: readonly Situation[] = [
     cue: anyOf(
       does('interview|survey', 'partner|classmates?|each other|someone|friends?|people|class'),
       does('ask', 'each other|one another|classmates'),
-      says('find someone who|hot[- ]?seat\\w*'),
+      says('find someone who'),
     ),
     phrases: ['Interview a partner', 'Ask each other questions', 'Survey your classmates'],
     moves: [
@@ -470,6 +472,7 @@ export const TALKING: readonly Situation[] = [
     part: 'demonstration',
     cue: anyOf(
       /^(?:then |now |next,? |first,? )?(?:the )?(?:teacher |T |CT |I )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|shows?|(?:an? |their |your )?(?:understanding|knowledge))\b)/i,
+      /[,;] (?:then )?(?:model|demonstrate) (?:that|the|how|an?)\b/i,
       says(
         '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|worked examples?|walk (?:\\w+ ){0,2}through (?:a|an|the)|think[- ]aloud|watch me',
       ),

@@ -54,7 +54,7 @@ export const TOGETHER: readonly Situation[] = [
       ),
       /^(?:each group|groups|each team|group members) (?:then |will |must )?(?:work|discuss|creat|mak|plan|decid|build|design|prepar|choos|writ)\w*/i,
     ),
-    unless: says('counters|cubes|count in|equal groups'),
+    unless: says('module|counters|cubes|count in|equal groups'),
     phrases: ['Work in small groups', 'In groups of four, pupils do the task', 'Each group plans together'],
     lookalikes: ['Elements are arranged in groups', 'Wolves live in groups'],
     moves: [
@@ -277,7 +277,7 @@ export const TOGETHER: readonly Situation[] = [
     part: 'sharing',
     cue: does(
       'share|describe|tell|write|say|talk|think|discuss|draw|recall|remember',
-      'a time (?:when|that|you|they)|(?:your|their) (?:own )?(?:feelings|family|families|worries|fears|memories)|personal experiences?|(?:made|makes?) (?:you|them|him/her) feel',
+      '(?:a time|an occasion) (?:when|that|you|they)|(?:your|their) (?:own )?(?:feelings|family|families|worries|fears|memories)|personal experiences?|(?:made|makes?) (?:you|them|him/her) feel',
     ),
     phrases: ['Share a time when you felt sad', 'Write about your family', 'Say what made you feel happy or unhappy'],
     moves: [

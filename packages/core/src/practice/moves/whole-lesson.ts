@@ -132,7 +132,17 @@ export const WHOLE_LESSON_MOVES: readonly Move[] = [
 /** Whole-lesson moves for a lesson that is largely made of certain situations. They come before the general ones. */
 export const MOVES_BY_CHARACTER: readonly { situations: readonly string[]; moves: readonly Move[] }[] = [
   {
-    situations: ['running', 'ball-skills', 'match', 'stretching', 'dance', 'contact', 'whistle', 'breathing'],
+    situations: [
+      'running',
+      'ball-skills',
+      'match',
+      'stretching',
+      'gymnastics',
+      'dance',
+      'contact',
+      'whistle',
+      'breathing',
+    ],
     moves: [
       [
         'literacy',

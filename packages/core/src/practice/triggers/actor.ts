@@ -12,7 +12,7 @@ const FACT =
 const NOT_HAPPENING =
   /^(?:no|some|most|many) (?!(?:\w+ )?(?:could|can) )|^(?:the|this|these) \w+ (?:includes?|shows?|contains?)\b|\bshould (?:already )?know\b|\b(?:may|might) (?:think|struggle|confuse|forget|not)\b|\b(?:learn|learning|understand) (?:that|how)\b/i;
 const RATIONALE =
-  /\b(?:develop\w*|skills|abilit(?:y|ies)|aware\w*|important|purpose|curriculum|outcomes?|grade \d|needs? to know|the learner|(?:is|are) designed)\b/i;
+  /\b(?:develop\w*|skills|abilit(?:y|ies)|aware\w*|important|purpose|curriculum|outcomes?|grade \d|needs? to know|the learner|module|(?:is|are) designed)\b|^\w+ is an? /i;
 const BACKGROUND = /background|rationale|overview|summary|misconception|prerequisite|memorandum|answers|preparation/i;
 const TO_PUPILS = /\byour (?:own|partner|group|answers?|work|ideas)\b/i;
 const MOST_MOMENTS_IN_NOTES = 30;

@@ -4,9 +4,9 @@ export const QUOTE_LIMIT = 140;
 
 // From the cleanest place to cut a sentence to the roughest.
 const BREAKS = [
-  /[;:.?!] | ?[—–] ?| - | \(|\) /g,
-  /[;:.?!,] | ?[—–] ?| - | \(|\) /g,
-  /[;:.?!,] | ?[—–] ?| - | \(|\) | (?=(?:and|but|so|because|while|which|before|after|until|when|using|then|that) )/g,
+  /(?<!e\.g|i\.e)[;:.?!] | ?[—–] ?| - | \(|\) /g,
+  /(?<!e\.g|i\.e)[;:.?!,] | ?[—–] ?| - | \(|\) /g,
+  /(?<!e\.g|i\.e)[;:.?!,] | ?[—–] ?| - | \(|\) | (?=(?:and|but|so|because|while|which|before|after|until|when|using|then|that) )/g,
   / /g,
 ];
 
@@ -14,7 +14,7 @@ const tidyEnds = (piece: string) => piece.replace(/^(?:and|but|so|that) |^[\s,;:
 
 /** An exact piece of `quote` within the limit, cut at clauses where it can be, that keeps `from` up to `to`. */
 export function excerpt(quote: string, from = 0, to = from + 1): string {
-  if (quote.length <= QUOTE_LIMIT) return quote;
+  if (quote.length <= QUOTE_LIMIT) return withoutStrayMark(quote);
   for (const pattern of BREAKS) {
     const breaks = [...quote.matchAll(pattern)];
     const starts = [0, ...breaks.map((match) => match.index + match[0].length)];
@@ -32,4 +32,10 @@ export function excerpt(quote: string, from = 0, to = from + 1): string {
 function withoutOpenBracket(piece: string, keep: number): string {
   const open = piece.lastIndexOf('(');
   return open >= keep && open > piece.lastIndexOf(')') ? tidyEnds(piece.slice(0, open)) : piece;
+}
+
+/** A sentence from the middle of a speech or an aside keeps only one of its pair of marks. */
+function withoutStrayMark(quote: string): string {
+  const marks = quote.match(/["“”()]/g)?.length ?? 0;
+  return marks === 1 && quote.length > 1 ? quote.replace(/^["“(]|["”)]$/, '').trim() : quote;
 }

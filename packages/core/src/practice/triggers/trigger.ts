@@ -2,7 +2,7 @@ import { similarity, type Findable, type Kit } from '../../compose/kit';
 import type { Moment } from '../../lesson/lesson';
 import { baseVerb } from '../../lesson/verbs';
 import { actorIn } from './actor';
-import { excerpt } from './excerpt';
+import { excerpt, QUOTE_LIMIT } from './excerpt';
 
 /** How a kind of moment is recognised: its cue must be there, and the words around the cue must mean the same. */
 export interface Trigger extends Findable {
@@ -68,7 +68,7 @@ function cuedAt<T extends Trigger>(trigger: T, moments: readonly Moment[], index
   const quote = inQuote
     ? excerpt(moment.quote, inQuote.index, inQuote.index + inQuote[0].length)
     : excerpt(moment.quote);
-  if (!inQuote && quote !== moment.quote) return undefined;
+  if (!inQuote && moment.quote.length > QUOTE_LIMIT) return undefined;
   const thing = trigger.thing?.exec(quote)?.[0].toLowerCase();
   return { trigger, moment, index, quote, thing, sense: around(match) };
 }

@@ -1,6 +1,7 @@
 // Decides which of the moves that fit a lesson go on its one page.
 import type { Situation } from '../../practice/moves/situation';
 import type { Lens } from '../../practice/tags';
+import { QUOTE_LIMIT } from '../../practice/triggers/excerpt';
 import type { Hit } from '../../practice/triggers/trigger';
 import { fill } from '../../text/template';
 import { overlap } from '../../text/words';
@@ -25,7 +26,7 @@ const SIDELINE = /extension|variation|adaptation|optional|differentiat|further/i
 function clarity({ quote, moment }: Hit<Situation>): number {
   const doubts = [
     OPTIONAL.test(moment.text) || SIDELINE.test(moment.heading ?? ''),
-    quote !== moment.quote,
+    moment.quote.length > QUOTE_LIMIT,
     /^[\p{Ll}("“]/u.test(quote) && !moment.heading,
     quote.endsWith(':'),
     quote.length < 20,

@@ -4,7 +4,6 @@ import { alreadyIncluding } from '../../practice/inclusive-signs/find';
 import { SITUATIONS } from '../../practice/moves';
 import type { Lens } from '../../practice/tags';
 import { findHits } from '../../practice/triggers/trigger';
-import { splitSentences } from '../../text/sentences';
 import { chooseMoves, leastPerLens, optionsFor, ranked, type Option } from './choose';
 import { HEADINGS, type lessonCompanion } from './form';
 import { wholeLessonMoves } from './whole-lesson';
@@ -21,10 +20,13 @@ const WHY_FIRST: Record<Lens, string> = {
 const NO_MOMENTS =
   'No particular activity was recognised, so these moves are for the lesson as a whole. Add a line or two on what pupils will do to get closer ones.';
 
+// Words to say are kept whole, even when they run to two sentences.
+const FIRST_SENTENCE = /^(?:[^.?!“]|“[^”]*”)*?(?:[.?!]|“[^”]*[.?!]”)(?= [A-Z]|$)/;
+
 const asDraft = ({ lens, text, hit }: Option): Draft => ({ label: lens, text, quote: hit.quote });
 
 function oneThing({ label, text, quote }: Draft): Draft {
-  const [action] = splitSentences(text);
+  const action = FIRST_SENTENCE.exec(text)?.[0] ?? text;
   return { label, quote, text: `${action} Start here because ${WHY_FIRST[label as Lens]}.` };
 }
 

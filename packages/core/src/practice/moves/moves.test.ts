@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { isAffirming } from '../../safety/affirming';
+import { fill } from '../../text/template';
+import { SITUATIONS } from '.';
+import { MOVE_LIMIT } from './situation';
+import { MOVES_BY_CHARACTER, WHOLE_LESSON_MOVES } from './whole-lesson';
+
+const texts = SITUATIONS.flatMap(({ moves }) => moves.map(([, , text]) => text));
+
+test('the library holds at least 150 different moves', () => {
+  expect(new Set(texts).size).toBe(texts.length);
+  expect(texts.length).toBeGreaterThanOrEqual(150);
+});
+
+test('every move is affirming and fits its space', () => {
+  const general = [...WHOLE_LESSON_MOVES, ...MOVES_BY_CHARACTER.flatMap(({ moves }) => moves)];
+  const all = [
+    ...texts.map((text) => fill(text, { thing: 'fraction strips' })),
+    ...general.map(([, , text]) => `Whole lesson: ${text}`),
+  ];
+  expect(all.filter((text) => !isAffirming(text) || text.length > MOVE_LIMIT)).toEqual([]);
+});
+
+test('a situation that uses {thing} can find it, and each has three phrases', () => {
+  const faulty = SITUATIONS.filter(
+    ({ moves, thing, phrases }) => phrases.length < 3 || (!thing && moves.some(([, , text]) => text.includes('{'))),
+  );
+  expect(faulty.map(({ id }) => id)).toEqual([]);
+});
+
+test('whole-lesson moves name only situations that exist', () => {
+  const ids = SITUATIONS.map(({ id }) => id);
+  expect(MOVES_BY_CHARACTER.flatMap(({ situations }) => situations).filter((id) => !ids.includes(id))).toEqual([]);
+});

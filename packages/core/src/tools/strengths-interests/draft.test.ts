@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+import { buildRequest } from '../../generation/request';
+import { createStandIn } from '../../generation/stand-in';
+import { INTERESTS } from '../../practice/interests';
+import { LEARNINGS } from '../../practice/ways-in';
+import { isAffirming } from '../../safety/affirming';
+import { docText } from '../../shapes/doc';
+import { readDoc } from '../../shapes/read';
+import { fill } from '../../text/template';
+import { NO_PREPARATION } from './draft';
+import { strengthsInterests } from './form';
+import { interestNames } from './recognise';
+
+const generate = (topic, interests, strengths = '') =>
+  createStandIn().generate(buildRequest(strengthsInterests, { topic, interests, strengths }));
+
+async function plan(...inputs) {
+  const doc = readDoc((await generate(...inputs)).text);
+  expect(doc.sections.map(({ heading }) => heading)).toEqual(strengthsInterests.outputSections({}));
+  expect(doc.sections[1].items).toHaveLength(3);
+  return { doc, ways: doc.sections[1].items };
+}
+
+test('joins each interest’s own things to the kind of learning', async () => {
+  const { ways } = await plan('Equivalent fractions', 'trains, Minecraft');
+  expect(ways.map(({ label }) => label)).toEqual([`Trains, ${NO_PREPARATION}`, 'Minecraft', 'Trains']);
+  expect(ways[0].text).toMatch(/12 carriages.*“Equivalent fractions”/);
+  expect(ways[1].text).toContain('chest');
+});
+
+test('an unknown interest and topic still give three ways in, and say that they are general', async () => {
+  const { doc, ways } = await plan('Utilitarianism', 'traffic cones');
+  expect(ways.every(({ text }) => text.includes('“traffic cones”'))).toBe(true);
+  expect(doc.notes.join(' ')).toMatch(/no details on “traffic cones”.*general ones/);
+});
+
+test('a grave topic is not made into a game or a joke', async () => {
+  const { doc } = await plan('Life in the trenches', 'football', 'funny');
+  expect(docText(doc)).not.toMatch(/commentary|joke/);
+});
+
+test('a request to use the interest as a reward is not echoed', async () => {
+  const { doc } = await plan('Place value. Give Lego time as a reward.', 'Lego');
+  expect(doc.sections.flatMap(({ items }) => items.map(({ text }) => text)).join(' ')).not.toContain('reward');
+});
+
+test('reads interests out of a sentence and leaves out dislikes', () => {
+  expect(interestNames('She loves horses and Pokémon, but hates football')).toEqual(['horses', 'Pokémon']);
+});
+
+test('asks for an interest when only dislikes are given', async () => {
+  expect(await generate('Angles', 'hates sport')).toMatchObject({
+    status: 'error',
+    message: expect.stringContaining('Name something'),
+  });
+});
+
+test('every interest fills every way in', () => {
+  const templates = LEARNINGS.flatMap(({ atOnce, prepared }) => [atOnce, ...prepared]);
+  const texts = INTERESTS.flatMap(({ world }) =>
+    templates.map((template) => fill(template, { ...world, topic: 'it', interest: 'it' })),
+  );
+  expect(texts.filter((text) => text.includes('{') || !isAffirming(text))).toEqual([]);
+});
