@@ -19,7 +19,6 @@ const NOT_A_NAME =
   /^(?:He|She|It|This|That|There|Every\w+|Some\w+|School|Class|Pupil|Student|Child|April|May|June|\w+day|\w{3,}ing)$/;
 const ONLY_PEOPLE_DO =
   /^ (?:is (?:going(?! to be)|starting|having|getting|visiting|scared|worried|anxious)|will (?:go|be going|visit|have)|has (?:a|an|to)|needs|gets|finds|hates|loves|struggles|worries)\b/;
-const A_GROUP_ACTS = /\b(?!this\b|class\b)\w+(?:s|ren|ple) (?:are|will|have|come|may)\b/i;
 const ADVERB = String.raw`(?:(?:also|usually|often|sometimes|still|really|always|never|only|then) )?`;
 const VERB_AFTER_I = new RegExp(String.raw`\bI (${ADVERB})([\p{L}'’]+)`, 'gu');
 
@@ -54,6 +53,10 @@ export function firstPersonVoice(account: string): (sentence: string) => string 
   const name = openingName(account);
   const possessive = /\b(his|him)\b|\bher\b/i.exec(account);
   const pupil: Gender | undefined = possessive ? (possessive[1] ? 'he' : 'she') : undefined;
+  // "They" is usually other people. It is the pupil only when no other pronoun is, and the pupil opens the account.
+  const isThey =
+    !/\b(?:he|she|him|his|her)\b/i.test(account) &&
+    (name !== undefined || /^(?:they|their)\b/i.test(account) || account.search(THE_PUPIL) === 0);
   let other: ReturnType<typeof otherIn>;
 
   return (sentence) => {
@@ -90,9 +93,7 @@ export function firstPersonVoice(account: string): (sentence: string) => string 
         if (owner === 'she' && !opening(at)) return word;
         return self ? 'myself' : AFTER_OBJECT.test(all.slice(at + word.length)) ? 'me' : 'my';
       });
-    if (!earlier && !A_GROUP_ACTS.test(account) && /^(?:they|their)\b/i.test(text)) {
-      text = text.replace(/\bthey\b/gi, pupil ? 'we' : 'I').replace(/\btheir\b/gi, pupil ? 'our' : 'my');
-    }
+    if (isThey && !earlier) text = text.replace(/^they\b/i, 'I').replace(/\btheir\b/gi, 'my');
     return capitalise(
       agree(text)
         .replace(/\bI am got\b/, 'I have got')

@@ -39,7 +39,7 @@ export const SETTINGS: readonly Setting[] = [
     ...CONTEXT,
     id: 'after-break',
     phrases: ['straight after lunch', 'coming in from break', 'after recess'],
-    cue: /\b(?:(?:after|from|following|end of) (?:\w+ )?(?:lunch|break|play|recess))/i,
+    cue: /\b(?:(?:after|from|following|end of) (?:\w+ )?(?:lunch|break(?!fast)|play|recess))/i,
     when: 'after a break',
     cause:
       'Breaks can be the loudest, most socially demanding part of the day, so the student may come back already full, or still hungry.',
@@ -73,7 +73,7 @@ export const SETTINGS: readonly Setting[] = [
     ...CONTEXT,
     id: 'playground',
     phrases: ['on the playground', 'during football at break', 'at recess'],
-    cue: /\b(?:playground|(?:at|during) (?:break|play|recess)|football|soccer|\byard)/i,
+    cue: /\b(?:playground|(?:at|during) (?:break(?!fast)|play|recess)|football|soccer|\byard)/i,
     when: 'at break',
     cause: 'Break has fast-changing rules, bumps and fewer adults, so trouble can build unseen.',
     change: 'Plan break with the student beforehand: what, where, with whom and which adult to go to.',
@@ -216,6 +216,18 @@ export const SETTINGS: readonly Setting[] = [
     change: 'Offer ear defenders or a quieter workspace before the noise starts.',
     question: 'What was the room like to listen to in the ten minutes before?',
     script: 'Noise can fill up my head.',
+  },
+  {
+    ...CONTEXT,
+    id: 'senses',
+    phrases: ['says the room smells', 'the lights are too bright', 'it is hot and stuffy'],
+    cue: /\b(?:smell|stink|too (?:bright|hot|cold)|the lights|stuffy|itch)/i,
+    when: 'when the senses are full',
+    cause: 'Smell, light or heat that others hardly notice may be making the place hard to bear.',
+    change:
+      'Walk round the room with the student to find what bothers them, then offer a seat by a window or door, away from it.',
+    question: 'What could the student smell, see or feel that you had stopped noticing?',
+    script: 'Some smells and lights can feel too strong.',
   },
   {
     ...CONTEXT,

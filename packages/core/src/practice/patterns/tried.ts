@@ -17,12 +17,12 @@ export const TRIED: readonly { cue: RegExp; next: string }[] = [
     next: 'An incentive cannot supply a missing skill or quieten a room, and missing it adds shame. Put that effort into removing one barrier.',
   },
   {
-    cue: /\b(?:sen[dt]\w* (?:\w+ )?(?:out|to)|time[- ]?out|remov\w+ from)/i,
+    cue: /\b(?:sen[dt]\w* (?:\w+ )?(?:out|to)|time[- ]?out(?! (?:card|pass))|remov\w+ from)/i,
     next: 'Being sent away may bring relief and shame together. Offer the relief earlier, as a break that the student chooses.',
   },
   { cue: /\bignor/i, next: 'An unanswered message tends to get louder. Respond early and briefly to the need.' },
   {
-    cue: /\b(?:calm|quiet|safe|sensory) (?:down )?(?:corner|space|area|room)|break card|(?:movement|sensory|brain) breaks?/i,
+    cue: /\b(?:calm|quiet|safe|sensory) (?:down )?(?:corner|space|area|room)|(?:break|exit|time[- ]?out) (?:card|pass)|(?:movement|sensory|brain) breaks?/i,
     next: 'Keep it, and offer it before the hard point. Asking for it mid-distress may be out of reach.',
   },
   {

@@ -232,7 +232,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
     ...CONNECTION,
     id: 'touching',
     phrases: ['hugs and touches other children', 'stands too close and leans on people', 'strokes classmates’ hair'],
-    cue: /\b(?:hug|personal space|too close|touch\w* (?:other|people|peers|class|child|every)|lean\w* on|pok(?:e|es|ing)\b|strok\w+|rough(?:ly)?\b)/i,
+    cue: /\b(?:hug(?!e)|personal space|too close|touch\w* (?:other|people|peers|class|child|every)|lean\w* on|pok(?:e|es|ing)\b|strok\w+|rough(?:ly)?\b)/i,
     title: 'Closeness and space',
     framing:
       'Touch may be friendliness, or a search for pressure. Other people’s boundaries matter, and they can be taught without shame.',
@@ -341,7 +341,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
     ...CONNECTION,
     id: 'denying',
     phrases: ['lies about what happened', 'denies it even when seen', 'makes up stories and blames others'],
-    cue: /\b(?:l(?:ies|ied|ying)\b(?! (?:down|on|under))|den(?:y|ies|ied)|mak\w+ up stories|blam\w+ (?:other|every|some)|tall tales|fib|exaggerat|untrue|not true)/i,
+    cue: /\b(?:l(?:ies|ied|ying)\b(?! (?:down|on|under))|den(?:y|ies|ied)|mak\w+ up stories|blam\w+ (?:other|every|some)|tall tales|fib(?:s|bing)\b|exaggerat|untrue|not true)/i,
     title: 'When the story does not match',
     framing: 'A quick denial is often panic about being in trouble. Memory for a heated moment can also be patchy.',
     messages: ['I’m scared of what happens if I say yes', 'I wish it had gone that way'],

@@ -144,7 +144,7 @@ export const EVENTS: readonly Situation[] = [
     ...EVENT,
     id: 'party',
     phrases: ['a birthday party', 'class party or school disco', 'celebration with music and balloons'],
-    cue: /\b(?:party|birthday|disco|prom\b)/i,
+    cue: /\b(?:party|birthday|discos?\b|prom\b)/i,
     title: 'Going to a party',
     happens: [
       ['People arrive at the party.', 'Arrive', 'party-popper'],
@@ -164,7 +164,7 @@ export const EVENTS: readonly Situation[] = [
     ...CHANGE,
     id: 'visitor',
     phrases: ['a visitor is coming to class', 'inspectors watching lessons', 'a guest speaker'],
-    cue: /\b(?:visitor|inspect|ofsted|guest|(?:is|are) visiting)/i,
+    cue: /\b(?:visitor|visit from|inspect|ofsted|guest|(?:is|are) visiting)/i,
     title: 'A visitor at school',
     happens: [
       ['Sometimes a visitor comes to school.', 'Visitor', 'person'],
@@ -479,6 +479,26 @@ export const EVENTS: readonly Situation[] = [
       ['I can check the plan as often as I like.', 'eyes'],
     ],
     adult: 'If someone is late, a school adult will stay with me.',
+  },
+  {
+    ...EVENT,
+    id: 'club',
+    phrases: ['starting breakfast club', 'joining a lunchtime club', 'first time at a new club'],
+    cue: /\b(?:(?<!after[- ]school )club\b)/i,
+    title: 'Going to a club',
+    happens: [
+      ['I arrive, and an adult checks who is here.', 'Arrive', 'door'],
+      ['There may be people from other classes.', 'Other people', 'busts-in-silhouette'],
+      ['An adult shows us what there is to do.', 'Activities', 'puzzle-piece'],
+      ['They tell us when the club ends.', 'Finished', 'chequered-flag'],
+    ],
+    why: 'Clubs are a time to be together outside lessons. Everyone there was new once.',
+    feel: 'I might feel curious or shy. It may take a few visits to feel familiar.',
+    can: [
+      ['I can watch before I join in.', 'eyes'],
+      ['I can ask where things are.', 'red-question-mark'],
+    ],
+    adult: 'The adult who runs the club can show me around.',
   },
   {
     ...CHANGE,

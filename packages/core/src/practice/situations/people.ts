@@ -123,7 +123,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
     ...PEOPLE,
     id: 'space',
     phrases: ['personal space', 'hugging and touching other people', 'standing too close'],
-    cue: /\b(?:personal space|hug|too close|touch\w* (?:other|people|peers)|kiss|hands to (?:him|her|them|my|your)sel)/i,
+    cue: /\b(?:personal space|hug(?!e)|too close|touch\w* (?:other|people|peers)|kiss|hands to (?:him|her|them|my|your)sel)/i,
     title: 'Space and touch',
     happens: [
       ['Everyone has some space around their body.', 'My space', 'left-right-arrow'],

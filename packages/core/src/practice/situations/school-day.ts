@@ -45,7 +45,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
     ...PEOPLE,
     id: 'playtime',
     phrases: ['playtime on the playground', 'what to do at recess', 'break time is unstructured'],
-    cue: /\b(?:playtime|playground|recess|break ?time|at break)/i,
+    cue: /\b(?:playtime|playground|recess|break ?time|at break\b)/i,
     title: 'Break time',
     happens: [
       ['At break, we usually go outside.', 'Go outside', 'playground-slide'],
@@ -64,7 +64,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
     ...CHANGE,
     id: 'wet-play',
     phrases: ['wet play indoors', 'indoor recess because of rain', 'cannot go outside at break'],
-    cue: /\b(?:wet (?:play|break)|indoor (?:play|recess|break)|rain)/i,
+    cue: /\b(?:wet (?:play|break)|indoor (?:play|recess|break)|rain(?:s|ing|y)?\b)/i,
     title: 'When break is indoors',
     happens: [
       ['Sometimes the weather is too wet or icy to go out.', 'Bad weather', 'cloud-with-rain'],
@@ -83,7 +83,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
     ...CHANGE,
     id: 'supply',
     phrases: ['a supply teacher is covering', 'substitute teacher tomorrow', 'my teacher is away'],
-    cue: /\b(?:supply|substitute|cover (?:teacher|lesson)|(?:teacher|TA|assistant|aide|M(?:rs?|s|iss) \w+) (?:is|will be|being) (?:away|off|absent|ill|sick|out|on a course)|different teacher)/i,
+    cue: /\b(?:supply|substitute|(?:teacher|TA|assistant|aide)\b[^.]{0,30} is (?:away|off|absent)|cover (?:teacher|lesson)|(?:teacher|TA|assistant|aide|M(?:rs?|s|iss) \w+) (?:is|will be|being) (?:away|off|absent|ill|sick|out|on a course)|different teacher)/i,
     title: 'When a different adult teaches us',
     happens: [
       ['Sometimes an adult I know is away from school.', 'Teacher away', 'house'],

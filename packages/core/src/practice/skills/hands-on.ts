@@ -34,7 +34,7 @@ export const HANDS_ON: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'straw',
     phrases: ['putting a straw in a carton', 'opening a juice box', 'drinking a milk carton'],
-    cue: /\b(?:straw|carton|juice box)/i,
+    cue: /\b(?:straws?\b|carton|juice box)/i,
     name: 'Opening a drink carton',
     steps: [
       ['Pull the straw off the carton.', 'Get straw', 'cup-with-straw'],

@@ -112,13 +112,13 @@ function script({ script: [feeling, can, adult] }: Pattern, [setting]: Setting[]
 }
 
 export const draft: Drafter<typeof newDay> = async (inputs, kit) => {
-  const account = [inputs.pattern, inputs.beforeAfter].filter(Boolean).join('\n');
+  const whole = [inputs.pattern, inputs.beforeAfter, inputs.pupilWords].filter(Boolean).join('\n');
   const inPattern = await findPatterns(kit, inputs.pattern);
-  const anywhere = await findPatterns(kit, `${account}\n${inputs.pupilWords}`);
+  const anywhere = await findPatterns(kit, whole);
   const found = inPattern.length === 0 || anywhere[0]?.passOn ? anywhere : inPattern;
   const [main = GENERAL_PATTERN, second] = found;
   const patterns = second ? [main, second] : [main];
-  const settings = findSettings(account).slice(0, 2);
+  const settings = findSettings(whole).slice(0, 2);
   return {
     title: settings[0] ? `${main.title} (${settings[0].when})` : main.title,
     notes: found.length > 0 ? [] : [GENERAL_NOTE],

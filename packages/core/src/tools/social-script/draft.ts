@@ -47,7 +47,7 @@ export const draft: Drafter<typeof socialScript> = async (inputs, kit) => {
   // An account of getting on with people is usually about the pupil's behaviour, so it stays out of their script.
   const plans = situation.lenses.includes('social') ? [] : opening;
   const known = await pictured(kit, [...plans, ...facts], 'pushpin');
-  const usual = situation.happens.map(([text, , picture]) => line(text, picture));
+  const usual = (found || known.length < 3 ? situation.happens : []).map(([text, , picture]) => line(text, picture));
   const happens = safety ? [...usual, ...known] : [...known, ...usual];
   const why = [line(situation.why, 'light-bulb')];
   const feel = [line(`${situation.feel} Whatever I feel is OK.`, 'thought-balloon')];

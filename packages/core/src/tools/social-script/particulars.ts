@@ -69,7 +69,7 @@ function openingOf(situation: string, voice: (sentence: string) => string): stri
     .slice(0, OPENING_SENTENCES)
     .flatMap((sentence, index) => {
       const line = voice(sentence);
-      if (!isFitForScript(sentence) || /\b(?:needs?|wants?|finds?|should|must)\b/i.test(sentence)) return [];
+      if (!isFitForScript(sentence) || /\b(?:needs?|wants?|finds?|should|must|how to)\b/i.test(sentence)) return [];
       const isActivity =
         /^\w{3,}ing (?:to|a|an|the|his|her|their|in|on|up|with|for)\b/i.test(sentence) &&
         !/\b(?:is|are|was|he|she)\b/.test(sentence);
