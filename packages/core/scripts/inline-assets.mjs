@@ -11,7 +11,8 @@ function writeModule(path, credit, name, type, value) {
   writeFileSync(new URL(`../src/${path}.generated.ts`, import.meta.url), source);
 }
 
-// Drawn in OpenMoji's style and colours: it has no glue, and its pause sign is too faint for a pupil to point at.
+// Drawn in OpenMoji's style and colours: it has no glue, its pause sign is too faint for a pupil to point at,
+// and this package's `scroll` is a mouse wheel.
 const outlined = (body) => ({
   body: `<g stroke="#000" stroke-width="2" stroke-linejoin="round" stroke-linecap="round">${body}</g>`,
 });
@@ -21,6 +22,8 @@ const icons = {
     outlined(`<path fill="#fff" d="M20 21v-8q0-4 4-4h8q4 0 4 4v8z"/><path fill="#d0cfce" d="M18 21h20v5H18z"/>
 <path fill="#fcea2b" d="M16 26h24v29H16z"/><path fill="#ea5a47" d="M17 55h22v9H17zM45 46q0-3 3-3h14q3 0 3 3v18H45z"/>
 <path d="M22 58v3M28 58v3M34 58v3"/><path fill="#fff" d="M28 32q-5 8-5 11a5 5 0 0 0 10 0q0-3-5-11z"/>`),
+  scroll: outlined(`<path fill="#f4aa41" d="M15 11q-5 0-5 6v5h12V11zM24 61h33q5 0 5-6v-5H24z"/>
+<path fill="#fff" d="M15 11h33q5 0 5 6v33H30v5q0 6-5 6t-5-6V17q0-6-5-6z"/><path d="M27 22h19M27 30h19M27 38h13"/>`),
   'pause-button': outlined('<circle fill="#92d3f5" cx="36" cy="36" r="25"/><path d="M26 25h6v22h-6zM40 25h6v22h-6z"/>'),
 };
 const unknown = PICTURE_IDS.filter((id) => !icons[id]);
