@@ -260,4 +260,16 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     answer: 'x = y ÷ 2',
     seeAlso: ['inverse'],
   },
+  {
+    term: 'function machine',
+    subject: 'maths',
+    otherNames: ['function'],
+    definition: 'A rule that turns each number you put in into one number that comes out.',
+    example: 'The rule is “double, then add 1”. Put in 3, and out comes 7.',
+    steps: ['Start with the number going in.', 'Do each step in order.'],
+    watchOut: 'To go backwards, undo the last step first.',
+    question: 'The rule is “add 2, then double”. What does 4 give?',
+    answer: '12',
+    seeAlso: ['inverse'],
+  },
 ];
