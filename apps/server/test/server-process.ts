@@ -1,0 +1,37 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { onTestFinished } from 'vitest';
+
+const LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+const MAIN = fileURLToPath(new URL('../src/main.ts', import.meta.url));
+
+/** The real server in a process of its own, on a free port. */
+export function spawnServer(env: Record<string, string> = {}, args: string[] = [], cwd?: string) {
+  const child = spawn(process.execPath, ['--import', LOADER, MAIN, ...args], {
+    cwd,
+    env: { ...process.env, PORT: '0', HOST: '', MODEL: '', MODEL_URL: '', THREADS: '1', ...env },
+  });
+  onTestFinished(() => void child.kill('SIGKILL'));
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+  const exited = once(child, 'close').then(([code]) => code);
+
+  const printed = (pattern: RegExp) =>
+    new Promise<RegExpExecArray>((resolve, reject) => {
+      const look = () => pattern.test(output) && resolve(pattern.exec(output)!);
+      look();
+      child.stdout.on('data', look);
+      void exited.then(() => reject(new Error(`The server ended:\n${output}`)));
+    });
+
+  return {
+    child,
+    exited,
+    printed,
+    output: () => output,
+    ready: async () => (await printed(/ready at (\S+)\n/))[1],
+    stop: () => (child.kill('SIGTERM'), exited),
+  };
+}
