@@ -73,7 +73,7 @@ export const WORLD: readonly Learning[] = [
     ),
     phrases: ['the beliefs of Islam', 'Christian worship', 'Hindu festivals', 'world religions'],
     atOnce:
-      'Ask what people who love {interest} do regularly, and why it matters to them. Then ask the same of believers in {topic}, and how a faith differs from a hobby.',
+      'Ask what people who love {interest} do regularly, and why it matters to them. Then ask what the believers in today’s lesson do and why, and how a faith differs from a hobby.',
     prepared: [
       'Ask how they keep track of all they know about {interest}. Let them use that system to organise the key beliefs and practices in {topic}.',
       'Ask what outsiders get wrong about {interest}. The student then writes a short, respectful “what people get wrong” guide to {topic}, from the lesson’s sources.',

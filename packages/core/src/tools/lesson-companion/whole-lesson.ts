@@ -1,5 +1,6 @@
 import type { Draft } from '../../compose/plan';
 import type { Lesson } from '../../lesson/lesson';
+import { isImperative } from '../../lesson/verbs';
 import { MOVE_LIMIT, type Move, type Situation } from '../../practice/moves/situation';
 import { MOVES_BY_CHARACTER, WHOLE_LESSON_MOVES } from '../../practice/moves/whole-lesson';
 import type { Lens } from '../../practice/tags';
@@ -54,9 +55,9 @@ function characteristicMoves(hits: readonly Hit<Situation>[]): Move[] {
 /** Where the teaching starts: the first thing anyone is asked to do, or failing that the first words. */
 function opening(source: string, { moments }: Lesson, hits: readonly Hit<Situation>[]): string {
   const first = moments.find(
-    ({ role, text }, index) => hits.some((hit) => hit.index === index) || (role === 'pupil' && !text.endsWith('?')),
+    ({ role, text }, index) => hits.some((hit) => hit.index === index) || (role === 'pupil' && isImperative(text)),
   );
-  return excerpt((first ?? moments[0])?.quote ?? oneLine(source));
+  return excerpt((first ?? moments.find(({ role }) => role === 'pupil') ?? moments[0])?.quote ?? oneLine(source));
 }
 
 /** A lens's whole-lesson moves that this lesson can fill, best first. */
