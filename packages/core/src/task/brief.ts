@@ -57,7 +57,8 @@ function separateOrders(order: string): string[] {
   for (const joint of order.matchAll(NEXT_ORDER)) {
     const [head, rest] = [order.slice(0, joint.index), order.slice(joint.index + joint[0].length)];
     const isListed = PARTS_FOLLOW.test(head) && !joint[0].includes('then');
-    const standsAlone = head.includes(' ') && !INNER_CLAUSE.test(head) && !isListed;
+    const isInner = INNER_CLAUSE.test(joint[0] === ', ' ? head.replace(/\b(?:what|how|why)\b/g, '') : head);
+    const standsAlone = head.includes(' ') && !isInner && !isListed;
     // "…about light and sound waves" has a verb's spelling, but no object after it.
     const isOrder = OBJECT_FOLLOWS.test(rest) ? isTaskVerb(rest) : stepKindByVerb(rest) && !/ (?:about|of) /.test(head);
     if (standsAlone && isOrder) return [head, ...separateOrders(capitalise(rest))];
@@ -70,12 +71,14 @@ function partsOf(moments: readonly Moment[]): string[] {
   const parts = moments.flatMap(({ text, listed, role }) => {
     if (listed && inList && role !== 'pupil') return [text];
     inList = /\b(?:includ\w+|have|contain\w*|needs?|show|cover)\b.{0,20}:$/i.test(text);
-    const list = PARTS_FOLLOW.exec(text)?.[1]?.split(/,? (?:and )?then | (?:about|by|due) (?!\d+ words)/i)[0];
+    const list = PARTS_FOLLOW.exec(text.replace(/\b(?:covering|that covers) /i, 'including sections on '))?.[1]?.split(
+      /,? (?:and )?then | (?:about|by|due) (?!\d+ words)/i,
+    )[0];
     if (!list || COMPANY.test(list)) return [];
     // "3 sections: climate, food and music" is three sections, each on one of those.
     const [, unit, named = list] = /^(?:\w+ )?(section|paragraph|slide|page)s(?::| on) (.+)/i.exec(list) ?? [];
     const things = named.split(/,? and (?=an? |the |\d|at least|some |your |\w+\.?$)|, /);
-    return unit ? things.map((thing) => `a ${unit} on ${thing}`) : things;
+    return unit ? things.map((thing) => `a ${unit.toLowerCase()} on ${thing}`) : things;
   });
   const isThing = (part: string) => part.length > 2 && !/^(?:use|hand|write|make|then|check|give|present) /i.test(part);
   return [...new Set(parts.map((part) => withoutFullStop(part)).filter(isThing))];

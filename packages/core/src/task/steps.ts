@@ -93,7 +93,7 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
 
   const topic = topicOf(brief.text) ?? 'your topic';
   const usual = ([id, minutes, text]: UsualStep): Step => ({ text: fill(text, { topic }), kind: id, minutes });
-  const isMain = (step: Step) => kind.cue.test(step.text) && MAKES.test(step.text) && isBig(step, kind);
+  const isMain = (step: Step) => kind.cue.test(step.text) && MAKES.test(step.text) && !SMALL.test(step.text);
   const main = own.length === 1 && (kind.cue.test(own[0]!.text) || !kind.cue.test(gist)) ? own[0] : own.find(isMain);
   // The thing to make may be named without a verb: "Your poster must include…".
   const isImplied = !main && own.every((step) => ['hand-in', 'check', 'choose', 'research'].includes(step.kind ?? ''));
@@ -132,4 +132,10 @@ export function generalSteps({ title }: Brief, own: readonly Step[]): Step[] {
     ...(own.length > 0 ? own : [work]),
     { text: 'Check your work against the instructions.', kind: 'check', minutes: 4 },
   ];
+}
+
+/** A task with no title is named after the order that says what is made, which is often not the first. */
+export function titleOf({ title, orders }: Brief, kind?: TaskKind): string {
+  const isUntitled = orders[0]?.quote.startsWith(title);
+  return (isUntitled && orders.find((order) => kind?.cue.test(order.text))?.text) || title;
 }

@@ -76,7 +76,7 @@ export const STEP_DEMANDS: Record<StepKindId, StepDemand> = {
     udl: '6.3',
     hidden: 'The list of things has to be held in mind while each one is found.',
     supports: [
-      'Put the equipment in one tray for each table, with a picture checklist.',
+      'Give a picture checklist to tick, and keep the things together in one place.',
       'Send one table at a time, with a list to carry.',
     ],
   },
@@ -156,6 +156,17 @@ export const STEP_DEMANDS: Record<StepKindId, StepDemand> = {
     supports: [
       'Say how many things to find, and do the first one together.',
       'Give a short section at a time to search.',
+    ],
+  },
+  'keep-up': {
+    demand: 'working memory',
+    high: true,
+    also: ['time', 'managing emotion'],
+    udl: '6.3',
+    hidden: 'Someone else sets the pace, so one missed item can take the next few with it.',
+    supports: [
+      'Give each number as you go, say that everything will be repeated at the end, and offer a recording to pause.',
+      'Give a sheet that is already numbered, and keep scores private.',
     ],
   },
   choose: {

@@ -35,7 +35,7 @@ export const STALLS: readonly Pressure[] = [
     demand: 'holding back a response',
     udl: '9.2',
     lenses: ['executive function'],
-    cue: /\b(?:rush\w*|calls? out|shouts? out|blurts?|grabs?|interrupts?|guess\w*)\b/i,
+    cue: /\b(?:rush\w*|calls? out|shouts? out|blurts?|grabs?|interrupts?|guess\w*|without (?:reading|thinking|looking))\b/i,
     phrases: ['rushes in without reading', 'calls out or grabs the equipment', 'guesses to get it over with'],
     hidden: 'The task may ask for a pause without giving anything to do in it.',
     supports: ['Give the pause a job: jot the idea or point to the instruction, then go.'],

@@ -20,7 +20,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
     phrases: ['punctuation', 'capital letters and full stops', 'commas and speech marks'],
     levels: [
       'Marks where one sentence ends',
-      'Marks the start and end of each sentence',
+      'Uses capital letters and full stops to separate sentences',
       'Uses the taught marks inside sentences correctly',
       'Chooses punctuation to change pace or meaning',
     ],
@@ -64,7 +64,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
     phrases: ['use of evidence', 'supporting examples', 'quotations'],
     levels: [
       'Points to one relevant fact or example',
-      'Gives a fact or example for each point',
+      'Backs up every point that is made',
       'Explains how each piece of evidence supports its point',
       'Compares pieces of evidence and says which is strongest',
     ],
@@ -306,7 +306,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
     phrases: ['timing', 'length', 'keeps to the time limit'],
     levels: [
       'Produces one part of the piece',
-      'Covers each part, at any length',
+      'Produces a complete draft, of any size',
       'Covers each part within the length that was set',
       'Gives the most space to what matters most, and says what was cut',
     ],

@@ -397,4 +397,40 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
       'Offer a line with the scale already marked and two events placed.',
     ],
   },
+  {
+    kinds: ['test-plan'],
+    criteria: [
+      {
+        name: 'Prediction',
+        levels: [
+          'Chooses between two possible results',
+          'Says what they expect to happen',
+          'Gives a testable prediction with a reason',
+          'Says what result would prove it wrong',
+        ],
+      },
+      {
+        name: 'Variables',
+        levels: [
+          'Points to the thing that will change',
+          'Names what to change and what to measure',
+          'Also says what to keep the same, and how',
+          'Explains how an uncontrolled factor would affect the results',
+        ],
+      },
+      {
+        name: 'Method',
+        levels: [
+          'Puts given steps in order',
+          'Lists the equipment and main actions',
+          'Writes safe steps, with amounts, that someone else could follow',
+          'Justifies the range and number of readings',
+        ],
+      },
+    ],
+    supports: [
+      'Plan on a board with sticky notes for change, measure and keep the same.',
+      'Put the real equipment on the table to handle while planning.',
+    ],
+  },
 ];

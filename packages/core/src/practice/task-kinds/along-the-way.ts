@@ -13,7 +13,7 @@ export const STEP_NEEDS: Partial<Record<StepKindId, string>> = {
   mark: 'a highlighter',
   plan: 'scrap paper or sticky notes',
   ideas: 'scrap paper or sticky notes',
-  calculate: 'the questions and a worked example',
+  calculate: 'paper for your working',
   research: 'your sources, and a page for notes',
   notes: PEN,
   recall: 'the list or notes to learn from',

@@ -23,6 +23,7 @@ const BROAD: readonly TaskKindId[] = [
   'group-project',
   'tidying',
   'letter',
+  'comparison',
   'paragraph',
 ];
 const BROAD_PENALTY = 0.3;

@@ -277,7 +277,7 @@ export const STUDY = [
     prepare: [],
     make: [
       ['listen', 4, 'Listen to each word or question.'],
-      ['write', 6, 'Write each answer before the next one is read.'],
+      ['keep-up', 6, 'Write each answer before the next one is read.'],
     ],
     finish: ['check', 3, 'Go back to any gaps.'],
     done: 'Every line has an answer or a try.',

@@ -93,7 +93,7 @@ it('leaves out masking and sanctions, but not a subject that names them', async 
 });
 
 it('gives every part of a mixed homework its own step', async () => {
-  const { texts } = await plan('Learn 12 words for Monday and write 4 sentences using them');
+  const { texts } = await plan('Learn 12 words for Monday and write 4 sentences using them', 40, 40);
   expect(texts(HEADINGS.steps)).toEqual(
     expect.arrayContaining(['Learn 12 words for Monday.', 'Write 4 sentences using them.']),
   );

@@ -3,7 +3,7 @@ import { STEP_CHECK_INS, STEP_NEEDS } from '../../practice/task-kinds/along-the-
 import { ageNamedIn } from '../../task/age';
 import { readBrief } from '../../task/brief';
 import { inMinutes } from '../../task/minutes';
-import { breakDown, GENERAL_NOTE, generalSteps, type Step } from '../../task/steps';
+import { breakDown, GENERAL_NOTE, generalSteps, titleOf, type Step } from '../../task/steps';
 import { capitalise, shorten, withoutFullStop } from '../../text/words';
 import { estimate, type TimedStep } from './estimate';
 import { HEADINGS, type assignmentHelper } from './form';
@@ -108,7 +108,7 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
   const core = isOneKind ? kind!.core : `Put your time into ${named(longest)}. Do a little of each other step.`;
 
   return {
-    title: brief.title,
+    title: titleOf(brief, kind),
     notes: [
       ...brief.notes,
       ...noteOnFit(plan, totalMinutes),

@@ -4,7 +4,7 @@ import { IN_THE_SETTING, IN_THE_WORDING } from '../../practice/demands/pressures
 import { namesDeclinedPractice } from '../../safety/declined';
 import { isAffirming } from '../../safety/affirming';
 import { readBrief } from '../../task/brief';
-import { breakDown, GENERAL_NOTE, generalSteps } from '../../task/steps';
+import { breakDown, GENERAL_NOTE, generalSteps, titleOf } from '../../task/steps';
 import { listOf, oneLine, shorten, withoutFullStop } from '../../text/words';
 import { HEADINGS, type taskAnalysis } from './form';
 import { grid } from './grid';
@@ -90,7 +90,7 @@ export const draft: Drafter<typeof taskAnalysis> = async ({ task, setting, stall
       : []),
   ];
   return {
-    title: brief.title,
+    title: titleOf(brief, kind),
     notes,
     page: 'landscape',
     sections: [
