@@ -65,7 +65,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     ...DISTRESS,
     id: 'self-injury',
     phrases: ['bangs his head on the table', 'bites her own hand when upset', 'hits himself and scratches his arms'],
-    cue: /\b(?:head[- ]?bang|bang\w* (?:\w+ ){1,2}head|(?:hit|bit|scratch|hurt|slap|punch|pinch|cut|harm)\w* (?:him|her|them)sel|self[- ](?:harm|injur)|(?:bit|scratch|slap|hit)\w* (?:his|her|their) (?:own )?(?:hand|arm|face|head|wrist|leg)|pull\w* (?:out )?(?:his|her|their) (?:own )?(?:hair|eyelash))/i,
+    cue: /\b(?:head[- ]?bang|bang\w* (?:\w+ ){1,2}head|(?:hit|bit|scratch|hurt|slap|punch|pinch|cut|harm)\w* (?:him|her|them)sel|self[- ](?:harm|injur)|(?:bit|scratch|slap|hit|cut|burn)\w* (?:his|her|their) (?:own )?(?:hand|arm|face|head|wrist|leg)|pull\w* (?:out )?(?:his|her|their) (?:own )?(?:hair|eyelash))/i,
     urgent: true,
     passOn: true,
     title: 'When distress turns inward',
@@ -128,7 +128,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'lashes out at staff when upset',
       'pushes, bites or spits at a classmate',
     ],
-    cue: /\b(?:hit(?:s|ting)?\b(?! (?:him|her|them)sel| (?:him|her) (?:at home|with|when)| (?:his|her|their) (?:own )?head| the (?:\w+ )?(?:door|wall|table|desk))|(?:kick|punch)(?!\w* (?:off|(?:him|her|them)sel|(?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|ball|furniture)))|lash\w* out|(?:bit|bites|biting)\b (?:other|another|a |me\b|staff|child|peer|people|the T|adult|class)|biting\b(?! (?:his|her|their))|push(?:es|ed|ing)?\b(?! (?:\w+ ){1,2}(?:away|aside)| back)|shov(?:e|ing)|slap|spit(?!e)|spat\b|pinch(?!\w* (?:him|her|them)sel)|aggress|fight|violen|hurt\w* (?:other|another|child|peer|staff)|scratch\w* (?:other|another|staff|me\b)|pull\w* (?:\w+['’]?s|other \w+) hair|bit(?:es)? (?:the|his|her) (?:friend|TA|teacher)|bites\b(?! (?:his|her|their|him|them))|attack|threaten\w* (?:other|to (?:hit|hurt|kill)))/i,
+    cue: /\b(?:hit(?:s|ting)?\b(?! (?:him|her|them)sel| (?:him|her(?! (?:friend|class|T|t|peer|sis|bro)))\b| (?:his|her|their) (?:own )?head| the (?:\w+ )?(?:door|wall|table|desk))|(?:kick|punch)(?!\w* (?:off|(?:him|her|them)sel|(?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|ball|furniture)))|lash\w* out|(?:bit|bites|biting)\b (?:other|another|a |me\b|staff|child|peer|people|the T|adult|class)|biting\b(?! (?:his|her|their))|push(?:es|ed|ing)?\b(?! (?:\w+ ){1,2}(?:away|aside)| back| (?:to the front|in)\b)|shov(?:e|ing)|slap|spit(?!e)|spat\b|pinch(?!\w* (?:him|her|them)sel)|aggress|fight|violen|hurt\w* (?:other|another|child|peer|staff)|scratch\w* (?:other|another|staff|me\b)|pull\w* (?:\w+['’]?s|other \w+) hair|bit(?:es)? (?:the|his|her) (?:friend|TA|teacher)|bites\b(?! (?:his|her|their|him|them))|attack|threaten\w* (?:other|to (?:hit|hurt|kill)))/i,
     urgent: true,
     title: 'When distress reaches other people',
     framing:
@@ -315,7 +315,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     ...DISTRESS,
     id: 'crying',
     phrases: ['bursts into tears over small things', 'cries most days', 'gets tearful and panicky'],
-    cue: /\b(?:cr(?:y|ies|ied)\b|crying|tearful|(?:in|into) tears|sob(?:s|bed|bing)|panic|anxious|worrie[sd]|gets? (?:very )?nervous)/i,
+    cue: /\b(?:cr(?:y|ies|ied)\b|crying|tearful|(?:in|into) tears|sob(?:s|bed|bing)|panic|anxious|worrie[sd]|gets? (?:very )?nervous|tears up (?:when|if|at))/i,
     title: 'Tears and worry',
     framing:
       'Tears show that something matters or has become too much. The visible trigger may only be the last of many.',
@@ -344,7 +344,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'distressed by noise and the bell',
       'complains that lights and smells hurt',
     ],
-    cue: /\b(?:(?:cover|hold|block)\w* (?:\w+ )?ears|hands over (?:\w+ )?ears|too (?:loud|bright|noisy)|sensory overload)/i,
+    cue: /\b(?:(?:cover|hold|block)\w* (?:\w+ )?ears|hands over (?:\w+ )?ears|too (?:loud|bright|noisy)|sensory overload|(?:remove|take off|wears?|keeps?) (?:\w+ )?(?:headphones|ear defenders))/i,
     title: 'Too much for the senses',
     framing:
       'A sound or light that others barely notice can be painful. Believe the reaction, and start with the room.',

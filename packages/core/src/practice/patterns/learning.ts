@@ -41,7 +41,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'screws up the page if it is wrong',
       'starts again and again if a letter looks wrong',
     ],
-    cue: /\b(?:(?:rip|tear|tore|screw|scrunch|crumpl|destroy)\w* (?:up|(?:it|his|her|their|the) )|scribbl\w+ (?:over|out|on)|rub\w* (?:\w+ )?out|eras(?:es|ing)|perfect(?:ion|\b)|mistake)/i,
+    cue: /\b(?:(?:rip|tear(?!s up (?:when|if|at))|tore|screw|scrunch|crumpl|destroy)\w* (?:up|(?:it|his|her|their|the) )|scribbl\w+ (?:over|out|on)|rub\w* (?:\w+ )?out|eras(?:es|ing)|perfect(?:ion|\b)|mistake)/i,
     title: 'When work feels wrong',
     framing:
       'Getting rid of work often shows how much the student cares about it. The gap between what they meant and what is on the page may be unbearable.',

@@ -98,7 +98,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
       'taps and repeats phrases from videos',
       'makes the same sound over and over',
     ],
-    cue: /\b(?:hum(?:s|ming|med)?\b|flap|stim(?:s|ming)?\b|(?:mak\w+|made) (?:\w+ ){0,2}(?:noises|sounds)(?![^.]*laugh)|tap(?:s|ping)\b|rock(?:s|ing)\b(?! (?:back )?on)|echolal|repeat\w* (?:words|phrases|lines)|spin(?:s|ning)|squeal|click(?:s|ing)|bark|meow)/i,
+    cue: /\b(?:hum(?:s|ming|med)?\b|flap|stim(?:s|ming)?\b|(?:mak\w+|made) (?:\w+ ){0,2}(?:noises|sounds)(?![^.]*laugh)|tap(?:s|ping)\b|rock(?:s|ing)\b(?! (?:back )?on)|echolal|repeat\w* (?:words|phrases|lines)|spin(?:s|ning)|squeal|click(?:s|ing)|bark|meow|whistl|drum(?:s|ming))/i,
     title: 'Sounds and movements that steady',
     framing:
       'Repeated sounds and movements often help a student focus, settle or show joy, and some are involuntary. If nobody is harmed, they can stay.',
@@ -177,7 +177,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
       'has to be first in the line',
       'says it’s not fair and accuses others of cheating',
     ],
-    cue: /\b(?:los(?:es|ing|t|e)\b(?! (?:it|my|control|focus|\w+ (?:temper|things|break|place|books?|pen)))|(?:has|have|needs?|wants?) to (?:win|be first)|not (?:being )?first|(?:not|isn['’]?t) fair|unfair|cheat|(?:not|isn['’]?t|wasn['’]?t) (?:picked|chosen))/i,
+    cue: /\b(?:los(?:es|ing|t|e)\b(?! (?:it|my|control|focus|\w+ (?:temper|things|break|place|books?|pen)))|(?:has|have|needs?|wants?) to (?:win|be first)|not (?:being )?first|(?:not|isn['’]?t) fair|unfair|cheat|(?:not|isn['’]?t|wasn['’]?t) (?:picked|chosen)|push\w* (?:to the front|in\b))/i,
     title: 'Winning, losing and fairness',
     framing:
       'A strong sense of fairness and a clear picture of how things should go can make coming second feel like a real injury.',
@@ -281,6 +281,37 @@ export const WITH_OTHERS: readonly Pattern[] = [
       'An adult will help me find someone who likes the same things.',
     ],
     question: 'How could you find out whether the student wanted company or space?',
+  },
+  {
+    ...CONNECTION,
+    id: 'targeted',
+    phrases: [
+      'other children hit him at playtime',
+      'is being bullied and avoids the playground',
+      'classmates pick on her',
+    ],
+    cue: /\b(?:(?:is|being|gets|was) (?:being )?(?:bullied|picked on|teased)|(?:children|kids|boys|girls|others|peers|classmates|students|pupils) (?:\w+ ){0,2}(?:hit|kick|push|hurt|bully|tease|pick on|exclude)\w* (?:him|her)\b)/i,
+    explainsAll: true,
+    title: 'When others are unkind',
+    framing:
+      'The student may be protecting themselves from other people. What needs to change first is how they are being treated.',
+    messages: ['I don’t feel safe with them', 'I’m not sure that telling will help'],
+    causes: [
+      'It may happen where adults cannot see, or be mistaken for play.',
+      'The student may find it hard to report, or have come to expect it.',
+    ],
+    teach:
+      'Agree a private way to tell a chosen adult, and a safe place to go. The student is not asked to confront anyone or to change who they are.',
+    act: 'Stop what is happening, check for injury and hear the student away from the others.',
+    say: 'That should not have happened. It’s not your fault, and I’m going to deal with it.',
+    staff:
+      'Record it under the anti-bullying policy, tell the safeguarding lead and the family, and put an adult where it happens.',
+    script: [
+      'It is not my fault if someone is unkind or hurts me.',
+      'I can move away and tell or show any adult I trust.',
+      'It is the adults’ job to deal with it.',
+    ],
+    question: 'What were other students doing, and who is making sure that it stops?',
   },
   {
     ...CONNECTION,

@@ -5,7 +5,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ...EVENT,
     id: 'lockdown',
     phrases: ['lockdown drill', 'intruder practice', 'shelter in place'],
-    cue: /\b(?:lock[- ]?down|intruder|shelter[- ]in[- ]place|active shooter|invacuation)/i,
+    cue: /\b(?:lock[- ]?down|intruder|shelter[- ]in[- ]place|active shooter|invacuation|hid\w+ [^.]{0,30}drill|security drill)/i,
     title: 'When school has a lockdown',
     happens: [
       ['Sometimes there is a lockdown signal. It may be a practice.', 'Lockdown signal', 'bell'],
@@ -31,7 +31,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ...EVENT,
     id: 'evacuation',
     phrases: ['fire drill', 'the fire alarm goes off', 'evacuating the building'],
-    cue: /\b(?:fire (?:drill|alarm|practice|bell|evac)|evacuat|smoke alarm|(?:is|there['’]?s|of) a fire\b)/i,
+    cue: /\b(?:fire (?:drill|alarm|practice|bell|evac)|evacuat|smoke alarm|(?:is|there['’]?s|of) a fire\b|(?:the|an) alarm(?! clock)|leav\w+ the building)/i,
     title: 'When the fire alarm rings',
     happens: [
       ['Sometimes the fire alarm rings. It is very loud.', 'Alarm rings', 'bell'],
@@ -53,7 +53,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ...CHANGE,
     id: 'emergency-drill',
     phrases: ['earthquake drill', 'tornado drill', 'severe weather emergency practice'],
-    cue: /\b(?:earthquake|tornado|hurricane|emergency (?:drill|practice))/i,
+    cue: /\b(?:earthquake|tornado|hurricane|emergency (?:drill|practice)|safety drill)/i,
     title: 'When there is an emergency drill',
     happens: [
       ['Sometimes there is an emergency signal. It may be a practice.', 'Signal', 'bell'],
@@ -72,9 +72,29 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   },
   {
     ...PEOPLE,
+    id: 'not-safe',
+    phrases: ['someone at home is hurting me', 'does not feel safe at home', 'scared to go home'],
+    cue: /\b(?:(?:at home|dad|mum|mom|father|mother|step\w+|uncle|carer|an adult) (?:\w+ ){0,2}(?:hit|hurt|beat|smack|threaten)\w* (?:him|her|them|me|mum|mom)|(?:unsafe|not (?:feel )?safe) at home|(?:scared|afraid|frightened) (?:to go|of going) home|domestic (?:abuse|violence))/i,
+    title: 'If I do not feel safe',
+    happens: [
+      ['Sometimes a person hurts or frightens a child. It can be someone they know.', 'Not safe', 'warning'],
+      ['This is not OK, whoever the person is.', 'It is not OK', 'stop-sign'],
+      ['There are adults whose job is to keep children safe.', 'Helpers', 'shield'],
+    ],
+    why: 'It is never my fault. I have a right to be safe everywhere.',
+    feel: 'I might feel scared or mixed up. I might still care about the person.',
+    can: [
+      ['I can tell any adult I trust, even if someone said not to.', 'speech-balloon'],
+      ['I can write, draw or show this page.', 'memo'],
+    ],
+    pause: 'To ask for a break or for help, I can point here without speaking.',
+    adult: 'The adult will need to tell someone who can help. If they do not help, I tell another adult I trust.',
+  },
+  {
+    ...PEOPLE,
     id: 'bullying',
     phrases: ['being bullied', 'other children call him names', 'teased and picked on at break'],
-    cue: /\b(?:bull(?:y|ied|ies)|teas(?:e|ing)|pick(?:s|ed|ing)? on|name[- ]calling|call\w* (?:him|her|them|me) (?:names|weird|stupid)|mak\w+ fun of|laugh\w* at (?:him|her|them|me)|(?:mean|unkind|nasty) to (?:him|her|them|me)|(?:boys?|girls?|kids|children|pupils?|students?|someone|others) (?:\w+ ){0,2}(?:hit|push|kick|hurt|threaten)\w* (?:him|her|me))/i,
+    cue: /\b(?:bull(?:y|ied|ies)|teas(?:e|ing)|pick(?:s|ed|ing)? on|name[- ]calling|call\w* (?:him|her|them|me) (?:names|weird|stupid)|mak\w+ fun of|laugh\w* at (?:him|her|them|me)|(?:mean|unkind|nasty) to (?:him|her|them|me)|(?:boys?|girls?|kids|children|pupils?|students?|someone|others) (?:\w+ ){0,2}(?:hit|push|kick|hurt|threaten)\w* (?:him|her|me)|(?:exclud|whisper)\w* (?:about )?(?:him|her|them)|rumou?rs|gang\w* up)/i,
     title: 'If someone is unkind or hurts me',
     happens: [
       ['Sometimes a person says or does things that hurt someone.', 'Someone is unkind', 'pensive-face'],
@@ -99,7 +119,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ...PEOPLE,
     id: 'body-safety',
     phrases: ['private parts and safe touch', 'someone asks me to keep a secret', 'body safety rules'],
-    cue: /\b(?:private parts?|(?:un)?safe touch|body safety|secrets?\b|abus|touch\w* (?:him|her|me) inappropriately)/i,
+    cue: /\b(?:private parts?|(?:un)?safe touch|body safety|secrets?\b|abus|touch\w* (?:him|her|me) inappropriately|touch\w* (?:him|her|me) (?:in|under|when))/i,
     title: 'My body belongs to me',
     happens: [
       [
@@ -127,7 +147,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ...PEOPLE,
     id: 'stranger',
     phrases: ['stranger danger', 'someone I do not know asks me to go with them', 'talking to strangers'],
-    cue: /\b(?:strangers?\b(?![^.]*online))/i,
+    cue: /\b(?:strangers?\b(?![^.]*online)|(?:man|woman|someone|person|adult) [^.]{0,40}(?:(?:in|into) (?:his|her|their|a) (?:car|van)|go with (?:him|her|them)|offer\w* (?:\w+ ){0,2}(?:lift|sweets)))/i,
     title: 'If someone asks me to go with them',
     happens: [
       [
@@ -191,7 +211,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ...CHANGE,
     id: 'road-safety',
     phrases: ['running into the road', 'staying with the adult near traffic', 'running out of the school gate'],
-    cue: /\b(?:road safety|(?:into|in|near|cross\w*) (?:the |a )?(?:road|street|traffic|car park)|run\w* (?:off|away|out of (?:school|the gate))|bolt(?:s|ing)|abscond|elop)/i,
+    cue: /\b(?:road safety|(?:into|in|near|cross\w*) (?:the |a )?(?:road|street|traffic|car park)|run\w* (?:off|away|out of (?:school|the gate))|bolt(?:s|ing)|abscond|elop|near (?:the |a )?(?:pond|river|water|canal|railway|lake)|water safety)/i,
     title: 'Staying safe with my adult',
     happens: [
       ['Some places have dangers, like cars or deep water.', 'Look for danger', 'warning'],

@@ -454,7 +454,7 @@ export const CLASSROOM: readonly Skill[] = [
     ...SPEAKING_UP,
     id: 'ask-break',
     phrases: ['asking for a break', 'using a break card', 'sitting still on the carpet'],
-    cue: /\b(?:break card|(?:ask|request|tak)\w* (?:for )?(?:a )?(?:\w+ )?break|(?:sit|sitting|stay\w*|keep\w*) still|quiet hands|stimm|flapping|fidget|calm(?:ing)? (?:down|corner))/i,
+    cue: /\b(?:break card|(?:ask|request|tak)\w* (?:for )?(?:a )?(?:\w+ )?break|(?:sit|sitting|stay\w*|keep\w*) still|quiet hands|stimm|flapping|rocking|humming|spinning|fidget|calm(?:ing)? (?:down|corner))/i,
     name: 'Taking a break to move or rest',
     steps: [
       ['Pick up the break card.', 'Get break card', 'pause-button'],

@@ -45,3 +45,11 @@ test('every script has four describing sentences to each coaching one, and a way
     expect(coaching.at(-1)).toMatch(/break.*point/);
   }
 });
+
+test.each([
+  ['What to do when the alarm goes', /walk out straight away/],
+  ['Her uncle hurts her', /never my fault[^]*any adult I trust/],
+  ['A woman asked him to get in her van', /check with the adult looking after me/],
+])('danger gets fixed wording without its usual name: %s', async (situation, wording) => {
+  expect((await run(socialScript, { situation })).all).toMatch(wording);
+});

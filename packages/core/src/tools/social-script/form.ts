@@ -28,6 +28,7 @@ export const socialScript = defineTool({
     'headings What happens, Why, What I might feel, What I can do and Who can help.\n\nSituation:\n{situation}' +
     '\n\nKnown facts:\n{facts}\n\nWhat helps:\n{helps}',
   outputSections: () => ['What happens', 'Why', 'What I might feel', 'What I can do', 'Who can help'],
+  safeguarding: true,
   example: {
     situation: 'A school trip to the science museum',
     facts: 'We go on Thursday by coach. She will sit with Mrs Okafor. We eat lunch at the museum.',
