@@ -47,10 +47,23 @@ export function Screen({ side = 'teacher', ...props }: ScreenProps) {
   );
 }
 
+const DOUBLE_TAP_MS = 400;
+
+/** Main actions share one place, so the second half of a double tap would land on the next screen's. */
+function useSettled(): boolean {
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return settled;
+}
+
 function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true, children }: ScreenProps) {
   const styles = useStyles();
   const { isPhone } = useLayout();
   const [scrolled, setScrolled] = useState(false);
+  const settled = useSettled();
   const heading = useRef<View>(null);
   useEffect(() => {
     if (heading.current) startReadingAt(heading.current);
@@ -88,7 +101,7 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
             <View style={[column, styles.fill, styles.fixedContent]}>{children}</View>
           )}
           {!!footer && (
-            <View style={styles.bar}>
+            <View style={[styles.bar, !settled && styles.untouchable]}>
               {!!notice && <View style={[column, styles.notice]}>{notice}</View>}
               <View style={[column, styles.barContent]}>{footer}</View>
             </View>
@@ -111,6 +124,7 @@ const useStyles = makeStyles(({ colors }) => ({
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
   fixedContent: { gap: space.lg, paddingTop: space.sm },
   bar: { borderTopWidth: OUTLINE, borderColor: colors.line },
+  untouchable: { pointerEvents: 'none' },
   notice: { paddingTop: space.md },
   barContent: {
     flexDirection: 'row',

@@ -33,7 +33,7 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
   const { generations } = useStore();
   const { isPhone } = useLayout();
   const online = useOnline();
-  const pdf = useExport(result);
+  const pdf = useExport(progress ? undefined : result);
   const save = useMutation({ mutationFn: generations.save, onSuccess: session.update });
   const [unchanged, setUnchanged] = useState(false);
   const [asking, setAsking] = useState(false);
@@ -85,13 +85,16 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
       notice={pdf.notice ?? notice()}
       footer={
         progress || !result ? (
-          progress && <Waiting progress={progress} onCancel={session.cancel} />
+          <>
+            {progress && <Waiting progress={progress} onCancel={session.cancel} />}
+            {pdf.button}
+          </>
         ) : (
           <>
             {!isPhone && regenerateButton}
             <Button
               label={isSaved ? 'Saved' : 'Save'}
-              icon={isSaved ? Check : Bookmark}
+              icon={isPhone ? undefined : isSaved ? Check : Bookmark}
               disabled={isSaved || save.isPending}
               onPress={() => save.mutate(result.id)}
             />

@@ -7,7 +7,7 @@ import { OUTLINE, space, widths } from '../../ui/tokens';
 import { Board } from './shapes/Board';
 import type { ShapeProps } from './shapes/parts';
 import { List, Metered, Moves, Paragraphs, Questions, Reveal } from './shapes/Prose';
-import { Cards, Steps } from './shapes/Steps';
+import { Steps } from './shapes/Steps';
 import { Table } from './shapes/Table';
 import { Timeline } from './shapes/Timeline';
 
@@ -15,7 +15,7 @@ const DRAWINGS: Record<Shape, ComponentType<ShapeProps>> = {
   paragraph: Paragraphs,
   list: List,
   steps: Steps,
-  cards: Cards,
+  cards: Steps,
   moves: Moves,
   table: Table,
   timeline: Timeline,

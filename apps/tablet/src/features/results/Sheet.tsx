@@ -8,10 +8,11 @@ import { useWidth } from '../../ui/Grid';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/theme';
-import { space, widths } from '../../ui/tokens';
+import { space } from '../../ui/tokens';
 import { SectionView } from './SectionView';
 import { SourcesShown } from './shapes/parts';
 
+const ROOMY = 520;
 const ROOM_FOR_MARGIN = 820;
 
 interface SheetProps {
@@ -30,7 +31,22 @@ export function Sheet({ doc, caption, childName, controls }: SheetProps) {
   const { textScale } = useLayout();
   const [sourcesShown, setSourcesShown] = useState(false);
   const hasSources = doc.sections.some(({ shape, items }) => shape !== 'moves' && items.some(({ quote }) => quote));
-  const isRoomy = width >= widths.phone;
+  const isRoomy = width >= ROOMY;
+  // On a phone these follow the result, which then starts on the first screen.
+  const buttons = (
+    <View style={styles.controls}>
+      {hasSources && (
+        <Button
+          kind="quiet"
+          icon={Quote}
+          label={sourcesShown ? 'Hide source words' : 'Show source words'}
+          expanded={sourcesShown}
+          onPress={() => setSourcesShown(!sourcesShown)}
+        />
+      )}
+      {controls}
+    </View>
+  );
   return (
     <Card onLayout={onLayout} style={[styles.sheet, isRoomy && styles.roomy]}>
       <View style={styles.head}>
@@ -45,18 +61,7 @@ export function Sheet({ doc, caption, childName, controls }: SheetProps) {
             {doc.title}
           </Text>
         </View>
-        <View style={styles.controls}>
-          {hasSources && (
-            <Button
-              kind="quiet"
-              icon={Quote}
-              label={sourcesShown ? 'Hide source words' : 'Show source words'}
-              expanded={sourcesShown}
-              onPress={() => setSourcesShown(!sourcesShown)}
-            />
-          )}
-          {controls}
-        </View>
+        {isRoomy && buttons}
       </View>
       {doc.notes.length > 0 && (
         <View style={styles.notes}>
@@ -70,6 +75,7 @@ export function Sheet({ doc, caption, childName, controls }: SheetProps) {
           <SectionView key={index} section={section} hasMargin={width / textScale >= ROOM_FOR_MARGIN} />
         ))}
       </SourcesShown>
+      {!isRoomy && buttons}
     </Card>
   );
 }

@@ -5,10 +5,12 @@ import { exportPdf } from '../../platform/pdf';
 import { deviceRegion } from '../../platform/region';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { useLayout } from '../../ui/theme';
 import { printable } from './printable';
 
 /** The Export PDF button, and the notice to show if it fails. */
 export function useExport(generation: Generation | null | undefined) {
+  const { isPhone } = useLayout();
   const { mutate, isPending, isError } = useMutation({
     mutationFn: (result: Generation) => exportPdf({ ...printable(result), region: deviceRegion() }),
   });
@@ -17,7 +19,7 @@ export function useExport(generation: Generation | null | undefined) {
       <Button
         kind="primary"
         label="Export PDF"
-        icon={Share}
+        icon={isPhone ? undefined : Share}
         disabled={!generation || isPending}
         onPress={() => generation && mutate(generation)}
       />

@@ -10,7 +10,7 @@ import { Meter } from '../../../ui/Meter';
 import { Text } from '../../../ui/Text';
 import { makeStyles } from '../../../ui/theme';
 import { space } from '../../../ui/tokens';
-import { ItemBody, NumberMark, Quote, type ShapeProps } from './parts';
+import { ItemBody, Quote, type ShapeProps } from './parts';
 
 export function Paragraphs({ section }: ShapeProps) {
   const styles = useStyles();
@@ -69,7 +69,9 @@ export function Questions({ section }: ShapeProps) {
     <View role="list" style={styles.roomy}>
       {section.items.map((item, index) => (
         <View key={item.id} role="listitem" style={styles.question}>
-          <NumberMark number={index + 1} />
+          <Text strong tone="accent" style={styles.number}>
+            {index + 1}
+          </Text>
           <ItemBody item={item} />
         </View>
       ))}
@@ -117,7 +119,7 @@ export function Metered({ section }: ShapeProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, scale }) => ({
   stack: { gap: space.md },
   roomy: { gap: space.xl },
   move: { gap: space.sm },
@@ -130,5 +132,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.wash,
   },
   question: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  number: { minWidth: 22 * scale, flexShrink: 0 },
   start: { alignSelf: 'flex-start' },
 }));

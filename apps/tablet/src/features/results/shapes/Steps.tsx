@@ -1,7 +1,7 @@
 import type { Item } from '@inclusive/core/shapes/doc';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { useWidth } from '../../../ui/Grid';
 import { Icon } from '../../../ui/Icon';
 import { Picture } from '../../../ui/Picture';
@@ -9,108 +9,116 @@ import { Text } from '../../../ui/Text';
 import { makeStyles, useLayout } from '../../../ui/theme';
 import { OUTLINE, radius, space } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
-import { ItemBody, NumberMark, Source, type ShapeProps } from './parts';
+import { ItemBody, Source, type ShapeProps } from './parts';
 
-const ROOMY_CARD = 440;
+const ROOM_FOR_ONE_LINE = 400;
 
-interface TickableProps {
+interface StepProps {
   item: Item;
   number: number;
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
+  isCard: boolean;
+  /** Kept even by a step with no picture, so that the words line up. Zero when no step has one. */
+  pictureSize: number;
+  /** The words go under the number, picture and tick box. */
+  stacked: boolean;
 }
 
-/** The whole row is the tick box. Its source sits outside it, where a screen reader can reach it. */
-function Tickable({ item, number, style, children }: TickableProps) {
+/** The whole step is the tick box. Its source sits outside it, where a screen reader can reach it. */
+function Step({ item, number, isCard, pictureSize, stacked }: StepProps) {
   const styles = useStyles();
   const [ticked, setTicked] = useState(false);
+  const { picture, quote: _quote, ...content } = item;
+  const words = isCard ? (
+    <Text variant="heading" strong={false}>
+      {item.text}
+    </Text>
+  ) : (
+    <ItemBody item={content} />
+  );
+  const isLarge = isCard && !stacked;
   return (
-    <View role="listitem" style={styles.withSource}>
+    <View role="listitem">
       <Touchable
         role="checkbox"
         label={`Step ${number}: ${[item.label, item.text].filter(Boolean).join(', ')}`}
         aria-checked={ticked}
         onPress={() => setTicked(!ticked)}
-        style={[style, ticked && styles.ticked]}
+        style={[styles.step, isCard && styles.card, isLarge && styles.large, ticked && styles.ticked]}
       >
-        {children}
-        <View style={[styles.box, ticked && styles.tickedBox]}>{ticked && <Icon icon={Check} tone="paper" />}</View>
+        <View style={[styles.line, isLarge && styles.largeLine]}>
+          <Text
+            variant={isCard ? 'title' : 'heading'}
+            tone="accent"
+            style={[styles.number, isLarge && styles.largeNumber]}
+          >
+            {number}
+          </Text>
+          {pictureSize > 0 && (
+            <View style={{ width: pictureSize }}>
+              <Picture id={picture} size={pictureSize} />
+            </View>
+          )}
+          <View style={styles.words}>{!stacked && words}</View>
+          <View style={[styles.box, ticked && styles.tickedBox]}>{ticked && <Icon icon={Check} tone="paper" />}</View>
+        </View>
+        {stacked && words}
       </Touchable>
-      <Source item={item} />
+      <Source item={item} style={styles.source} />
     </View>
   );
 }
 
-export function Steps({ section }: ShapeProps) {
-  const styles = useStyles();
-  return (
-    <View role="list" style={styles.list}>
-      {section.items.map((item, index) => (
-        <Tickable key={item.id} item={item} number={index + 1} style={styles.step}>
-          <NumberMark number={index + 1} />
-          <ItemBody item={{ ...item, quote: undefined }} />
-        </Tickable>
-      ))}
-    </View>
-  );
-}
-
-export function Cards({ section }: ShapeProps) {
+/** Draws steps, and cards as larger steps. */
+export function Steps({ section: { shape, items } }: ShapeProps) {
   const styles = useStyles();
   const { width, onLayout } = useWidth();
-  const roomy = width / useLayout().textScale >= ROOMY_CARD;
+  const isNarrow = width / useLayout().textScale < ROOM_FOR_ONE_LINE;
+  const isCard = shape === 'cards';
+  const hasPictures = items.some(({ picture }) => picture);
+  const pictureSize = !hasPictures ? 0 : isCard && !isNarrow ? 80 : 56;
   return (
-    <View role="list" onLayout={onLayout} style={styles.cards}>
-      {section.items.map((item, index) => (
-        <Tickable key={item.id} item={item} number={index + 1} style={[styles.card, roomy && styles.roomyCard]}>
-          <Text
-            variant={roomy ? 'title' : 'heading'}
-            tone="accent"
-            style={[styles.number, roomy && styles.roomyNumber]}
-          >
-            {index + 1}
-          </Text>
-          <View style={[styles.content, roomy && styles.roomyContent]}>
-            <Picture id={item.picture} size={roomy ? 80 : 56} />
-            <Text variant="heading" strong={false}>
-              {item.text}
-            </Text>
-          </View>
-        </Tickable>
+    <View role="list" onLayout={onLayout} style={styles.list}>
+      {items.map((item, index) => (
+        <Step
+          key={item.id}
+          item={item}
+          number={index + 1}
+          isCard={isCard}
+          pictureSize={pictureSize}
+          stacked={isNarrow && (hasPictures || isCard)}
+        />
       ))}
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, scale }) => {
-  const outlined = {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+const useStyles = makeStyles(({ colors, scale }) => ({
+  list: { gap: space.md },
+  step: {
+    justifyContent: 'center',
+    gap: space.sm,
     padding: space.md,
     borderWidth: OUTLINE,
-  } as const;
-  return {
-    list: { gap: space.sm },
-    cards: { gap: space.md },
-    withSource: { gap: space.sm },
-    step: { ...outlined, borderColor: colors.line, borderRadius: radius.control },
-    card: { ...outlined, borderColor: colors.edge, borderRadius: radius.sheet },
-    roomyCard: { minHeight: 108, gap: space.lg, paddingLeft: space.lg, paddingRight: space.xl },
-    number: { flexShrink: 0, textAlign: 'center' },
-    roomyNumber: { minWidth: 40 * scale },
-    content: { flex: 1, gap: space.sm },
-    roomyContent: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
-    ticked: { backgroundColor: colors.wash },
-    box: {
-      width: 32 * scale,
-      height: 32 * scale,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderWidth: 2,
-      borderColor: colors.edge,
-      borderRadius: 6,
-    },
-    tickedBox: { borderColor: colors.accent, backgroundColor: colors.accent },
-  };
-});
+    borderColor: colors.line,
+    borderRadius: radius.control,
+  },
+  card: { borderColor: colors.edge, borderRadius: radius.sheet },
+  large: { minHeight: 108, paddingLeft: space.lg, paddingRight: space.xl },
+  ticked: { backgroundColor: colors.wash },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  largeLine: { gap: space.xl },
+  number: { minWidth: 24 * scale, flexShrink: 0, textAlign: 'center' },
+  largeNumber: { minWidth: 40 * scale },
+  words: { flex: 1 },
+  source: { marginTop: space.sm, marginBottom: space.md, marginLeft: space.xl },
+  box: {
+    width: 32 * scale,
+    height: 32 * scale,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.edge,
+    borderRadius: 6,
+  },
+  tickedBox: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));

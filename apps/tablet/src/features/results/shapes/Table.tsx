@@ -1,8 +1,9 @@
+import type { Item } from '@inclusive/core/shapes/doc';
 import { View } from 'react-native';
 import { useWidth } from '../../../ui/Grid';
 import { Text } from '../../../ui/Text';
 import { makeStyles, useLayout } from '../../../ui/theme';
-import { OUTLINE, radius, space } from '../../../ui/tokens';
+import { OUTLINE, radius, space, textSizes } from '../../../ui/tokens';
 import { Source, type ShapeProps } from './parts';
 
 const LETTER_WIDTH = 8.6;
@@ -13,6 +14,34 @@ function columnWidth(head: string, cells: string[]): number {
   const longest = (texts: string[]) => Math.max(0, ...texts.map((text) => text.length));
   const longestWord = longest([head, ...cells].flatMap((text) => text.split(' ')));
   return Math.max(longestWord, Math.min(longest(cells), LETTERS_A_LINE)) * LETTER_WIDTH + 2 * space.sm;
+}
+
+/** A cell that is blank, or holds only a dash, has nothing to say outside a grid. */
+function RowBlock({ item, columns }: { item: Item; columns: string[] }) {
+  const styles = useStyles();
+  const filled = (item.cells ?? []).flatMap((words, at) =>
+    /^[-–—]?$/.test(words) ? [] : [{ words, head: columns[at + 1] }],
+  );
+  return (
+    <View role="listitem" style={styles.frame}>
+      <View style={[styles.head, styles.blockPart]}>
+        <Text strong>{item.text}</Text>
+        <Source item={item} />
+      </View>
+      {filled.length > 0 && (
+        <View style={styles.blockPart}>
+          {filled.map(({ words, head }, at) => (
+            <View key={at}>
+              <Text variant="hint" strong tone="accent">
+                {head}
+              </Text>
+              <Text>{words}</Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
 }
 
 /** A grid where it fits. Otherwise each row becomes a block, with the column heads as its labels. */
@@ -29,34 +58,19 @@ export function Table({ section: { heading, columns = [], items } }: ShapeProps)
   );
   const cell = (at: number) => [styles.cell, { flex: needed[at] }, at > 0 && styles.ruled];
 
-  if (needed.reduce((sum, each) => sum + each, 0) * textScale > width) {
+  const room = width / (needed.reduce((sum, each) => sum + each, 0) * textScale);
+
+  if (room < 1) {
     return (
       <View role="list" onLayout={onLayout} style={styles.blocks}>
         {items.map((item) => (
-          <View key={item.id} role="listitem" style={styles.frame}>
-            <Text strong style={[styles.head, styles.blockPart]}>
-              {item.text}
-            </Text>
-            <View style={styles.blockPart}>
-              {item.cells?.map(
-                (words, at) =>
-                  !!words && (
-                    <View key={at}>
-                      <Text variant="hint" strong tone="accent">
-                        {columns[at + 1]}
-                      </Text>
-                      <Text>{words}</Text>
-                    </View>
-                  ),
-              )}
-              <Source item={item} />
-            </View>
-          </View>
+          <RowBlock key={item.id} item={item} columns={columns} />
         ))}
       </View>
     );
   }
 
+  const variant = room >= textSizes.body / textSizes.hint ? 'body' : 'hint';
   return (
     <View role="table" aria-label={heading} onLayout={onLayout} style={styles.frame}>
       <View role="row" style={[styles.row, styles.head]}>
@@ -72,7 +86,7 @@ export function Table({ section: { heading, columns = [], items } }: ShapeProps)
         <View key={item.id} role="row" style={[styles.row, styles.below]}>
           {columns.map((_, at) => (
             <View key={at} role={at === 0 ? 'rowheader' : 'cell'} style={cell(at)}>
-              <Text variant="hint" tone="ink" strong={at === 0}>
+              <Text variant={variant} tone="ink" strong={at === 0}>
                 {rows[index]?.[at]}
               </Text>
               {at === 0 && <Source item={item} />}

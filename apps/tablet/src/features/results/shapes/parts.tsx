@@ -1,6 +1,6 @@
 import type { Item, Section } from '@inclusive/core/shapes/doc';
 import { createContext, use } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Picture } from '../../../ui/Picture';
 import { Text } from '../../../ui/Text';
 import { makeStyles } from '../../../ui/theme';
@@ -13,17 +13,17 @@ export interface ShapeProps {
 /** Whether items show the input's words that they came from. Moves always do. */
 export const SourcesShown = createContext(false);
 
-export function Quote({ words }: { words: string }) {
+export function Quote({ words, style }: { words: string; style?: ViewStyle }) {
   const styles = useStyles();
   return (
-    <View style={styles.quote}>
+    <View style={[styles.quote, style]}>
       <Text tone="softInk">“{words}”</Text>
     </View>
   );
 }
 
-export function Source({ item }: { item: Item }) {
-  return use(SourcesShown) && item.quote ? <Quote words={item.quote} /> : null;
+export function Source({ item, style }: { item: Item; style?: ViewStyle }) {
+  return use(SourcesShown) && item.quote ? <Quote words={item.quote} style={style} /> : null;
 }
 
 /** An item's picture, label, words and source, as most shapes set them. */
@@ -50,18 +50,8 @@ export function ItemBody({ item }: { item: Item }) {
   );
 }
 
-export function NumberMark({ number }: { number: number }) {
-  const styles = useStyles();
-  return (
-    <Text strong tone="accent" style={styles.number}>
-      {number}
-    </Text>
-  );
-}
-
-const useStyles = makeStyles(({ colors, scale }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   quote: { paddingLeft: space.md, borderLeftWidth: 3, borderColor: colors.accent },
   body: { flexShrink: 1, flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg },
   words: { flex: 1, gap: space.xs },
-  number: { minWidth: 22 * scale, flexShrink: 0 },
 }));
