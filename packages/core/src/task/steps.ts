@@ -6,7 +6,7 @@ import { findTaskKind, type KnownTask, type TaskKindId } from '../practice/task-
 import { findStepKind, usualMinutes, type StepKindId } from '../practice/task-kinds/step-kinds';
 import { TITLE_LIMIT } from '../shapes/doc';
 import { fill } from '../text/template';
-import { shorten, uncapitalise } from '../text/words';
+import { contentStems, shorten, uncapitalise } from '../text/words';
 import { withStop, type Brief, type Order } from './brief';
 import { topicOf } from './topic';
 
@@ -44,7 +44,8 @@ const MADE_OF_PARTS: readonly TaskKindId[] = [
   'review',
 ];
 const SEPARATE_PART =
-  /\b(?:bibliography|reference list|references|glossary|diagram|pictures?|illustrations?|map|graph)\b/i;
+  /\b(?:bibliography|reference list|references|sources|glossary|diagram|pictures?|illustrations?|map|graph)\b/i;
+const TRIMMING = /\b(?:title|name|images?|pictures?|photos?|sources|references|bibliography)\b/i;
 const COUNTED = /^(?:an?|the|your|their|some|at least|\d\S*|one|two|three|four|five|six|ten|what|how|why|where|who)\b/i;
 // Work that needs a base first, to which the parts are then added.
 const BUILT_ON: readonly TaskKindId[] = ['model', 'program'];
@@ -60,7 +61,7 @@ async function ownStep(kit: Kit, { text }: Order): Promise<Step> {
 function partStep(part: string): Step {
   const isDrawn = /\b(?:diagram|drawing|pictures?|illustrations?|map|graph|photos?|images?)\b/i.test(part);
   const isTitle = /\b(?:title|name|heading)\b/i.test(part);
-  const kind = isDrawn ? 'draw' : isTitle || /bibliography|reference|glossary/i.test(part) ? 'copy' : 'write';
+  const kind = isDrawn ? 'draw' : isTitle || /bibliography|reference|sources|glossary/i.test(part) ? 'copy' : 'write';
   return {
     text: `Add ${COUNTED.test(part) ? '' : 'the '}${uncapitalise(part)}.`,
     kind,
@@ -75,10 +76,12 @@ function piecesOf(kind: KnownTask, { parts }: Brief, usual: (step: UsualStep) =>
     const [base, added] = pieces as [Step, Step];
     return [base, ...parts.map((part) => ({ ...partStep(part), kind: added.kind })), ...pieces.slice(2)];
   }
-  if (MADE_OF_PARTS.includes(kind.id) && parts.length >= 2) {
+  if (MADE_OF_PARTS.includes(kind.id) && parts.filter((part) => !TRIMMING.test(part)).length >= 2) {
     return [...parts.map(partStep), ...pieces.filter((piece) => piece.kind === 'rehearse')];
   }
-  return [...pieces, ...parts.filter((part) => SEPARATE_PART.test(part)).map(partStep)];
+  const covered = contentStems(pieces.map((piece) => piece.text).join(' '));
+  const isMissing = (part: string) => SEPARATE_PART.test(part) && !covered.includes(contentStems(part).at(-1)!);
+  return [...pieces, ...parts.filter(isMissing).map(partStep)];
 }
 
 const isBig = (step: Step, kind: TaskKind) => kind.make.length > 1 && !SMALL.test(step.text);

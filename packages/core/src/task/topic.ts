@@ -3,7 +3,7 @@ import { oneLine, withoutFullStop } from '../text/words';
 
 const LONGEST_TOPIC = 70;
 const TOPIC =
-  /\b(?:about|on (?:the (?:topic|theme|subject) of)?|explaining|describing|showing|comparing|research(?:ing)?|revise(?! for)|(?:explain|describe)(?= how| why)|(?:timeline|biography|diagram|model|map|summary|description|review|study) of) ?(?<= )([^.;:?!\n(]{3,140})/gi;
+  /\b(?:about|on (?:the (?:topic|theme|subject) of)?|explaining|describing|showing|comparing|research(?:ing)?(?! (?:project|paper|task|report|homework))|revise(?! for)|(?:explain|describe)(?= how| why)|(?:timeline|biography|diagram|model|map|summary|description|review|study) of) ?(?<= )([^.;:?!\n(]{3,140})/gi;
 // What follows these belongs to the task, not to its subject.
 const TOPIC_ENDS =
   /,| [-–—] | (?:and |then )+(?:then|write|make|create|present|include|use|draw|hand|answer|explain|give|produce|prepare|design|share|add|label|complete)\b| (?:using|under (?:timed|exam|test)|including|with|that|which|due|to (?:the class|present|share|show)|in (?:your|their|pairs|groups|at least|no more|\d{1,3} |the style|French|Spanish|German)|for (?:homework|\d|the (?:class|school|test|exam)|an? |your|year|younger)|by (?:next|\w+day|\d|tomorrow)|on (?:\w+day|an? |A\d)|from (?:the point|memory))/i;

@@ -71,7 +71,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
   },
   {
     name: 'Sources',
-    cue: /\bsources?\b|\breferenc\w*|\bbibliograph\w*|\bcit(?:e|ations?)\b|\bresearch/i,
+    cue: /\bsources?\b|(?<!grid )\breferenc\w*|\bbibliograph\w*|\bcit(?:e|ations?)\b|\bresearch/i,
     phrases: ['use of sources', 'referencing', 'research'],
     levels: [
       'Uses one given source',
@@ -320,6 +320,17 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
       'Uses it in one part of own work',
       'Uses taught techniques wherever the task calls for them',
       'Adapts a technique for an effect they can name',
+    ],
+  },
+  {
+    name: 'Form',
+    cue: /\bsyllables?|\brhym\w+|\bform(?:at)?\b|\bfeatures\b/i,
+    phrases: ['syllable count', 'rhyme scheme', 'features of the text type'],
+    levels: [
+      'Points to the pattern or features in an example',
+      'Follows them in one part of own work',
+      'Keeps to the pattern or features throughout',
+      'Uses the form to stress a key word or idea, and says how',
     ],
   },
 ];

@@ -121,7 +121,7 @@ export const MAKING_AND_PERFORMING = [
     prepare: [['draw', 6, 'Try two quick ideas on scrap paper.']],
     make: [
       ['draw', 10, 'Make the big shapes first.'],
-      ['draw', 18, 'Add the details, colour or texture.'],
+      ['draw', 18, 'Add the details, one area at a time.'],
     ],
     finish: ['tidy', 5, 'Clean your tools and put your work somewhere safe.'],
     done: 'The piece shows your idea, and your space is clear.',

@@ -98,3 +98,10 @@ it('gives every part of a mixed homework its own step', async () => {
     expect.arrayContaining(['Learn 12 words for Monday.', 'Write 4 sentences using them.']),
   );
 });
+
+it('does not let trimmings take the place of the main work', async () => {
+  const { texts } = await plan('Make a presentation about owls. Include a title slide and sources.', 90, 90);
+  expect(texts(HEADINGS.steps)).toEqual(
+    expect.arrayContaining([expect.stringMatching(/^Make one slide/), 'Add the sources.']),
+  );
+});
