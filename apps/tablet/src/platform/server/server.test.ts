@@ -1,5 +1,5 @@
 import { ReadableStream } from 'node:stream/web';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { connectToServer } from '.';
 import { CEILING_MS, SILENCE_LIMIT_MS } from './exchange';
 import { readLines } from './lines';
