@@ -18,7 +18,7 @@ export type LabelKind =
 const label = (pattern: string) => new RegExp(`^(?:${pattern.replace(/\s*\n\s*/g, '')})$`, 'i');
 
 const KINDS: readonly [LabelKind, RegExp][] = [
-  ['title', label('(?:lesson )?(?:title|topic|name)|lesson')],
+  ['title', label('(?:lesson |caps )?(?:title|topic|name)|lesson(?: \\d+)?')],
   [
     'goal',
     label(`l\\.?[oi]\\.?|walt|swbat|ilo|big question|(?:lesson |learning )?(?:objectives?|intentions?|aims?|goals?|targets?)
@@ -26,7 +26,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   ],
   [
     'materials',
-    label(`(?:required |lesson )?(?:materials?|resources?|equipment|supplies|apparatus|kit|ingredients)
+    label(`(?:required |lesson )?(?:materials?|resources?|equipment|supplies|apparatus|ltsm|kit|ingredients)
       (?: needed| required| list| for .{1,20})?|(?:what )?you(?: will|['’]ll)? need`),
   ],
   [
@@ -36,43 +36,45 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   ],
   [
     'preparation',
-    label('(?:materials and |teacher |advance )?prep(?:aration)?|set[- ]?up|before (?:the )?(?:lesson|class)'),
+    label(
+      '(?:materials and |teacher |advance )?prep(?:aration)?|set(?:ting)?[- ]?up|getting ready|before (?:the |you )?(?:lesson|class)',
+    ),
   ],
   [
     'aside',
-    label(`home ?work|hw|(?:possible |optional )?(?:extensions?|variations?|adaptations?|modifications?|accommodations?)(?: \\w+)?
+    label(`home ?work|hwk?|home learning|adjustments|inclusi(?:on|vity)|supports|safety|teaching points|watch for|non[- ]?(?:doers|participants)|\\w+ prompts?|teacher reflection|(?:possible |optional )?(?:extensions?|variations?|adaptations?|modifications?|accommodations?)(?: \\w+)?
       |ext|challenge|stretch|support|scaffold(?:s|ing)?|differentiation|follow[- ]?up|next steps|going further|further \\w+
       |[lmh]ap?s?|send?|eal|ell|gds?|wts|ta|(?:early|fast) finishers|optional
       |success criteria|sc|wilf|(?:key )?(?:vocab(?:ulary)?|words|terms)|glossary|(?:\\w+ )?prerequisites?|prior \\w+
       |(?:teach(?:er|ing)(?:['’]s)? |safety )?(?:notes?|tips?|observations?|expertise|background)|(?:other )?hints?|nb
       |(?:common )?misconceptions?|(?:\\w+ )?(?:overview|summary)|references?|sources?|credits?|contact|licen[cs]e|acknowledge?ments?
-      |grades?(?: level.*)?|year(?: group)?|ages?|subjects?|class|date|name|duration|time(?: \\w+)?|planned by|authors?|links?(?: to .*)?
+      |grades?(?: level.*)?|year(?: group)?|ages?|subjects?|unit|where|class|date|name|duration|time(?: \\w+)?|planned by|authors?|links?(?: to .*)?
       |other .{1,30} available|key points.*|(?:key|essential) questions`),
   ],
   [
     'activity',
     label(
-      '(?:activity|game|station|experiment|exercise|project|investigation|lesson|session|day) ?(?:\\d{1,2}|[a-f]|one|two|three|four|five)',
+      '(?:activity|game|station|experiment|exercise|project|investigation|session|day) ?(?:\\d{1,2}|[a-f]|one|two|three|four|five)',
     ),
   ],
   [
     'phase',
-    label(`(?:lesson |main |in[- ]class |class |group |paired? |whole[- ]class |independent |guided |partner |final |closing |opening |during the )?
-      (?:starter|do now|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
+    label(`(?:lesson |learning |learner |main |in[- ]class |class |group |paired? |whole[- ]class |independent |guided |partner |final |closing |opening |during the )?
+      (?:starter|do now|dn|exit|consol(?:idation)?|class ?work|indep|mini plen|plen|baseline|sequence|presentation|evaluate|explain|apply|process|close|concept development|explicit teaching|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
       |practice|practical|procedures?|method|instructions|directions|steps|what to do|discussion|assignment|questions|reflections?
       |plenary|mini[- ]plenary|recap|review|retrieval|closure|closing|conclusion|wrap[- ]?up|cool[- ]?down|exit (?:ticket|slip|card)
-      |development|independent|guided|engage|explore|elaborate|we do|you do|finish|end|clean[- ]?up|tidy[- ]?up|(?:task|part|step|round) ?(?:\\d{1,2}|[a-f]))`),
+      |development|independent|guided|engage|explore|elaborate|we do|you do|finish|end|clean[- ]?up|tidy[- ]?up|(?:task|part|step|round) ?(?:\\d{1,2}|[a-f]|one|two|three|four|five|six))`),
   ],
   [
     'teacher',
     label(
-      "i do|model(?:l?ing)?|demo(?:nstration)?|direct instruction|t|ct|(?:what )?(?:the )?teach(?:er|ing)(?:[’']s)?(?: (?:activit(?:y|ies)|actions?|does|input|role|script|says))?",
+      "i do|model(?:l?ing)?|demo(?:nstration)?|direct instruction|t|ct|(?:what )?(?:the )?teach(?:er|ing)(?:[’']s)?(?: (?:activit(?:y|ies)|actions?|does|will|input|role|script|says))?",
     ),
   ],
   [
     'pupils',
     label(
-      'chn|ss|(?:what )?(?:the )?(?:pupil|student|learner|children|learning)s?(?: (?:activit(?:y|ies)|actions?|do|tasks?))?',
+      'chn|ss|(?:what )?(?:the )?(?:pupil|student|learner|children|learning)s?(?: (?:activit(?:y|ies)|actions?|do|will|tasks?))?',
     ),
   ],
 ];
@@ -93,7 +95,8 @@ export function labelKind(text: string): LabelKind | undefined {
   return KINDS.find(([, pattern]) => pattern.test(words))?.[0];
 }
 
-const LEAD_IN = /^(?:(.{1,50}?)(?:\s?:(?!\d\d)[*\s]*|\s[-–—]\s+)|((?:WALT|SWBAT|L\.?O\.?|Do [Nn]ow|Exit ticket)\s+))/;
+const LEAD_IN =
+  /^(?:(.{1,50}?)(?:\s?:(?!\d\d)[*\s]*|\s[-–—]\s+)|((?:WALT|WILF|SWBAT|L\.?[OI]\.?|HW|[Hh]wk|NB|DN|Do [Nn]ow|Exit ticket|Classwork|[Pp]lenary(?= [a-z]))\s+))/;
 
 export interface LeadIn {
   label: string;

@@ -12,8 +12,8 @@ export interface Moment {
   role: Role;
   /** The nearest heading or lead-in above it, such as "Plenary", as the input has it. */
   heading?: string;
-  /** What it asks of pupils. A doubtful one may be here even when the role is not `pupil`. */
-  directive?: Directive;
+  /** What it asks of pupils. Doubtful ones may be here even when the role is not `pupil`. */
+  directives: Directive[];
   listed?: 'bullet' | 'number';
 }
 

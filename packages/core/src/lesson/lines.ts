@@ -15,11 +15,11 @@ export interface Line {
 
 const BULLET = /^(?:[-*+–—>]\s+|[•●○◦▪■□☐·➢➤✓\uf0b7\uf0a7]\s*)+/;
 const NUMBER =
-  /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\s+|\d{1,2}[.)](?=\p{L})|Q\d{1,2}[.):]\s*|step \d{1,2}\s?[.):–-]\s*)/iu;
+  /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\s+|\d{1,2}(?:\.\d{1,2}){1,2}\.?\s+(?=[A-Z]\w+ )|\d{1,2}[.)](?=\p{L})|Q\d{1,2}[.):]\s*|step \d{1,2}\s?[.):–-]\s*)/iu;
 const NOT_PROSE = /^(?:\{(?!pupil\}).*\}|!\[.*|<[^>]*>|[\W_]*|\d{1,3}|page \d+(?: of \d+)?|(?:https?:|www\.)\S+)$/i;
 const COLUMN_HEAD =
   /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|part|step|section|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
-const UNFINISHED = /(?:,|\b(?:the|a|an|of|to|and|or|in|on|for|with|that|their|your|from|by|is|are))$/;
+const UNFINISHED = /(?:,|\p{Ll}-|\b(?:the|a|an|of|to|and|or|in|on|for|with|that|their|your|from|by|is|are))$/u;
 
 /** A line without Markdown's marks, links and invisible characters. */
 export function withoutMarkup(raw: string): string {
@@ -76,6 +76,7 @@ export function toLines(text: string): Line[] {
     // Code blocks and the panels of lesson-site Markdown sit beside the lesson, not in it.
     const isFence = /^(?:```|\{panel\b)/.test(folded);
     if (isFence) inAside = folded.startsWith('`') ? !inAside : !/\bend\b/.test(folded);
+    if (previous && /^(?:={3,}|-{3,})$/.test(folded) && previous.length <= 80) lines[lines.length - 1]!.marked = true;
     if (isFence || inAside || NOT_PROSE.test(folded.replace(/\p{L}/gu, (letter) => (letter > 'z' ? 'a' : letter)))) {
       previous = '';
       continue;
@@ -83,7 +84,8 @@ export function toLines(text: string): Line[] {
     const cells = BULLET.test(folded) || NUMBER.test(folded) ? [folded] : cellsOf(each.replace(/^\s+/, ''));
     const filled = cells.filter(Boolean);
     if (filled.length > 1) {
-      if (filled.every((cell) => COLUMN_HEAD.test(withoutMarkup(cell)))) columns = cells.map(withoutMarkup);
+      if (filled.filter((cell) => COLUMN_HEAD.test(withoutMarkup(cell))).length > filled.length * 0.7)
+        columns = cells.map(withoutMarkup);
       else {
         const cellLines = cells.map((cell, i) => ({ ...toLine(cell), column: columns[i] ?? '', leadsRow: i === 0 }));
         lines.push(...cellLines.filter((cell) => cell.raw));

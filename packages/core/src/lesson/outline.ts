@@ -25,9 +25,9 @@ export interface Outline {
 }
 
 const STANDARD =
-  /^\[?(?:LO|AS) ?\d(?![:–-])|^[A-Z0-9]{1,5}(?:[.-][A-Z0-9]{1,8}){2,}\b|\[LO ?\d[^\]]*\]$(?<=^To .*)|^(?:learning outcome|assessment standard)s? ?\d|\bwe know this when\b|\bthe learners? (?:is|are|will be) able to/i;
+  /^\[?(?:LO|AS) ?\d(?![:–-])|^(?=\S*\d)(?=\S*[A-Z]{2})\w{1,5}(?:[.-]\w{1,8}){2,}\b|\[LO ?\d[^\]]*\]$(?<=^To .*)|^(?:learning outcome|assessment standard)s? ?\d|\bwe know this when\b|\bthe learners? (?:is|are|will be) able to/i;
 const SMALL_PRINT =
-  /^\S+@\S+|©|^\(?adapted from|^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\b\W*_{3}/i;
+  /^\S+@\S+|©|^page \d|^\(?adapted from|^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\b\W*_{3}/i;
 const TITLE_LENGTH = 80;
 
 const isSetAside = (kind?: LabelKind) =>
@@ -37,7 +37,7 @@ const isCapitals = (text: string) => !/\p{Ll}/u.test(text) && /\p{Lu}{3}/u.test(
 
 function looksLikeHeading(text: string, line: Line, next?: Line): boolean {
   if (line.marked) return true;
-  const isShort = text.length <= 60 && text.split(' ').length <= 8 && !/[.?!,;:…_]["”)]?$|[=+]/.test(text);
+  const isShort = text.length <= 60 && text.split(' ').length <= 8 && !/[.?!,;:…_]["”)]?$|[=+]|^\d+ \p{Ll}/u.test(text);
   if (!isShort || line.listed || !/^[\p{Lu}\d"“]/u.test(text)) return false;
   const opensProse = next !== undefined && /[.?!:]["”)*]*$/.test(next.raw);
   return isCapitals(text) || (opensProse && !isImperative(text) && !asksSomething(text));
@@ -56,6 +56,7 @@ class Outliner {
 
   add(line: Line, previous?: Line, next?: Line): void {
     const text = withoutMarkup(line.raw);
+    if (line.leadsRow) this.rowKind = undefined;
     if (!text || STANDARD.test(text) || SMALL_PRINT.test(text) || isTiming(text)) return;
     const lead = splitLeadIn(line.raw);
     const kind = lead?.rest ? undefined : (lead?.kind ?? labelKind(text));
@@ -94,7 +95,6 @@ class Outliner {
   }
 
   private addCell(line: Line, text: string, kind?: LabelKind, lead?: LeadIn): void {
-    if (line.leadsRow) this.rowKind = undefined;
     const columnKind = labelKind(line.column ?? '');
     if (kind && !isSetAside(columnKind)) {
       this.rowKind = kind;

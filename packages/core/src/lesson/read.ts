@@ -1,7 +1,8 @@
 import { capitalise, oneLine, shorten, withoutFullStop } from '../text/words';
 import type { Lesson } from './lesson';
-import { momentsOf, voiceOf } from './moments';
+import { momentsOf } from './moments';
 import { outline } from './outline';
+import { voiceOf } from './voice';
 
 const ACTIVITY_TITLE_LIMIT = 60;
 const GOAL_OPENING =
@@ -18,7 +19,7 @@ export function readLesson(text: string): Lesson {
     .map((part) => {
       // A worksheet may carry a section for the teacher, but a plan's own voice holds throughout.
       const own = voiceOf(part.passages);
-      const voice = lessonVoice === 'notes' || own === undefined ? lessonVoice : own;
+      const voice = lessonVoice === 'notes' || own === undefined || own === 'notes' ? lessonVoice : own;
       return {
         title: shorten(unshouted(tidyTitle(part.title)), ACTIVITY_TITLE_LIMIT),
         moments: momentsOf(part.passages, voice),

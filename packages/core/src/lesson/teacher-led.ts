@@ -15,14 +15,15 @@ const PUPILS_PART: readonly [RegExp, string, number][] = [
   [/^shared (write|read)(?:ing)? (?:of )?(.+)/i, 'help the class $1 $2', 0.55],
   [/^read (?!through|over|the following)(.+)/i, 'listen to the teacher read $1', 0.49],
   [/^(?:model|demo|demonstrate|show) (how to .+)/i, 'watch $1', 0.45],
-  [/^(?:model|demo|demonstrate) (.+)/i, 'watch the teacher model $1', 0.45],
-  [/^(?:show|display|project) (?!that)(.+)/i, 'look at $1', 0.42],
+  [/^(?:model|demo|demonstrate) (?!first|again|with|on)(.+)/i, 'watch the teacher model $1', 0.45],
+  [/^(?:show|display|project) (?!that|how|them)(.+)/i, 'look at $1', 0.42],
   [/^(?:hand out|give out|pass out|distribute) (.+?)(?: to (?:each|every|all) .*)?$/i, 'get $1', 0.42],
   [/^(explain|introduce) (?!that)(.+)/i, 'listen to the teacher $1 $2', 0.35],
 ];
 
 export function whileTeacherLeads(sentence: string): Directive | undefined {
   const text = sentence
+    .replace(/^(?:(?:the )?teacher|I) (?:will |then |to )?(\w+?)s?\b/i, '$1')
     .replace(/^(show|play) them\b/i, '$1')
     .replace(AUDIENCE, '')
     .split(/,? (?:and|then) (?=(?:ask|tell|explain|give|show|have|hand|model|point|remind|discuss|distribute)\b)/)[0]!;

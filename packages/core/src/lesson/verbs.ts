@@ -2,7 +2,7 @@ import { wordSet } from '../text/words';
 
 /** Things that a pupil can be seen to do. */
 const DOING = wordSet(`
-  act adapt add adjust agree aim analyse analyze annotate answer apply appoint arrange assemble assess attach bake balance
+  act adapt add advise average call chalk dab decompose defend dissolve hunt position stroke strum wiggle adjust agree aim analyse analyze annotate answer apply appoint arrange assemble assess attach bake balance
   bat beat begin bend blend blow bounce bowl box brainstorm breathe bring build calculate carry catch categorise categorize
   change chant chart check choose chop choreograph circle clap classify clean clear click climb close code collect color
   colour combine come compare complete compose conduct connect construct consult continue contrast convert cook copy correct
@@ -71,8 +71,9 @@ export const firstWord = (text: string): string => /^[\p{L}-]*/u.exec(text)![0];
 const OPENS_WITH_NOUN =
   /^(?:figure|page|step|part|line|map|chart|list|group|round|test|play|scene|act) [\dA-D]\b(?! \w)|^time (?:for|to)\b|^(?!think of)[\w-]+(?:$| of\b| ?[:=,] (?!\w+,? (?:and|or) )|(?: (?!what|which|who|how|why|that|if|whe|this|these|it\b|the\b|an?\b|you|they|sure)[\w-]+){0,2} (?:is|are|was|were|has|can|will|should|must|may)\b| (?:members?|leaders?|work)\b(?! (?:in|on|for|with|out)))/i;
 
-const NEVER_A_VERB = wordSet(`
-  about above across after against all almost along also although among and are around as at because before behind below beneath
+// Function words, and verbs for what goes on inside a head.
+const NEVER_AN_ACTION = wordSet(`
+  able about above across after already always never still aware seem  want love hate struggle tend often usually  appreciate realise realize recognise recognize discover demonstrate experience engage receive benefit forget confuse believe against all almost along also although among and are around as at because before behind below beneath
   beside between both but by can could despite did during either even except few for from had half here how however if in inside
   into is just like many may maybe might most much must near neither next nor not now of off often on once only onto or out
   outside over perhaps quite rather said shall should since so sometimes soon such than that then there though through throughout
@@ -81,14 +82,14 @@ const NEVER_A_VERB = wordSet(`
 `);
 
 /** Our list cannot hold every verb, but "Thread the needle" shows what its first word is. */
-export function opensWithAction(text: string): boolean {
+export function opensWithAction(text: string, isVerbExpected = false): boolean {
   const word = firstWord(text).toLowerCase();
-  const known = baseVerb(word);
+  const known = baseVerb(word) ?? baseVerb(word.replace(/^\w+-/, ''));
   if (known) return isDoingVerb(known);
   return (
-    /^\w{3,} (?:the|an?|your|their|each) /.test(text) &&
-    !NEVER_A_VERB.has(word) &&
-    !/(?:ing|ed|ly|en|[^s]s)$/.test(word)
+    (isVerbExpected ? /^\w{3,} / : /^\w{3,} (?:the|an?|your|their|each) /).test(text) &&
+    !NEVER_AN_ACTION.has(word) &&
+    !/(?:ing|ed|ly|[^s]s)$/.test(word)
   );
 }
 
@@ -97,7 +98,9 @@ const IS_NARRATIVE =
   /^\S+ (?!(?:the|an?|your|wh\w+|how|if|that|all|each|any)\b)(?:[\w-]+ ){0,2}\w+s (?:became|were|had|came|went|grew|began|died|lived)\b/;
 
 export const isImperative = (text: string): boolean =>
-  (isVerb(firstWord(text)) || (!baseVerb(firstWord(text)) && opensWithAction(text))) &&
+  (isVerb(firstWord(text).replace(/^\w+-/, '')) ||
+    isVerb(firstWord(text)) ||
+    (!baseVerb(firstWord(text)) && opensWithAction(text))) &&
   !OPENS_WITH_NOUN.test(text) &&
   !IS_NARRATIVE.test(text) &&
   !/^(?:do|have) (?:not\b|(?:you|they|we|all|any)\b.*\?)/i.test(text);

@@ -1,5 +1,5 @@
 const ABBREVIATION = /(?:^|[\s(])(?:e\.g|i\.e|vs|approx|Mr|Mrs|Ms|Dr|St|Fig|No|pp?|pg|ex|[A-Z])\.$/;
-const SENTENCE_END = /[.!?]+["'”’)\]]*(?=\s+[^\s\p{Ll}])|\.(?=\s)/gu;
+const SENTENCE_END = /[.!?]+["'”’)\]*]*(?=\s+[^\s\p{Ll}])|\.(?=\s)/gu;
 
 /** Splits one line of prose. Each sentence is an exact piece of the line. */
 export function splitSentences(line: string): string[] {

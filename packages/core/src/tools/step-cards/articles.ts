@@ -2,7 +2,7 @@ import nlp from 'compromise';
 
 // The verb or a preposition, then the words up to the next one.
 const NOUN_SLOT =
-  /(?<=^\w+ (?:up |out |down )?|\b(?:at|of|using|with|on|in|from|into|onto) )(?!(?:up|out|down|at|of|with|on|in|from|into|to|for) )[\p{L}-]+(?: [\p{L}-]+){0,2}?(?=$|[,.:]| (?:[-–]|at|of|using|with|on|in|from|into|onto|to|for|and|about|as|together)\b)/gu;
+  /(?<=^\w+ (?:up |out |down |a?round )?|\b(?:at|of|using|with|on|in|from|into|onto) )(?!(?:up|out|down|a?round|at|of|with|on|in|from|into|to|for) )[\p{L}-]+(?: [\p{L}-]+){0,2}?(?=$|[,.:]| (?:[-–]|at|of|using|with|on|in|from|into|onto|to|for|and|about|as|together)\b)/gu;
 const NEEDS_NO_ARTICLE =
   /\b(?:the|an?|your|each|every|own|some|this|that|one|two|three|four|five|another|it|them|what|how|why|at|of|with|on|in|to|for|and|using|back|aloud|part|turns|direction|order|silence|front|place|time|half)\b/i;
 

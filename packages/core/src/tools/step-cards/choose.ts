@@ -5,7 +5,7 @@ import type { Step } from './steps';
 const SURE = 0.7;
 const SAME_STEP = 0.7;
 
-const wording = (step: Step) => step.text ?? step.moment.text;
+const wording = (step: Step) => step.text ?? step.source;
 
 /** The best `count` steps, in lesson order: sure ones, the first and the last, and no two alike. */
 export function chooseSteps(steps: readonly Step[], count: number, settled: readonly Step[] = []): Step[] {

@@ -27,16 +27,16 @@ async function* settle(kit: Kit, all: readonly Step[], count: number): AsyncGene
     const [first] = chosen;
     if (!first) return;
     const later = open.slice(open.indexOf(first) + 1);
-    const doubtful = chosen.find((step) => step.wantsRewording);
+    const doubtful = chosen.find((step) => !step.text);
     const hasCover =
-      later.filter((step) => !step.wantsRewording && step.worth >= (doubtful?.worth ?? 0) - 0.2).length >= wanted - 1;
+      later.filter((step) => step.text && step.worth >= (doubtful?.worth ?? 0) - 0.2).length >= wanted - 1;
     if (!doubtful || (doubtful !== first && hasCover)) {
       settled.push(first);
       open = later;
       yield first;
     } else {
       const text = rewordings++ < MOST_REWORDINGS ? await reword(kit, doubtful) : undefined;
-      const reworded = text ? [{ ...doubtful, text, wantsRewording: false }] : [];
+      const reworded = text ? [{ ...doubtful, text }] : [];
       open = open.flatMap((step) => (step === doubtful ? reworded : [step]));
     }
   }

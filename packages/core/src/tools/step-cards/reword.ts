@@ -3,6 +3,7 @@ import type { Kit } from '../../compose/kit';
 import { isImperative, opensWithAction } from '../../lesson/verbs';
 import { CARD_LIMIT } from '../../shapes/doc';
 import { capitalise, contentStems, shorten, withoutFullStop } from '../../text/words';
+import { withFullStop } from './shorten';
 import { isSoundCard, type Step } from './steps';
 
 const SENTENCE_LIMIT = 300;
@@ -36,14 +37,14 @@ const REWORD: Job = {
 };
 
 /** The model's card for one sentence, kept only if it is an order made of the lesson's own words. */
-export async function reword(kit: Kit, { moment, before = '', text }: Step): Promise<string | undefined> {
-  const sentence = text ? `${text}.` : moment.text;
+export async function reword(kit: Kit, { source, before = '' }: Step): Promise<string | undefined> {
+  const sentence = withFullStop(source);
   const [answer] = await kit.ask(REWORD, question(shorten(before, SENTENCE_LIMIT), shorten(sentence, SENTENCE_LIMIT)));
   const card = capitalise(withoutFullStop(answer ?? ''));
   const own = new Set(contentStems(sentence));
   const known = new Set([...own, ...contentStems(before)]);
   const [verb = '', ...rest] = contentStems(card);
-  const keepsTheAction = own.has(verb) || (!text && /^(?:Play|Do) /.test(card));
+  const keepsTheAction = own.has(verb) || (!isImperative(source) && /^(?:Play|Do) /.test(card));
   const isGrounded = keepsTheAction && rest.length > 0 && rest.every((stem) => known.has(stem));
   return isGrounded && isImperative(card) && opensWithAction(card) && isSoundCard(card) ? card : undefined;
 }

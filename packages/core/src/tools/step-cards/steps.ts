@@ -1,20 +1,24 @@
 // Every step that an activity could put on a card, with how good a card it would make.
-import { ordersFrom, POINTS_BACK } from '../../lesson/actions';
+import { orderFrom } from '../../lesson/actions';
+import { POINTS_BACK } from '../../lesson/clauses';
+import type { Directive } from '../../lesson/directive';
 import type { Lesson, Moment } from '../../lesson/lesson';
 import { firstWord } from '../../lesson/verbs';
 import { isAffirming } from '../../safety/affirming';
+import { CARD_LIMIT } from '../../shapes/doc';
 import { contentStems } from '../../text/words';
 import { withArticles } from './articles';
-import { fitToCard } from './shorten';
+import { fitToCard, type Fitted } from './shorten';
 
 export interface Step {
-  /** Missing when only the model can word it. */
+  /** Missing until the model has worded it. */
   text?: string;
+  /** The best wording that rules could give. */
+  source: string;
   moment: Moment;
   /** The sentence before, which says what "it" is. */
   before?: string;
-  /** The model should try to reword it first. */
-  wantsRewording: boolean;
+
   worth: number;
 }
 
@@ -22,9 +26,11 @@ const FAINTEST = 0.33;
 const CENTRAL_VERB =
   /^(?:write|draw|make|build|create|paint|measure|record|test|solve|design|perform|present|play|sort|label|calculate|complete|compare)$/i;
 const VAGUE_VERB =
-  /^(?:think|try|use|keep|continue|note|explore|come|work|do|repeat|include|reflect|feel|start|begin|add|follow|wait)$/i;
+  /^(?:think|try|use|keep|continue|note|explore|come|work|do|repeat|include|reflect|feel|start|begin|hear|stop|add|follow|wait)$/i;
 const NOTHING_TO_SEE =
   /^(?:note|think|feel|keep in mind|make sure|take (?:care|note)|find out|come to|get to|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b(?! (?:of|about|down))/i;
+// Shorthand that means something to the teacher and nothing to a child.
+const CRYPTIC = /->|[a-z]\/|[:;][)(|]|::| - |\b(?:LO|SC|AfL|WWW|EBI|TA|KO|PV)\b|(?:,[^,]*){4}/;
 // Left in a card, these show that it still speaks about pupils, or to the teacher.
 const WRONG_VOICE = /\b(?:students?|pupils?|learners?|children|I|we|my|our)\b(?<!(?:another|other|one|each) \w+)/;
 
@@ -46,7 +52,7 @@ function dangles(text: string): boolean {
 const isForPupil = (text: string) =>
   !NOTHING_TO_SEE.test(text) &&
   !/\(\s*\)|<.*>|https?:|\bclick here\b/i.test(text) &&
-  !WRONG_VOICE.test(text.replace(/["“].*["”]/, '')) &&
+  !WRONG_VOICE.test(text.replace(/["“].*["”]|: .*\?$/, '')) &&
   isAffirming(text);
 
 export const isSoundCard = (text: string): boolean => isForPupil(text) && !dangles(text);
@@ -66,34 +72,47 @@ function stemCounts(lesson: Lesson, moments: readonly Moment[]): Map<string, num
   return counts;
 }
 
+/** What is wrong with a card's wording, as an amount to take off its worth. */
+function flaws(order: string, { text, cutAt }: Fitted): number {
+  const penalties: [boolean, number][] = [
+    [dangles(text), 0.2],
+    [CRYPTIC.test(text), 0.35],
+    [order === 'Answer the following questions', 0.45],
+    [cutAt === 'phrase', 0.25],
+    [cutAt === 'clause', 0.05],
+    [text.split(' ').length < 3, 0.3],
+    [VAGUE_VERB.test(firstWord(text)), 0.12],
+  ];
+  return penalties.reduce((sum, [applies, amount]) => sum + (applies ? amount : 0), 0);
+}
+
 export function stepsOf(lesson: Lesson, moments: readonly Moment[]): Step[] {
   const counts = stemCounts(lesson, moments);
-  return moments.flatMap((moment, index): Step[] => {
-    const { directive } = moment;
-    if (!directive || directive.certainty < FAINTEST) return [];
-    const base = { moment, before: moments[index - 1]?.text };
-    const forModel = [{ ...base, wantsRewording: true, worth: directive.certainty * 0.7 }];
-    const orders = ordersFrom(directive);
-    if (orders.length === 0) return forModel;
-    const steps = orders.flatMap((order): Step[] => {
-      const { text, cutAt } = fitToCard(directive.clipped ? withArticles(order) : order) ?? {};
-      if (!text || !isForPupil(text)) return [];
-      const verb = firstWord(text);
-      const isDangling = dangles(text);
-      const worth =
-        directive.certainty +
-        0.15 * centrality(text, counts) +
-        (CENTRAL_VERB.test(verb) ? 0.12 : VAGUE_VERB.test(verb) ? -0.15 : 0) +
-        (moment.listed === 'number' ? 0.08 : 0) -
-        (isDangling ? 0.4 : 0) -
-        (/^Answer the following questions$/.test(order) ? 0.45 : 0) -
-        (cutAt === 'phrase' ? 0.25 : cutAt ? 0.05 : 0) -
-        (text.split(' ').length < 3 ? 0.15 : 0);
-      return [{ ...base, text, worth, wantsRewording: isDangling }];
-    });
-    return steps.length > 0 ||
-      orders.some((order) => NOTHING_TO_SEE.test(order) || /^\S+$|^Answer the question:|the following$/i.test(order))
-      ? steps
-      : forModel;
-  });
+
+  function stepFor(directive: Directive, moment: Moment, before?: string): Step[] {
+    const order = orderFrom(directive);
+    const fitted = order && fitToCard(directive.clipped ? withArticles(order) : order);
+    if (!order || !fitted) {
+      const isWorthAsking = !order || (order.length >= CARD_LIMIT && directive.form === 'order' && isForPupil(order));
+      return isWorthAsking
+        ? [{ source: order ?? directive.words, moment, before, worth: directive.certainty * 0.8 }]
+        : [];
+    }
+    const { text } = fitted;
+    const merit =
+      0.15 * centrality(text, counts) +
+      (CENTRAL_VERB.test(firstWord(text)) ? 0.12 : 0) +
+      (moment.listed === 'number' ? 0.08 : 0);
+    const worth = directive.certainty + merit - flaws(order, fitted);
+    return isForPupil(text)
+      ? [{ ...(dangles(text) ? { source: text } : { text, source: text }), moment, before, worth }]
+      : [];
+  }
+
+  return moments.flatMap((moment, index) =>
+    moment.directives.flatMap((directive, place) => {
+      const before = moment.directives[place - 1]?.words ?? moments[index - 1]?.text;
+      return directive.certainty < FAINTEST ? [] : stepFor(directive, moment, before);
+    }),
+  );
 }

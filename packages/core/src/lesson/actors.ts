@@ -1,0 +1,134 @@
+// Recognises the start of a clause, and says who acts in it.
+import { EITHER, type Directive, type Voice } from './directive';
+import { baseVerb, couldBeEithers, firstWord, isImperative, isTeachingVerb, opensWithAction } from './verbs';
+
+/** A clause's actor. `words` start at its verb, and `certainty` is how sure we are that every pupil does it. */
+export type Opening =
+  | ({ actor: 'pupils' } & Omit<Directive, 'form'>)
+  | { actor: 'teacher'; words: string }
+  | { actor: 'other'; words: string };
+
+const pattern = (source: string) => new RegExp(source.replace(/\s*\n\s*/g, ''), 'i');
+
+const PEOPLE = 'students?|pupils?|learners?|children|child|kids?|class';
+const COMPANY = 'groups?|pairs?|teams?|partners?|players?|members?|participants?|volunteers?|tables';
+export const PUPILS = `(?:(?:(?:all|both|each|every|the|your|a|of|few|some|several|small|whole|one|two|\\d|group|team|other|rest) ){0,4}
+  (?:${PEOPLE}|${COMPANY})(?: (?:in|of|per|from) (?:the |each |their )?(?:pair|group|team|class|\\d+))?|everyone|everybody|\\{pupil\\})`;
+const ADVERBS = '(?:(?:then|now|next|first|also|each|all|both|again|just|finally|\\w{3,}[^p]ly),? )*';
+const MODAL = `(?:(?:will|must|should|can|could|may|to|needs? to|knows? to|ha(?:ve|s) to|gets? (?:\\S+ ){1,3}(?:minutes|time) to
+  |(?:is|are)(?: now)?(?: going| asked| encouraged| expected| invited| required| challenged)? to) )`;
+
+const DELEGATED = pattern(`^(?:(?:i|we|you|(?:the )?teacher)(?:['’](?:d|ll))? ${ADVERBS}${MODAL}?)?(?:
+  (?:ha(?:ve|s)|lets?) (?:${PUPILS}|them) (?:(?:in pairs|in groups),? )?
+  |(ask|tell|invite|instruct|get|encourage|challenge|direct|allow|prompt|remind|help|guide|give|want|like)s? (?:${PUPILS}|them)
+    (?: (?:\\S+ ){0,4}(?:time|minutes|chance|opportunity))? to (?=\\w)
+  |(?:guide|support|lead) (?:${PUPILS}|them) (?:in|through) (?=\\w+ing )
+  |(?:provide|allow|give|leave) (?:\\S+ ){1,4}for (?:${PUPILS}|them) to (?=\\w)
+  |(?:tell|explain to|explain) (?:${PUPILS} |them )?(?:that )?(?:they|${PUPILS}) (?:will|are going to|should|must|need to|are to) (?=\\w)
+  )${ADVERBS}`);
+const ASKED = pattern(`^ask (?:(?:${PUPILS}|them) )?(?=(?:if|whether|what|which|why|how|where|who)\\b)`);
+const PUPILS_ACT = pattern(
+  `^(${PUPILS}|they|each|(?:the )?rest|we)(?:,? (?:working )?in (?:pairs|groups(?: of \\w+)?),?)?(?:['’]ll)? ${ADVERBS}(${MODAL}{0,2})${ADVERBS}(be (?=\\w+ing))?`,
+);
+const READER_ACTS =
+  pattern(`^(?:let['’]?s |let us |(?:your (?:job|task|challenge|goal) is|be sure|make sure|remember|don['’]t forget|try) to (?=\\w)
+  |see if you can |(?:(?:the \\w+ of )?you|we|your (?:group|team))(?:['’]ll |['’]re going to | ${ADVERBS}${MODAL}{1,2}))${ADVERBS}`);
+const TEACHER_ACTS = /^(?:(?:the |your )?(?:teacher|educator|instructor|TA)|i|you)(?:['’]\w+)? \w/i;
+const NAMED_ROLE = pattern(
+  `^(the (?:[“"][\\w ]+[”"]|\\w+(?:er|or|ist)|captain|scribe)|(?:player|partner|pupil|student) [12ab]) ${ADVERBS}(?=\\w+s\\b)`,
+);
+const NOT_A_PLAYER =
+  /answer|number|water|paper|computer|order|colou?r|flower|river|timer|mirror|motor|counter|letter|ruler|centre|center|layer|powder|weather|author|writer|list/i;
+const GROUPING =
+  pattern(`^(?:(?:divide|split|put|break|organi[sz]e|arrange|sort|place|group) (?:up )?(?:${PUPILS}|them) (?:up )?in(?:to)?
+  |(?:${PUPILS}|you) (?:is|are|will(?: now)? be) (?:divided|split|put) into|(?:divide|split) into)
+  (?: \\w+){0,2}? (pair|group|team)s( of (?:about )?(?!the|equal|similar|mixed)\\w+(?: ?(?:-|–|to|or) ?\\d+)?)?`);
+const TEACHERS_BUSINESS =
+  pattern(`\\b(?:(?:the|your|each|a|to|for|all|some|any|per) (?:${PEOPLE}|groups?|pairs?|teams?)|students|pupils|learners|children
+  |volunteers?|your classroom|the room|(?:on )?the (?:white|black|chalk|smart)?board|visuali[sz]er|aloud to|in advance|ahead of time|beforehand
+  |the (?:day|night|week) before|make sure|suggestions|responses|register|cold call|slide \\d)\\b|^(?:ask|tell|give|show|help|teach|get|have|let|\\w+) them (?:an?|the|how|that|what|to|away|on their)\\b`);
+const PUPILS_IN_NOTES =
+  /^(?:describe|define|highlight|check|collect|present|take|explain (?:why|your|to)|set up|observe|give (?:one|\d|a reason)|tell (?:a |your )?partner|show (?:a |your )?partner|hold up|note)/i;
+
+export const mentionsPupils = (text: string): boolean => /\b(?:students?|pupils?|learners?|children)\b/i.test(text);
+
+/** Pupils act only if what follows is something they can be seen doing. */
+function pupils(rest: string, certainty: number, reported: boolean, isVerbNext = false): Opening | undefined {
+  const words = rest
+    .replace(/^(?:gets?|ha(?:ve|s)) (?:\S+ ){1,6}(?:minutes|time) to /i, '')
+    .replace(/^(?:tr(?:y|ies)|attempts?|learns? how|be ready|needs?|continues?|gets?) to /i, '');
+  const isAction = opensWithAction(words, isVerbNext) && !/^\w+ (?:is|are|of(?<!think of))\b/.test(words);
+  return isAction ? { actor: 'pupils', words, certainty, reported } : undefined;
+}
+
+function grouping(text: string): Opening | undefined {
+  const [whole = '', unit, size = ''] = GROUPING.exec(text) ?? [];
+  if (!unit) return undefined;
+  const words =
+    unit === 'pair' ? 'find a partner' : `get into ${size ? 'a' : 'your'} ${unit}${size.replace('about ', '')}`;
+  return { actor: 'pupils', words: words + (/^\W*$/.test(text.slice(whole.length)) ? '' : '.'), certainty: 0.72 };
+}
+
+function aboutPupils(text: string, voice: Voice): Opening | undefined {
+  const delegated = DELEGATED.exec(text);
+  if (delegated) {
+    const isNudge = /encourage|remind|help|allow/i.test(delegated[1] ?? '') || /volunteer|few|some/i.test(delegated[0]);
+    return pupils(
+      text.slice(delegated[0].length),
+      isNudge ? 0.6 : 1,
+      true,
+      / to $|(?:students|pupils|learners) $/.test(delegated[0]),
+    );
+  }
+  const asked = voice !== 'pupil' && !text.includes('?') && ASKED.exec(text);
+  if (asked) return pupils(`say ${text.slice(asked[0].length)}`, 0.72, true);
+  const [whole, who = '', modal = '', progressive] = PUPILS_ACT.exec(text) ?? [];
+  if (!whole || (voice === 'pupil' && /^(?:they|we|each|rest)$/i.test(who))) return undefined;
+  const rest = text.slice(whole.length);
+  if (/^\w{3,}ing\b/.test(rest) && !progressive && !/^(?:str|spr)ing/.test(rest)) return undefined;
+  const isSome =
+    /\b(?:can|could|may|encouraged)\b/.test(modal) || /^(?:a|one|some|several|other|\d) |volunteer|rest/i.test(who);
+  return pupils(
+    rest,
+    isSome ? 0.55 : /^(?:they|we)$/i.test(who) ? 0.85 : 0.95,
+    true,
+    /^(?:students|pupils|learners)$/i.test(who),
+  );
+}
+
+/** A clause that names who acts, or undefined. */
+export function namedActor(text: string, voice: Voice): Opening | undefined {
+  const found = grouping(text) ?? aboutPupils(text, voice);
+  if (found) return found;
+  const spoken = voice === 'pupil' && READER_ACTS.exec(text);
+  if (spoken) return pupils(text.slice(spoken[0].length), /\b(?:can|may)\b/.test(spoken[0]) ? 0.45 : 0.8, false);
+  if (TEACHER_ACTS.test(text) && !(voice === 'pupil' && /^(?:i|you)\b/i.test(text)))
+    return { actor: 'teacher', words: text };
+  const [whole, role = ''] = NAMED_ROLE.exec(text) ?? [];
+  const played = whole && !NOT_A_PLAYER.test(role) && pupils(text.slice(whole.length), 0.6, true);
+  return played ? ({ ...played, role } as Opening) : undefined;
+}
+
+export const isTeachersOrder = (text: string): boolean =>
+  isTeachingVerb(firstWord(text)) && TEACHERS_BUSINESS.test(text);
+
+/** A clause that opens with a bare verb: whose order it is depends on who the text speaks to. */
+export function bareOrder(text: string, voice: Voice): Opening | undefined {
+  if (!isImperative(text)) return undefined;
+  const verb = firstWord(text);
+  const teacher = { actor: 'teacher', words: text } as const;
+  if (voice === 'pupil') return mentionsPupils(text) && isTeachingVerb(verb) ? teacher : pupils(text, 0.9, false);
+  if (/\b(?:your|a) partner\b/i.test(text) && !mentionsPupils(text)) return pupils(text, 0.9, false);
+  const isTeachers =
+    TEACHERS_BUSINESS.test(text) || (isTeachingVerb(verb) && !(voice === 'notes' && PUPILS_IN_NOTES.test(text)));
+  if (isTeachers || (voice === 'teacher' && /\btheir\b|^(?:read|play|discuss)\b/i.test(text))) return teacher;
+  const certainty = voice === 'notes' ? 0.8 : couldBeEithers(verb) ? EITHER : 0.6;
+  return pupils(text, certainty, /\btheir\b/.test(text)) ?? teacher;
+}
+
+/** "Begin by asking pupils to…" is "Ask pupils to…". */
+export const withoutRunUp = (text: string): string =>
+  text.replace(
+    /^(?:begin|start|end|finish|close|conclude|open|continue|wrap up|follow up)(?: [\w-]+){0,3}? by (\w+ing)\b/i,
+    (whole, verb: string) => baseVerb(verb) ?? whole,
+  );

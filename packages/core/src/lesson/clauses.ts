@@ -1,0 +1,165 @@
+// Splits a sentence wherever the actor or the action changes, and keeps the clauses in which pupils act.
+import { bareOrder, isTeachersOrder, namedActor, withoutRunUp, type Opening } from './actors';
+import type { Directive, Voice } from './directive';
+import { namedTask } from './named-task';
+import { whileTeacherLeads } from './teacher-led';
+import { baseVerb, firstWord, isImperative, opensWithAction } from './verbs';
+
+const JOINT =
+  /(["“][^"”]*["”]|\([^()]*\))|,? (?:and )?then,? |[;,]? (?:and|but) (?:also |finally )?|[;:] |, (?:so |who )?| ?[—–] ?(?!\d)| - (?!\d)| (?:->|→|=>|\/) | (?=(?:while|as|before|so) (?:they|the class|students|pupils|you|I)\b)\w+ /g;
+const SUBORDINATE = /while|as|before|so|who/;
+const FILLER =
+  /^(?:["“‘(]|(?:and|but|so|then|now|next|first|second|third|also|please|finally|lastly|afterwards?|later|after (?:that|this)|to (?:begin|start|finish|end)(?: with)?|at this point|today|ok|(?!apply|supply|multiply|tally)\w{3,}ly)\b(?:,? |$))+/i;
+/** Opens a phrase that comes before the main clause. */
+const LEADS =
+  /^(?:when|once|after|before|while|whilst|as|if|unless|for|in|on|at|with|using|working|during|from|by|where|without|towards?|based|since|because|to|back|whether|although|seated|individually|independently)\b/i;
+const SETTING =
+  /^(?:(?:working )?(?:in|with) (?:a |your |their |small )?(?:pairs|partner|groups?|teams?)|(?:on|in) (?:your |their |a )?\w*(?:board|book|paper|own|sheet)|using|without|after \d|for \d|for each \w|working alone|on the back)/i;
+const CONDITION =
+  /^(?:if|unless|for (?:\w+ ){0,3}(?:students|pupils|children|learners|those|example|instance)|as an? |time permitting|optional)/i;
+// An overview says what the steps below will say again, and out of order.
+const OVERVIEW =
+  /^(?:in|during|by the end of|throughout) (?:this|these|the) (?:lesson|activity|unit|module|notebook|project|session)/i;
+const SUBJECT_AHEAD =
+  / (?=(?:I|we|they|students|pupils|learners|children|everyone|each \w+|have (?:them|students)|ask) )/g;
+// After these, "and" continues a clause inside the order rather than starting a new one.
+const INNER_CLAUSE =
+  /\b(?:how|what|why|whether|if|when|where|which|who|that|so|because|until|to \w+ (?:the|an?|your|their))\b/i;
+export const OBJECT_FOLLOWS =
+  /^\S+ (?:the|an?|your|their|his|her|each|one|two|three|\d+|it|them|both|up|down|out|back|to|in|into|on|at|with|what|how|which|why|this|these|some|all|any|around|about)\b/i;
+export const POINTS_BACK =
+  /\b(?:it|them|they|its|both)\b|\b(?:this|these|those|that|one)(?:$| (?:in|on|to|down|up|with|into|for|as|out|again)\b)/i;
+
+/** Past this many characters, two linked actions are better apart. */
+const ONE_BREATH = 80;
+
+interface Piece {
+  joint: string;
+  text: string;
+}
+
+function piecesOf(sentence: string): Piece[] {
+  const pieces: Piece[] = [];
+  let start = 0;
+  let joint = '';
+  for (const match of sentence.matchAll(JOINT)) {
+    // "Draw and label" is one action.
+    if (match[1] || (/^ and $/.test(match[0]) && /^\w+$/.test(sentence.slice(start, match.index)))) continue;
+    pieces.push({ joint, text: sentence.slice(start, match.index) });
+    joint = match[0];
+    start = match.index + joint.length;
+  }
+  return [...pieces, { joint, text: sentence.slice(start) }];
+}
+
+const wordCount = (text: string) => text.split(' ').length;
+const isBreak = (joint: string) => /then|[;>→/]/.test(joint);
+
+/** The same actor goes on to a new action, which makes sense on a card of its own. */
+function isNextAction(current: Opening, { joint, text }: Piece, rest: string, voice: Voice): boolean {
+  const agrees = /[^s]s$/.test(firstWord(current.words)) ? /s$/.test(firstWord(text)) : isImperative(text);
+  if (!agrees || !opensWithAction(text) || /:/.test(joint)) return false;
+  if (voice === 'notes' && !/and/.test(joint))
+    return wordCount(current.words) >= 2 && wordCount(text) >= 2 && !POINTS_BACK.test(text);
+  const isListItem = joint === ', ' && /\b(?:and|or)\b/.test(rest);
+  const isLong = current.words.length + text.length > ONE_BREATH;
+  const standsAlone = wordCount(current.words) >= 3 && wordCount(text) >= 3 && (isLong || !POINTS_BACK.test(text));
+  return (
+    standsAlone && (isBreak(joint) || (!INNER_CLAUSE.test(current.words) && (OBJECT_FOLLOWS.test(text) || !isListItem)))
+  );
+}
+
+/** "With a partner they write…": a lead with no comma after it. */
+function afterLead(text: string, voice: Voice): { lead: string; opening?: Opening } {
+  for (const { index } of text.matchAll(SUBJECT_AHEAD)) {
+    const opening = index > 8 ? namedActor(text.slice(index + 1), voice) : undefined;
+    if (opening && !/\b(?:that|if|what|how|where|when|as|once)$/i.test(text.slice(0, index)))
+      return { lead: text.slice(0, index), opening };
+  }
+  return { lead: text };
+}
+
+function clausesOf(sentence: string, voice: Voice): { leads: string[]; clauses: Opening[] } {
+  const leads: string[] = [];
+  const clauses: Opening[] = [];
+  const pieces = piecesOf(sentence);
+  pieces.forEach((piece, index) => {
+    const text = withoutRunUp(piece.text.replace(FILLER, ''));
+    const current = clauses[clauses.length - 1];
+    if (!current && (!text || LEADS.test(text))) {
+      const { lead, opening } = afterLead(text, voice);
+      if (lead) leads.push(lead);
+      if (opening) clauses.push(opening);
+      return;
+    }
+    const isPupils = current?.actor === 'pupils';
+    const isSubordinate = current?.actor !== 'teacher' && SUBORDINATE.test(piece.joint);
+    const isInsideClause =
+      isPupils && !isBreak(piece.joint) && !piece.joint.startsWith(',') && INNER_CLAUSE.test(current.words);
+    const named = namedActor(text, voice);
+    const rest = pieces
+      .slice(index)
+      .map((each) => each.joint + each.text)
+      .join('');
+    const takesBareOrder =
+      !isPupils &&
+      !isSubordinate &&
+      (current?.actor !== 'other' ||
+        voice === 'notes' ||
+        (wordCount(current.words) <= 4 && !/and/.test(piece.joint)) ||
+        isBreak(piece.joint));
+    const opening =
+      (named && !(named.actor === 'pupils' && (isSubordinate || isInsideClause)) ? named : undefined) ??
+      (isPupils && voice !== 'pupil' && isTeachersOrder(text) && /\b(?:them|students|pupils)\b/.test(text)
+        ? { actor: 'teacher' as const, words: text }
+        : undefined) ??
+      (isPupils && isNextAction(current, { ...piece, text }, rest, voice)
+        ? { ...current, words: text, certainty: current.certainty * 0.97 }
+        : undefined) ??
+      (takesBareOrder && !(current?.actor === 'teacher' && !isBreak(piece.joint)) ? bareOrder(text, voice) : undefined);
+    if (opening) clauses.push(opening);
+    else if (!current || (voice === 'notes' && startsNewNote(piece, pieces[index + 1])))
+      clauses.push({ actor: 'other', words: text });
+    else current.words += piece.joint + piece.text;
+  });
+  return { leads, clauses };
+}
+
+/** In shorthand, what follows a comma or a dash is a separate note unless it carries on a list or asks a question. */
+function startsNewNote({ joint, text }: Piece, next?: Piece): boolean {
+  const isListed = next !== undefined && wordCount(text) <= 3 && /^,|and/.test(next.joint) && !isImperative(next.text);
+  return (
+    !/^,? and (?!then)/.test(joint) &&
+    !SUBORDINATE.test(joint) &&
+    !(joint === ', ' && isListed) &&
+    !(/[-–:]/.test(joint) && /^(?:wh|how)/i.test(text))
+  );
+}
+
+function directiveOf(clause: Opening, voice: Voice): Directive | undefined {
+  if (clause.actor === 'teacher') return whileTeacherLeads(clause.words);
+  if (clause.actor === 'other')
+    return voice === 'notes' ? (whileTeacherLeads(clause.words) ?? namedTask(clause.words)) : undefined;
+  const { actor: _actor, ...directive } = clause;
+  return { form: 'order', ...directive };
+}
+
+export function readSentence(sentence: string, voice: Voice): { directives: Directive[]; isTeachers: boolean } {
+  const { leads, clauses } = clausesOf(sentence, voice);
+  const setting = leads.find((lead) => SETTING.test(lead));
+  const isShared = /pairs|groups|partner|\btheir\b/.test(setting ?? '');
+  const discount = leads.some((lead) => CONDITION.test(lead))
+    ? 0.35
+    : leads.some((lead) => OVERVIEW.test(lead))
+      ? 0.52
+      : 1;
+  const directives = clauses
+    .flatMap((clause) => directiveOf(clause, voice) ?? [])
+    .map((each, index) => ({
+      ...each,
+      certainty: (isShared && !each.role ? Math.max(0.9, each.certainty) : each.certainty) * discount,
+      ...(index === 0 && { setting }),
+    }));
+  const opensWithVerb = voice !== 'pupil' && baseVerb(firstWord(sentence)) === firstWord(sentence).toLowerCase();
+  return { directives, isTeachers: opensWithVerb || clauses[0]?.actor === 'teacher' };
+}

@@ -1,0 +1,28 @@
+import type { Voice } from './directive';
+import type { Passage } from './outline';
+import { expandShorthand } from './shorthand';
+
+const ABOUT_PUPILS =
+  /\b(?:have|let|ask|tell|invite|encourage|remind|give|show|get|help) (?:the |each |your |a (?!class))?(?:students?|pupils?|learners?|children|class|them)\b|\b(?:students|pupils|learners)\b|\b(?:children|kids) (?:will|to|should|can|work)\b|\beach child\b/gi;
+const TO_PUPIL = /\b(?:your|yourself)\b(?! (?:students|pupils|class|learners|children))/gi;
+const NOTES_LIMIT = 1500;
+
+const NOTE_LENGTH = 110;
+
+const count = (text: string, pattern: RegExp) => text.match(pattern)?.length ?? 0;
+
+/** Undefined when the passages give no sign either way. */
+export function voiceOf(passages: readonly Passage[]): Voice | undefined {
+  const raw = passages.map((passage) => passage.raw).join('\n');
+  const text = expandShorthand(raw);
+  const aboutPupils = count(text, ABOUT_PUPILS);
+  const toPupil = count(text.replace(/["“][^"”\n]*["”]/g, ''), TO_PUPIL);
+  const isUnpunctuated = count(raw, /[.?!:_]["”)*]*$/gm) < passages.length / 2 && passages.length >= 3;
+  const isJotted =
+    (passages.filter((passage) => passage.labelled).length >= Math.max(2, passages.length * 0.4) &&
+      raw.length / passages.length < NOTE_LENGTH) ||
+    (isUnpunctuated && toPupil < 2);
+  if (/\b(?:chn|ttyp|m?wbs?|ss|lnrs)\b/i.test(raw) || (raw.length < NOTES_LIMIT && isJotted)) return 'notes';
+  if (aboutPupils > 0 && aboutPupils * 3 >= toPupil) return 'teacher';
+  return toPupil > 0 ? 'pupil' : undefined;
+}
