@@ -1,39 +1,65 @@
 // Calls a running server the way the app does.
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { createInterface } from 'node:readline';
+import { Readable } from 'node:stream';
+import type { ReadableStream } from 'node:stream/web';
 import * as v from 'valibot';
 import {
   extractReplySchema,
+  generateEventSchema,
   generateReplySchema,
   healthSchema,
   INSTALL_ID_HEADER,
+  NDJSON,
   type ExtractReply,
   type GenerationService,
+  type Health,
 } from '@inclusive/core/generation/wire';
 import { decodeTextFile } from '@inclusive/core/lesson/text-file';
 
 const SERVER = process.env.SERVER_URL ?? 'http://127.0.0.1:8080';
 
-async function post(route: string, type: string, body: string | Uint8Array<ArrayBuffer>): Promise<unknown> {
-  // A new install id each time, since a run makes more requests than one install may.
-  const headers = { 'Content-Type': type, [INSTALL_ID_HEADER]: randomUUID() };
-  return (await fetch(`${SERVER}/api/${route}`, { method: 'POST', headers, body })).json();
-}
+// A new install id each time, since a run makes more requests than one install may.
+const headersFor = (type: string) => ({ 'Content-Type': type, [INSTALL_ID_HEADER]: randomUUID() });
 
-export const server: GenerationService = {
-  generate: async (request) =>
-    v.parse(generateReplySchema, await post('generate', 'application/json', JSON.stringify(request))),
-};
+export const serviceAt = (url: string): GenerationService => ({
+  async generate(request, { signal, onEvent } = {}) {
+    const headers = { ...headersFor('application/json'), Accept: NDJSON };
+    const { body } = await fetch(`${url}/api/generate`, {
+      method: 'POST',
+      headers,
+      body: JSON.stringify(request),
+      signal,
+    });
+    let last: unknown;
+    for await (const line of createInterface(Readable.fromWeb(body as ReadableStream))) {
+      last = JSON.parse(line);
+      if (v.is(generateEventSchema, last)) onEvent?.(last);
+    }
+    return v.parse(generateReplySchema, last);
+  },
+});
+
+export const server = serviceAt(SERVER);
+
+export const healthAt = async (url: string): Promise<Health> =>
+  v.parse(healthSchema, await (await fetch(`${url}/api/health`)).json());
 
 export async function importLesson(path: string): Promise<ExtractReply> {
-  const bytes = new Uint8Array(await readFile(path));
-  if (/\.(?:txt|md)$/i.test(path)) return decodeTextFile(bytes);
-  return v.parse(extractReplySchema, await post('extract', 'application/octet-stream', bytes));
+  const body = new Uint8Array(await readFile(path));
+  if (/\.(?:txt|md)$/i.test(path)) return decodeTextFile(body);
+  const reply = await fetch(`${SERVER}/api/extract`, {
+    method: 'POST',
+    headers: headersFor('application/octet-stream'),
+    body,
+  });
+  return v.parse(extractReplySchema, await reply.json());
 }
 
 /** The name of the model being measured. Refuses the stand-in. */
 export async function realModel(): Promise<string> {
-  const health = v.parse(healthSchema, await (await fetch(`${SERVER}/api/health`)).json());
-  if (health.demo || health.status !== 'ready') throw new Error(`${SERVER} must be ready and running real models.`);
-  return health.model;
+  const health = await healthAt(SERVER).catch(() => undefined);
+  if (health?.status === 'ready' && !health.demo) return health.model;
+  throw new Error(`No server with real models is ready at ${SERVER}. Run "npm start", or set SERVER_URL.`);
 }
