@@ -58,9 +58,12 @@ function inPlainWords(words: string): string {
       /^work (with a partner|in (?:your \w+|a \w+ of \w+)|on your own|together) to (.+)/i,
       (_, company: string, task: string) => withSetting(task, company),
     )
-    .replace(/^(?:begin|start|finish) (?:by )?(?=\w+ing (?:the|an?|your|up|to|on) )(.*)/i, (_, task: string) =>
-      withBaseVerbs(task),
+    .replace(
+      /^(?:begin|start|finish|alternate) (?:by )?(?=\w+ing (?:the|an?|your|up|to|on) )(.*)/i,
+      (_, task: string) => withBaseVerbs(task),
     )
+    .replace(/^(?:kick off|begin|start|finish|end) with /i, 'do ')
+    .replace(/,? \d+ minutes$(?<!(?:for|after|in|every|about|have) \d+ minutes)/, '')
     .replace(/^talk to your partner(?: ?[-–—:,] ?| (?=(?:wh|how).*\?))/i, 'talk to your partner: ')
     .replace(/\b(tell|ask|show|with|to|\w+(?<!your|the|own|\ba)(?= own)) (partner|own)\b/gi, '$1 your $2')
     .replace(/\b(your \w+ (?:notebook|book|journal))s\b/gi, '$1');

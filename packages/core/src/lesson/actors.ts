@@ -11,7 +11,8 @@ export type Opening =
 const pattern = (source: string) => new RegExp(source.replace(/\s*\n\s*/g, ''), 'i');
 
 const PEOPLE = 'students?|pupils?|learners?|children|child|kids?|class';
-const COMPANY = 'groups?|pairs?|teams?|partners?|players?|members?|participants?|volunteers?|tables';
+const COMPANY =
+  'groups?|pairs?|teams?|partners?|players?|members?|participants?|volunteers?|tables|trios?|buddies|audience';
 export const PUPILS = `(?:(?:(?:all|both|each|every|the|your|a|of|few|some|several|small|whole|one|two|\\d|group|team|other|rest) ){0,4}
   (?:${PEOPLE}|${COMPANY})(?: (?:in|of|per|from) (?:the |each |their )?(?:pair|group|team|class|\\d+))?|everyone|everybody|\\{pupil\\})`;
 const ADVERBS = '(?:(?:then|now|next|first|also|each|all|both|again|just|finally|\\w{3,}[^p]ly),? )*';
@@ -46,7 +47,7 @@ const GROUPING =
 const TEACHERS_BUSINESS =
   pattern(`\\b(?:(?:the|your|each|a|to|for|all|some|any|per) (?:${PEOPLE}|groups?|pairs?|teams?)|students|pupils|learners|children
   |volunteers?|your classroom|the room|(?:on )?the (?:white|black|chalk|smart)?board|visuali[sz]er|aloud to|in advance|ahead of time|beforehand
-  |the (?:day|night|week) before|make sure|suggestions|responses|register|cold call|slide \\d)\\b|^(?:ask|tell|give|show|help|teach|get|have|let|\\w+) them (?:an?|the|how|that|what|to|away|on their)\\b`);
+  |the (?:day|night|week) before|make sure|rotation|a warning|anchor chart|(?:\\w+ )?group to|(?:a couple of|a few|\\w+) minutes (?:to|for)|suggestions|responses|register|cold call|slide \\d)\\b|^(?:ask|tell|give|show|help|teach|get|have|let|\\w+) them (?:an?|the|how|that|what|to|away|on their)\\b`);
 const PUPILS_IN_NOTES =
   /^(?:describe|define|highlight|check|collect|present|take|explain (?:why|your|to)|set up|observe|give (?:one|\d|a reason)|tell (?:a |your )?partner|show (?:a |your )?partner|hold up|note)/i;
 
@@ -57,7 +58,8 @@ function pupils(rest: string, certainty: number, reported: boolean, isVerbNext =
   const words = rest
     .replace(/^(?:gets?|ha(?:ve|s)) (?:\S+ ){1,6}(?:minutes|time) to /i, '')
     .replace(/^(?:tr(?:y|ies)|attempts?|learns? how|be ready|needs?|continues?|gets?) to /i, '');
-  const isAction = opensWithAction(words, isVerbNext) && !/^\w+ (?:is|are|of(?<!think of))\b/.test(words);
+  const isAction =
+    opensWithAction(words, isVerbNext) && !/^\w+ not\b/.test(words) && !/^\w+ (?:is|are|of(?<!think of))\b/.test(words);
   return isAction ? { actor: 'pupils', words, certainty, reported } : undefined;
 }
 
@@ -129,6 +131,6 @@ export function bareOrder(text: string, voice: Voice): Opening | undefined {
 /** "Begin by asking pupils to…" is "Ask pupils to…". */
 export const withoutRunUp = (text: string): string =>
   text.replace(
-    /^(?:begin|start|end|finish|close|conclude|open|continue|wrap up|follow up)(?: [\w-]+){0,3}? by (\w+ing)\b/i,
+    /^\w+(?: up| off| the \w+)? by (?=(?:ask|hav|tell|show|invit|break|divid|read|model|review|go|discuss|explain|giv|play|lett|gett|demonstrat|introduc|putt|writ)ing)(\w+ing)\b/i,
     (whole, verb: string) => baseVerb(verb) ?? whole,
   );

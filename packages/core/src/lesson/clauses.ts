@@ -6,7 +6,7 @@ import { whileTeacherLeads } from './teacher-led';
 import { baseVerb, firstWord, isImperative, opensWithAction } from './verbs';
 
 const JOINT =
-  /(["“][^"”]*["”]|\([^()]*\))|,? (?:and )?then,? |[;,]? (?:and|but) (?:also |finally )?|[;:] |, (?:so |who )?| ?[—–] ?(?!\d)| - (?!\d)| (?:->|→|=>|\/) | (?=(?:while|as|before|so) (?:they|the class|students|pupils|you|I)\b)\w+ /g;
+  /(["“][^"”]*["”]|\([^()]*\))|,? (?:and )?then,? |[;,]? (?:and|but) (?:also |finally )?|[;:] |, (?:so |who )?| ?[—–] ?(?!\d)| - (?!\d)| (?:->|→|=>|>|\/)  | (?=(?:while|as|before|so) (?:they|the class|students|pupils|you|I)\b)\w+ /g;
 const SUBORDINATE = /while|as|before|so|who/;
 const FILLER =
   /^(?:["“‘(]|(?:and|but|so|then|now|next|first|second|third|also|please|finally|lastly|afterwards?|later|after (?:that|this)|to (?:begin|start|finish|end)(?: with)?|at this point|today|ok|(?!apply|supply|multiply|tally)\w{3,}ly)\b(?:,? |$))+/i;
@@ -84,7 +84,9 @@ function clausesOf(sentence: string, voice: Voice): { leads: string[]; clauses: 
   const clauses: Opening[] = [];
   const pieces = piecesOf(sentence);
   pieces.forEach((piece, index) => {
-    const text = withoutRunUp(piece.text.replace(FILLER, ''));
+    const text = withoutRunUp(
+      piece.text.replace(FILLER, '').replace(/^[A-Z]{4,}(?= [a-z])/, (shouted) => shouted.toLowerCase()),
+    );
     const current = clauses[clauses.length - 1];
     if (!current && (!text || LEADS.test(text))) {
       const { lead, opening } = afterLead(text, voice);
@@ -96,7 +98,8 @@ function clausesOf(sentence: string, voice: Voice): { leads: string[]; clauses: 
     const isSubordinate = current?.actor !== 'teacher' && SUBORDINATE.test(piece.joint);
     const isInsideClause =
       isPupils && !isBreak(piece.joint) && !piece.joint.startsWith(',') && INNER_CLAUSE.test(current.words);
-    const named = namedActor(text, voice);
+    const named =
+      namedActor(text, voice) ?? (LEADS.test(text) && !isSubordinate ? afterLead(text, voice).opening : undefined);
     const rest = pieces
       .slice(index)
       .map((each) => each.joint + each.text)
@@ -109,7 +112,11 @@ function clausesOf(sentence: string, voice: Voice): { leads: string[]; clauses: 
         (wordCount(current.words) <= 4 && !/and/.test(piece.joint)) ||
         isBreak(piece.joint));
     const opening =
-      (named && !(named.actor === 'pupils' && (isSubordinate || isInsideClause)) ? named : undefined) ??
+      (named &&
+      !(named.actor === 'pupils' && (isSubordinate || isInsideClause)) &&
+      !(voice === 'pupil' && current?.actor === 'other')
+        ? named
+        : undefined) ??
       (isPupils && voice !== 'pupil' && isTeachersOrder(text) && /\b(?:them|students|pupils)\b/.test(text)
         ? { actor: 'teacher' as const, words: text }
         : undefined) ??

@@ -22,34 +22,34 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   [
     'goal',
     label(`l\\.?[oi]\\.?|walt|swbat|ilo|big question|(?:lesson |learning )?(?:objectives?|intentions?|aims?|goals?|targets?)
-      |(?:learning|lesson) outcomes?|purpose`),
+      |(?:learning |lesson )?outcomes?|purpose`),
   ],
   [
     'materials',
-    label(`(?:required |lesson )?(?:materials?|resources?|equipment|supplies|apparatus|ltsm|kit|ingredients)
+    label(`(?:required |lesson )?(?:materials?|resources?|equipment|supplies|apparatus|ltsm|kit(?: list.*)?|ingredients)
       (?: needed| required| list| for .{1,20})?|(?:what )?you(?: will|['’]ll)? need`),
   ],
   [
     'assessment',
-    label(`(?:\\w+ )?assessment(?: \\w+){0,2}|(?:\\w+ ){0,2}standards?(?: \\w+)?|evaluation|rubric|answers?(?: key)?
+    label(`(?:\\w+ )?assess(?:ment|ing)(?: \\w+){0,2}|(?:\\w+ ){0,2}standards?(?: \\w+)?|evaluation|rubric|answers?(?: key)?
       |mark scheme|afl|ngss|ccss|learning outcomes?\\W.*|.{0,20}curriculum.{0,20}|goals and .*`),
   ],
   [
     'preparation',
     label(
-      '(?:materials and |teacher |advance )?prep(?:aration)?|set(?:ting)?[- ]?up|getting ready|before (?:the |you )?(?:lesson|class)',
+      '(?:\\w+ |materials and )?prep(?:aration|are)?|\\w+ beforehand|set(?:ting)?[- ]?up|getting ready|before (?:the |you )?(?:lesson|class)',
     ),
   ],
   [
     'aside',
-    label(`home ?work|hwk?|home learning|adjustments|inclusi(?:on|vity)|supports|safety|teaching points|watch for|non[- ]?(?:doers|participants)|\\w+ prompts?|teacher reflection|(?:possible |optional )?(?:extensions?|variations?|adaptations?|modifications?|accommodations?)(?: \\w+)?
+    label(`home ?work|hwk?|home learning|h/l|take it home|at home|listen for|look for|allergies|expanded opportunities|learners will know|adjustments|inclusi(?:on|vity)|supports|safety|teaching points|watch for|non[- ]?(?:doers|participants)|\\w+ prompts?|teacher reflection|(?:possible |optional )?(?:extensions?|variations?|adaptations?|modifications?|accommodations?)(?: \\w+)?
       |ext|challenge|stretch|support|scaffold(?:s|ing)?|differentiation|follow[- ]?up|next steps|going further|further \\w+
       |[lmh]ap?s?|send?|eal|ell|gds?|wts|ta|(?:early|fast) finishers|optional
       |success criteria|sc|wilf|(?:key )?(?:vocab(?:ulary)?|words|terms)|glossary|(?:\\w+ )?prerequisites?|prior \\w+
       |(?:teach(?:er|ing)(?:['’]s)? |safety )?(?:notes?|tips?|observations?|expertise|background)|(?:other )?hints?|nb
       |(?:common )?misconceptions?|(?:\\w+ )?(?:overview|summary)|references?|sources?|credits?|contact|licen[cs]e|acknowledge?ments?
       |grades?(?: level.*)?|year(?: group)?|ages?|subjects?|unit|where|class|date|name|duration|time(?: \\w+)?|planned by|authors?|links?(?: to .*)?
-      |other .{1,30} available|key points.*|(?:key|essential) questions`),
+      |other .{1,30} available|key points.*|essential questions?|key questions`),
   ],
   [
     'activity',
@@ -60,15 +60,15 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   [
     'phase',
     label(`(?:lesson |learning |learner |main |in[- ]class |class |group |paired? |whole[- ]class |independent |guided |partner |final |closing |opening |during the )?
-      (?:starter|do now|dn|exit|consol(?:idation)?|class ?work|indep|mini plen|plen|baseline|sequence|presentation|evaluate|explain|apply|process|close|concept development|explicit teaching|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
+      (?:starter|do now|bell task|ml|mini[- ]lesson|tuning in|step by step|dn|exit|consol(?:idation)?|class ?work|indep|mini plen|plen|baseline|sequence|presentation|evaluate|explain|apply|process|close|concept development|explicit teaching|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
       |practice|practical|procedures?|method|instructions|directions|steps|what to do|discussion|assignment|questions|reflections?
       |plenary|mini[- ]plenary|recap|review|retrieval|closure|closing|conclusion|wrap[- ]?up|cool[- ]?down|exit (?:ticket|slip|card)
-      |development|independent|guided|engage|explore|elaborate|we do|you do|finish|end|clean[- ]?up|tidy[- ]?up|(?:task|part|step|round) ?(?:\\d{1,2}|[a-f]|one|two|three|four|five|six))`),
+      |development|independent|guided|engage|explore|elaborate|we do|you do|finish|end|clean[- ]?up|tidy[- ]?up|(?:task|part|step|round) ?(?:\\d{1,2}|[a-f]|[ivx]{1,3}|one|two|three|four|five|six))`),
   ],
   [
     'teacher',
     label(
-      "i do|model(?:l?ing)?|demo(?:nstration)?|direct instruction|t|ct|(?:what )?(?:the )?teach(?:er|ing)(?:[’']s)?(?: (?:activit(?:y|ies)|actions?|does|will|input|role|script|says))?",
+      "i do|model(?:l?ing)?|demo(?:nstration)?|direct instruction|t|ct|(?:what )?(?:the )?(?:teach(?:er|ing)|educator)(?:[’']s)?(?: (?:activit(?:y|ies)|actions?|does|will|input|role|script|says))?",
     ),
   ],
   [
@@ -88,6 +88,9 @@ const bare = (text: string) =>
     .replace(/\([^()]*\)|\[[^[\]]*\]/g, '')
     .replace(/^[\s\d.:–—-]+|[\s:–—-]+$/g, '');
 
+/** A heading with its minutes beside it is a stage of one lesson. */
+export const isTimed = (text: string): boolean => text.search(TIMING) >= 0;
+
 export const isTiming = (text: string): boolean => /\d/.test(text) && bare(text) === '';
 
 export function labelKind(text: string): LabelKind | undefined {
@@ -96,7 +99,7 @@ export function labelKind(text: string): LabelKind | undefined {
 }
 
 const LEAD_IN =
-  /^(?:(.{1,50}?)(?:\s?:(?!\d\d)[*\s]*|\s[-–—]\s+)|((?:WALT|WILF|SWBAT|L\.?[OI]\.?|HW|[Hh]wk|NB|DN|Do [Nn]ow|Exit ticket|Classwork|[Pp]lenary(?= [a-z]))\s+))/;
+  /^(?:(.{1,50}?)(?:\s?:(?!\d\d)[*\s]*|\s?[-–—]\s+|(?<=^\W*(?:Part|Task|Step) \w{1,4})\.[*\s]+)|((?:WALT|WILF|SWBAT|L\.?[OI]\.?|HW|[Hh]wk|NB|DN|Do [Nn]ow|Exit ticket|Classwork|[Pp]lenary(?= [a-z]))\s+))/;
 
 export interface LeadIn {
   label: string;

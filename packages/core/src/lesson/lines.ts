@@ -13,12 +13,13 @@ export interface Line {
   leadsRow?: boolean;
 }
 
-const BULLET = /^(?:[-*+–—>]\s+|[•●○◦▪■□☐·➢➤✓\uf0b7\uf0a7]\s*)+/;
+const BULLET =
+  /^(?:[-*+–—>]\s+(?:\[[ x]\] )?|o\s+(?=\p{Lu})|\p{Extended_Pictographic}\ufe0f?\s*|[•●○◦▪■□☐·➢➤✓\uf0b7\uf0a7]\s*)+/u;
 const NUMBER =
-  /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\s+|\d{1,2}(?:\.\d{1,2}){1,2}\.?\s+(?=[A-Z]\w+ )|\d{1,2}[.)](?=\p{L})|Q\d{1,2}[.):]\s*|step \d{1,2}\s?[.):–-]\s*)/iu;
+  /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\s+|\d{1,2}(?:\.\d{1,2}){1,2}\.?\s+(?=[A-Z]\w+ )|\d{1,2}\.\)\s*|\d{1,2}[.)](?=\p{L})|Q\d{1,2}[.):]\s*|step \d{1,2}\s?[.):–-]\s*)/iu;
 const NOT_PROSE = /^(?:\{(?!pupil\}).*\}|!\[.*|<[^>]*>|[\W_]*|\d{1,3}|page \d+(?: of \d+)?|(?:https?:|www\.)\S+)$/i;
 const COLUMN_HEAD =
-  /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|part|step|section|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
+  /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|when|what|who|afl ?\/ ?notes|part|step|section|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|educator|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
 const UNFINISHED = /(?:,|\p{Ll}-|\b(?:the|a|an|of|to|and|or|in|on|for|with|that|their|your|from|by|is|are))$/u;
 
 /** A line without Markdown's marks, links and invisible characters. */
@@ -27,6 +28,7 @@ export function withoutMarkup(raw: string): string {
     raw
       .normalize('NFKC')
       .replace(/[\u00ad\u200b-\u200f\ufeff]|\p{Cc}|\p{Co}/gu, '')
+      .replace(/\p{Extended_Pictographic}\ufe0f?/gu, '')
       .replace(/\[([^[\]]*)\]\([^()]*\)/g, '$1')
       .replace(/\{(?!pupil\})[^{}]*\}|<\/?(?:b|i|u|em|strong|br|span|p)\b[^<>]*>/g, '')
       .replace(/\*\*|`|(?<![\w*])\*(?=\S)|(?<=[^\s*])\*(?![\w*])/g, ''),
@@ -81,7 +83,7 @@ export function toLines(text: string): Line[] {
       previous = '';
       continue;
     }
-    const cells = BULLET.test(folded) || NUMBER.test(folded) ? [folded] : cellsOf(each.replace(/^\s+/, ''));
+    const cells = BULLET.test(folded) || NUMBER.test(folded) ? [folded] : cellsOf(each.replace(/^ +/, ''));
     const filled = cells.filter(Boolean);
     if (filled.length > 1) {
       if (filled.filter((cell) => COLUMN_HEAD.test(withoutMarkup(cell))).length > filled.length * 0.7)

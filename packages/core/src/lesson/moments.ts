@@ -12,7 +12,7 @@ import { expandShorthand } from './shorthand';
 // "Have pupils do this:", "Each group will:", "…as follows." hand the list below to the pupils.
 const HANDS_OVER = /(?::|as follows\.?|these steps\.?)$/i;
 const FOR_SOME_PUPILS =
-  /^(?:LA|MA|HA|[LMH]APs?|SEND?|EAL|GDS?|WTS|(?:early|fast) finishers|your (?:speedy|faster|quicker))\b|^(?:Don['’]t|Do not|Never)\b/;
+  /^(?:LA|MA|HA|[LMH]APs?|SEND?|EAL|GDS?|WTS|(?:early|fast) finishers|your (?:speedy|faster|quicker))\b|^(?:Don['’]t|Do not|Never)\b|^The (?:week|day|night) before/;
 const MUST_BE_DONE = /\b(?:must|should) (?:then |now )?be \w+(?:ed|en|wn)\b/;
 // "Pass Law" and "plot complications;" only look like orders.
 const FRAGMENT = /^\S+(?: \p{Lu}\S*){1,3}(?: \(.*\))?$(?<![.!?])|^\p{Ll}\S* \S+[;,.]?$/u;
@@ -57,7 +57,7 @@ function momentOf(raw: string, passage: Passage, voice: Voice, inSpeech: boolean
   const isNote =
     voice === 'notes' || (passage.labelled === true && !/[.?!]$/.test(passage.raw)) || passage.kind === 'pupils';
   const question = questionIn(text, isSetQuestion(text, passage, voice, previous));
-  const read = readSentence(text, isNote ? 'notes' : voice);
+  const read = readSentence(text, isNote && voice !== 'pupil' ? 'notes' : voice);
   const implied: Directive[] =
     voice === 'pupil' && MUST_BE_DONE.test(text) ? [{ form: 'unclear', words: text, certainty: 0.4 }] : [];
   const isNoStep = FOR_SOME_PUPILS.test(text) || (!isNote && FRAGMENT.test(text));

@@ -13,7 +13,7 @@ const VERB_FOR_TASK: readonly [RegExp, string][] = [
   ],
   [/\b(?:poster|leaflet|model|mind ?map|timeline|storyboard|graph|diagram)$/i, 'make'],
   [
-    /\b(?:quiz|worksheet|sheet|sort|test|puzzle|crossword|problems?|drills?|stretches|practical|experiment|hunt|walk|grid|sums|task|exercises?|circuit|fill|activity|practice|challenge)$/i,
+    /\b(?:quiz|worksheet|sheet|sort|test|puzzle|crossword|problems?|drills?|stretches|practical|experiment|hunt|walk|grid|sums|task|exercises?|circuit|fill|frames?|activity|practice|challenge)$/i,
     'do',
   ],
 ];

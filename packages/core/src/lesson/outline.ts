@@ -1,5 +1,5 @@
 // Walks a lesson's lines, keeping the teaching itself and setting aside standards, materials and notes.
-import { isTiming, labelKind, splitLeadIn, type LabelKind, type LeadIn } from './labels';
+import { isTimed, isTiming, labelKind, splitLeadIn, type LabelKind, type LeadIn } from './labels';
 import { toLines, withoutMarkup, type Line } from './lines';
 import { expandShorthand } from './shorthand';
 import { firstWord, isImperative, isVerb } from './verbs';
@@ -27,7 +27,7 @@ export interface Outline {
 const STANDARD =
   /^\[?(?:LO|AS) ?\d(?![:–-])|^(?=\S*\d)(?=\S*[A-Z]{2})\w{1,5}(?:[.-]\w{1,8}){2,}\b|\[LO ?\d[^\]]*\]$(?<=^To .*)|^(?:learning outcome|assessment standard)s? ?\d|\bwe know this when\b|\bthe learners? (?:is|are|will be) able to/i;
 const SMALL_PRINT =
-  /^\S+@\S+|©|^page \d|^\(?adapted from|^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\b\W*_{3}/i;
+  /(?: > .*){3}|^print this page|^\S+@\S+|©|^page \d|^\(?adapted from|^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\b\W*_{3}/i;
 const TITLE_LENGTH = 80;
 
 const isSetAside = (kind?: LabelKind) =>
@@ -38,7 +38,7 @@ const isCapitals = (text: string) => !/\p{Ll}/u.test(text) && /\p{Lu}{3}/u.test(
 function looksLikeHeading(text: string, line: Line, next?: Line): boolean {
   if (line.marked) return true;
   const isShort = text.length <= 60 && text.split(' ').length <= 8 && !/[.?!,;:…_]["”)]?$|[=+]|^\d+ \p{Ll}/u.test(text);
-  if (!isShort || line.listed || !/^[\p{Lu}\d"“]/u.test(text)) return false;
+  if (!isShort || line.listed || !/^[\p{Lu}\d]/u.test(text)) return false;
   const opensProse = next !== undefined && /[.?!:]["”)*]*$/.test(next.raw);
   return isCapitals(text) || (opensProse && !isImperative(text) && !asksSomething(text));
 }
@@ -65,7 +65,7 @@ class Outliner {
     else if (lead) this.addLabelled(line, text, lead);
     else if (!this.isStarted && next && this.isTitle(line, text)) this.found.title = text;
     else if (looksLikeHeading(text, line, next) && !this.continuesZone(line, text, previous)) {
-      this.open(text, isImperative(text) ? 'phase' : undefined);
+      this.open(text, isImperative(text) || isTimed(text) ? 'phase' : undefined);
     } else {
       if (this.endsZone(line, text, previous)) this.zone = undefined;
       this.keep({ raw: line.raw, listed: line.listed, kind: this.zone });

@@ -59,11 +59,23 @@ const ABBREVIATIONS: Readonly<Record<string, string>> = {
   adjs: 'adjectives',
   wagoll: 'example text',
   cfu: 'questions',
+  seq: 'sequence',
+  nxt: 'next',
+  wk: 'week',
+  sq: 'square',
+  tix: 'ticket',
+  lobf: 'line of best fit',
+  id: 'identify',
 };
 
 const PHRASES: readonly [RegExp, string][] = [
   [/^T(?= [a-z])|\bCT\b/g, 'teacher'],
   [/^Ch\b/g, 'pupils'],
+  [/\bT&T\b/g, 'talk to your partner,'],
+  [/ @ /g, ' at '],
+  [/(?<= )yr(?= [a-z])/g, 'your'],
+  [/(?<= )u(?= [a-z]{3})/g, 'you'],
+  [/\bEx\.? ?(?=\d)/g, 'exercise '],
   [/\b(?:think[-,/ ]+pair[-,/ ]+share|turn (?:and|&|\+) talk|talk partners|partner talk)\b/gi, 'talk to your partner'],
   [
     /\bpeer[- ](?:assess|mark|review|edit)(?:ment|ing)?(?: work)?\b(?! (?:an?|the|your|their|each) )/gi,
@@ -76,14 +88,14 @@ const PHRASES: readonly [RegExp, string][] = [
   [/\bw\/o\b/g, 'without'],
   [/\bw\/s\b/g, 'worksheet'],
   [/\bw\/ ?|(?<= )w (?=\w\w)/g, 'with '],
-  [/(?<=\p{L}{2}) [&+] (?=\p{L}{2})/gu, ' and '],
+  [/(?<=\p{L}{2}) [&+] (?=\p{L}{2}|\d \p{L}{2})/gu, ' and '],
   [/\bQ ?(\d+ ?[-–] ?\d+)/gi, 'questions $1'],
   [/\bQ(?=\d)/g, 'question '],
   [/\bpg?\.? ?(?=\d{2})/g, 'page '],
-  [/(\d) ?mins?\b/g, '$1 minutes'],
+  [/(\d) ?mins?\b|(?<= \d)(\d?)(?:'|m$)/g, '$1$2 minutes'],
   [/\bin (?:(\d)s|(three|four|five)s)\b/gi, 'in groups of $1$2'],
   [/\bin groups of 2\b/g, 'in pairs'],
-  [/(\p{Ll})- (?!and|or|to)(\p{Ll})/gu, '$1$2'],
+  [/(\p{Ll}{3})- (?!and|or|to)(\p{Ll})/gu, '$1$2'],
 ];
 
 /** Spells out what teachers abbreviate in their own plans. */
@@ -92,7 +104,8 @@ export function expandShorthand(text: string): string {
   // Two letters in capitals, or between quotes or slashes, are more often a sound or a name than shorthand.
   return phrased.replace(/(?<![\w'’"“/-])[a-z]{2,6}(?![\w'’"”/-])/gi, (word, at: number) => {
     const key = word.toLowerCase();
-    const isSound = /^(?:ss|ea|qu)$/.test(word) && !/^(?:ss \w+ |ea$|qu \d)/.test(phrased.slice(at));
+    const isSound =
+      /^(?:ss|ea|qu)$/.test(word) && !/^(?:ss \w+ |ea(?:$| (?!as|in|sound|word)\w)|qu \d)/.test(phrased.slice(at));
     return Object.hasOwn(ABBREVIATIONS, key) && !isSound && word !== 'SS' ? ABBREVIATIONS[key]! : word;
   });
 }

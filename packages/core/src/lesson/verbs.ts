@@ -2,7 +2,7 @@ import { wordSet } from '../text/words';
 
 /** Things that a pupil can be seen to do. */
 const DOING = wordSet(`
-  act adapt add advise average call chalk dab decompose defend dissolve hunt position stroke strum wiggle adjust agree aim analyse analyze annotate answer apply appoint arrange assemble assess attach bake balance
+  act adapt add alternate ring revisit scatter scribble simmer star storyboard swipe mingle boo cheer advise average call chalk dab decompose defend dissolve hunt position stroke strum wiggle adjust agree aim analyse analyze annotate answer apply appoint arrange assemble assess attach bake balance
   bat beat begin bend blend blow bounce bowl box brainstorm breathe bring build calculate carry catch categorise categorize
   change chant chart check choose chop choreograph circle clap classify clean clear click climb close code collect color
   colour combine come compare complete compose conduct connect construct consult continue contrast convert cook copy correct
@@ -29,7 +29,7 @@ const DOING = wordSet(`
 
 /** In a plan written for the teacher, an order that opens with one of these is the teacher's job. */
 const TEACHING = wordSet(`
-  address allow announce ask assign assist assure begin break call check circulate clarify collect confirm continue
+  address allow close greet signal preview reteach announce ask assign assist assure begin break call check circulate clarify collect confirm continue
   define demo demonstrate describe designate display distribute divide elicit emphasise emphasize encourage end ensure
   establish explain facilitate give go guide hand have help highlight hold instruct interrupt introduce invite keep lead let
   mention model monitor note observe offer pair pause point pose praise prepare present print project prompt provide
@@ -69,7 +69,7 @@ export const firstWord = (text: string): string => /^[\p{L}-]*/u.exec(text)![0];
 
 // "Group members take turns", "Design is", "Use of colour" and "Role-play: …" open with a noun.
 const OPENS_WITH_NOUN =
-  /^(?:figure|page|step|part|line|map|chart|list|group|round|test|play|scene|act) [\dA-D]\b(?! \w)|^time (?:for|to)\b|^(?!think of)[\w-]+(?:$| of\b| ?[:=,] (?!\w+,? (?:and|or) )|(?: (?!what|which|who|how|why|that|if|whe|this|these|it\b|the\b|an?\b|you|they|sure)[\w-]+){0,2} (?:is|are|was|were|has|can|will|should|must|may)\b| (?:members?|leaders?|work)\b(?! (?:in|on|for|with|out)))/i;
+  /^(?:figure|page|step|part|line|map|chart|list|group|round|test|play|scene|act) [\dA-D]\b(?! \w)|^(?:freeze frames?|circle time|talk partners|show me boards?)\b|^time (?:for|to)\b|^(?!think of)[\w-]+(?:$| of\b| ?[:=,] (?!\w+,? (?:and|or) )|(?: (?!what|which|who|how|why|that|if|whe|this|these|it\b|the\b|an?\b|you|they|sure)[\w-]+){0,2} (?:is|are|was|were|has|can|will|should|must|may)\b| (?:members?|leaders?|work)\b(?! (?:in|on|for|with|out)))/i;
 
 // Function words, and verbs for what goes on inside a head.
 const NEVER_AN_ACTION = wordSet(`

@@ -4,6 +4,7 @@ import { POINTS_BACK } from '../../lesson/clauses';
 import type { Directive } from '../../lesson/directive';
 import type { Lesson, Moment } from '../../lesson/lesson';
 import { firstWord } from '../../lesson/verbs';
+import { isRealWord } from '../../practice/pupil-words/dictionary';
 import { isAffirming } from '../../safety/affirming';
 import { CARD_LIMIT } from '../../shapes/doc';
 import { contentStems } from '../../text/words';
@@ -72,11 +73,18 @@ function stemCounts(lesson: Lesson, moments: readonly Moment[]): Map<string, num
   return counts;
 }
 
+/** In shorthand, a short word that no dictionary has is an abbreviation that we could not spell out. */
+const hasUnknownWord = (text: string) =>
+  (text.match(/\b(?:[A-Z]{2,5}s?|[a-z]{2,5})\b(?![’'])(?<![’']\w+)/g) ?? []).some(
+    (word) => !isRealWord(word.toLowerCase()),
+  );
+
 /** What is wrong with a card's wording, as an amount to take off its worth. */
-function flaws(order: string, { text, cutAt }: Fitted): number {
+function flaws(directive: Directive, order: string, { text, cutAt }: Fitted): number {
   const penalties: [boolean, number][] = [
     [dangles(text), 0.2],
     [CRYPTIC.test(text), 0.35],
+    [directive.clipped === true && hasUnknownWord(text), 0.25],
     [order === 'Answer the following questions', 0.45],
     [cutAt === 'phrase', 0.25],
     [cutAt === 'clause', 0.05],
@@ -103,7 +111,7 @@ export function stepsOf(lesson: Lesson, moments: readonly Moment[]): Step[] {
       0.15 * centrality(text, counts) +
       (CENTRAL_VERB.test(firstWord(text)) ? 0.12 : 0) +
       (moment.listed === 'number' ? 0.08 : 0);
-    const worth = directive.certainty + merit - flaws(order, fitted);
+    const worth = directive.certainty + merit - flaws(directive, order, fitted);
     return isForPupil(text)
       ? [{ ...(dangles(text) ? { source: text } : { text, source: text }), moment, before, worth }]
       : [];
