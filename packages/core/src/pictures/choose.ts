@@ -61,11 +61,25 @@ async function pictureOfSense(kit: Kit, text: string): Promise<PictureId | undef
   return isSure ? best.entry.picture : undefined;
 }
 
+/** What a card asks for, without its lead-in. Undefined when a picture of it would mislead. */
+function actionOf(text: string): string | undefined {
+  const action = text.trim().replace(LEAD_IN, '').replace(SCENE_SETTING, '').replace(LEAD_IN, '');
+  return FORBIDS.test(action) || FIGURE_OF_SPEECH.test(action) ? undefined : action;
+}
+
 /** The picture that fits a step or label, or undefined when unsure: a wrong picture is worse than none. */
 export async function choosePicture(kit: Kit, text: string): Promise<PictureId | undefined> {
-  const action = text.trim().replace(LEAD_IN, '').replace(SCENE_SETTING, '').replace(LEAD_IN, '');
-  if (FORBIDS.test(action) || FIGURE_OF_SPEECH.test(action)) return undefined;
+  const action = actionOf(text);
+  if (action === undefined) return undefined;
   return (
     pictureOfAction(action) ?? (await pictureOfSense(kit, action)) ?? pictureOfAction(action.replace(BY_MEANS_OF, ''))
   );
+}
+
+/** The same choice with no embedder: by the opening verb, or else by the first thing that the words name. */
+export function choosePictureByWords(text: string): PictureId | undefined {
+  const action = actionOf(text);
+  if (action === undefined) return undefined;
+  const named = ENTRIES.map(({ picture, cue }) => ({ picture, at: cue ? action.search(cue) : -1 }));
+  return pictureOfAction(action) ?? named.filter(({ at }) => at >= 0).sort((a, b) => a.at - b.at)[0]?.picture;
 }
