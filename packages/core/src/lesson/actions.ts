@@ -14,7 +14,7 @@ const inBaseForm = (clause: string) => {
 function withBaseVerbs(words: string): string {
   const ending = /(?:ing|s)$/.exec(firstWord(words))?.[0];
   const based = inBaseForm(words);
-  if (!ending || based === words) return based;
+  if (!ending || based.toLowerCase() === words.toLowerCase()) return based;
   return based.replace(/(?<=(?:\band|\bor|\bthen|,) )\w+\b.{0,10}/g, (rest, at: number) => {
     const verb = firstWord(rest);
     const isPaired = /^\w+ (?:and|or) $/.test(based.slice(0, at));
@@ -66,7 +66,7 @@ function inPlainWords(words: string): string {
     .replace(/,? \d+ minutes$(?<!(?:for|after|in|every|about|have) \d+ minutes)/, '')
     .replace(/^talk to your partner(?: ?[-–—:,] ?| (?=(?:wh|how).*\?))/i, 'talk to your partner: ')
     .replace(/\b(tell|ask|show|with|to|\w+(?<!your|the|own|\ba)(?= own)) (partner|own)\b/gi, '$1 your $2')
-    .replace(/\b(your \w+ (?:notebook|book|journal))s\b/gi, '$1');
+    .replace(/\b(your (?:\w+ )?(?:\w*book|journal|\w*board|ipad|laptop|tablet|desk|partner))s\b/gi, '$1');
 }
 
 const withSetting = (words: string, setting?: string) =>

@@ -38,6 +38,9 @@ const TEACHER_ACTS = /^(?:(?:the |your )?(?:teacher|educator|instructor|TA)|i|yo
 const NAMED_ROLE = pattern(
   `^(the (?:[“"][\\w ]+[”"]|\\w+(?:er|or|ist)|captain|scribe)|(?:player|partner|pupil|student) [12ab]) ${ADVERBS}(?=\\w+s\\b)`,
 );
+const SIDE_IN_A_GAME = pattern(
+  `^(?:the )?(runner|tagger|catcher|thrower|batter|fielder|bowler|defender|attacker|dribbler|chaser|listener|recorder)s ${ADVERBS}${MODAL}?`,
+);
 const NOT_A_PLAYER =
   /answer|number|water|paper|computer|order|colou?r|flower|river|timer|mirror|motor|counter|letter|ruler|centre|center|layer|powder|weather|author|writer|list/i;
 const GROUPING =
@@ -47,7 +50,7 @@ const GROUPING =
 const TEACHERS_BUSINESS =
   pattern(`\\b(?:(?:the|your|each|a|to|for|all|some|any|per) (?:${PEOPLE}|groups?|pairs?|teams?)|students|pupils|learners|children
   |volunteers?|your classroom|the room|(?:on )?the (?:white|black|chalk|smart)?board|visuali[sz]er|aloud to|in advance|ahead of time|beforehand
-  |the (?:day|night|week) before|make sure|rotation|a warning|anchor chart|(?:\\w+ )?group to|(?:a couple of|a few|\\w+) minutes (?:to|for)|suggestions|responses|register|cold call|slide \\d)\\b|^(?:ask|tell|give|show|help|teach|get|have|let|\\w+) them (?:an?|the|how|that|what|to|away|on their)\\b`);
+  |the (?:day|night|week) before|make sure|rotation|(?:small|focus|guided) group|a warning|anchor chart|(?:\\w+ )?group to|(?:a couple of|a few|\\w+) minutes (?:to|for)|suggestions|responses|register|cold call|slide \\d)\\b|^(?:ask|tell|give|show|help|teach|get|have|let|\\w+) them (?:an?|the|how|that|what|to|away|on their)\\b`);
 const PUPILS_IN_NOTES =
   /^(?:describe|define|highlight|check|collect|present|take|explain (?:why|your|to)|set up|observe|give (?:one|\d|a reason)|tell (?:a |your )?partner|show (?:a |your )?partner|hold up|note)/i;
 
@@ -106,7 +109,8 @@ export function namedActor(text: string, voice: Voice): Opening | undefined {
   if (spoken) return pupils(text.slice(spoken[0].length), /\b(?:can|may)\b/.test(spoken[0]) ? 0.45 : 0.8, false);
   if (TEACHER_ACTS.test(text) && !(voice === 'pupil' && /^(?:i|you)\b/i.test(text)))
     return { actor: 'teacher', words: text };
-  const [whole, role = ''] = NAMED_ROLE.exec(text) ?? [];
+  const [side, player] = SIDE_IN_A_GAME.exec(text) ?? [];
+  const [whole = side, role = `a ${player?.toLowerCase()}`] = NAMED_ROLE.exec(text) ?? [];
   const played = whole && !NOT_A_PLAYER.test(role) && pupils(text.slice(whole.length), 0.6, true);
   return played ? ({ ...played, role } as Opening) : undefined;
 }
@@ -120,6 +124,8 @@ export function bareOrder(text: string, voice: Voice): Opening | undefined {
   const verb = firstWord(text);
   const teacher = { actor: 'teacher', words: text } as const;
   if (voice === 'pupil') return mentionsPupils(text) && isTeachingVerb(verb) ? teacher : pupils(text, 0.9, false);
+  if (voice === 'notes' && /^(?:perform|present|share|report|feed back)\b/i.test(text) && !mentionsPupils(text))
+    return pupils(text, 0.8, true);
   if (/\b(?:your|a) partner\b/i.test(text) && !mentionsPupils(text)) return pupils(text, 0.9, false);
   const isTeachers =
     TEACHERS_BUSINESS.test(text) || (isTeachingVerb(verb) && !(voice === 'notes' && PUPILS_IN_NOTES.test(text)));

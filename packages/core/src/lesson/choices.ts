@@ -1,3 +1,4 @@
+import { LIKELY } from './directive';
 import type { Activity, Lesson } from './lesson';
 
 export const WHOLE_LESSON = 'Whole lesson';
@@ -6,9 +7,11 @@ const OPENING = 'Opening';
 // A starter and a plenary around them show that the activities are stages of one lesson.
 const FRAME = [/starter|do now|hook|warm|intro/i, /plenary|exit|closure|conclusion/i];
 const FEWEST_STEPS = 2;
-const ENOUGH_STEPS = 4;
+/** Enough for the usual set of cards, or failing that, nearly enough. */
+const ENOUGH_STEPS = [6, 5, 4];
 
-const stepCount = ({ moments }: Activity) => moments.filter((moment) => moment.role === 'pupil').length;
+const stepCount = ({ moments }: Activity) =>
+  moments.flatMap((moment) => moment.directives).filter((directive) => directive.certainty >= LIKELY).length;
 
 /**
  * What the teacher may pick from. A request's `activity` is a position in `choices`.
@@ -19,12 +22,9 @@ export function activityChoices(lesson: Lesson): { choices: Activity[]; suggeste
   const separate = lesson.activities
     .filter((activity) => stepCount(activity) >= FEWEST_STEPS)
     .map((activity) => ({ ...activity, title: activity.title || OPENING }));
-  const isFramed = FRAME.every((stage) => lesson.moments.some(({ heading = '' }) => stage.test(heading)));
   if (separate.length < 2) return { choices: [whole], suggested: 0 };
-  return {
-    choices: [whole, ...separate],
-    suggested: isFramed
-      ? 0
-      : 1 + separate.findIndex((each) => each.title !== OPENING && stepCount(each) >= ENOUGH_STEPS),
-  };
+  const isFramed = FRAME.every((stage) => lesson.moments.some(({ heading = '' }) => stage.test(heading)));
+  const firstWith = (steps: number) =>
+    1 + separate.findIndex((each) => each.title !== OPENING && stepCount(each) >= steps);
+  return { choices: [whole, ...separate], suggested: (!isFramed && ENOUGH_STEPS.map(firstWith).find(Boolean)) || 0 };
 }

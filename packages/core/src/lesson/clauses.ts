@@ -6,7 +6,7 @@ import { whileTeacherLeads } from './teacher-led';
 import { baseVerb, firstWord, isImperative, opensWithAction } from './verbs';
 
 const JOINT =
-  /(["“][^"”]*["”]|\([^()]*\))|,? (?:and )?then,? |[;,]? (?:and|but) (?:also |finally )?|[;:] |, (?:so |who )?| ?[—–] ?(?!\d)| - (?!\d)| (?:->|→|=>|>|\/)  | (?=(?:while|as|before|so) (?:they|the class|students|pupils|you|I)\b)\w+ /g;
+  /(["“][^"”]*["”]|\([^()]*\))|,? (?:and )?then,? |[;,]? (?:and|but) (?:also |finally )?|[;:] |, (?:so |who )?| ?[—–] ?(?!\d)| - (?!\d)| (?:->|→|=>|>|\/)  |(?<=\)) (?=(?:have|ask|let) them)| (?=(?:while|as|before|so)  (?:they|the class|students|pupils|you|I)\b)\w+ /g;
 const SUBORDINATE = /while|as|before|so|who/;
 const FILLER =
   /^(?:["“‘(]|(?:and|but|so|then|now|next|first|second|third|also|please|finally|lastly|afterwards?|later|after (?:that|this)|to (?:begin|start|finish|end)(?: with)?|at this point|today|ok|(?!apply|supply|multiply|tally)\w{3,}ly)\b(?:,? |$))+/i;
@@ -125,22 +125,23 @@ function clausesOf(sentence: string, voice: Voice): { leads: string[]; clauses: 
         : undefined) ??
       (takesBareOrder && !(current?.actor === 'teacher' && !isBreak(piece.joint)) ? bareOrder(text, voice) : undefined);
     if (opening) clauses.push(opening);
-    else if (!current || (voice === 'notes' && startsNewNote(piece, pieces[index + 1])))
+    else if (!current || (voice === 'notes' && startsNewNote(piece, pieces[index - 1], pieces[index + 1])))
       clauses.push({ actor: 'other', words: text });
     else current.words += piece.joint + piece.text;
   });
   return { leads, clauses };
 }
 
-/** In shorthand, what follows a comma or a dash is a separate note unless it carries on a list or asks a question. */
-function startsNewNote({ joint, text }: Piece, next?: Piece): boolean {
-  const isListed = next !== undefined && wordCount(text) <= 3 && /^,|and/.test(next.joint) && !isImperative(next.text);
-  return (
-    !/^,? and (?!then)/.test(joint) &&
-    !SUBORDINATE.test(joint) &&
-    !(joint === ', ' && isListed) &&
-    !(/[-–:]/.test(joint) && /^(?:wh|how)/i.test(text))
-  );
+/** In shorthand, what follows a comma or a dash is a separate note, unless it plainly carries on the last one. */
+function startsNewNote({ joint, text }: Piece, previous?: Piece, next?: Piece): boolean {
+  const isShort = (piece?: Piece) => piece?.joint === ', ' && wordCount(piece.text) <= 2 && !isImperative(piece.text);
+  const isListed =
+    joint === ', ' &&
+    (isShort(previous) ||
+      (wordCount(text) <= 3 && next !== undefined && /^,|and/.test(next.joint) && !isImperative(next.text)));
+  const isAsked = /[-–:]/.test(joint) && /^(?:wh|how)|\?$/i.test(text);
+  const leansBack = isImperative(text) && POINTS_BACK.test(text);
+  return !(/^,? and (?!then)/.test(joint) || SUBORDINATE.test(joint) || isListed || isAsked || leansBack);
 }
 
 function directiveOf(clause: Opening, voice: Voice): Directive | undefined {

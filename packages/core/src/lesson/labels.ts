@@ -37,12 +37,12 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   [
     'preparation',
     label(
-      '(?:\\w+ |materials and )?prep(?:aration|are)?|\\w+ beforehand|set(?:ting)?[- ]?up|getting ready|before (?:the |you )?(?:lesson|class)',
+      '(?:\\w+ |materials and )?prep(?:aration|are)?|\\w+ beforehand|set(?:ting)?[- ]?up|getting ready|before (?:the |you )?(?:lesson|class|session|teach|start|begin)',
     ),
   ],
   [
     'aside',
-    label(`home ?work|hwk?|home learning|h/l|take it home|at home|listen for|look for|allergies|expanded opportunities|learners will know|adjustments|inclusi(?:on|vity)|supports|safety|teaching points|watch for|non[- ]?(?:doers|participants)|\\w+ prompts?|teacher reflection|(?:possible |optional )?(?:extensions?|variations?|adaptations?|modifications?|accommodations?)(?: \\w+)?
+    label(`home ?work|h/?wk?|home learning|h/l|take it home|at home|listen for|look for|allergies|expanded opportunities|learners will know|adjustments|inclusi(?:on|vity)|supports|safety|teaching points|watch for|non[- ]?(?:doers|participants)|(?:enabling|extending) prompts?|teacher reflection|(?:possible |optional )?(?:extensions?|variations?|adaptations?|modifications?|accommodations?)(?: \\w+)?
       |ext|challenge|stretch|support|scaffold(?:s|ing)?|differentiation|follow[- ]?up|next steps|going further|further \\w+
       |[lmh]ap?s?|send?|eal|ell|gds?|wts|ta|(?:early|fast) finishers|optional
       |success criteria|sc|wilf|(?:key )?(?:vocab(?:ulary)?|words|terms)|glossary|(?:\\w+ )?prerequisites?|prior \\w+
@@ -60,7 +60,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   [
     'phase',
     label(`(?:lesson |learning |learner |main |in[- ]class |class |group |paired? |whole[- ]class |independent |guided |partner |final |closing |opening |during the )?
-      (?:starter|do now|bell task|ml|mini[- ]lesson|tuning in|step by step|dn|exit|consol(?:idation)?|class ?work|indep|mini plen|plen|baseline|sequence|presentation|evaluate|explain|apply|process|close|concept development|explicit teaching|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
+      (?:starter|revisit|(?:guiding|discussion|hinge) questions?|writing prompts?|do now|bell task|ml|mini[- ]lesson|tuning in|step by step|dn|exit|consol(?:idation)?|class ?work|indep|mini plen|plen|baseline|sequence|presentation|evaluate|explain|apply|process|close|concept development|explicit teaching|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
       |practice|practical|procedures?|method|instructions|directions|steps|what to do|discussion|assignment|questions|reflections?
       |plenary|mini[- ]plenary|recap|review|retrieval|closure|closing|conclusion|wrap[- ]?up|cool[- ]?down|exit (?:ticket|slip|card)
       |development|independent|guided|engage|explore|elaborate|we do|you do|finish|end|clean[- ]?up|tidy[- ]?up|(?:task|part|step|round) ?(?:\\d{1,2}|[a-f]|[ivx]{1,3}|one|two|three|four|five|six))`),
@@ -99,7 +99,7 @@ export function labelKind(text: string): LabelKind | undefined {
 }
 
 const LEAD_IN =
-  /^(?:(.{1,50}?)(?:\s?:(?!\d\d)[*\s]*|\s?[-–—]\s+|(?<=^\W*(?:Part|Task|Step) \w{1,4})\.[*\s]+)|((?:WALT|WILF|SWBAT|L\.?[OI]\.?|HW|[Hh]wk|NB|DN|Do [Nn]ow|Exit ticket|Classwork|[Pp]lenary(?= [a-z]))\s+))/;
+  /^(?:(.{1,50}?)(?:\s?:(?!\d\d)[*\s]*|\s?[-–—]\s+|(?<=^\W*(?:Part|Task|Step) \w{1,4})\.[*\s]+)|((?:WALT|WILF|SWBAT|L\.?[OI]\.?|H\/?[Ww]|[Hh]wk|NB|DN|Do [Nn]ow|Exit ticket|Classwork|[Pp]lenary(?= [a-z]))\s+))/;
 
 export interface LeadIn {
   label: string;

@@ -20,6 +20,7 @@ const NUMBER =
 const NOT_PROSE = /^(?:\{(?!pupil\}).*\}|!\[.*|<[^>]*>|[\W_]*|\d{1,3}|page \d+(?: of \d+)?|(?:https?:|www\.)\S+)$/i;
 const COLUMN_HEAD =
   /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|when|what|who|afl ?\/ ?notes|part|step|section|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|educator|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
+const FRONT_MATTER = /^\W?(---|\+\+\+)\s*\n(?:[\w-]+ ?[:=].*\r?\n){1,30}\1/;
 const UNFINISHED = /(?:,|\p{Ll}-|\b(?:the|a|an|of|to|and|or|in|on|for|with|that|their|your|from|by|is|are))$/u;
 
 /** A line without Markdown's marks, links and invisible characters. */
@@ -67,7 +68,9 @@ function wrapWidthOf(physical: string[]): number {
 }
 
 export function toLines(text: string): Line[] {
-  const physical = text.split(/\r\n|[\r\n\f\v\u2028\u2029]/);
+  const physical = text
+    .replace(FRONT_MATTER, (block) => /^title:.*\n/im.exec(block)?.[0] ?? '')
+    .split(/\r\n|[\r\n\f\v\u2028\u2029]/);
   const wrapWidth = wrapWidthOf(physical);
   const lines: Line[] = [];
   let columns: string[] = [];

@@ -8,6 +8,7 @@ import { withoutMarkup } from './lines';
 import type { Passage } from './outline';
 import { questionIn } from './questions';
 import { expandShorthand } from './shorthand';
+import { isImperative } from './verbs';
 
 // "Have pupils do this:", "Each group will:", "…as follows." hand the list below to the pupils.
 const HANDS_OVER = /(?::|as follows\.?|these steps\.?)$/i;
@@ -57,7 +58,8 @@ function momentOf(raw: string, passage: Passage, voice: Voice, inSpeech: boolean
   const isNote =
     voice === 'notes' || (passage.labelled === true && !/[.?!]$/.test(passage.raw)) || passage.kind === 'pupils';
   const question = questionIn(text, isSetQuestion(text, passage, voice, previous));
-  const read = readSentence(text, isNote && voice !== 'pupil' ? 'notes' : voice);
+  const asOrder = passage.kind === 'pupils' && isImperative(text);
+  const read = readSentence(text, asOrder || voice === 'pupil' ? 'pupil' : isNote ? 'notes' : voice);
   const implied: Directive[] =
     voice === 'pupil' && MUST_BE_DONE.test(text) ? [{ form: 'unclear', words: text, certainty: 0.4 }] : [];
   const isNoStep = FOR_SOME_PUPILS.test(text) || (!isNote && FRAGMENT.test(text));

@@ -7,6 +7,7 @@ const VERB_FOR_TASK: readonly [RegExp, string][] = [
   [/\b(?:video|clip|film|animation)$/i, 'watch'],
   [/\b(?:game|bingo|dominoes|tag|charades|match(?:es)?|relays?|snap|splat|\dv\d)$/i, 'play'],
   [/\b(?:discussion|debate|vote)$/i, 'join in'],
+  [/\blaps?$/i, 'run'],
   [
     /\b(?:sentences?|paragraphs?|letter|diary|entry|poem|story|summary|essay|definition|conclusion|prediction|notes)$/i,
     'write',
@@ -22,14 +23,11 @@ const AFTER_THE_HEAD =
   / (?:on|about|of|in|from|with|to|for|using|that|at|back|(?:describ|explain|compar|show)ing) | ?[,:(]| [-–] | \d[\d–-]*(?: minutes)?$| \d+[-–]\d/;
 const COUNTED = /^(?:\d+ |(?:an?|the|one|two|three|four|five|six|ten) |questions? \d)/i;
 const SUM = /^[\d(][\d\s/.,+×x÷*()%=?-]*(?:of [\d.,]+)?$/;
-const COMMON_OPENER =
-  /^(?:card|retrieval|quick|short|mini|recall|spelling|times|group|class|cool|warm|gallery|gap|word|slow|practice|independent|paired|\w+$)/i;
-
 const order = (words: string): Directive => ({ form: 'order', words, certainty: 0.75, reported: true });
 
 function articleFor(verb: string, name: string, head: string): string {
   if (COUNTED.test(name) || (verb === 'play' && !/game|match|relay/i.test(head))) return '';
-  return /write|make/.test(verb) ? 'your ' : 'the ';
+  return /write|make/.test(verb) && !/s$/.test(head) ? (/^[aeiou]/i.test(name) ? 'an ' : 'a ') : 'the ';
 }
 
 /** The order implied by a task that is only named. A name that no rule knows is left for the model to word. */
@@ -38,16 +36,16 @@ export function namedTask(text: string): Directive | undefined {
   if (SUM.test(name)) return /\d\D+\d/.test(name) ? order(`work out ${name}`) : undefined;
   if (name.split(' ').length > 14 || NOT_A_NAME.test(name.replace(/\(.*\)/, '')) || name.endsWith(':'))
     return undefined;
+  if (/^(?:page|activity|exercise) \d/i.test(name)) return order(`do ${name}`);
+  if (/^\d ?v ?\d /.test(name)) return order(`play ${name}`);
   const first = firstWord(name);
   const isGerund = /.{3}ing$/i.test(first) && isDoingVerb(baseVerb(first) ?? '');
   if (isGerund && /^\S+ (?:the|an?|in|to|with|their|\w+s)\b/.test(name)) return order(name);
   const head = name.split(AFTER_THE_HEAD)[0]!;
   const verb = head.split(' ').length <= 5 && VERB_FOR_TASK.find(([task]) => task.test(head))?.[1];
-  if (verb)
+  if (verb && !/ and /.test(head))
     return order(
-      `${verb} ${articleFor(verb, name, head)}${COMMON_OPENER.test(head) ? name.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase()) : name}`,
+      `${verb} ${articleFor(verb, name, head)}${verb !== 'watch' || !head.includes(' ') ? name.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase()) : name}`,
     );
-  return /\b(?:in (?:pairs|groups|teams)|pupils)\b/.test(name) && head.includes(' ')
-    ? { form: 'unclear', words: name, certainty: 0.6 }
-    : undefined;
+  return /\w \w+ in (?:pairs|groups|teams)\b/.test(name) ? { form: 'unclear', words: name, certainty: 0.6 } : undefined;
 }

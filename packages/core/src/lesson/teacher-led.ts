@@ -18,6 +18,7 @@ const PUPILS_PART: readonly [RegExp, string, number][] = [
   [/^(?:model|demo|demonstrate) (?!first|again|with|on)(.+)/i, 'watch the teacher model $1', 0.45],
   [/^(?:show|display|project) (?!that|how|them)(.+)/i, 'look at $1', 0.42],
   [/^(?:hand out|give out|pass out|distribute) (.+?)(?: to (?:each|every|all) .*)?$/i, 'get $1', 0.42],
+  [/^give (?:each|every) \w+ ((?:an?|one|two|three|some|\d+) (?!chance|turn|minute).+)/i, 'get $1', 0.45],
   [/^(explain|introduce) (?!that)(.+)/i, 'listen to the teacher $1 $2', 0.35],
 ];
 

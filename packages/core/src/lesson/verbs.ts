@@ -61,8 +61,8 @@ export function baseVerb(word: string): string | undefined {
   const stem = lower.replace(/(?:ing|s)$/, '');
   const guesses = lower.endsWith('ing')
     ? [stem.replace(/^(.*[^aeiou][aeiou][^aeiouwxy])$/, '$1e'), stem, `${stem}e`, stem.replace(/(.)\1$/, '$1')]
-    : [IRREGULAR[lower] ?? lower, stem, stem.replace(/ie$/, 'y'), stem.replace(/e$/, '')];
-  return [IRREGULAR[lower] ?? '', ...guesses].find(isVerb);
+    : [stem, stem.replace(/ie$/, 'y'), stem.replace(/e$/, '')];
+  return [IRREGULAR[lower] ?? lower, ...guesses].find(isVerb);
 }
 
 export const firstWord = (text: string): string => /^[\p{L}-]*/u.exec(text)![0];

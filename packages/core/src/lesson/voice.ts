@@ -22,7 +22,7 @@ export function voiceOf(passages: readonly Passage[]): Voice | undefined {
     (passages.filter((passage) => passage.labelled).length >= Math.max(2, passages.length * 0.4) &&
       raw.length / passages.length < NOTE_LENGTH) ||
     (isUnpunctuated && toPupil < 2);
-  if (/\b(?:chn|ttyp|m?wbs?|ss|lnrs)\b/i.test(raw) || (raw.length < NOTES_LIMIT && isJotted)) return 'notes';
+  if (/\b(?:chn|ttyp|m?wbs?|ss|ln?rs)\b/i.test(raw) || (raw.length < NOTES_LIMIT && isJotted)) return 'notes';
   if (aboutPupils > 0 && aboutPupils * 3 >= toPupil) return 'teacher';
   return toPupil > 0 ? 'pupil' : undefined;
 }

@@ -30,10 +30,14 @@ const VAGUE_VERB =
   /^(?:think|try|use|keep|continue|note|explore|come|work|do|repeat|include|reflect|feel|start|begin|hear|stop|add|follow|wait)$/i;
 const NOTHING_TO_SEE =
   /^(?:note|think|feel|keep in mind|make sure|take (?:care|note)|find out|come to|get to|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b(?! (?:of|about|down))/i;
+// "Copy into your notes": copy what?
+const NO_OBJECT =
+  /^(?:copy|convert|hold|put|place|add|tick|fix|stick|glue|record|label|compare|check|sort|measure|swap|show|give|take|use|share|discuss|explain|test)(?: up| down| back| out| off)?(?:$| (?:or|in|into|on|to|at|for|after|again|until|as)\b(?! (?:a|your) (?:partner|group)))/i;
 // Shorthand that means something to the teacher and nothing to a child.
 const CRYPTIC = /->|[a-z]\/|[:;][)(|]|::| - |\b(?:LO|SC|AfL|WWW|EBI|TA|KO|PV)\b|(?:,[^,]*){4}/;
 // Left in a card, these show that it still speaks about pupils, or to the teacher.
-const WRONG_VOICE = /\b(?:students?|pupils?|learners?|children|I|we|my|our)\b(?<!(?:another|other|one|each) \w+)/;
+const WRONG_VOICE =
+  /\b(?:students?|pupils?|learners?|children|I|we|my|our|^\w+ you)\b(?<!(?:another|other|one|each) \w+)/;
 
 /** "Name them" means nothing on its own. "Fold the paper and cut it" does. */
 function dangles(text: string): boolean {
@@ -86,6 +90,7 @@ function flaws(directive: Directive, order: string, { text, cutAt }: Fitted): nu
     [CRYPTIC.test(text), 0.35],
     [directive.clipped === true && hasUnknownWord(text), 0.25],
     [order === 'Answer the following questions', 0.45],
+    [NO_OBJECT.test(text), 0.35],
     [cutAt === 'phrase', 0.25],
     [cutAt === 'clause', 0.05],
     [text.split(' ').length < 3, 0.3],
