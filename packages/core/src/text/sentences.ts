@@ -1,5 +1,6 @@
 const ABBREVIATION = /(?:^|[\s(])(?:e\.g|i\.e|vs|approx|Mr|Mrs|Ms|Dr|St|Fig|No|pp?|pg|ex|[A-Z])\.$/;
-const SENTENCE_END = /[.!?]+["'”’)\]*]*(?=\s+[^\s\p{Ll}])|\.(?=\s)/gu;
+// Matching only from the first mark of a run keeps a line of dots linear.
+const SENTENCE_END = /(?<![.!?])[.!?]+["'”’)\]*]*(?=\s+[^\s\p{Ll}])|\.(?=\s)/gu;
 
 /** Splits one line of prose. Each sentence is an exact piece of the line. */
 export function splitSentences(line: string): string[] {

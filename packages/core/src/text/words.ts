@@ -6,7 +6,8 @@ export const capitalise = (text: string): string => text.replace(/^\p{Ll}/u, (le
 export const uncapitalise = (text: string): string =>
   text.replace(/^(?!I\b)\p{Lu}(?!\p{Lu})/u, (letter) => letter.toLowerCase());
 
-export const withoutFullStop = (text: string): string => text.replace(/[\s.!;:,]+$/, '');
+// Matching only from the first mark of a run keeps a line of dots linear.
+export const withoutFullStop = (text: string): string => text.replace(/(?<![\s.!;:,])[\s.!;:,]+$/, '');
 
 /** Lower case without accents, for comparing and searching. */
 export const fold = (text: string): string => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
