@@ -34,6 +34,7 @@ function toSecondPerson(words: string): string {
     .replace(/\b(?:his(?: or |\/)her|their)\b/gi, 'your')
     .replace(/\b(?:themselves|(?:him|her)self)\b/gi, 'yourself')
     .replace(/\btheirs\b/gi, 'yours')
+    .replace(/ and (?:must|should|will) /, ' and ')
     .replace(/\b(next to|beside|opposite|in front of|around) them\b/g, '$1 you')
     .replace(/\bhim(?: or |\/)her\b/gi, 'you')
     .replace(

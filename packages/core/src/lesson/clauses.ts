@@ -6,7 +6,7 @@ import { whileTeacherLeads } from './teacher-led';
 import { baseVerb, firstWord, isImperative, opensWithAction } from './verbs';
 
 const JOINT =
-  /(["“][^"”]*["”]|\([^()]*\))|,? (?:and )?then,? |[;,]? (?:and|but) (?:also |finally )?|[;:] |, (?:so |who )?| ?[—–] ?(?!\d)| - (?!\d)| (?:->|→|=>|>|\/)  |(?<=\)) (?=(?:have|ask|let) them)| (?=(?:while|as|before|so)  (?:they|the class|students|pupils|you|I)\b)\w+ /g;
+  /(["“][^"”]*["”]|\([^()]*\))|,? (?:and )?then,? |[;,]? (?:and|but) (?:also |finally )?|[;:] |, (?:so |who )?| ?[—–] ?(?!\d)| - (?!\d)| (?:->|→|=>|>|\/) |(?<=\)) (?=(?:have|ask|let) them)| (?=(?:while|as|before|so) (?:they|the class|students|pupils|you|I)\b)\w+ /g;
 const SUBORDINATE = /while|as|before|so|who/;
 const FILLER =
   /^(?:["“‘(]|(?:and|but|so|then|now|next|first|second|third|also|please|finally|lastly|afterwards?|later|after (?:that|this)|to (?:begin|start|finish|end)(?: with)?|at this point|today|ok|(?!apply|supply|multiply|tally)\w{3,}ly)\b(?:,? |$))+/i;
@@ -26,7 +26,7 @@ const SUBJECT_AHEAD =
 const INNER_CLAUSE =
   /\b(?:how|what|why|whether|if|when|where|which|who|that|so|because|until|to \w+ (?:the|an?|your|their))\b/i;
 export const OBJECT_FOLLOWS =
-  /^\S+ (?:the|an?|your|their|his|her|each|one|two|three|\d+|it|them|both|up|down|out|back|to|in|into|on|at|with|what|how|which|why|this|these|some|all|any|around|about)\b/i;
+  /^\S+ (?:the|an?|your|their|his|her|each|one|two|three|\d+|it|them|both|up|down|out|back|to|in|into|on|at|with|what|how|which|why|who|where|whether|if|this|these|some|all|any|around|about)\b/i;
 export const POINTS_BACK =
   /\b(?:it|them|they|its|both)\b|\b(?:this|these|those|that|one)(?:$| (?:in|on|to|down|up|with|into|for|as|out|again)\b)/i;
 

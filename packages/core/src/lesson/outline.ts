@@ -27,7 +27,7 @@ export interface Outline {
 const STANDARD =
   /^\[?(?:LO|AS) ?\d(?![:–-])|^(?=\S*\d)(?=\S*[A-Z]{2})\w{1,5}(?:[.-]\w{1,8}){2,}\b|\[LO ?\d[^\]]*\]$(?<=^To .*)|^(?:learning outcome|assessment standard)s? ?\d|\bwe know this when\b|\bthe learners? (?:is|are|will be) able to/i;
 const SMALL_PRINT =
-  /(?: > .*){3}|^print this page|^\S+@\S+|©|^page \d|^\(?adapted from|^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\b\W*_{3}/i;
+  /(?: > .*){3}|^print this page|^\S+@\S+|©|^page \d|^\(?adapted from|^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\W*_{3}/i;
 const TITLE_LENGTH = 80;
 
 const isSetAside = (kind?: LabelKind) =>

@@ -86,7 +86,7 @@ const PHRASES: readonly [RegExp, string][] = [
   [/\bself[- ](?:assess|mark)(?:ment|ing)?(?: work)?\b(?! (?:an?|the|your|their|each) )/gi, 'check own work'],
   [/\bpost[- ]?it(s?)(?: notes?)?\b/gi, 'sticky note$1'],
   [/(?<=work) (?=(?:purple|green|red) pen)/g, ' in '],
-  [/,? ?\(?\bWWW ?(?:\/|and) ?EBI\b\)?/g, ''],
+  [/(?:,| [+&])? ?\(?\bWWW ?(?:\/|and) ?EBI\b\)?/g, ''],
   [/\bw\/o\b/g, 'without'],
   [/\bw\/s\b/g, 'worksheet'],
   [/\bh\/w\b/g, 'homework'],

@@ -2,38 +2,42 @@ import { wordSet } from '../text/words';
 
 /** Things that a pupil can be seen to do. */
 const DOING = wordSet(`
-  act adapt add alternate ring revisit scatter scribble simmer star storyboard swipe mingle boo cheer advise average call chalk dab decompose defend dissolve hunt position stroke strum wiggle adjust agree aim analyse analyze annotate answer apply appoint arrange assemble assess attach bake balance
-  bat beat begin bend blend blow bounce bowl box brainstorm breathe bring build calculate carry catch categorise categorize
-  change chant chart check choose chop choreograph circle clap classify clean clear click climb close code collect color
-  colour combine come compare complete compose conduct connect construct consult continue contrast convert cook copy correct
-  count cover crawl create cross crouch cut dance debate debug decide decode decorate define deliver derive describe design
-  determine develop devise dig dip discuss dissect divide do dodge download draft drag draw dribble drop dry echo edit
-  empty enlarge enter estimate evaluate exaggerate examine exchange execute exhale expand experiment explain explore
-  express factor factorise feed feel fetch figure fill film find finish fix flip fold follow form freeze gather generate get
-  give glue go graph grate group guess hand hang heat help highlight hit hold hop identify illustrate imitate improve
-  improvise include inhale insert inspect interpret interview invent investigate jog join jot knead knit jump justify keep kick kneel
-  label land lay lean leave lie lift light line link list listen load locate log look lower lunge make map march mark match
-  measure mime mirror mix model modify mould move multiply name note number observe offer open order organise organize
-  outline pack paint pair participate partition pass paste pat peel peer-assess perform photograph pick pin pinch place plan plant
-  play plot plug point pose post pour practice practise predict prepare present press pretend print produce program
-  proofread prove publish pull push put race raise rank rate reach read re-read rearrange recall recite reconstruct record
-  recreate redraft reflect rehearse remove repeat replace report represent reread research respond retell return review
-  revise rewrite rinse role-play roll rotate round rub run save say scan score search select self-assess separate sequence
-  serve set sew shade shake shape share shoot show shuffle sieve simplify simulate sing sit sketch skim skip slice slide
-  smell snap soak solve smooth sort sound speak spell spin split spot spread sprinkle sprint squat squeeze stack stamp stand start
-  state step stick stir stomp stop straighten stretch study submit substitute subtract suggest summarise summarize supply
-  survey swap swing switch tag take talk tally tap tape taste teach tear tell test think throw tick tidy tie time toss touch
-  trace track trade translate travel try turn twist type underline unfold update upload use verify view visit vote wait walk
-  warm wash watch water wave wear weave weigh wet whisk whisper wipe work wrap write ask
+  act adapt add adjust advise agree aim alternate analyse analyze annotate answer apply appoint arrange ask assemble
+  assess attach average bake balance bat beat begin bend blend blow boo bounce bowl box brainstorm breathe bring build
+  calculate call carry catch categorise categorize chalk change chant chart check cheer choose chop choreograph circle
+  clap classify clean clear click climb close code collect color colour combine come compare complete compose conduct
+  connect construct consult continue contrast convert cook copy correct count cover crawl create cross crouch cut dab
+  dance debate debug decide decode decompose decorate defend define deliver derive describe design determine develop
+  devise dig dip discuss dissect dissolve divide do dodge download draft drag draw dribble drop dry echo edit empty
+  enlarge enter estimate evaluate exaggerate examine exchange execute exhale expand experiment explain explore express
+  factor factorise feed feel fetch figure fill film find finish fix flip fold follow form freeze gather generate get
+  give glue go graph grate group guess hand hang heat help highlight hit hold hop hunt identify illustrate imitate
+  improve improvise include inhale insert inspect interpret interview invent investigate jog join jot jump justify
+  keep kick knead kneel knit label land lay lean leave lie lift light line link list listen load locate log look lower
+  lunge make map march mark match measure mime mingle mirror mix model modify mould move multiply name note number
+  observe offer open order organise organize outline pack paint pair participate partition pass paste pat peel
+  peer-assess perform photograph pick pin pinch place plan plant play plot plug point pose position post pour practice
+  practise predict prepare present press pretend print produce program proofread prove publish pull push put race
+  raise rank rate re-read reach read rearrange recall recite reconstruct record recreate redraft reflect rehearse
+  remove repeat replace report represent reread research respond retell return review revise revisit rewrite ring
+  rinse role-play roll rotate round rub run save say scan scatter score scribble search select self-assess separate
+  sequence serve set sew shade shake shape share shoot show shuffle sieve simmer simplify simulate sing sit sketch
+  skim skip slice slide smell smooth snap soak solve sort sound speak spell spin split spot spread sprinkle sprint
+  squat squeeze stack stamp stand star start state step stick stir stomp stop storyboard straighten stretch stroke
+  strum study submit substitute subtract suggest summarise summarize supply survey swap swing swipe switch tag take
+  talk tally tap tape taste teach tear tell test think throw tick tidy tie time toss touch trace track trade translate
+  travel try turn twist type underline unfold update upload use verify view visit vote wait walk warm wash watch water
+  wave wear weave weigh wet whisk whisper wiggle wipe work wrap write
 `);
 
 /** In a plan written for the teacher, an order that opens with one of these is the teacher's job. */
 const TEACHING = wordSet(`
-  address allow close greet signal preview reteach announce ask assign assist assure begin break call check circulate clarify collect confirm continue
-  define demo demonstrate describe designate display distribute divide elicit emphasise emphasize encourage end ensure
-  establish explain facilitate give go guide hand have help highlight hold instruct interrupt introduce invite keep lead let
-  mention model monitor note observe offer pair pause point pose praise prepare present print project prompt provide
-  question recap reinforce remind reveal review revisit set show start stress suggest supply support take teach tell welcome
+  address allow announce ask assign assist assure begin break call check circulate clarify close collect confirm
+  continue define demo demonstrate describe designate display distribute divide elicit emphasise emphasize encourage
+  end ensure establish explain facilitate give go greet guide hand have help highlight hold instruct interrupt
+  introduce invite keep lead let mention model monitor note observe offer pair pause point pose praise prepare present
+  preview print project prompt provide question recap reinforce remind reteach reveal review revisit set show signal
+  start stress suggest supply support take teach tell welcome
 `);
 
 /** Real verbs that open a sentence without naming anything a pupil can be seen doing. */
@@ -43,8 +47,9 @@ const UNSEEN = wordSet(
 
 /** Orders that a plan gives the teacher as often as the pupils: "Draw a number line", "Choose a song". */
 const EITHER = wordSet(`
-  add adjust answer bring build change choose come create decide do draw explore find finish get include list look make
-  move pick place plan play put read record repeat return say select share switch talk think try turn use wait walk work write
+  add adjust answer bring build change choose come create decide do draw explore find finish get include list look
+  make move pick place plan play put read record repeat return say select share switch talk think try turn use wait
+  walk work write
 `);
 
 const IRREGULAR: Readonly<Record<string, string>> = { does: 'do', goes: 'go', lying: 'lie', tying: 'tie' };
@@ -73,12 +78,15 @@ const OPENS_WITH_NOUN =
 
 // Function words, and verbs for what goes on inside a head.
 const NEVER_AN_ACTION = wordSet(`
-  able about above across after already always never still aware seem  want love hate struggle tend often usually  appreciate realise realize recognise recognize discover demonstrate experience engage receive benefit forget confuse believe against all almost along also although among and are around as at because before behind below beneath
-  beside between both but by can could despite did during either even except few for from had half here how however if in inside
-  into is just like many may maybe might most much must near neither next nor not now of off often on once only onto or out
-  outside over perhaps quite rather said shall should since so sometimes soon such than that then there though through throughout
-  thus till to today tomorrow toward twice under unless unlike until up upon via was were what when whenever where whereas wherever
-  whether which while whilst who why will with within without would yesterday yet
+  able about above across after against all almost along already also although always among and appreciate are around
+  as at aware because before behind believe below beneath benefit beside between both but by can confuse could
+  demonstrate despite did discover during either engage even except experience few for forget from had half hate here
+  how however if in inside into is just like love many may maybe might most much must near neither never next nor not
+  now of off often on once only onto or out outside over perhaps quite rather realise realize receive recognise
+  recognize said seem shall should since so sometimes soon still struggle such tend than that then there though
+  through throughout thus till to today tomorrow toward twice under unless unlike until up upon usually via want was
+  were what when whenever where whereas wherever whether which while whilst who why will with within without would
+  yesterday yet
 `);
 
 /** Our list cannot hold every verb, but "Thread the needle" shows what its first word is. */

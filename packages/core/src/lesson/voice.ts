@@ -21,8 +21,9 @@ export function voiceOf(passages: readonly Passage[]): Voice | undefined {
   const isJotted =
     (passages.filter((passage) => passage.labelled).length >= Math.max(2, passages.length * 0.4) &&
       raw.length / passages.length < NOTE_LENGTH) ||
-    (isUnpunctuated && toPupil < 2);
-  if (/\b(?:chn|ttyp|m?wbs?|ss|ln?rs)\b/i.test(raw) || (raw.length < NOTES_LIMIT && isJotted)) return 'notes';
+    isUnpunctuated;
+  if (/\b(?:chn|ttyp|m?wbs?|ss|ln?rs)\b/i.test(raw) || (raw.length < NOTES_LIMIT && toPupil < 2 && isJotted))
+    return 'notes';
   if (aboutPupils > 0 && aboutPupils * 3 >= toPupil) return 'teacher';
   return toPupil > 0 ? 'pupil' : undefined;
 }

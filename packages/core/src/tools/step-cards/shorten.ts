@@ -27,7 +27,7 @@ function longestHead(text: string, breaks: RegExp, fewestWords: number): string 
 
 /** A card has no list under it, so "the following" has to go. */
 function selfContained(order: string): string | undefined {
-  if (!POINTS_AHEAD.test(order)) return order;
+  if (!POINTS_AHEAD.test(order)) return order.replace(/,? (?:which|that) (?:\w+ )?(?:includes?|ha(?:s|ve))$/, '');
   const trimmed = order
     .replace(/,? (?:as follows|(?:that has|with|using|in|exploring|including) the following\b.*)$/i, '')
     .replace(/\bthe following (?=(?!and|in|on|as|with|to)\w)/i, 'the ');

@@ -29,12 +29,13 @@ const CENTRAL_VERB =
 const VAGUE_VERB =
   /^(?:think|try|use|keep|continue|note|explore|come|work|do|repeat|include|reflect|feel|start|begin|hear|stop|add|follow|wait)$/i;
 const NOTHING_TO_SEE =
-  /^(?:note|think|feel|keep in mind|make sure|take (?:care|note)|find out|come to|get to|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b(?! (?:of|about|down))/i;
+  /^(?:click here|note|think|feel|keep in mind|make sure|take (?:care|note)|find out|come to|get to|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b(?! (?:of|about|down))/i;
 // "Copy into your notes": copy what?
 const NO_OBJECT =
   /^(?:copy|convert|hold|put|place|add|tick|fix|stick|glue|record|label|compare|check|sort|measure|swap|show|give|take|use|share|discuss|explain|test)(?: up| down| back| out| off)?(?:$| (?:or|in|into|on|to|at|for|after|again|until|as)\b(?! (?:a|your) (?:partner|group)))/i;
 // Shorthand that means something to the teacher and nothing to a child.
-const CRYPTIC = /->|[a-z]\/|[:;][)(|]|::| - |\b(?:LO|SC|AfL|WWW|EBI|TA|KO|PV)\b|(?:,[^,]*){4}/;
+const CRYPTIC = /->|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|<.*>|https?:|\b(?:LO|SC|AfL|TA|KO|PV)\b/u;
+const CLUTTERED = / - |(?:,[^,]*){3}|\w{3} \d+ minutes(?<!(?:for|after|in|every|about|have|take|spend) \d+ minutes)/;
 // Left in a card, these show that it still speaks about pupils, or to the teacher.
 const WRONG_VOICE =
   /\b(?:students?|pupils?|learners?|children|I|we|my|our|^\w+ you)\b(?<!(?:another|other|one|each) \w+)/;
@@ -56,7 +57,7 @@ function dangles(text: string): boolean {
 
 const isForPupil = (text: string) =>
   !NOTHING_TO_SEE.test(text) &&
-  !/\(\s*\)|<.*>|https?:|\bclick here\b/i.test(text) &&
+  !CRYPTIC.test(text) &&
   !WRONG_VOICE.test(text.replace(/["“].*["”]|: .*\?$/, '')) &&
   isAffirming(text);
 
@@ -87,7 +88,7 @@ const hasUnknownWord = (text: string) =>
 function flaws(directive: Directive, order: string, { text, cutAt }: Fitted): number {
   const penalties: [boolean, number][] = [
     [dangles(text), 0.2],
-    [CRYPTIC.test(text), 0.35],
+    [CLUTTERED.test(text), 0.25],
     [directive.clipped === true && hasUnknownWord(text), 0.25],
     [order === 'Answer the following questions', 0.45],
     [NO_OBJECT.test(text), 0.35],
