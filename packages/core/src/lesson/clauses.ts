@@ -79,55 +79,65 @@ function afterLead(text: string, voice: Voice): { lead: string; opening?: Openin
   return { lead: text };
 }
 
+/** A piece that names a new actor. "…while they walk" and "…what they see" only carry on the current clause. */
+function newActor(current: Opening | undefined, { joint, text }: Piece, voice: Voice): Opening | undefined {
+  const isSubordinate = current?.actor !== 'teacher' && SUBORDINATE.test(joint);
+  if (voice === 'pupil' && current?.actor === 'other') return undefined;
+  const named =
+    namedActor(text, voice) ?? (LEADS.test(text) && !isSubordinate ? afterLead(text, voice).opening : undefined);
+  const isInside =
+    current?.actor === 'pupils' && !isBreak(joint) && !joint.startsWith(',') && INNER_CLAUSE.test(current.words);
+  return named?.actor === 'pupils' && (isSubordinate || isInside) ? undefined : named;
+}
+
+/** A piece that opens with a verb, when it starts a clause rather than carrying one on. */
+function newAction(current: Opening | undefined, piece: Piece, rest: string, voice: Voice): Opening | undefined {
+  const { joint, text } = piece;
+  switch (current?.actor) {
+    case undefined:
+      return bareOrder(text, voice);
+    case 'teacher':
+      return isBreak(joint) ? bareOrder(text, voice) : undefined;
+    case 'other': {
+      const followsLabel = wordCount(current.words) <= 4 && !/and/.test(joint);
+      return !SUBORDINATE.test(joint) && (voice === 'notes' || followsLabel || isBreak(joint))
+        ? bareOrder(text, voice)
+        : undefined;
+    }
+    case 'pupils':
+      if (voice !== 'pupil' && isTeachersOrder(text) && /\b(?:them|students|pupils)\b/.test(text))
+        return { actor: 'teacher', words: text };
+      return isNextAction(current, piece, rest, voice)
+        ? { ...current, words: text, certainty: current.certainty * 0.97 }
+        : undefined;
+  }
+}
+
+const withoutFiller = (text: string) =>
+  withoutRunUp(text.replace(FILLER, '').replace(/^[A-Z]{4,}(?= [a-z])/, (shouted) => shouted.toLowerCase()));
+
 function clausesOf(sentence: string, voice: Voice): { leads: string[]; clauses: Opening[] } {
   const leads: string[] = [];
   const clauses: Opening[] = [];
   const pieces = piecesOf(sentence);
-  pieces.forEach((piece, index) => {
-    const text = withoutRunUp(
-      piece.text.replace(FILLER, '').replace(/^[A-Z]{4,}(?= [a-z])/, (shouted) => shouted.toLowerCase()),
-    );
+  pieces.forEach((typed, index) => {
+    const piece = { ...typed, text: withoutFiller(typed.text) };
     const current = clauses[clauses.length - 1];
-    if (!current && (!text || LEADS.test(text))) {
-      const { lead, opening } = afterLead(text, voice);
+    if (!current && (!piece.text || LEADS.test(piece.text))) {
+      const { lead, opening } = afterLead(piece.text, voice);
       if (lead) leads.push(lead);
       if (opening) clauses.push(opening);
       return;
     }
-    const isPupils = current?.actor === 'pupils';
-    const isSubordinate = current?.actor !== 'teacher' && SUBORDINATE.test(piece.joint);
-    const isInsideClause =
-      isPupils && !isBreak(piece.joint) && !piece.joint.startsWith(',') && INNER_CLAUSE.test(current.words);
-    const named =
-      namedActor(text, voice) ?? (LEADS.test(text) && !isSubordinate ? afterLead(text, voice).opening : undefined);
     const rest = pieces
-      .slice(index)
+      .slice(index, index + 4)
       .map((each) => each.joint + each.text)
       .join('');
-    const takesBareOrder =
-      !isPupils &&
-      !isSubordinate &&
-      (current?.actor !== 'other' ||
-        voice === 'notes' ||
-        (wordCount(current.words) <= 4 && !/and/.test(piece.joint)) ||
-        isBreak(piece.joint));
-    const opening =
-      (named &&
-      !(named.actor === 'pupils' && (isSubordinate || isInsideClause)) &&
-      !(voice === 'pupil' && current?.actor === 'other')
-        ? named
-        : undefined) ??
-      (isPupils && voice !== 'pupil' && isTeachersOrder(text) && /\b(?:them|students|pupils)\b/.test(text)
-        ? { actor: 'teacher' as const, words: text }
-        : undefined) ??
-      (isPupils && isNextAction(current, { ...piece, text }, rest, voice)
-        ? { ...current, words: text, certainty: current.certainty * 0.97 }
-        : undefined) ??
-      (takesBareOrder && !(current?.actor === 'teacher' && !isBreak(piece.joint)) ? bareOrder(text, voice) : undefined);
+    const opening = newActor(current, piece, voice) ?? newAction(current, piece, rest, voice);
     if (opening) clauses.push(opening);
-    else if (!current || (voice === 'notes' && startsNewNote(piece, pieces[index - 1], pieces[index + 1])))
-      clauses.push({ actor: 'other', words: text });
-    else current.words += piece.joint + piece.text;
+    else if (!current || (voice === 'notes' && startsNewNote(typed, pieces[index - 1], pieces[index + 1]))) {
+      clauses.push({ actor: 'other', words: piece.text });
+    } else current.words += typed.joint + typed.text;
   });
   return { leads, clauses };
 }

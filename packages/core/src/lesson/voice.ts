@@ -16,7 +16,7 @@ export function voiceOf(passages: readonly Passage[]): Voice | undefined {
   const raw = passages.map((passage) => passage.raw).join('\n');
   const text = expandShorthand(raw);
   const aboutPupils = count(text, ABOUT_PUPILS);
-  const toPupil = count(text.replace(/["“][^"”\n]*["”]/g, ''), TO_PUPIL);
+  const toPupil = count(raw.replace(/["“][^"”\n]*["”]/g, ''), TO_PUPIL);
   const isUnpunctuated = count(raw, /[.?!:_]["”)*]*$/gm) < passages.length / 2 && passages.length >= 3;
   const isJotted =
     (passages.filter((passage) => passage.labelled).length >= Math.max(2, passages.length * 0.4) &&

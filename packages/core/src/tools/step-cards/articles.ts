@@ -10,7 +10,9 @@ const NEEDS_NO_ARTICLE =
 export function withArticles(order: string): string {
   return order.replace(NOUN_SLOT, (words, at: number) => {
     const isOneThing =
-      !/s$/.test(words) && nlp(`the ${words}`).has('^the (#Adjective|#Noun|#Gerund)* #Noun$') && !/ly$/.test(words);
+      !/s$|^\p{Lu}\p{Ll}/u.test(words) &&
+      nlp(`the ${words}`).has('^the (#Adjective|#Noun|#Gerund)* #Noun$') &&
+      !/ly$/.test(words);
     if (
       !isOneThing ||
       NEEDS_NO_ARTICLE.test(words) ||
