@@ -86,7 +86,10 @@ function newActor(current: Opening | undefined, { joint, text }: Piece, voice: V
   const named =
     namedActor(text, voice) ?? (LEADS.test(text) && !isSubordinate ? afterLead(text, voice).opening : undefined);
   const isInside =
-    current?.actor === 'pupils' && !isBreak(joint) && !joint.startsWith(',') && INNER_CLAUSE.test(current.words);
+    current?.actor === 'pupils' &&
+    !isBreak(joint) &&
+    !joint.startsWith(',') &&
+    INNER_CLAUSE.test(current.words.replace(/\([^()]*\)/g, ''));
   return named?.actor === 'pupils' && (isSubordinate || isInside) ? undefined : named;
 }
 
