@@ -8,8 +8,8 @@ export interface TypedList {
 
 const MARKER = /^(?:[-*•]|(?:step )?\d{1,2}[.):])\s*/i;
 const INLINE_NUMBER = /(?:^| )\d{1,2}[.)] /;
-const ARROW = /-+>|→|>|;/;
-const SEPARATOR = /[,;→>]|-+>|\. | (?:and )?then /i;
+const ARROW = /(?<!-)-+>|→|>|;/;
+const SEPARATOR = /[,;→>]|(?<!-)-+>|\. | (?:and )?then /i;
 const LEAD_WORD = /^(?:(?:and|or|then|first|next|finally|lastly|last|after that),? )+/i;
 
 const tidy = (pieces: string[]) =>
