@@ -22,6 +22,16 @@ describe('checking a plan', () => {
     expect(await itemsFrom(['Act out “the lazy fox”.'])).toHaveLength(1);
   });
 
+  it('keeps only the exact opening of a very long quote', async () => {
+    const source = 'and so on '.repeat(200).trim();
+    const plan = {
+      title: 'T',
+      sections: [{ heading: 'H', shape: 'list', slots: [{ text: 'Pause.', quote: source }] }],
+    };
+    const [{ quote }] = (await compose(plan, { mode: 'teacher', source })).sections[0].items;
+    expect(quote).toBe(source.slice(0, 399));
+  });
+
   it('holds pupils’ sentences to 20 words', async () => {
     const long = `${'word '.repeat(21)}.`;
     expect(await itemsFrom([long], 'student')).toEqual([]);

@@ -1,11 +1,15 @@
 import type { GenerateEvent } from '../generation/wire';
 import { TITLE_LIMIT, type Doc, type Item, type ItemContent, type Section } from '../shapes/doc';
-import { oneLine, shorten } from '../text/words';
+import { cut, oneLine, shorten } from '../text/words';
 import type { Mode } from '../tools/tool';
 import { passesChecks } from './check';
 import type { Candidate, Draft, Plan, SectionPlan, Slot } from './plan';
 
 const SPARES = 2;
+const QUOTE_LIMIT = 400;
+
+/** A quote stays exact, so a very long one ends at a word with no mark. */
+const opening = (quote: string) => (quote.length > QUOTE_LIMIT ? cut(quote, QUOTE_LIMIT).replace(/ \S*$/, '') : quote);
 
 interface Setting {
   mode: Mode;
@@ -19,7 +23,7 @@ function tidy(candidate: string | Draft): Draft {
   return {
     text: oneLine(text),
     ...(label && { label: oneLine(label) }),
-    ...(quote && { quote: oneLine(quote) }),
+    ...(quote && { quote: opening(oneLine(quote)) }),
     ...(cells && { cells: cells.map(oneLine) }),
     ...(picture && { picture }),
     ...(minutes !== undefined && { minutes }),
