@@ -19,6 +19,8 @@ export interface Generation {
   fileName?: string;
   /** A child's name is a placeholder here: `restoreName` fills it for each screen and sheet. */
   outputMarkdown: string;
+  /** The ids of the items that are ticked off. */
+  ticks: readonly string[];
   status: 'pending' | 'done' | 'failed' | 'saved';
   errorCode?: string;
   createdAt: string;
@@ -34,7 +36,7 @@ export interface StepCardSet {
 
 export const tidyTitle = (title: string): string => cut(oneLine(title), TITLE_LIMIT).trim();
 
-function childName({ toolId, inputs }: Generation): string {
+export function childName({ toolId, inputs }: Generation): string {
   const tool = findTool(toolId);
   return tool ? childNameOf(tool, inputs) : '';
 }
@@ -44,7 +46,11 @@ export function stepCardSetOf(generation: Generation, doc: Doc): StepCardSet | u
   const steps = doc.sections
     .filter((section) => section.shape === 'cards')
     .flatMap((section) => section.items)
-    .map(({ text, picture = '' }, index) => ({ order: index + 1, text, icon: picture }));
+    .map(({ text, picture = '' }, index) => ({
+      order: index + 1,
+      text,
+      icon: picture.startsWith('data:') ? 'photo' : picture,
+    }));
   return { generationId: generation.id, childName: childName(generation) || undefined, stepCount: steps.length, steps };
 }
 

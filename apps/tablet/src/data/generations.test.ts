@@ -73,3 +73,32 @@ test('overlapping writes all commit, even when one of them fails', async () => {
   await Promise.allSettled([saveResult(store, 'A'), store.generations.save('missing'), saveResult(store, 'B')]);
   expect((await titles(store)).sort()).toEqual(['A', 'B']);
 });
+
+test('an edit changes the record, its cards and its search text together, or none of them', async () => {
+  const { store, sql } = await openTestStore();
+  const { id } = await store.generations.add(form, CARDS);
+  await store.generations.setTicks(id, ['a', 'a']);
+  await store.generations.replaceMarkdown(id, '# Other\n\n## Step 1\nMelt it');
+  const state = async () => [
+    await store.generations.get(id),
+    (await store.generations.getStepCardSet(id)).steps,
+    await titles(store, { search: 'melt' }),
+    await titles(store, { search: 'wrap' }),
+  ];
+  const edited = await state();
+  expect(edited).toMatchObject([{ status: 'saved', ticks: ['a'] }, [{ text: 'Melt it' }], ['Ice'], []]);
+
+  await sql.exec(`CREATE TRIGGER full BEFORE INSERT ON search_texts BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
+  await expect(store.generations.replaceMarkdown(id, CARDS)).rejects.toThrow('disk full');
+  expect(await state()).toEqual(edited);
+});
+
+test('a duplicate is its own item, with no ticks', async () => {
+  const { store } = await openTestStore();
+  const { id } = await store.generations.add(form, CARDS);
+  await store.generations.setTicks(id, ['a']);
+  const copy = await store.generations.duplicate(id);
+  await store.generations.remove(id);
+  expect(await store.generations.get(copy.id)).toMatchObject({ title: 'Ice (copy)', ticks: [], outputMarkdown: CARDS });
+  expect((await store.generations.getStepCardSet(copy.id)).childName).toBe('Zoë');
+});

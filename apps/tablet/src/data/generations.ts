@@ -1,32 +1,23 @@
 import { restoreName } from '@inclusive/core/safety/names';
+import { TITLE_LIMIT } from '@inclusive/core/shapes/doc';
 import { readDoc } from '@inclusive/core/shapes/read';
+import { cut } from '@inclusive/core/text/words';
 import type { ToolDef } from '@inclusive/core/tools/tool';
 import type { Database, Sql } from './database';
 import type { Device } from './device';
-import { searchTextOf, stepCardSetOf, tidyTitle, type Generation, type StepCardSet } from './generation';
+import { forgetLesson, rememberLesson } from './desk';
+import { tidyTitle, type Generation, type StepCardSet } from './generation';
 import type { Lock } from './lock';
+import { fromRow, readGeneration as read, writeGeneration, type Row } from './rows';
 
 export type NewGeneration = { tool: ToolDef } & Pick<Generation, 'inputs' | 'activity' | 'fileName'> &
   Partial<Pick<Generation, 'lessonSource'>>;
 
-type Row = Omit<Generation, 'inputs'> & { inputs: string };
-
-async function read(sql: Sql, id: string): Promise<Generation | undefined> {
-  const [row] = await sql.query<Row>('SELECT * FROM generations WHERE id = ?', [id]);
-  if (!row) return undefined;
-  const { inputs, activity, fileName, errorCode } = row;
-  return {
-    ...row,
-    inputs: JSON.parse(inputs),
-    activity: activity ?? undefined,
-    fileName: fileName ?? undefined,
-    errorCode: errorCode ?? undefined,
-  };
-}
+const COPY = ' (copy)';
 
 export function createGenerations(database: Database, lock: Lock, device: Device, onChange: () => void) {
   const timestamp = () => new Date(device.now()).toISOString();
-  const visible = (generation?: Generation) => (generation && lock.allows(generation.mode) ? generation : undefined);
+  const visible = (generation?: Generation) => (generation && lock.allowsItem(generation) ? generation : undefined);
 
   async function change<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
     const result = await database.transaction(work);
@@ -34,16 +25,25 @@ export function createGenerations(database: Database, lock: Lock, device: Device
     return result;
   }
 
-  async function write(sql: Sql, changed: Generation): Promise<Generation> {
-    const next = { ...changed, updatedAt: timestamp() };
-    await sql.query(
-      'UPDATE generations SET status = ?, title = ?, outputMarkdown = ?, errorCode = ?, updatedAt = ? WHERE id = ?',
-      [next.status, next.title, next.outputMarkdown, next.errorCode ?? null, next.updatedAt, next.id],
-    );
-    if (next.status === 'saved') {
-      await sql.query('INSERT OR REPLACE INTO search_texts VALUES (?, ?)', [next.id, searchTextOf(next)]);
-    }
-    return next;
+  const write = (sql: Sql, changed: Generation) => writeGeneration(sql, { ...changed, updatedAt: timestamp() });
+
+  function newId(): string {
+    const id = device.randomId();
+    lock.madeThisTurn.add(id);
+    return id;
+  }
+
+  function blank({ tool, inputs, activity, lessonSource = null, fileName }: NewGeneration): Generation {
+    if (tool.mode === 'teacher') lock.requireOpen();
+    const now = timestamp();
+    const form = { toolId: tool.id, mode: tool.mode, inputs, activity, lessonSource, fileName };
+    const state = { status: 'pending', title: tool.name, outputMarkdown: '', ticks: [] } as const;
+    return { id: newId(), ...form, ...state, createdAt: now, updatedAt: now };
+  }
+
+  function answered(pending: Generation, outputMarkdown: string): Generation {
+    const title = tidyTitle(restoreName(readDoc(outputMarkdown)).title) || pending.title;
+    return { ...pending, status: 'done', title, outputMarkdown };
   }
 
   /** A hidden item and a missing one get the same answer. */
@@ -67,43 +67,29 @@ export function createGenerations(database: Database, lock: Lock, device: Device
         return row && { ...row, childName: row.childName ?? undefined, steps: JSON.parse(row.steps) };
       }),
 
-    create: ({ tool, inputs, activity, lessonSource = null, fileName }: NewGeneration) =>
-      change(async (sql) => {
-        if (tool.mode === 'teacher') lock.requireOpen();
-        const [id, now] = [device.randomId(), timestamp()];
-        await sql.query(
-          `INSERT INTO generations (id, toolId, mode, status, title, createdAt, updatedAt, lessonSource, fileName, activity, inputs)
-           VALUES (?, ?, ?, 'pending', ?, ?, ?, ?, ?, ?, ?)`,
-          [
-            id,
-            tool.id,
-            tool.mode,
-            tool.name,
-            now,
-            now,
-            lessonSource,
-            fileName ?? null,
-            activity ?? null,
-            JSON.stringify(inputs),
-          ],
+    /** The teacher's latest result that is neither saved nor discarded, as one is after the app was killed. */
+    latestUnsaved: (toolId: string) =>
+      database.run(async (sql) => {
+        const [row] = await sql.query<Row>(
+          `SELECT * FROM generations WHERE status = 'done' AND mode = 'teacher' AND toolId = ? ORDER BY updatedAt DESC`,
+          [toolId],
         );
-        return (await read(sql, id))!;
+        return visible(row && fromRow(row));
       }),
+
+    create: (form: NewGeneration) => change((sql) => writeGeneration(sql, blank(form))),
+
+    /** Saves a result that was made on the device, with no request. */
+    add: (form: NewGeneration, outputMarkdown: string) =>
+      change((sql) => write(sql, { ...answered(blank(form), outputMarkdown), status: 'saved' })),
 
     /** Only a pending item takes an answer, so a late one overwrites nothing and gives undefined. */
     finish: (id: string, outputMarkdown: string) =>
       change(async (sql) => {
         const pending = await read(sql, id);
         if (pending?.status !== 'pending') return undefined;
-        const doc = readDoc(outputMarkdown);
-        const title = tidyTitle(restoreName(doc).title) || pending.title;
-        const done = await write(sql, { ...pending, status: 'done', title, outputMarkdown });
-        const cards = stepCardSetOf(done, doc);
-        if (cards) {
-          const values = [id, cards.childName ?? null, cards.stepCount, JSON.stringify(cards.steps)];
-          await sql.query('INSERT INTO step_card_sets VALUES (?, ?, ?, ?)', values);
-        }
-        return visible(done);
+        await rememberLesson(sql, pending);
+        return visible(await write(sql, answered(pending, outputMarkdown)));
       }),
 
     fail: (id: string, errorCode: string) =>
@@ -121,14 +107,30 @@ export function createGenerations(database: Database, lock: Lock, device: Device
         return write(sql, { ...(await readResult(sql, id)), title });
       }),
 
+    /** After an edit, of a saved or an unsaved result. The title and the ticks stay. */
+    replaceMarkdown: (id: string, outputMarkdown: string) =>
+      change(async (sql) => write(sql, { ...(await readResult(sql, id)), outputMarkdown })),
+
+    setTicks: (id: string, ticks: readonly string[]) =>
+      change(async (sql) => write(sql, { ...(await readResult(sql, id)), ticks: [...new Set(ticks)] })),
+
+    /** A saved copy with no ticks, which is the newest item in the Library. */
+    duplicate: (id: string) =>
+      change(async (sql) => {
+        const original = await readResult(sql, id);
+        const title = `${cut(original.title, TITLE_LIMIT - COPY.length)}${COPY}`;
+        const fresh = { id: newId(), title, ticks: [], createdAt: timestamp() };
+        return write(sql, { ...original, ...fresh, status: 'saved' });
+      }),
+
     /** Drops an item unless it has been saved, so it is safe to call whenever a screen closes. */
     discard: (id: string) =>
       change(async (sql) => void (await sql.query(`DELETE FROM generations WHERE id = ? AND status != 'saved'`, [id]))),
 
-    /** Deletes a saved item. */
+    /** Deletes a saved item, and its lesson from the recent ones. */
     remove: (id: string) =>
       change(async (sql) => {
-        await readResult(sql, id);
+        await forgetLesson(sql, await readResult(sql, id));
         await sql.query('DELETE FROM generations WHERE id = ?', [id]);
       }),
   };

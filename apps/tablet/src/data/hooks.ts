@@ -36,3 +36,9 @@ export function useGeneration(id: string) {
   const { generations } = useStore();
   return useQuery({ queryKey: [STORED, 'generation', id], queryFn: async () => (await generations.get(id)) ?? null });
 }
+
+/** Newest first, and empty while the PIN hides them. */
+export function useRecentLessons() {
+  const { lessons } = useStore();
+  return useQuery({ queryKey: [STORED, 'lessons'], queryFn: lessons.recent }).data ?? [];
+}

@@ -81,3 +81,22 @@ test('a search walks the index in order, and never sorts or opens the large rows
   expect(plan).toContain('COVERING INDEX generations_by_date');
   expect(plan).not.toMatch(/SCAN|TEMP B-TREE/);
 });
+
+test('on a locked, shared tablet one pupil’s saved items are hidden from the next', async () => {
+  const { store } = await openTestStore();
+  await store.lock.setPin('2468');
+  store.lock.lock();
+  const { id } = await saveResult(store, 'Mine', { tool: toolFor('student') });
+  expect(await titles(store)).toEqual(['Mine']);
+
+  store.lock.endTurn();
+  expect(await titles(store, { search: 'mine' })).toEqual([]);
+  expect(await store.library.toolIds()).toEqual([]);
+  expect(await store.generations.get(id)).toBeUndefined();
+  await expect(store.generations.duplicate(id)).rejects.toThrow('no longer here');
+
+  await store.lock.unlock('2468');
+  await store.settings.update({ personalDevice: true });
+  store.lock.lock();
+  expect(await titles(store)).toEqual(['Mine']);
+});

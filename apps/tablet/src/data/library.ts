@@ -18,6 +18,9 @@ export function createLibrary(database: Database, lock: Lock) {
   function where({ search = '', mode, toolId }: LibraryFilter): [string, SqlValue[]] {
     const conditions: [string, SqlValue][] = [['status = ?', 'saved']];
     if (!lock.allows('teacher')) conditions.push(['mode = ?', 'student']);
+    if (lock.state.get().pupilItemsHidden) {
+      conditions.push(['id IN (SELECT value FROM json_each(?))', JSON.stringify([...lock.madeThisTurn])]);
+    }
     if (mode) conditions.push(['mode = ?', mode]);
     if (toolId) conditions.push(['toolId = ?', toolId]);
     // instr, because LIKE folds only ASCII and reads % and _ as wildcards.

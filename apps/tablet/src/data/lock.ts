@@ -1,5 +1,6 @@
 import type { Mode } from '@inclusive/core/tools/tool';
 import type { Database, Sql } from './database';
+import { CLEAR_DESK } from './desk';
 import type { Device } from './device';
 import { observable } from './observable';
 import { hashPin, isPin, matchesPin, PIN_LENGTH } from './pin-hash';
@@ -7,6 +8,8 @@ import { hashPin, isPin, matchesPin, PIN_LENGTH } from './pin-hash';
 export const PIN_TRIES = 5;
 export const LOCKOUT_MS = 60_000;
 export const IDLE_MS = 10 * 60_000;
+/** How long before idle clears a pupil's screen they are asked whether they are still there. */
+export const IDLE_WARNING_MS = 60_000;
 /** Longer than a lesson, so that "Forgotten the PIN" is not a pupil's way to erase the teacher's work. */
 export const RESET_WAIT_MS = 60 * 60_000;
 
@@ -23,27 +26,41 @@ export interface LockState {
   triesLeft: number;
   /** When a forgotten PIN may be reset, if someone has asked. */
   resetAt: number | null;
+  /** On a shared tablet that is locked, the only pupils' items in reach are those in `madeThisTurn`. */
+  pupilItemsHidden: boolean;
+  /** Goes up each time a pupil finishes, or leaves a shared tablet alone. */
+  turn: number;
 }
 
 interface PinRow {
   pinHash: string | null;
   wrongPins: number;
   pinResetAt: number | null;
+  personalDevice: number;
 }
 
-const NO_PIN: PinRow = { pinHash: null, wrongPins: 0, pinResetAt: null };
+const NO_PIN = { pinHash: null, wrongPins: 0, pinResetAt: null };
 
 async function readRow(sql: Sql): Promise<PinRow> {
-  const [row] = await sql.query<PinRow>('SELECT pinHash, wrongPins, pinResetAt FROM settings');
+  const [row] = await sql.query<PinRow>('SELECT pinHash, wrongPins, pinResetAt, personalDevice FROM settings');
   return row!;
 }
 
-const stateOf = ({ pinHash, wrongPins, pinResetAt }: PinRow, entered: boolean): LockState => ({
-  hasPin: pinHash !== null,
-  locked: pinHash !== null && !entered,
-  triesLeft: PIN_TRIES - wrongPins,
-  resetAt: pinResetAt,
-});
+function stateOf(
+  { pinHash, wrongPins, pinResetAt, personalDevice }: PinRow,
+  entered: boolean,
+  turn: number,
+): LockState {
+  const locked = pinHash !== null && !entered;
+  return {
+    hasPin: pinHash !== null,
+    locked,
+    triesLeft: PIN_TRIES - wrongPins,
+    resetAt: pinResetAt,
+    pupilItemsHidden: locked && !personalDevice,
+    turn,
+  };
+}
 
 export type Lock = Awaited<ReturnType<typeof openLock>>;
 
@@ -52,7 +69,11 @@ export async function openLock(database: Database, device: Device) {
   // Held in memory only, so a restart locks.
   let entered = false;
   let lastActive = device.now();
-  const state = observable(stateOf(row, entered));
+  let turn = 0;
+  // Ids, not a starting time, so that moving the clock uncovers nothing.
+  const madeThisTurn = new Set<string>();
+  const state = observable(stateOf(row, entered, turn));
+  const publish = () => state.set(stateOf(row, entered, turn));
 
   /** Stores what `change` returns, and shows it only once it is committed. */
   async function update(change: (stored: PinRow, sql: Sql) => Promise<Partial<PinRow> & { entered?: boolean }>) {
@@ -66,7 +87,7 @@ export async function openLock(database: Database, device: Device) {
     row = next;
     entered = next.entered ?? entered;
     if (next.entered) lastActive = device.now();
-    state.set(stateOf(row, entered));
+    publish();
   }
 
   // A timer, not a stored time, so moving the clock does nothing. A restart begins the wait again.
@@ -84,11 +105,23 @@ export async function openLock(database: Database, device: Device) {
   function lock() {
     if (!entered) return;
     entered = false;
-    state.set(stateOf(row, entered));
+    publish();
   }
 
+  function endTurn() {
+    madeThisTurn.clear();
+    entered = false;
+    turn += 1;
+    publish();
+  }
+
+  const idleFor = () => Math.abs(device.now() - lastActive);
+
   function lockIfIdle() {
-    if (Math.abs(device.now() - lastActive) >= IDLE_MS) lock();
+    if (idleFor() < IDLE_MS) return;
+    lastActive = device.now();
+    if (row.personalDevice) lock();
+    else endTurn();
   }
 
   function requireOpen() {
@@ -99,8 +132,17 @@ export async function openLock(database: Database, device: Device) {
     state,
     lock,
     lockIfIdle,
+    idleFor,
+    endTurn,
     requireOpen,
+    /** Each new item's id goes in here, which keeps it in the pupil's reach until their turn ends. */
+    madeThisTurn,
     allows: (mode: Mode) => mode === 'student' || !state.get().locked,
+    /** As `allows`, and also keeps one pupil's items from the next. */
+    allowsItem({ id, mode }: { id: string; mode: Mode }) {
+      const { locked, pupilItemsHidden } = state.get();
+      return mode === 'teacher' ? !locked : !pupilItemsHidden || madeThisTurn.has(id);
+    },
 
     noteActivity() {
       lockIfIdle();
@@ -136,6 +178,7 @@ export async function openLock(database: Database, device: Device) {
       update(async ({ pinResetAt }, sql) => {
         if (pinResetAt === null || device.now() < pinResetAt) throw new LockedError();
         await sql.exec(`DELETE FROM generations WHERE mode = 'teacher'; UPDATE settings SET serverUrl = ''`);
+        await sql.exec(CLEAR_DESK);
         await device.clearCaches();
         return NO_PIN;
       }),

@@ -16,6 +16,7 @@ export const MIGRATIONS: readonly string[] = [
     fileName TEXT,
     activity INTEGER,
     inputs TEXT NOT NULL,
+    ticks TEXT NOT NULL DEFAULT '[]',
     outputMarkdown TEXT NOT NULL DEFAULT ''
   );
   CREATE INDEX generations_by_date ON generations (status, createdAt, id, mode, toolId, title);
@@ -32,6 +33,22 @@ export const MIGRATIONS: readonly string[] = [
     words TEXT NOT NULL
   );
 
+  CREATE TABLE drafts (
+    toolId TEXT PRIMARY KEY,
+    form TEXT NOT NULL
+  );
+
+  CREATE TABLE recent_lessons (
+    position INTEGER PRIMARY KEY,
+    text TEXT NOT NULL,
+    fileName TEXT
+  );
+
+  CREATE TABLE class_names (
+    position INTEGER PRIMARY KEY,
+    name TEXT NOT NULL
+  );
+
   CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     textSize TEXT NOT NULL DEFAULT 'standard',
@@ -40,6 +57,8 @@ export const MIGRATIONS: readonly string[] = [
     ageBand TEXT,
     serverUrl TEXT NOT NULL DEFAULT '',
     trustedAdult TEXT NOT NULL DEFAULT '',
+    helpline TEXT NOT NULL DEFAULT '',
+    personalDevice INTEGER NOT NULL DEFAULT 0,
     pinHash TEXT,
     wrongPins INTEGER NOT NULL DEFAULT 0,
     pinResetAt INTEGER

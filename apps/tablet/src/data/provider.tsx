@@ -22,11 +22,14 @@ function withQueries(store: Store): Opened {
   client.setQueryDefaults(stored.queryKey, { gcTime: 0 });
   store.revision.subscribe(() => client.invalidateQueries(stored));
 
-  let wasLocked = store.lock.state.get().locked;
+  const reach = () => {
+    const { locked, pupilItemsHidden, turn } = store.lock.state.get();
+    return [locked, pupilItemsHidden, turn].join();
+  };
+  let lastReach = reach();
   store.lock.state.subscribe(() => {
-    const { locked } = store.lock.state.get();
-    if (locked !== wasLocked) client.resetQueries(stored);
-    wasLocked = locked;
+    if (reach() !== lastReach) client.resetQueries(stored);
+    lastReach = reach();
   });
   return { store, client };
 }

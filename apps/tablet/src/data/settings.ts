@@ -14,17 +14,27 @@ export interface Settings {
   serverUrl: string;
   /** The school's named adult, shown to a pupil who needs help. Empty until set. */
   trustedAdult: string;
+  /** The school's own helpline, shown in place of the region's. Empty until set. */
+  helpline: string;
+  /** One pupil's own tablet: nothing clears by itself, and their saved items stay in reach. */
+  personalDevice: boolean;
 }
 
 const OPEN_TO_PUPILS: ReadonlySet<string> = new Set<keyof Settings>(['textSize', 'reduceMotion', 'lastMode']);
 
-type SettingsRow = Omit<Settings, 'reduceMotion' | 'ageBand'> & { reduceMotion: number; ageBand: AgeBand | null };
+type Flag = 'reduceMotion' | 'personalDevice';
+type SettingsRow = Omit<Settings, Flag | 'ageBand'> & Record<Flag, number> & { ageBand: AgeBand | null };
 
 async function read(sql: Sql): Promise<Settings> {
   const [row] = await sql.query<SettingsRow>(
-    'SELECT textSize, reduceMotion, lastMode, ageBand, serverUrl, trustedAdult FROM settings',
+    'SELECT textSize, reduceMotion, lastMode, ageBand, serverUrl, trustedAdult, helpline, personalDevice FROM settings',
   );
-  return { ...row!, reduceMotion: row!.reduceMotion === 1, ageBand: row!.ageBand ?? undefined };
+  return {
+    ...row!,
+    reduceMotion: row!.reduceMotion === 1,
+    personalDevice: row!.personalDevice === 1,
+    ageBand: row!.ageBand ?? undefined,
+  };
 }
 
 export async function openSettings(database: Database, lock: Lock) {
@@ -36,7 +46,8 @@ export async function openSettings(database: Database, lock: Lock) {
     const stored = await database.transaction(async (sql) => {
       const next = { ...(await read(sql)), ...change };
       await sql.query(
-        'UPDATE settings SET textSize = ?, reduceMotion = ?, lastMode = ?, ageBand = ?, serverUrl = ?, trustedAdult = ?',
+        `UPDATE settings SET textSize = ?, reduceMotion = ?, lastMode = ?, ageBand = ?, serverUrl = ?, trustedAdult = ?,
+         helpline = ?, personalDevice = ?`,
         [
           next.textSize,
           Number(next.reduceMotion),
@@ -44,11 +55,14 @@ export async function openSettings(database: Database, lock: Lock) {
           next.ageBand ?? null,
           next.serverUrl,
           next.trustedAdult,
+          next.helpline,
+          Number(next.personalDevice),
         ],
       );
       return next;
     });
     state.set(stored);
+    if ('personalDevice' in change) await lock.reload();
   }
 
   return { state, update, reload: () => update({}) };

@@ -1,4 +1,5 @@
 import { queued, type Sql } from './database';
+import { CLEAR_DESK, createDesk } from './desk';
 import type { Device } from './device';
 import { createGenerations } from './generations';
 import { createLibrary } from './library';
@@ -18,6 +19,15 @@ const CONNECTION = `
   PRAGMA cache_size = -32000;
 `;
 
+// What the app left unsaved when it was closed, except the latest result of each teacher tool.
+const DROP_LEFTOVERS = `
+  DELETE FROM generations WHERE status IN ('pending', 'done', 'failed') AND id NOT IN (
+    SELECT id FROM (
+      SELECT id, max(updatedAt) FROM generations WHERE status = 'done' AND mode = 'teacher' GROUP BY toolId
+    )
+  )
+`;
+
 export type Store = Awaited<ReturnType<typeof openStore>>;
 
 /** Rejects, leaving the file as it was, if the database is damaged or from a newer release. */
@@ -25,8 +35,7 @@ export async function openStore(sql: Sql, device: Device) {
   const database = queued(sql);
   await sql.exec(CONNECTION);
   await migrate(database);
-  // Left behind when the app was closed on a form or an unsaved result.
-  await sql.exec(`DELETE FROM generations WHERE status IN ('pending', 'done', 'failed')`);
+  await sql.exec(DROP_LEFTOVERS);
 
   async function newInstallId() {
     const id = device.randomId();
@@ -44,7 +53,7 @@ export async function openStore(sql: Sql, device: Device) {
   async function deleteAllData() {
     lock.requireOpen();
     await database.transaction(() =>
-      sql.exec('DELETE FROM generations; DELETE FROM settings; INSERT INTO settings (id) VALUES (1)'),
+      sql.exec(`${CLEAR_DESK}; DELETE FROM generations; DELETE FROM settings; INSERT INTO settings (id) VALUES (1)`),
     );
     changed();
     await Promise.all([settings.reload(), lock.reload()]);
@@ -56,6 +65,7 @@ export async function openStore(sql: Sql, device: Device) {
   return {
     generations: createGenerations(database, lock, device, changed),
     library: createLibrary(database, lock),
+    ...createDesk(database, lock, changed),
     settings,
     lock,
     installId,
