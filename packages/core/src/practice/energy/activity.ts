@@ -1,7 +1,7 @@
 import type { Entry } from '../entry';
 
-/** The most that may be asked of an activity: nothing, a lighter version, or moving it to another day. */
-export type Give = 'never' | 'shrink' | 'move';
+/** The most that may be asked of an activity: nothing, a lighter version, moving it to another day, or (for masking) stopping it. */
+export type Give = 'never' | 'shrink' | 'move' | 'stop';
 
 export interface DayActivity extends Entry {
   give: Give;

@@ -1,7 +1,7 @@
 import type { Kit } from '../../compose/kit';
 import { createFinder } from '../pupil-words/finder';
 import { DAY_ACTIVITIES } from './activities';
-import type { DayActivity } from './activity';
+import type { DayActivity, Give } from './activity';
 
 export type ActivityAdvice = Pick<DayActivity, 'give' | 'lighter' | 'recharge'>;
 
@@ -19,6 +19,9 @@ const ANY_ACTIVITY: ActivityAdvice = {
 export async function adviceFor(kit: Kit, name: string): Promise<ActivityAdvice> {
   const matches = await finder.rank(kit, name);
   const cued = matches.filter((match) => match.cued);
-  const need = cued.find(({ entry }) => entry.give === 'never');
-  return (need ?? cued[0] ?? matches.find(({ score }) => score >= SURE_WITHOUT_CUE))?.entry ?? ANY_ACTIVITY;
+  const giving = (give: Give) => cued.find(({ entry }) => entry.give === give);
+  const alike = matches.find(({ entry, score }) => score >= SURE_WITHOUT_CUE && entry.give !== 'stop');
+  // "Not stimming" names a need, but is the opposite of meeting it. A meal that comes with masking still stays.
+  const masking = /\b(?:at|in|during|through)\b/i.test(name) ? undefined : giving('stop');
+  return (masking ?? giving('never') ?? giving('stop') ?? cued[0] ?? alike)?.entry ?? ANY_ACTIVITY;
 }

@@ -232,8 +232,7 @@ export const COMPUTING_CONCEPTS: readonly Concept[] = [
   {
     term: 'pixel',
     subject: 'computing',
-    otherNames: ['resolution'],
-    definition: 'One tiny dot of colour in a digital picture. Resolution is how many there are.',
+    definition: 'One tiny dot of colour in a digital picture.',
     example: 'Zoom far into a photo, and you see little squares.',
     steps: ['Count the dots across and down.', 'Multiply them for the total.'],
     watchOut: 'Stretching a picture does not add detail.',
@@ -259,7 +258,7 @@ export const COMPUTING_CONCEPTS: readonly Concept[] = [
     definition: 'A picture or character that code can move on the screen.',
     example: 'The cat in Scratch.',
     steps: ['Pick the character.', 'Give it its own code.'],
-    watchOut: 'The backdrop is not one.',
+    watchOut: 'The backdrop is not a sprite.',
     question: 'Can a game have more than one?',
     answer: 'Yes',
     seeAlso: ['program'],

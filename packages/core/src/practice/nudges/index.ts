@@ -1,10 +1,10 @@
 import type { TaskFamily } from '../pupil-tasks/task';
 import { createFinder } from '../pupil-words/finder';
-import { NEEDS } from './needs';
+import { NEEDS, UPSET } from './needs';
 import type { Need, Nudge, StuckReason } from './nudge';
 import { NUDGES } from './nudges';
 
-const { respell } = createFinder(NEEDS);
+const { respell } = createFinder([...NEEDS, UPSET]);
 
 /** With no reason to go on, a known task is treated as hard to start. */
 export function nudgeFor(reason: StuckReason, family: TaskFamily): Nudge {
@@ -15,7 +15,12 @@ export function nudgeFor(reason: StuckReason, family: TaskFamily): Nudge {
 }
 
 /** A need is taken only from the pupil's plain words, and not from a topic such as "a story about a hungry wolf". */
+const withoutTopics = (text: string) =>
+  respell(text).replace(/\b(?:about|on|clean\w*|read\w*) (?:(?!i\b|im\b|but\b|and\b)\w+ ?){1,5}/g, '');
+
 export function findNeed(text: string): Need | undefined {
-  const words = respell(text).replace(/\b(?:about|on|clean\w*|read\w*) (?:(?!i\b|im\b|but\b|and\b)\w+ ?){1,5}/g, '');
+  const words = withoutTopics(text);
   return NEEDS.find((need) => need.cue.test(words));
 }
+
+export const findUpset = (text: string): Need | undefined => (UPSET.cue.test(withoutTopics(text)) ? UPSET : undefined);

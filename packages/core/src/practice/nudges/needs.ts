@@ -38,7 +38,7 @@ export const NEEDS: readonly Need[] = [
     lenses: ['sensory'],
     cue: /\b(?:(?:too|so|really) (?:loud|noisy|bright)|noise|noisy|(?:people|everyone) (?:is|are|keeps?) (?:talking|shouting))\b/,
     phrases: ['it is too loud', 'everyone keeps talking', 'the room is noisy'],
-    tiny: { text: 'Move somewhere with less noise and light, or use ear defenders.', picture: 'headphone' },
+    tiny: { text: 'Ask to move somewhere with less noise and light, or use ear defenders.', picture: 'headphone' },
     smaller: { text: 'Cover your ears or shade your eyes for a moment.', picture: 'muted-speaker' },
     ask: 'It is too much in here. Can I work somewhere quiet?',
   },
@@ -63,3 +63,15 @@ export const NEEDS: readonly Need[] = [
     ask: 'Can you sit near me while I start?',
   },
 ];
+
+/** Typed signs that a pupil is upset, beyond being stuck. */
+export const UPSET: Need = {
+  id: 'need-upset',
+  udl: '9.2',
+  lenses: ['executive function'],
+  cue: /\b(?:cry|crying|cried|panic\w*|meltdown|shaking|(?:im|i am|i feel|feel) (?:\w+ ){0,2}(?:stupid|dumb|thick|useless|a failure|sad|upset|scared|angry|overwhelmed)|hate myself|cant cope)\b/,
+  phrases: ['I want to cry', 'I feel stupid', 'I am panicking'],
+  tiny: { text: 'Put the work down. Go to an adult you trust.', picture: 'teacher' },
+  smaller: { text: 'Show an adult this screen. You do not have to talk.', picture: 'tablet' },
+  ask: 'I am upset. I need help before I can work.',
+};

@@ -4,7 +4,7 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: "can't start",
     family: 'writing',
-    smaller: { text: 'Put your pencil on the first line and make a dot.', picture: 'pencil' },
+    smaller: { text: 'Open a page. Put only the date or a title on it.', picture: 'pencil' },
   },
   {
     reason: "can't start",
@@ -113,7 +113,7 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: 'too big',
     family: 'writing',
-    tiny: { text: 'Draw a small box. Write one sentence about {topic} inside it.', picture: 'blue-square' },
+    tiny: { text: 'Draw a small box. Write one sentence{about} inside it.', picture: 'blue-square' },
     smaller: { text: 'Write one word in the box.', picture: 'pencil' },
   },
   {
@@ -173,7 +173,7 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: 'worried',
     family: 'writing',
-    tiny: { text: 'Write “rough try” on scrap paper. Add any words about {topic}.', picture: 'pencil' },
+    tiny: { text: 'Write “rough try” on scrap paper. Add any three words{about}.', picture: 'pencil' },
     smaller: { text: 'Breathe out slowly. Then write one word.', picture: 'wind-face' },
   },
   {
@@ -233,7 +233,7 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: 'tired',
     family: 'writing',
-    tiny: { text: 'Stretch your hands. Then note one word about {topic}.', picture: 'open-hands' },
+    tiny: { text: 'Stretch your hands. Then note one word{about} to use later.', picture: 'open-hands' },
     smaller: { text: 'Put your pencil down and rest for two minutes.', picture: 'couch-and-lamp' },
   },
   {
@@ -295,5 +295,34 @@ export const NUDGES: readonly Nudge[] = [
     family: 'any',
     tiny: { text: 'Stretch, then put one thing you need in front of you.', picture: 'open-hands' },
     smaller: { text: 'Have a sip of water. You do not need to know why.', picture: 'cup-with-straw' },
+  },
+  {
+    reason: "can't start",
+    family: 'taking part',
+    smaller: { text: 'Point to where you need to go.', picture: 'backhand-index-pointing-right' },
+  },
+  {
+    reason: "don't get it",
+    family: 'taking part',
+    tiny: { text: 'Ask to watch one person go first.', picture: 'eyes' },
+    smaller: { text: 'Write “What do I do?” and show an adult.', picture: 'memo' },
+  },
+  {
+    reason: 'too big',
+    family: 'taking part',
+    tiny: { text: 'Pick one part to join. Tell or show an adult which.', picture: 'puzzle-piece' },
+    smaller: { text: 'Watch from the side for two minutes.', picture: 'eyes' },
+  },
+  {
+    reason: 'worried',
+    family: 'taking part',
+    tiny: { text: 'Write or draw the part that worries you. Show an adult.', picture: 'memo' },
+    smaller: { text: 'Go near an adult you trust.', picture: 'teacher' },
+  },
+  {
+    reason: 'tired',
+    family: 'taking part',
+    tiny: { text: 'Have a sip of water. Ask to join for one part only.', picture: 'cup-with-straw' },
+    smaller: { text: 'Sit down and rest for two minutes.', picture: 'couch-and-lamp' },
   },
 ];

@@ -25,6 +25,7 @@ const FITS_ITS_TOPIC = 0.66;
 const FITS_ANOTHER_TOPIC = 0.75;
 const URGENT_WITHOUT_CUE = 0.62;
 const TOPIC_BONUS = 0.15;
+const GENERAL_PENALTY = 0.35;
 
 export const isUrgent = (situation: Situation): boolean => URGENT_SITUATIONS.includes(situation);
 
@@ -39,7 +40,7 @@ export async function findSituation(kit: Kit, text: string, topic: HelpTopic): P
   );
   if (urgent) return urgent.entry;
   const weight = ({ entry, score }: (typeof matches)[number]) =>
-    score + (entry.topic === topic && !entry.general ? TOPIC_BONUS : 0);
+    score + (entry.topic === topic ? TOPIC_BONUS : 0) - (entry.general ? GENERAL_PENALTY : 0);
   return matches
     .filter(({ entry }) => !isUrgent(entry))
     .filter(({ entry, score, cued }) =>

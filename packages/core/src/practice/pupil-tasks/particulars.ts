@@ -1,14 +1,16 @@
 import { oneLine, withoutFullStop, wordsOf } from '../../text/words';
 
 const TOPIC =
-  /\b(?:about|abowt|abot|abut|on|research|learn|revise|revising|describe) (?!for\b|about\b|on\b)([^.,;:!?“”"]+)/i;
+  /\b(?:about|abowt|abot|abut|on|resea?rch|learn|revise|revising|describe) (?!for\b|about\b|on\b)([^.,;:!?“”"]+)/i;
 const AFTER_THE_TOPIC =
-  / (?:for|by|due|before|but|because|cos|so|tom+or+ow?|today|tonight|next week|and (?:i|it|its|it['’]s|then|my)|on \w+day|i|is due|with an?)\b.*/i;
+  / (?:for|by|due|before|but|because|cos|so|tom+or+ow?|today|tonight|next week|and (?:i|it|its|it['’]s|then|my|make|write|do|draw|wh?ere|what|how|why)|\d+ words|on \w+day|i|is due|with an?)\b.*/i;
 const NOT_A_TOPIC = /^(?:\w+day|page|p\d|paper|time|it|this|that|my own|the (?:board|computer|sheet|floor|table)|\d)/i;
 const PLACE = /\b(?:pages?|chapters?|exercise|unit) \d{1,4}[a-z]?\b/i;
 const RANGE = /\b(?:questions?|qs?) ?(\d{1,3}) ?(?:to|-|–) ?(\d{1,3})\b/i;
 const COUNT = /\b(\d{1,3}) (?:\w+ ){0,2}(?:questions|sums|problems|equations)\b/i;
 const SUBJECT = /\b(?:biology|chemistry|physics|science|history|geography|french|spanish|german|computing|maths)\b/i;
+const SKILL =
+  /\b(?:(?:long|short|column) )?(?:division|multiplication|addition|subtraction|percentages|decimals|angles|perimeter|area|ratio|rounding|place value|probability)\b/i;
 const AMOUNT = /\b\d{1,4} (?:words|pages|sentences|paragraphs|slides|chapters|facts|lines)\b/i;
 const PARTS =
   /\b(?:needs?(?: to (?:have|include))?(?! to\b)|(?:must|should|has to) (?:have|include)|includes?|including):? ([^.!?]+)/i;
@@ -16,9 +18,23 @@ const LONGEST_QUOTE = 8;
 
 const quoted = (words: string) => (words && wordsOf(words).length <= LONGEST_QUOTE ? `“${words}”` : undefined);
 
+/** "Volcano" in "my volcano poster". */
+const NAMED_WORK =
+  /^(?:my |an? |the )?([a-z]+(?: [a-z]+)?) (?:poster|project|story|poem|essay|leaflet|presentation|report)$/i;
+const NOT_A_NAME =
+  /\b(?:an?|the|my|do|write|make|finish|start|for|this|big|long|short|school|book|group|english|art)\b/i;
+const MAKING = /^(?:make|making|build|building|design|sew) /i;
+
 function topicOf(text: string): string | undefined {
-  const words = TOPIC.exec(text)?.[1]?.replace(AFTER_THE_TOPIC, '').trim() ?? '';
-  return NOT_A_TOPIC.test(words) ? undefined : quoted(words);
+  const words = TOPIC.exec(text)?.[1]?.replace(AFTER_THE_TOPIC, '').trim();
+  if (words !== undefined) return NOT_A_TOPIC.test(words) ? undefined : quoted(words);
+  const name = NAMED_WORK.exec(text)?.[1];
+  return name && !NOT_A_NAME.test(name) && !SUBJECT.test(name) ? quoted(name) : undefined;
+}
+
+function thingOf(text: string): string | undefined {
+  const words = withoutFullStop(text.replace(MAKING, '').replace(AFTER_THE_TOPIC, ''));
+  return wordsOf(words).length > 1 && !/\b(?:i|im|is|my art|homework)\b/i.test(words) ? quoted(words) : undefined;
 }
 
 function questionsOf(text: string): { first: string; rest: string } {
@@ -44,10 +60,15 @@ export function partsOf(text: string): string[] {
 export function particularsOf(typed: string) {
   const text = oneLine(typed);
   const place = PLACE.exec(text)?.[0].toLowerCase().replace(/s /, ' ');
+  const topic = topicOf(text);
   return {
     task: quoted(withoutFullStop(text).replace(/[“”]/g, '')) ?? 'your task',
-    topic: topicOf(text) ?? SUBJECT.exec(text)?.[0] ?? 'your topic',
-    place: place ?? 'the right page',
+    about: topic ? ` about ${topic}` : '',
+    thing: thingOf(text) ?? 'your idea',
+    topic: topic ?? SUBJECT.exec(text)?.[0] ?? 'your topic',
+    place: place ?? 'your book or sheet',
+    passage: place ?? 'the text',
+    skill: SKILL.exec(text)?.[0].toLowerCase() ?? 'this kind of question',
     ...questionsOf(text),
   };
 }

@@ -11,6 +11,7 @@ export type TaskFamily =
   | 'making'
   | 'tidying'
   | 'getting ready'
+  | 'taking part'
   | 'any';
 
 export interface Chunk extends Action {
@@ -28,6 +29,8 @@ export interface PupilTask extends Entry {
   /** Something to see happen in two minutes or less. */
   start: Action;
   chunks: readonly Chunk[];
+  /** The job as one chunk, for when it is one of several. */
+  inOneGo: string;
   canWait: string;
   done: string;
 }

@@ -16,7 +16,7 @@ const SOON = /\b(?:today|tonight|tomorrow|now|next lesson|overdue|late|urgent|th
 const DUE = /^(?:it['’]?s |it is |that['’]?s )?due\b/i;
 const LATER = /\b(?:next (?:week|month|term)|weekend|weeks|holidays?|no rush)\b/;
 const FEELING =
-  /\b(?:worried|worry|scared|nervous|anxious|stressed|panic\w*|upset|sad|crying|angry|(?:mad|cross) (?:at|with)|fell out|ignoring me|hates? me)\b/;
+  /\b(?:worried|worry|scared|nervous|anxious|stressed|panic\w*|upset|sad|crying|angry|(?:mad|cross) (?:at|with)|fell out|ignoring me|cry|overwhelmed|lonely|(?:feel|im|i am) (?:so )?(?:stupid|dumb|useless)|hates? me)\b/;
 const REMARK =
   /^(?:(?:it|its|this|that|they|there)\b|due\b|help\b|please\b)|\b(?:dont know|cant|dont (?:get|want|understand)|hate|boring|stuck|havent started)\b/;
 

@@ -31,11 +31,19 @@ const USUAL_SLIPS = new Map(
     nobody: 'no one',
     mom: 'mum',
     math: 'maths',
+    tmrw: 'tomorrow',
+    tmr: 'tomorrow',
+    tmoz: 'tomorrow',
+    arnt: 'arent',
+    dosnt: 'doesnt',
     idk: 'i dont know',
   }),
 );
 const SHORT_FORMS =
   /^(?:i[mdv]e?|(?:do|does|did|is|was|are|were|has|have|ca|wo|could|would|should)nt|(?:what|that|he|she|there)s|(?:they|you)re)$/;
+// Pupils' own words that dictionaries lack, so that "stimming" is never mended to "swimming".
+const OWN_WORDS =
+  /^(?:stim(?:s|med|ming)?|adhd|aac|senco|camhs|rizz|sus|roblox|fortnite|minecraft|pokemon|tiktok|youtube|sparx|gcses?)$/;
 const LONGEST_WORD = 24;
 
 const sortedLetters = (word: string) => Array.from(word).sort().join('');
@@ -97,7 +105,8 @@ export const plainWords = (text: string): string[] => wordsOf(text).map((word) =
 
 /** The spelling of a word that needs no guessing: a usual slip, a short form, or something that is not a word. */
 export function usualSpelling(word: string): string | undefined {
-  const isGuessable = /^[a-z]{3,}$/.test(word) && word.length <= LONGEST_WORD && !SHORT_FORMS.test(word);
+  const isGuessable =
+    /^[a-z]{3,}$/.test(word) && word.length <= LONGEST_WORD && !SHORT_FORMS.test(word) && !OWN_WORDS.test(word);
   return USUAL_SLIPS.get(word) ?? (isGuessable ? undefined : word);
 }
 

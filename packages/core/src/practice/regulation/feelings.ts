@@ -15,12 +15,12 @@ export const FEELINGS: Record<Feeling, FeelingWords> = {
   worried: {
     said: 'I am worried.',
     accepted: { text: 'It is okay to feel worried. You do not have to sort it out alone.', picture: 'worried-face' },
-    first: 'Put down what you are holding. Nothing needs an answer this minute.',
+    first: 'Pause what you are doing for one minute. You can take this one step at a time.',
   },
   angry: {
     said: 'I am angry.',
     accepted: { text: 'It is okay to feel angry. Something may feel unfair or too much.', picture: 'angry-face' },
-    first: 'Give yourself some space if you can. Talking can wait.',
+    first: 'Turn away from what is bothering you, if you can. Talking can wait.',
   },
   sad: {
     said: 'I am sad.',
@@ -40,7 +40,7 @@ export const FEELINGS: Record<Feeling, FeelingWords> = {
   },
   tired: {
     said: 'I am tired.',
-    accepted: { text: 'It is okay to be tired. Your body has been working hard.', picture: 'yawning-face' },
+    accepted: { text: 'It is okay to be tired. Everyone needs rest.', picture: 'yawning-face' },
     first: 'Pause for a minute. You can go slowly.',
   },
   restless: {

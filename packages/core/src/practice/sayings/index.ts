@@ -15,8 +15,8 @@ const REPORTED =
   /\b(?:say|says|said|saying|told|tells|telling|means?|meant|asks?|asked|wrote|put|texted|sent|called|shouted|question)\b/;
 
 export interface FoundSaying extends Saying {
-  /** The words that matched, which may be another saying with the same meaning. */
-  heard: string;
+  /** What to call it, unless the match is a scrap of another saying with the same meaning. */
+  heard?: string;
 }
 
 /** The longest saying in the text, so that "get your skates on" wins over a stray "maybe". */
@@ -27,5 +27,9 @@ export function findSaying(text: string): FoundSaying | undefined {
     const isReported = match && (REPORTED.test(words) || match[0].length * 3 > words.length);
     return isReported ? [{ ...saying, heard: match[0] }] : [];
   }).sort((a, b) => b.heard.length - a.heard.length);
-  return longest && overlap(longest.heard, longest.saying) > 0.5 ? { ...longest, heard: longest.saying } : longest;
+  if (!longest) return undefined;
+  const { heard, saying } = longest;
+  if (overlap(heard, saying) > 0.5 || heard === respell(saying)) return { ...longest, heard: saying };
+  const isWhole = text.toLowerCase().includes(heard) && !/\b(?:my|your|this|in|to|on)$/.test(heard);
+  return { ...longest, heard: isWhole ? heard : undefined };
 }

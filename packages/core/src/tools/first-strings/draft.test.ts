@@ -43,3 +43,9 @@ test('meets a need before the work, but not a need in a story', async () => {
     /food/,
   );
 });
+
+test('an upset pupil is sent to an adult before any work', async () => {
+  expect((await resultOf(firstStrings, { reason: 'too big', task: 'maths and i want to cry' })).texts[0]).toMatch(
+    /adult/,
+  );
+});

@@ -3,6 +3,7 @@ import { findNeed } from '../../practice/nudges';
 import { taskById } from '../../practice/pupil-tasks';
 import { amountOf } from '../../practice/pupil-tasks/particulars';
 import { readThoughts } from '../../practice/pupil-tasks/thoughts';
+import { asksToHaveItDone, taskWords, withoutSelfDescription } from '../../practice/pupil-words/asides';
 import { capitalise, oneLine } from '../../text/words';
 import type { InputsOf } from '../tool';
 import { HEADINGS, type floatingThoughts } from './form';
@@ -23,12 +24,20 @@ const TASK_OF_KIND: Record<InputsOf<typeof floatingThoughts>['kind'], string> = 
 };
 
 const GENERAL_NOTE = 'These are general steps that fit most tasks. An adult can help you make them fit yours.';
+const NO_HOMEWORK = 'This tool does not do the work for you. It makes the work smaller.';
 const LONG_STRETCH = 25;
 
-export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: typed, minutes }, kit) => {
+export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: written, minutes }, kit) => {
+  const typed = withoutSelfDescription(written.trim());
   const chosen = taskById(TASK_OF_KIND[kind]);
   const thoughts = readThoughts(typed, kind === 'lots of things');
-  const { focus, start, chunks, canWait, done, isGeneral } = await outline(kit, oneLine(typed), thoughts, chosen);
+  const { focus, title, start, chunks, canWait, done, isGeneral } = await outline(
+    kit,
+    oneLine(typed),
+    thoughts,
+    chosen,
+    minutes,
+  );
   const { today, nextTime } = fitChunks(chunks, minutes);
   const planned = today.reduce((total, chunk) => total + chunk.minutes, FIRST_MINUTES);
 
@@ -37,15 +46,19 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: type
   const notes = [
     need && `Before you start: ${need.tiny.text}`,
     feeling && `You wrote ${inQuotes(feeling.words)}. That matters too. Tell or show an adult you trust.`,
+    asksToHaveItDone(typed) && NO_HOMEWORK,
     isGeneral && GENERAL_NOTE,
     planned >= LONG_STRETCH && 'You can take a break to move or drink between any two steps.',
   ].filter((note) => typeof note === 'string');
 
-  const later = nextTime.map(({ minutes: _, ...chunk }): Draft => ({ ...chunk, label: 'Next time' }));
+  const later = nextTime.map(({ minutes: _, ...chunk }): Draft => ({
+    ...chunk,
+    label: chunk.label ? `Next time: ${chunk.label}` : 'Next time',
+  }));
   const finished: Draft = { text: done, picture: 'chequered-flag', fixed: true };
   const forToday: Draft = {
     label: 'For now',
-    text: `The first ${today.length + 1} steps are ticked. You can stop there.`,
+    text: `Stop when you have ticked ${today.length + 1} steps.`,
   };
   const amount = amountOf(focus);
   const target =
@@ -53,7 +66,7 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: type
       ? [{ text: `Your task is ${inQuotes(amount)} in all. It can take more than one go.`, picture: 'bullseye' }]
       : [];
   return {
-    title: capitalise(focus || chosen.name),
+    title: title ?? capitalise(taskWords(focus) || chosen.name),
     notes,
     sections: [
       {

@@ -1,4 +1,4 @@
-// Decides what the chunks are: the pupil's own instructions in order, or one task broken down while others wait.
+// Decides what the chunks are: the pupil's own instructions in order, several jobs in turn, or one task broken down.
 import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import { choosePicture } from '../../pictures/choose';
@@ -9,10 +9,13 @@ import type { PupilTask } from '../../practice/pupil-tasks/task';
 import type { Thought } from '../../practice/pupil-tasks/thoughts';
 import { fill } from '../../text/template';
 import { capitalise, listOf, shorten } from '../../text/words';
+import { FIRST_MINUTES } from './timing';
 
 export interface Outline {
   /** The pupil's words for what is being worked on, if they gave any. */
   focus: string;
+  /** Said in place of the focus, when there is more than one. */
+  title?: string;
   start: Draft;
   chunks: (Draft & { minutes: number })[];
   canWait: Draft[];
@@ -29,6 +32,17 @@ const NEATENING: Draft = {
 };
 
 export const inQuotes = (words: string): string => `“${shorten(words, LONGEST_THOUGHT)}”`;
+
+const UNFINISHED: Draft = {
+  text: 'Any part that is left when its time is up. Note where you got to.',
+  picture: 'hourglass-not-done',
+};
+
+const parked = ({ words }: Thought): Draft => ({
+  text: `${inQuotes(words)} is safe on this list for later.`,
+  picture: 'pushpin',
+  fixed: true,
+});
 
 function brokenDown(task: PupilTask, words: string): Omit<Outline, 'focus' | 'isGeneral'> {
   const particulars = particularsOf(words);
@@ -81,36 +95,73 @@ interface Job {
   task?: PupilTask;
 }
 
-function oneOfMany(jobs: Job[], reminders: Thought[]): Outline {
-  const [first, ...others] = [...jobs].sort((a, b) => a.thought.urgency - b.thought.urgency) as [Job, ...Job[]];
-  const plan = brokenDown(first.task ?? taskById('task-any'), first.thought.words);
-  const pressing = others.filter(({ thought }) => thought.urgency === 0);
-  const waiting = others.map(({ thought }) => thought).filter(({ urgency }) => urgency > 0);
+const MOST_JOBS = 5;
+const LEAST_MINUTES_EACH = 7;
+const QUICK_JOB_MINUTES = 4;
+const LONG_JOB_MINUTES = 10;
+const CANNOT_WAIT = ['task-meal', 'task-pet', 'task-dog-walk'];
+const QUICK_JOBS = ['task-pet', 'task-bag', 'task-contact', 'task-card'];
+
+const urgencyOf = ({ thought, task }: Job) => (task && CANNOT_WAIT.includes(task.id) ? 0 : thought.urgency);
+
+/** Each job that fits the time becomes one chunk under the pupil's own words, the most pressing first. */
+function inTurn(jobs: Job[], reminders: Thought[], minutes: number): Outline {
+  const ordered = [...jobs].sort((a, b) => urgencyOf(a) - urgencyOf(b));
+  const room = Math.min(
+    MOST_JOBS,
+    Math.floor((minutes - FIRST_MINUTES) / LEAST_MINUTES_EACH),
+    jobs.filter((job) => urgencyOf(job) < 2).length,
+  );
+  const today = ordered.slice(0, Math.max(2, room));
+  const first = today[0]!;
+  const taskOf = (job: Job) => job.task ?? taskById('task-any');
+  const labelOf = (job: Job) => capitalise(shorten(job.thought.words, LONGEST_THOUGHT));
+  const left = ordered.slice(today.length);
   return {
-    ...plan,
-    focus: first.thought.words,
+    focus: '',
+    title: 'One thing at a time',
+    start: { ...brokenDown(taskOf(first), first.thought.words).start, label: labelOf(first) },
+    chunks: today.map((job) => ({
+      label: labelOf(job),
+      text: taskOf(job).inOneGo,
+      picture: taskOf(job).start.picture,
+      minutes: QUICK_JOBS.includes(taskOf(job).id) ? QUICK_JOB_MINUTES : LONG_JOB_MINUTES,
+      fixed: true,
+    })),
     canWait: [
-      ...pressing.map(({ thought }) => ({
-        label: 'Straight after this',
-        text: `${inQuotes(thought.words)}. Tell an adult if there is not enough time.`,
-        picture: 'alarm-clock',
-        fixed: true,
-      })),
-      ...[...waiting, ...reminders].map(({ words }) => ({ text: inQuotes(words), picture: 'pushpin', fixed: true })),
+      ...left.map((job) =>
+        urgencyOf(job) === 0
+          ? {
+              label: 'Straight after this',
+              text: `${inQuotes(job.thought.words)}. Tell an adult if there is not enough time.`,
+              picture: 'alarm-clock',
+              fixed: true,
+            }
+          : parked(job.thought),
+      ),
+      ...reminders.map(parked),
+      ...(left.length + reminders.length === 0 ? [UNFINISHED] : []),
     ],
-    isGeneral: first.task === undefined,
+    done: `You have worked on each of these, and ticked it: ${listOf(today.map(({ thought }) => inQuotes(thought.words)))}.`,
+    isGeneral: today.every((job) => job.task === undefined),
   };
 }
 
 /** `chosen` is the kind of task that the pupil tapped. */
-export async function outline(kit: Kit, typed: string, thoughts: Thought[], chosen: PupilTask): Promise<Outline> {
+export async function outline(
+  kit: Kit,
+  typed: string,
+  thoughts: Thought[],
+  chosen: PupilTask,
+  minutes: number,
+): Promise<Outline> {
   const isList = chosen.id === 'task-many';
   const doable = thoughts.filter(({ words, isFeeling }) => !isFeeling && !findNeed(words));
   const read = await Promise.all(
     doable.map(async (thought) => ({ thought, task: await findTask(kit, thought.words) })),
   );
   const jobs = read.filter(({ thought, task }) =>
-    task ? task.family !== 'any' : !thought.isRemark && (isList || thought.isInstruction),
+    task ? task.family !== 'any' || !task.general : !thought.isRemark && (isList || thought.isInstruction),
   );
   const steps = doable.filter((thought) => thought.isInstruction);
   const isSequence = steps.length >= 2 && steps.length === jobs.length && steps.every(({ urgency }) => urgency === 1);
@@ -119,7 +170,11 @@ export async function outline(kit: Kit, typed: string, thoughts: Thought[], chos
 
   if (!isList && isSequence && (steps.length > 2 || !found || found.general)) return ownSteps(kit, typed, steps);
   const reminders = doable.filter((each) => each.urgency !== 1 && !jobs.some(({ thought }) => thought === each));
-  if (jobs.length > 1 && (isList || (families.size > 1 && !isSequence))) return oneOfMany(jobs, reminders);
+  // "Research owls and make a leaflet" is two kinds of work, and breaking down one would lose the other.
+  const narrowTasks = new Set(jobs.flatMap(({ task }) => (task && !task.general ? [task] : [])));
+  const isTwoKinds = isSequence && narrowTasks.size === jobs.length;
+  if (jobs.length > 1 && (isList || isTwoKinds || (families.size > 1 && !isSequence)))
+    return inTurn(jobs, reminders, minutes);
   // A vague word such as "homework" says less than the chip does.
   const isWrittenQuestions = chosen.family === 'writing' && /question|sheet/i.test(typed);
   const task = found && (!isVague(found) || chosen.id === 'task-any' || isWrittenQuestions) ? found : chosen;

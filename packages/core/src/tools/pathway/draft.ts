@@ -15,7 +15,7 @@ const GOALS: Record<Goal, { title: string; otherwise: string }> = {
   ready: { title: 'I want to be ready.', otherwise: 'You may need more time before you work. That is okay.' },
   'more awake': {
     title: 'I want to feel more awake.',
-    otherwise: 'Your body may need rest or food instead. That is okay.',
+    otherwise: 'You may need rest, food or more time. That is okay.',
   },
   alone: {
     title: 'I want time on my own.',
@@ -64,6 +64,10 @@ export const draft: Drafter<typeof pathway> = async ({ feeling, goal, place }) =
   const people = step('People', PEOPLE_OPTIONS);
   const isIndoors = place !== 'outside' && place !== 'bus or car';
   const needsSomeoneFirst = goal === 'help' || goal === 'alone' || feeling === 'hungry';
+  const toAnAdult =
+    goal === 'stay as I am'
+      ? `Help is there if you want it. ${ADULTS[place]} Say or show: “${said} Please check on me.”`
+      : `${ADULTS[place]} Say or show: “${said} I still need help.”`;
   return {
     title: `${said} ${GOALS[goal].title}`,
     sections: [
@@ -81,7 +85,7 @@ export const draft: Drafter<typeof pathway> = async ({ feeling, goal, place }) =
         shape: 'list',
         slots: [
           { text: GOALS[goal].otherwise, picture: 'hourglass-not-done' },
-          { text: `${ADULTS[place]} Say or show: “${said} I still need help.”`, picture: 'teacher', fixed: true },
+          { text: toAnAdult, picture: 'teacher', fixed: true },
         ],
       },
     ],

@@ -10,11 +10,11 @@ export interface Row extends ListRow {
 export interface Change<T> {
   row: T;
   saves: number;
-  /** Moved to another day, rather than made lighter. */
+  /** Out of today altogether, rather than made lighter. */
   moved: boolean;
 }
 
-export const isKept = (row: Row): boolean => row.must || row.give === 'never';
+export const isKept = (row: Row): boolean => (row.must && row.give !== 'stop') || row.give === 'never';
 
 /** A lighter version is trusted to save half at most. */
 const lighterBy = (row: Row) => Math.floor(row.cost / 2);
@@ -36,12 +36,13 @@ function rowsToMove<T extends Row>(flexible: readonly T[], over: number): T[] {
   );
 }
 
-/** The smallest changes that cover `over`, in the day's order. Shrinking comes before moving; nothing is dropped. */
+/** The smallest changes that cover `over`, in the day's order. Shrinking comes before moving; only masking is dropped. */
 export function smallestChanges<T extends Row>(rows: readonly T[], over: number): Change<T>[] {
-  const flexible = rows.filter((row) => !isKept(row) && row.cost > 0);
-  const moved = rowsToMove(flexible, over);
-  const changes = moved.map((row) => ({ row, saves: row.cost, moved: true }));
-  let left = over - totalCost(moved);
+  const stopped = rows.filter((row) => row.give === 'stop' && row.cost > 0);
+  const flexible = rows.filter((row) => !isKept(row) && row.give !== 'stop' && row.cost > 0);
+  const moved = rowsToMove(flexible, over - totalCost(stopped));
+  const changes = [...stopped, ...moved].map((row) => ({ row, saves: row.cost, moved: true }));
+  let left = over - totalCost(stopped) - totalCost(moved);
   const biggestFirst = flexible
     .filter((row) => !moved.includes(row))
     .reverse()

@@ -61,3 +61,9 @@ test('says so when what must stay is already too much', async () => {
   const { texts } = await plan(3, [row('Exam', 4, true), row('Dinner', 1)]);
   expect(texts[2]).toMatch(/alone take 5 spoons[^]*adult/);
 });
+
+test.each(['Keeping still', 'Not stimming', 'Eye contact'])('%s never has to stay, even as a must-do', async (name) => {
+  const { texts } = await plan(3, [row(name, 4, true), row('Lunch', 1)]);
+  expect(texts[1]).toMatch(/^Costs 4 spoons. Now 1 over. You do not have to do this/);
+  expect(texts[2]).toMatch(/do not have to hide[^]*needs 1 spoon/);
+});

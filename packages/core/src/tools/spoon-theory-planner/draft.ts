@@ -1,5 +1,6 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import { adviceFor, type ActivityAdvice } from '../../practice/energy';
+import type { Give } from '../../practice/energy/activity';
 import { capitalise } from '../../text/words';
 import { totalCost } from '../inputs';
 import type { ListRow } from '../tool';
@@ -7,6 +8,8 @@ import { isKept, smallestChanges, spoonsLeft, type Change } from './budget';
 import { HEADINGS, type spoonTheoryPlanner } from './form';
 
 type Activity = ListRow & ActivityAdvice;
+
+const MARKS: Partial<Record<Give, string>> = { never: ' This always stays.', stop: ' You do not have to do this.' };
 
 const spoonCount = (count: number) => `${count} ${count === 1 ? 'spoon' : 'spoons'}`;
 const line = (text: string, more: Omit<Draft, 'text'> = {}): Draft => ({ text, ...more, fixed: true });
@@ -29,15 +32,17 @@ function dayLines(day: Activity[], spoons: number): Draft[] {
   return spoonsLeft(day, spoons).map((left, index) => {
     const row = day[index]!;
     const balance = left < 0 ? `Now ${-left} over.` : `${left} left.`;
-    const mark = row.give === 'never' ? ' This always stays.' : row.must ? ' Must do.' : '';
+    const mark = MARKS[row.give] ?? (row.must ? ' Must do.' : '');
     const picture = left < 0 ? 'low-battery' : 'spoon';
     return line(`Costs ${spoonCount(row.cost)}. ${balance}${mark}`, { label: labelOf(row), picture });
   });
 }
 
 function changeLine({ row, saves, moved }: Change<Activity>): Draft {
+  if (row.give === 'stop')
+    return line(`${row.lighter} That saves ${saves}.`, { label: labelOf(row), picture: 'open-hands' });
   const how = moved
-    ? 'Leave this for another day, or ask if you can.'
+    ? 'Ask if this can wait for another day.'
     : `${row.lighter} Aim for ${spoonCount(row.cost - saves)}, not ${row.cost}.`;
   return line(`${how} That saves ${saves}.`, {
     label: labelOf(row),
@@ -58,7 +63,7 @@ function whenOver(day: Activity[], spoons: number): Draft[] {
     ];
 
   const kept = totalCost(day.filter(isKept));
-  const hardest = costliest(day.filter((row) => row.must && row.give !== 'never' && row.cost > 0));
+  const hardest = costliest(day.filter((row) => isKept(row) && row.give !== 'never' && row.cost > 0));
   const ask = `Show this to an adult you trust. Say or point: “I am ${spoonCount(after - spoons)} over. Please help me change my day.”`;
   return [
     kept > spoons &&
@@ -77,6 +82,8 @@ function whenOver(day: Activity[], spoons: number): Draft[] {
 }
 
 function whenItFits(day: Activity[]): Draft[] {
+  const masking = day.find((row) => row.give === 'stop');
+  if (masking) return [line(masking.lighter, { label: labelOf(masking), picture: 'open-hands' })];
   const hardest = costliest(day.filter((row) => row.give !== 'never' && row.cost > 0));
   const fits = line('Nothing has to change. Tell an adult if your spoons run out early.', {
     picture: 'check-mark-button',
@@ -99,7 +106,9 @@ function recharge(day: Activity[], spoons: number): Draft[] {
     hardest
       ? line(hardest.recharge, { label: `After “${hardest.name}”`, picture: 'battery' })
       : line('Take ten quiet minutes, or move in a way you like.', { picture: 'battery' }),
-    line('Spend some time on a thing you love. It may give you some energy back.', { picture: 'red-heart' }),
+    line('Spend ten minutes on a thing you love, like music, drawing or a game. It may give some energy back.', {
+      picture: 'red-heart',
+    }),
     line('Food, drink, toilet, medicine and rest always stay, even with no spoons left.', { picture: 'shield' }),
   ];
 }

@@ -45,3 +45,14 @@ test('sets out copied instructions, and gives hints in place of answers', async 
   );
   expect((await result('checking my work', 'what is 9 x 6')).all).not.toContain('54');
 });
+
+test('does not cast the pupil as the one wronged when they made the slip', async () => {
+  expect((await result('a falling-out', 'i broke my friends ruler')).texts[2]).toMatch(/I am sorry/);
+  expect((await result('a falling-out', 'he broke my ruler')).texts[2]).not.toMatch(/I am sorry/);
+});
+
+test('turns a wish into words for the teacher', async () => {
+  expect((await result('asking a teacher', 'i want to water the plants but im not sure')).texts[2]).toBe(
+    '“Please can I water the plants?”',
+  );
+});

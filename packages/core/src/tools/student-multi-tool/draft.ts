@@ -2,10 +2,12 @@ import { UnusableInput, type Draft, type Drafter, type Plan } from '../../compos
 import { findSituation, generalSituation, isUrgent } from '../../practice/pupil-situations';
 import type { HelpTopic, Situation } from '../../practice/pupil-situations/situation';
 import { readThoughts, type Thought } from '../../practice/pupil-tasks/thoughts';
+import { withoutSelfDescription } from '../../practice/pupil-words/asides';
 import { findSaying, type FoundSaying } from '../../practice/sayings';
+import { fill } from '../../text/template';
 import { capitalise, oneLine, shorten } from '../../text/words';
 import { HEADINGS, type studentMultiTool } from './form';
-import { ownQuestion } from './own-question';
+import { ownQuestion, ownRequest, stuckOn } from './own-question';
 
 type Advice = Pick<Situation, 'why' | 'options' | 'silent' | 'words' | 'who'>;
 
@@ -13,17 +15,31 @@ const GENERAL_NOTE = 'These are general ideas. They may not fit all that you wro
 const UNKNOWN_SAYING_NOTE = 'This tool does not know those words, and will not guess. Here is how to find out.';
 const TAKES_A_SAYING: readonly HelpTopic[] = ['what did they mean', 'instructions'];
 const FOR_A_TEACHER: readonly HelpTopic[] = ['asking a teacher', 'instructions'];
-const SHOW_THE_SCREEN = 'Show this screen to an adult you trust. Point to the words you typed.';
+const SHOW_THE_SCREEN = 'You can show this screen to any adult you trust.';
 const READ_MY_WORDS = 'I need your help with something. Can you read what I wrote here?';
 const LONGEST_QUOTE = 240;
 
 function explained({ heard, meaning, action, ask }: FoundSaying): Advice {
   return {
-    why: `Here is what people usually mean by “${heard}”. ${meaning}`,
+    why: `Here is what people usually mean by ${heard ? `“${heard}”` : 'those words'}. ${meaning}`,
     options: [action, 'Check with the person who said it. Asking for plain words is always allowed.'],
     silent: 'Write down their words with a question mark, and show it to them.',
     words: ask,
     who: generalSituation('what did they mean').who,
+  };
+}
+
+/** Something that the pupil wants to ask for, kept as their goal. */
+function requesting(words: string): Advice {
+  return {
+    why: 'You are allowed to ask for this. The teacher may not know that you want it.',
+    options: [
+      'Ask at a quiet time, like the start or end of the lesson. Give one reason.',
+      'If the answer is no, ask what you could do instead.',
+    ],
+    silent: 'Copy the words below onto a note, and hand it over.',
+    words,
+    who: generalSituation('asking a teacher').who,
   };
 }
 
@@ -70,25 +86,30 @@ export const draft: Drafter<typeof studentMultiTool> = async ({ helpWith, detail
   // The pipeline answers this with the help card before any drafting.
   if (helpWith === 'someone is hurting me') throw new UnusableInput('This needs an adult now.');
 
-  const titleOf = (topic: HelpTopic) =>
-    topic === 'what did they mean' ? `${capitalise(topic)}?` : `Help with ${topic}`;
+  const title = helpWith === 'what did they mean' ? `${capitalise(helpWith)}?` : `Help with ${helpWith}`;
   const general = generalSituation(helpWith);
-  if (details === '') return plan(titleOf(helpWith), general, details);
+  if (details === '') return plan(title, general, details);
 
-  const situation = await findSituation(kit, details, helpWith);
+  const told = withoutSelfDescription(details);
+  const situation = await findSituation(kit, told, helpWith);
   if (situation && isUrgent(situation)) return plan('This needs an adult', situation, details, { fixed: true });
   const steps = readThoughts(typed, false).filter((thought) => thought.isInstruction);
-  if (helpWith === 'instructions' && steps.length > 1) return plan(titleOf(helpWith), inOrder(steps), details);
-  const saying = TAKES_A_SAYING.includes(helpWith) || !situation ? findSaying(details) : undefined;
-  if (saying) return plan(titleOf('what did they mean'), explained(saying), details);
-  if (situation && situation.id !== 'situation-meaning') return plan(titleOf(situation.topic), situation, details);
-  const question = FOR_A_TEACHER.includes(helpWith) ? await ownQuestion(kit, details) : undefined;
+  if (helpWith === 'instructions' && steps.length > 1) return plan(title, inOrder(steps), details);
+  const asksForAMeaning = TAKES_A_SAYING.includes(helpWith) || (!situation && /\bme[ae]n[st]?\b/i.test(told));
+  const saying = asksForAMeaning ? findSaying(told) : undefined;
+  if (saying) return plan(title, explained(saying), details);
+  if (situation && !situation.general)
+    return plan(title, { ...situation, words: fill(situation.words, { stuckOn: stuckOn(told) }) }, details);
+  const request = helpWith === 'asking a teacher' ? ownRequest(told) : undefined;
+  if (request) return plan(title, requesting(request), details);
+  if (situation && situation.id !== 'situation-meaning') return plan(title, situation, details);
+  const question = FOR_A_TEACHER.includes(helpWith) ? await ownQuestion(kit, told) : undefined;
   const advice = {
     ...general,
     words: question ?? (helpWith === 'asking a teacher' ? READ_MY_WORDS : general.words),
-    silent: SHOW_THE_SCREEN,
+    who: `${general.who} ${SHOW_THE_SCREEN}`,
   };
-  return plan(titleOf(helpWith), advice, details, {
+  return plan(title, advice, details, {
     note: helpWith === 'what did they mean' ? UNKNOWN_SAYING_NOTE : GENERAL_NOTE,
   });
 };
