@@ -5,7 +5,7 @@ import { SETTINGS } from '../practice/patterns/settings';
 import { sentencesOf } from '../text/sentences';
 import { cueIn, fitting } from './match';
 
-const BAR = { cued: 0.4, uncued: 0.6 };
+const BAR = { cued: 0.4, uncued: 0.64 };
 const EXCEPTION =
   /\b(?:fine|ok|okay|happy|great|settled|never happens|doesn['’]t happen|loves|enjoys|good) (?:\w+ ){0,2}$/i;
 

@@ -38,6 +38,10 @@ const KNOWING =
 const OTHER_VERBS =
   /^(?:recogni[sz]e|tell|develop|demonstrate|interpret|infer|retrieve|conjugate|order|manage|greet|introduce|swim|ride|care) /i;
 
+// These open a topic's name far more often than a goal: "place value", "light and shadows", "line graphs".
+const NAMES_A_TOPIC =
+  /^\w+ and \w+$|^(?:place|light|sound|line|number|time|map|shape|colou?r|water|plant|heat|box|circle|trade|travel|position|balance|dance|rate|state|set|scatter|tally|print|speech|factor|sequence|change|climate|cover|hand|land|race|ring|spin|stop|track|wave|work|code|design|graph)(?= )(?! (?:the|an?|your|their|\d+|out)\b)/i;
+
 function withoutOpening(text: string): string {
   const rest = text.replace(OPENING, '');
   return rest !== text && rest !== '' ? withoutOpening(rest) : text;
@@ -68,7 +72,10 @@ export function readGoal(text: string): Goal {
   const meant = sentences.map(withoutOpening).filter((sentence) => sentence.replace(OPENING, '') !== '');
   const [first = oneLine(text)] = meant;
   const lead = withoutFullStop(first).replace(FOR_CLASS, '') || first;
-  const isAction = (lead.includes(' ') && isImperative(lead)) || KNOWING.test(lead) || OTHER_VERBS.test(lead);
+  const isAction =
+    (lead.includes(' ') && isImperative(lead) && !NAMES_A_TOPIC.test(lead)) ||
+    KNOWING.test(lead) ||
+    OTHER_VERBS.test(lead);
   const words = withoutFullStop(
     shorten([lead + (lead.endsWith('?') ? '' : '.'), ...meant.slice(1)].join(' '), LONGEST_GOAL),
   );

@@ -6,7 +6,7 @@ import { findTaskKind, type KnownTask, type TaskKindId } from '../practice/task-
 import { findStepKind, usualMinutes, type StepKindId } from '../practice/task-kinds/step-kinds';
 import { TITLE_LIMIT } from '../shapes/doc';
 import { fill } from '../text/template';
-import { contentStems, shorten, uncapitalise } from '../text/words';
+import { contentStems, listOf, shorten, uncapitalise, withoutFullStop } from '../text/words';
 import { withStop, type Brief, type Order } from './brief';
 import { topicOf } from './topic';
 
@@ -31,24 +31,17 @@ export interface Breakdown {
 const KIND_TEXT_LIMIT = 600;
 const PART_MINUTES = 8;
 const MAKES =
-  /^(?:write|make|create|design|produce|prepare|build|paint|compose|record|plan and|give|code|draft|carry out)\b/i;
+  /^(?:write|make|create|design|produce|prepare|build|paint|compose|record|plan and|give|code|draft|carry out|keep an?)\b/i;
 const SMALL = /\b(?:an?|one|two|three|four|five|six|ten|\d+) (?:\w+ )?(?:sentences?|paragraphs?|lines?|questions)\b/i;
 // Work that is put together from separate parts, so the parts that were asked for are its steps.
-const MADE_OF_PARTS: readonly TaskKindId[] = [
-  'poster',
-  'report',
-  'diagram',
-  'map',
-  'presentation',
-  'lab-report',
-  'review',
-];
+const MADE_OF_PARTS: readonly TaskKindId[] = ['poster', 'report', 'presentation', 'lab-report', 'review'];
 const SEPARATE_PART =
   /\b(?:bibliography|reference list|references|sources|glossary|diagram|pictures?|illustrations?|map|graph)\b/i;
-const TRIMMING = /\b(?:title|name|images?|pictures?|photos?|sources|references|bibliography)\b/i;
+const TRIMMING =
+  /\b(?:title|name|(?:sub-?)?headings?|glossary|images?|pictures?|photos?|sources|references|bibliography)\b/i;
 const COUNTED = /^(?:an?|the|your|their|some|at least|\d\S*|one|two|three|four|five|six|ten|what|how|why|where|who)\b/i;
 // Work that needs a base first, to which the parts are then added.
-const BUILT_ON: readonly TaskKindId[] = ['model', 'program'];
+const BUILT_ON: readonly TaskKindId[] = ['model', 'program', 'map', 'diagram'];
 const SAME_JOB: Partial<Record<StepKindId, StepKindId>> = { read: 'research', notes: 'research', redraft: 'check' };
 
 const jobOf = (kind?: StepKindId) => (kind && SAME_JOB[kind]) ?? kind;
@@ -70,10 +63,10 @@ function partStep(part: string): Step {
   };
 }
 
-function piecesOf(kind: KnownTask, { parts }: Brief, usual: (step: UsualStep) => Step): Step[] {
+function piecesOf(kind: KnownTask, parts: readonly string[], usual: (step: UsualStep) => Step): Step[] {
   const pieces = kind.make.map((step) => ({ ...usual(step), piece: true }));
   if (BUILT_ON.includes(kind.id) && parts.length >= 2) {
-    const [base, added] = pieces as [Step, Step];
+    const [base, added = base] = pieces as [Step, Step?];
     return [base, ...parts.map((part) => ({ ...partStep(part), kind: added.kind })), ...pieces.slice(2)];
   }
   if (MADE_OF_PARTS.includes(kind.id) && parts.filter((part) => !TRIMMING.test(part)).length >= 2) {
@@ -84,6 +77,20 @@ function piecesOf(kind: KnownTask, { parts }: Brief, usual: (step: UsualStep) =>
   return [...pieces, ...parts.filter(isMissing).map(partStep)];
 }
 
+/** An amount that was asked for ("5 facts") goes on the first usual step that deals with that thing. */
+function withAmounts(steps: Step[], parts: readonly string[]): Step[] {
+  const amounts = parts.filter((part) => /\d/.test(part) && !steps.some(({ text }) => text.includes(part)));
+  const placeOf = (part: string) =>
+    steps.find(({ own, text }) => !own && contentStems(text).includes(contentStems(part).at(-1)!));
+  return steps.map((step) => {
+    const here = amounts.filter((part) => placeOf(part) === step);
+    return here.length > 0 ? { ...step, text: `${withoutFullStop(step.text)} (${listOf(here)}).` } : step;
+  });
+}
+
+/** Steps on the way to or from the work, which are not the work itself. */
+export const isAncillary = ({ kind }: Step): boolean => kind === 'hand-in' || kind === 'check';
+
 const isBig = (step: Step, kind: TaskKind) => kind.make.length > 1 && !SMALL.test(step.text);
 
 /** With `enough` steps of its own, or more, the task is left as it was set. */
@@ -92,12 +99,17 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
   const gist =
     brief.text.length > KIND_TEXT_LIMIT ? [brief.title, ...own.map((step) => step.text)].join(' ') : brief.text;
   const kind = await findTaskKind(kit, expandShorthand(gist.slice(0, KIND_TEXT_LIMIT)));
-  if (!kind || own.length >= enough) return { kind, steps: own };
+  // Several things to make are each a step: the usual course of one would crowd out the others.
+  const products = own.filter(({ text, kind }) => (MAKES.test(text) || kind === 'draw') && !SMALL.test(text));
+  if (!kind || own.length >= enough || products.length > 2) return { kind, steps: own };
 
   const topic = topicOf(brief.text) ?? 'your topic';
   const usual = ([id, minutes, text]: UsualStep): Step => ({ text: fill(text, { topic }), kind: id, minutes });
   const isMain = (step: Step) => kind.cue.test(step.text) && MAKES.test(step.text) && !SMALL.test(step.text);
-  const main = own.length === 1 && (kind.cue.test(own[0]!.text) || !kind.cue.test(gist)) ? own[0] : own.find(isMain);
+  const main =
+    own.length === 1 && (kind.cue.test(own[0]!.text) || own[0]!.kind === 'answer' || !kind.cue.test(gist))
+      ? own[0]
+      : own.find(isMain);
   // The thing to make may be named without a verb: "Your poster must include…".
   const isImplied = !main && own.every((step) => ['hand-in', 'check', 'choose', 'research'].includes(step.kind ?? ''));
   if (!main && !isImplied) return { kind, steps: own };
@@ -106,7 +118,13 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
   const [before, after] = [own.slice(0, at), own.slice(main ? at + 1 : at)];
   const isNew = (step: Step) => ![...before, ...after].some((other) => jobOf(other.kind) === jobOf(step.kind));
   const start = usual(kind.start);
-  const work = main && !isBig(main, kind) ? [main] : piecesOf(kind, brief, usual);
+  // With two things to make, there is no telling which one a part belongs to.
+  const parts = products.length > 1 ? [] : brief.parts;
+  // The order itself names what is drawn or built, which the usual first piece cannot.
+  const named = (pieces: Step[]) =>
+    main && BUILT_ON.includes(kind.id) ? [{ ...pieces[0]!, text: main.text }, ...pieces.slice(1)] : pieces;
+  const asUsual = (step: Step) => (step.kind === 'answer' ? { ...step, kind: kind.make[0]![0] } : step);
+  const work = main && !isBig(main, kind) ? [asUsual(main)] : named(piecesOf(kind, parts, usual));
   const isLast = (step: Step) => step.kind === 'present' || step.kind === 'hand-in';
   const steps = [
     ...before,
@@ -116,29 +134,27 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
     ...[usual(kind.finish)].filter(isNew),
     ...after.filter(isLast),
   ];
-  return { kind, steps, ...(before.length === 0 && { start }) };
+  return { kind, steps: withAmounts(steps, parts), ...(before.length === 0 && { start }) };
 }
 
 export const GENERAL_NOTE =
   'This is not a kind of task that the library knows, so the steps are general ones. Type the task as a few instructions for a closer fit.';
 
 /** Steps that any task has, around whatever this one says. */
-export function generalSteps({ title }: Brief, own: readonly Step[]): Step[] {
+export function generalSteps({ title, text }: Brief, own: readonly Step[]): Step[] {
   const work: Step = {
     text: `Work on “${shorten(title, TITLE_LIMIT)}”, one part at a time.`,
+    ...(/\d[- ]words?\b/i.test(text) && { kind: 'write' }),
     minutes: 20,
     piece: true,
   };
   return [
     { text: 'Read the instructions and mark anything to ask about.', kind: 'read', minutes: 3 },
     { text: 'Collect what you need.', kind: 'gather', minutes: 3 },
-    ...(own.length > 0 ? own : [work]),
-    { text: 'Check your work against the instructions.', kind: 'check', minutes: 4 },
+    ...(own.every(isAncillary) ? [work] : []),
+    ...own,
+    ...(own.some(isAncillary)
+      ? []
+      : [{ text: 'Check your work against the instructions.', kind: 'check', minutes: 4 } as const]),
   ];
-}
-
-/** A task with no title is named after the order that says what is made, which is often not the first. */
-export function titleOf({ title, orders }: Brief, kind?: TaskKind): string {
-  const isUntitled = orders[0]?.quote.startsWith(title);
-  return (isUntitled && orders.find((order) => kind?.cue.test(order.text))?.text) || title;
 }

@@ -345,6 +345,24 @@ export const STEP_DEMANDS: Record<StepKindId, StepDemand> = {
       'Mark on the page how far to write before a pause.',
     ],
   },
+  slides: {
+    demand: 'time',
+    high: true,
+    also: ['planning', 'holding back a response'],
+    udl: '6.4',
+    hidden: 'Fonts, pictures and effects offer endless choices, and each feels like progress while the words wait.',
+    supports: [
+      'Give a plain template with the headings in place. Words go in first, and design gets the last five minutes.',
+    ],
+  },
+  handle: {
+    demand: 'sustained attention',
+    high: true,
+    also: ['working memory', 'self-checking'],
+    udl: '4.2',
+    hidden: 'Hands and eyes are both taken up, so it is easy to lose the place, and a slip may only show later.',
+    supports: ['Steady the work, put a close-up photo of the step beside it, and stop to check after each small part.'],
+  },
   label: {
     demand: 'working memory',
     high: false,

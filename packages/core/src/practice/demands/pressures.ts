@@ -65,6 +65,16 @@ export const IN_THE_WORDING: readonly Pressure[] = [
     supports: ['Split it into three or four marked chunks, with a stretch or a walk after each.'],
   },
   {
+    id: 'long-list',
+    demand: 'organising',
+    udl: '6.3',
+    lenses: ['executive function'],
+    cue: /^(?:get|pack|collect|fetch|bring|take)\b[^,.]*(?:,[^,.]+){2}/i,
+    phrases: ['get your book, bottle and coat', 'collect several things', 'pack everything on the list'],
+    hidden: 'One instruction holds several things, each kept in a different place, with distractions in between.',
+    supports: ['Give a picture list to tick, and gather the things in one place beforehand.'],
+  },
+  {
     id: 'repeated-timing',
     demand: 'time',
     udl: '6.4',

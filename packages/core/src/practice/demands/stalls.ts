@@ -7,7 +7,7 @@ export const STALLS: readonly Pressure[] = [
     demand: 'starting',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:start\w*|begin\w*|blank|get going|stares?|staring|nothing (?:written|down|on)|sharpen\w*|freez\w+|first (?:line|sentence|word))\b/i,
+    cue: /\b(?:start\w*|begin\w*|blank|get going|(?:title|date) (?:and |then )+(?:stops|nothing)|stares?|staring|nothing (?:written|down|on)|sharpen\w*|freez\w+|first (?:line|sentence|word))\b/i,
     phrases: ['does not get started', 'stares at a blank page', 'sits and waits until an adult comes'],
     hidden: 'The first move may be too big or too open to see.',
     supports: [
@@ -19,7 +19,7 @@ export const STALLS: readonly Pressure[] = [
     demand: 'working memory',
     udl: '6.3',
     lenses: ['executive function'],
-    cue: /\b(?:forg[eo]t\w*|los(?:es?|ing|t) (?:\w+ )?(?:place|track)|what (?:to do|comes|is) next|skips?|miss(?:es|ing)? (?:out|steps?|a step)|mix\w* up|keeps? asking|carry|remainders?)\b/i,
+    cue: /\b(?:forg[eo]t\w*|los(?:es?|ing|t) (?:\w+ )?(?:place|track)|what (?:to do|comes|is) next|skips?(?! (?:eat|lunch))|miss(?:es|ing)? (?:out|steps?|a step)|mix\w* up|keeps? asking|carry|remainders?)\b/i,
     phrases: [
       'forgets what to do next',
       'loses their place halfway through',
@@ -28,6 +28,18 @@ export const STALLS: readonly Pressure[] = [
     hidden: 'There may be more to hold in mind than anyone has written down.',
     supports: [
       'Put the steps on a desk strip with a clip to move along, and point to the strip in place of repeating them.',
+    ],
+  },
+  {
+    id: 'not-recording',
+    demand: 'switching',
+    udl: '6.3',
+    lenses: ['executive function'],
+    cue: /\b(?:to|not|never|n['’]?t) (?:record|note|write (?:\w+ ){0,2}down)\b/i,
+    phrases: ['forgets to write down results', 'does the practical and records nothing', 'the table is left empty'],
+    hidden: 'Stopping to write is a change of job that nothing in the doing prompts.',
+    supports: [
+      'Put a ready-drawn table beside the equipment, and make “write it down” a numbered step after each try.',
     ],
   },
   {
@@ -79,7 +91,7 @@ export const STALLS: readonly Pressure[] = [
     demand: 'sustained attention',
     udl: '7.4',
     lenses: ['executive function'],
-    cue: /\b(?:drift\w*|distract\w*|wander\w*|off[- ]task|daydream\w*|chat\w*|los(?:es?|ing) (?:focus|interest)|zon(?:es?|ing) out|other (?:tabs|sites|websites)|youtube|games)\b/i,
+    cue: /\b(?:drift\w*|distract\w*|wander\w*|off[- ]task|daydream\w*|chat\w*|los(?:es?|ing) (?:focus|interest)|zon(?:es?|ing) out|other (?:tabs|sites|websites)|youtube|games|plays? with)\b/i,
     phrases: ['drifts off after a few minutes', 'wanders around the room', 'ends up on other websites'],
     hidden: 'The stretch may be too long, with no sign of progress along the way.',
     supports: [
@@ -107,7 +119,7 @@ export const STALLS: readonly Pressure[] = [
     demand: 'organising',
     udl: '6.3',
     lenses: ['executive function'],
-    cue: /\b(?:los(?:es?|ing|t) (?:\w+ )?(?:things|sheets?|pieces|kit|socks?|shoes?|clothes|books?|equipment)|can['’]?t find|mess\w*|everywhere|left behind)\b/i,
+    cue: /\b(?:los(?:es?|ing|t) (?:\w+ )?(?:things|sheets?|pieces|kit|socks?|shoes?|clothes|books?|equipment)|can['’]?t find|mess\w*|everywhere|le(?:ft|aves) (?:\w+ ){0,2}(?:behind|half|things|stuff))\b/i,
     phrases: ['loses sheets and equipment', 'things end up everywhere', 'cannot find what they need'],
     hidden: 'The things that the task needs may have no fixed home.',
     supports: ['Keep everything for this task in one tray or wallet, with a picture list on the front.'],
@@ -117,7 +129,7 @@ export const STALLS: readonly Pressure[] = [
     demand: 'time',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /\b(?:runs? out of time|too long|never finish\w*|always last|slow\w*|late|ages)\b/i,
+    cue: /\b(?:runs? out of time|too long|spends? (?:\w+ ){1,3}on|never finish\w*|always last|slow\w*|late|ages)\b/i,
     phrases: ['runs out of time', 'is always the last to finish', 'spends all lesson on the title'],
     hidden: 'Nothing in the task shows how long each part should take.',
     supports: ['Write the minutes beside each step, use a visual timer, and say which part matters most.'],
@@ -153,5 +165,52 @@ export const STALLS: readonly Pressure[] = [
     phrases: ['leaves it until the last minute', 'puts it off for weeks', 'does it all the night before'],
     hidden: 'With the deadline far off, nothing makes today the day to begin.',
     supports: ['Do the first step in class, and give each later step its own date and a two-minute look from you.'],
+  },
+  {
+    id: 'needing-to-move',
+    demand: 'sustained attention',
+    udl: '4.1',
+    lenses: ['executive function'],
+    cue: /\b(?:rock(?:s|ing)|fidget\w*|wriggl\w+|hum(?:s|ming)|flap\w*|rolls? a\w+|out of (?:\w+ )?seat|restless)\b/i,
+    phrases: ['rocks or fidgets', 'keeps getting up', 'rolls around on the carpet'],
+    hidden: 'The stretch is long and gives the body nothing to do. Moving is probably how the pupil keeps going.',
+    supports: [
+      'Let the movement be, with a place at the edge or something to hold, and break the stretch every ten minutes.',
+    ],
+  },
+  {
+    id: 'wrong-turn',
+    demand: 'self-checking',
+    udl: '6.4',
+    lenses: ['executive function'],
+    cue: /\b(?:wrong (?:scale|way|operation|column|method|units?|one)|misread\w*|muddl\w+|confus\w+)\b/i,
+    phrases: ['reads the wrong scale', 'picks the wrong operation', 'adds all the numbers whatever is asked'],
+    hidden:
+      'There is a choice inside this step that is easy to make without noticing, and nothing shows when it has gone wrong.',
+    supports: [
+      'Have pupils estimate or sketch the answer first, then compare. Mark the choice on a worked example in colour.',
+    ],
+  },
+  {
+    id: 'hanging-back',
+    demand: 'managing emotion',
+    udl: '7.4',
+    lenses: ['executive function'],
+    cue: /\b(?:hangs? back|(?:won['’]?t|doesn['’]?t|refuses to) (?:join|speak|present|perform|share)|hides|sits out|embarrass\w*)\b/i,
+    phrases: ['hangs back from the group', 'will not present', 'sits out when others are watching'],
+    hidden: 'Taking part here means being seen, with no way to try it in private first.',
+    supports: ['Set the groups and roles beforehand, and offer watching first or an audience of one.'],
+  },
+  {
+    id: 'too-much-to-sense',
+    demand: 'managing emotion',
+    udl: '7.4',
+    lenses: ['executive function'],
+    cue: /\b(?:(?:won['’]?t|will not|refuses to|hates to) touch|covers? (?:\w+ )?ears|gags?|smells?|textures?|too (?:loud|noisy)|(?:skips?|won['’]?t|doesn['’]?t) eat\w*)\b/i,
+    phrases: ['will not touch the materials', 'covers their ears', 'cannot bear the smell'],
+    hidden: 'The feel, smell or sound of this step may take all the effort that there is.',
+    supports: [
+      'Ask which sensation is worst, and offer a way round it, such as tools, gloves, ear defenders or a quieter spot.',
+    ],
   },
 ];

@@ -182,7 +182,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     ...BODY,
     id: 'climbing',
     phrases: ['climbs on furniture and window ledges', 'jumps off tables', 'climbs up high in the playground'],
-    cue: /\b(?:climb(?!\w* under)|jump\w* (?:off|on|from)|stand\w* on (?:\w+ )?(?:table|chair|desk))/i,
+    cue: /\b(?:climb(?!\w* under|ing frame)|jump\w* (?:off|on|from)|stand\w* on (?:\w+ )?(?:table|chair|desk))/i,
     urgent: true,
     title: 'Climbing and jumping',
     framing:

@@ -15,7 +15,7 @@ export const GENERAL_PATTERN: Pattern = {
   ],
   teach:
     'At a calm time, practise one easy way to ask for help or a break, by word, sign or card, and answer it every time.',
-  act: 'Check that everyone is safe. If nobody is being harmed, watch before stepping in. Otherwise come alongside and offer two options.',
+  act: 'Check that everyone is safe. If a person or animal could be hurt, calmly move them out of reach and get help. If not, watch before stepping in.',
   say: 'You’re not in trouble. Would help or some space be better?',
   staff:
     'Ask the student about it side by side, by talking, drawing or sorting pictures, and agree one change with them.',

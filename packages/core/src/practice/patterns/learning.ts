@@ -73,7 +73,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'digs her heels in',
       'turns everything into a power struggle',
     ],
-    cue: /\b(?:(?:says?|said|saying|shouts?) ["“['’]?]?no\b|argu\w+ (?:with (?:me|staff|adults|every)|about|back|over)|answer\w* back|talk\w* back|defian|oppositional|non-?complian|demand avoid|pda\b|negotiat|refus\w+ (?:to (?:follow|do|move|take|hand|put)|every|any|all|instruction)|you can['’]?t make me|whatever|roll\w* (?:his|her|their) eyes|ignor\w* (?:my |all |adult )?(?:instruction|request|me\b)|won['’]?t do (?:as|what|anything))/i,
+    cue: /\b(?:(?:says?|said|saying|shouts?) ["“['’]?]?no\b|argu\w+ (?:with (?:me|staff|adults|every)|about|back|over|when)|answer\w* back|talk\w* back|defian|oppositional|non-?complian|demand avoid|pda\b|negotiat|refus\w+ (?:to (?:follow|do|move|take|hand|put)|every|any|all|instruction)|you can['’]?t make me|whatever|roll\w* (?:his|her|their) eyes|ignor\w* (?:my |all |adult )?(?:instruction|request|me\b)|won['’]?t do (?:as|what|anything))/i,
     title: 'Saying no',
     framing:
       'A quick “no” can be a way to hold on to some control when a demand sets off alarm. More pressure usually raises the alarm.',
@@ -103,7 +103,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'keeps playing when asked to tidy up',
       'upset when the tablet is taken away',
     ],
-    cue: /\b(?:(?:won['’]?t|wouldn['’]?t|can['’]?t|refus\w+ to|doesn['’]?t|didn['’]?t|time to|(?:asked|told|has) (?:\w+ ){0,2}to) (?:stop (?:play|draw|read|build|what|an|the)|come off|pack|tidy|put (?:\w+ ){1,2}away|leave the|come in from|finish)|(?:kept|keeps|carri\w+ on) (?:on )?(?:draw|play|read|build|work|writ))/i,
+    cue: /\b(?:(?:won['’]?t|wouldn['’]?t|can['’]?t|refus\w+ to|doesn['’]?t|didn['’]?t|time to|(?:asked|told|has) (?:\w+ ){0,2}to) (?:stop (?:play|draw|read|build|what|an|the)|come off|pack|tidy|put (?:\w+ ){1,2}away|leave the|come in from|come back in|finish)|(?:kept|keeps|carri\w+ on) (?:on )?(?:draw|play|read|build|work|writ))/i,
     title: 'Stopping and switching',
     framing:
       'Deep focus is a strength, and being pulled out of it can feel like a wrench. The student may need a bridge to the next thing.',
@@ -194,7 +194,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'turns up without the right books',
       'misses deadlines',
     ],
-    cue: /\b(?:forg[eo]t|disorgani[sz]|los\w+ (?:\w+ )?(?:things|belongings|equipment|books?|pen)|(?:no|without|missing) (?:\w+ )?(?:equipment|homework|pen\b|kit)|(?:never|doesn['’]?t|not|didn['’]?t|hadn['’]?t) (?:\w+ ){0,2}homework|late (?:to|for) (?:\w+ )?(?:lesson|class)|(?:stopped|not|never) (?:handing|doing|bringing)|(?:always|constantly|often|arrives?|turns? up) late|missing (?:assignments|deadlines)|messy (?:desk|bag)|turns? (?:\w+ )?in late)/i,
+    cue: /\b(?:forg[eo]t|disorgani[sz]|los\w+ (?:\w+ )?(?:things|belongings|equipment|books?|pen)|(?:no|without|missing) (?:\w+ )?(?:equipment|homework|pen\b|kit)|(?:never|doesn['’]?t|not|didn['’]?t|hadn['’]?t) (?:\w+ ){0,2}homework|(?:stopped|not|never) (?:handing|doing|bringing)|missing (?:assignments|deadlines)|messy (?:desk|bag)|turns? (?:\w+ )?in late)/i,
     title: 'Keeping track',
     framing:
       'Forgetting despite reminders points to a load on memory. The student is probably as tired of it as anyone.',
@@ -214,6 +214,31 @@ export const IN_LEARNING: readonly Pattern[] = [
       'An adult will help me check it.',
     ],
     question: 'How many things did the student have to remember unaided, and which could be written down?',
+  },
+  {
+    ...LEARNING,
+    id: 'late',
+    phrases: ['late to every lesson', 'arrives after the bell', 'hangs about in the corridor between classes'],
+    cue: /\b(?:late (?:to|for) (?:\w+ )?(?:lesson|class|school)|(?:always|constantly|often|arrives?|turns? up|comes? in) (?:\w+ ){0,2}late|lateness|tard(?:y|ies))/i,
+    title: 'Getting there',
+    framing:
+      'Lateness often means that something on the way needed dealing with first. Find out what fills those minutes.',
+    messages: ['There is something I need to do or avoid before I can come in', 'I lose track of how long things take'],
+    causes: [
+      'Changeover may be crowded and short, with no time allowed for anything else.',
+      'It can be very hard to move on while something feels unfinished or wrong.',
+    ],
+    teach:
+      'Walk the route together, ask what holds the student up, and agree a set time or place for dealing with that.',
+    act: 'Welcome the student in without questions, and point to where the class has got to.',
+    say: 'Glad you’re here. We’re on this bit.',
+    staff: 'Offer a pass to move before or after the crowd, a seat near the door and the first task in writing.',
+    script: [
+      'Getting from one place to the next can take a lot.',
+      'I can tell or show an adult what I need to do first.',
+      'An adult will help me join in when I arrive.',
+    ],
+    question: 'What might the student have been dealing with on the way to you?',
   },
   {
     ...LEARNING,

@@ -98,7 +98,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
       'taps and repeats phrases from videos',
       'makes the same sound over and over',
     ],
-    cue: /\b(?:hum(?:s|ming|med)?\b|flap|stim(?:s|ming)?\b|(?:mak\w+|made) (?:\w+ ){0,2}(?:noises|sounds)(?![^.]*laugh)|tap(?:s|ping)\b|rock(?:s|ing)\b(?! (?:back )?on)|echolal|repeat\w* (?:words|phrases|lines)|spin(?:s|ning)|squeal|click(?:s|ing)|bark|meow|whistl|drum(?:s|ming))/i,
+    cue: /\b(?:hum(?:s|ming|med)?\b|flap|stim(?:s|ming)?\b|(?:mak\w+|made) (?:\w+ ){0,2}(?:noises|sounds)(?![^.]*laugh)|tap(?:s|ping)\b|rock(?:s|ing)\b(?! (?:back )?on)|echolal|repeat\w* (?:words|phrases|lines)|spin(?:s|ning)|squeal|click(?:s|ing)|sing(?:s|ing)\b|jingle|bark|meow|whistl|drum(?:s|ming))/i,
     title: 'Sounds and movements that steady',
     framing:
       'Repeated sounds and movements often help a student focus, settle or show joy, and some are involuntary. If nobody is harmed, they can stay.',
@@ -448,7 +448,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
       'says she understands when she doesn’t',
       'hides his work with his arm',
     ],
-    cue: /\b(?:(?:never|won['’]?t|doesn['’]?t|will not|not) (?:\w+ ){0,5}ask\w* for help|cop(?:ies|ying|ied) (?:\w+ ){0,2}(?:from|work|answers|off)|(?:hid|cover)\w* (?:his|her|their) (?:work|book)|(?:rejects?|refuses?) (?:\w+ )?(?:help|support))/i,
+    cue: /\b(?:(?:never|won['’]?t|doesn['’]?t|will not|not) (?:\w+ ){0,5}ask\w* for help|cop(?:ies|ying|ied) (?:\w+ ){0,2}(?:from|work|answers|off|what|neighbour|partner)|(?:hid|cover)\w* (?:his|her|their) (?:work|book)|(?:rejects?|refuses?) (?:\w+ )?(?:help|support))/i,
     title: 'Struggling out of sight',
     framing:
       'Keeping a difficulty hidden takes effort and shows that the student wants to get it right. Being seen to need help may feel worse than being stuck.',
@@ -533,7 +533,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
       'has to do things in a certain order',
       'hoards bits and pieces in a tray',
     ],
-    cue: /\b(?:collect(?:s|ing)\b|hoard|lin(?:es|ing) (?:them|things|toys|\w+s) up|lines up (?:the |his |her )?\w+s\b|ritual|arrang(?:es|ing))/i,
+    cue: /\b(?:collect(?:s|ing)\b|hoard|sort(?:s|ing) (?:\w+ ){1,3}(?:by|into)\b|straighten(?:s|ing)|lin(?:es|ing) (?:them|things|toys|\w+s) up|lines up (?:the |his |her )?\w+s\b|ritual|arrang(?:es|ing))/i,
     title: 'Collecting and ordering',
     framing:
       'Sorting and repeating can be a pleasure, and a way to make one corner of the day predictable. It needs changing only if it distresses the student or deprives someone.',

@@ -17,7 +17,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'Intent cannot be seen. Knowing what to do and being able to do it under stress are different things.',
   },
   {
-    cue: /\b(?:lazy|laziness|unmotivated|(?:can|could)(?:n?['’]?t| not) be bothered|(?:does|did)(?:n['’]?t| not) (?:even )?(?:care|try|want to)|(?:not|n['’]t) (?:even )?trying|no effort|not interested|couldn['’]?t care)/i,
+    cue: /\b(?:lazy|laziness|unmotivated|(?:can|could)(?:n?['’]?t| not) be bothered|(?:does|did)(?:n['’]?t| not) (?:even )?(?:care|try|want to)|(?:not|\w+n['’]?t) (?:even )?trying|no effort|wasting (?:my|our|everyone['’]?s) time|not interested|couldn['’]?t care)/i,
     otherwise: 'Effort and caring are hidden. Being stuck, tired or afraid of failing can look just the same.',
   },
   {
@@ -31,7 +31,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
       'What could be seen was no response. The words may not have got through yet, or may have needed more time.',
   },
   {
-    cue: /\b(?:defian\w+|stubborn|naughty|oppositional|non-?compliant|(?:being|so|just) (?:difficult|awkward|silly|disruptive)|spoil[te]d?\b|selfish|nasty|spiteful|a bully|aggressive(?:ly)?|immature|badly behaved|playing up)/i,
+    cue: /\b(?:defian\w+|stubborn|naughty|arrogant|know[- ]it[- ]all|smart[- ]?(?:alec|arse)k?|oppositional|non-?compliant|(?:being|so|just) (?:difficult|awkward|silly|disruptive)|spoil[te]d?\b|selfish|nasty|spiteful|a bully|aggressive(?:ly)?|immature|badly behaved|playing up)/i,
     otherwise:
       'This is a label for the student, where a camera would show only actions. “Could not, just then” may fit the same facts.',
   },
@@ -59,7 +59,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
       'This is a verdict on you, drawn from one moment. What would you say to a colleague who told you the same story?',
   },
   {
-    cue: /\b(?:always|never (?:listens|does|tries|stops)|every single|as usual|typical(?:ly)?|yet again|constantly)\b/i,
+    cue: /\b(?:always|takes? (?:so|too) long|never (?:listens|does|tries|stops)|every single|as usual|typical(?:ly)?|yet again|constantly)\b/i,
     otherwise: 'This joins one moment to many others. The times when it did not happen may hold the best clue.',
   },
   {

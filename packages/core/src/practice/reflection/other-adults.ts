@@ -9,7 +9,7 @@ export interface AdultMoment {
 
 export const ADULT_MOMENTS: readonly AdultMoment[] = [
   {
-    cue: /^(?:\S+ ){0,6}(?:parents?|mum|mom|mother|dad|father|carer)\b (?:\w+ ){0,2}(?:said|says|told|shouted|complain|accus|email|rang|call|came|confront|cried|meeting|evening|angry|furious|upset)/i,
+    cue: /^(?:\S+ ){0,6}(?:parents?|mum|mom|mother|dad|father|carer)\b (?:\w+ ){0,2}(?:said|says|told|shouted|had a go|blamed|demand|question|complain|accus|email|rang|call|came|confront|cried|meeting|evening|angry|furious|upset)/i,
     title: 'A hard moment with a family',
     question: 'What might they be afraid of for their child, and what does the child need from you both?',
     repair:
@@ -17,7 +17,7 @@ export const ADULT_MOMENTS: readonly AdultMoment[] = [
     next: 'Open the next conversation with one thing you enjoy about their child, and sum up their worry before you answer it.',
   },
   {
-    cue: /^(?:\S+ ){0,5}(?:colleague|TA|teaching assistant|aide|co-teacher|head ?teacher|deputy|principal|mentor|another teacher|supervisor)\b (?:\w+ ){0,2}(?:said|told|shouted|undermin|critici|contradict|disagree|took over|snapped|correct|overrul)/i,
+    cue: /^(?:\S+ ){0,5}(?:colleague|TA|teaching assistant|aide|co-teacher|head ?teacher|deputy|principal|mentor|another teacher|supervisor)\b (?:\w+ ){0,2}(?:said|told|shouted|had a go|undermin|critici|contradict|disagree|took over|snapped|correct|overrul)/i,
     title: 'A hard moment with a colleague',
     question: 'What might your colleague have been trying to do, and how did it look to the students?',
     repair:

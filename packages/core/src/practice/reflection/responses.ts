@@ -4,6 +4,7 @@ export const RESPONSES: readonly Response[] = [
   {
     ...REPAIR,
     id: 'held',
+    assumes: 'that there was no time or room for anything else',
     phrases: ['I grabbed his arm', 'I pulled her out from under the table', 'I blocked the door'],
     cue: /\b(?:(?:grabbed|held|pulled|dragged|carried|restrained|lifted|picked) (?:him|her|them|his (?:arm|wrist|hand)|her (?:arm|wrist|hand))(?! (?:back )?(?:after|aside|up on|to (?:read|answer)))|took (?:him|her|them) by|blocked (?:the|his|her) (?:door|way)|touched (?:his|her)|hand on (?:his|her))/i,
     question: 'What danger, if any, was there at that instant, and what could have given more room?',
@@ -14,6 +15,7 @@ export const RESPONSES: readonly Response[] = [
   {
     ...REPAIR,
     id: 'basic-need',
+    assumes: 'that the need could wait, or was a way out of the work',
     phrases: ['I said no to the toilet', 'I took away his ear defenders', 'I would not let her use her break card'],
     cue: /\b(?:(?:(?:said|told \w+) no|refused|wouldn['’]?t let|didn['’]?t let|to wait|took|confiscated|removed|take off)[^.]{0,40}(?:toilet|bathroom|drink|break card|pass\b|ear defenders|headphones|fidget|talker|aac|chew)|(?:toilet|bathroom|a drink|break card|a break)[^.]{0,60}\.? (?:and |but )?I (?:said no|refused|told \w+ (?:no|to wait)|made \w+ wait))/i,
     question: 'What were you worried would happen if you said yes, and what did the student need it for?',
@@ -24,6 +26,7 @@ export const RESPONSES: readonly Response[] = [
   {
     ...REPAIR,
     id: 'wrong-blame',
+    assumes: 'that the likeliest story was the true one',
     phrases: ['I blamed the wrong child', 'I accused her of lying', 'it turned out he had not done it'],
     cue: /\b(?:blamed|accused|didn['’]?t believe)/i,
     question: 'What made that explanation the quickest to reach for, and whose account was missing?',
@@ -34,6 +37,7 @@ export const RESPONSES: readonly Response[] = [
   {
     ...REPAIR,
     id: 'masking',
+    assumes: 'that listening has to look a certain way',
     phrases: ['I told him to look at me', 'I told her to sit still', 'I asked him to stop flapping'],
     cue: /\b(?:look at me|eye contact|(?:sit|keep) still|stop (?:flapping|rocking|fidgeting|humming|stimming|tapping))/i,
     question: 'What did you need to know about their listening, and how else could you have found out?',
@@ -43,8 +47,9 @@ export const RESPONSES: readonly Response[] = [
   {
     ...REPAIR,
     id: 'sarcasm',
+    assumes: 'that the remark would be taken lightly, or would spur them on',
     phrases: ['I made a sarcastic remark', 'I compared him to his sister', 'I called her lazy'],
-    cue: /\b(?:sarcas|joked|made a (?:joke|comment|remark)|compared|called (?:him|her|them) (?:a |lazy|silly|rude|stupid|naughty)|laughed|a baby|rolled my eyes)/i,
+    cue: /\b(?:sarcas|joked|made a (?:joke|comment|remark)|compared|called (?:him|her|them) (?:a |lazy|silly|rude|stupid|naughty)|laughed|a baby|told \w+ (?:not to be (?:so )?(?:arrogant|rude|selfish|clever)|(?:he|she|they) (?:was|were) (?:being|upsetting|ruining|spoiling|wasting))|(?:said|told|snapped)[^.]{0,40}(?:trying|lazy|nobody likes|no one likes|wrong with you|disappointed|never going to)|rolled my eyes)/i,
     question: 'How might those words have sounded if taken exactly as said?',
     repair:
       'Say: “What I said was unkind, and you didn’t deserve it. I’m sorry.” If others heard it, ask whether the student wants them to hear the apology.',
@@ -53,6 +58,7 @@ export const RESPONSES: readonly Response[] = [
   {
     ...REPAIR,
     id: 'dismissed',
+    assumes: 'that the problem was as small for them as it looked to you',
     phrases: ['I told him to calm down', 'I said it was easy', 'I told her to stop being silly'],
     cue: /\b(?:(?:said|told)[^.]{0,40}(?:calm down|it['’]?s easy|it was easy|stop (?:being|crying|making)|don['’]?t be|grow up|get on with|not a big deal|nothing to|try harder|hurry up))/i,
     question: 'What were you hoping those words would do, and how might they have been heard?',
@@ -62,6 +68,7 @@ export const RESPONSES: readonly Response[] = [
   {
     ...REPAIR,
     id: 'shouted',
+    assumes: 'that your words had been heard and understood, and could have been acted on just then',
     phrases: ['I shouted at him', 'I raised my voice', 'I lost my temper and snapped'],
     cue: /\b(?:shouted|raised my voice|yelled|snapped|lost (?:my (?:temper|patience|cool|rag)|it)|screamed)/i,
     question: 'What were you trying to protect or get done when your voice changed?',
@@ -71,8 +78,9 @@ export const RESPONSES: readonly Response[] = [
   {
     ...REPAIR,
     id: 'sent-out',
+    assumes: 'that the lesson could only carry on without them',
     phrases: ['I sent him out of the room', 'I had her removed from the lesson', 'I sent him to the head'],
-    cue: /\b(?:sent (?:him|her|them|the \w+|\w+) (?:out|to|home)|(?:told|asked) (?:him|her|them) to (?:leave|get out)|removed|on[- ]call)/i,
+    cue: /\b(?:sent (?:him|her|them|the \w+|\w+) (?:out|to|home)|(?:told|asked) (?:him|her|them) to (?:leave|get out)|removed|on[- ]call|called (?:for )?(?:SLT|the (?:head|deputy|office)))/i,
     question: 'What did you need at that point, and what might leaving have told the student?',
     repair:
       'Go to the student before the next lesson and say: “I want you in my class. Let’s work out what would have helped you stay.”',
@@ -81,8 +89,9 @@ export const RESPONSES: readonly Response[] = [
   {
     ...REPAIR,
     id: 'penalty',
+    assumes: 'that they could have done it if they had wanted to enough',
     phrases: ['I gave her a detention', 'I kept him in at break', 'I moved her name down the chart'],
-    cue: /\b(?:detention|kept (?:\w+ ){1,3}in\b|(?:miss|los[et]) (?:\w+ ){0,3}(?:break|play|recess|lunch|golden)|sanction|consequence|name (?:on|down)|warning\b(?! that)|threatened|behaviou?r point|demerit|stay in)/i,
+    cue: /\b(?:detention|kept (?:\w+ ){1,3}in\b|(?:miss|los[et]) (?:\w+ ){0,3}(?:break|play|recess|lunch|golden)|sanction|consequence|name (?:on|down)|warning\b(?! that)|threatened|behaviou?r point|demerit|stay in|(?:redo|finish|do) (?:it|this|that) (?:at|in|during) (?:break|lunch|play|recess)|extra (?:homework|work)|if (?:you|he|she|they) [^.]{0,40}(?:['’]ll|will|would|['’]d) |(?:ring|rang|call|phon)\w* home)/i,
     question: 'What did you hope the student would learn from that, and what do you think they took from it?',
     repair: 'Undo what you can, and say: “I went to a penalty before asking what was hard. Can we start again?”',
     next: 'Give yourself time with “We’ll sort this out together later”, and decide nothing while either of you is upset.',
@@ -90,6 +99,7 @@ export const RESPONSES: readonly Response[] = [
   {
     ...REPAIR,
     id: 'took-item',
+    assumes: 'that the thing was only a distraction',
     phrases: ['I took the paper away', 'I confiscated his toy', 'I closed her laptop'],
     cue: /\b(?:took (?:the|his|her|their|it|away)|confiscated|snatched|(?:closed|shut|switched off|turned off) (?:the|his|her|their)|rubbed out|ripped)/i,
     question: 'What might that thing have meant to the student just then?',
@@ -100,6 +110,7 @@ export const RESPONSES: readonly Response[] = [
   {
     ...REPAIR,
     id: 'spotlight',
+    assumes: 'that being watched would cost them little',
     phrases: ['I told him off in front of everyone', 'I made her read aloud', 'I put him on the spot'],
     cue: /\b(?:in front of|on the spot|called on|cold[- ]call|(?:asked|made|picked|told) (?:\w+ ){1,3}(?:to )?(?:read|answer|present|stand up)|read out|held up|across the (?:room|class))/i,
     question: 'What would have been different if only the two of you could hear?',
@@ -109,6 +120,7 @@ export const RESPONSES: readonly Response[] = [
   {
     ...REPAIR,
     id: 'forgot',
+    assumes: 'that they would manage without it this once',
     phrases: ['I forgot to warn him about the change', 'I broke a promise', 'I did not give her the usual support'],
     cue: /\b(?:forgot|promised|without (?:telling|warning)|(?:didn['’]?t|hadn['’]?t|did not|had not) (?:warn|tell|prepare|give))/i,
     question: 'What made that easy to miss, and what would make it less dependent on your memory?',
@@ -118,7 +130,19 @@ export const RESPONSES: readonly Response[] = [
   },
   {
     ...REPAIR,
+    id: 'forced-apology',
+    assumes: 'that saying sorry straight away was possible, and would put it right',
+    phrases: ['I made him say sorry', 'I told her to apologise', 'I made them shake hands'],
+    cue: /\b(?:made|told|forced|asked|got) (?:\w+ ){1,3}(?:say sorry|apologi[sz]e|shake hands)/i,
+    question: 'What did each child need just then, and whose side had been heard?',
+    repair:
+      'Say: “I asked for sorry before I asked what happened. Will you tell me or show me?” Check on the other child, and later let the student choose a way to put it right.',
+    next: 'Look after anyone who is hurt first, and leave making amends until everyone is calm.',
+  },
+  {
+    ...REPAIR,
     id: 'insisted',
+    assumes: 'that asking again would help, when they may have needed time',
     phrases: [
       'I kept repeating the instruction',
       'I argued back and would not let it go',
@@ -132,6 +156,7 @@ export const RESPONSES: readonly Response[] = [
   {
     ...REPAIR,
     id: 'froze',
+    assumes: 'that it would pass, or that stepping in would make it worse',
     phrases: ['I froze and did nothing', 'I ignored it and carried on', 'I did not notice she was upset'],
     cue: /\b(?:froze|did nothing|(?:didn['’]?t|did not) (?:know what|notice|see|reali[sz]e|step in|say anything|do anything)|ignored|carried on|walked away|left (?:him|her|them)|brushed)/i,
     question: 'What was competing for your attention, and what would have helped you step in?',

@@ -86,9 +86,9 @@ export const ANY_SKILL: Rubric = {
 export const anyCriterion = (name: string): Criterion => ({
   name,
   levels: [
-    `Points to “${name}” in a shared example`,
-    `Shows “${name}” in one place in own work, using a model`,
-    `Shows “${name}” in own work wherever the task calls for it`,
-    `Explains own choices about “${name}” and improves one of them`,
+    `Points out “${name}” in an example or demonstration`,
+    `Meets the agreed example of “${name}” once, with a prompt`,
+    `Meets the agreed example of “${name}” across the whole task`,
+    `Reviews own work for “${name}”, makes one change and shows its effect`,
   ],
 });

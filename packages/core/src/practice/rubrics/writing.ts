@@ -542,7 +542,7 @@ export const WRITING: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['summary'],
+    kinds: ['summary', 'watching'],
     criteria: [
       {
         name: 'Main points',
@@ -578,7 +578,7 @@ export const WRITING: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['sentences'],
+    kinds: ['sentences', 'editing'],
     criteria: [
       {
         name: 'Spotting the feature',

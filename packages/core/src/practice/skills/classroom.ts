@@ -104,7 +104,7 @@ export const CLASSROOM: readonly Skill[] = [
       'getting the right books for the next class',
       'moving to the next lesson with a timetable',
     ],
-    cue: /\b(?:locker|between (?:lessons|classes)|next (?:lesson|class)|(?:read|us)\w* (?:\w+ )?timetable)/i,
+    cue: /\b(?:between (?:lessons|classes)|next (?:lesson|class)|(?:read|us)\w* (?:\w+ )?timetable)/i,
     name: 'Getting to the next lesson',
     steps: [
       ['Find the next lesson and room on your timetable.', 'Check timetable', 'spiral-calendar'],

@@ -160,6 +160,7 @@ export const DAILY_LIVING: readonly Skill[] = [
       ['Join the end of the queue.', 'Queue', 'busts-in-silhouette'],
       ['Take a tray and cutlery.', 'Get tray', 'spoon'],
       ['Point to or name the food you want.', 'Choose food', 'backhand-index-pointing-right'],
+      ['Pay or give your name, if your school asks for it.', 'Pay or name', 'speech-balloon'],
       ['Carry the tray to a seat in both hands.', 'Find seat', 'chair'],
       ['Eat as much as you want.', 'Eat', 'fork-and-knife-with-plate'],
       ['Take the tray to the clearing point.', 'Clear tray', 'wastebasket'],

@@ -20,6 +20,16 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
     ],
   },
   {
+    cue: /^(?:pack|put)(?:t?ing)? (?:away|up(?<=pack(?:ing)? up)) (.+)/i,
+    steps: [
+      'Open the case or box for the {thing}',
+      'Take off any loose parts',
+      'Put each part in its place, matching the photo',
+      'Close the case or box',
+      'Carry it to where it is kept',
+    ],
+  },
+  {
     cue: /^pack(?:ing)? (.+?)(?: for .*)?$/i,
     steps: [
       'Open the {thing}',

@@ -355,8 +355,8 @@ export const HANDS_ON: readonly Skill[] = [
   {
     ...ROUTINE,
     id: 'date-title',
-    phrases: ['writing the date and underlining it', 'drawing a straight line with a ruler', 'underline the title'],
-    cue: /\b(?:underlin|(?:draw|rul)\w* (?:\w+ ){0,2}(?:line|margin)|writ\w+ the date)/i,
+    phrases: ['writing the date and underlining it', 'copying the title', 'underline the title'],
+    cue: /\b(?:underlin|writ\w+ the date)/i,
     name: 'Writing and underlining a heading',
     steps: [
       ['Copy the date or title onto the top line.', 'Copy it', 'writing-hand'],
@@ -366,6 +366,21 @@ export const HANDS_ON: readonly Skill[] = [
       ['Lift the ruler off.', 'Ruler off', 'check-mark-button'],
     ],
     adapt: 'Put a copy of the heading on the desk, and use a non-slip ruler.',
+  },
+  {
+    ...ROUTINE,
+    id: 'rule-line',
+    phrases: ['drawing a straight line with a ruler', 'ruling a margin', 'joining two points with a ruler'],
+    cue: /\b(?:draw|rul)\w* (?:\w+ ){0,2}(?:line|margin)/i,
+    name: 'Ruling a straight line',
+    steps: [
+      ['Mark a dot at each end of where the line will go.', 'Two dots', 'pencil'],
+      ['Lay the edge of the ruler against both dots.', 'Ruler on dots', 'straight-ruler'],
+      ['Press the middle of the ruler with spread fingers.', 'Hold it', 'raised-hand'],
+      ['Put the pencil tip on the first dot.', 'Pencil on dot', 'writing-hand'],
+      ['Slide the pencil along the edge to the second dot.', 'Draw line', 'check-mark-button'],
+    ],
+    adapt: 'Use a non-slip ruler or one with a handle, and tape the paper down.',
   },
   {
     ...BODY_SKILL,

@@ -117,4 +117,23 @@ export const ROUTINES = [
     done: 'You are in the next place with what you need.',
     core: 'Take your time and arrive safely. An adult can explain.',
   },
+  {
+    id: 'homework-routine',
+    name: 'getting homework done',
+    picture: 'backpack',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /^(?:(?:do|complet|finish)\w* )?(?:(?:the|his|her|their|your|weekly) )?homework(?: routine)?\.?$/i,
+    phrases: ['do homework', 'homework routine', 'completing weekly homework'],
+    needs: ['your planner', 'the homework'],
+    start: ['copy', 2, 'Record the homework and the day it is due.'],
+    prepare: [
+      ['gather', 2, 'Pack what you need for it.'],
+      ['plan', 2, 'Pick a time and a place to do it.'],
+    ],
+    make: [['answer', 20, 'Do the work, one part at a time.']],
+    finish: ['hand-in', 2, 'Put it in your bag, ready to hand in.'],
+    done: 'The homework is in your bag or sent.',
+    core: 'Do one part, and bring that in.',
+  },
 ] as const satisfies readonly TaskKind[];

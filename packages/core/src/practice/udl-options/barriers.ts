@@ -81,7 +81,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'worry',
-    cue: /\b(?:anxi\w+|worr\w+|confiden\w+|wrong|mistakes?|fear\w*|afraid|scared|perfection\w*|nervous|self-esteem|give up|gives up)\b/i,
+    cue: /\b(?:anxi\w+|panic\w*|worr\w+|confiden\w+|wrong|mistakes?|fear\w*|afraid|scared|perfection\w*|nervous|self-esteem|give up|gives up)\b/i,
     phrases: ['worry about getting it wrong', 'low confidence', 'maths anxiety'],
     label: 'Public mistakes',
     text: 'When errors are seen by everyone, not trying is the safest choice.',
@@ -202,7 +202,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'starting',
-    cue: /\b(?:start\w*|begin\w*|organis\w+|organiz\w+|executive|independen\w+|rely on)\b/i,
+    cue: /\b(?:start\w*|blank page|no ideas|begin\w*|organis\w+|organiz\w+|executive|independen\w+|rely on)\b/i,
     phrases: ['slow to get started', 'rely on adult help', 'find organising themselves hard'],
     label: 'Getting started',
     text: 'An open task with no visible first move leaves pupils waiting for an adult.',

@@ -118,7 +118,7 @@ export const LITERACY: readonly Strand[] = [
   },
   {
     id: 'literature',
-    cue: /\b(?:shakespeare|macbeth|romeo|hamlet|inspector calls|christmas carol|of mice and men|jekyll|animal farm|gatsby|mockingbird|novel|themes?|symbolism|characteri[sz]ation|['’]s character|chapter|(?:writer|author|poet)['’]?s?|literature|analy[sz]\w+ (?:\w+ ){0,3}(?:poems?|poetry|language|extract))\b/i,
+    cue: /\b(?:shakespeare|dickens|scrooge|priestley|steinbeck|orwell|(?:stave|act|scene) \d|how (?:does|is|are) (?:\w+ ){1,3}(?:present|portray)\w*|macbeth|romeo|hamlet|inspector calls|christmas carol|of mice and men|jekyll|animal farm|gatsby|mockingbird|novel|themes?|symbolism|characteri[sz]ation|['’]s character|chapter|(?:writer|author|poet)['’]?s?|literature|analy[sz]\w+ (?:\w+ ){0,3}(?:poems?|poetry|language|extract))\b/i,
     phrases: [
       'ambition in Macbeth',
       'how the writer creates tension',

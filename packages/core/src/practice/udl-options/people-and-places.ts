@@ -36,7 +36,7 @@ export const PEOPLE_AND_PLACES: readonly Strand[] = [
   },
   {
     id: 'places',
-    cue: /\b(?:geography|maps?|continents?|oceans?|countr(?:y|ies)|compass|grid references?|rainforests?|deserts?|biomes?|cit(?:y|ies)|settlements?|local area|urban\w*|population|latitude|capital cities|antarctica|amazon)\b/i,
+    cue: /\b(?:geography|maps?|continents?|oceans?|countr(?:y|ies)|compass|grid references?|rainforests?|deserts?|biomes?|cit(?:y|ies)|settlements?|local area|urban\w*|population|latitude|capital cities|antarctica|amazon)\b(?!.*\b(?:habitats?|animals?|adapt))/i,
     phrases: [
       'continents and oceans',
       'map skills and grid references',
@@ -168,7 +168,7 @@ export const PEOPLE_AND_PLACES: readonly Strand[] = [
   },
   {
     id: 'past-events',
-    cue: /\b(?:wars?|WW ?(?:1|2|I+)|revolution|battle|conquest|1066|great fire|civil rights|slave\w*|holocaust|empire|suffrag\w+|black death|plague|gunpowder plot|armada|reformation|depression|apartheid|independence|treaty|nazi\w*|hitler|titanic|moon landing|space race|guy fawkes|rosa parks|luther king|magna carta)\b/i,
+    cue: /\b(?:wars?|WW ?(?:1|2|I+)|revolution|battle|conquest|1066|great fire|civil rights|slave\w*|holocaust|empire|suffrag\w+|(?:got|won|gained) the vote|votes for women|black death|plague|gunpowder plot|armada|reformation|depression|apartheid|independence|treaty|nazi\w*|hitler|titanic|moon landing|space race|guy fawkes|rosa parks|luther king|magna carta)\b/i,
     phrases: [
       'causes of the First World War',
       'the Great Fire of London',
@@ -245,7 +245,7 @@ export const PEOPLE_AND_PLACES: readonly Strand[] = [
   },
   {
     id: 'wellbeing',
-    cue: /\b(?:PSHE|friend\w*|feelings?|emotions?|bully\w*|kindness|wellbeing|mental health|online safety|e-?safety|internet safety|safe(?:ty)? online|road safety|consent|puberty|relationships|healthy|respect|peer pressure|drugs|alcohol|conflict resolution|identity|diversity|hygiene)\b/i,
+    cue: /\b(?:PSHE|friend\w*|feelings?|emotions?|bully\w*|kindness|wellbeing|mental health|road safety|consent|puberty|relationships|healthy|respect|peer pressure|drugs|alcohol|conflict resolution|identity|diversity|hygiene)\b/i,
     phrases: [
       'what makes a good friend',
       'staying safe online',
@@ -279,5 +279,33 @@ export const PEOPLE_AND_PLACES: readonly Strand[] = [
     practice: 'Pupils sort possible responses to two more situations into helpful, unhelpful and “it depends”.',
     stretch: 'Pupils take an “it depends” card, judge what it depends on and create advice for the character.',
     check: 'Give one new situation. Pupils privately show one helpful step and one adult who could help.',
+  },
+  {
+    id: 'online',
+    cue: /\b(?:online safety|e-?safety|internet safety|safe(?:ty)? online|passwords?|phishing|scams?|digital (?:footprints?|citizenship)|fake news|misinformation|social media)\b/i,
+    phrases: [
+      'staying safe online',
+      'making a strong password',
+      'spotting scams and fake news',
+      'what to share on social media',
+    ],
+    goal: 'tell a safer example from a riskier one in {topic}, and give the reason',
+    barrier: 'Online risks cannot be seen, and a rule such as “be careful” does not say what to look for.',
+    options: [
+      {
+        udl: '7.4',
+        text: 'Use invented accounts only. Nobody shares a real password, post or experience, and everyone hears who they can tell.',
+      },
+      { udl: '7.3', text: 'Let pupils play detective, hunting for the weak spot in each invented example.' },
+      { udl: '3.2', text: 'Put a safer and a riskier example side by side, and circle the one thing that differs.' },
+      { udl: '2.1', text: 'Turn each rule into a literal check with a picture, and keep it to three checks.' },
+      { udl: '4.1', text: 'Let pupils answer by sorting cards, circling or typing.' },
+      { udl: '5.1', text: 'Let pupils give their advice as a checklist, a comic or a voice note.' },
+    ],
+    opener: 'Show two invented examples. Pupils pick the safer one and give any reason.',
+    model: 'Think aloud through one risky example of {topic}, using three checks, then make it safer.',
+    practice: 'Pupils run the three checks on four more invented examples and sort them.',
+    stretch: 'Pupils judge which example is riskiest, create a safer version and explain what they changed.',
+    check: 'Give one new example. Pupils show whether it passes the checks, and name an adult they could tell.',
   },
 ];

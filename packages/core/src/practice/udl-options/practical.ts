@@ -30,7 +30,7 @@ export const PRACTICAL: readonly Strand[] = [
       },
     ],
     opener: 'Show a short working example. Pupils predict what it will do or mean.',
-    model: 'Trace one example for {topic} a step at a time, showing what changes.',
+    model: 'Trace one example of {topic} a step at a time, showing what changes.',
     practice: 'Pupils try the example, change one part and note the effect.',
     stretch: 'Pupils create their own version for a new purpose, and judge it with a test they choose.',
     check: 'Show a new example with one fault. Pupils point to it and say how to fix it.',

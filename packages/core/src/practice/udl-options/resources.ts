@@ -31,7 +31,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
     cue: /\b(?:fraction (?:walls?|strips|tiles|circles)|cubes|counters|base[- ](?:ten|10)(?: blocks)?|dienes|numicon|cuisenaire(?: rods)?|ten frames|number lines|algebra tiles|lego|coins|clocks|dice)\b/i,
     option: {
       udl: '3.3',
-      text: 'Keep the {resource} on every table all lesson, and use them yourself so that they are seen as a thinking tool.',
+      text: 'Keep the {resource} on every table all lesson, and use the same equipment yourself so that it is seen as a thinking tool.',
     },
   },
   {

@@ -534,4 +534,23 @@ export const SUPPORTS: readonly Support[] = [
     ],
     tip: 'Look out of the window together before break, and include a way to move indoors.',
   },
+  {
+    ...SEQUENCE,
+    id: 'coming-in',
+    phrases: [
+      'upset coming in from the playground',
+      'hard to go from break to class',
+      'will not come inside after play',
+    ],
+    cue: /\b(?:(?:from|after|end of) (?:the )?(?:playground|play ?time|play|break|recess|outside)|com\w+ (?:back )?in(?:side)?\b)/i,
+    name: 'Coming-in strip',
+    why: 'It turns one abrupt change into small steps, with a soft landing before any work.',
+    cards: [
+      ['One last go', 'hourglass-not-done'],
+      ['Walk in', 'person-walking'],
+      ['Quiet minute', 'muted-speaker'],
+      ['My place', 'chair'],
+    ],
+    tip: 'Show it outside two minutes before the bell, and let the student come in ahead of the crowd.',
+  },
 ];

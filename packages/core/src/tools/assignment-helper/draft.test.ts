@@ -105,3 +105,22 @@ it('does not let trimmings take the place of the main work', async () => {
     expect.arrayContaining([expect.stringMatching(/^Make one slide/), 'Add the sources.']),
   );
 });
+
+it('keeps every deliverable and number of a long assignment, and drops its background', async () => {
+  const background = 'Castles stood on hills and beside rivers across the land. '.repeat(20);
+  const { texts } = await plan(
+    `Castles\n${background}\nWrite a 400 word guide.\nInclude a glossary.\n${background}\nThe plan is on A3 with 7 labels.`,
+    200,
+  );
+  expect(texts(HEADINGS.done).join(' ')).toMatch(/400 word guide.*glossary.*A3 with 7 labels/);
+  expect(texts(HEADINGS.done).join(' ')).not.toContain('stood on hills');
+});
+
+it.each([
+  'Read chapters 2-9 and summarise each',
+  '2500 words by Monday',
+  'Do the past paper (1hr 45)',
+  'Practise 15 mins a day for 6 days',
+])('says that “%s” does not fit an hour', async (assignment) => {
+  expect((await plan(assignment)).notes).toContain('does not fit');
+});

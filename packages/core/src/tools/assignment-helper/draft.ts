@@ -3,7 +3,7 @@ import { STEP_CHECK_INS, STEP_NEEDS } from '../../practice/task-kinds/along-the-
 import { ageNamedIn } from '../../task/age';
 import { readBrief } from '../../task/brief';
 import { inMinutes } from '../../task/minutes';
-import { breakDown, GENERAL_NOTE, generalSteps, titleOf, type Step } from '../../task/steps';
+import { breakDown, GENERAL_NOTE, generalSteps, isAncillary, type Step } from '../../task/steps';
 import { capitalise, shorten, withoutFullStop } from '../../text/words';
 import { estimate, type TimedStep } from './estimate';
 import { HEADINGS, type assignmentHelper } from './form';
@@ -13,6 +13,7 @@ import { timeline } from './timeline';
 
 const ENOUGH_OWN_STEPS = 6;
 const LONGEST_FIRST_STEP = 5;
+const FIRST_LOOK = 10;
 const MOST_NEEDS = 6;
 const LONGEST_PLAN = 3000;
 const GET_READY: Step = { text: 'Put the things on your list in front of you.', kind: 'gather', minutes: 2 };
@@ -20,6 +21,10 @@ const TICK_OFF: Step = { text: `Tick off each line under “${HEADINGS.done}”.
 
 const fixed = (text: string): Draft => ({ text, fixed: true });
 const named = ({ text }: Step) => `“${shorten(withoutFullStop(text.replace(/[“”]/g, '')), 70)}”`;
+
+/** A lone step is the whole assignment, and one of an unknown sort is more likely long than short. */
+const withRoom = (steps: readonly Step[]): Step[] =>
+  steps.map((step) => ({ ...step, minutes: Math.max(step.minutes, steps.length === 1 ? 20 : step.kind ? 0 : 10) }));
 
 /** Opens with something small, and ends with a check, before anything is handed in. */
 function withStartAndCheck(steps: readonly TimedStep[], start: Step, hasSeveralParts: boolean): TimedStep[] {
@@ -30,11 +35,11 @@ function withStartAndCheck(steps: readonly TimedStep[], start: Step, hasSeveralP
     ? [{ ...first, most: Math.min(first.most, LONGEST_FIRST_STEP) }, ...rest]
     : [exactly(start), ...steps];
   if (!hasSeveralParts && steps.some((step) => step.kind === 'check')) return opened;
-  const at = opened.length - (opened.at(-1)!.kind === 'hand-in' ? 1 : 0);
+  const at = opened.length - (['hand-in', 'present'].includes(opened.at(-1)!.kind ?? '') ? 1 : 0);
   return [...opened.slice(0, at), exactly(TICK_OFF), ...opened.slice(at)];
 }
 
-/** After the first real step, about halfway, and at the end: each at a point where a step finishes. */
+/** After the first real step, about halfway, and at the end. */
 function checkIns(blocks: readonly Block[]): Draft[] {
   const ends = blocks.flatMap((block, index) =>
     block.type === 'work' ? [{ ...block, at: minutesOf(blocks.slice(0, index + 1)) }] : [],
@@ -45,8 +50,13 @@ function checkIns(blocks: readonly Block[]): Draft[] {
   const [middle] = asks
     .filter(({ at, step }) => early && at > early.at && at < last.at && step.kind !== early.step.kind)
     .sort((a, b) => Math.abs(a.at - last.at * 0.6) - Math.abs(b.at - last.at * 0.6));
-  const along = [early, middle].flatMap((end) =>
-    end ? [{ label: `After ${inMinutes(end.at)}`, text: STEP_CHECK_INS[end.step.kind!]! }] : [],
+  // A long first stretch is looked at part-way through, while a wrong turn is still cheap.
+  const soon =
+    early && early.minutes > 2 * FIRST_LOOK ? { ...early, at: early.at - early.minutes + FIRST_LOOK } : early;
+  const along = [soon, middle].flatMap((end) =>
+    end && (end === soon || last.at - end.at > 3)
+      ? [{ label: `After ${inMinutes(end.at)}`, text: STEP_CHECK_INS[end.step.kind!]! }]
+      : [],
   );
   return [
     ...along,
@@ -84,9 +94,9 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
   if (requirements.length === 0)
     throw new UnusableInput('This does not say what pupils are to do or make. Type the task as you would set it.');
   const { kind, steps: found, start } = await breakDown(kit, brief, ENOUGH_OWN_STEPS);
-  const isGeneral = found.length === 0;
+  const isGeneral = found.every(isAncillary);
   const age = ageNamedIn(assignment) ?? kit.context.age ?? '11-14';
-  const work = estimate(isGeneral ? generalSteps(brief, []) : found, brief.text, age);
+  const work = estimate(isGeneral ? generalSteps(brief, found) : withRoom(found), brief.text, age);
   if (work.some((step) => step.least > LONGEST_PLAN)) {
     throw new UnusableInput(
       'One part of this would take more than 50 hours. Check its numbers, or plan one stage at a time.',
@@ -99,16 +109,19 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
   const byStep = steps
     .filter((step) => step.own || !isOneKind)
     .flatMap((step) => (step.kind && STEP_NEEDS[step.kind]) ?? []);
-  const usualNeeds = isOneKind ? kind!.needs : isGeneral ? ['the instructions, and anything they name'] : byStep;
+  const usualNeeds = isGeneral
+    ? ['the instructions, and anything they name']
+    : [...(isOneKind ? kind!.needs : []), ...byStep.filter((need) => !isOneKind || !/paper|questions|text/.test(need))];
   const needs = [...new Set([...brief.materials, ...usualNeeds])].slice(
     0,
     Math.max(MOST_NEEDS, brief.materials.length),
   );
   const longest = [...work].sort((a, b) => b.minutes - a.minutes)[0]!;
-  const core = isOneKind ? kind!.core : `Put your time into ${named(longest)}. Do a little of each other step.`;
+  const others = work.length > 1 ? ', so that the other steps still get a turn' : '';
+  const core = isOneKind ? kind!.core : `Ask your teacher how much of ${named(longest)} is enough${others}.`;
 
   return {
-    title: titleOf(brief, kind),
+    title: brief.title,
     notes: [
       ...brief.notes,
       ...noteOnFit(plan, totalMinutes),
@@ -136,7 +149,8 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
         slots: [
           ...overage(plan, totalMinutes).map(fixed),
           fixed(core),
-          'Keep your breaks. Mark where you got to, and tell or show your teacher what is left.',
+          'Still take a break, get a drink or go to the toilet when you need to.',
+          'Mark where you got to, and tell or show your teacher what is left.',
         ],
       },
     ],

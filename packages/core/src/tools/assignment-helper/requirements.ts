@@ -1,16 +1,19 @@
 import { pupilActions } from '../../lesson/actions';
 import { readLesson } from '../../lesson/read';
 import { expandShorthand } from '../../lesson/shorthand';
-import { withStop, type Brief } from '../../task/brief';
+import { isImperative } from '../../lesson/verbs';
+import { separateOrders, withStop, type Brief } from '../../task/brief';
 import { sentencesOf } from '../../text/sentences';
 import { capitalise, oneLine, uncapitalise, withoutFullStop } from '../../text/words';
 
-const SHORT_ASSIGNMENT = 2000;
+const SHORT_ASSIGNMENT = 1000;
 const LIST_MARK = /^\s*(?:[-•*]|\d{1,2}[.)]|[a-z]\))\s+/;
 const ABOUT_PUPILS = /\b(?:pupils?|students?|children|chn|learners?|they)\b/i;
 const MUST =
   /^(?:they|(?:the |all |each )?(?:pupils?|students?|children|learners?)) (?=(?:will|must|should|need|have to|can|may|are to) )/i;
 const STATES_A_NEED = /\b(?:due|deadline|must|at least|no more than|marks|\d+[- ]words?)\b/i;
+const ASKS_OR_COUNTS =
+  /[\d?;]|\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|twenty|\w+day|should|need\w*|requir\w+|includ\w+|ha(?:ve|s) to|will|not|optional|expected|please|each|your)\b/i;
 
 const numbersIn = (text: string): string[] => text.match(/\d+/g) ?? [];
 
@@ -41,17 +44,41 @@ function withListsJoined(lines: readonly string[]): string[] {
   return joined;
 }
 
-/** All that a short assignment says. Of a long one, what it asks of pupils and any deadline or limit. */
-export function requirementsOf({ text, title, orders }: Brief): string[] {
+/** One line for each thing to do, so that each can be ticked. */
+function inLines(sentence: string): string[] {
+  const [, lead = '', orders = sentence] = /^([^:]{3,40}: )(.+)/.exec(sentence) ?? [];
+  const [first, ...rest] = isImperative(orders) ? separateOrders(withoutFullStop(orders)) : [orders];
+  return [lead + first, ...rest].map(withStop);
+}
+
+/** All that an assignment says, less the background of a long one. Of a lesson plan, what it asks of pupils. */
+export function requirementsOf({ text, title, orders, isLessonPlan }: Brief): string[] {
   const sentences = withListsJoined(text.split('\n')).flatMap(sentencesOf);
-  if (text.length > SHORT_ASSIGNMENT) {
-    const asked = orders.map((order) => withStop(order.text));
-    const limits = sentences.filter(
-      (each) => STATES_A_NEED.test(each) && !orders.some(({ quote }) => quote.includes(each)),
-    );
-    return [...new Set([...asked, ...limits])];
+  const isOrdered = (each: string) => orders.some(({ quote }) => quote.includes(each));
+  if (isLessonPlan) {
+    const limits = sentences.filter((each) => STATES_A_NEED.test(each) && !isOrdered(each));
+    return [...new Set([...orders.map((order) => withStop(order.text)), ...limits])];
   }
   const isBareTitle = (each: string) =>
     each === title && sentences.length > 1 && orders[0]?.quote !== each && !/[\d?]/.test(each);
-  return [...new Set(sentences.filter((each) => !isBareTitle(each)).map(toPupil))];
+  const listed = new Set(
+    text.split('\n').flatMap((line) => (LIST_MARK.test(line) ? oneLine(line.replace(LIST_MARK, '')) : [])),
+  );
+  const isBackground = (each: string) =>
+    text.length > SHORT_ASSIGNMENT &&
+    !(
+      ASKS_OR_COUNTS.test(each) ||
+      STATES_A_NEED.test(each) ||
+      listed.has(each) ||
+      isImperative(each) ||
+      isOrdered(each)
+    );
+  return [
+    ...new Set(
+      sentences
+        .filter((each) => !isBareTitle(each) && !isBackground(each))
+        .map(toPupil)
+        .flatMap(inLines),
+    ),
+  ];
 }

@@ -1,6 +1,7 @@
 import type { Draft } from '../../compose/plan';
 import { shareOut } from '../../task/minutes';
 import { uncapitalise, withoutFullStop } from '../../text/words';
+import { RUN } from './estimate';
 import type { Block } from './schedule';
 
 const BREAKS = [
@@ -8,17 +9,21 @@ const BREAKS = [
   'Take a break: have a drink and look away from the work.',
   'Take a break: walk about, fidget or rest somewhere quiet.',
 ];
+const NUMBERED_RUN = new RegExp(String.raw`(${RUN}) \d+ ?(?:-|–|to) ?\d+`, 'i');
 const SPARE = 'Use this spare time for any step that ran over. If none did, you have finished early.';
 
 function workText({ step, part, parts }: Extract<Block, { type: 'work' }>): string {
-  const words = step.words && `about ${shareOut(step.words / 10, Array(parts).fill(1))[part]! * 10} words`;
+  const words =
+    (parts > 1 || !step.own) &&
+    step.words &&
+    `about ${shareOut(step.words / 10, Array(parts).fill(1))[part]! * 10} words`;
   const asides = [parts > 1 && `part ${part + 1} of ${parts}`, words].filter(Boolean).join(', ');
   if (!asides) return step.text;
-  const { from = 0, to = 0 } = step.questions ?? {};
+  const { from = 0, to = 0 } = step.run ?? {};
   if (to - from + 1 >= parts * 2) {
     const counts = shareOut(to - from + 1, Array(parts).fill(1));
     const first = counts.slice(0, part).reduce((next, count) => next + count, from);
-    return step.text.replace(/(questions) \d+ ?(?:-|–|to) ?\d+/i, `$1 ${first} to ${first + counts[part]! - 1}`);
+    return step.text.replace(NUMBERED_RUN, `$1 ${first} to ${first + counts[part]! - 1}`);
   }
   const action = withoutFullStop(step.text);
   return `${part === 0 ? action : `Continue to ${uncapitalise(action)}`} (${asides}).`;

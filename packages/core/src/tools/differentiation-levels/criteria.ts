@@ -3,15 +3,17 @@ import { COMMON_CRITERIA } from '../../practice/rubrics/common-criteria';
 import type { Criterion, Rubric } from '../../practice/rubrics/rubric';
 import { anyCriterion } from '../../practice/rubrics/rubrics';
 import { isAffirming } from '../../safety/affirming';
-import { namesDeclinedPractice } from '../../safety/declined';
 import type { Brief } from '../../task/brief';
-import { leftOutNotes } from '../../task/left-out';
-import { capitalise, contentStems, listOf, oneLine, withoutFullStop } from '../../text/words';
+import { isLeftOut, leftOutNotes } from '../../task/left-out';
+import { capitalise, contentStems, listOf, oneLine, overlap, withoutFullStop } from '../../text/words';
 
 const FEWEST = 3;
 const MOST = 4;
 const SAME_MEANING = 0.62;
+const SAME_ROW = 0.6;
 const LONGEST_PARTS = 130;
+// These judge a manner, so the row takes the name of what its levels describe.
+const OF_THE_PERSON = /\b(?:loud\w*|neat\w*|speed|confiden\w+|behaviou?r|attitude|effort)\b/i;
 const ASKS_FOR = /\b(?:using|use|uses|with|includ\w+|focus\w* on|show your|in (?=pairs|groups))\b[^.]*/gi;
 
 export interface Chosen {
@@ -66,16 +68,23 @@ function askedFor({ parts, text }: Brief, own: readonly Criterion[]): Criterion[
 /** The teacher's own criteria first, under their own names, made up to three from the task's. */
 export async function chooseCriteria(kit: Kit, typed: string, rubric: Rubric, brief: Brief): Promise<Chosen> {
   const given = namesIn(typed);
-  const names = given.filter((name) => !namesDeclinedPractice(name) && isAffirming(name));
+  const names = given.filter((name) => !isLeftOut(name) && isAffirming(name));
   let unused = [...rubric.criteria, ...COMMON_CRITERIA];
   const [criteria, unknown]: [Criterion[], string[]] = [[], []];
   for (const name of names.slice(0, MOST)) {
     const found = await levelsFor(kit, name, unused, rubric.criteria);
     unused = unused.filter((each) => each !== found);
     if (!found) unknown.push(`“${name}”`);
-    criteria.push({ name, levels: (found ?? anyCriterion(name.toLowerCase())).levels });
+    criteria.push({
+      name: found && OF_THE_PERSON.test(name) ? found.name : name,
+      levels: (found ?? anyCriterion(name.toLowerCase())).levels,
+    });
   }
-  const usual = [...rubric.criteria.filter((each) => unused.includes(each)), ...askedFor(brief, rubric.criteria)];
+  const isSaid = ({ levels }: Criterion) => criteria.some((each) => overlap(each.levels[0], levels[0]) >= SAME_ROW);
+  const usual = [
+    ...rubric.criteria.filter((each) => unused.includes(each) && !isSaid(each)),
+    ...askedFor(brief, rubric.criteria),
+  ];
   const room = Math.max(0, (names.length > 0 ? FEWEST : MOST) - criteria.length);
   return {
     criteria: [...criteria, ...usual.slice(0, room)],

@@ -64,3 +64,9 @@ it('tells a single skill from a piece of work about it', async () => {
   expect((await rubric('Tell the time to the hour')).texts(HEADINGS.rubric)).toContain('Reading a clock');
   expect((await rubric('Make a poster about clocks')).texts(HEADINGS.rubric)).toContain('Layout');
 });
+
+it('never grades posture or gaze, however it is worded', async () => {
+  const { body, notes } = await rubric('Give a talk', { criteria: 'stands still, looks at the audience, facts' });
+  expect(body).not.toMatch(/stands still|looks at/i);
+  expect(notes).toContain('left out');
+});

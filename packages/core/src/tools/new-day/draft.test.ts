@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { run } from '../../account/test/run';
+import { run } from '../../task/test/run';
 import './draft';
 import { newDay } from './form';
 

@@ -4,9 +4,10 @@ import { findPatterns, findSettings } from '../../account/patterns';
 import type { Drafter, SectionPlan, Slot } from '../../compose/plan';
 import { GENERAL_PATTERN } from '../../practice/patterns/general';
 import type { Pattern, Setting } from '../../practice/patterns/pattern';
+import { FOLLOW_UPS } from '../../practice/patterns/pupil-words';
 import { TRIED } from '../../practice/patterns/tried';
 import { isAffirming } from '../../safety/affirming';
-import { namesDeclinedPractice } from '../../safety/declined';
+import { isLeftOut } from '../../task/left-out';
 import { capitalise, listOf } from '../../text/words';
 import type { newDay } from './form';
 
@@ -18,7 +19,7 @@ const ENDS_THE_DEMAND =
 const list = (heading: string, slots: Slot[]): SectionPlan => ({ heading, shape: 'list', slots });
 
 function framing(account: string, pattern: Pattern): Slot[] {
-  const clauses = clausesOf(account).filter((clause) => isAffirming(clause) && !namesDeclinedPractice(clause));
+  const clauses = clausesOf(account).filter((clause) => isAffirming(clause) && !isLeftOut(clause));
   const described = clauses.find((clause) => cueIn(pattern.cue, clause)) ?? clauses[0];
   const close = pattern.passOn
     ? 'What follows supports that, and never replaces it.'
@@ -30,14 +31,15 @@ function communicating([main, second]: Pattern[], pupilWords: string, beforeAfte
   const messages = [...main!.messages, ...(second?.messages.slice(0, 1) ?? [])];
   const listen = main!.passOn
     ? 'Pass on these exact words.'
-    : 'At a calm time, say it back and add: “I’d like to understand. Tell me or show me more.”';
+    : (FOLLOW_UPS.find(({ cue }) => cue.test(pupilWords))?.next ??
+      'This is the best evidence you have. At a calm time, say it back and add: “I’d like to understand. Tell me or show me more.”');
   const after = clausesOf(beforeAfter).find((clause) => ENDS_THE_DEMAND.test(clause));
   return [
     ...(pupilWords
       ? [
           {
             label: 'In their words',
-            text: `${quoted(pupilWords)}. Start here, since it is the best evidence you have. ${listen}`,
+            text: `${quoted(pupilWords)}. ${listen}`,
           },
         ]
       : []),
@@ -102,10 +104,10 @@ function script({ script: [feeling, can, adult] }: Pattern, [setting]: Setting[]
     shape: 'list',
     ownPage: true,
     slots: [
-      { text: setting ? `${setting.script} ${feeling}` : feeling!, picture: 'thought-balloon' },
+      { text: setting ? `${feeling} ${setting.script}` : feeling!, picture: 'thought-balloon' },
       { text: can!, picture: 'light-bulb' },
-      { text: 'To ask for a break without speaking, I can point to this picture.', picture: 'pause-button' },
       { text: adult!, picture: 'teacher' },
+      { text: 'To ask for a break without speaking, I can point to this picture.', picture: 'pause-button' },
       { text: 'I belong here, on easy days and hard days. Each day is a new day.', picture: 'sunrise' },
     ],
   };

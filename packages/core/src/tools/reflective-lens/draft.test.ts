@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { run } from '../../account/test/run';
+import { run } from '../../task/test/run';
 import './draft';
 import { reflectiveLens } from './form';
 import { sortAccount } from './sort';
@@ -34,4 +34,9 @@ test('the repair answers what the adult did', async () => {
   expect(await repair('He asked for the toilet and I said no.')).toMatch(/the answer is yes/);
   expect(await repair('I grabbed his arm.')).toMatch(/report any hold/);
   expect(await repair('I noticed bruises and she is scared to go home.')).toMatch(/safeguarding lead now/);
+});
+
+test('a note with no “I” is still the teacher’s own action', async () => {
+  const { texts } = await run(reflectiveLens, { happened: 'Shouted at her across the hall' });
+  expect(texts('Repair')[0]).toContain('I spoke too sharply');
 });

@@ -1,5 +1,5 @@
 // Sorts an account into what a camera would have recorded and what the writer read into it.
-import { clausesOf } from '../../account/clauses';
+import { clausesOf, isAboutWriter } from '../../account/clauses';
 import { ASSUMPTIONS } from '../../practice/reflection/assumptions';
 import { wordsOf } from '../../text/words';
 
@@ -11,14 +11,20 @@ export interface SortedAccount {
 
 const FEELING =
   /^(?:now )?I(?:['’]m| am| was| felt| feel| still feel| keep)\b(?! (?!feeling|thinking|replaying)\w+ing\b| (?:on|in|at|about to|told)\b)|^(?:felt|feel(?:ing)?)\b/i;
-const WONDERING = /\?$|^I (?:don['’]t know|wish|should|regret|want|need)\b/i;
+const WONDERING =
+  /\?$|^(?:how|what|why|should|can) (?:\w+ ){0,2}I\b|^I (?:just |really )?(?:don['’]?t know|wish|should|regret|want|need)\b/i;
 const REPORTED_SPEECH = /["“][^"”]{0,300}["”]|\b(?:said|shouted|told \w+|called \w+|yelled|asked)\b.*/gi;
 // These can be lifted out of a clause and leave a plain observation behind.
 const ASIDE =
   /,? ?\b(?:on purpose|deliberately|for no (?:\w+ )?reason|out of (?:nowhere|the blue)|over nothing|(?:just )?(?:for attention|to (?:wind|annoy|provoke|get (?:out|attention|his|her|their))\b.*)|as usual|yet again|rudely)\b,? ?/i;
 
+const WAS_SAID = /^I (?:said|told|snapped|shouted|called|asked)\b/i;
+
 function assumptionIn(clause: string) {
-  const own = clause.replace(REPORTED_SPEECH, (speech) => (ASIDE.test(speech) ? speech : ''));
+  // What the writer said aloud shows what they believed. What the pupil said does not.
+  const own = isAboutWriter(clause)
+    ? clause
+    : clause.replace(REPORTED_SPEECH, (speech) => (ASIDE.test(speech) ? speech : ''));
   return ASSUMPTIONS.find(({ cue }) => cue.test(own));
 }
 
@@ -34,7 +40,8 @@ export function sortAccount(account: string): SortedAccount {
     if (assumption) {
       sorted.assumed.push({ words: clause, otherwise: assumption.otherwise });
       const pieces = ASIDE.test(clause) ? clause.split(ASIDE) : clause.split(/, | and /);
-      sorted.seen.push(...pieces.map((piece) => piece.replace(/^and /, '')).filter(isObservation));
+      if (WAS_SAID.test(clause)) sorted.seen.push(clause);
+      else sorted.seen.push(...pieces.map((piece) => piece.replace(/^and /, '')).filter(isObservation));
     } else if (FEELING.test(clause)) sorted.felt.push(clause);
     else if (!WONDERING.test(clause)) sorted.seen.push(clause);
   }

@@ -2,15 +2,17 @@
 import { quoted } from '../../account/clauses';
 import { asInstruction, startsWithVerb } from '../../account/grammar';
 import { typedList } from '../../account/listed';
-import { findSkill } from '../../account/skills';
+import { findSkill, RISKY } from '../../account/skills';
 import type { Kit } from '../../compose/kit';
 import { UnusableInput } from '../../compose/plan';
+import { firstWord, isDoingVerb } from '../../lesson/verbs';
 import { choosePicture } from '../../pictures/choose';
 import { IN_PLACE_OF_MASKING } from '../../practice/skills';
-import { namesDeclinedPractice } from '../../safety/declined';
+import type { Skill } from '../../practice/skills/skill';
+import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { sentencesOf } from '../../text/sentences';
-import { capitalise, shorten, withoutFullStop } from '../../text/words';
-import { isTeachable, outlineOf, RISKY } from './outline';
+import { capitalise, contentStems, shorten, uncapitalise, withoutFullStop } from '../../text/words';
+import { isTeachable, outlineOf } from './outline';
 
 export interface Chain {
   name: string;
@@ -35,9 +37,21 @@ const withPictures = (kit: Kit, steps: string[]) =>
     steps.map(async (step) => ({ text: `${withoutFullStop(step)}.`, picture: await choosePicture(kit, step) })),
   );
 
+/** "Coat on" and "shoes off" are steps whose verb goes without saying. */
+function withVerb(step: string): string {
+  const [, place] = /^\w+(?: \w+)? (in|on|away|off|out|up)$/.exec(step) ?? [];
+  if (
+    !place ||
+    (isDoingVerb(firstWord(step)) && !/^\w+ (?:case|bottle|bag|kit|box) /.test(step)) ||
+    /^(?:log|sign|switch|turn|breathe|zip|sit|stand|plug|tuck|rinse|dry)\b/i.test(step)
+  )
+    return step;
+  return `${place === 'off' || place === 'out' ? 'Take' : 'Put'} ${uncapitalise(step)}`;
+}
+
 async function typedChain(text: string, kit: Kit): Promise<Chain | undefined> {
   const { lead, items } = typedList(text);
-  const typed = items.slice(0, MOST_TYPED_STEPS).map(asInstruction);
+  const typed = items.slice(0, MOST_TYPED_STEPS).map(asInstruction).map(withVerb);
   const isStep = (step: string) => startsWithVerb(step) || (text.includes('\n') && step.split(' ').length <= 3);
   const isList = typed.filter(isStep).length > typed.length / 2;
   if (!isList) return undefined;
@@ -65,15 +79,31 @@ function skillNamed(text: string): string {
   return first.replace(LEARNER, '').replace(OCCASION, '') || first;
 }
 
+/** Says so when the teacher's words go beyond the library's skill, whose steps may then need changing. */
+function nearestNote(named: string, { name, phrases, steps }: Skill): string[] {
+  const known = new Set(contentStems([name, ...phrases, ...steps.map(([step]) => step)].join(' ')));
+  return contentStems(named).every((word) => word.length < 3 || known.has(word))
+    ? []
+    : [
+        `These are the usual steps for “${name}”. Change any that differ for ${quoted(named)}, or type your own, one a line.`,
+      ];
+}
+
 export async function findChain(text: string, kit: Kit): Promise<Chain> {
   const typed = await typedChain(text, kit);
   if (typed) return typed;
-  const instead = namesDeclinedPractice(text) && IN_PLACE_OF_MASKING.find(({ cue }) => cue?.test(text));
+  const instead =
+    isLeftOut(text) && (IN_PLACE_OF_MASKING.find(({ cue }) => cue?.test(text)) ?? IN_PLACE_OF_MASKING.at(-1));
   const named = skillNamed(text);
   const known = instead || (await findSkill(kit, named));
   if (known) {
     const steps = known.steps.map(([step, , picture]) => ({ text: step, picture }));
-    return { name: known.name, adapt: known.adapt, notes: [], steps };
+    return {
+      name: known.name,
+      adapt: known.adapt,
+      notes: instead ? leftOutNotes(text) : nearestNote(named, known),
+      steps,
+    };
   }
   const name = isTeachable(named) ? capitalise(named) : 'A new skill';
   const isRisky = RISKY.test(text);

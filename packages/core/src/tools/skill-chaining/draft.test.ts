@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { run } from '../../account/test/run';
+import { run } from '../../task/test/run';
 import { createComposer } from '../../compose/service';
 import { standInModels } from '../../generation/stand-in';
 import './draft';
@@ -56,4 +56,10 @@ test('the model’s steps are labelled, and never used for a risky skill or when
   for (const skill of ['Blowing out candles', 'Using a stapler']) {
     expect((await run(skillChaining, { skill }, answering(lines))).all).not.toMatch(/wand/);
   }
+});
+
+test('a hazardous skill never borrows the steps of a harmless neighbour', async () => {
+  const { all } = await run(skillChaining, { skill: 'filling a hot water bottle' });
+  expect(all).not.toContain('under the tap');
+  expect(all).toContain('risk assessment');
 });

@@ -47,12 +47,12 @@ function fadingHelp(chain: Chain, direction: Direction, canDo: string): Slot[] {
   const first = quoted(chain.steps[direction === 'forward' ? 0 : chain.steps.length - 1]!.text);
   const order =
     direction === 'forward'
-      ? `The learner begins with ${first}, and you finish the rest while they watch.`
-      : `You do the earlier steps while the learner watches, and they finish with ${first}.`;
+      ? `The learner begins with ${first}, and you give full help with the rest.`
+      : `You give full help with the earlier steps, and the learner finishes with ${first}.`;
   return [
     ...(canDo ? [startingPoint(canDo, chain)] : []),
     ...(chain.adapt ? [{ label: 'Set it up', text: chain.adapt }] : []),
-    { label: 'Stage 1', text: `${order} For anything on or about their own body, ask first or show it on yourself.` },
+    { label: 'Stage 1', text: `${order} Ask before touching them or their things.` },
     {
       label: 'Less each time',
       text: 'Show the new step beside the learner. Next time, only point to its picture. Then wait ten seconds before helping. Guide their hands only if they ask you to.',
@@ -98,7 +98,7 @@ export const draft: Drafter<typeof skillChaining> = async ({ skill, direction, c
       {
         heading: 'Teaching stages',
         shape: 'table',
-        columns: ['Stage', 'New step', 'Learner does', 'Adult does'],
+        columns: ['Stage', 'New step', 'Learner does', 'Adult helps with'],
         slots: stageRows(chain, direction),
       },
       { heading: 'Fading help', shape: 'list', slots: fadingHelp(chain, direction, canDo) },

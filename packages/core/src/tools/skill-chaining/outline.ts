@@ -1,12 +1,13 @@
 // Steps for a skill that the library lacks. Each source says what it is, since none is sure to be right.
 import { quoted } from '../../account/clauses';
 import { startsWithVerb } from '../../account/grammar';
+import { RISKY } from '../../account/skills';
 import type { Job } from '../../compose/job';
 import type { Kit } from '../../compose/kit';
 import { SKILLS } from '../../practice/skills';
 import { ANY_SKILL, FRAMES } from '../../practice/skills/frames';
 import { isAffirming } from '../../safety/affirming';
-import { namesDeclinedPractice } from '../../safety/declined';
+import { isLeftOut } from '../../task/left-out';
 import { fill } from '../../text/template';
 import { contentStems, overlap, wordsOf } from '../../text/words';
 
@@ -14,11 +15,7 @@ const TYPE_YOUR_OWN = 'Do it once yourself, then type what you did, one step a l
 const GENERAL_NOTE = `These steps are a general outline, because the skill is not in the library. ${TYPE_YOUR_OWN}`;
 const MODEL_NOTE = `The AI model drafted these steps and may be wrong, because the skill is not in the library. ${TYPE_YOUR_OWN}`;
 
-/** A wrong step here could injure someone, so none is guessed. */
-export const RISKY =
-  /\b(?:kni(?:fe|ves)|chop\w*|slic\w+|grat(?:er|ing)|oven|hob|stove|hot|boil\w*|fry\w*|cook\w*|bak(?:e|ing)|iron\w*|fire|matches|candles?|bunsen|saw|drill|hammer|needle|medic\w+|tablets|pills?|inhaler|insulin|epi-?pen|inject\w*|catheter|first aid|shav\w+|razor|bleach|chemicals?|acid|roads?|traffic|driv\w+|swim(?:ming)?(?! (?:bag|kit|hat|cap|costume))|div(?:e|ing)|bath|tampon|electric\w*|plug\w*|climb\w*|roll|handstand|cartwheel|wheelchair|lens(?:es)? in|contact lens\w*)\b/i;
-
-export const isTeachable = (step: string): boolean => isAffirming(step) && !namesDeclinedPractice(step);
+export const isTeachable = (step: string): boolean => isAffirming(step) && !isLeftOut(step);
 
 // Allowed more than five lines, a small model carries on past the end of the skill.
 const LIST_STEPS: Job = {

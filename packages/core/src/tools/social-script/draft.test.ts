@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { run } from '../../account/test/run';
+import { run } from '../../task/test/run';
 import { SITUATIONS } from '../../practice/situations';
 import { sentencesOf } from '../../text/sentences';
 import './draft';
@@ -52,4 +52,14 @@ test.each([
   ['A woman asked him to get in her van', /check with the adult looking after me/],
 ])('danger gets fixed wording without its usual name: %s', async (situation, wording) => {
   expect((await run(socialScript, { situation })).all).toMatch(wording);
+});
+
+test('a promise that nobody can keep is left out, and notes become sentences', async () => {
+  const { all, doc } = await run(socialScript, {
+    situation: 'Going to the dentist',
+    facts: 'It will not hurt. She will be fine. Appointment is on Monday. In the blue room.',
+  });
+  expect(all).not.toMatch(/not hurt|be fine/);
+  expect(all).toMatch(/The appointment is on Monday\.\nIt is in the blue room\./);
+  expect(doc.notes.join(' ')).toContain('2 details were left out');
 });

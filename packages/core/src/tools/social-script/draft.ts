@@ -7,16 +7,21 @@ import { choosePicture } from '../../pictures/choose';
 import { GENERAL_SITUATION, situationBehind } from '../../practice/situations/general';
 import { SAFETY_SITUATIONS } from '../../practice/situations/safety';
 import { sentencesOf } from '../../text/sentences';
+import { contentStems, overlap } from '../../text/words';
 import type { socialScript } from './form';
 import { readParticulars } from './particulars';
 
 /** Sentences that describe, for each one that coaches. */
 const DESCRIBING_RATIO = 4;
+const SAME_FACT = 0.33;
 const PAUSE = 'To ask for a break without speaking, I can point to this picture.';
 const GENERAL_NOTE =
   'This situation is not in the library, so the script is general apart from your own details. Add what will happen, in order, under Known facts.';
 
 const sentenceCount = (lines: Draft[]) => lines.flatMap(({ text }) => sentencesOf(text)).length;
+
+const says = (line: Draft, fact: Draft) =>
+  contentStems(fact.text).every((word) => contentStems(line.text).includes(word));
 
 const pictured = (kit: Kit, texts: string[], otherwise: PictureId): Promise<Draft[]> =>
   Promise.all(texts.map(async (text) => ({ text, picture: (await choosePicture(kit, text)) ?? otherwise })));
@@ -26,7 +31,7 @@ function leftOutNote(leftOut: string[]): string[] {
   return leftOut.length === 0
     ? []
     : [
-        `${count} left out. A script keeps to ten short facts and says nothing about behaviour or masking. One about safety adds only when, where, who and a comfort.`,
+        `${count} left out. A script keeps to ten short facts, says nothing about behaviour or masking, and never promises how things will feel or turn out. One about safety adds only when, where, who and a comfort.`,
       ];
 }
 
@@ -46,9 +51,13 @@ export const draft: Drafter<typeof socialScript> = async (inputs, kit) => {
 
   // An account of getting on with people is usually about the pupil's behaviour, so it stays out of their script.
   const plans = situation.lenses.includes('social') ? [] : opening;
-  const known = await pictured(kit, [...plans, ...facts], 'pushpin');
+  const isNews = (text: string) => !says({ text: `This is about ${situation.title}` }, { text });
+  const known = await pictured(kit, [...plans.filter(isNews), ...facts], 'pushpin');
   const usual = (found || known.length < 3 ? situation.happens : []).map(([text, , picture]) => line(text, picture));
-  const happens = safety ? [...usual, ...known] : [...known, ...usual];
+  // Wording about safety always stays. Elsewhere the teacher's own fact is the surer one.
+  const happens = safety
+    ? [...usual, ...known.filter((fact) => !usual.some((each) => says(each, fact)))]
+    : [...known, ...usual.filter((each) => !known.some((fact) => overlap(each.text, fact.text) >= SAME_FACT))];
   const why = [line(situation.why, 'light-bulb')];
   const feel = [line(`${situation.feel} Whatever I feel is OK.`, 'thought-balloon')];
   const who = [

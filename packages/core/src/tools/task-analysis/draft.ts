@@ -1,10 +1,10 @@
 import type { Draft, Drafter, Slot } from '../../compose/plan';
 import type { Load } from '../../practice/demands/demand';
 import { IN_THE_SETTING, IN_THE_WORDING } from '../../practice/demands/pressures';
-import { namesDeclinedPractice } from '../../safety/declined';
 import { isAffirming } from '../../safety/affirming';
 import { readBrief } from '../../task/brief';
-import { breakDown, GENERAL_NOTE, generalSteps, titleOf } from '../../task/steps';
+import { isLeftOut } from '../../task/left-out';
+import { breakDown, GENERAL_NOTE, generalSteps } from '../../task/steps';
 import { listOf, oneLine, shorten, withoutFullStop } from '../../text/words';
 import { HEADINGS, type taskAnalysis } from './form';
 import { grid } from './grid';
@@ -34,17 +34,19 @@ const support = (each: Placed): Slot => each.load.supports.map((text) => ({ labe
 function describe({ step, load, observed }: StickingPoint, account: string): string {
   const where = `Step ${step.number}: ${withoutFullStop(shorten(step.text, 140))}`.replace(/(?<!\?)$/, '.');
   const why = `The demand to look at is ${load.demand}. ${load.hidden}`;
-  const canQuote = isAffirming(account) && !namesDeclinedPractice(account);
+  const canQuote = isAffirming(account) && !isLeftOut(account);
   const basis = observed
     ? `That would fit what you saw${canQuote ? `: “${withoutFullStop(oneLine(account))}”` : ''}. Ask the pupil which part is hardest.`
-    : 'This is a prediction from the task alone, so watch that step first.';
+    : account && canQuote
+      ? `You saw “${withoutFullStop(oneLine(account))}”. Watch whether that begins at this step, and ask the pupil to talk or point you through it.`
+      : 'This is a prediction from the task alone, so watch that step first.';
   return `${where} ${why} ${basis}`;
 }
 
 export const draft: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit) => {
   const brief = readBrief(task);
   const { kind, steps: found, start } = await breakDown(kit, brief, ENOUGH_OWN_STEPS);
-  const isGeneral = found.length < 2 && !start;
+  const isGeneral = found.length < 2 && !start && found[0]?.kind !== 'listen';
   const all = isGeneral
     ? generalSteps(brief, found)
     : [...(start && (found.length < 4 || start.kind === 'ideas' || start.kind === 'gather') ? [start] : []), ...found];
@@ -90,7 +92,7 @@ export const draft: Drafter<typeof taskAnalysis> = async ({ task, setting, stall
       : []),
   ];
   return {
-    title: titleOf(brief, kind),
+    title: brief.title,
     notes,
     page: 'landscape',
     sections: [

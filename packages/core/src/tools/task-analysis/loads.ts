@@ -1,4 +1,4 @@
-import type { Kit } from '../../compose/kit';
+import { similarity, type Kit } from '../../compose/kit';
 import { ANY_STEP, STEP_DEMANDS } from '../../practice/demands/by-step';
 import type { Demand, Load, Pressure } from '../../practice/demands/demand';
 import { IN_THE_WORDING } from '../../practice/demands/pressures';
@@ -21,7 +21,8 @@ export interface StickingPoint {
   observed: boolean;
 }
 
-const SURE_STALL = 0.45;
+const SURE_STALL = 0.52;
+const SURE_STEP = 0.45;
 // These bite at the first step that has them, however heavy the later ones are.
 const AT_THE_OUTSET: readonly Demand[] = ['starting', 'holding back a response'];
 
@@ -70,25 +71,40 @@ async function stallLike(kit: Kit, account: string): Promise<Pressure | undefine
   return best && best.score >= SURE_STALL ? best.entry : undefined;
 }
 
-const weight = ({ high, some, minutes }: RatedStep) => high.length * 10 + some.length + Math.min(minutes, 20) / 4;
+const weight = ({ high, some, minutes, text }: RatedStep) =>
+  high.length * 10 + some.length + Math.min(minutes, 20) / 4 + text.split(',').length / 4;
 const heaviest = (steps: readonly RatedStep[]) => [...steps].sort((a, b) => weight(b) - weight(a))[0];
+
+/** The step that the account is plainly about although they share no word, as fonts are about slides. */
+async function stepLike(kit: Kit, account: string, steps: readonly RatedStep[]): Promise<RatedStep | undefined> {
+  const said = await kit.embed(troubleIn(account));
+  const scores = await Promise.all(steps.map(async ({ text }) => similarity(said, await kit.embed(text))));
+  const best = Math.max(...scores);
+  return best >= SURE_STEP ? steps[scores.indexOf(best)] : undefined;
+}
 
 export async function findStickingPoint(
   kit: Kit,
   steps: readonly RatedStep[],
   account: string,
 ): Promise<StickingPoint> {
-  const named = stepNamedIn(account, steps);
+  const named =
+    stepNamedIn(account, steps) ??
+    (account && !stallNamedIn(account) ? await stepLike(kit, account, steps) : undefined);
   const stall = stallNamedIn(account) ?? (account && !named ? await stallLike(kit, account) : undefined);
-  const hasHigh = steps.filter((step) => step.high.some((load) => load.demand === stall?.demand));
-  const hasSome = steps.filter((step) => stall && step.some.includes(stall.demand));
+  // Attention does not run out in a step that takes a minute.
+  const open = stall?.demand === 'sustained attention' ? steps.filter(({ minutes }) => minutes > 1) : steps;
+  const hasHigh = open.filter((step) => step.high.some((load) => load.demand === stall?.demand));
+  const hasSome = open.filter((step) => stall && step.some.includes(stall.demand));
   const byDemand =
     stall && AT_THE_OUTSET.includes(stall.demand)
       ? (hasHigh[0] ?? hasSome[0] ?? steps[0])
       : (heaviest(hasHigh) ?? heaviest(hasSome));
-  const step = named ?? byDemand ?? heaviest(steps)!;
+  const work = open.filter(({ kind }) => kind !== 'tidy' && kind !== 'check');
+  // A wrong turn is taken in the work itself, and only found at the check.
+  const step = named ?? (stall?.id === 'wrong-turn' ? undefined : byDemand) ?? heaviest(work) ?? heaviest(steps)!;
   const own = [...step.high, ...step.light][0]!;
   // Once the step is known, "takes too long" says less than the step's own demand does.
-  const load = named && stall?.demand === 'time' ? own : (stall ?? own);
+  const load = stall?.demand === 'time' && (named || own.demand === 'time') ? own : (stall ?? own);
   return { step, load, observed: (named ?? stall) !== undefined };
 }

@@ -2,21 +2,22 @@ import type { Kit } from '../../compose/kit';
 import type { Draft, Drafter, SectionPlan } from '../../compose/plan';
 import { UDL } from '../../practice/udl';
 import { BARRIERS } from '../../practice/udl-options/barriers';
-import { GENERAL_DESIGN } from '../../practice/udl-options/general';
 import { RESOURCE_USES } from '../../practice/udl-options/resources';
 import type { Barrier, Design, UdlOption } from '../../practice/udl-options/strand';
-import { findStrand } from '../../practice/udl-options/strands';
 import { ageNamedIn } from '../../task/age';
 import { readBrief } from '../../task/brief';
 import { readGoal, type Goal } from '../../task/goal';
+import { leftOutNotes } from '../../task/left-out';
 import { fill } from '../../text/template';
 import { capitalise, uncapitalise } from '../../text/words';
+import { designFor } from './content';
 import { HEADINGS, type udlLessonPlanner } from './form';
 import { timeline } from './timeline';
 
 const MOST_BARRIERS = 5;
 const MOST_RESOURCES = 3;
 const SURE_BARRIER = 0.5;
+const UNMARKED_QUESTION = /^(?:how|why|what) (?:do|does|did|is|are|was|were|can)\b/i;
 const GUIDELINES = { engagement: /^[789]/, representation: /^[123]/, expression: /^[456]/ };
 
 const GENERAL_NOTE =
@@ -48,18 +49,20 @@ function resourceOptions(typed: string): UdlOption[] {
 
 const answered = ({ label, text, option }: Barrier): Draft => ({ label, text: `${text} See UDL ${option.udl} below.` });
 
-function aimOf({ words, isAction }: Goal, design: Design): string {
+function aimOf({ words, isAction, topic }: Goal, design: Design): string {
   if (isAction)
     return `By the end, everyone can ${words.replace(/^(?=understand|know|appreciate)/, 'show that they ').replace(/^learn(?= about)/, 'explain something new')}.`;
   if (words.endsWith('?')) return `By the end, everyone can give a reasoned answer to “${words}”`;
+  if (UNMARKED_QUESTION.test(words)) return `By the end, everyone can give a reasoned answer to “${words}?”`;
+  if (topic && design.goal.includes('{topic}') && topic.includes(words))
+    return `By the end, everyone can ${fill(design.goal, { topic })}.`;
   return `The topic is “${words}”. By the end, everyone can ${fill(design.goal, { topic: 'this topic' })}.`;
 }
 
 export const draft: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
   const { text, notes } = readBrief(inputs.topic);
   const goal = readGoal(text);
-  const strand = await findStrand(kit, text);
-  const design = strand ?? GENERAL_DESIGN;
+  const { design, isGeneral } = await designFor(kit, text, goal.title);
   const barriers = await barriersIn(kit, inputs.barriers);
   const about = (template: string) => fill(template, { topic: goal.topic ?? 'today’s topic' });
   const options = [...barriers.map(({ option }) => option), ...design.options, ...resourceOptions(inputs.resources)];
@@ -75,8 +78,8 @@ export const draft: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
   return {
     title: goal.title,
     notes: [
-      ...notes,
-      ...(strand ? [] : [GENERAL_NOTE]),
+      ...(notes.length > 0 ? notes : leftOutNotes(inputs.barriers)),
+      ...(isGeneral ? [GENERAL_NOTE] : []),
       ...(inputs.barriers.length > 8 && barriers.length === 0 ? [UNMATCHED_NOTE] : []),
     ],
     sections: [

@@ -11,6 +11,7 @@ import { NAMED_ACTIVITIES } from '../../practice/visuals/activities';
 import { FORMATS } from '../../practice/visuals/formats';
 import type { Need } from '../../practice/visuals/support';
 import { SUPPORTS } from '../../practice/visuals/supports';
+import { isLeftOut } from '../../task/left-out';
 import { firstAndThen, listedLabels, namedActivities, swapped } from './labels';
 
 export interface Board {
@@ -22,9 +23,12 @@ export interface Board {
   general?: boolean;
 }
 
+/** What to offer when the request is for a break to be earned, or for a chart of conduct. */
+const inPlaceOf = (request: string) => (/\bbreaks?\b/i.test(request) ? 'Work-and-rest strip' : 'Feelings check-in');
 const BAR = { cued: 0.48, uncued: 0.66 };
+const CALLED_OFF_CUE = /\b(?:cancel\w*|instead of|postponed|moved to|replaced|instead[.,]?$)/i;
 const NEED_CUES: readonly (readonly [Need, RegExp])[] = [
-  ['change', /\b(?:cancel\w*|instead of|postponed|replaced|instead[.,]?$)/i],
+  ['change', CALLED_OFF_CUE],
   ['choice', /\b(?:choos\w+ (?:between|from|what|an?)|choice|options|decid\w+)\b/i],
   ['asking', /\b(?:ask(?:ing)? for|request\w*|tell (?:us|me|staff|teachers?|adults?)|to say|communicat\w+)\b/i],
   ['time', /\b(?:how long|timer|countdown)\b/i],
@@ -78,7 +82,8 @@ async function libraryBoard(text: string, need: Need | undefined, kit: Kit): Pro
   if (skill && (need || !supports[0]?.cued))
     return { format: 'sequence', name: skill.name, tip: skill.adapt, cards: fromSteps(skill.steps) };
   if (ready) return ready;
-  const situation = await findSituation(kit, text);
+  // The usual run of something is the last thing to show when it has been called off.
+  const situation = CALLED_OFF_CUE.test(text) ? undefined : await findSituation(kit, text);
   if (!situation || !(situation.inOrder || situation.lenses.includes('anxiety'))) return undefined;
   return { format: 'sequence', name: situation.title, cards: fromSteps(situation.happens) };
 }
@@ -108,5 +113,7 @@ export async function chooseBoard(text: string, chosen: Need | '', kit: Kit): Pr
     (await libraryBoard(text, need, kit)) ??
     (need && !chosen ? await libraryBoard(text, undefined, kit) : undefined);
   if (board) return board;
+  const inPlace = isLeftOut(text) && SUPPORTS.find(({ name }) => name === inPlaceOf(text));
+  if (inPlace) return { ...inPlace, format: inPlace.need, cards: fromLines(inPlace.cards) };
   return starterBoard(text, need, kit);
 }

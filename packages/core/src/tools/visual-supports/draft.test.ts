@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { run } from '../../account/test/run';
+import { run } from '../../task/test/run';
 import { buildRequest } from '../../generation/request';
 import { createStandIn } from '../../generation/stand-in';
 import './draft';
@@ -40,4 +40,10 @@ test('too long a list is refused with the cure', async () => {
   const situation = `Day: ${Array(17).fill('maths').join(', ')}`;
   const reply = await createStandIn().generate(buildRequest(visualSupports, { situation, need: '' }));
   expect(reply.message).toMatch(/17 cards\. Split it/);
+});
+
+test('a public chart is declined with a reason, and never echoed', async () => {
+  const { doc, texts } = await run(visualSupports, { situation: 'points chart on the door' });
+  expect(doc.notes.join(' ')).toContain('left out');
+  expect(texts('Best fit')[0]).not.toContain('points chart');
 });

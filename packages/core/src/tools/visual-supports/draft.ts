@@ -1,7 +1,7 @@
 import { clausesOf, quoted } from '../../account/clauses';
 import type { Drafter } from '../../compose/plan';
 import { FORMATS } from '../../practice/visuals/formats';
-import { namesDeclinedPractice } from '../../safety/declined';
+import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { fill } from '../../text/template';
 import { chooseBoard } from './board';
 import type { visualSupports } from './form';
@@ -15,7 +15,7 @@ export const draft: Drafter<typeof visualSupports> = async ({ situation, need },
   const format = FORMATS[board.format];
   const name = board.name ?? format.name;
   const labels = { first: cards[0]?.text, second: cards[1]?.text };
-  const opening = clausesOf(situation).find((clause) => !namesDeclinedPractice(clause));
+  const opening = clausesOf(situation).find((clause) => !isLeftOut(clause));
   const kind = board.why ? name : format.name;
   const why = board.why ?? format.why;
   const isNumbered = board.format === 'sequence';
@@ -26,7 +26,7 @@ export const draft: Drafter<typeof visualSupports> = async ({ situation, need },
           .slice(0, 2)
           .map(({ text }) => text)
           .join(', ')}`,
-    notes: board.general ? [GENERAL_NOTE] : [],
+    notes: [...leftOutNotes(situation), ...(board.general ? [GENERAL_NOTE] : [])],
     sections: [
       {
         heading: 'Best fit',

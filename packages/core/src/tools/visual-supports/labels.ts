@@ -4,7 +4,7 @@ import { typedList } from '../../account/listed';
 import { UnusableInput } from '../../compose/plan';
 import { NAMED_ACTIVITIES } from '../../practice/visuals/activities';
 import { isAffirming } from '../../safety/affirming';
-import { namesDeclinedPractice } from '../../safety/declined';
+import { isLeftOut } from '../../task/left-out';
 import { sentencesOf } from '../../text/sentences';
 import { capitalise, oneLine, withoutFullStop } from '../../text/words';
 
@@ -14,14 +14,14 @@ const FILLER = /\b(?:the|a|an|his|her|their|my|your|our|some) /gi;
 const TAIL =
   / (?:and|or|with|in|on|at|to|for|from|by|into|before|after|when|because|but|so|as|which|is|are|until|without|instead)\b/gi;
 const NOT_A_THING =
-  /^(?:he|she|they|it|we|I|but|so|because|which|when|is|are|was|gets? (?:upset|angry|stuck|lost)|can['’]?t|cannot|won['’]t|doesn['’]t|refus\w+|cr(?:y|ies)|scream\w*|hits?|throws?|struggl\w+|especially|often|usually|always)\b/i;
+  /^(?:non[- ]?\w+|autistic|adhd|eal|uses|aged? \d+|y(?:ear ?)?\d+|he|she|they|it|we|I|but|so|because|which|when|is|are|was|gets? (?:upset|angry|stuck|lost)|can['’]?t|cannot|won['’]t|doesn['’]t|refus\w+|cr(?:y|ies)|scream\w*|hits?|throws?|struggl\w+|especially|often|usually|always)\b/i;
 
 const size = (text: string) => text.split(' ').length;
 
 /** Four words or fewer, cut only where a phrase ends. Undefined when the words are not a thing to put on a card. */
 export function asLabel(words: string): string | undefined {
   const phrase = withoutFullStop(oneLine(words.replace(/["“”]/g, '').replace(FILLER, '')));
-  if (!phrase || NOT_A_THING.test(phrase) || !isAffirming(phrase) || namesDeclinedPractice(phrase)) return undefined;
+  if (!phrase || NOT_A_THING.test(phrase) || !isAffirming(phrase) || isLeftOut(phrase)) return undefined;
   const cuts = [...phrase.matchAll(TAIL)].map(({ index }) => phrase.slice(0, index)).reverse();
   const label = [phrase, phrase.replace(/^(?:put|place|hang) /i, ''), ...cuts].find(
     (each) => size(each) <= MOST_WORDS && (each === phrase || !/^(?:go|put(?: .*)?|sit|come|get|line)$/i.test(each)),
@@ -45,11 +45,13 @@ const OPTIONS =
   /\b(?:between|choose from|choice of|(?:options|choices) (?:are|include)|(?:choose|pick)s?(?! (?:an?|what|which|between|from|anything|up)\b)|(?:ask|asks|asking) for|request|(?:likes|loves|enjoys)) ([^.]{3,200})/i;
 const ORDER =
   /\b(?:(?:needs?|has|have) to|(?:routine|order|steps|morning|afternoon|day|timetable) (?:is|are|goes)|we (?:have|do)) ([^.]{3,400})/i;
+const UNMARKED_LEAD =
+  /^((?:\w+ ){1,2}(?:routine|timetable|schedule|options|choices)) (?!is\b|are\b|for\b|of\b|goes\b|[-–(])(?=[^,:]{1,25},)/i;
 const AND_OR = /,? (?:and|or) |, ?|\//;
 
 /** A list that the teacher typed, or the list inside one of their sentences. */
 export function listedLabels(text: string, ordered: boolean): string[] {
-  const { lead, items } = typedList(text);
+  const { lead, items } = typedList(text.replace(UNMARKED_LEAD, '$1: '));
   const pieces = ordered ? items : [...items.slice(0, -1), ...(items[items.length - 1]?.split(AND_OR) ?? [])];
   const isList = lead !== '' || text.includes('\n') || pieces.every((piece) => size(piece) <= MOST_WORDS);
   const opensAsProse = !lead && /^(?:he|she|they|we|I)\b/i.test(text);
@@ -91,7 +93,7 @@ export function firstAndThen(text: string): string[] {
 }
 
 const CALLED_OFF =
-  /([\p{L}\d' ]{2,40}?) (?:is|are|has been|have been|was|will be|gets?) (?:cancell?ed|off|postponed|not on|closed|replaced)|\bno ([\p{L} ]{2,30}?) (?:today|tomorrow|this|on|next)\b|\binstead of ([^.,;]{2,40})/iu;
+  /([\p{L}\d' ]{2,40}?) (?:(?:is|are|has been|have been|was|will be|gets?) (?:cancell?ed|off|postponed|not on|closed|replaced)|cancell?ed|postponed|called off)|\bno ([\p{L} ]{2,30}?) (?:today|tomorrow|this|on|next)\b|\binstead of ([^.,;]{2,40})/iu;
 const IN_ITS_PLACE =
   /\b(?:replaced (?:by|with)|(?:have|having|do|doing|be|going to|go to|watch(?:ing)?|it['’]s) (?=[^.,;]{2,40} instead))([^.,;]{2,40}?)(?: instead|[.,;]|$)|(?:^|, )([^.,;]{2,30}) instead/i;
 
