@@ -210,4 +210,15 @@ export const DATA_CONCEPTS: readonly Concept[] = [
     answer: '8',
     seeAlso: ['median', 'range'],
   },
+  {
+    term: 'frequency table',
+    subject: 'maths',
+    definition: 'A chart that lists each result, and how many times it came up.',
+    example: 'Cats: 5. Dogs: 3. So 5 people chose cats.',
+    steps: ['List each result in a row.', 'Count how many times it comes up.', 'Write that count next to it.'],
+    watchOut: 'The counts should add up to how many you asked.',
+    question: 'Red has 4 and blue has 6. How many people were asked?',
+    answer: '10',
+    seeAlso: ['tally chart'],
+  },
 ];

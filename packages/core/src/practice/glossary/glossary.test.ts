@@ -26,6 +26,10 @@ test('every pointer leads to an entry', () => {
   expect(failing((concept) => relatedTo(concept).length === (concept.seeAlso ?? []).length)).toEqual([]);
 });
 
+test('every entry has a word to know', () => {
+  expect(failing((concept) => concept.words !== undefined || relatedTo(concept).length > 0)).toEqual([]);
+});
+
 test('every subject reads at grade 5 or below, apart from the term being taught', () => {
   for (const subject of new Set(GLOSSARY.map((concept) => concept.subject))) {
     const texts = GLOSSARY.filter((each) => each.subject === subject).map((each) =>
@@ -74,6 +78,7 @@ test.each([
   'cell phone',
   'volume of a cone',
   'prime minister',
+  'gravity on the moon',
   'power in history',
   'what does it mean',
 ])('does not pass off a near miss for “%s”', (typed) => expect(termsFor(typed)).toEqual([]));

@@ -96,9 +96,12 @@ export function lookUp(typed: string): LookUp {
   const isList = mentions.length > 2;
   const isQuestion = /^(?:how|why) do/.test(words.join(' '));
   const narrows = (at: number) => isMeaningful(at) && (isInName(at) ? !isList : !isQuestion);
+  // "Gravity on the Moon" is one idea, not two.
+  const isPlacedInAnother = (at: number) => ['in', 'on'].includes(words[at]!) && (isInName(at + 1) || isInName(at + 2));
   const isNarrowed = ({ from, to }: Mention) =>
     narrows(from - 1) ||
     narrows(to) ||
+    isPlacedInAnother(to) ||
     (words[to] === 'of' && !isNumber(words[to + 1])) ||
     (words[from - 1] === 'of' && isMeaningful(from - 2));
   const covered = concepts.map(wordsAbout);

@@ -251,7 +251,7 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: 'tired',
     family: 'worksheet',
-    tiny: { text: 'Have a sip of water. Then tick the shortest question.', picture: 'cup-with-straw' },
+    tiny: { text: 'Have a sip of water. Then point to the shortest question.', picture: 'cup-with-straw' },
     smaller: { text: 'Rest your head for two minutes.', picture: 'couch-and-lamp' },
   },
   {

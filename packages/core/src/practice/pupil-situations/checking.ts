@@ -131,7 +131,7 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     topic: 'checking my work',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /\b(?:graph|chart|table|results|experiment|diagram|science|poster|map|slides)\b/,
+    cue: /\b(?:graph|chart|table|results|experiment|diagram|science|poster|map)\b/,
     phrases: ['check my graph', 'is my results table right', 'check my science write up'],
     why: 'Small parts, like labels and units, are often the ones that get missed.',
     options: [
@@ -237,7 +237,7 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     topic: 'checking my work',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /\b(?:history|geography|comprehension|(?:my|the) (?:\w+ )?(?:questions|answers)|worksheet)\b/,
+    cue: /\b(?:(?:history|geography) (?:homework|work)|comprehension|(?:my|the) (?:\w+ )?(?:questions|answers)|worksheet)\b/,
     phrases: ['check my history answers', 'I answered the questions about the text', 'is my worksheet right'],
     why: 'An answer can be true and still miss what was asked. This tool cannot mark it, but you can test it.',
     options: [
@@ -247,5 +247,18 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     silent: 'Find the place in your book that backs up each answer. Dot any you cannot find.',
     words: 'I am not sure about this answer. Where can I look to check it?',
     who: 'The teacher who set it, or a classmate who has finished.',
+  },
+  {
+    id: 'situation-check-slides',
+    topic: 'checking my work',
+    udl: '6.4',
+    lenses: ['executive function'],
+    cue: /\b(?:slides?|power ?point|presentation|speech|slide ?show)\b/,
+    phrases: ['check my slides', 'is my presentation okay', 'I have written my talk'],
+    why: 'Slides are clearest with one idea on each. You can check them one at a time.',
+    options: ['Go through it once out loud, and time it.', 'Ask someone to tell you the main point of each slide.'],
+    silent: 'Check that each slide has a title, and words big enough to read from far away.',
+    words: 'Can I show you my slides? Tell me one that is clear and one to change.',
+    who: 'Your teacher, or a classmate you trust.',
   },
 ];

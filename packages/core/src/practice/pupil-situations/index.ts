@@ -22,17 +22,29 @@ export const SITUATIONS = [
 const finder = createFinder(SITUATIONS);
 
 const FITS_ITS_TOPIC = 0.66;
+// Likeness cannot tell who did what to whom, so a falling-out needs its cue or nearly the same words.
+const FITS_A_FALLING_OUT = 0.85;
 const FITS_ANOTHER_TOPIC = 0.75;
 const URGENT_WITHOUT_CUE = 0.62;
 const TOPIC_BONUS = 0.15;
 const GENERAL_PENALTY = 0.35;
+
+/** The topics that a pupil may have meant by each chip. A row about spelling is not a spelling check. */
+const NEIGHBOURS: Record<HelpTopic, readonly HelpTopic[]> = {
+  instructions: ['asking a teacher', 'checking my work'],
+  'asking a teacher': ['instructions', 'checking my work', 'joining in', 'a falling-out'],
+  'checking my work': ['instructions', 'asking a teacher'],
+  'joining in': ['a falling-out', 'asking a teacher'],
+  'a falling-out': ['joining in', 'what did they mean', 'asking a teacher'],
+  'what did they mean': ['a falling-out', 'joining in', 'instructions', 'asking a teacher'],
+};
 
 export const isUrgent = (situation: Situation): boolean => URGENT_SITUATIONS.includes(situation);
 
 export const generalSituation = (topic: HelpTopic): Situation =>
   SITUATIONS.find((situation) => situation.general && situation.topic === topic)!;
 
-/** The situation that the words describe, or nothing. A pupil may tap the wrong topic, so a clear fit elsewhere counts. */
+/** The situation that the words describe, or nothing. A pupil may tap the wrong topic, so a clear fit nearby counts. */
 export async function findSituation(kit: Kit, text: string, topic: HelpTopic): Promise<Situation | undefined> {
   const matches = await finder.rank(kit, text);
   const urgent = matches.find(
@@ -41,10 +53,13 @@ export async function findSituation(kit: Kit, text: string, topic: HelpTopic): P
   if (urgent) return urgent.entry;
   const weight = ({ entry, score }: (typeof matches)[number]) =>
     score + (entry.topic === topic ? TOPIC_BONUS : 0) - (entry.general ? GENERAL_PENALTY : 0);
+  const enough = topic === 'a falling-out' ? FITS_A_FALLING_OUT : FITS_ITS_TOPIC;
   return matches
     .filter(({ entry }) => !isUrgent(entry))
     .filter(({ entry, score, cued }) =>
-      entry.topic === topic ? cued || score >= FITS_ITS_TOPIC : score >= FITS_ANOTHER_TOPIC,
+      entry.topic === topic
+        ? cued || score >= enough
+        : NEIGHBOURS[topic].includes(entry.topic) && score >= FITS_ANOTHER_TOPIC,
     )
     .sort((a, b) => weight(b) - weight(a))[0]?.entry;
 }

@@ -22,7 +22,7 @@ export const MEANING_SITUATIONS: readonly Situation[] = [
     topic: 'what did they mean',
     udl: '2.1',
     lenses: ['communication'],
-    cue: /\b(?:sarcas\w+|(?:clever|genius|well done|great|brilliant|nice) (?:\w+ ){0,3}(?:when|after) i (?:dropped|fell|spilled|missed|got|broke|tripped)|jok(?:e|es|ing)|kidding|banter|serious|(?:funny|weird|strange) voice)\b/,
+    cue: /\b(?:(?:good|nice) (?:one|job|going) (?:\w+ ){0,2}(?:when|after) i|sarcas\w+|(?:clever|genius|well done|great|brilliant|nice) (?:\w+ ){0,3}(?:when|after) i (?:dropped|fell|spilled|missed|got|broke|tripped)|jok(?:e|es|ing)|kidding|banter|serious|(?:funny|weird|strange) voice)\b/,
     phrases: ['I can’t tell if he was joking', 'was she being sarcastic', 'they said it was only banter'],
     why: 'It may have been a joke, or it may not. Lots of people find that hard to tell.',
     options: ['Ask if they meant it or were joking.', 'Ask someone you trust who heard it too.'],

@@ -7,7 +7,7 @@ export const URGENT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '7.4',
     lenses: ['social'],
-    cue: /\b(?:bull(?:y|ies|ied|ying)|pick\w* on me(?! to)|mak\w+ fun of|teas\w+|call\w* me (?:names|(?:a |an )?(?:stupid|weird\w*|freak|fat|ugly|idiot|dumb|gay|loser|baby|thick))|(?:keeps?|always) (?:\w+ )?(?:laugh\w* at|mean|nasty|horrible|push\w*|trip\w*|hid\w+|tak\w+ my|copying (?:how|my voice))|(?:mean|nasty|horrible) to me|(?:hit|hits|kick\w*|punch\w*|push\w*|trip\w*|hurt\w*|threat\w*) me|gang\w* up|laugh\w* at me (?:every|all)|no one likes you|call\w* me (?:\w+ ){1,6}(?:wont stop|all the time)|says? (?:that )?i (?:smell|stink)|(?:ripped|broke|threw|hid|tripped|ruined) (?:\w+ ){1,4}on purpose|(?:give (?:him|her|them)|wants?|tak\w+|took|stole) my (?:\w+ )?(?:money|lunch|phone)|(?:copy\w*|copies|mock\w*|mimic\w*) (?:the way i|how i|my (?:voice|accent|stim\w*))|mock\w* me|or else|racist|(?:hid\w*|tak\w+|steal\w*|laugh\w*|push\w*|trip\w*|follow\w*|throw\w*|copy\w*|call\w*|pok\w+|leav\w+) (?:\w+ ){0,2}(?:me|my) (?:\w+ ){0,5}(?:every (?:day|break|lunch\w*)|all the time)|scared of (?:him|her|them)|called me (?:a |an )?(?:name|retard\w*))\b/,
+    cue: /\b(?:(?<!\bi )laugh\w* at (?:my(?! jokes?)|how i|the way i)|bull(?:y|ies|ied|ying)|pick\w* on me(?! to)|mak\w+ fun of|teas\w+|call\w* me (?:names|(?:a |an )?(?:stupid|weird\w*|freak|fat|ugly|idiot|dumb|gay|loser|baby|thick))|(?:keeps?|always) (?:\w+ )?(?:laugh\w* at|mean|nasty|horrible|push\w*|trip\w*|hid\w+|tak\w+ my|copying (?:how|my voice))|(?:mean|nasty|horrible) to me|(?:hit|hits|kick\w*|punch\w*|push\w*|trip\w*|hurt\w*|threat\w*) me|gang\w* up|laugh\w* at me (?:every|all)|no one likes you|call\w* me (?:\w+ ){1,6}(?:wont stop|all the time)|says? (?:that )?i (?:smell|stink)|(?:ripped|broke|threw|hid|tripped|ruined) (?:\w+ ){1,4}on purpose|(?:give (?:him|her|them)|wants?|tak\w+|took|stole) my (?:\w+ )?(?:money|lunch|phone)|(?:copy\w*|copies|mock\w*|mimic\w*) (?:the way i|how i|my (?:voice|accent|stim\w*))|mock\w* me|or else|racist|(?:hid\w*|tak\w+|steal\w*|laugh\w*|push\w*|trip\w*|follow\w*|throw\w*|copy\w*|call\w*|pok\w+|leav\w+) (?:\w+ ){0,2}(?:me|my) (?:\w+ ){0,5}(?:every (?:day|break|lunch\w*)|all the time)|scared of (?:him|her|them)|called me (?:a |an )?(?:name|retard\w*))\b/,
     phrases: [
       'they keep being mean to me',
       'people make fun of me every day',
@@ -43,9 +43,9 @@ export const URGENT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '7.4',
     lenses: ['social'],
-    cue: /\b(?:worried about (?:my|a) (?:\w+ )?(?:friend|sister|brother)|friend (?:\w+ ){0,3}(?:crying|cries|not eating|bullied|picked on|really sad))\b/,
+    cue: /\b(?:told me (?:a|her|his|their) secret|(?:promise|told me|said) not to tell|worried about (?:my|a) (?:\w+ )?(?:friend|sister|brother)|friend (?:\w+ ){0,3}(?:crying|cries|not eating|bullied|picked on|really sad))\b/,
     phrases: ['I am worried about my friend', 'my friend is sad all the time', 'my friend is being picked on'],
-    why: 'You have noticed something that matters. It is too big to look after on your own.',
+    why: 'If something about a friend worries you, you do not have to look after it on your own.',
     options: [
       'Tell an adult you trust today, even if you were asked to keep it secret.',
       'Let your friend know you care. You do not have to fix it.',
@@ -53,5 +53,21 @@ export const URGENT_SITUATIONS: readonly Situation[] = [
     silent: 'Write “I am worried about my friend” and give it to an adult.',
     words: 'I am worried about someone. Can I tell you in private?',
     who: 'Any adult you feel safe with. If someone is in danger, tell one right now.',
+  },
+  {
+    id: 'situation-unwell',
+    topic: 'asking a teacher',
+    udl: '9.2',
+    lenses: ['social'],
+    cue: /\b(?:(?:see|go to|need) (?:the |a )?(?:school )?(?:nurse|first aid\w*|medical room)|inhaler|epipen|insulin|my (?:medicine|meds|medication)|cant breathe|bleeding|allerg\w+|i (?:feel|am|im) (?:\w+ )?(?:sick|ill|dizzy|faint)(?! of)|(?:head|tummy|stomach|chest) (?:hurts?|is hurting))\b/,
+    phrases: ['I need to see the nurse', 'I need my inhaler', 'my tummy hurts'],
+    why: 'Your body comes before the work. This does not have to wait for a good time.',
+    options: [
+      'Tell the nearest adult now, even if they are busy.',
+      'If it is hard to move, ask someone near you to fetch an adult.',
+    ],
+    silent: 'Show an adult this screen. Point to where it feels bad.',
+    words: 'I need help with my health now. It cannot wait.',
+    who: 'The nearest adult, or the school nurse.',
   },
 ];

@@ -44,9 +44,9 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'my sorting',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:desk|locker|tray|folders?|sort (?:out )?my)\b/,
+    cue: /\b(?:pencil case|desk|locker|tray|folders?|sort (?:out )?my)\b/,
     phrases: ['sort out my desk', 'organise my folder', 'clean my locker'],
-    start: { text: 'Take out the loose papers and make one pile.', picture: 'page-facing-up' },
+    start: { text: 'Take out the loose things and make one pile.', picture: 'page-facing-up' },
     chunks: [
       { text: 'Sort the pile into three: keep, hand in and bin.', picture: 'sort', minutes: 6 },
       { text: 'Put the “hand in” pile where you will see it.', picture: 'backpack', minutes: 2 },

@@ -195,7 +195,7 @@ export const PROJECTS_TASKS: readonly PupilTask[] = [
     name: 'my model',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:model|build|junk|papier|sculpture|diorama)\b/,
+    cue: /\b(?:paper mache|model|build|junk|papier|sculpture|diorama)\b/,
     phrases: ['build a model volcano', 'make a castle out of boxes', 'junk modelling'],
     start: { text: 'Draw a quick plan for {thing}.', picture: 'pencil' },
     chunks: [

@@ -352,4 +352,11 @@ export const CLASSROOM_SAYINGS: readonly Saying[] = [
     action: 'Pause. If you missed what it was, ask.',
     ask: 'I want to get it right. Please tell me the one thing to do.',
   },
+  {
+    saying: 'are you with us?',
+    cue: /\b(?:are (?:you|u) with (?:us|me)|anybody home|wakey wakey)\b/,
+    meaning: 'They are checking if you are listening or following.',
+    action: 'Nod if you are. If you missed something, say so.',
+    ask: 'Can you say the last part again?',
+  },
 ];

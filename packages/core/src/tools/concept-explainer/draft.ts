@@ -42,8 +42,7 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
 
   const terms = listOf(concepts.map(({ term }) => term));
   const interest = interestOf(likes);
-  if (wasRespelt)
-    notes.push(`This is about “${terms}”. If you meant another word, check how it is spelt in your book.`);
+  if (wasRespelt) notes.push(`This is about “${terms}”. If you meant another word, you can copy it from your book.`);
   if (otherMeanings.length > 0)
     notes.push(`This is the meaning in ${main.subject}. Other meanings are in “${HEADINGS.words}”.`);
   if (likes && !(interest && main.withInterest))

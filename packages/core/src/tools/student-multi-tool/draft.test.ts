@@ -56,3 +56,7 @@ test('turns a wish into words for the teacher', async () => {
     '“Please can I water the plants?”',
   );
 });
+
+test('a health need is never left for a quiet time', async () => {
+  expect((await result('asking a teacher', 'can i get my inhaler')).texts[1]).toMatch(/^Tell the nearest adult now/);
+});

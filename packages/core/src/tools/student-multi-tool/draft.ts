@@ -15,7 +15,7 @@ const GENERAL_NOTE = 'These are general ideas. They may not fit all that you wro
 const UNKNOWN_SAYING_NOTE = 'This tool does not know those words, and will not guess. Here is how to find out.';
 const TAKES_A_SAYING: readonly HelpTopic[] = ['what did they mean', 'instructions'];
 const FOR_A_TEACHER: readonly HelpTopic[] = ['asking a teacher', 'instructions'];
-const SHOW_THE_SCREEN = 'You can show this screen to any adult you trust.';
+const SHOW_THE_SCREEN = 'You can show an adult this screen.';
 const READ_MY_WORDS = 'I need your help with something. Can you read what I wrote here?';
 const LONGEST_QUOTE = 240;
 
@@ -34,7 +34,7 @@ function requesting(words: string): Advice {
   return {
     why: 'You are allowed to ask for this. The teacher may not know that you want it.',
     options: [
-      'Ask at a quiet time, like the start or end of the lesson. Give one reason.',
+      'Ask at a quiet time, and give one reason. If it cannot wait, ask now.',
       'If the answer is no, ask what you could do instead.',
     ],
     silent: 'Copy the words below onto a note, and hand it over.',

@@ -35,7 +35,7 @@ export function ownRequest(details: string): string | undefined {
   const wish = WISH.exec(details)?.[1]?.replace(AFTER_THE_WISH, '').trim();
   if (!wish || wordsOf(wish).length > LONGEST_WISH) return undefined;
   if (NOT_A_REQUEST.test(wish) || ABOUT_THE_TEACHER.test(wish)) return undefined;
-  return `Please can I ${wish.replace(/\bi\b/g, 'I')}?`;
+  return `Please can I ${wish.replace(/\bi\b/g, 'I').replace(/\b(can|don|won)t\b/g, '$1’t')}?`;
 }
 
 /** The pupil's problem as something to say to a teacher. Kept only when it adds no idea of its own. */
