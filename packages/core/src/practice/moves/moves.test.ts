@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { isAffirming } from '../../safety/affirming';
 import { fill } from '../../text/template';
 import { SITUATIONS } from '.';
+import { FAMILIES } from './families';
 import { MOVE_LIMIT } from './situation';
 import { MOVES_BY_CHARACTER, WHOLE_LESSON_MOVES } from './whole-lesson';
 
@@ -16,6 +17,7 @@ test('every move is affirming and fits its space', () => {
   const general = [...WHOLE_LESSON_MOVES, ...MOVES_BY_CHARACTER.flatMap(({ moves }) => moves)];
   const all = [
     ...texts.map((text) => fill(text, { thing: 'fraction strips' })),
+    ...FAMILIES.flatMap(({ moves }) => Object.values(moves)),
     ...general.map(([, , text]) => `Whole lesson: ${text}`),
   ];
   expect(all.filter((text) => !isAffirming(text) || text.length > MOVE_LIMIT)).toEqual([]);
@@ -28,7 +30,9 @@ test('a situation that uses {thing} can find it, and each has three phrases', ()
   expect(faulty.map(({ id }) => id)).toEqual([]);
 });
 
-test('whole-lesson moves name only situations that exist', () => {
+test('families and whole-lesson moves name only situations that exist', () => {
   const ids = SITUATIONS.map(({ id }) => id);
-  expect(MOVES_BY_CHARACTER.flatMap(({ situations }) => situations).filter((id) => !ids.includes(id))).toEqual([]);
+  expect(
+    [...FAMILIES, ...MOVES_BY_CHARACTER].flatMap(({ situations }) => situations).filter((id) => !ids.includes(id)),
+  ).toEqual([]);
 });

@@ -1,9 +1,11 @@
 import { anyOf, does, says } from '../triggers/cues';
+import { SPORT } from './settings';
 import type { Situation } from './situation';
 
 export const MOVING: readonly Situation[] = [
   {
     id: 'running',
+    setting: SPORT,
     kind: 'movement',
     weight: 2,
     part: 'running',
@@ -14,7 +16,7 @@ export const MOVING: readonly Situation[] = [
       ),
     ),
     unless: says(
-      'runs? (?:\\w+ ){0,2}(?:program|code|simulation|experiment|test|trial|activity|lesson|session|through|out|over|finger|quiz|debate|model|script|game|it)|relay (?:the|a message)',
+      'run.through|speed run|runs? (?:\\w+ ){0,2}(?:program|code|simulation|experiment|test|trial|activity|lesson|session|through|out|over|finger|quiz|debate|model|script|game|it)|relay (?:the|a message)',
     ),
     phrases: [
       'Run around the space',
@@ -121,6 +123,7 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'match',
+    setting: SPORT,
     kind: 'competition',
     weight: 2,
     adult: true,

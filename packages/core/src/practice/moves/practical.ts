@@ -1,4 +1,5 @@
 import { anyOf, does, says } from '../triggers/cues';
+import { COMPUTING } from './settings';
 import type { Situation } from './situation';
 
 export const PRACTICAL: readonly Situation[] = [
@@ -327,6 +328,7 @@ export const PRACTICAL: readonly Situation[] = [
   },
   {
     id: 'coding',
+    setting: COMPUTING,
     kind: 'screens',
     weight: 2,
     part: 'programming',

@@ -15,7 +15,7 @@ export const TOGETHER: readonly Situation[] = [
       ),
     ),
     unless: says(
-      '^once|^after|shapes|objects|counters|cubes|words|cards|numbers|items|animals|materials|equal groups|pictures',
+      '^once|^after|(?:put|sort) them into groups of their|shapes|objects|counters|cubes|words|cards|numbers|items|animals|materials|equal groups|pictures',
     ),
     phrases: ['Divide the class into groups', 'Put students into pairs', 'Find a partner', 'Form teams of four'],
     lookalikes: ['Sort the objects into groups', 'Divide twelve sweets into equal groups'],

@@ -9,6 +9,8 @@ export interface Trigger extends Findable {
   cue: RegExp;
   /** Rules the moment out. */
   unless?: RegExp;
+  /** Words of a field, with the `g` flag. The lesson must use several for the cue to have that field's sense. */
+  setting?: RegExp;
   /** Other senses of the cue. A moment nearer to one of these than to `phrases` is not a match. */
   lookalikes?: readonly string[];
   /** Finds the moment's own word for `{thing}`. */
@@ -36,6 +38,7 @@ export interface Hit<T> {
 const LEAST_AGREEMENT = 0.2;
 // Embedding is the slow step, so a kind of moment that keeps recurring is sampled across the lesson.
 const MOST_PER_TRIGGER = 4;
+const LEAST_SETTING_WORDS = 2;
 const DENIED = /(?:\b(?:no|not|never|without|avoid|instead of|rather than)|n['’]t) (?:\S+ ){0,3}$/i;
 
 type Cued<T> = Omit<Hit<T>, 'agreement'> & { sense: string };
@@ -97,7 +100,9 @@ export async function findHits<T extends Trigger>(
   admits: Admits = happensInClass,
 ): Promise<Hit<T>[]> {
   const hits: Hit<T>[] = [];
+  const wording = moments.map(({ heading = '', text }) => `${heading} ${text}`.toLowerCase()).join('\n');
   for (const trigger of triggers) {
+    if (trigger.setting && new Set(wording.match(trigger.setting)).size < LEAST_SETTING_WORDS) continue;
     const cued = moments.flatMap(
       (moment, index) => (admits(trigger, moment, moments.length) && cuedAt(trigger, moments, index)) || [],
     );

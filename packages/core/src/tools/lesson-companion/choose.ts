@@ -1,4 +1,6 @@
 // Decides which of the moves that fit a lesson go on its one page.
+import { FAMILIES } from '../../practice/moves/families';
+import type { Family } from '../../practice/moves/family';
 import type { Situation } from '../../practice/moves/situation';
 import type { Lens } from '../../practice/tags';
 import { QUOTE_LIMIT } from '../../practice/triggers/excerpt';
@@ -9,21 +11,21 @@ import { overlap } from '../../text/words';
 export interface Option {
   lens: Lens;
   text: string;
-  hit: Hit<Situation>;
+  hit: Hit<Situation | Family>;
   merit: number;
 }
 
 /** By how many lenses are ticked. */
 const MOVES_ON_A_PAGE = [0, 3, 6, 6, 8, 7, 7, 7];
 const MOST_PER_LENS = 3;
-const MOST_PER_MOMENT = 3;
+const MOST_PER_MOMENT = 4;
 const TOO_ALIKE = 0.3;
 const OPTIONAL =
   /^\W?(?:if|or|for (?:more|students|pupils|older|younger)|optional\w*|extension|alternatively|depending|you (?:may|might|could|can) (?:also|want|wish))\b/i;
 const SIDELINE = /extension|variation|adaptation|optional|differentiat|further/i;
 
 /** How plainly the quote shows the activity, to someone who reads only the quote. */
-function clarity({ quote, moment }: Hit<Situation>): number {
+function clarity({ quote, moment }: Option['hit']): number {
   const doubts = [
     OPTIONAL.test(moment.text) || SIDELINE.test(moment.heading ?? ''),
     moment.quote.length > QUOTE_LIMIT,
@@ -43,6 +45,16 @@ export function optionsFor(hits: readonly Hit<Situation>[], lenses: readonly Len
       return [{ lens, text: fill(template, { thing: hit.thing }), hit, merit }];
     }),
   );
+}
+
+/** Broader moves, which rank below a narrow situation's own and above a whole-lesson one. */
+export function familyOptions(hits: readonly Option['hit'][], lenses: readonly Lens[]): Option[] {
+  return hits.flatMap((hit) => {
+    const family = FAMILIES.find(({ id, situations }) => id === hit.trigger.id || situations.includes(hit.trigger.id));
+    if (!family) return [];
+    const merit = (family === hit.trigger ? -0.5 : 0) + 2 * hit.agreement + clarity(hit);
+    return lenses.map((lens) => ({ lens, text: family.moves[lens], hit, merit }));
+  });
 }
 
 const repeats = (option: Option, other: Option) =>

@@ -2,9 +2,10 @@ import type { Draft, Drafter } from '../../compose/plan';
 import { readLesson } from '../../lesson/read';
 import { alreadyIncluding } from '../../practice/inclusive-signs/find';
 import { SITUATIONS } from '../../practice/moves';
+import { FAMILIES } from '../../practice/moves/families';
 import type { Lens } from '../../practice/tags';
 import { findHits } from '../../practice/triggers/trigger';
-import { chooseMoves, leastPerLens, optionsFor, ranked, type Option } from './choose';
+import { chooseMoves, familyOptions, leastPerLens, optionsFor, ranked, type Option } from './choose';
 import { HEADINGS, type lessonCompanion } from './form';
 import { wholeLessonMoves } from './whole-lesson';
 
@@ -34,7 +35,8 @@ export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, l
   const lesson = readLesson(source);
   const count = lesson.moments.length;
   const hits = await findHits(kit, SITUATIONS, lesson.moments);
-  const options = optionsFor(hits, lenses);
+  const looseHits = await findHits(kit, FAMILIES, lesson.moments);
+  const options = [...optionsFor(hits, lenses), ...familyOptions([...hits, ...looseHits], lenses)];
   const chosen = chooseMoves(options, lenses, count);
 
   const general = lenses.flatMap((lens) => {

@@ -1,0 +1,12 @@
+import type { Lens } from '../tags';
+import type { Trigger } from '../triggers/trigger';
+
+/**
+ * A broad sort of activity with a move for every lens. It has a loose cue of its own, and it also stands behind the
+ * narrow situations that belong to it, for the lenses they have nothing to say about.
+ */
+export interface Family extends Trigger {
+  id: string;
+  situations: readonly string[];
+  moves: Record<Lens, string>;
+}

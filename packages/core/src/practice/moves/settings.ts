@@ -1,0 +1,26 @@
+// Words that show a lesson belongs to a field. "Run" and "match" mean sport only in a lesson that has several of them.
+import { says } from '../triggers/cues';
+
+const field = (words: string) => new RegExp(says(words), 'gi');
+
+export const SPORT = field(
+  'PE|warm[- ]?up|cool[- ]?down|balls?|cones?|bibs?|hoops?|pitch|court|tag|tagg\\w+|relay|jog\\w*|sprint\\w*|run|runners?|jump\\w*|stretch\\w*|danc\\w+|gym\\w*|netball|football|defenders?|throw\\w*|catch\\w*|whistle|knees|legs|bean ?bags?',
+);
+export const MUSIC = field(
+  'music\\w*|songs?|sing\\w*|rhythms?|beats?|pulse|melod\\w+|chords?|instruments?|drums?|percussion|tempo|lyrics|clap\\w*|ostinato',
+);
+export const MATHS = field(
+  'maths?|mathematics|equations?|fractions?|decimals?|digits?|subtract\\w*|multipl[yi]\\w*|calculat\\w+|solve|angles?|triangles?|probability|algebra|number line|sums?|place value|graphs?|o.clock|half past|perimeter|circumference|formula',
+);
+export const SCIENCE = field(
+  'science|experiments?|investigat\\w+|hypothesis|predict\\w*|beakers?|goggles|circuits?|bulbs?|observ\\w+|results|liquids?|acid|mixtures?|water|torch|magnets?|recipe|ingredients|apparatus|equipment|pour',
+);
+export const MAKING = field(
+  'art|craft|glue|scissors|paint\\w*|crayons|markers|card(?:board)?|paper|tape|clay|fabric|string|straws|decorat\\w+|ink|collage',
+);
+export const COMPUTING = field(
+  'comput\\w+|scratch|python|sprites?|algorithms?|programm\\w+|cod(?:e|ing)|debug\\w*|loops?|laptops?|spreadsheets?|robots?',
+);
+export const PHONICS = field(
+  'phonics?|graphemes?|phonemes?|digraphs?|sounds?|blend\\w*|segment\\w*|decodables?|flash ?cards?|spelling',
+);

@@ -1,0 +1,191 @@
+import { anyOf, does, says } from '../triggers/cues';
+import type { Family } from './family';
+import { COMPUTING, MAKING, MATHS, MUSIC, PHONICS, SCIENCE, SPORT } from './settings';
+
+export const SUBJECT_FAMILIES: readonly Family[] = [
+  {
+    id: 'sport',
+    situations: ['running', 'ball-skills', 'match', 'stretching', 'gymnastics', 'dance'],
+    setting: SPORT,
+    cue: says(
+      'tag(?:ged|gers?|ging)?|run(?:ners?|s)?|jumps?|balls?|pass(?:es|ing)|hoops?|drills?|race|skip|hop|laps?|throws?',
+    ),
+    phrases: ['Run across without being tagged', 'Pass the ball', 'Jump, hop and skip'],
+    moves: {
+      sensory:
+        'Mark a calm spot at the edge of the space before this starts. Heat, echo and fast bodies add up, so let pupils step out and back in without asking.',
+      'executive function':
+        'Walk through this once in slow motion, adding one rule or action at a time. Mark where to stand and where to go with cones or spots.',
+      communication:
+        'Show the action as you name it, and teach hand signals for stop, go and “I need a rest”. Called words get lost once everyone is moving.',
+      social:
+        'Say how much space to leave and what to do after a bump: “Sorry, are you OK?” Agree that nobody comments on how another person moves.',
+      'attention and movement':
+        'Get everyone moving within a minute of your explanation, with no queues. Use one freeze signal to add a single tip, then restart.',
+      literacy:
+        'Put the name of each action or rule here on a large card with a stick figure, and hold it up as you show it. Nobody has to read to take part.',
+      anxiety:
+        'Let anyone watch one round of this before joining, and offer a slower version. Have everyone move at once, so nobody is on display.',
+    },
+  },
+  {
+    id: 'music',
+    situations: ['instruments', 'rhythm', 'singing'],
+    setting: MUSIC,
+    cue: does(
+      'play|clap|tap|compose|practi[sc]e|rehearse|improvise|add|learn',
+      'chords?|notes|melody|tune|riff|bars?|patterns?|parts?|verse|chorus|bass ?line|song',
+    ),
+    phrases: ['Play the chords', 'Clap the pattern', 'Compose a four-bar tune'],
+    moves: {
+      sensory:
+        'Begin this at half volume and warn before everyone joins in. Put out ear defenders and keep a place free at the edge of the sound.',
+      'executive function':
+        'Loop one short phrase until it is secure before adding the next. Count in the same way each time, and point to where you are on a simple chart.',
+      communication:
+        'Teach hand signs for start, stop and softer, since speech is lost under the music. Let pupils answer by playing or tapping it back.',
+      social:
+        'Say who plays or sings when, and bring each part in with a clear signal. Put an unsure pupil beside someone with the same part.',
+      'attention and movement':
+        'Let pupils stand and step the pulse during this. Anyone waiting to come in can tap their part silently on their knees.',
+      literacy:
+        'Teach the line or pattern by ear first, then show it as large shapes or colours beside any words or notation. Nobody has to read to join in.',
+      anxiety:
+        'Go through it all together several times before anyone is heard alone. Say: “If you lose your place, keep the pulse and come back in.”',
+    },
+  },
+  {
+    id: 'maths',
+    situations: ['calculating', 'word-problems', 'manipulatives', 'mental-maths', 'notation', 'graph'],
+    setting: MATHS,
+    questions: true,
+    cue: anyOf(
+      does('solve|calculate|work out|simplify|round|expand|substitute|multiply|subtract'),
+      does(
+        'find|do|complete|try|answer|check|build|show|make|count|shade',
+        'questions|answers?|numbers?|lengths?|sides?|amounts?|times|\\d+',
+      ),
+      says('fluency|questions \\d+ ?[-–] ?\\d+'),
+    ),
+    phrases: ['Work out the answers', 'Do questions 1 to 8', 'Find the missing number'],
+    moves: {
+      sensory:
+        'Show one problem at a time, with plenty of white space and old working wiped away. A dense field of figures is tiring and easy to misread.',
+      'executive function':
+        'Leave one worked example in view with its steps numbered. Have pupils jot each in-between result, so they need not hold numbers in mind.',
+      communication:
+        'Let pupils answer by pointing through their working, and put it into words for them to confirm. Ask “Show me” before “Tell me”.',
+      social:
+        'Let pupils try the maths alone, then check with one named person. Give words for a mismatch: “I got something different. Can we look?”',
+      'attention and movement':
+        'Let pupils work this standing at a board or window with a wipeable pen. Put answers across the room, so each check is a short walk.',
+      literacy:
+        'Read the maths aloud, symbols included, and keep a key that pairs each symbol or term with plain words and an example.',
+      anxiety:
+        'Offer a whiteboard for first tries at this, and let pupils check an early answer privately. Say: “I am looking at your method, not your speed.”',
+    },
+  },
+  {
+    id: 'practical',
+    situations: ['experiment', 'measure', 'observing', 'taste-smell'],
+    setting: SCIENCE,
+    cue: anyOf(
+      does('pour|stir|heat|mix|connect|test|observe|investigate|shine|dip|chop|peel|grate|weigh|time'),
+      does(
+        'put|place|add|fill|drop|take|set up',
+        'water|beakers?|cups?|trays?|bulbs?|torch|magnets?|readings|tubes?|flask|pan|bowl|jar',
+      ),
+    ),
+    phrases: ['Pour the water into the cup', 'Connect the bulb and test each object', 'Observe what happens'],
+    moves: {
+      sensory:
+        'Say what pupils will see, hear, smell or touch in this step before it starts. Offer gloves or a tool, and a work space with room to step back.',
+      'executive function':
+        'Lay out only the equipment for this step, in the order it is used, beside a picture checklist. Pupils tick each action before the next.',
+      communication:
+        'Show this step with the real equipment before you describe it. Let pupils report what happened by pointing, sketching or taking a photo.',
+      social:
+        'Say who handles the equipment first, who watches and when they swap. Give the words “Can I have a go after you?”, so nobody is left only looking on.',
+      'attention and movement':
+        'Finish explaining before the equipment reaches the tables, then let pupils do this standing. Give anyone waiting one change to watch for.',
+      literacy:
+        'Label the equipment with a word and a picture, and show this step as a photo or sketch. Pupils need not read while their hands are busy.',
+      anxiety:
+        'Let anyone watch the first go before handling the equipment. Say that a surprising result is still a result, and that after a spill you just tell an adult.',
+    },
+  },
+  {
+    id: 'craft',
+    situations: ['messy', 'painting', 'cutting', 'building'],
+    setting: MAKING,
+    cue: does('decorate|colou?r(?: in)?|stick|fold|tape|attach|thread|sew|weave|trace|dab|ink|carve|cut'),
+    phrases: ['Decorate it with crayons', 'Fold the card and tape it', 'Cut and stick the pieces'],
+    moves: {
+      sensory:
+        'Offer a choice of tools and materials for this, with a damp cloth in reach. Sticky, scratchy or strong-smelling ones can stop a pupil from starting.',
+      'executive function':
+        'Lay out a real example of how it looks before and after this step. Put only what the step needs on the table.',
+      communication:
+        'Show this step slowly with your own hands, without talking, then again in a few words. Put out picture cards of the materials, and one for “Help”.',
+      social:
+        'Say which materials are shared and how to ask: “Can I have that after you?” Mark each work space, and agree to ask before touching another’s work.',
+      'attention and movement':
+        'Let pupils do this standing, and keep the materials across the room so fetching is a break. Warn five minutes before they must put it down.',
+      literacy:
+        'Show this step as a photo or sketch, and label the materials with a word and a picture. Pupils can get on with making without reading instructions.',
+      anxiety:
+        'Give out a scrap to try this on first and keep spares in view. Show how you would rescue a slip, for pupils who fear spoiling their work.',
+    },
+  },
+  {
+    id: 'computing',
+    situations: ['coding', 'devices'],
+    setting: COMPUTING,
+    cue: does(
+      'add|drag|build|open|change|run|save|make|program|code|type|use',
+      'sprites?|blocks?|loops?|scratch|python|variables?|scripts?|programs?|code|files?|cells?|robots?|bee-?bots?',
+    ),
+    phrases: ['Add a loop to the program', 'Open the file on the computer', 'Build a game in Scratch'],
+    moves: {
+      sensory:
+        'Have device sounds muted or on headphones for this, and let pupils set their own brightness and zoom. A roomful of beeps is hard to think in.',
+      'executive function':
+        'Give a card with a picture of each step, and have pupils make one change and check it before the next.',
+      communication:
+        'Point to each command or button as you name it, and use the same word every time. Let pupils show you where it went wrong instead of describing it.',
+      social:
+        'If pupils share, say who has the controls and swap on a timer. Agree that helpers point and suggest, and never take over.',
+      'attention and movement':
+        'Have pupils stand and turn away from their work whenever you need to speak. Warn two minutes before the end, so they can reach a stopping point.',
+      literacy:
+        'Give a picture key to the commands needed here, and let pupils copy or drag them. A spelling slip then does not hide good logic.',
+      anxiety:
+        'Show how to undo and get back to a working version before pupils start. Say: “You cannot break it, and errors are how we find things out.”',
+    },
+  },
+  {
+    id: 'sounds',
+    situations: ['phonics'],
+    setting: PHONICS,
+    cue: says(
+      'flash ?cards?|say (?:the |each )?sounds?|robot arms|sky ?write|decodables?|tricky words|blend(?:ing)?|segment(?:ing)?',
+    ),
+    phrases: ['Say the sound on each flashcard', 'Blend the sounds into a word', 'Write the letters in the air'],
+    moves: {
+      sensory:
+        'Do this sound work in the quietest part of the room, where pupils can see your mouth. Similar sounds blur together against noise.',
+      'executive function':
+        'Keep the same three steps for every word, with a picture for each: say it, split it, check it. Give a counter to push for each sound.',
+      communication:
+        'Let pupils point to the letters or picture for a sound as well as saying it. A pupil may know a sound that they cannot yet pronounce.',
+      social:
+        'Do each word as “my turn, our turn, your turn”, with a hand sign for each. Pupils then know when to join in and when to wait.',
+      'attention and movement':
+        'Give each sound an action and do the words in bursts of five, standing up. Short, active rounds hold attention better than one long list.',
+      literacy:
+        'Show the target letters in one colour, with a picture for each word. Let pupils build it with letter tiles before they read or write it.',
+      anxiety:
+        'Have everyone say each sound or word together before anyone tries alone. If a pupil hesitates, supply it warmly and move on.',
+    },
+  },
+];
