@@ -6,7 +6,7 @@ it('listens on loopback with the real models by default, and takes an empty vari
   expect(readConfig({ PORT: '', MODEL: '' }, [])).toMatchObject({
     host: '127.0.0.1',
     port: 8080,
-    demo: undefined,
+    lan: false,
     model: undefined,
   });
 });
@@ -32,11 +32,20 @@ it.each([
   ['MODEL_URL', 'http://localhost:1'],
   ['MODEL_URL', 'localhost:1/v1'],
   ['ALLOWED_ORIGINS', '*'],
+  ['JOIN_CODE', 'short'],
+  ['PUBLIC_URL', 'http://tools.school.example'],
 ])('names %s when it is %s', (name, value) => {
   expect(() => readConfig({ [name]: value }, [])).toThrow(new RegExp(`^${name} must`));
 });
 
+it('refuses settings that make no sense apart', () => {
+  expect(() => readConfig({ VALKEY_URL: 'redis://127.0.0.1' }, [])).toThrow(/needs JOIN_CODE/);
+  expect(() => readConfig({ TLS_CERT: 'cert.pem' }, ['--lan'])).toThrow(/together/);
+  expect(() => readConfig({ TLS_CERT: 'cert.pem', TLS_KEY: 'key.pem' }, [])).toThrow(/--lan/);
+});
+
 it('reads --demo, and refuses anything else', () => {
+  expect(readConfig({}, []).demo).toBeUndefined();
   expect(readConfig({}, ['--demo']).demo).toBe('ok');
   expect(readConfig({}, ['--demo=refusal']).demo).toBe('refusal');
   for (const arg of ['--demo=maybe', '--dem', 'demo']) expect(() => readConfig({}, [arg])).toThrow(/Usage/);

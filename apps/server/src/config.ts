@@ -3,12 +3,23 @@ import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
+import { JOIN_CODE } from '@inclusive/core/generation/join-link';
 import { STAND_IN_MODES } from '@inclusive/core/generation/stand-in';
 import envPaths from 'env-paths';
 import * as v from 'valibot';
 import { Problem } from './problem';
+import { hostOf, isLoopback } from './school/addresses';
 
-const USAGE = `Usage: npm start [-- --demo[=${STAND_IN_MODES.join('|')}]]. Other settings are environment variables: see docs/server.md.`;
+const USER_FOLDERS = envPaths('inclusive-classroom', { suffix: '' });
+
+export const USAGE = `Usage: inclusive-classroom [options]   (in a checkout: npm start -- [options])
+
+  --lan                      Serve tablets on the school network over HTTPS, and show a QR code
+  --demo[=${STAND_IN_MODES.join('|')}]  Use the labelled stand-in, with no models
+  doctor                     Check memory, model and engine, and measure speed
+  --help                     Show this
+
+Other settings are environment variables: see docs/server.md.`;
 
 const wholeNumber = (min: number, max: number) => {
   const message = `must be a whole number from ${min} to ${max}`;
@@ -26,7 +37,15 @@ const webAddress = (pattern: RegExp, message: string) =>
 const environmentSchema = v.object({
   INIT_CWD: v.optional(v.string(), '.'),
   PORT: v.optional(wholeNumber(0, 65_535), '8080'),
-  HOST: v.optional(v.string(), '127.0.0.1'),
+  HOST: v.optional(v.string()),
+  PUBLIC_URL: v.optional(webAddress(/^https:\/\/[^/]+$/, 'must be an address such as https://tools.school.example')),
+  TLS_CERT: v.optional(v.string()),
+  TLS_KEY: v.optional(v.string()),
+  JOIN_CODE: v.optional(v.pipe(v.string(), v.regex(JOIN_CODE, 'must be 16 to 128 letters, digits and hyphens'))),
+  DATA_DIR: v.optional(v.string(), USER_FOLDERS.data),
+  PROXIES: v.optional(wholeNumber(0, 5), '0'),
+  ADDRESS_LIMIT: v.optional(wholeNumber(1, 1_000_000), '3000'),
+  VALKEY_URL: v.optional(v.pipe(v.string(), v.regex(/^rediss?:\/\/./, 'must start with redis:// or rediss://'))),
   ALLOWED_ORIGINS: v.pipe(
     v.optional(v.string(), ''),
     v.transform((list) => list.split(/[\s,]+/).filter(Boolean)),
@@ -37,20 +56,39 @@ const environmentSchema = v.object({
   MODEL: v.optional(v.string()),
   MODEL_URL: v.optional(webAddress(/\/v1$/, 'must be an address that ends in /v1, such as http://127.0.0.1:8081/v1')),
   MODEL_API_KEY: v.optional(v.string()),
-  MODELS_DIR: v.optional(v.string(), envPaths('inclusive-classroom', { suffix: '' }).cache),
+  MODELS_DIR: v.optional(v.string(), USER_FOLDERS.cache),
   HF_ENDPOINT: v.optional(webAddress(/./, 'must be an address that starts with https://'), 'https://huggingface.co'),
   // One core is left for the embedder and the routes. The engine's threads stall badly when they must share.
   THREADS: v.optional(wholeNumber(1, 256), String(Math.max(1, availableParallelism() - 1))),
 });
 
-function readDemoMode(args: string[]) {
+const argumentsSchema = v.object({
+  values: v.object({
+    demo: v.optional(v.picklist(STAND_IN_MODES)),
+    lan: v.optional(v.boolean(), false),
+    help: v.optional(v.boolean(), false),
+  }),
+  positionals: v.strictTuple([v.optional(v.literal('doctor'))]),
+});
+
+function readArguments(args: string[]) {
   try {
-    const withValue = args.map((arg) => (arg === '--demo' ? '--demo=ok' : arg));
-    const { demo } = parseArgs({ args: withValue, options: { demo: { type: 'string' } } }).values;
-    return v.parse(v.optional(v.picklist(STAND_IN_MODES)), demo);
+    const parsed = parseArgs({
+      args: args.map((arg) => (arg === '--demo' ? '--demo=ok' : arg)),
+      options: { demo: { type: 'string' }, lan: { type: 'boolean' }, help: { type: 'boolean', short: 'h' } },
+      allowPositionals: true,
+    });
+    const { values, positionals } = v.parse(argumentsSchema, parsed);
+    return { ...values, doctor: positionals[0] === 'doctor' };
   } catch {
-    throw new Problem(`"${args.join(' ')}" is not an option. ${USAGE}`);
+    throw new Problem(`"${args.join(' ')}" is not an option.\n\n${USAGE}`);
   }
+}
+
+function checkTogether(env: v.InferOutput<typeof environmentSchema>, lan: boolean): void {
+  if (!env.TLS_CERT !== !env.TLS_KEY) throw new Problem('TLS_CERT and TLS_KEY must be set together.');
+  if (env.TLS_CERT && !lan) throw new Problem('TLS_CERT is used only with --lan. Add that option, or unset it.');
+  if (env.VALKEY_URL && !env.JOIN_CODE) throw new Problem('VALKEY_URL needs JOIN_CODE, the same on every replica.');
 }
 
 export type Config = ReturnType<typeof readConfig>;
@@ -62,16 +100,31 @@ export function readConfig(environment = process.env, args = process.argv.slice(
     throw new Problem(parsed.issues.map((issue) => `${issue.path?.[0].key} ${issue.message}.`).join('\n'));
   }
   const env = parsed.output;
+  const options = readArguments(args);
+  checkTogether(env, options.lan);
+  const path = (given: string) => resolve(env.INIT_CWD, given);
+  const publicUrl = env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin;
+  const modelHost = env.MODEL_URL && !options.demo ? hostOf(env.MODEL_URL) : undefined;
   return {
-    demo: readDemoMode(args),
+    ...options,
     port: env.PORT,
-    host: env.HOST,
-    allowedOrigins: env.ALLOWED_ORIGINS,
+    host: env.HOST ?? (options.lan ? '0.0.0.0' : '127.0.0.1'),
+    publicUrl,
+    allowedOrigins: publicUrl ? [publicUrl, ...env.ALLOWED_ORIGINS] : env.ALLOWED_ORIGINS,
+    tls: env.TLS_CERT && env.TLS_KEY ? { cert: path(env.TLS_CERT), key: path(env.TLS_KEY) } : undefined,
+    joinCode: env.JOIN_CODE,
+    dataDir: path(env.DATA_DIR),
+    proxies: env.PROXIES,
+    addressLimit: env.ADDRESS_LIMIT,
+    valkeyUrl: env.VALKEY_URL,
+    isReplica: env.VALKEY_URL !== undefined,
     workingDir: resolve(env.INIT_CWD),
-    webDir: resolve(env.INIT_CWD, env.WEB_DIR),
-    modelsDir: resolve(env.INIT_CWD, env.MODELS_DIR),
+    webDir: path(env.WEB_DIR),
+    modelsDir: path(env.MODELS_DIR),
     model: env.MODEL,
     modelUrl: env.MODEL_URL,
+    /** Set only when people's text goes on to another computer. */
+    modelHost: modelHost && !isLoopback(modelHost) ? modelHost : undefined,
     modelApiKey: env.MODEL_API_KEY,
     hub: env.HF_ENDPOINT,
     threads: env.THREADS,

@@ -1,13 +1,16 @@
 import { createComposer } from '@inclusive/core/compose/service';
-import { readConfig } from './config';
+import { readConfig, USAGE, type Config } from './config';
 import { startDemo } from './demo';
+import { doctor } from './doctor/doctor';
 import type { Engine } from './engines/engine';
 import { openEmbedder, openEngine } from './engines/open-models';
 import { createApp } from './http/app';
 import type { Backend } from './http/backend';
+import { memoryCounters, valkeyCounters } from './http/counters';
 import { listen } from './http/listen';
 import { Problem, safeDescription } from './problem';
 import { createReporter } from './reporter';
+import { prepareInvitation } from './school/invitation';
 import { warmUp } from './warm-up';
 
 const GRACE_MS = 20_000;
@@ -24,11 +27,13 @@ function fail(error: unknown): never {
   process.exit(1);
 }
 
-async function serve(): Promise<void> {
-  const config = readConfig();
+async function serve(config: Config): Promise<void> {
+  const { describe, ...access } = await prepareInvitation(config);
+  const counters = config.valkeyUrl ? await valkeyCounters(config.valkeyUrl) : memoryCounters;
   let backend: Backend = { model: '' };
   let engine: Engine | undefined = undefined;
-  const server = await listen(createApp({ ...config, reporter, backend: () => backend }), config);
+  const app = createApp({ ...config, ...access, counters, reporter, backend: () => backend });
+  const server = await listen(app, { ...config, ...access });
 
   // Ctrl+C can arrive more than once, from the terminal and again through npm.
   let stopping: Promise<void> | undefined;
@@ -48,10 +53,17 @@ async function serve(): Promise<void> {
     // On a first start this runs while the language model downloads.
     void warmUp(embedder);
     engine = await openEngine(config, reporter);
-    backend = { model: engine.name, service: createComposer({ embedder, language: engine }) };
+    backend = { model: engine.name, pingEngine: engine.ping, service: createComposer({ embedder, language: engine }) };
   }
-  reporter.say(`\nInclusive Classroom is ready at ${server.url}`);
+  reporter.say(`${describe(server.port)}\nInclusive Classroom is ready at ${server.url}`);
+}
+
+async function main(): Promise<void> {
+  const config = readConfig();
+  if (config.help) reporter.say(USAGE);
+  else if (config.doctor) process.exit((await doctor(config, reporter)) ? 0 : 1);
+  else await serve(config);
 }
 
 process.on('uncaughtException', fail);
-await serve().catch(fail);
+await main().catch(fail);

@@ -80,12 +80,18 @@ export async function loadEngine(name: string, modelPath: string, threads: numbe
   const sequenceFor = recentlyUsed(JOBS_KEPT, () => context.getSequence());
   const queue = new PQueue({ concurrency: 1 });
 
-  async function answer({ messages, schema, maxTokens, temperature, signal }: Completion): Promise<unknown> {
-    signal?.throwIfAborted();
+  /** Undefined when it does not fit. The library would make room by dropping the start. */
+  function promptFor({ messages, maxTokens }: Completion): Token[] | undefined {
     const chatHistory = [...messages.map(historyItem), { type: 'model' as const, response: [] }];
     const prompt = wrapper.generateContextState({ chatHistory }).contextText.tokenize(model.tokenizer);
-    // The library would make room by dropping the start of the prompt.
-    if (prompt.length + maxTokens >= context.contextSize) return undefined;
+    return prompt.length + maxTokens < context.contextSize ? prompt : undefined;
+  }
+
+  async function answer(completion: Completion): Promise<unknown> {
+    const { messages, schema, maxTokens, temperature, signal } = completion;
+    signal?.throwIfAborted();
+    const prompt = promptFor(completion);
+    if (!prompt) return undefined;
 
     const sequence = sequenceFor(JSON.stringify(messages.slice(0, -1)));
     await readPrompt(sequence, prompt, signal);
@@ -105,6 +111,7 @@ export async function loadEngine(name: string, modelPath: string, threads: numbe
   return {
     name,
     device: llama.gpu ? `the GPU (${llama.gpu})` : `the CPU (${context.idealThreads} threads)`,
+    countRead: async (completion) => promptFor(completion)?.length,
     complete: (completion) =>
       queue
         .add(() => answer(completion))

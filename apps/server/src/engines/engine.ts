@@ -1,8 +1,12 @@
-import type { LanguageModel } from '@inclusive/core/compose/models';
+import type { Completion, LanguageModel } from '@inclusive/core/compose/models';
 
 export interface Engine extends LanguageModel {
   /** The model's name, as the health route gives it. */
   name: string;
+  /** How many tokens of this prompt the engine takes in. Undefined if it refuses it, or does not say. */
+  countRead(completion: Completion): Promise<number | undefined>;
+  /** For an engine that can go away. Rejects with a Problem when it has. */
+  ping?: () => Promise<unknown>;
   close?(): Promise<void>;
 }
 

@@ -12,6 +12,9 @@ import type { Engine } from './engine';
 import { connectEngine } from './openai-compatible';
 import { passesSmokeTest } from './smoke-test';
 
+/** In a container, this is less than the computer has. */
+export const usableMemory = () => Math.min(totalmem(), process.constrainedMemory() || Infinity);
+
 async function remoteEngine(url: string, config: Config, reporter: Reporter): Promise<Engine> {
   const engine = await connectEngine({ url, model: config.model, apiKey: config.modelApiKey });
   if (!(await passesSmokeTest(engine))) {
@@ -35,8 +38,7 @@ async function embeddedEngine(store: ModelStore, config: Config, reporter: Repor
     return engine;
   }
   if (config.model) return startNamedModel(config.model, config.workingDir, { store, reporter, start });
-  const memory = Math.min(totalmem(), process.constrainedMemory() || Infinity);
-  return startBestModel(LANGUAGE_MODELS, memory, { store, reporter, start });
+  return startBestModel(LANGUAGE_MODELS, usableMemory(), { store, reporter, start });
 }
 
 export async function openEmbedder(config: Config, reporter: Reporter): Promise<Embedder> {

@@ -1,3 +1,4 @@
+import type { Completion } from '@inclusive/core/compose/models';
 import * as v from 'valibot';
 import { Problem, safeDescription } from '../problem';
 import { parseAnswer, type Engine } from './engine';
@@ -15,6 +16,7 @@ const PROMPT_TOO_LONG = /context[ _](size|length|window)/i;
 
 const modelsSchema = v.object({ data: v.looseTuple([v.object({ id: v.string() })]) });
 const completionSchema = v.object({
+  usage: v.nullish(v.object({ prompt_tokens: v.optional(v.number()) })),
   choices: v.looseTuple([
     v.object({ finish_reason: v.nullish(v.string()), message: v.object({ content: v.nullish(v.string(), '') }) }),
   ]),
@@ -47,20 +49,27 @@ export async function connectEngine({ url, model, apiKey }: RemoteModel): Promis
     return reply.output;
   }
 
-  const id =
-    model ?? (await call('models', modelsSchema, { signal: AbortSignal.timeout(LISTING_TIMEOUT_MS) }))?.data[0].id;
+  const listModels = () => call('models', modelsSchema, { signal: AbortSignal.timeout(LISTING_TIMEOUT_MS) });
+  const id = model ?? (await listModels())?.data[0].id;
+
+  function chat({ messages, schema, maxTokens, temperature, signal }: Completion) {
+    const body = JSON.stringify({
+      model: id,
+      messages,
+      temperature,
+      max_tokens: maxTokens,
+      response_format: { type: 'json_schema', json_schema: { name: 'answer', schema } },
+    });
+    return call('chat/completions', completionSchema, { method: 'POST', body, signal });
+  }
+
   return {
     // llama-server names a model by its full path, which is no business of the app's.
     name: id?.split(/[\\/]/).at(-1) ?? 'unnamed',
-    async complete({ messages, schema, maxTokens, temperature, signal }) {
-      const body = JSON.stringify({
-        model: id,
-        messages,
-        temperature,
-        max_tokens: maxTokens,
-        response_format: { type: 'json_schema', json_schema: { name: 'answer', schema } },
-      });
-      const choice = (await call('chat/completions', completionSchema, { method: 'POST', body, signal }))?.choices[0];
+    ping: listModels,
+    countRead: async (completion) => (await chat(completion))?.usage?.prompt_tokens,
+    async complete(completion) {
+      const choice = (await chat(completion))?.choices[0];
       return choice?.finish_reason === 'stop' ? parseAnswer(choice.message.content) : undefined;
     },
   };

@@ -3,7 +3,7 @@ import type { LanguageModel } from '@inclusive/core/compose/models';
 
 const WORD = 'pencil';
 
-const COPY: Job = {
+export const COPY: Job = {
   instruction: 'Copy the word.',
   examples: ['apple', 'river', 'music'].map((word) => ({ input: word, answer: [word] })),
   minLines: 1,

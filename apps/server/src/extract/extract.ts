@@ -1,6 +1,6 @@
-import { Worker } from 'node:worker_threads';
 import { UPLOAD_LIMIT_BYTES, type ExtractReply } from '@inclusive/core/generation/wire';
 import PQueue from 'p-queue';
+import { startThread } from '../worker-thread';
 import { LIMITS } from './limits';
 import { refuse } from './refusal';
 
@@ -9,9 +9,8 @@ const queue = new PQueue({ concurrency: LIMITS.filesAtOnce });
 
 /** A thread for each file, so that one that hangs can be stopped and nothing of a lesson outlives its request. */
 function readInWorker(bytes: Uint8Array, seconds: number, signal?: AbortSignal): Promise<ExtractReply> {
-  const worker = new Worker(new URL('./worker.mjs', import.meta.url), {
+  const worker = startThread(new URL('./read-thread.ts', import.meta.url), {
     workerData: new Uint8Array(bytes),
-    execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: LIMITS.heapMegabytes },
     // The parsers' warnings can quote the file, so the thread's output goes nowhere.
     stdout: true,

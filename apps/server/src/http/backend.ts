@@ -5,4 +5,5 @@ export interface Backend {
   model: string;
   demo?: true;
   service?: GenerationService;
+  pingEngine?: () => Promise<unknown>;
 }

@@ -3,10 +3,9 @@ import { TOO_LARGE_MESSAGE } from '@inclusive/core/lesson/text-file';
 import { Hono } from 'hono';
 import { extractText } from '../extract/extract';
 import { statusOf } from './failure';
-import { createAllowance, sizeLimit } from './limits';
+import { sizeLimit, type Allowance } from './limits';
 
-export function extractRoute(): Hono {
-  const spend = createAllowance('uploads');
+export function extractRoute(spend: Allowance): Hono {
   const tooLarge = sizeLimit(UPLOAD_LIMIT_BYTES, TOO_LARGE_MESSAGE);
 
   return new Hono().post('/', tooLarge, async (c) => {

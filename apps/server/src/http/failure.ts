@@ -8,6 +8,7 @@ const STATUS_OF: Record<string, ContentfulStatusCode> = {
   'bad-request': 400,
   'unknown-tool': 400,
   'invalid-input': 400,
+  'not-joined': 401,
   forbidden: 403,
   'not-found': 404,
   'too-large': 413,
@@ -19,6 +20,7 @@ const STATUS_OF: Record<string, ContentfulStatusCode> = {
   'rate-limited': 429,
   engine: 502,
   loading: 503,
+  limits: 503,
   timeout: 504,
 };
 

@@ -10,13 +10,14 @@ import { needsHelpCard } from '@inclusive/core/safety/screen';
 import { findTool } from '@inclusive/core/tools';
 import { checkInputs } from '@inclusive/core/tools/inputs';
 import { sendableFields } from '@inclusive/core/tools/tool';
-import { Hono, type Context } from 'hono';
+import { Hono } from 'hono';
 import * as v from 'valibot';
 import type { Reporter } from '../reporter';
 import type { Backend } from './backend';
 import { failure, refuse, reportFailure } from './failure';
-import { createAllowance, sizeLimit } from './limits';
+import { sizeLimit, type Allowance } from './limits';
 import { streamed, whole } from './replies';
+import { stillLoading } from './status';
 
 /** Room for the longest form twice over, as `inputs` and `prompt`, with every character escaped. */
 const GENERATE_LIMIT_BYTES = 512 * 1024;
@@ -52,11 +53,6 @@ async function supervise(
   }
 }
 
-function stillLoading(c: Context): Response {
-  c.header('Retry-After', '10');
-  return refuse(c, 'loading', 'The server is still loading its model. Try again in a minute.');
-}
-
 /** A pupil who may be in danger is never told to come back later. */
 async function needsHelp({ toolId, inputs, prompt, schoolwork }: GenerateRequest): Promise<boolean> {
   const tool = findTool(toolId);
@@ -65,8 +61,12 @@ async function needsHelp({ toolId, inputs, prompt, schoolwork }: GenerateRequest
   return checked.ok && needsHelpCard(tool, checked.inputs, schoolwork);
 }
 
-export function generateRoute(backend: () => Backend, reporter: Reporter, { keepAliveMs, ceilingMs } = TIMING): Hono {
-  const spend = createAllowance('results');
+export function generateRoute(
+  backend: () => Backend,
+  spend: Allowance,
+  reporter: Reporter,
+  { keepAliveMs, ceilingMs } = TIMING,
+): Hono {
   const tooLarge = sizeLimit(GENERATE_LIMIT_BYTES, 'The request is too large. Shorten the text and try again.');
 
   return new Hono().post('/', tooLarge, async (c) => {

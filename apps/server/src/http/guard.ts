@@ -2,6 +2,7 @@ import { isIP } from 'node:net';
 import { hostname } from 'node:os';
 import type { MiddlewareHandler } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
+import { hostOf } from '../school/addresses';
 import { refuse } from './failure';
 
 /**
@@ -19,13 +20,13 @@ export function ownSiteOnly(allowedOrigins: readonly string[]): MiddlewareHandle
   return async (c, next) => {
     const url = new URL(c.req.url);
     const origin = c.req.header('Origin');
-    const ownHost = names.has(url.hostname) || isIP(url.hostname.replace(/[[\]]/g, '')) !== 0;
+    const ownHost = names.has(url.hostname) || isIP(hostOf(c.req.url)) !== 0;
     const ownOrigin = !origin || [`http://${url.host}`, `https://${url.host}`, ...allowedOrigins].includes(origin);
     if (ownHost && ownOrigin) return next();
     return refuse(
       c,
       'forbidden',
-      'This server answers only its own app. To use it from this address, add the address to ALLOWED_ORIGINS.',
+      'This server answers only its own app. To use it from this address, set PUBLIC_URL to it or add it to ALLOWED_ORIGINS.',
     );
   };
 }

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { itemSchema, sectionHeadSchema } from '../shapes/annotations';
 
 export const INSTALL_ID_HEADER = 'X-Install-Id';
+export const JOIN_CODE_HEADER = 'X-Join-Code';
 export const NDJSON = 'application/x-ndjson';
 export const UPLOAD_LIMIT_BYTES = 5 * 1024 * 1024;
 
@@ -52,6 +53,10 @@ export const healthSchema = v.object({
   status: v.picklist(['loading', 'ready']),
   model: v.string(),
   demo: v.optional(v.boolean()),
+  /** False when the request lacked the school's join code and needs it. */
+  joined: v.optional(v.boolean()),
+  /** The other computer that the server passes text to, if there is one. */
+  modelHost: v.optional(v.string()),
 });
 export type Health = v.InferOutput<typeof healthSchema>;
 
