@@ -61,7 +61,7 @@ export const EVERYDAY: readonly Situation[] = [
     part: 'reading',
     cue: does('read|re-?read'),
     unless: says(
-      'as you read|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:scale|thermometer|clock|time|temperature|music|rhythm)|reads off',
+      'as you read|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:new )?(?:level|scale|thermometer|clock|time|temperature|music|rhythm)|reads off',
     ),
     phrases: ['Students read each scenario', 'Read the card', 'Groups read the information'],
     moves: [

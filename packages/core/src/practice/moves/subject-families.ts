@@ -56,7 +56,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
   },
   {
     id: 'maths',
-    situations: ['calculating', 'word-problems', 'manipulatives', 'mental-maths', 'notation', 'graph'],
+    situations: ['calculating', 'word-problems', 'manipulatives', 'mental-maths', 'notation'],
     setting: MATHS,
     questions: true,
     cue: anyOf(

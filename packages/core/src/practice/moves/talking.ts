@@ -474,7 +474,7 @@ export const TALKING: readonly Situation[] = [
       /^(?:then |now |next,? |first,? )?(?:the )?(?:teacher |T |CT |I )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|shows?|(?:an? |their |your )?(?:understanding|knowledge))\b)/i,
       /[,;] (?:then )?(?:model|demonstrate) (?:that|the|how|an?)\b/i,
       says(
-        '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|worked examples?|walk (?:\\w+ ){0,2}through (?:a|an|the)|think[- ]aloud|watch me',
+        '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|(?<!errors? in (?:the |a )?)worked examples?|walk (?:\\w+ ){0,2}through (?:a|an|the)|think[- ]aloud|watch me',
       ),
     ),
     phrases: [

@@ -24,7 +24,7 @@ const isSubjectMatter = (text: string) => EXAMINED.test(text) || (IN_THE_PAST.te
 const everySentence = (source: string): Moment[] =>
   sentencesOf(source.replace(/[|\t]|\*\*/g, '\n')).map((sentence) => {
     const quote = oneLine(sentence).replace(/^(?:[-•*#>]+|\d+[.)]) /, '');
-    return { quote, text: expandShorthand(quote), role: 'pupil' };
+    return { quote, text: expandShorthand(quote), role: 'pupil', directives: [] };
   });
 
 /** The weightiest hits, one for each kind of assumption, with a second on one sentence only if there is room. */
