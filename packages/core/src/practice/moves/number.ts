@@ -174,7 +174,7 @@ export const NUMBER: readonly Situation[] = [
     weight: 2,
     adult: true,
     part: 'dice work',
-    cue: does('roll|toss|flip|throw|spin', 'dice|die|coins?|spinners?|number cubes?'),
+    cue: does('roll|toss|flip|throw|spin', 'dice|die|coins?|spinners?|cubes?'),
     phrases: ['Roll the dice', 'Toss a coin twenty times', 'Spin the spinner'],
     moves: [
       [

@@ -87,7 +87,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
   },
   {
     id: 'practical',
-    situations: ['experiment', 'measure', 'observing', 'taste-smell'],
+    situations: ['experiment', 'measure', 'observing'],
     setting: SCIENCE,
     cue: anyOf(
       does('pour|stir|heat|mix|connect|test|observe|investigate|shine|dip|chop|peel|grate|weigh|time'),
