@@ -28,7 +28,7 @@ function quotable(raw: string): string {
   const trimmed = raw.replace(/^\*+|\*+$/g, '');
   const runs = trimmed.split(/\*\*|`|\]\([^()]*\)|\{(?!pupil\})[^{}]*\}/).map((run) => run.trim());
   const longest = runs.reduce((best, run) => (run.length > best.length ? run : best));
-  return longest.length >= trimmed.length * 0.6 ? longest : trimmed;
+  return longest.split(' ').length >= 3 ? longest.replace(/^[-–—:\s]+/, '') : trimmed;
 }
 
 function sentencesIn({ raw }: Passage, voice: Voice): string[] {
