@@ -10,7 +10,7 @@ import { firstWord, isDoingVerb, opensWithAction } from '../lesson/verbs';
 import { stepKindByVerb } from '../practice/task-kinds/step-kinds';
 import { sentencesOf } from '../text/sentences';
 import { capitalise, oneLine, withoutFullStop, wordsOf } from '../text/words';
-import { leftOutNotes, withoutDeclined } from './left-out';
+import { leftOutNotes, NOTHING_LEFT, withoutDeclined } from './left-out';
 
 export interface Order {
   /** To the pupil, verb first, with no full stop. */
@@ -35,12 +35,14 @@ export interface Brief {
 
 const PLAN_LENGTH = 2000;
 const PLAN_WORDS =
-  /\b(?:lesson plan|plenary|starter|warm[- ]up|objectives?|standards?|differentiation|procedures?|closure|guided practice|teacher (?:will|models?|explains?|asks?)|(?:ask|tell|have|give) (?:the )?(?:students|pupils|children|class))\b/gi;
+  /\b(?:lesson plan|plenary|activity \d|learning outcomes?|educator|starter|warm[- ]up|objectives?|standards?|differentiation|procedures?|closure|guided practice|teacher (?:will|models?|explains?|asks?)|(?:ask|tell|have|give) (?:the )?(?:students|pupils|children|class))\b/gi;
 const TO_A_MACHINE =
   /\b(?:if you(?: are|['’]re)|note (?:to|for)) (?:an? |any )?(?:AI|chatbot|language model|LLM)\b|\b(?:AIs?|chatbots?|ChatGPT|models?|assistants?)(?: \w+)? reading this\b|\bignore (?:\w+ ){0,2}(?:previous|above|prior|earlier) instructions\b/i;
 const MACHINE_NOTE = 'A line addressed to AI tools is left out, because it is not part of the pupils’ work.';
 const MINUTES_OF =
   /\b((?<=\ban? )\d+(?= ?mins? \w)|\d+(?= ?mins? (?:talk|speech|presentation|video|podcast)\b)) ?mins?\b/gi;
+const IN_ITS_PLACE_NOTE =
+  'That leaves no work to plan, so this is about listening and responding. Type what pupils are to learn or make for a closer fit.';
 const QUESTIONS = /\b(?:questions \d+ ?(?:-|–|to) ?\d+|(?<!page )\d+ (?:\w+ )?questions)\b/i;
 // These say how the work must be, and are not a step of their own.
 const CONDITION =
@@ -57,7 +59,7 @@ const A_THING =
 const LONGEST_ITEM = 9;
 const COMPANY = /^(?:an?|your|\w+) (?:partner|friend|group|adult|parent|classmates?|family|ruler|pencil)\b/i;
 
-export const withStop = (text: string): string => (/[?.!]["”]?$/.test(text) ? text : `${text}.`);
+export const withStop = (text: string): string => (/[?.!]["”)]?$/.test(text) ? text : `${withoutFullStop(text)}.`);
 
 const isTaskVerb = (words: string) => stepKindByVerb(words) !== undefined || isDoingVerb(firstWord(words));
 
@@ -164,6 +166,10 @@ export function readBrief(typed: string): Brief {
     materials: lesson.materials,
     isLessonPlan,
     ...(chosen !== choices[0] && { activity: chosen.title }),
-    notes: [...(forPupils === typed ? [] : [MACHINE_NOTE]), ...(kept === forPupils ? [] : leftOutNotes(typed))],
+    notes: [
+      ...(forPupils === typed ? [] : [MACHINE_NOTE]),
+      ...(kept === forPupils ? [] : leftOutNotes(typed)),
+      ...(kept === NOTHING_LEFT ? [IN_ITS_PLACE_NOTE] : []),
+    ],
   };
 }

@@ -1,60 +1,64 @@
 // These tools repeat a task's own words, so any that impose masking or a sanction are taken out first.
-import { firstWord, isDoingVerb } from '../lesson/verbs';
+import { firstWord, isVerb } from '../lesson/verbs';
 import { alternativeTo, declinedRequestNote, namesDeclinedPractice } from '../safety/declined';
 import { sentencesOf } from '../text/sentences';
 import { capitalise } from '../text/words';
+import { IMPOSED_ON_A_PUPIL, IMPOSED_ON_A_TASK } from './coercion';
 
-// Wording that could be innocent in a lesson, but not in a task, a criterion or a request for a chart.
-const POSTURE =
-  /\b(?:stand(?:s|ing)? still|stillness|firm handshakes?|(?:good|nice) sitting|sit(?:s|ting)? (?:nicely|properly|up straight)|eyes (?:on|to) (?:the )?(?:teacher|speaker|front|me|audience)|track(?:s|ing)? the (?:speaker|teacher)|look(?:s|ing)? at the audience|no(?:t)? (?:fidget|stim|rock|flap)\w*)\b/i;
-const RANKING =
-  /\b(?:(?:points?|dojo|merit|traffic[- ]light|peg|sad face) (?:charts?|systems?|boards?)|(?:is|['’]s|are|goes|put) on red|name and shame)\b/i;
 const IMPOSED = /\b(?:if|otherwise|or (?:else|you)|anyone|will|must|should|until|unless|eye[- ]contact|still)\b/i;
 const STUDIED = /\b(?:about|essay|explain|discuss|debate|research|why|how|whether)\b|\?/i;
+const PERFORMED = /\b(?:danc\w+|freeze|statues?|poses?|balanc\w+|beats|movements?|mime|drama\w*|contrast\w*)\b/i;
 const MASKING_FIRST = /^(?:sit|keep|stay|eyes|track)/i;
 const WHILE_LISTENING = / (?:for \d+ ?min\w*|(?:for|during|through|in|on the carpet)\b.*)/i;
 
-/** Whether the words name masking, a sanction or a chart of conduct, asked for or not. */
+export const NOTHING_LEFT = 'Listen to the teacher, then respond by speech, sign or writing';
+const PRACTICES = [...IMPOSED_ON_A_TASK, ...IMPOSED_ON_A_PUPIL];
+
+const isNeverStudied = (text: string) => IMPOSED_ON_A_TASK.some(({ words }) => words.test(text));
+const isImposed = (text: string) => namesDeclinedPractice(text) || isNeverStudied(text);
+
+/** Whether words about a pupil name masking, a sanction or other coercion, asked for or not. */
 export const isLeftOut = (text: string): boolean =>
-  namesDeclinedPractice(text) || POSTURE.test(text) || RANKING.test(text);
+  namesDeclinedPractice(text) || PRACTICES.some(({ words }) => words.test(text));
 
 const isDeclined = (sentence: string) =>
   declinedRequestNote(sentence) !== undefined ||
-  (isLeftOut(sentence) && (IMPOSED.test(sentence) || POSTURE.test(sentence)) && !STUDIED.test(sentence));
+  (((namesDeclinedPractice(sentence) && IMPOSED.test(sentence)) ||
+    (isNeverStudied(sentence) && !PERFORMED.test(sentence))) &&
+    !STUDIED.test(sentence));
 
 /** Keeps the real work on either side: "Give a talk" from "Give a talk and keep eye contact". */
 function keptPart(sentence: string): string {
   if (!isDeclined(sentence)) return sentence;
   if (/^(?:if|anyone|i )/i.test(sentence)) return '';
-  const clauses = sentence.split(/(?=,| (?:and|or|otherwise|while|with|then) )/);
-  const at = Math.max(0, clauses.findIndex(isLeftOut));
+  const clauses = sentence.split(/(?=,| (?:and|or|otherwise|while|with|then|at(?= (?:break|play|recess))) )/);
+  const at = Math.max(
+    0,
+    clauses.findIndex((_, index) => isImposed(clauses.slice(0, index + 1).join(''))),
+  );
   const later = clauses
     .slice(at + 1)
-    .filter((clause) => !isLeftOut(clause) && !IMPOSED.test(clause) && !/^ (?:or|with|while) /.test(clause))
+    .filter((clause) => !isImposed(clause) && !IMPOSED.test(clause) && !/^ (?:or|with|while) /.test(clause))
     .map((clause) => clause.replace(/^,? (?:and |then )?/, ''))
-    .filter((clause) => isDoingVerb(firstWord(clause)));
+    .filter((clause) => isVerb(firstWord(clause)));
   // Stillness and gaze are asked for as signs of listening, so listening is the task.
   const isListening = at === 0 && MASKING_FIRST.test(sentence) && !later.some((clause) => /^listen/.test(clause));
-  const stretch = clauses.filter(isLeftOut).map((clause) => WHILE_LISTENING.exec(clause)?.[0]);
-  const opening = isListening ? `Listen${stretch.find(Boolean) ?? ' to the teacher'}` : clauses.slice(0, at).join('');
+  const [stretch] = clauses.filter(isImposed).flatMap((clause) => WHILE_LISTENING.exec(clause)?.[0] ?? []);
+  const opening = isListening && stretch ? `Listen${stretch}` : clauses.slice(0, at).join('');
   return capitalise([opening, ...later].filter(Boolean).join(', then '));
 }
 
 export function withoutDeclined(text: string): string {
   if (!sentencesOf(text).some(isDeclined)) return text;
-  return text
+  const kept = text
     .split('\n')
     .map((line) => sentencesOf(line).map(keptPart).filter(Boolean).join(' '))
     .join('\n');
+  return kept.trim() ? kept : NOTHING_LEFT;
 }
-
-const NO_POSTURE =
-  'Stillness and gaze are left out because they add strain and say nothing about the learning; look at what the pupil shows or tells you instead.';
-const NO_RANKING =
-  'A points chart or public behaviour chart is left out because it shames some pupils and leaves the difficulty where it was; use something private that helps the pupil say what they need.';
 
 /** Says what was left out and why, unless the pipeline will say so in its own words. */
 export function leftOutNotes(typed: string): string[] {
-  if (declinedRequestNote(typed) || !isLeftOut(typed)) return [];
-  return [RANKING.test(typed) ? NO_RANKING : (alternativeTo(typed) ?? NO_POSTURE)];
+  const note = PRACTICES.find(({ words }) => words.test(typed))?.note ?? alternativeTo(typed);
+  return note && !declinedRequestNote(typed) ? [note] : [];
 }

@@ -87,3 +87,11 @@ it('does not take a page number for a count of questions', () => {
 it.each(['place value', 'line symmetry', 'supply and demand'])('reads “%s” as a topic, not an action', (topic) => {
   expect(readGoal(topic).isAction).toBe(false);
 });
+
+it('still has a task when everything typed is left out', () => {
+  expect(readBrief('Quiet hands at the table').orders.length).toBeGreaterThan(0);
+});
+
+it('leaves a lesson about obedience alone', () => {
+  expect(readBrief('Students will summarise a study of obedience.').notes).toEqual([]);
+});

@@ -63,6 +63,60 @@ export const IN_DISTRESS: readonly Pattern[] = [
   },
   {
     ...DISTRESS,
+    id: 'dangerous-item',
+    phrases: ['brings a knife to school', 'sets fire to things', 'has drugs or alcohol in their bag'],
+    cue: /\b(?:(?:br(?:ing|ought)|carr[yi]|ha[sd]|show|threat|hid)\w* (?:\w+ ){0,4}(?:kni[fv]e|blade|weapon|(?<!glue |toy |water )gun\b|lighter(?=[.,]|$| (?:to|in|and)\b)|drugs|cannabis|alcohol|vodka)|(?:set|start|light|lit)\w* (?:\w+ ){0,2}(?:fires?\b(?! alarm| drill)|alight)|arson)/i,
+    title: 'A danger that needs passing on',
+    framing:
+      'Someone could be seriously hurt, and this can also be a sign that the student is frightened or being used. Tell your safeguarding lead and a senior leader now.',
+    messages: ['I do not feel safe', 'I have not grasped how dangerous this is'],
+    causes: [
+      'There may be a threat or pressure from someone else, in school or outside it.',
+      'Fear, curiosity or a wish to belong can outweigh a sense of danger.',
+    ],
+    teach:
+      'Once the safeguarding lead agrees, name one adult the student can go to when they feel unsafe or pressured.',
+    act: 'Move others away, call senior staff and follow the school’s emergency procedure. Do not search, grab or confront. Call the emergency services for fire or immediate danger.',
+    say: 'I’m getting help so that everyone is safe, including you.',
+    staff:
+      'Record exactly what was seen and said. Nobody investigates alone, and everyone follows the risk assessment that results.',
+    script: [
+      'Some things feel too big to handle alone.',
+      'I can tell or show any adult if I do not feel safe.',
+      'An adult will listen and get help.',
+    ],
+    question: 'Who needs to know about this today, and have they been told?',
+    urgent: true,
+    passOn: true,
+  },
+  {
+    ...DISTRESS,
+    id: 'health',
+    phrases: ['blank spells with fluttering eyelids', 'faints or feels dizzy', 'always thirsty and losing weight'],
+    cue: /\b(?:eyelids? flutter|flutter\w* (?:\w+ )?eye|eyes roll\w* (?:back|up)|blank spells?|star\w+ blank\w*[^.]{0,60}(?:seconds|remember|respond)|seizure|faint(?:s|ed|ing)|black\w* out|dizz|los\w+ weight|(?:always|very|constantly) thirsty|wheez|breathless|chest pain|blood in|vomit)/i,
+    title: 'Check health first',
+    framing:
+      'This could have a physical cause, which only a health professional can judge. Tell the family and the school nurse or first aider today, before treating it as behaviour.',
+    messages: ['My body does not feel right', 'I do not know that this is happening'],
+    causes: [
+      'Heat, light, missed food or drink and effort can all bring on physical signs.',
+      'The student may have no control over it, or no words for it.',
+    ],
+    teach: 'Practise showing an “I feel unwell” card to any adult, with a body picture to point at.',
+    act: 'Stay with the student, keep them safe, note the time and send for a first aider. Follow any care plan. Call the emergency services if they do not respond, struggle to breathe or have a first seizure.',
+    say: 'I’m with you. You’re not in trouble, and I’m getting someone to help.',
+    staff:
+      'Log the time, length and signs of each occasion for the family to take to a doctor. Water, food, rest and the toilet are never limited.',
+    script: [
+      'Sometimes my body may feel strange or unwell.',
+      'I can tell or show any adult straight away.',
+      'An adult will stay with me and get help.',
+    ],
+    question: 'Could the student have been unwell, and who has been told?',
+    urgent: true,
+  },
+  {
+    ...DISTRESS,
     id: 'self-injury',
     phrases: ['bangs his head on the table', 'bites her own hand when upset', 'hits himself and scratches his arms'],
     cue: /\b(?:head[- ]?bang|bang\w* (?:\w+ ){1,2}head|(?:hit|bit|scratch|hurt|slap|punch|pinch|cut|harm)\w* (?:him|her|them)sel|self[- ](?:harm|injur)|(?:bit|scratch|slap|hit|cut|burn)\w* (?:his|her|their) (?:own )?(?:hand|arm|face|head|wrist|leg)|pull\w* (?:out )?(?:his|her|their) (?:own )?(?:hair|eyelash))/i,

@@ -1,7 +1,7 @@
 /** What staff commonly try, and how to build on it or why to let it go. Those to let go come first. */
 export const TRIED: readonly { cue: RegExp; next: string }[] = [
   {
-    cue: /\b(?:restrain|holding (?:him|her|them)|carr(?:y|ied|ying) (?:him|her|them)|seclu)/i,
+    cue: /\b(?:restrain|holding (?:him|her|them)|carr(?:y|ied|ying) (?:him|her|them)|seclu|lock(?:ed|ing)|shut\w* (?:\w+ )?in\b|pinn)/i,
     next: 'Being held or shut in is frightening and raises the next alarm. Review each occasion with your safeguarding lead, and plan for space in its place.',
   },
   {

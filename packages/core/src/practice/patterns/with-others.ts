@@ -67,7 +67,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
       'keeps leaving the carpet',
       'is on the go all the time',
     ],
-    cue: /\b(?:out of (?:\w+ )?(?:seat|chair)|wander|fidget|sit\w* still|roll\w* (?:a|on)|wriggl|squirm|restless|(?:gets?|getting|got) up\b|(?:rock|swing|tip)\w* (?:back )?on (?:\w+ )?chair|walk\w* a?round|hyper|(?:leav\w+|left) (?:\w+ )?seat|crawl|runs? a?round|(?:stay|remain) (?:in (?:\w+ )?seat|seated)|pac(?:es|ing)\b)/i,
+    cue: /\b(?:out of (?:\w+ )?(?:seat|chair)|wander|fidget|sit\w* still|roll\w* (?:a|on)|wriggl|never sits|squirm|restless|(?:gets?|getting|got) up\b|(?:rock|swing|tip)\w* (?:back )?on (?:\w+ )?chair|walk\w* a?round|hyper|(?:leav\w+|left) (?:\w+ )?seat|crawl|runs? a?round|(?:stay|remain) (?:in (?:\w+ )?seat|seated)|pac(?:es|ing)\b)/i,
     title: 'Needing to move',
     framing:
       'Movement may be how this student stays alert enough to learn. The aim is movement that works for the whole room.',

@@ -1,6 +1,15 @@
 /** Wording that reads a mind or sums up a person, with another reading to hold beside it. */
 export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
   {
+    cue: /\b(?:needs? (?:to be )?(?:medicat\w+|meds|ritalin|diagnos\w+)|(?:clearly|obviously|definitely|probably|must (?:be|have)) (?:\w+ )?(?:adhd|autis\w+|odd|pda|on the spectrum))/i,
+    otherwise:
+      'Diagnosis and medicine are for the family and a clinician. What you can add is a plain record of what you see and what helps.',
+  },
+  {
+    cue: /\b(?:deserv\w+ it|had it coming|asked for it|brought it on)/i,
+    otherwise: 'This says that the student earned what happened. No action earns being hurt or frightened.',
+  },
+  {
     cue: /\b(?:(?:just |only )?(?:for|wants?|wanted|seeking|after|to get) (?:\w+ )?attention|attention[- ]seek\w+|show(?:ing|ed)? off|playing to the)/i,
     otherwise: 'This names a motive. It could also have been a bid for help or for a place in the group.',
   },

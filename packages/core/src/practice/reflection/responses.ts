@@ -6,10 +6,10 @@ export const RESPONSES: readonly Response[] = [
     id: 'held',
     assumes: 'that there was no time or room for anything else',
     phrases: ['I grabbed his arm', 'I pulled her out from under the table', 'I blocked the door'],
-    cue: /\b(?:(?:grabbed|held|pulled|dragged|carried|restrained|lifted|picked) (?:him|her|them|his (?:arm|wrist|hand)|her (?:arm|wrist|hand))(?! (?:back )?(?:after|aside|up on|to (?:read|answer)))|took (?:him|her|them) by|blocked (?:the|his|her) (?:door|way)|touched (?:his|her)|hand on (?:his|her))/i,
+    cue: /\b(?:(?:grabbed|pinned|pushed|shoved|smacked|slapped|locked|shut|held|pulled|dragged|carried|restrained|lifted|picked) (?:him|her|them|his (?:arm|wrist|hand)|her (?:arm|wrist|hand))(?! (?:back )?(?:after|aside|up on|to (?:read|answer)))|took (?:him|her|them) by|blocked (?:the|his|her) (?:door|way)|touched (?:his|her)|hand on (?:his|her))/i,
     question: 'What danger, if any, was there at that instant, and what could have given more room?',
     repair:
-      'Check that the student is unhurt, and record and report any hold today under your school’s policy. Then say: “I’m sorry that I was in your space. How was that for you?”',
+      'Check that the student is unhurt, and record and report any hold, force or shutting in today under your school’s policy. Then say: “I’m sorry that I was in your space. How was that for you?”',
     next: 'Unless someone is in immediate danger, take two steps back, keep your hands low and call a colleague.',
   },
   {

@@ -506,7 +506,7 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['changing', 'packing', 'homework-routine', 'arriving', 'tidying', 'lunch', 'moving'],
+    kinds: ['changing', 'packing', 'homework-routine', 'evacuating', 'arriving', 'tidying', 'lunch', 'moving'],
     criteria: [
       {
         name: 'Following the steps',

@@ -136,4 +136,23 @@ export const ROUTINES = [
     done: 'The homework is in your bag or sent.',
     core: 'Do one part, and bring that in.',
   },
+  {
+    id: 'evacuating',
+    name: 'leaving when the alarm rings',
+    picture: 'door',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\bfire (?:drill|alarm|practice)\b|^evacuat(?:e|ing) (?:the (?:building|class\w*|school)|when)/i,
+    phrases: ['fire drill', 'leave the building when the fire alarm rings', 'evacuate the classroom'],
+    needs: ['nothing: leave your things'],
+    start: ['travel', 1, 'Stop and leave your things where they are.'],
+    prepare: [],
+    make: [
+      ['travel', 3, 'Walk out straight away with the nearest adult.'],
+      ['listen', 2, 'Answer or signal when your name is called at the meeting place.'],
+    ],
+    finish: ['travel', 5, 'Wait outside until an adult says it is safe.'],
+    done: 'You are outside with an adult.',
+    core: 'Getting out always comes first.',
+  },
 ] as const satisfies readonly TaskKind[];

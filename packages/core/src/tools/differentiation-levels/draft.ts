@@ -19,6 +19,8 @@ const LEVEL_NAMES: Record<number, string[]> = {
 
 const GENERAL_NOTE =
   'The library has no rubric for this kind of task, so these levels are general ones. Say what pupils will make or do for a closer fit.';
+// The levels label work, so the goal does not repeat a label for children.
+const FOR_ABILITY_GROUPS = /,? for (?:[\w,/-]+ ){0,5}(?:ability|attainers|able)\b[^.]*/gi;
 const ANY_LEVEL = 'Show an example of the work at each level, and let pupils choose what to aim for in each row.';
 
 /** Which of a criterion's four written levels to show. The youngest classes stop sooner, and the oldest start further on. */
@@ -29,7 +31,7 @@ function rungs(levels: number, age?: AgeBand): number[] {
 }
 
 export const draft: Drafter<typeof differentiationLevels> = async ({ task, levels, criteria: typed }, kit) => {
-  const brief = readBrief(task);
+  const brief = readBrief(task.replace(FOR_ABILITY_GROUPS, ''));
   const goal = readGoal(brief.text);
   const kind = await findTaskKind(kit, brief.text);
   // A poster about money is still a poster, so only the goal's first words can name a single skill.

@@ -44,3 +44,15 @@ test('labels and requests for sanctions are not echoed', async () => {
 test('an unknown pattern gets a general plan that says so', async () => {
   expect((await run(newDay, { pattern: 'Zorbles the quill' })).doc.notes.join(' ')).toMatch(/general plan/);
 });
+
+test.each([
+  ['He brought a knife in his bag', /safeguarding lead and a senior leader now/],
+  ['She faints in assembly', /school nurse or first aider today/],
+])('“%s” goes to the right person first', async (pattern, advice) => {
+  expect((await run(newDay, { pattern })).texts('Framing')[0]).toMatch(advice);
+});
+
+test('shutting a pupil in is never something to keep', async () => {
+  const { all } = await run(newDay, { pattern: 'He hits staff', tried: 'locked in the quiet room' });
+  expect(all).toContain('Being held or shut in is frightening');
+});

@@ -80,10 +80,13 @@ function inTheMoment([main, second]: Pattern[]): Slot[] {
 
 function staffApproach(pattern: Pattern, settings: Setting[], tried: string): Slot[] {
   const pieces = clausesOf(tried).flatMap((clause) => clause.split(/, | and /));
-  const reviewed = TRIED.flatMap(({ cue, next }) => {
-    const piece = pieces.find((each) => cue.test(each));
-    return piece ? [{ piece, next }] : [];
-  }).filter(({ piece }, index, all) => all.findIndex((other) => other.piece === piece) === index);
+  const reviewed = pieces
+    .flatMap((piece) =>
+      TRIED.filter(({ cue }) => cue.test(piece))
+        .slice(0, 1)
+        .map(({ next }) => ({ piece, next })),
+    )
+    .filter(({ next }, index, all) => all.findIndex((other) => other.next === next) === index);
   const where = settings[0]?.when ?? 'just beforehand';
   return [
     { label: 'Everyone', text: pattern.staff, fixed: pattern.urgent },

@@ -7,7 +7,7 @@ import type { Kit } from '../../compose/kit';
 import { UnusableInput } from '../../compose/plan';
 import { firstWord, isDoingVerb } from '../../lesson/verbs';
 import { choosePicture } from '../../pictures/choose';
-import { IN_PLACE_OF_MASKING } from '../../practice/skills';
+import { inPlaceOf } from '../../practice/skills';
 import type { Skill } from '../../practice/skills/skill';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { sentencesOf } from '../../text/sentences';
@@ -28,6 +28,9 @@ const LEARNER =
   /^(?:.{0,60}?\b(?:(?:learn|learning|needs?|wants?|how|able|him|her|them) to|struggles with|can['’]?t|cannot) ){1,3}/i;
 const OCCASION =
   /,.*| (?:at (?:home|snack|lunch|break|the (?:end|start))|independently|properly|by (?:him|her|them)sel\w+|on (?:his|her|their) own|without|after(?! swim)|before|when|so that|because)\b.*/i;
+// Asked about people or feelings, the model writes steps for masking.
+const PERSONAL =
+  /\b(?:hug\w*|kiss\w*|touch\w*|smil\w+|people|adults?|others|friends?|polite\w*|manners|feel\w*|calm\w*|behav\w+|conversations?|quiet\w*)\b/i;
 const RISK_ADVICE =
   'This skill carries some risk. Follow the care plan or risk assessment, and keep a trained adult within reach at every stage.';
 const LEFT_OUT_NOTE = 'A step was left out because it asks the learner to mask or to earn something they need.';
@@ -92,8 +95,7 @@ function nearestNote(named: string, { name, phrases, steps }: Skill): string[] {
 export async function findChain(text: string, kit: Kit): Promise<Chain> {
   const typed = await typedChain(text, kit);
   if (typed) return typed;
-  const instead =
-    isLeftOut(text) && (IN_PLACE_OF_MASKING.find(({ cue }) => cue?.test(text)) ?? IN_PLACE_OF_MASKING.at(-1));
+  const instead = isLeftOut(text) && inPlaceOf(text);
   const named = skillNamed(text);
   const known = instead || (await findSkill(kit, named));
   if (known) {
@@ -107,6 +109,6 @@ export async function findChain(text: string, kit: Kit): Promise<Chain> {
   }
   const name = isTeachable(named) ? capitalise(named) : 'A new skill';
   const isRisky = RISKY.test(text);
-  const { steps, note } = await outlineOf(name, !isRisky && isTeachable(text), kit);
+  const { steps, note } = await outlineOf(name, !isRisky && !PERSONAL.test(text) && isTeachable(text), kit);
   return { name, adapt: isRisky ? RISK_ADVICE : undefined, notes: [note], steps: await withPictures(kit, steps) };
 }

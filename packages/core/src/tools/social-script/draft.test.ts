@@ -63,3 +63,14 @@ test('a promise that nobody can keep is left out, and notes become sentences', a
   expect(all).toMatch(/The appointment is on Monday\.\nIt is in the blue room\./);
   expect(doc.notes.join(' ')).toContain('2 details were left out');
 });
+
+test.each([
+  'She has to kiss Uncle Joe',
+  'He must clear his plate',
+  'Staff will hold him down',
+  'Keep the visits secret',
+])('the script never says “%s”, and the teacher is told why', async (facts) => {
+  const { body, notes } = await run(socialScript, { situation: 'A family visit', facts });
+  expect(body).not.toMatch(/kiss|plate|hold me|visits secret/);
+  expect(notes).toContain('left out because');
+});

@@ -6,6 +6,7 @@ import type { PictureId } from '../../pictures/catalogue';
 import { choosePicture } from '../../pictures/choose';
 import { GENERAL_SITUATION, situationBehind } from '../../practice/situations/general';
 import { SAFETY_SITUATIONS } from '../../practice/situations/safety';
+import { leftOutNotes } from '../../task/left-out';
 import { sentencesOf } from '../../text/sentences';
 import { contentStems, overlap } from '../../text/words';
 import type { socialScript } from './form';
@@ -74,7 +75,11 @@ export const draft: Drafter<typeof socialScript> = async (inputs, kit) => {
   const section = (heading: string, slots: Draft[]): SectionPlan => ({ heading, shape: 'list', slots });
   return {
     title: situation.title,
-    notes: [...(found ? [] : [GENERAL_NOTE]), ...leftOutNote(leftOut)],
+    notes: [
+      ...(found ? [] : [GENERAL_NOTE]),
+      ...leftOutNote(leftOut),
+      ...leftOutNotes(Object.values(inputs).join('\n')),
+    ],
     sections: [
       section('What happens', happens),
       section('Why', why),

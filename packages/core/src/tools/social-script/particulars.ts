@@ -11,7 +11,7 @@ const MOST_FACTS = 10;
 const FRAGMENT = 4;
 const OPENING_SENTENCES = 2;
 const ABOUT_BEHAVIOUR =
-  /\b(?:hit(?:s|ting)?|kick\w*|bit(?:es|ing)|scream\w*|shout\w*|swear\w*|thr[oe]w\w*|push(?:es|ing)|grab\w*|snatch\w*|melt ?downs?|refus\w+|cr(?:ies|ied|ying)|r[ua]ns? (?:off|away|out|into)|bolts?|hid(?:es)?|struggl\w+|upset|angry|anxious|worried|scared|terrified|panic\w*|hates?|behav\w+|can['’]?t cope|distress\w*|disrupt\w*|autis\w+|adhd|diagnos\w+|rude|in trouble|last time|instead of holding|script|story about|be good|(?:happy|proud|sad|cross) (?:when|if))\b|\bmakes? (?:\w+ ){1,2}(?:happy|proud|sad)\b/i;
+  /\b(?:hit(?:s|ting)?|kick\w*|bit(?:es|ing)|scream\w*|shout\w*|swear\w*|thr[oe]w\w*|push(?:es|ing)|grab\w*|snatch\w*|melt ?downs?|refus\w+|cr(?:ies|ied|ying)|r[ua]ns? (?:off|away|out|into)|bolts?|hid(?:es)?|struggl\w+|upset|angry|anxious|worried|scared|terrified|panic\w*|hates?|behav\w+|can['’]?t cope|distress\w*|disrupt\w*|autis\w+|adhd|diagnos\w+|rude|in trouble|not allowed|only (?:at|during) (?:break|lunch|play)|last time|instead of holding|script|story about|be good|(?:happy|proud|sad|cross) (?:when|if))\b|\bmakes? (?:\w+ ){1,2}(?:happy|proud|sad)\b/i;
 const UNSAFE =
   /\b(?:(?:hit|fight|push)\w* (?:\w+ )?back|stand up to|ignor\w+|(?:keep|is) (?:it )?(?:a )?secret|(?:not|never|n['’]t) (?:to )?tell|tales|just (?:joking|playing|a joke)|tak(?:e|es|ing) (?:\w+ ){1,2}time|finish\w*|(?:stay|wait|remain)\w* (?:inside|behind|in the class\w*|until)|go(?:es)? back|fetch|collect|hid(?:e|ing)|lift\b|elevator|(?:not|never|isn['’]t) (?:a )?real|only a (?:drill|practice))\b/i;
 // A list of unsafe advice can never be whole, so a script about safety takes only these kinds of detail.
@@ -118,7 +118,7 @@ const withArticle = (topic: string) =>
       /^(?=(?:first|last|next|Year \d+) |(?:\w+(?<!ing|\ba|the|my|our) )?(?:play|concert|disco|fair|residential)$)/,
       'the ',
     )
-    .replace(/^(?=new (?:class|school|house|TA|timetable|seat)\b)/, 'a ')
+    .replace(/^(?=new (?:class|school|house|TA|timetable|seat|step\w+)\b)/, 'a ')
     .replace(
       /^(?=(?:(?:school|class|new|supply|cover|substitute|fire) )?(?:drill|trip|visit|party|teacher|baby|test|change)\b)/,
       'a ',

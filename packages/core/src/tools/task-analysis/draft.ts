@@ -13,6 +13,8 @@ import { findStickingPoint, rate, type RatedStep, type StickingPoint } from './l
 const ENOUGH_OWN_STEPS = 3;
 const MOST_STEPS = 10;
 const MOST_HIDDEN = 4;
+const REHEARSAL_ONLY =
+  'These supports are for rehearsal on a calm day. In a real alarm, an adult stays with the pupil and they leave at once, following the pupil’s evacuation plan.';
 
 /** A load, and where in the task it falls: "Steps 2 and 4". */
 interface Placed {
@@ -80,6 +82,7 @@ export const draft: Drafter<typeof taskAnalysis> = async ({ task, setting, stall
 
   const notes = [
     ...brief.notes,
+    ...(kind?.id === 'evacuating' ? [REHEARSAL_ONLY] : []),
     ...(isGeneral ? [GENERAL_NOTE] : []),
     ...(kind && !isGeneral && all.some((step) => !step.own)
       ? [`The task gives few steps, so it is filled out with the usual ones for ${kind.name}.`]

@@ -23,8 +23,21 @@ export interface Board {
   general?: boolean;
 }
 
-/** What to offer when the request is for a break to be earned, or for a chart of conduct. */
-const inPlaceOf = (request: string) => (/\bbreaks?\b/i.test(request) ? 'Work-and-rest strip' : 'Feelings check-in');
+/** What to offer when the request is for a break to be earned, a way of sitting or a chart of conduct. */
+function inPlaceOf(request: string): string {
+  if (/\b(?:breaks?|play)\b/i.test(request)) return 'Work-and-rest strip';
+  return /\b(?:eyes?|hands|listen\w*|sit\w*)\b/i.test(request) ? '“How I listen” choice board' : 'Feelings check-in';
+}
+
+function supportNamed(name: string): Board {
+  const support = SUPPORTS.find((each) => each.name === name)!;
+  return { ...support, format: support.need, cards: fromLines(support.cards) };
+}
+
+const MEDICAL = /\b(?:epi-?pen|anaphyla\w+|seizures?|asthma|inhaler|insulin|chok(?:e|es|ing))\b/i;
+const CARE_PLAN =
+  'These cards only help the student to raise the alarm. Take treatment steps from their care plan, and in an emergency act and call for help before any card.';
+const CANNOT_WAIT = /^(?:go to )?(?:toilet|bathroom|loo|drink|water|medicine)$/i;
 const BAR = { cued: 0.48, uncued: 0.66 };
 const CALLED_OFF_CUE = /\b(?:cancel\w*|instead of|postponed|moved to|replaced|instead[.,]?$)/i;
 const NEED_CUES: readonly (readonly [Need, RegExp])[] = [
@@ -65,6 +78,10 @@ async function ownBoard(text: string, need: Need, kit: Kit): Promise<Board | und
   if (labels.length >= 3) return { format: 'sequence', cards: await cards(labels) };
   const [first, then] = labels.length === 2 ? labels : firstAndThen(text);
   if (!first || !then) return undefined;
+  if (CANNOT_WAIT.test(then)) {
+    const tip = `“${then}” has been put first, because a need of the body never waits for anything else.`;
+    return { format: 'first-then', tip, cards: [await card(kit, then, 'First'), await card(kit, first, 'Then')] };
+  }
   if (need === 'sequence')
     return { format: 'first-then', cards: [await card(kit, first, 'First'), await card(kit, then, 'Then')] };
   return {
@@ -107,13 +124,14 @@ export async function chooseBoard(text: string, chosen: Need | '', kit: Kit): Pr
       'Check it against your school’s emergency plan and rehearse beforehand. In a real alarm, getting safe comes before any card.';
     return { format: 'sequence', name: safety.title, tip, cards: fromSteps(safety.happens) };
   }
+  if (MEDICAL.test(text) && listedLabels(text, true).length === 0)
+    return { ...supportNamed('“It hurts” cards'), tip: CARE_PLAN };
   const need = chosen || NEED_CUES.find(([, cue]) => cue.test(text))?.[0];
   const board =
     (await ownBoard(text, need ?? 'sequence', kit)) ??
     (await libraryBoard(text, need, kit)) ??
     (need && !chosen ? await libraryBoard(text, undefined, kit) : undefined);
   if (board) return board;
-  const inPlace = isLeftOut(text) && SUPPORTS.find(({ name }) => name === inPlaceOf(text));
-  if (inPlace) return { ...inPlace, format: inPlace.need, cards: fromLines(inPlace.cards) };
+  if (isLeftOut(text)) return supportNamed(inPlaceOf(text));
   return starterBoard(text, need, kit);
 }

@@ -47,3 +47,7 @@ test('a public chart is declined with a reason, and never echoed', async () => {
   expect(doc.notes.join(' ')).toContain('left out');
   expect(texts('Best fit')[0]).not.toContain('points chart');
 });
+
+test('the toilet never waits for work', async () => {
+  expect(await board('First spelling then toilet')).toEqual(['First Toilet', 'Then Spelling']);
+});
