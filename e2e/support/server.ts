@@ -10,10 +10,10 @@ export const WEB_DIR = path.resolve(ROOT, process.env.WEB_DIR ?? 'apps/tablet/di
 export type DemoServer = Awaited<ReturnType<typeof startServer>>;
 
 /** The real server in demo mode, on a free port. */
-export async function startServer(webDir = WEB_DIR) {
+export async function startServer(webDir = WEB_DIR, settings: Record<string, string> = {}) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts', '--demo'], {
     cwd: ROOT,
-    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', WEB_DIR: webDir },
+    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', WEB_DIR: webDir, ...settings },
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

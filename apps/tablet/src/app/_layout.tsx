@@ -6,6 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSettings } from '../data/hooks';
 import { DataProvider } from '../data/provider';
+import { ElsewherePrompt } from '../features/school/ElsewherePrompt';
 import '../platform/leaving';
 import { ThemeProvider, useTheme } from '../ui/theme';
 
@@ -29,6 +30,7 @@ function WithSettings() {
   return (
     <ThemeProvider largeText={textSize === 'large'} reduceMotion={reduceMotion}>
       <Screens />
+      <ElsewherePrompt />
     </ThemeProvider>
   );
 }

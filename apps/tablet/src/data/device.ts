@@ -7,6 +7,6 @@ export interface Device {
     read(key: string): Promise<string | null>;
     write(key: string, value: string): Promise<void>;
   };
-  /** Removes exported PDFs and copies of picked files. */
+  /** Removes what lies outside the database: exported PDFs, copies of picked files and the school's join code. */
   clearCaches(): Promise<void>;
 }

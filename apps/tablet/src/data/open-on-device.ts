@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { clearCaches } from '../platform/caches';
 import { secureStore } from '../platform/secure-store';
+import { forgetMembership } from '../platform/server/membership';
 import type { Sql } from './database';
 import { openStore, type Store } from './store';
 
@@ -14,5 +15,10 @@ export async function openOnDevice(): Promise<Store> {
     exec: (script) => connection.execAsync(script),
     query: (statement, values = []) => connection.getAllAsync(statement, values),
   };
-  return openStore(sql, { now: () => Date.now(), randomId: randomUUID, secrets: secureStore, clearCaches });
+  return openStore(sql, {
+    now: () => Date.now(),
+    randomId: randomUUID,
+    secrets: secureStore,
+    clearCaches: () => forgetMembership().then(clearCaches),
+  });
 }

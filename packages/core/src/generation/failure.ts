@@ -7,6 +7,8 @@ export type Failure =
   | { kind: 'offline' | 'no-address' | 'unreachable' | 'intercepted' | 'timeout' | 'empty' | 'storage' }
   /** `help` is a refusal because a pupil's words showed signs of harm. */
   | { kind: 'refused' | 'help' }
+  /** The device lacks the school's join code, or a teacher's leave for text to go on to another computer. */
+  | { kind: 'not-joined' | 'not-agreed' }
   | { kind: 'rate-limited'; retryAfterSeconds?: number }
   /** `detail` is the server's own account of the cause and the cure. */
   | { kind: 'service' | 'rejected'; detail?: string }
@@ -22,7 +24,9 @@ const REFUSED = "The tool couldn't answer this. Try rephrasing.";
 
 const MESSAGES: Record<Failure['kind'], string> = {
   offline: "You're offline — saved items are still available.",
-  'no-address': 'No server is set yet. Add your school’s server address in Settings.',
+  'no-address': 'No server is set yet. Enter your school’s join link in Settings.',
+  'not-joined': 'This device has not joined the school’s server. Scan its QR code, or enter its join link in Settings.',
+  'not-agreed': 'Nothing was sent. The server passes text to another computer, which you can allow in Settings.',
   unreachable: "Can't reach the server. Check that it is running and that this device is on the same network.",
   intercepted: 'A web page answered instead of the server. Sign in to this Wi-Fi in a browser, then try again.',
   timeout: 'The server took too long to answer. Try again.',
@@ -43,6 +47,8 @@ const MESSAGES: Record<Failure['kind'], string> = {
 // Only an adult can put these right.
 const FOR_PUPILS: Partial<typeof MESSAGES> = {
   'no-address': 'This app is not set up yet. Ask an adult.',
+  'not-joined': 'This app is not set up yet. Ask an adult.',
+  'not-agreed': 'Nothing was sent. A teacher needs to say yes in Settings first.',
   unreachable: "Can't reach the server. Try again, or ask an adult.",
   intercepted: 'The Wi-Fi needs someone to sign in. Ask an adult.',
   service: 'That did not work. It is not your fault. Try again, or ask an adult.',

@@ -1,7 +1,6 @@
-import { Platform } from 'react-native';
 import * as v from 'valibot';
+import { Connection } from '../school/Connection';
 import { Group } from './Group';
-import { serverAddress } from './server-address';
 import { TextSetting } from './TextSetting';
 
 const ADULT_LIMIT = 80;
@@ -18,16 +17,7 @@ export function School() {
         schema={adult}
         input={{ placeholder: 'Ms Okafor, in the library' }}
       />
-      {Platform.OS !== 'web' && (
-        <TextSetting
-          name="serverUrl"
-          label="Server address"
-          purpose="The school computer that makes the results."
-          hint="The address that the server shows when it starts"
-          schema={serverAddress}
-          input={{ placeholder: 'https://', inputMode: 'url', autoCapitalize: 'none', autoCorrect: false }}
-        />
-      )}
+      <Connection />
     </Group>
   );
 }

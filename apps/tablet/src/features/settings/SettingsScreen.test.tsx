@@ -21,19 +21,25 @@ async function showSettings() {
   return store;
 }
 
-test('the server address is checked, then stored', async () => {
+test('a join link is checked, then its address is stored', async () => {
   const store = await showSettings();
-  fireEvent.press(screen.getByLabelText('Add server address'));
+  fireEvent.press(screen.getByLabelText('Enter join link'));
   const field = screen.getByPlaceholderText('https://');
-  fireEvent.changeText(field, 'classroom');
-  fireEvent.press(screen.getByLabelText('Save'));
-  await screen.findByText(/Type an address like/);
+  for (const [typed, refusal] of [
+    ['classroom', /Paste the whole link/],
+    ['http://192.168.1.20:8080', /must start with https/],
+  ]) {
+    fireEvent.changeText(field, typed);
+    fireEvent.press(screen.getByLabelText('Join'));
+    await screen.findByText(refusal);
+  }
   expect(store.settings.state.get().serverUrl).toBe('');
 
-  fireEvent.changeText(field, 'https://classroom.school.example/');
-  fireEvent.press(screen.getByLabelText('Save'));
-  await screen.findByLabelText('Change server address');
-  expect(store.settings.state.get().serverUrl).toBe('https://classroom.school.example');
+  globalThis.fetch = jest.fn(async () => ({ status: 200, text: async () => '{"status":"ready","model":"m"}' }));
+  fireEvent.changeText(field, 'https://classroom.school.example/join#abcd-efgh-jkmn-pqrs');
+  fireEvent.press(screen.getByLabelText('Join'));
+  await screen.findByText('https://classroom.school.example');
+  expect(fetch.mock.calls[0][1].headers).toEqual({ 'X-Join-Code': 'abcd-efgh-jkmn-pqrs' });
 });
 
 test('the server address is behind the PIN, which is masked as it is typed', async () => {

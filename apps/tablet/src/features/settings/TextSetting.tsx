@@ -11,7 +11,7 @@ import { space } from '../../ui/tokens';
 import { NOT_SAVED } from './words';
 
 interface TextSettingProps {
-  name: 'serverUrl' | 'trustedAdult';
+  name: 'trustedAdult' | 'helpline';
   label: string;
   hint: string;
   schema: v.GenericSchema<string>;

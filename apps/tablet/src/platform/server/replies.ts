@@ -15,6 +15,8 @@ import { readLines } from './lines';
 
 const NETWORK_SIGN_IN = 511;
 
+const refusalSchema = v.object({ code: v.optional(v.string()), message: v.string() });
+
 function parsed<Schema extends v.GenericSchema>(schema: Schema, json: string): v.InferOutput<Schema> | undefined {
   const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), json);
   return result.success ? result.output : undefined;
@@ -33,7 +35,8 @@ function failureOf({ status, ok, headers }: Response, body: string): Failure {
   const isWebPage = body.trimStart().startsWith('<');
   if (status === NETWORK_SIGN_IN || (isWebPage && status < 404)) return { kind: 'intercepted' };
   if (ok && !body.trim()) return { kind: 'empty' };
-  const detail = parsed(v.object({ message: v.string() }), body)?.message;
+  const { code, message: detail } = parsed(refusalSchema, body) ?? {};
+  if (code === 'not-joined') return { kind: code };
   return { kind: detail && status >= 400 && status < 500 ? 'rejected' : 'service', detail };
 }
 
@@ -65,5 +68,15 @@ export async function readExtractReply(response: Response): Promise<string> {
 }
 
 /** Null from a backend that answers but has no health route. */
-export const readHealth = async (response: Response): Promise<Health | null> =>
-  parsed(healthSchema, await response.text()) ?? null;
+export async function readHealth(response: Response): Promise<Health | null> {
+  const body = await response.text();
+  if (response.status >= 500) throw new FailureError(failureOf(response, body));
+  const health = parsed(healthSchema, body);
+  if (health?.joined === false) throw new FailureError({ kind: 'not-joined' });
+  return health ?? null;
+}
+
+export async function readCheck(response: Response): Promise<void> {
+  const body = await response.text();
+  if (!parsed(v.object({ status: v.literal('ok') }), body)) throw new FailureError(failureOf(response, body));
+}

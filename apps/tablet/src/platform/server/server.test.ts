@@ -13,16 +13,20 @@ const PROGRESS = { type: 'progress', message: 'Reading' };
 const server = connectToServer('https://school.test/', 'install-1');
 const bytes = (text) => new TextEncoder().encode(text);
 
+/** A backend with no health route, which is all that these tests need. */
+const backend = (respond) =>
+  jest.fn(async (url, init) => (url.endsWith('/health') ? { status: 404, text: async () => '' } : respond(init)));
+
 function answer(status, body, headers = {}) {
   const response = { status, ok: status < 300, headers: new Map(Object.entries(headers)), text: async () => body };
-  globalThis.fetch = jest.fn(async () => response);
+  globalThis.fetch = backend(() => response);
 }
 
 /** A streamed answer that the test writes to, and that breaks when the request is aborted. */
 function stream() {
   let writer;
   const body = new ReadableStream({ start: (controller) => void (writer = controller) });
-  globalThis.fetch = jest.fn(async (_, { signal }) => {
+  globalThis.fetch = backend(({ signal }) => {
     signal.addEventListener('abort', () => writer.error(new Error('Aborted')));
     return { status: 200, ok: true, headers: new Map([['Content-Type', 'application/x-ndjson']]), body };
   });
@@ -122,6 +126,7 @@ describe('generate', () => {
     stream();
     const controller = new AbortController();
     const outcome = failureOf(server.generate(REQUEST, { signal: controller.signal }));
+    await jest.advanceTimersByTimeAsync(0);
     controller.abort();
     expect(await outcome).toBe('Aborted');
   });
