@@ -10,7 +10,7 @@ export const SIGNS: readonly Sign[] = [
       says(
         '(?:can|may|could) (?:choose|decide|pick)|(?:choose|pick|decide on) (?:their|your) own|of (?:their|your) choice|(?:a|the) choice of|you are free to|or (?:create|make up) (?:their|your) own',
       ),
-      does('choose', '(?:\\w+ )?(?:you|they) (?:like|prefer|feel)'),
+      does('choose', '(?:\\w+ )?(?:you|they) (?:like|prefer)'),
     ),
     unless: says('^you (?:can|may|could)'),
     phrases: ['Pupils can choose how to do it', 'Choose your own topic', 'A task of their choice'],
@@ -33,6 +33,7 @@ export const SIGNS: readonly Sign[] = [
     cue: says(
       'sentence (?:stems?|starters?|frames?)|stem sentences?|word (?:banks?|mats?|walls?)|writing frames?|graphic organi[sz]ers?|checklists?',
     ),
+    unless: says('^(?:these|this|it) (?:is|are)'),
     phrases: ['Give sentence starters', 'Build a word bank', 'Use the writing frame or checklist'],
     text: 'This support stays in view, so pupils can spend their effort on ideas instead of holding everything in mind.',
   },
@@ -52,7 +53,7 @@ export const SIGNS: readonly Sign[] = [
       /^(?:then |now |first,? )?(?:the )?(?:teacher |T |CT )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|understanding)\b)/i,
       /[,;] (?:then )?(?:model|demonstrate) (?:that|the|how|an?)\b/i,
       says(
-        '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|worked examples?|walk (?:\\w+ ){0,2}through (?:a|an)|watch me|WAGOLL|give (?:\\w+ ){1,3}examples',
+        '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|worked examples?|demo:|walk (?:\\w+ ){0,2}through (?:a|an)|watch me|WAGOLL|give (?:\\w+ ){1,3}examples',
       ),
     ),
     phrases: [
@@ -68,7 +69,9 @@ export const SIGNS: readonly Sign[] = [
     id: 'partner-first',
     udl: '8.3',
     adult: true,
-    cue: says('TTYP|turn (?:and|&) talk|talk partners?|in pairs|(?:with|to) (?:a|your|their) partner'),
+    cue: says(
+      'TTYP|turn (?:and|&) talk|talk partners?|in pairs|(?:with|to) (?:a|your|their) partner|partners (?:alternate|take turns)',
+    ),
     phrases: ['Talk to your partner', 'Work in pairs', 'Share with a partner'],
     text: 'Pupils can try an idea out with one person, which is far less exposing than the whole class.',
   },
@@ -88,11 +91,11 @@ export const SIGNS: readonly Sign[] = [
     adult: true,
     cue: anyOf(
       says(
-        '(?:use|uses|using|with|of|on) (?:\\w+ ){0,2}(?:glockenspiels|instruments|counters|cubes|dienes|numicon|manipulatives|tiles|base[- ]ten|fraction strips)',
+        '(?:use|uses|using|with|on) (?:\\w+ ){0,2}(?:glockenspiels|instruments|counters|cubes|dienes|numicon|manipulatives|tiles|base[- ]ten|fraction strips)',
       ),
       does(
-        'sort|match|build|handle|measure|mix|construct|pour|weigh|collect',
-        'cards?|objects|models?|materials|water|circuits?|soil|leaves|shapes|colou?rs',
+        'sort|match|build|handle|measure|mix|construct|pour|weigh|collect|roll|try|load|scatter|cut out',
+        'cards?|dice|dots|pictures|objects|models?|materials|water|circuits?|soil|leaves|shapes|colou?rs',
       ),
     ),
     phrases: [
@@ -122,10 +125,11 @@ export const SIGNS: readonly Sign[] = [
     cue: anyOf(
       does('act out|dramati[sz]e|role[- ]?play|mime|dance|clap|stretch|jog|march|throw|dribble'),
       does('stand|step', 'line|lines|corners?'),
-      says('jumping jacks|rotate through|gallery walk|(?:move|run)s? around'),
+      says('jumping jacks|rotate through|gallery walk|carousel|mingle|freeze[- ]frames?|(?:move|run)s? around'),
     ),
     phrases: [
       'Act it out',
+      'Make freeze frames',
       'Move around the room',
       'Clap the rhythm',
       'Stretch and jog',
@@ -145,6 +149,7 @@ export const SIGNS: readonly Sign[] = [
         'already know|(?:review|remind|go(?:ing)? over) (?:\\w+ ){0,4}(?:last lesson|yesterday|previous lesson|the homework)',
       ),
     ),
+    unless: says('revisits? (?:their|your)'),
     phrases: ['Recap last lesson', 'Ask what they already know', "Go over yesterday's work"],
     text: 'The lesson links back to what pupils have met before, which gives everyone a familiar place to start.',
   },

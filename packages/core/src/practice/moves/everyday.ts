@@ -61,7 +61,7 @@ export const EVERYDAY: readonly Situation[] = [
     part: 'reading',
     cue: does('read|re-?read'),
     unless: says(
-      'as you read|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:new )?(?:level|scale|thermometer|clock|time|temperature|music|rhythm)|reads off',
+      'as you read|and (?:have|ask) (?:students|pupils|them)|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:new )?(?:level|scale|thermometer|clock|time|temperature|music|rhythm)|reads off',
     ),
     phrases: ['Students read each scenario', 'Read the card', 'Groups read the information'],
     moves: [
@@ -121,7 +121,9 @@ export const EVERYDAY: readonly Situation[] = [
       says('(?:each|every|your|their|per) (?:group|team|table group)|count off'),
       /^(?:the )?(?:groups|teams) \w/i,
     ),
-    unless: says('print|copies|prepare|need\\w*|called|materials? for|equal groups|groups of (?:people|animals)'),
+    unless: says(
+      'print|copies|prepare|need\\w*|called|(?:materials?|chosen) for|equal groups|groups of (?:people|animals)',
+    ),
     phrases: ['Each group does the task', 'Groups decide together', 'Tell your group', 'Each team has a turn'],
     moves: [
       [
@@ -137,7 +139,7 @@ export const EVERYDAY: readonly Situation[] = [
       [
         'communication',
         '5.4',
-        'Give each group member a moment to show or write their idea before anything is decided. Otherwise the quickest speaker answers for everyone.',
+        'Put cards on hand for each group to say or point to: “I have an idea”, “My turn next” and “Show me again.” A pupil can then join in without having to break into the talk.',
       ],
       [
         'anxiety',
@@ -196,9 +198,11 @@ export const EVERYDAY: readonly Situation[] = [
     part: 'moving about',
     cue: does(
       'stand|step|walk|move|line up',
-      'line|forward|tables|places|corners?|squares?|positions?|side of|seats|space|circle',
+      'line|forward|tables|places|corners?|squares?|positions?|side of|seats|space|circle|a?round the (?:room|classroom)',
     ),
-    unless: says('decimal|number line|counter|piece|move on|\\bbot\\b|cursor'),
+    unless: says(
+      'teacher|check|support|monitor|observe|listen|help|^walk a?round|decimal|number line|counter|piece|move on|\\bbot\\b|cursor',
+    ),
     phrases: [
       'Pupils stand on the line',
       'They step forward along the lines',

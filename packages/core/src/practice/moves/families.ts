@@ -1,4 +1,6 @@
+import { ACTIVITY_FAMILIES } from './activity-families';
 import type { Family } from './family';
+import { LANGUAGE_FAMILIES } from './language-families';
 import { SUBJECT_FAMILIES } from './subject-families';
 
 const THINKING: Family = {
@@ -11,7 +13,7 @@ const THINKING: Family = {
     sensory:
       'Show this question by itself, with the rest of the page or board covered, and keep the room quiet while pupils think.',
     'executive function':
-      'Have pupils underline what this asks for, then show them where to look for the answer. Say how many points are enough.',
+      'Pick out the word that says what this asks for, and point to the work or example that will help. Say how many points are enough.',
     communication:
       'Give the first few words of an answer to this, then wait ten seconds. Accept one that is drawn or pointed to.',
     social:
@@ -25,4 +27,4 @@ const THINKING: Family = {
   },
 };
 
-export const FAMILIES: readonly Family[] = [...SUBJECT_FAMILIES, THINKING];
+export const FAMILIES: readonly Family[] = [...SUBJECT_FAMILIES, ...ACTIVITY_FAMILIES, ...LANGUAGE_FAMILIES, THINKING];

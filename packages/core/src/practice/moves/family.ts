@@ -8,5 +8,7 @@ import type { Trigger } from '../triggers/trigger';
 export interface Family extends Trigger {
   id: string;
   situations: readonly string[];
+  /** It tells who pupils are with and not what they do, so it gives way to any other family at the same moment. */
+  companyOnly?: boolean;
   moves: Record<Lens, string>;
 }

@@ -92,7 +92,7 @@ export const MOVING: readonly Situation[] = [
     part: 'ball work',
     cue: anyOf(
       does(
-        'throw|catch|kick|dribble|pass|bounce|roll|bat|hit|shoot|serve|strike',
+        'throw|catch|kick|dribble|pass|bounce|roll(?! \\w+ \\w+ in )|bat|hit|shoot|serve|strike',
         'balls?|bean ?bags?|shuttle\\w*|frisbee|quoits?',
       ),
       says('(?:chest|bounce|overhead) pass\\w*|(?:throwing and catching|dribbling|passing drill)'),
@@ -278,8 +278,8 @@ export const MOVING: readonly Situation[] = [
     adult: true,
     part: 'role play',
     cue: anyOf(
-      does('role[- ]?play|act out|mime|re-?enact|dramati[sz]e'),
-      does('improvise', 'scene|dialogue|conversation'),
+      does('role[- ]?play|act out|re-?enact|dramati[sz]e'),
+      does('improvise|mime', 'scene|dialogue|conversation|story|emotions?|characters?'),
       says('hot[- ]?seat\\w*|freeze[- ]frames?|tableaux?|conscience alley'),
       does('re-?create|work out|rehearse|devise|prepare', 'scene|skit|that moment'),
     ),

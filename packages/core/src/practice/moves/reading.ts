@@ -79,7 +79,7 @@ export const READING: readonly Situation[] = [
       ),
       says('(?:silent|independent|guided|close) reading'),
     ),
-    unless: says('aloud|out loud|to the class|with the class'),
+    unless: says('aloud|out loud|to the class|with the class|and (?:have|ask) (?:students|pupils|them)'),
     thing: says(
       'text|passage|article|chapter|extract|excerpt|story|poem|information|sources?|case study|statements|handout',
     ),

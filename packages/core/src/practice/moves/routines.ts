@@ -234,7 +234,7 @@ export const ROUTINES: readonly Situation[] = [
     part: 'moving round',
     cue: anyOf(
       says('gallery walk|carousel|scavenger hunt|(?:at|to|between|through|around|each|visit) (?:\\w+ ){0,2}stations?'),
-      does('rotate|move|walk|circulate|mingle', 'a?round the (?:room|classroom|tables)'),
+      does('rotate', 'a?round the (?:room|classroom|tables)'),
     ),
     unless: says(
       'teacher|check|support|monitor|observe|listen|help|(?:train|fire|police|space|power|weather|bus) station|^(?:circulate|walk)',

@@ -24,3 +24,9 @@ export const COMPUTING = field(
 export const PHONICS = field(
   'phonics?|graphemes?|phonemes?|digraphs?|sounds?|blend\\w*|segment\\w*|decodables?|flash ?cards?|spelling',
 );
+export const DRAMA = field(
+  'drama|acting|actors?|scenes?|characters?|audience|rehears\\w+|improvis\\w+|mim(?:e|ing)|stage|in role|freeze[- ]frames?',
+);
+export const KITCHEN = field(
+  'cook\\w*|recipe|ingredients|kitchen|aprons?|oven|hob|pan|kni(?:fe|ves)|simmer|bak(?:e|ing)|flour|dough|veg(?:etables)?',
+);

@@ -67,6 +67,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
       ),
       says('fluency|questions \\d+ ?[-–] ?\\d+'),
     ),
+    unless: says('did you|would you|difficult\\w*'),
     phrases: ['Work out the answers', 'Do questions 1 to 8', 'Find the missing number'],
     moves: {
       sensory:
@@ -78,7 +79,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
       social:
         'Let pupils try the maths alone, then check with one named person. Give words for a mismatch: “I got something different. Can we look?”',
       'attention and movement':
-        'Let pupils work this standing at a board or window with a wipeable pen. Put answers across the room, so each check is a short walk.',
+        'Let pupils do this maths standing at a shelf or board. Have them bring their first attempt over to show you, so checking is also a short walk.',
       literacy:
         'Read the maths aloud, symbols included, and keep a key that pairs each symbol or term with plain words and an example.',
       anxiety:
@@ -90,7 +91,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
     situations: ['experiment', 'measure', 'observing'],
     setting: SCIENCE,
     cue: anyOf(
-      does('pour|stir|heat|mix|connect|test|observe|investigate|shine|dip|chop|peel|grate|weigh|time'),
+      does('pour|stir|heat|mix|connect|test|observe|investigate|shine|dip|load|weigh|time'),
       does(
         'put|place|add|fill|drop|take|set up',
         'water|beakers?|cups?|trays?|bulbs?|torch|magnets?|readings|tubes?|flask|pan|bowl|jar',

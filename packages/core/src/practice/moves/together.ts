@@ -132,7 +132,7 @@ export const TOGETHER: readonly Situation[] = [
     cue: says(
       'tak(?:e|es|ing) (?:it in )?turns|one at a time|go (?:a)?round the (?:circle|room|class|table)|(?:has|have|gets?) (?:had )?(?:a|their) turn',
     ),
-    unless: says('(?:cards?|words?|drops?|cubes?|questions?|them|items?|pictures?|slides?) one at a time'),
+    unless: says('(?:cards?|words?|drops?|cubes?|questions?|them|items?|pictures?|slides?|are \\w+ed),? one at a time'),
     phrases: ['Pupils take turns', 'Go round the circle', 'Everyone has a turn', 'Students go one at a time'],
     moves: [
       [
@@ -340,6 +340,26 @@ export const TOGETHER: readonly Situation[] = [
         'communication',
         '2.1',
         'Say plainly that this is a reasoned guess about someone else, not a fact to find. Offer the frame “They might think… because…” for pupils who dislike saying what may not be true.',
+      ],
+    ],
+  },
+  {
+    id: 'eye-contact',
+    kind: 'groups',
+    weight: 3,
+    adult: true,
+    cue: says('(?:hold|make|keep|maintain|use|using|making|good) eye[- ]contact|look (?:\\w+ ){1,2}in the eyes?'),
+    phrases: ['Hold eye contact with your partner', 'Make eye contact with the audience', 'Look them in the eye'],
+    moves: [
+      [
+        'social',
+        '8.4',
+        'Make the eye contact optional, and show another way to do the same job, such as turning towards the person. Say: “People pay attention in different ways.”',
+      ],
+      [
+        'anxiety',
+        '7.1',
+        'Say beforehand that nobody has to meet anyone’s eyes, and let pupils look past a shoulder or observe instead. For some, eye contact hurts.',
       ],
     ],
   },

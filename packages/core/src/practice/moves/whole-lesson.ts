@@ -2,14 +2,14 @@ import type { Move } from './situation';
 
 /**
  * For a lens that no moment calls for, best first. Each sits under the lesson's opening and is skipped when the lesson
- * cannot fill it: `{parts}` is its running order, `{last}` the last part, `{words}` its key words and
+ * cannot fill it: `{parts}` is its running order, `{words}` its key words and
  * `{materials}` what it uses. Every lens ends with two that need none of these.
  */
 export const WHOLE_LESSON_MOVES: readonly Move[] = [
   [
     'sensory',
     '7.4',
-    'Before you begin, set out ear defenders and one quiet spot that anyone may use. Remind pupils of them before the {last}, since noise and light wear people down as a lesson goes on.',
+    'Before you begin, set out ear defenders and one quiet spot that anyone may use. Remind pupils of them half-way through, since noise and light wear people down as a lesson goes on.',
   ],
   [
     'sensory',
@@ -80,11 +80,6 @@ export const WHOLE_LESSON_MOVES: readonly Move[] = [
     'At the start, say the unwritten rules aloud: when pupils may talk, whether they may share answers and how to get your help. Leave them on the board.',
   ],
 
-  [
-    'attention and movement',
-    '4.1',
-    'Plan a one-minute movement break before the {last}, and announce it at the start. Let pupils stand or use a fidget throughout.',
-  ],
   [
     'attention and movement',
     '4.1',

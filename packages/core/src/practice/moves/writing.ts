@@ -299,7 +299,7 @@ export const WRITING: readonly Situation[] = [
     weight: 1,
     part: 'comparison',
     cue: anyOf(does('compare|contrast'), says('similarities and differences')),
-    unless: says('partner|neighbou?r|answers|fractions|numbers'),
+    unless: says('partner|neighbou?r|answers|fractions|numbers?|totals|scores'),
     phrases: ['Compare the two examples', 'Find similarities and differences', 'Compare and contrast them'],
     moves: [
       [

@@ -3,14 +3,14 @@ import { baseVerb, isImperative } from '../../lesson/verbs';
 import { wordsOf } from '../../text/words';
 
 const NAMES_PUPILS =
-  /\b(?:students?|pupils?|learners?|(?:have|ask|let|tell|get|invite|encourage) (?:them|the (?:class|children))|(?:each|every|a) (?:group|team|pair)|in (?:pairs|groups))\b/i;
+  /\b(?:students?|pupils?|learners?|(?:have|ask|let|tell|get|invite|encourage) (?:them|the (?:class|children))|give them (?:\S+ ){1,5}(?:minutes|hour) to|(?:half|some) of them to|(?:each|every|a) (?:group|team|pair)|in (?:pairs|groups))\b/i;
 const CLASSROOM =
   /\b(?:class|teacher|educator|winners?|players?|teams?|groups?|partners?|game)\b|^(?:\w+ ){0,4}I (?:always |usually |then )?(?:start|give|put|ask|lecture|show|explain|have|let)\b/i;
 const STORY = /\b(?:was|were|had|said|went|did|came|took|he|she|his(?!\/)|(?<!\/)her)\b|^["“]|[!.,?]["”]$/i;
 const FACT =
   /\b(?:is|are|has|means?|because|called|usually|often)\b|^(?:an?|the|this|these|it|some|most|many|when|if|he|she)\b/i;
 const NOT_HAPPENING =
-  /^(?:no|some|most|many) (?!(?:\w+ )?(?:could|can) )|^(?:the|this|these) \w+ (?:includes?|shows?|contains?)\b|\bshould (?:already )?know\b|\b(?:may|might) (?:think|struggle|confuse|forget|not)\b|\b(?:learn|learning|understand) (?:that|how)\b/i;
+  /^(?:no|some|most|many) (?!(?:\w+ )?(?:could|can) )|^(?:the|this|these) \w+ (?:includes?|shows?|contains?)\b|\bshould (?:already )?know\b|\b(?:may|might) (?:think|struggle|confuse|forget|not|become|develop)\b|\b(?:learn|learning|understand) (?:that|how)\b/i;
 const RATIONALE =
   /\b(?:develop\w*|skills|abilit(?:y|ies)|aware\w*|important|purpose|curriculum|outcomes?|grade \d|needs? to know|the learner|module|(?:is|are) designed)\b|^\w+ is an? /i;
 const BACKGROUND = /background|rationale|overview|summary|misconception|prerequisite|memorandum|answers|preparation/i;

@@ -40,6 +40,7 @@ const LEAST_AGREEMENT = 0.2;
 const MOST_PER_TRIGGER = 4;
 const LEAST_SETTING_WORDS = 2;
 const DENIED = /(?:\b(?:no|not|never|without|avoid|instead of|rather than)|n['’]t) (?:\S+ ){0,3}$/i;
+const LATER = /^(?:[\w']+ ){1,3}(?:ne?xt (?:week|wk|lesson|time)|tomorrow)\b(?! we| you)/i;
 
 type Cued<T> = Omit<Hit<T>, 'agreement'> & { sense: string };
 
@@ -68,6 +69,7 @@ function cuedAt<T extends Trigger>(trigger: T, moments: readonly Moment[], index
   const inQuote = trigger.cue.exec(moment.quote);
   const match = trigger.cue.exec(asInstruction(text)) ?? inQuote;
   if (!match || DENIED.test(match.input.slice(Math.max(0, match.index - 40), match.index))) return undefined;
+  if (LATER.test(match.input.slice(match.index))) return undefined;
   const quote = inQuote
     ? excerpt(moment.quote, inQuote.index, inQuote.index + inQuote[0].length)
     : excerpt(moment.quote);

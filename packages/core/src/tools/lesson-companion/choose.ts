@@ -32,6 +32,9 @@ function clarity({ quote, moment }: Option['hit']): number {
     /^[\p{Ll}("“]/u.test(quote) && !moment.heading,
     quote.endsWith(':'),
     quote.length < 20,
+    quote.split(' ').length < 5,
+    // Two cells of a table, run together.
+    /" "|\|/.test(quote),
     moment.role !== 'pupil',
   ];
   return -0.5 * doubts.filter(Boolean).length;
@@ -49,10 +52,15 @@ export function optionsFor(hits: readonly Hit<Situation>[], lenses: readonly Len
 
 /** Broader moves, which rank below a narrow situation's own and above a whole-lesson one. */
 export function familyOptions(hits: readonly Option['hit'][], lenses: readonly Lens[]): Option[] {
-  return hits.flatMap((hit) => {
+  const placed = hits.flatMap((hit) => {
     const family = FAMILIES.find(({ id, situations }) => id === hit.trigger.id || situations.includes(hit.trigger.id));
-    if (!family) return [];
-    const merit = (family === hit.trigger ? -0.5 : 0) + 2 * hit.agreement + clarity(hit);
+    return family ? [{ hit, family }] : [];
+  });
+  const named = new Set(placed.filter(({ family }) => !family.companyOnly).map(({ hit }) => hit.index));
+  return placed.flatMap(({ hit, family }) => {
+    if (family.companyOnly && named.has(hit.index)) return [];
+    const doubts = [family === hit.trigger, family.companyOnly].filter(Boolean).length;
+    const merit = 2 * hit.agreement + clarity(hit) - 0.5 * doubts;
     return lenses.map((lens) => ({ lens, text: family.moves[lens], hit, merit }));
   });
 }

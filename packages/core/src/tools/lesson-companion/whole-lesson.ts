@@ -34,7 +34,6 @@ function particulars(source: string, lesson: Lesson, hits: readonly Hit<Situatio
     .slice(0, 3);
   return {
     parts: parts.length >= 2 ? listOf(parts) : undefined,
-    last: parts.length >= 2 ? parts[parts.length - 1] : undefined,
     words: words.length >= 2 ? listOf(words) : undefined,
     materials: materials.length >= 2 ? listOf(materials.map(uncapitalise)) : undefined,
   };

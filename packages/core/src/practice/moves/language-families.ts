@@ -1,0 +1,145 @@
+// Sorts of activity that turn up in every subject, where pupils take in or give out ideas.
+import { anyOf, does, says } from '../triggers/cues';
+import type { Family } from './family';
+
+export const LANGUAGE_FAMILIES: readonly Family[] = [
+  {
+    id: 'talk',
+    situations: ['class-discussion', 'discuss', 'partner-talk', 'debate'],
+    cue: says('(?:ask|share|say) (?:\\w+ ){0,4}(?:if|whether|what) they think'),
+    phrases: [
+      'Ask them what they think and why',
+      'Share whether they think it is fair',
+      'Say if they think it is true',
+    ],
+    moves: {
+      sensory:
+        'Close the door for this talk and let pupils choose a place at the edge of it. Some cannot pick one voice out of background noise.',
+      'executive function':
+        'Put the question for this talk on show, and say what pupils should have by the end, such as one view and one reason. Let them jot it down to hold on to.',
+      communication:
+        'Allow half a minute to think before anyone speaks, and show the opening “I think… because…”. A view that is written or pointed to counts too.',
+      social:
+        'Say how to get a turn in this talk and that it is fine to disagree. Show two ways in: “I agree, and…” and “I see it differently because…”.',
+      'attention and movement':
+        'Have everyone stand for this talk and show a view with their hands before anyone explains. Keep it to a few minutes, and allow doodling while others speak.',
+      literacy:
+        'Say the talking point aloud as well as showing it, and put up three words pupils will need, each with a sketch. Do any note-taking yourself.',
+      anxiety:
+        'Tell pupils the talking point a few minutes ahead, and say that nobody will be picked without warning. “I am still thinking” is a full answer.',
+    },
+  },
+  {
+    id: 'showing-work',
+    situations: ['present', 'perform', 'share-back'],
+    cue: anyOf(does('give|make|deliver', 'pitch|talk'), does('pitch', 'ideas?|designs?|products?')),
+    unless: says('cones?|ball|high|low|notes?'),
+    phrases: ['Each team gives a short pitch', 'Give a talk to the class', 'Pitch your idea'],
+    moves: {
+      sensory:
+        'Swap clapping for a silent wave after each turn, and let listeners choose a seat at the edge. Sudden applause can hurt.',
+      'executive function':
+        'Show the order of turns, and give a cue card with how to start, the main thing to get across and how to finish. Allow one run-through first.',
+      communication:
+        'Let pupils take their turn by showing, pointing or playing a recording while someone else does any talking. Wait without finishing their sentences.',
+      social:
+        'Tell the audience exactly what to do after each turn, such as naming one thing that worked. Say that those at the front may look wherever they like.',
+      'attention and movement':
+        'Give the audience one thing to spot in each turn and a sign to make when they do. Have everyone stand and stretch after every third turn.',
+      literacy:
+        'Give pupils two or three picture prompts to remind them what comes next in their turn. Nobody should have to follow print with an audience watching.',
+      anxiety:
+        'Let pupils choose when their turn comes, and whether it is from the front, from their seat or only to you. Say that starting again is fine.',
+    },
+  },
+  {
+    id: 'viewing',
+    situations: ['video', 'picture-study'],
+    adult: true,
+    cue: does('play|watch|show', 'ads?|adverts?|advertisements?|footage|slideshow|cartoon'),
+    phrases: ['Play the advert', 'Watch the footage', 'Show the cartoon'],
+    moves: {
+      sensory:
+        'Say what pupils are about to see, and warn of anything sudden, bright or loud. Let them choose how near to it they sit.',
+      'executive function':
+        'Give one thing to look for and leave it written up. Let pupils look once with nothing else to do, then again to note it.',
+      communication:
+        'Let pupils look in silence first, then point to what they noticed before putting it into words. Offer the opening “I can see…”.',
+      social:
+        'Say whether pupils may comment while they look or should save it. Afterwards, have each tell one named neighbour a thing they noticed.',
+      'attention and movement':
+        'Give pupils a sign to make each time they spot a detail you have named. Let anyone who looks better on their feet stand at the side.',
+      literacy:
+        'Read out any titles, labels or captions as they come up, and explain one or two key words first. Pupils can then give their effort to looking.',
+      anxiety:
+        'Say what this shows and what you will ask afterwards, before pupils see it. Offer a private preview to anyone who dislikes surprises.',
+    },
+  },
+  {
+    id: 'text',
+    situations: ['reading', 'any-reading', 'annotate', 'find-in-text'],
+    cue: does('star|mark|pick out|box', 'main ideas?|paragraphs?|key points?'),
+    phrases: ['Mark the main idea of each paragraph', 'Pick out the key points', 'Star the important paragraph'],
+    moves: {
+      sensory:
+        'Offer this text on off-white paper with wide spacing, and a strip of card to cover the lines below. Keep the room quiet while pupils read.',
+      'executive function':
+        'Number the parts of the text and say what to look for before pupils start. Have them tick each part as they finish it, so they can find their place again.',
+      communication:
+        'Give the plain meaning of any figure of speech in this text. Let pupils point to a line to answer, or to show where they are puzzled.',
+      social:
+        'Say whether this is read alone or together. Name one person each pupil can ask, and give the words: “What does this bit say?”',
+      'attention and movement':
+        'Mark a stopping point half-way through the text, where pupils stand and note one thing. Let them read in any position that works.',
+      literacy:
+        'Read this text aloud once while pupils follow, and explain its three hardest words. Offer a recording to replay as they work.',
+      anxiety:
+        'Say before pupils start that nobody will be asked to read this out, and that they need not understand every word. Tell them what you will ask afterwards.',
+    },
+  },
+  {
+    id: 'on-paper',
+    situations: ['long-writing', 'short-writing', 'any-writing', 'copying', 'gap-fill'],
+    cue: does('complete|finish|fill in', 'evaluation|reflection|log(?:book)?|journal|sentence'),
+    phrases: ['Complete the evaluation', 'Finish the sentence in your journal', 'Fill in the reflection'],
+    moves: {
+      sensory:
+        'Offer a choice of pen, soft pencil or keyboard for this writing, and a seat away from the walkway. The feel of a tool on paper can be what stops a pupil.',
+      'executive function':
+        'Show a started example of this writing and mark on the page how much is enough. Go first to anyone who has not begun after a minute.',
+      communication:
+        'Have pupils say, sketch or point to their idea before writing it, and note their key words for them. Finding it and writing it are then two smaller jobs.',
+      social:
+        'Say who will read this writing and whether pupils may compare as they go. Offer the words “Can I see how you started?” and make “Not yet” a fine reply.',
+      'attention and movement':
+        'Let pupils do this writing standing at a shelf or with a clipboard. Have them fetch what they will write on, so it begins with a short walk.',
+      literacy:
+        'Put the words pupils will need for this on a desk card, and let them type or dictate it. Respond to what they meant before how it is spelt.',
+      anxiety:
+        'Say that this writing is a first try and that crossing out is welcome. Offer scrap paper to test the opening on.',
+    },
+  },
+  {
+    id: 'with-others',
+    companyOnly: true,
+    situations: ['group-work', 'pair-work', 'any-group', 'any-partner'],
+    cue: /^(?:each |the )?(?:trios?|buddies|pairs|tables) \w+ \w/i,
+    phrases: ['Each trio decides together', 'Pairs check the work', 'Buddies help each other'],
+    moves: {
+      sensory:
+        'Spread pupils out for this and offer the quietest corner to those who want it. Agree a voice level first, as many conversations at once add up.',
+      'executive function':
+        'Give those working together one card with the steps of this task, and a marker to move down it. Anyone who loses the thread can see where they have got to.',
+      communication:
+        'Give pupils three lines to say or point to as they work together: “I have an idea”, “Your turn” and “Show me again.”',
+      social:
+        'Choose who works with whom for this, and name what each person does first. Nobody then has to ask to join or bargain for a part.',
+      'attention and movement':
+        'Give everyone working together something to hold, fetch or keep count of, and let them stand. Swap those jobs half-way, so nobody only watches.',
+      literacy:
+        'Give the steps of this shared task as sketches with a few words each, and say them aloud. Let pupils choose who does any reading or writing.',
+      anxiety:
+        'Tell a worried pupil beforehand who they will be with and what their part is. Let them watch for a minute before joining in.',
+    },
+  },
+];
