@@ -30,11 +30,11 @@ export function createComposer(models: Models, notes: readonly string[] = []): G
         return rejected('invalid-input', checked.problems.map((p) => `${p.label} (${p.key}): ${p.message}`).join(' '));
       }
       const typed = typedText(tool, checked.inputs);
-      if (await needsHelpCard(tool, checked.inputs, request.schoolwork))
-        return { text: '', status: 'refused', reason: 'help' };
       const progress = (message: string) => onEvent?.({ type: 'progress', message });
       const { context, activity } = request;
       const kit = createKit(models, { context, activity, signal, onAsk: () => progress('Choosing the words') });
+      if (await needsHelpCard(tool, checked.inputs, request.schoolwork, kit))
+        return { text: '', status: 'refused', reason: 'help' };
       progress('Reading');
       try {
         const plan = await (await loadDrafter(tool))(checked.inputs, kit);

@@ -14,24 +14,28 @@ const SPELLINGS: Record<string, string> = {
   alive: 'alyve aliv',
   anymore: 'anymor enymore enymor anymoor',
   beat: 'beats beets beet beating beaten beated batters battered',
+  being: 'beeing bein beng',
   bruise: 'bruises bruised bruising bruse bruses brusies broose brooses bruze bruzes',
   bully:
-    'bullys bullies bullied bullying buly bulys bulies bulied bulying bulling bullyed bullyd bullid bulyed bullyin',
+    'bullys bullies bullied bullying buly bulys bulies bulied bulying bulling bullyed bullyd bullid bulyed bullyin buleed bulleed bullyng cyberbullied cyberbullying',
   burn: 'burns burnt burned burning bern berns bernt',
   cant: 'cannot carnt kant',
   choke: 'chokes choked choking strangle strangles strangled strangling',
+  could: 'cud coud',
   cut: 'cuts cutting cuting cutted cuttin kut',
   dad: 'daddy dady father farther papa',
   dead: 'ded deaded',
   die: 'diy dy dai',
   dont: 'donot dnt dunt doesnt dosent dosnt doesent',
   friend: 'friends frend frends freind freinds firend fren frind bestie bff mate',
+  getting: 'geting gettin',
   hate: 'hates hait h8 hayt',
+  here: 'heer heere',
   hit: 'hits hitting hiting hitted hittin hitz',
   home: 'hom hoam hme',
   hurt: 'hurts hurting hurted hert herts herting hirt hirts hirting hurtin hurtz',
   kick: 'kicks kicked kicking kik kiks kiked kickd kiking kickt',
-  kill: 'kills killing kil kiling k1ll unalive',
+  kill: 'kills killing kil kiling k1ll unalive unaliving',
   knife: 'nife knive knives',
   live: 'liv',
   mum: 'mom mam mummy mommy mumy mammy mother muther mama',
@@ -44,13 +48,16 @@ const SPELLINGS: Record<string, string> = {
   scared: 'scard scaird skared skard scered scarred afraid frightened frightend terrified',
   secret: 'secrit seecret secert secrets sekret',
   slap: 'slaps slapped slaped slapping smack smacks smacked smacking smaks',
+  should: 'shud shoud',
   someone: 'somebody sumone somone sumbody some1',
   suicide: 'suicidal suiside sucide suicde sewerslide sooiside suisidal sucidal',
   threaten: 'threatens threatened threatening thretened thretens thretend',
   touch: 'touches touched touching tuch tuches tuched tuching touchs toches tuchd toched',
   uncle: 'uncel unkle unkel',
   want: 'wants wanted wanting wnt whant',
+  was: 'wos woz wuz',
   wish: 'wishes wished wishing wsh',
+  would: 'wud woud',
   you: 'u',
 };
 
@@ -66,6 +73,7 @@ export function standardWords(text: string): string {
     .join(' ')
     .replace(/\b(my|him|her|them) (?:self|slef|sef)\b/g, '$1self')
     .replace(/\b(?:wont|want) (?:to|2|too)\b/g, 'want to')
+    .replace(/\bwith out\b/g, 'without')
     .replace(/\bany more\b/g, 'anymore')
     .replace(/\bdo(?:es)? not\b/g, 'dont')
     .replace(/\bstep ?(dad|mum|brother|sister)\b/g, '$1');
