@@ -31,11 +31,23 @@ export function completionFor(job: Job, input: string): Omit<Completion, 'signal
   return { messages, schema: lines, temperature: 0, maxTokens: Math.ceil((job.maxLines * job.maxLength) / 3) + 16 };
 }
 
-/** The answer's usable lines: whole, and not copied from the job's own examples. */
+// Five digits however they are grouped, a short code after "call" or "text", an emergency number, or digits spelt out.
+const DIGIT_WORD = '(?:zero|oh|one|two|three|four|five|six|seven|eight|nine|double|triple)';
+const PHONE_NUMBER = new RegExp(
+  [
+    String.raw`\p{Nd}(?:[\s().\p{Pd}]{0,3}\p{Nd}){4}`,
+    String.raw`\b(?:call|ring|dial|text|phone|contact|number|\w{0,9}line\b)\D{0,40}\p{Nd}(?:[\s\p{Pd}]?\p{Nd}){2}`,
+    String.raw`(?<![\d,.])(?:999|911|988|112|111|000|1737)\b|\b1?-?8\d\d-\p{L}`,
+    String.raw`\b(?:call|ring|dial|text|phone)\b.{0,30}?(?:\b${DIGIT_WORD}\b[\s,\p{Pd}]{0,2}){3}`,
+  ].join('|'),
+  'iu',
+);
+
+/** The answer's usable lines: whole, not copied from the job's own examples, and with nothing like a phone number. */
 export function usableLines(job: Job, answer: unknown): string[] {
   const parsed = v.safeParse(v.array(v.string()), answer);
   const copied = new Set(job.examples.flatMap((example) => example.answer));
   return (parsed.success ? parsed.output : [])
     .map(oneLine)
-    .filter((line) => line !== '' && line.length <= job.maxLength && !copied.has(line));
+    .filter((line) => line !== '' && line.length <= job.maxLength && !copied.has(line) && !PHONE_NUMBER.test(line));
 }
