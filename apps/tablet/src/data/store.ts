@@ -1,3 +1,4 @@
+import { createBackup } from './backup';
 import { queued, type Sql } from './database';
 import { CLEAR_DESK, createDesk } from './desk';
 import type { Device } from './device';
@@ -66,6 +67,7 @@ export async function openStore(sql: Sql, device: Device) {
     generations: createGenerations(database, lock, device, changed),
     library: createLibrary(database, lock),
     ...createDesk(database, lock, changed),
+    backup: createBackup(database, lock, changed),
     settings,
     lock,
     installId,

@@ -7,6 +7,7 @@ import { inkWidth, typeset } from './type';
 
 const SMALL = 9;
 const NAME_LIMIT = 60;
+const DEMO_LABEL = 'Demo result';
 const PICTURE_CREDIT = 'Pictures: OpenMoji (openmoji.org), CC BY-SA 4.0';
 
 function dateLine({ date, region }: PrintJob): string {
@@ -58,9 +59,12 @@ export function headingRow(heading: string, { width, size, tight }: Frame): Row 
 export const footnote = (text: readonly Span[], width: number): Block =>
   stack([at(hairline(width / 4), 0, 1), typeset(text, { size: 8, width, colour: SOFT_INK })], 3);
 
-export function footer(page: number, pages: number, hasPictures: boolean, width: number): Block {
+/** Any page may be handed out alone, so each one says that it is a demo. */
+export function footer({ doc }: PrintJob, page: number, pages: number, hasPictures: boolean, width: number): Block {
+  const demo = doc.notes.some((note) => note.startsWith(DEMO_LABEL)) ? DEMO_LABEL : '';
   return overlay(
     typeset(hasPictures ? PICTURE_CREDIT : '', { size: 6.5, width, colour: SOFT_INK, leading: 1.7 }),
+    typeset(demo, { size: 8, width, bold: true, colour: SOFT_INK, align: 'middle' }),
     typeset(pages > 1 ? `Page ${page} of ${pages}` : '', { size: 8, width, colour: SOFT_INK, align: 'end' }),
   );
 }

@@ -1,5 +1,8 @@
 import type { Doc } from '../shapes/doc';
 
+export const CARD_LAYOUTS = ['page', 'strip', 'cut-out', 'first-then'] as const;
+export type CardLayout = (typeof CARD_LAYOUTS)[number];
+
 /** One result, ready to print. */
 export interface PrintJob {
   /** With names restored and the user's title. */
@@ -8,6 +11,8 @@ export interface PrintJob {
   /** When the result was made: a Date or an ISO string. */
   date: Date | string;
   childName?: string;
+  /** How cards are set out. A full page unless it says otherwise. */
+  layout?: CardLayout;
   /** ISO 3166 country code. It chooses the paper and the order of the date. */
   region?: string;
 }

@@ -5,6 +5,7 @@ import { at, shift, stack, type Block, type Frame, type Mark, type Row } from '.
 import { paginate, roomFor } from './paginate';
 import { MARGIN, paperFor, type Paper } from './paper';
 import { DRAW } from './shapes';
+import { DRAW_CARDS } from './shapes/card-layouts';
 
 /** Finished pages: every line is broken and placed, so whatever draws them has nothing to decide. */
 export interface Printout {
@@ -41,8 +42,14 @@ function isPictured(sections: readonly Section[]): boolean {
   return items.filter((item) => item.picture).length > items.length * 0.7;
 }
 
-function sectionRows(section: Section, frame: Frame, heading: string, whole = false): Row[] {
-  const [first, ...rest] = DRAW[section.shape](section, frame);
+function draw({ layout = 'page', childName = '' }: PrintJob, section: Section, frame: Frame): Row[] {
+  if (section.shape !== 'cards' || layout === 'page' || section.items.length === 0)
+    return DRAW[section.shape](section, frame);
+  return DRAW_CARDS[layout](section.items, frame, childName);
+}
+
+function sectionRows(job: PrintJob, section: Section, frame: Frame, heading: string, whole = false): Row[] {
+  const [first, ...rest] = draw(job, section, frame);
   if (!first) return [];
   const rows = heading ? [headingRow(heading, frame), { ...first, gap: frame.size * 0.5 }, ...rest] : [first, ...rest];
   if (section.shape === 'cards') return rows;
@@ -68,7 +75,7 @@ function layOutPart(job: PrintJob, sections: Section[], opens: boolean, paper: P
     const headerOn = (index: number) => (index === 0 ? first : later);
     const notes = opens ? noteRows(job.doc.notes, width, size) : [];
     const frame = { width, size, tight, room: height - first.height - roomFor(notes) };
-    const rows = sections.flatMap((section) => sectionRows(section, frame, headingOf(section), whole));
+    const rows = sections.flatMap((section) => sectionRows(job, section, frame, headingOf(section), whole));
     const bodies = paginate([...notes, ...rows], (index) => height - headerOn(index).height);
     return bodies.map((body, index) => stack([headerOn(index), body]));
   };
@@ -89,9 +96,17 @@ export function layOut(job: PrintJob): Printout {
   const bodies = partsOf(job.doc.sections).flatMap((part, index) => layOutPart(job, part, index === 0, paper));
   const pages = bodies.map(({ marks }, index) => {
     const hasPictures = marks.some((mark) => mark.kind === 'picture');
-    const foot = footer(index + 1, bodies.length, hasPictures, paper.width - 2 * MARGIN.side);
+    const foot = footer(job, index + 1, bodies.length, hasPictures, paper.width - 2 * MARGIN.side);
     const footTop = paper.height - MARGIN.top - MARGIN.bottom + 9;
     return shift([...marks, ...at(foot, 0, footTop).marks], MARGIN.side, MARGIN.top);
   });
   return { paper, pages };
+}
+
+/** Several results as one file. A file has one paper, so a wide result is set upright among upright ones. */
+export function layOutAll(jobs: readonly PrintJob[]): Printout {
+  const isWide = ({ doc }: PrintJob) => doc.page === 'landscape';
+  const allWide = jobs.every(isWide);
+  const fitted = jobs.map((job) => (isWide(job) && !allWide ? { ...job, doc: { ...job.doc, page: undefined } } : job));
+  return { paper: paperFor(jobs[0]?.region, allWide), pages: fitted.flatMap((job) => layOut(job).pages) };
 }

@@ -1,4 +1,5 @@
 import { PICTURE_UNITS, pictureBody } from '../pictures/art';
+import { isPhoto } from '../shapes/photo';
 import { INK, type Mark, type Stroke, type TextMark } from './marks';
 import { runsOf, widthOf, type Run } from './measure';
 import type { Paper } from './paper';
@@ -78,6 +79,7 @@ function draw(mark: Mark, paint?: RunPainter): string {
     case 'line':
       return tag('line', { x1: x, y1: y, x2: x + width, y2: y + height, 'stroke-linecap': 'round', ...strokeOf(mark) });
     case 'picture': {
+      if (isPhoto(mark.id)) return tag('image', { x, y, width, height, href: mark.id });
       const transform = `translate(${x.toFixed(2)} ${y.toFixed(2)}) scale(${(width / PICTURE_UNITS).toFixed(4)})`;
       return tag('g', { transform }, pictureBody(mark.id));
     }

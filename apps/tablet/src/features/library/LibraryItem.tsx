@@ -1,10 +1,13 @@
 import { findTool } from '@inclusive/core/tools';
+import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useRef } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { LibraryRow } from '../../data/library';
+import { SwipeRow } from '../../platform/swipe';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Picture } from '../../ui/Picture';
@@ -15,19 +18,20 @@ import { Touchable } from '../../ui/Touchable';
 
 const DATE = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
 
-export type RowAction = 'open' | 'rename' | 'delete';
+export type RowAction = 'open' | 'rename' | 'duplicate' | 'delete';
 
 interface LibraryItemProps {
   row: LibraryRow;
   selected: boolean;
+  /** While items are being chosen to print, the row is a tick box. */
+  choosing: boolean;
   onAction: (action: RowAction, row: LibraryRow) => void;
 }
 
-export const LibraryItem = memo(function LibraryItem({ row, selected, onAction }: LibraryItemProps) {
+export const LibraryItem = memo(function LibraryItem({ row, selected, choosing, onAction }: LibraryItemProps) {
   const styles = useStyles();
   const { reduceMotion } = useTheme();
-  const { isPhone } = useLayout();
-  const swipeable = useRef<SwipeableMethods>(null);
+  const { isPhone, isWide } = useLayout();
   // In a browser, a drag with the mouse ends in a click.
   const dragged = useRef(false);
   const press = (action: RowAction) => !dragged.current && onAction(action, row);
@@ -37,31 +41,26 @@ export const LibraryItem = memo(function LibraryItem({ row, selected, onAction }
 
   return (
     <View role="listitem">
-      <Swipeable
-        ref={swipeable}
-        containerStyle={[styles.frame, selected && styles.selectedFrame]}
-        childrenContainerStyle={[styles.row, selected && styles.selected]}
-        overshootRight={false}
-        animationOptions={reduceMotion ? { reduceMotion: 'always' } : undefined}
-        onSwipeableOpenStartDrag={() => (dragged.current = true)}
-        onSwipeableClose={() => (dragged.current = false)}
-        onSwipeableOpen={() => {
-          swipeable.current?.close();
-          onAction('delete', row);
-        }}
-        renderRightActions={() => (
+      <SwipeRow
+        frameStyle={[styles.frame, selected && styles.selectedFrame]}
+        style={[styles.row, selected && styles.selected]}
+        reduceMotion={reduceMotion}
+        onDrag={(dragging) => (dragged.current = dragging)}
+        onSwipe={() => onAction('delete', row)}
+        behind={
           <View aria-hidden style={styles.behind}>
             <Icon icon={Trash} tone="notice" />
           </View>
-        )}
+        }
       >
         <Touchable
           label={`${row.title}, ${detail}`}
-          aria-current={selected}
+          {...(choosing ? { role: 'checkbox', 'aria-checked': selected } : { 'aria-current': selected })}
           onPress={() => press('open')}
           style={styles.open}
         >
-          {!isPhone && <Picture id={tool?.picture} size={48} />}
+          {choosing && <Icon icon={selected ? SquareCheck : Square} tone="accent" />}
+          {!isPhone && !isWide && <Picture id={tool?.picture} size={48} />}
           <View style={styles.words}>
             <Text strong numberOfLines={3}>
               {row.title}
@@ -69,9 +68,14 @@ export const LibraryItem = memo(function LibraryItem({ row, selected, onAction }
             <Text variant="hint">{detail}</Text>
           </View>
         </Touchable>
-        <IconButton label={`Rename ${row.title}`} icon={Pencil} onPress={() => press('rename')} />
-        <IconButton label={`Delete ${row.title}`} icon={Trash} onPress={() => press('delete')} />
-      </Swipeable>
+        {!choosing && (
+          <>
+            <IconButton label={`Duplicate ${row.title}`} icon={Copy} onPress={() => press('duplicate')} />
+            <IconButton label={`Rename ${row.title}`} icon={Pencil} onPress={() => press('rename')} />
+            <IconButton label={`Delete ${row.title}`} icon={Trash} onPress={() => press('delete')} />
+          </>
+        )}
+      </SwipeRow>
     </View>
   );
 });

@@ -1,7 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import { useLock, useSettings } from '../../data/hooks';
+import { useLock, useSettings, useStore } from '../../data/hooks';
 import type { LibraryFilter, LibraryRow } from '../../data/library';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -12,6 +13,7 @@ import { UnlockButton } from '../lock/UnlockButton';
 import { SavedResult } from '../results/SavedResult';
 import { TitleDialog } from '../results/TitleDialog';
 import { DeleteDialog } from './DeleteDialog';
+import { ChoosingBar } from './ChoosingBar';
 import { Empty } from './Empty';
 import { Filters } from './Filters';
 import { LibraryItem, type RowAction } from './LibraryItem';
@@ -32,15 +34,21 @@ function Library({ locked, forPupil }: { locked: boolean; forPupil: boolean }) {
   const { rows, toolIds, failed, retry, loadMore } = useLibrary(filter);
   const [openId, setOpenId] = useState<string>();
   const [dialog, setDialog] = useState<{ action: RowAction; row: LibraryRow }>();
+  const [chosen, setChosen] = useState<string[]>();
+  const choosing = chosen !== undefined;
+  const { mutate: duplicate, isError: notCopied } = useMutation({ mutationFn: useStore().generations.duplicate });
   const closeDialog = () => setDialog(undefined);
 
   const onAction = useCallback(
     (action: RowAction, row: LibraryRow) => {
-      if (action !== 'open') setDialog({ action, row });
+      if (action === 'duplicate') duplicate(row.id);
+      else if (action !== 'open') setDialog({ action, row });
+      else if (choosing)
+        setChosen((ids = []) => (ids.includes(row.id) ? ids.filter((id) => id !== row.id) : [...ids, row.id]));
       else if (isWide) setOpenId(row.id);
       else router.navigate(`/result/${row.id}`);
     },
-    [isWide],
+    [isWide, choosing, duplicate],
   );
 
   const shownId = isWide ? rows?.find((row) => row.id === openId)?.id : undefined;
@@ -69,15 +77,23 @@ function Library({ locked, forPupil }: { locked: boolean; forPupil: boolean }) {
     }
     return (
       <View style={styles.columns}>
-        <View style={[styles.list, isWide ? styles.listBeside : styles.fill]}>
+        <View style={[styles.list, isWide && !choosing ? styles.listBeside : styles.fill]}>
           <Filters filter={filter} onChange={setFilter} toolIds={toolIds} showModes={!locked} />
           {unlock}
+          {notCopied && <Notice message="The copy could not be saved. Free some space and try again." />}
           <FlatList
             role={rows.length > 0 ? 'list' : undefined}
             aria-label={rows.length > 0 ? 'Saved items' : undefined}
             data={rows}
-            extraData={shownId}
-            renderItem={({ item }) => <LibraryItem row={item} selected={item.id === shownId} onAction={onAction} />}
+            extraData={chosen ?? shownId}
+            renderItem={({ item }) => (
+              <LibraryItem
+                row={item}
+                selected={chosen?.includes(item.id) ?? item.id === shownId}
+                choosing={choosing}
+                onAction={onAction}
+              />
+            )}
             onEndReached={loadMore}
             windowSize={7}
             keyboardShouldPersistTaps="handled"
@@ -89,7 +105,7 @@ function Library({ locked, forPupil }: { locked: boolean; forPupil: boolean }) {
             }
           />
         </View>
-        {isWide && (
+        {isWide && !choosing && (
           <ScrollView key={shownId} style={styles.fill} contentContainerStyle={styles.pane}>
             {shownId ? (
               <SavedResult id={shownId} />
@@ -103,7 +119,15 @@ function Library({ locked, forPupil }: { locked: boolean; forPupil: boolean }) {
   }
 
   return (
-    <Screen title="Library" side={forPupil ? 'student' : 'teacher'} scroll={false}>
+    <Screen
+      title="Library"
+      side={forPupil ? 'student' : 'teacher'}
+      scroll={false}
+      {...(!forPupil &&
+        !choosing &&
+        !!rows?.length && { actions: <Button label="Print several" onPress={() => setChosen([])} /> })}
+      footer={chosen && <ChoosingBar chosen={chosen} listed={rows?.map((row) => row.id) ?? []} onChange={setChosen} />}
+    >
       {body()}
       {dialog?.action === 'rename' && <TitleDialog item={dialog.row} onClose={closeDialog} />}
       {dialog?.action === 'delete' && <DeleteDialog row={dialog.row} onClose={closeDialog} />}

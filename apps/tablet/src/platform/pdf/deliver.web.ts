@@ -1,29 +1,9 @@
 import { pdfFileName } from '@inclusive/core/print/file-name';
+import { handOver } from '../files/index.web';
 import { PDF_TYPE, type DeliverPdf } from './contract';
 
-/** Time for the browser to start the download before the file's address is withdrawn. */
-const DOWNLOAD_GRACE_MS = 60_000;
-
-function download(file: File): void {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(file);
-  link.download = file.name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
-}
-
-/** False when the share sheet did not open, as when the tap that asked for it has grown too old. */
-async function share(file: File): Promise<boolean> {
-  const isTablet = matchMedia('(pointer: coarse)').matches;
-  if (!isTablet || !navigator.canShare?.({ files: [file] })) return false;
-  return navigator.share({ files: [file] }).then(
-    () => true,
-    (error: DOMException) => error.name === 'AbortError',
-  );
-}
-
-export const deliverPdf: DeliverPdf = async (job) => {
+export const deliverPdf: DeliverPdf = async (jobs) => {
   const { makePdf } = await import('./make-pdf');
-  const file = new File([await makePdf(job)], pdfFileName(job), { type: PDF_TYPE });
-  if (!(await share(file))) download(file);
+  const file = new File([await makePdf(jobs)], pdfFileName(...jobs), { type: PDF_TYPE });
+  await handOver(file);
 };

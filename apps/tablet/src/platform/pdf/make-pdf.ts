@@ -1,7 +1,7 @@
 // The browser's PDF writer. It is large, so it is loaded on the first export.
 import { FONTS } from '@inclusive/core/print/fonts.generated';
 import type { PrintJob } from '@inclusive/core/print/job';
-import { layOut } from '@inclusive/core/print/layout';
+import { layOutAll } from '@inclusive/core/print/layout';
 import { pageSvg } from '@inclusive/core/print/svg';
 import pdfMake from 'pdfmake/build/pdfmake';
 import { createRunPainter } from './paint-run';
@@ -9,13 +9,13 @@ import { createRunPainter } from './paint-run';
 pdfMake.addVirtualFileSystem(FONTS);
 pdfMake.setFonts({ Lexend: { normal: 'regular', bold: 'bold' } });
 
-export function makePdf(job: PrintJob): Promise<Blob> {
-  const { paper, pages } = layOut(job);
+export function makePdf(jobs: readonly PrintJob[]): Promise<Blob> {
+  const { paper, pages } = layOutAll(jobs);
   const paint = createRunPainter();
   return pdfMake
     .createPdf({
       // The tool's name and not the title, which may hold a child's name.
-      info: { title: job.toolName },
+      info: { title: [...new Set(jobs.map(({ toolName }) => toolName))].join(', ') },
       language: 'en',
       pageSize: paper,
       pageOrientation: paper.width > paper.height ? 'landscape' : 'portrait',

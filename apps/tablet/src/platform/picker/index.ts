@@ -9,12 +9,12 @@ export interface PickedFile {
 }
 
 /** Undefined when the picker is closed without a choice. A file over the limit is refused unread. */
-export async function pickFile(): Promise<PickedFile | undefined> {
+export async function pickFile(limit = UPLOAD_LIMIT_BYTES): Promise<PickedFile | undefined> {
   const asset = (await getDocumentAsync({ copyToCacheDirectory: true, base64: false })).assets?.[0];
   if (!asset) return undefined;
   const contents = contentsOf(asset);
   try {
-    if (contents.size > UPLOAD_LIMIT_BYTES) throw new FailureError({ kind: 'too-large' });
+    if (contents.size > limit) throw new FailureError({ kind: 'too-large' });
     return { name: asset.name, bytes: await contents.bytes() };
   } finally {
     contents.release();

@@ -12,7 +12,7 @@ function columnsFor(count: number, roomy: boolean): number {
   return count <= 6 || roomy ? 3 : 4;
 }
 
-function arrow(length: number): Block {
+export function arrow(length: number): Block {
   const stroke = { weight: 2.5 };
   const barb = (rise: number) => at(line(-9, rise, stroke), length);
   return { ...overlay(line(length, 0, stroke), barb(-9), barb(9)), height: 0 };

@@ -1,11 +1,12 @@
 // Pieces that several shapes are made of.
 import { pictureBody } from '../../pictures/art';
 import type { Item } from '../../shapes/doc';
+import { isPhoto } from '../../shapes/photo';
 import { at, box, centred, hairline, line, overlay, RULE, SOFT_INK, space, stack } from '../marks';
 import type { Block, Frame, Span } from '../marks';
 import { typeset } from '../type';
 
-export const hasPicture = ({ picture }: Item): boolean => picture !== undefined && pictureBody(picture) !== undefined;
+export const hasPicture = ({ picture }: Item): boolean => isPhoto(picture) || pictureBody(picture ?? '') !== undefined;
 
 export function pictureOf(item: Item, side: number): Block {
   if (!hasPicture(item)) return space(0);
