@@ -3,11 +3,11 @@ import { Lexend_600SemiBold } from '@expo-google-fonts/lexend/600SemiBold';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSettings } from '../data/hooks';
 import { DataProvider } from '../data/provider';
 import { ElsewherePrompt } from '../features/school/ElsewherePrompt';
 import '../platform/leaving';
+import { GestureRoot } from '../platform/swipe';
 import { ThemeProvider, useTheme } from '../ui/theme';
 
 export { CrashScreen as ErrorBoundary } from '../features/home/CrashScreen';
@@ -38,11 +38,11 @@ function WithSettings() {
 export default function RootLayout() {
   const [fontsLoaded, fontError] = useFonts({ Lexend_400Regular, Lexend_600SemiBold });
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <StatusBar style="auto" />
       <ThemeProvider>
         <DataProvider>{(fontsLoaded || fontError) && <WithSettings />}</DataProvider>
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
