@@ -50,7 +50,7 @@ const GROUPING =
 const TEACHERS_BUSINESS =
   pattern(`\\b(?:(?:the|your|each|a|to|for|all|some|any|per) (?:${PEOPLE}|groups?|pairs?|teams?)|students|pupils|learners|children
   |volunteers?|your classroom|the room|(?:on )?the (?:white|black|chalk|smart)?board|visuali[sz]er|aloud to|in advance|ahead of time|beforehand
-  |the (?:day|night|week) before|make sure|rotation|(?:small|focus|guided) group|a warning|anchor chart|\\w+ group to|(?:a couple of|a few|\\w+) minutes (?:to|for)|suggestions|responses|register|cold call|slide \\d)\\b|^(?:ask|tell|give|show|help|teach|get|have|let|\\w+) them (?:an?|the|how|that|what|to|away|on their)\\b`);
+  |the (?:day|night|week) before|make sure|for homework|collect (?:in )?books|rotation|(?:small|focus|guided) group|a warning|anchor chart|\\w+ group to|(?:a couple of|a few|\\w+) minutes (?:to|for)|suggestions|responses|register|cold call|slide \\d)\\b|^(?:ask|tell|give|show|help|teach|get|have|let|\\w+) them (?:an?|the|how|that|what|to|away|on their)\\b`);
 const PUPILS_IN_NOTES =
   /^(?:describe|define|highlight|check|collect|present|take|explain (?:why|your|to)|set up|observe|give (?:one|\d|a reason)|tell (?:a |your )?partner|show (?:a |your )?partner|hold up|note)/i;
 

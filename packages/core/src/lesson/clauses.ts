@@ -28,7 +28,7 @@ const INNER_CLAUSE =
 export const OBJECT_FOLLOWS =
   /^\S+ (?:the|an?|your|their|his|her|each|one|two|three|\d+|it|them|both|up|down|out|back|to|in|into|on|at|with|what|how|which|why|who|where|whether|if|this|these|some|all|any|around|about)\b/i;
 export const POINTS_BACK =
-  /\b(?:it|them|they|its|both)\b|\b(?:this|these|those|that|one)(?:$| (?:in|on|to|down|up|with|into|for|as|out|again)\b)/i;
+  /\b(?:it|them|they|its)\b|\b(?:this|these|those|that|both|(?<!best |\best )one)(?:$| (?:in|on|to|down|up|with|into|for|as|out|again)\b)/i;
 
 /** Past this many characters, two linked actions are better apart. */
 const ONE_BREATH = 80;
@@ -36,6 +36,8 @@ const ONE_BREATH = 80;
 interface Piece {
   joint: string;
   text: string;
+  /** Its sentence is a run of orders: "peel banana, chop apple, add juice". */
+  inChain?: boolean;
 }
 
 function piecesOf(sentence: string): Piece[] {
@@ -56,10 +58,11 @@ const wordCount = (text: string) => text.split(' ').length;
 const isBreak = (joint: string) => /then|[;>→/]/.test(joint);
 
 /** The same actor goes on to a new action, which makes sense on a card of its own. */
-function isNextAction(current: Opening, { joint, text }: Piece, rest: string, voice: Voice): boolean {
-  const agrees = /[^s]s$/.test(firstWord(current.words)) ? /s$/.test(firstWord(text)) : isImperative(text);
-  if (!agrees || !opensWithAction(text) || /:/.test(joint)) return false;
-  if (voice === 'notes' && !/and/.test(joint))
+function isNextAction(current: Opening, { joint, text, inChain }: Piece, rest: string, voice: Voice): boolean {
+  const isInChain = inChain && joint === ', ';
+  const agrees = /[^s]s$/.test(firstWord(current.words)) ? /s$/.test(firstWord(text)) : isInChain || isImperative(text);
+  if (!agrees || !opensWithAction(text, isInChain && !/^\w+ \w+s$/.test(text)) || /:/.test(joint)) return false;
+  if (isInChain || (voice === 'notes' && !/and/.test(joint)))
     return wordCount(current.words) >= 2 && wordCount(text) >= 2 && !POINTS_BACK.test(text);
   const isListItem = joint === ', ' && /\b(?:and|or)\b/.test(rest);
   const isLong = current.words.length + text.length > ONE_BREATH;
@@ -123,8 +126,9 @@ function clausesOf(sentence: string, voice: Voice): { leads: string[]; clauses: 
   const leads: string[] = [];
   const clauses: Opening[] = [];
   const pieces = piecesOf(sentence);
+  const inChain = pieces.filter(({ joint, text }) => joint === ', ' && isImperative(text)).length >= 2;
   pieces.forEach((typed, index) => {
-    const piece = { ...typed, text: withoutFiller(typed.text) };
+    const piece = { ...typed, text: withoutFiller(typed.text), inChain };
     const current = clauses[clauses.length - 1];
     if (!current && (!piece.text || LEADS.test(piece.text))) {
       const { lead, opening } = afterLead(piece.text, voice);
@@ -151,6 +155,7 @@ function startsNewNote({ joint, text }: Piece, previous?: Piece, next?: Piece): 
   const isListed =
     joint === ', ' &&
     (isShort(previous) ||
+      /^\w+ or \w+$/.test(text) ||
       (wordCount(text) <= 3 && next !== undefined && /^,|and/.test(next.joint) && !isImperative(next.text)));
   const isAsked = /[-–:]/.test(joint) && /^(?:wh|how)|\?$/i.test(text);
   const leansBack = isImperative(text) && POINTS_BACK.test(text);

@@ -14,11 +14,15 @@ const tidyTitle = (title: string) => withoutFullStop(oneLine(title.replace(/\[[^
 /** Reads a published plan, a worksheet, a table or a teacher's shorthand. Rules only, so it runs on the device too. */
 export function readLesson(text: string): Lesson {
   const { title, goals, materials, parts } = outline(text);
-  const lessonVoice = voiceOf(parts.flatMap((part) => part.passages)) ?? 'pupil';
+  const lessonVoice =
+    voiceOf(
+      parts.flatMap((part) => part.passages),
+      text.length,
+    ) ?? 'pupil';
   const activities = parts
     .map((part) => {
       // A worksheet may carry a section for the teacher, but a plan's own voice holds throughout.
-      const own = voiceOf(part.passages);
+      const own = voiceOf(part.passages, text.length);
       const voice = lessonVoice === 'notes' || own === undefined || own === 'notes' ? lessonVoice : own;
       return {
         title: shorten(unshouted(tidyTitle(part.title)), ACTIVITY_TITLE_LIMIT),

@@ -79,7 +79,7 @@ const PHRASES: readonly [RegExp, string][] = [
   [/\bEx\.? ?(?=\d)/g, 'exercise '],
   [/\b(?:think[-,/ ]+pair[-,/ ]+share|turn (?:and|&|\+) talk|talk partners|partner talk)\b/gi, 'talk to your partner'],
   [
-    /\bpeer[- ](?:assess|mark|review|edit)(?:ment|ing)?(?: work)?\b(?! (?:an?|the|your|their|each) )/gi,
+    /\bpeer[- ](?:assess|mark|review|edit)(?:ment|ing)?(?: work)?\b(?! (?:an?|the|your|their|each) | partner)/gi,
     'check a partner’s work',
   ],
   [/\brole play/gi, 'role-play'],

@@ -3,31 +3,33 @@ import { wordSet } from '../text/words';
 /** Things that a pupil can be seen to do. */
 const DOING = wordSet(`
   act adapt add adjust advise agree aim alternate analyse analyze annotate answer apply appoint arrange ask assemble
-  assess attach average bake balance bat beat begin bend blend blow boo bounce bowl box brainstorm breathe bring build
-  calculate call carry catch categorise categorize chalk change chant chart check cheer choose chop choreograph circle
-  clap classify clean clear click climb close code collect color colour combine come compare complete compose conduct
-  connect construct consult continue contrast convert cook copy correct count cover crawl create cross crouch cut dab
-  dance debate debug decide decode decompose decorate defend define deliver derive describe design determine develop
-  devise dig dip discuss dissect dissolve divide do dodge download draft drag draw dribble drop dry echo edit empty
-  enlarge enter estimate evaluate exaggerate examine exchange execute exhale expand experiment explain explore express
-  factor factorise feed feel fetch figure fill film find finish fix flip fold follow form freeze gather generate get
-  give glue go graph grate group guess hand hang heat help highlight hit hold hop hunt identify illustrate imitate
-  improve improvise include inhale insert inspect interpret interview invent investigate jog join jot jump justify
-  keep kick knead kneel knit label land lay lean leave lie lift light line link list listen load locate log look lower
-  lunge make map march mark match measure mime mingle mirror mix model modify mould move multiply name note number
-  observe offer open order organise organize outline pack paint pair participate partition pass paste pat peel
-  peer-assess perform photograph pick pin pinch place plan plant play plot plug point pose position post pour practice
-  practise predict prepare present press pretend print produce program proofread prove publish pull push put race
-  raise rank rate re-read reach read rearrange recall recite reconstruct record recreate redraft reflect rehearse
-  remove repeat replace report represent reread research respond retell return review revise revisit rewrite ring
-  rinse role-play roll rotate round rub run save say scan scatter score scribble search select self-assess separate
-  sequence serve set sew shade shake shape share shoot show shuffle sieve simmer simplify simulate sing sit sketch
-  skim skip slice slide smell smooth snap soak solve sort sound speak spell spin split spot spread sprinkle sprint
-  squat squeeze stack stamp stand star start state step stick stir stomp stop storyboard straighten stretch stroke
-  strum study submit substitute subtract suggest summarise summarize supply survey swap swing swipe switch tag take
-  talk tally tap tape taste teach tear tell test think throw tick tidy tie time toss touch trace track trade translate
-  travel try turn twist type underline unfold update upload use verify view visit vote wait walk warm wash watch water
-  wave wear weave weigh wet whisk whisper wiggle wipe work wrap write
+  assess attach average bake balance bat beat begin bend blend blot blow boil boo bounce bowl box brainstorm breathe
+  bring brush build calculate call carry catch categorise categorize chalk change chant chart check cheer choose chop
+  choreograph circle clap classify clean clear click climb close code collect color colour combine come compare
+  complete compose conduct connect construct consult continue contrast convert cook copy correct count cover crack
+  crawl crease create cross crouch cut dab dance deal debate debug decide decode decompose decorate defend define
+  deliver derive describe design determine develop devise dig dip disconnect discuss dissect dissolve divide do dodge
+  download draft drag drain draw dribble drop dry echo edit empty enlarge enter estimate evaluate exaggerate examine
+  exchange execute exhale expand experiment explain explore expose express factor factorise feed feel fetch figure
+  fill film find finish fix flip fold follow form freeze fry gather generate get give glue go graph grate grease group
+  guess halve hammer hand hang heat help highlight hit hold hop hunt identify illustrate imitate improve improvise
+  include inhale insert inspect interpret interview invent investigate jog join jot jump justify keep kick knead kneel
+  knit label land lay lean leave lie lift light line link list listen load locate log look lower lunge make map march
+  mark match measure mime mingle mirror mix model modify mould move multiply name note number observe offer open order
+  organise organize outline pack paint pair participate partition pass paste pat peel peer-assess perform photograph
+  pick pin pinch place plan plant play plot plug point pose position post pour practice practise predict prepare
+  present press pretend print produce program proofread prove publish pull push put race raise rank rate re-read reach
+  read rearrange recall recite reconstruct record recreate redraft reflect rehearse remove repeat replace report
+  represent reread research respond retell return review revise revisit rewrite ring rinse roast role-play roll rotate
+  round rub run save say scan scatter score scratch screenshot screw scribble search select self-assess separate
+  sequence serve set sew shade shake shape share shoot show shuffle shut sieve simmer simplify simulate sing sit
+  sketch skim skip slice slide smell smooth snap soak solve sort sound speak spell spin split spot spread sprinkle
+  sprint squat squeeze stack stamp stand staple star start state step stick stir stomp stop storyboard straighten
+  stretch stroke strum study submit substitute subtract suggest summarise summarize supply survey swap swing swipe
+  switch tag take talk tally tap tape taste teach tear tell test think thread throw tick tidy tie time title toss
+  touch trace track trade translate travel try turn twist type underline unfold unpack unplug unscrew update upload
+  use verify view visit vote wait walk warm wash watch water wave wear weave weigh wet whisk whisper wiggle wipe work
+  wrap write zoom
 `);
 
 /** In a plan written for the teacher, an order that opens with one of these is the teacher's job. */

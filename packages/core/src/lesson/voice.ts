@@ -8,11 +8,13 @@ const TO_PUPIL = /\b(?:your|yourself)\b(?! (?:students|pupils|class|learners|chi
 const NOTES_LIMIT = 1500;
 
 const NOTE_LENGTH = 110;
+/** A plan this short was typed by its teacher, whatever its punctuation. */
+const BRIEF = 600;
 
 const count = (text: string, pattern: RegExp) => text.match(pattern)?.length ?? 0;
 
 /** Undefined when the passages give no sign either way. */
-export function voiceOf(passages: readonly Passage[]): Voice | undefined {
+export function voiceOf(passages: readonly Passage[], lessonLength: number): Voice | undefined {
   const raw = passages.map((passage) => passage.raw).join('\n');
   const text = expandShorthand(raw);
   const aboutPupils = count(text, ABOUT_PUPILS);
@@ -22,6 +24,8 @@ export function voiceOf(passages: readonly Passage[]): Voice | undefined {
     (passages.filter((passage) => passage.labelled).length >= Math.max(2, passages.length * 0.4) &&
       raw.length / passages.length < NOTE_LENGTH) ||
     isUnpunctuated;
+  const isBrief = lessonLength < BRIEF && (aboutPupils > 0 || /\bkids\b/i.test(raw) || !/[.?!:_]\W*$/.test(raw));
+  if (isBrief && toPupil < 2) return 'notes';
   if (/\b(?:chn|ttyp|m?wbs?|ss|ln?rs)\b/i.test(raw) || (raw.length < NOTES_LIMIT && toPupil < 2 && isJotted))
     return 'notes';
   if (aboutPupils > 0 && aboutPupils * 3 >= toPupil) return 'teacher';

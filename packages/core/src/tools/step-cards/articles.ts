@@ -4,7 +4,7 @@ import nlp from 'compromise';
 const NOUN_SLOT =
   /(?<=^\w+ (?:up |out |down |a?round )?|\b(?:at|of|using|with|on|in|from|into|onto) )(?!(?:up|out|down|a?round|at|of|with|on|in|from|into|to|for) )[\p{L}-]+(?: [\p{L}-]+){0,2}?(?=$|[,.:]| (?:[-–]|at|of|using|with|on|in|from|into|onto|to|for|and|about|as|together)\b)/gu;
 const NEEDS_NO_ARTICLE =
-  /\b(?:the|an?|your|each|every|own|some|this|that|one|two|three|four|five|another|it|them|what|how|why|at|of|with|on|in|to|for|and|using|back|aloud|me|best|pen|pencil|alone|again|first|next|part|turns|direction|order|silence|front|place|time|half)\b/i;
+  /\b(?:the|an?|your|each|every|own|some|this|that|one|two|three|four|five|another|it|them|what|how|why|at|of|with|on|in|to|for|and|using|back|aloud|me|everything|something|water|best|pen|pencil|alone|again|first|next|part|turns|direction|order|silence|front|place|time|half)\b/i;
 
 /** Shorthand drops "the" and "a", which a child reading a card needs: "Look at picture" to "Look at the picture". */
 export function withArticles(order: string): string {
@@ -23,7 +23,9 @@ export function withArticles(order: string): string {
       /[:?]/.test(order.slice(0, at))
     )
       return words;
-    const isNew = /^(?:write|draw|make|create|design|build|plan) $/i.test(order.slice(0, at));
+    const isNew = /^(?:write|draw|make|create|design|build|plan|(?:roll|shape|fold|turn|make) .* into) $/i.test(
+      order.slice(0, at),
+    );
     return `${isNew ? (/^[aeiou]/i.test(words) ? 'an' : 'a') : 'the'} ${words}`;
   });
 }

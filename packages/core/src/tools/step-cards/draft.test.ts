@@ -44,6 +44,11 @@ describe('step cards', () => {
     expect((await run({ lesson, stepCount: 3 }, { activity: 9 })).reply.status).toBe('error');
   });
 
+  it('gives each order in a terse list its own card', async () => {
+    const { texts } = await run({ lesson: 'wash hands, peel orange, count segments, draw a bar model', stepCount: 4 });
+    expect(texts).toEqual(['Wash hands.', 'Peel the orange.', 'Count segments.', 'Draw a bar model.']);
+  });
+
   it('never puts masking on a card', async () => {
     const lesson = 'Pupils read the poem. Pupils make eye contact with the audience. Pupils perform the poem.';
     expect((await run({ lesson, stepCount: 3 })).texts).toEqual(['Read the poem.', 'Perform the poem.']);

@@ -58,4 +58,4 @@ export function fitToCard(order: string): Fitted | undefined {
   return phrase && nlp(phrase).has('#Noun$') ? { text: phrase, cutAt: 'phrase' } : undefined;
 }
 
-export const withFullStop = (text: string): string => (/[.?!]["”]?$/.test(text) ? text : `${text}.`);
+export const withFullStop = (text: string): string => (/[.?!]["”'’]?$/.test(text) ? text : `${text}.`);

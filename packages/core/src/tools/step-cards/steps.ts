@@ -6,6 +6,7 @@ import type { Lesson, Moment } from '../../lesson/lesson';
 import { firstWord } from '../../lesson/verbs';
 import { isRealWord } from '../../practice/pupil-words/dictionary';
 import { isAffirming } from '../../safety/affirming';
+import { namesDeclinedPractice } from '../../safety/declined';
 import { CARD_LIMIT } from '../../shapes/doc';
 import { contentStems } from '../../text/words';
 import { withArticles } from './articles';
@@ -36,9 +37,10 @@ const NO_OBJECT =
 // Shorthand that means something to the teacher and nothing to a child.
 const CRYPTIC = /->|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|<.*>|https?:|\b(?:LO|SC|AfL|TA|KO|PV)\b/u;
 const CLUTTERED = / - |(?:,[^,]*){3}|\w{3} \d+ minutes(?<!(?:for|after|in|every|about|have|take|spend) \d+ minutes)/;
+const ASKS_FOR_GAZE = /\blook at (?:the )?\w+['’]s (?:eyes|face)|\beyes on\b|\bif (?:you are )?good\b/i;
 // Left in a card, these show that it still speaks about pupils, or to the teacher.
 const WRONG_VOICE =
-  /\b(?:students?|pupils?|learners?|children|I|we|my|our|^\w+ you)\b(?<!(?:another|other|one|each) \w+)/;
+  /\b(?:(?<!(?:other|new|younger|older|for|of) )(?:students|pupils|learners|children)|the (?:student|pupil|learner)|I|we|my|^\w+ you)\b/;
 
 /** "Name them" means nothing on its own. "Fold the paper and cut it" does. */
 function dangles(text: string): boolean {
@@ -58,8 +60,10 @@ function dangles(text: string): boolean {
 const isForPupil = (text: string) =>
   !NOTHING_TO_SEE.test(text) &&
   !CRYPTIC.test(text) &&
-  !WRONG_VOICE.test(text.replace(/["“].*["”]|: .*\?$/, '')) &&
-  isAffirming(text);
+  !WRONG_VOICE.test(text.replace(/["“].*["”]|(?<= )['‘].*['’]|: .*\?$/, '')) &&
+  isAffirming(text) &&
+  !namesDeclinedPractice(text) &&
+  !ASKS_FOR_GAZE.test(text);
 
 export const isSoundCard = (text: string): boolean => isForPupil(text) && !dangles(text);
 
