@@ -36,16 +36,15 @@ base('a teacher is asked before text goes on to another computer', async ({ app:
   let sent = 0;
   page.on('request', (request) => void (request.url().endsWith('/api/generate') && sent++));
   const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
-  const generate = () => page.getByRole('button', { name: /^Generate/ }).click();
   await page.goto('/tool/step-cards');
   await press('Try an example');
-  await generate();
+  await press('Generate');
   await expect(page.getByRole('dialog')).toContainText('models.example');
   await press('Don’t send');
   await expect(page.getByText(/^Nothing was sent/)).toBeVisible();
   expect(sent).toBe(0);
 
-  await generate();
+  await press('Retry');
   await press('Allow');
   await expect(page.getByRole('button', { name: 'Export PDF' })).toBeVisible();
   await page.goto('/settings');

@@ -5,7 +5,7 @@ import { expect, it } from 'vitest';
 import { post, scratchFolder, STREAM } from './helpers';
 import { answering, mockEngine } from './mock-engine';
 import { copyOfEmbedder, TIME_TO_DOWNLOAD } from './real-models';
-import { cardsRequest, requestsTyping, unusualRequests } from './requests';
+import { cardsRequest, variedRequests } from './requests';
 import { spawnServer } from './server-process';
 
 // Made at run time, since the TypeScript loader keeps a copy of the source in the temporary folder.
@@ -53,7 +53,7 @@ it('leaves a marker sent down every path in no log, error or file', TIME_TO_DOWN
   }
 
   let reachesEngine;
-  for (const request of [...requestsTyping((text) => `${text} ${MARKER}`), ...unusualRequests(MARKER)]) {
+  for (const request of variedRequests(MARKER)) {
     engine.calls.length = 0;
     await send('generate', request, STREAM);
     if (engine.calls.some(({ body }) => body.includes(MARKER))) reachesEngine = request;

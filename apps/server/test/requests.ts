@@ -3,6 +3,7 @@ import { buildRequest } from '@inclusive/core/generation/request';
 import { findTool, tools } from '@inclusive/core/tools';
 import { mapTypedText } from '@inclusive/core/tools/typed-text';
 import { exampleForm } from '../src/warm-up';
+import { linesOf, post, STREAM } from './helpers';
 
 const stepCards = findTool('step-cards')!;
 
@@ -12,8 +13,20 @@ export const cardsRequest = (changes = {}) => buildRequest(stepCards, { ...examp
 export const requestsTyping = (change: (text: string) => string) =>
   tools.map((tool) => buildRequest(tool, mapTypedText(tool, exampleForm(tool), change)));
 
-/** No library covers it, so the tools that can will turn to the language model. */
-export const unusualRequests = (word: string) => requestsTyping(() => `Varnish the ${word} sextant`);
+/** Everyday and unusual requests to every tool, each holding `word`. Some will turn to the language model. */
+export const variedRequests = (word: string) => [
+  ...requestsTyping(() => `Varnish the ${word} sextant`),
+  ...requestsTyping((text) => `${text} ${word}`),
+];
+
+/** The first request that turns to the language model, whichever tool it is for, and its reply. */
+export async function generateWithModel(url: string, headers = {}) {
+  for (const request of variedRequests('brass')) {
+    const lines = await linesOf(await post(`${url}/api/generate`, request, { ...STREAM, ...headers }));
+    if (lines.some((line) => line.message === 'Choosing the words')) return { request, reply: lines.at(-1) };
+  }
+  throw new Error('No tool turned to the language model.');
+}
 
 export const REWRITE: Job = {
   instruction: 'Rewrite the sentence as an instruction to a pupil, verb first.',

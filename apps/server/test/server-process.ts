@@ -6,10 +6,16 @@ import { onTestFinished } from 'vitest';
 
 const LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 const MAIN = fileURLToPath(new URL('../src/main.ts', import.meta.url));
+const FROM_SOURCE = [process.execPath, '--import', LOADER, MAIN];
 
 /** The real server in a process of its own, on a free port. */
-export function spawnServer(env: Record<string, string> = {}, args: string[] = [], cwd?: string) {
-  const child = spawn(process.execPath, ['--import', LOADER, MAIN, ...args], {
+export function spawnServer(
+  env: Record<string, string> = {},
+  args: string[] = [],
+  cwd?: string,
+  [program, ...own] = FROM_SOURCE,
+) {
+  const child = spawn(program!, [...own, ...args], {
     cwd,
     env: { ...process.env, PORT: '0', HOST: '', MODEL: '', MODEL_URL: '', THREADS: '1', ...env },
   });
@@ -32,6 +38,6 @@ export function spawnServer(env: Record<string, string> = {}, args: string[] = [
     printed,
     output: () => output,
     ready: async () => (await printed(/ready at (\S+)\n/))[1],
-    stop: () => (child.kill('SIGTERM'), exited),
+    stop: (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), exited),
   };
 }

@@ -2,6 +2,7 @@ import { X509Certificate } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { isIP } from 'node:net';
 import { createSecureContext } from 'node:tls';
+import { generate } from 'selfsigned';
 import { Problem, safeDescription } from '../problem';
 import { kept } from './kept';
 
@@ -45,7 +46,6 @@ export async function schoolCertificate(files: { cert: string; key: string }, na
 
 /** The authority's key is never stored, so a tablet that trusts it cannot later be fooled about any other site. */
 async function makeBundle(name: string): Promise<string> {
-  const { generate } = await import('selfsigned');
   const common = {
     algorithm: 'sha256',
     notBeforeDate: new Date(Date.now() - DAY_MS),

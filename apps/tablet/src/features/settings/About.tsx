@@ -7,7 +7,7 @@ import { Group } from './Group';
 const KEPT =
   Platform.OS === 'web'
     ? 'Saved items are kept in this browser until you delete them. Clearing its site data deletes them too.'
-    : 'Saved items are kept on this device until you delete them, and are left out of its backups.';
+    : 'Saved items are kept on this device until you delete them, and are left out of its cloud backups.';
 
 function whereItGoes(known: { host?: string } | undefined): string {
   if (known?.host) return passedOn(known.host);
