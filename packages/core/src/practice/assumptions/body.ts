@@ -1,6 +1,10 @@
 import { anyOf, says } from '../triggers/cues';
 import type { Assumption } from './assumption';
 
+export const OWN_BODIES = says(
+  "weighs? (?:yourself|themselves|each other|each (?:pupil|student|child))|(?:your|their) (?:own )?(?:BMI|body mass|weights?(?! (?:on|onto|from|forward|back|evenly)))|(?:shortest|tallest|heaviest) (?:person|pupil|student|child)|(?:in|by) (?:order of )?height(?: order)?(?<!in height)|line up (?:from )?(?:short|tall)est to|measures? (?:their|your|each other[’']s) (?:own )?(?:heights?|waists?)",
+);
+
 export const BODY: readonly Assumption[] = [
   {
     id: 'standing',
@@ -19,9 +23,7 @@ export const BODY: readonly Assumption[] = [
     focus: 'body',
     weight: 3,
     udl: '7.4',
-    cue: says(
-      'weigh (?:yourself|themselves|each other|each (?:pupil|student|child))|(?:your|their) (?:own )?(?:BMI|body mass|weights?(?! (?:on|onto|from|forward|back|evenly)))|(?:shortest|tallest|heaviest) (?:person|pupil|student|child)|(?:in|by) (?:order of )?height(?: order)?(?<!in height)',
-    ),
+    cue: OWN_BODIES,
     unless: says('shift|transfer|objects?|towers?|plants?'),
     phrases: [
       'Pupils weigh themselves',

@@ -47,12 +47,13 @@ export const CULTURE: readonly Assumption[] = [
     weight: 2,
     udl: '2.4',
     cue: says(
-      '(?:boys|girls) (?:will|might|can|could|may) (?:\\w+ )?(?:like|prefer|enjoy|love|write about|design|make|draw)|for the (?:boys|girls)',
+      '(?:boys|girls) (?:will|might|can|could|may) (?:\\w+ )?(?:like|prefer|enjoy|love|write about|design|make|draw)|for the (?:boys|girls)|boys (?:make|do|wear|play|get) (?:\\w+,? ){1,4}girls (?:make|do|wear|play|get)',
     ),
     phrases: [
       'The boys will enjoy the football version',
       'Girls can write about princesses',
       'A pink one for the girls',
+      'Boys make one thing and girls make another',
     ],
     leavesOut: 'any pupil whose interests differ from the ones expected',
     rewrite: '“Here are the options. Choose the one that interests you.”',
@@ -113,7 +114,7 @@ export const CULTURE: readonly Assumption[] = [
     weight: 2,
     udl: '1.3',
     cue: says(
-      '(?:your|their) (?:church|christian names?|christening)|when (?:you|they) go to church|we all (?:celebrate|believe|pray)',
+      '(?:your|their) (?:church|christian names?|christening)|when (?:you|they) go to church|we all (?:celebrate|believe|pray|go to church)|we all know (?:\\w+ ){1,3}from (?:church|sunday school|the bible)',
     ),
     phrases: ['Describe your church', 'We all celebrate this', 'Write your Christian name'],
     leavesOut: 'pupils of other faiths, or none',

@@ -23,7 +23,9 @@ export const FAMILY: readonly Assumption[] = [
     focus: 'family',
     weight: 3,
     udl: '7.1',
-    cue: says("(?:mother|father)['’]?s['’]? day|cards? for (?:your |their )?(?:mum|mom|dad|mother|father)"),
+    cue: says(
+      "(?:mother|father)['’]?s['’]? day|cards? for (?:your |their )?(?:mum|mom|dad|mummy|mommy|daddy|mother|father)",
+    ),
     phrases: ["Make a Mother's Day card", "Father's Day gift", 'A card for your mum'],
     leavesOut: 'pupils who are bereaved, in care or apart from that parent',
     rewrite: '“Make this for anyone you would like to thank.”',
@@ -34,9 +36,14 @@ export const FAMILY: readonly Assumption[] = [
     weight: 3,
     udl: '7.1',
     cue: says(
-      '(?:your|their) (?:own )?(?:family (?:tree|history)|ancestors)|(?:draw|make|create|complete) an? family tree(?! (?:of|for))',
+      '(?:your|their) (?:own )?(?:family (?:tree|history)|ancestors)|(?:both sets of|all four) grandparents|(?:draw|make|create|complete) an? family tree(?! (?:of|for))',
     ),
-    phrases: ['Draw your family tree', 'Research their family history', 'Find out about your ancestors'],
+    phrases: [
+      'Draw your family tree',
+      'Research their family history',
+      'Find out about your ancestors',
+      'Add all four grandparents',
+    ],
     leavesOut: 'pupils who are adopted, in care or cut off from relatives',
     rewrite: '“Map the people who matter to you, or the family of a character or famous person.”',
   },

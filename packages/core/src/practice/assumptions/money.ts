@@ -20,10 +20,15 @@ export const MONEY: readonly Assumption[] = [
     weight: 2,
     udl: '4.2',
     cue: says(
-      'bring (?:in )?(?:\\w+ ){0,5}from home|bring (?:in )?(?:your|their) own|bring in (?:a|an|some|ingredients)',
+      'bring (?:in )?(?:\\w+ ){0,5}from home|bring (?:in )?(?:your|their) own|bring in (?:a|an|some|ingredients)|(?:needs?|must have) (?:your |their )?own (?:\\w+ )?(?:calculator|kit|instrument|equipment)',
     ),
     unless: says('photo|baby|phone|device|idea'),
-    phrases: ['Bring materials from home', 'Bring in a toy', 'Pupils bring their own ingredients'],
+    phrases: [
+      'Bring materials from home',
+      'Bring in a toy',
+      'Pupils bring their own ingredients',
+      'You need your own calculator',
+    ],
     leavesOut: 'pupils whose homes have nothing to spare, or nobody free to help them remember',
     rewrite: '“Everything you need is here. Add something of your own if you like.”',
   },
@@ -33,7 +38,7 @@ export const MONEY: readonly Assumption[] = [
     weight: 3,
     udl: '6.5',
     cue: says(
-      '(?:bring|pay|donate|contribute|send in) (?:in )?(?:[£$€]\\d+|money|a pound|a dollar)|(?:parents|families|pupils|students) (?:\\w+ ){0,2}(?:buy|purchase|pay)|sponsor(?:ship)? (?:forms?|money)',
+      '(?:bring|pay|donate|contribute|send) (?:in )?(?:[£$€]\\d+|money|a pound|a dollar)|(?:parents|families|pupils|students) (?:\\w+ ){0,2}(?:buy|purchase|pay)|sponsor(?:ship)? (?:forms?|money)',
     ),
     unless: says('how (?:much|many)|change|each pay|if (?:\\w+ ){1,2}(?:buy|pay)'),
     phrases: ['Bring £2 for the trip', 'Parents need to buy the book', 'Collect sponsor money'],
@@ -56,7 +61,7 @@ export const MONEY: readonly Assumption[] = [
     weight: 2,
     udl: '4.2',
     cue: says(
-      '(?:use|using|on|take out|get out|bring) (?:your|their) (?:own )?(?:smart|mobile |cell ?)?phones?|(?:your|their) own devices?|BYOD',
+      '(?:use|using|on|take out|get out|bring) (?:your|their) (?:own )?(?:smart|mobile |cell ?)?phones?|(?:use|using|on) phones|phones out|(?:your|their) own devices?|BYOD',
     ),
     phrases: ['Use your phone to scan the code', 'Students take out their phones', 'Bring your own device'],
     leavesOut: 'pupils with no phone, no data or an old handset that they would rather not show',
@@ -81,7 +86,7 @@ export const MONEY: readonly Assumption[] = [
     udl: '7.2',
     cue: anyOf(
       says(
-        '(?:your|their) (?:own )?(?:bedroom|garden|backyard|back yard)|rooms (?:are there )?in (?:your|their) (?:house|home)',
+        '(?:your|their) (?:own )?(?:bedroom|garden|backyard|back yard)|rooms (?:are there )?in (?:your|their) (?:house|home)|how many bedrooms|(?:your|their) own room',
       ),
       does('draw|describe|measure', '(?:your|their) (?:own )?(?:house|home)'),
     ),

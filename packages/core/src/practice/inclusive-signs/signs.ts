@@ -10,6 +10,7 @@ export const SIGNS: readonly Sign[] = [
       says(
         '(?:can|may|could) (?:choose|decide|pick)|(?:choose|pick|decide on) (?:their|your) own|of (?:their|your) choice|(?:a|the) choice of|you are free to|or (?:create|make up) (?:their|your) own',
       ),
+      says('(?:pupils|students|children) choose (?:\\S+ ){1,5}or'),
       does('choose', '(?:\\w+ )?(?:you|they) (?:like|prefer)'),
     ),
     unless: says('^you (?:can|may|could)'),
@@ -21,9 +22,14 @@ export const SIGNS: readonly Sign[] = [
     udl: '5.1',
     adult: true,
     cue: says(
-      '(?:draw|drawing|say|type|record)s? or (?:write|writing|draw)|writ(?:e|es|ing) or (?:draw|say|type|record|dictat)\\w*|orally or|in words or pictures',
+      '(?:draw|drawing|say|type|record)s? or (?:write|writing|draw)|writ(?:e|es|ing) or (?:draw|say|type|record|dictat)\\w*|by (?:\\w+ing, )?\\w+ing or (?:talk|writ|draw|point)ing|orally or|in words or pictures',
     ),
-    phrases: ['Draw or write your answer', 'Respond orally or in writing', 'Write or record it'],
+    phrases: [
+      'Share by pointing, writing or talking',
+      'Draw or write your answer',
+      'Respond orally or in writing',
+      'Write or record it',
+    ],
     text: 'There is more than one way to respond, so a pupil can show what they know in the way that works for them.',
   },
   {
@@ -53,7 +59,7 @@ export const SIGNS: readonly Sign[] = [
       /^(?:then |now |first,? )?(?:the )?(?:teacher |T |CT )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|understanding)\b)/i,
       /[,;] (?:then )?(?:model|demonstrate) (?:that|the|how|an?)\b/i,
       says(
-        '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|worked examples?|demo:|walk (?:\\w+ ){0,2}through (?:a|an)|watch me|WAGOLL|give (?:\\w+ ){1,3}examples',
+        '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|worked examples?|I do,? we do|demo:|walk (?:\\w+ ){0,2}through (?:a|an)|watch me|WAGOLL|give (?:\\w+ ){1,3}examples',
       ),
     ),
     phrases: [
@@ -62,6 +68,7 @@ export const SIGNS: readonly Sign[] = [
       'Walk through an example',
       'Give them a few examples',
       'Watch me do it',
+      'I do, we do, you do',
     ],
     text: 'Pupils are shown an example, so they do not have to work out what is wanted from words alone.',
   },

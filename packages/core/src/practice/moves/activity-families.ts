@@ -48,7 +48,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
       social:
         'Say who goes first and how a disputed turn is settled, such as by replaying it. Practise words for the end, whichever way it goes: “Good game. Again?”',
       'attention and movement':
-        'Let pupils play standing, and stop every few turns for a ten-second stretch and a check on how it stands. Give whoever is waiting the job of keeping track.',
+        'Let pupils play standing, and stop every few turns for a ten-second stretch. Give whoever is waiting the job of keeping track.',
       literacy:
         'Put the rules on one card as three short lines, each with a sketch, and read it aloud. Let pupils keep track with ticks or counters instead of writing.',
       anxiety:
@@ -59,9 +59,18 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
     id: 'on-their-feet',
     situations: ['any-moving', 'stations'],
     adult: true,
-    cue: anyOf(does('mingle|line up'), says('get them (?:walking|moving)|(?:stand|jump) up if')),
+    cue: anyOf(
+      does('mingle|line up'),
+      says('get them (?:walking|moving)|(?:stand|jump) up if|continuum line|opinion line'),
+    ),
     unless: says('digits|decimal|columns|numbers|ruler|edges?'),
-    phrases: ['Pupils mingle around the room', 'Have them line up', 'Get them walking', 'Stand up if you agree'],
+    phrases: [
+      'Pupils mingle around the room',
+      'Have them line up',
+      'Get them walking',
+      'Stand up if you agree',
+      'Stand on a continuum line',
+    ],
     moves: {
       sensory:
         'Clear bags and chairs first, and start pupils moving a few at a time. Keep an edge of the room free for anyone who dislikes being brushed against.',
@@ -152,9 +161,18 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
   {
     id: 'arranging',
     situations: ['sorting'],
-    cue: does('rank|sequence|classify|sort'),
+    cue: anyOf(
+      does('rank|sequence|classify|sort|unscramble'),
+      does('put', 'in (?:the (?:right|correct) )?order'),
+      says('jumbled|diamond (?:nine|9)'),
+    ),
     unless: says('sort out|into (?:pairs|teams)'),
-    phrases: ['Rank them from best to worst', 'Sort them into sets', 'Sequence the events'],
+    phrases: [
+      'Rank them from best to worst',
+      'Sort them into sets',
+      'Sequence the events',
+      'Put the jumbled lines in order',
+    ],
     moves: {
       sensory:
         'Give a clear, plain surface for the sorting, and show only a few items at a time. A crowded spread makes it hard to look at any one of them.',

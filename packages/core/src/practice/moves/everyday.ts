@@ -1,6 +1,9 @@
 import { anyOf, does, says } from '../triggers/cues';
 import type { Situation } from './situation';
 
+/** In a plan, “Read” and then a title is the teacher reading to the class. */
+export const BOOK_BY_TITLE = /^(?:Re-?r|R)ead ["“'‘*]?(?!Act |Chapter |Source |Page |Text |Section )[A-Z][a-z]/;
+
 export const EVERYDAY: readonly Situation[] = [
   {
     id: 'any-writing',
@@ -60,9 +63,13 @@ export const EVERYDAY: readonly Situation[] = [
     weight: 0,
     part: 'reading',
     cue: does('read|re-?read'),
-    unless: says(
-      'as you read|and (?:have|ask) (?:students|pupils|them)|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:new )?(?:level|scale|thermometer|clock|time|temperature|music|rhythm)|reads off',
-    ),
+    unless: {
+      test: (text) =>
+        BOOK_BY_TITLE.test(text) ||
+        says(
+          'as you read|and (?:have|ask) (?:students|pupils|them)|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:new )?(?:level|scale|thermometer|clock|time|temperature|music|rhythm)|reads off',
+        ).test(text),
+    },
     phrases: ['Students read each scenario', 'Read the card', 'Groups read the information'],
     moves: [
       [

@@ -1,8 +1,55 @@
 // Sorts of activity that turn up in every subject, where pupils take in or give out ideas.
 import { anyOf, does, says } from '../triggers/cues';
+import { BOOK_BY_TITLE } from './everyday';
 import type { Family } from './family';
 
 export const LANGUAGE_FAMILIES: readonly Family[] = [
+  {
+    id: 'story',
+    situations: ['story-time'],
+    adult: true,
+    cue: BOOK_BY_TITLE,
+    phrases: ['Read The Little Red Hen', 'Read the picture book', 'Read Frog and Toad', 'Read a story'],
+    moves: {
+      sensory:
+        'Let pupils choose a place at the edge, or a chair, for the reading. Warn before any loud voice or sound effect that you plan to do.',
+      'executive function':
+        'Put up a picture of each main character or idea as it appears in the reading. Stop once to go back over them, so pupils need not hold it all in mind.',
+      communication:
+        'Say in a sentence what it is about before you read, and stop to give the plain meaning of any figure of speech. Let pupils answer by pointing to the page.',
+      social:
+        'Say before you read when pupils may join in and when to save a comment. Give them a sign for “I have something to say”, and come back to it.',
+      'attention and movement':
+        'Give pupils an action to do whenever they hear a word you have picked from the reading. Let them hold something or change position as they listen.',
+      literacy:
+        'Show and explain two or three words from the reading, with a picture each, before pupils hear them. Make following the print a choice.',
+      anxiety:
+        'Tell pupils before the reading whether anything sad or tense happens, and what you will ask afterwards. Let a worried pupil look through it first.',
+    },
+  },
+  {
+    id: 'teacher-led',
+    situations: ['modelling', 'teacher-explains'],
+    adult: true,
+    cue: says('(?:go|talk) through (?:the )?(?:slides|powerpoint|PPT)|I do,? we do|gather round|demo:'),
+    phrases: ['Go through the slides', 'I do, we do', 'Gather round to watch', 'Teacher demo'],
+    moves: {
+      sensory:
+        'Give this input from in front of a plain background, away from a bright window. Let pupils choose a place at the edge, where nobody is pressed against them.',
+      'executive function':
+        'Number each point as you make or show it, and leave the list up. Pupils can look back when it is their turn instead of holding it all in mind.',
+      communication:
+        'Pause for five seconds after each point of this input, and keep to the same word for the same thing. Agree a hand sign for “Again, please.”',
+      social:
+        'Say at the start of this input whether pupils may interrupt or should save their questions. Leave a gap at the end for the saved ones.',
+      'attention and movement':
+        'Stop this input every two or three minutes for everyone to mime, sketch or point to what you have just covered. Let pupils stand to watch.',
+      literacy:
+        'Say aloud anything you write or show during this input, and put a sketch beside each new word. Give a copy, so nobody has to listen and write at once.',
+      anxiety:
+        'Say before this input what pupils will do with it, and that you will go over it again for anyone. They can then listen without fear of missing something.',
+    },
+  },
   {
     id: 'talk',
     situations: ['class-discussion', 'discuss', 'partner-talk', 'debate'],
@@ -99,9 +146,17 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   },
   {
     id: 'on-paper',
-    situations: ['long-writing', 'short-writing', 'any-writing', 'copying', 'gap-fill'],
-    cue: does('complete|finish|fill in', 'evaluation|reflection|log(?:book)?|journal|sentence'),
-    phrases: ['Complete the evaluation', 'Finish the sentence in your journal', 'Fill in the reflection'],
+    situations: ['long-writing', 'short-writing', 'any-writing', 'gap-fill', 'exit-ticket'],
+    cue: anyOf(
+      does('complete|finish|fill in', 'evaluation|reflection|log(?:book)?|journal|sentence'),
+      says('(?<!first |second |last |the |each |this )paragraph (?:on|about)'),
+    ),
+    phrases: [
+      'A paragraph on the theme',
+      'Complete the evaluation',
+      'Finish the sentence in your journal',
+      'Fill in the reflection',
+    ],
     moves: {
       sensory:
         'Offer a choice of pen, soft pencil or keyboard for this writing, and a seat away from the walkway. The feel of a tool on paper can be what stops a pupil.',

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { isAffirming } from '../../safety/affirming';
 import { fill } from '../../text/template';
 import { SITUATIONS } from '.';
+import { ANY_STEP_MOVES, STEP_LIMIT } from './any-step';
 import { FAMILIES } from './families';
 import { MOVE_LIMIT } from './situation';
 import { MOVES_BY_CHARACTER, WHOLE_LESSON_MOVES } from './whole-lesson';
@@ -18,6 +19,7 @@ test('every move is affirming and fits its space', () => {
   const all = [
     ...texts.map((text) => fill(text, { thing: 'fraction strips' })),
     ...FAMILIES.flatMap(({ moves }) => Object.values(moves)),
+    ...Object.values(ANY_STEP_MOVES).map((text) => fill(text, { step: `“${'a'.repeat(STEP_LIMIT)}”` })),
     ...general.map(([, , text]) => `Whole lesson: ${text}`),
   ];
   expect(all.filter((text) => !isAffirming(text) || text.length > MOVE_LIMIT)).toEqual([]);

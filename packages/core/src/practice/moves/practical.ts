@@ -260,7 +260,7 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'executive function',
         '6.3',
-        'Start with four or five items and a labelled place for each to go, then add the rest. Include a “not sure” pile, so one hard item does not stop the sort.',
+        'Give a labelled place for each item to go, and place the first one together. Include a “not sure” pile, so one hard item does not stop the sort.',
       ],
       [
         'literacy',

@@ -141,7 +141,10 @@ export const READING: readonly Situation[] = [
     kind: 'writing',
     weight: 2,
     part: 'written questions',
-    cue: anyOf(does('answer|complete|do|attempt', 'questions|questionnaire'), says('comprehension questions')),
+    cue: anyOf(
+      does('answer|complete|do|attempt', '(?<!oral |verbal )questions|questionnaire'),
+      says('comprehension questions'),
+    ),
     phrases: ['Answer the questions', 'Complete the questionnaire', 'Answer the comprehension questions'],
     moves: [
       [

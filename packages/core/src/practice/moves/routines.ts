@@ -40,7 +40,7 @@ export const ROUTINES: readonly Situation[] = [
     questions: true,
     part: 'recap',
     cue: anyOf(
-      does('recap|recall|revisit'),
+      does('recap|recall|revisit(?!s? (?:their|your))'),
       says(
         'retrieval (?:practice|quiz|grid|questions)|what (?:\\w+ ){1,2}(?:already know|remember)|(?:review|remind|go(?:ing)? over) (?:\\w+ ){0,4}(?:last lesson|yesterday|previous lesson|the homework)',
       ),

@@ -10,13 +10,13 @@ export const MUSIC = field(
   'music\\w*|songs?|sing\\w*|rhythms?|beats?|pulse|melod\\w+|chords?|instruments?|drums?|percussion|tempo|lyrics|clap\\w*|ostinato',
 );
 export const MATHS = field(
-  'maths?|mathematics|equations?|fractions?|decimals?|digits?|subtract\\w*|multipl[yi]\\w*|calculat\\w+|solve|angles?|triangles?|probability|algebra|number line|sums?|place value|graphs?|o.clock|half past|perimeter|circumference|formula',
+  'maths?|mathematics|equations?|fractions?|decimals?|digits?|subtract\\w*|multipl[yi]\\w*|calculat\\w+|solve|angles?|triangles?|probability|algebra|number line|sums?|place value|graphs?|o.clock|half past|perimeter|circumference|formula|cents|pence|coins|counting|addition|division',
 );
 export const SCIENCE = field(
   'science|experiments?|investigat\\w+|hypothesis|predict\\w*|beakers?|goggles|circuits?|bulbs?|observ\\w+|results|liquids?|acid|mixtures?|water|torch|magnets?|recipe|ingredients|apparatus|equipment|pour',
 );
 export const MAKING = field(
-  'art|craft|glue|scissors|paint\\w*|crayons|markers|card(?:board)?|paper|tape|clay|fabric|string|straws|decorat\\w+|ink|collage',
+  'art|craft|glue|scissors|paint\\w*|crayons|markers|card(?:board)?|paper|tape|clay|fabric|string|straws|decorat\\w+|ink|collage|felt|needles?|stitch\\w*|sew\\w*|thread|wool|templates?|rubbings?',
 );
 export const COMPUTING = field(
   'comput\\w+|scratch|python|sprites?|algorithms?|programm\\w+|cod(?:e|ing)|debug\\w*|loops?|laptops?|spreadsheets?|robots?',

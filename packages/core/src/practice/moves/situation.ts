@@ -15,5 +15,7 @@ export interface Situation extends Trigger {
   part?: string;
   /** 3: often shuts a pupil out. 2: a common snag. 1: a mild one. 0: an everyday verb, used when nothing closer fits. */
   weight: 0 | 1 | 2 | 3;
+  /** The activity harms some pupils as it stands, so its moves change it. */
+  replaces?: boolean;
   moves: readonly Move[];
 }

@@ -56,11 +56,13 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
   },
   {
     id: 'maths',
-    situations: ['calculating', 'word-problems', 'manipulatives', 'mental-maths', 'notation'],
+    situations: ['calculating', 'word-problems', 'manipulatives', 'notation'],
     setting: MATHS,
     questions: true,
     cue: anyOf(
-      does('solve|calculate|work out|simplify|round|expand|substitute|multiply|subtract'),
+      does(
+        'solve|calculate|work out|simplify|round|expand|substitute|multiply|subtract|skip count|count (?:on|back|in|by)',
+      ),
       does(
         'find|do|complete|try|answer|check|build|show|make|count|shade',
         'questions|answers?|numbers?|lengths?|sides?|amounts?|times|\\d+',
@@ -68,10 +70,10 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
       says('fluency|questions \\d+ ?[-–] ?\\d+'),
     ),
     unless: says('did you|would you|difficult\\w*'),
-    phrases: ['Work out the answers', 'Do questions 1 to 8', 'Find the missing number'],
+    phrases: ['Work out the answers', 'Do questions 1 to 8', 'Find the missing number', 'Count in fives and tens'],
     moves: {
       sensory:
-        'Show one problem at a time, with plenty of white space and old working wiped away. A dense field of figures is tiring and easy to misread.',
+        'Keep only the numbers needed for this in view, well spaced, and offer a quiet place to work. Clutter and noise easily knock a number out of mind.',
       'executive function':
         'Leave one worked example in view with its steps numbered. Have pupils jot each in-between result, so they need not hold numbers in mind.',
       communication:
@@ -119,8 +121,15 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
     id: 'craft',
     situations: ['messy', 'painting', 'cutting', 'building'],
     setting: MAKING,
-    cue: does('decorate|colou?r(?: in)?|stick|fold|tape|attach|thread|sew|weave|trace|dab|ink|carve|cut'),
-    phrases: ['Decorate it with crayons', 'Fold the card and tape it', 'Cut and stick the pieces'],
+    cue: does(
+      'decorate|colou?r(?: in)?|stick(?!s(?:,|\\W*$))|fold|tape|attach|thread|sew|pin|stitch|weave|trace|dab|ink|carve|cut',
+    ),
+    phrases: [
+      'Thread the needle and sew',
+      'Decorate it with crayons',
+      'Fold the card and tape it',
+      'Cut and stick the pieces',
+    ],
     moves: {
       sensory:
         'Offer a choice of tools and materials for this, with a damp cloth in reach. Sticky, scratchy or strong-smelling ones can stop a pupil from starting.',

@@ -533,7 +533,9 @@ export const TALKING: readonly Situation[] = [
     weight: 2,
     adult: true,
     cue: anyOf(
-      says('in unison|choral\\w*|repeat after (?:me|you|the teacher)|my turn,? your turn|call and response'),
+      says(
+        'in unison|choral\\w*|repeat after (?:me|you|the teacher)|my turn,? your turn|call and response|echo (?:me|you|the teacher)',
+      ),
       does('chant'),
       does('count|say|repeat|recite', 'aloud together|together|as a class'),
     ),

@@ -1,4 +1,5 @@
 import { anyOf, does, says } from '../triggers/cues';
+import { OWN_BODIES } from '../assumptions/body';
 import type { Situation } from './situation';
 
 export const TOGETHER: readonly Situation[] = [
@@ -322,7 +323,7 @@ export const TOGETHER: readonly Situation[] = [
     weight: 2,
     questions: true,
     cue: says(
-      "(?:imagine|suppose|pretend) (?:that )?(?:you|they) (?:are|were)|put yoursel(?:f|ves) in|(?:from the|a character['’]s) (?:point of view|perspective)|how (?:\\w+ ){1,4}(?:feels?|felt|feeling)\\?|would have (?:written|felt|said|thought)",
+      "(?:imagine|suppose|pretend) (?:that )?(?:you|they) (?:are|were)(?! \\w{2,}ing\\b)|put yoursel(?:f|ves) in|(?:from the|a character['’]s) (?:point of view|perspective)|how (?:\\w+ ){1,4}(?:feels?|felt|feeling)\\?|would have (?:written|felt|said|thought)",
     ),
     unless: says('you feel|^how (?:does|did) (?:it|the \\w+) feel'),
     phrases: [
@@ -345,6 +346,7 @@ export const TOGETHER: readonly Situation[] = [
   },
   {
     id: 'eye-contact',
+    replaces: true,
     kind: 'groups',
     weight: 3,
     adult: true,
@@ -360,6 +362,28 @@ export const TOGETHER: readonly Situation[] = [
         'anxiety',
         '7.1',
         'Say beforehand that nobody has to meet anyone’s eyes, and let pupils look past a shoulder or observe instead. For some, eye contact hurts.',
+      ],
+    ],
+  },
+  {
+    id: 'own-bodies',
+    replaces: true,
+    kind: 'groups',
+    weight: 3,
+    adult: true,
+    cue: OWN_BODIES,
+    unless: says('objects?|towers?|plants?|trees?'),
+    phrases: ['Pupils weigh themselves', 'Measure each other’s heights', 'Line up from shortest to tallest'],
+    moves: [
+      [
+        'anxiety',
+        '7.4',
+        'Use a made-up set of figures or measure objects here instead of pupils’ bodies. Having their size known can be deeply upsetting, and opting out would single them out.',
+      ],
+      [
+        'social',
+        '8.4',
+        'Swap pupils’ own measurements for number cards that you deal out. The task stays the same, and nobody’s body is compared or talked about.',
       ],
     ],
   },

@@ -33,7 +33,7 @@ function hasSubject(text: string): boolean {
 export function actorIn({ role, text, heading = '' }: Moment, momentCount: number): 'pupil' | 'teacher' | undefined {
   if (NOT_HAPPENING.test(text)) return undefined;
   if (role === 'pupil') return role;
-  if (RATIONALE.test(text) || BACKGROUND.test(heading)) return undefined;
+  if (RATIONALE.test(text.replace(/mixed[- ]ability/i, '')) || BACKGROUND.test(heading)) return undefined;
   if (role === 'teacher') return NAMES_PUPILS.test(text) || TO_PUPILS.test(text) ? 'pupil' : role;
   if (STORY.test(text)) return undefined;
   const isNote = momentCount <= MOST_MOMENTS_IN_NOTES && text.length <= 90 && !FACT.test(text) && !hasSubject(text);

@@ -8,7 +8,7 @@ import { excerpt, QUOTE_LIMIT } from './excerpt';
 export interface Trigger extends Findable {
   cue: RegExp;
   /** Rules the moment out. */
-  unless?: RegExp;
+  unless?: Pick<RegExp, 'test'>;
   /** Words of a field, with the `g` flag. The lesson must use several for the cue to have that field's sense. */
   setting?: RegExp;
   /** Other senses of the cue. A moment nearer to one of these than to `phrases` is not a match. */

@@ -11,8 +11,10 @@ import { overlap } from '../../text/words';
 export interface Option {
   lens: Lens;
   text: string;
-  hit: Hit<Situation | Family>;
+  hit: Pick<Hit<{ id: string }>, 'trigger' | 'index' | 'quote'>;
   merit: number;
+  /** Good enough to give a lens its share, but never to fill the page. */
+  lastResort?: boolean;
 }
 
 /** By how many lenses are ticked. */
@@ -22,10 +24,11 @@ const MOST_PER_MOMENT = 4;
 const TOO_ALIKE = 0.3;
 const OPTIONAL =
   /^\W?(?:if|or|for (?:more|students|pupils|older|younger)|optional\w*|extension|alternatively|depending|you (?:may|might|could|can) (?:also|want|wish))\b/i;
+const ASIDE = /^(?:point out|emphasi[sz]e|stress|mention|we can)\b/i;
 const SIDELINE = /extension|variation|adaptation|optional|differentiat|further/i;
 
 /** How plainly the quote shows the activity, to someone who reads only the quote. */
-function clarity({ quote, moment }: Option['hit']): number {
+function clarity({ quote, moment }: Hit<unknown>): number {
   const doubts = [
     OPTIONAL.test(moment.text) || SIDELINE.test(moment.heading ?? ''),
     moment.quote.length > QUOTE_LIMIT,
@@ -36,6 +39,7 @@ function clarity({ quote, moment }: Option['hit']): number {
     // Two cells of a table, run together.
     /" "|\|/.test(quote),
     moment.role !== 'pupil',
+    ASIDE.test(moment.text),
   ];
   return -0.5 * doubts.filter(Boolean).length;
 }
@@ -51,7 +55,7 @@ export function optionsFor(hits: readonly Hit<Situation>[], lenses: readonly Len
 }
 
 /** Broader moves, which rank below a narrow situation's own and above a whole-lesson one. */
-export function familyOptions(hits: readonly Option['hit'][], lenses: readonly Lens[]): Option[] {
+export function familyOptions(hits: readonly Hit<Situation | Family>[], lenses: readonly Lens[]): Option[] {
   const placed = hits.flatMap((hit) => {
     const family = FAMILIES.find(({ id, situations }) => id === hit.trigger.id || situations.includes(hit.trigger.id));
     return family ? [{ hit, family }] : [];
@@ -96,8 +100,8 @@ export const leastPerLens = (lenses: readonly Lens[]): number => (lenses.length 
 export function chooseMoves(options: readonly Option[], lenses: readonly Lens[], momentCount: number): Option[] {
   // A lens with little to choose from goes early, before its moment is taken.
   const weighted = options.map((option) => {
-    const rivals = options.filter(({ lens }) => lens === option.lens).length;
-    return { ...option, merit: option.merit + 1 / rivals };
+    const rivals = options.filter(({ lens, lastResort }) => lens === option.lens && !lastResort).length;
+    return option.lastResort ? option : { ...option, merit: option.merit + 1 / rivals };
   });
   const chosen: Option[] = [];
   const countFor = (lens: Lens) => chosen.filter((option) => option.lens === lens).length;
@@ -105,7 +109,9 @@ export function chooseMoves(options: readonly Option[], lenses: readonly Lens[],
   for (let round = 1; round <= MOST_PER_LENS; round++) {
     while (round <= leastPerLens(lenses) || taken() < MOVES_ON_A_PAGE[lenses.length]!) {
       const [best] = ranked(
-        weighted.filter(({ lens }) => countFor(lens) < round),
+        weighted.filter(
+          ({ lens, lastResort }) => countFor(lens) < round && (!lastResort || round <= leastPerLens(lenses)),
+        ),
         chosen,
         momentCount,
       );

@@ -2,10 +2,14 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildRequest } from '../../generation/request';
 import { createStandIn } from '../../generation/stand-in';
+import { layOut } from '../../print/layout';
+import { ANY_STEP_MOVES } from '../../practice/moves/any-step';
+import { FAMILIES } from '../../practice/moves/families';
 import { MOVE_LIMIT } from '../../practice/moves/situation';
 import { LENSES } from '../../practice/tags';
 import { QUOTE_LIMIT } from '../../practice/triggers/excerpt';
 import { readDoc } from '../../shapes/read';
+import { fill } from '../../text/template';
 import { lessonCompanion } from './form';
 import { WHOLE_LESSON } from './whole-lesson';
 
@@ -57,8 +61,6 @@ test('a move uses the moment’s own material', async () => {
 });
 
 test.each([
-  'Students run the simulation twice.',
-  'Students draw a conclusion.',
   'Pupils do not sing today.',
   'Farmers use soil to grow food.',
   'The wolf ran to the door and started to sing.',
@@ -90,4 +92,60 @@ test('“Already working” quotes the lesson, or says that nothing stood out', 
     'Model how to fold the strip.',
   );
   expect((await guide('Fractions', ['social'])).working[0].text).toMatch(/^Nothing stood out/);
+});
+
+const familyOf = ({ text }) => FAMILIES.find(({ moves }) => Object.values(moves).includes(text))?.id;
+
+test.each([
+  ['kitchen', 'Put on aprons and read the recipe.', 'Pupils peel and chop the vegetables.'],
+  ['drama', 'The audience sits on the floor.', 'Pupils improvise in character.'],
+  ['playing', 'Fractions are parts of a whole.', 'Students play ten rounds.'],
+  ['story', 'Hens lay eggs.', 'Read The Little Red Hen.'],
+  ['sport', 'The cones are by the hoops.', 'Pupils jump, hop and skip.'],
+])('the broad activity “%s” gives a move where no narrow one does', async (id, context, line) => {
+  const { matched } = await guide(`A lesson\n${context}\n${line}`, ['literacy']);
+  expect(matched.filter(({ quote }) => quote === line).map(familyOf)).toEqual([id]);
+});
+
+test('a subject’s broad activity needs that subject’s words in the lesson', async () => {
+  const { matched } = await guide('Habitats\nPupils hop and skip.', [...LENSES]);
+  expect(matched.map(familyOf)).not.toContain('sport');
+});
+
+test('moves about company give way to moves about the activity', async () => {
+  const { matched } = await guide('A lesson\nStudents write a letter with a partner.', [...LENSES]);
+  expect(matched).not.toEqual([]);
+  expect(matched.map(familyOf)).not.toContain('with-others');
+});
+
+test.each(['run the simulation twice', 'draw a conclusion'])(
+  'an unknown instruction, “%s”, gets a move built round its own words',
+  async (words) => {
+    const { matched } = await guide(`A lesson\nStudents ${words}.`, ['sensory']);
+    const step = `“${words[0].toUpperCase()}${words.slice(1)}”`;
+    expect(matched.map(({ text }) => text)).toEqual([fill(ANY_STEP_MOVES.sensory, { step })]);
+  },
+);
+
+test('an activity that exposes pupils’ bodies is changed, and never helped along', async () => {
+  const { matched } = await guide('Data\nPupils weigh themselves and record the results.', [...LENSES]);
+  expect(matched.map(({ text }) => text)).toEqual([
+    expect.stringMatching(/made-up|number cards/),
+    expect.stringMatching(/made-up|number cards/),
+  ]);
+});
+
+test('an instruction that leaves pupils out is not repeated', async () => {
+  const { moves } = await guide('Me\nPupils make a timeline of their life.\nPupils sit still on the bench.', [
+    ...LENSES,
+  ]);
+  expect(moves.filter(({ text }) => /timeline of|sit still/i.test(text))).toEqual([]);
+});
+
+test.each(['GB', 'US'])('a seven-lens guide prints on one %s page, in type of 10 points or more', async (region) => {
+  const { doc } = await guide(lessonCompanion.example.lesson, [...LENSES]);
+  const { pages } = layOut({ doc, region, toolName: lessonCompanion.name, date: new Date(2027, 0, 6) });
+  const advice = pages[0].filter((mark) => mark.kind === 'text' && /^Sensory/.test(mark.spans[0].text));
+  expect(pages).toHaveLength(1);
+  expect(advice[0].size).toBeGreaterThanOrEqual(10);
 });

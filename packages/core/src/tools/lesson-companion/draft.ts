@@ -7,6 +7,7 @@ import type { Lens } from '../../practice/tags';
 import { findHits } from '../../practice/triggers/trigger';
 import { chooseMoves, familyOptions, leastPerLens, optionsFor, ranked, type Option } from './choose';
 import { HEADINGS, type lessonCompanion } from './form';
+import { stepOptions } from './steps';
 import { wholeLessonMoves } from './whole-lesson';
 
 const WHY_FIRST: Record<Lens, string> = {
@@ -34,9 +35,17 @@ function oneThing({ label, text, quote }: Draft): Draft {
 export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, lenses }, kit) => {
   const lesson = readLesson(source);
   const count = lesson.moments.length;
-  const hits = await findHits(kit, SITUATIONS, lesson.moments);
-  const looseHits = await findHits(kit, FAMILIES, lesson.moments);
-  const options = [...optionsFor(hits, lenses), ...familyOptions([...hits, ...looseHits], lenses)];
+  const found = await findHits(kit, SITUATIONS, lesson.moments);
+  // Where the move is to change the activity, no other move may help it along as it stands.
+  const toChange = new Set(found.filter(({ trigger }) => trigger.replaces).map(({ index }) => index));
+  const stands = ({ index }: { index: number }) => !toChange.has(index);
+  const hits = found.filter((hit) => hit.trigger.replaces || stands(hit));
+  const looseHits = (await findHits(kit, FAMILIES, lesson.moments)).filter(stands);
+  const options = [
+    ...optionsFor(hits, lenses),
+    ...familyOptions([...hits, ...looseHits], lenses),
+    ...stepOptions(lesson.moments, lenses).filter(({ hit }) => stands(hit)),
+  ];
   const chosen = chooseMoves(options, lenses, count);
 
   const general = lenses.flatMap((lens) => {

@@ -62,3 +62,9 @@ test('every interest fills every way in', () => {
   );
   expect(texts.filter((text) => text.includes('{') || !isAffirming(text))).toEqual([]);
 });
+
+test('who the plan is for is kept out of the topic', async () => {
+  const { doc } = await plan('Making graphs y4, for Priya', 'trains');
+  expect(docText(doc)).toContain('“Making graphs”');
+  expect(docText(doc)).not.toContain('Priya');
+});

@@ -17,6 +17,8 @@ const DISLIKE = /\b(?:hates?|dislikes?|not|never|scared|afraid)\b|n['’]t\b/i;
 const LEAD_IN =
   /^.{0,40}?\b(?:loves?|likes?|enjoys?|into|obsessed with|interested in|fan of|mad about|anything (?:about|to do with)|especially|mostly|also) /i;
 const CLASS_LABEL = /^(?:year|grade|y|ks) ?\d+\b(?: \w+)?\s*[:,–-]\s*|^(?:year|grade|y) ?\d+ /i;
+// “…, for Sam” says who it is for, and is no part of what is being learned.
+const FOR_WHOM = /(?: (?:[Yy]ear|[Gg]rade|[Yy]) ?\d+)?(?:,| [–-]) for \p{Lu}\p{Ll}+\.?$/u;
 
 export interface NamedInterest {
   /** As the teacher wrote it. */
@@ -73,7 +75,7 @@ export async function recogniseTopic(kit: Kit, text: string): Promise<Topic> {
   const sentences = sentencesOf(text).filter((sentence) => !isRequest(sentence));
   const { title, goal } = readLesson(sentences.length > 1 ? text : '');
   const stated = [goal, title, sentences[0]].filter((each): each is string => !!each && !isRequest(each));
-  const names = stated.map((each) => withoutFullStop(oneLine(each).replace(CLASS_LABEL, '')));
+  const names = stated.map((each) => withoutFullStop(oneLine(each).replace(CLASS_LABEL, '').replace(FOR_WHOM, '')));
   const name = names.find((each) => each !== '' && each.length <= 70) ?? shorten(names[0] || 'this lesson', 70);
   return { name, learning: await learningIn(kit, shorten(stated.slice(0, 2).join('. ') || name, 200)) };
 }
