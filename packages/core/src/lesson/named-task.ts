@@ -36,6 +36,8 @@ export function namedTask(text: string): Directive | undefined {
   if (SUM.test(name)) return /\d\D+\d/.test(name) ? order(`work out ${name}`) : undefined;
   if (name.split(' ').length > 14 || NOT_A_NAME.test(name.replace(/\(.*\)/, '')) || name.endsWith(':'))
     return undefined;
+  const [, page, questions] = /^(page \d+),? (questions? \d[\d ,–-]*)$/i.exec(name) ?? [];
+  if (page) return order(`answer ${questions} on ${page}`);
   if (/^(?:page|activity|exercise) \d/i.test(name)) return order(`do ${name}`);
   if (/^\d ?v ?\d /.test(name)) return order(`play ${name}`);
   const first = firstWord(name);

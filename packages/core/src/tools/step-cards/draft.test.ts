@@ -45,8 +45,8 @@ describe('step cards', () => {
   });
 
   it('gives each order in a terse list its own card', async () => {
-    const { texts } = await run({ lesson: 'wash hands, peel orange, count segments, draw a bar model', stepCount: 4 });
-    expect(texts).toEqual(['Wash hands.', 'Peel the orange.', 'Count segments.', 'Draw a bar model.']);
+    const { texts } = await run({ lesson: 'wash hands, peel banana, count segments, draw a bar model', stepCount: 4 });
+    expect(texts).toEqual(['Wash hands.', 'Peel the banana.', 'Count segments.', 'Draw a bar model.']);
   });
 
   it('never puts masking on a card', async () => {
