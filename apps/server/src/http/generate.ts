@@ -1,4 +1,4 @@
-import { inputsFromPrompt } from '@inclusive/core/generation/prompt';
+import { readRequest } from '@inclusive/core/generation/read-request';
 import {
   generateRequestSchema,
   NDJSON,
@@ -7,9 +7,6 @@ import {
   type GenerateRequest,
 } from '@inclusive/core/generation/wire';
 import { needsHelpCard } from '@inclusive/core/safety/screen';
-import { findTool } from '@inclusive/core/tools';
-import { checkInputs } from '@inclusive/core/tools/inputs';
-import { sendableFields } from '@inclusive/core/tools/tool';
 import { Hono } from 'hono';
 import * as v from 'valibot';
 import type { Reporter } from '../reporter';
@@ -54,11 +51,9 @@ async function supervise(
 }
 
 /** A pupil who may be in danger is never told to come back later. */
-async function needsHelp({ toolId, inputs, prompt, schoolwork }: GenerateRequest): Promise<boolean> {
-  const tool = findTool(toolId);
-  if (!tool) return false;
-  const checked = checkInputs(sendableFields(tool), inputs ?? inputsFromPrompt(tool, prompt));
-  return checked.ok && needsHelpCard(tool, checked.inputs, schoolwork);
+async function needsHelp(request: GenerateRequest): Promise<boolean> {
+  const checked = readRequest(request);
+  return checked.ok && needsHelpCard(checked.tool, checked.inputs, request.schoolwork);
 }
 
 export function generateRoute(

@@ -1,10 +1,8 @@
-import { inputsFromPrompt } from '../generation/prompt';
+import { readRequest } from '../generation/read-request';
 import type { GenerateReply, GenerationService } from '../generation/wire';
 import { cautions, needsHelpCard } from '../safety/screen';
 import { writeDoc } from '../shapes/write';
-import { findTool } from '../tools';
-import { checkInputs } from '../tools/inputs';
-import { sendableFields, type Inputs, type ToolDef } from '../tools/tool';
+import type { Inputs, ToolDef } from '../tools/tool';
 import { typedText } from '../tools/typed-text';
 import { oneLine } from '../text/words';
 import { compose } from './compose';
@@ -23,12 +21,9 @@ const rejected = (code: string, message: string): GenerateReply => ({ text: '', 
 export function createComposer(models: Models, notes: readonly string[] = []): GenerationService {
   return {
     async generate(request, { signal, onEvent } = {}) {
-      const tool = findTool(request.toolId);
-      if (!tool) return rejected('unknown-tool', 'This server does not have that tool. Ask for it to be updated.');
-      const checked = checkInputs(sendableFields(tool), request.inputs ?? inputsFromPrompt(tool, request.prompt));
-      if (!checked.ok) {
-        return rejected('invalid-input', checked.problems.map((p) => `${p.label} (${p.key}): ${p.message}`).join(' '));
-      }
+      const checked = readRequest(request);
+      if (!checked.ok) return rejected(checked.code, checked.message);
+      const { tool } = checked;
       const typed = typedText(tool, checked.inputs);
       const progress = (message: string) => onEvent?.({ type: 'progress', message });
       const { context, activity } = request;

@@ -39,8 +39,8 @@ export function Privacy() {
         <Text>The AI service is your school’s server for this app. {whereItGoes(known)}</Text>
         <Text>
           The server receives what is in the form, any document uploaded for it to read, the age band, this device’s
-          country and the school’s join code. It writes none of this to a disk or a log, though recent text can stay in
-          its memory until it is overwritten.
+          country and the school’s join code. It writes nothing from a form or document to a disk or a log, though
+          recent text can stay in its memory until it is overwritten.
         </Text>
         <Text>
           To limit requests, it counts them for an hour against a random ID and this device’s network address.
