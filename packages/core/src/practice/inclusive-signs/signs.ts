@@ -59,7 +59,7 @@ export const SIGNS: readonly Sign[] = [
       /^(?:then |now |first,? )?(?:the )?(?:teacher |T |CT )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|understanding)\b)/i,
       /[,;] (?:then )?(?:model|demonstrate) (?:that|the|how|an?)\b/i,
       says(
-        '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|worked examples?|I do,? we do|demo:|walk (?:\\w+ ){0,2}through (?:a|an)|watch me|WAGOLL|give (?:\\w+ ){1,3}examples',
+        '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|worked examples?|I do,? we do|demo:|shared writ(?:e|ing)|walk (?:\\w+ ){0,2}through (?:a|an)|watch me|WAGOLL|give (?:\\w+ ){1,3}examples',
       ),
     ),
     phrases: [
@@ -68,6 +68,7 @@ export const SIGNS: readonly Sign[] = [
       'Walk through an example',
       'Give them a few examples',
       'Watch me do it',
+      'Shared writing',
       'I do, we do, you do',
     ],
     text: 'Pupils are shown an example, so they do not have to work out what is wanted from words alone.',
@@ -77,7 +78,7 @@ export const SIGNS: readonly Sign[] = [
     udl: '8.3',
     adult: true,
     cue: says(
-      'TTYP|turn (?:and|&) talk|talk partners?|in pairs|(?:with|to) (?:a|your|their) partner|partners (?:alternate|take turns)',
+      'TTYP|tell (?:a|your|their) partner|turn (?:and|&) talk|talk partners?|in pairs|(?:with|to) (?:a|your|their) partner|partners (?:alternate|take turns)',
     ),
     phrases: ['Talk to your partner', 'Work in pairs', 'Share with a partner'],
     text: 'Pupils can try an idea out with one person, which is far less exposing than the whole class.',
@@ -101,7 +102,7 @@ export const SIGNS: readonly Sign[] = [
         '(?:use|uses|using|with|on) (?:\\w+ ){0,2}(?:glockenspiels|instruments|counters|cubes|dienes|numicon|manipulatives|tiles|base[- ]ten|fraction strips)',
       ),
       does(
-        'sort|match|build|handle|measure|mix|construct|pour|weigh|collect|roll|try|load|scatter|cut out',
+        'sort|match|build|handle|measure|mix|construct|pour|weigh|collect|roll|try|load|scatter|cut|tear',
         'cards?|dice|dots|pictures|objects|models?|materials|water|circuits?|soil|leaves|shapes|colou?rs',
       ),
     ),
@@ -132,10 +133,13 @@ export const SIGNS: readonly Sign[] = [
     cue: anyOf(
       does('act out|dramati[sz]e|role[- ]?play|mime|dance|clap|stretch|jog|march|throw|dribble'),
       does('stand|step', 'line|lines|corners?'),
-      says('jumping jacks|rotate through|gallery walk|carousel|mingle|freeze[- ]frames?|(?:move|run)s? around'),
+      says(
+        'jumping jacks|get them (?:walking|moving)|continuum line|rotate through|gallery walk|carousel|mingle|freeze[- ]frames?|(?:move|run)s? around',
+      ),
     ),
     phrases: [
       'Act it out',
+      'Get them walking',
       'Make freeze frames',
       'Move around the room',
       'Clap the rhythm',
@@ -213,6 +217,16 @@ export const SIGNS: readonly Sign[] = [
     text: 'The learning comes through more than talk and print here, which gives more pupils something to hold on to.',
   },
   {
+    id: 'all-answer',
+    udl: '8.5',
+    adult: true,
+    cue: says(
+      'mini[- ]?whiteboards?|MWBs?|whiteboard check|on (?:their |your )?whiteboards|hold up (?:their )?(?:fingers|cards)',
+    ),
+    phrases: ['Answer on mini whiteboards', 'A quick whiteboard check', 'Everyone holds up a card'],
+    text: 'Everyone answers at once and without speaking, so you hear from pupils who would not put a hand up.',
+  },
+  {
     id: 'checking-in',
     udl: '8.5',
     adult: true,
@@ -225,7 +239,7 @@ export const SIGNS: readonly Sign[] = [
     udl: '8.3',
     adult: true,
     cue: says(
-      'in (?:small |your |their )?(?:groups?|teams|threes|fours)|^groups (?:read|discuss|decide|work)|into (?:small )?(?:groups|teams|pairs)',
+      'in (?:small |your |their )?(?:groups?|teams|threes|fours)|^groups (?:read|discuss|decide|work)|into (?:\\w+ )?(?:groups|teams|pairs)',
     ),
     phrases: ['Work in small groups', 'Divide the class into groups', 'In teams of four'],
     text: 'Pupils work with a few classmates here, so they can see how others start and need not manage alone.',

@@ -61,7 +61,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
     adult: true,
     cue: anyOf(
       does('mingle|line up'),
-      says('get them (?:walking|moving)|(?:stand|jump) up if|continuum line|opinion line'),
+      says('get them (?:walking|moving)|(?:stand|jump) up if|continuum line|opinion line|museum walk'),
     ),
     unless: says('digits|decimal|columns|numbers|ruler|edges?'),
     phrases: [

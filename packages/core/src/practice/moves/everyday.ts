@@ -11,12 +11,14 @@ export const EVERYDAY: readonly Situation[] = [
     weight: 0,
     part: 'writing',
     cue: anyOf(
-      does('write|free-?write|rewrite|jot|note down|respond|notate'),
+      does('write|draft|free-?write|rewrite|jot|note down|respond|notate'),
       says(
-        'quick[- ]?write|shared writ(?:e|ing)|index cards?|in (?:their |your )?(?:books|journals?|notebooks?)|(?:\\d+|six|four|twelve)[- ]mark(?:er| question)',
+        'quick[- ]?write|index cards?|in (?:their |your )?(?:books|journals?|notebooks?)|(?:\\d+|six|four|twelve)[- ]mark(?:er| question)',
       ),
     ),
-    unless: says('on the board|chart paper|program|respond (?!in writing|to the (?:prompt|question))'),
+    unless: says(
+      'on the board|chart paper|flip ?chart|shared writ\\w+|program|respond (?!in writing|to the (?:prompt|question))',
+    ),
     phrases: [
       'Students write about it',
       'Write your response',

@@ -31,8 +31,17 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
     id: 'teacher-led',
     situations: ['modelling', 'teacher-explains'],
     adult: true,
-    cue: says('(?:go|talk) through (?:the )?(?:slides|powerpoint|PPT)|I do,? we do|gather round|demo:'),
-    phrases: ['Go through the slides', 'I do, we do', 'Gather round to watch', 'Teacher demo'],
+    cue: says(
+      '(?:go|talk) through (?:the )?(?:slides|powerpoint|PPT)|I do,? we do|gather round|demo:|(?:shared|modelled) writ(?:e|ing)|example[- ]problem pairs?',
+    ),
+    phrases: [
+      'Go through the slides',
+      'I do, we do',
+      'Gather round to watch',
+      'Teacher demo',
+      'Shared writing',
+      'An example problem on the board',
+    ],
     moves: {
       sensory:
         'Give this input from in front of a plain background, away from a bright window. Let pupils choose a place at the edge, where nobody is pressed against them.',
@@ -79,9 +88,19 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   {
     id: 'showing-work',
     situations: ['present', 'perform', 'share-back'],
-    cue: anyOf(does('give|make|deliver', 'pitch|talk'), does('pitch', 'ideas?|designs?|products?')),
+    cue: anyOf(
+      does('give|make|deliver', 'pitch|talk'),
+      does('pitch', 'ideas?|designs?|products?'),
+      says('author.s chair|show and tell|spotlight (?:a few|some|two|three)|(?:do|perform) theirs at the front'),
+    ),
     unless: says('cones?|ball|high|low|notes?'),
-    phrases: ['Each team gives a short pitch', 'Give a talk to the class', 'Pitch your idea'],
+    phrases: [
+      'Each team gives a short pitch',
+      'Give a talk to the class',
+      'Pitch your idea',
+      'Read from the author’s chair',
+      'Spotlight a few at the front',
+    ],
     moves: {
       sensory:
         'Swap clapping for a silent wave after each turn, and let listeners choose a seat at the edge. Sudden applause can hurt.',
@@ -103,8 +122,17 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
     id: 'viewing',
     situations: ['video', 'picture-study'],
     adult: true,
-    cue: does('play|watch|show', 'ads?|adverts?|advertisements?|footage|slideshow|cartoon'),
-    phrases: ['Play the advert', 'Watch the footage', 'Show the cartoon'],
+    cue: anyOf(
+      does('play|watch|show', 'ads?|adverts?|advertisements?|footage|slideshow|cartoon'),
+      says('from the (?:clip|video|film)|ask what they (?:can )?see'),
+    ),
+    phrases: [
+      'Ask what they see',
+      'Take ideas from the clip',
+      'Play the advert',
+      'Watch the footage',
+      'Show the cartoon',
+    ],
     moves: {
       sensory:
         'Say what pupils are about to see, and warn of anything sudden, bright or loud. Let them choose how near to it they sit.',
@@ -124,7 +152,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   },
   {
     id: 'text',
-    situations: ['reading', 'any-reading', 'annotate', 'find-in-text'],
+    situations: ['reading', 'annotate', 'find-in-text'],
     cue: does('star|mark|pick out|box', 'main ideas?|paragraphs?|key points?'),
     phrases: ['Mark the main idea of each paragraph', 'Pick out the key points', 'Star the important paragraph'],
     moves: {

@@ -74,7 +74,7 @@ export const MOVING: readonly Situation[] = [
     weight: 3,
     adult: true,
     cue: says(
-      '(?:blows?|on|at|hear) (?:the|a|your) whistle|buzzer|(?:ring|rings|sound|sounds) (?:the|a) bell|(?:pop|burst)s? (?:the|a) balloon|starting (?:gun|pistol)',
+      '(?:blows?|on|at|hear) (?:the|a|your) whistle|buzzer|sirens?|(?:ring|rings|sound|sounds) (?:the|a) bell|(?:pop|burst)s? (?:the|a) balloon|starting (?:gun|pistol)',
     ),
     phrases: ['The teacher blows the whistle', 'Stop when you hear the buzzer', 'Ring the bell to start'],
     moves: [

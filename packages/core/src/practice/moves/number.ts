@@ -218,7 +218,9 @@ export const NUMBER: readonly Situation[] = [
     weight: 2,
     adult: true,
     part: 'whiteboard work',
-    cue: says('mini[- ]?whiteboards?|MWBs?|show[- ]me boards?|on (?:their |your |individual )?whiteboards'),
+    cue: says(
+      'mini[- ]?whiteboards?|whiteboard (?:check|questions)|MWBs?|show[- ]me boards?|on (?:their |your |individual )?whiteboards',
+    ),
     phrases: ['Show answers on mini whiteboards', 'Pupils write on their whiteboards', 'Hold up show-me boards'],
     moves: [
       [

@@ -10,7 +10,7 @@ export const ROUTINES: readonly Situation[] = [
     questions: true,
     part: 'starter',
     cue: says(
-      'do now|bell ?(?:ringer|work)|entry (?:task|ticket)|starter(?=:| task| activity| -)|(?:as|when) (?:\\w+ ){1,2}(?:enter|arrive|come in)|on entry',
+      'do now|bell ?(?:ringer|work)|entry (?:task|ticket)|starter(?=:| task| activity| -)|(?<!listen.{0,40})(?:as|when) (?:\\w+ ){1,2}(?:enter|arrive|come in)|on entry',
     ),
     heading: says('do now|bell ?(?:ringer|work)|entry task'),
     phrases: ['Do Now', 'Starter task as pupils come in', 'Bell ringer', 'Entry task'],
@@ -172,7 +172,9 @@ export const ROUTINES: readonly Situation[] = [
     questions: true,
     part: 'reflection',
     cue: anyOf(
-      says('self[- ](?:assess|evaluat|reflect|mark)\\w*|check own work|traffic[- ]light\\w*|fist to five|thumbs up'),
+      says(
+        'self[- ](?:assess|evaluat|reflect|mark)\\w*|(?:check|mark) (?:their |your )?own (?:work|answers)|traffic[- ]light\\w*|fist to five|thumbs up',
+      ),
       does('reflect on'),
       does(
         'evaluate|assess|rate|check',

@@ -7,7 +7,7 @@ export const SPORT = field(
   'PE|warm[- ]?up|cool[- ]?down|balls?|cones?|bibs?|hoops?|pitch|court|tag|tagg\\w+|relay|jog\\w*|sprint\\w*|run|runners?|jump\\w*|stretch\\w*|danc\\w+|gym\\w*|netball|football|defenders?|throw\\w*|catch\\w*|whistle|knees|legs|bean ?bags?',
 );
 export const MUSIC = field(
-  'music\\w*|songs?|sing\\w*|rhythms?|beats?|pulse|melod\\w+|chords?|instruments?|drums?|percussion|tempo|lyrics|clap\\w*|ostinato',
+  'music\\w*|songs?|sing\\w*|rhythms?|beats?|pulse|melod\\w+|chords?|instruments?|drums?|percussion|tempo|lyrics|keyboards|ukuleles?|bass|bars|clap\\w*|ostinato',
 );
 export const MATHS = field(
   'maths?|mathematics|equations?|fractions?|decimals?|digits?|subtract\\w*|multipl[yi]\\w*|calculat\\w+|solve|angles?|triangles?|probability|algebra|number line|sums?|place value|graphs?|o.clock|half past|perimeter|circumference|formula|cents|pence|coins|counting|addition|division',

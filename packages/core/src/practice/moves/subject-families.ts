@@ -8,9 +8,9 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
     situations: ['running', 'ball-skills', 'match', 'stretching', 'gymnastics', 'dance'],
     setting: SPORT,
     cue: says(
-      'tag(?:ged|gers?|ging)?|run(?:ners?|s)?|jumps?|balls?|pass(?:es|ing)|hoops?|drills?|race|skip|hop|laps?|throws?',
+      'tag(?:ged|gers?|ging)?|run(?:ners?|s)?|jumps?|balls?|pass(?:es|ing)|hoops?|drills?|race|skip|hop|laps?|throws?|dribbl\\w+|warm[- ]?up|cool[- ]?down',
     ),
-    phrases: ['Run across without being tagged', 'Pass the ball', 'Jump, hop and skip'],
+    phrases: ['Run across without being tagged', 'Pass the ball', 'Jump, hop and skip', 'Warm up and cool down'],
     moves: {
       sensory:
         'Mark a calm spot at the edge of the space before this starts. Heat, echo and fast bodies add up, so let pupils step out and back in without asking.',
@@ -32,11 +32,14 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
     id: 'music',
     situations: ['instruments', 'rhythm', 'singing'],
     setting: MUSIC,
-    cue: does(
-      'play|clap|tap|compose|practi[sc]e|rehearse|improvise|add|learn',
-      'chords?|notes|melody|tune|riff|bars?|patterns?|parts?|verse|chorus|bass ?line|song',
+    cue: anyOf(
+      does(
+        'play|clap|tap|compose|practi[sc]e|rehearse|improvise|add|learn|count',
+        'chords?|notes|melody|tune|riff|bars?|patterns?|parts?|verse|chorus|bass ?line|song',
+      ),
+      /^(?:keyboards|ukuleles|glockenspiels|drums|guitars)\b/i,
     ),
-    phrases: ['Play the chords', 'Clap the pattern', 'Compose a four-bar tune'],
+    phrases: ['Keyboards in pairs', 'Play the chords', 'Clap the pattern', 'Compose a four-bar tune'],
     moves: {
       sensory:
         'Begin this at half volume and warn before everyone joins in. Put out ear defenders and keep a place free at the edge of the sound.',
@@ -94,6 +97,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
     setting: SCIENCE,
     cue: anyOf(
       does('pour|stir|heat|mix|connect|test|observe|investigate|shine|dip|load|weigh|time'),
+      does('drip|drop|squirt', 'water|vinegar|acid|iodine|indicator'),
       does(
         'put|place|add|fill|drop|take|set up',
         'water|beakers?|cups?|trays?|bulbs?|torch|magnets?|readings|tubes?|flask|pan|bowl|jar',

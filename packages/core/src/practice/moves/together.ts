@@ -12,7 +12,7 @@ export const TOGETHER: readonly Situation[] = [
     cue: anyOf(
       does('divide|split|break|put|organi[sz]e|arrange|get|place|sort', 'into (?:\\w+ ){0,2}(?:groups|teams|pairs)'),
       says(
-        '(?:divided|split|breaking (?:\\w+ ){1,2}|put) ?into (?:\\w+ )?(?:groups|teams|pairs)|form (?:\\w+ )?(?:groups|teams|pairs)|pair (?:up|students|pupils)|(?:find|choose|pick) a partner|pick (?:their |your )?teams',
+        '(?:divided|split(?: them| the class)?|breaking (?:\\w+ ){1,2}|put) ?into (?:\\w+ )?(?:groups|teams|pairs)|form (?:\\w+ )?(?:groups|teams|pairs)|pair (?:up|students|pupils)|(?:find|choose|pick) a partner|pick (?:their |your )?teams',
       ),
     ),
     unless: says(

@@ -71,7 +71,7 @@ export const WRITING: readonly Situation[] = [
       ),
       does('make', 'list|sentences'),
     ),
-    unless: says('on the board|chart paper|note that|number sentences?|equation'),
+    unless: says('on the board|chart paper|flip ?chart|note that|number sentences?|equation'),
     phrases: ['Write down your answer', 'Write a sentence about it', 'List three things', 'Jot down ideas'],
     moves: [
       [

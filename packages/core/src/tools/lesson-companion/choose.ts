@@ -20,7 +20,6 @@ export interface Option {
 /** By how many lenses are ticked. */
 const MOVES_ON_A_PAGE = [0, 3, 6, 6, 8, 7, 7, 7];
 const MOST_PER_LENS = 3;
-const MOST_PER_MOMENT = 4;
 const TOO_ALIKE = 0.3;
 const OPTIONAL =
   /^\W?(?:if|or|for (?:more|students|pupils|older|younger)|optional\w*|extension|alternatively|depending|you (?:may|might|could|can) (?:also|want|wish))\b/i;
@@ -85,9 +84,8 @@ function meritBeside(option: Option, chosen: readonly Option[], momentCount: num
 
 /** Options that could join `chosen`, best first. */
 export function ranked(options: readonly Option[], chosen: readonly Option[], momentCount: number): Option[] {
-  const hasRoom = ({ hit }: Option) => chosen.filter((other) => other.hit.index === hit.index).length < MOST_PER_MOMENT;
   return options
-    .filter((option) => hasRoom(option) && !chosen.some((other) => repeats(option, other)))
+    .filter((option) => !chosen.some((other) => repeats(option, other)))
     .map((option) => ({ option, merit: meritBeside(option, chosen, momentCount) }))
     .sort((a, b) => b.merit - a.merit)
     .map(({ option }) => option);

@@ -12,9 +12,9 @@ import type { Option } from './choose';
 
 const ANY_STEP = { id: 'any-step' };
 const MOST_STEPS = 12;
-const MERIT = -3.2;
+const MERIT = -4.5;
 const NOT_TO_PRESS =
-  /^(?:say|do|eat|drink|taste|bring|wait|hear|\w+ with)\b|\b(?:looks?(?! at)|eyes?|still|fidget\w*|silen\w+|group)\b/i;
+  /^(?:say|do|eat|drink|taste|bring|wait|hear|get|enter|\w+ with)\b| (?:on|to|with)$|\b(?:looks?(?! at)|eyes?|still|fidget\w*|silen\w+|group)\b/i;
 
 /** Short, whole and plainly the pupils’ own, so that it can be handed back to the teacher as words to say. */
 const isSayable = (step: string) =>
@@ -29,7 +29,7 @@ export function stepOptions(moments: readonly Moment[], lenses: readonly Lens[])
   const steps = moments.flatMap((moment, index) => {
     if (moment.quote.length > QUOTE_LIMIT || actorIn(moment, moments.length) !== 'pupil') return [];
     // These moves repeat the instruction, so they must not repeat one that leaves a pupil out.
-    if (moment.quote.includes(':') || ASSUMPTIONS.some(({ cue }) => cue.test(moment.text))) return [];
+    if (/:|^\w+ing\b/.test(moment.quote) || ASSUMPTIONS.some(({ cue }) => cue.test(moment.text))) return [];
     const step = pupilActions(moment).find(isSayable);
     return step ? [{ step, moment, index }] : [];
   });
