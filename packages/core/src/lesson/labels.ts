@@ -44,7 +44,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
     'aside',
     label(`home ?work|h/?wk?|home learning|h/l|take it home|at home|listen for|look for|allergies|expanded opportunities|learners will know|adjustments|inclusi(?:on|vity)|supports|safety|teaching points|watch for|non[- ]?(?:doers|participants)|(?:enabling|extending) prompts?|teacher reflection|(?:possible |optional )?(?:extensions?|variations?|adaptations?|modifications?|accommodations?)(?: \\w+)?
       |ext|challenge|stretch|support|scaffold(?:s|ing)?|differentiation|follow[- ]?up|next steps|going further|further \\w+
-      |[lmh]ap?s?|send?|eal|ell|gds?|wts|ta|(?:early|fast) finishers|optional
+      |[lmh]a|haps?|send?|eal|ell|gds?|wts|ta|(?:early|fast) finishers|optional
       |success criteria|sc|wilf|(?:key )?(?:vocab(?:ulary)?|words|terms)|glossary|(?:\\w+ )?prerequisites?|prior \\w+
       |(?:teach(?:er|ing)(?:['’]s)? |safety )?(?:notes?|tips?|observations?|expertise|background)|(?:other )?hints?|nb
       |(?:common )?misconceptions?|(?:\\w+ )?(?:overview|summary)|references?|sources?|credits?|contact|licen[cs]e|acknowledge?ments?

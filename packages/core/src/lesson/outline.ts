@@ -59,7 +59,11 @@ class Outliner {
     if (line.leadsRow) this.rowKind = undefined;
     if (!text || STANDARD.test(text) || SMALL_PRINT.test(text) || isTiming(text)) return;
     const lead = splitLeadIn(line.raw);
-    const kind = lead?.rest ? undefined : (lead?.kind ?? labelKind(text));
+    const labelled = lead?.rest ? undefined : (lead?.kind ?? labelKind(text));
+    // A lesson may be about "Time" or "Materials".
+    const isTopic =
+      !this.isStarted && !lead && !next?.listed && /^(?:time|materials|dates?|ages?|sources|links)$/i.test(text);
+    const kind = isTopic ? undefined : labelled;
     if (line.column !== undefined) this.addCell(line, text, kind, lead);
     else if (kind && kind !== 'title') this.open(text, kind);
     else if (lead) this.addLabelled(line, text, lead);

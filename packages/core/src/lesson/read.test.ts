@@ -68,6 +68,11 @@ describe('reading a lesson', () => {
     expect(actionsIn(rows.map((row) => row.join(gap)).join('\n'))).toEqual(['Copy the line into your book']);
   });
 
+  it.each(['Maps', 'Time', 'Materials'])('takes “%s” on the first line as a title, not a label', (title) => {
+    const lesson = readLesson(`${title}\nPupils write a letter to the council.`);
+    expect([lesson.title, lesson.moments.length]).toEqual([title, 1]);
+  });
+
   it('tells a worksheet’s orders from its facts', () => {
     const sheet = 'Owls\n\nOwls hunt at night. Group hunting is rare. Underline the verbs in your text.';
     expect(actionsIn(sheet)).toEqual(['Underline the verbs in your text']);
