@@ -1,1 +1,11 @@
-export { LibraryScreen as default } from '../features/library/LibraryScreen';
+import { useSettings } from '../data/hooks';
+import { LibraryScreen } from '../features/library/LibraryScreen';
+import { PupilTurn } from '../features/shared-tablet/PupilTurn';
+
+export default function Library() {
+  return (
+    <PupilTurn active={useSettings().lastMode === 'student'}>
+      <LibraryScreen />
+    </PupilTurn>
+  );
+}

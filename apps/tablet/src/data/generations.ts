@@ -112,7 +112,10 @@ export function createGenerations(database: Database, lock: Lock, device: Device
       change(async (sql) => write(sql, { ...(await readResult(sql, id)), outputMarkdown })),
 
     setTicks: (id: string, ticks: readonly string[]) =>
-      change(async (sql) => write(sql, { ...(await readResult(sql, id)), ticks: [...new Set(ticks)] })),
+      change(async (sql) => {
+        const handedOver = lock.state.get().handedOver === id ? await read(sql, id) : undefined;
+        return write(sql, { ...(handedOver ?? (await readResult(sql, id))), ticks: [...new Set(ticks)] });
+      }),
 
     /** A saved copy with no ticks, which is the newest item in the Library. */
     duplicate: (id: string) =>

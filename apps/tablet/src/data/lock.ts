@@ -30,6 +30,8 @@ export interface LockState {
   pupilItemsHidden: boolean;
   /** Goes up each time a pupil finishes, or leaves a shared tablet alone. */
   turn: number;
+  /** The teacher's result whose steps a pupil may tick while the lock is shut. */
+  handedOver?: string;
 }
 
 interface PinRow {
@@ -70,10 +72,11 @@ export async function openLock(database: Database, device: Device) {
   let entered = false;
   let lastActive = device.now();
   let turn = 0;
+  let handedOver: string | undefined;
   // Ids, not a starting time, so that moving the clock uncovers nothing.
   const madeThisTurn = new Set<string>();
   const state = observable(stateOf(row, entered, turn));
-  const publish = () => state.set(stateOf(row, entered, turn));
+  const publish = () => state.set({ ...stateOf(row, entered, turn), handedOver });
 
   /** Stores what `change` returns, and shows it only once it is committed. */
   async function update(change: (stored: PinRow, sql: Sql) => Promise<Partial<PinRow> & { entered?: boolean }>) {
@@ -87,6 +90,7 @@ export async function openLock(database: Database, device: Device) {
     row = next;
     entered = next.entered ?? entered;
     if (next.entered) lastActive = device.now();
+    if (entered || row.pinHash === null) handedOver = undefined;
     publish();
   }
 
@@ -142,6 +146,17 @@ export async function openLock(database: Database, device: Device) {
     allowsItem({ id, mode }: { id: string; mode: Mode }) {
       const { locked, pupilItemsHidden } = state.get();
       return mode === 'teacher' ? !locked : !pupilItemsHidden || madeThisTurn.has(id);
+    },
+
+    handOver(id: string) {
+      requireOpen();
+      handedOver = id;
+      lock();
+    },
+
+    takeBack() {
+      handedOver = undefined;
+      publish();
     },
 
     noteActivity() {

@@ -26,6 +26,8 @@ interface ChipProps {
   upright?: boolean;
   style?: StyleProp<ViewStyle>;
   disabled?: boolean;
+  /** Ringed while its word is read aloud. */
+  spoken?: boolean;
 }
 
 export function Chip({
@@ -37,6 +39,7 @@ export function Chip({
   upright,
   style,
   disabled,
+  spoken,
 }: ChipProps) {
   const styles = useStyles();
   const { target } = useTheme();
@@ -52,6 +55,7 @@ export function Chip({
         !!picture && styles.pictured,
         upright && styles.upright,
         selected && styles.selected,
+        spoken && styles.spoken,
         disabled && styles.disabled,
         style,
       ]}
@@ -116,5 +120,6 @@ const useStyles = makeStyles(({ colors }) => ({
   centred: { textAlign: 'center', maxWidth: '100%' },
   corner: { position: 'absolute', top: space.sm, right: space.sm },
   selected: { borderColor: colors.accent, backgroundColor: colors.wash, boxShadow: `0 0 0 1px ${colors.accent}` },
+  spoken: { boxShadow: `0 0 0 4px ${colors.ink}` },
   disabled: { opacity: 0.5 },
 }));

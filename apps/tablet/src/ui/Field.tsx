@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
+import { useAnnouncement } from './Notice';
 import { Text } from './Text';
 import { space } from './tokens';
 
@@ -14,6 +15,7 @@ export interface FieldProps {
 
 /** The label, hint and error around any control. */
 export function Field({ label, hint, error, optional, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error ?? '');
   return (
     <View style={styles.field}>
       <View>

@@ -2,14 +2,14 @@ import type { Mode } from '@inclusive/core/tools/tool';
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Hand from 'lucide-react-native/icons/hand';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { startReadingAt } from '../platform/focus';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { makeStyles, Side, useLayout } from './theme';
+import { makeStyles, Side, useLayout, useTheme } from './theme';
 import { OUTLINE, space, widths } from './tokens';
 
 /** A screen opened from a link has nothing behind it, so Back leads Home. */
@@ -22,6 +22,9 @@ export function HelpButton() {
     </Side>
   );
 }
+
+/** The way for a pupil to end their turn, which their screens show beside Help or, when narrow, at the end. */
+export const FinishSlot = createContext<ReactNode>(null);
 
 interface ScreenProps {
   title: string;
@@ -47,7 +50,9 @@ export function Screen({ side = 'teacher', ...props }: ScreenProps) {
   );
 }
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
+/** With less than this, the header's buttons drop below the title instead of breaking its words. */
+const TITLE_ROOM = 140;
 
 /** Main actions share one place, so the second half of a double tap would land on the next screen's. */
 function useSettled(): boolean {
@@ -60,8 +65,11 @@ function useSettled(): boolean {
 }
 
 function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true, children }: ScreenProps) {
+  const slot = use(FinishSlot);
+  const finish = useTheme().side === 'student' && slot;
   const styles = useStyles();
   const { isPhone } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const [scrolled, setScrolled] = useState(false);
   const settled = useSettled();
   const heading = useRef<View>(null);
@@ -78,11 +86,12 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
               <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />
             </View>
           )}
-          <View ref={heading} style={styles.fill}>
+          <View ref={heading} style={[styles.fill, { minWidth: TITLE_ROOM * fontScale }]}>
             <Text variant={isPhone ? 'heading' : 'title'} level={1}>
               {title}
             </Text>
           </View>
+          {!isPhone && finish}
           {actions}
         </View>
         <View role="main" style={[styles.main, scrolled && styles.underHeader]}>
@@ -96,9 +105,13 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
               contentContainerStyle={[column, styles.content]}
             >
               {children}
+              {isPhone && finish}
             </ScrollView>
           ) : (
-            <View style={[column, styles.fill, styles.fixedContent]}>{children}</View>
+            <View style={[column, styles.fill, styles.fixedContent]}>
+              {isPhone && finish}
+              {children}
+            </View>
           )}
           {!!footer && (
             <View style={[styles.bar, !settled && styles.untouchable]}>
@@ -118,7 +131,7 @@ const useStyles = makeStyles(({ colors }) => ({
   main: { flex: 1, borderTopWidth: OUTLINE, borderColor: 'transparent' },
   underHeader: { borderColor: colors.line },
   column: { width: '100%', maxWidth: widths.page, alignSelf: 'center', marginHorizontal: 'auto' },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
   roomyHeader: { minHeight: 88 },
   back: { marginLeft: -space.md },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },

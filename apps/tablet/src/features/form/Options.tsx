@@ -2,6 +2,8 @@ import { capitalise } from '@inclusive/core/text/words';
 import type { Option } from '@inclusive/core/tools/tool';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { useTheme } from '../../ui/theme';
+import { ReadButton } from '../read-aloud/ReadButton';
+import { useReading } from '../read-aloud/useReading';
 
 const CARD_WIDTH = 112;
 const CHIP_WIDTH = 210;
@@ -24,21 +26,26 @@ export function Options<T extends Option>(props: OptionsProps<T>) {
   const asCards = useTheme().side === 'student';
   // Pictures line up in a grid, which is calmer to scan than ragged rows.
   const columnWidth = options.every(({ picture }) => picture) ? (asCards ? CARD_WIDTH : CHIP_WIDTH) : undefined;
+  const reading = useReading([label, ...options.map(optionLabel)]);
   return (
-    <ChipGroup label={label} role={role === 'radio' ? 'radiogroup' : 'group'} columnWidth={columnWidth}>
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          role={role}
-          label={optionLabel(option)}
-          picture={option.picture}
-          selected={isSelected?.(option)}
-          disabled={disabled}
-          style={!!columnWidth && { flexGrow: 1 }}
-          upright={asCards && !!columnWidth}
-          onPress={() => (option.opensHelp ? onNeedsHelp() : onChoose(option))}
-        />
-      ))}
-    </ChipGroup>
+    <>
+      {asCards && <ReadButton reading={reading} about={label} />}
+      <ChipGroup label={label} role={role === 'radio' ? 'radiogroup' : 'group'} columnWidth={columnWidth}>
+        {options.map((option, index) => (
+          <Chip
+            key={option.value}
+            role={role}
+            label={optionLabel(option)}
+            picture={option.picture}
+            selected={isSelected?.(option)}
+            disabled={disabled}
+            spoken={reading.line === index + 1}
+            style={!!columnWidth && { flexGrow: 1 }}
+            upright={asCards && !!columnWidth}
+            onPress={() => (option.opensHelp ? onNeedsHelp() : onChoose(option))}
+          />
+        ))}
+      </ChipGroup>
+    </>
   );
 }

@@ -7,6 +7,8 @@ import { Notice } from '../../ui/Notice';
 import { Picture } from '../../ui/Picture';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { ReadButton } from '../read-aloud/ReadButton';
+import { useReading } from '../read-aloud/useReading';
 import { HelpLayout } from './HelpLayout';
 import { GROWN_UP, ShownCard } from './ShownCard';
 
@@ -18,6 +20,14 @@ const WHAT_WAS_KEPT = {
   refused: undefined,
 };
 
+const OPENING = 'You are not in trouble.';
+const ADVICE = [
+  'If you or a friend feel hurt, scared or not safe, tell an adult you trust. You can do it now.',
+  'You can say, “I need to tell you something.” Or you can show a card.',
+  'If the first adult does not help, tell another one.',
+];
+const LIMIT = 'This app cannot tell anyone for you.';
+
 interface HelpCardScreenProps {
   cause: keyof typeof WHAT_WAS_KEPT;
   onBack: () => void;
@@ -27,6 +37,7 @@ interface HelpCardScreenProps {
 /** Fixed words, and calm ones, since some alarms are false. */
 export function HelpCardScreen({ cause, onBack, onSchoolwork }: HelpCardScreenProps) {
   const [showing, setShowing] = useState(false);
+  const reading = useReading([OPENING, ...ADVICE, LIMIT]);
   const hide = () => setShowing(false);
   useBackHandler(true, showing ? hide : onBack);
 
@@ -48,13 +59,14 @@ export function HelpCardScreen({ cause, onBack, onSchoolwork }: HelpCardScreenPr
         <Card>
           <Picture id="open-hands" size={72} />
           <Text variant="heading" level={2}>
-            You are not in trouble.
+            {OPENING}
           </Text>
-          <Text>If you or a friend feel hurt, scared or not safe, tell an adult you trust. You can do it now.</Text>
-          <Text>You can say, “I need to tell you something.” Or you can show a card.</Text>
-          <Text>If the first adult does not help, tell another one.</Text>
-          <Text strong>This app cannot tell anyone for you.</Text>
+          {ADVICE.map((line) => (
+            <Text key={line}>{line}</Text>
+          ))}
+          <Text strong>{LIMIT}</Text>
           {WHAT_WAS_KEPT[cause] && <Text tone="softInk">{WHAT_WAS_KEPT[cause]}</Text>}
+          <ReadButton reading={reading} about="this card" />
         </Card>
       </HelpLayout>
     </Screen>

@@ -4,6 +4,8 @@ import { Card } from '../../ui/Card';
 import { Picture } from '../../ui/Picture';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { ReadButton } from '../read-aloud/ReadButton';
+import { useReading } from '../read-aloud/useReading';
 
 export interface HelpCard {
   words: string;
@@ -23,6 +25,7 @@ export const HELP_CARDS: readonly HelpCard[] = [
 /** One card, large enough to read from across a table. */
 export function ShownCard({ card, onClose }: { card: HelpCard; onClose: () => void }) {
   const { width, height } = useWindowDimensions();
+  const reading = useReading([card.words]);
   const side = Math.min(width, height);
   const fontSize = Math.round(side / 9);
   return (
@@ -31,7 +34,12 @@ export function ShownCard({ card, onClose }: { card: HelpCard; onClose: () => vo
       title="Show this to an adult"
       onBack={onClose}
       actions={null}
-      footer={<Button kind="primary" label="Done" onPress={onClose} />}
+      footer={
+        <>
+          <ReadButton reading={reading} about={card.words} />
+          <Button kind="primary" label="Done" onPress={onClose} />
+        </>
+      }
     >
       <Card style={styles.card}>
         <Picture id={card.picture} size={Math.round(side * 0.42)} />

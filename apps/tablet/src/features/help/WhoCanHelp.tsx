@@ -20,8 +20,9 @@ function Helper({ picture, name, line }: { picture: string; name: string; line: 
 }
 
 export function WhoCanHelp() {
-  const { trustedAdult } = useSettings();
+  const { trustedAdult, helpline } = useSettings();
   const region = helpForRegion(deviceRegion());
+  const helplines = helpline ? [{ name: 'Helpline', contact: helpline }] : region?.helplines;
   return (
     <Card>
       <Text variant="heading" level={2}>
@@ -34,7 +35,7 @@ export function WhoCanHelp() {
           name="Any adult you trust"
           line="You choose who. You can ask for a friend too."
         />
-        {region?.helplines.map(({ name, contact }) => (
+        {helplines?.map(({ name, contact }) => (
           <Helper key={name} picture="telephone-receiver" name={name} line={contact} />
         ))}
         {region && (

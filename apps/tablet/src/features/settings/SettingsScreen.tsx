@@ -4,11 +4,13 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/theme';
 import { space } from '../../ui/tokens';
+import { BackupSettings } from '../backup/BackupSettings';
 import { UnlockButton } from '../lock/UnlockButton';
 import { Credits, Privacy } from './About';
 import { DeleteAllData } from './DeleteAllData';
 import { Display } from './Display';
 import { Group } from './Group';
+import { Pupils } from './Pupils';
 import { School } from './School';
 import { TeacherPin } from './TeacherPin';
 
@@ -30,6 +32,8 @@ export function SettingsScreen() {
             <>
               <TeacherPin />
               <School />
+              <Pupils />
+              <BackupSettings />
               <DeleteAllData />
             </>
           )}

@@ -13,7 +13,7 @@ export const taskAnalysis = defineTool({
   order: 7,
   name: 'Task Analysis',
   purpose: 'See where a task leans on memory, planning and getting started',
-  picture: 'magnifying-glass-tilted-left',
+  picture: 'puzzle-piece',
   tips: [
     'Type the task as pupils get it. The more of its steps you give, the closer the fit.',
     'It rates the task, never the child.',

@@ -16,7 +16,7 @@ export const udlLessonPlanner = defineTool({
   order: 5,
   name: 'UDL Lesson Planner',
   purpose: 'Design a lesson that is open to everyone from the start',
-  picture: 'compass',
+  picture: 'clipboard',
   tips: [
     'A goal with a verb, such as “compare two habitats”, gives a closer fit than a topic alone.',
     'Every option is for the whole class and carries its UDL 3.0 number.',

@@ -1,0 +1,37 @@
+import type { Doc, Item, Shape } from '../shapes/doc';
+import { smallerSteps } from './smaller';
+
+const TO_DO: ReadonlySet<Shape> = new Set(['steps', 'cards', 'timeline']);
+
+/** Everything in a result that is done in order, and nothing else: advice for staff stays out. */
+export const stepsOf = (doc: Doc): Item[] =>
+  doc.sections.filter(({ shape }) => TO_DO.has(shape)).flatMap(({ items }) => items);
+
+export interface Task extends Pick<Item, 'id' | 'text' | 'label' | 'picture' | 'minutes'> {
+  /** The step that this is a smaller part of. */
+  partOf?: Item;
+}
+
+// A split is kept among the ticks, so it is resumed and reset with them.
+const splitMark = (id: string) => `${id}/split`;
+
+const partsOf = (step: Item): Task[] =>
+  smallerSteps(step.text).map((text, at) => ({ id: `${step.id}/${at}`, text, picture: step.picture, partOf: step }));
+
+export function tasksOf(steps: readonly Item[], ticks: readonly string[]): Task[] {
+  return steps.flatMap((step): Task[] => {
+    const parts = ticks.includes(splitMark(step.id)) && !ticks.includes(step.id) ? partsOf(step) : [];
+    return parts.length > 0 ? parts : [step];
+  });
+}
+
+/** Undefined when the task cannot be made smaller. */
+export const withSplit = (ticks: readonly string[], task: Task): string[] | undefined =>
+  task.partOf || smallerSteps(task.text).length === 0 ? undefined : [...ticks, splitMark(task.id)];
+
+/** The last part of a step ticks the whole step, which then counts as one again. */
+export function withTick(ticks: readonly string[], { id, partOf }: Task): string[] {
+  const next = [...ticks, id];
+  if (!partOf || !partsOf(partOf).every((part) => next.includes(part.id))) return next;
+  return [...ticks.filter((tick) => !tick.startsWith(`${partOf.id}/`)), partOf.id];
+}
