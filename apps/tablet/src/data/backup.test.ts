@@ -1,5 +1,5 @@
 import { stepCards } from '@inclusive/core/tools/step-cards/form';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { BackupError } from './backup-file';
 import { LockedError } from './lock';
 import { markdown, openTestStore, saveResult, titles, toolFor } from './test/test-store';
