@@ -49,6 +49,11 @@ describe('step cards', () => {
     expect(texts).toEqual(['Wash hands.', 'Peel the banana.', 'Count segments.', 'Draw a bar model.']);
   });
 
+  it('names what “them” means when only one thing fits', async () => {
+    const { texts } = await run({ lesson: 'Cut out the shapes. Sort them. Glue them down.', stepCount: 3 });
+    expect(texts).toEqual(['Cut out the shapes.', 'Sort the shapes.', 'Glue the shapes down.']);
+  });
+
   it('never puts masking on a card', async () => {
     const lesson = 'Pupils read the poem. Pupils make eye contact with the audience. Pupils perform the poem.';
     expect((await run({ lesson, stepCount: 3 })).texts).toEqual(['Read the poem.', 'Perform the poem.']);
@@ -60,9 +65,9 @@ describe('step cards', () => {
     ['Thread the beads again.', false],
     ['The beads are counted.', false],
   ])('keeps the model’s "%s" only if it is the lesson’s own action', async (answer, isKept) => {
-    const lesson = 'Sort your beads by colour. Count them. Draw a bar chart.';
+    const lesson = 'Sort your beads into the pots. Count them. Draw a bar chart.';
     const { texts } = await run({ lesson, stepCount: 3 }, { answer });
-    expect(texts).toEqual(['Sort your beads by colour.', ...(isKept ? [answer] : []), 'Draw a bar chart.']);
+    expect(texts).toEqual(['Sort your beads into the pots.', ...(isKept ? [answer] : []), 'Draw a bar chart.']);
   });
 
   it('shortens at a clause, never mid-phrase', () => {

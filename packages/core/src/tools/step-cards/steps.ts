@@ -10,6 +10,7 @@ import { namesDeclinedPractice } from '../../safety/declined';
 import { CARD_LIMIT } from '../../shapes/doc';
 import { contentStems } from '../../text/words';
 import { withArticles } from './articles';
+import { withThingNamed } from './pronouns';
 import { fitToCard, type Fitted } from './shorten';
 
 export interface Step {
@@ -107,9 +108,9 @@ function flaws(directive: Directive, order: string, { text, cutAt }: Fitted): nu
 export function stepsOf(lesson: Lesson, moments: readonly Moment[]): Step[] {
   const counts = stemCounts(lesson, moments);
 
-  function stepFor(directive: Directive, moment: Moment, before?: string): Step[] {
+  function stepFor(directive: Directive, moment: Moment, before?: string, lastCard?: string): Step[] {
     const order = orderFrom(directive);
-    const fitted = order && fitToCard(directive.clipped ? withArticles(order) : order);
+    const fitted = order && fitToCard(withThingNamed(directive.clipped ? withArticles(order) : order, lastCard));
     if (!order || !fitted) {
       const isWorthAsking = !order || (order.length >= CARD_LIMIT && directive.form === 'order' && isForPupil(order));
       return isWorthAsking
@@ -127,10 +128,14 @@ export function stepsOf(lesson: Lesson, moments: readonly Moment[]): Step[] {
       : [];
   }
 
-  return moments.flatMap((moment, index) =>
-    moment.directives.flatMap((directive, place) => {
+  const steps: Step[] = [];
+  moments.forEach((moment, index) =>
+    moment.directives.forEach((directive, place) => {
       const before = moment.directives[place - 1]?.words ?? moments[index - 1]?.text;
-      return directive.certainty < FAINTEST ? [] : stepFor(directive, moment, before);
+      const last = steps[steps.length - 1];
+      const lastCard = last && [moment, moments[index - 1]].includes(last.moment) ? last.text : undefined;
+      if (directive.certainty >= FAINTEST) steps.push(...stepFor(directive, moment, before, lastCard));
     }),
   );
+  return steps;
 }
