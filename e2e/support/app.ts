@@ -59,6 +59,9 @@ export class App {
 
   async saveAs(title: string) {
     await this.press('Save');
+    // A pupil on a shared tablet is warned first.
+    await expect(this.button('Saved').or(this.button('Save it'))).toBeVisible();
+    if (await this.button('Save it').isVisible()) await this.confirm('Save it');
     await expect(this.button('Saved')).toBeVisible();
     await this.press('Edit title');
     await this.field('Title').fill(title);

@@ -15,6 +15,8 @@ export const CLEAR_DESK = 'DELETE FROM drafts; DELETE FROM recent_lessons; DELET
 export interface Draft {
   /** As typed, and not yet checked. */
   inputs: Inputs;
+  /** The form holds only part of a long lesson. */
+  isPart?: boolean;
   fileName?: string;
 }
 

@@ -1,13 +1,17 @@
 import { pictureSvg } from '@inclusive/core/pictures/art';
+import { isPhoto } from '@inclusive/core/shapes/photo';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { useTheme } from './theme';
 import { radius } from './tokens';
 
-/** A bundled picture on its light square, always beside a word. An unknown id draws nothing. */
+/** A bundled picture on its light square, or a photo, always beside a word. An unknown id draws nothing. */
 export const Picture = memo(function Picture({ id, size }: { id: string | undefined; size: number }) {
   const { colors } = useTheme();
+  const borderRadius = Math.min(radius.sheet, size / 5);
+  if (isPhoto(id))
+    return <Image aria-hidden source={{ uri: id }} style={{ width: size, height: size, borderRadius }} />;
   const svg = id && pictureSvg(id);
   if (!svg) return null;
   const drawn = Math.round(size * 0.84);
@@ -19,7 +23,7 @@ export const Picture = memo(function Picture({ id, size }: { id: string | undefi
         height: size,
         alignItems: 'center',
         justifyContent: 'center',
-        borderRadius: Math.min(radius.sheet, size / 5),
+        borderRadius,
         backgroundColor: colors.pictureGround,
       }}
     >

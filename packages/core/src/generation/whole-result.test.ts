@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { readDoc } from '../shapes/read';
+import { writeDoc } from '../shapes/write';
 import { findTool } from '../tools';
 import { initialInputs } from '../tools/inputs';
 import { FailureError } from './failure';
 import { buildRequest } from './request';
-import { generateWhole, PADDING_CARD } from './whole-result';
+import { generateWhole, PADDING_CARD, paddingNotice } from './whole-result';
 
 const ok = (text) => ({ text, status: 'ok' });
 const cards = (count, word = 'Fold') =>
@@ -42,6 +43,29 @@ describe('cards', () => {
   it('are trimmed from the end, or padded', async () => {
     expect(texts(await askForCards(3, cards(5), cards(5)).doc).at(-1)).toBe('Fold sheet 3');
     expect(texts(await askForCards(3, cards(1), cards(1)).doc)).toEqual(['Fold sheet 1', PADDING_CARD, PADDING_CARD]);
+  });
+
+  it('are asked for twice from our own server too, and say why they were padded', async () => {
+    const items = [{ id: '1.1', text: 'Fold it', picture: 'scissors' }];
+    const short = ok(writeDoc({ title: 'Boats', notes: [], sections: [{ heading: 'Steps', shape: 'cards', items }] }));
+    const { doc, generate } = askForCards(3, short, short);
+    expect(paddingNotice(await doc)).toContain('2 cards say');
+    expect(generate).toHaveBeenCalledTimes(2);
+    expect(paddingNotice(await askForCards(3, cards(3)).doc)).toBeUndefined();
+  });
+
+  it('never take a photo or an address from a reply', async () => {
+    const photo = 'data:image/jpeg;base64,AAAA';
+    const items = [photo, 'https://example.org/a.jpg', 'scissors'].map((picture, at) => ({
+      id: `1.${at}`,
+      text: `Cut ${at}`,
+      picture,
+      spares: [{ text: 'Tear', picture: photo }],
+    }));
+    const reply = ok(writeDoc({ title: '', notes: [], sections: [{ heading: 'Steps', shape: 'cards', items }] }));
+    const kept = JSON.stringify(await askForCards(3, reply).doc);
+    expect(kept).not.toMatch(/data:|https:/);
+    expect(kept).toContain('scissors');
   });
 
   it('come from whichever answer was nearer', async () => {

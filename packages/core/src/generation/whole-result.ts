@@ -1,5 +1,6 @@
 // A result with the wrong number of cards or a missing section gets one more request, and is then made to fit.
 import { CARD_LIMIT, CARDS_HEADING, type Doc, type Item } from '../shapes/doc';
+import { withoutPhotos } from '../shapes/photo';
 import { readDoc } from '../shapes/read';
 import { writeDoc } from '../shapes/write';
 import { listOf, shorten, wordsOf } from '../text/words';
@@ -8,6 +9,7 @@ import { FailureError } from './failure';
 import type { GenerateOptions, GenerateReply, GenerateRequest, GenerationService } from './wire';
 
 export const PADDING_CARD = 'Check with your teacher';
+const PADDING_ID = 'padding-';
 
 const REJECTING_CODES = new Set(['invalid-input', 'unusable-input', 'unknown-tool']);
 
@@ -52,10 +54,18 @@ function withCardCount(doc: Doc, count: number): Doc {
   const cards = cardsOf(doc);
   if (cards.length === 0) throw new FailureError({ kind: 'empty' });
   const items = Array.from({ length: count }, (_, index): Item => {
-    const card = cards[index] ?? { id: `padding-${index + 1}`, text: PADDING_CARD, picture: 'teacher' };
+    const card = cards[index] ?? { id: `${PADDING_ID}${index + 1}`, text: PADDING_CARD, picture: 'teacher' };
     return { ...card, text: shorten(card.text, CARD_LIMIT) };
   });
   return { ...doc, sections: [{ heading: CARDS_HEADING, shape: 'cards', items }] };
+}
+
+/** Why cards were padded, for as long as any still is. It is for the screen: a child's sheet does not carry it. */
+export function paddingNotice(doc: Doc): string | undefined {
+  const count = cardsOf(doc).filter(({ id, text }) => id.startsWith(PADDING_ID) && text === PADDING_CARD).length;
+  if (count === 0) return undefined;
+  const cards = count === 1 ? '1 card says' : `${count} cards say`;
+  return `Fewer steps were found in the lesson than you asked for, so ${cards} “${PADDING_CARD}”. Use Edit to write your own or remove them.`;
 }
 
 function withWantedSections(doc: Doc, wanted: Wanted): Doc {
@@ -74,7 +84,7 @@ function docOf({ status, text, reason, code = '', message }: GenerateReply): Doc
   if (status === 'error') {
     throw new FailureError({ kind: REJECTING_CODES.has(code) ? 'rejected' : 'service', detail: message });
   }
-  const doc = readDoc(text);
+  const doc = withoutPhotos(readDoc(text));
   if (doc.sections.every(({ items }) => items.length === 0)) throw new FailureError({ kind: 'empty' });
   return doc;
 }

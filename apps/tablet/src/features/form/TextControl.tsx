@@ -6,6 +6,7 @@ import { Field } from '../../ui/Field';
 import { Text } from '../../ui/Text';
 import { Input } from '../../ui/TextField';
 import { space } from '../../ui/tokens';
+import { LessonParts } from './LessonParts';
 import { Options } from './Options';
 import { Upload } from './Upload';
 import type { ToolForm } from './useToolForm';
@@ -58,10 +59,15 @@ export function TextControl({ field, form, error, onNeedsHelp }: TextControlProp
       {count > limit && (
         <Button
           label={`Keep the first ${shownLimit} characters`}
-          onPress={() => form.set(key, cut(text.trim(), limit))}
+          onPress={() =>
+            field.lesson
+              ? form.setLesson(text.trim(), { fileName: form.fileName })
+              : form.set(key, cut(text.trim(), limit))
+          }
           style={styles.mend}
         />
       )}
+      {field.lesson && form.isPart && <LessonParts form={form} text={text} limit={limit} />}
       {field.lesson && <Upload field={field} form={form} />}
     </View>
   );

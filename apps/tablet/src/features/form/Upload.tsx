@@ -1,5 +1,5 @@
 import { FailureError, failureMessage } from '@inclusive/core/generation/failure';
-import { textLimit, type TextField } from '@inclusive/core/tools/tool';
+import { type TextField } from '@inclusive/core/tools/tool';
 import { useMutation } from '@tanstack/react-query';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
@@ -12,28 +12,28 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { useServer } from '../generation/useServer';
 import { readUpload, type UploadedText } from './read-upload';
+import { RecentLessons } from './RecentLessons';
 import type { ToolForm } from './useToolForm';
 
 const UNREADABLE = 'This file could not be opened. Choose it again, or paste the lesson instead.';
 
 export function Upload({ field, form }: { field: TextField; form: ToolForm }) {
   const server = useServer();
-  const limit = textLimit(field);
   const [placed, setPlaced] = useState<UploadedText>();
   const [offered, setOffered] = useState<UploadedText>();
   const [error, setError] = useState<unknown>();
   const current = String(form.inputs[field.key]).trim();
 
   function place(upload: UploadedText) {
-    form.setFromFile(field.key, upload.text, upload.name);
+    form.setLesson(upload.text, { fileName: upload.name });
     setPlaced(upload);
     setOffered(undefined);
   }
 
   const reading = useMutation({
-    mutationFn: (file: PickedFile) => readUpload(file, limit, server.extract),
+    mutationFn: (file: PickedFile) => readUpload(file, server.extract),
     onSuccess(upload) {
-      const losesNothing = !form.hasOwnWords || current === '' || current === placed?.text.trim();
+      const losesNothing = !form.hasOwnWords || current === '' || placed?.text.startsWith(current);
       if (losesNothing) place(upload);
       else setOffered(upload);
     },
@@ -45,11 +45,11 @@ export function Upload({ field, form }: { field: TextField; form: ToolForm }) {
     pickFile().then((file) => file && reading.mutate(file), setError);
   }
 
-  const isInForm = placed && placed.name === form.fileName;
   return (
     <>
       <View style={styles.row}>
         <Button label="Upload document" icon={FileUp} disabled={reading.isPending} onPress={choose} />
+        <RecentLessons form={form} />
         <Text role="status" aria-live="polite" variant="hint" style={styles.status}>
           {reading.isPending
             ? `Reading ${reading.variables.name}…`
@@ -59,12 +59,6 @@ export function Upload({ field, form }: { field: TextField; form: ToolForm }) {
         </Text>
       </View>
       {!!error && <Notice message={error instanceof FailureError ? failureMessage(error.failure) : UNREADABLE} />}
-      {isInForm && placed.truncated && (
-        <Notice
-          kind="caution"
-          message={`This file is long, so only its first ${limit.toLocaleString('en')} characters are here. To use a later part, paste it in.`}
-        />
-      )}
       {offered && (
         <Dialog
           title="Replace your text?"

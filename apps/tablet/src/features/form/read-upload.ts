@@ -1,7 +1,6 @@
 import { FailureError } from '@inclusive/core/generation/failure';
 import type { ExtractCode } from '@inclusive/core/generation/wire';
 import { decodeTextFile } from '@inclusive/core/lesson/text-file';
-import { cut } from '@inclusive/core/text/words';
 import type { PickedFile } from '../../platform/picker';
 import type { Server } from '../../platform/server';
 
@@ -10,7 +9,6 @@ const PLAIN_TEXT = /\.(?:txt|text|md|markdown)$/i;
 export interface UploadedText {
   name: string;
   text: string;
-  truncated: boolean;
 }
 
 function readOnDevice(bytes: Uint8Array): string {
@@ -20,13 +18,8 @@ function readOnDevice(bytes: Uint8Array): string {
 }
 
 /** Plain text never leaves the device. The server reads everything else. */
-export async function readUpload(
-  { name, bytes }: PickedFile,
-  limit: number,
-  extract: Server['extract'],
-): Promise<UploadedText> {
-  const whole = (PLAIN_TEXT.test(name) ? readOnDevice(bytes) : await extract(bytes)).trim();
-  if (!whole) throw new FailureError({ kind: 'no-text' });
-  const text = cut(whole, limit);
-  return { name, text, truncated: text.length < whole.length };
+export async function readUpload({ name, bytes }: PickedFile, extract: Server['extract']): Promise<UploadedText> {
+  const text = (PLAIN_TEXT.test(name) ? readOnDevice(bytes) : await extract(bytes)).trim();
+  if (!text) throw new FailureError({ kind: 'no-text' });
+  return { name, text };
 }

@@ -4,16 +4,25 @@ import { typedText } from '@inclusive/core/tools/typed-text';
 import { useState } from 'react';
 import { useLock } from '../../data/hooks';
 import { FormScreen } from '../form/FormScreen';
+import { useDraft } from '../form/useDraft';
 import { useToolForm } from '../form/useToolForm';
 import { HelpCardScreen } from '../help/HelpCardScreen';
 import { PinScreen } from '../lock/TeacherGate';
 import { ResultScreen } from '../results/ResultScreen';
 import { useGenerate } from './useGenerate';
+import { useOpening, type Opening } from './useOpening';
+
+export function ToolScreen({ tool }: { tool: ToolDef }) {
+  const opening = useOpening(tool);
+  const { locked } = useLock();
+  return opening ? <OpenTool tool={tool} opening={opening} /> : locked && <PinScreen />;
+}
 
 /** A tool's form, result and help card. They share one route, so the inputs outlive all three, and the PIN too. */
-export function ToolScreen({ tool }: { tool: ToolDef }) {
-  const form = useToolForm(tool);
-  const session = useGenerate(tool);
+function OpenTool({ tool, opening }: { tool: ToolDef; opening: Opening }) {
+  const form = useToolForm(tool, opening.form);
+  const session = useGenerate(tool, opening.unsaved);
+  useDraft(tool, form);
   const { locked } = useLock();
   const [deviceAlarm, setDeviceAlarm] = useState<'option' | 'words'>();
   // The answer covers only the words it was given for.

@@ -1,5 +1,6 @@
 import type { GenerateEvent } from '@inclusive/core/generation/wire';
 import type { Section } from '@inclusive/core/shapes/doc';
+import { withoutPhoto } from '@inclusive/core/shapes/photo';
 
 /** A result on its way: what the server last said it was doing, and the items finished so far. */
 export interface Progress {
@@ -11,7 +12,7 @@ export const STARTING: Progress = { message: 'Waiting for the server', sections:
 
 export function withEvent({ message, sections }: Progress, event: GenerateEvent): Progress {
   if (event.type === 'progress') return { message: event.message, sections };
-  const { section: head, item } = event;
+  const [head, item] = [event.section, withoutPhoto(event.item)];
   const last = sections[sections.length - 1];
   return {
     message,

@@ -1,9 +1,13 @@
+import { PART_OF_LESSON_NOTE } from '@inclusive/core/edit/lesson-parts';
+import { unseenVersion, wordingOf } from '@inclusive/core/edit/spares';
 import { FailureError, type Failure } from '@inclusive/core/generation/failure';
 import { buildRequest } from '@inclusive/core/generation/request';
 import { generateWhole } from '@inclusive/core/generation/whole-result';
+import { readDoc } from '@inclusive/core/shapes/read';
+import { writeDoc } from '@inclusive/core/shapes/write';
 import type { ToolDef } from '@inclusive/core/tools/tool';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Generation } from '../../data/generation';
 import type { NewGeneration } from '../../data/generations';
 import { useSettings, useStore } from '../../data/hooks';
@@ -12,17 +16,21 @@ import { STARTING, withEvent, type Progress } from './progress';
 import { useServer } from './useServer';
 
 /** A checked form, ready to send. */
-export type Submission = Omit<NewGeneration, 'tool'> & { schoolwork?: boolean };
+export type Submission = Omit<NewGeneration, 'tool'> & { schoolwork?: boolean; isPart?: boolean };
 
 // The server's failures arrive as FailureErrors, so anything else came from the database.
 const failureOf = (error: unknown): Failure => (error instanceof FailureError ? error.failure : { kind: 'storage' });
 
-/** One visit to a tool: at most one request under way, and one result. Whatever is unsaved goes when it ends. */
-export function useGenerate(tool: ToolDef) {
+/** One visit to a tool: at most one request under way, and the versions of one result. */
+export function useGenerate(tool: ToolDef, unsaved?: Generation) {
   const server = useServer();
   const { generations } = useStore();
   const { ageBand } = useSettings();
-  const [result, setResult] = useState<Generation>();
+  const [versions, setVersions] = useState(unsaved ? [unsaved] : []);
+  const [shownId, show] = useState(unsaved?.id);
+  const [unchanged, setUnchanged] = useState(false);
+  /** Each version's wording as it arrived, before any edit. */
+  const arrived = useRef<string[]>([]);
   const [progress, setProgress] = useState<Progress>();
   const [failure, setFailure] = useState<Failure>();
   const running = useRef<AbortController>(undefined);
@@ -35,7 +43,7 @@ export function useGenerate(tool: ToolDef) {
   );
 
   async function run({ submission, signal }: { submission: Submission; signal: AbortSignal }) {
-    const { schoolwork, ...form } = submission;
+    const { schoolwork, isPart, ...form } = submission;
     const context = { age: tool.mode === 'teacher' ? ageBand : undefined, region: deviceRegion() };
     const request = buildRequest(tool, form.inputs, { activity: form.activity, context, schoolwork });
     drop(failedId.current);
@@ -45,7 +53,13 @@ export function useGenerate(tool: ToolDef) {
         signal,
         onEvent: (event) => !signal.aborted && setProgress((shown) => shown && withEvent(shown, event)),
       });
-      return await generations.finish(id, markdown);
+      const answer = readDoc(markdown);
+      const onShow = versions.map(({ outputMarkdown }) => wordingOf(readDoc(outputMarkdown)));
+      const doc = unseenVersion(answer, [...arrived.current, ...onShow]) ?? unseenVersion(answer, onShow);
+      if (!doc) return void drop(id);
+      if (!signal.aborted) arrived.current.push(wordingOf(doc));
+      const notes = isPart ? [...doc.notes, PART_OF_LESSON_NOTE] : doc.notes;
+      return await generations.finish(id, writeDoc({ ...doc, notes }));
     } catch (error) {
       const { kind } = failureOf(error);
       if (kind === 'help') drop(id);
@@ -63,16 +77,20 @@ export function useGenerate(tool: ToolDef) {
     setProgress(undefined);
   }
 
-  /** Resolves with the new result, or with nothing if it failed, was cancelled or was a second tap. */
+  /** Resolves with the new result, or with nothing if it failed, was cancelled, came out the same or was a second tap. */
   async function start(submission: Submission): Promise<Generation | undefined> {
     if (running.current) return undefined;
     const { signal } = (running.current = new AbortController());
     setFailure(undefined);
+    setUnchanged(false);
     setProgress(STARTING);
     try {
       const made = await mutateAsync({ submission, signal });
       if (signal.aborted) return undefined;
-      setResult(made);
+      if (made) {
+        setVersions((earlier) => [...earlier, made]);
+        show(made.id);
+      } else setUnchanged(versions.length > 0);
       return made;
     } catch (error) {
       if (!signal.aborted) setFailure(failureOf(error));
@@ -82,8 +100,10 @@ export function useGenerate(tool: ToolDef) {
     }
   }
 
-  const resultId = result?.id;
-  useEffect(() => () => drop(resultId), [drop, resultId]);
+  const dropVersions = () => versions.forEach(({ id }) => drop(id));
+  // A teacher's result stays until it is discarded, so that closing the app loses nothing.
+  const onLeave = useEffectEvent(() => tool.mode === 'student' && dropVersions());
+  useEffect(() => () => void onLeave(), []);
   useEffect(
     () => () => {
       running.current?.abort();
@@ -93,17 +113,22 @@ export function useGenerate(tool: ToolDef) {
   );
 
   return {
-    result,
+    result: versions.find(({ id }) => id === shownId),
+    versions,
+    show,
+    unchanged,
     progress,
     failure,
     start,
     cancel: stop,
-    /** Shows a change to the result, such as a new title, unless another result has taken its place. */
-    update: (changed: Generation) => setResult((shown) => (shown?.id === changed.id ? changed : shown)),
+    /** Shows a change to a version, such as a new title. */
+    update: (changed: Generation) => setVersions((all) => all.map((each) => (each.id === changed.id ? changed : each))),
     dismissFailure: () => setFailure(undefined),
     close() {
       stop();
-      setResult(undefined);
+      dropVersions();
+      setVersions([]);
+      arrived.current = [];
       setFailure(undefined);
     },
   };

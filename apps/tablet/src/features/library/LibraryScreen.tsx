@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useLock, useSettings, useStore } from '../../data/hooks';
 import type { LibraryFilter, LibraryRow } from '../../data/library';
 import { Button } from '../../ui/Button';
@@ -106,13 +106,13 @@ function Library({ locked, forPupil }: { locked: boolean; forPupil: boolean }) {
           />
         </View>
         {isWide && !choosing && (
-          <ScrollView key={shownId} style={styles.fill} contentContainerStyle={styles.pane}>
+          <View key={shownId} style={styles.fill}>
             {shownId ? (
               <SavedResult id={shownId} />
             ) : (
               rows.length > 0 && <Empty picture="open-book" message="Choose an item to read it here." />
             )}
-          </ScrollView>
+          </View>
         )}
       </View>
     );
@@ -141,5 +141,4 @@ const styles = StyleSheet.create({
   list: { gap: space.md },
   listBeside: { width: '41%' },
   rows: { gap: space.sm, paddingBottom: space.xxl },
-  pane: { paddingBottom: space.xxl },
 });

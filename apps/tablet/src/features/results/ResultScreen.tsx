@@ -15,11 +15,15 @@ import { useAskBeforeClosing, useBackHandler } from '../../ui/leaving';
 import { Notice, useAnnouncement } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useLayout } from '../../ui/theme';
+import { EditorBar } from '../editor/EditorBar';
+import { useEditor } from '../editor/useEditor';
 import type { GenerateSession } from '../generation/useGenerate';
 import { Waiting } from '../generation/Waiting';
+import { useSaveWarning } from '../shared-tablet/useSaveWarning';
 import { FinishedSheet } from './FinishedSheet';
 import { Sheet } from './Sheet';
 import { useExport } from './useExport';
+import { Versions } from './Versions';
 
 interface ResultScreenProps {
   tool: ToolDef;
@@ -29,26 +33,25 @@ interface ResultScreenProps {
 }
 
 export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScreenProps) {
-  const { result, progress, failure } = session;
+  const { result, progress, failure, unchanged } = session;
   const { generations } = useStore();
   const { isPhone } = useLayout();
   const online = useOnline();
   const pdf = useExport(progress ? undefined : result);
   const save = useMutation({ mutationFn: generations.save, onSuccess: session.update });
-  const [unchanged, setUnchanged] = useState(false);
+  const warning = useSaveWarning(tool.mode);
+  const editor = useEditor(result, session.update);
   const [asking, setAsking] = useState(false);
   const [ownTitle, setOwnTitle] = useState<string>();
   const isSaved = result?.status === 'saved';
   const isUnsaved = result?.status === 'done';
-  const back = isUnsaved ? () => setAsking(true) : session.close;
+  const back = editor.doc ? editor.finish : isUnsaved ? () => setAsking(true) : session.close;
   useBackHandler(true, back);
   useAskBeforeClosing(isUnsaved);
   useAnnouncement(isSaved ? 'Saved' : result ? 'The result is ready' : '');
 
   async function regenerate() {
-    setUnchanged(false);
     const made = await onRegenerate();
-    setUnchanged(made !== undefined && made.outputMarkdown === result?.outputMarkdown);
     // Failing to carry the title over leaves the new result with its own, which is no loss worth a message.
     if (made && ownTitle) await generations.rename(made.id, ownTitle).then(session.update, () => undefined);
   }
@@ -63,7 +66,7 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
     if (failure) return <Notice message={`${failureMessage(failure, tool.mode)} The earlier result is still here.`} />;
     if (unchanged)
       return (
-        <Notice kind="info" message="That came out the same. For a different result, go back and change something." />
+        <Notice kind="info" message="There is no other version of this. Use Edit, or go back and change something." />
       );
     return undefined;
   }
@@ -84,7 +87,9 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
       onBack={back}
       notice={pdf.notice ?? notice()}
       footer={
-        progress || !result ? (
+        editor.doc ? (
+          <EditorBar editor={editor} />
+        ) : progress || !result ? (
           <>
             {progress && <Waiting progress={progress} onCancel={session.cancel} />}
             {pdf.button}
@@ -96,7 +101,7 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
               label={isSaved ? 'Saved' : 'Save'}
               icon={isPhone ? undefined : isSaved ? Check : Bookmark}
               disabled={isSaved || save.isPending}
-              onPress={() => save.mutate(result.id)}
+              onPress={() => warning.guard(() => save.mutate(result.id))}
             />
             {pdf.button}
           </>
@@ -104,8 +109,9 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
       }
     >
       {!online && <Notice message={failureMessage({ kind: 'offline' })} />}
+      {!editor.doc && <Versions session={session} />}
       {result ? (
-        <FinishedSheet generation={result} onRenamed={onRenamed} />
+        <FinishedSheet generation={result} editor={editor} busy={!!progress} onRenamed={onRenamed} />
       ) : (
         <Sheet
           doc={restoreName({ title: 'On its way', notes: [], sections: progress?.sections ?? [] }, childName)}
@@ -113,7 +119,8 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
           childName={childName}
         />
       )}
-      {result && isPhone && regenerateButton}
+      {result && isPhone && !editor.doc && regenerateButton}
+      {warning.dialog}
       {asking && (
         <Dialog
           title="Discard?"

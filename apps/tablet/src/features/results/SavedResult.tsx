@@ -1,48 +1,58 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useGeneration } from '../../data/hooks';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Side } from '../../ui/theme';
 import { space } from '../../ui/tokens';
+import { EditorBar } from '../editor/EditorBar';
+import { useEditor } from '../editor/useEditor';
 import { FinishedSheet } from './FinishedSheet';
 import { useExport } from './useExport';
 
 function useSaved(id: string) {
   const { data, isPending, isError } = useGeneration(id);
   const generation = data?.status === 'saved' ? data : undefined;
+  const editor = useEditor(generation);
+  const pdf = useExport(generation);
   // A hidden item and a missing one get the same words.
   const absent = isError
     ? 'This result could not be read. Go back and open it again.'
     : 'This result is not in the Library.';
-  const body = generation ? <FinishedSheet generation={generation} /> : !isPending && <Notice message={absent} />;
-  return { generation, body, pdf: useExport(generation) };
+  const body = generation ? (
+    <FinishedSheet generation={generation} editor={editor} />
+  ) : (
+    !isPending && <Notice message={absent} />
+  );
+  return { generation, body, notice: pdf.notice, actions: editor.doc ? <EditorBar editor={editor} /> : pdf.button };
 }
 
-/** Read mode, for a pane that already scrolls. */
+/** A pane that scrolls above its actions, which stay in view. */
 export function SavedResult({ id }: { id: string }) {
-  const { generation, body, pdf } = useSaved(id);
+  const { generation, body, notice, actions } = useSaved(id);
   return (
     <Side side={generation?.mode ?? 'teacher'}>
       <View style={styles.pane}>
-        {generation && <View style={styles.actions}>{pdf.button}</View>}
-        {pdf.notice}
-        {body}
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+          {body}
+        </ScrollView>
+        {notice}
+        {generation && <View style={styles.actions}>{actions}</View>}
       </View>
     </Side>
   );
 }
 
-/** Read mode, as a screen of its own. */
+/** The same, as a screen of its own. */
 export function SavedResultScreen({ id }: { id: string }) {
-  const { generation, body, pdf } = useSaved(id);
+  const { generation, body, notice, actions } = useSaved(id);
   return (
-    <Screen side={generation?.mode} title="Saved result" notice={pdf.notice} footer={generation && pdf.button}>
+    <Screen side={generation?.mode} title="Saved result" notice={notice} footer={generation && actions}>
       {body}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  pane: { gap: space.md },
-  actions: { alignItems: 'flex-end' },
+  pane: { flex: 1, gap: space.md, paddingBottom: space.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: space.md },
 });

@@ -1,8 +1,6 @@
 import type { Doc } from '@inclusive/core/shapes/doc';
-import Quote from 'lucide-react-native/icons/quote';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useWidth } from '../../ui/Grid';
 import { Notice } from '../../ui/Notice';
@@ -10,7 +8,6 @@ import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { SectionView } from './SectionView';
-import { SourcesShown } from './shapes/parts';
 
 const ROOMY = 520;
 const ROOM_FOR_MARGIN = 820;
@@ -23,30 +20,19 @@ interface SheetProps {
   childName: string;
   /** Buttons that change the result. */
   controls?: ReactNode;
+  /** Buttons that take the result somewhere else. */
+  onward?: ReactNode;
+  /** Drawn in place of the sections. */
+  children?: ReactNode;
 }
 
 /** A result as a sheet of paper. It draws from the Doc alone, whatever tool made it. */
-export function Sheet({ doc, caption, childName, controls }: SheetProps) {
+export function Sheet({ doc, caption, childName, controls, onward, children }: SheetProps) {
   const { width, onLayout } = useWidth();
   const { textScale } = useLayout();
-  const [sourcesShown, setSourcesShown] = useState(false);
-  const hasSources = doc.sections.some(({ shape, items }) => shape !== 'moves' && items.some(({ quote }) => quote));
   const isRoomy = width >= ROOMY;
   // On a phone these follow the result, which then starts on the first screen.
-  const buttons = (
-    <View style={styles.controls}>
-      {hasSources && (
-        <Button
-          kind="quiet"
-          icon={Quote}
-          label={sourcesShown ? 'Hide source words' : 'Show source words'}
-          expanded={sourcesShown}
-          onPress={() => setSourcesShown(!sourcesShown)}
-        />
-      )}
-      {controls}
-    </View>
-  );
+  const onwardRow = onward && <View style={styles.onward}>{onward}</View>;
   return (
     <Card onLayout={onLayout} style={[styles.sheet, isRoomy && styles.roomy]}>
       <View style={styles.head}>
@@ -61,7 +47,8 @@ export function Sheet({ doc, caption, childName, controls }: SheetProps) {
             {doc.title}
           </Text>
         </View>
-        {isRoomy && buttons}
+        {controls && <View style={styles.controls}>{controls}</View>}
+        {isRoomy && onwardRow}
       </View>
       {doc.notes.length > 0 && (
         <View style={styles.notes}>
@@ -70,12 +57,11 @@ export function Sheet({ doc, caption, childName, controls }: SheetProps) {
           ))}
         </View>
       )}
-      <SourcesShown value={sourcesShown}>
-        {doc.sections.map((section, index) => (
+      {children ??
+        doc.sections.map((section, index) => (
           <SectionView key={index} section={section} hasMargin={width / textScale >= ROOM_FOR_MARGIN} />
         ))}
-      </SourcesShown>
-      {!isRoomy && buttons}
+      {!isRoomy && onwardRow}
     </Card>
   );
 }
@@ -86,5 +72,6 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.xl, rowGap: space.xs },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 420 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginHorizontal: -space.md },
+  onward: { width: '100%', marginTop: space.sm, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   notes: { gap: space.sm },
 });

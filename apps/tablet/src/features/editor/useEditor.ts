@@ -1,0 +1,59 @@
+import { record, startHistory, undo, type History } from '@inclusive/core/edit/history';
+import { docProblem, settled } from '@inclusive/core/edit/operations';
+import type { Doc } from '@inclusive/core/shapes/doc';
+import { readDoc } from '@inclusive/core/shapes/read';
+import { writeDoc } from '@inclusive/core/shapes/write';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import type { Generation } from '../../data/generation';
+import { useStore } from '../../data/hooks';
+
+const PAUSE_MS = 400;
+
+/** Edits a result's stored Doc, in which a child's name is a placeholder. Each change is stored after a pause. */
+export function useEditor(generation: Generation | undefined, onStored?: (stored: Generation) => void) {
+  const { generations } = useStore();
+  const [history, setHistory] = useState<History>();
+  // Goes up when the words change by anything but typing, so that the boxes are filled afresh.
+  const [revision, setRevision] = useState(0);
+  const store = useMutation({
+    mutationFn: ({ id, markdown }: { id: string; markdown: string }) => generations.replaceMarkdown(id, markdown),
+    onSuccess: onStored,
+  });
+  const doc = history?.doc;
+  const problem = doc && docProblem(doc);
+  const markdown = useMemo(() => (doc && !problem ? writeDoc(settled(doc)) : undefined), [doc, problem]);
+  const unstored = generation && markdown && markdown !== generation.outputMarkdown && { id: generation.id, markdown };
+
+  const flush = useEffectEvent(() => void (unstored && store.mutate(unstored)));
+  useEffect(() => {
+    const timer = setTimeout(() => flush(), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [markdown]);
+  useEffect(() => () => flush(), []);
+
+  return {
+    /** Undefined unless editing. */
+    doc: generation && doc,
+    revision,
+    problem,
+    failed: store.isError,
+    canUndo: !!history?.earlier.length,
+    start: () => generation && setHistory(startHistory(readDoc(generation.outputMarkdown))),
+    change(edit: (doc: Doc) => Doc, typingIn?: string) {
+      setHistory((current) => current && record(current, edit(current.doc), typingIn));
+      if (!typingIn) setRevision((count) => count + 1);
+    },
+    undo() {
+      setHistory((current) => current && undo(current));
+      setRevision((count) => count + 1);
+    },
+    finish() {
+      if (problem) return;
+      if (unstored) store.mutate(unstored, { onSuccess: () => setHistory(undefined) });
+      else setHistory(undefined);
+    },
+  };
+}
+
+export type Editor = ReturnType<typeof useEditor>;

@@ -1,0 +1,19 @@
+import type { Doc } from '../shapes/doc';
+
+export interface History {
+  doc: Doc;
+  earlier: Doc[];
+  /** The box being typed in. A run of typing in one box is undone as one step. */
+  typingIn?: string;
+}
+
+export const startHistory = (doc: Doc): History => ({ doc, earlier: [] });
+
+export function record({ doc, earlier, typingIn: before }: History, next: Doc, typingIn?: string): History {
+  return { doc: next, earlier: typingIn && typingIn === before ? earlier : [...earlier, doc], typingIn };
+}
+
+export function undo(history: History): History {
+  const doc = history.earlier[history.earlier.length - 1];
+  return doc ? { doc, earlier: history.earlier.slice(0, -1) } : history;
+}
