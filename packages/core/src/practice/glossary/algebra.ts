@@ -232,7 +232,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     definition: 'The point where a line crosses the upright axis of a graph.',
     example: 'y = 2x + 5 crosses it at 5.',
     steps: ['Make x zero.', 'Work out y.'],
-    watchOut: 'It is not the number in front of x.',
+    watchOut: 'The y-intercept is not the number in front of x.',
     question: 'What is the y-intercept for y = 4x + 1?',
     answer: '1',
     seeAlso: ['axis'],

@@ -22,6 +22,11 @@ test('no definition is circular', () => {
   expect(failing((concept) => !isCircular(concept))).toEqual([]);
 });
 
+test('a warning names its concept, since “this” or “they” would be read as the thing just mentioned', () => {
+  const UNNAMED = /(?:^|\. )(?:This(?! tool)|These) |^(?:They|Its|It(?! is (?:the \w+ that|fine if))) /;
+  expect(failing(({ watchOut }) => !UNNAMED.test(watchOut))).toEqual([]);
+});
+
 test('every pointer leads to an entry', () => {
   expect(failing((concept) => relatedTo(concept).length === (concept.seeAlso ?? []).length)).toEqual([]);
 });
@@ -33,7 +38,7 @@ test('every entry has a word to know', () => {
 test('every subject reads at grade 5 or below, apart from the term being taught', () => {
   for (const subject of new Set(GLOSSARY.map((concept) => concept.subject))) {
     const texts = GLOSSARY.filter((each) => each.subject === subject).map((each) =>
-      prose(each).replaceAll(each.term, 'it'),
+      prose(each).replace(new RegExp(each.term, 'gi'), 'it'),
     );
     expect(readingGrade(texts.join('\n')), subject).toBeLessThanOrEqual(5);
   }
