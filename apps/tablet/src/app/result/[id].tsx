@@ -1,6 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useSettings } from '../../data/hooks';
 import { SavedResultScreen } from '../../features/results/SavedResult';
+import { PupilTurn } from '../../features/shared-tablet/PupilTurn';
 
 export default function Result() {
-  return <SavedResultScreen id={useLocalSearchParams<{ id: string }>().id} />;
+  return (
+    <PupilTurn active={useSettings().lastMode === 'student'}>
+      <SavedResultScreen id={useLocalSearchParams<{ id: string }>().id} />
+    </PupilTurn>
+  );
 }
