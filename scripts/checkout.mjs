@@ -9,7 +9,7 @@ const NOT_SOURCE = /^\.|^(node_modules|dist|ios|android)$|\.(test|generated)\.|\
 export const root = fileURLToPath(new URL('..', import.meta.url));
 const readJson = (path) => JSON.parse(readFileSync(join(root, path), 'utf8'));
 
-function npm(doing, command) {
+export function npm(doing, command) {
   console.log(`${doing} (npm ${command})`);
   if (spawnSync(`npm ${command}`, { cwd: root, shell: true, stdio: ['ignore', 'inherit', 'inherit'] }).status === 0)
     return;
