@@ -3,10 +3,9 @@ import { existsSync, readFileSync } from 'node:fs';
 import { fingerprint, SCORES } from './fingerprint';
 
 const isFresh = existsSync(SCORES) && JSON.parse(readFileSync(SCORES, 'utf8')).fingerprint === fingerprint();
-const warning = process.env.GITHUB_ACTIONS ? '::warning::' : 'Warning: ';
 
 console.log(
   isFresh
     ? 'evals/scores.json is up to date.'
-    : `${warning}evals/scores.json was not made from the present prompts and library. Run "npm run eval -- --save".`,
+    : `Warning: evals/scores.json was not made from the present prompts and library. Run "npm run eval -- --save".`,
 );
