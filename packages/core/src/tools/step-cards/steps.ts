@@ -133,7 +133,9 @@ export function stepsOf(lesson: Lesson, moments: readonly Moment[]): Step[] {
     moment.directives.forEach((directive, place) => {
       const before = moment.directives[place - 1]?.words ?? moments[index - 1]?.text;
       const last = steps[steps.length - 1];
-      const lastCard = last && [moment, moments[index - 1]].includes(last.moment) ? last.text : undefined;
+      // "It" can mean the whole piece of work, so it is only trusted within one sentence.
+      const nearby = /^\w+ (?:at )?it\b/.test(directive.words) ? [moment] : [moment, moments[index - 1]];
+      const lastCard = last && nearby.includes(last.moment) ? last.text : undefined;
       if (directive.certainty >= FAINTEST) steps.push(...stepFor(directive, moment, before, lastCard));
     }),
   );
