@@ -74,6 +74,7 @@ test('3. Step Cards gives exactly that many cards under the name, which is never
       .join();
     expect(sent).toContain('works at the side table');
     expect(sent).not.toContain(name);
+    await app.discard();
   }
 });
 
@@ -101,6 +102,7 @@ test.describe(() => {
       expect(shared[0]!.name).not.toContain(name);
       const { text } = await readPdf(Uint8Array.from(shared[0]!.bytes));
       for (const words of [name, ...(await app.cardTexts())]) expect(squeezed(text)).toContain(squeezed(words));
+      await app.discard();
     }
   });
 });
@@ -162,6 +164,7 @@ test('8. An error sets failed and keeps the inputs, and Retry works once the AI 
     await server.answerWith('ok');
     await app.generate('Retry');
     expect(await storedStatuses(page)).toEqual(['done']);
+    await app.discard();
   }
   expect(app.requests).toHaveLength(4);
 });

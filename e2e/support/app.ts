@@ -69,6 +69,15 @@ export class App {
     await expect(this.heading(title)).toBeVisible();
   }
 
+  /** A teacher's unsaved result would otherwise be there when its tool is next opened. */
+  async discard() {
+    await this.press('Back');
+    await this.confirm('Discard');
+    await expect(this.button('Generate')).toBeVisible();
+    // The row is deleted in the background, and nothing on screen says when.
+    await this.page.waitForTimeout(500);
+  }
+
   async saveExample(toolId: string, title: string) {
     await this.tryExample(toolId);
     await this.saveAs(title);
