@@ -36,7 +36,7 @@ export function PictureDialog({ words, onChoose, onClose }: PictureDialogProps) 
         {found.slice(0, SHOWN).map((id) => (
           <Touchable key={id} label={pictureName(id)} onPress={() => onChoose(id)} style={styles.choice}>
             <Picture id={id} size={64} />
-            <Text variant="hint" numberOfLines={1} style={styles.name}>
+            <Text variant="hint" numberOfLines={2} style={styles.name}>
               {pictureName(id)}
             </Text>
           </Touchable>
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap' },
   actions: { gap: space.sm },
   choice: { width: '25%', alignItems: 'center', gap: space.xs, padding: space.xs, borderRadius: radius.control },
-  name: { maxWidth: '100%' },
+  name: { maxWidth: '100%', textAlign: 'center' },
 });
