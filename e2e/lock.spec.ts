@@ -13,6 +13,9 @@ async function setUp(app: App) {
   await app.page.goto('/');
   await app.press('Settings');
   await app.setPin('2468');
+  // A shared tablet would hide the pupil's item too.
+  await app.page.getByRole('switch', { name: 'One pupil’s own device' }).click();
+  await expect(app.page.getByRole('switch', { name: 'One pupil’s own device' })).toBeChecked();
   await app.press('Back');
 }
 
