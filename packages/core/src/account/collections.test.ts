@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { PATTERNS } from '../practice/patterns';
 import { SETTINGS } from '../practice/patterns/settings';
-import { TRIED } from '../practice/patterns/tried';
+import { TO_BUILD_ON, TO_LET_GO } from '../practice/patterns/tried';
 import { RESPONSES } from '../practice/reflection/responses';
 import { SITUATIONS } from '../practice/situations';
 import { SAFETY_SITUATIONS } from '../practice/situations/safety';
@@ -29,7 +29,7 @@ test.each(Object.entries(collections))('%s: ids differ and each entry has three 
 });
 
 test('no wording would be dropped by the check on affirming language', () => {
-  const texts = [...Object.values(collections).flat(), ...TRIED].flatMap(wording);
+  const texts = [...Object.values(collections).flat(), ...TO_LET_GO, ...TO_BUILD_ON].flatMap(wording);
   expect(texts.filter((text) => !isAffirming(text))).toEqual([]);
 });
 

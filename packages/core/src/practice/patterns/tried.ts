@@ -1,5 +1,19 @@
-/** What staff commonly try, and how to build on it or why to let it go. Those to let go come first. */
-export const TRIED: readonly { cue: RegExp; next: string }[] = [
+export interface Attempt {
+  cue: RegExp;
+  next: string;
+}
+
+export const MASKING: Attempt = {
+  cue: /\b(?:(?:quiet|still|calm|good|listening) (?:hands|body|feet|mouth|sitting|looking)|hands (?:down|still|in (?:\w+ )?lap)|sit\w* (?:on (?:\w+ )?hands|nicely|properly|up straight)|(?:sit|keep|stay|be)\w* (?:\w+ )?still|eye[- ]contact|eyes on|look\w* at (?:me|us|the (?:teacher|speaker)|adults)|whole[- ]body listening|(?:stop|not|no)\b(?: \w+){0,2} (?:stim|flap|rock|hum|fidget|tic)(?:s|\w?ing)?\b)/i,
+  next: 'Let this go, in every form. Hiding a need to move or look away uses up the attention that learning needs. Tell the student that it has ended.',
+};
+
+/** For any other coercion, which no change of form makes acceptable. */
+export const COERCION_NEXT =
+  'Let this go, and put nothing like it in its place. It adds pressure and leaves the difficulty where it was.';
+
+/** What staff commonly try that should end, and why. */
+export const TO_LET_GO: readonly Attempt[] = [
   {
     cue: /\b(?:restrain|holding (?:him|her|them)|carr(?:y|ied|ying) (?:him|her|them)|seclu|lock(?:ed|ing)|shut\w* (?:\w+ )?in\b|pinn)/i,
     next: 'Being held or shut in is frightening and raises the next alarm. Review each occasion with your safeguarding lead, and plan for space in its place.',
@@ -9,7 +23,7 @@ export const TRIED: readonly { cue: RegExp; next: string }[] = [
     next: 'Breaks are when the student recovers, so give them back in full and shrink the unfinished work.',
   },
   {
-    cue: /\b(?:detention|sanction|consequence|punish|isolation|suspen|exclu|warnings\b|tell\w* (?:\w+ )?off)/i,
+    cue: /\b(?:detention|sanction|consequence|punish|isolation|suspen|exclu|warnings\b|ban(?:s|ned|ning)?\b|confiscat|demerit|(?:tardy|late) (?:slip|mark)|on report|(?:red|yellow) cards?|(?:writ\w+|giv\w+) lines|tell\w* (?:\w+ )?off)/i,
     next: 'Penalties leave the difficulty where it was. Set them aside for this pattern, and solve one problem together afterwards.',
   },
   {
@@ -21,6 +35,11 @@ export const TRIED: readonly { cue: RegExp; next: string }[] = [
     next: 'Being sent away may bring relief and shame together. Offer the relief earlier, as a break that the student chooses.',
   },
   { cue: /\bignor/i, next: 'An unanswered message tends to get louder. Respond early and briefly to the need.' },
+  MASKING,
+];
+
+/** What staff commonly try that can help, and how to build on it. */
+export const TO_BUILD_ON: readonly Attempt[] = [
   {
     cue: /\b(?:calm|quiet|safe|sensory) (?:down )?(?:corner|space|area|room)|(?:break|exit|time[- ]?out) (?:card|pass)|(?:movement|sensory|brain) breaks?/i,
     next: 'Keep it, and offer it before the hard point. Asking for it mid-distress may be out of reach.',

@@ -56,3 +56,19 @@ test('shutting a pupil in is never something to keep', async () => {
   const { all } = await run(newDay, { pattern: 'He hits staff', tried: 'locked in the quiet room' });
   expect(all).toContain('Being held or shut in is frightening');
 });
+
+test.each([
+  ['He calls out answers', 'prompts to keep his eyes on the board'],
+  ['He calls out answers', 'reminders and a visual for good sitting'],
+  ['She flaps her hands when excited', 'a visual cue card, telling her gently'],
+  ['She calls out answers', 'reminding her to obey first time'],
+])('for “%s”, “%s” is ended and not offered in another form', async (pattern, tried) => {
+  const advice = (await run(newDay, { pattern, tried })).texts('Staff approach').join(' ');
+  expect(advice).toContain('Let this go');
+  expect(advice).not.toMatch(/Swap them|Keep it/);
+});
+
+test('an ordinary reminder is built on, after any penalty is ended', async () => {
+  const { all } = await run(newDay, { pattern: 'He calls out answers', tried: 'reminders, demerits' });
+  expect(all).toMatch(/Set them aside[^]*Swap them/);
+});

@@ -5,14 +5,17 @@ import type { Drafter, SectionPlan, Slot } from '../../compose/plan';
 import { GENERAL_PATTERN } from '../../practice/patterns/general';
 import type { Pattern, Setting } from '../../practice/patterns/pattern';
 import { FOLLOW_UPS } from '../../practice/patterns/pupil-words';
-import { TRIED } from '../../practice/patterns/tried';
 import { isAffirming } from '../../safety/affirming';
-import { isLeftOut } from '../../task/left-out';
+import { isLeftOut, leftOutNotes } from '../../task/left-out';
+import { sentencesOf } from '../../text/sentences';
 import { capitalise, listOf } from '../../text/words';
 import type { newDay } from './form';
+import { reviewTried } from './tried';
 
 const GENERAL_NOTE =
   'This is a general plan, because the pattern is not one that the library knows. Add what the student does, when and where, for a closer one.';
+const MOST_TRIED = 3;
+const A_WISH = /^(?:want|need|would like)\b|\bplan (?:to|for)\b/i;
 const ENDS_THE_DEMAND =
   /\b(?:sent (?:out|to|home)|gets? (?:sent|taken|removed|out of)|taken out|removed|goes home|(?:does|did)n['’]?t have to)\b/i;
 
@@ -78,20 +81,16 @@ function inTheMoment([main, second]: Pattern[]): Slot[] {
   ];
 }
 
-function staffApproach(pattern: Pattern, settings: Setting[], tried: string): Slot[] {
-  const pieces = clausesOf(tried).flatMap((clause) => clause.split(/, | and /));
-  const reviewed = pieces
-    .flatMap((piece) =>
-      TRIED.filter(({ cue }) => cue.test(piece))
-        .slice(0, 1)
-        .map(({ next }) => ({ piece, next })),
-    )
-    .filter(({ next }, index, all) => all.findIndex((other) => other.next === next) === index);
+function staffApproach(patterns: Pattern[], settings: Setting[], tried: string): Slot[] {
+  const pattern = patterns[0]!;
+  const reviewed = reviewTried(tried, patterns);
   const where = settings[0]?.when ?? 'just beforehand';
   return [
     { label: 'Everyone', text: pattern.staff, fixed: pattern.urgent },
     ...settings.map(({ when, change }) => ({ label: capitalise(when), text: change })),
-    ...reviewed.slice(0, 2).map(({ piece, next }) => ({ label: 'Already tried', text: `${quoted(piece)}. ${next}` })),
+    ...reviewed
+      .slice(0, MOST_TRIED)
+      .map(({ piece, next }) => ({ label: 'Already tried', text: `${quoted(piece)}. ${next}` })),
     {
       label: 'Review',
       text: pattern.passOn
@@ -124,9 +123,10 @@ export const draft: Drafter<typeof newDay> = async (inputs, kit) => {
   const [main = GENERAL_PATTERN, second] = found;
   const patterns = second ? [main, second] : [main];
   const settings = findSettings(whole).slice(0, 2);
+  const wishes = sentencesOf(inputs.pattern).filter((sentence) => A_WISH.test(sentence));
   return {
     title: settings[0] ? `${main.title} (${settings[0].when})` : main.title,
-    notes: found.length > 0 ? [] : [GENERAL_NOTE],
+    notes: [...leftOutNotes(wishes.join(' ')), ...(found.length > 0 ? [] : [GENERAL_NOTE])],
     sections: [
       { heading: 'Framing', shape: 'paragraph', slots: framing(inputs.pattern, main) },
       list('Communicating', communicating(patterns, inputs.pupilWords, inputs.beforeAfter)),
@@ -136,7 +136,7 @@ export const draft: Drafter<typeof newDay> = async (inputs, kit) => {
         patterns.map(({ teach }) => teach),
       ),
       list('In the moment', inTheMoment(patterns)),
-      list('Staff approach', staffApproach(main, settings, inputs.tried)),
+      list('Staff approach', staffApproach(patterns, settings, inputs.tried)),
       ...(inputs.includeScript ? [script(main, settings)] : []),
     ],
   };
