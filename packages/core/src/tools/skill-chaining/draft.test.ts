@@ -63,3 +63,13 @@ test('a hazardous skill never borrows the steps of a harmless neighbour', async 
   expect(all).not.toContain('under the tap');
   expect(all).toContain('risk assessment');
 });
+
+test.each(['Jacking up a tractor', 'Fuelling a strimmer', 'Opening a gas valve'])(
+  'the model is not asked about “%s”, which is not known to be harmless',
+  async (skill) => {
+    const lines = [`Start ${skill}.`, 'Pull the lever.', 'Lift it out.', 'Push it back.'];
+    const { all, notes } = await run(skillChaining, { skill }, answering(lines));
+    expect(all).not.toContain('lever');
+    expect(notes).toMatch(/general outline[^]*one step a line/);
+  },
+);

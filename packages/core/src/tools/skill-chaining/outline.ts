@@ -6,6 +6,7 @@ import type { Job } from '../../compose/job';
 import type { Kit } from '../../compose/kit';
 import { SKILLS } from '../../practice/skills';
 import { ANY_SKILL, FRAMES } from '../../practice/skills/frames';
+import { LOW_RISK_WORDS } from '../../practice/skills/low-risk';
 import { isAffirming } from '../../safety/affirming';
 import { isLeftOut } from '../../task/left-out';
 import { fill } from '../../text/template';
@@ -36,6 +37,14 @@ function framedSteps(name: string): string[] | undefined {
   })[0];
 }
 
+const LOW_RISK = new Set(contentStems(LOW_RISK_WORDS));
+
+/** No list of hazards is ever whole, so one word that is not known to be harmless keeps the model out. */
+function isLowRisk(name: string): boolean {
+  const words = contentStems(name);
+  return words.length > 0 && words.every((word) => LOW_RISK.has(word));
+}
+
 async function modelSteps(name: string, kit: Kit): Promise<string[] | undefined> {
   const lines = await kit.ask(LIST_STEPS, name);
   const steps = lines.filter((line, index) => !lines.slice(0, index).some((earlier) => overlap(earlier, line) > 0.8));
@@ -51,7 +60,7 @@ async function modelSteps(name: string, kit: Kit): Promise<string[] | undefined>
 export async function outlineOf(name: string, mayGuess: boolean, kit: Kit): Promise<{ steps: string[]; note: string }> {
   const framed = mayGuess ? framedSteps(name) : undefined;
   if (framed) return { steps: framed, note: GENERAL_NOTE };
-  const drafted = mayGuess ? await modelSteps(name, kit) : undefined;
+  const drafted = mayGuess && isLowRisk(name) ? await modelSteps(name, kit) : undefined;
   if (drafted) return { steps: drafted, note: MODEL_NOTE };
   return { steps: ANY_SKILL.map((step) => fill(step, { skill: quoted(name) })), note: GENERAL_NOTE };
 }
