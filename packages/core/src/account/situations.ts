@@ -11,6 +11,9 @@ export const findSafetySituation = (text: string): SafetySituation | undefined =
   SAFETY_SITUATIONS.find(({ cue }) => cue.test(text));
 
 export async function findSituation(kit: Kit, text: string): Promise<Situation | undefined> {
-  const matches = await fitting<Situation>(kit, [...SAFETY_SITUATIONS, ...SITUATIONS], text, BAR);
+  const all = [...SAFETY_SITUATIONS, ...SITUATIONS];
+  const [nearest] = (await kit.rank<Situation>(all, text)).filter(({ cued }) => !cued);
+  // One word is not enough when the text as a whole is much more like another situation.
+  const matches = await fitting<Situation>(kit, all, text, { ...BAR, cued: Math.max(BAR.cued, nearest?.score ?? 0) });
   return (matches.find(({ entry, cued }) => cued && !entry.broad) ?? matches[0])?.entry;
 }

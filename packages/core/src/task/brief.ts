@@ -46,7 +46,7 @@ const IN_ITS_PLACE_NOTE =
 const QUESTIONS = /\b(?:questions \d+ ?(?:-|–|to) ?\d+|(?<!page )\d+ (?:\w+ )?questions)\b/i;
 // These say how the work must be, and are not a step of their own.
 const CONDITION =
-  /^(?:include|show (?:all )?(?:of )?(?:your|the) (?:work|method)|make sure|remember|keep(?! an? )|aim|bring your|use(?!.* to \w+ )|write (?:in|neatly)|answer in|work (?:on your own|alone|quietly|in silence|silently)$|do not|try)/i;
+  /^(?:include|show (?:all )?(?:of )?(?:your|the) (?:work|method)|make sure|remember|stick (?:to|with)|keep(?! an? )|aim|bring your|use(?!.* to \w+ )|write (?:in|neatly)|answer in|work (?:on your own|alone|quietly|in silence|silently)$|do not|try)/i;
 const NEXT_ORDER = /(?:,? (?:and then|then|and)|,) (?=\w+ \w|(?:present|perform|submit)$)/gi;
 const OBJECT_FOLLOWS =
   /^\w+ (?:the|an?|your\w*|their|it|them|up|in|out|\d\w*|one|two|three|four|five|some|each|to|for)\b/i;

@@ -62,3 +62,14 @@ export function leftOutNotes(typed: string): string[] {
   const note = PRACTICES.find(({ words }) => words.test(typed))?.note ?? alternativeTo(typed);
   return note && !declinedRequestNote(typed) ? [note] : [];
 }
+
+const A_PENALTY =
+  /\b(?:earn|los[et]|losing|miss|no (?:break|play|recess|lunch|snack)|stay\w* in|ke(?:ep|pt) (?:\w+ )?in|tak\w+ away|detention|punish|chart|time[- ]out)/i;
+const BETWEEN_CLAUSES = /[.,;\n]| (?=(?:or|otherwise|if|unless|until|when|because|after|to (?:earn|get)) )/i;
+
+/** An account without its threats and rewards, whose words name what is at stake and not what it is about. */
+export function apartFromPenalties(text: string): { rest: string; penalties: string[] } {
+  const clauses = text.split(BETWEEN_CLAUSES);
+  const penalties = clauses.filter((clause) => A_PENALTY.test(clause) && isLeftOut(clause));
+  return { rest: penalties.reduce((rest, penalty) => rest.replace(penalty, ''), text), penalties };
+}

@@ -110,7 +110,43 @@ export const STUDY: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['research', 'revision', 'interview'],
+    kinds: ['revision', 'timetable'],
+    criteria: [
+      {
+        name: 'Priorities',
+        levels: [
+          'Names one thing to work on',
+          'Sorts the work into secure and not yet',
+          'Gives most time to what is least secure or due soonest',
+          'Reorders the list after testing what they know',
+        ],
+      },
+      {
+        name: 'Using time',
+        levels: [
+          'Picks a time for one short session',
+          'Sets out several sessions, each with one job',
+          'Spreads the work across days, with rest and spare slots',
+          'Returns to older material at widening gaps',
+        ],
+      },
+      {
+        name: 'Reviewing',
+        levels: [
+          'Ticks off something that is done',
+          'Says which session helped most',
+          'Checks progress and moves whatever was missed',
+          'Changes a method and explains the evidence for doing so',
+        ],
+      },
+    ],
+    supports: [
+      'Give a ready-made week grid and a list of the topics, so that effort goes into choosing.',
+      'Do the first session together, and agree a time to look at the plan again.',
+    ],
+  },
+  {
+    kinds: ['research', 'interview'],
     criteria: [
       {
         name: 'Questions',

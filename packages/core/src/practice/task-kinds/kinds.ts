@@ -1,4 +1,5 @@
-import type { Kit } from '../../compose/kit';
+import nlp from 'compromise';
+import { CUE_BONUS, type Kit, type Match } from '../../compose/kit';
 import type { TaskKind } from './kind';
 import { MAKING_AND_PERFORMING } from './making-and-performing';
 import { MATHS_AND_SCIENCE } from './maths-and-science';
@@ -29,11 +30,32 @@ const BROAD: readonly TaskKindId[] = [
 const BROAD_PENALTY = 0.3;
 const TOPIC_STARTS = /\b(?:about|on|showing|explaining|that|which|with|using|including)\b|[.\n]|$/i;
 
+// A word in the task may name only the subject of what is made: "a guide to baking", "design a football shirt".
+const WRITTEN_ABOUT =
+  /\b(?:instructions|guide|manual|rules|tips|advice|quiz|list|checklist|rota|history|facts) (?:for|to|on|about|of) (?:\w+ ){0,3}$/i;
+const BEING_MADE = /\b(?:make|create|design|write|draw(?: up)?|produce|plan) (?:an?|your(?: own)?) (?:\w+ )?$/i;
+const SAME_THING =
+  /^(?:task|project|piece|homework|activity|work|\w*sheet|text|page|plan|draft|design|display|routine|sequence|game|cards?|strip|entry|scene|script|question|answer|response|paragraph|speech)s?$/i;
+const SURE_OF_A_SUBJECT = 0.7;
+
+function namesOnlyTheSubject({ entry, score }: Match<KnownTask>, text: string): boolean {
+  const { index, 0: words } = entry.cue.exec(text)!;
+  const before = text.slice(Math.max(0, index - 80), index);
+  if (WRITTEN_ABOUT.test(before)) return true;
+  const next = /^ ([a-z]+)\b/.exec(text.slice(index + words.length))?.[1];
+  const describesNext =
+    next && BEING_MADE.test(before) && !SAME_THING.test(next) && !entry.cue.test(next) && nlp(next).has('#Noun');
+  return Boolean(describesNext) && score - CUE_BONUS < SURE_OF_A_SUBJECT;
+}
+
 /** The kind of task, or nothing when unsure. What is made counts above what it is about: a poster on fractions is a poster. */
 export async function findTaskKind(kit: Kit, text: string): Promise<KnownTask | undefined> {
   const matches = await kit.rank(TASK_KINDS, text);
-  const cued = matches.filter((match) => match.cued).map((match) => ({ ...match, at: text.search(match.entry.cue) }));
-  if (cued.length === 0) return matches[0]!.score >= SURE_WITHOUT_CUE ? matches[0]!.entry : undefined;
+  if (!matches.some(({ cued }) => cued)) return matches[0]!.score >= SURE_WITHOUT_CUE ? matches[0]!.entry : undefined;
+  const cued = matches
+    .filter((match) => match.cued && !namesOnlyTheSubject(match, text))
+    .map((match) => ({ ...match, at: text.search(match.entry.cue) }));
+  if (cued.length === 0) return undefined;
   const first = Math.min(...cued.map(({ at }) => at));
   const isBeforeTopic = (at: number) => {
     const sentenceStart = Math.max(text.lastIndexOf('. ', at) + 1, text.lastIndexOf('\n', at) + 1);

@@ -231,7 +231,7 @@ export const WRITING = [
     picture: 'clipboard',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
-    cue: /\b(?:write|writing|create)\b[^.]{0,25}\b(?:instructions|recipe|how-to)\b|\binstruction(?:al)? (?:text|writing)/i,
+    cue: /\b(?:write|writing|create)\b[^.]{0,25}\b(?:instructions|recipe|how-to)\b|\binstruction(?:al)? (?:text|writing)|^(?:an? set of )?instructions (?:for|on|to)\b/i,
     phrases: ['write instructions for making something', 'write a recipe', 'write a how-to guide with numbered steps'],
     needs: ['paper or a device to write on', 'a list of command verbs'],
     start: ['write', 2, 'Write a title that starts with “How to”.'],

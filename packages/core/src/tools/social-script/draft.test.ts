@@ -74,3 +74,12 @@ test.each([
   expect(body).not.toMatch(/kiss|plate|hold me|visits secret/);
   expect(notes).toContain('left out because');
 });
+
+test.each([
+  'She has to line up quietly or she will miss recess',
+  'He loses his playtime if he pushes in when lining up',
+])('a threatened break is answered, and is not taken for the subject: %s', async (situation) => {
+  const { doc, notes } = await run(socialScript, { situation });
+  expect(doc.title).toBe(SITUATIONS.find(({ id }) => id === 'waiting').title);
+  expect(notes.match(/not used as something to earn or lose/g)).toHaveLength(1);
+});

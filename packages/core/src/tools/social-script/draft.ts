@@ -6,7 +6,8 @@ import type { PictureId } from '../../pictures/catalogue';
 import { choosePicture } from '../../pictures/choose';
 import { GENERAL_SITUATION, situationBehind } from '../../practice/situations/general';
 import { SAFETY_SITUATIONS } from '../../practice/situations/safety';
-import { leftOutNotes } from '../../task/left-out';
+import { alternativeTo, declinedRequestNote } from '../../safety/declined';
+import { apartFromPenalties, leftOutNotes } from '../../task/left-out';
 import { sentencesOf } from '../../text/sentences';
 import { contentStems, overlap } from '../../text/words';
 import type { socialScript } from './form';
@@ -36,11 +37,19 @@ function leftOutNote(leftOut: string[]): string[] {
       ];
 }
 
+/** A penalty gets its own answer, even when the masking that it enforces has had one. */
+function declinedNotes(typed: string): string[] {
+  const penalty = alternativeTo(apartFromPenalties(typed).penalties.join('. '));
+  const isUnsaid = penalty !== undefined && penalty !== declinedRequestNote(typed);
+  return [...new Set([...leftOutNotes(typed), ...(isUnsaid ? [penalty] : [])])];
+}
+
 async function situationFor({ situation, facts }: { situation: string; facts: string }, kit: Kit) {
-  const known = findSafetySituation(`${situation}\n${facts}`) ?? (await findSituation(kit, situation));
+  const { rest } = apartFromPenalties(situation);
+  const known = findSafetySituation(`${situation}\n${facts}`) ?? (await findSituation(kit, rest));
   if (known) return known;
-  const [pattern] = await findPatterns(kit, situation);
-  return pattern && situationBehind(pattern, findSettings(situation)[0]);
+  const [pattern] = await findPatterns(kit, rest);
+  return pattern && situationBehind(pattern, findSettings(rest)[0]);
 }
 
 export const draft: Drafter<typeof socialScript> = async (inputs, kit) => {
@@ -78,7 +87,7 @@ export const draft: Drafter<typeof socialScript> = async (inputs, kit) => {
     notes: [
       ...(found ? [] : [GENERAL_NOTE]),
       ...leftOutNote(leftOut),
-      ...leftOutNotes(Object.values(inputs).join('\n')),
+      ...declinedNotes(Object.values(inputs).join('\n')),
     ],
     sections: [
       section('What happens', happens),

@@ -1,0 +1,29 @@
+import { expect, test } from 'vitest';
+import { createKit } from '../../compose/kit';
+import { standInModels } from '../../generation/stand-in';
+import { findTaskKind } from './kinds';
+import { stepKindByVerb } from './step-kinds';
+
+const kindOf = async (text) => (await findTaskKind(createKit(standInModels), text))?.id;
+
+test.each([
+  ['Instructions on how to bake scones', 'instructions'],
+  ['Draw up a revision planner for May', 'timetable'],
+  ['Make a football poster', 'poster'],
+  ['Create a dance routine', 'movement'],
+  ['Bake scones', 'cooking'],
+  ['A guide to baking bread', undefined],
+  ['Design a football shirt', undefined],
+  ['Rules for playing netball', undefined],
+])('what is made decides the kind, and its subject does not: %s', async (text, id) => {
+  expect(await kindOf(text)).toBe(id);
+});
+
+test.each([
+  ['Fold your jumper', 'tidy'],
+  ['Fold the card', 'cut'],
+  ['Stick with your plan', undefined],
+  ['Roll two dice', 'experiment'],
+])('a verb is read in the sense that its object gives it: %s', (step, id) => {
+  expect(stepKindByVerb(step)).toBe(id);
+});
