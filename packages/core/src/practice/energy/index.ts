@@ -3,7 +3,7 @@ import { createFinder } from '../pupil-words/finder';
 import { DAY_ACTIVITIES } from './activities';
 import type { DayActivity, Give } from './activity';
 
-export type ActivityAdvice = Pick<DayActivity, 'give' | 'lighter' | 'recharge'>;
+export type ActivityAdvice = Pick<DayActivity, 'give' | 'lighter' | 'recharge'> & { isGeneral?: boolean };
 
 const finder = createFinder(DAY_ACTIVITIES);
 const SURE_WITHOUT_CUE = 0.5;
@@ -11,7 +11,8 @@ const SURE_WITHOUT_CUE = 0.5;
 // Something unrecognised may be a need, so it is never put off.
 const ANY_ACTIVITY: ActivityAdvice = {
   give: 'shrink',
-  lighter: 'Ask someone to help with this, or to make it lighter.',
+  lighter: 'Ask to do it for a shorter time, or with a break in the middle.',
+  isGeneral: true,
   recharge: 'Take ten quiet minutes, or move in a way you like.',
 };
 

@@ -59,19 +59,19 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: "don't get it",
     family: 'reading',
-    tiny: { text: 'Go back to the last line that made sense. Mark it.', picture: 'bookmark' },
+    tiny: { text: 'Mark the last line that made sense.', picture: 'bookmark' },
     smaller: { text: 'Point to one word you are not sure of.', picture: 'backhand-index-pointing-right' },
   },
   {
     reason: "don't get it",
     family: 'maths',
-    tiny: { text: 'Find a worked example. Put it next to your question.', picture: 'notebook' },
+    tiny: { text: 'Put a worked example next to your question.', picture: 'notebook' },
     smaller: { text: 'Circle the number or sign you are not sure of.', picture: 'hollow-red-circle' },
   },
   {
     reason: "don't get it",
     family: 'worksheet',
-    tiny: { text: 'Read one question. Underline the word that says what to do.', picture: 'pencil' },
+    tiny: { text: 'Underline the word that says what to do in one question.', picture: 'pencil' },
     smaller: { text: 'Put a question mark by it.', picture: 'red-question-mark' },
   },
   {
@@ -83,13 +83,13 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: "don't get it",
     family: 'project',
-    tiny: { text: 'Read the task. Underline what you need to hand in.', picture: 'clipboard' },
+    tiny: { text: 'Underline what the task asks you to hand in.', picture: 'clipboard' },
     smaller: { text: 'Put a question mark by one part.', picture: 'red-question-mark' },
   },
   {
     reason: "don't get it",
     family: 'making',
-    tiny: { text: 'Find a finished one, or a picture. Put it next to you.', picture: 'framed-picture' },
+    tiny: { text: 'Put a finished one, or a picture, next to you.', picture: 'framed-picture' },
     smaller: { text: 'Point to the part that is not clear.', picture: 'backhand-index-pointing-right' },
   },
   {
@@ -149,7 +149,7 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: 'too big',
     family: 'making',
-    tiny: { text: 'Choose one small part. Draw only its outline.', picture: 'pencil' },
+    tiny: { text: 'Draw only the outline of one small part.', picture: 'pencil' },
     smaller: { text: 'Put out one thing you will use.', picture: 'paintbrush' },
   },
   {
@@ -174,7 +174,7 @@ export const NUDGES: readonly Nudge[] = [
     reason: 'worried',
     family: 'writing',
     tiny: { text: 'Write “rough try” on scrap paper. Add any three words{about}.', picture: 'pencil' },
-    smaller: { text: 'Breathe out slowly. Then write one word.', picture: 'wind-face' },
+    smaller: { text: 'Write one word. Any word will do.', picture: 'pencil' },
   },
   {
     reason: 'worried',
@@ -186,7 +186,7 @@ export const NUDGES: readonly Nudge[] = [
     reason: 'worried',
     family: 'maths',
     tiny: { text: 'Try {first} on scrap paper. Wrong answers are allowed there.', picture: 'pencil' },
-    smaller: { text: 'Breathe out slowly. Then copy one number.', picture: 'wind-face' },
+    smaller: { text: 'Copy one number from the question.', picture: 'pencil' },
   },
   {
     reason: 'worried',
@@ -233,61 +233,61 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: 'tired',
     family: 'writing',
-    tiny: { text: 'Stretch your hands. Then note one word{about} to use later.', picture: 'open-hands' },
+    tiny: { text: 'Note one word{about} to use later.', picture: 'open-hands' },
     smaller: { text: 'Put your pencil down and rest for two minutes.', picture: 'couch-and-lamp' },
   },
   {
     reason: 'tired',
     family: 'reading',
-    tiny: { text: 'Have a sip of water. Then read one line, or ask to hear it.', picture: 'cup-with-straw' },
+    tiny: { text: 'Read one line only, or ask to hear it.', picture: 'open-book' },
     smaller: { text: 'Close the book and rest your eyes for two minutes.', picture: 'couch-and-lamp' },
   },
   {
     reason: 'tired',
     family: 'maths',
-    tiny: { text: 'Have a sip of water. Then copy the shortest question.', picture: 'cup-with-straw' },
+    tiny: { text: 'Copy only the shortest question.', picture: 'pencil' },
     smaller: { text: 'Rest your head for two minutes.', picture: 'couch-and-lamp' },
   },
   {
     reason: 'tired',
     family: 'worksheet',
-    tiny: { text: 'Have a sip of water. Then point to the shortest question.', picture: 'cup-with-straw' },
+    tiny: { text: 'Put a dot by the shortest question.', picture: 'pencil' },
     smaller: { text: 'Rest your head for two minutes.', picture: 'couch-and-lamp' },
   },
   {
     reason: 'tired',
     family: 'revising',
-    tiny: { text: 'Get comfy. Look over one small part only.', picture: 'card-index' },
+    tiny: { text: 'Look over one small part only, somewhere comfy.', picture: 'card-index' },
     smaller: { text: 'Rest your eyes for two minutes.', picture: 'couch-and-lamp' },
   },
   {
     reason: 'tired',
     family: 'project',
-    tiny: { text: 'Stretch. Then note one idea to use later.', picture: 'memo' },
+    tiny: { text: 'Note one idea to use later.', picture: 'memo' },
     smaller: { text: 'Rest your head for two minutes.', picture: 'couch-and-lamp' },
   },
   {
     reason: 'tired',
     family: 'making',
-    tiny: { text: 'Stretch your arms. Then put out one thing you will use.', picture: 'paintbrush' },
+    tiny: { text: 'Put out one thing you will use.', picture: 'paintbrush' },
     smaller: { text: 'Rest your hands for two minutes.', picture: 'couch-and-lamp' },
   },
   {
     reason: 'tired',
     family: 'tidying',
-    tiny: { text: 'Sit down. Sort one thing you can reach from there.', picture: 'chair' },
+    tiny: { text: 'Sort one thing you can reach while sitting down.', picture: 'chair' },
     smaller: { text: 'Rest for two minutes first.', picture: 'couch-and-lamp' },
   },
   {
     reason: 'tired',
     family: 'getting ready',
-    tiny: { text: 'Sit down, and put the first thing you need next to you.', picture: 'chair' },
-    smaller: { text: 'Have a sip of water and rest for two minutes.', picture: 'cup-with-straw' },
+    tiny: { text: 'Put the first thing you need next to you.', picture: 'chair' },
+    smaller: { text: 'Rest where you are for two minutes.', picture: 'cup-with-straw' },
   },
   {
     reason: 'tired',
     family: 'any',
-    tiny: { text: 'Have a sip of water and stretch your arms.', picture: 'cup-with-straw' },
+    tiny: { text: 'Have a slow drink of water.', picture: 'cup-with-straw' },
     smaller: { text: 'Rest your head for two minutes.', picture: 'couch-and-lamp' },
   },
   {
@@ -322,7 +322,7 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: 'tired',
     family: 'taking part',
-    tiny: { text: 'Have a sip of water. Ask to join for one part only.', picture: 'cup-with-straw' },
+    tiny: { text: 'Ask to join for one part only.', picture: 'puzzle-piece' },
     smaller: { text: 'Sit down and rest for two minutes.', picture: 'couch-and-lamp' },
   },
 ];

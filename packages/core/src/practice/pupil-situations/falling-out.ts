@@ -278,10 +278,10 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     lenses: ['social'],
     cue: /\b(?:i (?:\w+ )?(?:lost|broke|ripped|ruined|dropped|took|spilled \w+ on) (?:her|his|their|my (?:friends|mates|sisters|brothers)))\b/,
     phrases: ['I broke my friend’s toy', 'I lost the pen she lent me', 'I ruined his drawing by accident'],
-    why: 'They may be upset about their thing. You can still help to put it right.',
-    options: ['Tell them what happened, and say sorry.', 'Offer to help find it, mend it or make up for it.'],
+    why: 'They may be upset because it mattered to them. You can still help to put it right.',
+    options: ['Tell them what happened, and say sorry.', 'Offer to help mend it, make it again or replace it.'],
     silent: 'Write a note that says what happened, and one thing you can do.',
-    words: 'I am sorry about your thing. How can I put it right?',
+    words: 'I am sorry about what happened. How can I put it right?',
     who: 'An adult you trust can help you agree what is fair.',
   },
   {

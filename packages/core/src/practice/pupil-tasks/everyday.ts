@@ -12,7 +12,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     phrases: ['tidy up', 'clear up the mess', 'do my chores'],
     start: { text: 'Put three bits of rubbish in the bin.', picture: 'wastebasket' },
     chunks: [
-      { text: 'Choose one small space. Put its things in one pile.', picture: 'basket', minutes: 3 },
+      { text: 'Pile up the things from one small space.', picture: 'basket', minutes: 3 },
       { text: 'Put away the things that have a home.', picture: 'package', minutes: 8 },
       { text: 'Put what is left in one box to sort later.', picture: 'card-index-dividers', minutes: 3 },
     ],
@@ -98,7 +98,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'looking after my pet',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:feed(?! ?back)(?: the| my)? \w+|clean out (?:the|my) (?:hamster|rabbit|guinea|fish|rat)\w*|cage|litter tray|hutch)\b/,
+    cue: /\b(?:feed(?: the| my| our)? (?:pet|cat|kitten|dog|pupp|fish|goldfish|hamster|rabbit|bunn|guinea|gerbil|rat|bird|budgie|chicken|hen|horse|pony|tortoise|animal)\w*|clean out (?:the|my) (?:hamster|rabbit|guinea|fish|rat)\w*|cage|litter tray|hutch)\b/,
     phrases: ['feed the cat', 'clean out the hamster cage', 'look after my rabbit'],
     start: { text: 'Go to your pet and look at what they need.', picture: 'paw-prints' },
     chunks: [
@@ -250,8 +250,8 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     start: { text: 'Put one thing you need for {task} in front of you.', picture: 'open-hands' },
     chunks: [
       { text: 'Write or draw how it will look when it is done.', picture: 'framed-picture', minutes: 3 },
-      { text: 'List the parts, and circle the one that comes first.', picture: 'memo', minutes: 3 },
-      { text: 'Do the part you circled.', picture: 'bullseye', minutes: 10 },
+      { text: 'List the parts in the order they need doing.', picture: 'memo', minutes: 3 },
+      { text: 'Do the first part on your list.', picture: 'bullseye', minutes: 10 },
     ],
     inOneGo: 'Get what you need, and work on this job only.',
     canWait: 'The other parts. They are safe on your list.',
@@ -339,7 +339,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     phrases: ['walk the dog', 'take the dog for a walk', 'dog walk'],
     start: { text: 'Fetch the lead and some bags.', picture: 'paw-prints' },
     chunks: [
-      { text: 'Put on your shoes. Tell an adult where you are going.', picture: 'running-shoe', minutes: 3 },
+      { text: 'Tell an adult where you are going.', picture: 'running-shoe', minutes: 3 },
       { text: 'Walk your usual way.', picture: 'person-walking', minutes: 15 },
       { text: 'Give your dog fresh water.', picture: 'droplet', minutes: 1 },
     ],

@@ -13,8 +13,8 @@ export const LEARNING_TASKS: readonly PupilTask[] = [
     start: { text: 'Write down one small part of {topic} to learn today.', picture: 'pencil' },
     chunks: [
       { text: 'Read or listen to your notes on that part.', picture: 'notebook', minutes: 5 },
-      { text: 'Close your notes. Write or draw what you remember.', picture: 'brain', minutes: 5 },
-      { text: 'Open your notes. Add what you missed in a new colour.', picture: 'crayon', minutes: 4 },
+      { text: 'Write or draw what you remember, with your notes closed.', picture: 'brain', minutes: 5 },
+      { text: 'Add what you missed from your notes, in a new colour.', picture: 'crayon', minutes: 4 },
       { text: 'Write three questions to ask yourself next time.', picture: 'card-index', minutes: 3 },
     ],
     inOneGo: 'Read one part of your notes, then test yourself.',
@@ -29,9 +29,9 @@ export const LEARNING_TASKS: readonly PupilTask[] = [
     lenses: ['executive function'],
     cue: /\b(?:spellings|spelling (?:test|words|list|homework)|learn (?:\w+ ){0,2}spell\w*)\b/,
     phrases: ['learn my spellings', 'spelling test on Friday', 'practise my spelling words'],
-    start: { text: 'Pick three words from your spelling list. Copy them out big.', picture: 'input-latin-letters' },
+    start: { text: 'Copy out three words from your spelling list, in big letters.', picture: 'input-latin-letters' },
     chunks: [
-      { text: 'Split each word into parts. Colour the tricky part.', picture: 'crayon', minutes: 3 },
+      { text: 'Colour the tricky part of each word.', picture: 'crayon', minutes: 3 },
       { text: 'Take each word in turn: look, say, cover, write, check.', picture: 'pencil', minutes: 6 },
       { text: 'Do the same with three more words.', picture: 'repeat-button', minutes: 6 },
     ],
@@ -47,9 +47,9 @@ export const LEARNING_TASKS: readonly PupilTask[] = [
     lenses: ['executive function'],
     cue: /\b(?:vocab\w*|flash ?cards?|key ?words|(?:french|spanish|german|welsh) (?:words|verbs|test))\b/,
     phrases: ['learn French vocab', 'make flashcards', 'learn the Spanish words for the test'],
-    start: { text: 'Pick five words to learn. Write the first one on a card.', picture: 'card-index' },
+    start: { text: 'Tick five words to learn first.', picture: 'card-index' },
     chunks: [
-      { text: 'Make a card for each word. Put its meaning on the back.', picture: 'pencil', minutes: 5 },
+      { text: 'Make a card for each word, with its meaning on the back.', picture: 'pencil', minutes: 5 },
       { text: 'Look at each card. Try to give the meaning, then turn it over.', picture: 'brain', minutes: 5 },
       { text: 'Go through the ones you missed again.', picture: 'repeat-button', minutes: 4 },
     ],
@@ -70,7 +70,7 @@ export const LEARNING_TASKS: readonly PupilTask[] = [
       { text: 'Answer that question. Use your notes if you need to.', picture: 'writing-hand', minutes: 5 },
       { text: 'Pick two more and answer them.', picture: 'memo', minutes: 10 },
       {
-        text: 'Check your answers. Write down one topic to go over.',
+        text: 'Check your answers for one topic to go over.',
         picture: 'magnifying-glass-tilted-left',
         minutes: 4,
       },
@@ -108,7 +108,7 @@ export const LEARNING_TASKS: readonly PupilTask[] = [
     start: { text: 'Get your instrument ready and open your music.', picture: 'musical-score' },
     chunks: [
       { text: 'Play something you like.', picture: 'musical-notes', minutes: 3 },
-      { text: 'Pick one short, tricky part. Play it slowly a few times.', picture: 'turtle', minutes: 7 },
+      { text: 'Play one short, tricky part slowly, a few times.', picture: 'turtle', minutes: 7 },
       { text: 'Play the piece once, and keep going past any slips.', picture: 'musical-keyboard', minutes: 5 },
     ],
     inOneGo: 'Play one piece, slowly.',

@@ -12,7 +12,7 @@ export const PROJECTS_TASKS: readonly PupilTask[] = [
     phrases: ['my topic project', 'a big project due next month', 'geography assignment'],
     start: { text: 'Write one thing you want your project to show{about}.', picture: 'pencil' },
     chunks: [
-      { text: 'Read the task. List the parts you need to hand in.', picture: 'clipboard', minutes: 4 },
+      { text: 'List the parts that the task asks you to hand in.', picture: 'clipboard', minutes: 4 },
       { text: 'Circle the part you most want to do.', picture: 'hollow-red-circle', minutes: 2 },
       { text: 'Make a rough start on that part.', picture: 'writing-hand', minutes: 11 },
       { text: 'Write a note of what to do next time.', picture: 'memo', minutes: 2 },
@@ -32,12 +32,12 @@ export const PROJECTS_TASKS: readonly PupilTask[] = [
     start: { text: 'Write one question you have about {topic}.', picture: 'red-question-mark' },
     chunks: [
       { text: 'Find one book or web page that may answer it.', picture: 'magnifying-glass-tilted-left', minutes: 4 },
-      { text: 'Note three facts{about}, in your own words.', picture: 'memo', minutes: 8 },
+      { text: 'Note {facts}{about}, in your own words.', picture: 'memo', minutes: 8 },
       { text: 'Write down where you found them.', picture: 'bookmark', minutes: 2 },
     ],
-    inOneGo: 'Find three facts and note them down.',
+    inOneGo: 'Note down {facts}.',
     canWait: 'Other links that look fun. Note them for later.',
-    done: 'You have three facts, and you know where they came from.',
+    done: 'You have {facts}, and you know where they came from.',
   },
   {
     id: 'task-presentation',
@@ -49,7 +49,7 @@ export const PROJECTS_TASKS: readonly PupilTask[] = [
     phrases: ['make a presentation about sharks', 'PowerPoint slides', 'prepare a talk for the class'],
     start: { text: 'Write a title{about} on your first slide or card.', picture: 'laptop' },
     chunks: [
-      { text: 'List three things you want people to know{about}.', picture: 'memo', minutes: 3 },
+      { text: 'List {points} things you want people to know{about}.', picture: 'memo', minutes: 3 },
       {
         text: 'Make one slide or card for each, with a few words and a picture.',
         picture: 'framed-picture',
@@ -59,7 +59,7 @@ export const PROJECTS_TASKS: readonly PupilTask[] = [
     ],
     inOneGo: 'Make one slide or card for each main point.',
     canWait: 'Fonts, colours and effects.',
-    done: 'You have a title and three points, and have tried it once.',
+    done: 'You have a title and {points} points, and have tried it once.',
   },
   {
     id: 'task-poster',
@@ -71,13 +71,13 @@ export const PROJECTS_TASKS: readonly PupilTask[] = [
     phrases: ['make a poster about recycling', 'design a poster', 'a mind map of the topic'],
     start: { text: 'Write a title{about}, lightly in pencil.', picture: 'pencil' },
     chunks: [
-      { text: 'Choose three or four facts or ideas to show{about}.', picture: 'memo', minutes: 4 },
-      { text: 'Give each one its own space, and write it in.', picture: 'writing-hand', minutes: 8 },
+      { text: 'Choose {facts} or ideas to show{about}.', picture: 'memo', minutes: 4 },
+      { text: 'Write each one in its own space.', picture: 'writing-hand', minutes: 8 },
       { text: 'Add a picture that helps explain it.', picture: 'artist-palette', minutes: 6 },
     ],
-    inOneGo: 'Write the title and three facts.',
+    inOneGo: 'Write the title and {facts}.',
     canWait: 'Borders, bubble writing and colouring in.',
-    done: 'Your page has a title, your main ideas and a picture.',
+    done: 'Your page has a title, {facts} or ideas, and a picture.',
   },
   {
     id: 'task-group',
@@ -129,9 +129,9 @@ export const PROJECTS_TASKS: readonly PupilTask[] = [
       { text: 'Get out the things you need.', picture: 'toolbox', minutes: 3 },
       { text: 'Make the biggest part first.', picture: 'artist-palette', minutes: 8 },
       { text: 'Add one or two details.', picture: 'sparkles', minutes: 5 },
-      { text: 'Put your work somewhere safe and clear up.', picture: 'basket', minutes: 2 },
+      { text: 'Put your work and tools somewhere safe.', picture: 'basket', minutes: 2 },
     ],
-    inOneGo: 'Get your things out and make the biggest part.',
+    inOneGo: 'Work on one part of your piece, starting with its main shape.',
     canWait: 'Tiny details and making it perfect.',
     done: 'The main part is made, and your things are put away.',
   },
@@ -215,7 +215,7 @@ export const PROJECTS_TASKS: readonly PupilTask[] = [
     lenses: ['executive function'],
     cue: /\b(?:cook\w*|bak(?:e|ing)|recipe|make (?:\w+ ){0,2}(?:sandwich|lunch|dinner|breakfast|cakes?))\b/,
     phrases: ['bake a cake', 'follow a recipe', 'make my packed lunch'],
-    start: { text: 'Wash your hands and clear a space to cook.', picture: 'wash-hands' },
+    start: { text: 'Wash your hands.', picture: 'wash-hands' },
     chunks: [
       { text: 'Put out the food and tools you need.', picture: 'bowl-with-spoon', minutes: 4 },
       { text: 'Ask an adult to help with anything hot or sharp.', picture: 'person', minutes: 2 },

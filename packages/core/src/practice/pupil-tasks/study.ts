@@ -26,7 +26,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     name: 'my reading questions',
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
-    cue: /\b(?:comprehension|read (?:\w+ ){0,6}answer|questions (?:on|about) (?:the|a) (?:text|story|book|passage|chapter))\b/,
+    cue: /\b(?:comprehension|(?:chapters?|book) (?:\w+ ){0,4}and (?:\w+ ){0,2}(?:questions|qs)|read (?:\w+ ){0,6}answer|questions (?:on|about) (?:the|a) (?:text|story|book|passage|chapter))\b/,
     phrases: ['reading comprehension', 'read the text and answer the questions', 'find the answers in the passage'],
     start: { text: 'Read question 1 and underline its key word.', picture: 'pencil' },
     chunks: [
@@ -48,9 +48,9 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     phrases: ['annotate the poem', 'analyse the extract', 'find quotes in the text'],
     start: { text: 'Read the first few lines and underline one word that stands out.', picture: 'pencil' },
     chunks: [
-      { text: 'Read the rest. Underline two more parts.', picture: 'open-book', minutes: 5 },
+      { text: 'Underline two more parts as you read the rest.', picture: 'open-book', minutes: 5 },
       { text: 'Next to each part, write what it makes you think or feel.', picture: 'thought-balloon', minutes: 6 },
-      { text: 'Pick one part. Write why the writer may have chosen those words.', picture: 'writing-hand', minutes: 5 },
+      { text: 'Write why the writer may have chosen the words in one part.', picture: 'writing-hand', minutes: 5 },
     ],
     inOneGo: 'Underline three parts and add a note to each.',
     canWait: 'The proper names for what the writer did.',
@@ -88,10 +88,10 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     lenses: ['executive function'],
     cue: /\b(?:fractions?)\b/,
     phrases: ['fractions worksheet', 'adding fractions homework', 'simplify the fractions'],
-    start: { text: 'Copy out {first}. Circle the bottom number of each fraction.', picture: 'pencil' },
+    start: { text: 'Copy out {first}, with space under each fraction.', picture: 'pencil' },
     chunks: [
-      { text: 'Draw a bar for each fraction. Split it into equal parts and shade it.', picture: 'pizza', minutes: 3 },
-      { text: 'Find a worked example. Follow it to do {first}.', picture: 'abacus', minutes: 4 },
+      { text: 'Draw each fraction as a bar, with equal parts shaded.', picture: 'pizza', minutes: 3 },
+      { text: 'Follow a worked example to do {first}.', picture: 'abacus', minutes: 4 },
       { text: 'Do {rest} the same way.', picture: 'memo', minutes: 10 },
     ],
     inOneGo: 'Do the questions, one at a time, next to an example.',
@@ -104,7 +104,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     name: 'my algebra',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:algebra|equations?|solve for|quadratics?|simultaneous)\b/,
+    cue: /\b(?:algebra|(?<!(?:balanc\w+|chem\w*|word|symbol|physics|science) (?:the )?)equations?|solve for|quadratics?|simultaneous)\b/,
     phrases: ['algebra homework', 'solve the equations', 'expand the brackets'],
     start: { text: 'Copy out {first}, with lots of space under it.', picture: 'pencil' },
     chunks: [
@@ -146,7 +146,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     start: { text: 'Put the times table where you can see it.', picture: 'multiply' },
     chunks: [
       {
-        text: 'Tick the facts you know. Pick three that you do not know yet.',
+        text: 'Circle three facts that you do not know yet.',
         picture: 'check-box-with-check',
         minutes: 3,
       },
@@ -169,7 +169,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     chunks: [
       { text: 'Write what each line shows.', picture: 'label', minutes: 3 },
       {
-        text: 'Find your biggest number. Mark even steps up the side until it fits.',
+        text: 'Mark even steps up the side, until your biggest number fits.',
         picture: 'input-numbers',
         minutes: 4,
       },
@@ -209,9 +209,9 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     phrases: ['online homework', 'log in and do the quiz', 'tasks on the maths website'],
     start: { text: 'Log in and open the task.', picture: 'laptop' },
     chunks: [
-      { text: 'Close other tabs. Put scrap paper next to you.', picture: 'page-facing-up', minutes: 1 },
-      { text: 'Do the first question. Use the help button if there is one.', picture: 'computer-mouse', minutes: 4 },
-      { text: 'Do the next questions, one at a time.', picture: 'keyboard', minutes: 10 },
+      { text: 'Put scrap paper next to you.', picture: 'page-facing-up', minutes: 1 },
+      { text: 'Do {first}. Use the help button if there is one.', picture: 'computer-mouse', minutes: 4 },
+      { text: 'Do {rest}.', picture: 'keyboard', minutes: 10 },
       { text: 'Check that your work is saved or sent.', picture: 'floppy-disk', minutes: 1 },
     ],
     inOneGo: 'Log in and do one question at a time.',
@@ -247,7 +247,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     start: { text: 'Write the one thing you want to say or ask.', picture: 'pencil' },
     chunks: [
       { text: 'Add a hello before it and a last line after it.', picture: 'memo', minutes: 3 },
-      { text: 'Read it through once. Choose to say it or send it.', picture: 'eyes', minutes: 2 },
+      { text: 'Read it through once.', picture: 'eyes', minutes: 2 },
       { text: 'Say it or send it. Keep your note next to you.', picture: 'speech-balloon', minutes: 3 },
     ],
     inOneGo: 'Say or send the one thing you need to.',
@@ -262,12 +262,12 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     lenses: ['executive function'],
     cue: /\b(?:apply\w*|application|fill (?:in|out) (?:a|the|my)|cv|personal statement|options form)\b/,
     phrases: ['apply for work experience', 'fill in a form', 'write my CV'],
-    start: { text: 'Open the form or page. Find the date it is due.', picture: 'spiral-calendar' },
+    start: { text: 'Find the date it is due, on the form or page.', picture: 'spiral-calendar' },
     chunks: [
       { text: 'Fill in the facts you know, like your name.', picture: 'pencil', minutes: 4 },
       { text: 'Put a star by each part you need to ask about.', picture: 'star', minutes: 3 },
       {
-        text: 'Note three points for the longest part. Turn them into sentences.',
+        text: 'Write three short sentences for the longest part.',
         picture: 'writing-hand',
         minutes: 8,
       },

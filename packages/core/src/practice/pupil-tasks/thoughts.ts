@@ -10,7 +10,8 @@ const VERBS = wordSet(`
 `);
 const BREAK = /[\n;•]|[.!?,](?!\d)|\b(?:and then|and also|after that|then|also|plus)\b|(?:^|\s)(?:\d[.)]|-)\s/i;
 const LEAD_IN =
-  /^(?:(?:and|but|so|first|next|finally|oh|i|we|still|really|have|ive|i['’]ve|need|got|gotta|must|should|want|to) )+/i;
+  /^(?:(?:there['’]?s|and|but|so|first|next|finally|oh|i|we|still|really|have|ive|i['’]ve|need|got|gotta|must|should|want|to) )+/i;
+const FILLER = /^(?:(?:um+|erm|ok|okay|well) |(?:idk|dunno) (?=there|i |my ))+/i;
 const NEW_SUBJECT = /^(?:i|im|ive|my)\b/;
 const SOON = /\b(?:today|tonight|tomorrow|now|next lesson|overdue|late|urgent|this (?:morning|afternoon))\b/;
 const DUE = /^(?:it['’]?s |it is |that['’]?s )?due\b/i;
@@ -69,7 +70,7 @@ export function readThoughts(text: string, isList: boolean): Thought[] {
   const thoughts = text
     .split(BREAK)
     .flatMap((piece) => splitAtAnd(oneLine(piece), isList))
-    .map((piece) => withoutFullStop(piece.trim()))
+    .map((piece) => withoutFullStop(piece.trim().replace(FILLER, '')))
     .filter((piece) => /\p{L}{2}/u.test(piece))
     .map(readThought);
   return withDueDates(thoughts);

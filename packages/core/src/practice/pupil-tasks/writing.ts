@@ -10,7 +10,7 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:write|writing|sentences?|paragraphs?|english|literacy)\b/,
     phrases: ['do my writing', 'write some sentences', 'finish my English work'],
-    start: { text: 'Write three words on scrap paper for your writing{about}.', picture: 'pencil' },
+    start: { text: 'Write {ideas} words on scrap paper for your writing{about}.', picture: 'pencil' },
     chunks: [
       { text: 'Number your words in the order you want to use them.', picture: 'input-numbers', minutes: 3 },
       {
@@ -64,7 +64,7 @@ export const WRITING_TASKS: readonly PupilTask[] = [
       'English essay about how a character changes',
       'a long answer with paragraphs and quotes',
     ],
-    start: { text: 'Copy the essay question onto a page. Underline two key words.', picture: 'pencil' },
+    start: { text: 'Underline two key words in the essay question.', picture: 'pencil' },
     chunks: [
       {
         text: 'List three points you could make{about}. A few words each is enough.',
@@ -204,7 +204,7 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:book (?:review|report)|film review|review of|summary|summari[sz]e)\b/,
     phrases: ['write a book review', 'summarise the chapter', 'book report'],
-    start: { text: 'Write the title of the thing you read or watched.', picture: 'pencil' },
+    start: { text: 'Write the title of what you read or watched.', picture: 'pencil' },
     chunks: [
       { text: 'Note three main things from it, in order.', picture: 'memo', minutes: 4 },
       { text: 'Write a sentence about each one, in your own words.', picture: 'writing-hand', minutes: 8 },

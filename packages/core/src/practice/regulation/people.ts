@@ -106,8 +106,8 @@ export const PEOPLE_OPTIONS: readonly RegulationOption[] = [
     goals: ['calmer'],
   },
   {
-    text: 'Say or show an adult: “Can I have some fresh air or a short walk?”',
-    picture: 'person-walking',
+    text: 'Say or show an adult: “Can I have some fresh air?”',
+    picture: 'wind-face',
     feelings: ['tired', 'sad', "don't know", 'worried', 'embarrassed', 'angry', 'overwhelmed'],
     goals: ['more awake'],
   },

@@ -62,7 +62,7 @@ export const IDIOMS: readonly Saying[] = [
     cue: /\b(?:sock in it|zip it|button it|pipe down)\b/,
     meaning: 'Stop talking or making noise. It is a blunt way to say it.',
     action: 'Write down what you wanted to say, so you can say it later.',
-    ask: 'When can I tell you my thing?',
+    ask: 'When can I have my turn to talk?',
   },
   {
     saying: 'pulling your leg',
@@ -124,7 +124,7 @@ export const IDIOMS: readonly Saying[] = [
     saying: 'all ears',
     cue: /\b(?:all ears)\b/,
     meaning: 'They are ready to listen.',
-    action: 'Tell or show them your thing now.',
+    action: 'Tell or show them what you wanted to share.',
     ask: 'Is now a good time to tell you?',
   },
   {

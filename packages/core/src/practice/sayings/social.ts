@@ -76,7 +76,7 @@ export const SOCIAL_SAYINGS: readonly Saying[] = [
     saying: 'that’s sick',
     cue: /\b(?:(?:thats|its|that was|it was|looks?|(?:shoes|trainers) (?:are|were)) (?:so )?(?:sick|wicked|fire|lit)|peng|goated|slay)\b/,
     meaning: 'In slang, it means very good.',
-    action: 'If it was about your thing, you can say thanks.',
+    action: 'If it was about something of yours, you can say thanks.',
     ask: 'Do you mean you like it?',
   },
   {

@@ -49,3 +49,8 @@ test('an upset pupil is sent to an adult before any work', async () => {
     /adult/,
   );
 });
+
+test('the script names no subject that the pupil did not', async () => {
+  const { texts } = await resultOf(firstStrings, { reason: 'too big', task: 'i have to solve ten equations' });
+  expect(texts[2]).toMatch(/help with this task/);
+});

@@ -66,3 +66,26 @@ test('saying “I’m dyslexic” changes nothing, and is not announced', async 
   );
   expect(told.doc).toEqual(plain.doc);
 });
+
+test.each(['rinse the test tubes', 'book a dentist visit', 'sell my violin', 'paint the garden gate'])(
+  '“%s” only shares a word with a known task, so it gets the general steps',
+  async (task) => {
+    const { notes, texts } = await result('something else', task);
+    expect(notes).toMatch(/general steps/);
+    expect(texts[0]).toMatch(/^Put one thing you need/);
+  },
+);
+
+test('uses the pupil’s own counts and parts', async () => {
+  expect((await result('project', 'research 8 facts about bees')).all).not.toMatch(/three/);
+  expect((await result('project', '6 slides about bees')).texts[3]).toMatch(/6 points/);
+  expect((await result('project', 'bee poster with 4 facts and a hive due monday')).texts[3]).toMatch(
+    /“4 facts” and “a hive”\.$/,
+  );
+});
+
+test('chatter is never used as the name of a task', async () => {
+  expect((await result('writing', 'i cant do my story')).doc.title).toBe('My story');
+  const { items } = await result('lots of things', 'um idk theres my essay and tidy my desk');
+  expect(items[0][0].label).toBe('My essay');
+});

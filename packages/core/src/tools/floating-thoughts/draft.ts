@@ -1,9 +1,9 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import { findNeed } from '../../practice/nudges';
 import { taskById } from '../../practice/pupil-tasks';
-import { amountOf } from '../../practice/pupil-tasks/particulars';
+import { amountOf, taskName } from '../../practice/pupil-tasks/particulars';
 import { readThoughts } from '../../practice/pupil-tasks/thoughts';
-import { asksToHaveItDone, taskWords, withoutSelfDescription } from '../../practice/pupil-words/asides';
+import { asksToHaveItDone, withoutSelfDescription } from '../../practice/pupil-words/asides';
 import { capitalise, oneLine } from '../../text/words';
 import type { InputsOf } from '../tool';
 import { HEADINGS, type floatingThoughts } from './form';
@@ -31,7 +31,7 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
   const typed = withoutSelfDescription(written.trim());
   const chosen = taskById(TASK_OF_KIND[kind]);
   const thoughts = readThoughts(typed, kind === 'lots of things');
-  const { focus, title, start, chunks, canWait, done, isGeneral } = await outline(
+  const { focus, title, name, start, chunks, canWait, done, isGeneral } = await outline(
     kit,
     oneLine(typed),
     thoughts,
@@ -63,10 +63,10 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
   const amount = amountOf(focus);
   const target =
     amount && !done.includes(amount)
-      ? [{ text: `Your task is ${inQuotes(amount)} in all. It can take more than one go.`, picture: 'bullseye' }]
+      ? [{ text: `Your task asks for ${inQuotes(amount)}. It can take more than one go.`, picture: 'bullseye' }]
       : [];
   return {
-    title: title ?? capitalise(taskWords(focus) || chosen.name),
+    title: title ?? capitalise(taskName(focus) ?? name ?? chosen.name),
     notes,
     sections: [
       {

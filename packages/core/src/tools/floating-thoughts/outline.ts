@@ -16,6 +16,8 @@ export interface Outline {
   focus: string;
   /** Said in place of the focus, when there is more than one. */
   title?: string;
+  /** What to call the task when the pupil's words do not make a name. */
+  name?: string;
   start: Draft;
   chunks: (Draft & { minutes: number })[];
   canWait: Draft[];
@@ -48,10 +50,11 @@ function brokenDown(task: PupilTask, words: string): Omit<Outline, 'focus' | 'is
   const particulars = particularsOf(words);
   const filled = <T extends Draft>(action: T): T => ({ ...action, text: fill(action.text, particulars) });
   return {
+    name: task.name,
     start: filled(task.start),
     chunks: task.chunks.map(filled),
     canWait: [{ text: task.canWait, picture: 'hourglass-not-done' }],
-    done: task.done,
+    done: fill(task.done, particulars),
   };
 }
 
@@ -123,7 +126,7 @@ function inTurn(jobs: Job[], reminders: Thought[], minutes: number): Outline {
     start: { ...brokenDown(taskOf(first), first.thought.words).start, label: labelOf(first) },
     chunks: today.map((job) => ({
       label: labelOf(job),
-      text: taskOf(job).inOneGo,
+      text: fill(taskOf(job).inOneGo, particularsOf(job.thought.words)),
       picture: taskOf(job).start.picture,
       minutes: QUICK_JOBS.includes(taskOf(job).id) ? QUICK_JOB_MINUTES : LONG_JOB_MINUTES,
       fixed: true,
@@ -180,5 +183,5 @@ export async function outline(
   const task = found && (!isVague(found) || chosen.id === 'task-any' || isWrittenQuestions) ? found : chosen;
   const parts = partsOf(typed);
   if (parts.length > 1) return ownParts(task, typed, parts);
-  return { ...brokenDown(task, typed), focus: typed, isGeneral: typed !== '' && task.id === 'task-any' };
+  return { ...brokenDown(task, typed), focus: typed, isGeneral: typed !== '' && (!found || task.id === 'task-any') };
 }

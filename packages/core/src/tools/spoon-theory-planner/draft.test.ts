@@ -67,3 +67,8 @@ test.each(['Keeping still', 'Not stimming', 'Eye contact'])('%s never has to sta
   expect(texts[1]).toMatch(/^Costs 4 spoons. Now 1 over. You do not have to do this/);
   expect(texts[2]).toMatch(/do not have to hide[^]*needs 1 spoon/);
 });
+
+test('offers to move an unknown, optional activity when the day still does not fit', async () => {
+  const { items } = await plan(2, [row('Zorbing', 6), row('Lunch', 1)]);
+  expect(items[2].find((item) => /another day/.test(item.text)).label).toBe('Zorbing');
+});

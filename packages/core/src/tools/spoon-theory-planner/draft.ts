@@ -64,6 +64,8 @@ function whenOver(day: Activity[], spoons: number): Draft[] {
 
   const kept = totalCost(day.filter(isKept));
   const hardest = costliest(day.filter((row) => isKept(row) && row.give !== 'never' && row.cost > 0));
+  // It may be a need that we do not know, so only the pupil can say whether it can wait.
+  const optional = costliest(day.filter((row) => row.isGeneral && !isKept(row) && row.cost > 0));
   const ask = `Show this to an adult you trust. Say or point: “I am ${spoonCount(after - spoons)} over. Please help me change my day.”`;
   return [
     kept > spoons &&
@@ -72,6 +74,11 @@ function whenOver(day: Activity[], spoons: number): Draft[] {
       }),
     ...lines,
     changes.length > 0 && line(`${outcome} That is still ${after - spoons} over.`, { picture: 'spoon' }),
+    optional &&
+      line('If you do not need this today, ask if it can move to another day.', {
+        label: labelOf(optional),
+        picture: 'spiral-calendar',
+      }),
     hardest &&
       line(`This stays, but help could make it lighter. ${hardest.lighter}`, {
         label: labelOf(hardest),
@@ -116,8 +123,8 @@ function recharge(day: Activity[], spoons: number): Draft[] {
 export const draft: Drafter<typeof spoonTheoryPlanner> = async ({ spoons, activities }, kit) => {
   const day = await Promise.all(
     activities.map(async (row): Promise<Activity> => {
-      const { give, lighter, recharge } = await adviceFor(kit, row.name);
-      return { ...row, give, lighter, recharge };
+      const { give, lighter, recharge, isGeneral } = await adviceFor(kit, row.name);
+      return { ...row, give, lighter, recharge, isGeneral };
     }),
   );
   const used = totalCost(day);
