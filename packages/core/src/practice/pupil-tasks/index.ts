@@ -17,7 +17,7 @@ export const respellTask = finder.respell;
 
 const SURE_WITHOUT_CUE = 0.62;
 const SURE_OF_AN_OPEN_WORD = 0.5;
-const SURE_OF_A_MENTION = 0.75;
+const SURE_BY_MEANING_ALONE = 0.75;
 const FAMILY_BONUS = 0.2;
 const NARROW_BONUS = 0.2;
 // "Homework" and "questions" say little, so any other cue comes first.
@@ -30,7 +30,7 @@ export const isVague = ({ general, family }: PupilTask): boolean =>
 function isBorneOut({ entry, score }: Match<PupilTask>, plain: string, family?: TaskFamily): boolean {
   if (entry.family === family && family !== 'any') return true;
   const likeness = score - CUE_BONUS;
-  if (onlyMentions(entry, plain)) return likeness >= SURE_OF_A_MENTION;
+  if (onlyMentions(entry, plain)) return likeness >= SURE_BY_MEANING_ALONE;
   return !restsOnAnOpenWord(entry, plain) || likeness >= SURE_OF_AN_OPEN_WORD;
 }
 
@@ -41,7 +41,9 @@ export async function findTask(kit: Kit, text: string, family?: TaskFamily): Pro
   const plain = respellTask(text);
   const isCued = ranked.some(({ cued }) => cued);
   const matches = ranked.filter((match) =>
-    isCued ? match.cued && isBorneOut(match, plain, family) : match.score >= SURE_WITHOUT_CUE,
+    isCued
+      ? match.cued && isBorneOut(match, plain, family)
+      : match.score >= (match.entry.family === family ? SURE_WITHOUT_CUE : SURE_BY_MEANING_ALONE),
   );
   const weighed = matches.map(({ entry, score, cued }) => {
     const bonus = (entry.family === family ? FAMILY_BONUS : 0) + (cued && !entry.general ? NARROW_BONUS : 0);

@@ -8,7 +8,8 @@ const OPEN_WORDS =
 /** Uses of those words that leave no doubt. */
 const SETTLED =
   /\b(?:(?:test|report|slides) (?:on|about)|test(?:$| (?:tomorrow|today|next|\w+day))|draw an?|pack (?:for|my (?:\w+ )?bag)|(?:pe|swimming|football) kit)\b/;
-const OPENING_WORD = /^(?:(?:i|we|have|need|got|want|to|gotta|must) )*(\w+) (?:my|our|the|an?|some|up|out|off)\b/;
+const OPENING_WORD =
+  /^(?:(?:i|we|have|need|got|want|to|gotta|must) )*(\w+) (?:my|our|the|an?|some|new|old|up|out|off)\b/;
 /** Openings that leave the rest of the words to say what the task is. */
 const NEUTRAL = wordSet(`
   do doing finish finishing start starting make making write writing complete prepare plan create answer learn practise
@@ -21,7 +22,7 @@ const NOT_A_NOUN = /^(?:test|book|report) (?:my|our|the|an?)\b|\btest (?:tubes?|
 export function onlyMentions({ cue, phrases }: PupilTask, plain: string): boolean {
   if (!cue?.test(plain.replace(NOT_A_NOUN, ''))) return true;
   const opening = OPENING_WORD.exec(plain);
-  if (!opening || cue.exec(plain)!.index < opening[0].length) return false;
+  if (!opening || cue.exec(plain)!.index < opening[0].lastIndexOf(' ')) return false;
   const verb = opening[1]!;
   return !NEUTRAL.has(verb) && !phrases.some((phrase) => wordsOf(phrase)[0] === verb);
 }

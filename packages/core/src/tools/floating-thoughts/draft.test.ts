@@ -67,14 +67,17 @@ test('saying “I’m dyslexic” changes nothing, and is not announced', async 
   expect(told.doc).toEqual(plain.doc);
 });
 
-test.each(['rinse the test tubes', 'book a dentist visit', 'sell my violin', 'paint the garden gate'])(
-  '“%s” only shares a word with a known task, so it gets the general steps',
-  async (task) => {
-    const { notes, texts } = await result('something else', task);
-    expect(notes).toMatch(/general steps/);
-    expect(texts[0]).toMatch(/^Put one thing you need/);
-  },
-);
+test.each([
+  'rinse the test tubes',
+  'book a dentist visit',
+  'sell my violin',
+  'deliver a letter',
+  'paint the garden gate',
+])('“%s” only shares a word with a known task, so it gets the general steps', async (task) => {
+  const { notes, texts } = await result('something else', task);
+  expect(notes).toMatch(/general steps/);
+  expect(texts[0]).toMatch(/^Put one thing you need/);
+});
 
 test('uses the pupil’s own counts and parts', async () => {
   expect((await result('project', 'research 8 facts about bees')).all).not.toMatch(/three/);
