@@ -77,6 +77,8 @@ const withoutAsides = (words: string) =>
   oneLine(
     words
       .replace(/(?<=\s)[([][^()[\]]*\p{L}{3}[^()[\]]*[)\]]/gu, '')
+      .replace(/ \(\d+\)$| x\d\b| if nec\b\.?/g, '')
+      .replace(/(?<=\p{L}) \/ (?=\p{L})/gu, ' or ')
       .replace(/\b\w+\/(?=\p{L}{3})/gu, (first) => `${first.slice(0, -1)} or `),
   )
     .replace(/ ([,.:;?])/g, '$1')

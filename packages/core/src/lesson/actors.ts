@@ -34,7 +34,7 @@ const PUPILS_ACT = pattern(
 const READER_ACTS =
   pattern(`^(?:let['’]?s |let us |(?:your (?:job|task|challenge|goal) is|be sure|make sure|remember|don['’]t forget|try) to (?=\\w)
   |see if you can |(?:(?:the \\w+ of )?you|we|your (?:group|team))(?:['’]ll |['’]re going to | ${ADVERBS}${MODAL}{1,2}))${ADVERBS}`);
-const TEACHER_ACTS = /^(?:(?:the |your )?(?:teacher|educator|instructor|TA)|i|you)(?:['’]\w+)? \w/i;
+const TEACHER_ACTS = /^(?:(?:the |your )?(?:teachers?|educators?|instructors?|TA)|i|you)(?:['’]\w+)? \w/i;
 const NAMED_ROLE = pattern(
   `^(the (?:[“"][\\w ]+[”"]|\\w+(?:er|or|ist)|captain|scribe)|(?:player|partner|pupil|student) [12ab]) ${ADVERBS}(?=\\w+s\\b)`,
 );
@@ -50,9 +50,14 @@ const GROUPING =
 const TEACHERS_BUSINESS =
   pattern(`\\b(?:(?:the|your|each|a|to|for|all|some|any|per) (?:${PEOPLE}|groups?|pairs?|teams?)|students|pupils|learners|children
   |volunteers?|your classroom|the room|(?:on )?the (?:white|black|chalk|smart)?board|visuali[sz]er|aloud to|in advance|ahead of time|beforehand
-  |the (?:day|night|week) before|make sure|for homework|collect (?:in )?books|rotation|(?:small|focus|guided) group|a warning|anchor chart|\\w+ group to|(?:a couple of|a few|\\w+) minutes (?:to|for)|suggestions|responses|register|cold call|slide \\d)\\b|^(?:ask|tell|give|show|help|teach|get|have|let|\\w+) them (?:an?|the|how|that|what|to|away|on their)\\b`);
+  |the (?:day|night|week) before|make sure|^take (?:a |the )?photos?$|^(?:figure|allow|budget) \\w+ minutes|for homework|collect (?:in )?books|rotation|(?:small|focus|guided) group|a warning|anchor chart|\\w+ group to|(?:a couple of|a few|\\w+) minutes (?:to|for)|suggestions|responses|register|cold call|slide \\d)\\b|^(?:ask|tell|give|show|help|teach|get|have|let|\\w+) them (?:an?|the|how|that|what|to|away|on their)\\b`);
 const PUPILS_IN_NOTES =
-  /^(?:describe|define|highlight|check|collect|present|take|explain (?:why|your|to)|set up|observe|give (?:one|\d|a reason)|tell (?:a |your )?partner|show (?:a |your )?partner|hold up|note)/i;
+  /^(?:describe|define|highlight|check|collect|present|take|explain (?:why|your|to)|set up|observe|give (?:one|\d|a reason)|tell (?:a |your )?partner|show (?:a |your |the )?(?:partner|teacher)|hold up|note)/i;
+
+const SUBJECT_ALONE = pattern(`(?:^|, )(?:${PUPILS}|they|we|you|the \\w+)(?: (?:will|should|must|can))?$`);
+
+/** In "Pupils then write", "then" joins nothing. */
+export const isSubjectAlone = (text: string): boolean => SUBJECT_ALONE.test(text);
 
 export const mentionsPupils = (text: string): boolean => /\b(?:students?|pupils?|learners?|children)\b/i.test(text);
 
@@ -129,7 +134,9 @@ export function bareOrder(text: string, voice: Voice): Opening | undefined {
   if (/\b(?:your|a) partner\b/i.test(text) && !mentionsPupils(text)) return pupils(text, 0.9, false);
   const isTeachers =
     TEACHERS_BUSINESS.test(text) || (isTeachingVerb(verb) && !(voice === 'notes' && PUPILS_IN_NOTES.test(text)));
-  if (isTeachers || (voice === 'teacher' && /\btheir\b|^(?:read|play|discuss)\b/i.test(text))) return teacher;
+  const isStoryTime = /^read\b.*\b(?:story|picture book|big book)$/i.test(text);
+  if (isTeachers || isStoryTime || (voice === 'teacher' && /\btheir\b|^(?:read|play|discuss)\b/i.test(text)))
+    return teacher;
   const certainty = voice === 'notes' ? 0.8 : couldBeEithers(verb) ? EITHER : 0.6;
   return pupils(text, certainty, /\btheir\b/.test(text)) ?? teacher;
 }

@@ -1,5 +1,5 @@
 // Splits a sentence wherever the actor or the action changes, and keeps the clauses in which pupils act.
-import { bareOrder, isTeachersOrder, namedActor, withoutRunUp, type Opening } from './actors';
+import { bareOrder, isSubjectAlone, isTeachersOrder, namedActor, withoutRunUp, type Opening } from './actors';
 import type { Directive, Voice } from './directive';
 import { namedTask } from './named-task';
 import { whileTeacherLeads } from './teacher-led';
@@ -16,7 +16,7 @@ const LEADS =
 const SETTING =
   /^(?:(?:working )?(?:in|with) (?:a |your |their |small )?(?:pairs|partner|groups?|teams?)|(?:on|in) (?:your |their |a )?\w*(?:board|book|paper|own|sheet)|using|without|after \d|for \d|for each \w|working alone|on the back)/i;
 const CONDITION =
-  /^(?:if|unless|for (?:\w+ ){0,3}(?:students|pupils|children|learners|those|example|instance)|as an? |time permitting|optional)/i;
+  /^(?:if|unless|for (?:\w+ ){0,3}(?:students|pupils|children|learners|those|example|instance)|as an? |with (?!an? |your |the )\w+ \w+ing|since|because|although|time permitting|optional)/i;
 // An overview says what the steps below will say again, and out of order.
 const OVERVIEW =
   /^(?:in|during|by the end of|throughout) (?:this|these|the) (?:lesson|activity|unit|module|notebook|project|session)/i;
@@ -40,13 +40,26 @@ interface Piece {
   inChain?: boolean;
 }
 
+/** "Draw and label", "Pupils then write" and "float / sink" each hold together. */
+const joinsNothing = (before: string, joint: string, after: string) =>
+  (joint === ' and ' && /^\w+$/.test(before)) ||
+  (joint === ' then ' && before.length < 40 && isSubjectAlone(before)) ||
+  (joint === ' / ' && /^\w+(?:$| \W| \w+ \/)/.test(after) && !isImperative(after));
+
 function piecesOf(sentence: string): Piece[] {
   const pieces: Piece[] = [];
   let start = 0;
   let joint = '';
   for (const match of sentence.matchAll(JOINT)) {
-    // "Draw and label" is one action.
-    if (match[1] || (/^ and $/.test(match[0]) && /^\w+$/.test(sentence.slice(start, match.index)))) continue;
+    if (
+      match[1] ||
+      joinsNothing(
+        sentence.slice(start, match.index),
+        match[0],
+        sentence.slice(match.index + match[0].length, match.index + 40),
+      )
+    )
+      continue;
     pieces.push({ joint, text: sentence.slice(start, match.index) });
     joint = match[0];
     start = match.index + joint.length;
@@ -76,7 +89,10 @@ function isNextAction(current: Opening, { joint, text, inChain }: Piece, rest: s
 function afterLead(text: string, voice: Voice): { lead: string; opening?: Opening } {
   for (const { index } of text.matchAll(SUBJECT_AHEAD)) {
     const opening = index > 8 ? namedActor(text.slice(index + 1), voice) : undefined;
-    if (opening && !/\b(?:that|if|what|how|where|when|as|once)$/i.test(text.slice(0, index)))
+    if (
+      opening &&
+      !/\b(?:that|if|what|how|where|when|while|as|once|after|before)(?: the| all| your)?$/i.test(text.slice(0, index))
+    )
       return { lead: text.slice(0, index), opening };
   }
   return { lead: text };

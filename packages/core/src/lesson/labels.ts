@@ -21,7 +21,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   ['title', label('(?:lesson |caps )?(?:title|topic|name)|lesson(?: \\d+)?')],
   [
     'goal',
-    label(`l\\.?[oi]\\.?|walt|swbat|ilo|big question|(?:lesson |learning )?(?:objectives?|intentions?|aims?|goals?|targets?)
+    label(`l\\.?[oi]\\.?|obj|walt|swbat|ilo|big question|(?:lesson |learning )?(?:objectives?|intentions?|aims?|goals?|targets?)
       |(?:learning |lesson )?outcomes?|purpose`),
   ],
   [
@@ -32,7 +32,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   [
     'assessment',
     label(`(?:\\w+ )?assess(?:ment|ing)(?: \\w+){0,2}|(?:\\w+ ){0,2}standards?(?: \\w+)?|evaluation|rubric|answers?(?: key)?
-      |mark scheme|afl|ngss|ccss|learning outcomes?\\W.*|.{0,20}curriculum.{0,20}|goals and .*`),
+      |(?:possible|sample|expected) (?:responses|answers)|checking|mark scheme|afl|ngss|ccss|learning outcomes?\\W.*|.{0,20}curriculum.{0,20}|goals and .*`),
   ],
   [
     'preparation',
@@ -47,7 +47,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
       |[lmh]a|haps?|send?|eal|ell|gds?|wts|ta|(?:early|fast) finishers|optional
       |success criteria|sc|wilf|(?:key )?(?:vocab(?:ulary)?|words|terms)|glossary|(?:\\w+ )?prerequisites?|prior \\w+
       |(?:teach(?:er|ing)(?:['’]s)? |safety )?(?:notes?|tips?|observations?|expertise|background)|(?:other )?hints?|nb
-      |(?:common )?misconceptions?|(?:\\w+ )?(?:overview|summary)|references?|sources?|credits?|contact|licen[cs]e|acknowledge?ments?
+      |grouping|who|are you ready for more\\??|(?:\\w+ )?misconceptions?|(?:\\w+ )?(?:overview|summary)|references?|sources?|credits?|contact|licen[cs]e|acknowledge?ments?
       |grades?(?: level.*)?|year(?: group)?|ages?|subjects?|unit|where|class|date|name|duration|time(?: \\w+)?|planned by|authors?|links?(?: to .*)?
       |other .{1,30} available|key points.*|essential questions?|key questions`),
   ],
@@ -59,8 +59,8 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   ],
   [
     'phase',
-    label(`(?:lesson |learning |learner |main |in[- ]class |class |group |paired? |whole[- ]class |independent |guided |partner |final |closing |opening |during the )?
-      (?:starter|revisit|(?:guiding|discussion|hinge) questions?|writing prompts?|do now|bell task|ml|mini[- ]lesson|tuning in|step by step|dn|exit|consol(?:idation)?|class ?work|indep|mini plen|plen|baseline|sequence|presentation|evaluate|explain|apply|process|close|concept development|explicit teaching|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
+    label(`(?:lesson |student |learning |learner |main |in[- ]class |class |group |paired? |whole[- ]class |independent |guided |partner |final |closing |opening |during the )?
+      (?:starter|synthesis|task statement|totd|revisit|(?:guiding|discussion|hinge) questions?|writing prompts?|do now|bell task|ml|mini[- ]lesson|tuning in|step by step|dn|exit|consol(?:idation)?|class ?work|indep|mini plen|plen|baseline|sequence|presentation|evaluate|explain|apply|process|close|concept development|explicit teaching|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
       |practice|practical|procedures?|method|instructions|directions|steps|what to do|discussion|assignment|questions|reflections?
       |plenary|mini[- ]plenary|recap|review|retrieval|closure|closing|conclusion|wrap[- ]?up|cool[- ]?down|exit (?:ticket|slip|card)
       |development|independent|guided|engage|explore|elaborate|we do|you do|finish|end|clean[- ]?up|tidy[- ]?up|(?:task|part|step|round) ?(?:\\d{1,2}|[a-f]|[ivx]{1,3}|one|two|three|four|five|six))`),

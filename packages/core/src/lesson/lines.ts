@@ -19,7 +19,7 @@ const NUMBER =
   /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\s+|\d{1,2}(?:\.\d{1,2}){1,2}\.?\s+(?=[A-Z]\w+ )|\d{1,2}\.\)\s*|\d{1,2}[.)](?=\p{L})|Q\d{1,2}[.):]\s*|step \d{1,2}\s?[.):–-]\s*)/iu;
 const NOT_PROSE = /^(?:\{(?!pupil\}).*\}|!\[.*|<[^>]*>|[\W_]*|\d{1,3}|page \d+(?: of \d+)?|(?:https?:|www\.)\S+)$/i;
 const COLUMN_HEAD =
-  /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|when|what|who|afl ?\/ ?notes|part|step|section|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|educator|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
+  /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|when|what|who|episode|details?|tasks?|description|grouping|checking|organi[sz]ation|duration|afl ?\/ ?notes|part|step|section|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|educator|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
 const FRONT_MATTER = /^\W?(---|\+\+\+)\s*\n(?:[\w-]+ ?[:=].*\r?\n){1,30}\1/;
 const UNFINISHED = /(?:,|\p{Ll}-|\b(?:the|a|an|of|to|and|or|in|on|for|with|that|their|your|from|by|is|are))$/u;
 

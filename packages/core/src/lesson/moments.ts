@@ -14,6 +14,7 @@ import { isImperative } from './verbs';
 const HANDS_OVER = /(?::|as follows\.?|these steps\.?)$/i;
 const FOR_SOME_PUPILS =
   /^(?:Ext(?:ension)?(?=:)|Challenge(?=:)|LA|MA|HA|[LMH]APs?|SEND?|EAL|GDS?|WTS|(?:early|fast) finishers|your (?:speedy|faster|quicker))\b|^(?:Don['’]t|Do not|Never)\b|^The (?:week|day|night) before/;
+const EQUATION = /^(?=.*\b[xyn]\b|.*\d[xyn]\b)(?!.*\p{L}{4})[^=]+=[^=]+$/u;
 const MUST_BE_DONE = /\b(?:must|should) (?:then |now )?be \w+(?:ed|en|wn)\b/;
 // "Pass Law" and "plot complications;" only look like orders.
 const FRAGMENT = /^\S+(?: \p{Lu}\S*){1,3}(?: \(.*\))?$(?<![.!?])|^\p{Ll}\S* \S+[;,.]?$/u;
@@ -53,6 +54,14 @@ function weighed(directive: Directive, passage: Passage, previous?: Moment): Dir
   return [certainty === EITHER && followsPupils ? { ...directive, certainty: 0.45 } : directive];
 }
 
+/** A task that the sentence shows without ordering it. */
+function implied(text: string, voice: Voice): Directive[] {
+  if (EQUATION.test(text)) return [{ form: 'order', words: `solve ${text}`, certainty: 0.34 }];
+  if (voice === 'pupil') return MUST_BE_DONE.test(text) ? [{ form: 'unclear', words: text, certainty: 0.4 }] : [];
+  const [, sheet] = /\bthe (worksheet|handout|workbook)\b/i.exec(text) ?? [];
+  return sheet ? [{ form: 'order', words: `work through the ${sheet}`, certainty: 0.45 }] : [];
+}
+
 function momentOf(raw: string, passage: Passage, voice: Voice, inSpeech: boolean, previous?: Moment): Moment {
   const text = clean(raw);
   const isNote =
@@ -60,10 +69,15 @@ function momentOf(raw: string, passage: Passage, voice: Voice, inSpeech: boolean
   const question = questionIn(text, isSetQuestion(text, passage, voice, previous));
   const asOrder = passage.kind === 'pupils' && isImperative(text);
   const read = readSentence(text, asOrder || voice === 'pupil' ? 'pupil' : isNote ? 'notes' : voice);
-  const implied: Directive[] =
-    voice === 'pupil' && MUST_BE_DONE.test(text) ? [{ form: 'unclear', words: text, certainty: 0.4 }] : [];
+
   const isNoStep = FOR_SOME_PUPILS.test(text) || (!isNote && FRAGMENT.test(text));
-  const found = isNoStep ? [] : question ? [question] : read.directives.length > 0 ? read.directives : implied;
+  const found = isNoStep
+    ? []
+    : question
+      ? [question]
+      : read.directives.length > 0
+        ? read.directives
+        : implied(text, voice);
   // Speech is a story's or the teacher's script, and an aside in brackets is rarely a step.
   const isAfterthought = passage.listed !== undefined && !passage.raw.startsWith(raw);
   const discount = inSpeech && !question ? 0.3 : text.startsWith('(') ? 0.8 : isAfterthought ? 0.9 : 1;

@@ -44,7 +44,7 @@ export function namedTask(text: string): Directive | undefined {
   const isGerund = /.{3}ing$/i.test(first) && isDoingVerb(baseVerb(first) ?? '');
   if (isGerund && /^\S+ (?:the|an?|in|to|with|their|\w+s)\b/.test(name)) return order(name);
   const head = name.split(AFTER_THE_HEAD)[0]!;
-  const verb = head.split(' ').length <= 5 && VERB_FOR_TASK.find(([task]) => task.test(head))?.[1];
+  const verb = head.split(' ').length <= 4 && VERB_FOR_TASK.find(([task]) => task.test(head))?.[1];
   if (verb && !/ and /.test(head))
     return order(
       `${verb} ${articleFor(verb, name, head)}${verb !== 'watch' || !head.includes(' ') ? name.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase()) : name}`,

@@ -36,7 +36,9 @@ const asksSomething = (text: string) => /^(?:pupils|students|children|in pairs|t
 const isCapitals = (text: string) => !/\p{Ll}/u.test(text) && /\p{Lu}{3}/u.test(text);
 
 function looksLikeHeading(text: string, line: Line, next?: Line): boolean {
-  if (line.marked) return true;
+  const isTimedTitle =
+    text.length <= 70 && /\(\d+ ?min\w*\)$/.test(text) && !/ \p{Ll}{4}/u.test(text.replace(/\(.*/, ''));
+  if (line.marked || isTimedTitle) return true;
   const isShort = text.length <= 60 && text.split(' ').length <= 8 && !/[.?!,;:…_]["”)]?$|[=+]|^\d+ \p{Ll}/u.test(text);
   if (!isShort || line.listed || !/^[\p{Lu}\d]/u.test(text)) return false;
   const opensProse = next !== undefined && /[.?!:]["”)*]*$/.test(next.raw);

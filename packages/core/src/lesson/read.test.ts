@@ -73,6 +73,13 @@ describe('reading a lesson', () => {
     expect([lesson.title, lesson.moments.length]).toEqual([title, 1]);
   });
 
+  it('keeps a subject with its verb across “then”', () => {
+    expect(actionsIn('Each pair then builds a tower. Students then measure the tower.')).toEqual([
+      'Build a tower',
+      'Measure the tower',
+    ]);
+  });
+
   it('tells a worksheet’s orders from its facts', () => {
     const sheet = 'Owls\n\nOwls hunt at night. Group hunting is rare. Underline the verbs in your text.';
     expect(actionsIn(sheet)).toEqual(['Underline the verbs in your text']);

@@ -26,8 +26,7 @@ const DOING = wordSet(`
   sketch skim skip slice slide smell smooth snap soak solve sort sound speak spell spin split spot spread sprinkle
   sprint squat squeeze stack stamp stand staple star start state step stick stir stomp stop storyboard straighten
   stretch stroke strum study submit substitute subtract suggest summarise summarize supply survey swap swing swipe
-  switch tag take talk tally tap tape taste teach tear tell test think thread throw tick tidy tie time title toss
-  touch trace track trade translate travel try turn twist type underline unfold unpack unplug unscrew update upload
+  switch tag take talk tally tap tape taste teach tear tell test think thread throw tick tidy tie time title  toss touch tour trace track trade translate travel try turn twist type underline unfold unpack unplug unscrew update upload
   use verify view visit vote wait walk warm wash watch water wave wear weave weigh wet whisk whisper wiggle wipe work
   wrap write zoom
 `);
@@ -97,7 +96,7 @@ export function opensWithAction(text: string, isVerbExpected = false): boolean {
   const known = baseVerb(word) ?? baseVerb(word.replace(/^\w+-/, ''));
   if (known) return isDoingVerb(known);
   return (
-    (isVerbExpected ? /^\w{3,} / : /^\w{3,} (?:the|an?|your|their|each) /).test(text) &&
+    (isVerbExpected ? /^\w{3,} / : /^\w{3,} (?:the|an?|your|their|each) |^[a-z]{5,} \d+ \w+s\b/).test(text) &&
     !NEVER_AN_ACTION.has(word) &&
     !/(?:ing|ed|ly|[^s]s)$/.test(word)
   );
@@ -107,10 +106,15 @@ export function opensWithAction(text: string, isVerbExpected = false): boolean {
 const IS_NARRATIVE =
   /^\S+ (?!(?:the|an?|your|wh\w+|how|if|that|all|each|any)\b)(?:[\w-]+ ){0,2}\w+s (?:became|were|had|came|went|grew|began|died|lived)\b/;
 
+// "Design in pottery will be studied" and "log_2 (x) = 3" only start like orders.
+const IS_STATEMENT =
+  /^\w+ (?:in|with|for|between|on) (?:(?!that|which|wh\w+|so|until|if|how|you)[^,.:])*\b(?:will|was|were) (?:also )?(?:be )?\w+ed\b|^[a-z]+(?:[_^(]| ?\( ?\w+ ?[)+-])/i;
+
 export const isImperative = (text: string): boolean =>
   (isVerb(firstWord(text).replace(/^\w+-/, '')) ||
     isVerb(firstWord(text)) ||
     (!baseVerb(firstWord(text)) && opensWithAction(text))) &&
   !OPENS_WITH_NOUN.test(text) &&
   !IS_NARRATIVE.test(text) &&
+  !IS_STATEMENT.test(text.replace(/ \([a-z ]{9,}\)/gi, '')) &&
   !/^(?:do|have) (?:not\b|(?:you|they|we|all|any)\b.*\?)/i.test(text);

@@ -2,10 +2,10 @@ import { firstWord } from '../../lesson/verbs';
 import { overlap } from '../../text/words';
 import type { Step } from './steps';
 
-const SURE = 0.7;
+export const SURE = 0.7;
 const SAME_STEP = 0.7;
 
-const wording = (step: Step) => step.text ?? step.source;
+const wording = (step: Step) => (step.text ?? step.source).replace(/^Place /, 'Put ');
 
 /** The best `count` steps, in lesson order: sure ones, the first and the last, and no two alike. */
 export function chooseSteps(steps: readonly Step[], count: number, settled: readonly Step[] = []): Step[] {

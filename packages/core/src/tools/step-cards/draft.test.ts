@@ -54,6 +54,22 @@ describe('step cards', () => {
     expect(texts).toEqual(['Cut out the shapes.', 'Sort the shapes.', 'Glue the shapes down.']);
   });
 
+  it('does not turn “show me” into looking at the teacher', async () => {
+    const { texts } = await run({ lesson: 'chn write the total on WBs, show me', stepCount: 3 });
+    expect(texts).toEqual(['Write the total on your whiteboard.', 'Show the teacher.']);
+  });
+
+  it('fills blank cards with the usual stages of the piece of work', async () => {
+    const { texts } = await run({ lesson: 'Pupils design a leaflet about bees.', stepCount: 4 });
+    expect(texts).toHaveLength(4);
+    expect(texts[0]).toBe('Design a leaflet about bees.');
+  });
+
+  it('keeps a step that was passed over as a spare', async () => {
+    const { cards } = await run({ lesson: stepCards.example.lesson, stepCount: 3 });
+    expect(cards.flatMap((card) => card.spares ?? [])).not.toEqual([]);
+  });
+
   it('never puts masking on a card', async () => {
     const lesson = 'Pupils read the poem. Pupils make eye contact with the audience. Pupils perform the poem.';
     expect((await run({ lesson, stepCount: 3 })).texts).toEqual(['Read the poem.', 'Perform the poem.']);

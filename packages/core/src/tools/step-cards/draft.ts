@@ -4,8 +4,9 @@ import { activityChoices, WHOLE_LESSON } from '../../lesson/choices';
 import { readLesson } from '../../lesson/read';
 import { choosePicture } from '../../pictures/choose';
 import { CARDS_HEADING } from '../../shapes/doc';
-import { chooseSteps } from './choose';
+import { chooseSteps, SURE } from './choose';
 import type { stepCards } from './form';
+import { withImpliedSteps } from './implied';
 import { reword } from './reword';
 import { withFullStop } from './shorten';
 import { stepsOf, type Step } from './steps';
@@ -16,8 +17,8 @@ const NO_STEPS =
 /** Each failed rewording costs seconds, so there are only so many. */
 const MOST_REWORDINGS = 6;
 
-/** Steps in order, each given out as soon as no later rewording can change the choice up to it. */
-async function* settle(kit: Kit, all: readonly Step[], count: number): AsyncGenerator<Step> {
+/** Steps in order with their spares, each given out as soon as no later rewording can change the choice up to it. */
+async function* settle(kit: Kit, all: readonly Step[], count: number): AsyncGenerator<Step[]> {
   let open = [...all];
   const settled: Step[] = [];
   let rewordings = 0;
@@ -31,9 +32,11 @@ async function* settle(kit: Kit, all: readonly Step[], count: number): AsyncGene
     const hasCover =
       later.filter((step) => step.text && step.worth >= (doubtful?.worth ?? 0) - 0.2).length >= wanted - 1;
     if (!doubtful || (doubtful !== first && hasCover)) {
+      // A step that was passed over could take this card's place and keep the order.
+      const passedOver = open.slice(0, open.indexOf(first)).filter((step) => step.text && step.worth >= SURE);
       settled.push(first);
       open = later;
-      yield first;
+      yield [first, ...passedOver.slice(-2)];
     } else {
       const text = rewordings++ < MOST_REWORDINGS ? await reword(kit, doubtful) : undefined;
       const reworded = text ? [{ ...doubtful, text }] : [];
@@ -47,13 +50,19 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   const { choices, suggested } = activityChoices(lesson);
   const activity = choices[kit.activity ?? suggested];
   if (!activity) throw new UnusableInput('That activity is not in this lesson. Pick the activity again.');
-  const steps = stepsOf(lesson, activity.moments);
+  const steps = withImpliedSteps(stepsOf(lesson, activity.moments));
 
-  async function* cards(): AsyncGenerator<Draft> {
+  const card = async ({ text = '', moment }: Step): Promise<Draft> => ({
+    text: withFullStop(text),
+    quote: moment.quote,
+    picture: await choosePicture(kit, text),
+  });
+
+  async function* cards(): AsyncGenerator<Draft[]> {
     let isEmpty = true;
-    for await (const { text = '', moment } of settle(kit, steps, stepCount)) {
+    for await (const candidates of settle(kit, steps, stepCount)) {
       isEmpty = false;
-      yield { text: withFullStop(text), quote: moment.quote, picture: await choosePicture(kit, text) };
+      yield await Promise.all(candidates.map(card));
     }
     if (isEmpty) throw new UnusableInput(NO_STEPS);
   }

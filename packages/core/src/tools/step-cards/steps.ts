@@ -36,9 +36,11 @@ const NOTHING_TO_SEE =
 const NO_OBJECT =
   /^(?:copy|convert|hold|put|place|add|tick|fix|stick|glue|record|label|compare|check|sort|measure|swap|show|give|take|use|share|discuss|explain|test)(?: up| down| back| out| off)?(?:$| (?:or|in|into|on|to|at|for|after|again|until|as)\b(?! (?:a|your) (?:partner|group)))/i;
 // Shorthand that means something to the teacher and nothing to a child.
-const CRYPTIC = /->|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|<.*>|https?:|\b(?:LO|SC|AfL|TA|KO|PV)\b/u;
+const CRYPTIC =
+  /->|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV)\b/u;
 const CLUTTERED = / - |(?:,[^,]*){3}|\w{3} \d+ minutes(?<!(?:for|after|in|every|about|have|take|spend) \d+ minutes)/;
-const ASKS_FOR_GAZE = /\blook at (?:the )?\w+['’]s (?:eyes|face)|\beyes on\b|\bif (?:you are )?good\b/i;
+const ASKS_FOR_GAZE =
+  /\blook at (?:me|the (?:teacher|speaker)|(?:the )?\w+['’]s (?:eyes|face))\b|\beyes on\b|\bif (?:you are )?good\b/i;
 // Left in a card, these show that it still speaks about pupils, or to the teacher.
 const WRONG_VOICE =
   /\b(?:(?<!(?:other|new|younger|older|for|of) )(?:students|pupils|learners|children)|the (?:student|pupil|learner)|I|we|my|^\w+ you)\b/;
@@ -54,7 +56,7 @@ function dangles(text: string): boolean {
   return (
     (at >= 0 && !hasAntecedent) ||
     /^(?:repeat|continue|do the same|alternate)\b(?! (?:the|your|with|steps?) )/i.test(text) ||
-    /\bsteps? \d|\bthat way\b/i.test(text)
+    /\bsteps? \d|\bthat way\b|\bthe \w+ ones?$|^\w+ (?:one|two|three)(?:$| and )/i.test(text)
   );
 }
 
