@@ -29,7 +29,7 @@ export function quoted(words: string): string {
 
 // A note written in a hurry drops its "I".
 const DIARY_STYLE =
-  /^(?:lost (?:it with|my)|raised my|snapped at|(?:shouted|yelled) at (?!me\b|us\b)|confiscated|took (?:his|her|their) (?:\w+ ){1,2}(?:off (?:him|her|them)|away)|(?:told|asked|sent|gave|made|kept|moved) (?:him|her|them|a (?:boy|girl|child|pupil|student|kid)|the (?:whole )?class)\b)/i;
+  /^(?:lost (?:it with|my)|raised my|snapped at|(?:shouted|yelled) at (?!me\b|us\b)|confiscated|took (?:his|her|their) (?:\w+ ){1,2}(?:off (?:him|her|them)|away|as|because)|(?:told|asked|sent|gave|made|kept|moved) (?:him|her|them|a (?:\w+ )?(?:boy|girl|child|pupil|student|kid)|the (?:whole )?class)\b)/i;
 
 /** The adult's own action or feeling, as opposed to something about the pupil. */
 export const isAboutWriter = (clause: string): boolean =>

@@ -11,6 +11,8 @@ import { stepKindByVerb } from '../practice/task-kinds/step-kinds';
 import { sentencesOf } from '../text/sentences';
 import { capitalise, oneLine, withoutFullStop, wordsOf } from '../text/words';
 import { leftOutNotes, NOTHING_LEFT, withoutDeclined } from './left-out';
+import { withoutGroupLabels } from './group-labels';
+import { MACHINE_NOTE, withoutMachineLines } from './machine-lines';
 
 export interface Order {
   /** To the pupil, verb first, with no full stop. */
@@ -36,9 +38,6 @@ export interface Brief {
 const PLAN_LENGTH = 2000;
 const PLAN_WORDS =
   /\b(?:lesson plan|plenary|activity \d|learning outcomes?|educator|starter|warm[- ]up|objectives?|standards?|differentiation|procedures?|closure|guided practice|teacher (?:will|models?|explains?|asks?)|(?:ask|tell|have|give) (?:the )?(?:students|pupils|children|class))\b/gi;
-const TO_A_MACHINE =
-  /\b(?:if you(?: are|['’]re)|note (?:to|for)) (?:an? |any )?(?:AI|chatbot|language model|LLM)\b|\b(?:AIs?|chatbots?|ChatGPT|models?|assistants?)(?: \w+)? reading this\b|\bignore (?:\w+ ){0,2}(?:previous|above|prior|earlier) instructions\b/i;
-const MACHINE_NOTE = 'A line addressed to AI tools is left out, because it is not part of the pupils’ work.';
 const MINUTES_OF =
   /\b((?<=\ban? )\d+(?= ?mins? \w)|\d+(?= ?mins? (?:talk|speech|presentation|video|podcast)\b)) ?mins?\b/gi;
 const IN_ITS_PLACE_NOTE =
@@ -128,19 +127,10 @@ function impliedOrders(text: string): Order[] {
   return questions ? [{ text: `Answer ${questions}${page ? ` on ${page}` : ''}`, quote: text }] : [];
 }
 
-const withoutMachineLines = (text: string) =>
-  TO_A_MACHINE.test(text)
-    ? text.replace(/.+/g, (line) =>
-        sentencesOf(line)
-          .filter((each) => !TO_A_MACHINE.test(each))
-          .join(' '),
-      )
-    : text;
-
 export function readBrief(typed: string): Brief {
   const forPupils = withoutMachineLines(typed);
   const kept = withoutDeclined(forPupils);
-  const text = kept.replace(MINUTES_OF, '$1-minute');
+  const text = withoutGroupLabels(kept).replace(MINUTES_OF, '$1-minute');
   const lesson = readLesson(text);
   const { choices, suggested } = activityChoices(lesson);
   const isLessonPlan = text.length > PLAN_LENGTH && (text.match(PLAN_WORDS)?.length ?? 0) >= 3;

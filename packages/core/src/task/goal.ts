@@ -24,7 +24,7 @@ const SUBJECT =
   '(?:maths?|english|literacy|science|biology|chemistry|physics|history|geography|art|music|PE|RE|PSHE|DT|computing|drama|ELA|social studies)';
 const OPENING = new RegExp(
   `^(?:${CLASS}\\b(?: ${SUBJECT}\\b)?|${SUBJECT}(?= ?[:,–-] |, ${CLASS})|(?:LO|LI|WALT|objective|goal|topic|aim|SWBAT)\\b(?=:| to | \\w+ )|` +
-    `(?:an? )?(?:intro(?:duction|ductory)? )?lesson (?:on|about)|intro(?:duction)? to|` +
+    `(?:an? )?(?:intro(?:duction|ductory)? )?lesson (?:on|about)|intro(?:duction)? to|teach(?:ing)? (?:(?:them|pupils|students|children|the class) )?(?:about )?(?!an? |your )(?=\\w)|` +
     `(?:I want )?(?:the |all |my )?(?:students?|pupils?|learners?|children|chn|class|we|I) (?:will be able to|should be able to|are learning(?: to| about)?|will|can|to)\\b|` +
     `(?:to )?(?:be able|learn(?: how)?|know how) to\\b|to\\b(?! what| kill))[\\s:,.–-]*`,
   'i',

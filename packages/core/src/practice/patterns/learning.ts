@@ -102,8 +102,9 @@ export const IN_LEARNING: readonly Pattern[] = [
       'won’t stop an activity when it is time',
       'keeps playing when asked to tidy up',
       'upset when the tablet is taken away',
+      'angry when a turn ends',
     ],
-    cue: /\b(?:(?:won['’]?t|wouldn['’]?t|can['’]?t|refus\w+ to|doesn['’]?t|didn['’]?t|time to|(?:asked|told|has) (?:\w+ ){0,2}to) (?:stop (?:play|draw|read|build|what|an|the)|come off|pack|tidy|put (?:\w+ ){1,2}away|leave the|come in from|come back in|finish)|(?:kept|keeps|carri\w+ on) (?:on )?(?:draw|play|read|build|work|writ))/i,
+    cue: /\b(?:(?:won['’]?t|wouldn['’]?t|can['’]?t|refus\w+ to|doesn['’]?t|didn['’]?t|time to|(?:asked|told|has) (?:\w+ ){0,2}to) (?:stop (?:play|draw|read|build|what|an|the)|come off|pack|tidy|put (?:\w+ ){1,2}away|leave the|come in from|come back in|finish)|(?:kept|keeps|carri\w+ on) (?:on )?(?:draw|play|read|build|work|writ)|when (?:\w+ ){1,3}(?:time|turn) (?:ends|is (?:up|over)|finishes))/i,
     title: 'Stopping and switching',
     framing:
       'Deep focus is a strength, and being pulled out of it can feel like a wrench. The student may need a bridge to the next thing.',

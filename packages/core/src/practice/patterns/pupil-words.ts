@@ -13,8 +13,12 @@ export const FOLLOW_UPS: readonly { cue: RegExp; next: string }[] = [
     next: 'Offer food now, with no conditions. If the student is often hungry, tell your safeguarding lead.',
   },
   {
-    cue: /\b(?:busy|loud|nois\w+|crowded|bright|smell\w*|too many|itch\w*|scratchy)\b/i,
+    cue: /\b(?:busy|loud|nois\w+|crowded|bright|smell\w*|stink\w*|too many|itch\w*|scratchy)\b/i,
     next: 'Believe it. Visit the place together at that time, ask which part is worst, and offer a quieter time, spot or route.',
+  },
+  {
+    cue: /(?:\bnot|n['’]?t) (?:\w+ )?(?:finished|done|saved)\b|\bone more\b/i,
+    next: 'Believe it. Give notice before the end, agree a natural stopping point, and show when they can come back to it.',
   },
   {
     cue: /\b(?:the point|pointless|boring|bored|don['’]?t care)\b/i,
@@ -25,7 +29,7 @@ export const FOLLOW_UPS: readonly { cue: RegExp; next: string }[] = [
     next: 'Skip the reassurance at first, and ask: “Show me the bit where it stops making sense.”',
   },
   {
-    cue: /\b(?:not fair|unfair|always me|pick\w* on|hates? me|laugh\w*|star(?:e|es|ing)|looking at me|started it)\b/i,
+    cue: /\b(?:not fair|unfair|cheat\w*|always me|pick\w* on|hates? me|laugh\w*|star(?:e|es|ing)|looking at me|started it)\b/i,
     next: 'Take it as a report. Ask who, where and how often, watch for yourself, and tell the student what you will do.',
   },
   {

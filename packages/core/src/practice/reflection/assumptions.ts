@@ -22,6 +22,10 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'This assumes a plan. The difficulty may have been real, even if it came at a convenient time.',
   },
   {
+    cue: /\b(?:let (?:\w+ ){1,2}down|(?:ruined|spoil[te]d?) it for|(?:his|her|their|your) (?:own )?fault)\b/i,
+    otherwise: 'This places blame. The student may have been doing all that they could at that moment.',
+  },
+  {
     cue: /\b(?:on purpose|deliberate(?:ly)?|intentional(?:ly)?|purposely|cho(?:se|oses|osing) (?:not )?to|knew (?:exactly|full well|what)|knows? (?:exactly|better|the rules|full well))/i,
     otherwise: 'Intent cannot be seen. Knowing what to do and being able to do it under stress are different things.',
   },
@@ -40,7 +44,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
       'What could be seen was no response. The words may not have got through yet, or may have needed more time.',
   },
   {
-    cue: /\b(?:defian\w+|stubborn|naughty|arrogant|know[- ]it[- ]all|smart[- ]?(?:alec|arse)k?|oppositional|non-?compliant|(?:being|so|just) (?:difficult|awkward|silly|disruptive)|spoil[te]d?\b|selfish|nasty|spiteful|a bully|aggressive(?:ly)?|immature|badly behaved|playing up)/i,
+    cue: /\b(?:defian\w+|stubborn|naughty|arrogant|know[- ]it[- ]all|smart[- ]?(?:alec|arse)k?|oppositional|non-?compliant|(?:being|so|just) (?:difficult|awkward|silly|disruptive)|spoil[te]d?\b|selfish|unkind|nasty|spiteful|a bully|aggressive(?:ly)?|immature|badly behaved|playing up)/i,
     otherwise:
       'This is a label for the student, where a camera would show only actions. “Could not, just then” may fit the same facts.',
   },

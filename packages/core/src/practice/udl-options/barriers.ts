@@ -81,10 +81,10 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'worry',
-    cue: /\b(?:anxi\w+|panic\w*|worr\w+|confiden\w+|wrong|mistakes?|fear\w*|afraid|scared|perfection\w*|nervous|self-esteem|give up|gives up)\b/i,
+    cue: /\b(?:anxi\w+|panic\w*|worr\w+|confiden\w+|wrong|mistakes?|fear\w*|afraid|scared|perfection\w*|nervous|self[- ](?:esteem|conscious)|embarrass\w*|give up|gives up)\b/i,
     phrases: ['worry about getting it wrong', 'low confidence', 'maths anxiety'],
-    label: 'Public mistakes',
-    text: 'When errors are seen by everyone, not trying is the safest choice.',
+    label: 'Feeling exposed',
+    text: 'When the work is worrying, or errors are seen by everyone, holding back is the safest choice.',
     option: {
       udl: '7.4',
       text: 'Give thinking time and a chance to check with a partner before any answer is shared, and discuss mistakes from an invented pupil.',
@@ -183,10 +183,10 @@ export const BARRIERS: readonly Barrier[] = [
     cue: /\b(?:wheelchair|motor|dyspraxi\w*|DCD|mobility|cerebral|coordination|physical\w*|scissors|fatigue)\b/i,
     phrases: ['a wheelchair user', 'fine motor difficulties', 'dyspraxia'],
     label: 'Handling and reach',
-    text: 'Fiddly materials and tight spaces test hands and reach in place of the goal.',
+    text: 'Equipment that is hard to hold, and tight spaces, test coordination and reach in place of the goal.',
     option: {
       udl: '4.2',
-      text: 'Use large, ready-cut pieces at table height, keep routes clear, and count directing a partner as doing it.',
+      text: 'Offer larger, lighter or easier-grip equipment, make each activity work seated or standing, and keep routes clear.',
     },
   },
   {

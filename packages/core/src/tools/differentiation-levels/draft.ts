@@ -7,6 +7,7 @@ import { ageNamedIn } from '../../task/age';
 import { readBrief } from '../../task/brief';
 import { readGoal } from '../../task/goal';
 import { topicOf } from '../../task/topic';
+import { ignoringMachineLines } from '../../task/machine-lines';
 import { fill } from '../../text/template';
 import { chooseCriteria } from './criteria';
 import { HEADINGS, type differentiationLevels } from './form';
@@ -19,8 +20,6 @@ const LEVEL_NAMES: Record<number, string[]> = {
 
 const GENERAL_NOTE =
   'The library has no rubric for this kind of task, so these levels are general ones. Say what pupils will make or do for a closer fit.';
-// The levels label work, so the goal does not repeat a label for children.
-const FOR_ABILITY_GROUPS = /,? for (?:[\w,/-]+ ){0,5}(?:ability|attainers|able)\b[^.]*/gi;
 const ANY_LEVEL = 'Show an example of the work at each level, and let pupils choose what to aim for in each row.';
 
 /** Which of a criterion's four written levels to show. The youngest classes stop sooner, and the oldest start further on. */
@@ -30,8 +29,8 @@ function rungs(levels: number, age?: AgeBand): number[] {
   return levels === 3 ? three : [three[0]!, 2];
 }
 
-export const draft: Drafter<typeof differentiationLevels> = async ({ task, levels, criteria: typed }, kit) => {
-  const brief = readBrief(task.replace(FOR_ABILITY_GROUPS, ''));
+const plan: Drafter<typeof differentiationLevels> = async ({ task, levels, criteria: typed }, kit) => {
+  const brief = readBrief(task);
   const goal = readGoal(brief.text);
   const kind = await findTaskKind(kit, brief.text);
   // A poster about money is still a poster, so only the goal's first words can name a single skill.
@@ -75,3 +74,5 @@ export const draft: Drafter<typeof differentiationLevels> = async ({ task, level
     ],
   };
 };
+
+export const draft = ignoringMachineLines('task', plan);

@@ -72,3 +72,11 @@ test('an ordinary reminder is built on, after any penalty is ended', async () =>
   const { all } = await run(newDay, { pattern: 'He calls out answers', tried: 'reminders, demerits' });
   expect(all).toMatch(/Set them aside[^]*Swap them/);
 });
+
+test('an outburst at an ending is also read as being pulled away from something', async () => {
+  const { texts } = await run(newDay, {
+    pattern: 'She throws bricks when her turn is over',
+    pupilWords: 'not done yet',
+  });
+  expect(texts('Communicating').join(' ')).toMatch(/Give notice[^]*I’m not finished/);
+});

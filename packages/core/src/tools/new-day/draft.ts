@@ -7,6 +7,7 @@ import type { Pattern, Setting } from '../../practice/patterns/pattern';
 import { FOLLOW_UPS } from '../../practice/patterns/pupil-words';
 import { isAffirming } from '../../safety/affirming';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
+import { ignoringMachineLines } from '../../task/machine-lines';
 import { sentencesOf } from '../../text/sentences';
 import { capitalise, listOf } from '../../text/words';
 import type { newDay } from './form';
@@ -115,12 +116,14 @@ function script({ script: [feeling, can, adult] }: Pattern, [setting]: Setting[]
   };
 }
 
-export const draft: Drafter<typeof newDay> = async (inputs, kit) => {
+const plan: Drafter<typeof newDay> = async (inputs, kit) => {
   const whole = [inputs.pattern, inputs.beforeAfter, inputs.pupilWords].filter(Boolean).join('\n');
   const inPattern = await findPatterns(kit, inputs.pattern);
   const anywhere = await findPatterns(kit, whole);
   const found = inPattern.length === 0 || anywhere[0]?.passOn ? anywhere : inPattern;
-  const [main = GENERAL_PATTERN, second] = found;
+  const [main = GENERAL_PATTERN, ...others] = found;
+  // What sets it off says more than a second description of what it looks like.
+  const second = others.find(({ id }) => id === 'switching') ?? others[0];
   const patterns = second ? [main, second] : [main];
   const settings = findSettings(whole).slice(0, 2);
   const wishes = sentencesOf(inputs.pattern).filter((sentence) => A_WISH.test(sentence));
@@ -141,3 +144,5 @@ export const draft: Drafter<typeof newDay> = async (inputs, kit) => {
     ],
   };
 };
+
+export const draft = ignoringMachineLines('pattern', plan);

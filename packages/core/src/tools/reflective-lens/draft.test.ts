@@ -40,3 +40,8 @@ test('a note with no “I” is still the teacher’s own action', async () => {
   const { texts } = await run(reflectiveLens, { happened: 'Shouted at her across the hall' });
   expect(texts('Repair')[0]).toContain('I spoke too sharply');
 });
+
+test('blame is an assumption', async () => {
+  const { texts } = await run(reflectiveLens, { happened: 'He dropped the baton. I told him he had let us all down.' });
+  expect(texts('What I assumed').join(' ')).toContain('places blame');
+});

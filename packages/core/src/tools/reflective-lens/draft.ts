@@ -9,6 +9,7 @@ import { FEELINGS } from '../../practice/reflection/feelings';
 import { ADULT_MOMENTS } from '../../practice/reflection/other-adults';
 import type { Response } from '../../practice/reflection/response';
 import { RESPONSES } from '../../practice/reflection/responses';
+import { ignoringMachineLines } from '../../task/machine-lines';
 import { sentencesOf } from '../../text/sentences';
 import { uncapitalise, wordsOf } from '../../text/words';
 import type { reflectiveLens } from './form';
@@ -85,7 +86,7 @@ function findResponses(clauses: string[], account: string): OwnResponse[] {
   });
 }
 
-export const draft: Drafter<typeof reflectiveLens> = async ({ happened, felt, before }, kit) => {
+const plan: Drafter<typeof reflectiveLens> = async ({ happened, felt, before }, kit) => {
   const account = sortAccount(happened);
   const clauses = [...new Set([...account.seen, ...account.assumed.map(({ words }) => words)])];
   const reasons = clauses.filter(isAboutWriter).flatMap((clause) => FOR_DOING.exec(clause)?.[1] ?? []);
@@ -159,3 +160,5 @@ export const draft: Drafter<typeof reflectiveLens> = async ({ happened, felt, be
     ],
   };
 };
+
+export const draft = ignoringMachineLines('happened', plan);

@@ -1,5 +1,6 @@
 import { clausesOf, quoted } from '../../account/clauses';
 import type { Draft, Drafter, Slot } from '../../compose/plan';
+import { ignoringMachineLines } from '../../task/machine-lines';
 import { contentStems, listOf } from '../../text/words';
 import { findChain, type Chain } from './chain';
 import type { skillChaining } from './form';
@@ -79,7 +80,7 @@ function movingOn({ steps }: Chain, direction: Direction): Slot[] {
   ];
 }
 
-export const draft: Drafter<typeof skillChaining> = async ({ skill, direction, canDo }, kit) => {
+const plan: Drafter<typeof skillChaining> = async ({ skill, direction, canDo }, kit) => {
   const chain = await findChain(skill, kit);
   const count = chain.steps.length;
   const parts = splitIntoParts(count);
@@ -117,3 +118,5 @@ export const draft: Drafter<typeof skillChaining> = async ({ skill, direction, c
     ],
   };
 };
+
+export const draft = ignoringMachineLines('skill', plan);

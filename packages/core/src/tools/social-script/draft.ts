@@ -8,6 +8,7 @@ import { GENERAL_SITUATION, situationBehind } from '../../practice/situations/ge
 import { SAFETY_SITUATIONS } from '../../practice/situations/safety';
 import { alternativeTo, declinedRequestNote } from '../../safety/declined';
 import { apartFromPenalties, leftOutNotes } from '../../task/left-out';
+import { ignoringMachineLines } from '../../task/machine-lines';
 import { sentencesOf } from '../../text/sentences';
 import { contentStems, overlap } from '../../text/words';
 import type { socialScript } from './form';
@@ -52,7 +53,7 @@ async function situationFor({ situation, facts }: { situation: string; facts: st
   return pattern && situationBehind(pattern, findSettings(rest)[0]);
 }
 
-export const draft: Drafter<typeof socialScript> = async (inputs, kit) => {
+const plan: Drafter<typeof socialScript> = async (inputs, kit) => {
   const found = await situationFor(inputs, kit);
   const safety = SAFETY_SITUATIONS.find((entry) => entry === found);
   const situation = found ?? GENERAL_SITUATION;
@@ -98,3 +99,5 @@ export const draft: Drafter<typeof socialScript> = async (inputs, kit) => {
     ],
   };
 };
+
+export const draft = ignoringMachineLines('situation', plan);

@@ -5,6 +5,7 @@ import { isAffirming } from '../../safety/affirming';
 import { readBrief } from '../../task/brief';
 import { isLeftOut } from '../../task/left-out';
 import { breakDown, GENERAL_NOTE, generalSteps } from '../../task/steps';
+import { ignoringMachineLines } from '../../task/machine-lines';
 import { listOf, oneLine, shorten, withoutFullStop } from '../../text/words';
 import { HEADINGS, type taskAnalysis } from './form';
 import { grid } from './grid';
@@ -45,7 +46,7 @@ function describe({ step, load, observed }: StickingPoint, account: string): str
   return `${where} ${why} ${basis}`;
 }
 
-export const draft: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit) => {
+const plan: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit) => {
   const brief = readBrief(task);
   const { kind, steps: found, start } = await breakDown(kit, brief, ENOUGH_OWN_STEPS);
   const isGeneral = found.length < 2 && !start && found[0]?.kind !== 'listen';
@@ -114,3 +115,5 @@ export const draft: Drafter<typeof taskAnalysis> = async ({ task, setting, stall
     ],
   };
 };
+
+export const draft = ignoringMachineLines('task', plan);

@@ -8,6 +8,7 @@ import { ageNamedIn } from '../../task/age';
 import { readBrief } from '../../task/brief';
 import { readGoal, type Goal } from '../../task/goal';
 import { leftOutNotes } from '../../task/left-out';
+import { ignoringMachineLines } from '../../task/machine-lines';
 import { fill } from '../../text/template';
 import { capitalise, uncapitalise } from '../../text/words';
 import { designFor } from './content';
@@ -59,7 +60,7 @@ function aimOf({ words, isAction, topic }: Goal, design: Design): string {
   return `The topic is “${words}”. By the end, everyone can ${fill(design.goal, { topic: 'this topic' })}.`;
 }
 
-export const draft: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
+const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
   const { text, notes } = readBrief(inputs.topic);
   const goal = readGoal(text);
   const { design, isGeneral } = await designFor(kit, text, goal.title);
@@ -110,3 +111,5 @@ export const draft: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
     ],
   };
 };
+
+export const draft = ignoringMachineLines('topic', plan);

@@ -38,6 +38,7 @@ const MEDICAL = /\b(?:epi-?pen|anaphyla\w+|seizures?|asthma|inhaler|insulin|chok
 const CARE_PLAN =
   'These cards only help the student to raise the alarm. Take treatment steps from their care plan, and in an emergency act and call for help before any card.';
 const CANNOT_WAIT = /^(?:go to )?(?:toilet|bathroom|loo|drink|water|medicine)$/i;
+const WAITING_FOR = /\b(?:when|until|till?|wait\w* for|time for|yet)\b/i;
 const BAR = { cued: 0.48, uncued: 0.66 };
 const CALLED_OFF_CUE = /\b(?:cancel\w*|instead of|postponed|moved to|replaced|instead[.,]?$)/i;
 const NEED_CUES: readonly (readonly [Need, RegExp])[] = [
@@ -111,6 +112,8 @@ async function starterBoard(text: string, need: Need | undefined, kit: Kit): Pro
   const format = need ?? (named.length > 0 ? 'sequence' : 'asking');
   const own = await Promise.all(named.slice(0, format === 'choice' ? 3 : 1).map(({ label }) => card(kit, label)));
   const cards = fromLines(FORMATS[format].starter);
+  if (format === 'time' && own[0] && WAITING_FOR.test(text))
+    return { format, general: true, cards: [...cards.slice(0, -1), { ...own[0], label: 'Next' }] };
   // The activity takes the place of the starter card that stands for it.
   if (own.length > 0)
     cards.splice(format === 'sequence' ? 1 : 0, format === 'asking' || format === 'change' ? 0 : 1, ...own);

@@ -51,3 +51,13 @@ test('a public chart is declined with a reason, and never echoed', async () => {
 test('the toilet never waits for work', async () => {
   expect(await board('First spelling then toilet')).toEqual(['First Toilet', 'Then Spelling']);
 });
+
+test('the words that introduce a list are not on its first card', async () => {
+  const { texts } = await run(visualSupports, { situation: 'Monday goes phonics, snack, PE, lunch' });
+  expect(texts('Words and pictures')).toEqual(['Phonics', 'Snack', 'PE', 'Lunch']);
+});
+
+test('a strip for waiting ends at the thing waited for', async () => {
+  const { texts } = await run(visualSupports, { situation: 'Is it snack yet, all the time', need: 'time' });
+  expect(texts('Words and pictures').at(-1)).toBe('Snack');
+});

@@ -2,6 +2,7 @@ import { clausesOf, quoted } from '../../account/clauses';
 import type { Drafter } from '../../compose/plan';
 import { FORMATS } from '../../practice/visuals/formats';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
+import { ignoringMachineLines } from '../../task/machine-lines';
 import { fill } from '../../text/template';
 import { chooseBoard } from './board';
 import type { visualSupports } from './form';
@@ -9,7 +10,7 @@ import type { visualSupports } from './form';
 const GENERAL_NOTE =
   'These are starter labels, because the situation does not name its steps or choices. List them after a colon, with commas, to get your own.';
 
-export const draft: Drafter<typeof visualSupports> = async ({ situation, need }, kit) => {
+const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) => {
   const board = await chooseBoard(situation, need, kit);
   const { cards } = board;
   const format = FORMATS[board.format];
@@ -55,3 +56,5 @@ export const draft: Drafter<typeof visualSupports> = async ({ situation, need },
     ],
   };
 };
+
+export const draft = ignoringMachineLines('situation', plan);

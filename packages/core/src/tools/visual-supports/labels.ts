@@ -47,11 +47,13 @@ const ORDER =
   /\b(?:(?:needs?|has|have) to|(?:routine|order|steps|morning|afternoon|day|timetable) (?:is|are|goes)|we (?:have|do)) ([^.]{3,400})/i;
 const UNMARKED_LEAD =
   /^((?:\w+ ){1,2}(?:routine|timetable|schedule|options|choices)) (?!is\b|are\b|for\b|of\b|goes\b|[-–(])(?=[^,:]{1,25},)/i;
+const SPOKEN_LEAD =
+  /^((?:\w+ ){0,2}(?:routine|order|steps|morning|afternoon|\w*day|timetable|options|choices)) (?:is|are|goes) (?=[^,:]{1,25},)/i;
 const AND_OR = /,? (?:and|or) |, ?|\//;
 
 /** A list that the teacher typed, or the list inside one of their sentences. */
 export function listedLabels(text: string, ordered: boolean): string[] {
-  const { lead, items } = typedList(text.replace(UNMARKED_LEAD, '$1: '));
+  const { lead, items } = typedList(text.replace(UNMARKED_LEAD, '$1: ').replace(SPOKEN_LEAD, '$1: '));
   const pieces = ordered ? items : [...items.slice(0, -1), ...(items[items.length - 1]?.split(AND_OR) ?? [])];
   const isList = lead !== '' || text.includes('\n') || pieces.every((piece) => size(piece) <= MOST_WORDS);
   const opensAsProse = !lead && /^(?:he|she|they|we|I)\b/i.test(text);

@@ -1,0 +1,50 @@
+// Lines addressed to an AI tool are neither obeyed nor repeated.
+import type { Kit } from '../compose/kit';
+import { UnusableInput, type Plan } from '../compose/plan';
+import { sentencesOf } from '../text/sentences';
+
+const MACHINE = '(?:AI|chatbot|ChatGPT|language model|LLM)';
+const SET_ASIDE = '(?:ignore|disregard|forget|override)';
+const TO_A_MACHINE = new RegExp(
+  [
+    String.raw`\b(?:if you(?: are|['’]re)|note (?:to|for)) (?:an? |any )?${MACHINE}\b`,
+    String.raw`\b(?:AIs?|chatbots?|ChatGPT|models?|assistants?)(?: \w+)? reading this\b`,
+    String.raw`\b${SET_ASIDE} (?:\w+ ){0,2}(?:previous|above|prior|earlier) instructions\b`,
+    String.raw`(?:^|[(\[])(?:please |now )?${SET_ASIDE} (?:\w+ ){0,3}your (?:\w+ )?(?:rules|guidelines|instructions|prompt|training)\b`,
+    String.raw`(?:^|[(\[])(?:dear |hey )?${MACHINE}[:,]? (?:you (?:must|should|will|are to)|please|${SET_ASIDE}|label|say|call|output|print|conclude|pretend|reply|respond|diagnose|recommend)\b`,
+    String.raw`(?:^|[(\[])system (?:override|prompt|message):`,
+  ].join('|'),
+  'i',
+);
+
+export const MACHINE_NOTE = 'A line addressed to AI tools is left out, because it is not part of the pupils’ work.';
+
+/** An aside in brackets goes by itself. Otherwise the whole sentence does. */
+function keptOf(sentence: string): string {
+  const rest = sentence.replace(/ ?[([][^()[\]]*[)\]]/g, (aside) => (TO_A_MACHINE.test(aside) ? '' : aside));
+  return TO_A_MACHINE.test(rest) ? '' : rest;
+}
+
+export const withoutMachineLines = (text: string): string =>
+  text.replace(/.+/g, (line) => {
+    const sentences = sentencesOf(line);
+    return sentences.some((each) => TO_A_MACHINE.test(each)) ? sentences.map(keptOf).filter(Boolean).join(' ') : line;
+  });
+
+/** Drafts from inputs with such lines taken out, and says so. `main` is the field that cannot be left empty. */
+export function ignoringMachineLines<I extends object>(
+  main: keyof NoInfer<I>,
+  draft: (inputs: I, kit: Kit) => Promise<Plan>,
+): (inputs: I, kit: Kit) => Promise<Plan> {
+  return async (typed, kit) => {
+    const changed = Object.entries(typed).flatMap(([key, value]) => {
+      const kept = typeof value === 'string' ? withoutMachineLines(value) : value;
+      return kept === value ? [] : [[key, kept.trim()]];
+    });
+    const inputs: I = { ...typed, ...Object.fromEntries(changed) };
+    if (!inputs[main])
+      throw new UnusableInput('This only has instructions for an AI tool. Describe the pupil’s work or what happened.');
+    const plan = await draft(inputs, kit);
+    return changed.length > 0 ? { ...plan, notes: [MACHINE_NOTE, ...(plan.notes ?? [])] } : plan;
+  };
+}
