@@ -66,8 +66,8 @@ export function readingsOf(text: string): string[] {
   return [...new Set([sentences.join(' ').trim(), ...parts])].filter(Boolean);
 }
 
-// How far each kind of cue may count beside the vector. Single words are the easiest to over-learn.
-const STRENGTH = { hint: 0.5, word: 0.2, family: 0.12 };
+// How far each kind of cue may count beside the vector. Hints fit the examples too well to be trusted far.
+const STRENGTH = { hint: 0.25, word: 0.6, family: 0.36 };
 const USUAL_CUE_COUNT = 30;
 
 /** A reading's hints, words, neighbouring words, families and pairs of families, each with its strength. */
