@@ -46,7 +46,8 @@ test('1. With no network, the Library is empty and Generate is disabled on every
 });
 
 test('2. The Teacher hub shows 13 tiles and the Student hub 6', async ({ app, page }) => {
-  const tiles = page.getByRole('main').getByRole('button');
+  // A tile says its name and purpose. Other buttons on a hub are not tiles.
+  const tiles = page.getByRole('main').getByRole('button', { name: /^(?!Read).+: / });
   await page.goto('/');
   await app.press('Teacher');
   await expect(tiles).toHaveCount(13);
