@@ -23,7 +23,7 @@ export const STRENGTHS: readonly { cue: RegExp; use: string; playful?: boolean }
     use: 'Use their way with words: let them record a one-minute explanation of {topic}.',
   },
   {
-    cue: says('logic\\w*|patterns?|maths?|numbers?|problem[- ]solv\\w+|systems?'),
+    cue: says('logic\\w*|patterns?|problem[- ]solv\\w+|systems?'),
     use: 'Use their logic: ask them to find a rule in {topic} and test where it stops working.',
   },
   {
@@ -31,8 +31,21 @@ export const STRENGTHS: readonly { cue: RegExp; use: string; playful?: boolean }
     use: 'Use their imagination: ask for a “what if” question on {topic} for the class to try.',
   },
   {
-    cue: says('kind\\w*|caring|helpful|helps|empath\\w+|patient|fair\\w*'),
+    cue: says('kind\\w*|caring|helpful|helps|empath\\w+'),
     use: 'Use their care for others: once their own work is under way, invite them to write a hint card on {topic}.',
+  },
+  {
+    cue: says('fair\\w*|justice|honest\\w*'),
+    use: 'Use their sense of fairness: ask them to weigh two answers about {topic} against the same criteria, and give a verdict.',
+  },
+  {
+    cue: says('maths?|numbers?|arithmetic|calculat\\w+'),
+    use: 'Use their skill with numbers: invite them to estimate any figures in {topic} first, then check how close they came.',
+  },
+  {
+    cue: says('acting|drama|perform\\w+'),
+    playful: true,
+    use: 'Use their acting: invite them to act out an example of {topic} for a partner to put into words.',
   },
   {
     cue: says('funny|humou?r|jokes?'),
@@ -45,7 +58,7 @@ export const STRENGTHS: readonly { cue: RegExp; use: string; playful?: boolean }
     use: 'Use their energy: invite them to work out actions for the key ideas in {topic}.',
   },
   {
-    cue: says('focus\\w*|persist\\w+|determin\\w+|concentrat\\w+|curious'),
+    cue: says('focus\\w*|persist\\w+|determin\\w+|concentrat\\w+|curious|patien\\w+'),
     use: 'Use their depth of focus: offer one rich question on {topic}, with unbroken time, in place of many short ones.',
   },
   {

@@ -20,7 +20,7 @@ export interface Learning extends Findable, WaysIn {
 
 export const ANY_LEARNING: WaysIn = {
   atOnce:
-    'After your first example, ask: “Is anything in {interest} like this? Where does the likeness stop?” Have the student answer with a key word from {topic}.',
+    'After your first example, ask: “Is anything you love like this? Where does the likeness stop?” Have the student draw on {interest} and answer with a key word from {topic}.',
   prepared: [
     'Put the main ideas of {topic} on cards. The student lays them out as {display} for each idea, and explains how they connect.',
     'Have the student show what they have learnt about {topic} as {format}. Check it against the same criteria as everyone else’s work.',

@@ -37,9 +37,20 @@ export const MATHS: readonly Learning[] = [
     ],
   },
   {
+    id: 'counting',
+    cue: says('counting|count (?:in|on|back|to)'),
+    phrases: ['counting in twos, fives and tens', 'skip counting', 'counting to twenty'],
+    atOnce:
+      'Sketch a row of boxes, each standing for one {group}, with as many {things} in each as today’s counting step. The student touches each box and says the running total.',
+    prepared: [
+      'Give counters to stand for {things}. The student loads each {group} with today’s step, and puts a number card under it for the total so far.',
+      'Have the student make a number track that counts {things} in today’s steps, then cover two numbers for a classmate to work out.',
+    ],
+  },
+  {
     id: 'add-take',
-    cue: says('addition|adding|add|subtract\\w*|number bonds|counting|take away|negative numbers'),
-    phrases: ['addition and subtraction', 'number bonds to ten', 'counting', 'column subtraction'],
+    cue: says('addition|adding|add|subtract\\w*|number bonds|take away|negative numbers'),
+    phrases: ['addition and subtraction', 'number bonds to ten', 'column subtraction'],
     atOnce:
       'Read today’s first calculation as a story about {things} being added to or taken from one {group}. The student tells the story for the next one, then solves it.',
     prepared: [

@@ -87,7 +87,7 @@ export const WORLD: readonly Learning[] = [
     ),
     phrases: ['the Romans', 'the Industrial Revolution', 'the Great Fire of London', 'ancient Egypt'],
     atOnce:
-      'Ask: “What was the nearest thing to {interest} at that time, if anything? What does that tell us about life then?” The student looks for evidence in today’s work on {topic}.',
+      'Ask what the nearest thing to {interest} was at that time, if anything, and what that tells us about life then. The student looks for evidence in today’s work on {topic}.',
     prepared: [
       'Give five key events or facts from {topic} on cards. The student sets them out as {display} for each, and explains which mattered most.',
       'Have the student report one moment from {topic} as {format}. Every fact must come from the lesson’s sources.',

@@ -3,6 +3,7 @@ import { buildRequest } from '../../generation/request';
 import { createStandIn } from '../../generation/stand-in';
 import { INTERESTS } from '../../practice/interests';
 import { LEARNINGS } from '../../practice/ways-in';
+import { ANY_LEARNING } from '../../practice/ways-in/learning';
 import { isAffirming } from '../../safety/affirming';
 import { docText } from '../../shapes/doc';
 import { readDoc } from '../../shapes/read';
@@ -63,8 +64,30 @@ test('every interest fills every way in', () => {
   expect(texts.filter((text) => text.includes('{') || !isAffirming(text))).toEqual([]);
 });
 
+test('words to say in a way in come from the library alone', () => {
+  const templates = [...LEARNINGS, ANY_LEARNING].flatMap(({ atOnce, prepared }) => [atOnce, ...prepared]);
+  expect(templates.filter((text) => /“[^”]*\{(?:topic|interest)\}/.test(text))).toEqual([]);
+});
+
 test('who the plan is for is kept out of the topic', async () => {
   const { doc } = await plan('Making graphs y4, for Priya', 'trains');
   expect(docText(doc)).toContain('“Making graphs”');
   expect(docText(doc)).not.toContain('Priya');
+});
+
+test.each([
+  'Rock types yr 3, Noor wont join in',
+  'rock types noor refuses to write',
+  'Noor is so lazy. We are doing rock types',
+  'Y3 science: rock types (Noor has ADHD)',
+  'Rock types - Noor threw a chair last time',
+])('a remark about the pupil is never repeated: %s', async (topic) => {
+  const { doc } = await plan(topic, 'trains, Noor gets bored', 'Noor refuses everything');
+  expect(docText(doc)).toMatch(/“rock types”/i);
+  expect(docText(doc)).not.toMatch(/noor|lazy|ADHD|chair/i);
+});
+
+test('the questions for the student hold nothing that the teacher typed', async () => {
+  const { doc } = await plan('Utilitarianism', 'traffic cones');
+  expect(doc.sections[3].items.map(({ text }) => text).join(' ')).not.toMatch(/utilitarianism|cones/i);
 });

@@ -5,6 +5,7 @@ import { fill } from '../../text/template';
 import { capitalise, listOf } from '../../text/words';
 import { HEADINGS, type strengthsInterests } from './form';
 import { interestNames, recogniseInterest, recogniseTopic, type NamedInterest } from './recognise';
+import { beforeRemark } from './remarks';
 
 export const NO_PREPARATION = 'no preparation';
 
@@ -17,9 +18,10 @@ function strengthUses(strengths: string, topic: string, serious = false): string
     fitting.filter(({ cue }) => cue.test(part)).map(({ use }) => fill(use, { topic })),
   );
   const isKnown = STRENGTHS.some(({ cue }) => named.some((part) => cue.test(part)));
-  if (isKnown || !named[0]?.trim()) return [...new Set(uses)].slice(0, 2);
+  const other = beforeRemark(named[0] ?? '');
+  if (isKnown || !other) return [...new Set(uses)].slice(0, 2);
   return [
-    `You also named “${named[0].trim()}”. Tell the student that you have noticed it, and ask how it could help with ${topic}.`,
+    `You also named “${other}”. Tell the student that you have noticed it, and ask how it could help with ${topic}.`,
   ];
 }
 
@@ -84,8 +86,9 @@ export const draft: Drafter<typeof strengthsInterests> = async (inputs, kit) => 
         heading: HEADINGS.ask,
         shape: 'questions',
         slots: [
-          lead.world.question,
-          `Can you see a link between ${lead.mention} and ${topic} that I have missed?`,
+          // These are said to the student, so they hold the library's words and none of the teacher's.
+          lead.known ? lead.world.question : 'What do you wish more people knew about the things you love?',
+          'Can you see a link between what you love and what we are learning that I have missed?',
           'Would you like this interest in lessons, or would you rather keep it for yourself?',
         ],
       },
