@@ -33,7 +33,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
   },
   {
     id: 'playing',
-    situations: ['game', 'dice', 'winning'],
+    situations: ['game', 'winning'],
     adult: true,
     cue: anyOf(does('play|repeat', 'rounds?|game'), says('rules of the game|bingo|taboo|charades|dominoes')),
     unless: says('video|clip|song|music'),
@@ -116,14 +116,14 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
   },
   {
     id: 'designing',
-    situations: ['drawing', 'poster'],
+    situations: ['drawing'],
     cue: does('storyboard|sketch|illustrate'),
     phrases: ['Storyboard the idea', 'Sketch a design', 'Illustrate your page'],
     moves: {
       sensory:
         'Put out a choice of soft pencils, crayons and unscented pens for this, with a pad to go under the paper. Scratching, squeaking and smells can stop a pupil drawing.',
       'executive function':
-        'Give a page with a box already drawn for each part, and a short list of what must be in it. Have pupils rough in every box before adding detail to any.',
+        'Give a page with the drawing space marked out, and leave the task written beside it. Have pupils rough in the whole thing before adding detail.',
       communication:
         'Let the picture stand as the pupil’s idea. Ask “Show me the most important part”, and offer words for it that they can accept or correct.',
       social:
@@ -133,7 +133,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
       literacy:
         'List the words pupils may want beside their pictures, ready to copy or stick on. Let them tell you any longer wording while you write it.',
       anxiety:
-        'Show a stick-figure version of your own and say: “I am looking at the idea, not the drawing.” Keep spare paper where anyone can take it.',
+        'Say who will see these drawings, and that a first try is all you want. Keep spare paper where anyone can take it.',
     },
   },
   {
@@ -162,7 +162,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
     id: 'arranging',
     situations: ['sorting'],
     cue: anyOf(
-      does('rank|sequence|classify|sort|unscramble'),
+      does('rank|sequence|classify|sort'),
       does('put', 'in (?:the (?:right|correct) )?order'),
       says('jumbled|diamond (?:nine|9)'),
     ),
@@ -183,7 +183,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
       social:
         'If pupils sort together, have them place one item each in turn. Agree that they ask “Can I move this one?” before changing someone’s choice.',
       'attention and movement':
-        'Put the items on large cards and the places for them around the room, so each decision is a short walk.',
+        'Give the items as things that can be picked up and moved, and let pupils stand to arrange them. Handling each one keeps attention on the choice.',
       literacy:
         'Name each item aloud before the sorting starts, and put a picture beside any words. Pupils then sort by what they know, not by what they can decode.',
       anxiety:

@@ -17,7 +17,7 @@ export const EVERYDAY: readonly Situation[] = [
       ),
     ),
     unless: says(
-      'on the board|chart paper|flip ?chart|shared writ\\w+|program|respond (?!in writing|to the (?:prompt|question))',
+      'on the board|chart paper|flip ?chart|shared writ\\w+|program|respond(?! in writing| to the (?:prompt|question))',
     ),
     phrases: [
       'Students write about it',
@@ -40,7 +40,7 @@ export const EVERYDAY: readonly Situation[] = [
       [
         'anxiety',
         '9.1',
-        'Say who will see what pupils put down, and that a first try is all you want. Offer a whiteboard or scrap paper to test it on, for those who dread a mistake in ink.',
+        'Say who will see what pupils put down, and that it need not be neat. Offer a whiteboard or scrap paper to test it on, for those who dread a mistake in ink.',
       ],
       [
         'attention and movement',
@@ -69,7 +69,7 @@ export const EVERYDAY: readonly Situation[] = [
       test: (text) =>
         BOOK_BY_TITLE.test(text) ||
         says(
-          'as you read|and (?:have|ask) (?:students|pupils|them)|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:new )?(?:level|scale|thermometer|clock|time|temperature|music|rhythm)|reads off',
+          'read (?:\\w+ ){0,2}(?:own|best|back|theirs|yours)|read (?:\\w+ ){0,3}to (?:\\w+ ){0,2}partner|as you read|and (?:have|ask) (?:students|pupils|them)|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:new )?(?:level|scale|thermometer|clock|time|temperature|music|rhythm)|reads off',
         ).test(text),
     },
     phrases: ['Students read each scenario', 'Read the card', 'Groups read the information'],
@@ -131,7 +131,7 @@ export const EVERYDAY: readonly Situation[] = [
       /^(?:the )?(?:groups|teams) \w/i,
     ),
     unless: says(
-      'print|copies|prepare|need\\w*|called|(?:materials?|chosen) for|equal groups|groups of (?:people|animals)',
+      'groups of (?:2|two)|print|copies|prepare|need\\w*|called|(?:materials?|chosen) for|equal groups|groups of (?:people|animals)',
     ),
     phrases: ['Each group does the task', 'Groups decide together', 'Tell your group', 'Each team has a turn'],
     moves: [
@@ -185,7 +185,9 @@ export const EVERYDAY: readonly Situation[] = [
     weight: 0,
     part: 'creative task',
     cue: does('create|design|compose|invent|devise|produce|make up'),
-    unless: says('anchor chart|on the board|groups of|creates? an? (?:safe|sense|atmosphere)'),
+    unless: says(
+      '^design (?:\\(|is|and technology)|anchor chart|on the board|groups of|creates? an? (?:safe|sense|atmosphere)',
+    ),
     phrases: ['Create a list of tips', 'Compose a short piece', 'Design your version', 'Students produce a guide'],
     moves: [
       [
@@ -276,7 +278,9 @@ export const EVERYDAY: readonly Situation[] = [
       /^(?:then |now |first,? )?(?:show|display|project|present) (?:the|a|an|this|each|one|some|students|pupils|them|chn)\b/i,
       says('on the (?:slides?|IWB|screen|projector)|under the (?:visuali[sz]er|document camera)'),
     ),
-    unless: says('your|their|how to|video|clip|episode|film|to the (?:rest|class)|show (?:the )?work'),
+    unless: says(
+      'leave|add|type|comment|click|drag|your|their|how to|video|clip|episode|film|to the (?:rest|class)|show (?:the )?work',
+    ),
     phrases: ['Show the slides', 'Display the problem', 'Project the text on the screen', 'Look at it on the screen'],
     moves: [
       [

@@ -32,14 +32,13 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
     situations: ['modelling', 'teacher-explains'],
     adult: true,
     cue: says(
-      '(?:go|talk) through (?:the )?(?:slides|powerpoint|PPT)|I do,? we do|gather round|demo:|(?:shared|modelled) writ(?:e|ing)|example[- ]problem pairs?',
+      '(?:go|talk) through (?:the )?(?:slides|powerpoint|PPT)|I do,? we do|gather round|demo:|example[- ]problem pairs?',
     ),
     phrases: [
       'Go through the slides',
       'I do, we do',
       'Gather round to watch',
       'Teacher demo',
-      'Shared writing',
       'An example problem on the board',
     ],
     moves: {
@@ -78,7 +77,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
       social:
         'Say how to get a turn in this talk and that it is fine to disagree. Show two ways in: “I agree, and…” and “I see it differently because…”.',
       'attention and movement':
-        'Have everyone stand for this talk and show a view with their hands before anyone explains. Keep it to a few minutes, and allow doodling while others speak.',
+        'Let pupils stand or doodle during this talk, and stop once for everyone to show a thumb up, down or sideways. Listeners then have something to do.',
       literacy:
         'Say the talking point aloud as well as showing it, and put up three words pupils will need, each with a sketch. Do any note-taking yourself.',
       anxiety:
@@ -87,7 +86,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   },
   {
     id: 'showing-work',
-    situations: ['present', 'perform', 'share-back'],
+    situations: ['present', 'perform'],
     cue: anyOf(
       does('give|make|deliver', 'pitch|talk'),
       does('pitch', 'ideas?|designs?|products?'),
@@ -135,7 +134,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
     ],
     moves: {
       sensory:
-        'Say what pupils are about to see, and warn of anything sudden, bright or loud. Let them choose how near to it they sit.',
+        'Say what pupils are about to see, and let them choose how near to it they sit. Check for glare from their seats, as a bright image tires some eyes quickly.',
       'executive function':
         'Give one thing to look for and leave it written up. Let pupils look once with nothing else to do, then again to note it.',
       communication:
@@ -169,7 +168,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
       literacy:
         'Read this text aloud once while pupils follow, and explain its three hardest words. Offer a recording to replay as they work.',
       anxiety:
-        'Say before pupils start that nobody will be asked to read this out, and that they need not understand every word. Tell them what you will ask afterwards.',
+        'Tell pupils before they read what you will ask afterwards, and that they need not understand every word. Make any reading aloud something they opt into.',
     },
   },
   {
@@ -199,7 +198,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
       literacy:
         'Put the words pupils will need for this on a desk card, and let them type or dictate it. Respond to what they meant before how it is spelt.',
       anxiety:
-        'Say that this writing is a first try and that crossing out is welcome. Offer scrap paper to test the opening on.',
+        'Say how much of this writing is enough, and that crossing out is welcome. Offer scrap paper to test a line on first.',
     },
   },
   {

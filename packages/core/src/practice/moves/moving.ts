@@ -97,6 +97,7 @@ export const MOVING: readonly Situation[] = [
       ),
       says('(?:chest|bounce|overhead) pass\\w*|(?:throwing and catching|dribbling|passing drill)'),
     ),
+    unless: says('into (?:a |small )?balls?|ramp|clay|dough|plasticine'),
     phrases: ['Throw and catch the ball', 'Dribble the ball through the cones', 'Practise the chest pass'],
     moves: [
       [
@@ -160,6 +161,7 @@ export const MOVING: readonly Situation[] = [
       ),
       says('star jumps|jumping jacks|dynamic stretch\\w*'),
     ),
+    unless: says('words?|pictures?|diagram|body parts'),
     phrases: ['Stretch your arms above your head', 'Bend your knees', 'March on the spot', 'Balance on one leg'],
     moves: [
       [

@@ -35,12 +35,12 @@ export const NUMBER: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Set the problems a few at a time, with answers to check across the room. The walk is a built-in break, and pupils can also work standing at a board.',
+        'Let pupils work this out standing at a board or shelf, and put a way to check it across the room. The walk is a built-in break.',
       ],
       [
         'anxiety',
         '9.1',
-        'Open with one problem that everyone can do, and offer a whiteboard for first tries. Say: “I am looking at your method, not your speed.”',
+        'Offer a whiteboard for first tries at this, and a hint to turn over. Say: “Getting stuck is part of maths, and there is no hurry.”',
       ],
       [
         'literacy',
@@ -50,7 +50,7 @@ export const NUMBER: readonly Situation[] = [
       [
         'sensory',
         '1.1',
-        'Space the problems well apart, or give a card to cover all but the current one. A dense page of figures is visually noisy and makes lines easy to skip.',
+        'Show only the problem in hand, with white space round it, or give a card to cover the rest. A dense page of figures is visually noisy and makes lines easy to skip.',
       ],
     ],
   },
@@ -164,7 +164,7 @@ export const NUMBER: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Let pupils stand to measure, and swap who measures and who records after each reading. Nobody is left watching for long.',
+        'Let pupils stand to measure, and have them walk their first reading over to you. It is a reason to move and an early check in one.',
       ],
     ],
   },

@@ -67,7 +67,7 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Let pupils paint standing up, and make changing the water a reason to walk. Give a five-minute warning before the end, as it is hard to pull out of absorbing work.',
+        'Let pupils do this standing up, and make fetching or rinsing things a reason to walk. Give a five-minute warning before the end, as it is hard to pull out of absorbing work.',
       ],
     ],
   },
@@ -86,12 +86,12 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'anxiety',
         '9.1',
-        'Show a quick, rough drawing of your own and say what this one needs to show. Offer spare paper or an outline to start from, for pupils who rub out until time is up.',
+        'Say before pupils draw: “Rough lines are fine, and so is starting again.” Keep spare paper in reach, for those who rub out until time is up.',
       ],
       [
         'executive function',
         '6.2',
-        'Name the first thing to draw and the two or three things that must be there. Give a half-way reminder, so one detail does not take all the time.',
+        'Say how long there is for the drawing and how pupils will know it is finished. Give a half-way reminder, so one detail does not take all the time.',
       ],
       [
         'attention and movement',
@@ -111,10 +111,17 @@ export const PRACTICAL: readonly Situation[] = [
     weight: 2,
     part: 'cutting and sticking',
     cue: anyOf(
-      says('cut (?:out|and (?:stick|paste|glue))|(?:use|using|with) scissors'),
+      says(
+        '(?:make|create)s? an? (?:\\w+ )?(?:collage|montage)|cut (?:out|and (?:stick|paste|glue))|(?:use|using|with) scissors',
+      ),
       does('cut|fold', 'paper|card|strips?|shapes?|template|nets?'),
     ),
-    phrases: ['Cut out the shapes and stick them down', 'Fold the paper in half', 'Use scissors to cut the card'],
+    phrases: [
+      'Make a collage',
+      'Cut out the shapes and stick them down',
+      'Fold the paper in half',
+      'Use scissors to cut the card',
+    ],
     moves: [
       [
         'sensory',
@@ -135,7 +142,7 @@ export const PRACTICAL: readonly Situation[] = [
     part: 'making',
     cue: does(
       'build|construct|assemble|make|design',
-      'model|tower|bridge|circuits?|structure|prototype|boat|car|cart|vehicle|sculpture|collage|mask|puppet|shelter|machine|instrument|rocket|parachute',
+      'model|tower|bridge|circuits?|structure|prototype|boat|car|cart|vehicle|sculpture|mask|puppet|shelter|machine|instrument|rocket|parachute',
     ),
     unless: says('sentence structure|bar model|area model'),
     phrases: ['Build a model', 'Construct a bridge from straws', 'Make a circuit', 'Design and make a vehicle'],
@@ -143,7 +150,7 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'executive function',
         '6.2',
-        'Split the making into plan, collect, build and check, with a tick for each. Have pupils sketch or point to their first step before they pick up any materials.',
+        'Show the stages of this making as a few numbered pictures, with a tick for each. Have pupils point to their first step before they pick up any materials.',
       ],
       [
         'anxiety',
@@ -153,7 +160,7 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Let pupils build standing up or on the floor, and fetch their own materials. Ask for hands off only for a few seconds at a time when you need to speak.',
+        'Let pupils do this making standing up, and fetch their own materials. Ask for hands off only for a few seconds at a time when you need to speak.',
       ],
     ],
   },
@@ -294,7 +301,7 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'sensory',
         '7.1',
-        'Let pupils look through a clear pot or use a tool, with gloves on offer. Nobody has to touch anything to take part.',
+        'Say that looking is enough here, and offer gloves or a tool for anything that is handled. Nobody has to touch anything to take part.',
       ],
       [
         'executive function',

@@ -96,6 +96,9 @@ export const ROUTINES: readonly Situation[] = [
       '(?:have|has|get|give (?:\\w+ ){1,2}|allow (?:\\w+ )?|spend) ?(?:about |around )?(?:\\d+|two|three|five|ten|fifteen|twenty)(?:-\\d+)? min(?:ute)?s',
     ),
     thing: says('(?:\\d+|two|three|five|ten|fifteen|twenty)(?:-\\d+)? min(?:ute)?s'),
+    unless: says(
+      '(?:when|if) you have|min\\w* (?:left|to spare)|you (?:can|could|may|might) spend|on the board|spend (?:\\S+ ){1,3}(?:explain|modell|review|going|introduc|discuss|talk)\\w*',
+    ),
     phrases: ['Give pupils ten minutes to finish', 'Groups have 15 minutes to prepare', 'Allow five minutes for this'],
     moves: [
       [
@@ -208,7 +211,11 @@ export const ROUTINES: readonly Situation[] = [
     weight: 2,
     adult: true,
     part: 'tidying up',
-    cue: anyOf(does('tidy|pack|clean|clear', 'up|away'), does('put', 'away'), says('tidy[- ]up|clean[- ]up')),
+    cue: anyOf(
+      does('tidy|pack|clean|clear', 'up|away'),
+      does('put', '(?:equipment|materials|resources|things|everything) away'),
+      says('tidy[- ]up|clean[- ]up'),
+    ),
     phrases: ['Tidy up the equipment', 'Pack away', 'Clean up the tables', 'Put the things away'],
     moves: [
       [
@@ -296,7 +303,9 @@ export const ROUTINES: readonly Situation[] = [
         '(?:done|played|held) (?:outside|outdoors|out of doors)|(?:in|on|around) the (?:school grounds|playground|playing field|school hall)|field trip|nature walk',
       ),
     ),
-    unless: says('outside (?:of )?the|imagine|write|draw'),
+    unless: says(
+      '(?:inside|indoors|hall|classroom) or|or (?:inside|indoors|in the classroom)|outside (?:of )?the|imagine|write|draw',
+    ),
     phrases: ['Take the class outside', 'Go to the school hall', 'This is done outdoors on the field'],
     moves: [
       [
@@ -519,6 +528,16 @@ export const ROUTINES: readonly Situation[] = [
         'literacy',
         '4.2',
         'Show everyone how to turn on read-aloud and make the text larger. Used by the whole class, these tools single nobody out.',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Have pupils turn away from their screens whenever you need to speak, and give a two-minute warning first. A live screen wins over any voice.',
+      ],
+      [
+        'anxiety',
+        '7.4',
+        'Say what to do if a device will not work, and that lost time will not count against anyone. Keep a spare or a paper version ready.',
       ],
     ],
   },

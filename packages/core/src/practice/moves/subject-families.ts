@@ -8,7 +8,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
     situations: ['running', 'ball-skills', 'match', 'stretching', 'gymnastics', 'dance'],
     setting: SPORT,
     cue: says(
-      'tag(?:ged|gers?|ging)?|run(?:ners?|s)?|jumps?|balls?|pass(?:es|ing)|hoops?|drills?|race|skip|hop|laps?|throws?|dribbl\\w+|warm[- ]?up|cool[- ]?down',
+      'tag(?:ged|gers?|ging)?|run(?:ners?|s)?|jumps?|(?:pass|kick|throw|catch|bounc|with)\\w* (?:the|a|their) ball|pass(?:es|ing)|drills?|race|skip|hop|laps?|throws?|dribbl\\w+|warm[- ]?up|cool[- ]?down',
     ),
     phrases: ['Run across without being tagged', 'Pass the ball', 'Jump, hop and skip', 'Warm up and cool down'],
     moves: {
@@ -118,7 +118,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
       literacy:
         'Label the equipment with a word and a picture, and show this step as a photo or sketch. Pupils need not read while their hands are busy.',
       anxiety:
-        'Let anyone watch the first go before handling the equipment. Say that a surprising result is still a result, and that after a spill you just tell an adult.',
+        'Let anyone watch the first go before trying this. Say that a surprising result is still a result, and that doing it again is what scientists do.',
     },
   },
   {
@@ -153,7 +153,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
   },
   {
     id: 'computing',
-    situations: ['coding', 'devices'],
+    situations: ['coding'],
     setting: COMPUTING,
     cue: does(
       'add|drag|build|open|change|run|save|make|program|code|type|use',

@@ -100,7 +100,7 @@ export const TALKING: readonly Situation[] = [
       [
         'communication',
         '5.4',
-        'Give 20 silent seconds before partners start, and leave the question where they can see it. Say: “You can tell your partner, write it or draw it.”',
+        'Leave the talking point where partners can see it, and say: “You can tell your partner, write it or draw it.” A pupil whose words come slowly can still take their turn.',
       ],
       [
         'social',
@@ -254,6 +254,21 @@ export const TALKING: readonly Situation[] = [
         '8.1',
         'Give listeners a job during the sharing: note one idea that matches theirs and one that differs. Pause for a stretch after every three speakers.',
       ],
+      [
+        'sensory',
+        '7.4',
+        'Keep to one voice at a time while pupils share, and repeat quiet answers yourself. Some cannot pick speech out of background noise.',
+      ],
+      [
+        'executive function',
+        '6.3',
+        'Have pupils mark the one thing they will share before anyone starts, and keep it in front of them. They can then listen without losing their own point.',
+      ],
+      [
+        'social',
+        '8.5',
+        'Show who shares next, and give listeners set words to reply with: “We had that too” or “Ours was different.” Nobody has to guess when or how to come in.',
+      ],
     ],
   },
   {
@@ -358,7 +373,7 @@ export const TALKING: readonly Situation[] = [
     cue: anyOf(
       does('debate'),
       says(
-        '(?:hold|have|run|class|stage) (?:a )?debate|argue (?:for|against)|for and against|socratic seminar|four corners|agree[/ -](?:or )?disagree|(?:reach|come to) (?:a |an )?(?:consensus|agreement)',
+        '(?:hold|have|run|class|stage) (?:a )?debate|argue (?:for|against)|for and against|socratic seminar|four corners|agree[/ -](?:or )?disagree',
       ),
     ),
     unless: says('write|essay|list'),
@@ -372,7 +387,7 @@ export const TALKING: readonly Situation[] = [
       [
         'social',
         '9.4',
-        'Say how disagreeing works here: answer the idea, not the person, and changing your mind is allowed. Display “I disagree because…” and say how the final decision will be made.',
+        'Say how disagreeing works here: answer the idea, not the person, and changing your mind is allowed. Display “I see it differently because…” for anyone to use.',
       ],
       [
         'communication',
@@ -474,10 +489,11 @@ export const TALKING: readonly Situation[] = [
       /^(?:then |now |next,? |first,? )?(?:the )?(?:teacher |T |CT |I )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|shows?|(?:an? |their |your )?(?:understanding|knowledge))\b)/i,
       /[,;] (?:then )?(?:model|demonstrate) (?:that|the|how|an?)\b/i,
       says(
-        '(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|(?<!errors? in (?:the |a )?)worked examples?|walk (?:\\w+ ){0,2}through (?:a|an|the)|think[- ]aloud|watch me',
+        'work(?:ing)? (?:\\w+ ){1,4}(?:problems?|examples?) on the board|(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|(?<!errors? in (?:the |a )?)worked examples?|walk (?:\\w+ ){0,2}through (?:a|an|the)|think[- ]aloud|watch me',
       ),
     ),
     phrases: [
+      'Work a problem on the board',
       'Model how to do it',
       'Demonstrate the method to the class',
       'Walk through a worked example',

@@ -55,7 +55,7 @@ export const TOGETHER: readonly Situation[] = [
       ),
       /^(?:each group|groups|each team|group members) (?:then |will |must )?(?:work|discuss|creat|mak|plan|decid|build|design|prepar|choos|writ)\w*/i,
     ),
-    unless: says('module|counters|cubes|count in|equal groups'),
+    unless: says('groups of (?:2|two)|module|counters|cubes|count in|equal groups'),
     phrases: ['Work in small groups', 'In groups of four, pupils do the task', 'Each group plans together'],
     lookalikes: ['Elements are arranged in groups', 'Wolves live in groups'],
     moves: [
@@ -72,7 +72,7 @@ export const TOGETHER: readonly Situation[] = [
       [
         'communication',
         '5.4',
-        'Put one shared sheet in the middle of each group and have everyone add an idea before the talk starts. Ideas then count whether they are spoken, written or drawn.',
+        'Agree that showing or pointing counts as having a say, and have each group check with every member before it begins. A pupil then need not break into the talk to be part of this.',
       ],
       [
         'executive function',
@@ -87,14 +87,16 @@ export const TOGETHER: readonly Situation[] = [
     weight: 2,
     adult: true,
     part: 'pair work',
-    cue: says('in pairs|with (?:a|your|their) partner|pairs (?:then )?(?:work|take|make|complete)|partner work'),
+    cue: says(
+      'in groups of (?:2|two)|in pairs|with (?:a|your|their) partner|pairs (?:then )?(?:work|take|make|complete)|partner work',
+    ),
     unless: says('discuss|talk|TTYP|share|socks|factor pairs'),
     phrases: ['Work in pairs', 'Complete the task with a partner', 'In pairs, pupils do the activity'],
     moves: [
       [
         'social',
         '8.3',
-        'Set the pairs yourself and say how to split the work: one does, one checks, then swap. Working side by side and comparing at the end counts as partnership too.',
+        'Set the pairs yourself, and say what each partner does first and when they swap. Pupils who find it hard to negotiate can then go straight to the task.',
       ],
       [
         'communication',
@@ -144,7 +146,7 @@ export const TOGETHER: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Keep the wait short by running turns in the smallest groups you can. Give whoever is waiting something to do, such as keeping count or getting ready for their own go.',
+        'Give pupils something to do between turns, such as predicting the next one or getting their own ready. Let them stand or hold something while they wait.',
       ],
       [
         'anxiety',

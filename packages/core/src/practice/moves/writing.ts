@@ -50,7 +50,7 @@ export const WRITING: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Run the writing in bursts of about eight minutes, with a stretch or hand shake-out between. Let anyone who is in full flow keep going.',
+        'Put a stretch or hand shake-out half-way through this writing, and offer a place to do it standing. Let anyone who is in full flow keep going.',
       ],
       [
         'sensory',
@@ -87,6 +87,37 @@ export const WRITING: readonly Situation[] = [
     ],
   },
   {
+    id: 'shared-writing',
+    kind: 'writing',
+    weight: 2,
+    adult: true,
+    part: 'shared writing',
+    cue: says('(?:shared|modelled) writ(?:e|ing)|write (?:\\w+ ){1,3}(?:together )?as a class'),
+    phrases: ['Shared writing', 'Modelled write on the board', 'Write a sentence together as a class'],
+    moves: [
+      [
+        'communication',
+        '5.4',
+        'Take suggestions for the shared writing on whiteboards as well as aloud, or offer two words to choose between. Pupils who are slow to speak can then shape it too.',
+      ],
+      [
+        'literacy',
+        '1.2',
+        'Say each word as you write it, then read the whole line back while pointing. Pupils can follow how it is built without having to decode it.',
+      ],
+      [
+        'executive function',
+        '5.3',
+        'Mark each choice you make in the shared writing in a colour, and leave it up. Pupils then have steps to follow when they write their own.',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Stop after each line of the shared writing for everyone to act out or jot a word that could come next. Let pupils stand to watch.',
+      ],
+    ],
+  },
+  {
     id: 'copying',
     kind: 'writing',
     weight: 2,
@@ -95,7 +126,7 @@ export const WRITING: readonly Situation[] = [
       does('copy', 'down|out|from the board|into (?:\\w+ ){0,2}books?|neatly|date|notes|table|definitions?|sentences'),
       does('take|make', 'notes'),
     ),
-    unless: says('rhythm|movement'),
+    unless: says('copy (?:/|or)|rhythm|movement'),
     phrases: ['Copy the notes from the board', 'Take notes', 'Copy it out neatly into your book'],
     moves: [
       [
@@ -120,9 +151,9 @@ export const WRITING: readonly Situation[] = [
         'edit|proof-?read|revise|correct|improve|up-?level',
         'work|writing|drafts?|sentences?|mistakes|errors|paragraphs?|spelling|punctuation|message|story',
       ),
-      says('purple pen'),
+      says('fix[- ]it time|DIRT time|responds? to (?:\\S+ ){0,2}(?:marking|feedback)|purple pen'),
     ),
-    phrases: ['Edit your writing', 'Proofread the draft for mistakes', 'Correct the punctuation'],
+    phrases: ['Respond to marking', 'Edit your writing', 'Proofread the draft for mistakes', 'Correct the punctuation'],
     moves: [
       [
         'executive function',
@@ -178,7 +209,7 @@ export const WRITING: readonly Situation[] = [
     part: 'worksheet',
     cue: does(
       'complete|do|work through|hand out|distribute|give|finish|pass out|fill in',
-      'worksheets?|handouts?|activity sheets?|workbooks?|packet|sheet(?! of)',
+      'worksheets?|(?<!(?:give|hand|pass|distribute).{0,40})handouts?|activity sheets?|workbooks?|packet|sheet(?! of)',
     ),
     phrases: ['Complete the worksheet', 'Hand out the activity sheet', 'Work through the workbook'],
     moves: [
@@ -223,6 +254,31 @@ export const WRITING: readonly Situation[] = [
         'literacy',
         '5.1',
         'Let pictures, labels and typed or printed words carry the meaning on the {thing}. Say that you are looking at the ideas, not the handwriting.',
+      ],
+      [
+        'communication',
+        '5.1',
+        'Let pupils talk or point you through what their {thing} will say before they start, and note their key words for them to use.',
+      ],
+      [
+        'anxiety',
+        '8.1',
+        'Show a plain, finished {thing} on another topic, and say who will see theirs. Allow a pencil rough first, for pupils who fear spoiling the real one.',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Have pupils make the {thing} one section at a time, and walk over to show you after each. Warn five minutes before they must stop.',
+      ],
+      [
+        'social',
+        '8.3',
+        'Say whether pupils may look at and borrow ideas from each other’s {thing}. Give the words: “Can I see how you set yours out?”',
+      ],
+      [
+        'sensory',
+        '4.2',
+        'Offer unscented pens, pencils or a screen for the {thing}, and a clear space to spread out. The smell and squeak of markers can stop a pupil working.',
       ],
     ],
   },
@@ -284,12 +340,12 @@ export const WRITING: readonly Situation[] = [
       [
         'communication',
         '5.1',
-        'Accept a labelled drawing or a spoken answer here as well as a written one. Offer an opening to finish, and say how many points a full answer needs.',
+        'Accept a sketch, a gesture or a few key words here as well as a full answer. Offer an opening to finish, and say how many points are enough.',
       ],
       [
         'literacy',
         '5.3',
-        'Read this prompt aloud and list three or four words that a good answer might use. Let pupils say their answer before putting any of it on paper.',
+        'Say this prompt aloud and put up three or four words that a good answer might use, each with a sketch. Pupils can point to a word they cannot yet read or recall.',
       ],
     ],
   },
@@ -335,7 +391,7 @@ export const WRITING: readonly Situation[] = [
       [
         'communication',
         '5.3',
-        'Offer two or three possible outcomes to point to, and the frame “I think… because…”. Choosing is an easier way in than producing a guess from nothing.',
+        'Offer two or three possible answers to point to, and the frame “I think… because…”. Choosing is an easier way in than producing a guess from nothing.',
       ],
     ],
   },

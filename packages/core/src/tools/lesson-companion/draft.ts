@@ -6,6 +6,7 @@ import { FAMILIES } from '../../practice/moves/families';
 import type { Lens } from '../../practice/tags';
 import { findHits } from '../../practice/triggers/trigger';
 import { chooseMoves, familyOptions, leastPerLens, optionsFor, ranked, type Option } from './choose';
+import { isActivity, isAlreadyDone } from './fit';
 import { HEADINGS, type lessonCompanion } from './form';
 import { stepOptions } from './steps';
 import { wholeLessonMoves } from './whole-lesson';
@@ -33,7 +34,8 @@ function oneThing({ label, text, quote }: Draft): Draft {
 }
 
 export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, lenses }, kit) => {
-  const lesson = readLesson(source);
+  const read = readLesson(source);
+  const lesson = { ...read, moments: read.moments.filter(isActivity) };
   const count = lesson.moments.length;
   const found = await findHits(kit, SITUATIONS, lesson.moments);
   // Where the move is to change the activity, no other move may help it along as it stands.
@@ -45,7 +47,7 @@ export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, l
     ...optionsFor(hits, lenses),
     ...familyOptions([...hits, ...looseHits], lenses),
     ...stepOptions(lesson.moments, lenses).filter(({ hit }) => stands(hit)),
-  ];
+  ].filter(({ text, hit }) => !isAlreadyDone(text, lesson.moments, hit.index));
   const chosen = chooseMoves(options, lenses, count);
 
   const general = lenses.flatMap((lens) => {

@@ -14,7 +14,7 @@ const ANY_STEP = { id: 'any-step' };
 const MOST_STEPS = 12;
 const MERIT = -4.5;
 const NOT_TO_PRESS =
-  /^(?:say|do|eat|drink|taste|bring|wait|hear|get|enter|\w+ with)\b| (?:on|to|with)$|\b(?:looks?(?! at)|eyes?|still|fidget\w*|silen\w+|group)\b/i;
+  /^(?:say|do|eat|drink|taste|bring|wait|hear|get|enter|\w+ with)\b| (?:on|to|with)$|\b(?:looks?(?! at)|eyes?|still|fidget\w*|silen\w+|group|home|if)\b/i;
 
 /** Short, whole and plainly the pupils’ own, so that it can be handed back to the teacher as words to say. */
 const isSayable = (step: string) =>

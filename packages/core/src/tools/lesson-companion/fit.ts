@@ -1,0 +1,50 @@
+// Two ways in which a move whose cue is there can still be no use: nothing happens there, or the lesson does it already.
+import type { Moment } from '../../lesson/lesson';
+import { anyOf, says } from '../../practice/triggers/cues';
+
+const ABOUT_THE_LESSON = anyOf(
+  /^\W?(?:in )?(?:this|these|the) (?:\w+ )?(?:lessons?|units?|modules?|activities|course)\b/,
+  /^\W?this (?:activity|task|game|exercise) (?:can|may|is|takes|works|helps|allows|gives|provides|requires)\b/,
+  says('will (?:also )?be (?:researched|explored|covered|studied|introduced|assessed|developed|taught|able to)'),
+  says('(?:when|if) you have (?:\\S+ ){1,2}minutes|by the end of|(?:previous|next|later|future) (?:lessons|units?)'),
+);
+const OVERVIEW = /overview|rationale|background|objectives?|outcomes?|prerequisite|preparation/i;
+const PHASE_LABEL =
+  /^\W*(?:demonstrate|model|explain|explore|practi[sc]e|apply|discuss|share|review|reflect|create)\W*$/i;
+const MARKUP = /\w="|https?:/;
+
+/** False for an overview, a planning note, a bare phase label or stray markup. */
+export const isActivity = ({ quote, heading = '' }: Moment): boolean =>
+  ![ABOUT_THE_LESSON, PHASE_LABEL, MARKUP].some((pattern) => pattern.test(quote)) && !OVERVIEW.test(heading);
+
+/** What a move advises, and the words of a lesson that already does it. */
+const SUPPORTS: readonly (readonly [advice: string, done: string])[] = [
+  [
+    '(?:silent|quiet) (?:seconds|minute)|half a minute to|time to prepare|thinking time',
+    '(?:think(?:ing)?|wait|quiet (?:think|work)) time|time to think|think[-, /]{1,2}pair',
+  ],
+  ['signal privately', '(?:quiet|silent|private) signal|thumbs?'],
+  ['named job|who does what', 'roles|jobs'],
+  [
+    'who works with whom|(?:set|choose|pick) the (?:pairs|teams) yourself|who is in each group',
+    'assign\\w*|pre-?(?:set|planned|arranged)|mixed[- ]ability',
+  ],
+  ['sentence opening|the frame|two frames|first few words|a starter', 'sentence (?:stems?|starters?|frames?)'],
+  ['bank of the words|words (?:they|pupils) (?:are likely to|will) need', 'word (?:banks?|mats?|walls?)'],
+  ['not sure” (?:place|pile)', 'not sure|unsure'],
+  ['visual timer', 'timer'],
+  ['(?:worked|finished|started) example', '(?:worked|finished|completed) examples?|WAGOLL|exemplar'],
+  ['read (?:\\w+ ){0,3}aloud', 'aloud|out loud'],
+  ['ready-(?:made|drawn)', 'templates?|pre-?(?:drawn|printed)|provided'],
+  ['practice round', 'practice (?:round|go)'],
+  ['whiteboards?', 'whiteboards?|MWBs?'],
+  ['gloves', 'gloves'],
+  ['captions on', 'captions|subtitles'],
+];
+const PATTERNS = SUPPORTS.map(([advice, done]) => [says(advice), says(done)] as const);
+
+/** Whether the moment, or one of the two on either side of it, already does what the move advises. */
+export function isAlreadyDone(move: string, moments: readonly Moment[], index: number): boolean {
+  const nearby = moments.slice(Math.max(0, index - 2), index + 3);
+  return PATTERNS.some(([advice, done]) => advice.test(move) && nearby.some(({ text }) => done.test(text)));
+}
