@@ -183,7 +183,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
       social:
         'If pupils sort together, have them place one item each in turn. Agree that they ask “Can I move this one?” before changing someone’s choice.',
       'attention and movement':
-        'Give the items as things that can be picked up and moved, and let pupils stand to arrange them. Handling each one keeps attention on the choice.',
+        'Let pupils stand to do this, with the items spread over a table or the floor. Reaching and placing each one keeps attention on the choice.',
       literacy:
         'Name each item aloud before the sorting starts, and put a picture beside any words. Pupils then sort by what they know, not by what they can decode.',
       anxiety:

@@ -148,7 +148,7 @@ export const EVERYDAY: readonly Situation[] = [
       [
         'communication',
         '5.4',
-        'Put cards on hand for each group to say or point to: “I have an idea”, “My turn next” and “Show me again.” A pupil can then join in without having to break into the talk.',
+        'Teach each group hand signs for “My turn next”, “Wait” and “Show me again.” A pupil can then join in without having to break into the talk.',
       ],
       [
         'anxiety',

@@ -440,7 +440,7 @@ export const MOVING: readonly Situation[] = [
       [
         'literacy',
         '1.2',
-        'Teach the words by echo, a line at a time, before showing them in large print. Nobody then has to read at the speed of the song.',
+        'Teach any words by echo, a line at a time, before showing them in large print. Nobody then has to read at the speed of the music.',
       ],
     ],
   },

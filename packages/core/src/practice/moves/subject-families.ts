@@ -10,6 +10,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
     cue: says(
       'tag(?:ged|gers?|ging)?|run(?:ners?|s)?|jumps?|(?:pass|kick|throw|catch|bounc|with)\\w* (?:the|a|their) ball|pass(?:es|ing)|drills?|race|skip|hop|laps?|throws?|dribbl\\w+|warm[- ]?up|cool[- ]?down',
     ),
+    unless: says('throughout'),
     phrases: ['Run across without being tagged', 'Pass the ball', 'Jump, hop and skip', 'Warm up and cool down'],
     moves: {
       sensory:
