@@ -79,7 +79,7 @@ export const BODY: readonly Assumption[] = [
     weight: 2,
     udl: '8.4',
     cue: says(
-      "last (?:\\w+ ){1,2}standing|last remaining|(?:is|are|you['’]re) (?:out(?=[.,;!]|$| of the game)|eliminated)|(?:has|have) to sit (?:down|out)|(?:slowest|losing|last) (?:team|pupil|student|child|one) (?:\\w+ )?(?:does|do|must|has to)",
+      "last (?:\\w+ ){1,2}standing|last remaining|(?:is|are|you['’]re) (?:out(?=[.,;!]|$| of the game)|eliminated)|(?:has|have) to sit (?:down|out)",
     ),
     unless: says('variable|term|species|lights?'),
     phrases: ['The last one standing wins', 'Anyone caught is out', 'The losing team has to do laps'],
@@ -110,5 +110,29 @@ export const BODY: readonly Assumption[] = [
     phrases: ['No toilet breaks during the test', 'Nobody leaves until it is done', 'Stay in your seat at all times'],
     leavesOut: 'pupils with a medical need, a period or a need to move',
     rewrite: '“If you need the toilet, water or a short break, show me your card and go.”',
+  },
+  {
+    id: 'forfeit',
+    focus: 'body',
+    weight: 3,
+    udl: '8.4',
+    cue: says(
+      '(?:slowest|losing|last) (?:team|pupil|student|child|one) (?:\\w+ )?(?:does|do|runs?|must|has to)|losers? (?:do|does|runs?)|forfeits?',
+    ),
+    phrases: ['The last one back does press-ups', 'The losing team runs a lap', 'Losers do a forfeit'],
+    leavesOut: 'pupils who are slower or less coordinated, and who pay for it in front of everyone',
+    rewrite: '“Go at your own pace and compare with your last try. Nobody does extra for finishing last.”',
+  },
+  {
+    id: 'dress-rule',
+    focus: 'body',
+    weight: 2,
+    udl: '7.1',
+    cue: says(
+      '(?:shorts|skirts|t-shirts|swimsuits) only|no (?:leggings|joggers|long sleeves|headscarves|head coverings)|must wear (?:shorts|skirts?)|bare feet only',
+    ),
+    phrases: ['Shorts only for PE', 'No leggings or long sleeves', 'Everyone must wear shorts'],
+    leavesOut: 'pupils who cover up for faith, comfort or a skin condition, or cannot bear some fabrics',
+    rewrite: '“Wear anything that you can move in safely.”',
   },
 ];

@@ -35,11 +35,16 @@ export const CULTURE: readonly Assumption[] = [
     weight: 3,
     udl: '8.4',
     cue: says(
-      'boys (?:vs\\.?|v|versus|against) girls|girls (?:vs\\.?|v|versus|against) boys|boy[-, /]{1,2}girl (?:pairs?|order|seating)|(?:boys|girls) (?:on one side|line up|go first)|(?:into|by) boys and girls|strong boys',
+      '(?:boys|girls),? then (?:the )?(?:girls|boys)|boys (?:vs\\.?|v|versus|against) girls|girls (?:vs\\.?|v|versus|against) boys|boy[-, /]{1,2}girl (?:pairs?|order|seating)|(?:boys|girls) (?:on one side|line up|go first)|(?:into|by) boys and girls|strong (?:boys|lads)',
     ),
-    phrases: ['Boys against girls', 'Girls on one side and boys on the other', 'Split into boys and girls'],
+    phrases: [
+      'Girls first, then boys',
+      'Boys against girls',
+      'Girls on one side and boys on the other',
+      'Split into boys and girls',
+    ],
     leavesOut: 'pupils who do not fit those groups or what is expected of them',
-    rewrite: 'Group by something neutral: “Window side, then door side.”',
+    rewrite: 'Choose by something other than gender: “Window side first”, or “Who would like to help?”',
   },
   {
     id: 'gendered-taste',
@@ -85,9 +90,10 @@ export const CULTURE: readonly Assumption[] = [
     weight: 3,
     udl: '1.3',
     cue: says(
-      'where (?:are you|you are|they are) (?:really|originally) from|(?:ask|invite|get|have) (?:the |any |our )?(?:muslim|jewish|hindu|sikh|black|asian|african|chinese|indian|polish|refugee|EAL) (?:pupils?|students?|children|child|chn)(?: \\w+){0,3} (?:explain|tell|share|talk|describe)',
+      '(?:pupils?|students?|children|chn|anyone) (?:who (?:is|are|comes?) )?from (?:there|that \\w+|abroad|other countries) (?:to|can|could)|where (?:are you|you are|they are) (?:really|originally) from|(?:ask|invite|get|have) (?:the |any |our )?(?:muslim|jewish|hindu|sikh|black|asian|african|chinese|indian|polish|refugee|EAL) (?:pupils?|students?|children|child|chn)(?: \\w+){0,3} (?:explain|tell|share|talk|describe)',
     ),
     phrases: [
+      'Ask any pupils from that country to tell us about it',
       'Ask the Muslim pupils to explain Ramadan',
       'Where are you really from?',
       'Have the Chinese students tell the class',
@@ -101,7 +107,7 @@ export const CULTURE: readonly Assumption[] = [
     weight: 2,
     udl: '2.4',
     cue: says(
-      '(?:exotic|strange|weird|primitive|uncivili[sz]ed) (?:foods?|customs?|cultures?|clothes|people|tribes?|music|names?)|third[- ]world|(?:columbus|cook) discovered|dress up as (?:an? )?(?:indians?|native americans?|africans?|slaves?)',
+      'normal (?:houses?|homes?|food|clothes) like ours|(?:exotic|strange|weird|primitive|uncivili[sz]ed) (?:foods?|customs?|cultures?|clothes|people|tribes?|music|names?)|third[- ]world|(?:columbus|cook) discovered|dress up as (?:an? )?(?:indians?|native americans?|africans?|slaves?)',
     ),
     unless: says('why|term|source|viewed|saw|called'),
     phrases: ['Try some exotic foods', 'Primitive tribes', 'Third world countries', 'Columbus discovered America'],
@@ -119,5 +125,17 @@ export const CULTURE: readonly Assumption[] = [
     phrases: ['Describe your church', 'We all celebrate this', 'Write your Christian name'],
     leavesOut: 'pupils of other faiths, or none',
     rewrite: '“Some people do this and others do not. Use an example that means something to you.”',
+  },
+  {
+    id: 'pitied-place',
+    focus: 'culture',
+    weight: 2,
+    udl: '1.3',
+    cue: says(
+      'charity (?:appeal|advert)s?|how (?:lucky|fortunate) (?:we|you|they) are|(?:we are|are we) (?:so )?lucky|as an? poor (?:child|person|family)|less fortunate',
+    ),
+    phrases: ['Write as a poor child in another country', 'Think how lucky we are', 'Watch a charity appeal'],
+    leavesOut: 'pupils who are poor themselves, or whose family’s country is shown only as a place to pity',
+    rewrite: 'Use a named person’s own account of daily life, and ask: “What is like your day, and what is different?”',
   },
 ];

@@ -65,7 +65,7 @@ export const FAMILY: readonly Assumption[] = [
     weight: 2,
     udl: '4.2',
     cue: says(
-      '(?:ask|get|with|interview) (?:a|an|your|their) (?:parents?|grandparents?|grandma|grandad|grandpa|family member)|parents? (?:should|must|will|can|to) (?:help|sign|check|listen)|with (?:the )?help (?:of|from) (?:a|your|their) parents?',
+      '(?:ask|get|with|interview) (?:a|an|your|their) (?:parents?|grandparents?|grandma|grandad|grandpa|family member)|parents? (?:should|must|will|can|to) (?:help|sign|check|listen|practi[sc]e|test|read)|with (?:the )?help (?:of|from) (?:a|your|their) parents?',
     ),
     unless: says('carer|guardian'),
     phrases: ['Ask your parents to help', 'Interview a grandparent', 'Parents must sign it'],
@@ -94,9 +94,14 @@ export const FAMILY: readonly Assumption[] = [
     weight: 2,
     udl: '7.4',
     cue: says(
-      "(?:your|their) (?:parents?|mum|mom|dad|mother|father)['’]?s?['’]? (?:jobs?|occupations?|do(?:es)? for (?:a living|work))",
+      "what (?:jobs?|work) (?:your|their) (?:parents?|mum|mom|dad|mother|father)\\w*|(?:your|their) (?:parents?|mum|mom|dad|mother|father)['’]?s?['’]? (?:jobs?|occupations?|do(?:es)? for (?:a living|work))",
     ),
-    phrases: ['What do your parents do for a living?', "Write about their dad's job", "Their parents' occupations"],
+    phrases: [
+      'Say what job their mum does',
+      'What do your parents do for a living?',
+      "Write about their dad's job",
+      "Their parents' occupations",
+    ],
     leavesOut: 'pupils whose adults are out of work, ill or in prison',
     rewrite: '“Choose any job that you are curious about.”',
   },

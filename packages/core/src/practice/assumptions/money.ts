@@ -8,7 +8,7 @@ export const MONEY: readonly Assumption[] = [
     weight: 3,
     udl: '7.2',
     cue: says(
-      '(?:you|they|who) (?:went|go|have been|has been) (?:away )?on (?:holiday|vacation|a plane)|(?:your|their) (?:last |summer |favou?rite |best |family )+(?:holiday|vacation)s?|(?:your|their) (?:holiday|vacation)s?|(?:been|travell?ed) abroad|countries (?:you|they) have (?:visited|been)',
+      '(?:you|they|who) (?:went|go|have been|has been) (?:away )?on (?:holiday|vacation|a plane)|(?:your|their) (?:last |next |summer |favou?rite |best |family )+(?:holiday|vacation)s?|(?:your|their) (?:holiday|vacation)s?|(?:been|travell?ed) abroad|countries (?:you|they) have (?:visited|been)',
     ),
     phrases: ['Write about your summer holiday', 'Who went away on holiday?', 'Countries you have visited'],
     leavesOut: 'pupils whose families cannot afford to travel, or whose time off was hard',
@@ -101,7 +101,7 @@ export const MONEY: readonly Assumption[] = [
     weight: 2,
     udl: '7.4',
     cue: says(
-      "(?:your|their) (?:pocket money|allowance)|how (?:much pocket money|many (?:cars|TVs|televisions|toys|devices|computers)) (?:do |does )?(?:you|they|your|their)|(?:your|their) (?:family|parents)['’]s? cars?|(?:you|they) (?:had|ate|have) for breakfast",
+      "how much (?:pocket money|allowance)|(?:your|their) (?:pocket money|allowance)|how (?:much pocket money|many (?:cars|TVs|televisions|toys|devices|computers)) (?:do |does )?(?:you|they|your|their)|(?:your|their) (?:family|parents)['’]s? cars?|(?:you|they) (?:had|ate|have) for breakfast",
     ),
     phrases: [
       'How much pocket money do you get?',
@@ -110,5 +110,15 @@ export const MONEY: readonly Assumption[] = [
     ],
     leavesOut: 'pupils who would have to show the class that they have less',
     rewrite: '“Use this made-up set of answers”, or ask about something that costs nothing.',
+  },
+  {
+    id: 'income',
+    focus: 'money',
+    weight: 3,
+    udl: '7.4',
+    cue: says("(?:your|their) (?:parents?|family|household|mum|mom|dad)['’]?s?['’]? (?:earns?|income|salar\\w+|wages)"),
+    phrases: ['Find out what your parents earn', 'Use your household income', 'Ask about their family’s wages'],
+    leavesOut: 'pupils whose families have little, are out of work or keep money private',
+    rewrite: '“Use the figures for this made-up household.”',
   },
 ];

@@ -74,9 +74,14 @@ export const WORDING: readonly Assumption[] = [
     weight: 3,
     udl: '9.4',
     cue: says(
-      '(?:lazy|naughty|disruptive|difficult|unmotivated|problem|badly[- ]behaved) (?:pupils?|students?|children|child|chn|kids|learners?|boys|girls)|troublemakers?|attention[- ]seek\\w+',
+      '(?:lazy|naughty|disruptive) ones|(?:lazy|naughty|disruptive|difficult|unmotivated|problem|badly[- ]behaved) (?:pupils?|students?|children|child|chn|kids|learners?|boys|girls)|troublemakers?|attention[- ]seek\\w+',
     ),
-    phrases: ['Lazy students will not finish', 'Sit the naughty children at the front', 'Disruptive pupils'],
+    phrases: [
+      'A consequence for the lazy ones',
+      'Lazy students will not finish',
+      'Sit the naughty children at the front',
+      'Disruptive pupils',
+    ],
     leavesOut: 'pupils whose difficulty with starting, noise or waiting is read as a choice',
     rewrite: 'Describe the need: “Check in early with pupils who find it hard to start or settle.”',
   },
@@ -101,7 +106,7 @@ export const WORDING: readonly Assumption[] = [
       '(?:stay in|stays in|kept in|finish (?:it )?)(?: ?at| ?during) (?:break|lunch|recess|playtime)|(?:miss|lose)s? (?:their |your )?(?:break|playtime|recess|golden time)',
     ),
     phrases: ['Anyone who does not finish stays in at break', 'They will miss recess', 'Finish it at lunch'],
-    leavesOut: 'pupils who work more slowly, and who most need the break to recover',
-    rewrite: '“Stop where you are. We will look at what comes next together.”',
+    leavesOut: 'pupils who find the work hardest, and who most need the break to recover',
+    rewrite: '“Everyone gets their break. We will go over the tricky parts together in lesson time.”',
   },
 ];

@@ -22,15 +22,24 @@ export const SIGNS: readonly Sign[] = [
     udl: '5.1',
     adult: true,
     cue: says(
-      '(?:draw|drawing|say|type|record)s? or (?:write|writing|draw)|writ(?:e|es|ing) or (?:draw|say|type|record|dictat)\\w*|by (?:\\w+ing, )?\\w+ing or (?:talk|writ|draw|point)ing|orally or|in words or pictures',
+      '(?:record|show|present|answer|respond)s? (?:\\w+ ){0,4}in (?:any|whichever) (?:way|form)|(?:draw|drawing|say|type|record)s? or (?:write|writing|draw)|writ(?:e|es|ing) or (?:draw|say|type|record|dictat)\\w*|by (?:\\w+ing, )?\\w+ing or (?:talk|writ|draw|point)ing|orally or|in words or pictures',
     ),
     phrases: [
+      'Record it in any way',
       'Share by pointing, writing or talking',
       'Draw or write your answer',
       'Respond orally or in writing',
       'Write or record it',
     ],
     text: 'There is more than one way to respond, so a pupil can show what they know in the way that works for them.',
+  },
+  {
+    id: 'touch-optional',
+    udl: '4.2',
+    adult: true,
+    cue: says('(?:gloves|tongs|tools|ear defenders) (?:are )?(?:available|on offer|if wanted)'),
+    phrases: ['Gloves are available', 'Ear defenders on offer', 'Tools available for anyone who wants them'],
+    text: 'Sensory aids are there for anyone, so a pupil can take part in comfort without having to ask.',
   },
   {
     id: 'frames',
@@ -123,6 +132,7 @@ export const SIGNS: readonly Sign[] = [
       'show|display|project|look|watch|use|study',
       'pics?|pictures?|photo(?:graph)?s?|images?|diagrams?|video|clip|episode|maps?|number line|bar model|still life',
     ),
+    unless: says('charity|appeal'),
     phrases: ['Show the picture', 'Watch the video', 'Look at the map or diagram'],
     text: 'Pupils have something to look at here, which gives a second way in alongside the words.',
   },
