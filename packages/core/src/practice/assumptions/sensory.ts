@@ -124,7 +124,7 @@ export const SENSORY: readonly Assumption[] = [
     unless: says('if (?:you|they)|optional|may choose'),
     phrases: ['Smell each pot', 'Sniff the jars and guess', 'Light the incense'],
     leavesOut: 'pupils for whom strong smells bring nausea, headaches or asthma',
-    rewrite: '“The lid stays on until you choose. You can smell it from a distance, or look instead.”',
+    rewrite: '“You choose how close to get. You can smell it from a distance, or look instead.”',
   },
   {
     id: 'no-opt-out',

@@ -55,7 +55,7 @@ export const TOGETHER: readonly Situation[] = [
       ),
       /^(?:each group|groups|each team|group members) (?:then |will |must )?(?:work|discuss|creat|mak|plan|decid|build|design|prepar|choos|writ)\w*/i,
     ),
-    unless: says('groups of (?:2|two)|module|counters|cubes|count in|equal groups'),
+    unless: says('in pairs|groups of two|module|counters|cubes|count in|equal groups'),
     phrases: ['Work in small groups', 'In groups of four, pupils do the task', 'Each group plans together'],
     lookalikes: ['Elements are arranged in groups', 'Wolves live in groups'],
     moves: [

@@ -57,3 +57,11 @@ test('every pattern is cued by one of its own phrases and is affirming', () => {
   );
   expect(faulty.map(({ id }) => id)).toEqual([]);
 });
+
+test('a forfeit and a knock-out each get a rewrite of their own', async () => {
+  const { findings } = await scan('The losing team runs a lap.\nPlay until the last one standing.');
+  expect(findings.map(({ text }) => text)).toEqual([
+    expect.stringContaining('Nobody does extra'),
+    expect.stringContaining('join straight back in'),
+  ]);
+});

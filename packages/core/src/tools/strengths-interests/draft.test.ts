@@ -91,3 +91,8 @@ test('the questions for the student hold nothing that the teacher typed', async 
   const { doc } = await plan('Utilitarianism', 'traffic cones');
   expect(doc.sections[3].items.map(({ text }) => text).join(' ')).not.toMatch(/utilitarianism|cones/i);
 });
+
+test('a topic that only sounds like a remark is kept', async () => {
+  const { doc } = await plan('What a plant needs to grow', 'trains');
+  expect(docText(doc)).toContain('“What a plant needs to grow”');
+});

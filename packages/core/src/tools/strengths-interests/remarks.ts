@@ -13,13 +13,14 @@ const ABOUT_A_PUPIL = new RegExp(
     '|\\b(?:s?he|because|(?:for|with) (?:him|her|an? (?:\\w+ )?(?:boy|girl|child|pupil|student)|my)|(?:my|this|one|the) (?:boy|girl|child|pupil|student) who)\\b',
   'i',
 );
-// “The needs of plants” and “Basic needs” are topics, though they hold a word that remarks use.
-const AS_A_NOUN = /\b(?:the|basic|human|and|\w+ical) (?:needs|finds)\b|\b(?:needs|finds) (?:of|and)\b/i;
+// “Basic needs” and “What a plant needs” are topics, though they hold a word that remarks use.
+const IN_A_TOPIC =
+  /\b(?:the|basic|human|and|\w+ical|(?:an?|the) (?!boy|girl|child|pupil|student|class)\w+) (?:needs|finds|gets|keeps)\b|\b(?:needs|finds) (?:of|and)\b/gi;
 const LOOSE_END = /(?: (?:and|but|as|for|with|who|that|which|is|so))+$/i;
 
 /** The words of a clause that come before any remark about a pupil. Empty when it is all remark. */
 export function beforeRemark(clause: string): string {
-  const remark = AS_A_NOUN.test(clause) ? null : ABOUT_A_PUPIL.exec(clause);
+  const remark = ABOUT_A_PUPIL.exec(clause.replace(IN_A_TOPIC, (words) => '_'.repeat(words.length)));
   const kept = remark ? clause.slice(0, remark.index).trim().replace(LOOSE_END, '') : clause.trim();
   return isAffirming(kept) ? kept : '';
 }
