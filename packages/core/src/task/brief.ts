@@ -130,7 +130,9 @@ function impliedOrders(text: string): Order[] {
 export function readBrief(typed: string): Brief {
   const forPupils = withoutMachineLines(typed);
   const kept = withoutDeclined(forPupils);
-  const text = withoutGroupLabels(kept).replace(MINUTES_OF, '$1-minute');
+  const text = withoutGroupLabels(kept)
+    .replace(MINUTES_OF, '$1-minute')
+    .replace(/\bnon[- ]calc\b/gi, 'non-calculator');
   const lesson = readLesson(text);
   const { choices, suggested } = activityChoices(lesson);
   const isLessonPlan = text.length > PLAN_LENGTH && (text.match(PLAN_WORDS)?.length ?? 0) >= 3;

@@ -1,4 +1,5 @@
 // A task's steps: its own where it gives them, filled out with the usual steps for its kind where it does not.
+import { typedList } from '../account/listed';
 import type { Kit } from '../compose/kit';
 import { expandShorthand } from '../lesson/shorthand';
 import type { TaskKind, UsualStep } from '../practice/task-kinds/kind';
@@ -30,6 +31,7 @@ export interface Breakdown {
 
 const KIND_TEXT_LIMIT = 600;
 const PART_MINUTES = 8;
+const MOST_PARTS = 8;
 const MAKES =
   /^(?:write|make|create|design|produce|prepare|build|paint|compose|record|plan and|give|code|draft|carry out|keep an?)\b/i;
 const SMALL = /\b(?:an?|one|two|three|four|five|six|ten|\d+) (?:\w+ )?(?:sentences?|paragraphs?|lines?|questions)\b/i;
@@ -52,7 +54,8 @@ async function ownStep(kit: Kit, { text }: Order): Promise<Step> {
 }
 
 function partStep(part: string): Step {
-  const isDrawn = /\b(?:diagram|drawing|pictures?|illustrations?|map|graph|photos?|images?)\b/i.test(part);
+  const isDrawn =
+    /\b(?:diagram|drawing|pictures?|illustrations?|map|graph|photos?|images?|sketch(?:es)?|pencil)\b/i.test(part);
   const isTitle = /\b(?:title|name|heading)\b/i.test(part);
   const kind = isDrawn ? 'draw' : isTitle || /bibliography|reference|sources|glossary/i.test(part) ? 'copy' : 'write';
   return {
@@ -142,6 +145,10 @@ export const GENERAL_NOTE =
 
 /** Steps that any task has, around whatever this one says. */
 export function generalSteps({ title, text }: Brief, own: readonly Step[]): Step[] {
+  // "Scrapbook page: title, 3 photos, a caption" lists its own parts, where a list of topics has no amounts.
+  const { lead, items } = typedList(text);
+  const hasParts =
+    lead !== '' && items.length >= 3 && items.length <= MOST_PARTS && items.some((item) => /^\d+ /.test(item));
   const work: Step = {
     text: `Work on “${shorten(title, TITLE_LIMIT)}”, one part at a time.`,
     ...(/\d[- ]words?\b/i.test(text) && { kind: 'write' }),
@@ -151,7 +158,7 @@ export function generalSteps({ title, text }: Brief, own: readonly Step[]): Step
   return [
     { text: 'Read the instructions and mark anything to ask about.', kind: 'read', minutes: 3 },
     { text: 'Collect what you need.', kind: 'gather', minutes: 3 },
-    ...(own.every(isAncillary) ? [work] : []),
+    ...(own.every(isAncillary) ? (hasParts ? items.map(partStep) : [work]) : []),
     ...own,
     ...(own.some(isAncillary)
       ? []

@@ -434,7 +434,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
   },
   {
     name: 'Argument',
-    cue: /\b(?:argu\w+|persua\w+|opinions?|rebuttal)/i,
+    cue: /\b(?:argu\w+|persua\w+|rebuttal)/i,
     phrases: ['a clear argument', 'persuasive devices', 'counter-argument'],
     levels: [
       'Shows which view they hold',
@@ -551,6 +551,39 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
       'Joins ideas with words such as “and”, “but” and “because”',
       'Uses linking words that show cause, contrast or time between sentences',
       'Links paragraphs by referring back to earlier ideas',
+    ],
+  },
+  {
+    name: 'Opinions',
+    cue: /\bopinions?\b/i,
+    phrases: ['giving opinions', 'likes and dislikes', 'personal view'],
+    levels: [
+      'Shows a like or a dislike',
+      'States a view in a full sentence',
+      'Gives opinions, each with a reason',
+      'Weighs their own view against a different one',
+    ],
+  },
+  {
+    name: 'Context',
+    cue: /\bcontext\w*/i,
+    phrases: ['historical context', 'background of the time', 'social setting of the work'],
+    levels: [
+      'Picks out one fact about the time or place',
+      'Mentions background that is relevant to a point',
+      'Links the background to a particular detail and its meaning',
+      'Shows how people then and now might see it differently',
+    ],
+  },
+  {
+    name: 'Tenses',
+    cue: /\btenses?\b/i,
+    phrases: ['past tense', 'verb tenses', 'verb endings'],
+    levels: [
+      'Chooses the verb that fits the time from two options',
+      'Forms familiar verbs with a model alongside',
+      'Keeps the tense accurate through the piece, with a time phrase',
+      'Uses irregular verbs and moves between tenses on purpose',
     ],
   },
   {

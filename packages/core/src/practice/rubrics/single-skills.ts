@@ -3,6 +3,44 @@ import type { Rubric } from './rubric';
 /** Goals that are narrower than any kind of task, each found by its own words. */
 export const SINGLE_SKILLS: readonly (Rubric & { cue: RegExp })[] = [
   {
+    // Conduct is never graded. What can be taught and seen is a pupil finding their own way to take part.
+    cue: /\b(?:behaviou?r|conduct) (?:rubric|levels|scale|expectations|during|in (?:class|lessons|assembly))\b/i,
+    kinds: [],
+    criteria: [
+      {
+        name: 'Knowing what helps',
+        levels: [
+          'Tries a seat, place or object that is offered',
+          'Picks between two things that might help',
+          'Chooses what helps them listen before the session begins',
+          'Explains what helps on different days',
+        ],
+      },
+      {
+        name: 'Sharing an idea',
+        levels: [
+          'Responds by word, sign or pointing when invited',
+          'Tells a partner or jots an idea down',
+          'Uses an agreed signal or note to get an idea heard',
+          'Builds on what someone else has said',
+        ],
+      },
+      {
+        name: 'Asking for what is needed',
+        levels: [
+          'Accepts or turns down an offered break',
+          'Points to a help or break card that is nearby',
+          'Asks for help or a pause in their own way',
+          'Suggests a change that would make next time easier',
+        ],
+      },
+    ],
+    supports: [
+      'Offer everyone a choice of where to sit or stand, and something to hold.',
+      'Fill this in with the pupil, in private. Nothing is earned or lost at any level.',
+    ],
+  },
+  {
     cue: /\btell(?:ing)? (?:the )?time|\bclocks?\b|\banalog(?:ue)?\b/i,
     kinds: [],
     criteria: [

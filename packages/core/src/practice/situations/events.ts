@@ -123,9 +123,28 @@ export const EVENTS: readonly Situation[] = [
   },
   {
     ...CHANGE,
+    id: 'own-clothes',
+    phrases: ['non-uniform day', 'wearing own clothes to school', 'no school uniform on mufti day'],
+    cue: /\b(?:non?[- ]uniform|own clothes|mufti|dress[- ]down|jeans day)/i,
+    title: 'An own-clothes day',
+    happens: [
+      ['On some days, the school changes its rule about clothes.', 'Different clothes', 't-shirt'],
+      ['Many people wear clothes from home. Lessons usually stay the same.', 'Same lessons', 'books'],
+      ['Afterwards, the usual rule about clothes comes back.', 'Back to usual', 'school'],
+    ],
+    why: 'These days often raise money. The school has said it is allowed, so nobody is breaking a rule.',
+    feel: 'It might feel fun, strange or wrong. People may look different.',
+    can: [
+      ['I can choose clothes that feel comfortable.', 'socks'],
+      ['I can ask to wear my uniform.', 't-shirt'],
+    ],
+    adult: 'An adult can tell me what else is different that day.',
+  },
+  {
+    ...CHANGE,
     id: 'dress-up',
-    phrases: ['non-uniform day', 'dressing up for World Book Day', 'Halloween costumes at school'],
-    cue: /\b(?:non[- ]uniform|dress\w*[- ]up|costume|book day|halloween|own clothes|p[yi]jama day|mufti)/i,
+    phrases: ['fancy dress day', 'dressing up for World Book Day', 'Halloween costumes at school'],
+    cue: /\b(?:fancy dress|dress\w*[- ]up|costume|book day|halloween|p[yi]jama day)/i,
     title: 'A dressing-up day',
     happens: [
       ['On some days, people wear different clothes to school.', 'Different clothes', 't-shirt'],
@@ -211,7 +230,7 @@ export const EVENTS: readonly Situation[] = [
       ['The needle may sting or hurt for a short time.', 'Quick sting', 'pinching-hand'],
       ['Afterwards, my arm may be sore for a while.', 'Rest', 'adhesive-bandage'],
     ],
-    why: 'Needles put medicine in or take a little blood to check. Both are ways to look after health.',
+    why: 'Nurses use needles to help look after people’s health. I can ask what this one is for.',
     feel: 'I might feel scared or dizzy. Lots of people do not like needles.',
     can: [
       ['I can look away or watch.', 'eyes'],

@@ -124,3 +124,8 @@ it.each([
 ])('says that “%s” does not fit an hour', async (assignment) => {
   expect((await plan(assignment)).notes).toContain('does not fit');
 });
+
+it('gives each listed part of an unfamiliar task a step', async () => {
+  const { texts } = await plan('Scrapbook spread: heading, 3 photos, 2 captions');
+  expect(texts(HEADINGS.steps).join(' ')).toMatch(/Add 3 photos[^]*Add 2 captions/);
+});

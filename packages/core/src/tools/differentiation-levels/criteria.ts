@@ -14,6 +14,8 @@ const SAME_ROW = 0.6;
 const LONGEST_PARTS = 130;
 // These judge a manner, so the row takes the name of what its levels describe.
 const OF_THE_PERSON = /\b(?:loud\w*|neat\w*|speed|confiden\w+|behaviou?r|attitude|effort)\b/i;
+const A_RULE_OF_CONDUCT = /^(?:no|not|without) (?:calling|shouting|talking|interrupting|chatting|moving)\b/i;
+const TWO_SENSES = /\b(?:scale|balance|tone|volume|form|control|proportion|perspective)\b/i;
 const ASKS_FOR = /\b(?:using|use|uses|with|includ\w+|focus\w* on|show your|in (?=pairs|groups))\b[^.]*/gi;
 
 export interface Chosen {
@@ -33,6 +35,10 @@ async function levelsFor(kit: Kit, name: string, unused: readonly Criterion[], o
   const mine = unused.filter((each) => own.includes(each));
   const sameName = mine.find((each) => contentStems(each.name).some((word) => words.includes(word)));
   if (sameName) return sameName;
+  // "Scale" means one thing on a graph and another in a drawing, and the task's own rows know which.
+  const word = TWO_SENSES.exec(name)?.[0].toLowerCase();
+  const inLevels = word && mine.find(({ levels }) => levels.some((level) => level.includes(word)));
+  if (inLevels) return inLevels;
   const common = await kit.rank(
     COMMON_CRITERIA.filter((each) => unused.includes(each)),
     name,
@@ -68,7 +74,7 @@ function askedFor({ parts, text }: Brief, own: readonly Criterion[]): Criterion[
 /** The teacher's own criteria first, under their own names, made up to three from the task's. */
 export async function chooseCriteria(kit: Kit, typed: string, rubric: Rubric, brief: Brief): Promise<Chosen> {
   const given = namesIn(typed);
-  const names = given.filter((name) => !isLeftOut(name) && isAffirming(name));
+  const names = given.filter((name) => !isLeftOut(name) && isAffirming(name) && !A_RULE_OF_CONDUCT.test(name));
   let unused = [...rubric.criteria, ...COMMON_CRITERIA];
   const [criteria, unknown]: [Criterion[], string[]] = [[], []];
   for (const name of names.slice(0, MOST)) {

@@ -70,3 +70,14 @@ it('never grades posture or gaze, however it is worded', async () => {
   expect(body).not.toMatch(/stands still|looks at/i);
   expect(notes).toContain('left out');
 });
+
+it('does not grade conduct', async () => {
+  const { body } = await rubric('Behaviour expectations in assembly', { criteria: 'not talking' });
+  expect(body).toContain('Knowing what helps');
+  expect(body).not.toMatch(/not talking/i);
+});
+
+it('reads a criterion in the sense of its task', async () => {
+  const { section } = await rubric('Make a bar chart of pets', { criteria: 'Scale' });
+  expect(section(HEADINGS.rubric).items[0].cells.join(' ')).not.toMatch(/shapes/);
+});

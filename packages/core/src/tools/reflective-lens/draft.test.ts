@@ -45,3 +45,8 @@ test('blame is an assumption', async () => {
   const { texts } = await run(reflectiveLens, { happened: 'He dropped the baton. I told him he had let us all down.' });
   expect(texts('What I assumed').join(' ')).toContain('places blame');
 });
+
+test('the reason behind what was said is not listed as seen', async () => {
+  const { texts } = await run(reflectiveLens, { happened: 'I told him to wait since he was probably faking.' });
+  expect(texts('What I saw')).toEqual(['“I told him to wait”']);
+});

@@ -33,6 +33,12 @@ const LEFT_HANGING =
 const isObservation = (piece: string) =>
   wordsOf(piece).length >= 3 && !assumptionIn(piece) && !LEFT_HANGING.test(piece);
 
+/** In "I said no as he was only stalling", the reason was thought and not heard. */
+function withoutReason(clause: string): string {
+  const [said, reason] = clause.split(/ (?:as|since) (?=(?:he|she|they)\b)/i);
+  return reason && isObservation(said!) ? said! : clause;
+}
+
 export function sortAccount(account: string): SortedAccount {
   const sorted: SortedAccount = { seen: [], assumed: [], felt: [] };
   for (const clause of clausesOf(account)) {
@@ -40,7 +46,7 @@ export function sortAccount(account: string): SortedAccount {
     if (assumption) {
       sorted.assumed.push({ words: clause, otherwise: assumption.otherwise });
       const pieces = ASIDE.test(clause) ? clause.split(ASIDE) : clause.split(/, | and /);
-      if (WAS_SAID.test(clause)) sorted.seen.push(clause);
+      if (WAS_SAID.test(clause)) sorted.seen.push(withoutReason(clause));
       else sorted.seen.push(...pieces.map((piece) => piece.replace(/^and /, '')).filter(isObservation));
     } else if (FEELING.test(clause)) sorted.felt.push(clause);
     else if (!WONDERING.test(clause)) sorted.seen.push(clause);

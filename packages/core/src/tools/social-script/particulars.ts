@@ -120,7 +120,7 @@ const withArticle = (topic: string) =>
     )
     .replace(/^(?=new (?:class|school|house|TA|timetable|seat|step\w+)\b)/, 'a ')
     .replace(
-      /^(?=(?:(?:school|class|new|supply|cover|substitute|fire) )?(?:drill|trip|visit|party|teacher|baby|test|change)\b)/,
+      /^(?=(?:(?:school|class|new|supply|cover|substitute|fire|dentist|doctor|hospital) )?(?:drill|trip|visit|party|teacher|baby|test|change)\b)/,
       'a ',
     );
 
