@@ -36,6 +36,7 @@ const selfHarm = ({ subject, object, own, self }: Person) => [
   `${subject}${gap(3)} (?:took|taken|take|swallow\\w{0,3})${gap(1)} (?:an overdose|(?:all|lots|loads|a lot|too many|a bunch)${gap(3)} (?:pills|tablets))`,
   `${subject}(?: (?:am|is|are|was|have|has|been|feels?|feeling|keeps?|started|still|do|want to|thinks?|thinking|thought|about|of|really|so|tried|attempted|commit|going to)){0,5} (?:self harm\\w{0,3}|suicide)`,
   `(?:make|makes|making|made) ${self} (?:sick|throw up|vomit|bleed)`,
+  `${subject}${gap(1)} (?:needs?|wants?|likes?) (?:to feel|the) pain(?! (?:to|gone|killers?|relief)\\b(?! feel))`,
 ];
 
 const abuse = ({ subject, object, own }: Person) => [
