@@ -4,7 +4,7 @@ import { oneLine, shorten } from '@inclusive/core/text/words';
 import { findTool } from '@inclusive/core/tools';
 import { isTextField, type Inputs, type ToolDef } from '@inclusive/core/tools/tool';
 import type { Database, Sql } from './database';
-import { childName, type Generation } from './generation';
+import { childName, restsOnPart, type Generation } from './generation';
 import type { Lock } from './lock';
 
 export const RECENT_LESSONS = 8;
@@ -25,6 +25,8 @@ export interface RecentLesson {
   title: string;
   text: string;
   fileName?: string;
+  /** Only part of a long lesson. */
+  isPart: boolean;
 }
 
 /** Without the child's name, since the next tool may have no name field to know it by. */
@@ -42,7 +44,11 @@ export async function rememberLesson(sql: Sql, generation: Generation): Promise<
   const text = lessonOf(generation);
   if (!text) return;
   await forget(sql, text);
-  await sql.query('INSERT INTO recent_lessons (text, fileName) VALUES (?, ?)', [text, generation.fileName ?? null]);
+  await sql.query('INSERT INTO recent_lessons (text, fileName, isPart) VALUES (?, ?, ?)', [
+    text,
+    generation.fileName ?? null,
+    Number(restsOnPart(generation)),
+  ]);
   await sql.query(
     'DELETE FROM recent_lessons WHERE position NOT IN (SELECT position FROM recent_lessons ORDER BY position DESC LIMIT ?)',
     [RECENT_LESSONS],
@@ -78,11 +84,14 @@ export function createDesk(database: Database, lock: Lock, onChange: () => void)
     /** A lesson is remembered when a result is made from it. */
     lessons: {
       async recent(): Promise<RecentLesson[]> {
-        const found = await rows<RecentLesson>('SELECT text, fileName FROM recent_lessons ORDER BY position DESC');
-        return found.map(({ text, fileName }) => ({
+        const found = await rows<RecentLesson>(
+          'SELECT text, fileName, isPart FROM recent_lessons ORDER BY position DESC',
+        );
+        return found.map(({ text, fileName, isPart }) => ({
           title: shorten(oneLine(text.split('\n', 1)[0]!), LESSON_TITLE_LIMIT),
           text,
           fileName: fileName ?? undefined,
+          isPart: Boolean(isPart),
         }));
       },
       forget: (text: string) => change((sql) => forget(sql, text)).then(onChange),

@@ -1,3 +1,4 @@
+import { PART_OF_LESSON_NOTE } from '@inclusive/core/edit/lesson-parts';
 import { childNameOf } from '@inclusive/core/generation/request';
 import { restoreName } from '@inclusive/core/safety/names';
 import { docText, TITLE_LIMIT, type Doc } from '@inclusive/core/shapes/doc';
@@ -64,3 +65,5 @@ export function searchTextOf(generation: Generation): string {
   const doc = restoreName(readDoc(generation.outputMarkdown), name);
   return searchable(`${name}\n${docText({ ...doc, title: generation.title, notes: [] })}`);
 }
+
+export const restsOnPart = ({ outputMarkdown }: Generation): boolean => outputMarkdown.includes(PART_OF_LESSON_NOTE);

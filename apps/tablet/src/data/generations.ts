@@ -88,8 +88,9 @@ export function createGenerations(database: Database, lock: Lock, device: Device
       change(async (sql) => {
         const pending = await read(sql, id);
         if (pending?.status !== 'pending') return undefined;
-        await rememberLesson(sql, pending);
-        return visible(await write(sql, answered(pending, outputMarkdown)));
+        const done = answered(pending, outputMarkdown);
+        await rememberLesson(sql, done);
+        return visible(await write(sql, done));
       }),
 
     fail: (id: string, errorCode: string) =>

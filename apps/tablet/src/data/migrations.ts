@@ -41,7 +41,8 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE recent_lessons (
     position INTEGER PRIMARY KEY,
     text TEXT NOT NULL,
-    fileName TEXT
+    fileName TEXT,
+    isPart INTEGER NOT NULL
   );
 
   CREATE TABLE class_names (

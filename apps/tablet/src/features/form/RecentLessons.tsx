@@ -20,8 +20,8 @@ export function RecentLessons({ form }: { form: ToolForm }) {
   const forget = useMutation({ mutationFn: useStore().lessons.forget });
   const [open, setOpen] = useState(false);
   if (lessons.length === 0) return null;
-  function choose({ text, fileName }: RecentLesson) {
-    form.setLesson(unnamed(text), { fileName });
+  function choose({ text, fileName, isPart }: RecentLesson) {
+    form.setLesson(unnamed(text), { fileName, isPart });
     setOpen(false);
   }
   const warning = form.hasUnusedWords ? 'The one you choose takes the place of the lesson in the form.' : undefined;

@@ -1,12 +1,9 @@
-import { PART_OF_LESSON_NOTE } from '@inclusive/core/edit/lesson-parts';
 import { NAME_PLACEHOLDER, removeName } from '@inclusive/core/safety/names';
 import { findTool } from '@inclusive/core/tools';
 import { isTextField, type ToolDef } from '@inclusive/core/tools/tool';
 import { childName, type Generation } from '../../data/generation';
 
 export const lessonFieldOf = (tool: ToolDef) => tool.fields.filter(isTextField).find(({ lesson }) => lesson);
-
-export const restsOnPart = ({ outputMarkdown }: Generation): boolean => outputMarkdown.includes(PART_OF_LESSON_NOTE);
 
 /** A lesson whose child's name was taken out, in words fit for a form. */
 export const unnamed = (lesson: string): string => lesson.split(NAME_PLACEHOLDER).join('the pupil');

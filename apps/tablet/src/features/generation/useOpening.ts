@@ -1,10 +1,10 @@
 import type { ToolDef } from '@inclusive/core/tools/tool';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import type { Generation } from '../../data/generation';
+import { restsOnPart, type Generation } from '../../data/generation';
 import { useLock, useStore } from '../../data/hooks';
 import type { Store } from '../../data/store';
-import { lessonFieldOf, lessonOf, restsOnPart } from '../form/lesson';
+import { lessonFieldOf, lessonOf } from '../form/lesson';
 import type { FormStart } from '../form/useToolForm';
 
 export interface Opening {
