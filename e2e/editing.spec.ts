@@ -56,4 +56,39 @@ test('a result from chosen parts of a long lesson says so', async ({ app, page }
   await page.reload();
   await app.generate();
   await expect(app.text('This rests on part of the lesson')).toBeVisible();
+
+  await page.goto('/tool/task-analysis');
+  await app.press('Recent lessons');
+  await app.dialog.getByRole('button', { name: /^Year 3/ }).click();
+  await app.generate();
+  await expect(app.text('This rests on part of the lesson')).toBeVisible();
+});
+
+test('the sheet and step by step share their ticks, which survive a restart', async ({ app, page }) => {
+  await app.saveExample('step-cards', 'Ice');
+  await app.cards.first().click();
+  await app.press('Do it, step by step');
+  await expect(app.text(/^Step 2 of/)).toBeVisible();
+  await app.press('Done');
+  await app.press('Back');
+  await expect(app.cards.nth(1)).toBeChecked();
+  await page.goto('/library');
+  await app.openRow('Ice');
+  await expect(app.cards.and(page.getByRole('checkbox', { checked: true }))).toHaveCount(2);
+});
+
+test('turning the device keeps an open dialog, and gives a table its grid back', async ({ app, page }) => {
+  const turn = (width: number, height: number) => page.setViewportSize({ width, height });
+  await app.tryExample('step-cards');
+  await app.press('Print for the class');
+  await app.field('Names').fill('Ari');
+  await turn(390, 844);
+  await page.waitForTimeout(300);
+  await expect(app.field('Names')).toHaveValue('Ari');
+
+  await app.tryExample('task-analysis');
+  for (const isWide of [true, false, true]) {
+    await (isWide ? turn(1180, 820) : turn(390, 844));
+    await expect(page.getByRole('table').first()).toBeVisible({ visible: isWide });
+  }
 });

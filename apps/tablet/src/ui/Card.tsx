@@ -5,8 +5,10 @@ import { OUTLINE, radius, space } from './tokens';
 /** A flat, outlined sheet of paper. */
 export function Card({ style, ...props }: ViewProps) {
   const styles = useStyles();
-  const { isPhone } = useLayout();
-  return <View style={[styles.card, { padding: isPhone ? space.lg : space.xl }, style]} {...props} />;
+  const { isCramped, isPhone } = useLayout();
+  return (
+    <View style={[styles.card, { padding: isCramped ? space.sm : isPhone ? space.lg : space.xl }, style]} {...props} />
+  );
 }
 
 const useStyles = makeStyles(({ colors }) => ({

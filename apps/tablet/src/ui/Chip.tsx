@@ -9,7 +9,7 @@ import { Grid } from './Grid';
 import { Icon } from './Icon';
 import { Picture } from './Picture';
 import { Text } from './Text';
-import { makeStyles, useTheme } from './theme';
+import { makeStyles, useLayout, useTheme } from './theme';
 import { OUTLINE, radius, space } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -43,6 +43,7 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles();
   const { target } = useTheme();
+  const { isCramped } = useLayout();
   return (
     <Touchable
       label={label}
@@ -53,7 +54,7 @@ export function Chip({
       style={[
         styles.chip,
         !!picture && styles.pictured,
-        upright && styles.upright,
+        upright ? styles.upright : isCramped && styles.wrapped,
         selected && styles.selected,
         spoken && styles.spoken,
         disabled && styles.disabled,
@@ -114,6 +115,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.paper,
   },
+  wrapped: { flexWrap: 'wrap' },
   label: { flexGrow: 1 },
   pictured: { paddingLeft: space.xs },
   upright: { flexDirection: 'column', gap: space.xs, paddingHorizontal: space.xs, paddingVertical: space.sm },

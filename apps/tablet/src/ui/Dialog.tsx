@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { Button } from './Button';
 import { Text } from './Text';
-import { makeStyles } from './theme';
+import { makeStyles, useLayout } from './theme';
 import { OUTLINE, radius, space } from './tokens';
 
 interface DialogProps {
@@ -18,11 +18,12 @@ interface DialogProps {
 /** Open for as long as it is rendered. */
 export function Dialog({ title, message, onCancel, cancelLabel = 'Cancel', confirm, children }: DialogProps) {
   const styles = useStyles();
+  const tight = useLayout().isCramped && styles.tight;
   return (
     <Modal transparent aria-label={title} onRequestClose={onCancel} supportedOrientations={['portrait', 'landscape']}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
-          <View style={styles.sheet}>
+        <ScrollView contentContainerStyle={[styles.centre, tight]} keyboardShouldPersistTaps="handled">
+          <View style={[styles.sheet, tight]}>
             <Text variant="heading" level={2}>
               {title}
             </Text>
@@ -58,5 +59,6 @@ const useStyles = makeStyles(({ colors, scale }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.paper,
   },
+  tight: { paddingHorizontal: space.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.md, marginTop: space.sm },
 }));

@@ -68,7 +68,7 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
   const slot = use(FinishSlot);
   const finish = useTheme().side === 'student' && slot;
   const styles = useStyles();
-  const { isPhone } = useLayout();
+  const { isCramped, isPhone } = useLayout();
   const { fontScale } = useWindowDimensions();
   const [scrolled, setScrolled] = useState(false);
   const settled = useSettled();
@@ -76,24 +76,36 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
   useEffect(() => {
     if (heading.current) startReadingAt(heading.current);
   }, []);
-  const column = [styles.column, { paddingHorizontal: isPhone ? space.lg : space.xxl }];
+  const column = [styles.column, { paddingHorizontal: isCramped ? space.sm : isPhone ? space.lg : space.xxl }];
+  // A fixed header and bar would leave a line or two between them, so they scroll with the page.
+  const isLoose = isCramped && scroll;
+  const edge = !isLoose && column;
+  const header = (
+    <View role={isLoose ? undefined : 'banner'} style={[edge, styles.header, !isPhone && styles.roomyHeader]}>
+      {onBack && (
+        <View style={styles.back}>
+          <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />
+        </View>
+      )}
+      <View ref={heading} style={[styles.fill, { minWidth: TITLE_ROOM * fontScale }]}>
+        <Text variant={isPhone ? 'heading' : 'title'} level={1}>
+          {title}
+        </Text>
+      </View>
+      {!isPhone && finish}
+      {actions}
+    </View>
+  );
+  const bar = !!footer && (
+    <View style={[styles.bar, !settled && styles.untouchable]}>
+      {!!notice && <View style={[edge, styles.notice]}>{notice}</View>}
+      <View style={[edge, styles.barContent]}>{footer}</View>
+    </View>
+  );
   return (
     <SafeAreaView style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View role="banner" style={[column, styles.header, !isPhone && styles.roomyHeader]}>
-          {onBack && (
-            <View style={styles.back}>
-              <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />
-            </View>
-          )}
-          <View ref={heading} style={[styles.fill, { minWidth: TITLE_ROOM * fontScale }]}>
-            <Text variant={isPhone ? 'heading' : 'title'} level={1}>
-              {title}
-            </Text>
-          </View>
-          {!isPhone && finish}
-          {actions}
-        </View>
+        {!isLoose && header}
         <View role="main" style={[styles.main, scrolled && styles.underHeader]}>
           {scroll ? (
             // Focusable, so that a keyboard can scroll a page that holds no control.
@@ -104,7 +116,9 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[column, styles.content]}
             >
+              {isLoose && header}
               {children}
+              {isLoose && bar}
               {isPhone && finish}
             </ScrollView>
           ) : (
@@ -113,12 +127,7 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
               {children}
             </View>
           )}
-          {!!footer && (
-            <View style={[styles.bar, !settled && styles.untouchable]}>
-              {!!notice && <View style={[column, styles.notice]}>{notice}</View>}
-              <View style={[column, styles.barContent]}>{footer}</View>
-            </View>
-          )}
+          {!isLoose && bar}
         </View>
       </KeyboardAvoidingView>
     </SafeAreaView>

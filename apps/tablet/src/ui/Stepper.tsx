@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Input } from './TextField';
-import { makeStyles } from './theme';
+import { makeStyles, useLayout } from './theme';
 import { fonts, space } from './tokens';
 
 interface StepperProps {
@@ -21,6 +21,7 @@ interface StepperProps {
 /** A whole number, stepped or typed. It only ever reports a value within its range. */
 export function Stepper({ label, value, min, max, step = 1, unit, onChange }: StepperProps) {
   const styles = useStyles();
+  const { isCramped } = useLayout();
   const [typed, setTyped] = useState<string>();
   const change = (next: number) => onChange(Math.min(max, Math.max(min, next)));
   const type = (text: string) => {
@@ -33,7 +34,7 @@ export function Stepper({ label, value, min, max, step = 1, unit, onChange }: St
     change(value + amount);
   };
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCramped && styles.tight]}>
       <IconButton
         outlined
         icon={Minus}
@@ -70,7 +71,8 @@ export function Stepper({ label, value, min, max, step = 1, unit, onChange }: St
 }
 
 const useStyles = makeStyles(({ scale }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  tight: { columnGap: space.xs },
   number: {
     width: 60 * scale,
     paddingHorizontal: 0,

@@ -39,8 +39,8 @@ export function Switch({ label, hint, value, onChange }: SwitchProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.lg, borderRadius: radius.control },
-  words: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.lg, borderRadius: radius.control },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   track: {
     width: 56,
     height: 34,

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Picture } from './Picture';
 import { Text } from './Text';
-import { makeStyles } from './theme';
+import { makeStyles, useLayout } from './theme';
 import { OUTLINE, radius, space } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -15,7 +15,9 @@ interface TileProps {
   onPress: () => void;
 }
 
-export function Tile({ label, line, picture, pictureSize, upright, onPress }: TileProps) {
+export function Tile({ label, line, picture, pictureSize, onPress, ...props }: TileProps) {
+  const { isCramped } = useLayout();
+  const upright = props.upright || isCramped;
   const styles = useStyles();
   const centred = upright && styles.centred;
   return (

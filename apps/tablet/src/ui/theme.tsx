@@ -84,5 +84,11 @@ export function useLayout() {
   const { width, fontScale } = useWindowDimensions();
   const { scale, largeText } = useTheme();
   const room = width / (fontScale * (largeText ? 1.1 : 1));
-  return { isPhone: room < widths.phone, isWide: room >= widths.twoColumns, textScale: scale * fontScale };
+  return {
+    /** A phone at twice the text size: nothing fits beside the words. */
+    isCramped: room < widths.cramped,
+    isPhone: room < widths.phone,
+    isWide: room >= widths.twoColumns,
+    textScale: scale * fontScale,
+  };
 }

@@ -36,7 +36,7 @@ export const OUTLINE = 1.5;
 export const LINE_HEIGHT = 1.45;
 export const textSizes = { hint: 14, body: 17, heading: 20, title: 28 };
 
-export const widths = { phone: 600, text: 680, twoColumns: 900, page: 1180 };
+export const widths = { cramped: 280, phone: 600, text: 680, twoColumns: 900, page: 1180 };
 
 // A browser needs a fallback for the scripts that Lexend lacks. A phone finds its own.
 const family = (name: string) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);

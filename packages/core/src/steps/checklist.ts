@@ -35,3 +35,9 @@ export function withTick(ticks: readonly string[], { id, partOf }: Task): string
   if (!partOf || !partsOf(partOf).every((part) => next.includes(part.id))) return next;
   return [...ticks.filter((tick) => !tick.startsWith(`${partOf.id}/`)), partOf.id];
 }
+
+/** Ticks or unticks a whole step, and forgets its smaller parts. */
+export function withStepToggled(ticks: readonly string[], id: string): string[] {
+  const others = ticks.filter((tick) => tick !== id && !tick.startsWith(`${id}/`));
+  return ticks.includes(id) ? others : [...others, id];
+}

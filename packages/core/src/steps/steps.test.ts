@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { tasksOf, withSplit, withTick } from './checklist';
+import { tasksOf, withSplit, withStepToggled, withTick } from './checklist';
 import { smallerSteps } from './smaller';
 
 it('splits a step at its actions, and not at a list of things', () => {
@@ -40,4 +40,9 @@ it('splits only the step asked about, and its last part ticks it', () => {
   expect([fold.text, cut.text, wash]).toEqual(['Fold the card.', 'Cut the edge.', steps[1]]);
   expect(withSplit(split, fold)).toBeUndefined();
   expect(withTick(withTick(split, fold), cut)).toEqual(['a']);
+});
+
+it('toggles a whole step, dropping its parts and leaving the others', () => {
+  expect(withStepToggled(['s1/split', 's1/0', 's10'], 's1')).toEqual(['s10', 's1']);
+  expect(withStepToggled(['s10', 's1'], 's1')).toEqual(['s10']);
 });

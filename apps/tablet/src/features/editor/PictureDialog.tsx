@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { pickPhoto } from '../../platform/photo';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { Grid } from '../../ui/Grid';
 import { Notice } from '../../ui/Notice';
 import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
@@ -32,19 +33,19 @@ export function PictureDialog({ words, onChoose, onClose }: PictureDialogProps) 
   return (
     <Dialog title="Choose a picture" onCancel={onClose}>
       <TextField label="Search pictures" placeholder="Such as glue or lunch" value={query} onChangeText={setQuery} />
-      <View style={styles.wrap}>
+      <Grid minCellWidth={88} maxColumns={4} gap={space.xs}>
         {found.slice(0, SHOWN).map((id) => (
           <Touchable key={id} label={pictureName(id)} onPress={() => onChoose(id)} style={styles.choice}>
             <Picture id={id} size={64} />
-            <Text variant="hint" numberOfLines={2} style={styles.name}>
+            <Text variant="hint" style={styles.name}>
               {pictureName(id)}
             </Text>
           </Touchable>
         ))}
-      </View>
+      </Grid>
       {found.length === 0 && <Text tone="softInk">No picture matches. Try another word.</Text>}
       {photo.isError && <Notice message="That photo could not be opened. Choose another, such as a JPEG or PNG." />}
-      <View style={[styles.wrap, styles.actions]}>
+      <View style={styles.actions}>
         {offersPhoto && <Button label="Use a photo" icon={ImagePlus} onPress={() => photo.mutate()} />}
         <Button kind="quiet" label="No picture" onPress={() => onChoose(undefined)} />
       </View>
@@ -53,8 +54,7 @@ export function PictureDialog({ words, onChoose, onClose }: PictureDialogProps) 
 }
 
 const styles = StyleSheet.create({
-  wrap: { flexDirection: 'row', flexWrap: 'wrap' },
-  actions: { gap: space.sm },
-  choice: { width: '25%', alignItems: 'center', gap: space.xs, padding: space.xs, borderRadius: radius.control },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  choice: { alignItems: 'center', gap: space.xs, padding: space.xs, borderRadius: radius.control },
   name: { maxWidth: '100%', textAlign: 'center' },
 });

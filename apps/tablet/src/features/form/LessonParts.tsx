@@ -84,5 +84,11 @@ const styles = StyleSheet.create({
   scroller: { maxHeight: 380 },
   parts: { gap: space.md, padding: 2 },
   part: { gap: space.xs },
-  total: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
 });

@@ -31,7 +31,7 @@ interface LibraryItemProps {
 export const LibraryItem = memo(function LibraryItem({ row, selected, choosing, onAction }: LibraryItemProps) {
   const styles = useStyles();
   const { reduceMotion } = useTheme();
-  const { isPhone, isWide } = useLayout();
+  const { isCramped, isPhone, isWide } = useLayout();
   // In a browser, a drag with the mouse ends in a click.
   const dragged = useRef(false);
   const press = (action: RowAction) => !dragged.current && onAction(action, row);
@@ -43,7 +43,7 @@ export const LibraryItem = memo(function LibraryItem({ row, selected, choosing, 
     <View role="listitem">
       <SwipeRow
         frameStyle={[styles.frame, selected && styles.selectedFrame]}
-        style={[styles.row, selected && styles.selected]}
+        style={[styles.row, isCramped && styles.wrapped, selected && styles.selected]}
         reduceMotion={reduceMotion}
         onDrag={(dragging) => (dragged.current = dragging)}
         onSwipe={() => onAction('delete', row)}
@@ -57,12 +57,12 @@ export const LibraryItem = memo(function LibraryItem({ row, selected, choosing, 
           label={`${row.title}, ${detail}`}
           {...(choosing ? { role: 'checkbox', 'aria-checked': selected } : { 'aria-current': selected })}
           onPress={() => press('open')}
-          style={styles.open}
+          style={[styles.open, isCramped && styles.wholeLine]}
         >
           {choosing && <Icon icon={selected ? SquareCheck : Square} tone="accent" />}
           {!isPhone && !isWide && <Picture id={tool?.picture} size={48} />}
           <View style={styles.words}>
-            <Text strong numberOfLines={3}>
+            <Text strong numberOfLines={isCramped ? undefined : 3}>
               {row.title}
             </Text>
             <Text variant="hint">{detail}</Text>
@@ -100,6 +100,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.sheet,
     outlineOffset: -3,
   },
+  wrapped: { flexWrap: 'wrap' },
+  wholeLine: { flexBasis: '100%' },
   words: { flex: 1 },
   behind: { width: 96, alignItems: 'center', justifyContent: 'center' },
 }));

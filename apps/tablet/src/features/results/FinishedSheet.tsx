@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState } from 'react';
 import type { Generation } from '../../data/generation';
 import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
 import { EditableSections } from '../editor/EditableSections';
 import type { Editor } from '../editor/useEditor';
 import { PrintForClassButton } from '../print-many/PrintForClassButton';
@@ -11,10 +12,12 @@ import { DoItButton } from '../step-by-step/DoItButton';
 import { MoreMenu } from './MoreMenu';
 import { printable } from './printable';
 import { ReuseLessonButton } from './ReuseLessonButton';
-import { SourcesShown } from './shapes/parts';
+import { SourcesShown, Ticks } from './shapes/parts';
 import { Sheet } from './Sheet';
 import { TitleDialog } from './TitleDialog';
+import { useTicks } from './useTicks';
 
+const TICK_NOT_KEPT = 'That tick was not saved. Try again.';
 const DATE = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'long', year: 'numeric' });
 
 interface FinishedSheetProps {
@@ -29,6 +32,7 @@ export function FinishedSheet({ generation, editor, busy, onRenamed }: FinishedS
   const { doc, childName, toolName, date } = useMemo(() => printable(generation), [generation]);
   const [renaming, setRenaming] = useState(false);
   const [shown, setShown] = useState(false);
+  const ticks = useTicks(generation);
   const head = { childName, caption: `${toolName} · ${DATE.format(new Date(date))}` };
   if (editor.doc) {
     return (
@@ -59,11 +63,14 @@ export function FinishedSheet({ generation, editor, busy, onRenamed }: FinishedS
   );
   return (
     <SourcesShown value={shown}>
-      <Sheet
-        key={generation.id}
-        doc={padding ? { ...doc, notes: [...doc.notes, padding] } : doc}
-        {...{ ...head, controls, onward }}
-      />
+      <Ticks value={ticks}>
+        <Sheet
+          key={generation.id}
+          doc={padding ? { ...doc, notes: [...doc.notes, padding] } : doc}
+          {...{ ...head, controls, onward }}
+        />
+      </Ticks>
+      {ticks.failed && <Notice message={TICK_NOT_KEPT} />}
       {renaming && <TitleDialog item={generation} onRenamed={onRenamed} onClose={() => setRenaming(false)} />}
     </SourcesShown>
   );

@@ -32,7 +32,12 @@ export function Sheet({ doc, caption, childName, controls, onward, children }: S
   const { textScale } = useLayout();
   const isRoomy = width >= ROOMY;
   // On a phone these follow the result, which then starts on the first screen.
-  const onwardRow = onward && <View style={styles.onward}>{onward}</View>;
+  // The key keeps an open dialog, and what is typed in it, when turning the device moves them.
+  const onwardRow = onward && (
+    <View key="onward" style={[styles.onward, isRoomy && styles.underHead]}>
+      {onward}
+    </View>
+  );
   return (
     <Card onLayout={onLayout} style={[styles.sheet, isRoomy && styles.roomy]}>
       <View style={styles.head}>
@@ -48,8 +53,8 @@ export function Sheet({ doc, caption, childName, controls, onward, children }: S
           </Text>
         </View>
         {controls && <View style={styles.controls}>{controls}</View>}
-        {isRoomy && onwardRow}
       </View>
+      {isRoomy && onwardRow}
       {doc.notes.length > 0 && (
         <View style={styles.notes}>
           {doc.notes.map((note, index) => (
@@ -72,6 +77,7 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.xl, rowGap: space.xs },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 420 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginHorizontal: -space.md },
-  onward: { width: '100%', marginTop: space.sm, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  underHead: { marginTop: -space.md },
+  onward: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   notes: { gap: space.sm },
 });

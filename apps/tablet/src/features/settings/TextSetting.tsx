@@ -59,6 +59,6 @@ export function TextSetting({ purpose, ...props }: TextSettingProps & { purpose:
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  words: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.lg, rowGap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

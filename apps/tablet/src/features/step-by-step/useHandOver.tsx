@@ -38,6 +38,7 @@ export function useHandOver(id: string) {
               ? 'The pupil sees only these steps and Help. To take it back, tap Back and type your PIN.'
               : 'With no PIN, a pupil can leave these steps and open the teacher’s side. Save this result, then set a PIN in Settings.'
           }
+          cancelLabel={hasPin ? 'Cancel' : 'Close'}
           onCancel={close}
           confirm={hasPin ? { label: 'Lock and hand over', onPress: confirm } : undefined}
         />

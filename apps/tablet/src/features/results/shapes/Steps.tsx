@@ -1,6 +1,6 @@
 import type { Item } from '@inclusive/core/shapes/doc';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { use } from 'react';
 import { View } from 'react-native';
 import { useWidth } from '../../../ui/Grid';
 import { Icon } from '../../../ui/Icon';
@@ -9,7 +9,7 @@ import { Text } from '../../../ui/Text';
 import { makeStyles, useLayout } from '../../../ui/theme';
 import { OUTLINE, radius, space } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
-import { ItemBody, Source, type ShapeProps } from './parts';
+import { ItemBody, Source, Ticks, type ShapeProps } from './parts';
 
 const ROOM_FOR_ONE_LINE = 400;
 
@@ -26,7 +26,8 @@ interface StepProps {
 /** The whole step is the tick box. Its source sits outside it, where a screen reader can reach it. */
 function Step({ item, number, isCard, pictureSize, stacked }: StepProps) {
   const styles = useStyles();
-  const [ticked, setTicked] = useState(false);
+  const { ticks, toggle } = use(Ticks);
+  const ticked = ticks.includes(item.id);
   const { picture, quote: _quote, ...content } = item;
   const words = isCard ? (
     <Text variant="heading" strong={false}>
@@ -42,7 +43,7 @@ function Step({ item, number, isCard, pictureSize, stacked }: StepProps) {
         role="checkbox"
         label={`Step ${number}: ${[item.label, item.text].filter(Boolean).join(', ')}`}
         aria-checked={ticked}
-        onPress={() => setTicked(!ticked)}
+        onPress={() => toggle?.(item.id)}
         style={[styles.step, isCard && styles.card, isLarge && styles.large, ticked && styles.ticked]}
       >
         <View style={[styles.line, isLarge && styles.largeLine]}>
@@ -72,7 +73,8 @@ function Step({ item, number, isCard, pictureSize, stacked }: StepProps) {
 export function Steps({ section: { shape, items } }: ShapeProps) {
   const styles = useStyles();
   const { width, onLayout } = useWidth();
-  const isNarrow = width / useLayout().textScale < ROOM_FOR_ONE_LINE;
+  const { isCramped, textScale } = useLayout();
+  const isNarrow = width / textScale < ROOM_FOR_ONE_LINE;
   const isCard = shape === 'cards';
   const hasPictures = items.some(({ picture }) => picture);
   const pictureSize = !hasPictures ? 0 : isCard && !isNarrow ? 80 : 56;
@@ -85,7 +87,7 @@ export function Steps({ section: { shape, items } }: ShapeProps) {
           number={index + 1}
           isCard={isCard}
           pictureSize={pictureSize}
-          stacked={isNarrow && (hasPictures || isCard)}
+          stacked={isCramped || (isNarrow && (hasPictures || isCard))}
         />
       ))}
     </View>

@@ -60,40 +60,45 @@ export function Table({ section: { heading, columns = [], items } }: ShapeProps)
 
   const room = width / (needed.reduce((sum, each) => sum + each, 0) * textScale);
 
+  // A wrapper is measured, because in a browser a change of role swaps the element and ends its measuring.
   if (room < 1) {
     return (
-      <View role="list" onLayout={onLayout} style={styles.blocks}>
-        {items.map((item) => (
-          <RowBlock key={item.id} item={item} columns={columns} />
-        ))}
+      <View onLayout={onLayout}>
+        <View role="list" style={styles.blocks}>
+          {items.map((item) => (
+            <RowBlock key={item.id} item={item} columns={columns} />
+          ))}
+        </View>
       </View>
     );
   }
 
   const variant = room >= textSizes.body / textSizes.hint ? 'body' : 'hint';
   return (
-    <View role="table" aria-label={heading} onLayout={onLayout} style={styles.frame}>
-      <View role="row" style={[styles.row, styles.head]}>
-        {columns.map((head, at) => (
-          <View key={at} role={head ? 'columnheader' : 'cell'} style={cell(at)}>
-            <Text variant="hint" strong tone="accent">
-              {head}
-            </Text>
-          </View>
-        ))}
-      </View>
-      {items.map((item, index) => (
-        <View key={item.id} role="row" style={[styles.row, styles.below]}>
-          {columns.map((_, at) => (
-            <View key={at} role={at === 0 ? 'rowheader' : 'cell'} style={cell(at)}>
-              <Text variant={variant} tone="ink" strong={at === 0}>
-                {rows[index]?.[at]}
+    <View onLayout={onLayout}>
+      <View role="table" aria-label={heading} style={styles.frame}>
+        <View role="row" style={[styles.row, styles.head]}>
+          {columns.map((head, at) => (
+            <View key={at} role={head ? 'columnheader' : 'cell'} style={cell(at)}>
+              <Text variant="hint" strong tone="accent">
+                {head}
               </Text>
-              {at === 0 && <Source item={item} />}
             </View>
           ))}
         </View>
-      ))}
+        {items.map((item, index) => (
+          <View key={item.id} role="row" style={[styles.row, styles.below]}>
+            {columns.map((_, at) => (
+              <View key={at} role={at === 0 ? 'rowheader' : 'cell'} style={cell(at)}>
+                <Text variant={variant} tone="ink" strong={at === 0}>
+                  {rows[index]?.[at]}
+                </Text>
+                {at === 0 && <Source item={item} />}
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Picture } from '../../../ui/Picture';
 import { Text } from '../../../ui/Text';
-import { makeStyles } from '../../../ui/theme';
+import { makeStyles, useLayout } from '../../../ui/theme';
 import { space } from '../../../ui/tokens';
 
 export interface ShapeProps {
@@ -12,6 +12,9 @@ export interface ShapeProps {
 
 /** Whether items show the input's words that they came from. Moves always do. */
 export const SourcesShown = createContext(false);
+
+/** The ticked steps. A result that is still arriving has none, and takes none. */
+export const Ticks = createContext<{ ticks: readonly string[]; toggle?: (id: string) => void }>({ ticks: [] });
 
 export function Quote({ words, style }: { words: string; style?: ViewStyle }) {
   const styles = useStyles();
@@ -29,11 +32,12 @@ export function Source({ item, style }: { item: Item; style?: ViewStyle }) {
 /** An item's picture, label, words and source, as most shapes set them. */
 export function ItemBody({ item }: { item: Item }) {
   const styles = useStyles();
+  const { isCramped } = useLayout();
   const { label, text, picture, minutes } = item;
   return (
-    <View style={styles.body}>
+    <View style={[styles.body, isCramped && styles.stacked]}>
       <Picture id={picture} size={56} />
-      <View style={styles.words}>
+      <View style={[styles.words, !isCramped && styles.fill]}>
         <Text>
           {!!label && (
             <Text strong tone="accent">
@@ -53,5 +57,7 @@ export function ItemBody({ item }: { item: Item }) {
 const useStyles = makeStyles(({ colors }) => ({
   quote: { paddingLeft: space.md, borderLeftWidth: 3, borderColor: colors.accent },
   body: { flexShrink: 1, flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  words: { flex: 1, gap: space.xs },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: space.xs },
+  words: { gap: space.xs },
+  fill: { flex: 1 },
 }));
