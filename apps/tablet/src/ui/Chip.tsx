@@ -115,7 +115,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.paper,
   },
-  wrapped: { flexWrap: 'wrap' },
+  wrapped: { flexWrap: 'wrap', alignContent: 'center' },
   label: { flexGrow: 1 },
   pictured: { paddingLeft: space.xs },
   upright: { flexDirection: 'column', gap: space.xs, paddingHorizontal: space.xs, paddingVertical: space.sm },
