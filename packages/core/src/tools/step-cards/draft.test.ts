@@ -78,6 +78,7 @@ describe('step cards', () => {
   it.each([
     ['Count the beads.', true],
     ['Count the dinosaurs.', false],
+    ['Count the beads in the', false],
     ['Thread the beads again.', false],
     ['The beads are counted.', false],
   ])('keeps the model’s "%s" only if it is the lesson’s own action', async (answer, isKept) => {

@@ -3,7 +3,7 @@ import type { Kit } from '../../compose/kit';
 import { isImperative, opensWithAction } from '../../lesson/verbs';
 import { CARD_LIMIT } from '../../shapes/doc';
 import { capitalise, contentStems, shorten, withoutFullStop } from '../../text/words';
-import { withFullStop } from './shorten';
+import { fitToCard, withFullStop } from './shorten';
 import { isSoundCard, type Step } from './steps';
 
 const SENTENCE_LIMIT = 300;
@@ -46,5 +46,11 @@ export async function reword(kit: Kit, { source, before = '' }: Step): Promise<s
   const [verb = '', ...rest] = contentStems(card);
   const keepsTheAction = own.has(verb) || (!isImperative(source) && /^(?:Play|Do) /.test(card));
   const isGrounded = keepsTheAction && rest.length > 0 && rest.every((stem) => known.has(stem));
-  return isGrounded && isImperative(card) && opensWithAction(card) && isSoundCard(card) ? card : undefined;
+  return isGrounded &&
+    isImperative(card) &&
+    opensWithAction(card) &&
+    isSoundCard(card) &&
+    fitToCard(card)?.text === card
+    ? card
+    : undefined;
 }

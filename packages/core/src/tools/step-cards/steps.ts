@@ -34,13 +34,15 @@ const NOTHING_TO_SEE =
   /^(?:click here|note|think|feel|keep in mind|make sure|take (?:care|note)|find out|come to|get to|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b(?! (?:of|about|down))/i;
 // "Copy into your notes": copy what?
 const NO_OBJECT =
-  /^(?:copy|convert|hold|put|place|add|tick|fix|stick|glue|record|label|compare|check|sort|measure|swap|show|give|take|use|share|discuss|explain|test)(?: up| down| back| out| off)?(?:$| (?:or|in|into|on|to|at|for|after|again|until|as)\b(?! (?:a|your) (?:partner|group)))/i;
+  /^(?:do|copy|convert|hold|put|place|add|tick|fix|stick|glue|record|label|compare|check|sort|measure|swap|show|give|take|use|share|discuss|explain|test)(?: up| down| back| out| off)?(?:$| (?:or|in|into|on|to|at|for|after|again|until|as)\b(?! (?:a|your) (?:partner|group)))/i;
 // Shorthand that means something to the teacher and nothing to a child.
 const CRYPTIC =
   /->|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV)\b/u;
 const CLUTTERED = / - |(?:,[^,]*){3}|\w{3} \d+ minutes(?<!(?:for|after|in|every|about|have|take|spend) \d+ minutes)/;
 const ASKS_FOR_GAZE =
   /\blook at (?:me|the (?:teacher|speaker)|(?:the )?\w+['’]s (?:eyes|face))\b|\beyes on\b|\bif (?:you are )?good\b/i;
+// The name of a game, but a child may take it literally.
+const READS_AS_VIOLENCE = /^(?:beat|hit|kick|shoot) (?:the|your|a) (?:teacher|partner|friend|goalie|keeper)\b/i;
 // Left in a card, these show that it still speaks about pupils, or to the teacher.
 const WRONG_VOICE =
   /\b(?:(?<!(?:other|new|younger|older|for|of) )(?:students|pupils|learners|children)|the (?:student|pupil|learner)|I|we|my|^\w+ you)\b/;
@@ -66,7 +68,8 @@ const isForPupil = (text: string) =>
   !WRONG_VOICE.test(text.replace(/["“].*["”]|(?<= )['‘].*['’]|: .*\?$/, '')) &&
   isAffirming(text) &&
   !namesDeclinedPractice(text) &&
-  !ASKS_FOR_GAZE.test(text);
+  !ASKS_FOR_GAZE.test(text) &&
+  !READS_AS_VIOLENCE.test(text);
 
 export const isSoundCard = (text: string): boolean => isForPupil(text) && !dangles(text);
 
