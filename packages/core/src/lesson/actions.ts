@@ -64,7 +64,7 @@ function inPlainWords(words: string): string {
       (_, task: string) => withBaseVerbs(task),
     )
     .replace(/^(?:kick off|begin|start|finish|end) with /i, 'do ')
-    .replace(/,? \d+ minutes$(?<!(?:for|after|in|every|about|have) \d+ minutes)/, '')
+    .replace(/,? \d+ minutes$(?<!(?:for|after|in|every|about|have|within|take|spend|wait|least|than) \d+ minutes)/i, '')
     .replace(/^talk to your partner(?: ?[-–—:,] ?| (?=(?:wh|how).*\?))/i, 'talk to your partner: ')
     .replace(/\b(tell|ask|show|with|to|\w+(?<!your|the|own|\ba)(?= own)) (partner|own)\b/gi, '$1 your $2')
     .replace(/\b(your (?:\w+ )?(?:\w*book|journal|\w*board|ipad|laptop|tablet|desk|partner))s\b/gi, '$1');

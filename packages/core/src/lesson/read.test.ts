@@ -80,6 +80,12 @@ describe('reading a lesson', () => {
     ]);
   });
 
+  it('keeps a time that the action depends on', () => {
+    expect(actionsIn('After 5 minutes, pupils read the thermometer.')).toEqual([
+      'Read the thermometer after 5 minutes',
+    ]);
+  });
+
   it('tells a worksheet’s orders from its facts', () => {
     const sheet = 'Owls\n\nOwls hunt at night. Group hunting is rare. Underline the verbs in your text.';
     expect(actionsIn(sheet)).toEqual(['Underline the verbs in your text']);
