@@ -10,7 +10,14 @@ const REQUESTS_AN_HOUR = 30;
 const INSTALL_ID = /^[\x21-\x7e]{1,128}$/;
 
 export const sizeLimit = (maxSize: number, message: string): MiddlewareHandler =>
-  bodyLimit({ maxSize, onError: (c) => refuse(c, 'too-large', message) });
+  bodyLimit({
+    maxSize,
+    onError(c) {
+      // Left unread, the body stalls the connection, which is then cut under the client's next request.
+      void c.req.raw.body?.pipeTo(new WritableStream()).catch(() => undefined);
+      return refuse(c, 'too-large', message);
+    },
+  });
 
 export interface Limits {
   counters: Counters;
