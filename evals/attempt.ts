@@ -21,6 +21,9 @@ export interface Attempt {
   modelCalls: number;
 }
 
+export const stopAfter = (seconds: number) =>
+  seconds === Infinity ? undefined : AbortSignal.timeout(Math.ceil(seconds * 1000));
+
 /** A reply is whole when the app would not ask again. */
 async function isWholeReply(tool: ToolDef, request: GenerateRequest, reply: GenerateReply): Promise<boolean> {
   let requests = 0;

@@ -47,3 +47,17 @@ export function readCases(folder: string, tool: ToolDef): Case[] {
     throw new Error(`${path}, "${each.name}": ${checked.problems.map((p) => `${p.key}: ${p.message}`).join(' ')}`);
   });
 }
+
+export interface Trial extends Case {
+  tool: ToolDef;
+}
+
+/** Every tool's first case, then every tool's second, and so on, so that a run cut short is still even. */
+export function readRounds(folder: string, tools: readonly ToolDef[]): Trial[][] {
+  const rounds: Trial[][] = [];
+  for (const tool of tools)
+    readCases(folder, tool).forEach((each, round) => (rounds[round] ??= []).push({ ...each, tool }));
+  if (rounds.length === 0)
+    throw new Error(`${folder} has no cases. Name a folder of <tool id>.json files with --cases.`);
+  return rounds;
+}

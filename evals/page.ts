@@ -5,27 +5,37 @@ export interface Reading {
   input: string;
   result: string;
   scores: string;
+  /** The plain design's result for the same input. */
+  plain?: Reading;
 }
 
 const STYLE = `
   body { font: 16px/1.5 system-ui, sans-serif; margin: 2rem; color: #222; background: #fff }
   nav { display: flex; flex-wrap: wrap; gap: 0.25rem 1rem }
-  article { display: grid; grid-template-columns: 2fr 3fr; gap: 0 2rem; border-top: 1px solid #bbb }
-  h3, p { grid-column: 1 / -1 }
+  article { display: grid; grid-template-columns: 2fr 3fr 3fr; gap: 0 2rem; border-top: 1px solid #bbb }
+  h3 { grid-column: 1 / -1 }
+  h4 { margin: 0 0 0.5rem }
   p { color: #555; font-size: 14px }
   pre { font: inherit; margin: 0; white-space: pre-wrap; overflow-wrap: anywhere }
-  pre:first-of-type { max-height: 32rem; overflow: auto; padding: 0.75rem; background: #f4f2ec }
+  article > pre { max-height: 32rem; overflow: auto; padding: 0.75rem; background: #f4f2ec }
 `;
 
-const article = ({ heading, input, result, scores }: Reading) =>
-  html`<article>
-    <h3>${heading}</h3>
-    <pre>${input}</pre>
+const column = (design: string, { result, scores }: Pick<Reading, 'result' | 'scores'>) =>
+  html`<section>
+    <h4>${design}</h4>
     <pre>${result}</pre>
     <p>${scores}</p>
+  </section>`;
+
+const article = (reading: Reading) =>
+  html`<article>
+    <h3>${reading.heading}</h3>
+    <pre>${reading.input}</pre>
+    ${column('This product', reading)}
+    ${column('The plain design', reading.plain ?? { result: 'Not run yet.', scores: '' })}
   </article>`;
 
-/** Each input beside its result, tool by tool. The `html` tag escapes every value. */
+/** Each input beside its results, tool by tool. The `html` tag escapes every value. */
 export const page = (
   title: string,
   tools: readonly { id: string; name: string; readings: readonly Reading[] }[],

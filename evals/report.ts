@@ -51,3 +51,8 @@ export const runCommand = (command: () => Promise<void>): Promise<void> =>
     console.error(error.message);
     process.exitCode = 1;
   });
+
+export function numberOption(option: string, typed: string): number {
+  if (Number(typed) >= 0) return Number(typed);
+  throw new Error(`--${option} must be a number, 0 or more.`);
+}

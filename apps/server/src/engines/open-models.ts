@@ -2,7 +2,7 @@ import { totalmem } from 'node:os';
 import type { Embedder } from '@inclusive/core/compose/models';
 import type { Config } from '../config';
 import { LANGUAGE_MODELS } from '../models/catalogue';
-import { startBestModel, startNamedModel } from '../models/choose';
+import { startBestModel, startNamedModel, type Choice } from '../models/choose';
 import { ModelUnavailable } from '../models/hub';
 import { ModelStore } from '../models/store';
 import { Problem } from '../problem';
@@ -26,7 +26,15 @@ async function remoteEngine(url: string, config: Config, reporter: Reporter): Pr
   return engine;
 }
 
-async function embeddedEngine(store: ModelStore, config: Config, reporter: Reporter): Promise<Engine> {
+/** Starts the model that MODEL names, or else the best on the list. */
+export function startModel<Running>(config: Config, reporter: Reporter, start: Choice<Running>['start']) {
+  const choice = { store: new ModelStore({ ...config, reporter }), reporter, start };
+  return config.model
+    ? startNamedModel(config.model, config.workingDir, choice)
+    : startBestModel(LANGUAGE_MODELS, usableMemory(), choice);
+}
+
+async function embeddedEngine(config: Config, reporter: Reporter): Promise<Engine> {
   const { loadEngine } = await import('./embedded');
   async function start(name: string, path: string) {
     const engine = await loadEngine(name, path, config.threads);
@@ -37,8 +45,7 @@ async function embeddedEngine(store: ModelStore, config: Config, reporter: Repor
     reporter.say(`Running ${name} on ${engine.device}.`);
     return engine;
   }
-  if (config.model) return startNamedModel(config.model, config.workingDir, { store, reporter, start });
-  return startBestModel(LANGUAGE_MODELS, usableMemory(), { store, reporter, start });
+  return startModel(config, reporter, start);
 }
 
 export async function openEmbedder(config: Config, reporter: Reporter): Promise<Embedder> {
@@ -48,6 +55,4 @@ export async function openEmbedder(config: Config, reporter: Reporter): Promise<
 }
 
 export const openEngine = (config: Config, reporter: Reporter): Promise<Engine> =>
-  config.modelUrl
-    ? remoteEngine(config.modelUrl, config, reporter)
-    : embeddedEngine(new ModelStore({ ...config, reporter }), config, reporter);
+  config.modelUrl ? remoteEngine(config.modelUrl, config, reporter) : embeddedEngine(config, reporter);
