@@ -1,3 +1,5 @@
+import { withoutFullStop } from './words';
+
 const ABBREVIATION = /(?:^|[\s(])(?:e\.g|i\.e|vs|approx|Mr|Mrs|Ms|Dr|St|Fig|No|pp?|pg|ex|[A-Z])\.$/;
 // Matching only from the first mark of a run keeps a line of dots linear.
 const SENTENCE_END = /(?<![.!?])[.!?]+["'”’)\]*]*(?=\s+[^\s\p{Ll}])|\.(?=\s)/gu;
@@ -19,3 +21,7 @@ export function splitSentences(line: string): string[] {
 }
 
 export const sentencesOf = (text: string): string[] => text.split(/[\r\n]+/).flatMap(splitSentences);
+
+/** Ends the text as a sentence, unless it already ends as one. */
+export const withFullStop = (text: string): string =>
+  /[.?!]["”'’)]?$/.test(text) ? text : `${withoutFullStop(text)}.`;
