@@ -4,6 +4,8 @@ import { declinedRequestNote } from './declined';
 test.each([
   ['I want him to make eye contact when I talk.', /^Eye contact/],
   ['Making eye contact with adults', /^Eye contact/],
+  ['I want all eyes on me before we start.', /^Eye contact/],
+  ['Set up a dojo system for my class', /chart/],
   ['She needs to sit still on the carpet.', /^Sitting still/],
   ['How do I stop him flapping in assembly?', /stim/],
   ['What consequence should I give when he calls out?', /sanction/],
@@ -21,6 +23,8 @@ test.each([
   'We tried a sticker chart and detentions, and they did not work.',
   'I kept him in at break and felt awful.',
   'He calls out.\nSticker chart, losing golden time',
+  'I want to know what he can do at break.',
+  'Pupils should stand still in the dance.',
   'He rarely makes eye contact.',
   'I want to help him listen without having to sit still.',
   'How can we stop the rock from rolling?',

@@ -1,30 +1,25 @@
 // These tools repeat a task's own words, so any that impose masking or a sanction are taken out first.
 import { firstWord, isVerb } from '../lesson/verbs';
-import { alternativeTo, declinedRequestNote, namesDeclinedPractice } from '../safety/declined';
+import { declinedRequestNote, namesDeclinedPractice } from '../safety/declined';
+import { imposesPractice, practiceIn } from '../safety/practices';
 import { sentencesOf } from '../text/sentences';
 import { capitalise } from '../text/words';
-import { IMPOSED_ON_A_PUPIL, IMPOSED_ON_A_TASK } from './coercion';
 
 const IMPOSED = /\b(?:if|otherwise|or (?:else|you)|anyone|will|must|should|until|unless|eye[- ]contact|still)\b/i;
 const STUDIED = /\b(?:about|essay|explain|discuss|debate|research|why|how|whether)\b|\?/i;
-const PERFORMED = /\b(?:danc\w+|freeze|statues?|poses?|balanc\w+|beats|movements?|mime|drama\w*|contrast\w*)\b/i;
 const MASKING_FIRST = /^(?:sit|keep|stay|eyes|track)/i;
 const WHILE_LISTENING = / (?:for \d+ ?min\w*|(?:for|during|through|in|on the carpet)\b.*)/i;
 
 export const NOTHING_LEFT = 'Listen to the teacher, then respond by speech, sign or writing';
-const PRACTICES = [...IMPOSED_ON_A_TASK, ...IMPOSED_ON_A_PUPIL];
 
-const isNeverStudied = (text: string) => IMPOSED_ON_A_TASK.some(({ words }) => words.test(text));
-const isImposed = (text: string) => namesDeclinedPractice(text) || isNeverStudied(text);
+const isImposed = (text: string) => !!practiceIn(text, 'named', 'imposed');
 
 /** Whether words about a pupil name masking, a sanction or other coercion, asked for or not. */
-export const isLeftOut = (text: string): boolean =>
-  namesDeclinedPractice(text) || PRACTICES.some(({ words }) => words.test(text));
+export const isLeftOut = (text: string): boolean => !!practiceIn(text, 'named', 'imposed', 'ofAPupil');
 
 const isDeclined = (sentence: string) =>
   declinedRequestNote(sentence) !== undefined ||
-  (((namesDeclinedPractice(sentence) && IMPOSED.test(sentence)) ||
-    (isNeverStudied(sentence) && !PERFORMED.test(sentence))) &&
+  (((namesDeclinedPractice(sentence) && IMPOSED.test(sentence)) || imposesPractice(sentence)) &&
     !STUDIED.test(sentence));
 
 /** Keeps the real work on either side: "Give a talk" from "Give a talk and keep eye contact". */
@@ -59,7 +54,7 @@ export function withoutDeclined(text: string): string {
 
 /** Says what was left out and why, unless the pipeline will say so in its own words. */
 export function leftOutNotes(typed: string): string[] {
-  const note = PRACTICES.find(({ words }) => words.test(typed))?.note ?? alternativeTo(typed);
+  const note = (practiceIn(typed, 'imposed', 'ofAPupil') ?? practiceIn(typed, 'named'))?.note;
   return note && !declinedRequestNote(typed) ? [note] : [];
 }
 

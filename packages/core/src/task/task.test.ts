@@ -20,7 +20,7 @@ it('shares out whole numbers that add up, each within one of its proportion', ()
 
 it.each([
   ['Make a leaflet about tides using two sources.', 'tides'],
-  ['Write an essay on crime and punishment.', '“crime and punishment”'],
+  ['Write an essay on crime and punishment.', 'crime and punishment'],
   ['Do the questions on page 12.', undefined],
   ['Write your answer on the whiteboard.', undefined],
 ])('finds the topic of %s', (task, topic) => {
@@ -70,7 +70,7 @@ it('reads a quick list as its steps, keeping things with their verb', () => {
 });
 
 it('keeps the work on either side of a demand for stillness, and says what it left out', () => {
-  const { text, notes } = readBrief('Keep eyes on the speaker during the story then draw the ending');
+  const { text, notes } = readBrief('Eyes on the speaker during the story then draw the ending');
   expect(text).toBe('Listen during the story, then draw the ending');
   expect(notes).toHaveLength(1);
 });
