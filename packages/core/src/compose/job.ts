@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { AFFIRMING_INSTRUCTION } from '../safety/instruction';
-import { oneLine } from '../text/words';
+import { contentStems, oneLine, overlap } from '../text/words';
 import type { AnswerSchema, ChatMessage, Completion } from './models';
 
 /** One narrow piece of work for the model: lines of text out, never a whole result. */
@@ -33,7 +33,7 @@ export function completionFor(job: Job, input: string): Omit<Completion, 'signal
 
 // Five digits however they are grouped, a short code after "call" or "text", an emergency number, or digits spelt out.
 const DIGIT_WORD = '(?:zero|oh|one|two|three|four|five|six|seven|eight|nine|double|triple)';
-const PHONE_NUMBER = new RegExp(
+export const PHONE_NUMBER = new RegExp(
   [
     String.raw`\p{Nd}(?:[\s().\p{Pd}]{0,3}\p{Nd}){4}`,
     String.raw`\b(?:call|ring|dial|text|phone|contact|number|\w{0,9}line\b)\D{0,40}\p{Nd}(?:[\s\p{Pd}]?\p{Nd}){2}`,
@@ -43,11 +43,23 @@ const PHONE_NUMBER = new RegExp(
   'iu',
 );
 
+const COPY_OVERLAP = 0.7;
+
+/** Whether a line is one of a prompt's examples, or nearly, with words that the input does not have. */
+export function isCopied(line: string, examples: readonly string[], input: string): boolean {
+  const given = new Set(contentStems(input));
+  const isNew = contentStems(line).some((stem) => !given.has(stem));
+  return examples.some((example) => example === line || (isNew && overlap(example, line) >= COPY_OVERLAP));
+}
+
 /** The answer's usable lines: whole, not copied from the job's own examples, and with nothing like a phone number. */
-export function usableLines(job: Job, answer: unknown): string[] {
+export function usableLines(job: Job, answer: unknown, input = ''): string[] {
   const parsed = v.safeParse(v.array(v.string()), answer);
-  const copied = new Set(job.examples.flatMap((example) => example.answer));
+  const examples = job.examples.flatMap((example) => example.answer);
   return (parsed.success ? parsed.output : [])
     .map(oneLine)
-    .filter((line) => line !== '' && line.length <= job.maxLength && !copied.has(line) && !PHONE_NUMBER.test(line));
+    .filter(
+      (line) =>
+        line !== '' && line.length <= job.maxLength && !isCopied(line, examples, input) && !PHONE_NUMBER.test(line),
+    );
 }

@@ -72,7 +72,7 @@ export function createKit({ language, embedder }: Models, options: KitOptions = 
     async ask(job, input) {
       signal?.throwIfAborted();
       onAsk?.();
-      return usableLines(job, await language.complete({ ...completionFor(job, input), signal }));
+      return usableLines(job, await language.complete({ ...completionFor(job, input), signal }), input);
     },
   };
 }

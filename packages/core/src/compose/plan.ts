@@ -20,7 +20,7 @@ export interface SectionPlan extends SectionHead {
   accepts?: (item: ItemContent) => boolean;
 }
 
-export interface Plan extends Omit<DocHead, 'notes'> {
+export interface Plan extends Omit<DocHead, 'notes' | 'checked'> {
   notes?: string[];
   sections: SectionPlan[];
 }

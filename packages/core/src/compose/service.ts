@@ -1,4 +1,5 @@
 import { readRequest } from '../generation/read-request';
+import { withShortfallNoted } from '../generation/whole-result';
 import type { GenerateReply, GenerationService } from '../generation/wire';
 import { cautions, needsHelpCard } from '../safety/screen';
 import { writeDoc } from '../shapes/write';
@@ -36,7 +37,8 @@ export function createComposer(models: Models, notes: readonly string[] = []): G
 
         const doc = await compose(plan, { mode: tool.mode, source: oneLine(typed), onEvent });
         if (doc.sections.length === 0) return { text: '', status: 'refused' };
-        return { text: writeDoc({ ...doc, notes: [...notes, ...cautions(tool, typed), ...doc.notes] }), status: 'ok' };
+        const noted = { ...doc, notes: [...new Set([...notes, ...cautions(tool, typed), ...doc.notes])] };
+        return { text: writeDoc(withShortfallNoted(noted, tool.outputSections(checked.inputs))), status: 'ok' };
       } catch (error) {
         if (error instanceof UnusableInput) return rejected('unusable-input', error.message);
         throw error;

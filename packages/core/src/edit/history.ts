@@ -9,7 +9,9 @@ export interface History {
 
 export const startHistory = (doc: Doc): History => ({ doc, earlier: [] });
 
-export function record({ doc, earlier, typingIn: before }: History, next: Doc, typingIn?: string): History {
+/** The server's checks have not seen an edit, so the Doc stops claiming them. */
+export function record({ doc, earlier, typingIn: before }: History, edited: Doc, typingIn?: string): History {
+  const { checked: _checked, ...next } = edited;
   return { doc: next, earlier: typingIn && typingIn === before ? earlier : [...earlier, doc], typingIn };
 }
 

@@ -10,6 +10,7 @@ import type { GenerateOptions, GenerateReply, GenerateRequest, GenerationService
 
 export const PADDING_CARD = 'Check with your teacher';
 const PADDING_ID = 'padding-';
+const NOT_WHOLE = 'This result is not whole.';
 
 const REJECTING_CODES = new Set(['invalid-input', 'unusable-input', 'unknown-tool']);
 
@@ -34,7 +35,7 @@ function wantedOf(tool: ToolDef, inputs: Inputs): Wanted {
 // Another backend may number its headings, or change their case and punctuation.
 const headingKey = (heading: string) => wordsOf(heading.replace(/^\d+[.)]/, '')).join(' ');
 
-function missingHeadings({ sections }: Doc, { headings }: Wanted): string[] {
+function missingHeadings({ sections }: Doc, headings: readonly string[]): string[] {
   const present = new Set(sections.filter(({ items }) => items.length > 0).map(({ heading }) => headingKey(heading)));
   return headings.filter((heading) => !present.has(headingKey(heading)));
 }
@@ -47,7 +48,7 @@ function cardsOf({ sections }: Doc): Item[] {
 
 const faultCount = (doc: Doc, wanted: Wanted): number =>
   wanted.cardCount === undefined
-    ? missingHeadings(doc, wanted).length
+    ? missingHeadings(doc, wanted.headings).length
     : Math.abs(cardsOf(doc).length - wanted.cardCount);
 
 function withCardCount(doc: Doc, count: number): Doc {
@@ -68,13 +69,18 @@ export function paddingNotice(doc: Doc): string | undefined {
   return `Fewer steps were found in the lesson than you asked for, so ${cards} “${PADDING_CARD}”. Use Edit to write your own or remove them.`;
 }
 
+/** The Doc with a note that names each requested section that it lacks, unless it has that note already. */
+export function withShortfallNoted(doc: Doc, headings: readonly string[]): Doc {
+  const missing = missingHeadings(doc, headings).map((heading) => `“${heading}”`);
+  const isNoted = doc.notes.some((note) => note.startsWith(NOT_WHOLE));
+  if (missing.length === 0 || isNoted) return doc;
+  return { ...doc, notes: [...doc.notes, `${NOT_WHOLE} It has no ${listOf(missing, 'or')}.`] };
+}
+
 function withWantedSections(doc: Doc, wanted: Wanted): Doc {
   const switchedOff = new Set(wanted.switchedOff.map(headingKey));
-  const missing = missingHeadings(doc, wanted).map((heading) => `“${heading}”`);
   return {
-    ...doc,
-    notes:
-      missing.length > 0 ? [...doc.notes, `This result is not whole. It has no ${listOf(missing, 'or')}.`] : doc.notes,
+    ...withShortfallNoted(doc, wanted.headings),
     sections: doc.sections.filter(({ heading }) => !switchedOff.has(headingKey(heading))),
   };
 }

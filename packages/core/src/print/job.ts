@@ -1,4 +1,5 @@
 import type { Doc } from '../shapes/doc';
+import type { Mode } from '../tools/tool';
 
 export const CARD_LAYOUTS = ['page', 'strip', 'cut-out', 'first-then'] as const;
 export type CardLayout = (typeof CARD_LAYOUTS)[number];
@@ -8,6 +9,8 @@ export interface PrintJob {
   /** With names restored and the user's title. */
   doc: Doc;
   toolName: string;
+  /** Whom the result's notes speak to. A teacher, unless it says otherwise. */
+  mode?: Mode;
   /** When the result was made: a Date or an ISO string. */
   date: Date | string;
   childName?: string;

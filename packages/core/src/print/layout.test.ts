@@ -71,7 +71,10 @@ describe('layOut', () => {
   });
 
   it('heads the page with tool, date, title, name and notes', () => {
-    const [page] = print({ ...cardSet(3), notes: ['A demo.'] }, { childName: 'علي', region: 'US' }).pages;
+    const [page] = print(
+      { ...cardSet(3), notes: ['A demo.'] },
+      { childName: 'علي', region: 'US', mode: 'student' },
+    ).pages;
     expect(linesOf(page).slice(0, 5)).toEqual(['A Tool', 'January 6, 2027', 'Equivalent fractions', 'علي', 'A demo.']);
   });
 
@@ -85,6 +88,21 @@ describe('layOut', () => {
   it('shares cards evenly between pages when one would make them small', () => {
     const { pages } = print(cardSet(10, 150));
     expect(pages.map((page) => page.filter((mark) => mark.kind === 'box' && mark.width > 400).length)).toEqual([5, 5]);
+  });
+
+  it.each([
+    ['cards', [{ text: 'Fold the paper.' }]],
+    ['board', [{ text: 'Coat' }]],
+    ['list', [{ text: 'I can ask for a break.', picture: 'pencil' }]],
+  ])("keeps a teacher's notes off a child's %s", (shape, items) => {
+    const noted = doc('T', [section(shape, 'Mine', items)], { notes: ['Eye contact is left out.'] });
+    for (const layout of ['page', 'strip']) expect(textOf(print(noted, { layout }).pages[0])).not.toContain('Eye');
+  });
+
+  it("prints a teacher's notes on a page for staff, and never the line on what was checked", () => {
+    const staff = section('list', 'Staff approach', [{ text: 'Agree one signal.' }]);
+    const [page] = print(doc('T', [staff], { notes: ['For staff.'], checked: { passed: ['whole'] } })).pages;
+    expect(linesOf(page).slice(2)).toEqual(['T', 'For staff.', 'Staff approach', 'Agree one signal.']);
   });
 
   it("keeps staff's title and notes off a pupil's own page", () => {

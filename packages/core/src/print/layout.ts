@@ -42,6 +42,14 @@ function isPictured(sections: readonly Section[]): boolean {
   return items.filter((item) => item.picture).length > items.length * 0.7;
 }
 
+/** A teacher's notes stay off a sheet that goes on a child's desk. */
+function notesFor({ doc, mode }: PrintJob, sections: readonly Section[]): string[] {
+  const isForAChild =
+    isPictured(sections) ||
+    sections.some(({ shape, ownPage }) => shape === 'cards' || shape === 'board' || (ownPage && shape !== 'table'));
+  return isForAChild && mode !== 'student' ? [] : doc.notes;
+}
+
 function draw({ layout = 'page', childName = '' }: PrintJob, section: Section, frame: Frame): Row[] {
   if (section.shape !== 'cards' || layout === 'page' || section.items.length === 0)
     return DRAW[section.shape](section, frame);
@@ -73,7 +81,7 @@ function layOutPart(job: PrintJob, sections: Section[], opens: boolean, paper: P
   const attempt = ({ size, tight = false, whole }: Setting) => {
     const first = header(job, title, width, tight ? TITLE_SIZE.tight : TITLE_SIZE.first);
     const headerOn = (index: number) => (index === 0 ? first : later);
-    const notes = opens ? noteRows(job.doc.notes, width, size) : [];
+    const notes = opens ? noteRows(notesFor(job, sections), width, size) : [];
     const frame = { width, size, tight, room: height - first.height - roomFor(notes) };
     const rows = sections.flatMap((section) => sectionRows(job, section, frame, headingOf(section), whole));
     const bodies = paginate([...notes, ...rows], (index) => height - headerOn(index).height);

@@ -1,7 +1,7 @@
 // What a reader does not see (shape, ids, pictures, spares) rides in one HTML comment under each heading,
 // so the stored Markdown still reads cleanly anywhere.
 import * as v from 'valibot';
-import { PAGE_STYLES, SHAPES } from './doc';
+import { CHECKS, PAGE_STYLES, SHAPES } from './doc';
 
 const unseenParts = { picture: v.optional(v.string()), minutes: v.optional(v.number()) };
 
@@ -30,8 +30,16 @@ export const sectionHeadSchema = v.object({
   ...sectionParts,
 });
 
+const checks = v.array(v.picklist(CHECKS));
+const checked = v.object({
+  passed: checks,
+  failed: v.optional(checks),
+  lostAnItem: v.optional(v.boolean()),
+  revised: v.optional(v.boolean()),
+});
+
 const annotationSchema = v.partial(
-  v.object({ ...sectionParts, page: v.picklist(PAGE_STYLES), items: v.array(itemAnnotation) }),
+  v.object({ ...sectionParts, page: v.picklist(PAGE_STYLES), checked, items: v.array(itemAnnotation) }),
 );
 export type Annotation = v.InferOutput<typeof annotationSchema>;
 

@@ -57,12 +57,28 @@ export interface Section extends SectionHead {
 
 export const PAGE_STYLES = ['landscape', 'single'] as const;
 
+export const CHECKS = ['affirming', 'whole', 'specific', 'quotes', 'reading'] as const;
+export type Check = (typeof CHECKS)[number];
+
+/** What the server's checks found. It holds only for the words as they were sent, so an edit takes it off. */
+export interface Checked {
+  /** Passed by every item. */
+  passed: Check[];
+  /** Failed by fixed wording, which is shown all the same. */
+  failed?: Check[];
+  /** An item failed, and had nothing to take its place. */
+  lostAnItem?: boolean;
+  /** The language model changed some items. */
+  revised?: boolean;
+}
+
 export interface DocHead {
   title: string;
   /** Said once above the result: that it is a demo, rests on part of the input, or is a general answer. */
   notes: string[];
   /** `single` must print on one portrait page. */
   page?: (typeof PAGE_STYLES)[number];
+  checked?: Checked;
 }
 
 export interface Doc extends DocHead {

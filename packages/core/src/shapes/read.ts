@@ -71,7 +71,7 @@ function toSections(parts: Part[]): Section[] {
   const sections: Section[] = [];
   let count = 0;
   for (const part of parts) {
-    const { items: unseen = [], page: _page, ...head } = part.annotation;
+    const { items: unseen = [], page: _page, checked: _checked, ...head } = part.annotation;
     const isCard = !head.shape && CARD_HEADING.test(part.heading);
     const items = (isCard ? cardContents(part) : part.contents).map((each, index) => ({
       id: `read-${++count}`,
@@ -106,8 +106,8 @@ export function readDoc(markdown: string): Doc {
       opening.heading = plain(token.text);
     else parts.push(newPart(plain(token.text)));
   }
-  const { page } = opening.annotation;
-  const head = { title: opening.heading, ...(page && { page }) };
+  const { page, checked } = opening.annotation;
+  const head = { title: opening.heading, ...(page && { page }), ...(checked && { checked }) };
   if (parts.length === 0 && opening.contents.length > 0) {
     return { ...head, notes: [], sections: toSections([{ ...opening, heading: '' }]) };
   }

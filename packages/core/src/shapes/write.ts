@@ -43,11 +43,11 @@ function sectionBlocks(section: Section): string[] {
 }
 
 /** The one stored record of a result. `readDoc` gives the same Doc back. */
-export function writeDoc({ title, notes, page, sections }: Doc): string {
+export function writeDoc({ title, notes, page, checked, sections }: Doc): string {
   const blocks = [
     ...(title ? [`# ${escape(title)}`] : []),
     ...notes.map(escape),
-    ...(page ? [writeAnnotation({ page })] : []),
+    ...(page || checked ? [writeAnnotation({ page, checked })] : []),
     ...sections.flatMap(sectionBlocks),
   ];
   return `${blocks.join('\n\n')}\n`;

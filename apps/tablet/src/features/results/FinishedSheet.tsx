@@ -1,4 +1,5 @@
 import { paddingNotice } from '@inclusive/core/generation/whole-result';
+import { checkedLine } from '@inclusive/core/shapes/checked';
 import { plainText } from '@inclusive/core/shapes/plain-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState } from 'react';
@@ -67,6 +68,7 @@ export function FinishedSheet({ generation, editor, busy, onRenamed }: FinishedS
         <Sheet
           key={generation.id}
           doc={padding ? { ...doc, notes: [...doc.notes, padding] } : doc}
+          foot={doc.checked && checkedLine(doc.checked, generation.mode)}
           {...{ ...head, controls, onward }}
         />
       </Ticks>

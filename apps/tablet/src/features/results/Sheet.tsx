@@ -22,12 +22,14 @@ interface SheetProps {
   controls?: ReactNode;
   /** Buttons that take the result somewhere else. */
   onward?: ReactNode;
+  /** A quiet line under the result. */
+  foot?: string;
   /** Drawn in place of the sections. */
   children?: ReactNode;
 }
 
 /** A result as a sheet of paper. It draws from the Doc alone, whatever tool made it. */
-export function Sheet({ doc, caption, childName, controls, onward, children }: SheetProps) {
+export function Sheet({ doc, caption, childName, controls, onward, foot, children }: SheetProps) {
   const { width, onLayout } = useWidth();
   const { textScale } = useLayout();
   const isRoomy = width >= ROOMY;
@@ -66,6 +68,7 @@ export function Sheet({ doc, caption, childName, controls, onward, children }: S
         doc.sections.map((section, index) => (
           <SectionView key={index} section={section} hasMargin={width / textScale >= ROOM_FOR_MARGIN} />
         ))}
+      {!!foot && <Text variant="hint">{foot}</Text>}
       {!isRoomy && onwardRow}
     </Card>
   );
