@@ -16,7 +16,7 @@ export const smallModelPath = () => store.languageModel({ repo: SMALL_MODEL });
 export async function copyOfEmbedder(modelsDir: string, { vectors = false } = {}): Promise<string> {
   const source = await store.embeddingModel();
   const copy = join(modelsDir, basename(source));
-  const filter = (path: string) => !path.endsWith('.part') && (vectors || basename(path) !== 'vectors');
+  const filter = (path: string) => !path.endsWith('.part') && (vectors || !basename(path).startsWith('vectors'));
   cpSync(source, copy, { recursive: true, filter });
   return copy;
 }

@@ -31,6 +31,14 @@ export function createEmbedder(folder: string): Embedder {
   }
 
   const embed = (text: string, priority: number) => queue.add(() => ask(text), { priority });
-  const fixedVector = cachedVectors(join(folder, 'vectors'), EMBEDDING_MODEL.dimensions, (phrase) => embed(phrase, 0));
+  const fixedVector = cachedVectors(join(folder, 'vectors.bin'), EMBEDDING_MODEL.dimensions, (phrase) =>
+    embed(phrase, 0),
+  );
   return { embed: (text) => embed(text, 1), embedFixed: (phrases) => Promise.all(phrases.map(fixedVector)) };
+}
+
+export async function startEmbedder(folder: string): Promise<Embedder> {
+  const embedder = createEmbedder(folder);
+  await embedder.embed('A damaged model should fail now, not in a lesson.');
+  return embedder;
 }
