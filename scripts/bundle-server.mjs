@@ -11,9 +11,12 @@ rmSync(outdir, { recursive: true, force: true });
 const { metafile } = await build({
   absWorkingDir: root,
   // The command, and each module that `startThread` is given.
-  entryPoints: ['main.ts', 'engines/embedder/worker.ts', 'extract/read-thread.ts'].map(
-    (path) => `apps/server/src/${path}`,
-  ),
+  entryPoints: [
+    'main.ts',
+    'engines/drafting/drafting-thread.ts',
+    'engines/embedder/worker.ts',
+    'extract/read-thread.ts',
+  ].map((path) => `apps/server/src/${path}`),
   entryNames: '[name]',
   outdir,
   bundle: true,

@@ -58,6 +58,7 @@ const environmentSchema = v.object({
   MODEL_API_KEY: v.optional(v.string()),
   MODELS_DIR: v.optional(v.string(), USER_FOLDERS.cache),
   HF_ENDPOINT: v.optional(webAddress(/./, 'must be an address that starts with https://'), 'https://huggingface.co'),
+  MODEL_WAIT: v.optional(wholeNumber(0, 180), '12'),
   // One core is left for the embedder and the routes. The engine's threads stall badly when they must share.
   THREADS: v.optional(wholeNumber(1, 256), String(Math.max(1, availableParallelism() - 1))),
 });
@@ -126,6 +127,7 @@ export function readConfig(environment = process.env, args = process.argv.slice(
     /** Set only when people's text goes on to another computer. */
     modelHost: modelHost && !isLoopback(modelHost) ? modelHost : undefined,
     modelApiKey: env.MODEL_API_KEY,
+    modelWaitSeconds: env.MODEL_WAIT,
     hub: env.HF_ENDPOINT,
     threads: env.THREADS,
   };

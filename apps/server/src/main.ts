@@ -1,9 +1,5 @@
-import { createComposer } from '@inclusive/core/compose/service';
 import { readConfig, USAGE, type Config } from './config';
-import { startDemo } from './demo';
-import { doctor } from './doctor/doctor';
-import type { Engine } from './engines/engine';
-import { openEmbedder, openEngine } from './engines/open-models';
+import { openBackend } from './engines/open-backend';
 import { createApp } from './http/app';
 import type { Backend } from './http/backend';
 import { memoryCounters, valkeyCounters } from './http/counters';
@@ -11,7 +7,6 @@ import { listen } from './http/listen';
 import { Problem, safeDescription } from './problem';
 import { createReporter } from './reporter';
 import { prepareInvitation } from './school/invitation';
-import { warmUp } from './warm-up';
 
 const GRACE_MS = 20_000;
 const reporter = createReporter();
@@ -31,7 +26,6 @@ async function serve(config: Config): Promise<void> {
   const { describe, ...access } = await prepareInvitation(config);
   const counters = config.valkeyUrl ? await valkeyCounters(config.valkeyUrl) : memoryCounters;
   let backend: Backend = { model: '' };
-  let engine: Engine | undefined = undefined;
   const app = createApp({ ...config, ...access, counters, reporter, backend: () => backend });
   const server = await listen(app, { ...config, ...access });
 
@@ -40,20 +34,18 @@ async function serve(config: Config): Promise<void> {
   async function stop() {
     reporter.say('Stopping once the running requests have finished.');
     await server.close(GRACE_MS);
-    await engine?.close?.();
+    await backend.close?.();
     process.exit(0);
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
 
   if (config.demo) {
+    // Loaded only when wanted, as is the doctor: both bring in all the drafting code.
+    const { startDemo } = await import('./demo');
     backend = startDemo(config.demo, reporter);
   } else {
     reporter.say('Loading the models.');
-    const embedder = await openEmbedder(config, reporter);
-    // On a first start this runs while the language model downloads.
-    void warmUp(embedder);
-    engine = await openEngine(config, reporter);
-    backend = { model: engine.name, pingEngine: engine.ping, service: createComposer({ embedder, language: engine }) };
+    backend = await openBackend(config, reporter);
   }
   reporter.say(`${describe(server.port)}\nInclusive Classroom is ready at ${server.url}`);
 }
@@ -61,7 +53,7 @@ async function serve(config: Config): Promise<void> {
 async function main(): Promise<void> {
   const config = readConfig();
   if (config.help) reporter.say(USAGE);
-  else if (config.doctor) process.exit((await doctor(config, reporter)) ? 0 : 1);
+  else if (config.doctor) process.exit((await (await import('./doctor/doctor')).doctor(config, reporter)) ? 0 : 1);
   else await serve(config);
 }
 

@@ -7,7 +7,7 @@ import { ModelUnavailable } from '../models/hub';
 import { ModelStore } from '../models/store';
 import { Problem } from '../problem';
 import type { Reporter } from '../reporter';
-import { createEmbedder } from './embedder/embedder';
+import { startEmbedder } from './embedder/embedder';
 import type { Engine } from './engine';
 import { connectEngine } from './openai-compatible';
 import { passesSmokeTest } from './smoke-test';
@@ -49,9 +49,7 @@ async function embeddedEngine(config: Config, reporter: Reporter): Promise<Engin
 }
 
 export async function openEmbedder(config: Config, reporter: Reporter): Promise<Embedder> {
-  const embedder = createEmbedder(await new ModelStore({ ...config, reporter }).embeddingModel());
-  await embedder.embed('A damaged model should fail now, not in a lesson.');
-  return embedder;
+  return startEmbedder(await new ModelStore({ ...config, reporter }).embeddingModel());
 }
 
 export const openEngine = (config: Config, reporter: Reporter): Promise<Engine> =>

@@ -6,4 +6,5 @@ export interface Backend {
   demo?: true;
   service?: GenerationService;
   pingEngine?: () => Promise<unknown>;
+  close?: () => Promise<void>;
 }

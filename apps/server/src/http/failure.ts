@@ -19,6 +19,7 @@ const STATUS_OF: Record<string, ContentfulStatusCode> = {
   damaged: 422,
   'rate-limited': 429,
   engine: 502,
+  busy: 503,
   loading: 503,
   limits: 503,
   timeout: 504,

@@ -6,6 +6,7 @@ import { linesOf, post, STREAM } from '../../test/helpers';
 import { cardsRequest, requestsTyping } from '../../test/requests';
 import { serveApp } from '../../test/serve-app';
 import { Problem } from '../problem';
+import { MOST_AT_ONCE } from './generate';
 
 const REQUEST = cardsRequest();
 const OK = { text: 'Done', status: 'ok' };
@@ -147,6 +148,22 @@ describe('failures', () => {
     expect(reply.message).not.toContain('private');
     expect(reporter.text()).toBe('A request failed: SyntaxError\n');
   });
+});
+
+it('says "busy" at once when too many requests are running, and recovers', async () => {
+  let finish;
+  const finished = new Promise((resolve) => (finish = resolve));
+  const { generate } = await serveApp({ generate: (_, { onEvent }) => (onEvent?.(READING), finished) });
+  const held = await Promise.all(Array.from({ length: MOST_AT_ONCE }, () => post(generate, REQUEST, STREAM)));
+  const refused = await post(generate, REQUEST, STREAM);
+  expect([refused.status, refused.headers.get('Retry-After'), (await refused.json()).code]).toEqual([
+    503,
+    '10',
+    'busy',
+  ]);
+  finish(OK);
+  await Promise.all(held.map(linesOf));
+  expect((await post(generate, REQUEST)).status).toBe(200);
 });
 
 describe('the hourly allowance', () => {

@@ -7,7 +7,7 @@ import {
   type GenerateRequest,
 } from '@inclusive/core/generation/wire';
 import { needsHelpCard } from '@inclusive/core/safety/screen';
-import { Hono } from 'hono';
+import { Hono, type Context } from 'hono';
 import * as v from 'valibot';
 import type { Reporter } from '../reporter';
 import type { Backend } from './backend';
@@ -18,6 +18,9 @@ import { stillLoading } from './status';
 
 /** Room for the longest form twice over, as `inputs` and `prompt`, with every character escaped. */
 const GENERATE_LIMIT_BYTES = 512 * 1024;
+
+/** Four classes at once. With more, every result would be late. */
+export const MOST_AT_ONCE = 128;
 
 export interface Timing {
   keepAliveMs: number;
@@ -56,6 +59,11 @@ async function needsHelp(request: GenerateRequest): Promise<boolean> {
   return checked.ok && needsHelpCard(checked.tool, checked.inputs, request.schoolwork);
 }
 
+function busy(c: Context): Response {
+  c.header('Retry-After', '10');
+  return refuse(c, 'busy', 'The server is busy with other people’s requests. Try again in a minute.');
+}
+
 export function generateRoute(
   backend: () => Backend,
   spend: Allowance,
@@ -63,6 +71,7 @@ export function generateRoute(
   { keepAliveMs, ceilingMs } = TIMING,
 ): Hono {
   const tooLarge = sizeLimit(GENERATE_LIMIT_BYTES, 'The request is too large. Shorten the text and try again.');
+  let running = 0;
 
   return new Hono().post('/', tooLarge, async (c) => {
     const request = v.safeParse(generateRequestSchema, await c.req.json().catch(() => undefined), { abortEarly: true });
@@ -72,16 +81,17 @@ export function generateRoute(
       return refuse(c, 'bad-request', `${fault} Send {system, prompt, toolId, options} as JSON.`);
     }
     const { service } = backend();
-    const refusal = service ? await spend(c) : stillLoading(c);
+    const refusal = !service ? stillLoading(c) : running >= MOST_AT_ONCE ? busy(c) : await spend(c);
     if (!service || refusal) return (await needsHelp(request.output)) ? c.json(HELP) : refusal;
 
+    running++;
     const run = (onEvent?: (event: GenerateEvent) => void) =>
       supervise(
         (signal) => service.generate(request.output, { signal, onEvent }),
         c.req.raw.signal,
         ceilingMs,
         reporter,
-      );
+      ).finally(() => running--);
     return c.req.header('Accept')?.includes(NDJSON) ? streamed(c, keepAliveMs, run) : whole(c, await run());
   });
 }

@@ -21,12 +21,15 @@ export function streamed(
       start: (controller) => void (lines = controller),
       cancel: () => void (open = false),
     });
-    const keepAlive = setInterval(() => send(STILL_WORKING), keepAliveMs);
+    // Someone who is queueing goes on seeing their place.
+    let whenQuiet: GenerateEvent = STILL_WORKING;
+    const keepAlive = setInterval(() => send(whenQuiet), keepAliveMs);
 
     function send(line: GenerateEvent | GenerateReply) {
       if (!open) return;
       if (!started) respond(c.body(body, 200, { 'Content-Type': NDJSON, 'X-Accel-Buffering': 'no' }));
       started = true;
+      whenQuiet = 'place' in line && line.place ? line : STILL_WORKING;
       keepAlive.refresh();
       lines.enqueue(Buffer.from(`${JSON.stringify(line)}\n`));
     }

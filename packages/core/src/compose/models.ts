@@ -17,6 +17,8 @@ export interface Completion {
   schema: AnswerSchema;
   maxTokens: number;
   temperature: number;
+  /** Improves a draft that is already shown, so it waits behind all other work and is not cut short for time. */
+  unhurried?: boolean;
   signal?: AbortSignal;
 }
 
@@ -38,4 +40,6 @@ export interface Embedder {
 export interface Models {
   language: LanguageModel;
   embedder: Embedder;
+  /** Whether the language model has earned the revise step, and has time for it now. */
+  mayRevise?: () => Promise<boolean>;
 }

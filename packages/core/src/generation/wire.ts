@@ -44,8 +44,11 @@ export type GenerateReply = v.InferOutput<typeof generateReplySchema>;
 
 /** The lines of a streamed reply before the last, which is the GenerateReply. */
 export const generateEventSchema = v.variant('type', [
-  v.object({ type: v.literal('progress'), message: v.string() }),
+  // `place` comes while the request waits for the language model: 1 is next, and 0 means that its turn has come.
+  v.object({ type: v.literal('progress'), message: v.string(), place: v.optional(v.number()) }),
   v.object({ type: v.literal('item'), section: sectionHeadSchema, item: itemSchema }),
+  // A revised section, whose items take the place of all that were sent for it.
+  v.object({ type: v.literal('replace'), section: sectionHeadSchema, items: v.array(itemSchema) }),
 ]);
 export type GenerateEvent = v.InferOutput<typeof generateEventSchema>;
 

@@ -1,0 +1,32 @@
+import { findTool } from '@inclusive/core/tools';
+import type { Config } from '../config';
+import type { Backend } from '../http/backend';
+import { ModelStore } from '../models/store';
+import type { Reporter } from '../reporter';
+import { startDrafting } from './drafting/drafting';
+import { openEngine } from './open-models';
+import { takingTurns } from './turns';
+
+/** llama-server's own number of slots. */
+const REMOTE_JOBS_AT_ONCE = 4;
+
+/** The real models. They load side by side, and on a first start the library's vectors are made during the download. */
+export async function openBackend(config: Config, reporter: Reporter): Promise<Backend> {
+  const folder = await new ModelStore({ ...config, reporter }).embeddingModel();
+  const [draft, engine] = await Promise.all([startDrafting(folder), openEngine(config, reporter)]);
+  const languageFor = takingTurns(engine, {
+    atOnce: config.modelUrl ? REMOTE_JOBS_AT_ONCE : 1,
+    patienceMs: config.modelWaitSeconds * 1000,
+  });
+  return {
+    model: engine.name,
+    pingEngine: engine.ping,
+    close: engine.close,
+    service: {
+      generate(request, options) {
+        const mode = findTool(request.toolId)?.mode ?? 'teacher';
+        return draft(request, { ...options, language: languageFor({ ...options, mode }) });
+      },
+    },
+  };
+}
