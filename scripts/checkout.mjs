@@ -34,9 +34,9 @@ function lastChange(path) {
   return Math.max(0, ...sources.map((name) => lastChange(join(path, name))));
 }
 
-function isBuilt() {
-  const built = lastChange(join(root, 'apps/tablet/dist/index.html'));
-  return ['apps/tablet', 'packages/core', 'package-lock.json'].every((path) => lastChange(join(root, path)) <= built);
+function isBuilt(app, product) {
+  const built = lastChange(join(root, app, 'dist', product));
+  return [app, 'packages/core', 'package-lock.json'].every((path) => lastChange(join(root, path)) <= built);
 }
 
 export function install() {
@@ -44,5 +44,10 @@ export function install() {
 }
 
 export function buildWebApp() {
-  if (!isBuilt()) npm('Building the web app', 'run build -w @inclusive/tablet');
+  if (!isBuilt('apps/tablet', 'index.html')) npm('Building the web app', 'run build -w @inclusive/tablet');
+}
+
+/** Run from its sources, the server takes seconds longer to start and holds a compiler in memory for each thread. */
+export function buildServer() {
+  if (!isBuilt('apps/server', 'THIRD-PARTY-LICENCES.txt')) npm('Building the server', 'run build -w @inclusive/server');
 }

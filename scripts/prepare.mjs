@@ -1,6 +1,6 @@
 // Builds what the package ships. npm runs this to pack it, and to install it from a git URL.
 import { resolve } from 'node:path';
-import { buildWebApp, install, root } from './checkout.mjs';
+import { buildServer, buildWebApp, install, root } from './checkout.mjs';
 
 // npm also runs it after every install in a checkout, where nothing needs building yet.
 const { npm_command: command, npm_config_local_prefix: project = '' } = process.env;
@@ -9,5 +9,5 @@ const isCheckoutInstall = resolve(project) === resolve(root) && !['pack', 'publi
 if (!isCheckoutInstall) {
   install();
   buildWebApp();
-  await import('./bundle-server.mjs');
+  buildServer();
 }

@@ -1,8 +1,7 @@
-import { buildWebApp, install } from './checkout.mjs';
+import { buildServer, buildWebApp, install } from './checkout.mjs';
 
 install();
 if (!process.env.WEB_DIR) buildWebApp();
+buildServer();
 
-const { register } = await import('tsx/esm/api');
-register();
-await import('../apps/server/src/main.ts');
+await import('../apps/server/dist/main.js');
