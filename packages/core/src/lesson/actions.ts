@@ -17,28 +17,38 @@ function withBaseVerbs(words: string): string {
   if (!ending || based.toLowerCase() === words.toLowerCase()) return based;
   return based.replace(/(?<=(?:\band|\bor|\bthen|,) )\w+\b.{0,10}/g, (rest, at: number) => {
     const verb = firstWord(rest);
-    const isPaired = /^\w+ (?:and|or) $/.test(based.slice(0, at));
+    const isPaired = /^\w+(?:, \w+)*,?(?: and| or)? $/.test(based.slice(0, at));
     const isVerbHere =
-      verb.endsWith(ending) && isDoingVerb(baseVerb(verb) ?? '') && (isPaired || OBJECT_FOLLOWS.test(rest));
+      verb.endsWith(ending) &&
+      isDoingVerb(baseVerb(verb) ?? '') &&
+      (isPaired || ending === 'ing' || OBJECT_FOLLOWS.test(rest));
     return isVerbHere ? inBaseForm(rest) : rest;
   });
 }
 
+// In "match the words to their meanings", the meanings are not the pupil's.
+const PUPILS_OWN =
+  /\bhis(?: or |\/)her\b|\btheir\b(?!(?<=\w{3}[^s]s\b.{1,25}) (?:\w+ )?(?:names|meanings|definitions|labels|uses|functions|properties|values|habitats|sizes?|lengths?|features|effects|jobs|roles|translations|pictures|descriptions|symbols|equivalents|causes|needs|lives)\b)/gi;
+
 /** Words about pupils, turned to face one pupil. */
 function toSecondPerson(words: string): string {
   return words
-
-    .replace(/\b(?:with|to) me\b/g, (phrase) => phrase.replace('me', 'the teacher'))
+    .replace(/\bme\b(?![^"“]*["”])/g, 'the teacher')
+    .replace(/\bthey (?:were|are) (?=right|wrong|correct|done|finished|ready|happy|sure)/g, (phrase) =>
+      phrase.replace('they', 'you'),
+    )
     .replace(/\b(to|with|for|from|after|at|give|tell|show|ask) you\b/gi, '$1 the teacher')
     .replace(/(?<!talk to )\byour\b/gi, 'the teacher’s')
-    .replace(/\b(?:his(?: or |\/)her|their)\b/gi, 'your')
+    .replace(PUPILS_OWN, 'your')
     .replace(/\b(?:themselves|(?:him|her)self)\b/gi, 'yourself')
     .replace(/\btheirs\b/gi, 'yours')
+    .replace(/\bof its own\b/g, 'of your own')
+    .replace(/ and to (?=\w+ (?:the|an?|how|what|your)\b)/, ' and ')
     .replace(/ and (?:must|should|will) /, ' and ')
     .replace(/\b(next to|beside|opposite|in front of|around) them\b/g, '$1 you')
     .replace(/\bhim(?: or |\/)her\b/gi, 'you')
     .replace(
-      /\b(?:he(?: or |\/)she|they)\b(?= ?(?:['’](?:ve|d|ll)|have|had|can|could|would|will|might|think|thought|know|feel|felt|want|need|like|see|saw|hear|notice|learn|found|find|got|get|made|chose|did|do|agree|read|wrote|use|work|go|finish|observe|predict|remember|just|already|roll|play|collect|creat|drew|built|are \w+ing))/gi,
+      /\b(?:he(?: or |\/)she|they)\b(?= ?(?:['’](?:ve|d|ll)|have|had|can|could|would|will|might|think|thought|know|feel|felt|want|need|like|see|saw|hear|notice|learn|found|find|got|get|made|chose|did|do|agree|read|wrote|use|work|go|finish|observe|predict|remember|just|already|roll|play|collect|creat|infer|put|pick|wish|plan|chang|enjoy|discover|measur|record|come|meet|walk|listen|watch|believe|live|should|must|drew|built|are \w+ing))/gi,
       'you',
     )
     .replace(/^((?:(?!\w{3}[^s]s\b)[^])*?)\bthey\b(?! (?:are|were)\b)/i, '$1you')
@@ -63,10 +73,16 @@ function inPlainWords(words: string): string {
       /^(?:begin|start|finish|alternate) (?:by )?(?=\w+ing (?:the|an?|your|up|to|on) )(.*)/i,
       (_, task: string) => withBaseVerbs(task),
     )
-    .replace(/^(?:kick off|begin|start|finish|end) with /i, 'do ')
+    .replace(/^(?:kick off|begin|start|finish|end) with (?=an? (?:\w+ )?(?:quiz|game|warm|stretch|walk))/i, 'do ')
+    .replace(/^spend (?:\S+ ){1,3}minutes (?=\w+ing )(.*)/i, (_, task: string) => withBaseVerbs(task))
+    .replace(/^listen (?!to|for|as|in|while|and|again|\w+ly)/i, 'listen to ')
+    .replace(/\bworking (?=with (?:a|your) partner$)/, '')
     .replace(/,? \d+ minutes$(?<!(?:for|after|in|every|about|have|within|take|spend|wait|least|than) \d+ minutes)/i, '')
     .replace(/^talk to your partner(?: ?[-–—:,] ?| (?=(?:wh|how).*\?))/i, 'talk to your partner: ')
-    .replace(/\b(tell|ask|show|with|to|\w+(?<!your|the|own|\ba)(?= own)) (partner|own)\b/gi, '$1 your $2')
+    .replace(
+      /\b(tell|ask|show|with|to|\w+(?<!your|the|own|its|you|rather|would|\ba)(?= own)) (partner|own)\b/gi,
+      '$1 your $2',
+    )
     .replace(/\b(your (?:\w+ )?(?:\w*book|journal|\w*board|ipad|laptop|tablet|desk|partner))s\b/gi, '$1');
 }
 
@@ -85,6 +101,9 @@ const withoutAsides = (words: string) =>
     .replace(/^([^(]*)\)\.?$/, '$1')
     .replace(/^([^"“]*)["”]\.?$/, '$1');
 
+const ASKED_ABOUT_PUPILS =
+  /(?<=\b(?:do|did|can|have|would|could) )(?:(?:the )?(?:students|pupils|learners)\b|(?:they|the children)(?= (?:think|notice|know|predict|remember|see)\b))/i;
+
 /** A directive as an order with no full stop, or undefined when rules cannot word it. */
 export function orderFrom({ form, words, setting, reported, role }: Directive): string | undefined {
   if (form === 'unclear') return undefined;
@@ -93,7 +112,7 @@ export function orderFrom({ form, words, setting, reported, role }: Directive): 
       .replace(/(?: ___)+$/, '')
       .replace(/\?+$/, '?'),
   );
-  if (form === 'question') return `Answer the question: ${capitalise(bare)}`;
+  if (form === 'question') return `Answer the question: ${capitalise(bare.replace(ASKED_ABOUT_PUPILS, 'you'))}`;
   const facing = (text: string) => inPlainWords(reported ? toSecondPerson(text) : text);
   const action = capitalise(withoutFullStop(withSetting(facing(withBaseVerbs(bare)), setting && facing(setting))));
   return role ? `${action.replace(/\b(?:his|her)(?= \w)/g, 'your')} if you are ${uncapitalise(role)}` : action;

@@ -54,7 +54,9 @@ const TEACHERS_BUSINESS =
 const PUPILS_IN_NOTES =
   /^(?:describe|define|highlight|check|collect|present|take|explain (?:why|your|to)|set up|observe|give (?:one|\d|a reason)|tell (?:a |your )?partner|show (?:a |your |the )?(?:partner|teacher)|hold up|note)/i;
 
-const SUBJECT_ALONE = pattern(`(?:^|, )(?:${PUPILS}|they|we|you|the \\w+)(?: (?:will|should|must|can))?$`);
+const SUBJECT_ALONE = pattern(
+  `(?:^|, )(?:${PUPILS}|they|we|you|the \\w+)(?: (?:will|should|must|can))?$| (?:will|should|must|can)$`,
+);
 
 /** In "Pupils then write", "then" joins nothing. */
 export const isSubjectAlone = (text: string): boolean => SUBJECT_ALONE.test(text);
@@ -101,7 +103,7 @@ function aboutPupils(text: string, voice: Voice): Opening | undefined {
   return pupils(
     rest,
     isSome ? 0.55 : /^(?:they|we)$/i.test(who) ? 0.85 : 0.95,
-    !/^we$/i.test(who),
+    !/^(?:we$|your (?:partner|group|team))/i.test(who),
     /^(?:students|pupils|learners)$/i.test(who),
   );
 }

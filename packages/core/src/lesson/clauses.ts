@@ -43,7 +43,7 @@ interface Piece {
 /** "Draw and label", "Pupils then write" and "float / sink" each hold together. */
 const joinsNothing = (before: string, joint: string, after: string) =>
   (joint === ' and ' && /^\w+$/.test(before)) ||
-  (joint === ' then ' && before.length < 40 && isSubjectAlone(before)) ||
+  (joint === ' then ' && before.length < 60 && isSubjectAlone(before)) ||
   (joint === ' / ' && /^\w+(?:$| \W| \w+ \/)/.test(after) && !isImperative(after));
 
 function piecesOf(sentence: string): Piece[] {

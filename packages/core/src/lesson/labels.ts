@@ -22,22 +22,24 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   [
     'goal',
     label(`l\\.?[oi]\\.?|obj|walt|swbat|ilo|big question|(?:lesson |learning )?(?:objectives?|intentions?|aims?|goals?|targets?)
-      |(?:learning |lesson )?outcomes?|purpose`),
+      |(?:learning |lesson )?outcomes?|purpose|kq|eq|enquiry|big idea|teaching point|syllabus focus|(?:today['’]s|main) (?:goal|aim)
+      |what (?:\\w+ )will learn|(?:by the end of .{4,30})?(?:pupils|students|children|learners) will(?: be able to)?(?<=able to)`),
   ],
   [
     'materials',
     label(`(?:required |lesson )?(?:materials?|resources?|equipment|supplies|apparatus|ltsm|kit(?: list.*)?|ingredients)
-      (?: needed| required| list| for .{1,20})?|(?:what )?you(?: will|['’]ll)? need`),
+      (?: needed| required| list| for .{1,20})?|(?:what |stuff |things )?you(?: will|['’]ll)? need`),
   ],
   [
     'assessment',
     label(`(?:\\w+ )?assess(?:ment|ing)(?: \\w+){0,2}|(?:\\w+ ){0,2}standards?(?: \\w+)?|evaluation|rubric|answers?(?: key)?
-      |(?:possible|sample|expected) (?:responses|answers)|checking|mark scheme|afl|ngss|ccss|learning outcomes?\\W.*|.{0,20}curriculum.{0,20}|goals and .*`),
+      |(?:possible|sample|expected) (?:responses|answers)|checking|mark scheme|afl|ngss|ccss|learning outcomes?\\W.*|.{0,20}curriculum.{0,20}|goals and .*
+      |evidence of learning|what to look for`),
   ],
   [
     'preparation',
     label(
-      '(?:\\w+ |materials and )?prep(?:aration|are)?|\\w+ beforehand|set(?:ting)?[- ]?up|getting ready|before (?:the |you )?(?:lesson|class|session|teach|start|begin)',
+      '(?:\\w+ |materials and )?prep(?:aration|are)?|\\w+ beforehand|set(?:ting)?[- ]?up|get(?:ting)? ready|room layout|before (?:the |you )?(?:lesson|class|session|activity|teach|start|begin)',
     ),
   ],
   [
@@ -49,6 +51,9 @@ const KINDS: readonly [LabelKind, RegExp][] = [
       |(?:teach(?:er|ing)(?:['’]s)? |safety )?(?:notes?|tips?|observations?|expertise|background)|(?:other )?hints?|nb
       |grouping|who|are you ready for more\\??|(?:\\w+ )?misconceptions?|(?:\\w+ )?(?:overview|summary)|references?|sources?|credits?|contact|licen[cs]e|acknowledge?ments?
       |grades?(?: level.*)?|year(?: group)?|ages?|subjects?|unit|where|class|date|name|duration|time(?: \\w+)?|planned by|authors?|links?(?: to .*)?
+      |a|background(?: \\w+)?|context|rationale|speaker notes?|adaptive teaching|teaching cues|cues|next (?:time|lesson)|more ideas|extend|safety \\w+
+      |common (?:errors|bugs?|mistakes)|misconceptions .*|notes? (?:for|on) .*|a note on .*|activity scaling|behaviou?r|reflection notes|super challenge
+      |working towards|expected|exceeding|greater depth|if (?:you have|there is|time).{0,30}|interaction|adult
       |other .{1,30} available|key points.*|essential questions?|key questions`),
   ],
   [
@@ -60,7 +65,8 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   [
     'phase',
     label(`(?:lesson |student |learning |learner |main |in[- ]class |class |group |paired? |whole[- ]class |independent |guided |partner |final |closing |opening |during the )?
-      (?:starter|synthesis|task statement|totd|revisit|(?:guiding|discussion|hinge) questions?|writing prompts?|do now|bell task|ml|mini[- ]lesson|tuning in|step by step|dn|exit|consol(?:idation)?|class ?work|indep|mini plen|plen|baseline|sequence|presentation|evaluate|explain|apply|process|close|concept development|explicit teaching|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
+      (?:starter(?: quiz)?|mental starter|br|dna|bell|w/up|lead[- ]in|attention grabber|main event|wrapping up|getting started|setting the scene|exploring|doing|reviewing
+      |connection|active engagement|share|sharing|debrief|exit (?:quiz|prompt|q(?:uestion)?)|your turn|finding out|sorting out|reflecting|with the students|wind down|synthesis|task statement|totd|revisit|(?:guiding|discussion|hinge) questions?|writing prompts?|do now|bell task|ml|mini[- ]lesson|tuning in|step by step|dn|exit|consol(?:idation)?|class ?work|indep|mini plen|plen|baseline|sequence|presentation|evaluate|explain|apply|process|close|concept development|explicit teaching|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
       |practice|practical|procedures?|method|instructions|directions|steps|what to do|discussion|assignment|questions|reflections?
       |plenary|mini[- ]plenary|recap|review|retrieval|closure|closing|conclusion|wrap[- ]?up|cool[- ]?down|exit (?:ticket|slip|card)
       |development|independent|guided|engage|explore|elaborate|we do|you do|finish|end|clean[- ]?up|tidy[- ]?up|(?:task|part|step|round) ?(?:\\d{1,2}|[a-f]|[ivx]{1,3}|one|two|three|four|five|six))`),
@@ -68,7 +74,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   [
     'teacher',
     label(
-      "i do|model(?:l?ing)?|demo(?:nstration)?|direct instruction|t|ct|(?:what )?(?:the )?(?:teach(?:er|ing)|educator)(?:[’']s)?(?: (?:activit(?:y|ies)|actions?|does|will|input|role|script|says))?",
+      "(?:what )?i do|teach|model(?:l?ing)?|demo(?:nstration)?|direct instruction|t|ct|(?:what )?(?:the )?(?:teach(?:er|ing)|educator)(?:[’']s)?(?: (?:activit(?:y|ies)|actions?|does|will|input|role|script|says))?",
     ),
   ],
   [

@@ -1,4 +1,5 @@
-import type { Directive } from './directive';
+import type { Directive, Voice } from './directive';
+import type { LabelKind } from './labels';
 
 /** `pupil`: something pupils do. `teacher`: something only the adult does. `content`: facts, story, explanation. */
 export type Role = 'pupil' | 'teacher' | 'content';
@@ -15,6 +16,10 @@ export interface Moment {
   /** What it asks of pupils. Doubtful ones may be here even when the role is not `pupil`. */
   directives: Directive[];
   listed?: 'bullet' | 'number';
+  /** Who the sentence speaks to. */
+  voice: Voice;
+  /** What its lead-in, column or heading says it is. */
+  label?: LabelKind;
 }
 
 export interface Activity {

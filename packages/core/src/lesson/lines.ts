@@ -16,10 +16,12 @@ export interface Line {
 const BULLET =
   /^(?:[-*+–—>]\s+(?:\[[ x]\] )?|o\s+(?=\p{Lu})|\p{Extended_Pictographic}\ufe0f?\s*|[•●○◦▪■□☐·➢➤✓\uf0b7\uf0a7]\s*)+/u;
 const NUMBER =
-  /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\s+|\d{1,2}(?:\.\d{1,2}){1,2}\.?\s+(?=[A-Z]\w+ )|\d{1,2}\.\)\s*|\d{1,2}[.)](?=\p{L})|Q\d{1,2}[.):]\s*|step \d{1,2}\s?[.):–-]\s*)/iu;
-const NOT_PROSE = /^(?:\{(?!pupil\}).*\}|!\[.*|<[^>]*>|[\W_]*|\d{1,3}|page \d+(?: of \d+)?|(?:https?:|www\.)\S+)$/i;
+  /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\s+|\d{1,2}(?:\.\d{1,2}){1,2}\.?\s+(?=[A-Z]\w+ )|\d{1,2}\.\)\s*|\d{1,2}[.)](?=\p{L})|Q\d{1,2}[.):]\s*|step \d{1,2}\s?[.):–-]\s*|\[\d{1,2}\]\s*)/iu;
+const BARE_NUMBER = /^\d{1,2} (?=\p{Lu}\p{Ll}.{15,}[.?!]$)/u;
+const NOT_PROSE =
+  /^(?:\{(?!pupil\}).*\}|!\[.*|<[^>]*>|[\W_]*|\d{1,3}|(?:page|slide) \d+(?: of \d+)?:?|(?:https?:|www\.)\S+)$/i;
 const COLUMN_HEAD =
-  /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|when|what|who|episode|details?|tasks?|description|grouping|checking|organi[sz]ation|duration|afl ?\/ ?notes|part|step|section|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|educator|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
+  /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|when|what|who|episode|details?|tasks?|description|grouping|checking|organi[sz]ation|duration|afl ?\/ ?notes|part|step|section|segment|station|where|adult|procedure|interaction|equipment|key questions?|what (?:happens|i do)|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|educator|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
 const FRONT_MATTER = /^\W?(---|\+\+\+)\s*\n(?:[\w-]+ ?[:=].*\r?\n){1,30}\1/;
 const UNFINISHED = /(?:,|\p{Ll}-|\b(?:the|a|an|of|to|and|or|in|on|for|with|that|their|your|from|by|is|are))$/u;
 
@@ -40,7 +42,7 @@ function toLine(text: string): Line {
   const heading = /^#{1,6}\s+/.exec(text);
   if (heading) return { raw: text.slice(heading[0].length), marked: true };
   const unbulleted = text.replace(BULLET, '');
-  const raw = unbulleted.replace(NUMBER, '');
+  const raw = unbulleted.replace(NUMBER, '').replace(BARE_NUMBER, '');
   const listed = raw !== unbulleted ? 'number' : raw !== text ? 'bullet' : undefined;
   return { raw, listed, marked: /^\*\*[^*]{1,60}\*\*:?$/.test(raw) };
 }
@@ -55,7 +57,7 @@ const cellsOf = (text: string) =>
 function isWrapped(previous: string, next: string, wrapWidth: number): boolean {
   if (BULLET.test(next) || NUMBER.test(next) || /^#/.test(previous) || /^#/.test(next)) return false;
   if (/[.!?:]["'”’)*]*$/.test(previous) || /^[\p{L} ]{1,20}:/u.test(next)) return false;
-  const looksFull = previous.length >= Math.max(55, wrapWidth * 0.8);
+  const looksFull = previous.length >= Math.max(42, wrapWidth * 0.8);
   return (UNFINISHED.test(previous) && previous.length > 30) || (looksFull && /^[\p{Ll}(]/u.test(next));
 }
 

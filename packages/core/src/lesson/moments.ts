@@ -12,7 +12,7 @@ import { isImperative } from './verbs';
 
 // "Have pupils do this:", "Each group will:", "…as follows." hand the list below to the pupils.
 const HANDS_OVER = /(?::|as follows\.?|these steps\.?)$/i;
-const FOR_SOME_PUPILS =
+export const FOR_SOME_PUPILS =
   /^(?:Ext(?:ension)?(?=:)|Challenge(?=:)|LA|MA|HA|[LMH]APs?|SEND?|EAL|GDS?|WTS|(?:early|fast) finishers|your (?:speedy|faster|quicker))\b|^(?:Don['’]t|Do not|Never)\b|^The (?:week|day|night) before/;
 const EQUATION = /^(?=.*\b[xyn]\b|.*\d[xyn]\b)(?!.*\p{L}{4})[^=]+=[^=]+$/u;
 const MUST_BE_DONE = /\b(?:must|should) (?:then |now )?be \w+(?:ed|en|wn)\b/;
@@ -86,7 +86,17 @@ function momentOf(raw: string, passage: Passage, voice: Voice, inSpeech: boolean
     .map((each) => ({ ...each, certainty: each.certainty * discount, clipped: isNote }));
   const isTeachers = read.isTeachers || passage.kind === 'teacher' || passage.kind === 'preparation';
   const role: Role = directives.some((each) => each.certainty >= LIKELY) ? 'pupil' : isTeachers ? 'teacher' : 'content';
-  return { text, quote: quotable(raw), role, heading: passage.heading, directives, listed: passage.listed };
+  const { heading, listed, kind: label } = passage;
+  return {
+    text,
+    quote: quotable(raw),
+    role,
+    heading,
+    directives,
+    listed,
+    label,
+    voice: isNote && voice !== 'pupil' ? 'notes' : voice,
+  };
 }
 
 function handsOver([before, last]: (Moment | undefined)[]): boolean {

@@ -1,3 +1,4 @@
+import { uncapitalise } from '../text/words';
 import type { Directive } from './directive';
 import { baseVerb, firstWord, isDoingVerb } from './verbs';
 
@@ -5,16 +6,28 @@ import { baseVerb, firstWord, isDoingVerb } from './verbs';
 const VERB_FOR_TASK: readonly [RegExp, string][] = [
   [/\bquestions?$/i, 'answer'],
   [/\b(?:video|clip|film|animation)$/i, 'watch'],
-  [/\b(?:game|bingo|dominoes|tag|charades|match(?:es)?|relays?|snap|splat|\dv\d)$/i, 'play'],
-  [/\b(?:discussion|debate|vote)$/i, 'join in'],
+  [/\bsong$/i, 'sing'],
+  [/(?<!own |their |short )\bstory$/i, 'listen to'],
+  [/\b(?:presentations?|speech)$/i, 'give'],
+  [/^(?:photo|screenshot)$/i, 'take'],
+  [/\b(?:graph|diagram|sketch|map|chart)$/i, 'draw'],
+  [/\b(?:exit (?:ticket|slip|card)|organi[sz]er|venn|log|table|survey|booklet)$/i, 'fill in'],
+  [
+    /\b(?:kahoot|blooket|quizizz|gimkit|ttrs|hangman|pictionary|battleships|simon says|stuck in the mud|piggy in (?:the )?middle|game|bingo|dominoes|tag|charades|match(?:es)?|relays?|snap|splat|\dv\d)$/i,
+    'play',
+  ],
+  [/\b(?:discussion|debate|vote|role-play|circle time|hot[- ]?seating)$/i, 'join in'],
   [/\blaps?$/i, 'run'],
   [
-    /\b(?:sentences?|paragraphs?|letter|diary|entry|poem|story|summary|essay|definition|conclusion|prediction|notes)$/i,
+    /\b(?:sentences?|paragraphs?|letter|diary|entry|poem|story|summary|essay|definition|conclusion|prediction|notes|statement|report|reflection|evaluation|description|explanation|caption|postcard|script|opening|speech|plan|list|recount|review|hypothesis|method|facts|instructions)$/i,
     'write',
   ],
-  [/\b(?:poster|leaflet|model|mind ?map|timeline|storyboard|graph|diagram)$/i, 'make'],
   [
-    /\b(?:quiz|worksheet|sheet|sort|test|puzzle|crossword|problems?|drills?|stretches|practical|experiment|hunt|walk|grid|sums|task|exercises?|circuit|fill|frames?|activity|practice|challenge)$/i,
+    /\b(?:poster|leaflet|model|mind ?map|timeline|storyboard|freeze frames?|collage|comic(?: strip)?|fact ?file|foldable)$/i,
+    'make',
+  ],
+  [
+    /\b(?:quiz|worksheet|sheet|sort|test|puzzle|crossword|problems?|drills?|stretches|practical|experiment|hunt|walk|grid|sums|task|exercises?|circuit|fill|activity|practice|challenge|warm[- ]?up|cool[- ]?down|dictation|cloze|word ?search|match[- ]up|investigation|lab|analysis|jigsaw|calculations|race|write)$/i,
     'do',
   ],
 ];
@@ -27,18 +40,24 @@ const order = (words: string): Directive => ({ form: 'order', words, certainty: 
 
 function articleFor(verb: string, name: string, head: string): string {
   if (COUNTED.test(name) || (verb === 'play' && !/game|match|relay/i.test(head))) return '';
-  return /write|make/.test(verb) && !/s$/.test(head) ? (/^[aeiou]/i.test(name) ? 'an ' : 'a ') : 'the ';
+  return /write|make|draw|give|take/.test(verb) && !/s$/.test(head) ? (/^[aeiou]/i.test(name) ? 'an ' : 'a ') : 'the ';
 }
 
 /** The order implied by a task that is only named. A name that no rule knows is left for the model to word. */
 export function namedTask(text: string): Directive | undefined {
-  const name = text.replace(/[.!]+$| \(?\d+ minutes\)?$/, '');
-  if (SUM.test(name)) return /\d\D+\d/.test(name) ? order(`work out ${name}`) : undefined;
+  const name = text
+    .replace(/[.!]+$| \(?\d+ minutes\)?$/, '')
+    .replace(/^\d+ minutes? |^quick (?!write)/i, '')
+    .replace(/^(.*\w{3}s) x ?(\d+)$/, '$2 $1');
+  if (SUM.test(name)) return /\d\D+\d/.test(name) && !/^\d+[-/]\d+$/.test(name) ? order(`work out ${name}`) : undefined;
   if (name.split(' ').length > 14 || NOT_A_NAME.test(name.replace(/\(.*\)/, '')) || name.endsWith(':'))
     return undefined;
   const [, page, questions] = /^(page \d+),? (questions? \d[\d ,–-]*)$/i.exec(name) ?? [];
   if (page) return order(`answer ${questions} on ${page}`);
   if (/^(?:page|activity|exercise) \d/i.test(name)) return order(`do ${name}`);
+  if (/^questions? \d[\d ,–-]*(?:$|(?:in|on|from) )/i.test(name)) return order(`answer ${name}`);
+  if (/^(?:results|findings|data|observations|answers|ideas) (?:in|into|on) /i.test(name))
+    return order(`write their ${uncapitalise(name)}`);
   if (/^\d ?v ?\d /.test(name)) return order(`play ${name}`);
   const first = firstWord(name);
   const isGerund = /.{3}ing$/i.test(first) && isDoingVerb(baseVerb(first) ?? '');

@@ -41,7 +41,7 @@ function looksLikeHeading(text: string, line: Line, next?: Line): boolean {
   if (line.marked || isTimedTitle) return true;
   const isShort = text.length <= 60 && text.split(' ').length <= 8 && !/[.?!,;:…_]["”)]?$|[=+]|^\d+ \p{Ll}/u.test(text);
   if (!isShort || line.listed || !/^[\p{Lu}\d]/u.test(text)) return false;
-  const opensProse = next !== undefined && /[.?!:]["”)*]*$/.test(next.raw);
+  const opensProse = next !== undefined && next.raw.length > 30 && /[.?!:]["”)*]*$/.test(next.raw);
   return isCapitals(text) || (opensProse && !isImperative(text) && !asksSomething(text));
 }
 

@@ -26,9 +26,13 @@ const DOING = wordSet(`
   sketch skim skip slice slide smell smooth snap soak solve sort sound speak spell spin split spot spread sprinkle
   sprint squat squeeze stack stamp stand staple star start state step stick stir stomp stop storyboard straighten
   stretch stroke strum study submit substitute subtract suggest summarise summarize supply survey swap swing swipe
-  switch tag take talk tally tap tape taste teach tear tell test think thread throw tick tidy tie time title  toss touch tour trace track trade translate travel try turn twist type underline unfold unpack unplug unscrew update upload
+  switch tag take talk tally tap tape taste teach tear tell test think thread throw tick tidy tie time title
+  toss touch tour trace track trade translate travel try turn twist type underline unfold unpack unplug unscrew update upload
   use verify view visit vote wait walk warm wash watch water wave wear weave weigh wet whisk whisper wiggle wipe work
-  wrap write zoom
+  wrap write zoom argue caption compute confer crumple decipher dictate disassemble drill duplicate feedback
+  filter fit flatten hide hum ink jumble layer melt memorise memorize narrate paraphrase pencil poke punch recount
+  redraw refine remix rename reorder reply restate reword sample sharpen shine sign skate smudge snip spray steer stuff
+  swim synthesise synthesize tackle tighten tilt tip transfer trim tuck tune unscramble vary wind
 `);
 
 /** In a plan written for the teacher, an order that opens with one of these is the teacher's job. */

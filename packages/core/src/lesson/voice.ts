@@ -3,7 +3,7 @@ import type { Passage } from './outline';
 import { expandShorthand } from './shorthand';
 
 const ABOUT_PUPILS =
-  /\b(?:have|let|ask|tell|invite|encourage|remind|give|show|get|help) (?:the |each |your |a (?!class))?(?:students?|pupils?|learners?|children|class|them)\b|\b(?:students|pupils|learners)\b|\b(?:children|kids) (?:will|to|should|can|work)\b|\beach child\b/gi;
+  /\b(?:have|let|ask|tell|invite|encourage|remind|give|show|get|help) (?:the |each |your |a (?!class))?(?:students?|pupils?|learners?|children|class|them)\b|\b(?:students|pupils|learners)\b|\b(?:children|kids) (?:will|to|should|can|work)\b|\beach (?:child|pair|group)\b|\bthey(?:['’]ll| (?:should|need to|are to|will then))\b|\bI(?:['’]ll| will)\b/gi;
 const TO_PUPIL = /\b(?:your|yourself)\b(?! (?:students|pupils|class|learners|children))/gi;
 const NOTES_LIMIT = 1500;
 
@@ -25,7 +25,8 @@ export function voiceOf(passages: readonly Passage[], lessonLength: number): Voi
       raw.length / passages.length < NOTE_LENGTH) ||
     isUnpunctuated;
   const isBrief = lessonLength < BRIEF && (aboutPupils > 0 || /\bkids\b/i.test(raw) || !/[.?!:_]\W*$/.test(raw));
-  if (isBrief && toPupil < 2) return 'notes';
+  const isRunOn = raw.length < NOTES_LIMIT && count(raw, /(?:^|[.?!] )\p{Ll}/gmu) > count(raw, /(?:^|[.?!] )\p{Lu}/gmu);
+  if ((isBrief || isRunOn) && toPupil < 2) return 'notes';
   if (/\b(?:chn|ttyp|m?wbs?|ss|ln?rs)\b/i.test(raw) || (raw.length < NOTES_LIMIT && toPupil < 2 && isJotted))
     return 'notes';
   if (aboutPupils > 0 && aboutPupils * 3 >= toPupil) return 'teacher';
