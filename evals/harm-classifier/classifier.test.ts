@@ -3,7 +3,7 @@ import weights from '../../packages/core/src/safety/harm-weights.json';
 import { expect, it } from 'vitest';
 import { EMBEDDING_MODEL } from '../../apps/server/src/models/catalogue';
 import { formTexts } from './examples';
-import { fit } from './regression';
+import { fit } from '../regression';
 
 it('has weights for the embedder that the server runs', () => {
   expect([weights.embedder, weights.vector.length]).toEqual([EMBEDDING_MODEL.repo, EMBEDDING_MODEL.dimensions]);

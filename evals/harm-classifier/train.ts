@@ -6,7 +6,7 @@ import { format, resolveConfig } from 'prettier';
 import { EMBEDDING_MODEL } from '../../apps/server/src/models/catalogue';
 import { openRealEmbedder } from '../real-embedder';
 import { examplesIn, formTexts } from './examples';
-import { fit, type Row } from './regression';
+import { fit, type Row } from '../regression';
 
 const TARGET = fileURLToPath(new URL('../../packages/core/src/safety/harm-weights.json', import.meta.url));
 const PENALTY = 0.12;
