@@ -4,6 +4,8 @@ import initSqlJs, { type Database } from 'sql.js';
 // expo-sqlite keeps each database in a pool of files, behind a header of its own.
 const FOLDER = 'expo-sqlite';
 const HEADER_BYTES = 4096;
+/** One much larger message crashes the page. */
+const PIECE_BYTES = 16e6;
 
 /** Every file in the site's private file system. Journals and spare files are among them. */
 export async function siteFiles(page: Page) {
@@ -55,18 +57,20 @@ export async function replaceDatabase(page: Page, change: (bytes: Buffer) => Pro
   await page.goto('/api/health');
   const { name, bytes } = await databaseFile(page);
   const replacement = Buffer.from(await change(bytes));
-  await page.evaluate(
-    async ([folder, name, position, base64]) => {
-      const file = await (
-        await (await navigator.storage.getDirectory()).getDirectoryHandle(folder)
-      ).getFileHandle(name);
-      const data = Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0));
-      const writer = await file.createWritable({ keepExistingData: true });
-      await writer.truncate(position);
-      await writer.write({ type: 'write', position, data });
-      await writer.close();
-    },
-    [FOLDER, name, HEADER_BYTES, replacement.toString('base64')] as const,
-  );
+  for (let at = 0; at === 0 || at < replacement.length; at += PIECE_BYTES) {
+    await page.evaluate(
+      async ([folder, name, position, base64]) => {
+        const file = await (
+          await (await navigator.storage.getDirectory()).getDirectoryHandle(folder)
+        ).getFileHandle(name);
+        const data = Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0));
+        const writer = await file.createWritable({ keepExistingData: true });
+        await writer.truncate(position);
+        await writer.write({ type: 'write', position, data });
+        await writer.close();
+      },
+      [FOLDER, name, HEADER_BYTES + at, replacement.toString('base64', at, at + PIECE_BYTES)] as const,
+    );
+  }
   return replacement;
 }
