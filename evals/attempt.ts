@@ -6,6 +6,7 @@ import type { GenerateReply, GenerateRequest, GenerationService } from '@inclusi
 import type { Doc } from '@inclusive/core/shapes/doc';
 import { readDoc } from '@inclusive/core/shapes/read';
 import type { Inputs, ToolDef } from '@inclusive/core/tools/tool';
+import { BUSY } from '../apps/server/src/engines/turns';
 
 /** The progress message that comes with each call of the language model. */
 const ASKING_THE_MODEL = 'Choosing the words';
@@ -19,6 +20,8 @@ export interface Attempt {
   seconds: number;
   firstItemSeconds?: number;
   modelCalls: number;
+  sawPlace?: boolean;
+  wasToldBusy?: boolean;
 }
 
 export const stopAfter = (seconds: number) =>
@@ -51,7 +54,10 @@ export async function attempt(
         signal,
         onEvent(event) {
           if (event.type === 'item') result.firstItemSeconds ??= elapsed();
-          else if (event.message === ASKING_THE_MODEL) result.modelCalls++;
+          if (event.type !== 'progress') return;
+          if (event.message === ASKING_THE_MODEL) result.modelCalls++;
+          if (event.message === BUSY.message) result.wasToldBusy = true;
+          if (event.place) result.sawPlace = true;
         },
       });
       result.seconds = elapsed();

@@ -46,15 +46,15 @@ export const server = serviceAt(SERVER);
 export const healthAt = async (url: string): Promise<Health> =>
   v.parse(healthSchema, await (await fetch(`${url}/api/health`)).json());
 
-export async function importLesson(path: string): Promise<ExtractReply> {
-  const body = new Uint8Array(await readFile(path));
-  if (/\.(?:txt|md)$/i.test(path)) return decodeTextFile(body);
-  const reply = await fetch(`${SERVER}/api/extract`, {
-    method: 'POST',
-    headers: headersFor('application/octet-stream'),
-    body,
-  });
+export async function extractAt(url: string, file: Uint8Array): Promise<ExtractReply> {
+  const headers = headersFor('application/octet-stream');
+  const reply = await fetch(`${url}/api/extract`, { method: 'POST', headers, body: new Uint8Array(file) });
   return v.parse(extractReplySchema, await reply.json());
+}
+
+export async function importLesson(path: string): Promise<ExtractReply> {
+  const file = await readFile(path);
+  return /\.(?:txt|md)$/i.test(path) ? decodeTextFile(file) : extractAt(SERVER, file);
 }
 
 /** The name of the model being measured. Refuses the stand-in. */

@@ -5,7 +5,7 @@ import type { Mode } from '@inclusive/core/tools/tool';
 
 /** Until a job has been timed. */
 const FIRST_GUESS_MS = 1000;
-const BUSY: GenerateEvent = { type: 'progress', message: 'The AI model is busy, so the library is answering' };
+export const BUSY = { type: 'progress', message: 'The AI model is busy, so the library is answering' } as const;
 const CHOSEN: GenerateEvent = { type: 'progress', message: 'Your turn', place: 0 };
 
 const placeInLine = (place: number): GenerateEvent => ({
