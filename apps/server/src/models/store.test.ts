@@ -97,6 +97,22 @@ describe('converting', () => {
     expect(readdirSync(dirname(path))).toEqual(['model-Q8_0.gguf']);
   });
 
+  it('converts SmolLM3 under its own names, with a template that has reasoning off', async () => {
+    const llama = tinyLlama({ model_type: 'smollm3' });
+    const tokenizer = Buffer.from(llama['tokenizer.json'].toString().replace('Digits', 'Split'));
+    const { store } = await setUp({
+      ...llama,
+      'tokenizer.json': tokenizer,
+      'tokenizer_config.json': Buffer.from('{}'),
+    });
+    expect((await gguf(await store.languageModel(TO_CONVERT), { allowLocalFile: true })).metadata).toMatchObject({
+      'general.architecture': 'smollm3',
+      'smollm3.block_count': 1,
+      'tokenizer.ggml.pre': 'llama-bpe',
+      'tokenizer.chat_template': expect.stringContaining('/no_think'),
+    });
+  });
+
   it('leaves no model when interrupted, and does not download again', async () => {
     const { store, hub, options, reporter } = await setUp();
     const progress = () => expect.fail('power cut');
@@ -112,6 +128,7 @@ describe('converting', () => {
 
   it.each([
     [{ model_type: 'qwen3' }, /architecture is "qwen3"/],
+    [{ model_type: 'smollm3' }, /"pre_tokenizer/],
     [{ rope_scaling: { factor: 8 } }, /"rope_scaling"/],
   ])('refuses %o by name before fetching the weights', async (config, message) => {
     const { store, hub } = await setUp(tinyLlama(config));

@@ -1,4 +1,4 @@
-// How a Llama-architecture model's settings, tokenizer and tensors are named in GGUF.
+// How a Llama or SmolLM3 model's settings, tokenizer and tensors are named in GGUF.
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { GGMLFileQuantizationType, GGUFValueType as Type } from '@huggingface/gguf';
@@ -9,6 +9,29 @@ export const SETTINGS_FILES = ['config.json', 'tokenizer.json', 'tokenizer_confi
 
 const NORMAL_TOKEN = 1;
 const CONTROL_TOKEN = 3;
+const ADDED_TOKEN = 4;
+
+const splitsBy = (first: string) =>
+  v.object({
+    pretokenizers: v.strictTuple([v.object({ type: v.literal(first) }), v.object({ type: v.literal('ByteLevel') })]),
+  });
+
+// SmolLM3's own template reasons unless told not to, and writes the date. This is what it gives with reasoning off.
+const NO_THOUGHT = '<think>\n\n</think>\n';
+const SMOLLM3_TEMPLATE =
+  "{% for message in messages %}{{ '<|im_start|>' + message.role + '\n' }}" +
+  "{% if message.role == 'system' %}{{ '## Metadata\n\nReasoning Mode: /no_think\n\n## Custom Instructions\n\n' }}" +
+  `{% elif message.role == 'assistant' %}{{ '${NO_THOUGHT}' }}{% endif %}` +
+  "{{ message.content + '<|im_end|>\n' }}{% endfor %}" +
+  `{% if add_generation_prompt %}{{ '<|im_start|>assistant\n${NO_THOUGHT}' }}{% endif %}`;
+
+/** `splitRule` is llama.cpp's name for how text is split, and `splitting` is how tokenizer.json must say the same. */
+const ARCHITECTURES = {
+  llama: { splitRule: 'smollm', splitting: splitsBy('Digits'), template: undefined },
+  smollm3: { splitRule: 'llama-bpe', splitting: splitsBy('Split'), template: SMOLLM3_TEMPLATE },
+};
+
+const isConvertible = (kind: string): kind is keyof typeof ARCHITECTURES => Object.hasOwn(ARCHITECTURES, kind);
 
 const configSchema = v.object({
   hidden_size: v.number(),
@@ -27,10 +50,6 @@ const configSchema = v.object({
 
 const tokenizerSchema = v.object({
   added_tokens: v.array(v.object({ id: v.number(), content: v.string(), special: v.boolean() })),
-  // Text must be split as llama.cpp's "smollm" rule splits it: digits one by one, then bytes.
-  pre_tokenizer: v.object({
-    pretokenizers: v.strictTuple([v.object({ type: v.literal('Digits') }), v.object({ type: v.literal('ByteLevel') })]),
-  }),
   model: v.object({
     // Not v.record, which drops the tokens "constructor" and "prototype".
     vocab: v.custom<Record<string, number>>((vocab) => typeof vocab === 'object' && vocab !== null),
@@ -50,50 +69,60 @@ export type Llama = Awaited<ReturnType<typeof readLlama>>;
 /** Refuses what cannot be converted, from the small files alone. */
 export async function readLlama(folder: string) {
   const { model_type: kind } = await readSettings(folder, 'config.json', v.object({ model_type: v.string() }));
-  if (kind !== 'llama') {
-    throw new ModelUnavailable(`its architecture is "${kind}", and only "llama" can be converted. Use a GGUF file.`);
+  if (!isConvertible(kind)) {
+    throw new ModelUnavailable(
+      `its architecture is "${kind}", and only "llama" and "smollm3" can be converted. Use a GGUF file.`,
+    );
   }
+  const { splitRule, splitting, template } = ARCHITECTURES[kind];
+  const chatSchema = v.object({ chat_template: v.string() });
   return {
+    kind,
+    splitRule,
     config: await readSettings(folder, 'config.json', configSchema),
-    tokenizer: await readSettings(folder, 'tokenizer.json', tokenizerSchema),
-    chat: await readSettings(folder, 'tokenizer_config.json', v.object({ chat_template: v.string() })),
+    tokenizer: await readSettings(
+      folder,
+      'tokenizer.json',
+      v.object({ ...tokenizerSchema.entries, pre_tokenizer: splitting }),
+    ),
+    template: template ?? (await readSettings(folder, 'tokenizer_config.json', chatSchema)).chat_template,
   };
 }
 
 export const headSize = ({ config }: Llama): number => config.hidden_size / config.num_attention_heads;
 
 export function llamaMetadata(llama: Llama) {
-  const { config, tokenizer, chat } = llama;
+  const { kind, splitRule, config, tokenizer, template } = llama;
   const tokens = Array.from({ length: config.vocab_size }, (_, id) => `[PAD${id}]`);
   for (const [token, id] of Object.entries(tokenizer.model.vocab)) tokens[id] = token;
   for (const { id, content } of tokenizer.added_tokens) tokens[id] = content;
-  const special = new Set(tokenizer.added_tokens.filter((token) => token.special).map((token) => token.id));
+  const types = new Map(tokenizer.added_tokens.map(({ id, special }) => [id, special ? CONTROL_TOKEN : ADDED_TOKEN]));
 
   const text = (value: string) => ({ type: Type.STRING, value });
   const whole = (value: number) => ({ type: Type.UINT32, value });
   const real = (value: number) => ({ type: Type.FLOAT32, value });
   const list = (subType: Type, value: string[] | number[]) => ({ type: Type.ARRAY, subType, value });
   return {
-    'general.architecture': text('llama'),
+    'general.architecture': text(kind),
     'general.file_type': whole(GGMLFileQuantizationType.Q8_0),
     'general.quantization_version': whole(2),
-    'llama.block_count': whole(config.num_hidden_layers),
-    'llama.context_length': whole(config.max_position_embeddings),
-    'llama.embedding_length': whole(config.hidden_size),
-    'llama.feed_forward_length': whole(config.intermediate_size),
-    'llama.vocab_size': whole(config.vocab_size),
-    'llama.attention.head_count': whole(config.num_attention_heads),
-    'llama.attention.head_count_kv': whole(config.num_key_value_heads),
-    'llama.attention.layer_norm_rms_epsilon': real(config.rms_norm_eps),
-    'llama.rope.dimension_count': whole(headSize(llama)),
-    'llama.rope.freq_base': real(config.rope_theta),
-    'tokenizer.chat_template': text(chat.chat_template),
+    [`${kind}.block_count`]: whole(config.num_hidden_layers),
+    [`${kind}.context_length`]: whole(config.max_position_embeddings),
+    [`${kind}.embedding_length`]: whole(config.hidden_size),
+    [`${kind}.feed_forward_length`]: whole(config.intermediate_size),
+    [`${kind}.vocab_size`]: whole(config.vocab_size),
+    [`${kind}.attention.head_count`]: whole(config.num_attention_heads),
+    [`${kind}.attention.head_count_kv`]: whole(config.num_key_value_heads),
+    [`${kind}.attention.layer_norm_rms_epsilon`]: real(config.rms_norm_eps),
+    [`${kind}.rope.dimension_count`]: whole(headSize(llama)),
+    [`${kind}.rope.freq_base`]: real(config.rope_theta),
+    'tokenizer.chat_template': text(template),
     'tokenizer.ggml.model': text('gpt2'),
-    'tokenizer.ggml.pre': text('smollm'),
+    'tokenizer.ggml.pre': text(splitRule),
     'tokenizer.ggml.tokens': list(Type.STRING, tokens),
     'tokenizer.ggml.token_type': list(
       Type.INT32,
-      tokens.map((_, id) => (special.has(id) ? CONTROL_TOKEN : NORMAL_TOKEN)),
+      tokens.map((_, id) => types.get(id) ?? NORMAL_TOKEN),
     ),
     'tokenizer.ggml.merges': list(
       Type.STRING,
