@@ -27,6 +27,7 @@ it('tidies addresses and folders', () => {
 
 it.each([
   ['PORT', 'eighty'],
+  ['REVISE', 'yes'],
   ['PORT', '70000'],
   ['THREADS', '0'],
   ['MODEL_URL', 'http://localhost:1'],

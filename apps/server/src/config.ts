@@ -56,6 +56,7 @@ const environmentSchema = v.object({
   MODEL: v.optional(v.string()),
   MODEL_URL: v.optional(webAddress(/\/v1$/, 'must be an address that ends in /v1, such as http://127.0.0.1:8081/v1')),
   MODEL_API_KEY: v.optional(v.string()),
+  REVISE: v.optional(v.picklist(['auto', 'on', 'off'], 'must be auto, on or off'), 'auto'),
   MODELS_DIR: v.optional(v.string(), USER_FOLDERS.cache),
   HF_ENDPOINT: v.optional(webAddress(/./, 'must be an address that starts with https://'), 'https://huggingface.co'),
   MODEL_WAIT: v.optional(wholeNumber(0, 180), '12'),
@@ -128,6 +129,7 @@ export function readConfig(environment = process.env, args = process.argv.slice(
     modelHost: modelHost && !isLoopback(modelHost) ? modelHost : undefined,
     modelApiKey: env.MODEL_API_KEY,
     modelWaitSeconds: env.MODEL_WAIT,
+    revise: env.REVISE,
     hub: env.HF_ENDPOINT,
     threads: env.THREADS,
   };

@@ -34,6 +34,15 @@ describe('the embedded engine', TIME_TO_DOWNLOAD, () => {
     await expectEngineContract(engine);
   });
 
+  it('makes more room for a revision, and only for that', async () => {
+    const engine = await loadEngine('small', await smallModelPath(), 1);
+    onTestFinished(() => engine.close());
+    const ofWords = (count) => ({ ...completionFor(REWRITE, 'word '.repeat(count)), schema: { enum: ['yes'] } });
+    expect(await engine.complete(ofWords(2000))).toBeUndefined();
+    expect(await engine.complete({ ...ofWords(2000), unhurried: true })).toBe('yes');
+    expect(await engine.complete({ ...ofWords(7000), unhurried: true })).toBeUndefined();
+  });
+
   it('makes results over HTTP', async () => {
     const server = spawnServer({ MODEL: SMALL_MODEL });
     const url = await server.ready();

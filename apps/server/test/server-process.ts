@@ -17,7 +17,7 @@ export function spawnServer(
 ) {
   const child = spawn(program!, [...own, ...args], {
     cwd,
-    env: { ...process.env, PORT: '0', HOST: '', MODEL: '', MODEL_URL: '', THREADS: '1', ...env },
+    env: { ...process.env, PORT: '0', HOST: '', MODEL: '', MODEL_URL: '', THREADS: '1', REVISE: 'off', ...env },
   });
   onTestFinished(() => void child.kill('SIGKILL'));
   let output = '';

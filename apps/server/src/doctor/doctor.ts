@@ -7,6 +7,7 @@ import { valkeyCounters } from '../http/counters';
 import { LANGUAGE_MODELS } from '../models/catalogue';
 import { Problem, safeDescription } from '../problem';
 import { formatSize, type Reporter } from '../reporter';
+import { describeRevising } from '../revise/revising';
 import { checkLongPrompt, checkSchema, measureSpeed } from './engine-checks';
 
 function checkMemory({ model, modelUrl }: Config): string {
@@ -47,6 +48,7 @@ export async function doctor(config: Config, reporter: Reporter): Promise<boolea
   if (engine) {
     const checks = { Speed: measureSpeed, Schema: checkSchema, 'Long prompts': checkLongPrompt };
     for (const [name, run] of Object.entries(checks)) await check(name, () => run(engine!));
+    await check('Revising', () => describeRevising({ ...config, name: engine!.name }, engine!));
     await engine.close?.();
   }
   reporter.say(failures === 0 ? '\nEverything works.' : `\nChecks that failed: ${failures}.`);

@@ -1,5 +1,10 @@
 import type { Completion } from '@inclusive/core/compose/models';
-import { LlamaGrammarEvaluationState, type GbnfJsonSchema, type Token } from 'node-llama-cpp';
+import {
+  LlamaGrammarEvaluationState,
+  type GbnfJsonSchema,
+  type LlamaContextSequence,
+  type Token,
+} from 'node-llama-cpp';
 import PQueue from 'p-queue';
 import { Problem } from '../problem';
 import { parseAnswer, type Engine } from './engine';
@@ -7,6 +12,8 @@ import { loadLlama, readPrompt } from './llama';
 import { recentlyUsed } from './recently-used';
 
 const CONTEXT_TOKENS = 2048;
+/** The longest lesson with its draft. It takes memory, so it is made only when a revision first needs it. */
+const REVISING_TOKENS = 6144;
 /** Reading a job's instruction and examples is most of a call's time, so this many jobs stay read. */
 const JOBS_KEPT = 4;
 
@@ -25,10 +32,17 @@ export async function loadEngine(name: string, modelPath: string, threads: numbe
   const sequenceFor = recentlyUsed(JOBS_KEPT, () => context.getSequence());
   const queue = new PQueue({ concurrency: 1 });
 
+  let roomy: LlamaContextSequence | undefined;
+
   /** Undefined when it does not fit. The library would make room by dropping the start. */
-  function promptFor({ messages, maxTokens }: Completion): Token[] | undefined {
+  function promptFor({ messages, maxTokens, unhurried }: Completion): Token[] | undefined {
     const prompt = tokenise(messages);
-    return prompt.length + maxTokens < context.contextSize ? prompt : undefined;
+    return prompt.length + maxTokens < (unhurried ? REVISING_TOKENS : context.contextSize) ? prompt : undefined;
+  }
+
+  async function roomySequence() {
+    const room = { contextSize: REVISING_TOKENS, threads: context.idealThreads };
+    return (roomy ??= (await model.createContext(room)).getSequence());
   }
 
   async function answer(completion: Completion): Promise<unknown> {
@@ -37,7 +51,8 @@ export async function loadEngine(name: string, modelPath: string, threads: numbe
     const prompt = promptFor(completion);
     if (!prompt) return undefined;
 
-    const sequence = sequenceFor(JSON.stringify(messages.slice(0, -1)));
+    const isLong = prompt.length + maxTokens >= context.contextSize;
+    const sequence = isLong ? await roomySequence() : sequenceFor(JSON.stringify(messages.slice(0, -1)));
     await readPrompt(sequence, prompt, signal);
     const grammar = await llama.createGrammarForJsonSchema<GbnfJsonSchema>(schema as GbnfJsonSchema);
     const grammarEvaluationState = new LlamaGrammarEvaluationState({ model, grammar });

@@ -3,6 +3,7 @@ import type { Config } from '../config';
 import type { Backend } from '../http/backend';
 import { ModelStore } from '../models/store';
 import type { Reporter } from '../reporter';
+import { startRevising } from '../revise/revising';
 import { startDrafting } from './drafting/drafting';
 import { openEngine } from './open-models';
 import { takingTurns } from './turns';
@@ -14,18 +15,17 @@ const REMOTE_JOBS_AT_ONCE = 4;
 export async function openBackend(config: Config, reporter: Reporter): Promise<Backend> {
   const folder = await new ModelStore({ ...config, reporter }).embeddingModel();
   const [draft, engine] = await Promise.all([startDrafting(folder), openEngine(config, reporter)]);
-  const languageFor = takingTurns(engine, {
-    atOnce: config.modelUrl ? REMOTE_JOBS_AT_ONCE : 1,
-    patienceMs: config.modelWaitSeconds * 1000,
-  });
+  const atOnce = config.modelUrl ? REMOTE_JOBS_AT_ONCE : 1;
+  const inTurn = takingTurns(engine, { atOnce, patienceMs: config.modelWaitSeconds * 1000 });
+  const { languageFor, mayRevise, stop } = startRevising({ ...config, name: engine.name }, inTurn, atOnce, reporter);
   return {
     model: engine.name,
     pingEngine: engine.ping,
-    close: engine.close,
+    close: async () => (stop(), engine.close?.()),
     service: {
       generate(request, options) {
         const mode = findTool(request.toolId)?.mode ?? 'teacher';
-        return draft(request, { ...options, language: languageFor({ ...options, mode }) });
+        return draft(request, { ...options, language: languageFor({ ...options, mode }), mayRevise: mayRevise() });
       },
     },
   };

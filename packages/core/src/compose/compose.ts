@@ -4,6 +4,7 @@ import { cut, oneLine, shorten } from '../text/words';
 import type { Mode } from '../tools/tool';
 import { checksFor, faultsOf, repeats } from './check';
 import type { Candidate, Draft, Plan, SectionPlan, Slot } from './plan';
+import { unchanged, type Wording } from './regional/regional';
 
 const SPARES = 2;
 const QUOTE_LIMIT = 400;
@@ -14,17 +15,22 @@ const opening = (quote: string) => (quote.length > QUOTE_LIMIT ? cut(quote, QUOT
 interface Setting {
   mode: Mode;
   source: string;
+  wording?: Wording;
   onEvent?: (event: GenerateEvent) => void;
+  /** Gives every section back, as the same object unless it has changed. */
+  revise?: (drafted: readonly Drafted[]) => Promise<Section[]>;
 }
 
-function tidy(candidate: string | Draft): Draft {
+/** On one line, and in the region's words. A quote is the user's, so it keeps theirs. */
+export function tidy(candidate: string | Draft, wording: Wording = unchanged): Draft {
+  const worded = (text: string) => wording(oneLine(text));
   const { text, label, quote, cells, picture, minutes, fixed }: Draft =
     typeof candidate === 'string' ? { text: candidate } : candidate;
   return {
-    text: oneLine(text),
-    ...(label && { label: oneLine(label) }),
+    text: worded(text),
+    ...(label && { label: worded(label) }),
     ...(quote && { quote: opening(oneLine(quote)) }),
-    ...(cells && { cells: cells.map(oneLine) }),
+    ...(cells && { cells: cells.map(worded) }),
     ...(picture && { picture }),
     ...(minutes !== undefined && { minutes }),
     fixed,
@@ -40,14 +46,14 @@ export interface Drafted {
 }
 
 /** The slot's first passing candidate, then its spares. The model is never called for a spare. */
-async function passing(slot: Slot, passes: (item: ItemContent) => boolean) {
+async function passing(slot: Slot, { wording }: Setting, passes: (item: ItemContent) => boolean) {
   const passed: ItemContent[] = [];
   for (const candidate of [slot].flat() as Candidate[]) {
     if (passed.length > SPARES) break;
     if (typeof candidate === 'function' && passed.length > 0) continue;
     const drafted = typeof candidate === 'function' ? await candidate() : candidate;
     if (drafted === undefined) continue;
-    const { fixed, ...item } = tidy(drafted);
+    const { fixed, ...item } = tidy(drafted, wording);
     if (fixed && passed.length === 0) return { passed: [item], isFixed: true };
     if (passes(item)) passed.push(item);
   }
@@ -55,14 +61,15 @@ async function passing(slot: Slot, passes: (item: ItemContent) => boolean) {
 }
 
 async function draftSection(plan: SectionPlan, number: number, setting: Setting): Promise<Drafted> {
-  const { slots, accepts = () => true, ...head } = plan;
+  const { slots, accepts = () => true, columns, ...rest } = plan;
+  const head = { ...rest, ...(columns && { columns: columns.map(setting.wording ?? unchanged) }) };
   const items: Item[] = [];
   const fixedIds = new Set<string>();
   const context = { ...setting, shape: head.shape };
   let lostAnItem = false;
   for await (const slot of slots) {
     let hadAFault = false;
-    const { passed, isFixed } = await passing(slot, (item) => {
+    const { passed, isFixed } = await passing(slot, setting, (item) => {
       if (item.text === '' || repeats(item, items)) return false;
       const isFaulty = faultsOf(item, context).length > 0;
       hadAFault ||= isFaulty;
@@ -96,16 +103,20 @@ function whatWasChecked(drafted: readonly Drafted[], setting: Setting): Checked 
   };
 }
 
-/** Checks a plan item by item, announcing each as it passes. A section with nothing left in it is dropped. */
+/** Checks a plan item by item, announcing each as it passes, then has it revised. An empty section is dropped. */
 export async function compose(plan: Plan, setting: Setting): Promise<Doc> {
+  const { wording = unchanged } = setting;
   const drafted: Drafted[] = [];
   for (const [index, section] of plan.sections.entries()) drafted.push(await draftSection(section, index + 1, setting));
-  const sections = drafted.map(({ section }) => section).filter(({ items }) => items.length > 0);
+  const kept = drafted.filter(({ section }) => section.items.length > 0);
+  const sections = (await setting.revise?.(kept)) ?? kept.map(({ section }) => section);
+  const revised = sections.filter((section, index) => section !== kept[index]!.section);
+  for (const { items, ...section } of revised) setting.onEvent?.({ type: 'replace', section, items });
   return {
-    title: shorten(oneLine(plan.title), TITLE_LIMIT),
-    notes: (plan.notes ?? []).map(oneLine),
+    title: shorten(wording(oneLine(plan.title)), TITLE_LIMIT),
+    notes: (plan.notes ?? []).map(oneLine).map(wording),
     ...(plan.page && { page: plan.page }),
-    checked: whatWasChecked(drafted, setting),
+    checked: { ...whatWasChecked(drafted, setting), ...(revised.length > 0 && { revised: true }) },
     sections: sections.map(({ items, ...head }) => ({
       ...head,
       items: items.map((item) => withoutShownSpares(item, items)),

@@ -41,5 +41,5 @@ export interface Models {
   language: LanguageModel;
   embedder: Embedder;
   /** Whether the language model has earned the revise step, and has time for it now. */
-  mayRevise?: () => Promise<boolean>;
+  mayRevise?: boolean;
 }

@@ -22,12 +22,13 @@ const routes = connect<RoutesSide, DraftingSide>(parentPort!, {
     void warmUp(await embedder());
   },
 
-  async generate(id, request) {
+  async generate(id, request, mayRevise) {
     const { signal } = running.set(id, new AbortController()).get(id)!;
     try {
       const composer = createComposer({
         embedder: ownLane(await embedder(), signal),
         language: { complete: (completion) => routes.complete(id, { ...completion, ...{ signal: undefined } }) },
+        mayRevise,
       });
       return await composer.generate(request, { signal, onEvent: (event) => void routes.report.asEvent(id, event) });
     } finally {

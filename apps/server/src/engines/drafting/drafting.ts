@@ -5,6 +5,7 @@ import { connect, type DraftingSide, type RoutesSide } from './calls';
 
 interface Job extends GenerateOptions {
   language: LanguageModel;
+  mayRevise?: boolean;
 }
 
 export type Drafting = (request: GenerateRequest, job: Job) => Promise<GenerateReply>;
@@ -38,7 +39,7 @@ export async function startDrafting(folder: string): Promise<Drafting> {
     jobs.set(id, job);
     job.signal?.addEventListener('abort', stop);
     try {
-      return await calls.generate(id, request);
+      return await calls.generate(id, request, job.mayRevise);
     } finally {
       jobs.delete(id);
       job.signal?.removeEventListener('abort', stop);

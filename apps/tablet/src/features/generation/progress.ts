@@ -12,6 +12,10 @@ export const STARTING: Progress = { message: 'Waiting for the server', sections:
 
 export function withEvent({ message, sections }: Progress, event: GenerateEvent): Progress {
   if (event.type === 'progress') return { message: event.message, sections };
+  if (event.type === 'replace') {
+    const revised = { ...event.section, items: event.items.map(withoutPhoto) };
+    return { message, sections: sections.map((each) => (each.heading === revised.heading ? revised : each)) };
+  }
   const [head, item] = [event.section, withoutPhoto(event.item)];
   const last = sections[sections.length - 1];
   return {
