@@ -13,7 +13,7 @@ import {
 
 const NOT_GIVEN = 'not given';
 
-function writeValue(field: FieldDef, value: FieldValue): string {
+export function writeValue(field: FieldDef, value: FieldValue): string {
   if (field.kind === 'toggle') return value ? 'yes' : 'no';
   if (field.kind === 'multi') return (value as string[]).join(', ');
   if (field.kind !== 'list') return String(value);

@@ -1,4 +1,5 @@
 // Recognises the start of a clause, and says who acts in it.
+import { MADE_UP_NAME } from '../safety/names-made-up';
 import { EITHER, type Directive, type Voice } from './directive';
 import { baseVerb, couldBeEithers, firstWord, isImperative, isTeachingVerb, opensWithAction } from './verbs';
 
@@ -36,7 +37,7 @@ const READER_ACTS =
   |see if you can |(?:(?:the \\w+ of )?you|we|your (?:group|team))(?:['’]ll |['’]re going to | ${ADVERBS}${MODAL}{1,2}))${ADVERBS}`);
 const TEACHER_ACTS = /^(?:(?:the |your )?(?:teachers?|educators?|instructors?|TA)|i|you)(?:['’]\w+)? \w/i;
 const NAMED_ROLE = pattern(
-  `^(the (?:[“"][\\w ]+[”"]|\\w+(?:er|or|ist)|captain|scribe)|(?:player|partner|pupil|student) [12ab]) ${ADVERBS}(?=\\w+s\\b)`,
+  `^(the (?:[“"][\\w ]+[”"]|\\w+(?:er|or|ist)|captain|scribe)|(?:player|partner|pupil|student) [12ab]|${MADE_UP_NAME}) ${ADVERBS}(?=\\w+s\\b)`,
 );
 const SIDE_IN_A_GAME = pattern(
   `^(?:the )?(runner|tagger|catcher|thrower|batter|fielder|bowler|defender|attacker|dribbler|chaser|listener|recorder)s ${ADVERBS}${MODAL}?`,

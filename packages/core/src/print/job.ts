@@ -8,6 +8,8 @@ export type CardLayout = (typeof CARD_LAYOUTS)[number];
 export interface PrintJob {
   /** With names restored and the user's title. */
   doc: Doc;
+  /** What the file is named after, if not the title. */
+  fileTitle?: string;
   toolName: string;
   /** Whom the result's notes speak to. A teacher, unless it says otherwise. */
   mode?: Mode;

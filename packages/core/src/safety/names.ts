@@ -1,58 +1,133 @@
+// Swaps known names out of what is sent, and back into what returns.
 import { mapDocText, type Doc } from '../shapes/doc';
-import { fold, wordSet } from '../text/words';
+import { capitalise, characterCount, fold, oneLine } from '../text/words';
+import { createNameFinder, endOf, isInitial, replaceSpans } from './names-find';
+import { MADE_UP_NAME, MADE_UP_NAMES } from './names-made-up';
 
-/** Stands for the child's name in everything sent, and in the stored Markdown. */
+/** Stands for the child whom a result is for, in everything sent and in the stored Markdown. */
 export const NAME_PLACEHOLDER = '{pupil}';
 
-// Names that are also everyday words. These are taken out only where they are used as a name.
-const EVERYDAY_WORDS = wordSet(`
-  will may mark bill rose art hope grace faith joy max pat sue rob drew chase sky skye summer autumn winter april june
-  august dawn daisy lily poppy ivy holly willow amber ruby pearl jade river brook rain storm star sunny ray robin
-  hunter page reed miles grant frank cliff wade penny guy sum sun long can do an in on so to he you me my a i the
-  green brown white black grey gray young little small hill wood stone king park field bell read short west north
-`);
-const BEFORE_A_PERSON =
-  /\b(?:with|for|next to|ask|asks|give|gives|help|helps|tell|remind|let|sit|pair|support|beside|by) $/i;
-const AFTER_A_PERSON = /^(?:['’]s\b| (?:is|has|was|will|can|needs?|sits?|works?|uses?|finds?|likes?|gets?|to)\b)/i;
-const AS_A_VERB = /^ (?:the|a|an|your|their|each|every|it|this|that|these|they|you|we|I|there|where|out|off)\b/i;
-const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Hangul}]/u;
-const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}\u00ad\u200b-\u200d]*/gu;
+const ANY_MADE_UP = new RegExp(MADE_UP_NAME, 'gi');
 
-const comparable = (word: string) => fold(word).replace(/[\u00ad\u200b-\u200d]/g, '');
+type Case = 'lower' | 'upper' | 'title';
 
-function isUsedAsName(word: string, before: string, after: string): boolean {
-  if (word.length < 2) return false;
-  const startsSentence = /(?:^|[.!?:\n•*-])\s*$/.test(before);
-  if (/^\p{Lu}/u.test(word))
-    return !startsSentence || (word.length < 3 ? AFTER_A_PERSON.test(after) : !AS_A_VERB.test(after));
-  if (word.length < 3 || /\b(?:the|a|an|of|in) $/i.test(before)) return false;
-  return AFTER_A_PERSON.test(after) || (BEFORE_A_PERSON.test(before) && !AS_A_VERB.test(after));
+function caseOf(word: string): Case {
+  const [lower, upper] = [word.toLowerCase(), word.toUpperCase()];
+  if (lower === upper) return 'title';
+  return word === lower ? 'lower' : word === upper ? 'upper' : 'title';
 }
 
-/** Swaps each part of a name for the placeholder: as a whole word, in any script, case or accents. */
-export function removeName(text: string, name: string): string {
-  const parts = name.match(WORD) ?? [];
-  if (parts.length === 0) return text;
-  const words = new Set(parts.map(comparable));
-  let swapped = text;
-  for (const part of parts.filter((each) => UNSPACED_SCRIPT.test(each))) {
-    swapped = swapped.split(part).join(NAME_PLACEHOLDER);
+const inCase = (word: string, wanted: Case) =>
+  wanted === 'upper' ? word.toUpperCase() : wanted === 'lower' ? word.toLowerCase() : capitalise(word);
+
+/** One word of one name, and how it was typed in each case. */
+interface Swapped {
+  madeUp: string;
+  typed: Partial<Record<Case, string>>;
+}
+
+/** The swaps for one request. Made-up names are given in order of mention, so none follows a pupil to the next. */
+export interface NameSwap {
+  out(text: string): string;
+  /** Gives back each name as it was typed, and never more of it than that. The child's placeholder stays. */
+  back(text: string): string;
+  madeUpNames(): string[];
+}
+
+/** Uses a list of names without showing it, so a pupil's screen may hold one. */
+export interface NameGuard {
+  /** `typed` is all the text that will go through the swap. */
+  swapFor(typed: string, childName?: string): NameSwap;
+  /** For a file name: a doubtful word goes too, such as "will" where a pupil is named Will. */
+  strip(text: string): string;
+}
+
+export function guardNames(listed: readonly string[]): NameGuard {
+  const list = createNameFinder(listed);
+
+  function swapFor(typed: string, childName = ''): NameSwap {
+    const child = createNameFinder([childName]);
+    const everyone = childName ? createNameFinder([childName, ...listed]) : list;
+    const childsKeys = (text: string) => new Set(child.candidates(text).map(({ key }) => key));
+    const wholeName = [...childsKeys(childName)];
+    const holdsChildsName = (text: string) =>
+      wholeName.length > 0 && wholeName.every((key) => childsKeys(text).has(key));
+    // "Priya Shah" is the child called Priya on the form, unless the list has a second Priya.
+    const isListedOnce = listed.filter(holdsChildsName).length === 1;
+    const taken = new Set(fold([typed, childName, ...listed].join(' ')).match(ANY_MADE_UP));
+    const free = MADE_UP_NAMES.filter((name) => !taken.has(name.toLowerCase()));
+    const bySpelling = new Map<string, Swapped[]>();
+    const byMadeUp = new Map<string, Swapped>();
+
+    // A second spelling in the same case ("McKay", "Mckay") gets its own name, so that quotes come back exact.
+    function madeUpFor(word: string): string {
+      const [spelling, wordCase] = [word.toLowerCase(), caseOf(word)];
+      const known = bySpelling.get(spelling) ?? [];
+      let swapped = known.find(({ typed }) => (typed[wordCase] ?? word) === word);
+      if (!swapped) {
+        const madeUp = free[byMadeUp.size];
+        if (!madeUp) return 'someone';
+        swapped = { madeUp, typed: {} };
+        bySpelling.set(spelling, [...known, swapped]);
+        byMadeUp.set(madeUp.toLowerCase(), swapped);
+      }
+      swapped.typed[wordCase] = word;
+      return inCase(swapped.madeUp, wordCase);
+    }
+
+    function nameFor(madeUp: string): string {
+      const typed = byMadeUp.get(madeUp.toLowerCase())?.typed;
+      if (!typed) return madeUp;
+      const wanted = caseOf(madeUp);
+      // The server lowers a first letter to join two sentences, but a name keeps its capital.
+      return typed[wanted] ?? typed.title ?? inCase(typed.lower ?? typed.upper!, wanted === 'upper' ? wanted : 'title');
+    }
+
+    return {
+      out: (text) =>
+        replaceSpans(
+          text,
+          everyone.mentions(text).flatMap((words) => {
+            const [start, end] = [words[0]!.start, endOf(words[words.length - 1]!)];
+            if (start > 0 && text.startsWith(NAME_PLACEHOLDER, start - 1)) return [];
+            const isChild = words.every(child.knows) || (isListedOnce && holdsChildsName(text.slice(start, end)));
+            if (isChild) return [{ start, end, by: NAME_PLACEHOLDER }];
+            // The "B" of "Sam B" names nobody, and keeps two Sams apart.
+            return words
+              .filter((word) => words.length === 1 || !isInitial(word))
+              .map((word) => ({ start: word.start, end: endOf(word), by: madeUpFor(word.text) }));
+          }),
+        ),
+      back: (text) => (byMadeUp.size === 0 ? text : text.replace(ANY_MADE_UP, nameFor)),
+      madeUpNames: () => [...byMadeUp.values()].map(({ madeUp }) => madeUp),
+    };
   }
-  swapped = swapped.replace(WORD, (word: string, at: number, whole: string) => {
-    const plain = comparable(word);
-    if (!words.has(plain) || whole.startsWith(NAME_PLACEHOLDER, at - 1)) return word;
-    const before = whole.slice(Math.max(0, at - 12), at);
-    const after = whole.slice(at + word.length, at + word.length + 12);
-    // A lone initial ("Ari B") is a name only straight after another part of it.
-    const isShort = plain.length === 1 && parts.length > 1;
-    const followsName = words.has(comparable(/([\p{L}\p{M}]+)[ -]$/u.exec(before)?.[1] ?? ''));
-    const isAmbiguous = isShort || EVERYDAY_WORDS.has(plain);
-    return !isAmbiguous || followsName || isUsedAsName(word, before, after) ? NAME_PLACEHOLDER : word;
-  });
-  return parts.length > 1 ? swapped.replace(/\{pupil\}(?:[ '’-]?\{pupil\})+/g, NAME_PLACEHOLDER) : swapped;
+
+  function strip(text: string): string {
+    const inFullNames = new Set(list.mentions(text).flatMap((words) => words.map(({ start }) => start)));
+    const spans = list
+      .candidates(text)
+      .filter((word) => !isInitial(word) || inFullNames.has(word.start))
+      .map((word) => {
+        const possessive = /^['’]?s\b/i.exec(text.slice(endOf(word), endOf(word) + 3))?.[0] ?? '';
+        return { start: word.start, end: endOf(word) + possessive.length, by: ' ' };
+      });
+    return oneLine(replaceSpans(text, spans));
+  }
+
+  return { swapFor, strip };
 }
 
-/** Puts a name back for one screen or sheet. An unnamed copy says "the pupil". */
+export const NO_NAMES = guardNames([]);
+
+/** Swaps each mention of one child for the placeholder. */
+export const removeName = (text: string, childName: string): string => NO_NAMES.swapFor(text, childName).out(text);
+
+/** A length limit counts what stands for a name as one character, so that a swap never pushes a text over it. */
+export const lengthAsTyped = (text: string): number =>
+  characterCount(text.replace(ANY_MADE_UP, '_').split(NAME_PLACEHOLDER).join('_'));
+
+/** Puts the child's name back for one screen or sheet. An unnamed copy says "the pupil". */
 export function restoreName(doc: Doc, name = ''): Doc {
   return mapDocText(doc, (text) => text.split(NAME_PLACEHOLDER).join(name.trim() || 'the pupil'));
 }

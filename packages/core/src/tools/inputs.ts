@@ -1,6 +1,7 @@
 // Each input's rules, declared once for the form and the server.
 import * as v from 'valibot';
 import { languageProblem } from '../lesson/language';
+import { lengthAsTyped } from '../safety/names';
 import { characterCount } from '../text/words';
 import { isTextField, textLimit, type FieldDef, type FieldValue, type Inputs, type ListRow } from './tool';
 
@@ -36,7 +37,7 @@ function text(limit: number) {
     v.string('This must be text.'),
     v.trim(),
     v.check(
-      (value) => characterCount(value) <= limit,
+      (value) => lengthAsTyped(value) <= limit,
       ({ input }) => `This has ${thousands(characterCount(input))} characters. The limit is ${thousands(limit)}.`,
     ),
   );
