@@ -47,19 +47,28 @@ const item = v.object({
   outputMarkdown: v.string(),
 });
 
+const contents = v.object({ items: v.array(item), names: v.array(v.string()) });
+
+export interface Backup {
+  items: readonly Generation[];
+  /** The list of pupils' names. */
+  names: readonly string[];
+}
+
 const envelope = v.pipe(v.string(), v.parseJson(), v.looseObject({ format: v.literal(FORMAT), version: v.number() }));
 
-const checksumOf = (items: unknown) => bytesToHex(sha256(utf8ToBytes(JSON.stringify(items))));
+const checksumOf = (...parts: unknown[]) => bytesToHex(sha256(utf8ToBytes(JSON.stringify(parts))));
 
-export const writeBackup = (items: readonly Generation[]): string =>
-  JSON.stringify({ format: FORMAT, version: VERSION, checksum: checksumOf(items), items });
+export const writeBackup = ({ items, names }: Backup): string =>
+  JSON.stringify({ format: FORMAT, version: VERSION, checksum: checksumOf(items, names), items, names });
 
 /** All of the file, or a BackupError. */
-export function readBackup(bytes: Uint8Array): Generation[] {
+export function readBackup(bytes: Uint8Array): Backup {
   const file = v.safeParse(envelope, new TextDecoder().decode(bytes));
   if (!file.success) throw new BackupError('foreign');
   if (file.output.version > VERSION) throw new BackupError('newer');
-  const items = v.safeParse(v.array(item), file.output.items);
-  if (!items.success || checksumOf(file.output.items) !== file.output.checksum) throw new BackupError('damaged');
-  return items.output;
+  const { items, names, checksum } = file.output;
+  const backup = v.safeParse(contents, { items, names });
+  if (!backup.success || checksumOf(items, names) !== checksum) throw new BackupError('damaged');
+  return backup.output;
 }

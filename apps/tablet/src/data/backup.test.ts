@@ -22,8 +22,8 @@ test('a round trip is exact, and a second restore adds nothing', async () => {
       await from.store.generations.setTicks((await from.store.generations.add(form, markdown(title, text))).id, ticks);
     }
     const file = await fileOf(from.store);
-    expect(await to.store.backup.restore(file)).toEqual({ added: items.length, updated: 0, kept: 0 });
-    expect(await to.store.backup.restore(file)).toEqual({ added: 0, updated: 0, kept: items.length });
+    expect(await to.store.backup.restore(file)).toEqual({ added: items.length, updated: 0, kept: 0, names: 0 });
+    expect(await to.store.backup.restore(file)).toEqual({ added: 0, updated: 0, kept: items.length, names: 0 });
     for (const table of ['generations', 'step_card_sets', 'search_texts']) {
       const all = `SELECT * FROM ${table} ORDER BY 1`;
       expect(await to.sql.query(all)).toEqual(await from.sql.query(all));

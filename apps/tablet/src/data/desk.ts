@@ -10,7 +10,12 @@ import type { Lock } from './lock';
 export const RECENT_LESSONS = 8;
 const LESSON_TITLE_LIMIT = 60;
 
-export const CLEAR_DESK = 'DELETE FROM drafts; DELETE FROM recent_lessons; DELETE FROM class_names';
+export const CLEAR_DESK = ['drafts', 'recent_lessons', 'class_names', 'pupil_names']
+  .map((table) => `DELETE FROM ${table}`)
+  .join('; ');
+
+/** A tool, or another screen with a form. */
+export type DraftOwner = Pick<ToolDef, 'id' | 'mode'>;
 
 export interface Draft {
   /** As typed, and not yet checked. */
@@ -72,7 +77,7 @@ export function createDesk(database: Database, lock: Lock, onChange: () => void)
         return row && JSON.parse(row.form);
       },
       /** What a pupil types is never kept. */
-      async put(tool: ToolDef, draft: Draft): Promise<void> {
+      async put(tool: DraftOwner, draft: Draft): Promise<void> {
         if (tool.mode !== 'teacher') return;
         await change((sql) =>
           sql.query('INSERT OR REPLACE INTO drafts VALUES (?, ?)', [tool.id, JSON.stringify(draft)]),

@@ -1,3 +1,4 @@
+import { NO_NAMES, type NameGuard } from '@inclusive/core/safety/names';
 import { useQuery } from '@tanstack/react-query';
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { Observable } from './observable';
@@ -35,6 +36,12 @@ export const useInstallId = (): string => useObservable(useStore().installId);
 export function useGeneration(id: string) {
   const { generations } = useStore();
   return useQuery({ queryKey: [STORED, 'generation', id], queryFn: async () => (await generations.get(id)) ?? null });
+}
+
+/** For drawing only, since it knows no names until they have been read. What is sent awaits `pupilNames.guard`. */
+export function useNameGuard(): NameGuard {
+  const { pupilNames } = useStore();
+  return useQuery({ queryKey: [STORED, 'name-guard'], queryFn: pupilNames.guard }).data ?? NO_NAMES;
 }
 
 /** Newest first, and empty while the PIN hides them. */

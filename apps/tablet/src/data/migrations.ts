@@ -66,6 +66,12 @@ export const MIGRATIONS: readonly string[] = [
   );
   INSERT INTO settings (id) VALUES (1);
   `,
+  `
+  CREATE TABLE pupil_names (
+    position INTEGER PRIMARY KEY,
+    name TEXT NOT NULL UNIQUE
+  );
+  `,
 ];
 
 export class NewerDatabaseError extends Error {

@@ -7,6 +7,7 @@ import { createLibrary } from './library';
 import { openLock } from './lock';
 import { migrate } from './migrations';
 import { observable } from './observable';
+import { createPupilNames } from './pupil-names';
 import { openSettings } from './settings';
 
 const INSTALL_ID_KEY = 'install-id';
@@ -67,6 +68,7 @@ export async function openStore(sql: Sql, device: Device) {
     generations: createGenerations(database, lock, device, changed),
     library: createLibrary(database, lock),
     ...createDesk(database, lock, changed),
+    pupilNames: createPupilNames(database, lock, changed),
     backup: createBackup(database, lock, changed),
     settings,
     lock,

@@ -1,9 +1,11 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { Button } from './Button';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { makeStyles, useLayout } from './theme';
-import { OUTLINE, radius, space } from './tokens';
+import { OUTLINE, radius, space, widths } from './tokens';
 
 interface DialogProps {
   title: string;
@@ -12,21 +14,34 @@ interface DialogProps {
   onCancel: () => void;
   cancelLabel?: string;
   confirm?: { label: string; onPress: () => void; disabled?: boolean };
+  /** For a page of text: wider, and with a way out at the top as well. */
+  forReading?: boolean;
   children?: ReactNode;
 }
 
 /** Open for as long as it is rendered. */
-export function Dialog({ title, message, onCancel, cancelLabel = 'Cancel', confirm, children }: DialogProps) {
+export function Dialog({
+  title,
+  message,
+  onCancel,
+  cancelLabel = 'Cancel',
+  confirm,
+  forReading,
+  children,
+}: DialogProps) {
   const styles = useStyles();
   const tight = useLayout().isCramped && styles.tight;
   return (
     <Modal transparent aria-label={title} onRequestClose={onCancel} supportedOrientations={['portrait', 'landscape']}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView contentContainerStyle={[styles.centre, tight]} keyboardShouldPersistTaps="handled">
-          <View style={[styles.sheet, tight]}>
-            <Text variant="heading" level={2}>
-              {title}
-            </Text>
+          <View style={[styles.sheet, forReading && styles.page, tight]}>
+            <View style={styles.head}>
+              <Text variant="heading" level={2}>
+                {title}
+              </Text>
+              {forReading && <IconButton label={`${cancelLabel} this`} icon={X} onPress={onCancel} />}
+            </View>
             {!!message && <Text>{message}</Text>}
             {children}
             <View style={styles.actions}>
@@ -59,6 +74,8 @@ const useStyles = makeStyles(({ colors, scale }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.paper,
   },
+  page: { maxWidth: widths.text },
+  head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   tight: { paddingHorizontal: space.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.md, marginTop: space.sm },
 }));

@@ -10,7 +10,7 @@ import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { makeStyles, Side, useLayout, useTheme } from './theme';
-import { OUTLINE, space, widths } from './tokens';
+import { OUTLINE, space, textSizes, widths } from './tokens';
 
 /** A screen opened from a link has nothing behind it, so Back leads Home. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -53,6 +53,8 @@ export function Screen({ side = 'teacher', ...props }: ScreenProps) {
 export const DOUBLE_TAP_MS = 400;
 /** With less than this, the header's buttons drop below the title instead of breaking its words. */
 const TITLE_ROOM = 140;
+/** Lexend's semibold letters are on average a little narrower than this share of their size. */
+const LETTER_WIDTH = 0.64;
 
 /** Main actions share one place, so the second half of a double tap would land on the next screen's. */
 function useSettled(): boolean {
@@ -68,7 +70,7 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
   const slot = use(FinishSlot);
   const finish = useTheme().side === 'student' && slot;
   const styles = useStyles();
-  const { isCramped, isPhone } = useLayout();
+  const { isCramped, isPhone, textScale } = useLayout();
   const { fontScale } = useWindowDimensions();
   const [scrolled, setScrolled] = useState(false);
   const settled = useSettled();
@@ -80,6 +82,9 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
   // A fixed header and bar would leave a line or two between them, so they scroll with the page.
   const isLoose = isCramped && scroll;
   const edge = !isLoose && column;
+  const variant = isPhone ? 'heading' : 'title';
+  const longestWord = Math.max(...title.split(/\s/).map(({ length }) => length));
+  const titleRoom = Math.max(TITLE_ROOM * fontScale, longestWord * LETTER_WIDTH * textSizes[variant] * textScale);
   const header = (
     <View role={isLoose ? undefined : 'banner'} style={[edge, styles.header, !isPhone && styles.roomyHeader]}>
       {onBack && (
@@ -87,8 +92,8 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
           <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />
         </View>
       )}
-      <View ref={heading} style={[styles.fill, { minWidth: TITLE_ROOM * fontScale }]}>
-        <Text variant={isPhone ? 'heading' : 'title'} level={1}>
+      <View ref={heading} style={[styles.title, { flexBasis: titleRoom }]}>
+        <Text variant={variant} level={1}>
           {title}
         </Text>
       </View>
@@ -148,6 +153,7 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.sm,
     paddingVertical: space.sm,
   },
+  title: { flexGrow: 1, flexShrink: 1 },
   roomyHeader: { minHeight: 88 },
   back: { marginLeft: -space.md },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },

@@ -14,7 +14,11 @@ import { space } from '../../ui/tokens';
 import { Group } from '../settings/Group';
 
 const LIMIT_BYTES = BACKUP_LIMIT_MB * 1024 * 1024;
-const items = (count: number) => (count === 1 ? '1 item' : `${count} items`);
+
+function contents(items: number, names: number): string {
+  const counted = (count: number, thing: string) => `${count} ${thing}${count === 1 ? '' : 's'}`;
+  return counted(items, 'item') + (names > 0 ? ` and ${counted(names, 'name')}` : '');
+}
 
 function causeOf(error: Error): string {
   if (error instanceof BackupError) return error.message;
@@ -28,19 +32,19 @@ export function BackupSettings() {
   const task = useMutation({ mutationFn: (work: () => Promise<string>) => work() });
 
   async function backUp() {
-    const { count, json } = await backup.write();
-    if (count === 0) return 'The Library is empty, so there is nothing to back up.';
+    const { count, names, json } = await backup.write();
+    if (count + names === 0) return 'The Library is empty, so there is nothing to back up.';
     // A file that could never be restored is worse than none.
     if (new TextEncoder().encode(json).length > LIMIT_BYTES) throw new FailureError({ kind: 'too-large' });
     await saveJson(`Library backup - ${new Date().toISOString().slice(0, 10)}.json`, json);
-    return `The backup holds ${items(count)}.`;
+    return `The backup holds ${contents(count, names)}.`;
   }
 
   async function restore() {
     const file = await pickFile(LIMIT_BYTES);
     if (!file) return '';
-    const { added, updated, kept } = await backup.restore(file.bytes);
-    return [`Added ${items(added)}.`, updated && `Updated ${updated}.`, kept && `${kept} already here.`]
+    const { added, updated, kept, names } = await backup.restore(file.bytes);
+    return [`Added ${contents(added, names)}.`, updated && `Updated ${updated}.`, kept && `${kept} already here.`]
       .filter(Boolean)
       .join(' ');
   }
@@ -49,8 +53,8 @@ export function BackupSettings() {
   return (
     <Group title="Backup">
       <Text>
-        Put the whole Library in one file, or add a backup to what is here. The file holds pupils’ names and work and
-        has no PIN, so keep it somewhere private.
+        Put the whole Library and your list of names in one file, or add a backup to what is here. The file holds
+        pupils’ names and work and has no PIN, so keep it somewhere private.
       </Text>
       <View style={styles.actions}>
         <Button label="Back up" icon={Download} disabled={task.isPending} onPress={() => task.mutate(backUp)} />

@@ -2,6 +2,7 @@ import { childNameOf } from '@inclusive/core/generation/request';
 import { NAME_PLACEHOLDER } from '@inclusive/core/safety/names';
 import type { ToolDef } from '@inclusive/core/tools/tool';
 import { useEffect, useState } from 'react';
+import { useNameGuard } from '../../data/hooks';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
 import { activitiesOf, chosenActivity } from './activities';
@@ -12,12 +13,13 @@ const PAUSE_MS = 250;
 
 export function ActivityPicker({ tool, form }: { tool: ToolDef; form: ToolForm }) {
   const { inputs } = form;
-  const [activities, setActivities] = useState(() => activitiesOf(tool, inputs));
+  const names = useNameGuard();
+  const [activities, setActivities] = useState(() => activitiesOf(tool, inputs, names));
   // Reading a lesson waits for a pause, so that typing stays instant.
   useEffect(() => {
-    const timer = setTimeout(() => setActivities(activitiesOf(tool, inputs)), PAUSE_MS);
+    const timer = setTimeout(() => setActivities(activitiesOf(tool, inputs, names)), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [tool, inputs]);
+  }, [tool, inputs, names]);
 
   if (!activities) return null;
   const { titles } = activities;

@@ -1,4 +1,5 @@
 import { failureMessage } from '@inclusive/core/generation/failure';
+import type { Outgoing } from '@inclusive/core/generation/request';
 import type { ToolDef } from '@inclusive/core/tools/tool';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +19,7 @@ import { Waiting } from '../generation/Waiting';
 import { AgeBandField } from './AgeBandField';
 import { Budget } from './Budget';
 import { FormField } from './FormField';
+import { SentPreview } from './SentPreview';
 import { ExampleButton, NamesTip, Purpose, Tips } from './ToolGuide';
 import type { ToolForm } from './useToolForm';
 import { whyDisabled } from './why-disabled';
@@ -27,10 +29,11 @@ interface FormScreenProps {
   form: ToolForm;
   session: GenerateSession;
   onGenerate: () => void;
+  prepare: () => Promise<Outgoing>;
   onNeedsHelp: () => void;
 }
 
-export function FormScreen({ tool, form, session, onGenerate, onNeedsHelp }: FormScreenProps) {
+export function FormScreen({ tool, form, session, onGenerate, prepare, onNeedsHelp }: FormScreenProps) {
   const { isWide } = useLayout();
   const reason = whyDisabled(form.problems, useOnline());
   const { progress, failure } = session;
@@ -49,6 +52,7 @@ export function FormScreen({ tool, form, session, onGenerate, onNeedsHelp }: For
         <FormField key={field.key} tool={tool} field={field} form={form} onNeedsHelp={onNeedsHelp} />
       ))}
       {tool.mode === 'teacher' && <AgeBandField />}
+      <SentPreview tool={tool} prepare={prepare} />
     </View>
   );
 

@@ -15,6 +15,7 @@ import { readUpload, type UploadedText } from './read-upload';
 import { RecentLessons } from './RecentLessons';
 import type { ToolForm } from './useToolForm';
 
+const SENT_WHOLE = 'A PDF, Word or PowerPoint file goes to the server whole to be read, with any names in it.';
 const UNREADABLE = 'This file could not be opened. Choose it again, or paste the lesson instead.';
 
 export function Upload({ field, form }: { field: TextField; form: ToolForm }) {
@@ -58,6 +59,7 @@ export function Upload({ field, form }: { field: TextField; form: ToolForm }) {
               : 'PDF, Word, PowerPoint or text, up to 5 MB'}
         </Text>
       </View>
+      <Text variant="hint">{SENT_WHOLE}</Text>
       {!!error && <Notice message={error instanceof FailureError ? failureMessage(error.failure) : UNREADABLE} />}
       {offered && (
         <Dialog

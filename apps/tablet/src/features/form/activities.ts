@@ -1,7 +1,7 @@
 import { childNameOf } from '@inclusive/core/generation/request';
 import { activityChoices } from '@inclusive/core/lesson/choices';
 import { readLesson } from '@inclusive/core/lesson/read';
-import { removeName } from '@inclusive/core/safety/names';
+import type { NameGuard } from '@inclusive/core/safety/names';
 import { characterCount } from '@inclusive/core/text/words';
 import { isTextField, textLimit, type Inputs, type ToolDef } from '@inclusive/core/tools/tool';
 
@@ -17,13 +17,14 @@ export interface ActivityChoice {
 }
 
 /** Read from the same name-free text that the server gets, so that a position means the same to both. */
-export function activitiesOf(tool: ToolDef, inputs: Inputs): Activities | undefined {
+export function activitiesOf(tool: ToolDef, inputs: Inputs, names: NameGuard): Activities | undefined {
   const field = tool.fields.filter(isTextField).find(({ lesson }) => lesson === 'activity');
   if (!field) return undefined;
   const lesson = String(inputs[field.key]).trim();
   if (characterCount(lesson) > textLimit(field)) return undefined;
-  const { choices, suggested } = activityChoices(readLesson(removeName(lesson, childNameOf(tool, inputs))));
-  return choices.length > 1 ? { titles: choices.map(({ title }) => title), suggested } : undefined;
+  const swap = names.swapFor(lesson, childNameOf(tool, inputs));
+  const { choices, suggested } = activityChoices(readLesson(swap.out(lesson)));
+  return choices.length > 1 ? { titles: choices.map(({ title }) => swap.back(title)), suggested } : undefined;
 }
 
 export const chosenActivity = ({ titles, suggested }: Activities, choice?: ActivityChoice): number =>

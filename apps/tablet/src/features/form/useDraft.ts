@@ -1,22 +1,25 @@
-import { type ToolDef } from '@inclusive/core/tools/tool';
 import { useEffect } from 'react';
+import type { Draft, DraftOwner } from '../../data/desk';
 import { useStore } from '../../data/hooks';
-import type { ToolForm } from './useToolForm';
 
 const PAUSE_MS = 400;
 // A draft is a safety net: the form works without one, and the PIN refuses any change to it.
 const ignore = () => undefined;
 
-/** Keeps a teacher's form, until they leave it or it has been made into a result. */
-export function useDraft(tool: ToolDef, { inputs, fileName, isPart, hasUnusedWords }: ToolForm): void {
+/** Keeps a teacher's typing until they leave the screen, or `draft` is undefined because nothing is at risk. */
+export function useDraft(owner: DraftOwner, draft: Draft | undefined): void {
   const { drafts } = useStore();
-  const isTeacher = tool.mode === 'teacher';
+  const isTeacher = owner.mode === 'teacher';
+  // As text, so that the same words in a new object start no write.
+  const written = isTeacher && draft && JSON.stringify(draft);
   useEffect(() => {
     if (!isTeacher) return undefined;
-    if (!hasUnusedWords) return void drafts.clear(tool.id).catch(ignore);
-    const draft = { inputs, fileName, isPart };
-    const timer = setTimeout(() => drafts.put(tool, draft).catch(ignore), PAUSE_MS);
+    if (!written) return void drafts.clear(owner.id).catch(ignore);
+    const timer = setTimeout(() => drafts.put(owner, JSON.parse(written)).catch(ignore), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [drafts, tool, isTeacher, hasUnusedWords, inputs, fileName, isPart]);
-  useEffect(() => (isTeacher ? () => void drafts.clear(tool.id).catch(ignore) : undefined), [drafts, tool, isTeacher]);
+  }, [drafts, owner, isTeacher, written]);
+  useEffect(
+    () => (isTeacher ? () => void drafts.clear(owner.id).catch(ignore) : undefined),
+    [drafts, owner, isTeacher],
+  );
 }

@@ -3,6 +3,7 @@ import { checkInputs, initialInputs } from '@inclusive/core/tools/inputs';
 import { isDeviceOnly, textLimit, type FieldValue, type Inputs, type ToolDef } from '@inclusive/core/tools/tool';
 import { typedText } from '@inclusive/core/tools/typed-text';
 import { useMemo, useState } from 'react';
+import { useNameGuard } from '../../data/hooks';
 import type { Submission } from '../generation/useGenerate';
 import { activitiesOf, chosenActivity, type ActivityChoice } from './activities';
 import { lessonFieldOf } from './lesson';
@@ -40,12 +41,13 @@ function ownWords(tool: ToolDef, inputs: Inputs): string {
 }
 
 export function useToolForm(tool: ToolDef, start?: FormStart) {
+  const names = useNameGuard();
   const [inputs, setInputs] = useState<Inputs>(() => ({ ...initialInputs(tool.fields), ...start?.inputs }));
   const [{ fileName, isPart, whole }, setOrigin] = useState<LessonOrigin>(start ?? {});
   const [activityChoice, chooseActivity] = useState<ActivityChoice | undefined>(() =>
     start?.activity === undefined
       ? undefined
-      : { titles: activitiesOf(tool, inputs)?.titles ?? [], index: start.activity },
+      : { titles: activitiesOf(tool, inputs, names)?.titles ?? [], index: start.activity },
   );
   const [usedWords, setUsedWords] = useState(() => (start?.isUsed ? ownWords(tool, inputs) : ''));
   const checked = useMemo(() => checkInputs(tool.fields, inputs), [tool, inputs]);
@@ -89,11 +91,12 @@ export function useToolForm(tool: ToolDef, start?: FormStart) {
       setOrigin({});
     },
 
-    submission(): Submission | undefined {
-      if (!checked.ok) return undefined;
-      const activities = activitiesOf(tool, checked.inputs);
+    /** While there are `problems`, this is fit only to show. */
+    submission(): Submission {
+      const tidied = checked.ok ? checked.inputs : inputs;
+      const activities = activitiesOf(tool, tidied, names);
       return {
-        inputs: checked.inputs,
+        inputs: tidied,
         activity: activities && chosenActivity(activities, activityChoice),
         lessonSource: lessonField ? (fileName ? 'file' : 'typed') : null,
         fileName,

@@ -22,7 +22,8 @@ export function ToolScreen({ tool }: { tool: ToolDef }) {
 function OpenTool({ tool, opening }: { tool: ToolDef; opening: Opening }) {
   const form = useToolForm(tool, opening.form);
   const session = useGenerate(tool, opening.unsaved);
-  useDraft(tool, form);
+  const { inputs, fileName, isPart } = form;
+  useDraft(tool, form.hasUnusedWords ? { inputs, fileName, isPart } : undefined);
   const { locked } = useLock();
   const [deviceAlarm, setDeviceAlarm] = useState<'option' | 'words'>();
   // The answer covers only the words it was given for.
@@ -30,11 +31,13 @@ function OpenTool({ tool, opening }: { tool: ToolDef; opening: Opening }) {
   const isPupil = tool.mode === 'student';
   const text = typedText(tool, form.inputs);
 
-  async function generate(schoolwork = text === schoolworkText) {
-    const submission = form.submission();
-    if (!submission) return undefined;
+  const isSchoolwork = text === schoolworkText;
+  const submission = (schoolwork: boolean) => ({ ...form.submission(), ...(schoolwork && { schoolwork }) });
+
+  async function generate(schoolwork = isSchoolwork) {
+    if (form.problems.length > 0) return undefined;
     if (isPupil && !schoolwork && showsSignsOfHarm(text)) return void setDeviceAlarm('words');
-    const made = await session.start({ ...submission, ...(schoolwork && { schoolwork }) });
+    const made = await session.start(submission(schoolwork));
     if (made) form.markUsed();
     return made;
   }
@@ -55,7 +58,7 @@ function OpenTool({ tool, opening }: { tool: ToolDef; opening: Opening }) {
   const { failure, result, progress } = session;
   const cause = deviceAlarm ?? (failure?.kind === 'help' || failure?.kind === 'refused' ? failure.kind : undefined);
   if (isPupil && cause) {
-    const mayBeSchoolwork = (cause === 'words' || cause === 'help') && text !== '' && text !== schoolworkText;
+    const mayBeSchoolwork = (cause === 'words' || cause === 'help') && text !== '' && !isSchoolwork;
     return <HelpCardScreen cause={cause} onBack={closeHelp} onSchoolwork={mayBeSchoolwork ? carryOn : undefined} />;
   }
 
@@ -68,6 +71,7 @@ function OpenTool({ tool, opening }: { tool: ToolDef; opening: Opening }) {
       form={form}
       session={session}
       onGenerate={() => void generate()}
+      prepare={() => session.prepare(submission(isSchoolwork))}
       onNeedsHelp={() => setDeviceAlarm('option')}
     />
   );

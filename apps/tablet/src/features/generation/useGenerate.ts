@@ -1,7 +1,7 @@
 import { PART_OF_LESSON_NOTE } from '@inclusive/core/edit/lesson-parts';
 import { unseenVersion, wordingOf } from '@inclusive/core/edit/spares';
 import { FailureError, type Failure } from '@inclusive/core/generation/failure';
-import { buildRequest } from '@inclusive/core/generation/request';
+import { prepareRequest, withNamesBack } from '@inclusive/core/generation/request';
 import { generateWhole } from '@inclusive/core/generation/whole-result';
 import { readDoc } from '@inclusive/core/shapes/read';
 import { writeDoc } from '@inclusive/core/shapes/write';
@@ -24,7 +24,7 @@ const failureOf = (error: unknown): Failure => (error instanceof FailureError ? 
 /** One visit to a tool: at most one request under way, and the versions of one result. */
 export function useGenerate(tool: ToolDef, unsaved?: Generation) {
   const server = useServer();
-  const { generations } = useStore();
+  const { generations, pupilNames } = useStore();
   const { ageBand } = useSettings();
   const [versions, setVersions] = useState(unsaved ? [unsaved] : []);
   const [shownId, show] = useState(unsaved?.id);
@@ -42,14 +42,18 @@ export function useGenerate(tool: ToolDef, unsaved?: Generation) {
     [generations],
   );
 
-  async function run({ submission, signal }: { submission: Submission; signal: AbortSignal }) {
-    const { schoolwork, isPart, ...form } = submission;
+  async function prepare({ inputs, activity, schoolwork }: Submission) {
     const context = { age: tool.mode === 'teacher' ? ageBand : undefined, region: deviceRegion() };
-    const request = buildRequest(tool, form.inputs, { activity: form.activity, context, schoolwork });
+    return prepareRequest(tool, inputs, await pupilNames.guard(), { activity, context, schoolwork });
+  }
+
+  async function run({ submission, signal }: { submission: Submission; signal: AbortSignal }) {
+    const { schoolwork: _, isPart, ...form } = submission;
+    const { request, swap } = await prepare(submission);
     drop(failedId.current);
     const { id } = await generations.create({ tool, ...form });
     try {
-      const markdown = await generateWhole(server, tool, request, {
+      const markdown = await generateWhole(withNamesBack(server, swap), tool, request, {
         signal,
         onEvent: (event) => !signal.aborted && setProgress((shown) => shown && withEvent(shown, event)),
       });
@@ -119,6 +123,7 @@ export function useGenerate(tool: ToolDef, unsaved?: Generation) {
     unchanged,
     progress,
     failure,
+    prepare,
     start,
     cancel: stop,
     /** Shows a change to a version, such as a new title. */

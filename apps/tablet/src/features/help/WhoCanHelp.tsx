@@ -5,13 +5,15 @@ import { deviceRegion } from '../../platform/region';
 import { Card } from '../../ui/Card';
 import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
+import { useLayout } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 
 function Helper({ picture, name, line }: { picture: string; name: string; line: string }) {
+  const { isCramped } = useLayout();
   return (
-    <View role="listitem" style={styles.helper}>
+    <View role="listitem" style={isCramped ? styles.stacked : styles.helper}>
       <Picture id={picture} size={56} />
-      <View style={styles.words}>
+      <View style={!isCramped && styles.words}>
         <Text strong>{name}</Text>
         <Text>{line}</Text>
       </View>
@@ -49,5 +51,6 @@ export function WhoCanHelp() {
 const styles = StyleSheet.create({
   list: { gap: space.lg },
   helper: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  stacked: { gap: space.xs },
   words: { flex: 1 },
 });

@@ -6,7 +6,8 @@ import { Notice } from '../../ui/Notice';
 import { TypedConfirmation } from './TypedConfirmation';
 
 const TITLE = 'Forgotten the PIN?';
-const COST = 'Resetting the PIN deletes every saved teacher item on this device, unseen. Pupils’ items stay.';
+const COST =
+  'Resetting the PIN deletes every saved teacher item and the list of pupils’ names, unseen. Pupils’ items stay.';
 
 const timeOf = (moment: number) =>
   new Date(moment).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });

@@ -8,6 +8,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Draft } from '../../data/desk';
 import { useLock, useStore } from '../../data/hooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -22,18 +23,35 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useLayout } from '../../ui/theme';
 import { space } from '../../ui/tokens';
+import { useDraft } from '../form/useDraft';
 import { PinScreen } from '../lock/TeacherGate';
 
 const tool = tools.find(({ cardCountKey }) => cardCountKey)!;
 const STARTS = ROUTINES.map((routine) => ({ ...routine, text: routine.steps.map(([text]) => text).join('\n') }));
 
-/** Step cards with no server: typed, or started from a routine. */
+const DRAFT = { id: 'own-cards', mode: 'teacher' } as const;
+
+/** Step cards with no server: typed, or started from a routine. It opens with what was typed before the app closed. */
 export function OwnCardsScreen() {
+  const { drafts } = useStore();
+  const { locked } = useLock();
+  const [left, setLeft] = useState<Draft['inputs']>();
+  useEffect(() => {
+    if (left || locked) return;
+    drafts.get(DRAFT.id).then(
+      (draft) => setLeft(draft?.inputs ?? {}),
+      () => setLeft({}),
+    );
+  }, [left, locked, drafts]);
+  return left ? <OwnCards left={left} /> : locked && <PinScreen />;
+}
+
+function OwnCards({ left }: { left: Draft['inputs'] }) {
   const { generations } = useStore();
   const { locked } = useLock();
   const { isWide } = useLayout();
-  const [title, setTitle] = useState('');
-  const [typed, setTyped] = useState('');
+  const [title, setTitle] = useState(String(left.title ?? ''));
+  const [typed, setTyped] = useState(String(left.steps ?? ''));
   const [leaving, setLeaving] = useState<'asking' | 'agreed'>();
   const { cards, problem } = useMemo(() => readCards(typed), [typed]);
   const start = STARTS.find(({ text }) => text === typed);
@@ -43,6 +61,7 @@ export function OwnCardsScreen() {
     mutationFn: () => generations.add({ tool, inputs: initialInputs(tool.fields) }, writeDoc(cardsDoc(title, cards))),
   });
   const savedId = save.data?.id;
+  useDraft(DRAFT, (title || typed) && !savedId ? { inputs: { title, steps: typed } } : undefined);
   const atRisk = hasOwnWords && !savedId && leaving !== 'agreed' && !locked;
   useBackHandler(atRisk, () => setLeaving('asking'));
   useAskBeforeClosing(atRisk);

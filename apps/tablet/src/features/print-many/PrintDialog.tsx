@@ -3,8 +3,6 @@ import { CARD_LAYOUTS, type CardLayout } from '@inclusive/core/print/job';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { STORED, useStore } from '../../data/hooks';
-import { exportPdf } from '../../platform/pdf';
-import { deviceRegion } from '../../platform/region';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Dialog } from '../../ui/Dialog';
 import { Field } from '../../ui/Field';
@@ -12,6 +10,7 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { isCardSet, jobsFor } from './jobs';
+import { useSharePdf } from './useSharePdf';
 
 const COPY_LIMIT = 250;
 
@@ -39,11 +38,11 @@ export function PrintDialog({ ids, onClose }: { ids: readonly string[]; onClose:
   const copies = results.length + sets * names.length;
   const tooMany = copies > COPY_LIMIT && `That is ${copies} copies. Print ${COPY_LIMIT} or fewer at a time.`;
 
+  const sharePdf = useSharePdf();
   const print = useMutation({
     async mutationFn() {
       if (typed !== undefined) await classList.set(names);
-      const jobs = results.flatMap((result) => jobsFor(result, names, layout));
-      await exportPdf(...jobs.map((job) => ({ ...job, region: deviceRegion() })));
+      await sharePdf(results.flatMap((result) => jobsFor(result, names, layout)));
     },
     onSuccess: onClose,
   });

@@ -1,18 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import type { Generation } from '../../data/generation';
-import { exportPdf } from '../../platform/pdf';
-import { deviceRegion } from '../../platform/region';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { useLayout } from '../../ui/theme';
+import { useSharePdf } from '../print-many/useSharePdf';
 import { printable } from './printable';
 
 /** The Export PDF button, and the notice to show if it fails. */
 export function useExport(generation: Generation | null | undefined) {
   const { isPhone } = useLayout();
+  const sharePdf = useSharePdf();
   const { mutate, isPending, isError } = useMutation({
-    mutationFn: (result: Generation) => exportPdf({ ...printable(result), region: deviceRegion() }),
+    mutationFn: (result: Generation) => sharePdf([printable(result)]),
   });
   return {
     button: (

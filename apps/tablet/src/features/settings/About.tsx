@@ -46,8 +46,9 @@ export function Privacy() {
           To limit requests, it counts them for an hour against a random ID and this device’s network address.
         </Text>
         <Text>
-          A child’s name, where a form asks for one, is taken out of the form’s text before it is sent. Other names are
-          not detected, and an uploaded PDF or office document is sent whole, so leave names out of those.
+          Names on the teacher’s list, and a child’s name where a form asks for one, are swapped out of the form’s text
+          before it is sent. Other names are not detected. An uploaded PDF or office document is sent whole, with any
+          names in it.
         </Text>
         <Text>
           {KEPT} Anything you export, print or copy is yours to look after. There are no accounts, adverts or analytics.

@@ -13,8 +13,8 @@ export function DeleteAllData() {
   return (
     <Group title="Data on this device">
       <Text>
-        Delete every saved item, the PIN and these settings. PDFs that you have shared or downloaded stay where they
-        are.
+        Delete every saved item, the list of names, the PIN and these settings. PDFs that you have shared or downloaded
+        stay where they are.
       </Text>
       <Button
         label="Delete all data"
@@ -26,7 +26,7 @@ export function DeleteAllData() {
       {stage === 'asking' && (
         <TypedConfirmation
           title="Delete all data?"
-          message="This deletes every teacher’s and pupil’s saved item, the PIN and the settings. It cannot be undone."
+          message="This deletes every teacher’s and pupil’s saved item, the list of names, the PIN and the settings. It cannot be undone."
           confirmLabel="Delete everything"
           action={() => store.deleteAllData().then(() => setStage('deleted'))}
           onClose={() => setStage((now) => (now === 'asking' ? undefined : now))}

@@ -1,6 +1,5 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { StoreContext } from '../../data/hooks';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderWithStore } from '../../data/test/render';
 import { openTestStore } from '../../data/test/test-store';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -10,14 +9,7 @@ jest.mock('@react-native-community/netinfo', () =>
 
 async function showSettings() {
   const { store } = await openTestStore();
-  const client = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
-  render(
-    <StoreContext value={store}>
-      <QueryClientProvider client={client}>
-        <SettingsScreen />
-      </QueryClientProvider>
-    </StoreContext>,
-  );
+  renderWithStore(<SettingsScreen />, store);
   return store;
 }
 

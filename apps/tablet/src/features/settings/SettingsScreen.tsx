@@ -10,6 +10,7 @@ import { Credits, Privacy } from './About';
 import { DeleteAllData } from './DeleteAllData';
 import { Display } from './Display';
 import { Group } from './Group';
+import { PupilNames } from './PupilNames';
 import { Pupils } from './Pupils';
 import { School } from './School';
 import { TeacherPin } from './TeacherPin';
@@ -31,6 +32,7 @@ export function SettingsScreen() {
           ) : (
             <>
               <TeacherPin />
+              <PupilNames />
               <School />
               <Pupils />
               <BackupSettings />

@@ -1,13 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 import * as v from 'valibot';
 import { useSettings } from '../../data/hooks';
-import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
-import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { space } from '../../ui/tokens';
+import { SettingRow } from './SettingRow';
 import { NOT_SAVED } from './words';
 
 interface TextSettingProps {
@@ -44,21 +42,10 @@ function EditDialog({ name, label, hint, schema, input, onClose }: TextSettingPr
 export function TextSetting({ purpose, ...props }: TextSettingProps & { purpose: string }) {
   const value = useSettings()[props.name];
   const [editing, setEditing] = useState(false);
-  const verb = value ? 'Change' : 'Add';
   return (
-    <View style={styles.row}>
-      <View style={styles.words}>
-        <Text strong>{props.label}</Text>
-        {!!value && <Text>{value}</Text>}
-        <Text variant="hint">{purpose}</Text>
-      </View>
-      <Button label={verb} spokenLabel={`${verb} ${props.label.toLowerCase()}`} onPress={() => setEditing(true)} />
+    <>
+      <SettingRow label={props.label} value={value} purpose={purpose} onEdit={() => setEditing(true)} />
       {editing && <EditDialog {...props} onClose={() => setEditing(false)} />}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.lg, rowGap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-});
