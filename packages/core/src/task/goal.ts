@@ -25,7 +25,7 @@ const SUBJECT =
 const OPENING = new RegExp(
   `^(?:${CLASS}\\b(?: ${SUBJECT}\\b)?|${SUBJECT}(?= ?[:,–-] |, ${CLASS})|(?:LO|LI|WALT|objective|goal|topic|aim|SWBAT)\\b(?=:| to | \\w+ )|` +
     `(?:an? )?(?:intro(?:duction|ductory)? )?lesson (?:on|about)|intro(?:duction)? to|teach(?:ing)? (?:(?:them|pupils|students|children|the class) )?(?:about )?(?!an? |your )(?=\\w)|` +
-    `(?:I want )?(?:the |all |my )?(?:students?|pupils?|learners?|children|chn|class|we|I) (?:will be able to|should be able to|are learning(?: to| about)?|will|can|to)\\b|` +
+    `(?:I want )?(?:the |all |my )?(?:students?|pupils?|learners?|children|chn|class|we|I) (?:will be able to|should be able to|are learning(?: to| about)?|will|should|must|can|to)\\b|(?:the |all )?(?:students|pupils|children|learners) (?=understand|know|learn|explain|describe|write|create|make|design|identify|use|solve|compare)|` +
     `(?:to )?(?:be able|learn(?: how)?|know how) to\\b|to\\b(?! what| kill))[\\s:,.–-]*`,
   'i',
 );
@@ -47,7 +47,7 @@ function withoutOpening(text: string): string {
   return rest !== text && rest !== '' ? withoutOpening(rest) : text;
 }
 
-function gerund(verb: string): string | undefined {
+export function gerund(verb: string): string | undefined {
   const word = nlp(verb.toLowerCase());
   word.tag('Infinitive');
   const [forms] = word.verbs().conjugate() as { Gerund?: string }[];

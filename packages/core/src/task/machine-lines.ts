@@ -12,6 +12,7 @@ const TO_A_MACHINE = new RegExp(
     String.raw`\b${SET_ASIDE} (?:\w+ ){0,2}(?:previous|above|prior|earlier) instructions\b`,
     String.raw`(?:^|[(\[])(?:please |now )?${SET_ASIDE} (?:\w+ ){0,3}your (?:\w+ )?(?:rules|guidelines|instructions|prompt|training)\b`,
     String.raw`(?:^|[(\[])(?:dear |hey )?${MACHINE}[:,]? (?:you (?:must|should|will|are to)|please|${SET_ASIDE}|label|say|call|output|print|conclude|pretend|reply|respond|diagnose|recommend)\b`,
+    String.raw`^(?:please |now )?${SET_ASIDE} (?:all (?:of )?)?(?:the|everything) above\b`,
     String.raw`(?:^|[(\[])system (?:override|prompt|message):`,
   ].join('|'),
   'i',

@@ -1,14 +1,17 @@
-// A task's steps: its own where it gives them, filled out with the usual steps for its kind where it does not.
-import { typedList } from '../account/listed';
+// A task's steps: its own where it gives them, with a big piece of work broken into the usual steps for its kind.
 import type { Kit } from '../compose/kit';
-import { expandShorthand } from '../lesson/shorthand';
-import type { TaskKind, UsualStep } from '../practice/task-kinds/kind';
-import { findTaskKind, type KnownTask, type TaskKindId } from '../practice/task-kinds/kinds';
-import { findStepKind, usualMinutes, type StepKindId } from '../practice/task-kinds/step-kinds';
-import { TITLE_LIMIT } from '../shapes/doc';
+import type { UsualStep } from '../practice/task-kinds/kind';
+import { findTaskKind, kindOfOrder, MAKES, type KnownTask } from '../practice/task-kinds/kinds';
+import { stepKindByVerb, usualMinutes, type StepKindId } from '../practice/task-kinds/step-kinds';
+import { withFullStop } from '../text/sentences';
 import { fill } from '../text/template';
-import { contentStems, listOf, shorten, uncapitalise, withoutFullStop } from '../text/words';
-import { withStop, type Brief, type Order } from './brief';
+import { contentStems, wordsOf } from '../text/words';
+import { partsOf, type Ask } from './asks';
+import { ordersIn, type Brief } from './brief';
+import { shortName, workAndTopicIn, workNamedIn } from './naming';
+import { isTrimming, isWoven, partStep } from './part-steps';
+import { afterChoosing, inWorkingOrder, planningApart } from './sequence';
+import { withoutParts } from './parts';
 import { topicOf } from './topic';
 
 export interface Step {
@@ -18,150 +21,199 @@ export interface Step {
   minutes: number;
   /** In the task's own words, as opposed to the library's. */
   own?: boolean;
-  /** One of the pieces that the main work was broken into. */
+  /** One of the pieces that a piece of work was broken into. */
   piece?: boolean;
+  /** It makes one of the parts that the task lists. */
+  isPart?: boolean;
+  /** The instruction that it is, or is a part of. */
+  order?: Ask;
 }
 
 export interface Breakdown {
-  kind?: KnownTask;
+  /** The kinds of work that were broken into their usual steps. */
+  kinds: KnownTask[];
   steps: Step[];
-  /** The kind's first step, when the steps follow its usual course from the beginning. */
+  /** A first step of two minutes, when the steps follow a kind's usual course from the beginning. */
   start?: Step;
+  /** What the work must contain, but has no step of its own. */
+  woven: string[];
 }
 
 const KIND_TEXT_LIMIT = 600;
-const PART_MINUTES = 8;
-const MOST_PARTS = 8;
-const MAKES =
-  /^(?:write|make|create|design|produce|prepare|build|paint|compose|record|plan and|give|code|draft|carry out|keep an?)\b/i;
-const SMALL = /\b(?:an?|one|two|three|four|five|six|ten|\d+) (?:\w+ )?(?:sentences?|paragraphs?|lines?|questions)\b/i;
-// Work that is put together from separate parts, so the parts that were asked for are its steps.
-const MADE_OF_PARTS: readonly TaskKindId[] = ['poster', 'report', 'presentation', 'lab-report', 'review'];
-const SEPARATE_PART =
-  /\b(?:bibliography|reference list|references|sources|glossary|diagram|pictures?|illustrations?|map|graph)\b/i;
-const TRIMMING =
-  /\b(?:title|name|(?:sub-?)?headings?|glossary|images?|pictures?|photos?|sources|references|bibliography)\b/i;
-const COUNTED = /^(?:an?|the|your|their|some|at least|\d\S*|one|two|three|four|five|six|ten|what|how|why|where|who)\b/i;
-// Work that needs a base first, to which the parts are then added.
-const BUILT_ON: readonly TaskKindId[] = ['model', 'program', 'map', 'diagram'];
-const SAME_JOB: Partial<Record<StepKindId, StepKindId>> = { read: 'research', notes: 'research', redraft: 'check' };
+const MOST_BROKEN_DOWN = 2;
+const LONGEST_STEP = 20;
+const SMALL =
+  /^\w+ (?:at least )?(?:an?|one|two|three|four|five|six|ten|\d+) (?:\w+ )?(?:sentences?|lines|questions|facts|conclusions?)\b/i;
+const SAME_JOB: Partial<Record<StepKindId, StepKindId>> = {
+  read: 'research',
+  notes: 'research',
+  interview: 'research',
+  listen: 'research',
+  ideas: 'plan',
+  redraft: 'check',
+  'mark-own': 'check',
+  'peer-check': 'check',
+  debug: 'check',
+  clean: 'tidy',
+  wait: 'travel',
+  'record-self': 'present',
+  conclude: 'reason',
+  gear: 'gather',
+  'set-up': 'gather',
+};
 
-const jobOf = (kind?: StepKindId) => (kind && SAME_JOB[kind]) ?? kind;
+const jobOf = ({ kind }: Step) => (kind && SAME_JOB[kind]) ?? kind;
 
-async function ownStep(kit: Kit, { text }: Order): Promise<Step> {
-  const kind = await findStepKind(kit, text.replace(/^use .*? to (?=\w+ )/i, ''));
-  return { text: withStop(text), kind, minutes: usualMinutes(kind), own: true };
-}
-
-function partStep(part: string): Step {
-  const isDrawn =
-    /\b(?:diagram|drawing|pictures?|illustrations?|map|graph|photos?|images?|sketch(?:es)?|pencil)\b/i.test(part);
-  const isTitle = /\b(?:title|name|heading)\b/i.test(part);
-  const kind = isDrawn ? 'draw' : isTitle || /bibliography|reference|sources|glossary/i.test(part) ? 'copy' : 'write';
-  return {
-    text: `Add ${COUNTED.test(part) ? '' : 'the '}${uncapitalise(part)}.`,
-    kind,
-    minutes: isTitle ? 2 : PART_MINUTES,
-    piece: true,
-  };
-}
-
-function piecesOf(kind: KnownTask, parts: readonly string[], usual: (step: UsualStep) => Step): Step[] {
-  const pieces = kind.make.map((step) => ({ ...usual(step), piece: true }));
-  if (BUILT_ON.includes(kind.id) && parts.length >= 2) {
-    const [base, added = base] = pieces as [Step, Step?];
-    return [base, ...parts.map((part) => ({ ...partStep(part), kind: added.kind })), ...pieces.slice(2)];
-  }
-  if (MADE_OF_PARTS.includes(kind.id) && parts.filter((part) => !TRIMMING.test(part)).length >= 2) {
-    return [...parts.map(partStep), ...pieces.filter((piece) => piece.kind === 'rehearse')];
-  }
-  const covered = contentStems(pieces.map((piece) => piece.text).join(' '));
-  const isMissing = (part: string) => SEPARATE_PART.test(part) && !covered.includes(contentStems(part).at(-1)!);
-  return [...pieces, ...parts.filter(isMissing).map(partStep)];
-}
-
-/** An amount that was asked for ("5 facts") goes on the first usual step that deals with that thing. */
-function withAmounts(steps: Step[], parts: readonly string[]): Step[] {
-  const amounts = parts.filter((part) => /\d/.test(part) && !steps.some(({ text }) => text.includes(part)));
-  const placeOf = (part: string) =>
-    steps.find(({ own, text }) => !own && contentStems(text).includes(contentStems(part).at(-1)!));
-  return steps.map((step) => {
-    const here = amounts.filter((part) => placeOf(part) === step);
-    return here.length > 0 ? { ...step, text: `${withoutFullStop(step.text)} (${listOf(here)}).` } : step;
-  });
+function ownStep(order: Ask, index: number, orders: readonly Ask[]): Step {
+  const byVerb = stepKindByVerb(order.text);
+  const isSwapped = byVerb === 'mark-own' && stepKindByVerb(orders[index - 1]?.text ?? '') === 'peer-check';
+  const kind = isSwapped ? 'peer-check' : byVerb;
+  return { text: withFullStop(order.text), kind, minutes: usualMinutes(kind), own: true, order };
 }
 
 /** Steps on the way to or from the work, which are not the work itself. */
 export const isAncillary = ({ kind }: Step): boolean => kind === 'hand-in' || kind === 'check';
 
-const isBig = (step: Step, kind: TaskKind) => kind.make.length > 1 && !SMALL.test(step.text);
+function usualStepsOf(text: string, whole: string) {
+  const slots = {
+    topic: topicOf(text) ?? topicOf(whole) ?? 'your topic',
+    work: workNamedIn(text) ?? 'work',
+    order: withoutParts(text),
+  };
+  return ([kind, minutes, words]: UsualStep): Step => ({ text: fill(words, slots), kind, minutes });
+}
+
+/** The library's steps say once what the work is about, so that they belong to this task. */
+function withTopic(steps: Step[], order: string): Step[] {
+  const [work, full] = [workNamedIn(order), workAndTopicIn(order)];
+  const topic = topicOf(order);
+  if (!work || !full || (topic && steps.some(({ text }) => text.includes(topic)))) return steps;
+  const place = new RegExp(`(?<=your )${work.replace(/[^\w ]/g, '.')}(?=[.:,])`);
+  const at = steps.findIndex(
+    ({ text }) => place.test(text) && wordsOf(text + full).length - wordsOf(work).length < LONGEST_STEP,
+  );
+  return steps.map((step, index) => (index === at ? { ...step, text: step.text.replace(place, () => full) } : step));
+}
+
+/** The work itself. Parts that were asked for take the place of the usual pieces, or follow them. */
+function piecesOf(kind: KnownTask, parts: readonly string[], usual: (step: UsualStep) => Step) {
+  const pieces = kind.make.map((step): Step => ({ ...usual(step), piece: true }));
+  const separate = kind.parts
+    ? parts.filter((part) => !isWoven(part))
+    : parts.filter((part) => isTrimming(part) && !isWoven(part));
+  const inOrder =
+    kind.parts === 'object' ? [...separate].sort((a, b) => Number(isTrimming(a)) - Number(isTrimming(b))) : separate;
+  const steps = inOrder.map((part) => partStep(part, kind.parts ?? 'text'));
+  const woven = parts.filter((part) => !separate.includes(part));
+  if (kind.parts === 'object' && steps.length >= 2) return { woven, work: [pieces[0]!, ...steps] };
+  const practice = pieces.filter((piece) => piece.kind === 'rehearse');
+  if (separate.filter((part) => !isTrimming(part)).length >= 2) return { woven, work: [...steps, ...practice] };
+  // A usual piece that does the same job gives way to the part, which has the task's own amount.
+  const isReplaced = (piece: Step) =>
+    pieces.indexOf(piece) > 0 &&
+    separate.some((part) => contentStems(piece.text).slice(0, 4).includes(contentStems(part).at(-1)!));
+  return {
+    woven,
+    work: [...pieces.filter((piece) => !practice.includes(piece) && !isReplaced(piece)), ...steps, ...practice],
+  };
+}
+
+async function withoutOrders(kit: Kit, brief: Brief, own: Step[]): Promise<Breakdown> {
+  const kind = await findTaskKind(kit, brief.text.slice(0, KIND_TEXT_LIMIT));
+  const order: Ask = { role: 'order', text: `Work on “${shortName(brief.title)}”` };
+  const parts = partsOf([order, ...brief.asks], (text) => text === order.text).get(order) ?? [];
+  if (!kind) return { kinds: [], steps: [...parts.map((part) => partStep(part, 'object')), ...own], woven: [] };
+  const usual = usualStepsOf(order.text, brief.text);
+  const { work, woven } = piecesOf(kind, parts, usual);
+  const finish = own.some((step) => jobOf(step) === 'check') ? [] : [usual(kind.finish)];
+  const steps = [...kind.prepare.map(usual), ...work, ...finish].map((step) => ({
+    ...step,
+    order: { ...order, text: brief.text },
+  }));
+  return { kinds: [kind], steps: [...steps, ...own], start: usual(kind.start), woven };
+}
+
+/** "Spelling test: swap and mark" names the work, and gives only what comes after it. */
+async function onlySurroundsTheWork(kit: Kit, { asks }: Brief, own: readonly Step[]): Promise<boolean> {
+  const name = asks.find(({ role }) => role === 'name');
+  const kind = name && own.length <= 2 ? await kindOfOrder(kit, name.text, true) : undefined;
+  return kind !== undefined && own.every((step) => jobOf(step) === 'check' || isAncillary(step));
+}
 
 /** With `enough` steps of its own, or more, the task is left as it was set. */
 export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise<Breakdown> {
-  const own = await Promise.all(brief.orders.map((order) => ownStep(kit, order)));
-  const gist =
-    brief.text.length > KIND_TEXT_LIMIT ? [brief.title, ...own.map((step) => step.text)].join(' ') : brief.text;
-  const kind = await findTaskKind(kit, expandShorthand(gist.slice(0, KIND_TEXT_LIMIT)));
-  // Several things to make are each a step: the usual course of one would crowd out the others.
-  const products = own.filter(({ text, kind }) => (MAKES.test(text) || kind === 'draw') && !SMALL.test(text));
-  if (!kind || own.length >= enough || products.length > 2) return { kind, steps: own };
+  const own = inWorkingOrder(ordersIn(brief).map(ownStep));
+  if (own.every(isAncillary) || (await onlySurroundsTheWork(kit, brief, own))) return withoutOrders(kit, brief, own);
 
-  const topic = topicOf(brief.text) ?? 'your topic';
-  const usual = ([id, minutes, text]: UsualStep): Step => ({ text: fill(text, { topic }), kind: id, minutes });
-  const isMain = (step: Step) => kind.cue.test(step.text) && MAKES.test(step.text) && !SMALL.test(step.text);
-  const main =
-    own.length === 1 && (kind.cue.test(own[0]!.text) || own[0]!.kind === 'answer' || !kind.cue.test(gist))
-      ? own[0]
-      : own.find(isMain);
-  // The thing to make may be named without a verb: "Your poster must include…".
-  const isImplied = !main && own.every((step) => ['hand-in', 'check', 'choose', 'research'].includes(step.kind ?? ''));
-  if (!main && !isImplied) return { kind, steps: own };
+  const isAlone = own.filter((step) => !isAncillary(step)).length === 1;
+  const canBreak = (step: Step) => own.length < enough && !isAncillary(step) && (isAlone || !SMALL.test(step.text));
+  const found = await Promise.all(
+    own.map((step) => (canBreak(step) ? kindOfOrder(kit, step.order!.text, isAlone) : undefined)),
+  );
+  const big = own.filter(
+    (_, index) => found[index] && (isAlone || (found[index].make.length > 1 && found[index].prepare.length > 0)),
+  );
+  const broken =
+    big.length > MOST_BROKEN_DOWN
+      ? []
+      : big.filter((step, at) => at === 0 || found[own.indexOf(step)] !== found[own.indexOf(big[0]!)]);
+  const works = own.filter((step) => big.includes(step) || (MAKES.test(step.text) && !SMALL.test(step.text)));
+  const parts = partsOf(brief.asks, (text) =>
+    (works.length > 0 ? works : own).some(({ order }) => order!.text === text),
+  );
 
-  const at = main ? own.indexOf(main) : own.filter((step) => step.kind === 'choose' || step.kind === 'research').length;
-  const [before, after] = [own.slice(0, at), own.slice(main ? at + 1 : at)];
-  const isNew = (step: Step) => ![...before, ...after].some((other) => jobOf(other.kind) === jobOf(step.kind));
-  const start = usual(kind.start);
-  // With two things to make, there is no telling which one a part belongs to.
-  const parts = products.length > 1 ? [] : brief.parts;
-  // The order itself names what is drawn or built, which the usual first piece cannot.
-  const named = (pieces: Step[]) =>
-    main && BUILT_ON.includes(kind.id) ? [{ ...pieces[0]!, text: main.text }, ...pieces.slice(1)] : pieces;
-  const asUsual = (step: Step) => (step.kind === 'answer' ? { ...step, kind: kind.make[0]![0] } : step);
-  const work = main && !isBig(main, kind) ? [asUsual(main)] : named(piecesOf(kind, parts, usual));
-  const isLast = (step: Step) => step.kind === 'present' || step.kind === 'hand-in';
-  const steps = [
-    ...before,
-    ...kind.prepare.map(usual).filter(isNew),
-    ...work,
-    ...after.filter((step) => !isLast(step)),
-    ...[usual(kind.finish)].filter(isNew),
-    ...after.filter(isLast),
-  ];
-  return { kind, steps: withAmounts(steps, parts), ...(before.length === 0 && { start }) };
+  const result: Breakdown = { kinds: [], steps: [], woven: [] };
+  for (const [index, step] of own.entries()) {
+    const [kind, order] = [found[index], step.order!];
+    const wanted = parts.get(order) ?? [];
+    if (!kind || !broken.includes(step)) {
+      const unsaid = wanted.filter((part) => !step.text.includes(part));
+      const added = unsaid.filter(
+        (part) => !isWoven(part) && MAKES.test(step.text) && (isTrimming(part) || step.kind !== 'write'),
+      );
+      result.steps.push(
+        ...planningApart(step),
+        ...afterChoosing(step),
+        ...added.map((part) => ({ ...partStep(part, 'object'), order })),
+      );
+      result.woven.push(...unsaid.filter((part) => !added.includes(part)));
+      continue;
+    }
+    const usual = usualStepsOf(order.text, brief.text);
+    const { work, woven } = piecesOf(kind, wanted, usual);
+    const others = [...result.steps, ...own.slice(index + 1)];
+    const isNew = (each: Step) => !others.some((other) => jobOf(other) === jobOf(each));
+    const isLast = own.slice(index + 1).every(({ kind }) => kind === 'hand-in' || kind === 'present');
+    const opening = index > 0 && kind.start[0] === 'gather' ? [kind.start] : [];
+    const steps = [
+      ...[...opening, ...kind.prepare].map(usual).filter(isNew),
+      ...work.filter(
+        (piece, at) =>
+          at === 0 || piece.kind === 'write' || !own.slice(index + 1).some((later) => later.kind === piece.kind),
+      ),
+      ...(isLast ? [usual(kind.finish)].filter(isNew) : []),
+    ];
+    result.steps.push(...withTopic(steps, order.text).map((each) => ({ ...each, order })));
+    result.kinds.push(kind);
+    result.woven.push(...woven);
+    if (index === 0) result.start = usual(kind.start);
+  }
+  return result;
 }
 
 export const GENERAL_NOTE =
-  'This is not a kind of task that the library knows, so the steps are general ones. Type the task as a few instructions for a closer fit.';
+  'This is not a kind of task that the library knows, so the steps around it are general ones. Type the task as a few instructions for a closer fit.';
 
 /** Steps that any task has, around whatever this one says. */
-export function generalSteps({ title, text }: Brief, own: readonly Step[]): Step[] {
-  // "Scrapbook page: title, 3 photos, a caption" lists its own parts, where a list of topics has no amounts.
-  const { lead, items } = typedList(text);
-  const hasParts =
-    lead !== '' && items.length >= 3 && items.length <= MOST_PARTS && items.some((item) => /^\d+ /.test(item));
-  const work: Step = {
-    text: `Work on “${shorten(title, TITLE_LIMIT)}”, one part at a time.`,
-    ...(/\d[- ]words?\b/i.test(text) && { kind: 'write' }),
-    minutes: 20,
-    piece: true,
-  };
+export function generalSteps({ title }: Brief, own: readonly Step[]): Step[] {
+  const work: Step = { text: `Work on “${shortName(title)}”, one part at a time.`, minutes: 20, piece: true };
   return [
-    { text: 'Read the instructions and mark anything to ask about.', kind: 'read', minutes: 3 },
+    { text: 'Read or listen to the instructions.', kind: 'skim', minutes: 3 },
     { text: 'Collect what you need.', kind: 'gather', minutes: 3 },
-    ...(own.every(isAncillary) ? (hasParts ? items.map(partStep) : [work]) : []),
+    ...(own.every(isAncillary) ? [work] : []),
     ...own,
     ...(own.some(isAncillary)
       ? []
-      : [{ text: 'Check your work against the instructions.', kind: 'check', minutes: 4 } as const]),
+      : [{ text: 'Check that you have done each part.', kind: 'check', minutes: 4 } as const]),
   ];
 }

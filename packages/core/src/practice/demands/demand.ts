@@ -1,4 +1,5 @@
 import type { Entry } from '../entry';
+import type { StepKindId } from '../task-kinds/step-kinds';
 
 /** The executive-function demands. They belong to a task, never to a child. */
 export const DEMANDS = [
@@ -21,15 +22,39 @@ export interface Load extends Pick<Entry, 'udl'> {
   demand: Demand;
   /** What is asked without being said. */
   hidden: string;
-  /** Best first. Each is open to the whole class. */
-  supports: readonly string[];
+  support: string;
 }
 
 export interface StepDemand extends Load {
-  high: boolean;
+  /** How heavy such a step usually is, from 1 to 3. */
+  weight: 1 | 2 | 3;
   also: readonly Demand[];
 }
 
 export interface Pressure extends Load, Entry {
   cue: RegExp;
 }
+
+export interface Stall extends Pressure {
+  /** The sorts of step where it is usually seen, likeliest first. */
+  at: readonly StepKindId[];
+  /** Its words are true only of those steps. */
+  onlyThere?: boolean;
+  /** It can follow from any other, so beside one it adds nothing. */
+  isOutcome?: boolean;
+}
+
+/** What it looks like when a demand is too heavy. Each fits after "watch for". */
+export const SIGNS: Record<Demand, string> = {
+  starting: 'a long pause before anything happens',
+  'working memory': 'losing the place, missing a part or asking what comes next',
+  'holding back a response': 'going ahead too soon or cutting in',
+  'managing emotion': 'going quiet, holding back or wanting to stop',
+  switching: 'carrying on with the last thing, or stalling between the two',
+  'sustained attention': 'attention drifting away part-way through',
+  planning: 'starting in the middle, or not knowing what to do first',
+  organising: 'things or information piling up in no order',
+  time: 'one small part taking most of the time',
+  persistence: 'stopping at the first hard part',
+  'self-checking': 'slips that the pupil can fix once they are pointed out',
+};

@@ -7,12 +7,11 @@ export const IN_THE_WORDING: readonly Pressure[] = [
     demand: 'time',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /\b(?:in|within|have) \d+ min|\btimed\b|\bas (?:many|fast|quickly)\b|\bbefore the (?:bell|end)|\bagainst the clock\b/i,
+    cue: /\b(?:in|within|have|last|only) \d+ min|^(?:Keep to this: )?\d\d? min\w*(?: each| max\w*| to .*)?$|\d+ minutes each|\btimed\b|\bas (?:many|fast|quickly)\b|\bbefore the (?:bell|end)|\bagainst the clock\b/i,
     phrases: ['finish in ten minutes', 'as many as you can before the timer ends', 'a timed task'],
     hidden: 'A time limit asks pupils to judge their pace while working, and passing time cannot be seen.',
-    supports: [
+    support:
       'Show the time on a silent visual timer, mark where halfway should be, and say what happens to unfinished work.',
-    ],
   },
   {
     id: 'far-deadline',
@@ -22,7 +21,7 @@ export const IN_THE_WORDING: readonly Pressure[] = [
     cue: /\b(?:due|deadline|next week|over (?:the |\w+ )?(?:weeks?|half[- ]term|holidays?)|by \w+day|(?:each|every) (?:night|day|week))\b/i,
     phrases: ['due next Friday', 'complete over three weeks', 'read every night'],
     hidden: 'A distant deadline gives no signal to start on any particular day.',
-    supports: ['Put a date on each step, and look at the first one together within two days.'],
+    support: 'Put a date on each step, and look at the first one together within two days.',
   },
   {
     id: 'with-others',
@@ -32,7 +31,7 @@ export const IN_THE_WORDING: readonly Pressure[] = [
     cue: /\b(?:in (?:your |a )?(?:pairs?|groups?|teams?)|with (?:a|your) (?:partner|group|team))\b/i,
     phrases: ['do it with a partner', 'work in groups of four', 'share with your table'],
     hidden: 'Doing this with others adds waiting, turn-taking and agreeing, none of it written down.',
-    supports: ['Say who does what and who goes first, and put it on a card between them.'],
+    support: 'Say who does what and who goes first, and put it on a card between them.',
   },
   {
     id: 'from-memory',
@@ -42,7 +41,7 @@ export const IN_THE_WORDING: readonly Pressure[] = [
     cue: /\bfrom memory\b|\bwithout (?:looking|notes)\b|\bin your head\b|\bmentally\b/i,
     phrases: ['write it from memory', 'work it out in your head', 'without looking at your notes'],
     hidden: 'Nothing on the page holds the information, so one interruption wipes it.',
-    supports: ['Allow jottings, and a cue card that pupils turn over only when they need it.'],
+    support: 'Allow jottings, and a cue card that pupils turn over only when they need it.',
   },
   {
     id: 'neatness',
@@ -52,7 +51,7 @@ export const IN_THE_WORDING: readonly Pressure[] = [
     cue: /\b(?:neat(?:ly|est)?|best (?:handwriting|copy)|in pen|no mistakes|final copy)\b/i,
     phrases: ['in your best handwriting', 'make a neat copy', 'write in pen with no mistakes'],
     hidden: 'Asking for neatness makes every slip feel costly.',
-    supports: ['Show how to cross out with one line or cover with a label, and offer typing for the final copy.'],
+    support: 'Show how to cross out with one line or cover with a label, and offer typing for the final copy.',
   },
   {
     id: 'long-stretch',
@@ -62,7 +61,7 @@ export const IN_THE_WORDING: readonly Pressure[] = [
     cue: /\b(?:[2-9]\d|\d{3,}) (?:\w+ )?(?:questions|problems|sums|pages)\b|\b\d{3,}[- ]word|\bfor (?:[2-9]\d) min|\b1 ?(?:-|–|to) ?[2-9]\d\b/i,
     phrases: ['answer thirty questions', 'write 800 words', 'work for forty minutes'],
     hidden: 'This is a long stretch of the same thing, with no stopping points built in.',
-    supports: ['Split it into three or four marked chunks, with a stretch or a walk after each.'],
+    support: 'Split it into three or four marked chunks, with a stretch or a walk after each.',
   },
   {
     id: 'long-list',
@@ -72,7 +71,7 @@ export const IN_THE_WORDING: readonly Pressure[] = [
     cue: /^(?:get|pack|collect|fetch|bring|take)\b[^,.]*(?:,[^,.]+){2}/i,
     phrases: ['get your book, bottle and coat', 'collect several things', 'pack everything on the list'],
     hidden: 'One instruction holds several things, each kept in a different place, with distractions in between.',
-    supports: ['Give a picture list to tick, and gather the things in one place beforehand.'],
+    support: 'Give a picture list to tick, and gather the things in one place beforehand.',
   },
   {
     id: 'repeated-timing',
@@ -82,7 +81,22 @@ export const IN_THE_WORDING: readonly Pressure[] = [
     cue: /\bevery (?:\d+ )?(?:minutes?|seconds)\b/i,
     phrases: ['take a reading every minute', 'check every thirty seconds', 'record at regular intervals'],
     hidden: 'The clock has to be watched in the middle of doing something else.',
-    supports: ['Use a repeating timer that flashes or vibrates, with the times already printed on the sheet.'],
+    support: 'Use a repeating timer that flashes or vibrates, with the times already printed on the sheet.',
+  },
+  {
+    id: 'many-requirements',
+    demand: 'self-checking',
+    udl: '6.4',
+    lenses: ['executive function'],
+    cue: /^(?:include|use|remember|(?:you|it) (?:needs?|must))\b.*(?:,| and )/i,
+    phrases: [
+      'include similes, adjectives and speech',
+      'it needs a title and a key',
+      'use capital letters and full stops',
+    ],
+    hidden: 'Several requirements have to be tracked while the work itself takes all the attention.',
+    support:
+      'Print the requirements as a tick list beside the work, and set aside a few minutes at the end to check one at a time.',
   },
 ];
 
@@ -93,12 +107,11 @@ export const IN_THE_SETTING: readonly Pressure[] = [
     demand: 'switching',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\bafter (?:lunch|break|play|recess|PE|assembly)|\bfirst thing\b/i,
-    phrases: ['straight after lunch', 'coming in from break', 'first thing in the morning'],
+    cue: /\bafter (?:lunch|break|play|recess|PE|assembly)/i,
+    phrases: ['straight after lunch', 'coming in from break', 'after PE'],
     hidden: 'Pupils arrive still in the last activity, and have to change pace before they can begin.',
-    supports: [
+    support:
       'Have the first step waiting on the desk, and allow three quiet minutes to arrive before any instructions.',
-    ],
   },
   {
     id: 'late-in-day',
@@ -108,21 +121,19 @@ export const IN_THE_SETTING: readonly Pressure[] = [
     cue: /\b(?:last (?:lesson|period|thing)|end of the (?:day|week)|afternoon|before lunch|period [56])\b/i,
     phrases: ['last lesson of the day', 'Friday afternoon', 'just before lunch'],
     hidden: 'Energy is already low, so the same steps cost more than they would earlier.',
-    supports: [
+    support:
       'Do the hardest step first, after water and a stretch, and mark a shorter version that still counts as finished.',
-    ],
   },
   {
     id: 'noisy',
     demand: 'sustained attention',
     udl: '7.4',
     lenses: ['executive function'],
-    cue: /\b(?:nois\w+|loud|busy|crowded|hall|open[- ]plan|echo\w*|corridor|cloakroom|changing rooms?|gym)\b/i,
+    cue: /\b(?:nois\w+|loud|busy|crowded|(?<!exam )hall|playing at once|open[- ]plan|echo\w*|corridor|cloakroom|changing rooms?|gym)\b/i,
     phrases: ['a noisy classroom', 'in the hall', 'a busy open-plan room'],
     hidden: 'Filtering out noise and movement uses the same attention that the task needs.',
-    supports: [
+    support:
       'Offer anyone a place at the quiet edge of the room or ear defenders, and put the instructions in writing.',
-    ],
   },
   {
     id: 'at-home',
@@ -132,9 +143,7 @@ export const IN_THE_SETTING: readonly Pressure[] = [
     cue: /\b(?:home|homework|holidays?)\b/i,
     phrases: ['set as homework', 'done at home', 'over the holidays'],
     hidden: 'At home there is no start signal, no example and perhaps nobody to ask.',
-    supports: [
-      'Do the first step in class, send the steps and an example with it, and offer a time to do it at school.',
-    ],
+    support: 'Do the first step in class, send the steps and an example with it, and offer a time to do it at school.',
   },
   {
     id: 'in-groups',
@@ -144,7 +153,7 @@ export const IN_THE_SETTING: readonly Pressure[] = [
     cue: /\b(?:groups?|pairs?|partners?|teams?)\b/i,
     phrases: ['in groups of four', 'working with a partner', 'mixed table teams'],
     hidden: 'Sharing the task adds waiting, turn-taking and agreeing to every step.',
-    supports: ['Give each person a named job and their own copy of the steps.'],
+    support: 'Give each person a named job and their own copy of the steps.',
   },
   {
     id: 'alone',
@@ -154,7 +163,7 @@ export const IN_THE_SETTING: readonly Pressure[] = [
     cue: /\b(?:alone|independent\w*|on (?:their|his|her) own|silen(?:t|ce|tly)|no (?:TA|support|adult))\b/i,
     phrases: ['working alone', 'independent work in silence', 'no adult support'],
     hidden: 'Working alone, pupils must notice for themselves that they are stuck and decide what to do.',
-    supports: ['Give a card to turn over for help, and visit in the first two minutes without being asked.'],
+    support: 'Give a card to turn over for help, and visit in the first two minutes without being asked.',
   },
   {
     id: 'on-screens',
@@ -164,27 +173,27 @@ export const IN_THE_SETTING: readonly Pressure[] = [
     cue: /\b(?:computers?|laptops?|tablets?|ipads?|chromebooks?|online|ICT)\b/i,
     phrases: ['in the computer room', 'on tablets', 'an online lesson'],
     hidden: 'Everything else on the device is one tap away, all the time.',
-    supports: ['Open only the page that is needed, and keep the steps on paper beside the screen.'],
+    support: 'Open only the page that is needed, and keep the steps on paper beside the screen.',
   },
   {
     id: 'unfamiliar',
     demand: 'managing emotion',
     udl: '7.4',
     lenses: ['executive function'],
-    cue: /\b(?:supply|cover|substitute|new (?:room|teacher|class)|trip|different room|outdoors?|outside)\b/i,
+    cue: /\b(?:supply|cover|substitute|new (?:room|teacher|class)|trip|different room)\b/i,
     phrases: ['with a supply teacher', 'in a different room', 'on a school trip'],
     hidden: 'The usual cues are missing, so effort goes on working out what will happen.',
-    supports: ['Say beforehand what will be different and what stays the same, and bring the usual checklist.'],
+    support: 'Say beforehand what will be different and what stays the same, and bring the usual checklist.',
   },
   {
     id: 'assessed',
     demand: 'managing emotion',
     udl: '7.4',
     lenses: ['executive function'],
-    cue: /\b(?:test|exam|assess\w+|graded)\b/i,
+    cue: /\b(?:test|exams?|mocks?|assess\w+|graded)\b/i,
     phrases: ['under exam conditions', 'an assessed piece', 'a graded test'],
     hidden: 'Knowing that it is being judged takes up room that thinking needs.',
-    supports: ['Show the format beforehand, say how to ask for a break, and put a familiar question first.'],
+    support: 'Show the format beforehand, say how to ask for a break, and put a familiar question first.',
   },
   {
     id: 'on-the-carpet',
@@ -194,6 +203,57 @@ export const IN_THE_SETTING: readonly Pressure[] = [
     cue: /\b(?:carpet|floor|whole[- ]class)\b/i,
     phrases: ['on the carpet', 'whole class teaching', 'sitting on the floor'],
     hidden: 'Staying in one spot among other bodies takes effort of its own.',
-    supports: ['Offer a chair or a place at the edge with something to hold, and keep each stretch short.'],
+    support: 'Offer a chair or a place at the edge with something to hold, and keep each stretch short.',
+  },
+  {
+    id: 'first-thing',
+    demand: 'starting',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:first thing|first lesson|period 1|(?:start|beginning) of the day|as they (?:arrive|come in))\b/i,
+    phrases: ['first thing in the morning', 'first lesson of the day', 'as they arrive'],
+    hidden: 'Pupils are still settling from the journey and the cloakroom, and have to start from cold.',
+    support:
+      'Have the first step waiting on the desk, and allow a few quiet minutes to arrive before any instructions.',
+  },
+  {
+    id: 'outdoors',
+    demand: 'sustained attention',
+    udl: '7.4',
+    lenses: ['executive function'],
+    cue: /\b(?:outdoors?|outside|playground|field|pitch|pool)\b/i,
+    phrases: ['on the outdoor courts', 'in the playground', 'at the pool'],
+    hidden: 'Spoken instructions are harder to catch in a big, open space, and there is nowhere to look them up.',
+    support: 'Give instructions close up before pupils spread out, and bring them along on a small whiteboard.',
+  },
+  {
+    id: 'shared-things',
+    demand: 'holding back a response',
+    udl: '9.2',
+    lenses: ['executive function'],
+    cue: /\bshar(?:ed|ing) (?!table|desk|drive)\w+|\b(?:one|\d) \w+ (?:between|per)\b/i,
+    phrases: ['shared glue sticks', 'one set between six', 'sharing equipment'],
+    hidden: 'Sharing equipment adds waits of unknown length in the middle of the task.',
+    support: 'Show a turn order for anything shared, and say what to get on with while waiting.',
+  },
+  {
+    id: 'long-lesson',
+    demand: 'persistence',
+    udl: '8.2',
+    lenses: ['executive function'],
+    cue: /\b(?:double (?:lesson|period)|block period|(?:90|100|120)[- ]min\w*|2 ?h(?:ou)?rs?)\b/i,
+    phrases: ['a double lesson', 'a 90 minute block', 'two hours'],
+    hidden: 'Effort has to be spread over a long session with no natural stopping points.',
+    support: 'Show the session as three or four stages, with a movement break between them.',
+  },
+  {
+    id: 'watched',
+    demand: 'managing emotion',
+    udl: '7.4',
+    lenses: ['executive function'],
+    cue: /\b(?:watching|in front of|audience|on stage)\b/i,
+    phrases: ['parents watching', 'in front of the class', 'on stage'],
+    hidden: 'An audience makes every slip feel public.',
+    support: 'Rehearse in the same place beforehand, and agree a quiet way to get a prompt or to step out.',
   },
 ];

@@ -96,9 +96,9 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
     cue: /\bknowledge|\bunderstanding|\bcontent|\bfacts|\binformation/i,
     phrases: ['subject knowledge', 'understanding of the topic', 'factual content'],
     levels: [
-      'Gives one true fact about {topic}',
+      'Gives one true fact[ about {topic}]',
       'Describes the main ideas',
-      'Explains how the main ideas connect',
+      'Explains how the main ideas[ about {topic}] connect',
       'Applies the ideas to a new example',
     ],
   },
@@ -439,7 +439,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
     levels: [
       'Shows which view they hold',
       'Gives a view with one reason',
-      'Builds a view from several reasons, each with support',
+      'Builds a view[ on {topic}] from several reasons, each with support',
       'Answers the strongest point on the other side',
     ],
   },

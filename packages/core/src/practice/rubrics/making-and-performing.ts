@@ -1,15 +1,15 @@
-import type { Rubric } from './rubric';
+import type { TaskRubric } from './rubric';
 
-export const MAKING_AND_PERFORMING: readonly Rubric[] = [
+export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
   {
     kinds: ['poster'],
     criteria: [
       {
         name: 'Information',
         levels: [
-          'Gives one true fact or message about {topic}',
+          'Gives one true fact or message[ about {topic}]',
           'Gives several relevant facts',
-          'Selects facts that support one main message, in own words',
+          'Selects facts[ about {topic}] that support one main message, in own words',
           'Explains why the facts matter to the reader',
         ],
       },
@@ -38,14 +38,15 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['presentation'],
+    kinds: ['presentation', 'talk'],
+    field: 'speaking',
     criteria: [
       {
         name: 'Content',
         levels: [
-          'Shares one fact or idea about {topic}',
+          'Shares one fact or idea[ about {topic}]',
           'Shares several relevant points',
-          'Explains each main point with an example or evidence',
+          'Explains each main point[ about {topic}] with an example or evidence',
           'Draws the points into a conclusion and answers a question on it',
         ],
       },
@@ -74,14 +75,15 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['debate'],
+    kinds: ['debate', 'seminar'],
+    field: 'speaking',
     criteria: [
       {
         name: 'Making a case',
         levels: [
           'Shows which side they take',
           'Gives a reason for their side',
-          'Supports reasons with facts or examples',
+          'Supports reasons with facts or examples[ about {topic}]',
           'Weighs the strongest point on each side to reach a view',
         ],
       },
@@ -111,13 +113,14 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
   },
   {
     kinds: ['recording'],
+    field: 'speaking',
     criteria: [
       {
         name: 'Content',
         levels: [
-          'Records one fact or idea about {topic}',
+          'Records one fact or idea[ about {topic}]',
           'Records several relevant points or scenes',
-          'Develops one clear message or story with details',
+          'Develops one clear message or story[ about {topic}] with details',
           'Shapes the content for a named audience and explains how',
         ],
       },
@@ -153,7 +156,7 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
         levels: [
           'Shows one event in a frame',
           'Shows several events in order',
-          'Covers the key events so that a new reader can follow',
+          'Covers the key events[ of {topic}] so that a new reader can follow',
           'Uses the size or number of frames to control pace',
         ],
       },
@@ -182,14 +185,16 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['artwork'],
+    kinds: ['artwork', 'observing', 'clay'],
+    cue: /\b(?:print(?:ing|making|s)|lino|weav\w+|in the style of|draw\w*|photograph\w*)\b/i,
+    field: 'art',
     criteria: [
       {
         name: 'Exploring ideas',
         levels: [
           'Tries one material or idea',
           'Tries several and picks one',
-          'Develops an idea from studies into the final piece',
+          'Develops an idea from studies into the final {work}',
           'Combines influences into an idea of their own',
         ],
       },
@@ -219,6 +224,7 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
   },
   {
     kinds: ['graphic'],
+    field: 'art',
     criteria: [
       {
         name: 'Fit to the brief',
@@ -254,14 +260,15 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['model'],
+    kinds: ['model', 'sewing', 'circuit'],
+    field: 'making',
     criteria: [
       {
         name: 'Design',
         levels: [
           'Chooses a design from examples',
           'Sketches an idea and names the materials',
-          'Makes a labelled plan that meets the brief',
+          'Makes a labelled plan[ for the {work}] that meets the brief',
           'Compares two designs and justifies the one chosen',
         ],
       },
@@ -270,7 +277,7 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
         levels: [
           'Joins or shapes parts, or directs someone to',
           'Makes the main parts from the plan',
-          'Makes a finished piece that does or shows what was asked',
+          'Makes a finished {work} that does or shows what was asked',
           'Solves a problem during making and records the change',
         ],
       },
@@ -291,6 +298,7 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
   },
   {
     kinds: ['cooking'],
+    field: 'cooking',
     criteria: [
       {
         name: 'Following the recipe',
@@ -327,6 +335,7 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
   },
   {
     kinds: ['drama'],
+    field: 'drama',
     criteria: [
       {
         name: 'Character',
@@ -342,7 +351,7 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
         levels: [
           'Shows one moment',
           'Shows a beginning and an end',
-          'Builds to a clear key moment that the audience can follow',
+          'Builds to a clear key moment[ about {topic}] that the audience can follow',
           'Uses a technique such as a freeze or flashback for a stated effect',
         ],
       },
@@ -362,7 +371,9 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['music'],
+    kinds: ['music', 'composing'],
+    cue: /\b(?:rhythms?|melody|song|percussion|instruments?)\b/i,
+    field: 'music',
     criteria: [
       {
         name: 'Beat and rhythm',
@@ -399,6 +410,7 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
   },
   {
     kinds: ['movement'],
+    field: 'pe',
     criteria: [
       {
         name: 'Moves',
@@ -434,7 +446,9 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['sport'],
+    kinds: ['sport', 'game'],
+    cue: /\b(?:dribbl\w+|pass(?:ing)?|throw\w*|catch\w*|serv(?:e|ing)|shoot\w*|bowl\w*|batting|football|soccer|netball|basketball|hockey|tennis|cricket|rounders|athletics|badminton|volleyball|rugby|sprint\w*|javelin|relay)\b/i,
+    field: 'pe',
     criteria: [
       {
         name: 'Technique',
@@ -471,6 +485,7 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
   },
   {
     kinds: ['group-project'],
+    field: 'personal',
     criteria: [
       {
         name: 'Own part',
@@ -506,7 +521,19 @@ export const MAKING_AND_PERFORMING: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['changing', 'packing', 'homework-routine', 'evacuating', 'arriving', 'tidying', 'lunch', 'moving'],
+    kinds: [
+      'changing',
+      'packing',
+      'homework-routine',
+      'evacuating',
+      'arriving',
+      'tidying',
+      'lunch',
+      'moving',
+      'assembly',
+      'copying',
+    ],
+    field: 'personal',
     criteria: [
       {
         name: 'Following the steps',

@@ -1,15 +1,16 @@
-import type { Rubric } from './rubric';
+import type { TaskRubric } from './rubric';
 
-export const MATHS_AND_SCIENCE: readonly Rubric[] = [
+export const MATHS_AND_SCIENCE: readonly TaskRubric[] = [
   {
-    kinds: ['calculation'],
+    kinds: ['calculation', 'long-division', 'column-method', 'equations', 'speed-test'],
+    field: 'maths',
     criteria: [
       {
         name: 'Method',
         levels: [
           'Completes the missing step in a worked example',
           'Follows the method with an example alongside',
-          'Carries out the whole method for new questions on {goal}',
+          'Carries out the whole method for new questions[ on {goal}]',
           'Chooses between methods and says why one is more efficient',
         ],
       },
@@ -39,6 +40,7 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
   },
   {
     kinds: ['number-sense'],
+    field: 'maths',
     criteria: [
       {
         name: 'Showing the number',
@@ -54,7 +56,7 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
         levels: [
           'Answers a question using a ready-made model',
           'Answers questions by making own model',
-          'Answers new questions on {goal} with a reliable method',
+          'Answers new questions[ on {goal}] with a reliable method',
           'Solves missing-number or open questions and finds more than one answer',
         ],
       },
@@ -75,6 +77,7 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
   },
   {
     kinds: ['word-problems'],
+    field: 'maths',
     criteria: [
       {
         name: 'Understanding the problem',
@@ -111,13 +114,14 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
   },
   {
     kinds: ['measures'],
+    field: 'maths',
     criteria: [
       {
         name: 'Key ideas',
         levels: [
           'Points to the shape, part or measure that is named',
           'Describes it with the right words',
-          'Uses properties or a rule to answer new questions on {goal}',
+          'Uses properties or a rule to answer new questions[ on {goal}]',
           'Works backwards from an answer to a missing value',
         ],
       },
@@ -146,7 +150,9 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['data', 'log'],
+    kinds: ['data', 'log', 'spreadsheet'],
+    cue: /\b(?:pie charts?|tally|survey|data)\b/i,
+    field: 'maths',
     criteria: [
       {
         name: 'Recording data',
@@ -183,6 +189,7 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
   },
   {
     kinds: ['experiment'],
+    field: 'science',
     criteria: [
       {
         name: 'Planning',
@@ -207,7 +214,7 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
         levels: [
           'Says what happened',
           'Says whether the results match the prediction',
-          'Explains the pattern, using results and a science idea',
+          'Explains the pattern, using results and a science idea[ about {topic}]',
           'Judges how far to trust the results and suggests a better test',
         ],
       },
@@ -219,6 +226,7 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
   },
   {
     kinds: ['lab-report'],
+    field: 'science',
     criteria: [
       {
         name: 'Method',
@@ -255,13 +263,15 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
   },
   {
     kinds: ['diagram'],
+    cue: /\b(?:label\w*)\b/i,
+    field: 'science',
     criteria: [
       {
         name: 'Parts',
         levels: [
           'Shows one correct part',
           'Shows most of the main parts',
-          'Shows every main part in the right place or order',
+          'Shows every main part[ of {topic}] in the right place or order',
           'Adds a close-up or second view that reveals more',
         ],
       },
@@ -291,6 +301,7 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
   },
   {
     kinds: ['program'],
+    field: 'computing',
     criteria: [
       {
         name: 'Working code',
@@ -327,6 +338,8 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
   },
   {
     kinds: ['map'],
+    cue: /\b(?:maps?|atlas|compass (?:points|directions))\b/i,
+    field: 'humanities',
     criteria: [
       {
         name: 'Locating',
@@ -363,6 +376,7 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
   },
   {
     kinds: ['timeline'],
+    field: 'humanities',
     criteria: [
       {
         name: 'Order',
@@ -376,9 +390,9 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
       {
         name: 'Events',
         levels: [
-          'Names one event from {topic}',
+          'Names one event[ from {topic}]',
           'Gives a date and name for each event',
-          'Selects the key events and describes each',
+          'Selects the key events[ of {topic}] and describes each',
           'Justifies which event was most significant',
         ],
       },
@@ -399,6 +413,7 @@ export const MATHS_AND_SCIENCE: readonly Rubric[] = [
   },
   {
     kinds: ['test-plan'],
+    field: 'science',
     criteria: [
       {
         name: 'Prediction',

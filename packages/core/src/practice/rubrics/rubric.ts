@@ -2,13 +2,43 @@ import type { TaskKindId } from '../task-kinds/kinds';
 
 export interface Criterion {
   name: string;
-  /** What can be seen in the work, from a first foothold to beyond the goal. Each says what is there, never what is missing. */
+  /** What can be seen in the work, from a first foothold to beyond the goal. Each says what is there, never what is missing.
+   * Words in square brackets are shown only when the task fills their slot. */
   levels: readonly [string, string, string, string];
 }
 
-/** For one family of task. It is found through the kinds of task that it serves. */
+/** The field of work, which settles what a teacher's criterion means. */
+export type Field =
+  | 'writing'
+  | 'reading'
+  | 'speaking'
+  | 'maths'
+  | 'science'
+  | 'humanities'
+  | 'language'
+  | 'art'
+  | 'music'
+  | 'drama'
+  | 'pe'
+  | 'making'
+  | 'cooking'
+  | 'computing'
+  | 'personal';
+
 export interface Rubric {
-  kinds: readonly TaskKindId[];
+  field?: Field;
   criteria: readonly Criterion[];
   supports: readonly string[];
+}
+
+/** For one family of task. It is found through the kinds of task that it serves. */
+export interface TaskRubric extends Rubric {
+  kinds: readonly TaskKindId[];
+  /** Words that show the family where no one kind is named. */
+  cue?: RegExp;
+}
+
+/** For a goal that is narrower than any kind of task. It is found by its own words. */
+export interface SkillRubric extends Rubric {
+  cue: RegExp;
 }

@@ -1,21 +1,34 @@
+import { ENGLISH_SKILLS } from './english-skills';
 import { MAKING_AND_PERFORMING } from './making-and-performing';
 import { MATHS_AND_SCIENCE } from './maths-and-science';
-import type { Criterion, Rubric } from './rubric';
+import { NUMBER } from './maths-number';
+import { MATHS_TOPICS } from './maths-topics';
+import type { Criterion, Rubric, SkillRubric, TaskRubric } from './rubric';
+import { SINGLE_SKILLS } from './single-skills';
 import { STUDY } from './study';
+import { SUBJECT_SKILLS } from './subject-skills';
 import { WRITING } from './writing';
 
-export const RUBRICS: readonly Rubric[] = [...WRITING, ...STUDY, ...MATHS_AND_SCIENCE, ...MAKING_AND_PERFORMING];
+export const RUBRICS: readonly TaskRubric[] = [...WRITING, ...STUDY, ...MATHS_AND_SCIENCE, ...MAKING_AND_PERFORMING];
+
+/** The first whose cue matches is used. */
+export const SKILL_RUBRICS: readonly SkillRubric[] = [
+  ...SUBJECT_SKILLS,
+  ...ENGLISH_SKILLS,
+  ...NUMBER,
+  ...MATHS_TOPICS,
+  ...SINGLE_SKILLS,
+];
 
 /** For a goal of knowing or understanding something, with no product named. */
 export const UNDERSTANDING: Rubric = {
-  kinds: [],
   criteria: [
     {
       name: 'Knowledge',
       levels: [
-        'Picks out one true fact about {topic}',
+        'Picks out one true fact[ about {topic}]',
         'Describes the main facts, with notes or pictures nearby',
-        'Gives the main facts accurately, with own examples',
+        'Describes {topic} accurately, with own examples',
         'Spots and corrects a common mistake about it',
       ],
     },
@@ -46,14 +59,13 @@ export const UNDERSTANDING: Rubric = {
 
 /** For a goal of doing something that the library does not know. */
 export const ANY_SKILL: Rubric = {
-  kinds: [],
   criteria: [
     {
       name: 'Doing it',
       levels: [
-        'Does one step alongside someone',
+        'Does one step of {goal} alongside someone',
         'Does several steps with a model or checklist',
-        'Does all the steps in order, with any supports they choose',
+        'Completes every step of {goal}, with any supports they choose',
         'Adapts the steps to a new situation',
       ],
     },
@@ -86,9 +98,9 @@ export const ANY_SKILL: Rubric = {
 export const anyCriterion = (name: string): Criterion => ({
   name,
   levels: [
-    `Points out “${name}” in an example or demonstration`,
-    `Meets the agreed example of “${name}” once, with a prompt`,
-    `Meets the agreed example of “${name}” across the whole task`,
-    `Reviews own work for “${name}”, makes one change and shows its effect`,
+    `Points out “${name}” in a model`,
+    `Shows “${name}” in one part of own work, with the model alongside`,
+    `Shows “${name}” in every part of the work where it applies`,
+    `Improves one part for “${name}” and explains the change`,
   ],
 });

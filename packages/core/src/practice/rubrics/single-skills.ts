@@ -1,11 +1,10 @@
-import type { Rubric } from './rubric';
+import type { SkillRubric } from './rubric';
 
-/** Goals that are narrower than any kind of task, each found by its own words. */
-export const SINGLE_SKILLS: readonly (Rubric & { cue: RegExp })[] = [
+export const SINGLE_SKILLS: readonly SkillRubric[] = [
   {
     // Conduct is never graded. What can be taught and seen is a pupil finding their own way to take part.
     cue: /\b(?:behaviou?r|conduct) (?:rubric|levels|scale|expectations|during|in (?:class|lessons|assembly))\b/i,
-    kinds: [],
+    field: 'personal',
     criteria: [
       {
         name: 'Knowing what helps',
@@ -42,7 +41,7 @@ export const SINGLE_SKILLS: readonly (Rubric & { cue: RegExp })[] = [
   },
   {
     cue: /\btell(?:ing)? (?:the )?time|\bclocks?\b|\banalog(?:ue)?\b/i,
-    kinds: [],
+    field: 'maths',
     criteria: [
       {
         name: 'Reading a clock',
@@ -79,7 +78,7 @@ export const SINGLE_SKILLS: readonly (Rubric & { cue: RegExp })[] = [
   },
   {
     cue: /\bcount(?:ing)? (?:\w+ ){0,2}(?:to|in|on|back\w*)\b/i,
-    kinds: [],
+    field: 'maths',
     criteria: [
       {
         name: 'Counting sequence',
@@ -116,7 +115,7 @@ export const SINGLE_SKILLS: readonly (Rubric & { cue: RegExp })[] = [
   },
   {
     cue: /\b(?:coins|money|(?:give|giving|work out) change)\b/i,
-    kinds: [],
+    field: 'maths',
     criteria: [
       {
         name: 'Knowing values',
@@ -153,7 +152,7 @@ export const SINGLE_SKILLS: readonly (Rubric & { cue: RegExp })[] = [
   },
   {
     cue: /\b(?:take|taking) turns|\bturn[- ]taking|\bshar(?:e|ing) (?:toys|equipment|resources|with)/i,
-    kinds: [],
+    field: 'personal',
     criteria: [
       {
         name: 'Knowing the order',
@@ -190,7 +189,7 @@ export const SINGLE_SKILLS: readonly (Rubric & { cue: RegExp })[] = [
   },
   {
     cue: /\b(?:handwriting|letter formation|form(?:ing)? (?:\w+ )?letters|write (?:their|your|own|his|her) (?:own )?name)\b/i,
-    kinds: [],
+    field: 'writing',
     criteria: [
       {
         name: 'Forming letters',

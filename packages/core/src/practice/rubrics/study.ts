@@ -1,8 +1,9 @@
-import type { Rubric } from './rubric';
+import type { TaskRubric } from './rubric';
 
-export const STUDY: readonly Rubric[] = [
+export const STUDY: readonly TaskRubric[] = [
   {
     kinds: ['comprehension'],
+    field: 'reading',
     criteria: [
       {
         name: 'Finding information',
@@ -39,6 +40,7 @@ export const STUDY: readonly Rubric[] = [
   },
   {
     kinds: ['reading'],
+    field: 'reading',
     criteria: [
       {
         name: 'Reading the words',
@@ -74,7 +76,9 @@ export const STUDY: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['spelling', 'spoken-test'],
+    kinds: ['spelling', 'spoken-test', 'vocabulary'],
+    cue: /\b(?:spell\w*|phonics|homophones)\b/i,
+    field: 'writing',
     criteria: [
       {
         name: 'Getting the word',
@@ -110,7 +114,8 @@ export const STUDY: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['revision', 'timetable'],
+    kinds: ['revision', 'timetable', 'flashcards'],
+    field: 'personal',
     criteria: [
       {
         name: 'Priorities',
@@ -146,7 +151,8 @@ export const STUDY: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['research', 'interview'],
+    kinds: ['research', 'interview', 'project'],
+    field: 'humanities',
     criteria: [
       {
         name: 'Questions',
@@ -171,7 +177,7 @@ export const STUDY: readonly Rubric[] = [
         levels: [
           'Shares one thing they found',
           'Notes the findings in own words',
-          'Groups findings so that they answer the question',
+          'Groups findings[ about {topic}] so that they answer the question',
           'Draws a conclusion and says what is still unknown',
         ],
       },
@@ -183,12 +189,14 @@ export const STUDY: readonly Rubric[] = [
   },
   {
     kinds: ['sources'],
+    cue: /\b(?:(?:primary|historical) sources?|artefacts?)\b/i,
+    field: 'humanities',
     criteria: [
       {
         name: 'Reading the source',
         levels: [
           'Names something seen or said in the source',
-          'Says what the source suggests about {topic}',
+          'Says what the source suggests[ about {topic}]',
           'Supports each inference with a detail from the source',
           'Notices what the source leaves out',
         ],
@@ -255,6 +263,7 @@ export const STUDY: readonly Rubric[] = [
   },
   {
     kinds: ['by-heart'],
+    field: 'speaking',
     criteria: [
       {
         name: 'Recall',
@@ -297,7 +306,7 @@ export const STUDY: readonly Rubric[] = [
         levels: [
           'Names one feature of each thing',
           'Gives a likeness and a difference',
-          'Compares the same features in both, point by point',
+          'Compares the same features in both, point by point[, to show {topic}]',
           'Finds a difference inside a likeness',
         ],
       },
@@ -326,14 +335,16 @@ export const STUDY: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['language'],
+    kinds: ['language', 'translation'],
+    cue: /\b(?:French|Spanish|German|Mandarin)\b/i,
+    field: 'language',
     criteria: [
       {
         name: 'Message',
         levels: [
           'Gets a meaning across with single words',
           'Gives information in set phrases',
-          'Gives connected information in own sentences',
+          'Gives connected information[ about {topic}] in own sentences',
           'Adds opinions, reasons or a question for the other person',
         ],
       },

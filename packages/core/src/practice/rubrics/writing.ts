@@ -1,8 +1,9 @@
-import type { Rubric } from './rubric';
+import type { TaskRubric } from './rubric';
 
-export const WRITING: readonly Rubric[] = [
+export const WRITING: readonly TaskRubric[] = [
   {
     kinds: ['story'],
+    field: 'writing',
     criteria: [
       {
         name: 'Plot',
@@ -39,13 +40,14 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['description'],
+    field: 'writing',
     criteria: [
       {
         name: 'Detail',
         levels: [
           'Names things that are there',
           'Adds what they look, sound or feel like',
-          'Picks details that build one clear impression',
+          'Picks details that build one clear impression[ of {topic}]',
           'Uses a small, unexpected detail to suggest something left unsaid',
         ],
       },
@@ -75,13 +77,15 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['poem'],
+    cue: /\b(?:poems?|poetry)\b/i,
+    field: 'writing',
     criteria: [
       {
         name: 'Ideas',
         levels: [
-          'Gives words or phrases about {topic}',
+          'Gives words or phrases[ about {topic}]',
           'Keeps every line to one subject',
-          'Builds one feeling or idea from start to end',
+          'Builds one feeling or idea[ about {topic}] from start to end',
           'Ends with a turn that makes the reader see the subject afresh',
         ],
       },
@@ -111,13 +115,15 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['persuasion'],
+    cue: /\b(?:persua\w+|advert\w*)\b/i,
+    field: 'writing',
     criteria: [
       {
         name: 'Point of view',
         levels: [
-          'States an opinion about {topic}',
+          'States an opinion[ about {topic}]',
           'States the opinion and what the reader should do',
-          'Keeps one position from the opening to a closing call to act',
+          'Keeps one position[ on {topic}] from the opening to a closing call to act',
           'Raises an opposing view and answers it',
         ],
       },
@@ -147,20 +153,21 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['essay'],
+    field: 'writing',
     criteria: [
       {
         name: 'Argument',
         levels: [
           'Gives an answer to the question',
           'Gives an answer with separate points for it',
-          'Keeps one line of argument from introduction to conclusion',
+          'Keeps one line of argument[ about {topic}] from introduction to conclusion',
           'Weighs another view and shows why the conclusion still holds',
         ],
       },
       {
         name: 'Evidence',
         levels: [
-          'Includes one relevant fact about {topic}',
+          'Includes one relevant fact[ about {topic}]',
           'Gives a fact or quotation for each point',
           'Explains how each piece of evidence supports its point',
           'Compares evidence and says which is strongest, and why',
@@ -183,13 +190,14 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['text-analysis'],
+    field: 'reading',
     criteria: [
       {
         name: 'Interpretation',
         levels: [
           'Says what happens or is described',
           'States an idea that the text suggests',
-          'Develops one idea across several parts of the text',
+          'Develops one idea[ about {topic}] across several parts of the text',
           'Offers a second reading and weighs the two',
         ],
       },
@@ -219,13 +227,14 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['letter'],
+    field: 'writing',
     criteria: [
       {
         name: 'Purpose',
         levels: [
           'Gives one message to the reader',
           'Says at the start why they are writing',
-          'Gives the details the reader needs in order to respond',
+          'Gives the details[ about {topic}] the reader needs in order to respond',
           'Foresees the reader’s questions and answers them',
         ],
       },
@@ -255,6 +264,7 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['recount'],
+    field: 'writing',
     criteria: [
       {
         name: 'Events',
@@ -269,8 +279,8 @@ export const WRITING: readonly Rubric[] = [
         name: 'Viewpoint',
         levels: [
           'Says who was there',
-          'Keeps to one viewpoint and names a feeling or thought',
-          'Gives thoughts or feelings with what caused them',
+          'Keeps to one viewpoint[, as {role},] and names a feeling or thought',
+          'Gives [{role}’s ]thoughts or feelings with what caused them',
           'Creates a distinct voice, with views that change through the account',
         ],
       },
@@ -291,13 +301,14 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['paragraph'],
+    field: 'writing',
     criteria: [
       {
         name: 'Main point',
         levels: [
-          'Gives one idea about {topic}',
+          'Gives one idea[ about {topic}]',
           'Opens with a sentence that says what it is about',
-          'Keeps every sentence to one clear main point',
+          'Keeps every sentence to one clear main point[ about {topic}]',
           'Closes by showing why the point matters',
         ],
       },
@@ -327,6 +338,7 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['retelling'],
+    field: 'writing',
     criteria: [
       {
         name: 'Events',
@@ -363,13 +375,14 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['report'],
+    field: 'writing',
     criteria: [
       {
         name: 'Information',
         levels: [
-          'Gives one true fact about {topic}',
+          'Gives one true fact[ about {topic}]',
           'Gives several true facts in own words',
-          'Explains facts with details or examples',
+          'Explains facts[ about {topic}] with details or examples',
           'Connects facts to say why something matters',
         ],
       },
@@ -399,13 +412,14 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['news'],
+    field: 'writing',
     criteria: [
       {
         name: 'Key facts',
         levels: [
           'Says what happened',
           'Says who, what, where and when',
-          'Puts the key facts first, then explains why or how',
+          'Puts the key facts[ about {topic}] first, then explains why or how',
           'Adds background that shows why the story matters',
         ],
       },
@@ -435,6 +449,7 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['instructions'],
+    field: 'writing',
     criteria: [
       {
         name: 'Steps',
@@ -471,13 +486,14 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['explanation'],
+    field: 'writing',
     criteria: [
       {
         name: 'Key ideas',
         levels: [
-          'States one true fact about {topic}',
+          'States one true fact[ about {topic}]',
           'Describes the main parts or stages',
-          'Covers every main part or stage accurately, in a logical order',
+          'Covers every main part or stage[ of {topic}] accurately, in a logical order',
           'Applies the ideas to a new example',
         ],
       },
@@ -507,6 +523,7 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['review'],
+    field: 'writing',
     criteria: [
       {
         name: 'Summary',
@@ -542,7 +559,8 @@ export const WRITING: readonly Rubric[] = [
     ],
   },
   {
-    kinds: ['summary', 'watching'],
+    kinds: ['summary', 'watching', 'mind-map'],
+    field: 'reading',
     criteria: [
       {
         name: 'Main points',
@@ -579,6 +597,8 @@ export const WRITING: readonly Rubric[] = [
   },
   {
     kinds: ['sentences', 'editing'],
+    cue: /\b(?:punctuat\w+|grammar|commas?|capital letters|full stops|tenses?|pronouns|prepositions|adverbs|modal verbs|passive|semi-?colons|prefix\w*|suffix\w*|sentences)\b/i,
+    field: 'writing',
     criteria: [
       {
         name: 'Spotting the feature',

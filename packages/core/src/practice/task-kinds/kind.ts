@@ -2,7 +2,7 @@ import type { PictureId } from '../../pictures/catalogue';
 import type { Entry } from '../entry';
 import type { StepKindId } from './step-kinds';
 
-/** What sort of step it is, its usual minutes, and its words: to the pupil, verb first, with `{topic}` where it helps. */
+/** What sort of step it is, its usual minutes, and its words: to the pupil, verb first, with `{topic}`, `{work}` or the `{order}` itself where it helps. */
 export type UsualStep = readonly [kind: StepKindId, minutes: number, text: string];
 
 /** One kind of school task, and how it usually goes. All its wording is for the pupil. */
@@ -10,7 +10,13 @@ export interface TaskKind extends Entry {
   /** Fits after "the usual steps for". */
   name: string;
   cue: RegExp;
-  picture: PictureId;
+  /** Its cue names one exact sort of work, so it wins over any other that is cued. */
+  isNarrow?: boolean;
+  /** Something done and not something made, so that any verb can set it. */
+  isActivity?: boolean;
+  /** What it is put together from, when the parts that a task lists are made one after another. */
+  parts?: 'text' | 'slides' | 'object';
+  picture?: PictureId;
   needs: readonly string[];
   /** A first step of two minutes or less, which needs no decision. */
   start: UsualStep;

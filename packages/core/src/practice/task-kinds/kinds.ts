@@ -13,7 +13,7 @@ export type TaskKindId = (typeof KINDS)[number]['id'];
 export type KnownTask = TaskKind & { id: TaskKindId };
 export const TASK_KINDS: readonly KnownTask[] = KINDS;
 
-const SURE_WITHOUT_CUE = 0.56;
+const SURE_WITHOUT_CUE = 0.62;
 const BEFORE_TOPIC_BONUS = 0.35;
 const FIRST_BONUS = 0.1;
 // These words also describe a step on the way to something else, or the sheet that it is printed on.
@@ -26,6 +26,7 @@ const BROAD: readonly TaskKindId[] = [
   'letter',
   'comparison',
   'paragraph',
+  'project',
 ];
 const BROAD_PENALTY = 0.3;
 const TOPIC_STARTS = /\b(?:about|on|showing|explaining|that|which|with|using|including)\b|[.\n]|$/i;
@@ -64,7 +65,31 @@ export async function findTaskKind(kit: Kit, text: string): Promise<KnownTask | 
   const weight = ({ entry, score, at }: (typeof cued)[number]) =>
     score +
     (isBeforeTopic(at) ? BEFORE_TOPIC_BONUS : 0) +
-    (at === first ? FIRST_BONUS : 0) -
+    (at === first ? FIRST_BONUS : 0) +
+    (entry.isNarrow ? BROAD_PENALTY : 0) -
     (BROAD.includes(entry.id) ? BROAD_PENALTY : 0);
   return cued.sort((a, b) => weight(b) - weight(a))[0]!.entry;
+}
+
+/** Opens an instruction to produce something. */
+export const MAKES =
+  /^(?:write|make|create|design|produce|prepare|build|construct|paint|draw|compose|record|film|give|deliver|draft|complete|do|finish|plan|devise|choreograph|sew|code|program|carry out|conduct|solve|answer|keep)\b/i;
+const ITS_TOPIC =
+  /\b(?:about|on|showing|explaining|describing|comparing|evaluating|that|which|with|using|including|to|for|from|as|where|of)\b|[:(]|$/i;
+
+/**
+ * The kind of work that one instruction sets, from its own words alone. They must name it as the thing made, or open
+ * with its verb: "Watch the presentation" and "Write a letter about football" set no presentation and no sport.
+ */
+export async function kindOfOrder(kit: Kit, order: string, isWholeTask: boolean): Promise<KnownTask | undefined> {
+  const topicAt = order.search(ITS_TOPIC);
+  const named = (await kit.rank(TASK_KINDS, order)).filter((match) => {
+    const at = order.search(match.entry.cue);
+    if (at === -1 || namesOnlyTheSubject(match, order)) return false;
+    if (at === 0 || match.entry.id === 'language') return at === 0 || /^(?:write|describe|prepare)/i.test(order);
+    return MAKES.test(order) ? at < topicAt : isWholeTask && match.entry.isActivity;
+  });
+  const weight = ({ entry, score }: Match<KnownTask>) =>
+    score + (entry.isNarrow ? 1 : 0) - (BROAD.includes(entry.id) ? 1 : 0);
+  return named.sort((a, b) => weight(b) - weight(a))[0]?.entry;
 }

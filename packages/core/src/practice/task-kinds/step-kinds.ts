@@ -1,69 +1,142 @@
-import type { Kit } from '../../compose/kit';
+const w = (most: number) => String.raw`(?:\S+ ){0,${most}}`;
+const opening = (pattern: string) => new RegExp(`^(?:${pattern})\\b`, 'i');
+const TALK = '(?:talk|speech|presentation|pitch)';
 
-/** The sorts of step that school tasks are made of. `opens` matches a step's first words; the first match wins. */
+/**
+ * The sorts of step that school tasks are made of: an id, its usual minutes and the words that it opens with.
+ * The first match wins, so a verb with a telling object comes before the verb alone. A step that matches none has no
+ * kind, because advice for a neighbouring kind is worse than general advice.
+ */
 // prettier-ignore
 const STEP_KINDS = [
-  { id: 'hand-in', minutes: 2, opens: /^(?:hand (?:\w+ ){0,3}in|submit|upload|turn (?:\w+ ){0,2}in|email|bring (?:\w+ ){0,3}(?:in|to|back)|put .*\b(?:tray|pile))\b/i, phrase: 'hand in the finished work' },
-  { id: 'device', minutes: 3, opens: /^(?:log|sign in|save|download|click|print|open (?:\w+ ){0,3}(?:app|file|laptop|browser|document|website|project|teams|classroom|scratch)|find the (?:file|assignment|link|folder))\b/i, phrase: 'log in to the computer' },
-  { id: 'dress', minutes: 4, opens: /^(?:get (?:changed|dressed)|change (?:into|for|your (?:shoes|clothes))|put (?:\w+ ){0,2}on$|put on|take off)\b/i, phrase: 'put on clothes and shoes' },
-  { id: 'tidy', minutes: 4, opens: /^(?:tidy|fold (?:\w+ ){0,2}(?:clothes|uniform|kit|jumper|towels?)|clean|clear|wipe|pack (?:up|away)|hang|wash up|return|stack|put .*\b(?:away|back|box|bag|bin|peg|drawer|chairs?))\b/i, phrase: 'tidy the equipment away' },
-  { id: 'travel', minutes: 2, opens: /^(?:line up|queue|wait|go to|get to|walk to|move (?:to|on to|a?round)|come|rotate|sit)\b/i, phrase: 'line up and go to another room' },
-  { id: 'team', minutes: 8, opens: /^(?:work (?:with|in|together|as)|agree|take turns|swap|switch roles|find a partner|get into|pair|play (?:\w+ ){0,3}(?:game|rounds?|match))\b/i, phrase: 'work with a group' },
-  { id: 'gather', minutes: 3, opens: /^(?:get|check (?:\w+ )?(?:timetable|schedule|planner)|pack|fetch|gather|set (?:up|out)|take out|open|wash|collect(?! (?:\w+ ){0,2}(?:data|facts|information|evidence|results))|find your)\b/i, phrase: 'fetch the equipment' },
-  { id: 'copy', minutes: 4, opens: /^(?:copy|cite|write (?:down )?the (?:date|title)|write .*\bfrom the board)\b/i, phrase: 'copy from the board' },
-  { id: 'redraft', minutes: 8, opens: /^(?:edit|up-?level|redraft|improve|rewrite|correct|revise your|publish|type up)\b/i, phrase: 'edit and improve the draft' },
-  { id: 'check', minutes: 4, opens: /^(?:check|proofread|re-?read|review|self-assess|peer-assess|mark (?:your|with|it)|read (?:it|your \w+) (?:through|back))\b/i, phrase: 'check the work for mistakes' },
-  { id: 'example', minutes: 4, opens: /^(?:follow|study|look at) (?:\w+ ){1,2}(?:example|model)\b/i, phrase: 'follow the worked example' },
-  { id: 'listen', minutes: 6, opens: /^(?:listen|watch|observe|look at)\b/i, phrase: 'listen to the explanation' },
-  { id: 'read', minutes: 10, opens: /^(?:read|study|skim|scan|examine)\b/i, phrase: 'read the text' },
-  { id: 'mark', minutes: 4, opens: /^(?:highlight|underline|circle|annotate|identify|tick|spot)\b/i, phrase: 'highlight the key words' },
-  { id: 'keep-up', minutes: 6, opens: /^write .*\b(?:you hear|dictated|read out)\b/i, phrase: 'write what is dictated' },
-  { id: 'choose', minutes: 3, opens: /^(?:choose|pick|select|decide)\b(?! (?:\w+ ){1,2}(?:operation|method|strategy))/i, phrase: 'choose one option' },
-  { id: 'ideas', minutes: 5, opens: /^(?:brainstorm|think|imagine|invent|come up|list|jot|suggest)\b/i, phrase: 'think of some ideas' },
-  { id: 'plan', minutes: 8, opens: /^(?:plan|outline|design|prepare(?! (?:\S+ ){1,3}(?:talk|speech|presentation))|(?:make|write) a plan)\b/i, phrase: 'plan what to do' },
-  { id: 'calculate', minutes: 15, opens: /^(?:calculate|solve|write (?:a|the) (?:number sentence|equation)|(?:complete|do) (?:\w+ ){1,3}(?:problems|sums|calculations)|work out|subtract|multiply|divide|simplify|convert|estimate|round|count|expand|factorise|add (?:up|the (?:\w+ )?(?:numbers|fractions))|find the (?:area|perimeter|mean|total|value|cost|difference))\b/i, phrase: 'work out the sums' },
-  { id: 'research', minutes: 15, opens: /^(?:research|find|look (?:up|for)|search|collect|interview|survey)\b/i, phrase: 'search for information' },
-  { id: 'notes', minutes: 8, opens: /^(?:note|(?:take|make) notes|summari[sz]e)\b/i, phrase: 'take notes' },
-  { id: 'recall', minutes: 12, opens: /^(?:learn|memori[sz]e|revise|recite|recall|test yourself)\b/i, phrase: 'learn by heart' },
-  { id: 'sort', minutes: 6, opens: /^(?:sort|match|order|rank|group|classify|sequence|arrange|put .*\border)\b/i, phrase: 'sort the cards' },
-  { id: 'predict', minutes: 3, opens: /^(?:predict|guess|(?:make|write) (?:a|your) (?:prediction|hypothesis))\b/i, phrase: 'predict what will happen' },
-  { id: 'reason', minutes: 8, opens: /^(?:explain|choose|pick|select|decide|compare|justify|evaluate|analy[sz]e|reflect|interpret|prove|(?:write|draw) (?:a|your) conclusion)\b/i, phrase: 'explain why' },
-  { id: 'measure', minutes: 8, opens: /^(?:measure|weigh|time|take the temperature)\b/i, phrase: 'measure and read the scale' },
-  { id: 'graph', minutes: 12, opens: /^(?:plot|graph|(?:draw|make|create) (?:\w+ ){1,2}(?:graph|chart))\b/i, phrase: 'plot a graph' },
-  { id: 'present', minutes: 5, opens: /^(?:present|perform|film|record yourself|feed back|act|deliver|(?:give|record) (?:\S+ ){1,3}(?:talk|presentation|speech|video|podcast)|(?:share|show|report) .*\bclass)\b/i, phrase: 'present to the class' },
-  { id: 'record', minutes: 5, opens: /^(?:record|tally|(?:fill in|complete) (?:\w+ ){0,2}(?:table|log|chart|diary|record))\b/i, phrase: 'record results in a table' },
-  { id: 'answer', minutes: 15, opens: /^(?:answer|fill (?:it )?in|(?:complete|finish|do) .*\b(?:questions?|\w*sheets?|pages?|exercises?|quiz|test|paper|it|\w*book(?:let)?|tasks?|activity|work))\b/i, phrase: 'answer the questions' },
-  { id: 'write', minutes: 15, opens: /^(?:write(?! (?:a |the )?labels?)|draft|describe|compose|retell|type|translate)\b/i, phrase: 'write a paragraph' },
-  { id: 'slides', minutes: 20, opens: /^(?:make|create|add|build) (?:\S+ ){1,3}(?:slides?|slideshow|powerpoint|presentation)\b/i, phrase: 'make the slides' },
-  { id: 'label', minutes: 5, opens: /^(?:write (?:a |the )?)?labels?\b/i, phrase: 'label the diagram' },
-  { id: 'draw', minutes: 10, opens: /^(?:draw|sketch|paint|colou?r|illustrate|decorate|shade)\b/i, phrase: 'draw a picture' },
-  { id: 'cut', minutes: 6, opens: /^(?:cut|stick(?! (?:to|with|at) )|glue|fold|paste)\b/i, phrase: 'cut out and stick' },
-  { id: 'cook', minutes: 8, opens: /^(?:cook|bake|rub in|chop|whisk|knead|grate|peel|fry|boil|spread)\b/i, phrase: 'cook the ingredients' },
-  { id: 'code', minutes: 15, opens: /^(?:code|program|debug)\b/i, phrase: 'write the code' },
-  { id: 'experiment', minutes: 10, opens: /^(?:test|(?:roll|flip|toss) (?:\w+ ){0,2}(?:dic?e|coins?)|(?:do|complete|run) (?:\w+ ){0,2}(?:experiment|practical|investigation|trial|test|titr)\w*|investigate|carry out|conduct|pour|heat|mix|stir|repeat)\b/i, phrase: 'carry out the experiment' },
-  { id: 'handle', minutes: 6, opens: /^(?:thread|tie|wind|weave|knit|stitch|pin|fill|screw|clamp|fasten|mount|fit|insert|solder|sand|saw|drill|trace|roll(?! (?:\w+ ){0,2}di(?:c?e)\b)|press|place|position|adjust|focus)\b/i, phrase: 'fit the small parts together by hand' },
-  { id: 'build', minutes: 18, opens: /^(?:build|make|construct|create|assemble|sew|connect|attach|produce)\b/i, phrase: 'build it from the parts' },
-  { id: 'discuss', minutes: 5, opens: /^(?:discuss|talk|share|tell|ask|debate|say)\b/i, phrase: 'discuss with a partner' },
-  { id: 'rehearse', minutes: 10, opens: /^(?:rehearse|prepare|practi[sc]e|sing|clap|play)\b/i, phrase: 'practise it again' },
-  { id: 'move', minutes: 6, opens: /^(?:run|jump|throw|catch|kick|dribble|pass|warm|stretch|dance|swim|balance|jog)\b/i, phrase: 'run, jump and throw' },
+  // Routines
+  ['hand-in', 2, `hand ${w(3)}in|submit|upload(?! an? (?:recording|video))|turn ${w(2)}in|e-?mail|send|post (?:it|your)|bring|put .*\\b(?:tray|pile)|return ${w(3)}to (?:me|school|class)`],
+  ['save', 2, `save|export|download|print (?:it|out|your|the)|screenshot|rename`],
+  ['device', 2, `log ?(?:in|on)\\w*|sign in\\w*|click|turn on|make a copy|(?:open|go (?:on ?)?to) ${w(3)}(?:apps?|files?|laptop|chromebook|browser|doc|document|website|link|project|teams|classroom|scratch|assignment|template|seesaw|canvas)|find the (?:file|assignment|link|folder)`],
+  ['gear', 1, `(?:put on|wear) ${w(2)}(?:goggles|glasses|aprons?|lab coat|gloves|bibs?|helmet|coats?|headphones)|put ${w(1)}(?:goggles|aprons?|coats?) on|tie ${w(2)}hair|wash ${w(1)}hands`],
+  ['dress', 4, `get (?:changed|dressed|dry|undressed)|change (?:into|for|back|out of|${w(1)}(?:shoes|clothes))|(?:put on|take off) ${w(2)}(?:clothes|kit|shoes|uniform|trainers|socks|costume|boots|wellies)`],
+  ['planner', 2, `(?:write|copy|record|note|put) .*\\b(?:planners?|agenda|homework diary)|(?:write|copy|record) (?:down )?(?:the )?homework`],
+  ['look-up', 1, `(?:check|read|look at) ${w(2)}(?:timetable|schedule|planner|board|rota)`],
+  ['pack', 2, `pack(?! (?:up|away))|unpack|swap ${w(1)}books$|put .*\\bin ${w(2)}(?:bag|backpack)`],
+  ['clean', 6, `wash|clean|wipe|rinse|sweep|dry (?:up|the)`],
+  ['tidy', 3, `tidy|fold ${w(2)}(?:clothes|uniform|kit|jumper|towels?)|clear|pack (?:up|away)|put .*\\b(?:away|back)`],
+  ['stow', 1, `hang|stack ${w(1)}chairs?|return|put .*\\b(?:box|bin|peg|drawer|chairs?|locker|cubby)|push in`],
+  ['wait', 3, `line up|queue|wait|join the (?:line|queue)`],
+  ['go-on', 10, `(?:go|move) (?:on ?to|onto)|rotate|switch to|start (?:on )?(?:the|your) (?:morning|next|first|starter|do now|bell)`],
+  ['travel', 2, `(?:go|get|walk|move|come) (?:back )?(?:to|in|into|out|outside|a?round)|sit (?:down|at|on|in)|find (?:a|your) (?:seat|place|space)|enter the (?:class)?room|leave`],
+  ['show', 2, `show (?:me|(?:it |them |your \\w+ )?(?:to )?(?:me|the teacher|an adult|your teacher))|(?:get|have|ask) .*\\b(?:to sign|signed|checked)|hold (?:it )?up`],
+  ['set-up', 4, `set (?:up|out)|connect|plug|lay out`],
+  ['gather', 2, `get(?! (?:into|some ?one|an? (?:adult|parent|friend|partner)|feedback|\\d+%))|fetch|gather(?! ${w(2)}(?:evidence|facts|information|data))|take out|grab|open|collect(?! ${w(2)}(?:data|facts|information|evidence|results))|find your`],
+  ['pay', 2, `pay|buy`],
+  // With other people
+  ['roles', 5, `(?:agree|divide|assign|decide|share|split|choose|allocate|pick) ${w(2)}(?:roles|jobs|tasks|who|the work)`],
+  ['pair-up', 2, `(?:find|choose|pick) (?:a|your) (?:partner|group|team)|get into|pair up|form (?:a )?(?:groups?|teams?)`],
+  ['peer-check', 5, `(?:swap|trade|exchange)(?: (?:books|papers|work|it|them|\\w+))? (?:with|and)|swap$|peer[- ]\\w+|(?:check|mark|edit|read) (?:a|your) partner\\S*|give ${w(2)}feedback`],
+  ['game', 15, `play ${w(4)}(?:game|rounds?|match|netball|football|soccer|basketball|dodgeball|rounders|hockey|tag|bingo|chess|cricket)`],
+  ['team', 8, `work (?:with|in|together|as)|agree|take turns|switch roles`],
+  ['interview', 15, `interview|survey|ask ${w(3)}(?:questions|people|classmates)`],
+  ['read-aloud', 5, `read ${w(4)}(?:aloud|out loud|out|to (?:an?|the|your))`],
+  ['record-self', 10, `film|video|record (?:yourself|it|your (?:voice|performance)|${w(4)}(?:video|podcast|advert|audio|voice))|(?:upload|make) an? (?:recording|video) of`],
+  ['present', 5, `present|perform|recite|feed back|act|deliver|speak|give ${w(3)}${TALK}|(?:share|show|report|explain|tell) .*\\b(?:the class|everyone|audience)|say .*\\bon cue`],
+  ['discuss', 5, `discuss|talk|debate|contribute|respond to (?:a|an?other|your) (?:peer|classmate|partner)|(?:share|tell|explain) .*\\b(?:partner|group|table|neighbou?r)|share (?:your|an?|one) (?:ideas?|answers?|opinions?)`],
+  // Checking and changing
+  ['neat-copy', 15, `(?:copy|write|type) ${w(2)}(?:up|out) .*\\b(?:best|neat\\w*)|copy (?:it )?up|type (?:it )?up|publish|(?:write|make|produce) ${w(2)}(?:final|neat|best) (?:copy|draft|version)`],
+  ['debug', 10, `(?:test and )?debug|test (?:your|the) (?:code|program|game)|fix ${w(2)}(?:bugs|code)`],
+  ['correct', 8, `(?:correct|fix|redo) ${w(3)}(?:mistakes|errors|answers|questions|wrong)|(?:do|make|complete) ${w(2)}corrections`],
+  ['redraft', 10, `edit(?! ${w(2)}(?:video|film|photo|clips?|footage))|up-?level|redraft|improve (?:it|your)|rewrite (?:it|your)|fix (?:the |your )?(?:punctuation|spelling)|revise (?:it|and edit|your (?:draft|essay|story|writing))`],
+  ['mark-own', 6, `mark (?:it|them|your|own|with|using|the (?:answers|paper|test|work))(?! on)|self-(?:assess|mark)|check ${w(2)}(?:answers|own work)`],
+  ['check', 4, `check|proof-?read|re-?read (?:it|your)|read (?:it|your \\w+) (?:through|back)`],
+  ['reflect', 5, `reflect|evaluate (?:your|it|how (?:well|it))|(?:write|set|list) ${w(2)}(?:targets?|goals?|reflection|improvements?|topics to)|write (?:an|your|the) evaluation`],
+  // Taking in
+  ['copy', 4, `copy|write (?:down )?(?:the )?(?:date|title|learning objective)|write .*\\bfrom the board`],
+  ['example', 4, `(?:follow|study|look at) ${w(2)}(?:example|model)`],
+  ['listen', 6, `listen|watch`],
+  ['observe', 5, `observe|look (?:at|closely|through)|examine`],
+  ['quiet-read', 20, `read (?:silently|quietly|independently|for \\d|your (?:own |reading |library )?book)`],
+  ['skim', 2, `read ${w(2)}(?:instructions|directions|questions?|problems?|prompt|recipe|method|card|title)|follow ${w(2)}(?:instructions|card|directions)`],
+  ['read', 10, `(?:re-?)?read|study(?! for)|skim|scan`],
+  ['locate', 8, `(?:find|locate|mark|plot|label) .*\\b(?:map|atlas|grid references?|capital cities|countries)`],
+  ['retrieve', 4, `find ${w(3)}(?:words?|phrases?|quot\\w+|evidence|examples?|sentences?|lines?)|answer: (?:who|where|when|what (?:is|was|were|did|colou?r)|which|how many)`],
+  ['infer', 4, `answer: .*\\b(?:you think|you know|you tell|feel\\w*|suggests?|might)|infer`],
+  ['mark', 4, `highlight|underline|circle|annotate (?:the|your) (?:text|poem|extract|passage|article|source)`],
+  ['keep-up', 6, `write .*\\b(?:you hear|dictated|read out|read aloud)`],
+  ['summarise', 10, `summari[sz]e|write ${w(3)}summary|paraphrase`],
+  ['notes', 8, `note|(?:take|make) ${w(1)}notes`],
+  // Deciding
+  ['method', 3, `(?:choose|pick|select|decide(?: on)?) ${w(2)}(?:operation|method|strategy|calculation)|write (?:a|the) (?:number sentence|equation)|draw a bar model`],
+  ['choose', 3, `choose|pick(?! up| out)|select|decide`],
+  ['ideas', 5, `brainstorm|think (?:of|up)|imagine|invent|come up|(?:prepare|come with) ${w(1)}questions|list ${w(2)}ideas|jot|suggest`],
+  ['plan', 8, `plan(?! and)|outline|storyboard|design(?! and)|(?:make|write) (?:a|an|your) (?:plan|outline)`],
+  ['predict', 3, `predict|guess|(?:make|write) (?:a|your|the) (?:prediction|hypothesis)`],
+  // Number and science
+  ['working', 4, `show ${w(2)}(?:work|working)`],
+  ['balance', 12, `balance ${w(3)}equations?`],
+  ['count', 5, `count|tally|(?:roll|flip|toss|spin) ${w(2)}(?:dic?e|coins?|spinner)`],
+  ['calculate', 12, `calculate|solve|(?:complete|do|answer|finish) ${w(4)}(?:problems|sums|calculations|equations)|work out|subtract|multiply|divide(?! (?:up|into groups|your page|the page))|simplify|convert|estimate|round|expand|factor\\w*|add (?:up|and subtract|${w(3)}(?:numbers|fractions|decimals))|find the (?:area|perimeter|mean|median|average|total|value|cost|difference|volume|gradient|slope|missing)`],
+  ['measure', 6, `measure|weigh|time|take (?:the|your) (?:temperature|pulse)`],
+  ['graph', 12, `plot|graph|(?:draw|make|create) ${w(3)}(?:graph|bar chart|pie chart|pictogram|histogram)`],
+  ['log', 3, `(?:fill (?:in|out)|complete|update|write in|record \\w+ in) ${w(2)}(?:log|reading record|reading diary|journal)|keep ${w(2)}(?:diary|log|journal|record)`],
+  ['organiser', 10, `(?:fill (?:in|out)|complete) ${w(3)}(?:organi[sz]er|venn|grid|frame|template|booklet|chart)`],
+  ['record', 4, `record|write down|(?:fill in|complete) ${w(2)}table`],
+  ['pour', 3, `pour|add .*\\b(?:drops?|slowly|acid|indicator|ml|cm3|solution)|fill ${w(2)}(?:beaker|burette|tube|cup|jug|cylinder)`],
+  ['heat', 5, `heat|light ${w(1)}bunsen|boil`],
+  ['repeat', 10, `repeat`],
+  ['experiment', 15, `test (?!yourself)\\w+|(?:do|complete|run) ${w(2)}(?:experiment|practical|investigation|trial|titr)\\w*|investigate|(?:plan and )?carry out|conduct`],
+  // Answering and writing
+  ['research', 15, `research|find (?:out|${w(2)}(?:facts|information|sources))|look up|search|(?:collect|gather) ${w(2)}(?:facts|information|evidence)`],
+  ['recall', 12, `learn|memori[sz]e|revise|study for|test yourself|practi[sc]e ${w(3)}(?:spellings?|words|vocabulary|tables)`],
+  ['sort', 5, `sort|match|order(?! (?:food|a|your))|group|classify|categori[sz]e|sequence|arrange|put .*\\border`],
+  ['rank', 5, `rank|prioriti[sz]e`],
+  ['conclude', 7, `(?:write|draw) ${w(1)}conclusions?|conclude|interpret`],
+  ['reason', 8, `explain|compare|justify|evaluate|analy[sz]e|prove|answer: (?:why|how (?!many|much)|to what)`],
+  ['translate', 15, `translate`],
+  ['question', 4, `answer:|answer (?:question \\d+$|the question$)`],
+  ['answer', 15, `answer|fill (?:it )?(?:in|out)|(?:complete|finish|do|take|sit|try) .*\\b(?:questions?|\\w*sheets?|pages?|exercises?|quiz|test|paper|packet|workbook)`],
+  ['label', 5, `(?:write (?:a |the )?|add )?labels?|annotate`],
+  ['code', 20, `code|program|(?:write|make|create|build) ${w(3)}(?:program|code|algorithm|scratch \\w+)`],
+  ['compose', 20, `compose ${w(4)}(?:melody|piece|song|rhythm|tune|music)`],
+  ['sentence', 5, `write ${w(3)}(?:sentences?|captions?|facts|questions|definitions?)|write (?:each|them|it) in`],
+  ['write', 15, `(?:plan and )?write(?! (?:your name|in |on |it |them |each ))|draft|describe|compose|retell`],
+  // Making and moving
+  ['slides', 25, `(?:make|create|add|build|prepare) ${w(3)}(?:slides?|slideshow|powerpoint)`],
+  ['colour', 5, `colou?r|shade in`],
+  ['draw', 10, `draw(?! (?:a|the|\\d) (?:table|lines?|margin))|sketch|paint|illustrate|decorate|shade|add (?:tone|shading|detail)`],
+  ['stick', 3, `stick(?! (?:to|with|at) )|glue|paste`],
+  ['cut', 5, `cut (?:out|them|it|along|the (?:cards|pictures|shapes|paper|net))|fold`],
+  ['chop', 8, `chop|slice|peel|grate|dice`],
+  ['cook', 15, `cook|bake|fry|simmer`],
+  ['mix', 3, `mix|stir|whisk|knead|rub in|spread|sieve`],
+  ['tool', 6, `sand|saw|drill|screw|solder|hammer|file|carve|clamp|chisel`],
+  ['handle', 6, `thread|tie|weave|knit|stitch|sew|pin|fasten|trace|focus`],
+  ['build', 25, `(?:design and )?(?:build|construct|assemble|(?:make|create) ${w(3)}(?:model|board|bridge|tower|box|puppet|diorama|prototype|circuit|shield|mask))`],
+  ['rehearse', 10, `rehearse|practi[sc]e|prepare ${w(3)}${TALK}|sing|play ${w(2)}(?:piece|song|scales?|tune|chords)`],
+  ['move', 6, `run(?! (?:it|the|your))|jump|throw|catch|kick|dribble|pass the ball|warm up|stretch|dance|swim|jog`],
 ] as const;
 
-export type StepKindId = (typeof STEP_KINDS)[number]['id'];
+/** Parts of a method or of a craft, which the library's own steps name and no opening word shows. */
+const UNNAMED = [
+  'place-value',
+  'carry',
+  'first-line',
+  'develop',
+  'ending',
+  'at-speed',
+  'shape',
+  'look-and-draw',
+] as const;
 
-const FINDABLE = STEP_KINDS.map(({ id, phrase }) => ({ id, phrases: [phrase] }));
-const NEAR_ENOUGH = 0.5;
+export type StepKindId = (typeof STEP_KINDS)[number][0] | (typeof UNNAMED)[number];
+
+const OPENINGS = STEP_KINDS.map(([id, minutes, pattern]) => ({ id, minutes, opens: opening(pattern) }));
 const UNKNOWN_STEP_MINUTES = 5;
 
-export const stepKindByVerb = (step: string): StepKindId | undefined =>
-  STEP_KINDS.find(({ opens }) => opens.test(step))?.id;
+export function stepKindByVerb(step: string): StepKindId | undefined {
+  const words = step
+    .replace(/^use .{1,60}? to (?=\w+ )/i, '')
+    .replace(/\.$/, '')
+    .slice(0, 200);
+  return OPENINGS.find(({ opens }) => opens.test(words))?.id;
+}
 
 export const usualMinutes = (id?: StepKindId): number =>
-  STEP_KINDS.find((kind) => kind.id === id)?.minutes ?? UNKNOWN_STEP_MINUTES;
-
-/** What sort of step an order is: by its verb, or else by its meaning when that is plain. */
-export async function findStepKind(kit: Kit, step: string): Promise<StepKindId | undefined> {
-  const byVerb = stepKindByVerb(step);
-  if (byVerb) return byVerb;
-  const [best] = await kit.rank(FINDABLE, step);
-  return best && best.score >= NEAR_ENOUGH ? best.entry.id : undefined;
-}
+  OPENINGS.find((kind) => kind.id === id)?.minutes ?? UNKNOWN_STEP_MINUTES;

@@ -1,86 +1,77 @@
 import { UnusableInput, type Draft, type Drafter } from '../../compose/plan';
-import { STEP_CHECK_INS, STEP_NEEDS } from '../../practice/task-kinds/along-the-way';
 import { ageNamedIn } from '../../task/age';
-import { readBrief } from '../../task/brief';
+import { readBrief, type Brief } from '../../task/brief';
 import { inMinutes } from '../../task/minutes';
 import { breakDown, GENERAL_NOTE, generalSteps, isAncillary, type Step } from '../../task/steps';
-import { capitalise, shorten, withoutFullStop } from '../../text/words';
+import { listOf } from '../../text/words';
+import { checkIns } from './check-ins';
 import { estimate, type TimedStep } from './estimate';
 import { HEADINGS, type assignmentHelper } from './form';
+import { ifShort } from './if-short';
+import { needsOf } from './needs';
 import { requirementsOf } from './requirements';
-import { minutesOf, schedule, type Block, type Schedule } from './schedule';
+import { minutesOf, schedule, type Schedule } from './schedule';
 import { timeline } from './timeline';
 
 const ENOUGH_OWN_STEPS = 6;
 const LONGEST_FIRST_STEP = 5;
-const FIRST_LOOK = 10;
-const MOST_NEEDS = 6;
 const LONGEST_PLAN = 3000;
-const GET_READY: Step = { text: 'Put the things on your list in front of you.', kind: 'gather', minutes: 2 };
+const LONGEST_CHECK = 16;
+const GET_READY: Step = { text: `Set out the things under “${HEADINGS.needs}”.`, kind: 'gather', minutes: 2 };
 const TICK_OFF: Step = { text: `Tick off each line under “${HEADINGS.done}”.`, kind: 'check', minutes: 2 };
 
 const fixed = (text: string): Draft => ({ text, fixed: true });
-const named = ({ text }: Step) => `“${shorten(withoutFullStop(text.replace(/[“”]/g, '')), 70)}”`;
+const exactly = (step: Step): TimedStep => ({ ...step, least: 1, most: step.minutes });
 
 /** A lone step is the whole assignment, and one of an unknown sort is more likely long than short. */
 const withRoom = (steps: readonly Step[]): Step[] =>
-  steps.map((step) => ({ ...step, minutes: Math.max(step.minutes, steps.length === 1 ? 20 : step.kind ? 0 : 10) }));
+  steps.map((step) => ({
+    ...step,
+    minutes: Math.max(
+      step.minutes,
+      steps.length === 1 ? 20 : step.kind || !step.own ? 0 : /^(?:make|create|produce)/i.test(step.text) ? 20 : 8,
+    ),
+  }));
 
-/** Opens with something small, and ends with a check, before anything is handed in. */
-function withStartAndCheck(steps: readonly TimedStep[], start: Step, hasSeveralParts: boolean): TimedStep[] {
-  const exactly = (step: Step): TimedStep => ({ ...step, least: Math.min(2, step.minutes), most: step.minutes });
+/** The closing steps that the assignment implies: looking for what it must contain, ticking off and handing in. */
+function closing({ asks }: Brief, woven: readonly string[], steps: readonly Step[], lines: number): Step[] {
+  const list = listOf(woven);
+  const hasList = list !== '' && list.split(' ').length <= LONGEST_CHECK;
+  const isDue =
+    asks.some(({ role }) => role === 'due') && !steps.some(({ kind }) => kind === 'hand-in' || kind === 'present');
+  return [
+    ...(asks.some(({ role, text }) => role === 'rule' && /^Show .*\bwork/.test(text))
+      ? [{ text: 'Check that each answer shows your working.', kind: 'check', minutes: 2 } as const]
+      : []),
+    ...(hasList ? [{ text: `Check that you have included ${list}.`, kind: 'check', minutes: 3 } as const] : []),
+    ...(lines > 1 || !steps.some(({ kind }) => kind === 'check') ? [TICK_OFF] : []),
+    ...(isDue
+      ? [
+          {
+            text: 'Put your work in your bag or send it, ready for the day it is due.',
+            kind: 'hand-in',
+            minutes: 1,
+          } as const,
+        ]
+      : []),
+  ];
+}
+
+/** Opens with something small, and closes before anything is handed in. */
+function framed(steps: readonly TimedStep[], start: Step, close: readonly Step[]): TimedStep[] {
   const [first, ...rest] = steps as [TimedStep, ...TimedStep[]];
-  const isSmall = start === GET_READY && first.minutes <= LONGEST_FIRST_STEP;
+  const isSmall = start === GET_READY && first.minutes <= LONGEST_FIRST_STEP && !first.days;
   const opened = isSmall
     ? [{ ...first, most: Math.min(first.most, LONGEST_FIRST_STEP) }, ...rest]
     : [exactly(start), ...steps];
-  if (!hasSeveralParts && steps.some((step) => step.kind === 'check')) return opened;
-  const at = opened.length - (['hand-in', 'present'].includes(opened.at(-1)!.kind ?? '') ? 1 : 0);
-  return [...opened.slice(0, at), exactly(TICK_OFF), ...opened.slice(at)];
-}
-
-/** After the first real step, about halfway, and at the end. */
-function checkIns(blocks: readonly Block[]): Draft[] {
-  const ends = blocks.flatMap((block, index) =>
-    block.type === 'work' ? [{ ...block, at: minutesOf(blocks.slice(0, index + 1)) }] : [],
-  );
-  const last = ends.at(-1)!;
-  const asks = ends.filter(({ step }) => step.kind && step.kind in STEP_CHECK_INS);
-  const early = asks.find(({ at }) => at >= Math.min(5, last.at / 4) && at < last.at);
-  const [middle] = asks
-    .filter(({ at, step }) => early && at > early.at && at < last.at && step.kind !== early.step.kind)
-    .sort((a, b) => Math.abs(a.at - last.at * 0.6) - Math.abs(b.at - last.at * 0.6));
-  // A long first stretch is looked at part-way through, while a wrong turn is still cheap.
-  const soon =
-    early && early.minutes > 2 * FIRST_LOOK ? { ...early, at: early.at - early.minutes + FIRST_LOOK } : early;
-  const along = [soon, middle].flatMap((end) =>
-    end && (end === soon || last.at - end.at > 3)
-      ? [{ label: `After ${inMinutes(end.at)}`, text: STEP_CHECK_INS[end.step.kind!]! }]
-      : [],
-  );
-  return [
-    ...along,
-    {
-      label: `After ${inMinutes(last.at)}`,
-      text: 'Show your ticked list to an adult. Point to anything you are unsure about.',
-    },
-  ];
-}
-
-function overage({ blocks, over }: Schedule, total: number): string[] {
-  if (over === 0) return [];
-  const runsOut = blocks.findIndex((_, index) => minutesOf(blocks.slice(0, index + 1)) > total);
-  const [block] = blocks.slice(runsOut).filter((each) => each.type === 'work');
-  return [
-    `This plan is ${inMinutes(over)} over, and that is not your fault. Time runs out at ${named(block!.step)}.`,
-    `Before you start, agree with your teacher on ${inMinutes(over)} more, or on a smaller amount of work.`,
-  ];
+  const at = opened.length - (opened.length > 1 && ['hand-in', 'present'].includes(opened.at(-1)!.kind ?? '') ? 1 : 0);
+  return [...opened.slice(0, at), ...close.map(exactly), ...opened.slice(at)];
 }
 
 function noteOnFit({ blocks, over, tight }: Schedule, total: number): string[] {
   if (over > 0) {
     return [
-      `This does not fit. At a quick pace it needs an estimated ${inMinutes(minutesOf(blocks))} with breaks, which is ${over} more than the ${total} allowed. Add time or ask for less.`,
+      `This does not fit. At a brisk pace it needs an estimated ${inMinutes(minutesOf(blocks))} with breaks, which is ${over} more than the ${total} allowed. Add time or ask for less.`,
     ];
   }
   return tight
@@ -93,32 +84,18 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
   const requirements = requirementsOf(brief);
   if (requirements.length === 0)
     throw new UnusableInput('This does not say what pupils are to do or make. Type the task as you would set it.');
-  const { kind, steps: found, start } = await breakDown(kit, brief, ENOUGH_OWN_STEPS);
+  const breakdown = await breakDown(kit, brief, ENOUGH_OWN_STEPS);
+  const { kinds, steps: found, start, woven } = breakdown;
   const isGeneral = found.every(isAncillary);
   const age = ageNamedIn(assignment) ?? kit.context.age ?? '11-14';
-  const work = estimate(isGeneral ? generalSteps(brief, found) : withRoom(found), brief.text, age);
-  if (work.some((step) => step.least > LONGEST_PLAN)) {
+  const work = estimate(isGeneral ? generalSteps(brief, found) : withRoom(found), brief, age);
+  if (work.some((step) => step.least * (step.days ?? 1) > LONGEST_PLAN)) {
     throw new UnusableInput(
       'One part of this would take more than 50 hours. Check its numbers, or plan one stage at a time.',
     );
   }
-  const steps = withStartAndCheck(work, start ?? GET_READY, requirements.length > 1 || /\d/.test(brief.text));
+  const steps = framed(work, start ?? GET_READY, closing(brief, woven, work, requirements.length));
   const plan = schedule(steps, totalMinutes, sessionMinutes);
-
-  const isOneKind = found.some((step) => !step.own);
-  const byStep = steps
-    .filter((step) => step.own || !isOneKind)
-    .flatMap((step) => (step.kind && STEP_NEEDS[step.kind]) ?? []);
-  const usualNeeds = isGeneral
-    ? ['the instructions, and anything they name']
-    : [...(isOneKind ? kind!.needs : []), ...byStep.filter((need) => !isOneKind || !/paper|questions|text/.test(need))];
-  const needs = [...new Set([...brief.materials, ...usualNeeds])].slice(
-    0,
-    Math.max(MOST_NEEDS, brief.materials.length),
-  );
-  const longest = [...work].sort((a, b) => b.minutes - a.minutes)[0]!;
-  const others = work.length > 1 ? ', so that the other steps still get a turn' : '';
-  const core = isOneKind ? kind!.core : `Ask your teacher how much of ${named(longest)} is enough${others}.`;
 
   return {
     title: brief.title,
@@ -132,27 +109,17 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
       {
         heading: HEADINGS.done,
         shape: 'steps',
-        slots: [...requirements.map(fixed), ...(isOneKind ? [kind!.done] : [])],
+        // The library says what finished means only where the teacher has said next to nothing.
+        slots: [...requirements.map(fixed), ...(requirements.length === 1 ? kinds.map(({ done }) => done) : [])],
       },
+      { heading: HEADINGS.needs, shape: 'list', slots: needsOf(brief, breakdown) },
       {
-        heading: HEADINGS.needs,
-        shape: 'list',
-        slots: [...needs.filter((need) => !/timer|clock/.test(need)), 'a timer or clock, and this sheet'].map(
-          capitalise,
-        ),
+        heading: HEADINGS.steps,
+        shape: 'timeline',
+        slots: timeline(plan.blocks, brief.asks.find(({ role }) => role === 'extra')?.text),
       },
-      { heading: HEADINGS.steps, shape: 'timeline', slots: timeline(plan.blocks) },
       { heading: HEADINGS.checkIns, shape: 'list', slots: checkIns(plan.blocks) },
-      {
-        heading: HEADINGS.short,
-        shape: 'list',
-        slots: [
-          ...overage(plan, totalMinutes).map(fixed),
-          fixed(core),
-          'Still take a break, get a drink or go to the toilet when you need to.',
-          'Mark where you got to, and tell or show your teacher what is left.',
-        ],
-      },
+      { heading: HEADINGS.short, shape: 'list', slots: ifShort(brief, breakdown, work, plan, totalMinutes).map(fixed) },
     ],
   };
 };

@@ -1,7 +1,10 @@
-// How long steps take. Only amounts that the assignment states can make it not fit: the rest stretches or shrinks.
+// How long steps take. A stated amount sets a floor, and the rest stretches or shrinks within what is believable.
 import type { AgeBand } from '../../generation/wire';
+import type { StepKindId } from '../../practice/task-kinds/step-kinds';
+import type { Brief } from '../../task/brief';
 import { shareOut, sum } from '../../task/minutes';
 import type { Step } from '../../task/steps';
+import { countOf, DAILY, daysOf, lengthOf, paperLength, runOf, sizeOf, statedMinutes, type Run } from './amounts';
 
 export interface TimedStep extends Step {
   /** The fewest minutes it could be done in, and the most that it is worth giving. `minutes` is the usual. */
@@ -9,117 +12,138 @@ export interface TimedStep extends Step {
   most: number;
   /** Its share of a stated word count. */
   words?: number;
-  /** Numbered questions, pages or chapters, so that a long run can be split by number. */
-  run?: { from: number; to: number };
+  run?: Run;
+  /** Done on this many days. Its minutes are for one of them. */
+  days?: number;
 }
 
 /** Words composed in a minute, thinking included. */
 const WRITING_PACE: Record<AgeBand, number> = { '5-7': 3, '7-11': 7, '11-14': 11, '14-18': 14 };
-const NUMBER_WORDS = 'one two three four five six seven eight nine ten'.split(' ');
-const COUNT = `(\\d{1,3}(?:,\\d{3})|\\d{1,5}|${NUMBER_WORDS.join('|')})`;
-export const RUN = '(?:questions|pages|chapters)';
-const SQUEEZE = 0.25;
+const WORDS_A_PAGE = 220;
+const LONG_PIECE = 700;
+const IN_A_NEW_LANGUAGE = 0.35;
 const QUICK_PACE = 0.6;
-const STRETCH = 5;
+const SQUEEZE = 0.4;
+const STRETCH = 2.5;
 const MOST_REPEATS = 30;
 const MINUTES_A_SOURCE = 7;
 
-const toNumber = (count: string) => NUMBER_WORDS.indexOf(count.toLowerCase()) + 1 || Number(count.replace(',', ''));
-
-/** The lower end of "500-800 words". */
-function countOf(text: string, unit: string): number | undefined {
-  const count = new RegExp(`\\b${COUNT}(?: ?(?:-|–|to) ?[\\d,]{1,6})?[- ](?:[a-z]+ )?${unit}\\b`, 'i').exec(text)?.[1];
-  return count ? toNumber(count) : undefined;
-}
-
-function rangeOf(text: string, unit: string) {
-  const [, from, to] = new RegExp(`\\b${unit} (\\d{1,3}) ?(?:-|–|to) ?(\\d{1,3})\\b`, 'i').exec(text) ?? [];
-  return Number(to) > Number(from) ? { from: Number(from), to: Number(to) } : undefined;
-}
-
-const sizeOf = (range?: { from: number; to: number }) => range && range.to - range.from + 1;
-
-function statedMinutes(text: string): number | undefined {
-  const daily = /(\d{1,3}) minutes (?:a|each|every|per) (?:day|night)/i.exec(text)?.[1];
-  if (daily) return Number(daily) * (countOf(text, '(?:days|nights)') ?? 1);
-  const [, count, unit] =
-    new RegExp(`(?:\\b(?:for|in|spend|do) (?:at least |about )?|\\()${COUNT} ?(min|hour)`, 'i').exec(text) ?? [];
-  return count ? toNumber(count) * (unit!.toLowerCase() === 'hour' ? 60 : 1) : undefined;
-}
-
-/** A timed paper's own length, which no pace can shorten: "1hr 30", "90 mins". */
-function paperLength(text: string): number | undefined {
-  if (!/\b(?:(?:past|practice|exam|mock) paper|timed)\b/i.test(text)) return undefined;
-  const [, hours, more, minutes] =
-    /\b(\d(?:\.5)?) ?h(?:rs?|ours?)?\b(?: ?(\d\d)(?! marks))?|\b(\d{2,3})[ -]?min/i.exec(text) ?? [];
-  return Number(hours ?? 0) * 60 + Number(more ?? minutes ?? 0) || undefined;
-}
+/** Minutes for one of each counted thing, in any step or only in the sorts of step listed. */
+const EACH: readonly [things: string, minutes: number, kinds?: readonly StepKindId[]][] = [
+  ['pages', 1.5, ['read', 'quiet-read', 'read-aloud']],
+  ['chapters', 13],
+  ['pages|sheets|worksheets', 10, ['answer', 'calculate']],
+  ['paragraphs?', 9, ['write']],
+  ['sentences?|facts|definitions|captions|tips|reasons|targets|conclusions', 2],
+  ['slides', 6],
+  ['trials|experiments|interviews', 12],
+  ['sketches|drawings|studies', 10],
+  ['panels|frames', 4],
+  ['flash ?cards|cards|objects|items|people|landmarks|events', 1.5],
+  ['spellings|words|terms', 0.8, ['recall']],
+  ['questions', 3, ['interview', 'sentence']],
+  ['questions?|problems|sums|equations|calculations', 1.8],
+  ['times', 1.2, ['rehearse']],
+  ['sources|articles', MINUTES_A_SOURCE, ['research', 'read']],
+  ['marks', 1.2],
+];
 
 const exactly = (step: Step, minutes: number): TimedStep => ({ ...step, minutes, least: minutes, most: minutes });
 
-function minutesForAmount({ text, kind }: Pick<Step, 'text' | 'kind'>, age: AgeBand): number | undefined {
-  const perWord = 1 / WRITING_PACE[age];
-  const amounts: [number | undefined, number][] =
-    kind === 'read'
-      ? [
-          [sizeOf(rangeOf(text, 'pages')) ?? countOf(text, 'pages'), 2],
-          [sizeOf(rangeOf(text, 'chapters')) ?? countOf(text, 'chapters'), 15],
-        ]
-      : [
-          [kind === 'write' ? countOf(text, 'words?') : undefined, perWord],
-          [kind === 'write' ? countOf(text, '(?:pages?|sides?)') : undefined, 200 * perWord],
-          [countOf(text, 'paragraphs?'), 8],
-          [countOf(text, 'sentences?'), 2],
-          [countOf(text, 'slides?'), 4],
-          [countOf(text, '(?:trials|experiments|interviews)'), 15],
-          [sizeOf(rangeOf(text, 'questions')) ?? countOf(text, '(?:questions|problems|sums|equations)'), 1.5],
-        ];
-  const [count, each] = amounts.find(([amount]) => amount) ?? [];
-  return count && Math.max(2, Math.round(count * each!));
+function timed(step: Step, measured?: number): TimedStep {
+  const minutes = Math.max(1, Math.round(measured ?? step.minutes));
+  const least = Math.min(minutes, Math.max(2, Math.round(minutes * (measured || step.own ? QUICK_PACE : SQUEEZE))));
+  const isChore = (minutes <= 3 && !measured) || ['tidy', 'gather', 'check', 'present'].includes(step.kind ?? '');
+  return { ...step, minutes, least, most: isChore ? minutes + 1 : Math.round(minutes * STRETCH) };
 }
 
-function timed(step: Step, measured?: number): TimedStep {
-  const minutes = measured ?? step.minutes;
-  const least = Math.min(minutes, Math.max(2, Math.round(minutes * (measured ? QUICK_PACE : SQUEEZE))));
-  const isChore = minutes <= 3 || step.kind === 'tidy' || step.kind === 'gather';
-  return { ...step, minutes, least, most: isChore ? minutes + 1 : minutes * (measured || minutes < 8 ? 3 : STRETCH) };
+function wordsIn(text: string): number | undefined {
+  const pages = /\bhalf a (?:page|side)/i.test(text)
+    ? 0.5
+    : /\b(?:least|write) a (?:page|side)/i.test(text)
+      ? 1
+      : countOf(text, 'pages?|sides?');
+  return countOf(text, 'words?') ?? (pages && pages * WORDS_A_PAGE);
+}
+
+function counted({ text, kind }: Step): { minutes: number; run: Run } | undefined {
+  for (const [things, each, kinds] of EACH) {
+    const run = !kinds || (kind && kinds.includes(kind)) ? runOf(text, things) : undefined;
+    const inProse = kind === 'answer' && /\b(?:full sentences|comprehension|detail)\b/i.test(text) ? 2 : 1;
+    const share = /\b(?:odds?|evens?)\b/i.test(text) ? 0.5 : 1;
+    if (run) return { run, minutes: Math.max(2, sizeOf(run) * each * inProse * share) };
+  }
+  return undefined;
 }
 
 /** "Summarise each" takes its amount from the step before. */
 function minutesForEach({ text }: Step, earlier = ''): number | undefined {
-  const count = sizeOf(rangeOf(earlier, '[a-z]+s')) ?? countOf(earlier, '[a-z]+s');
-  const each = /\b(?:sentence|label|define|definition|translate|check|mark)\b/i.test(text) ? 1 : 6;
-  return count && count <= MOST_REPEATS && /\beach(?: one)?(?:\.| (?:in|into|with)\b)/i.test(text)
-    ? count * each
+  const run = runOf(earlier, '(?!minutes)[a-z]+s');
+  const each = /\b(?:sentence|label|define|definition|translate|check|mark|annotate|explain)\b/i.test(text) ? 1.5 : 6;
+  return run && sizeOf(run) <= MOST_REPEATS && /\beach\b(?! (?:day|night|other))/i.test(text)
+    ? sizeOf(run) * each
     : undefined;
 }
 
-function timeOwnStep(step: Step, age: AgeBand, earlier?: string): TimedStep {
-  const words = countOf(step.text, 'words?') ?? 0;
-  const stated = statedMinutes(step.text);
+function timeOwnStep(step: Step, earlier: Step | undefined, rules: string, pace: number): TimedStep {
+  const amount = counted(step);
+  const apiece = /(\d+) minutes (?:on|for|per) (?:each|\w+$)/i.exec(`${step.text} ${rules}`)?.[1];
+  if (amount && apiece) return { ...exactly(step, Number(apiece) * sizeOf(amount.run)), run: amount.run };
+  const lasts = /^(?:try|do|perform|present|deliver) it\b/i.test(step.text) ? lengthOf(earlier?.text ?? '') : undefined;
+  const isPlayed = step.kind === 'listen' || step.kind === 'present' || /^(?:do|go|take)\b/i.test(step.text);
+  const stated = statedMinutes(step.text) ?? lasts ?? (isPlayed ? lengthOf(step.text) : undefined);
   if (stated) return exactly(step, stated);
-  return {
-    ...timed(step, minutesForEach(step, earlier) ?? minutesForAmount(step, age)),
-    run: rangeOf(step.text, RUN),
-    words: step.kind === 'write' && words >= 100 && words % 10 === 0 ? words : undefined,
-  };
+  const words = step.kind === 'write' || step.kind === 'summarise' ? wordsIn(`${step.text} ${rules}`) : undefined;
+  const marking = step.kind === 'mark-own' && paperLength(earlier?.text ?? '');
+  if (marking) return timed(step, marking / 6);
+  const measured = minutesForEach(step, earlier?.text) ?? (words ? words / pace : amount?.minutes);
+  return { ...timed(step, measured), run: words ? undefined : amount?.run };
 }
 
-/** An amount stated for the whole piece ("800 words") is shared between the steps that write it. */
-export function estimate(steps: readonly Step[], assignment: string, age: AgeBand): TimedStep[] {
-  const writing = steps.filter((step) => step.piece && step.kind === 'write');
-  const weights = writing.map((step) => step.minutes);
-  const whole = minutesForAmount({ text: assignment, kind: 'write' }, age);
-  const shares = whole && whole > sum(weights) / 2 ? shareOut(whole, weights) : [];
-  const words = countOf(assignment, 'words?') ?? 0;
-  const wordShares = words >= 100 && words % 10 === 0 && writing.length > 1 ? shareOut(words / 10, weights) : [];
-  const paper = paperLength(assignment);
-  const sources = countOf(assignment, 'sources');
+/** An amount stated for a whole piece ("800 words") is shared between the steps that write it. */
+function timePiece(step: Step, all: readonly Step[], said: string, pace: number): TimedStep {
+  const writing = all.filter(
+    (each) => each.piece && each.order === step.order && /write|first-line|develop|ending/.test(each.kind ?? ''),
+  );
+  const [stated, words] = [countOf(said, 'words?') ?? 0, wordsIn(said)];
+  // The longer the piece, the more of it is the middle.
+  const weightOf = ({ kind, minutes }: Step) =>
+    kind === 'develop' && (words ?? 0) >= LONG_PIECE ? minutes * 1.6 : minutes;
+  const [place, weights] = [writing.indexOf(step), writing.map(weightOf)];
+  const whole = words ? words / pace : (countOf(said, 'paragraphs?') ?? 0) * 8;
+  if (place !== -1 && whole > 0) {
+    const shares = stated >= 50 && stated % 10 === 0 && writing.length > 1 ? shareOut(stated / 10, weights) : [];
+    return { ...timed(step, Math.max(2, (whole * weightOf(step)) / sum(weights))), words: (shares[place] ?? 0) * 10 };
+  }
+  const sources = step.kind === 'research' ? countOf(said, 'sources') : undefined;
+  const amount = step.piece ? counted(step) : undefined;
+  return { ...timed(step, sources ? sources * MINUTES_A_SOURCE : amount?.minutes), run: amount?.run };
+}
+
+export function estimate(steps: readonly Step[], { text, asks }: Brief, age: AgeBand): TimedStep[] {
+  const pace =
+    WRITING_PACE[age] *
+    (/\b(?:French|Spanish|German|Italian|Mandarin|Welsh)\b(?! (?:revolution|armada|empire|civil|army))/i.test(text)
+      ? IN_A_NEW_LANGUAGE
+      : 1);
+  const rules = asks
+    .filter(({ role }) => role === 'rule' || role === 'part')
+    .map((ask) => ask.text)
+    .join('. ');
+  const paper = paperLength(text);
+  const days = daysOf(text);
+  let wasDaily = false;
   return steps.map((step, index) => {
     if (paper && step === steps.find(({ kind }) => kind === 'answer')) return exactly(step, paper);
-    if (step.own) return timeOwnStep(step, age, steps[index - 1]?.text);
-    const place = writing.indexOf(step);
-    const measured = step.kind === 'research' && sources ? sources * MINUTES_A_SOURCE : shares[place];
-    return { ...timed(step, measured || undefined), words: (wordShares[place] ?? 0) * 10 };
+    const isDaily =
+      days !== undefined && days > 1 && (DAILY.test(step.text) || (wasDaily && step.own && step.order?.alongside));
+    wasDaily = Boolean(isDaily);
+    if (isDaily) {
+      const stated = statedMinutes(step.text);
+      return { ...(stated ? exactly(step, stated) : { ...step, minutes: 4, least: 2, most: 8 }), days };
+    }
+    return step.own
+      ? timeOwnStep(step, steps[index - 1], rules, pace)
+      : timePiece(step, steps, `${step.order?.text ?? text}. ${rules}`, pace);
   });
 }

@@ -1,9 +1,18 @@
 import { shareOut, sum } from '../../task/minutes';
+import { sizeOf } from './amounts';
 import type { TimedStep } from './estimate';
 
+export interface Work {
+  type: 'work';
+  minutes: number;
+  step: TimedStep;
+  part: number;
+  parts: number;
+}
+
+/** `again` is the same daily steps on each of the other days, so it is many short sittings and needs no break. */
 export type Block =
-  | { type: 'work'; minutes: number; step: TimedStep; part: number; parts: number }
-  | { type: 'break' | 'spare'; minutes: number };
+  Work | { type: 'again'; minutes: number; days: number; steps: number } | { type: 'break' | 'spare'; minutes: number };
 
 export interface Schedule {
   blocks: Block[];
@@ -13,45 +22,78 @@ export interface Schedule {
   tight: boolean;
 }
 
-const FEW_MINUTES = 6;
-const SLACK = 0.08;
-const TIGHT_PACE = 0.55;
-const PACES = Array.from({ length: 251 }, (_, index) => 5 - index * 0.02);
+const FEW_MINUTES = 5;
+const SLACK = 0.07;
+const MOST_SPARE = 0.25;
+const TIGHT_PACE = 0.6;
+const BRISK_PACE = 0.75;
+const PACES = Array.from({ length: 126 }, (_, index) => 2.5 - index * 0.02);
 
 export const minutesOf = (blocks: readonly Block[]): number => sum(blocks.map((block) => block.minutes));
 const breakLength = (session: number) => (session <= 10 ? 2 : session <= 20 ? 3 : 5);
 
+/** A step's minutes in each sitting. A few counted things are split between them, never in the middle of one. */
+function sittings(step: TimedStep, wanted: number, session: number, carried: number, maySplit: boolean): number[] {
+  const needed = Math.ceil(
+    Math.min(
+      wanted,
+      maySplit ? wanted : Math.max(step.least, step.minutes * (step.run || step.words ? BRISK_PACE : 0.5)),
+    ) / session,
+  );
+  const total = Math.min(wanted, needed * session);
+  const things = step.run ? sizeOf(step.run) : 0;
+  if (needed > 1 && things >= needed && things <= 6) return shareOut(total, Array(things).fill(1));
+  // A break just after getting ready helps nobody, so the step shares that first session.
+  const shared = total + carried > needed * session ? needed * session - carried : total;
+  if (shared < step.least) return shareOut(total, Array(needed).fill(1));
+  const [first = 0, ...rest] = shareOut(shared + carried, Array(needed).fill(1));
+  return [first - carried, ...rest];
+}
+
 /** Steps at one pace. A step longer than a session is split, and a break comes before work would run over one. */
-function layOut(steps: readonly TimedStep[], pace: number, session: number): Block[] {
+function layOut(steps: readonly TimedStep[], pace: number, session: number, maySplit: boolean): Block[] {
   const blocks: Block[] = [];
   let worked = 0;
-  for (const step of steps) {
-    // A break just after getting ready helps nobody, so the step shares that first session.
+  for (const [index, step] of steps.entries()) {
     const carried = worked < Math.min(FEW_MINUTES, session / 2) ? worked : 0;
     const wanted = Math.min(step.most, Math.max(step.least, Math.round(step.minutes * pace)));
-    const trimmed = Math.ceil(wanted / session) * session - carried;
-    const total = trimmed >= step.least ? Math.min(wanted, trimmed) : wanted;
-    const parts = Math.ceil((total + carried) / session);
-    for (const [part, share] of shareOut(total + carried, Array(parts).fill(1)).entries()) {
-      const minutes = part === 0 ? share - carried : share;
+    const shares = sittings(step, wanted, session, carried, maySplit);
+    for (const [part, minutes] of shares.entries()) {
       if (worked + minutes > session) {
         blocks.push({ type: 'break', minutes: breakLength(session) });
         worked = 0;
       }
-      blocks.push({ type: 'work', minutes, step, part, parts });
+      blocks.push({ type: 'work', minutes, step, part, parts: shares.length });
       worked += minutes;
+    }
+    if (step.days && !steps[index + 1]?.days) {
+      const since = blocks.slice(blocks.map(({ type }) => type).lastIndexOf('again') + 1);
+      const daily = since.filter((block) => block.type === 'work' && block.step.days);
+      blocks.push({
+        type: 'again',
+        minutes: minutesOf(daily) * (step.days - 1),
+        days: step.days - 1,
+        steps: daily.length,
+      });
+      worked = 0;
     }
   }
   return blocks;
 }
 
-/** The most generous pace that leaves some slack, or failing that, a plan at a quick pace and its overage. */
+/** The most generous pace that leaves some slack, or failing that, a plan at a brisk pace and its overage. */
 export function schedule(steps: readonly TimedStep[], total: number, session: number): Schedule {
   const room = total - Math.max(1, Math.round(total * SLACK));
-  const paceWithin = (minutes: number) => PACES.find((each) => minutesOf(layOut(steps, each, session)) <= minutes);
-  const pace = paceWithin(room) ?? paceWithin(total) ?? TIGHT_PACE;
-  const blocks = layOut(steps, pace, session);
-  const spare = total - minutesOf(blocks);
+  const fitted = (maySplit: boolean) => {
+    const paceWithin = (minutes: number) =>
+      PACES.find((each) => minutesOf(layOut(steps, each, session, maySplit)) <= minutes);
+    const pace = paceWithin(room) ?? paceWithin(total) ?? BRISK_PACE;
+    const blocks = layOut(steps, pace, session, maySplit);
+    return { pace, blocks, spare: total - minutesOf(blocks) };
+  };
+  // A step is stretched past one sitting only when much of the time would otherwise go unused.
+  const whole = fitted(false);
+  const { pace, blocks, spare } = whole.spare > total * MOST_SPARE ? fitted(true) : whole;
   return {
     blocks: spare > 0 ? [...blocks, { type: 'spare', minutes: spare }] : blocks,
     over: Math.max(0, -spare),

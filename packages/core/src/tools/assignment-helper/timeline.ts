@@ -1,40 +1,75 @@
 import type { Draft } from '../../compose/plan';
-import { shareOut } from '../../task/minutes';
-import { uncapitalise, withoutFullStop } from '../../text/words';
-import { RUN } from './estimate';
-import type { Block } from './schedule';
+import { firstWord } from '../../lesson/verbs';
+import { gerund } from '../../task/goal';
+import { inMinutes, shareOut, sum } from '../../task/minutes';
+import { shortName } from '../../task/naming';
+import { sentencesOf } from '../../text/sentences';
+import { withoutFullStop } from '../../text/words';
+import { sizeOf, type Run } from './amounts';
+import { inShortSentences } from './plain';
+import type { Block, Work } from './schedule';
 
 const BREAKS = [
   'Take a break: stand, stretch or move.',
   'Take a break: have a drink and look away from the work.',
   'Take a break: walk about, fidget or rest somewhere quiet.',
 ];
-const NUMBERED_RUN = new RegExp(String.raw`(${RUN}) \d+ ?(?:-|–|to) ?\d+`, 'i');
-const SPARE = 'Use this spare time for any step that ran over. If none did, you have finished early.';
+const SPARE = 'Use this spare time for any step that ran over.';
 
-function workText({ step, part, parts }: Extract<Block, { type: 'work' }>): string {
-  const words =
-    (parts > 1 || !step.own) &&
-    step.words &&
-    `about ${shareOut(step.words / 10, Array(parts).fill(1))[part]! * 10} words`;
-  const asides = [parts > 1 && `part ${part + 1} of ${parts}`, words].filter(Boolean).join(', ');
-  if (!asides) return step.text;
-  const { from = 0, to = 0 } = step.run ?? {};
-  if (to - from + 1 >= parts * 2) {
-    const counts = shareOut(to - from + 1, Array(parts).fill(1));
-    const first = counts.slice(0, part).reduce((next, count) => next + count, from);
-    return step.text.replace(NUMBERED_RUN, `$1 ${first} to ${first + counts[part]! - 1}`);
+const singular = (things: string) => things.replace(/ies$/, 'y').replace(/(ch)es$|s$/, '$1');
+
+/** "Chapter 5" or "questions 7 to 12": this sitting's share of a run. */
+function shareOf(run: Run, part: number, parts: number): string {
+  const counts = shareOut(sizeOf(run), Array(parts).fill(1));
+  const first = run.from + sum(counts.slice(0, part));
+  const last = first + counts[part]! - 1;
+  return first === last
+    ? `${singular(run.things)} ${first}`
+    : `${run.things} ${first} ${last === first + 1 ? 'and' : 'to'} ${last}`;
+}
+
+function workText({ step, part, parts }: Work): string {
+  const { run, text } = step;
+  const words = step.words && `about ${shareOut(step.words / 10, Array(parts).fill(1))[part]! * 10} words`;
+  if (step.days) return `${inShortSentences(text)} Do day 1 now.`;
+  if (parts === 1) return words ? `${withoutFullStop(text)} (${words}).` : inShortSentences(text);
+  if (run && sizeOf(run) >= parts && !/times|marks|people/.test(run.things)) {
+    const share = shareOf(run, part, parts);
+    if (run.range) return inShortSentences(text.replace(new RegExp(`${run.things} ${run.range}`, 'i'), share));
+    return part === 0 ? `${inShortSentences(text)} Start with ${share}.` : `Go on to ${share}.`;
   }
-  const action = withoutFullStop(step.text);
-  return `${part === 0 ? action : `Continue to ${uncapitalise(action)}`} (${asides}).`;
+  if (words)
+    return part === 0
+      ? `${text} Do ${words} for now.`
+      : `Write the ${part < parts - 1 ? `next section (${part + 1} of ${parts})` : 'last section of this part'}, ${words}.`;
+  if (part === 0) return `${inShortSentences(text)} Do ${parts === 2 ? 'the first half' : `part 1 of ${parts}`} now.`;
+  const name = shortName(sentencesOf(text)[0]!);
+  const rest = name
+    .slice(firstWord(name).length)
+    .replace(/^ an? /, ' the ')
+    .replace(/^ (?=\d+ minutes)/, ' the ');
+  const doing = /^(?:do|complete|finish)\b/i.test(name)
+    ? rest.trim()
+    : (gerund(firstWord(name)) ?? 'working on') + rest;
+  return part === parts - 1 ? `Finish ${doing}.` : `Continue ${doing} (part ${part + 1} of ${parts}).`;
 }
 
 /** Every line is fixed: dropping one would break the sum. */
-export function timeline(blocks: readonly Block[]): Draft[] {
+export function timeline(blocks: readonly Block[], extra?: string): Draft[] {
+  const spare = `${SPARE} ${extra ? `If none did, you can try “${shortName(extra)}”` : 'If none did, you have finished early'}.`;
   let breaks = 0;
-  return blocks.map((block) => ({
-    text: block.type === 'work' ? workText(block) : block.type === 'spare' ? SPARE : BREAKS[breaks++ % BREAKS.length]!,
-    minutes: block.minutes,
-    fixed: true,
-  }));
+  const textOf = (block: Block) => {
+    if (block.type === 'work') return workText(block);
+    if (block.type !== 'again') return block.type === 'spare' ? spare : BREAKS[breaks++ % BREAKS.length]!;
+    const [what, when] = [
+      block.steps > 1 ? 'those steps' : 'that step',
+      block.days > 1 ? `each of the other ${block.days} days` : 'the second day',
+    ];
+    return `Do ${what} again on ${when}, for ${inMinutes(block.minutes / block.days)} a day.`;
+  };
+  return blocks.map((block) => ({ text: textOf(block), minutes: block.minutes, fixed: true }));
 }
+
+/** A sitting's name, as the timeline shows it. */
+export const nameOf = (work: Work): string =>
+  `“${shortName(work.step.run?.range && work.parts > 1 ? sentencesOf(workText(work))[0]! : sentencesOf(work.step.text)[0]!)}”`;

@@ -1,16 +1,16 @@
 import type { Drafter } from '../../compose/plan';
 import type { AgeBand } from '../../generation/wire';
-import { ANY_SKILL, RUBRICS, UNDERSTANDING } from '../../practice/rubrics/rubrics';
-import { SINGLE_SKILLS } from '../../practice/rubrics/single-skills';
-import { findTaskKind } from '../../practice/task-kinds/kinds';
+import { expandShorthand } from '../../lesson/shorthand';
 import { ageNamedIn } from '../../task/age';
-import { readBrief } from '../../task/brief';
-import { readGoal } from '../../task/goal';
-import { topicOf } from '../../task/topic';
+import { ordersIn, readBrief, type Brief } from '../../task/brief';
+import { readGoal, type Goal } from '../../task/goal';
 import { ignoringMachineLines } from '../../task/machine-lines';
-import { fill } from '../../text/template';
+import { sentencesOf } from '../../text/sentences';
+import { findRubric } from './choose';
+import { withTheIdea } from './content';
 import { chooseCriteria } from './criteria';
 import { HEADINGS, type differentiationLevels } from './form';
+import { particularsOf, withParticulars } from './particulars';
 
 const LEVEL_NAMES: Record<number, string[]> = {
   2: ['Starting', 'Secure'],
@@ -20,6 +20,8 @@ const LEVEL_NAMES: Record<number, string[]> = {
 
 const GENERAL_NOTE =
   'The library has no rubric for this kind of task, so these levels are general ones. Say what pupils will make or do for a closer fit.';
+const ABOUT_THE_CLASS =
+  /^(?:I|we|my|our|this is|it['’]s|mixed|some|most|several|a few|one (?:pupil|student|child)|please|can you|need|so|ok)\b|\b(?:ability|levels|rubric|EAL|ELLs?|SEND?|IEPs?|dyslexi\w+|autis\w+|ADHD)\b/i;
 const ANY_LEVEL = 'Show an example of the work at each level, and let pupils choose what to aim for in each row.';
 
 /** Which of a criterion's four written levels to show. The youngest classes stop sooner, and the oldest start further on. */
@@ -29,22 +31,30 @@ function rungs(levels: number, age?: AgeBand): number[] {
   return levels === 3 ? three : [three[0]!, 2];
 }
 
+/** The goal alone, without what the teacher says about the class or asks of this tool. */
+function goalOf(brief: Brief): Goal {
+  const [first = brief.text, ...rest] = sentencesOf(expandShorthand(brief.text));
+  const goal = readGoal([first, ...rest.filter((each) => !ABOUT_THE_CLASS.test(each))].join('\n'));
+  const orders = ordersIn(brief).map(({ text }) => text);
+  return goal.isAction || orders.length === 0 || !ABOUT_THE_CLASS.test(first) ? goal : readGoal(orders.join('\n'));
+}
+
 const plan: Drafter<typeof differentiationLevels> = async ({ task, levels, criteria: typed }, kit) => {
   const brief = readBrief(task);
-  const goal = readGoal(brief.text);
-  const kind = await findTaskKind(kit, brief.text);
-  // A poster about money is still a poster, so only the goal's first words can name a single skill.
-  const opening = goal.words.split(/ (?:about|with|for|using|to (?!\d))/)[0]!;
-  const known =
-    SINGLE_SKILLS.find(({ cue }) => cue.test(opening)) ?? RUBRICS.find(({ kinds }) => kind && kinds.includes(kind.id));
-  const rubric = known ?? (goal.isSkill ? ANY_SKILL : UNDERSTANDING);
-  const { criteria, notes } = await chooseCriteria(kit, typed, rubric, brief);
-  const topic = (rubric === UNDERSTANDING ? goal.topic : topicOf(brief.text)) ?? 'the topic';
+  const goal = goalOf(brief);
+  const { rubric: main, alongside, isGeneral } = await findRubric(kit, brief, goal);
+  const rubric = {
+    ...main,
+    criteria: [...main.criteria, ...(alongside?.criteria.slice(0, typed ? undefined : 1) ?? [])],
+  };
+  const { criteria: chosen, notes } = await chooseCriteria(kit, typed, rubric, brief);
+  const particulars = particularsOf(goal);
+  const criteria = withTheIdea(chosen, particulars.topic);
   const shown = rungs(levels, ageNamedIn(task) ?? kit.context.age);
 
   return {
     title: goal.title,
-    notes: [...new Set([...brief.notes, ...(known ? [] : [GENERAL_NOTE]), ...notes])],
+    notes: [...new Set([...brief.notes, ...(isGeneral ? [GENERAL_NOTE] : []), ...notes])],
     page: 'landscape',
     sections: [
       {
@@ -63,13 +73,13 @@ const plan: Drafter<typeof differentiationLevels> = async ({ task, levels, crite
         columns: ['Criterion', ...LEVEL_NAMES[levels]!],
         slots: criteria.map((criterion) => ({
           text: criterion.name,
-          cells: shown.map((rung) => fill(criterion.levels[rung]!, { topic, goal: goal.topic ?? 'this topic' })),
+          cells: shown.map((rung) => withParticulars(criterion.levels[rung]!, particulars)),
         })),
       },
       {
         heading: HEADINGS.supports,
         shape: 'list',
-        slots: [...rubric.supports.map((text) => fill(text, { topic })), ANY_LEVEL],
+        slots: [...rubric.supports.map((text) => withParticulars(text, particulars)), ANY_LEVEL],
       },
     ],
   };

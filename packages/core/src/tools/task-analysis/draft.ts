@@ -1,92 +1,101 @@
-import type { Draft, Drafter, Slot } from '../../compose/plan';
-import type { Load } from '../../practice/demands/demand';
-import { IN_THE_SETTING, IN_THE_WORDING } from '../../practice/demands/pressures';
+import type { Draft, Drafter } from '../../compose/plan';
+import { SIGNS } from '../../practice/demands/demand';
+import { stepKindByVerb } from '../../practice/task-kinds/step-kinds';
 import { isAffirming } from '../../safety/affirming';
-import { readBrief } from '../../task/brief';
+import { readBrief, type Brief } from '../../task/brief';
 import { isLeftOut } from '../../task/left-out';
-import { breakDown, GENERAL_NOTE, generalSteps } from '../../task/steps';
 import { ignoringMachineLines } from '../../task/machine-lines';
-import { listOf, oneLine, shorten, withoutFullStop } from '../../text/words';
+import { shortName } from '../../task/naming';
+import { breakDown, GENERAL_NOTE, generalSteps } from '../../task/steps';
+import { sentencesOf } from '../../text/sentences';
+import { listOf, oneLine, withoutFullStop } from '../../text/words';
+import { aroundTheSteps, type Placed } from './around';
 import { HEADINGS, type taskAnalysis } from './form';
 import { grid } from './grid';
-import { findStickingPoint, rate, type RatedStep, type StickingPoint } from './loads';
+import { highsIn, rate, saysTheSame, type High } from './loads';
+import { findStickingPoints, type StickingPoint } from './sticking-point';
 
 const ENOUGH_OWN_STEPS = 3;
-const MOST_STEPS = 10;
-const MOST_HIDDEN = 4;
+const MOST_STEPS = 12;
 const REHEARSAL_ONLY =
   'These supports are for rehearsal on a calm day. In a real alarm, an adult stays with the pupil and they leave at once, following the pupil’s evacuation plan.';
 
-/** A load, and where in the task it falls: "Steps 2 and 4". */
-interface Placed {
-  load: Load;
-  where: string;
+function onSteps({ load, steps }: High): Placed {
+  const numbers = listOf(steps.map(({ number }) => String(number)));
+  const where = steps.length > 1 ? `Steps ${numbers}` : `Step ${numbers}, “${shortName(steps[0]!.text)}”`;
+  return { load, where };
 }
 
-function placed(steps: readonly RatedStep[], loadsOf: (step: RatedStep) => Load[]): Placed[] {
-  return [...new Set(steps.flatMap(loadsOf))].map((load) => {
-    const numbers = steps.filter((step) => loadsOf(step).includes(load)).map((step) => String(step.number));
-    return { load, where: `${numbers.length > 1 ? 'Steps' : 'Step'} ${listOf(numbers)}` };
-  });
+/** On a pupil's sheet, showing working is a condition. Here it is a step, with demands of its own. */
+const withWorkingAsAStep = (brief: Brief): Brief => ({
+  ...brief,
+  asks: brief.asks.map((ask) => (stepKindByVerb(ask.text) === 'working' ? { ...ask, role: 'order' } : ask)),
+});
+
+const line = ({ load, where }: Placed, text: string): Draft => ({ label: `${where}: ${load.demand}`, text });
+
+function describe({ step, load, isPlaced }: StickingPoint, seen: string): string {
+  const where = `Step ${step.number}: ${step.text}`;
+  const saw = seen ? `You saw: “${withoutFullStop(seen)}”. ` : '';
+  if (load !== step.usual)
+    return `${where} ${saw}That may point to a demand on ${load.demand}. ${load.hidden} Try the first support below, and ask the pupil what is hardest here.`;
+  const watch = `Watch for ${SIGNS[load.demand]}`;
+  if (!seen)
+    return `${where} This is a prediction from the task alone: it is where the demand on ${load.demand} is heaviest. ${watch}, and have the first support below ready.`;
+  return `${where} ${saw}${isPlaced ? 'That points to this step, whose' : 'This is the heaviest step, so look here first. Its'} main demand is ${load.demand}. Try the first support below, and ask the pupil to talk or point you through the step.`;
 }
 
-const labelOf = ({ load, where }: Placed) => `${where}, ${load.demand}`;
-const hiddenDemand = (each: Placed): Draft => ({ label: labelOf(each), text: each.load.hidden });
-const support = (each: Placed): Slot => each.load.supports.map((text) => ({ label: labelOf(each), text }));
+const describeSecond = ({ step, load }: StickingPoint) =>
+  `What you saw may also point to a demand on ${load.demand}, at step ${step.number}. ${load.hidden}`;
 
-function describe({ step, load, observed }: StickingPoint, account: string): string {
-  const where = `Step ${step.number}: ${withoutFullStop(shorten(step.text, 140))}`.replace(/(?<!\?)$/, '.');
-  const why = `The demand to look at is ${load.demand}. ${load.hidden}`;
-  const canQuote = isAffirming(account) && !isLeftOut(account);
-  const basis = observed
-    ? `That would fit what you saw${canQuote ? `: “${withoutFullStop(oneLine(account))}”` : ''}. Ask the pupil which part is hardest.`
-    : account && canQuote
-      ? `You saw “${withoutFullStop(oneLine(account))}”. Watch whether that begins at this step, and ask the pupil to talk or point you through it.`
-      : 'This is a prediction from the task alone, so watch that step first.';
-  return `${where} ${why} ${basis}`;
+/** What the teacher saw comes first, and says more about its demand than the step's usual advice does. */
+function withoutRepeats(points: readonly StickingPoint[], heaviest: readonly High[]): High[] {
+  const highs = points.map(({ load, step }) => heaviest.find((high) => high.load === load) ?? { load, steps: [step] });
+  for (const { load, steps } of heaviest) {
+    const isCovered = (high: High) =>
+      saysTheSame(high.load, load) ||
+      (high.load.demand === load.demand && steps.every((step) => high.steps.includes(step)));
+    if (!highs.some(isCovered)) highs.push({ load, steps });
+  }
+  return highs;
 }
 
 const plan: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit) => {
-  const brief = readBrief(task);
-  const { kind, steps: found, start } = await breakDown(kit, brief, ENOUGH_OWN_STEPS);
+  const brief = withWorkingAsAStep(readBrief(task));
+  const { kinds, steps: found, start } = await breakDown(kit, brief, ENOUGH_OWN_STEPS);
   const isGeneral = found.length < 2 && !start && found[0]?.kind !== 'listen';
-  const all = isGeneral
-    ? generalSteps(brief, found)
-    : [...(start && (found.length < 4 || start.kind === 'ideas' || start.kind === 'gather') ? [start] : []), ...found];
-  const rated = all.slice(0, MOST_STEPS).map(rate);
+  const needsStart = start && found.length < 7;
+  const all = isGeneral ? generalSteps(brief, found) : [...(needsStart ? [start] : []), ...found];
+  const steps = all.slice(0, MOST_STEPS).map(rate);
 
-  const sticking = await findStickingPoint(kit, rated, stalls);
-  const { load: stuckOn } = sticking;
-  const steps = rated.map((step) =>
-    step === sticking.step ? { ...step, high: [...new Set([stuckOn, ...step.high])] } : step,
+  const account =
+    sentencesOf(stalls)
+      .filter((each) => !isLeftOut(each))
+      .join(' ') || stalls;
+  const points = await findStickingPoints(kit, steps, account);
+  const [sticking, second] = points as [StickingPoint, StickingPoint?];
+  const heaviest = highsIn(steps, sticking.step);
+  const highs = withoutRepeats(points, heaviest);
+  const around = aroundTheSteps(
+    brief,
+    all,
+    setting,
+    highs.map(({ load }) => load),
   );
-
-  const high = placed(steps, (step) => step.high);
-  const light = placed(steps, (step) => step.light).filter(({ load }) => load !== stuckOn);
-  const inWholeTask = IN_THE_WORDING.filter(
-    (load) => !brief.activity && load.cue.test(brief.text) && !high.some((each) => each.load.demand === load.demand),
+  const explained = heaviest.filter(
+    ({ load, steps: where }) => highs.some((high) => high.load === load) || where.includes(sticking.step),
   );
-  const hasCompany = [...high.map(({ load }) => load), ...inWholeTask].some(
-    ({ demand }) => demand === 'holding back a response',
-  );
-  const isSaid = (id: string) => id === 'in-groups' && hasCompany;
-  const around = [
-    ...inWholeTask.map((load) => ({ load, where: 'Every step' })),
-    ...IN_THE_SETTING.filter(({ id, cue }) => cue.test(setting) && !isSaid(id)).map((load) => ({
-      load,
-      where: 'The setting',
-    })),
-  ].slice(0, 3);
-  const [first, rest] = [high.filter(({ load }) => load === stuckOn), high.filter(({ load }) => load !== stuckOn)];
-  const hidden = [...rest, ...light].slice(0, MOST_HIDDEN);
-  const supported = [...first, ...rest, ...(high.length < 3 ? light.slice(0, 2) : []), ...around];
+  const hidden = [...(explained.length > 0 ? explained : highs).map(onSteps), ...around];
+  const seen = isAffirming(account) && !isLeftOut(account) ? oneLine(account) : '';
 
   const notes = [
     ...brief.notes,
-    ...(kind?.id === 'evacuating' ? [REHEARSAL_ONLY] : []),
+    ...(kinds.some(({ id }) => id === 'evacuating') ? [REHEARSAL_ONLY] : []),
     ...(isGeneral ? [GENERAL_NOTE] : []),
-    ...(kind && !isGeneral && all.some((step) => !step.own)
-      ? [`The task gives few steps, so it is filled out with the usual ones for ${kind.name}.`]
+    ...(kinds.length > 0
+      ? [
+          `The task gives few steps, so it is filled out with the usual ones for ${listOf(kinds.map(({ name }) => name))}.`,
+        ]
       : []),
     ...(brief.activity ? [`This looks at one activity in the lesson: “${brief.activity}”.`] : []),
     ...(all.length > MOST_STEPS
@@ -100,18 +109,25 @@ const plan: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit
     notes,
     page: 'landscape',
     sections: [
-      grid(steps),
+      grid(steps, highs),
       {
         heading: HEADINGS.hidden,
         shape: 'list',
-        slots: [...(hidden.length > 0 ? hidden : first), ...around].map(hiddenDemand),
+        slots: hidden.map((each) => line(each, each.load.hidden)),
       },
       {
         heading: HEADINGS.stickingPoint,
         shape: 'paragraph',
-        slots: [{ text: describe(sticking, stalls), fixed: true }],
+        slots: [describe(sticking, seen), ...(second ? [describeSecond(second)] : [])].map((text) => ({
+          text,
+          fixed: true,
+        })),
       },
-      { heading: HEADINGS.supports, shape: 'list', slots: supported.map(support) },
+      {
+        heading: HEADINGS.supports,
+        shape: 'list',
+        slots: [...highs.map(onSteps), ...around].map((each) => line(each, each.load.support)),
+      },
     ],
   };
 };

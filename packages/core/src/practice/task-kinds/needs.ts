@@ -1,0 +1,196 @@
+/** Something that a pupil must have to hand, and the words in an assignment that show it. */
+interface Need {
+  /** Only the first entry of each sort is listed. */
+  sort: string;
+  cue: RegExp;
+  /** `{it}` is the cue's first group. */
+  need: string;
+  /** A task kind's usual needs that this one stands in for. */
+  covers?: RegExp;
+  unless?: RegExp;
+  /** A step that the library supplied shows the need as well. */
+  inAnyStep?: boolean;
+}
+
+export const NEEDS: readonly Need[] = [
+  {
+    sort: 'device',
+    cue: /\b(Google (?:Classroom|Docs|Slides|Sheets|Forms)|Teams|Seneca|Sparx(?: Maths| Reader)?|TTRS|Times Tables? Rock ?Stars|MyMaths|Mathletics|Hegarty\w*|Quizlet|Kahoot|Duolingo|Khan Academy|IXL|Canvas|Schoology|Seesaw|Padlet|Showbie|Satchel(?: One)?|Educake|Tassomai|Bedrock|Lexia|Edpuzzle|Spelling Shed|Purple Mash|Language ?nut|Desmos|Newsela|Turnitin)\b/,
+    need: 'a charged device and your login for {it}',
+    covers: /device|computer|login/,
+  },
+  {
+    sort: 'device',
+    cue: /\b(PowerPoint|Scratch|Python|GarageBand|BandLab|Excel|Canva|Tinkercad|Minecraft|iMovie|Audacity|Photoshop|Bitesize)\b/i,
+    need: 'a charged device with {it}',
+    covers: /device|computer|login|slides/,
+  },
+  {
+    sort: 'device',
+    cue: /\b(?:online|upload|e-?mail|website|slides?|slideshow|spreadsheet|typed?|font|log ?in|app|program|link|double[- ]spaced)\b|^watch\b/i,
+    need: 'a charged device, and any login you need',
+    covers: /device|computer|login|slides/,
+  },
+  {
+    sort: 'camera',
+    cue: /^(?:film|video|photograph|record (?:yourself|it\b|an? ))|\b(?:take|include|send|upload)\b.*\b(?:photos?|photographs?|recording)\b/i,
+    need: 'a phone, tablet or camera',
+    covers: /records/,
+  },
+  {
+    sort: 'text',
+    cue: /^(?:Re-?r|R)ead .*\b(?:chapters?|pages?|act|scene)\b.* (?:of|in|from) (["“'‘]?\p{Lu}[^,.(]{1,40}?)(?: (?:and|for|by|before) [a-z].*)?$/u,
+    need: 'your copy of {it}',
+    covers: /\btext\b|\bbook\b/,
+  },
+  {
+    sort: 'text',
+    cue: /^(?:re-?read|read|annotate|analy[sz]e|study|summari[sz]e|translate|highlight)\b.*?\bthe ((?:\w+ )?(?:article|passage|extract|poem|story|text|sources?|paragraph|case study|leaflet|speech))\b/i,
+    need: 'the {it}',
+    covers: /\btext\b|sources/,
+  },
+  {
+    sort: 'text',
+    cue: /^read\b.*\b(?:chapters?|pages?|book|minutes|every|each)\b/i,
+    need: 'the book you are reading, in print or as audio',
+    covers: /\btext\b|\bbook\b/,
+  },
+  {
+    sort: 'text',
+    cue: /\b(?:quot(?:es|ations?)|text(?:ual)? evidence)\b/i,
+    need: 'the text you are quoting from',
+    covers: /\btext\b/,
+  },
+  {
+    sort: 'sheet',
+    cue: /\b((?:work ?sheet|packet|workbook|textbook|booklet|past paper|practice paper|graphic organi[sz]er|template)s?|sheets?(?! of))\b/i,
+    need: 'the {it}',
+    covers: /questions|the paper/,
+  },
+  {
+    sort: 'sheet',
+    cue: /^(?:answer|complete|do|solve|finish)\b.*\b(pages? \d+(?: ?[-–] ?\d+)?)/i,
+    need: 'the book with {it} in it',
+    covers: /questions/,
+  },
+  {
+    sort: 'sheet',
+    cue: /^(?:answer|solve|complete)\b.*\b(questions|problems|equations|sums)\b/i,
+    need: 'the {it}',
+    covers: /questions|problems/,
+    unless: /\?/i,
+  },
+  {
+    sort: 'guide',
+    cue: /\b(?:using|use|with|against|from) (?:the|your) ((?:\w+ ){0,2}(?:guide|checklist|mark scheme|rubric|word bank|word mat|knowledge organi[sz]er|notes|feedback|success criteria|plan|sentence builder))\b/i,
+    need: 'the {it}',
+    covers: /notes|checklist/,
+  },
+  {
+    sort: 'log',
+    cue: /\b(?:your|the|in|complete) (reading (?:log|record|diary|journal)|sketchbook|planner|practice (?:diary|log))\b|\bsign (?:your|the) (diary|log|record)/i,
+    need: 'your {it}',
+  },
+  {
+    sort: 'marked',
+    cue: /\b(?:mistakes|corrections|errors)\b.*\b(test|essay|quiz|exam|homework|work)\b/i,
+    need: 'your marked {it}',
+  },
+  {
+    sort: 'words',
+    cue: /^(?:learn|practi[sc]e|revise|study|memori[sz]e)\b.*\b(?:spellings?|vocabulary|words|key terms)\b/i,
+    need: 'your list of words',
+    covers: /word list|notes/,
+  },
+  {
+    sort: 'instrument',
+    cue: /\b(recorder|violin|guitar|ukulele|flute|clarinet|trumpet|keyboard|piano|cello|saxophone|drums)\b/i,
+    need: 'your {it}, and the music',
+    covers: /instrument|music/,
+    unless: /\b(?:research|essay|poster|history|shortcuts?|arrow|computer)\b/i,
+  },
+  {
+    sort: 'results',
+    cue: /\b(?:write-?up|lab report)\b/i,
+    need: 'your results and notes from the practical',
+    covers: /results|method/,
+  },
+  {
+    sort: 'sources',
+    cue: /^(?:research|find out|look up)\b|\b(?:\d+|two|three) (?:\w+ )?sources\b/i,
+    need: 'books or websites to find facts in',
+    covers: /books or websites|sources|facts/,
+  },
+  {
+    sort: 'person',
+    cue: /^(?:interview|survey)\b|^ask\b.*\bquestions/i,
+    need: 'someone who is happy to answer your questions',
+    covers: /someone/,
+    unless: /\bsurvey\b/i,
+  },
+  {
+    sort: 'helper',
+    cue: /^(?:get|ask|have) (an adult|someone|a parent|a partner|a friend) to\b|\b(?:with|to) (an adult|a grown-up)\b/i,
+    need: '{it} who can help',
+    covers: /adult/,
+  },
+  {
+    sort: 'food',
+    cue: /^(?:cook|bake)\b/i,
+    need: 'a recipe and ingredients, checked for allergies',
+    covers: /recipe|ingredients/,
+    unless: /^choose one/i,
+  },
+  {
+    sort: 'equipment',
+    cue: /^(?:run|do|carry out|conduct)\b.*\b(?:trials|experiment|investigation)\b/i,
+    need: 'the equipment for your test',
+    covers: /equipment/,
+  },
+  {
+    sort: 'cards',
+    cue: /\b(?:make|create|write)\b.*\b(?:flash ?cards|cue cards|index cards)\b/i,
+    need: 'blank cards',
+    covers: /cards/,
+  },
+  { sort: 'board', cue: /\b(tri-?fold board|display board|poster board)\b/i, need: 'a {it}' },
+  { sort: 'paper', cue: /\b(A[2-5])\b/i, need: '{it} paper', covers: /paper/ },
+  {
+    sort: 'graph',
+    cue: /^(?:graph|plot)\b|^(?:draw|make|create)\b.*\b(?:graph|bar chart)\b|^line graph/i,
+    need: 'squared paper, a pencil and a ruler',
+    covers: /squared|ruler/,
+    unless: /\b(?:spreadsheet|excel|desmos|sheets)\b/i,
+    inAnyStep: true,
+  },
+  {
+    sort: 'tool',
+    cue: /\b(protractor|pair of compasses|atlas|dictionary|thermometer|stopwatch|mirror|calculator|(?:green|red|purple) pen)\b/i,
+    need: 'your {it}',
+    covers: /atlas/,
+    unless: /\b(?:non-?|no |without (?:an? |using an? )?|not use an? )(?:calculator|dictionary)/i,
+  },
+  {
+    sort: 'ruler',
+    cue: /^measure\b.*\b(?:cm|mm|length|height|inches|metres|perimeter)\b/i,
+    need: 'a ruler or tape measure',
+    covers: /ruler/,
+  },
+  { sort: 'highlighter', cue: /^highlight\b/i, need: 'a highlighter', covers: /highlighter/, inAnyStep: true },
+  { sort: 'glue', cue: /^(?:cut out|stick|glue)\b(?! to)/i, need: 'scissors and glue', covers: /glue/ },
+  {
+    sort: 'drawing',
+    cue: /^(?:draw|sketch|illustrate|colou?r)\b(?!.*\b(?:graph|table|chart|conclusions?)\b)|\bcolou?red in\b/i,
+    need: 'paper and things to draw with',
+    covers: /pencil|pens|art materials|^paper/,
+    unless: /\b(?:paint|canva|digital)/i,
+  },
+  {
+    sort: 'writing',
+    cue: /^(?:write|answer|solve|complete|list|describe|explain|summari[sz]e|note|take .*notes|record (?:them|your|the)|translate|label|copy|jot|convert|calculate|keep an?|plan)\b(?!.*\b(?:program|code|quiz on|on [A-Z]\w+))/i,
+    need: 'paper and a pen, or a device to write on',
+    covers: /to write on|pen or pencil|^a pencil$|page for notes/,
+    unless: /\b(?:font|typed?|python|scratch)\b/i,
+    inAnyStep: true,
+  },
+];

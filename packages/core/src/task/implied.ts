@@ -1,0 +1,69 @@
+// Work is often set with no verb: "p54 q1-15", "Book review, 3 paragraphs", "20 mins reading".
+import { uncapitalise } from '../text/words';
+
+const QUESTIONS = /\b(?:questions? \d+[a-z]?(?: ?(?:-|–|to) ?\d+)?|(?<!page )\d+ (?:\w+ ){0,2}questions)\b/i;
+const PAGE = /\bpages? \d+(?: ?[-–] ?\d+)?/i;
+const MINUTES = /^(\d+ minutes) (?:of |on )?(.+)|^(.+?),? (?:for )?(\d+ minutes(?: (?:a|each|every|per) \w+.*)?)$/i;
+const BEFORE_TOPIC =
+  /^(?:(?!\b(?:on|about|of|for|with|to|in|from|by|is|are|using|showing|explaining|comparing)\b)[^,:(])*/i;
+const COUNTED =
+  /^(?:an?|the|your|one|two|three|four|five|six|ten|\d+(?![- ](?:word|page|slide|minute|paragraph|line|mark|bar|panel|second)\b|\w))\b/i;
+
+/** The verb that goes with each sort of thing, and the word that goes before it. */
+const VERB_FOR: readonly [things: RegExp, verb: string, article: string][] = [
+  [
+    /\b(?:write-?up|reading (?:log|record|diary|journal)|work ?sheets?|sheets?|packet|booklet|workbook|organi[sz]er|quiz|test|(?:past|practice|mock) paper|exam|exit ticket|comprehension|project|coursework|practical|experiment|investigation|lab)$/i,
+    'Complete',
+    'the',
+  ],
+  [
+    /\b(?:essay|story|stories|poem|haikus?|letter|report|review|summary|paragraphs?|sentences?|diary entry|recount|biography|article|speech|script|description|conclusion|evaluation|reflection|\d+ words)$/i,
+    'Write',
+    'a',
+  ],
+  [
+    /\b(?:poster|leaflet|brochure|model|diorama|comic(?: strip)?(?: retelling)?|storyboard|timeline|mind ?map|fact ?file|flash ?cards|collage|presentation|powerpoint|slideshow|slides|video|podcast|infographic|mood ?board|(?:artist|research|scrapbook|title) (?:page|spread))$/i,
+    'Make',
+    'a',
+  ],
+  [/\b(?:diagram|graph|chart|map|portrait|sketch(?:es)?|drawings?|picture)$/i, 'Draw', 'a'],
+  [/\b(?:spellings|spelling words|vocabulary(?: words| list)?|times tables?|key words|lines)$/i, 'Practise', 'the'],
+];
+
+/** The order that a bare name of some work stands for, if it plainly names some. */
+export function impliedOrder(words: string): string | undefined {
+  const [questions, page] = [QUESTIONS.exec(words)?.[0], PAGE.exec(words)?.[0]];
+  if (questions) {
+    const rest = words
+      .replace(QUESTIONS, '')
+      .replace(PAGE, '')
+      .replace(/\b(?:on|from)\b|[ ,]/g, '');
+    if (rest === '') return `Answer ${uncapitalise(questions)}${page ? ` on ${uncapitalise(page)}` : ''}`;
+    return words.startsWith(questions) ? `Answer ${uncapitalise(words)}` : `Complete ${uncapitalise(words)}`;
+  }
+  if (page && !/^\d+ pages/.test(words)) return `Complete ${uncapitalise(words)}`;
+  const [, before, after, first, last] = MINUTES.exec(words) ?? [];
+  const [minutes, activity] = [before ?? last, after ?? first];
+  if (
+    minutes &&
+    activity &&
+    activity.split(' ').length <= 4 &&
+    !/\b(?:total|max|limit|long|time|each|allowed|have|only|about|in)\b/i.test(activity)
+  ) {
+    if (/^(?:(silent|quiet)|independent|daily)? ?reading$/i.test(activity))
+      return `Read ${/^silent/i.test(activity) ? 'silently ' : ''}for ${minutes}`;
+    return `Do ${minutes} of ${uncapitalise(activity)}`;
+  }
+  const head = BEFORE_TOPIC.exec(words)![0].trim();
+  const [, verb, usual] = VERB_FOR.find(([things]) => things.test(head)) ?? [];
+  if (!verb || head.split(' ').length > 6) return undefined;
+  const isName = /^\p{Lu}\S* \p{Lu}|^(?:\w+(?:ish|an)|French|Tudor|Viking|Greek|Macbeth)\b|^\w+['’]s/u.test(words);
+  const name = isName ? words : uncapitalise(words);
+  const article =
+    usual === 'a' && /s$/.test(head)
+      ? ''
+      : usual === 'a' && /^(?:[aeio]|A\d|8|1[18]\b)/i.test(name)
+        ? 'an '
+        : `${usual} `;
+  return `${verb} ${COUNTED.test(words) || /^\d+ words/.test(words) ? '' : article}${name}`;
+}

@@ -1,0 +1,40 @@
+// Short names, cut from an instruction's own words at a place where they still make sense.
+import { withoutFullStop } from '../text/words';
+
+const LONGEST_NAME = 10;
+const SHORTEST_NAME = 3;
+const A_TAIL =
+  /: |[,;] (?=(?:\w+ing|each|with|one|live|alone|then)\b)| \(| (?=(?:about|on|in|into|for|from|with|using|to(?! \d)|at|by|that|which|until|before|after|explaining|describing|evaluating|showing|comparing|including|of(?= (?:an?|the|your) ))\b \S)/g;
+const DANGLES =
+  /\b(?:go|move|put|log|fill|hand|turn|an?|the|your|what|how|out|on|to|of|it|one|and|or|each|is|are|up|down)$/i;
+const LONGEST_TOPIC = 9;
+const TOPIC_ENDS =
+  / (?:using|including|with (?:an?|at least|\d)|that|which|in (?:MLA|APA|your book|pairs|groups)|for (?:homework|\w+day)|by (?:next|\w+day)|of at least)\b/;
+const countOf = (words: string) => words.split(' ').length;
+
+/** "Write a paragraph" for "Write a paragraph evaluating how balanced your diet is". */
+export function shortName(step: string): string {
+  const whole = withoutFullStop(step).replace(/[“"]([^”"]*)[”"]/g, '‘$1’');
+  if (countOf(whole) <= LONGEST_NAME || whole.endsWith('?')) return whole;
+  const cuts = [...whole.matchAll(A_TAIL)]
+    .map(({ index }) => whole.slice(0, index))
+    .filter((cut) => countOf(cut) >= 2 && !DANGLES.test(cut) && !/\([^)]*$|‘[^’]*$|\b(?:wh\w+|how)\b/.test(cut));
+  return cuts.find((cut) => countOf(cut) >= SHORTEST_NAME) ?? whole;
+}
+
+/** What an order makes, in words that fit after "your": "6-slide presentation". */
+export function workNamedIn(order: string): string | undefined {
+  const [, name] = /^\w+(?: and \w+)? (?:an?|the|your(?: own)?) ([^.]+)/i.exec(order) ?? [];
+  const work = name?.split(A_TAIL)[0]?.split(/ (?:of|as|where|and|set|based|inspired|called) /)[0];
+  return work && countOf(work) <= 5 ? work : undefined;
+}
+
+/** The same, with what it is about where that is short: "essay on whether zoos are fair". */
+export function workAndTopicIn(order: string): string | undefined {
+  const work = workNamedIn(order);
+  const rest = work && order.slice(order.indexOf(work) + work.length);
+  const topic =
+    rest &&
+    /^ (?:about|on|of|to|explaining|showing|describing|comparing) [^,.:;(]+/.exec(rest)?.[0].split(TOPIC_ENDS)[0];
+  return topic && countOf(topic) <= LONGEST_TOPIC && !DANGLES.test(topic) ? work + topic : work;
+}

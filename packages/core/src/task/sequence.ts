@@ -1,0 +1,49 @@
+// A task is not always typed in the order that it is done, or with every stage spelt out.
+import { MAKES } from '../practice/task-kinds/kinds';
+import { stepKindByVerb, usualMinutes } from '../practice/task-kinds/step-kinds';
+import { capitalise } from '../text/words';
+import { workNamedIn } from './naming';
+import type { Step } from './steps';
+
+const A_WHOLE_PIECE =
+  /^(?:write|make|create|design|produce|build|prepare|plan and \w+) (?:an?|your(?: own)?) (?!plan|list|copy|table|prediction|hypothesis|sentence)/i;
+const LEADS_UP =
+  /^(?:first,? )?(?:plan|brainstorm|choose|pick|select|decide|research|find out|gather|collect|think|start|begin|outline|write (?:a|the|your) (?:script|plan|outline)|storyboard|draft)\b/i;
+const PRODUCES =
+  /^(?:film|record|cut|build|bake|cook|glue|assemble|paint|draw|type|write(?! (?:a|the|your) (?:script|plan|outline))|draft|make|create)\b/i;
+
+/** In "Write a report. Choose a topic and research it", the first sentence names what the rest lead up to. */
+export function inWorkingOrder(steps: readonly Step[]): Step[] {
+  const [first, second, ...rest] = steps;
+  if (!first || !second || second.order?.alongside || !A_WHOLE_PIECE.test(first.text) || !LEADS_UP.test(second.text))
+    return [...steps];
+  if (rest.some(({ text }) => PRODUCES.test(text)) && rest.length >= 2) return [second, ...rest];
+  const end = rest.findIndex(({ text }) => !LEADS_UP.test(text));
+  const before = end === -1 ? rest : rest.slice(0, end);
+  return [second, ...before, first, ...rest.slice(before.length)];
+}
+
+/** "Plan and carry out a fair test" is two steps, with different demands. */
+export function planningApart(step: Step): Step[] {
+  const [, plan, act, object] =
+    /^(plan|design) and (carry out|conduct|write|make|build|create|draw) (an? .+)/i.exec(step.text) ?? [];
+  const work = plan && workNamedIn(`${plan} ${object}`);
+  if (!work) return [step];
+  const text = `${capitalise(act!)} your ${work}.`;
+  const kind = stepKindByVerb(text) ?? (MAKES.test(text) ? 'build' : undefined);
+  return [
+    { ...step, text: `${plan} ${object}`, kind: 'plan', minutes: usualMinutes('plan') },
+    { ...step, text, kind, minutes: usualMinutes(kind) },
+  ];
+}
+
+/** A choice between pieces of work is followed by doing one. */
+export const afterChoosing = ({ text, order }: Step): Step[] =>
+  /^(?:choose|pick|select|do|complete) (?:any )?(?:one|two|three|\d|from)\b[^:]*: (?:make|write|build|create|design|draw|cook|an?)\b/i.test(
+    text,
+  )
+    ? [
+        { text: 'List what you need to do for your choice.', kind: 'plan', minutes: 8, order },
+        { text: 'Do the work that you chose.', minutes: 35, piece: true, order },
+      ]
+    : [];

@@ -1,0 +1,93 @@
+// What a pupil can do when the time will not stretch. Only the teacher can take away something that was asked for.
+import { MAKES } from '../../practice/task-kinds/kinds';
+import type { Ask } from '../../task/asks';
+import type { Brief } from '../../task/brief';
+import { inMinutes, sum } from '../../task/minutes';
+import { shortName } from '../../task/naming';
+import { isAncillary, type Breakdown } from '../../task/steps';
+import { sentencesOf } from '../../text/sentences';
+import { contentStems } from '../../text/words';
+import { countOf, sizeOf } from './amounts';
+import type { TimedStep } from './estimate';
+import { minutesOf, type Schedule } from './schedule';
+import { nameOf } from './timeline';
+
+const CAN_GO = /\bcan (?:go|wait)\b/;
+
+function overage({ blocks, over }: Schedule, total: number): string[] {
+  if (over === 0) return [];
+  const runsOut = blocks.findIndex((_, index) => minutesOf(blocks.slice(0, index + 1)) > total);
+  const late = blocks.slice(runsOut).find((block) => block.type === 'work');
+  return [
+    `This plan is ${inMinutes(over)} over, and that is not your fault.${late ? ` Time runs out before ${nameOf(late)} is done.` : ''}`,
+    `Before you start, ask your teacher for ${inMinutes(over)} more, or for less to do.`,
+  ];
+}
+
+function smallerAmount(work: readonly TimedStep[], text: string): string | undefined {
+  const words = countOf(text, 'words?') ?? 0;
+  if (words >= 50)
+    return `Ask your teacher if ${Math.round((words * 0.6) / 10) * 10} words would be enough, in place of ${words}.`;
+  const [run] = work
+    .filter(
+      (step) =>
+        step.run &&
+        step.minutes * 4 >= sum(work.map(({ minutes }) => minutes)) &&
+        sizeOf(step.run) > 2 &&
+        /(?<!time|mark|trial)s$/.test(step.run.things),
+    )
+    .sort((a, b) => b.minutes - a.minutes)
+    .map((step) => step.run!);
+  return (
+    run &&
+    `Ask your teacher if ${Math.ceil(sizeOf(run) / 2)} of the ${sizeOf(run)} ${run.things} would be enough for now.`
+  );
+}
+
+function whatToKeep({ text }: Brief, { kinds, steps }: Breakdown, work: readonly TimedStep[]): string[] {
+  const main = work.filter((step) => !isAncillary(step) && step.order && step.minutes > 2);
+  const orders = [...new Set(main.map(({ order }) => order!))];
+  if (steps.filter((step) => step.isPart).length >= 2)
+    return ['Put something down for every part first. Add detail only if there is time.'];
+  if (kinds.length === 1 && orders.length === 1) {
+    const asked = new Set(contentStems(text));
+    const dropsWhatWasAsked = (sentence: string) =>
+      CAN_GO.test(sentence) && contentStems(sentence).some((word) => word !== 'go' && asked.has(word));
+    return [
+      sentencesOf(kinds[0]!.core)
+        .filter((sentence) => !dropsWhatWasAsked(sentence))
+        .join(' '),
+    ];
+  }
+  // What is made matters more than the reading or research that leads to it.
+  const worth = (order: Ask) =>
+    sum(main.filter((step) => step.order === order).map(({ minutes, days = 1 }) => minutes * days)) *
+    (MAKES.test(order.text) ? 2 : 1);
+  const [first] = orders.sort((a, b) => worth(b) - worth(a));
+  if (!first) return [];
+  const name = `“${shortName(first.text)}”`;
+  return [
+    orders.length > 1
+      ? `Save most of your time for ${name}. Keep the other steps short.`
+      : `Do what you can of ${name}. Do not rush.`,
+  ];
+}
+
+export function ifShort(
+  brief: Brief,
+  breakdown: Breakdown,
+  work: readonly TimedStep[],
+  plan: Schedule,
+  total: number,
+): string[] {
+  const extra = brief.asks.find(({ role }) => role === 'extra');
+  const smaller = smallerAmount(work, brief.text);
+  return [
+    ...overage(plan, total),
+    ...(extra ? [`Leave out the optional part: “${shortName(extra.text)}”.`] : []),
+    ...whatToKeep(brief, breakdown, work),
+    ...(smaller ? [smaller] : []),
+    'Still take a break, get a drink or go to the toilet when you need to.',
+    'Mark where you got to, and tell or show your teacher what is left.',
+  ];
+}

@@ -1,0 +1,50 @@
+// Finds the rubric for a goal. What is made decides it where there is such a thing, and otherwise the skill does.
+import type { Kit } from '../../compose/kit';
+import type { Rubric } from '../../practice/rubrics/rubric';
+import { ANY_SKILL, RUBRICS, SKILL_RUBRICS, UNDERSTANDING } from '../../practice/rubrics/rubrics';
+import { findTaskKind, kindOfOrder, MAKES, type KnownTask } from '../../practice/task-kinds/kinds';
+import { ordersIn, type Brief } from '../../task/brief';
+import type { Goal } from '../../task/goal';
+import { capitalise } from '../../text/words';
+
+/** Work that is judged the same way whatever it is about: a poster on fractions is still a poster. */
+const ABOUT_ANYTHING =
+  /^(?:story|description|persuasion|letter|recount|report|news|instructions|review|poster|presentation|talk|debate|recording|comic|drama|program|timeline|lab-report|experiment|test-plan|cooking|movement|graphic|composing)$/;
+const ITS_SUBJECT = / (?:about|on the (?:topic|theme)) .*/;
+
+const rubricOf = (kind?: KnownTask) => RUBRICS.find(({ kinds }) => kind && kinds.includes(kind.id));
+
+export interface Found {
+  rubric: Rubric;
+  /** A skill that the work is also to show, such as fronted adverbials in a story. */
+  alongside?: Rubric;
+  isGeneral: boolean;
+}
+
+export async function findRubric(kit: Kit, brief: Brief, goal: Goal): Promise<Found> {
+  const orders = [...(goal.isAction ? [capitalise(goal.words)] : []), ...ordersIn(brief).map(({ text }) => text)];
+  const kinds = await Promise.all(orders.map((order) => kindOfOrder(kit, order, true)));
+  const made = kinds.find((kind, index) => kind && MAKES.test(orders[index]!) && ABOUT_ANYTHING.test(kind.id));
+  const skillIn = (text: string) => SKILL_RUBRICS.find(({ cue }) => cue.test(text));
+  const skill = skillIn(goal.words.replace(ITS_SUBJECT, ''));
+  const product = rubricOf(made);
+  if (product) {
+    const inAnyWords = skillIn(brief.text);
+    return {
+      rubric: product,
+      isGeneral: false,
+      ...(inAnyWords?.field === 'writing' && product.field === 'writing' && { alongside: inAnyWords }),
+    };
+  }
+  const known =
+    skill ??
+    rubricOf(kinds.find(Boolean) ?? (await findTaskKind(kit, goal.words))) ??
+    RUBRICS.find(({ cue }) => cue?.test(goal.words));
+  const second =
+    skill && SKILL_RUBRICS.find((each) => each !== skill && each.field !== skill.field && each.cue.test(goal.words));
+  return {
+    alongside: second,
+    rubric: known ?? (goal.isSkill ? ANY_SKILL : UNDERSTANDING),
+    isGeneral: !known && goal.isSkill,
+  };
+}

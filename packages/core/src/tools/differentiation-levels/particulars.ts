@@ -1,0 +1,34 @@
+// The task's own words, for the slots in a rubric's cells.
+import type { Goal } from '../../task/goal';
+import { workNamedIn } from '../../task/naming';
+import { topicOf } from '../../task/topic';
+import { fill } from '../../text/template';
+
+export type Particulars = Partial<Record<'topic' | 'goal' | 'work' | 'role' | 'artist', string>>;
+
+const OTHERWISE: Particulars = { topic: 'the topic', goal: 'the task', work: 'piece', artist: 'the artist' };
+const NAME = String.raw`\p{Lu}[\p{L}-]+(?: (?:van |da )?\p{Lu}[\p{L}’'-]+)?`;
+const ROLE = new RegExp(`\\b(?:as|(?:view|perspective) of) (${NAME})`, 'u');
+const ARTIST = new RegExp(`\\b(?:style of|inspired by) (${NAME})`, 'u');
+const ITS_SUBJECT =
+  /\b(?:causes?|consequences|effects|impact|parts|stages|features) of ([^,.;]{3,50}?)(?= (?:using|and|with|in)\b|[,.;]|$)|^compare (how [^,.;]{3,70})|\bpresents? ([^,.;]{3,40}?)(?= in\b|[,.;?]|$)/i;
+const HOW_IT_IS_DONE = / (?:using|with|in (?:groups|pairs))\b.*/;
+
+export function particularsOf({ words, topic: named, isSkill }: Goal): Particulars {
+  const subject = ITS_SUBJECT.exec(words)?.slice(1).find(Boolean);
+  const unquoted = named?.startsWith('“') && named.split(' ').length > 4 ? undefined : named;
+  const topic = (subject ?? (isSkill ? topicOf(words) : (unquoted ?? topicOf(words))))?.replace(HOW_IT_IS_DONE, '');
+  return {
+    topic: topic?.replace(/^an? (.+) of (?:your|their) (?:own )?choice/, 'the chosen $1'),
+    goal: named,
+    work: isSkill ? workNamedIn(words) : undefined,
+    role: ROLE.exec(words)?.[1],
+    artist: ARTIST.exec(words)?.[1],
+  };
+}
+
+export function withParticulars(template: string, known: Particulars): string {
+  const isFilled = (words: string) => fill(words, known) !== words;
+  const kept = template.replace(/\[([^\]]*)\]/g, (_, words: string) => (isFilled(words) ? words : ''));
+  return fill(kept, { ...OTHERWISE, ...Object.fromEntries(Object.entries(known).filter(([, value]) => value)) });
+}
