@@ -1,24 +1,32 @@
 import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import type { Moment } from '../../lesson/lesson';
+import { QUOTE_LIMIT } from '../triggers/excerpt';
 import { findHits, type Hit } from '../triggers/trigger';
+import { SIGNS } from '.';
 import type { Sign } from './sign';
-import { SIGNS } from './signs';
 
+const PLAIN_STEP = 'This names a definite thing to do, so pupils are not left to guess what is wanted.';
 const NOTHING_FOUND =
-  'Nothing stood out in the wording. A plan seldom records all that you do to include pupils, so this says little about the lesson itself.';
+  'The wording shows no supports yet, though a plan seldom records all that you do. An easy one to add is a finished example that stays in view.';
 
 /** A piece from the middle of a long sentence does not show what is being praised. */
 const standsAlone = ({ quote, moment }: Hit<Sign>) => moment.quote.indexOf(quote) <= 1 || !/^\p{Ll}/u.test(quote);
 
-/** Up to `count` inclusive things the lesson already does, most telling first, each with its own quote. */
-export async function alreadyIncluding(kit: Kit, moments: readonly Moment[], count: number): Promise<Draft[]> {
+/** Up to `count` inclusive things that these moments do, most telling first, each with its own quote. */
+export async function signsIn(kit: Kit, moments: readonly Moment[], count: number, signs = SIGNS): Promise<Draft[]> {
   const found: Draft[] = [];
-  for (const sign of SIGNS) {
+  for (const sign of signs) {
     if (found.length === count) break;
     const hits = await findHits(kit, [sign], moments);
     const fresh = hits.find((hit) => standsAlone(hit) && !found.some(({ quote }) => quote === hit.quote));
     if (fresh) found.push({ text: sign.text, quote: fresh.quote });
   }
-  return found.length > 0 ? found : [{ text: NOTHING_FOUND }];
+  return found;
+}
+
+/** The least that can truly be said for a lesson that shows no sign. */
+export function plainestSign(moments: readonly Moment[]): Draft {
+  const step = moments.find(({ role, quote }) => role === 'pupil' && quote.length > 20 && quote.length <= QUOTE_LIMIT);
+  return step ? { text: PLAIN_STEP, quote: step.quote } : { text: NOTHING_FOUND };
 }

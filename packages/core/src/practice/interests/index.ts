@@ -1,7 +1,8 @@
 import { CULTURE } from './culture';
 import { GAMES } from './games';
-import type { Interest } from './interest';
 import { MACHINES } from './machines';
 import { NATURE } from './nature';
+import { SPORT } from './sport';
+import type { Interest } from './interest';
 
-export const INTERESTS: readonly Interest[] = [GAMES, MACHINES, NATURE, CULTURE].flat();
+export const INTERESTS: readonly Interest[] = [GAMES, MACHINES, NATURE, SPORT, CULTURE].flat();

@@ -1,81 +1,126 @@
 import { says } from '../triggers/cues';
 
-/** How a strength that the teacher names can be put to work on `{topic}`. */
-export const STRENGTHS: readonly { cue: RegExp; use: string; playful?: boolean }[] = [
+export interface Strength {
+  cue: RegExp;
+  name: string;
+  /** A way to do any job in a group that puts the strength to work. */
+  use: string;
+  playful?: boolean;
+}
+
+export const STRENGTHS: readonly Strength[] = [
   {
-    cue: says('details?|notic\\w+|accura\\w+|precis\\w+|observant'),
-    use: 'Use their eye for detail: ask them to find the one slip in a worked example on {topic}.',
+    cue: says('details?|notic\\w+|accura\\w+|precis\\w+|observant|perceptive|careful|sharp'),
+    name: 'an eye for detail',
+    use: 'ask them to point out one thing that everyone else has missed',
   },
   {
-    cue: says('memory|remembers?|memoris\\w+|facts|knowledge\\w*'),
-    use: 'Use their memory: invite them to collect the key facts on {topic} for others to check against.',
+    cue: says('spatial|3D'),
+    name: 'spatial thinking',
+    use: 'let them lay it out as a plan or model that others can follow',
+  },
+  {
+    cue: says('memory|remembers?|memori[sz]\\w+|facts|knowledge\\w*|recall|by heart|knows'),
+    name: 'a strong memory',
+    use: 'make them the person to ask when the group needs a key fact',
   },
   {
     cue: says('draw\\w*|art\\w*|visual\\w*|sketch\\w*'),
-    use: 'Use their visual thinking: invite them to sketch the main ideas of {topic} on one page that others can use.',
+    name: 'drawing',
+    use: 'let them show what they find in quick sketches',
   },
   {
-    cue: says('build\\w*|hands[- ]on|practical|making|fixing'),
-    use: 'Use their practical skill: let them build or arrange something that shows {topic} before any writing.',
+    cue: says('build\\w*|hands|practical|making|makes|fix\\w*|apart|construct\\w*'),
+    name: 'practical skill',
+    use: 'let them show what they find with objects or a quick model',
   },
   {
-    cue: says('talk\\w*|verbal\\w*|explain\\w*|speak\\w*|vocabulary|storytell\\w+'),
-    use: 'Use their way with words: let them record a one-minute explanation of {topic}.',
+    cue: says('AAC|signs?|signing|communication (?:aid|device|book)'),
+    name: 'skill with their own way of communicating',
+    use: 'have today’s key words ready in it, and leave time for their report',
   },
   {
-    cue: says('logic\\w*|patterns?|problem[- ]solv\\w+|systems?'),
-    use: 'Use their logic: ask them to find a rule in {topic} and test where it stops working.',
+    cue: says(
+      'talk\\w*|verbal\\w*|explain\\w*|speak(?:er|s)|articulate|storytell\\w+|debat\\w+|chatty|oral\\w*|argu\\w+',
+    ),
+    name: 'a way with spoken words',
+    use: 'let them explain what they find aloud, to you or a partner',
+  },
+  { cue: says('vocabulary|words'), name: 'a wide vocabulary', use: 'ask them for the most exact word for each idea' },
+  {
+    cue: says('logic\\w*|patterns?|problem[- ]?solv\\w+|systems?|analytic\\w*|strateg\\w+|reasoning'),
+    name: 'logical thinking',
+    use: 'ask them to look for a rule or pattern that will help the others',
   },
   {
     cue: says('creativ\\w+|imaginat\\w+|ideas|inventive'),
-    use: 'Use their imagination: ask for a “what if” question on {topic} for the class to try.',
+    name: 'imagination',
+    use: 'invite them to think up a fresh example for the group to try',
   },
   {
-    cue: says('kind\\w*|caring|helpful|helps|empath\\w+'),
-    use: 'Use their care for others: once their own work is under way, invite them to write a hint card on {topic}.',
+    cue: says('kind\\w*|caring|help\\w*|empath\\w+|gentle|friendly|supportive|loyal'),
+    name: 'care for others',
+    use: 'once their own work is under way, let them offer a hint to anyone who asks',
   },
   {
     cue: says('fair\\w*|justice|honest\\w*'),
-    use: 'Use their sense of fairness: ask them to weigh two answers about {topic} against the same criteria, and give a verdict.',
+    name: 'fairness and honesty',
+    use: 'ask them to make sure that every idea gets the same test',
   },
   {
-    cue: says('maths?|numbers?|arithmetic|calculat\\w+'),
-    use: 'Use their skill with numbers: invite them to estimate any figures in {topic} first, then check how close they came.',
+    cue: says('maths?|numbers?|arithmetic|calculat\\w+|stat\\w*s'),
+    name: 'skill with numbers',
+    use: 'let them keep any counts, figures or times that the group needs',
   },
   {
-    cue: says('acting|drama|perform\\w+'),
+    cue: says('acting|drama\\w*|perform\\w+|voices|accents|mimic\\w*'),
+    name: 'a gift for performing',
+    use: 'let them give their report in a voice or style of their choice',
     playful: true,
-    use: 'Use their acting: invite them to act out an example of {topic} for a partner to put into words.',
   },
   {
-    cue: says('funny|humou?r|jokes?'),
+    cue: says('funny|humou?r|jokes?|witty'),
+    name: 'humour',
+    use: 'invite a funny way to remember the main point',
     playful: true,
-    use: 'Use their humour: invite a joke or cartoon that only works if you understand {topic}.',
   },
   {
-    cue: says('energ\\w+|active|sporty|movement|physical'),
+    cue: says('energ\\w+|active|sporty|movement|physical\\w*|athletic|co-?ordinat\\w+'),
+    name: 'energy',
+    use: 'let them do the job on their feet, moving between people',
     playful: true,
-    use: 'Use their energy: invite them to work out actions for the key ideas in {topic}.',
   },
   {
-    cue: says('focus\\w*|persist\\w+|determin\\w+|concentrat\\w+|curious|patien\\w+'),
-    use: 'Use their depth of focus: offer one rich question on {topic}, with unbroken time, in place of many short ones.',
+    cue: says('focus\\w*|persist\\w+|persever\\w+|determin\\w+|concentrat\\w+|patien\\w+|calm|hard[- ]?work\\w*'),
+    name: 'steady focus',
+    use: 'give them unbroken time to do it thoroughly',
   },
   {
-    cue: says('organis\\w+|organiz\\w+|lists?|tidy|routines?|leader\\w*'),
-    use: 'Use their sense of order: invite them to turn the work on {topic} into a checklist for the group.',
+    cue: says('curious|curiosity|questions|research\\w*'),
+    name: 'curiosity',
+    use: 'ask them to bring one question of their own back to the class',
   },
   {
-    cue: says('read\\w*|writ\\w+|spell\\w+'),
-    use: 'Use their skill with text: invite them to write the class glossary for {topic}.',
+    cue: says('organi[sz]\\w+|lists?|tidy|neat|methodical|routines?|order\\w*|sorting'),
+    name: 'a sense of order',
+    use: 'let them make a checklist for the job and run it',
   },
   {
-    cue: says('music\\w*|sing\\w*|rhythm\\w*'),
+    cue: says('leader\\w*|confident|sociable|team\\w*|popular'),
+    name: 'leadership',
+    use: 'let them decide how the group will go about it',
+  },
+  { cue: says('read\\w*'), name: 'strong reading', use: 'let them look up anything that the group is unsure of' },
+  { cue: says('writ\\w+|spell\\w+'), name: 'skill in writing', use: 'let them word the group’s record' },
+  {
+    cue: says('music\\w*|sing\\w*|rhythm\\w*|pitch'),
+    name: 'a musical ear',
+    use: 'invite them to put the main point into a short chant or tune',
     playful: true,
-    use: 'Use their ear: invite them to set the key words of {topic} to a beat.',
   },
   {
-    cue: says('tech\\w*|computers?|typing|coding'),
-    use: 'Use their skill with technology: let them make a slide or short animation that explains {topic}.',
+    cue: says('tech\\w*|computers?|typing|types|coding|editing'),
+    name: 'skill with technology',
+    use: 'let them keep the record on a device',
   },
 ];

@@ -1,5 +1,5 @@
 import { anyOf, does, says } from '../triggers/cues';
-import { OWN_BODIES } from '../assumptions/body';
+import { assumptionCue } from '../assumptions';
 import type { Situation } from './situation';
 
 export const TOGETHER: readonly Situation[] = [
@@ -373,7 +373,7 @@ export const TOGETHER: readonly Situation[] = [
     kind: 'groups',
     weight: 3,
     adult: true,
-    cue: OWN_BODIES,
+    cue: assumptionCue('body-data'),
     unless: says('objects?|towers?|plants?|trees?'),
     phrases: ['Pupils weigh themselves', 'Measure each other’s heights', 'Line up from shortest to tallest'],
     moves: [

@@ -15,3 +15,10 @@ export const does = (verbs: string, objects?: string): RegExp =>
   new RegExp(`\\b${BEFORE_A_VERB}(?:${verbs})(?:e?s)?${objects ? `${FEW_WORDS} (?:${objects})` : ''}(?![\\w-])`, 'i');
 
 export const anyOf = (...cues: RegExp[]): RegExp => new RegExp(cues.map((cue) => cue.source).join('|'), 'i');
+
+/** One of the first words, and one of the second later in the same sentence. */
+export const before = (first: string, second: string): RegExp =>
+  new RegExp(`\\b(?:${first})(?!\\w)[^.]{0,70}?\\b(?:${second})(?!\\w)`, 'i');
+
+/** One of each, in either order. */
+export const near = (some: string, others: string): RegExp => anyOf(before(some, others), before(others, some));

@@ -1,77 +1,111 @@
-import type { ResourceUse } from './strand';
+import { says } from '../triggers/cues';
+import type { ResourceUse } from './option';
 
-/** `{resource}` is the teacher's own word for it. */
+/** `{resource}` is the teacher's own name for it. */
 export const RESOURCE_USES: readonly ResourceUse[] = [
   {
-    cue: /\b(?:mini[- ]?)?whiteboards\b|\bmini[- ]?whiteboard\b/i,
+    cue: says('(?<!interactive )white ?boards|mini[- ]?white ?board|MWBs?'),
     option: { udl: '4.1', text: 'Use the {resource} for first tries, shown only to you and then wiped.' },
   },
   {
-    cue: /\b(?:tablets?|ipads?|laptops?|chromebooks?|computers?)\b/i,
+    cue: says('tablets?|ipads?|laptops?|chromebooks?|computers?|PCs'),
     option: {
       udl: '5.2',
-      text: 'Put the {resource} where anyone can use them to hear text read out, dictate or photograph their work.',
+      text: 'Let anyone use the {resource} to hear text read out, enlarge it or dictate an answer.',
     },
   },
   {
-    cue: /\b(?:interactive whiteboard|IWB|smart ?board|projector|visuali[sz]er|document camera)\b/i,
+    cue: says(
+      'interactive whiteboard|IWB|smart ?board|projector|visuali[sz]er|doc(?:ument)? cam\\w*|slides|powerpoint|screen',
+    ),
     option: {
       udl: '1.1',
       text: 'Use the {resource} to enlarge one example at a time, and leave the finished one on show.',
     },
   },
   {
-    cue: /\b(?:videos?|clips?|films?|animations?)\b/i,
+    cue: says('videos?|clips?|films?|animations?'),
     option: {
       udl: '1.2',
       text: 'Play the {resource} with captions, in short parts, giving one thing to look for in each.',
     },
   },
   {
-    cue: /\b(?:fraction (?:walls?|strips|tiles|circles)|cubes|counters|base[- ](?:ten|10)(?: blocks)?|dienes|numicon|cuisenaire(?: rods)?|ten frames|number lines|algebra tiles|lego|coins|clocks|dice)\b/i,
+    cue: says('audio\\w*|recordings?'),
+    option: { udl: '2.2', text: 'Offer the {resource} to everyone, to follow alongside the print and replay.' },
+  },
+  {
+    cue: says(
+      'fraction \\w+|cubes|counters|base[- ](?:ten|10)|dienes|numicon|cuisenaire|ten frames|number lines?|tiles|coins|clocks|place value \\w+|manipulatives|magnetic letters',
+    ),
     option: {
       udl: '3.3',
-      text: 'Keep the {resource} on every table all lesson, and use the same equipment yourself so that it is seen as a thinking tool.',
+      text: 'Keep the {resource} within everyone’s reach, and use the same in your own model, as a thinking tool for all.',
     },
   },
   {
-    cue: /\b(?:sticky notes|post-?its?)\b/i,
+    cue: says('sticky notes|post-?its?'),
     option: {
       udl: '6.3',
       text: 'Use the {resource} for one idea each, so that pupils can reorder their thinking without rewriting.',
     },
   },
   {
-    cue: /\b(?:text ?books?|worksheets?|workbooks?)\b/i,
+    cue: says(
+      'text ?books?|worksheets?|workbooks?|articles?|texts?|extracts?|letters|handouts?|novels?|copies|sources|books|news',
+    ),
     option: {
       udl: '2.2',
-      text: 'Mark the one part of the {resource} that matters today, and give a blank sheet to cover the rest.',
+      text: 'Mark the part of the {resource} that matters most today, and read it aloud before pupils work on it.',
     },
   },
   {
-    cue: /\b(?:TA|teaching assistant|LSA|aide|paraprofessional)\b/i,
+    cue: says('TAs?|teaching assistants?|LSA|aide|para\\w*|co-?teacher'),
     option: {
       udl: '8.2',
-      text: 'Ask the {resource} to run a drop-in table that anyone can visit for a second explanation.',
+      text: 'Have the {resource} run a drop-in spot that anyone can visit for a second demonstration.',
     },
   },
   {
-    cue: /\b(?:playground|field|garden|outdoor (?:space|area)|hall)\b/i,
-    option: { udl: '4.1', text: 'Use the {resource} for a large version of the task that pupils can walk through.' },
+    cue: says(
+      'photos?|photographs|pictures?|images|artefacts|artifacts|maps|atlas\\w*|globes?|models?|samples|specimens|posters?',
+    ),
+    option: { udl: '3.3', text: 'Let pupils look closely at the {resource} before you explain, and again afterwards.' },
   },
   {
-    cue: /\b(?:photos?|photographs|pictures|images|artefacts|maps|atlases|globes?|models?|samples|specimens)\b/i,
+    cue: says('(?:poster|sugar|chart|big) paper|flip ?chart|felt tips|markers|colou?red pen(?:cil)?s'),
+    option: { udl: '5.1', text: 'Offer the {resource} for showing ideas as a large, labelled diagram.' },
+  },
+  {
+    cue: says('highlighters'),
     option: {
-      udl: '3.3',
-      text: 'Let pupils look closely at the {resource} at their own table before you explain, and again afterwards.',
+      udl: '6.3',
+      text: 'Have pupils use the {resource} to mark one kind of thing at a time, in place of copying it out.',
     },
   },
   {
-    cue: /\b(?:poster paper|sugar paper|chart paper|big paper|flip ?chart|felt tips|markers|colou?red pen(?:cil)?s|highlighters)\b/i,
-    option: { udl: '5.1', text: 'Offer the {resource} for showing ideas as a diagram, with one colour for each idea.' },
+    cue: says('card sorts?|(?:timeline|scenario|sorting|picture|word|flash) ?cards'),
+    option: {
+      udl: '6.3',
+      text: 'Let pupils move and group the {resource} to show their thinking before anything is written.',
+    },
   },
   {
-    cue: /\b(?:microscopes?|magnifying glass(?:es)?|hand lenses)\b/i,
-    option: { udl: '4.2', text: 'Set up the {resource} in advance, with a large photo of the view beside them.' },
+    cue: says('calculators?'),
+    option: {
+      udl: '4.2',
+      text: 'Keep the {resource} out for everyone, so that arithmetic does not hide the reasoning.',
+    },
+  },
+  {
+    cue: says('headphones|ear defenders'),
+    option: { udl: '7.4', text: 'Offer the {resource} to anyone who wants less noise or more privacy.' },
+  },
+  {
+    cue: says('microscopes?|magnif\\w+|hand lenses'),
+    option: {
+      udl: '4.2',
+      text: 'Show how to focus the {resource}, and put a large picture of what to look for beside them.',
+    },
   },
 ];

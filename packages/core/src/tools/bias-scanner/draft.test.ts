@@ -33,9 +33,20 @@ test('keeps to the ticked focus', async () => {
   expect((await scan(LOADED, ['money', 'family'])).findings.map(({ label }) => label)).toEqual(['family', 'money']);
 });
 
+test('points to a weighty line outside the focus', async () => {
+  const { doc, findings } = await scan('Pupils weigh themselves.', ['money']);
+  expect(findings).toEqual([]);
+  expect(doc.sections[2].items[0]).toMatchObject({ label: 'body', quote: 'Pupils weigh themselves.' });
+});
+
+test('an everyday barrier is raised only when the lesson has not seen to it', async () => {
+  expect((await scan('Watch the video.')).findings).toHaveLength(1);
+  expect((await scan('Watch the video. Captions are on.')).findings).toEqual([]);
+});
+
 test('rewrites the teacher’s own sentence where a swap is safe', async () => {
   const { findings } = await scan('Read your poem to your mum and dad.');
-  expect(findings[0].text).toContain('“Read your poem to someone who matters to you.”');
+  expect(findings[0].text).toContain('“Read your poem to someone who looks after you.”');
 });
 
 test.each([
@@ -44,16 +55,17 @@ test.each([
   'Plot the normal distribution.',
   'There is no need to make eye contact.',
   'Shift your weight onto one foot.',
+  'Pupils can taste the bread if they wish.',
 ])('finds nothing in “%s”', async (line) => {
   const { doc, findings } = await scan(line);
   expect(findings).toEqual([]);
   expect(doc.sections[1].items[0].text).toMatch(/^No assumptions were found/);
 });
 
-test('every pattern is cued by one of its own phrases and is affirming', () => {
+test('every pattern is cued by its own phrases and is affirming', () => {
   const faulty = ASSUMPTIONS.filter(
-    ({ cue, phrases, leavesOut, rewrite }) =>
-      !phrases.some((phrase) => cue.test(phrase)) || !isAffirming(`${leavesOut}. ${rewrite}`),
+    ({ cue, phrases, assumes, leavesOut, rewrite }) =>
+      !phrases.every((phrase) => cue.test(phrase)) || !isAffirming(`${assumes}. ${leavesOut}. ${rewrite}`),
   );
   expect(faulty.map(({ id }) => id)).toEqual([]);
 });
@@ -62,6 +74,6 @@ test('a forfeit and a knock-out each get a rewrite of their own', async () => {
   const { findings } = await scan('The losing team runs a lap.\nPlay until the last one standing.');
   expect(findings.map(({ text }) => text)).toEqual([
     expect.stringContaining('Nobody does extra'),
-    expect.stringContaining('join straight back in'),
+    expect.stringContaining('Keep everyone playing'),
   ]);
 });

@@ -1,94 +1,92 @@
-import type { Draft, Drafter } from '../../compose/plan';
-import type { Moment } from '../../lesson/lesson';
+import type { Drafter } from '../../compose/plan';
 import { readLesson } from '../../lesson/read';
-import { expandShorthand } from '../../lesson/shorthand';
-import { ASSUMPTIONS } from '../../practice/assumptions';
-import type { Assumption } from '../../practice/assumptions/assumption';
-import { alreadyIncluding } from '../../practice/inclusive-signs/find';
-import { findHits, type Hit } from '../../practice/triggers/trigger';
-import { sentencesOf } from '../../text/sentences';
-import { fill } from '../../text/template';
-import { capitalise, listOf, oneLine } from '../../text/words';
+import type { Focus } from '../../practice/assumptions/assumption';
+import { everySentence, findAssumptions, type Finding } from '../../practice/assumptions/find';
+import { signsIn } from '../../practice/inclusive-signs/find';
+import { SUPPORTS } from '../../practice/inclusive-signs/supports';
+import { ignoringMachineLines } from '../../task/machine-lines';
+import { listOf } from '../../text/words';
+import { distinct, MOST_FINDINGS, toShow } from './choose';
 import { HEADINGS, type biasScanner } from './form';
+import { placesForSigns, whatIncludes } from './includes';
+import { quoteOf, wordingFor } from './wording';
 
-const MOST_FINDINGS = 5;
-const IN_THE_PAST = /\b(?:was|were|had|said|did|went|told|asked|shouted|used to|he|she|\d{4})\b/i;
-const IN_CLASS =
-  /\b(?:you|your|pupils?|students?|learners?|chn|class|homework|starter|plenary)\b|^(?:ask|have|let|tell|explain|teach|write|share|describe|discuss|survey)\b/i;
-const EXAMINED = /\b(?:stereotyp\w+|prejudice\w*|offensive|myths?|outdated|discriminat\w+)\b/i;
+const WELL_SUPPORTED = 3;
+const MOST_OUTSIDE_FOCUS = 3;
+const SOUGHT: Record<Exclude<Focus, 'wording'>, string> = {
+  sensory: 'noise or touch',
+  communication: 'speaking on demand',
+  culture: 'one faith or background',
+  money: 'costs or belongings',
+  family: 'one kind of family',
+  body: 'one kind of body',
+};
+const UNSEEN = /\b(?:video|clip|slides|pictures|photos|images|worksheet|textbook|story)\b/i;
 
-/** A story, a piece of history or a lesson about prejudice may use the very words that we look for. */
-const isSubjectMatter = (text: string) => EXAMINED.test(text) || (IN_THE_PAST.test(text) && !IN_CLASS.test(text));
-
-/** Assumptions sit in notes, materials and homework too, so every sentence and table cell is read. */
-const everySentence = (source: string): Moment[] =>
-  sentencesOf(source.replace(/[|\t]|\*\*/g, '\n')).map((sentence) => {
-    const quote = oneLine(sentence).replace(/^(?:[-•*#>]+|\d+[.)]) /, '');
-    return { quote, text: expandShorthand(quote), role: 'pupil', directives: [] };
-  });
-
-/** The weightiest hits, one for each kind of assumption, with a second on one sentence only if there is room. */
-function findings(hits: readonly Hit<Assumption>[]): Hit<Assumption>[] {
-  const ranked = [...hits].sort((a, b) => b.trigger.weight - a.trigger.weight || b.agreement - a.agreement);
-  const kinds = ranked.filter((hit, at) => ranked.findIndex(({ trigger }) => trigger === hit.trigger) === at);
-  const isFirstOnSentence = (hit: Hit<Assumption>) => kinds.find(({ index }) => index === hit.index) === hit;
-  return [...kinds.filter(isFirstOnSentence), ...kinds.filter((hit) => !isFirstOnSentence(hit))].slice(
-    0,
-    MOST_FINDINGS,
-  );
+function nothingToChange(source: string): string {
+  const unseen = UNSEEN.exec(source)?.[0].toLowerCase();
+  const check = unseen
+    ? `The scan cannot see the ${unseen} that you mention, so take a look yourself`
+    : 'The scan reads only these words, so look over any examples that you will use';
+  return `No change to the wording is needed. ${check} and ask: “Who in my class would not find themselves here?”`;
 }
 
-/** The teacher's own sentence with the words swapped, where that is safe, and then the library's wording. */
-function rewrites({ trigger, quote, thing }: Hit<Assumption>): string[] {
-  const general = trigger.rewrite.startsWith('“') ? `Try: ${trigger.rewrite}` : trigger.rewrite;
-  if (!trigger.swap || !trigger.thing || !thing) return [general];
-  const swap = fill(trigger.swap, { them: /\byour?\b/i.test(quote) ? 'you' : 'them' });
-  return [`Try: “${capitalise(quote.replace(trigger.thing, swap))}”`, general];
+function notesOn(unshown: readonly Finding[], outside: readonly Finding[]): string[] {
+  const quotes = [...new Set(outside.map((finding) => `“${quoteOf(finding)}”`))].slice(0, MOST_OUTSIDE_FOCUS);
+  return [
+    ...(unshown.length > 0
+      ? [`These are the five that matter most. Change them and scan again to see ${unshown.length} more.`]
+      : []),
+    ...(quotes.length > 0
+      ? [`Outside your focus, look again at ${listOf(quotes)} (untick the focus to see why).`]
+      : []),
+  ];
 }
 
-const asDrafts = (hit: Hit<Assumption>, word: (rewrite: string) => string): Draft[] =>
-  rewrites(hit).map((rewrite) => ({ label: hit.trigger.focus, quote: hit.quote, text: word(rewrite) }));
-
-export const draft: Drafter<typeof biasScanner> = async ({ lesson: source, focus }, kit) => {
+const scan: Drafter<typeof biasScanner> = async ({ lesson: source, focus }, kit) => {
   const lesson = readLesson(source);
-  const sought = ASSUMPTIONS.filter((each) => focus.length === 0 || focus.some((ticked) => ticked === each.focus));
-  const sentences = everySentence(source).filter(({ text }) => !isSubjectMatter(text));
-  const hits = await findHits(kit, sought, sentences, () => true);
-  const found = findings(hits);
-  const [first] = found;
-  const unshown = new Set(hits.map(({ trigger }) => trigger)).size - found.length;
-  const unflagged = lesson.moments.filter(
-    (moment) => !hits.some(({ moment: { quote } }) => quote.includes(moment.quote)),
+  const sentences = everySentence(source);
+  const all = findAssumptions(sentences);
+  const isSought = ({ assumption }: Finding) =>
+    focus.length === 0 || focus.some((each) => assumption.focus.includes(each));
+  const sought = distinct(all.filter(isSought));
+  const supports = await signsIn(kit, placesForSigns(lesson, sentences), WELL_SUPPORTED, SUPPORTS);
+  const shown = toShow(sought, supports.length === WELL_SUPPORTED);
+  const marked = all.filter(({ assumption }) => assumption.weight > 1);
+  const outside = distinct(marked).filter(
+    (finding) => !isSought(finding) && !shown.some(({ index }) => index === finding.index),
   );
-  const about = focus.length > 0 ? ` for ${listOf(focus, 'or')}` : '';
+  const { asFinding, asFirstChange } = wordingFor(shown, focus);
 
-  const assumptions = [...found]
-    .sort((a, b) => a.index - b.index)
-    .map((hit) => asDrafts(hit, (rewrite) => `This may leave out ${hit.trigger.leavesOut}. ${rewrite}`));
-  const changeFirst =
-    first && asDrafts(first, (rewrite) => `Start with this line, as it could matter most to a pupil. ${rewrite}`);
+  const [first] = shown;
+  const about = listOf(focus.length > 0 ? focus.map((each) => SOUGHT[each]) : Object.values(SOUGHT));
+  const none = `No assumptions were found${focus.length > 0 ? ` for ${listOf(focus, 'or')}` : ''}. The scan looked for wording about ${about}, and it can miss things.`;
+  const changeFirst = first
+    ? asFirstChange(first)
+    : outside[0]
+      ? asFirstChange(outside[0], 'Nothing needs changing for your focus. Outside it, this is worth a look')
+      : nothingToChange(source);
 
   return {
     title: lesson.title || 'Assumptions in this lesson',
-    notes:
-      unshown > 0 ? [`These are the five that matter most. Change them and scan again to see ${unshown} more.`] : [],
+    notes: notesOn(
+      sought.filter(({ assumption }) => assumption.weight > 1).slice(MOST_FINDINGS),
+      first ? outside : outside.slice(1),
+    ),
     sections: [
-      { heading: HEADINGS.includes, shape: 'moves', slots: await alreadyIncluding(kit, unflagged, 2) },
+      {
+        heading: HEADINGS.includes,
+        shape: 'moves',
+        slots: await whatIncludes(kit, lesson, sentences, [...marked, ...shown]),
+      },
       {
         heading: HEADINGS.assumptions,
         shape: 'moves',
-        slots: first
-          ? assumptions
-          : [`No assumptions were found${about}. The scan knows common patterns of wording, so it can miss others.`],
+        slots: first ? [...shown].sort((a, b) => a.index - b.index || a.from - b.from).map(asFinding) : [none],
       },
-      {
-        heading: HEADINGS.first,
-        shape: 'moves',
-        slots: [
-          changeFirst ??
-            'Nothing in the wording needs changing on this evidence. Look over any pictures, names and examples, and ask: “Who in my class would not find themselves here?”',
-        ],
-      },
+      { heading: HEADINGS.first, shape: 'moves', slots: [changeFirst] },
     ],
   };
 };
+
+export const draft = ignoringMachineLines('lesson', scan);

@@ -87,11 +87,11 @@ test('a whole-lesson move uses the lesson’s key words', async () => {
   expect(moves.map(({ text }) => text).join(' ')).toContain('“source” and “meander”');
 });
 
-test('“Already working” quotes the lesson, or says that nothing stood out', async () => {
+test('“Already working” quotes the lesson, or says that it shows none', async () => {
   expect((await guide('Fractions\nModel how to fold the strip.', ['social'])).working[0].quote).toBe(
     'Model how to fold the strip.',
   );
-  expect((await guide('Fractions', ['social'])).working[0].text).toMatch(/^Nothing stood out/);
+  expect((await guide('Fractions', ['social'])).working[0].text).toMatch(/^The wording shows no supports/);
 });
 
 const familyOf = ({ text }) => FAMILIES.find(({ moves }) => Object.values(moves).includes(text))?.id;

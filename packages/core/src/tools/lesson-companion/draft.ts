@@ -1,6 +1,6 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import { readLesson } from '../../lesson/read';
-import { alreadyIncluding } from '../../practice/inclusive-signs/find';
+import { plainestSign, signsIn } from '../../practice/inclusive-signs/find';
 import { SITUATIONS } from '../../practice/moves';
 import { FAMILIES } from '../../practice/moves/families';
 import type { Lens } from '../../practice/tags';
@@ -66,6 +66,7 @@ export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, l
     const distinct = spares.filter((spare, at) => spares.findIndex(({ text }) => text === spare.text) === at);
     return [option, ...distinct].map(asDraft);
   });
+  const [working = plainestSign(lesson.moments)] = await signsIn(kit, lesson.moments, 1);
   const byMerit = [...chosen].sort((a, b) => b.merit - a.merit).map(asDraft);
 
   return {
@@ -73,7 +74,7 @@ export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, l
     page: 'single',
     notes: chosen.length === 0 ? [NO_MOMENTS] : [],
     sections: [
-      { heading: HEADINGS.working, shape: 'moves', slots: await alreadyIncluding(kit, lesson.moments, 1) },
+      { heading: HEADINGS.working, shape: 'moves', slots: [working] },
       { heading: HEADINGS.moves, shape: 'moves', slots: [...general, ...specific] },
       {
         heading: HEADINGS.oneThing,

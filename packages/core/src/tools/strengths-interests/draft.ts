@@ -1,74 +1,76 @@
 import { UnusableInput, type Draft, type Drafter } from '../../compose/plan';
-import { STRENGTHS } from '../../practice/interests/strengths';
-import { ANY_LEARNING } from '../../practice/ways-in/learning';
+import { GRAVE_WAYS } from '../../practice/topics/any-topic';
+import { particularsOf, practiceFor } from '../../practice/topics/particulars';
+import { placeTopic } from '../../practice/topics/place';
+import { readGoal } from '../../task/goal';
+import { ignoringMachineLines } from '../../task/machine-lines';
 import { fill } from '../../text/template';
 import { capitalise, listOf } from '../../text/words';
 import { HEADINGS, type strengthsInterests } from './form';
-import { interestNames, recogniseInterest, recogniseTopic, type NamedInterest } from './recognise';
-import { beforeRemark } from './remarks';
+import { readInterests, type NamedInterest } from './interests';
+import { strengthUses } from './strengths';
+import { statementIn } from './topic';
 
 export const NO_PREPARATION = 'no preparation';
+const WAYS = 3;
+const NO_INTEREST =
+  'No interest was found. Name something the student enjoys, such as “trains”, or ask them what they would do with a free hour.';
+const GENERAL_NOTE =
+  'This kind of learning was not recognised, so the ways in are general ones. Naming the subject or skill gives closer ones.';
+const GRAVE_NOTE =
+  'This subject involves real suffering, so the ways in use how the student thinks about their interest, and do not turn the events into a game.';
 
-function strengthUses(strengths: string, topic: string, serious = false): string[] {
-  const fitting = STRENGTHS.filter(({ playful }) => !(playful && serious));
-  const named = strengths
-    .split(/[,;.]| but /)
-    .filter((part) => !/\b(?:not|struggles?|hard|poor|weak)\b|n['’]t\b/i.test(part));
-  const uses = named.flatMap((part) =>
-    fitting.filter(({ cue }) => cue.test(part)).map(({ use }) => fill(use, { topic })),
-  );
-  const isKnown = STRENGTHS.some(({ cue }) => named.some((part) => cue.test(part)));
-  const other = beforeRemark(named[0] ?? '');
-  if (isKnown || !other) return [...new Set(uses)].slice(0, 2);
-  return [
-    `You also named “${other}”. Tell the student that you have noticed it, and ask how it could help with ${topic}.`,
-  ];
-}
+/** A slot that starts a sentence has a capital, and so does what fills it. */
+const withCapitals = (values: Record<string, string>) => ({
+  ...values,
+  ...Object.fromEntries(Object.entries(values).map(([slot, text]) => [capitalise(slot), capitalise(text)])),
+});
 
-export const draft: Drafter<typeof strengthsInterests> = async (inputs, kit) => {
-  const names = interestNames(inputs.interests);
-  if (names.length === 0)
-    throw new UnusableInput('No interest was found. Name something the student enjoys, such as “trains”.');
-  const interests = await Promise.all(names.map((name) => recogniseInterest(kit, name)));
-  const { name, learning } = await recogniseTopic(kit, inputs.topic);
-  const topic = `“${name}”`;
-  const { atOnce, prepared } = learning ?? ANY_LEARNING;
-  const lead = interests.find(({ known }) => known) ?? interests[0]!;
+const plan: Drafter<typeof strengthsInterests> = async (inputs, kit) => {
+  const interests = readInterests(inputs.interests);
+  const [lead] = interests;
+  if (!lead) throw new UnusableInput(NO_INTEREST);
+  const statement = statementIn(inputs.topic);
+  const placed = await placeTopic(kit, statement, inputs.topic);
+  const { topic, backdrop } = placed;
+  const particulars = particularsOf(placed, statement);
+  const isGrave = backdrop?.grave === true;
+  const isSolemn = isGrave || topic.subjects.includes('belief');
 
-  const way = (template: string, interest: NamedInterest, mark?: string): Draft => ({
-    label: [capitalise(interest.name), mark].filter(Boolean).join(', '),
-    text: fill(template, { ...interest.world, topic, interest: interest.mention }),
+  const way = (template: string, { name, world }: NamedInterest, at: number): Draft => ({
+    label: at === 0 ? `${capitalise(name)}, ${NO_PREPARATION}` : capitalise(name),
+    text: fill(template, withCapitals({ ...world, ...particulars, interest: name })),
   });
   // Each way in starts from a different interest. The same way through another interest is its spare.
-  const ways = [atOnce, ...prepared].map((template, at) => {
-    const turn = interests.map((_, offset) => interests[(at + offset) % interests.length]!);
-    const mark = at === 0 ? NO_PREPARATION : undefined;
-    const general = at === 0 ? ANY_LEARNING.atOnce : ANY_LEARNING.prepared[at - 1]!;
-    return [
-      ...turn.map((each) => way(template, each, mark)),
-      ...(learning && !learning.serious ? [way(general, turn[0]!, mark)] : []),
-    ];
-  });
+  const ways = (isGrave ? GRAVE_WAYS : [...topic.ways, practiceFor(placed).way].slice(0, WAYS)).map((template, at) =>
+    interests.map((_, offset) => way(template, interests[(at + offset) % interests.length]!, at)),
+  );
+  const titles = isSolemn
+    ? [`“Researcher”, for someone who knows ${lead.name} in depth,`]
+    : interests.map(({ name, world }) => `“${world.title}”, borrowed from their interest in ${name},`);
+  const job = isGrave ? 'asks “How do we know?” and finds the source for each of the group’s points' : topic.job;
+  const goal = fill(topic.goal, { topic: 'this topic' });
+  const choice = interests[1]
+    ? `Would you rather bring in ${lead.name} or ${interests[1].name}?`
+    : `Would you like your examples to be about ${lead.world.things}, or something else?`;
+  const sign = topic.reach || readGoal(statement).isAction ? '' : ` Look for whether the student can ${goal}.`;
+  const unknown = interests.filter(({ id }) => !id).map(({ name }) => `“${name}”`);
 
-  const unknown = interests.filter(({ known }) => !known).map((interest) => `“${interest.name}”`);
   return {
-    title: `${capitalise(name)}, through ${listOf(names)}`,
+    title: `${capitalise(statement.replace(/\?$/, ''))}, through ${listOf(interests.map(({ name }) => name))}`,
     notes: [
       ...(unknown.length > 0
-        ? [`The library has no details on ${listOf(unknown, 'or')}, so those ideas ask the student to supply them.`]
+        ? [`The library has no details on ${listOf(unknown, 'or')}, so let the student correct and add to those ideas.`]
         : []),
-      ...(learning
-        ? []
-        : [
-            'This kind of learning was not recognised, so the ways in are general ones. Naming the subject or skill gives closer ones.',
-          ]),
+      ...(topic.subjects.length === 0 ? [GENERAL_NOTE] : []),
+      ...(isGrave ? [GRAVE_NOTE] : []),
     ],
     sections: [
       {
         heading: HEADINGS.goal,
         shape: 'paragraph',
         slots: [
-          `The goal is the same as for the whole class: ${topic}. The interest is a way into it from the first minute, and never has to be earned.`,
+          `The goal is the same as for the whole class: “${statement}”${statement.endsWith('?') ? '' : '.'}${sign} The interest is a way into it from the first minute, and never has to be earned.`,
         ],
       },
       { heading: HEADINGS.ways, shape: 'list', slots: ways },
@@ -76,22 +78,26 @@ export const draft: Drafter<typeof strengthsInterests> = async (inputs, kit) => 
         heading: HEADINGS.role,
         shape: 'list',
         slots: [
-          [lead, ...interests.filter((each) => each !== lead)].map(
-            ({ world }) => `${world.role}. Offer it privately for this lesson, and take “no” for an answer.`,
+          titles.map(
+            (title) =>
+              `The title ${title} comes with a real job in a pair or small group: the student ${job}. Offer it privately, and take “no” for an answer.`,
           ),
-          ...strengthUses(inputs.strengths, topic, learning?.serious),
+          ...strengthUses(inputs.strengths, isSolemn),
         ],
       },
       {
         heading: HEADINGS.ask,
         shape: 'questions',
         slots: [
-          // These are said to the student, so they hold the library's words and none of the teacher's.
-          lead.known ? lead.world.question : 'What do you wish more people knew about the things you love?',
-          'Can you see a link between what you love and what we are learning that I have missed?',
+          lead.world.question,
+          isSolemn
+            ? `What would you most like to understand about ${particulars.topic}?`
+            : `We are working on ${particulars.name}. ${choice}`,
           'Would you like this interest in lessons, or would you rather keep it for yourself?',
         ],
       },
     ],
   };
 };
+
+export const draft = ignoringMachineLines('topic', plan);

@@ -1,5 +1,6 @@
 // Teachers type remarks about a pupil among the topic and interests. The result repeats neither field whole.
 import { isAffirming } from '../../safety/affirming';
+import { namesDeclinedPractice } from '../../safety/declined';
 
 const ABOUT_A_PUPIL = new RegExp(
   [
@@ -24,3 +25,7 @@ export function beforeRemark(clause: string): string {
   const kept = remark ? clause.slice(0, remark.index).trim().replace(LOOSE_END, '') : clause.trim();
   return isAffirming(kept) ? kept : '';
 }
+
+const AS_A_PRIZE = /\b(?:rewards?|prizes?|earns?|bribe)\b/i;
+
+export const isRequest = (text: string): boolean => AS_A_PRIZE.test(text) || namesDeclinedPractice(text);

@@ -1,72 +1,65 @@
-import type { Kit } from '../../compose/kit';
 import type { Draft, Drafter, SectionPlan } from '../../compose/plan';
+import { particularsOf, practiceFor } from '../../practice/topics/particulars';
+import { placeTopic } from '../../practice/topics/place';
+import type { Subject } from '../../practice/topics/topic';
 import { UDL } from '../../practice/udl';
-import { BARRIERS } from '../../practice/udl-options/barriers';
-import { RESOURCE_USES } from '../../practice/udl-options/resources';
-import type { Barrier, Design, UdlOption } from '../../practice/udl-options/strand';
+import type { Barrier, UdlOption } from '../../practice/udl-options/option';
 import { ageNamedIn } from '../../task/age';
-import { readBrief } from '../../task/brief';
-import { readGoal, type Goal } from '../../task/goal';
-import { leftOutNotes } from '../../task/left-out';
+import { leftOutNotes, withoutDeclined } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { fill } from '../../text/template';
-import { capitalise, uncapitalise } from '../../text/words';
-import { designFor } from './content';
+import { capitalise, listOf, shorten } from '../../text/words';
+import { readBarriers } from './barriers';
+import { lessonFor } from './facts';
 import { HEADINGS, type udlLessonPlanner } from './form';
+import { aimOf, statementIn } from './goal';
+import { readResources } from './resources';
 import { timeline } from './timeline';
 
-const MOST_BARRIERS = 5;
-const MOST_RESOURCES = 3;
-const SURE_BARRIER = 0.5;
-const UNMARKED_QUESTION = /^(?:how|why|what) (?:do|does|did|is|are|was|were|can)\b/i;
 const GUIDELINES = { engagement: /^[789]/, representation: /^[123]/, expression: /^[456]/ };
+const WITH_THE_BODY: readonly Subject[] = ['sport', 'art', 'making'];
+const MOST_UNANSWERED = 2;
+const LONGEST_UNANSWERED = 80;
 
 const GENERAL_NOTE =
   'The library has no design for this subject, so this is a general one. Naming the subject may give a closer fit.';
-const UNMATCHED_NOTE =
-  'The library has nothing for the barriers you named, so ask the pupils concerned what would help.';
+const ONE_WAY = 'If there is only one way to do the task, some pupils cannot show what they have learnt.';
 const NEXT_STEP =
-  'Sort the answers into “ready to go on”, “needs another example” and “needs a different way in”, and start the next lesson from those. Ask pupils which option helped.';
-
-/** One barrier for each thing that the teacher mentions, in their order. */
-async function barriersIn(kit: Kit, typed: string): Promise<Barrier[]> {
-  const found = new Set<Barrier>();
-  for (const mention of typed.split(/[.;,\n]| and /).filter((each) => each.trim())) {
-    const ranked = await kit.rank(BARRIERS, mention);
-    const match = ranked.find(({ cued }) => cued) ?? ranked.find(({ score }) => score >= SURE_BARRIER);
-    if (match) found.add(match.entry);
-    if (found.size === MOST_BARRIERS) break;
-  }
-  return [...found];
-}
-
-function resourceOptions(typed: string): UdlOption[] {
-  const available = typed.replace(/\b(?:no|without)\b[^,.;]*/gi, '');
-  return RESOURCE_USES.flatMap(({ cue, option }) => {
-    const resource = cue.exec(available)?.[0];
-    return resource ? [{ ...option, text: fill(option.text, { resource: uncapitalise(resource) }) }] : [];
-  }).slice(0, MOST_RESOURCES);
-}
+  'Accept any of the ways of answering above. Note who is ready to go on and who needs another example, and start the next lesson from there.';
 
 const answered = ({ label, text, option }: Barrier): Draft => ({ label, text: `${text} See UDL ${option.udl} below.` });
 
-function aimOf({ words, isAction, topic }: Goal, design: Design): string {
-  if (isAction)
-    return `By the end, everyone can ${words.replace(/^(?=understand|know|appreciate)/, 'show that they ').replace(/^learn(?= about)/, 'explain something new')}.`;
-  if (words.endsWith('?')) return `By the end, everyone can give a reasoned answer to “${words}”`;
-  if (UNMARKED_QUESTION.test(words)) return `By the end, everyone can give a reasoned answer to “${words}?”`;
-  if (topic && design.goal.includes('{topic}') && topic.includes(words))
-    return `By the end, everyone can ${fill(design.goal, { topic })}.`;
-  return `The topic is “${words}”. By the end, everyone can ${fill(design.goal, { topic: 'this topic' })}.`;
+function unanswered(others: readonly string[]): string[] {
+  const quoted = others.slice(0, MOST_UNANSWERED).map((each) => `“${shorten(each, LONGEST_UNANSWERED)}”`);
+  return quoted.length > 0
+    ? [`The library has nothing for ${listOf(quoted, 'or')}, so ask the pupils concerned what would help.`]
+    : [];
 }
 
 const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
-  const { text, notes } = readBrief(inputs.topic);
-  const goal = readGoal(text);
-  const { design, isGeneral } = await designFor(kit, text, goal.title);
-  const barriers = await barriersIn(kit, inputs.barriers);
-  const about = (template: string) => fill(template, { topic: goal.topic ?? 'today’s topic' });
-  const options = [...barriers.map(({ option }) => option), ...design.options, ...resourceOptions(inputs.resources)];
+  const text = withoutDeclined(inputs.topic);
+  const statement = statementIn(text);
+  const placed = await placeTopic(kit, statement, text);
+  const lesson = lessonFor(placed);
+  const { engage, scaffold } = practiceFor(placed);
+  const { barriers, others } = await readBarriers(kit, inputs.barriers);
+  const resources = readResources(inputs.resources);
+  const particulars = particularsOf(placed, statement);
+  const about = (template: string) => fill(template, particulars);
+
+  const expressAs = lesson.subjects.some((each) => WITH_THE_BODY.includes(each)) ? '4.1' : '5.1';
+  const oneWayToAnswer = { label: 'One way to take part', text: `${ONE_WAY} See UDL ${expressAs} below.` };
+  const answers = barriers.map(({ option }) => option);
+  const options: UdlOption[] = [
+    { udl: '7.1', text: lesson.choice },
+    { udl: '2.5', text: lesson.show },
+    { udl: '2.1', text: lesson.teachWords },
+    { udl: expressAs, text: lesson.express },
+    // The subject's own option would say much the same as an answer under its number.
+    ...[engage, scaffold].filter(({ udl }) => !answers.some((answer) => answer.udl === udl)),
+    ...answers,
+    ...resources.options,
+  ];
   const principle = (key: keyof typeof GUIDELINES): SectionPlan => ({
     heading: HEADINGS[key],
     shape: 'list',
@@ -75,13 +68,15 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
       .map(({ udl, text }) => ({ label: `${capitalise(UDL[udl])} (UDL ${udl})`, text: about(text) })),
   });
   const isYoung = (ageNamedIn(text) ?? kit.context.age) === '5-7';
+  const toHand = resources.equipment.length > 0 ? ` Have the ${listOf(resources.equipment)} ready.` : '';
+  const parts = timeline({ ...lesson, practice: lesson.practice + toHand }, inputs.minutes, isYoung);
 
   return {
-    title: goal.title,
+    title: capitalise(statement),
     notes: [
-      ...(notes.length > 0 ? notes : leftOutNotes(inputs.barriers)),
-      ...(isGeneral ? [GENERAL_NOTE] : []),
-      ...(inputs.barriers.length > 8 && barriers.length === 0 ? [UNMATCHED_NOTE] : []),
+      ...leftOutNotes(`${inputs.topic}\n${inputs.barriers}`),
+      ...(lesson.subjects.length === 0 ? [GENERAL_NOTE] : []),
+      ...unanswered(others),
     ],
     sections: [
       {
@@ -89,7 +84,7 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
         shape: 'paragraph',
         slots: [
           {
-            text: `${aimOf(goal, design)} The goal is the same for all, and every option below is open to anyone.`,
+            text: `${aimOf(statement, lesson)} The goal is the same for all, and every option below is open to anyone.`,
             fixed: true,
           },
         ],
@@ -97,7 +92,10 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
       {
         heading: HEADINGS.barriers,
         shape: 'list',
-        slots: [{ label: 'In this topic', text: design.barrier }, ...barriers.map(answered)],
+        slots: [
+          { label: 'In this topic', text: `${lesson.snag} See UDL 2.5 below.` },
+          ...(barriers.length > 0 ? barriers.map(answered) : [oneWayToAnswer]),
+        ],
       },
       principle('engagement'),
       principle('representation'),
@@ -105,9 +103,9 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
       {
         heading: HEADINGS.timeline,
         shape: 'timeline',
-        slots: timeline(design, inputs.minutes, isYoung).map((part) => ({ ...part, text: about(part.text) })),
+        slots: parts.map((part) => ({ ...part, text: about(part.text) })),
       },
-      { heading: HEADINGS.check, shape: 'list', slots: [about(design.check), NEXT_STEP] },
+      { heading: HEADINGS.check, shape: 'list', slots: [about(lesson.check), NEXT_STEP] },
     ],
   };
 };

@@ -1,5 +1,5 @@
 import type { Draft } from '../../compose/plan';
-import type { Design } from '../../practice/udl-options/strand';
+import type { Topic } from '../../practice/topics/topic';
 import { shareOut, sum } from '../../task/minutes';
 
 interface Part {
@@ -13,26 +13,30 @@ interface Part {
 const NEEDS_A_PAUSE = 30;
 const NEEDS_TWO_ROUNDS = 70;
 const PAUSE = 'Everyone can stretch, move, get a drink or sit quietly. Show what comes next.';
-const BREAK = 'Stop for a proper break, away from the work. Say when and how you will start again.';
+const BREAK = 'Leave everything safe, and stop for a proper break. Say when and how you will start again.';
 const SECOND_LOOK = 'Show one thing that you saw working, and go over one sticking point in a different way.';
-const SECOND_ROUND = 'Pupils return to the task, trying a different option or a harder example.';
+const SECOND_ROUND = 'Pupils carry on with the task, using what you have just gone over.';
 const CHECK = 'Run the check for learning below, then say what happens next.';
 
 /** The lesson's parts, in whole minutes that add up to exactly its length. Listening is kept short however long it is. */
-export function timeline(design: Design, minutes: number, isYoung: boolean): Draft[] {
+export function timeline(
+  design: Pick<Topic, 'opener' | 'model' | 'practice' | 'stretch'>,
+  minutes: number,
+  isYoung: boolean,
+): Draft[] {
   const practice = (label: string, text: string): Part => ({ label, text, share: 0, most: Infinity });
   const rest = (label: string, text: string, most: number): Part => ({ label, text, share: 0.06, most });
   const isLong = minutes >= NEEDS_TWO_ROUNDS;
   const parts: Part[] = [
-    { label: 'Open', text: `Share the goal and the order of the lesson. ${design.opener}`, share: 0.12, most: 8 },
-    { label: 'Model', text: design.model, share: 0.19, most: isYoung ? 7 : 12 },
+    { label: 'Open', text: `Share the goal and the order of the lesson. ${design.opener}`, share: 0.11, most: 7 },
+    { label: 'Model', text: design.model, share: 0.18, most: isYoung ? 7 : 12 },
     practice('Practise', design.practice),
     ...(isLong
-      ? [rest('Break', BREAK, 10), rest('Look again', SECOND_LOOK, 8), practice('Practise again', SECOND_ROUND)]
+      ? [rest('Break', BREAK, 10), rest('Look again', SECOND_LOOK, 5), practice('Practise again', SECOND_ROUND)]
       : []),
-    ...(minutes >= NEEDS_A_PAUSE ? [rest('Pause', PAUSE, 3)] : []),
-    { label: 'Think deeper', text: design.stretch, share: 0.2, most: 35 },
-    { label: 'Check', text: CHECK, share: 0.11, most: 10 },
+    ...(minutes >= NEEDS_A_PAUSE && !isLong ? [rest('Pause', PAUSE, 3)] : []),
+    { label: 'Think deeper', text: design.stretch, share: 0.17, most: 20 },
+    { label: 'Check', text: CHECK, share: 0.1, most: 8 },
   ];
   const set = parts.map(({ share, most }) => Math.min(most, Math.round(share * minutes)));
   const left = shareOut(

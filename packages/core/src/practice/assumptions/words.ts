@@ -1,0 +1,11 @@
+// Alternatives that many cues share, in regular-expression syntax.
+
+export const OWN = 'your|their|my|our';
+export const YOU = 'you|they|we|I';
+export const KIDS = 'students?|pupils?|children|child|chn|learners?|kids';
+export const EVERYONE = `everyone|everybody|(?:every|each|all(?: the)?) (?:${KIDS}|person|member)|the whole class`;
+export const PARENT = '(?:mum|mom|mummy|mommy|mother|dad|daddy|father)s?';
+export const RELATIVE = `${PARENT}|parents?|grandparents?|family|families|relatives`;
+export const BRING = 'brings?|bringing|sends? in|brought';
+export const AT_HOME = 'homework|HW|h/w|at home|home learning|tonight|over the weekend';
+export const FEAST = 'christmas|xmas|easter|thanksgiving|halloween';

@@ -1,0 +1,43 @@
+import type { SubjectPractice, Topic } from './topic';
+
+/** For a topic in no subject that the library knows. */
+export const ANY_TOPIC: Omit<Topic, 'cue'> = {
+  id: 'any',
+  subjects: [],
+  reach: 'general',
+  name: 'the topic',
+  goal: 'explain or show one main idea in {topic}, with an example',
+  snag: 'New words and new ideas arrive together, and one way of explaining will not reach everyone.',
+  choice: 'Collect pupils’ own questions about {topic}, and let each choose one to follow.',
+  show: 'Show one real example of {topic} beside a simple labelled diagram, and leave both in view.',
+  express: 'Let pupils show what they know by a labelled drawing, speech, writing or a demonstration.',
+  opener: 'Show a picture or object linked to {topic}. Pupils note what they know and wonder.',
+  model: 'Go through one clear example of {topic}, thinking aloud and naming each part.',
+  practice: 'Pupils work through a second example in the same way, alone or with a partner.',
+  stretch: 'Give two examples. Pupils judge which shows the idea better, then create one of their own.',
+  check: 'Give one new example of {topic}. Pupils say or show how today’s idea applies to it.',
+  job: 'collects the group’s best example of each idea',
+  ways: [
+    'After your first example of {topic}, ask what in {interest} is most like it, and where the likeness stops.',
+    'Put the main ideas of {topic} on cards. The student sets them out as {display} for each, and explains how they connect.',
+  ],
+};
+
+export const ANY_SUBJECT: Required<Omit<SubjectPractice, 'cue'>> = {
+  engage: {
+    udl: '8.2',
+    text: 'Offer the main task with a started example, with prompts only or open-ended, and let pupils choose.',
+  },
+  scaffold: {
+    udl: '6.3',
+    text: 'Give a four-box organiser for {topic}: what it is, an example, a non-example, why it matters.',
+  },
+  way: 'Have the student explain {topic} in the style of {format}, using {keyWords} correctly.',
+};
+
+/** For war, persecution and the like: the student's ways of thinking carry over, and the interest's props do not. */
+export const GRAVE_WAYS: readonly string[] = [
+  'Ask how the student decides whether a claim about {interest} can be trusted. They put the same tests to one source on {topic}, and say what it shows.',
+  'Ask how they keep track of all that they know about {interest}. Give dated cards on {topic}, for them to organise with the same system.',
+  'Ask what a newcomer to {interest} needs explained first. The student writes a serious beginner’s guide to {topic} on that plan, using {keyWords}.',
+];

@@ -1,0 +1,111 @@
+// Places what a teacher typed among the library's topics. Only a cue can choose one: meaning breaks ties.
+import type { Kit } from '../../compose/kit';
+import { GLOSSARY } from '../glossary';
+import type { Concept } from '../glossary/concept';
+import { lookUp } from '../glossary/look-up';
+import { TOPICS } from '.';
+import { ANY_TOPIC } from './any-topic';
+import { BACKDROPS } from './backdrops';
+import { SUBJECTS } from './subjects';
+import type { Backdrop, Subject, Topic } from './topic';
+
+export interface Placed {
+  topic: Omit<Topic, 'cue'>;
+  backdrop?: Backdrop;
+  /** The glossary's entry, for a topic too wide to have facts of its own. */
+  concept?: Concept;
+}
+
+const MOST_READ = 600;
+const LABEL_WORDS = 4;
+const LEAST_AGREEMENT = 0.2;
+const SAME_SUBJECT = 0.4;
+const RELEVANT_CONCEPT = 0.45;
+const REACH_BONUS = { narrow: 0.35, broad: 0.2, general: 0 };
+const IN_STATEMENT_BONUS = 0.3;
+const GENRE_BONUS = 0.3;
+/** Their narrower topics are kinds of thinking or talk, whose cues mean nothing outside the subject. */
+const MUST_BE_NAMED: readonly Subject[] = ['history', 'languages'];
+const TAUGHT_IN: Record<Concept['subject'], readonly Subject[]> = {
+  maths: ['maths'],
+  English: ['reading', 'writing'],
+  science: ['science', 'geography'],
+  geography: ['geography', 'science', 'society'],
+  history: ['history', 'society'],
+  computing: ['computing'],
+  'the arts': ['art', 'music', 'drama'],
+};
+
+const FINDABLE = TOPICS.map((topic) => ({ topic, phrases: [topic.name, topic.goal.replace('{topic}', topic.name)] }));
+const generalFor = (subject: Subject) =>
+  TOPICS.find(({ reach, subjects }) => reach === 'general' && subjects[0] === subject) ??
+  TOPICS.find(({ reach, subjects }) => reach === 'broad' && subjects[0] === subject)!;
+const isGenre = ({ subjects, reach }: Topic) => subjects[0] === 'writing' && !reach;
+
+/** The subjects that the opening words name, or a language named anywhere. */
+function subjectsNamed(text: string): Subject[] {
+  const label = text
+    .split(/[:,\n]| [–—-] /)[0]!
+    .split(' ')
+    .slice(0, LABEL_WORDS)
+    .join(' ');
+  const all = Object.keys(SUBJECTS) as Subject[];
+  const inLabel = all.filter((subject) => SUBJECTS[subject].cue.test(label));
+  return inLabel.length === 0 && SUBJECTS.languages.cue.test(text) ? ['languages'] : inLabel;
+}
+
+async function conceptIn(kit: Kit, statement: string, subjects: readonly Subject[]): Promise<Concept | undefined> {
+  const { concepts, mentioned, wasRespelt } = lookUp(statement);
+  const terms = wasRespelt ? [] : [...concepts, ...mentioned].map(({ term }) => term);
+  // "Volume" in a maths lesson is not "volume" in a music lesson.
+  const meanings = GLOSSARY.filter(
+    ({ term, subject }) =>
+      terms.includes(term) && (subjects.length === 0 || TAUGHT_IN[subject].some((each) => subjects.includes(each))),
+  );
+  const [best] = await kit.rank(
+    meanings.map((concept) => ({ concept, phrases: [`${concept.term}: ${concept.definition}`] })),
+    statement,
+  );
+  return best && (best.score >= RELEVANT_CONCEPT || concepts.includes(best.entry.concept))
+    ? best.entry.concept
+    : undefined;
+}
+
+/** `statement` is the topic or goal alone, and `typed` all that came with it. */
+export async function placeTopic(kit: Kit, statement: string, typed: string): Promise<Placed> {
+  const text = `${typed.slice(0, MOST_READ)}\n${statement}`;
+  const labelled = subjectsNamed(text);
+  const backdrop = BACKDROPS.find(({ cue, subject }) => cue.test(labelled.includes(subject) ? text : statement));
+  const named = labelled.length === 0 && backdrop ? [backdrop.subject] : labelled;
+
+  const ranked = await kit.rank(FINDABLE, statement);
+  const fits = (topic: Topic, score: number) => {
+    const subject = topic.subjects[0]!;
+    if (!(topic.cue.test(statement) || topic.cue.test(text)) || topic.unless?.test(text)) return false;
+    if (named.length > 0 && !named.includes('languages') && isGenre(topic) && /\bwrit/i.test(statement)) return true;
+    if (named.length > 0)
+      return (
+        topic.subjects.some((each) => named.includes(each)) && (score >= LEAST_AGREEMENT || topic.cue.test(statement))
+      );
+    return score >= LEAST_AGREEMENT / 2 && (!MUST_BE_NAMED.includes(subject) || generalFor(subject).cue.test(text));
+  };
+  const merit = (topic: Topic, score: number) =>
+    score +
+    REACH_BONUS[topic.reach ?? 'narrow'] +
+    (topic.cue.test(statement) ? IN_STATEMENT_BONUS : 0) +
+    (isGenre(topic) && named.length === 0 ? GENRE_BONUS : 0);
+  const [cued] = ranked
+    .filter(({ entry, score }) => fits(entry.topic, score))
+    .sort((a, b) => merit(b.entry.topic, b.score) - merit(a.entry.topic, a.score))
+    .map(({ entry }) => entry.topic);
+  if (cued && !cued.reach) return { topic: cued, backdrop };
+
+  const concept = await conceptIn(kit, statement, cued?.subjects ?? named);
+  const possible = named.length > 0 ? named : concept && TAUGHT_IN[concept.subject];
+  const nearest = ranked.find(({ entry, score }) =>
+    possible
+      ? possible.includes(entry.topic.subjects[0]!)
+      : score >= SAME_SUBJECT && !MUST_BE_NAMED.includes(entry.topic.subjects[0]!),
+  );
+  return { topic: cued ?? (nearest ? generalFor(nearest.entry.topic.subjects[0]!) : ANY_TOPIC), backdrop, concept };
+}

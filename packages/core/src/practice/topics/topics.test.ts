@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { createKit } from '../../compose/kit';
+import { standInModels } from '../../generation/stand-in';
+import { isAffirming } from '../../safety/affirming';
+import { fill } from '../../text/template';
+import { INTERESTS } from '../interests';
+import { openWorld } from '../interests/interest';
+import { TOPICS } from '.';
+import { ANY_TOPIC, GRAVE_WAYS } from './any-topic';
+import { placeTopic } from './place';
+import { withoutLabels } from './statement';
+import { SUBJECTS } from './subjects';
+
+const place = (typed) => placeTopic(createKit(standInModels), withoutLabels(typed), typed);
+
+test('every topic has a task that asks for analysis, judgement or creation', () => {
+  const higherOrder = /\b(?:judge|create|design|redesign|analyse|justify|prove)\b/;
+  expect(TOPICS.filter(({ stretch }) => !higherOrder.test(stretch)).map(({ id }) => id)).toEqual([]);
+});
+
+test('every interest fills every way in', () => {
+  const templates = [
+    ...[...TOPICS, ANY_TOPIC].flatMap(({ ways }) => ways),
+    ...Object.values(SUBJECTS).flatMap(({ way }) => way ?? []),
+    ...GRAVE_WAYS,
+  ].map((template) => template.replace(/\{\w/g, (opening) => opening.toLowerCase()));
+  const shared = { topic: 'it', name: 'it', interest: 'it', keyWords: 'it' };
+  const texts = [...INTERESTS.map(({ world }) => world), openWorld('kites')].flatMap((world) =>
+    templates.map((template) => fill(fill(template, { ...world, ...shared }), shared)),
+  );
+  expect(texts.filter((text) => text.includes('{') || !isAffirming(text))).toEqual([]);
+});
+
+test.each([
+  ['Chemistry: balancing equations', 'balancing'],
+  ['Maths: solving equations', 'equations'],
+  ['French: ordering in a café', 'ordering'],
+  ['Ordering decimals', 'decimals'],
+  ['PE: gymnastic balances', 'dance'],
+  ['Causes of the Cold War', 'causes'],
+  ['A newspaper report about volcanoes', 'newspaper'],
+])('“%s” is placed by its subject as well as its words', async (typed, id) => {
+  expect((await place(typed)).topic.id).toBe(id);
+});
+
+test.each([
+  ['Year 4 maths: fractions', 'fractions'],
+  ['PE year 5 - throwing', 'throwing'],
+  ['Photosynthesis (grade 9 bio)', 'Photosynthesis'],
+  ['Reading scales', 'Reading scales'],
+])('“%s” loses only its labels', (typed, rest) => {
+  expect(withoutLabels(typed)).toBe(rest);
+});

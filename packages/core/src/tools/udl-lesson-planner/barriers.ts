@@ -1,0 +1,50 @@
+import type { Kit } from '../../compose/kit';
+import { BARRIERS } from '../../practice/udl-options/barriers';
+import type { Barrier } from '../../practice/udl-options/option';
+import { isAffirming } from '../../safety/affirming';
+import { namesDeclinedPractice } from '../../safety/declined';
+import { fill } from '../../text/template';
+import { withoutFullStop } from '../../text/words';
+
+const MOST_BARRIERS = 6;
+const SURE = 0.55;
+const NOTHING = /^(?:none|n\/?a|no|nothing|not sure|unsure|\W*)$/i;
+
+export interface Expected {
+  barriers: Barrier[];
+  /** What the library has no answer for, in the teacher's words. */
+  others: string[];
+}
+
+const inOwnWords = (barrier: Barrier, words: string): Barrier => ({
+  ...barrier,
+  text: fill(barrier.text, { words }),
+  option: { ...barrier.option, text: fill(barrier.option.text, { words }) },
+});
+
+/** The narrowest barrier for each stretch of words that holds a cue. */
+function cuedIn(mention: string): Barrier[] {
+  const found: Barrier[] = [];
+  for (const part of mention.split(/ and (?!language)| or | so | who | with | because /)) {
+    const barrier = BARRIERS.find(({ cue }) => cue.test(part));
+    if (barrier) found.push(inOwnWords(barrier, barrier.cue.exec(part)![0]));
+  }
+  return found;
+}
+
+/** A barrier for each thing that the teacher mentions, in their order. */
+export async function readBarriers(kit: Kit, typed: string): Promise<Expected> {
+  const barriers = new Map<string, Barrier>();
+  const others: string[] = [];
+  for (const sentence of typed.split(/[.;\n]/)) {
+    const mentions = sentence.split(',').map((each) => withoutFullStop(each.trim()));
+    for (const mention of mentions.filter((each) => !NOTHING.test(each))) {
+      const cued = cuedIn(mention);
+      const [nearest] = cued.length === 0 && barriers.size < MOST_BARRIERS ? await kit.rank(BARRIERS, mention) : [];
+      const found = nearest && nearest.score >= SURE ? [inOwnWords(nearest.entry, mention)] : cued;
+      found.forEach((barrier) => barriers.set(barrier.id, barrier));
+      if (found.length === 0 && isAffirming(mention) && !namesDeclinedPractice(mention)) others.push(mention);
+    }
+  }
+  return { barriers: [...barriers.values()].slice(0, MOST_BARRIERS), others };
+}
