@@ -35,6 +35,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     question: 'Write “5 more than n” in algebra.',
     answer: 'n + 5',
     seeAlso: ['equation'],
+    withInterest: 'Each pack has n cards about {likes}. Three packs and 2 spare is 3n + 2.',
   },
   {
     term: 'equation',
@@ -72,6 +73,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     question: 'What is 2b + 1 when b is 5?',
     answer: '11',
     seeAlso: ['expression'],
+    withInterest: 'Badges of {likes} cost 3n coins for n badges. If n is 4, they cost 12.',
   },
   {
     term: 'like terms',
@@ -84,6 +86,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     question: 'Simplify 4y + 2y + 3.',
     answer: '6y + 3',
     seeAlso: ['expression'],
+    withInterest: '2 packs of cards about {likes} and 3 more packs make 5 packs. 2p + 3p is 5p.',
   },
   {
     term: 'expanding brackets',
@@ -123,6 +126,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     question: 'What is the biggest whole number that fits x < 6?',
     answer: '5',
     seeAlso: ['equation'],
+    withInterest: 'You can spend up to 10 coins on a book about {likes}. So the price is ≤ 10.',
   },
   {
     term: 'sequence',
@@ -135,6 +139,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     question: 'What comes next: 2, 5, 8, 11?',
     answer: '14',
     words: [{ word: 'term', meaning: 'One number in the list.' }],
+    withInterest: 'You get 3 more cards about {likes} each week: 3, 6, 9, 12.',
   },
   {
     term: 'nth term',
@@ -149,6 +154,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     question: 'What is the rule for 3, 5, 7?',
     answer: '2n + 1',
     seeAlso: ['sequence'],
+    withInterest: 'You get 3 cards about {likes} each week. After n weeks you have 3n.',
   },
   {
     term: 'coordinates',
@@ -161,6 +167,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     question: 'You go 4 across and 1 up. Where are you?',
     answer: '(4, 1)',
     seeAlso: ['axis'],
+    withInterest: 'Put a sticker of {likes} 3 squares across and 2 up. It is at (3, 2).',
   },
   {
     term: 'axis',
@@ -185,11 +192,12 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     question: 'A line goes up 8 and across 4. What is its gradient?',
     answer: '2',
     seeAlso: ['coordinates'],
+    withInterest: 'You gain 2 cards about {likes} each day. On a graph, the line has a gradient of 2.',
   },
   {
     term: 'straight line graph',
     subject: 'maths',
-    otherNames: ['linear graph', 'y mx c'],
+    otherNames: ['linear graph', 'y mx c', 'slope intercept form', 'linear function'],
     definition: 'A picture of a rule where y changes by the same amount at each step.',
     example: 'y = 2x + 1 crosses the y-axis at 1. It goes up 2 for each 1 across.',
     steps: ['Pick three values for x.', 'Work out y for each.', 'Plot the points and rule a line.'],
@@ -197,6 +205,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     question: 'Where does y = 3x + 4 cross the y-axis?',
     answer: 'At 4',
     seeAlso: ['gradient'],
+    withInterest: 'You have 5 cards about {likes}, and gain 2 a day. That is y = 2x + 5.',
   },
   {
     term: 'quadratic',
@@ -224,6 +233,8 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     question: 'x + y = 7 and x − y = 3. Find x and y.',
     answer: 'x is 5 and y is 2',
     seeAlso: ['equation'],
+    withInterest: 'A book and a pen about {likes} cost 7. A book and two pens cost 9. So a pen is 2.',
+    otherNames: ['systems of equations'],
   },
   {
     term: 'y-intercept',
@@ -263,7 +274,6 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
   {
     term: 'function machine',
     subject: 'maths',
-    otherNames: ['function'],
     definition: 'A rule that turns each number you put in into one number that comes out.',
     example: 'The rule is “double, then add 1”. Put in 3, and out comes 7.',
     steps: ['Start with the number going in.', 'Do each step in order.'],

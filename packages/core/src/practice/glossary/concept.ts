@@ -1,4 +1,4 @@
-export type Subject = 'maths' | 'English' | 'science' | 'geography' | 'history' | 'computing' | 'the arts';
+export type Subject = 'maths' | 'English' | 'science' | 'geography' | 'history' | 'society' | 'computing' | 'the arts';
 
 /** Found by name and never by likeness, since a near miss would teach the wrong thing. */
 export interface Concept {

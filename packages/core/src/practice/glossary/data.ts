@@ -24,6 +24,7 @@ export const DATA_CONCEPTS: readonly Concept[] = [
     question: 'What is the median of 8, 1 and 4?',
     answer: '4',
     seeAlso: ['mean'],
+    withInterest: 'Three videos about {likes} last 2, 5 and 9 minutes. The median is 5.',
   },
   {
     term: 'mode',
@@ -35,6 +36,7 @@ export const DATA_CONCEPTS: readonly Concept[] = [
     question: 'What is the mode of 5, 1, 5 and 9?',
     answer: '5',
     seeAlso: ['median'],
+    withInterest: 'Friends rate a film about {likes} as 4, 5, 5 and 3. The mode is 5.',
   },
   {
     term: 'range',
@@ -46,6 +48,7 @@ export const DATA_CONCEPTS: readonly Concept[] = [
     question: 'What is the range of 4, 9 and 15?',
     answer: '11',
     seeAlso: ['mean'],
+    withInterest: 'Your videos about {likes} last from 2 to 9 minutes. The range is 7.',
   },
   {
     term: 'probability',
@@ -75,6 +78,7 @@ export const DATA_CONCEPTS: readonly Concept[] = [
     question: 'A bar ends halfway between 10 and 20. What does it show?',
     answer: '15',
     seeAlso: ['axis'],
+    withInterest: 'Ask who likes {likes}. Draw one bar for yes, and one for no.',
   },
   {
     term: 'pie chart',
@@ -86,6 +90,7 @@ export const DATA_CONCEPTS: readonly Concept[] = [
     question: 'What angle shows a quarter of the people?',
     answer: '90 degrees',
     seeAlso: ['fraction', 'angle'],
+    withInterest: 'Half your class like {likes}. They get half of the circle.',
   },
   {
     term: 'line graph',

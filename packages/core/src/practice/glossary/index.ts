@@ -9,9 +9,12 @@ import { GEOGRAPHY_CONCEPTS } from './geography';
 import { GRAMMAR_CONCEPTS } from './grammar';
 import { HISTORY_CONCEPTS } from './history';
 import { LITERATURE_CONCEPTS } from './literature';
+import { METHOD_CONCEPTS } from './methods';
 import { NUMBER_CONCEPTS } from './number';
 import { PHYSICS_CONCEPTS } from './physics';
+import { READING_CONCEPTS } from './reading';
 import { SHAPE_CONCEPTS } from './shape';
+import { SOCIETY_CONCEPTS } from './society';
 
 /** Where two subjects share a name, the earlier one is the meaning that pupils meet first. */
 export const GLOSSARY: readonly Concept[] = [
@@ -19,13 +22,16 @@ export const GLOSSARY: readonly Concept[] = [
   ALGEBRA_CONCEPTS,
   SHAPE_CONCEPTS,
   DATA_CONCEPTS,
+  METHOD_CONCEPTS,
   GRAMMAR_CONCEPTS,
   LITERATURE_CONCEPTS,
+  READING_CONCEPTS,
   BIOLOGY_CONCEPTS,
   CHEMISTRY_CONCEPTS,
   PHYSICS_CONCEPTS,
   GEOGRAPHY_CONCEPTS,
   HISTORY_CONCEPTS,
+  SOCIETY_CONCEPTS,
   COMPUTING_CONCEPTS,
   ARTS_CONCEPTS,
 ].flat();

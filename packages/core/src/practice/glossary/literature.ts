@@ -51,6 +51,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'Which has alliteration: “big blue bus” or “old red car”?',
     answer: 'Big blue bus',
     seeAlso: ['sibilance'],
+    withInterest: '“Big, bright, brilliant books about {likes}.”',
   },
   {
     term: 'sibilance',
@@ -84,6 +85,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'Find the onomatopoeia in “The bacon sizzled.”',
     answer: 'Sizzled',
     seeAlso: ['alliteration'],
+    withInterest: 'Your big book about {likes} hits the floor. “Thud!”',
   },
   {
     term: 'hyperbole',
@@ -108,6 +110,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'Someone says “hold your horses”. Do they mean wait, or go riding?',
     answer: 'Wait',
     words: [{ word: 'literal', meaning: 'Meaning exactly what the words say.' }],
+    withInterest: '“I am over the moon about {likes}” means very happy.',
   },
   {
     term: 'oxymoron',
@@ -119,6 +122,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'Which is an oxymoron: “bitter sweet” or “dark night”?',
     answer: 'Bitter sweet',
     seeAlso: ['juxtaposition'],
+    withInterest: 'The end of a great series about {likes} is “bitter sweet”.',
   },
   {
     term: 'juxtaposition',
@@ -142,6 +146,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'Which sense does “sour lemon” use?',
     answer: 'Taste',
     seeAlso: ['simile', 'metaphor'],
+    withInterest: '“The glossy book about {likes} smelled of fresh ink.”',
   },
   {
     term: 'symbolism',
@@ -153,6 +158,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'What does a red heart often stand for?',
     answer: 'Love',
     seeAlso: ['theme'],
+    withInterest: 'In a story, an old badge of {likes} could stand for a lost friend.',
   },
   {
     term: 'irony',
@@ -164,6 +170,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'Someone says “Lovely day!” in a storm. What do they mean?',
     answer: 'The weather is bad.',
     seeAlso: ['dramatic irony'],
+    withInterest: 'You stay up all night to see a show about {likes}, then sleep through it.',
   },
   {
     term: 'dramatic irony',
@@ -186,6 +193,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'A story starts with a sign saying “Thin ice”. What may happen?',
     answer: 'Someone may fall through.',
     seeAlso: ['plot'],
+    withInterest: 'A story about {likes} mentions a loose step. Later, someone trips on it.',
   },
   {
     term: 'pathetic fallacy',
@@ -208,6 +216,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'What does “Isn’t it cold?” mean?',
     answer: 'It is cold.',
     seeAlso: ['persuasive writing'],
+    withInterest: '“Who would not love {likes}?”',
   },
   {
     term: 'repetition',
@@ -219,6 +228,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'What is stressed in “Never, never give up”?',
     answer: 'Never',
     seeAlso: ['alliteration'],
+    withInterest: '“I think about {likes}. I dream about {likes}.”',
   },
   {
     term: 'rhyme',
@@ -287,6 +297,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'How many strong beats are in a line?',
     answer: '5',
     seeAlso: ['syllable'],
+    otherNames: ['iambic'],
   },
   {
     term: 'soliloquy',
@@ -365,11 +376,12 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'Which is a theme: friendship or a bus trip?',
     answer: 'Friendship',
     seeAlso: ['plot'],
+    withInterest: 'A story about {likes} could have the theme “keep trying”.',
   },
   {
     term: 'narrator',
     subject: 'English',
-    otherNames: ['first person', 'third person', 'point of view', 'narrative voice'],
+    otherNames: ['narrative voice'],
     definition: 'The voice that tells a story. First person uses “I”. Third person uses “he”, “she” or “they”.',
     example: '“I opened the door” is first person. “She opened the door” is third.',
     steps: ['Look at the words outside the speech marks.', 'See if the teller says “I”.'],
@@ -412,6 +424,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: '“Ben yawned and rubbed his eyes.” How might he feel?',
     answer: 'Tired',
     words: [{ word: 'clue', meaning: 'A detail that helps you work something out.' }],
+    withInterest: 'A child’s bag is covered in badges of {likes}. You can tell they are a fan.',
   },
   {
     term: 'tone and mood',
@@ -447,6 +460,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'Which tries to persuade: an advert or a timetable?',
     answer: 'An advert',
     seeAlso: ['rhetorical question'],
+    withInterest: '“We need a club about {likes}. It would help us all make friends.”',
   },
   {
     term: 'fact and opinion',
@@ -459,6 +473,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'Which kind is “Maths is fun”?',
     answer: 'Opinion',
     seeAlso: ['bias'],
+    withInterest: '“I own a book about {likes}” can be checked. “It is the best” is an opinion.',
   },
   {
     term: 'figurative language',
@@ -526,6 +541,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'Does “cold, wet and tired” use it?',
     answer: 'Yes',
     seeAlso: ['persuasive writing'],
+    withInterest: '“Learning about {likes} is fun, free and fascinating.”',
   },
   {
     term: 'semantic field',
@@ -766,6 +782,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'Is a summary longer or shorter than the text?',
     answer: 'Shorter',
     words: [{ word: 'main point', meaning: 'One of the most important things that a text says.' }],
+    withInterest: 'Tell a friend about a whole film on {likes}, in two sentences.',
   },
   {
     term: 'conclusion',
@@ -810,6 +827,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: '“I fell because the floor was wet.” What is the cause?',
     answer: 'The wet floor',
     words: [{ word: 'result', meaning: 'What happens because of something else.' }],
+    withInterest: 'You stayed up reading about {likes}, so you are tired.',
   },
   {
     term: 'empathy',

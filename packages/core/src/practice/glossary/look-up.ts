@@ -21,6 +21,7 @@ const SUBJECT_WORDS = new Map<string, Subject>(
     science: 'science biology chemistry physics experiment',
     geography: 'geography map',
     history: 'history',
+    society: 'civics economics business pshe',
     computing: 'computing computer python scratch coding programming ict',
     'the arts': 'art music drama drawing',
   } satisfies Record<Subject, string>).flatMap(([subject, words]) =>

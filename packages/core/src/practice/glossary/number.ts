@@ -59,6 +59,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 14 × 12?',
     answer: '168',
     seeAlso: ['place value'],
+    withInterest: 'You have 12 packs of 15 cards about {likes}. 150 + 30 = 180 cards.',
   },
   {
     term: 'division',
@@ -93,6 +94,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 56 ÷ 4?',
     answer: '14',
     seeAlso: ['remainder'],
+    withInterest: 'You share 84 cards about {likes} among 4 friends. 84 ÷ 4 = 21 each.',
   },
   {
     term: 'long division',
@@ -109,6 +111,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 165 ÷ 11?',
     answer: '15',
     seeAlso: ['multiple', 'remainder'],
+    withInterest: 'You share 156 cards about {likes} among 12 friends. 156 ÷ 12 = 13 each.',
   },
   {
     term: 'remainder',
@@ -133,6 +136,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is the 7 worth in 472?',
     answer: '70',
     seeAlso: ['digit'],
+    withInterest: 'You have 342 cards about {likes}. The 4 stands for 4 tens, so it is worth 40.',
   },
   {
     term: 'digit',
@@ -174,6 +178,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'About how much is 61 + 19?',
     answer: 'About 80',
     seeAlso: ['rounding'],
+    withInterest: 'A book about {likes} has 19 pages of 21 facts. That is about 20 × 20 = 400.',
   },
   {
     term: 'significant figures',
@@ -202,6 +207,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'Start at 1 and go down 5. Where are you?',
     answer: '−4',
     seeAlso: ['integer'],
+    withInterest: 'In a quiz about {likes}, you have 2 points and lose 5. Your score is −3.',
   },
   {
     term: 'integer',
@@ -225,6 +231,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'Is 57 odd or even?',
     answer: 'Odd',
     seeAlso: ['digit'],
+    withInterest: '6 cards about {likes} make 3 pairs, so 6 is even. With 7, one is left over.',
   },
   {
     term: 'factor',
@@ -248,6 +255,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What are the first three multiples of 6?',
     answer: '6, 12 and 18',
     seeAlso: ['factor'],
+    withInterest: 'Cards about {likes} come in packs of 4. You can buy 4, 8 or 12.',
   },
   {
     term: 'highest common factor',
@@ -260,6 +268,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is the highest common factor for 10 and 15?',
     answer: '5',
     seeAlso: ['factor'],
+    withInterest: 'Split 12 cards and 8 stickers of {likes} into matching bags. The most you can make is 4.',
   },
   {
     term: 'lowest common multiple',
@@ -272,6 +281,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is the lowest common multiple for 6 and 9?',
     answer: '18',
     seeAlso: ['multiple'],
+    withInterest: 'Cards of {likes} come in 4s, and sleeves in 6s. They first match at 12.',
   },
   {
     term: 'prime number',
@@ -312,6 +322,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 6 squared?',
     answer: '36',
     seeAlso: ['square root'],
+    withInterest: 'Lay 9 pictures of {likes} in 3 rows of 3. They make a square.',
   },
   {
     term: 'square root',
@@ -323,6 +334,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is the square root of 49?',
     answer: '7',
     seeAlso: ['square number'],
+    withInterest: '16 pictures of {likes} make a square with 4 on each side. So the root is 4.',
   },
   {
     term: 'cube number',
@@ -347,6 +359,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 10³?',
     answer: '1,000',
     words: [{ word: 'base', meaning: 'The big number that gets multiplied.' }],
+    withInterest: 'Fans of {likes} double three times, from 1. That is 2³, which is 8.',
   },
   {
     term: 'standard form',
@@ -379,6 +392,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 10 − 2 × 3?',
     answer: '4',
     seeAlso: ['indices'],
+    withInterest: 'You have 2 cards about {likes}, and 3 packs of 4. Multiply first, to get 14.',
   },
   {
     term: 'inverse',
@@ -402,6 +416,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What goes with 6 to make 10?',
     answer: '4',
     seeAlso: ['addition'],
+    withInterest: 'You have 7 cards about {likes}. You need 3 more to make 10.',
   },
   {
     term: 'Roman numerals',
@@ -439,6 +454,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is the numerator in 2/7?',
     answer: '2',
     seeAlso: ['denominator'],
+    withInterest: '3 of your 5 books are about {likes}. In 3/5, the numerator is 3.',
   },
   {
     term: 'denominator',
@@ -450,6 +466,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is the denominator in 4/9?',
     answer: '9',
     seeAlso: ['numerator'],
+    withInterest: '3 of your 5 books are about {likes}. In 3/5, the denominator is 5.',
   },
   {
     term: 'equivalent fraction',
@@ -461,6 +478,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: '1/3 is the same as how many sixths?',
     answer: '2/6',
     seeAlso: ['numerator', 'denominator'],
+    withInterest: 'You read 1/2 of a book about {likes}. That is the same as 2/4 of it.',
   },
   {
     term: 'simplifying fractions',
@@ -477,6 +495,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'Simplify 5/15.',
     answer: '1/3',
     seeAlso: ['factor'],
+    withInterest: '4 of your 8 books are about {likes}. 4/8 is the same as 1/2.',
   },
   {
     term: 'adding fractions',
@@ -489,6 +508,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 2/7 + 3/7?',
     answer: '5/7',
     seeAlso: ['denominator', 'equivalent fraction'],
+    withInterest: 'You watch 1/4 of a film about {likes}, then 2/4 more. That is 3/4.',
   },
   {
     term: 'multiplying fractions',
@@ -501,6 +521,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 2/3 × 1/5?',
     answer: '2/15',
     seeAlso: ['numerator', 'denominator'],
+    withInterest: 'Half your cards are about {likes}. Half of those are shiny. That is 1/4 of them all.',
   },
   {
     term: 'dividing fractions',
@@ -513,6 +534,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 1/2 ÷ 1/6?',
     answer: '3',
     words: [{ word: 'reciprocal', meaning: 'What you get when you turn a fraction upside down.' }],
+    withInterest: 'You have 1/2 an hour for clips about {likes}. Each is 1/4 of an hour, so 2 fit.',
   },
   {
     term: 'fraction of an amount',
@@ -538,6 +560,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'Write 5/2 as wholes and a part.',
     answer: '2 and 1/2',
     seeAlso: ['mixed number'],
+    withInterest: 'You watch three half-hour shows about {likes}. That is 3/2 hours.',
   },
   {
     term: 'mixed number',
@@ -550,6 +573,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'How many halves are in 3½?',
     answer: '7',
     seeAlso: ['improper fraction'],
+    withInterest: 'You read two whole books about {likes}, and half of one more. That is 2 1/2.',
   },
   {
     term: 'decimal',
@@ -567,7 +591,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
   {
     term: 'percentage',
     subject: 'maths',
-    otherNames: ['percent', 'per cent', 'percentage of an amount'],
+    otherNames: ['percent', 'per cent'],
     definition: 'An amount out of every hundred.',
     example: '25% means 25 out of 100. So 25% of 40 sweets is 10 sweets.',
     withInterest: 'You have 100 cards, and 30 are about {likes}. That is 30%.',
@@ -591,6 +615,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'A price goes from 20 to 25. What is the rise?',
     answer: '25%',
     seeAlso: ['percentage'],
+    withInterest: 'A book about {likes} goes from 10 coins to 12. That is a rise of 20%.',
   },
   {
     term: 'compound interest',
@@ -630,6 +655,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: '3 cakes need 6 eggs. How many do 5 cakes need?',
     answer: '10 eggs',
     seeAlso: ['ratio'],
+    withInterest: '2 comics about {likes} cost 6 coins. So 4 cost 12.',
   },
   {
     term: 'product',
@@ -715,6 +741,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'How many are in 4 rows of 5?',
     answer: '20',
     seeAlso: ['multiplication'],
+    withInterest: 'Stick pictures of {likes} in 3 rows of 4. 3 × 4 = 12.',
   },
   {
     term: 'partitioning',
@@ -816,6 +843,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 5/7 − 2/7?',
     answer: '3/7',
     seeAlso: ['denominator'],
+    withInterest: '3/4 of your book about {likes} is left. You read 1/4, so 2/4 is left.',
   },
   {
     term: 'grid method',
@@ -827,6 +855,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 16 × 4?',
     answer: '64',
     seeAlso: ['partitioning'],
+    otherNames: ['area model', 'box method'],
   },
   {
     term: 'cube root',

@@ -24,6 +24,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'The base is 10 cm and the height is 3 cm. What is the area?',
     answer: '15 square cm',
     seeAlso: ['perpendicular'],
+    withInterest: 'A flag of {likes} is a triangle 6 wide and 4 tall. Its area is 12.',
   },
   {
     term: 'area of a circle',
@@ -35,6 +36,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'The radius is 2 cm. Use 3.14 for pi. What is the area?',
     answer: 'About 12.56 square cm',
     seeAlso: ['radius', 'pi'],
+    withInterest: 'A round badge of {likes} has a radius of 2 cm. Its area is about 12.6 cm².',
   },
   {
     term: 'perimeter',
@@ -60,6 +62,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'A box is 5 cm by 2 cm by 2 cm. What is its volume?',
     answer: '20 cubic cm',
     seeAlso: ['area'],
+    withInterest: 'A box for your things about {likes} is 4 by 3 by 2. It holds 24 cubes.',
   },
   {
     term: 'capacity',
@@ -97,6 +100,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'How many degrees are in half a turn?',
     answer: '180',
     seeAlso: ['right angle'],
+    withInterest: 'Open a book about {likes} a little, then wider. The angle between the covers grows.',
   },
   {
     term: 'right angle',
@@ -273,6 +277,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'How many lines of symmetry does a square have?',
     answer: '4',
     words: [{ word: 'mirror line', meaning: 'The line where the two halves meet.' }],
+    withInterest: 'Fold a picture of {likes} in half. If the halves match, it has symmetry.',
   },
   {
     term: 'reflection',
@@ -324,6 +329,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'A side is 4 cm. The scale factor is 2. How long is it now?',
     answer: '8 cm',
     seeAlso: ['congruent'],
+    otherNames: ['dilation'],
   },
   {
     term: 'congruent',
@@ -371,6 +377,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'A circle is 10 cm across. About how far is it round?',
     answer: 'About 31.4 cm',
     seeAlso: ['diameter', 'pi'],
+    withInterest: 'A round badge of {likes} is 10 cm across. It is about 31 cm round.',
   },
   {
     term: 'pi',
@@ -394,6 +401,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'The short sides are 6 and 8. How long is the third?',
     answer: '10',
     seeAlso: ['hypotenuse', 'square root'],
+    withInterest: 'A poster of {likes} is 6 wide and 8 tall. From corner to corner it is 10.',
   },
   {
     term: 'hypotenuse',
@@ -474,6 +482,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'The long hand is on 6. How many minutes past is it?',
     answer: '30',
     words: [{ word: 'hour', meaning: '60 minutes.' }],
+    withInterest: 'A show about {likes} starts at half past 4. The long hand points to 6.',
   },
   {
     term: '24 hour clock',

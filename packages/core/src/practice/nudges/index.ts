@@ -3,8 +3,9 @@ import { createFinder } from '../pupil-words/finder';
 import { NEEDS, UPSET } from './needs';
 import type { Need, Nudge, StuckReason } from './nudge';
 import { NUDGES } from './nudges';
+import { WORRIES } from './worries';
 
-const { respell } = createFinder([...NEEDS, UPSET]);
+const { respell } = createFinder([...NEEDS, ...WORRIES, UPSET]);
 
 /** With no reason to go on, a known task is treated as hard to start. */
 export function nudgeFor(reason: StuckReason, family: TaskFamily): Nudge {
@@ -16,7 +17,10 @@ export function nudgeFor(reason: StuckReason, family: TaskFamily): Nudge {
 
 /** A need is taken only from the pupil's plain words, and not from a topic such as "a story about a hungry wolf". */
 const withoutTopics = (text: string) =>
-  respell(text).replace(/\b(?:about|on|clean\w*|read\w*) (?:(?!i\b|im\b|but\b|and\b)\w+ ?){1,5}/g, '');
+  respell(text).replace(
+    /\b(?:about|on(?! my| youtube| tiktok)|clean\w*|read\w*) (?:(?!i\b|im\b|but\b|and\b)\w+ ?){1,5}/g,
+    '',
+  );
 
 export function findNeed(text: string): Need | undefined {
   const words = withoutTopics(text);
@@ -24,3 +28,9 @@ export function findNeed(text: string): Need | undefined {
 }
 
 export const findUpset = (text: string): Need | undefined => (UPSET.cue.test(withoutTopics(text)) ? UPSET : undefined);
+
+/** The worry that the pupil named, the first that fits. */
+export function findWorry(text: string): Need | undefined {
+  const words = respell(text);
+  return WORRIES.find((worry) => worry.cue.test(words));
+}

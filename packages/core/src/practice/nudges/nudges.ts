@@ -59,25 +59,25 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: "don't get it",
     family: 'reading',
-    tiny: { text: 'Mark the last line that made sense.', picture: 'bookmark' },
+    tiny: { text: 'Put a question mark by the first line that is not clear.', picture: 'bookmark' },
     smaller: { text: 'Point to one word you are not sure of.', picture: 'backhand-index-pointing-right' },
   },
   {
     reason: "don't get it",
     family: 'maths',
-    tiny: { text: 'Put a worked example next to your question.', picture: 'notebook' },
+    tiny: { text: 'Find a worked example of {skill}. Put it next to your work.', picture: 'notebook' },
     smaller: { text: 'Circle the number or sign you are not sure of.', picture: 'hollow-red-circle' },
   },
   {
     reason: "don't get it",
     family: 'worksheet',
-    tiny: { text: 'Underline the word that says what to do in one question.', picture: 'pencil' },
-    smaller: { text: 'Put a question mark by it.', picture: 'red-question-mark' },
+    tiny: { text: 'Underline the word in {first} that says what to do.', picture: 'pencil' },
+    smaller: { text: 'Put a question mark next to {first}.', picture: 'red-question-mark' },
   },
   {
     reason: "don't get it",
     family: 'revising',
-    tiny: { text: 'Mark the first bit that stops making sense.', picture: 'crayon' },
+    tiny: { text: 'Open your notes on {topic}. Mark the first bit that is not clear.', picture: 'crayon' },
     smaller: { text: 'Point to one bit you do know.', picture: 'backhand-index-pointing-right' },
   },
   {
@@ -114,7 +114,7 @@ export const NUDGES: readonly Nudge[] = [
     reason: 'too big',
     family: 'writing',
     tiny: { text: 'Draw a small box. Write one sentence{about} inside it.', picture: 'blue-square' },
-    smaller: { text: 'Write one word in the box.', picture: 'pencil' },
+    smaller: { text: 'Write only one word.', picture: 'pencil' },
   },
   {
     reason: 'too big',
@@ -137,13 +137,13 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: 'too big',
     family: 'revising',
-    tiny: { text: 'Pick one small part to learn. Cover the rest.', picture: 'card-index' },
-    smaller: { text: 'Point to the part you know best.', picture: 'backhand-index-pointing-right' },
+    tiny: { text: 'Write down one small part of {topic} to learn first.', picture: 'card-index' },
+    smaller: { text: 'Put your notes in front of you.', picture: 'backhand-index-pointing-right' },
   },
   {
     reason: 'too big',
     family: 'project',
-    tiny: { text: 'Write one part of the job on a note. Hide the rest.', picture: 'memo' },
+    tiny: { text: 'Write one small part of your project{about} on a note. Leave the rest.', picture: 'memo' },
     smaller: { text: 'Write only the title.', picture: 'pencil' },
   },
   {
@@ -167,8 +167,8 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: 'too big',
     family: 'any',
-    tiny: { text: 'Write or draw only the first part. Cover the rest.', picture: 'page-facing-up' },
-    smaller: { text: 'Point to the smallest part.', picture: 'backhand-index-pointing-right' },
+    tiny: { text: 'Write or draw only the first part of {task}.', picture: 'page-facing-up' },
+    smaller: { text: 'Point to one thing you will need.', picture: 'backhand-index-pointing-right' },
   },
   {
     reason: 'worried',
@@ -197,7 +197,7 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: 'worried',
     family: 'revising',
-    tiny: { text: 'Write down one bit you already know.', picture: 'light-bulb' },
+    tiny: { text: 'Write down one thing you already know about {topic}.', picture: 'light-bulb' },
     smaller: { text: 'Press your feet down and breathe out slowly.', picture: 'wind-face' },
   },
   {
@@ -251,7 +251,7 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: 'tired',
     family: 'worksheet',
-    tiny: { text: 'Put a dot by the shortest question.', picture: 'pencil' },
+    tiny: { text: 'Put a dot by the shortest part of your {work|work}.', picture: 'pencil' },
     smaller: { text: 'Rest your head for two minutes.', picture: 'couch-and-lamp' },
   },
   {
@@ -263,7 +263,7 @@ export const NUDGES: readonly Nudge[] = [
   {
     reason: 'tired',
     family: 'project',
-    tiny: { text: 'Note one idea to use later.', picture: 'memo' },
+    tiny: { text: 'Note one idea{about} to use later.', picture: 'memo' },
     smaller: { text: 'Rest your head for two minutes.', picture: 'couch-and-lamp' },
   },
   {

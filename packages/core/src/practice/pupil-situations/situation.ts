@@ -3,10 +3,15 @@ import type { Entry } from '../entry';
 export type HelpTopic =
   'instructions' | 'asking a teacher' | 'joining in' | 'a falling-out' | 'what did they mean' | 'checking my work';
 
+/** Its wording may use the slots that `withParticulars` fills. */
 export interface Situation extends Entry {
   topic: HelpTopic;
   /** Stands for its whole topic, and is used only when no narrower situation fits. */
   general?: boolean;
+  /** Its cue also comes up in narrower situations, often as their result, so it gives way to them. */
+  broad?: boolean;
+  /** Its cue settles the matter, whatever else was typed. */
+  decisive?: boolean;
   /** Possibilities, never a verdict on anyone. */
   why: string;
   options: readonly [string, string];
@@ -15,3 +20,5 @@ export interface Situation extends Entry {
   words: string;
   who: string;
 }
+
+export type Advice = Pick<Situation, 'why' | 'options' | 'silent' | 'words' | 'who'>;

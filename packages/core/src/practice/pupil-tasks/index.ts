@@ -1,14 +1,26 @@
 import { CUE_BONUS, type Kit, type Match } from '../../compose/kit';
 import { createFinder } from '../pupil-words/finder';
 import { EVERYDAY_TASKS } from './everyday';
+import { HOME_JOB_TASKS } from './home-jobs';
 import { LEARNING_TASKS } from './learning';
 import { PROJECTS_TASKS } from './projects';
 import { onlyMentions, restsOnAnOpenWord } from './senses';
 import { STUDY_TASKS } from './study';
+import { SUBJECT_TASKS } from './subjects';
 import type { PupilTask, TaskFamily } from './task';
+import { TEXT_TYPE_TASKS } from './text-types';
 import { WRITING_TASKS } from './writing';
 
-export const PUPIL_TASKS = [WRITING_TASKS, STUDY_TASKS, LEARNING_TASKS, PROJECTS_TASKS, EVERYDAY_TASKS].flat();
+export const PUPIL_TASKS = [
+  WRITING_TASKS,
+  STUDY_TASKS,
+  LEARNING_TASKS,
+  PROJECTS_TASKS,
+  EVERYDAY_TASKS,
+  TEXT_TYPE_TASKS,
+  SUBJECT_TASKS,
+  HOME_JOB_TASKS,
+].flat();
 
 export const taskById = (id: string): PupilTask => PUPIL_TASKS.find((task) => task.id === id)!;
 
@@ -19,7 +31,11 @@ const SURE_WITHOUT_CUE = 0.62;
 const SURE_OF_AN_OPEN_WORD = 0.5;
 const SURE_BY_MEANING_ALONE = 0.75;
 const FAMILY_BONUS = 0.2;
-const NARROW_BONUS = 0.2;
+const NARROW_BONUS = 0.25;
+const BROAD_BONUS = 0.1;
+// What is made counts above what it is about: a poster on fractions is a poster.
+const TOPIC_PENALTY = 0.4;
+const TOPIC_STARTS = /\b(?:about|on|showing|explaining)\b/;
 // "Homework" and "questions" say little, so any other cue comes first.
 const VAGUE_PENALTY = 0.3;
 
@@ -45,9 +61,12 @@ export async function findTask(kit: Kit, text: string, family?: TaskFamily): Pro
       ? match.cued && isBorneOut(match, plain, family)
       : match.score >= (match.entry.family === family ? SURE_WITHOUT_CUE : SURE_BY_MEANING_ALONE),
   );
+  const topicAt = plain.search(TOPIC_STARTS);
   const weighed = matches.map(({ entry, score, cued }) => {
-    const bonus = (entry.family === family ? FAMILY_BONUS : 0) + (cued && !entry.general ? NARROW_BONUS : 0);
-    return { entry, weight: score + bonus - (isVague(entry) ? VAGUE_PENALTY : 0) };
+    const narrowness = !cued || entry.general ? 0 : entry.broad ? BROAD_BONUS : NARROW_BONUS;
+    const isOnlyTheTopic = cued && topicAt > 0 && plain.search(entry.cue!) > topicAt;
+    const penalty = Math.max(isVague(entry) ? VAGUE_PENALTY : 0, isOnlyTheTopic ? TOPIC_PENALTY : 0);
+    return { entry, weight: score + (entry.family === family ? FAMILY_BONUS : 0) + narrowness - penalty };
   });
   return weighed.sort((a, b) => b.weight - a.weight)[0]?.entry;
 }

@@ -1,94 +1,139 @@
+// The pupil's own topic, page and numbers, for the slots in a task's wording. All text here has been tidied.
 import { oneLine, withoutFullStop, wordsOf } from '../../text/words';
 import { taskWords } from '../pupil-words/asides';
+import { clausesOf } from '../pupil-words/clauses';
+import { asYours } from '../pupil-words/pronouns';
+import type { Particulars } from '../pupil-words/slots';
+import { workIn } from '../pupil-words/work-name';
+import { namedThings } from './named-things';
 
 const TOPIC =
-  /\b(?:about|abowt|abot|abut|on|resea?rch|learn|revise|revising|describe) (?!for\b|about\b|on\b)([^.,;:!?“”"]+)/i;
+  /\b(about|on|research|learn|revise|revising|study|describe|describing) (?!for\b|about\b|on\b)([^.,;:!?“”"]+)/gi;
 const AFTER_THE_TOPIC =
-  / (?:for|by|due|before|but|because|cos|so|tom+or+ow?|today|tonight|next week|and (?:i|it|its|it['’]s|then|my|make|write|do|draw|wh?ere|what|how|why)|\d+ words|on \w+day|i|is due|with an?)\b.*/i;
-const NOT_A_TOPIC = /^(?:\w+day|page|p\d|paper|time|it|this|that|my own|the (?:board|computer|sheet|floor|table)|\d)/i;
-const PLACE = /\b(?:pages?|chapters?|exercise|unit) \d{1,4}[a-z]?\b/i;
-const RANGE = /\b(?:questions?|qs?) ?(\d{1,3}) ?(?:to|-|–) ?(\d{1,3})\b/i;
-const COUNT = /\b(\d{1,3}) (?:\w+ ){0,2}(?:questions|sums|problems|equations)\b(?! left| to go)/i;
-const SUBJECT = /\b(?:biology|chemistry|physics|science|history|geography|french|spanish|german|computing|maths)\b/i;
+  / (?:for|by|due|before|tomorrow|today|tonight|next (?:week|\w+day)|this week|and (?:it|its|then|my|an?|make|write|do|draw|answer|highlight|where|what|how|why)|\d+ (?:words|pages|slides|paragraphs)|(?:on )?(?:mon|tues|wednes|thurs|fri|satur|sun)day|is due|with (?:an?|\d+)|in (?:French|Spanish|German|\w+ (?:days|weeks))|using|at least)\b.*/i;
+const NOT_A_TOPIC =
+  /^(?:\w+day|page|p\d|paper|time|it|this|that|them|my (?:own|lines|phone|spellings)|the (?:board|computer|sheet|floor|table|\w*book|\d)|\d+(?:%|$| \w+s\b)|question|Sparx|Google|anything|everything|something|how to$|to )/i;
+const PLACE = /\b(?:pages?|chapters?|exercise|unit|p\.?) ?\d{1,4}[a-z]?(?: ?(?:and|to|-|–) ?\d{1,4}\b)?/i;
+const RANGE = /\b(?:questions?|qs?|problems|numbers) ?(\d{1,3}) ?(?:to|-|–|through) ?(\d{1,3})\b/i;
+const ONE_QUESTION = /\b(?:question|q) ?(\d{1,3}[a-d]?)\b/i;
+const COUNT = /\b(\d{1,3}) (?:\w+ ){0,2}(?:questions|sums|problems|equations)\b/i;
+const SUBJECT =
+  /\b(?:biology|chemistry|physics|science|history|geography|French|Spanish|German|computing|maths?|English|RE|social studies|algebra)\b/i;
 const SKILL =
-  /\b(?:(?:long|short|column) )?(?:division|multiplication|addition|subtraction|percentages|decimals|angles|perimeter|area|ratio|rounding|place value|probability)\b/i;
-const AMOUNT = /\b\d{1,4} (?:words|pages|sentences|paragraphs|slides|chapters|facts|lines)\b/i;
-const PARTS =
-  /\b(?:needs?(?: to (?:have|include))?(?! to\b)|(?:must|should|has to) (?:have|include)|includes?|including):? ([^.!?]+)/i;
-const WITH_PARTS =
-  /\b(?:poster|leaflet|project|model|presentation|booklet|file)\b[^.!?]{0,60}? with ((?:\d+|an?) [^.!?]+)/i;
-const DEADLINE = / (?:(?:(?:it['’]?s|is) )?due\b|(?:for|by) (?:\w+day|tom+or+ow?|next week)\b).*/i;
-const CHATTER = /^(?:wh?at['’]?s?|how|why)\b|\b(?:i|im|idk|dunno|you|just|cant|dont|hate|help)\b/i;
-const LONGEST_QUOTE = 8;
-const LONGEST_NAME = 10;
+  /\b(?:(?:long|short|column) )?(?:division|multiplication|addition|subtraction|percentages|decimals|angles|perimeter|area|volume|ratio|rounding|place value|probability|trigonometry|Pythagoras|(?:simultaneous|quadratic|linear) equations|quadratics|expanding brackets|factorising|inequalities)\b/i;
+const AMOUNT = /\b\d{1,4}[ -](?:words?|pages?|sentences|paragraphs?|slides?|chapters|facts|lines)\b/i;
+const DEADLINE = / (?:(?:(?:it’s|is) )?due\b|(?:for|by) (?:\w+day|tomorrow|next week)\b).*/i;
+const CHATTER =
+  /^(?:what|how|why|for)\b|(?<!thank )\byou\b|\b(?:I|just|can’t|don’t|hate|help|ignore|tell|because)\b|^(?:\S+ ){1,3}(?:is|are)\b/i;
+const LONGEST_QUOTE = 9;
+const LONGEST_NAME = 12;
 
-const quoted = (words: string) => (words && wordsOf(words).length <= LONGEST_QUOTE ? `“${words}”` : undefined);
+const short = (words?: string) => (words && wordsOf(words).length <= LONGEST_QUOTE ? words : undefined);
+const quoted = (words?: string) => short(words) && `“${words}”`;
 
 /** "Volcano" in "my volcano poster". */
 const NAMED_WORK =
-  /^(?:my |an? |the )?([a-z]+(?: [a-z]+)?) (?:poster|project|story|poem|essay|leaflet|presentation|report)$/i;
+  /^(?:(?:do|write|make|finish|start) )?(?:my |an? |the )?([a-z]+(?: [a-z]+)?) (?:poster|project|story|poem|essay|leaflet|presentation|report|test|quiz|revision)\b/i;
 const NOT_A_NAME =
-  /\b(?:an?|the|my|do|write|make|finish|start|for|this|big|long|short|school|book|group|english|art)\b/i;
-const MAKING = /^(?:make|making|build|building|design|sew) /i;
+  /\b(?:an?|the|my|do|write|make|finish|start|for|this|big|long|short|school|book|group|art|page|word|lab|persuasive|creative|research|revise|study|have|scary|horror|adventure|acrostic|news|newspaper|spelling|final|unit|mock|practice|design|create|own|narrative|opinion|argumentative|\w+ative)\b/i;
+const MAKING = /^(?:make|making|build|building|design|sew|knit|crochet|finish) /i;
 
-function topicOf(text: string): string | undefined {
-  const words = TOPIC.exec(text)?.[1]?.replace(AFTER_THE_TOPIC, '').trim();
-  if (words !== undefined) return NOT_A_TOPIC.test(words) ? undefined : quoted(words);
+function topicOf(text: string): { words: string; followsAbout: boolean } | undefined {
+  const stated = clausesOf(text)
+    .flatMap(({ words }) => [...words.matchAll(TOPIC)])
+    .filter(
+      ({ input, index }) =>
+        !/\b(?:worried|nervous|scared|stressed|stuck|only|going|think|forget) $/.test(input.slice(0, index)),
+    )
+    .map(([, lead, words]) => ({
+      words: words!.replace(AFTER_THE_TOPIC, '').trim(),
+      followsAbout: /^(?:about|on)$/i.test(lead!),
+    }))
+    .filter(({ words }) => short(words) && !NOT_A_TOPIC.test(words));
+  // A later "about" narrows the topic: "a talk on Egypt, and my bit is about mummies".
+  const topic = stated.filter(({ followsAbout }) => followsAbout).pop() ?? stated[0];
   const name = NAMED_WORK.exec(text)?.[1];
-  return name && !NOT_A_NAME.test(name) && !SUBJECT.test(name) ? quoted(name) : undefined;
+  return (
+    topic ?? (name && !NOT_A_NAME.test(name) && !SUBJECT.test(name) ? { words: name, followsAbout: false } : undefined)
+  );
 }
 
 function thingOf(text: string): string | undefined {
-  const words = taskName(text.replace(MAKING, '').replace(AFTER_THE_TOPIC, '')) ?? '';
-  return wordsOf(words).length > 1 && !/\b(?:i|im|is|my art|homework|coursework)\b/i.test(words)
-    ? quoted(words)
-    : undefined;
+  if (!MAKING.test(text) && wordsOf(text).length > 4) return undefined;
+  const words =
+    taskName(
+      text
+        .replace(MAKING, '')
+        .replace(AFTER_THE_TOPIC, '')
+        .replace(/ (?:in|out of|from) .*/, ''),
+    ) ?? '';
+  if (wordsOf(words).length < 2 || /\b(?:art|homework|coursework|project)\b/i.test(words)) return undefined;
+  return /^(?:an?|my|the) /i.test(words) ? short(words.replace(/^\w+/, 'your')) : quoted(words);
 }
 
-function questionsOf(text: string): { first: string; rest: string } {
+function questionsOf(text: string): Particulars {
   const range = RANGE.exec(text);
-  const [from, to] = range ? [Number(range[1]), Number(range[2])] : [1, Number(COUNT.exec(text)?.[1] ?? 0)];
-  if (to - from < 2) return { first: 'the first question', rest: 'the next questions' };
+  const count = Number(COUNT.exec(text)?.[1] ?? 0);
+  const howMany = count > 3 ? `the rest of the ${count} questions` : undefined;
+  const [from, to] = range
+    ? [Number(range[1]), Number(range[2])]
+    : [1, /\b(?:left|to go|more)\b/.test(text) ? 0 : count];
+  const only = ONE_QUESTION.exec(text)?.[1];
+  if (to - from < 2)
+    return { first: only ? `question ${only}` : 'the first question', rest: 'the next questions', howMany };
   const rest = `questions ${from + 1} to ${to}`;
-  return { first: `question ${from}`, rest: to - from > 5 ? `${rest}, three at a time` : rest };
+  return { first: `question ${from}`, rest: to - from > 5 ? `${rest} in sets of three` : rest, howMany };
 }
 
 /** The pupil's words as a name for the task. Nothing if they are a question, a remark or a long sentence. */
 export function taskName(text: string): string | undefined {
-  const name = withoutFullStop(taskWords(text).replace(DEADLINE, ''));
+  const name = withoutFullStop(taskWords(clausesOf(text)[0]?.words ?? '').replace(DEADLINE, ''));
   return name && !CHATTER.test(name) && wordsOf(name).length <= LONGEST_NAME ? name : undefined;
 }
 
-export const amountOf = (text: string): string | undefined => AMOUNT.exec(text)?.[0];
+export const amountOf = (text: string): string | undefined =>
+  AMOUNT.exec(text)?.[0].replace(/[ -](\w+?)s?$/, (_, unit: string) => ` ${unit}${/\b1[ -]/.test(text) ? '' : 's'}`);
 
-/** The things that a piece of work must have, where the pupil listed them: "needs a map, 3 facts and a title". */
-export function partsOf(text: string): string[] {
-  const parts =
-    (PARTS.exec(text) ?? WITH_PARTS.exec(text))?.[1]
-      ?.replace(DEADLINE, '')
-      .split(/,? and |, /)
-      .map((part) => part.trim()) ?? [];
-  return parts.every((part) => quoted(part) && !/\b(?:i|im|help|is|its|due)\b/i.test(part)) ? parts : [];
+function readingOf(text: string): Particulars {
+  const place = PLACE.exec(text)?.[0]
+    .toLowerCase()
+    .replace(/^p\.? ?(?=\d)/, 'page ')
+    .replace(/^(page|chapter) (?=\d+\D+\d)/, '$1s ');
+  const amount = amountOf(text);
+  const stretch = place ?? (amount && /chapter|page/.test(amount) ? amount : undefined);
+  const title = /\b(?:chapters?|pages)(?: \d+(?: (?:and|to) \d+|-\d+)?)? (?:of|in|from) (?!my\b|the book|our\b)(.+)/i
+    .exec(clausesOf(text)[0]?.words ?? '')?.[1]
+    ?.replace(AFTER_THE_TOPIC, '');
+  const book = quoted(title);
+  return {
+    page: place && !place.startsWith('chapter') ? place : undefined,
+    spot: place?.replace(/s? (\d+\w?).*/, ' $1'),
+    stretch,
+    book,
+    passage: stretch ? `${stretch}${book ? ` of ${book}` : ''}` : 'the text',
+  };
 }
 
-/** The pupil's own topic, page and question numbers, with plain words for any that they did not give. */
-export function particularsOf(typed: string) {
-  const text = oneLine(typed);
-  const place = PLACE.exec(text)?.[0].toLowerCase().replace(/s /, ' ');
-  const topic = topicOf(text);
+export function particularsOf(told: string): Particulars {
+  const text = oneLine(told);
+  const topic = topicOf(told);
   const amount = amountOf(text)?.toLowerCase();
   const amountIn = (unit: RegExp) => (amount && unit.test(amount) ? amount : undefined);
+  const isPlain = topic?.followsAbout && !/\b(?:I|we)\b/.test(topic.words);
   return {
-    task: quoted(taskName(text)?.replace(/[“”]/g, '') ?? '') ?? 'your task',
+    task: quoted(taskName(text)?.replace(/[“”]/g, '')) ?? 'your task',
+    work: workIn(text)?.replace(/ (?:about|on) .*/, ''),
     facts: amountIn(/facts/) ?? 'three facts',
     points: amountIn(/slides/)?.split(' ')[0] ?? 'three',
-    ideas: amountIn(/sentences/)?.split(' ')[0] ?? 'three',
-    about: topic ? ` about ${topic}` : '',
+    ideas: amountIn(/sentences|paragraphs/)?.split(' ')[0] ?? 'three',
+    eachPart: amountIn(/paragraphs/) && 'a short paragraph',
+    about: topic ? ` about ${isPlain ? asYours(topic.words) : quoted(topic.words)}` : '',
+    topic: quoted(topic?.words) ?? SUBJECT.exec(text)?.[0] ?? 'your topic',
+    topicOr: quoted(topic?.words),
     thing: thingOf(text) ?? 'your idea',
-    topic: topic ?? SUBJECT.exec(text)?.[0] ?? 'your topic',
-    place: place ?? 'your book or sheet',
-    passage: place ?? `the ${amountIn(/chapters|pages/) ?? 'text'}`,
-    skill: SKILL.exec(text)?.[0].toLowerCase() ?? 'this kind of question',
+    skill: SKILL.exec(text)?.[0] ?? 'this kind of question',
+    ...readingOf(text),
     ...questionsOf(text),
+    ...namedThings(text),
   };
 }

@@ -26,8 +26,12 @@ export interface PupilTask extends Entry {
   name: string;
   /** Stands for its whole family, and is used only when no narrower task fits. */
   general?: boolean;
+  /** Its cue also comes up in narrower tasks, so it gives way to them. */
+  broad?: boolean;
   /** Something to see happen in two minutes or less. */
   start: Action;
+  /** Less even than the start. Left out where the family's nudges fit. */
+  smaller?: Action;
   chunks: readonly Chunk[];
   /** The job as one chunk, for when it is one of several. */
   inOneGo: string;

@@ -1,59 +1,85 @@
-// Splits what a pupil typed into separate thoughts. Each keeps their exact words.
+// Sorts the clauses of what a pupil typed: jobs to do, parts already done, feelings and remarks.
 import { respellTask } from '.';
-import { oneLine, withoutFullStop, wordSet } from '../../text/words';
+import { clausesOf } from '../pupil-words/clauses';
+import { startsWithVerb } from '../pupil-words/verbs';
 
-const VERBS = wordSet(`
-  add answer ask bring build calculate call check choose circle clean collect colour color compare complete copy count
-  cut describe design do draw email empty explain feed fill find finish fold get give glue hand highlight label learn
-  list look make match measure name pack paint pick plan plot practice practise print put read record research return
-  revise send solve sort stick study take tidy underline use walk wash watch water work write
-`);
-const BREAK = /[\n;•]|[.!?,](?!\d)|\b(?:and then|and also|after that|then|also|plus)\b|(?:^|\s)(?:\d[.)]|-)\s/i;
-const LEAD_IN =
-  /^(?:(?:there['’]?s|and|but|so|first|next|finally|oh|i|we|still|really|have|ive|i['’]ve|need|got|gotta|must|should|want|to) )+/i;
-const FILLER = /^(?:(?:um+|erm|ok|okay|well) |(?:idk|dunno) (?=there|i |my ))+/i;
-const NEW_SUBJECT = /^(?:i|im|ive|my)\b/;
-const SOON = /\b(?:today|tonight|tomorrow|now|next lesson|overdue|late|urgent|this (?:morning|afternoon))\b/;
-const DUE = /^(?:it['’]?s |it is |that['’]?s )?due\b/i;
-const LATER = /\b(?:next (?:week|month|term)|weekend|weeks|holidays?|no rush)\b/;
-const FEELING =
-  /\b(?:worried|worry|scared|nervous|anxious|stressed|panic\w*|upset|sad|crying|angry|(?:mad|cross) (?:at|with)|fell out|ignoring me|cry|overwhelmed|lonely|(?:feel|im|i am) (?:so )?(?:stupid|dumb|useless)|hates? me)\b/;
-const REMARK =
-  /^(?:(?:it|its|this|that|they|there)\b|due\b|help\b|please\b)|\b(?:dont know|cant|dont (?:get|want|understand)|hate|boring|stuck|havent started)\b/;
+export type ThoughtKind =
+  /** Starts with a verb, so it reads as a step as it stands. */
+  | 'instruction'
+  /** Names a thing, which may be a job: "maths homework". */
+  | 'name'
+  /** Happens at its own time: "dentist at 4". */
+  | 'event'
+  | 'done'
+  | 'feeling'
+  /** Says something about a task without being one: "it is so boring". */
+  | 'remark';
 
 export interface Thought {
   words: string;
-  /** Starts with a verb, so it reads as a step as it stands. */
-  isInstruction: boolean;
-  isFeeling: boolean;
-  /** Says something about a task without being one: "it is so boring". */
-  isRemark: boolean;
+  kind: ThoughtKind;
   /** 0 is needed soon, 1 has no date, and 2 is for later. */
   urgency: number;
 }
 
-const startsWithVerb = (words: string) => VERBS.has(respellTask(words).split(' ')[0]!);
+const FILLER =
+  /^(?:(?:um+|erm|ok|okay|well|oh|so|and|basically|like|first|next|finally|now|lastly|after)\b,? (?=\S+ \S)|and )+/i;
+const SETTER = String.raw`(?:(?:my |the |our )?(?:\w+ )?(?:teacher|sheet|worksheet|board|question|task|homework|instructions?|mum|mom|dad)|miss|sir|mrs? \w+|ms \w+|it|he|she|they)`;
+const SET_BY = new RegExp(
+  String.raw`^${SETTER}(?: just)?(?::| (?:said|says?|told (?:me|us)|wants? (?:me|us)|asked (?:me|us)|is(?= to)|is making (?:me|us))(?: that)?:?) ["“']?(?:to )?`,
+  'i',
+);
+const HAVING_TO =
+  /^(?:(?:I|we|you)(?:’ve|’m|’re| am| are)? )?(?:(?:still|really|also|just|only) )*(?:(?:have|got|have got|need|needs|want|meant|supposed|forgot|trying|not) to |must |should |(?:(?<=. )(?:have got|have)|got)(?= (?:an?|my|some|\d+|\w+ (?:homework|test|practice|club))\b| \w+$| \w+ (?:at|on|due|tomorrow|tonight)\b) )|^there’s (?=(?:my|an?|the|\w+ (?:homework|coursework)))/i;
+const SOON = /\b(?:today|tonight|tomorrow|now|next lesson|overdue|late|urgent|yesterday|this (?:morning|afternoon))\b/;
+const DUE = /^(?:it’s |it is |that’s |which is )?due\b/i;
+const LATER = /\b(?:next (?:week|month|term)|weekend|weeks|(?:in|after) the holidays?|no rush)\b/;
+const FEELING =
+  /\b(?:worried|worry|worrying|scared|nervous|anxious|stressed|stressing|freaking out|panic\w*|upset|sad|crying|angry|(?:mad|cross|annoyed) (?:at|with)|fell out|argu(?:ed|ing)|ignoring me|(?:not|isnt|wont) talk\w* to me|cry|overwhelmed|lonely|(?:feel|im|i am) (?:so )?(?:stupid|dumb|useless)|hates? me|(?:is|was) (?:\w+ )?(?:ill|sick|poorly|in hospital)|died)\b/;
+const DONE =
+  /^(?:(?:i|ive|we|weve|have|already|only|just) )+(?:did|done|finished|wrote|written|made|drawn|drew|collected|started|planned|got(?= the \w+ done))\b|\b(?:is|are) (?:already )?(?:done|finished)$/;
+const REMARK =
+  /^(?:(?:it|its|this|that|thats|they|there|theres|i|im|ive|we|he|she|what|how|where|why|idk|not)\b|due\b|help(?: me)?$|please\b|too\b|so\b)|\b(?:dont know|cant|dont (?:get|want|understand)|hate|boring|stuck|havent started)\b/;
+const EVENT =
+  /\b(?:practice|training|club|lesson|class|match|game|party|dentist|doctors?|appointment|rehearsal|scouts|cubs|brownies|guides|swimming|football|soccer|dance|karate|gymnastics|shift|work|sleepover|trip)\b.*\b(?:at \d|\d ?pm|tonight|tomorrow|later|after school|\w+day)\w*$|^(?:\w+ )?(?:training|club|party|dentist|appointment|rehearsal|scouts|cubs|brownies)$|^(?:football|soccer|basketball|netball|swim|dance|hockey|rugby) practice$/;
+const NOT_AN_EVENT = /\b(?:homework|kit|bag|due|test|for|essay|project)\b/;
 
-/** "And" parts two thoughts only before a new verb or subject, so "cats and dogs" and "draw and label" stay whole. */
+const ANOTHER_PIECE =
+  /^(?:an?|my) (?:\w+ )?(?:poster|essay|report|story|poem|presentation|PowerPoint|leaflet|model|letter|worksheet)\b/i;
+
+/** "And" parts two thoughts only before a new verb, so "cats and dogs" and "draw and label" stay whole. */
 function splitAtAnd(piece: string, everyAnd: boolean): string[] {
   const parts: string[] = [];
-  for (const part of piece.split(/ and /)) {
+  for (const part of piece.split(/ (?:and|&|\+) /)) {
     const previous = parts[parts.length - 1];
-    const isNew = startsWithVerb(part) || NEW_SUBJECT.test(respellTask(part));
-    const followsTopic = /\b(?:about|on|between)\b/i.test(previous ?? '');
-    if (previous === undefined || (isNew && previous.includes(' ')) || (everyAnd && !followsTopic)) parts.push(part);
+    const isNew = (startsWithVerb(part) || HAVING_TO.test(part)) && part.includes(' ') && previous?.includes(' ');
+    const isOwnJob =
+      ANOTHER_PIECE.test(part) ||
+      (everyAnd && (/^(?:my|an?|the) /.test(part) || !/\b(?:about|on|between|of|with)\b|\d$/i.test(previous ?? '')));
+    if (previous === undefined || isNew || (isOwnJob && !(startsWithVerb(previous) && !previous.includes(' '))))
+      parts.push(part);
     else parts[parts.length - 1] = `${previous} and ${part}`;
   }
   return parts;
 }
 
+function kindOf(words: string, plain: string): ThoughtKind {
+  if (startsWithVerb(words) && !/^help(?: me)?$/i.test(words)) return 'instruction';
+  if (FEELING.test(plain.split(/\babout\b/)[0]!)) return 'feeling';
+  if (DONE.test(plain)) return 'done';
+  if (REMARK.test(plain)) return 'remark';
+  return EVENT.test(plain) && !NOT_AN_EVENT.test(plain) ? 'event' : 'name';
+}
+
 function readThought(piece: string): Thought {
-  const plain = respellTask(piece);
-  const isFeeling = FEELING.test(plain.split(/\babout\b/)[0]!) && !startsWithVerb(piece);
-  const isRemark = REMARK.test(plain);
-  const words = isFeeling || isRemark ? piece : piece.replace(LEAD_IN, '');
-  const urgency = SOON.test(plain) ? 0 : LATER.test(plain) ? 2 : 1;
-  return { words, isInstruction: startsWithVerb(words), isFeeling, isRemark, urgency };
+  const words = piece
+    .replace(FILLER, '')
+    .replace(SET_BY, '')
+    .replace(FILLER, '')
+    .replace(HAVING_TO, '')
+    .replace(/^["“]|["”]$/g, '');
+  const plain = respellTask(words);
+  return { words, kind: kindOf(words, plain), urgency: SOON.test(plain) ? 0 : LATER.test(plain) ? 2 : 1 };
 }
 
 /** "Due tomorrow" is not a thought of its own: it dates the one before. */
@@ -66,12 +92,8 @@ function withDueDates(thoughts: Thought[]): Thought[] {
   });
 }
 
+/** `text` is tidied. In a list, every "and" may part two jobs. */
 export function readThoughts(text: string, isList: boolean): Thought[] {
-  const thoughts = text
-    .split(BREAK)
-    .flatMap((piece) => splitAtAnd(oneLine(piece), isList))
-    .map((piece) => withoutFullStop(piece.trim().replace(FILLER, '')))
-    .filter((piece) => /\p{L}{2}/u.test(piece))
-    .map(readThought);
-  return withDueDates(thoughts);
+  const pieces = clausesOf(text).flatMap(({ words }) => splitAtAnd(words, isList));
+  return withDueDates(pieces.map(readThought).filter(({ words }) => words !== ''));
 }

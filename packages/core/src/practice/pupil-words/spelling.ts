@@ -110,7 +110,7 @@ export function usualSpelling(word: string): string | undefined {
   return USUAL_SLIPS.get(word) ?? (isGuessable ? undefined : word);
 }
 
-const guessCommonWord = createGuesser(COMMON_WORDS);
+export const guessCommonWord = createGuesser(COMMON_WORDS);
 
 // A library's own word wins over an everyday word unless the everyday one is clearly nearer.
 const HOME_ADVANTAGE = 0.6;

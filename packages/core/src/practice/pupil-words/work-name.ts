@@ -1,28 +1,46 @@
-import { capitalise, uncapitalise, withoutFullStop, wordsOf } from '../../text/words';
-import { isRealWord } from './dictionary';
+import { uncapitalise, withoutFullStop, wordSet, wordsOf } from '../../text/words';
+import { NAMES } from './slips';
+import { startsWithVerb } from './verbs';
 
-const LONGEST_NAME = 5;
+const LONGEST_NAME = 9;
 const IN_A_CLAUSE =
-  /\b(?:i|im|me|you|it|its|is|are|was|will|has|have|do|does|did|not|no|cant|dont|wont|what|how|why|when|who|but|so|too|he|she|they|her|him|any\w*|\w*thing|stuff|help|hate|hard|boring)\b/i;
-const AN_ORDER =
-  /^(?:write|make|finish|read|draw|learn|tidy|clean|get|go|answer|practise|revise|pack|start|put|find|copy|build|plan|study|sort|need|want|solve|check|research|paint|create|complete|explain|describe|label|use|work)\b/i;
+  /\b(?:i|me|you|it|its|is|are|was|were|will|has|have|does|did|not|no|\w+n’t|but|so|too|he|she|they|we|her|him|any\w*|\w*thing|stuff|help|hate|hard|boring|ignore|tell|say|what|how|why|when|who)\b|[?=:"“”]/i;
 const STANDS_ALONE =
-  /^(?:my|the|an?|this|these|our|\d+|(?:\w+ing(?:$| (?:my|the|an?|to|for|out|up|in|into|on|about)\b)))\b/i;
+  /^(?:my|the|an?|this|these|that|our|all|some|(?:question|page|chapter|part|number)s? \d+|\d+(?! (?:page|word|mark|minute) )|\w+ing(?:$| (?:my|the|an?|to|for|out|up|in|into|on|about|from|chapter|page)))\b/i;
 const PIECE_OF_WORK =
-  /\b(?:homework|essay|(?:work)?sheet|project|questions|story|poster|revision|coursework|test|exam|poem|letter|email|report|presentation|speech|diary|model|leaflet|graph|room|bag)\b/i;
-const SUBJECT_NAME = /\b(?:french|spanish|german|english|welsh|latin)\b/g;
-const SHORT_NAME = /\b(?:pe|re|dt|ict|pshe)\b/gi;
-const ALWAYS_A_WORD = /^(?:\d+|french|spanish|german|english|welsh|latin|pe|re|dt|ict|pshe|maths)$/;
+  /^(?:[\w’]+ ){0,3}(?:homework|essay|(?:work)?sheet|project|questions|story|poster|revision|coursework|test|exam|quiz|poem|letter|email|report|presentation|PowerPoint|speech|diary|model|leaflet|graph|room|bedroom|bag|paragraph|practice|spellings|code|drawing|painting|write up|review|card|assignment|lines|conclusion|introduction)\b/i;
+const DOUBLES = wordSet('get put cut plan set sit swap stir wrap log plot submit');
 
-/** The pupil's name for their work, to go after "help me with". Nothing if it is a sentence, or would show a slip. */
-export function nameOfWork(typed: string): string | undefined {
-  const text = withoutFullStop(typed.trim());
+function doing(verb: string): string {
+  if (DOUBLES.has(verb)) return `${verb}${verb.slice(-1)}ing`;
+  return `${verb.replace(/(?<=[^e])e$/, '')}ing`;
+}
+
+/** The pupil's tidied name for their work, to go after "help me with". Nothing if it is a sentence. */
+export function nameOfWork(tidied: string): string | undefined {
+  const text = withoutFullStop(tidied.trim());
   const words = wordsOf(text);
-  if (!/^[a-z\d ]+$/i.test(text) || words.length > LONGEST_NAME) return undefined;
-  if (IN_A_CLAUSE.test(text) || AN_ORDER.test(text)) return undefined;
-  if (!words.every((word) => isRealWord(word) || ALWAYS_A_WORD.test(word))) return undefined;
-  const name = uncapitalise(text)
-    .replace(SUBJECT_NAME, capitalise)
-    .replace(SHORT_NAME, (short) => short.toUpperCase());
+  if (words.length === 0 || words.length > LONGEST_NAME) return undefined;
+  const name = NAMES.has(words[0]!) ? text : uncapitalise(text);
+  if (startsWithVerb(name) && words.length > 1) {
+    const rest = name.replace(/^\w+/, '');
+    const isOneJob =
+      !IN_A_CLAUSE.test(rest) &&
+      !rest
+        .split(/,| and | then /)
+        .slice(1)
+        .some((part) => startsWithVerb(part.trim()));
+    return isOneJob && !/^(?:tell|give|show|help)$/.test(words[0]!) ? doing(words[0]!) + rest : undefined;
+  }
+  if (IN_A_CLAUSE.test(name)) return undefined;
   return !STANDS_ALONE.test(name) && PIECE_OF_WORK.test(name) ? `my ${name}` : name;
+}
+
+const WORK =
+  /\b(?:(?:my|an?|this|the|our|some) )?((?:(?!(?:check\w*|my|an?|the|this|our|some|on|in|is|if|of|for|to|and|with|at|do|doing|did|done|finish\w*|start\w*|writ\w+|wrote|ma[dk]e|have|I|I’\w+|any|much|no|about|what|her|his|said|says|that|it|need|got|\w+n’t)\b)[\w’]+ ){0,2}(?:essay|story|letter|email|poem|report|paragraph|poster|presentation|PowerPoint|slides|speech|diary entry|write[ -]up|worksheet|homework|coursework|project|code|program|game|graph|chart|drawing|painting|leaflet|article|review|conclusion|description|sentences|answers|map|diagram|CV)\b(?: (?:about|on) (?:(?!(?:and|is|for|before|in|to|due|but|I|it|its|it’s|\w+day|time|because|so)\b)[\w’]+ ?){1,4})?)/i;
+
+/** The piece of work that a sentence mentions: "history essay" in "I can't face my history essay". */
+export function workIn(tidied: string): string | undefined {
+  const work = WORK.exec(tidied)?.[1]?.trim();
+  return work && (NAMES.has(wordsOf(work)[0]!) ? work : uncapitalise(work));
 }

@@ -29,7 +29,13 @@ export function findSaying(text: string): FoundSaying | undefined {
   }).sort((a, b) => b.heard.length - a.heard.length);
   if (!longest) return undefined;
   const { heard, saying } = longest;
-  if (overlap(heard, saying) > 0.5 || heard === respell(saying)) return { ...longest, heard: saying };
+  if (
+    overlap(heard, saying) > 0.5 ||
+    ` ${heard} `.includes(` ${respell(saying)} `) ||
+    (respell(saying).includes(heard) && heard.split(' ').length > 2) ||
+    heard === respell(saying)
+  )
+    return { ...longest, heard: saying };
   const isWhole = text.toLowerCase().includes(heard) && !/\b(?:my|your|this|in|to|on)$/.test(heard);
   return { ...longest, heard: isWhole ? heard : undefined };
 }

@@ -2,6 +2,7 @@ import type { Draft, Drafter } from '../../compose/plan';
 import { relatedTo } from '../../practice/glossary';
 import type { Concept } from '../../practice/glossary/concept';
 import { lookUp } from '../../practice/glossary/look-up';
+import { tidy } from '../../practice/pupil-words/tidy';
 import { fill } from '../../text/template';
 import { capitalise, listOf, oneLine, withoutFullStop, wordsOf } from '../../text/words';
 import { HEADINGS, type conceptExplainer } from './form';
@@ -22,12 +23,28 @@ function interestOf(likes: string): string | undefined {
   return interest !== '' && wordsOf(interest).length <= LONGEST_INTEREST ? interest : undefined;
 }
 
-function examplesOf(concept: Concept, how: string, interest?: string): Draft[] {
+/** The usual example, unless it happens to be the very sum that the pupil typed. */
+function exampleFor(concept: Concept, typed: string): string {
+  const numbersIn = (text: string): string[] => text.match(/\d+/g) ?? [];
+  const theirs = numbersIn(typed);
+  const givesItAway = theirs.length > 1 && theirs.every((number) => numbersIn(concept.example).includes(number));
+  return givesItAway && concept.withInterest ? fill(concept.withInterest, { likes: 'animals' }) : concept.example;
+}
+
+/** "Divisor" is explained under "quotient", so its own meaning comes first. */
+const askedWords = (concepts: Concept[], typed: string): Draft[] =>
+  concepts
+    .flatMap(({ words = [] }) => words)
+    .filter(({ word }) => tidy(typed).toLowerCase().includes(word.toLowerCase()))
+    .filter(({ word }) => !concepts.some(({ term }) => term.toLowerCase().includes(word.toLowerCase())))
+    .map(({ word, meaning }) => ({ label: word, text: meaning }));
+
+function examplesOf(concept: Concept, typed: string, how: string, interest?: string): Draft[] {
   const own = concept.withInterest && interest && fill(concept.withInterest, { likes: interest });
   const another = concept.withInterest && how === 'example' && fill(concept.withInterest, { likes: 'animals' });
   const second = own || another;
   return [
-    { text: concept.example },
+    { text: exampleFor(concept, typed) },
     ...(second ? [{ label: own ? 'With something you like' : 'One more', text: second }] : []),
     ...(how === 'short' ? [] : [{ label: 'Watch out', text: concept.watchOut }]),
   ];
@@ -72,11 +89,15 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
     title: capitalise(terms),
     notes,
     sections: [
-      { heading: HEADINGS.definition, shape: 'paragraph', slots: concepts.map(defined) },
+      {
+        heading: HEADINGS.definition,
+        shape: 'paragraph',
+        slots: [...askedWords(concepts, typed), ...concepts.map(defined)],
+      },
       {
         heading: HEADINGS.example,
         shape: 'paragraph',
-        slots: second ? concepts.map((each) => labelled(each, each.example)) : examplesOf(main, how, interest),
+        slots: second ? concepts.map((each) => labelled(each, each.example)) : examplesOf(main, typed, how, interest),
       },
       {
         heading: HEADINGS.steps,

@@ -1,55 +1,55 @@
 import type { Drafter } from '../../compose/plan';
-import { findNeed, findUpset, nudgeFor } from '../../practice/nudges';
-import type { StuckReason } from '../../practice/nudges/nudge';
-import { findTask, respellTask, taskById } from '../../practice/pupil-tasks';
+import { findNeed, findUpset, findWorry } from '../../practice/nudges';
+import { findTask, taskById } from '../../practice/pupil-tasks';
 import { particularsOf } from '../../practice/pupil-tasks/particulars';
-import type { PupilTask } from '../../practice/pupil-tasks/task';
-import { taskWords } from '../../practice/pupil-words/asides';
-import { nameOfWork } from '../../practice/pupil-words/work-name';
-import { fill } from '../../text/template';
-import { capitalise, contentStems, shorten, wordsOf } from '../../text/words';
+import { asksToHaveItDone, taskWords, withoutSelfDescription } from '../../practice/pupil-words/asides';
+import { asYours } from '../../practice/pupil-words/pronouns';
+import { asSpeech, withParticulars } from '../../practice/pupil-words/slots';
+import { tidy } from '../../practice/pupil-words/tidy';
+import { capitalise, wordsOf } from '../../text/words';
 import { HEADINGS, type firstStrings } from './form';
+import { nameFor, trueName } from './name';
+import { smallStart } from './small-start';
 
-const LONGEST_TITLE = 40;
-
-const ASKS: Record<StuckReason, string> = {
-  "can't start": 'I am stuck on {name}. Can you start it with me?',
-  "don't get it": 'I need help with {name}. Can you show me an example?',
-  'too big': 'I need help with {name}. Which one part comes first?',
-  worried: 'I am worried about {name}. Can you stay while I start?',
-  tired: 'I am tired. Can I rest first, then get help with {name}?',
-  "don't know": 'I am stuck on {name}. I don’t know why. Can you help?',
-};
-
-/** A script must be true, so a narrow name such as "my algebra" is used only if the pupil used it. */
-function trueName({ name, general }: PupilTask, typed: string): string {
-  const theirs = contentStems(respellTask(typed));
-  return general || contentStems(name).some((stem) => theirs.includes(stem)) ? name : 'this task';
-}
+const NO_HOMEWORK = 'This tool does not do the work for you. It helps you start.';
+/** Of the 60 words that a stuck pupil is asked to read, the headings and the label take the rest. */
+const MOST_WORDS = 45;
 
 export const draft: Drafter<typeof firstStrings> = async ({ reason, task: written }, kit) => {
-  const typed = taskWords(written);
-  const task = (await findTask(kit, typed)) ?? taskById('task-any');
-  const need = findNeed(written) ?? findUpset(written);
-  const nudge = need ?? nudgeFor(reason, task.family);
-  const isAsSpelt = respellTask(typed) === wordsOf(typed).join(' ');
-  const tiny = nudge.tiny ?? task.start;
-  const ask =
-    need?.ask ?? fill(ASKS[reason], { name: (isAsSpelt ? nameOfWork(typed) : undefined) ?? trueName(task, typed) });
-  const particulars = particularsOf(typed);
+  const told = tidy(withoutSelfDescription(written.trim()));
+  const words = taskWords(told);
+  const task = (await findTask(kit, words)) ?? taskById('task-any');
+  const need = findNeed(told) ?? findUpset(told);
+  const ownName = nameFor(words, reason);
+  const worry = reason === 'worried' ? findWorry(told) : undefined;
+  const { tiny, smaller, ask } = need ?? worry ?? smallStart(reason, task, ownName);
+
+  const name = ownName ?? (worry ? undefined : trueName(task, words));
+  const test = /\b(?:(?!my|the|an?\b)\w+ )?(?:test|exams?|quiz|SATs|mocks)\b/i.exec(words)?.[0];
+  const idea = ownName
+    ?.replace(/^what (.+) (?:is|are|means?)$/, '$1')
+    .replace(/^(?:what|how|why|when|where)\b.*/, 'it');
+  const particulars = particularsOf(words);
+  // The pupil's own words give way, a few at a time, until the whole is short enough.
+  const texts = [
+    { ...particulars, name, yourName: ownName && asYours(ownName), idea, test },
+    { ...particularsOf(''), name, idea },
+    { ...particularsOf(''), name },
+    { ...particularsOf(''), name: 'this' },
+  ]
+    .map((each) => [tiny.text, smaller.text, ask].map((wording) => withParticulars(wording, each)))
+    .find((each, at, all) => wordsOf(each.join(' ')).length <= MOST_WORDS || at === all.length - 1)!;
+
   return {
-    title: need ? 'First, what I need' : capitalise(shorten(typed, LONGEST_TITLE) || 'one small start'),
+    title: need ? 'First, what I need' : capitalise(ownName ?? 'one small start'),
+    notes: asksToHaveItDone(told) ? [NO_HOMEWORK] : [],
     sections: [
-      {
-        heading: HEADINGS.tiny,
-        shape: 'steps',
-        slots: [{ ...tiny, text: fill(tiny.text, particulars), fixed: need !== undefined }],
-      },
-      { heading: HEADINGS.smaller, shape: 'list', slots: [nudge.smaller] },
+      { heading: HEADINGS.tiny, shape: 'steps', slots: [{ ...tiny, text: texts[0]!, fixed: true }] },
+      { heading: HEADINGS.smaller, shape: 'list', slots: [{ ...smaller, text: texts[1]!, fixed: true }] },
       {
         heading: HEADINGS.ask,
         shape: 'list',
-        slots: [{ label: 'Say or show', text: `“${ask}”`, picture: 'speech-balloon' }],
+        slots: [{ label: 'Say or show', text: asSpeech(texts[2]!), picture: 'speech-balloon', fixed: true }],
       },
     ],
   };

@@ -4,10 +4,12 @@ import { taskById } from '../../practice/pupil-tasks';
 import { amountOf, taskName } from '../../practice/pupil-tasks/particulars';
 import { readThoughts } from '../../practice/pupil-tasks/thoughts';
 import { asksToHaveItDone, withoutSelfDescription } from '../../practice/pupil-words/asides';
+import { tidy } from '../../practice/pupil-words/tidy';
 import { capitalise, oneLine } from '../../text/words';
 import type { InputsOf } from '../tool';
+import { chooseOutline } from './choose-outline';
 import { HEADINGS, type floatingThoughts } from './form';
-import { inQuotes, outline } from './outline';
+import { inQuotes } from './outline';
 import { FIRST_MINUTES, fitChunks } from './timing';
 
 const TASK_OF_KIND: Record<InputsOf<typeof floatingThoughts>['kind'], string> = {
@@ -25,33 +27,36 @@ const TASK_OF_KIND: Record<InputsOf<typeof floatingThoughts>['kind'], string> = 
 
 const GENERAL_NOTE = 'These are general steps that fit most tasks. An adult can help you make them fit yours.';
 const NO_HOMEWORK = 'This tool does not do the work for you. It makes the work smaller.';
+const NOT_UNDERSTOOD = /\bdon’t (?:get|understand|know how)\b/i;
 const LONG_STRETCH = 25;
 
 export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: written, minutes }, kit) => {
   const typed = withoutSelfDescription(written.trim());
+  const told = tidy(typed);
   const chosen = taskById(TASK_OF_KIND[kind]);
-  const thoughts = readThoughts(typed, kind === 'lots of things');
-  const { focus, title, name, start, chunks, canWait, done, isGeneral } = await outline(
-    kit,
-    oneLine(typed),
+  const thoughts = readThoughts(told, kind === 'lots of things');
+  const { title, name, start, chunks, canWait, done, isGeneral } = await chooseOutline(kit, {
+    told,
     thoughts,
     chosen,
     minutes,
-  );
+  });
   const { today, nextTime } = fitChunks(chunks, minutes);
   const planned = today.reduce((total, chunk) => total + chunk.minutes, FIRST_MINUTES);
 
-  const need = findNeed(typed);
-  const feeling = thoughts.find((thought) => thought.isFeeling);
+  const need = findNeed(told);
+  const feeling = thoughts.find((thought) => thought.kind === 'feeling');
+  const puzzle = thoughts.find(({ words }) => NOT_UNDERSTOOD.test(words));
   const notes = [
     need && `Before you start: ${need.tiny.text}`,
     feeling && `You wrote ${inQuotes(feeling.words)}. That matters too. Tell or show an adult you trust.`,
-    asksToHaveItDone(typed) && NO_HOMEWORK,
+    puzzle && `You wrote ${inQuotes(puzzle.words)}. You can show that to an adult at any step, and ask for an example.`,
+    asksToHaveItDone(told) && NO_HOMEWORK,
     isGeneral && GENERAL_NOTE,
     planned >= LONG_STRETCH && 'You can take a break to move or drink between any two steps.',
   ].filter((note) => typeof note === 'string');
 
-  const later = nextTime.map(({ minutes: _, ...chunk }): Draft => ({
+  const later = nextTime.map(({ minutes: _, isSetLength: __, ...chunk }): Draft => ({
     ...chunk,
     label: chunk.label ? `Next time: ${chunk.label}` : 'Next time',
   }));
@@ -60,19 +65,19 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
     label: 'For now',
     text: `Stop when you have ticked ${today.length + 1} steps.`,
   };
-  const amount = amountOf(focus);
+  const amount = title ? undefined : amountOf(told);
   const target =
-    amount && !done.includes(amount)
-      ? [{ text: `Your task asks for ${inQuotes(amount)}. It can take more than one go.`, picture: 'bullseye' }]
+    amount && ![done, start.text, ...today.map(({ text }) => text)].some((text) => text.includes(amount.split(' ')[0]!))
+      ? [{ text: `The whole task is ${amount}. It can take more than one go to get there.`, picture: 'bullseye' }]
       : [];
   return {
-    title: title ?? capitalise(taskName(focus) ?? name ?? chosen.name),
+    title: title ?? capitalise(taskName(told) ?? name ?? chosen.name),
     notes,
     sections: [
       {
         heading: HEADINGS.now,
         shape: 'steps',
-        slots: [{ ...start, minutes: FIRST_MINUTES, quote: focus, fixed: true }],
+        slots: [{ ...start, minutes: FIRST_MINUTES, quote: title ? undefined : oneLine(typed), fixed: true }],
       },
       { heading: HEADINGS.next, shape: 'steps', slots: today },
       { heading: HEADINGS.later, shape: 'list', slots: [...later, ...canWait] },

@@ -1,187 +1,194 @@
-// Decides what the chunks are: the pupil's own instructions in order, several jobs in turn, or one task broken down.
+// The ways to lay work out as chunks: one task broken down, the pupil's own steps or parts, or several jobs in turn.
 import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import { choosePicture } from '../../pictures/choose';
-import { findNeed } from '../../practice/nudges';
-import { findTask, isVague, taskById } from '../../practice/pupil-tasks';
-import { particularsOf, partsOf } from '../../practice/pupil-tasks/particulars';
+import { taskById } from '../../practice/pupil-tasks';
+import { particularsOf } from '../../practice/pupil-tasks/particulars';
 import type { PupilTask } from '../../practice/pupil-tasks/task';
 import type { Thought } from '../../practice/pupil-tasks/thoughts';
-import { fill } from '../../text/template';
+import { asYours } from '../../practice/pupil-words/pronouns';
+import { withParticulars } from '../../practice/pupil-words/slots';
+import { isEasyToRead } from '../../safety/reading';
 import { capitalise, listOf, shorten } from '../../text/words';
-import { FIRST_MINUTES } from './timing';
+import { stepForPart } from './parts';
+import { FIRST_MINUTES, type Timed } from './timing';
 
 export interface Outline {
-  /** The pupil's words for what is being worked on, if they gave any. */
-  focus: string;
-  /** Said in place of the focus, when there is more than one. */
+  /** Said in place of the pupil's name for the task. */
   title?: string;
   /** What to call the task when the pupil's words do not make a name. */
   name?: string;
   start: Draft;
-  chunks: (Draft & { minutes: number })[];
+  chunks: (Draft & Timed)[];
   canWait: Draft[];
   done: string;
   /** Nothing in the library fitted the pupil's words. */
-  isGeneral: boolean;
+  isGeneral?: boolean;
 }
 
-const OWN_STEP_MINUTES = 5;
-const LONGEST_THOUGHT = 70;
-const NEATENING: Draft = {
-  text: 'Checking it and making it neat. Do one part at a time first.',
-  picture: 'hourglass-not-done',
-};
+export interface Job {
+  thought: Thought;
+  task?: PupilTask;
+}
+
+const OWN_STEP_MINUTES = 6;
+const LONGEST_THOUGHT = 80;
 
 export const inQuotes = (words: string): string => `“${shorten(words, LONGEST_THOUGHT)}”`;
 
-const UNFINISHED: Draft = {
-  text: 'Any part that is left when its time is up. Note where you got to.',
-  picture: 'hourglass-not-done',
-};
+const waiting = (text: string): Draft => ({ text, picture: 'hourglass-not-done' });
+const NEATENING = waiting('Checking it and making it neat. Do one part at a time first.');
 
-const parked = ({ words }: Thought): Draft => ({
-  text: `${inQuotes(words)} is safe on this list for later.`,
-  picture: 'pushpin',
-  fixed: true,
-});
+/** Wording with the particulars of `words`, or with none if they would make a sentence too long. */
+function worded(wording: string, words: string): string {
+  const text = withParticulars(wording, particularsOf(words));
+  return isEasyToRead(text) ? text : withParticulars(wording, particularsOf(''));
+}
 
-function brokenDown(task: PupilTask, words: string): Omit<Outline, 'focus' | 'isGeneral'> {
-  const particulars = particularsOf(words);
-  const filled = <T extends Draft>(action: T): T => ({ ...action, text: fill(action.text, particulars) });
+export function brokenDown(task: PupilTask, words: string): Outline {
+  const filled = <T extends Draft>(action: T): T => ({ ...action, text: worded(action.text, words), fixed: true });
   return {
     name: task.name,
     start: filled(task.start),
     chunks: task.chunks.map(filled),
-    canWait: [{ text: task.canWait, picture: 'hourglass-not-done' }],
-    done: fill(task.done, particulars),
+    canWait: [waiting(worded(task.canWait, words))],
+    done: worded(task.done, words),
   };
 }
 
-async function ownSteps(kit: Kit, typed: string, steps: Thought[]): Promise<Outline> {
+const asStep = (words: string) => `${capitalise(asYours(words))}.`;
+
+/** Instructions that were copied in are already steps. */
+export async function ownSteps(kit: Kit, steps: Thought[]): Promise<Outline> {
   const chunks = await Promise.all(
     steps.map(async ({ words }) => ({
-      text: `${capitalise(words)}.`,
+      text: asStep(words),
       picture: await choosePicture(kit, words),
       minutes: OWN_STEP_MINUTES,
       fixed: true,
     })),
   );
   return {
-    focus: typed,
-    start: { text: `Get what you need for the first part: ${inQuotes(steps[0]!.words)}.`, picture: 'open-hands' },
+    start: {
+      text: `Get out what you need to ${asYours(steps[0]!.words).replace(/^\w/, (first) => first.toLowerCase())}.`,
+      picture: 'open-hands',
+    },
     chunks,
     canWait: [NEATENING],
     done: `Each part is ticked. The last one is ${inQuotes(steps[steps.length - 1]!.words)}.`,
-    isGeneral: false,
   };
 }
 
-function ownParts(task: PupilTask, typed: string, parts: string[]): Outline {
+export function ownParts(task: PupilTask, told: string, parts: string[]): Outline {
+  const usual = brokenDown(task, told);
+  const startsOnAPart = /\btitle\b/.test(usual.start.text) && parts.length > 2;
   return {
-    ...brokenDown(task, typed),
-    focus: typed,
-    chunks: parts.map((part) => ({
-      text: `Work on this part only: ${inQuotes(part)}.`,
-      picture: 'puzzle-piece',
-      minutes: OWN_STEP_MINUTES,
-      fixed: true,
-    })),
+    ...usual,
+    chunks: parts
+      .filter((part) => !(startsOnAPart && /\btitle\b/.test(part)))
+      .map((part) => ({ text: stepForPart(part), picture: 'puzzle-piece', minutes: OWN_STEP_MINUTES, fixed: true })),
     canWait: [NEATENING],
-    done: `You have each part: ${listOf(parts.map(inQuotes))}.`,
-    isGeneral: false,
+    done: `It has ${listOf(parts)}.`,
   };
-}
-
-interface Job {
-  thought: Thought;
-  task?: PupilTask;
 }
 
 const MOST_JOBS = 5;
-const LEAST_MINUTES_EACH = 7;
 const QUICK_JOB_MINUTES = 4;
 const LONG_JOB_MINUTES = 10;
+const LEAST_SHARE = 0.7;
 const CANNOT_WAIT = ['task-meal', 'task-pet', 'task-dog-walk'];
-const QUICK_JOBS = ['task-pet', 'task-bag', 'task-contact', 'task-card'];
+const QUICK_JOBS = [
+  'pet',
+  'bag',
+  'contact',
+  'card',
+  'email',
+  'signed',
+  'charge',
+  'bins',
+  'teeth',
+  'swimming',
+  'present',
+  'find-it',
+].map((id) => `task-${id}`);
+const QUICK_VERBS = /^(?:bring|give|hand|return|put|get|take|ask|tell|print|water|text|send|check|sign|remember)\b/i;
 
 const urgencyOf = ({ thought, task }: Job) => (task && CANNOT_WAIT.includes(task.id) ? 0 : thought.urgency);
+const labelOf = ({ thought }: Job) => capitalise(shorten(thought.words, LONGEST_THOUGHT));
 
-/** Each job that fits the time becomes one chunk under the pupil's own words, the most pressing first. */
-function inTurn(jobs: Job[], reminders: Thought[], minutes: number): Outline {
-  const ordered = [...jobs].sort((a, b) => urgencyOf(a) - urgencyOf(b));
-  const room = Math.min(
-    MOST_JOBS,
-    Math.floor((minutes - FIRST_MINUTES) / LEAST_MINUTES_EACH),
-    jobs.filter((job) => urgencyOf(job) < 2).length,
-  );
-  const today = ordered.slice(0, Math.max(2, room));
-  const first = today[0]!;
-  const taskOf = (job: Job) => job.task ?? taskById('task-any');
-  const labelOf = (job: Job) => capitalise(shorten(job.thought.words, LONGEST_THOUGHT));
-  const left = ordered.slice(today.length);
-  return {
-    focus: '',
-    title: 'One thing at a time',
-    start: { ...brokenDown(taskOf(first), first.thought.words).start, label: labelOf(first) },
-    chunks: today.map((job) => ({
-      label: labelOf(job),
-      text: fill(taskOf(job).inOneGo, particularsOf(job.thought.words)),
-      picture: taskOf(job).start.picture,
-      minutes: QUICK_JOBS.includes(taskOf(job).id) ? QUICK_JOB_MINUTES : LONG_JOB_MINUTES,
+const statedMinutes = ({ words }: Thought) => Number(/\b([1-9]\d?) ?min/i.exec(words)?.[1] ?? 0);
+
+function minutesFor({ thought, task }: Job): number {
+  if (statedMinutes(thought) > 0) return statedMinutes(thought);
+  const isQuick = task ? QUICK_JOBS.includes(task.id) : QUICK_VERBS.test(thought.words);
+  return isQuick ? QUICK_JOB_MINUTES : LONG_JOB_MINUTES;
+}
+
+function startOf(job: Job): Draft {
+  return { ...brokenDown(job.task ?? taskById('task-any'), job.thought.words).start, label: labelOf(job) };
+}
+
+function turnOf(job: Job): Outline['chunks'][number] {
+  const { thought, task } = job;
+  const isSetLength = statedMinutes(thought) > 0 || task?.family === 'getting ready';
+  const chunk = { minutes: minutesFor(job), isSetLength, picture: task?.start.picture ?? 'bullseye', fixed: true };
+  if (task) return { ...chunk, label: labelOf(job), text: worded(task.inOneGo, thought.words) };
+  if (thought.kind === 'instruction') return { ...chunk, text: asStep(thought.words) };
+  return { ...chunk, label: labelOf(job), text: 'Get what you need for this, and do its first small part.' };
+}
+
+/** The most pressing jobs that fit the time, and always two. */
+function forToday(ordered: Job[], minutes: number): Job[] {
+  let left = minutes - FIRST_MINUTES;
+  return ordered
+    .filter((job, place) => {
+      const needs = minutesFor(job) * LEAST_SHARE;
+      const fits = place < 2 || (needs <= left && urgencyOf(job) < 2);
+      if (fits) left -= needs;
+      return fits;
+    })
+    .slice(0, MOST_JOBS);
+}
+
+function forLater(job: Job): Draft {
+  const words = inQuotes(capitalise(job.thought.words));
+  if (job.thought.kind === 'event')
+    return {
+      text: `${words} has its own time. Set an alarm, or ask someone to remind you.`,
+      picture: 'alarm-clock',
       fixed: true,
-    })),
-    canWait: [
-      ...left.map((job) =>
-        urgencyOf(job) === 0
-          ? {
-              label: 'Straight after this',
-              text: `${inQuotes(job.thought.words)}. Tell an adult if there is not enough time.`,
-              picture: 'alarm-clock',
-              fixed: true,
-            }
-          : parked(job.thought),
-      ),
-      ...reminders.map(parked),
-      ...(left.length + reminders.length === 0 ? [UNFINISHED] : []),
-    ],
-    done: `You have worked on each of these, and ticked it: ${listOf(today.map(({ thought }) => inQuotes(thought.words)))}.`,
-    isGeneral: today.every((job) => job.task === undefined),
+    };
+  if (urgencyOf(job) > 0) return { text: `${words} is safe on this list for later.`, picture: 'pushpin', fixed: true };
+  return {
+    label: 'Straight after this',
+    text: `${words}. Tell an adult if there is not enough time.`,
+    picture: 'alarm-clock',
+    fixed: true,
   };
 }
 
-/** `chosen` is the kind of task that the pupil tapped. */
-export async function outline(
-  kit: Kit,
-  typed: string,
-  thoughts: Thought[],
-  chosen: PupilTask,
-  minutes: number,
-): Promise<Outline> {
-  const isList = chosen.id === 'task-many';
-  const doable = thoughts.filter(({ words, isFeeling }) => !isFeeling && !findNeed(words));
-  const read = await Promise.all(
-    doable.map(async (thought) => ({ thought, task: await findTask(kit, thought.words) })),
-  );
-  const jobs = read.filter(({ thought, task }) =>
-    task ? task.family !== 'any' || !task.general : !thought.isRemark && (isList || thought.isInstruction),
-  );
-  const steps = doable.filter((thought) => thought.isInstruction);
-  const isSequence = steps.length >= 2 && steps.length === jobs.length && steps.every(({ urgency }) => urgency === 1);
-  const families = new Set(jobs.flatMap(({ task }) => (task && task.family !== 'worksheet' ? [task.family] : [])));
-  const found = await findTask(kit, typed, chosen.family);
+/** Each job that fits the time becomes a chunk under the pupil's own words, the most pressing first. */
+export function inTurn(jobs: Job[], minutes: number): Outline {
+  const ordered = [...jobs].sort((a, b) => urgencyOf(a) - urgencyOf(b));
+  const today = forToday(ordered, minutes);
+  const left = ordered.filter((job) => !today.includes(job));
+  // With only two jobs there is room for the second to have a small start of its own.
+  const [first, second] = today as [Job, Job];
+  const hasRoom = today.length === 2 && second.task && minutesFor(second) === LONG_JOB_MINUTES && minutes >= 20;
+  return {
+    title: 'One thing at a time',
+    start: startOf(first),
+    chunks: hasRoom
+      ? [turnOf(first), { ...startOf(second), minutes: FIRST_MINUTES }, turnOf(second)]
+      : today.map(turnOf),
+    canWait: left.map(forLater),
+    done: `You have given each of these a turn: ${listOf(today.map(({ thought }) => inQuotes(thought.words)))}.`,
+  };
+}
 
-  if (!isList && isSequence && (steps.length > 2 || !found || found.general)) return ownSteps(kit, typed, steps);
-  const reminders = doable.filter((each) => each.urgency !== 1 && !jobs.some(({ thought }) => thought === each));
-  // "Research owls and make a leaflet" is two kinds of work, and breaking down one would lose the other.
-  const narrowTasks = new Set(jobs.flatMap(({ task }) => (task && !task.general ? [task] : [])));
-  const isTwoKinds = isSequence && narrowTasks.size === jobs.length;
-  if (jobs.length > 1 && (isList || isTwoKinds || (families.size > 1 && !isSequence)))
-    return inTurn(jobs, reminders, minutes);
-  // A vague word such as "homework" says less than the chip does.
-  const isWrittenQuestions = chosen.family === 'writing' && /question|sheet/i.test(typed);
-  const task = found && (!isVague(found) || chosen.id === 'task-any' || isWrittenQuestions) ? found : chosen;
-  const parts = partsOf(typed);
-  if (parts.length > 1) return ownParts(task, typed, parts);
-  return { ...brokenDown(task, typed), focus: typed, isGeneral: typed !== '' && (!found || task.id === 'task-any') };
+/** Adds what the pupil mentioned that is not work for now, so that nothing they typed is lost. */
+export function withReminders(outline: Outline, reminders: Thought[]): Outline {
+  const canWait = [...outline.canWait, ...reminders.map((thought) => forLater({ thought }))];
+  const unfinished = waiting('Any job that is not finished when its time is up. Note where you got to.');
+  return { ...outline, canWait: canWait.length > 0 ? canWait : [unfinished] };
 }

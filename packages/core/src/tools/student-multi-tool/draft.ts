@@ -1,115 +1,104 @@
+import type { Kit } from '../../compose/kit';
 import { UnusableInput, type Draft, type Drafter, type Plan } from '../../compose/plan';
 import { findSituation, generalSituation, isUrgent } from '../../practice/pupil-situations';
-import type { HelpTopic, Situation } from '../../practice/pupil-situations/situation';
-import { readThoughts, type Thought } from '../../practice/pupil-tasks/thoughts';
+import type { Advice, HelpTopic } from '../../practice/pupil-situations/situation';
+import { readThoughts } from '../../practice/pupil-tasks/thoughts';
 import { withoutSelfDescription } from '../../practice/pupil-words/asides';
-import { findSaying, type FoundSaying } from '../../practice/sayings';
-import { fill } from '../../text/template';
+import { asSpeech, withParticulars, type Particulars } from '../../practice/pupil-words/slots';
+import { tidy } from '../../practice/pupil-words/tidy';
+import { findSaying } from '../../practice/sayings';
 import { capitalise, oneLine, shorten } from '../../text/words';
+import { explainingCommand, explainingSaying, explainingTerm, inOrder, oneInstruction, REQUESTING } from './advice';
 import { HEADINGS, type studentMultiTool } from './form';
-import { ownQuestion, ownRequest, stuckOn } from './own-question';
-
-type Advice = Pick<Situation, 'why' | 'options' | 'silent' | 'words' | 'who'>;
+import { askedAbout, particularsIn } from './particulars';
 
 const GENERAL_NOTE = 'These are general ideas. They may not fit all that you wrote.';
 const UNKNOWN_SAYING_NOTE = 'This tool does not know those words, and will not guess. Here is how to find out.';
-const TAKES_A_SAYING: readonly HelpTopic[] = ['what did they mean', 'instructions'];
-const FOR_A_TEACHER: readonly HelpTopic[] = ['asking a teacher', 'instructions'];
-const SHOW_THE_SCREEN = 'You can show an adult this screen.';
-const READ_MY_WORDS = 'I need your help with something. Can you read what I wrote here?';
 const LONGEST_QUOTE = 240;
+const LOST_A_PART =
+  /\b(?:forg[eo]t|can’t remember|didn’t (?:hear|catch)|something else|other stuff|the rest|more things)\b/i;
 
-function explained({ heard, meaning, action, ask }: FoundSaying): Advice {
-  return {
-    why: `Here is what people usually mean by ${heard ? `“${heard}”` : 'those words'}. ${meaning}`,
-    options: [action, 'Check with the person who said it. Asking for plain words is always allowed.'],
-    silent: 'Write down their words with a question mark, and show it to them.',
-    words: ask,
-    who: generalSituation('what did they mean').who,
-  };
+interface Choice {
+  advice: Advice;
+  note?: string;
+  isUrgent?: boolean;
 }
 
-/** Something that the pupil wants to ask for, kept as their goal. */
-function requesting(words: string): Advice {
-  return {
-    why: 'You are allowed to ask for this. The teacher may not know that you want it.',
-    options: [
-      'Ask at a quiet time, and give one reason. If it cannot wait, ask now.',
-      'If the answer is no, ask what you could do instead.',
-    ],
-    silent: 'Copy the words below onto a note, and hand it over.',
-    words,
-    who: generalSituation('asking a teacher').who,
-  };
+function aboutInstructions(told: string): { exact?: Advice; fallback?: Advice } {
+  const steps = readThoughts(told, false)
+    .filter(({ kind }) => kind === 'instruction')
+    .map(({ words }) => words);
+  const asked = askedAbout(told);
+  const named = asked && findSaying(`it says ${asked}`);
+  const term = asked && !named ? explainingTerm(asked) : undefined;
+  if (named || term) return { exact: named ? explainingCommand(named, steps[0]) : term };
+  if (steps.length > 1) return { exact: inOrder(steps, LOST_A_PART.test(told)) };
+  const saying = findSaying(steps[0] ? `it says ${steps[0]}` : told);
+  if (saying) return { exact: explainingCommand(saying, steps[0]) };
+  return { fallback: steps[0] ? oneInstruction(steps[0]) : undefined };
 }
 
-/** Instructions that the pupil copied in, set out one part at a time in their own words. */
-function inOrder(steps: Thought[]): Advice {
-  const parts = steps.map(({ words }, index) => `Part ${index + 1} is “${words}”.`);
-  return {
-    ...generalSituation('instructions'),
-    why: `There are ${steps.length} things to do here, one after another. ${parts.join(' ')}`,
-    options: [`Cover the rest, and do only this: “${steps[0]!.words}”.`, 'Ask to see a finished example.'],
-    silent: `Write the numbers 1 to ${steps.length} on your page. Tick each one when that part is done.`,
-    words: 'Can you check my first part before I go on?',
-  };
+/** The surest evidence wins: danger, then the very words asked about, then a known situation, then the pupil's goal. */
+async function choose(kit: Kit, topic: HelpTopic, told: string, particulars: Particulars): Promise<Choice> {
+  const situation = await findSituation(kit, told, topic);
+  if (situation && isUrgent(situation)) return { advice: situation, isUrgent: true };
+  if (situation?.decisive) return { advice: situation };
+
+  const { exact, fallback } = topic === 'instructions' ? aboutInstructions(told) : {};
+  if (exact) return { advice: exact };
+  const asksForAMeaning = topic === 'what did they mean' || (!situation && /\bmean[st]?\b/i.test(told));
+  const saying = asksForAMeaning ? findSaying(told) : undefined;
+  if (saying) return { advice: explainingSaying(saying) };
+  if (situation && !situation.general && !(situation.broad && fallback)) return { advice: situation };
+  if (fallback) return { advice: fallback };
+  if (topic === 'asking a teacher' && particulars.wish) return { advice: REQUESTING };
+  if (topic === 'what did they mean') return { advice: generalSituation(topic), note: UNKNOWN_SAYING_NOTE };
+  return { advice: situation ?? generalSituation(topic), note: situation ? undefined : GENERAL_NOTE };
 }
 
-function plan(title: string, advice: Advice, details: string, { fixed = false, note = '' } = {}): Plan {
-  const item = (text: string, picture: string, more?: Partial<Draft>): Draft => ({ text, picture, fixed, ...more });
+function sectionsOf({ advice, isUrgent }: Choice, particulars: Particulars, details: string): Plan['sections'] {
+  // If the pupil's words make a line too long or unkind, the same line without them is shown.
+  const item = (wording: string, picture: string, more?: Partial<Draft>): Draft[] =>
+    [...new Set([particulars, {}].map((each) => withParticulars(wording, each)))]
+      .filter((text) => /\p{L}/u.test(text))
+      .map((text) => ({ text, picture, fixed: isUrgent, ...more }));
   const quote = shorten(details, LONGEST_QUOTE).replace(/…$/, '');
-  return {
-    title,
-    notes: note ? [note] : [],
-    sections: [
-      { heading: HEADINGS.why, shape: 'list', slots: [item(advice.why, 'thinking-face', { quote })] },
-      {
-        heading: HEADINGS.options,
-        shape: 'list',
-        slots: [
-          ...advice.options.map((option) => item(option, 'light-bulb')),
-          item(advice.silent, 'memo', { label: 'With no talking' }),
-        ],
-      },
-      {
-        heading: HEADINGS.words,
-        shape: 'list',
-        slots: [item(`“${advice.words}”`, 'speech-balloon', { label: 'Say or show' })],
-      },
-      { heading: HEADINGS.who, shape: 'list', slots: [item(advice.who, 'teacher')] },
-    ],
-  };
+  return [
+    { heading: HEADINGS.why, shape: 'list', slots: [item(advice.why, 'thinking-face', { quote })] },
+    {
+      heading: HEADINGS.options,
+      shape: 'list',
+      slots: [
+        ...advice.options.map((option) => item(option, 'light-bulb')),
+        item(advice.silent, 'memo', { label: 'With no talking' }),
+      ],
+    },
+    {
+      heading: HEADINGS.words,
+      shape: 'list',
+      slots: [
+        item(advice.words, 'speech-balloon', { label: 'Say or show' }).map((each) => ({
+          ...each,
+          text: asSpeech(each.text),
+        })),
+      ],
+    },
+    { heading: HEADINGS.who, shape: 'list', slots: [item(advice.who, 'teacher')] },
+  ];
 }
 
 export const draft: Drafter<typeof studentMultiTool> = async ({ helpWith, details: typed }, kit) => {
-  const details = oneLine(typed);
   // The pipeline answers this with the help card before any drafting.
   if (helpWith === 'someone is hurting me') throw new UnusableInput('This needs an adult now.');
 
+  const told = tidy(withoutSelfDescription(typed.trim()));
+  const particulars = particularsIn(told);
+  const choice: Choice =
+    told === '' ? { advice: generalSituation(helpWith) } : await choose(kit, helpWith, told, particulars);
   const title = helpWith === 'what did they mean' ? `${capitalise(helpWith)}?` : `Help with ${helpWith}`;
-  const general = generalSituation(helpWith);
-  if (details === '') return plan(title, general, details);
-
-  const told = withoutSelfDescription(details);
-  const situation = await findSituation(kit, told, helpWith);
-  if (situation && isUrgent(situation)) return plan('This needs an adult', situation, details, { fixed: true });
-  const steps = readThoughts(typed, false).filter((thought) => thought.isInstruction);
-  if (helpWith === 'instructions' && steps.length > 1) return plan(title, inOrder(steps), details);
-  const asksForAMeaning = TAKES_A_SAYING.includes(helpWith) || (!situation && /\bme[ae]n[st]?\b/i.test(told));
-  const saying = asksForAMeaning ? findSaying(told) : undefined;
-  if (saying) return plan(title, explained(saying), details);
-  if (situation && !situation.general)
-    return plan(title, { ...situation, words: fill(situation.words, { stuckOn: stuckOn(told) }) }, details);
-  const request = helpWith === 'asking a teacher' ? ownRequest(told) : undefined;
-  if (request) return plan(title, requesting(request), details);
-  if (situation && situation.id !== 'situation-meaning') return plan(title, situation, details);
-  const question = FOR_A_TEACHER.includes(helpWith) ? await ownQuestion(kit, told) : undefined;
-  const advice = {
-    ...general,
-    words: question ?? (helpWith === 'asking a teacher' ? READ_MY_WORDS : general.words),
-    who: `${general.who} ${SHOW_THE_SCREEN}`,
+  return {
+    title: choice.isUrgent ? 'This needs an adult' : title,
+    notes: choice.note ? [choice.note] : [],
+    sections: sectionsOf(choice, particulars, oneLine(typed)),
   };
-  return plan(title, advice, details, {
-    note: helpWith === 'what did they mean' ? UNKNOWN_SAYING_NOTE : GENERAL_NOTE,
-  });
 };

@@ -1,0 +1,39 @@
+// Children's typing has few full stops, so a clause also ends where a new subject starts.
+import { oneLine, withoutFullStop } from '../../text/words';
+
+export interface Clause {
+  words: string;
+  /** The word that joined it to the clause before, such as "because". Empty when there was none. */
+  link: string;
+}
+
+const MARK = /[\n;•]|(?<!\b(?:Mrs?|Ms|Dr|p|e\.g))[.!?](?![\d”"])|,(?!\d)|(?:^|\s)(?:\d[.)]|-)\s/;
+const SUBJECT = String.raw`(?:I|I’(?:m|ve|ll|d)|he|he’s|she|she’s|they|they’re|we|we’re|it’s|there’s|(?:the|this|that|a) (?:boy|girl|kid) (?:next|behind|who))(?![\w’])`;
+const AFTER_AND = String.raw`(?:${SUBJECT}|(?:now|then|it|there|everyone|nobody|no one|people|miss|sir|my \w+(?: \w+)? (?:is|was|has|are|said|says|keeps|won’t))\b)`;
+const JOIN = new RegExp(
+  String.raw` (?:(but|because|and then|and also|after that|also|plus(?! \d)|(?:and|so)(?= ${AFTER_AND})|then) |(?=${SUBJECT}))`,
+  'gi',
+);
+/** After one of these, a subject belongs to the clause that it is in: "she said I cheated". */
+const HOLDS_ON =
+  /\b(?:if|that|when\w*|what\w*|how(?: much| many \w+| long)?|where|why|who|which(?: \w+)?|while|until|unless|after|before|since|as|like|than|or|and|so|though|time|way|one|any\w+|every\w+|some\w+|all|things?|sa(?:y|ys|id|ying)|t(?:ell|ells|old|elling) \w+|thinks?|thought|knows?|means?|wish|hope|scared|worried|afraid|sure|can|could|may|do|did|does|should|shall|will|would|am|is|was|are|have|now|then|case|maybe|sometimes|today|yesterday|promised|pretend)$/i;
+
+function splitPiece(piece: string): Clause[] {
+  const clauses: Clause[] = [];
+  let [from, link] = [0, ''];
+  for (const { 0: joint, 1: joiner, index } of piece.matchAll(JOIN)) {
+    const words = piece.slice(from, index);
+    if (!joiner && HOLDS_ON.test(words.slice(-30))) continue;
+    clauses.push({ words, link });
+    [from, link] = [index + joint.length, joiner?.toLowerCase() ?? ''];
+  }
+  return [...clauses, { words: piece.slice(from), link }];
+}
+
+/** The clauses of a pupil's tidied text, in order. */
+export const clausesOf = (text: string): Clause[] =>
+  text
+    .split(MARK)
+    .flatMap((piece) => splitPiece(` ${oneLine(piece)}`))
+    .map(({ words, link }) => ({ words: withoutFullStop(words.trim()), link }))
+    .filter(({ words }) => /\p{L}{2}|\d/u.test(words));

@@ -1,0 +1,71 @@
+import nlp from 'compromise';
+import { capitalise, wordSet } from '../../text/words';
+import { FAMILIAR_WORDS, isRealWord } from './dictionary';
+import { NAMES, SLIPS, SLIPS_IN_CONTEXT } from './slips';
+import { createGuesser, guessCommonWord, usualSpelling } from './spelling';
+
+/** Words that are far commoner at school than in a dictionary's ranking. */
+const SCHOOL_WORDS = wordSet(`
+  adjective adjectives algebra angles art assembly bedroom biology calculator castle chapter chemistry clothes
+  comprehension conclusion decimals detention diary dinner dinosaur dinosaurs division dragon equations essay exam
+  experiment football fraction fractions friend friends geography guitar hamster handwriting history homework ignores
+  instructions leaflet lunch maths multiplication paragraph partner pencil percentages perimeter piano picture playground
+  poem poster practice presentation project pyramid questions rainforest recipe research revise revision science scissors
+  sentences sister spelling spellings story swimming teacher tidy toilet tomorrow uniform violin volcano volcanoes
+  worksheet girl played picked room piece listen team asked called pushed ignored laughed lessons
+`);
+const OWN_WORDS = wordSet(
+  'vocab anime manga emoji laptop online gaming texted texting vape slime selfie app apps stims',
+);
+
+// A wrong guess is worse than the pupil's own slip, so the rarer the word, the nearer the slip must be.
+const LONG_WORD = 7;
+const guessers = [
+  {
+    guess: createGuesser([...SCHOOL_WORDS, ...[...NAMES.keys()].filter((name) => name.length > 4)]),
+    handicap: 0,
+    allowed: { short: 0.9, long: 2 },
+  },
+  { guess: guessCommonWord, handicap: 0.5, allowed: { short: 0.9, long: 1.5 } },
+  { guess: createGuesser(FAMILIAR_WORDS), handicap: 0.7, allowed: { short: 0, long: 1 } },
+];
+
+const isName = (word: string) => nlp(word).has('(#FirstName|#LastName|#Place|#Demonym)');
+
+function mendUnknown(word: string): string {
+  if (isName(word)) return capitalise(word);
+  if (isRealWord(word.replace(/ys$/, 'ies'))) return word.replace(/ys$/, 'ies');
+  if (SCHOOL_WORDS.has(word.replace(/s$/, ''))) return word;
+  if (word.endsWith('s') && isName(word.slice(0, -1))) return `${capitalise(word.slice(0, -1))}’s`;
+  const [best] = guessers
+    .map(({ guess, ...limits }) => ({ ...guess(word), ...limits }))
+    .filter(({ cost, allowed }) => cost <= (word.length < LONG_WORD ? allowed.short : allowed.long))
+    .sort((a, b) => a.cost + a.handicap - b.cost - b.handicap);
+  return best ? (NAMES.get(best.word) ?? best.word) : word;
+}
+
+function mend(typed: string, before: string): string {
+  const word = typed.toLowerCase();
+  const isCapital = typed !== word;
+  if (/\b(?:mrs?|ms|dr)\.? $/i.test(before)) return capitalise(typed);
+  const known = NAMES.get(word) ?? SLIPS.get(word);
+  if (known) return isCapital ? capitalise(known) : known;
+  if (word.length < 4 || isRealWord(word) || OWN_WORDS.has(word) || usualSpelling(word)) return typed;
+  // A capital inside a sentence marks a name.
+  if (isCapital) return /(?:^|[.!?\n] ?)$/.test(before) ? capitalise(mendUnknown(word)) : typed;
+  return mendUnknown(word);
+}
+
+const isShouted = (text: string) => text.length > 12 && !/\p{Ll}/u.test(text);
+
+/** A pupil's text with its spelling mended, fit to show back to them. A word too far from any other is left alone. */
+export function tidy(typed: string): string {
+  const text = (isShouted(typed) ? typed.toLowerCase() : typed).replace(/(?<=\p{L})'(?=\p{L})/gu, '’');
+  const mended = text.replace(/[\p{L}\d]+(?:’\p{L}+)?/gu, (word, at: number) =>
+    mend(word, text.slice(Math.max(0, at - 6), at)),
+  );
+  return SLIPS_IN_CONTEXT.reduce((words, [slip, meant]) => words.replace(slip, meant), mended).replace(
+    /\bi(?=’)/g,
+    'I',
+  );
+}

@@ -1,0 +1,27 @@
+// What to call the task in the words for asking for help.
+import type { StuckReason } from '../../practice/nudges/nudge';
+import { respellTask } from '../../practice/pupil-tasks';
+import type { PupilTask } from '../../practice/pupil-tasks/task';
+import { readThoughts } from '../../practice/pupil-tasks/thoughts';
+import { nameOfWork, workIn } from '../../practice/pupil-words/work-name';
+import { contentStems, uncapitalise, wordsOf } from '../../text/words';
+
+const A_PUZZLE = /^(?:what|how|why|when|where) (?!is\b|are\b|do\b|does\b|did\b)[\w’ ]+$/i;
+const NOT_GETTING = /^(?:I )?(?:don’t (?:get|understand|know)|can’t (?:do|start)|(?:I’m )?stuck (?:on|with)) /i;
+const LONGEST_PUZZLE = 8;
+
+/** The pupil's own name for it, from their tidied words. */
+export function nameFor(told: string, reason: StuckReason): string | undefined {
+  const words = told.replace(NOT_GETTING, '');
+  if (reason === "don't get it" && A_PUZZLE.test(words) && wordsOf(words).length <= LONGEST_PUZZLE)
+    return uncapitalise(words);
+  const named = readThoughts(words, false).find(({ kind }) => ['instruction', 'name', 'event'].includes(kind));
+  const work = workIn(words);
+  return nameOfWork(named?.words.replace(/ (?:is )?due\b.*/, '') ?? '') ?? (work && `my ${work}`);
+}
+
+/** A script must be true, so a narrow name such as "my algebra" is used only if the pupil used it. */
+export function trueName({ name, general }: PupilTask, told: string): string {
+  const theirs = contentStems(respellTask(told));
+  return general || contentStems(name).some((stem) => theirs.includes(stem)) ? name : 'this task';
+}

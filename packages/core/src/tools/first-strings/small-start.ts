@@ -1,0 +1,73 @@
+// Fits the first move to both the reason and the task.
+import { nudgeFor } from '../../practice/nudges';
+import type { Need, StuckReason } from '../../practice/nudges/nudge';
+import type { PupilTask, TaskFamily } from '../../practice/pupil-tasks/task';
+import type { Action } from '../../practice/pupil-words/action';
+
+type Start = Pick<Need, 'tiny' | 'smaller' | 'ask'>;
+
+const ASKS: Record<StuckReason, string> = {
+  "can't start": 'It is hard to start {name}. Can you help me with the first step?',
+  "don't get it": 'I do not understand {name} yet. Can you show me an example?',
+  'too big': 'I need help with {name}. Which one part comes first?',
+  worried: 'I am worried about {name}. Can you stay while I start?',
+  tired: 'I am tired. Can I have a short rest before {name}?',
+  "don't know": 'I am stuck on {name}. I don’t know why. Can you help?',
+};
+const SHOW_ME_HOW = 'I need help with {name}. Can you show me how?';
+const DONE_NOT_STUDIED: readonly TaskFamily[] = ['tidying', 'getting ready', 'taking part', 'making'];
+/** Where the work is a run of questions or pages, hiding most of it helps more than its usual first step. */
+const SHRINKS_BY_COVERING: readonly TaskFamily[] = ['maths', 'worksheet', 'reading'];
+const REST: Action = { text: 'Rest where you are for two minutes first.', picture: 'couch-and-lamp' };
+
+/** Something to understand that is not a kind of task, such as "osmosis". */
+const AN_IDEA: Pick<Start, 'tiny' | 'smaller'> = {
+  tiny: { text: 'Find one example of {idea|it} in your book. Circle the confusing bit.', picture: 'hollow-red-circle' },
+  smaller: { text: 'Write a question mark, and show an adult.', picture: 'red-question-mark' },
+};
+const A_GAME: Pick<Start, 'tiny' | 'smaller'> = {
+  tiny: { text: 'Watch one round from the side, and follow one player.', picture: 'eyes' },
+  smaller: { text: 'Write “What do I do?” and show an adult.', picture: 'memo' },
+};
+
+const followedBy = (action: Action, more: string): Action => ({ ...action, text: `${action.text} ${more}` });
+
+function moves(reason: StuckReason, task: PupilTask, ownName?: string): Pick<Start, 'tiny' | 'smaller'> {
+  const nudge = nudgeFor(reason, task.family);
+  const usual = { tiny: nudge.tiny ?? task.start, smaller: nudge.smaller };
+  if (reason === "don't get it" && ownName) {
+    if (/\b(?:rules|how to play)\b/.test(ownName)) return A_GAME;
+    if (task.id === 'task-any' || /^(?:what|why)\b/.test(ownName)) return AN_IDEA;
+  }
+  if (task.id === 'task-any' && ownName && reason === 'tired')
+    return { tiny: followedBy(task.start, 'Then pause.'), smaller: REST };
+  if (!task.smaller) return usual;
+  const own = { tiny: task.start, smaller: task.smaller };
+  switch (reason) {
+    case "can't start":
+    case "don't know":
+      return own;
+    case 'too big':
+      return SHRINKS_BY_COVERING.includes(task.family) && task.start.text.includes('{first}')
+        ? usual
+        : { ...own, tiny: followedBy(task.start, 'Leave the rest for now.') };
+    case 'tired':
+      return { tiny: followedBy(task.smaller, 'That is enough for now.'), smaller: REST };
+    case 'worried':
+      return ['writing', 'maths', 'making'].includes(task.family) &&
+        task.id !== 'task-email' &&
+        task.id !== 'task-cooking'
+        ? usual
+        : {
+            tiny: followedBy(task.smaller, 'Nothing has to be finished yet.'),
+            smaller: nudgeFor(reason, 'any').smaller,
+          };
+    case "don't get it":
+      return ['maths', 'worksheet'].includes(task.family) && !task.start.text.includes('{first}') ? own : usual;
+  }
+}
+
+export function smallStart(reason: StuckReason, task: PupilTask, ownName?: string): Start {
+  const isDoing = DONE_NOT_STUDIED.includes(task.family) || /^\w+ing (?:my|an?|the)\b/.test(ownName ?? '');
+  return { ...moves(reason, task, ownName), ask: reason === "don't get it" && isDoing ? SHOW_ME_HOW : ASKS[reason] };
+}

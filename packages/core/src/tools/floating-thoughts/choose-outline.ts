@@ -1,0 +1,77 @@
+import type { Kit } from '../../compose/kit';
+import { findNeed } from '../../practice/nudges';
+import { findTask, isVague, taskById } from '../../practice/pupil-tasks';
+import type { PupilTask } from '../../practice/pupil-tasks/task';
+import type { Thought } from '../../practice/pupil-tasks/thoughts';
+import { brokenDown, inTurn, ownParts, ownSteps, withReminders, type Job, type Outline } from './outline';
+import { partsLeft, partsNeeded } from './parts';
+
+interface Request {
+  /** What the pupil typed, tidied. */
+  told: string;
+  thoughts: Thought[];
+  /** The kind of task that they tapped. */
+  chosen: PupilTask;
+  minutes: number;
+}
+
+const HAS_QUESTIONS = ['maths', 'worksheet', 'reading', 'revising'];
+
+async function asJob(kit: Kit, thought: Thought): Promise<Job> {
+  const task = await findTask(kit, thought.words);
+  return { thought, task: task?.general && task.family === 'any' ? undefined : task };
+}
+
+/** Work that is partly done starts from what is left. */
+async function fromHalfWay(kit: Kit, { told, minutes }: Request, task: PupilTask): Promise<Outline | undefined> {
+  const left = await Promise.all(partsLeft(told).map((words) => asJob(kit, { words, kind: 'name', urgency: 1 })));
+  if (left.length > 1) return { ...withReminders(inTurn(left, minutes), []), title: undefined, name: task.name };
+  if (left[0]?.task && !left[0].task.general) return brokenDown(left[0].task, told);
+  if (task.id === 'task-story' || task.id === 'task-story-rest') return brokenDown(taskById('task-story-rest'), told);
+  return HAS_QUESTIONS.includes(task.family) ? undefined : brokenDown(taskById('task-carry-on'), told);
+}
+
+async function forAList(kit: Kit, { thoughts, chosen, minutes, told }: Request): Promise<Outline> {
+  const doable = thoughts.filter(({ kind, words }) => kind !== 'feeling' && kind !== 'done' && !findNeed(words));
+  const read = await Promise.all(doable.filter(({ kind }) => kind !== 'event').map((thought) => asJob(kit, thought)));
+  const isOnlyVague = ({ task, thought }: Job) => task && isVague(task) && thought.kind === 'remark';
+  const jobs = read.filter((job) => (job.thought.kind !== 'remark' || job.task) && !isOnlyVague(job));
+  const events = doable.filter(({ kind }) => kind === 'event');
+  if (jobs.length > 1) return withReminders(inTurn(jobs, minutes), events);
+  const [only] = jobs;
+  const isKnown = only?.task && !isVague(only.task);
+  return withReminders(isKnown ? brokenDown(only.task!, only.thought.words) : brokenDown(chosen, told), events);
+}
+
+export async function chooseOutline(kit: Kit, request: Request): Promise<Outline> {
+  const { told, thoughts, chosen, minutes } = request;
+  if (chosen.id === 'task-many') return forAList(kit, request);
+
+  const found = await findTask(kit, told, chosen.family);
+  // A vague word such as "homework" says less than the chip does.
+  const isWrittenQuestions = chosen.family === 'writing' && /question|sheet/i.test(told);
+  const task = found && (!isVague(found) || chosen.id === 'task-any' || isWrittenQuestions) ? found : chosen;
+  const halfWay = thoughts.some(({ kind }) => kind === 'done') && (await fromHalfWay(kit, request, task));
+  if (halfWay) return halfWay;
+  const parts = partsNeeded(told);
+  if (parts.length > 1) return ownParts(task, told, parts);
+
+  const named = thoughts.filter(({ kind, words }) => (kind === 'instruction' || kind === 'name') && !findNeed(words));
+  const jobs = (await Promise.all(named.map((thought) => asJob(kit, thought)))).filter(
+    (job) => job.thought.kind === 'instruction' || (job.task && !isVague(job.task)),
+  );
+  const steps = jobs.map(({ thought }) => thought).filter(({ kind }) => kind === 'instruction');
+  const kinds = new Set(jobs.flatMap((job) => (job.task && !isVague(job.task) ? [job.task] : [])));
+  // "Read it and answer the questions" is one known task, but "research owls and make a leaflet" is two.
+  const coversBoth = jobs.length === 2 && task.family === 'reading' && !task.general;
+  const narrowKinds = [...kinds].filter((each) => !each.general);
+  const isSeveral =
+    narrowKinds.length === jobs.length || new Set([...kinds].map(({ family }) => family)).size === jobs.length;
+  if (jobs.length > 1 && isSeveral && !coversBoth) return withReminders(inTurn(jobs, minutes), []);
+  if (
+    steps.length > 2 ||
+    (steps.length === 2 && !coversBoth && (task.general || task.broad || task.family === 'tidying'))
+  )
+    return ownSteps(kit, steps);
+  return { ...brokenDown(task, told), isGeneral: told !== '' && (!found || task.id === 'task-any') };
+}

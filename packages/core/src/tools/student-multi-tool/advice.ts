@@ -1,0 +1,100 @@
+// Advice that is built round the pupil's own words, for when those say more than a library situation would.
+import { lookUp } from '../../practice/glossary/look-up';
+import { generalSituation } from '../../practice/pupil-situations';
+import type { Advice } from '../../practice/pupil-situations/situation';
+import { findSaying, type FoundSaying } from '../../practice/sayings';
+import { shorten } from '../../text/words';
+
+const LONGEST_PART = 80;
+const quoted = (words: string) => `“${shorten(words, LONGEST_PART)}”`;
+const SET_THE_WORK = '{Teacher|The teacher who set it}, or a classmate who has started.';
+
+const meaningOf = ({ heard, meaning }: FoundSaying) =>
+  `Here is what ${heard ? `“${heard}” usually means` : 'those words usually mean'}. ${meaning}`;
+
+/** Something that a person said. */
+export const explainingSaying = (saying: FoundSaying): Advice => ({
+  why: meaningOf(saying),
+  options: [saying.action, 'If you are not sure, ask {speaker|the person who said it} to put it in plain words.'],
+  silent: 'Put the words below in a note or a message.',
+  words: `[{youSaid} ]${saying.ask}`,
+  who: '{Speaker|The person who said it}, or an adult you trust if you are still not sure.',
+});
+
+/** A word in a task that says what to do. */
+export const explainingCommand = (saying: FoundSaying, task?: string): Advice => ({
+  why: meaningOf(saying),
+  options: [
+    saying.action,
+    task
+      ? `Try the first bit of ${quoted(task)}. Then ask if you have it right.`
+      : 'Try one small part. Then ask if you have it right.',
+  ],
+  silent: `Write ${saying.heard ? `“${saying.heard}”` : 'those words'} with a question mark, and show it to {teacher|your teacher}.`,
+  words: `${saying.heard ? `I am not sure about “${saying.heard}”. ` : ''}${saying.ask}`,
+  who: SET_THE_WORK,
+});
+
+/** A subject word that the pupil asked about by name, if the glossary has it. */
+export function explainingTerm(asked: string): Advice | undefined {
+  const [concept, another] = lookUp(asked).concepts;
+  if (!concept || another) return undefined;
+  const term = `“${concept.term}”`;
+  return {
+    why: `One word may be hiding what to do. Here is what ${term} means. ${concept.definition}`,
+    options: [
+      `Look at an example first. ${concept.example}`,
+      'Read the task again with that meaning in mind. Try the first part.',
+    ],
+    silent: `Circle ${term} and point to it when an adult is near.`,
+    words: `I am not sure about ${term}. Can you show me one in this task?`,
+    who: SET_THE_WORK,
+  };
+}
+
+/** Something that the pupil wants to ask for, kept as their goal. */
+export const REQUESTING: Advice = {
+  why: 'You are allowed to ask[ to {yourWish}]. {Teacher|Your teacher} may not know that you want this.',
+  options: [
+    'Ask at a quiet time, and give one reason. If it cannot wait, ask now.',
+    'If the answer is no, ask what you could do instead.',
+  ],
+  silent: 'Copy the words below onto a note, and hand it over.',
+  words: '[{own} ]{wish}',
+  who: '{Teacher|Your teacher}, or another adult you trust who can ask with you.',
+};
+
+/** One instruction that the pupil copied in. */
+export const oneInstruction = (task: string): Advice => ({
+  why: `Your task is ${quoted(task)}. It may not say how to start, or it may use a word in a new way.`,
+  options: [
+    'Look in your book for one like it. Copy the way it starts.',
+    'Ask to see a finished example, or to watch the first step.',
+  ],
+  silent: 'Circle the part of the task that is not clear, and point to it.',
+  words: `The task says ${quoted(task)}. Can you show me the first step?`,
+  who: SET_THE_WORK,
+});
+
+/** Several instructions, set out one part at a time. `hasGap` is for a pupil who knows that they have lost some. */
+export function inOrder(steps: string[], hasGap: boolean): Advice {
+  const parts = steps.map((words, index) => `Part ${index + 1} is ${quoted(words)}.`);
+  const saying = steps.map((words) => findSaying(`it says ${words}`)).find((found) => found?.heard);
+  return {
+    ...generalSituation('instructions'),
+    why: `${hasGap ? `You have remembered ${steps.length} parts.` : `There are ${steps.length} things to do, one after another.`} ${parts.join(' ')}`,
+    options: [
+      `Start with part 1 only: ${quoted(steps[0]!)}. Leave the rest until that is done.`,
+      saying
+        ? `Check what “${saying.heard}” means. ${saying.meaning}`
+        : hasGap
+          ? 'Ask someone near you what comes next, and write it down.'
+          : 'Ask to see an example of any part that is not clear.',
+    ],
+    silent: `Write the numbers 1 to ${steps.length} on your page. Tick each one when that part is done.`,
+    words: hasGap
+      ? `I remember up to ${quoted(steps[steps.length - 1]!)}. Can you write down the rest?`
+      : `I am starting with ${quoted(steps[0]!)}. Can you check it before I go on?`,
+    who: SET_THE_WORK,
+  };
+}

@@ -1,0 +1,131 @@
+// The people, things and words in what a pupil told us, for the slots in a situation's wording.
+import { clausesOf, type Clause } from '../../practice/pupil-words/clauses';
+import { asYours } from '../../practice/pupil-words/pronouns';
+import type { Particulars } from '../../practice/pupil-words/slots';
+import { nameOfWork, workIn } from '../../practice/pupil-words/work-name';
+import { wordsOf } from '../../text/words';
+import { myDeed, ownStatement, ownWish, theirDeed } from './own-words';
+
+const PEER =
+  /\b(?:my|our) ((?:best |little |big |lab |older |younger )?(?:friends?|mates?|sister|brother|cousin|partner))(?![\w’])/i;
+const TEACHER =
+  /\b(?:(?:Mrs?|Ms|Dr|Miss)\.? \p{Lu}\p{Ll}+|(?:[Mm]y|[Tt]he|[Oo]ur) (?:(?:maths|math|science|English|history|geography|art|music|drama|French|Spanish|PE|supply|form) )?(?:teacher|coach|tutor|librarian))\b/u;
+const SCHOOL_ADULT = /\b(?:teacher|miss|sir|sub|report|marked|feedback|my (?:work|book|test|essay|homework))\b/i;
+const FAMILY = /^(?:my )?(mum|mom|dad|nan|nana|gran|grandma|grandad|grandpa|aunt|auntie|uncle|stepdad|stepmum)\b/i;
+const GAME =
+  /\b(?:football|soccer|basketball|netball|cricket|rugby|tennis|table tennis|dodgeball|kickball|handball|volleyball|hockey|rounders|tag|tig|four ?square|gaga ball|hide and seek|skipping|jump rope|hopscotch|manhunt|bulldog|chess|Uno|Minecraft|Roblox|Fortnite|(?:Pokemon )?cards|Pokemon|Lego)\b/i;
+const CLUB = /\b(?:(?!a |the |my |this |that |to |join |school |new |any )\w+ (?:club|team)|choir|orchestra)\b/i;
+const EVENT = /\b(?:party|disco|sleepover|dance|prom|trip|camp|residential)\b/i;
+const THING =
+  /\b(?:lost|forgot|forgotten|left|find|took|taken|takes|taking|broke|broken|ripped|stole|borrowed|ruined|using|used|bring|read|have) my ((?:(?:PE|reading|library|water|pencil|school|maths|math|science|new|favou?rite|Lego|Pokemon|swimming|gym|lunch|homework|permission|bus|English|exercise) ){0,2}\w+)/i;
+const QUESTION = /\b(?:questions?|number|q) ?(\d{1,3}[a-d]?)\b/i;
+const STUCK_ON =
+  /\b(?:don’t (?:get|understand)|stuck (?:on|with)|help (?:with|on)|confused (?:about|by|with)|(?:explained|explain|doing|learning)(?= \w)) (.+)/i;
+const AFTER_A_NAME =
+  / (?:and|at all|in class|again|twice|today|even|yet|\d+ times|so|really|too|like|for (?:me|tomorrow))\b.*/i;
+const IN_QUOTES = /["“‘]([^"”]{1,80}?)["”]|(?:^| )'([^']{1,80})'/;
+const REPORTED =
+  /\b(?:said|says|saying|wrote|writes|texted|replied|sent|commented|shouted|(?:told|tells|called|calls) (?:me|us))(?: me| back| that(?= (?:I|my|it|we|you)\b)| to me| just)* (?:to )?(.+)/i;
+const ASKED_ABOUT =
+  /\bwhat (?:does|do|is) (?:it mean (?:when|if) \w+ says? )?(.+?)(?: even)? (?:mean|means)\b|\bwhat (.+?) (?:means|mean|meant|is|are)\b|\bwhat(?:’s| is| are) (an? .+|\w+$)/i;
+const AFTER_THE_WORDS =
+  / (?:what (?:does|did|do|is) |is that|was that|when (?:I|we|he|she)|after (?:I|we)|(?:on|in|next to) my (?:\w+ )?(?:work|book|test|essay|story|homework|report)|and |in a \w+ (?:voice|way)|to me).*/i;
+const THEIR_TOPIC = /\b(?:talks?|talking|on) about ([\w’]+(?: (?!and|all|at|in|I|every)[\w’]+)?)/i;
+const MY_INTEREST =
+  /\bI (?:only |just |really )?(?:know about|like|love|(?:talk|talking) about|am into)(?: talking about)? ((?!to|it|them|that|being)[\w’]+(?: (?!and|all|at|in|too|a|so)[\w’]+)?)/i;
+const ROW_ABOUT = /\b(?:argu\w+|fight|fighting|row|fell out|disagree\w*) (?:with [\w ]{1,20}? )?(?:about|over) (.+)/i;
+const SUM =
+  /(\d[\d,]{0,8}(?:\.\d+)?) ?(x|×|\*|times|÷|divided by|\+|plus|-|−|minus|take away) ?(\d[\d,]{0,8}(?:\.\d+)?)(?![\d/])/i;
+const SIGNS: readonly (readonly [RegExp, string])[] = [
+  [/^[x×*]|times/i, '×'],
+  [/÷|divided/i, '÷'],
+  [/\+|plus/i, '+'],
+  [/./, '−'],
+];
+const RESULT = /(?:\bgot|\bget|=|\bequals|\banswer (?:is|was)) ?(-?\d[\d,./]*\d|-?\d)\b(?!.*=)/i;
+const LONGEST_QUOTE = 9;
+
+const short = (words: string | undefined, longest: number) =>
+  words && wordsOf(words).length <= longest ? words.trim() : undefined;
+
+const firstIn = (clauses: Clause[], pattern: RegExp) =>
+  clauses.map(({ words }) => pattern.exec(words)?.slice(1).find(Boolean)).find(Boolean);
+
+/** The word in "what does X mean" or "I don't know what X is". */
+export function askedAbout(told: string): string | undefined {
+  const asked = firstIn(clausesOf(told), ASKED_ABOUT)?.replace(/["“”']/g, '');
+  return asked && !/^(?:it|that|this|he|she|they|we|I|did|does|do|to)\b/i.test(asked) ? asked : undefined;
+}
+
+function saidIn(told: string, clauses: Clause[]): string | undefined {
+  const quoted = IN_QUOTES.exec(told)
+    ?.slice(1)
+    .find(Boolean)
+    ?.replace(/[.,!?]+$/, '');
+  return short(quoted ?? askedAbout(told) ?? firstIn(clauses, REPORTED)?.replace(AFTER_THE_WORDS, ''), LONGEST_QUOTE);
+}
+
+/** "You told me to hang on", for reminding someone of their words. */
+function reminderOf(said: string | undefined, told: string): string | undefined {
+  if (!said || !REPORTED.test(told)) return undefined;
+  if (/\b(?:told|tells) (?:me|us) to\b/i.test(told)) return `You told me to ${said}.`;
+  if (/\b(?:called|calls) me\b/i.test(told)) return `You called me “${said}”.`;
+  const verb = /\b(?:wrote|writes|texted|sent|commented|replied|report)\b/i.test(told) ? 'wrote' : 'said';
+  return /^I\b/.test(said) && !IN_QUOTES.test(told) ? `You ${verb} that ${said}.` : `You ${verb} “${said}”.`;
+}
+
+function sumIn(told: string): Particulars {
+  const [, left, sign, right] = /\d\/\d|\d[a-wyz]\b/i.test(told) ? [] : (SUM.exec(told) ?? []);
+  if (!left || !sign || !right) return { result: RESULT.exec(told)?.[1] };
+  const shown = SIGNS.find(([pattern]) => pattern.test(sign))![1];
+  const rounded = (number: string) => Number(Number(number.replace(/,/g, '')).toPrecision(1));
+  const [sum, rough] = [`${left} ${shown} ${right}`, `${rounded(left)} ${shown} ${rounded(right)}`];
+  return { sum, left, right, rough: rough === sum ? undefined : rough, result: RESULT.exec(told)?.[1] };
+}
+
+export function particularsIn(told: string): Particulars {
+  const clauses = clausesOf(told);
+  const [peer, named, relative] = [PEER.exec(told)?.[1], TEACHER.exec(told)?.[0], FAMILY.exec(told)?.[1]];
+  const teacher = named?.replace(/^(?:my|our)\b/i, 'your').replace(/^The/, 'the');
+  const said = saidIn(told, clauses);
+  const work = workIn(told);
+  const question = QUESTION.exec(told)?.[1];
+  const wish = ownWish(clauses);
+  const hardPart = nameOfWork(firstIn(clauses, STUCK_ON)?.replace(AFTER_A_NAME, '') ?? '');
+  const stuckOn = short(hardPart, 6) ?? (question && `question ${question}`);
+  const [thing, event, deed] = [THING.exec(told)?.[1], EVENT.exec(told)?.[0].toLowerCase(), myDeed(clauses)];
+  return {
+    them: peer && `your ${peer}`,
+    teacher,
+    speaker:
+      teacher ??
+      (relative && `your ${relative.toLowerCase()}`) ??
+      (/^(?:miss|sir|teacher)\b/i.test(told) ? 'your teacher' : /^coach\b/i.test(told) ? 'your coach' : undefined) ??
+      (peer ? `your ${peer}` : SCHOOL_ADULT.test(told) ? 'your teacher' : undefined),
+    said: said && `“${said}”`,
+    youSaid: reminderOf(said, told),
+    game: GAME.exec(told)?.[0],
+    club: CLUB.exec(told)?.[0].replace(/^.* team$/, 'the $&'),
+    event,
+    anEvent: event && `a ${event}`,
+    goTo: event && `go to the ${event}`,
+    myThing: thing && `my ${thing}`,
+    yourThing: thing && `your ${thing}`,
+    question: question && `question ${question}`,
+    stuckOn,
+    yourStuckOn: stuckOn && asYours(stuckOn),
+    theirTopic: THEIR_TOPIC.exec(told.replace(MY_INTEREST, ''))?.[1],
+    interest: MY_INTEREST.exec(told)?.[1],
+    row: short(firstIn(clauses, ROW_ABOUT)?.replace(AFTER_A_NAME, ''), 7),
+    work,
+    myWork: work && `my ${work}`,
+    yourWork: work && asYours(work),
+    own: ownStatement(clauses),
+    wish: wish && `Please can I ${wish}?`,
+    yourWish: wish && !/\bI\b/.test(wish) ? asYours(wish) : undefined,
+    myDeed: deed,
+    iDid: deed && `I ${deed}`,
+    theirDeed: theirDeed(clauses),
+    ...sumIn(told),
+  };
+}
