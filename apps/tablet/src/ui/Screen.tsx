@@ -83,8 +83,13 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
   const isLoose = isCramped && scroll;
   const edge = !isLoose && column;
   const variant = isPhone ? 'heading' : 'title';
+  const letter = LETTER_WIDTH * textSizes[variant] * textScale;
   const longestWord = Math.max(...title.split(/\s/).map(({ length }) => length));
-  const titleRoom = Math.max(TITLE_ROOM * fontScale, longestWord * LETTER_WIDTH * textSizes[variant] * textScale);
+  const titleRoom = Math.max(
+    longestWord * letter,
+    // A short title needs less, and stays beside Back on the narrowest screen.
+    Math.min(TITLE_ROOM * fontScale, title.length * letter),
+  );
   const header = (
     <View role={isLoose ? undefined : 'banner'} style={[edge, styles.header, !isPhone && styles.roomyHeader]}>
       {onBack && (

@@ -15,7 +15,7 @@ import { readUpload, type UploadedText } from './read-upload';
 import { RecentLessons } from './RecentLessons';
 import type { ToolForm } from './useToolForm';
 
-const SENT_WHOLE = 'A PDF, Word or PowerPoint file goes to the server whole to be read, with any names in it.';
+const SENT_WHOLE = 'Unless it is plain text, a file goes to the server whole, with any names in it.';
 const UNREADABLE = 'This file could not be opened. Choose it again, or paste the lesson instead.';
 
 export function Upload({ field, form }: { field: TextField; form: ToolForm }) {

@@ -61,7 +61,7 @@ export const LibraryItem = memo(function LibraryItem({ row, selected, choosing, 
         >
           {choosing && <Icon icon={selected ? SquareCheck : Square} tone="accent" />}
           {!isPhone && !isWide && <Picture id={tool?.picture} size={48} />}
-          <View style={styles.words}>
+          <View style={isCramped ? styles.ownLine : styles.words}>
             <Text strong numberOfLines={isCramped ? undefined : 3}>
               {row.title}
             </Text>
@@ -101,7 +101,8 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineOffset: -3,
   },
   wrapped: { flexWrap: 'wrap' },
-  wholeLine: { flexBasis: '100%' },
+  wholeLine: { flexBasis: '100%', flexWrap: 'wrap', rowGap: space.xs },
+  ownLine: { width: '100%' },
   words: { flex: 1 },
   behind: { width: 96, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useLock, useSettings, useStore } from '../../data/hooks';
 import type { LibraryFilter, LibraryRow } from '../../data/library';
 import { Button } from '../../ui/Button';
+import { useBackHandler } from '../../ui/leaving';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useLayout } from '../../ui/theme';
@@ -27,7 +28,7 @@ export function LibraryScreen() {
 }
 
 function Library({ locked, forPupil }: { locked: boolean; forPupil: boolean }) {
-  const { isWide } = useLayout();
+  const { isCramped, isWide } = useLayout();
   const { hasPin } = useLock();
   // With no PIN to do it, the filter keeps the teacher's items from being the first thing a pupil sees.
   const [filter, setFilter] = useState<LibraryFilter>(forPupil && !hasPin ? { mode: 'student' } : {});
@@ -36,6 +37,8 @@ function Library({ locked, forPupil }: { locked: boolean; forPupil: boolean }) {
   const [dialog, setDialog] = useState<{ action: RowAction; row: LibraryRow }>();
   const [chosen, setChosen] = useState<string[]>();
   const choosing = chosen !== undefined;
+  const stopChoosing = () => setChosen(undefined);
+  useBackHandler(choosing, stopChoosing);
   const { mutate: duplicate, isError: notCopied } = useMutation({ mutationFn: useStore().generations.duplicate });
   const closeDialog = () => setDialog(undefined);
 
@@ -78,7 +81,9 @@ function Library({ locked, forPupil }: { locked: boolean; forPupil: boolean }) {
     return (
       <View style={styles.columns}>
         <View style={[styles.list, isWide && !choosing ? styles.listBeside : styles.fill]}>
-          <Filters filter={filter} onChange={setFilter} toolIds={toolIds} showModes={!locked} />
+          {!(choosing && isCramped) && (
+            <Filters filter={filter} onChange={setFilter} toolIds={toolIds} showModes={!locked} />
+          )}
           {unlock}
           {notCopied && <Notice message="The copy could not be saved. Free some space and try again." />}
           <FlatList
@@ -126,6 +131,7 @@ function Library({ locked, forPupil }: { locked: boolean; forPupil: boolean }) {
       {...(!forPupil &&
         !choosing &&
         !!rows?.length && { actions: <Button label="Print several" onPress={() => setChosen([])} /> })}
+      {...(choosing && { onBack: stopChoosing, actions: !isCramped && <Button label="Done" onPress={stopChoosing} /> })}
       footer={chosen && <ChoosingBar chosen={chosen} listed={rows?.map((row) => row.id) ?? []} onChange={setChosen} />}
     >
       {body()}
