@@ -1,6 +1,11 @@
+import nlp from 'compromise';
 import type { RequestContext } from '../generation/wire';
+import { MADE_UP_NAMES } from '../safety/names-made-up';
 import { completionFor, usableLines, type Job } from './job';
 import type { Models } from './models';
+
+// Drafters ask the tagger whether a word is a person's name, and the app sends these in place of real ones.
+nlp.addWords(Object.fromEntries(MADE_UP_NAMES.map((name) => [name.toLowerCase(), 'FirstName'])));
 
 /** A library entry, found by how close an input is to its example phrases. */
 export interface Findable {

@@ -36,11 +36,15 @@ const A_PERSON_DOES = startsWith(`
   ${OFTEN}(?:need|sit|work|use|find|like|love|hate|get|want|keep|say|tell|call|ask|take|make|hit|kick|push|read|write)s
   ${OFTEN}(?:go|push|cr[iy]|tri|refus|struggl)es ${OFTEN}(?:said|told|took|kept|sat|got|went|threw|made|ran|felt|left)
   ${OFTEN}(?:push|kick|call|ask|punch|shout|laugh|refus|cri|tri|want|start|stopp|walk|ignor|grabb|help)ed and.(?:i|me)
+  ${OFTEN}[a-z]{2,}(?:s|ed).(?:me|my|us|him|her|at) bit lied
 `);
+// No helper verb comes before these endings.
+const A_FULL_VERB = /^ (?!always|perhaps|sometimes|afterwards)[a-z]+(?:[^aisu\W]s|[^e\W]ed)\b/i;
+const ASKS_ABOUT_A_PERSON = endsIn(`is was does did didn['’]?t doesn['’]?t`);
 const A_PERSON_MAY_DO = startsWith('hit hurt put cut let read to');
 const DONE_TO_A_PERSON = endsIn(`
   with for next.to beside near by asks? asked gives? gave helps? helped tells? told reminds? lets? sit seat pair
-  support friend called me.and
+  support friend called me.and like hate hit pushed kicked saw upset at about
 `);
 const OPENS_A_PHRASE = startsWith(`
   ${SUBJECTS} ${DETERMINERS} them there that all both where what which how out off up down be not have need
@@ -76,16 +80,19 @@ export function isUsedAsName({ word, hasCapital, isFirstName, before, after }: U
   const acts = isPossessive || A_PERSON_DOES.test(after);
   const opensSentence = /(?:^|[.!?:)\n•*“"-])[ \t]*$/.test(before);
   const opensPhrase = OPENS_A_PHRASE.test(after);
+  const isHelperBeforeFullVerb = HELPER_VERBS.has(word) && !isLittle && !opensPhrase && A_FULL_VERB.test(after);
 
   if (hasCapital) {
-    if (acts) return true;
-    if (opensSentence) return !opensPhrase && (!isLittle || /^\s*(?:$|[,:\n]|and )/.test(after));
+    if (acts || /^ (?:out of (?!\d|ten)|off task)/.test(after)) return true;
+    if (opensSentence) return !opensPhrase && (!isLittle || /^\s*(?:$|[,:(\n–-]|and )/.test(after));
+    if (DONE_TO_A_PERSON.test(before) || isHelperBeforeFullVerb) return true;
     // Headings have capitals too: "What Will We Learn?"
     return !((isLittle || HELPER_VERBS.has(word)) && (AFTER_A_SUBJECT.test(before) || /^ \p{Lu}\p{Ll}/u.test(after)));
   }
   if (isLittle || !isFirstName || AFTER_A_DETERMINER.test(before)) return false;
   if (acts) return true;
   if (opensSentence) return A_PERSON_MAY_DO.test(after) || /^[ .]*(?:$|\n)/.test(after);
+  if (isHelperBeforeFullVerb || (ASKS_ABOUT_A_PERSON.test(before) && !opensPhrase)) return true;
   const takesAnObject = /\b(?:gives?|gave|tells?|told) $/i.test(before);
   return DONE_TO_A_PERSON.test(before) && (takesAnObject || !opensPhrase);
 }

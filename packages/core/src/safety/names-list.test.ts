@@ -36,6 +36,12 @@ describe('a list of names', () => {
     ['Will,May', 'Will hit May. May told Will I would call.', '<1> hit <2>. <2> told <1> I would call.'],
     ['Will,Tom', 'will keeps kicking me. tom and will laughed', '<1> keeps kicking me. <2> and <1> laughed'],
     ['Will,May', 'SIT WITH WILL. PUPILS WILL DRAW. MAY IS AWAY.', 'SIT WITH <1>. PUPILS WILL DRAW. <2> IS AWAY.'],
+    [
+      'Will,Grace',
+      'why does will hate me? grace ignores me. i pushed will',
+      'why does <1> hate me? <2> ignores me. i pushed <1>',
+    ],
+    ['Mark,An', 'Mark out of seat. An - needs a break', '<1> out of seat. <2> - needs a break'],
     ['Mark,Hope', 'Mark shouted. I gave hope the pen.', '<1> shouted. I gave <2> the pen.'],
   ])('of %s is swapped out of “%s”', (names, text, expected) => {
     expect(sent(names.split(','), text)).toBe(expected);
@@ -45,9 +51,10 @@ describe('a list of names', () => {
     'Pupils will need a ruler, and will work in pairs. They will use arithmetic and may get stuck.',
     'What Will We Learn? Students Will Be Able To Add. Will it float? May I start? You WILL need glue.',
     'The trip is on 5 May, and the war ended in May 1945.',
-    'Mark your work. Mark answers in green. Ask a partner to help mark the quiz.',
+    'Mark out of ten. Mark out a pitch. Mark answers in green. Ask a partner to help mark the quiz.',
     'Cook the rice. Say why wood is used for boats. The Sun is a star.',
     'Long division. An owl can do it. Don’t hope for an art lesson.',
+    'Will plants grow in the dark? Each pair will always need to discuss, and may pass.',
     'Why did Henry VIII close the monasteries?',
     'my dad will hit me and i will run away',
   ])('leaves “%s” as it is', (text) => {
