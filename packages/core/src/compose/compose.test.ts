@@ -34,6 +34,7 @@ describe('checking a plan', () => {
   it.each([
     'A ruler',
     'Choose plan A.',
+    'Write F = m × a.',
     'Offer help with the first sum.',
     'Give feedback on one line only.',
     'Say: “I need…”',

@@ -3,7 +3,7 @@ import { sentencesOf } from '../text/sentences';
 
 const BROKEN = [
   // Ends on a word that needs another after it.
-  /(?<!\b[Pp]lan|\bpart|\bletter|\bor|\band|\bto|\bwrite|\bword|\buse)(?:^| )(?:an?|the|and|or|but|your|their|my|our|than|such as|e\.g)[.!]?$/,
+  /(?<!\b[Pp]lan|\bpart|\bletter|\bor|\band|\bto|\bwrite|\bword|\buse|[=×÷+−*/])(?:^| )(?:an?|the|and|or|but|your|their|my|our|than|such as|e\.g)[.!]?$/,
   /[,;(]$|\w [–-]$|^[,;:.)](?![\d.])/,
   // A slot that was filled with nothing, or with what code leaves behind.
   /“\s?”|\(\s?\)|[a-z] [,.;](?: |$)|,[,.]|[a-z]\.\.(?!\.)|\bundefined\b(?! (?:term|word|value|slope|gradient))|\bNaN\b|\[object /,

@@ -12,6 +12,8 @@ it.each([
   'Do not stop the rocking.',
   'What do you like to do at break?',
   'Keep the ruler still.',
+  'Things stay still until a force acts.',
+  'Sitting still takes energy that listening needs.',
   'Stand still for the freeze frame.',
   'Name a consequence for farmers.',
   'Never skip medication to save spoons.',

@@ -17,9 +17,9 @@ const FORCE = /\b(?:restrain\w*|seclu(?:de|sion))\b/i;
 
 const CLAUSE_LIMIT = 200;
 const NEGATION = /\b(?:no|not|never|nobody|without|instead of|rather than|in place of|avoid|drop|optional)\b|n['’]t\b/i;
-const HAS_A_VERB = /^ (?:is|are|do|does|will|can|may|often|rarely|seldom|optional)\b/;
+const HAS_A_VERB = /^ (?:is|are|do|does|will|can|may|takes|costs|often|rarely|seldom|optional)\b/;
 const REJECTED_AFTER =
-  /^[^.;!?]{0,60}(?:\b(?:not|never|optional|rarely|seldom|left out|painful|harder|worse|exhausting)\b|n['’]t\b)/i;
+  /^[^.;!?]{0,60}(?:\b(?:not|never|optional|rarely|seldom|left out|painful|harder|worse|exhausting|effort|energy)\b|n['’]t\b)/i;
 
 /** Words that are as often a description ("a task with no break"), and what must come before them to be advice. */
 const ADVICE_ONLY_AFTER: readonly [words: RegExp, before: RegExp][] = [

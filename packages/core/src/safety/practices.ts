@@ -22,7 +22,7 @@ const EYE_CONTACT: Practice = {
 
 const STILLNESS: Practice = {
   named:
-    /\b(?:sit|sits|sitting|stay|staying|keep|keeping) (?:(?:him|her|them|very|completely|perfectly|totally|really|nice and|(?:\w+ )?(?:body|bodies|legs|feet)) )?still\b|\bquiet hands\b|\bwhole[- ]body listening\b|\bhands still\b/i,
+    /(?<!\b(?:things|objects?|it) )\b(?:sit|sits|sitting|stay|staying|keep|keeping) (?:(?:him|her|them|very|completely|perfectly|totally|really|nice and|(?:\w+ )?(?:body|bodies|legs|feet)) )?still\b|\bquiet hands\b|\bwhole[- ]body listening\b|\bhands still\b/i,
   imposed:
     /\b(?:stand(?:s|ing)? still|stillness|firm handshakes?|(?:good|nice) sitting|sit(?:s|ting)? (?:nicely|properly|up straight))\b/i,
   note: 'Sitting still is left out because many pupils need to move in order to listen; offer a place to stand, something to hold or a job that involves walking.',
