@@ -3,13 +3,15 @@ export interface Row {
   columns: Int32Array;
   values: Float64Array;
   isPositive: boolean;
+  /** Its part of the loss, all rows together making 1. By default both classes count equally, whatever their sizes. */
+  share?: number;
 }
 
 const STEPS = 600;
 const RATE = 2;
 const MOMENTUM = 0.97;
 
-/** Logistic regression with an L2 penalty, by gradient descent. Both classes count equally, whatever their sizes. */
+/** Logistic regression with an L2 penalty, by gradient descent. */
 export function fit(rows: readonly Row[], featureCount: number, penalty: number) {
   const positives = rows.filter((row) => row.isPositive).length;
   const biasAt = featureCount;
@@ -17,11 +19,11 @@ export function fit(rows: readonly Row[], featureCount: number, penalty: number)
   const velocity = new Float64Array(featureCount + 1);
   for (let step = 0; step < STEPS; step++) {
     const gradient = weights.map((weight, index) => (index === biasAt ? 0 : (penalty * weight) / rows.length));
-    for (const { columns, values, isPositive } of rows) {
+    for (const { columns, values, isPositive, share } of rows) {
       let logOdds = weights[biasAt]!;
       for (let i = 0; i < columns.length; i++) logOdds += weights[columns[i]!]! * values[i]!;
       const classSize = isPositive ? positives : rows.length - positives;
-      const error = (1 / (1 + Math.exp(-logOdds)) - Number(isPositive)) / (2 * classSize);
+      const error = (1 / (1 + Math.exp(-logOdds)) - Number(isPositive)) * (share ?? 1 / (2 * classSize));
       for (let i = 0; i < columns.length; i++) gradient[columns[i]!]! += error * values[i]!;
       gradient[biasAt]! += error;
     }

@@ -16,7 +16,7 @@ export const requestsTyping = (change: (text: string) => string) =>
 /** Everyday and unusual requests to every tool, each holding `word`. Some will turn to the language model. */
 export const variedRequests = (word: string) => [
   // Rules cannot tell what "them" means here.
-  cardsRequest({ lesson: `Sort your ${word} beads into the pots. Count them. Draw a bar chart.`, stepCount: 3 }),
+  cardsRequest({ lesson: `Beads are in every ${word} pot. Count them. Draw a bar chart.`, stepCount: 3 }),
   ...requestsTyping(() => `Varnish the ${word} sextant`),
   ...requestsTyping((text) => `${text} ${word}`),
 ];

@@ -1,5 +1,5 @@
 // Rewords what a sentence asks of pupils as orders said to one pupil: verb first, one action each.
-import { capitalise, oneLine, uncapitalise, withoutFullStop } from '../text/words';
+import { capitalise, listOf, oneLine, uncapitalise, withoutFullStop } from '../text/words';
 import { OBJECT_FOLLOWS } from './clauses';
 import { LIKELY, type Directive } from './directive';
 import type { Moment } from './lesson';
@@ -45,7 +45,10 @@ function toSecondPerson(words: string): string {
     .replace(/\bof its own\b/g, 'of your own')
     .replace(/ and to (?=\w+ (?:the|an?|how|what|your)\b)/, ' and ')
     .replace(/ and (?:must|should|will) /, ' and ')
-    .replace(/\b(next to|beside|opposite|in front of|around) them\b/g, '$1 you')
+    .replace(
+      /\b(next to|beside|opposite|in front of|around|bother\w*|surpris\w+|interest\w*|matter\w* (?:most )?to|important to|reminds?|makes? (?=them (?:feel|think))) ?them\b/g,
+      (_, words: string) => `${words.trim()} you`,
+    )
     .replace(/\bhim(?: or |\/)her\b/gi, 'you')
     .replace(
       /\b(?:he(?: or |\/)she|they)\b(?= ?(?:['’](?:ve|d|ll)|have|had|can|could|would|will|might|think|thought|know|feel|felt|want|need|like|see|saw|hear|notice|learn|found|find|got|get|made|chose|did|do|agree|read|wrote|use|work|go|finish|observe|predict|remember|just|already|roll|play|collect|creat|infer|put|pick|wish|plan|chang|enjoy|discover|measur|record|come|meet|walk|listen|watch|believe|live|should|must|drew|built|are \w+ing))/gi,
@@ -78,7 +81,10 @@ function inPlainWords(words: string): string {
     .replace(/^listen (?!to|for|as|in|while|and|again|\w+ly)/i, 'listen to ')
     .replace(/\bworking (?=with (?:a|your) partner$)/, '')
     .replace(/,? \d+ minutes$(?<!(?:for|after|in|every|about|have|within|take|spend|wait|least|than) \d+ minutes)/i, '')
-    .replace(/^talk to your partner(?: ?[-–—:,] ?| (?=(?:wh|how).*\?))/i, 'talk to your partner: ')
+    .replace(/^talk to your partner(?: ?[-–—:,] ?| (?=(?:wh|how|is|are|do|does|can)\w*\b))/i, 'talk to your partner: ')
+    .replace(/^talk to your partner: (?:wh|how|is |are |do |does |can )[^?]*$/i, '$&?')
+    .replace(/^(talk to your partner): (?:about )?(?=[^?]+$)/i, '$1 about ')
+    .replace(/^(draw|write|make|find) the teacher (?=\d|an? )/i, '$1 ')
     .replace(
       /\b(tell|ask|show|with|to|\w+(?<!your|the|own|its|you|rather|would|\ba)(?= own)) (partner|own)\b/gi,
       '$1 your $2',
@@ -89,13 +95,16 @@ function inPlainWords(words: string): string {
 const withSetting = (words: string, setting?: string) =>
   setting && !/[:?]/.test(words) ? `${withoutFullStop(words)} ${uncapitalise(setting)}` : words;
 
+const SLASHED = /(?<!\p{L})\p{L}+(?:(?: \/ (?:\p{L}+ (?=\p{L}+ \/))?|\/(?=\p{L}{3}))\p{L}+)+/gu;
+
 const withoutAsides = (words: string) =>
   oneLine(
     words
       .replace(/(?<=\s)[([][^()[\]]*\p{L}{3}[^()[\]]*[)\]]/gu, '')
       .replace(/ \(\d+\)$| x\d\b| if nec\b\.?/g, '')
-      .replace(/(?<=\p{L}) \/ (?=\p{L})/gu, ' or ')
-      .replace(/\b\w+\/(?=\p{L}{3})/gu, (first) => `${first.slice(0, -1)} or `),
+      .replace(SLASHED, (all) =>
+        listOf(all.split(/ ?\/ ?/), /^(?:label|name|define|find|spot|identify)/i.test(words) ? 'and' : 'or'),
+      ),
   )
     .replace(/ ([,.:;?])/g, '$1')
     .replace(/^([^(]*)\)\.?$/, '$1')

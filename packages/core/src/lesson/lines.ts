@@ -66,7 +66,11 @@ function wrapWidthOf(physical: string[]): number {
   const lengths = physical.map((line) => line.length).sort((a, b) => b - a);
   const [longest = 0, , third = 0] = lengths;
   const hasSentences = physical.some((line) => /[.!?]$/.test(line.trim()));
-  return hasSentences && longest <= 140 && third > longest * 0.85 ? third : Infinity;
+  // A lower-case start after a short line is a new note, so the others probably are too.
+  const isNewNote = (line: string, index: number) =>
+    /^\p{Ll}/u.test(line) && (physical[index - 1] ?? '').length < third * 0.6;
+  const isJotted = physical.filter(isNewNote).length >= Math.max(1, physical.length / 12);
+  return hasSentences && !isJotted && longest <= 140 && third > longest * 0.85 ? third : Infinity;
 }
 
 export function toLines(text: string): Line[] {

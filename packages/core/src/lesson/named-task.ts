@@ -6,14 +6,19 @@ import { baseVerb, firstWord, isDoingVerb } from './verbs';
 const VERB_FOR_TASK: readonly [RegExp, string][] = [
   [/\bquestions?$/i, 'answer'],
   [/\b(?:video|clip|film|animation)$/i, 'watch'],
+  [/\b(?:demo|demonstration)$/i, 'watch'],
+  [/\w (?:photos?|pictures|images?|painting|cartoon|artefacts?)$/i, 'look at'],
   [/\bsong$/i, 'sing'],
   [/(?<!own |their |short )\bstory$/i, 'listen to'],
   [/\b(?:presentations?|speech)$/i, 'give'],
-  [/^(?:photo|screenshot)$/i, 'take'],
-  [/\b(?:graph|diagram|sketch|map|chart)$/i, 'draw'],
-  [/\b(?:exit (?:ticket|slip|card)|organi[sz]er|venn|log|table|survey|booklet)$/i, 'fill in'],
+  [/^(?:photos?|pictures?|images?)$/i, 'look at'],
+  [/\b(?:graph|(?<!venn )diagram|sketch|(?<!mind )map|(?<!flow )chart)$/i, 'draw'],
   [
-    /\b(?:kahoot|blooket|quizizz|gimkit|ttrs|hangman|pictionary|battleships|simon says|stuck in the mud|piggy in (?:the )?middle|game|bingo|dominoes|tag|charades|match(?:es)?|relays?|snap|splat|\dv\d)$/i,
+    /\b(?:exit (?:ticket|slip|card)|organi[sz]er|venn diagram|flow ?chart|log|(?<!times |\dx )table|booklet)$/i,
+    'fill in',
+  ],
+  [
+    /\b(?:kahoot|blooket|quizizz|gimkit|ttrs|hangman|pictionary|battleships|simon says|stuck in the mud|piggy in (?:the )?middle|game|bingo|dominoes|tag|charades|match(?:es)?|relays?|cricket|rounders|dodgeball|lotto|snap|splat|\dv\d)$/i,
     'play',
   ],
   [/\b(?:discussion|debate|vote|role-play|circle time|hot[- ]?seating)$/i, 'join in'],
@@ -27,7 +32,7 @@ const VERB_FOR_TASK: readonly [RegExp, string][] = [
     'make',
   ],
   [
-    /\b(?:quiz|worksheet|sheet|sort|test|puzzle|crossword|problems?|drills?|stretches|practical|experiment|hunt|walk|grid|sums|task|exercises?|circuit|fill|activity|practice|challenge|warm[- ]?up|cool[- ]?down|dictation|cloze|word ?search|match[- ]up|investigation|lab|analysis|jigsaw|calculations|race|write)$/i,
+    /\b(?:quiz|survey|(?:times|\dx) tables?|worksheet|sheet|sort|test|puzzle|crossword|problems?|drills?|stretches|practical|experiment|hunt|walk|grid|sums|task|exercises?|circuit|fill|activity|practice|challenge|warm[- ]?up|cool[- ]?down|dictation|cloze|word ?search|match[- ]up|investigation|lab|analysis|jigsaw|calculations|race|write|reading|spellings|carousel|sequence|routine)$/i,
     'do',
   ],
 ];
@@ -35,7 +40,7 @@ const NOT_A_NAME = /\b(?:is|are|was|were|will|has|have|teacher|i|we|you|they|it|
 const AFTER_THE_HEAD =
   / (?:on|about|of|in|from|with|to|for|using|that|at|back|(?:describ|explain|compar|show)ing) | ?[,:(]| [-–] | \d[\d–-]*(?: minutes)?$| \d+[-–]\d/;
 const COUNTED = /^(?:\d+ |(?:an?|the|one|two|three|four|five|six|ten) |questions? \d)/i;
-const SUM = /^[\d(][\d\s/.,+×x÷*()%=?-]*(?:of [\d.,]+)?$/;
+const SUM = /^[\d(][\d\s/.,+×x÷*()%=?-]*(?:of \d[\d., ]*)?$/;
 const order = (words: string): Directive => ({ form: 'order', words, certainty: 0.75, reported: true });
 
 function articleFor(verb: string, name: string, head: string): string {
@@ -50,7 +55,11 @@ export function namedTask(text: string): Directive | undefined {
     .replace(/^\d+ minutes? |^quick (?!write)/i, '')
     .replace(/^(.*\w{3}s) x ?(\d+)$/, '$2 $1');
   if (SUM.test(name)) return /\d\D+\d/.test(name) && !/^\d+[-/]\d+$/.test(name) ? order(`work out ${name}`) : undefined;
-  if (name.split(' ').length > 14 || NOT_A_NAME.test(name.replace(/\(.*\)/, '')) || name.endsWith(':'))
+  if (
+    name.split(' ').length > 14 ||
+    NOT_A_NAME.test(name.replace(/\(.*\)|(?<=\w (?:things?|ways?) )(?:you|they|we)\b.*/, '')) ||
+    name.endsWith(':')
+  )
     return undefined;
   const [, page, questions] = /^(page \d+),? (questions? \d[\d ,–-]*)$/i.exec(name) ?? [];
   if (page) return order(`answer ${questions} on ${page}`);
@@ -58,15 +67,27 @@ export function namedTask(text: string): Directive | undefined {
   if (/^questions? \d[\d ,–-]*(?:$|(?:in|on|from) )/i.test(name)) return order(`answer ${name}`);
   if (/^(?:results|findings|data|observations|answers|ideas) (?:in|into|on) /i.test(name))
     return order(`write their ${uncapitalise(name)}`);
+  if (
+    /^(?:\d|one|two|three) (?:\w+ )?(?:things?|ways?|reasons?|examples?|words?|adjectives|ideas?|targets?|differences?)\b/i.test(
+      name,
+    )
+  )
+    return order(`write ${name}`);
+  if (/^(?:goggles|aprons?|coats|gloves|bibs|headphones|shoes) on$|^\w+s away$/i.test(name))
+    return order(`put ${uncapitalise(name)}`);
+  if (/^(?:number bonds|times tables|spellings|handwriting|mental maths)\b/i.test(name))
+    return order(`practise ${uncapitalise(name)}`);
   if (/^\d ?v ?\d /.test(name)) return order(`play ${name}`);
   const first = firstWord(name);
   const isGerund = /.{3}ing$/i.test(first) && isDoingVerb(baseVerb(first) ?? '');
   if (isGerund && /^\S+ (?:the|an?|in|to|with|their|\w+s)\b/.test(name)) return order(name);
-  const head = name.split(AFTER_THE_HEAD)[0]!;
+  const head = /^[\w ]+ (?:quiz|test|worksheet|sheet|game|bingo|video|clip)$/i.test(name)
+    ? name
+    : name.split(AFTER_THE_HEAD)[0]!;
   const verb = head.split(' ').length <= 4 && VERB_FOR_TASK.find(([task]) => task.test(head))?.[1];
-  if (verb && !/ and /.test(head))
+  if (verb && !/ and |^start /i.test(head))
     return order(
-      `${verb} ${articleFor(verb, name, head)}${verb !== 'watch' || !head.includes(' ') ? name.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase()) : name}`,
+      `${verb} ${articleFor(verb, name, head)}${verb !== 'watch' || !head.includes(' ') ? name.replace(/^(?!Venn)\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase()) : name}`,
     );
   return /\w \w+ in (?:pairs|groups|teams)\b/.test(name) ? { form: 'unclear', words: name, certainty: 0.6 } : undefined;
 }

@@ -1,4 +1,5 @@
 // Walks a lesson's lines, keeping the teaching itself and setting aside standards, materials and notes.
+import { splitSentences } from '../text/sentences';
 import { isTimed, isTiming, labelKind, splitLeadIn, type LabelKind, type LeadIn } from './labels';
 import { toLines, withoutMarkup, type Line } from './lines';
 import { expandShorthand } from './shorthand';
@@ -27,7 +28,7 @@ export interface Outline {
 const STANDARD =
   /^\[?(?:LO|AS) ?\d(?![:–-])|^(?=\S*\d)(?=\S*[A-Z]{2})\w{1,5}(?:[.-]\w{1,8}){2,}\b|\[LO ?\d[^\]]*\]$(?<=^To .*)|^(?:learning outcome|assessment standard)s? ?\d|\bwe know this when\b|\bthe learners? (?:is|are|will be) able to/i;
 const SMALL_PRINT =
-  /(?: > .*){3}|^print this page|^\S+@\S+|©|^page \d|^\(?adapted from|^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\W*_{3}/i;
+  /^home > |^print this page|^\S+@\S+|©|^page \d|^\(?adapted from|^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\W*_{3}/i;
 const TITLE_LENGTH = 80;
 
 const isSetAside = (kind?: LabelKind) =>
@@ -65,7 +66,8 @@ class Outliner {
     // A lesson may be about "Time" or "Materials".
     const isTopic =
       !this.isStarted && !lead && !next?.listed && /^(?:time|materials|dates?|ages?|sources|links)$/i.test(text);
-    const kind = isTopic ? undefined : labelled;
+    const isLastStep = labelled === 'phase' && !next && isImperative(text);
+    const kind = isTopic || isLastStep ? undefined : labelled;
     if (line.column !== undefined) this.addCell(line, text, kind, lead);
     else if (kind && kind !== 'title') this.open(text, kind);
     else if (lead) this.addLabelled(line, text, lead);
@@ -121,6 +123,10 @@ class Outliner {
       !asksSomething(rest);
     if (namesActivity || (line.marked && kind !== 'title')) return this.open(text, kind);
     if (kind === 'phase' || kind === 'activity') this.open(label, kind);
+    // A whole plan may be typed on the line that names it.
+    const [opening = '', ...others] = kind === 'title' || kind === 'goal' ? splitSentences(rest) : [];
+    if (others.length >= 2)
+      return [{ raw: opening, kind }, { raw: rest.slice(opening.length).trim() }].forEach((each) => this.keep(each));
     this.keep({
       raw: rest,
       listed: line.listed,

@@ -2,7 +2,7 @@
 import type { Directive } from './directive';
 
 const AUDIENCE =
-  / (?:(?:to|with|for) )?(?:the |your )?(?:whole )?(?:students|pupils|learners|children|class)\b| as a (?:whole )?(?:class|group)| (?:aloud|out loud|together)\b/gi;
+  / (?<!of )(?:(?:to|with|for|a?round) )?(?:the |your )?(?:whole )?(?:students|pupils|learners|children|class)\b| as a (?:whole )?(?:class|group)| (?:aloud|out loud|together)\b/gi;
 
 const PUPILS_PART: readonly [RegExp, string, number][] = [
   [/^(?:show|play|watch) (.*\b(?:video|clip|film|animation)\b.*)/i, 'watch $1', 0.7],
@@ -12,6 +12,7 @@ const PUPILS_PART: readonly [RegExp, string, number][] = [
     'talk about $1',
     0.55,
   ],
+  [/^(?:tell|retell) (?:the )?(story .+)/i, 'listen to the $1', 0.49],
   [/^shared (write|read)(?:ing)? (?:of )?(.+)/i, 'help the class $1 $2', 0.55],
   [/^read (?!through|over|the following)(.+)/i, 'listen to the teacher read $1', 0.49],
   [/^(?:model|demo|demonstrate|show) (how to .+)/i, 'watch $1', 0.45],

@@ -1,31 +1,43 @@
-import nlp from 'compromise';
+import { isVerb } from '../../lesson/verbs';
+import { isRealWord } from '../../practice/pupil-words/dictionary';
 
+const PARTICLE = 'up|out|down|back|off|over|away|together';
+const PREPOSITION = 'at|of|using|with|on|in|from|into|onto|to|for|under|a?round|after|through|against';
 // The verb or a preposition, then the words up to the next one.
-const NOUN_SLOT =
-  /(?<=^\w+ (?:up |out |down |a?round )?|\b(?:at|of|using|with|on|in|from|into|onto) )(?!(?:up|out|down|a?round|at|of|with|on|in|from|into|to|for) )[\p{L}-]+(?: [\p{L}-]+){0,2}?(?=$|[,.:]| (?:[-–]|at|of|using|with|on|in|from|into|onto|to|for|and|about|as|together)\b)/gu;
+const NOUN_SLOT = new RegExp(
+  `(?<=(?:^[\\w-]+|teacher (?:model|read|explain|introduce)|how to \\w+) (?:(?:${PARTICLE}) )?|\\b(?:${PREPOSITION}) )(?!(?:${PARTICLE}|${PREPOSITION})\\b)\\p{L}[\\p{L}-]*(?: \\p{L}[\\p{L}-]*){0,2}?(?=$|[,.:]| (?:[-–]|\\d+ (?:times|minutes)|(?:${PARTICLE}|${PREPOSITION}|and|about|as|by|aloud|again|\\w+ly|explaining|describing|showing)\\b))`,
+  'gu',
+);
 const NEEDS_NO_ARTICLE =
-  /\b(?:the|an?|your|each|every|own|some|this|that|one|two|three|four|five|another|it|them|what|how|why|at|of|with|on|in|to|for|and|using|back|aloud|me|everything|something|water|best|pen|pencil|alone|again|first|next|part|turns|direction|order|silence|front|place|time|half)\b/i;
+  /\b(?:the|an?|your|their|each|every|own|some|any|all|both|no|this|that|these|another|other|one|two|three|four|five|six|ten|its?|them|you|yourself|me|my|our|us|him|his|her|more|less|as|by|then|vs|wh\w+|how|if|and|or|is|are|\w+thing|\w+ly)\b|(?:^| )(?:here|there|today|tomorrow|yesterday|forward|straight|hello|goodbye|hot|cold|recess|break|quiet|life|first|next|last|again|alone|part|turn|order|silence|front|place|time|half|memory|purpose|role|size|colou?r|red|blue|green|yellow|purple|black|left|right|high|low|pen|pencil|paper|water|scale|detail|full|homework|end|sleep|lunch|home|school|aloud|well|best)$/i;
+const PUPILS_OWN =
+  /^(?:best|favou?rite) |^(?:hands?|arms|legs|feet|fingers?|name|coat|bag|shoes|apron|goggles|lunchbox|work|answers?|ideas|results|findings|prediction|partner|group|whiteboard|(?:reading |exercise )?book|notebook|journal|laptop)$/i;
+const MATERIAL = /^(?:clay|soil|sand|card|tape|glue|string|paint|chalk|foil|wool|wood)$/;
+const MAKES_IT = /^(?:write|draw|make|create|design|build|plan|(?:roll|shape|fold|turn|make) .* into) $/i;
+
+const canBeCounted = (noun: string) =>
+  [`${noun}s`, `${noun}es`, noun.replace(/y$/, 'ies')].some((plural) => plural !== noun && isRealWord(plural));
+
+function articleFor(words: string, before: string): string | undefined {
+  const [first = '', ...others] = words.split(' ');
+  const head = others.pop() ?? first;
+  const isInfinitive = / to $/.test(before) && isVerb(first);
+  if (isInfinitive || /[:?"“]/.test(before) || /^play $/i.test(before)) return undefined;
+  if (PUPILS_OWN.test(words) && !/teacher|line of/i.test(before) && !(MAKES_IT.test(before) && /s$/.test(head)))
+    return 'your';
+  if (
+    NEEDS_NO_ARTICLE.test(words) ||
+    (words === head && / (?:from|with) $/.test(before) && MATERIAL.test(head)) ||
+    /^\p{Lu}\p{Ll}|(?:^| )(?:\p{Lu}+|\p{L})$/u.test(words) ||
+    /(?:[^s]s|\w{3}ing)$/.test(head) ||
+    !canBeCounted(head.toLowerCase())
+  )
+    return undefined;
+  return MAKES_IT.test(before) ? (/^[aeiou]/i.test(words) ? 'an' : 'a') : 'the';
+}
 
 /** Shorthand drops "the" and "a", which a child reading a card needs: "Look at picture" to "Look at the picture". */
-export function withArticles(order: string): string {
-  return order.replace(NOUN_SLOT, (words, at: number) => {
-    const isOneThing =
-      !/s$|^\p{Lu}\p{Ll}/u.test(words) &&
-      nlp(`the ${words}`).has('^the (#Adjective|#Noun|#Gerund)* #Noun$') &&
-      !/ly$/.test(words);
-    if (
-      !isOneThing ||
-      NEEDS_NO_ARTICLE.test(words) ||
-      nlp(words).has('#Adjective$') ||
-      (/(?:^play| in) $/i.test(order.slice(0, at)) &&
-        !/ /.test(words) &&
-        !/circle|book|table|grid|atlas|box/.test(words)) ||
-      /[:?]/.test(order.slice(0, at))
-    )
-      return words;
-    const isNew = /^(?:write|draw|make|create|design|build|plan|(?:roll|shape|fold|turn|make) .* into) $/i.test(
-      order.slice(0, at),
-    );
-    return `${isNew ? (/^[aeiou]/i.test(words) ? 'an' : 'a') : 'the'} ${words}`;
-  });
-}
+export const withArticles = (order: string): string =>
+  order.replace(NOUN_SLOT, (words, at: number) =>
+    [articleFor(words, order.slice(0, at)), words].filter(Boolean).join(' '),
+  );

@@ -10,7 +10,9 @@ const CLAUSE_BREAK =
   /[;:] | ?[–—] ?| - |,? (?:so that|so (?=you|it|they|the)|because|in order to|for example|for instance|e\.g\.|i\.e\.|such as|making sure|being careful|remembering|as long as|as shown|as follows|even if|but|while|whilst|until|before|after|when|if (?=possible|necessary|needed|you (?:can|need|have|wish))|or (?=\w+ (?:the|an?|your) ))|, (?=(?:which|who|where|as|with|and|or|then|like|including|\w+ing)\b)| and (?=\w+ (?:the|an?|your|it|them|up|down|what|how|that|if|whether)\b)| to (?=(?:indicate|see|find|show|make|help|get|check|determine|create|form|explore|ensure|keep|produce|understand|represent)\b)| (?:by|using) (?=\w+ing\b|the |an? |your )/g;
 const PHRASE_BREAK = / (?=(?:that|which|with|for|in|on|from|at|about|during|by) )/g;
 const LEFT_HANGING =
-  /\b(?:the|an?|of|to|and|or|in|on|for|with|your|is|are|be|that|what|how|which|whether|if|sure|each|both|either|between \w+(?: \w+)?|as (?:many|much)(?: \w+){0,2}|you|think|happens?|indicate|show|see|(?:is|are) \w+ing)$/i;
+  /\b(?:the|an?|of|to|and|or|in|on|for|with|your|is|are|be|that|what|how|which|whether|if|but|not|sure|each|both|either|between \w+(?: \w+)?|as (?:many|much)(?: \w+){0,2}|you|think|happens?|indicate|show|see|(?:is|are) \w+ing)$/i;
+const CAN_END_A_SENTENCE =
+  /\b(?:think|happens?|is|are|you|each|in|on|show|see|\w+ing|(?<=\bwh\w+ .{5,60})(?:for|of|with|to|be))$/;
 const POINTS_AHEAD = /\b(?:the following|as follows|these steps)\b/i;
 
 const isBalanced = (text: string) =>
@@ -43,12 +45,7 @@ export interface Fitted {
 /** An order that fits on a card, or undefined when no cut leaves it whole. */
 export function fitToCard(order: string): Fitted | undefined {
   const text = selfContained(order);
-  if (
-    !text ||
-    text.split(' ').length < 2 ||
-    LEFT_HANGING.test(text.replace(/\b(?:think|happens?|is|are|you|each|in|on|show|see|\w+ing)$/, 'x'))
-  )
-    return undefined;
+  if (!text || text.split(' ').length < 2 || LEFT_HANGING.test(text.replace(CAN_END_A_SENTENCE, 'x'))) return undefined;
   if (fits(text)) return isBalanced(text) ? { text } : undefined;
   const [, question] = /^Answer the question: (.*)/.exec(text) ?? [];
   if (question) return fits(`Answer: ${question}`) ? { text: `Answer: ${question}` } : undefined;
@@ -57,5 +54,3 @@ export function fitToCard(order: string): Fitted | undefined {
   const phrase = longestHead(text, PHRASE_BREAK, 5);
   return phrase && nlp(phrase).has('#Noun$') ? { text: phrase, cutAt: 'phrase' } : undefined;
 }
-
-export const withFullStop = (text: string): string => (/[.?!]["”'’]?$/.test(text) ? text : `${text}.`);

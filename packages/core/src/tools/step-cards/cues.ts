@@ -1,0 +1,130 @@
+// What the ranker sees of a proposed card: its own words, the words around it, and its place in the lesson.
+import type { Lesson, Moment } from '../../lesson/lesson';
+import { couldBeEithers, isDoingVerb, isTeachingVerb } from '../../lesson/verbs';
+import { isRealWord } from '../../practice/pupil-words/dictionary';
+import { contentStems, wordsOf } from '../../text/words';
+import { dangles } from './faults';
+import type { Proposal } from './proposals';
+import type { Word } from './tagged';
+import { lacksItsObject } from './things';
+
+const PUPILS =
+  /^(?:students?|pupils?|learners?|child(?:ren)?|kids?|class|groups?|pairs?|partners?|teams?|every(?:one|body)|they|them)\b/;
+const ADULT = /^(?:i|i['’]\w+|me|my|teachers?|ta|mr|mrs|ms|miss|aide)$/;
+const INNER = /^(?:that|which|who|what|how|why|if|when|where|whether|because|so|until|unless|as|once|before|while)$/;
+
+const band = (value: number, ...tops: number[]) => tops.filter((top) => value > top).length;
+
+/** A word as a kind, so that what is learnt about "students" holds for "pupils". */
+function kindOf(word?: Word): string {
+  if (!word) return 'none';
+  if (word.tag === 'Mark' || /[,;:.]$/.test(word.typed)) return `mark ${word.typed.slice(-1)}`;
+  if (PUPILS.test(word.bare)) return 'pupils';
+  if (ADULT.test(word.bare)) return 'adult';
+  return /Modal|Preposition|Conjunction|Pronoun|Determiner|QuestionWord/.test(word.tag) ? word.bare : word.tag;
+}
+
+function wordingCues({ text, cutAt, thingFrom, isUnnamed, words, first, last }: Proposal): string[] {
+  const own = wordsOf(text);
+  const [verb = '', second] = own;
+  const tags = words.slice(first + 1, last + 1).map(({ tag }) => tag);
+  const unknown = own.filter((word) => /^[a-z]+$/.test(word) && !isRealWord(word));
+  const marks: [string, unknown][] = [
+    ['dangles', dangles(text)],
+    ['no object', lacksItsObject(text)],
+    ['unnamed', isUnnamed],
+    ['verb alone', first === last],
+    ['acronym', /\b[A-Z]{2,}/.test(text)],
+    ['dash', / [-–—>] /.test(text)],
+    ['colon', text.includes(':')],
+    ['quotation', /["“]/.test(text)],
+    ['question', text.endsWith('?')],
+    ['number', /\d/.test(text)],
+    ['name', / \p{Lu}\p{Ll}/u.test(text)],
+    ['no determiner', !/\b(?:the|an?|your|each|one|two|three|\d+|wh\w+|how)\b/i.test(text)],
+    [
+      'second action',
+      own.some((word, place) => place > 2 && /^(?:and|then)$/.test(own[place - 1]!) && isDoingVerb(word)),
+    ],
+    ['action after comma', [...text.matchAll(/[,;] (?:and |then )?(\w+) /g)].some(([, word]) => isDoingVerb(word!))],
+    ['known verb', isDoingVerb(verb)],
+  ];
+  return [
+    `verb ${verb}`,
+    `opens ${verb} ${second}`,
+    `then ${tags[0]} ${tags[1]}`,
+    `second ${kindOf(words[first + 1])}`,
+    `ends ${own[own.length - 1]}`,
+    `ends as ${tags[tags.length - 2]} ${tags[tags.length - 1]}`,
+    `length ${band(own.length, 2, 3, 4, 6, 9, 13)}`,
+    `commas ${band(text.split(',').length, 1, 2, 3)}`,
+    `unknown ${band(unknown.length, 0, 1)}`,
+    `cut ${cutAt}`,
+    `thing ${thingFrom}`,
+    ...marks.filter(([, applies]) => applies).map(([mark]) => mark),
+    ...own.slice(1).map((word) => `has ${word}`),
+    ...tags.map((tag) => `holds ${tag}`),
+  ];
+}
+
+function surroundingCues({ words, first, last, moment, directive, origin }: Proposal): string[] {
+  const before = words.slice(0, first);
+  const actor = [...before]
+    .reverse()
+    .find(({ bare }) => PUPILS.test(bare) || ADULT.test(bare) || /^(?:we|you)\b/.test(bare));
+  const inner = [...before].reverse().findIndex(({ bare }) => INNER.test(bare));
+  const { bare: verb = '', tag } = words[first] ?? {};
+  const form = /(?:ing|s)$/.exec(verb)?.[0] ?? 'base';
+  const whose = isTeachingVerb(verb) ? 'teaching' : couldBeEithers(verb) ? 'either' : 'doing';
+  const sure = band(directive.certainty, 0, 0.32, 0.5, 0.65, 0.79, 0.89);
+  const [left, right] = [kindOf(words[first - 1]), kindOf(words[last + 1])];
+  const stop = /[,;:]?$/.exec(words[last]?.typed ?? '')![0];
+  return [
+    `${origin} ${sure}`,
+    `${origin} ${moment.voice}`,
+    `${moment.voice} sure ${sure}`,
+    `${moment.voice} ${whose} ${first === 0}`,
+    `${moment.voice} actor ${kindOf(actor && { ...actor, typed: actor.bare })}`,
+    `${moment.role} ${origin}`,
+    `${directive.form} ${directive.role ? 'role' : ''}`,
+    `after ${left} ${form}`,
+    `after ${kindOf(words[first - 2])} ${left}`,
+    `after word ${words[first - 1]?.bare}`,
+    `tagged ${tag} ${form}`,
+    `inner ${band(inner, -1, 1, 3, 7)}`,
+    `before ${stop} ${right}`,
+    `before ${right} ${words[last + 2]?.tag}`,
+    `rest ${band(words.length - last - 1, 0, 3, 8)}`,
+    `sentence ${words[0]?.bare} ${first === 0}`,
+    ...before.slice(-8).map(({ bare }) => `follows ${bare}`),
+  ];
+}
+
+/** The cues of each proposal for one lesson. */
+export function cuesFor(lesson: Lesson): (proposal: Proposal) => string[] {
+  const topic = new Set(contentStems(`${lesson.title} ${lesson.goal ?? ''}`));
+  const counts = new Map<string, number>();
+  for (const stem of lesson.moments.flatMap(({ text }) => [...new Set(contentStems(text))]))
+    counts.set(stem, (counts.get(stem) ?? 0) + 1);
+  const places = new Map<Moment, number>(lesson.moments.map((moment, place) => [moment, place]));
+
+  return (proposal) => {
+    const { moment, text } = proposal;
+    const stems = contentStems(text).slice(1);
+    const place = places.get(moment) ?? 0;
+    const cues = [
+      ...wordingCues(proposal),
+      ...surroundingCues(proposal),
+      `label ${moment.label}`,
+      `${moment.voice} listed ${moment.listed}`,
+      `${moment.voice} length ${band(stems.length, 1, 2, 4)}`,
+      `between ${lesson.moments[place - 1]?.role} ${lesson.moments[place + 1]?.role}`,
+      `place ${band(place / lesson.moments.length, 0, 0.1, 0.3, 0.6, 0.9)}`,
+      `lesson ${band(lesson.moments.length, 8, 16, 32)}`,
+      `on topic ${band(stems.filter((stem) => topic.has(stem)).length, 0, 1)}`,
+      `recurs ${band(stems.filter((stem) => counts.get(stem)! >= 2).length, 0, 1, 2)}`,
+      ...wordsOf(moment.heading ?? 'none').map((word) => `under ${word}`),
+    ];
+    return [...new Set(cues)];
+  };
+}

@@ -1,0 +1,45 @@
+import nlp from 'compromise';
+import { isDoingVerb } from '../../lesson/verbs';
+import { uncapitalise } from '../../text/words';
+import { endsFrom, stretch, type Phrase } from './phrases';
+import type { Word } from './tagged';
+
+const AUXILIARY = /^(?:is|are|be|will|should|must|to|can|needs?|then|now|next|first|also|all|\w+ly)$/;
+const LONGEST_SUBJECT = 7;
+const ABOUT_PEOPLE =
+  /\b(?:students?|pupils?|learners?|child(?:ren)?|class|they|you|it|this|that|which|who|what|there|groups?|pairs?)\b/i;
+
+function doneTo({ bare }: Word): string | undefined {
+  const [forms] = nlp(bare).tag('PastTense').verbs().conjugate() as { Infinitive?: string }[];
+  const verb = forms?.Infinitive;
+  return verb && isDoingVerb(verb) && (verb !== bare || /^(?:put|cut|set|spread|read|split)$/.test(bare))
+    ? verb
+    : undefined;
+}
+
+/** "The apples are then sliced into the dish" is "slice the apples into the dish". */
+export function passivePhrases(words: readonly Word[]): Phrase[] {
+  return words.flatMap((word, place) => {
+    if (!/^(?:is|are|be)$/.test(word.bare) || word.isEnclosed) return [];
+    let [subjectEnd, participle] = [place, place];
+    while (subjectEnd >= 0 && AUXILIARY.test(words[subjectEnd]!.bare)) subjectEnd--;
+    while (words[participle] && AUXILIARY.test(words[participle]!.bare)) participle++;
+    let first = subjectEnd;
+    while (first > 0 && !/[,;:]$|^(?:and|then|while|before|once|after|when)$/i.test(words[first - 1]!.typed)) first--;
+    if (first < 0 || subjectEnd - first >= LONGEST_SUBJECT || !words[participle]) return [];
+    const [verb, subject] = [doneTo(words[participle]!), stretch(words, first, subjectEnd)];
+    if (
+      !verb ||
+      ABOUT_PEOPLE.test(subject) ||
+      /\b(?:no|not|never)\b/i.test(subject) ||
+      words[participle + 1]?.bare === 'by'
+    )
+      return [];
+    const standsAlone = /[,.;]$/.test(words[participle]!.typed) || words[participle + 1]?.bare === 'and';
+    return (standsAlone ? [participle] : endsFrom(words, participle)).map((last) => ({
+      first,
+      last,
+      words: `${verb} ${uncapitalise(subject)} ${stretch(words, participle + 1, last)}`,
+    }));
+  });
+}

@@ -1,0 +1,185 @@
+// Every card that a lesson's sentences could give, in several wordings.
+import { orderFrom } from '../../lesson/actions';
+import { LIKELY, type Directive } from '../../lesson/directive';
+import type { Moment } from '../../lesson/lesson';
+import { FOR_SOME_PUPILS } from '../../lesson/moments';
+import { namedTask } from '../../lesson/named-task';
+import { questionIn } from '../../lesson/questions';
+import { whileTeacherLeads } from '../../lesson/teacher-led';
+import { firstWord } from '../../lesson/verbs';
+import { namesDeclinedPractice } from '../../safety/declined';
+import { withoutFullStop } from '../../text/words';
+import { withArticles } from './articles';
+import { isForPupil } from './faults';
+import { passivePhrases } from './passives';
+import { stretch, verbPhrases, type Phrase } from './phrases';
+import { fitToCard } from './shorten';
+import { taggedWords, type Word } from './tagged';
+import { lastThingIn, objectOf, withThing } from './things';
+
+interface Reading {
+  /** `rule`: the lesson's reader found it. The others are guesses from the shape of the words. */
+  origin: 'rule' | 'verb' | 'lead' | 'passive' | 'name' | 'question';
+  directive: Directive;
+  /** Places in the sentence's words. */
+  first: number;
+  last: number;
+}
+
+export interface Proposal extends Reading {
+  text: string;
+  moment: Moment;
+  words: readonly Word[];
+  cutAt?: 'clause' | 'phrase';
+  /** Where a thing that the sentence left unnamed was taken from. */
+  thingFrom?: string;
+  /** The same reading also has a wording that names its thing. */
+  isUnnamed?: boolean;
+}
+
+/** A sentence is tagged and searched only this far. */
+const LONGEST_SENTENCE = 500;
+const ASKS = /^["“]?(?:wh(?:at|y|ich|o|ere|en(?= (?:do|did|is|was|would)\b))|how|is|are|was|does|did|would|should)\b/i;
+const LEAD =
+  /^(?:when(?:ever)?|wherever|(?:each|every) time|(?:on|in|at|under|next to|beside|with) (?:the|an?|your|their|each))\b/i;
+
+const isTerse = (sentence: string) => sentence.length < 45 && !/\b(?:the|an?|your|their)\b/i.test(sentence);
+
+function placed(directive: Directive, text: string, words: readonly Word[]): Reading {
+  const from = text.indexOf(directive.words);
+  const inside = words.flatMap((word, place) =>
+    word.to > from && word.from < from + directive.words.length ? place : [],
+  );
+  const [first = 0, last = words.length - 1] = from < 0 ? [] : [inside[0], inside[inside.length - 1]];
+  return { origin: 'rule', directive, first, last };
+}
+
+/** The pieces of a note, as its punctuation divides them. */
+function fragments(words: readonly Word[]): Phrase[] {
+  const ends = words.flatMap((word, place) => {
+    const next = words[place + 1];
+    const isEnd =
+      !next || (!next.isEnclosed && (/[,:;]$/.test(word.typed) || /^(?:[-–—>→]|->|then)$/.test(next.typed)));
+    return isEnd ? place : [];
+  });
+  return ends.map((last, index) => {
+    let first = index === 0 ? 0 : ends[index - 1]! + 1;
+    while (first < last && /^(?:|then|and|pupils)$/.test(words[first]!.bare)) first++;
+    return { first, last, words: stretch(words, first, last).replace(/[,:;]$/, '') };
+  });
+}
+
+function questions(words: readonly Word[], isNotes: boolean): Reading[] {
+  return words.flatMap((word, first) => {
+    const opens =
+      ASKS.test(stretch(words, first, first + 3)) &&
+      (first === 0 || /[,:–—>?)-]$|^(?:ask|discuss)$/i.test(words[first - 1]!.typed));
+    const marked = words.findIndex((each, place) => place > first && each.typed.includes('?'));
+    // Notes often leave the question mark off.
+    const last = marked < 0 && isNotes ? words.length - 1 : marked;
+    const directive =
+      opens && last > 0 && questionIn(`${withoutFullStop(stretch(words, first, last).replace(/\?.*/, ''))}?`, false);
+    return directive ? [{ origin: 'question' as const, directive, first, last }] : [];
+  });
+}
+
+/** "Wherever the mood changes, draw a star" needs its opening words on the card. */
+function withLead(readings: readonly Reading[], words: readonly Word[]): Reading[] {
+  const comma = words.findIndex(({ typed }) => typed.endsWith(','));
+  const setting = stretch(words, 0, comma).slice(0, -1);
+  if (!LEAD.test(setting)) return [];
+  const main = readings.find(({ first }) => first > comma)?.first ?? Infinity;
+  return readings
+    .filter(({ first, directive }) => first === main && first - comma <= 4 && !directive.setting)
+    .map((reading) => ({ ...reading, origin: 'lead', directive: { ...reading.directive, setting } }));
+}
+
+function readingsOf(moment: Moment, words: readonly Word[]): Reading[] {
+  const ruled = moment.directives.map((directive) => placed(directive, moment.text, words));
+  if (FOR_SOME_PUPILS.test(moment.text) || moment.label === 'preparation') return ruled;
+  const clipped = moment.voice === 'notes';
+  const guess =
+    (origin: Reading['origin']) =>
+    ({ first, last, words: typed }: Phrase): Reading => {
+      const known = ruled.find((each) => each.first === first && each.directive.form === 'order')?.directive;
+      const reported =
+        known?.reported ??
+        ((moment.voice !== 'pupil' || /^(?:\w+,? )?they\b/i.test(moment.text)) && !/\byour\b/.test(typed));
+      return {
+        origin,
+        first,
+        last,
+        directive: { certainty: 0, ...known, form: 'order', words: typed, reported, clipped },
+      };
+    };
+  const names = (clipped ? fragments(words) : []).flatMap((fragment) => {
+    const isOrder = ruled.some(
+      ({ first, directive }) => first === fragment.first && directive.words.startsWith(fragment.words.slice(0, 8)),
+    );
+    const task = isOrder ? undefined : (namedTask(fragment.words) ?? whileTeacherLeads(fragment.words));
+    if (task?.form !== 'order') return [];
+    // "Venn diagram: cats / dogs" says what the task is about after its name.
+    const last = words.length - 1;
+    const detail = words[fragment.last]!.typed.endsWith(':')
+      ? [{ ...fragment, last, words: `${task.words}: ${stretch(words, fragment.last + 1, last)}` }]
+      : [];
+    return [{ ...fragment, words: task.words }, ...detail];
+  });
+  const verbs = verbPhrases(words, clipped).map(guess('verb'));
+  return [
+    ...ruled,
+    ...verbs,
+    ...withLead(verbs, words),
+    ...passivePhrases(words).map(guess('passive')),
+    ...names.map(guess('name')),
+    ...questions(words, clipped),
+  ].sort((a, b) => a.first - b.first);
+}
+
+/** The things that "it" or a missing object could be, and where each comes from. */
+function thingsBefore(reading: Reading, words: readonly Word[], earlier: readonly Proposal[], previous?: Moment) {
+  const isLikely = (each: Proposal) =>
+    each.words === words ? each.last < reading.first : each.directive.certainty >= LIKELY;
+  const action = earlier.filter(isLikely).pop();
+  const isNear = action && (action.words === words || action.moment === previous);
+  const inSentence = lastThingIn(stretch(words, 0, reading.first - 1).replace(/[,:;–-]+$/, ''));
+  return [
+    ...(isNear
+      ? objectOf(action.text).map((thing) => ({ thing, from: action.words === words ? 'action' : 'last action' }))
+      : []),
+    ...inSentence.map((thing) => ({ thing, from: 'sentence' })),
+    ...(inSentence.length === 0
+      ? lastThingIn(previous?.text ?? '').map((thing) => ({ thing, from: 'last sentence' }))
+      : []),
+  ];
+}
+
+export function proposalsOf(moments: readonly Moment[]): Proposal[] {
+  const all: Proposal[] = [];
+  moments.forEach((moment, index) => {
+    const words = taggedWords(moment.text.slice(0, LONGEST_SENTENCE));
+    const start = all.length;
+    // A piece of a sentence about masking or a sanction could carry it past the checks on wording.
+    const readings = readingsOf(moment, words).filter(
+      ({ origin }) => origin === 'rule' || !namesDeclinedPractice(moment.text),
+    );
+    for (const reading of readings) {
+      const order = orderFrom(reading.directive);
+      if (!order || !firstWord(order)) continue;
+      const plain = reading.directive.clipped || isTerse(moment.text) ? withArticles(order) : order;
+      const named = thingsBefore(reading, words, all.slice(Math.max(0, start - 20)), moments[index - 1]).flatMap(
+        ({ thing, from }) => {
+          const text = (reading.last > reading.first || from.endsWith('action')) && withThing(plain, thing);
+          return text ? [{ text, thingFrom: from }] : [];
+        },
+      );
+      for (const wording of [{ text: plain, isUnnamed: named.length > 0 }, ...named]) {
+        const fitted = fitToCard(wording.text);
+        if (!fitted || (fitted.cutAt && reading.origin !== 'rule') || !isForPupil(fitted.text)) continue;
+        if (!all.slice(start).some(({ text }) => text === fitted.text))
+          all.push({ ...reading, ...wording, ...fitted, moment, words });
+      }
+    }
+  });
+  return all;
+}
