@@ -4,7 +4,7 @@ import { uncapitalise, wordSet } from '../text/words';
 
 const MORE_VERBS = wordSet(`
   animate apply attempt attend blend borrow buy carve cast cite coil comment compile conclude conjugate consider
-  contribute count crop curl dish drill drink eat email embed export file format grow hem hide imagine import ink
+  contribute count crop curl dish drill drink eat email embed focus export file format grow hem hide imagine import ink
   interpret invite justify learn log lock memorise memorize message mount navigate paraphrase pay peg persuade
   proof-read propose queue rationalise re-write redo reference register resit retake ride sand saw sculpt send serve
   sharpen sign solder spend stitch swim transcribe transfer unjumble uplevel up-level varnish wind zip
@@ -51,7 +51,10 @@ export interface Addressed {
 /** Without "and then", and without the pupils as its subject. */
 export function withoutSubject(typed: string): Addressed {
   const clause = typed.replace(FILLER, '').replace(MANNER, '');
-  const subject = SUBJECT.exec(clause)?.[0];
+  // What pupils may do, and what the class will do later, are not things that they must do now.
+  const subject = /^(?:you (?:can|may)(?! either| choose)|we(?: will|['’]ll| are going))\b/i.test(clause)
+    ? undefined
+    : SUBJECT.exec(clause)?.[0];
   const rest = clause.slice(subject?.length).replace(FILLER, '').replace(MANNER, '');
   const words = withPlainVerb(
     rest,

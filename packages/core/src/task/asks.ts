@@ -19,6 +19,7 @@ export interface Ask {
   alongside?: boolean;
 }
 
+const NEARBY = 12;
 const LIST_MARK = /^\s*(?:[-•*–]|(?:step |part |task |q)?\d{1,2}[.):]|\(?[a-h]\))\s+/i;
 const INLINE_NUMBER = /(?:^| )\(?\d[.)] (?=\p{L})/u;
 const SUBJECT =
@@ -36,11 +37,11 @@ const DUE = new RegExp(
   'i',
 );
 const EXTRA =
-  /^(?:extension|ext|challenge|optional|bonus|extra(?: credit| challenge)?|stretch)\b[^:]{0,12}[:–-] ?|^if (?:you (?:finish|have time|want|like|can)|there(?: is|['’]?s) time|time)[^,]*, |\(optional\)| if (?:you (?:want|like|wish|have time|finish)|there(?: is|['’]?s) time|time\b|finished).*/i;
+  /^(?:extension|ext|challenge|optional|bonus|extra(?: credit| challenge)?|stretch)\b[^:]{0,12}[:–-] ?|^if (?:you (?:finish|have time|want|like|can)|there(?: is|['’]?s) time|time)[^,]*, |\(optional\)| if (?:you (?:want|like|wish|have time|finish)|there(?: is|['’]?s) time|time\b|finished early).*/i;
 const RULE =
   /^(?:include|mention|cover (?!the \w+ (?:with|in))|show (?:all )?(?:of )?(?:your |the )?(?:work|method|steps)|make sure|ensure|remember|stick (?:to|with)|keep (?:it|to|your|the|each)|aim (?:for|to)|be |try to|have |spend .*\beach\b|ask (?:at least )?\w+ questions$|use (?!.*\bto (?!support|back)\w+ )|write (?:in (?:full|complete|(?:the )?(?:first|third|past|present)|pen|paragraphs|your own|role|black|blue)|neatly)|answer in|work (?:on your own|alone|quietly|independently|in silence|silently)$|do not|don['’]t|never|avoid|no |only |at least|max|min(?:imum)?\b|needs? |must |should |you (?:need|have|will be|must|should|may|can)\b|(?:it|this|they|each \w+|(?:your|the) (?:\w+ ){0,2}\w+) (?:must|should|needs?|has to|have to|can|may)\b)/i;
 const IN_COMPANY =
-  /^(?:working )?(?:in (?:(?:a |small |your )?(?:groups?|teams?)(?: of \w+)?|pairs|threes|fours)|with (?:a|your) (?:partner|group))$/i;
+  /^(?:work(?:ing)? )?(?:in (?:(?:a |small |your )?(?:groups?|teams?)(?: of \w+)?|pairs|threes|fours)|with (?:a|your) (?:partner|group))$/i;
 const A_FORMAT =
   /^(?:about |approx\w* )?(?:\d[\d,]*(?: ?[-–] ?\d+)?|one|two|half a) ?(?:words|pages?|sides?|marks|points|minutes|hours?|slides|paragraphs|lines)\b(?! (?:on|about|of|explain|describ|in [A-Z]))|^A[2-5]\b(?! \w)/i;
 const QUESTION = /^(?:wh\w+|how|is|are|was|were|do(?:es)?|did|can|should|would|to what)\b.*\?(?: ?[([].{0,15})?$|\?$/i;
@@ -54,7 +55,8 @@ const spelled = (text: string): string =>
     .split(' + ')
     .map(spelledOut)
     .join(' + ')
-    .replace(/\bcheck own work/gi, 'check your own work');
+    .replace(/\bcheck own work/gi, 'check your own work')
+    .replace(/(check a partner’s work) with (?:a|your) partner/gi, '$1');
 
 const spelledOut = (text: string) =>
   expandShorthand(
@@ -72,7 +74,7 @@ const isOrder = ({ role }: Ask) => role === 'order';
 
 function askOf(words: string): Ask {
   if (DUE.test(words)) return ask('due', words.replace(/^(?:in )?(?=by|for)/i, 'Due '));
-  if (IN_COMPANY.test(words)) return ask('rule', `Work ${uncapitalise(words.replace(/^working /i, ''))}`);
+  if (IN_COMPANY.test(words)) return ask('rule', `Work ${uncapitalise(words.replace(/^work(?:ing)? /i, ''))}`);
   if (/^either /i.test(words)) return ask('order', `Choose one: ${words.slice('either '.length)}`);
   if (/^(?:worth |out of )?\d+ (?:marks|points)$/i.test(words))
     return ask('aside', `It is worth ${words.replace(/^\D+/, '')}`);
@@ -176,6 +178,12 @@ function asksInList(lead: string, items: readonly string[]): Ask[] {
       : sentencesOf(item).flatMap(asksIn),
   );
   const last = said.pop();
+  if (last && /^Answer .*\b(?:following|below|these|questions)\b/.test(last.text))
+    return [
+      ...said,
+      ...(/ in /.test(last.text) ? [ask('rule', last.text.replace(/ .*? in /, ' in '))] : []),
+      ...listed,
+    ];
   const isOnlyALead = !last || !isOrder(last) || (/\b(?:following|below|these)$/i.test(last.text) && !areParts);
   const kept = last && {
     ...last,
@@ -190,7 +198,7 @@ function asksInList(lead: string, items: readonly string[]): Ask[] {
 /** "Answer the questions" says nothing more when they follow, and a short first line with no verb is a name. */
 function tidied(asks: Ask[]): Ask[] {
   return asks.flatMap((each, index): Ask[] => {
-    const later = asks.slice(index + 1).filter(isOrder);
+    const later = asks.slice(index + 1, index + NEARBY).filter(isOrder);
     if (
       /^Answer (?:all )?(?:the|these)(?: following)? questions(?: below)?$/.test(each.text) &&
       later.some(({ text }) => text.startsWith('Answer:'))
@@ -203,7 +211,8 @@ function tidied(asks: Ask[]): Ask[] {
       later.some(({ text }) => !/^(?:hand|bring|submit|present)/i.test(text))
     )
       return [{ ...each, role: 'rule' }];
-    return index === 0 && each.role === 'aside' && each.text.split(' ').length <= 8
+    const isOpening = index < 3 && asks.slice(0, index + 1).every(({ role }) => role === 'aside' || role === 'name');
+    return isOpening && (index === 0 || !/\d/.test(each.text)) && each.text.split(' ').length <= 8
       ? [{ ...each, role: 'name' }]
       : [each];
   });

@@ -1,6 +1,6 @@
 // Splits a sentence of a task at each new thing to do. Unlike a lesson, all of a task is the pupil's, so no words are lost.
 import { firstWord } from '../lesson/verbs';
-import { wordSet } from '../text/words';
+import { uncapitalise, wordSet } from '../text/words';
 import { afterRunUp, inSecondPerson, opensWithVerb, withoutSubject, withPlainVerb } from './address';
 import { impliedOrder } from './implied';
 
@@ -24,6 +24,10 @@ const SURELY_VERBS = wordSet(`
 // Two words that start like an order and name a thing.
 const A_THING =
   /^(?:(?:water|paint|glue|colou?r|plant|sketch|clamp|test|tape|measure|lunch|swim|work|note|exercise|answer|mark|record|line|time|order|title|plot|sound|light|number|place|word|name|cover|list|label|design|map|graph|pack|drop|hand|building|track|set|use|play|score) (?:bottles?|sticks?|brush(?:es)?|box(?:es)?|bags?|cases?|pots?|pencils?|stands?|tubes?|measure|kit|books?|booklet|sheets?|scheme|graphs?|slide|page|twist|effects?|waves?|lines?|value|count|connectives|words|of|key|skills|pens?|choice|design|spacing)\b(?! (?:the|an?|your)\b)|show and tell|\w+ of\b(?<!think of))/i;
+const PAIRED =
+  /^ ?(?:compare and contrast|cause and effect|copy and paste|drag and drop|show and tell|read and write|reading and writing|stop and|pros and|rise and|hide and|question and answer|design and technology|cut and stick (?:\w*sheet|activity))/i;
+const A_LEAD_IN =
+  /^(?:as you|when you|once you|while you|after you|before you|for each|in your|on (?:the|your|a)|at home|from memory|without)\b[^,]{0,40}$/i;
 // These open a clause as often as a noun in a list.
 const OFTEN_NOUNS = wordSet(`
   act aim balance bat bowl box catch change chart circle colour color comment cover dance date design draft drink email end
@@ -68,17 +72,27 @@ function isNewOrder(current: string, joint: string, words: string, inChain: bool
   // "Plan and carry out a test" and "Cut, fold and stick the net" share one object.
   if (/^[\w-]+(?:, [\w-]+)*$/.test(current) && opensWithVerb(current) && (isAnd || !inChain)) return false;
   if (/^(?:either|choose one)\b/i.test(current) && isAnd) return false;
+  if (isAnd && PAIRED.test(`${current} and ${words}`.slice(Math.max(0, current.lastIndexOf(' '))))) return false;
   const outer = current.replace(/\([^()]*\)|"[^"]*"|“[^”]*”/g, '');
   const hasObject = OBJECT_FOLLOWS.test(words);
   if (INNER_PURPOSE.test(outer) && isAnd && !joint.includes(','))
     return /^\S+ (?:it|them)\b/.test(words) && SURELY_VERBS.has(verb);
   if (SURELY_VERBS.has(verb)) return !isBare || inChain || /^(?:pr?e|submit|upload)/.test(verb);
-  if (INNER_CLAUSE.test(outer) && isAnd && !inChain) return /^\S+ (?:it|them|your|their|\d)/.test(words);
+  if (INNER_CLAUSE.test(outer) && isAnd && !inChain) return /^(?:\S+ (?:it|them|your|their|\d)|record the)/.test(words);
   const isListed = LISTS_THINGS.test(outer) || /^(?:get|fetch|collect|bring|pack|use|take out)\b/i.test(current);
   if (!hasObject && isAnd && OFTEN_NOUNS.has(verb) && / (?:on|about|of) \w+$/.test(outer)) return false;
   if (isBare) return inChain && !(isListed && OFTEN_NOUNS.has(verb));
   if (hasObject || !OFTEN_NOUNS.has(verb)) return true;
   return inChain || (/^\S+ (?:in|on|to|with|for|into|using|\w+s\b)/.test(words) && !isListed);
+}
+
+/** In "Make 15 flashcards and a mind map", the second thing is a piece of work of its own. */
+function secondThingMade(current: string, joint: string, words: string): string | undefined {
+  const isMade =
+    /^(?:make|create|write|produce|draw|complete) (?:an?|\d+|the) /i.test(current) &&
+    !LISTS_THINGS.test(current) &&
+    !INNER_CLAUSE.test(current.replace(/\babout\b/, ''));
+  return isMade && /and/.test(joint) && /^(?:an?|\d+) /.test(words) ? impliedOrder(words) : undefined;
 }
 
 export interface Clause {
@@ -128,7 +142,10 @@ export function clausesOf(sentence: string): Clause[] {
         !LISTS_THINGS.test(current.words) &&
         (opensAnOrder(words) || impliedOrder(words) !== undefined)) ||
       isNewOrder(current.words, joint, words, inChain);
-    if (isNew) clauses.push({ words, alongside: /^,? (?:and|&) $/.test(joint) });
+    const second = current && !isNew ? secondThingMade(current.words, joint, words) : undefined;
+    if (isAfterLead && A_LEAD_IN.test(current.words)) current.words = `${words} ${uncapitalise(current.words)}`;
+    else if (second) clauses.push({ words: second, alongside: false });
+    else if (isNew) clauses.push({ words, alongside: /^,? (?:and|&) $/.test(joint) });
     else current.words += joint.replace('+', 'and') + (isAbout ? inSecondPerson(typed) : typed);
   }
   return clauses.filter(({ words }) => /[\p{L}\d]/u.test(words));

@@ -3,6 +3,7 @@ import nlp from 'compromise';
 import { firstWord, isImperative } from '../lesson/verbs';
 import { sentencesOf } from '../text/sentences';
 import { capitalise, oneLine, shorten, uncapitalise, withoutFullStop } from '../text/words';
+import { opensWithVerb } from './address';
 import { asOwnWords, topicOf } from './topic';
 
 export interface Goal {
@@ -34,7 +35,7 @@ const FOR_CLASS = new RegExp(
   'i',
 );
 const KNOWING =
-  /^(?:(?:understand|know|learn|explain|describe|explore|investigate|identify|recogni[sz]e|name|discuss|evaluate|assess|analy[sz]e|study|find out|appreciate|consider|state|recall)(?:,| and)? )+(?:about )?/i;
+  /^(?:(?:understand|know|learn|explain|describe|explore|investigate|identify|recogni[sz]e|name|discuss|evaluate|assess|analy[sz]e|study|find out|appreciate|consider|state|recall|reflect on)(?:,| and)? )+(?:about )?/i;
 const OTHER_VERBS =
   /^(?:recogni[sz]e|tell|develop|demonstrate|interpret|infer|retrieve|conjugate|order|manage|greet|introduce|swim|ride|care) /i;
 
@@ -73,7 +74,9 @@ export function readGoal(text: string): Goal {
   const [first = oneLine(text)] = meant;
   const lead = withoutFullStop(first).replace(FOR_CLASS, '') || first;
   const isAction =
-    (lead.includes(' ') && isImperative(lead) && !NAMES_A_TOPIC.test(lead)) ||
+    (lead.includes(' ') &&
+      (isImperative(lead) || (/^\w+ (?:an?|the|your) /.test(lead) && opensWithVerb(lead))) &&
+      !NAMES_A_TOPIC.test(lead)) ||
     KNOWING.test(lead) ||
     OTHER_VERBS.test(lead);
   const words = withoutFullStop(

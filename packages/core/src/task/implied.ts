@@ -1,4 +1,5 @@
 // Work is often set with no verb: "p54 q1-15", "Book review, 3 paragraphs", "20 mins reading".
+import { PLATFORM } from '../practice/task-kinds/needs';
 import { uncapitalise } from '../text/words';
 
 const QUESTIONS = /\b(?:questions? \d+[a-z]?(?: ?(?:-|–|to) ?\d+)?|(?<!page )\d+ (?:\w+ ){0,2}questions)\b/i;
@@ -54,6 +55,7 @@ export function impliedOrder(words: string): string | undefined {
       return `Read ${/^silent/i.test(activity) ? 'silently ' : ''}for ${minutes}`;
     return `Do ${minutes} of ${uncapitalise(activity)}`;
   }
+  if (PLATFORM.exec(words)?.index === 0) return `Complete ${words}`;
   const head = BEFORE_TOPIC.exec(words)![0].trim();
   const [, verb, usual] = VERB_FOR.find(([things]) => things.test(head)) ?? [];
   if (!verb || head.split(' ').length > 6) return undefined;

@@ -19,13 +19,16 @@ export function shortName(step: string): string {
   const cuts = [...whole.matchAll(A_TAIL)]
     .map(({ index }) => whole.slice(0, index))
     .filter((cut) => countOf(cut) >= 2 && !DANGLES.test(cut) && !/\([^)]*$|‘[^’]*$|\b(?:wh\w+|how)\b/.test(cut));
-  return cuts.find((cut) => countOf(cut) >= SHORTEST_NAME) ?? whole;
+  const atOf = whole.split(/ of (?=\p{Lu})/u)[0]!;
+  return cuts.find((cut) => countOf(cut) >= SHORTEST_NAME) ?? (countOf(atOf) >= SHORTEST_NAME ? atOf : whole);
 }
 
 /** What an order makes, in words that fit after "your": "6-slide presentation". */
 export function workNamedIn(order: string): string | undefined {
   const [, name] = /^\w+(?: and \w+)? (?:an?|the|your(?: own)?) ([^.]+)/i.exec(order) ?? [];
-  const work = name?.split(A_TAIL)[0]?.split(/ (?:of|as|where|and|set|based|inspired|called) /)[0];
+  const work = name
+    ?.split(A_TAIL)[0]
+    ?.split(/ (?:of|as|where|and|set|out|based|inspired|called|made|(?<=\S+ \S+ )\w+ing)(?: |$)/)[0];
   return work && countOf(work) <= 5 ? work : undefined;
 }
 

@@ -4,9 +4,9 @@ import type { Step } from './steps';
 
 /** Worked in all the way through, so never a step of its own. */
 const WOVEN =
-  /\b(?:quot\w+|similes?|metaphors?|tenses?|adjectives?|adverb\w*|verbs?|speech|dialogue|evidence|examples?|vocabulary|key ?(?:words?|terms)|punctuation|paragraphs|words$|connectives?|conjunctions?|commas?|full stops|capital letters|devices?|techniques?|language|details|senses|opinions|rhetorical|alliteration|personification|colou?rs?|person|format|citations?|clauses?|phrases?|structure|beginning|(?:\d|two|three|four|five) (?:\w+ )?sources|subheadings|headings|working|units|loops?|variables?|comments)\b/i;
+  /\b(?:documents|cue cards|quot\w+|similes?|metaphors?|tenses?|adjectives?|adverb\w*|verbs?|speech|dialogue|evidence|examples?|vocabulary|key ?(?:words?|terms)|punctuation|paragraphs|words$|connectives?|conjunctions?|commas?|full stops|capital letters|devices?|techniques?|language|details|senses|opinions|rhetorical|alliteration|personification|colou?rs?|person|format|citations?|clauses?|phrases?|structure|beginning|(?:\d|two|three|four|five) (?:\w+ )?sources|subheadings|headings|working|units|loops?|variables?|comments)\b/i;
 const PICTURED =
-  /\b(?:diagrams?|drawings?|pictures?|illustrations?|maps?|graphs?|charts?|photos?|images?|sketch(?:es)?|pencil copy)\b/i;
+  /\b(?:diagrams?|drawings?|pictures?|illustrations?|maps?|graphs?|charts?|photos?|images?|sketch(?:es)?|pencil copy|copy of)\b/i;
 const TRIMMING =
   /\b(?:title|name|date|heading|headline|glossary|sources|references?|bibliography|works cited|rating|key$|compass|scale|captions?|contents|border|logo)\b/i;
 const SECTION =
@@ -15,9 +15,18 @@ const A_CLAUSE = /^(?:what|how|why|where|when|who|whether|which)\b/i;
 const HAS_ARTICLE =
   /^(?:an?|the|your|their|his|her|its|some|any|at least|\d\S*|one|two|three|four|five|six|seven|eight|ten)\b/i;
 
-export const isWoven = (part: string): boolean => WOVEN.test(part) && !A_CLAUSE.test(part) && !PICTURED.test(part);
+export const COLOURED = /^(?:(?:fully |neatly )?colou?red(?: in)?|in colou?r)$/i;
+
+/** A part as it reads after "include". */
+export const withArticle = (part: string): string =>
+  HAS_ARTICLE.test(part) || A_CLAUSE.test(part) || isWoven(part) || /^(?:\w+ )?\w+[^s]s$/.test(part)
+    ? part
+    : `the ${part}`;
+
+export const isWoven = (part: string): boolean =>
+  WOVEN.test(part) && !COLOURED.test(part) && !A_CLAUSE.test(part) && !PICTURED.test(part);
 export const isTrimming = (part: string): boolean =>
-  !A_CLAUSE.test(part) && (TRIMMING.test(part) || PICTURED.test(part));
+  !A_CLAUSE.test(part) && (TRIMMING.test(part) || COLOURED.test(part) || PICTURED.test(part));
 
 const piece = (text: string, kind: StepKindId | undefined, minutes: number): Step => ({
   text,
@@ -29,7 +38,8 @@ const piece = (text: string, kind: StepKindId | undefined, minutes: number): Ste
 
 /** `medium` is what the parts go into. */
 export function partStep(part: string, medium: 'text' | 'slides' | 'object'): Step {
-  const named = HAS_ARTICLE.test(part) || A_CLAUSE.test(part) ? part : `the ${part}`;
+  const named = withArticle(part);
+  if (COLOURED.test(part)) return piece('Colour it in.', 'colour', 8);
   if (/\b(?:graph|chart)\b/i.test(part)) return piece(`Draw ${named}.`, 'graph', 12);
   if (/\btable\b/i.test(part)) return piece(`Fill in ${named}.`, 'record', 6);
   if (PICTURED.test(part))

@@ -5,7 +5,8 @@ const PARTS_FOLLOW =
   /(?:\bwith(?= (?:an?|\d+|at least|two|three|four|five|six) |[^,]{3,25}, )|\binclud(?:e|es|ing)|\bcontain(?:s|ing)?|\b(?:must|should) (?:have|cover|show|mention|use)|\bneeds?(?! to)|\bcovering|\bthat (?:has|covers)|^(?:mention|cover|use|add))\b:? (.+)/i;
 const FEATURES_FOLLOW =
   /(?:, |\busing )((?:(?:first|third) person|(?:past|present) tense|similes|metaphors|fronted adverbials|adjectives|speech marks|dialogue|freeze frames)(?:,| and) .+)/i;
-const LIST_ENDS = /,? (?:and )?then | (?:by|due) (?!\d+ words)| to (?:support|show|back|help|make|explain)\b|\betc\b/i;
+const LIST_ENDS =
+  /,? (?:and )?then | (?:by|due) (?!\d+ words)| \([^()]*\b(?:words|marks|minutes)\)$| but | to (?:support|show|back|help|make|explain)\b|\betc\b/i;
 const BETWEEN = /(?:, (?:and )?|; | and | \+ )(?![^(]{0,60}\))/;
 const NOT_A_PART =
   /^(?:an?|your|the|\w+)(?: \w+)? (?:partner|friend|group|adult|parent|classmates?|family|ruler|pencil|pen|buddy|class|calculator|dictionary|protractor|timer|mirror|grown-up)\b/i;

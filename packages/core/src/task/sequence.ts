@@ -8,7 +8,7 @@ import type { Step } from './steps';
 const A_WHOLE_PIECE =
   /^(?:write|make|create|design|produce|build|prepare|plan and \w+) (?:an?|your(?: own)?) (?!plan|list|copy|table|prediction|hypothesis|sentence)/i;
 const LEADS_UP =
-  /^(?:first,? )?(?:plan|brainstorm|choose|pick|select|decide|research|find out|gather|collect|think|start|begin|outline|write (?:a|the|your) (?:script|plan|outline)|storyboard|draft)\b/i;
+  /^(?:first,? )?(?:plan|brainstorm|choose|pick|select|decide|research|find out|gather|collect|think|start|begin|outline|write (?:a|the|your) (?:script|plan|outline)|storyboard|draft|.* first(?=\.))\b/i;
 const PRODUCES =
   /^(?:film|record|cut|build|bake|cook|glue|assemble|paint|draw|type|write(?! (?:a|the|your) (?:script|plan|outline))|draft|make|create)\b/i;
 
@@ -44,6 +44,7 @@ export const afterChoosing = ({ text, order }: Step): Step[] =>
   )
     ? [
         { text: 'List what you need to do for your choice.', kind: 'plan', minutes: 8, order },
-        { text: 'Do the work that you chose.', minutes: 35, piece: true, order },
+        { text: 'Do the first half of the work that you chose.', minutes: 18, piece: true, order },
+        { text: 'Finish the work that you chose.', minutes: 18, piece: true, order },
       ]
     : [];

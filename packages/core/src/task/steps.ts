@@ -42,6 +42,7 @@ export interface Breakdown {
 const KIND_TEXT_LIMIT = 600;
 const MOST_BROKEN_DOWN = 2;
 const LONGEST_STEP = 20;
+const HAS_ITS_TIME = /^(?:read|practi[sc]e|do|spend|revise)\b.*\b\d+ minutes\b/i;
 const SMALL =
   /^\w+ (?:at least )?(?:an?|one|two|three|four|five|six|ten|\d+) (?:\w+ )?(?:sentences?|lines|questions|facts|conclusions?)\b/i;
 const SAME_JOB: Partial<Record<StepKindId, StepKindId>> = {
@@ -146,12 +147,18 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
   if (own.every(isAncillary) || (await onlySurroundsTheWork(kit, brief, own))) return withoutOrders(kit, brief, own);
 
   const isAlone = own.filter((step) => !isAncillary(step)).length === 1;
-  const canBreak = (step: Step) => own.length < enough && !isAncillary(step) && (isAlone || !SMALL.test(step.text));
+  const canBreak = (step: Step) =>
+    own.length < enough && !isAncillary(step) && !HAS_ITS_TIME.test(step.text) && (isAlone || !SMALL.test(step.text));
   const found = await Promise.all(
     own.map((step) => (canBreak(step) ? kindOfOrder(kit, step.order!.text, isAlone) : undefined)),
   );
   const big = own.filter(
-    (_, index) => found[index] && (isAlone || (found[index].make.length > 1 && found[index].prepare.length > 0)),
+    (_, index) =>
+      found[index] &&
+      (isAlone ||
+        (found[index].make.length > 1 &&
+          found[index].prepare.length > 0 &&
+          (!found[index].id.startsWith('any-') || own.length <= 2))),
   );
   const broken =
     big.length > MOST_BROKEN_DOWN
@@ -169,7 +176,11 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
     if (!kind || !broken.includes(step)) {
       const unsaid = wanted.filter((part) => !step.text.includes(part));
       const added = unsaid.filter(
-        (part) => !isWoven(part) && MAKES.test(step.text) && (isTrimming(part) || step.kind !== 'write'),
+        (part) =>
+          !isWoven(part) &&
+          MAKES.test(step.text) &&
+          !/^(?:answer|solve)/i.test(step.text) &&
+          (isTrimming(part) || step.kind !== 'write'),
       );
       result.steps.push(
         ...planningApart(step),
@@ -183,13 +194,18 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
     const { work, woven } = piecesOf(kind, wanted, usual);
     const others = [...result.steps, ...own.slice(index + 1)];
     const isNew = (each: Step) => !others.some((other) => jobOf(other) === jobOf(each));
-    const isLast = own.slice(index + 1).every(({ kind }) => kind === 'hand-in' || kind === 'present');
-    const opening = index > 0 && kind.start[0] === 'gather' ? [kind.start] : [];
+    const isLast = own
+      .slice(index + 1)
+      .every(({ kind }) => kind === 'hand-in' || kind === 'present' || kind === 'save');
+    const opening = index > 0 && ['gather', 'ideas', 'gear'].includes(kind.start[0]) ? [kind.start] : [];
     const steps = [
       ...[...opening, ...kind.prepare].map(usual).filter(isNew),
       ...work.filter(
         (piece, at) =>
-          at === 0 || piece.kind === 'write' || !own.slice(index + 1).some((later) => later.kind === piece.kind),
+          at === 0 ||
+          piece.isPart ||
+          piece.kind === 'write' ||
+          !own.slice(index + 1).some((later) => later.kind === piece.kind),
       ),
       ...(isLast ? [usual(kind.finish)].filter(isNew) : []),
     ];
@@ -206,7 +222,8 @@ export const GENERAL_NOTE =
 
 /** Steps that any task has, around whatever this one says. */
 export function generalSteps({ title }: Brief, own: readonly Step[]): Step[] {
-  const work: Step = { text: `Work on “${shortName(title)}”, one part at a time.`, minutes: 20, piece: true };
+  const order: Ask = { role: 'order', text: title };
+  const work: Step = { text: `Work on “${shortName(title)}”.`, minutes: 20, piece: true, order };
   return [
     { text: 'Read or listen to the instructions.', kind: 'skim', minutes: 3 },
     { text: 'Collect what you need.', kind: 'gather', minutes: 3 },

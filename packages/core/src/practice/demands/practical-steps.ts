@@ -62,8 +62,9 @@ export const IN_PRACTICAL_WORK = {
     weight: 2,
     also: ['working memory'],
     udl: '6.4',
-    hidden: 'The tool has to be lined up and read exactly, and nothing shows when a reading is off.',
-    support: 'Show on a close-up photo where to line up and read, and have each reading checked against an estimate.',
+    hidden: 'The scale has to be read exactly, and nothing shows when a reading is off.',
+    support:
+      'Show once how to read the scale, mark any target amount on it, and have each reading compared with an estimate.',
   },
   graph: {
     demand: 'planning',
@@ -96,8 +97,8 @@ export const IN_PRACTICAL_WORK = {
     weight: 2,
     also: ['working memory'],
     udl: '6.2',
-    hidden: 'Attention has to jump between doing and writing, and the writing is the part that gets lost.',
-    support: 'Put a ready-drawn table beside the work, and build in a stop to write after each result.',
+    hidden: 'Attention has to jump from doing to writing, and the writing is the part that gets lost.',
+    support: 'Put the place to write it right beside the work, ready set out, and build in a stop to fill it in.',
   },
   pour: {
     demand: 'holding back a response',
@@ -265,10 +266,18 @@ export const IN_PRACTICAL_WORK = {
   },
   move: {
     demand: 'working memory',
-    weight: 2,
+    weight: 1,
     also: ['holding back a response', 'switching'],
     udl: '6.3',
     hidden: 'Instructions and signals have to be kept in mind while moving.',
     support: 'Show one instruction at a time, and pair the stop signal with something to see.',
+  },
+  design: {
+    demand: 'starting',
+    weight: 3,
+    also: ['planning'],
+    udl: '6.2',
+    hidden: 'Pupils have to produce an idea from an open brief, with no way to tell which is good enough.',
+    support: 'Show three different examples, and ask for a few rough thumbnails before anything neat.',
   },
 } satisfies Record<string, StepDemand>;

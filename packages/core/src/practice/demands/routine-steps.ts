@@ -6,8 +6,8 @@ export const IN_ROUTINES = {
     weight: 1,
     also: ['organising'],
     udl: '6.3',
-    hidden: 'This comes after the work feels finished, so nothing prompts it.',
-    support: 'Make it the last tick box on the task, and give a reminder at the moment it can be done.',
+    hidden: 'Nothing prompts this step, so it depends on remembering at the right moment.',
+    support: 'Give it its own tick box, and one fixed place and time for it to happen.',
   },
   save: {
     demand: 'working memory',
@@ -72,8 +72,8 @@ export const IN_ROUTINES = {
     weight: 1,
     also: ['switching'],
     udl: '8.2',
-    hidden: 'The interesting part is over, and “clean” does not say when to stop.',
-    support: 'Give each pupil one named job, gloves if wanted, and a photo of how it looks when done.',
+    hidden: 'Cleaning has several small parts and little reward, and nothing says when it is clean enough.',
+    support: 'List the parts of the job in order, with gloves if wanted and a photo of how it looks when done.',
   },
   tidy: {
     demand: 'organising',
@@ -139,6 +139,14 @@ export const IN_ROUTINES = {
     hidden: 'What is needed has to be kept in mind on the way to get it.',
     support: 'Keep what is needed in one marked place, with a picture of it on the pupil’s list.',
   },
+  photo: {
+    demand: 'working memory',
+    weight: 1,
+    also: ['switching'],
+    udl: '6.3',
+    hidden: 'There is one moment to take it, while attention is on something else.',
+    support: 'Mark that moment with a camera picture in the instructions, and have the device ready.',
+  },
   pay: {
     demand: 'working memory',
     weight: 2,
@@ -146,5 +154,13 @@ export const IN_ROUTINES = {
     udl: '6.3',
     hidden: 'The exchange has to be done quickly, with other people waiting.',
     support: 'Practise it when nobody is waiting, and have the payment in hand before the pupil’s turn.',
+  },
+  care: {
+    demand: 'working memory',
+    weight: 1,
+    also: ['starting'],
+    udl: '6.3',
+    hidden: 'Nothing in the day signals that it is time for this job.',
+    support: 'Tie it to a fixed moment in the day, with a chart to tick beside it.',
   },
 } satisfies Record<string, StepDemand>;

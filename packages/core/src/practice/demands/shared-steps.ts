@@ -85,4 +85,12 @@ export const WITH_OTHERS = {
     support:
       'Give a minute to jot an idea first, and make the turn order visible. A written or pointed contribution counts.',
   },
+  ask: {
+    demand: 'starting',
+    weight: 2,
+    also: ['managing emotion'],
+    udl: '6.2',
+    hidden: 'Pupils have to pick a person and a moment, then find the words to ask.',
+    support: 'Say who to ask, and give the question on a card that can be read out or handed over.',
+  },
 } satisfies Record<string, StepDemand>;

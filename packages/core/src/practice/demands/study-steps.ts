@@ -66,7 +66,7 @@ export const IN_STUDY = {
     also: ['sustained attention'],
     udl: '6.3',
     hidden: 'Each glance away means holding a little in mind and finding the place again.',
-    support: 'Give it ready printed, or put a copy on the desk beside the page.',
+    support: 'Give the words ready printed, or put a copy on the desk beside the page.',
   },
   example: {
     demand: 'working memory',
@@ -82,7 +82,8 @@ export const IN_STUDY = {
     also: ['working memory'],
     udl: '7.4',
     hidden: 'What is said or shown disappears, so a moment’s drift loses it.',
-    support: 'Say beforehand what to listen or look for, and pause after each short part. Moving or doodling is fine.',
+    support:
+      'Say beforehand what to listen or look for, and leave the key points on show afterwards. Moving or doodling is fine.',
   },
   observe: {
     demand: 'sustained attention',
@@ -181,8 +182,8 @@ export const IN_STUDY = {
     weight: 3,
     also: ['holding back a response', 'working memory'],
     udl: '6.2',
-    hidden: 'The words have to be turned into maths, and nothing says which operation fits.',
-    support: 'Cover the numbers at first, and have pupils draw or act out what is happening before they choose.',
+    hidden: 'Pupils have to work out which method fits before they can begin, and nothing tells them.',
+    support: 'Have pupils say or draw what the question is asking, then match it to one of a few worked examples.',
   },
   choose: {
     demand: 'starting',
@@ -205,7 +206,7 @@ export const IN_STUDY = {
     weight: 3,
     also: ['working memory', 'organising'],
     udl: '6.2',
-    hidden: 'Pupils have to picture the finished thing and put its parts in order before any of it exists.',
+    hidden: 'Pupils have to picture the end result and put its parts in order before any of it exists.',
     support: 'Show a finished example, then give a planning frame with the first box filled in.',
   },
   predict: {
@@ -287,8 +288,8 @@ export const IN_STUDY = {
     weight: 2,
     also: ['persistence'],
     udl: '7.4',
-    hidden: 'All the questions are in view at once, and one hard one can block the rest.',
-    support: 'Show a few questions at a time, and agree a rule: “Put a dot by it and move on.”',
+    hidden: 'Attention has to last from one question to the next, and one hard one can block the rest.',
+    support: 'Split the questions into short runs with a pause after each, and agree what to do when one is too hard.',
   },
   label: {
     demand: 'working memory',
@@ -339,5 +340,31 @@ export const IN_STUDY = {
     udl: '8.2',
     hidden: 'The ending draws on everything before it, and comes when energy is lowest.',
     support: 'Take a short break first, then give a starter for the last sentence.',
+  },
+  define: {
+    demand: 'working memory',
+    weight: 1,
+    also: ['switching'],
+    udl: '6.3',
+    hidden: 'The word has to be kept in mind while it is looked up, and the right meaning picked from several.',
+    support:
+      'Give a short glossary or a dictionary that reads aloud, and keep the sentence the word came from in view.',
+  },
+  evidence: {
+    demand: 'working memory',
+    weight: 2,
+    also: ['switching'],
+    udl: '6.3',
+    hidden: 'Pupils must keep their own point in mind while going back to the text for words that fit it.',
+    support: 'Have useful lines marked while reading, and give the frame “The text says … This shows …”.',
+  },
+  extended: {
+    demand: 'planning',
+    weight: 3,
+    also: ['working memory', 'time'],
+    udl: '6.2',
+    hidden: 'Pupils have to settle on an argument and select evidence for it before they can write.',
+    support:
+      'Give a planning grid with a row for each point and its evidence, and say how many minutes planning should take.',
   },
 } satisfies Record<string, StepDemand>;

@@ -52,7 +52,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
     cue: /\bstructur\w*|\borgani[sz]\w*|\bparagraph\w*|\bsequenc\w*/i,
     phrases: ['structure', 'organisation of ideas', 'use of paragraphs'],
     levels: [
-      'Gives one idea that fits the task',
+      'Puts two given ideas in order',
       'Groups related ideas together',
       'Orders ideas with an opening, linked sections and an ending',
       'Chooses an order for its effect and explains the choice',

@@ -39,6 +39,7 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
   },
   {
     kinds: ['presentation', 'talk'],
+    cue: /\b(?:talk|presentation|speech(?! marks)|present (?:your|their|an?))\b/i,
     field: 'speaking',
     criteria: [
       {
@@ -260,7 +261,7 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
     ],
   },
   {
-    kinds: ['model', 'sewing', 'circuit'],
+    kinds: ['model', 'any-making', 'sewing', 'circuit'],
     field: 'making',
     criteria: [
       {

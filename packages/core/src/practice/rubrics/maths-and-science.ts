@@ -2,7 +2,7 @@ import type { TaskRubric } from './rubric';
 
 export const MATHS_AND_SCIENCE: readonly TaskRubric[] = [
   {
-    kinds: ['calculation', 'long-division', 'column-method', 'equations', 'speed-test'],
+    kinds: ['calculation', 'facts', 'long-division', 'column-method', 'equations', 'speed-test'],
     field: 'maths',
     criteria: [
       {
@@ -40,6 +40,7 @@ export const MATHS_AND_SCIENCE: readonly TaskRubric[] = [
   },
   {
     kinds: ['number-sense'],
+    cue: /\b(?:fractions?|decimals?|number lines?)\b/i,
     field: 'maths',
     criteria: [
       {
@@ -150,7 +151,7 @@ export const MATHS_AND_SCIENCE: readonly TaskRubric[] = [
     ],
   },
   {
-    kinds: ['data', 'log', 'spreadsheet'],
+    kinds: ['data', 'spreadsheet'],
     cue: /\b(?:pie charts?|tally|survey|data)\b/i,
     field: 'maths',
     criteria: [

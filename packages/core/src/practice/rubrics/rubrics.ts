@@ -3,6 +3,7 @@ import { MAKING_AND_PERFORMING } from './making-and-performing';
 import { MATHS_AND_SCIENCE } from './maths-and-science';
 import { NUMBER } from './maths-number';
 import { MATHS_TOPICS } from './maths-topics';
+import { NARROW_SKILLS } from './narrow-skills';
 import type { Criterion, Rubric, SkillRubric, TaskRubric } from './rubric';
 import { SINGLE_SKILLS } from './single-skills';
 import { STUDY } from './study';
@@ -13,6 +14,7 @@ export const RUBRICS: readonly TaskRubric[] = [...WRITING, ...STUDY, ...MATHS_AN
 
 /** The first whose cue matches is used. */
 export const SKILL_RUBRICS: readonly SkillRubric[] = [
+  ...NARROW_SKILLS,
   ...SUBJECT_SKILLS,
   ...ENGLISH_SKILLS,
   ...NUMBER,
@@ -28,7 +30,7 @@ export const UNDERSTANDING: Rubric = {
       levels: [
         'Picks out one true fact[ about {topic}]',
         'Describes the main facts, with notes or pictures nearby',
-        'Describes {topic} accurately, with own examples',
+        'Gives the main facts about {topic} accurately, with own examples',
         'Spots and corrects a common mistake about it',
       ],
     },
@@ -37,7 +39,7 @@ export const UNDERSTANDING: Rubric = {
       levels: [
         'Matches two ideas that go together',
         'Links two ideas with “because” or “so”',
-        'Explains how the main ideas connect, with evidence',
+        'Explains how the main ideas[ about {topic}] connect, with evidence',
         'Applies the ideas to a new case and justifies the answer',
       ],
     },
@@ -63,7 +65,7 @@ export const ANY_SKILL: Rubric = {
     {
       name: 'Doing it',
       levels: [
-        'Does one step of {goal} alongside someone',
+        'Does one step alongside someone',
         'Does several steps with a model or checklist',
         'Completes every step of {goal}, with any supports they choose',
         'Adapts the steps to a new situation',
@@ -94,13 +96,20 @@ export const ANY_SKILL: Rubric = {
   ],
 };
 
-/** For a teacher's own criterion that the library has no levels for. */
-export const anyCriterion = (name: string): Criterion => ({
+/** For a teacher's own criterion that the library has no levels for: something done ("uses a ruler"), or a part of the work. */
+export const anyCriterion = (name: string, isDone: boolean): Criterion => ({
   name,
-  levels: [
-    `Points out “${name}” in a model`,
-    `Shows “${name}” in one part of own work, with the model alongside`,
-    `Shows “${name}” in every part of the work where it applies`,
-    `Improves one part for “${name}” and explains the change`,
-  ],
+  levels: isDone
+    ? [
+        `Once, following a model: ${name}`,
+        `In some places, with a reminder: ${name}`,
+        `Wherever the task calls for it: ${name}`,
+        `Also checks own work for this, and explains why it matters`,
+      ]
+    : [
+        `Points out the ${name} in a finished example`,
+        `Works on the ${name} with that example alongside`,
+        `Meets every point on the class checklist for ${name}`,
+        `Improves the ${name} after feedback, and explains the change`,
+      ],
 });

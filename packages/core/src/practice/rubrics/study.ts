@@ -2,6 +2,42 @@ import type { TaskRubric } from './rubric';
 
 export const STUDY: readonly TaskRubric[] = [
   {
+    kinds: ['log'],
+    criteria: [
+      {
+        name: 'Entries',
+        levels: [
+          'Makes one entry by word, photo or drawing',
+          'Makes several entries, with a reminder',
+          'Keeps dated entries across the whole period',
+          'Plans when to make entries so that they can be compared',
+        ],
+      },
+      {
+        name: 'Detail',
+        levels: [
+          'Names one thing noticed',
+          'Adds a detail to each entry',
+          'Records exact details, such as amounts, times or labels',
+          'Separates what was seen from what they think it means',
+        ],
+      },
+      {
+        name: 'Patterns',
+        levels: [
+          'Picks an entry to share',
+          'Says what changed between two entries',
+          'Describes a pattern across the entries',
+          'Suggests a reason for it and a way to check',
+        ],
+      },
+    ],
+    supports: [
+      'Give a page with the same few boxes for every entry, and accept photos or voice notes.',
+      'Offer a regular time at school to fill it in, and treat a missed day as a gap to note.',
+    ],
+  },
+  {
     kinds: ['comprehension'],
     field: 'reading',
     criteria: [
@@ -227,6 +263,7 @@ export const STUDY: readonly TaskRubric[] = [
   },
   {
     kinds: ['sorting'],
+    cue: /\b(?:sort|classify|group)\b/i,
     criteria: [
       {
         name: 'Grouping',

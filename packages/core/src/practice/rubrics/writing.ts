@@ -252,7 +252,7 @@ export const WRITING: readonly TaskRubric[] = [
         levels: [
           'Uses a greeting that suits the reader',
           'Uses set phrases that suit the reader',
-          'Keeps a formal or friendly tone throughout',
+          'Keeps a tone that suits the reader throughout',
           'Words a delicate point with this reader’s feelings in mind',
         ],
       },
@@ -300,7 +300,7 @@ export const WRITING: readonly TaskRubric[] = [
     ],
   },
   {
-    kinds: ['paragraph'],
+    kinds: ['paragraph', 'any-writing'],
     field: 'writing',
     criteria: [
       {

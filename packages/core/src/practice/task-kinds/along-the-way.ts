@@ -9,7 +9,7 @@ export const STEP_CHECK_INS: Partial<Record<StepKindId, string>> = {
   ideas: 'Show someone your ideas. Point to the one you like best.',
   plan: 'Show someone your plan. Ask: “Is anything missing?”',
   calculate: 'Check one answer with someone. If it is wrong, go through your steps together.',
-  research: 'Show someone what you have found. Ask: “Is this enough to start?”',
+  research: 'Show someone what you have found. Ask: “Is this enough?”',
   notes: 'Show someone your notes. Ask: “Have I got the main things?”',
   recall: 'Ask someone to test you, or test yourself. Mark what needs another go.',
   reason: 'Show someone your reason. Ask: “Can you follow my thinking?”',
@@ -20,7 +20,7 @@ export const STEP_CHECK_INS: Partial<Record<StepKindId, string>> = {
   write: 'Show someone what you have written so far. Ask: “Am I on track?”',
   'first-line': 'Show someone your opening. Ask: “Can you tell what this will be about?”',
   develop: 'Show someone your last few lines. Ask: “Does this make sense so far?”',
-  sentence: 'Read one of your sentences to someone. Ask: “Does it make sense?”',
+  sentence: 'Show someone what you wrote. Ask: “Does it make sense?”',
   summarise: 'Show someone your summary so far. Ask: “Have I got the main things?”',
   translate: 'Show someone one sentence. Ask about any word you could not find.',
   question: 'Show someone your answer. Ask: “Does this answer the question?”',
@@ -31,7 +31,6 @@ export const STEP_CHECK_INS: Partial<Record<StepKindId, string>> = {
   'mark-own': 'Show someone one answer that you got wrong or were unsure of.',
   correct: 'Show someone one correction. Ask about any that still puzzle you.',
   redraft: 'Show someone one change you made. Ask: “Is it clearer now?”',
-  log: 'Look at your first entry. Set a reminder for the next one.',
   locate: 'Show someone the first places you marked. Ask: “Are these right?”',
   cook: 'Ask an adult to check the food and the heat with you.',
   draw: 'Show someone your drawing so far. Ask: “Is this enough detail?”',
@@ -42,4 +41,37 @@ export const STEP_CHECK_INS: Partial<Record<StepKindId, string>> = {
   build: 'Show someone what you have made so far. Say or point to what comes next.',
   rehearse: 'Pick the one part that needs another go. Try it with someone if you like.',
   team: 'Check that everyone in your group knows their next job.',
+};
+
+const DOT_THE_REST = 'Do the questions you can first, and put a dot by the rest.';
+const AS_NOTES = 'Get your main points down as short notes. Turn them into sentences if there is time.';
+const MARK_YOUR_PLACE = 'Read at your usual speed, and mark the place where you stop.';
+const OUTLINE_FIRST = 'Get the outlines down first. Add detail if there is time.';
+
+/** How to get the most from each sort of step when time is short, said to the pupil. */
+export const STEP_SHORT_CUTS: Partial<Record<StepKindId, string>> = {
+  answer: DOT_THE_REST,
+  calculate: DOT_THE_REST,
+  balance: DOT_THE_REST,
+  write: AS_NOTES,
+  reason: AS_NOTES,
+  summarise: AS_NOTES,
+  sentence: 'Keep each sentence short.',
+  read: MARK_YOUR_PLACE,
+  'quiet-read': MARK_YOUR_PLACE,
+  draw: OUTLINE_FIRST,
+  'look-and-draw': OUTLINE_FIRST,
+  recall: 'Practise only the parts you do not know yet.',
+  rehearse: 'Practise the hardest part first.',
+  research: 'Stop searching, and use what you have found so far.',
+  notes: 'Write key words in place of full sentences.',
+  slides: 'Put the words in first. Leave the design until last.',
+  build: 'Make the main part first. Leave any decoration until last.',
+  code: 'Save a version that runs, and list what is still to add.',
+  cook: 'Ask an adult to help you finish. Never shorten the cooking time.',
+  interview: 'Ask your most important questions first.',
+  correct: 'Start with the mistakes that you can already see how to fix.',
+  redraft: 'Make the changes that matter most first.',
+  translate: 'Do the sentences you can first, and leave gaps for hard words.',
+  'record-self': 'Use your first clear take.',
 };

@@ -12,10 +12,13 @@ interface Need {
   inAnyStep?: boolean;
 }
 
+export const PLATFORM =
+  /\b([Gg]oogle (?:[Cc]lassroom|Docs|Slides|Sheets|Forms)|Teams|[Ss]eneca|[Ss]parx(?: [Mm]aths| Reader)?|TTRS|ttrs|Times Tables? Rock ?Stars|MyMaths|Mathletics|Hegarty\w*|Quizlet|Kahoot|Duolingo|Khan Academy|IXL|Canvas|Schoology|Seesaw|Padlet|Showbie|Satchel(?: One)?|Educake|Tassomai|Bedrock|Lexia|Edpuzzle|Spelling Shed|Purple Mash|Language ?nut|Desmos|Newsela|Turnitin)\b/;
+
 export const NEEDS: readonly Need[] = [
   {
     sort: 'device',
-    cue: /\b(Google (?:Classroom|Docs|Slides|Sheets|Forms)|Teams|Seneca|Sparx(?: Maths| Reader)?|TTRS|Times Tables? Rock ?Stars|MyMaths|Mathletics|Hegarty\w*|Quizlet|Kahoot|Duolingo|Khan Academy|IXL|Canvas|Schoology|Seesaw|Padlet|Showbie|Satchel(?: One)?|Educake|Tassomai|Bedrock|Lexia|Edpuzzle|Spelling Shed|Purple Mash|Language ?nut|Desmos|Newsela|Turnitin)\b/,
+    cue: PLATFORM,
     need: 'a charged device and your login for {it}',
     covers: /device|computer|login/,
   },
@@ -23,7 +26,7 @@ export const NEEDS: readonly Need[] = [
     sort: 'device',
     cue: /\b(PowerPoint|Scratch|Python|GarageBand|BandLab|Excel|Canva|Tinkercad|Minecraft|iMovie|Audacity|Photoshop|Bitesize)\b/i,
     need: 'a charged device with {it}',
-    covers: /device|computer|login|slides/,
+    covers: /device|computer|login|slides|music app/,
   },
   {
     sort: 'device',
@@ -33,7 +36,7 @@ export const NEEDS: readonly Need[] = [
   },
   {
     sort: 'camera',
-    cue: /^(?:film|video|photograph|record (?:yourself|it\b|an? ))|\b(?:take|include|send|upload)\b.*\b(?:photos?|photographs?|recording)\b/i,
+    cue: /^(?:film|video|take a video|photograph|record (?:yourself|it\b|an? ))|\b(?:take|include|send|upload)\b.*\b(?:photos?|photographs?|recording)\b/i,
     need: 'a phone, tablet or camera',
     covers: /records/,
   },
@@ -57,10 +60,28 @@ export const NEEDS: readonly Need[] = [
   },
   {
     sort: 'text',
-    cue: /\b(?:quot(?:es|ations?)|text(?:ual)? evidence)\b/i,
+    cue: /\b(?<!(?:eyewitness|witness|interview|made-up) )(?:quot(?:es|ations?)|text(?:ual)? evidence)\b/i,
     need: 'the text you are quoting from',
     covers: /\btext\b/,
   },
+  {
+    sort: 'text',
+    cue: /^(?:Annotate|Read|Re-?read|Analy[sz]e) (["“'‘]?\p{Lu}[\p{L}’'"”]+(?: (?:of|the|and)? ?\p{Lu}[\p{L}’'"”]+)*)(?![\p{L}’'"”]| \d)/u,
+    need: 'your copy of {it}',
+    covers: /\btext\b|\bbook\b/,
+  },
+  {
+    sort: 'dictionary',
+    cue: /^(?:look up|define)\b.*\b(?:words?|definitions?|meanings?)\b/i,
+    need: 'a dictionary, in print or online',
+  },
+  {
+    sort: 'materials',
+    cue: /^(?:build|make|create|construct)\b.* (?:out of|(?:from|using) (?=recycled|materials|junk|card|paper|lego|straws|household))\s?([\w ,]{3,50}?)(?: (?:that|which|to)\b.*)?$/i,
+    need: '{it}',
+    covers: /materials|scissors|make it from/,
+  },
+  { sort: 'materials', cue: /^(?:choose|pick) one\b.*:/i, need: 'the things for the option that you choose' },
   {
     sort: 'sheet',
     cue: /\b((?:work ?sheet|packet|workbook|textbook|booklet|past paper|practice paper|graphic organi[sz]er|template)s?|sheets?(?! of))\b/i,
@@ -83,12 +104,12 @@ export const NEEDS: readonly Need[] = [
   {
     sort: 'guide',
     cue: /\b(?:using|use|with|against|from) (?:the|your) ((?:\w+ ){0,2}(?:guide|checklist|mark scheme|rubric|word bank|word mat|knowledge organi[sz]er|notes|feedback|success criteria|plan|sentence builder))\b/i,
-    need: 'the {it}',
+    need: 'your {it}',
     covers: /notes|checklist/,
   },
   {
     sort: 'log',
-    cue: /\b(?:your|the|in|complete) (reading (?:log|record|diary|journal)|sketchbook|planner|practice (?:diary|log))\b|\bsign (?:your|the) (diary|log|record)/i,
+    cue: /\b(?:your|the|in|complete) (reading (?:log|record|diary|journal)|sketchbook|planner|practice (?:diary|log))\b|\bsign (?:your|the) (diary|log|record)|\byour (log|diary|record) signed/i,
     need: 'your {it}',
   },
   {
@@ -117,7 +138,7 @@ export const NEEDS: readonly Need[] = [
   },
   {
     sort: 'sources',
-    cue: /^(?:research|find out|look up)\b|\b(?:\d+|two|three) (?:\w+ )?sources\b/i,
+    cue: /^(?:research|find out)\b|\b(?:\d+|two|three) (?:\w+ )?sources\b/i,
     need: 'books or websites to find facts in',
     covers: /books or websites|sources|facts/,
   },
@@ -187,7 +208,7 @@ export const NEEDS: readonly Need[] = [
   },
   {
     sort: 'writing',
-    cue: /^(?:write|answer|solve|complete|list|describe|explain|summari[sz]e|note|take .*notes|record (?:them|your|the)|translate|label|copy|jot|convert|calculate|keep an?|plan)\b(?!.*\b(?:program|code|quiz on|on [A-Z]\w+))/i,
+    cue: /^(?:write|answer|solve|complete|list|describe|explain|summari[sz]e|note|take .*notes|record (?:them|your|the)|translate|label|copy|jot|convert|calculate|keep an?|plan)\b(?!.*\b(?:program|code|quiz on|online|on (?:google|sparx|seneca|teams|ixl|desmos)|desmos|sparx))/i,
     need: 'paper and a pen, or a device to write on',
     covers: /to write on|pen or pencil|^a pencil$|page for notes/,
     unless: /\b(?:font|typed?|python|scratch)\b/i,

@@ -156,11 +156,11 @@ export const ROUTINES = [
     cue: /\bfire (?:drill|alarm|practice)\b|^evacuat(?:e|ing) (?:the (?:building|class\w*|school)|when)/i,
     phrases: ['fire drill', 'leave the building when the fire alarm rings', 'evacuate the classroom'],
     needs: ['nothing: leave your things'],
-    start: ['travel', 1, 'Stop and leave your things where they are.'],
+    start: ['go-on', 1, 'Stop when the alarm rings, and leave your things.'],
     prepare: [],
     make: [
       ['travel', 3, 'Walk out straight away with the nearest adult.'],
-      ['listen', 2, 'Answer or signal when your name is called at the meeting place.'],
+      ['show', 2, 'Answer or signal when your name is called at the meeting place.'],
     ],
     finish: ['wait', 5, 'Wait outside until an adult says it is safe.'],
     done: 'You are outside with an adult.',

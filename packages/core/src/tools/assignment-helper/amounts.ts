@@ -59,6 +59,7 @@ export const DAILY =
 
 /** On how many days a thing is done, where the assignment says. */
 export function daysOf(text: string): number | undefined {
+  if (/\bmon(?:day)? ?(?:-|–|to|through) ?fri|\b(?:weekday|school (?:day|night))/i.test(text)) return 5;
   const weeks = countOf(text, 'weeks') ?? (/\b(?:for|over) (?:a|one|the) week\b/i.test(text) ? 1 : undefined);
   return countOf(text, 'days|nights|evenings|times (?:this|a) week') ?? (weeks && weeks * 7);
 }

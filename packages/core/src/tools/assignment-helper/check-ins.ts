@@ -5,6 +5,7 @@ import { minutesOf, type Block } from './schedule';
 import { nameOf } from './timeline';
 
 const SOONEST = 4;
+const DAILY_CHECK_IN = 'Tell someone how the first day went. Set a reminder for the next one.';
 const ANY_CHECK_IN = 'Show someone what you have done so far. Ask: “Is this what was meant?”';
 
 /** After the first real step, past halfway, and at the end. */
@@ -15,10 +16,10 @@ export function checkIns(blocks: readonly Block[]): Draft[] {
   const last = ends.at(-1)!;
   const worth = ends.filter(
     ({ step, at, minutes }) =>
-      (step.own || step.order) && minutes > 3 && at >= Math.min(SOONEST, last.at / 4) && at < last.at,
+      (step.own || step.order) && (minutes > 3 || step.days) && at >= Math.min(SOONEST, last.at / 4) && at < last.at,
   );
   const asks = worth
-    .map((end) => ({ ...end, text: end.step.kind && STEP_CHECK_INS[end.step.kind] }))
+    .map((end) => ({ ...end, text: end.step.days ? DAILY_CHECK_IN : end.step.kind && STEP_CHECK_INS[end.step.kind] }))
     .filter(({ text }) => text);
   const early =
     asks[0] && asks[0].at <= last.at * 0.7

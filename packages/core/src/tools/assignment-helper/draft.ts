@@ -69,6 +69,17 @@ function framed(steps: readonly TimedStep[], start: Step, close: readonly Step[]
 }
 
 function noteOnFit({ blocks, over, tight }: Schedule, total: number): string[] {
+  const timed = minutesOf(
+    blocks.filter(
+      (block) =>
+        block.type === 'again' || (block.type === 'work' && block.step.own && block.step.least === block.step.most),
+    ),
+  );
+  if (over > 0 && timed <= total && timed > total * 0.9) {
+    return [
+      `The timed work takes ${timed} of the ${total} minutes. With breaks and the other steps the plan needs ${total + over}, which is ${over} more.`,
+    ];
+  }
   if (over > 0) {
     return [
       `This does not fit. At a brisk pace it needs an estimated ${inMinutes(minutesOf(blocks))} with breaks, which is ${over} more than the ${total} allowed. Add time or ask for less.`,
@@ -88,7 +99,7 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
   const { kinds, steps: found, start, woven } = breakdown;
   const isGeneral = found.every(isAncillary);
   const age = ageNamedIn(assignment) ?? kit.context.age ?? '11-14';
-  const work = estimate(isGeneral ? generalSteps(brief, found) : withRoom(found), brief, age);
+  const work = estimate(isGeneral ? generalSteps(brief, found) : withRoom(found), brief, age, totalMinutes);
   if (work.some((step) => step.least * (step.days ?? 1) > LONGEST_PLAN)) {
     throw new UnusableInput(
       'One part of this would take more than 50 hours. Check its numbers, or plan one stage at a time.',

@@ -54,7 +54,12 @@ function timed(step: Step, measured?: number): TimedStep {
   const minutes = Math.max(1, Math.round(measured ?? step.minutes));
   const least = Math.min(minutes, Math.max(2, Math.round(minutes * (measured || step.own ? QUICK_PACE : SQUEEZE))));
   const isChore = (minutes <= 3 && !measured) || ['tidy', 'gather', 'check', 'present'].includes(step.kind ?? '');
-  return { ...step, minutes, least, most: isChore ? minutes + 1 : Math.round(minutes * STRETCH) };
+  return {
+    ...step,
+    minutes,
+    least,
+    most: isChore ? minutes + 1 : Math.round(minutes * (step.own && !step.kind && minutes < 10 ? 1.5 : STRETCH)),
+  };
 }
 
 function wordsIn(text: string): number | undefined {
@@ -120,7 +125,7 @@ function timePiece(step: Step, all: readonly Step[], said: string, pace: number)
   return { ...timed(step, sources ? sources * MINUTES_A_SOURCE : amount?.minutes), run: amount?.run };
 }
 
-export function estimate(steps: readonly Step[], { text, asks }: Brief, age: AgeBand): TimedStep[] {
+export function estimate(steps: readonly Step[], { text, asks }: Brief, age: AgeBand, total: number): TimedStep[] {
   const pace =
     WRITING_PACE[age] *
     (/\b(?:French|Spanish|German|Italian|Mandarin|Welsh)\b(?! (?:revolution|armada|empire|civil|army))/i.test(text)
@@ -131,12 +136,16 @@ export function estimate(steps: readonly Step[], { text, asks }: Brief, age: Age
     .map((ask) => ask.text)
     .join('. ');
   const paper = paperLength(text);
-  const days = daysOf(text);
+  // "20 minutes every night" is for as many nights as the time allowed holds.
+  const eachDay = steps.map((step) => DAILY.test(step.text) && statedMinutes(step.text)).find(Boolean);
+  const days = daysOf(text) ?? (eachDay ? Math.min(7, Math.floor(total / eachDay)) : undefined);
   let wasDaily = false;
   return steps.map((step, index) => {
     if (paper && step === steps.find(({ kind }) => kind === 'answer')) return exactly(step, paper);
     const isDaily =
-      days !== undefined && days > 1 && (DAILY.test(step.text) || (wasDaily && step.own && step.order?.alongside));
+      days !== undefined &&
+      days > 1 &&
+      (DAILY.test(step.text) || (wasDaily && step.own && step.order?.alongside && step.kind !== 'show'));
     wasDaily = Boolean(isDaily);
     if (isDaily) {
       const stated = statedMinutes(step.text);

@@ -1,4 +1,5 @@
 // What a pupil can do when the time will not stretch. Only the teacher can take away something that was asked for.
+import { STEP_SHORT_CUTS } from '../../practice/task-kinds/along-the-way';
 import { MAKES } from '../../practice/task-kinds/kinds';
 import type { Ask } from '../../task/asks';
 import type { Brief } from '../../task/brief';
@@ -12,6 +13,7 @@ import type { TimedStep } from './estimate';
 import { minutesOf, type Schedule } from './schedule';
 import { nameOf } from './timeline';
 
+const POINTS_BACK = /^\w+ (?:it|its|them|each|both|this)\b/i;
 const CAN_GO = /\bcan (?:go|wait)\b/;
 
 function overage({ blocks, over }: Schedule, total: number): string[] {
@@ -59,18 +61,21 @@ function whatToKeep({ text }: Brief, { kinds, steps }: Breakdown, work: readonly
         .join(' '),
     ];
   }
-  // What is made matters more than the reading or research that leads to it.
+  // What is made matters more than the reading that leads to it, and what is asked first more than what follows.
   const worth = (order: Ask) =>
     sum(main.filter((step) => step.order === order).map(({ minutes, days = 1 }) => minutes * days)) *
-    (MAKES.test(order.text) ? 2 : 1);
-  const [first] = orders.sort((a, b) => worth(b) - worth(a));
+    (MAKES.test(order.text) || order === orders[0] ? 2 : 1) *
+    (POINTS_BACK.test(shortName(order.text)) ? 0.1 : 1);
+  const [first] = [...orders].sort((a, b) => worth(b) - worth(a));
   if (!first) return [];
+  const longest = main.filter(({ order }) => order === first).sort((a, b) => b.minutes - a.minutes)[0]!;
+  if (longest.days) return ['If you miss a day, leave a gap and carry on the next day.'];
+  if (/^(?:choose|pick)/i.test(first.text))
+    return ['Finish the main part of the work that you chose. Leave any extras until last.'];
   const name = `“${shortName(first.text)}”`;
-  return [
-    orders.length > 1
-      ? `Save most of your time for ${name}. Keep the other steps short.`
-      : `Do what you can of ${name}. Do not rush.`,
-  ];
+  const shortCut = STEP_SHORT_CUTS[longest.kind === 'develop' ? 'write' : longest.kind!];
+  if (orders.length === 1) return [shortCut ?? `Do what you can of ${name}. Do not rush.`];
+  return [`The main step is ${name}. ${shortCut ?? 'Give it your time, and keep the other steps short.'}`];
 }
 
 export function ifShort(

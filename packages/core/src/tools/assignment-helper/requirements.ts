@@ -1,5 +1,6 @@
 import type { Ask } from '../../task/asks';
 import type { Brief } from '../../task/brief';
+import { COLOURED, withArticle } from '../../task/part-steps';
 import { withFullStop } from '../../text/sentences';
 import { capitalise, uncapitalise } from '../../text/words';
 import { inShortSentences } from './plain';
@@ -11,16 +12,14 @@ const NOT_FOR_THE_PUPIL =
   /^(?:(?:I|we)\b|(?:hi|hello|dear|thanks?|good luck|have fun|enjoy|name|date|materials|equipment|resources|you will need)\b|(?:some|most|many|several|a few)\b.*\b(?:pupils|students|children|kids|of them|class)\b|(?:he|she)\b)/i;
 
 function linesFor({ role, text }: Ask, isLong: boolean): string[] {
-  if (role === 'part')
-    return [
-      `Include ${/^(?:an?|the|your|their|his|her|its|some|at least|wh\w+|how|one|two|three|four|five|six|\d\S*) /i.test(text) ? '' : 'this part: '}${text}`,
-    ];
+  if (role === 'part') return [COLOURED.test(text) ? 'Colour it in' : `Include ${withArticle(text)}`];
   if (role === 'extra') return [`Only if you want to or have time: ${uncapitalise(text)}`];
   if (role === 'due')
     return [
       /^due\b/i.test(text) ? `Hand it in on time. It is ${uncapitalise(text).replace(/^due(?: date)?:/, 'due')}` : text,
     ];
-  if (role === 'name') return /\d/.test(text) ? [`Your task: ${text}`] : [];
+  if (role === 'name')
+    return /\d/.test(text.replace(/\b(?:year|grade|y|week|unit) ?\d+/gi, '')) ? [`Your task: ${text}`] : [];
   if (role === 'aside') return NOT_FOR_THE_PUPIL.test(text) || (isLong && !ASKS_OR_COUNTS.test(text)) ? [] : [text];
   return [text];
 }

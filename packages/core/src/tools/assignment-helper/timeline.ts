@@ -5,7 +5,7 @@ import { inMinutes, shareOut, sum } from '../../task/minutes';
 import { shortName } from '../../task/naming';
 import { sentencesOf } from '../../text/sentences';
 import { withoutFullStop } from '../../text/words';
-import { sizeOf, type Run } from './amounts';
+import { DAILY, sizeOf, type Run } from './amounts';
 import { inShortSentences } from './plain';
 import type { Block, Work } from './schedule';
 
@@ -31,7 +31,10 @@ function shareOf(run: Run, part: number, parts: number): string {
 function workText({ step, part, parts }: Work): string {
   const { run, text } = step;
   const words = step.words && `about ${shareOut(step.words / 10, Array(parts).fill(1))[part]! * 10} words`;
-  if (step.days) return `${inShortSentences(text)} Do day 1 now.`;
+  if (step.days)
+    return DAILY.test(text)
+      ? `${inShortSentences(text)} Start with the first ${/night|evening/.test(text) ? 'night' : 'day'}.`
+      : inShortSentences(text);
   if (parts === 1) return words ? `${withoutFullStop(text)} (${words}).` : inShortSentences(text);
   if (run && sizeOf(run) >= parts && !/times|marks|people/.test(run.things)) {
     const share = shareOf(run, part, parts);
@@ -51,6 +54,7 @@ function workText({ step, part, parts }: Work): string {
   const doing = /^(?:do|complete|finish)\b/i.test(name)
     ? rest.trim()
     : (gerund(firstWord(name)) ?? 'working on') + rest;
+  if (/^finish/i.test(name)) return `Do ${part < parts - 1 ? `part ${part + 1}` : 'the rest'} of ${doing}.`;
   return part === parts - 1 ? `Finish ${doing}.` : `Continue ${doing} (part ${part + 1} of ${parts}).`;
 }
 

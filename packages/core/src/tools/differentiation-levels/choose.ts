@@ -27,19 +27,30 @@ export async function findRubric(kit: Kit, brief: Brief, goal: Goal): Promise<Fo
   const made = kinds.find((kind, index) => kind && MAKES.test(orders[index]!) && ABOUT_ANYTHING.test(kind.id));
   const skillIn = (text: string) => SKILL_RUBRICS.find(({ cue }) => cue.test(text));
   const skill = skillIn(goal.words.replace(ITS_SUBJECT, ''));
-  const product = rubricOf(made);
+  // A narrower rubric for the same product, such as one for animation, is closer than its family's.
+  const product =
+    made &&
+    skill &&
+    /^(?:recording|description)$/.test(made.id) &&
+    skill.cue.test(goal.words.split(/ (?:of|using|with|about) /)[0]!)
+      ? skill
+      : rubricOf(made);
   if (product) {
     const inAnyWords = skillIn(brief.text);
     return {
       rubric: product,
       isGeneral: false,
-      ...(inAnyWords?.field === 'writing' && product.field === 'writing' && { alongside: inAnyWords }),
+      ...(inAnyWords !== product &&
+        inAnyWords?.field === 'writing' &&
+        product.field === 'writing' && { alongside: inAnyWords }),
     };
   }
   const known =
     skill ??
-    rubricOf(kinds.find(Boolean) ?? (await findTaskKind(kit, goal.words))) ??
-    RUBRICS.find(({ cue }) => cue?.test(goal.words));
+    kinds.map(rubricOf).find((each, index) => each && !kinds[index]!.id.startsWith('any-')) ??
+    rubricOf(goal.isAction ? undefined : await findTaskKind(kit, goal.words)) ??
+    RUBRICS.find(({ cue }) => cue?.test(goal.words.replace(ITS_SUBJECT, ''))) ??
+    rubricOf(kinds.find(Boolean));
   const second =
     skill && SKILL_RUBRICS.find((each) => each !== skill && each.field !== skill.field && each.cue.test(goal.words));
   return {

@@ -1,13 +1,14 @@
 import type { Kit } from '../../compose/kit';
 import { COMMON_CRITERIA } from '../../practice/rubrics/common-criteria';
 import { CRITERIA_BY_FIELD } from '../../practice/rubrics/criteria-by-field';
+import { PLAIN_CRITERIA } from '../../practice/rubrics/plain-criteria';
 import type { Criterion, Field, Rubric } from '../../practice/rubrics/rubric';
 import { anyCriterion } from '../../practice/rubrics/rubrics';
 import { isAffirming } from '../../safety/affirming';
 import type { Brief } from '../../task/brief';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { partsIn } from '../../task/parts';
-import { capitalise, contentStems, listOf, oneLine, overlap, withoutFullStop } from '../../text/words';
+import { capitalise, contentStems, listOf, oneLine, overlap, uncapitalise, withoutFullStop } from '../../text/words';
 
 const FEWEST = 3;
 const MOST = 4;
@@ -18,9 +19,12 @@ const LONGEST_PART = 7;
 const COUNTED = /^((?:at least )?(?:\d+|three|four|five|six|eight|ten)) ((?:\w+ ){0,2}\w+s)$/;
 // These judge a manner, so the row takes the name of what its levels describe.
 const OF_THE_PERSON = /\b(?:loud\w*|neat\w*|speed|confiden\w+|behaviou?r|attitude|effort)\b/i;
+const IS_DONE =
+  /^(?:I can|can|is|has|must|(?:us|includ|writ|mak|giv)es?|(?:show|add|keep|explain|check|follow|draw|label|hold|work|stay)s?) (?!of\b)/i;
 const A_RULE_OF_CONDUCT = /^(?:no|not|without) (?:calling|shouting|talking|interrupting|chatting|moving)\b/i;
 const TWO_SENSES = /\b(?:scale|balance|tone|volume|form|control|proportion|perspective)\b/i;
-const ASKS_FOR = /\b(?:using|use|uses|with|includ\w+|focus\w* on|show your|in (?=pairs|groups|the style))\b[^.]*/gi;
+const ASKS_FOR =
+  /\b(?:using|use|uses|with|includ\w+|focus\w* on|show your|in (?=pairs|groups|the style)|inspired by)\b[^.]*/gi;
 // Only these rows are sure enough to add on the strength of one word in the task.
 const ASKED_BY_NAME =
   /^(?:Sources|Quotations|Imagery|Dialogue|Working with others|Variables|Loops|Selection|Tenses|Opinions|Graph|Artist’s influence)$/;
@@ -47,10 +51,13 @@ async function levelsFor(kit: Kit, name: string, used: ReadonlySet<Criterion>, {
     unused(CRITERIA_BY_FIELD).find((each) => each.field === wanted && each.cue.test(name));
   // "Scale" means one thing on a graph and another in a drawing, and the task's own rows know which.
   const word = TWO_SENSES.exec(name)?.[0].toLowerCase();
+  const plain = unused(PLAIN_CRITERIA).find(({ cue }) => cue.test(name));
   const named =
     mine.find((each) => shared(each) > 0 && shared(each) === stemsOf(each.name).length) ??
+    (words.length > 1 ? plain : undefined) ??
     (field && byField(field)) ??
     mine.find((each) => shared(each) > 0) ??
+    plain ??
     mine.find(({ levels }) => word && levels.some((level) => level.includes(word)));
   if (named) return named;
   const common = await kit.rank(unused(COMMON_CRITERIA), name);
@@ -115,7 +122,7 @@ export async function chooseCriteria(kit: Kit, typed: string, rubric: Rubric, br
     else unknown.push(`“${name}”`);
     criteria.push({
       name: found && OF_THE_PERSON.test(name) ? found.name : name,
-      levels: (found ?? anyCriterion(name.toLowerCase())).levels,
+      levels: (found ?? anyCriterion(uncapitalise(name), IS_DONE.test(name))).levels,
     });
   }
   const isSaid = ({ name, levels }: Criterion) =>

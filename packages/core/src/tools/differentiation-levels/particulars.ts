@@ -11,15 +11,19 @@ const NAME = String.raw`\p{Lu}[\p{L}-]+(?: (?:van |da )?\p{Lu}[\p{L}’'-]+)?`;
 const ROLE = new RegExp(`\\b(?:as|(?:view|perspective) of) (${NAME})`, 'u');
 const ARTIST = new RegExp(`\\b(?:style of|inspired by) (${NAME})`, 'u');
 const ITS_SUBJECT =
-  /\b(?:causes?|consequences|effects|impact|parts|stages|features) of ([^,.;]{3,50}?)(?= (?:using|and|with|in)\b|[,.;]|$)|^compare (how [^,.;]{3,70})|\bpresents? ([^,.;]{3,40}?)(?= in\b|[,.;?]|$)/i;
+  /\b(?:causes?|consequences|effects|impact|parts|stages|features) of ([^,.;]{3,50}?)(?= (?:using|and|with|in)\b|[,.;]|$)|^compare (how [^,.;]{3,70})|\bhow \w+ (?:\w+ )?presents? ([^,.;]{3,40}?)(?= in\b|[,.;?]|$)/i;
+const OF_SOMETHING = /^\w+ an? (?:[\w-]+ ){1,3}of (the [^,.;(]{3,50}|\p{Lu}[^,.;(]{2,40})/u;
 const HOW_IT_IS_DONE = / (?:using|with|in (?:groups|pairs))\b.*/;
 
-export function particularsOf({ words, topic: named, isSkill }: Goal): Particulars {
+export function particularsOf({ words, topic, isSkill }: Goal): Particulars {
+  const named = topic?.replace(/ \(.*\)$/, '');
   const subject = ITS_SUBJECT.exec(words)?.slice(1).find(Boolean);
   const unquoted = named?.startsWith('“') && named.split(' ').length > 4 ? undefined : named;
-  const topic = (subject ?? (isSkill ? topicOf(words) : (unquoted ?? topicOf(words))))?.replace(HOW_IT_IS_DONE, '');
+  const about = (
+    subject ?? (isSkill ? (topicOf(words) ?? OF_SOMETHING.exec(words)?.[1]) : (unquoted ?? topicOf(words)))
+  )?.replace(HOW_IT_IS_DONE, '');
   return {
-    topic: topic?.replace(/^an? (.+) of (?:your|their) (?:own )?choice/, 'the chosen $1'),
+    topic: about?.replace(/^an? (.+) of (?:your|their) (?:own )?choice/, 'the chosen $1'),
     goal: named,
     work: isSkill ? workNamedIn(words) : undefined,
     role: ROLE.exec(words)?.[1],

@@ -1,10 +1,13 @@
 // What the setting and the task's conditions add to every step, each under the words that show it.
 import type { Load } from '../../practice/demands/demand';
 import { IN_THE_SETTING, IN_THE_WORDING } from '../../practice/demands/pressures';
+import { FROM_THE_SHAPE } from '../../practice/demands/whole-task';
 import { isAffirming } from '../../safety/affirming';
 import type { Brief } from '../../task/brief';
 import { isLeftOut } from '../../task/left-out';
+import { shortName } from '../../task/naming';
 import type { Step } from '../../task/steps';
+import { fill } from '../../text/template';
 import { withoutFullStop } from '../../text/words';
 import { saysTheSame } from './loads';
 
@@ -15,6 +18,7 @@ export interface Placed {
 }
 
 const MOST_AROUND = 2;
+const MANY_STEPS = 3;
 const LONGEST_PHRASE = 8;
 
 /** `said` are the loads already placed on steps. */
@@ -24,7 +28,7 @@ export function aroundTheSteps(
   setting: string,
   said: readonly Load[],
 ): Placed[] {
-  const unlisted = asks.filter((ask) => !steps.some(({ own, order }) => own && order === ask) && ask.role !== 'aside');
+  const unlisted = asks.filter((ask) => !steps.some(({ own, order }) => own && order === ask));
   const sources = [
     { name: 'Setting', phrases: setting.split(/[,;.] /), loads: [...IN_THE_SETTING, ...IN_THE_WORDING] },
     {
@@ -44,4 +48,14 @@ export function aroundTheSteps(
     }
   }
   return found.slice(0, MOST_AROUND);
+}
+
+/** A demand that the number and order of the steps make, for a task whose steps show few of their own. */
+export function fromTheShape(steps: readonly Step[], said: readonly Load[]): Placed[] {
+  const [first, last] = [steps[0], steps.at(-1)].map((step) => shortName(step?.text ?? ''));
+  const shape = steps.length >= MANY_STEPS ? FROM_THE_SHAPE.manySteps : FROM_THE_SHAPE.changeOfJob;
+  if (steps.length < 2 || said.some((other) => saysTheSame(other, shape))) return [];
+  const words = { count: steps.length, first, last };
+  const load = { ...shape, hidden: fill(shape.hidden, words), support: fill(shape.support, words) };
+  return [{ load, where: `Steps 1 ${steps.length > 2 ? 'to' : 'and'} ${steps.length}` }];
 }

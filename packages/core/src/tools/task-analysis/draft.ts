@@ -8,8 +8,8 @@ import { ignoringMachineLines } from '../../task/machine-lines';
 import { shortName } from '../../task/naming';
 import { breakDown, GENERAL_NOTE, generalSteps } from '../../task/steps';
 import { sentencesOf } from '../../text/sentences';
-import { listOf, oneLine, withoutFullStop } from '../../text/words';
-import { aroundTheSteps, type Placed } from './around';
+import { listOf, oneLine, overlap, withoutFullStop } from '../../text/words';
+import { aroundTheSteps, fromTheShape, type Placed } from './around';
 import { HEADINGS, type taskAnalysis } from './form';
 import { grid } from './grid';
 import { highsIn, rate, saysTheSame, type High } from './loads';
@@ -17,6 +17,8 @@ import { findStickingPoints, type StickingPoint } from './sticking-point';
 
 const ENOUGH_OWN_STEPS = 3;
 const MOST_STEPS = 12;
+const LONG_TASK = 5;
+const SAME_POINT = 0.35;
 const REHEARSAL_ONLY =
   'These supports are for rehearsal on a calm day. In a real alarm, an adult stays with the pupil and they leave at once, following the pupil’s evacuation plan.';
 
@@ -26,10 +28,14 @@ function onSteps({ load, steps }: High): Placed {
   return { load, where };
 }
 
-/** On a pupil's sheet, showing working is a condition. Here it is a step, with demands of its own. */
+/** On a pupil's sheet, showing working is a condition and an extra is optional. Here each is a step, with its own demands. */
 const withWorkingAsAStep = (brief: Brief): Brief => ({
   ...brief,
-  asks: brief.asks.map((ask) => (stepKindByVerb(ask.text) === 'working' ? { ...ask, role: 'order' } : ask)),
+  asks: brief.asks.map((ask) =>
+    stepKindByVerb(ask.text) === 'working' || (ask.role === 'extra' && ask !== brief.asks[0])
+      ? { ...ask, role: 'order' }
+      : ask,
+  ),
 });
 
 const line = ({ load, where }: Placed, text: string): Draft => ({ label: `${where}: ${load.demand}`, text });
@@ -38,7 +44,7 @@ function describe({ step, load, isPlaced }: StickingPoint, seen: string): string
   const where = `Step ${step.number}: ${step.text}`;
   const saw = seen ? `You saw: “${withoutFullStop(seen)}”. ` : '';
   if (load !== step.usual)
-    return `${where} ${saw}That may point to a demand on ${load.demand}. ${load.hidden} Try the first support below, and ask the pupil what is hardest here.`;
+    return `${where} ${saw}${seen ? 'That' : 'What you saw'} may point to a demand on ${load.demand}. ${load.hidden} Try the first support below, and ask the pupil what is hardest here.`;
   const watch = `Watch for ${SIGNS[load.demand]}`;
   if (!seen)
     return `${where} This is a prediction from the task alone: it is where the demand on ${load.demand} is heaviest. ${watch}, and have the first support below ready.`;
@@ -76,16 +82,14 @@ const plan: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit
   const [sticking, second] = points as [StickingPoint, StickingPoint?];
   const heaviest = highsIn(steps, sticking.step);
   const highs = withoutRepeats(points, heaviest);
-  const around = aroundTheSteps(
-    brief,
-    all,
-    setting,
-    highs.map(({ load }) => load),
+  const said = highs.map(({ load }) => load);
+  const explained = heaviest.filter(({ load, steps: where }) => said.includes(load) || where.includes(sticking.step));
+  const unsaid = explained.filter(
+    ({ load }) => load === sticking.load || overlap(load.hidden, sticking.load.hidden) < SAME_POINT,
   );
-  const explained = heaviest.filter(
-    ({ load, steps: where }) => highs.some((high) => high.load === load) || where.includes(sticking.step),
-  );
-  const hidden = [...(explained.length > 0 ? explained : highs).map(onSteps), ...around];
+  const isThin = unsaid.length < 2 || steps.filter(({ own }) => own).length >= LONG_TASK;
+  const around = [...(isThin ? fromTheShape(steps, said) : []), ...aroundTheSteps(brief, all, setting, said)];
+  const hidden = [...(unsaid.length > 0 ? unsaid : highs).map(onSteps), ...around];
   const seen = isAffirming(account) && !isLeftOut(account) ? oneLine(account) : '';
 
   const notes = [

@@ -19,9 +19,8 @@ export interface High {
 }
 
 // A grid in which everything is high points at nothing.
-const FEWEST_HIGH = 2;
-const USUAL_HIGH = 3;
-const MOST_HIGH = 4;
+const USUAL_HIGH = 2;
+const MOST_HIGH = 3;
 const SAME_SUPPORT = 0.3;
 
 export function rate(step: Step, index: number): RatedStep {
@@ -38,25 +37,23 @@ export const demandsOf = ({ usual, raised }: RatedStep): Demand[] => [
   ...raised.map(({ demand }) => demand),
 ];
 
-export const weightOf = ({ usual, raised, minutes }: RatedStep): number =>
-  usual.weight + raised.length / 2 + Math.min(minutes, 20) / 30;
+export const weightOf = ({ usual, raised, minutes, own, piece }: RatedStep): number =>
+  usual.weight + (own || piece ? 1.2 : 0) + raised.length / 2 + Math.min(minutes, 20) / 30;
 
 /** The heaviest demands in the task, in the order of their steps. The step where it stalls comes first in the choosing. */
 export function highsIn(steps: readonly RatedStep[], stalls: RatedStep): High[] {
-  const usual = [...steps].sort((a, b) => weightOf(b) - weightOf(a)).map((step) => step.usual);
+  // The library's small steps around the work are too unsure to single out.
+  const usual = [...steps]
+    .filter((step) => step.own || step.piece || step.usual.weight === 3 || /plan|choose|wait/.test(step.kind ?? ''))
+    .sort((a, b) => weightOf(b) - weightOf(a))
+    .map((step) => step.usual);
   const heavy = new Set([
     ...(stalls.usual.weight > 1 ? [stalls.usual] : []),
     ...usual.filter(({ weight }) => weight === 3),
     ...steps.flatMap(({ raised }) => raised),
   ]);
-  const middling = new Set([...heavy, ...usual.filter(({ weight }) => weight === 2)]);
-  const all = new Set([...middling, ...usual.filter((load) => load !== ANY_STEP)]);
-  const count = Math.min(
-    steps.every(({ own }) => own) ? MOST_HIGH : USUAL_HIGH,
-    Math.max(heavy.size, Math.min(middling.size, USUAL_HIGH), FEWEST_HIGH),
-  );
-  return [...all]
-    .slice(0, count)
+  return [...new Set([...heavy, ...usual.filter(({ weight }) => weight === 2)])]
+    .slice(0, Math.min(MOST_HIGH, Math.max(heavy.size, USUAL_HIGH)))
     .map((load) => ({ load, steps: steps.filter((step) => step.usual === load || step.raised.includes(load)) }))
     .sort((a, b) => a.steps[0]!.number - b.steps[0]!.number);
 }
@@ -67,10 +64,14 @@ const SAME_IDEA = [
   /ear defenders/,
   /turn (?:order|list)|whose turn/,
   /picture (?:list|strip)/,
-  /to slide along|to move along/,
+  /to slide along|to move along|strip to tick/,
+  /Now and Next|comes next on a card/,
   /to borrow|Borrow one/,
   /timer/,
-  /running order|how to take part/,
+  /running order|how to take part|Rehearse in the same place/,
+  /untimed/,
+  /first (?:small piece|step) in class/,
+  /first move tiny|first sentence said aloud/,
 ];
 
 export const saysTheSame = (a: Load, b: Load): boolean =>

@@ -76,8 +76,10 @@ async function place(kit: Kit, steps: readonly RatedStep[], account: string, sta
   const places = stall ? usualPlaces(stall, steps) : [];
   const isOpen = places.length > 1 && places[0]!.own && stall?.demand !== 'starting';
   const usual = isOpen ? await stepLike(kit, account, places, -1) : places[0];
-  // A word shared with a step that the library supplied is weaker evidence than the sort of step.
-  const isNamedSurely = named?.own && ((named.kind && stall?.at.includes(named.kind)) || !stall?.onlyThere);
+  // A shared noun, or any word shared with a step that the library supplied, is weaker evidence than the sort of step.
+  const namesItsVerb = named && contentStems(account).includes(contentStems(named.text)[0]!);
+  const fitsTheStall = named?.kind && stall?.at.includes(named.kind);
+  const isNamedSurely = named?.own && (fitsTheStall || (!stall?.onlyThere && (namesItsVerb || stall?.isOutcome)));
   const placed = isNamedSurely
     ? named
     : (usual ?? named ?? (account && !stall ? await stepLike(kit, account, steps) : undefined));
