@@ -3,9 +3,9 @@ import { sentencesOf } from '../text/sentences';
 import { oneLine, shorten, withoutFullStop } from '../text/words';
 
 const QUOTE_LIMIT = 160;
-const SUBJECT = String.raw`(?:I|he|she|they|we|it|(?:the|his|her|my) \w+ (?:was|were|had|is))\b`;
+const SUBJECT = String.raw`(?:I|he|she|they|we|it|(?:the|his|her|my) \w+ (?:was|were|had|is)|(?:a|one|another|the) (?:boy|girl|child|pupil|student|kid|class|others)(?= \w))\b`;
 const JOINT = new RegExp(
-  String.raw`; | [-–—] |,? (?:and then|and so|and|but|so|then) (?=${SUBJECT})|, (?:but|which) |, (?=I )|,?(?<!said) because (?!of)`,
+  String.raw`; | [-–—] |,? (?:and then|and so|and|but|so|then) (?=${SUBJECT})|, (?:but|which) |, (?=(?:I|s?he) )|,?(?<!said) because (?!of)`,
   'i',
 );
 const BEFORE_A_NAME =
@@ -26,12 +26,3 @@ export function quoted(words: string): string {
   const short = shorten(whole, QUOTE_LIMIT);
   return short === whole ? `“${whole}”` : `“${short.slice(0, -1)}”…`;
 }
-
-// A note written in a hurry drops its "I".
-const DIARY_STYLE =
-  /^(?:lost (?:it with|my)|raised my|snapped at|(?:shouted|yelled) at (?!me\b|us\b)|confiscated|took (?:his|her|their) (?:\w+ ){1,2}(?:off (?:him|her|them)|away|as|because)|(?:told|asked|sent|gave|made|kept|moved) (?:him|her|them|a (?:\w+ )?(?:boy|girl|child|pupil|student|kid)|the (?:whole )?class)\b)/i;
-
-/** The adult's own action or feeling, as opposed to something about the pupil. */
-export const isAboutWriter = (clause: string): boolean =>
-  DIARY_STYLE.test(clause) ||
-  /^(?:(?!(?:he|she|they|said|says|shouted|told)\b)[\w,]+ ){0,4}I\b(?!['’]m (?:stupid|dumb))/i.test(clause);

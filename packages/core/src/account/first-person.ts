@@ -11,10 +11,21 @@ const THE_PUPIL =
 const OTHER_PERSON =
   /^(?:(?:his|her|their|my|the|a|our) )?(?:(?:new|supply|class|usual|best|little|big) )?(?:(mrs|ms|miss|mum|mom|mother|nan|gran\w*ma|gran|aunt\w*|sister)|(mr|dad|father|grand?(?:pa|dad)|uncle|brother)|dr|teacher|nurse|doctor|dentist|driver|visitor|friend|baby|dog|cat|photographer|TA)\b/i;
 const NAMES_SOMEONE = /\b(?:is|be|called) (?:(mrs|ms|miss)|(mr)|dr)\b/i;
+const OPENS_WITH_A_NAME =
+  /^(\p{Lu}\p{Ll}+)(?:['’]s last| (?:died|is (?:a|an|the|her|his|moving|leaving|coming)|was|will (?:be|come|meet|visit)))\b/u;
+const INTRODUCES =
+  /\b(?:name is|is called|is named) \p{Lu}|^(?:an?|the|our) (?:\w+ ){0,2}(?:dog|cat|hamster|rabbit|pony|horse|guinea pig|author|instructor|supervisor|therapist|psychologist|pupil|student|classmate) (?:is|will|has)\b/iu;
+const A_PROFESSIONAL =
+  /\b(?:nurse|doctor|dentist|optician|hairdresser|barber|photographer|therapist|psychologist|instructor|vet)\b/i;
+const DOES_THEIR_JOB =
+  /^ (?:will |may |might )?(?:uses?|checks?|looks? (?:at|in)|counts?|measures?|shines?|asks? (?:some )?questions|explains?|wears? (?:gloves|a mask)|cuts?)\b/;
+const SEVERAL =
+  /\b(?:\p{L}{2,}(?:ers|ors|ists|ians|ents)|people|children|staff|kids|boys|girls|friends|adults|pupils|nurses|dogs|animals)\b/iu;
 const PUPIL_ONLY =
   /^ (?:can|may|might|needs|will have to|(?:will|is going to) (?:sit|go|need|get|stay|meet|see|be (?:with|in|picked|collected))|(?:does|is|has)(?:n['’]t| not))\b/;
-const AFTER_OBJECT =
-  /^(?:$|[,.;!?]| (?:up|to|a|an|the|in|at|on|off|out|and|from|for|with|if|when|after|before|back|home|there|what|where|how|about|some|calm|feel|go|choose|know|every|all|first$|by)\b)/i;
+/** What follows "her" when it means "me" and not "my". */
+export const AFTER_OBJECT =
+  /^(?:$|[,.;!?]| (?:up|to|a|an|the|in|at|on|off|out|and|from|for|with|if|when|after|before|back|home|there|what|where|how|about|some|calm|feel|go|choose|know|every|all|first$|by|s?he|that|it|I|again|twice|not|no|why|as|because|down|away|sit|stay|stand|read|finish|redo|say|apologi[sz]e|empty|wait|do|across|outside|inside|round|around|through|along|over|into|until|while|during|next to|safe|company|which|that)\b)/i;
 const NOT_A_NAME =
   /^(?:He|She|It|This|That|There|Every\w+|Some\w+|School|Class|Pupil|Student|Child|April|May|June|\w+day|\w{3,}ing)$/;
 const ONLY_PEOPLE_DO =
@@ -22,17 +33,21 @@ const ONLY_PEOPLE_DO =
 const ADVERB = String.raw`(?:(?:also|usually|often|sometimes|still|really|always|never|only|then) )?`;
 const VERB_AFTER_I = new RegExp(String.raw`\bI (${ADVERB})([\p{L}'’]+)`, 'gu');
 
+const isActivity = (word: string) => NAMED_ACTIVITIES.some(([words]) => words.test(word));
+
 /** The other person that a sentence is about, whom a following "he" or "she" may mean. */
-function otherIn(sentence: string): Gender | 'either' | undefined {
+function otherIn(sentence: string, pupilName?: string): Gender | 'either' | undefined {
   const hit = OTHER_PERSON.exec(sentence) ?? NAMES_SOMEONE.exec(sentence);
-  return hit ? (hit[1] ? 'she' : hit[2] ? 'he' : 'either') : undefined;
+  if (hit) return hit[1] ? 'she' : hit[2] ? 'he' : 'either';
+  const name = OPENS_WITH_A_NAME.exec(sentence)?.[1];
+  const isNamed = name !== undefined && name !== pupilName && !NOT_A_NAME.test(name) && !isActivity(name);
+  return isNamed || INTRODUCES.test(sentence) ? 'either' : undefined;
 }
 
 /** A first name that opens the account, which is how teachers name the pupil. */
 function openingName(account: string): string | undefined {
   const name = /^(\p{Lu}\p{Ll}+)(?:['’]s)? /u.exec(account)?.[1];
-  if (!name || OTHER_PERSON.test(name) || NOT_A_NAME.test(name) || NAMED_ACTIVITIES.some(([words]) => words.test(name)))
-    return undefined;
+  if (!name || OTHER_PERSON.test(name) || NOT_A_NAME.test(name) || isActivity(name)) return undefined;
   return nlp(name).has('#FirstName') || ONLY_PEOPLE_DO.test(account.slice(name.length)) ? name : undefined;
 }
 
@@ -48,22 +63,41 @@ function agree(text: string): string {
   );
 }
 
-/** Converts sentences in the order written, since a pronoun depends on the sentence before. */
-export function firstPersonVoice(account: string): (sentence: string) => string {
+/** Converts sentences in the order written, since a pronoun depends on the sentence before. `surely` is about the pupil alone. */
+export function firstPersonVoice(account: string, surely = ''): (sentence: string) => string {
   const name = openingName(account);
-  const possessive = /\b(his|him)\b|\bher\b/i.exec(account);
+  const possessive =
+    /\b(he|his|him)\b|\b(?:she|her)\b/i.exec(surely) ??
+    /\b(his|him)\b(?! name)|(?<!touch |stroke |pet )\bher\b(?! name)/i.exec(account);
   const pupil: Gender | undefined = possessive ? (possessive[1] ? 'he' : 'she') : undefined;
   // "They" is usually other people. It is the pupil only when no other pronoun is, and the pupil opens the account.
   const isThey =
     !/\b(?:he|she|him|his|her)\b/i.test(account) &&
     (name !== undefined || /^(?:they|their)\b/i.test(account) || account.search(THE_PUPIL) === 0);
   let other: ReturnType<typeof otherIn>;
+  let introduced: Gender | undefined;
+  const hasProfessional = A_PROFESSIONAL.test(account);
+  let hasSeveral = false;
 
   return (sentence) => {
     const earlier = other;
-    const opensWithOther = otherIn(sentence);
+    const opensWithOther = otherIn(sentence, name);
+    // With only one other person about, "they" is that person and the pupil.
+    const isWe =
+      !isThey &&
+      !hasSeveral &&
+      /^they (?:can|will|may) (?:still )?(?:do|talk|play|meet|go|work|write|read|see|call|video|keep)\b/i.test(
+        sentence,
+      );
+    hasSeveral ||= SEVERAL.test(sentence);
+    if (/^(?:his|her) name is\b/i.test(sentence)) {
+      introduced = /^his/i.test(sentence) ? 'he' : 'she';
+      other = introduced;
+      return sentence;
+    }
     const meansOther = (gender: Gender, rest: string) => {
       const candidate = opensWithOther ?? earlier;
+      if (gender !== pupil && (gender === introduced || (hasProfessional && DOES_THEIR_JOB.test(rest)))) return true;
       if (candidate !== gender && candidate !== 'either') return false;
       return (pupil !== undefined && pupil !== gender) || !PUPIL_ONLY.test(rest);
     };
@@ -79,6 +113,14 @@ export function firstPersonVoice(account: string): (sentence: string) => string 
       },
     );
     other = opensWithOther ?? kept;
+    if (isWe) text = text.replace(/^they/i, 'We');
+    if (!/["“]|thank you/i.test(text))
+      text = text
+        .replace(/^you\b/i, 'I')
+        .replace(/\byour\b/gi, 'my')
+        .replace(/\byou (?=(?:can|will|may|are|have|need|get|go|do|want|don['’]t)\b)/gi, 'I ');
+    // Nobody is told that they need not touch the pupil.
+    if (earlier && earlier !== pupil && /\b(?:touch|stroke|pet|feed) (?:him|her)\b/.test(text)) return capitalise(text);
 
     const asPupil = (whole: string, owns: string | undefined, at: number, all: string) =>
       owns ? 'my' : at === 0 || /^ (?:is|has|will|can)\b/.test(all.slice(at + whole.length)) ? 'I' : 'me';

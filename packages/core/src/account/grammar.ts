@@ -1,4 +1,5 @@
 import nlp from 'compromise';
+import { isDoingVerb } from '../lesson/verbs';
 import { capitalise } from '../text/words';
 
 const IRREGULAR: Record<string, string> = {
@@ -22,11 +23,40 @@ export function plainVerb(word: string): string {
 /** Whether the word is a verb when a person comes before it. */
 export const isVerb = (word: string): boolean => nlp(`she ${word.toLowerCase()} it`).has('^she #Verb');
 
+const AUXILIARY =
+  /\b(?:is|are|was|were|am|will|won['’]t|has|have|can|cannot|might|must|does|do|did)\b|\w['’](?:ll|re|ve)\b|n['’]t\b/i;
+const BEFORE_AN_OBJECT =
+  /(?<=\S )(?<!\b(?:to|and|the|a|an|of|in|on|at|for|with|no) |^\d+ )(\p{L}+) (?=(?:a|an|the|his|her|him|me|us|my|our|their|up|off|out|in|on|at|to|with|around|by|from)\b)/giu;
+
+/** Settled by a list, since a tagger guesses badly at a note with no subject. */
+export const isEverydayVerb = (word: string): boolean =>
+  isDoingVerb(word) ||
+  /^(?:stay|meet|arrive|live|need|sleep|eat|drive|drink|ride|rest|dress|queue|pay|buy|zip|brush|flush|greet|text|phone)$/i.test(
+    word,
+  );
+
+/** "Mrs Ray takes the register" and "Boys change in a room", which a tagger often reads as nouns. */
+const hasPlainAction = (text: string) =>
+  [...text.matchAll(BEFORE_AN_OBJECT)].some(({ 1: word, index }) => {
+    const verb = plainVerb(word!);
+    const isAgreed = verb === word ? /(?:[^s]s|children|people|staff) $/i.test(text.slice(0, index)) : true;
+    return isAgreed && isEverydayVerb(verb);
+  });
+
 export const hasFiniteVerb = (text: string): boolean =>
+  AUXILIARY.test(text) ||
+  hasPlainAction(text) ||
+  /^(?:an?|the) (?:\w+ )?\w+ (?:comes|arrives|visits|helps|stays|waits|starts|ends|rings|leaves)$|^(?:\w+ )?\w+s (?:get|stay|go|come|need|feel|wear|sit) /i.test(
+    text,
+  ) ||
   /\b(?:starts?|begins?) (?:on|in|at|next|tomorrow)\b/i.test(text) ||
-  nlp(text).has('(#Copula|#Modal|#Auxiliary|#PastTense|has|have)') ||
-  /^(?:he|she|they|we|I|it|you|there)\b/i.test(text) ||
-  nlp(text).has('#Noun #PresentTense && !#Gerund');
+  nlp(text).has('#Noun #PastTense .') ||
+  /^(?:he|she|they|we|I|it|you|there|everyone|nobody)\b|\w (?:may \D|died|includes?\b|lasts\b)/i.test(text) ||
+  nlp(text).has('#Noun (#PresentTense && !#Gerund && !#Infinitive) .');
+
+/** "Washes hands" opens with a verb, and "goggles on" with a thing. */
+const isConjugated = (word: string, step: string) =>
+  word !== 'is' && isVerb(word) && (isDoingVerb(plainVerb(word)) || !/^\S+ (?:on|off|in|away|out|up)\b/.test(step));
 
 /** A typed step as an instruction: "She picks up her bag" becomes "Pick up her bag". */
 export function asInstruction(step: string): string {
@@ -34,10 +64,18 @@ export function asInstruction(step: string): string {
     /^(?:he|she|they|I|you|we|the (?:pupil|student|child|learner)) (?:(?:needs?|has|have) to (?:be able to |learn to )?|will |should |must )?/i,
     '',
   );
-  return capitalise(bare.replace(/^\p{L}+(?= )/u, (word) => (isVerb(word) && word !== 'is' ? plainVerb(word) : word)));
+  return capitalise(bare.replace(/^\p{L}+(?= )/u, (word) => (isConjugated(word, bare) ? plainVerb(word) : word)));
 }
 
 export function startsWithVerb(step: string): boolean {
   const word = step.split(' ')[0]!;
   return isVerb(word) && !/.{3}ing$|^(?:is|has|can|needs?|am|have)$/i.test(word);
 }
+
+/** Only things and what they are like, as in "loud music" or "games and snacks". */
+export const isNounPhrase = (words: string): boolean =>
+  /^\w+ing \w+s$/.test(words) ||
+  (!isEverydayVerb(words.split(' ')[0]!) &&
+    !nlp(words).has('(#Person|#Place|#Pronoun)') &&
+    nlp(words).has('^(#Adjective|#Noun|#Gerund|and)+$') &&
+    !nlp(words).has('#Adjective$'));

@@ -8,7 +8,7 @@ export interface Bar {
 }
 
 const SENTENCES_READ = 8;
-const DENIED = /\b(?:never|(?:does|did|is|was|has)(?:n['’]?t| not)(?: ever| usually)?|no|without) $/i;
+const DENIED = /\b(?:never|(?:does|did|is|was|has)(?:n['’]?t| not)(?: ever| usually)?|no|nothing|without) $/i;
 
 /** Where a cue is in the text, unless the text denies it, as in "he never hits". */
 export function cueIn(cue: RegExp | undefined, text: string): RegExpExecArray | undefined {
@@ -24,7 +24,12 @@ export async function fitting<T extends Findable>(
   bar: Bar,
 ): Promise<Match<T>[]> {
   const fits: Match<T>[] = [];
-  for (const piece of new Set([text, ...sentencesOf(text).slice(0, SENTENCES_READ)])) {
+  for (const piece of new Set([
+    text,
+    ...sentencesOf(text)
+      .flatMap((sentence) => sentence.split(': '))
+      .slice(0, SENTENCES_READ),
+  ])) {
     const ranked = await kit.rank(entries, piece);
     fits.push(
       ...ranked.filter(({ entry, cued, score }) =>

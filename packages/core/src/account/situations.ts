@@ -6,11 +6,15 @@ import { fitting } from './match';
 
 const BAR = { cued: 0.5, uncued: 0.66 };
 
+const CALLED_OFF = /\b(?:cancell?ed|postponed|called off)\b/i;
+
 /** Found by its words alone, so that no score can put an everyday script in its place. */
 export const findSafetySituation = (text: string): SafetySituation | undefined =>
   SAFETY_SITUATIONS.find(({ cue }) => cue.test(text));
 
 export async function findSituation(kit: Kit, text: string): Promise<Situation | undefined> {
+  // The usual run of something is the last thing to tell when it has been called off.
+  if (CALLED_OFF.test(text)) return SITUATIONS.find(({ id }) => id === 'timetable-change');
   const all = [...SAFETY_SITUATIONS, ...SITUATIONS];
   const [nearest] = (await kit.rank<Situation>(all, text)).filter(({ cued }) => !cued);
   // One word is not enough when the text as a whole is much more like another situation.

@@ -19,6 +19,22 @@ export interface Pattern extends Entry {
   script: readonly string[];
   /** An open question for the adult to think over afterwards. */
   question: string;
+  /** A question to put to the pupil, which tests the guesses. */
+  ask: string;
+  /** One thing for one teacher to try after a single hard moment. */
+  next: string;
+  /** Shows distress without saying what set it off, so a pattern that does say leads the plan. Such as "If they run". */
+  reaction?: string;
+  /** Weaker words than the cue, which count only when the account names nothing more exact. */
+  hint?: RegExp;
+  /** Patterns whose advice already covers this reaction. */
+  within?: readonly string[];
+  /** Who else needs seeing to afterwards. */
+  amends?: string;
+  /** Needs no changing, so any prompt to stop it is a prompt to mask. */
+  harmless?: boolean;
+  /** Often part of a more exact pattern, which then comes first. */
+  general?: boolean;
   /** Someone could be hurt, so this comes before any other pattern. */
   urgent?: boolean;
   /** A matter for the safeguarding lead, which no other advice may water down. */
@@ -34,6 +50,10 @@ export interface Setting extends Entry {
   when: string;
   /** Says less than the others, so it comes after them. */
   broad?: boolean;
+  /** What the pupil might say about it, in the first person. */
+  message: string;
+  /** Patterns that already say all that this would. */
+  within?: readonly string[];
   cause: string;
   change: string;
   question: string;

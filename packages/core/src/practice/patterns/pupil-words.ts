@@ -1,43 +1,107 @@
+interface FollowUp {
+  cue: RegExp;
+  next: string;
+  /** The same thought for the pupil's script. */
+  script?: string;
+}
+
 /** How to follow up what pupils often say about a hard moment. */
-export const FOLLOW_UPS: readonly { cue: RegExp; next: string }[] = [
+export const FOLLOW_UPS: readonly FollowUp[] = [
   {
-    cue: /^\W*(?:I )?(?:dunno|don['’]?t know|idk|nothing|shrugs?|won['’]?t say|(?:I['’]?m |it['’]?s )?fine)\W*$/i,
-    next: 'The reason may really be out of reach. Offer two guesses to point to, such as “the work” and “the room”, and let the student say neither.',
+    cue: /^\W*(?:I )?(?:dunno|don['’]?t know(?: why)?|idk|nothing|(?:just )?shrugs?|won['’]?t say|(?:I['’]?m |it['’]?s )?fine)\W*$/i,
+    next: 'The reason may really be out of reach. Offer the guesses below to point to, and let the student say neither.',
   },
   {
-    cue: /\b(?:touch\w*|(?:hit|hurt|push|kick)\w* me)\b/i,
+    cue: /\b(?:(?:touch|hit|hurt|push|kick)\w* me\b)/i,
     next: 'Take it as a report. Ask only “Tell me what happened”, and write down the answer. If it suggests more than a knock or a squabble, tell your safeguarding lead today.',
   },
   {
-    cue: /\b(?:hungry|starving|no (?:food|breakfast))\b/i,
+    cue: /\b(?:hungry|starving|no (?:food|breakfast))/i,
     next: 'Offer food now, with no conditions. If the student is often hungry, tell your safeguarding lead.',
   },
   {
-    cue: /\b(?:busy|loud|nois\w+|crowded|bright|smell\w*|stink\w*|too many|itch\w*|scratchy)\b/i,
-    next: 'Believe it. Visit the place together at that time, ask which part is worst, and offer a quieter time, spot or route.',
+    cue: /\b(?:(?:head|brain) (?:\w+ ){0,2}(?:full|buzz|explod|burst|fuzzy)|too much\b)/i,
+    next: 'This is a clear description of overload. Believe it, and ask what fills them up and what empties them again.',
+    script: 'Sometimes my head feels too full.',
   },
   {
-    cue: /(?:\bnot|n['’]?t) (?:\w+ )?(?:finished|done|saved)\b|\bone more\b/i,
-    next: 'Believe it. Give notice before the end, agree a natural stopping point, and show when they can come back to it.',
+    cue: /\b(?:itch|scratchy|spiky|seams?\b|too tight|prickl)/i,
+    next: 'This describes real discomfort. Believe it, and try alternatives together.',
   },
   {
-    cue: /\b(?:the point|pointless|boring|bored|don['’]?t care)\b/i,
-    next: 'This can mean too easy, too hard or no hope of it going well. Ask which is nearest, and notice whether the low mood reaches beyond lessons.',
+    cue: /\b(?:(?:busy|loud|nois\w+|crowded|bright|smell\w*|stink\w*|too many (?:people|kids|children)|echo\w*)\b)/i,
+    next: 'This points to the senses. Believe it, ask which part is worst, and offer a quieter time, spot or route.',
   },
   {
-    cue: /\b(?:can['’]?t do|too hard|don['’]?t (?:get|understand))\b/i,
-    next: 'Skip the reassurance at first, and ask: “Show me the bit where it stops making sense.”',
+    cue: /\b(?:(?:not|wasn['’]?t|haven['’]?t|hadn['’]?t|didn['’]?t) (?:\w+ )?(?:finish|done|save)|one more\b|in the middle of)/i,
+    next: 'The ending came too soon. Give notice, agree a natural stopping point, and show when they can come back to it.',
   },
   {
-    cue: /\b(?:not fair|unfair|cheat\w*|always me|pick\w* on|hates? me|laugh\w*|star(?:e|es|ing)|looking at me|started it)\b/i,
-    next: 'Take it as a report. Ask who, where and how often, watch for yourself, and tell the student what you will do.',
+    cue: /\b(?:stupid|dumb|thick\b|rubbish|useless|(?:going to|gonna|I['’]ll|always) fail|no good|bad at)/i,
+    next: 'This is shame speaking. Acknowledge it before any reassurance, and tell the pastoral lead if you hear it often.',
   },
   {
-    cue: /\b(?:can['’]?t (?:help|stop)|didn['’]?t mean|just happens|forg[eo]t)\b/i,
-    next: 'Take this as true, and say: “I believe you. Let’s find something that makes that moment easier.”',
+    cue: /\b(?:(?:whatever|the point|pointless|boring|bored|don['’]?t care)\b)/i,
+    next: 'This can mean too easy, too hard or no hope of it going well. Ask which is nearest.',
   },
   {
-    cue: /\b(?:sick|tired|\w*aches?|it hurts)\b/i,
-    next: 'Check the body first. Ask where and since when, meet the need, and tell whoever looks after health in school.',
+    cue: /\b(?:can['’]?t do\b|too hard|don['’]?t (?:get|understand|know (?:what|how|where) to))/i,
+    next: 'Skip the reassurance at first, and ask: “Show me the bit where it gets stuck.”',
+  },
+  {
+    cue: /\b(?:(?:not fair|unfair|cheat\w*|always me|pick\w* on|started it)\b)/i,
+    next: 'Take it as a report. Ask for an example, watch for yourself, and tell the student what you will do.',
+  },
+  {
+    cue: /\b(?:laugh\w*|star(?:e|es|ing)\b|look\w* at (?:me|it|my)|watching|everyone (?:will|can) (?:see|hear))/i,
+    next: 'Being watched seems to be the hard part. Ask whether anyone has been unkind, and offer a way that has no audience.',
+  },
+  {
+    cue: /\b(?:hates? me|(?:nobody|no one) likes|don['’]?t like me)/i,
+    next: 'Take the feeling seriously without arguing with it. Ask what happened to make it feel that way, and look into it.',
+  },
+  {
+    cue: /\b(?:if I (?:wait|don['’]?t say)|(?:I['’]ll|I will) forget)/i,
+    next: 'The student has named the problem: holding the thought. Give them somewhere to put it.',
+  },
+  {
+    cue: /\b(?:can['’]?t (?:help|stop)|didn['’]?t mean|don['’]?t notice|just (?:happens|comes out)|forg[eo]t|(?:don['’]?t|didn['’]?t) (?:know|notice|reali[sz]e) I\b)/i,
+    next: 'Take this as true: it is not a decision, so penalties cannot reach it. Say: “I believe you. We’ll work on it together.”',
+  },
+  {
+    cue: /\b(?:(?:has|have|needs?|got) to be (?:right|perfect)|perfect|looks? wrong|ruined|not (?:right|good enough))/i,
+    next: 'The standard is the student’s own, and it is painful to miss. Acknowledge that before saying that it looks fine.',
+  },
+  {
+    cue: /\b(?:telling me what|can['’]?t make me|leave me alone|go away|my (?:own )?way)/i,
+    next: 'This asks for some room and some say. Give both where you safely can, and ask later what would feel better.',
+  },
+  {
+    cue: /\b(?:what if|can['’]?t breathe|worried|scared|afraid|frightened)/i,
+    next: 'This sounds like fear. Ask what they picture happening, and agree a plan for it that they can keep in writing or pictures.',
+  },
+  {
+    cue: /\b(?:fizz|wriggl|need to move|(?:legs|body) (?:\w+ )?(?:wants?|needs?|won['’]?t))/i,
+    next: 'The student is reading their own body well. Use their word for it as the signal to move.',
+  },
+  {
+    cue: /\b(?:(?:be|being) good|hold it in|pretend|act normal)/i,
+    next: 'This describes the effort of hiding strain. Ask what they hold in, and which part they would most like to stop.',
+  },
+  {
+    cue: /\b(?:hurts?\b|needles|sick\b|\w*aches?\b)/i,
+    next: 'Take the pain as real. Ask where it hurts and what sets it off, and tell the school nurse if it lasts.',
+  },
+  {
+    cue: /\b(?:tired|can['’]?t sleep)/i,
+    next: 'Believe it. Ask what gets in the way of rest, without blame, and share it with the family or school nurse.',
+  },
+  {
+    cue: /\b(?:too easy|already know)/i,
+    next: 'Check it the quick way: offer the hardest questions first, and move the student on if they are right.',
+  },
+  {
+    cue: /\b(?:(?:feels?|it['’]s) (?:good|nice)|helps me)/i,
+    next: 'The student is telling you that it meets a need. Keep what it gives them, and change only what is unsafe.',
   },
 ];

@@ -20,14 +20,14 @@ export const TO_LET_GO: readonly Attempt[] = [
   },
   {
     cue: /\b(?:(?:los|miss|tak|remov)\w* (?:\w+ ){0,3}(?:break|play|recess|lunch|golden)|ke(?:pt|ep\w*) (?:\w+ )?in\b|stay\w* in\b)/i,
-    next: 'Breaks are when the student recovers, so give them back in full and shrink the unfinished work.',
+    next: 'Breaks are when the student recovers, so give them back in full, whatever has happened.',
   },
   {
-    cue: /\b(?:detention|sanction|consequence|punish|isolation|suspen|exclu|warnings\b|ban(?:s|ned|ning)?\b|confiscat|demerit|(?:tardy|late) (?:slip|mark)|on report|(?:red|yellow) cards?|(?:writ\w+|giv\w+) lines|tell\w* (?:\w+ )?off)/i,
+    cue: /\b(?:detention|sanction|consequence|punish|isolation|suspen|exclu|(?<!minute )warnings\b|zeros?\b|report card|referral|write-?ups?|names? on (?:the )?board|ban(?:s|ned|ning)?\b|confiscat|tak\w+ (?:\w+ ){0,3}away|remov\w+ (?:\w+ )?(?:access|privileges?)|privileges|making \w+ (?:clean|tidy|redo|stay|finish)|demerit|(?:tardy|late) (?:slip|mark)|on report|(?:red|yellow) cards?|(?:writ\w+|giv\w+) lines|tell\w* (?:\w+ )?off)/i,
     next: 'Penalties leave the difficulty where it was. Set them aside for this pattern, and solve one problem together afterwards.',
   },
   {
-    cue: /\b(?:sticker|reward|chart|token|points|dojo|prize|brib)/i,
+    cue: /\b(?:sticker|reward|chart|token|points|dojo|prize|brib|incentive)/i,
     next: 'An incentive cannot supply a missing skill or quieten a room, and missing it adds shame. Put that effort into removing one barrier.',
   },
   {
@@ -35,6 +35,14 @@ export const TO_LET_GO: readonly Attempt[] = [
     next: 'Being sent away may bring relief and shame together. Offer the relief earlier, as a break that the student chooses.',
   },
   { cue: /\bignor/i, next: 'An unanswered message tends to get louder. Respond early and briefly to the need.' },
+  {
+    cue: /\b(?:(?:toilet|bathroom|restroom) (?:\w+ )?(?:limit|ban)|limit\w* (?:\w+ )?(?:toilet|bathroom)|(?:one|a|three|try a) bites?|(?:make|making|made) \w+ (?:eat|finish))/i,
+    next: 'Let this go. Pressure about food or the toilet raises the worry and can harm health.',
+  },
+  {
+    cue: /\b(?:(?:mak|made|forc)\w* \w+ (?:say sorry|apologi)|apology letter)/i,
+    next: 'An apology on demand teaches little. Once all is calm, let the student choose a way to put things right.',
+  },
   MASKING,
 ];
 
@@ -49,11 +57,11 @@ export const TO_BUILD_ON: readonly Attempt[] = [
     next: 'Counting down calms some students and alarms others. Ask which, and try ending at a natural stopping point.',
   },
   {
-    cue: /\b(?:visual|timetable|now and next|first.then|checklist)/i,
+    cue: /\b(?:visual|(?<!revision )timetable|now and next|first.then|checklist)/i,
     next: 'Keep it within the student’s reach, let them mark it off themselves and use it on easy days too.',
   },
   {
-    cue: /\b(?:seat|mov\w+ (?:him|her|them)|sitting (?:him|her|them))/i,
+    cue: /\b(?:seat|mov\w+ (?:him|her|them|to|tables?|desks?)|sitting (?:him|her|them|at|next))/i,
     next: 'A new seat helps only if the place was the problem. Let the student test two spots and tell you the difference.',
   },
   {
@@ -61,15 +69,31 @@ export const TO_BUILD_ON: readonly Attempt[] = [
     next: 'Ask the student whether it helps, offer a choice of two, and have it out before it is needed.',
   },
   {
-    cue: /\b(?:remind|prompt|telling|asking|explain|reason|talk\w* (?:to|it|with)|reassur)/i,
-    next: 'Spoken words are the first thing lost under stress. Swap them for one written or picture cue agreed in advance.',
+    cue: /\b(?:remind|prompt|telling|told|asking|explain|reason|talk\w*|chats?|conversation|reassur|redirect|lesson\b|restorative)/i,
+    next: 'Words alone ask the student to do differently in the same conditions. Keep talks for hearing their view, and change the conditions first.',
   },
   {
-    cue: /\b(?:parents?|home|mum|mom|dad|family|carers?)\b/i,
+    cue: /\b(?:(?:call|phon|ring|rang|email|contact|meet|met|sp[eo]a?k|talk|letter|note)\w* (?:\w+ )?(?:parents?|home|mum|mom|dad|family|carers?)|(?:parent|home)[- ](?:meeting|conference|school|call|contact))/i,
     next: 'Keep talking with the family: ask what helps at home, and share good moments too.',
   },
   {
     cue: /\b(?:prais|encourag)/i,
     next: 'Praise can feel like a spotlight. Try noticing one specific thing, in private.',
+  },
+  {
+    cue: /\b(?:sentence starters?|writing frames?|word (?:bank|mat)|scaffold|graphic organi)/i,
+    next: 'This helps with wording, so the block may lie elsewhere. Keep it available, and ask which part is hardest.',
+  },
+  {
+    cue: /\b(?:planner|diary|agenda)/i,
+    next: 'A record helps only if it is looked at in time. Tie it to one fixed moment, with an adult alongside at first.',
+  },
+  {
+    cue: /\b(?:social stor|script)/i,
+    next: 'Keep it if it explains and offers choices. It works best beside a real change in the setting.',
+  },
+  {
+    cue: /\b(?:buddy|(?:chang|swap|mov)\w+ (?:the |his |her )?(?:groups?|partners?))/i,
+    next: 'Different people help most when everyone’s part is clear. Ask the student who they find easiest, and why.',
   },
 ];

@@ -1,7 +1,7 @@
 /** Wording that reads a mind or sums up a person, with another reading to hold beside it. */
 export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
   {
-    cue: /\b(?:needs? (?:to be )?(?:medicat\w+|meds|ritalin|diagnos\w+)|(?:clearly|obviously|definitely|probably|must (?:be|have)) (?:\w+ )?(?:adhd|autis\w+|odd|pda|on the spectrum))/i,
+    cue: /\b(?:needs? (?:to be )?(?:medicat\w+|meds|ritalin|diagnos\w+)|(?:clearly|I (?:just )?(?:knew|could tell|took it (?:as|to)|read it as|felt (?:like |that |sure )?(?=s?he|they))|(?:it )?felt like|obviously|definitely|probably|must (?:be|have)) (?:\w+ )?(?:adhd|autis\w+|odd|pda|on the spectrum))/i,
     otherwise:
       'Diagnosis and medicine are for the family and a clinician. What you can add is a plain record of what you see and what helps.',
   },
@@ -10,15 +10,15 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'This says that the student earned what happened. No action earns being hurt or frightened.',
   },
   {
-    cue: /\b(?:(?:just |only )?(?:for|wants?|wanted|seeking|after|to get) (?:\w+ )?attention|attention[- ]seek\w+|show(?:ing|ed)? off|playing to the)/i,
+    cue: /\b(?:(?:just |only )?(?:for|wants?|wanted|seeking|after|to get) (?:\w+ )?attention|attention[- ]seek\w+|cent(?:re|er) of attention|show(?:ing|ed)? off|playing to the|class clown|enjoy\w* (?:having|the attention|it))/i,
     otherwise: 'This names a motive. It could also have been a bid for help or for a place in the group.',
   },
   {
-    cue: /\b(?:(?:to |trying to )?(?:wind|winding|annoy|provoke|undermine|embarrass|spite|test|testing) (?:me|us|my \w+|(?:the )?boundaries)(?: up)?|push\w* my buttons|personal(?:ly)?\b(?! space)|(?:hates|doesn['’]?t like|has it in for) me)/i,
+    cue: /\b(?:(?:to |trying to )?(?:wind|winding|annoy|provoke|undermine|embarrass|spite|test|testing) (?:me|us|my \w+|(?:the )?boundaries)(?: up)?|push\w* my buttons|payback|get(?:ting)? (?:back )?at me|power (?:struggle|trip|play)|challeng\w+ my authority|personal(?:ly)?\b(?! space)|(?:hates|doesn['’]?t like|has it in for) me)/i,
     otherwise: 'It landed on you, but it may not have been aimed at you. Stress often spills onto whoever is nearest.',
   },
   {
-    cue: /\b(?:manipulat\w+|(?:to )?get(?:ting)? (?:out of (?:the |doing )?(?:work|it|\w+ing)|(?:his|her|their) own way)|fak(?:e|ed|ing)|putting it on|crocodile tears|(?:making|an?|just) excuses?|pretend\w*|trying it on|(?:was|is) lying|making it up)/i,
+    cue: /\b(?:manipulat\w+|(?:to )?get(?:ting)? (?:out of (?:the |doing )?(?:\w+)|(?:his|her|their) own way)|fak(?:e|ed|ing)|putting it on|crocodile tears|(?:making|an?|just) excuses?|pretend\w*|trying it on|(?:was|is) lying(?! (?:on|down|under))|lied\b|stalling|(?:was|is) (?:just )?avoiding|making it up)/i,
     otherwise: 'This assumes a plan. The difficulty may have been real, even if it came at a convenient time.',
   },
   {
@@ -39,12 +39,12 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
       'This is a reading of tone or face. Nerves, embarrassment and plain speaking can all come across this way.',
   },
   {
-    cue: /\b(?:ignor(?:ed|ing|es) (?:me|us|my|the)|(?:was|is)(?:n['’]?t| not) (?:listening|paying attention)|not listening)/i,
+    cue: /\b(?:ignor(?:ed|ing|es) (?:me|us|my|the)|(?:was|is)(?:n['’]?t| not) (?:listening|paying attention)|not listening|listens to a word|never listens)/i,
     otherwise:
       'What could be seen was no response. The words may not have got through yet, or may have needed more time.',
   },
   {
-    cue: /\b(?:defian\w+|stubborn|naughty|arrogant|know[- ]it[- ]all|smart[- ]?(?:alec|arse)k?|oppositional|non-?compliant|(?:being|so|just) (?:difficult|awkward|silly|disruptive)|spoil[te]d?\b|selfish|unkind|nasty|spiteful|a bully|aggressive(?:ly)?|immature|badly behaved|playing up)/i,
+    cue: /\b(?:defian\w+|stubborn|naughty|arrogant|know[- ]it[- ]all|smart[- ]?(?:alec|arse)k?|oppositional|non-?compliant|(?:being|so|just) (?:difficult|awkward|silly|disruptive)|spoil[te]d?\b|selfish|sore loser|drama queen|brat\b|bossy|unkind|nasty|spiteful|a bully|aggressive(?:ly)?|immature|badly behaved|playing up)/i,
     otherwise:
       'This is a label for the student, where a camera would show only actions. “Could not, just then” may fit the same facts.',
   },
@@ -72,11 +72,23 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
       'This is a verdict on you, drawn from one moment. What would you say to a colleague who told you the same story?',
   },
   {
+    cue: /\b(?:I (?:\w+ )?(?:thought|assumed|expected) (?:\w+(?:['’]d)? ){1,3}(?:be (?:pleased|proud|happy|fine|ok)|like|love|enjoy|cope|manage))/i,
+    otherwise: 'This was a prediction, and a well-meant one. The same thing can feel quite different to someone else.',
+  },
+  {
+    cue: /\b(?:(?:usually|always) (?:in trouble|the one|starts it)|reputation|known for)/i,
+    otherwise: 'This is the student’s history, and it can fill in a gap where nobody saw what happened.',
+  },
+  {
+    cue: /\b(?:gets on with it|no trouble|(?:seemed|looked) fine)/i,
+    otherwise: 'Quiet can look like coping. It can also be a student who is stuck and has no way to say so.',
+  },
+  {
     cue: /\b(?:always|takes? (?:so|too) long|never (?:listens|does|tries|stops)|every single|as usual|typical(?:ly)?|yet again|constantly)\b/i,
     otherwise: 'This joins one moment to many others. The times when it did not happen may hold the best clue.',
   },
   {
-    cue: /\b(?:I (?:just )?(?:assumed|thought|think|figured|presumed|reckon|suspect|was sure|bet)\b(?! (?:I|about|of)\b)|obviously|clearly (?:did|was|just|want|had)\w*|seem(?:ed|s)|must have|probably|(?:he|she|they) (?:just |only )?want(?:ed|s) to|(?:was|were) trying to (?:get|make|avoid))/i,
-    otherwise: 'This is an interpretation, and it may be right. Only the person themselves can confirm it.',
+    cue: /\b(?:I (?:just |honestly |really |don['’]t )?(?:assumed|thought|think|figured|presumed|reckon|suspect|was sure|bet)\b(?! (?:I|about|of)\b)|obviously|clearly (?:did|was|just|want|had)\w*|seem(?:ed|s)|must have(?! been (?:about )?\d)|probably|(?:he|she|they) (?:just |only )?want(?:ed|s) to|(?:was|were) trying to (?:get|make|avoid))/i,
+    otherwise: 'This is how it looked from where you stood. It is a reading, which only the other person can confirm.',
   },
 ];

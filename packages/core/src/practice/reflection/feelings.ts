@@ -1,19 +1,19 @@
 /** A question for each feeling that an adult may name. */
 export const FEELINGS: readonly { cue: RegExp; question: string }[] = [
   {
-    cue: /\b(?:embarrass|mortif|humiliat|judged|watched|undermined|exposed)/i,
-    question: 'Who was watching, and what might you have done with no audience?',
+    cue: /\b(?:embarrass|foolish|humiliat|judged|watched|undermined|exposed)/i,
+    question: 'Whose opinion were you most aware of, and what might you have done with no audience?',
   },
   {
     cue: /\b(?:scared|afraid|frighten|shaken|unsafe|panick|shock)/i,
     question: 'What did you fear would happen, and who can you talk that through with today?',
   },
   {
-    cue: /\b(?:angry|furious|cross\b|annoy|irritat|frustrat|fed up|mad\b)/i,
+    cue: /\b(?:angry|furious|cross\b|annoy|irritat|frustrat|exasperat|fed up|mad\b)/i,
     question: 'What was the first sign of that in your body, and what could you do at that point next time?',
   },
   {
-    cue: /\b(?:guilt|ashamed|awful|terrible|bad\b|regret|mean\b|horri|sick)/i,
+    cue: /\b(?:guilt|ashamed|mortif|coward|awful|terrible|bad\b|regret|mean\b|horri|sick)/i,
     question: 'What does that feeling show you care about, and what would be a fair amount to take on yourself?',
   },
   {
@@ -21,15 +21,19 @@ export const FEELINGS: readonly { cue: RegExp; question: string }[] = [
     question: 'What were you expecting yourself to fix alone, and who could share it?',
   },
   {
-    cue: /\b(?:tired|exhaust|drained|overwhelm|stress|burn|flustered|rushed)/i,
+    cue: /\b(?:tired|exhaust|drained|worn|overwhelm|stress|burn|flustered|rushed)/i,
     question: 'What had already drained you, and what could be taken off you at that time of day?',
   },
   {
-    cue: /\b(?:hurt|disrespected|rejected|upset|sad\b|tearful|attacked|defensive)/i,
+    cue: /\b(?:hurt|insulted|disappoint|disrespected|rejected|upset|sad\b|tearful|attacked|defensive)/i,
     question: 'Which part stung most, and what do you need before you next meet?',
   },
   {
     cue: /\b(?:confus|baffled|puzzled|unsure|worried|anxious)/i,
     question: 'What do you most want to understand, and who could tell you?',
+  },
+  {
+    cue: /\b(?:relie[fv]|proud|pleased|glad)/i,
+    question: 'What does that tell you about the teacher you want to be on harder days?',
   },
 ];

@@ -6,9 +6,14 @@ export interface Response extends Entry {
   /** A belief that the response may have rested on. Follows "the idea". */
   assumes: string;
   question: string;
-  /** How to put it right, with words to say. */
-  repair: string;
+  /** Words that own it. `{did}` is the teacher's own account of it, or else `did`. */
+  say: string;
+  did?: string;
+  /** What to put right besides. */
+  undo?: string;
   next: string;
+  /** Changing this matters more than anything that the pupil did. */
+  decisive?: boolean;
 }
 
 export const REPAIR = { udl: '9.4', lenses: ['social', 'anxiety'] } as const;

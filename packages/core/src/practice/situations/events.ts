@@ -20,6 +20,7 @@ export const EVENTS: readonly Situation[] = [
       ['I can ask my group’s adult what is next.', 'red-question-mark'],
     ],
     adult: 'My group’s adult can help me find the toilet or a quieter spot.',
+    broad: true,
   },
   {
     ...EVENT,
@@ -29,7 +30,7 @@ export const EVENTS: readonly Situation[] = [
     title: 'Staying away overnight',
     happens: [
       ['I pack a bag and travel to the place.', 'Pack and travel', 'backpack'],
-      ['There are things to do in the day, and meals.', 'Activities', 'tent'],
+      ['There are usually activities and things to eat.', 'Activities', 'tent'],
       ['At night I sleep in a different bed. Other people may share the room.', 'Sleep', 'bed'],
       ['When the stay ends, I go home.', 'Go home', 'house'],
     ],
@@ -39,7 +40,7 @@ export const EVENTS: readonly Situation[] = [
       ['I can pack something that feels like home.', 'teddy-bear'],
       ['I can ask about the food and the room before I go.', 'red-question-mark'],
     ],
-    adult: 'An adult will show me who to go to, even at night.',
+    adult: 'An adult can show me who to go to, even at night.',
   },
   {
     ...EVENT,
@@ -53,7 +54,7 @@ export const EVENTS: readonly Situation[] = [
       ['The water may feel cold at first. Sounds often echo.', 'Swim', 'person-swimming'],
       ['Afterwards, I get dry and dressed.', 'Dry and dress', 'shower'],
     ],
-    why: 'Learning to swim helps people stay safe near water. The smell comes from what keeps the water clean.',
+    why: 'Learning to swim helps people stay safe near water. People learn it a little at a time.',
     feel: 'I might love the water or feel nervous. Splashes might surprise me.',
     can: [
       ['I can ask to start at the shallow edge.', 'water-wave'],
@@ -85,8 +86,8 @@ export const EVENTS: readonly Situation[] = [
     ...EVENT,
     id: 'performance',
     phrases: ['the school play', 'Christmas concert on stage', 'nativity performance with an audience'],
-    cue: /\b(?:concert|nativity|(?:school|class|christmas) (?:play|show)|perform|on stage|pantomime|theatre)/i,
-    title: 'A show',
+    cue: /\b(?:concert|nativity|(?:school|class|christmas) (?:play|show)|perform|on stage|talent show|recital|musical\b)/i,
+    title: 'Being in a show',
     happens: [
       ['Before a show, people get ready and find their places.', 'Get ready', 'performing-arts'],
       ['The lights may change. There may be costumes and music.', 'Show starts', 'musical-notes'],
@@ -162,8 +163,13 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'party',
-    phrases: ['a birthday party', 'class party or school disco', 'celebration with music and balloons'],
-    cue: /\b(?:party|birthday|discos?\b|prom\b)/i,
+    phrases: [
+      'a birthday party',
+      'class party or school disco',
+      'celebration with music and balloons',
+      'a school dance with a DJ',
+    ],
+    cue: /\b(?:party|birthday|discos?\b|prom\b|(?:school|grade|homecoming|winter|spring) dance)/i,
     title: 'Going to a party',
     happens: [
       ['People arrive at the party.', 'Arrive', 'party-popper'],
@@ -190,7 +196,7 @@ export const EVENTS: readonly Situation[] = [
       ['They may talk to us, or watch and write notes.', 'Talk or watch', 'clipboard'],
       ['School adults are there too. Later, the visitor leaves.', 'Visitor leaves', 'waving-hand'],
     ],
-    why: 'Some visitors come to teach us. Others come to learn about our school.',
+    why: 'Some visitors come to teach us. Others come to see how our school works.',
     feel: 'I might feel curious or shy. The room might feel different.',
     can: [
       ['I can ask who they are and how long they are staying.', 'red-question-mark'],
@@ -210,7 +216,7 @@ export const EVENTS: readonly Situation[] = [
       ['The dentist looks at my teeth with a small mirror.', 'Open mouth', 'tooth'],
       ['The dentist says when it is finished.', 'Finished', 'chequered-flag'],
     ],
-    why: 'Dentists help keep teeth healthy. The light helps them see.',
+    why: 'Dentists check teeth to help keep them healthy. A bright light helps them see inside my mouth.',
     feel: 'I might feel nervous. The tastes and sounds might be strange.',
     can: [
       ['I can raise my hand to ask the dentist to stop.', 'raised-hand'],
@@ -221,28 +227,34 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'injection',
-    phrases: ['having a vaccination at school', 'getting an injection', 'a blood test with a needle'],
-    cue: /\b(?:vaccin|injection|jabs?\b|needle|blood test|immuni[sz]|flu shot)/i,
-    title: 'Seeing the nurse for a needle',
+    phrases: ['a blood test with a needle', 'having blood taken', 'scared of needles'],
+    cue: /\b(?:blood (?:test|draw|taken))/i,
+    title: 'Having a blood test',
     happens: [
       ['The nurse checks my name and explains what will happen.', 'Meet nurse', 'health-worker'],
       ['I sit down and uncover my arm.', 'Sleeve up', 'chair'],
       ['The needle may sting or hurt for a short time.', 'Quick sting', 'pinching-hand'],
       ['Afterwards, my arm may be sore for a while.', 'Rest', 'adhesive-bandage'],
     ],
-    why: 'Nurses use needles to help look after people’s health. I can ask what this one is for.',
+    why: 'A small amount of blood can show how my body is working. This helps doctors look after me.',
     feel: 'I might feel scared or dizzy. Lots of people do not like needles.',
     can: [
       ['I can look away or watch.', 'eyes'],
       ['I can ask the nurse to wait, or to count first.', 'raised-hand'],
     ],
-    adult: 'The nurse will help if I feel unwell or have a question.',
+    adult: 'The nurse can help if I feel unwell or have a question.',
   },
   {
     ...EVENT,
     id: 'doctor',
-    phrases: ['going to the doctor', 'a hospital appointment', 'eye test or hearing check with the nurse'],
-    cue: /\b(?:doctor|(?:to|at) (?:the )?hospital|nurse|optician|(?:eye|hearing) (?:test|check)|gp\b)/i,
+    phrases: [
+      'going to the doctor',
+      'a hospital appointment',
+      'a check-up with the nurse',
+      'having an x-ray or a cast taken off',
+      'a health check at school',
+    ],
+    cue: /\b(?:doctor|(?:to|at) (?:the )?hospital|nurse|gp\b|x-?ray|scan\b|mri\b|(?:cast|stitches) (?:\w+ ){0,2}(?:off|out|removed)|head lice|health check|weighed|pa?ediatrician|orthodontist|audiolog)/i,
     title: 'A health appointment',
     happens: [
       ['There is often a wait first.', 'Wait', 'hourglass-not-done'],
@@ -250,7 +262,7 @@ export const EVENTS: readonly Situation[] = [
       ['They may check part of my body. They may use a light or other tools.', 'Check', 'flashlight'],
       ['Then they say what happens next.', 'Finished', 'chequered-flag'],
     ],
-    why: 'Health workers find out what bodies need. My answers help them.',
+    why: 'Health workers check what my body needs. This helps them look after me.',
     feel: 'I might feel nervous. It might be hard to explain how my body feels.',
     can: [
       ['I can point or draw in place of talking.', 'backhand-index-pointing-right'],
@@ -290,7 +302,7 @@ export const EVENTS: readonly Situation[] = [
       ['Some days the journey takes longer.', 'Travel', 'bus'],
       ['I get out when we have stopped at my place.', 'Arrive', 'school'],
     ],
-    why: 'Some places are too far to walk. Traffic can make a ride early or late.',
+    why: 'A ride takes me where I need to go. Traffic can make it early or late.',
     feel: 'It might feel noisy or bumpy. I might like looking out.',
     can: [
       ['I can bring something to hold or listen to.', 'headphone'],
@@ -445,15 +457,15 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'wearing',
-    phrases: ['getting braces fitted', 'wearing new glasses', 'starting to use hearing aids'],
-    cue: /\b(?:braces|(?:new|wear\w*|get\w*) glasses|hearing aids?|plaster cast)/i,
+    phrases: ['having a plaster cast', 'wearing new glasses', 'starting to use hearing aids'],
+    cue: /\b(?:(?:new|wear\w*|get\w*) glasses|hearing aids?|plaster cast)/i,
     title: 'Something new to wear',
     happens: [
       ['Some people wear something that helps part of their body.', 'Something new', 'sparkles'],
       ['A health worker checks that it fits.', 'Fitting', 'health-worker'],
       ['It may feel odd or sore at first. It often gets easier with time.', 'Getting used to it', 'hourglass-not-done'],
     ],
-    why: 'It has a job to do for my body. Bodies take time to get used to new feelings.',
+    why: 'It is there to help part of my body do its job. Bodies take time to get used to new feelings.',
     feel: 'I might notice it all the time at first. I might wonder what people will say.',
     can: [
       ['I can tell or show an adult if it hurts.', 'adhesive-bandage'],
@@ -497,7 +509,7 @@ export const EVENTS: readonly Situation[] = [
       ['I can ask to have the plan written or drawn.', 'memo'],
       ['I can check the plan as often as I like.', 'eyes'],
     ],
-    adult: 'If someone is late, a school adult will stay with me.',
+    adult: 'If someone is late, I can wait with a school adult.',
   },
   {
     ...EVENT,
@@ -522,8 +534,8 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'term-end',
-    phrases: ['the summer holidays are coming', 'last week of term', 'school is closed for a break'],
-    cue: /\b(?:(?:end|last \w+) of (?:the )?(?:term|year)|holidays|vacation|half[- ]term|christmas|snow day|school (?:is|will be) closed)/i,
+    phrases: ['the summer holidays are coming', 'last week of term', 'winter break starts soon'],
+    cue: /\b(?:(?:end|last \w+) of (?:the )?(?:term|year)|holidays|vacation|half[- ]term|christmas)/i,
     title: 'Around the school holidays',
     happens: [
       ['Near a holiday, school days may be different from usual.', 'Different days', 'shuffle-tracks-button'],
@@ -537,6 +549,7 @@ export const EVENTS: readonly Situation[] = [
       ['I can keep some things the same each day.', 'repeat-button'],
     ],
     adult: 'An adult can show me when school starts again.',
+    broad: true,
   },
   {
     ...CHANGE,
@@ -568,7 +581,7 @@ export const EVENTS: readonly Situation[] = [
       ['Babies sleep, feed and cry a lot.', 'Babies cry', 'crying-face'],
       ['Adults may be busy or tired. Some routines may change.', 'Some changes', 'house'],
     ],
-    why: 'Babies cry because they cannot use words yet. They need help with everything, and I still matter just as much.',
+    why: 'Babies need help with everything, so they take a lot of time. I still matter just as much.',
     feel: 'I might feel proud, left out or both. The crying might hurt my ears.',
     can: [
       ['I can go somewhere quieter when it is loud.', 'headphone'],
@@ -617,8 +630,8 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'death',
-    phrases: ['grandma has died', 'the death of a pet', 'going to a funeral'],
-    cue: /\b(?:died|death|dying|funeral|passed away|bereave)/i,
+    phrases: ['grandma has died', 'the death of a pet', 'a teacher has passed away'],
+    cue: /\b(?:died|death|dying|passed away|bereave|put (?:down|to sleep))/i,
     title: 'When someone dies',
     happens: [
       ['When a person or animal dies, their body stops working.', 'Someone died', 'fallen-leaf'],
@@ -636,8 +649,8 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'leaving',
-    phrases: ['my teacher is leaving', 'a friend is moving away', 'teaching assistant goes on maternity leave'],
-    cue: /\b(?:(?:is|are|be) leaving|mov(?:ing|ed) (?:away|to (?:a different|another))|maternity|retir|last day)/i,
+    phrases: ['my teacher is leaving', 'the teaching assistant has a new job', 'the head teacher is retiring'],
+    cue: /\b(?:(?:is|are|be) leaving|retir|last day|new job)/i,
     title: 'When someone leaves',
     happens: [
       ['Sometimes a person I know leaves our school.', 'Someone leaves', 'waving-hand'],
@@ -650,7 +663,7 @@ export const EVENTS: readonly Situation[] = [
       ['I can say goodbye with words, a card or a wave.', 'envelope'],
       ['I can ask what will be different for me.', 'red-question-mark'],
     ],
-    adult: 'An adult will tell me who I can go to now.',
+    adult: 'An adult can tell me who I can go to now.',
   },
   {
     ...CHANGE,
@@ -686,7 +699,7 @@ export const EVENTS: readonly Situation[] = [
         'person',
       ],
     ],
-    why: 'Dogs learn about things by sniffing. Barking is one way they communicate.',
+    why: 'Some dogs visit people to keep them company. Dogs learn about people by sniffing.',
     feel: 'I might feel happy or scared. A bark might make me jump.',
     can: [
       ['I can stay at a distance, beside an adult.', 'left-right-arrow'],

@@ -34,6 +34,6 @@ export function situationBehind({ id, script: [feel, can, adult] }: Pattern, set
     why: 'My body and feelings give me signals about what I need. There is usually a way to meet that need.',
     feel: feel!,
     can: [[can!, 'light-bulb']],
-    adult: adult!,
+    adult: adult!.replace(/^An adult will (?:try to )?(?!not|believe)/, 'An adult can '),
   };
 }

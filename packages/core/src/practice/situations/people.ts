@@ -23,8 +23,13 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'sharing',
-    phrases: ['sharing toys', 'taking turns with equipment', 'waiting for my turn'],
-    cue: /\b(?:shar(?:e|es|ing)\b|turn[- ]taking|tak\w+ turns|(?:my|his|her|their) turn|snatch|borrow)/i,
+    phrases: [
+      'sharing toys',
+      'taking turns with equipment',
+      'waiting for my turn',
+      'someone else is using the thing I want',
+    ],
+    cue: /\b(?:shar(?:e|es|ing)\b|turn[- ]taking|tak\w+ turns|(?:my|his|her|their) turn|snatch|borrow|someone else (?:is using|has|is on))/i,
     title: 'Taking turns',
     happens: [
       ['Sometimes two people want the same thing.', 'We both want it', 'busts-in-silhouette'],
@@ -195,6 +200,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
       ['I can show that I heard with a word or a thumbs-up.', 'thumbs-up'],
     ],
     adult: 'An adult can explain to others how I listen.',
+    broad: true,
   },
   {
     ...PEOPLE,
@@ -218,8 +224,8 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'conversation',
-    phrases: ['talking about my favourite topic', 'having a conversation', 'saying hello to people'],
-    cue: /\b(?:conversation|greet|say\w* hello|talk\w* (?:\w+ )?about|small talk)/i,
+    phrases: ['talking about my favourite topic', 'having a conversation', 'talks about one subject for a long time'],
+    cue: /\b(?:conversation|talk\w* (?:\w+ ){0,2}about|small talk|monolog)/i,
     title: 'Talking with people',
     happens: [
       ['People start with a word, a wave or a nod.', 'Hello', 'waving-hand'],
@@ -321,15 +327,20 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'new-person',
-    phrases: ['a new pupil is joining the class', 'a new teaching assistant is starting', 'meeting someone new'],
-    cue: /\b(?:new (?:pupil|student|child|boy|girl|classmate|TA|teaching assistant|aide|helper|adult)|meeting new)/i,
+    phrases: [
+      'a new pupil is joining the class',
+      'a new teaching assistant is starting',
+      'meeting someone new',
+      'a different therapist is taking over',
+    ],
+    cue: /\b(?:new (?:pupil|student|child|boy|girl|classmate|TA|teaching assistant|aide|helper|adult)|meeting new|(?:therapist|TA|aide|driver|helper|teacher|key ?worker) is changing|student teacher|trainee)/i,
     title: 'Someone new',
     happens: [
       ['Sometimes a new person joins us.', 'Someone new', 'person'],
       ['They may not know our routines yet.', 'They are learning', 'red-question-mark'],
       ['We get to know each other bit by bit.', 'Bit by bit', 'handshake'],
     ],
-    why: 'People join schools at different times. They may feel unsure too.',
+    why: 'People start new schools and jobs at different times. They may feel unsure too.',
     feel: 'I might feel curious or shy. The room might feel different for a while.',
     can: [
       ['I can say hello, wave or just watch at first.', 'waving-hand'],
@@ -359,8 +370,8 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'new-food',
-    phrases: ['trying new food', 'tasting in a cooking lesson', 'different food on my plate'],
-    cue: /\b(?:new foods?|tast(?:e|ing)|try\w* (?:\w+ )?foods?|cooking)/i,
+    phrases: ['trying new food', 'a tasting activity', 'different food on my plate'],
+    cue: /\b(?:new foods?|tast(?:e|ing)|try\w* (?:\w+ )?foods?)/i,
     title: 'When there is new food',
     happens: [
       ['Sometimes there is food I do not know.', 'New food', 'fork-and-knife-with-plate'],

@@ -1,34 +1,46 @@
 import type { PicturedLine } from '../situations/situation';
 import type { Need } from './support';
 
-/** What holds for every board of one kind. */
+type Alternative = readonly [name: string, text: string];
+
+/** What holds for every board of one kind. `{first}`, `{second}` and `{last}` are the board's own labels. */
 export interface Format {
   name: string;
   why: string;
-  /** `{first}` and `{second}` are the board's own labels. */
   introduce: readonly string[];
-  alternatives: readonly (readonly [name: string, text: string])[];
+  alternatives: readonly [Alternative, Alternative];
+  /** Takes the first alternative's place for a student who is older or hates to stand out. */
+  discreet?: Alternative;
   /** The labels to start from when neither the teacher nor the library has any. */
-  starter: readonly PicturedLine[];
+  starter?: readonly PicturedLine[];
 }
 
-export const FORMATS: Record<Need | 'first-then', Format> = {
+export type FormatId = Need | 'first-then' | 'week' | 'countdown' | 'reminder' | 'pacing' | 'tasks' | 'calendar';
+
+export const FORMATS: Record<FormatId, Format> = {
   sequence: {
     name: 'Picture schedule',
-    why: 'Spoken steps vanish, while pictures stay in order and show where the end is.',
+    why: 'Spoken steps vanish. These {count} cards stay in view, in order, and show that “{last}” is the end.',
     introduce: [
-      'Go through it together at a calm time, then keep it where “{first}” happens, at the student’s eye level.',
-      'Point and say “{first}”, then wait. Let the student turn over or tick each picture before moving on to “{second}”.',
+      'At a calm time, go through it together once, from “{first}” to “{last}”. Let the student choose where it is kept.',
+      'In use, point to “{first}” and wait, in place of a spoken reminder. The student ticks or turns over each card, then looks at the next.',
     ],
     alternatives: [
-      ['Two at a time', 'If the whole row is too much, show only “{first}” and “{second}”, and move the cards along.'],
       [
-        'Pocket checklist',
-        'For a reader who wants something discreet, write the same steps from “{first}” on a small card.',
+        'Now and next',
+        'If {count} cards are too many at once, show only “{first}” and “{second}”, and move the cards along.',
+      ],
+      [
+        'Photo strip',
+        'If symbols mean little, photograph the real thing for each card, starting with “{first}”, and use those in the same order.',
       ],
     ],
+    discreet: [
+      'Pocket checklist',
+      'Write the same {count} lines, words only, on a bookmark or inside a planner, with a box to tick after “{last}”.',
+    ],
     starter: [
-      ['Get ready', 'basket'],
+      ['Get what I need', 'basket'],
       ['Do one part', 'index-pointing-up'],
       ['Check', 'eyes'],
       ['Finished', 'chequered-flag'],
@@ -36,30 +48,42 @@ export const FORMATS: Record<Need | 'first-then', Format> = {
   },
   'first-then': {
     name: 'First/Then board',
-    why: 'Two pictures show what is now and what is next, with nothing else to take in.',
+    why: 'Two pictures show that “{first}” is now and “{second}” is next, with nothing else to take in.',
     introduce: [
-      'Show it a few minutes ahead. Point and say “First {first}, then {second}”, and give time for that to sink in.',
+      'Show it a few minutes ahead. Point to “{first}”, then “{second}”, and agree exactly where the first part ends.',
       'Let the student turn over “{first}” when it ends. The board shows order and is never a bargain: “{second}” comes however the first part went.',
     ],
     alternatives: [
       [
-        'Object to carry',
-        'If pictures mean little yet, hand over a real object that belongs to “{second}” to take there.',
+        'Three boxes',
+        'Split “{first}” into three small parts, with a box to tick for each and “{second}” drawn at the end.',
       ],
-      ['Sand timer', 'If the question is how long, stand a silent timer on “{first}” and let the student turn it.'],
+      [
+        'Silent timer',
+        'If the real question is how long, stand a visual timer on “{first}” and let the student start it.',
+      ],
     ],
-    starter: [],
   },
   time: {
     name: 'Time strip',
-    why: 'Time is invisible, and a strip shows it passing and what comes after.',
+    why: 'Time is invisible. This strip shows it passing, from “{first}” to “{last}”, so the student can check without asking.',
     introduce: [
-      'Start with a peg on “{first}”. Move it to “{second}” together, saying only the words on the card.',
-      'Keep to what the strip shows. If watching time pass worries the student, count things to do in place of minutes.',
+      'Show the whole strip before you begin. Clip a peg on “{first}”, and let the student move it along as each point comes.',
+      'Keep to it exactly, so that “{last}” really comes when the strip says. If watching time pass worries the student, count things to do in place of minutes.',
     ],
     alternatives: [
-      ['Sand or disc timer', 'Stand a silent timer beside “{first}”, and let the student start it.'],
-      ['Three blocks', 'Set out three blocks at “{first}” and take one away at a time, at a pace you can adjust.'],
+      [
+        'Disc timer',
+        'Use a silent timer whose coloured part shrinks, with the “{last}” card beside it. The student starts it.',
+      ],
+      [
+        'Three blocks',
+        'Set three blocks in front of the “{last}” card, and take one away after each third of the time.',
+      ],
+    ],
+    discreet: [
+      'Times in the margin',
+      'Write the start and finish times on a sticky note, ending with “{last}”, to check against a clock or watch.',
     ],
     starter: [
       ['Starting now', 'play-button'],
@@ -68,16 +92,104 @@ export const FORMATS: Record<Need | 'first-then', Format> = {
       ['Finished', 'chequered-flag'],
     ],
   },
+  pacing: {
+    name: 'Pacing strip',
+    why: 'It shares out the time beforehand, so that moving on is already decided. Change the minutes to match the marks or the work in each part.',
+    introduce: [
+      'Try it on a practice first. Have the student write the clock time beside “{first}” and each card after it.',
+      'Agree that moving on from an unfinished part is the plan, and that it can be marked with a star for later. For a formal exam, check what is allowed on the desk.',
+    ],
+    alternatives: [
+      ['Times on the paper', 'Teach the student to write a “move on at” time beside each part before starting.'],
+      [
+        'Marked clock',
+        'In practice, colour a paper clock face with one wedge for each part, beginning with “{first}”.',
+      ],
+    ],
+  },
+  tasks: {
+    name: '“How much is left” strip',
+    why: 'Each piece of work has its own card, so what is done and what is left can be seen at a glance.',
+    introduce: [
+      'Write the real task on each card with the student, starting with “{first}”, and let them turn each one over as it is done.',
+      'Never add more once the strip is agreed. It shows progress and earns nothing: breaks and meals come on time, however much is done.',
+    ],
+    alternatives: [
+      ['Two trays', 'Put the work itself in a “to do” tray, and let the student move each piece to a “done” tray.'],
+      [
+        'Sticky notes',
+        'Write each task on its own note on the desk, for the student to order and throw away when done.',
+      ],
+    ],
+  },
+  countdown: {
+    name: 'Countdown calendar',
+    why: 'It turns “soon” into days that can be counted, with “{last}” in view at the end.',
+    introduce: [
+      'Write the real day on each card, and add more cards if the wait is longer. Point to “{last}” and count back together.',
+      'Let the student cross off one card at the same time each day. When they ask, count what is left with them.',
+    ],
+    alternatives: [
+      ['Paper chain', 'Make one link for each day before “{last}”, and let the student tear one off daily.'],
+      ['Month on a page', 'Mark “{last}” on an ordinary calendar, and move a “today” clip along.'],
+    ],
+  },
+  week: {
+    name: 'Week board',
+    why: 'The plan differs from day to day, and this shows each day’s answer before the student has to wonder.',
+    introduce: [
+      'Check the days with whoever sets them. Each morning, let the student move a “today” clip and read that card with you.',
+      'Use real photos where you can. If a day changes, swap the card together as soon as you know.',
+    ],
+    alternatives: [
+      ['Today only', 'Cut the days apart, and put just today’s card in a pocket or on the student’s bag.'],
+      ['Home copy', 'Send the same week home, so that the student can check it the night before.'],
+    ],
+  },
+  calendar: {
+    name: 'Picture calendar',
+    why: 'It shows a pattern that is too long to hold in mind.',
+    introduce: [
+      'Fill it in together, and let the student move “{first}” along each morning.',
+      'When they ask, count the days with them. If the plan changes, swap the card together as soon as you know.',
+    ],
+    alternatives: [
+      ['Coloured planner', 'Shade each day in the student’s planner, with one colour for each place.'],
+      ['Bag tag', 'Hang one photo on the student’s bag each morning, showing where they go tonight.'],
+    ],
+  },
+  reminder: {
+    name: 'Picture checklist',
+    why: 'The list does the remembering. All {count} things stay in view, and they can be done in any order.',
+    introduce: [
+      'Fix it where the things are needed, and check it together once: point to “{first}”, find it and tick it.',
+      'After that, point to the list in place of naming what is missing, and let the student do the ticking.',
+    ],
+    alternatives: [
+      ['One photo', 'Photograph everything laid out together, from “{first}” to “{last}”, for the student to match.'],
+      ['Luggage tag', 'Put the same {count} things on a small tag that travels on the bag or pencil case.'],
+    ],
+  },
   choice: {
     name: 'Choice board',
     why: 'The options stay in view for as long as deciding takes, and a point is a whole answer.',
     introduce: [
-      'Begin with two cards, “{first}” and “{second}”. Name each one, then wait ten seconds in silence.',
-      'Accept a point, a look or a word, and act on it straight away. Show only what is really available.',
+      'Offer it before it is needed, and begin with two cards, “{first}” and “{second}”. Name each one, then wait ten seconds in silence.',
+      'Accept a point, a look or a word, and act on it straight away. Add the other cards once two feel easy, showing only what is really available.',
     ],
     alternatives: [
-      ['Real things', 'Hold out an object or photo for “{first}” and one for “{second}”, and let the student reach.'],
-      ['Written menu', 'For a reader, list the options from “{first}” on a card, to be ticked ahead of time.'],
+      [
+        'Two photos',
+        'If the board is too much, hold up real photos for “{first}” and “{second}”, and let the student reach for one.',
+      ],
+      [
+        'Choose ahead',
+        'Put the same options on a slip to tick earlier in the day, so that nothing has to be decided on the spot.',
+      ],
+    ],
+    discreet: [
+      'Written menu',
+      'List the options, such as “{first}” and “{second}”, in words only, inside a planner or on a device.',
     ],
     starter: [
       ['This one', 'backhand-index-pointing-right'],
@@ -88,38 +200,42 @@ export const FORMATS: Record<Need | 'first-then', Format> = {
   },
   change: {
     name: 'Change board',
-    why: 'It shows what is different, what takes its place and what can still be relied on.',
+    why: 'It puts the old plan beside the new one, so that the student can check it again without having to ask.',
     introduce: [
       'Show it privately, as soon as you know. Point to “{first}”, then “{second}”, and give the reason in one sentence.',
-      'Leave it with the student and allow time to be disappointed. Promise only what you are sure of.',
+      'Name one thing that you are sure stays the same. Leave the board with the student, and allow time for feelings and questions.',
     ],
     alternatives: [
       [
         'Mark the timetable',
-        'Put “{second}” on the usual timetable, leaving the old plan visible with one line through it.',
+        'On the usual timetable, draw one line through the old plan, leave it readable and stick “{second}” beside it.',
       ],
       [
-        'A short note',
-        'For a reader, write two lines to keep: one about “{first}”, and one about what stays the same.',
+        'A note to take home',
+        'Write or draw two lines, “what is different” and “what is the same”, for the student to go over at home.',
       ],
     ],
     starter: [
-      ['Something is changing', 'shuffle-tracks-button'],
-      ['The new plan', 'spiral-calendar'],
-      ['What stays the same', 'check-mark-button'],
-      ['I can ask', 'person-raising-hand'],
+      ['Change of plan', 'shuffle-tracks-button'],
+      ['New plan', 'spiral-calendar'],
+      ['What is the same?', 'check-mark-button'],
+      ['I need a minute', 'pause-button'],
     ],
   },
   asking: {
     name: 'Asking cards',
-    why: 'A card can be used when speech is hard, and any adult can understand it.',
+    why: 'A card works when speech is hard, and any adult can understand it.',
     introduce: [
       'At a calm time, use the cards yourself: point to “{first}” and show what happens next. Then add “{second}”.',
-      'Answer every use straight away, and never ask the student to say it aloud as well.',
+      'Keep them within the student’s reach. Answer every use straight away, and never ask the student to say it aloud as well.',
     ],
     alternatives: [
       ['Key ring', 'Put small copies on a ring, with “{first}” on top, to take from room to room.'],
-      ['Private signal', 'Agree a hand sign or an object on the desk that means “{first}”.'],
+      ['Private signal', 'Agree a hand sign, or an object moved on the desk, that means “{first}”.'],
+    ],
+    discreet: [
+      'Planner page',
+      'Print the same messages small, in words only, inside a planner. Leaving it open at that page calls you over quietly.',
     ],
     starter: [
       ['Help, please', 'person-raising-hand'],

@@ -6,6 +6,8 @@ export type Need = 'sequence' | 'time' | 'choice' | 'change' | 'asking';
 /** A ready-made board. Each card's label is four words or fewer. */
 export interface Support extends Entry {
   need: Need;
+  /** When it is drawn and used differently from others that meet its need. */
+  format?: 'reminder' | 'calendar';
   name: string;
   why: string;
   cards: readonly PicturedLine[];

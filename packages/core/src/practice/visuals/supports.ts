@@ -1,6 +1,8 @@
+import { LESSON_SUPPORTS } from './lesson-supports';
 import { ASKING, CHANGE, CHOICE, SEQUENCE, TIME, type Support } from './support';
 
 export const SUPPORTS: readonly Support[] = [
+  ...LESSON_SUPPORTS,
   {
     ...ASKING,
     id: 'help',
@@ -25,7 +27,7 @@ export const SUPPORTS: readonly Support[] = [
     ...ASKING,
     id: 'break',
     phrases: ['needs to ask for a break', 'runs out when overwhelmed', 'cannot tell us when it is too much'],
-    cue: /\b(?:(?:a|for) break\b|break card|overwhelm|overload|too much|runs? (?:out|off)|leave the (?:room|class)|walks? out)/i,
+    cue: /\b(?:(?:a|for) break\b|break card|overwhelm|overload|too much|runs? (?:out|off)|leave the (?:room|class)|walks? out|(?:able|way|needs?) to leave)/i,
     name: 'Break cards',
     why: 'Speech is often the first thing to go under stress, and a card gives a safe way out without it.',
     cards: [
@@ -67,11 +69,11 @@ export const SUPPORTS: readonly Support[] = [
     why: 'Pain can be hard to locate and describe, and pictures narrow it down.',
     cards: [
       ['Head hurts', 'face-with-head-bandage'],
-      ['Feel sick', 'nauseated-face'],
+      ['Tummy hurts', 'nauseated-face'],
       ['Ear hurts', 'ear'],
       ['Tooth hurts', 'tooth'],
-      ['Too hot', 'hot-face'],
-      ['Somewhere else', 'red-question-mark'],
+      ['Arm or leg hurts', 'leg'],
+      ['Somewhere else hurts', 'adhesive-bandage'],
     ],
     tip: 'Point to the cards during small, obvious bumps, so that they are familiar when it matters. Always follow up with first aid.',
   },
@@ -108,7 +110,7 @@ export const SUPPORTS: readonly Support[] = [
       ['Too bright', 'sunglasses'],
       ['Too crowded', 'busts-in-silhouette'],
       ['Ear defenders, please', 'headphone'],
-      ['Somewhere quiet', 'door'],
+      ['I need to leave', 'door'],
     ],
     tip: 'Change something every time a card is used, even if the room feels fine to you.',
   },
@@ -152,7 +154,7 @@ export const SUPPORTS: readonly Support[] = [
     ...SEQUENCE,
     id: 'equipment',
     phrases: ['forgets equipment for lessons', 'does not know what to bring', 'loses belongings'],
-    cue: /\b(?:equipment|what to bring|belongings|forgets? (?:\w+ )?(?:things|books|pen|stuff))/i,
+    cue: /\b(?:equipment|what to bring|belongings|forgets? (?:\w+ )?(?:things|books|pen|stuff)|wrong books)/i,
     name: '“What I need” checklist',
     why: 'A list at the place of packing does the remembering.',
     cards: [
@@ -163,6 +165,7 @@ export const SUPPORTS: readonly Support[] = [
       ['Anything extra today?', 'backpack'],
     ],
     tip: 'Fix it inside the bag or locker, and add a card for days with kit or ingredients.',
+    format: 'reminder',
   },
   {
     ...TIME,
@@ -269,7 +272,7 @@ export const SUPPORTS: readonly Support[] = [
     ...CHOICE,
     id: 'listening',
     phrases: ['does not make eye contact', 'showing that she is listening', 'looks away when I talk'],
-    cue: /\b(?:eye[- ]contact|look at me|good listening|whole[- ]body)/i,
+    cue: /\b(?:eye[- ]contact|look at me|good listening|whole[- ]body|eyes on|quiet hands)/i,
     name: '“How I listen” choice board',
     why: 'It lets the student show how they listen best, so that adults do not have to guess from their eyes.',
     cards: [
@@ -315,7 +318,7 @@ export const SUPPORTS: readonly Support[] = [
     ...CHOICE,
     id: 'recording',
     phrases: ['refuses to write', 'choosing how to show learning', 'needs other ways to record work'],
-    cue: /\b(?:(?:refus\w+|won['’]?t|hates?|avoids?) (?:to )?writ|record\w* (?:\w+ )?(?:work|ideas)|show (?:\w+ )?learning)/i,
+    cue: /\b(?:(?:refus\w+|won['’]?t|hates?|avoids?) (?:to )?writ|record\w* (?:\w+ )?(?:work|ideas)|show (?:\w+ )?learning|show (?:what|their|his|her) (?:\w+ )?(?:learn|know))/i,
     name: '“Show what I know” choice board',
     why: 'It keeps the learning the same while the student picks a way round the hardest part.',
     cards: [
@@ -380,10 +383,10 @@ export const SUPPORTS: readonly Support[] = [
     name: 'Turn strip',
     why: 'It shows that a turn which ends will come round again.',
     cards: [
+      ['Their turn', 'hourglass-not-done'],
+      ['Nearly my turn', 'timer-clock'],
       ['My turn', 'index-pointing-up'],
       ['Swap', 'repeat-button'],
-      ['Your turn', 'backhand-index-pointing-right'],
-      ['My turn again', 'star'],
     ],
     tip: 'Use a sand timer for each turn, and keep the first turns very short.',
   },
@@ -406,7 +409,7 @@ export const SUPPORTS: readonly Support[] = [
     ...TIME,
     id: 'home-time',
     phrases: ['keeps asking when it is home time', 'asks when mum is coming', 'does not know how long the day is'],
-    cue: /\b(?:when (?:\w+ ){0,3}(?:home|coming|pick)|how long until|miss\w* (?:mum|mom|dad))/i,
+    cue: /\b(?:when (?:\w+ ){0,3}(?:home|coming|pick)|how long until|miss\w* (?:mum|mom|dad)|(?:mum|mom|dad|pick[- ]?up) is late|(?:going|goes) to the window|(?:waits?|waiting) for (?:mum|mom|dad)|home ?time)/i,
     name: '“How long until home” strip',
     why: 'The answer stays in view, measured in events instead of clock time.',
     cards: [

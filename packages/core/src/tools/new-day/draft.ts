@@ -1,7 +1,9 @@
+import { pupilClauses } from '../../account/actors';
 import { clausesOf, quoted } from '../../account/clauses';
 import { cueIn } from '../../account/match';
-import { findPatterns, findSettings } from '../../account/patterns';
+import { findPatterns, findSettings, isWish } from '../../account/patterns';
 import type { Drafter, SectionPlan, Slot } from '../../compose/plan';
+import { AFTERMATHS } from '../../practice/patterns/aftermaths';
 import { GENERAL_PATTERN } from '../../practice/patterns/general';
 import type { Pattern, Setting } from '../../practice/patterns/pattern';
 import { FOLLOW_UPS } from '../../practice/patterns/pupil-words';
@@ -11,136 +13,164 @@ import { ignoringMachineLines } from '../../task/machine-lines';
 import { sentencesOf } from '../../text/sentences';
 import { capitalise, listOf } from '../../text/words';
 import type { newDay } from './form';
+import { script } from './script';
 import { reviewTried } from './tried';
 
 const GENERAL_NOTE =
   'This is a general plan, because the pattern is not one that the library knows. Add what the student does, when and where, for a closer one.';
 const MOST_TRIED = 3;
-const A_WISH = /^(?:want|need|would like)\b|\bplan (?:to|for)\b/i;
-const ENDS_THE_DEMAND =
-  /\b(?:sent (?:out|to|home)|gets? (?:sent|taken|removed|out of)|taken out|removed|goes home|(?:does|did)n['’]?t have to)\b/i;
+const AFTERWARDS =
+  /^(?:after(?:wards?\b|[,:]| that| it| s?he)|then\b|later\b|eventually|gets? sent|s?he (?:gets|is) sent)/i;
+const BEGAN =
+  /\b(?:start(?:ed)|beg[au]n|only been|been (?:like this|happening|worse)) (?:\w+ ){0,2}(?:after|since|when|in|around)\b|^(?:ever )?since\b/i;
+const TRIGGER = /\b(?:when(?:ever)?|every time|as soon as|if|during|before|after) (?!school\b)[^,.;]{3,70}(?=[,.;]|$)/i;
+const GOES_WELL =
+  /\b(?:(?:fine|ok|okay|great|brilliant|good|well|better|settled|calm|no (?:problems?|issues?))|(?:never|doesn['’]?t|does not) (?:happens?|do(?:es)? (?:it|this))) (?:in|with|when|during|if|for|once in)\b/i;
 
 const list = (heading: string, slots: Slot[]): SectionPlan => ({ heading, shape: 'list', slots });
+const isFitToQuote = (words: string) => isAffirming(words) && !isLeftOut(words) && !isWish(words);
 
-function framing(account: string, pattern: Pattern): Slot[] {
-  const clauses = clausesOf(account).filter((clause) => isAffirming(clause) && !isLeftOut(clause));
-  const described = clauses.find((clause) => cueIn(pattern.cue, clause)) ?? clauses[0];
-  const close = pattern.passOn
+interface Reading {
+  main: Pattern;
+  reaction?: Pattern;
+  setting?: Setting;
+  /** The teacher's words for when it happens, where no setting in the library says more. */
+  trigger?: string;
+}
+
+function framing(account: string, { main }: Reading): Slot[] {
+  const pieces = [...sentencesOf(account).filter((each) => each.length <= 160), ...clausesOf(account)].filter(
+    isFitToQuote,
+  );
+  const described = pieces.find((piece) => cueIn(main.cue, piece)) ?? pupilClauses(account).find(isFitToQuote);
+  const close = main.passOn
     ? 'What follows supports that, and never replaces it.'
     : 'What follows are possibilities to check with the student. Tomorrow starts fresh for both of you.';
-  return [`${described ? `You noticed: ${quoted(described)}. ` : ''}${pattern.framing} ${close}`];
+  return [`${described ? `You noticed: ${quoted(described)}. ` : ''}${main.framing} ${close}`];
 }
 
-function communicating([main, second]: Pattern[], pupilWords: string, beforeAfter: string): Slot[] {
-  const messages = [...main!.messages, ...(second?.messages.slice(0, 1) ?? [])];
-  const listen = main!.passOn
+function communicating({ main, setting }: Reading, pupilWords: string, beforeAfter: string): Slot[] {
+  const messages = [
+    ...(setting && (main.reaction || main === GENERAL_PATTERN) ? [setting.message] : []),
+    ...main.messages,
+  ];
+  const followUp = main.passOn
     ? 'Pass on these exact words.'
-    : (FOLLOW_UPS.find(({ cue }) => cue.test(pupilWords))?.next ??
-      'This is the best evidence you have. At a calm time, say it back and add: “I’d like to understand. Tell me or show me more.”');
-  const after = clausesOf(beforeAfter).find((clause) => ENDS_THE_DEMAND.test(clause));
+    : FOLLOW_UPS.find(({ cue }) => cue.test(pupilWords))?.next;
+  const listen =
+    followUp ??
+    'Take this at face value, and trust it over any guess below. At a calm time, say it back and add: “Tell me or show me more.”';
+  const [after] = sentencesOf(beforeAfter).flatMap((sentence) => {
+    const meaning = AFTERMATHS.find(({ cue }) => cueIn(cue, sentence))?.meaning;
+    return meaning ? { label: 'Afterwards', text: `${quoted(sentence)}. ${meaning}` } : [];
+  });
   return [
-    ...(pupilWords
-      ? [
-          {
-            label: 'In their words',
-            text: `${quoted(pupilWords)}. ${listen}`,
-          },
-        ]
-      : []),
+    ...(pupilWords ? [{ label: 'In their words', text: `${quoted(pupilWords)}. ${listen}` }] : []),
+    { label: 'It may mean', text: `${listOf(messages.map(quoted), 'or')}.` },
+    ...(after && !main.passOn ? [after] : []),
+    ...(pupilWords || main.passOn
+      ? []
+      : [{ label: 'To find out', text: `At a calm time, ask: “${main.ask}” Accept talking, writing or pointing.` }]),
+  ];
+}
+
+function contributing({ main, setting, trigger }: Reading, account: string): Slot[] {
+  const began = sentencesOf(account).find((sentence) => BEGAN.test(sentence));
+  const [around, within] = main.causes;
+  return [
+    ...(setting ? [{ label: capitalise(setting.when), text: setting.cause }] : []),
     {
-      label: 'It may mean',
-      text: `${listOf(
-        messages.map((message) => `“${message}”`),
-        'or',
-      )}.`,
+      label: 'In the setting',
+      text:
+        trigger && main === GENERAL_PATTERN
+          ? `It happens ${quoted(trigger)}. That moment may ask for more than the student has, or take away something that they rely on.`
+          : around!,
     },
-    ...(after
+    { label: 'For the student', text: within! },
+    ...(began && !main.passOn
       ? [
           {
-            label: 'What follows',
-            text: `${quoted(after)}. If that brings relief, the student may need an easier way to get the same pause.`,
+            label: 'When it began',
+            text: `${quoted(began)}. That timing is a clue. Ask what has felt different since then.`,
           },
         ]
       : []),
   ];
 }
 
-function contributing({ causes: [around, within] }: Pattern, settings: Setting[]): Slot[] {
+function inTheMoment({ main, reaction }: Reading): Slot[] {
   return [
-    ...settings.map(({ when, cause }) => ({ label: capitalise(when), text: cause })),
-    { label: 'In the setting', text: around! },
-    { label: 'For the student', text: within! },
+    { label: 'Do', text: main.act, fixed: main.urgent },
+    { label: 'Say', text: `“${main.say}”`, fixed: main.urgent },
+    ...(reaction
+      ? [{ label: reaction.reaction, text: `${reaction.act} Say: “${reaction.say}”`, fixed: reaction.urgent }]
+      : []),
   ];
 }
 
-function inTheMoment([main, second]: Pattern[]): Slot[] {
-  const urgent = main!.urgent;
+function staffApproach({ main, reaction, setting, trigger }: Reading, account: string, tried: string): Slot[] {
+  const exception = main.explainsAll ? undefined : clausesOf(account).find((clause) => cueIn(GOES_WELL, clause));
   return [
-    { label: 'Do', text: main!.act, fixed: urgent },
-    { label: 'Say', text: `“${main!.say}”`, fixed: urgent },
-    ...(second ? [{ label: second.title, text: `${second.act} Say: “${second.say}”`, fixed: second.urgent }] : []),
-  ];
-}
-
-function staffApproach(patterns: Pattern[], settings: Setting[], tried: string): Slot[] {
-  const pattern = patterns[0]!;
-  const reviewed = reviewTried(tried, patterns);
-  const where = settings[0]?.when ?? 'just beforehand';
-  return [
-    { label: 'Everyone', text: pattern.staff, fixed: pattern.urgent },
-    ...settings.map(({ when, change }) => ({ label: capitalise(when), text: change })),
-    ...reviewed
+    { label: 'Everyone', text: main.staff, fixed: main.urgent },
+    ...(setting ? [{ label: capitalise(setting.when), text: setting.change }] : []),
+    ...(trigger
+      ? [
+          {
+            label: 'Get there first',
+            text: `You wrote ${quoted(trigger)}. Check in with the student just before that point, and offer the alternative then.`,
+          },
+        ]
+      : []),
+    ...(reaction?.urgent ? [{ label: 'Keeping safe', text: reaction.staff, fixed: true }] : []),
+    ...(exception
+      ? [
+          {
+            label: 'What works',
+            text: `${quoted(exception)}. Find what is different then, and bring one piece of it to the hard times.`,
+          },
+        ]
+      : []),
+    ...reviewTried(tried, main)
       .slice(0, MOST_TRIED)
-      .map(({ piece, next }) => ({ label: 'Already tried', text: `${quoted(piece)}. ${next}` })),
+      .map((text) => ({ label: 'Already tried', text })),
     {
       label: 'Review',
-      text: pattern.passOn
+      text: main.passOn
         ? 'Your safeguarding lead decides what happens next. Tell them at once about anything new.'
-        : `For two weeks, note what happens ${where}, on good days too. Then ask the student what helped, and keep that.`,
+        : 'For two weeks, note what came just before, on good days too. Then ask the student what helped, and keep that.',
     },
   ];
 }
 
-function script({ script: [feeling, can, adult] }: Pattern, [setting]: Setting[]): SectionPlan {
+const plan: Drafter<typeof newDay> = async ({ pattern, beforeAfter, tried, pupilWords, includeScript }, kit) => {
+  const account = `${pattern}\n${beforeAfter}`;
+  const found = await findPatterns(kit, pattern, `${beforeAfter}\n${pupilWords}`);
+  const main = found.concern ?? found.main ?? GENERAL_PATTERN;
+  const before = sentencesOf(beforeAfter).filter((sentence) => !AFTERWARDS.test(sentence) && !BEGAN.test(sentence));
+  const [setting] = findSettings([pattern, ...before, pupilWords].join('\n'), main);
+  const isVague = !setting && (main === GENERAL_PATTERN || main.reaction !== undefined);
+  const trigger = isVague
+    ? [TRIGGER.exec(pattern)?.[0] ?? ''].find((words) => words && isFitToQuote(words))
+    : undefined;
+  const reading = { main, reaction: found.concern ? undefined : found.reaction, setting, trigger };
+  const ownThought = FOLLOW_UPS.find(({ cue }) => cue.test(pupilWords))?.script;
   return {
-    heading: 'Script',
-    shape: 'list',
-    ownPage: true,
-    slots: [
-      { text: setting ? `${feeling} ${setting.script}` : feeling!, picture: 'thought-balloon' },
-      { text: can!, picture: 'light-bulb' },
-      { text: adult!, picture: 'teacher' },
-      { text: 'To ask for a break without speaking, I can point to this picture.', picture: 'pause-button' },
-      { text: 'I belong here, on easy days and hard days. Each day is a new day.', picture: 'sunrise' },
+    title: setting ? `${main.title} (${setting.when})` : main.title,
+    notes: [
+      ...leftOutNotes(sentencesOf(pattern).filter(isWish).join(' ')),
+      ...(main === GENERAL_PATTERN ? [GENERAL_NOTE] : []),
     ],
-  };
-}
-
-const plan: Drafter<typeof newDay> = async (inputs, kit) => {
-  const whole = [inputs.pattern, inputs.beforeAfter, inputs.pupilWords].filter(Boolean).join('\n');
-  const inPattern = await findPatterns(kit, inputs.pattern);
-  const anywhere = await findPatterns(kit, whole);
-  const found = inPattern.length === 0 || anywhere[0]?.passOn ? anywhere : inPattern;
-  const [main = GENERAL_PATTERN, ...others] = found;
-  // What sets it off says more than a second description of what it looks like.
-  const second = others.find(({ id }) => id === 'switching') ?? others[0];
-  const patterns = second ? [main, second] : [main];
-  const settings = findSettings(whole).slice(0, 2);
-  const wishes = sentencesOf(inputs.pattern).filter((sentence) => A_WISH.test(sentence));
-  return {
-    title: settings[0] ? `${main.title} (${settings[0].when})` : main.title,
-    notes: [...leftOutNotes(wishes.join(' ')), ...(found.length > 0 ? [] : [GENERAL_NOTE])],
     sections: [
-      { heading: 'Framing', shape: 'paragraph', slots: framing(inputs.pattern, main) },
-      list('Communicating', communicating(patterns, inputs.pupilWords, inputs.beforeAfter)),
-      list('Contributing', contributing(main, settings)),
-      list(
-        'Teach next',
-        patterns.map(({ teach }) => teach),
-      ),
-      list('In the moment', inTheMoment(patterns)),
-      list('Staff approach', staffApproach(patterns, settings, inputs.tried)),
-      ...(inputs.includeScript ? [script(main, settings)] : []),
+      { heading: 'Framing', shape: 'paragraph', slots: framing(pattern, reading) },
+      list('Communicating', communicating(reading, pupilWords, beforeAfter)),
+      list('Contributing', contributing(reading, account)),
+      list('Teach next', [
+        main === GENERAL_PATTERN && trigger ? `${main.teach} Then rehearse it for ${quoted(trigger)}.` : main.teach,
+        ...(reading.reaction?.urgent ? [reading.reaction.teach] : []),
+      ]),
+      list('In the moment', inTheMoment(reading)),
+      list('Staff approach', staffApproach(reading, account, tried)),
+      ...(includeScript ? [script(main, setting, ownThought)] : []),
     ],
   };
 };

@@ -1,32 +1,63 @@
 // What to say about each thing that staff have tried. Masking and sanctions end: they are never improved.
-import { clausesOf } from '../../account/clauses';
+import { quoted } from '../../account/clauses';
 import type { Pattern } from '../../practice/patterns/pattern';
 import { COERCION_NEXT, MASKING, TO_BUILD_ON, TO_LET_GO } from '../../practice/patterns/tried';
 import { isLeftOut } from '../../task/left-out';
-
-interface Reviewed {
-  piece: string;
-  next: string;
-}
+import { sentencesOf } from '../../text/sentences';
+import { listOf, withoutFullStop } from '../../text/words';
 
 const A_PROMPT = /\b(?:remind|prompt|tell|ask|talk|explain|redirect|visual|cue|signal|checklist|prais|encourag)/i;
+const HELPED =
+  /(?<!\b(?:not|never|nothing|neither|none|n['’]?t)(?: \w+){0,2} )\b(?:help(?:s|ed)\b|seems? to help|work(?:s|ed)\b|(?:is|was) better)/i;
+const FAILED =
+  /\b(?:worse|(?:wo|did|does)nt|not|no (?:change|difference|effect)|refus|ignor|for (?:a|one|two|\d) (?:day|week)|at first|until)|n['’]t\b/i;
+const NOTHING = /^(?:nothing|none|not much|n\/a|no\b|everything)/i;
+const AN_OUTCOME =
+  /^(?:which|but|it|this|that|didn|doesn|no (?:change|diff|effect)|made|makes|help(?:s|ed)\b|work(?:s|ed)\b|s?he|they)/i;
+const BETWEEN_ATTEMPTS = /(?<=[,;]) (?![^(]{0,80}\))/;
+const BETWEEN_NAMED_ATTEMPTS = new RegExp(`${BETWEEN_ATTEMPTS.source}| and (?=\\w+ing (?:him|her|his|them|the)\\b)`);
+const HAS_OUTCOME = /\b(?:help|work)(?:s|ed)\b/i;
+const KEEP = 'This is your best lead. Make it a routine that every adult follows, ahead of the hard point.';
+const ASK =
+  'The pattern has carried on, so this may not reach its cause. Keep it only if the student says that it helps.';
+const MOST_QUOTED = 3;
+
+/** Each attempt, with any words on how it went. */
+const attemptsIn = (tried: string) =>
+  sentencesOf(tried)
+    .flatMap((sentence) =>
+      withoutFullStop(sentence)
+        .split(HAS_OUTCOME.test(sentence) ? BETWEEN_ATTEMPTS : BETWEEN_NAMED_ATTEMPTS)
+        .reduce<string[]>(
+          (pieces, piece) =>
+            pieces.length > 0 && AN_OUTCOME.test(piece)
+              ? [...pieces.slice(0, -1), `${pieces[pieces.length - 1]} ${piece}`]
+              : [...pieces, piece],
+          [],
+        ),
+    )
+    .map((piece) => withoutFullStop(piece.replace(/^(?:and|also|then|[-*•]) /i, '')))
+    .filter((piece) => piece && !NOTHING.test(piece) && !AN_OUTCOME.test(piece));
 
 const whyLetGo = (piece: string) =>
   TO_LET_GO.find(({ cue }) => cue.test(piece))?.next ?? (isLeftOut(piece) ? COERCION_NEXT : undefined);
 
-/** Those to let go come first. */
-export function reviewTried(tried: string, patterns: readonly Pattern[]): Reviewed[] {
-  const pieces = clausesOf(tried).flatMap((clause) => clause.split(/, | and /));
+/** One line for each piece of advice: what helped, then what to let go, then the rest. */
+export function reviewTried(tried: string, pattern: Pattern): string[] {
   // A bare "reminders" serves whatever stands beside it, so it is not built on where that is masking.
-  const isStim = patterns[0]?.id === 'stimming';
-  const mayMask = MASKING.cue.test(tried) || patterns.some(({ id }) => id === 'stimming');
-  const [ended, kept]: [Reviewed[], Reviewed[]] = [[], []];
-  for (const piece of pieces) {
-    const isPrompt = A_PROMPT.test(piece);
-    const why = whyLetGo(piece) ?? (isStim && isPrompt ? MASKING.next : undefined);
-    const how = mayMask && isPrompt ? undefined : TO_BUILD_ON.find(({ cue }) => cue.test(piece))?.next;
-    if (why) ended.push({ piece, next: why });
-    else if (how) kept.push({ piece, next: how });
-  }
-  return [...ended, ...kept].filter(({ next }, index, all) => all.findIndex((other) => other.next === next) === index);
+  const mayMask = MASKING.cue.test(tried);
+  const isMasking = (piece: string) => pattern.harmless && A_PROMPT.test(piece);
+  const reviewed = attemptsIn(tried).flatMap((piece) => {
+    const why = whyLetGo(piece) ?? (isMasking(piece) ? MASKING.next : undefined);
+    if (why) return { piece, next: why, order: 1 };
+    if (mayMask && A_PROMPT.test(piece)) return [];
+    if (HELPED.test(piece) && !FAILED.test(piece)) return { piece, next: KEEP, order: 0 };
+    const how = TO_BUILD_ON.find(({ cue }) => cue.test(piece))?.next;
+    return how && !FAILED.test(piece) ? { piece, next: how, order: 2 } : { piece, next: ASK, order: 3 };
+  });
+  const advice = new Set(reviewed.sort((a, b) => a.order - b.order).map(({ next }) => next));
+  return [...advice].map((next) => {
+    const pieces = reviewed.filter((each) => each.next === next).slice(0, MOST_QUOTED);
+    return `${listOf(pieces.map(({ piece }) => quoted(piece)))}. ${next}`;
+  });
 }

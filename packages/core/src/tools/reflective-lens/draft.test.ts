@@ -6,7 +6,7 @@ import { sortAccount } from './sort';
 
 test('it sorts the teacher’s own words into seen and assumed', async () => {
   const { texts } = await run(reflectiveLens, reflectiveLens.example);
-  expect(texts('What I saw')).toContain('“I raised my voice and took the paper”');
+  expect(texts('What I saw')).toContain('“I raised my voice and took the paper, and she cried”');
   expect(texts('What I saw').join(' ')).not.toMatch(/on purpose|ignoring/);
   expect(texts('What I assumed')[0]).toContain('“She was ignoring me on purpose”');
 });
@@ -38,7 +38,7 @@ test('the repair answers what the adult did', async () => {
 
 test('a note with no “I” is still the teacher’s own action', async () => {
   const { texts } = await run(reflectiveLens, { happened: 'Shouted at her across the hall' });
-  expect(texts('Repair')[0]).toContain('I spoke too sharply');
+  expect(texts('Repair')[0]).toContain('I’m sorry that I shouted at you across the hall');
 });
 
 test('blame is an assumption', async () => {

@@ -1,162 +1,117 @@
-import { isAboutWriter, quoted } from '../../account/clauses';
-import { cueIn } from '../../account/match';
-import { findPatterns, findSettings } from '../../account/patterns';
+import { quoted } from '../../account/clauses';
 import type { Drafter, Slot } from '../../compose/plan';
-import { PATTERNS } from '../../practice/patterns';
 import { GENERAL_PATTERN } from '../../practice/patterns/general';
-import type { Pattern } from '../../practice/patterns/pattern';
-import { FEELINGS } from '../../practice/reflection/feelings';
-import { ADULT_MOMENTS } from '../../practice/reflection/other-adults';
-import type { Response } from '../../practice/reflection/response';
-import { RESPONSES } from '../../practice/reflection/responses';
 import { ignoringMachineLines } from '../../task/machine-lines';
-import { sentencesOf } from '../../text/sentences';
-import { uncapitalise, wordsOf } from '../../text/words';
+import { fill } from '../../text/template';
+import { listOf, uncapitalise } from '../../text/words';
 import type { reflectiveLens } from './form';
-import { sortAccount, type SortedAccount } from './sort';
+import { readMoment, type Moment } from './moment';
+import { questions, whatTheyDid } from './questions';
 
-const BEFORE_I = /^(?:\S+ ){1,4}?(?=I\b)/i;
-const WHEN_I = /\b(?:when|after|while) (I .+)/;
-const FOR_DOING = /\bfor (\w+ing\b.*)/;
-const WHOLE_CLASS = PATTERNS.find(({ id }) => id === 'whole-class');
-const AT_THE_CLASS = /\b(?:with|at|kept) (?:the|my) (?:whole |entire )?class\b/i;
-const MOST_SEEN = 7;
+const MOST_SEEN = 8;
 const MOST_ASSUMED = 4;
+const MOST_UNDONE = 2;
 const GENERAL_NOTE =
   'Some of this is general, because the moment is not one that the library knows. Add what each person did and said for closer questions.';
-const SAFETY =
-  'If anyone was hurt or at risk, including you, check on them, write down what happened and tell your safeguarding lead today.';
-const AFTER_THE_CLASS =
-  'Do that at the start of your next lesson together. Then check in privately with anyone who went quiet, flinched or thought it was their fault.';
-const RECONNECT =
-  'Find a quiet moment, side by side, and say: “That was a hard moment, and we’re OK. What was it like for you?” Let them answer by talking, writing or drawing, now or later.';
+const NOTHING_SEEN =
+  'Your account is mostly how it seemed and felt. Write one line on what a camera would have recorded: who did or said what.';
+const RECONNECT = 'I’ve been thinking about what happened, and I’d like to understand it. You’re not in trouble.';
 
-type OwnResponse = Response & { words: string };
-
-/** A question about the teacher's own words, or the bare question if there are none or they fail a check. */
-const about = (label: string, words: string | undefined, question: string): Slot => [
-  ...(words ? [{ label, text: `You wrote ${quoted(words)}. ${question}` }] : []),
-  { label, text: question },
-];
-
-function whatISaw({ seen }: SortedAccount): Slot[] {
-  if (seen.length === 0)
-    return [
-      'Your account is mostly how it seemed and felt. Write one line on what a camera would have recorded: who did or said what.',
-    ];
+function whatISaw({ account: { seen } }: Moment): Slot[] {
+  if (seen.length === 0) return [NOTHING_SEEN];
   // A long account keeps its opening and its ending, where the adult's response usually is.
-  const kept = seen.length > MOST_SEEN ? [...seen.slice(0, MOST_SEEN - 3), ...seen.slice(-3)] : seen;
+  const kept = seen.length > MOST_SEEN ? [...seen.slice(0, MOST_SEEN - 4), ...seen.slice(-4)] : seen;
   return [...new Set(kept)].map((words) => ({ text: quoted(words), fixed: true }));
 }
 
-function whatIAssumed({ assumed }: SortedAccount, pattern?: Pattern, response?: OwnResponse): Slot[] {
-  if (assumed.length === 0 && response) {
-    return [
-      `${quoted(response.words)}. You name no motive, but this may have rested on the idea ${response.assumes}. Does that fit?`,
-    ];
-  }
-  if (assumed.length === 0) {
-    const other = pattern ? ` Hold it beside this one: ${uncapitalise(sentencesOf(pattern.framing)[0]!)}` : '';
-    return [
-      `No guess at a motive stands out in your words. Notice what explanation you reached for at the time.${other}`,
-    ];
-  }
-  const readings = [...new Set(assumed.map(({ otherwise }) => otherwise))].slice(0, MOST_ASSUMED);
-  return readings.map((reading) => {
+function anotherReading(moment: Moment): string | undefined {
+  const messages = (moment.concern ?? moment.main)?.messages.map(quoted);
+  if (messages)
+    return `The ${moment.isClass ? 'class' : 'student'} may have been telling you ${listOf(messages, 'or')}.`;
+  const did = whatTheyDid(moment);
+  return (
+    did &&
+    `${quoted(did)}. That may have been the best way that the student had, just then, to cope or to get something that they needed.`
+  );
+}
+
+function whatIAssumed(moment: Moment): Slot[] {
+  const {
+    account: { assumed },
+    other,
+    act,
+    responses: [response],
+  } = moment;
+  const stated = [...new Set(assumed.map(({ otherwise }) => otherwise))].slice(0, MOST_ASSUMED).map((reading) => {
     const words = assumed.filter(({ otherwise }) => otherwise === reading).slice(0, 2);
     return { text: `${words.map((each) => quoted(each.words)).join(' and ')}. ${reading}`, fixed: true };
   });
+  if (other) return [...stated, other.reading];
+  const unstated = response
+    ? `You name no motive. Still, ${quoted(response.words)} may have rested on the idea ${response.assumes}.`
+    : act
+      ? `You name no motive. Still, ${quoted(act.words)} may have rested on the idea that the student could have done differently just then, and only needed telling.`
+      : 'You name no motive. Finish the sentence “I took it that the student…”, then check whether anything that you saw shows it.';
+  const text = anotherReading(moment);
+  return [...(stated.length > 0 ? stated : [unstated]), ...(text ? [{ label: 'Another reading', text }] : [])];
 }
 
-function settingQuestion(before: string, pattern?: Pattern): string {
-  if (before) return 'How might that have shaped what each of you had left to cope with?';
-  return pattern
-    ? `${pattern.causes[0]} How far was that true here?`
-    : 'What about the place, the timing or who else was there made this harder?';
+function owning({ act, responses: [response] }: Moment): string {
+  if (response) return fill(response.say, { did: act?.did ?? response.did });
+  return act?.did ? `I’m sorry that I ${act.did}. I wish I had asked what was going on for you.` : RECONNECT;
 }
 
-/** What the adult did, weightiest first, with their words for it. */
-function findResponses(clauses: string[], account: string): OwnResponse[] {
-  const own = clauses.flatMap((clause) => (isAboutWriter(clause) ? clause : (WHEN_I.exec(clause)?.[1] ?? [])));
-  return RESPONSES.flatMap((response) => {
-    // Some cues span a request and the answer to it.
-    const exchange = response.cue.exec(account)?.[0].match(/\bI .*/)?.[0];
-    const words = own.find((clause) => cueIn(response.cue, clause.replace(BEFORE_I, ''))) ?? exchange;
-    return words ? [{ ...response, words }] : [];
-  });
+function repair(moment: Moment): Slot[] {
+  const { other, main, reaction, concern, isClass, act, responses } = moment;
+  if (other) return [...other.repairs];
+  const pattern = concern ?? main ?? GENERAL_PATTERN;
+  const say = concern && !act ? undefined : owning(moment);
+  const amends = [...responses.flatMap(({ undo }) => undo ?? []).slice(0, MOST_UNDONE), main?.amends, reaction?.amends];
+  const ask = pattern === GENERAL_PATTERN ? 'What was that like for you, and what would have helped?' : pattern.ask;
+  return [
+    ...(concern ? [{ text: concern.framing, fixed: true }] : []),
+    ...(say
+      ? [`${isClass ? 'At the start of your next lesson together' : 'At a quiet moment, in private'}, say: “${say}”`]
+      : []),
+    concern
+      ? `Leave room for them to tell you more, without pressing: “${ask}”`
+      : `Then ask: “${ask}” Let them answer by talking, writing or drawing, now or later.`,
+    ...amends.filter((each) => each !== undefined),
+  ];
+}
+
+/** A change to what set it off does more than a better reaction, unless the reaction was the harm. */
+function oneThing(moment: Moment): string[] {
+  const { other, main, concern, setting, responses } = moment;
+  const did = whatTheyDid(moment);
+  return [
+    other?.next,
+    responses.find(({ decisive }) => decisive)?.next,
+    concern?.next,
+    main?.reaction ? undefined : main?.next,
+    responses[0]?.next,
+    main?.next,
+    did &&
+      `Next time you notice something like ${quoted(did)}, go alongside before you comment. Ask quietly, “What do you need just now?”, and wait ten seconds.`,
+    setting?.change,
+    GENERAL_PATTERN.next,
+  ].filter((each) => each !== undefined);
 }
 
 const plan: Drafter<typeof reflectiveLens> = async ({ happened, felt, before }, kit) => {
-  const account = sortAccount(happened);
-  const clauses = [...new Set([...account.seen, ...account.assumed.map(({ words }) => words)])];
-  const reasons = clauses.filter(isAboutWriter).flatMap((clause) => FOR_DOING.exec(clause)?.[1] ?? []);
-  const theirs = [...clauses.filter((clause) => !isAboutWriter(clause)), ...reasons];
-  const concern = (await findPatterns(kit, `${happened}\n${before}`)).find(({ passOn }) => passOn);
-  const adult = concern ? undefined : ADULT_MOMENTS.find(({ cue }) => cue.test(happened));
-  const [named] = adult || theirs.length === 0 ? [] : await findPatterns(kit, theirs.join('\n'));
-  const pattern = concern ?? named ?? (!adult && AT_THE_CLASS.test(happened) ? WHOLE_CLASS : undefined);
-  const isClass = pattern === WHOLE_CLASS;
-  const [response, ...others] = adult ? [] : findResponses(clauses, happened);
-  const another = others.find(({ words }) => words !== response?.words);
-  const [setting] = adult ? [] : findSettings(isClass ? before : `${before}\n${happened}`);
-  const feeling = felt || account.felt[0];
-  const theirWords =
-    theirs.find((clause) => cueIn(pattern?.cue, clause)) ??
-    (pattern ? undefined : theirs.find((clause) => wordsOf(clause).length > 1 && !/^nothing/i.test(clause)));
-  const theirQuestion = (adult ?? pattern)?.question ?? 'How might the student tell the story of that moment?';
-
-  const questions: Slot[] = [
-    about(adult ? 'The other person' : isClass ? 'The class' : 'The student', theirWords, theirQuestion),
-    about(
-      'The setting',
-      !setting || setting.cue.test(before) ? before : undefined,
-      setting?.question ?? settingQuestion(before, pattern),
-    ),
-    about(
-      'You',
-      response?.words ?? account.seen.filter(isAboutWriter).pop(),
-      response?.question ?? 'What did you most need at that point, and what options could you see?',
-    ),
-    ...(feeling
-      ? [
-          about(
-            'Your feelings',
-            feeling,
-            FEELINGS.find(({ cue }) => cue.test(feeling))?.question ?? 'How did that shape what you did next?',
-          ),
-        ]
-      : []),
-    {
-      label: 'Another day',
-      text: setting
-        ? `When have things gone well ${setting.when}, and what was different?`
-        : 'When has a moment like this gone better between you, and what was different?',
-    },
-  ];
-  const repairs = [
-    (adult ?? response)?.repair ?? (concern ? undefined : RECONNECT),
-    isClass ? AFTER_THE_CLASS : another?.repair,
-  ].filter((each) => each !== undefined);
-  const safety = concern ? `${concern.framing} ${concern.staff}` : pattern?.urgent ? SAFETY : undefined;
-  const tries = [
-    concern ? undefined : (adult ?? response)?.next,
-    pattern && `Next time: ${uncapitalise(pattern.act)} You could say: “${pattern.say}”`,
-    setting?.change,
-    GENERAL_PATTERN.staff,
-  ];
+  const moment = await readMoment(happened, before, kit);
+  const pattern = moment.concern ?? moment.main;
   return {
-    title: adult?.title ?? (pattern ? `Looking back: ${uncapitalise(pattern.title)}` : 'Looking back at a hard moment'),
-    notes: adult || pattern || response ? [] : [GENERAL_NOTE],
+    title:
+      moment.other?.title ??
+      (pattern ? `Looking back: ${uncapitalise(pattern.title)}` : 'Looking back at a hard moment'),
+    notes: moment.other || pattern || moment.responses.length > 0 ? [] : [GENERAL_NOTE],
     sections: [
-      { heading: 'What I saw', shape: 'list', slots: whatISaw(account) },
-      { heading: 'What I assumed', shape: 'list', slots: whatIAssumed(account, pattern, response) },
-      { heading: 'Questions', shape: 'questions', slots: questions },
-      {
-        heading: 'Repair',
-        shape: 'list',
-        slots: [...(safety ? [{ text: safety, fixed: true }] : []), ...repairs],
-      },
-      { heading: 'One thing to try', shape: 'paragraph', slots: [tries.filter((each) => each !== undefined)] },
+      { heading: 'What I saw', shape: 'list', slots: whatISaw(moment) },
+      { heading: 'What I assumed', shape: 'list', slots: whatIAssumed(moment) },
+      { heading: 'Questions', shape: 'questions', slots: questions(moment, felt, before) },
+      { heading: 'Repair', shape: 'list', slots: repair(moment) },
+      { heading: 'One thing to try', shape: 'paragraph', slots: [oneThing(moment)] },
     ],
   };
 };

@@ -10,21 +10,25 @@ import { alternativeTo, declinedRequestNote } from '../../safety/declined';
 import { apartFromPenalties, leftOutNotes } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { sentencesOf } from '../../text/sentences';
-import { contentStems, overlap } from '../../text/words';
+import { contentStems, listOf } from '../../text/words';
 import type { socialScript } from './form';
+import { comesLast, isAnOption, isAReason, usualLines, usualOptions } from './lines';
+import { isFitForScript } from './screen';
 import { readParticulars } from './particulars';
 
 /** Sentences that describe, for each one that coaches. */
 const DESCRIBING_RATIO = 4;
-const SAME_FACT = 0.33;
+const ABOUT_A_HABIT =
+  /\b(?:keeps|always|constantly|never|stop|won['’]t(?! be)|learn|teach|needs? to|often|every (?:day|time))\b|^(?:s?he|\w+) (?!is\b|has\b)\w+s\b/i;
+const MOST_ADULTS = 2;
+const ANY_ADULT = 'I choose who to go to. It can be any adult I trust.';
 const PAUSE = 'To ask for a break without speaking, I can point to this picture.';
 const GENERAL_NOTE =
   'This situation is not in the library, so the script is general apart from your own details. Add what will happen, in order, under Known facts.';
 
 const sentenceCount = (lines: Draft[]) => lines.flatMap(({ text }) => sentencesOf(text)).length;
 
-const says = (line: Draft, fact: Draft) =>
-  contentStems(fact.text).every((word) => contentStems(line.text).includes(word));
+const says = (line: string, fact: string) => contentStems(fact).every((word) => contentStems(line).includes(word));
 
 const pictured = (kit: Kit, texts: string[], otherwise: PictureId): Promise<Draft[]> =>
   Promise.all(texts.map(async (text) => ({ text, picture: (await choosePicture(kit, text)) ?? otherwise })));
@@ -34,7 +38,7 @@ function leftOutNote(leftOut: string[]): string[] {
   return leftOut.length === 0
     ? []
     : [
-        `${count} left out. A script keeps to ten short facts, says nothing about behaviour or masking, and never promises how things will feel or turn out. One about safety adds only when, where, who and a comfort.`,
+        `${count} left out. A script keeps to a few short facts, says nothing about behaviour or masking, and never promises how things will feel or turn out. One about safety adds only when, where, who and a comfort.`,
       ];
 }
 
@@ -48,8 +52,9 @@ function declinedNotes(typed: string): string[] {
 async function situationFor({ situation, facts }: { situation: string; facts: string }, kit: Kit) {
   const { rest } = apartFromPenalties(situation);
   const known = findSafetySituation(`${situation}\n${facts}`) ?? (await findSituation(kit, rest));
-  if (known) return known;
-  const [pattern] = await findPatterns(kit, rest);
+  if (known || (isFitForScript(rest) && !ABOUT_A_HABIT.test(rest))) return known;
+  const { main, concern } = await findPatterns(kit, rest);
+  const pattern = concern ?? main;
   return pattern && situationBehind(pattern, findSettings(rest)[0]);
 }
 
@@ -57,30 +62,48 @@ const plan: Drafter<typeof socialScript> = async (inputs, kit) => {
   const found = await situationFor(inputs, kit);
   const safety = SAFETY_SITUATIONS.find((entry) => entry === found);
   const situation = found ?? GENERAL_SITUATION;
-  const { opening, facts, helps, leftOut } = readParticulars(inputs, safety !== undefined);
+  const { opening, facts, helps, adults, leftOut } = readParticulars(inputs, safety !== undefined);
   const line = (text: string, picture: PictureId): Draft => ({ text, picture, fixed: safety !== undefined });
 
   // An account of getting on with people is usually about the pupil's behaviour, so it stays out of their script.
-  const plans = situation.lenses.includes('social') ? [] : opening;
-  const isNews = (text: string) => !says({ text: `This is about ${situation.title}` }, { text });
-  const known = await pictured(kit, [...plans.filter(isNews), ...facts], 'pushpin');
-  const usual = (found || known.length < 3 ? situation.happens : []).map(([text, , picture]) => line(text, picture));
+  const plans = opening.filter((text) => !situation.lenses.includes('social') || !/^(?:This is about|I)\b/.test(text));
+  const isNews = (text: string) => facts.length > 0 || !says(`This is about ${situation.title}`, text);
+  const options = safety ? [] : facts.filter(isAnOption);
+  const reasons = safety ? [] : facts.filter((fact) => isAReason(fact) && !isAnOption(fact));
+  const told = [...plans.filter(isNews), ...facts.filter((fact) => !options.includes(fact) && !reasons.includes(fact))];
+  const usual = safety ? situation.happens : found || told.length < 3 ? usualLines(situation, told) : [];
   // Wording about safety always stays. Elsewhere the teacher's own fact is the surer one.
+  const known = await pictured(
+    kit,
+    safety ? told.filter((fact) => !usual.some(([text]) => says(text, fact))) : told,
+    'pushpin',
+  );
+  const general = usual.map(([text, , picture]) => line(text, picture));
+  const isWhen = ({ text }: Draft) => /^(?:This|It) (?:is|will)\b/.test(text);
   const happens = safety
-    ? [...usual, ...known.filter((fact) => !usual.some((each) => says(each, fact)))]
-    : [...known, ...usual.filter((each) => !known.some((fact) => overlap(each.text, fact.text) >= SAME_FACT))];
-  const why = [line(situation.why, 'light-bulb')];
+    ? [...known.filter(isWhen), ...general, ...known.filter((fact) => !isWhen(fact))]
+    : /^(?:Sometimes|On some|Some people|Many|Most|Every|People|In class)\b/.test(general[0]?.text ?? '') &&
+        !situation.inOrder
+      ? [...general, ...known]
+      : [...known.filter(({ text }) => !comesLast(text)), ...general, ...known.filter(({ text }) => comesLast(text))];
+  const why = [...reasons, ...(found || reasons.length === 0 ? [situation.why] : [])].map((text) =>
+    line(text, 'light-bulb'),
+  );
   const feel = [line(`${situation.feel} Whatever I feel is OK.`, 'thought-balloon')];
+  const named =
+    adults.length > 0 && `I can go to ${listOf([...adults.slice(0, MOST_ADULTS), 'any adult I trust'], 'or')}.`;
   const who = [
     line(situation.adult, 'teacher'),
-    line('I choose who to go to. It can be any adult I trust.', 'people-holding-hands'),
+    ...(safety && (!named || safety.inOrder) ? [] : [line(named || ANY_ADULT, 'people-holding-hands')]),
   ];
-  const helping = await pictured(kit, helps, 'red-heart');
+  const helping = await pictured(kit, [...options, ...helps], 'red-heart');
   if (safety?.safetyFirst && helping.length > 0) helping.push(line(safety.safetyFirst, 'warning'));
 
   const describing = sentenceCount([...happens, ...why, ...feel, ...who, ...helping]);
   const room = safety ? situation.can.length : Math.max(1, Math.floor(describing / DESCRIBING_RATIO) - 1);
-  const can = situation.can.slice(0, room).map(([text, picture]) => line(text, picture));
+  const can = (safety?.can ?? usualOptions(situation, [...options, ...helps], told))
+    .slice(0, room)
+    .map(([text, picture]) => line(text, picture));
 
   const section = (heading: string, slots: Draft[]): SectionPlan => ({ heading, shape: 'list', slots });
   return {
@@ -95,7 +118,7 @@ const plan: Drafter<typeof socialScript> = async (inputs, kit) => {
       section('Why', why),
       section('What I might feel', feel),
       section('What I can do', [...can, ...helping, line(safety?.pause ?? PAUSE, 'pause-button')]),
-      section('Who can help', safety ? who.slice(0, 1) : who),
+      section('Who can help', who),
     ],
   };
 };

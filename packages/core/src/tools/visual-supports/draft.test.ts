@@ -12,14 +12,14 @@ async function board(situation, need = '') {
 }
 
 test.each([
-  [visualSupports.example.situation, '', ['1 Hang up coat', '2 Bag in tray', '3 Choose lunch', '4 Read book']],
+  [visualSupports.example.situation, '', ['1 Hang up coat', '2 Bag in tray', '3 Choose lunch', '4 Read a book']],
   ['Moving from painting to maths is hard', '', ['First Painting', 'Then Maths']],
   ['We do spelling after music and he will not stop', '', ['First Music', 'Then Spelling']],
   ['She picks between cars, paint or the swing', 'choice', ['Cars', 'Paint', 'Swing', 'Something else']],
   [
     'Choir is cancelled. We will have reading instead.',
     '',
-    ['Not this time Choir', 'Instead Reading', 'What stays the same', 'I can ask'],
+    ['Usually Choir', 'This time Reading', 'I have a question', 'I need a minute'],
   ],
 ])('labels come from the situation: %s', async (situation, need, labels) => {
   expect(await board(situation, need)).toEqual(labels);

@@ -1,39 +1,66 @@
 import { clausesOf, quoted } from '../../account/clauses';
 import type { Drafter } from '../../compose/plan';
 import { FORMATS } from '../../practice/visuals/formats';
+import { isAffirming } from '../../safety/affirming';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
+import { sentencesOf } from '../../text/sentences';
 import { fill } from '../../text/template';
+import { listOf, wordsOf } from '../../text/words';
 import { chooseBoard } from './board';
 import type { visualSupports } from './form';
 
-const GENERAL_NOTE =
-  'These are starter labels, because the situation does not name its steps or choices. List them after a colon, with commas, to get your own.';
+const ORIGIN_NOTES = {
+  starter:
+    'These are starter labels, because the situation does not name its steps or choices. List them after a colon, with commas, to get your own.',
+  library: 'These are the usual labels for this. Change any that differ in your room, or list your own after a colon.',
+};
+const WANTS_DISCRETION =
+  /\b(?:1[1-8][- ]?(?:years?|y\.?o|yrs?)|aged? 1[1-8]|y(?:ear|r)? ?(?:[7-9]|1[0-3])\b|(?:[6-9]|1[0-2])th[- ]grade|grade (?:[6-9]|1[0-2])\b|teen|secondary|(?:high|middle) school|gcse|stand out|embarrass|babyish|discreet|look different|singled out)/i;
+const LONGEST_QUOTE = 160;
+
+/** The first words that say what is hard, rather than only who it is hard for. */
+function difficulty(situation: string): string | undefined {
+  const pieces = sentencesOf(situation).flatMap((sentence) =>
+    sentence.length <= LONGEST_QUOTE && !isLeftOut(sentence) ? sentence : clausesOf(sentence),
+  );
+  const fit = pieces.filter((piece) => !isLeftOut(piece) && isAffirming(piece));
+  return fit.find((piece) => wordsOf(piece).length > 5) ?? fit[0];
+}
 
 const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) => {
   const board = await chooseBoard(situation, need, kit);
   const { cards } = board;
   const format = FORMATS[board.format];
-  const name = board.name ?? format.name;
-  const labels = { first: cards[0]?.text, second: cards[1]?.text };
-  const opening = clausesOf(situation).find((clause) => !isLeftOut(clause));
-  const kind = board.why ? name : format.name;
-  const why = board.why ?? format.why;
-  const isNumbered = board.format === 'sequence';
+  const labels = {
+    first: cards[0]?.text,
+    second: cards[1]?.text,
+    last: cards[cards.length - 1]?.text,
+    count: cards.length,
+  };
+  const opening = difficulty(situation);
+  const kind = (board.why && board.name) || format.name;
+  const why = board.why ?? fill(format.why, labels);
+  const [usual, other] = format.alternatives;
+  const alternatives = [(WANTS_DISCRETION.test(situation) && format.discreet) || usual, other];
+  const unpictured = cards.filter(({ picture }) => !picture).map(({ text }) => quoted(text));
   return {
-    title: board.name
-      ? name
-      : `${name}: ${cards
-          .slice(0, 2)
-          .map(({ text }) => text)
-          .join(', ')}`,
-    notes: [...leftOutNotes(situation), ...(board.general ? [GENERAL_NOTE] : [])],
+    title: board.name ?? `${format.name}: ${labels.first}, ${labels.second}`,
+    notes: [
+      ...leftOutNotes(situation),
+      ...(board.origin === 'starter' || (board.origin && board.format !== 'asking')
+        ? [ORIGIN_NOTES[board.origin]]
+        : []),
+    ],
     sections: [
       {
         heading: 'Best fit',
         shape: 'paragraph',
         slots: [
-          [...(opening ? [{ label: kind, text: `For ${quoted(opening)}. ${why}` }] : []), { label: kind, text: why }],
+          [
+            ...(opening ? [{ label: kind, text: `You wrote ${quoted(opening)}. ${why}` }] : []),
+            { label: kind, text: why },
+          ],
         ],
       },
       {
@@ -41,17 +68,25 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
         shape: 'board',
         ownPage: true,
         // Fixed, because a card may rightly come twice in a day.
-        slots: cards.map((card, index) => ({ ...card, ...(isNumbered && { label: String(index + 1) }), fixed: true })),
+        slots: cards.map((card, index) => ({
+          ...card,
+          ...(board.format === 'sequence' && { label: String(index + 1) }),
+          fixed: true,
+        })),
       },
       {
         heading: 'How to introduce it',
         shape: 'list',
-        slots: [...format.introduce.map((line) => fill(line, labels)), ...(board.tip ? [board.tip] : [])],
+        slots: [
+          ...(unpictured.length > 0 ? [`Add a photo or a quick drawing for ${listOf(unpictured)}.`] : []),
+          ...format.introduce.map((line) => fill(line, labels)),
+          ...(board.tip ? [board.tip] : []),
+        ],
       },
       {
         heading: 'Two alternatives',
         shape: 'list',
-        slots: format.alternatives.map(([label, text]) => ({ label, text: fill(text, labels) })),
+        slots: alternatives.map(([label, text]) => ({ label, text: fill(text, labels) })),
       },
     ],
   };

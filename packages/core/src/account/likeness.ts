@@ -1,0 +1,49 @@
+// Every account of a classroom sounds much like every other, so what all the entries share is taken out first.
+import { similarity, type Findable, type Kit } from '../compose/kit';
+import { sentencesOf } from '../text/sentences';
+
+const SENTENCES_READ = 10;
+
+function meanOf(vectors: readonly Float32Array[]): Float32Array {
+  const mean = new Float32Array(vectors[0]!.length);
+  for (const vector of vectors) for (let i = 0; i < mean.length; i++) mean[i]! += vector[i]! / vectors.length;
+  return mean;
+}
+
+function direction(vector: Float32Array, from?: Float32Array): Float32Array {
+  const offset = from ? vector.map((value, i) => value - from[i]!) : vector;
+  const length = Math.sqrt(similarity(offset, offset)) || 1;
+  return offset.map((value) => value / length);
+}
+
+export interface Likeness<T> {
+  entry: T;
+  score: number;
+}
+
+/** Prepares the entries once, then ranks them for any text by its whole and by its nearest sentence. */
+export async function likenessTo<T extends Findable>(kit: Kit, entries: readonly T[]) {
+  const raw = await Promise.all(entries.map(({ phrases }) => kit.embedFixed(phrases)));
+  const shared = meanOf(raw.flat());
+  const known = raw.map((vectors) => {
+    const phrases = vectors.map((vector) => direction(vector, shared));
+    return { phrases, centre: direction(meanOf(phrases)) };
+  });
+  async function scores(text: string) {
+    const vector = direction(await kit.embed(text), shared);
+    return known.map(
+      ({ phrases, centre }) =>
+        (similarity(vector, centre) + Math.max(...phrases.map((phrase) => similarity(vector, phrase)))) / 2,
+    );
+  }
+  return async (text: string): Promise<Likeness<T>[]> => {
+    const whole = await scores(text);
+    const sentences = await Promise.all(sentencesOf(text).slice(0, SENTENCES_READ).map(scores));
+    return entries
+      .map((entry, at) => ({
+        entry,
+        score: (whole[at]! + Math.max(whole[at]!, ...sentences.map((each) => each[at]!))) / 2,
+      }))
+      .sort((a, b) => b.score - a.score);
+  };
+}

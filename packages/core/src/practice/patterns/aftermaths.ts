@@ -1,0 +1,21 @@
+/** What the way that a hard moment ends can tell staff. */
+export const AFTERMATHS: readonly { cue: RegExp; meaning: string }[] = [
+  {
+    cue: /\b(?:(?:says?|saying|is|feels?|very) (?:\w+ )?(?:sorry|ashamed|embarrassed|remorseful)|apologi[sz]es|in trouble)/i,
+    meaning:
+      'The student seems to mind already. What is missing is a way through the moment, and more reasons to care will not supply it.',
+  },
+  {
+    cue: /\b(?:exhausted|sleeps|wiped out|drained)/i,
+    meaning: 'Tiredness afterwards suggests how much it costs. Allow recovery before any talk or work.',
+  },
+  {
+    cue: /\b(?:sent (?:out|to|home)|gets? (?:sent|taken|removed|out of)|taken out|removed|goes home|(?:does|did)n['’]?t have to)/i,
+    meaning:
+      'Being taken away ends the hard moment and teaches no other way to end it. The student needs an easier way to ask for a pause.',
+  },
+  {
+    cue: /\b(?:(?:calms?|settles?|recovers?)(?: down)? (?:\w+ )?(?:in|after|within|once|when|quickly)|by (?:him|her|them)sel)/i,
+    meaning: 'The student already has a way of recovering. Protect it, and offer it sooner.',
+  },
+];

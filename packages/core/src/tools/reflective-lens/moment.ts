@@ -1,0 +1,74 @@
+// What the account is about: who it was with, what the pupil did and what the adult did.
+import { isAboutWriter, pupilClauses } from '../../account/actors';
+import { clausesOf } from '../../account/clauses';
+import { cueIn } from '../../account/match';
+import { findConcern, findPatterns, findSettings, isWish, type Patterns } from '../../account/patterns';
+import type { Kit } from '../../compose/kit';
+import { PATTERNS } from '../../practice/patterns';
+import type { Setting } from '../../practice/patterns/pattern';
+import { OTHER_MOMENTS, type OtherMoment } from '../../practice/reflection/other-adults';
+import type { Response } from '../../practice/reflection/response';
+import { RESPONSES } from '../../practice/reflection/responses';
+import { actionsIn, isAimedAtPupil, toThePupil } from './apology';
+import { sortAccount, type SortedAccount } from './sort';
+
+const BEFORE_I = /^(?:\S+ ){1,6}?(?=I\b)/i;
+const WHEN_I = /\b(?:when|after|while|until) (I .+)/;
+const VERDICT =
+  /(?<=\bI (?:\w+ ){0,8})(?:told \w+|said) (?:that )?(?:if )?(?:s?he|they|you|nobody|no one) (?:was|were|are|is|would|will|can|needs?)\b.*/i;
+const AT_THE_CLASS = /\b(?:with|at|kept) (?:the|my) (?:whole |entire )?class\b/i;
+const WHOLE_CLASS = PATTERNS.find(({ id }) => id === 'whole-class');
+
+export type OwnResponse = Response & { words: string };
+
+export interface Moment extends Patterns {
+  account: SortedAccount;
+  other?: OtherMoment;
+  isClass: boolean;
+  /** What the adult did, weightiest first. */
+  responses: OwnResponse[];
+  /** The clause in which the adult answered the pupil, and that one action as it could be said to them. */
+  act?: { words: string; did?: string };
+  setting?: Setting;
+  /** Exact pieces of the account: what the pupil did, and what the writer did. */
+  theirs: string[];
+  own: string[];
+}
+
+function findResponses(own: string[], happened: string): OwnResponse[] {
+  return RESPONSES.flatMap((response) => {
+    const direct = own.find((clause) => cueIn(response.cue, clause.replace(BEFORE_I, '')));
+    // Some cues span a request and the answer to it.
+    const span = response.cue.exec(happened)?.[0];
+    const answer = span?.slice(Math.max(0, span.lastIndexOf(' I ')) + 1);
+    const words = direct ?? (answer?.startsWith('I ') ? own.find((clause) => clause.includes(answer)) : undefined);
+    return words ? [{ ...response, words }] : [];
+  });
+}
+
+function findAct(own: string[], [response]: OwnResponse[]): Moment['act'] {
+  const words = response?.words ?? [...own].reverse().find((clause) => actionsIn(clause).some(isAimedAtPupil));
+  if (!words) return undefined;
+  const action = actionsIn(words).find((each) => (response ? response.cue.test(each) : isAimedAtPupil(each)));
+  return { words, did: action && toThePupil(action) };
+}
+
+export async function readMoment(happened: string, before: string, kit: Kit): Promise<Moment> {
+  const account = sortAccount(happened);
+  const own = clausesOf(happened)
+    .flatMap((clause) => (isAboutWriter(clause) ? clause : (WHEN_I.exec(clause)?.[1] ?? [])))
+    .filter((clause) => !isWish(clause));
+  // Only what was seen counts as evidence, or the plan would follow the assumption.
+  const evidence = account.seen.map((words) => words.replace(VERDICT, ''));
+  const theirs = evidence.flatMap(pupilClauses);
+  const concern = findConcern(`${happened}\n${before}`);
+  const other = concern ? undefined : OTHER_MOMENTS.find(({ cue }) => cue.test(happened));
+  if (other)
+    return { account, other, isClass: false, responses: [], act: own[0] ? { words: own[0] } : undefined, theirs, own };
+  const found = await findPatterns(kit, evidence.join('\n') || happened);
+  const main = found.main ?? (AT_THE_CLASS.test(happened) ? WHOLE_CLASS : undefined);
+  const isClass = main === WHOLE_CLASS;
+  const [setting] = isClass ? [] : findSettings(account.seen[0] ?? happened, main);
+  const responses = findResponses(own, happened);
+  return { ...found, main, concern, account, isClass, responses, act: findAct(own, responses), setting, theirs, own };
+}

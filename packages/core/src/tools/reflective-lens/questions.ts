@@ -1,0 +1,81 @@
+import { quoted } from '../../account/clauses';
+import { cueIn } from '../../account/match';
+import { findSettings } from '../../account/patterns';
+import type { Slot } from '../../compose/plan';
+import { FEELINGS } from '../../practice/reflection/feelings';
+import { LEAD_UPS } from '../../practice/reflection/lead-ups';
+import { wordsOf } from '../../text/words';
+import type { Moment } from './moment';
+
+const THEY_SPOKE =
+  /^(?:(?:later|afterwards|then|finally),? )?(?:s?he|they|the (?:student|pupil)) (?:\w+ ){0,3}(?:said|says|shouted|muttered|whispered|told (?:me|the \w+)) (?!nothing|no\b)(?:that )?\S+ \S/i;
+
+const OPENS_WITH_THEM = /^(?:\S+ ){0,4}(?:s?he|student|pupil|boy|girl|child|kid|lad|\w+ grader)\b(?: \S+){3}/i;
+
+/** A question about the teacher's own words, or the bare question if there are none or they fail a check. */
+const about = (label: string, words: string | undefined, question: string): Slot => [
+  ...(words ? [{ label, text: `You wrote ${quoted(words)}. ${question}` }] : []),
+  { label, text: question },
+];
+
+function aboutTheSetting({ main, setting, other }: Moment, before: string): Slot {
+  const label = 'The setting';
+  if (before) {
+    const known = other ? undefined : (LEAD_UPS.find(({ cue }) => cue.test(before)) ?? findSettings(before)[0]);
+    return about(label, before, known?.question ?? 'How might that have changed what each of you could manage?');
+  }
+  const isExplained = main && !main.reaction && !main.general;
+  const question = other?.setting ?? (isExplained ? undefined : setting?.question);
+  return { label, text: question ?? 'What about the room, the task or who was watching might have made this harder?' };
+}
+
+/** The words that show the pattern, or else the first thing that the pupil did. */
+export function whatTheyDid({ main, concern, other, theirs, own, account }: Moment): string | undefined {
+  if (other) return theirs.find((clause) => wordsOf(clause).length > 4);
+  const cue = (concern ?? main)?.cue;
+  const fullest =
+    theirs.find((clause) => OPENS_WITH_THEM.test(clause)) ?? theirs.find((clause) => wordsOf(clause).length > 3);
+  return (
+    [...theirs, ...account.seen.filter((words) => !own.some((each) => words.includes(each)))].find((words) =>
+      cueIn(cue, words),
+    ) ?? fullest
+  );
+}
+
+export function questions(moment: Moment, felt: string, before: string): Slot[] {
+  const { other, main, concern, isClass, responses, act, theirs, own, account } = moment;
+  const did = whatTheyDid(moment);
+  const said =
+    other || concern ? undefined : theirs.find((clause) => THEY_SPOKE.test(clause) && !did?.includes(clause));
+  const feeling = felt || account.felt[0];
+  const acted = own.filter((clause) => account.seen.some((words) => words.includes(clause)));
+  const asked = [
+    about(
+      other?.who ?? (isClass ? 'The class' : 'The student'),
+      did,
+      (other ?? concern ?? main)?.question ??
+        'What might the student have needed just then, and how would they tell that part?',
+    ),
+    aboutTheSetting(moment, before),
+    about(
+      'You',
+      act?.words ?? acted[acted.length - 1],
+      other?.own ??
+        responses[0]?.question ??
+        'What were you hoping for at that point, and how might it have seemed to the student?',
+    ),
+    ...(said ? [about('Their words', said, 'If you take that as the plain truth, what does it tell you?')] : []),
+    ...(feeling
+      ? [
+          about(
+            'Your feelings',
+            feeling,
+            FEELINGS.find(({ cue }) => cue.test(feeling))?.question ??
+              'What does that feeling tell you that you needed?',
+          ),
+        ]
+      : []),
+  ];
+  const better = { label: 'Another day', text: 'When has a moment like this gone better, and what was different?' };
+  return asked.length < 4 ? [...asked, better] : asked;
+}

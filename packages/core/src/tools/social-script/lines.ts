@@ -1,0 +1,62 @@
+// Puts the teacher's facts and the library's lines together, so that nothing is said twice or contradicted.
+import type { Situation } from '../../practice/situations/situation';
+import { contentStems } from '../../text/words';
+
+const ENOUGH_FACTS = 3;
+const HEDGED = /\b(?:may|might|often|sometimes)\b/i;
+const POINTS_BACK = /^(?:They|Then|It|This|Those|Some (?:may|people may)|Others)\b|^[^.]*\b(?:it|them)\b/;
+const ASKS_FOR_FACTS = /\bask (?:which|about|when|where|who|how long)\b/;
+const EVERYDAY = new Set(
+  contentStems(
+    'may might usually often sometimes people adult ask thing help school class go new day time different other way like need take get use first',
+  ),
+);
+
+const keyWords = (text: string) => new Set(contentStems(text).filter((word) => !EVERYDAY.has(word)));
+
+/** Whether the teacher's words are already about the same thing as a library line. */
+function covers(own: readonly string[], line: string, topic = ''): boolean {
+  const given = keyWords(own.join(' ').replace(/\b(?:coach|bus|minibus|train|walk)\b/gi, '$& travel'));
+  const subject = keyWords(topic);
+  const words = [...keyWords(line)].filter((word) => !subject.has(word));
+  const shared = words.filter((word) => given.has(word)).length;
+  return shared >= 2 || (shared === 1 && words.length <= 3);
+}
+
+/** With a full plan from the teacher, the usual start and finish could clash, so only the heart of an event stays. */
+export function usualLines({ happens, inOrder, title }: Situation, own: readonly string[]): Situation['happens'] {
+  if (inOrder) {
+    const isEdge = (index: number) => index === 0 || index === happens.length - 1;
+    const kept = happens.map(
+      ([text], index) =>
+        !covers(own, text, title) && (own.length < ENOUGH_FACTS || !isEdge(index) || HEDGED.test(text)),
+    );
+    return happens.filter(([text], index) => kept[index] && (kept[index - 1] || !POINTS_BACK.test(text)));
+  }
+  const isNeeded = (index: number) => POINTS_BACK.test(happens[index + 1]?.[0] ?? '');
+  const onlyIntroduces = (text: string) =>
+    own.length > 0 && /^(?:Sometimes (?:an?|the|there)|I am|I have)\b/.test(text);
+  return happens.filter(
+    ([text], index) => isNeeded(index) || !(covers(own, text, title) || (index === 0 && onlyIntroduces(text))),
+  );
+}
+
+/** Nothing that the teacher has already offered, and no question that they have already answered. */
+export function usualOptions(
+  { can }: Situation,
+  offered: readonly string[],
+  told: readonly string[],
+): Situation['can'] {
+  const fresh = can.filter(([text]) => !covers(offered, text));
+  const unanswered = fresh.filter(([text]) => told.length < ENOUGH_FACTS || !ASKS_FOR_FACTS.test(text));
+  return unanswered.length + offered.length > 0 ? unanswered : fresh;
+}
+
+export const isAnOption = (fact: string): boolean =>
+  /^I (?:can|may|am allowed|(?:don['’]t|do not) have to)\b|^Nobody has to\b/.test(fact);
+
+export const comesLast = (fact: string): boolean =>
+  /^(?:Afterwards|At the end)\b|\b(?:be|are|am|come|get) back\b/.test(fact);
+
+export const isAReason = (fact: string): boolean =>
+  /\b(?:because|so that|the reason)\b|^(?:It|This) is (?:to|so) /i.test(fact);

@@ -1,0 +1,214 @@
+// A teacher's notes leave out the small words that a child reading alone needs.
+import { withArticle } from '../../account/articles';
+import { hasFiniteVerb, isEverydayVerb, isNounPhrase, plainVerb } from '../../account/grammar';
+import { sentencesOf } from '../../text/sentences';
+import { capitalise, oneLine, uncapitalise, withoutFullStop, wordsOf } from '../../text/words';
+
+const DAY = String.raw`(?:(?:mon|tues|wednes|thurs|fri|satur|sun)days?)`;
+const MONTH = String.raw`(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)`;
+const DATE = String.raw`(?:${DAY}|\d{1,2}(?:st|nd|rd|th)? (?:of )?${MONTH}|${MONTH} \d{1,2}(?:st|nd|rd|th)?)\b`;
+const CLOCK = String.raw`\d{1,2}(?:(?:[.:]\d\d)? ?[ap]m|[.:]\d\d)\b`;
+const SPAN = String.raw`(\d{1,2}(?:[.:]\d\d)?(?: ?[ap]m)?) ?[-–] ?(\d{1,2}(?:[.:]\d\d)?(?: ?[ap]m)?)(?= *$|,| (?:in|at|on) )`;
+const PLACE = String.raw`(?:in|at|on|with|by|for(?= about| \d| a | two| three)|after|before|during|outside|inside|from|until|near|next to)`;
+const WHEN = String.raw`(?:${DATE}|${CLOCK}|tomorrow|today|next \w+|this \w+|every \w+)`;
+/** Things and people that take "the", as the subject of a note. */
+const COUNTED = String.raw`(?:(?:first|last|new|fire|whole|school|main|head|midday|supply|cover|swimming|quiet|lunch|class|usual|bus|changing) ){0,2}(?:alarm|bell|visit|visitor|day|coach|bus|minibus|taxi|train|trip|journey|ride|walk|pool|hall|room|test|exam|teacher|nurse|dentist|doctor|lesson|show|play|party|appointment|photographer|needle|injection|flight|funeral|drill|toilets?|classroom|house|performance|race|match|instructor|driver|supervisor|audience|baby|laptop|lights|session|meeting|venue|cage|dog|timetable|office|library|door|gate|music|water|guide|leader|manager|therapist|principal|sub|substitute|disco|concert|club|uniform|ceremony|film|queue|line|TA|aide|signal|siren|supply|route|cost|theme|topic|plan|tank|pet|venue|dress code|price|group|seat|head|builders|meeting (?:point|place)|assembly point)`;
+const EVENTS = String.raw`(?:lunch|dinner|breakfast|snack|break|recess|tea|assembly|registration|pick[- ]?up|drop[- ]?off|bedtime|home time|PE)`;
+const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
+const LONGEST_FRAGMENT = 6;
+const LONGEST_NOTE = 9;
+
+const pattern = (source: string) => new RegExp(source, 'i');
+const OPENS_WITH_NAME = new RegExp(
+  String.raw`^(?:(?!\w+ing )[A-Z]\w+[ -][A-Z\d]|(?:M(?:rs?|s|iss)|Dr|Mum|Mom|Dad|Christmas|Easter|Diwali|Eid|Halloween|Lego|Minecraft|English|French|Spanish|\w+day)\b)`,
+);
+export const asPhrase = (line: string): string => (OPENS_WITH_NAME.test(line) ? line : uncapitalise(line));
+
+const spelledOut = (note: string) =>
+  note
+    .replace(/\b(do|does|did|is|are|was|has|have|wo|ca)nt\b/g, '$1n’t')
+    .replace(/(\d) ?mins?\b/g, '$1 minutes')
+    .replace(/(\d) ?hrs?\b/g, (_, digit: string) => `${digit} ${digit === '1' ? 'hour' : 'hours'}`)
+    .replace(/\b(?:mon|tues?|weds?|thur?s?|fri)\b/gi, (short) =>
+      WEEKDAYS.find((day) => day.startsWith(capitalise(short.toLowerCase().slice(0, 3))))!,
+    )
+    .replace(new RegExp(String.raw`\b${DAY}\b`, 'gi'), capitalise)
+    .replace(/(day), (\w+day)$/, '$1 and $2')
+    .replace(/day ?[-–] ?(?=[A-Z]\w+day)/, 'day to ')
+    .replace(pattern(String.raw`(?:from )?(?<![\d.:])${SPAN}`), 'from $1 to $2')
+    .replace(pattern(String.raw`(day),? (?=${CLOCK})`), '$1 at ')
+    .replace(/(day) (?=period \d)/i, '$1 in ')
+    .replace(
+      /\b(mr|mrs|ms|miss|dr)(\.?) (\p{Ll})(?<=\b(?:mr|mrs|ms|dr)\.? .)/giu,
+      (_, title: string, dot: string, initial: string) => `${capitalise(title)}${dot} ${initial.toUpperCase()}`,
+    )
+    .replace(/\b(brings?|takes?|has|have|needs?) packed lunch/, '$1 a packed lunch')
+    .replace(
+      /\b(near|by|next to|at|on|in) (?=(?:door|window|front|back|end|aisle|carpet|coach(?<=on coach)|bus(?<=on bus)|hall|gym|library|office|playground|field)\b(?! \w+s\b))/g,
+      '$1 the ',
+    )
+    .replace(/ [+&] /g, ' and ')
+    .replace(/\bw\/ ?/g, 'with ')
+    .replace(/\bapprox\.? /g, 'about ')
+    .replace(/\b(?:1:1|1-1|one-to-one) (?=TA|aide)/, '');
+
+const SAID_OF_AN_EVENT =
+  /^(?:takes (?:about|place|around|half|an? (?:hour|few|minute|while)|\d)|lasts|starts|begins|ends|finishes|happens|runs|opens|closes|costs)\b/i;
+const opensWithOrder = (note: string) =>
+  isEverydayVerb(note.split(' ')[0]!) &&
+  /^\w+ (?:up |back |off )?(?:a|an|the|to|in|on|at|by|with|for|from|outside|inside|his|her|my|our|own|old|first|near|mum|mom|dad|\w+(?:s|ed))\b/i.test(
+    note,
+  ) &&
+  !/^\w+ (?:\w+ )?(?:is|are|has|will|was|starts|ends|lasts|takes|leaves|goes|comes|stays|uses)\b/i.test(note);
+const opensWithTheirVerb = (note: string) => {
+  const word = note.split(' ')[0]!;
+  return (
+    /^(?:has|gets|needs|keeps|likes|loves|knows|goes|comes|sits|stays|brings|wears|meets|eats|leaves|arrives|doesn['’]t|does not)\b/i.test(
+      note,
+    ) ||
+    (plainVerb(word) !== word &&
+      isEverydayVerb(plainVerb(word)) &&
+      /^\w+ (?:a|an|the|his|her|my|to|with)\b/i.test(note))
+  );
+};
+
+type Rule = readonly [test: RegExp | ((note: string) => boolean), write: (note: string) => string];
+
+/** For notes that lack a subject, whatever else they have. */
+const WITHOUT_SUBJECT: readonly Rule[] = [
+  [
+    pattern(String.raw`^${COUNTED} (?:is|are|will|has|have|might|may|can|gets?|go|\w+s (?!of\b))`),
+    (note) => `The ${uncapitalise(note)}`,
+  ],
+  [SAID_OF_AN_EVENT, (note) => `It ${uncapitalise(note)}`],
+  [
+    /^(?:might|may|will|could) be (?:an? |some |lots )?\w+$/i,
+    (note) => `${/(?:y|loud|hot|cold|dark|wet|bright|ed)$/.test(note) ? 'It' : 'There'} ${uncapitalise(note)}`,
+  ],
+  [/^(?:can|may|will) (?!\d)/i, (note) => `I ${uncapitalise(note)}`],
+  [/^(?:allowed|able) to /i, (note) => `I am ${uncapitalise(note)}`],
+  [opensWithTheirVerb, (note) => `I ${note.replace(/^\S+/, plainVerb)}`],
+  [opensWithOrder, (note) => `I ${uncapitalise(note)}`],
+  [
+    /^(?:going|travell?ing|walking|leaving|staying|sitting|sharing|coming) (?:by|to|at|in|with|on|a|next|back|for)\b(?!.*\b(?:is|will)\b)/i,
+    (note) => `I will be ${uncapitalise(note)}`,
+  ],
+];
+
+/** For notes that lack a verb. */
+const WITHOUT_VERB: readonly Rule[] = [
+  [/^(?:M(?:rs?|s|iss)|Dr)\.? \w+$/, (note) => `${note} will be there`],
+  [
+    pattern(String.raw`^(?:(?:M(?:rs?|s|iss)|Dr)\.? \w+|mum|mom|dad) (?:${PLACE}|there|\w+ing)\b`),
+    (note) => note.replace(/^(?:\w+\.? [A-Z]\w*|\w+)/, '$& will be'),
+  ],
+  [
+    pattern(String.raw`^back (?:(?:${PLACE}|for|to|home) |${WHEN})`),
+    (note) => `I will be ${uncapitalise(note).replace(pattern(`^back (?=${DATE})`), 'back on ')}`,
+  ],
+  [pattern(`^${DAY} to `), (note) => `It is ${note}`],
+  [pattern(`^${DATE}`), (note) => `It is on ${note}`],
+  [pattern(`^${CLOCK}`), (note) => `It is at ${note}`],
+  [pattern(String.raw`^(?:${PLACE}|${WHEN}|due|optional|not)\b`), (note) => `It is ${uncapitalise(note)}`],
+  [/^same /i, (note) => `I will have the ${uncapitalise(note)}`],
+  [
+    /^(?:about |around )?(?:\d+|one|two|three|four|five) ?(?:minute|hour|day|night|week)s?(?: long)?$/i,
+    (note) => `It takes ${uncapitalise(note).replace(/ long$/, '')}`,
+  ],
+  [/^(?:about )?\d+ (?:minute|hour)s? (?:on|by|in) /i, (note) => `It is ${note}`],
+  [
+    /^(?:shoes|coats|hats|phones|aprons|goggles|bags) (?:off|on|away)\b/i,
+    (note) => `We ${/^\w+ off/i.test(note) ? 'take' : 'put'} our ${uncapitalise(note)}`,
+  ],
+  [/^\d+ (?:to|per|in) (?:a |each )?\w+$/i, (note) => `There are ${note}`],
+  [
+    /^(?:lots of|no|one|two|three|four|\d+|an?|some|loud|bright) (?!\d)/i,
+    (note) => `There will be ${uncapitalise(note)}`,
+  ],
+  [
+    pattern(String.raw`^${EVENTS} (?:${PLACE}|${CLOCK})`),
+    (note) => note.replace(pattern(`^${EVENTS}`), '$& is').replace(pattern(`is (?=${CLOCK})`), 'is at '),
+  ],
+  [
+    pattern(String.raw`^${COUNTED} (?:${PLACE}|${WHEN}|very|\w+ing|\w+ed)\b(?! only)`),
+    (note) =>
+      `The ${uncapitalise(note).replace(pattern(`^${COUNTED}`), (thing) => `${thing} ${/[^su]s$/.test(thing) ? 'are' : 'is'}`)}`,
+  ],
+  [
+    pattern(
+      String.raw`^(?:hospital|clinic|church|library|hall|gym|office|park|pool|theatre|museum|leisure centre|(?:main|sports) hall)(?: ${PLACE} |$)`,
+    ),
+    (note) => `It is at the ${uncapitalise(note)}`,
+  ],
+  [
+    /^(?:locker|seat|bus|table|peg) (?:number )?\d+$/i,
+    (note) => `My ${uncapitalise(note).replace(/(?:number )?(?=\d+$)/, 'number is ')}`,
+  ],
+  [/^room \w+$/i, (note) => `It is in ${note}`],
+  [
+    /^(?:\w+[ -]){1,2}only\b/i,
+    (note) => `It is ${note.replace(/^.*?(?= only)/, (thing) => withArticle(uncapitalise(thing)))}`,
+  ],
+  [/^packed lunch(?:es)?$/i, () => 'I will have a packed lunch'],
+  [
+    /^(?:\w+ ){1,3}(?:allowed|provided|optional|available|welcome|included)$/i,
+    (note) =>
+      note.replace(
+        /(\w+) (\w+)$/,
+        (_, thing: string, state: string) =>
+          `${thing} ${/[^s]s$/.test(thing) || note.includes(' and ') ? 'are' : 'is'} ${state}`,
+      ),
+  ],
+  [
+    (note) => isNounPhrase(note.split(pattern(` (?:${PLACE}|for|of|out)\\b`))[0]!),
+    (note) => `There will be ${withArticle(asPhrase(note))}`,
+  ],
+];
+
+const applied = (rules: readonly Rule[], note: string) =>
+  rules.find(([test]) => (test instanceof RegExp ? test.test(note) : test(note)))?.[1](note);
+
+/** The note as a sentence without its full stop, or undefined when no rule can safely make one. */
+export function asSentence(typed: string): string | undefined {
+  const note = spelledOut(typed);
+  const sentence =
+    applied(WITHOUT_SUBJECT, note) ??
+    (hasFiniteVerb(note) ? note : applied(WITHOUT_VERB, note)) ??
+    (wordsOf(note).length > LONGEST_FRAGMENT ? note : undefined);
+  return sentence && capitalise(sentence);
+}
+
+export const asNote = (typed: string): string => asPhrase(spelledOut(typed));
+
+/** Commas part notes when each piece stands alone. In "We pack pens, books and lunch" they do not. */
+function splitAtCommas(line: string): string[] {
+  const pieces = line.split(/, (?![^(]{0,80}\))/);
+  const isOneSentence =
+    /^(?:if|when|after|before|on|at|in|first|then|afterwards|sometimes|usually)\b/i.test(line) &&
+    hasFiniteVerb(pieces[1] ?? '');
+  if (isOneSentence || pieces.some((piece) => wordsOf(piece).length > LONGEST_NOTE)) return [line];
+  return pieces.reduce<string[]>((notes, piece) => {
+    const last = notes[notes.length - 1];
+    const bare = piece.replace(/^(?:and|then) /, '');
+    const isDetail =
+      last !== undefined &&
+      hasFiniteVerb(last) &&
+      !hasFiniteVerb(bare) &&
+      !pattern(`^(?:back|same|no|lots|${WHEN})\\b`).test(bare) &&
+      !applied(WITHOUT_SUBJECT, bare);
+    const isNextDay = pattern(`^${DAY}$`).test(spelledOut(bare)) && pattern(`${DAY}$`).test(spelledOut(last ?? ''));
+    const runsOn =
+      last !== undefined &&
+      (isNextDay || /^(?:but|so|which|or|because|including|like|not|all)\b/.test(piece) || isDetail);
+    return runsOn ? [...notes.slice(0, -1), `${last}, ${piece}`] : [...notes, bare];
+  }, []);
+}
+
+/** Each separate fact, as typed. */
+export const notesIn = (text: string): string[] =>
+  sentencesOf(text)
+    .flatMap((sentence) =>
+      withoutFullStop(oneLine(sentence).replace(/^(?:[-*•]|\d{1,2}[.)] ) ?/, '')).split(/; | [-–] (?!\d)/),
+    )
+    .flatMap(splitAtCommas)
+    .filter((note) => /[\p{L}\d]/u.test(note));

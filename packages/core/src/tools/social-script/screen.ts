@@ -1,0 +1,27 @@
+// What may go into a script. It never tells a child about their unwanted behaviour, and never promises.
+import { isAffirming } from '../../safety/affirming';
+import { isLeftOut } from '../../task/left-out';
+
+const ABOUT_BEHAVIOUR =
+  /\b(?:hit(?:s|ting)?|kick\w*|bit(?:es|ing)|scream\w*|shout\w*|worr(?:ies|y)|nervous|afraid|frightened|overwhelm\w*|(?:doesn['’]t|does not) (?:understand|like)|swear\w*|thr[oe]w\w*|push(?:es|ing)|grab\w*|snatch\w*|melt ?downs?|refus\w+|cr(?:ies|ied|ying)|r[ua]ns? (?:off|away|out|into)|bolts?|hid(?:es)?|struggl\w+|upset|angry|anxious|worried|scared|terrified|panic\w*|hates?|behav\w+|can['’]?t cope|distress\w*|disrupt\w*|autis\w+|adhd|diagnos\w+|rude|(?<!not |n['’]t )in trouble|only (?:at|during) (?:break|lunch|play)|last time|instead of holding|script|story about|be good|(?:happy|proud|sad|cross) (?:when|if))\b|\bmakes? (?:\w+ ){1,2}(?:happy|proud|sad)\b/i;
+const UNSAFE =
+  /\b(?:(?:hit|fight|push)\w* (?:\w+ )?back|stand up to|ignor\w+|(?:keep|is) (?:it )?(?:a )?secret|(?:not|never|n['’]t) (?:to )?tell|tales|just (?:joking|playing|a joke)|tak(?:e|es|ing) (?:\w+ ){1,2}time|finish\w*|(?:stay|wait|remain)\w* (?:inside|behind|in the class\w*|until)|go(?:es)? back|fetch|collect|hid(?:e|ing)|lift\b|elevator|(?:not|never|isn['’]t) (?:a )?real|only a (?:drill|practice))\b/i;
+// A list of unsafe advice can never be whole, so a script about safety takes only these kinds of detail.
+const WHEN_WHERE_WHO =
+  /\b(?:meet\w*|lines? up|(?:go|goes|sit|sits) (?:to|in)|(?:walks?|be|stays?) with|(?:tell|talk to|find) (?:M(?:rs?|s|iss)|an adult|any|the|his|her)|(?:on|next|this) (?:\w+day|week)|tomorrow|sounds? like|lasts?|takes the register|on duty|on the floor|lights (?:go|will)|\d(?:am|pm)|(?:alarm|siren|signal|bell|exit|office|room) is)\b|^\w+day\b/i;
+const A_COMFORT =
+  /\b(?:ear ?(?:defenders|plugs)|headphones|holding|fidget|teddy|toy|cards?|pass|warning|knowing|buddy|friend|M(?:rs?|s|iss)|adult|breath\w*|counting|chew\w*|pictures?|drawing|writing|squeez\w+)\b/i;
+// Kindly meant, but nobody can be sure of it, and a script that turns out false is not trusted again.
+const A_PROMISE =
+  /\b(?:(?:won['’]?t|will not|doesn['’]?t|does not|not going to|never) (?:\w+ )?(?:hurt|feel|be (?:scary|loud|hard|sad)|happen again|leave|die|go away)|nothing (?:bad|to (?:worry|be|fear))|no need to (?:worry|be)|painless|promise\w*|(?:will|['’]ll|going to) (?:all )?(?:be (?:\w+ )?(?:fine|ok|okay|alright|fun|easy|great|better|safe|happy|kind|nice)|love|enjoy|like|have (?:\w+ )?fun|get better|make (?:\w+ ){0,3}friends|win|pass)|(?:gone|went) to sleep|just sleeping)\b/i;
+
+const ABOUT_OTHERS =
+  /^(?:(?:some|the|other|lots of) )?(?:people|audience|crowd|actors?|adults|grown-ups|teachers|parents|babies|baby|everyone|coach|referee|instructor|dogs?)\b(?!.*\b(?:him|her|his|because|when s?he|if s?he)\b)/i;
+
+const isAboutBehaviour = (text: string) => ABOUT_BEHAVIOUR.test(text) && !ABOUT_OTHERS.test(text);
+
+export const isFitForScript = (text: string): boolean =>
+  !A_PROMISE.test(text) && !isAboutBehaviour(text) && !isLeftOut(text) && isAffirming(text);
+
+export const isFitForSafetyScript = (text: string): boolean =>
+  isFitForScript(text) && !UNSAFE.test(text) && (WHEN_WHERE_WHO.test(text) || A_COMFORT.test(text));

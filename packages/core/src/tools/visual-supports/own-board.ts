@@ -1,0 +1,135 @@
+// A board made of the teacher's own words.
+import type { Kit } from '../../compose/kit';
+import type { Draft } from '../../compose/plan';
+import { FORMATS } from '../../practice/visuals/formats';
+import type { Need } from '../../practice/visuals/support';
+import { isLeftOut } from '../../task/left-out';
+import { card, fromLines, type Board } from './cards';
+import { oneDayIn, swapIn, weekIn } from './changes';
+import { asLabel, firstAndThen, namedActivities } from './labels';
+import { listIn } from './lists';
+import { minutesIn, minutesLeft, shares, tasksLeft } from './times';
+
+const CANNOT_WAIT = /^(?:go to (?:the )?)?(?:toilet|bathroom|loo|drink|water|medicine)$/i;
+const COUNTS_DAYS =
+  /\b(?:how (?:many (?:more )?(?:days|sleeps|weeks)|long)|(?:days|sleeps|weeks)|count\w*(?: ?down)?) (?:is it |left |to go )?(?:until|till?|to|before) ([^.,;?–-]{2,40})/i;
+const ENDING = /\b(?:stop\w*|com\w+ off|get\w* off|put\w* (?:\w+ ){0,2}away|leav\w+|ends?|is (?:over|up))\b/i;
+const FINISHED: Draft = { text: 'Finished', picture: 'chequered-flag' };
+const SOMETHING_ELSE: Draft = { text: 'Something else', picture: 'shuffle-tracks-button' };
+const AFTER_A_CHANGE = fromLines([
+  ['I have a question', 'red-question-mark'],
+  ['I need a minute', 'pause-button'],
+]);
+
+async function changeBoard(text: string, kit: Kit): Promise<Board | undefined> {
+  const swap = swapIn(text);
+  if (!swap) return undefined;
+  const { old, instead, when = 'This time' } = swap;
+  if (instead)
+    return {
+      format: 'change',
+      cards: [await card(kit, old, 'Usually'), await card(kit, instead, when), ...AFTER_A_CHANGE],
+    };
+  if (/^(?:M(?:rs?|s|iss)|Dr)\b|\b(?:teacher|TA|aide)$/.test(old))
+    return {
+      format: 'change',
+      tip: 'Add the name and photo of whoever is covering, and give a return day only if you are sure of it.',
+      cards: [
+        await card(kit, old, `Away ${when.replace(/^T(?=o|his)|^N/, (letter) => letter.toLowerCase())}`),
+        { label: 'With me', text: 'Different adult', picture: 'person' },
+        ...AFTER_A_CHANGE,
+      ],
+    };
+  const notOn = `Not ${/^(?:to|this|next)/i.test(when) ? when.toLowerCase() : `on ${when}`}`;
+  return {
+    format: 'change',
+    tip: 'Write or draw the real replacement on the “New plan” card before you show it.',
+    cards: [
+      await card(kit, old, notOn),
+      { label: 'Instead', text: 'New plan', picture: 'spiral-calendar' },
+      ...AFTER_A_CHANGE,
+    ],
+  };
+}
+
+async function countdownBoard(text: string, kit: Kit): Promise<Board | undefined> {
+  const isDays = /\b(?:days|sleeps|weeks|holidays?|birthday|christmas|vacation|trip)\b/i.test(text);
+  const event = isDays && asLabel(COUNTS_DAYS.exec(text)?.[1] ?? '');
+  if (!event) return undefined;
+  const days = [5, 4, 3, 2].map((left) => ({ text: `${left} days to go`, picture: 'spiral-calendar' }));
+  const { picture = 'star' } = await card(kit, event);
+  return { format: 'countdown', cards: [...days, { text: 'Tomorrow', picture: 'sunrise' }, { text: event, picture }] };
+}
+
+async function timeBoard(text: string, kit: Kit): Promise<Board | undefined> {
+  const total = /\b(?:takes|spends) (?:about |over )?\d/i.test(text) ? undefined : minutesIn(text);
+  const paced = total && shares(text, total);
+  if (paced) return { format: 'pacing', cards: paced };
+  const pair = firstAndThen(text);
+  const [now, next] =
+    pair.length > 0
+      ? pair
+      : total
+        ? namedActivities(text)
+            .slice(0, 1)
+            .map(({ label }) => label)
+        : [];
+  if (!total && (!next || tasksLeft(text))) return undefined;
+  const passing = total
+    ? minutesLeft(total)
+    : ENDING.test(text)
+      ? [
+          ...minutesLeft(5).slice(0, 1),
+          { text: 'One last bit', picture: 'index-pointing-up' },
+          { text: 'Finished for now', picture: 'bookmark' },
+        ]
+      : fromLines(FORMATS.time.starter).slice(1, 3);
+  return {
+    format: 'time',
+    cards: [...(now ? [await card(kit, now, 'Now')] : []), ...passing, next ? await card(kit, next, 'Next') : FINISHED],
+  };
+}
+
+async function firstThenBoard([first, then]: string[], kit: Kit): Promise<Board | undefined> {
+  if (!first || !then) return undefined;
+  if (!CANNOT_WAIT.test(then))
+    return { format: 'first-then', cards: [await card(kit, first, 'First'), await card(kit, then, 'Then')] };
+  const tip = `“${then}” has been put first, because a need of the body never waits for anything else.`;
+  return { format: 'first-then', tip, cards: [await card(kit, then, 'First'), await card(kit, first, 'Then')] };
+}
+
+async function listBoard(text: string, need: Need | undefined, kit: Kit): Promise<Board | undefined> {
+  const { labels = [], kind } = listIn(text) ?? {};
+  const isUnordered = (format?: string) => format === 'choice' || format === 'asking';
+  // Steps are not options, whichever need was ticked.
+  if (labels.length < 2 || (kind && need && isUnordered(kind) !== isUnordered(need) && labels.length < 3))
+    return undefined;
+  const format = isUnordered(need) && kind !== 'sequence' ? need! : (kind ?? 'sequence');
+  if (format === 'sequence' && labels.length === 2) return firstThenBoard(labels, kit);
+  const cards = await Promise.all(
+    labels.map((label) => card(kit, format === 'asking' && /^break$/i.test(label) ? 'I need a break' : label)),
+  );
+  return { format, cards: isUnordered(format) ? [...cards, SOMETHING_ELSE] : cards };
+}
+
+async function tasksBoard(text: string, kit: Kit): Promise<Board | undefined> {
+  const tasks = tasksLeft(text);
+  if (!tasks) return undefined;
+  // What comes after is shown only as the next thing in the day, never as something to earn.
+  const [next] = isLeftOut(text) ? [] : namedActivities(/\b(?:before|then|until) .*/i.exec(text)?.[0] ?? '');
+  return { format: 'tasks', cards: [...tasks, next ? await card(kit, next.label, 'Next') : FINISHED] };
+}
+
+export async function ownBoard(text: string, need: Need | undefined, kit: Kit): Promise<Board | undefined> {
+  const week = [weekIn(text), oneDayIn(text)].find((days) => days.length > 0) ?? [];
+  if (week.length > 0)
+    return { format: 'week', cards: await Promise.all(week.map(({ day, label }) => card(kit, label, day))) };
+  return (
+    (need === 'change' ? await changeBoard(text, kit) : undefined) ??
+    (await countdownBoard(text, kit)) ??
+    (await listBoard(text, need, kit)) ??
+    (need === 'time' ? await timeBoard(text, kit) : undefined) ??
+    (!need || need === 'time' || need === 'sequence' ? await tasksBoard(text, kit) : undefined) ??
+    (!need || need === 'sequence' ? await firstThenBoard(firstAndThen(text), kit) : undefined)
+  );
+}
