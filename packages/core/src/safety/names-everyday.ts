@@ -31,15 +31,17 @@ const OFTEN = '(?:(?:always|never|often|usually|sometimes|also|then|still|just|r
 const SUBJECTS = 'i we you they he she it pupils students children learners class everyone';
 const DETERMINERS = 'the a an your their its our my each every this these those some any';
 
+// "Hides" and "pushed", but not "discuss" or "need". No helper verb comes before one.
+const INFLECTED = '(?!always|perhaps|sometimes|afterwards)[a-z]+(?:[b-hj-rtv-z]s|[a-df-z]ed)';
+
 const A_PERSON_DOES = startsWith(`
   ${OFTEN}(?:is|was|has|had|does|did|will|can|cannot|could|would|should|must|(?:is|was|has|does|did|wo|ca)n['’]?t)
   ${OFTEN}(?:need|sit|work|use|find|like|love|hate|get|want|keep|say|tell|call|ask|take|make|hit|kick|push|read|write)s
   ${OFTEN}(?:go|push|cr[iy]|tri|refus|struggl)es ${OFTEN}(?:said|told|took|kept|sat|got|went|threw|made|ran|felt|left)
   ${OFTEN}(?:push|kick|call|ask|punch|shout|laugh|refus|cri|tri|want|start|stopp|walk|ignor|grabb|help)ed and.(?:i|me)
-  ${OFTEN}[a-z]{2,}(?:s|ed).(?:me|my|us|him|her|at) bit lied
+  ${OFTEN}${INFLECTED}.(?:me|my|us|him|her|at) bit lied
 `);
-// No helper verb comes before these endings.
-const A_FULL_VERB = /^ (?!always|perhaps|sometimes|afterwards)[a-z]+(?:[^aisu\W]s|[^e\W]ed)\b/i;
+const A_FULL_VERB = startsWith(INFLECTED);
 const ASKS_ABOUT_A_PERSON = endsIn(`is was does did didn['’]?t doesn['’]?t`);
 const A_PERSON_MAY_DO = startsWith('hit hurt put cut let read to');
 const DONE_TO_A_PERSON = endsIn(`
@@ -53,6 +55,7 @@ const OPENS_A_PHRASE = startsWith(`
 const AFTER_A_SUBJECT = endsIn(`(?:${anyOf(SUBJECTS)}|what|how|who|which|why|where|when)`);
 const AFTER_AN_ARTICLE = endsIn('the a an');
 const AFTER_A_DETERMINER = endsIn(`${DETERMINERS} of in`);
+const AFTER_A_NOUN = endsIn(`${anyOf(DETERMINERS)}.(?:pair|friend|support|help|seat)`);
 const HELPER_VERBS = wordSet('will may can do');
 const MONTHS = wordSet('april may june august');
 const BEFORE_A_MONTH = endsIn(
@@ -84,6 +87,7 @@ export function isUsedAsName({ word, hasCapital, isFirstName, before, after }: U
 
   if (hasCapital) {
     if (acts || /^ (?:out of (?!\d|ten)|off task)/.test(after)) return true;
+    if (opensSentence && HELPER_VERBS.has(word) && /^ [^.!,\n]*\?/.test(after)) return false;
     if (opensSentence) return !opensPhrase && (!isLittle || /^\s*(?:$|[,:(\n–-]|and )/.test(after));
     if (DONE_TO_A_PERSON.test(before) || isHelperBeforeFullVerb) return true;
     // Headings have capitals too: "What Will We Learn?"
@@ -93,6 +97,7 @@ export function isUsedAsName({ word, hasCapital, isFirstName, before, after }: U
   if (acts) return true;
   if (opensSentence) return A_PERSON_MAY_DO.test(after) || /^[ .]*(?:$|\n)/.test(after);
   if (isHelperBeforeFullVerb || (ASKS_ABOUT_A_PERSON.test(before) && !opensPhrase)) return true;
+  if (HELPER_VERBS.has(word) && AFTER_A_NOUN.test(before)) return false;
   const takesAnObject = /\b(?:gives?|gave|tells?|told) $/i.test(before);
   return DONE_TO_A_PERSON.test(before) && (takesAnObject || !opensPhrase);
 }

@@ -17,7 +17,7 @@ const FAMILY_NAME_FIRST = /^[\p{sc=Han}\p{sc=Hangul}]{3,4}$/u;
 const JOINED_PREFIX = /^[وفبلكובלשמכ]/;
 const PLAIN_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ς: 'σ', ى: 'ي' };
 const MONARCHS_NUMBER = /^ (?:III?|IV|VII?I?|XIV|XVI?|viii?|iii?|the (?:8th|[Ee]ighth))\b/;
-const CONTEXT = 32;
+const CONTEXT = 80;
 
 const keyOf = (word: string) =>
   fold(fold(word).toUpperCase())

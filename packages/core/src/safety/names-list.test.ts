@@ -55,6 +55,7 @@ describe('a list of names', () => {
     'Cook the rice. Say why wood is used for boats. The Sun is a star.',
     'Long division. An owl can do it. Don’t hope for an art lesson.',
     'Will plants grow in the dark? Each pair will always need to discuss, and may pass.',
+    'A friend will pass her the ball, and the class will need me.',
     'Why did Henry VIII close the monasteries?',
     'my dad will hit me and i will run away',
   ])('leaves “%s” as it is', (text) => {
