@@ -1,6 +1,23 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/test';
 
+test('cards being typed survive the app being killed, until they are saved', async ({ app, page }) => {
+  await page.goto('/own-cards');
+  await app.field('Title').fill('Home time');
+  await app.field('Steps').fill('get your coat\nline up');
+  // The draft is written after a pause, and nothing on screen says when.
+  await page.waitForTimeout(1500);
+  await page.reload();
+  await expect(app.field('Title')).toHaveValue('Home time');
+  await expect(app.field('Steps')).toHaveValue('get your coat\nline up');
+
+  await app.press('Save cards');
+  await expect(app.cards).toHaveCount(2);
+  await page.waitForTimeout(500);
+  await page.goto('/own-cards');
+  await expect(app.field('Steps')).toHaveValue('');
+});
+
 test('cards made with no network are saved, duplicated, backed up and restored', async ({ app, page, context }) => {
   await page.goto('/teacher');
   await expect(app.button('Make cards myself')).toBeVisible();

@@ -91,6 +91,14 @@ export class App {
     await expect(this.dialog).toBeHidden();
   }
 
+  async listNames(...names: string[]) {
+    await this.page.goto('/settings');
+    await this.press('Add pupils’ names');
+    await this.field('Names').fill(names.join('\n'));
+    await this.confirm('Save');
+    await expect(this.text(`${names.length} names`)).toBeVisible();
+  }
+
   async downloadPdf() {
     const started = this.page.waitForEvent('download');
     await this.press('Export PDF');
