@@ -18,6 +18,7 @@ async function pupilsScreens(app: App, check: Check) {
   await check('What a pupil sends');
   await app.confirm('Close');
   await app.generate();
+  await app.saveAs('Photosynthesis');
   await check('Pathway');
   await pressThenCheck('I’m finished');
   await app.confirm('Not yet');

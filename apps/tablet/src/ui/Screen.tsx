@@ -7,6 +7,7 @@ import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'rea
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { startReadingAt } from '../platform/focus';
 import { Button } from './Button';
+import { LETTER_WIDTH, longestWord } from './Headline';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { makeStyles, Side, useLayout, useTheme } from './theme';
@@ -53,8 +54,6 @@ export function Screen({ side = 'teacher', ...props }: ScreenProps) {
 export const DOUBLE_TAP_MS = 400;
 /** With less than this, the header's buttons drop below the title instead of breaking its words. */
 const TITLE_ROOM = 140;
-/** Lexend's semibold letters are on average a little narrower than this share of their size. */
-const LETTER_WIDTH = 0.64;
 
 /** Main actions share one place, so the second half of a double tap would land on the next screen's. */
 function useSettled(): boolean {
@@ -84,9 +83,8 @@ function Frame({ title, onBack = goBack, actions, notice, footer, scroll = true,
   const edge = !isLoose && column;
   const variant = isPhone ? 'heading' : 'title';
   const letter = LETTER_WIDTH * textSizes[variant] * textScale;
-  const longestWord = Math.max(...title.split(/\s/).map(({ length }) => length));
   const titleRoom = Math.max(
-    longestWord * letter,
+    longestWord(title) * letter,
     // A short title needs less, and stays beside Back on the narrowest screen.
     Math.min(TITLE_ROOM * fontScale, title.length * letter),
   );
@@ -156,6 +154,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignContent: 'center',
     alignItems: 'center',
     gap: space.sm,
+    minHeight: 64,
     paddingVertical: space.sm,
   },
   title: { flexGrow: 1, flexShrink: 1 },

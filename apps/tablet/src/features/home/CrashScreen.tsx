@@ -1,8 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { ThemeProvider } from '../../ui/theme';
+import { Empty } from '../library/Empty';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (
@@ -12,7 +12,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
         onBack={null}
         footer={<Button kind="primary" label="Start again" onPress={retry} />}
       >
-        <Text>It is not your fault. Everything that was saved is still here.</Text>
+        <Empty picture="toolbox" message="It is not your fault. Everything that was saved is still here." />
       </Screen>
     </ThemeProvider>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { useWidth } from '../../ui/Grid';
+import { Headline } from '../../ui/Headline';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/theme';
@@ -50,9 +51,9 @@ export function Sheet({ doc, caption, childName, controls, onward, foot, childre
               {childName}
             </Text>
           )}
-          <Text variant={isRoomy && !childName ? 'title' : 'heading'} level={2}>
+          <Headline variant={isRoomy && !childName ? 'title' : 'heading'} level={2}>
             {doc.title}
-          </Text>
+          </Headline>
         </View>
         {controls && <View style={styles.controls}>{controls}</View>}
       </View>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
+import { Headline } from '../../ui/Headline';
 import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/theme';
@@ -16,9 +17,9 @@ export function StepCard({ caption, text, picture }: { caption: string; text: st
         {caption}
       </Text>
       <Picture id={picture} size={isPhone ? 120 : 220} />
-      <Text variant={isPhone ? 'heading' : 'title'} level={2} style={styles.words}>
+      <Headline variant={isPhone ? 'heading' : 'title'} level={2} style={styles.words}>
         {text}
-      </Text>
+      </Headline>
       <View>
         <ReadButton reading={reading} about="this step" />
       </View>

@@ -33,7 +33,7 @@ interface StepsProps {
 }
 
 export function Steps({ steps, ticks, onTicks, onTimerRunning, onBack, notice, children }: StepsProps) {
-  const { isWide } = useLayout();
+  const { isCramped, isWide } = useLayout();
   const [stuckOn, setStuckOn] = useState<string>();
   const [resetting, setResetting] = useState(false);
   const justTicked = useRef(false);
@@ -85,9 +85,9 @@ export function Steps({ steps, ticks, onTicks, onTimerRunning, onBack, notice, c
           {now && stuckOn === now.id && <Notice kind="info" message={NO_SMALLER} />}
           {now && <Timer key={number} minutes={(now.partOf ?? now).minutes} onRunning={onTimerRunning} />}
           {now && (
-            <Card style={styles.next}>
+            <Card style={!isCramped && styles.next}>
               <Picture id={next ? next.picture : 'chequered-flag'} size={56} />
-              <View style={styles.fill}>
+              <View style={!isCramped && styles.fill}>
                 <Text variant="hint">Next</Text>
                 <Text>{next ? wordsOf(next) : 'All done'}</Text>
               </View>
