@@ -91,7 +91,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
   {
     term: 'expanding brackets',
     subject: 'maths',
-    otherNames: ['expand brackets', 'expanding', 'multiplying out'],
+    otherNames: ['expand brackets', 'expanding', 'multiplying out', 'brackets in algebra', 'brackets in maths'],
     definition: 'Multiplying each part inside the brackets by what is outside.',
     example: '3(x + 2) becomes 3x + 6.',
     steps: ['Multiply the outside number by the first part.', 'Multiply it by the second part too.'],

@@ -166,7 +166,7 @@ export const GEOGRAPHY_CONCEPTS: readonly Concept[] = [
   {
     term: 'latitude and longitude',
     subject: 'geography',
-    otherNames: ['latitude', 'longitude'],
+    otherNames: ['latitude', 'longitude', 'lines of latitude', 'lines of longitude'],
     definition: 'Latitude is how far north or south a place is. Longitude is how far east or west.',
     example: 'London is about 51 degrees north, and 0 degrees east or west.',
     steps: ['Count north or south from the equator.', 'Count east or west from the line through Greenwich.'],
@@ -574,7 +574,7 @@ export const GEOGRAPHY_CONCEPTS: readonly Concept[] = [
   {
     term: 'mountain',
     subject: 'geography',
-    otherNames: ['fold mountain'],
+    otherNames: ['fold mountain', 'how mountains form'],
     definition: 'A very high, steep area of land.',
     example: 'Everest is the highest above sea level.',
     steps: ['Picture two plates pushing together.', 'See the rock crumple upwards.'],

@@ -654,7 +654,7 @@ export const HISTORY_CONCEPTS: readonly Concept[] = [
   {
     term: 'trench warfare',
     subject: 'history',
-    otherNames: ['trenches'],
+    otherNames: ['trenches', 'trenches in ww1', 'ww1 trenches'],
     definition: 'Fighting from long, deep ditches that face each other.',
     example: 'In World War One, soldiers lived in muddy ditches in France.',
     steps: ['Picture two lines, with open ground between.', 'Ask why it was so hard to cross.'],

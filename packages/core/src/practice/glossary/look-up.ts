@@ -8,7 +8,7 @@ const keys = (words: string) => new Set([...wordSet(words)].map(keyOf));
 /** Words that ask about a concept without changing which concept it is. */
 const ASKING = keys(`
   a about again all am an and any are at be between both by calculate called can cant compare confused confusing could
-  define definition did difference different do does doing dont example exactly explain find for from get got happen
+  define definition did difference different do does doing dont example exactly explain find finding for from get got happen
   hard have help homework how i im in is it its just know learn learning lesson like make me mean meaning meant miss
   my need not of on or out please pls plz really said say school simple sir so spot stuck teacher tell term test thank
   that the them there these they thing this to today topic understand use used versus vs want was we were what whats
@@ -21,7 +21,7 @@ const SUBJECT_WORDS = new Map<string, Subject>(
     science: 'science biology chemistry physics experiment',
     geography: 'geography map',
     history: 'history',
-    society: 'civics economics business pshe',
+    society: 'society civics economics business pshe',
     computing: 'computing computer python scratch coding programming ict',
     'the arts': 'art music drama drawing',
   } satisfies Record<Subject, string>).flatMap(([subject, words]) =>

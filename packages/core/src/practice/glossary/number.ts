@@ -199,7 +199,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
   {
     term: 'negative number',
     subject: 'maths',
-    otherNames: ['negatives', 'minus number', 'directed number', 'adding negative numbers'],
+    otherNames: ['negatives', 'minus number', 'directed number'],
     definition: 'A value that is less than zero.',
     example: 'It is 2 degrees, then it gets 5 degrees colder. Now it is −3 degrees.',
     steps: ['Draw a number line with 0 in the middle.', 'Move right to add. Move left to take away.'],
@@ -405,6 +405,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What undoes multiplying by 5?',
     answer: 'Dividing by 5',
     seeAlso: ['subtraction', 'division'],
+    withInterest: 'You get 4 more cards about {likes}. Giving 4 away undoes it.',
   },
   {
     term: 'number bonds',
@@ -500,7 +501,11 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
   {
     term: 'adding fractions',
     subject: 'maths',
-    otherNames: ['add fractions'],
+    otherNames: [
+      'add fractions',
+      'adding fractions with different denominators',
+      'adding fractions with unlike denominators',
+    ],
     definition: 'Joining parts of a whole, once the parts are the same size.',
     example: '1/2 is the same as 2/4. So 1/2 + 1/4 = 3/4.',
     steps: ['Make the bottom numbers match.', 'Add the top numbers.', 'Keep the bottom number the same.'],

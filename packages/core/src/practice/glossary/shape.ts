@@ -24,7 +24,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'The base is 10 cm and the height is 3 cm. What is the area?',
     answer: '15 square cm',
     seeAlso: ['perpendicular'],
-    withInterest: 'A flag of {likes} is a triangle 6 wide and 4 tall. Its area is 12.',
+    withInterest: 'You draw {likes} on a triangle flag, 6 wide and 4 tall. Its area is 12.',
   },
   {
     term: 'area of a circle',
@@ -334,7 +334,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
   {
     term: 'congruent',
     subject: 'maths',
-    otherNames: ['congruence'],
+    otherNames: ['congruence', 'congruent triangles', 'congruent shapes'],
     definition: 'Exactly the same shape and size.',
     example: 'Two biscuits made with the same cutter.',
     steps: ['Trace one shape.', 'See if it fits on the other. You may turn or flip it.'],

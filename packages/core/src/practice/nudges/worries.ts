@@ -72,4 +72,14 @@ export const WORRIES: readonly Need[] = [
     smaller: { text: 'Go near an adult you trust.', picture: 'teacher' },
     ask: 'I am worried about {name|this}. Can you tell me what will happen?',
   },
+  {
+    id: 'worry-being-picked',
+    udl: '9.2',
+    lenses: ['anxiety'],
+    cue: /\b(?:picked|pick\w* (?:on )?me|call\w* on|put\w* my hand up|answer\w* in class)\b/,
+    phrases: ['being picked to answer', 'the teacher might call on me', 'putting my hand up'],
+    tiny: { text: 'Write a note for your teacher: “Please ask me only if my hand is up.”', picture: 'memo' },
+    smaller: { text: 'Press your feet down and breathe out slowly.', picture: 'wind-face' },
+    ask: 'Being picked worries me. Can we agree a sign for when I am ready?',
+  },
 ];

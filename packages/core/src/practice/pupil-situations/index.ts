@@ -1,4 +1,4 @@
-import type { Kit } from '../../compose/kit';
+import { similarity, type Kit } from '../../compose/kit';
 import { createFinder } from '../pupil-words/finder';
 import { ADJUSTMENT_SITUATIONS } from './adjustments';
 import { ASKING_SITUATIONS } from './asking';
@@ -29,14 +29,15 @@ export const SITUATIONS = [
 
 const finder = createFinder(SITUATIONS);
 
-const FITS_ITS_TOPIC = 0.66;
-// Likeness cannot tell who did what to whom, so a falling-out needs its cue or nearly the same words.
-const FITS_A_FALLING_OUT = 0.85;
-const FITS_ANOTHER_TOPIC = 0.75;
+// One phrase can be near by chance. With no cue, the words must be near to all of a situation's phrases taken together,
+// and clearly nearer than to any other's.
+const FITS_AS_A_WHOLE = 0.55;
+const BEARS_OUT_A_CUE = 0.3;
+const CLEAR_LEAD = 0.05;
+const NEARLY_THE_SAME_WORDS = 0.8;
+const FITS_ANOTHER_TOPIC = 0.5;
 const URGENT_WITHOUT_CUE = 0.62;
-const TOPIC_BONUS = 0.15;
-const GENERAL_PENALTY = 0.35;
-const BROAD_PENALTY = 0.22;
+const BROAD_PENALTY = 0.15;
 
 /** The topics that a pupil may have meant by each chip. A row about spelling is not a spelling check. */
 const NEIGHBOURS: Record<HelpTopic, readonly HelpTopic[]> = {
@@ -53,6 +54,13 @@ export const isUrgent = (situation: Situation): boolean => URGENT_SITUATIONS.inc
 export const generalSituation = (topic: HelpTopic): Situation =>
   SITUATIONS.find((situation) => situation.general && situation.topic === topic)!;
 
+/** Cosine to the middle of an entry's phrases. */
+async function likenessTo(kit: Kit, { phrases }: Situation, words: Float32Array): Promise<number> {
+  const vectors = await kit.embedFixed(phrases);
+  const middle = words.map((_, at) => vectors.reduce((sum, vector) => sum + vector[at]!, 0));
+  return similarity(words, middle) / (Math.sqrt(similarity(middle, middle)) || 1);
+}
+
 /** The situation that the words describe, or nothing. A pupil may tap the wrong topic, so a clear fit nearby counts. */
 export async function findSituation(kit: Kit, text: string, topic: HelpTopic): Promise<Situation | undefined> {
   const matches = await finder.rank(kit, text);
@@ -60,20 +68,30 @@ export async function findSituation(kit: Kit, text: string, topic: HelpTopic): P
     ({ entry, cued, score }, place) => isUrgent(entry) && (cued || (place === 0 && score >= URGENT_WITHOUT_CUE)),
   );
   if (urgent) return urgent.entry;
-  const isNear = ({ topic: own }: Situation) => own === topic || NEIGHBOURS[topic].includes(own);
-  const decided = matches.find(({ entry, cued }) => cued && entry.decisive && isNear(entry));
+
+  const near = matches.filter(({ entry }) => !isUrgent(entry) && [topic, ...NEIGHBOURS[topic]].includes(entry.topic));
+  const decided = near.find(({ entry, cued }) => cued && entry.decisive);
   if (decided) return decided.entry;
-  const weight = ({ entry, score }: (typeof matches)[number]) =>
-    score +
-    (entry.topic === topic ? TOPIC_BONUS : 0) -
-    (entry.general ? GENERAL_PENALTY : entry.broad ? BROAD_PENALTY : 0);
-  const enough = topic === 'a falling-out' ? FITS_A_FALLING_OUT : FITS_ITS_TOPIC;
-  const fitting = matches.filter(({ entry, score, cued }) => {
-    if (isUrgent(entry)) return false;
-    if (entry.topic === topic) return cued || score >= enough;
-    return isNear(entry) && entry.topic !== 'checking my work' && score >= FITS_ANOTHER_TOPIC;
-  });
-  // The pupil's very words under the chip that they tapped count above any likeness.
-  const surest = fitting.filter(({ entry, cued }) => cued && entry.topic === topic && !entry.broad && !entry.general);
-  return (surest.length > 0 ? surest : fitting).sort((a, b) => weight(b) - weight(a))[0]?.entry;
+
+  const words = await kit.embed(finder.respell(text));
+  const weighed = await Promise.all(
+    near
+      .filter(({ entry }) => !entry.general)
+      .map(async (match) => ({ ...match, likeness: await likenessTo(kit, match.entry, words) })),
+  );
+  const weight = ({ entry, likeness }: (typeof weighed)[number]) => likeness - (entry.broad ? BROAD_PENALTY : 0);
+  const best = (some: typeof weighed) => [...some].sort((a, b) => weight(b) - weight(a))[0];
+
+  const own = weighed.filter(({ entry }) => entry.topic === topic).sort((a, b) => b.likeness - a.likeness);
+  const named = best(own.filter(({ cued, entry, likeness }) => cued && !entry.broad && likeness >= BEARS_OUT_A_CUE));
+  if (named) return named.entry;
+  const cued = best(own.filter((match) => match.cued));
+  const [first, second] = own as [(typeof own)[number], (typeof own)[number]];
+  const isClear = first.likeness >= FITS_AS_A_WHOLE && first.likeness - second.likeness >= CLEAR_LEAD;
+  const alike = isClear ? first : own.find(({ score, cued }) => !cued && score >= NEARLY_THE_SAME_WORDS);
+  const nearby = weighed.filter(
+    ({ entry, cued, likeness }) =>
+      cued && entry.topic !== 'checking my work' && !entry.broad && likeness >= FITS_ANOTHER_TOPIC,
+  );
+  return best([cued, alike, ...nearby].filter((match) => match !== undefined))?.entry;
 }

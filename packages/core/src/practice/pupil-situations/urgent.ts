@@ -27,7 +27,7 @@ export const URGENT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '7.4',
     lenses: ['social'],
-    cue: /\b(?:(?:mean|nasty|horrible|rude|scary) (?:\w+ )?(?:messages?|texts?|comments?|things (?:\w+ ){0,3}(?:online|chat))|(?:post|shar|sent|send)\w* (?:a |my )?(?:photo|picture|video|pic)s? of me|stranger)\b/,
+    cue: /\b(?:(?:mean|nasty|horrible|rude|scary) (?:\w+ )?(?:messages?|texts?|comments?|things (?:\w+ ){0,3}(?:online|chat))|(?:post|shar|sent|send)\w* (?:a |my )?(?:photo|picture|video|pic)s? of me|(?<!be a )stranger)\b/,
     phrases: ['people send me nasty messages', 'someone posted a photo of me', 'a stranger keeps messaging me'],
     why: 'This is not okay, and it is not your fault. It needs an adult’s help.',
     options: [
@@ -59,7 +59,7 @@ export const URGENT_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '9.2',
     lenses: ['social'],
-    cue: /\b(?:(?:see|go to|need) (?:the |a )?(?:school )?(?:nurse|first aid\w*|medical room)|inhaler|epipen|insulin|my (?:medicine|meds|medication)|cant breathe|bleeding|allerg\w+|i (?:feel|am|im) (?:\w+ )?(?:sick|ill|dizzy|faint)(?! of)|(?:head|tummy|stomach|chest) (?:hurts?|is hurting))\b/,
+    cue: /\b(?:(?:see|go to|need) (?:the |a )?(?:school )?(?:nurse|first aid\w*|medical room)|inhaler|epipen|insulin|my (?:medicine|meds|medication)|cant breathe|bleeding|allerg\w+|i (?:feel|am|im) (?:\w+ )?(?:sick|ill|dizzy|faint)(?! (?:of|on|when|if|in (?:the )?cars?)\b)|(?:head|tummy|stomach|chest) (?:hurts?|is hurting))\b/,
     phrases: ['I need to see the nurse', 'I need my inhaler', 'my tummy hurts'],
     why: 'Your body comes before the work. This does not have to wait for a good time.',
     options: [
@@ -69,5 +69,21 @@ export const URGENT_SITUATIONS: readonly Situation[] = [
     silent: 'Show an adult this screen. Point to where it feels bad.',
     words: 'I need help with my health now. It cannot wait.',
     who: 'The nearest adult, or the school nurse.',
+  },
+  {
+    id: 'situation-breakage',
+    topic: 'asking a teacher',
+    udl: '5.4',
+    lenses: ['communication'],
+    cue: /\b(?:(?:broke|smashed|dropped|cracked|spil\w+) (?:\w+ ){0,2}(?:beaker|glass|test tube|thermometer|acid|chemicals?)|smell (?:of )?(?:gas|smoke|burning))\b/,
+    phrases: ['I smashed a beaker in science', 'I spilled acid on the bench', 'there is broken glass on the floor'],
+    why: 'Accidents happen. An adult needs to know now, so that no one gets hurt.',
+    options: [
+      'Tell the nearest adult now, even if they are busy.',
+      'Do not touch it or clear it up. Keep back from it.',
+    ],
+    silent: 'Get an adult, and point to it.',
+    words: 'There has been an accident. Please come and look now.',
+    who: 'The nearest adult.',
   },
 ];

@@ -18,7 +18,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     ],
     inOneGo: 'Clear one small space, then the next.',
     canWait: 'The other spaces, and the pile of things to sort.',
-    done: 'One space is clear enough to use.',
+    done: 'One part of {room|the space} is clear enough to use.',
   },
   {
     id: 'task-bedroom',
@@ -49,7 +49,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'my sorting',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:pencil case|desk|locker|tray|folders?|binder|cubby|(?:sort|clean|clear|organi[sz]e|empty|tidy) (?:out )?my (?:school )?(?:bag|backpack))\b/,
+    cue: /\b(?:pencil case|desk|locker|tray|(?<!coursework |project )folders?|binder|cubby|(?:sort|clean|clear|organi[sz]e|empty|tidy) (?:out )?my (?:school )?(?:bag|backpack))\b/,
     phrases: ['sort out my desk', 'organise my folder', 'clean my locker'],
     start: { text: 'Make one pile of the loose things[ from your {holder}].', picture: 'page-facing-up' },
     chunks: [
@@ -87,7 +87,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'my clothes',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:put (?:my |the )?(?:clean )?(?:clothes|washing) away|laundry|clothes away|fold\w* (?:\w+ )?clothes|away my clothes)\b/,
+    cue: /\b(?:laundry is|put (?:my |the )?(?:clean )?(?:clothes|washing) away|laundry|clothes away|fold\w* (?:\w+ )?clothes|away my clothes)\b/,
     phrases: ['put my clothes away', 'fold the laundry', 'sort clean washing'],
     start: { text: 'Put all the clean clothes in one place.', picture: 'basket' },
     chunks: [
@@ -149,7 +149,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     start: { text: 'Put your bag in front of you and open it.', picture: 'backpack' },
     chunks: [
       { text: 'Look at your timetable or list. Note what you need.', picture: 'spiral-calendar', minutes: 3 },
-      { text: 'Fetch one thing at a time and put it in.', picture: 'books', minutes: 6 },
+      { text: 'Fetch {kit|each thing}, and put one in at a time.', picture: 'books', minutes: 6 },
       { text: 'Put your bag by the door.', picture: 'door', minutes: 2 },
     ],
     inOneGo: 'Put each thing in the bag, and put the bag by the door.',
@@ -242,9 +242,9 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     general: true,
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:so much|head is full|too many things|lots of things|loads to do|everything)\b/,
+    cue: /\b(?:(?:\d+|loads|lots|three|four|five) (?:pieces |bits |lots )?of homework|too much homework|all my homework|so much|head is full|too many things|lots of things|loads to do|everything)\b/,
     phrases: ['I have so much to do', 'too many things in my head', 'lots of jobs'],
-    start: { text: 'Write or draw one thing that is on your mind.', picture: 'thought-balloon' },
+    start: { text: 'Write down one thing you have to do.', picture: 'thought-balloon' },
     chunks: [
       { text: 'Add the other things, one on each line.', picture: 'memo', minutes: 4 },
       { text: 'Circle the one that is needed first.', picture: 'hollow-red-circle', minutes: 2 },
@@ -253,6 +253,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     inOneGo: 'Pick one thing and start it.',
     canWait: 'Everything you did not circle. It is safe on your list.',
     done: 'Your thoughts are on paper, and one thing is started.',
+    smaller: { text: 'Write the name of one thing only.', picture: 'pencil' },
   },
   {
     id: 'task-any',
@@ -269,8 +270,8 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
         picture: 'memo',
         minutes: 3,
       },
-      { text: 'Do only the first part, then tick it.', picture: 'bullseye', minutes: 7 },
-      { text: 'Do the second part, then the third.', picture: 'repeat-button', minutes: 9 },
+      { text: 'Do only the first part, then tick it.', picture: 'bullseye', minutes: 5 },
+      { text: 'Do the second part, then the third.', picture: 'repeat-button', minutes: 6 },
     ],
     inOneGo: 'Get what you need, and work on this job only.',
     canWait: 'Other jobs, and making it perfect.',
@@ -301,7 +302,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'packing',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:(?:(?:pack\w*|ready|bag) (?:\w+ ){0,3}|^(?:school )?)(?:residential|sleepover|camp|camping|holiday|trip)|suitcase)\b/,
+    cue: /\b(?:(?:(?:pack\w*|ready|bag) (?:\w+ ){0,3}|^(?:school )?)(?:residential|camp|camping|holiday|vacation|trip)|suitcase)\b/,
     phrases: ['pack for the school trip', 'get ready for a sleepover', 'packing for camp'],
     start: { text: 'Put your bag on the floor and open it.', picture: 'backpack' },
     chunks: [

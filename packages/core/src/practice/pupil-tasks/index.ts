@@ -1,5 +1,6 @@
 import { CUE_BONUS, type Kit, type Match } from '../../compose/kit';
 import { createFinder } from '../pupil-words/finder';
+import { BY_VERB_TASKS } from './by-verb';
 import { EVERYDAY_TASKS } from './everyday';
 import { HOME_JOB_TASKS } from './home-jobs';
 import { LEARNING_TASKS } from './learning';
@@ -20,6 +21,7 @@ export const PUPIL_TASKS = [
   TEXT_TYPE_TASKS,
   SUBJECT_TASKS,
   HOME_JOB_TASKS,
+  BY_VERB_TASKS,
 ].flat();
 
 export const taskById = (id: string): PupilTask => PUPIL_TASKS.find((task) => task.id === id)!;
@@ -44,7 +46,7 @@ export const isVague = ({ general, family }: PupilTask): boolean =>
 
 /** A cue is enough in the family that the pupil tapped. Elsewhere, a doubtful one needs the meaning to agree. */
 function isBorneOut({ entry, score }: Match<PupilTask>, plain: string, family?: TaskFamily): boolean {
-  if (entry.family === family && family !== 'any') return true;
+  if (entry.family === family ? family !== 'any' : family === 'project' && entry.family === 'making') return true;
   const likeness = score - CUE_BONUS;
   if (onlyMentions(entry, plain)) return likeness >= SURE_BY_MEANING_ALONE;
   return !restsOnAnOpenWord(entry, plain) || likeness >= SURE_OF_AN_OPEN_WORD;

@@ -27,16 +27,19 @@ const PATTERNS: Readonly<Record<string, RegExp>> = {
     /\b(?:draw|drawing|paint|painting|sketch|sketching) (?:an? (?:picture|drawing|painting) )?(?:of )?((?:an?|my|some|the) (?!picture|drawing|painting).+?)(?: (?:for|in|using|with|from)\b|$)/i,
   labelled: /\b(?:label(?: a diagram of)?|diagram of) ((?:an?|the) (?!diagram).+)/i,
   dish: /\b(?:bake|baking|cook|cooking|make) (?!sale)(.+?)(?: (?:for|with|in)\b|$)/i,
-  room: /\b(?:tidy|clean|clear)(?: up)? ((?:the|my|our) .+?)(?: (?:before|after|for|and)\b|$)/i,
+  room: /^(?:(?:tidy|clean|clear)(?: up| out)? )?((?:the|my|our) (?!\w+ (?:is|are|tipped|made)).+?)(?: (?:before|after|for|and)\b|$)/i,
   holder:
     /\b((?:pencil case|desk|locker|tray|folder|binder|cubby|(?:school )?bag|backpack)(?: and (?:my )?(?:desk|locker|tray|bag))?)\b/i,
   occasion:
     /\b(?:ready|kit|stuff|things|bag|going|go) (?:for|to) (?!go\b|leave\b)(.+?)(?: (?:at|on|in|tomorrow|today|tonight)\b|$)/i,
+  kit: /\b(?:need|bring|take|pack|with):? ((?!to\b|for\b|my bag)(?:\w+,? ){1,7}and (?:\w+ ?){1,3})$/i,
+  lost: /\b(?:find|for|lost) (my \w+(?: (?:book|shorts|kit|case|bottle))?)/i,
+  material: /\bout of (.+)/i,
   nights: /\b((?:\d|two|three|four|five) (?:nights|days))\b/i,
   workplace: /\b(?:experience|job|volunteer\w*) at (.+)/i,
 };
 const TRAILING = / (?:for (?:homework|art|school|\w+day)|due|by \w+day|tomorrow)\b.*/i;
-const LONGEST_THING = 6;
+const LONGEST_THING = 8;
 
 const TABLES = /\b(?:1[0-2]|[2-9])(?=s\b|x\b| ?times| and \d+s?\b(?! min)|,)/g;
 const CLUTTER = /\b(?:Lego|toys|books|teddies|papers?|shoes|games|art stuff|pens)\b/gi;
@@ -56,7 +59,7 @@ function spellingWords(text: string): Particulars {
 }
 
 export function namedThings(text: string): Particulars {
-  const clauses = clausesOf(text).map(({ words }) => words.replace(TRAILING, ''));
+  const clauses = [...clausesOf(text).map(({ words }) => words), text].map((words) => words.replace(TRAILING, ''));
   const found = Object.entries(PATTERNS).map(([slot, pattern]) => {
     const words = clauses.map((clause) => pattern.exec(clause)?.[1]).find(Boolean);
     return [slot, words && wordsOf(words).length <= LONGEST_THING ? asYours(words) : undefined];
@@ -73,6 +76,11 @@ export function namedThings(text: string): Particulars {
     person,
     personQuoted: person && `“${person}”`,
     visit: /\b(?:dentist|doctor|orthodontist|hospital|optician)/i.exec(text)?.[0].replace(/^/, 'the '),
+    medium: /\b(?:paint\w*|watercolou?rs?|acrylics?)\b/i.test(text)
+      ? 'paint'
+      : /\bshading\b/i.test(text)
+        ? 'shading'
+        : undefined,
     marks: /\bbar\b/i.test(text) ? 'bars' : /\b(?:line|scatter)\b/i.test(text) ? 'points' : undefined,
     tables: tables.length > 0 ? `the ${listOf(tables)} times table${tables.length > 1 ? 's' : ''}` : undefined,
     clutter: clutter.length > 0 ? `the ${listOf(clutter)}, then anything else on the floor` : undefined,

@@ -4,28 +4,30 @@ import { taskWords } from '../pupil-words/asides';
 import { clausesOf } from '../pupil-words/clauses';
 import { asYours } from '../pupil-words/pronouns';
 import type { Particulars } from '../pupil-words/slots';
+import { startsWithVerb } from '../pupil-words/verbs';
 import { workIn } from '../pupil-words/work-name';
 import { namedThings } from './named-things';
+import { readThoughts } from './thoughts';
 
 const TOPIC =
-  /\b(about|on|research|learn|revise|revising|study|describe|describing) (?!for\b|about\b|on\b)([^.,;:!?“”"]+)/gi;
+  /\b(about|on|I’m doing|I chose|I picked|research|learn|revise|revising|study|describe|describing) (?!for\b|about\b|on\b)([^.,;:!?“”"]+)/gi;
 const AFTER_THE_TOPIC =
-  / (?:for|by|due|before|tomorrow|today|tonight|next (?:week|\w+day)|this week|and (?:it|its|then|my|an?|make|write|do|draw|answer|highlight|where|what|how|why)|\d+ (?:words|pages|slides|paragraphs)|(?:on )?(?:mon|tues|wednes|thurs|fri|satur|sun)day|is due|with (?:an?|\d+)|in (?:French|Spanish|German|\w+ (?:days|weeks))|using|at least)\b.*/i;
+  / (?:for|by|due|before|tomorrow|today|tonight|next (?:week|\w+day)|this week|and (?:it|its|then|my|an?|make|write|do|draw|answer|take|highlight|where|what|how|why)|\d+ (?:words|pages|slides|paragraphs)|(?:on )?(?:mon|tues|wednes|thurs|fri|satur|sun)day|is due|with (?:an?|\d+)|in (?:French|Spanish|German|\w+ (?:days|weeks))|using|at least)\b.*/i;
 const NOT_A_TOPIC =
   /^(?:\w+day|page|p\d|paper|time|it|this|that|them|my (?:own|lines|phone|spellings)|the (?:board|computer|sheet|floor|table|\w*book|\d)|\d+(?:%|$| \w+s\b)|question|Sparx|Google|anything|everything|something|how to$|to )/i;
-const PLACE = /\b(?:pages?|chapters?|exercise|unit|p\.?) ?\d{1,4}[a-z]?(?: ?(?:and|to|-|–) ?\d{1,4}\b)?/i;
+const PLACE = /\b(?:pages?|chapters?|exercise|ex|unit|p\.?) ?\d{1,4}[a-z]?(?: ?(?:and|to|-|–) ?\d{1,4}\b)?/i;
 const RANGE = /\b(?:questions?|qs?|problems|numbers) ?(\d{1,3}) ?(?:to|-|–|through) ?(\d{1,3})\b/i;
-const ONE_QUESTION = /\b(?:question|q) ?(\d{1,3}[a-d]?)\b/i;
+const ONE_QUESTION = /\b(?:question|number|q) ?(\d{1,3}[a-d]?)\b/i;
 const COUNT = /\b(\d{1,3}) (?:\w+ ){0,2}(?:questions|sums|problems|equations)\b/i;
 const SUBJECT =
   /\b(?:biology|chemistry|physics|science|history|geography|French|Spanish|German|computing|maths?|English|RE|social studies|algebra)\b/i;
 const SKILL =
-  /\b(?:(?:long|short|column) )?(?:division|multiplication|addition|subtraction|percentages|decimals|angles|perimeter|area|volume|ratio|rounding|place value|probability|trigonometry|Pythagoras|(?:simultaneous|quadratic|linear) equations|quadratics|expanding brackets|factorising|inequalities)\b/i;
-const AMOUNT = /\b\d{1,4}[ -](?:words?|pages?|sentences|paragraphs?|slides?|chapters|facts|lines)\b/i;
+  /\b(?:(?:long|short|column) )?(?:surface area|division|multiplication|addition|subtraction|percentages|decimals|angles|perimeter|area|volume|ratio|rounding|place value|probability|trigonometry|Pythagoras|(?:simultaneous|quadratic|linear) equations|quadratics|expanding brackets|factorising|inequalities)\b/i;
+const AMOUNT = /\b\d{1,4}[ -](?:words?|pages?|sentences|paragraphs?|slides?|chapters|facts|lines|quotes|reasons)\b/i;
 const DEADLINE = / (?:(?:(?:it’s|is) )?due\b|(?:for|by) (?:\w+day|tomorrow|next week)\b).*/i;
 const CHATTER =
-  /^(?:what|how|why|for)\b|(?<!thank )\byou\b|\b(?:I|just|can’t|don’t|hate|help|ignore|tell|because)\b|^(?:\S+ ){1,3}(?:is|are)\b/i;
-const LONGEST_QUOTE = 9;
+  /^(?:what|how|why|for)\b|(?<!thank )\byou\b|\b(?:(?<!time |when |what |how )I|just|can’t|don’t|hate|help|ignore|tell|because)\b|^(?:\S+ ){1,3}(?:is|are)\b/i;
+const LONGEST_QUOTE = 11;
 const LONGEST_NAME = 12;
 
 const short = (words?: string) => (words && wordsOf(words).length <= LONGEST_QUOTE ? words : undefined);
@@ -35,7 +37,7 @@ const quoted = (words?: string) => short(words) && `“${words}”`;
 const NAMED_WORK =
   /^(?:(?:do|write|make|finish|start) )?(?:my |an? |the )?([a-z]+(?: [a-z]+)?) (?:poster|project|story|poem|essay|leaflet|presentation|report|test|quiz|revision)\b/i;
 const NOT_A_NAME =
-  /\b(?:an?|the|my|do|write|make|finish|start|for|this|big|long|short|school|book|group|art|page|word|lab|persuasive|creative|research|revise|study|have|scary|horror|adventure|acrostic|news|newspaper|spelling|final|unit|mock|practice|design|create|own|narrative|opinion|argumentative|\w+ative)\b/i;
+  /\b(?:an?|the|my|do|write|make|finish|start|for|this|big|long|short|school|book|group|art|essay|page|word|lab|persuasive|creative|research|revise|study|have|scary|horror|adventure|acrostic|news|newspaper|spelling|final|unit|mock|practice|design|create|own|narrative|opinion|argumentative|\w+ative)\b/i;
 const MAKING = /^(?:make|making|build|building|design|sew|knit|crochet|finish) /i;
 
 function topicOf(text: string): { words: string; followsAbout: boolean } | undefined {
@@ -47,18 +49,26 @@ function topicOf(text: string): { words: string; followsAbout: boolean } | undef
     )
     .map(([, lead, words]) => ({
       words: words!.replace(AFTER_THE_TOPIC, '').trim(),
-      followsAbout: /^(?:about|on)$/i.test(lead!),
+      followsAbout: /^(?:about|on|I.*)$/i.test(lead!),
     }))
     .filter(({ words }) => short(words) && !NOT_A_TOPIC.test(words));
   // A later "about" narrows the topic: "a talk on Egypt, and my bit is about mummies".
   const topic = stated.filter(({ followsAbout }) => followsAbout).pop() ?? stated[0];
-  const name = NAMED_WORK.exec(text)?.[1];
+  const name =
+    NAMED_WORK.exec(text)?.[1] ??
+    /^(?:a |my )?(?:poster|leaflet|speech) for (?!\w+day\b|homework|school|tomorrow)([\w ]+)$/i.exec(text)?.[1];
   return (
     topic ?? (name && !NOT_A_NAME.test(name) && !SUBJECT.test(name) ? { words: name, followsAbout: false } : undefined)
   );
 }
 
 function thingOf(text: string): string | undefined {
+  const kind = /\bit (?:has to|must|needs to) be an? (\w+)$/i.exec(text)?.[1];
+  const model = /\bmodel of (?:an? |the )?[\w ]+?(?= (?:with|for|out|from|due)\b|$)/i.exec(text)?.[0];
+  if (short(model)) return `your ${model}`;
+  const lone = /^(?:make |my |an? )*(\w+(?: \w+)??) (?:for|in|out of|with)\b/i.exec(text)?.[1];
+  if (lone && !/\b(?:art|homework|something|project|finish|do)\b/i.test(lone))
+    return `your ${kind ? `${kind} ` : ''}${lone.toLowerCase()}`;
   if (!MAKING.test(text) && wordsOf(text).length > 4) return undefined;
   const words =
     taskName(
@@ -69,6 +79,13 @@ function thingOf(text: string): string | undefined {
     ) ?? '';
   if (wordsOf(words).length < 2 || /\b(?:art|homework|coursework|project)\b/i.test(words)) return undefined;
   return /^(?:an?|my|the) /i.test(words) ? short(words.replace(/^\w+/, 'your')) : quoted(words);
+}
+
+/** What the verb of a task acts on: "the car" in "wash the car for Dad". */
+function objectOf(text: string): string | undefined {
+  const name = taskName(text)?.replace(AFTER_THE_TOPIC, '') ?? '';
+  const object = /^\w+(?: (?:up|out|together))? ((?:an?|my|the|our|some) .+)/i.exec(name)?.[1];
+  return short(object && asYours(object.replace(/ and .*/, '')));
 }
 
 function questionsOf(text: string): Particulars {
@@ -87,7 +104,14 @@ function questionsOf(text: string): Particulars {
 
 /** The pupil's words as a name for the task. Nothing if they are a question, a remark or a long sentence. */
 export function taskName(text: string): string | undefined {
-  const name = withoutFullStop(taskWords(clausesOf(text)[0]?.words ?? '').replace(DEADLINE, ''));
+  const first = readThoughts(text, false).find(
+    ({ kind }) => kind === 'instruction' || kind === 'name' || kind === 'event',
+  );
+  const name = withoutFullStop(
+    taskWords(first?.words ?? '')
+      .replace(DEADLINE, '')
+      .replace(/ needs? .*/, ''),
+  );
   return name && !CHATTER.test(name) && wordsOf(name).length <= LONGEST_NAME ? name : undefined;
 }
 
@@ -101,13 +125,14 @@ function readingOf(text: string): Particulars {
     .replace(/^(page|chapter) (?=\d+\D+\d)/, '$1s ');
   const amount = amountOf(text);
   const stretch = place ?? (amount && /chapter|page/.test(amount) ? amount : undefined);
-  const title = /\b(?:chapters?|pages)(?: \d+(?: (?:and|to) \d+|-\d+)?)? (?:of|in|from) (?!my\b|the book|our\b)(.+)/i
-    .exec(clausesOf(text)[0]?.words ?? '')?.[1]
-    ?.replace(AFTER_THE_TOPIC, '');
+  const title =
+    /\b(?:chapters?|pages)(?: \d+(?: (?:and|to) \d+|-\d+)?)? (?:of|in|from) (?!my\b|the (?:\w+ ){0,2}(?:text)?book|our\b)(.+)/i
+      .exec(clausesOf(text)[0]?.words ?? '')?.[1]
+      ?.replace(AFTER_THE_TOPIC, '');
   const book = quoted(title);
   return {
     page: place && !place.startsWith('chapter') ? place : undefined,
-    spot: place?.replace(/s? (\d+\w?).*/, ' $1'),
+    spot: place?.replace(/^(\w+?)s? (\d+\w?).*/, 'at $1 $2'),
     stretch,
     book,
     passage: stretch ? `${stretch}${book ? ` of ${book}` : ''}` : 'the text',
@@ -119,21 +144,35 @@ export function particularsOf(told: string): Particulars {
   const topic = topicOf(told);
   const amount = amountOf(text)?.toLowerCase();
   const amountIn = (unit: RegExp) => (amount && unit.test(amount) ? amount : undefined);
+  const things = namedThings(text);
+  // Under a chip, a few words with no verb are the topic, the place or the thing: "the planets".
+  const name = taskName(text);
+  const bareName =
+    name && !startsWithVerb(name) && !workIn(name) && !/\b(?:test|exams?|quiz|revis\w+|writing|learning)\b/i.test(name)
+      ? name
+      : undefined;
   const isPlain = topic?.followsAbout && !/\b(?:I|we)\b/.test(topic.words);
   return {
     task: quoted(taskName(text)?.replace(/[“”]/g, '')) ?? 'your task',
     work: workIn(text)?.replace(/ (?:about|on) .*/, ''),
     facts: amountIn(/facts/) ?? 'three facts',
+    quotes: amountIn(/quotes/) ?? 'three quotes',
+    object: objectOf(text),
     points: amountIn(/slides/)?.split(' ')[0] ?? 'three',
     ideas: amountIn(/sentences|paragraphs/)?.split(' ')[0] ?? 'three',
     eachPart: amountIn(/paragraphs/) && 'a short paragraph',
     about: topic ? ` about ${isPlain ? asYours(topic.words) : quoted(topic.words)}` : '',
-    topic: quoted(topic?.words) ?? SUBJECT.exec(text)?.[0] ?? 'your topic',
+    topic: quoted(topic?.words) ?? SUBJECT.exec(text)?.[0] ?? quoted(bareName) ?? 'your topic',
+    doIt: startsWithVerb(text) ? short(taskName(text)?.replace(/^\w/, (first) => first.toLowerCase())) : undefined,
+    onTopic: quoted(topic?.words ?? (startsWithVerb(text) ? taskName(text) : undefined)),
     topicOr: quoted(topic?.words),
     thing: thingOf(text) ?? 'your idea',
-    skill: SKILL.exec(text)?.[0] ?? 'this kind of question',
+    skill: SKILL.exec(text)?.[0] ?? (/\bfractions\b/i.test(text) ? 'fractions like yours' : 'this kind of question'),
     ...readingOf(text),
     ...questionsOf(text),
-    ...namedThings(text),
+    ...things,
+    room:
+      things.room ??
+      (bareName && short(asYours(/^(?:under|in|my|the)\b/i.test(bareName) ? bareName : `the ${bareName}`))),
   };
 }

@@ -1,5 +1,5 @@
 // A cue word can be in a task without naming it: a test tube is not a test, and selling a guitar is not practice.
-import { wordSet, wordsOf } from '../../text/words';
+import { stem, wordSet, wordsOf } from '../../text/words';
 import type { PupilTask } from './task';
 
 /** Words that belong to one of our tasks and to many other jobs too. */
@@ -24,7 +24,7 @@ export function onlyMentions({ cue, phrases }: PupilTask, plain: string): boolea
   const opening = OPENING_WORD.exec(plain);
   if (!opening || cue.exec(plain)!.index < opening[0].lastIndexOf(' ')) return false;
   const verb = opening[1]!;
-  return !NEUTRAL.has(verb) && !phrases.some((phrase) => wordsOf(phrase)[0] === verb);
+  return !NEUTRAL.has(verb) && !phrases.some((phrase) => stem(wordsOf(phrase)[0]!) === stem(verb));
 }
 
 export const restsOnAnOpenWord = ({ cue }: PupilTask, plain: string): boolean =>

@@ -10,12 +10,12 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:read|reading|book|chapters?|novel)\b/,
     phrases: ['read my book', 'read the next chapter', 'reading homework'],
-    start: { text: 'Open {book|your book} at {spot|the place you will start}.', picture: 'bookmark' },
+    start: { text: 'Open {book|your reading} {spot|where you will start}.', picture: 'bookmark' },
     chunks: [
-      { text: 'Put a marker where you will stop[, after {stretch}].', picture: 'bookmark', minutes: 1 },
+      { text: 'Pick where you will stop[, after {stretch}], and mark it.', picture: 'bookmark', minutes: 1 },
       { text: 'Read or listen to the first page or two.', picture: 'open-book', minutes: 5 },
-      { text: 'Say or draw one thing from that part.', picture: 'speech-balloon', minutes: 2 },
-      { text: 'Read on towards your marker. Note the page where you stop.', picture: 'books', minutes: 9 },
+      { text: 'Say or note one thing from that part.', picture: 'speech-balloon', minutes: 2 },
+      { text: 'Read on to your mark, with a pause after each page.', picture: 'books', minutes: 9 },
     ],
     inOneGo: 'Read or listen, one page at a time. Mark where you stop.',
     canWait: 'Hard words. Put a dot by them and ask later.',
@@ -50,7 +50,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     name: 'my notes on the text',
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
-    cue: /\b(?:annotat\w+|analys\w+|analyz\w+|find (?:\w+ )?quotes)\b/,
+    cue: /\b(?:annotat\w+|analys\w+|analyz\w+)\b/,
     phrases: ['annotate the poem', 'analyse the extract', 'find quotes in the text'],
     start: { text: 'Read the first few lines and underline one word that stands out.', picture: 'pencil' },
     chunks: [
@@ -155,8 +155,8 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     name: 'my times tables',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:times ?tables?|multiplication facts|number bonds)\b/,
-    phrases: ['learn my times tables', 'practise the 7 times table', 'number facts'],
+    cue: /\b(?:times ?tables?|multiplication facts)\b/,
+    phrases: ['learn my times tables', 'practise the 7 times table', 'multiplication facts'],
     start: { text: 'Put {tables|the times table} where you can see the answers.', picture: 'multiply' },
     chunks: [
       {
@@ -199,7 +199,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     general: true,
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:worksheets?|sheet|questions?|workbook|booklet|exercises?|quiz|homework)\b/,
+    cue: /\b(?:number \d+|worksheets?|sheet|questions?|workbook|booklet|exercises?|quiz|homework)\b/,
     phrases: ['finish the worksheet', 'answer the questions', 'do my homework sheet'],
     start: { text: 'Put your {work|work} in front of you. Cover all but {first}.', picture: 'page-facing-up' },
     chunks: [

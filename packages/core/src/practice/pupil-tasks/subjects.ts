@@ -201,7 +201,7 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     name: 'the facts I am learning',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:capitals|states(?! of)|periodic table|formulas|formulae|dates|quotes for|(?:learn|memori[sz]e) (?:\w+ ){0,3}quotes|definitions|flags)\b/,
+    cue: /\b(?:in order|names of the|parts of the \w+ for|capitals|states(?! of)|periodic table|formulas|formulae|dates|quotes for|(?:learn|memori[sz]e) (?:\w+ ){0,3}quotes|definitions|flags)\b/,
     phrases: ['learn the state capitals', 'memorise the formulas', 'learn quotes for my exam'],
     start: { text: 'Tick five {items|things} on your list to learn first.', picture: 'check-box-with-check' },
     smaller: { text: 'Put the list in front of you.', picture: 'page-facing-up' },

@@ -218,7 +218,7 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     name: 'my writing',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:(?:paragraph|sentences|writ\w+|letter|postcard|describe) (?:\w+ ){0,7}in (?:french|spanish|german|welsh)|(?:french|spanish|german|welsh) (?:writing|paragraph|essay|sentences))\b/,
+    cue: /\b(?:words in (?:french|spanish|german|welsh)|(?:paragraph|sentences|writ\w+|letter|postcard|describe) (?:\w+ ){0,7}in (?:french|spanish|german|welsh)|(?:french|spanish|german|welsh) (?:writing|paragraph|essay|sentences))\b/,
     phrases: ['write a paragraph in French about my family', 'Spanish writing about my town', 'German sentences'],
     start: { text: 'Open your[ {language}] book at the words for {topic}.', picture: 'open-book' },
     smaller: { text: 'Put your word list in front of you.', picture: 'notebook' },

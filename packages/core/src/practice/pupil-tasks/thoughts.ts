@@ -1,6 +1,6 @@
 // Sorts the clauses of what a pupil typed: jobs to do, parts already done, feelings and remarks.
 import { respellTask } from '.';
-import { clausesOf } from '../pupil-words/clauses';
+import { clausesOf, type Clause } from '../pupil-words/clauses';
 import { startsWithVerb } from '../pupil-words/verbs';
 
 export type ThoughtKind =
@@ -11,6 +11,8 @@ export type ThoughtKind =
   /** Happens at its own time: "dentist at 4". */
   | 'event'
   | 'done'
+  /** Says what the work must be like: "use five quotes". */
+  | 'rule'
   | 'feeling'
   /** Says something about a task without being one: "it is so boring". */
   | 'remark';
@@ -23,25 +25,28 @@ export interface Thought {
 }
 
 const FILLER =
-  /^(?:(?:um+|erm|ok|okay|well|oh|so|and|basically|like|first|next|finally|now|lastly|after)\b,? (?=\S+ \S)|and )+/i;
+  /^(?:I don’t know (?=there|I |my )|(?:um+|erm|ok|okay|well|oh|so|and|basically|like|first|next|finally|now|lastly|after)\b,? (?=\S+ \S)|and )+/i;
 const SETTER = String.raw`(?:(?:my |the |our )?(?:\w+ )?(?:teacher|sheet|worksheet|board|question|task|homework|instructions?|mum|mom|dad)|miss|sir|mrs? \w+|ms \w+|it|he|she|they)`;
 const SET_BY = new RegExp(
   String.raw`^${SETTER}(?: just)?(?::| (?:said|says?|told (?:me|us)|wants? (?:me|us)|asked (?:me|us)|is(?= to)|is making (?:me|us))(?: that)?:?) ["“']?(?:to )?`,
   'i',
 );
 const HAVING_TO =
-  /^(?:(?:I|we|you)(?:’ve|’m|’re| am| are)? )?(?:(?:still|really|also|just|only) )*(?:(?:have|got|have got|need|needs|want|meant|supposed|forgot|trying|not) to |must |should |(?:(?<=. )(?:have got|have)|got)(?= (?:an?|my|some|\d+|\w+ (?:homework|test|practice|club))\b| \w+$| \w+ (?:at|on|due|tomorrow|tonight)\b) )|^there’s (?=(?:my|an?|the|\w+ (?:homework|coursework)))/i;
+  /^(?:(?:I|we|you)(?:’ve|’m|’re| am| are)? )?(?:(?:still|really|also|just|only) )*(?:(?:have|got|have got|need|needs|want|meant|supposed|forgot|trying|not) to |must |should |(?:(?<=. )(?:have got|have)|got)(?= (?:an?|my|some|\d+|\w+ (?:homework|test|practice|club))\b| \w+$| \w+ (?:at|on|due|tomorrow|tonight)\b) )|^(?:it’s my turn to|I (?:said|promised) I’d|I promised to) |^I have (?=\w+ (?:poster|essay|project|worksheet)\b)|^there’s (?=(?:my|an?|the|\w+ (?:homework|coursework)))/i;
 const SOON = /\b(?:today|tonight|tomorrow|now|next lesson|overdue|late|urgent|yesterday|this (?:morning|afternoon))\b/;
 const DUE = /^(?:it’s |it is |that’s |which is )?due\b/i;
 const LATER = /\b(?:next (?:week|month|term)|weekend|weeks|(?:in|after) the holidays?|no rush)\b/;
+const A_WISH = /\bwant to (?:play|watch|go on|sleep)\b/i;
 const FEELING =
-  /\b(?:worried|worry|worrying|scared|nervous|anxious|stressed|stressing|freaking out|panic\w*|upset|sad|crying|angry|(?:mad|cross|annoyed) (?:at|with)|fell out|argu(?:ed|ing)|ignoring me|(?:not|isnt|wont) talk\w* to me|cry|overwhelmed|lonely|(?:feel|im|i am) (?:so )?(?:stupid|dumb|useless)|hates? me|(?:is|was) (?:\w+ )?(?:ill|sick|poorly|in hospital)|died)\b/;
+  /\b(?:worried|worry|worrying|scared|nervous|anxious|stressed|stressing|freaking out|panic\w*|upset|sad|crying|angry|(?:mad|cross|annoyed) (?:at|with)|fell out|argu(?:ed|ing)|ignoring me|(?:not|isnt|wont) talk\w* to me|cry|overwhelmed|lonely|i (?:think i )?failed|(?:feel|im|i am) (?:so )?(?:stupid|dumb|useless)|hates? me|(?:is|was) (?:\w+ )?(?:ill|sick|poorly|in hospital)|died)\b/;
 const DONE =
-  /^(?:(?:i|ive|we|weve|have|already|only|just) )+(?:did|done|finished|wrote|written|made|drawn|drew|collected|started|planned|got(?= the \w+ done))\b|\b(?:is|are) (?:already )?(?:done|finished)$/;
+  /^(?:i |we )?(?:(?:ive|weve|have|already|only|just) )+(?:did|done|finished|wrote|written|made|drawn|drew|collected|started|planned)\b|^i (?:did|done|finished|wrote|started) (?:the|my|half|some)\b|\b(?:is|are) (?:already )?(?:done|finished)\b/;
 const REMARK =
-  /^(?:(?:it|its|this|that|thats|they|there|theres|i|im|ive|we|he|she|what|how|where|why|idk|not)\b|due\b|help(?: me)?$|please\b|too\b|so\b)|\b(?:dont know|cant|dont (?:get|want|understand)|hate|boring|stuck|havent started)\b/;
+  /^(?:(?:it|its|this|that|thats|they|there|theres|i|im|ive|we|he|she|what|how|where|why|idk|not)\b|due\b|help(?: me)?$|please\b|too\b|so\b|(?:ok|okay|um+|well)$)|\b(?:is|are|was|dont know|cant|dont (?:get|want|understand)|hate|boring|stuck|havent started)\b/;
 const EVENT =
-  /\b(?:practice|training|club|lesson|class|match|game|party|dentist|doctors?|appointment|rehearsal|scouts|cubs|brownies|guides|swimming|football|soccer|dance|karate|gymnastics|shift|work|sleepover|trip)\b.*\b(?:at \d|\d ?pm|tonight|tomorrow|later|after school|\w+day)\w*$|^(?:\w+ )?(?:training|club|party|dentist|appointment|rehearsal|scouts|cubs|brownies)$|^(?:football|soccer|basketball|netball|swim|dance|hockey|rugby) practice$/;
+  /\b(?:practice|training|club|lesson|class|match|game|party|dentist|doctors?|appointment|rehearsal|scouts|cubs|brownies|guides|swimming|football|soccer|dance|karate|gymnastics|shift|work|job|tea|dinner|birthday|bus|sleepover|trip)\b.*\b(?:at \d|\d ?pm|tonight|tomorrow|later|after school|\w+day)\w*$|^(?:\w+ )?(?:training|club|party|dentist|appointment|rehearsal|scouts|cubs|brownies)$|^(?:football|soccer|basketball|netball|swim|swimming|dance|hockey|rugby)(?: practice)?$/;
+const RULE =
+  /^(?:(?:you |it )?(?:must |should |has to |needs to )?(?:use|include)\b|it (?:has to|must|should|needs to) be\b|(?:make sure|remember to|don’t forget|at least|no more than)\b)/i;
 const NOT_AN_EVENT = /\b(?:homework|kit|bag|due|test|for|essay|project)\b/;
 
 const ANOTHER_PIECE =
@@ -52,7 +57,9 @@ function splitAtAnd(piece: string, everyAnd: boolean): string[] {
   const parts: string[] = [];
   for (const part of piece.split(/ (?:and|&|\+) /)) {
     const previous = parts[parts.length - 1];
-    const isNew = (startsWithVerb(part) || HAVING_TO.test(part)) && part.includes(' ') && previous?.includes(' ');
+    const isNew =
+      (piece.includes(` + ${part}`) && /^\p{L}{3}/u.test(part)) ||
+      ((startsWithVerb(part) || HAVING_TO.test(part)) && part.includes(' ') && previous?.includes(' '));
     const isOwnJob =
       ANOTHER_PIECE.test(part) ||
       (everyAnd && (/^(?:my|an?|the) /.test(part) || !/\b(?:about|on|between|of|with)\b|\d$/i.test(previous ?? '')));
@@ -64,11 +71,12 @@ function splitAtAnd(piece: string, everyAnd: boolean): string[] {
 }
 
 function kindOf(words: string, plain: string): ThoughtKind {
+  if (RULE.test(words)) return 'rule';
   if (startsWithVerb(words) && !/^help(?: me)?$/i.test(words)) return 'instruction';
   if (FEELING.test(plain.split(/\babout\b/)[0]!)) return 'feeling';
   if (DONE.test(plain)) return 'done';
-  if (REMARK.test(plain)) return 'remark';
-  return EVENT.test(plain) && !NOT_AN_EVENT.test(plain) ? 'event' : 'name';
+  if (EVENT.test(plain) && !NOT_AN_EVENT.test(plain)) return 'event';
+  return REMARK.test(plain.replace(/ is due\b.*/, '')) ? 'remark' : 'name';
 }
 
 function readThought(piece: string): Thought {
@@ -79,7 +87,11 @@ function readThought(piece: string): Thought {
     .replace(HAVING_TO, '')
     .replace(/^["“]|["”]$/g, '');
   const plain = respellTask(words);
-  return { words, kind: kindOf(words, plain), urgency: SOON.test(plain) ? 0 : LATER.test(plain) ? 2 : 1 };
+  return {
+    words,
+    kind: kindOf(words, plain),
+    urgency: SOON.test(plain) ? 0 : LATER.test(plain) || A_WISH.test(piece) ? 2 : 1,
+  };
 }
 
 /** "Due tomorrow" is not a thought of its own: it dates the one before. */
@@ -92,8 +104,29 @@ function withDueDates(thoughts: Thought[]): Thought[] {
   });
 }
 
+/** A comma inside one instruction only lists things: "label the root, stem and leaf". */
+function withListsRejoined(clauses: Clause[], isList: boolean): string[] {
+  const pieces: string[] = [];
+  for (const { words, link } of clauses) {
+    const previous = pieces[pieces.length - 1];
+    const goesOn = !isList && link === ',' && previous && ['instruction', 'rule'].includes(readThought(previous).kind);
+    if (goesOn && readThought(words).kind === 'name') pieces[pieces.length - 1] = `${previous}, ${words}`;
+    else pieces.push(words);
+  }
+  return pieces;
+}
+
+const OVERLOAD = /^I(?:’ve| have)(?: got)? (?:so much|too much|loads|lots)(?: of \w+)?(?: to do)?:? (?=\w+ \w)/i;
+const AFTER_A_JOB =
+  /(?<=\b(?:homework|project|essay|test|reading|revision|spellings|worksheet|poster|quiz|coursework|practice)) (?=(?:maths?|science|English|history|geography|French|Spanish|art|spellings|reading(?! book)|piano|tidy|clean|revise|pack|feed)\b)/gi;
+
+/** A list typed in one breath: "science project English reading". */
+const withCommas = (list: string) => list.replace(OVERLOAD, '').replace(AFTER_A_JOB, ', ');
+
 /** `text` is tidied. In a list, every "and" may part two jobs. */
 export function readThoughts(text: string, isList: boolean): Thought[] {
-  const pieces = clausesOf(text).flatMap(({ words }) => splitAtAnd(words, isList));
+  const pieces = withListsRejoined(clausesOf(isList ? withCommas(text) : text), isList).flatMap((words) =>
+    splitAtAnd(words, isList),
+  );
   return withDueDates(pieces.map(readThought).filter(({ words }) => words !== ''));
 }

@@ -10,20 +10,20 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:write|writing|sentences?|paragraphs?|english|literacy)\b/,
     phrases: ['do my writing', 'write some sentences', 'finish my English work'],
-    start: { text: 'Write {ideas} words on scrap paper for your writing{about}.', picture: 'pencil' },
+    start: { text: 'Write {ideas} key words on scrap paper[ for {onTopic}].', picture: 'pencil' },
     chunks: [
-      { text: 'Number your words in the order you want to use them.', picture: 'input-numbers', minutes: 3 },
+      { text: 'Number your words in the order you want to use them.', picture: 'input-numbers', minutes: 2 },
       {
         text: 'Turn your first word into a sentence. Say it first if that helps.',
         picture: 'writing-hand',
         minutes: 4,
       },
-      { text: 'Use each of your other words in a sentence{about}.', picture: 'memo', minutes: 8 },
+      { text: 'Write {eachPart|a sentence or two} for each of your other words.', picture: 'memo', minutes: 9 },
       { text: 'Read it back and fix one thing.', picture: 'magnifying-glass-tilted-left', minutes: 3 },
     ],
-    inOneGo: 'Write down your ideas in a few sentences.',
+    inOneGo: 'Note three ideas, then write a sentence for each.',
     canWait: 'Spelling and neat writing. Get your ideas down first.',
-    done: 'Your ideas are written in sentences, and you have read them back once.',
+    done: 'Your ideas{about} are in sentences, and you have read them back once.',
   },
   {
     id: 'task-story',
@@ -50,7 +50,8 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     ],
     inOneGo: 'Write the start of your story.',
     canWait: 'The title, spelling and extra describing words.',
-    done: 'Your story has a start, a problem and an end.',
+    done: 'Your story{about} has a start, a problem and an end.',
+    smaller: { text: 'Write a name for one character.', picture: 'pencil' },
   },
   {
     id: 'task-essay',
@@ -58,7 +59,7 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     name: 'my essay',
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
-    cue: /\b(?:essays?|\d{3,4} words|extended (?:answer|writing|response)|\d+ mark(?:er)?|\d page paper|(?:research|history|english) paper)\b/,
+    cue: /\b(?:essays?|\d{3,4} words(?! in (?:french|spanish|german|welsh))|extended (?:answer|writing|response)|\d\d mark(?:er)?|\d page paper|(?:research|history|english) paper)\b/,
     phrases: [
       'write an essay on the causes of the war',
       'English essay about how a character changes',
@@ -147,9 +148,9 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     name: 'my diary',
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
-    cue: /\b(?:about (?:my|our) (?:weekend|holidays?|summer|half term)(?! in (?:french|spanish|german))|personal narrative|diary(?! (?:\w+ ){0,2}as (?:an?|if))|recount|journal|what i did)\b/,
+    cue: /\b(?:(?:about )?a time (?:when )?(?:i|you)|memoir|my (?:best|worst|favourite) (?:day|memory)|about (?:my|our) (?:weekend|holidays?|summer|half term)(?! in (?:french|spanish|german))|personal narrative|diary(?! (?:\w+ ){0,2}as (?:an?|if))|recount|journal|what i did)\b/,
     phrases: ['write a diary entry', 'a recount of our trip', 'write about my weekend'],
-    start: { text: 'Write or draw the first thing that happened.', picture: 'pencil' },
+    start: { text: 'Write or draw the first thing that happened[ in {topicOr}].', picture: 'pencil' },
     chunks: [
       { text: 'List three more things that happened, in order.', picture: 'memo', minutes: 3 },
       {

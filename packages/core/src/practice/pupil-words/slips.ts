@@ -20,7 +20,7 @@ export const SLIPS: ReadonlyMap<string, string> = pairs(`
   fren=friend skool=school scool=school wurk=work werk=work hav=have mak=make mayk=make lik=like sox=socks agen=again
   gud=good nuthing=nothing enuf=enough larf=laugh larfed=laughed laffed=laughed laffing=laughing cryed=cried tryed=tried
   sor=saw thay=they thort=thought tork=talk anser=answer ansers=answers peple=people pepol=people evry=every
-  techer=teacher teecher=teacher ticher=teacher owt=out nex=next tidey=tidy cloths=clothes lern=learn wonted=wanted egipt=Egypt hom=home pak=pack lisen=listen mi=my
+  techer=teacher teecher=teacher ticher=teacher owt=out nex=next tidey=tidy cloths=clothes lern=learn wensday=Wednesday wendsday=Wednesday wonted=wanted egipt=Egypt hom=home pak=pack lisen=listen mi=my
   im=I’m ive=I’ve il=I’ll dont=don’t dnt=don’t cant=can’t carnt=can’t wont=won’t didnt=didn’t dident=didn’t doesnt=doesn’t
   dosnt=doesn’t dosent=doesn’t isnt=isn’t wasnt=wasn’t arent=aren’t arnt=aren’t werent=weren’t hasnt=hasn’t havent=haven’t
   havnt=haven’t couldnt=couldn’t wouldnt=wouldn’t shouldnt=shouldn’t whats=what’s thats=that’s hes=he’s shes=she’s
@@ -48,6 +48,11 @@ export const SLIPS_IN_CONTEXT: readonly (readonly [RegExp, string])[] = [
     /\bits (?=(?:due|too|so|not|an?|all|really|the|my|full|on|in|at|hard|only|just|about|for|been|boring|going)\b)/gi,
     'it’s ',
   ],
+  [/\b(said|think|thought|told \w+|wish|if) id\b/gi, '$1 I’d'],
+  [/^were (?=\w+ing\b)/gi, 'we’re '],
+  [/\bdo I no\b/gi, 'do I know'],
+  [/\byour (?=(?:not|so|a|an|being|going|coming)\b)/gi, 'you’re '],
+  [/\bid (?=like|rather|love)/gi, 'I’d '],
   [/\bgo toilet\b/gi, 'go to the toilet'],
   [/\b(a) (?=[aeio]\w{3})(?!one|eu)/gi, '$1n '],
 ];

@@ -14,9 +14,10 @@ const SCHOOL_WORDS = wordSet(`
   sentences sister spelling spellings story swimming teacher tidy toilet tomorrow uniform violin volcano volcanoes
   worksheet girl played picked room piece listen team asked called pushed ignored laughed lessons
 `);
-const OWN_WORDS = wordSet(
-  'vocab anime manga emoji laptop online gaming texted texting vape slime selfie app apps stims',
-);
+const OWN_WORDS = wordSet(`
+  vocab anime manga emoji laptop online gaming texted texting vape slime selfie app apps stims tech trig calc psych lang
+  vids decs meme memes spam spamming noob nana maths rubric webpage website sleepover playroom longship
+`);
 
 // A wrong guess is worse than the pupil's own slip, so the rarer the word, the nearer the slip must be.
 const LONG_WORD = 7;
@@ -69,3 +70,9 @@ export function tidy(typed: string): string {
     'I',
   );
 }
+
+/** Every lower-case word is one that we know, so the text can be put in a pupil's mouth. */
+export const isSpelt = (tidied: string): boolean =>
+  (tidied.match(/(?<![\p{L}\d’])\p{Ll}{4,}(?![\p{L}\d’])/gu) ?? []).every(
+    (word) => isRealWord(word) || OWN_WORDS.has(word),
+  );

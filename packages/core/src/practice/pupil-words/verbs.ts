@@ -2,14 +2,14 @@ import { wordSet } from '../../text/words';
 
 /** Verbs that open a task or an instruction. */
 const TASK_VERBS = wordSet(`
-  add analyse analyze annotate answer apply arrange ask bake balance bring brush build buy calculate call change charge
+  add analyse analyze annotate answer apply arrange ask bake balance bring brush carve build buy calculate call change charge
   check choose circle clean clear code collect colour color compare complete compose convert cook copy correct count
   create cross cut decide decorate define describe design discuss divide do download draft draw dry eat edit email empty
   estimate evaluate expand explain factorise feed fetch fill film find finish fix fold get give glue go hand hang have
-  help highlight hoover identify include interview join label lay learn line list listen log look make mark match measure
+  help highlight hoover identify include interview invent join label lay learn line list listen log look make mark match measure
   memorise memorize mend message mix move multiply name open order organise organize pack paint phone pick plan play plot
   pour practice practise predict prepare print proofread put read record redo reply reread research return review revise
-  rewrite ring round save send set sew shade share show sign simplify sit sketch solve sort start stick stir study submit
+  rewrite ring round save send set sew shop shade share show sign simplify sit sketch solve sort start stick stir study submit
   subtract summarise summarize swap sweep take tell text tick tidy translate turn type underline unpack upload use vacuum
   walk wash watch water weigh wipe work wrap write
 `);

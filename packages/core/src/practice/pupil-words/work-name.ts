@@ -4,11 +4,11 @@ import { startsWithVerb } from './verbs';
 
 const LONGEST_NAME = 9;
 const IN_A_CLAUSE =
-  /\b(?:i|me|you|it|its|is|are|was|were|will|has|have|does|did|not|no|\w+n’t|but|so|too|he|she|they|we|her|him|any\w*|\w*thing|stuff|help|hate|hard|boring|ignore|tell|say|what|how|why|when|who)\b|[?=:"“”]/i;
+  /\b(?:i|me|(?<!thank )you|it|its|is|are|was|were|will|has|have|does|did|not|no|\w+n’t|but|so|too|he|she|they|we|her|him|any\w*|\w*thing|stuff|help|hate|hard|boring|ignore|tell|say|what|how|why|when|who)\b|[?=:"“”]/i;
 const STANDS_ALONE =
-  /^(?:my|the|an?|this|these|that|our|all|some|(?:question|page|chapter|part|number)s? \d+|\d+(?! (?:page|word|mark|minute) )|\w+ing(?:$| (?:my|the|an?|to|for|out|up|in|into|on|about|from|chapter|page)))\b/i;
+  /^(?:my|the|an?|this|these|that|our|all|some|(?:question|page|chapter|part|number)s? \d+|\d+(?! (?:page|word|mark|minute) )|\w+ing(?:$| (?:\d+|my|the|an?|to|for|out|up|in|into|on|about|from|chapter|page)))\b/i;
 const PIECE_OF_WORK =
-  /^(?:[\w’]+ ){0,3}(?:homework|essay|(?:work)?sheet|project|questions|story|poster|revision|coursework|test|exam|quiz|poem|letter|email|report|presentation|PowerPoint|speech|diary|model|leaflet|graph|room|bedroom|bag|paragraph|practice|spellings|code|drawing|painting|write up|review|card|assignment|lines|conclusion|introduction)\b/i;
+  /^(?:[\w’]+ ){0,3}(?:homework|essay|(?:work)?sheet|project|questions|story|poster|revision|coursework|test|exam|quiz|poem|letter|email|report|presentation|PowerPoint|speech|diary|model|leaflet|graph|room|bedroom|bag|paragraph|log|folder|practice|spellings|code|drawing|painting|write up|review|cards?|assignment|lines|conclusion|introduction)\b/i;
 const DOUBLES = wordSet('get put cut plan set sit swap stir wrap log plot submit');
 
 function doing(verb: string): string {
@@ -37,7 +37,7 @@ export function nameOfWork(tidied: string): string | undefined {
 }
 
 const WORK =
-  /\b(?:(?:my|an?|this|the|our|some) )?((?:(?!(?:check\w*|my|an?|the|this|our|some|on|in|is|if|of|for|to|and|with|at|do|doing|did|done|finish\w*|start\w*|writ\w+|wrote|ma[dk]e|have|I|I’\w+|any|much|no|about|what|her|his|said|says|that|it|need|got|\w+n’t)\b)[\w’]+ ){0,2}(?:essay|story|letter|email|poem|report|paragraph|poster|presentation|PowerPoint|slides|speech|diary entry|write[ -]up|worksheet|homework|coursework|project|code|program|game|graph|chart|drawing|painting|leaflet|article|review|conclusion|description|sentences|answers|map|diagram|CV)\b(?: (?:about|on) (?:(?!(?:and|is|for|before|in|to|due|but|I|it|its|it’s|\w+day|time|because|so)\b)[\w’]+ ?){1,4})?)/i;
+  /\b(?:(?:my|an?|this|the|our|some) )?((?:(?!(?:check\w*|my|an?|the|this|our|some|on|in|is|if|of|for|to|and|with|at|do|doing|did|done|finish\w*|start\w*|writ\w+|wrote|ma[dk]e|have|I|I’\w+|any|much|no|about|what|her|his|said|says|that|it|need|got|\w+n’t)\b)[\w’]+ ){0,2}(?:essay|story|letter|email|poem|report|paragraph|poster|presentation|PowerPoint|slides|speech|diary entry|write[ -]up|worksheet|homework|coursework|project|code|program|game|graph|chart|drawing|painting|leaflet|article|review|conclusion|description|sentences|paragraphs|questions|answers|map|diagram|CV)\b(?: (?:about|on) (?:(?!(?:and|is|for|before|in|to|due|but|I|it|its|it’s|\w+day|time|because|so)\b)[\w’]+ ?){1,4})?)/i;
 
 /** The piece of work that a sentence mentions: "history essay" in "I can't face my history essay". */
 export function workIn(tidied: string): string | undefined {

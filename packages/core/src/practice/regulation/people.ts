@@ -1,60 +1,38 @@
-import type { RegulationOption } from './option';
+import type { Feeling, RegulationOption } from './option';
+
+// Hunger has its own option, whatever the goal.
+const ALL_BUT_HUNGER: readonly Feeling[] = [
+  'worried',
+  'angry',
+  'overwhelmed',
+  'sad',
+  'too loud',
+  'embarrassed',
+  'tired',
+  'restless',
+  'excited',
+  'frozen',
+  'hot',
+  "don't know",
+];
 
 export const PEOPLE_OPTIONS: readonly RegulationOption[] = [
   {
     text: 'Say or show an adult: “I need time on my own. Please check on me soon.”',
     picture: 'tent',
-    feelings: [
-      'worried',
-      'angry',
-      'overwhelmed',
-      'sad',
-      'too loud',
-      'embarrassed',
-      'tired',
-      'restless',
-      'excited',
-      'frozen',
-      'hot',
-      "don't know",
-    ],
+    feelings: ALL_BUT_HUNGER,
     goals: ['alone'],
   },
   {
     text: 'Say or show an adult you trust: “{feeling} Please help me.”',
     picture: 'person-raising-hand',
-    feelings: [
-      'worried',
-      'angry',
-      'overwhelmed',
-      'sad',
-      'too loud',
-      'embarrassed',
-      'tired',
-      'restless',
-      'excited',
-      'frozen',
-      'hot',
-      "don't know",
-    ],
+    feelings: ALL_BUT_HUNGER,
     goals: ['help'],
   },
   {
     text: 'Say or show someone near you: “{feeling} I do not need to change it.”',
     picture: 'open-hands',
-    feelings: [
-      'worried',
-      'angry',
-      'overwhelmed',
-      'sad',
-      'too loud',
-      'embarrassed',
-      'tired',
-      'restless',
-      'excited',
-      'frozen',
-      "don't know",
-    ],
+    feelings: ALL_BUT_HUNGER.filter((feeling) => feeling !== 'hot'),
     goals: ['stay as I am'],
   },
   {

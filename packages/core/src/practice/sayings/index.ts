@@ -1,5 +1,6 @@
-import { overlap } from '../../text/words';
-import { createSpeller } from '../pupil-words/spelling';
+import { contentStems, overlap } from '../../text/words';
+import { createSpeller, plainWords } from '../pupil-words/spelling';
+import { tidy } from '../pupil-words/tidy';
 import { cueWords } from '../pupil-words/finder';
 import { CLASSROOM_SAYINGS } from './classroom';
 import { IDIOMS } from './idioms';
@@ -14,28 +15,52 @@ const respell = createSpeller(SAYINGS.flatMap(({ saying, cue }) => [saying, ...c
 const REPORTED =
   /\b(?:say|says|said|saying|told|tells|telling|means?|meant|asks?|asked|wrote|put|texted|sent|called|shouted|question)\b/;
 
+// Two of these side by side are seldom the idiom that they come from.
+const EVERYDAY_WORDS = /\b(?:get|give|take|keep|put|go|call|cut|hang|time|day|book|work|same|good|see)\b/;
+
+// A word with other uses, such as "state", has a narrow cue, but is still found when it is all that was said.
+const ASKED_ALONE = /\b(?:said|says|wrote|does) ((?:\w+ ){0,3}?\w+)(?: mean)?$/;
+const USUAL_WORDS = new Map(SAYINGS.map((each) => [each, respell(each.saying)]));
+
 export interface FoundSaying extends Saying {
   /** What to call it, unless the match is a scrap of another saying with the same meaning. */
   heard?: string;
 }
 
+/** "Get your head out of the clouds" is still "head in the clouds": its key words come in order, with none between. */
+function bentIdiom(words: string): FoundSaying | undefined {
+  const stems = contentStems(words);
+  const idiom = IDIOMS.find(({ saying }) => {
+    const places = contentStems(respell(saying)).map((key) => stems.indexOf(key));
+    const isInOrder = places.every((place, at) => place >= 0 && (at === 0 || place > places[at - 1]!));
+    return (
+      places.length > 1 &&
+      !EVERYDAY_WORDS.test(saying) &&
+      isInOrder &&
+      places[places.length - 1]! - places[0]! < places.length
+    );
+  });
+  return idiom && { ...idiom, heard: idiom.saying };
+}
+
+/** The usual form of the saying where the pupil's is nearly that, and otherwise their own. */
+function nameOf(heard: string, saying: string, text: string): string | undefined {
+  const usual = respell(saying);
+  const isUsual = ` ${heard} `.includes(` ${usual} `) || (usual.includes(heard) && heard.split(' ').length > 2);
+  const isWhole = plainWords(text).join(' ').includes(heard) && !/\b(?:my|your|this|in|to|on|the|an?)$/.test(heard);
+  if (isUsual || (overlap(heard, saying) > 0.5 && contentStems(heard).length > 1)) return saying;
+  return isWhole ? tidy(heard) : overlap(heard, saying) > 0.5 ? saying : undefined;
+}
+
 /** The longest saying in the text, so that "get your skates on" wins over a stray "maybe". */
 export function findSaying(text: string): FoundSaying | undefined {
   const words = respell(text);
+  const alone = ASKED_ALONE.exec(words)?.[1];
   const [longest] = SAYINGS.flatMap((saying) => {
-    const match = saying.cue.exec(words);
+    const match = saying.cue.exec(words) ?? (alone === USUAL_WORDS.get(saying) ? [alone!] : null);
     const isReported = match && (REPORTED.test(words) || match[0].length * 3 > words.length);
     return isReported ? [{ ...saying, heard: match[0] }] : [];
   }).sort((a, b) => b.heard.length - a.heard.length);
-  if (!longest) return undefined;
-  const { heard, saying } = longest;
-  if (
-    overlap(heard, saying) > 0.5 ||
-    ` ${heard} `.includes(` ${respell(saying)} `) ||
-    (respell(saying).includes(heard) && heard.split(' ').length > 2) ||
-    heard === respell(saying)
-  )
-    return { ...longest, heard: saying };
-  const isWhole = text.toLowerCase().includes(heard) && !/\b(?:my|your|this|in|to|on)$/.test(heard);
-  return { ...longest, heard: isWhole ? heard : undefined };
+  if (longest) return { ...longest, heard: nameOf(longest.heard, longest.saying, text) };
+  return REPORTED.test(words) ? bentIdiom(words) : undefined;
 }

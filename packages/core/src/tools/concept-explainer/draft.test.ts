@@ -9,7 +9,9 @@ test('shows every entry whole, with its answer hidden', async () => {
   for (const { term, subject, definition, example, steps, watchOut, question, answer, withInterest } of GLOSSARY) {
     const { items, texts } = await explain(`${term} in ${subject.replace('the arts', 'art')}`, { likes: 'trains' });
     expect(texts[0]).toBe(definition);
-    expect(texts[1]).toBe([example, withInterest?.replace('{likes}', 'trains'), watchOut].filter(Boolean).join('\n'));
+    expect(texts[1]).toBe(
+      [example, withInterest?.replaceAll('{likes}', 'trains'), watchOut].filter(Boolean).join('\n'),
+    );
     expect(texts[2]).toBe(steps.join('\n'));
     expect(items[4].map(({ label, text }) => [label, text])).toEqual([
       [undefined, question],
@@ -39,4 +41,22 @@ test('explains the idea behind a sum without working it out', async () => {
 test('names a second meaning, and says when it has mended a spelling', async () => {
   expect((await explain('variable')).items[3].map((item) => item.label)).toContain('In computing');
   expect((await explain('gravaty')).notes).toMatch(/This is about “gravity”/);
+});
+
+test('finds the word inside a longer message, or one spelt as other real words', async () => {
+  for (const [typed, title] of [
+    ['what does perimeter mean my teacher keeps saying it', 'Perimeter'],
+    ['relative claws', 'Relative clause'],
+    ['newtons 2nd law', 'Newton’s second law'],
+  ])
+    expect((await explain(typed)).doc.title).toBe(title);
+});
+
+test('gives the meaning of the very word asked for, when it sits under another entry', async () => {
+  expect((await explain('divisor')).items[0][0].label).toBe('Divisor');
+});
+
+test('never uses the pupil’s own sum as the example', async () => {
+  const { example } = GLOSSARY.find(({ term }) => term === 'fraction of an amount');
+  expect((await explain(/\d\/\d of \d+/.exec(example)[0])).all).not.toContain(example);
 });

@@ -1,10 +1,10 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import { relatedTo } from '../../practice/glossary';
 import type { Concept } from '../../practice/glossary/concept';
-import { lookUp } from '../../practice/glossary/look-up';
 import { tidy } from '../../practice/pupil-words/tidy';
 import { fill } from '../../text/template';
 import { capitalise, listOf, oneLine, withoutFullStop, wordsOf } from '../../text/words';
+import { findConcepts } from './find-concepts';
 import { HEADINGS, type conceptExplainer } from './form';
 import { asksForTheWork, ideaBehindSum } from './homework';
 import { unknownConcept } from './unknown';
@@ -16,7 +16,8 @@ const defined = ({ term, definition }: Concept): Draft => ({ label: capitalise(t
 
 /** The first thing that the pupil likes, if it is short enough to sit in a sentence. */
 function interestOf(likes: string): string | undefined {
-  const [first = ''] = oneLine(likes)
+  const [first = ''] = tidy(oneLine(likes))
+    .replace(/ cards$/i, '')
     .replace(/^i (?:really )?(?:like|love) /i, '')
     .split(/,| and /);
   const interest = withoutFullStop(first);
@@ -50,15 +51,19 @@ function examplesOf(concept: Concept, typed: string, how: string, interest?: str
   ];
 }
 
-export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, how, likes }) => {
+export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, how, likes }, kit) => {
   const idea = ideaBehindSum(typed);
   const notes = idea || asksForTheWork(typed) ? [NO_HOMEWORK] : [];
-  const { concepts, otherMeanings, mentioned, wasRespelt } = lookUp(idea ?? typed);
+  const { concepts, otherMeanings, mentioned, wasRespelt, isPartial } = await findConcepts(kit, idea ?? typed);
   const [main, second] = concepts;
   if (!main) return unknownConcept(typed, mentioned, notes);
 
   const terms = listOf(concepts.map(({ term }) => term));
   const interest = interestOf(likes);
+  if (isPartial)
+    notes.push(
+      `This explains “${terms}”, which may be only part of what you asked. Show your teacher your question for the rest.`,
+    );
   if (wasRespelt) notes.push(`This is about “${terms}”. If you meant another word, you can copy it from your book.`);
   if (otherMeanings.length > 0)
     notes.push(`This is the meaning in ${main.subject}. Other meanings are in “${HEADINGS.words}”.`);

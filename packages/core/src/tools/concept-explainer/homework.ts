@@ -5,9 +5,11 @@ const FRACTION = String.raw`\d+\s?/\s?\d+`;
 /** A sum that a pupil typed, and the idea that it practises. The first that fits is taken. */
 const SUMS: readonly (readonly [RegExp, string])[] = [
   [/[a-z](?:²|\^2).*=/i, 'quadratic'],
+  [/\d[a-z] ?[-+−] ?\d+ ?= ?-?\d+(?!\w)/i, 'two step equation'],
   [/\d[a-z]\b.*=|\b[a-z] ?[-+−] ?\d+ ?=/i, 'equation'],
   [/\d\([^)]*[a-z]/i, 'expanding brackets'],
-  [/\d ?% of/i, 'percentage'],
+  [/\d ?(?:%|percent) of/i, 'percentage of an amount'],
+  [/\bround \d/i, 'rounding'],
   [new RegExp(`${FRACTION} of \\d`), 'fraction of an amount'],
   [new RegExp(`${FRACTION} ?(?:\\+|plus|add) ?${FRACTION}`), 'adding fractions'],
   [new RegExp(`${FRACTION} ?(?:[-−]|minus|take away) ?${FRACTION}`), 'subtracting fractions'],

@@ -4,7 +4,7 @@ import { capitalise, oneLine, withoutFullStop, wordsOf } from '../../text/words'
 import { HEADINGS } from './form';
 import { asksForTheWork } from './homework';
 
-const QUESTION_FRAME = /^(?:what(?:['’]?s| is| are| does)|explain|define) (?:an? |the )?| mean$|[?“”"]/gi;
+export const QUESTION_FRAME = /^(?:what(?:['’]?s| is| are| does)|explain|define) (?:an? |the )?| mean$|[?“”"]/gi;
 const LONGEST_NAME = 6;
 
 /** The honest answer for a concept that the glossary lacks: how to find out, with the words to ask. */

@@ -8,7 +8,7 @@ import { asSpeech, withParticulars } from '../../practice/pupil-words/slots';
 import { tidy } from '../../practice/pupil-words/tidy';
 import { capitalise, wordsOf } from '../../text/words';
 import { HEADINGS, type firstStrings } from './form';
-import { nameFor, trueName } from './name';
+import { fearIn, nameFor, trueName } from './name';
 import { smallStart } from './small-start';
 
 const NO_HOMEWORK = 'This tool does not do the work for you. It helps you start.';
@@ -24,11 +24,10 @@ export const draft: Drafter<typeof firstStrings> = async ({ reason, task: writte
   const worry = reason === 'worried' ? findWorry(told) : undefined;
   const { tiny, smaller, ask } = need ?? worry ?? smallStart(reason, task, ownName);
 
+  const fear = reason === 'worried' ? fearIn(words) : undefined;
   const name = ownName ?? (worry ? undefined : trueName(task, words));
   const test = /\b(?:(?!my|the|an?\b)\w+ )?(?:test|exams?|quiz|SATs|mocks)\b/i.exec(words)?.[0];
-  const idea = ownName
-    ?.replace(/^what (.+) (?:is|are|means?)$/, '$1')
-    .replace(/^(?:what|how|why|when|where)\b.*/, 'it');
+  const idea = ownName && asYours(ownName.replace(/^what (.+) (?:is|are|means?)$/, '$1'));
   const particulars = particularsOf(words);
   // The pupil's own words give way, a few at a time, until the whole is short enough.
   const texts = [
@@ -37,7 +36,11 @@ export const draft: Drafter<typeof firstStrings> = async ({ reason, task: writte
     { ...particularsOf(''), name },
     { ...particularsOf(''), name: 'this' },
   ]
-    .map((each) => [tiny.text, smaller.text, ask].map((wording) => withParticulars(wording, each)))
+    .map((each) =>
+      [tiny.text, smaller.text, fear && !need && !ownName ? `I am worried that ${fear}. Can I talk to you?` : ask].map(
+        (wording) => withParticulars(wording, each),
+      ),
+    )
     .find((each, at, all) => wordsOf(each.join(' ')).length <= MOST_WORDS || at === all.length - 1)!;
 
   return {

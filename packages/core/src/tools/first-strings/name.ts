@@ -3,6 +3,8 @@ import type { StuckReason } from '../../practice/nudges/nudge';
 import { respellTask } from '../../practice/pupil-tasks';
 import type { PupilTask } from '../../practice/pupil-tasks/task';
 import { readThoughts } from '../../practice/pupil-tasks/thoughts';
+import { clausesOf } from '../../practice/pupil-words/clauses';
+import { isSpelt } from '../../practice/pupil-words/tidy';
 import { nameOfWork, workIn } from '../../practice/pupil-words/work-name';
 import { contentStems, uncapitalise, wordsOf } from '../../text/words';
 
@@ -17,11 +19,21 @@ export function nameFor(told: string, reason: StuckReason): string | undefined {
     return uncapitalise(words);
   const named = readThoughts(words, false).find(({ kind }) => ['instruction', 'name', 'event'].includes(kind));
   const work = workIn(words);
-  return nameOfWork(named?.words.replace(/ (?:is )?due\b.*/, '') ?? '') ?? (work && `my ${work}`);
+  return nameOfWork(named?.words.replace(/ (?:(?:is )?due|when|where)\b.*/, '') ?? '') ?? (work && `my ${work}`);
 }
 
 /** A script must be true, so a narrow name such as "my algebra" is used only if the pupil used it. */
 export function trueName({ name, general }: PupilTask, told: string): string {
   const theirs = contentStems(respellTask(told));
   return general || contentStems(name).some((stem) => theirs.includes(stem)) ? name : 'this task';
+}
+
+const LONGEST_FEAR = 11;
+
+/** What the pupil fears will happen, to go after "I am worried that". */
+export function fearIn(told: string): string | undefined {
+  const fear = clausesOf(told.replace(/^(?:I’m (?:scared|worried|afraid)(?: that)?|what if|that) /i, ''))
+    .map(({ words }) => words)
+    .find((words) => /^(?:I|my|the|everyone|people|they|it|no one)\b.*(?:\bwill|\bmight|\bwon’t|’ll) \w/i.test(words));
+  return fear && wordsOf(fear).length <= LONGEST_FEAR && isSpelt(fear) ? uncapitalise(fear) : undefined;
 }

@@ -1,14 +1,17 @@
 // Fits the first move to both the reason and the task.
+import type { Concept } from '../../practice/glossary/concept';
+import { lookUp } from '../../practice/glossary/look-up';
 import { nudgeFor } from '../../practice/nudges';
 import type { Need, StuckReason } from '../../practice/nudges/nudge';
 import type { PupilTask, TaskFamily } from '../../practice/pupil-tasks/task';
 import type { Action } from '../../practice/pupil-words/action';
+import { uncapitalise } from '../../text/words';
 
 type Start = Pick<Need, 'tiny' | 'smaller' | 'ask'>;
 
 const ASKS: Record<StuckReason, string> = {
   "can't start": 'It is hard to start {name}. Can you help me with the first step?',
-  "don't get it": 'I do not understand {name} yet. Can you show me an example?',
+  "don't get it": 'I do not understand {name}. Can you go through it with me?',
   'too big': 'I need help with {name}. Which one part comes first?',
   worried: 'I am worried about {name}. Can you stay while I start?',
   tired: 'I am tired. Can I have a short rest before {name}?',
@@ -22,13 +25,27 @@ const REST: Action = { text: 'Rest where you are for two minutes first.', pictur
 
 /** Something to understand that is not a kind of task, such as "osmosis". */
 const AN_IDEA: Pick<Start, 'tiny' | 'smaller'> = {
-  tiny: { text: 'Find one example of {idea|it} in your book. Circle the confusing bit.', picture: 'hollow-red-circle' },
+  tiny: {
+    text: 'Find the part about {idea|this} in your book. Mark the first unclear bit.',
+    picture: 'hollow-red-circle',
+  },
   smaller: { text: 'Write a question mark, and show an adult.', picture: 'red-question-mark' },
 };
 const A_GAME: Pick<Start, 'tiny' | 'smaller'> = {
   tiny: { text: 'Watch one round from the side, and follow one player.', picture: 'eyes' },
   smaller: { text: 'Write “What do I do?” and show an adult.', picture: 'memo' },
 };
+
+const UNCLEAR_TASK: Pick<Start, 'tiny' | 'smaller'> = {
+  tiny: { text: 'Write down any one word of the task that you remember.', picture: 'pencil' },
+  smaller: { text: 'Write “What do I do?” and show an adult.', picture: 'memo' },
+};
+const A_PUZZLE = /^(?:what|how|why)\b/;
+
+function defining({ definition, steps }: Concept, asksHow: boolean): Pick<Start, 'tiny' | 'smaller'> {
+  const text = asksHow ? `Try only the first step: ${uncapitalise(steps[0]!)}` : `Copy down its meaning. ${definition}`;
+  return { tiny: { text, picture: 'light-bulb' }, smaller: { text: 'Show an adult this screen.', picture: 'tablet' } };
+}
 
 const followedBy = (action: Action, more: string): Action => ({ ...action, text: `${action.text} ${more}` });
 
@@ -37,7 +54,10 @@ function moves(reason: StuckReason, task: PupilTask, ownName?: string): Pick<Sta
   const usual = { tiny: nudge.tiny ?? task.start, smaller: nudge.smaller };
   if (reason === "don't get it" && ownName) {
     if (/\b(?:rules|how to play)\b/.test(ownName)) return A_GAME;
-    if (task.id === 'task-any' || /^(?:what|why)\b/.test(ownName)) return AN_IDEA;
+    if (/\b(?:teacher|miss|sir|instructions|to do|the task)\b/.test(ownName)) return UNCLEAR_TASK;
+    const [concept, another] = task.id === 'task-any' || A_PUZZLE.test(ownName) ? lookUp(ownName).concepts : [];
+    if (concept && !another) return defining(concept, A_PUZZLE.test(ownName) && ownName.startsWith('how'));
+    if (task.id === 'task-any') return AN_IDEA;
   }
   if (task.id === 'task-any' && ownName && reason === 'tired')
     return { tiny: followedBy(task.start, 'Then pause.'), smaller: REST };

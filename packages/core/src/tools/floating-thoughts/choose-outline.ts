@@ -3,6 +3,7 @@ import { findNeed } from '../../practice/nudges';
 import { findTask, isVague, taskById } from '../../practice/pupil-tasks';
 import type { PupilTask } from '../../practice/pupil-tasks/task';
 import type { Thought } from '../../practice/pupil-tasks/thoughts';
+import { findSkill, fromSkill } from './everyday-skill';
 import { brokenDown, inTurn, ownParts, ownSteps, withReminders, type Job, type Outline } from './outline';
 import { partsLeft, partsNeeded } from './parts';
 
@@ -17,6 +18,9 @@ interface Request {
 
 const HAS_QUESTIONS = ['maths', 'worksheet', 'reading', 'revising'];
 
+const isWorthKeeping = ({ kind, words }: Thought) =>
+  kind === 'event' || (/^(?:my|the|\w+’s) /i.test(words) && !/\b(?:head|brain)\b/.test(words));
+
 async function asJob(kit: Kit, thought: Thought): Promise<Job> {
   const task = await findTask(kit, thought.words);
   return { thought, task: task?.general && task.family === 'any' ? undefined : task };
@@ -26,6 +30,8 @@ async function asJob(kit: Kit, thought: Thought): Promise<Job> {
 async function fromHalfWay(kit: Kit, { told, minutes }: Request, task: PupilTask): Promise<Outline | undefined> {
   const left = await Promise.all(partsLeft(told).map((words) => asJob(kit, { words, kind: 'name', urgency: 1 })));
   if (left.length > 1) return { ...withReminders(inTurn(left, minutes), []), title: undefined, name: task.name };
+  if (task.id === 'task-essay' && /\bintro/i.test(told) && !/\bconclusion\b/i.test(told))
+    return brokenDown(taskById('task-essay-body'), told);
   if (left[0]?.task && !left[0].task.general) return brokenDown(left[0].task, told);
   if (task.id === 'task-story' || task.id === 'task-story-rest') return brokenDown(taskById('task-story-rest'), told);
   return HAS_QUESTIONS.includes(task.family) ? undefined : brokenDown(taskById('task-carry-on'), told);
@@ -34,9 +40,9 @@ async function fromHalfWay(kit: Kit, { told, minutes }: Request, task: PupilTask
 async function forAList(kit: Kit, { thoughts, chosen, minutes, told }: Request): Promise<Outline> {
   const doable = thoughts.filter(({ kind, words }) => kind !== 'feeling' && kind !== 'done' && !findNeed(words));
   const read = await Promise.all(doable.filter(({ kind }) => kind !== 'event').map((thought) => asJob(kit, thought)));
-  const isOnlyVague = ({ task, thought }: Job) => task && isVague(task) && thought.kind === 'remark';
-  const jobs = read.filter((job) => (job.thought.kind !== 'remark' || job.task) && !isOnlyVague(job));
-  const events = doable.filter(({ kind }) => kind === 'event');
+  // "My essay is late" names a job, but "it is so boring" does not.
+  const jobs = read.filter(({ thought, task }) => thought.kind !== 'remark' || (task && !isVague(task)));
+  const events = doable.filter((thought) => !jobs.some((job) => job.thought === thought) && isWorthKeeping(thought));
   if (jobs.length > 1) return withReminders(inTurn(jobs, minutes), events);
   const [only] = jobs;
   const isKnown = only?.task && !isVague(only.task);
@@ -47,14 +53,27 @@ export async function chooseOutline(kit: Kit, request: Request): Promise<Outline
   const { told, thoughts, chosen, minutes } = request;
   if (chosen.id === 'task-many') return forAList(kit, request);
 
-  const found = await findTask(kit, told, chosen.family);
+  const withoutDone = thoughts
+    .filter(({ kind }) => kind !== 'done')
+    .map(({ words }) => words)
+    .join('. ');
+  const found = await findTask(kit, thoughts.some(({ kind }) => kind === 'done') ? withoutDone : told, chosen.family);
   // A vague word such as "homework" says less than the chip does.
   const isWrittenQuestions = chosen.family === 'writing' && /question|sheet/i.test(told);
   const task = found && (!isVague(found) || chosen.id === 'task-any' || isWrittenQuestions) ? found : chosen;
   const halfWay = thoughts.some(({ kind }) => kind === 'done') && (await fromHalfWay(kit, request, task));
   if (halfWay) return halfWay;
-  const parts = partsNeeded(told);
-  if (parts.length > 1) return ownParts(task, told, parts);
+  const parts = task.family === 'getting ready' ? [] : partsNeeded(told);
+  // The parts of a poster are all of the work, but those of a report only come on top of the writing.
+  if (parts.length > 1 && (task.family !== 'writing' || task.general)) return ownParts(task, told, parts);
+
+  // What follows "pack my bag" is what goes in it.
+  if (
+    chosen.family === 'getting ready' &&
+    task.family === chosen.family &&
+    /\b(?:need|bring|take|with)\b(?! to)/i.test(told)
+  )
+    return brokenDown(task, told);
 
   const named = thoughts.filter(({ kind, words }) => (kind === 'instruction' || kind === 'name') && !findNeed(words));
   const jobs = (await Promise.all(named.map((thought) => asJob(kit, thought)))).filter(
@@ -73,5 +92,7 @@ export async function chooseOutline(kit: Kit, request: Request): Promise<Outline
     (steps.length === 2 && !coversBoth && (task.general || task.broad || task.family === 'tidying'))
   )
     return ownSteps(kit, steps);
-  return { ...brokenDown(task, told), isGeneral: told !== '' && (!found || task.id === 'task-any') };
+  const skill = task.general && !task.cue?.test(told) ? await findSkill(kit, told) : undefined;
+  if (skill) return fromSkill(skill, minutes);
+  return { ...brokenDown(task, told), isGeneral: told !== '' && task.id === 'task-any' };
 }

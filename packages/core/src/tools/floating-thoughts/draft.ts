@@ -28,6 +28,7 @@ const TASK_OF_KIND: Record<InputsOf<typeof floatingThoughts>['kind'], string> = 
 const GENERAL_NOTE = 'These are general steps that fit most tasks. An adult can help you make them fit yours.';
 const NO_HOMEWORK = 'This tool does not do the work for you. It makes the work smaller.';
 const NOT_UNDERSTOOD = /\bdon’t (?:get|understand|know how)\b/i;
+const MOST_RULES = 2;
 const LONG_STRETCH = 25;
 
 export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: written, minutes }, kit) => {
@@ -70,6 +71,16 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
     amount && ![done, start.text, ...today.map(({ text }) => text)].some((text) => text.includes(amount.split(' ')[0]!))
       ? [{ text: `The whole task is ${amount}. It can take more than one go to get there.`, picture: 'bullseye' }]
       : [];
+  const rules = thoughts
+    .filter(({ kind }) => kind === 'rule')
+    .filter(({ words }) => !done.includes(words.split(' ').pop()!))
+    .slice(0, MOST_RULES)
+    .map(({ words }): Draft => ({
+      label: 'Check',
+      text: `Your task says ${inQuotes(words)}.`,
+      picture: 'bullseye',
+      fixed: true,
+    }));
   return {
     title: title ?? capitalise(taskName(told) ?? name ?? chosen.name),
     notes,
@@ -84,7 +95,11 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
       {
         heading: HEADINGS.done,
         shape: 'list',
-        slots: [...(later.length > 0 ? [forToday, { ...finished, label: 'In the end' }] : [finished]), ...target],
+        slots: [
+          ...(later.length > 0 ? [forToday, { ...finished, label: 'In the end' }] : [finished]),
+          ...rules,
+          ...target,
+        ],
       },
     ],
   };

@@ -88,7 +88,7 @@ export function ownParts(task: PupilTask, told: string, parts: string[]): Outlin
       .filter((part) => !(startsOnAPart && /\btitle\b/.test(part)))
       .map((part) => ({ text: stepForPart(part), picture: 'puzzle-piece', minutes: OWN_STEP_MINUTES, fixed: true })),
     canWait: [NEATENING],
-    done: `It has ${listOf(parts)}.`,
+    done: `You have a first go at ${listOf(parts)}.`,
   };
 }
 
@@ -124,7 +124,13 @@ function minutesFor({ thought, task }: Job): number {
   return isQuick ? QUICK_JOB_MINUTES : LONG_JOB_MINUTES;
 }
 
+const isUnderWay = ({ thought, task }: Job) =>
+  ['writing', 'making', 'project'].includes(task?.family ?? '') &&
+  /\b(?:finish|late|coursework|sketchbook|half)\b/i.test(thought.words);
+
 function startOf(job: Job): Draft {
+  if (isUnderWay(job))
+    return { label: labelOf(job), text: 'Put it in front of you, and find where you stopped.', picture: 'open-hands' };
   return { ...brokenDown(job.task ?? taskById('task-any'), job.thought.words).start, label: labelOf(job) };
 }
 
@@ -132,9 +138,12 @@ function turnOf(job: Job): Outline['chunks'][number] {
   const { thought, task } = job;
   const isSetLength = statedMinutes(thought) > 0 || task?.family === 'getting ready';
   const chunk = { minutes: minutesFor(job), isSetLength, picture: task?.start.picture ?? 'bullseye', fixed: true };
+  // Work that is late or being finished may be past the library's usual first moves.
+  if (task && isUnderWay(job))
+    return { ...chunk, label: labelOf(job), text: 'Work on the next part that is not done yet. Mark where you stop.' };
   if (task) return { ...chunk, label: labelOf(job), text: worded(task.inOneGo, thought.words) };
   if (thought.kind === 'instruction') return { ...chunk, text: asStep(thought.words) };
-  return { ...chunk, label: labelOf(job), text: 'Get what you need for this, and do its first small part.' };
+  return { ...chunk, label: labelOf(job), text: 'Get what you need for this. Do the part that matters most.' };
 }
 
 /** The most pressing jobs that fit the time, and always two. */

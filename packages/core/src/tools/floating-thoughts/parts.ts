@@ -30,9 +30,14 @@ export const partsLeft = (text: string): string[] => listed(LEFT.exec(text)?.[1]
 
 const HOW_TO: readonly (readonly [RegExp, string])[] = [
   [/\b(?:title|heading|name)s?\b/i, 'Write it big, near the top.'],
+  [/\bcover\b/i, 'Put the title, your name and one picture on it.'],
+  [/\btimeline\b/i, 'List the dates in order, then mark them on a line.'],
+  [/\b(?:bibliography|sources|references)\b/i, 'List the books and web pages you used.'],
+  [/\b(?:graphs?|charts?|tables?)\b/i, 'Label it first, then put in the numbers.'],
+  [/\b(?:introduction|conclusion)\b/i, 'Two or three sentences is enough for now.'],
   [/\b(?:facts?|information|reasons?|examples?|quotes?)\b/i, 'Find and write one at a time.'],
   [/\b(?:pictures?|drawings?|diagrams?|maps?|flags?|images?|photos?)\b/i, 'A quick, simple one is enough for now.'],
-  [/\b(?:paragraphs?|sentences?|description|explanation)\b/i, 'Note your ideas first, then write them out.'],
+  [/\b(?:writing|paragraphs?|sentences?|description|explanation)\b/i, 'Note your ideas first, then write them out.'],
 ];
 
 export const stepForPart = (part: string): string =>

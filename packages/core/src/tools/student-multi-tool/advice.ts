@@ -98,3 +98,20 @@ export function inOrder(steps: string[], hasGap: boolean): Advice {
     who: SET_THE_WORK,
   };
 }
+
+/** A question that the pupil copied in. It gets a way in, and never its answer. */
+export const answering = (question: string, hasNumbers: boolean): Advice => ({
+  why: `The part you need to answer is ${quoted(question)} ${hasNumbers ? 'The numbers are facts to use.' : 'Its first word tells you what kind of answer to give.'}`,
+  options: hasNumbers
+    ? [
+        'Circle each number, and write what it stands for.',
+        'Draw what is happening, with a line or boxes. Mark the part you need to find.',
+      ]
+    : [
+        'Underline its key words. Look for them in your book or notes.',
+        'Turn the question into the start of your answer. Then add what you found.',
+      ],
+  silent: 'Write down what you know so far. Put a question mark after it, and show it.',
+  words: `I am stuck on ${quoted(question)} Can you give me a hint?`,
+  who: SET_THE_WORK,
+});

@@ -8,15 +8,23 @@ import { asSpeech, withParticulars, type Particulars } from '../../practice/pupi
 import { tidy } from '../../practice/pupil-words/tidy';
 import { findSaying } from '../../practice/sayings';
 import { capitalise, oneLine, shorten } from '../../text/words';
-import { explainingCommand, explainingSaying, explainingTerm, inOrder, oneInstruction, REQUESTING } from './advice';
+import {
+  answering,
+  explainingCommand,
+  explainingSaying,
+  explainingTerm,
+  inOrder,
+  oneInstruction,
+  REQUESTING,
+} from './advice';
 import { HEADINGS, type studentMultiTool } from './form';
-import { askedAbout, particularsIn } from './particulars';
+import { askedAbout, particularsIn, pastedQuestion } from './particulars';
 
 const GENERAL_NOTE = 'These are general ideas. They may not fit all that you wrote.';
 const UNKNOWN_SAYING_NOTE = 'This tool does not know those words, and will not guess. Here is how to find out.';
 const LONGEST_QUOTE = 240;
 const LOST_A_PART =
-  /\b(?:forg[eo]t|can’t remember|didn’t (?:hear|catch)|something else|other stuff|the rest|more things)\b/i;
+  /\b(?:forg[eo]t|can’t remember|didn’t (?:hear|catch)|something|other stuff|the rest|more things)\b/i;
 
 interface Choice {
   advice: Advice;
@@ -32,6 +40,8 @@ function aboutInstructions(told: string): { exact?: Advice; fallback?: Advice } 
   const named = asked && findSaying(`it says ${asked}`);
   const term = asked && !named ? explainingTerm(asked) : undefined;
   if (named || term) return { exact: named ? explainingCommand(named, steps[0]) : term };
+  const question = pastedQuestion(told);
+  if (question && steps.length === 0) return { exact: answering(question, /\d/.test(told.replace(/^q\w* ?\d+/i, ''))) };
   if (steps.length > 1) return { exact: inOrder(steps, LOST_A_PART.test(told)) };
   const saying = findSaying(steps[0] ? `it says ${steps[0]}` : told);
   if (saying) return { exact: explainingCommand(saying, steps[0]) };
@@ -49,11 +59,11 @@ async function choose(kit: Kit, topic: HelpTopic, told: string, particulars: Par
   const asksForAMeaning = topic === 'what did they mean' || (!situation && /\bmean[st]?\b/i.test(told));
   const saying = asksForAMeaning ? findSaying(told) : undefined;
   if (saying) return { advice: explainingSaying(saying) };
-  if (situation && !situation.general && !(situation.broad && fallback)) return { advice: situation };
+  if (situation && !(situation.broad && fallback)) return { advice: situation };
   if (fallback) return { advice: fallback };
   if (topic === 'asking a teacher' && particulars.wish) return { advice: REQUESTING };
   if (topic === 'what did they mean') return { advice: generalSituation(topic), note: UNKNOWN_SAYING_NOTE };
-  return { advice: situation ?? generalSituation(topic), note: situation ? undefined : GENERAL_NOTE };
+  return { advice: generalSituation(topic), note: GENERAL_NOTE };
 }
 
 function sectionsOf({ advice, isUrgent }: Choice, particulars: Particulars, details: string): Plan['sections'] {

@@ -1,6 +1,6 @@
 // Turns what a pupil told us into things that they can say. Each is their own clause, so it is true as far as they are.
 import type { Clause } from '../../practice/pupil-words/clauses';
-import { isRealWord } from '../../practice/pupil-words/dictionary';
+import { isSpelt } from '../../practice/pupil-words/tidy';
 import { startsWithVerb } from '../../practice/pupil-words/verbs';
 import { capitalise, wordsOf } from '../../text/words';
 
@@ -13,6 +13,9 @@ const ABOUT_THE_TEACHER = /\b(?:he|she|they|him|her|his|miss|sir|mrs?|ms|teacher
 const ABOUT_THE_ASKING =
   /\b(?:ask\w*|tell|what to say|how to say|email|hand up|in trouble|detention|told off|get (?:mad|cross|angry)|shout\w*|embarrass\w*)\b|^I(?: don’t know| need help|’m (?:too |really )?(?:scared|nervous|shy|worried))(?: what to do| how| why)?$/i;
 const STARTS_A_STATEMENT = /^(?:I|my|the|it’s|it|there’s|there|we|our|someone|people|this)\b/i;
+/** It needs what came before, unlike "it's too loud". */
+const POINTS_BACK =
+  /^(?:it|this)\b(?!(?:’s| is) (?:\w+ )?(?:loud|noisy|hot|cold|boiling|freezing|bright))|\b(?:it|them|that)$/i;
 const HAS_A_VERB =
   /^I\b|’(?:s|t)\b|\b(?:is|are|was|were|has|have|had|hurts?|keeps?|makes?|gives?|gets?|goes|won|\w+ed|\w+[^s]s (?:his|her|me|my|all|so|too|and)|broke|ran|went|died)\b/i;
 
@@ -24,11 +27,6 @@ const AFTER_THE_WISH = / (?:please|how do I|without)\b.*/i;
 const NOT_A_REQUEST =
   /^(?:ask|tell|say|know|be|stop|hit|hurt|punch|kick|run away|cheat|lie|email|talk|speak|explain|cry|make)\b/i;
 const LONGEST_WISH = 14;
-
-const isSpelt = (text: string) =>
-  (text.match(/(?<![\p{L}\d’])\p{Ll}{3,}(?![\p{L}\d’])/gu) ?? []).every(
-    (word) => isRealWord(word) || /^(?:maths|laptop|online|vocab|nan|app|texted)$/.test(word),
-  );
 
 const isSayable = (text: string, longest: number) =>
   wordsOf(text).length <= longest && isSpelt(text) && !NOT_FOR_SAYING.test(text);
@@ -65,9 +63,7 @@ function isFact({ words }: Clause): boolean {
 export function ownStatement(clauses: Clause[]): string | undefined {
   const at = clauses.findIndex(isFact);
   const [first, next] = [clauses[at], clauses[at + 1]];
-  // "It" needs what came before it.
-  if (!first || (at > 0 && /^(?:it|this)\b|\b(?:it|them|that)$/i.test(first.words) && !wishIn(clauses[at - 1]!)))
-    return undefined;
+  if (!first || (at > 0 && POINTS_BACK.test(first.words))) return undefined;
   if (!next || !isFact(next)) return `${capitalise(first.words)}.`;
   const joined = `${first.words} ${next.link} ${next.words}`;
   const isOneSentence = ['because', 'but', 'and', 'so'].includes(next.link) && isSayable(joined, LONGEST_STATEMENT);
@@ -75,7 +71,7 @@ export function ownStatement(clauses: Clause[]): string | undefined {
 }
 
 const DEEDS =
-  'broke|lost|ripped|tore|ruined|dropped|spilled|spilt|knocked|took|stole|hid|threw|ate|read|used|copied|shouted|yelled|snapped|swore|laughed|called|said|told|lied|blamed|ignored|left|forgot|pushed|hit|kicked|bumped|tripped|grabbed|deleted|destroyed|blew|killed|cheated|shared|posted|sat|went|picked|chose|promised|cancelled|ditched|scribbled|drew|rubbed|stepped|stood|beat|changed|invited|borrowed|showed|made|walked|played|didn’t|wouldn’t';
+  'broke|lost|ripped|tore|ruined|dropped|spilled|spilt|knocked|took|stole|hid|threw|ate|read|used|copied|shouted|yelled|snapped|swore|laughed|called|said|told|lied|blamed|ignored|left|forgot|pushed|hit|kicked|bumped|tripped|grabbed|deleted|destroyed|blew|killed|cheated|shared|posted|sat|went|picked|chose|promised|cancelled|ditched|scribbled|drew|rubbed|stepped|stood|beat|changed|invited|borrowed|showed|made|moved|quit|won|walked|played|didn’t|wouldn’t';
 const ADVERBS = String.raw`(?:(?:accidentally|just|kind of|even|only|got \w+ and) )?`;
 const MY_DEED = new RegExp(String.raw`^(?:now |then |yesterday |today )?I ${ADVERBS}((?:${DEEDS}) .+)`, 'i');
 const THEIR_DEED = new RegExp(
@@ -87,7 +83,7 @@ const THE_OTHER =
 const THEIRS =
   /\b(?:my (?:best |little |big )?(?:friend|mate|sister|brother|cousin|partner)’?s|his|her|their|\p{Lu}\p{Ll}+’s)(?= )/gu;
 const TOLD_OFF_THE_POINT =
-  /^(?:didn’t (?:mean|do|know|even|want)|said sorry|told (?:the teacher|miss|sir|on)|lost (?:the game|at))\b/i;
+  /^(?:told (?:him|her|them|my \w+)|didn’t (?:mean|do|know|even|want)|said sorry|told (?:the teacher|miss|sir|on)|lost (?:the game|at))\b/i;
 
 /** A clause about the other person, turned to face them: "broke his model" becomes "broke your model". */
 function toTheirFace(deed: string): string {
@@ -111,6 +107,12 @@ function deedIn(clauses: Clause[], pattern: RegExp): string | undefined {
 
 /** What the pupil did, to go after "I am sorry I". */
 export const myDeed = (clauses: Clause[]): string | undefined => deedIn(clauses, MY_DEED);
+
+const THEIR_HABIT =
+  /^(?:he|she|they|my (?:best |little |big )?(?!teacher)\w+) (?:keeps?|is always|won’t stop) (\w+ing .+)/i;
+
+/** What the other person keeps doing, to go after "when you keep". */
+export const theirHabit = (clauses: Clause[]): string | undefined => deedIn(clauses, THEIR_HABIT);
 
 /** What the other person did, to go after "when you". */
 export const theirDeed = (clauses: Clause[]): string | undefined => deedIn(clauses, THEIR_DEED);

@@ -4,17 +4,27 @@ import { asYours } from '../../practice/pupil-words/pronouns';
 import type { Particulars } from '../../practice/pupil-words/slots';
 import { nameOfWork, workIn } from '../../practice/pupil-words/work-name';
 import { wordsOf } from '../../text/words';
-import { myDeed, ownStatement, ownWish, theirDeed } from './own-words';
+import { myDeed, ownStatement, ownWish, theirDeed, theirHabit } from './own-words';
 
 const PEER =
   /\b(?:my|our) ((?:best |little |big |lab |older |younger )?(?:friends?|mates?|sister|brother|cousin|partner))(?![\w’])/i;
 const TEACHER =
   /\b(?:(?:Mrs?|Ms|Dr|Miss)\.? \p{Lu}\p{Ll}+|(?:[Mm]y|[Tt]he|[Oo]ur) (?:(?:maths|math|science|English|history|geography|art|music|drama|French|Spanish|PE|supply|form) )?(?:teacher|coach|tutor|librarian))\b/u;
 const SCHOOL_ADULT = /\b(?:teacher|miss|sir|sub|report|marked|feedback|my (?:work|book|test|essay|homework))\b/i;
-const FAMILY = /^(?:my )?(mum|mom|dad|nan|nana|gran|grandma|grandad|grandpa|aunt|auntie|uncle|stepdad|stepmum)\b/i;
+const FAMILY =
+  /^(?:my )?(mum|mom|dad|nan|nana|gran|grandma|grandad|granddad|grandpa|aunt|auntie|uncle|stepdad|stepmum)\b/i;
 const GAME =
   /\b(?:football|soccer|basketball|netball|cricket|rugby|tennis|table tennis|dodgeball|kickball|handball|volleyball|hockey|rounders|tag|tig|four ?square|gaga ball|hide and seek|skipping|jump rope|hopscotch|manhunt|bulldog|chess|Uno|Minecraft|Roblox|Fortnite|(?:Pokemon )?cards|Pokemon|Lego)\b/i;
-const CLUB = /\b(?:(?!a |the |my |this |that |to |join |school |new |any )\w+ (?:club|team)|choir|orchestra)\b/i;
+const ACTIVITY =
+  /\b(?:kids|girls|boys|people|everyone|they|class|friends|group|others)(?: in my \w+)?(?: all| always)? (?:do|play|plays|does|are doing|are playing|trade|swap|make|build|are making|are building) (?!not\b|it\b|with|together|without|me\b|fun\b|up\b)(.+)/i;
+const AFTER_AN_ACTIVITY = / (?:at|on|in|every|and|all|during|together)\b.*/i;
+const SHARED = /\bI (?:like|love) (?!it\b|that\b|them\b)(\w+(?: \w+)??) (?:too|as well)\b/i;
+const TO_DO_FOR = /\bto do (?:for|in|with|on) (?!it\b|them\b|this\b)(.+)/i;
+const JOINING = /^(?:play|join|sit|help|have a go|go on|hang out)\b.+/;
+const LESSON =
+  /\b(?:we’re|we are|we were) (?:doing|learning about|making|starting) (?:a thing (?:with|on|about) |something (?:with|on|about) )?(?!it\b|this\b|something|a thing)(.+)/i;
+const CLUB =
+  /\b(?:(?!a |the |my |this |that |to |join |school |new |any )\w+ (?:club|team|group(?= at| in| after))|choir|orchestra)\b/i;
 const EVENT = /\b(?:party|disco|sleepover|dance|prom|trip|camp|residential)\b/i;
 const THING =
   /\b(?:lost|forgot|forgotten|left|find|took|taken|takes|taking|broke|broken|ripped|stole|borrowed|ruined|using|used|bring|read|have) my ((?:(?:PE|reading|library|water|pencil|school|maths|math|science|new|favou?rite|Lego|Pokemon|swimming|gym|lunch|homework|permission|bus|English|exercise) ){0,2}\w+)/i;
@@ -22,14 +32,14 @@ const QUESTION = /\b(?:questions?|number|q) ?(\d{1,3}[a-d]?)\b/i;
 const STUCK_ON =
   /\b(?:don’t (?:get|understand)|stuck (?:on|with)|help (?:with|on)|confused (?:about|by|with)|(?:explained|explain|doing|learning)(?= \w)) (.+)/i;
 const AFTER_A_NAME =
-  / (?:and|at all|in class|again|twice|today|even|yet|\d+ times|so|really|too|like|for (?:me|tomorrow))\b.*/i;
+  / (?:without|and|at all|in class|again|twice|today|even|yet|\d+ times|so|really|too|like|for (?:me|tomorrow))\b.*/i;
 const IN_QUOTES = /["“‘]([^"”]{1,80}?)["”]|(?:^| )'([^']{1,80})'/;
 const REPORTED =
   /\b(?:said|says|saying|wrote|writes|texted|replied|sent|commented|shouted|(?:told|tells|called|calls) (?:me|us))(?: me| back| that(?= (?:I|my|it|we|you)\b)| to me| just)* (?:to )?(.+)/i;
 const ASKED_ABOUT =
   /\bwhat (?:does|do|is) (?:it mean (?:when|if) \w+ says? )?(.+?)(?: even)? (?:mean|means)\b|\bwhat (.+?) (?:means|mean|meant|is|are)\b|\bwhat(?:’s| is| are) (an? .+|\w+$)/i;
 const AFTER_THE_WORDS =
-  / (?:what (?:does|did|do|is) |is that|was that|when (?:I|we|he|she)|after (?:I|we)|(?:on|in|next to) my (?:\w+ )?(?:work|book|test|essay|story|homework|report)|and |in a \w+ (?:voice|way)|to me).*/i;
+  / (?:what (?:does|did|do|is) |is that|was that|when (?:I|we|he|she)|after (?:I|we)|(?:on|in|next to) my (?:\w+ )?(?:work|book|test|essay|story|homework|report)|and (?!so\b)|in a \w+ (?:voice|way)|to me).*/i;
 const THEIR_TOPIC = /\b(?:talks?|talking|on) about ([\w’]+(?: (?!and|all|at|in|I|every)[\w’]+)?)/i;
 const MY_INTEREST =
   /\bI (?:only |just |really )?(?:know about|like|love|(?:talk|talking) about|am into)(?: talking about)? ((?!to|it|them|that|being)[\w’]+(?: (?!and|all|at|in|too|a|so)[\w’]+)?)/i;
@@ -90,6 +100,7 @@ export function particularsIn(told: string): Particulars {
   const said = saidIn(told, clauses);
   const work = workIn(told);
   const question = QUESTION.exec(told)?.[1];
+  const lesson = short((firstIn(clauses, LESSON) ?? firstIn(clauses, TO_DO_FOR))?.replace(AFTER_A_NAME, ''), 5);
   const wish = ownWish(clauses);
   const hardPart = nameOfWork(firstIn(clauses, STUCK_ON)?.replace(AFTER_A_NAME, '') ?? '');
   const stuckOn = short(hardPart, 6) ?? (question && `question ${question}`);
@@ -105,7 +116,12 @@ export function particularsIn(told: string): Particulars {
     said: said && `“${said}”`,
     youSaid: reminderOf(said, told),
     game: GAME.exec(told)?.[0],
-    club: CLUB.exec(told)?.[0].replace(/^.* team$/, 'the $&'),
+    activity: GAME.exec(told)?.[0] ?? short(firstIn(clauses, ACTIVITY)?.replace(AFTER_AN_ACTIVITY, ''), 4),
+    joinWish:
+      wish && JOINING.test(wish) && !/\b(?:them|their)\b/.test(wish)
+        ? `Can I ${wish.replace(/ with (?:the )?(?:other )?(?:kids|girls|boys|people|others|children)\b/, ' with you')}?`
+        : undefined,
+    club: CLUB.exec(told)?.[0].replace(/^.* (?:team|group)$/, 'the $&'),
     event,
     anEvent: event && `a ${event}`,
     goTo: event && `go to the ${event}`,
@@ -126,6 +142,18 @@ export function particularsIn(told: string): Particulars {
     myDeed: deed,
     iDid: deed && `I ${deed}`,
     theirDeed: theirDeed(clauses),
+    theirHabit: theirDeed(clauses) ? undefined : theirHabit(clauses),
+    keepDoing: theirHabit(clauses)?.replace(/^/, 'keep '),
+    shared: SHARED.exec(told)?.[1],
+    mySide: theirDeed(clauses) ? undefined : deed,
+    lesson,
+    yourLesson: lesson && asYours(lesson),
     ...sumIn(told),
   };
+}
+
+/** A question copied from the work, as against one that the pupil is asking us. */
+export function pastedQuestion(told: string): string | undefined {
+  const question = /(?:^|[.:] |["“])((?:How|What|Why|Which|Who|Where|When)\b[^.?!]{8,100}\?)/i.exec(told)?.[1];
+  return question && !/\b(?:I|we|my|mean|do you do)\b/i.test(question) ? question : undefined;
 }
