@@ -63,3 +63,6 @@ export function overlap(first: string, second: string): number {
   const shared = [...a].filter((word) => b.has(word)).length;
   return shared / (a.size + b.size - shared || 1);
 }
+
+/** As 12,000. The first use of `toLocaleString` would cost a tap 30 ms. */
+export const thousands = (count: number): string => String(count).replace(/\B(?=(?:\d{3})+$)/g, ',');

@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { languageProblem } from '../lesson/language';
 import { lengthAsTyped } from '../safety/names';
-import { characterCount } from '../text/words';
+import { characterCount, thousands } from '../text/words';
 import { isTextField, textLimit, type FieldDef, type FieldValue, type Inputs, type ListRow } from './tool';
 
 export const ROW_NAME_LIMIT = 60;
@@ -32,7 +32,6 @@ function wholeNumber({ min, max }: { min: number; max: number }) {
 }
 
 function text(limit: number) {
-  const thousands = (count: number) => count.toLocaleString('en');
   return v.pipe(
     v.string('This must be text.'),
     v.trim(),

@@ -1,5 +1,5 @@
 import { firstParts, joinParts, lessonParts } from '@inclusive/core/edit/lesson-parts';
-import { characterCount } from '@inclusive/core/text/words';
+import { characterCount, thousands } from '@inclusive/core/text/words';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
@@ -9,8 +9,6 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import type { ToolForm } from './useToolForm';
-
-const thousands = (count: number) => count.toLocaleString('en');
 
 interface PartsDialogProps {
   whole: string;

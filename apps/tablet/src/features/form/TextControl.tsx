@@ -1,4 +1,4 @@
-import { characterCount, cut } from '@inclusive/core/text/words';
+import { characterCount, cut, thousands } from '@inclusive/core/text/words';
 import { textLimit, type TextField } from '@inclusive/core/tools/tool';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
@@ -27,7 +27,6 @@ export function TextControl({ field, form, error, onNeedsHelp }: TextControlProp
   const { key, label, hint, chips, deviceOnly } = field;
   const text = String(form.inputs[key]);
   const [count, limit] = [characterCount(text.trim()), textLimit(field)];
-  const shownLimit = limit.toLocaleString('en');
   return (
     <View style={styles.control}>
       <Field label={label} hint={hint} error={error} optional={!field.required}>
@@ -54,11 +53,11 @@ export function TextControl({ field, form, error, onNeedsHelp }: TextControlProp
         />
       </Field>
       {count > limit * NEAR_LIMIT && count <= limit && (
-        <Text variant="hint">{`${count.toLocaleString('en')} of ${shownLimit} characters`}</Text>
+        <Text variant="hint">{`${thousands(count)} of ${thousands(limit)} characters`}</Text>
       )}
       {count > limit && (
         <Button
-          label={`Keep the first ${shownLimit} characters`}
+          label={`Keep the first ${thousands(limit)} characters`}
           onPress={() =>
             field.lesson
               ? form.setLesson(text.trim(), { fileName: form.fileName })
