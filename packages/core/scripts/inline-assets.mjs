@@ -2,6 +2,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create as readFont } from 'fontkit';
+import { optimize } from 'svgo';
 import { PICTURE_IDS } from '../src/pictures/catalogue.ts';
 
 const require = createRequire(import.meta.url);
@@ -28,7 +29,10 @@ const icons = {
 };
 const unknown = PICTURE_IDS.filter((id) => !icons[id]);
 if (unknown.length > 0) throw new Error(`OpenMoji has no ${unknown.join(', ')}. Correct pictures/catalogue.ts.`);
-const art = Object.fromEntries(PICTURE_IDS.map((id) => [id, icons[id].body]));
+// A tenth of a unit is a 720th of a picture, and the finer digits were two fifths of the download.
+const ROUNDING = { floatPrecision: 1, plugins: ['convertPathData'] };
+const rounded = (body) => optimize(`<svg>${body}</svg>`, ROUNDING).data.replace(/^<svg>|<\/svg>$/g, '');
+const art = Object.fromEntries(PICTURE_IDS.map((id) => [id, rounded(icons[id].body)]));
 writeModule('pictures/art', 'OpenMoji, CC BY-SA 4.0.', 'ART', 'Record<string, string>', art);
 
 const FONT_CREDIT = 'Lexend, SIL Open Font License 1.1.';

@@ -1,5 +1,3 @@
-import { Lexend_400Regular } from '@expo-google-fonts/lexend/400Regular';
-import { Lexend_600SemiBold } from '@expo-google-fonts/lexend/600SemiBold';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -8,6 +6,7 @@ import { DataProvider } from '../data/provider';
 import { ElsewherePrompt } from '../features/school/ElsewherePrompt';
 import '../platform/leaving';
 import { GestureRoot } from '../platform/swipe';
+import { FONTS } from '../ui/fonts';
 import { ThemeProvider, useTheme } from '../ui/theme';
 
 export { CrashScreen as ErrorBoundary } from '../features/home/CrashScreen';
@@ -36,7 +35,7 @@ function WithSettings() {
 }
 
 export default function RootLayout() {
-  const [fontsLoaded, fontError] = useFonts({ Lexend_400Regular, Lexend_600SemiBold });
+  const [fontsLoaded, fontError] = useFonts(FONTS);
   return (
     <GestureRoot>
       <StatusBar style="auto" />

@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { claimStorage, restart } from '../platform/storage-access';
 import { STORED, StoreContext, useObservable } from './hooks';
 import { IdleLock } from './idle-lock';
@@ -36,10 +36,9 @@ function withQueries(store: Store): Opened {
 
 // Outside React, because the router can mount its root again, and the database can be opened only once.
 const outcome = observable<Opened | Problem | undefined>(undefined);
-let hasStarted = false;
 
-function start() {
-  hasStarted = true;
+/** Call once, as early as can be: the database then opens while the router loads. */
+export function openData() {
   outcome.set(undefined);
   claimStorage(outcome.set)
     .then(openOnDevice)
@@ -47,15 +46,11 @@ function start() {
     .catch((error) => outcome.set(error instanceof NewerDatabaseError ? 'newer' : 'unreadable'));
 }
 
-/** Opens the database, then draws its children. If it cannot, it says why and leaves the file alone. */
+/** Draws its children once `openData` has opened the database. If it cannot, it says why and leaves the file alone. */
 export function DataProvider({ children }: { children: ReactNode }) {
   const opened = useObservable(outcome);
-  useEffect(() => {
-    if (!hasStarted) start();
-  }, []);
-
   if (!opened) return null;
-  if (typeof opened === 'string') return <StartProblem problem={opened} onRetry={() => restart(start)} />;
+  if (typeof opened === 'string') return <StartProblem problem={opened} onRetry={() => restart(openData)} />;
   return (
     <StoreContext value={opened.store}>
       <QueryClientProvider client={opened.client}>

@@ -1,8 +1,8 @@
-import { pictureSvg } from '@inclusive/core/pictures/art';
+import { pictureBody } from '@inclusive/core/pictures/art';
 import { isPhoto } from '@inclusive/core/shapes/photo';
 import { memo } from 'react';
 import { Image, View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { Drawing } from '../platform/drawing';
 import { useTheme } from './theme';
 import { radius } from './tokens';
 
@@ -12,9 +12,7 @@ export const Picture = memo(function Picture({ id, size }: { id: string | undefi
   const borderRadius = Math.min(radius.sheet, size / 5);
   if (isPhoto(id))
     return <Image aria-hidden source={{ uri: id }} style={{ width: size, height: size, borderRadius }} />;
-  const svg = id && pictureSvg(id);
-  if (!svg) return null;
-  const drawn = Math.round(size * 0.84);
+  if (!id || !pictureBody(id)) return null;
   return (
     <View
       aria-hidden
@@ -27,7 +25,7 @@ export const Picture = memo(function Picture({ id, size }: { id: string | undefi
         backgroundColor: colors.pictureGround,
       }}
     >
-      <SvgXml xml={svg} width={drawn} height={drawn} />
+      <Drawing id={id} size={Math.round(size * 0.84)} />
     </View>
   );
 });
