@@ -34,7 +34,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
     'assessment',
     label(`(?:\\w+ )?assess(?:ment|ing)(?: \\w+){0,2}|(?:\\w+ ){0,2}standards?(?: \\w+)?|evaluation|rubric|answers?(?: key)?
       |(?:possible|sample|expected) (?:responses|answers)|checking|mark scheme|afl|ngss|ccss|learning outcomes?\\W.*|.{0,20}curriculum.{0,20}|goals and .*
-      |evidence of learning|what to look for`),
+      |evidence of learning|memorandum|expected learning outcomes|what to look for`),
   ],
   [
     'preparation',

@@ -100,6 +100,19 @@ describe('reading a lesson', () => {
     expect(suggested).toBe(2);
   });
 
+  it('suggests the whole lesson when its headings are only stages', () => {
+    const stage = 'Pupils roll the clay. Pupils pinch the top. Pupils press the base. Pupils wet the edge.';
+    const { choices, suggested } = activityChoices(readLesson(`# Clay\n## Shaping\n${stage}\n## Joining\n${stage}`));
+    expect([choices.length, suggested]).toEqual([3, 0]);
+  });
+
+  it.each([
+    'Lesson: Clay pots. Pupils roll the clay. Pupils pinch the top.',
+    'roll the clay > pinch the top > wet the edge > join the ends',
+  ])('finds the steps of a plan typed on one line: %s', (line) => {
+    expect(actionsIn(line).slice(0, 2)).toEqual(['Roll the clay', 'Pinch the top']);
+  });
+
   it('never throws, and every quote is in the input', () => {
     const piece = fc.oneof(
       fc.string({ unit: 'binary', maxLength: 12 }),

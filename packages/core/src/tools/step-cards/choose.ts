@@ -3,7 +3,7 @@ import { overlap } from '../../text/words';
 import type { Step } from './steps';
 
 /** Below this a card is nearly always wrong, and a blank one serves better. */
-const FAINTEST = 0.12;
+const FAINTEST = 0.18;
 const FAINTEST_STATED = 0.04;
 const SURE = 0.45;
 const SAME_STEP = 0.7;
@@ -25,7 +25,7 @@ export function chooseSteps(steps: readonly Step[], count: number): Step[] {
     const likeness = (others: Step[]) => Math.max(0, ...others.map((other) => overlap(wording(step), wording(other))));
     if (chosen.some((other) => isSameStep(step, other)) || likeness(sameVerb) >= SAME_STEP) return -Infinity;
     const finishes = ending !== undefined && isSameStep(step, ending);
-    return step.worth + (finishes ? ENDING_BONUS : 0) - 0.25 * likeness(chosen) - 0.05 * sameVerb.length;
+    return step.worth + (finishes ? ENDING_BONUS : 0) - 0.25 * likeness(chosen) - 0.08 * sameVerb.length;
   }
 
   const open = steps.filter((step) => step.worth >= (step.isStated ? FAINTEST_STATED : FAINTEST));

@@ -68,7 +68,7 @@ function wordingCues({ text, cutAt, thingFrom, isUnnamed, words, first, last }: 
 }
 
 function surroundingCues({ words, first, last, moment, directive, origin }: Proposal): string[] {
-  const before = words.slice(0, first);
+  const before = words.slice(Math.max(0, first - 30), first);
   const actor = [...before]
     .reverse()
     .find(({ bare }) => PUPILS.test(bare) || ADULT.test(bare) || /^(?:we|you)\b/.test(bare));

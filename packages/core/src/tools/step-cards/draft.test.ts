@@ -1,9 +1,12 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createComposer } from '../../compose/service';
 import { buildRequest } from '../../generation/request';
 import { standInModels } from '../../generation/stand-in';
+import { readLesson } from '../../lesson/read';
 import { readDoc } from '../../shapes/read';
 import { stepCards } from './form';
+import { proposalsOf } from './proposals';
 import { fitToCard } from './shorten';
 
 async function run(inputs, { answer, activity } = {}) {
@@ -85,6 +88,51 @@ describe('step cards', () => {
     const lesson = 'Beads are in every pot. Count them. Draw a bar chart.';
     const { texts } = await run({ lesson, stepCount: 3 }, { answer });
     expect(texts).toEqual([isKept ? answer : 'Count them.', 'Draw a bar chart.']);
+  });
+
+  it('turns a passive into an order', async () => {
+    const lesson =
+      'Pupils weigh the flour. The butter is then rubbed into the flour. The dough should be rolled into a ball.';
+    expect((await run({ lesson, stepCount: 3 })).texts).toEqual([
+      'Weigh the flour.',
+      'Rub the butter into the flour.',
+      'Roll the dough into a ball.',
+    ]);
+  });
+
+  it.each([
+    ['Tell pupils not to taste the liquid.', /taste/i],
+    ['Pupils must never run with the scissors.', /run/i],
+    ['Anyone who talks will miss break and copy the rules.', /copy/i],
+    ['The settlers were hungry and had to hunt the deer.', /hunt/i],
+  ])('makes no order out of “%s”', (sentence, order) => {
+    const proposed = proposalsOf(readLesson(`Pupils draw a table. ${sentence}`).moments).map(({ text }) => text);
+    expect(proposed).toContain('Draw a table');
+    expect(proposed.join('\n')).not.toMatch(order);
+  });
+
+  it('proposes only cards that fit, whatever is typed', () => {
+    const piece = fc.oneof(
+      fc.string({ unit: 'binary', maxLength: 8 }),
+      fc.constantFrom(
+        ...stepCards.example.lesson.split(/(?<=\s)/),
+        ' are cut ',
+        ' them',
+        ', ',
+        ' -> ',
+        '?',
+        '(',
+        '"',
+        '\n',
+      ),
+    );
+    fc.assert(
+      fc.property(fc.array(piece, { maxLength: 40, size: 'max' }), (pieces) => {
+        for (const { text } of proposalsOf(readLesson(pieces.join('')).moments))
+          expect([...text].length).toBeLessThan(90);
+      }),
+      { seed: 1, numRuns: 150 },
+    );
   });
 
   it('shortens at a clause, never mid-phrase', () => {

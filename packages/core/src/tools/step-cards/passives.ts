@@ -10,7 +10,9 @@ const ABOUT_PEOPLE =
   /\b(?:students?|pupils?|learners?|child(?:ren)?|class|they|you|it|this|that|which|who|what|there|groups?|pairs?)\b/i;
 
 function doneTo({ bare }: Word): string | undefined {
-  const [forms] = nlp(bare).tag('PastTense').verbs().conjugate() as { Infinitive?: string }[];
+  const word = nlp(bare);
+  word.tag('PastTense');
+  const [forms] = word.verbs().conjugate() as { Infinitive?: string }[];
   const verb = forms?.Infinitive;
   return verb && isDoingVerb(verb) && (verb !== bare || /^(?:put|cut|set|spread|read|split)$/.test(bare))
     ? verb

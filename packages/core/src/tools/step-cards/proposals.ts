@@ -8,7 +8,7 @@ import { questionIn } from '../../lesson/questions';
 import { whileTeacherLeads } from '../../lesson/teacher-led';
 import { firstWord } from '../../lesson/verbs';
 import { namesDeclinedPractice } from '../../safety/declined';
-import { withoutFullStop } from '../../text/words';
+import { withoutFullStop, wordsOf } from '../../text/words';
 import { withArticles } from './articles';
 import { isForPupil } from './faults';
 import { passivePhrases } from './passives';
@@ -37,21 +37,28 @@ export interface Proposal extends Reading {
   isUnnamed?: boolean;
 }
 
-/** A sentence is tagged and searched only this far. */
-const LONGEST_SENTENCE = 500;
+/** How many words back a thing is looked for. */
+const REACH = 25;
 const ASKS = /^["“]?(?:wh(?:at|y|ich|o|ere|en(?= (?:do|did|is|was|would)\b))|how|is|are|was|does|did|would|should)\b/i;
 const LEAD =
   /^(?:when(?:ever)?|wherever|(?:each|every) time|(?:on|in|at|under|next to|beside|with) (?:the|an?|your|their|each))\b/i;
 
 const isTerse = (sentence: string) => sentence.length < 45 && !/\b(?:the|an?|your|their)\b/i.test(sentence);
 
+/** A directive with its place: where its words stand, or for one that was reworded, the longest run of them. */
 function placed(directive: Directive, text: string, words: readonly Word[]): Reading {
   const from = text.indexOf(directive.words);
-  const inside = words.flatMap((word, place) =>
-    word.to > from && word.from < from + directive.words.length ? place : [],
-  );
-  const [first = 0, last = words.length - 1] = from < 0 ? [] : [inside[0], inside[inside.length - 1]];
-  return { origin: 'rule', directive, first, last };
+  const own = new Set(wordsOf(directive.words));
+  const isOwn = (word: Word) =>
+    from < 0
+      ? wordsOf(word.bare).some((part) => own.has(part))
+      : word.to > from && word.from < from + directive.words.length;
+  let [first, last, runStart] = [0, -1, 0];
+  words.forEach((word, place) => {
+    if (!isOwn(word)) runStart = place + 1;
+    else if (place - runStart > last - first) [first, last] = [runStart, place];
+  });
+  return { origin: 'rule', directive, first, last: Math.max(first, last) };
 }
 
 /** The pieces of a note, as its punctuation divides them. */
@@ -96,7 +103,10 @@ function withLead(readings: readonly Reading[], words: readonly Word[]): Reading
 
 function readingsOf(moment: Moment, words: readonly Word[]): Reading[] {
   const ruled = moment.directives.map((directive) => placed(directive, moment.text, words));
-  if (FOR_SOME_PUPILS.test(moment.text) || moment.label === 'preparation') return ruled;
+  const isNarrative = moment.role === 'content' && /^\p{Lu}.*\b(?:was|were|had)\b.*\.$/u.test(moment.text);
+  // A piece of a sentence about masking or a sanction could carry it past the checks on wording.
+  if (namesDeclinedPractice(moment.text)) return ruled.filter(({ first }) => first <= 3);
+  if (isNarrative || FOR_SOME_PUPILS.test(moment.text) || moment.label === 'preparation') return ruled;
   const clipped = moment.voice === 'notes';
   const guess =
     (origin: Reading['origin']) =>
@@ -142,7 +152,9 @@ function thingsBefore(reading: Reading, words: readonly Word[], earlier: readonl
     each.words === words ? each.last < reading.first : each.directive.certainty >= LIKELY;
   const action = earlier.filter(isLikely).pop();
   const isNear = action && (action.words === words || action.moment === previous);
-  const inSentence = lastThingIn(stretch(words, 0, reading.first - 1).replace(/[,:;–-]+$/, ''));
+  const inSentence = lastThingIn(
+    stretch(words, Math.max(0, reading.first - REACH), reading.first - 1).replace(/[,:;–-]+$/, ''),
+  );
   return [
     ...(isNear
       ? objectOf(action.text).map((thing) => ({ thing, from: action.words === words ? 'action' : 'last action' }))
@@ -157,22 +169,16 @@ function thingsBefore(reading: Reading, words: readonly Word[], earlier: readonl
 export function proposalsOf(moments: readonly Moment[]): Proposal[] {
   const all: Proposal[] = [];
   moments.forEach((moment, index) => {
-    const words = taggedWords(moment.text.slice(0, LONGEST_SENTENCE));
+    const words = taggedWords(moment.text);
     const start = all.length;
-    // A piece of a sentence about masking or a sanction could carry it past the checks on wording.
-    const readings = readingsOf(moment, words).filter(
-      ({ origin }) => origin === 'rule' || !namesDeclinedPractice(moment.text),
-    );
-    for (const reading of readings) {
+    for (const reading of readingsOf(moment, words)) {
       const order = orderFrom(reading.directive);
       if (!order || !firstWord(order)) continue;
       const plain = reading.directive.clipped || isTerse(moment.text) ? withArticles(order) : order;
-      const named = thingsBefore(reading, words, all.slice(Math.max(0, start - 20)), moments[index - 1]).flatMap(
-        ({ thing, from }) => {
-          const text = (reading.last > reading.first || from.endsWith('action')) && withThing(plain, thing);
-          return text ? [{ text, thingFrom: from }] : [];
-        },
-      );
+      const named = thingsBefore(reading, words, all.slice(-REACH), moments[index - 1]).flatMap(({ thing, from }) => {
+        const text = (reading.last > reading.first || from.endsWith('action')) && withThing(plain, thing);
+        return text ? [{ text, thingFrom: from }] : [];
+      });
       for (const wording of [{ text: plain, isUnnamed: named.length > 0 }, ...named]) {
         const fitted = fitToCard(wording.text);
         if (!fitted || (fitted.cutAt && reading.origin !== 'rule') || !isForPupil(fitted.text)) continue;
