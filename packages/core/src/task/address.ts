@@ -3,18 +3,21 @@ import { baseVerb, firstWord, isVerb, opensWithAction } from '../lesson/verbs';
 import { uncapitalise, wordSet } from '../text/words';
 
 const MORE_VERBS = wordSet(`
-  animate apply attempt attend blend borrow buy carve cast cite coil comment compile conclude conjugate consider
-  contribute count crop curl dish drill drink eat email embed focus export file format grow hem hide imagine import ink
-  interpret invite justify learn log lock memorise memorize message mount navigate paraphrase pay peg persuade
-  proof-read propose queue rationalise re-write redo reference register resit retake ride sand saw sculpt send serve
-  sharpen sign solder spend stitch swim transcribe transfer unjumble uplevel up-level varnish wind zip
+  align animate apply assign attempt attend bind blend borrow buy carve cast chill cite coil comment compile conclude
+  conjugate consider contribute cool count crop crush curl delete dish drill drink drizzle dust eat email embed erase
+  export file flatten flush focus format garnish glaze grind grip grow hem hide imagine import ink interpret invite
+  justify laminate learn lock log lower mash mass explode melt memorise memorize message mop mount navigate paraphrase pay peg
+  persuade pierce plait polish preheat prick proof-read propose punch queue rationalise re-write redo refer reference
+  refill register reset resit resize retake ride rip sand saw scoop scrape scroll scrub sculpt seal send serve sharpen
+  shred sift sign snip solder spend spray stitch strain swim swirl tape tilt transcribe transfer trim tuck unbutton
+  unjumble unlock untie unzip up-level uplevel varnish wedge whip wind zip
 `);
 
 const WHO =
   '(?:(?:the |all |each |every |my |our )?(?:students?|pupils?|child(?:ren)?|kids|learners?|class|groups?|pairs?|teams?)|they|you|we|he|she|everyone|everybody)';
 const MODAL = String.raw`(?:['’](?:ll|ve got to|re to)| (?:will|must|should|can|may|then|also|all|each|just|now|first|(?:needs?|ha(?:ve|s)(?: got)?|are|is|get|be able|(?:are|is|be) (?:going|expected|asked|meant|supposed|required)) to))`;
 const SETS_IT = String.raw`(?:I|we)(?:['’]d| would)? (?:want|like|need|ask|expect|get|have asked|['’]ve asked) (?:them|${WHO}) to|(?:your|the|their|this week['’]s) (?:\w+ )?(?:task|job|homework|challenge|assignment|mission|goal) (?:\w+ ){0,2}is to|(?:ask|tell|get) (?:them|${WHO}) to|have (?:them|${WHO})`;
-const SUBJECT = new RegExp(`^(?:${SETS_IT}|${WHO}${MODAL}*|(?:needs?|ha(?:ve|s)|got) to|must) (?=\\w)`, 'i');
+const SUBJECT = new RegExp(`^(?:${SETS_IT}|${WHO}(?: to\\b|${MODAL}*)|(?:needs?|ha(?:ve|s)|got) to|must) (?=\\w)`, 'i');
 const SUBJECT_AHEAD = new RegExp(` (?=(?:${SETS_IT}|${WHO}${MODAL}*) \\w)`, 'gi');
 const FILLER =
   /^(?:(?:and|so|ok|okay|right|well|basically|then|next(?! \w*(?:day|week|lesson|term))|first(?:ly)?(?! (?:person|draft|thing|aid))|secondly|also|please|finally|lastly|now|just|afterwards?|after that|at the end(?! of)|when (?:you(?: have|['’]ve| are|['’]re)? |they(?: have|['’]ve| are|['’]re) )?(?:finished|done)|once (?:finished|done)|(?:for )?homework(?: (?:this week|tonight))?(?= \w+ (?:an?|the|your|you|\d)\b)|this week|tonight|today|(?:remember|don['’]t forget|be sure|make sure) to|make sure (?:that )?you(?= ))\b[,:]? )+/i;
@@ -39,6 +42,7 @@ export function withPlainVerb(clause: string, endings: RegExp): string {
 
 export const opensWithVerb = (clause: string): boolean =>
   isTaskVerb(firstWord(clause)) ||
+  /^peer (?:assess|mark|review|edit)\b/i.test(clause) ||
   isTaskVerb(firstWord(clause).replace(/^\w+-/, '')) ||
   (!plainForm(firstWord(clause)) && opensWithAction(uncapitalise(clause)));
 

@@ -1,8 +1,9 @@
 // Sorts everything that a task says by what it asks of the pupil.
 import { expandShorthand } from '../lesson/shorthand';
+import { firstWord } from '../lesson/verbs';
 import { sentencesOf } from '../text/sentences';
 import { capitalise, listOf, oneLine, uncapitalise, withoutFullStop } from '../text/words';
-import { withoutSubject } from './address';
+import { isTaskVerb, withoutSubject } from './address';
 import { clausesOf, opensAnOrder } from './clauses';
 import { impliedOrder } from './implied';
 import { partsIn, thingsIn } from './parts';
@@ -33,17 +34,18 @@ const DAY = '(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri)';
 const SHORT_DAY = new RegExp(String.raw`\b(?<=(?:for|by|on|due|next|in|before) )(${DAY})\b`, 'gi');
 const DAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 const DUE = new RegExp(
-  String.raw`^(?:(?:it|this|\w+ \w+) is |it['’]s |all )?(?:due\b|deadline\b)|^(?:by|for|in by) (?:next |tomorrow|\w+day\b)`,
+  String.raw`^(?:(?:it|this|\w+ \w+) is |it['’]s |all |(?:\w+ )?(?:draft|final|copy|version|plan|outline) )?(?:due\b|deadline\b)|^(?:by|for|in by) (?:next |tomorrow|\w+day\b)`,
   'i',
 );
 const EXTRA =
   /^(?:extension|ext|challenge|optional|bonus|extra(?: credit| challenge)?|stretch)\b[^:]{0,12}[:–-] ?|^if (?:you (?:finish|have time|want|like|can)|there(?: is|['’]?s) time|time)[^,]*, |\(optional\)| if (?:you (?:want|like|wish|have time|finish)|there(?: is|['’]?s) time|time\b|finished early).*/i;
 const RULE =
-  /^(?:include|mention|cover (?!the \w+ (?:with|in))|show (?:all )?(?:of )?(?:your |the )?(?:work|method|steps)|make sure|ensure|remember|stick (?:to|with)|keep (?:it|to|your|the|each)|aim (?:for|to)|be |try to|have |spend .*\beach\b|ask (?:at least )?\w+ questions$|use (?!.*\bto (?!support|back)\w+ )|write (?:in (?:full|complete|(?:the )?(?:first|third|past|present)|pen|paragraphs|your own|role|black|blue)|neatly)|answer in|work (?:on your own|alone|quietly|independently|in silence|silently)$|do not|don['’]t|never|avoid|no |only |at least|max|min(?:imum)?\b|needs? |must |should |you (?:need|have|will be|must|should|may|can)\b|(?:it|this|they|each \w+|(?:your|the) (?:\w+ ){0,2}\w+) (?:must|should|needs?|has to|have to|can|may)\b)/i;
+  /^(?:include|mention|cover (?!the \w+ (?:with|in))|show (?:all )?(?:of )?(?:your |the )?(?:work|method|steps)|make sure|ensure|remember|stick (?:to|with)|keep (?:it|to|your|the|each)|aim (?:for|to)|be |try to|have |spend .*\beach\b|refer to|look,? (?:say,? )?cover|ask (?:at least )?\w+ questions$|use (?!.*\bto (?!support|back)\w+ )|write (?:in (?:full|complete|(?:the )?(?:first|third|past|present)|pen|paragraphs|your own|role|black|blue)|neatly)|answer in|work (?:on your own|alone|quietly|independently|in silence|silently)$|do not|don['’]t|never|avoid|no |only |at least|max|min(?:imum)?\b|needs? |must |should |you (?:need|have|will be|must|should|may|can)\b|(?:it|this|they|each \w+|(?:your|the) (?:\w+ ){0,2}\w+) (?:must|should|needs?|has to|have to|can|may)\b)/i;
+const REQUIRED = / (?:is |are )?(?:required|needed|essential)$/i;
 const IN_COMPANY =
   /^(?:work(?:ing)? )?(?:in (?:(?:a |small |your )?(?:groups?|teams?)(?: of \w+)?|pairs|threes|fours)|with (?:a|your) (?:partner|group))$/i;
 const A_FORMAT =
-  /^(?:about |approx\w* )?(?:\d[\d,]*(?: ?[-–] ?\d+)?|one|two|half a) ?(?:words|pages?|sides?|marks|points|minutes|hours?|slides|paragraphs|lines)\b(?! (?:on|about|of|explain|describ|in [A-Z]))|^A[2-5]\b(?! \w)/i;
+  /^(?:about |approx\w* )?(?:\d[\d,]*(?: ?[-–] ?\d+)?|one|two|half a) ?(?:words|pages?|sides?|marks|points|minutes|hours?|slides|paragraphs|lines)\b(?! (?:on|about|of|by|for|explain|describ|in [A-Z]))|^A[2-5]\b(?! \w)/i;
 const QUESTION = /^(?:wh\w+|how|is|are|was|were|do(?:es)?|did|can|should|would|to what)\b.*\?(?: ?[([].{0,15})?$|\?$/i;
 const OPENS_A_LIST =
   /\b(?:includ\w+|have|contain\w*|needs?|show|cover|about|mention|use|requirements?|criteria|checklist|sections|headings)\b[^.:]{0,20}:$/i;
@@ -67,6 +69,12 @@ const spelledOut = (text: string) =>
   )
     .replace(/(?<=\w )hwk?\b/gi, 'homework')
     .replace(/^((?:working )?in (?:groups of \w+|pairs|groups|teams)|with a partner) (?!of\b)(?=\w+ \w)/gim, '$1, ')
+    .replace(/(?<=[a-z]{3}) x ?(\d)(?=[.,]|$)/gm, ' $1 times')
+    .replace(/(minutes) x ?(\d) (days|nights)/g, '$1 a day for $2 $3')
+    .replace(/\bq['’]s\b/gi, 'questions')
+    .replace(/\? OR (?=\p{Lu})/gu, '? or: ')
+    .replace(/\bthe (?:child|pupil|student)['’]s own\b/gi, 'your own')
+    .replace(/\bof their (?:own )?choice\b/gi, 'of your choice')
     .replace(SHORT_DAY, (day) => DAYS.find((each) => each.toLowerCase().startsWith(day.slice(0, 3).toLowerCase()))!);
 
 const ask = (role: Ask['role'], text: string): Ask => ({ role, text: capitalise(withoutFullStop(text.trim())) });
@@ -75,6 +83,8 @@ const isOrder = ({ role }: Ask) => role === 'order';
 function askOf(words: string): Ask {
   if (DUE.test(words)) return ask('due', words.replace(/^(?:in )?(?=by|for)/i, 'Due '));
   if (IN_COMPANY.test(words)) return ask('rule', `Work ${uncapitalise(words.replace(/^work(?:ing)? /i, ''))}`);
+  if (/^be (?:ready|prepared) to /i.test(words)) return ask('order', words.replace(/^be \w+/i, 'Get ready'));
+  if (REQUIRED.test(words)) return ask('rule', `Include ${uncapitalise(words.replace(REQUIRED, ''))}`);
   if (/^either /i.test(words)) return ask('order', `Choose one: ${words.slice('either '.length)}`);
   if (/^(?:worth |out of )?\d+ (?:marks|points)$/i.test(words))
     return ask('aside', `It is worth ${words.replace(/^\D+/, '')}`);
@@ -86,14 +96,30 @@ function askOf(words: string): Ask {
     return ask('rule', `Make it ${uncapitalise(words)}`);
   if (A_FORMAT.test(words) && !/^\d+ (?:minutes|hours?) \w/.test(words)) return ask('rule', `Keep to this: ${words}`);
   if (RULE.test(words)) return ask('rule', words.replace(/^(?=needs |must |should )/i, 'It '));
-  const order = opensAnOrder(words) ? words : TO_THE_TOOL.test(words) ? undefined : impliedOrder(words);
+  const order =
+    opensAnOrder(words) && (isTaskVerb(firstWord(words)) || !impliedOrder(words))
+      ? words
+      : TO_THE_TOOL.test(words)
+        ? undefined
+        : impliedOrder(words);
   return ask(order ? 'order' : 'aside', order ?? words);
 }
 
 /** "Book review, 3 paragraphs, a rating": a piece of work, and then what it must have. */
 function withParts(lead: Ask, list: string): Ask[] {
-  const [things = '', ...later] = clausesOf(list).map(({ words }) => words);
-  return [lead, ...thingsIn(things).map((thing) => ({ role: 'part' as const, text: thing })), ...later.map(askOf)];
+  const [things = '', ...later] = list.split(/,? (?:and )?then |,? (?=due\b)/);
+  const listed = thingsIn(things);
+  const topic = listed.find((thing) => /^(?:on|about) /.test(thing));
+  const asks = listed
+    .filter((thing) => thing !== topic)
+    .map((thing): Ask =>
+      A_FORMAT.test(thing)
+        ? askOf(thing)
+        : /^(?:APA|MLA)$/.test(thing)
+          ? ask('rule', `Follow ${thing} style`)
+          : { role: 'part', text: thing },
+    );
+  return [topic ? { ...lead, text: `${lead.text} ${topic}` } : lead, ...asks, ...later.map(askOf)];
 }
 
 function asksInClauses(sentence: string): Ask[] {
@@ -134,10 +160,21 @@ function asksIn(typed: string): Ask[] {
   if (head.role === 'due' || head.role === 'rule' || OPENS_A_CHOICE.test(lead)) return joined();
   if (/^(?:materials|equipment|resources|you will need|notes?|tip|hint|reminder)$/i.test(lead))
     return [ask('aside', sentence)];
-  if (isOrder(head) && (QUESTION.test(rest) || /^["“'‘]/.test(rest))) return joined();
+  if (
+    isOrder(head) &&
+    (QUESTION.test(rest) ||
+      /^["“'‘]/.test(rest) ||
+      (/\b(?:answer|essay|question|paragraph|prompt|title)$/.test(lead) &&
+        clausesOf(rest).length === 1 &&
+        opensAnOrder(rest)))
+  )
+    return joined();
   const after = asksIn(rest);
   const orders = after.filter(isOrder).length;
-  const areSteps = opensAnOrder(withoutSubject(rest).words) || after[0]?.role === 'rule';
+  const areThings =
+    /^\w+,/.test(rest) && thingsIn(rest).filter((item) => item.includes(' ') && opensAnOrder(item)).length < 2;
+  const areSteps =
+    !(areThings && isOrder(head)) && (opensAnOrder(withoutSubject(rest).words) || after[0]?.role === 'rule');
   if (
     (orders >= 2 && (areSteps || !isOrder(head))) ||
     (orders === 1 && areSteps && !(isOrder(head) && opensAnOrder(lead)))
@@ -146,7 +183,7 @@ function asksIn(typed: string): Ask[] {
   if (!isOrder(head)) return orders > 0 ? [ask('name', lead), ...after] : [ask('aside', sentence)];
   if (areSteps) return [...before, ...after];
   const isMade =
-    /^(?:write|make|create|design|draw|produce|complete|build|prepare)\b/i.test(head.text) &&
+    /^(?:write|make|create|design|draw|produce|complete the|build|prepare)\b/i.test(head.text) &&
     !/\b(?:these|following|words|between)\b/i.test(lead);
   return isMade && thingsIn(rest).length >= 2 ? [...before.slice(0, -1), ...withParts(head, rest)] : joined();
 }
@@ -211,6 +248,11 @@ function tidied(asks: Ask[]): Ask[] {
       later.some(({ text }) => !/^(?:hand|bring|submit|present)/i.test(text))
     )
       return [{ ...each, role: 'rule' }];
+    const followsWriting = /^Write /.test(asks[index - 1]?.text ?? '') && isOrder(asks[index - 1]!);
+    if (followsWriting && /^(?:Say|Tell \w+) (?:what|why|how|where|who)\b/.test(each.text))
+      return [ask('rule', each.text.replace(/^(?:Say|Tell \w+)/, 'Mention'))];
+    if (followsWriting && each.role === 'aside' && /^Intro\w*, /.test(each.text))
+      return [ask('rule', `Follow this order: ${uncapitalise(each.text)}`)];
     const isOpening = index < 3 && asks.slice(0, index + 1).every(({ role }) => role === 'aside' || role === 'name');
     return isOpening && (index === 0 || !/\d/.test(each.text)) && each.text.split(' ').length <= 8
       ? [{ ...each, role: 'name' }]
@@ -236,7 +278,7 @@ export function readAsks(text: string): Ask[] {
     const [first = ''] = sentences;
     const isName =
       asks.length === 0 &&
-      /^[^\d:,?]{3,45}$/.test(first) &&
+      (sentences.length === 1 ? /^[^:,?]{3,45}(?<!\d)$/ : /^[^\d:,?]{3,45}$/).test(first) &&
       (/^show and tell/i.test(first) || !opensAnOrder(first)) &&
       clausesOf(first)[0]?.words === first &&
       (sentences.length > 1 || lines.length > 1);

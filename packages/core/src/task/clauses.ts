@@ -5,14 +5,15 @@ import { afterRunUp, inSecondPerson, opensWithVerb, withoutSubject, withPlainVer
 import { impliedOrder } from './implied';
 
 const JOINT =
-  /("[^"]*"|“[^”]*”|\([^()]*\))|,? (?:and |& )?then,? |; | (?:\+|->|→|>|=>|\/) |,? (?:and|&|but) |, | [-–—] (?!\d)| (?=due\b)| before (?=\w+ing (?:it|them|the|your|an?)\b)/gi;
+  /("[^"]*"|“[^”]*”|\([^()]*\))|,? (?:and |& )?then,? |; | (?:\+|->|→|>|=>|\/) |,? (?:and|&|but) |, | [-–—] (?!\d)|(?<!\b(?:is|are|all|draft|final|copy|version|plan|outline|it['’]s)) (?=due\b)| before (?=\w+ing (?:it|them|the|your|an?)\b)/gi;
 const SURE_JOINT = /then|[;>→]|before/i;
 const OBJECT_FOLLOWS =
   /^\S+ (?:the|an?|your\w*|their|his|her|each|every\w*|it|them|me|both|up|down|out|off|back|away|round|all|any|some|at least|#?\d\S*|one|two|three|four|five|six|ten|what|how|why|which|where|whether|who)(?: |$)/i;
 const STARTS_A_RULE =
-  /^(?:due\b|no |(?:it |this )?(?:needs?|must|should)\b|do not|don['’]t|worth \d|if |extension\b|optional\b)/i;
+  /^(?:(?:\w+ ){0,2}due\b|no |(?:it |this )?(?:needs?|must|should)\b|do not|don['’]t|worth \d|if |extension\b|optional\b)/i;
 const INNER_CLAUSE = /\b(?:how|what|why|whether|if|when|where|which|who|that|so|because|until|about)\b/i;
-const INNER_PURPOSE = /\b(?:how to|(?:them|people|readers?|us|children|him|her) to|should|could|can|will|must) \w+/i;
+const INNER_PURPOSE =
+  /\b(?:how to|(?:them|people|readers?|us|children|him|her) to(?! (?:an?|the|your)\b)|should|could|can|will|must) \w+/i;
 const LISTS_THINGS = /\b(?:with|including|includes?|using|such as|like|needs?|labell?ed|showing)\b/i;
 /** Seldom anything but a new instruction when they open a clause. */
 const SURELY_VERBS = wordSet(`
@@ -43,7 +44,9 @@ export const opensAnOrder = (words: string): boolean =>
   !A_THING.test(words) &&
   !(
     OFTEN_NOUNS.has(firstWord(words).toLowerCase()) &&
-    /^\w+, (?:\d|an? )|^\w+ (?:review|report|project|paper|essay|test|quiz|task|homework|practical)\b/i.test(words)
+    /^\w+, (?:\d|an? )|^\w+ (?:review|report|project|paper|essay|test|quiz|task|homework|practical|presentation|discussion|work (?:on|about))\b/i.test(
+      words,
+    )
   ) &&
   !/^\S+(?: (?!wh|how|that|if|it\b|the\b|an?\b|you|they|sure)\S+){0,2} (?:is|are|was|were|has|must|should|will) /i.test(
     words,
@@ -77,7 +80,7 @@ function isNewOrder(current: string, joint: string, words: string, inChain: bool
   const hasObject = OBJECT_FOLLOWS.test(words);
   if (INNER_PURPOSE.test(outer) && isAnd && !joint.includes(','))
     return /^\S+ (?:it|them)\b/.test(words) && SURELY_VERBS.has(verb);
-  if (SURELY_VERBS.has(verb)) return !isBare || inChain || /^(?:pr?e|submit|upload)/.test(verb);
+  if (SURELY_VERBS.has(verb)) return !isBare || inChain || /^(?:pr?e|submit|upload|answer)/.test(verb);
   if (INNER_CLAUSE.test(outer) && isAnd && !inChain) return /^(?:\S+ (?:it|them|your|their|\d)|record the)/.test(words);
   const isListed = LISTS_THINGS.test(outer) || /^(?:get|fetch|collect|bring|pack|use|take out)\b/i.test(current);
   if (!hasObject && isAnd && OFTEN_NOUNS.has(verb) && / (?:on|about|of) \w+$/.test(outer)) return false;

@@ -35,7 +35,7 @@ const FOR_CLASS = new RegExp(
   'i',
 );
 const KNOWING =
-  /^(?:(?:understand|know|learn|explain|describe|explore|investigate|identify|recogni[sz]e|name|discuss|evaluate|assess|analy[sz]e|study|find out|appreciate|consider|state|recall|reflect on)(?:,| and)? )+(?:about )?/i;
+  /^(?:(?:(?:show|demonstrate) (?:an? |their )?(?:understanding|knowledge) of|understand|know|learn|explain|describe|explore|investigate|identify|recogni[sz]e|name|discuss|evaluate|assess|analy[sz]e|study|find out|appreciate|consider|state|recall|reflect on)(?:,| and)? )+(?:about )?/i;
 const OTHER_VERBS =
   /^(?:recogni[sz]e|tell|develop|demonstrate|interpret|infer|retrieve|conjugate|order|manage|greet|introduce|swim|ride|care) /i;
 

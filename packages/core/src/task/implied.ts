@@ -18,7 +18,7 @@ const VERB_FOR: readonly [things: RegExp, verb: string, article: string][] = [
     'the',
   ],
   [
-    /\b(?:essay|story|stories|poem|haikus?|letter|report|review|summary|paragraphs?|sentences?|diary entry|recount|biography|article|speech|script|description|conclusion|evaluation|reflection|\d+ words)$/i,
+    /\b(?:essay|(?:research|term) paper|story|stories|poem|haikus?|letter|report|review|summary|paragraphs?|sentences?|diary entry|recount|biography|article|speech|script|description|conclusion|evaluation|facts|tips|definitions|reflection|response|\d+ words)$/i,
     'Write',
     'a',
   ],
@@ -58,7 +58,7 @@ export function impliedOrder(words: string): string | undefined {
   if (PLATFORM.exec(words)?.index === 0) return `Complete ${words}`;
   const head = BEFORE_TOPIC.exec(words)![0].trim();
   const [, verb, usual] = VERB_FOR.find(([things]) => things.test(head)) ?? [];
-  if (!verb || head.split(' ').length > 6) return undefined;
+  if (!verb || head.split(' ').length > 6 || / (?:an?|the|your|their) /i.test(head)) return undefined;
   const isName = /^\p{Lu}\S* \p{Lu}|^(?:\w+(?:ish|an)|French|Tudor|Viking|Greek|Macbeth)\b|^\w+['’]s/u.test(words);
   const name = isName ? words : uncapitalise(words);
   const article =

@@ -4,13 +4,13 @@ import type { Step } from './steps';
 
 /** Worked in all the way through, so never a step of its own. */
 const WOVEN =
-  /\b(?:documents|cue cards|quot\w+|similes?|metaphors?|tenses?|adjectives?|adverb\w*|verbs?|speech|dialogue|evidence|examples?|vocabulary|key ?(?:words?|terms)|punctuation|paragraphs|words$|connectives?|conjunctions?|commas?|full stops|capital letters|devices?|techniques?|language|details|senses|opinions|rhetorical|alliteration|personification|colou?rs?|person|format|citations?|clauses?|phrases?|structure|beginning|(?:\d|two|three|four|five) (?:\w+ )?sources|subheadings|headings|working|units|loops?|variables?|comments)\b/i;
+  /\b(?:documents|cue cards|quot\w+|similes?|metaphors?|tenses?|adjectives?|adverb\w*|verbs?|speech|dialogue|evidence|examples?|vocabulary|key ?(?:words?|terms)|punctuation|paragraphs|words$|connectives?|conjunctions?|commas?|full stops|capital letters|devices?|techniques?|(?<=\w )language|details|senses|opinions|rhetorical|alliteration|personification|colou?rs?$|stage directions|statistics|person|format|citations?|clauses?|phrases?|structure|beginning|(?:\d|two|three|four|five) (?:\w+ )?sources|subheadings|headings|working|units|loops?|variables?|comments)\b/i;
 const PICTURED =
   /\b(?:diagrams?|drawings?|pictures?|illustrations?|maps?|graphs?|charts?|photos?|images?|sketch(?:es)?|pencil copy|copy of)\b/i;
 const TRIMMING =
-  /\b(?:title|name|date|heading|headline|glossary|sources|references?|bibliography|works cited|rating|key$|compass|scale|captions?|contents|border|logo)\b/i;
+  /\b(?:title|name|date|heading|headline|glossary|sources|footnotes|references?|bibliography|works cited|rating|key$|compass|scale|captions?|contents|border|logo)\b/i;
 const SECTION =
-  /\b(?:aim|introduction|method|hypothesis|prediction|conclusion|evaluation|summary|description|opinion|recommendation|slogan|tips?|facts?|reasons?|paragraph|section|sentences?|analysis|explanation|reflection|thesis|counter\w*|discussion|instructions|questions?|biography)\b/i;
+  /\b(?:aim|introduction|method|hypothesis|prediction|conclusion|evaluation|summary|description|opinion|recommendation|slogan|tips?|facts?|reasons?|paragraph|section|sentences?|analysis|explanation|reflection|thesis|claims?|counter\w*|discussion|instructions|questions?|biography)\b/i;
 const A_CLAUSE = /^(?:what|how|why|where|when|who|whether|which)\b/i;
 const HAS_ARTICLE =
   /^(?:an?|the|your|their|his|her|its|some|any|at least|\d\S*|one|two|three|four|five|six|seven|eight|ten)\b/i;
@@ -24,7 +24,7 @@ export const withArticle = (part: string): string =>
     : `the ${part}`;
 
 export const isWoven = (part: string): boolean =>
-  WOVEN.test(part) && !COLOURED.test(part) && !A_CLAUSE.test(part) && !PICTURED.test(part);
+  WOVEN.test(part.replace(/ with .*/, '')) && !COLOURED.test(part) && !A_CLAUSE.test(part) && !PICTURED.test(part);
 export const isTrimming = (part: string): boolean =>
   !A_CLAUSE.test(part) && (TRIMMING.test(part) || COLOURED.test(part) || PICTURED.test(part));
 
@@ -50,12 +50,13 @@ export function partStep(part: string, medium: 'text' | 'slides' | 'object'): St
       undefined,
       /annotated/i.test(part) ? 30 : /sources|referen|biblio|cited|glossary/i.test(part) ? 7 : 3,
     );
-  if (medium === 'object') return piece(`Add ${named}.`, undefined, 8);
   if (SECTION.test(part) && !A_CLAUSE.test(part))
     return piece(`Write ${named}.`, 'write', /aim|slogan|hypothesis|prediction/i.test(part) ? 3 : 9);
+  if (medium === 'object') return piece(`Add ${named}.`, undefined, 8);
   if (medium === 'slides')
     return piece(/\bslides?\b/i.test(part) ? `Make ${named}.` : `Make the slide on ${part}.`, 'slides', 9);
-  return /^(?:an?|\d+|at least) /i.test(part)
-    ? piece(`Add ${named}.`, 'write', 8)
-    : piece(`Write about ${part}.`, 'write', 8);
+  const isATopic =
+    A_CLAUSE.test(part) ||
+    /^(?:their|his|her|your|\w+ing) |\b(?:plans|life|journey|weather|family|hobbies)$/i.test(part);
+  return piece(isATopic ? `Write about ${part}.` : `Add ${named}.`, 'write', 8);
 }

@@ -5,6 +5,7 @@ const PARTS_FOLLOW =
   /(?:\bwith(?= (?:an?|\d+|at least|two|three|four|five|six) |[^,]{3,25}, )|\binclud(?:e|es|ing)|\bcontain(?:s|ing)?|\b(?:must|should) (?:have|cover|show|mention|use)|\bneeds?(?! to)|\bcovering|\bthat (?:has|covers)|^(?:mention|cover|use|add))\b:? (.+)/i;
 const FEATURES_FOLLOW =
   /(?:, |\busing )((?:(?:first|third) person|(?:past|present) tense|similes|metaphors|fronted adverbials|adjectives|speech marks|dialogue|freeze frames)(?:,| and) .+)/i;
+const IN_BRACKETS = /^(?:write|make|create|design|produce|complete)\b[^(]*\((?!e\.?g)([a-z][^(),]*,[^(),]+,[^()]+)\)/i;
 const LIST_ENDS =
   /,? (?:and )?then | (?:by|due) (?!\d+ words)| \([^()]*\b(?:words|marks|minutes)\)$| but | to (?:support|show|back|help|make|explain)\b|\betc\b/i;
 const BETWEEN = /(?:, (?:and )?|; | and | \+ )(?![^(]{0,60}\))/;
@@ -25,11 +26,21 @@ export function thingsIn(list: string): string[] {
   // In "a slide on rivers and lakes", a last word alone belongs to the item before it.
   if (things.length >= 2 && !things.at(-1)!.includes(' ') && / (?:on|about|of|for) /.test(things.at(-2)!))
     things.push(things.splice(-2).join(' and '));
+  // In "labels showing food, water and shelter", the list belongs to its first item.
+  if (
+    / (?:showing|for|explaining|naming) \w+$/.test(things[0] ?? '') &&
+    things.slice(1).every((thing) => !thing.includes(' '))
+  )
+    return [withoutFullStop(named)];
   return unit ? things.map((thing) => `a ${unit.toLowerCase()} on ${thing}`) : things;
 }
 
 export function partsIn(clause: string): string[] {
-  const list = (PARTS_FOLLOW.exec(clause) ?? FEATURES_FOLLOW.exec(clause))?.[1]?.split(LIST_ENDS)[0];
+  // What every box or slide needs is worked in as each is made.
+  if (/^(?:each|every) /i.test(clause)) return [];
+  const list = (IN_BRACKETS.exec(clause) ?? PARTS_FOLLOW.exec(clause) ?? FEATURES_FOLLOW.exec(clause))?.[1]?.split(
+    LIST_ENDS,
+  )[0];
   return list && !NOT_A_PART.test(list) ? thingsIn(list.replace(/\)$/, (end) => (list.includes('(') ? end : ''))) : [];
 }
 

@@ -6,7 +6,7 @@ import { workNamedIn } from './naming';
 import type { Step } from './steps';
 
 const A_WHOLE_PIECE =
-  /^(?:write|make|create|design|produce|build|prepare|plan and \w+) (?:an?|your(?: own)?) (?!plan|list|copy|table|prediction|hypothesis|sentence)/i;
+  /^(?:write|make|create|design|produce|build|prepare|plan(?: and \w+)?) (?:an?|your(?: own)?) (?!plan|list|copy|table|prediction|hypothesis|sentence)/i;
 const LEADS_UP =
   /^(?:first,? )?(?:plan|brainstorm|choose|pick|select|decide|research|find out|gather|collect|think|start|begin|outline|write (?:a|the|your) (?:script|plan|outline)|storyboard|draft|.* first(?=\.))\b/i;
 const PRODUCES =

@@ -43,6 +43,8 @@ const KIND_TEXT_LIMIT = 600;
 const MOST_BROKEN_DOWN = 2;
 const LONGEST_STEP = 20;
 const HAS_ITS_TIME = /^(?:read|practi[sc]e|do|spend|revise)\b.*\b\d+ minutes\b/i;
+/** Writing that needs its opening and ending whatever parts are listed. */
+const FRAMED: readonly string[] = ['letter', 'persuasion'];
 const SMALL =
   /^\w+ (?:at least )?(?:an?|one|two|three|four|five|six|ten|\d+) (?:\w+ )?(?:sentences?|lines|questions|facts|conclusions?)\b/i;
 const SAME_JOB: Partial<Record<StepKindId, StepKindId>> = {
@@ -86,8 +88,8 @@ function usualStepsOf(text: string, whole: string) {
 
 /** The library's steps say once what the work is about, so that they belong to this task. */
 function withTopic(steps: Step[], order: string): Step[] {
-  const [work, full] = [workNamedIn(order), workAndTopicIn(order)];
-  const topic = topicOf(order);
+  const [work, named, topic] = [workNamedIn(order), workAndTopicIn(order), topicOf(order)];
+  const full = named === work && topic && order.includes(`about ${topic}`) ? `${work} about ${topic}` : named;
   if (!work || !full || (topic && steps.some(({ text }) => text.includes(topic)))) return steps;
   const place = new RegExp(`(?<=your )${work.replace(/[^\w ]/g, '.')}(?=[.:,])`);
   const at = steps.findIndex(
@@ -99,16 +101,28 @@ function withTopic(steps: Step[], order: string): Step[] {
 /** The work itself. Parts that were asked for take the place of the usual pieces, or follow them. */
 function piecesOf(kind: KnownTask, parts: readonly string[], usual: (step: UsualStep) => Step) {
   const pieces = kind.make.map((step): Step => ({ ...usual(step), piece: true }));
-  const separate = kind.parts
-    ? parts.filter((part) => !isWoven(part))
-    : parts.filter((part) => isTrimming(part) && !isWoven(part));
+  // One part alone is worked into the usual pieces, and one that the instruction itself names is made with it.
+  const apart = parts.filter((part) => !isWoven(part));
+  const isLone = apart.length === 1 && (!isTrimming(apart[0]!) || kind.make[0]![2].includes('{order}'));
+  const separate = isLone
+    ? []
+    : kind.parts
+      ? parts.filter((part) => !isWoven(part))
+      : parts.filter((part) => isTrimming(part) && !isWoven(part));
   const inOrder =
     kind.parts === 'object' ? [...separate].sort((a, b) => Number(isTrimming(a)) - Number(isTrimming(b))) : separate;
   const steps = inOrder.map((part) => partStep(part, kind.parts ?? 'text'));
   const woven = parts.filter((part) => !separate.includes(part));
   if (kind.parts === 'object' && steps.length >= 2) return { woven, work: [pieces[0]!, ...steps] };
   const practice = pieces.filter((piece) => piece.kind === 'rehearse');
-  if (separate.filter((part) => !isTrimming(part)).length >= 2) return { woven, work: [...steps, ...practice] };
+  const content = separate.filter((part) => !isTrimming(part));
+  if (content.length >= 2 || (content.length === 1 && separate.length >= 3)) {
+    const isFramed =
+      FRAMED.includes(kind.id) &&
+      !separate.some((part) => /\b(?:intro|opening|greeting|conclu|ending|closing|sign)/i.test(part));
+    const frame = (which: StepKindId) => pieces.filter((piece) => isFramed && piece.kind === which);
+    return { woven, work: [...frame('first-line'), ...steps, ...frame('ending'), ...practice] };
+  }
   // A usual piece that does the same job gives way to the part, which has the task's own amount.
   const isReplaced = (piece: Step) =>
     pieces.indexOf(piece) > 0 &&
@@ -127,10 +141,8 @@ async function withoutOrders(kit: Kit, brief: Brief, own: Step[]): Promise<Break
   const usual = usualStepsOf(order.text, brief.text);
   const { work, woven } = piecesOf(kind, parts, usual);
   const finish = own.some((step) => jobOf(step) === 'check') ? [] : [usual(kind.finish)];
-  const steps = [...kind.prepare.map(usual), ...work, ...finish].map((step) => ({
-    ...step,
-    order: { ...order, text: brief.text },
-  }));
+  const whole = { ...order, text: brief.title };
+  const steps = [...kind.prepare.map(usual), ...work, ...finish].map((step) => ({ ...step, order: whole }));
   return { kinds: [kind], steps: [...steps, ...own], start: usual(kind.start), woven };
 }
 
@@ -158,7 +170,8 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
       (isAlone ||
         (found[index].make.length > 1 &&
           found[index].prepare.length > 0 &&
-          (!found[index].id.startsWith('any-') || own.length <= 2))),
+          (!found[index].id.startsWith('any-') || own.length <= 2) &&
+          !/^(?:compare|explain|sort|copy)/i.test(own[index]!.text))),
   );
   const broken =
     big.length > MOST_BROKEN_DOWN
@@ -182,6 +195,14 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
           !/^(?:answer|solve)/i.test(step.text) &&
           (isTrimming(part) || step.kind !== 'write'),
       );
+      const listed =
+        !MAKES.test(step.text) || wanted.length < 3
+          ? []
+          : wanted.filter((part) => step.text.includes(part) && !isWoven(part));
+      if (listed.length >= 3 && isAlone) {
+        result.steps.push(...listed.map((part) => ({ ...partStep(part, 'text'), order })));
+        continue;
+      }
       result.steps.push(
         ...planningApart(step),
         ...afterChoosing(step),
@@ -209,7 +230,9 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
       ),
       ...(isLast ? [usual(kind.finish)].filter(isNew) : []),
     ];
-    result.steps.push(...withTopic(steps, order.text).map((each) => ({ ...each, order })));
+    // Preparing a talk is not the whole of giving one.
+    const ending = step.kind === 'present' && !steps.some((each) => each.kind === 'present') ? [step] : [];
+    result.steps.push(...withTopic(steps, order.text).map((each) => ({ ...each, order })), ...ending);
     result.kinds.push(kind);
     result.woven.push(...woven);
     if (index === 0) result.start = usual(kind.start);
@@ -225,12 +248,11 @@ export function generalSteps({ title }: Brief, own: readonly Step[]): Step[] {
   const order: Ask = { role: 'order', text: title };
   const work: Step = { text: `Work on “${shortName(title)}”.`, minutes: 20, piece: true, order };
   return [
-    { text: 'Read or listen to the instructions.', kind: 'skim', minutes: 3 },
-    { text: 'Collect what you need.', kind: 'gather', minutes: 3 },
+    { text: 'Read or listen to the instructions, to find what comes first.', kind: 'skim', minutes: 3 },
     ...(own.every(isAncillary) ? [work] : []),
     ...own,
     ...(own.some(isAncillary)
       ? []
-      : [{ text: 'Check that you have done each part.', kind: 'check', minutes: 4 } as const]),
+      : [{ text: 'Check that you have done what was asked.', kind: 'check', minutes: 4 } as const]),
   ];
 }

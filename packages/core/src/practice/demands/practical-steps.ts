@@ -89,8 +89,8 @@ export const IN_PRACTICAL_WORK = {
     weight: 2,
     also: ['working memory'],
     udl: '6.3',
-    hidden: 'Pupils have to work out what belongs in each box while going back and forth for the information.',
-    support: 'Fill in one box as an example, and note in each of the others where to look.',
+    hidden: 'Pupils have to work out what belongs where, while keeping the whole layout in mind.',
+    support: 'Fill in one part as an example, and put a prompt question on each of the others.',
   },
   record: {
     demand: 'switching',
@@ -279,5 +279,13 @@ export const IN_PRACTICAL_WORK = {
     udl: '6.2',
     hidden: 'Pupils have to produce an idea from an open brief, with no way to tell which is good enough.',
     support: 'Show three different examples, and ask for a few rough thumbnails before anything neat.',
+  },
+  coordinates: {
+    demand: 'working memory',
+    weight: 2,
+    also: ['self-checking'],
+    udl: '6.3',
+    hidden: 'A direction and a count have to be held in mind while tracking across the grid.',
+    support: 'Colour the two axes to match the two numbers, and offer tracing paper and a counter to move.',
   },
 } satisfies Record<string, StepDemand>;

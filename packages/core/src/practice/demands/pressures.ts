@@ -132,8 +132,7 @@ export const IN_THE_SETTING: readonly Pressure[] = [
     cue: /\b(?:nois\w+|loud|chatter|busy|crowded|(?:dinner|lunch|sports) hall|canteen|cafeteria|hallways?|playing at once|open[- ]plan|echo\w*|corridors?|cloakroom|changing rooms?|gym)\b/i,
     phrases: ['a noisy classroom', 'in the hall', 'a busy open-plan room'],
     hidden: 'Filtering out noise and movement uses the same attention that the task needs.',
-    support:
-      'Offer anyone a place at the quiet edge of the room or ear defenders, and put the instructions in writing.',
+    support: 'Offer anyone ear defenders or a quieter spot, and back up spoken instructions with something to see.',
   },
   {
     id: 'at-home',
@@ -212,7 +211,7 @@ export const IN_THE_SETTING: readonly Pressure[] = [
     lenses: ['executive function'],
     cue: /\b(?:first thing|first lesson|period 1|(?:start|beginning) of the day|as they (?:arrive|come in))\b/i,
     phrases: ['first thing in the morning', 'first lesson of the day', 'as they arrive'],
-    hidden: 'Pupils are still settling from the journey and the cloakroom, and have to start from cold.',
+    hidden: 'Pupils are still settling in, and have to start from cold.',
     support:
       'Have the first step waiting on the desk, and allow a few quiet minutes to arrive before any instructions.',
   },

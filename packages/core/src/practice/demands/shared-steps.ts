@@ -74,7 +74,8 @@ export const WITH_OTHERS = {
     also: ['working memory'],
     udl: '7.4',
     hidden: 'Being watched takes up the attention needed to remember what comes next.',
-    support: 'Give the running order early, allow notes, and offer a choice: live, to one person or recorded.',
+    support:
+      'Say the running order early, allow a prompt, and offer a choice of audience: the class, one person or a recording.',
   },
   discuss: {
     demand: 'holding back a response',
@@ -92,5 +93,30 @@ export const WITH_OTHERS = {
     udl: '6.2',
     hidden: 'Pupils have to pick a person and a moment, then find the words to ask.',
     support: 'Say who to ask, and give the question on a card that can be read out or handed over.',
+  },
+  turns: {
+    demand: 'holding back a response',
+    weight: 2,
+    also: ['sustained attention'],
+    udl: '9.2',
+    hidden: 'Pupils have to keep following while it is someone else’s turn, with nothing to do until their own.',
+    support: 'Keep the turns short, and give the waiting pupil a job, such as pointing to the place or keeping score.',
+  },
+  circulate: {
+    demand: 'switching',
+    weight: 3,
+    also: ['organising', 'sustained attention'],
+    udl: '6.2',
+    hidden:
+      'Pupils have to move, take something in and write, again and again, while keeping track of where they have been.',
+    support: 'Number the stops to match the boxes on the sheet, and give each pupil a starting point and a clipboard.',
+  },
+  message: {
+    demand: 'starting',
+    weight: 3,
+    also: ['managing emotion'],
+    udl: '6.2',
+    hidden: 'The rules for sounding polite are unwritten, and once it is sent it cannot be taken back.',
+    support: 'Give a short template with gaps to fill, and offer to read it once before it goes.',
   },
 } satisfies Record<string, StepDemand>;

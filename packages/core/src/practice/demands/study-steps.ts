@@ -66,7 +66,7 @@ export const IN_STUDY = {
     also: ['sustained attention'],
     udl: '6.3',
     hidden: 'Each glance away means holding a little in mind and finding the place again.',
-    support: 'Give the words ready printed, or put a copy on the desk beside the page.',
+    support: 'Give it ready printed, or put the original on the desk right beside the page.',
   },
   example: {
     demand: 'working memory',
@@ -264,8 +264,8 @@ export const IN_STUDY = {
     weight: 3,
     also: ['planning', 'starting'],
     udl: '6.3',
-    hidden: 'Pupils must hold the evidence in mind, link it to an idea and find the words, all together.',
-    support: 'Keep the evidence in view and give the frame “I think … because …”. Let pupils say it before they write.',
+    hidden: 'Pupils must hold what they know in mind, link it to a reason and find the words, all together.',
+    support: 'Keep notes or working in view, give the frame “I think … because …”, and let pupils say it first.',
   },
   translate: {
     demand: 'working memory',
@@ -366,5 +366,29 @@ export const IN_STUDY = {
     hidden: 'Pupils have to settle on an argument and select evidence for it before they can write.',
     support:
       'Give a planning grid with a row for each point and its evidence, and say how many minutes planning should take.',
+  },
+  type: {
+    demand: 'sustained attention',
+    weight: 2,
+    also: ['working memory'],
+    udl: '7.4',
+    hidden: 'Pupils have to keep their place in the words while finding keys and watching the screen.',
+    support: 'Stand any notes beside the screen with a strip under the line, and offer dictation.',
+  },
+  gaps: {
+    demand: 'working memory',
+    weight: 2,
+    also: ['self-checking'],
+    udl: '6.3',
+    hidden: 'Each sentence has to be held in mind while several possible words are tried in it.',
+    support: 'Put the words on slips to try in each gap, and show one or two sentences at a time.',
+  },
+  identify: {
+    demand: 'working memory',
+    weight: 1,
+    also: ['sustained attention'],
+    udl: '6.3',
+    hidden: 'Pupils have to keep in mind what each thing looks like while searching for it.',
+    support: 'Put a labelled example beside the work, and have one thing found at a time.',
   },
 } satisfies Record<string, StepDemand>;

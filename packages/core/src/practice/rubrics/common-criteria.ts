@@ -621,8 +621,8 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
   },
   {
     name: 'Fluency',
-    cue: /\b(?:speed$|(?:quick|fact) recall|recall$)/i,
-    phrases: ['speed', 'fluency', 'quick recall'],
+    cue: /\b(?:(?:quick|fact) recall|recall$)/i,
+    phrases: ['knowing facts by heart', 'fact fluency', 'quick recall'],
     levels: [
       'Gets to an answer with a chart or objects',
       'Knows some by heart and looks up the rest, untimed',

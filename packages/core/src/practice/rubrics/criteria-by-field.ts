@@ -3,6 +3,71 @@ import type { Criterion, Field } from './rubric';
 /** A criterion as one field means it: "accuracy" is one thing in maths and another in PE. One with no field suits any. */
 export const CRITERIA_BY_FIELD: readonly (Criterion & { cue: RegExp; field?: Field })[] = [
   {
+    field: 'art',
+    name: 'Finish',
+    cue: /\b(?:presentation|finish\w*|craft\w*|neat\w*)\b/i,
+    levels: [
+      'Chooses a version to show',
+      'Completes the main areas',
+      'Finishes every area as planned, by hand or on screen',
+      'Refines edges or details after a second look',
+    ],
+  },
+  {
+    name: 'Sequence',
+    cue: /\b(?:sequenc\w+|logical order)\b/i,
+    levels: [
+      'Puts two given stages in order',
+      'Orders the main stages, with cards',
+      'Gives every stage in an order that makes sense',
+      'Explains why each stage has to follow the last',
+    ],
+  },
+  {
+    field: 'making',
+    name: 'Accuracy',
+    cue: /\baccura\w+/i,
+    levels: [
+      'Includes one feature from the plan or the real thing',
+      'Includes the main features, with a picture alongside',
+      'Matches the plan or the real thing in its parts and their positions',
+      'Checks sizes against a source, and says where it differs',
+    ],
+  },
+  {
+    field: 'maths',
+    name: 'Fluency',
+    cue: /\b(?:speed|fluency)\b/i,
+    levels: [
+      'Gets to an answer with a chart or objects',
+      'Knows some steps or facts without looking them up',
+      'Works through questions by a short route, untimed',
+      'Uses known results to work out new ones',
+    ],
+  },
+  {
+    field: 'personal',
+    name: 'Communication',
+    cue: /\bcommunicat\w+/i,
+    levels: [
+      'Shares one idea by word, sign or pointing',
+      'Tells the group what they are doing',
+      'Shares ideas and checks what others mean',
+      'Sums up the plan so that everyone knows their part',
+    ],
+  },
+  {
+    field: 'writing',
+    name: 'Command verbs',
+    cue: /\b(?:imperative|bossy|command)/i,
+    levels: [
+      'Picks a command verb from a word bank',
+      'Begins some steps with one, using a model',
+      'Starts every step with an exact command verb',
+      'Adds how, how much or how long to each command',
+    ],
+  },
+  {
     field: 'maths',
     name: 'Accuracy',
     cue: /\b(?:accura\w*|correct\w*|calculat\w+|answers?|computation)\b/i,
@@ -212,7 +277,6 @@ export const CRITERIA_BY_FIELD: readonly (Criterion & { cue: RegExp; field?: Fie
     ],
   },
   {
-    field: 'writing',
     name: 'Thesis',
     cue: /\b(?:thesis|claim)\b/i,
     levels: [
@@ -235,8 +299,8 @@ export const CRITERIA_BY_FIELD: readonly (Criterion & { cue: RegExp; field?: Fie
   },
   {
     field: 'art',
-    name: 'Colour',
-    cue: /\b(?:colou?r\w*)\b/i,
+    name: 'Colour mixing',
+    cue: /\bmix\w*\b/i,
     levels: [
       'Chooses colours and tries mixing two',
       'Mixes the colours needed with a chart',
@@ -544,7 +608,7 @@ export const CRITERIA_BY_FIELD: readonly (Criterion & { cue: RegExp; field?: Fie
   {
     field: 'making',
     name: 'Measuring',
-    cue: /\b(?:measur\w+|accura\w+|precis\w+)\b/i,
+    cue: /\b(?:measur\w+|precis\w+)\b/i,
     levels: [
       'Cuts or places along a marked line',
       'Marks out with a template',

@@ -224,7 +224,7 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
     ],
   },
   {
-    kinds: ['graphic'],
+    kinds: ['graphic', 'any-design'],
     field: 'art',
     criteria: [
       {
@@ -298,7 +298,7 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
     ],
   },
   {
-    kinds: ['cooking'],
+    kinds: ['cooking', 'sandwich'],
     field: 'cooking',
     criteria: [
       {
@@ -411,6 +411,7 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
   },
   {
     kinds: ['movement'],
+    cue: /\b(?:gymnastics?|dance|routine)\b/i,
     field: 'pe',
     criteria: [
       {
@@ -448,15 +449,15 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
   },
   {
     kinds: ['sport', 'game'],
-    cue: /\b(?:dribbl\w+|pass(?:ing)?|throw\w*|catch\w*|serv(?:e|ing)|shoot\w*|bowl\w*|batting|football|soccer|netball|basketball|hockey|tennis|cricket|rounders|athletics|badminton|volleyball|rugby|sprint\w*|javelin|relay)\b/i,
+    cue: /\b(?:dribbl\w+|pass(?:ing)?|throw\w*|catch\w*|serv(?:e|ing)|shoot\w*|bowl\w*|batting|football|soccer|netball|basketball|hockey|tennis|cricket|rounders|athletics|badminton|volleyball|rugby|sprint\w*|javelin|relay|(?:forward|backward) roll|cartwheel|handstand|vault|long jump|high jump|hurdl\w+)\b/i,
     field: 'pe',
     criteria: [
       {
         name: 'Technique',
         levels: [
-          'Tries the skill from a still position, with equipment of their choice',
+          'Tries one part of the skill, with support or equipment of their choice',
           'Shows the key points of the skill in practice',
-          'Repeats the skill with control while moving or at a greater distance',
+          'Repeats the whole skill with control, several times in a row',
           'Adjusts force, speed or direction to suit the moment',
         ],
       },
@@ -465,7 +466,7 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
         levels: [
           'Uses it in own space',
           'Uses it with a partner or a target',
-          'Uses it at the right moment in a game or challenge',
+          'Uses it at the right moment in a game, sequence or challenge',
           'Chooses a tactic and explains why it worked',
         ],
       },

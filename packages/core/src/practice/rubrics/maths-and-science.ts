@@ -2,7 +2,7 @@ import type { TaskRubric } from './rubric';
 
 export const MATHS_AND_SCIENCE: readonly TaskRubric[] = [
   {
-    kinds: ['calculation', 'facts', 'long-division', 'column-method', 'equations', 'speed-test'],
+    kinds: ['calculation', 'long-multiplication', 'facts', 'long-division', 'column-method', 'equations', 'speed-test'],
     field: 'maths',
     criteria: [
       {
@@ -215,7 +215,7 @@ export const MATHS_AND_SCIENCE: readonly TaskRubric[] = [
         levels: [
           'Says what happened',
           'Says whether the results match the prediction',
-          'Explains the pattern, using results and a science idea[ about {topic}]',
+          'Uses the results and a science idea to explain what was found[ about {topic}]',
           'Judges how far to trust the results and suggests a better test',
         ],
       },
@@ -226,7 +226,7 @@ export const MATHS_AND_SCIENCE: readonly TaskRubric[] = [
     ],
   },
   {
-    kinds: ['lab-report'],
+    kinds: ['lab-report', 'conclusion'],
     field: 'science',
     criteria: [
       {

@@ -2,6 +2,43 @@ import type { SkillRubric } from './rubric';
 
 export const NUMBER: readonly SkillRubric[] = [
   {
+    cue: /\b(?:compar|order)\w*(?![^.]*\b(?:fractions|negative)).{0,25}\b(?:numbers|decimals)\b/i,
+    field: 'maths',
+    criteria: [
+      {
+        name: 'Value of digits',
+        levels: [
+          'Builds a number with place value equipment',
+          'Reads each digit’s value from a chart',
+          'Gives the value of any digit, including zeros',
+          'Explains what happens to a digit’s value when it moves a column',
+        ],
+      },
+      {
+        name: 'Ordering',
+        levels: [
+          'Points to the larger of two built numbers',
+          'Compares two numbers column by column',
+          'Orders a whole set, using the right symbols',
+          'Finds every digit that makes a comparison true',
+        ],
+      },
+      {
+        name: 'Explaining',
+        levels: [
+          'Places a number on a marked number line',
+          'Names the column that decides a comparison',
+          'Justifies an order using place value',
+          'Explains the error in a wrongly ordered list',
+        ],
+      },
+    ],
+    supports: [
+      'Keep place value charts and number lines on every table.',
+      'Put each number on a card, so that the order can be changed without rubbing out.',
+    ],
+  },
+  {
     cue: /\b(?:(?:add|subtract)\w*.{0,30}\b(?:fractions|mixed numbers)|fraction (?:addition|subtraction))\b/i,
     field: 'maths',
     criteria: [
@@ -224,7 +261,7 @@ export const NUMBER: readonly SkillRubric[] = [
     ],
   },
   {
-    cue: /\b(?:place value|partition\w*|(?:compar|order)\w*.{0,25}\b(?:numbers|decimals))\b/i,
+    cue: /\b(?:place value|partition\w*)\b/i,
     field: 'maths',
     criteria: [
       {

@@ -336,7 +336,7 @@ export const NARROW_SKILLS: readonly SkillRubric[] = [
     ],
   },
   {
-    cue: /\b(?:throw\w* and catch\w*|catching|overarm|underarm)\b/i,
+    cue: /\b(?:throw\w* and catch\w*|catching|(?:overarm|underarm) throw\w*|throw\w* (?:overarm|underarm))\b/i,
     field: 'pe',
     criteria: [
       {
@@ -411,6 +411,7 @@ export const NARROW_SKILLS: readonly SkillRubric[] = [
   },
   {
     cue: /\b(?:stop[- ]?motion|animation)\b/i,
+    isProduct: true,
     field: 'making',
     criteria: [
       {
@@ -448,6 +449,7 @@ export const NARROW_SKILLS: readonly SkillRubric[] = [
   },
   {
     cue: /\b(?:character (?:description|profile)|describ\w+ (?:a|the|your) character)\b/i,
+    isProduct: true,
     field: 'writing',
     criteria: [
       {

@@ -3,6 +3,56 @@ import type { Criterion } from './rubric';
 /** Criteria whose names mean the same in every field, and are exact enough to be tried before any other. */
 export const PLAIN_CRITERIA: readonly (Criterion & { cue: RegExp })[] = [
   {
+    name: 'Subheadings',
+    cue: /\bsub-?(?:headings?|titles?)/i,
+    levels: [
+      'Sorts facts under given subheadings',
+      'Writes a subheading for one section',
+      'Gives each section a subheading that matches its content',
+      'Words and orders the subheadings to lead the reader on',
+    ],
+  },
+  {
+    name: 'Subject words',
+    cue: /\b(?:technical|scientific|subject(?:[- ]specific)?|key|geographical|historical|topic) (?:vocab\w*|language|terms|terminology|words)/i,
+    levels: [
+      'Matches a key word to its picture or meaning',
+      'Uses key words from a word bank',
+      'Uses the subject’s own terms correctly throughout',
+      'Explains the terms for someone new to them',
+    ],
+  },
+  {
+    name: 'Explanation',
+    cue: /^expla\w+$/i,
+    levels: [
+      'Says or shows one thing that it is about',
+      'Describes the main parts, with prompts',
+      'Explains how the parts connect, using “because” or “so”',
+      'Answers a new question about it, with a reason',
+    ],
+  },
+  {
+    name: 'Time words',
+    cue: /\btime (?:connectives|words|adverbials|conjunctions|openers)|sequenc\w+ words/i,
+    levels: [
+      'Puts “first” and “then” cards in order',
+      'Adds time words from a word bank',
+      'Uses a range of time words to make the order clear',
+      'Uses time phrases that show how long or how soon',
+    ],
+  },
+  {
+    name: 'Powerful verbs',
+    cue: /\b(?:powerful|strong|vivid) verbs|verb choice/i,
+    levels: [
+      'Picks the stronger of two verbs',
+      'Swaps some plain verbs, using a word bank',
+      'Chooses verbs that show exactly how things happen',
+      'Explains the effect of one verb over another',
+    ],
+  },
+  {
     name: 'Historical detail',
     cue: /\b(?:histor\w+ (?:accuracy|detail|knowledge|facts|content)|authentic\w*|period detail)\b/i,
     levels: [

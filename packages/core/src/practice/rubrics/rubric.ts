@@ -40,5 +40,7 @@ export interface TaskRubric extends Rubric {
 
 /** For a goal that is narrower than any kind of task. It is found by its own words. */
 export interface SkillRubric extends Rubric {
+  /** It is for a thing made, so it stands in for that kind's rubric. */
+  isProduct?: boolean;
   cue: RegExp;
 }

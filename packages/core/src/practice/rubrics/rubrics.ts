@@ -1,4 +1,5 @@
 import { ENGLISH_SKILLS } from './english-skills';
+import { EVERYDAY_GOALS } from './everyday-goals';
 import { MAKING_AND_PERFORMING } from './making-and-performing';
 import { MATHS_AND_SCIENCE } from './maths-and-science';
 import { NUMBER } from './maths-number';
@@ -15,6 +16,7 @@ export const RUBRICS: readonly TaskRubric[] = [...WRITING, ...STUDY, ...MATHS_AN
 /** The first whose cue matches is used. */
 export const SKILL_RUBRICS: readonly SkillRubric[] = [
   ...NARROW_SKILLS,
+  ...EVERYDAY_GOALS,
   ...SUBJECT_SKILLS,
   ...ENGLISH_SKILLS,
   ...NUMBER,
@@ -30,7 +32,7 @@ export const UNDERSTANDING: Rubric = {
       levels: [
         'Picks out one true fact[ about {topic}]',
         'Describes the main facts, with notes or pictures nearby',
-        'Gives the main facts about {topic} accurately, with own examples',
+        'Gives the main facts about {topic}, with own examples',
         'Spots and corrects a common mistake about it',
       ],
     },
@@ -54,7 +56,7 @@ export const UNDERSTANDING: Rubric = {
     },
   ],
   supports: [
-    'Give fact and picture cards about {topic} to sort and link before explaining.',
+    'Give fact and picture cards[ about {topic}] to sort and link before explaining.',
     'Keep the key words on the desk, each with a picture and an example.',
   ],
 };

@@ -225,7 +225,7 @@ export const STUDY: readonly TaskRubric[] = [
   },
   {
     kinds: ['sources'],
-    cue: /\b(?:(?:primary|historical) sources?|artefacts?)\b/i,
+    cue: /\b(?:(?:primary|historical) sources?|political cartoons?|propaganda|artefacts?)\b/i,
     field: 'humanities',
     criteria: [
       {
@@ -410,7 +410,7 @@ export const STUDY: readonly TaskRubric[] = [
     ],
   },
   {
-    kinds: ['worksheet', 'test'],
+    kinds: ['worksheet', 'cloze', 'test'],
     criteria: [
       {
         name: 'Knowledge',

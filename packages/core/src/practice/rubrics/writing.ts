@@ -2,6 +2,43 @@ import type { TaskRubric } from './rubric';
 
 export const WRITING: readonly TaskRubric[] = [
   {
+    kinds: ['script'],
+    field: 'writing',
+    criteria: [
+      {
+        name: 'Script layout',
+        levels: [
+          'Matches a line to its speaker',
+          'Starts each line with the speaker’s name',
+          'Sets out scenes, speakers and lines so that others can act from it',
+          'Revises the layout after hearing it read',
+        ],
+      },
+      {
+        name: 'Dialogue',
+        levels: [
+          'Gives a character one thing to say',
+          'Writes lines that answer each other',
+          'Tells the story through what the characters say',
+          'Gives each character a distinct way of talking',
+        ],
+      },
+      {
+        name: 'Stage directions',
+        levels: [
+          'Picks a direction from a bank',
+          'Adds how a line is said',
+          'Uses directions to set the scene and show action',
+          'Uses a direction to show what the words hide',
+        ],
+      },
+    ],
+    supports: [
+      'Let pupils act or record the scene first, then write down what was said.',
+      'Give a two-column page, with speakers on the left.',
+    ],
+  },
+  {
     kinds: ['story'],
     field: 'writing',
     criteria: [
@@ -226,7 +263,7 @@ export const WRITING: readonly TaskRubric[] = [
     ],
   },
   {
-    kinds: ['letter'],
+    kinds: ['letter', 'email'],
     field: 'writing',
     criteria: [
       {
@@ -493,7 +530,7 @@ export const WRITING: readonly TaskRubric[] = [
         levels: [
           'States one true fact[ about {topic}]',
           'Describes the main parts or stages',
-          'Covers every main part or stage[ of {topic}] accurately, in a logical order',
+          'Gives an accurate, well-ordered account of {topic}',
           'Applies the ideas to a new example',
         ],
       },
@@ -522,7 +559,7 @@ export const WRITING: readonly TaskRubric[] = [
     ],
   },
   {
-    kinds: ['review'],
+    kinds: ['review', 'peer-review'],
     field: 'writing',
     criteria: [
       {

@@ -6,7 +6,7 @@ export const STEP_CHECK_INS: Partial<Record<StepKindId, string>> = {
   listen: 'Tell or show someone one thing you noticed. Ask for any part that you missed.',
   mark: 'Show someone what you marked. Ask: “Does this look right?”',
   choose: 'Show someone your choice. Ask: “Does this fit the task?”',
-  ideas: 'Show someone your ideas. Point to the one you like best.',
+  ideas: 'Show someone your ideas. Ask: “Do these fit the task?”',
   plan: 'Show someone your plan. Ask: “Is anything missing?”',
   calculate: 'Check one answer with someone. If it is wrong, go through your steps together.',
   research: 'Show someone what you have found. Ask: “Is this enough?”',

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createKit } from '../../compose/kit';
 import { standInModels } from '../../generation/stand-in';
-import { findTaskKind } from './kinds';
+import { findTaskKind, kindOfOrder } from './kinds';
 import { stepKindByVerb } from './step-kinds';
 
 const kindOf = async (text) => (await findTaskKind(createKit(standInModels), text))?.id;
@@ -23,7 +23,20 @@ test.each([
   ['Fold your jumper', 'tidy'],
   ['Fold the card', 'cut'],
   ['Stick with your plan', undefined],
-  ['Roll two dice', 'experiment'],
+  ['Roll two dice', 'count'],
+  ['Check your tray', undefined],
+  ['Reflect the shape in the line', 'coordinates'],
+  ['Learn the dance', 'rehearse'],
+  ['Use a ruler to measure the line', 'measure'],
 ])('a verb is read in the sense that its object gives it: %s', (step, id) => {
   expect(stepKindByVerb(step)).toBe(id);
+});
+
+test.each([
+  ['Write a letter about dance', 'letter'],
+  ['Watch the presentation', undefined],
+  ['Read the essay', undefined],
+  ['Write a eulogy', 'any-writing'],
+])('an instruction sets only the work that it makes: %s', async (order, id) => {
+  expect((await kindOfOrder(createKit(standInModels), order, true))?.id).toBe(id);
 });

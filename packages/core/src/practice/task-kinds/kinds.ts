@@ -32,8 +32,9 @@ const BROAD_PENALTY = 0.3;
 const TOPIC_STARTS = /\b(?:about|on|showing|explaining|that|which|with|using|including)\b|[.\n]|$/i;
 
 // A word in the task may name only the subject of what is made: "a guide to baking", "design a football shirt".
-const WRITTEN_ABOUT =
-  /\b(?:instructions|guide|manual|rules|tips|advice|quiz|list|checklist|rota|history|facts) (?:for|to|on|about|of) (?:\w+ ){0,3}$/i;
+const ABOUT_A_SUBJECT =
+  /\b(?:instructions|guide|manual|rules|tips|advice|quiz|list|checklist|rota|history|facts) (?:for|to|on|about|of) /i;
+const WRITTEN_ABOUT = new RegExp(`${ABOUT_A_SUBJECT.source}(?:\\w+ ){0,3}$`, 'i');
 const BEING_MADE = /\b(?:make|create|design|write|draw(?: up)?|produce|plan) (?:an?|your(?: own)?) (?:\w+ )?$/i;
 const SAME_THING =
   /^(?:task|project|piece|homework|activity|work|\w*sheet|text|page|plan|draft|design|display|routine|sequence|game|cards?|strip|entry|scene|script|question|answer|response|paragraph|speech)s?$/i;
@@ -55,7 +56,8 @@ export async function findTaskKind(kit: Kit, text: string): Promise<KnownTask | 
     TASK_KINDS.filter(({ id }) => !id.startsWith('any-')),
     text,
   );
-  if (!matches.some(({ cued }) => cued)) return matches[0]!.score >= SURE_WITHOUT_CUE ? matches[0]!.entry : undefined;
+  if (!matches.some(({ cued }) => cued))
+    return matches[0]!.score >= SURE_WITHOUT_CUE && !ABOUT_A_SUBJECT.test(text) ? matches[0]!.entry : undefined;
   const cued = matches
     .filter((match) => match.cued && !namesOnlyTheSubject(match, text))
     .map((match) => ({ ...match, at: text.search(match.entry.cue) }));

@@ -15,6 +15,8 @@ interface Need {
 export const PLATFORM =
   /\b([Gg]oogle (?:[Cc]lassroom|Docs|Slides|Sheets|Forms)|Teams|[Ss]eneca|[Ss]parx(?: [Mm]aths| Reader)?|TTRS|ttrs|Times Tables? Rock ?Stars|MyMaths|Mathletics|Hegarty\w*|Quizlet|Kahoot|Duolingo|Khan Academy|IXL|Canvas|Schoology|Seesaw|Padlet|Showbie|Satchel(?: One)?|Educake|Tassomai|Bedrock|Lexia|Edpuzzle|Spelling Shed|Purple Mash|Language ?nut|Desmos|Newsela|Turnitin)\b/;
 
+export const PAPER_AND_PEN = 'paper and a pen, or a device to write on';
+
 export const NEEDS: readonly Need[] = [
   {
     sort: 'device',
@@ -32,6 +34,7 @@ export const NEEDS: readonly Need[] = [
     sort: 'device',
     cue: /\b(?:online|upload|e-?mail|website|slides?|slideshow|spreadsheet|typed?|font|log ?in|app|program|link|double[- ]spaced)\b|^watch\b/i,
     need: 'a charged device, and any login you need',
+    unless: /\bhand-?written or\b|\bor (?:hand-?written|by hand)/i,
     covers: /device|computer|login|slides/,
   },
   {
@@ -79,7 +82,7 @@ export const NEEDS: readonly Need[] = [
     sort: 'materials',
     cue: /^(?:build|make|create|construct)\b.* (?:out of|(?:from|using) (?=recycled|materials|junk|card|paper|lego|straws|household))\s?([\w ,]{3,50}?)(?: (?:that|which|to)\b.*)?$/i,
     need: '{it}',
-    covers: /materials|scissors|make it from/,
+    covers: /materials/,
   },
   { sort: 'materials', cue: /^(?:choose|pick) one\b.*:/i, need: 'the things for the option that you choose' },
   {
@@ -208,9 +211,9 @@ export const NEEDS: readonly Need[] = [
   },
   {
     sort: 'writing',
-    cue: /^(?:write|answer|solve|complete|list|describe|explain|summari[sz]e|note|take .*notes|record (?:them|your|the)|translate|label|copy|jot|convert|calculate|keep an?|plan)\b(?!.*\b(?:program|code|quiz on|online|on (?:google|sparx|seneca|teams|ixl|desmos)|desmos|sparx))/i,
-    need: 'paper and a pen, or a device to write on',
-    covers: /to write on|pen or pencil|^a pencil$|page for notes/,
+    cue: /^(?:write|answer|solve|complete|list|describe|explain|summari[sz]e|note|take .*notes|record (?:them|your|the)|translate|label|copy|jot|convert|calculate|tally|suggest|show your|keep an?|plan)\b(?!.*\b(?:program|code|quiz on|online|on (?:google|sparx|seneca|teams|ixl|desmos)|desmos|sparx))/i,
+    need: PAPER_AND_PEN,
+    covers: /^paper(?! and things)|to write on|pens? or pencil|^a pencil$|page for notes/,
     unless: /\b(?:font|typed?|python|scratch)\b/i,
     inAnyStep: true,
   },

@@ -121,7 +121,12 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
         heading: HEADINGS.done,
         shape: 'steps',
         // The library says what finished means only where the teacher has said next to nothing.
-        slots: [...requirements.map(fixed), ...(requirements.length === 1 ? kinds.map(({ done }) => done) : [])],
+        slots: [
+          ...requirements.map(fixed),
+          ...(requirements.length === 1 && !/,| (?:with|including) /.test(requirements[0]!)
+            ? kinds.map(({ done }) => done)
+            : []),
+        ],
       },
       { heading: HEADINGS.needs, shape: 'list', slots: needsOf(brief, breakdown) },
       {

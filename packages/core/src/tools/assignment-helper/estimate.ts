@@ -22,6 +22,8 @@ const WRITING_PACE: Record<AgeBand, number> = { '5-7': 3, '7-11': 7, '11-14': 11
 const WORDS_A_PAGE = 220;
 const LONG_PIECE = 700;
 const IN_A_NEW_LANGUAGE = 0.35;
+const GOES_WITH_THE_DAY = /^(?:record|log|draw|measure|observe|photo|count)$/;
+const HAS_GAPS = /\d, \d|\b(?:odds?|evens?)\b/i;
 const QUICK_PACE = 0.6;
 const SQUEEZE = 0.4;
 const STRETCH = 2.5;
@@ -31,7 +33,7 @@ const MINUTES_A_SOURCE = 7;
 /** Minutes for one of each counted thing, in any step or only in the sorts of step listed. */
 const EACH: readonly [things: string, minutes: number, kinds?: readonly StepKindId[]][] = [
   ['pages', 1.5, ['read', 'quiet-read', 'read-aloud']],
-  ['chapters', 13],
+  ['chapters?', 13],
   ['pages|sheets|worksheets', 10, ['answer', 'calculate']],
   ['paragraphs?', 9, ['write']],
   ['sentences?|facts|definitions|captions|tips|reasons|targets|conclusions', 2],
@@ -39,10 +41,10 @@ const EACH: readonly [things: string, minutes: number, kinds?: readonly StepKind
   ['trials|experiments|interviews', 12],
   ['sketches|drawings|studies', 10],
   ['panels|frames', 4],
-  ['flash ?cards|cards|objects|items|people|landmarks|events', 1.5],
+  ['flash ?cards|cards|objects|items|photos|examples|people|landmarks|events', 1.5],
   ['spellings|words|terms', 0.8, ['recall']],
   ['questions', 3, ['interview', 'sentence']],
-  ['questions?|problems|sums|equations|calculations', 1.8],
+  ['questions?|problems|sums|equations|calculations', 1.4],
   ['times', 1.2, ['rehearse']],
   ['sources|articles', MINUTES_A_SOURCE, ['research', 'read']],
   ['marks', 1.2],
@@ -58,7 +60,9 @@ function timed(step: Step, measured?: number): TimedStep {
     ...step,
     minutes,
     least,
-    most: isChore ? minutes + 1 : Math.round(minutes * (step.own && !step.kind && minutes < 10 ? 1.5 : STRETCH)),
+    most: isChore
+      ? minutes + 1
+      : Math.round(minutes * (step.own && !step.kind && minutes < 10 ? 1.5 : measured ? 2 : STRETCH)),
   };
 }
 
@@ -99,10 +103,12 @@ function timeOwnStep(step: Step, earlier: Step | undefined, rules: string, pace:
   const stated = statedMinutes(step.text) ?? lasts ?? (isPlayed ? lengthOf(step.text) : undefined);
   if (stated) return exactly(step, stated);
   const words = step.kind === 'write' || step.kind === 'summarise' ? wordsIn(`${step.text} ${rules}`) : undefined;
+  const listed = step.kind === 'recall' ? /: (.+, .+)/.exec(step.text)?.[1]?.split(',').length : undefined;
+  if (listed) return timed(step, Math.max(4, listed));
   const marking = step.kind === 'mark-own' && paperLength(earlier?.text ?? '');
   if (marking) return timed(step, marking / 6);
   const measured = minutesForEach(step, earlier?.text) ?? (words ? words / pace : amount?.minutes);
-  return { ...timed(step, measured), run: words ? undefined : amount?.run };
+  return { ...timed(step, measured), run: words || HAS_GAPS.test(step.text) ? undefined : amount?.run };
 }
 
 /** An amount stated for a whole piece ("800 words") is shared between the steps that write it. */
@@ -122,7 +128,10 @@ function timePiece(step: Step, all: readonly Step[], said: string, pace: number)
   }
   const sources = step.kind === 'research' ? countOf(said, 'sources') : undefined;
   const amount = step.piece ? counted(step) : undefined;
-  return { ...timed(step, sources ? sources * MINUTES_A_SOURCE : amount?.minutes), run: amount?.run };
+  return {
+    ...timed(step, sources ? sources * MINUTES_A_SOURCE : amount?.minutes),
+    run: HAS_GAPS.test(step.text) ? undefined : amount?.run,
+  };
 }
 
 export function estimate(steps: readonly Step[], { text, asks }: Brief, age: AgeBand, total: number): TimedStep[] {
@@ -145,7 +154,7 @@ export function estimate(steps: readonly Step[], { text, asks }: Brief, age: Age
     const isDaily =
       days !== undefined &&
       days > 1 &&
-      (DAILY.test(step.text) || (wasDaily && step.own && step.order?.alongside && step.kind !== 'show'));
+      (DAILY.test(step.text) || (wasDaily && step.own && GOES_WITH_THE_DAY.test(step.kind ?? '')));
     wasDaily = Boolean(isDaily);
     if (isDaily) {
       const stated = statedMinutes(step.text);
@@ -153,6 +162,6 @@ export function estimate(steps: readonly Step[], { text, asks }: Brief, age: Age
     }
     return step.own
       ? timeOwnStep(step, steps[index - 1], rules, pace)
-      : timePiece(step, steps, `${step.order?.text ?? text}. ${rules}`, pace);
+      : timePiece(step, steps, `${step.order && asks.includes(step.order) ? step.order.text : text}. ${rules}`, pace);
   });
 }

@@ -1,5 +1,6 @@
 // What a pupil can do when the time will not stretch. Only the teacher can take away something that was asked for.
 import { STEP_SHORT_CUTS } from '../../practice/task-kinds/along-the-way';
+import type { TaskKind } from '../../practice/task-kinds/kind';
 import { MAKES } from '../../practice/task-kinds/kinds';
 import type { Ask } from '../../task/asks';
 import type { Brief } from '../../task/brief';
@@ -14,6 +15,7 @@ import { minutesOf, type Schedule } from './schedule';
 import { nameOf } from './timeline';
 
 const POINTS_BACK = /^\w+ (?:it|its|them|each|both|this)\b/i;
+const LEADS_TO_IT = /^(?:read|watch|listen|research|pick|choose)\b/i;
 const CAN_GO = /\bcan (?:go|wait)\b/;
 
 function overage({ blocks, over }: Schedule, total: number): string[] {
@@ -46,36 +48,41 @@ function smallerAmount(work: readonly TimedStep[], text: string): string | undef
   );
 }
 
+/** A kind's own advice, less any that drops something this assignment asks for. */
+function coreOf({ core }: TaskKind, assignment: string): string {
+  const asked = new Set(contentStems(assignment));
+  const dropsWhatWasAsked = (sentence: string) =>
+    CAN_GO.test(sentence) && contentStems(sentence).some((word) => word !== 'go' && asked.has(word));
+  return sentencesOf(core)
+    .filter((sentence) => !dropsWhatWasAsked(sentence))
+    .join(' ');
+}
+
 function whatToKeep({ text }: Brief, { kinds, steps }: Breakdown, work: readonly TimedStep[]): string[] {
   const main = work.filter((step) => !isAncillary(step) && step.order && step.minutes > 2);
   const orders = [...new Set(main.map(({ order }) => order!))];
   if (steps.filter((step) => step.isPart).length >= 2)
     return ['Put something down for every part first. Add detail only if there is time.'];
-  if (kinds.length === 1 && orders.length === 1) {
-    const asked = new Set(contentStems(text));
-    const dropsWhatWasAsked = (sentence: string) =>
-      CAN_GO.test(sentence) && contentStems(sentence).some((word) => word !== 'go' && asked.has(word));
-    return [
-      sentencesOf(kinds[0]!.core)
-        .filter((sentence) => !dropsWhatWasAsked(sentence))
-        .join(' '),
-    ];
-  }
   // What is made matters more than the reading that leads to it, and what is asked first more than what follows.
   const worth = (order: Ask) =>
     sum(main.filter((step) => step.order === order).map(({ minutes, days = 1 }) => minutes * days)) *
-    (MAKES.test(order.text) || order === orders[0] ? 2 : 1) *
+    (MAKES.test(order.text) || (order === orders[0] && !LEADS_TO_IT.test(order.text)) ? 2 : 1) *
     (POINTS_BACK.test(shortName(order.text)) ? 0.1 : 1);
   const [first] = [...orders].sort((a, b) => worth(b) - worth(a));
   if (!first) return [];
   const longest = main.filter(({ order }) => order === first).sort((a, b) => b.minutes - a.minutes)[0]!;
   if (longest.days) return ['If you miss a day, leave a gap and carry on the next day.'];
-  if (/^(?:choose|pick)/i.test(first.text))
+  if (/^(?:choose|pick)[^:]*:/i.test(first.text))
     return ['Finish the main part of the work that you chose. Leave any extras until last.'];
   const name = `“${shortName(first.text)}”`;
-  const shortCut = STEP_SHORT_CUTS[longest.kind === 'develop' ? 'write' : longest.kind!];
+  const isBrokenDown = kinds.length === 1 && !longest.own;
+  const shortCut = isBrokenDown ? coreOf(kinds[0]!, text) : longest.kind && STEP_SHORT_CUTS[longest.kind];
   if (orders.length === 1) return [shortCut ?? `Do what you can of ${name}. Do not rush.`];
-  return [`The main step is ${name}. ${shortCut ?? 'Give it your time, and keep the other steps short.'}`];
+  return [
+    shortCut
+      ? `The main job is ${name}. ${shortCut}`
+      : `Do a little of every step, so that none is left blank. Then go back to ${name}.`,
+  ];
 }
 
 export function ifShort(

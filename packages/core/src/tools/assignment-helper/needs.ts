@@ -1,10 +1,12 @@
-import { NEEDS, PLATFORM } from '../../practice/task-kinds/needs';
+import { NEEDS, PAPER_AND_PEN, PLATFORM } from '../../practice/task-kinds/needs';
 import type { Brief } from '../../task/brief';
 import type { Breakdown } from '../../task/steps';
 import { fill } from '../../text/template';
 import { capitalise, listOf } from '../../text/words';
 
 const MOST_NEEDS = 7;
+const WRITES =
+  /^(?:write|sentence|notes|summarise|reason|conclude|develop|question|answer|calculate|record|reflect|extended)$/;
 
 /** What the assignment's own words show to be needed. Each sort of thing is listed once, by its likeliest entry. */
 export function needsOf({ asks, materials }: Brief, { kinds, steps }: Breakdown): string[] {
@@ -20,9 +22,20 @@ export function needsOf({ asks, materials }: Brief, { kinds, steps }: Breakdown)
     const named = cue === PLATFORM ? listOf([...new Set(matches)]) : matches[0];
     found.set(sort, fill(need, { it: named }));
   }
+  if (!found.has('device') && steps.some(({ kind }) => WRITES.test(kind ?? ''))) found.set('writing', PAPER_AND_PEN);
+  if (
+    steps.some(({ kind, own, text }) => own && kind === 'recall' && !/^\w+ (?:it|them)\b/.test(text)) &&
+    !found.has('words') &&
+    !found.has('text')
+  )
+    found.set('words', 'a list or notes to learn from');
   if (found.has('drawing') && found.has('writing')) found.set('drawing', 'things to draw with');
+  if (found.has('paper') && found.has('writing')) found.set('writing', 'a pen or pencil');
   const isListed = (need: string) => NEEDS.some(({ sort, covers }) => found.has(sort) && covers?.test(need));
-  const usual = kinds.flatMap(({ needs }) => needs).filter((need) => !isListed(need) && !/timer|clock/.test(need));
+  const usual = kinds
+    .flatMap(({ needs }) => needs)
+    .map((need) => (found.has('writing') ? need.replace(/^paper and (?=things)/, '') : need))
+    .filter((need) => !isListed(need) && !/timer|clock/.test(need));
   const all = [...new Set([...materials, ...found.values(), ...usual])].slice(
     0,
     Math.max(MOST_NEEDS, materials.length),

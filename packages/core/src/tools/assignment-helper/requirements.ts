@@ -1,5 +1,6 @@
 import type { Ask } from '../../task/asks';
 import type { Brief } from '../../task/brief';
+import { opensAnOrder } from '../../task/clauses';
 import { COLOURED, withArticle } from '../../task/part-steps';
 import { withFullStop } from '../../text/sentences';
 import { capitalise, uncapitalise } from '../../text/words';
@@ -19,7 +20,9 @@ function linesFor({ role, text }: Ask, isLong: boolean): string[] {
       /^due\b/i.test(text) ? `Hand it in on time. It is ${uncapitalise(text).replace(/^due(?: date)?:/, 'due')}` : text,
     ];
   if (role === 'name')
-    return /\d/.test(text.replace(/\b(?:year|grade|y|week|unit) ?\d+/gi, '')) ? [`Your task: ${text}`] : [];
+    return opensAnOrder(text) || /\d/.test(text.replace(/\b(?:year|grade|y|week|unit) ?\d+/gi, ''))
+      ? [`Your task: ${uncapitalise(text)}`]
+      : [];
   if (role === 'aside') return NOT_FOR_THE_PUPIL.test(text) || (isLong && !ASKS_OR_COUNTS.test(text)) ? [] : [text];
   return [text];
 }

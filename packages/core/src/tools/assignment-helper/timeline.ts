@@ -49,6 +49,7 @@ function workText({ step, part, parts }: Work): string {
   const name = shortName(sentencesOf(text)[0]!);
   const rest = name
     .slice(firstWord(name).length)
+    .replace(/^ off /, ' ')
     .replace(/^ an? /, ' the ')
     .replace(/^ (?=\d+ minutes)/, ' the ');
   const doing = /^(?:do|complete|finish)\b/i.test(name)

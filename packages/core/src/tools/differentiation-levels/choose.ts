@@ -9,7 +9,7 @@ import { capitalise } from '../../text/words';
 
 /** Work that is judged the same way whatever it is about: a poster on fractions is still a poster. */
 const ABOUT_ANYTHING =
-  /^(?:story|description|persuasion|letter|recount|report|news|instructions|review|poster|presentation|talk|debate|recording|comic|drama|program|timeline|lab-report|experiment|test-plan|cooking|movement|graphic|composing)$/;
+  /^(?:story|description|persuasion|letter|recount|report|news|instructions|review|poster|presentation|talk|debate|recording|comic|drama|program|timeline|lab-report|experiment|test-plan|cooking|movement|composing|word-problems)$/;
 const ITS_SUBJECT = / (?:about|on the (?:topic|theme)) .*/;
 
 const rubricOf = (kind?: KnownTask) => RUBRICS.find(({ kinds }) => kind && kinds.includes(kind.id));
@@ -26,13 +26,15 @@ export async function findRubric(kit: Kit, brief: Brief, goal: Goal): Promise<Fo
   const kinds = await Promise.all(orders.map((order) => kindOfOrder(kit, order, true)));
   const made = kinds.find((kind, index) => kind && MAKES.test(orders[index]!) && ABOUT_ANYTHING.test(kind.id));
   const skillIn = (text: string) => SKILL_RUBRICS.find(({ cue }) => cue.test(text));
-  const skill = skillIn(goal.words.replace(ITS_SUBJECT, ''));
+  const found = skillIn(goal.words.replace(ITS_SUBJECT, ''));
+  // An artist's style may set aside what drawing from life asks for.
+  const skill =
+    found?.field === 'art' && /^(?:draw|sketch|paint).*\bstyle of\b/i.test(goal.words)
+      ? RUBRICS.find(({ kinds }) => kinds.includes('artwork'))
+      : found;
   // A narrower rubric for the same product, such as one for animation, is closer than its family's.
   const product =
-    made &&
-    skill &&
-    /^(?:recording|description)$/.test(made.id) &&
-    skill.cue.test(goal.words.split(/ (?:of|using|with|about) /)[0]!)
+    made && found && found.cue.test(goal.words.split(/ (?:using|with|about|including) /)[0]!) && found.isProduct
       ? skill
       : rubricOf(made);
   if (product) {

@@ -8,7 +8,14 @@ const ABOUT_CONTENT = /^(?:Knowledge|Information|Content|Key ideas)$/;
 export function withTheIdea(criteria: readonly Criterion[], topic?: string): Criterion[] {
   const { concepts, otherMeanings, wasRespelt } = lookUp(topic ?? '');
   const [concept] = concepts;
-  if (!concept || concepts.length > 1 || otherMeanings.length > 0 || wasRespelt) return [...criteria];
+  if (
+    !concept ||
+    (/ (?:on|in|of|for) /.test(topic ?? '') && !concept.term.includes(' of ')) ||
+    concepts.length > 1 ||
+    otherMeanings.length > 0 ||
+    wasRespelt
+  )
+    return [...criteria];
   const secure = `Explains {topic} in own words, covering this idea: ${uncapitalise(withoutFullStop(concept.definition))}`;
   return criteria.map((each) => {
     const [first, second, , last] = each.levels;

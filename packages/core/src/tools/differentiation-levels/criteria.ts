@@ -107,7 +107,9 @@ function askedFor({ asks }: Brief, { criteria, field }: Rubric): Criterion[] {
     ...CRITERIA_BY_FIELD.filter((each) => each.field === field && ASKED_BY_NAME.test(each.name)),
     ...COMMON_CRITERIA.filter(({ name }) => ASKED_BY_NAME.test(name)),
   ];
-  return known.filter((each) => each.cue?.test(asked) && isNew(each)).slice(0, 1);
+  return known
+    .filter((each) => each.cue?.test(asked) && isNew(each) && !criteria.some(({ name }) => each.cue?.test(name)))
+    .slice(0, 1);
 }
 
 /** The teacher's own criteria first, under their own names, made up to three from the task's. */

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { COMMON_CRITERIA } from '../../practice/rubrics/common-criteria';
-import { RUBRICS } from '../../practice/rubrics/rubrics';
-import { SINGLE_SKILLS } from '../../practice/rubrics/single-skills';
+import { CRITERIA_BY_FIELD } from '../../practice/rubrics/criteria-by-field';
+import { PLAIN_CRITERIA } from '../../practice/rubrics/plain-criteria';
+import { RUBRICS, SKILL_RUBRICS } from '../../practice/rubrics/rubrics';
 import { TASK_KINDS } from '../../practice/task-kinds/kinds';
 import { run } from '../../task/test/run';
 import { overlap } from '../../text/words';
@@ -15,8 +16,10 @@ it('has one rubric for every kind of task', () => {
 
 it('writes levels that differ by more than a word, the first saying what is there', () => {
   for (const { levels } of [
-    ...[...RUBRICS, ...SINGLE_SKILLS].flatMap(({ criteria }) => criteria),
+    ...[...RUBRICS, ...SKILL_RUBRICS].flatMap(({ criteria }) => criteria),
     ...COMMON_CRITERIA,
+    ...CRITERIA_BY_FIELD,
+    ...PLAIN_CRITERIA,
   ]) {
     expect(levels[0]).not.toMatch(/\b(?:cannot|unable|limited|lacks?|fails?|struggles?|little|poor)\b/i);
     for (const [index, level] of levels.slice(1).entries())
@@ -80,4 +83,21 @@ it('does not grade conduct', async () => {
 it('reads a criterion in the sense of its task', async () => {
   const { section } = await rubric('Make a bar chart of pets', { criteria: 'Scale' });
   expect(section(HEADINGS.rubric).items[0].cells.join(' ')).not.toMatch(/shapes/);
+});
+
+it('gives one word different levels in different fields', async () => {
+  const row = async (task) =>
+    (await rubric(task, { criteria: 'accuracy' })).section(HEADINGS.rubric).items[0].cells.join(' ');
+  expect(await row('Pass a hockey ball')).toContain('target');
+  expect(await row('Solve equations')).toContain('questions');
+});
+
+it('puts the task’s own words in the cells, and leaves no slot or bracket behind', async () => {
+  expect((await rubric('Write a diary entry as Matilda')).body).toContain('Matilda’s thoughts');
+  for (const { phrases } of TASK_KINDS) expect((await rubric(phrases[0], { levels: 4 })).body).not.toMatch(/[[\]{}]/);
+});
+
+it('keeps what is said about the class out of the goal', async () => {
+  const { texts } = await rubric('Write a limerick. Some of them barely write.');
+  expect(texts(HEADINGS.goal)[0]).toContain('“write a limerick”');
 });

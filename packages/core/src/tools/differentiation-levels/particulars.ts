@@ -7,23 +7,25 @@ import { fill } from '../../text/template';
 export type Particulars = Partial<Record<'topic' | 'goal' | 'work' | 'role' | 'artist', string>>;
 
 const OTHERWISE: Particulars = { topic: 'the topic', goal: 'the task', work: 'piece', artist: 'the artist' };
+const LONGEST_REPEATED = 6;
 const NAME = String.raw`\p{Lu}[\p{L}-]+(?: (?:van |da )?\p{Lu}[\p{L}’'-]+)?`;
 const ROLE = new RegExp(`\\b(?:as|(?:view|perspective) of) (${NAME})`, 'u');
 const ARTIST = new RegExp(`\\b(?:style of|inspired by) (${NAME})`, 'u');
 const ITS_SUBJECT =
   /\b(?:causes?|consequences|effects|impact|parts|stages|features) of ([^,.;]{3,50}?)(?= (?:using|and|with|in)\b|[,.;]|$)|^compare (how [^,.;]{3,70})|\bhow \w+ (?:\w+ )?presents? ([^,.;]{3,40}?)(?= in\b|[,.;?]|$)/i;
 const OF_SOMETHING = /^\w+ an? (?:[\w-]+ ){1,3}of (the [^,.;(]{3,50}|\p{Lu}[^,.;(]{2,40})/u;
-const HOW_IT_IS_DONE = / (?:using|with|in (?:groups|pairs))\b.*/;
+const HOW_IT_IS_DONE = / (?:using|with|in (?:groups|pairs|French|Spanish|German))\b.*/;
 
 export function particularsOf({ words, topic, isSkill }: Goal): Particulars {
   const named = topic?.replace(/ \(.*\)$/, '');
   const subject = ITS_SUBJECT.exec(words)?.slice(1).find(Boolean);
-  const unquoted = named?.startsWith('“') && named.split(' ').length > 4 ? undefined : named;
+  const unquoted =
+    named?.startsWith('comparing') || (named?.startsWith('“') && named.split(' ').length > 4) ? undefined : named;
   const about = (
     subject ?? (isSkill ? (topicOf(words) ?? OF_SOMETHING.exec(words)?.[1]) : (unquoted ?? topicOf(words)))
   )?.replace(HOW_IT_IS_DONE, '');
   return {
-    topic: about?.replace(/^an? (.+) of (?:your|their) (?:own )?choice/, 'the chosen $1'),
+    topic: about?.replace(/^an? (.+) of (?:your|their) (?:own )?choice/, 'the chosen $1').replace(/\byour\b/g, 'their'),
     goal: named,
     work: isSkill ? workNamedIn(words) : undefined,
     role: ROLE.exec(words)?.[1],
@@ -32,7 +34,12 @@ export function particularsOf({ words, topic, isSkill }: Goal): Particulars {
 }
 
 export function withParticulars(template: string, known: Particulars): string {
-  const isFilled = (words: string) => fill(words, known) !== words;
+  // A long topic is said once, where a cell cannot do without it.
+  const short = {
+    ...known,
+    topic: (known.topic?.split(' ').length ?? 0) <= LONGEST_REPEATED ? known.topic : undefined,
+  };
+  const isFilled = (words: string) => fill(words, short) !== words;
   const kept = template.replace(/\[([^\]]*)\]/g, (_, words: string) => (isFilled(words) ? words : ''));
   return fill(kept, { ...OTHERWISE, ...Object.fromEntries(Object.entries(known).filter(([, value]) => value)) });
 }

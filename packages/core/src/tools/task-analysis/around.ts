@@ -1,7 +1,7 @@
 // What the setting and the task's conditions add to every step, each under the words that show it.
 import type { Load } from '../../practice/demands/demand';
 import { IN_THE_SETTING, IN_THE_WORDING } from '../../practice/demands/pressures';
-import { FROM_THE_SHAPE } from '../../practice/demands/whole-task';
+import { MANY_STEPS } from '../../practice/demands/whole-task';
 import { isAffirming } from '../../safety/affirming';
 import type { Brief } from '../../task/brief';
 import { isLeftOut } from '../../task/left-out';
@@ -18,7 +18,7 @@ export interface Placed {
 }
 
 const MOST_AROUND = 2;
-const MANY_STEPS = 3;
+const LONG_TASK = 4;
 const LONGEST_PHRASE = 8;
 
 /** `said` are the loads already placed on steps. */
@@ -50,12 +50,11 @@ export function aroundTheSteps(
   return found.slice(0, MOST_AROUND);
 }
 
-/** A demand that the number and order of the steps make, for a task whose steps show few of their own. */
-export function fromTheShape(steps: readonly Step[], said: readonly Load[]): Placed[] {
-  const [first, last] = [steps[0], steps.at(-1)].map((step) => shortName(step?.text ?? ''));
-  const shape = steps.length >= MANY_STEPS ? FROM_THE_SHAPE.manySteps : FROM_THE_SHAPE.changeOfJob;
-  if (steps.length < 2 || said.some((other) => saysTheSame(other, shape))) return [];
-  const words = { count: steps.length, first, last };
-  const load = { ...shape, hidden: fill(shape.hidden, words), support: fill(shape.support, words) };
-  return [{ load, where: `Steps 1 ${steps.length > 2 ? 'to' : 'and'} ${steps.length}` }];
+/** The load of keeping a long run of the task's own steps in order. */
+export function fromItsLength(steps: readonly Step[], said: readonly Load[]): Placed[] {
+  if (steps.filter(({ own }) => own).length < LONG_TASK || said.some((other) => saysTheSame(other, MANY_STEPS)))
+    return [];
+  const words = { count: steps.length, first: shortName(steps[0]!.text), last: shortName(steps.at(-1)!.text) };
+  const load = { ...MANY_STEPS, hidden: fill(MANY_STEPS.hidden, words), support: fill(MANY_STEPS.support, words) };
+  return [{ load, where: `Steps 1 to ${steps.length}` }];
 }

@@ -9,15 +9,14 @@ import { shortName } from '../../task/naming';
 import { breakDown, GENERAL_NOTE, generalSteps } from '../../task/steps';
 import { sentencesOf } from '../../text/sentences';
 import { listOf, oneLine, overlap, withoutFullStop } from '../../text/words';
-import { aroundTheSteps, fromTheShape, type Placed } from './around';
+import { aroundTheSteps, fromItsLength, type Placed } from './around';
 import { HEADINGS, type taskAnalysis } from './form';
 import { grid } from './grid';
-import { highsIn, rate, saysTheSame, type High } from './loads';
+import { highsIn, lighterIn, rate, saysTheSame, type High } from './loads';
 import { findStickingPoints, type StickingPoint } from './sticking-point';
 
 const ENOUGH_OWN_STEPS = 3;
 const MOST_STEPS = 12;
-const LONG_TASK = 5;
 const SAME_POINT = 0.35;
 const REHEARSAL_ONLY =
   'These supports are for rehearsal on a calm day. In a real alarm, an adult stays with the pupil and they leave at once, following the pupil’s evacuation plan.';
@@ -48,7 +47,8 @@ function describe({ step, load, isPlaced }: StickingPoint, seen: string): string
   const watch = `Watch for ${SIGNS[load.demand]}`;
   if (!seen)
     return `${where} This is a prediction from the task alone: it is where the demand on ${load.demand} is heaviest. ${watch}, and have the first support below ready.`;
-  return `${where} ${saw}${isPlaced ? 'That points to this step, whose' : 'This is the heaviest step, so look here first. Its'} main demand is ${load.demand}. Try the first support below, and ask the pupil to talk or point you through the step.`;
+  const look = isPlaced ? 'That seems to begin at this step' : 'This is the heaviest step, so look here first';
+  return `${where} ${saw}${look}. It leans on ${listOf([load.demand, ...step.usual.also])}. Do it once beside the pupil, asking them to say or show each move, to find which of those gives way.`;
 }
 
 const describeSecond = ({ step, load }: StickingPoint) =>
@@ -87,9 +87,11 @@ const plan: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit
   const unsaid = explained.filter(
     ({ load }) => load === sticking.load || overlap(load.hidden, sticking.load.hidden) < SAME_POINT,
   );
-  const isThin = unsaid.length < 2 || steps.filter(({ own }) => own).length >= LONG_TASK;
-  const around = [...(isThin ? fromTheShape(steps, said) : []), ...aroundTheSteps(brief, all, setting, said)];
-  const hidden = [...(unsaid.length > 0 ? unsaid : highs).map(onSteps), ...around];
+  const inLength = fromItsLength(steps, said);
+  const light =
+    unsaid.length + inLength.length < 2 ? lighterIn(steps, [...said, ...explained.map(({ load }) => load)]) : [];
+  const around = [...light.map(onSteps), ...inLength, ...aroundTheSteps(brief, all, setting, said)];
+  const hidden = [...(unsaid.length + light.length > 0 ? unsaid : highs).map(onSteps), ...around];
   const seen = isAffirming(account) && !isLeftOut(account) ? oneLine(account) : '';
 
   const notes = [

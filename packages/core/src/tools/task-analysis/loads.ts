@@ -53,7 +53,7 @@ export function highsIn(steps: readonly RatedStep[], stalls: RatedStep): High[] 
     ...steps.flatMap(({ raised }) => raised),
   ]);
   return [...new Set([...heavy, ...usual.filter(({ weight }) => weight === 2)])]
-    .slice(0, Math.min(MOST_HIGH, Math.max(heavy.size, USUAL_HIGH)))
+    .slice(0, steps.every(({ own }) => own) ? Math.min(MOST_HIGH, Math.max(heavy.size, USUAL_HIGH)) : USUAL_HIGH)
     .map((load) => ({ load, steps: steps.filter((step) => step.usual === load || step.raised.includes(load)) }))
     .sort((a, b) => a.steps[0]!.number - b.steps[0]!.number);
 }
@@ -70,6 +70,7 @@ const SAME_IDEA = [
   /timer/,
   /running order|how to take part|Rehearse in the same place/,
   /untimed/,
+  /^Show a (?:finished|full) example/,
   /first (?:small piece|step) in class/,
   /first move tiny|first sentence said aloud/,
 ];
@@ -77,3 +78,12 @@ const SAME_IDEA = [
 export const saysTheSame = (a: Load, b: Load): boolean =>
   overlap(a.support, b.support) >= SAME_SUPPORT ||
   SAME_IDEA.some((idea) => idea.test(a.support) && idea.test(b.support));
+
+/** One more step worth explaining, for a task with few heavy ones. It is not marked high. */
+export function lighterIn(steps: readonly RatedStep[], said: readonly Load[]): High[] {
+  return [...steps]
+    .filter(({ own, piece, kind, usual }) => (own || piece) && kind && !said.some((other) => saysTheSame(other, usual)))
+    .sort((a, b) => weightOf(b) - weightOf(a))
+    .slice(0, 1)
+    .map((step) => ({ load: step.usual, steps: [step] }));
+}

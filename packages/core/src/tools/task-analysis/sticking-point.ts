@@ -1,5 +1,5 @@
 // Places what the teacher saw on a step, and names the demand that it may point to.
-import { similarity, type Kit } from '../../compose/kit';
+import { CUE_BONUS, similarity, type Kit } from '../../compose/kit';
 import type { Load, Stall } from '../../practice/demands/demand';
 import { STALLS } from '../../practice/demands/stalls';
 import { contentStems, wordSet } from '../../text/words';
@@ -12,8 +12,10 @@ export interface StickingPoint {
   isPlaced: boolean;
 }
 
-const SURE_STALL = 0.56;
-const SURE_STEP = 0.42;
+const SURE_STALL = 0.5;
+const SURE_ANYWHERE = 0.62;
+const MUCH_CLOSER = 0.2;
+const SURE_STEP = 0.3;
 const GOES_WELL = /\b(?:fine|okay|ok|happily|well|no problem|gets? done|great|good|loves?|enjoys?|can do|manages)\b/i;
 const THEN_NOTHING = /\b(?:then|and) (?:just )?(?:stops?|nothing|sits|stalls)\b|^(?:stops?|stalls?|stuck) after\b/i;
 const SAYS_LITTLE = wordSet(
@@ -50,12 +52,20 @@ const usualPlaces = ({ at }: Stall, steps: readonly RatedStep[]) =>
 const possibleIn = (steps: readonly RatedStep[]) =>
   STALLS.filter((stall) => !stall.onlyThere || usualPlaces(stall, steps).length > 0);
 
+/** A telling word first, then a close likeness; then a general sign. */
 async function stallIn(kit: Kit, account: string, steps: readonly RatedStep[]): Promise<Stall | undefined> {
-  const possible = possibleIn(steps);
-  const named = possible.find(({ cue }) => cue.test(account));
-  if (named) return named;
-  const [best] = await kit.rank(possible, account);
-  return best && best.score >= SURE_STALL ? best.entry : undefined;
+  const ranked = await kit.rank(possibleIn(steps), account);
+  const cued = possibleIn(steps).flatMap((stall) => ranked.find(({ entry, cued }) => entry === stall && cued) ?? []);
+  const telling = cued.filter(({ entry }) => !entry.isOutcome);
+  const [first] = telling;
+  const closer = telling.find(({ score }) => first && score > first.score + MUCH_CLOSER);
+  const isAtHome = (stall: Stall) => stall.isOutcome || stall.at.length === 0 || usualPlaces(stall, steps).length > 0;
+  const like = ranked.find(
+    ({ entry, score, cued }) => !cued && score >= (isAtHome(entry) ? SURE_STALL : SURE_ANYWHERE),
+  );
+  const general = cued.find(({ entry }) => entry.isOutcome);
+  const isLikeBetter = like && (!general || (!like.entry.isOutcome && like.score > general.score - CUE_BONUS));
+  return (closer ?? first ?? (isLikeBetter ? like : general))?.entry;
 }
 
 /** The step that the account is plainly about although they share no word. */
@@ -82,8 +92,10 @@ async function place(kit: Kit, steps: readonly RatedStep[], account: string, sta
   const isNamedSurely = named?.own && (fitsTheStall || (!stall?.onlyThere && (namesItsVerb || stall?.isOutcome)));
   const placed = isNamedSurely
     ? named
-    : (usual ?? named ?? (account && !stall ? await stepLike(kit, account, steps) : undefined));
-  const step = placed ?? (stall?.demand === 'starting' ? steps[0]! : heaviest(steps)!);
+    : (usual ?? named ?? (account && (!stall || stall.isOutcome) ? await stepLike(kit, account, steps) : undefined));
+  const step =
+    placed ??
+    (stall?.demand === 'starting' ? (steps.find(({ own, piece }) => own || piece) ?? steps[0]!) : heaviest(steps)!);
   return { step, load: stall ?? step.usual, isPlaced: placed !== undefined };
 }
 
