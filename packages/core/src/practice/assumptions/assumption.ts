@@ -5,7 +5,7 @@ export type Focus = 'sensory' | 'communication' | 'culture' | 'money' | 'family'
 
 export type Risk = 'exposes' | 'excludes' | 'hurts' | 'labels' | 'hides';
 
-/** Something a lesson's wording takes for granted. Its texts must hold for any sentence that its cue matches. */
+/** Something a lesson's wording takes for granted. Its texts must hold for any sentence that its cue matches, and `{words}` in them are the words matched. */
 export interface Assumption {
   id: string;
   /** Its main focus first. */
@@ -21,12 +21,12 @@ export interface Assumption {
   unless?: RegExp;
   /** Words anywhere in the lesson which show that the teacher has seen to it. */
   metBy?: RegExp;
+  /** Lines that the cue matches. */
   phrases: readonly string[];
   /** Completes "This assumes that …". */
   assumes: string;
   /** Completes "It may leave out …". */
   leavesOut: string;
-  /** `{words}` are those that the cue matched. */
   rewrite: string;
   /** Changes that are safe to make in the teacher's own sentence. `{them}` becomes "you" or "them". */
   swaps?: readonly (readonly [words: RegExp, replacement: string])[];

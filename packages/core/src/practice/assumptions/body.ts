@@ -9,8 +9,11 @@ export const BODY: readonly Assumption[] = [
     weight: 3,
     udl: '7.4',
     risk: 'exposes',
-    cue: says(
-      `weighs? (?:and measures? )?(?:yourself|yourselves|themselves|each other|each (?:pupil|student|child))|(?:${OWN}) (?:own )?(?:BMI|body (?:mass|fat|shape|size)|weights?(?! (?:on|onto|from|forward|back|evenly))|height and weight|waists?)|(?:calculat|work)\\w* (?:out )?BMI|(?:shortest|tallest|heaviest|lightest) (?:person|pupil|student|child|in the class)|height order|lines? up (?:\\w+ ){0,3}(?:height|(?:short|tall)est)|(?:measure|record|compare|plot|graph)\\w* (?:${OWN}|each other['’]?s|everyone['’]?s|(?:${KIDS})['’]s?) (?:own )?(?:heights?|weights?)|on the scales`,
+    cue: anyOf(
+      says(
+        `weighs? (?:and measures? )?(?:yourself|yourselves|themselves|each other|each (?:pupil|student|child))|(?:${OWN}) (?:own )?(?:BMI|body (?:mass|fat|shape|size)|weights?(?! (?:on|onto|from|forward|back|evenly))|height and weight|waists?)|(?:calculat|work)\\w* (?:out )?BMI|(?:shortest|tallest|heaviest|lightest) (?:person|pupil|student|child|in the class)|height order|lines? up (?:\\w+ ){0,3}(?:height|(?:short|tall)est)|(?:measure|record|compare|plot|graph)\\w* (?:${OWN}|each other['’]?s|everyone['’]?s|(?:${KIDS})['’]s?) (?:own )?(?:heights?|weights?)|on the scales`,
+      ),
+      says('(?:shoe|clothes|dress) sizes?|who is (?:the )?(?:heaviest|tallest|shortest|lightest)|arm spans?'),
     ),
     unless: says('shift|transfer|objects?|towers?|plants?|ingredients|flour'),
     phrases: ['Pupils weigh themselves', 'Line up in height order', 'Calculate your BMI'],
@@ -29,6 +32,7 @@ export const BODY: readonly Assumption[] = [
         `(?:good|healthy) (?:foods? )?(?:and|or|vs\\.?|/) ?bad|(?:good|bad|naughty|junk) foods?|count\\w* (?:(?:${OWN}|the) )?calories|calorie count\\w*|food (?:diary|log|journal)|(?:${OWN}|each other['’]s|whose) (?:lunch ?box\\w*|packed lunch\\w*)|healthiest (?:lunch|breakfast|diet)`,
       ),
       before('log|record|list|write down|track|draw|share', `(?:everything|what) (?:${YOU}) (?:ate|eat|have eaten)`),
+      says('lunch ?box(?:es)?|calories in (?:your|their)|who had a healthy'),
     ),
     phrases: ['Sort good and bad foods', 'Keep a food diary', 'Count your calories'],
     assumes: 'pupils choose what they eat, and can have it judged without harm',
@@ -41,8 +45,12 @@ export const BODY: readonly Assumption[] = [
     weight: 2,
     udl: '4.1',
     risk: 'excludes',
-    cue: says(
-      `relay(?: races?)?|bleep test|beep test|pacer test|mile run|cross[- ]country|(?:runs?|jogs?|sprints?) (?:\\w+ ){0,2}(?:laps?|mile|to the|a?round the|across|between)|(?:${EVERYONE}|${KIDS}) (?:must |should |will |to )?(?:runs?|sprints?|races?)(?! (?:the|a|an|their|out|through|into)\\b)|(?:must|have to) run|no walking`,
+    cue: anyOf(
+      says('(?:\\d+|two|three|four) laps'),
+      says(
+        `relay(?: races?)?|bleep test|beep test|pacer test|mile run|cross[- ]country|(?:runs?|jogs?|sprints?) (?:\\w+ ){0,2}(?:laps?|mile|to the|a?round the|across|between)|(?:${EVERYONE}|${KIDS}) (?:must |should |will |to )?(?:runs?|sprints?|races?)(?! (?:the|a|an|their|out|through|into)\\b)|(?:must|have to) run|no walking`,
+      ),
+      says('races? (?:across|to|round|around|back)'),
     ),
     unless: says('losing|losers?|wheel|or walk|walk or|own pace|any way'),
     phrases: ['Run two laps', 'A relay race', 'All the children run to the line'],
@@ -56,8 +64,11 @@ export const BODY: readonly Assumption[] = [
     weight: 2,
     udl: '4.1',
     risk: 'excludes',
-    cue: says(
-      `(?:${EVERYONE}|${KIDS}) (?:must |should |will |to )?(?:jumps?|hops?|skips?)(?! (?:the|a|an|to|count)\\b)|(?:do|does|\\d+) (?:\\w+ )?(?:star jumps|jumping jacks|press[- ]?ups|push[- ]?ups|sit[- ]?ups|burpees)|touch (?:${OWN}) toes`,
+    cue: anyOf(
+      says(
+        `(?:${EVERYONE}|${KIDS}) (?:must |should |will |to )?(?:jumps?|hops?|skips?)(?! (?:the|a|an|to|count)\\b)|(?:do|does|\\d+) (?:\\w+ )?(?:star jumps|jumping jacks|press[- ]?ups|push[- ]?ups|sit[- ]?ups|burpees)|touch (?:${OWN}) toes`,
+      ),
+      says('burpees|hold a plank|forward rolls?|cartwheels?|handstands?'),
     ),
     unless: says('seated|or \\w+|adapt\\w*'),
     phrases: ['Everyone does twenty star jumps', 'Touch your toes'],
@@ -72,13 +83,13 @@ export const BODY: readonly Assumption[] = [
     udl: '4.1',
     risk: 'excludes',
     cue: says(
-      `(?:${EVERYONE}|${KIDS}) (?:must |should |will |to )?stands?(?! for)|stands? up (?:if|when|and)|stand behind (?:${OWN}) chairs?|(?:walk|move)s? a?round the (?:class)?room|gallery walk|sits? on the floor`,
+      `(?:${EVERYONE}|${KIDS}) (?:must |should |will |to )?stands?(?! for| in silence| still| as)|stands? up (?:if|when|and)|stand behind (?:${OWN}) chairs?|(?:walk|move)s? a?round the (?:class)?room|gallery walk|sits? on the floor`,
     ),
     unless: says('seated|or (?:sit|point|stay)'),
     phrases: ['Everyone stands up', 'Stand up if you agree', 'Walk around the room'],
     assumes: 'everyone can get up, down and about with ease',
     leavesOut: 'pupils who use a wheelchair, are in pain or tire quickly',
-    rewrite: 'Keep the routes clear, and add: “You can take part from a chair, by pointing or holding up a card.”',
+    rewrite: 'Keep the routes clear, and add: “You can do this sitting or standing.”',
   },
   {
     id: 'terrain',
@@ -86,8 +97,11 @@ export const BODY: readonly Assumption[] = [
     weight: 2,
     udl: '4.2',
     risk: 'excludes',
-    cue: says(
-      'climb\\w* (?:up )?(?:the|a|to)|hik(?:e|ing)|steep|(?:\\w+[- ])(?:mile|km|minute) walk|walk\\w* (?:\\w+ ){0,2}(?:miles?|km)|up the (?:stairs|steps|hill)|no lift|uneven (?:ground|path)',
+    cue: anyOf(
+      says(
+        'climb\\w* (?:up )?(?:the|a|to)|hik(?:e|ing)|steep|(?:\\w+[- ])(?:mile|km|minute) walk|walk\\w* (?:\\w+ ){0,2}(?:miles?|km)|up the (?:stairs|steps|hill)|no lift|uneven (?:ground|path)',
+      ),
+      says('stiles|scrambl\\w+ (?:over|up|down)|(?:second|third|top) floor|upstairs'),
     ),
     unless: says('step[- ]free|accessible|graph|temperature'),
     phrases: ['We will climb the tower', 'A two mile walk', 'The path is steep'],
@@ -109,6 +123,7 @@ export const BODY: readonly Assumption[] = [
         '(?:in|for|if|means|are|is|the \\w+|=) (?:red|green)|(?:red|green) (?:for|if|means|=|cards?|pens?|bibs|team|ones|counters)',
         'red|green',
       ),
+      says('(?:shown|marked|highlighted|written) in (?:red|green)|the (?:red|green) (?:line|bar|arrow|wire|section)s?'),
     ),
     unless: says('symbols?|labell?ed|shapes? too|mix\\w*|paint\\w*'),
     phrases: ['Hold up red or green cards', 'Underline nouns in red and verbs in green', 'Colour-code the answers'],
@@ -125,6 +140,7 @@ export const BODY: readonly Assumption[] = [
     cue: anyOf(
       says('(?:skin|flesh)[- ](?:colou?r(?:ed)?|tone) (?:crayons?|paint|pencils?|paper|pens?)|flesh[- ]colou?red'),
       near('pink|peach', 'skin|faces?'),
+      says('flesh (?:crayon|paint|pencil)'),
     ),
     unless: says('range|different|mix'),
     phrases: ['Use the skin-coloured crayon', 'Flesh-coloured paint', 'Use peach for the face'],
@@ -138,8 +154,12 @@ export const BODY: readonly Assumption[] = [
     weight: 2,
     udl: '8.4',
     risk: 'exposes',
-    cue: says(
-      "last (?:\\w+ ){1,2}standing|last remaining|(?:is|are|you['’]re) (?:out(?=[.,;!]|$| of the game| and)|eliminated|knocked out)|(?:has|have) to sit (?:down|out)|(?:wrong|miss\\w*|mistake|loser)\\W+(?:\\w+ ){0,3}sits? (?:down|out)|elimination (?:game|round)|dodge ?ball",
+    cue: anyOf(
+      says(
+        "last (?:\\w+ ){1,2}standing|last remaining|(?:is|are|you['’]re) (?:out(?=[.,;!]|$| of the game| and)|eliminated|knocked out)|(?:has|have) to sit (?:down|out)|(?:wrong|miss\\w*|mistake|loser)\\W+(?:\\w+ ){0,3}sits? (?:down|out)|elimination (?:game|round)|dodge ?ball",
+      ),
+      says('until (?:only )?one is left|leaves? the game'),
+      says('knock[- ]?out|wrong(?: answer)? (?:and|=|means) (?:they|you) sit'),
     ),
     unless: says('variable|term|species|lights?|books'),
     phrases: ['The last one standing wins', 'Anyone caught is out', 'If you get it wrong, sit down'],
@@ -169,8 +189,11 @@ export const BODY: readonly Assumption[] = [
     udl: '2.4',
     risk: 'labels',
     inContent: true,
-    cue: says(
-      `(?:normal|ideal|perfect|proper) (?:bod(?:y|ies)|weight|figure)(?! temp)|(?:fat|overweight|skinny|chubby|unfit) (?:people|${KIDS}|ones)|lose weight`,
+    cue: anyOf(
+      says(
+        `(?:normal|ideal|perfect|proper) (?:bod(?:y|ies)|weight|figure)(?! temp)|(?:fat|overweight|skinny|chubby|unfit) (?:people|${KIDS}|ones)|lose weight`,
+      ),
+      says('normal development'),
     ),
     phrases: ['Normal bodies change at this age', 'Overweight people are unhealthy'],
     assumes: 'there is one right way for a body to be',
@@ -183,8 +206,12 @@ export const BODY: readonly Assumption[] = [
     weight: 3,
     udl: '6.5',
     risk: 'hurts',
-    cue: says(
-      `no (?:toilet|bathroom|restroom|water|drinks?|loo)(?: (?:or \\w+ )?(?:breaks?|trips?|pass(?:es)?)| (?:during|until))|no breaks|(?:nobody|no[- ]one) (?:may |can |is to |is allowed to )?(?:leaves?|goes to the toilet)|(?:stay|remain)s? (?:in (?:(?:${OWN}) )?seats?|seated) (?:until|for|at all times|throughout)|no leaving`,
+    cue: anyOf(
+      says('no getting up'),
+      says(
+        `no (?:toilet|bathroom|restroom|water|drinks?|loo)(?: (?:or \\w+ )?(?:breaks?|trips?|pass(?:es)?)| (?:during|until))|no breaks|(?<!why )(?:nobody|no[- ]one) (?:may |can |is to |is allowed to )?(?:leaves?|goes to the toilet)|(?:stay|remain)s? (?:in (?:(?:${OWN}) )?seats?|seated) (?:until|for|at all times|throughout)|no leaving`,
+      ),
+      says('(?:toilet|bathroom) before|water bottles (?:stay|away)|(?:remain|stay) in (?:your|their) chairs?'),
     ),
     phrases: ['No toilet breaks during the test', 'Nobody leaves until it is done', 'Stay in your seat at all times'],
     assumes: 'everyone’s body can wait',
@@ -197,8 +224,11 @@ export const BODY: readonly Assumption[] = [
     weight: 3,
     udl: '8.4',
     risk: 'exposes',
-    cue: says(
-      '(?:slowest|losing|last) (?:(?:team|pupil|student|child|one|group|pair|person|to finish|back|in) )+(?:\\w+ )?(?:does|do|runs?|must|has to|have to|puts?|tidies|clears|cleans|collects|packs)|losers? (?:do|does|runs?|tidy|clear|clean|ha\\w+ to)|forfeits?|(?:extra|penalty) laps?',
+    cue: anyOf(
+      says(
+        '(?:slowest|losing|last) (?:(?:team|pupil|student|child|one|group|pair|person|to finish|back|in) )+(?:\\w+ )?(?:does|do|runs?|must|has to|have to|puts?|tidies|clears|cleans|collects|packs)|losers? (?:do|does|runs?|tidy|clear|clean|ha\\w+ to)|forfeits?|(?:extra|penalty) laps?',
+      ),
+      says('losers? \\w+ (?:away|up)|whoever (?:comes|is|finishes) last'),
     ),
     phrases: ['The last one back does press-ups', 'The losing team runs a lap', 'Losers do a forfeit'],
     assumes: 'coming last is a matter of effort',
@@ -211,8 +241,12 @@ export const BODY: readonly Assumption[] = [
     weight: 2,
     udl: '7.1',
     risk: 'excludes',
-    cue: says(
-      '(?:shorts|skirts|t-shirts|swimsuits) only|no (?:leggings|joggers|long sleeves|headscarves|head ?coverings|hijabs|hats)|must (?:wear|be in) (?:shorts|skirts?|swim\\w+)|bare ?(?:feet|foot)|(?:remove|take off) (?:all |any )?(?:head ?\\w+|hijabs?)|shirts (?:vs?\\.?|and|versus) skins',
+    cue: anyOf(
+      says('no (?:\\S+ or )(?:leggings|joggers|t-shirts|long sleeves)'),
+      says(
+        '(?:shorts|skirts|t-shirts|swimsuits) only|no (?:leggings|joggers|long sleeves|headscarves|head ?coverings|hijabs|hats)|must (?:wear|be in) (?:shorts|skirts?|swim\\w+)|bare ?(?:feet|foot)|(?:remove|take off) (?:all |any )?(?:head ?\\w+|hijabs?)|shirts (?:vs?\\.?|and|versus) skins',
+      ),
+      says('wears? shorts|head ?coverings? off|shoes and socks off'),
     ),
     phrases: ['Shorts only for PE', 'No leggings or long sleeves', 'Everyone must wear shorts'],
     assumes: 'everyone can uncover or dress in the same way',
@@ -304,5 +338,55 @@ export const BODY: readonly Assumption[] = [
     assumes: 'everyone can follow recorded speech by ear alone',
     leavesOut: 'deaf pupils, pupils new to English and pupils who process speech slowly',
     rewrite: 'Try: “Captions are on, there is a printed copy, and we can replay any part.”',
+  },
+  {
+    id: 'health-data',
+    focus: ['body', 'money', 'family'],
+    weight: 2,
+    udl: '7.4',
+    risk: 'exposes',
+    cue: anyOf(
+      before(
+        '(?:count|tally|survey|share|compare|record|tell|discuss)\\w*',
+        `fillings|how often (?:${YOU}) (?:go to the (?:dentist|doctor)|wash|shower|bath)|(?:${OWN}) (?:medication|illnesses|medical \\w+|bedtimes?)`,
+      ),
+      says('(?:who|whether they) (?:has|have) (?:started (?:puberty|their periods?)|a disability|asthma|allergies)'),
+      says('visit the dentist|what time (?:\\w+ )?(?:go|goes) to bed'),
+    ),
+    phrases: ['Count their fillings', 'Share how often you wash'],
+    assumes: 'pupils’ health and care at home can be compared in class',
+    leavesOut: 'pupils who have less care at home, or a condition that they keep private',
+    rewrite: 'Keep pupils’ own health out of it: “Use this made-up class’s answers.”',
+  },
+  {
+    id: 'colour-result',
+    focus: ['body', 'sensory'],
+    weight: 2,
+    udl: '1.2',
+    risk: 'excludes',
+    cue: before(
+      '(?:record|observe|note|use|identify|match|watch for)\\w*',
+      'colou?r changes?|flame colou?rs?|colou?rs? to (?:identify|tell|decide)|colou?r chart',
+    ),
+    metBy: says('colou?r[- ]blind'),
+    phrases: ['Record the colour change', 'Use the colours to identify it'],
+    assumes: 'everyone can see the difference between these colours',
+    leavesOut: 'colour-blind pupils, about one in most classes',
+    rewrite: 'Label a reference chart in words, and say: “Agree each colour with your partner before you record it.”',
+  },
+  {
+    id: 'own-image',
+    focus: ['body', 'communication'],
+    weight: 2,
+    udl: '7.4',
+    risk: 'exposes',
+    cue: says(
+      '(?:film|video|photograph|record)\\w* (?:each (?:pupil|student|child)|yourself|themselves|each other)|selfies?|(?:camera|webcam)s? (?:must be )?on',
+    ),
+    unless: says('or |if'),
+    phrases: ['Film each pupil', 'Take a selfie'],
+    assumes: 'everyone can be recorded and looked at',
+    leavesOut: 'self-conscious pupils, and pupils whose image must not be shared for their safety',
+    rewrite: 'Check permissions, and say: “You can show just your hands, your work or a drawing.”',
   },
 ];

@@ -1,6 +1,6 @@
 import { anyOf, before, near, says } from '../triggers/cues';
 import type { Assumption } from './assumption';
-import { EVERYONE, KIDS } from './words';
+import { EVERYONE, KIDS, OWN } from './words';
 
 export const COMMUNICATION: readonly Assumption[] = [
   {
@@ -9,8 +9,12 @@ export const COMMUNICATION: readonly Assumption[] = [
     weight: 3,
     udl: '5.4',
     risk: 'hurts',
-    cue: says(
-      'eye[- ]contact|(?:all )?eyes (?:on|to) (?:me|the (?:teacher|speaker|front))|magnet eyes|track(?:s|ing)? the (?:speaker|teacher)|look(?:s|ing)? (?:\\w+ ){1,3}in the eyes?|look(?:s|ing)? (?:\\w+ )?at (?:the (?:speaker|audience|teacher|person)|me (?:when|while))|SLANT|eyes (?:front|forward)',
+    cue: anyOf(
+      says('good looking|look(?:s|ing)? at (?:them|each other|your partner|me) (?:while|when|as)'),
+      says(
+        'eye[- ]contact|(?:all )?eyes (?:on|to) (?:me|the (?:teacher|speaker|front))|magnet eyes|track(?:s|ing)? the (?:speaker|teacher)|look(?:s|ing)? (?:\\w+ ){1,3}in the eyes?|look(?:s|ing)? (?:\\w+ )?at (?:the (?:speaker|audience|teacher|person)|me (?:when|while))|SLANT|eyes (?:front|forward)',
+      ),
+      says('(?:looking|look up|looks) at me|eyes on the \\w+|face me'),
     ),
     phrases: ['Make eye contact with the audience', 'Eyes on me', 'Look at the speaker'],
     assumes: 'where a pupil looks shows how well they listen or speak',
@@ -23,10 +27,13 @@ export const COMMUNICATION: readonly Assumption[] = [
     weight: 2,
     udl: '5.4',
     risk: 'hides',
-    cue: says(
-      'hands? up|(?:raises?|raising|put up|puts up) (?:(?:your|their|a) )?hands?|raised hands?|first (?:hand|(?:\\w+ ){0,2}to (?:answer|raise|put|call|shout|buzz))|(?:call|shout)s? out (?:the |their )?answers?',
+    cue: anyOf(
+      says(
+        'hands? up|(?:raises?|raising|put up|puts up) (?:(?:your|their|a) )?hands?|raised hands?|first (?:hand|(?:\\w+ ){0,2}to (?:answer|raise|put|call|shout|buzz))|(?:call|shout)s? out (?:the |their )?answers?',
+      ),
+      says('hands? in the air|volunteers first'),
     ),
-    unless: says('stretch|arms?|above|no hands'),
+    unless: says('target|conduct|stretch|arms?|above|no hands|hands? (?:up )?if (?:you|they) (?:have|own|got|went)'),
     phrases: ['Hands up if you know', 'Raise your hand to answer', 'First to answer'],
     assumes: 'pupils who have an answer will offer it quickly and in public',
     leavesOut: 'pupils who need longer to think, or find speaking in front of the class hard',
@@ -39,10 +46,14 @@ export const COMMUNICATION: readonly Assumption[] = [
     udl: '7.4',
     risk: 'exposes',
     cue: anyOf(
+      says("(?:pull|draw)\\w* (?:sticks|names)|I(?:['’]ll| will)? (?:pick|choose) who"),
       says(
         `cold[- ]?call\\w*|(?:lolly|lollipop|popsicle|equity) ?sticks(?! (?:and|to (?:make|build)))|random name \\w+|name (?:picker|generator|wheel)|(?:pick|call) on (?:${KIDS}|individuals|people|anyone|those|someone)|no hands up|randomly (?:call|pick|choose|select)\\w* (?:on )?(?:an? )?(?:${KIDS})|(?:respond|answer|put)\\w* (?:\\w+ ){0,2}on the spot|pose,? pause,? pounce`,
       ),
       before('pick|call|choose|select|ask', `(?:${KIDS}|names?|someone|people) at random|random (?:${KIDS})`),
+      says(
+        `(?:pull|draw|pick)\\w* (?:a |their )?names?|spin the wheel|fire questions|(?:choose|pick|select) (?:people|${KIDS}|someone|individuals) to (?:answer|share|explain|read)`,
+      ),
     ),
     unless: says('glue|tape|straws|build'),
     metBy: says('think(?:ing)? time|right to pass|may pass|can pass'),
@@ -66,6 +77,9 @@ export const COMMUNICATION: readonly Assumption[] = [
         `(?:each|every) (?:pupil|student|child|learner|person)|everyone|in turn|one by one|(?:pick|choose|call on) (?:${KIDS}) to|(?:${KIDS}) (?:will )?(?=read)`,
         'read\\w* (?:\\S+ ){0,5}(?:aloud|out loud)|reads? (?:out )?(?:a|one) (?:paragraph|page|line|verse)',
       ),
+      says(
+        '(?:choose|pick|assign) readers|reads? to the class|reads? (?:out )?the next \\w+ out|read\\w* out (?:\\w+ ){0,3}one after',
+      ),
     ),
     unless: says('partner|in pairs|teacher reads|chorally|together'),
     phrases: ['Take turns reading aloud', 'Each student reads a paragraph aloud', 'Read round the class'],
@@ -80,8 +94,11 @@ export const COMMUNICATION: readonly Assumption[] = [
     weight: 2,
     udl: '7.4',
     risk: 'exposes',
-    cue: says(
-      '(?:sing|play|perform)\\w* (?:\\w+ ){0,2}(?:solo|alone|on (?:your|their) own|one at a time|individually)|solos?',
+    cue: anyOf(
+      says(
+        '(?:sing|play|perform)\\w* (?:\\w+ ){0,2}(?:solo|alone|on (?:your|their) own|one at a time|individually)|(?:a|their|your) solos?',
+      ),
+      says('while the (?:others|rest|class) (?:listens?|watch\\w*)'),
     ),
     phrases: ['Sing a solo', 'Each child performs alone'],
     assumes: 'everyone can perform alone while others watch',
@@ -95,6 +112,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     udl: '5.1',
     risk: 'exposes',
     cue: anyOf(
+      says('stands? (?:up )?and (?:names?|gives?|shares?)'),
       says(
         `(?:${EVERYONE}) (?:must|has to|have to|should|will|needs? to|is expected to) (?:speak|present|say|talk|perform|share|contribute)|oral (?:presentation|report)s?|show[- ]and[- ]tell|(?:go|going) a?round the (?:circle|room|class)`,
       ),
@@ -104,6 +122,12 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
       says(
         '(?:give|deliver)s? an? (?:\\S+ ){0,3}(?:speech|presentation)|stands? (?:up )?(?:and|to) (?:say|tell|share|present|answer|explain|recite|read)',
+      ),
+      says(
+        'out to everyone|in front of everybody|comes? (?:up )?to the front and|delivers? (?:their|your) (?:pitch|talk|speech)',
+      ),
+      says(
+        '(?:all|every|each) (?:\\w+ )?members? (?:must|has to|have to|should) (?:talk|speak|present)|speeches from the front|show the class',
       ),
     ),
     unless: says(
@@ -121,8 +145,11 @@ export const COMMUNICATION: readonly Assumption[] = [
     weight: 3,
     udl: '5.4',
     risk: 'hides',
-    cue: says(
-      'participation (?:grade|points?|marks?|score)|(?:grade|mark|points?|score)\\w* (?:\\w+ ){0,4}how (?:often|much) (?:you|they) (?:speak|talk|contribute)|(?:speak|contribute|talk)s? at least (?:once|twice|\\w+ times)',
+    cue: anyOf(
+      says(
+        'participation (?:grade|points?|marks?|score)|(?:grade|mark|points?|score)\\w* (?:\\w+ ){0,4}how (?:often|much) (?:you|they) (?:speak|talk|contribute)|(?:speak|contribute|talk)s? at least (?:once|twice|\\w+ times)',
+      ),
+      says('points? (?:each|every) time|tally who (?:speaks|talks)|no credit for the discussion'),
     ),
     phrases: ['The participation grade depends on how often you speak', 'Speak at least twice for full marks'],
     assumes: 'how much a pupil talks shows how much they are thinking',
@@ -140,6 +167,7 @@ export const COMMUNICATION: readonly Assumption[] = [
         'speak\\w* (?:\\w+ )?(?:clearly|fluently|confidently|properly|loudly)|(?:loud|clear|confident|big|strong),? (?:and )?(?:\\w+ )?voices?|without (?:hesitat\\w+|pausing|stumbling|stuttering)|(?:speak|respond|talk)s? in (?:full|complete) sentences|no (?:ums?|mumbling|hesitat\\w+|filler words)|confident body language|firm handshake',
       ),
       before('marks?|marked|graded?|points|assessed|judged', 'fluency|confiden\\w+|body language|posture'),
+      says('project (?:your|their) voices?|sound confident|speak up'),
     ),
     phrases: ['Speak clearly and confidently', 'Use a loud, clear voice', 'Marks for confident delivery'],
     assumes: 'a good contribution sounds smooth and confident',
@@ -153,8 +181,13 @@ export const COMMUNICATION: readonly Assumption[] = [
     weight: 2,
     udl: '6.3',
     risk: 'hides',
-    cue: says(
-      'without (?:any |using |your |their )?(?:notes|cue cards|a script)|no (?:notes|cue cards)|(?:by|off by) heart|(?:recite|perform|present|say)\\w* (?:\\w+ ){0,3}from memory|must (?:remember|memori[sz]e)|memori[sz]es? (?:the|your|their|a)',
+    cue: anyOf(
+      says(
+        'without (?:any |using |your |their )?(?:notes|cue cards|a script)|no (?:notes|cue cards)|(?:by|off by) heart|(?:recite|perform|present|say)\\w* (?:\\w+ ){0,3}from memory|must (?:remember|memori[sz]e)|memori[sz]es? (?:the|your|their|a)',
+      ),
+      says(
+        'no looking at|learn (?:your|their) lines|without (?:the|their|your) (?:sheet|script|book)|remember the (?:method|steps|instructions)',
+      ),
     ),
     phrases: ['Speak without notes', 'Learn it by heart', 'Students must remember the steps'],
     assumes: 'everyone can hold it all in mind with nothing to look at',
@@ -175,6 +208,8 @@ export const COMMUNICATION: readonly Assumption[] = [
         'say|said|play|played|plays|read|explain|explained|give|given|told|tell|listen|instructions|directions',
         'only once|once only|one time only|once(?=[.,;!]|$| and| so)',
       ),
+      says("(?:won['’]t|not) say it again|dictate the|read out and not"),
+      says('(?:steps|instructions|through it) quickly|quickly (?:go|run) through'),
     ),
     unless: says('more than once|at once|written|on the board'),
     phrases: ['The instructions are given verbally', 'I will only say it once', 'The recording is played once'],
@@ -188,8 +223,14 @@ export const COMMUNICATION: readonly Assumption[] = [
     weight: 2,
     udl: '8.2',
     risk: 'hides',
-    cue: says(
-      'against the clock|quick[- ]?fire|rapid[- ]fire|beat the (?:clock|timer|teacher)|speed (?:test|round|drill|quiz|challenge)|timed (?:[\\w-]+ ){0,2}(?:test|quiz|drill|race|sprint|challenge|round)s?|mad minute|(?:fastest|quickest)(?! (?:way|route|method|car|animal))|first (?:\\w+ ){0,2}to (?:finish|find|complete|solve|get|spell)|as (?:fast|quickly) as|(?:tables?|maths?|spelling|facts?) race|race to (?:finish|answer|complete|solve)|around the world game|kahoot|blooket|\\d+ (?:\\w+ )?(?:questions|problems|sums|facts|words) in (?:\\d+|one|two|three|five) (?:min|sec)\\w*|\\w+ seconds (?:each|per|to answer)',
+    cue: anyOf(
+      says('against the timer|beat (?:your|their) (?:partner|time)'),
+      says(
+        'against the clock|quick[- ]?fire|rapid[- ]fire|beat the (?:clock|timer|teacher)|speed (?:test|round|drill|quiz|challenge)|timed (?:[\\w-]+ ){0,2}(?:test|quiz|drill|race|sprint|challenge|round)s?|mad minute|(?:fastest|quickest)(?! (?:way|route|method|car|animal|flow|part|speed))|first (?:\\w+ ){0,2}to (?:finish|find|complete|solve|get|spell)|as (?:fast|quickly) as|(?:tables?|maths?|spelling|facts?) race|race to (?:finish|answer|complete|solve)|around the world game|kahoot|blooket|\\d+ (?:\\w+ )?(?:questions|problems|sums|facts|words) in (?:\\d+|one|two|three|five) (?:min|sec)\\w*|\\w+ seconds (?:each|per|to answer)',
+      ),
+      says(
+        'finish(?:es)? first|as many as (?:possible|they can|you can) in|minutes? to do as many|race each other|\\w+[- ]second challenge|speed counts',
+      ),
     ),
     unless: says('run|sprint to|laps?|untimed|timer off'),
     phrases: ['Quick-fire questions', 'The first to finish wins', 'A timed test', 'Answer as fast as you can'],
@@ -209,6 +250,7 @@ export const COMMUNICATION: readonly Assumption[] = [
         '(?:best|neat|neatest|joined(?:[- ]up)?|cursive|perfect) (?:\\w+ )?(?:hand)?writing|in cursive|neatest|(?:marks?|points?) (?:\\w+ )?for (?:neatness|presentation|handwriting)|(?:messy|untidy) (?:work|handwriting)|must be (?:hand-?written|neat)|pen licen[cs]e',
       ),
       before('copy|copies|write|writes|written', 'neatly'),
+      says('scruffy|untidy|neat work|joined script|presentation counts|handwritten'),
     ),
     phrases: ['Use your best handwriting', 'Copy it out neatly', 'Marks for neatness'],
     assumes: 'neat handwriting is within everyone’s reach if they try',
@@ -228,6 +270,7 @@ export const COMMUNICATION: readonly Assumption[] = [
         '(?:for|each|every|per) (?:\\w+ )?spelling|spelling (?:mistakes?|errors?)',
       ),
       says('spelling counts'),
+      says('(?:points|marks) off for (?:mis)?spel\\w+|spelling (?:and \\w+ )?counts?'),
     ),
     phrases: ['Lose a mark for each spelling mistake'],
     assumes: 'spelling shows how well a pupil understands the topic',
@@ -240,8 +283,14 @@ export const COMMUNICATION: readonly Assumption[] = [
     weight: 2,
     udl: '8.4',
     risk: 'exposes',
-    cue: says(
-      '(?:find|choose|pick|chooses|picks|grab|form) (?:a|(?:your|their) own|own|your|their) (?:partners?|groups?|teams?)|captains? (?:\\w+ ){0,2}(?:pick|choose|select)\\w*|(?:with|tell) (?:your|their|a) (?:best )?friends?|friendship groups|get (?:yourselves|themselves) into|(?:pick|choose)s? teams',
+    cue: anyOf(
+      says('(?:choose|pick|select)s? (?:the|their) (?:teams|sides)'),
+      says(
+        `(?:teams|groups|partners?) of (?:${OWN}) (?:own )?cho\\w+|(?:find|choose|pick|chooses|picks|grab|form) (?:a|(?:your|their) own|own|your|their) (?:partners?|groups?|teams?)|captains? (?:\\w+ ){0,2}(?:pick|choose|select)\\w*|(?:with|tell) (?:your|their|a) (?:best )?friends?|friendship groups|get (?:yourselves|themselves) into|(?:pick|choose)s? teams`,
+      ),
+      says(
+        'whoever (?:you|they) (?:like|want)|sort (?:yourselves|themselves)|picking (?:players|teams)|(?:your|their) mates|left over joins',
+      ),
     ),
     unless: says('or alone|alone or|on (?:your|their) own or'),
     phrases: ['Find a partner', 'Captains pick the teams', 'Choose your own group'],
@@ -256,6 +305,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     udl: '7.4',
     risk: 'exposes',
     cue: anyOf(
+      says(`(?:tell|give) me (?:(?:${OWN}) )?(?:scores?|marks)|rank the class`),
       says(
         '(?:read|call|shout)\\w* out (?:\\w+ ){0,2}(?:scores?|marks|grades|results|times)|(?:display|post|announce|rank|publish)\\w* (?:\\w+ ){0,2}(?:scores|marks|grades|rankings?)|leader ?boards?|league table|hands up (?:if you|who) (?:got|scored)|(?:seat|sit|rank|line)\\w* (?:\\w+ ){0,3}(?:by|in order of) (?:\\w+ )?(?:scores?|marks|results|grades?)|(?:lowest|bottom) (?:scor\\w+|three|five)',
       ),
@@ -263,6 +313,8 @@ export const COMMUNICATION: readonly Assumption[] = [
         'scores?|marks|grades|rankings?|(?:test|quiz) results|times',
         '(?:read|called) (?:out|aloud)|(?:on|up on) the (?:board|wall|door)|displayed|posted',
       ),
+      says('highest to lowest|(?:mark|score|grade)s? out loud|who is on which level'),
+      says('results by name|while (?:classmates|the class|others) (?:watch|count)'),
     ),
     unless: says('times tables?|question marks|speech marks|\\w+ times'),
     phrases: ['Read out their scores', 'Display the marks', 'Show the leaderboard'],
@@ -277,11 +329,13 @@ export const COMMUNICATION: readonly Assumption[] = [
     udl: '8.5',
     risk: 'exposes',
     cue: anyOf(
+      says('swap ?(?:\\+|&) ?mark'),
       before(
         'peers?|classmates|class|audience',
         '(?:scores?|rates?|ranks?|grades?) (?:each|them|it|the)|votes? (?:for|on) (?:the |who\\S* )?(?:best|worst|winner|favou?rite)',
       ),
       says('swap\\w* (?:\\w+ ){0,4}(?:and|to) (?:mark|grade)|(?:trade|exchange) papers|votes? for the (?:best|worst)'),
+      says('class (?:gives|awards) (?:\\w+ ){0,2}a (?:score|mark)|worst (?:example|work|one)|whose is best'),
     ),
     phrases: ['Peers score each speech', 'Swap books and mark', 'The class votes for the best'],
     assumes: 'everyone is comfortable being marked by classmates',
@@ -294,8 +348,11 @@ export const COMMUNICATION: readonly Assumption[] = [
     weight: 2,
     udl: '7.4',
     risk: 'exposes',
-    cue: says(
-      'comes? (?:up )?to the (?:board|front) (?:and|to) (?:solve|write|show|work|answer|spell)|(?:stay|remain)s? standing until|spelling bee',
+    cue: anyOf(
+      says(
+        'comes? (?:up )?to the (?:board|front) (?:and|to) (?:solve|write|show|work|answer|spell)|(?:stay|remain)s? standing until|spelling bee',
+      ),
+      says('up to (?:do it (?:on|at) )?the board'),
     ),
     unless: says('volunteers?'),
     phrases: ['Come up to the board and solve it', 'Stay standing until you get one right'],
@@ -325,9 +382,12 @@ export const COMMUNICATION: readonly Assumption[] = [
     weight: 2,
     udl: '5.4',
     risk: 'hides',
-    cue: before(
-      'guess|read|identify|name|tell|work out|mirror|copy',
-      'facial expressions?|(?:emotions?|feelings?) (?:from|on|by) (?:\\w+ ){0,2}faces?',
+    cue: anyOf(
+      before(
+        'guess|read|identify|name|tell|work out|mirror|copy',
+        'facial expressions?|(?:emotions?|feelings?) (?:from|on|by) (?:\\w+ ){0,2}faces?',
+      ),
+      says('(?:feels?|feeling|emotion)\\w* (?:\\w+ ){0,5}(?:their|the) faces?|face for each feeling'),
     ),
     phrases: ['Guess the emotion from the face', "Mirror each other's facial expressions"],
     assumes: 'everyone shows and reads feelings through the face in the same way',
@@ -398,5 +458,49 @@ export const COMMUNICATION: readonly Assumption[] = [
     assumes: 'everyone can find a gap in fast talk and speak into it',
     leavesOut: 'pupils who need time to find words, or who do not speak in a large group',
     rewrite: 'Try: “Jot down one point first. You can say it, or hand it to me to read out.”',
+  },
+  {
+    id: 'no-aids',
+    focus: ['communication', 'body'],
+    weight: 2,
+    udl: '5.3',
+    risk: 'hides',
+    cue: anyOf(
+      says(
+        `no (?:fingers|counting on fingers|jottings|number lines?|manipulatives|counters|dictionar\\w+|word banks?)|(?:solve|work|do)\\w* (?:\\w+ ){0,3}in (?:${OWN}) heads?|(?:don['’]t|do not|must not) use (?:(?:${OWN}) )?fingers|no (?:asking for )?help|no questions`,
+      ),
+      says('mental(?: methods)? only|no (?:equipment|calculators?)(?: or| allowed|!|\\.)'),
+    ),
+    phrases: ['No counting on fingers', 'Do it in your head'],
+    assumes: 'needing a prompt or a tool means not understanding',
+    leavesOut: 'pupils with dyscalculia, dyslexia or a smaller working memory',
+    rewrite: 'Try: “Use jottings, equipment or a question whenever they help you to think.”',
+  },
+  {
+    id: 'pronunciation',
+    focus: ['communication', 'culture', 'body'],
+    weight: 2,
+    udl: '5.4',
+    risk: 'hides',
+    cue: near('pronunciation|accent|expression', 'grade|marks?|marked|graded|scored?|points'),
+    phrases: ['Pronunciation is half of the grade'],
+    assumes: 'everyone can make their speech sound one way',
+    leavesOut: 'pupils who stammer, are deaf or have a speech difference',
+    rewrite: 'Mark whether the meaning gets across, and say: “You can record it, and try as many times as you like.”',
+  },
+  {
+    id: 'vague',
+    focus: ['communication'],
+    weight: 1,
+    udl: '8.1',
+    risk: 'hides',
+    cue: says(
+      '(?:just )?(?:be creative|use your imagination|do whatever you (?:like|want)|get on with it|you know what to do|figure it out|use (?:your )?common sense)',
+    ),
+    phrases: ['Just be creative', 'You know what to do'],
+    assumes: 'everyone can work out what is wanted without being told',
+    leavesOut: 'pupils who need a clear picture of the task before they can start',
+    rewrite:
+      'Add an example and a limit: “Here is one way it could look. It is finished when it has these three things.”',
   },
 ];

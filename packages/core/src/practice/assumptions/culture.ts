@@ -9,8 +9,11 @@ export const CULTURE: readonly Assumption[] = [
     weight: 3,
     udl: '1.3',
     risk: 'hurts',
-    cue: says(
-      '(?:mock|pretend|re-?enact\\w*|role[- ]?play\\w*|simulat\\w+|act out) (?:\\w+ ){0,3}(?:slave\\w*|auction|holocaust|segregation|middle passage|concentration camp)|(?:play|are|be|as) (?:the )?slaves and (?:\\w+ ){0,3}(?:owners|masters|traders)|slave auction role',
+    cue: anyOf(
+      says(
+        '(?:mock|pretend|re-?enact\\w*|role[- ]?play\\w*|simulat\\w+|act out) (?:\\w+ ){0,3}(?:slave\\w*|auction|holocaust|segregation|middle passage|concentration camp)|(?:play|are|be|as) (?:the )?slaves and (?:\\w+ ){0,3}(?:owners|masters|traders)|slave auction role',
+      ),
+      says('(?:like|as if) on a slave ship|(?:act|pose|dress) as (?:nazis|slaves|jews)'),
     ),
     phrases: ['Hold a mock slave auction', 'Role-play segregation'],
     assumes: 'oppression can be acted out without harm',
@@ -23,8 +26,12 @@ export const CULTURE: readonly Assumption[] = [
     weight: 3,
     udl: '2.4',
     risk: 'labels',
-    cue: says(
-      'dress\\w* (?:up )?(?:as|like) (?:\\w+ ){0,3}(?:indians?|native americans?|africans?|slaves?|eskimos?|mexicans?|gypsies|arabs?)|(?:feather(?:ed)?|indian|native american) head ?(?:dress\\w*|bands?)|war paint|(?:indian|tribal) names?|pilgrims and indians',
+    cue: anyOf(
+      says(
+        'dress\\w* (?:up )?(?:as|like) (?:\\w+ ){0,3}(?:indians?|native americans?|africans?|slaves?|eskimos?|mexicans?|gypsies|arabs?)|(?:feather(?:ed)?|indian|native american) head ?(?:dress\\w*|bands?)|war paint|(?:indian|tribal) names?|pilgrims and indians',
+      ),
+      says('tribal (?:masks?|dance|pattern)s?|war dance|rain dance|sombreros?'),
+      says('tribal (?:\\w+ )?dance|chinese hats?'),
     ),
     phrases: ['Dress up as Indians', 'Make feather headdresses'],
     assumes: 'a living people can be shown through dressing up',
@@ -46,6 +53,9 @@ export const CULTURE: readonly Assumption[] = [
         'ask|get|have|invite',
         "(?:tell|explain|share|show)\\w* (?:\\w+ ){0,3}(?:what (?:muslims|jews|hindus|sikhs|\\w+ people) (?:think|believe|do)|(?:his|her) (?:culture|religion|country|people|faith))|(?:as|since|because) (?:he|she)(?: is|['’]s) (?:from|muslim|jewish|hindu|sikh|black|chinese|indian)",
       ),
+      says(
+        `can (?:tell|show|teach) (?:us|the class) (?:all )?(?:about (?:ramadan|eid|diwali|hanukkah|china|india|africa|his|her|their (?:culture|religion|country))|how \\w+s (?:eat|pray|dress))|(?:black|muslim|asian|jewish) (?:${KIDS})['’]s? (?:view|opinion|perspective)`,
+      ),
     ),
     phrases: ['Ask the Muslim pupils to explain Ramadan', 'Where are you really from?'],
     assumes: 'one pupil can, and wants to, speak for a whole people',
@@ -58,8 +68,12 @@ export const CULTURE: readonly Assumption[] = [
     weight: 3,
     udl: '1.3',
     risk: 'excludes',
-    cue: says(
-      `(?:say|says|recite|join in)\\w* (?:\\S+ ){0,3}(?:prayer|grace)|pray together|(?:write|writes) (?:a|their own|your own) prayer|bow (?:${OWN}) heads|thank god|sings? (?:a |the )?hymns?`,
+    cue: anyOf(
+      says('(?:say|saying) thank(?:s| you) to god|(?:go|walk|going) to (?:the )?church (?:and|for|to)'),
+      says(
+        `(?:say|says|recite|join in)\\w* (?:\\S+ ){0,3}(?:prayer|grace)|pray together|(?:write|writes) (?:a|their own|your own) prayer|bow (?:${OWN}) heads|thank god|sings? (?:a |the )?hymns?`,
+      ),
+      says('and pray|recite the pledge'),
     ),
     phrases: ["Say the Lord's Prayer together", 'Write a prayer'],
     assumes: 'every pupil shares this faith and can join in its worship',
@@ -73,8 +87,11 @@ export const CULTURE: readonly Assumption[] = [
     weight: 2,
     udl: '1.3',
     risk: 'labels',
-    cue: says(
-      `(?:your|their) (?:church|christian names?|christening)|when (?:${YOU}) go to church|(?:we all|everyone|everybody) (?:celebrates?|believes?|prays?|goes to church|go to church)|our (?:beliefs|religion|faith|god|bible|lord)|(?:we all|everyone|you all) knows? (?:the )?(?:\\w+ )?(?:easter|christmas|nativity|bible)|from (?:church|sunday school)`,
+    cue: anyOf(
+      says(
+        `(?:your|their) (?:church|christian names?|christening)|when (?:${YOU}) go to church|(?:we all|everyone|everybody) (?:celebrates?|believes?|prays?|goes to church|go to church)|our (?:beliefs|religion|faith|god|bible|lord)|(?:we all|everyone|you all) knows? (?:the )?(?:\\w+ )?(?:easter|christmas|nativity|bible)|from (?:church|sunday school)`,
+      ),
+      says('as christians,? we'),
     ),
     phrases: ['Describe your church', 'We all celebrate this', 'We all know the Easter story'],
     assumes: 'the whole class shares one faith and its stories',
@@ -120,9 +137,12 @@ export const CULTURE: readonly Assumption[] = [
     weight: 2,
     udl: '7.1',
     risk: 'excludes',
-    cue: before(
-      'makes?|cooks?|bakes?|eats?|tastes?|serves?|shares?|try|bring|gets?|use',
-      'ham|pork|bacon|pepperoni|sausages?|beef|gelatine?|marshmallows|gummy \\w+|haribo|peanuts?|peanut butter',
+    cue: anyOf(
+      before(
+        'makes?|cooks?|bakes?|eats?|tastes?|serves?|shares?|try|bring|gets?|use',
+        'ham|pork|bacon|pepperoni|sausages?|beef|gelatine?|marshmallows|gummy \\w+|haribo|peanuts?|peanut butter',
+      ),
+      says('sausage rolls|hot dogs'),
     ),
     unless: says('vegetarian|halal|alternative|allerg\\w+|tower|structure'),
     phrases: ['Make a ham quiche', 'Everyone gets a bacon roll'],
@@ -157,8 +177,11 @@ export const CULTURE: readonly Assumption[] = [
     weight: 2,
     udl: '2.4',
     risk: 'labels',
-    cue: says(
-      '(?:strong|big) (?:boys|lads|men)|(?:sensible|tidy|neat|helpful) girls|girls (?:to|can|will) (?:tidy|clean|wash)|boys (?:to|can|will) (?:carry|lift|move)|like a girl|man up|ladylike|boys will be boys',
+    cue: anyOf(
+      says(
+        '(?:strong|big) (?:boys|lads|men)|(?:sensible|tidy|neat|helpful) girls|girls (?:to|can|will) (?:tidy|clean|wash)|boys (?:to|can|will) (?:carry|lift|move)|like a girl|man up|ladylike|boys will be boys',
+      ),
+      says('a (?:girl|boy) to (?:be|do|carry)'),
     ),
     phrases: ['I need two strong boys to carry it', 'The girls can tidy up'],
     assumes: 'strength and care belong to one gender each',
@@ -171,8 +194,11 @@ export const CULTURE: readonly Assumption[] = [
     weight: 2,
     udl: '8.4',
     risk: 'labels',
-    cue: says(
-      "(?:boys|girls),? then (?:the )?(?:girls|boys)|boys (?:vs?\\.?|versus|against) girls|girls (?:vs?\\.?|versus|against) boys|boy[-, /]{1,2}girl|(?:boys|girls) (?:on one side|on the left|line up|go first)|(?:into|by|split|separate|divide) (?:the )?(?:boys (?:and|from) girls|girls (?:and|from) boys|gender)|(?:boys|girls)['’]? team",
+    cue: anyOf(
+      says(
+        "(?:boys|girls),? then (?:the )?(?:girls|boys)|boys (?:vs?\\.?|versus|against) girls|girls (?:vs?\\.?|versus|against) boys|boy[-, /]{1,2}girl|(?:boys|girls) (?:on one side|on the left|line up|go first)|(?:into|by|split|separate|divide) (?:the )?(?:boys (?:and|from) girls|girls (?:and|from) boys|gender)|(?:boys|girls)['’]? team",
+      ),
+      says('each (?:boy|girl) (?:partners|with|next to|sits)'),
     ),
     phrases: ['Boys against girls', 'Girls on one side and boys on the other', 'Split into boys and girls'],
     assumes: 'every pupil is comfortable being sorted as a boy or a girl',
@@ -187,6 +213,9 @@ export const CULTURE: readonly Assumption[] = [
     risk: 'labels',
     inContent: true,
     cue: anyOf(
+      says(
+        '(?:mum|mom|mother|mummy) (?:does|washes|makes|is doing) (?:the )?(?:dishes|washing|laundry|dinner|ironing|cleaning|housework)',
+      ),
       near(
         '(?:mum|mom|mother|mummy|wife|mrs\\.? \\w+) (?:\\w+ )?(?:cooks|bakes|cleans|irons|is (?:cooking|baking|cleaning)|stays (?:at )?home|does the (?:shopping|washing|cooking)|buys a dress)',
         'dad|father|husband|mr\\.? \\w+',
@@ -229,8 +258,13 @@ export const CULTURE: readonly Assumption[] = [
     weight: 3,
     udl: '2.3',
     risk: 'labels',
-    cue: says(
-      "english[- ]only|only (?:speak |use |in )?english|(?:proper|correct|good|the (?:queen|king)['’]s) english|no (?:other|home|first) languages?|no (?:slang|dialect|accents?|spanish|translat\\w+)|(?:correct|lose|drop) (?:\\w+ )?accents?",
+    cue: anyOf(
+      says(
+        "english[- ]only|only (?:speak |use |in )?english|(?:proper|correct|good|the (?:queen|king)['’]s) english|no (?:other|home|first) languages?|no (?:slang|dialect|accents?|spanish|translat\\w+)|(?:correct|lose|drop) (?:\\w+ )?accents?",
+      ),
+      says(
+        'no speaking \\w+|(?:home|other|first) languages? (?:are|is) (?:not allowed|banned)|correct (?:their|any) dialect',
+      ),
     ),
     phrases: ['English only in groups', 'Speak proper English', 'No home languages'],
     assumes: 'one kind of English is the only good language to think and talk in',
@@ -245,8 +279,11 @@ export const CULTURE: readonly Assumption[] = [
     udl: '1.3',
     risk: 'labels',
     inContent: true,
-    cue: says(
-      '(?:columbus|cook|europeans?|explorers?|settlers) (?:\\w+ )?discover\\w+|discovery of (?:america|australia|the new world)|(?:empty|unsettled|uninhabited|untamed) (?:land|wilderness|west)|(?:brought|bringing) civili[sz]ation|civili[sz]ed? the natives',
+    cue: anyOf(
+      says(
+        '(?:columbus|cook|europeans?|explorers?|settlers) (?:\\w+ )?discover\\w+|discovery of (?:america|australia|the new world)|(?:empty|unsettled|uninhabited|untamed) (?:land|wilderness|west)|(?:brought|bringing) civili[sz]ation|civili[sz]ed? the natives',
+      ),
+      says('found (?:a new land|australia|america)|nobody lived there'),
     ),
     unless: says('why|whether|term'),
     phrases: ['Columbus discovered America', 'Settlers moved into empty land'],
@@ -261,8 +298,11 @@ export const CULTURE: readonly Assumption[] = [
     udl: '1.3',
     risk: 'labels',
     inContent: true,
-    cue: says(
-      'charity (?:appeal|advert)s?|how (?:lucky|fortunate) (?:we|you|they) are|(?:we are|are we) (?:so )?lucky|as an? poor (?:child|person|family)|less fortunate|mud huts|third[- ]world|poor (?:countries|people|children|africans)|starving (?:children|africans)|(?:life|children|people) in africa|african (?:village|tribe|culture)',
+    cue: anyOf(
+      says(
+        'charity (?:appeal|advert)s?|how (?:lucky|fortunate) (?:we|you|they) are|(?:we are|are we) (?:so )?lucky|as an? poor (?:child|person|family)|less fortunate|mud huts|third[- ]world|poor (?:countries|africans|(?:people|children) in)|starving (?:children|africans)|(?:life|children|people) in africa|african (?:village|tribe|culture)',
+      ),
+      says('be grateful|slums|live in huts'),
     ),
     phrases: ['Think how lucky we are', 'Third world countries', 'Life in Africa'],
     assumes: 'a whole place or people can be summed up from outside, or by what it lacks',
@@ -289,11 +329,11 @@ export const CULTURE: readonly Assumption[] = [
   {
     id: 'own-culture',
     focus: ['culture', 'family'],
-    weight: 2,
+    weight: 3,
     udl: '7.1',
     risk: 'exposes',
     cue: says(
-      `(?:from|of|about|represents?) (?:${OWN}) (?:own )?(?:culture|home country|country of origin|homeland)|(?:${OWN}) (?:traditional|national) (?:dress|dish|costume|food|flag)`,
+      `(?:from|of|about|represents?) (?:${OWN}) (?:own )?(?:culture|heritage|home country|country of origin|homeland)|(?:${OWN}) (?:traditional|national) (?:dress|dish|costume|food|flag)`,
     ),
     unless: says('if (?:you|they)'),
     phrases: ['Bring a dish from your culture', 'Draw the flag of your home country'],
@@ -307,9 +347,12 @@ export const CULTURE: readonly Assumption[] = [
     weight: 2,
     udl: '7.4',
     risk: 'exposes',
-    cue: before(
-      'debate|should|for or against',
-      '(?:immigrants|refugees|asylum seekers|migrants|gay (?:people|marriage)|trans (?:people|\\w+)|muslims|disabled people|people on (?:benefits|welfare))',
+    cue: anyOf(
+      before(
+        'debate|should|for or against',
+        '(?:immigra\\w+|(?:britain|the country|america) (?:is )?full|refugees|asylum seekers|migrants|gay (?:people|marriage)|trans (?:people|\\w+)|muslims|disabled people|people on (?:benefits|welfare))',
+      ),
+      says('(?:for or against|debate) (?:\\w+ )?same[- ]sex marriage|hijabs? be banned'),
     ),
     phrases: ['Debate: should refugees be allowed in?'],
     assumes: 'the people being debated are not in the room',
@@ -341,8 +384,11 @@ export const CULTURE: readonly Assumption[] = [
     udl: '3.1',
     risk: 'hides',
     inContent: true,
-    cue: says(
-      "innings|touchdowns?|batting average|wickets?|\\d+ for \\d(?= ?[.,]|$)|under par|offside|(?:we all|everyone|you all|they all|(?:you|they|we)(?:['’]ve| have) all)(?: has| have)? (?:seen|watched|played|read|knows? the (?:story|rules|song|rhyme))",
+    cue: anyOf(
+      says(
+        "innings|touchdowns?|batting average|wickets?|\\d+ for \\d(?= ?[.,]|$)|under par|offside|(?:we all|everyone|you all|they all|(?:you|they|we)(?:['’]ve| have) all)(?: has| have)? (?:seen|watched|played|read|knows? the (?:story|rules|song|rhyme))",
+      ),
+      says('we all grew up|will all (?:have|know)'),
     ),
     unless: says('explain|PE|bowl\\w*|bat'),
     phrases: ['They have all seen the film', 'A cricket team is 120 for 4'],
@@ -350,5 +396,68 @@ export const CULTURE: readonly Assumption[] = [
     leavesOut: 'pupils who grew up with different games, stories and screens',
     rewrite:
       'Give the background first: “Here is all you need to know about it”, with a picture or a two-line summary.',
+  },
+  {
+    id: 'high-culture',
+    focus: ['culture'],
+    weight: 2,
+    udl: '1.3',
+    risk: 'labels',
+    inContent: true,
+    cue: says(
+      '(?:proper|real|serious) (?:music|art|literature|books|poetry)|not (?:real|proper) (?:music|art|reading|books)',
+    ),
+    phrases: ['Next we will study proper music'],
+    assumes: 'one tradition is the real thing and the others are lesser',
+    leavesOut: 'pupils whose own tastes and traditions are being ranked below it',
+    rewrite: 'In place of “{words}”, name the style, and treat it as one tradition among several.',
+  },
+  {
+    id: 'one-side',
+    focus: ['culture'],
+    weight: 3,
+    udl: '1.3',
+    risk: 'labels',
+    inContent: true,
+    cue: anyOf(
+      says(
+        '(?:hostile|savage|wild|primitive) (?:indians|natives|tribes)|tamed? the (?:wilderness|west|land)|what (?:britain|the british|europeans?|the empire) (?:gave|brought|did for)|(?:benefits|gifts|glor\\w+) of (?:the )?(?:british )?(?:empire|colonial\\w+|slavery)|happy slaves|brave (?:pioneers|settlers|explorers)',
+      ),
+      says('(?:empire|british|colonists) (?:helped|improved|civili[sz]ed)|as a (?:plantation|slave) (?:owner|trader)'),
+    ),
+    unless: says('why|whether|evaluate|and (?:costs|harms)'),
+    phrases: ['Brave pioneers tamed the wilderness', 'List the benefits of the Empire'],
+    assumes: 'the story belongs to those who took the land or held the power',
+    leavesOut: 'pupils descended from the people on the other side of it',
+    rewrite:
+      'Name the peoples involved, drop the praise and blame words, and add a source in their voice: “How did this look to them?”',
+  },
+  {
+    id: 'fasting',
+    focus: ['culture', 'body'],
+    weight: 2,
+    udl: '7.1',
+    risk: 'excludes',
+    cue: says('during ramadan|(?:even|including) (?:\\w+ ){0,3}fasting'),
+    unless: says('learn|explain|why|muslims (?:fast|do)'),
+    phrases: ['The run is during Ramadan'],
+    assumes: 'everyone is eating and drinking as usual',
+    leavesOut: 'pupils who are fasting',
+    rewrite:
+      'Move it if you can. Otherwise say: “There is a gentler way to take part, and you need not give a reason.”',
+  },
+  {
+    id: 'renaming',
+    focus: ['culture'],
+    weight: 3,
+    udl: '2.4',
+    risk: 'labels',
+    cue: says(
+      '(?:english|easier|shorter|american) (?:nick)?names?|(?:hard|difficult)[- ]to[- ](?:say|pronounce) names?|names? (?:that )?(?:is|are) (?:too )?(?:hard|difficult) to',
+    ),
+    phrases: ['Give them an English name'],
+    assumes: 'some pupils’ names are too much trouble',
+    leavesOut: 'pupils whose names come from other languages',
+    rewrite: 'Try: “Tell me how you like your name to be said, and correct me until I get it.”',
   },
 ];

@@ -24,8 +24,12 @@ export const FAMILY: readonly Assumption[] = [
     weight: 3,
     udl: '7.1',
     risk: 'exposes',
-    cue: says(
-      `(?:${OWN}) (?:own )?(?:family (?:trees?|history|origins?|heritage|crest)|ancest\\w+|heritage)|(?:both sets of|all four) grandparents|(?:draw|make|create|complete|build|fill in)s? (?:an? |the )?family (?:tree|pedigree)(?! (?:of|for))|(?:three|3|four) generations|where (?:${OWN}) (?:family|grandparents|parents) (?:came|comes?|is|are|were) from|^family trees?`,
+    cue: anyOf(
+      says('(?:who|if they|if you) ha(?:s|ve) (?:an? )?(?:great[- ])*(?:grand\\w+|relatives?|ancestors?) who'),
+      says(
+        `(?:${OWN}) (?:own )?(?:family (?:trees?|history|origins?|heritage|crest)|ancest\\w+)|(?:both sets of|all four) grandparents|(?:draw|make|create|complete|build|fill in)s? (?:an? |the )?family (?:tree|pedigree)(?! (?:of|for))|(?:three|3|four) generations|where (?:${OWN}) (?:family|grandparents|parents) (?:came|comes?|is|are|were) from|^family trees?`,
+      ),
+      says('(?:your|their) (?:roots|surname)|family stor(?:y|ies)'),
     ),
     phrases: ['Draw your family tree', 'Research their family history', 'Find out about your ancestors'],
     assumes: 'every pupil knows their family’s past and can share it',
@@ -40,6 +44,7 @@ export const FAMILY: readonly Assumption[] = [
     udl: '7.1',
     risk: 'exposes',
     cue: anyOf(
+      near(`(?:photos?|pictures?) of (?:both |(?:${OWN}) )?parents`, 'features|compare|alike'),
       says(
         `(?:inherit\\w*|get|got) from (?:${OWN}|each|which) (?:${RELATIVE})|looks? (?:most |more )?like (?:${OWN}) (?:${RELATIVE})|biological (?:${RELATIVE})`,
       ),
@@ -47,6 +52,7 @@ export const FAMILY: readonly Assumption[] = [
         `(?:${OWN}|both|survey|ask) (?:${RELATIVE})`,
         '(?:eye|hair) colou?rs?|tongue[- ]roll\\w+|ear ?lobes|blood (?:types?|groups?)|traits',
       ),
+      says('which parent'),
     ),
     phrases: ['Which traits did you inherit from your parents?', "Record your parents' eye colour"],
     assumes: 'pupils live with, and know, their birth relatives',
@@ -59,13 +65,18 @@ export const FAMILY: readonly Assumption[] = [
     weight: 3,
     udl: '7.1',
     risk: 'exposes',
-    cue: says(
-      `baby (?:photo|pic)\\w*|(?:photo|picture)\\w* of (?:yourself|themselves|you|them) (?:as|when)|(?:timeline|story) of (?:${OWN}) (?:own )?li(?:fe|ves)|(?:personal|life) timeline|family (?:photo|picture)\\w*|(?:photo|picture)\\w* of (?:${OWN}) (?:whole )?family|the day (?:${YOU}) were born|birth (?:weight|story|certificate)|when (?:${YOU}) were (?:a )?bab(?:y|ies)`,
+    cue: anyOf(
+      says('(?:earliest|first|childhood) memor(?:y|ies)'),
+      says(
+        `baby (?:photo|pic)\\w*|(?:photo|picture)\\w* of (?:yourself|themselves|you|them) (?:as|when)|(?:timeline|story) of (?:${OWN}) (?:own )?li(?:fe|ves)|(?:personal|life) timeline|family (?:photo|picture)\\w*|(?:photo|picture)\\w* of (?:${OWN}) (?:whole )?family|the day (?:${YOU}) were born|birth (?:weight|story|certificate)|when (?:${YOU}) were (?:a )?bab(?:y|ies)`,
+      ),
+      says('from (?:your|their) birth|first (?:word|steps)(?! of| in| to)|(?:your|their) childhood'),
     ),
     phrases: ['Bring in a baby photo', 'Make a timeline of your life', 'Share a family photo'],
-    assumes: 'every pupil has pictures and stories of their early life and family',
+    assumes: 'every pupil has family pictures or stories that they can share',
     leavesOut: 'pupils who are adopted, in care or refugees, who may have none, or painful ones',
-    rewrite: 'Ask for nothing from home, and try: “Draw any time you like to remember, or use a made-up person.”',
+    rewrite:
+      'Ask for nothing from home, and try: “Draw a person or a time that you choose, or use one of my pictures.”',
   },
   {
     id: 'name-story',
@@ -84,11 +95,14 @@ export const FAMILY: readonly Assumption[] = [
   {
     id: 'parents-jobs',
     focus: ['family', 'money'],
-    weight: 2,
+    weight: 3,
     udl: '7.4',
     risk: 'exposes',
-    cue: says(
-      `what (?:jobs? |work )?(?:do |does )?(?:${OWN}) (?:${RELATIVE}) (?:(?:and|or) \\w+ )?(?:do|does|works?)|(?:${RELATIVE})['’]?s?['’]? (?:jobs?|occupations?|careers?|workplaces?)|(?:${RELATIVE}) (?:\\w+ ){0,2}about (?:their|his|her) (?:jobs?|work|careers?)|where (?:${OWN}) (?:${RELATIVE}) works?`,
+    cue: anyOf(
+      says(
+        `what (?:jobs? |work )?(?:do |does )?(?:${OWN}) (?:${RELATIVE}) (?:(?:and|or) \\w+ )?(?:do|does|works?)|(?:${RELATIVE})(?:['’]s|s['’]|['’])? (?:jobs?|occupations?|careers?|workplaces?)|(?:${RELATIVE}) (?:\\w+ ){0,2}about (?:their|his|her) (?:jobs?|work|careers?)|where (?:${OWN}) (?:${RELATIVE}) works?`,
+      ),
+      says('parents? at (?:their job|work)'),
     ),
     phrases: ['What do your parents do for a living?', "Write about their dad's job"],
     assumes: 'every pupil has a parent with a job that they can talk about',
@@ -102,11 +116,11 @@ export const FAMILY: readonly Assumption[] = [
     udl: '1.3',
     risk: 'exposes',
     cue: says(
-      `(?:mum|mom|mummy|mommy|mother)s? ?(?:and|or|&|/|,) ?(?:dad|daddy|father)s?|(?:dad|father)s? (?:and|or|&) (?:mum|mom|mother)s?|(?:your|their|our|ask|tell|show|with|help) (?:${PARENT})(?! tongue)|both (?:of )?(?:(?:${OWN}) )?parents`,
+      `(?:mum|mom|mummy|mommy|mother)s? ?(?:and|or|&|/|,) ?(?:dad|daddy|father)s?|(?:dad|father)s? (?:and|or|&) (?:mum|mom|mother)s?|(?:your|their|our|(?<=\\b(?:ask|tell|show|with|help) ))(?: ?)(?:${PARENT})(?: (?:and|or) (?:${PARENT}))?(?! tongue)|both (?:of )?(?:(?:${OWN}) )?parents`,
     ),
-    unless: says('carers?|guardians?|alleles?|genes?|chromosomes?|offspring'),
+    unless: says(`(?:${PARENT})['’]s (?:job|work)|carers?|guardians?|alleles?|genes?|chromosomes?|offspring`),
     phrases: ['Ask your mum and dad', 'A day out with their mom and dad', 'Tell your mother'],
-    assumes: 'every pupil has the parent or parents that it names',
+    assumes: 'every pupil lives with, or can turn to, a particular parent',
     leavesOut: 'pupils who live with one parent, two mums or dads, relatives or carers',
     rewrite: 'In place of “{words}”, speak of “someone who looks after you”.',
     swaps: [
@@ -125,13 +139,18 @@ export const FAMILY: readonly Assumption[] = [
     udl: '1.3',
     risk: 'labels',
     inContent: true,
-    cue: says(
-      `(?:normal|typical|proper|traditional|real|broken) (?:famil(?:y|ies)|homes?|parents)|when (?:${YOU}) (?:get|are) married|(?:your|their) (?:future )?(?:husband|wife)|every(?:one| family| child) has (?:a )?(?:${PARENT}|brother|sister)`,
+    cue: anyOf(
+      says(
+        `(?:normal|typical|proper|traditional|real|broken) (?:famil(?:y|ies)|homes?|parents)|when (?:${YOU}) (?:get|are) married|(?:your|their) (?:future )?(?:husband|wife)|every(?:one| family| child) has (?:a )?(?:${PARENT}|brother|sister)`,
+      ),
+      says('when (?:you|they) grow up and|a family (?:is|has) (?:two parents|a mum|a mom)'),
+      says('opposite sex'),
     ),
     phrases: ['A normal family has two parents', 'When you get married'],
     assumes: 'families, and pupils’ futures, all take one shape',
     leavesOut: 'pupils whose own family, or whose hopes, are different',
-    rewrite: 'Try: “Families come in many forms. Some people marry or have children, and some do not.”',
+    rewrite:
+      'Keep any facts, and add: “Families come in many forms, and the people who raise a child may or may not be birth parents. Not everyone marries or has children.”',
   },
   {
     id: 'describe-family',
@@ -139,8 +158,14 @@ export const FAMILY: readonly Assumption[] = [
     weight: 2,
     udl: '7.1',
     risk: 'exposes',
-    cue: says(
-      `(?:draw|describe|present|introduce|write about|talk about|label|list)\\w* (?:\\w+ ){0,3}(?:${OWN}) (?:own )?(?:family(?!['’])|families|brothers|siblings|parents)|who lives (?:in (?:${OWN}) (?:house|home)|with (?:you|them))|how many (?:brothers|siblings|people (?:live )?in (?:${OWN}))`,
+    cue: anyOf(
+      says(
+        `(?:poster|picture|paragraph|poem|presentation|collage|photos?|portrait|book|sentences|story|survey|graph)s? (?:\\w+ )?(?:of|about|on|showing) (?:${OWN}) (?:own )?famil(?:y|ies)`,
+      ),
+      says('(?:your|their) family(?: members)?(?= (?:in|using|with|to))'),
+      says(
+        `(?:draw|describe|present|introduce|write about|talk about|label|list)\\w* (?:\\w+ ){0,3}(?:${OWN}) (?:own )?(?:family(?!['’])|families|brothers|siblings|parents)|who lives (?:in (?:${OWN}) (?:house|home)|with (?:you|them))|how many (?:brothers|siblings|people (?:live )?in (?:${OWN}))`,
+      ),
     ),
     unless: says('imagin\\w+|invent\\w*|made[- ]up|fictional'),
     phrases: ['Describe your family', 'Draw who lives in your house'],
@@ -154,8 +179,11 @@ export const FAMILY: readonly Assumption[] = [
     weight: 2,
     udl: '4.2',
     risk: 'excludes',
-    cue: says(
-      `(?:ask|interview|talk to|speak to|phone|call|visit|with)\\w* (?:(?:a|an|${OWN}) )?(?:grandparents?|gran(?:d?ma|d?pa|d?dad|ny|dmother|dfather)|older (?:relative|family member))`,
+    cue: anyOf(
+      says(
+        `(?:ask|interview|talk to|speak to|phone|call|visit|with)\\w* (?:(?:a|an|${OWN}) )?(?:grandparents?|gran(?:d?ma|d?pa|d?dad|ny|dmother|dfather)|older (?:relative|family member))`,
+      ),
+      says('(?:elderly|older) relatives?'),
     ),
     unless: says('or (?:an?|any)\\w* (?:\\w+ )?(?:adult|neighbou?r)'),
     phrases: ['Interview a grandparent', 'Ask your grandparents what toys they had'],
@@ -183,10 +211,13 @@ export const FAMILY: readonly Assumption[] = [
     weight: 2,
     udl: '4.2',
     risk: 'excludes',
-    cue: says(
-      `(?:ask|get|with|interview|to)s? (?:(?:a|an|${OWN}) )?(?:parents?|family members?|adult at home|grown[- ]up at home)|with (?:${OWN}) famil(?:y|ies)|(?:parents?|families) (?:should|must|will|can|to|needs? to) (?:help|sign|check|listen|practi[sc]e|test|read|supervise)|(?:help (?:of|from)|signed by) (?:(?:a|an|${OWN}) )?(?:parents?|adult)|parent(?:al|['’]s)? (?:signature|help)`,
+    cue: anyOf(
+      says(
+        `(?:ask|get|with|interview|to)s? (?:(?:a|an|${OWN}) )?(?:parents?|family members?|adult at home|grown[- ]up at home)|(?:read|practi[sc]e|do|complete|cook|discuss)\\w* (?:\\w+ ){0,3}with (?:${OWN}) famil(?:y|ies)|(?:parents?|families) (?:should|must|will|can|to|needs? to) (?:help|sign|check|listen|practi[sc]e|test|read|supervise)|(?:help (?:of|from)|signed by) (?:(?:a|an|${OWN}) )?(?:parents?|adult)|parent(?:al|['’]s)? (?:signature|help)`,
+      ),
+      says('(?:record|log|diary|planner) signed|parents? will need'),
     ),
-    unless: says('or (?:at|in) school|letter to|email to'),
+    unless: says('or (?:at|in) school|salary|income|letter to|email to'),
     phrases: ['Ask your parents to help', 'Parents must sign it'],
     assumes: 'an adult at home has the time and the English to help',
     leavesOut: 'pupils whose adults work late, are unwell or do not read English',
@@ -199,11 +230,15 @@ export const FAMILY: readonly Assumption[] = [
     udl: '7.1',
     risk: 'exposes',
     cue: anyOf(
+      says(
+        `(?:hardest|toughest|worst|saddest|most (?:difficult|painful|embarrassing)) (?:thing|time|moment|day|experience|challenge)s? (?:that )?(?:${YOU}|${OWN}|in (?:${OWN}))|(?:${OWN}) (?:biggest |deepest |worst )?(?:fears?|secrets?|regrets?|traumas?|insecurit\\w+)`,
+      ),
       before(
         'share|tell|describe|say|write|talk|discuss|draw',
         `(?:saddest|worst|scariest|most (?:embarrassing|painful|difficult)) (?:\\w+ )?(?:memory|moment|day|experience|thing|time)|a time (?:when )?(?:${YOU}) (?:were|felt|was|got|lost) (?:\\w+ )?(?:bullied|sad|scared|afraid|hurt|ashamed|left out|someone|excluded)|someone (?:\\w+ ){0,3}(?:died|lost)|(?:personal|own) experiences? (?:of|with) (?:racism|bullying|loss|grief|discrimination|divorce)`,
       ),
       says('feel most (?:unhappy|sad|afraid)|privilege walk|step forward if'),
+      says('traumatic|what worries (?:you|them)'),
     ),
     phrases: ['Share your saddest memory', 'Describe a time you were bullied'],
     assumes: 'every pupil’s true answer is safe to bring into class',
@@ -222,5 +257,17 @@ export const FAMILY: readonly Assumption[] = [
     assumes: 'every pupil has a pet',
     leavesOut: 'pupils whose home, budget or health rules one out',
     rewrite: 'Widen it to “any animal that you know or would like to know”.',
+  },
+  {
+    id: 'family-views',
+    focus: ['family', 'culture'],
+    weight: 3,
+    udl: '7.4',
+    risk: 'exposes',
+    cue: says(`(?:${RELATIVE}) (?:\\w+ )?(?:voted?|votes|thinks? about|believes?)(?! that)`),
+    phrases: ['Ask who their parents voted for'],
+    assumes: 'pupils can report their family’s private views in class',
+    leavesOut: 'pupils whose families cannot vote, disagree with the majority or need privacy',
+    rewrite: 'Keep families out of it: “Here are four made-up people. What might each think, and why?”',
   },
 ];

@@ -4,6 +4,7 @@ import { sentencesOf } from '../../text/sentences';
 import { oneLine } from '../../text/words';
 import { ASSUMPTIONS } from '.';
 import type { Assumption } from './assumption';
+import { BROAD } from './broad';
 
 export interface Finding {
   assumption: Assumption;
@@ -15,12 +16,15 @@ export interface Finding {
   to: number;
 }
 
+/** In a longer text a lone word is too often part of a story, a fact or a note to the teacher. */
+export const MOST_SENTENCES_IN_NOTES = 45;
+
 const IN_THE_PAST = /\b(?:was|were|had|said|did|went|told|asked|shouted|used to|he|she|1\d{3})\b/i;
 const IN_CLASS =
   /\b(?:you|your|we|our|pupils?|students?|learners?|chn|class|homework|HW|starter|plenary|anyone|everyone)\b|^(?:children|they) (?!had|were|\w+ed\b)/i;
 const EXAMINED = /\b(?:stereotyp\w+|prejudice\w*|offensive|myths?|outdated|discriminat\w+|misconceptions?)\b/i;
 const DENIED =
-  /(?:\b(?:no|not|never|avoid|instead of|rather than|nobody)|n['’]t) (?:(?:need|needs|have|has|required|expected|asked|be|to|make|making|use|ask|for|require|mark|insist on|any|a) ){0,4}$/i;
+  /(?:\b(?:no|not|never|avoid|instead of|rather than|nobody)|n['’]t) (?:(?:need|needs|have|has|required|expected|asked|be|to|make|making|use|ask|students|pupils|what|for|require|mark|insist on|any|a) ){0,4}$/i;
 const OPTIONAL =
   /(?<!not )\boptional\b|\b(?:if (?:they|you) (?:wish|want|like|prefer|choose)|not (?:required|needed|expected|marked)|(?:nobody|no[- ]one) has to|(?:can|may) (?:choose|opt out|pass))\b/i;
 
@@ -34,19 +38,40 @@ export const everySentence = (source: string): string[] =>
     oneLine(sentence).replace(/^(?:[-•*#>]+|\d+[.)]) /, ''),
   );
 
-function findingIn(sentence: string, index: number, assumption: Assumption): Finding[] {
-  const match = assumption.cue.exec(sentence);
-  if (!match || assumption.unless?.test(sentence) || EXAMINED.test(sentence)) return [];
-  if (DENIED.test(sentence.slice(Math.max(0, match.index - 50), match.index))) return [];
-  if (!assumption.inContent && isNarrative(sentence)) return [];
-  if (assumption.risk !== 'labels' && OPTIONAL.test(sentence)) return [];
-  return [{ assumption, sentence, index, from: match.index, to: match.index + match[0].length }];
+/** False where the words are denied, optional, or only the lesson's subject matter. */
+function counts({ assumption, sentence, from }: Finding): boolean {
+  if (assumption.unless?.test(sentence) || EXAMINED.test(sentence)) return false;
+  if (DENIED.test(sentence.slice(Math.max(0, from - 50), from))) return false;
+  if (!assumption.inContent && isNarrative(sentence)) return false;
+  return assumption.risk === 'labels' || !OPTIONAL.test(sentence);
 }
 
-/** Every place where the sentences take something for granted, in the library's order. */
-export function findAssumptions(sentences: readonly string[]): Finding[] {
+function findingIn(sentence: string, index: number, assumption: Assumption): Finding[] {
+  const match = assumption.cue.exec(sentence);
+  return match
+    ? [{ assumption, sentence, index, from: match.index, to: match.index + match[0].length }].filter(counts)
+    : [];
+}
+
+function findAll(assumptions: readonly Assumption[], sentences: readonly string[]): Finding[] {
   const lesson = sentences.join('\n');
-  return ASSUMPTIONS.filter(({ metBy }) => !metBy?.test(lesson)).flatMap((assumption) =>
-    sentences.flatMap((sentence, index) => findingIn(sentence, index, assumption)),
-  );
+  return assumptions
+    .filter(({ metBy }) => !metBy?.test(lesson))
+    .flatMap((assumption) => sentences.flatMap((sentence, index) => findingIn(sentence, index, assumption)));
+}
+
+/** Every place where the sentences take something for granted. A broad finding gives way to a narrow one of its kind. */
+export function findAssumptions(sentences: readonly string[]): Finding[] {
+  const narrow = findAll(ASSUMPTIONS, sentences);
+  if (sentences.length > MOST_SENTENCES_IN_NOTES) return narrow;
+  const isCovered = ({ assumption, index }: Finding) =>
+    narrow.some(
+      (other) =>
+        other.index === index &&
+        other.assumption.weight >= Math.min(2, assumption.weight) &&
+        (assumption.weight === 1 || other.assumption.focus.includes(assumption.focus[0]!)),
+    );
+  const isSaidAlready = ({ assumption }: Finding) =>
+    narrow.some((other) => other.assumption.leavesOut === assumption.leavesOut);
+  return [...narrow, ...findAll(BROAD, sentences).filter((finding) => !isCovered(finding) && !isSaidAlready(finding))];
 }

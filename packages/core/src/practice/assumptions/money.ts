@@ -9,8 +9,15 @@ export const MONEY: readonly Assumption[] = [
     weight: 3,
     udl: '7.2',
     risk: 'exposes',
-    cue: says(
-      `(?:${YOU}|who) (?:went|go|did|do|have been|has been|['’]ve been) (?:away|abroad|skiing|(?:on|in|over|during|for) (?:a |the |(?:${OWN}) )?(?:summer|holidays?|vacation|plane|half[- ]term|spring break|winter break))|(?:${OWN}) (?:(?:last|next|summer|favou?rite|best|family|recent|half[- ]term|ski\\w*|beach) )*(?:holiday|vacation)s?|(?:been|travell?ed|trip|holiday) (?:abroad|overseas)|(?:countr(?:y|ies)|places?) (?:${YOU})(?: have|['’]ve)? (?:visited|been)|(?:holiday|vacation) (?:photo|recount|news|souvenir|snap)\\w*|(?:last time|when) (?:${YOU}) (?:flew|were on a plane|went to the (?:beach|seaside))|(?:been|flown) on (?:a|an) (?:aero|air)?plane`,
+    cue: anyOf(
+      says(
+        `(?:places?|countries|where) (?:that )?(?:${YOU})(?: have|['’]ve)? (?:flown|travell?ed|been on holiday)|what (?:${YOU}) did (?:in|over|during|on|this|last) (?:the )?(?:summer|holidays?|break|half[- ]term)`,
+      ),
+      says(
+        `(?:${YOU}|who) (?:went|go|did|do|have been|has been|['’]ve been) (?:away|abroad|skiing|(?:on|in|over|during|for) (?:a |the |(?:${OWN}) )?(?:summer|holidays?|vacation|plane|half[- ]term|spring break|winter break))|(?:${OWN}) (?:(?:last|next|summer|favou?rite|best|family|recent|half[- ]term|ski\\w*|beach) )*(?:holiday|vacation)s?|(?:been|travell?ed|trip|holiday) (?:abroad|overseas)|(?:countr(?:y|ies)|places?) (?:${YOU})(?: have|['’]ve)? (?:visited|been)|(?:holiday|vacation) (?:photo|recount|news|souvenir|snap)\\w*|(?:last time|when) (?:${YOU}) (?:flew|were on a plane|went to the (?:beach|seaside))|(?:been|flown) on (?:a|an) (?:aero|air)?plane`,
+      ),
+      says('(?:at|to) the airport|in the (?:summer )?holidays|who (?:has|have) been to|hotel (?:you|they)|souvenirs?'),
+      says(`where (?:${YOU}) (?:went|stayed|travell?ed)`),
     ),
     unless: says('dream|imagin\\w+'),
     phrases: ['Write about your summer holiday', 'Who went away on holiday?', 'Countries you have visited'],
@@ -45,9 +52,12 @@ export const MONEY: readonly Assumption[] = [
       says(
         `(?:${BRING}) (?:\\w+ )?(?:money|cash|a pound|a dollar)|spending money|(?:parents|families|pupils|students) (?:must|need to|should|will need to|to|have to) (?:buy|purchase|pay)|(?:must|need to|should|please) (?:buy|purchase)|(?:buy|purchase)s? (?:(?:${OWN}) own|a copy)|(?:have|has)(?: not|n['’]t) paid|who (?:have |has )?paid`,
       ),
+      says(
+        '(?:trip|visit|ticket|kit|book)s? (?:costs?|is|are) \\w+ (?:pounds|dollars)|fees? (?:for|of|is)|order the \\w+ online',
+      ),
     ),
     unless: says(
-      'how (?:much|many)|change|each pay|if (?:\\w+ ){1,2}(?:buy|pay)|calculate|total|work out|play money|\\d+ ?%|^(?:an?|one) \\w+ costs',
+      'per group|how (?:much|many)|change|each pay|if (?:\\w+ ){1,2}(?:buy|pay)|calculate|total|work out|play money|\\d+ ?%|^(?:an?|one) \\w+ costs',
     ),
     phrases: ['Bring £2 for the trip', 'Parents need to buy the book'],
     assumes: 'every family can find the money',
@@ -61,7 +71,10 @@ export const MONEY: readonly Assumption[] = [
     weight: 2,
     udl: '6.5',
     risk: 'exposes',
-    cue: says('sponsor(?:ed|ship| money| forms?)|raises? the most|sells? the most|gift shop|book fair|bake sale'),
+    cue: anyOf(
+      says('sponsor(?:ed|ship| money| forms?)|raises? the most|sells? the most|gift shop|book fair|bake sale'),
+      says('sponsors'),
+    ),
     phrases: ['A prize for whoever raises the most', 'Collect sponsor money'],
     assumes: 'every pupil has money to spend or people to ask for it',
     leavesOut: 'pupils whose families have none to spare',
@@ -74,8 +87,12 @@ export const MONEY: readonly Assumption[] = [
     weight: 2,
     udl: '8.4',
     risk: 'excludes',
-    cue: says(
-      `comes? (?:to school |in )?(?:dressed|in costume)|(?:wear|bring|buy|make)s? (?:a |(?:${OWN}) )?(?:own |\\w+ )?costumes?|fancy dress|dress[- ]up day|best costume|(?:non|no)[- ]uniform|christmas jumper`,
+    cue: anyOf(
+      says(
+        `comes? (?:to school |in )?(?:dressed|in costume)|(?:wear|bring|buy|make)s? (?:a |(?:${OWN}) )?(?:own |\\w+ )?costumes?|fancy dress|dress[- ]up day|best costume|(?:non|no)[- ]uniform|christmas jumper`,
+      ),
+      says('dress up as|come (?:in )?as (?:your|their|an?)|provide an? (?:outfit|costume)'),
+      says('dress as an?'),
     ),
     unless: says('provided|from the (?:box|cupboard)'),
     phrases: ['Come dressed as a book character', 'Wear a costume', 'Fancy dress day'],
@@ -89,15 +106,21 @@ export const MONEY: readonly Assumption[] = [
     weight: 3,
     udl: '4.2',
     risk: 'excludes',
-    cue: near(
-      `(?:${AT_HOME})`,
-      'online|internet|print(?:ed|er|s| out)?|computer|laptop|tablet|ipad|website|apps?|youtube|typed?|google \\w+|upload\\w*|e-?mail|log (?:in|on)|wi-?fi|video|powerpoint|slides|quizlet|scratch|TT ?Rock ?stars|sparx|seneca|mymaths|khan academy|netflix|film|phones?',
+    cue: anyOf(
+      near(
+        `(?:${AT_HOME})`,
+        'online|internet|print(?:ed|er|s| out)?|computer|laptop|tablet|ipad|website|apps?|youtube|typed?|google \\w+|upload\\w*|e-?mail|log (?:in|on)|wi-?fi|video|powerpoint|slides|quizlet|scratch|TT ?Rock ?stars|sparx|seneca|mymaths|khan academy|netflix|film|phones?',
+      ),
+      says(
+        '(?:submit|upload|hand in)\\w* (?:\\w+ ){0,2}(?:online|by midnight|on teams|google classroom)|e-?mail (?:me|it)|print (?:\\w+ ){0,2}and bring|flipped',
+      ),
+      says('home (?:PC|computer|laptop|printer)'),
     ),
     unless: says('paper cop\\w+|printed cop\\w+|or (?:at|in) school|school (?:computer|device)s?'),
     phrases: ['For homework, research it online', 'Print a picture at home', 'Watch the video at home on a computer'],
-    assumes: 'every home has a device, a connection and anything else that this needs',
-    leavesOut: 'pupils with no device, data or printer of their own',
-    rewrite: 'Try: “You can do this on a school device in the time I have set aside, or use the paper version.”',
+    assumes: 'every pupil can use a device at home',
+    leavesOut: 'pupils who share one, or have no connection or printer',
+    rewrite: 'Try: “You can use a school device for this in the time I have set aside, or do it on paper.”',
   },
   {
     id: 'own-phone',
@@ -105,8 +128,11 @@ export const MONEY: readonly Assumption[] = [
     weight: 2,
     udl: '4.2',
     risk: 'exposes',
-    cue: says(
-      `(?:use|uses|using|on|with|take out|get out|bring|need) (?:(?:${OWN}|a) )?(?:own |personal )?(?:smart|mobile |cell ?)?phones?|phones out|(?:own|personal) (?:devices?|laptops?|tablets?)|BYOD|(?:${OWN}) (?:smart ?watch|fitbit|instagram|tiktok|social media)`,
+    cue: anyOf(
+      says(
+        `(?:use|uses|using|on|with|take out|get out|bring|need) (?:(?:${OWN}|a) )?(?:own |personal )?(?:smart|mobile |cell ?)?phones?|phones out|(?:own|personal) (?:devices?|laptops?|tablets?)|BYOD|(?:${OWN}) (?:smart ?watch|fitbit|instagram|tiktok|social media)`,
+      ),
+      says('(?:your|their) mobiles?|download the app'),
     ),
     phrases: ['Use your phone to scan the code', 'Students take out their phones', 'Bring your own device'],
     assumes: 'every pupil has a suitable device of their own',
@@ -119,8 +145,15 @@ export const MONEY: readonly Assumption[] = [
     weight: 2,
     udl: '4.2',
     risk: 'excludes',
-    cue: says(
-      `(?:must have|needs?|bring|wear|use)s? (?:(?:${OWN}|a) )?(?:own |proper |correct |full )?(?:(?:graphing|scientific) calculators?|(?:football|walking|hiking|rugby) boots|wellies|waterproofs?|cleats|shin ?(?:pads|guards))|(?:${OWN}) own (?:\\w+ )?(?:calculator|kit|instrument|equipment|racket|bike|copy|supplies|headphones)|TI-?\\d+|(?:no|without|forg[eo]t\\w*) (?:the |(?:${OWN}) )?(?:correct |proper )?(?:PE )?kit|calculators? (?:is |are )?required`,
+    cue: anyOf(
+      says(
+        `(?:anyone|those|whoever) (?:who )?(?:without|w/o|forgets?|forgot) (?:an? |(?:${OWN}) )?(?:calculator|pen|equipment|ruler|ingredients|supplies|trainers)`,
+      ),
+      says(
+        `(?:must have|needs?|bring|wear|use)s? (?:(?:${OWN}|a) )?(?:own |proper |correct |full )?(?:(?:graphing|scientific) calculators?|(?:football|walking|hiking|rugby) boots|wellies|waterproofs?|cleats|shin ?(?:pads|guards))|(?:${OWN}) own (?:\\w+ )?(?:calculator|kit|instrument|equipment|racket|bike|copy|supplies|headphones)|TI-?\\d+|(?:no|without|forg[eo]t\\w*) (?:the |(?:${OWN}) )?(?:correct |proper )?(?:PE )?kit|calculators? (?:is |are )?required`,
+      ),
+      says('(?:must have|need|needs) (?:your|their) own|(?:binder|calculator|laptop|device)s? (?:is |are )?required'),
+      says(`forgets? (?:(?:${OWN}) )?(?:sneakers|trainers|kit)`),
     ),
     unless: says('provided|spares?|borrow'),
     phrases: ['You need your own calculator', 'Wear walking boots'],
@@ -134,10 +167,16 @@ export const MONEY: readonly Assumption[] = [
     weight: 2,
     udl: '4.2',
     risk: 'excludes',
-    cue: says(
-      `(?:${BRING}) (?:\\S+ ){0,7}from home|(?:${BRING}) (?:(?:${OWN}) )?(?:own|favou?rite)|(?:bring|brings) in \\w+|(?:${BRING}) (?:an?|some|the) (?:\\w+ )?(?:ingredients|toy|dish|snack|food|shoe ?box|object|item|book|poster board|gift|apron)|(?:ingredients|materials|supplies) from home`,
+    cue: anyOf(
+      says('sends? in \\w+'),
+      says(
+        `(?:${BRING}) (?:\\S+ ){0,7}from home|(?:${BRING}) (?:(?:${OWN}) )?(?:own|favou?rite)|(?:bring|brings) in \\w+|(?:${BRING}) (?:an?|some|the) (?:\\w+ )?(?:ingredients|toy|dish|snack|food|shoe ?box|object|item|book|poster board|gift|apron)|(?:ingredients|materials|supplies) from home`,
+      ),
+      says('each (?:child|pupil|student) needs an?|from (?:your|their) (?:house|kitchen|recycling)'),
     ),
-    unless: says('photo\\w*|baby|phone|device|ideas?|spares?|provided|teacher (?:\\w+ )?brings?|I (?:will )?bring'),
+    unless: says(
+      'bring in the|photo\\w*|baby|phone|device|ideas?|spares?|provided|teacher (?:\\w+ )?brings?|I (?:will )?bring',
+    ),
     phrases: ['Bring materials from home', 'Bring in a toy', 'Pupils bring their own ingredients'],
     assumes: 'every home has this to spare',
     leavesOut: 'pupils whose families cannot supply it, or have nobody free to help them remember',
@@ -149,9 +188,14 @@ export const MONEY: readonly Assumption[] = [
     weight: 2,
     udl: '4.2',
     risk: 'excludes',
-    cue: near(
-      `(?:${AT_HOME})`,
-      `(?:build|make|bake|cook|create|construct)s? (?:an?|the|(?:${OWN}))|models?|dioramas?|posters?`,
+    cue: anyOf(
+      near(
+        `(?:${AT_HOME})`,
+        `(?:build|make|bake|cook|create|construct)s? (?:an?|the|(?:${OWN}))|models?|dioramas?|posters?`,
+      ),
+      says(
+        '(?:build|make|create) (?:\\w+ ){1,3}over (?:half[- ]term|the (?:holidays?|break|weekend))|in (?:your|their) kitchen',
+      ),
     ),
     unless: says('provided|list|sentence'),
     phrases: ['Build a model at home', 'For homework, make a poster'],
@@ -166,6 +210,7 @@ export const MONEY: readonly Assumption[] = [
     udl: '7.2',
     risk: 'excludes',
     cue: anyOf(
+      says('(?:extra credit|bonus points) for (?:visiting|attending|going|seeing|buying)'),
       near(
         '(?:visit|go to|take a trip to)s? (?:a|the|your) (?:local )?(?:museum|zoo|theat(?:re|er)|cinema|gallery|library|restaurant|farm)',
         'weekend|homework|holidays?|family|parents|half[- ]term|extra credit',
@@ -173,6 +218,7 @@ export const MONEY: readonly Assumption[] = [
       says(
         `(?:when|time) (?:${YOU}) (?:went|go|ate|were|visited) (?:out )?(?:to|at|in)? ?(?:a|the) (?:restaurant|theat(?:re|er)|zoo|theme park|museum|cinema|hotel|airport)|(?:${OWN}) favou?rite restaurant|(?:we['’]ve|we have|you['’]ve|you have|everyone has) all been (?:to|on)`,
       ),
+      says('eating out'),
     ),
     phrases: ['Visit a museum at the weekend', 'Think of the last time you went to a restaurant'],
     assumes: 'every pupil gets taken on outings like this',
@@ -187,11 +233,17 @@ export const MONEY: readonly Assumption[] = [
     risk: 'exposes',
     cue: anyOf(
       says(
-        `(?:${OWN}) (?:own )?(?:bedrooms?|gardens?|back ?yards?|garage)|rooms (?:are there )?(?:in )?(?:${OWN}) (?:house|home)|how many (?:bed|bath)rooms|(?:${OWN}) own room`,
+        `(?:${OWN}) (?:own )?(?:bedrooms?|gardens?|back ?yards?)|rooms (?:are there )?(?:in )?(?:${OWN}) (?:house|home)|how many (?:bed|bath)rooms|(?:${OWN}) own room`,
       ),
       before(
         'draw|describe|measure|photograph|(?:floor )?plan of|tour of|photos? of',
         `(?:${OWN}) (?:own )?(?:house|home)s?`,
+      ),
+      says(
+        '(?:plan|map|picture) of where (?:you|they) live|house (?:you|they) (?:grew up|live) in|(?:your|their) (?:back garden|front door)',
+      ),
+      says(
+        `(?:find|locate|show|mark|plot) (?:${OWN}) (?:own )?(?:house|home|street)|(?:nice|rough|posh|bad) (?:area|neighbou?rhood)`,
       ),
     ),
     unless: says('dream|ideal|imaginary|school'),
@@ -206,8 +258,12 @@ export const MONEY: readonly Assumption[] = [
     weight: 3,
     udl: '7.4',
     risk: 'exposes',
-    cue: says(
-      `(?:${OWN}) (?:${RELATIVE}|household)['’]?s?['’]? (?:\\w+ )?(?:earns?|income|salar\\w+|wages|budget|bills?|spends?|spending|rent|mortgage)|how (?:rich|poor|wealthy|well[- ]off) (?:\\w+ ){0,4}(?:family|are)|free school meals?|free (?:or reduced )?lunch|pupil premium (?:${KIDS}) (?:stand|sit|collect|put)|(?:household|electricity|energy|utility) bills? from home`,
+    cue: anyOf(
+      near('parents?|family|home', '(?:their|the) (?:salar(?:y|ies)|income|wages|(?:monthly |household )?bills)'),
+      says(
+        `(?:${OWN}) (?:${RELATIVE}|household)['’]?s?['’]? (?:\\w+ )?(?:earns?|income|salar\\w+|wages|budget|bills?|spends?|spending|rent|mortgage)|how (?:rich|poor|wealthy|well[- ]off) (?:\\w+ ){0,4}(?:family|are)|free school meals?|free (?:or reduced )?lunch|pupil premium (?:${KIDS}) (?:stand|sit|collect|put)|(?:household|electricity|energy|utility) bills? from home`,
+      ),
+      says('pay ?slips?|bank statements?'),
     ),
     phrases: ['Find out what your parents earn', 'Use your household income'],
     assumes: 'every pupil can reveal what their family has',
@@ -220,15 +276,20 @@ export const MONEY: readonly Assumption[] = [
     weight: 2,
     udl: '7.4',
     risk: 'exposes',
-    cue: says(
-      `pocket money|(?:${OWN}) (?:weekly )?allowance|how many (?:cars|TVs|televisions|toys|devices|computers|consoles|books|pairs of \\w+) (?:\\w+ ){0,2}(?:${YOU}|${OWN}|at home)|(?:${OWN}) (?:(?:family|parents)['’]?s?['’]? )?cars?(?! (?:down|design|model|travel))|(?:${YOU}) (?:had|ate|have|eat) for (?:breakfast|dinner|tea)|who (?:has|owns) (?:an? |the )(?:\\w+ )?(?:iphone|xbox|playstation|console|car|phone)`,
+    cue: anyOf(
+      says(
+        `(?:if|who|whether) (?:they |you )?(?:have|has|owns?) (?:an? |(?:${OWN}) own )(?:\\w+ )?(?:(?:savings|bank) account|phone|bedroom|car|console|computer|bike|garden|passport)`,
+      ),
+      says(
+        `pocket money|(?:${OWN}) (?:weekly )?allowance|how many (?:cars|TVs|televisions|toys|devices|computers|consoles|books|pairs of \\w+) (?:\\w+ ){0,2}(?:${YOU}|${OWN}|at home)|(?:${OWN}) (?:(?:family|parents)['’]?s?['’]? )?cars?(?! (?:down|design|model|travel))|(?:${YOU}) (?:had|ate|have|eat) for (?:breakfast|dinner|tea)|who (?:has|owns) (?:an? |the )(?:\\w+ )?(?:iphone|xbox|playstation|console|car|phone)`,
+      ),
+      says('newest (?:trainers|phone|sneakers)'),
     ),
     unless: says('ramp|toy car'),
     phrases: ['How much pocket money do you get?', 'Survey how many cars their family has'],
     assumes: 'what pupils have at home is a neutral thing to ask about',
     leavesOut: 'pupils who would have to show the class that they have less',
-    rewrite:
-      'Give out made-up answers to work with, or ask about something that costs nothing, such as a favourite colour.',
+    rewrite: 'Keep the task and change where the answers come from: “Use these made-up examples, or invent your own.”',
   },
   {
     id: 'rich-examples',
@@ -237,13 +298,124 @@ export const MONEY: readonly Assumption[] = [
     udl: '7.2',
     risk: 'hides',
     inContent: true,
-    cue: says(
-      'ski(?:ing)? (?:holiday|trip|vacation|lessons?|resort|pass)|yachts?|(?:second|holiday|vacation) home|(?:her|his|their|your) (?:own )?(?:pony|horse|swimming pool)|private (?:jet|tutor)|country club|(?:riding|golf|sailing) lessons|disney ?(?:world|land)',
+    cue: anyOf(
+      says('(?:lake|beach|summer) house|\\w+ allowance (?:a|per|each)|(?:family|their) (?:cruise|boat|villa)'),
+      says(
+        'ski(?:ing)? (?:holiday|trip|vacation|lessons?|resort|pass)|yachts?|(?:second|holiday|vacation) home|(?:her|his|their|your) (?:own )?(?:pony|horse|swimming pool)|private (?:jet|tutor)|country club|(?:riding|golf|sailing) lessons|disney ?(?:world|land)',
+      ),
     ),
     phrases: ['The family pay for a skiing holiday'],
     assumes: 'this kind of spending is familiar to everyone',
     leavesOut: 'pupils for whom it is another world, and who must work out the setting before the task',
     rewrite:
       'In place of “{words}”, use something that the whole class shares, such as a school event or a bus journey.',
+  },
+  {
+    id: 'paid-head-start',
+    focus: ['money'],
+    weight: 2,
+    udl: '8.4',
+    risk: 'labels',
+    cue: anyOf(
+      says(
+        'private (?:lessons|tuition|tutors?)|(?:who|that) (?:have|take|play for|go to|are in) (?:\\w+ )?(?:lessons|an? club|clubs?)|club players|(?:lessons|club|team) outside (?:of )?school|(?:your|their) instruments? if',
+      ),
+      says('already play an instrument|play for a (?:team|club)'),
+    ),
+    phrases: ['Pupils who have private lessons lead the groups'],
+    assumes: 'experience that families have paid for is the same as talent',
+    leavesOut: 'pupils who have only ever had the chance in school',
+    rewrite: 'Teach it from the start with school equipment, and say: “Everyone gets a turn at the main parts.”',
+  },
+  {
+    id: 'poverty-blame',
+    focus: ['money', 'culture'],
+    weight: 3,
+    udl: '2.4',
+    risk: 'labels',
+    inContent: true,
+    cue: anyOf(
+      near('poor (?:people|families)', 'choices|lazy|work hard\\w*|fault|waste'),
+      before('work hard\\w*', 'be (?:rich|poor)|end up (?:poor|homeless|stacking|flipping|working at)'),
+      says('poor because|homeless people should'),
+    ),
+    phrases: ['Poor people make bad choices', 'Work hard or you will end up poor'],
+    assumes: 'having little money is a personal failing',
+    leavesOut: 'pupils whose own families are short of money or do those jobs',
+    rewrite: 'Ask about circumstances: “What makes money harder to manage for some households, and what would help?”',
+  },
+  {
+    id: 'dress-smart',
+    focus: ['money', 'culture'],
+    weight: 2,
+    udl: '8.4',
+    risk: 'excludes',
+    cue: says(
+      'dress (?:up )?(?:professionally|smartly|formally|nicely)|(?:business|professional|formal) (?:attire|dress|clothes)|wear (?:a suit|smart clothes|something (?:red|yellow|green|spotty|smart))',
+    ),
+    phrases: ['Dress professionally', 'Wear smart clothes'],
+    assumes: 'every pupil owns the right clothes',
+    leavesOut: 'pupils whose families cannot buy something for one day',
+    rewrite: 'Try: “Wear what you usually wear. Clothes are no part of this.”',
+  },
+  {
+    id: 'after-hours',
+    focus: ['money', 'family'],
+    weight: 2,
+    udl: '4.2',
+    risk: 'excludes',
+    cue: anyOf(
+      says(
+        'after[- ]school (?:session|rehearsal|practice|club|revision)s?|(?:meet|rehearse|attend|come|stay)\\w* (?:up )?(?:\\w+ )?(?:after school|outside (?:of )?(?:class|school)|on saturday|at the weekend)|parents (?:to|must|will) (?:drive|collect|drop)|own transport',
+      ),
+      says("at (?:someone['’]s|a friend['’]s|each other['’]s) house|(?:are|is) in the evenings?|on saturday"),
+    ),
+    phrases: ['Groups meet after school', 'Attend the rehearsal on Saturday'],
+    assumes: 'every pupil is free, and has transport, outside school hours',
+    leavesOut: 'young carers, and pupils who work or depend on the school bus',
+    rewrite: 'Move it into the school day: “We will do this in lesson time.”',
+  },
+  {
+    id: 'homework',
+    focus: ['money', 'family'],
+    weight: 1,
+    udl: '4.2',
+    risk: 'excludes',
+    cue: says(
+      '(?:finish|complete)\\w* (?:\\w+ ){0,3}(?:at home|for homework|for HW)|(?:every|each) night|quiet (?:place|space) at home',
+    ),
+    metBy: says('homework club|in school'),
+    phrases: ['Finish it at home', 'Practise every night'],
+    assumes: 'every pupil has the time, quiet and equipment to work at home',
+    leavesOut: 'young carers, and pupils in crowded homes or with no device',
+    rewrite: 'Try: “There will be time in school for anyone who wants to do it here.”',
+  },
+  {
+    id: 'learnt-at-home',
+    focus: ['money', 'body'],
+    weight: 2,
+    udl: '3.1',
+    risk: 'excludes',
+    cue: says(
+      '(?:everyone|everybody|all \\w+|you all|they all) (?:can|should be able to|will be able to|knows? how to) (?:already )?(?:swim|ride|cycle|type|cook|tie)',
+    ),
+    phrases: ['Everyone can swim by now'],
+    assumes: 'every pupil has had the chance to learn this outside school',
+    leavesOut: 'pupils who have never been taught, or whose bodies do it differently',
+    rewrite: 'Ask privately beforehand, and say: “There is a starting point for anyone who is new to this.”',
+  },
+  {
+    id: 'accounts',
+    focus: ['money', 'family', 'communication'],
+    weight: 2,
+    udl: '4.2',
+    risk: 'exposes',
+    cue: says(
+      `(?:open|check|post|use|log in)\\w* (?:\\w+ ){0,2}(?:instagram|tiktok|snapchat|social media)|(?:${OWN}) (?:screen time|followers|social media|instagram|tiktok)`,
+    ),
+    phrases: ['Open Instagram', 'Check your screen time'],
+    assumes: 'every pupil has a phone and accounts that they can show',
+    leavesOut: 'pupils who have none, are not allowed them or need them to stay private',
+    rewrite: 'Try: “Use these made-up screenshots. Nobody needs a phone or an account.”',
   },
 ];

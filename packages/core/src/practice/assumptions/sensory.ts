@@ -9,8 +9,12 @@ export const SENSORY: readonly Assumption[] = [
     weight: 3,
     udl: '4.1',
     risk: 'hurts',
-    cue: says(
-      `(?:stand|stay|keep|sit|remain)(?:s|ing|ting)? (?:\\w+ )?(?:still|motionless)|sit(?:s|ting)? (?:up straight|up|nicely|smartly|beautifully|properly|cross-legged)|(?:good|best|smart) sitting|legs crossed|criss[- ]cross|quiet hands|(?:hands|arms) (?:in (?:(?:${OWN}) )?laps?|still|folded)|no (?:fidget\\w*|wriggl\\w+|doodling|rocking|moving)|(?:without|not) fidget\\w*|whole[- ]body listening|still bodies`,
+    cue: anyOf(
+      says('without moving'),
+      says(
+        `(?:stand|stay|keep|sit|remain)(?:s|ing|ting)? (?:\\w+ )?(?:still|motionless)|sit(?:s|ting)? (?:up straight|up|nicely|smartly|beautifully|properly|cross-legged)|(?:good|best|smart) sitting|legs crossed|criss[- ]cross|quiet hands|(?:hands|arms) (?:in (?:(?:${OWN}) )?laps?|still|folded)|no (?:fidget\\w*|wriggl\\w+|doodling|rocking|moving)|(?:without|not) fidget\\w*|whole[- ]body listening|still bodies`,
+      ),
+      says('no fiddling|feet flat on the floor|fidgets? (?:toys )?away'),
     ),
     unless: says('positions?|e\\.g\\.|portrait|freeze|statue'),
     phrases: ['Stand completely still', 'Sit still and listen', 'No fidgeting'],
@@ -36,8 +40,11 @@ export const SENSORY: readonly Assumption[] = [
     weight: 2,
     udl: '7.4',
     risk: 'hurts',
-    cue: says(
-      'lights (?:off|out)|(?:turn|switch)\\w* off the lights|in the dark|(?:stage|bright) lights|spotlights?|flick\\w* the lights',
+    cue: anyOf(
+      says(
+        'lights (?:off|out)|(?:turn|switch)\\w* off the lights|in the dark|(?:stage|bright) lights|spotlights?|flick\\w* the lights',
+      ),
+      says('black out|off (?:all )?the lights|darken\\w*'),
     ),
     phrases: ['Turn the lights off', 'Perform under stage lights'],
     assumes: 'everyone is comfortable when the light changes',
@@ -50,15 +57,18 @@ export const SENSORY: readonly Assumption[] = [
     weight: 2,
     udl: '7.4',
     risk: 'hurts',
-    cue: says(
-      'start(?:ing|er.s) (?:pistol|gun)|air ?horn|party poppers?|whistles?|buzzers?|klaxon|(?:pop|burst)\\w* (?:the |a )?balloons?|rings? (?:the|a) bell|loud (?:bang|noise|timer|alarm|pop)s?|bang (?:the|a)|explosions?(?= demo)',
+    cue: anyOf(
+      says(
+        'start(?:ing|er.s) (?:pistol|gun)|air ?horn|party poppers?|whistles?|buzzers?|klaxon|(?:pop|burst)\\w* (?:the |a )?balloons?|rings? (?:the|a) bell|loud (?:bang|noise|timer|alarm|pop)s?|bang (?:the|a)|explosions?(?= demo)',
+      ),
+      says('sirens?'),
     ),
     unless: says('circuits?|batter(?:y|ies)|warn\\w*'),
     phrases: ['The teacher blows the whistle', 'Pop the balloon', 'When the buzzer sounds'],
     assumes: 'a sudden sound bothers nobody and reaches everybody',
     leavesOut: 'pupils for whom it is painful, and deaf pupils who may miss it',
     rewrite:
-      'Use a signal that can be seen where you can. Otherwise say: “I will count down before the noise. You can cover your ears or move away.”',
+      'Make it quieter or swap it for something that can be seen. If it must stay, say: “I will count down before the noise. You can cover your ears or move away.”',
   },
   {
     id: 'loudness',
@@ -67,12 +77,14 @@ export const SENSORY: readonly Assumption[] = [
     udl: '7.4',
     risk: 'hurts',
     cue: anyOf(
+      says('sound (?:turned )?(?:right )?up|(?:rehears|practis|practic)\\w+ in the same room'),
       says(
         'as loud(?:ly)? as|loudest|round of applause|(?:everyone|the class) (?:cheers?|claps)|loud music|music (?:on |up |playing )?(?:loud|blasting|full)\\w*|full volume|volume up|(?:get|be|gets) (?:\\w+ )?(?:noisy|loud)|blenders?|(?:all|everyone)(?: \\w+)? plays? (?:\\w+ ){0,3}(?:together|at once|at the same time)',
       ),
       does('shout|scream|yell|cheer'),
+      says('talks? at once|bangs? the drums|as much noise|blaring'),
     ),
-    unless: says("don['’]?t|ear defenders"),
+    unless: says("don['’]?t|no time|ear defenders"),
     phrases: ['Shout the answer as loudly as you can', 'Everyone cheers', 'Play loud music'],
     assumes: 'everyone can cope with the noise',
     leavesOut: 'pupils who are sensitive to sound, and pupils who use hearing aids',
@@ -86,6 +98,7 @@ export const SENSORY: readonly Assumption[] = [
     udl: '4.2',
     risk: 'hurts',
     cue: anyOf(
+      says('knead\\w*'),
       says(
         `(?:paint|dip|cover) (?:(?:${OWN}) )?(?:hands|feet)|hands in(?:to)? (?:\\w+ ){0,2}(?:slime|paint|mud|dough|sand|jelly|soil|box(?:es)?)|(?:handle|touch|hold)s? (?:\\S+ ){0,2}(?:worms?|snails?|insects?|meat|slime|minibeasts?)|bare hands|no gloves|finger[- ]?paint\\w*|hand ?prints?|hands (?:dirty|messy|sticky)|feely (?:bag|box)|papier[- ]m[aâ]ch[eé]|oobleck|shaving (?:foam|cream)|owl pellets?`,
       ),
@@ -93,6 +106,7 @@ export const SENSORY: readonly Assumption[] = [
         'mix|knead|spread|squeeze|dig|scoop|mould|mold|squash|rub',
         `(?:with|using|use) (?:(?:${OWN}) )?(?:hands|fingers)|by hand`,
       ),
+      says('squish\\w*|reach into the (?:bag|box)'),
     ),
     metBy: says('(?<!no )gloves'),
     phrases: ['Put hands in the slime', 'Mix it with your hands', 'Finger painting'],
@@ -122,12 +136,15 @@ export const SENSORY: readonly Assumption[] = [
     udl: '7.1',
     risk: 'hurts',
     cue: anyOf(
+      says('all eat'),
       does('taste'),
       says(
         `taste[- ]test\\w*|tasting|(?:${EVERYONE}) (?:must |will |should |has to |have to )?(?:(?:try|tries) (?:a |the |some |each |every |all |at least )?(?:\\w+ )?(?:fruits?|foods?|bread|piece|bite|dish|sample)|eats?)`,
       ),
+      says('mouthful|sample (?:\\w+ )?foods|guess the flavou?r'),
+      says('(?:make|cook|prepare) and eat|(?:try|eat) (?:some |the )?(?:spam|bread|fruit|cheese|food)'),
     ),
-    unless: says('do not taste|never taste'),
+    unless: says('do not taste|never (?:taste|required)|serves'),
     phrases: ['Everyone tastes the fruit', 'Taste each food', 'All children try a bite'],
     assumes: 'everyone can eat this',
     leavesOut: 'pupils with allergies, strong food aversions or religious food rules, and anyone fasting',
@@ -140,8 +157,12 @@ export const SENSORY: readonly Assumption[] = [
     weight: 2,
     udl: '7.1',
     risk: 'hurts',
-    cue: says(
-      `(?:hold|holds|join|holding|link|links) (?:hands|arms)(?! (?:out|up|horizontally))|hands (?:on|around) (?:the|each other['’]s|(?:${OWN}) partner['’]s) (?:waist|shoulders|hips)|high[- ]fives?|shakes? hands|handshakes?|hugs?|human knot|trust falls?|piggy ?backs?|massage|(?:on|draw a?round) (?:each other|(?:${OWN}|a) partner)['’]s (?:backs?|bod(?:y|ies))|partner['’]s pulse`,
+    cue: anyOf(
+      says('led by the hand|group lift'),
+      says(
+        `(?:hold|holds|join|holding|link|links) (?:hands|arms)(?! (?:out|up|horizontally))|hands (?:on|around) (?:the|each other['’]s|(?:${OWN}) partner['’]s) (?:waist|shoulders|hips)|high[- ]fives?|shakes? hands|handshakes?|hugs?|human knot|trust falls?|piggy ?backs?|massage|(?:on|draw a?round) (?:each other|(?:${OWN}|a) partner)['’]s (?:backs?|bod(?:y|ies))|partner['’]s pulse`,
+      ),
+      says('by the hand|each other up|huddle|tackl\\w+ each other|shoulder to shoulder'),
     ),
     phrases: ['Hold hands in a circle', 'Give a high five'],
     assumes: 'everyone is comfortable being touched',
@@ -181,6 +202,7 @@ export const SENSORY: readonly Assumption[] = [
     cue: anyOf(
       does('smell|sniff'),
       says('scent (?:pots|jars)|incense|scented \\w+|essential oils|air freshener|perfume|strong smell\\w*'),
+      says('(?:guess|identify) the (?:scent|smell)'),
     ),
     phrases: ['Smell each pot', 'Light the incense'],
     assumes: 'everyone can tolerate the smell',
@@ -193,8 +215,11 @@ export const SENSORY: readonly Assumption[] = [
     weight: 2,
     udl: '7.4',
     risk: 'hurts',
-    cue: says(
-      'parades?|crowd\\w* a?round|squeeze (?:in|together)|(?:whole school|all (?:\\w+ )?classes|whole year) (?:\\w+ ){0,2}in the (?:hall|gym)|in the (?:hall|gym) with the whole|pep rally',
+    cue: anyOf(
+      says(
+        'parades?|crowd\\w* a?round|squeeze (?:in|together)|(?:whole school|all (?:\\w+ )?classes|whole year) (?:\\w+ ){0,2}in the (?:hall|gym)|in the (?:hall|gym) with the whole|pep rally',
+      ),
+      says('squeez\\w+ a?round|packed (?:room|hall)'),
     ),
     phrases: ['Parade in the hall with the whole school'],
     assumes: 'everyone can cope in a crowd',
@@ -207,8 +232,11 @@ export const SENSORY: readonly Assumption[] = [
     weight: 2,
     udl: '7.4',
     risk: 'hurts',
-    cue: says(
-      `surprise (?:\\w+ )?(?:test|quiz|starter|visitor|guest|activity)|pop quiz|without (?:any )?warning|(?:don['’]?t|do not) (?:tell|warn) (?:them|the (?:class|${KIDS}))|unannounced|plans may change|as a surprise`,
+    cue: anyOf(
+      says(
+        `surprise (?:\\w+ )?(?:test|quiz|starter|visitor|guest|activity)|pop quiz|without (?:any )?warning|(?:don['’]?t|do not) (?:tell|warn) (?:them|the (?:class|${KIDS}))|unannounced|plans may change|as a surprise`,
+      ),
+      says('spring (?:a|it)|keep it (?:a )?secret|fake (?:emergency|fire)|bursts? in|without telling'),
     ),
     phrases: ['A surprise test', 'Do not warn the class'],
     assumes: 'everyone copes with not knowing what is coming',
@@ -221,8 +249,12 @@ export const SENSORY: readonly Assumption[] = [
     weight: 2,
     udl: '7.1',
     risk: 'hurts',
-    cue: says(
-      `(?:${EVERYONE}) (?:must|has to|have to|needs? to) (?:have a go|join in|take part|participate|do this|try it|touch)|no (?:fuss|opting out|opt[- ]outs?|excuses|exceptions|sitting out|passing)`,
+    cue: anyOf(
+      says('(?:no[- ]one|nobody) (?:sits out|opts out|can pass|is excused)'),
+      says(
+        `(?:${EVERYONE}) (?:must|has to|have to|needs? to) (?:have a go|join in|take part|participate|do this|try it|touch)|no (?:fuss|opting out|opt[- ]outs?|excuses|exceptions|sitting out|passing)`,
+      ),
+      says('like it or not|not an option|all must take'),
     ),
     phrases: ['Everyone must have a go', 'No opting out'],
     assumes: 'everyone can take part in the same way if they are made to',
@@ -239,6 +271,7 @@ export const SENSORY: readonly Assumption[] = [
       /\b(?:[2-9]\d|twenty|thirty|forty)[- ]?min(?:ute)?s? (?:of )?(?:lecture|teacher talk|carpet|input|silent|in silence|without)/i,
       /\b(?:lectures?|on the carpet|in silence|silently|listen)\b[^.]{0,20}\b(?:[2-9]\d|twenty|thirty|forty) ?min/i,
       says('(?:total|complete|absolute) silence|without stopping'),
+      says('no talking|minutes straight|long lecture'),
     ),
     phrases: ['A 40 minute lecture', 'Work in total silence'],
     assumes: 'everyone can stay quiet and focused for that long',

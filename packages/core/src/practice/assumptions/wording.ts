@@ -1,4 +1,4 @@
-import { anyOf, before, says } from '../triggers/cues';
+import { anyOf, before, near, says } from '../triggers/cues';
 import type { Assumption } from './assumption';
 import { KIDS } from './words';
 
@@ -9,8 +9,12 @@ export const WORDING: readonly Assumption[] = [
     weight: 3,
     udl: '6.5',
     risk: 'hurts',
-    cue: says(
-      '(?:stays? in|stay behind|kept in|(?:finish|complete|redo|do)\\w* (?:it |this |them |work )?) ?(?:at|during|over|for|through) (?:break|lunch|recess|play)\\w*|(?:miss|lose|loses|misses|losing|no|owe) (?:\\w+ ){0,3}(?:break ?time|break(?!s)|playtime|recess|golden time)',
+    cue: anyOf(
+      says('(?:retest|re-?sit|catch[- ]up|redo) (?:at|during|in) (?:lunch|break|recess|play)\\w*'),
+      says(
+        '(?:stays? in|stay behind|kept in|(?:finish|complete|redo|do)\\w* (?:it |this |them |work )?) ?(?:at|during|over|for|through) (?:break|lunch|recess|play)\\w*|(?:miss|lose|loses|misses|losing|no|owe) (?:\\w+ ){0,3}(?:break ?time|break(?!s)|playtime|recess|golden time)',
+      ),
+      says('stays? behind until'),
     ),
     phrases: ['Anyone who does not finish stays in at break', 'They will miss recess'],
     assumes: 'pupils who fall short did not try, and can do without a break',
@@ -23,8 +27,13 @@ export const WORDING: readonly Assumption[] = [
     weight: 3,
     udl: '6.5',
     risk: 'hurts',
-    cue: says(
-      'detentions?|names? (?:go(?:es)? |will go |written )?on the board(?<!are on the board)|(?:move|moves|moved) (?:\\w+ ){0,2}(?:peg|clip|name)s? down|clip down|(?:sad|red) (?:face|cloud|side|zone)|behaviou?r (?:chart|points?)|(?:gets?|given|receives?) an? (?:zero|demerit|warning|sanction|strike)|(?:lose|loses) (?:a |\\d+ )?(?:house |dojo |team |table )?points?|sent out|stand (?:at the back|in the corner)',
+    cue: anyOf(
+      says('writes? lines|gets? an? (?:C[1-4]|consequence|negative)'),
+      says(
+        'detentions?|names? (?:go(?:es)? |will go |written )?on the board(?<!are on the board)|(?:move|moves|moved) (?:\\w+ ){0,2}(?:peg|clip|name)s? down|clip down|(?:sad|red) (?:face|cloud|side|zone)|behaviou?r (?:chart|points?)|(?:gets?|given|receives?) an? (?:zero|demerit|warning|sanction|strike)|(?:lose|loses) (?:a |\\d+ )?(?:house |dojo |team |table )?points?|sent out|stand (?:at the back|in the corner)',
+      ),
+      says('(?:down|up) the (?:\\w+ )?chart|(?:thinking|naughty) (?:chair|step|spot)'),
+      says('only those (?:with good behaviou?r|who (?:behave|have been good))'),
     ),
     phrases: ['Anyone who refuses gets a detention', 'Move their peg down'],
     assumes: 'a pupil who does not manage this is choosing not to',
@@ -38,8 +47,13 @@ export const WORDING: readonly Assumption[] = [
     weight: 3,
     udl: '6.5',
     risk: 'labels',
-    cue: says(
-      `(?:slow(?:er|est)?|weak(?:er|est)?|low(?:er|est)?(?:[- ](?:ability|attaining|achieving|level))?|less[- ]able|bottom[- ]set|struggling|poor(?= readers|spellers)) (?:${KIDS}|readers?|writers?|spellers|groups?|table|ones)|low(?:er)?[- ](?:ability|attainers|achievers)|less[- ]able|bottom (?:group|table|set)|(?:the|my) (?:lows|strugglers)|LAP?s?(?= ?(?::|-|w/|with|chn|group|table|to ))`,
+    cue: anyOf(
+      says("(?:they['’]re|they are|class is|group is) (?:\\w+ )?(?:weak|low|slow|thick|hopeless)(?! on| at)"),
+      says(
+        `(?:slow(?:er|est)?|weak(?:er|est)?|low(?:er|est)?(?:[- ](?:ability|attaining|achieving|level))?|less[- ]able|bottom[- ]set|struggling|poor(?= readers|spellers)) (?:${KIDS}|readers?|writers?|spellers|groups?|table|ones)|low(?:er)?[- ](?:ability|attainers|achievers)|less[- ]able|bottom (?:group|table|set)|(?:the|my) (?:lows|strugglers)|LAP?s?(?= ?(?::|-|w/|with|chn|group|table|to ))`,
+      ),
+      says("(?:weak|low) set|don['’]t expect much"),
+      says('low(?:er)? prior attain\\w+'),
     ),
     unless: says('laps? (?:with|to)|la table'),
     phrases: ['Slower learners do the easy sheet', 'Lower ability group works with the assistant', 'LA with TA'],
@@ -54,9 +68,14 @@ export const WORDING: readonly Assumption[] = [
     weight: 3,
     udl: '6.5',
     risk: 'labels',
-    cue: before(
-      `(?:SEND?|EAL|ELL|ESL|IEP|sped|autistic|dyslexic|disabled|special[- ]needs) (?:${KIDS})|(?:${KIDS}) with (?:SEND?|IEPs?|disabilities|autism)|wheelchair(?: users?)?|non[- ]swimmers|(?:who|that) can(?:['’]t|not) (?:\\w+ ){0,2}`,
-      'colou?r(?:ing)?(?: in)?|sits? out|can watch|just (?:watch|listen|copy|draw)|keeps? (?:the )?score|be (?:the )?(?:scorer|referee|timekeeper)|go(?:es)? (?:out|to the library)|at the back|skip this|(?:is|are) excused',
+    cue: anyOf(
+      before(
+        `(?:SEND?|EAL|ELL|ESL|IEP|sped|autistic|dyslexic|disabled|special[- ]needs) (?:${KIDS})|(?:${KIDS}) with (?:SEND?|IEPs?|disabilities|autism)|wheelchair(?: users?)?|non[- ]?swimmers|(?:who|that) (?:can['’]t|cannot)`,
+        'colou?r(?:ing)?(?: in)?|sits? (?:out|on the (?:side|bench))|can watch|(?:just|only) (?:watch|listen|copy|draw|need|do|have)|keeps? (?:the )?score|be (?:the )?(?:scorer|referee|timekeeper)|go(?:es)? (?:out|to the library)|at the back|skip this|(?:is|are) excused',
+      ),
+      says(
+        `(?:EAL|ELL|SEND?|autistic|dyslexic) (?:${KIDS}|boy|girl) (?:can |will )?(?:copy the|do an? \\w+ instead)|can['’]t join in so`,
+      ),
     ),
     phrases: ['EAL pupils can colour in a picture', 'The wheelchair user keeps score'],
     assumes: 'some pupils cannot take part in the real task',
@@ -70,11 +89,14 @@ export const WORDING: readonly Assumption[] = [
     weight: 2,
     udl: '6.5',
     risk: 'labels',
-    cue: says(
-      `(?:bright(?:er|est)?|clever(?:er|est)?|smart(?:er|est)?|(?:more|most)[- ]able|high(?:er)?[- ]ability|gifted|top) (?:${KIDS}|ones|table|group)|high[- ]fl[iy]ers`,
+    cue: anyOf(
+      says(
+        `(?:bright(?:er|est)?|clever(?:er|est)?|smart(?:er|est)?|(?:more|most)[- ]able|high(?:er)?[- ]ability|gifted|top) (?:${KIDS}|ones|table|group)|high[- ]fl[iy]ers`,
+      ),
+      says('top set|my (?:brightest|cleverest|smartest)'),
     ),
     phrases: ['The brighter pupils do the extension', 'More able students try the challenge'],
-    assumes: 'it is known in advance who is ready for more',
+    assumes: 'only some pupils, picked in advance, are ready for more',
     leavesOut: 'pupils who are ready but have not been picked out, often because writing or speed hides it',
     rewrite: 'Open it to everyone: “Try the challenge when you feel ready.”',
   },
@@ -101,8 +123,15 @@ export const WORDING: readonly Assumption[] = [
     udl: '2.4',
     risk: 'labels',
     inContent: true,
-    cue: says(
-      'suffer(?:s|ing|ed)? from (?:autism|ADHD|dyslexia|dyspraxia|deafness|blindness|a disability)|wheelchair[- ]bound|confined to a wheelchair|(?:the )?handicapped|deaf and dumb|crippled?|(?:despite|overcame) (?:his|her|their) disabilit\\w+',
+    cue: anyOf(
+      near("(?:down['’]?s? syndrome|autism|disabilit\\w+)", 'tragic|tragedy|mistakes?|defects?|burden'),
+      says(
+        'suffer(?:s|ing|ed)? from (?:autism|ADHD|dyslexia|dyspraxia|deafness|blindness|a disability)|wheelchair[- ]bound|confined to a wheelchair|(?:the )?handicapped|deaf and dumb|crippled?|(?:despite|overcame) (?:his|her|their) disabilit\\w+',
+      ),
+      says(
+        'victims? of (?:autism|dyslexia)|poor (?:blind|deaf|disabled)|(?:thankful|lucky|grateful) (?:\\w+ ){0,3}not (?:disabled|blind|deaf)',
+      ),
+      says('how (?:sad|awful|terrible|hard) it (?:would|must) be to (?:lose|be (?:blind|deaf))'),
     ),
     phrases: ['Children who suffer from autism', 'A wheelchair-bound person'],
     assumes: 'being disabled is a misfortune',
@@ -116,8 +145,11 @@ export const WORDING: readonly Assumption[] = [
     weight: 3,
     udl: '9.4',
     risk: 'labels',
-    cue: says(
-      `(?:lazy|naughty|disruptive|difficult|unmotivated|problem|silly|badly[- ]behaved) (?:${KIDS}|ones|boys|girls|table)|troublemakers?|attention[- ]seek\\w+|usual suspects|can['’]?t be bothered`,
+    cue: anyOf(
+      says(
+        `(?:lazy|naughty|disruptive|difficult|unmotivated|problem|silly|badly[- ]behaved) (?:${KIDS}|ones|boys|girls|table)|troublemakers?|attention[- ]seek\\w+|usual suspects|can['’]?t be bothered`,
+      ),
+      says('usual culprits|(?:does|do|doing) it for attention'),
     ),
     phrases: ['Lazy students will not finish', 'Sit the naughty children at the front'],
     assumes: 'pupils who find the lesson hard are doing it on purpose',
@@ -131,6 +163,7 @@ export const WORDING: readonly Assumption[] = [
     udl: '9.1',
     risk: 'labels',
     cue: anyOf(
+      says('winners? (?:gets?|receives?|earns?|wins?) \\w+'),
       before(
         'best|top (?:\\d|three|five)|winn(?:ers?|ing \\w+)|quietest|most \\w+|full marks',
         '(?:wins?|gets?|earns?|receives?) (?:an? |some |extra )?(?:\\w+ )?(?:prize|candy|sweets?|chocolate|treat|stickers?|points|certificate|reward)|go(?:es)? on (?:the )?(?:display|wall)',
@@ -138,6 +171,10 @@ export const WORDING: readonly Assumption[] = [
       says(
         '(?:sticker|reward|star) charts?|(?:early|fast) finishers (?:can |may )?(?:get|have|earn) (?:free|golden|choice) time',
       ),
+      says(
+        '(?:stickers?|treats?|sweets|candy|prizes?) for (?:those|the|whoever|perfect)|gets? extra (?:play|recess|break)',
+      ),
+      says('(?:display|show|put up|choose) (?:only )?the best|best (?:three|five|ones|work) (?:will )?(?:go|be)'),
     ),
     phrases: ['The best one wins a prize', 'Top three get sweets'],
     assumes: 'every pupil has a fair chance at the reward',
@@ -150,8 +187,11 @@ export const WORDING: readonly Assumption[] = [
     weight: 2,
     udl: '9.1',
     risk: 'labels',
-    cue: says(
-      "(?:this|it|that|these)(?: one)?(?: is| are|['’]s| should be| will be) (?:really |very |so |super )?(?:easy|obvious|simple)(?! to| machine| past| present)|(?:everyone|you all|they all|we all|you should(?: all)?) (?:should )?(?:already )?knows? (?:this|that|how|these|by now|what)|by now (?:you|everyone)|even a (?:baby|child|\\w+[- ]year[- ]old)|easy[- ]peasy",
+    cue: anyOf(
+      says(
+        "(?:this|it|that|these)(?: one)?(?: is| are|['’]s| should be| will be) (?:really |very |so |super )?(?:easy|obvious|simple)(?! to| machine| past| present)|(?:everyone|you all|they all|we all|you should(?: all)?) (?:should )?(?:already )?knows? (?:this|that|how|these|by now|what)|by now (?:you|everyone)|even a (?:baby|child|\\w+[- ]year[- ]old)|easy[- ]peasy",
+      ),
+      says('baby (?:stuff|work)|should have learn\\w+|anyone can do this|(?:just|only) common sense'),
     ),
     phrases: ['This should be easy', 'Everyone knows this already'],
     assumes: 'everyone already knows this, or will find it easy',

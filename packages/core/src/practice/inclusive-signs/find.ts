@@ -7,7 +7,7 @@ import { SIGNS } from '.';
 import type { Sign } from './sign';
 
 const PLAIN_STEP = 'This names a definite thing to do, so pupils are not left to guess what is wanted.';
-const NOTHING_FOUND =
+export const NO_SIGN =
   'The wording shows no supports yet, though a plan seldom records all that you do. An easy one to add is a finished example that stays in view.';
 
 /** A piece from the middle of a long sentence does not show what is being praised. */
@@ -27,6 +27,8 @@ export async function signsIn(kit: Kit, moments: readonly Moment[], count: numbe
 
 /** The least that can truly be said for a lesson that shows no sign. */
 export function plainestSign(moments: readonly Moment[]): Draft {
-  const step = moments.find(({ role, quote }) => role === 'pupil' && quote.length > 20 && quote.length <= QUOTE_LIMIT);
-  return step ? { text: PLAIN_STEP, quote: step.quote } : { text: NOTHING_FOUND };
+  const step = moments.find(
+    ({ role, quote }) => role === 'pupil' && /^\p{Lu}[^:?]{20,}$/u.test(quote) && quote.length <= QUOTE_LIMIT,
+  );
+  return step ? { text: PLAIN_STEP, quote: step.quote } : { text: NO_SIGN };
 }

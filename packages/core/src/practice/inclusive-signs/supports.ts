@@ -10,7 +10,7 @@ export const SUPPORTS: readonly Sign[] = [
     cue: says(
       `(?:${PUPILS}|you) (?:can|may|could) (?:choose|decide|pick)|(?:choose|pick|decide on) (?:their|your) own(?! (?:partners?|groups?|teams?))|of (?:their|your) (?:choice|choosing)|(?:a|the) choice of|free choice|choice board|you are free to|or (?:create|make up) (?:their|your) own|(?:pupils|students|children|chn|they|groups|pairs) (?:choose|pick|select) (?:\\S+ ){1,6}or|(?:let|allow) (?:${PUPILS}) (?:to )?(?:choose|pick|decide)|(?:pupils|students|children|chn|they) (?:choose|pick) (?:an?|one|which|how|from)(?! partner)`,
     ),
-    unless: says('^you (?:can|may|could)'),
+    unless: says('^you (?:can|may|could)|(?:teams|groups|partners?) of their'),
     phrases: ['Pupils can choose how to do it', 'Choose your own topic', 'A task of their choice', 'Students pick one'],
     text: 'Pupils have a real choice here, so they can start from what suits them.',
   },
@@ -19,7 +19,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '5.1',
     adult: true,
     cue: says(
-      '(?:record|show|present|answer|respond)s? (?:\\w+ ){0,4}in (?:any|whichever) (?:way|form)|(?:draw|drawing|drawn|say|type|typed|record|spoken)s? or (?:write|writing|written|draw)|writ(?:e|es|ing|ten),? (?:\\w+,? )?or (?:draw|say|type|record|dictat|spoken|tell)\\w*|by (?:\\w+ing, )?\\w+ing or (?:talk|writ|draw|point)ing|orally or|in words or pictures|(?:poster|video|podcast|comic),? (?:an? )?(?:\\w+,? )?or (?:an? )?(?:poster|video|podcast|comic|essay|report|model|slides?)',
+      '(?:record|show|present|answer|respond)s? (?:\\w+ ){0,4}in (?:any|whichever) (?:way|form)|however they (?:like|want|choose)|drawings? or words|(?:draw|drawing|drawn|say|type|typed|record|spoken)s? or (?:write|writing|written|draw)|writ(?:e|es|ing|ten),? (?:\\w+,? )?or (?:draw|say|type|record|dictat|spoken|tell)\\w*|by (?:\\w+ing, )?\\w+ing or (?:talk|writ|draw|point)ing|orally or|in words or pictures|(?:poster|video|podcast|comic),? (?:an? )?(?:\\w+,? )?or (?:an? )?(?:poster|video|podcast|comic|essay|report|model|slides?)',
     ),
     phrases: [
       'Record it in any way',
@@ -34,7 +34,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '4.2',
     adult: true,
     cue: says(
-      '(?:gloves|tongs|tools|ear defenders|headphones|fidgets?|wobble \\w+) (?:are )?(?:available|on offer|if wanted|if needed|for anyone)|quiet (?:corner|space|table|area)|calm corner',
+      "(?:anyone|those) who(?:['’]d| would) rather not|(?:gloves|tongs|tools|ear defenders|headphones|fidgets?|wobble \\w+) (?:are )?(?:available|on offer|if wanted|if needed|for anyone|on (?:every|each) table)|quiet (?:corner|space|table|area)|calm corner",
     ),
     phrases: ['Gloves are available', 'Ear defenders on offer', 'A quiet corner'],
     text: 'Comfort is planned for, so a pupil can take part without having to struggle first.',
@@ -44,7 +44,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '4.2',
     adult: true,
     cue: says(
-      '(?:materials|equipment|resources|ingredients|supplies|everything|devices|spares?|kit) (?:\\w+ ){0,2}(?:provided|supplied)|school (?:provides|supplies)|no cost',
+      '(?:materials|equipment|paper|rulers|resources|ingredients|supplies|everything|devices|spares?|kit) (?:\\w+ ){0,2}(?:provided|supplied)|(?:class|school) suppl(?:y|ies)|school provides|no cost',
     ),
     phrases: ['All materials are provided', 'School supplies the ingredients'],
     text: 'The school supplies what is needed, so taking part does not depend on what a home can spare.',
@@ -64,7 +64,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '6.3',
     adult: true,
     cue: says(
-      '(?:instructions|steps|directions|criteria|schedule|agenda|timetable) (?:\\w+ ){0,3}(?:on (?:the|each|every) (?:board|screen|table|slide|desk)|displayed|posted)|visual (?:timetable|schedule|timer|instructions)|now and next|success criteria',
+      '(?:instructions|words|steps|directions|criteria|schedule|agenda|timetable) (?:\\w+ ){0,3}(?:on (?:the|each|every|a) (?:board|screen|table|slide|desk|(?:picture )?card)|displayed|posted)|visual (?:timetable|schedule|timer|instructions)|now and next|success criteria',
     ),
     phrases: ['The instructions stay on the board', 'A visual timetable', 'Share the success criteria'],
     text: 'Pupils can look up what is expected whenever they need to, and do not have to hold it in mind.',
@@ -74,7 +74,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '5.3',
     adult: true,
     cue: says(
-      'sentence (?:stems?|starters?|frames?)|stem sentences?|word (?:banks?|mats?|walls?)|writing frames?|graphic organi[sz]ers?|checklists?|planning (?:frame|sheet|grid)|story ?(?:map|board)|vocab(?:ulary)? mats?',
+      'sentence (?:stems?|starters?|frames?|builders?)|formula (?:triangle|sheet)|knowledge organi[sz]er|writing mat|stem sentences?|word (?:banks?|mats?|walls?)|writing frames?|graphic organi[sz]ers?|checklists?|planning (?:frame|sheet|grid)|story ?(?:map|board)|vocab(?:ulary)? mats?',
     ),
     unless: says('^(?:these|this|it) (?:is|are)'),
     phrases: [
@@ -98,7 +98,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '7.4',
     adult: true,
     cue: says(
-      'anonymous(?:ly)?|question box|right to pass|(?:may|can) pass|volunteers (?:can |may )?(?:share|read|perform|present|show)|if they (?:wish|want to)|sharing is optional',
+      'anonymous(?:ly)?|question box|right to pass|(?:may|can) pass|anyone who wants to|secret ballot|volunteers (?:can |may )?(?:share|read|perform|present|show|explain)|if they (?:wish|want to)|sharing is optional',
     ),
     phrases: ['An anonymous question box', 'Volunteers share their work', 'Pupils may pass'],
     text: 'Nobody is put on show here, so a pupil can take part without being exposed.',
@@ -134,7 +134,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '5.3',
     adult: true,
     cue: anyOf(
-      /^(?:\w+: |then |now |first,? )?(?:the )?(?:teacher |T |CT |I )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|understanding|an understanding|knowledge|their|your)\b)\W+\w/i,
+      /^(?:\w+: |then |now |first,? )?(?:the )?(?:teacher |T |CT |I )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|understanding|an understanding|knowledge|their|your)\b)/i,
       says(
         '(?:and|then) (?:model|demonstrate) (?:the|how|an?|one|two)|(?:model|demonstrate|show(?: \\w+){0,2}) how to|worked examples?|I do,? we do|teacher demo|shared writ(?:e|ing)|walk (?:\\w+ ){0,2}through (?:a|an)|watch me|WAGOLL|(?:give|show) (?:\\w+ ){1,3}examples?|model text',
       ),
@@ -183,6 +183,7 @@ export const SUPPORTS: readonly Sign[] = [
         'cards?|dice|die|pictures|objects|models?|materials|water|circuits?|soil|leaves|shapes|magnets|bridges?|towers?',
       ),
     ),
+    unless: says('equations?|extrapolate'),
     phrases: [
       'Use counters and cubes',
       'Sort the cards',
@@ -208,10 +209,10 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '2.5',
     adult: true,
     cue: does(
-      'show|display|project|look|watch|use|study',
-      'pics?|pictures?|photo(?:graph)?s?|images?|diagrams?|video|clip|episode|maps?|number line|bar model|still life|paintings?|fraction wall|animation|flash ?cards',
+      'show|display|project|look|watch|use|study|play|screen',
+      'pics?|engraving|cartoon|pictures?|photo(?:graph)?s?|images?|diagrams?|video|clip|episode|maps?|atlas(?:es)?|number line|bar model|still life|paintings?|fraction wall|animation|flash ?cards',
     ),
-    unless: says('charity|appeal'),
+    unless: says('charity|appeal|warning'),
     phrases: ['Show the picture', 'Watch the video', 'Look at the map or diagram'],
     text: 'Pupils have something to look at here, which gives a second way in alongside the words.',
   },
@@ -239,7 +240,7 @@ export const SUPPORTS: readonly Sign[] = [
         'introduce|teach|pre-teach|discuss|explain|define|drill|review',
         'vocab(?:ulary)?|terms?|terminology|key ?words|new words',
       ),
-      says('key (?:words|vocab(?:ulary)?):'),
+      says('key (?:words|vocab(?:ulary)?)(?::| (?:are |is )?(?:displayed|on the|with pictures))'),
     ),
     phrases: ['Introduce the key vocabulary', 'Explain the difficult words', 'Key words'],
     text: 'The lesson’s words are made explicit, so pupils are not left to pick them up by chance.',

@@ -6,6 +6,7 @@ import { DRAMA, KITCHEN } from './settings';
 export const ACTIVITY_FAMILIES: readonly Family[] = [
   {
     id: 'drama',
+    minor: ['literacy'],
     situations: ['role-play'],
     setting: DRAMA,
     adult: true,
@@ -33,6 +34,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
   },
   {
     id: 'playing',
+    minor: ['literacy'],
     situations: ['game', 'winning'],
     adult: true,
     cue: anyOf(does('play|repeat', 'rounds?|game'), says('rules of the game|bingo|taboo|charades|dominoes')),
@@ -57,6 +59,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
   },
   {
     id: 'on-their-feet',
+    minor: ['literacy'],
     situations: ['any-moving', 'stations'],
     adult: true,
     cue: anyOf(
@@ -116,6 +119,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
   },
   {
     id: 'designing',
+    minor: ['literacy', 'sensory', 'social', 'communication'],
     situations: ['drawing'],
     cue: does('storyboard|sketch|illustrate'),
     phrases: ['Storyboard the idea', 'Sketch a design', 'Illustrate your page'],
@@ -138,6 +142,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
   },
   {
     id: 'recording',
+    minor: ['sensory', 'social', 'communication', 'attention and movement'],
     situations: ['table', 'graph'],
     cue: does('tally|plot|record', 'times?|totals?|scores?|numbers?|results?|how many|each'),
     phrases: ['Tally each time it happens', 'Record the scores', 'Plot the results'],
@@ -160,6 +165,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
   },
   {
     id: 'arranging',
+    minor: ['sensory'],
     situations: ['sorting'],
     cue: anyOf(
       does('rank|sequence|classify|sort'),

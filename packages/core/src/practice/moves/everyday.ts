@@ -17,7 +17,7 @@ export const EVERYDAY: readonly Situation[] = [
       ),
     ),
     unless: says(
-      'on the board|chart paper|flip ?chart|shared writ\\w+|program|respond(?! in writing| to the (?:prompt|question))',
+      'the title|\\d marker(?! on)|scores?|the results? down|down what you get|(?:it|this) down|their names?|on the board|chart paper|flip ?chart|shared writ\\w+|program|respond(?! in writing| to the (?:prompt|question))',
     ),
     phrases: [
       'Students write about it',
@@ -127,11 +127,11 @@ export const EVERYDAY: readonly Situation[] = [
     adult: true,
     part: 'group work',
     cue: anyOf(
-      says('(?:each|every|your|their|per) (?:group|team|table group)|count off'),
+      says('(?:each|every|your|their) (?:group|team|table group)|count off'),
       /^(?:the )?(?:groups|teams) \w/i,
     ),
     unless: says(
-      'groups of (?:2|two)|print|copies|prepare|need\\w*|called|(?:materials?|chosen) for|equal groups|groups of (?:people|animals)',
+      'stay with|nominates?|groups of (?:2|two)|print|copies|prepare|need\\w*|called|(?:materials?|chosen) for|equal groups|groups of (?:people|animals)',
     ),
     phrases: ['Each group does the task', 'Groups decide together', 'Tell your group', 'Each team has a turn'],
     moves: [
@@ -279,7 +279,7 @@ export const EVERYDAY: readonly Situation[] = [
       says('on the (?:slides?|IWB|screen|projector)|under the (?:visuali[sz]er|document camera)'),
     ),
     unless: says(
-      'leave|add|type|comment|click|drag|your|their|how to|video|clip|episode|film|to the (?:rest|class)|show (?:the )?work',
+      'works on|their work|leave|add|type|comment|click|drag|your|their|how to|video|clip|episode|film|to the (?:rest|class)|show (?:the )?work',
     ),
     phrases: ['Show the slides', 'Display the problem', 'Project the text on the screen', 'Look at it on the screen'],
     moves: [

@@ -5,6 +5,7 @@ import { SUBJECT_FAMILIES } from './subject-families';
 
 const THINKING: Family = {
   id: 'thinking',
+  minor: ['literacy', 'anxiety', 'sensory', 'executive function', 'social', 'attention and movement'],
   situations: ['open-question', 'asking', 'any-question', 'explain-why', 'explain-reasoning', 'answer-questions'],
   questions: true,
   cue: /^(?:what|why|how|which)\b[^?]{10,120}\?|^(?:identify|suggest|formulate|name) \w+ \w/i,

@@ -10,5 +10,7 @@ export interface Family extends Trigger {
   situations: readonly string[];
   /** It tells who pupils are with and not what they do, so it gives way to any other family at the same moment. */
   companyOnly?: boolean;
+  /** Lenses that this sort of activity seldom troubles, so that its move is the last to be chosen. */
+  minor?: readonly Lens[];
   moves: Record<Lens, string>;
 }

@@ -1,9 +1,12 @@
+import { ENQUIRY } from './enquiry';
 import { EVERYDAY } from './everyday';
 import { MOVING } from './moving';
+import { NOTE_NAMES } from './note-names';
 import { NUMBER } from './number';
 import { PRACTICAL } from './practical';
 import { READING } from './reading';
 import { ROUTINES } from './routines';
+import { SENSES } from './senses';
 import type { Situation } from './situation';
 import { TALKING } from './talking';
 import { TOGETHER } from './together';
@@ -18,5 +21,9 @@ export const SITUATIONS: readonly Situation[] = [
   NUMBER,
   PRACTICAL,
   MOVING,
+  SENSES,
+  ENQUIRY,
   EVERYDAY,
-].flat();
+]
+  .flat()
+  .map((situation) => ({ ...situation, noteName: NOTE_NAMES[situation.id] }));

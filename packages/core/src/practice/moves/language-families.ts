@@ -6,6 +6,7 @@ import type { Family } from './family';
 export const LANGUAGE_FAMILIES: readonly Family[] = [
   {
     id: 'story',
+    minor: ['social'],
     situations: ['story-time'],
     adult: true,
     cue: BOOK_BY_TITLE,
@@ -29,7 +30,8 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   },
   {
     id: 'teacher-led',
-    situations: ['modelling', 'teacher-explains'],
+    minor: ['sensory', 'social', 'anxiety'],
+    situations: ['modelling'],
     adult: true,
     cue: says(
       '(?:go|talk) through (?:the )?(?:slides|powerpoint|PPT)|I do,? we do|gather round|demo:|example[- ]problem pairs?',
@@ -60,6 +62,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   },
   {
     id: 'talk',
+    minor: ['literacy', 'executive function'],
     situations: ['class-discussion', 'discuss', 'partner-talk', 'debate'],
     cue: says('(?:ask|share|say) (?:\\w+ ){0,4}(?:if|whether|what) they think'),
     phrases: [
@@ -86,6 +89,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   },
   {
     id: 'showing-work',
+    minor: ['literacy'],
     situations: ['present', 'perform'],
     cue: anyOf(
       does('give|make|deliver', 'pitch|talk'),
@@ -119,6 +123,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   },
   {
     id: 'viewing',
+    minor: ['social', 'literacy', 'anxiety'],
     situations: ['video', 'picture-study'],
     adult: true,
     cue: anyOf(
@@ -151,6 +156,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   },
   {
     id: 'text',
+    minor: ['social', 'sensory'],
     situations: ['reading', 'annotate', 'find-in-text'],
     cue: does('star|mark|pick out|box', 'main ideas?|paragraphs?|key points?'),
     phrases: ['Mark the main idea of each paragraph', 'Pick out the key points', 'Star the important paragraph'],
@@ -173,6 +179,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   },
   {
     id: 'on-paper',
+    minor: ['sensory', 'social', 'attention and movement'],
     situations: ['long-writing', 'short-writing', 'any-writing', 'gap-fill', 'exit-ticket'],
     cue: anyOf(
       does('complete|finish|fill in', 'evaluation|reflection|log(?:book)?|journal|sentence'),
@@ -203,6 +210,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   },
   {
     id: 'with-others',
+    minor: ['literacy', 'attention and movement'],
     companyOnly: true,
     situations: ['group-work', 'pair-work', 'any-group', 'any-partner'],
     cue: /^(?:each |the )?(?:trios?|buddies|pairs|tables) \w+ \w/i,

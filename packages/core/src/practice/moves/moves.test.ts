@@ -3,7 +3,9 @@ import { isAffirming } from '../../safety/affirming';
 import { fill } from '../../text/template';
 import { SITUATIONS } from '.';
 import { ANY_STEP_MOVES, STEP_LIMIT } from './any-step';
+import { MOVES_BY_SUBJECT } from './by-subject';
 import { FAMILIES } from './families';
+import { NOTE_NAMES } from './note-names';
 import { MOVE_LIMIT } from './situation';
 import { MOVES_BY_CHARACTER, WHOLE_LESSON_MOVES } from './whole-lesson';
 
@@ -20,6 +22,7 @@ test('every move is affirming and fits its space', () => {
     ...texts.map((text) => fill(text, { thing: 'fraction strips' })),
     ...FAMILIES.flatMap(({ moves }) => Object.values(moves)),
     ...Object.values(ANY_STEP_MOVES).map((text) => fill(text, { step: `“${'a'.repeat(STEP_LIMIT)}”` })),
+    ...Object.values(MOVES_BY_SUBJECT).flatMap((moves) => Object.values(moves).map((text) => `Whole lesson: ${text}`)),
     ...general.map(([, , text]) => `Whole lesson: ${text}`),
   ];
   expect(all.filter((text) => !isAffirming(text) || text.length > MOVE_LIMIT)).toEqual([]);
@@ -32,9 +35,11 @@ test('a situation that uses {thing} can find it, and each has three phrases', ()
   expect(faulty.map(({ id }) => id)).toEqual([]);
 });
 
-test('families and whole-lesson moves name only situations that exist', () => {
+test('families, notes and whole-lesson moves name only situations that exist', () => {
   const ids = SITUATIONS.map(({ id }) => id);
   expect(
-    [...FAMILIES, ...MOVES_BY_CHARACTER].flatMap(({ situations }) => situations).filter((id) => !ids.includes(id)),
+    [...FAMILIES, ...MOVES_BY_CHARACTER, { situations: Object.keys(NOTE_NAMES) }]
+      .flatMap(({ situations }) => situations)
+      .filter((id) => !ids.includes(id)),
   ).toEqual([]);
 });

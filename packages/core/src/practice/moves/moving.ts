@@ -1,5 +1,5 @@
 import { anyOf, does, says } from '../triggers/cues';
-import { SPORT } from './settings';
+import { MUSIC, SPORT } from './settings';
 import type { Situation } from './situation';
 
 export const MOVING: readonly Situation[] = [
@@ -90,6 +90,7 @@ export const MOVING: readonly Situation[] = [
     kind: 'movement',
     weight: 2,
     part: 'ball work',
+    setting: SPORT,
     cue: anyOf(
       does(
         'throw|catch|kick|dribble|pass|bounce|roll(?! \\w+ \\w+ in )|bat|hit|shoot|serve|strike',
@@ -154,6 +155,7 @@ export const MOVING: readonly Situation[] = [
     kind: 'movement',
     weight: 2,
     part: 'warm-up moves',
+    setting: SPORT,
     cue: anyOf(
       does(
         'stretch|bend|lunge|raise|lift|swing|march|balance|jump|hop|twist|shake|circle',
@@ -161,7 +163,7 @@ export const MOVING: readonly Situation[] = [
       ),
       says('star jumps|jumping jacks|dynamic stretch\\w*'),
     ),
-    unless: says('words?|pictures?|diagram|body parts'),
+    unless: says('LEDs?|wires?|paper ?clips?|words?|pictures?|diagram|body parts'),
     phrases: ['Stretch your arms above your head', 'Bend your knees', 'March on the spot', 'Balance on one leg'],
     moves: [
       [
@@ -191,6 +193,7 @@ export const MOVING: readonly Situation[] = [
     kind: 'movement',
     weight: 2,
     part: 'gymnastics',
+    setting: SPORT,
     cue: does(
       'explore|practi[sc]e|try|hold|link|perform|show|make',
       'balances|(?:a|forward|log|pencil) rolls?|jumps?|cartwheels?|apparatus|ways of (?:moving|travelling)',
@@ -351,6 +354,7 @@ export const MOVING: readonly Situation[] = [
     weight: 3,
     adult: true,
     part: 'instrument work',
+    setting: MUSIC,
     cue: anyOf(
       does(
         'play|use|provide|give|choose|explore|add|hand out',
@@ -358,7 +362,7 @@ export const MOVING: readonly Situation[] = [
       ),
       says('on (?:\\w+ ){0,2}(?:instruments?|drums?|glockenspiels?|xylophones?)'),
     ),
-    unless: says('measur|scientific'),
+    unless: says('I will|rice|measur|scientific'),
     phrases: ['Play the percussion instruments', 'Give each student a drum', 'Play it on the glockenspiel'],
     moves: [
       [
@@ -384,10 +388,12 @@ export const MOVING: readonly Situation[] = [
     weight: 2,
     adult: true,
     part: 'rhythm work',
+    setting: MUSIC,
     cue: anyOf(
       does('clap|tap|stomp|stamp|echo|copy|play|imitate|keep', 'rhythms?|beat|pulse|along|ostinatos?|syllables'),
       says('body percussion'),
     ),
+    unless: says('attention'),
     phrases: [
       'Clap the rhythm back',
       'Keep a steady beat',

@@ -153,6 +153,7 @@ export const NUMBER: readonly Situation[] = [
         '(?:use|uses|using) (?:a |the |their |your )?(?:rulers?|protractors?|thermometers?|scales|measuring \\w+|stopwatch|newton ?meters?)',
       ),
     ),
+    unless: says('fingers|eyes|will weigh'),
     phrases: ['Measure the length with a ruler', 'Weigh each object', 'Measure the temperature'],
     lookalikes: ['Write down measures to protect the town', 'Four beats in a measure'],
     moves: [
@@ -300,6 +301,7 @@ export const NUMBER: readonly Situation[] = [
       'write|label|define|express|represent',
       'variables?|equations?|functions?|formula|expressions?|inequalit(?:y|ies)|number sentences?',
     ),
+    unless: says('variable (?:expenses|costs)'),
     phrases: ['Write the equation', 'Label the variables', 'Express it as a formula'],
     lookalikes: ['Write about the function of the heart', 'Draw a facial expression'],
     moves: [

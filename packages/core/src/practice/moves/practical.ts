@@ -1,5 +1,5 @@
 import { anyOf, does, says } from '../triggers/cues';
-import { COMPUTING } from './settings';
+import { COMPUTING, MAKING } from './settings';
 import type { Situation } from './situation';
 
 export const PRACTICAL: readonly Situation[] = [
@@ -16,7 +16,7 @@ export const PRACTICAL: readonly Situation[] = [
       ),
     ),
     unless: says(
-      'stuck in the mud|paints? a picture (?:of|in|with)|with words|glue (?:it )?in(?:to)? (?:\\w+ )?books?',
+      'plain water|stuck in the mud|paints? a picture (?:of|in|with)|with words|glue (?:it )?in(?:to)? (?:\\w+ )?books?',
     ),
     thing: says(
       'paint|glue|clay|play ?dough|dough|plasticine|slime|soil|compost|sand|mud|charcoal|pastels|flour|cornflour|shaving foam|ink',
@@ -52,11 +52,12 @@ export const PRACTICAL: readonly Situation[] = [
     kind: 'touch-mess',
     weight: 2,
     part: 'painting',
+    setting: MAKING,
     cue: anyOf(
       does('paint|print', '\\w+'),
       says('(?:use|uses|using|with|mix|mixes) (?:\\w+ ){0,2}(?:paints?|watercolou?rs?)'),
     ),
-    unless: says('paints? a picture (?:of|in|with)|with words|prints? (?:out|off|the|a|one|copies)'),
+    unless: says('plain water|paints? a picture (?:of|in|with)|with words|prints? (?:out|off|the|a|one|copies)'),
     phrases: ['Paint the picture', 'Mix the paints', 'Paint it with watercolours'],
     moves: [
       [
@@ -78,7 +79,7 @@ export const PRACTICAL: readonly Situation[] = [
     part: 'drawing',
     cue: anyOf(does('draw|sketch|illustrate'), does('make', 'drawing|sketch')),
     unless: says(
-      'draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|a line|lines|inferences?|comparisons?|connections?|graphs?|chart|together|parallels)|on the board|from the (?:bag|hat)|you can draw|illustrates|grid|arrows|number line|chalk',
+      'tables?|columns|grid|draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|a line|lines|inferences?|comparisons?|connections?|graphs?|chart|together|parallels)|on the board|from the (?:bag|hat)|you can draw|illustrates|grid|arrows|number line|chalk',
     ),
     phrases: ['Draw a picture of it', 'Sketch what you see', 'Draw and label a diagram', 'Illustrate your work'],
     lookalikes: ['Draw a conclusion', 'Draw a card from the pile', 'This illustrates the point'],
@@ -144,7 +145,7 @@ export const PRACTICAL: readonly Situation[] = [
       'build|construct|assemble|make|design',
       'model|tower|bridge|circuits?|structure|prototype|boat|car|cart|vehicle|sculpture|mask|puppet|shelter|machine|instrument|rocket|parachute',
     ),
-    unless: says('sentence structure|bar model|area model'),
+    unless: says('equations?|extrapolate|mathematical|will have to|sentence structure|bar model|area model'),
     phrases: ['Build a model', 'Construct a bridge from straws', 'Make a circuit', 'Design and make a vehicle'],
     moves: [
       [
@@ -214,6 +215,7 @@ export const PRACTICAL: readonly Situation[] = [
     weight: 3,
     adult: true,
     cue: says('goggles|safety glasses|lab coats?|aprons?|bunsen(?: burners?)?'),
+    unless: says('swim\\w*|pool|towel|mystery'),
     phrases: ['Wear safety goggles', 'Put on aprons', 'Light the Bunsen burner'],
     moves: [
       [
@@ -256,7 +258,7 @@ export const PRACTICAL: readonly Situation[] = [
       ),
       says('card sort|diamond (?:nine|9)'),
     ),
-    unless: says('in order to'),
+    unless: says('stand|against|in order to'),
     phrases: [
       'Sort the cards into groups',
       'Match the words to the pictures',

@@ -42,7 +42,7 @@ export const READING: readonly Situation[] = [
       says('shared reading|story ?time|^(?:then )?tell the story'),
       /^(?:the )?(?:teacher|T) reads\b/i,
     ),
-    unless: says(`(?:${PUPILS}) (?:\\w+ ){0,2}read|your|their`),
+    unless: says(`each (?:group|pair)|to read aloud|(?:${PUPILS}) (?:\\w+ ){0,2}read|your|their`),
     phrases: [
       'Read the story aloud to the class',
       'Listen to the poem',
@@ -79,7 +79,7 @@ export const READING: readonly Situation[] = [
       ),
       says('(?:silent|independent|guided|close) reading'),
     ),
-    unless: says('aloud|out loud|to the class|with the class|and (?:have|ask) (?:students|pupils|them)'),
+    unless: says('read on|aloud|out loud|to the class|with the class|and (?:have|ask) (?:students|pupils|them)'),
     thing: says(
       'text|passage|article|chapter|extract|excerpt|story|poem|information|sources?|case study|statements|handout',
     ),
@@ -121,7 +121,7 @@ export const READING: readonly Situation[] = [
       'underline|highlight|annotate|circle',
       'words?|phrases?|text|evidence|sentences?|verbs|nouns|adjectives|examples|features|quot\\w+|poem|key \\w+|extract',
     ),
-    unless: says('on the board|^highlight (?:that|the (?:fact|importance))'),
+    unless: says('sketch|features(?! of)|on the board|^highlight (?:that|the (?:fact|importance))'),
     phrases: ['Underline the key words in the text', 'Highlight the evidence', 'Annotate the poem'],
     moves: [
       [
@@ -329,7 +329,7 @@ export const READING: readonly Situation[] = [
   {
     id: 'board',
     kind: 'waiting-listening',
-    weight: 1,
+    weight: 0,
     adult: true,
     cue: does(
       'write|put|display|show|project|list|record|draw',

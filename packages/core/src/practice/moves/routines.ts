@@ -246,7 +246,7 @@ export const ROUTINES: readonly Situation[] = [
       does('rotate', 'a?round the (?:room|classroom|tables)'),
     ),
     unless: says(
-      'teacher|check|support|monitor|observe|listen|help|(?:train|fire|police|space|power|weather|bus) station|^(?:circulate|walk)',
+      '(?<!each |next |every |the )station(?!s)|gather|an? \\w+ station|teacher|check|support|monitor|observe|listen|help|(?:train|fire|police|space|power|weather|bus) station|^(?:circulate|walk)',
     ),
     phrases: ['Groups rotate around the stations', 'Gallery walk around the room', 'Pupils move around the classroom'],
     moves: [
@@ -354,6 +354,7 @@ export const ROUTINES: readonly Situation[] = [
       ),
       /^(?:independently|individually|on their own),/i,
     ),
+    unless: says('try them'),
     phrases: [
       'Pupils work independently',
       'Work on your own',
@@ -392,6 +393,7 @@ export const ROUTINES: readonly Situation[] = [
       /^(?:then )?(?:the )?(?:teacher )?(?:circulates?|wander around|walk around|monitor (?:the )?(?:students|pupils|groups))\b/i,
       says('circle around|as (?:students|pupils|they) work'),
     ),
+    unless: says('circulates? (?:some|the|a)|walk around and (?:let|hand|give|collect)'),
     phrases: ['Circulate and support', 'Walk around the room as students work', 'Monitor the groups'],
     moves: [
       [

@@ -5,6 +5,7 @@ import { COMPUTING, MAKING, MATHS, MUSIC, PHONICS, SCIENCE, SPORT } from './sett
 export const SUBJECT_FAMILIES: readonly Family[] = [
   {
     id: 'sport',
+    minor: ['literacy'],
     situations: ['running', 'ball-skills', 'match', 'stretching', 'gymnastics', 'dance'],
     setting: SPORT,
     cue: says(
@@ -60,6 +61,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
   },
   {
     id: 'maths',
+    minor: ['sensory', 'social', 'attention and movement'],
     situations: ['calculating', 'word-problems', 'manipulatives', 'notation'],
     setting: MATHS,
     questions: true,
@@ -124,6 +126,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
   },
   {
     id: 'craft',
+    minor: ['literacy'],
     situations: ['messy', 'painting', 'cutting', 'building'],
     setting: MAKING,
     cue: does(
@@ -154,6 +157,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
   },
   {
     id: 'computing',
+    minor: ['social'],
     situations: ['coding'],
     setting: COMPUTING,
     cue: does(
@@ -180,6 +184,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
   },
   {
     id: 'sounds',
+    minor: ['social'],
     situations: ['phonics'],
     setting: PHONICS,
     cue: says(

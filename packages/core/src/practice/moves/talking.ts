@@ -231,7 +231,7 @@ export const TALKING: readonly Situation[] = [
       does('share', '(?:answers|ideas|findings|results|thinking|responses|strategies)'),
     ),
     unless: says(
-      'partners?|neighbou?r|in pairs|^(?:then )?(?:explain|read|share (?:the|with)|tell(?! the class what))',
+      'overheard|partners?|neighbou?r|in pairs|^(?:then )?(?:explain|read|share (?:the|with)|tell(?! the class what))',
     ),
     phrases: [
       'Groups report back to the class',
@@ -452,7 +452,7 @@ export const TALKING: readonly Situation[] = [
   {
     id: 'teacher-explains',
     kind: 'waiting-listening',
-    weight: 1,
+    weight: 0,
     adult: true,
     part: 'explanation',
     cue: anyOf(
@@ -492,6 +492,7 @@ export const TALKING: readonly Situation[] = [
         'work(?:ing)? (?:\\w+ ){1,4}(?:problems?|examples?) on the board|(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|(?<!errors? in (?:the |a )?)worked examples?|walk (?:\\w+ ){0,2}through (?:a|an|the)|think[- ]aloud|watch me',
       ),
     ),
+    unless: says('think aloud as you read'),
     phrases: [
       'Work a problem on the board',
       'Model how to do it',

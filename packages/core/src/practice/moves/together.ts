@@ -16,7 +16,7 @@ export const TOGETHER: readonly Situation[] = [
       ),
     ),
     unless: says(
-      '^once|^after|(?:put|sort) them into groups of their|shapes|objects|counters|cubes|words|cards|numbers|items|animals|materials|equal groups|pictures',
+      'call out|round of|^once|^after|(?:put|sort) them into groups of their|shapes|objects|counters|cubes|words|cards|numbers|items|animals|materials|equal groups|pictures',
     ),
     phrases: ['Divide the class into groups', 'Put students into pairs', 'Find a partner', 'Form teams of four'],
     lookalikes: ['Sort the objects into groups', 'Divide twelve sweets into equal groups'],
@@ -55,7 +55,7 @@ export const TOGETHER: readonly Situation[] = [
       ),
       /^(?:each group|groups|each team|group members) (?:then |will |must )?(?:work|discuss|creat|mak|plan|decid|build|design|prepar|choos|writ)\w*/i,
     ),
-    unless: says('in pairs|groups of two|module|counters|cubes|count in|equal groups'),
+    unless: says('stay with|in pairs|groups of two|module|counters|cubes|count in|equal groups'),
     phrases: ['Work in small groups', 'In groups of four, pupils do the task', 'Each group plans together'],
     lookalikes: ['Elements are arranged in groups', 'Wolves live in groups'],
     moves: [
@@ -327,7 +327,7 @@ export const TOGETHER: readonly Situation[] = [
     cue: says(
       "(?:imagine|suppose|pretend) (?:that )?(?:you|they) (?:are|were)(?! \\w{2,}ing\\b)|put yoursel(?:f|ves) in|(?:from the|a character['’]s) (?:point of view|perspective)|how (?:\\w+ ){1,4}(?:feels?|felt|feeling)\\?|would have (?:written|felt|said|thought)",
     ),
-    unless: says('you feel|^how (?:does|did) (?:it|the \\w+) feel'),
+    unless: says('am I|you feel|^how (?:does|did) (?:it|the \\w+) feel'),
     phrases: [
       'Imagine you are the character',
       'Write from the point of view of someone who was there',

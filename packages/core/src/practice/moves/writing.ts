@@ -14,7 +14,7 @@ export const WRITING: readonly Situation[] = [
       ),
       says('(?:extended|independent|big) writ(?:e|ing)|(?:PEEL?|PETAL|CER) paragraphs?'),
     ),
-    unless: says('on the board|the letter \\w\\b|capital letter|program|\\bbot\\b'),
+    unless: says('sentence together|on the board|the letter \\w\\b|capital letter|program|\\bbot\\b'),
     thing: says(
       'story|letter|essay|paragraph|report|diary|poem|description|recount|article|speech|narrative|review|script|summary|explanation|conclusion|postcard|leaflet|biography',
     ),
@@ -71,7 +71,9 @@ export const WRITING: readonly Situation[] = [
       ),
       does('make', 'list|sentences'),
     ),
-    unless: says('on the board|chart paper|flip ?chart|note that|number sentences?|equation'),
+    unless: says(
+      'scores?|the results? down|down what you get|(?:it|this) down|their names?|on the board|chart paper|flip ?chart|note that|number sentences?|equation',
+    ),
     phrases: ['Write down your answer', 'Write a sentence about it', 'List three things', 'Jot down ideas'],
     moves: [
       [
@@ -355,7 +357,7 @@ export const WRITING: readonly Situation[] = [
     weight: 1,
     part: 'comparison',
     cue: anyOf(does('compare|contrast'), says('similarities and differences')),
-    unless: says('partner|neighbou?r|answers|fractions|numbers?|totals|scores'),
+    unless: says('how the class compares|partner|neighbou?r|answers|fractions|numbers?|totals|scores'),
     phrases: ['Compare the two examples', 'Find similarities and differences', 'Compare and contrast them'],
     moves: [
       [
@@ -381,6 +383,7 @@ export const WRITING: readonly Situation[] = [
       does('predict|estimate|guess|hypothesi[sz]e'),
       says('(?:make|write|record)s? (?:a |an |their |your )?(?:predictions?|estimates?|hypothesis)'),
     ),
+    unless: says('guess the words?'),
     phrases: ['Predict what will happen', 'Make an estimate first', 'Guess the answer'],
     moves: [
       [

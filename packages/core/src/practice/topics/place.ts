@@ -32,6 +32,7 @@ const TAUGHT_IN: Record<Concept['subject'], readonly Subject[]> = {
   science: ['science', 'geography'],
   geography: ['geography', 'science', 'society'],
   history: ['history', 'society'],
+  society: ['society', 'belief', 'wellbeing'],
   computing: ['computing'],
   'the arts': ['art', 'music', 'drama'],
 };

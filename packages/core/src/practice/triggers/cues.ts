@@ -4,7 +4,7 @@ export const PUPILS =
   'students?|pupils?|children|child|chn|learners?|kids|class|everyone|they|them|pairs?|groups?|teams?|partners?';
 
 // A verb counts only where an instruction would put it, so "a quick read" and "how to write" are not actions.
-const BEFORE_A_VERB = `(?<=^|^\\W{1,3}|[:;,.?(“"–—-] ?|\\b(?:${PUPILS}|and|then|or|(?<!how |used |able |is |going )to|(?<=(?:we|you) are (?:now )?going )to|will|must|should|can|could|may|you|we|now|next|first|half|also|each|all|please|let['’]s|\\w{3,12}ly) )`;
+const BEFORE_A_VERB = `(?<=^|^\\W{1,3}|[:;,.?(“"–—] ?|- |\\b(?:${PUPILS}|and|then|or|(?<!how |used |able |is |going )to|(?<=(?:we|you) are (?:now )?going )to|will|must|should|can|could|may|you|we|now|next|first|half|also|each|all|please|let['’]s|\\w{3,12}ly) )`;
 const FEW_WORDS = '(?: [^\\s.?!;]{1,20}){0,5}?';
 
 /** Any of these words or phrases, whole. */

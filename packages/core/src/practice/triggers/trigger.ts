@@ -1,12 +1,15 @@
 import { similarity, type Findable, type Kit } from '../../compose/kit';
 import type { Moment } from '../../lesson/lesson';
-import { baseVerb } from '../../lesson/verbs';
+import { baseVerb, firstWord } from '../../lesson/verbs';
+import { fold, stem } from '../../text/words';
 import { actorIn } from './actor';
 import { excerpt, QUOTE_LIMIT } from './excerpt';
 
 /** How a kind of moment is recognised: its cue must be there, and the words around the cue must mean the same. */
 export interface Trigger extends Findable {
   cue: RegExp;
+  /** Stands in for the cue in a line of a teacher's own notes. */
+  noteName?: RegExp;
   /** Rules the moment out. */
   unless?: Pick<RegExp, 'test'>;
   /** Words of a field, with the `g` flag. The lesson must use several for the cue to have that field's sense. */
@@ -33,24 +36,24 @@ export interface Hit<T> {
   thing?: string;
   /** Cosine to the trigger's nearest phrase. */
   agreement: number;
+  /** The cue opens one of the things that the moment asks for, and is not just mentioned along the way. */
+  isMainAction: boolean;
+  /** How many moments of the lesson hold the cue. */
+  recurrences: number;
 }
 
 const LEAST_AGREEMENT = 0.2;
-// Embedding is the slow step, so a kind of moment that keeps recurring is sampled across the lesson.
-const MOST_PER_TRIGGER = 4;
+// Embedding is the slow step, so a kind of moment that keeps recurring is only sampled.
+const MOST_PER_TRIGGER = { short: 3, long: 1 };
+const LONG_LESSON = 60;
+const LONGEST_JOTTING = 60;
 const LEAST_SETTING_WORDS = 2;
-const DENIED = /(?:\b(?:no|not|never|without|avoid|instead of|rather than)|n['’]t) (?:\S+ ){0,3}$/i;
+const DENIED = /(?:\b(?:no|not|never|without|avoid|instead of|rather than|resist)|n['’]t) (?:\S+ ){0,3}$/i;
 const LATER = /^(?:[\w']+ ){1,3}(?:ne?xt (?:week|wk|lesson|time)|tomorrow)\b(?! we| you)/i;
 
-type Cued<T> = Omit<Hit<T>, 'agreement'> & { sense: string };
+type Cued<T> = Omit<Hit<T>, 'agreement' | 'recurrences'> & { sense: string };
 
-type Admits = (trigger: Trigger, moment: Moment, momentCount: number) => boolean;
-
-const happensInClass: Admits = ({ adult, questions }, moment, momentCount) => {
-  if (!questions && /\?\W{0,3}$/.test(moment.text)) return false;
-  const actor = actorIn(moment, momentCount);
-  return actor === 'pupil' || (actor === 'teacher' && adult === true);
-};
+const isQuestion = ({ text }: Moment) => /\?\W{0,3}$/.test(text);
 
 /** "Begin by reading the poem" says "read the poem". */
 const asInstruction = (text: string) =>
@@ -59,14 +62,18 @@ const asInstruction = (text: string) =>
     (all, verb: string) => baseVerb(verb) ?? all,
   );
 
+const opensAnAction = (cue: string, { text, directives }: Moment) =>
+  text.startsWith(cue) || directives.some(({ words }) => stem(fold(firstWord(words))) === stem(fold(firstWord(cue))));
+
 function cuedAt<T extends Trigger>(trigger: T, moments: readonly Moment[], index: number): Cued<T> | undefined {
   const moment = moments[index]!;
   const { text, heading = '' } = moment;
   if (trigger.unless?.test(text)) return undefined;
   if (trigger.heading?.test(heading) && moments[index - 1]?.heading !== heading) {
-    return { trigger, moment, index, quote: excerpt(moment.quote), sense: heading };
+    return { trigger, moment, index, quote: excerpt(moment.quote), sense: heading, isMainAction: false };
   }
-  const inQuote = trigger.cue.exec(moment.quote);
+  const isJotting = moment.voice === 'notes' && moment.quote.length <= LONGEST_JOTTING;
+  const inQuote = trigger.cue.exec(moment.quote) ?? (isJotting ? trigger.noteName?.exec(moment.quote) : undefined);
   const match = trigger.cue.exec(asInstruction(text)) ?? inQuote;
   if (!match || DENIED.test(match.input.slice(Math.max(0, match.index - 40), match.index))) return undefined;
   if (LATER.test(match.input.slice(match.index))) return undefined;
@@ -75,7 +82,7 @@ function cuedAt<T extends Trigger>(trigger: T, moments: readonly Moment[], index
     : excerpt(moment.quote);
   if (!inQuote && moment.quote.length > QUOTE_LIMIT) return undefined;
   const thing = trigger.thing?.exec(quote)?.[0].toLowerCase();
-  return { trigger, moment, index, quote, thing, sense: around(match) };
+  return { trigger, moment, index, quote, thing, sense: around(match), isMainAction: opensAnAction(match[0], moment) };
 }
 
 /** The cue with a few words either side: a whole sentence would be scored on its topic instead. */
@@ -89,32 +96,47 @@ function around({ 0: cue, input, index }: RegExpExecArray): string {
   return before + cue + after;
 }
 
-function spread<T>(items: T[], count: number): T[] {
-  if (items.length <= count) return items;
-  return Array.from({ length: count }, (_, i) => items[Math.round((i * (items.length - 1)) / (count - 1))]!);
+/** The few that read best, in lesson order. Of equals, early and late ones are taken by turns. */
+function best<T>(cued: Cued<T>[], merit: (moment: Moment) => number, count: number): Cued<T>[] {
+  const fromEnds = (at: number) => Math.min(2 * at, 2 * (cued.length - at) - 1);
+  return cued
+    .map((hit, at) => ({ hit, rank: merit(hit.moment) - fromEnds(at) / 1000 }))
+    .sort((a, b) => b.rank - a.rank)
+    .slice(0, count)
+    .map(({ hit }) => hit)
+    .sort((a, b) => a.index - b.index);
 }
 
-/** Every moment that each trigger recognises. Only moments that hold a cue are embedded. */
+/** Tells whether the lesson uses enough of the words of a trigger's field. */
+export function settingTest(moments: readonly Moment[]): (trigger: Trigger) => boolean {
+  const wording = moments.map(({ heading = '', text }) => `${heading} ${text}`.toLowerCase()).join('\n');
+  return ({ setting }) => !setting || new Set(wording.match(setting)).size >= LEAST_SETTING_WORDS;
+}
+
+/** The moments that each trigger recognises. Only the best few that hold its cue are embedded. */
 export async function findHits<T extends Trigger>(
   kit: Kit,
   triggers: readonly T[],
   moments: readonly Moment[],
-  admits: Admits = happensInClass,
+  merit: (moment: Moment) => number = () => 0,
 ): Promise<Hit<T>[]> {
   const hits: Hit<T>[] = [];
-  const wording = moments.map(({ heading = '', text }) => `${heading} ${text}`.toLowerCase()).join('\n');
+  const isInSetting = settingTest(moments);
+  const actors = moments.map((moment) => actorIn(moment, moments.length));
+  const admits = ({ adult, questions }: T, index: number) =>
+    (actors[index] === 'pupil' || (actors[index] === 'teacher' && adult)) &&
+    (questions || !isQuestion(moments[index]!));
+  const most = moments.length > LONG_LESSON ? MOST_PER_TRIGGER.long : MOST_PER_TRIGGER.short;
   for (const trigger of triggers) {
-    if (trigger.setting && new Set(wording.match(trigger.setting)).size < LEAST_SETTING_WORDS) continue;
-    const cued = moments.flatMap(
-      (moment, index) => (admits(trigger, moment, moments.length) && cuedAt(trigger, moments, index)) || [],
-    );
-    for (const { sense, ...hit } of spread(cued, MOST_PER_TRIGGER)) {
+    if (!isInSetting(trigger)) continue;
+    const cued = moments.flatMap((_, index) => (admits(trigger, index) && cuedAt(trigger, moments, index)) || []);
+    for (const { sense, ...hit } of best(cued, merit, most)) {
       const vector = await kit.embed(sense);
       const nearest = async (phrases: readonly string[]) =>
         Math.max(0, ...(await kit.embedFixed(phrases)).map((phrase) => similarity(vector, phrase)));
       const agreement = await nearest(trigger.phrases);
       const rival = trigger.lookalikes ? await nearest(trigger.lookalikes) : 0;
-      if (agreement >= LEAST_AGREEMENT && agreement > rival) hits.push({ ...hit, agreement });
+      if (agreement >= LEAST_AGREEMENT && agreement > rival) hits.push({ ...hit, agreement, recurrences: cued.length });
     }
   }
   return hits;

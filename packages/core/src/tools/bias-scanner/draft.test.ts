@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { buildRequest } from '../../generation/request';
 import { createStandIn } from '../../generation/stand-in';
 import { ASSUMPTIONS } from '../../practice/assumptions';
+import { BROAD } from '../../practice/assumptions/broad';
 import { isAffirming } from '../../safety/affirming';
 import { readDoc } from '../../shapes/read';
 import { biasScanner } from './form';
@@ -39,6 +40,11 @@ test('points to a weighty line outside the focus', async () => {
   expect(doc.sections[2].items[0]).toMatchObject({ label: 'body', quote: 'Pupils weigh themselves.' });
 });
 
+test('one telling word is enough in short notes, and is named in the finding', async () => {
+  const { findings } = await scan('What time does Daddy get home?');
+  expect(findings.map(({ text }) => text)).toEqual([expect.stringContaining('“Daddy” fits every pupil')]);
+});
+
 test('an everyday barrier is raised only when the lesson has not seen to it', async () => {
   expect((await scan('Watch the video.')).findings).toHaveLength(1);
   expect((await scan('Watch the video. Captions are on.')).findings).toEqual([]);
@@ -53,6 +59,8 @@ test.each([
   'Victorian children had to sit still all day.',
   'Discuss the stereotype that girls will prefer sewing.',
   'Plot the normal distribution.',
+  'Learn why Christians celebrate Easter.',
+  'A pen costs £2. How much do three cost?',
   'There is no need to make eye contact.',
   'Shift your weight onto one foot.',
   'Pupils can taste the bread if they wish.',
@@ -63,7 +71,7 @@ test.each([
 });
 
 test('every pattern is cued by its own phrases and is affirming', () => {
-  const faulty = ASSUMPTIONS.filter(
+  const faulty = [...ASSUMPTIONS, ...BROAD].filter(
     ({ cue, phrases, assumes, leavesOut, rewrite }) =>
       !phrases.every((phrase) => cue.test(phrase)) || !isAffirming(`${assumes}. ${leavesOut}. ${rewrite}`),
   );

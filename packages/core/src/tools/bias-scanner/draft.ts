@@ -26,9 +26,9 @@ const UNSEEN = /\b(?:video|clip|slides|pictures|photos|images|worksheet|textbook
 function nothingToChange(source: string): string {
   const unseen = UNSEEN.exec(source)?.[0].toLowerCase();
   const check = unseen
-    ? `The scan cannot see the ${unseen} that you mention, so take a look yourself`
-    : 'The scan reads only these words, so look over any examples that you will use';
-  return `No change to the wording is needed. ${check} and ask: “Who in my class would not find themselves here?”`;
+    ? `It cannot see the ${unseen} that you mention, so take a look yourself`
+    : 'It reads only these words, so look over any examples that you will use';
+  return `The scan has no change to suggest. ${check} and ask: “Who in my class would not find themselves here?”`;
 }
 
 function notesOn(unshown: readonly Finding[], outside: readonly Finding[]): string[] {

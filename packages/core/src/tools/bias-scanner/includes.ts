@@ -2,12 +2,15 @@ import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import type { Lesson, Moment } from '../../lesson/lesson';
 import { expandShorthand } from '../../lesson/shorthand';
-import type { Finding } from '../../practice/assumptions/find';
+import { MOST_SENTENCES_IN_NOTES, type Finding } from '../../practice/assumptions/find';
 import { SIGNS } from '../../practice/inclusive-signs';
-import { plainestSign, signsIn } from '../../practice/inclusive-signs/find';
+import { NO_SIGN, signsIn } from '../../practice/inclusive-signs/find';
+import { fold } from '../../text/words';
 
 const MOST_SIGNS = 3;
-const MOST_SENTENCES_IN_NOTES = 40;
+const LONGEST_FOCUS = 90;
+const SHARED_FOCUS =
+  'The whole class shares this one focus, which gives every pupil a common starting point. Keep it, and add a support that anyone can use, such as a finished example left in view.';
 const KEEP_IT = 'Keep that as you make the changes below.';
 
 const asMoment = (quote: string): Moment => ({
@@ -21,6 +24,15 @@ const asMoment = (quote: string): Moment => ({
 /** In short notes a support may sit on any line, such as the list of resources. */
 export const placesForSigns = (lesson: Lesson, sentences: readonly string[]): Moment[] =>
   sentences.length <= MOST_SENTENCES_IN_NOTES ? sentences.map(asMoment) : lesson.moments;
+
+/** The least that can be said. A line that the scan has passed may still hold something, so no task is praised. */
+function sharedFocus({ goal, title }: Lesson, sentences: readonly string[], flagged: readonly string[]): Draft {
+  const stated = (words?: string) => sentences.find((each) => !!words && fold(each).includes(fold(words)));
+  const quote = [stated(goal), stated(title), sentences[0]].find(
+    (each) => each && each.length <= LONGEST_FOCUS && !flagged.includes(each),
+  );
+  return quote ? { text: SHARED_FOCUS, quote } : { text: NO_SIGN };
+}
 
 /** What the lesson does well. A sentence with a finding in it is praised only as a last resort, and for its activity. */
 export async function whatIncludes(
@@ -39,5 +51,5 @@ export async function whatIncludes(
   );
   const lasting = SIGNS.filter(({ outlastsChange }) => outlastsChange);
   const [kept] = await signsIn(kit, gentle.map(asMoment), 1, lasting);
-  return [kept ? { ...kept, text: `${kept.text} ${KEEP_IT}` } : plainestSign(lesson.moments.filter(isClear))];
+  return [kept ? { ...kept, text: `${kept.text} ${KEEP_IT}` } : sharedFocus(lesson, sentences, flagged)];
 }

@@ -18,8 +18,8 @@ export const quoteOf = ({ sentence, from, to }: Finding): string => excerpt(sent
 
 /** The teacher's own sentence with the words swapped, where that mends all of it, and then the library's wording. */
 function rewrites(finding: Finding, isAlone: boolean): string[] {
-  const { assumption, sentence, from, to } = finding;
-  const general = fill(assumption.rewrite, { words: sentence.slice(from, to) });
+  const { assumption, sentence } = finding;
+  const general = assumption.rewrite;
   const swap = assumption.swaps?.find(([words]) => words.test(sentence));
   if (!swap || !isAlone || quoteOf(finding) !== sentence) return [general];
   const replacement = fill(swap[1], { them: /\b(?:their|them|they)\b/i.test(sentence) ? 'them' : 'you' });
@@ -34,7 +34,7 @@ export function wordingFor(shown: readonly Finding[], ticked: readonly Focus[]) 
     return rewrites(finding, isAlone).map((rewrite) => ({
       label: focus.find((each) => ticked.includes(each)) ?? focus[0],
       quote: quoteOf(finding),
-      text: `${opening} ${rewrite}`,
+      text: fill(`${opening} ${rewrite}`, { words: finding.sentence.slice(finding.from, finding.to).trim() }),
     }));
   };
   return {

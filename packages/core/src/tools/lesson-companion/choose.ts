@@ -1,12 +1,11 @@
 // Decides which of the moves that fit a lesson go on its one page.
-import { FAMILIES } from '../../practice/moves/families';
 import type { Family } from '../../practice/moves/family';
 import type { Situation } from '../../practice/moves/situation';
 import type { Lens } from '../../practice/tags';
-import { QUOTE_LIMIT } from '../../practice/triggers/excerpt';
 import type { Hit } from '../../practice/triggers/trigger';
 import { fill } from '../../text/template';
 import { overlap } from '../../text/words';
+import { clarity } from './clarity';
 
 export interface Option {
   lens: Lens;
@@ -15,62 +14,70 @@ export interface Option {
   merit: number;
   /** Good enough to give a lens its share, but never to fill the page. */
   lastResort?: boolean;
+  /** From a family, so it rests on a looser reading of the moment. */
+  broad?: boolean;
 }
 
 /** By how many lenses are ticked. */
 const MOVES_ON_A_PAGE = [0, 3, 6, 6, 8, 7, 7, 7];
 const MOST_PER_LENS = 3;
+const MOST_BROAD_ON_A_MOMENT = 3;
 const TOO_ALIKE = 0.3;
-const OPTIONAL =
-  /^\W?(?:if|or|for (?:more|students|pupils|older|younger)|optional\w*|extension|alternatively|depending|you (?:may|might|could|can) (?:also|want|wish))\b/i;
-const ASIDE = /^(?:point out|emphasi[sz]e|stress|mention|we can)\b/i;
-const SIDELINE = /extension|variation|adaptation|optional|differentiat|further/i;
+/** Once every lens has its share, a move must be this good to be worth a teacher's time. */
+const WORTH_ADDING = 2;
+/** Below this, a whole-lesson move is likelier to help. */
+const BETTER_THAN_GENERAL = -0.2;
 
-/** How plainly the quote shows the activity, to someone who reads only the quote. */
-function clarity({ quote, moment }: Hit<unknown>): number {
-  const doubts = [
-    OPTIONAL.test(moment.text) || SIDELINE.test(moment.heading ?? ''),
-    moment.quote.length > QUOTE_LIMIT,
-    /^[\p{Ll}("“]/u.test(quote) && !moment.heading,
-    quote.endsWith(':'),
-    quote.length < 20,
-    quote.split(' ').length < 5,
-    // Two cells of a table, run together.
-    /" "|\|/.test(quote),
-    moment.role !== 'pupil',
-    ASIDE.test(moment.text),
-  ];
-  return -0.5 * doubts.filter(Boolean).length;
-}
+/** How far to trust that the moment is of the trigger's kind, and that its quote shows it. */
+const sureness = ({ agreement, isMainAction, recurrences, moment, quote }: Hit<unknown>) =>
+  1.5 * agreement + (isMainAction ? 0.5 : 0) + (recurrences > 1 ? 0.3 : 0) + clarity(moment, quote);
+
+/** An everyday verb says little about a moment, so only its most natural moves are worth much. */
+const standing = ({ weight }: Situation, rank: number) => (rank === 0 ? 0.3 : -(weight === 0 ? 0.25 : 0.1) * rank);
 
 export function optionsFor(hits: readonly Hit<Situation>[], lenses: readonly Lens[]): Option[] {
   return hits.flatMap((hit) =>
     hit.trigger.moves.flatMap(([lens, , template], rank) => {
       if (!lenses.includes(lens) || (template.includes('{thing}') && !hit.thing)) return [];
-      const merit = 0.7 * hit.trigger.weight + 2 * hit.agreement + clarity(hit) + (rank === 0 ? 0.3 : -0.1 * rank);
+      const merit = 0.6 * hit.trigger.weight + sureness(hit) + standing(hit.trigger, rank);
       return [{ lens, text: fill(template, { thing: hit.thing }), hit, merit }];
     }),
   );
 }
 
 /** Broader moves, which rank below a narrow situation's own and above a whole-lesson one. */
-export function familyOptions(hits: readonly Hit<Situation | Family>[], lenses: readonly Lens[]): Option[] {
+export function familyOptions(
+  hits: readonly Hit<Situation | Family>[],
+  families: readonly Family[],
+  lenses: readonly Lens[],
+): Option[] {
   const placed = hits.flatMap((hit) => {
-    const family = FAMILIES.find(({ id, situations }) => id === hit.trigger.id || situations.includes(hit.trigger.id));
+    const family = families.find(({ id, situations }) => id === hit.trigger.id || situations.includes(hit.trigger.id));
     return family ? [{ hit, family }] : [];
   });
   const named = new Set(placed.filter(({ family }) => !family.companyOnly).map(({ hit }) => hit.index));
   return placed.flatMap(({ hit, family }) => {
     if (family.companyOnly && named.has(hit.index)) return [];
     const doubts = [family === hit.trigger, family.companyOnly].filter(Boolean).length;
-    const merit = 2 * hit.agreement + clarity(hit) - 0.5 * doubts;
-    return lenses.map((lens) => ({ lens, text: family.moves[lens], hit, merit }));
+    const merit = sureness(hit) - 0.5 * doubts;
+    return lenses.map((lens) => ({
+      lens,
+      text: family.moves[lens],
+      hit,
+      broad: true,
+      merit: merit + (family.minor?.includes(lens) ? -1 : 0.5),
+    }));
   });
 }
 
 const repeats = (option: Option, other: Option) =>
   (option.lens === other.lens && (option.hit.trigger === other.hit.trigger || option.hit.index === other.hit.index)) ||
+  (option.lastResort && other.lastResort && option.hit.index === other.hit.index) ||
   overlap(option.text, other.text) >= TOO_ALIKE;
+
+/** If the moment was misread, every broad move on it is wrong, so few are staked on one moment. */
+const isOneTooMany = ({ broad, hit }: Option, chosen: readonly Option[]) =>
+  broad === true && chosen.filter((other) => other.hit.index === hit.index).length >= MOST_BROAD_ON_A_MOMENT;
 
 /** Merit, less what it would cost in variety and in spread across the lesson. */
 function meritBeside(option: Option, chosen: readonly Option[], momentCount: number): number {
@@ -79,13 +86,13 @@ function meritBeside(option: Option, chosen: readonly Option[], momentCount: num
   const sameMoment = chosen.filter(({ hit }) => hit.index === index).length;
   const sameKind = chosen.filter(({ hit }) => hit.trigger === trigger).length;
   const likeness = Math.max(0, ...chosen.map(({ text }) => overlap(text, option.text)));
-  return option.merit + Math.min(0.6, (4 * gap) / momentCount) - sameMoment - 0.7 * sameKind - 5 * likeness;
+  return option.merit + Math.min(0.4, (4 * gap) / momentCount) - 0.7 * sameMoment ** 2 - 0.7 * sameKind - 5 * likeness;
 }
 
 /** Options that could join `chosen`, best first. */
 export function ranked(options: readonly Option[], chosen: readonly Option[], momentCount: number): Option[] {
   return options
-    .filter((option) => !chosen.some((other) => repeats(option, other)))
+    .filter((option) => !chosen.some((other) => repeats(option, other)) && !isOneTooMany(option, chosen))
     .map((option) => ({ option, merit: meritBeside(option, chosen, momentCount) }))
     .sort((a, b) => b.merit - a.merit)
     .map(({ option }) => option);
@@ -97,10 +104,12 @@ export const leastPerLens = (lenses: readonly Lens[]): number => (lenses.length 
 /** Fills the page a round at a time, so that no lens gets another move before the rest have had their turn. */
 export function chooseMoves(options: readonly Option[], lenses: readonly Lens[], momentCount: number): Option[] {
   // A lens with little to choose from goes early, before its moment is taken.
-  const weighted = options.map((option) => {
-    const rivals = options.filter(({ lens, lastResort }) => lens === option.lens && !lastResort).length;
-    return option.lastResort ? option : { ...option, merit: option.merit + 1 / rivals };
-  });
+  const weighted = options
+    .filter(({ merit, lastResort }) => lastResort || merit >= BETTER_THAN_GENERAL)
+    .map((option) => {
+      const rivals = options.filter(({ lens, lastResort }) => lens === option.lens && !lastResort).length;
+      return option.lastResort ? option : { ...option, merit: option.merit + 1 / rivals };
+    });
   const chosen: Option[] = [];
   const countFor = (lens: Lens) => chosen.filter((option) => option.lens === lens).length;
   const taken = () => lenses.reduce((sum, lens) => sum + Math.max(countFor(lens), leastPerLens(lenses)), 0);
@@ -108,7 +117,7 @@ export function chooseMoves(options: readonly Option[], lenses: readonly Lens[],
     while (round <= leastPerLens(lenses) || taken() < MOVES_ON_A_PAGE[lenses.length]!) {
       const [best] = ranked(
         weighted.filter(
-          ({ lens, lastResort }) => countFor(lens) < round && (!lastResort || round <= leastPerLens(lenses)),
+          ({ lens, merit }) => countFor(lens) < round && (merit >= WORTH_ADDING || round <= leastPerLens(lenses)),
         ),
         chosen,
         momentCount,

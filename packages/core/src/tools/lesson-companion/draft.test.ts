@@ -121,9 +121,9 @@ test('moves about company give way to moves about the activity', async () => {
 test.each(['run the simulation twice', 'draw a conclusion'])(
   'an unknown instruction, “%s”, gets a move built round its own words',
   async (words) => {
-    const { matched } = await guide(`A lesson\nStudents ${words}.`, ['sensory']);
+    const { matched } = await guide(`A lesson\nStudents ${words}.`, ['executive function']);
     const step = `“${words[0].toUpperCase()}${words.slice(1)}”`;
-    expect(matched.map(({ text }) => text)).toEqual([fill(ANY_STEP_MOVES.sensory, { step })]);
+    expect(matched.map(({ text }) => text)).toEqual([fill(ANY_STEP_MOVES['executive function'], { step })]);
   },
 );
 
@@ -148,4 +148,31 @@ test.each(['GB', 'US'])('a seven-lens guide prints on one %s page, in type of 10
   const advice = pages[0].filter((mark) => mark.kind === 'text' && /^Sensory/.test(mark.spans[0].text));
   expect(pages).toHaveLength(1);
   expect(advice[0].size).toBeGreaterThanOrEqual(10);
+});
+
+test('a string of steps becomes a tick list in the lesson’s own words', async () => {
+  const { matched } = await guide('Seeds\nStudents open the pod, count the seeds and weigh the case.', [
+    'executive function',
+  ]);
+  expect(matched[0].text).toContain('(1) open the pod, (2) count the seeds, (3) weigh the case');
+});
+
+test('a hard word is taught where pupils first meet it', async () => {
+  const lesson = 'Triangles\nStudents colour the hypotenuse.\nStudents point to each hypotenuse.';
+  expect((await guide(lesson, ['literacy'])).matched).toContainEqual(
+    expect.objectContaining({
+      quote: 'Students colour the hypotenuse.',
+      text: expect.stringContaining('“hypotenuse”'),
+    }),
+  );
+});
+
+test('a lens with no moment gets a move for the lesson’s subject', async () => {
+  const { moves } = await guide('PE: gymnastics', ['sensory', 'social', 'anxiety']);
+  expect(moves[0].text).toMatch(/^Whole lesson: .*whistle/);
+});
+
+test('notes name an activity without a verb', async () => {
+  const { matched } = await guide('Y8 rivers\nLO: meanders\nstarter - key words\nBBC video clip\nplenary', ['sensory']);
+  expect(matched.map(({ quote }) => quote)).toContain('BBC video clip');
 });

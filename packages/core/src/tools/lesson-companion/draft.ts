@@ -1,14 +1,17 @@
 import type { Draft, Drafter } from '../../compose/plan';
+import type { Moment } from '../../lesson/lesson';
 import { readLesson } from '../../lesson/read';
 import { plainestSign, signsIn } from '../../practice/inclusive-signs/find';
 import { SITUATIONS } from '../../practice/moves';
 import { FAMILIES } from '../../practice/moves/families';
 import type { Lens } from '../../practice/tags';
-import { findHits } from '../../practice/triggers/trigger';
+import { findHits, settingTest } from '../../practice/triggers/trigger';
 import { chooseMoves, familyOptions, leastPerLens, optionsFor, ranked, type Option } from './choose';
-import { isActivity, isAlreadyDone } from './fit';
+import { clarity, UNCLEAR } from './clarity';
+import { isActivity, isAlreadyDone, isUnfounded } from './fit';
 import { HEADINGS, type lessonCompanion } from './form';
 import { stepOptions } from './steps';
+import { tailoredOptions } from './tailor';
 import { wholeLessonMoves } from './whole-lesson';
 
 const WHY_FIRST: Record<Lens, string> = {
@@ -26,6 +29,8 @@ const NO_MOMENTS =
 // Words to say are kept whole, even when they run to two sentences.
 const FIRST_SENTENCE = /^(?:[^.?!“]|“[^”]*”)*?(?:[.?!]|“[^”]*[.?!]”)(?= [A-Z]|$)/;
 
+const plainness = (moment: Moment) => clarity(moment, moment.quote);
+
 const asDraft = ({ lens, text, hit }: Option): Draft => ({ label: lens, text, quote: hit.quote });
 
 function oneThing({ label, text, quote }: Draft): Draft {
@@ -37,25 +42,26 @@ export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, l
   const read = readLesson(source);
   const lesson = { ...read, moments: read.moments.filter(isActivity) };
   const count = lesson.moments.length;
-  const found = await findHits(kit, SITUATIONS, lesson.moments);
+  const found = await findHits(kit, SITUATIONS, lesson.moments, plainness);
   // Where the move is to change the activity, no other move may help it along as it stands.
   const toChange = new Set(found.filter(({ trigger }) => trigger.replaces).map(({ index }) => index));
   const stands = ({ index }: { index: number }) => !toChange.has(index);
   const hits = found.filter((hit) => hit.trigger.replaces || stands(hit));
-  const looseHits = (await findHits(kit, FAMILIES, lesson.moments)).filter(stands);
+  const looseHits = (await findHits(kit, FAMILIES, lesson.moments, plainness)).filter(stands);
   const options = [
     ...optionsFor(hits, lenses),
-    ...familyOptions([...hits, ...looseHits], lenses),
-    ...stepOptions(lesson.moments, lenses).filter(({ hit }) => stands(hit)),
-  ].filter(({ text, hit }) => !isAlreadyDone(text, lesson.moments, hit.index));
+    ...familyOptions([...hits, ...looseHits], FAMILIES.filter(settingTest(lesson.moments)), lenses),
+    ...[...tailoredOptions(lesson, lenses), ...stepOptions(lesson.moments, lenses)].filter(({ hit }) => stands(hit)),
+  ].filter(
+    ({ text, hit }) => !isAlreadyDone(text, lesson.moments, hit.index) && !isUnfounded(text, lesson.moments, hit.index),
+  );
   const chosen = chooseMoves(options, lenses, count);
 
-  const general = lenses.flatMap((lens) => {
+  const unserved = lenses.flatMap((lens) => {
     const missing = leastPerLens(lenses) - chosen.filter((option) => option.lens === lens).length;
-    if (missing <= 0) return [];
-    const drafts = wholeLessonMoves(source, lesson, hits, lens);
-    return Array.from({ length: missing }, () => drafts);
+    return Array.from({ length: Math.max(0, missing) }, () => lens);
   });
+  const general = unserved.length > 0 ? unserved.map(await wholeLessonMoves(kit, source, lesson, hits)) : [];
   const specific = chosen.map((option) => {
     const rivals = options.filter((other) => other.lens === option.lens && other.text !== option.text);
     const spares = ranked(
@@ -66,7 +72,11 @@ export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, l
     const distinct = spares.filter((spare, at) => spares.findIndex(({ text }) => text === spare.text) === at);
     return [option, ...distinct].map(asDraft);
   });
-  const [working = plainestSign(lesson.moments)] = await signsIn(kit, lesson.moments, 1);
+  const [working = plainestSign(lesson.moments)] = await signsIn(
+    kit,
+    lesson.moments.filter((moment) => plainness(moment) > UNCLEAR),
+    1,
+  );
   const byMerit = [...chosen].sort((a, b) => b.merit - a.merit).map(asDraft);
 
   return {

@@ -1,4 +1,5 @@
-// Two ways in which a move whose cue is there can still be no use: nothing happens there, or the lesson does it already.
+// Ways in which a move whose cue is there can still be no use: nothing happens there, the lesson does it already, or
+// the move speaks of something that the lesson does not have.
 import type { Moment } from '../../lesson/lesson';
 import { anyOf, says } from '../../practice/triggers/cues';
 
@@ -6,16 +7,20 @@ const ABOUT_THE_LESSON = anyOf(
   /^\W?(?:in )?(?:this|these|the) (?:\w+ )?(?:lessons?|units?|modules?|activities|course)\b/,
   /^\W?this (?:activity|task|game|exercise) (?:can|may|is|takes|works|helps|allows|gives|provides|requires)\b/,
   says('will (?:also )?be (?:researched|explored|covered|studied|introduced|assessed|developed|taught|able to)'),
+  says('are (?:going )?to learn|if (?:we|you) (?:get|have) time|(?:physical|cognitive|social|affective|thinking)(?=:)'),
   says('(?:when|if) you have (?:\\S+ ){1,2}minutes|by the end of|(?:previous|next|later|future) (?:lessons|units?)'),
 );
 const OVERVIEW = /overview|rationale|background|objectives?|outcomes?|prerequisite|preparation/i;
 const PHASE_LABEL =
   /^\W*(?:demonstrate|model|explain|explore|practi[sc]e|apply|discuss|share|review|reflect|create)\W*$/i;
+const TIMED_HEADING = /^[^.?!:]{1,30}\(\d+[^()]{0,12}\)$/;
+const ADMIN = /^[\w ]{0,20}\b(?:cost|group size|time required|grade level|duration)\b[\w ]{0,15}:/i;
 const MARKUP = /\w="|https?:/;
 
 /** False for an overview, a planning note, a bare phase label or stray markup. */
 export const isActivity = ({ quote, heading = '' }: Moment): boolean =>
-  ![ABOUT_THE_LESSON, PHASE_LABEL, MARKUP].some((pattern) => pattern.test(quote)) && !OVERVIEW.test(heading);
+  ![ABOUT_THE_LESSON, PHASE_LABEL, TIMED_HEADING, ADMIN, MARKUP].some((pattern) => pattern.test(quote)) &&
+  !OVERVIEW.test(heading);
 
 /** What a move advises, and the words of a lesson that already does it. */
 const SUPPORTS: readonly (readonly [advice: string, done: string])[] = [
@@ -39,6 +44,7 @@ const SUPPORTS: readonly (readonly [advice: string, done: string])[] = [
   ['practice round', 'practice (?:round|go)'],
   ['whiteboards?', 'whiteboards?|MWBs?'],
   ['gloves', 'gloves'],
+  ['visual timer', 'warning'],
   ['captions on', 'captions|subtitles'],
 ];
 const PATTERNS = SUPPORTS.map(([advice, done]) => [says(advice), says(done)] as const);
@@ -48,3 +54,26 @@ export function isAlreadyDone(move: string, moments: readonly Moment[], index: n
   const nearby = moments.slice(Math.max(0, index - 2), index + 3);
   return PATTERNS.some(([advice, done]) => advice.test(move) && nearby.some(({ text }) => done.test(text)));
 }
+
+/** What a move takes to be there, and the words that would show it. */
+const GROUNDS = (
+  [
+    ['is out|be out|sitting out', 'game|tag\\w*|players?|round|is out|are out|sits? (?:down|out)|team|winner'],
+    ['the rules', 'rules?|play\\w*|game'],
+    ['stopping points?', 'text|passage|article|chapter|story|book|pages?|extract|excerpt|sources?|information|reading'],
+    ['order of turns|between turns|first turn', 'turns?|a?round the'],
+    ['Show one part that worked', 'work|reflect\\w*|evaluat\\w+|assess\\w*'],
+    ['stretches of about ten minutes', 'work\\w*|practi[sc]e|task|questions|complete'],
+    ['visual timer|is not finished in the', '(?:[5-9]|\\d\\d|five|ten|fifteen|twenty)(?:-\\d+)? min\\w*'],
+    [
+      'Rough lines|these drawings|each other’s pictures',
+      'sketch\\w*|pictures?|illustrat\\w+|design\\w*|portraits?|draws? (?:what|the|their|your)',
+    ],
+    ['Both…', 'differen\\w+|similar\\w*|contrast|same|two|with|to'],
+    ['Starting from nothing', 'own|design\\w*|invent\\w*|compos\\w+|story|poem'],
+  ] as const
+).map(([advice, ground]) => [says(advice), says(ground)] as const);
+
+/** Whether the move speaks of something that its moment gives no sign of. */
+export const isUnfounded = (move: string, moments: readonly Moment[], index: number): boolean =>
+  GROUNDS.some(([advice, ground]) => advice.test(move) && !ground.test(moments[index]!.text));

@@ -1,6 +1,8 @@
 import nlp from 'compromise';
 import type { Lesson } from '../../lesson/lesson';
-import { contentStems, stem, wordSet } from '../../text/words';
+import { CONCEPTS_BY_NAME, keyOf } from '../../practice/glossary/names';
+import { COMMON_WORDS, FAMILIAR_WORDS, isRealWord } from '../../practice/pupil-words/dictionary';
+import { contentStems, stem, wordSet, wordsOf } from '../../text/words';
 
 const LISTED = /\b(?:key ?words|key terms|(?:key )?vocab(?:ulary)?)\W{0,3}[:–-][ *]{0,4}([^\n.]{3,200})/i;
 const SCHOOL_WORDS = wordSet(`
@@ -9,7 +11,32 @@ const SCHOOL_WORDS = wordSet(`
   example examples question questions answer answers group groups games world others people things skills ideas words
   learning understanding knowledge information worksheet practice partner number numbers problem problems
 `);
+const TEACHING_WORDS = wordSet(`
+  paragraph sentence diagram heading syllable caption dialogue summary sequence estimate conclusion opinion volume
+  balance feedback criteria prediction evaluation worksheet whiteboard handout plenary educator organizer organiser
+  brainstorm scaffold rubric facilitator classmate quickwrite storyboard checklist notebook clipboard template
+  misconception stopwatch textbook homework classroom workbook beanbag newsprint cardboard toothpick sketchbook
+`);
+const NOT_A_NOUN = /(?:ing|ed|ly|i[sz]e|ate)$/;
+const [COMMON, FAMILIAR] = [new Set(COMMON_WORDS), new Set(FAMILIAR_WORDS)];
+const SHORTEST = { term: 6, other: 7 };
 const MOST = 3;
+
+/** Tells the words that a lesson keeps using and that a pupil would not meet every day. */
+export function hardWordTest({ title, goal = '', moments }: Lesson): (word: string) => boolean {
+  const central = new Set(wordsOf(`${title} ${goal}`).map(keyOf));
+  const uses = new Map<string, number>();
+  for (const key of moments.flatMap(({ quote }) => wordsOf(quote).map(keyOf))) uses.set(key, (uses.get(key) ?? 0) + 1);
+  return (word) => {
+    const key = keyOf(word);
+    if (key.length < SHORTEST.term || COMMON.has(key) || TEACHING_WORDS.has(key) || SCHOOL_WORDS.has(word))
+      return false;
+    if (!central.has(key) && (uses.get(key) ?? 0) < 2) return false;
+    if (CONCEPTS_BY_NAME.has(key)) return true;
+    const isRare = !FAMILIAR.has(key) || (central.has(key) && key.length > SHORTEST.other);
+    return key.length >= SHORTEST.other && isRare && isRealWord(key) && !NOT_A_NOUN.test(key);
+  };
+}
 
 /** The words the lesson lists as key, or else the nouns of its title and goal that its activities go on to use. */
 export function keyWords(source: string, { title, goal = '', moments }: Lesson): string[] {

@@ -24,23 +24,28 @@ const isSayable = (step: string) =>
   !isTeachingVerb(firstWord(step)) &&
   isAffirming(step);
 
+/** A move that repeats an instruction must not repeat one that leaves a pupil out. */
+export const mayBeRepeated = ({ text }: Moment): boolean =>
+  !ASSUMPTIONS.some(({ cue, weight }) => weight > 1 && cue.test(text));
+
 /** The last resort before a whole-lesson move: one that is built round an instruction of the lesson’s own. */
 export function stepOptions(moments: readonly Moment[], lenses: readonly Lens[]): Option[] {
   const steps = moments.flatMap((moment, index) => {
     if (moment.quote.length > QUOTE_LIMIT || actorIn(moment, moments.length) !== 'pupil') return [];
-    // These moves repeat the instruction, so they must not repeat one that leaves a pupil out.
-    if (/:|^\w+ing\b/.test(moment.quote) || ASSUMPTIONS.some(({ cue }) => cue.test(moment.text))) return [];
+    if (/:|^\w+ing\b/.test(moment.quote) || !/^\p{Lu}.*\.$/u.test(moment.quote)) return [];
     const step = pupilActions(moment).find(isSayable);
-    return step ? [{ step, moment, index }] : [];
+    return step && mayBeRepeated(moment) ? [{ step, moment, index }] : [];
   });
   return steps.slice(0, MOST_STEPS).flatMap(({ step, moment, index }) => {
     const signs = [isDoingVerb(firstWord(step)), moment.directives.some(({ reported }) => reported)];
-    return lenses.map((lens) => ({
-      lens,
-      text: fill(ANY_STEP_MOVES[lens], { step: `“${step}”` }),
-      hit: { trigger: ANY_STEP, index, quote: moment.quote },
-      merit: MERIT + 0.3 * signs.filter(Boolean).length,
-      lastResort: true,
-    }));
+    return lenses
+      .filter((lens) => lens in ANY_STEP_MOVES)
+      .map((lens) => ({
+        lens,
+        text: fill(ANY_STEP_MOVES[lens]!, { step: `“${step}”` }),
+        hit: { trigger: ANY_STEP, index, quote: moment.quote },
+        merit: MERIT + 0.3 * signs.filter(Boolean).length,
+        lastResort: true,
+      }));
   });
 }

@@ -1,17 +1,23 @@
+import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import type { Lesson } from '../../lesson/lesson';
 import { isImperative } from '../../lesson/verbs';
+import { MOVES_BY_SUBJECT } from '../../practice/moves/by-subject';
 import { MOVE_LIMIT, type Move, type Situation } from '../../practice/moves/situation';
 import { MOVES_BY_CHARACTER, WHOLE_LESSON_MOVES } from '../../practice/moves/whole-lesson';
 import type { Lens } from '../../practice/tags';
+import { particularsOf } from '../../practice/topics/particulars';
+import { placeTopic } from '../../practice/topics/place';
+import { withoutLabels } from '../../practice/topics/statement';
 import { excerpt } from '../../practice/triggers/excerpt';
 import type { Hit } from '../../practice/triggers/trigger';
 import { fill } from '../../text/template';
-import { listOf, oneLine, uncapitalise } from '../../text/words';
+import { listOf, oneLine, shorten, uncapitalise } from '../../text/words';
 import { keyWords } from './key-words';
 
 export const WHOLE_LESSON = 'Whole lesson: ';
 const MOST_PARTS = 3;
+const LONGEST_HEADING = 100;
 
 /** The parts of the lesson that were recognised, in order: one for each moment, and the weightiest if there are many. */
 function runningOrder(hits: readonly Hit<Situation>[]): string[] {
@@ -59,13 +65,29 @@ function opening(source: string, { moments }: Lesson, hits: readonly Hit<Situati
   return excerpt((first ?? moments.find(({ role }) => role === 'pupil') ?? moments[0])?.quote ?? oneLine(source));
 }
 
-/** A lens's whole-lesson moves that this lesson can fill, best first. */
-export function wholeLessonMoves(source: string, lesson: Lesson, hits: readonly Hit<Situation>[], lens: Lens): Draft[] {
-  const values = particulars(source, lesson, hits);
+/** The moves for the lesson's subject, where its title or goal says what that is. */
+async function subjectMoves(kit: Kit, source: string, { title, goal = '' }: Lesson) {
+  const heading = shorten(oneLine(source.trimStart().split('\n', 1)[0]!), LONGEST_HEADING);
+  for (const stated of [title || heading, goal].filter(Boolean)) {
+    const statement = withoutLabels(stated) || stated;
+    const placed = await placeTopic(kit, statement, `${heading}\n${title}`);
+    const [subject] = placed.topic.subjects;
+    const { name, keyWords } = particularsOf(placed, statement);
+    if (subject) return { moves: MOVES_BY_SUBJECT[subject], values: { name, keyWords } };
+  }
+  return {};
+}
+
+/** Gives a lens's whole-lesson moves that this lesson can fill, best first. */
+export async function wholeLessonMoves(kit: Kit, source: string, lesson: Lesson, hits: readonly Hit<Situation>[]) {
+  const subject = await subjectMoves(kit, source, lesson);
+  const values = { ...particulars(source, lesson, hits), ...subject.values };
   const quote = opening(source, lesson, hits);
-  return [...characteristicMoves(hits), ...WHOLE_LESSON_MOVES]
-    .filter(([own]) => own === lens)
-    .map(([, , template]) => WHOLE_LESSON + uncapitalise(fill(template, values)))
-    .filter((text) => !/\{\w+\}/.test(text) && text.length <= MOVE_LIMIT)
-    .map((text) => ({ label: lens, text, quote }));
+  const textsFor = (moves: readonly Move[], lens: Lens) => moves.flatMap(([own, , text]) => (own === lens ? text : []));
+  return (lens: Lens): Draft[] =>
+    [subject.moves?.[lens] ?? [], textsFor([...characteristicMoves(hits), ...WHOLE_LESSON_MOVES], lens)]
+      .flat()
+      .map((template) => WHOLE_LESSON + uncapitalise(fill(template, values)))
+      .filter((text) => !/\{\w+\}/.test(text) && text.length <= MOVE_LIMIT)
+      .map((text) => ({ label: lens, text, quote }));
 }

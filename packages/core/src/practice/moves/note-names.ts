@@ -1,0 +1,30 @@
+import { says } from '../triggers/cues';
+
+/** What a teacher's own notes call a situation, where there is no verb to go by. */
+export const NOTE_NAMES: Readonly<Record<string, RegExp>> = {
+  video: says('video|clip|film|youtube|brainpop|bitesize|documentary'),
+  debate: says('debate'),
+  quiz: says('quiz|kahoot|blooket|plickers|spelling test'),
+  'long-writing': says('(?:PEEL?|TEEL|PETAL|CER|RACE) para\\w*|essay|diary entry|hot write|cold write|\\d+[- ]marker'),
+  copying: says('cornell notes|guided notes|note-?taking'),
+  worksheet: says('worksheets?|w/s|textbook (?:p|ex|q)\\w*|workbook'),
+  game: says('\\w+ game|bingo|splat'),
+  sorting: says('card sort|sort|match-?up'),
+  'partner-talk': says('TPS|pair share|talk task'),
+  'class-discussion': says('discussion|Q ?& ?A'),
+  tidy: says('tidy|pack away|clean ?up'),
+  modelling: says('demo|modelling|worked examples?|I do'),
+  experiment: says('prac|practical|experiment|lab'),
+  poster: says('poster|leaflet|storyboard'),
+  'role-play': says('role[- ]?plays?|skits?'),
+  perform: says('perform\\w*|show ?backs?'),
+  present: says('presentations?'),
+  gymnastics: says('tuck|pike|straddle|rolls|balances|apparatus'),
+  running: says('laps?|sprints?|shuttle runs?|tag|relays?'),
+  'picture-study': says('photos?|pics?|images?'),
+  reading: says('(?:ch|chapter|pp?|pages?) ?\\d+|article|extract'),
+  'peer-feedback': says('peer \\w+'),
+  outside: says('playground|outside|field'),
+  'mini-whiteboards': says('whiteboards'),
+  devices: says('chromebooks|ipads|laptops|desmos|seesaw'),
+};

@@ -1,0 +1,122 @@
+// Finds what the tailored moves need in a lesson: a string of steps, hard words, a question, a half-way point.
+import type { Lesson, Moment } from '../../lesson/lesson';
+import { baseVerb, firstWord, isDoingVerb, isTeachingVerb, isVerb } from '../../lesson/verbs';
+import { keyOf } from '../../practice/glossary/names';
+import { MOVE_LIMIT } from '../../practice/moves/situation';
+import { BREAK_MOVE, CHECKLIST_MOVE, HARD_WORD_MOVES, OPENING_MOVE, OPENINGS } from '../../practice/moves/tailored';
+import type { Lens } from '../../practice/tags';
+import { QUOTE_LIMIT } from '../../practice/triggers/excerpt';
+import { fill } from '../../text/template';
+import { listOf, withoutFullStop } from '../../text/words';
+import type { Option } from './choose';
+import { clarity, UNCLEAR } from './clarity';
+import { hardWordTest } from './key-words';
+import { mayBeRepeated } from './steps';
+
+const MERIT = { checklist: 3.1, words: 1.8, opening: 2.5, pause: 1.9 };
+const LEAST_STEPS = 3;
+const LEAST_MOMENTS_FOR_A_BREAK = 8;
+const MOST_WORDS = 3;
+const BEFORE_THE_STEPS =
+  /^.*?\b(?:students?|pupils?|children|chn|learners?|they|them|pairs|groups|teams|partners) (?:will |then |should |must |to )*/i;
+const NOT_ONE_STEP = /^(?:have|let|come)\b|\bI\b| to \w+$/;
+const BETWEEN_STEPS = /,? (?:and then|then|and) |[,;] /;
+const ON_THE_MOVE =
+  /\b(?:run|jog|jump|stretch|danc|throw|walk|warm[- ]up|rotate|stations?|stand|back to|fieldwork|outside|outdoors|move|moving|break)/i;
+
+const option = (
+  id: keyof typeof MERIT,
+  lens: Lens,
+  text: string,
+  moment: Moment,
+  index: number,
+  bonus = 0,
+): Option => ({
+  lens,
+  text,
+  hit: { trigger: { id }, index, quote: moment.quote },
+  merit: MERIT[id] + bonus + clarity(moment, moment.quote),
+});
+
+/** The sentence's actions in its own words, when it strings several together. */
+function stepsIn({ quote }: Moment): string[] {
+  const listed = withoutFullStop(quote)
+    .replace(/^[^:]{1,20}: /, '')
+    .replace(BEFORE_THE_STEPS, '');
+  const steps: string[] = [];
+  for (const piece of listed.split(BETWEEN_STEPS)) {
+    const verb = firstWord(piece).toLowerCase();
+    if (
+      !isVerb(verb) ||
+      isTeachingVerb(verb) ||
+      !piece.includes(' ') ||
+      NOT_ONE_STEP.test(piece) ||
+      (baseVerb(verb) ?? verb) !== verb
+    )
+      return [];
+    steps.push(piece);
+  }
+  return steps.length >= LEAST_STEPS && steps.some((step) => isDoingVerb(firstWord(step))) ? steps : [];
+}
+
+function checklist(moment: Moment, index: number): Option[] {
+  const steps = moment.role === 'pupil' ? stepsIn(moment) : [];
+  if (steps.length === 0 || !mayBeRepeated(moment)) return [];
+  const text = fill(CHECKLIST_MOVE, {
+    steps: steps.map((step, at) => `(${at + 1}) ${step.replace(/^\w/, (letter) => letter.toLowerCase())}`).join(', '),
+  });
+  return [option('checklist', 'executive function', text, moment, index)];
+}
+
+function hardWordMoves(lesson: Lesson): (moment: Moment, index: number) => Option[] {
+  const isHard = hardWordTest(lesson);
+  const met = new Set<string>();
+  return (moment, index) => {
+    if (moment.role === 'content' || moment.quote.length > QUOTE_LIMIT || clarity(moment, moment.quote) < UNCLEAR)
+      return [];
+    const fresh = (moment.quote.match(/(?<![\p{L}-])\p{Ll}+(?![\p{L}-])/gu) ?? []).filter(
+      (word) => isHard(word) && !met.has(keyOf(word)),
+    );
+    const words = [...new Map(fresh.map((word) => [keyOf(word), word])).values()].slice(0, MOST_WORDS);
+    if (words.length === 0) return [];
+    words.forEach((word) => met.add(keyOf(word)));
+    const template = words.length > 1 ? HARD_WORD_MOVES.several : HARD_WORD_MOVES.one;
+    const text = fill(template, { words: listOf(words.map((word) => `“${word}”`)) });
+    return [option('words', 'literacy', text, moment, index, 0.4 * words.length)];
+  };
+}
+
+function opening(moment: Moment, index: number): Option[] {
+  const isAsked = moment.role === 'pupil' || /^ask\b/i.test(moment.text);
+  const found = isAsked && /\?|^ask\b/i.test(moment.text) && OPENINGS.find(([question]) => question.test(moment.text));
+  return found ? [option('opening', 'communication', fill(OPENING_MOVE, { opening: found[1] }), moment, index)] : [];
+}
+
+/** A break before a task that starts near the middle of the lesson, unless pupils are already moving. */
+function pauses(moments: readonly Moment[]): Option[] {
+  if (moments.length < LEAST_MOMENTS_FOR_A_BREAK) return [];
+  return moments.flatMap((moment, index) => {
+    const place = index / moments.length;
+    const nearby = moments.slice(Math.max(0, index - 4), index + 3);
+    const previous = moments[index - 1];
+    const startsAPart = moment.heading !== previous?.heading || previous?.role === 'teacher';
+    const isTask =
+      moment.role === 'pupil' &&
+      !moment.quote.includes(':') &&
+      /^\p{Lu}(?!.*\bask the class\b)\S*(?: \S+){6}/u.test(moment.quote) &&
+      moment.directives.some(({ form }) => form === 'order');
+    if (place < 0.3 || place > 0.75 || !startsAPart || !isTask || nearby.some(({ text }) => ON_THE_MOVE.test(text)))
+      return [];
+    return [option('pause', 'attention and movement', BREAK_MOVE, moment, index)];
+  });
+}
+
+export function tailoredOptions(lesson: Lesson, lenses: readonly Lens[]): Option[] {
+  const { moments } = lesson;
+  return [
+    ...[checklist, hardWordMoves(lesson), opening].flatMap((tailor) => moments.flatMap(tailor)),
+    ...pauses(moments),
+  ].filter(
+    ({ lens, text, hit }) => lenses.includes(lens) && text.length <= MOVE_LIMIT && hit.quote.length <= QUOTE_LIMIT,
+  );
+}
