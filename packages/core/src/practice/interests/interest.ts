@@ -40,30 +40,14 @@ export interface Interest {
   world: World;
 }
 
-/** For an interest that the library does not know. It claims nothing, and leaves the details to the student. */
-export function openWorld(name: string): World {
-  const isPlural = /^\S+(?: \S+)?[^sui]s$/.test(name) && !/ics$|^\p{Lu}|ing /u.test(name);
-  const things = isPlural ? name : 'fans of {name}';
+/** What can be said of any interest that the library does not know. Countable things can also stand in a sum. */
+export function openWorld(name: string): Partial<World> & Pick<World, 'title' | 'question'> {
+  const areThings = /^\S+(?: \S+)?[^sui]s$/.test(name) && !/ics$|^\p{Lu}\S* |ing /u.test(name);
   return {
-    things,
-    group: isPlural ? 'collection' : 'club',
-    kindA: isPlural ? `large ${name}` : 'new fans of {name}',
-    kindB: isPlural ? `small ${name}` : 'long-time fans',
-    data: 'five figures that they know about {name}',
-    space: 'an exhibition room about {name}',
-    item: 'a book about {name}',
-    event: 'a show about {name}',
-    device: 'a light-up display about {name}',
-    object: isPlural ? 'one of their favourite {name}' : 'an object that they link with {name}',
-    character: 'an expert on {name}',
-    setting: 'a museum of {name}',
-    process: 'becoming an expert on {name}',
-    debate: 'what the best thing about {name} is',
-    words: 'the names that only a fan would know',
-    mover: 'a trolley of exhibits about {name} being pushed along',
-    display: 'an exhibition themed on {name}, with a stand',
-    format: 'an expert’s guide to {name}',
+    ...(areThings && { things: name, group: 'collection', kindA: `large ${name}`, kindB: `small ${name}` }),
+    data: `five figures to do with ${name}`,
+    debate: `what the best thing about ${name} is`,
     title: 'Resident expert',
-    question: 'What do you wish more people knew about {name}?',
+    question: `What do you wish more people knew about ${name}?`,
   };
 }

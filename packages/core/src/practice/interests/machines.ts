@@ -3,6 +3,32 @@ import type { Interest } from './interest';
 
 export const MACHINES: readonly Interest[] = [
   {
+    id: 'refuse',
+    cue: says('(?:bin|garbage|recycling|rubbish|trash) (?:lorr(?:y|ies)|trucks?)|bins|recycling'),
+    world: {
+      things: 'bins',
+      group: 'street',
+      kindA: 'recycling bins',
+      kindB: 'rubbish bins',
+      data: 'the number of bins on five streets',
+      space: 'a recycling yard',
+      item: 'a model bin lorry',
+      event: 'a bin collection round',
+      device: 'a bin lift',
+      object: 'a bin lorry',
+      character: 'a bin lorry driver',
+      setting: 'a recycling centre',
+      process: 'emptying a bin into the lorry',
+      debate: 'which kind of bin lorry is best',
+      words: 'hopper, crusher, recycle',
+      mover: 'a bin being lifted and tipped',
+      display: 'a collection route, with a stop',
+      format: 'a notice to households',
+      title: 'Route planner',
+      question: 'What do you notice when the lorry comes?',
+    },
+  },
+  {
     id: 'trains',
     cue: says('trains?|railways?|locomotives?|trams?|steam engines?|thomas(?: the tank\\w*(?: engine)?)?'),
     world: {
@@ -108,7 +134,7 @@ export const MACHINES: readonly Interest[] = [
   },
   {
     id: 'cars',
-    cue: says('cars?|motorbikes?|motorcycles?|hot wheels|monster trucks?|number plates|mechanics'),
+    cue: says('cars?|motorbikes?|motorcycles?|hot wheels|monster trucks?|mechanics'),
     world: {
       things: 'vehicles',
       group: 'showroom',
@@ -211,8 +237,34 @@ export const MACHINES: readonly Interest[] = [
     },
   },
   {
+    id: 'lorries',
+    cue: says('trucks?|lorr(?:y|ies)|euro truck\\w*'),
+    world: {
+      things: 'crates',
+      group: 'trailer',
+      kindA: 'full crates',
+      kindB: 'empty crates',
+      data: 'the lengths of five deliveries',
+      space: 'a lorry park',
+      item: 'a model lorry',
+      event: 'a long-distance delivery',
+      device: 'a sat nav',
+      object: 'a lorry',
+      character: 'a lorry driver',
+      setting: 'a freight depot',
+      process: 'planning a delivery',
+      debate: 'which lorry is the best',
+      words: 'trailer, cargo, depot',
+      mover: 'a loaded lorry climbing a hill',
+      display: 'a delivery route, with a stop',
+      format: 'a driver’s log',
+      title: 'Route planner',
+      question: 'Which route or lorry do you like best?',
+    },
+  },
+  {
     id: 'work-vehicles',
-    cue: says('diggers?|trucks?|lorr(?:y|ies)|cranes?|construction|excavators?'),
+    cue: says('diggers?|cranes?|construction|excavators?'),
     world: {
       things: 'crates',
       group: 'trailer',
@@ -264,9 +316,7 @@ export const MACHINES: readonly Interest[] = [
   },
   {
     id: 'emergency',
-    cue: says(
-      'fire ?(?:engines?|trucks?|fighters?)|police|ambulances?|emergency \\w+|paw patrol|lifeboats?|sirens?|fire alarms?',
-    ),
+    cue: says('fire ?(?:engines?|trucks?|fighters?)|police|ambulances?|emergency \\w+|lifeboats?|sirens?|fire alarms?'),
     world: {
       things: 'rescuers',
       group: 'crew',
@@ -397,7 +447,7 @@ export const MACHINES: readonly Interest[] = [
   {
     id: 'streets',
     cue: says(
-      'road signs?|traffic (?:lights?|cones?)|pylons?|roads|motorways?|street ?lights?|drains?|manhole covers?',
+      'road signs?|traffic (?:lights?|cones?)|pylons?|(?:radio|phone) masts?|roads|motorways?|street ?lights?|drains?|manhole covers?',
     ),
     world: {
       things: '{name}',
@@ -411,7 +461,7 @@ export const MACHINES: readonly Interest[] = [
       device: 'a traffic light',
       object: 'one of their favourite {name}',
       character: 'a highways engineer',
-      setting: 'a busy junction',
+      setting: 'a town full of {name}',
       process: 'planning roadworks',
       debate: 'which {name} are the best designed',
       words: 'junction, signal, network',
@@ -424,7 +474,7 @@ export const MACHINES: readonly Interest[] = [
   },
   {
     id: 'military',
-    cue: says('army|military|tanks|soldiers|guns|weapons'),
+    cue: says('army|military|tanks|soldiers|(?<!nerf |water )guns|weapons'),
     world: {
       things: 'supply crates',
       group: 'convoy',

@@ -83,7 +83,7 @@ export const NATURE: readonly Interest[] = [
   {
     id: 'sea-life',
     cue: says(
-      'whales?|dolphins?|fish|octopus\\w*|oceans?|sea (?:life|creatures|animals)|marine \\w+|orcas?|jellyfish|aquariums?|penguins?|mermaids?',
+      'whales?|dolphins?|fish|octopus\\w*|oceans?|sea (?:life|creatures|animals)|marine \\w+|orcas?|jellyfish|aquariums?|penguins?',
     ),
     world: {
       things: 'sea creatures',
@@ -311,7 +311,7 @@ export const NATURE: readonly Interest[] = [
       process: 'setting up a tank',
       debate: 'which reptile or amphibian makes the best pet',
       words: 'scales, gecko, vivarium',
-      mover: 'a gecko climbing glass',
+      mover: 'one of their favourite {name} moving across rock',
       display: 'a reptile house, with a tank',
       format: 'a care sheet',
       title: 'Head keeper',

@@ -138,7 +138,7 @@ export const SPORT: readonly Interest[] = [
   },
   {
     id: 'wheels',
-    cue: says('skateboard\\w*|scooters?|bmx|bikes?|cycling|skating|parkour'),
+    cue: says('skateboard\\w*|scooters?|bmx|bikes?|cycling|skating'),
     world: {
       things: 'tricks',
       group: 'run',

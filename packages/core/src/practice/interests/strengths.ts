@@ -10,7 +10,7 @@ export interface Strength {
 
 export const STRENGTHS: readonly Strength[] = [
   {
-    cue: says('details?|notic\\w+|accura\\w+|precis\\w+|observant|perceptive|careful|sharp'),
+    cue: says('details?|spots|clues|observer|notic\\w+|accura\\w+|precis\\w+|observant|perceptive|careful|sharp'),
     name: 'an eye for detail',
     use: 'ask them to point out one thing that everyone else has missed',
   },
@@ -20,15 +20,16 @@ export const STRENGTHS: readonly Strength[] = [
     use: 'let them lay it out as a plan or model that others can follow',
   },
   {
-    cue: says('memory|remembers?|memori[sz]\\w+|facts|knowledge\\w*|recall|by heart|knows'),
+    cue: says('memory|remembers?|learns|memori[sz]\\w+|facts|knowledge\\w*|recall|by heart|knows'),
     name: 'a strong memory',
     use: 'make them the person to ask when the group needs a key fact',
   },
   {
-    cue: says('draw\\w*|art\\w*|visual\\w*|sketch\\w*'),
-    name: 'drawing',
-    use: 'let them show what they find in quick sketches',
+    cue: says('diagrams?|visual\\w*|maps?'),
+    name: 'visual thinking',
+    use: 'let them keep a diagram of the work for others to follow',
   },
+  { cue: says('draw\\w*|art\\w*|sketch\\w*'), name: 'drawing', use: 'let them show what they find in quick sketches' },
   {
     cue: says('build\\w*|hands|practical|making|makes|fix\\w*|apart|construct\\w*'),
     name: 'practical skill',
@@ -85,7 +86,7 @@ export const STRENGTHS: readonly Strength[] = [
     playful: true,
   },
   {
-    cue: says('energ\\w+|active|sporty|movement|physical\\w*|athletic|co-?ordinat\\w+'),
+    cue: says('energ\\w+|active|sporty|movement|physical\\w*|flexible|athletic|co-?ordinat\\w+'),
     name: 'energy',
     use: 'let them do the job on their feet, moving between people',
     playful: true,
@@ -96,7 +97,7 @@ export const STRENGTHS: readonly Strength[] = [
     use: 'give them unbroken time to do it thoroughly',
   },
   {
-    cue: says('curious|curiosity|questions|research\\w*'),
+    cue: says('curious|curiosity|thoughtful|enthusias\\w+|questions|research\\w*'),
     name: 'curiosity',
     use: 'ask them to bring one question of their own back to the class',
   },

@@ -130,7 +130,7 @@ export const ALGEBRA: readonly Topic[] = [
       'expressions?|like terms|expand\\w* (?:\\w+ )?brackets|factori[sz]\\w+|distributive|algebra\\w*|substitution',
     ),
     unless: says('facial|gene|self|reading|freedom|quadratics?|equations?'),
-    goal: 'write and rearrange expressions, and say what each letter stands for',
+    goal: 'rewrite an expression in an equal form, and check it with a number',
     snag: 'A letter looks like a label, when it stands for a number.',
     words: ['term', 'variable', 'coefficient'],
     choice: 'Let pupils choose what their letters count.',

@@ -41,3 +41,10 @@ export const GRAVE_WAYS: readonly string[] = [
   'Ask how they keep track of all that they know about {interest}. Give dated cards on {topic}, for them to organise with the same system.',
   'Ask what a newcomer to {interest} needs explained first. The student writes a serious beginner’s guide to {topic} on that plan, using {keyWords}.',
 ];
+
+/** For an interest whose particulars only the student knows. */
+export const OPEN_WAYS: readonly string[] = [
+  'Show your first example of {name}, then ask the student to rework it so that it is about {interest}. They supply the details, and you check that the idea still holds.',
+  'Bring three pictures linked to {interest}. The student picks one and builds an example or question on {name} round it, using {keyWords}.',
+  'Have the student make a one-page guide to {name} for someone who loves {interest}, with a comparison or example that such a reader would enjoy.',
+];

@@ -1,29 +1,38 @@
 import { readGoal } from '../../task/goal';
-import { listOf } from '../../text/words';
+import { listOf, wordsOf } from '../../text/words';
 import { ANY_SUBJECT } from './any-topic';
 import type { Placed } from './place';
 import { SUBJECTS } from './subjects';
 
-const LONGEST_MENTION = 80;
+const MOST_MENTION_WORDS = 9;
+const MOST_JOINED_WORDS = 4;
+const MOST_KEY_WORDS = 3;
 const USING =
-  /^(?:(?:to )?use|using|identify(?:ing)?|intro(?:duction)? to|understanding|learning about|(?:compar|play|compos|mak|perform|creat)ing(?= (?:how|why|an?|the|two) )) /i;
+  /^(?:(?:to )?use|using|identify(?:ing)?|intro(?:duction)? to|understanding|learning about|(?:compar|play|compos|mak|perform|creat)ing(?= (?:how|why|an?|the|two|life) )) /i;
 
-/** The teacher's own words for the topic, marked as theirs so that they fit into any sentence. */
-function mention(statement: string): string {
+/** The teacher's own words for the topic, marked as theirs. A long or many-part one would clog every sentence. */
+function mention(statement: string, { concept, backdrop }: Placed): string {
   const words = (readGoal(statement).topic ?? statement).replace(/[“”"]/g, '').replace(USING, '');
-  return words.length <= LONGEST_MENTION ? `“${words}”` : 'today’s topic';
+  const parts = words.split(/[:,] | [–—-] /);
+  const whole = parts.length === 1 || wordsOf(words).length <= MOST_JOINED_WORDS ? parts.join(' ') : undefined;
+  const short = [whole, concept?.term, backdrop?.cue.exec(words)?.[0], ...parts].find(
+    (each) => each && wordsOf(each).length <= MOST_MENTION_WORDS,
+  );
+  return short ? `“${short}”` : 'today’s topic';
 }
 
 export function keyWordsOf({ topic, backdrop, concept }: Placed): readonly string[] {
   if (backdrop && topic.subjects.includes(backdrop.subject)) return backdrop.words;
-  return concept ? [] : (topic.words ?? []);
+  if (!concept) return topic.words ?? [];
+  const related = [...(concept.words ?? []).map(({ word }) => word), ...(concept.seeAlso ?? [])];
+  return [concept.term, ...related].slice(0, MOST_KEY_WORDS);
 }
 
 /** What fills the slots that a topic's texts share. */
 export function particularsOf(placed: Placed, statement: string) {
   const { topic, backdrop } = placed;
   const words = keyWordsOf(placed).map((word) => `“${word}”`);
-  const own = mention(statement);
+  const own = mention(statement, placed);
   return {
     topic: own,
     name: topic.reach || topic.subjects[0] === 'history' ? own : topic.name,

@@ -1,5 +1,6 @@
 // Places what a teacher typed among the library's topics. Only a cue can choose one: meaning breaks ties.
 import type { Kit } from '../../compose/kit';
+import { contentStems } from '../../text/words';
 import { GLOSSARY } from '../glossary';
 import type { Concept } from '../glossary/concept';
 import { lookUp } from '../glossary/look-up';
@@ -20,7 +21,8 @@ const MOST_READ = 600;
 const LABEL_WORDS = 4;
 const LEAST_AGREEMENT = 0.2;
 const SAME_SUBJECT = 0.4;
-const RELEVANT_CONCEPT = 0.45;
+const RELEVANT_CONCEPT = 0.35;
+const CENTRAL_SHARE = 0.51;
 const REACH_BONUS = { narrow: 0.35, broad: 0.2, general: 0 };
 const IN_STATEMENT_BONUS = 0.3;
 const GENRE_BONUS = 0.3;
@@ -57,7 +59,13 @@ function subjectsNamed(text: string): Subject[] {
 
 async function conceptIn(kit: Kit, statement: string, subjects: readonly Subject[]): Promise<Concept | undefined> {
   const { concepts, mentioned, wasRespelt } = lookUp(statement);
-  const terms = wasRespelt ? [] : [...concepts, ...mentioned].map(({ term }) => term);
+  const stems = contentStems(statement);
+  // A term that is only mentioned along the way, like "liquid" in "pressure in liquids", is not the topic.
+  const isCentral = ({ term }: Concept) => {
+    const own = contentStems(term);
+    return own[0] === stems[0] || own.length >= stems.length * CENTRAL_SHARE;
+  };
+  const terms = wasRespelt ? [] : [...concepts, ...mentioned.filter(isCentral)].map(({ term }) => term);
   // "Volume" in a maths lesson is not "volume" in a music lesson.
   const meanings = GLOSSARY.filter(
     ({ term, subject }) =>
@@ -88,7 +96,10 @@ export async function placeTopic(kit: Kit, statement: string, typed: string): Pr
       return (
         topic.subjects.some((each) => named.includes(each)) && (score >= LEAST_AGREEMENT || topic.cue.test(statement))
       );
-    return score >= LEAST_AGREEMENT / 2 && (!MUST_BE_NAMED.includes(subject) || generalFor(subject).cue.test(text));
+    return (
+      score >= (topic.reach ? LEAST_AGREEMENT / 2 : LEAST_AGREEMENT) &&
+      (!MUST_BE_NAMED.includes(subject) || generalFor(subject).cue.test(text))
+    );
   };
   const merit = (topic: Topic, score: number) =>
     score +

@@ -7,7 +7,7 @@ export const SHAPE_AND_MEASURE: readonly Topic[] = [
     subjects: ['maths'],
     name: 'telling the time',
     cue: says(
-      "tell(?:ing)? (?:the )?time|clocks?|timetables?|elapsed time|o['’]clock|time to (?:the nearest|\\d)|half past|quarter (?:past|to)",
+      "tell(?:ing)? (?:the )?time|clocks?|o['’]clock|time to (?:the nearest|\\d)|half past|quarter (?:past|to)",
     ),
     goal: 'read a time and say what each hand or number shows',
     snag: 'One dial carries two scales, and the hour hand sits between the numbers.',
@@ -24,6 +24,28 @@ export const SHAPE_AND_MEASURE: readonly Topic[] = [
     ways: [
       'Ask what time {event} might start and finish. The student draws both times on clock faces and reads them back.',
       'Make a day’s timetable for {character}, with blank clock faces. The student fills them in and works out how long one part lasts.',
+    ],
+  },
+  {
+    id: 'durations',
+    subjects: ['maths'],
+    name: 'timetables and durations',
+    cue: says('timetables?|elapsed time|time intervals?|durations?|24[- ]hour'),
+    goal: 'work out how long something takes, or when it ends',
+    snag: 'Hours have 60 minutes, so column methods fail, and timetables are dense.',
+    words: ['start', 'end', 'duration'],
+    choice: 'Let pupils choose a journey or a day out to plan.',
+    show: 'Draw each problem on a time line, jumping to the next whole hour, and uncover one timetable column at a time.',
+    express: 'Let pupils use a time line, a clock with moving hands or jottings.',
+    opener: 'Ask how long it is from 9:45 to 10:15, and why it is not 70 minutes.',
+    model: 'Mark the start and end on a line, jump to the hour and on, then add the jumps.',
+    practice: 'Pupils find durations and end times, drawing a line for each.',
+    stretch: 'Pupils judge which of two journeys is better, and justify it with times.',
+    check: 'A bus leaves at 2:40 and arrives at 3:25. Ask how long it takes. Look for 45 minutes.',
+    job: 'checks each answer on a time line',
+    ways: [
+      'Ask when {event} might start and end. The student works out how long it lasts on a time line.',
+      'Make a day’s timetable for {character}, with some times missing. The student fills the gaps.',
     ],
   },
   {
@@ -79,7 +101,7 @@ export const SHAPE_AND_MEASURE: readonly Topic[] = [
     name: 'volume and surface area',
     cue: says('volumes?|surface area|cuboids?|prisms?|cylinders?'),
     unless: says('sound|pitch|light|music'),
-    goal: 'calculate the size of a solid and explain what the answer counts',
+    goal: 'calculate a solid’s volume or surface area, with the right units',
     snag: 'A flat drawing hides faces and layers, so the formula has nothing to attach to.',
     words: ['face', 'layer', 'cubic units'],
     choice: 'Let pupils choose a box or container to measure or design.',
@@ -92,8 +114,8 @@ export const SHAPE_AND_MEASURE: readonly Topic[] = [
     check: 'Give one new solid. Pupils calculate, and say why the unit is squared or cubed.',
     job: 'checks the measurements and units on each solid',
     ways: [
-      'Ask the student to sketch a box for {object}, choose its measurements and use them for today’s calculation.',
-      'Give 24 cubes as packing space for {things}. The student builds three different boxes and compares their volumes and faces.',
+      'Ask the student to sketch a container for {things} in the shape of today’s solid, choose its measurements and do today’s calculation.',
+      'Give two designs of today’s solid as packaging for {item}. The student calculates for both, and recommends one.',
     ],
   },
   {

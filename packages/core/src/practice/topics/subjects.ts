@@ -12,14 +12,11 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
       udl: '5.3',
       text: 'Leave the worked example on show with its steps numbered, and let pupils cover it when they are ready.',
     },
-    way: 'Have the student write two problems on {name} that are about {things} or {space}, with worked answers, and swap them with a partner.',
+    way: 'Have the student write two problems like today’s that are about {interest}, with worked answers, and swap them with a partner.',
   },
   science: {
     cue: says('science|biology|bio|chemistry|chem|physics'),
-    engage: {
-      udl: '7.4',
-      text: 'Collect predictions about {name} without names, and treat a changed mind as good science.',
-    },
+    engage: { udl: '7.4', text: 'Collect predictions without names, and treat a changed mind as good science.' },
     scaffold: {
       udl: '5.3',
       text: 'Give the frame “I predict … because …” and a part-labelled diagram, to drop when pupils no longer need them.',
@@ -39,7 +36,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     way: 'Have the student write {format} that uses {name} three times, and underline each one.',
   },
   reading: {
-    cue: says('english(?! (?:civil|channel))|literacy|ELA|language arts|reading'),
+    cue: says('english(?! (?:civil|channel))|literacy|ELA|language arts|guided reading|reading(?= ?$)'),
     engage: {
       udl: '8.3',
       text: 'Let pupils try each idea on one partner before anything is shared, or think it through alone.',
@@ -62,7 +59,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
       udl: '5.3',
       text: 'Let pupils go from the full phrases to first letters to pictures alone, at their own pace.',
     },
-    way: 'Have the student write a short exchange between {character} and a fan, with at least four of today’s phrases.',
+    way: 'Have the student write a short exchange between themselves and {character}, with at least four of today’s phrases.',
   },
   history: {
     cue: says('history|social studies'),
@@ -84,16 +81,13 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     },
     scaffold: {
       udl: '6.3',
-      text: 'Give a part-filled organiser for {name}, so that effort goes on thinking and not on layout.',
+      text: 'Give an organiser with three boxes, “where”, “what” and “why”, and the first one filled in.',
     },
     way: 'Have the student explain {name} in the style of {format}, using {keyWords} correctly.',
   },
   society: {
     cue: says('business|economics|civics|citizenship|social studies|government'),
-    engage: {
-      udl: '7.2',
-      text: 'Ask pupils where {name} touches their own lives, and use one of their examples in the lesson.',
-    },
+    engage: { udl: '7.2', text: 'Use a real, local example of {name}, and collect pupils’ questions about it.' },
     scaffold: {
       udl: '6.3',
       text: 'Give a part-filled organiser with three columns: the term, what it means and an example.',
@@ -101,7 +95,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     way: 'Have the student explain {name} in the style of {format}, using {keyWords} correctly.',
   },
   belief: {
-    cue: says('RE|RS|religious (?:education|studies)'),
+    cue: says("(?<!['’])RE|RS|religious (?:education|studies)"),
     engage: {
       udl: '8.4',
       text: 'Say that people of one faith differ, and that nobody will be asked to speak for a religion.',

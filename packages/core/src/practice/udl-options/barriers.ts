@@ -35,7 +35,9 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'wheelchair',
-    cue: says('wheelchair|mobility|cerebral|crutches|physical(?:ly)? disab\\w+|walker|broken (?:leg|arm)'),
+    cue: says(
+      'wheelchair|mobility|cerebral(?!.*\\b(?:hand|arm))|crutches|physical(?:ly)? disab\\w+|walker|broken (?:leg|arm)',
+    ),
     phrases: ['one wheelchair user'],
     label: 'Access',
     text: 'A task set up only for standing and walking shuts out a pupil who moves differently.',
@@ -46,7 +48,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'hands',
-    cue: says('motor|dyspraxi\\w*|DCD|co-?ordination|scissors|threading|fiddly|grip|cutting'),
+    cue: says('motor|(?:one|left|right) hand|dyspraxi\\w*|DCD|co-?ordination|scissors|threading|fiddly|grip|cutting'),
     phrases: ['fine motor difficulties'],
     label: 'Handling',
     text: 'Small, fiddly equipment tests the hands in place of the goal.',
@@ -123,7 +125,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'writing',
-    cue: says('(?<!essay |extended )writ\\w+|handwriting|dysgraphi\\w*|spelling|recording'),
+    cue: says('(?<!essay |extended )writ\\w+|copying|handwriting|dysgraphi\\w*|spelling|recording'),
     phrases: ['reluctant writers', 'handwriting is slow'],
     label: 'Writing',
     text: 'If writing is the only way to answer, it hides what pupils know.',
@@ -190,8 +192,21 @@ export const BARRIERS: readonly Barrier[] = [
     },
   },
   {
+    id: 'misconception',
+    cue: says(
+      'misconceptions?|(?:some|they|many|pupils|students|children) (?:still |often )?(?:think|believe|assume|just (?!won|don|can))|think that|stereotyp\\w+',
+    ),
+    phrases: ['a misconception about it'],
+    label: 'An idea they already hold',
+    text: 'An idea that pupils already hold will outlast being told otherwise.',
+    option: {
+      udl: '3.1',
+      text: 'Have pupils predict first, then show a case that their idea cannot explain, and ask what they think now.',
+    },
+  },
+  {
     id: 'mix-ups',
-    cue: says('mix\\w* up|confus\\w+|muddl\\w+|misconceptions?|think that'),
+    cue: says('mix\\w* up|confus\\w+|muddl\\w+'),
     phrases: ['they mix up the terms'],
     label: 'Look-alike ideas',
     text: 'Ideas that look alike blur together unless the difference is shown.',
@@ -203,7 +218,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'speaking',
     cue: says(
-      "non-?speaking|non-?verbal|AAC|mutism|mute|shy|stammer\\w*|stutter\\w*|speak(?:ing)?(?= (?:in front|up|aloud|out)|$)|(?:won['’]?t|not) (?:speak|talk)|quiet (?:ones|pupils|students|girls)|presenting",
+      "non-?speaking|(?:non|pre|minimally)[- ]?verbal|AAC|PECS|makaton|mutism|mute|shy|stammer\\w*|stutter\\w*|speak(?:ing)?(?= (?:in front|up|aloud|out)|$)|(?:won['’]?t|not) (?:speak|talk)|quiet (?:ones|pupils|students|girls)|presenting",
     ),
     phrases: ['some will not speak in front of the class'],
     label: 'Answering aloud',
@@ -215,7 +230,9 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'watched',
-    cue: says('perform\\w*|self[- ]conscious|embarrass\\w*|in front of|giggl\\w+|silly comments'),
+    cue: says(
+      "(?:won['’]?t|not) (?:take part|join in|participate)|perform\\w*|self[- ]conscious|embarrass\\w*|in front of|giggl\\w+|silly comments",
+    ),
     phrases: ['some refuse to perform', 'embarrassment'],
     label: 'Being watched',
     text: 'Being watched by classmates can feel too risky to try.',
@@ -249,11 +266,11 @@ export const BARRIERS: readonly Barrier[] = [
     id: 'allergy',
     cue: says('allerg\\w+|asthma|diabet\\w+|epilep\\w+|dietary|medical'),
     phrases: ['allergies'],
-    label: 'Allergies',
+    label: 'Health',
     text: 'Ordinary materials or activities may be unsafe for someone in the class.',
     option: {
       udl: '7.4',
-      text: 'Check each pupil’s health plan against the lesson beforehand, and choose materials that the whole class can use.',
+      text: 'Check each pupil’s health plan against the lesson beforehand, and choose materials and activities that the whole class can use.',
     },
   },
   {
@@ -271,7 +288,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'mess',
-    cue: says('mess\\w*|textures?|sticky|dirty'),
+    cue: says('mess(?:y)?|tactile|textures?|sticky|dirty'),
     phrases: ['one hates messy hands'],
     label: 'Mess and touch',
     text: 'Some textures are too uncomfortable to think through.',
@@ -438,7 +455,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'demands',
-    cue: says('PDA|demand avoid\\w+|refus\\w+|defian\\w+|oppositional'),
+    cue: says('PDA|demand avoid\\w+|(?<!school )refus\\w+|defian\\w+|oppositional'),
     phrases: ['demand avoidance'],
     label: 'Direct demands',
     text: 'A task with only one way in can feel like a threat, and leave “no” as the only choice.',
@@ -447,7 +464,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'groups',
     cue: says(
-      'group ?work|groups|team ?work|social\\w*|partners?|friendships?|argu\\w+(?! about losing)|dominat\\w+|turn[- ]taking|sharing|fall\\w* out',
+      'group ?work|groups|team ?work|social\\w*|partners?|friendships?|argu\\w+(?! about losing)|dominat\\w+|turn[- ]taking|sharing|fall\\w* out|group \\w+',
     ),
     phrases: ['group work falls apart'],
     label: 'Working with others',
@@ -460,14 +477,91 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'number',
     cue: says(
-      'dyscalculi\\w*|number (?:facts|sense|bonds)|times ?tables?|tables facts|numeracy|arithmetic|negative numbers|(?:skip )?count\\w*|maths? (?:skills|facts)|place value',
+      'graph\\w*(?: skills)?|number (?:facts|sense|bonds)|times ?tables?|tables facts|numeracy|arithmetic|negative numbers|(?:skip )?count\\w*|maths?(?: skills| facts|(?= is weak))|place value',
     ),
     phrases: ['shaky times tables', 'weak negative numbers'],
     label: 'Number skills',
     text: 'Today’s idea can be blocked by an earlier skill that is not yet secure: “{words}”.',
     option: {
       udl: '5.3',
-      text: 'Go over “{words}” for two minutes before the task, and leave a number line or fact grid out for anyone.',
+      text: 'Go over “{words}” for two minutes before the task, and leave a worked example of it out for anyone.',
+    },
+  },
+  {
+    id: 'dyscalculia',
+    cue: says('dyscalculi\\w*'),
+    phrases: ['a pupil with dyscalculia'],
+    label: 'Number sense',
+    text: 'Numerals alone carry little meaning for a pupil with dyscalculia.',
+    option: {
+      udl: '3.3',
+      text: 'Show each amount with objects or dots beside its symbol, and leave a number line and a key out for anyone.',
+    },
+  },
+  {
+    id: 'tics',
+    cue: says('tourette\\S*|tics'),
+    phrases: ['a pupil with Tourette’s'],
+    label: 'Tics',
+    text: 'Holding in tics, or being noticed for them, takes attention from learning.',
+    option: {
+      udl: '8.4',
+      text: 'Carry on through tics without comment, and agree a seat and a way to step out with the pupil.',
+    },
+  },
+  {
+    id: 'old-language',
+    cue: says('shakespear\\w+|archaic|old[- ]fashioned|(?:difficult|hard|complex|academic) language|grammar terms'),
+    phrases: ['Shakespearean language'],
+    label: 'Unfamiliar language',
+    text: 'Unfamiliar wording hides ideas that pupils could otherwise handle.',
+    option: {
+      udl: '2.1',
+      text: 'Put a plain-English version beside the original wording, and give the meaning before the term.',
+    },
+  },
+  {
+    id: 'choosing',
+    cue: says('which (?:\\w+ )?to use|where to (?:start|begin)|choos\\w+ (?:the|a|which)|apply\\w*'),
+    phrases: ['they cannot see which method to use'],
+    label: 'Choosing a method',
+    text: 'Knowing each method does not show when to use it.',
+    option: {
+      udl: '6.2',
+      text: 'Give a picture card for each method, and have pupils match questions to cards before solving any.',
+    },
+  },
+  {
+    id: 'late',
+    cue: says('late|pulled out|returning|school refus\\w+|EBSA|part[- ]time'),
+    phrases: ['some arrive late'],
+    label: 'Arriving part-way',
+    text: 'A pupil who arrives late, or after time away, has missed the way in.',
+    option: {
+      udl: '3.1',
+      text: 'Leave the goal and first step on a card at their place, and welcome them without questions.',
+    },
+  },
+  {
+    id: 'excited',
+    cue: says('excit\\w+|spills?|silly with|mess about|safety'),
+    phrases: ['they get excitable with equipment'],
+    label: 'Excitement and equipment',
+    text: 'New equipment draws all the attention, so instructions given after it arrives are lost.',
+    option: {
+      udl: '8.1',
+      text: 'Give the steps before the equipment, allow a minute to explore it safely, and rehearse one stop signal.',
+    },
+  },
+  {
+    id: 'fairness',
+    cue: says('strong feelings|unfair\\w*|injustice|upset\\w*|emotional'),
+    phrases: ['strong feelings about unfairness'],
+    label: 'Strong feelings',
+    text: 'The lesson may stir real feelings, and they need somewhere to go.',
+    option: {
+      udl: '9.2',
+      text: 'Say beforehand what may feel unfair or upsetting, and leave time to talk about it and what could be done.',
     },
   },
   {
@@ -505,7 +599,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'range',
     cue: says(
-      "mixed|range of|wide range|abilit\\w+|attain\\w+|behind|below|levels|IEPs?|SEND?|EHCPs?|504s?|learning (?:difficult|disabilit)\\w+|down['’]?s? syndrome",
+      "mixed|range of|(?:wide|huge|skill) range|experience|abilit\\w+|attain\\w+|behind|below|levels|IEPs?|SEND?|EHCPs?|504s?|learning (?:difficult|disabilit)\\w+|down['’]?s? syndrome",
     ),
     phrases: ['a wide range of attainment'],
     label: 'Different starting points',
@@ -518,14 +612,14 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'interest',
     cue: says(
-      "bor(?:ed|ing)|\\w*motivat\\w+|\\w*engag\\w+|interest\\w*|the point|relevan\\w+|lazy|apath\\w+|don['’]?t care",
+      "bor(?:ed|ing)|\\w*motivat\\w+|\\w*engag\\w+|interest\\w*|the point|relevan\\w+|lazy|apath\\w+|cynic\\w+|don['’]?t care",
     ),
     phrases: ['they find it boring'],
     label: 'Seeing the point',
     text: 'Effort is hard to find when the purpose is not clear.',
     option: {
       udl: '7.2',
-      text: 'Show one real use of {name} at the start, and let pupils supply examples from what they care about.',
+      text: 'Start with one way that this matters outside school, and let pupils add examples from what they care about.',
     },
   },
   {
@@ -543,10 +637,15 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'starting',
-    cue: says('start\\w*|blank page|no ideas|disorgani[sz]ed|executive|independen\\w+|rely on'),
+    cue: says(
+      'start\\w*|blank page|(?:no|out of|thinking of|generating) ideas|disorgani[sz]ed|executive|independen\\w+|rely on',
+    ),
     phrases: ['trouble getting started'],
     label: 'Getting started',
-    text: 'An open task does not show where to begin.',
-    option: { udl: '6.2', text: 'Make the first step tiny and visible, and do it together before pupils carry on.' },
+    text: 'An open task does not show where to begin, or where the next idea will come from.',
+    option: {
+      udl: '6.2',
+      text: 'Do the first small step together, and leave three ideas on show for anyone to borrow.',
+    },
   },
 ];

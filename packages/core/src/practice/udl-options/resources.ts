@@ -36,7 +36,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'fraction \\w+|cubes|counters|base[- ](?:ten|10)|dienes|numicon|cuisenaire|ten frames|number lines?|tiles|coins|clocks|place value \\w+|manipulatives|magnetic letters',
+      'fraction \\w+|cubes|counters|base[- ](?:ten|10)|dienes|numicon|cuisenaire|ten frames|number lines?|tiles|coins|clocks|place value \\w+|manipulatives|lolly sticks|dice|spinners|magnetic letters',
     ),
     option: {
       udl: '3.3',
@@ -52,11 +52,11 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'text ?books?|worksheets?|workbooks?|articles?|texts?|extracts?|letters|handouts?|novels?|copies|sources|books|news',
+      'text ?books?|worksheets?|workbooks?|articles?|texts?|extracts?|letters|handouts?|novels?|copies|sources?|books|news|scripts?|poems?|passages?|brochures?',
     ),
     option: {
       udl: '2.2',
-      text: 'Mark the part of the {resource} that matters most today, and read it aloud before pupils work on it.',
+      text: 'In the {resource}, mark the part that matters most today, and read it aloud before pupils work on it.',
     },
   },
   {
@@ -68,7 +68,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'photos?|photographs|pictures?|images|artefacts|artifacts|maps|atlas\\w*|globes?|models?|samples|specimens|posters?',
+      'photos?|photographs|pictures?(?! cards)|images?|artefacts?|artifacts?|maps?|timetables?|periodic tables?|atlas\\w*|globes?|models?|samples|specimens|posters?',
     ),
     option: { udl: '3.3', text: 'Let pupils look closely at the {resource} before you explain, and again afterwards.' },
   },
@@ -84,11 +84,29 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
     },
   },
   {
-    cue: says('card sorts?|(?:timeline|scenario|sorting|picture|word|flash) ?cards'),
+    cue: says('card sorts?|\\w* ?cards'),
     option: {
       udl: '6.3',
       text: 'Let pupils move and group the {resource} to show their thinking before anything is written.',
     },
+  },
+  {
+    cue: says('dictionar\\w+|thesaur\\w+|word (?:banks?|mats?)|glossar\\w+'),
+    option: {
+      udl: '2.1',
+      text: 'Keep the {resource} on every table for anyone, and take a word from there in your own model.',
+    },
+  },
+  {
+    cue: says('geogebra|desmos|phet|simulations?'),
+    option: {
+      udl: '3.3',
+      text: 'Use {resource} to change one thing at a time, with pupils predicting before each change.',
+    },
+  },
+  {
+    cue: says('puppets|props|figures'),
+    option: { udl: '5.1', text: 'Let pupils show their ideas with the {resource}, with or without speaking.' },
   },
   {
     cue: says('calculators?'),

@@ -1,5 +1,6 @@
 import { UnusableInput, type Draft, type Drafter } from '../../compose/plan';
-import { GRAVE_WAYS } from '../../practice/topics/any-topic';
+import { GRAVE_WAYS, OPEN_WAYS } from '../../practice/topics/any-topic';
+import { lessonFor } from '../../practice/topics/lesson';
 import { particularsOf, practiceFor } from '../../practice/topics/particulars';
 import { placeTopic } from '../../practice/topics/place';
 import { readGoal } from '../../task/goal';
@@ -32,15 +33,20 @@ const plan: Drafter<typeof strengthsInterests> = async (inputs, kit) => {
   if (!lead) throw new UnusableInput(NO_INTEREST);
   const statement = statementIn(inputs.topic);
   const placed = await placeTopic(kit, statement, inputs.topic);
-  const { topic, backdrop } = placed;
+  const { backdrop } = placed;
+  const topic = lessonFor(placed);
   const particulars = particularsOf(placed, statement);
   const isGrave = backdrop?.grave === true;
   const isSolemn = isGrave || topic.subjects.includes('belief');
 
-  const way = (template: string, { name, world }: NamedInterest, at: number): Draft => ({
-    label: at === 0 ? `${capitalise(name)}, ${NO_PREPARATION}` : capitalise(name),
-    text: fill(template, withCapitals({ ...world, ...particulars, interest: name })),
-  });
+  const way = (template: string, { name, world }: NamedInterest, at: number): Draft => {
+    const values = withCapitals({ ...world, ...particulars, interest: name });
+    const hasEverySlot = [...template.matchAll(/\{(\w+)\}/g)].every(([, slot]) => slot! in values);
+    return {
+      label: at === 0 ? `${capitalise(name)}, ${NO_PREPARATION}` : capitalise(name),
+      text: fill(hasEverySlot ? template : OPEN_WAYS[at]!, values),
+    };
+  };
   // Each way in starts from a different interest. The same way through another interest is its spare.
   const ways = (isGrave ? GRAVE_WAYS : [...topic.ways, practiceFor(placed).way].slice(0, WAYS)).map((template, at) =>
     interests.map((_, offset) => way(template, interests[(at + offset) % interests.length]!, at)),
@@ -52,7 +58,7 @@ const plan: Drafter<typeof strengthsInterests> = async (inputs, kit) => {
   const goal = fill(topic.goal, { topic: 'this topic' });
   const choice = interests[1]
     ? `Would you rather bring in ${lead.name} or ${interests[1].name}?`
-    : `Would you like your examples to be about ${lead.world.things}, or something else?`;
+    : `Would you like to try it first with an example about ${lead.name}?`;
   const sign = topic.reach || readGoal(statement).isAction ? '' : ` Look for whether the student can ${goal}.`;
   const unknown = interests.filter(({ id }) => !id).map(({ name }) => `“${name}”`);
 

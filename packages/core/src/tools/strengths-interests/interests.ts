@@ -12,14 +12,14 @@ const DISLIKE =
 const LEAD_IN =
   /^.{0,40}?\b(?:loves?|likes?|enjoys?|into|obsessed with|interested in|fascinated by|fan of|mad (?:about|on)|knows (?:everything|all) about|anything (?:about|to do with)) /i;
 const FILLER =
-  /^(?:(?:also|maybe|mainly|mostly|especially|esp|particularly|really|just|and|his|her|their|watching|playing|collecting|all things|anything) )+/iu;
+  /^(?:(?:also|maybe|mainly|mostly|especially|esp|particularly|really|just|and|watching|playing|collecting|all things|anything) )+/iu;
 const COMPANY = / (?:with (?:his|her|their|my|grand\w+|mum|mom|dad|nan)\b.*|stuff|etc|a lot|at the moment)$/i;
 const BETWEEN = /[,;/\n()+]|\.(?: |$)| but | [–—-] | (?=esp(?:ecially)?\b)/;
 
 export interface NamedInterest {
   /** As the teacher wrote it. */
   name: string;
-  world: World;
+  world: ReturnType<typeof openWorld>;
   /** The library's entry, if it has one. */
   id?: string;
 }
@@ -29,7 +29,14 @@ export function interestNames(text: string): string[] {
     .split(BETWEEN)
     .filter((piece) => !DISLIKE.test(piece) && !isRequest(piece))
     .flatMap((piece) => piece.replace(LEAD_IN, '').split(/(?<!dungeons|kings|\bd) (?:and|&) /i))
-    .map((piece) => beforeRemark(withoutFullStop(piece.trim()).replace(FILLER, '').replace(COMPANY, '')))
+    .map((piece) =>
+      beforeRemark(
+        withoutFullStop(piece.trim())
+          .replace(FILLER, '')
+          .replace(COMPANY, '')
+          .replace(/^(?:his|her) /i, 'their '),
+      ),
+    )
     .filter((name) => /\p{L}/u.test(name) && name.split(' ').length <= MOST_INTEREST_WORDS);
   return [...new Set(names)];
 }

@@ -12,6 +12,7 @@ const CLAUSE_END = /[;()!]|(?<=\?)|\.(?: |$)| but |,(?! ?\d| (?:\S+ ){0,2}\S+(?:
 const ABOUT_SOMEONE = /(?: [–—-] |: )\p{Lu}\p{Ll}+ (?:\p{Ll}+ed|threw|hit|is|has|was|will|can)\b.*/u;
 // “… for Sam” says who it is for, and is no part of what is being learned.
 const FOR_WHOM = /(?:^| )for \p{Lu}\p{Ll}+$/u;
+const WHEN = / (?:(?:this|next) (?:week|term|half[- ]term)|tomorrow|today|at the moment|right now)$/i;
 const MOST_TOPIC_LENGTH = 110;
 
 function topicIn(text: string): string | undefined {
@@ -21,6 +22,7 @@ function topicIn(text: string): string | undefined {
       beforeRemark(withoutLabels(clause))
         .replace(FOR_WHOM, '')
         .replace(TEACHING, '')
+        .replace(WHEN, '')
         .replace(/[ :–—-]+$/, ''),
     )
     .find((clause) => /\p{L}/u.test(clause));

@@ -7,7 +7,7 @@ import { fill } from '../../text/template';
 import { withoutFullStop } from '../../text/words';
 
 const MOST_BARRIERS = 6;
-const SURE = 0.55;
+const SURE = 0.5;
 const NOTHING = /^(?:none|n\/?a|no|nothing|not sure|unsure|\W*)$/i;
 
 export interface Expected {
@@ -25,7 +25,7 @@ const inOwnWords = (barrier: Barrier, words: string): Barrier => ({
 /** The narrowest barrier for each stretch of words that holds a cue. */
 function cuedIn(mention: string): Barrier[] {
   const found: Barrier[] = [];
-  for (const part of mention.split(/ and (?!language)| or | so | who | with | because /)) {
+  for (const part of mention.split(/ and (?!language)| or | so | who | with | because |(?= dislike)/)) {
     const barrier = BARRIERS.find(({ cue }) => cue.test(part));
     if (barrier) found.push(inOwnWords(barrier, barrier.cue.exec(part)![0]));
   }

@@ -62,8 +62,8 @@ it('says when its design is a general one', async () => {
 });
 
 it('brings in the topic’s own definition, misconception and question', async () => {
-  const { definition, watchOut, question } = GLOSSARY.find(({ term }) => term === 'density');
-  const { body } = await plan('density');
+  const { definition, watchOut, question } = GLOSSARY.find(({ term }) => term === 'pressure');
+  const { body } = await plan('pressure');
   for (const fact of [definition.slice(1), watchOut, question]) expect(body).toContain(fact);
 });
 
@@ -79,5 +79,5 @@ it('names every resource, known or not', async () => {
 });
 
 it('says which barrier it has no answer for', async () => {
-  expect((await plan('Magnets', { barriers: 'noise; the boiler judders' })).notes).toContain('“the boiler judders”');
+  expect((await plan('Magnets', { barriers: 'noise; the boiler judders' })).body).toContain('“the boiler judders”');
 });

@@ -1,4 +1,5 @@
 import type { Draft, Drafter, SectionPlan } from '../../compose/plan';
+import { lessonFor } from '../../practice/topics/lesson';
 import { particularsOf, practiceFor } from '../../practice/topics/particulars';
 import { placeTopic } from '../../practice/topics/place';
 import type { Subject } from '../../practice/topics/topic';
@@ -10,7 +11,6 @@ import { ignoringMachineLines } from '../../task/machine-lines';
 import { fill } from '../../text/template';
 import { capitalise, listOf, shorten } from '../../text/words';
 import { readBarriers } from './barriers';
-import { lessonFor } from './facts';
 import { HEADINGS, type udlLessonPlanner } from './form';
 import { aimOf, statementIn } from './goal';
 import { readResources } from './resources';
@@ -29,11 +29,10 @@ const NEXT_STEP =
 
 const answered = ({ label, text, option }: Barrier): Draft => ({ label, text: `${text} See UDL ${option.udl} below.` });
 
-function unanswered(others: readonly string[]): string[] {
+function unanswered(others: readonly string[]): Draft[] {
   const quoted = others.slice(0, MOST_UNANSWERED).map((each) => `“${shorten(each, LONGEST_UNANSWERED)}”`);
-  return quoted.length > 0
-    ? [`The library has nothing for ${listOf(quoted, 'or')}, so ask the pupils concerned what would help.`]
-    : [];
+  const text = `You also mention ${listOf(quoted)}. This plan has no set answer for that, so watch for the point in the lesson where it starts, and ask the pupils concerned which option below would help.`;
+  return quoted.length > 0 ? [{ label: 'To find out', text }] : [];
 }
 
 const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
@@ -76,7 +75,6 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
     notes: [
       ...leftOutNotes(`${inputs.topic}\n${inputs.barriers}`),
       ...(lesson.subjects.length === 0 ? [GENERAL_NOTE] : []),
-      ...unanswered(others),
     ],
     sections: [
       {
@@ -95,6 +93,7 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
         slots: [
           { label: 'In this topic', text: `${lesson.snag} See UDL 2.5 below.` },
           ...(barriers.length > 0 ? barriers.map(answered) : [oneWayToAnswer]),
+          ...unanswered(others),
         ],
       },
       principle('engagement'),

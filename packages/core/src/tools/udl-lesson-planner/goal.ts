@@ -7,7 +7,7 @@ import { withoutFullStop } from '../../text/words';
 
 const QUESTION = /^(?:how|why|what|who|should|was|were|is|did) (?:do|does|did|is|are|was|were|can|we|the|\w+ed)\b|\?$/i;
 const WISH =
-  /^.{0,60}?\b(?:(?:to|will|should) be able to|want (?:them|my \w+(?: \w+)?|the class) to(?! be able)|need to learn(?: how)? to) /i;
+  /^learning (?:how )?to |^.{0,60}?\b(?:(?:to|will|should) be able to|want (?:them|my \w+(?: \w+)?|the class) to(?! be able)|need to learn(?: how)? to) /i;
 
 /** The first sentence that says what is to be learned, without its labels. */
 export function statementIn(text: string): string {

@@ -10,6 +10,8 @@ const AMOUNT =
   /^(?:(?:we have|I have|just|only|an?|the|some|one|two|three|four|five|six|ten|\d+x?|(?:class )?sets? of|lots of|a few|access to|1:1) )+/i;
 const PLACE =
   /\b(?:hall|gym|room|suite|lab|studio|space|grounds|playground|field|garden|kitchen|pool|library|outdoors?|classroom)$/i;
+const HAZARD =
+  /\b(?:acids?|HCl|iodine|chemicals|bunsens?|burners?|kni(?:fe|ves)|woks?|ovens?|hobs?|saws?|needles|glue guns?|kettles?|goggles|water baths?)\b/i;
 const STATIONERY = /^(?:pens?|pencils?|paper|exercise books|usual\b.*|basics?)$/i;
 
 export interface Resources {
@@ -38,6 +40,6 @@ export function readResources(typed: string): Resources {
     ...use.option,
     text: fill(use.option.text, { resource: listOf(names.filter((name) => useOf(name) === use)) }),
   }));
-  const setOut = `Before the task, show how to use the ${listOf(equipment)}, with any safety rule, and let pupils choose a position that works for them.`;
+  const setOut = `Introduce the ${listOf(equipment)} while you model${HAZARD.test(typed) ? ', with the safety rules' : ''}, so that every pupil has seen what to do before their turn.`;
   return { equipment, options: equipment.length > 0 ? [...options, { udl: '4.2', text: setOut }] : options };
 }
