@@ -47,7 +47,7 @@ export function partStep(part: string, medium: 'text' | 'slides' | 'object'): St
   if (isTrimming(part))
     return piece(
       `Add ${named}.`,
-      undefined,
+      /title|heading/i.test(part) ? 'label' : undefined,
       /annotated/i.test(part) ? 30 : /sources|referen|biblio|cited|glossary/i.test(part) ? 7 : 3,
     );
   if (SECTION.test(part) && !A_CLAUSE.test(part))

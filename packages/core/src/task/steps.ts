@@ -169,7 +169,7 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
       found[index] &&
       (isAlone ||
         (found[index].make.length > 1 &&
-          found[index].prepare.length > 0 &&
+          (found[index].prepare.length > 0 || found[index].isActivity) &&
           (!found[index].id.startsWith('any-') || own.length <= 2) &&
           !/^(?:compare|explain|sort|copy)/i.test(own[index]!.text))),
   );

@@ -1,4 +1,5 @@
 import type { Stall } from './demand';
+import { GENERAL_STALLS } from './general-stalls';
 
 /** What a teacher sees when a task stalls, and the demand that it may point to. The most telling signs come first. */
 export const STALLS: readonly Stall[] = [
@@ -44,8 +45,8 @@ export const STALLS: readonly Stall[] = [
     demand: 'managing emotion',
     udl: '7.4',
     lenses: ['executive function'],
-    at: ['cook', 'chop', 'mix'],
-    cue: /\b(?:gags?|smells?|(?:skips?|won't|doesn't|barely|hardly) eat\w*)\b/i,
+    at: ['cook', 'chop', 'mix', 'choose'],
+    cue: /\b(?:without eating|gags?|smells?|(?:skips?|won't|doesn't|barely|hardly) eat\w*)\b/i,
     phrases: [
       'retches at the smell',
       'will not go into the room because of the smell',
@@ -208,6 +209,7 @@ export const STALLS: readonly Stall[] = [
   },
   {
     id: 'not-handing-in',
+    onlyThere: true,
     demand: 'working memory',
     udl: '6.3',
     lenses: ['executive function'],
@@ -416,7 +418,7 @@ export const STALLS: readonly Stall[] = [
     demand: 'time',
     udl: '6.4',
     lenses: ['executive function'],
-    at: ['slides', 'type', 'write', 'draw', 'colour', 'plan'],
+    at: ['slides', 'type', 'label', 'write', 'draw', 'colour', 'plan'],
     cue: /\b(?:fonts?|animations?|transitions and|bubble (?:writing|letters)|borders?|decorat\w+|beautiful|colou?r[- ]cod\w+|(?:on|doing) the title)\b/i,
     phrases: [
       'makes it look lovely with no content',
@@ -433,7 +435,7 @@ export const STALLS: readonly Stall[] = [
     udl: '7.4',
     lenses: ['executive function'],
     at: ['debug', 'code', 'look-and-draw', 'draw', 'correct', 'develop', 'write', 'calculate', 'build'],
-    cue: /\b(?:rips?|ripp\w+|tears? (?:\w+ )?up|scrunch\w*|screws? (?:\w+ )?up|crumpl\w+|rubs? (?:\w+ )?out|eras\w+|delet\w+|scribbl\w+|bins? it|throws? (?:it|\w+ \w+) (?:away|in)|cross\w+ out|mistakes?(?<!careless mistakes|silly mistakes)|gets? (?:\w+ )?wrong)\b/i,
+    cue: /\b(?:rips?|ripp\w+|tears? (?:\w+ )?up|scrunch\w*|screws? (?:\w+ )?up|crumpl\w+|rubs? (?:\w+ )?out|eras\w+|delet\w+|scribbl\w+|bins? it|throws? (?:it|\w+ \w+) (?:away|in)|cross\w+ out|(?:a|any|one|makes?|making|about) mistakes?|gets? (?:\w+ )?wrong)\b/i,
     phrases: [
       'scribbles over it after one error',
       'rubs holes in the page',
@@ -722,19 +724,6 @@ export const STALLS: readonly Stall[] = [
       'Keep the materials out of reach until it is time, and give a job for the wait, such as ticking off each stage as it is shown.',
   },
   {
-    id: 'rushing',
-    isOutcome: true,
-    demand: 'holding back a response',
-    udl: '9.2',
-    lenses: ['executive function'],
-    at: ['skim', 'read', 'answer', 'calculate'],
-    cue: /\b(?:rush\w*|grabs?|guess\w*|without (?:reading|thinking|looking)|(?:doesn't|never|won't) read the|clicks? (?:through|random)|races?)\b/i,
-    phrases: ['finishes in two minutes with wrong answers', 'rushes in without reading', 'guesses to get it over with'],
-    hidden: 'Being finished is the only goal in sight, and nothing builds in a pause to think.',
-    support:
-      'Break it into short runs with a stop after each, and give each stop a job, such as explaining one answer.',
-  },
-  {
     id: 'which-is-which',
     demand: 'working memory',
     udl: '6.3',
@@ -802,7 +791,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.2',
     lenses: ['executive function'],
     at: ['conclude', 'reason', 'develop', 'write', 'peer-check', 'reflect', 'sentence', 'summarise'],
-    cue: /\b(?:(?:just |only )?(?:writes?|says?|puts?) ["“'‘](?!I )[^"”'’]{1,25}["”'’]|one[- ]word|very (?:short|brief)|no (?:detail|explanation|reasons?)|(?:doesn't|can't|never) (?:explain|expand|elaborate|say why)|just (?:describes?|retells?|lists?)|blunt)\b/i,
+    cue: /\b(?:(?:writes?|says?|puts?)(?= ["“]\w+(?: \w+)?["”])|(?:just |only )?(?:writes?|says?|puts?) ["“'‘](?!I )[^"”'’]{1,25}["”'’]|one[- ]word|very (?:short|brief)|no (?:detail|explanation|reasons?)|(?:doesn't|can't|never) (?:explain|expand|elaborate|say why)|just (?:describes?|retells?|lists?)|blunt)\b/i,
     phrases: [
       'writes the bare minimum with no reasons',
       'only states the obvious',
@@ -1246,24 +1235,6 @@ export const STALLS: readonly Stall[] = [
     support: 'Fold or cut the task so that only the first small part shows, and bring the next when that is done.',
   },
   {
-    id: 'losing-the-thread',
-    isOutcome: true,
-    demand: 'working memory',
-    udl: '6.3',
-    lenses: ['executive function'],
-    at: ['carry', 'calculate', 'experiment', 'care', 'measure', 'copy', 'gather', 'pack'],
-    cue: /\b(?:forg[eo]t\w*|los(?:es?|ing|t) (?:\w+ )?(?:place|track|count)|gets? lost|what (?:to do|comes|is|'s) next|what to do|skips?|miss(?:es|ing)? (?:out|steps?|a step|lines?|words)|keeps? asking|only (?:does|gets|remembers) the (?:first|last)|which step)\b/i,
-    phrases: [
-      'asks what to do straight after being told',
-      'does the steps in the wrong order',
-      'misses out parts',
-      'forgets what to do next',
-      'loses their place halfway through',
-    ],
-    hidden: 'There may be more to hold in mind than anyone has written down.',
-    support: 'Put the steps on a strip with a clip to move along, and point to the strip in place of repeating them.',
-  },
-  {
     id: 'needing-to-move',
     demand: 'sustained attention',
     udl: '7.4',
@@ -1279,81 +1250,6 @@ export const STALLS: readonly Stall[] = [
     ],
     hidden: 'This stretch gives the body nothing to do. Moving may be how the pupil keeps going.',
     support: 'Let the movement be, with room to stand or something to hold, and break the stretch every few minutes.',
-  },
-  {
-    id: 'stopping-early',
-    isOutcome: true,
-    demand: 'persistence',
-    udl: '8.2',
-    lenses: ['executive function'],
-    at: ['develop', 'write', 'conclude', 'reason', 'sentence', 'answer', 'calculate', 'repeat'],
-    cue: /\b(?:gives? up|giving up|stops? (?:after|at|when|half)|(?:one|two|a) (?:sentences?|lines?)|says? (?:\S+ ){0,2}(?:done|finished)|half ?way|runs? out of steam|bare minimum|too hard)\b/i,
-    phrases: [
-      'says it is too hard and stops',
-      'does the minimum',
-      'gives up at the first hard part',
-      'writes one sentence and says it is finished',
-    ],
-    hidden: 'The end may look far off, with no way round a hard part.',
-    support:
-      'Show how much is enough, and give a “when stuck” card: look at the example, try the next part, or signal for help.',
-  },
-  {
-    id: 'not-starting',
-    isOutcome: true,
-    demand: 'starting',
-    udl: '6.2',
-    lenses: ['executive function'],
-    at: ['ideas', 'first-line', 'choose', 'write', 'sentence', 'plan', 'compose'],
-    cue: /\b(?:(?:\w+n't|not|never|to|get|gets|getting|before|at|slow|trouble|hard) (?:\w+ )?(?:start\w*|begin\w*)|starting|blank|get going|(?:title|date) (?:and |then )+(?:stops|nothing)|stares?|staring|nothing (?:written|down|on)|sharpen\w*|freez\w+|just sits|sits (?:there|and|with)|does nothing|waits? (?:for|until)|toilet|bathroom|(?:doesn't|won't|can't) (?:start|begin))\b/i,
-    phrases: [
-      'finds other things to do instead of beginning',
-      'has written nothing after ten minutes',
-      'avoids getting going',
-      'does not get started',
-      'stares at a blank page',
-      'sits and waits until an adult comes',
-    ],
-    hidden: 'The first move may be too big or too open to see.',
-    support:
-      'Make the first move of this step tiny and do it together, then name the next one and say when you will be back.',
-  },
-  {
-    id: 'out-of-time',
-    isOutcome: true,
-    demand: 'time',
-    udl: '6.4',
-    lenses: ['executive function'],
-    at: ['dress', 'travel', 'copy', 'write', 'develop', 'answer'],
-    cue: /\b(?:never gets (?:past|to|beyond)|r[ua]ns? out of time|too long|spends? (?:\w+ ){1,3}on|(?:never|doesn't|not) finish\w*|(?:always|the) last|slow\w*|late|ages|forever|still (?:in|on|not) \w+|everyone (?:else )?(?:has|is))\b/i,
-    phrases: [
-      'is still on the first part when the others finish',
-      'takes much longer than everyone else',
-      'runs out of time',
-      'is always the last to finish',
-    ],
-    hidden: 'The time allowed may be less than the steps need, and nothing shows how it is passing.',
-    support:
-      'Find out on a calm day how long each step really takes. Show those minutes beside the steps, and give a head start or less to do.',
-  },
-  {
-    id: 'drifting',
-    isOutcome: true,
-    demand: 'sustained attention',
-    udl: '7.4',
-    lenses: ['executive function'],
-    at: ['quiet-read', 'listen', 'read', 'answer'],
-    cue: /\b(?:drift\w*|distract\w*|wander\w*|off[- ]task|daydream\w*|chat\w*|los(?:es?|ing) (?:focus|interest|concentration)|zon(?:es?|ing) out|out of the window|doodl\w+|pretend\w*|flick\w*)\b/i,
-    phrases: [
-      'talks to friends instead of working',
-      'gets distracted by other things',
-      'looks around the room',
-      'drifts off after a few minutes',
-      'wanders around the room',
-    ],
-    hidden: 'Other things may pull harder than this step, which shows little sign of progress.',
-    support:
-      'Mark a near finish line, with something to go to when it is reached, and give a quiet cue in place of a spoken reminder.',
   },
   {
     id: 'changing',
@@ -1402,23 +1298,5 @@ export const STALLS: readonly Stall[] = [
     hidden: 'Joking may be a way to cope with a step that feels exposed or has little structure.',
     support: 'Give each pupil a set part and a short, clear goal for this step, and offer a less visible role.',
   },
-  {
-    id: 'distress',
-    isOutcome: true,
-    demand: 'managing emotion',
-    udl: '7.4',
-    lenses: ['executive function'],
-    at: ['build', 'calculate', 'develop', 'write'],
-    cue: /\b(?:cr(?:y|ies|ying)|tears|upset|meltdowns?|melts? down|angry|frustrat\w+|anxious|panic\w*|shuts? down|head (?:down|on)|refus\w+|under the (?:table|desk)|(?:runs|walks|storms) (?:out|off)|throws)\b/i,
-    phrases: [
-      'becomes very distressed',
-      'says they hate it and will not do it',
-      'gets upset',
-      'puts their head down',
-      'walks out of the room',
-    ],
-    hidden: 'Something about this step may feel too hard or too uncomfortable, with no easy way to say so.',
-    support:
-      'Ask at a calm time which part is worst, offer a smaller or different way to do that part, and agree a break signal.',
-  },
+  ...GENERAL_STALLS,
 ];

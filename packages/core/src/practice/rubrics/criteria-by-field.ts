@@ -435,7 +435,7 @@ export const CRITERIA_BY_FIELD: readonly (Criterion & { cue: RegExp; field?: Fie
     cue: /\b(?:accura\w+|aim\w*|pass\w*|shoot\w*|throw\w*)\b/i,
     levels: [
       'Sends it towards a large, near target',
-      'Reaches a still partner or target in some tries',
+      'Sometimes finds a partner who is standing close',
       'Reaches the partner or target in most tries',
       'Reaches a moving or distant target by changing force or angle',
     ],

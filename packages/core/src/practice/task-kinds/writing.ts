@@ -96,7 +96,7 @@ export const WRITING = [
     picture: 'memo',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
-    cue: /\bessay\b|\bcoursework\b|\b(?:\d\d|[89])[- ]mark(?:er| question| answer)\b|\bwords (?:on|about) (?:whether|why|how)\b|\bto what extent\b|\bhow far (?:do|was|were|did|is)\b|\b(?:evaluate|assess|discuss) the (?:impact|importance|significance|view|causes|role)\b|\bbalanced argument\b|\bdiscussion text\b|\bextended (?:answer|response)\b/i,
+    cue: /\bessay\b|\bcoursework\b|\bDBQ\b|\b(?:\d\d|[89])[- ]mark(?:er| question| answer)\b|\bwords (?:on|about) (?:whether|why|how)\b|\bto what extent\b|\bhow far (?:do|was|were|did|is)\b|\b(?:evaluate|assess|discuss) the (?:impact|importance|significance|view|causes|role)\b|\bbalanced argument\b|\bdiscussion text\b|\bextended (?:answer|response)\b/i,
     phrases: [
       'write an essay answering the question',
       'to what extent do you agree with this statement',

@@ -1,5 +1,5 @@
 // Places what the teacher saw on a step, and names the demand that it may point to.
-import { CUE_BONUS, similarity, type Kit } from '../../compose/kit';
+import { similarity, type Kit } from '../../compose/kit';
 import type { Load, Stall } from '../../practice/demands/demand';
 import { STALLS } from '../../practice/demands/stalls';
 import { contentStems, wordSet } from '../../text/words';
@@ -52,7 +52,7 @@ const usualPlaces = ({ at }: Stall, steps: readonly RatedStep[]) =>
 const possibleIn = (steps: readonly RatedStep[]) =>
   STALLS.filter((stall) => !stall.onlyThere || usualPlaces(stall, steps).length > 0);
 
-/** A telling word first, then a close likeness; then a general sign. */
+/** A telling word first, then a general sign, then a close likeness. */
 async function stallIn(kit: Kit, account: string, steps: readonly RatedStep[]): Promise<Stall | undefined> {
   const ranked = await kit.rank(possibleIn(steps), account);
   const cued = possibleIn(steps).flatMap((stall) => ranked.find(({ entry, cued }) => entry === stall && cued) ?? []);
@@ -64,8 +64,7 @@ async function stallIn(kit: Kit, account: string, steps: readonly RatedStep[]): 
     ({ entry, score, cued }) => !cued && score >= (isAtHome(entry) ? SURE_STALL : SURE_ANYWHERE),
   );
   const general = cued.find(({ entry }) => entry.isOutcome);
-  const isLikeBetter = like && (!general || (!like.entry.isOutcome && like.score > general.score - CUE_BONUS));
-  return (closer ?? first ?? (isLikeBetter ? like : general))?.entry;
+  return (closer ?? first ?? general ?? like)?.entry;
 }
 
 /** The step that the account is plainly about although they share no word. */
@@ -94,8 +93,7 @@ async function place(kit: Kit, steps: readonly RatedStep[], account: string, sta
     ? named
     : (usual ?? named ?? (account && (!stall || stall.isOutcome) ? await stepLike(kit, account, steps) : undefined));
   const step =
-    placed ??
-    (stall?.demand === 'starting' ? (steps.find(({ own, piece }) => own || piece) ?? steps[0]!) : heaviest(steps)!);
+    placed ?? (stall?.demand === 'starting' ? (steps.find(({ own }) => own) ?? steps[0]!) : heaviest(steps)!);
   return { step, load: stall ?? step.usual, isPlaced: placed !== undefined };
 }
 
