@@ -8,7 +8,7 @@ const OPENS_WITH_I =
   /^(?:(?!(?:he|she|they|said|says|shouted|told|when|while|because)\b)[\w,]+ ){0,6}I\b(?!['’]m (?:stupid|dumb))/i;
 const I_AFTER_A_LEAD = /^(?:when|while|because)\b(?:.{0,60}? | )I (?!was\b|am\b)/i;
 const SOMEONE_ELSE =
-  /^(?:(?:the|a|an|my|our|his|her|their) )?(?:\w+ )?(?:TA|aide|assistant|teacher|colleague|head|principal|driver|mum|mom|dad|parents?|staff|adults?|others|everyone|classmates|peers|class|other \w+|another (?:girl|boy|child|pupil|student))\b(?!['’]s)(?! (?:\w+ )?(?:says?|said|reports?|tells?|told))/i;
+  /^(?:(?:the|a|an|my|our|his|her|their) (?:\w+ )?|(?:taxi|bus|lunch|supply|some|most) )?(?:TA|aide|assistant|teacher|colleague|head|principal|driver|mum|mom|dad|parents?|staff|adults?|others|everyone|classmates|peers|class|other \w+|another (?:girl|boy|child|pupil|student))\b(?!['’]s)(?! (?:\w+ )?(?:says?|said|reports?|tells?|told))/i;
 const WHAT_THEY_DID =
   /\b(?:for (?=\w+ing\b)|(?:saw|caught|found|heard) (?=h(?:im|er)\b)|(?:when|after|as) (?=s?he\b))(.*)/i;
 

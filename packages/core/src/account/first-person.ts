@@ -138,7 +138,7 @@ export function firstPersonVoice(account: string, surely = ''): (sentence: strin
     if (isThey && !earlier) text = text.replace(/^they\b/i, 'I').replace(/\btheir\b/gi, 'my');
     return capitalise(
       agree(text)
-        .replace(/\bI am got\b/, 'I have got')
+        .replace(/\bI am (?=got\b|been\b|never\b|had\b)/, 'I have ')
         .replace(/^(?:the class|children|pupils|students) will\b/i, 'We will'),
     );
   };

@@ -4,13 +4,12 @@ import type { Pattern, Setting } from '../practice/patterns/pattern';
 import { SETTINGS } from '../practice/patterns/settings';
 import { sentencesOf } from '../text/sentences';
 import { pupilClauses } from './actors';
-import { likenessTo, type Likeness } from './likeness';
+import { likenessTo } from './likeness';
 import { cueIn } from './match';
 
-/** How far down the ranking a pattern may be and still count. */
-const PLACES = { danger: Infinity, unsafeReaction: 40, reaction: 30, exact: 9, general: 6, hinted: 3 };
-const SURE_WITHOUT_CUE = 0.46;
-const SURE_WITH_HINT = 0.26;
+/** Added to how alike an account and a pattern sound. A cue alone can be an accident of wording. */
+const WEIGHTS = { named: 0.24, around: 0.14, hinted: 0.08, reaction: -0.2, general: -0.08, explainsAll: 0.05 };
+const LEAST = { named: 0.39, unnamed: 0.46, reaction: 0.05 };
 const EXCEPTION =
   /\b(?:fine|ok|okay|happy|great|settled|never(?: happens)?|doesn['’]t happen|loves|enjoys|good|well|not) (?:\w+ ){0,2}$/i;
 const SPEECH = /["“][^"”]{0,300}["”]/g;
@@ -27,30 +26,6 @@ export interface Patterns {
   concern?: Pattern;
 }
 
-/** Lower comes first: danger, then what says why, then what says only how it looked. */
-function precedence({ urgent, reaction, explainsAll, general }: Pattern): number {
-  if (reaction) return urgent ? 4 : 5;
-  return urgent ? 0 : explainsAll ? 1 : general ? 3 : 2;
-}
-
-/** A cue alone can be an accident of wording, so the account has to sound like the pattern as well. */
-function lowestPlace({ urgent, reaction, general }: Pattern): number {
-  if (urgent) return reaction ? PLACES.unsafeReaction : PLACES.danger;
-  return reaction ? PLACES.reaction : general ? PLACES.general : PLACES.exact;
-}
-
-function patternsIn(account: string, ranked: Likeness<Pattern>[]) {
-  const theirs = pupilClauses(account);
-  const sentences = sentencesOf(account);
-  // "The driver gets cross" is nobody's overload.
-  const isNamed = ({ reaction, cue }: Pattern) => (reaction ? theirs : sentences).some((words) => cueIn(cue, words));
-  const [nearest] = ranked;
-  return {
-    named: ranked.flatMap(({ entry }, place) => (place < lowestPlace(entry) && isNamed(entry) ? entry : [])),
-    alike: nearest && nearest.score >= SURE_WITHOUT_CUE && !nearest.entry.urgent ? nearest.entry : undefined,
-  };
-}
-
 const withoutWishes = (text: string) =>
   sentencesOf(text)
     .filter((sentence) => !isWish(sentence))
@@ -60,30 +35,43 @@ const withoutWishes = (text: string) =>
 export const findConcern = (text: string): Pattern | undefined =>
   PATTERNS.find(({ passOn, cue }) => passOn && sentencesOf(text).some((sentence) => cueIn(cue, sentence)));
 
+/** A pattern that says why beats one that says only how it looked. */
+const standing = ({ reaction, general, explainsAll }: Pattern) =>
+  reaction ? WEIGHTS.reaction : general ? WEIGHTS.general : explainsAll ? WEIGHTS.explainsAll : 0;
+
 /** `context` can say what sets a pattern off or raise a concern, but the account says what the pattern is. */
 export async function findPatterns(kit: Kit, account: string, context = ''): Promise<Patterns> {
   const rank = await likenessTo(kit, PATTERNS);
   const told = withoutWishes(account);
-  const ranked = await rank(context.trim() ? `${told}\n${context}` : told);
-  const { named, alike } = patternsIn(told, context.trim() ? await rank(told) : ranked);
-  const around = patternsIn(context, ranked).named;
-  const concern = findConcern(`${account}\n${context}`);
-  const ordered = (patterns: Pattern[]) =>
-    patterns.filter(({ passOn }) => !passOn).sort((a, b) => precedence(a) - precedence(b));
-  const isExplained = named.some(({ reaction, passOn, general }) => !reaction && !passOn && !general);
-  const causes = around.filter(
-    ({ reaction, general, explainsAll, urgent }) => !reaction && (explainsAll || urgent || (!isExplained && !general)),
-  );
-  const hinted = ranked
-    .slice(0, isExplained ? 0 : PLACES.hinted)
-    .find(({ entry, score }) => score >= SURE_WITH_HINT && cueIn(entry.hint, `${told}\n${context}`))?.entry;
-  const [main = ordered(around)[0]] = ordered(
-    [...named, ...causes, alike, hinted].filter((each) => each !== undefined),
-  );
-  const reaction = ordered(named).find(
-    (pattern) => pattern.reaction && pattern !== main && !pattern.within?.includes(main!.id),
-  );
-  return { main, reaction, concern };
+  const whole = `${told}\n${context}`.trim();
+  const inContext = new Map((await rank(whole)).map(({ entry, score }) => [entry, score]));
+  const [theirs, sentences, around] = [pupilClauses(told), sentencesOf(told), sentencesOf(context)];
+  const isIn = (pieces: string[], cue?: RegExp) => pieces.some((words) => cueIn(cue, words));
+
+  const weighed = (await rank(told))
+    .filter(({ entry }) => !entry.passOn)
+    .map(({ entry, score }) => {
+      // "The driver gets cross" is nobody's overload.
+      const isNamed = isIn(entry.reaction ? theirs : sentences, entry.cue);
+      const isAround = !entry.reaction && isIn(around, entry.cue);
+      const words = isNamed ? WEIGHTS.named : isAround ? WEIGHTS.around : cueIn(entry.hint, whole) ? WEIGHTS.hinted : 0;
+      const likeness = (score + inContext.get(entry)!) / 2;
+      return { entry, isNamed, isAround, likeness, weight: likeness + words };
+    })
+    .filter(({ entry, isNamed, isAround }) => isNamed || isAround || !entry.urgent)
+    .sort((a, b) => b.weight + standing(b.entry) - a.weight - standing(a.entry));
+
+  const danger = weighed.find(({ entry }) => entry.urgent && !entry.reaction)?.entry;
+  const reactions = weighed
+    .filter(({ entry, isNamed, likeness }) => entry.reaction && isNamed && (entry.urgent || likeness >= LEAST.reaction))
+    .map(({ entry }) => entry)
+    .sort((a, b) => Number(b.urgent ?? false) - Number(a.urgent ?? false));
+  const best = weighed.find(
+    ({ isNamed, isAround, weight }) => weight >= (isNamed || isAround ? LEAST.named : LEAST.unnamed),
+  )?.entry;
+  const main = danger ?? (best?.reaction ? (reactions[0] ?? best) : (best ?? reactions[0]));
+  const reaction = reactions.find((pattern) => pattern !== main && !pattern.within?.includes(main!.id));
+  return { main, reaction, concern: findConcern(`${account}\n${context}`) };
 }
 
 /** The times and places named, in the order written, leaving out those where things go well or that add nothing. */

@@ -18,6 +18,47 @@ function coversHazard({ name, phrases, steps, adapt }: Skill, text: string): boo
   return !hazard || contentStems(hazard).every((word) => known.includes(word));
 }
 
+const OPPOSITES: readonly (readonly [RegExp, RegExp])[] = [
+  [/\b(?:before|for swim\w*)\b/i, /\bafter\b/i],
+  [
+    /\b(?:put\w* (?:\w+ ){0,2}on|do\w* up|fasten\w*|tying|zipping|buttoning)\b/i,
+    /\b(?:tak\w+ (?:\w+ ){0,2}off|remov\w+|undo\w*|un(?:zip|button|fasten|t[iy])\w*)\b/i,
+  ],
+  [/\bpack(?:ing)?\b/i, /\bunpack\w*/i],
+  [/\bload\w*/i, /\b(?:unload|empty)\w*/i],
+  [/\blog\w* (?:in|on)/i, /\blog\w* (?:out|off)/i],
+  [/\b(?:add\w*)\b/i, /\b(?:subtract|multipl|divid)\w*/i],
+];
+
+/** Doing and undoing sound alike to an embedder, and their steps run in opposite orders. */
+const isReverse = ({ name }: Skill, text: string) =>
+  OPPOSITES.some((pair) =>
+    [pair, [...pair].reverse()].some(
+      ([asked, other]) => asked!.test(text) && !other!.test(text) && other!.test(name) && !asked!.test(name),
+    ),
+  );
+
+const NAME_WORDS = new Set(SKILLS.flatMap(({ name }) => contentStems(name)));
+const ANY_ACTION = new Set(contentStems('use make do get put take go off learn how school adult'));
+const WORDS_THAT_NAME = 2;
+
+const wordsOfSkill = ({ name, phrases, steps }: Skill) =>
+  new Set(contentStems([name, ...phrases, ...steps.map(([step]) => step)].join(' ')));
+
+/** "Subtracting fractions" is not column subtraction: its opening words name something that the skill never mentions. */
+function namesAnother(skill: Skill, text: string): boolean {
+  const known = wordsOfSkill(skill);
+  const opening = contentStems(text.replace(/^[^:]{0,40}: /, '')).filter((word) => !ANY_ACTION.has(word));
+  return opening.slice(0, WORDS_THAT_NAME).some((word) => NAME_WORDS.has(word) && !known.has(word));
+}
+
+/** Whether the skill accounts for every word of the request. */
+export const coversWords = (skill: Skill, text: string): boolean =>
+  contentStems(text).every((word) => word.length < 3 || wordsOfSkill(skill).has(word));
+
 export async function findSkill(kit: Kit, text: string): Promise<Skill | undefined> {
-  return (await fitting(kit, SKILLS, text, BAR)).find(({ entry }) => coversHazard(entry, text))?.entry;
+  const fits = (await fitting(kit, SKILLS, text, BAR)).filter(
+    ({ entry }) => coversHazard(entry, text) && !isReverse(entry, text) && !namesAnother(entry, text),
+  );
+  return (fits.find(({ entry, cued }) => cued && coversWords(entry, text)) ?? fits[0])?.entry;
 }

@@ -8,8 +8,10 @@ export const CROSSED_WIRES: readonly Pattern[] = [
       'takes over group work and tells everyone what to do',
       'redid the others’ work because it was wrong',
       'has to control the game',
+      'bosses everyone in group projects',
+      'does it all himself in pair work',
     ],
-    cue: /\b(?:boss|control\w* (?:the |every )?(?:game|play|group)|(?:tak\w+|took) over\b|tell\w* (?:everyone|others|them) (?:what|how) to|(?:his|her|their) (?:own )?(?:way|rules|idea)s? (?:or|isn|is not|aren))/i,
+    cue: /\b(?:boss|control\w* (?:the |every )?(?:game|play|group)|(?:tak\w+|took) over\b|tell\w* (?:everyone|others|them) (?:what|how) to|(?:his|her|their) (?:own )?(?:way|rules|idea)s? (?:or|isn|is not|aren)|does (?:it all|everything) (?:him|her)self|won['’]?t let (?:his|her|the) (?:partner|group|others))/i,
     title: 'Taking charge of the group',
     framing:
       'Taking charge can be a way to make other people predictable, and often shows how much the result matters to the student.',
@@ -43,8 +45,10 @@ export const CROSSED_WIRES: readonly Pattern[] = [
       'reports every rule that others break',
       'pointed out my mistake twice',
       'corrected my spelling on the board',
+      'corrected me on a date in front of the class',
+      'tells on everyone',
     ],
-    cue: /\b(?:correct(?:s|ed|ing) (?:other|me\b|my\b|the t|every|teach|staff|class|adult|peer|people)|tell\w* (?:tales|on)\b|tattl|snitch|report\w* (?:\w+ ){0,3}(?:rule|other|class)|polic(?:es|ing) |point\w* out (?:\w+ ){0,2}(?:mistake|error)|told me (?:I was|it was|that I was) wrong)/i,
+    cue: /\b(?:correct(?:s|ed|ing) (?:other|me\b|my\b|the t|every|teach|staff|class|adult|peer|people)|tell\w* (?:tales|on)\b|tattl|snitch|report\w* (?:\w+ ){0,3}(?:rule|other|class)|polic(?:es|ing) |point\w* out (?:\w+ ){0,2}(?:mistake|error)|told me (?:I was|it was|that I was) wrong|tells me (?:every time|whenever))/i,
     title: 'Needing things to be right',
     framing:
       'Caring about accuracy and rules is a strength. Pointing out an error is often meant as help, with no thought of rank.',
@@ -74,8 +78,9 @@ export const CROSSED_WIRES: readonly Pattern[] = [
       'makes blunt comments about how people look',
       'told a classmate her drawing was bad',
       'says whatever he thinks and hurts feelings',
+      'comments loudly on people’s weight',
     ],
-    cue: /\b(?:blunt|no filter|tactless|(?:personal|inappropriate|hurtful|rude) (?:comments?|remarks?|questions?)|comments? (?:on|about) (?:\w+['’]?s? ){0,2}(?:appearance|weight|looks|bodies|smell)|t(?:old|ells) (?:\w+ ){1,3}(?:that )?(?:s?he|they|her \w+|his \w+|their \w+) (?:was|is|are|were|smell\w*) ?(?:fat|ugly|bad|rubbish|boring))/i,
+    cue: /\b(?:blunt|no filter|tactless|(?:personal|inappropriate|hurtful|rude) (?:comments?|remarks?|questions?)|comments? (?:on|about) (?:\w+['’]?s? ){0,2}(?:appearance|weight|looks|bodies|smell)|t(?:old|ells) (?:\w+ ){1,3}(?:that )?(?:s?he|they|her \w+|his \w+|their \w+) (?:was|is|are|were|smell\w*) ?(?:fat|ugly|bad|rubbish|boring)|personal questions)/i,
     title: 'Saying it straight',
     framing:
       'Words can hurt without being meant to. The student may be reporting what they notice, in a setting where the rules about that are unspoken.',
@@ -134,7 +139,12 @@ export const CROSSED_WIRES: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'nervous-laugh',
-    phrases: ['laughs when being told off', 'smirks when someone is hurt', 'giggles at serious moments'],
+    phrases: [
+      'laughs when being told off',
+      'smirks when someone is hurt',
+      'giggles at serious moments',
+      'grinned while I was reprimanding him',
+    ],
     cue: /\b(?:(?:laugh|smirk|giggl|grin|smil)\w* (?:when|while|whenever|if|at serious|in my face)|(?:s?he|they) (?:just )?(?:started |began )?(?:laugh(?:ed|ing)|smirk\w+|giggl\w+|grinn\w+)(?! (?:with|along)))/i,
     title: 'When the face does not match',
     framing:
@@ -166,6 +176,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
       'will not look at me when I talk to him',
       'avoids eye contact with adults',
       'looked at the floor while I was speaking',
+      'stared at the floor when I spoke to her',
     ],
     cue: /\b(?:(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?(?:even )?(?:look at (?:me|us|adults|people|staff)|make eye)|(?:no|avoids?|poor) eye contact|look\w* (?:at the floor|away) (?:when|while))/i,
     title: 'Listening while looking away',
@@ -197,7 +208,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
       'put items in her pocket and denied it',
       'steals pens and rubbers',
     ],
-    cue: /\b(?:steal|stole|theft|(?:tak\w+|took) (?:\w+ ){0,2}(?:things|items|objects|belongings|money)|in(?:to)? (?:his|her|their) pockets?(?<!hands in \w+ pockets?)|pocket(?:s|ed|ing) |go(?:ne|ing)? missing)/i,
+    cue: /\b(?:steal|stole|theft|(?:tak\w+|took) (?:\w+ ){0,2}(?:things|items|objects|belongings|money)|in(?:to)? (?:his|her|their) pockets?(?<!hands in \w+ pockets?)|pocket(?:s|ed|ing) |go(?:ne|ing)? missing|in (?:his|her) (?:bag|tray)(?<=(?:find|found)[^.]{0,80}))/i,
     title: 'Keeping other people’s things',
     framing:
       'Taking things can be about how they feel, wanting something of one’s own or a hand that is faster than thought. Others need their things back, and that can happen without shame.',
@@ -254,8 +265,14 @@ export const CROSSED_WIRES: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'left-out',
-    phrases: ['was picked last for teams', 'nobody would be her partner', 'the others will not let him play'],
-    cue: /\b(?:(?:picked|chosen) last|last to be (?:picked|chosen)|(?:nobody|no one) (?:\w+ )?(?:want|pick|chose|would)\w* (?:to (?:work|play|sit|be) |be )?(?:with )?(?:him|her|them|me|his)|(?:is|was|being|gets|got) (?:left out|excluded (?:by|from (?:the )?(?:game|group)))|without a (?:partner|group)|(?:won['’]?t|wouldn['’]?t) let (?:him|her|them) (?:play|join)|(?:didn['’]?t|don['’]?t) (?:need|want) (?:him|her))/i,
+    phrases: [
+      'was picked last for teams',
+      'nobody would be her partner',
+      'the others will not let him play',
+      'the group said they did not need him',
+      'was the only one without a partner',
+    ],
+    cue: /\b(?:(?:picked|chosen) last|last to be (?:picked|chosen)|(?:nobody|no one) (?:\w+ )?(?:want|pick|chose|would)\w* (?:to (?:work|play|sit|be) |be )?(?:with )?(?:him|her|them|me|his)|(?:is|was|being|gets|got) (?:left out|excluded (?:by|from (?:the )?(?:game|group)))|without a (?:partner|group)|(?:won['’]?t|wouldn['’]?t) let (?:him|her|them) (?:play|join)|(?:didn['’]?t|don['’]?t) (?:need|want) (?:him|her)|(?:nobody|no one) likes (?:him|her|me))/i,
     title: 'Being left out',
     framing:
       'Being unchosen in public hurts, and it is rarely the first time. The way that groups are made is the thing to change.',
@@ -288,8 +305,10 @@ export const CROSSED_WIRES: readonly Pattern[] = [
       'gets upset when her best friend plays with someone else',
       'follows one classmate everywhere',
       'is possessive of a friend',
+      'copies everything her friend does and panics when she is away',
+      'will not let his friend play with anyone else',
     ],
-    cue: /\b(?:possessive|(?:friend|classmate)\b[^.]{0,30}(?:plays?|sits?|works?|talks?) (?:with|to) (?:any|some|an)?(?:one else|other)|follows? (?:one|a|another|the same) (?:\w+ )?(?:girl|boy|child|classmate|friend|pupil|student|peer))/i,
+    cue: /\b(?:possessive|(?:friend|classmate)\b[^.]{0,30}(?:plays?|sits?|works?|talks?) (?:with|to) (?:any|some|an)?(?:one else|other)|follows? (?:one|a|another|the same) (?:\w+ )?(?:girl|boy|child|classmate|friend|pupil|student|peer)|friend is (?:away|off|absent)|cop\w+ everything (?:his|her) friend)/i,
     title: 'Holding on to one friend',
     framing:
       'One friend may be the student’s whole map of the social day. The friend needs freedom too, and both needs can be planned for.',
@@ -314,8 +333,13 @@ export const CROSSED_WIRES: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'unkind-words',
-    phrases: ['calls other children names', 'used a racist or homophobic word', 'keeps teasing one classmate'],
-    cue: /\b(?:name[- ]calling|call(?:s|ed|ing) (?:other|another|a |class|peer|child|people)(?:\w* ){1,3}(?:names|stupid|fat|gay|ugly|an? )|racis|homophob|slur\b|(?:teas(?:es|ing)|bull(?:ies|ying)|mocks|picks on) (?:other|another|a |one|younger|class|the same)|(?:unkind|mean|nasty) (?:things|comments|to (?:other|class|peer)))/i,
+    phrases: [
+      'calls other children names',
+      'used a racist or homophobic word',
+      'keeps teasing one classmate',
+      'makes fun of a classmate',
+    ],
+    cue: /\b(?:name[- ]calling|call(?:s|ed|ing) (?:other|another|a |class|peer|child|people)(?:\w* ){1,3}(?:names|stupid|fat|gay|ugly|an? )|racis|homophob|slur\b|(?:teas(?:es|ing)|bull(?:ies|ying)|mocks|picks on) (?:other|another|a |one|younger|class|the same)|(?:unkind|mean|nasty) (?:things|comments|to (?:other|class|peer))|call\w* (?:one|a|another) \w+ (?:fat|names|stupid|ugly|gay))/i,
     title: 'Words that hurt a classmate',
     framing:
       'The person on the receiving end needs protecting first. Hurtful words may be copied, defensive or a bid for status, and finding out which shows what to teach.',

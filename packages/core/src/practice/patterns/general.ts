@@ -11,10 +11,10 @@ export const GENERAL_PATTERN: Pattern = {
   messages: ['Something about that moment is too much or unclear', 'This helps me, and I have no other way yet'],
   causes: [
     'Compare a time when it happens with one when it does not: the noise, the task, the people and the warning given.',
-    'Pain, hunger, tiredness and worry can all show up as actions before words.',
+    'The student may feel the need before they have words for it. Note whether it is stronger on tired, hungry or unsettled days.',
   ],
   teach:
-    'At a calm time, practise one easy way to ask for help or a break, by word, sign or card, and answer it every time.',
+    'Make three cards with the student: “help”, “not yet” and “something is bothering me”. Practise using them at a calm time, and answer every one, so that a card works faster than anything else.',
   act: 'Go alongside quietly, pause the demand and offer two options. If anyone could be hurt, move them out of reach and get help first.',
   say: 'You’re not in trouble. Would help or some space be better?',
   staff:

@@ -48,6 +48,8 @@ export interface Setting extends Entry {
   cue: RegExp;
   /** Such as "during writing". */
   when: string;
+  /** Wears the pupil down for whatever comes next, so it matters whatever the pattern. */
+  lingers?: boolean;
   /** Says less than the others, so it comes after them. */
   broad?: boolean;
   /** What the pupil might say about it, in the first person. */

@@ -45,7 +45,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
     next: 'This can mean too easy, too hard or no hope of it going well. Ask which is nearest.',
   },
   {
-    cue: /\b(?:can['’]?t do\b|too hard|don['’]?t (?:get|understand|know (?:what|how|where) to))/i,
+    cue: /\b(?:can['’]?t do\b|too hard|don['’]?t (?:get|understand|know (?:what|how|where) to (?:write|start|begin|do(?! without)))|can['’]?t think of)/i,
     next: 'Skip the reassurance at first, and ask: “Show me the bit where it gets stuck.”',
   },
   {

@@ -52,7 +52,8 @@ export const SETTINGS: readonly Setting[] = [
     question: 'What might the student have carried in from the break?',
     script: 'After a break, my body may need time to settle.',
     message: 'I’m still full from break',
-    within: ['coming-in'],
+    within: ['coming-in', 'carry-over'],
+    lingers: true,
   },
   {
     ...CONTEXT,
@@ -66,6 +67,7 @@ export const SETTINGS: readonly Setting[] = [
     script: 'Things can feel harder when I am hungry.',
     message: 'I’m running on empty',
     within: ['hungry'],
+    lingers: true,
   },
   {
     ...CONTEXT,
@@ -91,7 +93,7 @@ export const SETTINGS: readonly Setting[] = [
     question: 'What happened at break that no adult saw?',
     script: 'Break time can be fast and confusing.',
     message: 'Break is too fast for me to follow',
-    within: ['coming-in', 'clothing'],
+    within: ['coming-in', 'clothing', 'carry-over'],
   },
   {
     ...CONTEXT,
@@ -110,7 +112,7 @@ export const SETTINGS: readonly Setting[] = [
     ...CONTEXT,
     id: 'transition',
     phrases: ['at tidy-up time', 'between activities', 'when it is time to pack away'],
-    cue: /\b(?:transition|tidy|clean[- ]?up|pack\w* (?:away|up)|between (?:lessons|activities|classes)|time to (?:stop|finish|come)|chang\w+ (?:activit|task))/i,
+    cue: /\b(?:transition|tidy[- ]?(?:up|ing up|time)|clean[- ]?up|pack\w* (?:away|up)|between (?:lessons|activities|classes)|time to (?:stop|finish|come)|chang\w+ (?:activit|task))/i,
     when: 'between activities',
     cause: 'A change of activity means stopping, moving and starting, just as the room gets noisy.',
     change: 'Give the student a personal two-minute warning, show what is next and offer one thing to carry there.',
@@ -198,6 +200,7 @@ export const SETTINGS: readonly Setting[] = [
     script: 'Later in the day, I may have less energy.',
     message: 'I have nothing left by now',
     within: ['going-home', 'masking'],
+    lingers: true,
   },
   {
     ...CONTEXT,
@@ -211,6 +214,7 @@ export const SETTINGS: readonly Setting[] = [
     question: 'What might be different for the student after time away from school?',
     script: 'Coming back after days away can feel strange.',
     message: 'It takes me time to land back in school',
+    lingers: true,
   },
   {
     ...CONTEXT,
@@ -225,6 +229,7 @@ export const SETTINGS: readonly Setting[] = [
     script: 'A different adult can make the day feel strange.',
     message: 'This adult doesn’t know what I need',
     within: ['other-adult'],
+    lingers: true,
   },
   {
     ...CONTEXT,
@@ -238,6 +243,7 @@ export const SETTINGS: readonly Setting[] = [
     script: 'It can feel wrong when a plan changes.',
     message: 'This is not what I was expecting',
     within: ['change'],
+    lingers: true,
   },
   {
     ...CONTEXT,
@@ -319,6 +325,7 @@ export const SETTINGS: readonly Setting[] = [
     script: 'It is not my fault if someone is unkind to me.',
     message: 'They started it where you couldn’t see',
     within: ['targeted', 'unkind-words'],
+    lingers: true,
   },
   {
     ...CONTEXT,
@@ -333,6 +340,7 @@ export const SETTINGS: readonly Setting[] = [
     script: 'Big changes in my life can make small things feel harder.',
     message: 'A lot has changed, and I am carrying it',
     within: ['family-worry', 'life-change'],
+    lingers: true,
   },
   {
     ...CONTEXT,
@@ -347,6 +355,7 @@ export const SETTINGS: readonly Setting[] = [
     script: 'Things can feel harder when I am tired.',
     message: 'I am too tired for this',
     within: ['tired'],
+    lingers: true,
   },
   {
     ...CONTEXT,
@@ -359,6 +368,7 @@ export const SETTINGS: readonly Setting[] = [
     question: 'How did being short of time change what you asked, and how you asked it?',
     script: 'Being hurried can make it hard to think.',
     message: 'I can’t think when I am hurried',
+    lingers: true,
   },
   {
     ...CONTEXT,

@@ -15,7 +15,7 @@ export const COERCION_NEXT =
 /** What staff commonly try that should end, and why. */
 export const TO_LET_GO: readonly Attempt[] = [
   {
-    cue: /\b(?:restrain|holding (?:him|her|them)|carr(?:y|ied|ying) (?:him|her|them)|seclu|lock(?:ed|ing)|shut\w* (?:\w+ )?in\b|pinn)/i,
+    cue: /\b(?:restrain|holding (?:him|her|them)(?! hand)|carr(?:y|ied|ying) (?:him|her|them)|seclu|lock(?:ed|ing)|shut\w* (?:\w+ )?in\b|pinn)/i,
     next: 'Being held or shut in is frightening and raises the next alarm. Review each occasion with your safeguarding lead, and plan for space in its place.',
   },
   {

@@ -18,7 +18,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'It landed on you, but it may not have been aimed at you. Stress often spills onto whoever is nearest.',
   },
   {
-    cue: /\b(?:manipulat\w+|(?:to )?get(?:ting)? (?:out of (?:the |doing )?(?:\w+)|(?:his|her|their) own way)|fak(?:e|ed|ing)|putting it on|crocodile tears|(?:making|an?|just) excuses?|pretend\w*|trying it on|(?:was|is) lying(?! (?:on|down|under))|lied\b|stalling|(?:was|is) (?:just )?avoiding|making it up)/i,
+    cue: /\b(?:manipulat\w+|(?:to )?get(?:ting)? (?:out of (?!the (?:door|room|way|class|car)|(?:his|her) (?:seat|chair))|(?:his|her|their) own way)|fak(?:e|ed|ing)|putting it on|crocodile tears|(?:making|an?|just) excuses?|pretend\w*|trying it on|(?:was|is) lying(?! (?:on|down|under))|lied\b|stalling|(?:was|is) (?:just )?avoiding|making it up)/i,
     otherwise: 'This assumes a plan. The difficulty may have been real, even if it came at a convenient time.',
   },
   {

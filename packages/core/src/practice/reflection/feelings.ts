@@ -13,7 +13,7 @@ export const FEELINGS: readonly { cue: RegExp; question: string }[] = [
     question: 'What was the first sign of that in your body, and what could you do at that point next time?',
   },
   {
-    cue: /\b(?:guilt|ashamed|mortif|coward|awful|terrible|bad\b|regret|mean\b|horri|sick)/i,
+    cue: /\b(?:guilt|ashamed|mortif|heartless|petty|cruel|coward|awful|terrible|bad\b|regret|mean\b|horri|sick)/i,
     question: 'What does that feeling show you care about, and what would be a fair amount to take on yourself?',
   },
   {

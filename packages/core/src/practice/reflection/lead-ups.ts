@@ -9,7 +9,7 @@ export const LEAD_UPS: readonly { cue: RegExp; question: string }[] = [
     question: 'What does that adult usually do for the student, and who was doing it that day?',
   },
   {
-    cue: /\b(?:(?:visitor|inspector|ofsted|observer|head|principal|SLT)\b[^.]{0,40}(?:in the room|watching|walked in|was in)|being observed|learning walk)/i,
+    cue: /\b(?:(?:visitor|inspector|ofsted|observer|head|principal|SLT)\b[^.]{0,40}(?:in the room|watching|walked in|was in)|being observed|observed lesson|learning walk)/i,
     question: 'How did being watched change what you, or anyone else, felt able to do?',
   },
   {
@@ -37,7 +37,7 @@ export const LEAD_UPS: readonly { cue: RegExp; question: string }[] = [
     question: 'What had the student been expecting, and how much time did they have to adjust?',
   },
   {
-    cue: /\b(?:fire (?:alarm|drill)|noisy|loud|crowded|packed|party|assembly)/i,
+    cue: /\b(?:fire (?:alarm|drill)|noisy|loud|crowded|packed|party|chatty|assembly)/i,
     question: 'How much might that have taken out of the student, and what chance was there to recover?',
   },
   {

@@ -277,7 +277,7 @@ export const EVENTS: readonly Situation[] = [
     cue: /\b(?:hair ?cut|barber|hairdress|hair cut)/i,
     title: 'Having a haircut',
     happens: [
-      ['I sit in a chair. I may be offered a cape.', 'Sit down', 'chair'],
+      ['I sit in a chair.', 'Sit down', 'chair'],
       ['My hair may be combed or sprayed with water.', 'Comb', 'droplet'],
       ['Scissors snip, and clippers buzz.', 'Cut', 'scissors'],
       ['Loose hair is brushed away at the end.', 'Finished', 'mirror'],

@@ -73,7 +73,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
       ['Then we usually have break inside.', 'Stay inside', 'school'],
       ['There are different things to do. The room may be noisier.', 'Choose activity', 'puzzle-piece'],
     ],
-    why: 'Wet ground can be slippery. Adults sometimes only know at the last minute.',
+    why: 'Wet or icy ground can be slippery. Adults sometimes only know at the last minute.',
     feel: 'I might feel let down. My body might still want to move.',
     can: [
       ['I can choose something to do indoors.', 'crayon'],
@@ -305,6 +305,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
       ['I can ask for a place with more room.', 'left-right-arrow'],
     ],
     adult: 'An adult can tell me what we are waiting for.',
+    broad: true,
   },
   {
     ...PEOPLE,

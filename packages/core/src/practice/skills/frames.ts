@@ -89,6 +89,46 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
       'Repeat for each picture until the last',
     ],
   },
+  {
+    cue: /^set(?:ting)? (?:up|out) (?:for )?(.+)/i,
+    steps: [
+      'Clear a space for the {thing}',
+      'Fetch each item on the picture list',
+      'Put each item in its place, matching the photo',
+      'Check the finished set-up against the photo',
+      'Show an adult that it is ready',
+    ],
+  },
+  {
+    cue: /^un(?:pack|load)(?:ing)? (.+)/i,
+    steps: [
+      'Open the {thing}',
+      'Take out one item',
+      'Put it where it belongs',
+      'Repeat until nothing is left',
+      'Close the {thing}',
+    ],
+  },
+  {
+    cue: /^(?:log|sign)(?:g?ing)? (?:out|off)(?: of| from)? (.+)/i,
+    steps: [
+      'Save any work that is open',
+      'Close each window on the {thing}',
+      'Click on your name or picture',
+      'Choose the option to sign out',
+      'Check that the sign-in screen is showing',
+    ],
+  },
+  {
+    cue: /^fill(?:ing)? (?:in|out) (.+)/i,
+    steps: [
+      'Put the {thing} beside your card of details',
+      'Read the first question or box',
+      'Write the answer, copying from the card if it helps',
+      'Repeat for each box, marking any to ask about',
+      'Check for empty boxes and hand it in',
+    ],
+  },
 ];
 
 export const ANY_SKILL: readonly string[] = [

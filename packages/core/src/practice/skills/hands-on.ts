@@ -506,8 +506,8 @@ export const HANDS_ON: readonly Skill[] = [
   {
     ...ROUTINE,
     id: 'graph',
-    phrases: ['drawing a bar chart', 'plotting a graph', 'making a graph from a table'],
-    cue: /\b(?:graph\b|bar chart)/i,
+    phrases: ['drawing a line graph', 'plotting a graph', 'making a graph from a table'],
+    cue: /\b(?:(?<!bar )graph\b)/i,
     name: 'Drawing a graph',
     steps: [
       ['Rule the two axes.', 'Axes', 'straight-ruler'],

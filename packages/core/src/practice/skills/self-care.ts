@@ -209,7 +209,7 @@ export const SELF_CARE: readonly Skill[] = [
       'drying and changing at the pool',
       'changing out of a wet swimming costume',
     ],
-    cue: /\b(?:after swim|(?:chang|dress|dry)\w* [^.]{0,20}(?:swim|pool))/i,
+    cue: /\b(?:after (?:swim|the pool)|dr(?:y|ying) [^.]{0,20}(?:swim|pool))/i,
     name: 'Changing after swimming',
     steps: [
       ['Take your bag and towel to the cubicle.', 'Get bag', 'backpack'],

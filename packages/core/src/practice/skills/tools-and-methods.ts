@@ -289,9 +289,9 @@ export const TOOLS_AND_METHODS: readonly Skill[] = [
   },
   {
     ...ROUTINE,
-    id: 'combination-lock',
-    phrases: ['opening a locker', 'using a combination lock', 'using my locker at school'],
-    cue: /\b(?:locker|combination (?:pad)?lock)/i,
+    id: 'using-locker',
+    phrases: ['opening a locker', 'using a locker with a key', 'using my locker at school'],
+    cue: /\b(?:(?<!combination )locker)/i,
     name: 'Using a locker',
     steps: [
       ['Find your locker by its number or marker.', 'Find locker', 'eyes'],

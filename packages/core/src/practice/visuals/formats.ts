@@ -154,8 +154,8 @@ export const FORMATS: Record<FormatId, Format> = {
       'When they ask, count the days with them. If the plan changes, swap the card together as soon as you know.',
     ],
     alternatives: [
-      ['Coloured planner', 'Shade each day in the student’s planner, with one colour for each place.'],
-      ['Bag tag', 'Hang one photo on the student’s bag each morning, showing where they go tonight.'],
+      ['Coloured planner', 'Shade each day in the student’s planner, with one colour for each place or person.'],
+      ['Bag tag', 'Hang one photo on the student’s bag each morning, showing what happens after school.'],
     ],
   },
   reminder: {

@@ -10,8 +10,9 @@ export const SUPPORTS: readonly Support[] = [
       'does not ask for help when stuck',
       'sits silently when the work is too hard',
       'needs a way to say I don’t understand',
+      'shouts across the room when he does not get it',
     ],
-    cue: /\b(?:for help|needs? help|stuck|(?:doesn['’]?t|don['’]?t|not) understand|too hard)/i,
+    cue: /\b(?:for help|needs? help|stuck|(?:doesn['’]?t|don['’]?t|not) understand|too hard|don['’]?t get it)/i,
     name: 'Help cards',
     why: 'Pointing to a card is easier than finding words while stuck, and it tells you what kind of help to bring.',
     cards: [
@@ -286,8 +287,13 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'free-time',
-    phrases: ['cannot choose at free play', 'wanders during choosing time', 'golden time is overwhelming'],
-    cue: /\b(?:free (?:play|time|choice)|choosing time|golden time|wet play|indoor (?:play|recess)|continuous provision)/i,
+    phrases: [
+      'cannot choose at free play',
+      'wanders during choosing time',
+      'golden time is overwhelming',
+      'cannot decide what to play with',
+    ],
+    cue: /\b(?:free (?:play|time|choice)|choosing time|golden time|wet play|indoor (?:play|recess)|continuous provision|what to play)/i,
     name: 'Free-time choice board',
     why: 'A whole room of options is hard to scan, and four pictures are not.',
     cards: [
@@ -424,8 +430,13 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...TIME,
     id: 'work-time',
-    phrases: ['does not know how long to work for', 'loses track of time in a task', 'asks how much more work'],
-    cue: /\b(?:how (?:long|much)[^.]{0,20}work|track of time|time blind|on task|focus|concentrat|finish\w* (?:\w+ )?work)/i,
+    phrases: [
+      'does not know how long to work for',
+      'loses track of time in a task',
+      'asks how much more work',
+      'does not know how long she has to stay at the table',
+    ],
+    cue: /\b(?:how (?:long|much)[^.]{0,20}work|track of time|time blind|on task|focus|concentrat|finish\w* (?:\w+ )?work|(?:stay|sit) (?:at|in) (?:the|his|her))/i,
     name: 'Work-and-rest strip',
     why: 'A visible end makes it easier to begin and to keep going.',
     cards: [
@@ -545,7 +556,7 @@ export const SUPPORTS: readonly Support[] = [
       'hard to go from break to class',
       'will not come inside after play',
     ],
-    cue: /\b(?:(?:from|after|end of) (?:the )?(?:playground|play ?time|play|break|recess|outside)|com\w+ (?:back )?in(?:side)?\b)/i,
+    cue: /\b(?:(?<!lining up )(?:from|after|end of) (?:the )?(?:playground|play ?time|play|break|recess|outside)|com\w+ (?:back )?in(?:side)?\b)/i,
     name: 'Coming-in strip',
     why: 'It turns one abrupt change into small steps, with a soft landing before any work.',
     cards: [

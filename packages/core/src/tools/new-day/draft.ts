@@ -4,7 +4,6 @@ import { cueIn } from '../../account/match';
 import { findPatterns, findSettings, isWish } from '../../account/patterns';
 import type { Drafter, SectionPlan, Slot } from '../../compose/plan';
 import { AFTERMATHS } from '../../practice/patterns/aftermaths';
-import { GENERAL_PATTERN } from '../../practice/patterns/general';
 import type { Pattern, Setting } from '../../practice/patterns/pattern';
 import { FOLLOW_UPS } from '../../practice/patterns/pupil-words';
 import { isAffirming } from '../../safety/affirming';
@@ -13,6 +12,7 @@ import { ignoringMachineLines } from '../../task/machine-lines';
 import { sentencesOf } from '../../text/sentences';
 import { capitalise, listOf } from '../../text/words';
 import type { newDay } from './form';
+import { generalPattern } from './general';
 import { script } from './script';
 import { reviewTried } from './tried';
 
@@ -28,10 +28,12 @@ const GOES_WELL =
   /\b(?:(?:fine|ok|okay|great|brilliant|good|well|better|settled|calm|no (?:problems?|issues?))|(?:never|doesn['’]?t|does not) (?:happens?|do(?:es)? (?:it|this))) (?:in|with|when|during|if|for|once in)\b/i;
 
 const list = (heading: string, slots: Slot[]): SectionPlan => ({ heading, shape: 'list', slots });
-const isFitToQuote = (words: string) => isAffirming(words) && !isLeftOut(words) && !isWish(words);
+const isFitToQuote = (words: string) => !isLeftOut(words) && !isWish(words) && isAffirming(words);
 
 interface Reading {
   main: Pattern;
+  /** The main pattern says why it happens, and not only how it looks. */
+  isExplained: boolean;
   reaction?: Pattern;
   setting?: Setting;
   /** The teacher's words for when it happens, where no setting in the library says more. */
@@ -42,18 +44,15 @@ function framing(account: string, { main }: Reading): Slot[] {
   const pieces = [...sentencesOf(account).filter((each) => each.length <= 160), ...clausesOf(account)].filter(
     isFitToQuote,
   );
-  const described = pieces.find((piece) => cueIn(main.cue, piece)) ?? pupilClauses(account).find(isFitToQuote);
+  const described = pieces.find((piece) => cueIn(main.cue, piece)) ?? pieces[0];
   const close = main.passOn
     ? 'What follows supports that, and never replaces it.'
     : 'What follows are possibilities to check with the student. Tomorrow starts fresh for both of you.';
   return [`${described ? `You noticed: ${quoted(described)}. ` : ''}${main.framing} ${close}`];
 }
 
-function communicating({ main, setting }: Reading, pupilWords: string, beforeAfter: string): Slot[] {
-  const messages = [
-    ...(setting && (main.reaction || main === GENERAL_PATTERN) ? [setting.message] : []),
-    ...main.messages,
-  ];
+function communicating({ main, isExplained, setting }: Reading, pupilWords: string, beforeAfter: string): Slot[] {
+  const messages = [...(setting && !isExplained ? [setting.message] : []), ...main.messages];
   const followUp = main.passOn
     ? 'Pass on these exact words.'
     : FOLLOW_UPS.find(({ cue }) => cue.test(pupilWords))?.next;
@@ -74,18 +73,12 @@ function communicating({ main, setting }: Reading, pupilWords: string, beforeAft
   ];
 }
 
-function contributing({ main, setting, trigger }: Reading, account: string): Slot[] {
+function contributing({ main, setting }: Reading, account: string): Slot[] {
   const began = sentencesOf(account).find((sentence) => BEGAN.test(sentence));
   const [around, within] = main.causes;
   return [
     ...(setting ? [{ label: capitalise(setting.when), text: setting.cause }] : []),
-    {
-      label: 'In the setting',
-      text:
-        trigger && main === GENERAL_PATTERN
-          ? `It happens ${quoted(trigger)}. That moment may ask for more than the student has, or take away something that they rely on.`
-          : around!,
-    },
+    { label: 'In the setting', text: around! },
     { label: 'For the student', text: within! },
     ...(began && !main.passOn
       ? [
@@ -99,12 +92,17 @@ function contributing({ main, setting, trigger }: Reading, account: string): Slo
 }
 
 function inTheMoment({ main, reaction }: Reading): Slot[] {
+  const both = ({ act, say, urgent }: Pattern, label?: string) => ({
+    label,
+    text: `${act} Say: “${say}”`,
+    fixed: urgent,
+  });
+  // Safety is read first, and the gentler words are for before it gets that far.
+  if (reaction?.urgent) return [both(reaction, reaction.reaction), both(main, 'At the first signs')];
   return [
     { label: 'Do', text: main.act, fixed: main.urgent },
     { label: 'Say', text: `“${main.say}”`, fixed: main.urgent },
-    ...(reaction
-      ? [{ label: reaction.reaction, text: `${reaction.act} Say: “${reaction.say}”`, fixed: reaction.urgent }]
-      : []),
+    ...(reaction ? [both(reaction, reaction.reaction)] : []),
   ];
 }
 
@@ -145,29 +143,23 @@ function staffApproach({ main, reaction, setting, trigger }: Reading, account: s
 const plan: Drafter<typeof newDay> = async ({ pattern, beforeAfter, tried, pupilWords, includeScript }, kit) => {
   const account = `${pattern}\n${beforeAfter}`;
   const found = await findPatterns(kit, pattern, `${beforeAfter}\n${pupilWords}`);
-  const main = found.concern ?? found.main ?? GENERAL_PATTERN;
+  const known = found.concern ?? found.main;
+  const isExplained = known !== undefined && !known.reaction;
   const before = sentencesOf(beforeAfter).filter((sentence) => !AFTERWARDS.test(sentence) && !BEGAN.test(sentence));
-  const [setting] = findSettings([pattern, ...before, pupilWords].join('\n'), main);
-  const isVague = !setting && (main === GENERAL_PATTERN || main.reaction !== undefined);
-  const trigger = isVague
-    ? [TRIGGER.exec(pattern)?.[0] ?? ''].find((words) => words && isFitToQuote(words))
-    : undefined;
-  const reading = { main, reaction: found.concern ? undefined : found.reaction, setting, trigger };
+  const around = findSettings([...before, pupilWords].join('\n'), known);
+  const [setting] = [...findSettings(pattern, known), ...around.filter(({ lingers }) => lingers || !isExplained)];
+  const trigger = setting || isExplained ? undefined : TRIGGER.exec(pattern)?.find(isFitToQuote);
+  const main = known ?? generalPattern(pupilClauses(pattern).find(isFitToQuote), trigger);
+  const reading = { main, isExplained, reaction: found.concern ? undefined : found.reaction, setting, trigger };
   const ownThought = FOLLOW_UPS.find(({ cue }) => cue.test(pupilWords))?.script;
   return {
     title: setting ? `${main.title} (${setting.when})` : main.title,
-    notes: [
-      ...leftOutNotes(sentencesOf(pattern).filter(isWish).join(' ')),
-      ...(main === GENERAL_PATTERN ? [GENERAL_NOTE] : []),
-    ],
+    notes: [...leftOutNotes(sentencesOf(pattern).filter(isWish).join(' ')), ...(known ? [] : [GENERAL_NOTE])],
     sections: [
       { heading: 'Framing', shape: 'paragraph', slots: framing(pattern, reading) },
       list('Communicating', communicating(reading, pupilWords, beforeAfter)),
       list('Contributing', contributing(reading, account)),
-      list('Teach next', [
-        main === GENERAL_PATTERN && trigger ? `${main.teach} Then rehearse it for ${quoted(trigger)}.` : main.teach,
-        ...(reading.reaction?.urgent ? [reading.reaction.teach] : []),
-      ]),
+      list('Teach next', [main.teach]),
       list('In the moment', inTheMoment(reading)),
       list('Staff approach', staffApproach(reading, account, tried)),
       ...(includeScript ? [script(main, setting, ownThought)] : []),

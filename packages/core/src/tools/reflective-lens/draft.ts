@@ -56,23 +56,26 @@ function whatIAssumed(moment: Moment): Slot[] {
   return [...(stated.length > 0 ? stated : [unstated]), ...(text ? [{ label: 'Another reading', text }] : [])];
 }
 
-function owning({ act, responses: [response] }: Moment): string {
-  if (response) return fill(response.say, { did: act?.did ?? response.did });
-  return act?.did ? `I’m sorry that I ${act.did}. I wish I had asked what was going on for you.` : RECONNECT;
+/** In the teacher's own words for what they did, and then without, in case those fail a check. */
+function owning({ act, responses: [response] }: Moment): string[] {
+  const say = response?.say ?? 'I’m sorry that I {did}. I wish I had asked what was going on for you.';
+  const own = act?.did ? [fill(say, { did: act.did })] : [];
+  return [...own, response ? fill(say, { did: response.did }) : RECONNECT];
 }
 
 function repair(moment: Moment): Slot[] {
   const { other, main, reaction, concern, isClass, act, responses } = moment;
   if (other) return [...other.repairs];
   const pattern = concern ?? main ?? GENERAL_PATTERN;
-  const say = concern && !act ? undefined : owning(moment);
+  const say = concern && !act ? [] : owning(moment);
   const amends = [...responses.flatMap(({ undo }) => undo ?? []).slice(0, MOST_UNDONE), main?.amends, reaction?.amends];
   const ask = pattern === GENERAL_PATTERN ? 'What was that like for you, and what would have helped?' : pattern.ask;
   return [
     ...(concern ? [{ text: concern.framing, fixed: true }] : []),
-    ...(say
-      ? [`${isClass ? 'At the start of your next lesson together' : 'At a quiet moment, in private'}, say: “${say}”`]
-      : []),
+    say.map(
+      (words) =>
+        `${isClass ? 'At the start of your next lesson together' : 'At a quiet moment, in private'}, say: “${words}”`,
+    ),
     concern
       ? `Leave room for them to tell you more, without pressing: “${ask}”`
       : `Then ask: “${ask}” Let them answer by talking, writing or drawing, now or later.`,

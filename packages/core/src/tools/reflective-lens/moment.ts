@@ -3,13 +3,14 @@ import { isAboutWriter, pupilClauses } from '../../account/actors';
 import { clausesOf } from '../../account/clauses';
 import { cueIn } from '../../account/match';
 import { findConcern, findPatterns, findSettings, isWish, type Patterns } from '../../account/patterns';
+import { toThePupil } from '../../account/second-person';
 import type { Kit } from '../../compose/kit';
 import { PATTERNS } from '../../practice/patterns';
 import type { Setting } from '../../practice/patterns/pattern';
 import { OTHER_MOMENTS, type OtherMoment } from '../../practice/reflection/other-adults';
 import type { Response } from '../../practice/reflection/response';
 import { RESPONSES } from '../../practice/reflection/responses';
-import { actionsIn, isAimedAtPupil, toThePupil } from './apology';
+import { actionsIn, isAimedAtPupil } from './actions';
 import { sortAccount, type SortedAccount } from './sort';
 
 const BEFORE_I = /^(?:\S+ ){1,6}?(?=I\b)/i;

@@ -21,7 +21,7 @@ const OWN_TONE =
   /\b(?:(?:said|was|made|got|being) (?:something |a |a bit |quite |really )?(?:sarcastic|rude)|sarcastically)\b/gi;
 // These can be lifted out of a clause and leave a plain observation behind.
 const ASIDE =
-  /,? ?\b(?:on purpose|deliberately|for no (?:\w+ )?reason|out of (?:nowhere|the blue)|over nothing|(?:just )?(?:for attention|to (?:wind|annoy|provoke|get (?:out|attention|his|her|their))\b.*)|as usual|yet again|rudely)\b,? ?/i;
+  /,? ?\b(?:on purpose|deliberately|for no (?:\w+ )?reason|out of (?:nowhere|the blue)|over nothing|(?:just )?(?:for attention|to (?:wind|annoy|provoke|get (?:out(?! of the (?:door|room|way))|attention|his|her|their))\b.*)|as usual|yet again|rudely|in an? (?:\w+ )?(?:rude|cheeky|sarcastic|disrespectful|nasty) (?:tone|way|voice))\b,? ?/i;
 const SPEECH_VERB = /\b(?:said|told|snapped|shouted|called|asked|yelled|saying|telling)\b/i;
 const LEFT_HANGING =
   /^I (?:know|knew|felt|feel)\b|\b(?:trying|being|just|only|was|is|wanted|(?:did|doing|does) (?:it|this|that))$/i;

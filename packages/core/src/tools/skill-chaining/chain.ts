@@ -2,7 +2,7 @@
 import { quoted } from '../../account/clauses';
 import { asInstruction, startsWithVerb } from '../../account/grammar';
 import { typedList } from '../../account/listed';
-import { findSkill, RISKY } from '../../account/skills';
+import { coversWords, findSkill, RISKY } from '../../account/skills';
 import type { Kit } from '../../compose/kit';
 import { UnusableInput } from '../../compose/plan';
 import { firstWord, isDoingVerb } from '../../lesson/verbs';
@@ -11,7 +11,7 @@ import { inPlaceOf } from '../../practice/skills';
 import type { Skill } from '../../practice/skills/skill';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { sentencesOf } from '../../text/sentences';
-import { capitalise, contentStems, shorten, uncapitalise, withoutFullStop } from '../../text/words';
+import { capitalise, shorten, uncapitalise, withoutFullStop } from '../../text/words';
 import { isTeachable, outlineOf } from './outline';
 
 export interface Chain {
@@ -83,12 +83,11 @@ function skillNamed(text: string): string {
 }
 
 /** Says so when the teacher's words go beyond the library's skill, whose steps may then need changing. */
-function nearestNote(named: string, { name, phrases, steps }: Skill): string[] {
-  const known = new Set(contentStems([name, ...phrases, ...steps.map(([step]) => step)].join(' ')));
-  return contentStems(named).every((word) => word.length < 3 || known.has(word))
+function nearestNote(named: string, skill: Skill): string[] {
+  return coversWords(skill, named)
     ? []
     : [
-        `These are the usual steps for “${name}”. Change any that differ for ${quoted(named)}, or type your own, one a line.`,
+        `These are the usual steps for “${skill.name}”. Change any that differ for ${quoted(named)}, or type your own, one a line.`,
       ];
 }
 

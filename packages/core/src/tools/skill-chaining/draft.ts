@@ -10,13 +10,16 @@ const TRIES = ['Day 1', 'Day 2', 'Day 3', 'Day 4', 'Day 5'];
 const NOT_YET =
   /\b(?:not|cannot|struggl\w+|needs?|with help|hard|unable|forgets?|nothing|none|stuck)\b|n['’]?t\b(?<=n['’]t|cant|wont)/i;
 
+// "Takes shoes off" is not "take off the wet swimwear".
+const ANY_STEP = 'take put get off use know make go';
+
 /** The step that each thing the learner can do most resembles, where one stands out. */
 function stepsAlreadyKnown(canDo: string, { name, steps }: Chain): number[] {
   const abilities = clausesOf(canDo)
     .flatMap((clause) => clause.split(/ but /))
     .filter((clause) => !NOT_YET.test(clause))
     .flatMap((clause) => clause.split(/, | and /));
-  const inName = new Set(contentStems(name));
+  const inName = new Set(contentStems(`${name} ${ANY_STEP}`));
   const known = abilities.flatMap((ability) => {
     const words = new Set(contentStems(ability).filter((word) => !inName.has(word)));
     const shared = steps.map(({ text }) => new Set(contentStems(text).filter((word) => words.has(word))).size);

@@ -83,7 +83,8 @@ const plan: Drafter<typeof socialScript> = async (inputs, kit) => {
   const happens = safety
     ? [...known.filter(isWhen), ...general, ...known.filter((fact) => !isWhen(fact))]
     : /^(?:Sometimes|On some|Some people|Many|Most|Every|People|In class)\b/.test(general[0]?.text ?? '') &&
-        !situation.inOrder
+        !situation.inOrder &&
+        !told[0]?.startsWith('This is about')
       ? [...general, ...known]
       : [...known.filter(({ text }) => !comesLast(text)), ...general, ...known.filter(({ text }) => comesLast(text))];
   const why = [...reasons, ...(found || reasons.length === 0 ? [situation.why] : [])].map((text) =>

@@ -1,5 +1,5 @@
 // A teacher's notes leave out the small words that a child reading alone needs.
-import { withArticle } from '../../account/articles';
+import { lacksArticle, withArticle } from '../../account/articles';
 import { hasFiniteVerb, isEverydayVerb, isNounPhrase, plainVerb } from '../../account/grammar';
 import { sentencesOf } from '../../text/sentences';
 import { capitalise, oneLine, uncapitalise, withoutFullStop, wordsOf } from '../../text/words';
@@ -10,11 +10,13 @@ const DATE = String.raw`(?:${DAY}|\d{1,2}(?:st|nd|rd|th)? (?:of )?${MONTH}|${MON
 const CLOCK = String.raw`\d{1,2}(?:(?:[.:]\d\d)? ?[ap]m|[.:]\d\d)\b`;
 const SPAN = String.raw`(\d{1,2}(?:[.:]\d\d)?(?: ?[ap]m)?) ?[-–] ?(\d{1,2}(?:[.:]\d\d)?(?: ?[ap]m)?)(?= *$|,| (?:in|at|on) )`;
 const PLACE = String.raw`(?:in|at|on|with|by|for(?= about| \d| a | two| three)|after|before|during|outside|inside|from|until|near|next to)`;
-const WHEN = String.raw`(?:${DATE}|${CLOCK}|tomorrow|today|next \w+|this \w+|every \w+)`;
+const WHEN = String.raw`(?:${DATE}|${CLOCK}|tomorrow|today|sometime|next \w+|this \w+|every \w+)`;
 /** Things and people that take "the", as the subject of a note. */
 const COUNTED = String.raw`(?:(?:first|last|new|fire|whole|school|main|head|midday|supply|cover|swimming|quiet|lunch|class|usual|bus|changing) ){0,2}(?:alarm|bell|visit|visitor|day|coach|bus|minibus|taxi|train|trip|journey|ride|walk|pool|hall|room|test|exam|teacher|nurse|dentist|doctor|lesson|show|play|party|appointment|photographer|needle|injection|flight|funeral|drill|toilets?|classroom|house|performance|race|match|instructor|driver|supervisor|audience|baby|laptop|lights|session|meeting|venue|cage|dog|timetable|office|library|door|gate|music|water|guide|leader|manager|therapist|principal|sub|substitute|disco|concert|club|uniform|ceremony|film|queue|line|TA|aide|signal|siren|supply|route|cost|theme|topic|plan|tank|pet|venue|dress code|price|group|seat|head|builders|meeting (?:point|place)|assembly point)`;
 const EVENTS = String.raw`(?:lunch|dinner|breakfast|snack|break|recess|tea|assembly|registration|pick[- ]?up|drop[- ]?off|bedtime|home time|PE)`;
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
+const NO_NOUN =
+  /^(?:it|s?he|this|that|there|each|every\w*|no\w*|some\w*|any\w*|only|gran\w*|nan\w*|aunt\w*|uncle|break|homeroom)\b|\b(?:also|still|now|who|that)$/i;
 const LONGEST_FRAGMENT = 6;
 const LONGEST_NOTE = 9;
 
@@ -36,7 +38,7 @@ const spelledOut = (note: string) =>
     .replace(/(day), (\w+day)$/, '$1 and $2')
     .replace(/day ?[-–] ?(?=[A-Z]\w+day)/, 'day to ')
     .replace(pattern(String.raw`(?:from )?(?<![\d.:])${SPAN}`), 'from $1 to $2')
-    .replace(pattern(String.raw`(day),? (?=${CLOCK})`), '$1 at ')
+    .replace(new RegExp(String.raw`(day),? (?=${CLOCK})`, 'gi'), '$1 at ')
     .replace(/(day) (?=period \d)/i, '$1 in ')
     .replace(
       /\b(mr|mrs|ms|miss|dr)(\.?) (\p{Ll})(?<=\b(?:mr|mrs|ms|dr)\.? .)/giu,
@@ -44,16 +46,18 @@ const spelledOut = (note: string) =>
     )
     .replace(/\b(brings?|takes?|has|have|needs?) packed lunch/, '$1 a packed lunch')
     .replace(
-      /\b(near|by|next to|at|on|in) (?=(?:door|window|front|back|end|aisle|carpet|coach(?<=on coach)|bus(?<=on bus)|hall|gym|library|office|playground|field)\b(?! \w+s\b))/g,
+      /\b(near|by|next to|at|on|in) (?=(?:door|window|front|back|end|aisle|carpet|coach(?<=on coach)|bus(?<=on bus)|hall|gym|library|office|playground|field|classroom)\b(?! \w+s\b))/g,
       '$1 the ',
     )
+    .replace(/\b(front|back|end) of (?=coach|bus|line|row|room|class|hall|queue)/g, '$1 of the ')
+    .replace(/\bipad/gi, 'iPad')
     .replace(/ [+&] /g, ' and ')
     .replace(/\bw\/ ?/g, 'with ')
     .replace(/\bapprox\.? /g, 'about ')
     .replace(/\b(?:1:1|1-1|one-to-one) (?=TA|aide)/, '');
 
 const SAID_OF_AN_EVENT =
-  /^(?:takes (?:about|place|around|half|an? (?:hour|few|minute|while)|\d)|lasts|starts|begins|ends|finishes|happens|runs|opens|closes|costs)\b/i;
+  /^(?:takes (?:about|place|around|half|an? (?:hour|few|minute|while)|\d+)|lasts|starts|begins|ends|finishes|happens|runs|opens|closes|costs)\b/i;
 const opensWithOrder = (note: string) =>
   isEverydayVerb(note.split(' ')[0]!) &&
   /^\w+ (?:up |back |off )?(?:a|an|the|to|in|on|at|by|with|for|from|outside|inside|his|her|my|our|own|old|first|near|mum|mom|dad|\w+(?:s|ed))\b/i.test(
@@ -68,9 +72,17 @@ const opensWithTheirVerb = (note: string) => {
     ) ||
     (plainVerb(word) !== word &&
       isEverydayVerb(plainVerb(word)) &&
-      /^\w+ (?:a|an|the|his|her|my|to|with)\b/i.test(note))
+      /^\w+ (?:a|an|the|his|her|my|to|with|\w+s \w+)\b/i.test(note))
   );
 };
+
+/** "Form tutor is Miss Obi" wants "the". "Akela is in charge" does not, so a lone word needs more to go on. */
+function lacksThe(note: string): boolean {
+  const [, subject, rest = ''] = /^(\p{L}+(?: \p{Ll}+)?) (?:is|will be) (.*)/u.exec(note) ?? [];
+  if (!subject || NO_NOUN.test(subject) || OPENS_WITH_NAME.test(note) || !lacksArticle(uncapitalise(subject)))
+    return false;
+  return subject.includes(' ') || /^(?:called|named|the same|\d|\p{Lu}\p{Ll})/u.test(rest);
+}
 
 type Rule = readonly [test: RegExp | ((note: string) => boolean), write: (note: string) => string];
 
@@ -80,7 +92,13 @@ const WITHOUT_SUBJECT: readonly Rule[] = [
     pattern(String.raw`^${COUNTED} (?:is|are|will|has|have|might|may|can|gets?|go|\w+s (?!of\b))`),
     (note) => `The ${uncapitalise(note)}`,
   ],
-  [SAID_OF_AN_EVENT, (note) => `It ${uncapitalise(note)}`],
+  [/^class (?:is|will|has)\b/i, (note) => `My ${uncapitalise(note)}`],
+  [lacksThe, (note) => `The ${uncapitalise(note)}`],
+  [SAID_OF_AN_EVENT, (note) => `It ${uncapitalise(note).replace(pattern(`^\\w+ (?=${DATE})`), '$&on ')}`],
+  [
+    /^(?:paired|grouped|seated|partnered|collected|picked up|dropped off|met) (?:with|by|at|in|next)\b/i,
+    (note) => `I will be ${uncapitalise(note)}`,
+  ],
   [
     /^(?:might|may|will|could) be (?:an? |some |lots )?\w+$/i,
     (note) => `${/(?:y|loud|hot|cold|dark|wet|bright|ed)$/.test(note) ? 'It' : 'There'} ${uncapitalise(note)}`,
@@ -151,7 +169,7 @@ const WITHOUT_VERB: readonly Rule[] = [
   ],
   [/^packed lunch(?:es)?$/i, () => 'I will have a packed lunch'],
   [
-    /^(?:\w+ ){1,3}(?:allowed|provided|optional|available|welcome|included)$/i,
+    /^(?:\w+ ){1,5}(?:allowed|provided|optional|available|welcome|included)$/i,
     (note) =>
       note.replace(
         /(\w+) (\w+)$/,
@@ -200,7 +218,9 @@ function splitAtCommas(line: string): string[] {
     const runsOn =
       last !== undefined &&
       (isNextDay || /^(?:but|so|which|or|because|including|like|not|all)\b/.test(piece) || isDetail);
-    return runsOn ? [...notes.slice(0, -1), `${last}, ${piece}`] : [...notes, bare];
+    return runsOn
+      ? [...notes.slice(0, -1), `${last}${/^(?:uses|wears|has|brings) /.test(piece) ? ' and' : ','} ${piece}`]
+      : [...notes, bare];
   }, []);
 }
 

@@ -5,7 +5,7 @@ import { hasFiniteVerb } from '../../account/grammar';
 import { isEasyToRead } from '../../safety/reading';
 import { sentencesOf } from '../../text/sentences';
 import { capitalise, listOf, oneLine, withoutFullStop, wordsOf } from '../../text/words';
-import { asNote, asPhrase, asSentence, notesIn } from './notes';
+import { asNote, asSentence, notesIn } from './notes';
 import { isFitForSafetyScript, isFitForScript } from './screen';
 
 type Voice = (sentence: string) => string;
@@ -24,7 +24,7 @@ const AN_ORDER =
   /^(?:sit|stand|go|leave|bring|wear|hold|take|use|arrive|stay|have|keep) (?:near|by|next|at|in|on|with|to|an?|the|his|her|my|first|last|early|breaks)\b/i;
 const AN_ADULT = /\b(?:M(?:rs?|s|iss|x)|Dr|Coach|Nurse)\.? \p{Lu}[\p{L}-]*/gu;
 const NOT_THERE =
-  /\b(?:leav\w+|left|last day|away|off|absent|died|ill|sick|maternity|retir\w+|instead of|replac\w+|usual|old|not)\b/i;
+  /\b(?:leav\w+|left|last day|away|off|absent|died|ill|sick|maternity|retir\w+|conference|course|back|hospital|holiday|instead of|replac\w+|usual|old|not)\b/i;
 
 /** Literally true, with no orders. */
 const soften = (text: string) =>
@@ -89,7 +89,7 @@ function helpLines(pieces: string[], voice: Voice): string[] {
       const thing = voice(piece.replace(/^(?:likes|loves) /i, '').replace(/^own /, 'my own '));
       return /^\p{Lu}/u.test(piece) && pieces[0] !== piece && thing.startsWith(piece[0]!)
         ? thing
-        : withArticle(asPhrase(thing));
+        : withArticle(asNote(thing));
     });
   const groups = isEasyToRead(`One two three four five ${things.join(' and ')}`)
     ? [things]

@@ -37,12 +37,16 @@ const CARE_PLAN =
   'These cards only help the student to raise the alarm. Take treatment steps from their care plan, and in an emergency act and call for help before any card.';
 const WAITING_FOR = /\b(?:when|before|until|till?|wait\w* for|time for|yet)\b/i;
 const LOWEST_PLACE = 8;
-const SURE_WITHOUT_CUE = 0.36;
+const SURE_WITHOUT_CUE = 0.34;
+const SURE_WITHIN_A_NEED = 0.26;
 const A_DIFFICULTY = /\b(?:asks?|asking|refus\w+|won['’]?t|runs? (?:out|off|away)|hits?)\b/i;
 const CALLED_OFF_CUE = /\b(?:cancel\w*|instead of|postponed|moved (?:to|from)|replaced|swapp\w+|instead\b)/i;
 const NEED_CUES: readonly (readonly [Need, RegExp])[] = [
   ['change', CALLED_OFF_CUE],
-  ['choice', /\b(?:choos\w+ (?:between|from|what|an?)|choice|options|decid\w+)\b/i],
+  [
+    'choice',
+    /\b(?:(?:can['’]?t|cannot) (?:choose|pick)|choos\w+ (?:between|from|what|an?)|choice|options|decid\w+)\b/i,
+  ],
   ['asking', /\b(?:ask(?:ing)? for|request\w*|tell (?:us|me|staff|teachers?|adults?)|to say|communicat\w+)\b/i],
   [
     'time',
@@ -54,18 +58,22 @@ const NEED_CUES: readonly (readonly [Need, RegExp])[] = [
 const fromSteps = (steps: readonly PicturedStep[]): Draft[] => steps.map(([, text, picture]) => ({ text, picture }));
 
 /** Those that the words name and that sound right, and then the nearest if it is near enough. */
-async function supportsFor(text: string, kit: Kit) {
-  const ranked = (await (await likenessTo(kit, SUPPORTS))(text)).slice(0, LOWEST_PLACE);
-  const matches = ranked.map(({ entry, score }) => ({ entry, score, cued: cueIn(entry.cue, text) !== undefined }));
-  return [
-    ...matches.filter(({ cued }) => cued),
-    ...matches.filter(({ cued, score }) => !cued && score >= SURE_WITHOUT_CUE),
-  ];
+async function supportsFor(text: string, need: Need | undefined, kit: Kit) {
+  const ranked = await (await likenessTo(kit, SUPPORTS))(text);
+  const matches = ranked
+    .map(({ entry, score }, place) => ({
+      entry,
+      score,
+      cued: place < LOWEST_PLACE && cueIn(entry.cue, text) !== undefined,
+    }))
+    .filter(({ entry }) => !need || entry.need === need);
+  const least = need ? SURE_WITHIN_A_NEED : SURE_WITHOUT_CUE;
+  return [...matches.filter(({ cued }) => cued), ...matches.filter(({ cued, score }) => !cued && score >= least)];
 }
 
 async function libraryBoard(text: string, need: Need | undefined, kit: Kit): Promise<Board | undefined> {
-  const supports = await supportsFor(text, kit);
-  const support = supports.find(({ entry }) => !need || entry.need === need)?.entry;
+  const supports = await supportsFor(text, need, kit);
+  const support = supports[0]?.entry;
   const ready = support && boardOf(support);
   if (need && need !== 'sequence' && need !== 'change') return ready;
   const skill = need === 'change' ? undefined : await findSkill(kit, text);
@@ -102,8 +110,8 @@ export async function chooseBoard(text: string, chosen: Need | '', kit: Kit): Pr
   const own = await ownBoard(text, need, kit);
   if (own) return own;
   if (isLeftOut(text) && !need) return supportNamed(inPlaceOf(text));
-  // Asking and choosing are near enough for one's cards to serve the other, and a guessed need can be wrong.
-  const mayDiffer = need && (!chosen || chosen === 'asking' || chosen === 'choice') && need !== 'change';
+  // A guessed need can be wrong.
+  const mayDiffer = need && !chosen && need !== 'change';
   return (
     (await libraryBoard(text, need, kit)) ??
     (mayDiffer ? await libraryBoard(text, undefined, kit) : undefined) ??

@@ -22,7 +22,7 @@ const LEADS: readonly (readonly [FormatId, RegExp])[] = [
   ],
   [
     'choice',
-    /\b(?:between|(?:choose|pick|select)s? from|choice of|(?:options|choices)(?: \w+){0,3} (?:are|include)|(?:choose|pick)s?(?! (?:an?|what|which|between|from|anything|up|how|one)\b)|likes|loves|enjoys|(?:that )?helps? (?:are|is|include)|(?:we|can) offer|available (?:are|is)|there (?:is|are)(?=[^.]* or )|(?:can|could) (?:have|do|use|go to)(?=[^.]* or )):? /gi,
+    /\b(?:between|(?:choose|pick|select)s? from|choice of|(?:options|choices)(?: \w+){0,3} (?:are|include)|(?:choose|pick)s?(?! (?:an?|what|which|between|from|anything|up|how|one)\b)|likes|loves|enjoys|wants(?=[^.]*, [^.]* or )|(?:that )?helps? (?:are|is|include)|(?:we|can) offer|available (?:are|is)|there (?:is|are)(?=[^.]* or )|(?:can|could) (?:have|do|use|go to)(?=[^.]* or )):? /gi,
   ],
   [
     'reminder',
@@ -57,7 +57,7 @@ function asLabels(pieces: string[]): string[] {
 }
 
 const kindOf = (lead: string, list: string): FormatId | undefined =>
-  / or |\b(?:options|choices|which|choos\w+|pick)\b/i.test(`${lead.slice(-60)} ${list}`) ? 'choice' : undefined;
+  list.includes(' or ') || /\b(?:options|choices|which|choos\w+|pick)\b/i.test(lead.slice(-60)) ? 'choice' : undefined;
 
 /** One a line, numbered, or after a colon or dash. */
 function markedList(text: string): Listed | undefined {
