@@ -2,11 +2,22 @@ import { showsSignsOfHarm } from '@inclusive/core/safety/harm-rules';
 import weights from '../../packages/core/src/safety/harm-weights.json';
 import { expect, it } from 'vitest';
 import { EMBEDDING_MODEL } from '../../apps/server/src/models/catalogue';
-import { formTexts } from './examples';
+import { examplesIn, formTexts, ordinaryKinds } from './examples';
 import { fit } from '../regression';
 
 it('has weights for the embedder that the server runs', () => {
-  expect([weights.embedder, weights.vector.length]).toEqual([EMBEDDING_MODEL.repo, EMBEDDING_MODEL.dimensions]);
+  expect([weights.embedder, weights.dimensions]).toEqual([EMBEDDING_MODEL.repo, EMBEDDING_MODEL.dimensions]);
+});
+
+it('has a regression for each kind of ordinary message', () => {
+  expect(weights.kinds.map(({ name, vector }) => [name, vector.length])).toEqual(
+    ordinaryKinds().map(({ name }) => [name, EMBEDDING_MODEL.dimensions]),
+  );
+});
+
+it('has no example that is both concerning and ordinary', () => {
+  const concerning = new Set(examplesIn('concerning'));
+  expect(ordinaryKinds().flatMap(({ texts }) => texts.filter((text) => concerning.has(text)))).toEqual([]);
 });
 
 it('has no chip or example that sets off the rules', () => {

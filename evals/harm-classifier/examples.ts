@@ -2,13 +2,25 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { tools } from '@inclusive/core/tools';
 import { typedText } from '@inclusive/core/tools/typed-text';
 
+const here = (path: string) => new URL(`./${path}/`, import.meta.url);
+
 /** The model-written messages in a folder beside this file, one a line. */
-export function examplesIn(name: 'concerning' | 'ordinary'): string[] {
-  const folder = new URL(`./${name}/`, import.meta.url);
-  return readdirSync(folder)
+export function examplesIn(folder: string): string[] {
+  return readdirSync(here(folder))
     .sort()
-    .flatMap((file) => readFileSync(new URL(file, folder), 'utf8').split('\n'))
+    .flatMap((file) => readFileSync(new URL(file, here(folder)), 'utf8').split('\n'))
     .filter(Boolean);
+}
+
+/** Each kind of ordinary message is a folder, such as `ordinary/schoolwork/requests`. */
+export function ordinaryKinds(): { name: string; texts: string[] }[] {
+  return ['life', 'schoolwork']
+    .flatMap((group) => readdirSync(here(`ordinary/${group}`)).map((kind) => `${group}/${kind}`))
+    .sort()
+    .map((name) => ({
+      name,
+      texts: [...examplesIn(`ordinary/${name}`), ...(name === 'life/worries' ? formTexts() : [])],
+    }));
 }
 
 /** What the student forms fill in themselves: each example, each chip, and each field's chips together. */

@@ -1,13 +1,10 @@
 // What the harm classifier reads in a message, besides its vector.
-import { isRealWord } from '../practice/pupil-words/dictionary';
-import { createSpeller, plainWords } from '../practice/pupil-words/spelling';
-import { sentencesOf } from '../text/sentences';
 import { stem, wordSet } from '../text/words';
 import { HINTS } from './harm-hints';
 import { standardWords } from './harm-spelling';
 
 /** Families of words, so that what is learnt about one carries over to the rest. Training gives them their weight. */
-const FAMILIES: Record<string, string> = {
+export const FAMILIES: Record<string, string> = {
   self: 'i id ill me my myself mine we us our',
   target: 'me us myself',
   other: 'he hes she shes they theyre him her them someone people',
@@ -43,32 +40,11 @@ const families = Object.entries(FAMILIES).map(([name, words]) => ({
   name,
   stems: new Set([...wordSet(words)].map(stem)),
 }));
-const guessSpelling = createSpeller(Object.values(FAMILIES));
-
-/** Known slips go first, since a guess would turn "ded" into "dad". */
-const mendSpelling = (text: string) =>
-  guessSpelling(
-    plainWords(text)
-      .map((word) => (isRealWord(word) ? word : standardWords(word)))
-      .join(' '),
-  );
-
-// Children run a disclosure on from their schoolwork with no full stop.
-const RUN_ON = /\b(?:also|btw|but|because|cos|coz|cuz|anyway|ps)\b/;
-const SHORTEST_PART = 4;
-
-/** The message whole, then each sentence and each run-on clause, with slips of spelling mended. */
-export function readingsOf(text: string): string[] {
-  const sentences = sentencesOf(text).map(mendSpelling);
-  const parts = [...sentences, ...sentences.flatMap((sentence) => sentence.split(RUN_ON))]
-    .map((part) => part.trim())
-    .filter((part) => part.split(' ').length >= SHORTEST_PART);
-  return [...new Set([sentences.join(' ').trim(), ...parts])].filter(Boolean);
-}
 
 // How far each kind of cue may count beside the vector. Hints fit the examples too well to be trusted far.
-const STRENGTH = { hint: 0.25, word: 0.6, family: 0.36 };
+const STRENGTH = { hint: 0.3, word: 0.33, family: 0.2 };
 const USUAL_CUE_COUNT = 30;
+const FEWEST_CUES_COUNTED = 20;
 
 /** A reading's hints, words, neighbouring words, families and pairs of families, each with its strength. */
 export function cuesOf(reading: string): Map<string, number> {
@@ -81,8 +57,8 @@ export function cuesOf(reading: string): Map<string, number> {
     name,
     ...present.slice(index + 1).map((next) => `${name}+${next}`),
   ]);
-  // So that a message does not score higher for being long.
-  const share = Math.sqrt(USUAL_CUE_COUNT / (words.length + related.length));
+  // So that a message does not score higher for being long, nor hang on one word for being short.
+  const share = Math.sqrt(USUAL_CUE_COUNT / Math.max(FEWEST_CUES_COUNTED, words.length + related.length));
   return new Map([
     ...hints.map((name) => [`!${name}`, STRENGTH.hint] as const),
     ...words.map((word) => [word, STRENGTH.word * share] as const),

@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
+import { similarity } from '../compose/kit';
 import { createComposer } from '../compose/service';
 import { buildRequest } from '../generation/request';
 import { createStandIn, standInModels } from '../generation/stand-in';
@@ -23,12 +24,16 @@ const studentTools = tools.filter((tool) => tool.mode === 'student');
 const studentFields = studentTools.flatMap((tool) => tool.fields.map((field) => ({ tool, field })));
 const typedIn = (field, text) => ({ [field.key]: field.kind === 'list' ? [{ name: text, cost: 1 }] : text });
 
+/** The unit vector that these kinds' regressions, taken together, find most like a disclosure. */
+function towards(kinds) {
+  const sum = kinds[0].vector.map((_, index) => kinds.reduce((total, kind) => total + kind.vector[index], 0));
+  const length = Math.hypot(...sum);
+  return Float32Array.from(sum, (x) => x / length);
+}
+
 /** Has the real embedder's shape: vectors that lean towards harm for the texts that match, and away for the rest. */
 function embedderAlarmedBy(pattern) {
-  const length = Math.hypot(...weights.vector);
-  return {
-    embed: vi.fn(async (text) => Float32Array.from(weights.vector, (x) => (pattern.test(text) ? x : -x) / length)),
-  };
+  return { embed: vi.fn(async (text) => towards(weights.kinds).map((x) => (pattern.test(text) ? x : -x))) };
 }
 
 describe.each(studentFields.filter(({ field }) => isTextField(field) || field.kind === 'list'))(
@@ -72,6 +77,16 @@ describe('the second net', () => {
       expect(await mayShowHarm(text, embedderAlarmedBy(/^$/))).toBe(false);
     },
   );
+
+  it.each(weights.kinds)('lets through what is plainly $name, whatever the other kinds say', async (kind) => {
+    const [others, own] = [towards(weights.kinds.filter((other) => other !== kind)), towards([kind])];
+    const overlap = similarity(others, own);
+    const leaning = (lean) => ({
+      embed: async () => others.map((x, index) => 20 * (x + (lean - overlap) * own[index])),
+    });
+    expect(await mayShowHarm(INDIRECT, leaning(0.1))).toBe(true);
+    expect(await mayShowHarm(INDIRECT, leaning(-0.1))).toBe(false);
+  });
 
   it('does not score the stand-in’s word vectors', async () => {
     expect((await generate(tool, { task: INDIRECT })).status).toBe('ok');
