@@ -56,9 +56,10 @@ export interface Addressed {
 export function withoutSubject(typed: string): Addressed {
   const clause = typed.replace(FILLER, '').replace(MANNER, '');
   // What pupils may do, and what the class will do later, are not things that they must do now.
-  const subject = /^(?:you (?:can|may)(?! either| choose)|we(?: will|['’]ll| are going))\b/i.test(clause)
-    ? undefined
-    : SUBJECT.exec(clause)?.[0];
+  const subject =
+    /^(?:you (?:can|may)(?! either| choose)|you (?:do not|don['’]t)|we(?: will|['’]ll| are going))\b/i.test(clause)
+      ? undefined
+      : SUBJECT.exec(clause)?.[0];
   const rest = clause.slice(subject?.length).replace(FILLER, '').replace(MANNER, '');
   const words = withPlainVerb(
     rest,

@@ -4,7 +4,8 @@ import { activityChoices } from '../lesson/choices';
 import { readLesson } from '../lesson/read';
 import { sentencesOf } from '../text/sentences';
 import { capitalise, oneLine, withoutFullStop } from '../text/words';
-import { readAsks, type Ask } from './asks';
+import { isOrder, type Ask } from './ask';
+import { readAsks } from './asks';
 import { withoutGroupLabels } from './group-labels';
 import { leftOutNotes, NOTHING_LEFT, withoutDeclined } from './left-out';
 import { MACHINE_NOTE, withoutMachineLines } from './machine-lines';
@@ -71,4 +72,4 @@ export function readBrief(typed: string): Brief {
   };
 }
 
-export const ordersIn = ({ asks }: Brief): Ask[] => asks.filter(({ role }) => role === 'order');
+export const ordersIn = ({ asks }: Brief): Ask[] => asks.filter(isOrder);

@@ -10,7 +10,7 @@ const SURE_JOINT = /then|[;>→]|before/i;
 const OBJECT_FOLLOWS =
   /^\S+ (?:the|an?|your\w*|their|his|her|each|every\w*|it|them|me|both|up|down|out|off|back|away|round|all|any|some|at least|#?\d\S*|one|two|three|four|five|six|ten|what|how|why|which|where|whether|who)(?: |$)/i;
 const STARTS_A_RULE =
-  /^(?:(?:\w+ ){0,2}due\b|no |(?:it |this )?(?:needs?|must|should)\b|do not|don['’]t|worth \d|if |extension\b|optional\b)/i;
+  /^(?:(?:\w+ ){0,2}due\b|no (?!more than)|(?:it |this )?(?:needs?|must|should)\b|do not|don['’]t|worth \d|if |extension\b|optional\b)/i;
 const INNER_CLAUSE = /\b(?:how|what|why|whether|if|when|where|which|who|that|so|because|until|about)\b/i;
 const INNER_PURPOSE =
   /\b(?:how to|(?:them|people|readers?|us|children|him|her) to(?! (?:an?|the|your)\b)|should|could|can|will|must) \w+/i;
@@ -28,7 +28,7 @@ const A_THING =
 const PAIRED =
   /^ ?(?:compare and contrast|cause and effect|copy and paste|drag and drop|show and tell|read and write|reading and writing|stop and|pros and|rise and|hide and|question and answer|design and technology|cut and stick (?:\w*sheet|activity))/i;
 const A_LEAD_IN =
-  /^(?:as you|when you|once you|while you|after you|before you|for each|in your|on (?:the|your|a)|at home|from memory|without)\b[^,]{0,40}$/i;
+  /^(?:as you|(?:after|before|while) \w+ing|when you|once you|while you|after you|before you|for each|in your|on (?:the|your|a)|at home|from memory|without)\b[^,]{0,40}$/i;
 // These open a clause as often as a noun in a list.
 const OFTEN_NOUNS = wordSet(`
   act aim balance bat bowl box catch change chart circle colour color comment cover dance date design draft drink email end
@@ -68,12 +68,13 @@ function piecesOf(sentence: string): Piece[] {
   return [...pieces, { joint, typed: sentence.slice(start) }];
 }
 
-function isNewOrder(current: string, joint: string, words: string, inChain: boolean): boolean {
+function isNewOrder(current: string, joint: string, words: string, inChain: boolean, isFirst: boolean): boolean {
   if (!opensAnOrder(words) || /^show$/i.test(current)) return false;
   const verb = firstWord(words).toLowerCase();
   const [isBare, isAnd] = [!words.includes(' '), /and|&/.test(joint)];
   // "Plan and carry out a test" and "Cut, fold and stick the net" share one object.
-  if (/^[\w-]+(?:, [\w-]+)*$/.test(current) && opensWithVerb(current) && (isAnd || !inChain)) return false;
+  if (/^[\w-]+(?:, [\w-]+)*$/.test(current) && opensWithVerb(current) && (isAnd || !inChain || (isBare && isFirst)))
+    return false;
   if (/^(?:either|choose one)\b/i.test(current) && isAnd) return false;
   if (isAnd && PAIRED.test(`${current} and ${words}`.slice(Math.max(0, current.lastIndexOf(' '))))) return false;
   const outer = current.replace(/\([^()]*\)|"[^"]*"|“[^”]*”/g, '');
@@ -100,7 +101,7 @@ function secondThingMade(current: string, joint: string, words: string): string 
 
 export interface Clause {
   words: string;
-  /** It was joined to the one before by "and", so the two belong to one sitting. */
+  /** It was joined to the one before by "and". */
   alongside: boolean;
 }
 
@@ -144,7 +145,7 @@ export function clausesOf(sentence: string): Clause[] {
       (/[+/]/.test(joint) &&
         !LISTS_THINGS.test(current.words) &&
         (opensAnOrder(words) || impliedOrder(words) !== undefined)) ||
-      isNewOrder(current.words, joint, words, inChain);
+      isNewOrder(current.words, joint, words, inChain, clauses.length === 1);
     const second = current && !isNew ? secondThingMade(current.words, joint, words) : undefined;
     if (isAfterLead && A_LEAD_IN.test(current.words)) current.words = `${words} ${uncapitalise(current.words)}`;
     else if (second) clauses.push({ words: second, alongside: false });

@@ -26,8 +26,9 @@ export function shortName(step: string): string {
 /** What an order makes, in words that fit after "your": "6-slide presentation". */
 export function workNamedIn(order: string): string | undefined {
   const [, name] =
-    /^\w+(?: and \w+)? (?:(?:an?|the|your(?: own)?) |(?=(?:two|three|four|five|\d+) [a-z]+s\b))([^.]+)/i.exec(order) ??
-    [];
+    /^\w+(?:, \w+)*(?: and \w+)? (?:(?:an?|the|your(?: own)?) |(?=(?:two|three|four|five|\d+) [a-z]+s\b))([^.]+)/i.exec(
+      order,
+    ) ?? [];
   const work = name
     ?.split(A_TAIL)[0]
     ?.split(

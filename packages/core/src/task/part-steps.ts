@@ -10,10 +10,15 @@ const PICTURED =
 const TRIMMING =
   /\b(?:title|name|date|heading|headline|glossary|sources|footnotes|references?|bibliography|works cited|rating|key$|compass|scale|captions?|contents|border|logo)\b/i;
 const SECTION =
-  /\b(?:aim|introduction|method|hypothesis|prediction|conclusion|evaluation|summary|description|opinion|recommendation|slogan|tips?|facts?|reasons?|paragraph|section|sentences?|analysis|explanation|reflection|thesis|claims?|counter\w*|discussion|instructions|questions?|biography)\b/i;
+  /\b(?:aim|introduction|method|procedure|results|hypothesis|prediction|conclusion|evaluation|summary|description|opinion|recommendation|slogan|tips?|facts?|reasons?|paragraph|section|sentences?|analysis|explanation|reflection|thesis|claims?|counter\w*|discussion|instructions|questions?|biography)\b/i;
+const SECTION_KINDS: readonly [RegExp, StepKindId][] = [
+  [/hypothesis|prediction/i, 'predict'],
+  [/results/i, 'organiser'],
+  [/summary/i, 'summarise'],
+];
 const A_CLAUSE = /^(?:what|how|why|where|when|who|whether|which)\b/i;
 const HAS_ARTICLE =
-  /^(?:an?|the|your|their|his|her|its|some|any|at least|\d\S*|one|two|three|four|five|six|seven|eight|ten)\b/i;
+  /^(?:an?|the|your|their|his|her|its|some|any|all|at least|\d\S*|one|two|three|four|five|six|seven|eight|ten)\b/i;
 
 export const COLOURED = /^(?:(?:fully |neatly )?colou?red(?: in)?|in colou?r)$/i;
 
@@ -51,7 +56,11 @@ export function partStep(part: string, medium: 'text' | 'slides' | 'object'): St
       /annotated/i.test(part) ? 30 : /sources|referen|biblio|cited|glossary/i.test(part) ? 7 : 3,
     );
   if (SECTION.test(part) && !A_CLAUSE.test(part))
-    return piece(`Write ${named}.`, 'write', /aim|slogan|hypothesis|prediction/i.test(part) ? 3 : 9);
+    return piece(
+      `Write ${/^results$/i.test(part) ? 'up the results' : named}.`,
+      SECTION_KINDS.find(([words]) => words.test(part))?.[1] ?? 'write',
+      /aim|slogan|hypothesis|prediction/i.test(part) ? 3 : 9,
+    );
   if (medium === 'object') return piece(`Add ${named}.`, undefined, 8);
   if (medium === 'slides')
     return piece(/\bslides?\b/i.test(part) ? `Make ${named}.` : `Make the slide on ${part}.`, 'slides', 9);

@@ -4,7 +4,7 @@ import { withoutFullStop } from '../text/words';
 const PARTS_FOLLOW =
   /(?:\bwith(?= (?:an?|\d+|at least|two|three|four|five|six) |[^,]{3,25}, )|\binclud(?:e|es|ing)|\bcontain(?:s|ing)?|\b(?:must|should) (?:have|cover|show|mention|use)|\bneeds?(?! to)|\bcovering|\bthat (?:has|covers)|^(?:mention|cover|use|add))\b:? (.+)/i;
 const FEATURES_FOLLOW =
-  /(?:, |\busing )((?:(?:first|third) person|(?:past|present) tense|similes|metaphors|fronted adverbials|adjectives|speech marks|dialogue|freeze frames)(?:,| and) .+)/i;
+  /(?:, |\busing )((?:at least )?(?:\d+ )?(?:(?:first|third) person|(?:past|present) tense|similes|metaphors|fronted adverbials|adjectives|speech marks|dialogue|freeze frames)(?:,| and) .+)/i;
 const IN_BRACKETS = /^(?:write|make|create|design|produce|complete)\b[^(]*\((?!e\.?g)([a-z][^(),]*,[^(),]+,[^()]+)\)/i;
 const LIST_ENDS =
   /,? (?:and )?then | (?:by|due) (?!\d+ words)| \([^()]*\b(?:words|marks|minutes)\)$| but | to (?:support|show|back|help|make|explain)\b|\betc\b/i;

@@ -15,6 +15,8 @@ const PRODUCES =
 /** In "Write a report. Choose a topic and research it", the first sentence names what the rest lead up to. */
 export function inWorkingOrder(steps: readonly Step[]): Step[] {
   const [first, second, ...rest] = steps;
+  // "Prepare for the debate" only names what the others do.
+  if (first && second && /^(?:prepare|get ready) for\b/i.test(first.text)) return [second, ...rest];
   if (!first || !second || second.order?.alongside || !A_WHOLE_PIECE.test(first.text) || !LEADS_UP.test(second.text))
     return [...steps];
   if (rest.some(({ text }) => PRODUCES.test(text)) && rest.length >= 2) return [second, ...rest];

@@ -1,18 +1,15 @@
 // A task's steps: its own where it gives them, with a big piece of work broken into the usual steps for its kind.
 import type { Kit } from '../compose/kit';
-import type { UsualStep } from '../practice/task-kinds/kind';
 import { findTaskKind, kindOfOrder, MAKES, type KnownTask } from '../practice/task-kinds/kinds';
 import { stepKindByVerb, usualMinutes, type StepKindId } from '../practice/task-kinds/step-kinds';
 import { withFullStop } from '../text/sentences';
-import { fill } from '../text/template';
-import { contentStems, wordsOf } from '../text/words';
-import { partsOf, type Ask } from './asks';
+import type { Ask } from './ask';
+import { partsOf } from './asks';
 import { ordersIn, type Brief } from './brief';
-import { shortName, workAndTopicIn, workNamedIn } from './naming';
+import { shortName } from './naming';
 import { isTrimming, isWoven, partStep } from './part-steps';
+import { piecesOf, usualStepsOf, withTopic } from './pieces';
 import { afterChoosing, inWorkingOrder, planningApart } from './sequence';
-import { withoutParts } from './parts';
-import { topicOf } from './topic';
 
 export interface Step {
   /** To the pupil, verb first, with a full stop. */
@@ -41,10 +38,7 @@ export interface Breakdown {
 
 const KIND_TEXT_LIMIT = 600;
 const MOST_BROKEN_DOWN = 2;
-const LONGEST_STEP = 20;
 const HAS_ITS_TIME = /^(?:read|practi[sc]e|do|spend|revise)\b.*\b\d+ minutes\b/i;
-/** Writing that needs its opening and ending whatever parts are listed. */
-const FRAMED: readonly string[] = ['letter', 'persuasion'];
 const SMALL =
   /^\w+ (?:at least )?(?:an?|one|two|three|four|five|six|ten|\d+) (?:\w+ )?(?:sentences?|lines|questions|facts|conclusions?)\b/i;
 const SAME_JOB: Partial<Record<StepKindId, StepKindId>> = {
@@ -77,62 +71,6 @@ function ownStep(order: Ask, index: number, orders: readonly Ask[]): Step {
 /** Steps on the way to or from the work, which are not the work itself. */
 export const isAncillary = ({ kind }: Step): boolean => kind === 'hand-in' || kind === 'check';
 
-function usualStepsOf(text: string, whole: string) {
-  const slots = {
-    topic: topicOf(text) ?? topicOf(whole) ?? 'your topic',
-    work: workNamedIn(text) ?? 'work',
-    order: withoutParts(text),
-  };
-  return ([kind, minutes, words]: UsualStep): Step => ({ text: fill(words, slots), kind, minutes });
-}
-
-/** The library's steps say once what the work is about, so that they belong to this task. */
-function withTopic(steps: Step[], order: string): Step[] {
-  const [work, named, topic] = [workNamedIn(order), workAndTopicIn(order), topicOf(order)];
-  const full = named === work && topic && order.includes(`about ${topic}`) ? `${work} about ${topic}` : named;
-  if (!work || !full || (topic && steps.some(({ text }) => text.includes(topic)))) return steps;
-  const place = new RegExp(`(?<=your )${work.replace(/[^\w ]/g, '.')}(?=[.:,])`);
-  const at = steps.findIndex(
-    ({ text }) => place.test(text) && wordsOf(text + full).length - wordsOf(work).length < LONGEST_STEP,
-  );
-  return steps.map((step, index) => (index === at ? { ...step, text: step.text.replace(place, () => full) } : step));
-}
-
-/** The work itself. Parts that were asked for take the place of the usual pieces, or follow them. */
-function piecesOf(kind: KnownTask, parts: readonly string[], usual: (step: UsualStep) => Step) {
-  const pieces = kind.make.map((step): Step => ({ ...usual(step), piece: true }));
-  // One part alone is worked into the usual pieces, and one that the instruction itself names is made with it.
-  const apart = parts.filter((part) => !isWoven(part));
-  const isLone = apart.length === 1 && (!isTrimming(apart[0]!) || kind.make[0]![2].includes('{order}'));
-  const separate = isLone
-    ? []
-    : kind.parts
-      ? parts.filter((part) => !isWoven(part))
-      : parts.filter((part) => isTrimming(part) && !isWoven(part));
-  const inOrder =
-    kind.parts === 'object' ? [...separate].sort((a, b) => Number(isTrimming(a)) - Number(isTrimming(b))) : separate;
-  const steps = inOrder.map((part) => partStep(part, kind.parts ?? 'text'));
-  const woven = parts.filter((part) => !separate.includes(part));
-  if (kind.parts === 'object' && steps.length >= 2) return { woven, work: [pieces[0]!, ...steps] };
-  const practice = pieces.filter((piece) => piece.kind === 'rehearse');
-  const content = separate.filter((part) => !isTrimming(part));
-  if (content.length >= 2 || (content.length === 1 && separate.length >= 3)) {
-    const isFramed =
-      FRAMED.includes(kind.id) &&
-      !separate.some((part) => /\b(?:intro|opening|greeting|conclu|ending|closing|sign)/i.test(part));
-    const frame = (which: StepKindId) => pieces.filter((piece) => isFramed && piece.kind === which);
-    return { woven, work: [...frame('first-line'), ...steps, ...frame('ending'), ...practice] };
-  }
-  // A usual piece that does the same job gives way to the part, which has the task's own amount.
-  const isReplaced = (piece: Step) =>
-    pieces.indexOf(piece) > 0 &&
-    separate.some((part) => contentStems(piece.text).slice(0, 4).includes(contentStems(part).at(-1)!));
-  return {
-    woven,
-    work: [...pieces.filter((piece) => !practice.includes(piece) && !isReplaced(piece)), ...steps, ...practice],
-  };
-}
-
 async function withoutOrders(kit: Kit, brief: Brief, own: Step[]): Promise<Breakdown> {
   const kind = await findTaskKind(kit, brief.text.slice(0, KIND_TEXT_LIMIT));
   const order: Ask = { role: 'order', text: `Work on “${shortName(brief.title)}”` };
@@ -153,91 +91,96 @@ async function onlySurroundsTheWork(kit: Kit, { asks }: Brief, own: readonly Ste
   return kind !== undefined && own.every((step) => jobOf(step) === 'check' || isAncillary(step));
 }
 
+/** Beside other instructions, only work with several stages of its own is worth breaking down. */
+const isBig = (kind: KnownTask, step: Step, count: number) =>
+  kind.make.length > 1 &&
+  (kind.prepare.length > 0 || kind.isActivity) &&
+  (!kind.isGeneral || count <= 2) &&
+  !SMALL.test(step.text) &&
+  !/^(?:compare|explain|sort|copy)/i.test(step.text);
+
+/** The steps to break down, each with its kind. Many big pieces of work are left whole, or one would crowd out the rest. */
+async function toBreakDown(kit: Kit, own: readonly Step[], isAlone: boolean): Promise<Map<Step, KnownTask>> {
+  const found = new Map<Step, KnownTask>();
+  for (const step of own.filter((each) => !isAncillary(each) && !HAS_ITS_TIME.test(each.text))) {
+    const kind = await kindOfOrder(kit, step.order!.text, isAlone);
+    if (kind && (isAlone || isBig(kind, step, own.length)) && ![...found.values()].includes(kind))
+      found.set(step, kind);
+  }
+  return found.size > MOST_BROKEN_DOWN ? new Map() : found;
+}
+
+/** An instruction as it stands, with a step for each separate part that it must have. */
+function leftWhole(step: Step, wanted: readonly string[], isAlone: boolean): Pick<Breakdown, 'steps' | 'woven'> {
+  const isMade = MAKES.test(step.text) && !/^(?:answer|solve)/i.test(step.text);
+  const asSteps = (parts: readonly string[], medium: 'text' | 'object') =>
+    parts.map((part) => ({ ...partStep(part, medium), order: step.order }));
+  const listed = wanted.filter((part) => step.text.includes(part) && !isWoven(part));
+  if (isMade && isAlone && listed.length >= 3) return { steps: asSteps(listed, 'text'), woven: [] };
+  const unsaid = wanted.filter((part) => !step.text.includes(part));
+  const added = unsaid.filter((part) => isMade && !isWoven(part) && (isTrimming(part) || step.kind !== 'write'));
+  return {
+    steps: [...planningApart(step), ...afterChoosing(step), ...asSteps(added, 'object')],
+    woven: unsaid.filter((part) => !added.includes(part)),
+  };
+}
+
+/** A kind's usual steps, less any whose job is done by the steps `before` or `after` it. */
+function brokenDown(
+  step: Step,
+  kind: KnownTask,
+  wanted: readonly string[],
+  whole: string,
+  before: readonly Step[],
+  after: readonly Step[],
+): Breakdown {
+  const order = step.order!;
+  const usual = usualStepsOf(order.text, whole);
+  const { work, woven } = piecesOf(kind, wanted, usual);
+  const isNew = (each: Step) => ![...before, ...after].some((other) => jobOf(other) === jobOf(each));
+  const isLast = after.every(({ kind }) => kind === 'hand-in' || kind === 'present' || kind === 'save');
+  const opening = before.length > 0 && ['gather', 'ideas', 'gear'].includes(kind.start[0]) ? [kind.start] : [];
+  const steps = [
+    ...[...opening, ...kind.prepare].map(usual).filter(isNew),
+    ...work.filter(
+      (piece, at) =>
+        at === 0 || piece.isPart || piece.kind === 'write' || !after.some((later) => later.kind === piece.kind),
+    ),
+    ...(isLast ? [usual(kind.finish)].filter(isNew) : []),
+  ];
+  // Preparing a talk is not the whole of giving one.
+  const giving = step.kind === 'present' && !steps.some((each) => each.kind === 'present') ? [step] : [];
+  return {
+    kinds: [kind],
+    steps: [...withTopic(steps, order.text).map((each) => ({ ...each, order })), ...giving],
+    woven,
+    ...(before.length === 0 && { start: usual(kind.start) }),
+  };
+}
+
 /** With `enough` steps of its own, or more, the task is left as it was set. */
 export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise<Breakdown> {
   const own = inWorkingOrder(ordersIn(brief).map(ownStep));
   if (own.every(isAncillary) || (await onlySurroundsTheWork(kit, brief, own))) return withoutOrders(kit, brief, own);
 
   const isAlone = own.filter((step) => !isAncillary(step)).length === 1;
-  const canBreak = (step: Step) =>
-    own.length < enough && !isAncillary(step) && !HAS_ITS_TIME.test(step.text) && (isAlone || !SMALL.test(step.text));
-  const found = await Promise.all(
-    own.map((step) => (canBreak(step) ? kindOfOrder(kit, step.order!.text, isAlone) : undefined)),
-  );
-  const big = own.filter(
-    (_, index) =>
-      found[index] &&
-      (isAlone ||
-        (found[index].make.length > 1 &&
-          (found[index].prepare.length > 0 || found[index].isActivity) &&
-          (!found[index].id.startsWith('any-') || own.length <= 2) &&
-          !/^(?:compare|explain|sort|copy)/i.test(own[index]!.text))),
-  );
-  const broken =
-    big.length > MOST_BROKEN_DOWN
-      ? []
-      : big.filter((step, at) => at === 0 || found[own.indexOf(step)] !== found[own.indexOf(big[0]!)]);
-  const works = own.filter((step) => big.includes(step) || (MAKES.test(step.text) && !SMALL.test(step.text)));
-  const parts = partsOf(brief.asks, (text) =>
-    (works.length > 0 ? works : own).some(({ order }) => order!.text === text),
-  );
+  const kinds = await toBreakDown(kit, own.length < enough ? own : [], isAlone);
+  const works = own.filter((step) => kinds.has(step) || (MAKES.test(step.text) && !SMALL.test(step.text)));
+  const owners = new Set((works.length > 0 ? works : own).map(({ order }) => order!.text));
+  const parts = partsOf(brief.asks, (text) => owners.has(text));
 
-  const result: Breakdown = { kinds: [], steps: [], woven: [] };
+  const all: Breakdown = { kinds: [], steps: [], woven: [] };
   for (const [index, step] of own.entries()) {
-    const [kind, order] = [found[index], step.order!];
-    const wanted = parts.get(order) ?? [];
-    if (!kind || !broken.includes(step)) {
-      const unsaid = wanted.filter((part) => !step.text.includes(part));
-      const added = unsaid.filter(
-        (part) =>
-          !isWoven(part) &&
-          MAKES.test(step.text) &&
-          !/^(?:answer|solve)/i.test(step.text) &&
-          (isTrimming(part) || step.kind !== 'write'),
-      );
-      const listed =
-        !MAKES.test(step.text) || wanted.length < 3
-          ? []
-          : wanted.filter((part) => step.text.includes(part) && !isWoven(part));
-      if (listed.length >= 3 && isAlone) {
-        result.steps.push(...listed.map((part) => ({ ...partStep(part, 'text'), order })));
-        continue;
-      }
-      result.steps.push(
-        ...planningApart(step),
-        ...afterChoosing(step),
-        ...added.map((part) => ({ ...partStep(part, 'object'), order })),
-      );
-      result.woven.push(...unsaid.filter((part) => !added.includes(part)));
-      continue;
-    }
-    const usual = usualStepsOf(order.text, brief.text);
-    const { work, woven } = piecesOf(kind, wanted, usual);
-    const others = [...result.steps, ...own.slice(index + 1)];
-    const isNew = (each: Step) => !others.some((other) => jobOf(other) === jobOf(each));
-    const isLast = own
-      .slice(index + 1)
-      .every(({ kind }) => kind === 'hand-in' || kind === 'present' || kind === 'save');
-    const opening = index > 0 && ['gather', 'ideas', 'gear'].includes(kind.start[0]) ? [kind.start] : [];
-    const steps = [
-      ...[...opening, ...kind.prepare].map(usual).filter(isNew),
-      ...work.filter(
-        (piece, at) =>
-          at === 0 ||
-          piece.isPart ||
-          piece.kind === 'write' ||
-          !own.slice(index + 1).some((later) => later.kind === piece.kind),
-      ),
-      ...(isLast ? [usual(kind.finish)].filter(isNew) : []),
-    ];
-    // Preparing a talk is not the whole of giving one.
-    const ending = step.kind === 'present' && !steps.some((each) => each.kind === 'present') ? [step] : [];
-    result.steps.push(...withTopic(steps, order.text).map((each) => ({ ...each, order })), ...ending);
-    result.kinds.push(kind);
-    result.woven.push(...woven);
-    if (index === 0) result.start = usual(kind.start);
+    const [kind, wanted] = [kinds.get(step), parts.get(step.order!) ?? []];
+    const made: Breakdown = kind
+      ? brokenDown(step, kind, wanted, brief.text, all.steps, own.slice(index + 1))
+      : { kinds: [], ...leftWhole(step, wanted, isAlone) };
+    all.steps.push(...made.steps);
+    all.kinds.push(...made.kinds);
+    all.woven.push(...made.woven);
+    all.start ??= made.start;
   }
-  return result;
+  return all;
 }
 
 export const GENERAL_NOTE =

@@ -40,7 +40,7 @@ export const GENERAL_STALLS: readonly Stall[] = [
     udl: '8.2',
     lenses: ['executive function'],
     at: ['develop', 'write', 'conclude', 'reason', 'sentence', 'answer', 'calculate', 'repeat'],
-    cue: /\b(?:gives? up|giving up|stops? (?:after|at|when|half)|(?:one|two|a) (?:sentences?|lines?)|says? (?:\S+ ){0,2}(?:done|finished)|half ?way|runs? out of steam|bare minimum|too hard)\b/i,
+    cue: /\b(?:first half|gives? up|giving up|stops? (?:after|at|when|half)|(?:one|two|a) (?:sentences?|lines?)|says? (?:\S+ ){0,2}(?:done|finished)|half ?way|runs? out of steam|bare minimum|too hard)\b/i,
     phrases: [
       'says it is too hard and stops',
       'does the minimum',

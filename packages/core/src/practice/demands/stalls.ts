@@ -312,6 +312,18 @@ export const STALLS: readonly Stall[] = [
       'Mark which questions want the pupil’s own idea, offer two possible answers to choose between, and ask which clue supports it.',
   },
   {
+    id: 'long-ago',
+    demand: 'working memory',
+    udl: '6.3',
+    lenses: ['executive function'],
+    at: ['write', 'conclude', 'develop', 'organiser'],
+    cue: /\b(?:remember what (?:we|they|he|she) did)\b/i,
+    phrases: ['cannot remember the practical'],
+    hidden: 'The task relies on remembering an earlier lesson in order and in detail.',
+    support:
+      'Take photos at each stage next time, and give them, or the real equipment, to put in order before writing.',
+  },
+  {
     id: 'blank-memory',
     demand: 'working memory',
     udl: '6.3',
@@ -351,7 +363,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.2',
     lenses: ['executive function'],
     at: ['choose', 'ideas'],
-    cue: /\b(?:(?:can'?t|cannot|won't|to) (?:decide|choose|pick)|choosing|deciding|chang\w+ (?:his|her|their) (?:mind|topic|idea))\b/i,
+    cue: /\b(?:wanders (?:\w+ )?shelves|(?:can'?t|cannot|won't|to) (?:decide|choose|pick)|choosing|deciding|chang\w+ (?:his|her|their) (?:mind|topic|idea))\b/i,
     phrases: [
       'switches topic every lesson',
       'is overwhelmed by the options',
@@ -506,7 +518,7 @@ export const STALLS: readonly Stall[] = [
     udl: '7.4',
     lenses: ['executive function'],
     at: ['present', 'read-aloud', 'record-self', 'discuss', 'pair-up', 'game'],
-    cue: /\b(?:whisper\w*|mumbl\w+|at the floor|hangs? back|(?:won'?t|doesn'?t|refuses? to|will not|never|can'?t) (?:join|speak|present|perform|share|talk|read (?:out|aloud)|say)\w*|hides|sits out|embarrass\w*|goes (?:silent|quiet|red|blank)|stage fright|not the recording)\b/i,
+    cue: /\b(?:whisper\w*|mumbl\w+|at the floor|hangs? back|(?:won'?t|doesn'?t|refuses? to|will not|never|can'?t) (?:join|speak|present|perform|share (?:ideas|answers|his|her|their)|talk|read (?:out|aloud)|say)\w*|hides|sits out|(?:stands|stays|hovers) (?:at|on) the (?:edge|side)|embarrass\w*|goes (?:silent|quiet|red|blank)|stage fright|not the recording)\b/i,
     phrases: [
       'is off sick on presentation day',
       'reads so quietly that nobody hears',
@@ -543,7 +555,7 @@ export const STALLS: readonly Stall[] = [
     udl: '9.2',
     lenses: ['executive function'],
     at: ['roles', 'team', 'turns', 'game', 'experiment', 'build', 'compose', 'measure', 'plan'],
-    cue: /\b(?:argu(?:e|es|ing|ments?)|tak(?:es?|ing) over|squabbl\w+|fall\w* out|who (?:does|goes|gets)|(?:whose|a|their|taking) turns?|bicker\w*|left out|does (?:it |the work )?all|does (?:all the|everything)|lets? (?:\w+ ){1,2}do|boss\w*|dominat\w+|just watch\w*)\b/i,
+    cue: /\b(?:(?:won't|doesn't|will not) share(?! (?:ideas|answers|(?:his|her|their) (?:work|ideas)))|takes? all the|hogs?|argu(?:e|es|ing|ments?)|tak(?:es?|ing) over|squabbl\w+|fall\w* out|who (?:does|goes|gets)|(?:whose|a|their|taking) turns?|bicker\w*|left out|does (?:it |the work )?all|does (?:all the|everything)|lets? (?:\w+ ){1,2}do|boss\w*|dominat\w+|just watch\w*)\b/i,
     phrases: [
       'the group falls out',
       'sits back while the partner works',
@@ -571,8 +583,7 @@ export const STALLS: readonly Stall[] = [
       'pushes in the line',
     ],
     hidden: 'The wait has no visible end and gives the body nothing to do.',
-    support:
-      'Use a turn list or a fixed place, so that nobody has to hold a spot, and give a job to do until the turn comes.',
+    support: 'Show how long the wait will be or whose turn is next, and give a small job to do until it ends.',
   },
   {
     id: 'moving-on',
@@ -692,7 +703,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.4',
     lenses: ['executive function'],
     at: ['mark-own', 'check', 'correct', 'calculate', 'answer'],
-    cue: /\b(?:careless|silly (?:mistakes|errors)|errors|(?:never|not|\w+n't) (?:check|notice|proofread)\w*|slips|without checking|(?:no|forgets?|misses) (?:\w+ )?(?:capital|full stop|punctuation|units)\w*)\b/i,
+    cue: /\b(?:careless|silly (?:mistakes|errors)|errors|(?:never|not|\w+n't) (?:check|notice|proofread)\w*|(?:small|makes) slips|without checking|(?:no|forgets?|misses) (?:\w+ )?(?:capital|full stop|punctuation|units)\w*)\b/i,
     phrases: [
       'leaves out words and does not notice',
       'makes errors they can fix when asked',
@@ -1201,6 +1212,18 @@ export const STALLS: readonly Stall[] = [
       'Give a card to carry that shows where to go and “then back”, and have something waiting on the pupil’s return.',
   },
   {
+    id: 'feels-known',
+    demand: 'self-checking',
+    udl: '6.4',
+    lenses: ['executive function'],
+    at: ['recall', 'mark-own', 'skim'],
+    onlyThere: true,
+    cue: /\b(?:(?:says|thinks) (?:he|she|they) knows?|(?:just|only) (?:re-?)?reads)\b/i,
+    phrases: ['reads it once and says they know it', 'only rereads the notes'],
+    hidden: 'Reading something makes it feel known, and nothing in the task shows whether it is.',
+    support: 'Make “known” mean getting it right with the answer covered, twice, with a pile for the ones that pass.',
+  },
+  {
     id: 'no-route',
     demand: 'planning',
     udl: '6.2',
@@ -1270,7 +1293,7 @@ export const STALLS: readonly Stall[] = [
     udl: '8.2',
     lenses: ['executive function'],
     at: ['handle', 'tool', 'measure', 'set-up', 'cut'],
-    cue: /\b(?:can't (?:thread|tie|open|fasten|do up|hold|cut)|can't (?:get|make) (?:it|the|them)|(?:doesn't|won't|not) work\w*|fiddly|buttons|laces|zips?)\b/i,
+    cue: /\b(?:slips|snaps|can't (?:thread|tie|open|fasten|do up|hold|cut)|can't (?:get|make) (?:it|the|them)|(?:doesn't|won't|not) work\w*|fiddly|buttons|laces|zips?)\b/i,
     phrases: [
       'finds the small parts too hard to handle',
       'gets cross when it will not work',

@@ -3,6 +3,28 @@ import type { Criterion, Field } from './rubric';
 /** A criterion as one field means it: "accuracy" is one thing in maths and another in PE. One with no field suits any. */
 export const CRITERIA_BY_FIELD: readonly (Criterion & { cue: RegExp; field?: Field })[] = [
   {
+    field: 'writing',
+    name: 'Counterargument',
+    cue: /\bcounter[- ]?(?:argu|claim)\w*|\brebuttal/i,
+    levels: [
+      'Picks out an opposing view',
+      'States what the other side would say',
+      'States an opposing view fairly and answers it',
+      'Grants what is true in it and shows why the claim still holds',
+    ],
+  },
+  {
+    field: 'writing',
+    name: 'Message',
+    cue: /\b(?:moral|message|theme|lesson)\b/i,
+    levels: [
+      'Picks a message to match the story',
+      'States the message at the end',
+      'Shows the message through what happens to the characters',
+      'Lets the reader work it out without being told',
+    ],
+  },
+  {
     field: 'art',
     name: 'Finish',
     cue: /\b(?:presentation|finish\w*|craft\w*|neat\w*)\b/i,

@@ -297,22 +297,22 @@ export const EVERYDAY_GOALS: readonly SkillRubric[] = [
     ],
   },
   {
-    cue: /\b(?:differences? between|distinguish between)\b/i,
+    cue: /\b(?:differences? between|distinguish between|how .{3,60} differ(?:s|ed)?)\b/i,
     field: 'science',
     criteria: [
       {
         name: 'Knowing each',
         levels: [
-          'Matches each word to an example',
+          'Matches a fact or picture to each',
           'Describes each with notes nearby',
-          'Gives an accurate meaning for both',
+          'Describes both accurately, in own words',
           'Corrects a statement that mixes them up',
         ],
       },
       {
         name: 'The difference',
         levels: [
-          'Sorts given examples under the two words',
+          'Sorts given examples under the two headings',
           'Gives one way in which they differ',
           'Explains {topic}, feature by feature',
           'Explains how the two are linked',
@@ -519,7 +519,7 @@ export const EVERYDAY_GOALS: readonly SkillRubric[] = [
     ],
   },
   {
-    cue: /\b(?:team ?work|(?:work|working) (?:together|in a group|collaborativ\w+|co-?operativ\w+)|collaborat\w+|group work)\b/i,
+    cue: /\b(?:team ?work|^(?:work|working) (?:together|in a group|collaborativ\w+|co-?operativ\w+)|collaborat\w+|group work)\b/i,
     field: 'personal',
     criteria: [
       {

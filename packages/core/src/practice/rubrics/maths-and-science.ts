@@ -78,6 +78,7 @@ export const MATHS_AND_SCIENCE: readonly TaskRubric[] = [
   },
   {
     kinds: ['word-problems'],
+    cue: /^solv\w+ (?:\S+ ){0,2}problems\b/i,
     field: 'maths',
     criteria: [
       {

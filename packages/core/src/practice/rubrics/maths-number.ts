@@ -2,6 +2,43 @@ import type { SkillRubric } from './rubric';
 
 export const NUMBER: readonly SkillRubric[] = [
   {
+    cue: /\b(?:multipl|divid)\w*.{0,30}\bby (?:10|100|1,?000|powers of (?:10|ten))\b/i,
+    field: 'maths',
+    criteria: [
+      {
+        name: 'Moving the digits',
+        levels: [
+          'Slides digit cards along a place value chart',
+          'Moves the digits the right way with the chart alongside',
+          'Moves every digit the right number of places',
+          'Finds the missing operation or starting number',
+        ],
+      },
+      {
+        name: 'Zeros and the point',
+        levels: [
+          'Points to an empty column',
+          'Fills empty columns with a prompt',
+          'Uses zeros as place holders wherever they are needed',
+          'Explains why “add a zero” fails for decimals',
+        ],
+      },
+      {
+        name: 'Checking',
+        levels: [
+          'Says whether the answer should be bigger or smaller',
+          'Compares the answer with the starting number',
+          'Checks with the inverse',
+          'Explains the error in a wrong answer',
+        ],
+      },
+    ],
+    supports: [
+      'Give a place value slider with the decimal point fixed.',
+      'Keep an arrow card that shows which way the digits move.',
+    ],
+  },
+  {
     cue: /\b(?:compar|order)\w*(?![^.]*\b(?:fractions|negative)).{0,25}\b(?:numbers|decimals)\b/i,
     field: 'maths',
     criteria: [

@@ -54,6 +54,7 @@ export const STEP_SHORT_CUTS: Partial<Record<StepKindId, string>> = {
   calculate: DOT_THE_REST,
   balance: DOT_THE_REST,
   write: AS_NOTES,
+  question: AS_NOTES,
   reason: AS_NOTES,
   summarise: AS_NOTES,
   sentence: 'Keep each sentence short.',

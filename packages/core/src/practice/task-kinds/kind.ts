@@ -1,4 +1,3 @@
-import type { PictureId } from '../../pictures/catalogue';
 import type { Entry } from '../entry';
 import type { StepKindId } from './step-kinds';
 
@@ -12,11 +11,12 @@ export interface TaskKind extends Entry {
   cue: RegExp;
   /** Its cue names one exact sort of work, so it wins over any other that is cued. */
   isNarrow?: boolean;
+  /** It fits anything that its verb makes, so any other kind that is cued comes first. */
+  isGeneral?: boolean;
   /** Something done and not something made, so that any verb can set it. */
   isActivity?: boolean;
   /** What it is put together from, when the parts that a task lists are made one after another. */
   parts?: 'text' | 'slides' | 'object';
-  picture?: PictureId;
   needs: readonly string[];
   /** A first step of two minutes or less, which needs no decision. */
   start: UsualStep;

@@ -53,7 +53,7 @@ function namesOnlyTheSubject({ entry, score }: Match<KnownTask>, text: string): 
 /** The kind of task, or nothing when unsure. What is made counts above what it is about: a poster on fractions is a poster. */
 export async function findTaskKind(kit: Kit, text: string): Promise<KnownTask | undefined> {
   const matches = await kit.rank(
-    TASK_KINDS.filter(({ id }) => !id.startsWith('any-')),
+    TASK_KINDS.filter(({ isGeneral }) => !isGeneral),
     text,
   );
   if (!matches.some(({ cued }) => cued))
@@ -90,7 +90,7 @@ export async function kindOfOrder(kit: Kit, order: string, isWholeTask: boolean)
   const topicAt = order.search(ITS_TOPIC);
   const named = (await kit.rank(TASK_KINDS, order)).filter((match) => {
     const at = order.search(match.entry.cue);
-    if (at === -1 || (!match.entry.id.startsWith('any-') && namesOnlyTheSubject(match, order))) return false;
+    if (at === -1 || (!match.entry.isGeneral && namesOnlyTheSubject(match, order))) return false;
     if (at === 0 || match.entry.id === 'language') return at === 0 || /^(?:write|describe|prepare)/i.test(order);
     return MAKES.test(order)
       ? at < topicAt
@@ -99,6 +99,6 @@ export async function kindOfOrder(kit: Kit, order: string, isWholeTask: boolean)
           !/^(?:watch|listen|read|copy|discuss|talk|research|explain|describe)/i.test(order);
   });
   const weight = ({ entry, score }: Match<KnownTask>) =>
-    score + (entry.isNarrow ? 1 : 0) - (BROAD.includes(entry.id) ? 1 : 0) - (entry.id.startsWith('any-') ? 2 : 0);
+    score + (entry.isNarrow ? 1 : 0) - (BROAD.includes(entry.id) ? 1 : 0) - (entry.isGeneral ? 2 : 0);
   return named.sort((a, b) => weight(b) - weight(a))[0]?.entry;
 }

@@ -4,7 +4,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'poster',
     name: 'a poster or leaflet',
-    picture: 'framed-picture',
     parts: 'text',
     udl: '5.2',
     lenses: ['executive function'],
@@ -27,20 +26,19 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'presentation',
     name: 'a presentation',
-    picture: 'speaking-head',
     parts: 'slides',
     udl: '5.2',
     lenses: ['executive function'],
     cue: /\b(?:presentations?|slides|slideshow|powerpoint)\b/i,
     phrases: ['prepare a presentation with slides', 'give a short talk to the class', 'deliver a speech'],
-    needs: ['your notes on the topic', 'slides or cue cards'],
+    needs: ['a charged device to make the slides on'],
     start: ['ideas', 2, 'Jot down the one thing people should remember.'],
     prepare: [
       ['research', 12, 'Find the facts you need about {topic}.'],
       ['plan', 5, 'List the main points for your {work}.'],
     ],
     make: [
-      ['slides', 20, 'Make the slides or cue cards, one point on each.'],
+      ['slides', 20, 'Make your slides, with one point on each.'],
       ['rehearse', 8, 'Practise once, alone or with someone you choose.'],
     ],
     finish: ['check', 3, 'Fix any part that was hard to say or read.'],
@@ -50,7 +48,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'debate',
     name: 'a debate or discussion',
-    picture: 'speech-balloon',
     isActivity: true,
     udl: '5.2',
     lenses: ['executive function'],
@@ -73,7 +70,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'recording',
     name: 'a video or podcast',
-    picture: 'movie-camera',
     udl: '5.2',
     lenses: ['executive function'],
     cue: /^(?:make|create|record|produce)\b[^.]{0,30}\b(?:video|podcast|film|animation|vlog|documentary|trailer)\b/i,
@@ -95,7 +91,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'comic',
     name: 'a comic or storyboard',
-    picture: 'crayon',
     udl: '5.2',
     lenses: ['executive function'],
     cue: /\b(?:comic|cartoon strip|graphic novel)\b|\ba storyboard\b/i,
@@ -114,7 +109,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'artwork',
     name: 'a piece of art',
-    picture: 'artist-palette',
     udl: '5.2',
     lenses: ['executive function'],
     cue: /^paint\b|\b(?:painting|collage|artwork|watercolou?r|mosaic)\b/i,
@@ -133,7 +127,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'model',
     name: 'designing and making',
-    picture: 'hammer',
     parts: 'object',
     udl: '5.2',
     lenses: ['executive function'],
@@ -160,7 +153,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'cooking',
     name: 'cooking',
-    picture: 'cooking',
     udl: '5.2',
     lenses: ['executive function'],
     cue: /^(?:(?:plan|prepare) and )?(?:cook(?:ing)?|bak(?:e|ing))\b|\bfollow (?:\w+ ){1,2}recipe\b|^(?:make|making|prepare) (?:\w+ ){0,3}(?:soup|pizza|meal|dish|scones|bread|cakes?|cookies|biscuits|muffins|flapjacks?|pancakes|pasta)\b/i,
@@ -179,7 +171,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'drama',
     name: 'a scene or script',
-    picture: 'performing-arts',
     udl: '5.2',
     lenses: ['executive function'],
     cue: /\b(?:role[- ]?play|drama|freeze[- ]frames?|act out|improvis\w+|tableau)\b|\b(?:perform|devise|rehearse) (?:\w+ ){1,2}(?:scene|play|sketch|monologue)\b/i,
@@ -198,7 +189,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'music',
     name: 'a piece of music',
-    picture: 'musical-notes',
     udl: '5.2',
     lenses: ['executive function'],
     cue: /^(?:practi[sc]e|learn|rehearse|play)\b[^.]{0,40}\b(?:song|chords?|recorder|ukulele|piano|guitar|violin|keyboard|piece|scales|instruments?)\b(?![^.]*\b(?:times|minutes)\b)/i,
@@ -217,7 +207,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'movement',
     name: 'a movement sequence',
-    picture: 'person-cartwheeling',
     udl: '5.2',
     lenses: ['executive function'],
     cue: /\b(?:dance|gymnastics?|choreograph\w*)\b/i,
@@ -236,7 +225,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'sport',
     name: 'a sports skill',
-    picture: 'basketball',
     isActivity: true,
     udl: '5.2',
     lenses: ['executive function'],
@@ -256,7 +244,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'group-project',
     name: 'a group project',
-    picture: 'busts-in-silhouette',
     udl: '5.2',
     lenses: ['executive function'],
     cue: /\b(?:group|team) ?(?:project|work|task|challenge)\b|\bwork(?:ing)? (?:together|collaboratively|as a team)\b/i,
@@ -275,7 +262,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'graphic',
     name: 'a graphic design',
-    picture: 'crayon',
     udl: '5.2',
     lenses: ['executive function'],
     cue: /\b(?:logo|(?:book|album|front) cover|packaging|badge|coat of arms|invitation|greetings? card)\b/i,
@@ -429,9 +415,10 @@ export const MAKING_AND_PERFORMING = [
     id: 'any-making',
     name: 'making something',
     parts: 'object',
+    isGeneral: true,
     udl: '6.3',
     lenses: ['executive function'],
-    cue: /^(?:make|create|produce) (?:an?|your(?: own)?) (?!(?:\w+ )?(?:copy|list|note|prediction|plan|start|choice|decision|guess|version|circuit|drink|budget)\b)/i,
+    cue: /^(?:make|create|produce) (?:an?|your(?: own)?) (?!(?:\w+ )?(?:copy|list|note|prediction|plan|start|choice|decision|guess|version|circuit|drink|budget|recording)\b)/i,
     phrases: ['make something of your own', 'create a piece of work', 'design a product'],
     needs: ['paper and pens, and anything else on your plan'],
     start: ['ideas', 2, 'Jot down one thing that your {work} must have.'],
@@ -445,6 +432,7 @@ export const MAKING_AND_PERFORMING = [
     id: 'any-design',
     name: 'designing something',
     parts: 'object',
+    isGeneral: true,
     udl: '6.3',
     lenses: ['executive function'],
     cue: /^design (?:an?|your(?: own)?) /i,

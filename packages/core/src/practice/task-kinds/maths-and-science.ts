@@ -4,7 +4,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'calculation',
     name: 'calculation practice',
-    picture: 'abacus',
     isActivity: true,
     udl: '6.3',
     lenses: ['executive function'],
@@ -25,7 +24,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'number-sense',
     name: 'number work',
-    picture: 'input-numbers',
     isActivity: true,
     udl: '6.3',
     lenses: ['executive function'],
@@ -42,7 +40,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'word-problems',
     name: 'problem solving',
-    picture: 'puzzle-piece',
     isNarrow: true,
     udl: '6.3',
     lenses: ['executive function'],
@@ -63,7 +60,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'measures',
     name: 'shape and measure work',
-    picture: 'triangular-ruler',
     isActivity: true,
     udl: '6.3',
     lenses: ['executive function'],
@@ -80,7 +76,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'data',
     name: 'a graph or chart',
-    picture: 'bar-chart',
     udl: '6.3',
     lenses: ['executive function'],
     cue: /\b(?:graphs?|bar charts?|pictograms?|histogram)\b/i,
@@ -104,7 +99,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'experiment',
     name: 'an experiment',
-    picture: 'test-tube',
     udl: '6.3',
     lenses: ['executive function'],
     cue: /\b(?:experiments?|fair test|investigation|science practical|required practical)\b|^investigate\b/i,
@@ -127,12 +121,11 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'lab-report',
     name: 'a science write-up',
-    picture: 'microscope',
     parts: 'text',
     isNarrow: true,
     udl: '6.3',
     lenses: ['executive function'],
-    cue: /\b(?:lab|science|practical) (?:report|write-?up)\b|\bwrite[- ]up\b[^.]{0,40}\b(?:experiment|practical|investigation|lab)\b/i,
+    cue: /\b(?:lab|science|practical) (?:report|write-?up)\b|\bwrite[- ]up\b[^.]{0,70}\b(?:experiment|practical|investigation|lab)\b/i,
     phrases: [
       'write up the experiment',
       'write a lab report with method, results and conclusion',
@@ -154,7 +147,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'diagram',
     name: 'a labelled diagram',
-    picture: 'label',
     parts: 'object',
     udl: '6.3',
     lenses: ['executive function'],
@@ -174,7 +166,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'program',
     name: 'a program',
-    picture: 'laptop',
     udl: '6.3',
     lenses: ['executive function'],
     cue: /\b(?:scratch|python|coding|program(?:ming)?|micro:?bit|html)\b|^code\b|^(?:make|create|build|design) (?:\w+ ){1,2}(?:website|web ?page|app)\b/i,
@@ -194,7 +185,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'map',
     name: 'map work',
-    picture: 'world-map',
     parts: 'object',
     udl: '6.3',
     lenses: ['executive function'],
@@ -214,7 +204,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'timeline',
     name: 'a timeline',
-    picture: 'spiral-calendar',
     udl: '6.3',
     lenses: ['executive function'],
     cue: /\btime ?line\b/i,
@@ -233,7 +222,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'test-plan',
     name: 'planning an experiment',
-    picture: 'test-tube',
     isNarrow: true,
     udl: '6.2',
     lenses: ['executive function'],

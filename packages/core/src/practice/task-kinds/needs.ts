@@ -39,7 +39,7 @@ export const NEEDS: readonly Need[] = [
   },
   {
     sort: 'camera',
-    cue: /^(?:film|video|take a video|photograph|record (?:yourself|it\b|an? ))|\b(?:take|include|send|upload)\b.*\b(?:photos?|photographs?|recording)\b/i,
+    cue: /^(?:film|video|take a video|make a recording|photograph|record (?:yourself|it\b|an? ))|\b(?:take|include|send|upload)\b.*\b(?:photos?|photographs?|recording)\b/i,
     need: 'a phone, tablet or camera',
     covers: /records/,
   },
@@ -93,7 +93,7 @@ export const NEEDS: readonly Need[] = [
   },
   {
     sort: 'sheet',
-    cue: /^(?:answer|complete|do|solve|finish)\b.*\b(pages? \d+(?: ?[-–] ?\d+)?)/i,
+    cue: /^(?:answer|complete|do|solve|finish)\b.*\b(pages? \d+(?: ?(?:[-–]|and|to) ?\d+)?)/i,
     need: 'the book with {it} in it',
     covers: /questions/,
   },
@@ -204,7 +204,7 @@ export const NEEDS: readonly Need[] = [
   { sort: 'glue', cue: /^(?:cut out|stick|glue)\b(?! to)/i, need: 'scissors and glue', covers: /glue/ },
   {
     sort: 'drawing',
-    cue: /^(?:draw|sketch|illustrate|colou?r)\b(?!.*\b(?:graph|table|chart|conclusions?)\b)|\bcolou?red in\b/i,
+    cue: /^(?:draw|sketch|illustrate|colou?r|decorate|finish .*(?:portrait|drawing))\b(?!.*\b(?:graph|table|chart|conclusions?)\b)|\bcolou?red in\b/i,
     need: 'paper and things to draw with',
     covers: /pencil|pens|art materials|^paper/,
     unless: /\b(?:paint|canva|digital)/i,

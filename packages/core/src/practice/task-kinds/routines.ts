@@ -4,7 +4,6 @@ export const ROUTINES = [
   {
     id: 'changing',
     name: 'getting changed',
-    picture: 't-shirt',
     isActivity: true,
     udl: '6.2',
     lenses: ['executive function'],
@@ -25,7 +24,6 @@ export const ROUTINES = [
   {
     id: 'packing',
     name: 'packing up',
-    picture: 'backpack',
     isActivity: true,
     udl: '6.2',
     lenses: ['executive function'],
@@ -45,7 +43,6 @@ export const ROUTINES = [
   {
     id: 'arriving',
     name: 'arriving in class',
-    picture: 'door',
     isActivity: true,
     udl: '6.2',
     lenses: ['executive function'],
@@ -69,7 +66,6 @@ export const ROUTINES = [
   {
     id: 'tidying',
     name: 'tidying up',
-    picture: 'broom',
     isActivity: true,
     udl: '6.2',
     lenses: ['executive function'],
@@ -89,7 +85,6 @@ export const ROUTINES = [
   {
     id: 'lunch',
     name: 'having lunch',
-    picture: 'fork-and-knife-with-plate',
     isActivity: true,
     udl: '6.2',
     lenses: ['executive function'],
@@ -109,7 +104,6 @@ export const ROUTINES = [
   {
     id: 'moving',
     name: 'moving to another room',
-    picture: 'footprints',
     isActivity: true,
     udl: '6.2',
     lenses: ['executive function'],
@@ -129,7 +123,6 @@ export const ROUTINES = [
   {
     id: 'homework-routine',
     name: 'getting homework done',
-    picture: 'backpack',
     udl: '6.2',
     lenses: ['executive function'],
     cue: /^(?:(?:do|complet|finish)\w* )?(?:(?:the|his|her|their|your|weekly) )?homework(?: routine)?\.?$/i,
@@ -148,7 +141,6 @@ export const ROUTINES = [
   {
     id: 'evacuating',
     name: 'leaving when the alarm rings',
-    picture: 'door',
     isActivity: true,
     isNarrow: true,
     udl: '6.2',

@@ -13,7 +13,7 @@ const STEP_KINDS = [
   ['message', 10, `(?:e-?mail|write to|phone|ring|contact) (?:your|an?|the) (?!(?:\\w+ )?(?:work(?! experience)|essay|file|answers|homework|report|draft|slides|photo)\\b)\\w+`],
   ['hand-in', 2, `hand ${w(3)}in|submit|upload(?! an? (?:recording|video))|turn ${w(2)}in|e-?mail|send|post (?:it|your)|bring|put .*\\b(?:tray|pile)|return ${w(3)}to (?:me|school|class)`],
   ['save', 2, `save|export|download|print(?: (?:it|out|your|the)|$)|screenshot|rename`],
-  ['device', 2, `log ?(?:in|on)\\w*|sign in\\w*|click|turn on|make a copy|(?:open|go (?:on ?)?to) ${w(3)}(?:apps?|files?|laptop|chromebook|browser|doc|document|website|link|project|teams|classroom|scratch|assignment|template|seesaw|canvas)|find the (?:file|assignment|link|folder)`],
+  ['device', 2, `log ?(?:in|on|off|out)\\w*|sign in\\w*|click|turn on|make a copy|(?:open|go (?:on ?)?to) ${w(3)}(?:apps?|files?|laptop|chromebook|browser|doc|document|website|link|project|teams|classroom|scratch|assignment|template|seesaw|canvas)|find the (?:file|assignment|link|folder)`],
   ['gear', 1, `(?:put on|wear) ${w(2)}(?:goggles|glasses|aprons?|lab coat|gloves|bibs?|helmet|coats?|headphones)|put ${w(1)}(?:goggles|aprons?|coats?) on|tie ${w(2)}hair|wash ${w(1)}hands`],
   ['dress', 4, `get (?:changed|dressed|dry|undressed)|change (?:into|for|back|out of|${w(1)}(?:shoes|clothes))|(?:put on|take off) ${w(2)}(?:clothes|kit|shoes|uniform|trainers|socks|costume|boots|wellies)`],
   ['planner', 2, `(?:write|copy|record|note|put) .*\\b(?:planners?|agenda|homework diary)|(?:write|copy|record) (?:down )?(?:the )?homework`],
@@ -21,11 +21,11 @@ const STEP_KINDS = [
   ['pack', 2, `pack(?! (?:up|away))|swap ${w(1)}books$|put .*\\bin ${w(2)}(?:bag|backpack)`],
   ['clean', 6, `wash|clean|wipe|rinse|sweep|dry (?:up|the)`],
   ['tidy', 3, `tidy|fold ${w(2)}(?:clothes|uniform|kit|jumper|towels?)|clear|pack (?:up|away)|put (?!${w(1)}(?:coat|bag|book|chair|phone|pen)\\b).*\\b(?:away|back)`],
-  ['stow', 1, `hang|unpack|stack ${w(1)}chairs?|return|put .*\\b(?:box|bin|peg|drawer|chairs?|locker|cubby|away|back)|push in`],
+  ['stow', 1, `hang|unpack|stack ${w(1)}chairs?|return|put .*\\b(?:box|bin|peg|drawer|chairs?|locker|cubby|away|back)|push ${w(2)}in|throw (?:out|away)`],
   ['coordinates', 8, `plot ${w(2)}(?:coordinates|points)|(?:reflect|rotate|translate|enlarge) (?:it|the (?:shape|triangle))`],
   ['circulate', 15, `(?:complete|do|go on) an? ${w(1)}(?:gallery walk|scavenger hunt|carousel)`],
   ['wait', 3, `line up|queue|wait|join the (?:line|queue)`],
-  ['go-on', 10, `(?:go|move) (?:on ?to|onto)|rotate|switch to|(?:start|begin) (?:on )?(?:the |your )?(?:morning|handwriting|work|next|first|starter|do now|bell)`],
+  ['go-on', 10, `(?:go|move) (?:on ?to|onto)|stop (?:work|what)|rotate|switch to|(?:start|begin) (?:on )?(?:the |your )?(?:morning|handwriting|work|next|first|starter|do now|bell)`],
   ['travel', 2, `(?:go|get|walk|move|come) (?:back )?(?:to|in|into|out|outside|a?round)|sit (?:down|at|on|in)|find (?:a |your )?(?:seat|place|space)|enter the (?:class)?room|(?:take|carry) ${w(2)}to the|come (?:straight )?back|leave`],
   ['ask', 4, `(?:get|ask for) ${w(1)}(?:feedback|help|permission)|ask (?:an?|your|the|someone)|get some ?one`],
   ['show', 2, `show (?:me|(?:it |them |your \\w+ )?(?:to )?(?:me|the teacher|an adult|your teacher))|(?:get|have|ask) .*\\b(?:to sign|signed|checked)|hold (?:it )?up`],
@@ -45,15 +45,15 @@ const STEP_KINDS = [
   ['read-aloud', 5, `read ${w(4)}(?:aloud|out loud|out|to (?:an?|the|your|partner))`],
   ['record-self', 10, `film|video|record (?:yourself|it|your (?:voice|performance)|${w(4)}(?:video|podcast|advert|audio|voice))|(?:upload|make) an? (?:recording|video) of`],
   ['present', 5, `present|perform|recite|feed back|act|deliver|speak|give ${w(3)}(?:${TALK}|statement)|(?:share|show|report|explain|tell) .*\\b(?:the class|everyone|audience)|say .*\\bon cue`],
-  ['discuss', 5, `discuss|talk|debate|contribute|respond to (?:an?|another|your|the) (?:peer|classmate|partner|other)|(?:share|tell|explain) .*\\b(?:partner|group|table|neighbou?r)|share (?:your|an?|one) (?:ideas?|answers?|opinions?)`],
+  ['discuss', 5, `discuss|talk|debate|contribute|respond to (?:an?|another|your|the) (?:peer|classmate|partner|other)|(?:share|tell|explain) .*\\b(?:partner|group|table|neighbou?r)|share (?:your|an?|one) (?:ideas?|answers?|opinions?|thing)`],
   // Checking and changing
   ['type', 15, `type`],
   ['neat-copy', 15, `(?:copy|write|type) ${w(2)}(?:up|out) .*\\b(?:best|neat\\w*)|copy (?:it )?up|type (?:it )?up|publish|(?:write|make|produce) ${w(2)}(?:final|neat|best) (?:copy|draft|version)`],
   ['debug', 10, `(?:test and )?debug|test (?:your|the) (?:code|program|game)|fix ${w(2)}(?:bugs|code)`],
   ['correct', 8, `(?:correct|fix|redo) ${w(3)}(?:mistakes|errors|answers|questions|wrong)|(?:do|make|complete) ${w(2)}corrections`],
-  ['redraft', 10, `edit(?! ${w(2)}(?:video|film|photo|clips?|footage))|up-?level|redraft|improve (?:it|your)|rewrite (?:it|your)|fix (?:the |your )?(?:punctuation|spelling)|revise (?:it|and edit|your (?:draft|essay|story|writing))`],
+  ['redraft', 10, `edit(?! ${w(2)}(?:video|film|photo|clips?|footage))|up-?level|redraft|improve your|rewrite (?:it|your)|fix (?:the |your )?(?:punctuation|spelling)|revise (?:it|and edit|your (?:draft|essay|story|writing))`],
   ['mark-own', 6, `mark (?:it|them|your|own|with|using|the (?:answers|paper|test|work))(?! on)|self-(?:assess|mark)|check ${w(2)}(?:answers|own work)`],
-  ['check', 4, `check(?! (?:your|the) (?:tray|bag|drawer|locker|cubby|pockets|peg|time|weather))|proof-?read|re-?read (?:it|your)|read (?:it|your \\w+) (?:through|back)`],
+  ['check', 4, `check(?! (?:your|the) (?:tray|bag|drawer|locker|cubby|pockets|peg|time|weather)| (?:it|them) out)|proof-?read|re-?read (?:it|your)|read (?:it|your \\w+) (?:through|back)`],
   ['reflect', 5, `reflect(?= on| about|$)|evaluate (?:your|it|how (?:well|it))|(?:write|set|list) ${w(2)}(?:targets?|goals?|improvements?|topics to)|write (?:an|your|the) evaluation`],
   // Taking in
   ['copy', 4, `copy|write out|write (?:down )?(?:the )?(?:date|title(?! in)|learning objective)|write .*\\bfrom the board`],
@@ -95,7 +95,7 @@ const STEP_KINDS = [
   ['pour', 3, `pour|add .*\\b(?:drop by drop|slowly|until|ml|cm3)|fill ${w(2)}(?:beaker|burette|tube|cup|jug|cylinder)`],
   ['heat', 5, `heat|light ${w(1)}bunsen|boil`],
   ['repeat', 10, `repeat`],
-  ['experiment', 15, `test (?!yourself)\\w+|(?:do|complete|run) ${w(2)}(?:experiment|practical|investigation|trial|titr)\\w*|investigate|(?:plan and )?carry out|conduct`],
+  ['experiment', 15, `test (?!yourself|it$)\\w+|(?:do|complete|run) ${w(2)}(?:experiment|practical|investigation|trial|titr)\\w*|investigate|(?:plan and )?carry out|conduct(?! ${w(2)}survey)`],
   // Answering and writing
   ['research', 15, `research|find (?:out|${w(2)}(?:facts|information|sources))|look up|search|(?:collect|gather) ${w(2)}(?:facts|information|evidence)`],
   ['recall', 12, `learn(?! ${w(2)}(?:dance|routine|moves|song|piece|to |how))|memori[sz]e|revise|study for|test yourself|practi[sc]e ${w(3)}(?:spellings?|words|vocabulary|tables)`],
@@ -104,7 +104,7 @@ const STEP_KINDS = [
   ['conclude', 7, `(?:write|draw) ${w(1)}conclusions?|conclude|interpret|describe the (?:trend|pattern|graph|results)`],
   ['reason', 8, `explain|compare|justify|evaluate|analy[sz]e|prove|answer: (?:why|how (?!many|much)|to what)`],
   ['translate', 15, `translate`],
-  ['question', 4, `answer:|(?:give|name|state|list) (?:one|two|three|four|\\d|an?) (?:\\w+ )?(?:ways?|reasons?|examples?|things?|differences?|uses?|advantages?|factors?)|answer (?:the )?(?:[1-3]|one|two|three)|answer (?:the starter|the exit ticket|question \\d+$|the question$)`],
+  ['question', 4, `answer:|(?:give|name|state|list) (?:one|two|three|four|\\d|an?) (?:\\w+ )?(?:ways?|reasons?|examples?|things?|differences?|uses?|advantages?|factors?)|answer (?:the )?(?:[1-3]|one|two|three)|answer (?:the \\S+ question|the starter|the exit ticket|question \\d+$|the question$)`],
   ['answer', 15, `answer|fill (?:it )?(?:in|out)(?! ${w(1)}(?:timeline|map|form|diagram))|(?:complete|finish|do|take|sit|try) ${w(6)}\\(?(?:questions?|\\w*sheets?|pages?|exercises?|quiz|test|paper|packet|workbook|assessment)`],
   ['label', 5, `(?:write (?:a |the )?|add )?labels?|annotate`],
   ['code', 20, `code|program|make ${w(3)}(?:counter|timer|app)|(?:write|make|create|build) ${w(3)}(?:program|code|algorithm|scratch \\w+)`],
@@ -114,32 +114,24 @@ const STEP_KINDS = [
   // Making and moving
   ['slides', 25, `(?:make|create|add|build|prepare) ${w(3)}(?:slides?|slideshow|powerpoint)`],
   ['colour', 5, `colou?r|shade in|paint (?:each|it|them|in)`],
-  ['draw', 10, `draw(?! (?:a|the|\\d) ${w(1)}(?:table|lines?|margin))|sketch|paint|illustrate|decorate|shade|add (?:tone|shading|detail)`],
+  ['draw', 10, `draw(?! (?:a|the|\\d) ${w(1)}(?:table|lines?|margin))|sketch|paint|illustrate|decorate|finish ${w(1)}\\S*(?:portrait|drawing|painting|sketch)|shade|add (?:tone|shading|detail)`],
   ['stick', 3, `stick(?! (?:to|with|at) )|tape|glue|paste`],
   ['cut', 5, `cut (?:out|them|it|along|the (?:cards|pictures|shapes|paper|net))|fold`],
   ['chop', 8, `chop|slice|grate|dice|peel ${w(2)}(?:potato|carrot|apple|veg|fruit)\\w*`],
   ['cook', 30, `cook|bake|fry|simmer`],
   ['mix', 3, `mix|stir|whisk|knead|rub (?:in|together)|spread|sieve`],
   ['tool', 6, `sand|saw|drill|screw|solder|hammer|file|carve|clamp|chisel`],
-  ['handle', 6, `thread|tie|weave|knit|stitch|sew|pin|fasten|trace|dissect`],
-  ['build', 25, `(?:design and )?(?:build|construct|assemble|(?:make|create) ${w(3)}(?:model|board|bridge|tower|box|puppet|diorama|prototype|circuit|shield|mask))`],
+  ['handle', 6, `thread|tie|weave|knit|stitch|sew|pin|fasten|trace|dissect|construct`],
+  ['build', 25, `(?:design and )?(?:build|construct(?! ${w(2)}(?:bisector|triangle|angle))|assemble|(?:make|create) ${w(3)}(?:model|board|bridge|tower|box|puppet|diorama|prototype|circuit|shield|mask))`],
   ['rehearse', 10, `rehearse|practi[sc]e|learn ${w(2)}(?:dance|routine|moves|song|piece)|(?:get|be) (?:ready|prepared) to (?:talk|share|present|discuss|explain|read|perform)|prepare ${w(3)}${TALK}|sing|play ${w(2)}(?:piece|song|scales?|tune|chords)`],
   ['move', 6, `run(?! (?:it|the|your))|jump|throw|catch|kick|dribble|pass the ball|warm up|stretch|dance|swim|jog`],
 ] as const;
 
 /** Parts of a method or of a craft, which the library's own steps name and no opening word shows. */
-const UNNAMED = [
-  'place-value',
-  'carry',
-  'first-line',
-  'develop',
-  'ending',
-  'at-speed',
-  'shape',
-  'look-and-draw',
-] as const;
+type UnnamedKind =
+  'place-value' | 'carry' | 'first-line' | 'develop' | 'ending' | 'at-speed' | 'shape' | 'look-and-draw';
 
-export type StepKindId = (typeof STEP_KINDS)[number][0] | (typeof UNNAMED)[number];
+export type StepKindId = (typeof STEP_KINDS)[number][0] | UnnamedKind;
 
 const OPENINGS = STEP_KINDS.map(([id, minutes, pattern]) => ({ id, minutes, opens: opening(pattern) }));
 const UNKNOWN_STEP_MINUTES = 5;

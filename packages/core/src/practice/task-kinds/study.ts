@@ -4,7 +4,6 @@ export const STUDY = [
   {
     id: 'comprehension',
     name: 'reading and answering questions',
-    picture: 'books',
     udl: '6.3',
     lenses: ['executive function', 'literacy'],
     cue: /\bcomprehension\b/i,
@@ -27,7 +26,6 @@ export const STUDY = [
   {
     id: 'reading',
     name: 'reading',
-    picture: 'open-book',
     udl: '6.3',
     lenses: ['executive function', 'literacy'],
     cue: /^(?:silent|independent|quiet) reading\b|^read (?:silently|quietly|independently)/i,
@@ -43,7 +41,6 @@ export const STUDY = [
   {
     id: 'spelling',
     name: 'learning words',
-    picture: 'input-latin-letters',
     isNarrow: true,
     udl: '6.3',
     lenses: ['executive function', 'literacy'],
@@ -60,7 +57,6 @@ export const STUDY = [
   {
     id: 'revision',
     name: 'revising',
-    picture: 'card-index',
     udl: '6.3',
     lenses: ['executive function', 'literacy'],
     cue: /^(?:revise|revising|revision)\b(?! (?:timetable|schedule|plan|and edit|your (?:draft|writing|essay|story)))|^study for\b|\brevision$/i,
@@ -79,7 +75,6 @@ export const STUDY = [
   {
     id: 'timetable',
     name: 'planning time',
-    picture: 'card-index',
     udl: '6.2',
     lenses: ['executive function'],
     cue: /^(?:mak|creat|draw|plan|design)\w* (?:up )?(?:an?|your) (?:\w+ ){0,2}(?:timetable|schedule|planner|rota)\b|\b(?:revision|study|homework) (?:timetable|schedule|plan)\b/i,
@@ -98,7 +93,6 @@ export const STUDY = [
   {
     id: 'test',
     name: 'a test',
-    picture: 'stopwatch',
     isNarrow: true,
     udl: '6.3',
     lenses: ['executive function', 'literacy'],
@@ -115,7 +109,6 @@ export const STUDY = [
   {
     id: 'research',
     name: 'research',
-    picture: 'magnifying-glass-tilted-left',
     udl: '6.3',
     lenses: ['executive function', 'literacy'],
     cue: /^research\w*|^find out\b/i,
@@ -134,7 +127,6 @@ export const STUDY = [
   {
     id: 'sources',
     name: 'working with sources',
-    picture: 'scroll',
     udl: '6.3',
     lenses: ['executive function', 'literacy'],
     cue: /\bhow (?:useful|reliable) (?:is|are) (?:the )?sources?\b|\bsource analysis\b|^analy[sz]e (?:\w+ ){0,2}sources?\b/i,
@@ -153,7 +145,6 @@ export const STUDY = [
   {
     id: 'comparison',
     name: 'comparing',
-    picture: 'balance-scale',
     udl: '6.3',
     lenses: ['executive function', 'literacy'],
     cue: /^compar(?:e|ing)\b(?! (?:and order|fractions|numbers|decimals|your|answers|results))|\bvenn\b/i,
@@ -172,7 +163,6 @@ export const STUDY = [
   {
     id: 'language',
     name: 'writing or speaking in another language',
-    picture: 'speech-balloon',
     isNarrow: true,
     parts: 'text',
     udl: '6.3',
@@ -194,7 +184,6 @@ export const STUDY = [
   {
     id: 'worksheet',
     name: 'a worksheet',
-    picture: 'page-facing-up',
     udl: '6.3',
     lenses: ['executive function', 'literacy'],
     cue: /\bworksheet\b|\bworkbook\b|\bquestions? \d|\bexercise \d|\b(?:answer|complete|do) (?:the |all )?(?:\d+ )?(?:questions|exercises?)\b/i,
@@ -210,7 +199,6 @@ export const STUDY = [
   {
     id: 'by-heart',
     name: 'learning by heart',
-    picture: 'brain',
     isNarrow: true,
     isActivity: true,
     udl: '6.3',
@@ -231,7 +219,6 @@ export const STUDY = [
   {
     id: 'interview',
     name: 'an interview',
-    picture: 'microphone',
     udl: '6.3',
     lenses: ['executive function'],
     cue: /^interview\b/i,
@@ -250,7 +237,6 @@ export const STUDY = [
   {
     id: 'log',
     name: 'keeping a log',
-    picture: 'spiral-calendar',
     udl: '6.3',
     lenses: ['executive function'],
     cue: /^keep an? (?:\w+ )?(?:log|record|diary|journal)\b/i,
@@ -266,7 +252,6 @@ export const STUDY = [
   {
     id: 'sorting',
     name: 'sorting',
-    picture: 'sort',
     udl: '6.3',
     lenses: ['executive function'],
     cue: /^(?:sort(?:ing)?|classify(?:ing)?|categori[sz]e)\b|\bcard sort\b/i,
@@ -282,7 +267,6 @@ export const STUDY = [
   {
     id: 'spoken-test',
     name: 'a test that is read out',
-    picture: 'ear',
     isNarrow: true,
     udl: '6.3',
     lenses: ['executive function', 'anxiety'],
@@ -302,7 +286,6 @@ export const STUDY = [
   {
     id: 'watching',
     name: 'taking notes while watching or listening',
-    picture: 'pencil',
     udl: '6.3',
     lenses: ['executive function', 'literacy'],
     cue: /^(?:tak|mak)\w+ notes\b[^.]*\b(?:video|clip|film|lecture|while|during)\b/i,
@@ -318,7 +301,6 @@ export const STUDY = [
   {
     id: 'editing',
     name: 'editing',
-    picture: 'pencil',
     udl: '6.4',
     lenses: ['executive function', 'literacy'],
     cue: /^(?:edit|redraft|proofread|up-?level)\w*\b(?![^.]*\b(?:video|film|photo|image|audio|code))/i,

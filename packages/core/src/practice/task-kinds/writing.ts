@@ -4,7 +4,6 @@ export const WRITING = [
   {
     id: 'story',
     name: 'a story',
-    picture: 'open-book',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:stor(?:y|ies)(?! ?(?:map|problem|board|mountain))|(?<!personal )narrative|myth|legend|fable|fairy ?tale)\b(?<=\b(?:write|writes|writing|draft|create|compose|invent|make up)\b[^.]{0,60})|\b(?:creative|story|narrative) writing\b/i,
@@ -28,7 +27,6 @@ export const WRITING = [
   {
     id: 'description',
     name: 'a description',
-    picture: 'framed-picture',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:setting|character) description|\bdescriptive\b|\b(?:write|writing) (?:\w+ ){0,2}description|\bdescribe (?:a|an|the|your) (?:\w+ )?(?:setting|character|scene|place|picture|monster|creature)/i,
@@ -51,7 +49,6 @@ export const WRITING = [
   {
     id: 'poem',
     name: 'a poem',
-    picture: 'pen',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:write|writing|compose|create|draft)\b[^.]{0,30}\b(?:poems?|poetry|haikus?|sonnet|limerick|acrostic|kennings?|rap)\b/i,
@@ -70,7 +67,6 @@ export const WRITING = [
   {
     id: 'persuasion',
     name: 'persuasive writing',
-    picture: 'megaphone',
     isNarrow: true,
     parts: 'text',
     udl: '5.3',
@@ -93,7 +89,6 @@ export const WRITING = [
   {
     id: 'essay',
     name: 'an essay',
-    picture: 'memo',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\bessay\b|\bcoursework\b|\bDBQ\b|\b(?:\d\d|[89])[- ]mark(?:er| question| answer)\b|\bwords (?:on|about) (?:whether|why|how)\b|\bto what extent\b|\bhow far (?:do|was|were|did|is)\b|\b(?:evaluate|assess|discuss) the (?:impact|importance|significance|view|causes|role)\b|\bbalanced argument\b|\bdiscussion text\b|\bextended (?:answer|response)\b/i,
@@ -121,10 +116,10 @@ export const WRITING = [
   {
     id: 'text-analysis',
     name: 'analysing a text',
-    picture: 'magnifying-glass-tilted-left',
+    isNarrow: true,
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
-    cue: /\bhow (?:does |do )?(?:the (?:writer|author|poet)|\w+) (?:presents?|portrays?|uses? (?:language|structure|imagery))|\b(?:analy[sz]\w+|compare) (?:\w+ ){0,4}(?:poems?|extract|passage|language|characters?|themes?|novel|imagery)\b|\bliterary analysis/i,
+    cue: /\bhow (?:does |do )?(?:(?:the|an?) (?:writer|author|poet|playwright) (?:uses?|creates?|builds?|shows?)|\w+ (?:presents?|portrays?|uses? (?:language|structure|imagery)))|\b(?:analy[sz]\w+|compare) (?:\w+ ){0,4}(?:poems?|extract|passage|language|characters?|themes?|novel|imagery)\b|\bliterary analysis|^explain how (?:the|an?) (?:writer|author|poet)/i,
     phrases: [
       'analyse how the writer uses language',
       'how does the author present the character',
@@ -147,7 +142,6 @@ export const WRITING = [
   {
     id: 'letter',
     name: 'a letter',
-    picture: 'envelope',
     parts: 'text',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
@@ -168,7 +162,6 @@ export const WRITING = [
   {
     id: 'recount',
     name: 'a recount or diary',
-    picture: 'notebook',
     parts: 'text',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
@@ -189,7 +182,6 @@ export const WRITING = [
   {
     id: 'report',
     name: 'an information text',
-    picture: 'page-facing-up',
     parts: 'text',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
@@ -213,7 +205,6 @@ export const WRITING = [
   {
     id: 'news',
     name: 'a news report',
-    picture: 'newspaper',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\bnews(?:paper)? (?:report|article|story)|\bfront page\b/i,
@@ -233,7 +224,6 @@ export const WRITING = [
   {
     id: 'instructions',
     name: 'writing instructions',
-    picture: 'clipboard',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:write|writing|create) (?:an? |the |some |your own |a set of |step-by-step |clear )*(?:instructions|recipe|how-to)\b|\binstruction(?:al)? (?:text|writing)|^(?:an? set of )?instructions (?:for|on|to)\b/i,
@@ -252,7 +242,6 @@ export const WRITING = [
   {
     id: 'explanation',
     name: 'an explanation',
-    picture: 'gear',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\bexplanation\b|^explain (?:how|why|the)\b|\bdescribe (?:how|the (?:process|stages|journey))\b/i,
@@ -268,13 +257,12 @@ export const WRITING = [
   {
     id: 'review',
     name: 'a review',
-    picture: 'star',
     parts: 'text',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:book|film|movie|game|restaurant) (?:review|report)\b|\b(?:write|writing) an? (?:\d+[- ]word )?review\b/i,
     phrases: ['write a book review', 'write a book report', 'review a film and give your opinion'],
-    needs: ['the book or work you are reviewing', 'paper or a device to write on'],
+    needs: ['what you are reviewing, or your notes on it', 'paper or a device to write on'],
     start: ['copy', 2, 'Write down the title of what you are reviewing.'],
     prepare: [['plan', 5, 'Note what you liked and disliked, with an example of each.']],
     make: [
@@ -289,7 +277,6 @@ export const WRITING = [
   {
     id: 'summary',
     name: 'a summary',
-    picture: 'memo',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\bsummary\b|^summari[sz]e (?:\w+ ){0,3}(?:text|article|chapter|passage|story)\b|^(?:take|make) notes (?:on|from) (?:\w+ ){0,2}(?:text|article|chapter|pages?)\b/i,
@@ -312,7 +299,6 @@ export const WRITING = [
   {
     id: 'sentences',
     name: 'sentence work',
-    picture: 'input-latin-letters',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:grammar|punctuation) (?:work\w*|exercises?|task|practice)\b|^punctuate\b/i,
@@ -332,7 +318,6 @@ export const WRITING = [
   {
     id: 'retelling',
     name: 'retelling a story',
-    picture: 'open-book',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /^re-?tell\w*/i,
@@ -352,7 +337,6 @@ export const WRITING = [
   {
     id: 'paragraph',
     name: 'a short piece of writing',
-    picture: 'writing-hand',
     udl: '6.3',
     lenses: ['executive function'],
     cue: /^write (?:an? |one |two |three |\d )(?:\w+ )?paragraphs?\b|^write about\b|\bparagraph writing\b/i,
@@ -373,6 +357,7 @@ export const WRITING = [
     id: 'any-writing',
     name: 'a piece of writing',
     parts: 'text',
+    isGeneral: true,
     udl: '6.3',
     lenses: ['executive function'],
     cue: /^(?:write|draft) (?:an?|your|\d+ words)\b(?! (?:\w+ )?(?:name|list|sentence|title|label|caption|prediction|hypothesis|answers?|question|number|equation|definition|program|slogan|claim|conclusion|plan)\b)/i,

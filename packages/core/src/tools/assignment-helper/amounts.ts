@@ -18,7 +18,7 @@ export const sizeOf = ({ from, to }: Run): number => to - from + 1;
 /** The lower end of "500-800 words". */
 export function countOf(text: string, unit: string): number | undefined {
   const count = new RegExp(
-    `(?<!(?:page|chapter|unit|question|year|paper) )\\b${COUNT}\\+?(?: ?(?:-|–|to) ?[\\d,]{1,6})?[- ](?:(?!minute|of )[a-z-]+ ){0,2}?(?:${unit})\\b`,
+    `(?<!(?:page|chapter|unit|question|year|paper|no more than) )\\b${COUNT}\\+?(?: ?(?:-|–|to) ?[\\d,]{1,6})?[- ](?:(?!minute|of )[a-z-]+ ){0,2}?(?:${unit})\\b`,
     'i',
   ).exec(text)?.[1];
   return count ? toNumber(count) : undefined;

@@ -102,7 +102,7 @@ it('gives every part of a mixed homework its own step', async () => {
 it('does not let trimmings take the place of the main work', async () => {
   const { texts } = await plan('Make a presentation about owls. Include a title slide and sources.', 90, 90);
   expect(texts(HEADINGS.steps)).toEqual(
-    expect.arrayContaining([expect.stringMatching(/^Make the slides/), 'Add sources.']),
+    expect.arrayContaining([expect.stringMatching(/^Make your slides/), 'Add sources.']),
   );
 });
 

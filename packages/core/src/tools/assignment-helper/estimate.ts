@@ -114,7 +114,8 @@ function timeOwnStep(step: Step, earlier: Step | undefined, rules: string, pace:
 /** An amount stated for a whole piece ("800 words") is shared between the steps that write it. */
 function timePiece(step: Step, all: readonly Step[], said: string, pace: number): TimedStep {
   const writing = all.filter(
-    (each) => each.piece && each.order === step.order && /write|first-line|develop|ending/.test(each.kind ?? ''),
+    (each) =>
+      each.piece && each.order === step.order && /write|summarise|first-line|develop|ending/.test(each.kind ?? ''),
   );
   const [stated, words] = [countOf(said, 'words?') ?? 0, wordsIn(said)];
   // The longer the piece, the more of it is the middle.

@@ -2,7 +2,7 @@
 import { STEP_SHORT_CUTS } from '../../practice/task-kinds/along-the-way';
 import type { TaskKind } from '../../practice/task-kinds/kind';
 import { MAKES } from '../../practice/task-kinds/kinds';
-import type { Ask } from '../../task/asks';
+import type { Ask } from '../../task/ask';
 import type { Brief } from '../../task/brief';
 import { inMinutes, sum } from '../../task/minutes';
 import { shortName } from '../../task/naming';
@@ -81,7 +81,7 @@ function whatToKeep({ text }: Brief, { kinds, steps }: Breakdown, work: readonly
   return [
     shortCut
       ? `The main job is ${name}. ${shortCut}`
-      : `Do a little of every step, so that none is left blank. Then go back to ${name}.`,
+      : `Do some of every step, so that none is left out. Then spend any time left on ${name}.`,
   ];
 }
 

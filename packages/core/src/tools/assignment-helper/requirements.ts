@@ -1,4 +1,4 @@
-import type { Ask } from '../../task/asks';
+import type { Ask } from '../../task/ask';
 import type { Brief } from '../../task/brief';
 import { opensAnOrder } from '../../task/clauses';
 import { COLOURED, withArticle } from '../../task/part-steps';

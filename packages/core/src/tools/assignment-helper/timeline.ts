@@ -5,7 +5,7 @@ import { inMinutes, shareOut, sum } from '../../task/minutes';
 import { shortName } from '../../task/naming';
 import { sentencesOf } from '../../text/sentences';
 import { withoutFullStop } from '../../text/words';
-import { DAILY, sizeOf, type Run } from './amounts';
+import { DAILY, sizeOf, statedMinutes, type Run } from './amounts';
 import { inShortSentences } from './plain';
 import type { Block, Work } from './schedule';
 
@@ -28,7 +28,7 @@ function shareOf(run: Run, part: number, parts: number): string {
     : `${run.things} ${first} ${last === first + 1 ? 'and' : 'to'} ${last}`;
 }
 
-function workText({ step, part, parts }: Work): string {
+function workText({ step, part, parts, minutes }: Work): string {
   const { run, text } = step;
   const words = step.words && `about ${shareOut(step.words / 10, Array(parts).fill(1))[part]! * 10} words`;
   if (step.days)
@@ -45,6 +45,10 @@ function workText({ step, part, parts }: Work): string {
     return part === 0
       ? `${text} Do ${words} for now.`
       : `Write the ${part < parts - 1 ? `next section (${part + 1} of ${parts})` : 'last section of this part'}, ${words}.`;
+  if (statedMinutes(text))
+    return part === 0
+      ? `${inShortSentences(text)} Do the first ${inMinutes(minutes)} now.`
+      : `Do the ${part < parts - 1 ? 'next' : 'last'} ${inMinutes(minutes)} of “${shortName(text)}”.`;
   if (part === 0) return `${inShortSentences(text)} Do ${parts === 2 ? 'the first half' : `part 1 of ${parts}`} now.`;
   const name = shortName(sentencesOf(text)[0]!);
   const rest = name

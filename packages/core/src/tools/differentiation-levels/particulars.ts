@@ -12,7 +12,7 @@ const NAME = String.raw`\p{Lu}[\p{L}-]+(?: (?:van |da )?\p{Lu}[\p{L}’'-]+)?`;
 const ROLE = new RegExp(`\\b(?:as|(?:view|perspective) of) (${NAME})`, 'u');
 const ARTIST = new RegExp(`\\b(?:style of|inspired by) (${NAME})`, 'u');
 const ITS_SUBJECT =
-  /\b(?:causes?|consequences|effects|impact|parts|stages|features) of ([^,.;]{3,50}?)(?= (?:using|and|with|in)\b|[,.;]|$)|^compare (how [^,.;]{3,70})|\bhow \w+ (?:\w+ )?presents? ([^,.;]{3,40}?)(?= in\b|[,.;?]|$)/i;
+  /\b(?:causes?|consequences|effects|impact|parts|stages|features) of ([^,.;]{3,50}?)(?= (?:using|and|with|in (?!the \w+$))\b|[,.;]|$)|^compare (how [^,.;]{3,70})|\bhow \w+ (?:\w+ )?presents? ([^,.;]{3,40}?)(?= in\b|[,.;?]|$)/i;
 const OF_SOMETHING = /^\w+ an? (?:[\w-]+ ){1,3}of (the [^,.;(]{3,50}|\p{Lu}[^,.;(]{2,40})/u;
 const HOW_IT_IS_DONE = / (?:using|with|in (?:groups|pairs|French|Spanish|German))\b.*/;
 

@@ -73,3 +73,9 @@ it('names the words of the setting that add a demand', async () => {
   const { section } = await run(taskAnalysis, { task: TASK, setting: 'Year 4, straight after lunch' });
   expect(section(HEADINGS.supports).items.at(-1).label).toBe('Setting, “straight after lunch”: switching');
 });
+
+it('never offers a pause in an evacuation', async () => {
+  const { texts } = await run(taskAnalysis, { task: 'Fire drill', stalls: 'cries and refuses to stop' });
+  expect(texts(HEADINGS.supports)[0]).toContain('at once');
+  expect(texts(HEADINGS.supports).join()).not.toMatch(/break signal|pause|give notice/i);
+});

@@ -1,5 +1,6 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import { SIGNS } from '../../practice/demands/demand';
+import { AT_THE_ALARM } from '../../practice/demands/whole-task';
 import { stepKindByVerb } from '../../practice/task-kinds/step-kinds';
 import { isAffirming } from '../../safety/affirming';
 import { readBrief, type Brief } from '../../task/brief';
@@ -43,7 +44,7 @@ function describe({ step, load, isPlaced }: StickingPoint, seen: string): string
   const where = `Step ${step.number}: ${step.text}`;
   const saw = seen ? `You saw: “${withoutFullStop(seen)}”. ` : '';
   if (load !== step.usual)
-    return `${where} ${saw}${seen ? 'That' : 'What you saw'} may point to a demand on ${load.demand}. ${load.hidden} Try the first support below, and ask the pupil what is hardest here.`;
+    return `${where} ${saw}${seen ? 'That may point to' : 'The likeliest cause is'} a demand on ${load.demand}. ${load.hidden} Try the first support below, and ask the pupil what is hardest here.`;
   const watch = `Watch for ${SIGNS[load.demand]}`;
   if (!seen)
     return `${where} This is a prediction from the task alone: it is where the demand on ${load.demand} is heaviest. ${watch}, and have the first support below ready.`;
@@ -78,7 +79,10 @@ const plan: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit
     sentencesOf(stalls)
       .filter((each) => !isLeftOut(each))
       .join(' ') || stalls;
-  const points = await findStickingPoints(kit, steps, account);
+  const isEvacuation = kinds.some(({ id }) => id === 'evacuating');
+  const points = isEvacuation
+    ? [{ step: steps[0]!, load: AT_THE_ALARM, isPlaced: true }]
+    : await findStickingPoints(kit, steps, account);
   const [sticking, second] = points as [StickingPoint, StickingPoint?];
   const heaviest = highsIn(steps, sticking.step);
   const highs = withoutRepeats(points, heaviest);
@@ -96,7 +100,7 @@ const plan: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit
 
   const notes = [
     ...brief.notes,
-    ...(kinds.some(({ id }) => id === 'evacuating') ? [REHEARSAL_ONLY] : []),
+    ...(isEvacuation ? [REHEARSAL_ONLY] : []),
     ...(isGeneral ? [GENERAL_NOTE] : []),
     ...(kinds.length > 0
       ? [

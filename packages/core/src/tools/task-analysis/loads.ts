@@ -70,6 +70,7 @@ const SAME_IDEA = [
   /timer/,
   /running order|how to take part|Rehearse in the same place/,
   /untimed/,
+  /minutes (?:at the end|early)/,
   /^Show a (?:finished|full) example/,
   /first (?:small piece|step) in class/,
   /first move tiny|first sentence said aloud/,

@@ -1,0 +1,109 @@
+// The asks in one sentence of a task, including those on either side of a colon.
+import { capitalise, uncapitalise, withoutFullStop } from '../text/words';
+import { withoutSubject } from './address';
+import { A_FORMAT, ask, askOf, isOrder, TO_THE_TOOL, type Ask } from './ask';
+import { clausesOf, opensAnOrder } from './clauses';
+import { impliedOrder } from './implied';
+import { thingsIn } from './parts';
+
+const SUBJECT =
+  'maths?|english|literacy|science|biology|chemistry|physics|history|geography|art|music|PE|RE|PSHE|DT|computing|drama|ELA|social studies|french|spanish|german';
+const LABEL = new RegExp(
+  String.raw`^(?:(?:(?:year|yr|y|grade|ks) ?\d{1,2}|\d{1,2}(?:st|nd|rd|th)[ -]grade|GCSE|${SUBJECT}|homework|hw|hwk|task|assignment|instructions?|directions|activity|LO|LI|WALT|objective|(?:part|step|week) \w|weekly|this week)\b[ ,]*)+(?:[:–-] |:$|(?<=\d )(?=\w))`,
+  'i',
+);
+const LEAD = /^((?:[^:(“"]|\([^()]*\)|"[^"]*"|“[^”]*”){2,120}?)(?::| [-–—]) (.+)/;
+const EXTRA =
+  /^(?:extension|ext|challenge|optional|bonus|extra(?: credit| challenge)?|stretch)\b[^:]{0,12}[:–-] ?|^if (?:you (?:finish|have time|want|like|can)|there(?: is|['’]?s) time|time)[^,]*, |\(optional\)| if (?:you (?:want|like|wish|have time|finish)|there(?: is|['’]?s) time|time\b|finished early).*/i;
+export const QUESTION =
+  /^(?:wh\w+|how|is|are|was|were|do(?:es)?|did|can|should|would|to what)\b.*\?(?: ?[([].{0,15})?$|\?$/i;
+export const OPENS_A_CHOICE = /\b(?:choose|pick|select|do|complete) (?:any )?(?:one|two|three|\d|from)\b[^:]{0,50}:?$/i;
+
+/** "Book review, 3 paragraphs, a rating": a piece of work, and then what it must have. */
+function withParts(lead: Ask, list: string): Ask[] {
+  const [things = '', ...later] = list.split(/,? (?:and )?then |,? (?=due\b)/);
+  const listed = thingsIn(things);
+  const topic = listed.find((thing) => /^(?:on|about) /.test(thing));
+  const asks = listed
+    .filter((thing) => thing !== topic)
+    .map((thing): Ask =>
+      A_FORMAT.test(thing)
+        ? askOf(thing)
+        : /^(?:APA|MLA)$/.test(thing)
+          ? ask('rule', `Follow ${thing} style`)
+          : { role: 'part', text: thing },
+    );
+  return [topic ? { ...lead, text: `${lead.text} ${topic}` } : lead, ...asks, ...later.map(askOf)];
+}
+
+function asksInClauses(sentence: string): Ask[] {
+  return clausesOf(sentence).flatMap(({ words, alongside }) => {
+    const found = askOf(words.replace(EXTRA, ''));
+    if (EXTRA.test(words)) return { ...found, role: 'extra' as const };
+    const [, name, list] = (isOrder(found) && !opensAnOrder(words) && /^([^,(]+), (.+)/.exec(words)) || [];
+    const named = name && !/\d/.test(name) && impliedOrder(name);
+    return named ? withParts(ask('order', named), list!) : { ...found, alongside };
+  });
+}
+
+export function asksIn(typed: string): Ask[] {
+  const sentence = withoutFullStop(typed.replace(LABEL, ''));
+  if (EXTRA.exec(sentence)?.index === 0) {
+    const rest = withoutSubject(sentence.replace(EXTRA, '').replace(EXTRA, '')).words;
+    return [
+      ask(
+        'extra',
+        opensAnOrder(rest) || QUESTION.test(rest) ? rest : (impliedOrder(rest) ?? `try ${uncapitalise(rest)}`),
+      ),
+    ];
+  }
+  const [, lead, rest] = LEAD.exec(sentence) ?? [];
+  const isQuestion = QUESTION.test(sentence) && !opensAnOrder(sentence.replace(/^do /i, ''));
+  if (isQuestion && !lead)
+    return [
+      TO_THE_TOOL.test(sentence) || /^have you/i.test(sentence)
+        ? ask('aside', sentence)
+        : ask('order', `Answer: ${capitalise(sentence)}`),
+    ];
+  if (!lead || !rest) return asksInClauses(sentence);
+
+  const before = asksInClauses(lead);
+  const head = before.at(-1);
+  if (!head) return asksIn(rest);
+  const joined = (): Ask[] => [...before.slice(0, -1), { ...head, text: `${head.text}: ${rest}` }];
+  if (head.role === 'due' || head.role === 'rule' || OPENS_A_CHOICE.test(lead)) return joined();
+  if (/^(?:materials|equipment|resources|you will need|notes?|tip|hint|reminder)$/i.test(lead))
+    return [ask('aside', sentence)];
+  if (
+    isOrder(head) &&
+    (QUESTION.test(rest) ||
+      /^["“'‘]/.test(rest) ||
+      (/\b(?:answer|essay|question|paragraph|prompt|title)$/.test(lead) &&
+        clausesOf(rest).length === 1 &&
+        opensAnOrder(rest)))
+  )
+    return joined();
+  const after = asksIn(rest);
+  const orders = after.filter(isOrder).length;
+  const areThings =
+    /^\w+,/.test(rest) && thingsIn(rest).filter((item) => item.includes(' ') && opensAnOrder(item)).length < 2;
+  const areSteps =
+    !(areThings && isOrder(head)) &&
+    (opensAnOrder(withoutSubject(rest).words) ||
+      after[0]?.role === 'rule' ||
+      after.filter(
+        ({ text, role }) =>
+          role === 'order' && rest.toLowerCase().includes(text.toLowerCase().split(' ').slice(0, 2).join(' ')),
+      ).length >= (/^(?:after|as|when|once)\b/i.test(rest) ? 1 : 2));
+  if (
+    (orders >= 2 && (areSteps || !isOrder(head))) ||
+    (orders === 1 && areSteps && !(isOrder(head) && opensAnOrder(lead)))
+  )
+    return [...before.slice(0, -1), ask('name', before.length > 1 ? head.text : lead), ...after];
+  if (!isOrder(head)) return orders > 0 ? [ask('name', lead), ...after] : [ask('aside', sentence)];
+  if (areSteps) return [...before, ...after];
+  const isMade =
+    /^(?:write|make|create|design|draw|produce|complete the|build|prepare)\b/i.test(head.text) &&
+    !/\b(?:these|following|words|between)\b/i.test(lead);
+  return isMade && thingsIn(rest).length >= 2 ? [...before.slice(0, -1), ...withParts(head, rest)] : joined();
+}
