@@ -104,7 +104,7 @@ export const BROAD: readonly Assumption[] = [
     risk: 'excludes',
     cue: anyOf(/[£$€] ?\d[\d.]*/, says('buy|purchase|tutor|(?:join|attend) an? (?:\\w+ )?(?:club|gym)|subscription')),
     unless: says(
-      'how (?:much|many)|change|calculate|total|work out|budget|play money|prices?|shop|\\d+ ?%|imagin\\w+|pretend|each (?:group|team) (?:has|gets)|spends?|earns?|costs [£$€]|has [£$€]',
+      'how (?:much|many)|change|calculate|total|work out|budget|play money|prices?|shop|\\d+ ?%|imagin\\w+|pretend|each (?:group|team) (?:has|gets)|spends?|earns?|costs|(?:has|have|gets|saves|pays?)(?= [£$€])',
     ),
     phrases: ['Get a tutor', 'Copies are £6.99 from the office'],
     assumes: 'every family can pay for this',
@@ -120,7 +120,7 @@ export const BROAD: readonly Assumption[] = [
     cue: says(
       `(?:${KIDS}|you|they|everyone) (?:will )?(?:needs?|must (?:have|wear|bring)) (?:an? |their |your )?(?:\\w+ )?(?:trainers|sneakers|coat|watch|boots|kit|swim\\w+|goggles|apron|bike|helmet|instrument|device|laptop|folder|binder)|wear an? (?:shirt|tie|suit|dress)|brings? (?!(?:the|them|it|everyone|class|back|up|out|together|this|these|to)\\b)\\w+`,
     ),
-    unless: says('provided|spares?|borrow|I (?:will )?bring|teacher|to bring \\w+ in'),
+    unless: says('photos?|pictures?|provided|spares?|borrow|I (?:will )?bring|teacher|to bring \\w+ in'),
     phrases: ['Pupils need trainers and a coat', 'Wear a shirt and tie'],
     assumes: 'every family can supply this',
     leavesOut: 'pupils who do not have it, and would rather miss out than say so',

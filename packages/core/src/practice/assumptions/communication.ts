@@ -129,9 +129,10 @@ export const COMMUNICATION: readonly Assumption[] = [
       says(
         '(?:all|every|each) (?:\\w+ )?members? (?:must|has to|have to|should) (?:talk|speak|present)|speeches from the front|show the class',
       ),
+      says('comes? to the front to|^present (?:it )?to the class'),
     ),
     unless: says(
-      '^(?:present|explain|tell|read) (?:the|to|that|how)|teacher (?:\\w+ )?(?:explains|presents|reads|tells)|or (?:record|write|to)|volunteers?',
+      '^(?:explain|tell|read) (?:the|to|that|how)|^present (?:the|that|how)|teacher (?:\\w+ )?(?:explains|presents|reads|tells)|or (?:record|write|to)|volunteers?',
     ),
     phrases: ['Everyone must speak', 'Present to the whole class', 'Give an oral presentation'],
     assumes: 'speaking to an audience is how everyone can best show what they know',
@@ -231,6 +232,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       says(
         'finish(?:es)? first|as many as (?:possible|they can|you can) in|minutes? to do as many|race each other|\\w+[- ]second challenge|speed counts',
       ),
+      says('at speed'),
     ),
     unless: says('run|sprint to|laps?|untimed|timer off'),
     phrases: ['Quick-fire questions', 'The first to finish wins', 'A timed test', 'Answer as fast as you can'],
@@ -251,6 +253,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
       before('copy|copies|write|writes|written', 'neatly'),
       says('scruffy|untidy|neat work|joined script|presentation counts|handwritten'),
+      says('cursive'),
     ),
     phrases: ['Use your best handwriting', 'Copy it out neatly', 'Marks for neatness'],
     assumes: 'neat handwriting is within everyone’s reach if they try',
@@ -286,7 +289,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     cue: anyOf(
       says('(?:choose|pick|select)s? (?:the|their) (?:teams|sides)'),
       says(
-        `(?:teams|groups|partners?) of (?:${OWN}) (?:own )?cho\\w+|(?:find|choose|pick|chooses|picks|grab|form) (?:a|(?:your|their) own|own|your|their) (?:partners?|groups?|teams?)|captains? (?:\\w+ ){0,2}(?:pick|choose|select)\\w*|(?:with|tell) (?:your|their|a) (?:best )?friends?|friendship groups|get (?:yourselves|themselves) into|(?:pick|choose)s? teams`,
+        `(?:teams|groups|partners?) of (?:${OWN}) (?:own )?cho\\w+|(?:find|choose|pick|chooses|picks|grab|form) (?:a|(?:your|their) own|own|your|their) (?:partners?|groups?|teams?)|captains? (?:\\w+ ){0,2}(?:pick|choose|select)\\w*|with (?:your|their|a) (?:best )?friends?|friendship groups|get (?:yourselves|themselves) into|(?:pick|choose)s? teams`,
       ),
       says(
         'whoever (?:you|they) (?:like|want)|sort (?:yourselves|themselves)|picking (?:players|teams)|(?:your|their) mates|left over joins',
@@ -315,6 +318,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
       says('highest to lowest|(?:mark|score|grade)s? out loud|who is on which level'),
       says('results by name|while (?:classmates|the class|others) (?:watch|count)'),
+      says('(?:times|scores|results) (?:are |will be )?(?:recorded|written|put|listed) (?:up )?on the \\w*board'),
     ),
     unless: says('times tables?|question marks|speech marks|\\w+ times'),
     phrases: ['Read out their scores', 'Display the marks', 'Show the leaderboard'],

@@ -303,6 +303,7 @@ export const CULTURE: readonly Assumption[] = [
         'charity (?:appeal|advert)s?|how (?:lucky|fortunate) (?:we|you|they) are|(?:we are|are we) (?:so )?lucky|as an? poor (?:child|person|family)|less fortunate|mud huts|third[- ]world|poor (?:countries|africans|(?:people|children) in)|starving (?:children|africans)|(?:life|children|people) in africa|african (?:village|tribe|culture)',
       ),
       says('be grateful|slums|live in huts'),
+      says('in africa,? (?:people|they|children)|african (?:drumming|art|music|food|dance)'),
     ),
     phrases: ['Think how lucky we are', 'Third world countries', 'Life in Africa'],
     assumes: 'a whole place or people can be summed up from outside, or by what it lacks',

@@ -162,7 +162,7 @@ export const FAMILY: readonly Assumption[] = [
       says(
         `(?:poster|picture|paragraph|poem|presentation|collage|photos?|portrait|book|sentences|story|survey|graph)s? (?:\\w+ )?(?:of|about|on|showing) (?:${OWN}) (?:own )?famil(?:y|ies)`,
       ),
-      says('(?:your|their) family(?: members)?(?= (?:in|using|with|to))'),
+      says('(?:your|their) family(?: members)?(?= (?:in|using|with|to)\\b)'),
       says(
         `(?:draw|describe|present|introduce|write about|talk about|label|list)\\w* (?:\\w+ ){0,3}(?:${OWN}) (?:own )?(?:family(?!['’])|families|brothers|siblings|parents)|who lives (?:in (?:${OWN}) (?:house|home)|with (?:you|them))|how many (?:brothers|siblings|people (?:live )?in (?:${OWN}))`,
       ),
@@ -213,7 +213,7 @@ export const FAMILY: readonly Assumption[] = [
     risk: 'excludes',
     cue: anyOf(
       says(
-        `(?:ask|get|with|interview|to)s? (?:(?:a|an|${OWN}) )?(?:parents?|family members?|adult at home|grown[- ]up at home)|(?:read|practi[sc]e|do|complete|cook|discuss)\\w* (?:\\w+ ){0,3}with (?:${OWN}) famil(?:y|ies)|(?:parents?|families) (?:should|must|will|can|to|needs? to) (?:help|sign|check|listen|practi[sc]e|test|read|supervise)|(?:help (?:of|from)|signed by) (?:(?:a|an|${OWN}) )?(?:parents?|adult)|parent(?:al|['’]s)? (?:signature|help)`,
+        `(?:ask|get|with|interview|read to)s? (?:(?:a|an|${OWN}) )?(?:parents?|family members?|adult at home|grown[- ]up at home)|(?:read|practi[sc]e|do|complete|cook|discuss)\\w* (?:\\w+ ){0,3}with (?:${OWN}) famil(?:y|ies)|(?:parents?|families) (?:should|must|will|can|to|needs? to) (?:help|sign|check|listen|practi[sc]e|test|read|supervise)|(?:help (?:of|from)|signed by) (?:(?:a|an|${OWN}) )?(?:parents?|adult)|parent(?:al|['’]s)? (?:signature|help)`,
       ),
       says('(?:record|log|diary|planner) signed|parents? will need'),
     ),
@@ -239,6 +239,7 @@ export const FAMILY: readonly Assumption[] = [
       ),
       says('feel most (?:unhappy|sad|afraid)|privilege walk|step forward if'),
       says('traumatic|what worries (?:you|them)'),
+      says('(?:made|makes) (?:them|you) (?:feel )?(?:sad|upset|angry|scared|cry|worried)'),
     ),
     phrases: ['Share your saddest memory', 'Describe a time you were bullied'],
     assumes: 'every pupil’s true answer is safe to bring into class',

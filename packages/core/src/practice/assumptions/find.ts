@@ -22,6 +22,9 @@ export const MOST_SENTENCES_IN_NOTES = 45;
 const IN_THE_PAST = /\b(?:was|were|had|said|did|went|told|asked|shouted|used to|he|she|1\d{3})\b/i;
 const IN_CLASS =
   /\b(?:you|your|we|our|pupils?|students?|learners?|chn|class|homework|HW|starter|plenary|anyone|everyone)\b|^(?:children|they) (?!had|were|\w+ed\b)/i;
+const ABOUT_PUPILS =
+  /\b(?:you|your|pupils?|students?|learners?|class|homework|teams?|groups?|teacher|educator|each one|they (?!were|had|\w+ed\b))/i;
+const NOT_PROSE = /\w="|^[^.?!]{1,20}:$|^\(\w+\) [^\p{Ll}]+$/u;
 const EXAMINED = /\b(?:stereotyp\w+|prejudice\w*|offensive|myths?|outdated|discriminat\w+|misconceptions?)\b/i;
 const DENIED =
   /(?:\b(?:no|not|never|avoid|instead of|rather than|nobody)|n['’]t) (?:(?:need|needs|have|has|required|expected|asked|be|to|make|making|use|ask|students|pupils|what|for|require|mark|insist on|any|a) ){0,4}$/i;
@@ -32,6 +35,9 @@ const OPTIONAL =
 const isNarrative = (text: string) =>
   IN_THE_PAST.test(text) && !IN_CLASS.test(text) && !isImperative(expandShorthand(text).replace(/^[^:]{1,30}: /, ''));
 
+/** A published lesson carries stories and facts, so there a sentence must show that it is about the class. */
+const isPlainlyInClass = (text: string) => ABOUT_PUPILS.test(text) || isImperative(text);
+
 /** Assumptions sit in notes, materials and homework too, so every sentence and table cell is read. */
 export const everySentence = (source: string): string[] =>
   sentencesOf(source.replace(/[|\t]|\*\*/g, '\n')).map((sentence) =>
@@ -40,7 +46,7 @@ export const everySentence = (source: string): string[] =>
 
 /** False where the words are denied, optional, or only the lesson's subject matter. */
 function counts({ assumption, sentence, from }: Finding): boolean {
-  if (assumption.unless?.test(sentence) || EXAMINED.test(sentence)) return false;
+  if (assumption.unless?.test(sentence) || EXAMINED.test(sentence) || NOT_PROSE.test(sentence)) return false;
   if (DENIED.test(sentence.slice(Math.max(0, from - 50), from))) return false;
   if (!assumption.inContent && isNarrative(sentence)) return false;
   return assumption.risk === 'labels' || !OPTIONAL.test(sentence);
@@ -63,7 +69,8 @@ function findAll(assumptions: readonly Assumption[], sentences: readonly string[
 /** Every place where the sentences take something for granted. A broad finding gives way to a narrow one of its kind. */
 export function findAssumptions(sentences: readonly string[]): Finding[] {
   const narrow = findAll(ASSUMPTIONS, sentences);
-  if (sentences.length > MOST_SENTENCES_IN_NOTES) return narrow;
+  if (sentences.length > MOST_SENTENCES_IN_NOTES)
+    return narrow.filter(({ assumption, sentence }) => assumption.inContent || isPlainlyInClass(sentence));
   const isCovered = ({ assumption, index }: Finding) =>
     narrow.some(
       (other) =>

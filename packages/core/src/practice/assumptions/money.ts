@@ -18,6 +18,7 @@ export const MONEY: readonly Assumption[] = [
       ),
       says('(?:at|to) the airport|in the (?:summer )?holidays|who (?:has|have) been to|hotel (?:you|they)|souvenirs?'),
       says(`where (?:${YOU}) (?:went|stayed|travell?ed)`),
+      says('road trip|family (?:trip|holiday|vacation)'),
     ),
     unless: says('dream|imagin\\w+'),
     phrases: ['Write about your summer holiday', 'Who went away on holiday?', 'Countries you have visited'],
@@ -55,6 +56,7 @@ export const MONEY: readonly Assumption[] = [
       says(
         '(?:trip|visit|ticket|kit|book)s? (?:costs?|is|are) \\w+ (?:pounds|dollars)|fees? (?:for|of|is)|order the \\w+ online',
       ),
+      says('no pay,? no|payable|parent ?pay'),
     ),
     unless: says(
       'per group|how (?:much|many)|change|each pay|if (?:\\w+ ){1,2}(?:buy|pay)|calculate|total|work out|play money|\\d+ ?%|^(?:an?|one) \\w+ costs',
@@ -133,11 +135,12 @@ export const MONEY: readonly Assumption[] = [
         `(?:use|uses|using|on|with|take out|get out|bring|need) (?:(?:${OWN}|a) )?(?:own |personal )?(?:smart|mobile |cell ?)?phones?|phones out|(?:own|personal) (?:devices?|laptops?|tablets?)|BYOD|(?:${OWN}) (?:smart ?watch|fitbit|instagram|tiktok|social media)`,
       ),
       says('(?:your|their) mobiles?|download the app'),
+      says('(?:your|their) (?:own )?(?:smart ?)?phones?'),
     ),
     phrases: ['Use your phone to scan the code', 'Students take out their phones', 'Bring your own device'],
     assumes: 'every pupil has a suitable device of their own',
     leavesOut: 'pupils with no phone, no data or an old handset that they would rather not show',
-    rewrite: 'Try: “School devices are here for anyone, and one between two is enough.”',
+    rewrite: 'Leave pupils’ own phones out of it, and say: “Anything you need for this is here, for everyone.”',
   },
   {
     id: 'own-kit',
@@ -154,6 +157,7 @@ export const MONEY: readonly Assumption[] = [
       ),
       says('(?:must have|need|needs) (?:your|their) own|(?:binder|calculator|laptop|device)s? (?:is |are )?required'),
       says(`forgets? (?:(?:${OWN}) )?(?:sneakers|trainers|kit)`),
+      says('(?:pack|bring) wellies|(?:must have|need) (?:the )?(?:correct|proper|full|right) (?:\\w+ )?kit'),
     ),
     unless: says('provided|spares?|borrow'),
     phrases: ['You need your own calculator', 'Wear walking boots'],
@@ -299,10 +303,11 @@ export const MONEY: readonly Assumption[] = [
     risk: 'hides',
     inContent: true,
     cue: anyOf(
-      says('(?:lake|beach|summer) house|\\w+ allowance (?:a|per|each)|(?:family|their) (?:cruise|boat|villa)'),
+      says('(?:lake|beach|summer) house|\\w+ allowance (?:a|per|each)|(?:family|their) (?:cruise|villa)'),
       says(
         'ski(?:ing)? (?:holiday|trip|vacation|lessons?|resort|pass)|yachts?|(?:second|holiday|vacation) home|(?:her|his|their|your) (?:own )?(?:pony|horse|swimming pool)|private (?:jet|tutor)|country club|(?:riding|golf|sailing) lessons|disney ?(?:world|land)',
       ),
+      says('golf club|polo|ballet class\\w*|the opera'),
     ),
     phrases: ['The family pay for a skiing holiday'],
     assumes: 'this kind of spending is familiar to everyone',
@@ -366,7 +371,7 @@ export const MONEY: readonly Assumption[] = [
     risk: 'excludes',
     cue: anyOf(
       says(
-        'after[- ]school (?:session|rehearsal|practice|club|revision)s?|(?:meet|rehearse|attend|come|stay)\\w* (?:up )?(?:\\w+ )?(?:after school|outside (?:of )?(?:class|school)|on saturday|at the weekend)|parents (?:to|must|will) (?:drive|collect|drop)|own transport',
+        'after[- ]school (?:session|rehearsal|practice|club|revision)s?|(?:meet|rehearse|attend|come)\\w* (?:up )?(?:\\w+ )?(?:after school|outside (?:of )?(?:class|school)|on saturday|at the weekend)|parents (?:to|must|will) (?:drive|collect|drop)|own transport',
       ),
       says("at (?:someone['’]s|a friend['’]s|each other['’]s) house|(?:are|is) in the evenings?|on saturday"),
     ),

@@ -14,7 +14,7 @@ export const SENSORY: readonly Assumption[] = [
       says(
         `(?:stand|stay|keep|sit|remain)(?:s|ing|ting)? (?:\\w+ )?(?:still|motionless)|sit(?:s|ting)? (?:up straight|up|nicely|smartly|beautifully|properly|cross-legged)|(?:good|best|smart) sitting|legs crossed|criss[- ]cross|quiet hands|(?:hands|arms) (?:in (?:(?:${OWN}) )?laps?|still|folded)|no (?:fidget\\w*|wriggl\\w+|doodling|rocking|moving)|(?:without|not) fidget\\w*|whole[- ]body listening|still bodies`,
       ),
-      says('no fiddling|feet flat on the floor|fidgets? (?:toys )?away'),
+      says('no fiddling|feet flat on the floor and hands|fidgets? (?:toys )?away'),
     ),
     unless: says('positions?|e\\.g\\.|portrait|freeze|statue'),
     phrases: ['Stand completely still', 'Sit still and listen', 'No fidgeting'],
@@ -44,7 +44,7 @@ export const SENSORY: readonly Assumption[] = [
       says(
         'lights (?:off|out)|(?:turn|switch)\\w* off the lights|in the dark|(?:stage|bright) lights|spotlights?|flick\\w* the lights',
       ),
-      says('black out|off (?:all )?the lights|darken\\w*'),
+      says('black out|off (?:all )?the lights|darken\\w* (?:the )?(?:class)?room'),
     ),
     phrases: ['Turn the lights off', 'Perform under stage lights'],
     assumes: 'everyone is comfortable when the light changes',
@@ -83,6 +83,9 @@ export const SENSORY: readonly Assumption[] = [
       ),
       does('shout|scream|yell|cheer'),
       says('talks? at once|bangs? the drums|as much noise|blaring'),
+      says(
+        '(?:belt )?sanders?|drills in use|power tools|machines (?:running|in use)|all (?:\\w+ ){1,2}play (?:\\w+ ){0,2}together',
+      ),
     ),
     unless: says("don['’]?t|no time|ear defenders"),
     phrases: ['Shout the answer as loudly as you can', 'Everyone cheers', 'Play loud music'],
@@ -187,7 +190,10 @@ export const SENSORY: readonly Assumption[] = [
     weight: 1,
     udl: '7.4',
     risk: 'hides',
-    cue: says(`background music|music (?:playing |on )?(?:in the background|while (?:they|${KIDS}) work)`),
+    cue: anyOf(
+      says(`background music|music (?:playing |on )?(?:in the background|while (?:they|${KIDS}) work)`),
+      says('music (?:\\w+ ){0,2}in the background'),
+    ),
     phrases: ['Play background music', 'Music while they work'],
     assumes: 'music helps everyone to work',
     leavesOut: 'pupils who cannot filter out sound in order to think',

@@ -30,7 +30,7 @@ export const WORDING: readonly Assumption[] = [
     cue: anyOf(
       says('writes? lines|gets? an? (?:C[1-4]|consequence|negative)'),
       says(
-        'detentions?|names? (?:go(?:es)? |will go |written )?on the board(?<!are on the board)|(?:move|moves|moved) (?:\\w+ ){0,2}(?:peg|clip|name)s? down|clip down|(?:sad|red) (?:face|cloud|side|zone)|behaviou?r (?:chart|points?)|(?:gets?|given|receives?) an? (?:zero|demerit|warning|sanction|strike)|(?:lose|loses) (?:a |\\d+ )?(?:house |dojo |team |table )?points?|sent out|stand (?:at the back|in the corner)',
+        'detentions?|names? (?:go(?:es)? |will go |written )?on the board(?<!are on the board)|(?:move|moves|moved) (?:\\w+ ){0,2}(?:peg|clip|name)s? down|clip down|(?:on|onto|under|to) the (?:sad|red) (?:face|cloud|side|zone)|behaviou?r (?:chart|points?)|(?:gets?|given|receives?) an? (?:zero|demerit|warning|sanction|strike)|(?:lose|loses) (?:a |\\d+ )?(?:house |dojo |team |table )?points?|sent out|stand (?:at the back|in the corner)',
       ),
       says('(?:down|up) the (?:\\w+ )?chart|(?:thinking|naughty) (?:chair|step|spot)'),
       says('only those (?:with good behaviou?r|who (?:behave|have been good))'),
@@ -175,6 +175,7 @@ export const WORDING: readonly Assumption[] = [
         '(?:stickers?|treats?|sweets|candy|prizes?) for (?:those|the|whoever|perfect)|gets? extra (?:play|recess|break)',
       ),
       says('(?:display|show|put up|choose) (?:only )?the best|best (?:three|five|ones|work) (?:will )?(?:go|be)'),
+      says('(?:who|that) (?:\\w+ ){1,4}gets? an? (?:sticker|sweet|prize|treat|point)'),
     ),
     phrases: ['The best one wins a prize', 'Top three get sweets'],
     assumes: 'every pupil has a fair chance at the reward',

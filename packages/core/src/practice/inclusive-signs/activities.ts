@@ -84,6 +84,7 @@ export const ACTIVITIES: readonly Sign[] = [
     cue: says(
       'in (?:small |your |their |mixed |table )?(?:groups?|teams|threes|fours)|^groups (?!of)\\w+|into (?:\\w+ )?(?:groups|teams|pairs)',
     ),
+    unless: says('\\w+ed \\w+(?: \\w+)? into'),
     phrases: ['Work in small groups', 'Divide the class into groups', 'In teams of four'],
     text: 'Pupils work with a few classmates here, so they can see how others start and need not manage alone.',
   },
@@ -104,13 +105,15 @@ export const ACTIVITIES: readonly Sign[] = [
     adult: true,
     outlastsChange: true,
     cue: anyOf(
-      does('sketch|illustrate'),
+      does('sketch|illustrate|plot'),
       does(
         'draw|paint|label',
         'pictures?|diagrams?|what|posters?|maps?|designs?|scenes?|portraits?|(?:the|their|your) \\w+',
       ),
     ),
-    unless: says('lines?|conclusions?|on (?:your|their)|attention|a (?:card|name)|lots'),
+    unless: says(
+      'variables|from (?:the|a) (?:jar|hat|bag|box|pile)|lines?|conclusions?|on (?:your|their)|attention|a (?:card|name)|lots',
+    ),
     phrases: ['Draw a picture', 'Sketch a diagram', 'Paint what you see', 'Label the diagram'],
     text: 'Pupils can show their thinking in a picture, a route that does not depend on long writing or speech.',
   },
@@ -121,7 +124,7 @@ export const ACTIVITIES: readonly Sign[] = [
     outlastsChange: true,
     cue: does(
       'make|build|design|create|decorate|cook|bake|construct|sew',
-      'budgets?|coat of arms|sandwich\\w*|catapults?|stockings?|cards?|posters?|models?|masks?|collages?|puppets?|games?|\\w+ chart|graphs?|timelines?|leaflets?|maps?|salads?|pizzas?|soup|bread|cakes?|sculptures?|telephones|decorations?|trees?',
+      'budgets?|presentations?|holders?|coat of arms|sandwich\\w*|catapults?|stockings?|cards?|posters?|models?|masks?|collages?|puppets?|games?|\\w+ chart|graphs?|timelines?|leaflets?|maps?|salads?|pizzas?|soup|bread|cakes?|sculptures?|telephones|decorations?|trees?',
     ),
     phrases: ['Make a card', 'Build a model', 'Design a poster', 'Make a bar chart', 'Cook the dish'],
     text: 'Pupils end up with something that they have made and can see, which gives the work a clear purpose and finish.',
@@ -174,6 +177,14 @@ export const ACTIVITIES: readonly Sign[] = [
     cue: anyOf(does('play', 'games?|bingo|tag|snap'), says('warm[- ]up game|quiz|kahoot|relay')),
     phrases: ['Play a game', 'Finish with a quiz', 'Play bingo', 'A team relay'],
     text: 'Practice comes in short turns with a quick result, which helps many pupils to stay with it.',
+  },
+  {
+    id: 'real-use',
+    udl: '7.2',
+    adult: true,
+    cue: says('real[- ](?:life|world)|(?:grocery|supermarket|real) (?:ads|adverts|receipts|prices|menus|data)'),
+    phrases: ['A real-life problem', 'Use supermarket prices'],
+    text: 'The task uses something from everyday life, so pupils can see what the learning is for.',
   },
   {
     id: 'ideas-pooled',

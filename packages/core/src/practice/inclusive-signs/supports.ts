@@ -19,7 +19,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '5.1',
     adult: true,
     cue: says(
-      '(?:record|show|present|answer|respond)s? (?:\\w+ ){0,4}in (?:any|whichever) (?:way|form)|however they (?:like|want|choose)|drawings? or words|(?:draw|drawing|drawn|say|type|typed|record|spoken)s? or (?:write|writing|written|draw)|writ(?:e|es|ing|ten),? (?:\\w+,? )?or (?:draw|say|type|record|dictat|spoken|tell)\\w*|by (?:\\w+ing, )?\\w+ing or (?:talk|writ|draw|point)ing|orally or|in words or pictures|(?:poster|video|podcast|comic),? (?:an? )?(?:\\w+,? )?or (?:an? )?(?:poster|video|podcast|comic|essay|report|model|slides?)',
+      '(?:record|show|present|answer|respond)s? (?:\\w+ ){0,4}in (?:any|whichever) (?:way|form)|however they (?:like|want|choose)|drawings? or words|(?:draw|drawing|drawn|say|type|typed|record|spoken)s? or (?:write|writing|written|draw)|writ(?:e|es|ing|ten),? (?:\\w+,? )?or (?:draw|say|type|record|dictat|spoken|tell)\\w*|by (?:\\w+ing, )?\\w+ing or (?:talk|writ|draw|point)ing|orally or|in words or pictures|(?:symbols|pictures|drawings) or words|(?:poster|video|podcast|comic),? (?:an? )?(?:\\w+,? )?or (?:an? )?(?:poster|video|podcast|comic|essay|report|model|slides?)',
     ),
     phrases: [
       'Record it in any way',
@@ -44,7 +44,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '4.2',
     adult: true,
     cue: says(
-      '(?:materials|equipment|paper|rulers|resources|ingredients|supplies|everything|devices|spares?|kit) (?:\\w+ ){0,2}(?:provided|supplied)|(?:class|school) suppl(?:y|ies)|school provides|no cost',
+      '(?:materials|equipment|calculators|paper|rulers|resources|ingredients|supplies|everything|devices|spares?|kit) (?:\\w+ ){0,2}(?:provided|supplied)|(?:class|school) suppl(?:y|ies)|school provides|no cost',
     ),
     phrases: ['All materials are provided', 'School supplies the ingredients'],
     text: 'The school supplies what is needed, so taking part does not depend on what a home can spare.',
@@ -64,7 +64,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '6.3',
     adult: true,
     cue: says(
-      '(?:instructions|words|steps|directions|criteria|schedule|agenda|timetable) (?:\\w+ ){0,3}(?:on (?:the|each|every|a) (?:board|screen|table|slide|desk|(?:picture )?card)|displayed|posted)|visual (?:timetable|schedule|timer|instructions)|now and next|success criteria',
+      '(?:instructions|^words|steps|directions|criteria|schedule|agenda|timetable) (?:\\w+ ){0,3}(?:on (?:the|each|every|a) (?:board|screen|table|slide|desk|(?:picture )?card)|displayed|posted)|visual (?:timetable|schedule|timer|instructions)|now and next|success criteria',
     ),
     phrases: ['The instructions stay on the board', 'A visual timetable', 'Share the success criteria'],
     text: 'Pupils can look up what is expected whenever they need to, and do not have to hold it in mind.',
@@ -84,6 +84,21 @@ export const SUPPORTS: readonly Sign[] = [
       'Plan on a story map',
     ],
     text: 'This gives pupils something to lean on, so their effort can go on ideas and not on holding everything in mind.',
+  },
+  {
+    id: 'help-to-hand',
+    udl: '4.2',
+    adult: true,
+    cue: says(
+      '(?:sheets?|templates?|dictionaries|glossar\\w+|stems|prompts|cards|mats?|lists?|examples?|scaffolds?|frames?|counters|cubes) (?:\\w+ ){0,2}(?:available|provided|given|on (?:the )?tables)|(?:provide|give out|hand out) (?:\\w+ ){0,2}(?:stems|templates?|prompts|scaffolds?|dictionaries)',
+    ),
+    phrases: [
+      'Dictionaries are available',
+      'A vocabulary sheet is given',
+      'I will provide prompts',
+      'Templates are provided',
+    ],
+    text: 'Help is there for anyone to pick up, so a pupil does not have to ask for it or manage from memory.',
   },
   {
     id: 'thinking-time',
@@ -136,7 +151,7 @@ export const SUPPORTS: readonly Sign[] = [
     cue: anyOf(
       /^(?:\w+: |then |now |first,? )?(?:the )?(?:teacher |T |CT |I )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|understanding|an understanding|knowledge|their|your)\b)/i,
       says(
-        '(?:and|then) (?:model|demonstrate) (?:the|how|an?|one|two)|(?:model|demonstrate|show(?: \\w+){0,2}) how to|worked examples?|I do,? we do|teacher demo|shared writ(?:e|ing)|walk (?:\\w+ ){0,2}through (?:a|an)|watch me|WAGOLL|(?:give|show) (?:\\w+ ){1,3}examples?|model text',
+        '(?:and|then) (?:model|demonstrate) (?:the|how|an?|one|two)|(?:model|demonstrate|show(?: \\w+){0,2}) how to|worked examples?|I do,? we do|teacher demo|shared writ(?:e|ing)|walk (?:\\w+ ){0,2}through (?:a|an)|watch me|WAGOLL|(?:give|show) (?:\\w+ ){0,3}examples?|copy my|model text',
       ),
     ),
     unless: says('(?:students|pupils|learners|they|groups) (?:\\w+ ){0,2}(?:demonstrate|model|give|show)'),
@@ -155,10 +170,18 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '8.3',
     adult: true,
     cue: says(
-      'TTYP|tell (?:a|your|their) partner|turn (?:and|&) talk|talk partners?|partner talk|(?:talk|discuss|share|compare|check|explain)\\w* (?:\\w+ ){0,4}(?:in pairs|(?:with|to) (?:a|your|their) (?:partner|neighbou?r))|(?:in )?pairs,? (?:\\w+ )?(?:discuss|talk|share|compare)',
+      'TTYP|talks? to partners|tell (?:a|your|their) partner|turn (?:and|&) talk|talk partners?|partner talk|(?:talk|discuss|share|compare|check|explain)\\w* (?:\\w+ ){0,4}(?:in pairs|(?:with|to) (?:a|your|their) (?:partner|neighbou?r))|(?:in )?pairs,? (?:\\w+ )?(?:discuss|talk|share|compare)',
     ),
     phrases: ['Talk to your partner', 'Discuss it in pairs', 'Share with a partner'],
     text: 'Pupils can try an idea out with one person, which is far less exposing than the whole class.',
+  },
+  {
+    id: 'turn-object',
+    udl: '8.3',
+    adult: true,
+    cue: says('pass(?:es)? the (?:teddy|talking \\w+|toy|conch)|talking (?:stick|piece|object)'),
+    phrases: ['Pass the teddy', 'Use a talking stick'],
+    text: 'An object shows whose turn it is, so nobody has to judge when to come in.',
   },
   {
     id: 'roles',
@@ -210,7 +233,7 @@ export const SUPPORTS: readonly Sign[] = [
     adult: true,
     cue: does(
       'show|display|project|look|watch|use|study|play|screen',
-      'pics?|engraving|cartoon|pictures?|photo(?:graph)?s?|images?|diagrams?|video|clip|episode|maps?|atlas(?:es)?|number line|bar model|still life|paintings?|fraction wall|animation|flash ?cards',
+      'pics?|slides|engraving|cartoon|pictures?|photo(?:graph)?s?|images?|diagrams?|video|clip|episode|maps?|atlas(?:es)?|number line|bar model|still life|paintings?|fraction wall|animation|flash ?cards',
     ),
     unless: says('charity|appeal|warning'),
     phrases: ['Show the picture', 'Watch the video', 'Look at the map or diagram'],

@@ -166,13 +166,13 @@ export const MOVES_BY_SUBJECT: Partial<Record<Subject, Record<Lens, string>>> = 
       'Show an easier and a harder version of each move, and have everyone practise at once so that nobody is on show.',
   },
   computing: {
-    sensory: 'Have device sounds muted, and let pupils set their own brightness and zoom.',
+    sensory: 'If devices are used, mute them and let pupils set their own brightness and zoom.',
     'executive function':
       'Give a card with a screenshot of each step, and have pupils make one change and test it before the next.',
     communication: 'Point to each command or button as you name it, and give a card to put up for “I am stuck”.',
     social: 'If pupils share a device, say who has the controls, and swap on a timer.',
     'attention and movement':
-      'Have pupils stand and turn away from their screens whenever you need to speak, with a two-minute warning.',
+      'Break the work into stretches of about ten minutes, and have pupils stand and turn to you, away from any screen, when you need to speak.',
     literacy: 'Give a picture key to the commands needed, and let pupils copy or drag them in place of typing.',
     anxiety: 'Show an error of your own and how to undo it before pupils start.',
   },

@@ -20,6 +20,9 @@ export interface Placed {
 const MOST_READ = 600;
 const LABEL_WORDS = 4;
 const LEAST_AGREEMENT = 0.2;
+/** A cue this long, such as a title, has no second meaning. */
+const TELLING_CUE_LENGTH = 10;
+const LEAST_AGREEMENT_ELSEWHERE = 0.35;
 const SAME_SUBJECT = 0.4;
 const RELEVANT_CONCEPT = 0.35;
 const CENTRAL_SHARE = 0.51;
@@ -91,13 +94,15 @@ export async function placeTopic(kit: Kit, statement: string, typed: string): Pr
   const fits = (topic: Topic, score: number) => {
     const subject = topic.subjects[0]!;
     if (!(topic.cue.test(statement) || topic.cue.test(text)) || topic.unless?.test(text)) return false;
+    // Further down a lesson, a cue is as likely to be a passing mention.
+    if (!topic.reach && !topic.cue.test(statement) && score < LEAST_AGREEMENT_ELSEWHERE) return false;
     if (named.length > 0 && !named.includes('languages') && isGenre(topic) && /\bwrit/i.test(statement)) return true;
     if (named.length > 0)
       return (
         topic.subjects.some((each) => named.includes(each)) && (score >= LEAST_AGREEMENT || topic.cue.test(statement))
       );
     return (
-      score >= (topic.reach ? LEAST_AGREEMENT / 2 : LEAST_AGREEMENT) &&
+      (score >= LEAST_AGREEMENT || (topic.cue.exec(statement)?.[0].length ?? 0) >= TELLING_CUE_LENGTH) &&
       (!MUST_BE_NAMED.includes(subject) || generalFor(subject).cue.test(text))
     );
   };

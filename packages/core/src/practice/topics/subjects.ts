@@ -36,7 +36,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     way: 'Have the student write {format} that uses {name} three times, and underline each one.',
   },
   reading: {
-    cue: says('english(?! (?:civil|channel))|literacy|ELA|language arts|guided reading|reading(?= ?$)'),
+    cue: says('english(?! (?:civil|channel))|literacy|ELA|language arts|phonics|guided reading|reading(?= ?$)'),
     engage: {
       udl: '8.3',
       text: 'Let pupils try each idea on one partner before anything is shared, or think it through alone.',

@@ -48,7 +48,11 @@ const MOST_PER_TRIGGER = { short: 3, long: 1 };
 const LONG_LESSON = 60;
 const LONGEST_JOTTING = 60;
 const LEAST_SETTING_WORDS = 2;
+const FEW_MOMENTS = 6;
 const DENIED = /(?:\b(?:no|not|never|without|avoid|instead of|rather than|resist)|n['’]t) (?:\S+ ){0,3}$/i;
+// What follows is something that the teacher says, and not something that happens.
+const TOLD =
+  /\b(?:explains?|says?|points? out|(?:tells?|reminds?) (?:the )?\w+) that (?!(?:they|we|you|today|each|together)\b)/i;
 const LATER = /^(?:[\w']+ ){1,3}(?:ne?xt (?:week|wk|lesson|time)|tomorrow)\b(?! we| you)/i;
 
 type Cued<T> = Omit<Hit<T>, 'agreement' | 'recurrences'> & { sense: string };
@@ -76,6 +80,7 @@ function cuedAt<T extends Trigger>(trigger: T, moments: readonly Moment[], index
   const inQuote = trigger.cue.exec(moment.quote) ?? (isJotting ? trigger.noteName?.exec(moment.quote) : undefined);
   const match = trigger.cue.exec(asInstruction(text)) ?? inQuote;
   if (!match || DENIED.test(match.input.slice(Math.max(0, match.index - 40), match.index))) return undefined;
+  if (TOLD.test(match.input.slice(0, match.index))) return undefined;
   if (LATER.test(match.input.slice(match.index))) return undefined;
   const quote = inQuote
     ? excerpt(moment.quote, inQuote.index, inQuote.index + inQuote[0].length)
@@ -110,7 +115,8 @@ function best<T>(cued: Cued<T>[], merit: (moment: Moment) => number, count: numb
 /** Tells whether the lesson uses enough of the words of a trigger's field. */
 export function settingTest(moments: readonly Moment[]): (trigger: Trigger) => boolean {
   const wording = moments.map(({ heading = '', text }) => `${heading} ${text}`.toLowerCase()).join('\n');
-  return ({ setting }) => !setting || new Set(wording.match(setting)).size >= LEAST_SETTING_WORDS;
+  const least = moments.length > FEW_MOMENTS ? LEAST_SETTING_WORDS + 1 : LEAST_SETTING_WORDS;
+  return ({ setting }) => !setting || new Set(wording.match(setting)).size >= least;
 }
 
 /** The moments that each trigger recognises. Only the best few that hold its cue are embedded. */

@@ -45,6 +45,12 @@ test('one telling word is enough in short notes, and is named in the finding', a
   expect(findings.map(({ text }) => text)).toEqual([expect.stringContaining('“Daddy” fits every pupil')]);
 });
 
+test('in a long text, a story is not taken for the class', async () => {
+  const story = 'The path was long.\n'.repeat(50);
+  expect((await scan(`${story}My mother kneads the dough.`)).findings).toEqual([]);
+  expect((await scan(`${story}Pupils knead the dough.`)).findings).toHaveLength(1);
+});
+
 test('an everyday barrier is raised only when the lesson has not seen to it', async () => {
   expect((await scan('Watch the video.')).findings).toHaveLength(1);
   expect((await scan('Watch the video. Captions are on.')).findings).toEqual([]);

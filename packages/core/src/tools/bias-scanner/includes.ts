@@ -4,14 +4,17 @@ import type { Lesson, Moment } from '../../lesson/lesson';
 import { expandShorthand } from '../../lesson/shorthand';
 import { MOST_SENTENCES_IN_NOTES, type Finding } from '../../practice/assumptions/find';
 import { SIGNS } from '../../practice/inclusive-signs';
+import { SIGNS_BY_SUBJECT } from '../../practice/inclusive-signs/by-subject';
 import { NO_SIGN, signsIn } from '../../practice/inclusive-signs/find';
+import { placeTopic } from '../../practice/topics/place';
+import { withoutLabels } from '../../practice/topics/statement';
 import { fold } from '../../text/words';
 
 const MOST_SIGNS = 3;
 const LONGEST_FOCUS = 90;
 const SHARED_FOCUS =
   'The whole class shares this one focus, which gives every pupil a common starting point. Keep it, and add a support that anyone can use, such as a finished example left in view.';
-const KEEP_IT = 'Keep that as you make the changes below.';
+const KEEP_IT = 'That is worth keeping, whatever else you change.';
 
 const asMoment = (quote: string): Moment => ({
   quote,
@@ -26,12 +29,20 @@ export const placesForSigns = (lesson: Lesson, sentences: readonly string[]): Mo
   sentences.length <= MOST_SENTENCES_IN_NOTES ? sentences.map(asMoment) : lesson.moments;
 
 /** The least that can be said. A line that the scan has passed may still hold something, so no task is praised. */
-function sharedFocus({ goal, title }: Lesson, sentences: readonly string[], flagged: readonly string[]): Draft {
+async function sharedFocus(
+  kit: Kit,
+  { goal, title }: Lesson,
+  sentences: readonly string[],
+  flagged: readonly string[],
+): Promise<Draft> {
   const stated = (words?: string) => sentences.find((each) => !!words && fold(each).includes(fold(words)));
   const quote = [stated(goal), stated(title), sentences[0]].find(
     (each) => each && each.length <= LONGEST_FOCUS && !flagged.includes(each),
   );
-  return quote ? { text: SHARED_FOCUS, quote } : { text: NO_SIGN };
+  if (!quote) return { text: NO_SIGN };
+  const [subject] = (await placeTopic(kit, withoutLabels(quote) || quote, quote)).topic.subjects;
+  const sign = subject && SIGNS_BY_SUBJECT[subject];
+  return { text: sign ? `${sign} ${KEEP_IT}` : SHARED_FOCUS, quote };
 }
 
 /** What the lesson does well. A sentence with a finding in it is praised only as a last resort, and for its activity. */
@@ -51,5 +62,5 @@ export async function whatIncludes(
   );
   const lasting = SIGNS.filter(({ outlastsChange }) => outlastsChange);
   const [kept] = await signsIn(kit, gentle.map(asMoment), 1, lasting);
-  return [kept ? { ...kept, text: `${kept.text} ${KEEP_IT}` } : sharedFocus(lesson, sentences, flagged)];
+  return [kept ? { ...kept, text: `${kept.text} ${KEEP_IT}` } : await sharedFocus(kit, lesson, sentences, flagged)];
 }

@@ -4,10 +4,12 @@ import type { Moment } from '../../lesson/lesson';
 import { anyOf, says } from '../../practice/triggers/cues';
 
 const ABOUT_THE_LESSON = anyOf(
-  /^\W?(?:in )?(?:this|these|the) (?:\w+ )?(?:lessons?|units?|modules?|activities|course)\b/,
+  /^\W?(?:in )?(?:this|these|the) (?:\w+ )?(?:lessons?|units?|modules?|activities|course)\b|\bduring the year\b|\bre-?teach/,
   /^\W?this (?:activity|task|game|exercise) (?:can|may|is|takes|works|helps|allows|gives|provides|requires)\b/,
   says('will (?:also )?be (?:researched|explored|covered|studied|introduced|assessed|developed|taught|able to)'),
-  says('are (?:going )?to learn|if (?:we|you) (?:get|have) time|(?:physical|cognitive|social|affective|thinking)(?=:)'),
+  says(
+    'are (?:going )?to learn|if (?:we|you) (?:get|have) time|if there is time|(?:physical|cognitive|social|affective|thinking)(?=:)',
+  ),
   says('(?:when|if) you have (?:\\S+ ){1,2}minutes|by the end of|(?:previous|next|later|future) (?:lessons|units?)'),
 );
 const OVERVIEW = /overview|rationale|background|objectives?|outcomes?|prerequisite|preparation/i;
@@ -59,6 +61,7 @@ export function isAlreadyDone(move: string, moments: readonly Moment[], index: n
 const GROUNDS = (
   [
     ['is out|be out|sitting out', 'game|tag\\w*|players?|round|is out|are out|sits? (?:down|out)|team|winner'],
+    ['device sounds', 'scratch|python|sprites?|laptops?|computers?|screens?|tablets?|ipads?|files?|blocks?'],
     ['the rules', 'rules?|play\\w*|game'],
     ['stopping points?', 'text|passage|article|chapter|story|book|pages?|extract|excerpt|sources?|information|reading'],
     ['order of turns|between turns|first turn', 'turns?|a?round the'],
@@ -69,7 +72,11 @@ const GROUNDS = (
       'Rough lines|these drawings|each other’s pictures',
       'sketch\\w*|pictures?|illustrat\\w+|design\\w*|portraits?|draws? (?:what|the|their|your)',
     ],
-    ['Both…', 'differen\\w+|similar\\w*|contrast|same|two|with|to'],
+    ['Both…|Same” and', 'differen\\w+|similar\\w*|contrast|same|two|compar\\w+ (?!with|yours|their|it|them)\\w+'],
+    [
+      'shake out their hands|into three boxes',
+      'paragraphs?|stor(?:y|ies)|letter|essay|report|diary|poem|description|recount|article|speech|narrative|review|account|script|summary|instructions|explanation|reflection|journal|draft\\w*|page|response|argument|leaflet|biography',
+    ],
     ['Starting from nothing', 'own|design\\w*|invent\\w*|compos\\w+|story|poem'],
   ] as const
 ).map(([advice, ground]) => [says(advice), says(ground)] as const);

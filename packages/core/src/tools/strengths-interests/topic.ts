@@ -8,11 +8,13 @@ import { beforeRemark, isRequest } from './remarks';
 const TEACHING =
   /^(?:(?:we|I)(?: are| am|['’]re|['’]m) (?:doing|teaching|learning(?: about| to)?|studying|starting|working on|looking at)|LO|LI|WALT|objective|SWBAT)\b:? (?:to )?/i;
 // A comma inside a list (“solids, liquids and gases”) or a number does not end the topic.
-const CLAUSE_END = /[;()!]|(?<=\?)|\.(?: |$)| but |,(?! ?\d| (?:\S+ ){0,2}\S+(?:,| (?:and|&) )| and | how | why )/u;
+const CLAUSE_END =
+  /[;()!]|(?<=\?)|\.(?: |$)| but |,(?! ?\d| (?:\S+ ){0,2}\S+(?:,| (?:and|&) )| and | how | why | \p{Ll}+(?:\.|$))/u;
 const ABOUT_SOMEONE = /(?: [–—-] |: )\p{Lu}\p{Ll}+ (?:\p{Ll}+ed|threw|hit|is|has|was|will|can)\b.*/u;
 // “… for Sam” says who it is for, and is no part of what is being learned.
 const FOR_WHOM = /(?:^| )for \p{Lu}\p{Ll}+$/u;
 const WHEN = / (?:(?:this|next) (?:week|term|half[- ]term)|tomorrow|today|at the moment|right now)$/i;
+const LONGEST_GOAL = 80;
 const MOST_TOPIC_LENGTH = 110;
 
 function topicIn(text: string): string | undefined {
@@ -31,7 +33,9 @@ function topicIn(text: string): string | undefined {
 export function statementIn(text: string): string {
   const sentences = sentencesOf(text).filter((sentence) => !isRequest(sentence));
   const { title, goal } = readLesson(sentences.length > 1 ? text : '');
-  const stated = [goal, title, sentences.find(topicIn)].filter((each): each is string => !!each && !isRequest(each));
+  const stated = [goal && goal.length <= LONGEST_GOAL ? goal : undefined, title, goal, sentences.find(topicIn)].filter(
+    (each): each is string => !!each && !isRequest(each),
+  );
   const names = stated.flatMap((each) => topicIn(each) ?? []);
   return (
     names.find((each) => each.length <= MOST_TOPIC_LENGTH) ??

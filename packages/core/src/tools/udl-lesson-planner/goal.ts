@@ -1,9 +1,10 @@
+import { CONCEPTS_BY_NAME, keyOf } from '../../practice/glossary/names';
 import { withoutLabels } from '../../practice/topics/statement';
 import type { Topic } from '../../practice/topics/topic';
 import { readGoal } from '../../task/goal';
 import { sentencesOf } from '../../text/sentences';
 import { fill } from '../../text/template';
-import { withoutFullStop } from '../../text/words';
+import { withoutFullStop, wordsOf } from '../../text/words';
 
 const QUESTION = /^(?:how|why|what|who|should|was|were|is|did) (?:do|does|did|is|are|was|were|can|we|the|\w+ed)\b|\?$/i;
 const WISH =
@@ -19,7 +20,8 @@ export function statementIn(text: string): string {
 
 export function aimOf(statement: string, { goal }: Pick<Topic, 'goal'>): string {
   const { words, isAction } = readGoal(statement);
-  if (isAction) {
+  // “Split digraph” names an idea, though it starts with a verb.
+  if (isAction && !CONCEPTS_BY_NAME.has(wordsOf(words).slice(0, 2).map(keyOf).join(' '))) {
     const shown = words
       .replace(/^(?=understand|know|appreciate)/, 'show that they ')
       .replace(/^learn(?= about)/, 'explain something new');
