@@ -12,7 +12,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
         onBack={null}
         footer={<Button kind="primary" label="Start again" onPress={retry} />}
       >
-        <Empty picture="toolbox" message="It is not your fault. Everything that was saved is still here." />
+        <Empty picture="wrench" message="It is not your fault. Everything that was saved is still here." />
       </Screen>
     </ThemeProvider>
   );
