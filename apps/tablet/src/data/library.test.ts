@@ -100,3 +100,13 @@ test('on a locked, shared tablet one pupil’s saved items are hidden from the n
   store.lock.lock();
   expect(await titles(store)).toEqual(['Mine']);
 });
+
+test('a search that is overtaken while it waits its turn is not run', async () => {
+  const { store } = await openTestStore();
+  await saveResult(store, 'Decimals');
+  const typing = new AbortController();
+  const overtaken = store.library.list({ search: 'd' }, 0, typing.signal);
+  typing.abort();
+  expect(await overtaken).toEqual([]);
+  expect(await titles(store, { search: 'de' })).toEqual(['Decimals']);
+});

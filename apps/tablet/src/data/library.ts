@@ -31,9 +31,10 @@ export function createLibrary(database: Database, lock: Lock) {
   }
 
   return {
-    /** A page of saved items, newest first, that hold every word of the search. */
-    list: (filter: LibraryFilter = {}, offset = 0) =>
-      database.run((sql) => {
+    /** A page of saved items, newest first, that hold every word of the search. Nothing is read once `signal` aborts. */
+    list: (filter: LibraryFilter = {}, offset = 0, signal?: AbortSignal) =>
+      database.run(async (sql) => {
+        if (signal?.aborted) return [];
         const [conditions, values] = where(filter);
         return sql.query<LibraryRow>(
           `SELECT id, toolId, mode, title, createdAt FROM generations WHERE ${conditions}

@@ -6,7 +6,8 @@ export function useLibrary(filter: LibraryFilter) {
   const { library } = useStore();
   const pages = useInfiniteQuery({
     queryKey: [STORED, 'library', filter],
-    queryFn: ({ pageParam }) => library.list(filter, pageParam),
+    // In a large Library, each letter typed would otherwise wait for the search of every letter before it.
+    queryFn: ({ pageParam, signal }) => library.list(filter, pageParam, signal),
     initialPageParam: 0,
     getNextPageParam: (last, all) => (last.length === PAGE_SIZE ? all.length * PAGE_SIZE : undefined),
     // The rows stay put between keystrokes.
