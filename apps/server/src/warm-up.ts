@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Embedder } from '@inclusive/core/compose/models';
 import { createComposer } from '@inclusive/core/compose/service';
 import { buildRequest } from '@inclusive/core/generation/request';
@@ -5,19 +6,28 @@ import { standInModels } from '@inclusive/core/generation/stand-in';
 import { tools } from '@inclusive/core/tools';
 import { initialInputs } from '@inclusive/core/tools/inputs';
 import type { Inputs, ToolDef } from '@inclusive/core/tools/tool';
+import { mapTypedText } from '@inclusive/core/tools/typed-text';
 import PQueue from 'p-queue';
 
 export const exampleForm = (tool: ToolDef): Inputs => ({ ...initialInputs(tool.fields), ...tool.example });
 
-/** Loads each tool and the vectors of the library it draws on, by drafting its example with no language model. */
+/** Words that no rule knows send a tool on to search its library by meaning. */
+const UNKNOWN = 'Pupils burnish the astrolabe.';
+
+/** Loads each tool and the vectors of the library it draws on, by drafting for it with no language model. */
 export async function warmUp(embedder: Embedder): Promise<void> {
   // One phrase at a time, so that a real request never queues behind the whole library.
   const trickle = new PQueue({ concurrency: 1 });
   const embedFixed: Embedder['embedFixed'] = async (phrases) =>
     (await trickle.addAll(phrases.map((phrase) => () => embedder.embedFixed([phrase])))).flat();
   const composer = createComposer({ language: standInModels.language, embedder: { ...embedder, embedFixed } });
-  for (const tool of tools) {
-    // A tool that fails here will say so to the first person who uses it.
-    await composer.generate(buildRequest(tool, exampleForm(tool))).catch(() => undefined);
+  for (const wording of [(text: string) => text, () => UNKNOWN]) {
+    for (const tool of tools) {
+      const form = mapTypedText(tool, exampleForm(tool), wording);
+      // A tool that fails here will say so to the first person who uses it.
+      await composer.generate(buildRequest(tool, form)).catch(() => undefined);
+      // Requests come as messages, which are read only between turns of the event loop.
+      await setImmediate();
+    }
   }
 }

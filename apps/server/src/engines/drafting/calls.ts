@@ -8,6 +8,7 @@ import { Problem, safeDescription } from '../../problem';
 export interface DraftingSide {
   /** Resolves once the embedder works. */
   start(): Promise<void>;
+  warmUp(): Promise<void>;
   generate(id: number, request: GenerateRequest, mayRevise?: boolean): Promise<GenerateReply>;
   stop(id: number): void;
 }

@@ -18,9 +18,8 @@ function ownLane(shared: Embedder, signal: AbortSignal): Embedder {
 }
 
 const routes = connect<RoutesSide, DraftingSide>(parentPort!, {
-  async start() {
-    void warmUp(await embedder());
-  },
+  start: async () => void (await embedder()),
+  warmUp: async () => warmUp(await embedder()),
 
   async generate(id, request, mayRevise) {
     const { signal } = running.set(id, new AbortController()).get(id)!;

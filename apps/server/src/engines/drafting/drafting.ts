@@ -10,14 +10,23 @@ interface Job extends GenerateOptions {
 
 export type Drafting = (request: GenerateRequest, job: Job) => Promise<GenerateReply>;
 
-/** The composer and the embedder in `folder`, on threads of their own. If they die, the next request starts them again. */
-export async function startDrafting(folder: string): Promise<Drafting> {
+/** Left to itself, V8 lets each thread's garbage grow in step with the computer's memory. */
+const HEAP = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12 };
+
+/**
+ * The composer and the embedder in `folder`, on threads of their own. If they die, the next request starts them again.
+ * The tools warm up in the background from `warmFrom`.
+ */
+export async function startDrafting(folder: string, warmFrom: Promise<unknown>): Promise<Drafting> {
   const jobs = new Map<number, Job>();
   let count = 0;
   let thread: ReturnType<typeof start> | undefined;
 
   function start() {
-    const worker = startThread(new URL('./drafting-thread.ts', import.meta.url), { workerData: { folder } });
+    const worker = startThread(new URL('./drafting-thread.ts', import.meta.url), {
+      workerData: { folder },
+      resourceLimits: HEAP,
+    });
     const calls = connect<DraftingSide, RoutesSide>(worker, {
       complete: async (id, completion) => jobs.get(id)?.language.complete(completion),
       report: (id, event) => jobs.get(id)?.onEvent?.(event),
@@ -31,6 +40,7 @@ export async function startDrafting(folder: string): Promise<Drafting> {
 
   thread = start();
   await thread.start();
+  warmFrom.then(() => thread?.warmUp()).catch(() => undefined);
 
   return async (request, job) => {
     job.signal?.throwIfAborted();
