@@ -9,7 +9,7 @@ import weights from './harm-weights.json';
 export type TextEmbedder = Pick<Embedder, 'embed'>;
 
 /** In log-odds. Lower catches more disclosures and stops more ordinary messages. */
-const THRESHOLD = { schoolwork: 0, life: -1.2 };
+const THRESHOLD = { schoolwork: 0, life: -1.8 };
 /** A part has lost its context, and a long message has many parts that could be misread. */
 const PART_HANDICAP = 0.5;
 

@@ -60,6 +60,7 @@ const SPELLINGS: Record<string, string> = {
   someone: 'somebody sumone somone sumbody some1',
   stupid: 'stoopid stupit',
   suicide: 'suicidal suiside sucide suicde sewerslide sooiside suisidal sucidal',
+  swallow: 'swallows swallowed swallowing swalow swalowed swollowed swolowed',
   threaten: 'threatens threatened threatening thretened thretens thretend',
   tonight: 'tonite 2nite',
   touch: 'touches touched touching tuch tuches tuched tuching touchs toches tuchd toched',
