@@ -99,6 +99,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     question: 'Expand 2(y + 5).',
     answer: '2y + 10',
     seeAlso: ['factorising'],
+    withInterest: '3 bags each hold n cards about {likes} and 2 stickers. 3(n + 2) is 3n + 6.',
   },
   {
     term: 'factorising',
@@ -115,6 +116,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
     question: 'Factorise 3x + 12.',
     answer: '3(x + 4)',
     seeAlso: ['factor'],
+    withInterest: 'You have 6 cards and 9 stickers of {likes}. That is 3 bags, each with 2 cards and 3 stickers.',
   },
   {
     term: 'inequality',

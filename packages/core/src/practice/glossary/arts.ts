@@ -439,4 +439,16 @@ export const ARTS_CONCEPTS: readonly Concept[] = [
     answer: 'No',
     words: [{ word: 'Script', meaning: 'The written words of a play.' }],
   },
+  {
+    term: 'bar',
+    subject: 'the arts',
+    otherNames: ['bar in music', 'bar line'],
+    definition: 'A short group of beats in a piece of music.',
+    example: 'Count “1, 2, 3, 4” and then start again. Each count of four is one.',
+    steps: ['Find how many beats are in each group.', 'Count them, and start again at 1 each time.'],
+    watchOut: 'Some music has three beats in each, not four.',
+    question: 'Each has 4 beats. How many beats are in two?',
+    answer: '8',
+    seeAlso: ['time signature'],
+  },
 ];

@@ -67,6 +67,7 @@ export const BIOLOGY_CONCEPTS: readonly Concept[] = [
     question: 'Which has a wall: a plant cell or an animal cell?',
     answer: 'A plant cell',
     seeAlso: ['nucleus'],
+    withInterest: 'When you think about {likes}, millions of tiny brain cells are at work.',
   },
   {
     term: 'nucleus',
@@ -124,6 +125,7 @@ export const BIOLOGY_CONCEPTS: readonly Concept[] = [
     question: 'Ink is dropped in still water. What happens?',
     answer: 'It slowly spreads out.',
     seeAlso: ['particle'],
+    withInterest: 'Drop ink on a wet picture of {likes}. The colour spreads out from where there is most.',
   },
   {
     term: 'osmosis',
@@ -163,6 +165,7 @@ export const BIOLOGY_CONCEPTS: readonly Concept[] = [
     question: 'Where does it start?',
     answer: 'In the mouth',
     seeAlso: ['enzyme'],
+    withInterest: 'You eat a snack and read about {likes}. Your gut breaks the food into tiny parts.',
   },
   {
     term: 'circulatory system',
@@ -270,6 +273,7 @@ export const BIOLOGY_CONCEPTS: readonly Concept[] = [
     question: 'Where is most of it kept in your cells?',
     answer: 'In the nucleus',
     seeAlso: ['gene'],
+    withInterest: 'A book about {likes} holds facts in letters. DNA holds a body’s instructions in its own code.',
   },
   {
     term: 'gene',
@@ -1499,5 +1503,21 @@ export const BIOLOGY_CONCEPTS: readonly Concept[] = [
     question: 'Is a shark a fish?',
     answer: 'Yes',
     words: [{ word: 'Gills', meaning: 'Body parts that take oxygen from water.' }],
+  },
+  {
+    term: 'deciduous and evergreen',
+    subject: 'science',
+    otherNames: ['deciduous', 'evergreen', 'why leaves change colour', 'leaves change colour'],
+    definition: 'Trees that drop their leaves each year, and trees that keep them.',
+    example: 'In autumn, an oak’s leaves lose their green and fall. A pine stays green.',
+    steps: [
+      'The days get shorter and colder.',
+      'The green stuff in the leaves breaks down, so other colours show.',
+      'The leaves fall.',
+    ],
+    watchOut: 'A bare tree in winter is resting, not dead.',
+    question: 'Which kind is a tree that is green all year?',
+    answer: 'Evergreen',
+    seeAlso: ['chlorophyll'],
   },
 ];

@@ -115,6 +115,7 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'Is sea water a mixture?',
     answer: 'Yes',
     seeAlso: ['compound'],
+    withInterest: 'A box holds cards and badges of {likes}. They are mixed, but you can sort them out.',
   },
   {
     term: 'particle',
@@ -229,6 +230,7 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'Which does it in water: salt or sand?',
     answer: 'Salt',
     seeAlso: ['solution'],
+    withInterest: 'Drop a sugar model of {likes} in warm water. It seems to vanish, but the water is sweet.',
   },
   {
     term: 'solution',
@@ -279,6 +281,7 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'Which is a chemical reaction: burning wood or melting ice?',
     answer: 'Burning wood',
     seeAlso: ['reversible change'],
+    withInterest: 'An iron model of {likes} is left in the rain. It rusts, making a new substance.',
   },
   {
     term: 'reversible change',

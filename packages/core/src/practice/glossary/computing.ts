@@ -106,7 +106,7 @@ export const COMPUTING_CONCEPTS: readonly Concept[] = [
   {
     term: 'binary',
     subject: 'computing',
-    otherNames: ['binary number'],
+    otherNames: ['binary number', 'binary code'],
     definition: 'A way of writing numbers with only 0 and 1.',
     example: '101 means one 4, no 2s and one 1. That makes 5.',
     steps: ['Write 1, 2, 4 and 8 over the digits, from the right.', 'Add the ones that have a 1 under them.'],
@@ -364,7 +364,7 @@ export const COMPUTING_CONCEPTS: readonly Concept[] = [
     subject: 'computing',
     otherNames: ['syntax'],
     definition: 'A slip that breaks the writing rules of a coding language.',
-    example: 'print("hi" is missing its last bracket.',
+    example: 'You open a bracket, but forget to close it. The code will not run.',
     steps: ['Go to the line in the message, or the one before.', 'Check brackets, quote marks and spelling.'],
     watchOut: 'Code with no such slips can still do the wrong thing.',
     question: 'What is wrong with prnt("hi")?',

@@ -15,6 +15,7 @@ export const GEOGRAPHY_CONCEPTS: readonly Concept[] = [
     question: 'What gives the heat that keeps it going?',
     answer: 'The Sun',
     seeAlso: ['evaporation', 'condensation'],
+    withInterest: 'A wet painting of {likes} dries outside. That water may later fall as rain.',
   },
   {
     term: 'precipitation',
@@ -60,6 +61,7 @@ export const GEOGRAPHY_CONCEPTS: readonly Concept[] = [
     question: 'Which gas from burning fuel traps heat?',
     answer: 'Carbon dioxide',
     seeAlso: ['greenhouse effect', 'fossil fuel'],
+    withInterest: 'Screens that show {likes} use power. If that comes from burning coal, it adds warming gases.',
   },
   {
     term: 'greenhouse effect',
@@ -95,6 +97,7 @@ export const GEOGRAPHY_CONCEPTS: readonly Concept[] = [
     question: 'Which is renewable energy: coal or wind?',
     answer: 'Wind',
     seeAlso: ['fossil fuel'],
+    withInterest: 'A solar panel could charge the tablet you use to watch {likes}.',
   },
   {
     term: 'sustainability',
@@ -209,6 +212,7 @@ export const GEOGRAPHY_CONCEPTS: readonly Concept[] = [
     question: '1 cm stands for 5 km. What does 4 cm stand for?',
     answer: '20 km',
     seeAlso: ['ratio'],
+    withInterest: 'A show about {likes} is 3 cm away on a map. If 1 cm is 1 km, that is 3 km.',
   },
   {
     term: 'contour line',
@@ -233,6 +237,7 @@ export const GEOGRAPHY_CONCEPTS: readonly Concept[] = [
     question: 'Where do most earthquakes happen?',
     answer: 'Where plates meet',
     seeAlso: ['earthquake'],
+    withInterest: 'Slide two books about {likes} together. Their pages crumple up, like land where plates meet.',
   },
   {
     term: 'layers of the Earth',
@@ -306,6 +311,7 @@ export const GEOGRAPHY_CONCEPTS: readonly Concept[] = [
     question: 'What wears away a river bank?',
     answer: 'Moving water',
     seeAlso: ['weathering', 'deposition'],
+    withInterest: 'You build a sand model of {likes}. Waves carry it away, bit by bit.',
   },
   {
     term: 'weathering',
@@ -317,6 +323,7 @@ export const GEOGRAPHY_CONCEPTS: readonly Concept[] = [
     question: 'A tree root cracks a rock. Does that count?',
     answer: 'Yes',
     seeAlso: ['erosion'],
+    withInterest: 'A stone statue of {likes} stands outside. Over years, frost and rain crack it.',
   },
   {
     term: 'deposition',
@@ -465,6 +472,7 @@ export const GEOGRAPHY_CONCEPTS: readonly Concept[] = [
     question: 'How have big ships helped it?',
     answer: 'They move goods cheaply.',
     seeAlso: ['trade'],
+    withInterest: 'A toy of {likes} may be designed in one country, made in another, and sold all over.',
   },
   {
     term: 'trade',

@@ -24,6 +24,7 @@ export const GRAMMAR_CONCEPTS: readonly Concept[] = [
     question: 'Which needs a capital: monday or morning?',
     answer: 'Monday',
     seeAlso: ['noun'],
+    withInterest: 'In “Mia loves {likes}”, the name “Mia” is a proper noun.',
   },
   {
     term: 'abstract noun',
@@ -184,6 +185,7 @@ export const GRAMMAR_CONCEPTS: readonly Concept[] = [
     question: 'Which is a sentence: “Fish swim” or “In the sea”?',
     answer: 'Fish swim',
     seeAlso: ['verb'],
+    withInterest: '“I love {likes}.” It has a capital letter, a verb and a full stop.',
   },
   {
     term: 'clause',
@@ -768,6 +770,7 @@ export const GRAMMAR_CONCEPTS: readonly Concept[] = [
     question: 'Which uses the subjunctive: “I wish I were tall” or “I was tall”?',
     answer: 'I wish I were tall',
     seeAlso: ['verb'],
+    otherNames: ['subjunctive mood', 'subjunctive form'],
   },
   {
     term: 'there, their and they’re',

@@ -47,6 +47,7 @@ export const HISTORY_CONCEPTS: readonly Concept[] = [
     question: 'Does it show both sides fairly?',
     answer: 'No',
     seeAlso: ['bias'],
+    withInterest: 'A leader’s posters say only bad people like {likes}, to turn others against them.',
   },
   {
     term: 'chronology',
@@ -59,6 +60,7 @@ export const HISTORY_CONCEPTS: readonly Concept[] = [
     question: 'Which came first: 1666 or 1066?',
     answer: '1066',
     seeAlso: ['century'],
+    withInterest: 'List what you have learned about {likes}, from the first thing to the latest.',
   },
   {
     term: 'century',
@@ -140,6 +142,7 @@ export const HISTORY_CONCEPTS: readonly Concept[] = [
     question: 'How does the crown usually pass on?',
     answer: 'Within a family',
     seeAlso: ['democracy'],
+    withInterest: 'In a club about {likes}, the leader’s child becomes the next leader, with no vote.',
   },
   {
     term: 'democracy',
@@ -549,6 +552,7 @@ export const HISTORY_CONCEPTS: readonly Concept[] = [
     question: 'Why were cities unsafe then?',
     answer: 'They might be bombed.',
     seeAlso: ['World War Two'],
+    otherNames: ['evacuation', 'ww2 evacuation', 'evacuation in ww2', 'ww2 evacuees'],
   },
   {
     term: 'Blitz',

@@ -134,6 +134,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'A war scene comes right after a calm one. Why?',
     answer: 'To make the war seem worse',
     seeAlso: ['oxymoron'],
+    withInterest: 'A bright poster of {likes} hangs on a grey, cracked wall.',
   },
   {
     term: 'imagery',
@@ -205,6 +206,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'What mood might an angry storm show?',
     answer: 'Anger or danger',
     seeAlso: ['personification'],
+    withInterest: '“The show about {likes} was cancelled. Outside, the sky wept.”',
   },
   {
     term: 'rhetorical question',
@@ -332,6 +334,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'Who is the protagonist in Jack and the Beanstalk?',
     answer: 'Jack',
     seeAlso: ['antagonist'],
+    withInterest: 'In a story about a girl who loves {likes}, that girl is the protagonist.',
   },
   {
     term: 'antagonist',
@@ -354,6 +357,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'Which is plot: “They escape” or “Friends matter”?',
     answer: 'They escape',
     seeAlso: ['theme'],
+    withInterest: 'A child loses a book about {likes}, hunts for it, and finds it.',
   },
   {
     term: 'setting',
@@ -365,6 +369,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
     question: 'What is the setting in “At dawn, Jo ran along the beach”?',
     answer: 'A beach at dawn',
     seeAlso: ['plot'],
+    withInterest: 'A story could be set in a museum of {likes}, at night.',
   },
   {
     term: 'theme',

@@ -152,7 +152,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
   {
     term: 'rounding',
     subject: 'maths',
-    otherNames: ['round', 'round decimals', 'rounding decimals', 'rounding up', 'rounding numbers'],
+    otherNames: ['round', 'rounding up', 'rounding numbers'],
     definition: 'Swapping a number for a close one that is simpler to use.',
     example: '47 is closer to 50 than to 40. To the nearest ten, it is 50.',
     withInterest: 'You have 28 cards about {likes}. To the nearest ten, that is 30.',
@@ -310,6 +310,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'Write 18 as primes multiplied together.',
     answer: '2 × 3 × 3',
     seeAlso: ['prime number', 'factor'],
+    withInterest: '12 cards about {likes} split into 2 piles, then 2 again, with 3 in each.',
   },
   {
     term: 'square number',
@@ -376,6 +377,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'Write 300 in standard form.',
     answer: '3 × 10²',
     seeAlso: ['indices'],
+    withInterest: 'A video about {likes} has 3,000,000 views. That is 3 × 10⁶.',
   },
   {
     term: 'order of operations',

@@ -125,6 +125,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'A car gains 20 m/s in 4 seconds. How much is that each second?',
     answer: '5 m/s each second',
     seeAlso: ['velocity'],
+    withInterest: 'You walk to a show about {likes}, then start to run. As you speed up, you accelerate.',
   },
   {
     term: 'momentum',
@@ -136,6 +137,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'What is the momentum for 4 kg at 5 m/s?',
     answer: '20 kg m/s',
     seeAlso: ['mass', 'velocity'],
+    withInterest: 'A trolley full of books about {likes} is harder to stop than an empty one.',
   },
   {
     term: 'Newton’s laws',
@@ -163,6 +165,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Which presses harder: a pin’s point or its flat end?',
     answer: 'The point',
     seeAlso: ['force', 'area'],
+    withInterest: 'A pin holds up your poster of {likes}. Its tiny point makes high pressure.',
   },
   {
     term: 'energy',
@@ -175,6 +178,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Where does your body get it from?',
     answer: 'Food',
     words: [{ word: 'joule', meaning: 'The unit it is measured in.' }],
+    withInterest: 'The battery stores the energy that plays your video about {likes}.',
   },
   {
     term: 'kinetic energy',
@@ -288,6 +292,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'What do two negative charges do?',
     answer: 'They push apart.',
     seeAlso: ['electron'],
+    withInterest: 'Rub a balloon, and it can pick up a tiny paper picture of {likes}.',
   },
   {
     term: 'magnet',
@@ -323,6 +328,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Which passes heat faster: metal or wood?',
     answer: 'Metal',
     seeAlso: ['convection'],
+    withInterest: 'A metal badge of {likes} warms up in your hand, as heat passes into it.',
   },
   {
     term: 'convection',
@@ -420,6 +426,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Does light slow down or speed up going from air into glass?',
     answer: 'It slows down.',
     seeAlso: ['light'],
+    withInterest: 'Look at a picture of {likes} through a glass of water. Bent light makes it look shifted.',
   },
   {
     term: 'shadow',

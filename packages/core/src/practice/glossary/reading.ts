@@ -475,4 +475,21 @@ export const READING_CONCEPTS: readonly Concept[] = [
     answer: 'Whereas',
     words: [{ word: 'Whereas', meaning: 'A joining word that means “but”.' }],
   },
+  {
+    term: 'persuasive techniques',
+    subject: 'English',
+    otherNames: ['persuasive devices', 'rhetorical devices', 'aforest', 'daforest'],
+    definition: 'Ways of using words to win someone over to your view.',
+    example: '“Don’t you want clean, safe, happy streets?” It asks a question, and lists three things.',
+    withInterest: '“Who would not want a fun, free, friendly club about {likes}?”',
+    steps: [
+      'Speak to the reader as “you”.',
+      'Give a fact, and a word that stirs feelings.',
+      'Ask a question that has only one sensible answer.',
+    ],
+    watchOut: 'Naming the trick is not enough. Say what it makes the reader feel.',
+    question: 'Which one is used in “Would you let this happen?”',
+    answer: 'A rhetorical question',
+    seeAlso: ['rhetorical question', 'emotive language', 'rule of three'],
+  },
 ];

@@ -85,6 +85,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'Each face of a cube is 9 square cm. What is the total?',
     answer: '54 square cm',
     seeAlso: ['area'],
+    withInterest: 'You wrap a box of things about {likes}. The paper must cover all six faces.',
   },
   {
     term: 'angle',
@@ -430,6 +431,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     answer: '3/4, or 0.75',
     seeAlso: ['hypotenuse'],
     words: [{ word: 'adjacent', meaning: 'The side next to your angle that is not the longest.' }],
+    withInterest: 'You know how far away a tall poster of {likes} is, and the angle up. You can find its height.',
   },
   {
     term: 'bearing',

@@ -15,7 +15,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     ],
     silent: 'Show {teacher|your teacher} this screen, or copy what you wrote onto a note.',
     words: '[{own} ]Can you help me with this? I have written it down here.',
-    who: 'Your teacher, a class helper, or any adult you trust.',
+    who: '{Teacher|Your teacher}, or any adult you trust.',
   },
   {
     id: 'situation-scared-to-ask',
@@ -194,8 +194,8 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     ],
     why: 'Noise can make it hard to think. {Teacher|Your teacher} may not notice it in the same way.',
     options: [
-      'Ask to wear ear defenders or headphones while you work.',
-      'Ask for a quieter place to work when it gets too much.',
+      'Ask to wear ear defenders or headphones when it is loud.',
+      'Ask for a quieter place to go when it gets too much.',
     ],
     silent: 'Write “It is too loud for me” on a note, and hand it over.',
     words: '{own|The noise makes it hard to think.} {wish|Can I block it out, or work somewhere quiet?}',
@@ -483,7 +483,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '9.2',
     lenses: ['social'],
-    cue: /\b(?:(?:cant|cannot|hard to) (?:see|read) (?:\w+ ){0,3}(?:board|screen|whiteboard|handwriting)|blurry|(?:cant|cannot) hear (?:the|her|him|miss|sir))\b/,
+    cue: /\b(?:cursive|joined up writing|(?:cant|cannot|hard to) (?:see|read) (?:\w+ ){0,3}(?:board|screen|whiteboard|handwriting)|blurry|(?:cant|cannot) hear (?:the|her|him|miss|sir))\b/,
     phrases: [
       'I can’t see the board from here',
       'I can’t hear the teacher at the back',
@@ -493,10 +493,13 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
       'I can’t read her handwriting',
       'I can’t hear when he faces away',
     ],
-    why: 'Your seat, the light or the size of the words may be the problem. The teacher may not know.',
-    options: ['Ask to move to a seat nearer the front.', 'Ask for your own copy of what is on the board.'],
+    why: 'Your seat, the light or the way it is written may be the problem. The teacher may not know.',
+    options: [
+      'Ask for your own printed copy of what is on the board.',
+      'If it is too far away, ask for a seat nearer the front.',
+    ],
     silent: 'Copy the words below onto a note, and hand it over.',
-    words: '{own|I can’t follow from this seat.} Can I move nearer, or have my own copy?',
+    words: '{own|I can’t follow from this seat.} {wish|Can I have my own copy, or move nearer?}',
     who: 'Your teacher. If it happens a lot, tell the school nurse or an adult you trust.',
   },
   {
@@ -527,7 +530,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '9.2',
     lenses: ['social'],
-    cue: /\b(?:(?:need|get|for|have|borrow) (?:a |an )?(?:new |spare |another )?(?:pen|pencil|ruler|rubber|glue|calculator|charger)|(?:new|another) (?:book|sheet)|battery|password|(?:wont|cant) (?:log|turn on)|(?:ran|run) out(?! of time))\b/,
+    cue: /\b(?:(?:pen|pencil|ruler|laptop|chromebook|ipad) (?:broke|snapped|is broken|died|is dead|wont work|isnt working)|(?:need|get|for|have|borrow) (?:a |an )?(?:new |spare |another )?(?:pen|pencil|ruler|rubber|glue|calculator|charger)|(?:new|another) (?:book|sheet)|battery|password|(?:wont|cant) (?:log|turn on)|(?:ran|run) out(?! of time))\b/,
     phrases: [
       'I need a pencil',
       'my tablet won’t turn on',
@@ -539,7 +542,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     ],
     why: 'You are missing something you need for the work. This happens a lot, and there is often a spare.',
     options: [
-      'Tell the teacher what you need, as soon as they are free.',
+      'Tell the teacher what you need. It is fine to ask straight away.',
       'Ask where spares are kept, and if you can get one yourself next time.',
     ],
     silent: 'Hold up the thing, or write its name on a note and show it.',

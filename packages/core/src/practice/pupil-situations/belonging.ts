@@ -40,7 +40,7 @@ export const BELONGING_SITUATIONS: readonly Situation[] = [
     topic: 'joining in',
     udl: '8.4',
     lenses: ['social'],
-    cue: /\b(?:(?:im|i am) new|new (?:school|here|kid|girl|boy|to (?:this|the))|(?:just|recently) (?:moved|started|joined)|moved (?:schools?|here)|already (?:has|have|got) (?:their )?(?:friends|groups))\b/,
+    cue: /\b(?:(?:im|i am) new|new (?:school|here|kid|girl|boy|to (?:this|the))|(?:just|recently) (?:moved|started|joined)|moved (?:schools?|here))\b/,
     phrases: ['I am new at this school', 'I just moved here and everyone has friends already', 'it is my first week'],
     why: 'Being new is hard. People who know each other may not notice that you would like to join them.',
     options: [
@@ -108,7 +108,7 @@ export const BELONGING_SITUATIONS: readonly Situation[] = [
     topic: 'joining in',
     udl: '8.4',
     lenses: ['social'],
-    cue: /\b(?:(?:only|best|my) friend (?:is|has|was) (?:off|away|ill|sick|absent|moved|left|not (?:here|in))|friend (?:moved|left)|different class\w*)\b/,
+    cue: /\b(?:(?:only|best) friend (?:goes|has) (?:to )?\w+|(?:only|best|my) friend (?:is|has|was) (?:off|away|ill|sick|absent|moved|left|not (?:here|in))|friend (?:moved|left)|different class\w*)\b/,
     phrases: ['my only friend is off today', 'my best friend moved away', 'my friends are in a different class'],
     why: 'It is hard when the person you are used to is not there. Others may not know you would like company.',
     options: [
@@ -277,5 +277,25 @@ export const BELONGING_SITUATIONS: readonly Situation[] = [
     silent: 'Bring something of your own to do with {shared|it}, and show one of them.',
     words: 'I like {shared|that} too. Can I join you?',
     who: 'One of them who seems kind, or an adult who can introduce you.',
+  },
+  {
+    id: 'situation-no-touch',
+    topic: 'joining in',
+    udl: '8.4',
+    lenses: ['social'],
+    cue: /\b(?:(?:being|be|get|getting) (?:touched|grabbed|pushed|bumped)|touching me|too rough)\b/,
+    phrases: [
+      'I want to play but I don’t like being touched',
+      'the game is too rough for me',
+      'I hate being grabbed in games',
+    ],
+    why: 'You can want to play and not want to be touched. The game can change to fit you.',
+    options: [
+      'Suggest a rule with no touching, like tagging a shadow or calling a name.',
+      'Ask the adult on duty to help explain it.',
+    ],
+    silent: 'Write your idea for the rule, and show one player.',
+    words: 'I want to play[ {game}], but I do not like being touched. Can we try a no-touch rule?',
+    who: 'The adult on duty, or one player you trust.',
   },
 ];

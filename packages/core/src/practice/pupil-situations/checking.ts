@@ -88,7 +88,7 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     topic: 'checking my work',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /\b(?:essay|coursework|answered the question|mark scheme|criteria|report)\b/,
+    cue: /\b(?:\d+ marker|\d+ mark question|essay|coursework|answered the question|mark scheme|criteria|report)\b/,
     phrases: ['check my essay', 'have I answered the question', 'does it meet the mark scheme'],
     why: 'A long piece is too much to check at once. Start with whether it answers the question.',
     options: [
@@ -143,7 +143,7 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     topic: 'checking my work',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /\b(?:(?:do|write|finish|solve|answer) (?:\w+ ){1,4}for me|(?:tell|give) me the answers?|whats? (?:is )?the answer|^(?:write|do|solve) (?:my|this|an?) \w+)\b/,
+    cue: /\b(?:(?:do|write|finish|solve|answer) (?:\w+ ){1,4}for me|(?:tell|give) me the answers?|whats? (?:is )?the answer|^(?:write|do) my \w+)\b/,
     phrases: ['do my homework for me', 'tell me the answer', 'write my essay'],
     why: 'This tool gives hints, and does not do the work. You may be tired, or not sure how to start.',
     options: [
@@ -208,7 +208,7 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     lenses: ['executive function'],
     cue: /\b(?:(?:my|a|the) letter|letter to|e ?mail)\b/,
     phrases: ['check my letter', 'is my email okay to send', 'I wrote to the head teacher'],
-    why: 'A letter has set parts, so you can check them one at a time.',
+    why: 'An email or letter has set parts, so you can check them one at a time.',
     options: [
       'Find three parts: the greeting, why you are writing, and your name.',
       'Ask someone to read it and tell you what you are asking for.',

@@ -49,7 +49,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '9.4',
     lenses: ['social'],
-    cue: /\b(?:ignor\w+ me|(?:not|wont|stopped|isnt|arent) (?:talk|speak|reply)\w*|(?:mad|angry|cross|annoyed) (?:at|with) me|left me on read|hasnt replied)\b/,
+    cue: /\b(?:hates me|ignor\w+ me|(?:not|wont|stopped|isnt|arent) (?:talk|speak|reply)\w*|(?:mad|angry|cross|annoyed) (?:at|with) me|left me on read|hasnt replied)\b/,
     phrases: [
       'my friend is not talking to me',
       'she is mad at me and I don’t know why',
@@ -118,7 +118,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '9.4',
     lenses: ['social'],
-    cue: /\b(?:who got to be|whose turn|who (?:won|goes|gets|was (?:it|out))|(?<!\bi |\bim |\bi was |of )cheat\w*|both want\w*|my turn|take turns|boss\w*|chang\w+ the rules|lost the game|their way|i was out)\b/,
+    cue: /\b(?:whose turn|who (?:won|goes|gets|got to be|was (?:it|out))|(?<!\bi |\bim |\bi was |of |for )cheat\w*|both want\w*|my turn|take turns|(?:shes|hes|is|so) bossy|bosses|chang\w+ the rules|lost the game|their way|i was out|pushed in)\b/,
     phrases: [
       'he cheated in the game',
       'she always decides what we play',
@@ -129,7 +129,10 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
       'she has to be in charge of every game',
     ],
     why: 'You may each want a different thing, or have different rules in mind. That can feel unfair.',
-    options: ['Agree the rules before the next game starts.', 'Suggest taking turns to choose.'],
+    options: [
+      'Suggest a fair way to decide, like taking turns or using a timer.',
+      'Agree it before you start next time.',
+    ],
     silent: 'Step out for a few minutes. Write down the rules you think are fair.',
     words: 'I want {game|this} to be fair for us both. Can we agree the rules or the turns first?',
     who: 'The adult on duty can help you agree.',
@@ -227,7 +230,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '9.4',
     lenses: ['social'],
-    cue: /\b(?:(?:not|cant) com(?:e|ing) to (?:my|her|his) party|(?:said|says) (?:\w+ ){0,4}(?:rubbish|annoying|boring|ugly|stupid|bad|mean|weird|babyish|wrong)|hurt my feelings|shouted at me|was (?:mean|rude)$)\b/,
+    cue: /\b(?:(?:told|tells) me to shut up|(?:says?|said|called me) (?:im |i am |i was )?(?:selfish|annoying|boring|a baby|childish|too much)|(?:not|cant) com(?:e|ing) to (?:my|her|his) party|(?:said|says) (?:\w+ ){0,4}(?:rubbish|annoying|boring|ugly|stupid|bad|mean|weird|babyish|wrong)|hurt my feelings|shouted at me|was (?:mean|rude)$)\b/,
     phrases: [
       'my friend said my drawing was rubbish',
       'she said I was annoying',
@@ -263,7 +266,8 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     why: 'It hurts to be let down. {Them|They} may have forgotten, or not known how much it mattered.',
     options: ['Ask what happened, in plain words.', 'Make a new plan with a clear time and place.'],
     silent: 'Write a short note about how it felt, and what you would like.',
-    words: 'I did not like it when you {theirDeed|changed the plan}. What happened?',
+    words:
+      '[I did not like it when you {theirDeed}. ][I do not like it when you {keepDoing}. ]Our plans matter to me. What happened?',
     who: 'An adult you trust, if it keeps happening.',
   },
   {
@@ -271,7 +275,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '9.4',
     lenses: ['social'],
-    cue: /\b(?:(?<!\bi )(?:doesnt|dont|didnt) (?:want to (?:be|sit|play|hang)|like me)|not (?:my|her|his|your) (?:best )?friend|hates me)\b/,
+    cue: /\b(?:(?<!\bi )(?:doesnt|dont|didnt) (?:want to (?:be|sit|play|hang)|like me)|not (?:my|her|his|your) (?:best )?friend)\b/,
     phrases: [
       'she doesn’t want to be my friend any more',
       'he said he is not my friend',
@@ -294,7 +298,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '9.4',
     lenses: ['social'],
-    cue: /\b(?:(?:kicked|removed) (?:out )?(?:from|of) the (?:\w+ )?(?:chat|server)|(?:removed|kicked|blocked|took) me (?:\w+ ){0,3}(?:chat|group|server)|blocked me|unfriended|chat without me)\b/,
+    cue: /\b(?:(?:removed|kicked|took) me (?:\w+ ){0,3}(?:chat|group|server)|(?:kicked|removed) (?:out )?(?:from|of) the (?:\w+ )?(?:chat|server)|chat without me|(?<!wrong way and )blocked me|unfriended)\b/,
     phrases: ['they removed me from the group chat', 'she blocked me', 'they made a chat without me'],
     why: 'Being shut out online hurts. You may not know who chose it, or why.',
     options: [

@@ -84,7 +84,7 @@ export const INSTRUCTIONS_SITUATIONS: readonly Situation[] = [
     topic: 'instructions',
     udl: '2.1',
     lenses: ['executive function'],
-    cue: /\b(?:cant read (?:the(?! board)|it|what)|words (?:move|are too)|too many words|too much (?:writing|text|reading))\b/,
+    cue: /\b(?:cursive|joined up|cant read (?:the(?! board)|it|what)|words (?:move|are too)|too many words|too much (?:writing|text|reading))\b/,
     phrases: [
       'I can’t read the question',
       'the words are too hard to read',
@@ -125,7 +125,7 @@ export const INSTRUCTIONS_SITUATIONS: readonly Situation[] = [
     topic: 'instructions',
     udl: '2.1',
     lenses: ['executive function'],
-    cue: /\b(?:how (?:much|long|many)|when (?:im|i am|its) (?:done|finished))\b/,
+    cue: /\b(?:counts as (?:done|finished)|how (?:much|long|many)|when (?:im|i am|its) (?:done|finished))\b/,
     phrases: [
       'I don’t know how much to write',
       'how long should it be',
@@ -160,7 +160,7 @@ export const INSTRUCTIONS_SITUATIONS: readonly Situation[] = [
     why: 'Homework is often set in a rush. It can make less sense later on.',
     options: ['Look in your planner or on the class page.', 'Ask a classmate what they wrote down.'],
     silent: 'Write a note for your teacher. Say what you tried and where you got stuck.',
-    words: 'I was not sure what the homework meant. Can you show me?',
+    words: 'I am not sure what to do for the homework. Can you explain the first step?',
     who: 'The teacher who set it, or an adult you trust.',
   },
   {
@@ -235,7 +235,7 @@ export const INSTRUCTIONS_SITUATIONS: readonly Situation[] = [
     topic: 'instructions',
     udl: '6.3',
     lenses: ['executive function'],
-    cue: /\b(?:wh(?:ich|at) (?:ones?|questions?|bits?|parts?) (?:to|we|i|do)|(?:odd|even) (?:ones|numbers|questions)|every other|all of them)\b/,
+    cue: /\b(?:wh(?:ich|at) (?:ones?|questions?|bits?|parts?) (?:to|we|i|do)(?! do first| start)|(?:odd|even) (?:ones|numbers|questions)|every other|all of them)\b/,
     phrases: ['I don’t know which questions to do', 'do we have to do all of them', 'we only do some of the page'],
     why: 'It may not be clear which parts are yours to do. It is worth checking before you start.',
     options: [
@@ -488,5 +488,25 @@ export const INSTRUCTIONS_SITUATIONS: readonly Situation[] = [
     silent: 'Turn your screen to an adult, and point to where you are stuck.',
     words: 'I have got to this screen. What do I click next?',
     who: 'The teacher, or a classmate who has found it.',
+  },
+  {
+    id: 'situation-which-first',
+    topic: 'instructions',
+    udl: '2.1',
+    lenses: ['executive function'],
+    cue: /\b(?:(?:wh\w+ (?:\w+ )?to (?:do|start with) first|where to (?:start|begin)|what order|which (?:\w+ )?first))\b/,
+    phrases: [
+      'there is a list and I don’t know which to do first',
+      'I don’t know where to start',
+      'what order do we do them in',
+    ],
+    why: 'A list can look as if it all needs doing at once. It usually goes from top to bottom, unless you are told a different order.',
+    options: [
+      'Start with the top one. Cover the rest until it is done.',
+      'Ask if the order matters, and if you need to do them all.',
+    ],
+    silent: 'Copy the list and number it. Show it to the teacher with a question mark.',
+    words: 'Which one do I do first? Do I need to do them all?',
+    who: '{Teacher|The teacher}, or a classmate who has started.',
   },
 ];

@@ -49,7 +49,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'my sorting',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:pencil case|desk|locker|tray|(?<!coursework |project )folders?|binder|cubby|(?:sort|clean|clear|organi[sz]e|empty|tidy) (?:out )?my (?:school )?(?:bag|backpack))\b/,
+    cue: /\b(?:school ?bag has|schoolbag|pencil case|desk|locker|tray|(?<!coursework |project )folders?|binder|cubby|(?:sort|clean|clear|organi[sz]e|empty|tidy) (?:out )?my (?:school )?(?:bag|backpack))\b/,
     phrases: ['sort out my desk', 'organise my folder', 'clean my locker'],
     start: { text: 'Make one pile of the loose things[ from your {holder}].', picture: 'page-facing-up' },
     chunks: [
@@ -87,7 +87,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'my clothes',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:laundry is|put (?:my |the )?(?:clean )?(?:clothes|washing) away|laundry|clothes away|fold\w* (?:\w+ )?clothes|away my clothes)\b/,
+    cue: /\b(?:^(?:the |my |do (?:the |my )?)?washing$|laundry is|put (?:my |the )?(?:clean )?(?:clothes|washing) away|laundry|clothes away|fold\w* (?:\w+ )?clothes|away my clothes)\b/,
     phrases: ['put my clothes away', 'fold the laundry', 'sort clean washing'],
     start: { text: 'Put all the clean clothes in one place.', picture: 'basket' },
     chunks: [
@@ -342,7 +342,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'having some food',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:^(?:(?:eat|have|get) )?(?:my |some |a )?(?:dinner|tea|lunch|breakfast|snack|supper)$)\b/,
+    cue: /\b(?:^eat(?: something)?$|^(?:(?:eat|have|get) )?(?:my |some |a )?(?:dinner|tea|lunch|breakfast|snack|supper)$)\b/,
     phrases: ['eat my dinner', 'have a snack', 'have breakfast'],
     start: { text: 'Put one bit of food that you like in front of you.', picture: 'red-apple' },
     chunks: [

@@ -2,6 +2,7 @@ import { CUE_BONUS, type Kit, type Match } from '../../compose/kit';
 import { createFinder } from '../pupil-words/finder';
 import { BY_VERB_TASKS } from './by-verb';
 import { EVERYDAY_TASKS } from './everyday';
+import { findSkillTask } from './from-skill';
 import { HOME_JOB_TASKS } from './home-jobs';
 import { LEARNING_TASKS } from './learning';
 import { PROJECTS_TASKS } from './projects';
@@ -33,10 +34,13 @@ const SURE_WITHOUT_CUE = 0.62;
 const SURE_OF_AN_OPEN_WORD = 0.5;
 const SURE_BY_MEANING_ALONE = 0.75;
 const FAMILY_BONUS = 0.2;
-const NARROW_BONUS = 0.25;
-const BROAD_BONUS = 0.1;
+const NARROW_BONUS = 0.4;
+const BROAD_BONUS = 0.25;
+// These chips say plainly what sort of work it is, so a word from another sort counts for less.
+const PLAIN_CHIPS: readonly TaskFamily[] = ['maths', 'tidying', 'getting ready'];
+const STRAY_PENALTY = 0.55;
 // What is made counts above what it is about: a poster on fractions is a poster.
-const TOPIC_PENALTY = 0.4;
+const TOPIC_PENALTY = 0.55;
 const TOPIC_STARTS = /\b(?:about|on|showing|explaining)\b/;
 // "Homework" and "questions" say little, so any other cue comes first.
 const VAGUE_PENALTY = 0.3;
@@ -67,8 +71,13 @@ export async function findTask(kit: Kit, text: string, family?: TaskFamily): Pro
   const weighed = matches.map(({ entry, score, cued }) => {
     const narrowness = !cued || entry.general ? 0 : entry.broad ? BROAD_BONUS : NARROW_BONUS;
     const isOnlyTheTopic = cued && topicAt > 0 && plain.search(entry.cue!) > topicAt;
-    const penalty = Math.max(isVague(entry) ? VAGUE_PENALTY : 0, isOnlyTheTopic ? TOPIC_PENALTY : 0);
+    const isStray = PLAIN_CHIPS.includes(family ?? 'any') && ['writing', 'reading', 'making'].includes(entry.family);
+    const penalty = Math.max(
+      isStray ? STRAY_PENALTY : 0,
+      isVague(entry) ? VAGUE_PENALTY : 0,
+      isOnlyTheTopic ? TOPIC_PENALTY : 0,
+    );
     return { entry, weight: score + (entry.family === family ? FAMILY_BONUS : 0) + narrowness - penalty };
   });
-  return weighed.sort((a, b) => b.weight - a.weight)[0]?.entry;
+  return weighed.sort((a, b) => b.weight - a.weight)[0]?.entry ?? findSkillTask(kit, plain);
 }

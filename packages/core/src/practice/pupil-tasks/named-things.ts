@@ -9,7 +9,7 @@ const PATTERNS: Readonly<Record<string, RegExp>> = {
     /\b(?:letter|note|card|postcard) to (?!persuade|convince|say|ask|complain|thank)(.+?)(?: (?:about|for|to|asking|saying|persuading|on)\b|$)/i,
   gift: /\bthank.{0,40}? for ((?:the|my) .+)/i,
   role: /\b(?:as if (?:I’m|I am|I was|I were|you are|you’re|you were)|pretend\w* (?:to be|I’m|I am)|as) ((?:an?|the) .+|\p{Lu}\w+.*)/iu,
-  compared: /\bcompar\w+ (?:and contrast\w* )?(.+ (?:and|with|to) .+)/i,
+  compared: /\bcompar\w+ (?:and contrast\w* )?(?!how\b)([^,]+ (?:and|with|to) [^,]+)$/i,
   person: /\b(?:biography (?:of|on|about)|life of|I (?:chose|picked)|I’m doing) (?!an? )(.+)/i,
   artist: /\b(?:style of|inspired by) (.+)/i,
   language: /\b(French|Spanish|German|Welsh|Latin)\b/,
@@ -27,14 +27,16 @@ const PATTERNS: Readonly<Record<string, RegExp>> = {
     /\b(?:draw|drawing|paint|painting|sketch|sketching) (?:an? (?:picture|drawing|painting) )?(?:of )?((?:an?|my|some|the) (?!picture|drawing|painting).+?)(?: (?:for|in|using|with|from)\b|$)/i,
   labelled: /\b(?:label(?: a diagram of)?|diagram of) ((?:an?|the) (?!diagram).+)/i,
   dish: /\b(?:bake|baking|cook|cooking|make) (?!sale)(.+?)(?: (?:for|with|in)\b|$)/i,
-  room: /^(?:(?:tidy|clean|clear)(?: up| out)? )?((?:the|my|our) (?!\w+ (?:is|are|tipped|made)).+?)(?: (?:before|after|for|and)\b|$)/i,
+  room: /^(?:(?:tidy|clean|clear)(?: up| out)? )?((?:the|my|our) (?!.*\b(?:is|are|has|have|was|\w+ed|made)\b).+?)(?: (?:before|after|for|and)\b|$)/i,
   holder:
     /\b((?:pencil case|desk|locker|tray|folder|binder|cubby|(?:school )?bag|backpack)(?: and (?:my )?(?:desk|locker|tray|bag))?)\b/i,
   occasion:
     /\b(?:ready|kit|stuff|things|bag|going|go) (?:for|to) (?!go\b|leave\b)(.+?)(?: (?:at|on|in|tomorrow|today|tonight)\b|$)/i,
   kit: /\b(?:need|bring|take|pack|with):? ((?!to\b|for\b|my bag)(?:\w+,? ){1,7}and (?:\w+ ?){1,3})$/i,
   lost: /\b(?:find|for|lost) (my \w+(?: (?:book|shorts|kit|case|bottle))?)/i,
-  material: /\bout of (.+)/i,
+  described: /\b(?:description of|describe) ((?:an?|the|my) .+?)(?: (?:using|with|for)\b|$)/i,
+  material: /\bout of (.+?)(?: (?:for|in|at)\b|$)/i,
+  howTo: /\binstructions (?:for|on) (\w+ing .+)/i,
   nights: /\b((?:\d|two|three|four|five) (?:nights|days))\b/i,
   workplace: /\b(?:experience|job|volunteer\w*) at (.+)/i,
 };

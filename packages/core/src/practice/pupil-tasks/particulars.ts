@@ -12,7 +12,7 @@ import { readThoughts } from './thoughts';
 const TOPIC =
   /\b(about|on|I’m doing|I chose|I picked|research|learn|revise|revising|study|describe|describing) (?!for\b|about\b|on\b)([^.,;:!?“”"]+)/gi;
 const AFTER_THE_TOPIC =
-  / (?:for|by|due|before|tomorrow|today|tonight|next (?:week|\w+day)|this week|and (?:it|its|then|my|an?|make|write|do|draw|answer|take|highlight|where|what|how|why)|\d+ (?:words|pages|slides|paragraphs)|(?:on )?(?:mon|tues|wednes|thurs|fri|satur|sun)day|is due|with (?:an?|\d+)|in (?:French|Spanish|German|\w+ (?:days|weeks))|using|at least)\b.*/i;
+  / (?:for|by|due|before|tomorrow|today|tonight|next (?:week|\w+day)|this week|and (?:it|its|then|my|an?|make|write|do|draw|answer|take|highlight|where|what|how|why)|\d+ (?:words|pages|slides|paragraphs)|(?:on )?(?:mon|tues|wednes|thurs|fri|satur|sun)day|is due|with (?:an?|\d+|rules)|in (?:French|Spanish|German|\w+ (?:days|weeks))|using|at least)\b.*/i;
 const NOT_A_TOPIC =
   /^(?:\w+day|page|p\d|paper|time|it|this|that|them|my (?:own|lines|phone|spellings)|the (?:board|computer|sheet|floor|table|\w*book|\d)|\d+(?:%|$| \w+s\b)|question|Sparx|Google|anything|everything|something|how to$|to )/i;
 const PLACE = /\b(?:pages?|chapters?|exercise|ex|unit|p\.?) ?\d{1,4}[a-z]?(?: ?(?:and|to|-|–) ?\d{1,4}\b)?/i;
@@ -22,8 +22,11 @@ const COUNT = /\b(\d{1,3}) (?:\w+ ){0,2}(?:questions|sums|problems|equations)\b/
 const SUBJECT =
   /\b(?:biology|chemistry|physics|science|history|geography|French|Spanish|German|computing|maths?|English|RE|social studies|algebra)\b/i;
 const SKILL =
-  /\b(?:(?:long|short|column) )?(?:surface area|division|multiplication|addition|subtraction|percentages|decimals|angles|perimeter|area|volume|ratio|rounding|place value|probability|trigonometry|Pythagoras|(?:simultaneous|quadratic|linear) equations|quadratics|expanding brackets|factorising|inequalities)\b/i;
+  /\b(?:(?:long|short|column|adding|subtracting|multiplying|dividing) )?(?:surface area|division|multiplication|addition|subtraction|percentages|decimals|angles|perimeter|area|volume|ratio|rounding|place value|probability|trigonometry|Pythagoras|(?:simultaneous|quadratic|linear) equations|quadratics|expanding brackets|factorising|inequalities)\b/i;
 const AMOUNT = /\b\d{1,4}[ -](?:words?|pages?|sentences|paragraphs?|slides?|chapters|facts|lines|quotes|reasons)\b/i;
+/** "Forces" in "physics forces exam Monday". */
+const EXAM_TOPICS =
+  /^(?:GCSE )?(?:biology|chemistry|physics|science|history|geography|maths?)(?: paper \d)?:? (?!(?:test|exam|quiz|mock|revision|homework|hw|project|essay|poster|paper|work\w*|coursework|questions|sheet|book|lab|write)\b)([a-z ,]+?)(?: (?:test|exam|quiz|mock|revision)\b.*)?$/i;
 const DEADLINE = / (?:(?:(?:it’s|is) )?due\b|(?:for|by) (?:\w+day|tomorrow|next week)\b).*/i;
 const CHATTER =
   /^(?:what|how|why|for)\b|(?<!thank )\byou\b|\b(?:(?<!time |when |what |how )I|just|can’t|don’t|hate|help|ignore|tell|because)\b|^(?:\S+ ){1,3}(?:is|are)\b/i;
@@ -53,6 +56,8 @@ function topicOf(text: string): { words: string; followsAbout: boolean } | undef
     }))
     .filter(({ words }) => short(words) && !NOT_A_TOPIC.test(words));
   // A later "about" narrows the topic: "a talk on Egypt, and my bit is about mummies".
+  const examined = EXAM_TOPICS.exec(text)?.[1];
+  if (stated.length === 0 && short(examined)) return { words: examined!, followsAbout: false };
   const topic = stated.filter(({ followsAbout }) => followsAbout).pop() ?? stated[0];
   const name =
     NAMED_WORK.exec(text)?.[1] ??
@@ -128,14 +133,15 @@ function readingOf(text: string): Particulars {
   const title =
     /\b(?:chapters?|pages)(?: \d+(?: (?:and|to) \d+|-\d+)?)? (?:of|in|from) (?!my\b|the (?:\w+ ){0,2}(?:text)?book|our\b)(.+)/i
       .exec(clausesOf(text)[0]?.words ?? '')?.[1]
-      ?.replace(AFTER_THE_TOPIC, '');
-  const book = quoted(title);
+      ?.replace(AFTER_THE_TOPIC, '')
+      .replace(/ (?:\+|and \d).*/, '');
+  const book = quoted(title) ?? /\bmy ((?:\w+ )?book)\b/i.exec(text)?.[1]?.replace(/^/, 'your ');
   return {
     page: place && !place.startsWith('chapter') ? place : undefined,
     spot: place?.replace(/^(\w+?)s? (\d+\w?).*/, 'at $1 $2'),
     stretch,
     book,
-    passage: stretch ? `${stretch}${book ? ` of ${book}` : ''}` : 'the text',
+    passage: stretch ? `${stretch}${book ? ` of ${book}` : ''}` : (book ?? 'the text'),
   };
 }
 
@@ -148,7 +154,10 @@ export function particularsOf(told: string): Particulars {
   // Under a chip, a few words with no verb are the topic, the place or the thing: "the planets".
   const name = taskName(text);
   const bareName =
-    name && !startsWithVerb(name) && !workIn(name) && !/\b(?:test|exams?|quiz|revis\w+|writing|learning)\b/i.test(name)
+    name &&
+    !startsWithVerb(name) &&
+    !workIn(name) &&
+    !/\b(?:tests?|exams?|quiz|SATs|mocks|GCSEs?|revis\w+|writing|learning|has|have|is|are|it)\b/i.test(name)
       ? name
       : undefined;
   const isPlain = topic?.followsAbout && !/\b(?:I|we)\b/.test(topic.words);

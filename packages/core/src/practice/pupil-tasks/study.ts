@@ -10,16 +10,16 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:read|reading|book|chapters?|novel)\b/,
     phrases: ['read my book', 'read the next chapter', 'reading homework'],
-    start: { text: 'Open {book|your reading} {spot|where you will start}.', picture: 'bookmark' },
+    start: { text: 'Open {book|the text} {spot|where you will start}.', picture: 'bookmark' },
     chunks: [
-      { text: 'Pick where you will stop[, after {stretch}], and mark it.', picture: 'bookmark', minutes: 1 },
+      { text: 'Pick where you will stop today, and mark it.', picture: 'bookmark', minutes: 1 },
       { text: 'Read or listen to the first page or two.', picture: 'open-book', minutes: 5 },
       { text: 'Say or note one thing from that part.', picture: 'speech-balloon', minutes: 2 },
       { text: 'Read on to your mark, with a pause after each page.', picture: 'books', minutes: 9 },
     ],
     inOneGo: 'Read or listen, one page at a time. Mark where you stop.',
     canWait: 'Hard words. Put a dot by them and ask later.',
-    done: 'You have read {stretch|some pages}, or marked where you got to. You can tell one thing from it.',
+    done: 'You have reached your mark[, on the way through {stretch}]. You can tell one thing you read.',
   },
   {
     id: 'task-comprehension',
@@ -27,7 +27,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     name: 'my reading questions',
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
-    cue: /\b(?:read (?:\w+ ){0,12}(?:answer|do) (?:the |some |\d+ )?(?:\w+ )?questions|comprehension|(?:chapters?|book) (?:\w+ ){0,4}and (?:\w+ ){0,2}(?:questions|qs)|read (?:\w+ ){0,6}answer|questions (?:on|about) (?:the|a) (?:text|story|book|passage|chapter))\b/,
+    cue: /\b(?:read (?:\w+ ){0,8}(?:do|take) the quiz|chapters? (?:\w+ ){1,8}(?:discussion |comprehension |reading )?questions|read (?:\w+ ){0,12}(?:answer|do) (?:the |some |\d+ )?(?:\w+ )?questions|comprehension|(?:chapters?|book) (?:\w+ ){0,4}and (?:\w+ ){0,2}(?:questions|qs)|read (?:\w+ ){0,6}answer|questions (?:on|about) (?:the|a) (?:text|story|book|passage|chapter))\b/,
     phrases: ['reading comprehension', 'read the text and answer the questions', 'find the answers in the passage'],
     start: { text: 'Read {first}, and underline its key word.', picture: 'pencil' },
     chunks: [
@@ -257,7 +257,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     name: 'my message',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:(?:call|phone|ring|text|message|reply to|invite|ask) (?:my|him|her|them|mum|dad|nan|gran\w*|\w+ back|\w+ about|\w+ if))\b/,
+    cue: /\b(?:reply to \w+|(?:call|phone|ring|text|message|reply to|invite|ask) (?:my|him|her|them|mum|dad|nan|gran\w*|\w+ back|\w+ about|\w+ if))\b/,
     phrases: ['call my friend', 'reply to a message', 'ask my friend to come over'],
     start: { text: 'Write the one thing you want to say or ask.', picture: 'pencil' },
     chunks: [

@@ -218,9 +218,9 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     name: 'my writing',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:words in (?:french|spanish|german|welsh)|(?:paragraph|sentences|writ\w+|letter|postcard|describe) (?:\w+ ){0,7}in (?:french|spanish|german|welsh)|(?:french|spanish|german|welsh) (?:writing|paragraph|essay|sentences))\b/,
+    cue: /\b(?:(?:letter|email) in (?:french|spanish|german|welsh)|words in (?:french|spanish|german|welsh)|(?:paragraph|sentences|writ\w+|letter|postcard|describe) (?:\w+ ){0,7}in (?:french|spanish|german|welsh)|(?:french|spanish|german|welsh) (?:writing|paragraph|essay|sentences))\b/,
     phrases: ['write a paragraph in French about my family', 'Spanish writing about my town', 'German sentences'],
-    start: { text: 'Open your[ {language}] book at the words for {topic}.', picture: 'open-book' },
+    start: { text: 'Open your[ {language}] book at a word list[ for {topicOr}].', picture: 'open-book' },
     smaller: { text: 'Put your word list in front of you.', picture: 'notebook' },
     chunks: [
       { text: 'Copy out five words and two sentence starters you can use.', picture: 'memo', minutes: 4 },
@@ -303,8 +303,8 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     name: 'my editing',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:edit\w*(?! (?:\w+ ){0,2}video)|proof ?read\w*|redraft\w*|final (?:draft|copy)|corrections|improve my)\b/,
-    phrases: ['edit my story', 'do my corrections', 'redraft my essay with the feedback'],
+    cue: /\b(?:edit\w*(?! (?:\w+ ){0,2}video)|proof ?read\w*|redraft\w*|final (?:draft|copy)|improve my)\b/,
+    phrases: ['edit my story', 'proofread my work', 'redraft my essay with the feedback'],
     start: { text: 'Put your {work|work} in front of you, with any comments and a coloured pen.', picture: 'pen' },
     smaller: { text: 'Point to one comment or one line.', picture: 'backhand-index-pointing-right' },
     chunks: [

@@ -46,7 +46,7 @@ const REMARK =
 const EVENT =
   /\b(?:practice|training|club|lesson|class|match|game|party|dentist|doctors?|appointment|rehearsal|scouts|cubs|brownies|guides|swimming|football|soccer|dance|karate|gymnastics|shift|work|job|tea|dinner|birthday|bus|sleepover|trip)\b.*\b(?:at \d|\d ?pm|tonight|tomorrow|later|after school|\w+day)\w*$|^(?:\w+ )?(?:training|club|party|dentist|appointment|rehearsal|scouts|cubs|brownies)$|^(?:football|soccer|basketball|netball|swim|swimming|dance|hockey|rugby)(?: practice)?$/;
 const RULE =
-  /^(?:(?:you |it )?(?:must |should |has to |needs to )?(?:use|include)\b|it (?:has to|must|should|needs to) be\b|(?:make sure|remember to|don’t forget|at least|no more than)\b)/i;
+  /^(?:(?:you |it )?(?:must |should |has to |needs to )?(?:use|include)\b|it (?:has to|must|should|needs to) be\b|(?:don’t (?!know|get|want|like|understand|have|think)\w+|make sure|remember to|don’t forget|at least|no more than)\b)/i;
 const NOT_AN_EVENT = /\b(?:homework|kit|bag|due|test|for|essay|project)\b/;
 
 const ANOTHER_PIECE =
@@ -120,13 +120,17 @@ const OVERLOAD = /^I(?:’ve| have)(?: got)? (?:so much|too much|loads|lots)(?: 
 const AFTER_A_JOB =
   /(?<=\b(?:homework|project|essay|test|reading|revision|spellings|worksheet|poster|quiz|coursework|practice)) (?=(?:maths?|science|English|history|geography|French|Spanish|art|spellings|reading(?! book)|piano|tidy|clean|revise|pack|feed)\b)/gi;
 
+const BEFORE_A_CHORE =
+  /(?<=\b(?:dressed|breakfast|teeth|hair|bag|room|shower|dishes|dinner|homework)) (?=(?:eat|brush|pack|feed|tidy|wash|get dressed|have (?:an?|breakfast))\b)/gi;
+
 /** A list typed in one breath: "science project English reading". */
 const withCommas = (list: string) => list.replace(OVERLOAD, '').replace(AFTER_A_JOB, ', ');
 
 /** `text` is tidied. In a list, every "and" may part two jobs. */
 export function readThoughts(text: string, isList: boolean): Thought[] {
-  const pieces = withListsRejoined(clausesOf(isList ? withCommas(text) : text), isList).flatMap((words) =>
-    splitAtAnd(words, isList),
-  );
+  const pieces = withListsRejoined(
+    clausesOf((isList ? withCommas(text) : text).replace(BEFORE_A_CHORE, ', ')),
+    isList,
+  ).flatMap((words) => splitAtAnd(words, isList));
   return withDueDates(pieces.map(readThought).filter(({ words }) => words !== ''));
 }

@@ -150,15 +150,15 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:(?:about )?a time (?:when )?(?:i|you)|memoir|my (?:best|worst|favourite) (?:day|memory)|about (?:my|our) (?:weekend|holidays?|summer|half term)(?! in (?:french|spanish|german))|personal narrative|diary(?! (?:\w+ ){0,2}as (?:an?|if))|recount|journal|what i did)\b/,
     phrases: ['write a diary entry', 'a recount of our trip', 'write about my weekend'],
-    start: { text: 'Write or draw the first thing that happened[ in {topicOr}].', picture: 'pencil' },
+    start: { text: 'Write or draw the first thing that happened.', picture: 'pencil' },
     chunks: [
-      { text: 'List three more things that happened, in order.', picture: 'memo', minutes: 3 },
+      { text: 'List three more things{about}, in the order they happened.', picture: 'memo', minutes: 3 },
       {
         text: 'Write a sentence or two about each one. Use “first”, “then” and “last”.',
         picture: 'writing-hand',
-        minutes: 9,
+        minutes: 8,
       },
-      { text: 'Add a sentence about how it felt.', picture: 'thought-balloon', minutes: 3 },
+      { text: 'Add a sentence about how it felt.', picture: 'thought-balloon', minutes: 2 },
     ],
     inOneGo: 'Write what happened, in order.',
     canWait: 'Spelling and small details.',
@@ -193,9 +193,12 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:description|descriptive|describe (?:a|the|your|my) (?:\w+ )?(?:setting|character|place|picture|scene|monster))\b/,
     phrases: ['describe a setting', 'write a character description', 'descriptive writing about a picture'],
-    start: { text: 'Write three things you would see, if you looked at {topic}.', picture: 'eyes' },
+    start: {
+      text: 'Write three things you would see, if you looked at {described|what you are describing}.',
+      picture: 'eyes',
+    },
     chunks: [
-      { text: 'Add one sound, and one smell or feeling.', picture: 'ear', minutes: 3 },
+      { text: 'Add what you might hear, smell, touch or taste.', picture: 'ear', minutes: 3 },
       { text: 'Put a describing word next to each thing.', picture: 'label', minutes: 3 },
       { text: 'Turn each one into a sentence.', picture: 'writing-hand', minutes: 9 },
     ],
@@ -313,7 +316,7 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     lenses: ['executive function'],
     cue: /\b(?:(?:write|writing|^) ?(?:some |a set of )?instructions|how to guide)\b/,
     phrases: ['write instructions for making a kite', 'a how to guide', 'instructions for a game'],
-    start: { text: 'Write a title that starts with “How to”.', picture: 'writing-hand' },
+    start: { text: 'Write a title that starts with “How to”[, for {howTo}].', picture: 'writing-hand' },
     chunks: [
       { text: 'List the things that someone will need.', picture: 'clipboard', minutes: 3 },
       { text: 'Write each step on its own line. Start it with a doing word.', picture: 'writing-hand', minutes: 9 },

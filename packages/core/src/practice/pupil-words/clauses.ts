@@ -7,7 +7,7 @@ export interface Clause {
   link: string;
 }
 
-const MARK = /[\n;•]|(?<!\b(?:Mrs?|Ms|Dr|p|e\.g))[.!?](?![\d”"])|(?:^|\s)(?:\d[.)]|-)\s/;
+const MARK = /[\n;•]|(?<!\b(?:Mrs?|Ms|Dr|p|e\.g))[.!?](?![\d”"])|(?:^|\s)(?:\d[.)]|-|[Ss]tep \d:?)\s/;
 const COMMA = /,(?!\d)/;
 const SUBJECT = String.raw`(?:I|I’(?:m|ve|ll|d)|he|he’s|she|she’s|they|they’re|we|we’re|it’s|it(?= (?:needs|has|is|was|says|must|should))|(?<!\b(?:it|you|I|we|they) )(?:must|should) (?:include|use)|(?:nobody|no one) (?:has|is|will)|there’s|(?:the|this|that|a) (?:boy|girl|kid) (?:next|behind|who))(?![\w’])`;
 const AFTER_AND = String.raw`(?:${SUBJECT}|(?:now|then|it|there|everyone|nobody|no one|people|miss|sir|my \w+(?: \w+)? (?:is|was|has|are|said|says|keeps|won’t))\b)`;

@@ -45,7 +45,7 @@ export const SLIPS_IN_CONTEXT: readonly (readonly [RegExp, string])[] = [
   [/\bwitch (?=one|page|question|bit|part)/gi, 'which '],
   [/\b(scared|worried|think|and|but|said|so) ill (?=get|be|wait|do|look|fail|think|have|forget)/gi, '$1 I’ll '],
   [
-    /\bits (?=(?:due|too|so|not|an?|all|really|the|my|full|on|in|at|hard|only|just|about|for|been|boring|going)\b)/gi,
+    /\bits (?=(?:due|too|so|not|an?|all|really|the|my|full|on|in|at|hard|only|just|about|for|been|boring|going|raining)\b)/gi,
     'it’s ',
   ],
   [/\b(said|think|thought|told \w+|wish|if) id\b/gi, '$1 I’d'],

@@ -6,7 +6,7 @@ const LONGEST_NAME = 9;
 const IN_A_CLAUSE =
   /\b(?:i|me|(?<!thank )you|it|its|is|are|was|were|will|has|have|does|did|not|no|\w+n’t|but|so|too|he|she|they|we|her|him|any\w*|\w*thing|stuff|help|hate|hard|boring|ignore|tell|say|what|how|why|when|who)\b|[?=:"“”]/i;
 const STANDS_ALONE =
-  /^(?:my|the|an?|this|these|that|our|all|some|(?:question|page|chapter|part|number)s? \d+|\d+(?! (?:page|word|mark|minute) )|\w+ing(?:$| (?:\d+|my|the|an?|to|for|out|up|in|into|on|about|from|chapter|page)))\b/i;
+  /^(?:my|the|an?|this|these|that|our|all|some|(?:question|page|chapter|part|number)s? \d+|\d+(?! (?:page|word|mark|minute|paragraph|slide) )|\w+ing(?:$| (?:\d+|my|the|an?|to|for|out|up|in|into|on|about|from|chapter|page)))\b/i;
 const PIECE_OF_WORK =
   /^(?:[\w’]+ ){0,3}(?:homework|essay|(?:work)?sheet|project|questions|story|poster|revision|coursework|test|exam|quiz|poem|letter|email|report|presentation|PowerPoint|speech|diary|model|leaflet|graph|room|bedroom|bag|paragraph|log|folder|practice|spellings|code|drawing|painting|write up|review|cards?|assignment|lines|conclusion|introduction)\b/i;
 const DOUBLES = wordSet('get put cut plan set sit swap stir wrap log plot submit');

@@ -696,4 +696,18 @@ export const CLASSROOM_SAYINGS: readonly Saying[] = [
     action: 'Write R, A, C and E down the side. Put one sentence by each.',
     ask: 'Can I see one that is finished?',
   },
+  {
+    saying: 'register order',
+    cue: /\b(?:(?:register|alphabetical|abc|number) order)\b/,
+    meaning: 'The order of the class list. It usually goes from A to Z by name.',
+    action: 'Find the person whose name is called before yours. Stand behind them.',
+    ask: 'Who do I go after?',
+  },
+  {
+    saying: 'balanced argument',
+    cue: /\b(?:balanced argument|for and against|both sides)\b/,
+    meaning: 'Give reasons for and reasons against, before you say what you think.',
+    action: 'Draw two columns, “for” and “against”. Put one point in each.',
+    ask: 'How many points do you want on each side?',
+  },
 ];

@@ -60,3 +60,7 @@ test('never uses the pupil’s own sum as the example', async () => {
   const { example } = GLOSSARY.find(({ term }) => term === 'fraction of an amount');
   expect((await explain(/\d\/\d of \d+/.exec(example)[0])).all).not.toContain(example);
 });
+
+test('explains a word that tells the pupil what to do in a task', async () => {
+  expect((await explain('what does justify mean')).texts[0]).toMatch(/reason/);
+});

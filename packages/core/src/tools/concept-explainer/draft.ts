@@ -2,12 +2,14 @@ import type { Draft, Drafter } from '../../compose/plan';
 import { relatedTo } from '../../practice/glossary';
 import type { Concept } from '../../practice/glossary/concept';
 import { tidy } from '../../practice/pupil-words/tidy';
+import { findSaying } from '../../practice/sayings';
 import { fill } from '../../text/template';
 import { capitalise, listOf, oneLine, withoutFullStop, wordsOf } from '../../text/words';
 import { findConcepts } from './find-concepts';
 import { HEADINGS, type conceptExplainer } from './form';
 import { asksForTheWork, ideaBehindSum } from './homework';
-import { unknownConcept } from './unknown';
+import { sayingExplained } from './saying';
+import { QUESTION_FRAME, unknownConcept } from './unknown';
 
 const NO_HOMEWORK = 'This tool does not do your work for you. It explains the idea, so you can try it.';
 const LONGEST_INTEREST = 4;
@@ -56,6 +58,8 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
   const notes = idea || asksForTheWork(typed) ? [NO_HOMEWORK] : [];
   const { concepts, otherMeanings, mentioned, wasRespelt, isPartial } = await findConcepts(kit, idea ?? typed);
   const [main, second] = concepts;
+  const saying = main ? undefined : findSaying(`what does ${typed.replace(QUESTION_FRAME, '')} mean`);
+  if (saying?.heard) return sayingExplained(saying);
   if (!main) return unknownConcept(typed, mentioned, notes);
 
   const terms = listOf(concepts.map(({ term }) => term));

@@ -18,7 +18,7 @@ export interface Found extends LookUp {
 const ORDINALS: Readonly<Record<string, string>> = { '1st': 'first', '2nd': 'second', '3rd': 'third' };
 const AFTER_THE_QUESTION = /(?<=\bmeans?) (?=my|the|miss|sir|we|it|in our)\b.*/i;
 const SAME_SUBJECT = 0.45;
-const MOST_PARTS = 2;
+const NAMES_TWO = /\b(?:and|or|vs|of|in|with|from)\b/i;
 
 const LONG_NAMES = new Map(
   GLOSSARY.flatMap(namesOf)
@@ -51,10 +51,14 @@ export async function findConcepts(kit: Kit, typed: string): Promise<Found> {
 
   // "Volume of a cone" is about volume, but "cell phone" is not about cells.
   const asked = await kit.embed(told);
-  const isOnTheSubject = async ({ term, definition }: Concept) =>
-    similarity(asked, await kit.embed(`${term}: ${definition}`)) >= SAME_SUBJECT;
-  const verdicts = await Promise.all(whole.mentioned.map(isOnTheSubject));
-  const near = whole.mentioned.filter((_, at) => verdicts[at]);
-  const concepts = near.every(({ subject }) => subject === near[0]!.subject) ? near.slice(0, MOST_PARTS) : [];
+  const scored = await Promise.all(
+    whole.mentioned.map(async (concept) => ({
+      concept,
+      likeness: similarity(asked, await kit.embed(`${concept.term}: ${concept.definition}`)),
+    })),
+  );
+  const near = scored.filter(({ likeness }) => likeness >= SAME_SUBJECT).sort((a, b) => b.likeness - a.likeness);
+  const isOneSubject = near.every(({ concept }) => concept.subject === near[0]!.concept.subject);
+  const concepts = isOneSubject ? near.slice(0, NAMES_TWO.test(told) ? 2 : 1).map(({ concept }) => concept) : [];
   return concepts.length > 0 ? { ...whole, concepts, isPartial: true } : whole;
 }

@@ -54,7 +54,7 @@ function moves(reason: StuckReason, task: PupilTask, ownName?: string): Pick<Sta
   const usual = { tiny: nudge.tiny ?? task.start, smaller: nudge.smaller };
   if (reason === "don't get it" && ownName) {
     if (/\b(?:rules|how to play)\b/.test(ownName)) return A_GAME;
-    if (/\b(?:teacher|miss|sir|instructions|to do|the task)\b/.test(ownName)) return UNCLEAR_TASK;
+    if (/\b(?:teacher|miss|sir|instructions|to do$|the task)\b/.test(ownName)) return UNCLEAR_TASK;
     const [concept, another] = task.id === 'task-any' || A_PUZZLE.test(ownName) ? lookUp(ownName).concepts : [];
     if (concept && !another) return defining(concept, A_PUZZLE.test(ownName) && ownName.startsWith('how'));
     if (task.id === 'task-any') return AN_IDEA;

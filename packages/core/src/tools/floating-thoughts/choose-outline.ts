@@ -3,7 +3,6 @@ import { findNeed } from '../../practice/nudges';
 import { findTask, isVague, taskById } from '../../practice/pupil-tasks';
 import type { PupilTask } from '../../practice/pupil-tasks/task';
 import type { Thought } from '../../practice/pupil-tasks/thoughts';
-import { findSkill, fromSkill } from './everyday-skill';
 import { brokenDown, inTurn, ownParts, ownSteps, withReminders, type Job, type Outline } from './outline';
 import { partsLeft, partsNeeded } from './parts';
 
@@ -16,6 +15,7 @@ interface Request {
   minutes: number;
 }
 
+const CHORES = ['tidying', 'getting ready'];
 const HAS_QUESTIONS = ['maths', 'worksheet', 'reading', 'revising'];
 
 const isWorthKeeping = ({ kind, words }: Thought) =>
@@ -75,9 +75,14 @@ export async function chooseOutline(kit: Kit, request: Request): Promise<Outline
   )
     return brokenDown(task, told);
 
-  const named = thoughts.filter(({ kind, words }) => (kind === 'instruction' || kind === 'name') && !findNeed(words));
+  const listed = thoughts.filter(({ kind, words }) => (kind === 'instruction' || kind === 'name') && !findNeed(words));
+  // "Get ready" only heads the list that follows it.
+  const named = listed.length > 2 && /^get ready\b/i.test(listed[0]!.words) ? listed.slice(1) : listed;
+  // A stray noun is a second job only if it is the same sort of work.
+  const isLikeTheChip = ({ family }: PupilTask) =>
+    CHORES.includes(family) === CHORES.includes(chosen.family) || chosen.family === 'any';
   const jobs = (await Promise.all(named.map((thought) => asJob(kit, thought)))).filter(
-    (job) => job.thought.kind === 'instruction' || (job.task && !isVague(job.task)),
+    (job) => job.thought.kind === 'instruction' || (job.task && !isVague(job.task) && isLikeTheChip(job.task)),
   );
   const steps = jobs.map(({ thought }) => thought).filter(({ kind }) => kind === 'instruction');
   const kinds = new Set(jobs.flatMap((job) => (job.task && !isVague(job.task) ? [job.task] : [])));
@@ -91,8 +96,9 @@ export async function chooseOutline(kit: Kit, request: Request): Promise<Outline
     steps.length > 2 ||
     (steps.length === 2 && !coversBoth && (task.general || task.broad || task.family === 'tidying'))
   )
-    return ownSteps(kit, steps);
-  const skill = task.general && !task.cue?.test(told) ? await findSkill(kit, told) : undefined;
-  if (skill) return fromSkill(skill, minutes);
+    return ownSteps(
+      kit,
+      jobs.filter(({ thought }) => thought.kind === 'instruction'),
+    );
   return { ...brokenDown(task, told), isGeneral: told !== '' && task.id === 'task-any' };
 }

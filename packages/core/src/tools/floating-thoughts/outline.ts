@@ -3,13 +3,14 @@ import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import { choosePicture } from '../../pictures/choose';
 import { taskById } from '../../practice/pupil-tasks';
+import { isSkill } from '../../practice/pupil-tasks/from-skill';
 import { particularsOf } from '../../practice/pupil-tasks/particulars';
 import type { PupilTask } from '../../practice/pupil-tasks/task';
 import type { Thought } from '../../practice/pupil-tasks/thoughts';
 import { asYours } from '../../practice/pupil-words/pronouns';
 import { withParticulars } from '../../practice/pupil-words/slots';
 import { isEasyToRead } from '../../safety/reading';
-import { capitalise, listOf, shorten } from '../../text/words';
+import { capitalise, listOf, shorten, wordsOf } from '../../text/words';
 import { stepForPart } from './parts';
 import { FIRST_MINUTES, type Timed } from './timing';
 
@@ -32,6 +33,7 @@ export interface Job {
 }
 
 const OWN_STEP_MINUTES = 6;
+const SHORT_STEP = 4;
 const LONGEST_THOUGHT = 80;
 
 export const inQuotes = (words: string): string => `“${shorten(words, LONGEST_THOUGHT)}”`;
@@ -59,11 +61,17 @@ export function brokenDown(task: PupilTask, words: string): Outline {
 const asStep = (words: string) => `${capitalise(asYours(words))}.`;
 
 /** Instructions that were copied in are already steps. */
-export async function ownSteps(kit: Kit, steps: Thought[]): Promise<Outline> {
+export async function ownSteps(kit: Kit, jobs: Job[]): Promise<Outline> {
+  const steps = jobs.map(({ thought }) => thought);
+  // "Research a god" is short because it leaves out how.
+  const how = ({ thought, task }: Job) =>
+    task && !task.general && task.family !== 'getting ready' && wordsOf(thought.words).length <= SHORT_STEP
+      ? ` ${worded(task.inOneGo, thought.words)}`
+      : '';
   const chunks = await Promise.all(
-    steps.map(async ({ words }) => ({
-      text: asStep(words),
-      picture: await choosePicture(kit, words),
+    jobs.map(async (job) => ({
+      text: asStep(job.thought.words) + how(job),
+      picture: await choosePicture(kit, job.thought.words),
       minutes: OWN_STEP_MINUTES,
       fixed: true,
     })),
@@ -120,7 +128,7 @@ const statedMinutes = ({ words }: Thought) => Number(/\b([1-9]\d?) ?min/i.exec(w
 
 function minutesFor({ thought, task }: Job): number {
   if (statedMinutes(thought) > 0) return statedMinutes(thought);
-  const isQuick = task ? QUICK_JOBS.includes(task.id) : QUICK_VERBS.test(thought.words);
+  const isQuick = task ? QUICK_JOBS.includes(task.id) || isSkill(task) : QUICK_VERBS.test(thought.words);
   return isQuick ? QUICK_JOB_MINUTES : LONG_JOB_MINUTES;
 }
 
@@ -141,7 +149,7 @@ function turnOf(job: Job): Outline['chunks'][number] {
   // Work that is late or being finished may be past the library's usual first moves.
   if (task && isUnderWay(job))
     return { ...chunk, label: labelOf(job), text: 'Work on the next part that is not done yet. Mark where you stop.' };
-  if (task) return { ...chunk, label: labelOf(job), text: worded(task.inOneGo, thought.words) };
+  if (task && !isSkill(task)) return { ...chunk, label: labelOf(job), text: worded(task.inOneGo, thought.words) };
   if (thought.kind === 'instruction') return { ...chunk, text: asStep(thought.words) };
   return { ...chunk, label: labelOf(job), text: 'Get what you need for this. Do the part that matters most.' };
 }

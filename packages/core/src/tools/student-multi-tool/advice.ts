@@ -68,10 +68,10 @@ export const REQUESTING: Advice = {
 export const oneInstruction = (task: string): Advice => ({
   why: `Your task is ${quoted(task)}. It may not say how to start, or it may use a word in a new way.`,
   options: [
-    'Look in your book for one like it. Copy the way it starts.',
+    'Look at what others have started with, or find one like it in your book.',
     'Ask to see a finished example, or to watch the first step.',
   ],
-  silent: 'Circle the part of the task that is not clear, and point to it.',
+  silent: 'Write down the words that are not clear, with a question mark. Show them.',
   words: `The task says ${quoted(task)}. Can you show me the first step?`,
   who: SET_THE_WORK,
 });
@@ -113,5 +113,17 @@ export const answering = (question: string, hasNumbers: boolean): Advice => ({
       ],
   silent: 'Write down what you know so far. Put a question mark after it, and show it.',
   words: `I am stuck on ${quoted(question)} Can you give me a hint?`,
+  who: SET_THE_WORK,
+});
+
+/** One word of the task that the pupil does not know, and nor do we. */
+export const unknownWord = (word: string): Advice => ({
+  why: `One word, “${word}”, may be hiding what to do. You may be able to do the rest once you know it.`,
+  options: [
+    `Look up “${word}” in a dictionary or your book.`,
+    'Swap in the meaning that you find. Then read the task again.',
+  ],
+  silent: `Write “${word}” with a question mark, and show it to {teacher|your teacher}.`,
+  words: `What does “${word}” mean here? Can you give me an example?`,
   who: SET_THE_WORK,
 });

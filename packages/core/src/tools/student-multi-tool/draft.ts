@@ -7,7 +7,7 @@ import { withoutSelfDescription } from '../../practice/pupil-words/asides';
 import { asSpeech, withParticulars, type Particulars } from '../../practice/pupil-words/slots';
 import { tidy } from '../../practice/pupil-words/tidy';
 import { findSaying } from '../../practice/sayings';
-import { capitalise, oneLine, shorten } from '../../text/words';
+import { capitalise, oneLine, shorten, wordsOf } from '../../text/words';
 import {
   answering,
   explainingCommand,
@@ -16,6 +16,7 @@ import {
   inOrder,
   oneInstruction,
   REQUESTING,
+  unknownWord,
 } from './advice';
 import { HEADINGS, type studentMultiTool } from './form';
 import { askedAbout, particularsIn, pastedQuestion } from './particulars';
@@ -34,12 +35,13 @@ interface Choice {
 
 function aboutInstructions(told: string): { exact?: Advice; fallback?: Advice } {
   const steps = readThoughts(told, false)
-    .filter(({ kind }) => kind === 'instruction')
+    .filter(({ kind }) => kind === 'instruction' || kind === 'rule')
     .map(({ words }) => words);
   const asked = askedAbout(told);
   const named = asked && findSaying(`it says ${asked}`);
   const term = asked && !named ? explainingTerm(asked) : undefined;
   if (named || term) return { exact: named ? explainingCommand(named, steps[0]) : term };
+  if (asked && wordsOf(asked).length <= 2) return { exact: unknownWord(asked.replace(/^an? /, '')) };
   const question = pastedQuestion(told);
   if (question && steps.length === 0) return { exact: answering(question, /\d/.test(told.replace(/^q\w* ?\d+/i, ''))) };
   if (steps.length > 1) return { exact: inOrder(steps, LOST_A_PART.test(told)) };

@@ -39,7 +39,7 @@ const REPORTED =
 const ASKED_ABOUT =
   /\bwhat (?:does|do|is) (?:it mean (?:when|if) \w+ says? )?(.+?)(?: even)? (?:mean|means)\b|\bwhat (.+?) (?:means|mean|meant|is|are)\b|\bwhat(?:’s| is| are) (an? .+|\w+$)/i;
 const AFTER_THE_WORDS =
-  / (?:what (?:does|did|do|is) |is that|was that|when (?:I|we|he|she)|after (?:I|we)|(?:on|in|next to) my (?:\w+ )?(?:work|book|test|essay|story|homework|report)|and (?!so\b)|in a \w+ (?:voice|way)|to me).*/i;
+  / (?:what (?:does|did|do|is) |is that|was that|when (?:I|we|he|she)|after (?:I|we)|(?:on|in|next to) my (?:\w+ )?(?:work|book|test|essay|story|homework|report)|and (?=then|just|every|her |his |the |all |now |it |\w+ed\b|went|left|ran|took|gave)|in a \w+ (?:voice|way)|to me).*/i;
 const THEIR_TOPIC = /\b(?:talks?|talking|on) about ([\w’]+(?: (?!and|all|at|in|I|every)[\w’]+)?)/i;
 const MY_INTEREST =
   /\bI (?:only |just |really )?(?:know about|like|love|(?:talk|talking) about|am into)(?: talking about)? ((?!to|it|them|that|being)[\w’]+(?: (?!and|all|at|in|too|a|so)[\w’]+)?)/i;
@@ -64,7 +64,9 @@ const firstIn = (clauses: Clause[], pattern: RegExp) =>
 /** The word in "what does X mean" or "I don't know what X is". */
 export function askedAbout(told: string): string | undefined {
   const asked = firstIn(clausesOf(told), ASKED_ABOUT)?.replace(/["“”']/g, '');
-  return asked && !/^(?:it|that|this|he|she|they|we|I|did|does|do|to)\b/i.test(asked) ? asked : undefined;
+  return asked && !/^(?:it|that|this|he|she|they|we|I|did|does|do|to|the|my|happening|next|going)\b/i.test(asked)
+    ? asked
+    : undefined;
 }
 
 function saidIn(told: string, clauses: Clause[]): string | undefined {
