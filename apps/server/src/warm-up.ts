@@ -14,6 +14,11 @@ export const exampleForm = (tool: ToolDef): Inputs => ({ ...initialInputs(tool.f
 /** Words that no rule knows send a tool on to search its library by meaning. */
 const UNKNOWN = 'Pupils burnish the astrolabe.';
 
+export const warmUpRequests = () =>
+  [(text: string) => text, () => UNKNOWN].flatMap((wording) =>
+    tools.map((tool) => buildRequest(tool, mapTypedText(tool, exampleForm(tool), wording))),
+  );
+
 /** Loads each tool and the vectors of the library it draws on, by drafting for it with no language model. */
 export async function warmUp(embedder: Embedder): Promise<void> {
   // One phrase at a time, so that a real request never queues behind the whole library.
@@ -21,13 +26,10 @@ export async function warmUp(embedder: Embedder): Promise<void> {
   const embedFixed: Embedder['embedFixed'] = async (phrases) =>
     (await trickle.addAll(phrases.map((phrase) => () => embedder.embedFixed([phrase])))).flat();
   const composer = createComposer({ language: standInModels.language, embedder: { ...embedder, embedFixed } });
-  for (const wording of [(text: string) => text, () => UNKNOWN]) {
-    for (const tool of tools) {
-      const form = mapTypedText(tool, exampleForm(tool), wording);
-      // A tool that fails here will say so to the first person who uses it.
-      await composer.generate(buildRequest(tool, form)).catch(() => undefined);
-      // Requests come as messages, which are read only between turns of the event loop.
-      await setImmediate();
-    }
+  for (const request of warmUpRequests()) {
+    // A tool that fails here will say so to the first person who uses it.
+    await composer.generate(request).catch(() => undefined);
+    // Requests come as messages, which are read only between turns of the event loop.
+    await setImmediate();
   }
 }

@@ -29,7 +29,7 @@ const icons = {
 };
 const unknown = PICTURE_IDS.filter((id) => !icons[id]);
 if (unknown.length > 0) throw new Error(`OpenMoji has no ${unknown.join(', ')}. Correct pictures/catalogue.ts.`);
-// A tenth of a unit is a 720th of a picture, and the finer digits were two fifths of the download.
+// Finer digits are two fifths of the pictures' download. Without them, a few arcs move by up to a hundredth of a picture.
 const ROUNDING = { floatPrecision: 1, plugins: ['convertPathData'] };
 const rounded = (body) => optimize(`<svg>${body}</svg>`, ROUNDING).data.replace(/^<svg>|<\/svg>$/g, '');
 const art = Object.fromEntries(PICTURE_IDS.map((id) => [id, rounded(icons[id].body)]));
