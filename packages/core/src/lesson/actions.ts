@@ -43,7 +43,7 @@ function toSecondPerson(words: string): string {
     .replace(/\b(?:themselves|(?:him|her)self)\b/gi, 'yourself')
     .replace(/\btheirs\b/gi, 'yours')
     .replace(/\bof its own\b/g, 'of your own')
-    .replace(/ and to (?=\w+ (?:the|an?|how|what|your)\b)/, ' and ')
+    .replace(/ and to (?=\w+ (?:the|an?|how|what|your|it|them)\b)/, ' and ')
     .replace(/ and (?:must|should|will) /, ' and ')
     .replace(
       /\b(next to|beside|opposite|in front of|around|bother\w*|surpris\w+|interest\w*|matter\w* (?:most )?to|important to|reminds?|makes? (?=them (?:feel|think))) ?them\b/g,
@@ -84,7 +84,7 @@ function inPlainWords(words: string): string {
     .replace(/^talk to your partner(?: ?[-–—:,] ?| (?=(?:wh|how|is|are|do|does|can)\w*\b))/i, 'talk to your partner: ')
     .replace(/^talk to your partner: (?:wh|how|is |are |do |does |can )[^?]*$/i, '$&?')
     .replace(/^(talk to your partner): (?:about )?(?=[^?]+$)/i, '$1 about ')
-    .replace(/^(draw|write|make|find) the teacher (?=\d|an? )/i, '$1 ')
+    .replace(/^(draw|write|make|find) (?:the teacher|me) (?=\d|an? )/i, '$1 ')
     .replace(
       /\b(tell|ask|show|with|to|\w+(?<!your|the|own|its|you|rather|would|\ba)(?= own)) (partner|own)\b/gi,
       '$1 your $2',

@@ -23,6 +23,7 @@ const NOT_PROSE =
 const COLUMN_HEAD =
   /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|when|what|who|episode|details?|tasks?|description|grouping|checking|organi[sz]ation|duration|afl ?\/ ?notes|part|step|section|segment|station|where|adult|procedure|interaction|equipment|key questions?|what (?:happens|i do)|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|educator|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
 const FRONT_MATTER = /^\W?(---|\+\+\+)\s*\n(?:[\w-]+ ?[:=].*\r?\n){1,30}\1/;
+const LONGEST_USUAL_SENTENCE = 300;
 const UNFINISHED = /(?:,|\p{Ll}-|\b(?:the|a|an|of|to|and|or|in|on|for|with|that|their|your|from|by|is|are))$/u;
 
 /** A line without Markdown's marks, links and invisible characters. */
@@ -65,7 +66,8 @@ function isWrapped(previous: string, next: string, wrapWidth: number): boolean {
 function wrapWidthOf(physical: string[]): number {
   const lengths = physical.map((line) => line.length).sort((a, b) => b - a);
   const [longest = 0, , third = 0] = lengths;
-  const hasSentences = physical.some((line) => /[.!?]$/.test(line.trim()));
+  const text = physical.join('\n');
+  const hasSentences = (text.match(/\w[.!?]\s*(?:$|\p{Lu})/gmu)?.length ?? 0) > text.length / LONGEST_USUAL_SENTENCE;
   // A lower-case start after a short line is a new note, so the others probably are too.
   const isNewNote = (line: string, index: number) =>
     /^\p{Ll}/u.test(line) && (physical[index - 1] ?? '').length < third * 0.6;

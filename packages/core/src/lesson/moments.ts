@@ -13,7 +13,7 @@ import { isImperative } from './verbs';
 // "Have pupils do this:", "Each group will:", "…as follows." hand the list below to the pupils.
 const HANDS_OVER = /(?::|as follows\.?|these steps\.?)$/i;
 export const FOR_SOME_PUPILS =
-  /^(?:Ext(?:ension)?(?=:)|Challenge(?=:)|LA|MA|HA|[LMH]APs?|SEND?|EAL|GDS?|WTS|(?:early|fast) finishers|your (?:speedy|faster|quicker))\b|^(?:Don['’]t|Do not|Never)\b|^The (?:week|day|night) before/;
+  /^(?:Ext(?:ension)?(?=:)|Challenge(?=:)|LA|MA|HA|[LMH]APs?|SEND?|EAL|GDS?|WTS|(?:early|fast) finishers|your (?:speedy|faster|quicker))\b|^(?:Don['’]t|Do not|Never)\b|^The (?:week|day|night) before|^[Hh]omework\b/;
 const EQUATION = /^(?=.*\b[xyn]\b|.*\d[xyn]\b)(?!.*\p{L}{4})[^=]+=[^=]+$/u;
 const MUST_BE_DONE = /\b(?:must|should) (?:then |now )?be \w+(?:ed|en|wn)\b/;
 // "Pass Law" and "plot complications;" only look like orders.

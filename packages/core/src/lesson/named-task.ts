@@ -85,7 +85,7 @@ export function namedTask(text: string): Directive | undefined {
     ? name
     : name.split(AFTER_THE_HEAD)[0]!;
   const verb = head.split(' ').length <= 4 && VERB_FOR_TASK.find(([task]) => task.test(head))?.[1];
-  if (verb && !/ and |^start /i.test(head))
+  if (verb && !/ and |^start |^go | each /i.test(head))
     return order(
       `${verb} ${articleFor(verb, name, head)}${verb !== 'watch' || !head.includes(' ') ? name.replace(/^(?!Venn)\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase()) : name}`,
     );

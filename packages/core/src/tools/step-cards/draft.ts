@@ -25,7 +25,7 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   const steps = stepsOf(lesson, activity.moments);
   const chosen = chooseSteps(steps, stepCount);
   if (chosen.length === 0) throw new UnusableInput(NO_STEPS);
-  const unclear = chosen.filter(({ text }) => dangles(text)).slice(0, MOST_REWORDINGS);
+  const unclear = chosen.filter(({ text }) => dangles(text) && !text.endsWith('?')).slice(0, MOST_REWORDINGS);
 
   const card = async ({ text, moment }: Step): Promise<Draft> => ({
     text: withFullStop(text),
