@@ -3,7 +3,7 @@ import { clausesOf } from './clauses';
 
 // A note written in a hurry drops its "I".
 const DIARY_STYLE =
-  /^(?:(?:ended up|had to) \w+|lost (?:it with|my)|raised my|snapped\b(?! (?:his|her|a|the))|(?:shouted|yelled) at (?!me\b|us\b)|confiscated|swapped|cancell?ed|issued|called (?:the office|home|security|for|on|SLT|admin)|took (?:his|her|their) (?:\w+ ){1,2}(?:off (?:him|her|them)|away|as|because)|gave (?:a |an )?(?:detention|warning)|(?:told|asked|sent|gave|made|kept|moved) (?:him|her|them|everyone|a (?:\w+ )?(?:boy|girl|child|pupil|student|kid)|the (?:whole )?class)\b)/i;
+  /^(?:(?:ended up|had to) \w+|lost (?:it with|my)|raised my|snapped\b(?! (?:his|her|a|the))|(?:shouted|yelled) at (?!me\b|us\b)|confiscated|swapped|changed (?:the |his |her )?(?:seat|plan|time|lesson|room)\w*|made (?:fun|a joke)|grabbed (?:his|her|him)|(?:joked|laughed) (?:about|at) (?:his|her|him)|cancell?ed|issued|called (?:the office|home|security|for|on|SLT|admin)|took (?:his|her|their) (?:\w+ ){1,2}(?:off (?:him|her|them)|away|as|because)|gave (?:a |an )?(?:detention|warning)|(?:told|asked|sent|gave|made|kept|moved|called|took|let) (?:off )?(?:him|her|them|his|everyone|a (?:\w+ )?(?:boy|girl|child|pupil|student|kid)|the (?:whole )?class)\b)/i;
 const OPENS_WITH_I =
   /^(?:(?!(?:he|she|they|said|says|shouted|told|when|while|because)\b)[\w,]+ ){0,6}I\b(?!['’]m (?:stupid|dumb))/i;
 const I_AFTER_A_LEAD = /^(?:when|while|because)\b(?:.{0,60}? | )I (?!was\b|am\b)/i;

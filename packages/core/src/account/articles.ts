@@ -6,7 +6,7 @@ const NOT_COUNTED = wordSet(`
   dough drama easter eid encouragement equipment exercise experience feet food football fruit fun gum halloween help
   homework humor humour information juice lego lunch lunchtime math milk minecraft money movement mud music noise notice
   paper pe people pizza play playdough playtime pokemon practice praise preparation pressure putty quiet rain
-  reassurance recess roblox routine sand school science silence slime soccer space staff support tack teeth time
+  reassurance recess roblox routine sand school science silence slime soccer space staff support tack teeth time toast
   transport warning water weather work yoga
 `);
 const DETERMINED =
@@ -20,11 +20,19 @@ export function lacksArticle(phrase: string): boolean {
   const head = words[words.length - 1]!;
   const isName = /^\p{Lu}\p{Ll}/u.test(head);
   const isCountedHere =
-    /\b(?:school|class|christmas|nativity) play$|\b(?:quiet|safe|calm) space$|minute warning$|^(?:first|last) day$|packed lunch$/i.test(
+    /\b(?:school|class|christmas|nativity) play$|\b(?:quiet|safe|calm) space$|minute warning$|^(?:first|last) day$|^class assembly$|packed lunch$/i.test(
       words.join(' '),
     );
-  if (DETERMINED.test(phrase) || isName || /\d$/.test(head)) return false;
-  return isCountedHere || !(NOT_COUNTED.has(head.toLowerCase()) || /(?:[^su]s|\w{3}ing|ly|ed|^day)$/i.test(head));
+  if (
+    (DETERMINED.test(phrase) && !/^\d+[- ](?:night|day|week|hour|minute) \w/.test(phrase)) ||
+    isName ||
+    /\d$/.test(head)
+  )
+    return false;
+  return (
+    isCountedHere ||
+    !(NOT_COUNTED.has(head.toLowerCase()) || /(?:[^su]s|\w{3}ing|(?<!ral|fami|assemb)ly|ed|^day)$/i.test(head))
+  );
 }
 
 export const withArticle = (phrase: string): string =>

@@ -24,7 +24,7 @@ export function plainVerb(word: string): string {
 export const isVerb = (word: string): boolean => nlp(`she ${word.toLowerCase()} it`).has('^she #Verb');
 
 const AUXILIARY =
-  /\b(?:is|are|was|were|am|will|won['’]t|has|have|can|cannot|might|must|does|do|did)\b|\w['’](?:ll|re|ve)\b|n['’]t\b/i;
+  /\b(?:is|are|was|were|am|will|won['’]t|has|have|can|cannot|might|must|does|do|did)\b|\w['’](?:ll|re|ve)\b|\b(?:s?he|it|there)['’]s\b|n['’]t\b/i;
 const BEFORE_AN_OBJECT =
   /(?<=\S )(?<!\b(?:to|and|the|a|an|of|in|on|at|for|with|no) |^\d+ )(\p{L}+) (?=(?:a|an|the|his|her|him|me|us|my|our|their|up|off|out|in|on|at|to|with|around|by|from)\b)/giu;
 
@@ -46,7 +46,7 @@ const hasPlainAction = (text: string) =>
 export const hasFiniteVerb = (text: string): boolean =>
   AUXILIARY.test(text) ||
   hasPlainAction(text) ||
-  /^(?:an?|the) (?:\w+ )?\w+ (?:comes|arrives|visits|helps|stays|waits|starts|ends|rings|leaves)$|^(?:\w+ )?\w+s (?:get|stay|go|come|need|feel|wear|sit) /i.test(
+  /^(?:an?|the) (?:\w+ )?\w+ (?:comes|arrives|visits|helps|stays|waits|starts|ends|rings|leaves)$|^(?:\w+ )?\w+s (?:get|stay|go|come|need|feel|wear|sit|watch|clap|cheer|attend)\b/i.test(
     text,
   ) ||
   /\b(?:starts?|begins?) (?:on|in|at|next|tomorrow)\b/i.test(text) ||

@@ -3,6 +3,7 @@ import { PATTERNS } from '../practice/patterns';
 import type { Pattern, Setting } from '../practice/patterns/pattern';
 import { SETTINGS } from '../practice/patterns/settings';
 import { sentencesOf } from '../text/sentences';
+import { wordsOf } from '../text/words';
 import { pupilClauses } from './actors';
 import { likenessTo } from './likeness';
 import { cueIn } from './match';
@@ -10,6 +11,7 @@ import { cueIn } from './match';
 /** Added to how alike an account and a pattern sound. A cue alone can be an accident of wording. */
 const WEIGHTS = { named: 0.24, around: 0.14, hinted: 0.08, reaction: -0.2, general: -0.08, explainsAll: 0.05 };
 const LEAST = { named: 0.39, unnamed: 0.46, reaction: 0.05 };
+const SHORT_NOTE = 16;
 const EXCEPTION =
   /\b(?:fine|ok|okay|happy|great|settled|never(?: happens)?|doesn['’]t happen|loves|enjoys|good|well|not) (?:\w+ ){0,2}$/i;
 const SPEECH = /["“][^"”]{0,300}["”]/g;
@@ -56,10 +58,17 @@ export async function findPatterns(kit: Kit, account: string, context = ''): Pro
       const isAround = !entry.reaction && isIn(around, entry.cue);
       const words = isNamed ? WEIGHTS.named : isAround ? WEIGHTS.around : cueIn(entry.hint, whole) ? WEIGHTS.hinted : 0;
       const likeness = (score + inContext.get(entry)!) / 2;
-      return { entry, isNamed, isAround, likeness, weight: likeness + words };
+      return {
+        entry,
+        isNamed,
+        isAround,
+        likeness,
+        weight: likeness + words,
+        order: likeness + words + standing(entry) + (isNamed || isAround ? 0 : WEIGHTS.general),
+      };
     })
     .filter(({ entry, isNamed, isAround }) => isNamed || isAround || !entry.urgent)
-    .sort((a, b) => b.weight + standing(b.entry) - a.weight - standing(a.entry));
+    .sort((a, b) => b.order - a.order);
 
   const danger = weighed.find(({ entry }) => entry.urgent && !entry.reaction)?.entry;
   const reactions = weighed
@@ -69,7 +78,12 @@ export async function findPatterns(kit: Kit, account: string, context = ''): Pro
   const best = weighed.find(
     ({ isNamed, isAround, weight }) => weight >= (isNamed || isAround ? LEAST.named : LEAST.unnamed),
   )?.entry;
-  const main = danger ?? (best?.reaction ? (reactions[0] ?? best) : (best ?? reactions[0]));
+  // A short note sounds like little else, and has few words to cue by accident.
+  const lastResort =
+    wordsOf(told).length <= SHORT_NOTE
+      ? weighed.find(({ entry, isNamed }) => isNamed && !entry.reaction)?.entry
+      : undefined;
+  const main = danger ?? (best?.reaction ? (reactions[0] ?? best) : (best ?? reactions[0] ?? lastResort));
   const reaction = reactions.find((pattern) => pattern !== main && !pattern.within?.includes(main!.id));
   return { main, reaction, concern: findConcern(`${account}\n${context}`) };
 }

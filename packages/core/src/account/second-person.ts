@@ -6,7 +6,7 @@ import { isVerb, plainVerb } from './grammar';
 
 const MOST_WORDS = 16;
 const THE_PUPIL =
-  /\b(?:an?|the|one|my) (?:(?:\d+[- ]year[- ]old|year \d+) )?(?:pupil|student|boy|girl|child|kid|lad)\b(['’]s)?/gi;
+  /\b(?:an?|the|one|my) (?:(?:\d+[- ]year[- ]old|year \d+|quiet|shy|new|little|young|autistic) )?(?:pupil|student|boy|girl|child|kid|lad)\b(['’]s)?/gi;
 const WHO = /^(?:s?he|(?:the |my |a )?(?:student|pupil)) /i;
 const SAID_OF_PEOPLE =
   /^(?:is|has|does|goes|wants|needs|says|cries|refuses|hides|glares|screams|shouts|complains|stays|seems)$/;
@@ -14,7 +14,8 @@ const NOT_TO_SAY_BACK = /^(?:needs|gets|thinks|pretends|tries|acts|lies)\b|["“
 const HOW_OFTEN = /^(?:always|constantly|often|sometimes|usually) /i;
 
 const agree = (verb: string) =>
-  ({ was: 'were', is: 'are', "wasn't": "weren't", "isn't": "aren't" })[verb.replace('’', "'")] ?? plainVerb(verb);
+  ({ was: 'were', is: 'are', "wasn't": "weren't", "isn't": "aren't" })[verb.replace(/(?<=was|is)n’?t$/, "n't")] ??
+  plainVerb(verb.replace(/^(does|has)nt$/, "$1n't"));
 
 /** Undefined when the words are too long, or could be about someone else. */
 export function toThePupil(action: string): string | undefined {
@@ -35,6 +36,7 @@ export function toThePupil(action: string): string | undefined {
       /^(\w+ (?:at )?)\p{Lu}\p{Ll}+\b(['’]s)?/u,
       (_, verb: string, owns?: string) => `${verb}${owns ? 'your' : 'you'}`,
     )
+    .replace(/ w\/? /g, ' with ')
     .replace(/\bi\b/g, 'I');
   const isUnclear =
     /^said [^"“]*,|\b(?:they|them|their|another|other|something like)\b/i.test(words) ||

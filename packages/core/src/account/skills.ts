@@ -40,6 +40,7 @@ const isReverse = ({ name }: Skill, text: string) =>
 
 const NAME_WORDS = new Set(SKILLS.flatMap(({ name }) => contentStems(name)));
 const ANY_ACTION = new Set(contentStems('use make do get put take go off learn how school adult'));
+const OTHER_NUMBERS = /\b(?:fraction|percent|equation)/i;
 const WORDS_THAT_NAME = 2;
 
 const wordsOfSkill = ({ name, phrases, steps }: Skill) =>
@@ -58,7 +59,10 @@ export const coversWords = (skill: Skill, text: string): boolean =>
 
 export async function findSkill(kit: Kit, text: string): Promise<Skill | undefined> {
   const fits = (await fitting(kit, SKILLS, text, BAR)).filter(
-    ({ entry }) => coversHazard(entry, text) && !isReverse(entry, text) && !namesAnother(entry, text),
+    ({ entry, cued }) =>
+      coversHazard(entry, text) &&
+      !isReverse(entry, text) &&
+      !((!cued || OTHER_NUMBERS.test(text)) && namesAnother(entry, text)),
   );
   return (fits.find(({ entry, cued }) => cued && coversWords(entry, text)) ?? fits[0])?.entry;
 }

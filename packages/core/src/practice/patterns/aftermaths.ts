@@ -15,7 +15,7 @@ export const AFTERMATHS: readonly { cue: RegExp; meaning: string }[] = [
       'Being taken away ends the hard moment and teaches no other way to end it. The student needs an easier way to ask for a pause.',
   },
   {
-    cue: /\b(?:(?:calms?|settles?|recovers?)(?: down)? (?:\w+ )?(?:in|after|within|once|when|quickly)|by (?:him|her|them)sel)/i,
+    cue: /\b(?:(?<!(?:can|won)['’]?t |cannot )(?:calms?|settles?|recovers?)(?: down)? (?:\w+ )?(?:in|after|within|once|when|quickly)|by (?:him|her|them)sel)/i,
     meaning: 'The student already has a way of recovering. Protect it, and offer it sooner.',
   },
 ];

@@ -11,7 +11,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
       'stumbled over the passage and the class laughed',
       'hides when we read round the class',
     ],
-    cue: /\b(?:(?:asked|asks?|turn|has|had|told|picked|chose|called on|refus\w+|won['’]?t|wouldn['’]?t|got) (?:\w+ ){0,3}(?:to )?read (?:aloud|out|in front|to the class|the next|a paragraph)|turn to read|(?:popcorn|round[- ]robin|partner|paired) reading|reading (?:round|around) the class|before (?:\w+ ){0,2}read\w* aloud)/i,
+    cue: /\b(?:(?:asked|asks?|turn|has|had|told|picked|chose|called on|refus\w+|won['’]?t|wouldn['’]?t|got) (?:\w+ ){0,3}(?:to )?read (?:aloud|out|in front|to the class|the next|a paragraph)|turn to read|(?:popcorn|round[- ]robin|partner|paired) reading|reading (?:round|around) the class|before (?:\w+ ){0,2}read\w* aloud|made (?:\w+ ){1,3}read (?:aloud|out))/i,
     title: 'Reading with an audience',
     framing:
       'Reading aloud puts a private difficulty on public show. Almost anything can feel safer than stumbling in front of classmates.',

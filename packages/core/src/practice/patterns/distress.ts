@@ -254,7 +254,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'threw his water bottle across the room',
       'flips desks when frustrated',
     ],
-    cue: /\b(?:thr(?:ow|ew)(?!\w* (?:up|a (?:tantrum|fit|strop)|\w+self))|chuck|(?:tip|flip|knock)\w* (?!water)(?:\w+ ){0,2}over|flip\w* (?:\w+ )?(?:table|desk|chair)|(?:kick|punch|hit)\w* (?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|furniture)|(?:break|broke|snap)\w* (?:\w+ )?(?:things|pencils?|rulers?|equipment)|smash|trash|swe(?:ep|pt)\w* [^.]{0,20}(?:off|on(?:to)? the floor)|slam|(?:rip|pull|tear|tore)\w* (?:\w+ ){0,2}(?:off|down) the wall|(?:rip|pull|tear)\w* (?:down )?(?:\w+ )?displays?|damag|vandal|destroy\w* (?:\w+ )?(?:room|class|other))/i,
+    cue: /\b(?:thr(?:ow|ew)(?!\w* (?:up|a (?:tantrum|fit|strop)|\w+self))|chuck|(?:tip|flip|knock)\w* (?!water)(?:\w+ ){0,2}over|flip\w* (?:\w+ )?(?:table|desk|chair)|(?:kick|punch|hit)\w* (?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|furniture)|(?:break|broke|snap)\w* (?:\w+ )?(?:things|pencils?|rulers?|equipment)|smash|trash|swe(?:ep|pt)\w* [^.]{0,20}(?:off|on(?:to)? the floor)|slam|(?:rip|pull|tear|tore)\w* (?:\w+ ){0,2}(?:off|down) the wall|(?:rip|pull|tear)\w* (?:down )?(?:\w+ )?displays?|damag|vandal|destroy\w* (?:\w+ )?(?:room|class|other)|(?:tipped|dumped) (?:\w+ ){0,2}(?:out|on))/i,
     urgent: true,
     title: 'When it comes out on objects',
     framing:
@@ -476,7 +476,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     ],
     question: 'What might have made this matter so much to the student just then?',
     ask: 'Which part felt the worst?',
-    next: 'Have a two-minute check-in before that time next, and go through what will happen.',
+    next: 'Agree a quiet signal for “I’m near tears”, and a place where the student can go without having to explain.',
     reaction: 'If tears or panic come',
     within: ['parting', 'masking', 'reassurance', 'family-worry'],
   },

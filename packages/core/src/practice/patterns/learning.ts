@@ -166,7 +166,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'cannot handle a different timetable',
       'falls apart if the day is not as planned',
     ],
-    cue: /\b(?:rigid (?:about|think|routine)|(?:very|so|is) rigid|inflexib|(?:upset|distress\w*|anxious|cope|whenever|if|when|any) (?:\w+ ){0,4}chang(?:e|es|ed)\b(?! (?:for|into|the rules))|(?:timetable|schedule|routine|plans?) (?:\w+ )?chang|chang\w+ (?:to|in|of) (?:the )?(?:timetable|schedule|routine|plan)|(?:swapped|switched|cancell?ed) (?:\w+ ){1,2}(?:for|to|with)\b|(?:was|is|got) cancell?ed|anything unexpected|is (?:moved|swapped))/i,
+    cue: /\b(?:rigid (?:about|think|routine)|(?:very|so|is) rigid|inflexib|(?:upset|distress\w*|anxious|cope|whenever|if|when|any) (?:\w+ ){0,4}chang(?:e|es|ed)\b(?! (?:for|into|the rules))|(?:timetable|schedule|routine|plans?) (?:\w+ )?chang|chang\w+ (?:to|in|of) (?:the )?(?:timetable|schedule|routine|plan)|(?:swapped|switched|cancell?ed) (?:\w+ ){1,2}(?:for|to|with)\b|(?:was|is|got) cancell?ed|anything unexpected|is (?:moved|swapped)|changed (?:the )?seat|old (?:desk|seat|place))/i,
     title: 'Relying on the plan',
     framing:
       'Knowing what comes next may be how this student feels safe. A small change can remove the map for the whole day.',
@@ -472,7 +472,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'told off for the wrong uniform',
       'keeps a hat on indoors',
     ],
-    cue: /\b(?:uniform\b(?! day)|blazer|hood(?:ie)?\b(?! up)|(?:keeps?|wears?|with) (?:\w+ )?hood|(?:tak|took|kick)\w* (?:\w+ ){0,4}(?:shoes|socks|clothes|jumper|tie) off|(?:tak|took|remov)\w* (?:off )?(?:\w+ )?(?:shoes|socks)|keeps? (?:\w+ )?coat on|(?:won['’]?t|wouldn['’]?t|refus\w+ to|will not) take (?:off (?:\w+ )?(?:coat|hat|cap|jacket)|(?:\w+ )?(?:coat|hat|cap|jacket) off))/i,
+    cue: /\b(?:uniform\b(?! day)|blazer|hood(?:ie)?\b(?! up)|(?:keeps?|wears?|with) (?:\w+ )?hood|(?:tak|took|kick)\w* (?:\w+ ){0,4}(?:shoes|socks|clothes|jumper|tie) off|(?:tak|took|remov)\w* (?:off )?(?:\w+ )?(?:shoes|socks)|keeps? (?:\w+ )?coat on|(?:won['’]?t|wouldn['’]?t|refus\w+ to|will not) take (?:off (?:\w+ )?(?:coat|hat|cap|jacket)|(?:\w+ )?(?:coat|hat|cap|jacket) off)|take (?:his|her) (?:coat|hat|cap) off)/i,
     title: 'Clothes and comfort',
     framing:
       'Clothing can itch, squeeze or protect. What a student takes off or keeps on is often how they make the day bearable.',

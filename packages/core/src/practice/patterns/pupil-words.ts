@@ -45,7 +45,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
     next: 'This can mean too easy, too hard or no hope of it going well. Ask which is nearest.',
   },
   {
-    cue: /\b(?:can['’]?t do\b|too hard|don['’]?t (?:get|understand|know (?:what|how|where) to (?:write|start|begin|do(?! without)))|can['’]?t think of)/i,
+    cue: /\b(?:can['’]?t do\b|too hard|don['’]?t (?:get|understand|know (?:what|how|where) to (?:write|start|begin|do(?! without)))|can['’]?t think of|don['’]?t know what to put)/i,
     next: 'Skip the reassurance at first, and ask: “Show me the bit where it gets stuck.”',
   },
   {
@@ -57,7 +57,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
     next: 'Being watched seems to be the hard part. Ask whether anyone has been unkind, and offer a way that has no audience.',
   },
   {
-    cue: /\b(?:hates? me|(?:nobody|no one) likes|don['’]?t like me)/i,
+    cue: /\b(?:hates? me|(?:nobody|no one) (?:likes|passes|picks|plays|listens|wants)|don['’]?t like me)/i,
     next: 'Take the feeling seriously without arguing with it. Ask what happened to make it feel that way, and look into it.',
   },
   {
@@ -73,7 +73,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
     next: 'The standard is the student’s own, and it is painful to miss. Acknowledge that before saying that it looks fine.',
   },
   {
-    cue: /\b(?:telling me what|can['’]?t make me|leave me alone|go away|my (?:own )?way)/i,
+    cue: /\b(?:telling me what|can['’]?t make me|leave me alone|go away|(?:do it|have it) my (?:own )?way|do it (?:by )?myself)/i,
     next: 'This asks for some room and some say. Give both where you safely can, and ask later what would feel better.',
   },
   {
@@ -103,5 +103,9 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
   {
     cue: /\b(?:(?:feels?|it['’]s) (?:good|nice)|helps me)/i,
     next: 'The student is telling you that it meets a need. Keep what it gives them, and change only what is unsafe.',
+  },
+  {
+    cue: /\b(?:too (?:fast|quick)|(?:not enough|more) time|slow down)/i,
+    next: 'The pace is the problem that they name. Take away the clock for a week, and see what changes.',
   },
 ];

@@ -207,7 +207,7 @@ export const IN_THE_WORK: readonly Pattern[] = [
       'angry at being given easier work than her friends',
       'hates being taken out for intervention',
     ],
-    cue: /\b(?:(?:rejects?|refus\w+|won['’]?t (?:accept|have|take|use)) (?:\w+ ){0,2}(?:help|support|TA\b|aide|overlay|laptop|accommodations?|extra time|reading pen)|baby(?:ish)? (?:book|work)|babyish|(?:lower|easier|different|bottom) (?:\w+ )?(?:band|level|work|sheet|worksheet|set|group)\b|looks? (?:thick|dumb|different|stupid))/i,
+    cue: /\b(?:(?:rejects?|refus\w+|won['’]?t (?:accept|have|take|use)) (?:\w+ ){0,2}(?:help|support|TA\b|aide|overlay|laptop|accommodations?|extra time|reading pen)|baby(?:ish)? (?:book|work)|babyish|(?:lower|easier|different|bottom) (?:\w+ )?(?:band|level|work|sheet|worksheet|set|group)\b|looks? (?:thick|dumb|different|stupid)|when (?:s?he|they|the TA|I|anyone|an adult) (?:tr\w+ to )?helps?|do it (?:by )?myself)/i,
     title: 'When help feels exposing',
     framing:
       'Support that everyone can see can cost more than it gives. The student may be protecting their standing, and still want to learn.',

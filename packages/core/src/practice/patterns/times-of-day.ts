@@ -207,7 +207,7 @@ export const AT_TIMES_OF_DAY: readonly Pattern[] = [
       'pushed a child who was in his spot',
       'meltdown if he is not at the front of the line',
     ],
-    cue: /\b(?:(?:in|takes?|took|on) (?:his|her|their|my) (?:seat|spot|place|chair|space)\b(?<=(?:someone|anyone|child|pupil|student|who|another)[^.]{0,40})|(?:be|being|isn['’]?t|not|wasn['’]?t) (?:first|(?:at )?the front|line leader)|same (?:seat|chair|spot|place)|push\w* (?:to the front|in(?=[.,]|$))|unless (?:s?he) can sit)/i,
+    cue: /\b(?:(?:in|takes?|took|on) (?:his|her|their|my) (?:seat|spot|place|chair|space)\b(?<=(?:someone|anyone|child|pupil|student|who|another)[^.]{0,40})|(?:be|being|isn['’]?t|not|wasn['’]?t) (?:first|(?:at )?the front|line leader)|same (?:seat|chair|spot|place)|push\w* (?:to the front|in(?=[.,]|$))|unless (?:s?he) can sit|push\w* in (?:the )?(?:line|queue))/i,
     title: 'Needing a place to count on',
     framing:
       'A regular place can be what makes a crowded room predictable. Losing it may feel much bigger than it looks.',

@@ -23,7 +23,7 @@ export const TO_LET_GO: readonly Attempt[] = [
     next: 'Breaks are when the student recovers, so give them back in full, whatever has happened.',
   },
   {
-    cue: /\b(?:detention|sanction|consequence|punish|isolation|suspen|exclu|(?<!minute )warnings\b|zeros?\b|report card|referral|write-?ups?|names? on (?:the )?board|ban(?:s|ned|ning)?\b|confiscat|tak\w+ (?:\w+ ){0,3}away|remov\w+ (?:\w+ )?(?:access|privileges?)|privileges|making \w+ (?:clean|tidy|redo|stay|finish)|demerit|(?:tardy|late) (?:slip|mark)|on report|(?:red|yellow) cards?|(?:writ\w+|giv\w+) lines|tell\w* (?:\w+ )?off)/i,
+    cue: /\b(?:detention|sanction|consequence|punish|isolation|suspen|exclu|(?<!minute )warnings\b|zeros?\b|(?:to|at) (?:the )?back\b|report card|referral|write-?ups?|names? on (?:the )?board|ban(?:s|ned|ning)?\b|confiscat|tak\w+ (?:\w+ ){0,3}away|remov\w+ (?:\w+ )?(?:access|privileges?)|privileges|making \w+ (?:clean|tidy|redo|stay|finish)|demerit|(?:tardy|late) (?:slip|mark)|on report|(?:red|yellow) cards?|(?:writ\w+|giv\w+) lines|tell\w* (?:\w+ )?off)/i,
     next: 'Penalties leave the difficulty where it was. Set them aside for this pattern, and solve one problem together afterwards.',
   },
   {
@@ -69,7 +69,7 @@ export const TO_BUILD_ON: readonly Attempt[] = [
     next: 'Ask the student whether it helps, offer a choice of two, and have it out before it is needed.',
   },
   {
-    cue: /\b(?:remind|prompt|telling|told|asking|explain|reason|talk\w*|chats?|conversation|reassur|redirect|lesson\b|restorative)/i,
+    cue: /\b(?:remind|nag|prompt|telling|told|asking|explain|reason|talk\w*|chats?|conversation|reassur|redirect|lesson\b|restorative)/i,
     next: 'Words alone ask the student to do differently in the same conditions. Keep talks for hearing their view, and change the conditions first.',
   },
   {

@@ -218,8 +218,9 @@ export const WITH_OTHERS: readonly Pattern[] = [
       'furious when she is out in a game',
       'storms off when his team is behind',
       'cries if she does not come first',
+      'falls out over the rules of a playground game',
     ],
-    cue: /\b(?:los(?:es|ing|t|e)\b(?=[.,]|$| (?:at|and|to|s?he|in|(?:a|the|any|his|her) (?:\w+ )?(?:game|race|match|round|quiz)))|loser|(?:has|have|needs?|wants?) to win|(?:n['’]?t|not) win|cheat(?!\w* (?:on|in) (?:a |the )?(?:\w+ )?(?:test|quiz|exam))|(?:is|was|gets|got|being) (?:tagged|caught out|out in))/i,
+    cue: /\b(?:los(?:es|ing|t|e)\b(?=[.,]|$| (?:at|and|to|s?he|in|(?:a|the|any|his|her) (?:\w+ )?(?:game|race|match|round|quiz)))|loser|(?:has|have|needs?|wants?) to win|(?:n['’]?t|not) win|cheat(?!\w* (?:on|in) (?:a |the )?(?:\w+ )?(?:test|quiz|exam))|(?:is|was|gets|got|being) (?:tagged|caught out|out in)|(?:over|about) (?:the )?rules of)/i,
     title: 'Winning, losing and fairness',
     framing:
       'A strong sense of fairness and a clear picture of how things should go can make coming second feel like a real injury.',
@@ -671,7 +672,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
       'spits on the desk and rubs it',
       'pours water over himself at the sink',
     ],
-    cue: /\b(?:flood|smear|(?:play|pour|splash)\w* (?:with |in )?(?:the )?(?:water|taps?|glue|soap)|(?:draw|drew|scribbl|writ)\w* on (?:the |his |her )?(?:desk|table|wall|arm|hand)|graffiti|(?:tip|empt|dump)\w* (?:\w+ ){0,2}out|light switch|spit\w* on (?:the|his|her) (?:floor|desk|table)|(?:tip|pour|spill)\w* water|unravel|block\w* the (?:sinks?|toilets?))/i,
+    cue: /\b(?:flood|smear|(?:play|pour|splash)\w* (?:with |in )?(?:the )?(?:water|taps?|glue|soap)|(?:draw|drew|scribbl|writ)\w* on (?:the |his |her )?(?:desk|table|wall|arm|hand)|graffiti|(?:tips|tipping|empties|dumps) (?:\w+ ){0,2}out|light switch|spit\w* on (?:the|his|her) (?:floor|desk|table)|(?:tip|pour|spill)\w* water|unravel|block\w* the (?:sinks?|toilets?))/i,
     title: 'Hands that need to explore',
     framing:
       'Pouring, spreading and marking can be absorbing for the senses. The mess may be a side effect that the student has hardly noticed.',
@@ -767,7 +768,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
       'talks about Minecraft non-stop',
       'goes on about dinosaurs in every lesson',
     ],
-    cue: /\b(?:obsess|fixat|special interest|(?:talks?|talking|goes on|going on) (?:\w+ ){0,2}about(?! (?:it|this|that|how|being)\b)|one topic|(?:draws?|doodl\w+|reads?) (?:\w+ ){0,3}instead|doodl|only (?:wants to|will) (?:draw|talk|read|write|play)|everything (?:is )?about|into something about)/i,
+    cue: /\b(?:obsess|fixat|special interest|(?:talks?|talking|goes on|going on) (?:\w+ ){0,2}about(?! (?:it|this|that|how|being)\b)|one topic|(?:draws?|doodl\w+|reads?) (?:\w+ ){0,3}instead|doodl|only (?:wants to|will) (?:draw|talk|read|write|play)|everything (?:is )?about|into something about|(?:about|on) (?:minecraft|roblox|fortnite|pok[eé]mon|trains|dinosaurs))/i,
     title: 'A deep interest',
     framing: 'A deep interest brings joy, calm and expertise. Sharing it is often an offer of friendship.',
     messages: ['This is how I connect with you', 'This is where I feel sure of myself'],

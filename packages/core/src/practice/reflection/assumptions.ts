@@ -49,7 +49,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
       'This is a label for the student, where a camera would show only actions. “Could not, just then” may fit the same facts.',
   },
   {
-    cue: /\b(?:for no (?:\w+ )?reason|out of (?:nowhere|the blue)|over nothing|no trigger|unprovoked|without warning)/i,
+    cue: /\b(?:for no (?:\w+ )?reason|out of (?:nowhere|the blue)|over nothing|no trigger|unprovoked)/i,
     otherwise: 'No reason was visible from where you stood. There may have been a build-up that only the student felt.',
   },
   {

@@ -86,7 +86,7 @@ export const EVENTS: readonly Situation[] = [
     ...EVENT,
     id: 'performance',
     phrases: ['the school play', 'Christmas concert on stage', 'nativity performance with an audience'],
-    cue: /\b(?:concert|nativity|(?:school|class|christmas) (?:play|show)|perform|on stage|talent show|recital|musical\b)/i,
+    cue: /\b(?:concert|nativity|(?:school|class|christmas) (?:play|show)|perform|on stage|talent show|recital|musical\b|class assembly)/i,
     title: 'Being in a show',
     happens: [
       ['Before a show, people get ready and find their places.', 'Get ready', 'performing-arts'],

@@ -48,7 +48,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
     ...PEOPLE,
     id: 'joining',
     phrases: ['joining in a game', 'making friends', 'wants to play but is left out'],
-    cue: /\b(?:join(?:s|ing)? (?:in|a game|games)|mak\w+ friends|left out|to play with|ask\w* (?:\w+ ){0,2}to play|lonely)/i,
+    cue: /\b(?:join(?:s|ing)? (?:in|a game|games)|mak\w+ friends|left out|to play with|ask\w* (?:\w+ ){0,2}to play|lonely|no to play)/i,
     title: 'Joining in',
     happens: [
       ['Sometimes I see people doing something I like.', 'A game', 'soccer-ball'],

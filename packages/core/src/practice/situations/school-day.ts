@@ -133,7 +133,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
       'moving up a year group',
       'first day of a new grade',
     ],
-    cue: /\b(?:new (?:class(?:room)?|teacher)\b|next year['’]?s|mov\w+ (?:up|to year|into year|to \w+ grade)|(?:first day (?:of|in)|start\w*) (?:year \d|\w+ grade|grade \d))/i,
+    cue: /\b(?:new (?:class(?:room)?|teacher)\b|next year['’]?s|mov\w+ (?:up|to year|into year|to \w+ grade)|(?:first day (?:of|in)|start\w*) (?:year \d|\w+ grade|grade \d)|mov\w+ (?:up )?(?:in)?to y(?:r)? ?\d)/i,
     title: 'A new class or teacher',
     happens: [
       ['Classes and teachers sometimes change. This is going to happen for me.', 'Something new', 'teacher'],
@@ -213,7 +213,12 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'stopping',
-    phrases: ['stopping a favourite activity', 'time to come off the tablet', 'transition from play to work'],
+    phrases: [
+      'stopping a favourite activity',
+      'time to come off the tablet',
+      'transition from play to work',
+      'stopping play when the whistle goes',
+    ],
     cue: /\b(?:(?:stop|finish|end|leav|com)\w* (?:off )?(?:\w+ ){0,3}(?:ipad|tablet|computer|screen|activity|playing|lego)|tidy|transitions?\b)/i,
     title: 'When it is time to stop',
     happens: [
@@ -350,7 +355,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
     ...EVENT,
     id: 'pe',
     phrases: ['PE lesson in the hall', 'joining in with PE', 'gym class is noisy'],
-    cue: /\b(?:pe\b|p\.e\.|gym)/i,
+    cue: /\b(?:pe\b|p\.e\.|gym (?:class|lesson))/i,
     title: 'PE lessons',
     happens: [
       ['For PE, people usually wear different clothes.', 'PE clothes', 't-shirt'],

@@ -45,7 +45,7 @@ export const NAMED_ACTIVITIES: readonly (readonly [words: RegExp, picture: Pictu
   [/\b(?:free (?:time|play|choice)|choosing time|golden time|choice time|centers|centres)\b/i, 'puzzle-piece'],
   [/\b(?:french|spanish|german|languages)\b/i, 'speech-balloon'],
   [/\b(?:social studies|topic)\b/i, 'globe-showing-europe-africa'],
-  [/\b(?:worksheet|work|class activity)\b/i, 'pencil'],
+  [/\b(?:worksheet|work|class activity|(?<=then |back to )class)\b/i, 'pencil'],
   [/\b(?:bus|taxi)\b/i, 'bus'],
   [/\b(?:home ?time|dismissal|(?:go(?:es|ing)? )home)\b/i, 'house'],
 ];
@@ -100,6 +100,7 @@ export const NAMED_THINGS: typeof NAMED_ACTIVITIES = [
   [/\b(?:cushion)\b/i, 'chair'],
   [/\b(?:chew\w*)\b/i, 'mouth'],
   [/\b(?:capitals?|full stops?|punctuation)\b/i, 'input-latin-letters'],
+  [/\b(?:wet (?:play|break)|indoor recess)\b/i, 'cloud-with-rain'],
   [/\b(?:hungry)\b/i, 'red-apple'],
   [/\b(?:tired)\b/i, 'tired-face'],
   [/\b(?:too (?:loud|noisy))\b/i, 'speaker-high-volume'],

@@ -55,8 +55,8 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
     alternatives: [
       [
-        'Three boxes',
-        'Split “{first}” into three small parts, with a box to tick for each and “{second}” drawn at the end.',
+        'Three-card strip',
+        'If two cards raise the question “and then?”, add a third after “{second}” that shows what comes later.',
       ],
       [
         'Silent timer',

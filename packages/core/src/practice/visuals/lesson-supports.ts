@@ -558,4 +558,24 @@ export const LESSON_SUPPORTS: readonly Support[] = [
     ],
     tip: 'Give the student the same marked place every time, with room around it.',
   },
+  {
+    ...SEQUENCE,
+    id: 'art-clear-up',
+    phrases: [
+      'forgets the order for clearing up in art',
+      'tidying up after painting',
+      'does not know how to clean up paints',
+    ],
+    cue: /\b(?:(?:clear|clean|tidy)\w*[- ]?(?:up|away)[^.]{0,15}(?:art|paint))/i,
+    name: 'Art clear-up strip',
+    why: '“Clear up” is several jobs. The strip names each one and shows where they end.',
+    cards: [
+      ['Work to dry', 'framed-picture'],
+      ['Wash brushes', 'paintbrush'],
+      ['Materials away', 'artist-palette'],
+      ['Wipe table', 'sponge'],
+      ['Wash hands', 'wash-hands'],
+    ],
+    tip: 'Let the student start before the rush for the sink.',
+  },
 ];

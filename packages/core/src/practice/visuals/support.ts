@@ -1,5 +1,6 @@
 import type { Entry } from '../entry';
 import type { PicturedLine } from '../situations/situation';
+import type { Format } from './formats';
 
 export type Need = 'sequence' | 'time' | 'choice' | 'change' | 'asking';
 
@@ -12,6 +13,8 @@ export interface Support extends Entry {
   why: string;
   cards: readonly PicturedLine[];
   tip: string;
+  /** In place of its format's. */
+  alternatives?: Format['alternatives'];
 }
 
 export const SEQUENCE = { need: 'sequence', udl: '6.3', lenses: ['executive function'] } as const;

@@ -23,6 +23,16 @@ export const SUPPORTS: readonly Support[] = [
       ['I am fine', 'thumbs-up'],
     ],
     tip: 'Keep the cards flat on the desk, and offer a set to the whole class so that nobody stands out.',
+    alternatives: [
+      [
+        'Two-sided card',
+        'Use one card that the student flips on the desk: “I am fine” on one side and “Help me start” on the other.',
+      ],
+      [
+        'Private signal',
+        'Agree something that nobody else would notice, such as a ruler laid across the page, and come over as if by chance.',
+      ],
+    ],
   },
   {
     ...ASKING,
@@ -39,6 +49,13 @@ export const SUPPORTS: readonly Support[] = [
       ['I am ready', 'thumbs-up'],
     ],
     tip: 'Agree where the break happens, and walk there together once while all is calm.',
+    alternatives: [
+      ['Exit token', 'Give the student one small object to leave on your desk as they go to the agreed place.'],
+      [
+        'Breaks on the timetable',
+        'If asking is out of reach in the moment, draw fixed breaks onto the day’s timetable as well.',
+      ],
+    ],
   },
   {
     ...ASKING,
@@ -77,6 +94,10 @@ export const SUPPORTS: readonly Support[] = [
       ['Somewhere else hurts', 'adhesive-bandage'],
     ],
     tip: 'Point to the cards during small, obvious bumps, so that they are familiar when it matters. Always follow up with first aid.',
+    alternatives: [
+      ['Body outline', 'Let the student point to the place on a front and back drawing of a body.'],
+      ['How big is it?', 'Add three circles, small, medium and large, for showing how much it hurts.'],
+    ],
   },
   {
     ...ASKING,
@@ -97,7 +118,14 @@ export const SUPPORTS: readonly Support[] = [
       ['Tired', 'tired-face'],
       ['Not sure', 'person-shrugging'],
     ],
-    tip: 'Keep it private, and follow any answer with “Company, space or help?”',
+    tip: 'Keep the cards where only you and the student see them, and follow any answer with “Company, space or help?”',
+    alternatives: [
+      [
+        'Body outline',
+        'If feeling words mean little, let the student mark where something feels different on a drawing of a body.',
+      ],
+      ['Energy battery', 'Ask for a level in place of a feeling: the student colours how full their battery is.'],
+    ],
   },
   {
     ...ASKING,
@@ -252,6 +280,13 @@ export const SUPPORTS: readonly Support[] = [
       ['Squeeze something', 'teddy-bear'],
     ],
     tip: 'Try each option on a good day, and keep only those that the student says help.',
+    alternatives: [
+      ['Real things in a box', 'Keep the objects themselves in one box, so that choosing is only reaching.'],
+      [
+        'One agreed plan',
+        'If any choice is too much at the time, have the student pick one card beforehand, and show only that.',
+      ],
+    ],
   },
   {
     ...CHOICE,
@@ -268,6 +303,13 @@ export const SUPPORTS: readonly Support[] = [
       ['Sit on a chair', 'chair'],
     ],
     tip: 'Agree where each one can happen, so that the student can use it without asking.',
+    alternatives: [
+      [
+        'Marked zones',
+        'Tape out a standing spot and a short pacing lane, each with its picture, to use without asking.',
+      ],
+      ['Movement on the timetable', 'Draw a movement job onto the timetable before each long listening time.'],
+    ],
   },
   {
     ...CHOICE,
@@ -283,6 +325,10 @@ export const SUPPORTS: readonly Support[] = [
       ['Read it too', 'page-facing-up'],
     ],
     tip: 'Check understanding by asking for the first step.',
+    alternatives: [
+      ['“About me” card', 'Help the student make a card for other adults: “I listen best when I look away or move.”'],
+      ['Steps in view', 'Leave the key points drawn or written, so that listening is not the only way in.'],
+    ],
   },
   {
     ...CHOICE,
@@ -395,6 +441,10 @@ export const SUPPORTS: readonly Support[] = [
       ['Swap', 'repeat-button'],
     ],
     tip: 'Use a sand timer for each turn, and keep the first turns very short.',
+    alternatives: [
+      ['Name list', 'Put names or photos in turn order, with a peg that moves down the list.'],
+      ['Sand timer', 'Stand a timer where everyone can see it, and let whoever is waiting turn it over.'],
+    ],
   },
   {
     ...TIME,
@@ -410,6 +460,16 @@ export const SUPPORTS: readonly Support[] = [
       ['Finished for now', 'chequered-flag'],
     ],
     tip: 'Let the student move the peg and do the putting away, and show when the activity comes back.',
+    alternatives: [
+      [
+        'Disc timer',
+        'Use a silent timer whose coloured part shrinks. The student starts it, and agrees the stopping point first.',
+      ],
+      [
+        '“Saved for later” spot',
+        'Mark a shelf or card where the activity waits, with a picture of when it comes back.',
+      ],
+    ],
   },
   {
     ...TIME,

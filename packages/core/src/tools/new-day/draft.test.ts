@@ -75,3 +75,32 @@ test('an outburst at an ending is also read as being pulled away from something'
   });
   expect(texts('Communicating').join(' ')).toMatch(/Give notice[^]*I’m not finished/);
 });
+
+test('what sets it off leads the plan, and safety leads the moment', async () => {
+  const { doc, texts } = await run(newDay, { pattern: 'He hits other children when he loses a game' });
+  expect(doc.title).toMatch(/losing/);
+  expect(texts('In the moment')[0]).toMatch(/^Move other people out of reach/);
+});
+
+test('another person’s temper is not the pupil’s', async () => {
+  const { all } = await run(newDay, { pattern: 'She forgets her equipment. The driver gets angry.' });
+  expect(all).not.toMatch(/drop the demand/);
+});
+
+test('what helped is kept, and what did not is not built on', async () => {
+  const { texts } = await run(newDay, { pattern: 'He calls out', tried: 'Whiteboard helped. Timer didn’t work.' });
+  const advice = texts('Staff approach');
+  expect(advice.find((line) => line.includes('Whiteboard helped'))).toMatch(/best lead/);
+  expect(advice.find((line) => line.includes('Timer'))).toMatch(/may not reach its cause/);
+});
+
+test('a general plan is built round the teacher’s words', async () => {
+  const { all } = await run(newDay, { pattern: 'Folds his zorble when the quill arrives' });
+  expect(all).toContain('It happens “when the quill arrives”');
+  expect(all).toContain('I’ve noticed that you fold your zorble');
+});
+
+test('the script promises only a plan', async () => {
+  const { texts } = await run(newDay, newDay.example);
+  expect(texts('Script').filter((line) => line.startsWith('An adult will'))).toEqual([]);
+});

@@ -50,3 +50,25 @@ test('the reason behind what was said is not listed as seen', async () => {
   const { texts } = await run(reflectiveLens, { happened: 'I told him to wait since he was probably faking.' });
   expect(texts('What I saw')).toEqual(['“I told him to wait”']);
 });
+
+test.each([
+  ['She was humming. I moved her desk to the back.', 'I’m sorry that I moved your desk to the back'],
+  ['He was slow. I told him he wasn’t going to finish.', "I told you you weren't going to finish"],
+])('the apology is in the teacher’s own words, turned to face the student: %s', async (happened, words) => {
+  expect((await run(reflectiveLens, { happened })).texts('Repair')[0]).toContain(words);
+});
+
+test('an apology that could be about someone else keeps to fixed words', async () => {
+  const { texts } = await run(reflectiveLens, { happened: 'He was slow. I told him that they had all left.' });
+  expect(texts('Repair')[0]).not.toMatch(/had all left/);
+});
+
+test('a part of a word is no cue', async () => {
+  const { all } = await run(reflectiveLens, { happened: 'He argued. I told him to stop and changed his seat.' });
+  expect(all).not.toMatch(/to eat/);
+});
+
+test('a moment that went well needs no apology', async () => {
+  const { texts } = await run(reflectiveLens, { happened: 'It went well today. I waited and he joined in.' });
+  expect(texts('Repair').join(' ')).toMatch(/Nothing needs mending/);
+});

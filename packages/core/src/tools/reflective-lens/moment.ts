@@ -14,6 +14,8 @@ import { actionsIn, isAimedAtPupil } from './actions';
 import { sortAccount, type SortedAccount } from './sort';
 
 const BEFORE_I = /^(?:\S+ ){1,6}?(?=I\b)/i;
+// With nobody else named yet, a note that opens this way is the writer speaking.
+const OPENS_WITH_SAID = /^(?:said|asked|told|shouted|snapped)\b/i;
 const WHEN_I = /\b(?:when|after|while|until) (I .+)/;
 const VERDICT =
   /(?<=\bI (?:\w+ ){0,8})(?:told \w+|said) (?:that )?(?:if )?(?:s?he|they|you|nobody|no one) (?:was|were|are|is|would|will|can|needs?)\b.*/i;
@@ -37,7 +39,7 @@ export interface Moment extends Patterns {
 }
 
 function findResponses(own: string[], happened: string): OwnResponse[] {
-  return RESPONSES.flatMap((response) => {
+  const found = RESPONSES.flatMap((response) => {
     const direct = own.find((clause) => cueIn(response.cue, clause.replace(BEFORE_I, '')));
     // Some cues span a request and the answer to it.
     const span = response.cue.exec(happened)?.[0];
@@ -45,6 +47,8 @@ function findResponses(own: string[], happened: string): OwnResponse[] {
     const words = direct ?? (answer?.startsWith('I ') ? own.find((clause) => clause.includes(answer)) : undefined);
     return words ? [{ ...response, words }] : [];
   });
+  // Taking a fidget is taking a support, and need not be answered again as taking a thing.
+  return found.filter(({ words }, at) => !found.slice(0, at).some((other) => other.decisive && other.words === words));
 }
 
 function findAct(own: string[], [response]: OwnResponse[]): Moment['act'] {
@@ -57,11 +61,13 @@ function findAct(own: string[], [response]: OwnResponse[]): Moment['act'] {
 export async function readMoment(happened: string, before: string, kit: Kit): Promise<Moment> {
   const account = sortAccount(happened);
   const own = clausesOf(happened)
-    .flatMap((clause) => (isAboutWriter(clause) ? clause : (WHEN_I.exec(clause)?.[1] ?? [])))
+    .flatMap((clause, at) =>
+      isAboutWriter(clause) || (at === 0 && OPENS_WITH_SAID.test(clause)) ? clause : (WHEN_I.exec(clause)?.[1] ?? []),
+    )
     .filter((clause) => !isWish(clause));
   // Only what was seen counts as evidence, or the plan would follow the assumption.
   const evidence = account.seen.map((words) => words.replace(VERDICT, ''));
-  const theirs = evidence.flatMap(pupilClauses);
+  const theirs = evidence.flatMap(pupilClauses).filter((clause) => !own.includes(clause));
   const concern = findConcern(`${happened}\n${before}`);
   const other = concern ? undefined : OTHER_MOMENTS.find(({ cue }) => cue.test(happened));
   if (other)

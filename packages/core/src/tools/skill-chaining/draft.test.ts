@@ -73,3 +73,11 @@ test.each(['Jacking up a tractor', 'Fuelling a strimmer', 'Opening a gas valve']
     expect(notes).toMatch(/general outline[^]*one step a line/);
   },
 );
+
+test.each([
+  ['Changing for swimming', /^Changing for swimming/],
+  ['Subtracting fractions', /^Subtracting fractions/],
+  ['Taking off a helmet', /^Taking off a helmet/],
+])('“%s” is not given the steps of its opposite or its neighbour', async (skill, title) => {
+  expect((await run(skillChaining, { skill, direction: 'forward' })).doc.title).toMatch(title);
+});

@@ -83,3 +83,24 @@ test.each([
   expect(doc.title).toBe(SITUATIONS.find(({ id }) => id === 'waiting').title);
   expect(notes.match(/not used as something to earn or lose/g)).toHaveLength(1);
 });
+
+test('choices go under what I can do, and adults who are there under who can help', async () => {
+  const { texts } = await run(socialScript, {
+    situation: 'A supply teacher',
+    facts: 'Mrs Ray is away. Mr Ode is teaching. She can sit by the door.',
+  });
+  expect(texts('What I can do')).toContain('I can sit by the door.');
+  expect(texts('Who can help')).toContain('I can go to Mr Ode or any adult I trust.');
+});
+
+test('a pet or a newcomer is never turned into the pupil', async () => {
+  const pet = await run(socialScript, { situation: 'The rabbit has died', facts: 'Snowy died on Sunday. He was old.' });
+  expect(pet.texts('What happens')).toContain('He was old.');
+  const boy = await run(socialScript, { situation: 'A new pupil', facts: 'His name is Ola. He will sit by the door.' });
+  expect(boy.texts('What happens')).toContain('He will sit by the door.');
+});
+
+test('something called off is not described as if it were happening', async () => {
+  const { doc } = await run(socialScript, { situation: 'The swimming lesson is cancelled' });
+  expect(doc.title).toBe('When the plan changes');
+});

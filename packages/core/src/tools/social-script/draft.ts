@@ -66,7 +66,10 @@ const plan: Drafter<typeof socialScript> = async (inputs, kit) => {
   const line = (text: string, picture: PictureId): Draft => ({ text, picture, fixed: safety !== undefined });
 
   // An account of getting on with people is usually about the pupil's behaviour, so it stays out of their script.
-  const plans = opening.filter((text) => !situation.lenses.includes('social') || !/^(?:This is about|I)\b/.test(text));
+  const plans = opening.filter(
+    (text) =>
+      !situation.lenses.includes('social') || !(facts.length > 0 ? /^I\b/ : /^(?:This is about|I)\b/).test(text),
+  );
   const isNews = (text: string) => facts.length > 0 || !says(`This is about ${situation.title}`, text);
   const options = safety ? [] : facts.filter(isAnOption);
   const reasons = safety ? [] : facts.filter((fact) => isAReason(fact) && !isAnOption(fact));
@@ -84,7 +87,7 @@ const plan: Drafter<typeof socialScript> = async (inputs, kit) => {
     ? [...known.filter(isWhen), ...general, ...known.filter((fact) => !isWhen(fact))]
     : /^(?:Sometimes|On some|Some people|Many|Most|Every|People|In class)\b/.test(general[0]?.text ?? '') &&
         !situation.inOrder &&
-        !told[0]?.startsWith('This is about')
+        !known.some(isWhen)
       ? [...general, ...known]
       : [...known.filter(({ text }) => !comesLast(text)), ...general, ...known.filter(({ text }) => comesLast(text))];
   const why = [...reasons, ...(found || reasons.length === 0 ? [situation.why] : [])].map((text) =>

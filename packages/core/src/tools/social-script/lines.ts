@@ -35,7 +35,7 @@ export function usualLines({ happens, inOrder, title }: Situation, own: readonly
   }
   const isNeeded = (index: number) => POINTS_BACK.test(happens[index + 1]?.[0] ?? '');
   const onlyIntroduces = (text: string) =>
-    own.length > 0 && /^(?:Sometimes (?:an?|the|there)|I am|I have)\b/.test(text);
+    own.length > 0 && /^(?:Sometimes (?:an?|the|there|I see)|Classes and|I am|I have)\b/.test(text);
   return happens.filter(
     ([text], index) => isNeeded(index) || !(covers(own, text, title) || (index === 0 && onlyIntroduces(text))),
   );

@@ -12,7 +12,7 @@ const SPAN = String.raw`(\d{1,2}(?:[.:]\d\d)?(?: ?[ap]m)?) ?[-–] ?(\d{1,2}(?:[
 const PLACE = String.raw`(?:in|at|on|with|by|for(?= about| \d| a | two| three)|after|before|during|outside|inside|from|until|near|next to)`;
 const WHEN = String.raw`(?:${DATE}|${CLOCK}|tomorrow|today|sometime|next \w+|this \w+|every \w+)`;
 /** Things and people that take "the", as the subject of a note. */
-const COUNTED = String.raw`(?:(?:first|last|new|fire|whole|school|main|head|midday|supply|cover|swimming|quiet|lunch|class|usual|bus|changing) ){0,2}(?:alarm|bell|visit|visitor|day|coach|bus|minibus|taxi|train|trip|journey|ride|walk|pool|hall|room|test|exam|teacher|nurse|dentist|doctor|lesson|show|play|party|appointment|photographer|needle|injection|flight|funeral|drill|toilets?|classroom|house|performance|race|match|instructor|driver|supervisor|audience|baby|laptop|lights|session|meeting|venue|cage|dog|timetable|office|library|door|gate|music|water|guide|leader|manager|therapist|principal|sub|substitute|disco|concert|club|uniform|ceremony|film|queue|line|TA|aide|signal|siren|supply|route|cost|theme|topic|plan|tank|pet|venue|dress code|price|group|seat|head|builders|meeting (?:point|place)|assembly point)`;
+const COUNTED = String.raw`(?:(?:first|last|new|fire|whole|school|main|head|midday|supply|cover|swimming|quiet|lunch|class|usual|bus|changing) ){0,2}(?:alarm|bell|visit|visitor|day|coach|bus|minibus|taxi|train|trip|journey|ride|walk|pool|hall|room|test|exam|teacher|nurse|dentist|doctor|lesson|show|play|party|appointment|photographer|needle|injection|flight|funeral|drill|toilets?|classroom|house|performance|race|match|instructor|driver|supervisor|audience|baby|laptop|lights|session|meeting|venue|cage|dog|timetable|office|library|door|gate|music|water|guide|leader|manager|therapist|principal|sub|substitute|disco|concert|club|uniform|ceremony|film|queue|line|TA|aide|signal|siren|band|whistle|school(?<=whole school)|supply|route|cost|theme|topic|plan|tank|pet|venue|dress code|price|group|seat|head|builders|meeting (?:point|place)|assembly point)`;
 const EVENTS = String.raw`(?:lunch|dinner|breakfast|snack|break|recess|tea|assembly|registration|pick[- ]?up|drop[- ]?off|bedtime|home time|PE)`;
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 const NO_NOUN =
@@ -22,13 +22,15 @@ const LONGEST_NOTE = 9;
 
 const pattern = (source: string) => new RegExp(source, 'i');
 const OPENS_WITH_NAME = new RegExp(
-  String.raw`^(?:(?!\w+ing )[A-Z]\w+[ -][A-Z\d]|(?:M(?:rs?|s|iss)|Dr|Mum|Mom|Dad|Christmas|Easter|Diwali|Eid|Halloween|Lego|Minecraft|English|French|Spanish|\w+day)\b)`,
+  String.raw`^(?:(?!\w+ing |New |First |Class |School )[A-Z]\w+[ -][A-Z\d]|(?:M(?:rs?|s|iss)|Dr|Mum|Mom|Dad|Christmas|Easter|Diwali|Eid|Halloween|Lego|Minecraft|English|French|Spanish|\w+day)\b)`,
 );
 export const asPhrase = (line: string): string => (OPENS_WITH_NAME.test(line) ? line : uncapitalise(line));
 
+export const withApostrophes = (text: string): string =>
+  text.replace(/\b(do|does|did|is|are|was|has|have|wo|ca)nt\b/gi, '$1n’t').replace(/\b(s?he|there|that)s\b/gi, '$1’s');
+
 const spelledOut = (note: string) =>
   note
-    .replace(/\b(do|does|did|is|are|was|has|have|wo|ca)nt\b/g, '$1n’t')
     .replace(/(\d) ?mins?\b/g, '$1 minutes')
     .replace(/(\d) ?hrs?\b/g, (_, digit: string) => `${digit} ${digit === '1' ? 'hour' : 'hours'}`)
     .replace(/\b(?:mon|tues?|weds?|thur?s?|fri)\b/gi, (short) =>
@@ -51,6 +53,23 @@ const spelledOut = (note: string) =>
     )
     .replace(/\b(front|back|end) of (?=coach|bus|line|row|room|class|hall|queue)/g, '$1 of the ')
     .replace(/\bipad/gi, 'iPad')
+    .replace(/\b(comes|is|back|go|goes|leave|leaves|starts|visits) (?=[A-Z]\w+day\b(?! to))/g, '$1 on ')
+    .replace(new RegExp(String.raw`(?<=\d(?:st|nd|rd|th)? |\bin )${MONTH}\b`, 'gi'), capitalise)
+    .replace(
+      /(?<=^|called |teacher |with |is )miss (\p{Ll})(?=\p{L}+$)/iu,
+      (_, initial: string) => `Miss ${initial.toUpperCase()}`,
+    )
+    .replace(/\byr? ?(\d{1,2})\b/gi, 'Year $1')
+    .replace(/\b(?:sats|gcses?|pe|ta|hpv)\b/gi, (short) => short.toUpperCase().replace(/(?<=SAT|GCSE)S/, 's'))
+    .replace(
+      /\b(to|at|do|does) (?=(?:seaside|beach|zoo|farm|park|museum|castle|dentist|doctor|cinema|theatre|aquarium|pool|library|school run)\b)/g,
+      '$1 the ',
+    )
+    .replace(/\bhaving baby\b/, 'having a baby')
+    .replace(/(?<=seaside|beach|zoo|farm|museum|trip|visit|drill|party|test|teacher|them|\d) (?=[A-Z]\w+day$)/, ' on ')
+    .replace(/\bwk\b/g, 'week')
+    .replace(/(?<=day) [ap]m\b/, (half) => (half === ' am' ? ' morning' : ' afternoon'))
+    .replace(new RegExp(String.raw`\b(starts|ends|finishes|leaves?) (?=${CLOCK})`, 'i'), '$1 at ')
     .replace(/ [+&] /g, ' and ')
     .replace(/\bw\/ ?/g, 'with ')
     .replace(/\bapprox\.? /g, 'about ')
@@ -72,7 +91,7 @@ const opensWithTheirVerb = (note: string) => {
     ) ||
     (plainVerb(word) !== word &&
       isEverydayVerb(plainVerb(word)) &&
-      /^\w+ (?:a|an|the|his|her|my|to|with|\w+s \w+)\b/i.test(note))
+      /^\w+ (?:a|an|the|his|her|my|to|with|it|them|\w+s \w+)\b/i.test(note))
   );
 };
 
@@ -89,9 +108,20 @@ type Rule = readonly [test: RegExp | ((note: string) => boolean), write: (note: 
 /** For notes that lack a subject, whatever else they have. */
 const WITHOUT_SUBJECT: readonly Rule[] = [
   [
-    pattern(String.raw`^${COUNTED} (?:is|are|will|has|have|might|may|can|gets?|go|\w+s (?!of\b))`),
+    pattern(
+      String.raw`^${COUNTED} (?:is|are|will|has|have|might|may|can|gets?|go|\w+s (?!of\b)|(?:plays|attends|rings|goes|comes)$)`,
+    ),
     (note) => `The ${uncapitalise(note)}`,
   ],
+  [
+    /^(?:new |form |class )?(?:teacher|tutor|TA|driver|leader|sub|supply) (?=M(?:rs?|s|iss)\b\.? \w+$)/i,
+    (note) => `The ${uncapitalise(note).replace(/ (?=M(?:rs?|s|iss)\b)/, ' is ')}`,
+  ],
+  [
+    /^(?:coach|bus|train|walk|journey|drive) (?:about )?\d+ (?:minute|hour)s?$/i,
+    (note) => `The ${uncapitalise(note).replace(' ', ' takes ')}`,
+  ],
+  [/^(?:visit|test|talk|tour) (?:on|at|in) /i, (note) => `There is a ${uncapitalise(note)}`],
   [/^class (?:is|will|has)\b/i, (note) => `My ${uncapitalise(note)}`],
   [lacksThe, (note) => `The ${uncapitalise(note)}`],
   [SAID_OF_AN_EVENT, (note) => `It ${uncapitalise(note).replace(pattern(`^\\w+ (?=${DATE})`), '$&on ')}`],
@@ -103,7 +133,7 @@ const WITHOUT_SUBJECT: readonly Rule[] = [
     /^(?:might|may|will|could) be (?:an? |some |lots )?\w+$/i,
     (note) => `${/(?:y|loud|hot|cold|dark|wet|bright|ed)$/.test(note) ? 'It' : 'There'} ${uncapitalise(note)}`,
   ],
-  [/^(?:can|may|will) (?!\d)/i, (note) => `I ${uncapitalise(note)}`],
+  [/^(?:can|may|will|(?:don['’]t|do not) (?:have|need) to) (?!\d)/i, (note) => `I ${uncapitalise(note)}`],
   [/^(?:allowed|able) to /i, (note) => `I am ${uncapitalise(note)}`],
   [opensWithTheirVerb, (note) => `I ${note.replace(/^\S+/, plainVerb)}`],
   [opensWithOrder, (note) => `I ${uncapitalise(note)}`],
@@ -156,12 +186,22 @@ const WITHOUT_VERB: readonly Rule[] = [
     pattern(
       String.raw`^(?:hospital|clinic|church|library|hall|gym|office|park|pool|theatre|museum|leisure centre|(?:main|sports) hall)(?: ${PLACE} |$)`,
     ),
-    (note) => `It is at the ${uncapitalise(note)}`,
+    (note) => `It is ${/^(?:\w+ )?(?:hall|gym|office)/i.test(note) ? 'in' : 'at'} the ${uncapitalise(note)}`,
   ],
   [
     /^(?:locker|seat|bus|table|peg) (?:number )?\d+$/i,
     (note) => `My ${uncapitalise(note).replace(/(?:number )?(?=\d+$)/, 'number is ')}`,
   ],
+  [
+    /^\w+(?: \w+)? (?:not (?:yet )?(?:confirmed|known|decided)(?: yet)?|tb[cad]|unknown)$/i,
+    (note) => `We do not know about the ${uncapitalise(note.replace(/ (?:not|tb[cad]|unknown)\b.*/i, ''))} yet`,
+  ],
+  [/^(?:called|named) \S/i, (note) => `The name is ${capitalise(note.replace(/^\w+ /, ''))}`],
+  [
+    /^(?:very|quite|really|a bit) \w+$|^up the \w+$/i,
+    (note) => `It ${/^up/i.test(note) ? 'goes' : 'is'} ${uncapitalise(note)}`,
+  ],
+  [/^new \w+ (?:in|from|after|next) /i, (note) => `There will be a ${uncapitalise(note)}`],
   [/^room \w+$/i, (note) => `It is in ${note}`],
   [
     /^(?:\w+[ -]){1,2}only\b/i,
@@ -169,7 +209,7 @@ const WITHOUT_VERB: readonly Rule[] = [
   ],
   [/^packed lunch(?:es)?$/i, () => 'I will have a packed lunch'],
   [
-    /^(?:\w+ ){1,5}(?:allowed|provided|optional|available|welcome|included)$/i,
+    /^(?:\w+ ){1,5}(?:allowed|needed|invited|required|provided|optional|available|welcome|included)$/i,
     (note) =>
       note.replace(
         /(\w+) (\w+)$/,
@@ -204,7 +244,9 @@ function splitAtCommas(line: string): string[] {
   const isOneSentence =
     /^(?:if|when|after|before|on|at|in|first|then|afterwards|sometimes|usually)\b/i.test(line) &&
     hasFiniteVerb(pieces[1] ?? '');
-  if (isOneSentence || pieces.some((piece) => wordsOf(piece).length > LONGEST_NOTE)) return [line];
+  // A lone word such as "small" means nothing away from its neighbours.
+  const hasLoneWord = pieces.length > 1 && !pieces[0]!.includes(' ') && !asSentence(pieces[0]!);
+  if (isOneSentence || hasLoneWord || pieces.some((piece) => wordsOf(piece).length > LONGEST_NOTE)) return [line];
   return pieces.reduce<string[]>((notes, piece) => {
     const last = notes[notes.length - 1];
     const bare = piece.replace(/^(?:and|then) /, '');
@@ -226,7 +268,7 @@ function splitAtCommas(line: string): string[] {
 
 /** Each separate fact, as typed. */
 export const notesIn = (text: string): string[] =>
-  sentencesOf(text)
+  sentencesOf(withApostrophes(text).replace(/(\d) ?mins?\./g, '$1 minutes.'))
     .flatMap((sentence) =>
       withoutFullStop(oneLine(sentence).replace(/^(?:[-*•]|\d{1,2}[.)] ) ?/, '')).split(/; | [-–] (?!\d)/),
     )

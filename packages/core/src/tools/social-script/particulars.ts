@@ -5,7 +5,7 @@ import { hasFiniteVerb } from '../../account/grammar';
 import { isEasyToRead } from '../../safety/reading';
 import { sentencesOf } from '../../text/sentences';
 import { capitalise, listOf, oneLine, withoutFullStop, wordsOf } from '../../text/words';
-import { asNote, asSentence, notesIn } from './notes';
+import { asNote, asSentence, notesIn, withApostrophes } from './notes';
 import { isFitForSafetyScript, isFitForScript } from './screen';
 
 type Voice = (sentence: string) => string;
@@ -19,7 +19,7 @@ const FOR_THE_WRITER =
 const SOMETHING_I_DO =
   /^(?:going|moving|starting|visiting|returning|having|getting|giving|taking|staying|joining|coming) (?:up |back )?(?:to|a|an|the|my|part|secondary|high|middle|year)\b/i;
 const ABOUT_THE_PUPIL =
-  /\b(?:for|with) (?:an? |my )?(?:autistic|y(?:ear ?)?\d+|\d+[- ]?(?:year|yo|th))\b.*|\s*\((?:age|y|\d)[^)]*\)/i;
+  /\b(?:for|with) (?:an? |my )?(?:autistic|y(?:ear ?)?\d+|\d+[- ]?(?:year|yo|th))\b.*|\s*\((?:age|y|\d)[^)]*\)|(?<! to| into| in| of| starting),? y(?:r|ear)? ?\d+$/i;
 const AN_ORDER =
   /^(?:sit|stand|go|leave|bring|wear|hold|take|use|arrive|stay|have|keep) (?:near|by|next|at|in|on|with|to|an?|the|his|her|my|first|last|early|breaks)\b/i;
 const AN_ADULT = /\b(?:M(?:rs?|s|iss|x)|Dr|Coach|Nurse)\.? \p{Lu}[\p{L}-]*/gu;
@@ -57,7 +57,7 @@ function factLines(facts: string[], voice: Voice): string[] {
 
 /** What the situation itself says will happen. */
 function openingOf(situation: string, voice: Voice): string[] {
-  const [first = '', ...later] = sentencesOf(situation)
+  const [first = '', ...later] = sentencesOf(withApostrophes(situation))
     .flatMap((sentence) => withoutFullStop(oneLine(sentence).replace(ABOUT_THE_PUPIL, '')).split(/; | [-–] /))
     .flatMap(keepable);
   const plan = (sentence: string) => {
@@ -66,7 +66,7 @@ function openingOf(situation: string, voice: Voice): string[] {
     return line && hasFiniteVerb(sentence) && A_PLAN.test(line) ? [`${soften(line)}.`] : [];
   };
   const isFit = (sentence: string) => isFitForScript(sentence) && !FOR_THE_WRITER.test(sentence);
-  const [topic = '', ...asides] = first.split(/,(?: and)? (?=(?:\w+ ){1,2}(?:is|will|has|have)\b|s?he['’]s)/);
+  const [topic = '', ...asides] = first.split(/,(?: and)? (?=(?:\w+ ){1,2}(?:is|will|has|have)\b|s?he\b)/);
   const isTopic =
     !hasFiniteVerb(topic) ||
     (/^\w{3,}ing (?:to|a|an|the|his|her|in|on|up|with|for)\b/i.test(topic) && !/\b(?:is|are|was)\b/.test(topic));

@@ -21,11 +21,12 @@ function inPlaceOf(request: string): string {
   return /\b(?:eyes?|hands|listen\w*|sit\w*)\b/i.test(request) ? '“How I listen” choice board' : 'Feelings check-in';
 }
 
-const boardOf = ({ need, format, name, why, tip, cards }: Support): Board => ({
+const boardOf = ({ need, format, name, why, tip, alternatives, cards }: Support): Board => ({
   format: format ?? need,
   name,
   why,
   tip,
+  alternatives,
   cards: fromLines(cards),
   origin: 'library',
 });
@@ -50,7 +51,7 @@ const NEED_CUES: readonly (readonly [Need, RegExp])[] = [
   ['asking', /\b(?:ask(?:ing)? for|request\w*|tell (?:us|me|staff|teachers?|adults?)|to say|communicat\w+)\b/i],
   [
     'time',
-    /\b(?:how (?:long|much (?:time|longer))|timer|countdown|time (?:is )?left|runs? out of time|\d+ ?min\w*|(?:if|when) it['’]?s (?:finished|over))\b/i,
+    /\b(?:how (?:long|much (?:time|longer))|timer|countdown|time (?:is )?left|runs? out of time|asking when|asks when|\d+ ?min\w*|(?:if|when) it['’]?s (?:finished|over))\b/i,
   ],
   ['sequence', /\b(?:what to do next|routine|steps|what order)\b/i],
 ];

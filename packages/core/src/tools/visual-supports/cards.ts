@@ -4,7 +4,7 @@ import { PICTURE_IDS } from '../../pictures/catalogue';
 import { choosePicture, choosePictureByWords } from '../../pictures/choose';
 import type { PicturedLine } from '../../practice/situations/situation';
 import { NAMED_ACTIVITIES, NAMED_THINGS } from '../../practice/visuals/activities';
-import type { FormatId } from '../../practice/visuals/formats';
+import type { Format, FormatId } from '../../practice/visuals/formats';
 import { wordsOf } from '../../text/words';
 
 export interface Board {
@@ -13,6 +13,7 @@ export interface Board {
   name?: string;
   why?: string;
   tip?: string;
+  alternatives?: Format['alternatives'];
   /** The labels are not the teacher's own. */
   origin?: 'library' | 'starter';
 }

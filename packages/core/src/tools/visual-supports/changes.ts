@@ -32,7 +32,7 @@ const CALLED_OFF = expression(
   String.raw`${THING} (?:(?:is|are|has been|have been|was|will be|gets?|is being) (?:cancell?ed|off\b|away|absent|out\b|postponed|not on|closed|replaced|broken)|cancell?ed|postponed|called off)|\bno ${THING} (?:today|tomorrow|this|on|next)\b`,
 );
 const IN_ITS_PLACE = expression(
-  String.raw`\breplaced (?:by|with) ${THING}${END}|${THING} instead\b(?! of)|${THING} (?:is|will be) (?:covering|teaching|taking (?:us|the))|\bso (?:we(?:['’]re| are| will|['’]ll)?|it['’]s|there(?: will be| is|['’]s)) ${THING}${END}`,
+  String.raw`\breplaced (?:by|with) ${THING}${END}|${THING} instead\b(?! of)|${THING} (?:is|will be) (?:covering|teaching|taking (?:us|the))|, (?:doing|having|going to|we have) ${THING}${END}|\bso (?:we(?:['’]re| are| will|['’]ll)?|it['’]s|there(?: will be| is|['’]s)) ${THING}${END}`,
 );
 const WHEN = /\b(?:today|tomorrow|(?:mon|tues|wednes|thurs|fri)day|(?:this|next) week)\b/i;
 const WHEN_PHRASE =

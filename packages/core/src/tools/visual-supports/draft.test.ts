@@ -61,3 +61,28 @@ test('a strip for waiting ends at the thing waited for', async () => {
   const { texts } = await run(visualSupports, { situation: 'Is it snack yet, all the time', need: 'time' });
   expect(texts('Words and pictures').at(-1)).toBe('Snack');
 });
+
+test.each([
+  [
+    'Spelling lasts 10 minutes, then art',
+    'time',
+    ['Now Spelling', '10 minutes left', '5 minutes left', '2 minutes left', 'Next Art'],
+  ],
+  ['A 40 minute paper with two parts', 'time', ['18 min Part 1', '18 min Part 2', '4 min Go back and check']],
+  ['Nan on Monday, club on Tuesday and Wednesday', '', ['Monday Nan', 'Tuesday Club', 'Wednesday Club']],
+  [
+    'Dr. Ode instead of Mrs. Ray on Friday',
+    'change',
+    ['Usually Mrs. Ray', 'Friday Dr. Ode', 'I have a question', 'I need a minute'],
+  ],
+  ['She needs to get her coat, find her bag and sit down', '', ['1 Get my coat', '2 Find my bag', '3 Sit down']],
+])('times, days and people reach the cards: %s', async (situation, need, labels) => {
+  expect(await board(situation, need)).toEqual(labels);
+});
+
+test('an older student is offered something discreet', async () => {
+  const names = async (situation) =>
+    (await run(visualSupports, { situation })).section('Two alternatives').items.map(({ label }) => label);
+  expect(await names('Year 10 routine: books, pen, planner')).toContain('Pocket checklist');
+  expect(await names('Year 3 routine: books, pen, planner')).not.toContain('Pocket checklist');
+});

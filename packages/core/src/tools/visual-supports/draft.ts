@@ -41,11 +41,11 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
   const opening = difficulty(situation);
   const kind = (board.why && board.name) || format.name;
   const why = board.why ?? fill(format.why, labels);
-  const [usual, other] = format.alternatives;
+  const [usual, other] = board.alternatives ?? format.alternatives;
   const alternatives = [(WANTS_DISCRETION.test(situation) && format.discreet) || usual, other];
   const unpictured = cards.filter(({ picture }) => !picture).map(({ text }) => quoted(text));
   return {
-    title: board.name ?? `${format.name}: ${labels.first}, ${labels.second}`,
+    title: board.name ?? `${format.name}: ${[...new Set(cards.map(({ text }) => text))].slice(0, 2).join(', ')}`,
     notes: [
       ...leftOutNotes(situation),
       ...(board.origin === 'starter' || (board.origin && board.format !== 'asking')
@@ -58,7 +58,7 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
         shape: 'paragraph',
         slots: [
           [
-            ...(opening ? [{ label: kind, text: `You wrote ${quoted(opening)}. ${why}` }] : []),
+            ...(opening ? [{ label: kind, text: `${why} It is for what you described: ${quoted(opening)}.` }] : []),
             { label: kind, text: why },
           ],
         ],

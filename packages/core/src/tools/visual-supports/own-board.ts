@@ -14,6 +14,15 @@ const CANNOT_WAIT = /^(?:go to (?:the )?)?(?:toilet|bathroom|loo|drink|water|med
 const COUNTS_DAYS =
   /\b(?:how (?:many (?:more )?(?:days|sleeps|weeks)|long)|(?:days|sleeps|weeks)|count\w*(?: ?down)?) (?:is it |left |to go )?(?:until|till?|to|before) ([^.,;?–-]{2,40})/i;
 const ENDING = /\b(?:stop\w*|com\w+ off|get\w* off|put\w* (?:\w+ ){0,2}away|leav\w+|ends?|is (?:over|up))\b/i;
+const ASKS_WHEN =
+  /\b(?:when (?:is|it['’]?s|it is|will it be)|(?:is it|if it['’]?s)(?: nearly| time for)?|how long (?:until|till|to)|what time is) ([^.,;]{2,30})/i;
+const UNTIL_TIP =
+  'Write the real activity on the first two cards each day, so that the wait is measured in things that happen.';
+const UNTIL = fromLines([
+  ['This activity', 'pencil'],
+  ['One more activity', 'index-pointing-up'],
+  ['Tidy up', 'basket'],
+]);
 const FINISHED: Draft = { text: 'Finished', picture: 'chequered-flag' };
 const SOMETHING_ELSE: Draft = { text: 'Something else', picture: 'shuffle-tracks-button' };
 const AFTER_A_CHANGE = fromLines([
@@ -58,7 +67,11 @@ async function countdownBoard(text: string, kit: Kit): Promise<Board | undefined
   if (!event) return undefined;
   const days = [5, 4, 3, 2].map((left) => ({ text: `${left} days to go`, picture: 'spiral-calendar' }));
   const { picture = 'star' } = await card(kit, event);
-  return { format: 'countdown', cards: [...days, { text: 'Tomorrow', picture: 'sunrise' }, { text: event, picture }] };
+  return {
+    format: 'countdown',
+    name: `Countdown: ${event}`,
+    cards: [...days, { text: 'Tomorrow', picture: 'sunrise' }, { text: event, picture }],
+  };
 }
 
 async function timeBoard(text: string, kit: Kit): Promise<Board | undefined> {
@@ -74,6 +87,9 @@ async function timeBoard(text: string, kit: Kit): Promise<Board | undefined> {
             .slice(0, 1)
             .map(({ label }) => label)
         : [];
+  const [awaited] = namedActivities(ASKS_WHEN.exec(text)?.[1] ?? '');
+  if (!total && !next && awaited && !/^(?:home|dismissal|go)/i.test(awaited.label))
+    return { format: 'time', tip: UNTIL_TIP, cards: [...UNTIL, await card(kit, awaited.label, 'Next')] };
   if (!total && (!next || tasksLeft(text))) return undefined;
   const passing = total
     ? minutesLeft(total)

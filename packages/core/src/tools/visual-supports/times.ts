@@ -5,7 +5,7 @@ import { capitalise } from '../../text/words';
 const NUMBERS = 'one two three four five six seven eight nine ten'.split(' ');
 const NUMBER = String.raw`(\d{1,3}|${NUMBERS.join('|')}|fifteen|twenty|thirty)`;
 const MINUTES = new RegExp(
-  String.raw`(?<!(?:after|every|within|only|about every) |[\d-])\b${NUMBER}[- ]?min(?:ute)?s?\b(?! warning)`,
+  String.raw`(?<!(?:after|every|within|only|about every) |[\d-])\b${NUMBER}(?: more)?[- ]?min(?:ute)?s?\b(?! warning)`,
   'i',
 );
 const PARTS = new RegExp(String.raw`\b${NUMBER} (section|question|part|task|station|paragraph|job)s\b`, 'i');
