@@ -44,7 +44,8 @@ export const opensWithVerb = (clause: string): boolean =>
   isTaskVerb(firstWord(clause)) ||
   /^peer (?:assess|mark|review|edit)\b/i.test(clause) ||
   isTaskVerb(firstWord(clause).replace(/^\w+-/, '')) ||
-  (!plainForm(firstWord(clause)) && opensWithAction(uncapitalise(clause)));
+  (!plainForm(firstWord(clause)) && opensWithAction(uncapitalise(clause))) ||
+  /^(?:[a-z]{3,}(?:ate|i[sz]e|ify) \d+ [a-z]|(?:exercise|rest) for )/i.test(clause);
 
 export interface Addressed {
   words: string;

@@ -24,7 +24,7 @@ const SURELY_VERBS = wordSet(`
 `);
 // Two words that start like an order and name a thing.
 const A_THING =
-  /^(?:(?:water|paint|glue|colou?r|plant|sketch|clamp|test|tape|measure|lunch|swim|work|note|exercise|answer|mark|record|line|time|order|title|plot|sound|light|number|place|word|name|cover|list|label|design|map|graph|pack|drop|hand|building|track|set|use|play|score) (?:bottles?|sticks?|brush(?:es)?|box(?:es)?|bags?|cases?|pots?|pencils?|stands?|tubes?|measure|kit|books?|booklet|sheets?|scheme|graphs?|slide|page|twist|effects?|waves?|lines?|value|count|connectives|words|of|key|skills|pens?|choice|design|spacing)\b(?! (?:the|an?|your)\b)|show and tell|\w+ of\b(?<!think of))/i;
+  /^(?:(?:water|paint|glue|colou?r|plant|sketch|clamp|test|tape|measure|lunch|swim|work|note|exercise|answer|mark|record|line|time|order|title|plot|sound|light|number|place|word|name|cover|list|label|design|map|graph|pack|drop|hand|building|track|set|use|play|score|star) (?:rating|bottles?|sticks?|brush(?:es)?|box(?:es)?|bags?|cases?|pots?|pencils?|stands?|tubes?|measure|kit|books?|booklet|sheets?|scheme|graphs?|slide|page|twist|effects?|waves?|lines?|value|count|connectives|words|of|key|skills|pens?|choice|design|spacing)\b(?! (?:the|an?|your)\b)|show and tell|\w+ of\b(?<!think of))/i;
 const PAIRED =
   /^ ?(?:compare and contrast|cause and effect|copy and paste|drag and drop|show and tell|read and write|reading and writing|stop and|pros and|rise and|hide and|question and answer|design and technology|cut and stick (?:\w*sheet|activity))/i;
 const A_LEAD_IN =
@@ -72,6 +72,7 @@ function isNewOrder(current: string, joint: string, words: string, inChain: bool
   if (!opensAnOrder(words) || /^show$/i.test(current)) return false;
   const verb = firstWord(words).toLowerCase();
   const [isBare, isAnd] = [!words.includes(' '), /and|&/.test(joint)];
+  if (isAnd && /^(?:perform|present|graph)$/i.test(words)) return true;
   // "Plan and carry out a test" and "Cut, fold and stick the net" share one object.
   if (/^[\w-]+(?:, [\w-]+)*$/.test(current) && opensWithVerb(current) && (isAnd || !inChain || (isBare && isFirst)))
     return false;

@@ -1,7 +1,8 @@
 // Short names, cut from an instruction's own words at a place where they still make sense.
-import { withoutFullStop } from '../text/words';
+import { shorten, withoutFullStop } from '../text/words';
 
 const LONGEST_NAME = 10;
+const LONGEST_READ = 300;
 const SHORTEST_NAME = 3;
 const A_TAIL =
   /: |[,;] (?=(?:\w+ing|each|with|one|live|alone|then)\b)| \(| (?=(?:about|on|in|into|for|from|with|using|to(?! \d)|at(?! a time)|by|that|which|until|before|after|explaining|describing|evaluating|showing|comparing|including|of(?= (?:an?|the|your) ))\b \S)/g;
@@ -14,7 +15,7 @@ const countOf = (words: string) => words.split(' ').length;
 
 /** "Write a paragraph" for "Write a paragraph evaluating how balanced your diet is". */
 export function shortName(step: string): string {
-  const whole = withoutFullStop(step).replace(/[“"]([^”"]*)[”"]/g, '‘$1’');
+  const whole = withoutFullStop(shorten(step, LONGEST_READ)).replace(/[“"]([^”"]*)[”"]/g, '‘$1’');
   if (countOf(whole) <= LONGEST_NAME || whole.endsWith('?')) return whole;
   const cuts = [...whole.matchAll(A_TAIL)]
     .map(({ index }) => withoutFullStop(whole.slice(0, index)))

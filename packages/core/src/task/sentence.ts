@@ -6,6 +6,7 @@ import { clausesOf, opensAnOrder } from './clauses';
 import { impliedOrder } from './implied';
 import { thingsIn } from './parts';
 
+const MOST_LEADS = 5;
 const SUBJECT =
   'maths?|english|literacy|science|biology|chemistry|physics|history|geography|art|music|PE|RE|PSHE|DT|computing|drama|ELA|social studies|french|spanish|german';
 const LABEL = new RegExp(
@@ -27,7 +28,7 @@ function withParts(lead: Ask, list: string): Ask[] {
   const asks = listed
     .filter((thing) => thing !== topic)
     .map((thing): Ask =>
-      A_FORMAT.test(thing)
+      A_FORMAT.test(thing) && !/words \w/.test(thing)
         ? askOf(thing)
         : /^(?:APA|MLA)$/.test(thing)
           ? ask('rule', `Follow ${thing} style`)
@@ -36,14 +37,25 @@ function withParts(lead: Ask, list: string): Ask[] {
   return [topic ? { ...lead, text: `${lead.text} ${topic}` } : lead, ...asks, ...later.map(askOf)];
 }
 
+/** "Book review, 3 paragraphs + a rating" is one piece of work and its parts. */
+function asNamedWork(words: string): Ask[] | undefined {
+  const [, name, list] = /^([^,(\d]+), (.+)/.exec(words) ?? [];
+  const order = name && !opensAnOrder(name) && impliedOrder(name);
+  const isAStep = (thing: string) => /^\w+ (?:the|an?|your|it|them|\d)/.test(thing) && opensAnOrder(thing);
+  return order && !thingsIn(list!.split(/\bthen\b/)[0]!).some(isAStep)
+    ? withParts(ask('order', order), list!)
+    : undefined;
+}
+
 function asksInClauses(sentence: string): Ask[] {
-  return clausesOf(sentence).flatMap(({ words, alongside }) => {
-    const found = askOf(words.replace(EXTRA, ''));
-    if (EXTRA.test(words)) return { ...found, role: 'extra' as const };
-    const [, name, list] = (isOrder(found) && !opensAnOrder(words) && /^([^,(]+), (.+)/.exec(words)) || [];
-    const named = name && !/\d/.test(name) && impliedOrder(name);
-    return named ? withParts(ask('order', named), list!) : { ...found, alongside };
-  });
+  return (
+    asNamedWork(sentence) ??
+    clausesOf(sentence).flatMap(({ words, alongside }) => {
+      const found = askOf(words.replace(EXTRA, ''));
+      if (EXTRA.test(words)) return { ...found, role: 'extra' as const };
+      return asNamedWork(words) ?? { ...found, alongside };
+    })
+  );
 }
 
 export function asksIn(typed: string): Ask[] {
@@ -57,7 +69,8 @@ export function asksIn(typed: string): Ask[] {
       ),
     ];
   }
-  const [, lead, rest] = LEAD.exec(sentence) ?? [];
+  // Each colon is read by going one level down, so a sentence of many is not split at them.
+  const [, lead, rest] = (sentence.split(/: | [-–—] /).length <= MOST_LEADS && LEAD.exec(sentence)) || [];
   const isQuestion = QUESTION.test(sentence) && !opensAnOrder(sentence.replace(/^do /i, ''));
   if (isQuestion && !lead)
     return [

@@ -20,6 +20,7 @@ const spelledOut = (text: string) =>
     .replace(/\? OR (?=\p{Lu})/gu, '? or: ')
     .replace(/\bthe (?:child|pupil|student)['’]s own\b/gi, 'your own')
     .replace(/\bof their (?:own )?choice\b/gi, 'of your choice')
+    .replace(/\b(page|chapter)(?= \d+ ?(?:[-–]|and) ?\d+\b(?! \w+s\b))/gi, '$1s')
     .replace(SHORT_DAY, (day) => DAYS.find((each) => each.toLowerCase().startsWith(day.slice(0, 3).toLowerCase()))!);
 
 /** A plus sign is kept, because it separates jobs where "and" may not. */

@@ -94,7 +94,7 @@ async function onlySurroundsTheWork(kit: Kit, { asks }: Brief, own: readonly Ste
 /** Beside other instructions, only work with several stages of its own is worth breaking down. */
 const isBig = (kind: KnownTask, step: Step, count: number) =>
   kind.make.length > 1 &&
-  (kind.prepare.length > 0 || kind.isActivity) &&
+  (kind.isActivity ? step.kind === 'dress' || step.kind === 'recall' : kind.prepare.length > 0) &&
   (!kind.isGeneral || count <= 2) &&
   !SMALL.test(step.text) &&
   !/^(?:compare|explain|sort|copy)/i.test(step.text);

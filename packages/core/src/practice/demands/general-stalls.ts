@@ -8,8 +8,8 @@ export const GENERAL_STALLS: readonly Stall[] = [
     demand: 'holding back a response',
     udl: '9.2',
     lenses: ['executive function'],
-    at: ['skim', 'read', 'answer', 'calculate'],
-    cue: /\b(?:rush\w*|grabs?|guess\w*|without (?:reading|thinking|looking)|(?:doesn't|never|won't) read the|clicks? (?:through|random)|races?)\b/i,
+    at: ['answer', 'calculate', 'read', 'skim'],
+    cue: /\b(?:skips? (?:the )?(?:reading|instructions)|rush\w*|grabs?|guess\w*|without (?:reading|thinking|looking)|(?:doesn't|never|won't) read the|clicks? (?:through|random)|races?)\b/i,
     phrases: ['finishes in two minutes with wrong answers', 'rushes in without reading', 'guesses to get it over with'],
     hidden: 'Being finished is the only goal in sight, and nothing builds in a pause to think.',
     support:
@@ -21,8 +21,8 @@ export const GENERAL_STALLS: readonly Stall[] = [
     demand: 'working memory',
     udl: '6.3',
     lenses: ['executive function'],
-    at: ['carry', 'calculate', 'experiment', 'care', 'measure', 'copy', 'gather', 'pack'],
-    cue: /\b(?:forg[eo]t\w*|los(?:es?|ing|t) (?:\w+ )?(?:place|track|count)|gets? lost|what (?:to do|comes|is|'s) next|what to do|skips?|miss(?:es|ing)? (?:out|steps?|a step|lines?|words)|keeps? asking|only (?:does|gets|remembers) the (?:first|last)|which step)\b/i,
+    at: ['count', 'carry', 'calculate', 'experiment', 'care', 'measure', 'copy', 'gather', 'pack'],
+    cue: /\b(?:forg[eo]t\w*|los(?:es?|ing|t) (?:\w+ )?(?:place|track|count)|gets? lost|what (?:to do|comes|is|'s) next|what to do|skips?(?! (?:the )?(?:reading|instructions))|miss(?:es|ing)? (?:out|steps?|a step|lines?|words)|keeps? asking|only (?:does|gets|remembers) the (?:first|last)|which step)\b/i,
     phrases: [
       'asks what to do straight after being told',
       'does the steps in the wrong order',
@@ -58,7 +58,7 @@ export const GENERAL_STALLS: readonly Stall[] = [
     udl: '6.2',
     lenses: ['executive function'],
     at: ['ideas', 'first-line', 'choose', 'write', 'sentence', 'plan', 'compose'],
-    cue: /\b(?:(?:\w+n't|not|never|to|get|gets|getting|before|at|slow|trouble|hard) (?:\w+ )?(?:start\w*|begin\w*)|starting|blank|get going|(?:title|date) (?:and |then )+(?:stops|nothing)|stares?|staring|nothing (?:written|down|on)|sharpen\w*|freez\w+|just sits|sits (?:there|and|with)|does nothing|waits? (?:for|until)|toilet|bathroom|(?:doesn't|won't|can't) (?:start|begin))\b/i,
+    cue: /\b(?:then nothing|(?:\w+n't|not|never|to|get|gets|getting|before|at|slow|trouble|hard) (?:\w+ )?(?:start\w*|begin\w*)|starting|blank|get going|(?:title|date) (?:and |then )+(?:stops|nothing)|stares?|staring|nothing (?:written|down|on)|sharpen\w*|freez\w+|just sits|sits (?:there|and)|does nothing|waits? (?:for|until)|toilet|bathroom|(?:doesn't|won't|can't) (?:start|begin))\b/i,
     phrases: [
       'finds other things to do instead of beginning',
       'has written nothing after ten minutes',
@@ -96,7 +96,7 @@ export const GENERAL_STALLS: readonly Stall[] = [
     udl: '7.4',
     lenses: ['executive function'],
     at: ['quiet-read', 'listen', 'read', 'answer'],
-    cue: /\b(?:drift\w*|distract\w*|wander\w*|off[- ]task|daydream\w*|chat\w*|los(?:es?|ing) (?:focus|interest|concentration)|zon(?:es?|ing) out|out of the window|doodl\w+|pretend\w*|flick\w*)\b/i,
+    cue: /\b(?:one (?:sock|shoe)|drift\w*|distract\w*|wander\w*|off[- ]task|daydream\w*|chat\w*|los(?:es?|ing) (?:focus|interest|concentration)|zon(?:es?|ing) out|out of the window|doodl\w+|pretend\w*|flick\w*)\b/i,
     phrases: [
       'talks to friends instead of working',
       'gets distracted by other things',

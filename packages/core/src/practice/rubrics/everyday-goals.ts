@@ -149,7 +149,7 @@ export const EVERYDAY_GOALS: readonly SkillRubric[] = [
     ],
   },
   {
-    cue: /\b(?:(?:interpret|read|analy[sz])\w* (?:\w+ ){0,4}(?:graphs?|charts?|pictograms?|tables|timetables?|data))\b/i,
+    cue: /\b(?:(?<!(?:draw|make|create|plot|construct) and )(?:interpret|read|analy[sz])\w* (?:\w+ ){0,4}(?:graphs?|charts?|pictograms?|tables|timetables?|data))\b/i,
     field: 'maths',
     criteria: [
       {

@@ -120,7 +120,7 @@ export const WRITING: readonly TaskRubric[] = [
       {
         name: 'Ideas',
         levels: [
-          'Gives words or phrases[ about {topic}]',
+          'Gives words or phrases about {topic}',
           'Keeps every line to one subject',
           'Builds one feeling or idea[ about {topic}] from start to end',
           'Ends with a turn that makes the reader see the subject afresh',

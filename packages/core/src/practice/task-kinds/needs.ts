@@ -87,7 +87,7 @@ export const NEEDS: readonly Need[] = [
   { sort: 'materials', cue: /^(?:choose|pick) one\b.*:/i, need: 'the things for the option that you choose' },
   {
     sort: 'sheet',
-    cue: /\b((?:work ?sheet|packet|workbook|textbook|booklet|past paper|practice paper|graphic organi[sz]er|template)s?|sheets?(?! of))\b/i,
+    cue: /\b((?:work ?sheet|packet|workbook|textbook|booklet|past paper|practice paper|paper \d|graphic organi[sz]er|template)s?|sheets?(?! of))\b/i,
     need: 'the {it}',
     covers: /questions|the paper/,
   },
@@ -171,6 +171,7 @@ export const NEEDS: readonly Need[] = [
     need: 'the equipment for your test',
     covers: /equipment/,
   },
+  { sort: 'slides', cue: /^(?:practi[sc]e|rehearse) your (presentation|speech|talk)\b/i, need: 'your {it}' },
   {
     sort: 'cards',
     cue: /\b(?:make|create|write)\b.*\b(?:flash ?cards|cue cards|index cards)\b/i,

@@ -26,7 +26,7 @@ const STEP_KINDS = [
   ['circulate', 15, `(?:complete|do|go on) an? ${w(1)}(?:gallery walk|scavenger hunt|carousel)`],
   ['wait', 3, `line up|queue|wait|join the (?:line|queue)`],
   ['go-on', 10, `(?:go|move) (?:on ?to|onto)|stop (?:work|what)|rotate|switch to|(?:start|begin) (?:on )?(?:the |your )?(?:morning|handwriting|work|next|first|starter|do now|bell)`],
-  ['travel', 2, `(?:go|get|walk|move|come) (?:back )?(?:to|in|into|out|outside|a?round)|sit (?:down|at|on|in)|find (?:a |your )?(?:seat|place|space)|enter the (?:class)?room|(?:take|carry) ${w(2)}to the|come (?:straight )?back|leave`],
+  ['travel', 2, `(?:go|get|walk|move|come) (?:back )?(?:to|in|into|out|outside|a?round)|sit (?:down|at|on|in(?! assembly))|find (?:a |your )?(?:seat|place|space)|enter the (?:class)?room|(?:take|carry) ${w(2)}to the|come (?:straight )?back|leave`],
   ['ask', 4, `(?:get|ask for) ${w(1)}(?:feedback|help|permission)|ask (?:an?|your|the|someone)|get some ?one`],
   ['show', 2, `show (?:me|(?:it |them |your \\w+ )?(?:to )?(?:me|the teacher|an adult|your teacher))|(?:get|have|ask) .*\\b(?:to sign|signed|checked)|hold (?:it )?up`],
   ['set-up', 4, `set (?:up|out)|connect|plug|lay out`],
@@ -58,7 +58,7 @@ const STEP_KINDS = [
   // Taking in
   ['copy', 4, `copy|write out|write (?:down )?(?:the )?(?:date|title(?! in)|learning objective)|write .*\\bfrom the board`],
   ['example', 4, `(?:follow|study|look at) ${w(2)}(?:example|model)`],
-  ['listen', 6, `listen|watch`],
+  ['listen', 6, `listen|watch|sit (?:for|through|in) assembly`],
   ['observe', 5, `observe|look (?:at|closely|through)|examine`],
   ['quiet-read', 20, `read (?:silently|quietly|independently|for \\d|your (?:own |reading |library )?book)`],
   ['skim', 2, `read ${w(2)}(?:instructions|directions|questions?|problems?|prompt|recipe|method|card|title)|follow ${w(2)}(?:instructions|card|directions)`],
@@ -85,9 +85,9 @@ const STEP_KINDS = [
   // Number and science
   ['working', 4, `show ${w(2)}(?:work|working|calculations)`],
   ['balance', 12, `balance ${w(3)}equations?`],
-  ['count', 5, `count|tally|(?:roll|flip|toss|spin) ${w(2)}(?:dic?e|coins?|spinner)`],
+  ['count', 5, `count|tally|(?:measure|take) your (?:heart rate|pulse)|(?:roll|flip|toss|spin) ${w(2)}(?:dic?e|coins?|spinner)`],
   ['calculate', 12, `calculate|solve|(?:complete|do|answer|finish) ${w(4)}(?:problems|sums|calculations|equations)|work out|(?:double|halve) the|subtract|multiply|divide(?! (?:up|into groups|your page|the page))|simplify|convert|estimate|round|expand|factor\\w*|add (?:up|and subtract|${w(3)}(?:numbers|fractions|decimals))|find the (?:area|perimeter|mean|median|average|total|value|cost|difference|volume|gradient|slope|missing)`],
-  ['measure', 6, `measure|weigh|mass|time|take (?:the|your) (?:temperature|pulse)`],
+  ['measure', 6, `measure|weigh|mass|time|take (?:the|your) temperature`],
   ['graph', 12, `plot|graph|(?:draw|make|create|finish|complete) ${w(3)}(?:graph|bar chart|pie chart|pictogram|histogram)`],
   ['log', 3, `(?:fill (?:in|out)|complete|update|write in|record \\w+ in) ${w(2)}(?:log|reading record|reading diary|journal)|keep ${w(2)}(?:diary|log|journal|record)`],
   ['organiser', 10, `(?:fill (?:in|out)|complete) ${w(3)}(?:organi[sz]er|venn|grid|frame|template|booklet|chart)`],
@@ -124,7 +124,7 @@ const STEP_KINDS = [
   ['handle', 6, `thread|tie|weave|knit|stitch|sew|pin|fasten|trace|dissect|construct`],
   ['build', 25, `(?:design and )?(?:build|construct(?! ${w(2)}(?:bisector|triangle|angle))|assemble|(?:make|create) ${w(3)}(?:model|board|bridge|tower|box|puppet|diorama|prototype|circuit|shield|mask))`],
   ['rehearse', 10, `rehearse|practi[sc]e|learn ${w(2)}(?:dance|routine|moves|song|piece)|(?:get|be) (?:ready|prepared) to (?:talk|share|present|discuss|explain|read|perform)|prepare ${w(3)}${TALK}|sing|play ${w(2)}(?:piece|song|scales?|tune|chords)`],
-  ['move', 6, `run(?! (?:it|the|your))|jump|throw|catch|kick|dribble|pass the ball|warm up|stretch|dance|swim|jog`],
+  ['move', 6, `run(?! (?:it|the|your))|jump|throw|catch|kick|dribble|pass the ball|warm up|exercise|stretch|dance|swim|jog`],
 ] as const;
 
 /** Parts of a method or of a craft, which the library's own steps name and no opening word shows. */

@@ -1,7 +1,7 @@
 import type { Draft } from '../../compose/plan';
 import { STEP_CHECK_INS } from '../../practice/task-kinds/along-the-way';
 import { inMinutes } from '../../task/minutes';
-import { minutesOf, type Block } from './schedule';
+import { endsOf, type Block } from './schedule';
 import { nameOf } from './timeline';
 
 const SOONEST = 4;
@@ -10,13 +10,15 @@ const ANY_CHECK_IN = 'Show someone what you have done so far. Ask: “Is this wh
 
 /** After the first real step, past halfway, and at the end. */
 export function checkIns(blocks: readonly Block[]): Draft[] {
-  const ends = blocks.flatMap((block, index) =>
-    block.type === 'work' ? [{ ...block, at: minutesOf(blocks.slice(0, index + 1)) }] : [],
-  );
+  const times = endsOf(blocks);
+  const ends = blocks.flatMap((block, index) => (block.type === 'work' ? [{ ...block, at: times[index]! }] : []));
   const last = ends.at(-1)!;
   const worth = ends.filter(
-    ({ step, at, minutes }) =>
-      (step.own || step.order) && (minutes > 3 || step.days) && at >= Math.min(SOONEST, last.at / 4) && at < last.at,
+    ({ step, at }) =>
+      (step.own || step.order) &&
+      (step.minutes > 3 || step.days) &&
+      at >= Math.min(SOONEST, last.at / 4) &&
+      at < last.at,
   );
   const asks = worth
     .map((end) => ({ ...end, text: end.step.days ? DAILY_CHECK_IN : end.step.kind && STEP_CHECK_INS[end.step.kind] }))

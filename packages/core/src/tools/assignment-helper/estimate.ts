@@ -78,9 +78,14 @@ function wordsIn(text: string): number | undefined {
 function counted({ text, kind }: Step): { minutes: number; run: Run } | undefined {
   for (const [things, each, kinds] of EACH) {
     const run = !kinds || (kind && kinds.includes(kind)) ? runOf(text, things) : undefined;
-    const inProse = kind === 'answer' && /\b(?:full sentences|comprehension|detail)\b/i.test(text) ? 2 : 1;
+    const effort =
+      /\b(?:presentation|speech|talk)\b/i.test(text) && things === 'times'
+        ? 3
+        : kind === 'answer' && /\b(?:full sentences|comprehension|detail)\b/i.test(text)
+          ? 2
+          : 1;
     const share = /\b(?:odds?|evens?)\b/i.test(text) ? 0.5 : 1;
-    if (run) return { run, minutes: Math.max(2, sizeOf(run) * each * inProse * share) };
+    if (run) return { run, minutes: Math.max(2, sizeOf(run) * each * effort * share) };
   }
   return undefined;
 }
@@ -149,9 +154,10 @@ export function estimate(steps: readonly Step[], { text, asks }: Brief, age: Age
   // "20 minutes every night" is for as many nights as the time allowed holds.
   const eachDay = steps.map((step) => DAILY.test(step.text) && statedMinutes(step.text)).find(Boolean);
   const days = daysOf(text) ?? (eachDay ? Math.min(7, Math.floor(total / eachDay)) : undefined);
+  const sat = steps.find(({ kind }) => kind === 'answer');
   let wasDaily = false;
   return steps.map((step, index) => {
-    if (paper && step === steps.find(({ kind }) => kind === 'answer')) return exactly(step, paper);
+    if (paper && step === sat) return exactly(step, paper);
     const isDaily =
       days !== undefined &&
       days > 1 &&

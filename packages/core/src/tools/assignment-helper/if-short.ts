@@ -11,7 +11,7 @@ import { sentencesOf } from '../../text/sentences';
 import { contentStems } from '../../text/words';
 import { countOf, sizeOf } from './amounts';
 import type { TimedStep } from './estimate';
-import { minutesOf, type Schedule } from './schedule';
+import { endsOf, type Schedule } from './schedule';
 import { nameOf } from './timeline';
 
 const POINTS_BACK = /^\w+ (?:it|its|them|each|both|this)\b/i;
@@ -20,7 +20,7 @@ const CAN_GO = /\bcan (?:go|wait)\b/;
 
 function overage({ blocks, over }: Schedule, total: number): string[] {
   if (over === 0) return [];
-  const runsOut = blocks.findIndex((_, index) => minutesOf(blocks.slice(0, index + 1)) > total);
+  const runsOut = endsOf(blocks).findIndex((end) => end > total);
   const late = blocks.slice(runsOut).find((block) => block.type === 'work');
   return [
     `This plan is ${inMinutes(over)} over, and that is not your fault.${late ? ` Time runs out before ${nameOf(late)} is done.` : ''}`,
@@ -32,13 +32,11 @@ function smallerAmount(work: readonly TimedStep[], text: string): string | undef
   const words = countOf(text, 'words?') ?? 0;
   if (words >= 50)
     return `Ask your teacher if ${Math.round((words * 0.6) / 10) * 10} words would be enough, in place of ${words}.`;
+  const total = sum(work.map(({ minutes }) => minutes));
   const [run] = work
     .filter(
       (step) =>
-        step.run &&
-        step.minutes * 4 >= sum(work.map(({ minutes }) => minutes)) &&
-        sizeOf(step.run) > 2 &&
-        /(?<!time|mark|trial)s$/.test(step.run.things),
+        step.run && step.minutes * 4 >= total && sizeOf(step.run) > 2 && /(?<!time|mark|trial)s$/.test(step.run.things),
     )
     .sort((a, b) => b.minutes - a.minutes)
     .map((step) => step.run!);
@@ -60,12 +58,15 @@ function coreOf({ core }: TaskKind, assignment: string): string {
 
 function whatToKeep({ text }: Brief, { kinds, steps }: Breakdown, work: readonly TimedStep[]): string[] {
   const main = work.filter((step) => !isAncillary(step) && step.order && step.minutes > 2);
-  const orders = [...new Set(main.map(({ order }) => order!))];
+  const minutesFor = new Map<Ask, number>();
+  for (const { order, minutes, days = 1 } of main)
+    minutesFor.set(order!, (minutesFor.get(order!) ?? 0) + minutes * days);
+  const orders = [...minutesFor.keys()];
   if (steps.filter((step) => step.isPart).length >= 2)
     return ['Put something down for every part first. Add detail only if there is time.'];
   // What is made matters more than the reading that leads to it, and what is asked first more than what follows.
   const worth = (order: Ask) =>
-    sum(main.filter((step) => step.order === order).map(({ minutes, days = 1 }) => minutes * days)) *
+    minutesFor.get(order)! *
     (MAKES.test(order.text) || (order === orders[0] && !LEADS_TO_IT.test(order.text)) ? 2 : 1) *
     (POINTS_BACK.test(shortName(order.text)) ? 0.1 : 1);
   const [first] = [...orders].sort((a, b) => worth(b) - worth(a));

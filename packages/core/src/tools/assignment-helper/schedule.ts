@@ -30,6 +30,13 @@ const BRISK_PACE = 0.75;
 const PACES = Array.from({ length: 126 }, (_, index) => 2.5 - index * 0.02);
 
 export const minutesOf = (blocks: readonly Block[]): number => sum(blocks.map((block) => block.minutes));
+
+/** The minute at which each block ends. */
+export function endsOf(blocks: readonly Block[]): number[] {
+  let soFar = 0;
+  return blocks.map(({ minutes }) => (soFar += minutes));
+}
+
 const breakLength = (session: number) => (session <= 10 ? 2 : session <= 20 ? 3 : 5);
 
 /** A step's minutes in each sitting. A few counted things are split between them, never in the middle of one. */
@@ -84,9 +91,10 @@ function layOut(steps: readonly TimedStep[], pace: number, session: number, mayS
 /** The most generous pace that leaves some slack, or failing that, a plan at a brisk pace and its overage. */
 export function schedule(steps: readonly TimedStep[], total: number, session: number): Schedule {
   const room = total - Math.max(1, Math.round(total * SLACK));
+  const canFit = sum(steps.map(({ least }) => least)) <= total;
   const fitted = (maySplit: boolean) => {
     const paceWithin = (minutes: number) =>
-      PACES.find((each) => minutesOf(layOut(steps, each, session, maySplit)) <= minutes);
+      canFit ? PACES.find((each) => minutesOf(layOut(steps, each, session, maySplit)) <= minutes) : undefined;
     const pace = paceWithin(room) ?? paceWithin(total) ?? BRISK_PACE;
     const blocks = layOut(steps, pace, session, maySplit);
     return { pace, blocks, spare: total - minutesOf(blocks) };

@@ -1,6 +1,7 @@
 import type { Drafter } from '../../compose/plan';
 import type { AgeBand } from '../../generation/wire';
 import { expandShorthand } from '../../lesson/shorthand';
+import { UNDERSTANDING } from '../../practice/rubrics/rubrics';
 import { ageNamedIn } from '../../task/age';
 import { ordersIn, readBrief, type Brief } from '../../task/brief';
 import { readGoal, type Goal } from '../../task/goal';
@@ -48,7 +49,7 @@ const plan: Drafter<typeof differentiationLevels> = async ({ task, levels, crite
     criteria: [...main.criteria, ...(alongside?.criteria.slice(0, typed ? undefined : 1) ?? [])],
   };
   const { criteria: chosen, notes } = await chooseCriteria(kit, typed, rubric, brief);
-  const particulars = particularsOf(goal);
+  const particulars = particularsOf(goal, main === UNDERSTANDING);
   const criteria = withTheIdea(chosen, particulars.topic);
   const shown = rungs(levels, ageNamedIn(task) ?? kit.context.age);
 

@@ -40,7 +40,9 @@ function stepIn(account: string, steps: readonly RatedStep[]): RatedStep | undef
   const trouble = account.split(/\bbut\b/i).at(-1)!;
   const clauses = trouble.split(/[.;,]|\b(?:then|until)\b/i).filter((clause) => !GOES_WELL.test(clause));
   const named = clauses.flatMap((clause) => stepNamedIn(clause, steps) ?? []).at(-1);
-  if (named) return THEN_NOTHING.test(trouble) ? (steps[named.number] ?? named) : named;
+  // The library's order may not be the pupil's, so after one of its steps the work itself is what has not begun.
+  const next = named?.own ? steps[named.number] : steps.find(({ piece }) => piece);
+  if (named) return THEN_NOTHING.test(trouble) ? (next ?? named) : named;
   const numbered = /\bstep (\d+)/i.exec(account)?.[1];
   return numbered ? steps[Number(numbered) - 1] : undefined;
 }
