@@ -84,7 +84,7 @@ export const ACTIVITIES: readonly Sign[] = [
     cue: says(
       'in (?:small |your |their |mixed |table )?(?:groups?|teams|threes|fours)|^groups (?!of)\\w+|into (?:\\w+ )?(?:groups|teams|pairs)',
     ),
-    unless: says('\\w+ed \\w+(?: \\w+)? into'),
+    unless: says('count\\w*|\\w+ed \\w+(?: \\w+)? into'),
     phrases: ['Work in small groups', 'Divide the class into groups', 'In teams of four'],
     text: 'Pupils work with a few classmates here, so they can see how others start and need not manage alone.',
   },
@@ -210,6 +210,24 @@ export const ACTIVITIES: readonly Sign[] = [
     cue: says('mock (?:election|trial|debate)|chants? in unison|in role'),
     phrases: ['Hold a mock election', 'Everyone chants in unison'],
     text: 'Pupils learn by doing this together, which gives a way in besides reading and writing.',
+  },
+  {
+    id: 'many-views',
+    udl: '3.3',
+    adult: true,
+    outlastsChange: true,
+    cue: says('debate|reading group|class (?:novel|reader|book)'),
+    phrases: ['Hold a debate', 'A reading group'],
+    text: 'Everyone works on one shared question or text, and hears how others think about it.',
+  },
+  {
+    id: 'shown',
+    udl: '1.2',
+    adult: true,
+    outlastsChange: true,
+    cue: says('demo|demonstration'),
+    phrases: ['A teacher demo'],
+    text: 'Pupils see the idea happen, so it does not rest on words alone.',
   },
   {
     id: 'outdoors',

@@ -82,7 +82,7 @@ export const MACHINES: readonly Interest[] = [
   },
   {
     id: 'buses',
-    cue: says('bus|buses|coaches|timetables?|public transport'),
+    cue: says('bus(?: routes?)?|buses|coaches|timetables?|public transport'),
     world: {
       things: 'passengers',
       group: 'bus',
@@ -160,7 +160,7 @@ export const MACHINES: readonly Interest[] = [
   },
   {
     id: 'aircraft',
-    cue: says('(?:aero|air)?planes?|aircraft|aviation|helicopters?|airports?|jets?|airlines?|drones?'),
+    cue: says('(?:aero|air)?planes?|aircraft|aviation|helicopters?|airports?|jets?|airlines?|flight \\w+|drones?'),
     world: {
       things: 'seats',
       group: 'plane',

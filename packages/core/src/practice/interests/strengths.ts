@@ -69,7 +69,7 @@ export const STRENGTHS: readonly Strength[] = [
     use: 'ask them to make sure that every idea gets the same test',
   },
   {
-    cue: says('maths?|numbers?|arithmetic|calculat\\w+|stat\\w*s'),
+    cue: says('maths?|numbers?|arithmetic|calculat\\w+|data|stat\\w*s'),
     name: 'skill with numbers',
     use: 'let them keep any counts, figures or times that the group needs',
   },

@@ -6,8 +6,6 @@ export const STEP_LIMIT = 60;
 export const ANY_STEP_MOVES: Partial<Record<Lens, string>> = {
   'executive function':
     'Give {step} as an instruction on its own, and show what it looks like when done. Hold back the next one until pupils have got there.',
-  social:
-    'When you say {step}, add whether pupils may watch and help each other. Name one person each can turn to with “Can you show me?”',
   literacy:
     'Put {step} on a large card with a sketch or photo of it, and read it aloud. Pupils can then check what to do from the picture.',
 };

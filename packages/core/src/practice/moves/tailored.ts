@@ -21,7 +21,7 @@ export const OPENINGS: readonly (readonly [question: RegExp, opening: string])[]
   [/\b(?:how|what) (?:could|can|might) (?:we|you)\b/i, 'We could…'],
   [/\bwhat(?: is|['’]s) (?:the same|different)\b/i, 'Both… but only…'],
   [/(?:^|[:"“] ?)why\b/i, 'It might be because…'],
-  [/(?:^|[:"“] ?)which\b/i, 'I choose… because…'],
+  [/(?:^|[:"“] ?)which\b.*\b(?:best|better|most|would you|do you (?:think|prefer))\b/i, 'I choose… because…'],
 ];
 
 export const BREAK_MOVE =

@@ -151,7 +151,7 @@ export const ALGEBRA: readonly Topic[] = [
     id: 'sequences',
     subjects: ['maths'],
     name: 'number patterns',
-    cue: says('sequences?|nth term|(?:number|growing|repeating) patterns?|skip count\\w*|count\\w* in'),
+    cue: says('sequences?|nth term|(?:number|growing|repeating) patterns?'),
     unless: says('story|events|gym\\w*|dance|movement|algorithm|scratch'),
     goal: 'describe a pattern’s rule and use it to predict',
     snag: 'Pupils can see the next step well before they can put the rule into words.',

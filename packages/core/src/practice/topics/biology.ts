@@ -239,7 +239,7 @@ export const BIOLOGY: readonly Topic[] = [
     id: 'genetics',
     subjects: ['science'],
     name: 'inheritance',
-    cue: says('genetics?|punnett|inheritance|alleles?|DNA|heredity|genes'),
+    cue: says('genetics?|punnett|inheritance|alleles?|heredity|genes'),
     goal: 'explain how a feature is passed on through genes',
     snag: 'Many close terms describe things that cannot be seen, and family examples can be painful.',
     words: ['gene', 'allele', 'dominant'],
@@ -423,7 +423,7 @@ export const BIOLOGY: readonly Topic[] = [
     reach: 'broad',
     name: 'the human body',
     cue: says(
-      'teeth|lungs|breathing|respiratory|nervous system|human body|organs?|senses|the (?:eye|ear|brain)|homeostasis|hormones',
+      'teeth|lungs|breathing|respiratory|nervous system|human body|organs?|senses|the (?:eye|ear|brain)|homeostasis|hormones|DNA',
     ),
     unless: says('swim\\w*|crawl'),
     goal: 'describe the main parts or stages in {topic}, and what each does',

@@ -52,7 +52,7 @@ export const CHEMISTRY: readonly Topic[] = [
     subjects: ['science'],
     name: 'materials and their properties',
     cue: says('(?:properties of|everyday) materials|materials|insulat\\w+|conductors|waterproof'),
-    unless: says('circuits?|recycled'),
+    unless: says('circuits?|electric\\w+|recycled'),
     goal: 'choose a material for a job and justify it by its properties',
     snag: 'Pupils mix up an object with its material, and property words are new.',
     words: ['material', 'property', 'test'],

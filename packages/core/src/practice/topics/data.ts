@@ -30,7 +30,7 @@ export const DATA: readonly Topic[] = [
     subjects: ['maths'],
     name: 'charts and graphs',
     cue: says(
-      'pictographs?|(?:bar|pie|line|scatter|tally) ?(?:charts?|graphs?|plots?)|pictograms?|histograms?|box plots?|graphs|statistics|data handling|(?:interpret|collect|present)\\w* data',
+      'pictographs?|(?:bar|pie|line|scatter|tally) ?(?:charts?|graphs?|plots?)|pictograms?|histograms?|box plots?|graphs|data handling|(?:interpret|collect|present)\\w* data',
     ),
     goal: 'show data clearly and say what it tells us',
     snag: 'Scales, labels and neat drawing all compete with thinking about the data.',
@@ -99,7 +99,7 @@ export const DATA: readonly Topic[] = [
     subjects: ['maths'],
     reach: 'general',
     name: 'maths',
-    cue: says('maths?|mathematics|calculat\\w+|geometry|theorems?|vectors?|functions?'),
+    cue: says('maths?|mathematics|calculat\\w+|geometry|theorems?|vectors?|functions?|statistics'),
     goal: 'solve a problem on {topic} and explain the method',
     snag: 'Symbols and steps arrive together, so one lost step can hide a sound idea.',
     choice: 'Let pupils choose which of three questions on {topic} to start with, and change at any time.',

@@ -20,13 +20,7 @@ function around(topic: Placed['topic'], concept: Concept): Lesson {
     teachWords: `Keep “${term}” on show beside a picture, in plain words: ${uncapitalise(definition)}`,
     snag: `${topic.snag} One point about “${term}” is easily missed. ${watchOut}`,
   };
-  if (!topic.subjects.some((subject) => EXPLAINED.includes(subject))) {
-    return {
-      ...lesson,
-      model: `${topic.model} An example to start from: ${example}`,
-      check: `${topic.check} You could also ask: ${asked}`,
-    };
-  }
+  if (!topic.subjects.some((subject) => EXPLAINED.includes(subject))) return lesson;
   const points = steps.map((step, at) => `(${at + 1}) ${step}`).join(' ');
   return {
     ...lesson,

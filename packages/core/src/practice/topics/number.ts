@@ -97,9 +97,9 @@ export const NUMBER: readonly Topic[] = [
   {
     id: 'counting',
     subjects: ['maths'],
-    name: 'counting and number bonds',
+    name: 'early number facts',
     cue: says(
-      'number bonds|doubl\\w+|halving|count(?:ing)? (?:to|on|back|objects)|one more|odd and even|subiti[sz]\\w+|making ten|part[- ]whole',
+      'skip[- ]count\\w*|count\\w* (?:in|by)|number bonds|doubl\\w+|halving|count(?:ing)? (?:to|on|back|objects)|one more|odd and even|subiti[sz]\\w+|making ten|part[- ]whole',
     ),
     goal: 'show today’s number facts with objects, and say or write them',
     snag: 'Spoken numbers vanish, so pupils lose count before they see the pattern.',

@@ -5,7 +5,7 @@ import type { Placed } from './place';
 import { SUBJECTS } from './subjects';
 
 const MOST_MENTION_WORDS = 9;
-const MOST_JOINED_WORDS = 4;
+const MOST_JOINED_WORDS = 5;
 const MOST_KEY_WORDS = 3;
 const USING =
   /^(?:(?:to )?use|using|identify(?:ing)?|intro(?:duction)? to|understanding|learning about|(?:compar|play|compos|mak|perform|creat)ing(?= (?:how|why|an?|the|two|life) )) /i;
@@ -13,7 +13,7 @@ const USING =
 /** The teacher's own words for the topic, marked as theirs. A long or many-part one would clog every sentence. */
 function mention(statement: string, { concept, backdrop }: Placed): string {
   const words = (readGoal(statement).topic ?? statement).replace(/[“”"]/g, '').replace(USING, '');
-  const parts = words.split(/[:,] | [–—-] /);
+  const parts = words.split(/: | [–—-] /);
   const whole = parts.length === 1 || wordsOf(words).length <= MOST_JOINED_WORDS ? parts.join(' ') : undefined;
   const short = [whole, concept?.term, backdrop?.cue.exec(words)?.[0], ...parts].find(
     (each) => each && wordsOf(each).length <= MOST_MENTION_WORDS,

@@ -68,7 +68,8 @@ async function conceptIn(kit: Kit, statement: string, subjects: readonly Subject
     const own = contentStems(term);
     return own[0] === stems[0] || own.length >= stems.length * CENTRAL_SHARE;
   };
-  const terms = wasRespelt ? [] : [...concepts, ...mentioned.filter(isCentral)].map(({ term }) => term);
+  const terms =
+    wasRespelt || concepts.length > 2 ? [] : [...concepts, ...mentioned.filter(isCentral)].map(({ term }) => term);
   // "Volume" in a maths lesson is not "volume" in a music lesson.
   const meanings = GLOSSARY.filter(
     ({ term, subject }) =>

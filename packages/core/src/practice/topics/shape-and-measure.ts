@@ -53,7 +53,7 @@ export const SHAPE_AND_MEASURE: readonly Topic[] = [
     subjects: ['maths'],
     name: 'measuring',
     cue: says(
-      'measur\\w+ (?:\\w+ ){0,2}(?:length|mass|capacity|weight)|units of|convert\\w* (?:\\w+ ){0,2}(?:units|measure\\w*)|metric|centimet\\w+|capacity|measurement',
+      'measur\\w+ (?:\\w+ ){0,2}(?:length|mass|capacity|weight)|units of|convert\\w* (?:\\w+ ){0,2}(?:units|measure\\w*)|metric|[mck]m|centimet\\w+|capacity|measurement',
     ),
     goal: 'measure or convert with the right unit, and tell whether the answer is sensible',
     snag: 'Units mean little without something real to compare them with, and scales have unmarked steps.',
@@ -159,7 +159,7 @@ export const SHAPE_AND_MEASURE: readonly Topic[] = [
     check: 'Give one new angle to find. Pupils give its size, its type and how they know.',
     job: 'estimates each angle against a right angle before the group works on it',
     ways: [
-      'Ask for a straight-line sketch of {object}. The student marks three angles in it, estimates them and checks by today’s method.',
+      'Ask for a sketch of {setting} in straight lines, with a triangle in it. The student marks three angles, estimates them and checks by today’s method.',
       'Print a route across {space} made of straight lines. The student finds the angle at each turn.',
     ],
   },

@@ -45,7 +45,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
       udl: '5.3',
       text: 'Offer the frame “I think … because the text says …”, with the useful lines marked for anyone who wants them.',
     },
-    way: 'Have the student retell the key part of today’s text as {format}, keeping two exact quotations as evidence.',
+    way: 'Have the student pick the key moment in today’s text and explain it to {character}, with two exact quotations as evidence.',
   },
   languages: {
     cue: says(

@@ -47,8 +47,30 @@ export const BARRIERS: readonly Barrier[] = [
     },
   },
   {
+    id: 'coordination',
+    cue: says('dyspraxi\\w*|DCD|co-?ordination|gross motor|clums\\w+'),
+    phrases: ['a pupil with dyspraxia'],
+    label: 'Coordination',
+    text: 'Planning a new movement takes effort that others spend on the goal.',
+    option: {
+      udl: '4.2',
+      text: 'Show each movement slowly, one part at a time, and offer larger equipment, more room and extra tries.',
+    },
+  },
+  {
+    id: 'sharp',
+    cue: says('kni(?:fe|ves)|sharp|blades?'),
+    phrases: ['using knives'],
+    label: 'Sharp or hot equipment',
+    text: 'A tool that could hurt makes some pupils freeze and others rush.',
+    option: {
+      udl: '4.2',
+      text: 'Show the safe grip first, start with soft things and safer tools, and keep first tries beside an adult.',
+    },
+  },
+  {
     id: 'hands',
-    cue: says('motor|(?:one|left|right) hand|dyspraxi\\w*|DCD|co-?ordination|scissors|threading|fiddly|grip|cutting'),
+    cue: says('motor|(?:one|left|right)[- ]hand\\w*|sore fingers|scissors|threading|fiddly|grip|cutting'),
     phrases: ['fine motor difficulties'],
     label: 'Handling',
     text: 'Small, fiddly equipment tests the hands in place of the goal.',
@@ -181,7 +203,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'memory',
     cue: says(
-      'memory|forget\\w*|(?<!hear )instructions|directions|multi[- ]?step|remember\\w*|retain\\w*|lose (?:track|their place)|steps',
+      'memory|forget\\w*|(?<!hear )instructions|directions|multi[- ]?step|remember\\w*|retain\\w*|lose (?:track|their place)|sequencing|steps',
     ),
     phrases: ['they forget instructions'],
     label: 'Holding steps in mind',
@@ -256,7 +278,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'squeamish',
-    cue: says('squeam\\w+|faint\\w*|gross\\w*|phobia'),
+    cue: says('squeam\\w+|faint\\w*|gross\\w*'),
     phrases: ['one is squeamish about blood'],
     label: 'Squeamishness',
     text: 'Realistic pictures or descriptions can make a pupil feel ill.',
@@ -306,6 +328,17 @@ export const BARRIERS: readonly Barrier[] = [
     option: { udl: '7.4', text: 'Warn of the smell, air the room, and keep a place near a window or door for anyone.' },
   },
   {
+    id: 'leaving',
+    cue: says('runners?|run\\w* off|bolts?|abscond\\w*|elop\\w+|wander\\w*'),
+    phrases: ['runners'],
+    label: 'Staying with the group',
+    text: 'Unclear boundaries, and no agreed way to get space, make leaving the only way out.',
+    option: {
+      udl: '7.4',
+      text: 'Show the boundary, name the adult to stay near, and agree a safe place to go for a break.',
+    },
+  },
+  {
     id: 'noise',
     cue: says('nois\\w+|loud|sensory|overwhelm\\w*|overload\\w*|overstimul\\w+|bright'),
     phrases: ['sensitive to noise'],
@@ -330,7 +363,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'worry',
     cue: says(
-      'anxi\\w+|panic\\w*|worr\\w+|confiden\\w+|(?:getting|be|being) (?:it |things )?wrong|mistakes?|fear\\w*|afraid|scared|nervous|self[- ]esteem',
+      'anxi\\w+|phobia|panic\\w*|worr\\w+|confiden\\w+|(?:getting|be|being) (?:it |things )?wrong|mistakes?|fear\\w*|afraid|scared|nervous|self[- ]esteem',
     ),
     phrases: ['worry about getting it wrong', 'maths anxiety'],
     label: 'Fear of mistakes',
@@ -416,17 +449,6 @@ export const BARRIERS: readonly Barrier[] = [
     option: {
       udl: '7.4',
       text: 'Agree one place for phones, apart from any used as an aid, and have a task waiting as pupils arrive.',
-    },
-  },
-  {
-    id: 'leaving',
-    cue: says('runners?|run\\w* off|bolts?|abscond\\w*|elop\\w+|wander\\w*'),
-    phrases: ['runners'],
-    label: 'Staying with the group',
-    text: 'Unclear boundaries, and no agreed way to get space, make leaving the only way out.',
-    option: {
-      udl: '7.4',
-      text: 'Show the boundary, name the adult to stay near, and agree a safe place to go for a break.',
     },
   },
   {

@@ -24,6 +24,13 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
     },
   },
   {
+    cue: says('sound (?:clips?|effects)|music'),
+    option: {
+      udl: '7.4',
+      text: 'Warn before you play the {resource}, start it quietly, and show a picture of what is heard.',
+    },
+  },
+  {
     cue: says('videos?|clips?|films?|animations?'),
     option: {
       udl: '1.2',
@@ -36,7 +43,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'fraction \\w+|cubes|counters|base[- ](?:ten|10)|dienes|numicon|cuisenaire|ten frames|number lines?|tiles|coins|clocks|place value \\w+|manipulatives|lolly sticks|dice|spinners|magnetic letters',
+      'fraction \\w+|cubes|counters|base[- ](?:ten|10)|dienes|numicon|cuisenaire|ten frames|number lines?|tiles|(?<!replica )coins|clocks|place value \\w+|manipulatives|lolly sticks|dice|spinners|magnetic letters',
     ),
     option: {
       udl: '3.3',
@@ -52,7 +59,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'text ?books?|worksheets?|workbooks?|articles?|texts?|extracts?|letters|handouts?|novels?|copies|sources?|books|news|scripts?|poems?|passages?|brochures?',
+      'text ?books?|worksheets?|workbooks?|articles?|texts?|extracts?|letters|handouts?|story ?books?|novels?|copies|sources?|books|news|scripts?|poems?|passages?|brochures?',
     ),
     option: {
       udl: '2.2',
@@ -68,7 +75,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'photos?|photographs|pictures?(?! cards)|images?|artefacts?|artifacts?|maps?|timetables?|periodic tables?|atlas\\w*|globes?|models?|samples|specimens|posters?',
+      'photos?|photographs|pictures?(?! cards)|images?|artefacts?|artifacts?|maps?|timetables?|periodic tables?|atlas\\w*|globes?|models?|samples|specimens|diagrams?|cartoons?|replica \\w+|posters?',
     ),
     option: { udl: '3.3', text: 'Let pupils look closely at the {resource} before you explain, and again afterwards.' },
   },

@@ -51,6 +51,11 @@ test('in a long text, a story is not taken for the class', async () => {
   expect((await scan(`${story}Pupils knead the dough.`)).findings).toHaveLength(1);
 });
 
+test('two findings in one sentence each quote their own clause', async () => {
+  const { findings } = await scan('Hold hands in a circle, then bring in a baby photo.');
+  expect(findings.map(({ quote }) => quote)).toEqual(['Hold hands in a circle', 'bring in a baby photo.']);
+});
+
 test('an everyday barrier is raised only when the lesson has not seen to it', async () => {
   expect((await scan('Watch the video.')).findings).toHaveLength(1);
   expect((await scan('Watch the video. Captions are on.')).findings).toEqual([]);

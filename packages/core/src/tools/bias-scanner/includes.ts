@@ -2,7 +2,7 @@ import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import type { Lesson, Moment } from '../../lesson/lesson';
 import { expandShorthand } from '../../lesson/shorthand';
-import { MOST_SENTENCES_IN_NOTES, type Finding } from '../../practice/assumptions/find';
+import { findAssumptions, MOST_SENTENCES_IN_NOTES, type Finding } from '../../practice/assumptions/find';
 import { SIGNS } from '../../practice/inclusive-signs';
 import { SIGNS_BY_SUBJECT } from '../../practice/inclusive-signs/by-subject';
 import { NO_SIGN, signsIn } from '../../practice/inclusive-signs/find';
@@ -36,8 +36,9 @@ async function sharedFocus(
   flagged: readonly string[],
 ): Promise<Draft> {
   const stated = (words?: string) => sentences.find((each) => !!words && fold(each).includes(fold(words)));
-  const quote = [stated(goal), stated(title), sentences[0]].find(
-    (each) => each && each.length <= LONGEST_FOCUS && !flagged.includes(each),
+  const heading = /^.{5,60}?(?=[,:] | [–—-] )/.exec(sentences[0] ?? '')?.[0];
+  const quote = [stated(goal), stated(title), sentences[0], heading].find(
+    (each) => each && each.length <= LONGEST_FOCUS && !flagged.includes(each) && findAssumptions([each]).length === 0,
   );
   if (!quote) return { text: NO_SIGN };
   const [subject] = (await placeTopic(kit, withoutLabels(quote) || quote, quote)).topic.subjects;

@@ -22,6 +22,7 @@ export interface Option {
 const MOVES_ON_A_PAGE = [0, 3, 6, 6, 8, 7, 7, 7];
 const MOST_PER_LENS = 3;
 const MOST_BROAD_ON_A_MOMENT = 3;
+const SHORTLIST = 8;
 const TOO_ALIKE = 0.3;
 /** Once every lens has its share, a move must be this good to be worth a teacher's time. */
 const WORTH_ADDING = 2;
@@ -68,6 +69,12 @@ export function familyOptions(
       merit: merit + (family.minor?.includes(lens) ? -1 : 0.5),
     }));
   });
+}
+
+/** The best few for each lens. Weighing every option against every other is what a long lesson would make slow. */
+export function shortlist(options: readonly Option[], lenses: readonly Lens[]): Option[] {
+  const byMerit = [...options].sort((a, b) => b.merit - a.merit);
+  return lenses.flatMap((lens) => byMerit.filter((option) => option.lens === lens).slice(0, SHORTLIST));
 }
 
 const repeats = (option: Option, other: Option) =>

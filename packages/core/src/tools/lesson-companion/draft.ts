@@ -6,7 +6,7 @@ import { SITUATIONS } from '../../practice/moves';
 import { FAMILIES } from '../../practice/moves/families';
 import type { Lens } from '../../practice/tags';
 import { findHits, settingTest } from '../../practice/triggers/trigger';
-import { chooseMoves, familyOptions, leastPerLens, optionsFor, ranked, type Option } from './choose';
+import { chooseMoves, familyOptions, leastPerLens, optionsFor, ranked, shortlist, type Option } from './choose';
 import { clarity, UNCLEAR } from './clarity';
 import { isActivity, isAlreadyDone, isUnfounded } from './fit';
 import { HEADINGS, type lessonCompanion } from './form';
@@ -48,13 +48,14 @@ export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, l
   const stands = ({ index }: { index: number }) => !toChange.has(index);
   const hits = found.filter((hit) => hit.trigger.replaces || stands(hit));
   const looseHits = (await findHits(kit, FAMILIES, lesson.moments, plainness)).filter(stands);
-  const options = [
+  const fitting = [
     ...optionsFor(hits, lenses),
     ...familyOptions([...hits, ...looseHits], FAMILIES.filter(settingTest(lesson.moments)), lenses),
     ...[...tailoredOptions(lesson, lenses), ...stepOptions(lesson.moments, lenses)].filter(({ hit }) => stands(hit)),
   ].filter(
     ({ text, hit }) => !isAlreadyDone(text, lesson.moments, hit.index) && !isUnfounded(text, lesson.moments, hit.index),
   );
+  const options = shortlist(fitting, lenses);
   const chosen = chooseMoves(options, lenses, count);
 
   const unserved = lenses.flatMap((lens) => {

@@ -62,10 +62,18 @@ const GROUNDS = (
   [
     ['is out|be out|sitting out', 'game|tag\\w*|players?|round|is out|are out|sits? (?:down|out)|team|winner'],
     ['device sounds', 'scratch|python|sprites?|laptops?|computers?|screens?|tablets?|ipads?|files?|blocks?'],
+    [
+      'point to as they read|by you or a willing partner',
+      'text|passage|article|chapter|story|book|pages?|extract|poem|sources?|information|letter|instructions|questions?|paragraphs?|whole',
+    ],
+    ['hold it up together', 'answers?|who|what|which|suggestions|ideas|responses|if'],
     ['the rules', 'rules?|play\\w*|game'],
     ['stopping points?', 'text|passage|article|chapter|story|book|pages?|extract|excerpt|sources?|information|reading'],
     ['order of turns|between turns|first turn', 'turns?|a?round the'],
-    ['Show one part that worked', 'work|reflect\\w*|evaluat\\w+|assess\\w*'],
+    [
+      'Show one part that worked|give this judgement',
+      'own work|self\\W?\\w+|thumbs|traffic|fist|reflect\\w*|evaluat\\w+|assess\\w*',
+    ],
     ['stretches of about ten minutes', 'work\\w*|practi[sc]e|task|questions|complete'],
     ['visual timer|is not finished in the', '(?:[5-9]|\\d\\d|five|ten|fifteen|twenty)(?:-\\d+)? min\\w*'],
     [

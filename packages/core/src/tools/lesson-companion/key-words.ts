@@ -33,8 +33,7 @@ export function hardWordTest({ title, goal = '', moments }: Lesson): (word: stri
       return false;
     if (!central.has(key) && (uses.get(key) ?? 0) < 2) return false;
     if (CONCEPTS_BY_NAME.has(key)) return true;
-    const isRare = !FAMILIAR.has(key) || (central.has(key) && key.length > SHORTEST.other);
-    return key.length >= SHORTEST.other && isRare && isRealWord(key) && !NOT_A_NOUN.test(key);
+    return key.length >= SHORTEST.other && !FAMILIAR.has(key) && isRealWord(key) && !NOT_A_NOUN.test(key);
   };
 }
 

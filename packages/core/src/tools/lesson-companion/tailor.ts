@@ -22,7 +22,7 @@ const BEFORE_THE_STEPS =
 const NOT_ONE_STEP = /^(?:have|let|come)\b|\bI\b| to \w+$/;
 const BETWEEN_STEPS = /,? (?:and then|then|and) |[,;] /;
 const ON_THE_MOVE =
-  /\b(?:run|jog|jump|stretch|danc|throw|walk|warm[- ]up|rotate|stations?|stand|back to|fieldwork|outside|outdoors|move|moving|break)/i;
+  /\b(?:run|jog|jump|stretch|danc|throw|walk|warm[- ]up|rotate|stations?|stand|pour|mix|heat|back to|fieldwork|outside|outdoors|move|moving|break)/i;
 
 const option = (
   id: keyof typeof MERIT,

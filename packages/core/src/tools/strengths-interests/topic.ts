@@ -2,7 +2,7 @@
 import { readLesson } from '../../lesson/read';
 import { withoutLabels } from '../../practice/topics/statement';
 import { sentencesOf } from '../../text/sentences';
-import { oneLine, shorten } from '../../text/words';
+import { cut, oneLine, shorten } from '../../text/words';
 import { beforeRemark, isRequest } from './remarks';
 
 const TEACHING =
@@ -15,10 +15,11 @@ const ABOUT_SOMEONE = /(?: [–—-] |: )\p{Lu}\p{Ll}+ (?:\p{Ll}+ed|threw|hit|is
 const FOR_WHOM = /(?:^| )for \p{Lu}\p{Ll}+$/u;
 const WHEN = / (?:(?:this|next) (?:week|term|half[- ]term)|tomorrow|today|at the moment|right now)$/i;
 const LONGEST_GOAL = 80;
+const MOST_READ = 300;
 const MOST_TOPIC_LENGTH = 110;
 
 function topicIn(text: string): string | undefined {
-  return withoutLabels(oneLine(text).replace(ABOUT_SOMEONE, ''))
+  return withoutLabels(cut(oneLine(text), MOST_READ).replace(ABOUT_SOMEONE, ''))
     .split(CLAUSE_END)
     .map((clause) =>
       beforeRemark(withoutLabels(clause))
@@ -39,6 +40,6 @@ export function statementIn(text: string): string {
   const names = stated.flatMap((each) => topicIn(each) ?? []);
   return (
     names.find((each) => each.length <= MOST_TOPIC_LENGTH) ??
-    shorten(names[0] ?? (beforeRemark(sentences[0] ?? '') || 'this lesson'), MOST_TOPIC_LENGTH)
+    shorten(names[0] ?? (beforeRemark(cut(sentences[0] ?? '', MOST_READ)) || 'this lesson'), MOST_TOPIC_LENGTH)
   );
 }

@@ -7,7 +7,8 @@ import { fill } from '../../text/template';
 import { withoutFullStop } from '../../text/words';
 
 const MOST_BARRIERS = 6;
-const SURE = 0.5;
+const SURE = 0.6;
+const MOST_MENTIONS = 10;
 const NOTHING = /^(?:none|n\/?a|no|nothing|not sure|unsure|\W*)$/i;
 
 export interface Expected {
@@ -36,15 +37,13 @@ function cuedIn(mention: string): Barrier[] {
 export async function readBarriers(kit: Kit, typed: string): Promise<Expected> {
   const barriers = new Map<string, Barrier>();
   const others: string[] = [];
-  for (const sentence of typed.split(/[.;\n]/)) {
-    const mentions = sentence.split(',').map((each) => withoutFullStop(each.trim()));
-    for (const mention of mentions.filter((each) => !NOTHING.test(each))) {
-      const cued = cuedIn(mention);
-      const [nearest] = cued.length === 0 && barriers.size < MOST_BARRIERS ? await kit.rank(BARRIERS, mention) : [];
-      const found = nearest && nearest.score >= SURE ? [inOwnWords(nearest.entry, mention)] : cued;
-      found.forEach((barrier) => barriers.set(barrier.id, barrier));
-      if (found.length === 0 && isAffirming(mention) && !namesDeclinedPractice(mention)) others.push(mention);
-    }
+  const mentions = typed.split(/[.;,\n]/).map((each) => withoutFullStop(each.trim()));
+  for (const mention of mentions.filter((each) => !NOTHING.test(each)).slice(0, MOST_MENTIONS)) {
+    const cued = cuedIn(mention);
+    const [nearest] = cued.length === 0 && barriers.size < MOST_BARRIERS ? await kit.rank(BARRIERS, mention) : [];
+    const found = nearest && nearest.score >= SURE ? [inOwnWords(nearest.entry, mention)] : cued;
+    found.forEach((barrier) => barriers.set(barrier.id, barrier));
+    if (found.length === 0 && isAffirming(mention) && !namesDeclinedPractice(mention)) others.push(mention);
   }
   return { barriers: [...barriers.values()].slice(0, MOST_BARRIERS), others };
 }

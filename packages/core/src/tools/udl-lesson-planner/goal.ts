@@ -21,8 +21,13 @@ export function statementIn(text: string): string {
 export function aimOf(statement: string, { goal }: Pick<Topic, 'goal'>): string {
   const { words, isAction } = readGoal(statement);
   // “Split digraph” names an idea, though it starts with a verb.
-  if (isAction && !CONCEPTS_BY_NAME.has(wordsOf(words).slice(0, 2).map(keyOf).join(' '))) {
+  if (
+    isAction &&
+    !/^learn (?!about)/.test(words) &&
+    !CONCEPTS_BY_NAME.has(wordsOf(words).slice(0, 2).map(keyOf).join(' '))
+  ) {
     const shown = words
+      .replace(/^(?:understand|know)(?= (?:what|how|why|the difference))/, 'explain')
       .replace(/^(?=understand|know|appreciate)/, 'show that they ')
       .replace(/^learn(?= about)/, 'explain something new');
     return `By the end, everyone can ${shown}.`;
