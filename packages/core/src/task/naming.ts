@@ -16,7 +16,7 @@ const countOf = (words: string) => words.split(' ').length;
 /** "Write a paragraph" for "Write a paragraph evaluating how balanced your diet is". */
 export function shortName(step: string): string {
   const whole = withoutFullStop(shorten(step, LONGEST_READ)).replace(/[“"]([^”"]*)[”"]/g, '‘$1’');
-  if (countOf(whole) <= LONGEST_NAME || whole.endsWith('?')) return whole;
+  if (countOf(whole) <= LONGEST_NAME || (whole.endsWith('?') && !/^\w+ \w+ [^:]+:/.test(whole))) return whole;
   const cuts = [...whole.matchAll(A_TAIL)]
     .map(({ index }) => withoutFullStop(whole.slice(0, index)))
     .filter((cut) => countOf(cut) >= 2 && !DANGLES.test(cut) && !/\([^)]*$|‘[^’]*$|\b(?:wh\w+|how)\b/.test(cut));

@@ -50,6 +50,7 @@ function workText({ step, part, parts, minutes }: Work): string {
       ? `${inShortSentences(text)} Do the first ${inMinutes(minutes)} now.`
       : `Do the ${part < parts - 1 ? 'next' : 'last'} ${inMinutes(minutes)} of “${shortName(text)}”.`;
   if (part === 0) return `${inShortSentences(text)} Do ${parts === 2 ? 'the first half' : `part 1 of ${parts}`} now.`;
+  if (text.endsWith('?')) return `Write ${part < parts - 1 ? `part ${part + 1}` : 'the rest'} of your answer.`;
   const name = shortName(sentencesOf(text)[0]!);
   const rest = name
     .slice(firstWord(name).length)
