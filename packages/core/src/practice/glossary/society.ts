@@ -391,4 +391,20 @@ export const SOCIETY_CONCEPTS: readonly Concept[] = [
     answer: 'Yes',
     words: [{ word: 'Equity', meaning: 'Giving each person what they need to have a fair chance.' }],
   },
+  {
+    term: 'how a law is made',
+    subject: 'society',
+    otherNames: ['how laws are made', 'how a bill becomes a law', 'bills become laws', 'bill becomes a law'],
+    definition: 'An idea is written as a bill, talked over, voted on and then signed.',
+    example: 'In the US, the House and Senate both vote. Then the President signs it.',
+    steps: [
+      'Someone puts a bill forward.',
+      'Lawmakers discuss it, change it and vote.',
+      'If enough agree, the head of state signs it.',
+    ],
+    watchOut: 'Many bills never pass.',
+    question: 'What is a law called before it is passed?',
+    answer: 'A bill',
+    words: [{ word: 'Bill', meaning: 'A plan for a new law.' }],
+  },
 ];

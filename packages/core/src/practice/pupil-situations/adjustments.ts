@@ -452,4 +452,20 @@ export const ADJUSTMENT_SITUATIONS: readonly Situation[] = [
     words: 'My group needs help to share the work. Can you check in with us?',
     who: '{Teacher|The teacher who set it}.',
   },
+  {
+    id: 'situation-slow-down',
+    topic: 'asking a teacher',
+    udl: '5.4',
+    lenses: ['communication'],
+    cue: /\b(?:slow down|(?:talks?|speaks?|goes|explains?) (?:\w+ ){0,2}(?:fast|quick\w*))\b/,
+    phrases: ['I need her to slow down', 'he explains too fast', 'the lesson moves on before I have got it'],
+    why: 'Fast talk can be gone before you have taken it in. {Teacher|Your teacher} may not know that you need more time.',
+    options: [
+      'Tell them in private, and name one thing that would help.',
+      'Ask for the main steps to stay on the board, or on a sheet.',
+    ],
+    silent: 'Agree a sign for “slower, please”, or hand over the words below.',
+    words: 'I need more time to take things in. Please can you go slower, or write the steps down?',
+    who: '{Teacher|Your teacher}, or the adult who plans support at your school.',
+  },
 ];

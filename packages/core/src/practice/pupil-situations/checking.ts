@@ -25,7 +25,7 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     topic: 'checking my work',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /\b(?:writing|sentences?|paragraphs?|makes? sense|grammar|description)\b/,
+    cue: /\b(?:diary|recount|article|writing|sentences?|paragraphs?|makes? sense|grammar|description)\b/,
     phrases: [
       'does my writing make sense',
       'check my paragraph',
@@ -75,11 +75,11 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     ],
     why: 'Slips often come from copying a number or a sign. This tool does not mark answers, but you can test them.',
     options: [
-      'Work backwards from your answer. See if you get the number you started with.',
-      'Round the numbers and make a rough guess. See if your answer is close.',
+      'Work backwards from {result|your answer}. See if you get the number you started with.',
+      'Make a rough guess with round numbers[, like {rough}]. See if your answer is close.',
     ],
     silent: 'Point to each number and sign. Match it with the question.',
-    words: 'Here is my working[ for {question}]. Can you show me which line to look at again?',
+    words: 'Here is my working[ for {sum}]. Can you show me which line to look at again?',
     who: 'Your maths teacher, or a classmate who can compare working.',
     broad: true,
   },

@@ -24,7 +24,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '9.4',
     lenses: ['social'],
-    cue: /\b(?:i (?:told|said|took|pushed|did)\b.*\bnow (?:shes|hes|she|he|theyre|they) (?:not|wont|isnt|is (?:mad|cross|upset|angry)|mad|cross|upset|hates)|i didnt (?:pick|choose|invite)|i (?:\w+ )?(?:snapped|shouted|yelled|swore) at|i said (?:her|his|their)|i (?:didnt|wouldnt) let (?:him|her|them)|i (?:laughed|swore|ignored|yelled|lied|blamed|left (?:her|him|them) out|made (?:her|him|them|my friend) (?:cry|sad|upset)|made fun|forgot (?:her|his))|i (?:told|said) (?:\w+ ){1,10}(?:cried|crying|upset)|say sorry|apologi[sz]\w+|i (?:was (?:mean|rude)|got (?:angry|cross|mad)|threw|accidentally|knocked|ruined|spilled|lost (?:her|his)|upset|shouted|broke|snapped|called)|i said something|my fault|feel bad)\b/,
+    cue: /\b(?:i forgot to (?:invite|ask|wait|save)|i (?:told|said|took|pushed|did)\b.*\bnow (?:shes|hes|she|he|theyre|they) (?:not|wont|isnt|is (?:mad|cross|upset|angry)|mad|cross|upset|hates)|i didnt (?:pick|choose|invite)|i (?:\w+ )?(?:snapped|shouted|yelled|swore) at|i said (?:her|his|their)|i (?:didnt|wouldnt) let (?:him|her|them)|i (?:laughed|swore|ignored|yelled|lied|blamed|left (?:her|him|them) out|made (?:her|him|them|my friend) (?:cry|sad|upset)|made fun|forgot (?:her|his))|i (?:told|said) (?:\w+ ){1,10}(?:cried|crying|upset)|say sorry|apologi[sz]\w+|i (?:was (?:mean|rude)|got (?:angry|cross|mad)|threw|accidentally|knocked|ruined|spilled|lost (?:her|his)|upset|shouted|broke|snapped|called)|i said something|my fault|feel bad)\b/,
     phrases: [
       'I upset my friend',
       'I want to say sorry',
@@ -230,7 +230,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '9.4',
     lenses: ['social'],
-    cue: /\b(?:(?:told|tells) me to shut up|(?:says?|said|called me) (?:im |i am |i was )?(?:selfish|annoying|boring|a baby|childish|too much)|(?:not|cant) com(?:e|ing) to (?:my|her|his) party|(?:said|says) (?:\w+ ){0,4}(?:rubbish|annoying|boring|ugly|stupid|bad|mean|weird|babyish|wrong)|hurt my feelings|shouted at me|was (?:mean|rude)$)\b/,
+    cue: /\b(?:(?:told me|said|says) (?:im|i am|i was) (?:too|so) \w+|(?:told|tells) me to shut up|(?:says?|said|called me) (?:im |i am |i was )?(?:selfish|annoying|boring|a baby|childish|too much)|(?:not|cant) com(?:e|ing) to (?:my|her|his) party|(?:said|says) (?:\w+ ){0,4}(?:rubbish|annoying|boring|ugly|stupid|bad|mean|weird|babyish|wrong)|hurt my feelings|shouted at me|was (?:mean|rude)$)\b/,
     phrases: [
       'my friend said my drawing was rubbish',
       'she said I was annoying',

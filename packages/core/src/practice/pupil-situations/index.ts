@@ -63,7 +63,8 @@ async function likenessTo(kit: Kit, { phrases }: Situation, words: Float32Array)
 
 /** The situation that the words describe, or nothing. A pupil may tap the wrong topic, so a clear fit nearby counts. */
 export async function findSituation(kit: Kit, text: string, topic: HelpTopic): Promise<Situation | undefined> {
-  const matches = await finder.rank(kit, text);
+  const plain = finder.respell(text);
+  const matches = await kit.rank(SITUATIONS, plain);
   const urgent = matches.find(
     ({ entry, cued, score }, place) => isUrgent(entry) && (cued || (place === 0 && score >= URGENT_WITHOUT_CUE)),
   );
@@ -73,7 +74,7 @@ export async function findSituation(kit: Kit, text: string, topic: HelpTopic): P
   const decided = near.find(({ entry, cued }) => cued && entry.decisive);
   if (decided) return decided.entry;
 
-  const words = await kit.embed(finder.respell(text));
+  const words = await kit.embed(plain);
   const weighed = await Promise.all(
     near
       .filter(({ entry }) => !entry.general)

@@ -63,7 +63,7 @@ export const INSTRUCTIONS_SITUATIONS: readonly Situation[] = [
     topic: 'instructions',
     udl: '2.1',
     lenses: ['executive function'],
-    cue: /\b(?:wasnt paying attention|spaced out|came in late|got distracted|was (?:looking|thinking)|wasnt (?:there|here|in)|wasnt listening|zoned out|daydream\w*|didnt hear|missed (?:what|the|it)|wh(?:at|ich) page|was (?:at|in) the toilet|was (?:away|off|late)|everyone (?:else )?(?:has|is) (?:started|working))\b/,
+    cue: /\b(?:when i (?:got|came) back|wasnt paying attention|spaced out|came in late|got distracted|was (?:looking|thinking)|wasnt (?:there|here|in)|wasnt listening|zoned out|daydream\w*|didnt hear|missed (?:what|the|it)|wh(?:at|ich) page|was (?:at|in) the toilet|was (?:away|off|late)|everyone (?:else )?(?:has|is) (?:started|working))\b/,
     phrases: [
       'I zoned out and missed it',
       'everyone has started and I don’t know what to do',

@@ -168,7 +168,7 @@ export const REPAIR_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '9.4',
     lenses: ['social'],
-    cue: /\b(?:i dont want to be (?:\w+ )?friends?|i (?:need|want) (?:some )?space|clingy|wont leave me alone|gets? (?:mad|angry|cross|upset|jealous) (?:when|if) i (?:play|sit|talk|hang))\b/,
+    cue: /\b(?:i dont want to be (?:\w+ )?friends?|i (?:need|want) (?:some )?space|(?:shes|hes|friend is) (?:\w+ )?clingy|wont leave me alone|gets? (?:mad|angry|cross|upset|jealous) (?:when|if) i (?:play|sit|talk|hang))\b/,
     phrases: [
       'I don’t want to be friends any more',
       'my friend gets cross when I play with others',

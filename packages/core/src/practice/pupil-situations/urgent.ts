@@ -59,7 +59,7 @@ export const URGENT_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '9.2',
     lenses: ['social'],
-    cue: /\b(?:(?:see|go to|need) (?:the |a )?(?:school )?(?:nurse|first aid\w*|medical room)|inhaler|epipen|insulin|my (?:medicine|meds|medication)|cant breathe|bleeding|allerg\w+|i (?:feel|am|im) (?:\w+ )?(?:sick|ill|dizzy|faint)(?! (?:of|on|when|if|in (?:the )?cars?)\b)|(?:head|tummy|stomach|chest) (?:hurts?|is hurting))\b/,
+    cue: /\b(?:(?:see|go to|need) (?:the |a )?(?:school )?(?:nurse|first aid\w*|medical room)|(?<!was (?:getting|taking) my )inhaler|epipen|insulin|my (?:medicine|meds|medication)|cant breathe|bleeding|allerg\w+|i (?:feel|am|im) (?:\w+ )?(?:sick|ill|dizzy|faint)(?! (?:of|on|when|if|in (?:the )?cars?)\b)|(?:head|tummy|stomach|chest) (?:hurts?|is hurting))\b/,
     phrases: ['I need to see the nurse', 'I need my inhaler', 'my tummy hurts'],
     why: 'Your body comes before the work. This does not have to wait for a good time.',
     options: [

@@ -576,4 +576,22 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     canWait: 'Spelling, and a clever opening.',
     done: 'You have reasons for, reasons against, and your own answer.',
   },
+  {
+    id: 'task-list',
+    family: 'writing',
+    name: 'my list',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:(?:write|make) (?:a|my) (?:\w+ )?list)\b/,
+    phrases: ['write a list', 'make my wish list', 'write a shopping list'],
+    start: { text: 'Write a title, and the first thing you think of.', picture: 'pencil' },
+    smaller: { text: 'Write the number 1.', picture: 'input-numbers' },
+    chunks: [
+      { text: 'Add more things, one on each line.', picture: 'memo', minutes: 5 },
+      { text: 'Put a star by the ones that matter most.', picture: 'star', minutes: 2 },
+    ],
+    inOneGo: 'Write one thing on each line.',
+    canWait: 'Spelling, and putting it in order.',
+    done: 'Your list has a title, and stars by the top things.',
+  },
 ];

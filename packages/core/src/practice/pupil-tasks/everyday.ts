@@ -26,7 +26,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'my room',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:bed ?room|my (?:whole |messy )?room|(?:tidy|clean) room)\b/,
+    cue: /\b(?:(?:clothes|toys|stuff) (?:\w+ ){0,3}(?:floor|everywhere)|bed ?room|my (?:whole |messy )?room|(?:tidy|clean) room)\b/,
     phrases: ['tidy my bedroom', 'clean my room', 'my room is a mess'],
     start: { text: 'Pick up three things from the floor, and put them away.', picture: 'pinching-hand' },
     chunks: [
@@ -40,7 +40,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     ],
     inOneGo: 'Put away what is on the floor.',
     canWait: 'Drawers, shelves and under the bed.',
-    done: 'You can walk from the door to your bed on clear floor.',
+    done: 'You can walk across the room on clear floor.',
     smaller: { text: 'Pick up the one thing nearest to you.', picture: 'pinching-hand' },
   },
   {

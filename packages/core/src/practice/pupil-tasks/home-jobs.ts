@@ -142,7 +142,7 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     name: 'getting ready for sport',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:(?:ready|kit|stuff|things|bag) for (?:my )?(?:football|soccer|rugby|netball|basketball|hockey|cricket|tennis|dance|ballet|gymnastics|karate|training|practice)|(?:football|soccer|rugby|netball|basketball|hockey|baseball|cricket|tennis|dance|ballet|gymnastics|karate) (?:practice|training|match|game|class|club|lesson))\b/,
+    cue: /\b(?:^(?:football|soccer|rugby|netball|basketball|hockey|tennis|dance|ballet|gymnastics|karate) (?:at|tonight|today|tomorrow)|(?:ready|kit|stuff|things|bag) for (?:my )?(?:football|soccer|rugby|netball|basketball|hockey|cricket|tennis|dance|ballet|gymnastics|karate|training|practice)|(?:football|soccer|rugby|netball|basketball|hockey|baseball|cricket|tennis|dance|ballet|gymnastics|karate) (?:practice|training|match|game|class|club|lesson))\b/,
     phrases: ['get ready for football training', 'soccer practice', 'get my things for dance class'],
     start: { text: 'Put the clothes you need[ for {occasion}] in one pile.', picture: 't-shirt' },
     smaller: { text: 'Pick up one thing you will wear.', picture: 'socks' },

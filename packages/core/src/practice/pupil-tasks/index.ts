@@ -34,13 +34,13 @@ const SURE_WITHOUT_CUE = 0.62;
 const SURE_OF_AN_OPEN_WORD = 0.5;
 const SURE_BY_MEANING_ALONE = 0.75;
 const FAMILY_BONUS = 0.2;
-const NARROW_BONUS = 0.4;
+const NARROW_BONUS = 0.55;
 const BROAD_BONUS = 0.25;
 // These chips say plainly what sort of work it is, so a word from another sort counts for less.
 const PLAIN_CHIPS: readonly TaskFamily[] = ['maths', 'tidying', 'getting ready'];
-const STRAY_PENALTY = 0.55;
+const STRAY_PENALTY = 0.7;
 // What is made counts above what it is about: a poster on fractions is a poster.
-const TOPIC_PENALTY = 0.55;
+const TOPIC_PENALTY = 0.7;
 const TOPIC_STARTS = /\b(?:about|on|showing|explaining)\b/;
 // "Homework" and "questions" say little, so any other cue comes first.
 const VAGUE_PENALTY = 0.3;
@@ -59,8 +59,8 @@ function isBorneOut({ entry, score }: Match<PupilTask>, plain: string, family?: 
 /** The kind of task that the words describe, or nothing when none clearly fits. */
 export async function findTask(kit: Kit, text: string, family?: TaskFamily): Promise<PupilTask | undefined> {
   if (text === '') return undefined;
-  const ranked = await finder.rank(kit, text);
   const plain = respellTask(text);
+  const ranked = await kit.rank(PUPIL_TASKS, plain);
   const isCued = ranked.some(({ cued }) => cued);
   const matches = ranked.filter((match) =>
     isCued

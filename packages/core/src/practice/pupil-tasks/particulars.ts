@@ -12,7 +12,7 @@ import { readThoughts } from './thoughts';
 const TOPIC =
   /\b(about|on|I’m doing|I chose|I picked|research|learn|revise|revising|study|describe|describing) (?!for\b|about\b|on\b)([^.,;:!?“”"]+)/gi;
 const AFTER_THE_TOPIC =
-  / (?:for|by|due|before|tomorrow|today|tonight|next (?:week|\w+day)|this week|and (?:it|its|then|my|an?|make|write|do|draw|answer|take|highlight|where|what|how|why)|\d+ (?:words|pages|slides|paragraphs)|(?:on )?(?:mon|tues|wednes|thurs|fri|satur|sun)day|is due|with (?:an?|\d+|rules)|in (?:French|Spanish|German|\w+ (?:days|weeks))|using|at least)\b.*/i;
+  / (?:for|by|due|before|tomorrow|today|tonight|next (?:week|\w+day)|this week|and (?:it|its|then|my|an?|make|write|do|draw|answer|take|highlight|where|what|how|why)|\d+ (?:words|pages|slides|paragraphs)|(?:on )?(?:mon|tues|wednes|thurs|fri|satur|sun)day|is due|with (?:an?|\d+|rules|similes|metaphors|adjectives|rhym\w+|pictures|quotes|labels)|in (?:French|Spanish|German|\w+ (?:days|weeks))|using|at least)\b.*/i;
 const NOT_A_TOPIC =
   /^(?:\w+day|page|p\d|paper|time|it|this|that|them|my (?:own|lines|phone|spellings)|the (?:board|computer|sheet|floor|table|\w*book|\d)|\d+(?:%|$| \w+s\b)|question|Sparx|Google|anything|everything|something|how to$|to )/i;
 const PLACE = /\b(?:pages?|chapters?|exercise|ex|unit|p\.?) ?\d{1,4}[a-z]?(?: ?(?:and|to|-|–) ?\d{1,4}\b)?/i;
@@ -22,7 +22,7 @@ const COUNT = /\b(\d{1,3}) (?:\w+ ){0,2}(?:questions|sums|problems|equations)\b/
 const SUBJECT =
   /\b(?:biology|chemistry|physics|science|history|geography|French|Spanish|German|computing|maths?|English|RE|social studies|algebra)\b/i;
 const SKILL =
-  /\b(?:(?:long|short|column|adding|subtracting|multiplying|dividing) )?(?:surface area|division|multiplication|addition|subtraction|percentages|decimals|angles|perimeter|area|volume|ratio|rounding|place value|probability|trigonometry|Pythagoras|(?:simultaneous|quadratic|linear) equations|quadratics|expanding brackets|factorising|inequalities)\b/i;
+  /\b(?:(?:long|short|column|adding|subtracting|multiplying|dividing) )?(?:surface area|division|multiplication|addition|subtraction|percentages|decimals|angles|perimeter|area|volume|ratio|rounding|place value|probability|trigonometry|trig|Pythagoras|(?:simultaneous|quadratic|linear) equations|quadratics|expanding brackets|factorising|inequalities)\b/i;
 const AMOUNT = /\b\d{1,4}[ -](?:words?|pages?|sentences|paragraphs?|slides?|chapters|facts|lines|quotes|reasons)\b/i;
 /** "Forces" in "physics forces exam Monday". */
 const EXAM_TOPICS =
@@ -69,7 +69,7 @@ function topicOf(text: string): { words: string; followsAbout: boolean } | undef
 
 function thingOf(text: string): string | undefined {
   const kind = /\bit (?:has to|must|needs to) be an? (\w+)$/i.exec(text)?.[1];
-  const model = /\bmodel of (?:an? |the )?[\w ]+?(?= (?:with|for|out|from|due)\b|$)/i.exec(text)?.[0];
+  const model = /\b(?:model|diorama) of (?:an? |the )?[\w ]+?(?= (?:with|for|out|from|due)\b|$)/i.exec(text)?.[0];
   if (short(model)) return `your ${model}`;
   const lone = /^(?:make |my |an? )*(\w+(?: \w+)??) (?:for|in|out of|with)\b/i.exec(text)?.[1];
   if (lone && !/\b(?:art|homework|something|project|finish|do)\b/i.test(lone))
@@ -157,7 +157,9 @@ export function particularsOf(told: string): Particulars {
     name &&
     !startsWithVerb(name) &&
     !workIn(name) &&
-    !/\b(?:tests?|exams?|quiz|SATs|mocks|GCSEs?|revis\w+|writing|learning|has|have|is|are|it)\b/i.test(name)
+    !/\b(?:tests?|exams?|quiz|SATs|mocks|GCSEs?|revis\w+|\w+ing|chores|mess|has|have|is|are|it|over|everywhere)\b/i.test(
+      name,
+    )
       ? name
       : undefined;
   const isPlain = topic?.followsAbout && !/\b(?:I|we)\b/.test(topic.words);

@@ -231,7 +231,7 @@ export const PROJECTS_TASKS: readonly PupilTask[] = [
     ],
     inOneGo: 'Collect what you need, then make the base and the biggest parts.',
     canWait: 'Paint and tiny details.',
-    done: '{Thing} holds together and has its main parts.',
+    done: 'It holds together, and has its main parts.',
     smaller: { text: 'Put one thing you will use on the table.', picture: 'package' },
   },
   {

@@ -19,7 +19,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     ],
     inOneGo: 'Read or listen, one page at a time. Mark where you stop.',
     canWait: 'Hard words. Put a dot by them and ask later.',
-    done: 'You have reached your mark[, on the way through {stretch}]. You can tell one thing you read.',
+    done: 'You have reached your mark[ in {stretch}]. You can tell one thing you read.',
   },
   {
     id: 'task-comprehension',

@@ -26,9 +26,9 @@ export interface Thought {
 
 const FILLER =
   /^(?:I don’t know (?=there|I |my )|(?:um+|erm|ok|okay|well|oh|so|and|basically|like|first|next|finally|now|lastly|after)\b,? (?=\S+ \S)|and )+/i;
-const SETTER = String.raw`(?:(?:my |the |our )?(?:\w+ )?(?:teacher|sheet|worksheet|board|question|task|homework|instructions?|mum|mom|dad)|miss|sir|mrs? \w+|ms \w+|it|he|she|they)`;
+const SETTER = String.raw`(?:(?:my |the |our )?(?:\w+ )?(?:teacher|sheet|worksheet|board|question|test|task|homework|instructions?|mum|mom|dad)|miss|sir|mrs? \w+|ms \w+|it|he|she|they)`;
 const SET_BY = new RegExp(
-  String.raw`^${SETTER}(?: just)?(?::| (?:said|says?|told (?:me|us)|wants? (?:me|us)|asked (?:me|us)|is(?= to)|is making (?:me|us))(?: that)?:?) ["“']?(?:to )?`,
+  String.raw`^${SETTER}(?: just| only)?(?::| (?:said|says?|told (?:me|us)|wants? (?:me|us)|asked (?:me|us)|is(?= to)|is making (?:me|us))(?: that)?:?) ["“']?(?:to )?`,
   'i',
 );
 const HAVING_TO =
@@ -38,7 +38,7 @@ const DUE = /^(?:it’s |it is |that’s |which is )?due\b/i;
 const LATER = /\b(?:next (?:week|month|term)|weekend|weeks|(?:in|after) the holidays?|no rush)\b/;
 const A_WISH = /\bwant to (?:play|watch|go on|sleep)\b/i;
 const FEELING =
-  /\b(?:worried|worry|worrying|scared|nervous|anxious|stressed|stressing|freaking out|panic\w*|upset|sad|crying|angry|(?:mad|cross|annoyed) (?:at|with)|fell out|argu(?:ed|ing)|ignoring me|(?:not|isnt|wont) talk\w* to me|cry|overwhelmed|lonely|i (?:think i )?failed|(?:feel|im|i am) (?:so )?(?:stupid|dumb|useless)|hates? me|(?:is|was) (?:\w+ )?(?:ill|sick|poorly|in hospital)|died)\b/;
+  /\b(?:worried|worry|worrying|scared|nervous|anxious|stressed|stressing|freaking out|panic\w*|upset|sad|crying|angry|(?:mad|cross|annoyed) (?:at|with)|fell out|argu(?:ed|ing)|ignoring me|(?:not|isnt|wont) talk\w* to me|cry|overwhelmed|lonely|(?:cant stop|keep) thinking|i (?:think i )?failed|(?:feel|im|i am) (?:so )?(?:stupid|dumb|useless)|hates? me|(?:is|was) (?:\w+ )?(?:ill|sick|poorly|in hospital)|died)\b/;
 const DONE =
   /^(?:i |we )?(?:(?:ive|weve|have|already|only|just) )+(?:did|done|finished|wrote|written|made|drawn|drew|collected|started|planned)\b|^i (?:did|done|finished|wrote|started) (?:the|my|half|some)\b|\b(?:is|are) (?:already )?(?:done|finished)\b/;
 const REMARK =

@@ -53,6 +53,7 @@ export const SLIPS_IN_CONTEXT: readonly (readonly [RegExp, string])[] = [
   [/\bdo I no\b/gi, 'do I know'],
   [/\byour (?=(?:not|so|a|an|being|going|coming)\b)/gi, 'you’re '],
   [/\bid (?=like|rather|love)/gi, 'I’d '],
+  [/\bsin,? because\b/gi, 'sin cos'],
   [/\bgo toilet\b/gi, 'go to the toilet'],
   [/\b(a) (?=[aeio]\w{3})(?!one|eu)/gi, '$1n '],
 ];

@@ -8,7 +8,7 @@ const TASK_VERBS = wordSet(`
   estimate evaluate expand explain factorise feed fetch fill film find finish fix fold get give glue go hand hang have
   help highlight hoover identify include interview invent join label lay learn line list listen log look make mark match measure
   memorise memorize mend message mix move multiply name open order organise organize pack paint phone pick plan play plot
-  pour practice practise predict prepare print proofread put read record redo reply reread research return review revise
+  pour practice practise predict prepare print proofread put read record redo reply reread research respond return review revise
   rewrite ring round save send set sew shop shade share show sign simplify sit sketch solve sort start stick stir study submit
   subtract summarise summarize swap sweep take tell text tick tidy translate turn type underline unpack upload use vacuum
   walk wash watch water weigh wipe work wrap write

@@ -33,6 +33,7 @@ export function nameOfWork(tidied: string): string | undefined {
     return isOneJob && !/^(?:tell|give|show|help)$/.test(words[0]!) ? doing(words[0]!) + rest : undefined;
   }
   if (IN_A_CLAUSE.test(name)) return undefined;
+  if (/^an? \w+$/.test(name) && PIECE_OF_WORK.test(name)) return name.replace(/^an?/, 'my');
   return !STANDS_ALONE.test(name) && PIECE_OF_WORK.test(name) ? `my ${name}` : name;
 }
 

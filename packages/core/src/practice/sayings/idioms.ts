@@ -1338,4 +1338,11 @@ export const IDIOMS: readonly Saying[] = [
     action: 'You can ask which part has grown most.',
     ask: 'Thank you. What have I got better at?',
   },
+  {
+    saying: 'the world doesn’t revolve around you',
+    cue: /\b(?:revolves? a?round|not all about (?:you|me)|only (?:one|child|person) in (?:the|this) (?:class|room))\b/,
+    meaning: 'They mean that other people need things too. It is a cross way to say it, and your needs still matter.',
+    action: 'Ask when it will be your turn.',
+    ask: 'When is a good time for me to ask?',
+  },
 ];

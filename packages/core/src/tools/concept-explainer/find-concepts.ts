@@ -1,7 +1,6 @@
 // Reads a pupil's question more freely than the glossary's own look-up, and says when it has only part of it.
 import { similarity, type Kit } from '../../compose/kit';
 import { GLOSSARY } from '../../practice/glossary';
-import type { Concept } from '../../practice/glossary/concept';
 import { lookUp, type LookUp } from '../../practice/glossary/look-up';
 import { namesOf } from '../../practice/glossary/names';
 import { clausesOf } from '../../practice/pupil-words/clauses';

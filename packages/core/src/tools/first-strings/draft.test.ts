@@ -71,3 +71,10 @@ test('a job with no paper is never given paper steps', async () => {
   for (const reason of reasons.filter((each) => each !== "don't get it"))
     expect((await resultOf(firstStrings, { reason, task: 'have a shower' })).all).not.toMatch(/write|page|question/i);
 });
+
+test('a chip is never taken for the place or topic of its own task', async () => {
+  for (const { value } of firstStrings.fields[1].chips)
+    expect((await resultOf(firstStrings, { reason: "can't start", task: value })).texts[0]).not.toMatch(
+      /“|from the tidying/,
+    );
+});

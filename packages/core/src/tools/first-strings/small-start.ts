@@ -88,6 +88,7 @@ function moves(reason: StuckReason, task: PupilTask, ownName?: string): Pick<Sta
 }
 
 export function smallStart(reason: StuckReason, task: PupilTask, ownName?: string): Start {
-  const isDoing = DONE_NOT_STUDIED.includes(task.family) || /^\w+ing (?:my|an?|the)\b/.test(ownName ?? '');
+  const isDoing =
+    DONE_NOT_STUDIED.includes(task.family) || /^\w+ing(?:$| (?:my|an?|the|for)\b)|^maths?$/.test(ownName ?? '');
   return { ...moves(reason, task, ownName), ask: reason === "don't get it" && isDoing ? SHOW_ME_HOW : ASKS[reason] };
 }

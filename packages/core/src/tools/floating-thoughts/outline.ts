@@ -41,20 +41,24 @@ export const inQuotes = (words: string): string => `“${shorten(words, LONGEST_
 const waiting = (text: string): Draft => ({ text, picture: 'hourglass-not-done' });
 const NEATENING = waiting('Checking it and making it neat. Do one part at a time first.');
 
-/** Wording with the particulars of `words`, or with none if they would make a sentence too long. */
-function worded(wording: string, words: string): string {
-  const text = withParticulars(wording, particularsOf(words));
-  return isEasyToRead(text) ? text : withParticulars(wording, particularsOf(''));
+/** Fills wording with the particulars of `words`, or with none if they would make a sentence too long. */
+function wordingFor(words: string): (wording: string) => string {
+  const particulars = particularsOf(words);
+  return (wording) => {
+    const text = withParticulars(wording, particulars);
+    return isEasyToRead(text) ? text : withParticulars(wording, particularsOf(''));
+  };
 }
 
 export function brokenDown(task: PupilTask, words: string): Outline {
-  const filled = <T extends Draft>(action: T): T => ({ ...action, text: worded(action.text, words), fixed: true });
+  const worded = wordingFor(words);
+  const filled = <T extends Draft>(action: T): T => ({ ...action, text: worded(action.text), fixed: true });
   return {
     name: task.name,
     start: filled(task.start),
     chunks: task.chunks.map(filled),
-    canWait: [waiting(worded(task.canWait, words))],
-    done: worded(task.done, words),
+    canWait: [waiting(worded(task.canWait))],
+    done: worded(task.done),
   };
 }
 
@@ -66,7 +70,7 @@ export async function ownSteps(kit: Kit, jobs: Job[]): Promise<Outline> {
   // "Research a god" is short because it leaves out how.
   const how = ({ thought, task }: Job) =>
     task && !task.general && task.family !== 'getting ready' && wordsOf(thought.words).length <= SHORT_STEP
-      ? ` ${worded(task.inOneGo, thought.words)}`
+      ? ` ${wordingFor(thought.words)(task.inOneGo)}`
       : '';
   const chunks = await Promise.all(
     jobs.map(async (job) => ({
@@ -149,7 +153,7 @@ function turnOf(job: Job): Outline['chunks'][number] {
   // Work that is late or being finished may be past the library's usual first moves.
   if (task && isUnderWay(job))
     return { ...chunk, label: labelOf(job), text: 'Work on the next part that is not done yet. Mark where you stop.' };
-  if (task && !isSkill(task)) return { ...chunk, label: labelOf(job), text: worded(task.inOneGo, thought.words) };
+  if (task && !isSkill(task)) return { ...chunk, label: labelOf(job), text: wordingFor(thought.words)(task.inOneGo) };
   if (thought.kind === 'instruction') return { ...chunk, text: asStep(thought.words) };
   return { ...chunk, label: labelOf(job), text: 'Get what you need for this. Do the part that matters most.' };
 }
