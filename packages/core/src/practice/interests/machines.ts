@@ -501,7 +501,7 @@ export const MACHINES: readonly Interest[] = [
   {
     id: 'robots',
     cue: says(
-      'robots?|robotics|machines?|engineering|gadgets|electronics|how things work|taking things apart|transformers|clocks|locks|keys',
+      'robots?|robotics|machines?|engineering|gadgets|electronics|how things work|taking things apart|transformers|clocks|locks and keys|padlocks',
     ),
     world: {
       things: 'parts',

@@ -31,6 +31,8 @@ const IN_STATEMENT_BONUS = 0.3;
 const GENRE_BONUS = 0.3;
 /** Their narrower topics are kinds of thinking or talk, whose cues mean nothing outside the subject. */
 const MUST_BE_NAMED: readonly Subject[] = ['history', 'languages'];
+/** Their general lessons suit nothing else, so a likeness of wording is not enough to choose one. */
+const NEVER_GUESSED: readonly Subject[] = [...MUST_BE_NAMED, 'sport', 'belief'];
 const TAUGHT_IN: Record<Concept['subject'], readonly Subject[]> = {
   maths: ['maths'],
   English: ['reading', 'writing'],
@@ -123,7 +125,7 @@ export async function placeTopic(kit: Kit, statement: string, typed: string): Pr
   const nearest = ranked.find(({ entry, score }) =>
     possible
       ? possible.includes(entry.topic.subjects[0]!)
-      : score >= SAME_SUBJECT && !MUST_BE_NAMED.includes(entry.topic.subjects[0]!),
+      : score >= SAME_SUBJECT && !NEVER_GUESSED.includes(entry.topic.subjects[0]!),
   );
   return { topic: cued ?? (nearest ? generalFor(nearest.entry.topic.subjects[0]!) : ANY_TOPIC), backdrop, concept };
 }

@@ -351,7 +351,9 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'setbacks',
-    cue: says('perfection\\w*|gives? up|giving up|frustrat\\w+|meltdowns?|resilience|errors|rip\\w* up|shuts? down'),
+    cue: says(
+      'perfection\\w*|gives? up|giving up|frustrat\\w+|meltdowns?|resilience|(?:hates?|fears?|upset by) errors|rip\\w* up|shuts? down',
+    ),
     phrases: ['they give up when it goes wrong'],
     label: 'When it goes wrong',
     text: 'If only a finished, right result counts, a setback feels like the end.',
@@ -544,7 +546,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'choosing',
-    cue: says('which (?:\\w+ )?to use|where to (?:start|begin)|choos\\w+ (?:the|a|which)|apply\\w*'),
+    cue: says('which (?:\\w+ )?to use|choos\\w+ (?:the|a|which)|apply\\w*'),
     phrases: ['they cannot see which method to use'],
     label: 'Choosing a method',
     text: 'Knowing each method does not show when to use it.',
@@ -660,7 +662,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'starting',
     cue: says(
-      'start\\w*|blank page|(?:no|out of|thinking of|generating) ideas|disorgani[sz]ed|executive|independen\\w+|rely on',
+      'start\\w*|where to begin|blank page|(?:no|out of|thinking of|generating) ideas|disorgani[sz]ed|executive|independen\\w+|rely on',
     ),
     phrases: ['trouble getting started'],
     label: 'Getting started',
