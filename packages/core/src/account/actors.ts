@@ -20,5 +20,5 @@ export const isAboutWriter = (clause: string): boolean =>
 export const pupilClauses = (account: string): string[] =>
   clausesOf(account).flatMap((clause) => {
     if (!isAboutWriter(clause) && !SOMEONE_ELSE.test(clause)) return clause;
-    return /\b(?:s?he|they) \w.*/i.exec(clause)?.[0] ?? WHAT_THEY_DID.exec(clause)?.[1] ?? [];
+    return /\b(?:s?he|they) \w.*/i.exec(clause)?.[0].replace(/,? I .*/, '') ?? WHAT_THEY_DID.exec(clause)?.[1] ?? [];
   });

@@ -49,7 +49,8 @@ test('every label has four words or fewer, and every skill 4 to 10 steps', () =>
   expect(SKILLS.filter((skill) => skill.steps.length < 4 || skill.steps.length > 10)).toEqual([]);
 });
 
-test('every pattern that a setting or reaction defers to exists', () => {
+test('every pattern that another entry names exists', () => {
   const ids = PATTERNS.map(({ id }) => id);
-  expect([...PATTERNS, ...SETTINGS].flatMap(({ within = [] }) => within).filter((id) => !ids.includes(id))).toEqual([]);
+  const named = [...PATTERNS, ...SETTINGS, ...RESPONSES].flatMap(({ within, implies }) => within ?? implies ?? []);
+  expect(named.filter((id) => !ids.includes(id))).toEqual([]);
 });

@@ -48,7 +48,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
       'corrected me on a date in front of the class',
       'tells on everyone',
     ],
-    cue: /\b(?:correct(?:s|ed|ing) (?:other|me\b|my\b|the t|every|teach|staff|class|adult|peer|people)|tell\w* (?:tales|on)\b|tattl|snitch|report\w* (?:\w+ ){0,3}(?:rule|other|class)|polic(?:es|ing) |point\w* out (?:\w+ ){0,2}(?:mistake|error)|told me (?:I was|it was|that I was) wrong|tells me (?:every time|whenever))/i,
+    cue: /\b(?:correct(?:s|ed|ing) (?:other|me\b|my\b|the t|every|teach|staff|class|adult|peer|people)|tell\w* (?:tales|on)\b|tattl|snitch|report\w* (?:\w+ ){0,3}(?:rule|other|class)|polic(?:es|ing) |point\w* out (?:\w+ ){0,2}(?:mistake|error)|told me (?:I was|it was|that I was) wrong|tells me (?:every time|whenever)|that['’]?s (?:wrong|not right|incorrect))/i,
     title: 'Needing things to be right',
     framing:
       'Caring about accuracy and rules is a strength. Pointing out an error is often meant as help, with no thought of rank.',
@@ -272,7 +272,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
       'the group said they did not need him',
       'was the only one without a partner',
     ],
-    cue: /\b(?:(?:picked|chosen) last|last to be (?:picked|chosen)|(?:nobody|no one) (?:\w+ )?(?:want|pick|chose|would)\w* (?:to (?:work|play|sit|be) |be )?(?:with )?(?:him|her|them|me|his)|(?:is|was|being|gets|got) (?:left out|excluded (?:by|from (?:the )?(?:game|group)))|without a (?:partner|group)|(?:won['’]?t|wouldn['’]?t) let (?:him|her|them) (?:play|join)|(?:didn['’]?t|don['’]?t) (?:need|want) (?:him|her)|(?:nobody|no one) likes (?:him|her|me))/i,
+    cue: /\b(?:(?:picked|chosen) last|last to be (?:picked|chosen)|(?:nobody|no one) (?:\w+ )?(?:want|pick|chose|would)\w* (?:to (?:work|play|sit|be) |be )?(?:with )?(?:him|her|them|me|his)|(?:is|was|being|gets|got) (?:left out|excluded (?:by|from (?:the )?(?:game|group)))|without a (?:partner|group)|(?:won['’]?t|wouldn['’]?t) let (?:him|her|them) (?:play|join)|(?:didn['’]?t|don['’]?t) (?:need|want) (?:him|her)|(?:nobody|no one) likes (?:him|her|me)|(?:was|were) left over)/i,
     title: 'Being left out',
     framing:
       'Being unchosen in public hurts, and it is rarely the first time. The way that groups are made is the thing to change.',
@@ -339,7 +339,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
       'keeps teasing one classmate',
       'makes fun of a classmate',
     ],
-    cue: /\b(?:name[- ]calling|call(?:s|ed|ing) (?:other|another|a |class|peer|child|people)(?:\w* ){1,3}(?:names|stupid|fat|gay|ugly|an? )|racis|homophob|slur\b|(?:teas(?:es|ing)|bull(?:ies|ying)|mocks|picks on) (?:other|another|a |one|younger|class|the same)|(?:unkind|mean|nasty) (?:things|comments|to (?:other|class|peer))|call\w* (?:one|a|another) \w+ (?:fat|names|stupid|ugly|gay))/i,
+    cue: /\b(?:name[- ]calling|call(?:s|ed|ing) (?:other|another|a |class|peer|child|people)(?:\w* ){1,3}(?:names|stupid|fat|gay|ugly|an? )|racis|homophob|slur\b|(?:teas(?:es|ing)|bull(?:ies|ying)|mocks|picks on) (?:other|another|a |one|younger|class|the same)|(?:unkind|mean|nasty) (?:things|comments|to (?:other|class|peer))|call\w* (?:one|a|another) \w+ (?:fat|names|stupid|ugly|gay)|(?:is|so|that['’]s) gay|retard|n-word)/i,
     title: 'Words that hurt a classmate',
     framing:
       'The person on the receiving end needs protecting first. Hurtful words may be copied, defensive or a bid for status, and finding out which shows what to teach.',

@@ -5,7 +5,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     ...DISTRESS,
     id: 'despair',
     phrases: ['says he wants to die', 'talks about killing herself', 'wishes they were not here any more'],
-    cue: /\b(?:(?:wants?|wanted) to die|(?:kill|end)\w* (?:him|her|them|my)sel|suicid|wish\w* (?:\w+ ){2}(?:dead|never born|not (?:here|alive))|(?:doesn['’]?t|don['’]?t|didn['’]?t) want to (?:live|be (?:here|alive))|better off without|end it all|overdos|(?:no one|nobody) would (?:notice|care|miss)|(?:wants?|wish\w* \w+ could) (?:to )?disappear|no point (?:in )?(?:living|being))/i,
+    cue: /\b(?:(?:wants?|wanted) to die|(?:kill|end)\w* (?:him|her|them|my)sel|suicid|wish\w* (?:\w+ ){2}(?:dead|never born|not (?:here|alive))|(?:doesn['’]?t|don['’]?t|didn['’]?t) want to (?:live|be (?:here|alive))|better off without|end it all|overdos|(?:no one|nobody) would (?:notice|care|miss)|(?:wants?|wish\w* \w+ could) (?:to )?disappear|no point (?:in )?(?:living|being)|rather (?:die|be dead))/i,
     urgent: true,
     passOn: true,
     title: 'Talk of not wanting to live',
@@ -212,7 +212,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'shoved past and kicked out at another child',
       'slaps or pinches whoever is nearest',
     ],
-    cue: /\b(?:hit(?:s|ting)?\b(?! (?:him|her|them)sel| (?:him|her(?! (?:friend|class|T|t|peer|sis|bro)))\b| (?:his|her|their) (?:own )?head| the (?:\w+ )?(?:door|wall|table|desk))|(?:kick|punch)(?!\w* (?:off|(?:him|her|them)sel|(?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|ball|furniture)))|lash\w* out|(?:bit|bites|biting)\b (?:other|another|a |me\b|staff|child|peer|people|the T|adult|class)|biting\b(?=[.,]|$| (?:and|or|when|if)\b)|push(?:es|ed|ing)?\b(?! (?:\w+ ){1,3}(?:away|aside|off the|on the floor)| back| (?:to the front|in)\b)|shov(?:e|ing)(?!\w* (?:\w+ ){1,2}(?:in|into|away|off)\b)|slap|spit(?!e|\w* on (?:the|his|her) (?:floor|desk|table))|spat\b|pinch(?!\w* (?:him|her|them)sel)|aggress|(?<!want a |play[- ]?)fight|violen|hurt\w* (?:other|another|child|peer|staff)|scratch\w* (?:other|another|staff|me\b)|pull\w* (?:\w+['’]?s|other \w+) hair|bit(?:es)? (?:the|his|her) (?:friend|TA|teacher)|bites\b(?=[.,]|$| (?:and|or|when|if)\b)|(?<!panic |anxiety |asthma )attack|threaten\w* (?:other|to (?:hit|hurt|kill)))/i,
+    cue: /\b(?:hit(?:s|ting)?\b(?! (?:him|her|them)sel| (?:him|her(?! (?:friend|class|T|t|peer|sis|bro)))\b| (?:his|her|their) (?:own )?head| the (?:\w+ )?(?:door|wall|table|desk))|(?:kick|punch)(?!\w* (?:off|(?:him|her|them)sel|(?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|ball|furniture)))|lash\w* out|(?:bit|bites|biting)\b (?:other|another|a |me\b|staff|child|peer|people|the T|adult|class)|biting\b(?=[.,]|$| (?:and|or|when|if)\b)|push(?:es|ed|ing)?\b(?! (?:\w+ ){1,3}(?:away|aside|off the|on the floor)| back| (?:to the front|in)\b)|shov(?:e|ing)(?!\w* (?:\w+ ){1,2}(?:in|into|away|off)\b)|slap|spit(?!e|\w* on (?:the|his|her) (?:floor|desk|table))|spat\b|pinch(?!\w* (?:him|her|them)sel)|aggress|(?<!want a |play[- ]?)fight|violen|hurt\w* (?:other|another|child|peer|staff)|scratch\w* (?:other|another|staff|me\b)|pull\w* (?:\w+['’]?s|other \w+) hair|bit(?:es)? (?:the|his|her) (?:friend|TA|teacher)|bites\b(?=[.,]|$| (?:and|or|when|if)\b)|(?<!panic |anxiety |asthma )attack|threaten\w* (?:other|to (?:hit|hurt|kill))|bit (?:my|his|her|the \w+['’]s|a \w+['’]s) (?:arm|hand|leg|finger|shoulder)(?<!bit (?:his|her) \w+))/i,
     urgent: true,
     title: 'When distress reaches other people',
     framing:

@@ -130,7 +130,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'meltdown when screen time ends',
       'kept reading when told to put the book away',
     ],
-    cue: /\b(?:(?:will not|won['’]?t|wouldn['’]?t|can['’]?t|refus\w+ to|doesn['’]?t|didn['’]?t|time to|(?:asked|told|has) (?:\w+ ){0,2}to) (?:stop (?:play|draw|read|build|what|an|the|work|and)|come off|get off|log off|pack (?:away|up)|tidy|put (?:\w+ ){1,3}(?:away|down)|finish(?=[.,]|$| and))|(?:kept|keeps|carri\w+ on) (?:on )?(?:draw|play|read|build|work|writ|colou?r)|(?:time|turn|session) (?:ends|ended|(?:is|was) (?:up|over)|finishes)|timer (?:goes|went) off|(?:coming|transition\w*) (?:off|away from)|(?:n['’]?t|not) finished|when (?:\w+ ){1,3}(?:ends|is over|finishes|has to (?:stop|end)))/i,
+    cue: /\b(?:(?:will not|won['’]?t|wouldn['’]?t|can['’]?t|refus\w+ to|doesn['’]?t|didn['’]?t|time to|(?:asked|told|has) (?:\w+ ){0,2}to) (?:stop (?:play|draw|read(?!ing ahead)|build|what|an|the|work|and)|come off|get off|log off|pack (?:away|up)|tidy|put (?:\w+ ){1,3}(?:away|down)|finish(?=[.,]|$| and))|(?:kept|keeps|carri\w+ on) (?:on )?(?:draw|play|read|build|work|writ|colou?r)|(?:time|turn|session) (?:ends|ended|(?:is|was) (?:up|over)|finishes)|timer (?:goes|went) off|(?:coming|transition\w*) (?:off|away from)|(?:n['’]?t|not) finished|when (?:\w+ ){1,3}(?:ends|is over|finishes|has to (?:stop|end))|(?:swept|cleared|packed) (?:his|her) \w+ (?:away|into))/i,
     title: 'Stopping and switching',
     framing:
       'Deep focus is a strength, and being pulled out of it can feel like a wrench. The student may need a bridge to the next thing.',
@@ -304,7 +304,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'finishes first with careless errors and will not check',
       'told me the lesson was boring',
     ],
-    cue: /\b(?:rush(?:es|ed|ing)? (?:through|his|her|their|work)|careless|guess(?:es|ing)|bor(?:ed|ing)\b|too easy|already kn[eo]w|finish\w* (?:\w+ ){1,2}in (?:\w+ )?minutes|(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?check|(?:scribbl|writ|put)\w* (?:down )?anything|rac(?:es|ing) (?:through|to)|first (?:to )?finish)/i,
+    cue: /\b(?:rush(?:es|ed|ing)? (?:through|his|her|their|work)|careless|guess(?:es|ing)|bor(?:ed|ing)\b|too easy|already kn[eo]w|finish\w* (?:\w+ ){1,2}in (?:\w+ )?minutes|(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?check|(?:scribbl|writ|put)\w* (?:down )?anything|rac(?:es|ing) (?:through|to)|first (?:to )?finish|read\w* ahead|works? ahead)/i,
     title: 'Getting it over with',
     framing:
       'Rushing or calling work boring can mean too easy, too hard or too long. Find out which before asking for more effort.',
@@ -403,7 +403,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'head on the desk asleep in first period',
       'dozes off most mornings',
     ],
-    cue: /\b(?:(?<!pretends to be )asleep|sleeps? (?:in (?:class|lessons?|my)|through)|sleeping (?:in|through|during)|doz(?:es|ed|ing)|nod\w* off|yawn|(?:always|constantly|looks|arrives) exhausted|no energy)/i,
+    cue: /\b(?:(?<!pretends to be )asleep|sleeps? (?:in (?:class|lessons?|my)|through)|sleeping (?:in|through|during)|doz(?:es|ed|ing)|nod\w* off|yawn|(?:always|constantly|looks|arrives) exhausted|no energy|goes to sleep(?! or))/i,
     title: 'Running on empty',
     framing:
       'A student who cannot stay awake needs rest and a kind question. It says little about their interest in the lesson.',
@@ -472,7 +472,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'told off for the wrong uniform',
       'keeps a hat on indoors',
     ],
-    cue: /\b(?:uniform\b(?! day)|blazer|hood(?:ie)?\b(?! up)|(?:keeps?|wears?|with) (?:\w+ )?hood|(?:tak|took|kick)\w* (?:\w+ ){0,4}(?:shoes|socks|clothes|jumper|tie) off|(?:tak|took|remov)\w* (?:off )?(?:\w+ )?(?:shoes|socks)|keeps? (?:\w+ )?coat on|(?:won['’]?t|wouldn['’]?t|refus\w+ to|will not) take (?:off (?:\w+ )?(?:coat|hat|cap|jacket)|(?:\w+ )?(?:coat|hat|cap|jacket) off)|take (?:his|her) (?:coat|hat|cap) off)/i,
+    cue: /\b(?:uniform\b(?! day)|blazer|hood(?:ie)?\b(?! up)|(?:keeps?|wears?|with) (?:\w+ )?hood|(?:tak|took|kick)\w* (?:\w+ ){0,4}(?:shoes|socks|clothes|jumper|tie) off|(?:tak|took|remov)\w* (?:off )?(?:\w+ )?(?:shoes|socks)|keeps? (?:\w+ )?coat on|(?:won['’]?t|wouldn['’]?t|refus\w+ to|will not) take (?:off (?:\w+ )?(?:coat|hat|cap|jacket)|(?:\w+ )?(?:coat|hat|cap|jacket)(?: and \w+)? off)|take (?:his|her) (?:coat|hat|cap) off)/i,
     title: 'Clothes and comfort',
     framing:
       'Clothing can itch, squeeze or protect. What a student takes off or keeps on is often how they make the day bearable.',

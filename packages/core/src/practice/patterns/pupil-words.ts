@@ -29,7 +29,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
     next: 'This describes real discomfort. Believe it, and try alternatives together.',
   },
   {
-    cue: /\b(?:(?:busy|loud|nois\w+|crowded|bright|smell\w*|stink\w*|too many (?:people|kids|children)|echo\w*)\b)/i,
+    cue: /\b(?:(?:busy|loud|nois\w+|crowded|bright|smell\w*|stink\w*|too many (?:people|kids|children)|echo\w*|my ears)\b)/i,
     next: 'This points to the senses. Believe it, ask which part is worst, and offer a quieter time, spot or route.',
   },
   {

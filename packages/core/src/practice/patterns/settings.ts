@@ -409,4 +409,17 @@ export const SETTINGS: readonly Setting[] = [
     message: 'There is too much going on to keep track of',
     within: ['textures', 'wearing-kit'],
   },
+  {
+    ...CONTEXT,
+    id: 'discussion',
+    phrases: ['during class discussion', 'in a seminar or debate', 'when we talk as a group'],
+    cue: /\b(?:(?:group|class|during|in) discussions?|seminars?|debates?)/i,
+    when: 'in discussions',
+    cause: 'Discussion is fast, and the rules for getting a turn are unspoken.',
+    change: 'Give the questions beforehand, make turns visible and accept written contributions.',
+    question: 'How could the student tell when it was their turn to speak?',
+    script: 'It can be hard to know when to speak.',
+    message: 'I can’t find the gap to speak in',
+    within: ['calling-out'],
+  },
 ];

@@ -515,7 +515,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
       'long pause before any reply',
       'never finishes in the time given',
     ],
-    cue: /\b(?:(?:ages|long time|forever) to (?:answer|respond|reply|process|finish|copy)|(?:very|so|works?|too) slow(?:ly)?\b|step behind|last (?:one )?to (?:finish|be ready)|takes (?:\w+ minutes|ages|forever) to)/i,
+    cue: /\b(?:(?:ages|long time|forever) to (?:answer|respond|reply|process|finish|copy)|(?:very|so|works?|too) slow(?:ly)?\b|step behind|last (?:one )?to (?:finish|be ready)|takes (?:\w+ minutes|ages|forever) to|took (?:ages|forever))/i,
     title: 'Needing more time',
     framing: 'Speed and understanding are different things. The answer may be on its way when the lesson moves on.',
     messages: ['I’m still working on it', 'Each time you ask again, I have to start over'],

@@ -53,7 +53,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'No reason was visible from where you stood. There may have been a build-up that only the student felt.',
   },
   {
-    cue: /\b(?:over-?react\w*|dramatic|drama\b|tantrum|a fuss|too sensitive|(?:tiny|trivial|such a (?:small|little)) thing|no big deal)/i,
+    cue: /\b(?:over-?react\w*|dramatic|(?:such a|all the|so much) drama\b|tantrum|a fuss|too sensitive|(?:tiny|trivial|such a (?:small|little)) thing|no big deal)/i,
     otherwise:
       'This measures the event by how it felt to you. It may have been much bigger for the student, or the last of many.',
   },

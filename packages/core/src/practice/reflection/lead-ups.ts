@@ -17,7 +17,7 @@ export const LEAD_UPS: readonly { cue: RegExp; question: string }[] = [
     question: 'What did that leave you with when this moment came, and what would have taken some of the load?',
   },
   {
-    cue: /\b(?:wet (?:play|break)|indoor recess|no (?:break|recess|play)|(?:miss|lost)\w* (?:\w+ )?(?:break|recess)|inside all)/i,
+    cue: /\b(?:wet (?:play|break)|indoor (?:recess|break|play)|no (?:break|recess|play)|(?:miss|lost)\w* (?:\w+ )?(?:break|recess)|inside all)/i,
     question: 'What chance had the student had to move or rest, and where else could one have been fitted in?',
   },
   {
@@ -45,7 +45,7 @@ export const LEAD_UPS: readonly { cue: RegExp; question: string }[] = [
     question: 'How did the earlier times shape what you expected of this one?',
   },
   {
-    cue: /\b(?:last (?:lesson|period)|friday afternoon|end of (?:the )?(?:day|week|term))/i,
+    cue: /\b(?:last (?:lesson|period)|friday afternoon|end of (?:the |a long )?(?:day|week|term))/i,
     question: 'How much energy did each of you have left by then, and how far did the lesson allow for that?',
   },
   {

@@ -12,6 +12,8 @@ export interface Response extends Entry {
   /** What to put right besides. */
   undo?: string;
   next: string;
+  /** The pattern that it suggests, when what the pupil did suggests none. */
+  implies?: string;
   /** Changing this matters more than anything that the pupil did. */
   decisive?: boolean;
 }

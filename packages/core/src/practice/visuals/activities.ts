@@ -60,7 +60,7 @@ export const NAMED_THINGS: typeof NAMED_ACTIVITIES = [
   [/\b(?:hearing aids?)\b/i, 'ear'],
   [/\b(?:(?:weighted )?blanket|bean ?bag|(?:quiet|calm|sensory) (?:corner|room|space|area))\b/i, 'couch-and-lamp'],
   [/\b(?:fidget\w*|putty|stress ball|squishy)\b/i, 'yarn'],
-  [/\b(?:water bottle|drink|juice)\b/i, 'cup-with-straw'],
+  [/\b(?:water bottle|drink|juice|thirsty)\b/i, 'cup-with-straw'],
   [/\b(?:wash hands)\b/i, 'wash-hands'],
   [/\b(?:bathroom|restroom|loo)\b/i, 'toilet'],
   [/\b(?:lunch ?box|packed lunch|sandwich)\b/i, 'sandwich'],

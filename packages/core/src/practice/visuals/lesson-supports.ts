@@ -119,7 +119,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       'gives up as soon as the work is hard',
       'waits for an adult before trying anything',
     ],
-    cue: /\b(?:what to do (?:when|if) (?:\w+['’]?s? ){0,2}stuck|gives? up|waits? for (?:an adult|me|help))/i,
+    cue: /\b(?:what to do (?:when|if) (?:\w+['’]?s? ){0,2}stuck|gives? up)/i,
     name: '“When I am stuck” strip',
     why: 'It gives the student a next move at the point where there seems to be none.',
     cards: [
@@ -129,6 +129,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       ['Show my help card', 'person-raising-hand'],
     ],
     tip: 'The student may skip to the last card at any time.',
+    broad: true,
   },
   {
     ...SEQUENCE,
@@ -188,6 +189,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       ['Go there', 'person-walking'],
     ],
     tip: 'Show the first card to the student before you tell the class.',
+    broad: true,
   },
   {
     ...TIME,
@@ -264,6 +266,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       ['I need a minute', 'pause-button'],
     ],
     tip: 'Laminate it, and write the details under “New plan” and “Still the same” each time. Start with changes that the student will like.',
+    broad: true,
   },
   {
     ...CHANGE,
@@ -501,6 +504,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       ['You pick for me', 'teacher'],
     ],
     tip: 'Lay one real option on each of the first two cards, and say that the choice can be swapped later.',
+    broad: true,
   },
   {
     ...SEQUENCE,
@@ -577,5 +581,46 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       ['Wash hands', 'wash-hands'],
     ],
     tip: 'Let the student start before the rush for the sink.',
+  },
+  {
+    ...SEQUENCE,
+    id: 'settling',
+    phrases: [
+      'forgets what to do when he comes in from lunch',
+      'does not settle after recess',
+      'needs a routine for coming back into the room',
+    ],
+    cue: /\b(?:com\w+ (?:back )?in (?:from|after) (?:lunch|break|recess|play))/i,
+    name: 'Back-in-class strip',
+    why: 'The same few steps after every break give the student something to do while the room is still busy.',
+    cards: [
+      ['Put things away', 'basket'],
+      ['Have a drink', 'cup-with-straw'],
+      ['Quiet minute', 'muted-speaker'],
+      ['Check what is next', 'spiral-calendar'],
+      ['Go to my place', 'chair'],
+    ],
+    tip: 'Keep it just inside the door, and let the student come in ahead of the crowd.',
+  },
+  {
+    ...SEQUENCE,
+    id: 'starting',
+    phrases: [
+      'does not start independent work without a prompt',
+      'sits and waits for an adult before beginning',
+      'cannot get going on a task',
+    ],
+    cue: /\b(?:(?:n['’]?t|not|never|to) (?:start|begin|get started)|getting started|(?:adult|verbal) prompt|waits? for (?:an adult|me|help))/i,
+    name: 'Starting strip',
+    why: 'It does the job of the adult’s prompt, and its first step is too small to put off.',
+    cards: [
+      ['Get my things', 'pencil'],
+      ['Find question one', 'magnifying-glass-tilted-left'],
+      ['Look at the example', 'eyes'],
+      ['Do the first one', 'writing-hand'],
+      ['Tick, or ask', 'check-box-with-check'],
+    ],
+    tip: 'Put it on the desk with the work, so that it is there before the student needs you.',
+    broad: true,
   },
 ];

@@ -9,6 +9,8 @@ export interface Support extends Entry {
   need: Need;
   /** When it is drawn and used differently from others that meet its need. */
   format?: 'reminder' | 'calendar';
+  /** Suits many situations, so it may be offered for one that only sounds alike. */
+  broad?: boolean;
   name: string;
   why: string;
   cards: readonly PicturedLine[];

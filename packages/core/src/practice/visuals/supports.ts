@@ -12,7 +12,7 @@ export const SUPPORTS: readonly Support[] = [
       'needs a way to say I don’t understand',
       'shouts across the room when he does not get it',
     ],
-    cue: /\b(?:for help|needs? help|stuck|(?:doesn['’]?t|don['’]?t|not) understand|too hard|don['’]?t get it)/i,
+    cue: /\b(?:for help|needs? help|stuck|(?:doesn['’]?t|don['’]?t|not) understand|too hard|don['’]?t get it|instead of asking)/i,
     name: 'Help cards',
     why: 'Pointing to a card is easier than finding words while stuck, and it tells you what kind of help to bring.',
     cards: [
@@ -33,6 +33,7 @@ export const SUPPORTS: readonly Support[] = [
         'Agree something that nobody else would notice, such as a ruler laid across the page, and come over as if by chance.',
       ],
     ],
+    broad: true,
   },
   {
     ...ASKING,
@@ -56,6 +57,7 @@ export const SUPPORTS: readonly Support[] = [
         'If asking is out of reach in the moment, draw fixed breaks onto the day’s timetable as well.',
       ],
     ],
+    broad: true,
   },
   {
     ...ASKING,
@@ -77,6 +79,7 @@ export const SUPPORTS: readonly Support[] = [
       ['Stop', 'stop-sign'],
     ],
     tip: 'Keep a copy wherever the student goes. It adds to their own words, signs or device, and never replaces them.',
+    broad: true,
   },
   {
     ...ASKING,
@@ -126,6 +129,7 @@ export const SUPPORTS: readonly Support[] = [
       ],
       ['Energy battery', 'Ask for a level in place of a feeling: the student colours how full their battery is.'],
     ],
+    broad: true,
   },
   {
     ...ASKING,
@@ -162,6 +166,7 @@ export const SUPPORTS: readonly Support[] = [
       ['Help us, please', 'teacher'],
     ],
     tip: 'Show classmates what the cards mean, and stay close enough to see that they are answered.',
+    broad: true,
   },
   {
     ...ASKING,
@@ -260,6 +265,7 @@ export const SUPPORTS: readonly Support[] = [
       ['Write it down', 'memo'],
     ],
     tip: 'Nod as soon as a card goes up, and come back to it within a minute.',
+    broad: true,
   },
   {
     ...CHOICE,
@@ -287,6 +293,7 @@ export const SUPPORTS: readonly Support[] = [
         'If any choice is too much at the time, have the student pick one card beforehand, and show only that.',
       ],
     ],
+    broad: true,
   },
   {
     ...CHOICE,
@@ -310,6 +317,7 @@ export const SUPPORTS: readonly Support[] = [
       ],
       ['Movement on the timetable', 'Draw a movement job onto the timetable before each long listening time.'],
     ],
+    broad: true,
   },
   {
     ...CHOICE,
@@ -349,6 +357,7 @@ export const SUPPORTS: readonly Support[] = [
       ['Puzzle', 'puzzle-piece'],
     ],
     tip: 'Swap in the student’s favourites. Choosing the same thing every day is a real choice.',
+    broad: true,
   },
   {
     ...CHOICE,
@@ -426,6 +435,7 @@ export const SUPPORTS: readonly Support[] = [
       ['Waiting is over', 'check-mark-button'],
     ],
     tip: 'Move a peg along as the wait passes, starting with waits of under a minute.',
+    broad: true,
   },
   {
     ...TIME,
@@ -450,7 +460,7 @@ export const SUPPORTS: readonly Support[] = [
     ...TIME,
     id: 'ending',
     phrases: ['upset when an activity ends', 'will not come off the tablet', 'needs a warning before stopping'],
-    cue: /\b(?:com\w+ off|(?:time|has|have|asked|refus\w+|won['’]?t) (?:to )?(?:stop|finish|end)|stopping|warning|\bends\b|is over)/i,
+    cue: /\b(?:com\w+ off|(?:time|has|have|asked|refus\w+|won['’]?t) (?:to )?(?:stop|finish|end)|stopping|warning|\bends\b|is over|timer goes|(?:the )?end of (?!the day))/i,
     name: 'Ending strip',
     why: 'It turns a sudden ending into small steps that can be seen coming.',
     cards: [
@@ -470,6 +480,7 @@ export const SUPPORTS: readonly Support[] = [
         'Mark a shelf or card where the activity waits, with a picture of when it comes back.',
       ],
     ],
+    broad: true,
   },
   {
     ...TIME,
@@ -507,6 +518,7 @@ export const SUPPORTS: readonly Support[] = [
       ['Finished', 'chequered-flag'],
     ],
     tip: 'Pair it with a silent timer set to a length that the student already manages. The rest comes however much is done.',
+    broad: true,
   },
   {
     ...SEQUENCE,
@@ -529,6 +541,7 @@ export const SUPPORTS: readonly Support[] = [
       ['Home', 'house'],
     ],
     tip: 'Write the real subjects on the cards, and go through them together on arrival.',
+    broad: true,
   },
   {
     ...SEQUENCE,
@@ -616,7 +629,7 @@ export const SUPPORTS: readonly Support[] = [
       'hard to go from break to class',
       'will not come inside after play',
     ],
-    cue: /\b(?:(?<!lining up )(?:from|after|end of) (?:the )?(?:playground|play ?time|play|break|recess|outside)|com\w+ (?:back )?in(?:side)?\b)/i,
+    cue: /\b(?:(?<!lining up )(?:from|after|end of) (?:the )?(?:playground|play ?time|play|break|recess|outside)|com\w+ (?:back )?in(?:side)?\b(?! from lunch| after))/i,
     name: 'Coming-in strip',
     why: 'It turns one abrupt change into small steps, with a soft landing before any work.',
     cards: [

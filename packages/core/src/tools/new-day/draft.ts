@@ -58,7 +58,7 @@ function communicating({ main, isExplained, setting }: Reading, pupilWords: stri
     : FOLLOW_UPS.find(({ cue }) => cue.test(pupilWords))?.next;
   const listen =
     followUp ??
-    'Take this at face value, and trust it over any guess below. At a calm time, say it back and add: “Tell me or show me more.”';
+    'These words are better evidence than any guess below. At a calm time, say them back and add: “Tell me or show me more.”';
   const [after] = sentencesOf(beforeAfter).flatMap((sentence) => {
     const meaning = AFTERMATHS.find(({ cue }) => cueIn(cue, sentence))?.meaning;
     return meaning ? { label: 'Afterwards', text: `${quoted(sentence)}. ${meaning}` } : [];

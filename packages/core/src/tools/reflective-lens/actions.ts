@@ -1,6 +1,6 @@
 // The separate things that the teacher did.
 
-const DID = String.raw`(?:\w{2,}ed|said|told|took|made|gave|sent|kept|put|held|left|let|read|threw|shut|lost|set|wrote|stood|cut)`;
+const DID = String.raw`(?:\w{2,}ed|said|told|took|made|gave|sent|kept|put|held|left|let|read|threw|shut|lost|set|wrote|stood|cut|swept|tore|drew|brought|spoke|rang|hid|broke|blew|chose|caught|woke|sat)`;
 const ADVERBS = String.raw`(?:(?:still|just|then|also|finally|eventually|really|immediately|quietly|firmly) )*`;
 const NEXT_ACTION = new RegExp(
   String.raw`,? (?:and then|and|then|so|but) (?=${ADVERBS}${DID}\b)|, (?=${DID}\b)|,? (?:and|but|so) (?=(?:\w+ ){0,3}(?:I|s?he|they|kids|class|others|everyone) ${DID}\b)`,

@@ -72,3 +72,9 @@ test('a moment that went well needs no apology', async () => {
   const { texts } = await run(reflectiveLens, { happened: 'It went well today. I waited and he joined in.' });
   expect(texts('Repair').join(' ')).toMatch(/Nothing needs mending/);
 });
+
+test('the cause is looked for before the adult’s response, unless what followed is a danger', async () => {
+  const title = async (happened) => (await run(reflectiveLens, { happened })).doc.title;
+  expect(await title('She called out the answer. I shouted. She scribbled over her page.')).toMatch(/cannot wait/);
+  expect(await title('She called out the answer. I shouted. She fainted.')).toMatch(/health/);
+});

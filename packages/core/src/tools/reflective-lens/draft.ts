@@ -15,6 +15,9 @@ const GENERAL_NOTE =
   'Some of this is general, because the moment is not one that the library knows. Add what each person did and said for closer questions.';
 const NOTHING_SEEN =
   'Your account is mostly how it seemed and felt. Write one line on what a camera would have recorded: who did or said what.';
+const SORRY_THAT = 'I’m sorry that I {did}. I wish I had asked what was going on for you.';
+const SORRY_FOR_THE_EFFECT =
+  'I’ve been thinking about when I {did}. I’m sorry that I didn’t see how that would be for you.';
 const RECONNECT = 'I’ve been thinking about what happened, and I’d like to understand it. You’re not in trouble.';
 
 function whatISaw({ account: { seen } }: Moment): Slot[] {
@@ -31,7 +34,7 @@ function anotherReading(moment: Moment): string | undefined {
   const did = whatTheyDid(moment);
   return (
     did &&
-    `${quoted(did)}. That may have been the best way that the student had, just then, to cope or to get something that they needed.`
+    `${quoted(did)}. You saw the action, and not the reason. It could have come from worry, confusion or discomfort as easily as from choice.`
   );
 }
 
@@ -50,7 +53,7 @@ function whatIAssumed(moment: Moment): Slot[] {
   const unstated = response
     ? `You name no motive. Still, ${quoted(response.words)} may have rested on the idea ${response.assumes}.`
     : act
-      ? `You name no motive. Still, ${quoted(act.words)} may have rested on the idea that the student could have done differently just then, and only needed telling.`
+      ? `You name no motive. Still, ${quoted(act.words)} may have rested on the idea that ${act.isAimed ? 'the student could easily have done differently just then' : 'it would feel to this student as it does to most'}.`
       : 'You name no motive. Finish the sentence “I took it that the student…”, then check whether anything that you saw shows it.';
   const text = anotherReading(moment);
   return [...(stated.length > 0 ? stated : [unstated]), ...(text ? [{ label: 'Another reading', text }] : [])];
@@ -58,7 +61,7 @@ function whatIAssumed(moment: Moment): Slot[] {
 
 /** In the teacher's own words for what they did, and then without, in case those fail a check. */
 function owning({ act, responses: [response] }: Moment): string[] {
-  const say = response?.say ?? 'I’m sorry that I {did}. I wish I had asked what was going on for you.';
+  const say = response?.say ?? (act?.isAimed ? SORRY_THAT : SORRY_FOR_THE_EFFECT);
   const own = act?.did ? [fill(say, { did: act.did })] : [];
   return [...own, response ? fill(say, { did: response.did }) : RECONNECT];
 }
@@ -95,7 +98,7 @@ function oneThing(moment: Moment): string[] {
     responses[0]?.next,
     main?.next,
     did &&
-      `Next time you notice something like ${quoted(did)}, go alongside before you comment. Ask quietly, “What do you need just now?”, and wait ten seconds.`,
+      `Next time you notice something like ${quoted(did)}, and everyone is safe, go alongside before you comment. Ask quietly, “What do you need just now?”, and wait ten seconds.`,
     setting?.change,
     GENERAL_PATTERN.next,
   ].filter((each) => each !== undefined);

@@ -16,6 +16,7 @@ import { sortAccount, type SortedAccount } from './sort';
 const BEFORE_I = /^(?:\S+ ){1,6}?(?=I\b)/i;
 // With nobody else named yet, a note that opens this way is the writer speaking.
 const OPENS_WITH_SAID = /^(?:said|asked|told|shouted|snapped)\b/i;
+const LEARNED_LATER = /\b(?:said|says|told|asked|found out|turn(?:s|ed) out|later|afterwards|wet)\b/i;
 const WHEN_I = /\b(?:when|after|while|until) (I .+)/;
 const VERDICT =
   /(?<=\bI (?:\w+ ){0,8})(?:told \w+|said) (?:that )?(?:if )?(?:s?he|they|you|nobody|no one) (?:was|were|are|is|would|will|can|needs?)\b.*/i;
@@ -31,7 +32,7 @@ export interface Moment extends Patterns {
   /** What the adult did, weightiest first. */
   responses: OwnResponse[];
   /** The clause in which the adult answered the pupil, and that one action as it could be said to them. */
-  act?: { words: string; did?: string };
+  act?: { words: string; did?: string; isAimed?: boolean };
   setting?: Setting;
   /** Exact pieces of the account: what the pupil did, and what the writer did. */
   theirs: string[];
@@ -52,10 +53,33 @@ function findResponses(own: string[], happened: string): OwnResponse[] {
 }
 
 function findAct(own: string[], [response]: OwnResponse[]): Moment['act'] {
-  const words = response?.words ?? [...own].reverse().find((clause) => actionsIn(clause).some(isAimedAtPupil));
+  const latest = [...own].reverse();
+  const aimed = latest.find((clause) => actionsIn(clause).some(isAimedAtPupil));
+  const words = response?.words ?? aimed ?? latest.find((clause) => actionsIn(clause).length > 0);
   if (!words) return undefined;
-  const action = actionsIn(words).find((each) => (response ? response.cue.test(each) : isAimedAtPupil(each)));
-  return { words, did: action && toThePupil(action) };
+  const action = actionsIn(words).find((each) => (response ? response.cue.test(each) : !aimed || isAimedAtPupil(each)));
+  return { words, did: action && toThePupil(action), isAimed: aimed !== undefined };
+}
+
+/** What follows the adult's response is mostly a reaction to it, so the cause is looked for in what came first. */
+async function patternsOf(seen: string, [response]: OwnResponse[], kit: Kit): Promise<Patterns> {
+  const whole = await findPatterns(kit, seen);
+  const at = response ? seen.indexOf(response.words) : -1;
+  if (!response || at < 0) return whole;
+  const lead = seen.slice(0, response.id === 'held' ? at : at + response.words.length);
+  const first = lead.trim() ? (await findPatterns(kit, lead)).main : undefined;
+  const learnedLater = LEARNED_LATER.test(seen.slice(at + response.words.length)) ? whole.main : undefined;
+  const implied = PATTERNS.find(({ id }) => id === response.implies);
+  const reaction = whole.main?.reaction ? whole.main : whole.reaction;
+  const cause = [
+    whole.main?.urgent ? whole.main : undefined,
+    learnedLater?.explainsAll || first?.general ? learnedLater : undefined,
+    response.decisive && !implied?.harmless ? implied : undefined,
+    first,
+    learnedLater,
+    implied,
+  ].find((each) => each && !each.reaction);
+  return cause ? { main: cause, reaction } : { main: reaction ?? first };
 }
 
 export async function readMoment(happened: string, before: string, kit: Kit): Promise<Moment> {
@@ -72,10 +96,10 @@ export async function readMoment(happened: string, before: string, kit: Kit): Pr
   const other = concern ? undefined : OTHER_MOMENTS.find(({ cue }) => cue.test(happened));
   if (other)
     return { account, other, isClass: false, responses: [], act: own[0] ? { words: own[0] } : undefined, theirs, own };
-  const found = await findPatterns(kit, evidence.join('\n') || happened);
+  const responses = findResponses(own, happened);
+  const found = await patternsOf(evidence.join('\n') || happened, responses, kit);
   const main = found.main ?? (AT_THE_CLASS.test(happened) ? WHOLE_CLASS : undefined);
   const isClass = main === WHOLE_CLASS;
   const [setting] = isClass ? [] : findSettings(account.seen[0] ?? happened, main);
-  const responses = findResponses(own, happened);
   return { ...found, main, concern, account, isClass, responses, act: findAct(own, responses), setting, theirs, own };
 }

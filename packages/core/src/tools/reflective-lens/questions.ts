@@ -8,7 +8,7 @@ import { wordsOf } from '../../text/words';
 import type { Moment } from './moment';
 
 const THEY_SPOKE =
-  /^(?:(?:later|afterwards|then|finally),? )?(?:s?he|they|the (?:student|pupil)) (?:\w+ ){0,3}(?:said|says|shouted|muttered|whispered|told (?:me|the \w+)) (?!nothing|no\b)(?:that )?\S+ \S/i;
+  /^(?:(?:later|afterwards|then|finally),? )?(?:s?he|they|the (?:student|pupil)) (?:\w+ ){0,3}(?:said|says|shouted|muttered|whispered|told (?:me|the \w+)) (?!nothing|no\b|sorry|ok)(?:that )?\S+ \S/i;
 
 const OPENS_WITH_THEM = /^(?:\S+ ){0,4}(?:s?he|student|pupil|boy|girl|child|kid|lad|\w+ grader)\b(?: \S+){3}/i;
 

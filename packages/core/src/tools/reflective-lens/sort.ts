@@ -18,7 +18,7 @@ const WONDERING =
   /\?$|^(?:how|what|why|should|can) (?:\w+ ){0,2}I\b|^I (?:just |really )?(?:don['’]?t know|wish|should|regret|want|need)\b|^(?:nothing (?:dramatic|major|big|much)|not sure|it went \w+)/i;
 const REPORTED_SPEECH = /["“][^"”]{0,300}["”]|\b(?:said|says|shouted|told \w+|called \w+|yelled|asked)\b.*/gi;
 const OWN_TONE =
-  /\b(?:(?:said|was|made|got|being) (?:something |a |a bit |quite |really )?(?:sarcastic|rude)|sarcastically)\b/gi;
+  /\b(?:(?:said|I was|made|got|I was being) (?:something |a |a bit |quite |really )?(?:sarcastic|rude)|sarcastically)\b/gi;
 // These can be lifted out of a clause and leave a plain observation behind.
 const ASIDE =
   /,? ?\b(?:on purpose|deliberately|for no (?:\w+ )?reason|out of (?:nowhere|the blue)|over nothing|(?:just )?(?:for attention|to (?:wind|annoy|provoke|get (?:out(?! of the (?:door|room|way))|attention|his|her|their))\b.*)|as usual|yet again|rudely|in an? (?:\w+ )?(?:rude|cheeky|sarcastic|disrespectful|nasty) (?:tone|way|voice))\b,? ?/i;

@@ -39,9 +39,11 @@ const CARE_PLAN =
 const WAITING_FOR = /\b(?:when|before|until|till?|wait\w* for|time for|yet)\b/i;
 const LOWEST_PLACE = 8;
 const SURE_WITHOUT_CUE = 0.34;
+const SURE_OF_A_PLACE = 0.5;
 const SURE_WITHIN_A_NEED = 0.26;
 const A_DIFFICULTY = /\b(?:asks?|asking|refus\w+|won['’]?t|runs? (?:out|off|away)|hits?)\b/i;
-const CALLED_OFF_CUE = /\b(?:cancel\w*|instead of|postponed|moved (?:to|from)|replaced|swapp\w+|instead\b)/i;
+const CALLED_OFF_CUE =
+  /\b(?:cancel\w*|instead of(?! (?:ask|say|tell|us|do|wait|putt|rais|work|listen|go|com|walk|sitt)ing)|postponed|moved (?:to|from)|replaced|swapp\w+|instead\b(?! of))/i;
 const NEED_CUES: readonly (readonly [Need, RegExp])[] = [
   ['change', CALLED_OFF_CUE],
   [
@@ -69,7 +71,10 @@ async function supportsFor(text: string, need: Need | undefined, kit: Kit) {
     }))
     .filter(({ entry }) => !need || entry.need === need);
   const least = need ? SURE_WITHIN_A_NEED : SURE_WITHOUT_CUE;
-  return [...matches.filter(({ cued }) => cued), ...matches.filter(({ cued, score }) => !cued && score >= least)];
+  return [
+    ...matches.filter(({ cued }) => cued),
+    ...matches.filter(({ entry, cued, score }) => !cued && score >= (entry.broad ? least : SURE_OF_A_PLACE)),
+  ];
 }
 
 async function libraryBoard(text: string, need: Need | undefined, kit: Kit): Promise<Board | undefined> {

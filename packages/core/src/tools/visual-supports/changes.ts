@@ -28,8 +28,11 @@ const SPECIAL = expression(
 const ELSEWHERE = expression(
   String.raw`${THING} (?:will be|is now|is moving|has moved|is being moved|will move) (?:held )?(?:on|in|at|to) (?!\w+day)${THING}${END}`,
 );
+const IS_SWAPPED = expression(
+  String.raw`${THING} (?:is|has been|was|will be|is being) (?:swapped|changed|switched) (?:for|to|with) ${THING}${END}`,
+);
 const CALLED_OFF = expression(
-  String.raw`${THING} (?:(?:is|are|has been|have been|was|will be|gets?|is being) (?:cancell?ed|off\b|away|absent|out\b|postponed|not on|closed|replaced|broken)|cancell?ed|postponed|called off)|\bno ${THING} (?:today|tomorrow|this|on|next)\b`,
+  String.raw`${THING} (?:(?:is|are|has been|have been|was|will be|gets?|is being) (?:cancell?ed|off\b|away|absent|out\b|postponed|not on|closed|replaced|broken|painted|repaired|resurfaced|decorated)|cancell?ed|postponed|called off)|\bno ${THING} (?:today|tomorrow|this|on|next)\b`,
 );
 const IN_ITS_PLACE = expression(
   String.raw`\breplaced (?:by|with) ${THING}${END}|${THING} instead\b(?! of)|${THING} (?:is|will be) (?:covering|teaching|taking (?:us|the))|, (?:doing|having|going to|we have) ${THING}${END}|\bso (?:we(?:['’]re| are| will|['’]ll)?|it['’]s|there(?: will be| is|['’]s)) ${THING}${END}`,
@@ -60,6 +63,7 @@ export function swapIn(text: string): Swap | undefined {
   const withSubject = (label: string) => (subject && size(subject) + size(label) <= 4 ? `${subject}: ${label}` : label);
   for (const [old, instead] of [
     groups(FROM_TO),
+    groups(IS_SWAPPED),
     groups(SWAPPED_FOR),
     groups(INSTEAD_OF).reverse(),
     [groups(NORMALLY)[0], groups(SPECIAL)[0]],

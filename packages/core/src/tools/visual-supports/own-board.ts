@@ -13,6 +13,7 @@ import { minutesIn, minutesLeft, shares, tasksLeft } from './times';
 const CANNOT_WAIT = /^(?:go to (?:the )?)?(?:toilet|bathroom|loo|drink|water|medicine)$/i;
 const COUNTS_DAYS =
   /\b(?:how (?:many (?:more )?(?:days|sleeps|weeks)|long)|(?:days|sleeps|weeks)|count\w*(?: ?down)?) (?:is it |left |to go )?(?:until|till?|to|before) ([^.,;?–-]{2,40})/i;
+const ASKS_WHICH_DAY = /\bask\w* (?:\w+ )?when\b[^.]{0,30}?\b(trip|holidays?|birthday|party|christmas|vacation)\b/i;
 const ENDING = /\b(?:stop\w*|com\w+ off|get\w* off|put\w* (?:\w+ ){0,2}away|leav\w+|ends?|is (?:over|up))\b/i;
 const ASKS_WHEN =
   /\b(?:when (?:is|it['’]?s|it is|will it be)|(?:is it|if it['’]?s)(?: nearly| time for)?|how long (?:until|till|to)|what time is) ([^.,;]{2,30})/i;
@@ -63,7 +64,7 @@ async function changeBoard(text: string, kit: Kit): Promise<Board | undefined> {
 
 async function countdownBoard(text: string, kit: Kit): Promise<Board | undefined> {
   const isDays = /\b(?:days|sleeps|weeks|holidays?|birthday|christmas|vacation|trip)\b/i.test(text);
-  const event = isDays && asLabel(COUNTS_DAYS.exec(text)?.[1] ?? '');
+  const event = isDays && asLabel(COUNTS_DAYS.exec(text)?.[1] ?? ASKS_WHICH_DAY.exec(text)?.[1] ?? '');
   if (!event) return undefined;
   const days = [5, 4, 3, 2].map((left) => ({ text: `${left} days to go`, picture: 'spiral-calendar' }));
   const { picture = 'star' } = await card(kit, event);
