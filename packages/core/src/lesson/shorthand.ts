@@ -136,7 +136,7 @@ const PHRASES: readonly [RegExp, string][] = [
   [/ @ /g, ' at '],
   [/(?<=\w) eg\.? /g, ', such as '],
   [/\bb4\b/g, 'before'],
-  [/(?<=\b\p{Ll}{3,})bk(s?)\b/gu, 'book$1'],
+  [/(?<=\p{Ll}{3})bk(s?)\b/gu, 'book$1'],
   [/\bvenn\b(?! diagram)/gi, 'Venn diagram'],
   [/(?<=\b(?:on|the|your) )calc\b/g, 'calculator'],
   [/\bch\.? ?(?=\d)/g, 'chapter '],

@@ -124,6 +124,11 @@ describe('notes for a teacher', () => {
     });
   });
 
+  it('decline nothing in a lesson that is sent in to be scanned', () => {
+    expect(cautions(findTool('bias-scanner'), MASKING)).toEqual([]);
+    expect(cautions(findTool('step-cards'), MASKING)).toEqual([declinedRequestNote(MASKING)]);
+  });
+
   it('are not added to a lesson about harm, or for a pupil', () => {
     expect(cautions(findTool('step-cards'), ACCOUNT)).toEqual([]);
     expect(cautions(studentTools[0], `${ACCOUNT} ${MASKING}`)).toEqual([]);

@@ -32,6 +32,6 @@ export async function needsHelpCard(
 /** What a teacher is told above the result. */
 export function cautions(tool: ToolDef, typed: string): string[] {
   const safeguarding = tool.safeguarding && describesSignsOfHarm(typed) ? SAFEGUARDING_NOTE : undefined;
-  const declined = tool.mode === 'teacher' ? declinedRequestNote(typed) : undefined;
+  const declined = tool.mode === 'teacher' && !tool.reviewsPractice ? declinedRequestNote(typed) : undefined;
   return [safeguarding, declined].filter((note) => note !== undefined);
 }

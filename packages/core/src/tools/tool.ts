@@ -113,6 +113,8 @@ export interface ToolDef {
   cardCountKey?: string;
   /** The input describes a real pupil, so signs of harm put a safeguarding note above the result. */
   safeguarding?: boolean;
+  /** Its job is to point out masking and sanctions in its input, so it has no request to decline. */
+  reviewsPractice?: boolean;
   /** Fills the form for "Try an example". */
   example: Inputs;
 }

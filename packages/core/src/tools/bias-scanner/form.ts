@@ -48,6 +48,7 @@ export const biasScanner = defineTool({
     'Use the headings "What includes people", "Assumptions" and "Change first". Give at most five findings, each with ' +
     'an exact quote, who is left out and a rewrite. Finding nothing is a valid answer.\n\nLesson:\n{lesson}',
   outputSections: () => Object.values(HEADINGS),
+  reviewsPractice: true,
   example: {
     lesson: [
       'Year 3 English: Writing a recount',

@@ -5,7 +5,7 @@ import { choosePicture } from '../../pictures/choose';
 import { CARDS_HEADING } from '../../shapes/doc';
 import { withFullStop } from '../../text/sentences';
 import { chooseSteps, sparesFor } from './choose';
-import { dangles } from './faults';
+import { dangles, isForPupil } from './faults';
 import type { stepCards } from './form';
 import { withImpliedSteps } from './implied';
 import { reword } from './reword';
@@ -41,7 +41,7 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   };
 
   async function* cards(): AsyncGenerator<Candidate[]> {
-    for (const step of withImpliedSteps(chosen, stepCount)) {
+    for (const step of await withImpliedSteps(kit, chosen, stepCount)) {
       const spares = chosen.includes(step) ? sparesFor(chosen.indexOf(step), chosen, steps) : [];
       yield [...(unclear.includes(step) ? [reworded(step)] : []), ...(await Promise.all([step, ...spares].map(card)))];
     }
@@ -50,6 +50,6 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   const names = [lesson.title || lesson.goal, activity.title === WHOLE_LESSON ? '' : activity.title];
   return {
     title: names.filter(Boolean).join(': ') || 'My steps',
-    sections: [{ heading: CARDS_HEADING, shape: 'cards', slots: cards() }],
+    sections: [{ heading: CARDS_HEADING, shape: 'cards', slots: cards(), accepts: ({ text }) => isForPupil(text) }],
   };
 };
