@@ -16,7 +16,7 @@ function direction(vector: Float32Array, from?: Float32Array): Float32Array {
   return offset.map((value) => value / length);
 }
 
-export interface Likeness<T> {
+interface Likeness<T> {
   entry: T;
   score: number;
 }

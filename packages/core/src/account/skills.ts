@@ -25,6 +25,7 @@ const OPPOSITES: readonly (readonly [RegExp, RegExp])[] = [
     /\b(?:tak\w+ (?:\w+ ){0,2}off|remov\w+|undo\w*|un(?:zip|button|fasten|t[iy])\w*)\b/i,
   ],
   [/\bpack(?:ing)?\b/i, /\bunpack\w*/i],
+  [/\bpack(?:ing)?\b/i, /\bchang\w+/i],
   [/\bload\w*/i, /\b(?:unload|empty)\w*/i],
   [/\blog\w* (?:in|on)/i, /\blog\w* (?:out|off)/i],
   [/\b(?:add\w*)\b/i, /\b(?:subtract|multipl|divid)\w*/i],

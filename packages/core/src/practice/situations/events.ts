@@ -4,8 +4,13 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'trip',
-    phrases: ['a school trip to the museum', 'class visit to the farm by coach', 'field trip to the zoo'],
-    cue: /\b(?:trip\b|(?:class|school) visit|visit to|excursion|outing|museum|zoo\b|farm\b|aquarium|castle)/i,
+    phrases: [
+      'a school trip to the museum',
+      'class visit to the farm by coach',
+      'field trip to the zoo',
+      'we are going to the fire station',
+    ],
+    cue: /\b(?:trip\b|(?:class|school) visit|visit to|excursion|outing|museum|zoo\b|farm\b|aquarium|castle|(?:we(?:['’]re| are| will be)|class is) (?:going|walking) to (?:the|a) (?!hall|gym|library|next|new)\w+|fire station|seaside|beach)/i,
     title: 'Going on a trip',
     happens: [
       ['On a trip, we meet first and adults check who is here.', 'Meet my group', 'busts-in-silhouette'],

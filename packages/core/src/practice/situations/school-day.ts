@@ -33,7 +33,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
       ['I sit down and eat.', 'Eat', 'fork-and-knife-with-plate'],
       ['Then I clear my things away.', 'Clear away', 'wastebasket'],
     ],
-    why: 'Food gives my body energy. The room gets loud because many people talk at once.',
+    why: 'Food gives my body energy for the afternoon. Lunchtime is also a rest from lessons.',
     feel: 'The noise or smells might feel too strong. I might feel hungry, or not hungry.',
     can: [
       ['I can ask for a quieter place to eat.', 'muted-speaker'],

@@ -30,6 +30,16 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
     ],
   },
   {
+    cue: /^pack(?:ing)? (.*\b(?:kit|things|equipment|lunch|books))(?: for .*)?$/i,
+    steps: [
+      'Open the bag for the {thing}',
+      'Lay out everything on the packing list',
+      'Put in one item at a time, ticking it off',
+      'Close the bag',
+      'Put it where it will be picked up',
+    ],
+  },
+  {
     cue: /^pack(?:ing)? (.+?)(?: for .*)?$/i,
     steps: [
       'Open the {thing}',
@@ -127,6 +137,28 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
       'Write the answer, copying from the card if it helps',
       'Repeat for each box, marking any to ask about',
       'Check for empty boxes and hand it in',
+    ],
+  },
+  {
+    cue: /^fold(?:ing)? (?:up )?((?:\w+ ){0,2}(?:towel|blanket|sheet|napkin|cloth|pillowcase)s?)$/i,
+    steps: [
+      'Lay the {thing} flat on the table',
+      'Pick up the two nearest corners',
+      'Bring them to meet the two far corners',
+      'Smooth it flat',
+      'Fold it in half from side to side',
+      'Put it on the pile',
+    ],
+  },
+  {
+    cue: /^(?:log|sign)(?:g?ing)? (?:in|on) ?to (.+)/i,
+    steps: [
+      'Open {thing}',
+      'Click in the username box',
+      'Type the username from the card',
+      'Click in the password box',
+      'Type the password',
+      'Press Enter',
     ],
   },
 ];

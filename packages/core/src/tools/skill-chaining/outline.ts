@@ -33,7 +33,7 @@ const LIST_STEPS: Job = {
 function framedSteps(name: string): string[] | undefined {
   return FRAMES.flatMap(({ cue, steps }) => {
     const thing = cue.exec(name)?.[1]?.replace(/^(?:(?:an?|the|his|her|their|my|own) )+/i, '');
-    return thing && wordsOf(thing).length <= 4 ? [steps.map((step) => fill(step, { thing }))] : [];
+    return thing && wordsOf(thing).length <= 5 ? [steps.map((step) => fill(step, { thing }))] : [];
   })[0];
 }
 

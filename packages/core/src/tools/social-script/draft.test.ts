@@ -104,3 +104,8 @@ test('something called off is not described as if it were happening', async () =
   const { doc } = await run(socialScript, { situation: 'The swimming lesson is cancelled' });
   expect(doc.title).toBe('When the plan changes');
 });
+
+test('a script about abuse names no adult to go to', async () => {
+  const { texts } = await run(socialScript, { situation: 'Safe touch', facts: 'She will be with Mr Ode on Friday.' });
+  expect(texts('Who can help').join(' ')).not.toContain('Mr Ode');
+});

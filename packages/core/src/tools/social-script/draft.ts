@@ -1,4 +1,4 @@
-import { findPatterns, findSettings } from '../../account/patterns';
+import { findConcern, findPatterns, findSettings } from '../../account/patterns';
 import { findSafetySituation, findSituation } from '../../account/situations';
 import type { Kit } from '../../compose/kit';
 import type { Draft, Drafter, SectionPlan } from '../../compose/plan';
@@ -12,7 +12,7 @@ import { ignoringMachineLines } from '../../task/machine-lines';
 import { sentencesOf } from '../../text/sentences';
 import { contentStems, listOf } from '../../text/words';
 import type { socialScript } from './form';
-import { comesLast, isAnOption, isAReason, usualLines, usualOptions } from './lines';
+import { inTellingOrder, isAnOption, isAReason, usualLines, usualOptions } from './lines';
 import { isFitForScript } from './screen';
 import { readParticulars } from './particulars';
 
@@ -52,9 +52,9 @@ function declinedNotes(typed: string): string[] {
 async function situationFor({ situation, facts }: { situation: string; facts: string }, kit: Kit) {
   const { rest } = apartFromPenalties(situation);
   const known = findSafetySituation(`${situation}\n${facts}`) ?? (await findSituation(kit, rest));
-  if (known || (isFitForScript(rest) && !ABOUT_A_HABIT.test(rest))) return known;
-  const { main, concern } = await findPatterns(kit, rest);
-  const pattern = concern ?? main;
+  if (known) return known;
+  const isAboutThePupil = !isFitForScript(rest) || ABOUT_A_HABIT.test(rest);
+  const pattern = findConcern(rest) ?? (isAboutThePupil ? (await findPatterns(kit, rest)).main : undefined);
   return pattern && situationBehind(pattern, findSettings(rest)[0]);
 }
 
@@ -82,14 +82,7 @@ const plan: Drafter<typeof socialScript> = async (inputs, kit) => {
     'pushpin',
   );
   const general = usual.map(([text, , picture]) => line(text, picture));
-  const isWhen = ({ text }: Draft) => /^(?:This|It) (?:is|will)\b/.test(text);
-  const happens = safety
-    ? [...known.filter(isWhen), ...general, ...known.filter((fact) => !isWhen(fact))]
-    : /^(?:Sometimes|On some|Some people|Many|Most|Every|People|In class)\b/.test(general[0]?.text ?? '') &&
-        !situation.inOrder &&
-        !known.some(isWhen)
-      ? [...general, ...known]
-      : [...known.filter(({ text }) => !comesLast(text)), ...general, ...known.filter(({ text }) => comesLast(text))];
+  const happens = inTellingOrder(known, general, { isSafety: safety !== undefined, isEvent: situation.inOrder });
   const why = [...reasons, ...(found || reasons.length === 0 ? [situation.why] : [])].map((text) =>
     line(text, 'light-bulb'),
   );
@@ -98,7 +91,8 @@ const plan: Drafter<typeof socialScript> = async (inputs, kit) => {
     adults.length > 0 && `I can go to ${listOf([...adults.slice(0, MOST_ADULTS), 'any adult I trust'], 'or')}.`;
   const who = [
     line(situation.adult, 'teacher'),
-    ...(safety && (!named || safety.inOrder) ? [] : [line(named || ANY_ADULT, 'people-holding-hands')]),
+    // Where an adult may be the danger, no name is offered.
+    ...(safety && !(named && safety.id === 'bullying') ? [] : [line(named || ANY_ADULT, 'people-holding-hands')]),
   ];
   const helping = await pictured(kit, [...options, ...helps], 'red-heart');
   if (safety?.safetyFirst && helping.length > 0) helping.push(line(safety.safetyFirst, 'warning'));

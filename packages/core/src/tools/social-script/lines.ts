@@ -1,4 +1,5 @@
 // Puts the teacher's facts and the library's lines together, so that nothing is said twice or contradicted.
+import type { Draft } from '../../compose/plan';
 import type { Situation } from '../../practice/situations/situation';
 import { contentStems } from '../../text/words';
 
@@ -55,8 +56,25 @@ export function usualOptions(
 export const isAnOption = (fact: string): boolean =>
   /^I (?:can|may|am allowed|(?:don['’]t|do not) have to)\b|^Nobody has to\b/.test(fact);
 
-export const comesLast = (fact: string): boolean =>
-  /^(?:Afterwards|At the end)\b|\b(?:be|are|am|come|get) back\b/.test(fact);
+const saysWhen = ({ text }: Draft) => /^(?:This|It) (?:is|will)\b/.test(text);
+const comesLast = ({ text }: Draft) => /^(?:Afterwards|At the end)\b|\b(?:be|are|am|come|get) back\b/.test(text);
+const SETS_THE_SCENE = /^(?:Sometimes|On some|Some people|Many|Most|Every|People|In class)\b/;
+
+/** The teacher's facts and the library's lines in an order that reads as one story. */
+export function inTellingOrder(
+  facts: Draft[],
+  usual: Draft[],
+  kind: { isSafety: boolean; isEvent?: boolean },
+): Draft[] {
+  const around = (isEarly: (fact: Draft) => boolean) => [
+    ...facts.filter(isEarly),
+    ...usual,
+    ...facts.filter((fact) => !isEarly(fact)),
+  ];
+  if (kind.isSafety) return around(saysWhen);
+  const opensWell = !kind.isEvent && SETS_THE_SCENE.test(usual[0]?.text ?? '') && !facts.some(saysWhen);
+  return around((fact) => !opensWell && !comesLast(fact));
+}
 
 export const isAReason = (fact: string): boolean =>
   /\b(?:because|so that|the reason)\b|^(?:It|This) is (?:to|so) /i.test(fact);

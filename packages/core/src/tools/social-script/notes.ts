@@ -24,7 +24,7 @@ const pattern = (source: string) => new RegExp(source, 'i');
 const OPENS_WITH_NAME = new RegExp(
   String.raw`^(?:(?!\w+ing |New |First |Class |School )[A-Z]\w+[ -][A-Z\d]|(?:M(?:rs?|s|iss)|Dr|Mum|Mom|Dad|Christmas|Easter|Diwali|Eid|Halloween|Lego|Minecraft|English|French|Spanish|\w+day)\b)`,
 );
-export const asPhrase = (line: string): string => (OPENS_WITH_NAME.test(line) ? line : uncapitalise(line));
+const asPhrase = (line: string): string => (OPENS_WITH_NAME.test(line) ? line : uncapitalise(line));
 
 export const withApostrophes = (text: string): string =>
   text.replace(/\b(do|does|did|is|are|was|has|have|wo|ca)nt\b/gi, '$1n’t').replace(/\b(s?he|there|that)s\b/gi, '$1’s');
