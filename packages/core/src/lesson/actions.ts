@@ -81,8 +81,11 @@ function inPlainWords(words: string): string {
     .replace(/^listen (?!to|for|as|in|while|and|again|\w+ly)/i, 'listen to ')
     .replace(/\bworking (?=with (?:a|your) partner$)/, '')
     .replace(/,? \d+ minutes$(?<!(?:for|after|in|every|about|have|within|take|spend|wait|least|than) \d+ minutes)/i, '')
-    .replace(/^talk to your partner(?: ?[-–—:,] ?| (?=(?:wh|how|is|are|do|does|can)\w*\b))/i, 'talk to your partner: ')
-    .replace(/^talk to your partner: (?:wh|how|is |are |do |does |can )[^?]*$/i, '$&?')
+    .replace(
+      /^talk to your partner(?: ?[-–—:,] ?| (?=(?:wh|how|is|are|do|does|can|should|would|was)\w*\b))/i,
+      'talk to your partner: ',
+    )
+    .replace(/^talk to your partner: (?:wh|how|(?:is|are|do|does|can|should|would|was) )[^?]*$/i, '$&?')
     .replace(/^(talk to your partner): (?:about )?(?=[^?]+$)/i, '$1 about ')
     .replace(/^(draw|write|make|find) (?:the teacher|me) (?=\d|an? )/i, '$1 ')
     .replace(

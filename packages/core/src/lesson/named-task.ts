@@ -44,7 +44,8 @@ const SUM = /^[\d(][\d\s/.,+×x÷*()%=?-]*(?:of \d[\d., ]*)?$/;
 const order = (words: string): Directive => ({ form: 'order', words, certainty: 0.75, reported: true });
 
 function articleFor(verb: string, name: string, head: string): string {
-  if (COUNTED.test(name) || (verb === 'play' && !/game|match|relay/i.test(head))) return '';
+  if (COUNTED.test(name) || /^(?:own|their|your) /i.test(name) || (verb === 'play' && !/game|match|relay/i.test(head)))
+    return '';
   return /write|make|draw|give|take/.test(verb) && !/s$/.test(head) ? (/^[aeiou]/i.test(name) ? 'an ' : 'a ') : 'the ';
 }
 

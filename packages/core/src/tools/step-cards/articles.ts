@@ -9,7 +9,7 @@ const NOUN_SLOT = new RegExp(
   'gu',
 );
 const NEEDS_NO_ARTICLE =
-  /\b(?:the|an?|your|their|each|every|own|some|any|all|both|no|this|that|these|another|other|one|two|three|four|five|six|ten|its?|them|you|yourself|me|my|our|us|him|his|her|more|less|as|by|then|vs|wh\w+|how|if|and|or|is|are|\w+thing|\w+ly)\b|(?:^| )(?:here|there|today|tomorrow|yesterday|forward|straight|week|lesson|hello|goodbye|hot|cold|recess|break|quiet|life|first|next|last|again|alone|part|turn|order|silence|front|place|time|half|memory|purpose|role|size|colou?r|red|blue|green|yellow|purple|black|left|right|high|low|pen|pencil|paper|water|scale|detail|full|homework|end|sleep|lunch|home|school|aloud|well|best)$/i;
+  /\b(?:the|an?|your|their|each|every|own|some|any|all|both|no|this|that|these|another|other|one|two|three|four|five|six|ten|its?|them|you|yourself|me|my|our|us|him|his|her|more|less|as|by|then|vs|apart|along|across|underneath|flat|someone|wh\w+|how|if|and|or|is|are|\w+thing|\w+ly)\b|(?:^| )(?:here|there|today|tomorrow|yesterday|forward|straight|week|lesson|hello|goodbye|hot|cold|recess|break|quiet|life|first|next|last|again|alone|part|turn|order|silence|front|place|time|half|memory|purpose|role|size|colou?r|red|blue|green|yellow|purple|black|left|right|high|low|pen|pencil|paper|water|scale|detail|full|homework|end|sleep|lunch|home|school|aloud|well|best)$/i;
 const PUPILS_OWN =
   /^(?:best|favou?rite) |^(?:hands?|arms|legs|feet|fingers?|name|coat|bag|shoes|apron|goggles|lunchbox|work|answers?|ideas|results|findings|prediction|partner|group|whiteboard|(?:reading |exercise )?book|notebook|journal|laptop)$/i;
 const MATERIAL = /^(?:clay|soil|sand|card|tape|glue|string|paint|chalk|foil|wool|wood)$/;

@@ -34,6 +34,8 @@ function wordingCues({ text, cutAt, thingFrom, isUnnamed, words, first, last }: 
     ['no object', lacksItsObject(text)],
     ['unnamed', isUnnamed],
     ['verb alone', first === last],
+    ['odd verb', !isRealWord(verb)],
+    ['abbreviation', unknown.some((word) => word.length <= 4)],
     ['acronym', /\b[A-Z]{2,}/.test(text)],
     ['dash', / [-–—>] /.test(text)],
     ['colon', text.includes(':')],
