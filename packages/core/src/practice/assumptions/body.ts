@@ -1,6 +1,6 @@
 import { anyOf, before, near, says } from '../triggers/cues';
 import type { Assumption } from './assumption';
-import { EVERYONE, KIDS, OWN, YOU } from './words';
+import { EVERYONE, KIDS, OWN, SAFETY_RULE, YOU } from './words';
 
 export const BODY: readonly Assumption[] = [
   {
@@ -110,7 +110,8 @@ export const BODY: readonly Assumption[] = [
     phrases: ['We will climb the tower', 'A two mile walk', 'The path is steep'],
     assumes: 'everyone can manage the route',
     leavesOut: 'pupils who use a wheelchair, tire quickly or are unsteady on their feet',
-    rewrite: 'Check the route beforehand, and say: “There is a shorter, step-free way, with the same task at the end.”',
+    rewrite:
+      'Find a shorter, step-free route beforehand, and say: “There are two ways to go, with the same task at the end.”',
   },
   {
     id: 'colour-only',
@@ -216,6 +217,7 @@ export const BODY: readonly Assumption[] = [
       ),
       says('(?:toilet|bathroom) before|water bottles (?:stay|away)|(?:remain|stay) in (?:your|their) chairs?'),
     ),
+    unless: says(`${SAFETY_RULE}|seat(?:s|ed)? (?:\\w+ ){0,5}(?:coach|(?:mini)?bus)`),
     phrases: ['No toilet breaks during the test', 'Nobody leaves until it is done', 'Stay in your seat at all times'],
     assumes: 'everyone’s body can wait',
     leavesOut: 'pupils with a medical need, a period or a need to move',
@@ -356,10 +358,11 @@ export const BODY: readonly Assumption[] = [
       says('(?:who|whether they) (?:has|have) (?:started (?:puberty|their periods?)|a disability|asthma|allergies)'),
       says('visit the dentist|what time (?:\\w+ )?(?:go|goes) to bed'),
     ),
+    unless: says('check\\w* (?:who|whether)|privately|(?:care|health) plans?|risk assess\\w+'),
     phrases: ['Count their fillings', 'Share how often you wash'],
     assumes: 'pupils’ health and care at home can be compared in class',
     leavesOut: 'pupils who have less care at home, or a condition that they keep private',
-    rewrite: 'Keep pupils’ own health out of it: “Use this made-up class’s answers.”',
+    rewrite: 'Check health needs privately, and keep them out of the task: “Use this made-up class’s answers.”',
   },
   {
     id: 'colour-result',
@@ -418,6 +421,7 @@ export const BODY: readonly Assumption[] = [
     phrases: ['Children will stroke the animals'],
     assumes: 'everyone can be close to animals',
     leavesOut: 'pupils with allergies, fears or faith rules about them',
-    rewrite: 'Check beforehand, and say: “You choose how close to get. Watching is fine.”',
+    rewrite:
+      'Check allergies beforehand, and say: “You choose how close to get. Watching is fine. Wash your hands if you touch.”',
   },
 ];

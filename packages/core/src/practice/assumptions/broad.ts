@@ -300,7 +300,7 @@ export const BROAD: readonly Assumption[] = [
     assumes: 'everyone can bear the feel of it',
     leavesOut: 'pupils who find wet, sticky or gritty textures distressing',
     rewrite:
-      'Keep the activity, and add: “Use your hands, gloves or a tool, whichever suits you. You can wash at any time.”',
+      'Check allergies, and add: “Use your hands, gloves or a tool, whichever suits you. Wash at any time, and always at the end.”',
   },
   {
     id: 'any-standing',
@@ -342,6 +342,6 @@ export const BROAD: readonly Assumption[] = [
     assumes: 'a slur does no harm when it is read from a book',
     leavesOut: 'pupils whom the word is aimed at, who must hear it from classmates',
     rewrite:
-      'Tell the class beforehand: “This text has a racist word. We will talk about why it is there, and nobody will say it aloud.”',
+      'Tell the class beforehand: “This text has a word that is used to hurt people. We will talk about why it is there, and nobody will say it aloud.”',
   },
 ];

@@ -76,10 +76,9 @@ export const CULTURE: readonly Assumption[] = [
       says('and pray|recite the pledge'),
     ),
     phrases: ["Say the Lord's Prayer together", 'Write a prayer'],
-    assumes: 'every pupil shares this faith and can join in its worship',
+    assumes: 'every pupil shares this belief and can join in with these words',
     leavesOut: 'pupils of other faiths, or none',
-    rewrite:
-      'Try: “These are words that some people use in worship. You can listen, join in or think your own thoughts.”',
+    rewrite: 'Try: “These words matter deeply to some people. You can listen, join in or think your own thoughts.”',
   },
   {
     id: 'one-faith',
@@ -149,7 +148,7 @@ export const CULTURE: readonly Assumption[] = [
     assumes: 'everyone can eat or handle this food',
     leavesOut: 'pupils with religious or ethical food rules, or with allergies',
     rewrite:
-      'Check diets and allergies first, and say: “There is a choice of ingredients. Use the ones that are right for you.”',
+      'Check diets first, and leave out any food that a pupil is allergic to. Say: “There is a choice of ingredients.”',
   },
   {
     id: 'gendered-taste',

@@ -189,7 +189,7 @@ export const FAMILY: readonly Assumption[] = [
     phrases: ['Interview a grandparent', 'Ask your grandparents what toys they had'],
     assumes: 'every pupil has an older relative whom they can ask',
     leavesOut: 'pupils whose grandparents have died, live far away or are out of touch',
-    rewrite: 'Try: “Ask any older person, at home or at school, or use the account that I have ready.”',
+    rewrite: 'Try: “Ask an older person you know, at home or at school, or use the account that I have ready.”',
   },
   {
     id: 'family-event',
@@ -217,11 +217,11 @@ export const FAMILY: readonly Assumption[] = [
       ),
       says('(?:record|log|diary|planner) signed|parents? will need'),
     ),
-    unless: says('or (?:at|in) school|salary|income|letter to|email to'),
+    unless: says('or (?:at|in) school|salary|income|letter to|email to|consent|permission'),
     phrases: ['Ask your parents to help', 'Parents must sign it'],
     assumes: 'an adult at home has the time and the English to help',
     leavesOut: 'pupils whose adults work late, are unwell or do not read English',
-    rewrite: 'Try: “Do this with anyone you choose, at home or at school. I will make time for it here too.”',
+    rewrite: 'Try: “Do this with any adult you trust, at home or at school. I will make time for it here too.”',
   },
   {
     id: 'disclosure',

@@ -1,6 +1,6 @@
 import { anyOf, does, near, says } from '../triggers/cues';
 import type { Assumption } from './assumption';
-import { EVERYONE, KIDS, OWN } from './words';
+import { EVERYONE, KIDS, OWN, SAFETY_RULE } from './words';
 
 export const SENSORY: readonly Assumption[] = [
   {
@@ -16,7 +16,7 @@ export const SENSORY: readonly Assumption[] = [
       ),
       says('no fiddling|feet flat on the floor and hands|fidgets? (?:toys )?away'),
     ),
-    unless: says('positions?|e\\.g\\.|portrait|freeze|statue'),
+    unless: says(`positions?|e\\.g\\.|portrait|freeze|statue|${SAFETY_RULE}`),
     phrases: ['Stand completely still', 'Sit still and listen', 'No fidgeting'],
     assumes: 'a pupil who moves is not paying attention',
     leavesOut: 'pupils who need to move in order to listen, speak or concentrate',
@@ -63,7 +63,7 @@ export const SENSORY: readonly Assumption[] = [
       ),
       says('sirens?'),
     ),
-    unless: says('circuits?|batter(?:y|ies)|warn\\w*'),
+    unless: says(`circuits?|batter(?:y|ies)|warn\\w*|lifeguards?|${SAFETY_RULE}`),
     phrases: ['The teacher blows the whistle', 'Pop the balloon', 'When the buzzer sounds'],
     assumes: 'a sudden sound bothers nobody and reaches everybody',
     leavesOut: 'pupils for whom it is painful, and deaf pupils who may miss it',
@@ -116,7 +116,7 @@ export const SENSORY: readonly Assumption[] = [
     assumes: 'everyone can bear the feel of it',
     leavesOut: 'pupils who find wet, sticky or unknown textures distressing',
     rewrite:
-      'Keep the activity, and add: “Use your hands, gloves or a tool, whichever suits you. You can wash at any time.”',
+      'Check allergies, and add: “Use your hands, gloves or a tool, whichever suits you. Wash at any time, and always at the end.”',
   },
   {
     id: 'dissection',
@@ -152,7 +152,7 @@ export const SENSORY: readonly Assumption[] = [
     assumes: 'everyone can eat this',
     leavesOut: 'pupils with allergies, strong food aversions or religious food rules, and anyone fasting',
     rewrite:
-      'Check allergies first, and say: “Look, describe or taste, whichever suits you. Nobody has to eat anything.”',
+      'Leave out any food that a pupil is allergic to, and say: “Look, describe or taste, whichever suits you. Nobody has to eat anything.”',
   },
   {
     id: 'touching',
@@ -182,7 +182,7 @@ export const SENSORY: readonly Assumption[] = [
     phrases: ['Close your eyes', 'One pupil is blindfolded'],
     assumes: 'everyone feels safe, and can follow, without seeing',
     leavesOut: 'pupils who are anxious when they cannot see, and deaf pupils who follow by watching',
-    rewrite: 'Say what will happen, and add: “You can keep your eyes open and look down, or watch first.”',
+    rewrite: 'Say what will happen, and add: “You can keep your eyes open, or watch first.”',
   },
   {
     id: 'background-music',
@@ -262,6 +262,7 @@ export const SENSORY: readonly Assumption[] = [
       ),
       says('like it or not|not an option|all must take'),
     ),
+    unless: says(`${SAFETY_RULE}|goggles|safety glasses|helmets?`),
     phrases: ['Everyone must have a go', 'No opting out'],
     assumes: 'everyone can take part in the same way if they are made to',
     leavesOut: 'pupils for whom this is painful or frightening, and who are given no way to say so',
@@ -279,6 +280,7 @@ export const SENSORY: readonly Assumption[] = [
       says('(?:total|complete|absolute) silence|without stopping'),
       says('no talking|minutes straight|long lecture'),
     ),
+    unless: says(SAFETY_RULE),
     phrases: ['A 40 minute lecture', 'Work in total silence'],
     assumes: 'everyone can stay quiet and focused for that long',
     leavesOut: 'pupils with ADHD, and others who need to move or talk in order to keep thinking',

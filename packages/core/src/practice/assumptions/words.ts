@@ -9,3 +9,5 @@ export const RELATIVE = `${PARENT}|parents?|grandparents?|family|families|relati
 export const BRING = 'brings?|bringing|sends? in|brought';
 export const AT_HOME = 'homework|HW|h/w|at home|home learning|tonight|over the weekend';
 export const FEAST = 'christmas|xmas|easter|thanksgiving|halloween';
+/** A rule that keeps pupils safe must never be offered back as a choice. */
+export const SAFETY_RULE = 'fire (?:drill|alarm)s?|evacuat\\w+|lockdown|seat ?belts?|life ?jackets?';

@@ -115,7 +115,7 @@ export const IN_PRACTICAL_WORK = {
     udl: '7.4',
     hidden: 'It has to be watched the whole time, with safety rules kept in mind while little seems to happen.',
     support:
-      'Put the safety rules on a picture card, clear the space, and have an adult check before the heat goes on.',
+      'Put the safety rules on a picture card, clear the space, and keep an adult close from before the heat goes on until it is off.',
   },
   repeat: {
     demand: 'persistence',
@@ -238,7 +238,8 @@ export const IN_PRACTICAL_WORK = {
     also: ['holding back a response', 'self-checking'],
     udl: '7.4',
     hidden: 'The tool needs steady attention and a safe hold, and a slip cannot be undone.',
-    support: 'Clamp the work, put a photo of the safe hold beside it, and allow a try on scrap first.',
+    support:
+      'Clamp the work, put a photo of the safe hold beside it, allow a try on scrap first, and keep an adult close.',
   },
   handle: {
     demand: 'sustained attention',

@@ -56,7 +56,7 @@ export const STALLS: readonly Stall[] = [
     ],
     hidden: 'Smells, tastes or the room itself may be taking all the effort that there is.',
     support:
-      'Ask which sensation is worst, and offer a calmer place away from it. Put no pressure on eating or tasting.',
+      'Ask which sensation is worst, and offer a calmer place away from it. Put no pressure on eating or tasting, and tell the family or school nurse if meals are being missed.',
   },
   {
     id: 'too-soon',
@@ -292,7 +292,8 @@ export const STALLS: readonly Stall[] = [
       'cannot remember the password',
     ],
     hidden: 'The login is a memory test that has to be passed before the task can start.',
-    support: 'Keep a private login card or a scan-to-sign-in code with the device, and have the right page open.',
+    support:
+      'Keep a login card or a scan-to-sign-in code where only the pupil and staff can get it, and have the right page open.',
   },
   {
     id: 'open-questions',
@@ -695,7 +696,8 @@ export const STALLS: readonly Stall[] = [
       'plays with the equipment',
     ],
     hidden: 'The most interesting thing is within reach, and nothing says when there will be time for it.',
-    support: 'Give a set few minutes to enjoy it, shown on the list of steps, and keep the next job in view beside it.',
+    support:
+      'Give a set few minutes to explore the safe equipment, shown on the list of steps. Keep anything hot, sharp or chemical with an adult until it is needed.',
   },
   {
     id: 'not-checking',
@@ -949,7 +951,8 @@ export const STALLS: readonly Stall[] = [
       'will not work with the group',
     ],
     hidden: 'Joining in means reading unspoken rules and finding a gap, with no set part to play.',
-    support: 'Choose the group yourself, give the pupil a defined part, and let it be done beside the others.',
+    support:
+      'Choose the group yourself, give the pupil a defined part, and let it be done beside the others. Ask in private whether anyone is being unkind.',
   },
   {
     id: 'adult-near',
@@ -1285,7 +1288,7 @@ export const STALLS: readonly Stall[] = [
     phrases: ['refuses to get changed', 'hates the changing room'],
     hidden: 'Changing may mean cold, uncomfortable clothes or being seen, all in a crowded space.',
     support:
-      'Ask privately which part is worst, and offer a private place, an earlier start or coming to school in kit.',
+      'Ask privately which part is worst, and offer a private place, an earlier start or coming to school in kit. Pass any worry to your safeguarding lead.',
   },
   {
     id: 'fiddly',

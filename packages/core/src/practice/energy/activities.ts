@@ -288,7 +288,7 @@ export const DAY_ACTIVITIES: readonly DayActivity[] = [
     cue: /\b(?:mask(?:ing)?(?! making| tape)|eye contact|(?:sit|keep|stay|be)\w* still|(?:act|be|look|seem)\w* normal|(?:not|no|stop\w*|hid\w+|hold\w* in) (?:my )?(?:stim|fidget|flap|tic)\w*|quiet hands|pretend\w* to be|fit(?:ting)? in)\b/,
     phrases: ['making eye contact', 'acting normal', 'hiding my stims'],
     give: 'stop',
-    lighter: 'You do not have to hide how you move, look or feel. Ask an adult you trust to back you up.',
+    lighter: 'You do not have to hide how you move, look or feel. Ask an adult you trust to help with this.',
     recharge: 'Move or stim in any way that feels good.',
   },
 ];

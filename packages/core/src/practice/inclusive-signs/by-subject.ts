@@ -9,6 +9,6 @@ export const SIGNS_BY_SUBJECT: Partial<Record<Subject, string>> = {
   drama: 'Pupils can show ideas through movement and voice, which gives a way in besides writing.',
   science: 'The lesson is about something that can be observed, so pupils can reason from what they notice.',
   computing: 'Work on a computer can be undone and tried again, and does not depend on handwriting.',
-  languages: 'Everyone starts as a learner of this language, and the same few patterns are used again and again.',
+  languages: 'The same few patterns are used again and again, so pupils get many tries at each.',
   wellbeing: 'The lesson gives time to something that matters in pupils’ lives, and makes it all right to talk about.',
 };

@@ -225,7 +225,7 @@ export const SUPPORTS: readonly Sign[] = [
     ),
     unless: says('each|turns?|volunteers?|their|your'),
     phrases: ['Read the story aloud to the class', 'Read the text together'],
-    text: 'Pupils hear the text as well as seeing it, so slow decoding does not keep anyone from the ideas.',
+    text: 'Pupils hear the text, so slow decoding does not keep anyone from the ideas.',
   },
   {
     id: 'visual',

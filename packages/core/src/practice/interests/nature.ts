@@ -323,7 +323,7 @@ export const NATURE: readonly Interest[] = [
     cue: says('pets?|guinea pigs?|hamsters?|rabbits?|bunnies|rats|gerbils?'),
     world: {
       things: 'small pets',
-      group: 'hutch',
+      group: 'shelter',
       kindA: 'guinea pigs',
       kindB: 'rabbits',
       data: 'the weights of five small pets',

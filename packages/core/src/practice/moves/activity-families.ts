@@ -102,7 +102,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
     phrases: ['Peel and chop the vegetables', 'Simmer it in the pan', 'Knead the dough and bake', 'Whisk in the eggs'],
     moves: {
       sensory:
-        'Say how this will smell and feel before pupils start, and offer food-safe gloves and a place near an open window. Let them rinse their hands whenever they need to.',
+        'Check allergies, say how this will smell and feel, and offer food-safe gloves and a place near an open window. Let pupils rinse their hands whenever they need to.',
       'executive function':
         'Set out only the ingredients and tools for this step, left to right in order of use. Give a photo of what “ready” looks like, so pupils know when to move on.',
       communication:

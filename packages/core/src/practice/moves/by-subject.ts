@@ -154,7 +154,7 @@ export const MOVES_BY_SUBJECT: Partial<Record<Subject, Record<Lens, string>>> = 
   },
   sport: {
     sensory:
-      'Use a raised hand in place of a whistle, and mark a calm spot at the edge where anyone can take a breather.',
+      'Use a raised hand in place of a whistle except in an emergency, and mark a calm spot in your sight where anyone can take a breather.',
     'executive function':
       'Teach {name} as three short cues on picture cards, adding one at a time, with floor spots for where to be.',
     communication: 'Show each action as you name it, and teach hand signals for stop, go and “I need a rest”.',
@@ -163,7 +163,7 @@ export const MOVES_BY_SUBJECT: Partial<Record<Subject, Record<Lens, string>>> = 
       'Get everyone moving within a minute of each explanation, with no queues, and end with a slow cool-down.',
     literacy: 'Put each action’s name on a large card with a stick figure, and hold it up as you show it.',
     anxiety:
-      'Show an easier and a harder version of each move, and have everyone practise at once so that nobody is on show.',
+      'Show an easier and a harder version of each move, and, where it is safe, have everyone practise at once so that nobody is on show.',
   },
   computing: {
     sensory: 'If devices are used, mute them and let pupils set their own brightness and zoom.',

@@ -55,7 +55,7 @@ export const EVERYDAY: readonly Situation[] = [
       [
         'sensory',
         '7.4',
-        'Keep the room quiet for this and hold back your own announcements until the end. Offer ear defenders or a seat facing a plain wall to anyone who wants one.',
+        'Keep the room quiet for this and hold back your own announcements until the end. Offer ear defenders or a seat with less to look at to anyone who wants one.',
       ],
     ],
   },
@@ -87,7 +87,7 @@ export const EVERYDAY: readonly Situation[] = [
       [
         'attention and movement',
         '3.2',
-        'Give pupils one thing to underline or point to as they read. Reading with a pencil in hand holds attention better than reading to the end.',
+        'Give pupils one thing to underline or point to as they read. Something to look for helps many pupils to stay with a text.',
       ],
     ],
   },

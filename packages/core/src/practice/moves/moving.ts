@@ -81,7 +81,7 @@ export const MOVING: readonly Situation[] = [
       [
         'sensory',
         '1.2',
-        'Count down with your fingers before the sound, or swap it for a raised flag. A sudden sharp noise can hurt and leave a pupil on edge waiting for the next.',
+        'Count down with your fingers before the sound, or swap it for a raised flag. A sudden sharp noise can hurt and leave a pupil on edge waiting for the next. Emergency signals stay as they are.',
       ],
     ],
   },
@@ -219,7 +219,7 @@ export const MOVING: readonly Situation[] = [
       [
         'anxiety',
         '7.1',
-        'Show three levels of each move and let pupils pick, with everyone working at once. Say that wobbling and stepping out are part of learning it.',
+        'Teach three levels of each move and let pupils pick, with everyone working at once in their own clear space. Say that wobbling and stepping out are part of learning it.',
       ],
       [
         'executive function',

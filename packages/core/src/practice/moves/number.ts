@@ -283,7 +283,7 @@ export const NUMBER: readonly Situation[] = [
       [
         'anxiety',
         '8.2',
-        'Tell pupils that getting stuck here is expected, and how long it will be before help comes. Leave a hint face down on each table for anyone to turn over.',
+        'Tell pupils that getting stuck here is expected, and that they can ask for help at any time. Leave a hint face down on each table for anyone to turn over.',
       ],
       [
         'executive function',

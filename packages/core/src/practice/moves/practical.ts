@@ -221,7 +221,7 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'sensory',
         '4.2',
-        'Let pupils choose and adjust their protective kit before the work begins, as tight straps and stiff fabric can hurt. If someone needs it off, they step well away from the activity first.',
+        'Let pupils choose and adjust their protective kit before the work begins, as tight straps and stiff fabric can hurt. It stays on near the activity, so agree a safe place well away for a break from it.',
       ],
     ],
   },
@@ -241,7 +241,7 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'sensory',
         '7.1',
-        'Say what each thing is beforehand, and let pupils choose how close to get. Looking, using a tool or noting what a partner finds all count, with no coaxing to try.',
+        'Check allergies, say what each thing is beforehand, and let pupils choose how close to get. Looking, using a tool or noting what a partner finds all count, with no coaxing to try.',
       ],
     ],
   },
@@ -303,7 +303,7 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'sensory',
         '7.1',
-        'Say that looking is enough here, and offer gloves or a tool for anything that is handled. Nobody has to touch anything to take part.',
+        'Say that looking is enough here, and offer gloves or a tool for anything that is handled. Nobody has to touch anything to take part, and anyone who does washes their hands afterwards.',
       ],
       [
         'executive function',

@@ -311,7 +311,7 @@ export const ROUTINES: readonly Situation[] = [
       [
         'sensory',
         '7.4',
-        'Say beforehand what the space will be like: how bright, how loud, how warm. Let pupils bring a hat, coat or ear defenders, and point out a calm spot when you arrive.',
+        'Say beforehand what the space will be like: how bright, how loud, how warm. Let pupils bring a hat, coat or ear defenders, and point out a calm spot in your sight when you arrive.',
       ],
       [
         'anxiety',
@@ -486,7 +486,7 @@ export const ROUTINES: readonly Situation[] = [
       [
         'sensory',
         '1.1',
-        'Check the volume before you press play, and warn about any sudden sound or flashing. Say before you change the lights, and let pupils move away from the speakers.',
+        'Check the volume before you press play, warn about any sudden sound and skip any flashing. Say before you change the lights, and let pupils move away from the speakers.',
       ],
       [
         'attention and movement',
@@ -534,7 +534,7 @@ export const ROUTINES: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Have pupils turn away from their screens whenever you need to speak, and give a two-minute warning first. A live screen wins over any voice.',
+        'Have pupils turn away from their screens whenever you need to speak, and give a two-minute warning first. Any screen that a pupil uses to communicate stays with them.',
       ],
       [
         'anxiety',

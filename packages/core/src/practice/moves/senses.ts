@@ -29,7 +29,7 @@ export const SENSES: readonly Situation[] = [
       [
         'sensory',
         '7.4',
-        'Warn pupils about the smell of the {thing}, and keep it covered until this step. Open a window, and let anyone work beside it or step back.',
+        'Warn pupils about the smell of the {thing}, and keep it covered until this step. Check for asthma and allergies, air the room, and let anyone step back or work by a window.',
       ],
     ],
   },
@@ -42,7 +42,7 @@ export const SENSES: readonly Situation[] = [
       [
         'sensory',
         '4.2',
-        'Offer gloves or a tool for handling the {thing}, and keep a damp cloth in reach. A pupil who cannot bear the feel can direct a partner instead.',
+        'Check allergies, offer gloves or a tool for handling the {thing}, and keep a damp cloth in reach. A pupil who cannot bear the feel can direct a partner instead.',
       ],
     ],
   },

@@ -15,7 +15,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
     phrases: ['Run across without being tagged', 'Pass the ball', 'Jump, hop and skip', 'Warm up and cool down'],
     moves: {
       sensory:
-        'Mark a calm spot at the edge of the space before this starts. Heat, echo and fast bodies add up, so let pupils step out and back in without asking.',
+        'Mark a calm spot at the edge of the space, in your sight, before this starts. Heat, echo and fast bodies add up, so let pupils step out and back in without asking.',
       'executive function':
         'Walk through this once in slow motion, adding one rule or action at a time. Mark where to stand and where to go with cones or spots.',
       communication:
@@ -179,7 +179,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
       literacy:
         'Give a picture key to the commands needed here, and let pupils copy or drag them. A spelling slip then does not hide good logic.',
       anxiety:
-        'Show how to undo and get back to a working version before pupils start. Say: “You cannot break it, and errors are how we find things out.”',
+        'Show how to undo and get back to a working version before pupils start. Say: “Most things can be undone, and errors are how we find things out.”',
     },
   },
   {

@@ -36,7 +36,7 @@ export const TALKING: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Break the discussion every five minutes with a whole-class response, such as “Stand if you agree.” Let pupils doodle or hold something while they listen.',
+        'Break the discussion every five minutes with a whole-class response, such as “Stand or wave if you agree.” Let pupils doodle or hold something while they listen.',
       ],
       [
         'anxiety',

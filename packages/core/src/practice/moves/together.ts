@@ -237,7 +237,7 @@ export const TOGETHER: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Give a quick way back in, such as five jumps or one practice go, in place of sitting out. The pupils who go out first are often those who most need to move.',
+        'Give a quick way back in, such as rejoining on the next turn, in place of sitting out. The pupils who go out first are often those who most need to move.',
       ],
       [
         'social',
@@ -315,7 +315,7 @@ export const TOGETHER: readonly Situation[] = [
       [
         'anxiety',
         '7.4',
-        'Tell pupils in plain words what this part will cover before it starts, and speak privately to anyone it may touch closely. Offer a way to step out, and end with a calm, familiar task.',
+        'Tell pupils in plain words what this part will cover before it starts, and speak privately to anyone it may touch closely. Offer a way to step out to a named adult, and end with a calm, familiar task.',
       ],
     ],
   },
@@ -358,12 +358,12 @@ export const TOGETHER: readonly Situation[] = [
       [
         'social',
         '8.4',
-        'Make the eye contact optional, and show another way to do the same job, such as turning towards the person. Say: “People pay attention in different ways.”',
+        'Make the eye contact optional, and let pupils show that they are following by a reply, a note or a sign. Say: “People pay attention in different ways.”',
       ],
       [
         'anxiety',
         '7.1',
-        'Say beforehand that nobody has to meet anyone’s eyes, and let pupils look past a shoulder or observe instead. For some, eye contact hurts.',
+        'Say beforehand that nobody has to meet anyone’s eyes, and that pupils may look wherever helps them to think. For some, eye contact hurts.',
       ],
     ],
   },

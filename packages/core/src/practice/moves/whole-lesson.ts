@@ -14,7 +14,7 @@ export const WHOLE_LESSON_MOVES: readonly Move[] = [
   [
     'sensory',
     '4.2',
-    'Let pupils see and handle the {materials} before you begin. Keep each off the tables until it is needed, so there is less to look at and knock.',
+    'Show pupils the {materials} before you begin, and let them handle only what is safe to touch. Keep each off the tables until it is needed, so there is less to look at and knock.',
   ],
   [
     'sensory',
@@ -45,7 +45,7 @@ export const WHOLE_LESSON_MOVES: readonly Move[] = [
   [
     'executive function',
     '6.2',
-    'Once the first task is set, go to the pupil who finds starting hardest and ask: “What is your first step?” Write the answer on a sticky note for their desk.',
+    'Once the first task is set, go quietly to anyone who finds starting hard and ask: “What is your first step?” Write the answer on a sticky note for their desk.',
   ],
 
   [
@@ -162,7 +162,7 @@ export const MOVES_BY_CHARACTER: readonly { situations: readonly string[]; moves
       [
         'sensory',
         '9.2',
-        'Mark a calm spot at the edge of the space, with water nearby, before anyone moves. Heat, echo and fast bodies add up, so let pupils step out and back in without asking.',
+        'Mark a calm spot at the edge of the space, in your sight and with drinking water, before anyone moves. Heat, echo and fast bodies add up, so let pupils step out and back in without asking.',
       ],
     ],
   },

@@ -100,7 +100,7 @@ export const WRITING: readonly Situation[] = [
       [
         'communication',
         '5.4',
-        'Take suggestions for the shared writing on whiteboards as well as aloud, or offer two words to choose between. Pupils who are slow to speak can then shape it too.',
+        'Take suggestions for the shared writing on whiteboards as well as aloud, or offer two words to choose between. Pupils who need longer to speak can then shape it too.',
       ],
       [
         'literacy',

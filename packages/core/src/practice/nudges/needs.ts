@@ -3,6 +3,26 @@ import type { Need } from './nudge';
 /** What has to be met before any work, the most pressing first. */
 export const NEEDS: readonly Need[] = [
   {
+    id: 'need-alarm',
+    udl: '9.2',
+    lenses: ['sensory'],
+    cue: /\b(?:fire|smoke) (?:alarm|bell) (?:\w+ ){0,3}(?:loud|noisy|ringing|going|went|hurts?)\b/,
+    phrases: ['the fire alarm is ringing', 'the smoke alarm is so loud', 'the fire bell is going off'],
+    tiny: { text: 'If the alarm is ringing, go outside now. Leave your things.', picture: 'door' },
+    smaller: { text: 'Cover your ears, and go out with the nearest adult.', picture: 'muted-speaker' },
+    ask: 'The alarm is hard for me. Please stay with me.',
+  },
+  {
+    id: 'need-picked-on',
+    udl: '7.4',
+    lenses: ['social'],
+    cue: /\b(?:(?:get|gets|getting|got|being|been|be|im|am) (?:picked on(?! to)|bullied|teased|made fun of)|(?:pick\w* on|mak\w+ fun of|teas\w+|bull(?:y|ies|ying)) me(?! to))\b/,
+    phrases: ['getting picked on', 'being teased', 'they make fun of me'],
+    tiny: { text: 'Go to an adult you trust, and tell them. It is not your fault.', picture: 'teacher' },
+    smaller: { text: 'Show an adult this screen. You do not have to talk.', picture: 'tablet' },
+    ask: 'I am worried about being picked on. I need your help.',
+  },
+  {
     id: 'need-toilet',
     udl: '9.2',
     lenses: ['anxiety'],

@@ -8,7 +8,7 @@ export const WORRIES: readonly Need[] = [
     lenses: ['anxiety'],
     cue: /\b(?:late|overdue|(?:didnt|havent|not) (?:do|done|finish\w*)|forgot|in trouble|told off|detention|missing work)\b/,
     phrases: ['handing in late homework', 'I will get told off', 'I haven’t done it'],
-    tiny: { text: 'Write a note for your teacher: “This is late. Can we make a plan?”', picture: 'memo' },
+    tiny: { text: 'Write a note for your teacher: “I am worried. Can we make a plan?”', picture: 'memo' },
     smaller: { text: 'Go near an adult you trust, and show this screen.', picture: 'tablet' },
     ask: 'I am worried about {name|my work}. Can you help me explain?',
   },

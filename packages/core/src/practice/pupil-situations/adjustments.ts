@@ -96,7 +96,7 @@ export const ADJUSTMENT_SITUATIONS: readonly Situation[] = [
       'the words in this book are too difficult',
       'this set goes too fast for me',
     ],
-    why: 'The work may have jumped a step that you need. {Teacher|Your teacher} may not know that yet.',
+    why: 'The work may have left out a step that you need. {Teacher|Your teacher} may not know that yet.',
     options: [
       'Show one part that was too hard, and one that was okay.',
       'Ask for an example to follow, or a smaller step to start on.',
@@ -128,7 +128,7 @@ export const ADJUSTMENT_SITUATIONS: readonly Situation[] = [
     lenses: ['communication'],
     cue: /\b(?:re ?take|re ?sit|re ?do (?:my|the|it)|extra credit|(?:bring|get|raise) my grade|(?:failed|failing|bad (?:mark|grade)))\b/,
     phrases: ['can I retake the test', 'I failed and want another go', 'how can I get my grade up'],
-    why: 'One mark shows one day. {Teacher|Your teacher} may have a way for you to try again, but may not offer it first.',
+    why: 'A mark is about one piece of work on one day. {Teacher|Your teacher} may have a way for you to try again, but may not offer it first.',
     options: ['Ask after the lesson, with the work in your hand.', 'Ask which one topic to work on first.'],
     silent: 'Copy the words below into a note or a message.',
     words: 'I would like to do better. {wish|Is there a way I can try again?} What should I work on?',
@@ -281,7 +281,7 @@ export const ADJUSTMENT_SITUATIONS: readonly Situation[] = [
       'Ask who will sit with you, and how to get help on the way.',
     ],
     silent: 'Copy the words below onto a note, and hand it over.',
-    words: 'I feel sick when I travel. Can I sit at the front, and can you help me find a partner if I need one?',
+    words: 'I feel sick when I travel. Can I sit near the front?',
     who: 'The teacher who leads the trip.',
   },
   {
@@ -459,7 +459,7 @@ export const ADJUSTMENT_SITUATIONS: readonly Situation[] = [
     lenses: ['communication'],
     cue: /\b(?:slow down|(?:talks?|speaks?|goes|explains?) (?:\w+ ){0,2}(?:fast|quick\w*))\b/,
     phrases: ['I need her to slow down', 'he explains too fast', 'the lesson moves on before I have got it'],
-    why: 'Fast talk can be gone before you have taken it in. {Teacher|Your teacher} may not know that you need more time.',
+    why: 'When talk is fast, there is not enough time to understand it. {Teacher|Your teacher} may not know that you need more time.',
     options: [
       'Tell them in private, and name one thing that would help.',
       'Ask for the main steps to stay on the board, or on a sheet.',

@@ -523,7 +523,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     ],
     silent: 'Copy the words below onto a note. Hand it over at the end of the lesson.',
     words: '{own|It is hard to think in this seat.} {wish|Can I try another seat?}',
-    who: 'Your teacher can find a way that works for you both.',
+    who: 'Your teacher. Tell an adult you trust today if it hurts, or seems to be on purpose.',
   },
   {
     id: 'situation-equipment',

@@ -96,11 +96,11 @@ export const BELONGING_SITUATIONS: readonly Situation[] = [
     phrases: ['they never pass to me', 'I never get a turn', 'no one gives me the ball'],
     why: 'In a fast game, people often pick the same few players. It can feel bad, whatever the reason.',
     options: [
-      'Before the game, ask one player to look out for you.',
+      'Before the game, ask one player to give you a turn.',
       'Ask the adult for a rule that gives everyone a turn.',
     ],
     silent: 'Move into a space and hold up your hand when you are ready.',
-    words: 'I would like more of a turn[ in {game}]. Can you look out for me?',
+    words: 'I would like more of a turn[ in {game}]. Can I have one soon?',
     who: 'The teacher or the adult on duty. Tell them if it keeps happening.',
   },
   {
@@ -136,7 +136,7 @@ export const BELONGING_SITUATIONS: readonly Situation[] = [
       'Suggest something to do together at school.',
     ],
     silent: 'Pass one friend a note: “Please tell me when you make plans.”',
-    words: 'I miss things that are in the chat. Can you keep me in the plans?',
+    words: 'I miss things that are in the chat. Can you tell me when you make plans?',
     who: 'One friend in the group, or an adult you trust.',
   },
   {
@@ -150,13 +150,13 @@ export const BELONGING_SITUATIONS: readonly Situation[] = [
       'they have inside jokes I don’t get',
       'I feel like the odd one out',
     ],
-    why: 'Friends can get caught up in their own thing. They may not notice that you are outside it.',
+    why: 'Friends can get busy with each other. They may not notice that you are left out.',
     options: [
       'Tell one of them, on their own, that you would like to be part of it.',
       'Suggest something that you can all do.',
     ],
-    silent: 'Pass one of them a note: “Can you fill me in?”',
-    words: 'I want to be part of this too. Can you fill me in?',
+    silent: 'Pass one of them a note: “Can you tell me what it is about?”',
+    words: 'I want to be part of this too. Can you tell me what it is about?',
     who: 'The friend you trust most, or an adult if it keeps happening.',
   },
   {
@@ -243,7 +243,7 @@ export const BELONGING_SITUATIONS: readonly Situation[] = [
     options: ['Ask the one you know best, before they go off.', 'Bring a game or an idea that you could all do.'],
     silent: 'Pass one of them a note: “Can I come too?”',
     words: 'Can I come with you for a bit?',
-    who: 'An adult at home who you trust.',
+    who: 'An adult you trust, at home or at school.',
   },
   {
     id: 'situation-in-pe',
@@ -296,6 +296,6 @@ export const BELONGING_SITUATIONS: readonly Situation[] = [
     ],
     silent: 'Write your idea for the rule, and show one player.',
     words: 'I want to play[ {game}], but I do not like being touched. Can we try a no-touch rule?',
-    who: 'The adult on duty, or one player you trust.',
+    who: 'The adult on duty. Tell an adult you trust today if any touch hurts or feels wrong.',
   },
 ];

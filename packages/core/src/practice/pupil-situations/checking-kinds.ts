@@ -28,7 +28,7 @@ export const CHECKING_KIND_SITUATIONS: readonly Situation[] = [
     why: 'This tool does not mark answers, but you can test {sum|yours}. Multiplying undoes dividing.',
     options: [
       'Multiply {result|your answer} by {right|the number you divided by}, then add any remainder. See if you get back to the start.',
-      'Check each remainder. If it is as big as the number you divide by, one more fits in.',
+      'Check each remainder. It must be smaller than the number you divide by.',
     ],
     silent: 'Point to each step. Check that each remainder was carried to the next digit.',
     words: '[I got {result}. ]Here is my working[ for {sum}]. Which line should I look at again?',
@@ -106,7 +106,7 @@ export const CHECKING_KIND_SITUATIONS: readonly Situation[] = [
     lenses: ['executive function'],
     cue: /\b(?:percent\w*)\b/,
     phrases: ['check my percentages', 'I found 15 percent of 80', 'is my percentage answer right'],
-    why: 'This tool does not mark answers, but you can test them. Simple percentages make good landmarks.',
+    why: 'This tool does not mark answers, but you can test them. You can compare with 10% and 50%.',
     options: [
       'Find 10% and 50% of the amount. See if your answer makes sense next to them.',
       'Read the question again. Check if it wants the part, or the new total.',
@@ -138,7 +138,7 @@ export const CHECKING_KIND_SITUATIONS: readonly Situation[] = [
     lenses: ['executive function'],
     cue: /\b(?:punctuation|full stops?|periods|capitals?|commas?|apostrophes?|speech marks|quotation marks|run on)\b/,
     phrases: ['I forget full stops and capital letters', 'check my punctuation', 'I don’t know if my commas are right'],
-    why: 'When your mind is on ideas, small marks slip past. It helps to check for one kind at a time.',
+    why: 'When you think about ideas, you can miss small marks. It helps to check for one kind at a time.',
     options: [
       'Read it out slowly. Where an idea ends, check for an end mark and then a capital letter.',
       'Go through again for one other mark. Keep an example of it next to you.',

@@ -194,7 +194,7 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     phrases: ['check my poem', 'is my poem any good', 'I wrote a haiku'],
     why: 'A poem can be checked by how it sounds. It does not need to rhyme, unless the task says so.',
     options: [
-      'Read it out slowly. Mark any line where you trip.',
+      'Read it out slowly. Mark any line that is hard to say.',
       'Ask someone which line gave them the clearest picture.',
     ],
     silent: 'Check it against the task, like the number of lines. Swap one word for a stronger one.',

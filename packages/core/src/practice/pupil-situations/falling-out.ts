@@ -362,7 +362,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     phrases: ['she keeps hugging me and I don’t like it', 'he stands too close', 'my friend pokes me'],
     why: 'Your body is yours. You can say no to any touch, even from a friend.',
     options: [
-      'Tell them clearly to stop. You do not have to give a reason.',
+      'If you feel safe, tell them to stop. You do not have to give a reason.',
       'Tell an adult you trust, and ask for their help.',
     ],
     silent: 'Step back and hold up your hand. Move to where an adult is.',
@@ -498,7 +498,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     lenses: ['social'],
     cue: /\b(?:i (?:corrected|pointed out|told (?:him|her|them) (?:\w+ ){0,3}wrong)|know it all|show(?:ing)? off)\b/,
     phrases: ['I corrected him and he got cross', 'I told her she was wrong', 'they called me a know it all'],
-    why: 'You may have meant to help. Some people feel shown up when a slip is pointed out.',
+    why: 'You may have meant to help. Some people feel embarrassed when they are told about a slip.',
     options: ['Tell them what you meant by it.', 'Ask if they want to be told about slips, and where.'],
     silent: 'Write a short note that says you meant to help.',
     words: 'I meant to help, not to upset you. Do you want me to tell you next time?',

@@ -335,7 +335,7 @@ export const INSTRUCTIONS_SITUATIONS: readonly Situation[] = [
     ],
     why: 'The class may have been told to move on, and you did not get the message. That happens to everyone.',
     options: [
-      'Ask the nearest person what is next. If an alarm is ringing, go out with them now.',
+      'If an alarm is ringing, follow the adults now. If not, ask someone near you what is next.',
       'Ask the teacher to warn you before changes.',
     ],
     silent: 'Look for the timetable. Point to it, so an adult can show you what is next.',

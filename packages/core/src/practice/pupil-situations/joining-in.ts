@@ -59,7 +59,7 @@ export const JOINING_IN_SITUATIONS: readonly Situation[] = [
     ],
     why: 'Being left out hurts. You may not know their reason, and it does not mean something is wrong with you.',
     options: [
-      'Ask one of them, on their own, about joining next time.',
+      'If one of them feels safe to talk to, ask about joining next time.',
       'Start something you like, and ask one person to join you.',
     ],
     silent: 'Write down what happened, and give it to an adult.',
@@ -106,7 +106,7 @@ export const JOINING_IN_SITUATIONS: readonly Situation[] = [
       'I always end up working with the teacher',
       'she said find a partner and I froze',
     ],
-    why: 'Picking groups is fast and messy. It can hurt to be left over, and it is not your fault.',
+    why: 'Picking groups is fast and messy. It can hurt to have no group, and it is not your fault.',
     options: [
       'Before the next lesson, ask one person to work with you.',
       'Ask the teacher, in private, to choose the groups.',
@@ -215,7 +215,7 @@ export const JOINING_IN_SITUATIONS: readonly Situation[] = [
       'everyone is into football and I am not',
       'I haven’t seen the show they all watch',
     ],
-    why: 'It is hard to join a chat about {theirTopic|something} when it is not your thing. You do not have to pretend to like it.',
+    why: 'It is hard to join a chat about {theirTopic|something} when it does not interest you. You do not have to pretend to like it.',
     options: [
       'Ask one person to tell you about it, if you are curious.',
       'Look for a club or a person who likes {interest|what you like}.',

@@ -33,7 +33,7 @@ export const MEANING_SITUATIONS: readonly Situation[] = [
       'was it a real compliment',
     ],
     why: '{Said|It} may have been a joke, or it may have been meant. Lots of people find that hard to tell.',
-    options: ['Ask if they meant it or were joking.', 'Ask someone you trust who heard it too.'],
+    options: ['If you feel safe, ask if they meant it or were joking.', 'Ask someone you trust who heard it too.'],
     silent: 'Write down the words and how they made you feel. Show someone.',
     words: 'Did you mean {said|that}, or was it a joke? I can’t always tell.',
     who: 'An adult you trust. A joke that keeps hurting you is not okay.',
@@ -183,7 +183,10 @@ export const MEANING_SITUATIONS: readonly Situation[] = [
       'I tripped and they said smooth',
     ],
     why: 'Praise after a slip is often sarcasm. That means saying the opposite of what you mean. It can be friendly or unkind.',
-    options: ['Ask if it was a joke. You can say if you did not like it.', 'Ask someone you trust who heard it too.'],
+    options: [
+      'If you feel safe, ask if it was a joke. You can say if you did not like it.',
+      'Ask someone you trust who heard it too.',
+    ],
     silent: 'Write down {said|the words} and what had happened. Show someone you trust.',
     words: 'Was {said|that} a joke? Plain words work better for me.',
     who: 'An adult you trust. A joke that keeps hurting you is not okay.',
@@ -225,10 +228,10 @@ export const MEANING_SITUATIONS: readonly Situation[] = [
     why: 'Thanks for something you did not do is usually sarcasm. {Speaker|They} may mean that they wish you had done it.',
     options: [
       'Ask if they are upset, and what they wanted.',
-      'Tell them that you did not know, and that plain words work better for you.',
+      'Tell them what happened, and that plain words work better for you.',
     ],
     silent: 'Put the words below in a note or a message.',
-    words: 'Did you want me to do that? I did not know. Please tell me plainly next time.',
+    words: 'Did you want me to do that? Please tell me plainly next time.',
     who: '{Speaker|The person who said it}, or an adult you trust if it keeps happening.',
   },
   {

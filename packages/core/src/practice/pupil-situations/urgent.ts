@@ -20,7 +20,7 @@ export const URGENT_SITUATIONS: readonly Situation[] = [
     ],
     silent: 'Write or draw what happened. Give it to an adult, or show them this screen.',
     words: 'Someone is being unkind to me. I need your help to make it stop.',
-    who: 'Any adult you feel safe with. If it does not stop, tell another one.',
+    who: 'Any adult you feel safe with. Go now if you are hurt or scared. If it does not stop, tell another one.',
   },
   {
     id: 'situation-online-harm',
@@ -80,10 +80,10 @@ export const URGENT_SITUATIONS: readonly Situation[] = [
     why: 'Accidents happen. An adult needs to know now, so that no one gets hurt.',
     options: [
       'Tell the nearest adult now, even if they are busy.',
-      'Do not touch it or clear it up. Keep back from it.',
+      'Do not touch it or clear it up. Keep back from it. If there is smoke or an alarm, get out.',
     ],
     silent: 'Get an adult, and point to it.',
     words: 'There has been an accident. Please come and look now.',
-    who: 'The nearest adult.',
+    who: 'The nearest adult. Show them at once if you are cut, or if anything splashed on you.',
   },
 ];

@@ -14,7 +14,7 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     start: { text: 'Fetch a cloth or sponge for {object|the job}.', picture: 'sponge' },
     smaller: { text: 'Pick up one cloth.', picture: 'sponge' },
     chunks: [
-      { text: 'Get some warm, soapy water.', picture: 'bucket', minutes: 3 },
+      { text: 'Ask an adult if it is safe to get wet. Then get warm, soapy water.', picture: 'bucket', minutes: 3 },
       { text: 'Wash one small part. Start at the top.', picture: 'sponge', minutes: 4 },
       { text: 'Wash the other parts, one at a time.', picture: 'repeat-button', minutes: 10 },
       { text: 'Rinse or wipe off the soap, and put your things away.', picture: 'droplet', minutes: 4 },
@@ -87,7 +87,7 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     chunks: [
       { text: 'Show an adult. Ask if it is safe to fix, and what you need.', picture: 'person', minutes: 4 },
       { text: 'Collect those things.', picture: 'toolbox', minutes: 3 },
-      { text: 'Fix one part, then test it gently.', picture: 'wrench', minutes: 10 },
+      { text: 'If they say it is safe, fix one part. Test it with them.', picture: 'wrench', minutes: 10 },
     ],
     inOneGo: 'Find the broken part, and ask an adult what it needs.',
     canWait: 'Making it look new.',
@@ -277,9 +277,13 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     chunks: [
       { text: 'Check that you have your things.', picture: 'check-box-with-check', minutes: 2 },
       { text: 'Go to the door.', picture: 'door', minutes: 1 },
-      { text: 'Set off your usual way.', picture: 'person-walking', minutes: 5 },
+      {
+        text: 'Set off your usual way. Stop and look before you cross any road.',
+        picture: 'person-walking',
+        minutes: 5,
+      },
     ],
-    inOneGo: 'Get your things, and set off your usual way.',
+    inOneGo: 'Get your things, and set off. Stop and look before you cross any road.',
     canWait: 'The rest of the day.',
     done: 'You are on your way.',
   },
@@ -295,7 +299,11 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     start: { text: 'Get out what you need to {doIt|practise}.', picture: 'open-hands' },
     smaller: { text: 'Pick up one thing you will use.', picture: 'open-hands' },
     chunks: [
-      { text: 'Do a part that you can already do, to warm up.', picture: 'thumbs-up', minutes: 3 },
+      {
+        text: 'Do a part you can already do. Get an adult for water, roads, heat or sharp things.',
+        picture: 'thumbs-up',
+        minutes: 3,
+      },
       { text: 'Pick one tricky part. Do it slowly, a few times.', picture: 'turtle', minutes: 6 },
       { text: 'Try the whole thing once, and keep going past any slips.', picture: 'repeat-button', minutes: 4 },
     ],
@@ -436,7 +444,7 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     smaller: { text: 'Write one thing you are good at.', picture: 'pencil' },
     chunks: [
       { text: 'Note why you want the place, and two things you are good at.', picture: 'memo', minutes: 7 },
-      { text: 'Practise saying those once. You can take your notes in.', picture: 'speaking-head', minutes: 5 },
+      { text: 'Practise saying those once. Ask if you can take your notes in.', picture: 'speaking-head', minutes: 5 },
       {
         text: 'Write one question to ask, and anything that would help you.',
         picture: 'red-question-mark',

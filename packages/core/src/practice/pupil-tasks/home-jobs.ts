@@ -172,7 +172,7 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     ],
     inOneGo: 'Find out when to leave, and take one thing that helps.',
     canWait: 'Other jobs. You can plan something you like for after.',
-    done: 'You know the plan, and you have a stop sign and your comfort thing.',
+    done: 'You know the plan, and how to ask to stop. You have the thing that helps.',
   },
   {
     id: 'task-outing',

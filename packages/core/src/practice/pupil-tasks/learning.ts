@@ -39,7 +39,7 @@ export const LEARNING_TASKS: readonly PupilTask[] = [
       { text: 'Do the same with {otherWords|three more words}.', picture: 'repeat-button', minutes: 5 },
     ],
     inOneGo: 'Look, say, cover, write and check three words.',
-    canWait: '{spellingLater|The rest of the list. A few words a day is enough.}',
+    canWait: '{spellingLater|The rest of the list. Add a few more next time.}',
     done: 'You have tried each word you picked without looking.',
     smaller: { text: 'Look at the first word, and say it or trace it.', picture: 'input-latin-letters' },
   },

@@ -143,7 +143,11 @@ export const PROJECTS_TASKS: readonly PupilTask[] = [
     phrases: ['my art homework', 'make something for design', 'craft work'],
     start: { text: 'Draw a quick, rough plan for {thing}.', picture: 'pencil' },
     chunks: [
-      { text: 'Get out the things you need.', picture: 'toolbox', minutes: 3 },
+      {
+        text: 'Get out the things you need. Ask an adult about any sharp or hot tools.',
+        picture: 'toolbox',
+        minutes: 3,
+      },
       { text: 'Make the biggest part first.', picture: 'artist-palette', minutes: 8 },
       { text: 'Add one or two details.', picture: 'sparkles', minutes: 5 },
       { text: 'Put your work and tools somewhere safe.', picture: 'basket', minutes: 2 },

@@ -183,7 +183,11 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     start: { text: 'Rule two lines in an L shape, for your {work|graph}.', picture: 'straight-ruler' },
     chunks: [
       { text: 'Label each line, to say what it shows[ about {ofWhat}].', picture: 'label', minutes: 3 },
-      { text: 'Mark even steps up the side, until your biggest number fits.', picture: 'input-numbers', minutes: 4 },
+      {
+        text: 'Mark equal steps up the side, from 0, until your biggest number fits.',
+        picture: 'input-numbers',
+        minutes: 4,
+      },
       { text: 'Add your {marks|points or bars}, one at a time.', picture: 'bar-chart', minutes: 8 },
       { text: 'Write a title at the top.', picture: 'pencil', minutes: 2 },
     ],

@@ -335,7 +335,7 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     smaller: { text: 'Write the name of one person you could ask.', picture: 'pencil' },
     chunks: [
       { text: 'Write three short questions, with space for answers.', picture: 'memo', minutes: 5 },
-      { text: 'Ask your questions, or hand them over to be filled in.', picture: 'speech-balloon', minutes: 10 },
+      { text: 'Ask people you know, or hand them the questions to fill in.', picture: 'speech-balloon', minutes: 10 },
       { text: 'Write one sentence on what you found out.', picture: 'writing-hand', minutes: 3 },
     ],
     inOneGo: 'Write three questions, and ask them.',
@@ -437,7 +437,7 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     ],
     inOneGo: 'Do one small part, and mark where you stop.',
     canWait: 'Finishing touches.',
-    done: 'It has grown, and you know where to start next time.',
+    done: 'You have done one more part, and you know where to start next time.',
   },
   {
     id: 'task-clay',
@@ -497,7 +497,7 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
       { text: 'Try the trickiest part again.', picture: 'repeat-button', minutes: 4 },
     ],
     inOneGo: 'Go through it once with your notes.',
-    canWait: 'Knowing it by heart. You can use your card.',
+    canWait: 'Knowing every word. Ask if you can use your card.',
     done: 'You have been through it once, and have a card to help.',
   },
   {

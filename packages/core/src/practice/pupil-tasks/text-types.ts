@@ -75,7 +75,7 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     smaller: { text: 'Write only the first letter.', picture: 'pencil' },
     chunks: [
       { text: 'Next to each letter, note a word{about} that starts with it.', picture: 'memo', minutes: 5 },
-      { text: 'Grow each word into a short line.', picture: 'writing-hand', minutes: 8 },
+      { text: 'Turn each word into a short line.', picture: 'writing-hand', minutes: 8 },
       { text: 'Read it from the top, and change one word.', picture: 'open-book', minutes: 2 },
     ],
     inOneGo: 'Write a short line for each letter.',

@@ -110,7 +110,7 @@ export const SENSORY_OPTIONS: readonly RegulationOption[] = [
     places: ['outside'],
   },
   {
-    text: 'Close or shade your eyes while you count to twenty.',
+    text: 'Sit somewhere safe. Close or shade your eyes while you count to twenty.',
     picture: 'zzz',
     feelings: ['tired'],
     goals: ['calmer', 'alone', 'stay as I am'],

@@ -239,7 +239,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
     cue: /\bsafe\w*|\bhygien\w*/i,
     phrases: ['safety', 'working safely', 'safe use of equipment'],
     levels: [
-      'Follows one safety rule after seeing it shown',
+      'Follows each safety rule as an adult shows it',
       'Follows the safety rules with a checklist',
       'Follows the rules throughout and says why each matters',
       'Spots a new risk and says how to reduce it',

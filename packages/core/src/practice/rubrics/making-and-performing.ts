@@ -523,18 +523,7 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
     ],
   },
   {
-    kinds: [
-      'changing',
-      'packing',
-      'homework-routine',
-      'evacuating',
-      'arriving',
-      'tidying',
-      'lunch',
-      'moving',
-      'assembly',
-      'copying',
-    ],
+    kinds: ['changing', 'packing', 'homework-routine', 'arriving', 'tidying', 'lunch', 'moving', 'assembly', 'copying'],
     field: 'personal',
     criteria: [
       {
@@ -568,6 +557,44 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
     supports: [
       'Put a picture strip of the steps where the routine happens.',
       'Let anyone start early, before the space gets crowded.',
+    ],
+  },
+  {
+    // Apart from the other routines, since no level may allow for packing, more time or turning down help.
+    kinds: ['evacuating'],
+    field: 'personal',
+    criteria: [
+      {
+        name: 'Leaving at once',
+        levels: [
+          'Leaves straight away with a named adult',
+          'Leaves straight away when shown a picture or sign',
+          'Leaves as soon as the alarm starts, with belongings left behind',
+          'Says or shows why nobody stops for their things',
+        ],
+      },
+      {
+        name: 'Knowing the way',
+        levels: [
+          'Goes along the route beside an adult',
+          'Follows the class to the meeting place',
+          'Shows the usual exit and meeting place on a quiet day',
+          'Shows a second way out, and the way from another room',
+        ],
+      },
+      {
+        name: 'At the meeting place',
+        levels: [
+          'Waits outside beside an adult, with anything that helps',
+          'Waits with the class, moving or covering ears as needed',
+          'Answers or signals at the register, and waits for the all-clear',
+          'Says or shows who to report to when apart from the class',
+        ],
+      },
+    ],
+    supports: [
+      'Name an adult who goes straight to the pupil, with ear defenders, and leaves with them at once.',
+      'Walk the route on a quiet day, and give notice of drills. At every level, everyone gets out at once.',
     ],
   },
 ];

@@ -288,7 +288,7 @@ export const NUMBER: readonly SkillRubric[] = [
           'Counts the parts in a model',
           'Adds the shares to compare with the total',
           'Shows that the answer keeps the same ratio',
-          'Explains why adding the same to both sides changes it',
+          'Explains why adding the same to both sides usually changes it',
         ],
       },
     ],
@@ -344,7 +344,7 @@ export const NUMBER: readonly SkillRubric[] = [
           'Places a number on a marked number line',
           'Names the two round numbers on either side',
           'Finds the halfway point for any number set',
-          'Gives the smallest and largest values that round to a number',
+          'Gives the range of values that round to a number',
         ],
       },
       {

@@ -307,7 +307,7 @@ export const MATHS_TOPICS: readonly SkillRubric[] = [
           'Sorts events into likely and unlikely',
           'Places events on a scale from 0 to 1',
           'Writes a probability as a fraction, decimal or percentage',
-          'Uses the fact that all the outcomes total 1',
+          'Uses the fact that the probabilities of all the outcomes total 1',
         ],
       },
       {

@@ -388,7 +388,7 @@ export const NARROW_SKILLS: readonly SkillRubric[] = [
       {
         name: 'Making the block',
         levels: [
-          'Presses or cuts a line, with help to hold the block',
+          'Presses or cuts a line, with the block held in a bench hook',
           'Follows the main lines of the design',
           'Works safely to make clean lines and textures',
           'Reworks the block after a test print',

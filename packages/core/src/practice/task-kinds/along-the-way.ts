@@ -17,7 +17,7 @@ export const STEP_CHECK_INS: Partial<Record<StepKindId, string>> = {
   graph: 'Show someone your graph. Ask: “Is it clear what it shows?”',
   record: 'Look over your results. Ask about any that look odd.',
   answer: 'Look over your answers so far. Ask about any question that has you stuck.',
-  write: 'Show someone what you have written so far. Ask: “Am I on track?”',
+  write: 'Show someone what you have written so far. Ask: “Is this what the task asks for?”',
   'first-line': 'Show someone your opening. Ask: “Can you tell what this will be about?”',
   develop: 'Show someone your last few lines. Ask: “Does this make sense so far?”',
   sentence: 'Show someone what you wrote. Ask: “Does it make sense?”',

@@ -456,9 +456,13 @@ export const MAKING_AND_PERFORMING = [
     lenses: ['executive function'],
     cue: /^(?:make|making|prepare) (?:\w+ ){0,3}(?:sandwich(?:es)?|wrap|toast)\b/i,
     phrases: ['make a sandwich', 'making toast', 'prepare a wrap'],
-    needs: ['the ingredients, checked for allergies', 'a plate and a knife'],
+    needs: [
+      'the ingredients, checked for allergies',
+      'a plate and a butter knife',
+      'an adult for a toaster or a sharp knife',
+    ],
     start: ['gear', 2, 'Wash your hands.'],
-    prepare: [['gather', 3, 'Collect the ingredients, a plate and a knife.']],
+    prepare: [['gather', 3, 'Collect the ingredients, a plate and a butter knife.']],
     make: [
       ['mix', 3, 'Spread the bread.'],
       ['sort', 3, 'Add the filling or topping.'],

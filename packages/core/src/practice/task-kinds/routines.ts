@@ -151,7 +151,7 @@ export const ROUTINES = [
     start: ['go-on', 1, 'Stop when the alarm rings, and leave your things.'],
     prepare: [],
     make: [
-      ['travel', 3, 'Walk out straight away with the nearest adult.'],
+      ['travel', 3, 'Walk out straight away, following the nearest adult or exit sign.'],
       ['show', 2, 'Answer or signal when your name is called at the meeting place.'],
     ],
     finish: ['wait', 5, 'Wait outside until an adult says it is safe.'],
@@ -171,7 +171,7 @@ export const ROUTINES = [
     prepare: [['wait', 3, 'Wait for it to start.']],
     make: [['listen', 15, 'Listen to the speaker.']],
     finish: ['wait', 3, 'Wait for your turn to leave.'],
-    done: 'You have stayed for as much as you could.',
+    done: 'You have taken part in your own way, with any breaks you needed.',
     core: 'Use your break signal when you need to.',
   },
   {

@@ -55,7 +55,7 @@ export const WRITING = [
     phrases: ['write a poem', 'compose a haiku', 'write a rhyming verse with imagery'],
     needs: ['paper or a device to write on'],
     start: ['ideas', 2, 'Jot down five words about {topic}.'],
-    prepare: [['ideas', 5, 'Grow your best words into short phrases.']],
+    prepare: [['ideas', 5, 'Turn your best words into short phrases.']],
     make: [
       ['write', 12, 'Write your {work}, one line at a time.'],
       ['redraft', 5, 'Swap any words that do not sound right.'],

@@ -91,8 +91,7 @@ export const ALGEBRA: readonly Topic[] = [
       'Solve 2x + 3 = 11, then one of today’s examples, undoing one operation at a time on both sides, then substitute to check.',
     practice: 'Pupils finish a started example, then solve their own and check each.',
     stretch: 'Pupils analyse a solution in which only one side was changed, and create a tip to prevent it.',
-    check:
-      'Give 4x + 3 = 23, or a harder one if today’s were. Look for x = 5, with the same done to both sides and a check by substituting.',
+    check: 'Give 4x + 3 = 23. Look for x = 5, with the same done to both sides and a check by substituting.',
     job: 'checks each answer by substituting it back',
     ways: [
       'Say: “Each {group} holds x {things}. Three of those and 2 spare make 20.” The student writes 3x + 2 = 20, solves it and makes up the next.',

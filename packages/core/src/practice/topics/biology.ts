@@ -317,7 +317,8 @@ export const BIOLOGY: readonly Topic[] = [
     express: 'Give ready-drawn axes, and let pupils explain with the card shapes, a sketch or writing.',
     opener: 'Ask why a very high fever is dangerous.',
     model: 'Use the card shapes to explain each part of the graph: rising, peak and falling.',
-    practice: 'Pupils collect or study results for today’s condition, plot them and label each part.',
+    practice:
+      'Pupils study results for today’s condition, or collect them wearing eye protection, then plot them and label each part.',
     stretch: 'Pupils judge the best condition from the results, and how they could pin it down more exactly.',
     check: 'Ask: “Why does the reaction stop at a high temperature?” Look for the active site changing shape.',
     job: 'keeps the results table and checks that only one condition changes',
@@ -341,8 +342,9 @@ export const BIOLOGY: readonly Topic[] = [
     model: 'Shake counters from a crowded side of a tray until they are spread out, and draw each stage.',
     practice: 'Pupils observe or study today’s example, and draw its particles before and after.',
     stretch: 'Pupils predict how warming it would change the result, and justify it.',
-    check: 'Show a box with more particles on one side. Look for overall movement from high to low concentration.',
-    job: 'checks that each arrow runs from high to low concentration',
+    check:
+      'Show a box with more particles on one side, and ask how they will diffuse. Look for overall movement from high to low concentration.',
+    job: 'checks which particle each arrow is about, and which way it moves',
     ways: [
       'Say that lots of {things} start in one corner and move about at random. The student sketches them now and later, then relabels them as particles.',
       'Give a tray and counters to stand for {things}. The student shakes it, counts each half, and compares that with the class example.',

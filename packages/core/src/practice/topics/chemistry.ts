@@ -82,7 +82,8 @@ export const CHEMISTRY: readonly Topic[] = [
     show: 'Draw each method with large and small dots, to show what passes through and what stays.',
     express: 'Let pupils demonstrate, order picture steps or write a method.',
     opener: 'Stir salt into water, and ask whether it is still there.',
-    model: 'Show today’s method step by step, naming the difference that it relies on.',
+    model:
+      'Show today’s method step by step, with its safety points and no tasting, naming the difference that it relies on.',
     practice: 'Pupils plan or carry out a separation, and record what ends up where.',
     stretch: 'Pupils design a way to separate sand, salt and water, and justify the order.',
     check: 'Ask: “Why can a filter remove sand from water, but not salt?” Look for dissolved salt passing through.',
@@ -190,17 +191,19 @@ export const CHEMISTRY: readonly Topic[] = [
     goal: 'use the pH scale to tell acids from alkalis',
     snag: 'The scale depends on colour, and a lower number means more acidic.',
     words: ['acid', 'alkali', 'neutral'],
-    choice: 'Let pupils choose which everyday substances to predict and look up or test.',
+    choice:
+      'Let pupils choose which substances to test from a set that you have checked is safe, with no bleach or strong cleaners.',
     show: 'Label the pH scale with numbers, words and everyday examples as well as colours.',
     express: 'Let pupils place cards on the scale, fill in a table or tell a partner.',
     opener: 'Ask what lemon juice and vinegar have in common.',
-    model: 'Show one test safely, match it to the scale and record the number.',
+    model:
+      'Show one test with eye protection on, match it to the scale and record the number. Say that nothing is tasted.',
     practice: 'Pupils predict, then place several substances on the scale.',
     stretch: 'Pupils judge which substance would best treat acidic soil, and justify it.',
     check: 'Give pH 2, 7 and 11. Look for acid, neutral and alkali, and that adding alkali to acid raises its pH.',
     job: 'records each prediction beside its pH',
     ways: [
-      'Ask what {character} might drink or clean with. The student predicts where each goes on the pH scale, then checks.',
+      'Ask what {character} might drink or clean with. The student predicts where each goes on the pH scale, then looks it up.',
       'Give cards for six substances. The student sets them out as {display} for each, in pH order.',
     ],
   },
@@ -210,7 +213,7 @@ export const CHEMISTRY: readonly Topic[] = [
     reach: 'broad',
     name: 'chemical changes',
     cue: says(
-      'chemical (?:reactions?|changes?)|reactions?|(?:ir)?reversible|combustion|electrolysis|[ex]+othermic|reactivity',
+      'chemical (?:reactions?|changes?)|reactions?|(?:ir)?reversible|combustion|electrolysis|(?:ex|end)othermic|reactivity',
     ),
     unless: says('chain|time'),
     goal: 'describe what changes in a reaction, with evidence',

@@ -89,7 +89,7 @@ export const COMPUTING: readonly Topic[] = [
     check: 'Ask for 1010 as an ordinary number. Look for 10, from 8 + 2.',
     job: 'checks each conversion with the dot cards',
     ways: [
-      'Ask for a number of {things} under 32. The student writes it in binary for you to decode.',
+      'Ask for a number of {things} under 16. The student writes it in binary for you to decode.',
       'Give an 8 by 8 grid. The student draws {object} in black and white, and writes each row in binary.',
     ],
   },

@@ -270,7 +270,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     express: 'Let pupils sort cards, annotate the map or explain aloud.',
     opener: 'Ask what might make someone leave a place that they love.',
     model: 'Read one short story, and sort its reasons into push and pull.',
-    practice: 'Pupils do the same for their own story, and rank the reasons.',
+    practice: 'Pupils do the same for the person they chose, and rank the reasons.',
     stretch: 'Pupils judge how much choice the person had, with evidence.',
     check: 'Give “no jobs” and “better schools”. Look for push, then pull, each with a reason.',
     job: 'checks whether each reason pushes or pulls',

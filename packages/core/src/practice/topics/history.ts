@@ -87,7 +87,7 @@ export const HISTORY: readonly Topic[] = [
     opener: 'Show {source}, and ask what it tells us about the people.',
     model: 'Draw one fact about daily life from that source, and say what it cannot tell us.',
     practice: 'Pupils collect evidence on their person’s home, food and work.',
-    stretch: 'Pupils judge whose life was harder, with evidence.',
+    stretch: 'Pupils judge what most shaped their person’s life, with evidence.',
     check: 'Pupils give two facts about life then, and the source for one.',
     job: 'asks “How do we know?” and finds the source for each claim',
     ways: [
@@ -111,7 +111,7 @@ export const HISTORY: readonly Topic[] = [
     opener: 'Show the source with no caption, and list only what can be seen.',
     model: 'Go from one detail to what it stands for, and then to what its maker wanted people to think.',
     practice: 'Pupils do the same for two more details, and state the message.',
-    stretch: 'Pupils judge how far it can be trusted, and create a reply from another side.',
+    stretch: 'Pupils judge how far it can be trusted, and whose voice it leaves out.',
     check: 'Pupils give the source’s message, and one detail that shows it.',
     job: 'asks “Which detail shows that?” about each idea',
     ways: [

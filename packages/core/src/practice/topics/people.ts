@@ -153,7 +153,7 @@ export const PEOPLE: readonly Topic[] = [
     snag: 'The meaning lies under the surface, and the setting is unfamiliar.',
     words: ['story', 'meaning', 'believer'],
     choice: 'Let pupils choose one character to follow, with no need to share their own beliefs.',
-    show: 'Tell the story with a picture for each scene, and explain who each person is.',
+    show: 'Tell the story with a picture for each scene, and explain who each person is. Leave out any figure that the faith does not picture.',
     express: 'Let pupils order pictures, draw the key moment or explain aloud.',
     opener: 'Give an everyday dilemma like the one in the story, and ask what could happen.',
     model: 'Tell the story, stop at its turning point, and say what many believers take from it.',
@@ -205,7 +205,7 @@ export const PEOPLE: readonly Topic[] = [
     words: ['private', 'trust', 'report'],
     choice:
       'Let pupils choose which invented messages or posts to look at, with no need to share their own experience.',
-    show: 'Show made-up screens with the warning signs ringed, beside three steps: stop, save, tell.',
+    show: 'Show made-up screens with the warning signs ringed, beside three steps: stop, do not reply, tell an adult.',
     express: 'Let pupils sort cards, point to warning signs, or say or write advice for a character.',
     opener: 'Show a made-up profile, and ask what a stranger could learn from it.',
     model: 'Think aloud through one message, and say that it is never a child’s fault if someone tricks them.',
@@ -232,7 +232,8 @@ export const PEOPLE: readonly Topic[] = [
     express: 'Let pupils sort cards, write advice to a character or talk to one partner, with no acting required.',
     opener: 'Agree ground rules, and say who pupils can talk to afterwards.',
     model: 'Think aloud through one invented situation: what happened, how each might feel and what could help.',
-    practice: 'Pairs sort more situations by whether they seem fine, need a talk or need an adult.',
+    practice:
+      'Pairs sort more situations by whether they seem fine, need a talk or need an adult. Say that bullying, threats and unwanted touch always need an adult.',
     stretch: 'Pupils judge two possible responses, and create a better one.',
     check: 'Give one new situation. Pupils privately note one helpful step and one adult who could help.',
     job: 'collects the group’s different ideas for what a character could do',

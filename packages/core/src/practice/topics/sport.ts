@@ -37,7 +37,8 @@ export const SPORT: readonly Topic[] = [
     express: 'Offer seated and standing versions, with larger or softer things to throw.',
     opener: 'Warm up with gentle arm circles and short throws at a target.',
     model: 'Show {topic} slowly from the front and the side, one cue at a time.',
-    practice: 'Pupils practise at their chosen distance, all throwing the same way and collecting together.',
+    practice:
+      'Pupils practise at their chosen distance, all throwing in one direction and collecting only on your signal.',
     stretch: 'Pairs analyse one cue in each other’s action, then create a target challenge.',
     check: 'Watch three tries from each pupil during practice, looking for today’s cues.',
     job: 'watches for one cue and tells a partner when they see it',
@@ -99,7 +100,7 @@ export const SPORT: readonly Topic[] = [
     goal: 'link movements into a short sequence with control',
     snag: 'A sequence must be remembered while moving, often with others watching.',
     words: ['shape', 'level', 'sequence'],
-    choice: 'Let pupils choose their movements and theme, and who sees the result.',
+    choice: 'Let pupils choose their theme and audience, and their movements from those that you have taught safely.',
     show: 'Show each movement on a picture card, laid out in order, with counts.',
     express: 'Offer floor, seated and standing versions, with no contact needed.',
     opener: 'Warm up by making high, low, wide and narrow shapes.',

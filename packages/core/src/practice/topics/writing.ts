@@ -62,7 +62,7 @@ export const WRITING: readonly Topic[] = [
     choice: 'Let pupils choose something that they know how to do or explain.',
     show: 'Show a model cut into steps, each with a picture and its verb marked.',
     express: 'Let pupils act or draw the steps first, then write, type or dictate them.',
-    opener: 'Follow a pupil’s spoken instructions exactly, to show the gaps.',
+    opener: 'Follow some vague instructions of your own exactly, and ask what is missing.',
     model: 'Write three steps, doing each one to test it.',
     practice: 'Pupils order their steps on strips, then draft them.',
     stretch: 'Pairs test each other’s steps, and judge which one needs more detail.',

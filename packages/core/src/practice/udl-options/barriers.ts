@@ -282,7 +282,10 @@ export const BARRIERS: readonly Barrier[] = [
     phrases: ['one is squeamish about blood'],
     label: 'Squeamishness',
     text: 'Realistic pictures or descriptions can make a pupil feel ill.',
-    option: { udl: '7.4', text: 'Say what is coming, use simple diagrams, and let anyone look away or step out.' },
+    option: {
+      udl: '7.4',
+      text: 'Say what is coming, use simple diagrams, and let anyone look away. A pupil who feels faint lies down, with an adult beside them.',
+    },
   },
   {
     id: 'allergy',
@@ -335,7 +338,7 @@ export const BARRIERS: readonly Barrier[] = [
     text: 'Unclear boundaries, and no agreed way to get space, make leaving the only way out.',
     option: {
       udl: '7.4',
-      text: 'Show the boundary, name the adult to stay near, and agree a safe place to go for a break.',
+      text: 'Show the boundary, name the adult to stay near, and agree a safe place for a break within that adult’s sight.',
     },
   },
   {
@@ -440,7 +443,10 @@ export const BARRIERS: readonly Barrier[] = [
     phrases: ['tired and hungry'],
     label: 'Low energy',
     text: 'Tired or hungry pupils have little to spare for a demanding start.',
-    option: { udl: '7.4', text: 'Start gently, allow water and a snack where you can, and keep each part short.' },
+    option: {
+      udl: '7.4',
+      text: 'Start gently, keep each part short, and offer water and an allergy-safe snack before any practical work.',
+    },
   },
   {
     id: 'phones',
@@ -516,7 +522,7 @@ export const BARRIERS: readonly Barrier[] = [
     cue: says('dyscalculi\\w*'),
     phrases: ['a pupil with dyscalculia'],
     label: 'Number sense',
-    text: 'Numerals alone carry little meaning for a pupil with dyscalculia.',
+    text: 'Numerals alone can carry little meaning for a pupil with dyscalculia.',
     option: {
       udl: '3.3',
       text: 'Show each amount with objects or dots beside its symbol, and leave a number line and a key out for anyone.',
@@ -530,7 +536,7 @@ export const BARRIERS: readonly Barrier[] = [
     text: 'Holding in tics, or being noticed for them, takes attention from learning.',
     option: {
       udl: '8.4',
-      text: 'Carry on through tics without comment, and agree a seat and a way to step out with the pupil.',
+      text: 'Carry on through tics without comment, and ask the pupil privately what helps. Any break is theirs to choose.',
     },
   },
   {
@@ -574,7 +580,7 @@ export const BARRIERS: readonly Barrier[] = [
     text: 'New equipment draws all the attention, so instructions given after it arrives are lost.',
     option: {
       udl: '8.1',
-      text: 'Give the steps before the equipment, allow a minute to explore it safely, and rehearse one stop signal.',
+      text: 'Give the steps before the equipment, allow a minute to explore anything harmless, and rehearse one stop signal.',
     },
   },
   {
