@@ -87,6 +87,30 @@ test('an answer that comes after Cancel overwrites nothing', async ({ app, page 
   expect(await storedStatuses(page)).toEqual(['saved']);
 });
 
+test('a draft that is being revised can be kept and saved', async ({ app, page }) => {
+  const revising = { type: 'progress', message: 'Reading it over', draft: cardsReply(4, 'Draft').json.text };
+  // Playwright cannot leave a routed reply open, so the page's own fetch does.
+  await page.addInitScript((line) => {
+    const real = window.fetch;
+    window.fetch = async (url, init) => {
+      if (!String(url).endsWith('/api/generate')) return real(url, init);
+      const body = new ReadableStream({
+        start(stream) {
+          stream.enqueue(new TextEncoder().encode(`${line}\n`));
+          init?.signal?.addEventListener('abort', () => stream.error(init.signal?.reason));
+        },
+      });
+      return new Response(body, { headers: { 'Content-Type': 'application/x-ndjson' } });
+    };
+  }, JSON.stringify(revising));
+  await app.fillStepCards(SEEDS, 4);
+  await app.press('Generate');
+  await app.generate('Keep the draft');
+  await app.saveAs('Kept');
+  expect(await app.cardTexts()).toEqual([1, 2, 3, 4].map((step) => `Draft seed ${step}`));
+  expect(await storedStatuses(page)).toEqual(['saved']);
+});
+
 test('a failed Regenerate keeps the earlier result', async ({ app, server }) => {
   await app.fillStepCards(SEEDS, 4);
   await app.generate();

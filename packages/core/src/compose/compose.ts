@@ -18,7 +18,7 @@ interface Setting {
   wording?: Wording;
   onEvent?: (event: GenerateEvent) => void;
   /** Gives every section back, as the same object unless it has changed. */
-  revise?: (drafted: readonly Drafted[]) => Promise<Section[]>;
+  revise?: (drafted: readonly Drafted[], draft: Doc) => Promise<Section[]>;
 }
 
 /** On one line, and in the region's words. A quote is the user's, so it keeps theirs. */
@@ -109,17 +109,23 @@ export async function compose(plan: Plan, setting: Setting): Promise<Doc> {
   const drafted: Drafted[] = [];
   for (const [index, section] of plan.sections.entries()) drafted.push(await draftSection(section, index + 1, setting));
   const kept = drafted.filter(({ section }) => section.items.length > 0);
-  const sections = (await setting.revise?.(kept)) ?? kept.map(({ section }) => section);
-  const revised = sections.filter((section, index) => section !== kept[index]!.section);
-  for (const { items, ...section } of revised) setting.onEvent?.({ type: 'replace', section, items });
-  return {
+  const docOf = (sections: Section[], isRevised: boolean): Doc => ({
     title: shorten(wording(oneLine(plan.title)), TITLE_LIMIT),
     notes: (plan.notes ?? []).map(oneLine).map(wording),
     ...(plan.page && { page: plan.page }),
-    checked: { ...whatWasChecked(drafted, setting), ...(revised.length > 0 && { revised: true }) },
+    checked: { ...whatWasChecked(drafted, setting), ...(isRevised && { revised: true }) },
     sections: sections.map(({ items, ...head }) => ({
       ...head,
       items: items.map((item) => withoutShownSpares(item, items)),
     })),
-  };
+  });
+  const draft = docOf(
+    kept.map(({ section }) => section),
+    false,
+  );
+  const sections = await setting.revise?.(kept, draft);
+  if (!sections) return draft;
+  const revised = sections.filter((section, index) => section !== kept[index]!.section);
+  for (const { items, ...section } of revised) setting.onEvent?.({ type: 'replace', section, items });
+  return docOf(sections, revised.length > 0);
 }

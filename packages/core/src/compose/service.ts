@@ -27,16 +27,18 @@ interface Work extends GenerateOptions {
   tool: ToolDef;
   inputs: Inputs;
   kit: Kit;
+  /** A result as it is sent. */
+  written: (doc: Doc) => string;
 }
 
 /** The checked result, with the pipeline's own notes. */
-async function resultOf({ tool, inputs, kit, signal, onEvent }: Work, models: Models): Promise<Doc> {
+async function resultOf({ tool, inputs, kit, written, signal, onEvent }: Work, models: Models): Promise<Doc> {
   const { mode, cardCountKey } = tool;
   const typed = typedText(tool, inputs);
   const wording = regionalWording(kit.context.region, typed);
   const notes = cautions(tool, typed);
   const plan = await (await loadDrafter(tool))(inputs, kit);
-  const revised = (drafted: readonly Drafted[]) =>
+  const revised = (drafted: readonly Drafted[], draft: Doc) =>
     revise(drafted, {
       model: models.language,
       mode,
@@ -47,7 +49,7 @@ async function resultOf({ tool, inputs, kit, signal, onEvent }: Work, models: Mo
       wording,
       pictureFor: (text) => choosePicture(kit, text),
       signal,
-      onAsk: () => onEvent?.({ type: 'progress', message: 'Reading it over' }),
+      onAsk: () => onEvent?.({ type: 'progress', message: 'Reading it over', draft: written(draft) }),
     });
   const mayRevise = models.mayRevise && !notes.includes(SAFEGUARDING_NOTE);
   return compose(
@@ -69,11 +71,12 @@ export function createComposer(models: Models, notes: readonly string[] = []): G
       if (await needsHelpCard(tool, inputs, request.schoolwork, kit))
         return { text: '', status: 'refused', reason: 'help' };
       progress('Reading');
+      const written = (doc: Doc) =>
+        writeDoc(withShortfallNoted({ ...doc, notes: [...notes, ...doc.notes] }, tool.outputSections(inputs)));
       try {
-        const doc = await resultOf({ tool, inputs, kit, signal, onEvent }, models);
+        const doc = await resultOf({ tool, inputs, kit, written, signal, onEvent }, models);
         if (doc.sections.length === 0) return { text: '', status: 'refused' };
-        const noted = withShortfallNoted({ ...doc, notes: [...notes, ...doc.notes] }, tool.outputSections(inputs));
-        return { text: writeDoc(noted), status: 'ok' };
+        return { text: written(doc), status: 'ok' };
       } catch (error) {
         if (error instanceof UnusableInput) return rejected('unusable-input', error.message);
         throw error;

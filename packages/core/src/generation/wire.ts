@@ -45,7 +45,13 @@ export type GenerateReply = v.InferOutput<typeof generateReplySchema>;
 /** The lines of a streamed reply before the last, which is the GenerateReply. */
 export const generateEventSchema = v.variant('type', [
   // `place` comes while the request waits for the language model: 1 is next, and 0 means that its turn has come.
-  v.object({ type: v.literal('progress'), message: v.string(), place: v.optional(v.number()) }),
+  // `draft` comes as revising starts: the whole result so far, as Markdown, for a user who would rather not wait.
+  v.object({
+    type: v.literal('progress'),
+    message: v.string(),
+    place: v.optional(v.number()),
+    draft: v.optional(v.string()),
+  }),
   v.object({ type: v.literal('item'), section: sectionHeadSchema, item: itemSchema }),
   // A revised section, whose items take the place of all that were sent for it.
   v.object({ type: v.literal('replace'), section: sectionHeadSchema, items: v.array(itemSchema) }),

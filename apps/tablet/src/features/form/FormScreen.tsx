@@ -63,7 +63,7 @@ export function FormScreen({ tool, form, session, onGenerate, prepare, onNeedsHe
       notice={failure && <Notice message={failureMessage(failure, tool.mode)} />}
       footer={
         <>
-          {progress && <Waiting progress={progress} onCancel={session.cancel} />}
+          {progress && <Waiting progress={progress} onCancel={session.cancel} onKeepDraft={session.keepDraft} />}
           {!progress && !reason && list && <Budget field={list} inputs={form.inputs} />}
           {!progress && reason && (
             <Text role="status" aria-live="polite" variant="hint" style={styles.reason}>

@@ -8,8 +8,14 @@ import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import type { Progress } from './progress';
 
+interface WaitingProps {
+  progress: Progress;
+  onCancel: () => void;
+  onKeepDraft: () => void;
+}
+
 /** Says only what the server has reported: no bar that fills by itself, and no countdown. */
-export function Waiting({ progress, onCancel }: { progress: Progress; onCancel: () => void }) {
+export function Waiting({ progress, onCancel, onKeepDraft }: WaitingProps) {
   const { colors, reduceMotion } = useTheme();
   const ready = progress.sections.reduce((count, { items }) => count + items.length, 0);
   useAnnouncement(progress.message);
@@ -21,7 +27,11 @@ export function Waiting({ progress, onCancel }: { progress: Progress; onCancel: 
       <Text role="status" aria-live="polite" tone="softInk" style={styles.message}>
         {progress.message}…{ready > 0 && ` ${ready} ready`}
       </Text>
-      <Button label="Cancel" onPress={onCancel} />
+      {progress.hasDraft ? (
+        <Button label="Keep the draft" onPress={onKeepDraft} />
+      ) : (
+        <Button label="Cancel" onPress={onCancel} />
+      )}
     </View>
   );
 }

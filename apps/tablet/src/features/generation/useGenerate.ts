@@ -1,6 +1,7 @@
 import { PART_OF_LESSON_NOTE } from '@inclusive/core/edit/lesson-parts';
 import { unseenVersion, wordingOf } from '@inclusive/core/edit/spares';
 import { FailureError, type Failure } from '@inclusive/core/generation/failure';
+import { withDraftKept } from '@inclusive/core/generation/keep-draft';
 import { prepareRequest, withNamesBack } from '@inclusive/core/generation/request';
 import { generateWhole } from '@inclusive/core/generation/whole-result';
 import { readDoc } from '@inclusive/core/shapes/read';
@@ -34,6 +35,7 @@ export function useGenerate(tool: ToolDef, unsaved?: Generation) {
   const [progress, setProgress] = useState<Progress>();
   const [failure, setFailure] = useState<Failure>();
   const running = useRef<AbortController>(undefined);
+  const revision = useRef<AbortController>(undefined);
   const failedId = useRef<string>(undefined);
 
   // A row that cannot be dropped now is dropped the next time the app starts.
@@ -52,8 +54,10 @@ export function useGenerate(tool: ToolDef, unsaved?: Generation) {
     const { request, swap } = await prepare(submission);
     drop(failedId.current);
     const { id } = await generations.create({ tool, ...form });
+    revision.current = new AbortController();
+    const service = withDraftKept(withNamesBack(server, swap), revision.current.signal);
     try {
-      const markdown = await generateWhole(withNamesBack(server, swap), tool, request, {
+      const markdown = await generateWhole(service, tool, request, {
         signal,
         onEvent: (event) => !signal.aborted && setProgress((shown) => shown && withEvent(shown, event)),
       });
@@ -126,6 +130,7 @@ export function useGenerate(tool: ToolDef, unsaved?: Generation) {
     prepare,
     start,
     cancel: stop,
+    keepDraft: () => revision.current?.abort(),
     /** Shows a change to a version, such as a new title. */
     update: (changed: Generation) => setVersions((all) => all.map((each) => (each.id === changed.id ? changed : each))),
     dismissFailure: () => setFailure(undefined),

@@ -91,7 +91,7 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
           <EditorBar editor={editor} />
         ) : progress || !result ? (
           <>
-            {progress && <Waiting progress={progress} onCancel={session.cancel} />}
+            {progress && <Waiting progress={progress} onCancel={session.cancel} onKeepDraft={session.keepDraft} />}
             {pdf.button}
           </>
         ) : (
