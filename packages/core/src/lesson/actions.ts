@@ -106,10 +106,13 @@ const withoutAsides = (words: string) =>
       .replace(/(?<=\s)[([][^()[\]]*\p{L}{3}[^()[\]]*[)\]]/gu, '')
       .replace(/ \(\d+\)$| x\d\b| if nec\b\.?/g, '')
       .replace(SLASHED, (all) =>
-        listOf(all.split(/ ?\/ ?/), /^(?:label|name|define|find|spot|identify)/i.test(words) ? 'and' : 'or'),
+        listOf(
+          all.split(/ ?\/ ?/),
+          /^(?:label|name|define|find|spot|identify|sort|group|classify|split|compare)/i.test(words) ? 'and' : 'or',
+        ),
       ),
   )
-    .replace(/ ([,.:;?])/g, '$1')
+    .replace(/ ([,.:;?])(?!\w)/g, '$1')
     .replace(/^([^(]*)\)\.?$/, '$1')
     .replace(/^([^"“]*)["”]\.?$/, '$1');
 

@@ -11,9 +11,10 @@ export type Opening =
 
 const pattern = (source: string) => new RegExp(source.replace(/\s*\n\s*/g, ''), 'i');
 
-const PEOPLE = 'students?|pupils?|learners?|children|child|kids?|class';
+const PEOPLE =
+  'students?|pupils?|learners?|children|child|kids?|scholars|class|(?:boys|lads) and girls|tamariki|ākonga';
 const COMPANY =
-  'groups?|pairs?|teams?|partners?|players?|members?|participants?|volunteers?|tables|trios?|buddies|audience';
+  'groups?|pairs?|teams?|partners?|players?|members?|participants?|volunteers?|tables|trios?|triads?|buddies|audience';
 export const PUPILS = `(?:(?:(?:all|both|each|every|the|your|a|of|few|some|several|small|whole|one|two|\\d|group|team|other|rest) ){0,4}
   (?:${PEOPLE}|${COMPANY})(?: (?:in|of|per|from) (?:the |each |their )?(?:pair|group|team|class|\\d+))?|everyone|everybody|\\{pupil\\})`;
 const ADVERBS = '(?:(?:then|now|next|first|also|each|all|both|again|just|finally|\\w{3,}[^p]ly),? )*';
@@ -53,7 +54,7 @@ const TEACHERS_BUSINESS =
   |volunteers?|your classroom|the room|(?:on )?the (?:white|black|chalk|smart)?board|visuali[sz]er|aloud to|in advance|ahead of time|beforehand
   |the (?:day|night|week) before|make sure|^take (?:a |the )?photos?$|^(?:figure|allow|budget) \\w+ minutes|for homework|collect (?:in )?books|rotation|(?:small|focus|guided) group|a warning|anchor chart|\\w+ group to|(?:a couple of|a few|\\w+) minutes (?:to|for)|suggestions|responses|register|cold call|slide \\d)\\b|^(?:ask|tell|give|show|help|teach|get|have|let|\\w+) them (?:an?|the|how|that|what|to|away|on their)\\b`);
 const PUPILS_IN_NOTES =
-  /^(?:describe|define|highlight|check|collect|present|take|explain (?:why|your|to)|set up|observe|give (?:one|\d|a reason)|tell (?:a |your )?partner|show (?:a |your |the )?(?:partner|teacher)|hold up|note)/i;
+  /^(?:describe|define|highlight|check|collect|present|take|explain (?:why|your|to)|set up|observe|give (?:one|\d|a reason)|tell (?:a |your )?partner|show (?:a |your |the )?(?:partner|teacher)|show (?:all |your )?work|hold up|note)/i;
 
 const SUBJECT_ALONE = pattern(
   `(?:^|, )(?:${PUPILS}|they|we|you|the \\w+)(?: (?:will|should|must|can))?$| (?:will|should|must|can)$`,
@@ -77,6 +78,8 @@ function pupils(rest: string, certainty: number, reported: boolean, isVerbNext =
 function grouping(text: string): Opening | undefined {
   const [whole = '', unit, size = ''] = GROUPING.exec(text) ?? [];
   if (!unit) return undefined;
+  const [, task] = /^ to (.+)/.exec(text.slice(whole.length)) ?? [];
+  if (task) return pupils(task, 0.9, true);
   const words =
     unit === 'pair' ? 'find a partner' : `get into ${size ? 'a' : 'your'} ${unit}${size.replace('about ', '')}`;
   return { actor: 'pupils', words: words + (/^\W*$/.test(text.slice(whole.length)) ? '' : '.'), certainty: 0.72 };

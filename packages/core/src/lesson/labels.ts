@@ -21,13 +21,13 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   ['title', label('(?:lesson |caps )?(?:title|topic|name)|lesson(?: \\d+)?')],
   [
     'goal',
-    label(`l\\.?[oi]\\.?|obj|walt|swbat|ilo|big question|(?:lesson |learning )?(?:objectives?|intentions?|aims?|goals?|targets?)
+    label(`l\\.?[oi]\\.?|[bl]q|obj|walt|swbat|ilo|big question|(?:lesson |learning )?(?:objectives?|intentions?|aims?|goals?|targets?)
       |(?:learning |lesson )?outcomes?|purpose|kq|eq|enquiry|big idea|teaching point|syllabus focus|(?:today['’]s|main) (?:goal|aim)
       |what (?:\\w+ )will learn|(?:by the end of .{4,30})?(?:pupils|students|children|learners) will(?: be able to)?(?<=able to)`),
   ],
   [
     'materials',
-    label(`(?:required |lesson )?(?:materials?|resources?|equipment|supplies|apparatus|ltsm|kit(?: list.*)?|ingredients)
+    label(`(?:required |lesson )?(?:materials?|res(?:ources?)?|equipment|supplies|apparatus|ltsm|kit(?: list.*)?|ingredients)
       (?: needed| required| list| for .{1,20})?|(?:what |stuff |things )?you(?: will|['’]ll)? need`),
   ],
   [
@@ -46,11 +46,11 @@ const KINDS: readonly [LabelKind, RegExp][] = [
     'aside',
     label(`home ?work|h/?wk?|home learning|h/l|take it home|at home|listen for|look for|allergies|expanded opportunities|learners will know|adjustments|inclusi(?:on|vity)|supports|safety|teaching points|watch for|non[- ]?(?:doers|participants)|(?:enabling|extending) prompts?|teacher reflection|(?:possible |optional )?(?:extensions?|variations?|adaptations?|modifications?|accommodations?)(?: \\w+)?
       |ext|challenge|stretch|support|scaffold(?:s|ing)?|differentiation|follow[- ]?up|next steps|going further|further \\w+
-      |[lmh]a|haps?|send?|eal|ell|gds?|wts|ta|(?:early|fast) finishers|optional
+      |[lmh]a|haps?|send?|eal|ell|gds?|wts|ta|(?:early|fast) finishers|finished(?: early)?|aiming for .*|optional
       |success criteria|sc|wilf|(?:key )?(?:vocab(?:ulary)?|words|terms)|glossary|(?:\\w+ )?prerequisites?|prior \\w+
       |(?:teach(?:er|ing)(?:['’]s)? |safety )?(?:notes?|tips?|observations?|expertise|background)|(?:other )?hints?|nb
       |grouping|who|are you ready for more\\??|(?:\\w+ )?misconceptions?|(?:\\w+ )?(?:overview|summary)|references?|sources?|credits?|contact|licen[cs]e|acknowledge?ments?
-      |grades?(?: level.*)?|year(?: group)?|ages?|subjects?|unit|where|class|date|name|duration|time(?: \\w+)?|planned by|authors?|links?(?: to .*)?
+      |grades?(?: level.*)?|year(?: group)?|ages?|subjects?|course|(?:overall |specific )?expectations|unit|where|class|date|name|duration|time(?: \\w+)?|planned by|authors?|links?(?: to .*)?
       |a|background(?: \\w+)?|context|rationale|speaker notes?|adaptive teaching|teaching cues|cues|next (?:time|lesson)|more ideas|extend|safety \\w+
       |common (?:errors|bugs?|mistakes)|misconceptions .*|notes? (?:for|on) .*|a note on .*|activity scaling|behaviou?r|reflection notes|super challenge
       |working towards|expected|exceeding|greater depth|if (?:you have|there is|time).{0,30}|interaction|adult
@@ -66,7 +66,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
     'phase',
     label(`(?:lesson |student |learning |learner |main |in[- ]class |class |group |paired? |whole[- ]class |independent |guided |partner |final |closing |opening |during the )?
       (?:starter(?: quiz)?|mental starter|br|dna|bell|w/up|lead[- ]in|attention grabber|main event|wrapping up|getting started|setting the scene|exploring|doing|reviewing
-      |connection|active engagement|share|sharing|debrief|exit (?:quiz|prompt|q(?:uestion)?)|your turn|finding out|sorting out|reflecting|with the students|wind down|synthesis|task statement|totd|revisit|(?:guiding|discussion|hinge) questions?|writing prompts?|do now|bell task|ml|mini[- ]lesson|tuning in|step by step|dn|exit|consol(?:idation)?|class ?work|indep|mini plen|plen|baseline|sequence|presentation|evaluate|explain|apply|process|close|concept development|explicit teaching|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
+      |game|skill ?\\d|work time|opener|minds on|action ?\\d?|anticipatory set|collaborative|modell?ed|connection|active engagement|share|sharing|debrief|exit (?:quiz|prompt|q(?:uestion)?)|your turn|finding out|sorting out|reflecting|with the students|wind down|synthesis|task statement|totd|revisit|(?:guiding|discussion|hinge) questions?|writing prompts?|do now|bell task|ml|mini[- ]lesson|tuning in|step by step|dn|exit|consol(?:idation)?|class ?work|indep|mini plen|plen|baseline|sequence|presentation|evaluate|explain|apply|process|close|concept development|explicit teaching|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
       |practice|practical|procedures?|method|instructions|directions|steps|what to do|discussion|assignment|questions|reflections?
       |plenary|mini[- ]plenary|recap|review|retrieval|closure|closing|conclusion|wrap[- ]?up|cool[- ]?down|exit (?:ticket|slip|card)
       |development|independent|guided|engage|explore|elaborate|we do|you do|finish|end|clean[- ]?up|tidy[- ]?up|(?:task|part|step|round) ?(?:\\d{1,2}|[a-f]|[ivx]{1,3}|one|two|three|four|five|six))`),
@@ -105,7 +105,7 @@ export function labelKind(text: string): LabelKind | undefined {
 }
 
 const LEAD_IN =
-  /^(?:(.{1,50}?)(?:\s?:(?!\d\d)[*\s]*|\s?[-–—]\s+|(?<=^\W*(?:Part|Task|Step) \w{1,4})\.[*\s]+)|((?:WALT|WILF|SWBAT|L\.?[OI]\.?|H\/?[Ww]|[Hh]wk|NB|DN|Do [Nn]ow|Exit ticket|Classwork|[Pp]lenary(?= [a-z]))\s+))/;
+  /^(?:(.{1,50}?)(?:\s?:(?!\d\d)[*\s]*|(?<=^(?:Finished|Aiming).*)\?\s+|\s?[-–—]\s+|(?<=^\W*(?:Part|Task|Step) \w{1,4})[.)][*\s]+)|((?:WALT|WILF|SWBAT|L\.?[OI]\.?|H\/?[Ww]|[Hh]wk|NB|DN|Do [Nn]ow|Exit ticket|Classwork|[Pp]lenary(?= [a-z]))\s+))/;
 
 export interface LeadIn {
   label: string;

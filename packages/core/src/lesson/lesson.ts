@@ -16,6 +16,7 @@ export interface Moment {
   /** What it asks of pupils. Doubtful ones may be here even when the role is not `pupil`. */
   directives: Directive[];
   listed?: 'bullet' | 'number';
+  opensNumberedItem: boolean;
   /** Who the sentence speaks to. */
   voice: Voice;
   /** What its lead-in, column or heading says it is. */
@@ -30,6 +31,8 @@ export interface Activity {
 export interface Lesson {
   /** The title or topic, empty if there is none. */
   title: string;
+  /** A heading for what is made from it, empty if there is none. */
+  name: string;
   /** What pupils are to learn (LO, WALT, objective), without its label. */
   goal?: string;
   materials: string[];

@@ -1,5 +1,6 @@
 // Turns a lesson as it was typed, pasted or exported into logical lines. Each keeps the input's exact words.
-import { oneLine } from '../text/words';
+import { capitalise, oneLine } from '../text/words';
+import { firstWord, isDoingVerb, isImperative } from './verbs';
 
 export interface Line {
   /** An exact piece of the input with white space folded, without its bullet or heading marks. */
@@ -14,17 +15,20 @@ export interface Line {
 }
 
 const BULLET =
-  /^(?:[-*+–—>]\s+(?:\[[ x]\] )?|o\s+(?=\p{Lu})|\p{Extended_Pictographic}\ufe0f?\s*|[•●○◦▪■□☐·➢➤✓\uf0b7\uf0a7]\s*)+/u;
+  /^(?:_{2,5} (?=\d)|[-*+–—>]\s+(?:\[[ x]\] )?|o\s+(?=\p{Lu})|\p{Extended_Pictographic}\ufe0f?\s*|[•●○◦▪■□☐·★☆→►▶➢➤✓\uf0b7\uf0a7]\s*)+/u;
 const NUMBER =
   /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\s+|\d{1,2}(?:\.\d{1,2}){1,2}\.?\s+(?=[A-Z]\w+ )|\d{1,2}\.\)\s*|\d{1,2}[.)](?=\p{L})|Q\d{1,2}[.):]\s*|step \d{1,2}\s?[.):–-]\s*|\[\d{1,2}\]\s*)/iu;
 const BARE_NUMBER = /^\d{1,2} (?=\p{Lu}\p{Ll}.{15,}[.?!]$)/u;
+// A job sheet may set a word in capitals before each step: "DRILL Clamp the wood".
+const SHOUTED_TAG = /^\p{Lu}{3,9}(?: \p{Lu}{2,4})? (?=\p{Lu}\p{Ll})/u;
 const NOT_PROSE =
-  /^(?:\{(?!pupil\}).*\}|!\[.*|<[^>]*>|[\W_]*|\d{1,3}|(?:page|slide) \d+(?: of \d+)?:?|(?:https?:|www\.)\S+)$/i;
+  /^(?:\{(?!pupil\}).*\}|!\[.*|<[^>]*>|[\W_]*|\d{1,3}|\W{0,9}(?:page|slide) \d+(?: of \d+)?\W*|(?:https?:|www\.)\S+)$/i;
 const COLUMN_HEAD =
-  /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|when|what|who|episode|details?|tasks?|description|grouping|checking|organi[sz]ation|duration|afl ?\/ ?notes|part|step|section|segment|station|where|adult|procedure|interaction|equipment|key questions?|what (?:happens|i do)|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|educator|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
+  /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|when|what|who|episode|content|details?|tasks?|description|grouping|checking|organi[sz]ation|duration|afl ?\/ ?notes|part|step|section|segment|station|where|adult|procedure|interaction|equipment|key questions?|what (?:happens|i do)|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|educator|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
 const FRONT_MATTER = /^\W?(---|\+\+\+)\s*\n(?:[\w-]+ ?[:=].*\r?\n){1,30}\1/;
 const LONGEST_USUAL_SENTENCE = 300;
-const UNFINISHED = /(?:,|\p{Ll}-|\b(?:the|a|an|of|to|and|or|in|on|for|with|that|their|your|from|by|is|are))$/u;
+const UNFINISHED =
+  /(?:,|\p{Ll}-|(?<!\bit |them )\b(?:the|a|an|of|to|and|or|in|on|for|with|that|their|your|from|by|is|are))$/u;
 
 /** A line without Markdown's marks, links and invisible characters. */
 export function withoutMarkup(raw: string): string {
@@ -39,10 +43,17 @@ export function withoutMarkup(raw: string): string {
   );
 }
 
+export const unshouted = (text: string): string =>
+  /\p{Ll}/u.test(text) || !/\p{Lu}{4}/u.test(text) ? text : capitalise(text.toLowerCase());
+
 function toLine(text: string): Line {
   const heading = /^#{1,6}\s+/.exec(text);
   if (heading) return { raw: text.slice(heading[0].length), marked: true };
-  const unbulleted = text.replace(BULLET, '');
+  const unbulleted = text
+    .replace(BULLET, '')
+    .replace(SHOUTED_TAG, (tag, _, line: string) =>
+      isDoingVerb(firstWord(tag)) && isImperative(line.slice(tag.length)) ? '' : tag,
+    );
   const raw = unbulleted.replace(NUMBER, '').replace(BARE_NUMBER, '');
   const listed = raw !== unbulleted ? 'number' : raw !== text ? 'bullet' : undefined;
   return { raw, listed, marked: /^\*\*[^*]{1,60}\*\*:?$/.test(raw) };

@@ -4,7 +4,7 @@ import { mentionsPupils } from './actors';
 import { readSentence } from './clauses';
 import { EITHER, LIKELY, type Directive, type Voice } from './directive';
 import type { Moment, Role } from './lesson';
-import { withoutMarkup } from './lines';
+import { unshouted, withoutMarkup } from './lines';
 import type { Passage } from './outline';
 import { questionIn } from './questions';
 import { expandShorthand } from './shorthand';
@@ -13,14 +13,14 @@ import { isImperative } from './verbs';
 // "Have pupils do this:", "Each group will:", "…as follows." hand the list below to the pupils.
 const HANDS_OVER = /(?::|as follows\.?|these steps\.?)$/i;
 export const FOR_SOME_PUPILS =
-  /^(?:Ext(?:ension)?(?=:)|Challenge(?=:)|LA|MA|HA|[LMH]APs?|SEND?|EAL|GDS?|WTS|(?:early|fast) finishers|your (?:speedy|faster|quicker))\b|^(?:Don['’]t|Do not|Never)\b|^The (?:week|day|night) before|^[Hh]omework\b/;
+  /^(?:Ext(?:ension)?(?=:)|Challenge(?=:)|LA|MA|HA|[LMH]APs?|SEND?|EAL|GDS?|WTS|(?:early|fast) finishers|your (?:speedy|faster|quicker)|Anyone (?:\w+ ){0,4}(?:finish\w+|done))\b|^(?:Don['’]t|Do not|Never)\b|^The (?:week|day|night) before|^[Hh]omework\b/;
 const EQUATION = /^(?=.*\b[xyn]\b|.*\d[xyn]\b)(?!.*\p{L}{4})[^=]+=[^=]+$/u;
 const MUST_BE_DONE = /\b(?:must|should) (?:then |now )?be \w+(?:ed|en|wn)\b/;
 // "Pass Law" and "plot complications;" only look like orders.
 const FRAGMENT = /^\S+(?: \p{Lu}\S*){1,3}(?: \(.*\))?$(?<![.!?])|^\p{Ll}\S* \S+[;,.]?$/u;
 
 const clean = (raw: string) =>
-  expandShorthand(withoutMarkup(raw))
+  expandShorthand(unshouted(withoutMarkup(raw)))
     .replace(/\s*(?:[._…]\s?){4,}|…{2,}\.*/g, ' ___ ')
     .trim();
 
@@ -94,6 +94,9 @@ function momentOf(raw: string, passage: Passage, voice: Voice, inSpeech: boolean
     heading,
     directives,
     listed,
+    opensNumberedItem:
+      passage.raw.startsWith(raw) &&
+      (listed === 'number' || (passage.labelled === true && /^\w+ \d\b(?! ?min)/.test(heading ?? ''))),
     label,
     voice: isNote && voice !== 'pupil' ? 'notes' : voice,
   };

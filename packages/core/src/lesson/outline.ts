@@ -3,7 +3,7 @@ import { splitSentences } from '../text/sentences';
 import { isTimed, isTiming, labelKind, splitLeadIn, type LabelKind, type LeadIn } from './labels';
 import { toLines, withoutMarkup, type Line } from './lines';
 import { expandShorthand } from './shorthand';
-import { firstWord, isImperative, isVerb } from './verbs';
+import { firstWord, isDoingVerb, isImperative, isVerb } from './verbs';
 
 export interface Passage extends Pick<Line, 'raw' | 'listed'> {
   heading?: string;
@@ -30,6 +30,9 @@ const STANDARD =
 const SMALL_PRINT =
   /^home > |^print this page|^\S+@\S+|©|^page \d|^\(?adapted from|^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\W*_{3}/i;
 const TITLE_LENGTH = 80;
+/** Headings with no orders under them, so that a short order means the teaching has resumed. */
+const ONLY_FACTS = /^(?:context|(?:key )?(?:vocab\w*|words|terms)|glossary|learning \w+)$/i;
+const ONE_ORDER = 120;
 
 const isSetAside = (kind?: LabelKind) =>
   kind === 'goal' || kind === 'materials' || kind === 'assessment' || kind === 'aside';
@@ -99,6 +102,10 @@ class Outliner {
       return (
         listed === 'number' && previous?.listed !== 'number' && !previous?.raw.endsWith(':') && isVerb(firstWord(text))
       );
+    const isOrder =
+      text.length < ONE_ORDER &&
+      splitSentences(text).some((each) => isDoingVerb(firstWord(each)) && isImperative(each));
+    if (isOrder && ONLY_FACTS.test(this.heading ?? '')) return true;
     return previous?.listed !== undefined || (this.zone !== 'aside' && (isImperative(text) || asksSomething(text)));
   }
 

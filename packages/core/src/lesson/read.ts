@@ -1,14 +1,15 @@
 import { capitalise, oneLine, shorten, withoutFullStop } from '../text/words';
 import type { Lesson } from './lesson';
+import { unshouted } from './lines';
 import { momentsOf } from './moments';
+import { nameOf } from './name';
 import { outline } from './outline';
 import { voiceOf } from './voice';
 
 const ACTIVITY_TITLE_LIMIT = 60;
 const GOAL_OPENING =
-  /^(?:(?:the |all )?(?:students?|pupils?|learners?|children|chn|we|i) (?:will be able to|are learning to|will|can)|to be able to|to) /i;
+  /^(?:(?:the |all )?(?:students?|pupils?|learners?|children|chn|we|i) (?:will be able to|are learning to|will|can)|swbat|to be able to|to) /i;
 
-const unshouted = (title: string) => (/\p{Ll}/u.test(title) ? title : capitalise(title.toLowerCase()));
 const tidyTitle = (title: string) => withoutFullStop(oneLine(title.replace(/\[[^[\]]*\]|\([^()]*\)|["“”]/g, '')));
 
 /** Reads a published plan, a worksheet, a table or a teacher's shorthand. Rules only, so it runs on the device too. */
@@ -30,10 +31,12 @@ export function readLesson(text: string): Lesson {
       };
     })
     .filter((activity) => activity.moments.length > 0);
-  const goal = goals.find((each) => !each.endsWith(':'));
+  const stated = goals.find((each) => !each.endsWith(':'));
+  const goal = stated && capitalise(withoutFullStop(stated.replace(GOAL_OPENING, '')));
   return {
     title: tidyTitle(title),
-    ...(goal && { goal: capitalise(withoutFullStop(goal.replace(GOAL_OPENING, ''))) }),
+    name: nameOf(tidyTitle(title), goal && tidyTitle(goal)),
+    ...(goal && { goal }),
     materials: materials
       .flatMap((line) => line.replace(/\([^()]*\)/g, '').split(/[,;] /))
       .map((each) => withoutFullStop(each.trim()))

@@ -125,6 +125,11 @@ const ABBREVIATIONS: Readonly<Record<string, string>> = {
   chars: 'characters',
   punc: 'punctuation',
   sp: 'spelling',
+  vol: 'volume',
+  rpt: 'repeat',
+  pls: 'please',
+  tsw: 'pupils will',
+  ttw: 'the teacher will',
   whats: 'what’s',
   thats: 'that’s',
   whos: 'who’s',
@@ -136,7 +141,7 @@ const ABBREVIATIONS: Readonly<Record<string, string>> = {
 };
 
 const PHRASES: readonly [RegExp, string][] = [
-  [/^T(?= [a-z])|\bCT\b/g, 'teacher'],
+  [/(?<=^|, )T(?= [a-z])|\bCT\b/g, 'teacher'],
   [/^Ch\b|\bLs\b/g, 'pupils'],
   [/\bw\/b(s?)\b/g, 'whiteboard$1'],
   [/\bT&T\b/g, 'talk to your partner,'],
@@ -145,6 +150,8 @@ const PHRASES: readonly [RegExp, string][] = [
   [/(?<=\d )fig\b/g, 'figure'],
   [/(?<=\b(?:each|every|a|one) )calc\b/g, 'calculation'],
   [/(?<=\w) eg\.? /g, ', such as '],
+  [/\bno\. (?=line|bond|sentence|square)/g, 'number '],
+  [/,? incl?\.? (?=\w)/g, ', including '],
   [/\bb4\b/g, 'before'],
   [/(?<=\p{Ll}{3})bk(s?)\b/gu, 'book$1'],
   [/\bvenn\b(?! diagram)/gi, 'Venn diagram'],
@@ -179,14 +186,22 @@ const PHRASES: readonly [RegExp, string][] = [
   [/(?<=\p{L}{2}) [&+] (?=\p{L}{2}|\d \p{L}{2})/gu, ' and '],
   [/\bQ ?(\d+ ?[-–] ?\d+)/gi, 'questions $1'],
   [/\bQ(?=\d)/g, 'question '],
+  [/\bpp\. ?(?=\d)|\bpg?\.? ?(?=\d+ ?[-–] ?\d)/g, 'pages '],
   [/\bpg?\.? ?(?=\d{2})|\bp\.?(?=\d)/g, 'page '],
-  [/(\d) ?mins?\b|(?<= \d)(\d?)(?:'|m$)/g, '$1$2 minutes'],
+  [/(\d) ?mins?\b|(?<= \d)(\d?)(?:(?<!(?:^| )'[^']{0,80})'|m$)/g, '$1$2 minutes'],
   [
     /(?<!\b(?:count|counting|backwards|forwards)\b.{0,30}|(?:on|back|up) )\bin (?:([2-6])s|(three|four|five)s)\b/gi,
     'in groups of $1$2',
   ],
   [/\b1 minutes\b/g, '1 minute'],
   [/\bin groups of 2\b/g, 'in pairs'],
+  [
+    /^((?:then )?(?:in (?:pairs|groups(?: of \w+)?)|with (?:a|your) partner|on your own))(?= (?!of |and |or |to |on |in |with |at |for )[a-z])/gi,
+    '$1,',
+  ],
+  // Single words between slashes are one list, not a run of orders.
+  [/(?<=\p{L}) \/ (?=\p{L}{3,20}(?: \/ |[.,;]|$))/gu, '/'],
+  [/\b(?:have|has) a go at\b/g, 'try'],
   [/(\p{Ll}{3})- (?!and|or|to)(\p{Ll})/gu, '$1$2'],
 ];
 

@@ -6,7 +6,7 @@ const AUDIENCE =
 
 const PUPILS_PART: readonly [RegExp, string, number][] = [
   [/^(?:show|play|watch) (.*\b(?:video|clip|film|animation)\b.*)/i, 'watch $1', 0.7],
-  [/^play (.*\b(?:song|music|recording|audio|track)\b.*)/i, 'listen to $1', 0.6],
+  [/^play (?!along)(.*\b(?:song|music|recording|audio|track)\b.*)/i, 'listen to $1', 0.6],
   [
     /^(?:discuss|(?:lead|have|hold|facilitate) an? (?:\w+ ){0,2}discussion (?:about|on|of)) (.+)/i,
     'talk about $1',
@@ -17,7 +17,7 @@ const PUPILS_PART: readonly [RegExp, string, number][] = [
   [/^read (?!through|over|the following)(.+)/i, 'listen to the teacher read $1', 0.49],
   [/^(?:model|demo|demonstrate|show) (how to .+)/i, 'watch $1', 0.45],
   [/^(?:model|demo|demonstrate) (?!first|again|with|on|\d+\W*$)(.+)/i, 'watch the teacher model $1', 0.45],
-  [/^(?:show|display|project) (?!that|how|them|me\b|us\b|it\b)(.+)/i, 'look at $1', 0.42],
+  [/^(?:show|display|project) (?!(?:all )?work|that|how|them|me\b|us\b|it\b)(.+)/i, 'look at $1', 0.42],
   [/^(?:hand out|give out|pass out|distribute) (.+?)(?: to (?:each|every|all) .*)?$/i, 'get $1', 0.42],
   [/^give (?:each|every) \w+ ((?:an?|one|two|three|some|\d+) (?!chance|turn|minute).+)/i, 'get $1', 0.45],
   [/^(explain|introduce) (?!that)(.+)/i, 'listen to the teacher $1 $2', 0.35],

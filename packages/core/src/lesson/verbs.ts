@@ -32,7 +32,8 @@ const DOING = wordSet(`
   wrap write zoom argue caption compute confer crumple decipher dictate disassemble drill duplicate feedback
   filter fit flatten hide hum ink jumble layer melt memorise memorize narrate paraphrase pencil poke punch recount
   redraw refine remix rename reorder reply restate reword sample sharpen shine sign skate smudge snip spray steer stuff
-  swim synthesise synthesize tackle tighten tilt tip transfer trim tuck tune unscramble vary wind
+  swim synthesise synthesize tackle tighten tilt tip transfer trim tuck tune unscramble vary wind flag pivot
+  browse clamp mash preheat quiz redesign rule seal square tease
 `);
 
 /** In a plan written for the teacher, an order that opens with one of these is the teacher's job. */
@@ -79,7 +80,7 @@ export const firstWord = (text: string): string => /^[\p{L}-]*/u.exec(text)![0];
 
 // "Group members take turns", "Design is", "Use of colour" and "Role-play: …" open with a noun.
 const OPENS_WITH_NOUN =
-  /^(?:figure|page|step|part|line|map|chart|list|group|round|test|play|scene|act) [\dA-D]\b(?! \w)|^(?:freeze frames?|circle time|talk partners|show me boards?)\b|^time (?:for|to)\b|^(?!think of)[\w-]+(?:$| of\b| ?[:=,] (?!\w+,? (?:and|or) )|(?: (?!what|which|who|how|why|that|if|whe|this|these|it\b|the\b|an?\b|you|they|sure)[\w-]+){0,2} (?:is|are|was|were|has|can|will|should|must|may)\b| (?:members?|leaders?|work)\b(?! (?:in|on|for|with|out)))/i;
+  /^(?:figure|page|step|part|line|map|chart|list|group|round|test|play|scene|act) [\dA-D]\b(?! \w)|^(?:freeze frames?|circle time|talk partners|show me boards?)\b|^time (?:for|to)\b|^(?!think of)[\w-]+(?:$| of\b| ?[:=,] (?!\w+,? (?:and|or) )|(?: (?!what|which|who|how|why|that|if|whe|this|these|it\b|the\b|an?\b|you|they|sure)[\w-]+){0,2} (?:is|are|was|were|has|does(?:n['’]t)?|can|will|should|must|may)\b| (?:members?|leaders?|work)\b(?! (?:in|on|for|with|out)))/i;
 
 // Function words, and verbs for what goes on inside a head.
 const NEVER_AN_ACTION = wordSet(`
@@ -94,10 +95,12 @@ const NEVER_AN_ACTION = wordSet(`
   yesterday yet
 `);
 
+const PREFIX = /^(?:\w+-|p?re(?=\w{4}))/i;
+
 /** Our list cannot hold every verb, but "Thread the needle" shows what its first word is. */
 export function opensWithAction(text: string, isVerbExpected = false): boolean {
   const word = firstWord(text).toLowerCase();
-  const known = baseVerb(word) ?? baseVerb(word.replace(/^\w+-/, ''));
+  const known = baseVerb(word) ?? baseVerb(word.replace(PREFIX, ''));
   if (known) return isDoingVerb(known);
   return (
     (isVerbExpected ? /^\w{3,} / : /^\w{3,} (?:the|an?|your|their|each) |^[a-z]{5,} \d+ \w+s\b/).test(text) &&
@@ -115,7 +118,7 @@ const IS_STATEMENT =
   /^\w+ (?:in|with|for|between|on) (?:(?!that|which|wh\w+|so|until|if|how|you)[^,.:])*\b(?:will|was|were) (?:also )?(?:be )?\w+ed\b|^[a-z]+(?:[_^(]| ?\( ?\w+ ?[)+-])/i;
 
 export const isImperative = (text: string): boolean =>
-  (isVerb(firstWord(text).replace(/^\w+-/, '')) ||
+  (isVerb(firstWord(text).replace(PREFIX, '')) ||
     isVerb(firstWord(text)) ||
     (!baseVerb(firstWord(text)) && opensWithAction(text))) &&
   !OPENS_WITH_NOUN.test(text) &&

@@ -1,6 +1,7 @@
 import { withoutFullStop } from './words';
 
-const ABBREVIATION = /(?:^|[\s(])(?:e\.g|i\.e|vs|approx|Mr|Mrs|Ms|Dr|St|Fig|No|pp?|pg|ex|[A-Z])\.$/;
+const ABBREVIATION =
+  /(?:^|[\s(])(?:e\.g|i\.e|vs|approx|Mr|Mrs|Ms|Dr|St|Fig|No|incl?|pp?|pg|ex|(?<!(?:ample|ource|agram|igure|[Pp]art|roup|able|ube|ask|[Bb]ox) )[A-Z])\.$/;
 // Matching only from the first mark of a run keeps a line of dots linear.
 const SENTENCE_END = /(?<![.!?])[.!?]+["'”’)\]*]*(?=\s+[^\s\p{Ll}])|\.(?=\s)/gu;
 
@@ -12,7 +13,7 @@ export function splitSentences(line: string): string[] {
     const end = match.index + match[0].length;
     const tail = line.slice(Math.max(start, end - 9), end);
     const isListNumber = end - start < 6 && /^\s*\d+\.$/.test(tail);
-    const runsOn = /(?:\.\.|etc|mins?)\.$/.test(tail) && /^\s\p{Ll}/u.test(line.slice(end, end + 2));
+    const runsOn = /(?:\.\.|etc|mins?| no)\.$/.test(tail) && /^\s\p{Ll}/u.test(line.slice(end, end + 2));
     if (ABBREVIATION.test(tail) || isListNumber || runsOn) continue;
     sentences.push(line.slice(start, end).trim());
     start = end;

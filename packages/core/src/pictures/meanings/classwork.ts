@@ -193,7 +193,7 @@ export const CLASSWORK: readonly Meaning[] = [
   },
   {
     picture: 'balance-scale',
-    does: 'compare, weigh',
+    does: 'compare, weigh, measure the mass, measure the weight',
     words: 'scales, balance',
     phrases: ['Compare the two', 'Weigh it on the scales', 'Say how they are the same and different'],
   },

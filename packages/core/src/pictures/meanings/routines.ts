@@ -47,7 +47,7 @@ export const ROUTINES: readonly Meaning[] = [
   {
     picture: 'backpack',
     does: 'pack your, unpack',
-    words: 'bag, backpack',
+    words: 'your bag, my bag, school bag, book bag, backpack',
     phrases: ['Pack your bag', 'Hang up your bag', 'Zip up your backpack'],
   },
   { picture: 'coat', words: 'coat, jacket', phrases: ['Put on your coat', 'Hang up your coat', 'Zip up your jacket'] },

@@ -237,7 +237,7 @@ export const SUBJECTS: readonly Meaning[] = [
   {
     picture: 'kitchen-knife',
     does: 'chop, slice',
-    words: 'knife, vegetable, fruit, butter',
+    words: 'knife',
     sharpens: 'cut',
     phrases: ['Chop the vegetables', 'Cut the fruit with a knife', 'Spread the butter'],
   },

@@ -5,11 +5,11 @@ const PARTICLE = 'up|out|down|back|off|over|away|together';
 const PREPOSITION = 'at|of|using|with|on|in|from|into|onto|to|for|under|a?round|after|through|against';
 // The verb or a preposition, then the words up to the next one.
 const NOUN_SLOT = new RegExp(
-  `(?<=(?:^[\\w-]+|teacher (?:model|read|explain|introduce)|how to \\w+) (?:(?:${PARTICLE}) )?|\\b(?:${PREPOSITION}) )(?!(?:${PARTICLE}|${PREPOSITION})\\b)\\p{L}[\\p{L}-]*(?: \\p{L}[\\p{L}-]*){0,2}?(?=$|[,.:]| (?:[-–]|\\d+ (?:times|minutes)|(?:${PARTICLE}|${PREPOSITION}|and|about|as|by|aloud|again|\\w+ly|explaining|describing|showing)\\b))`,
+  `(?<=(?:^[\\w-]+|teacher (?:model|read|explain|introduce)|how to \\w+) (?:(?:${PARTICLE}) )?|(?<![\\w-])(?:${PREPOSITION}) )(?!(?:${PARTICLE}|${PREPOSITION})\\b)\\p{L}[\\p{L}-]*(?: \\p{L}[\\p{L}-]*){0,2}?(?=$|[,.:]| (?:[-–]|\\d+ (?:times|minutes)|(?:${PARTICLE}|${PREPOSITION}|and|about|as|by|aloud|again|\\w+ly|explaining|describing|showing)\\b))`,
   'gu',
 );
 const NEEDS_NO_ARTICLE =
-  /\b(?:the|an?|your|their|each|every|own|some|any|all|both|no|this|that|these|another|other|one|two|three|four|five|six|ten|its?|them|you|yourself|me|my|our|us|him|his|her|more|less|as|by|then|vs|apart|along|across|underneath|flat|someone|wh\w+|how|if|and|or|is|are|\w+thing|\w+ly)\b|(?:^| )(?:here|there|today|tomorrow|yesterday|forward|straight|week|lesson|hello|goodbye|hot|cold|recess|break|quiet|life|first|next|last|again|alone|part|turn|order|silence|front|place|time|half|memory|purpose|role|size|colou?r|red|blue|green|yellow|purple|black|left|right|high|low|pen|pencil|paper|water|scale|detail|full|homework|end|sleep|lunch|home|school|aloud|well|best)$/i;
+  /\b(?:the|an?|your|their|each|every|own|some|any|all|both|no|this|that|these|another|other|one|two|three|four|five|six|ten|its?|them|you|yourself|me|my|our|us|him|his|her|more|less|as|by|then|vs|apart|along|across|underneath|flat|someone|wh\w+|how|if|and|or|is|are|\w+thing|\w+ly)\b|(?:^| )(?:here|there|today|tomorrow|yesterday|forward|straight|week|lesson|hello|goodbye|hot|cold|recess|break|night|soap|top|theory|quiet|life|first|next|last|again|alone|part|turn|order|silence|front|place|time|half|memory|purpose|role|size|colou?r|red|blue|green|yellow|purple|black|left|right|high|low|pen|pencil|paper|water|scale|detail|full|homework|end|sleep|lunch|home|school|aloud|well|best)$/i;
 const PUPILS_OWN =
   /^(?:best|favou?rite) |^(?:hands?|arms|legs|feet|fingers?|name|coat|bag|shoes|apron|goggles|lunchbox|work|answers?|ideas|results|findings|prediction|partner|group|whiteboard|(?:reading |exercise )?book|notebook|journal|laptop)$/i;
 const MATERIAL = /^(?:clay|soil|sand|card|tape|glue|string|paint|chalk|foil|wool|wood)$/;
@@ -33,7 +33,7 @@ function articleFor(words: string, before: string): string | undefined {
     !canBeCounted(head.toLowerCase())
   )
     return undefined;
-  return MAKES_IT.test(before) ? (/^[aeiou]/i.test(words) ? 'an' : 'a') : 'the';
+  return MAKES_IT.test(before) && first !== 'same' ? (/^[aeiou]/i.test(words) ? 'an' : 'a') : 'the';
 }
 
 /** Shorthand drops "the" and "a", which a child reading a card needs: "Look at picture" to "Look at the picture". */

@@ -73,6 +73,30 @@ describe('step cards', () => {
     expect(cards.flatMap((card) => card.spares ?? [])).not.toEqual([]);
   });
 
+  const CANDLE =
+    'Pupils fill the jar with sand and push the wick into the middle. They melt the wax in the pan. They pour the wax into the jar. They trim the wick with the scissors.';
+
+  it('keeps two actions from one sentence on a card only when a step would otherwise be lost', async () => {
+    expect((await run({ lesson: CANDLE, stepCount: 5 })).texts[0]).toBe('Fill the jar with sand.');
+    expect((await run({ lesson: CANDLE, stepCount: 4 })).texts).toEqual([
+      'Fill the jar with sand and push the wick into the middle.',
+      'Melt the wax in the pan.',
+      'Pour the wax into the jar.',
+      'Trim the wick with the scissors.',
+    ]);
+  });
+
+  it('prefers the main work to the starter', async () => {
+    const lesson =
+      'Starter: chn list five rivers\nMain: chn trace the river. Label the source. Colour the flood plain blue.';
+    expect((await run({ lesson, stepCount: 3 })).texts.join(' ')).not.toMatch(/five rivers/);
+  });
+
+  it('keeps the part of an order that says how', async () => {
+    const lesson = 'Pupils write four questions about the photo, each beginning with a different word.';
+    expect((await run({ lesson, stepCount: 3 })).texts[0]).toMatch(/each beginning with a different word/);
+  });
+
   it('never puts masking on a card', async () => {
     const lesson = 'Pupils read the poem. Pupils make eye contact with the audience. Pupils perform the poem.';
     expect((await run({ lesson, stepCount: 3 })).texts).toEqual(['Read the poem.', 'Perform the poem.']);

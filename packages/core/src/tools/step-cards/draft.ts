@@ -4,7 +4,7 @@ import { readLesson } from '../../lesson/read';
 import { choosePicture } from '../../pictures/choose';
 import { CARDS_HEADING } from '../../shapes/doc';
 import { withFullStop } from '../../text/sentences';
-import { chooseSteps, sparesFor } from './choose';
+import { chooseSteps, sparesFor, stepsLeftOut } from './choose';
 import { dangles, isForPupil } from './faults';
 import type { stepCards } from './form';
 import { withImpliedSteps } from './implied';
@@ -47,9 +47,11 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
     }
   }
 
-  const names = [lesson.title || lesson.goal, activity.title === WHOLE_LESSON ? '' : activity.title];
+  const [leftOut] = stepsLeftOut(steps, chosen);
+  const names = [lesson.name, activity.title === WHOLE_LESSON ? '' : activity.title];
   return {
     title: names.filter(Boolean).join(': ') || 'My steps',
+    notes: leftOut ? [`This lesson has more steps than cards. One that was left out is “${leftOut.text}”.`] : [],
     sections: [{ heading: CARDS_HEADING, shape: 'cards', slots: cards(), accepts: ({ text }) => isForPupil(text) }],
   };
 };

@@ -7,7 +7,10 @@ const NOTHING_TO_SEE =
   /^(?:click here|note that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b/i;
 // Shorthand that means something to the teacher and nothing to a child.
 const CRYPTIC =
-  /->|→|\p{L} > \p{L}{3}|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV|[LMH]A)\b/u;
+  /->|→| > \p{L}{3}|\p{Ll}{2}\. \p{Ll}|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV|[LMH]A)\b/u;
+// What is left when a label or an aside has been cut from the middle.
+const BROKEN =
+  /\b(?:the|an?) (?:in|the|per|on|to|and)\b(?!-)|^(?:Talk about with|(?!Think)\w+ of)\b|\b(?:answering|saying|asking|just)$/;
 // The name of a game, but a child may take it literally.
 const READS_AS_VIOLENCE =
   /^(?:beat|hit|kick|shoot|kill|punch|push|stab|cut|burn) (?:(?:the|your|a) (?:teacher|partner|friend|goalie|keeper)|yourself)\b/i;
@@ -34,6 +37,7 @@ export function dangles(text: string): boolean {
 export const isForPupil = (text: string): boolean =>
   !NOTHING_TO_SEE.test(text) &&
   !CRYPTIC.test(text) &&
+  !BROKEN.test(text) &&
   !WRONG_VOICE.test(text.replace(/["“].*["”]|(?<= )['‘].*['’]|: .*\?$/, '')) &&
   !/: .*\b(?:students|pupils|learners)\b/.test(text) &&
   !READS_AS_VIOLENCE.test(text) &&

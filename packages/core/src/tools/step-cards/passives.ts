@@ -14,7 +14,10 @@ function doneTo({ bare }: Word): string | undefined {
   word.tag('PastTense');
   const [forms] = word.verbs().conjugate() as { Infinitive?: string }[];
   const verb = forms?.Infinitive;
-  return verb && isDoingVerb(verb) && (verb !== bare || /^(?:put|cut|set|spread|read|split)$/.test(bare))
+  return verb &&
+    verb !== 'go' &&
+    isDoingVerb(verb) &&
+    (verb !== bare || /^(?:put|cut|set|spread|read|split)$/.test(bare))
     ? verb
     : undefined;
 }

@@ -22,6 +22,7 @@ const BEFORE_A_VERB = wordSet(`
   we who will you them class children child pupil pupils student students learner learners kids group groups pair pairs
   partner partners team teams player players member members other one {pupil} they'll they’ll we'll we’ll by
 `);
+const BEFORE_A_GERUND = / (?:by|and|minutes|time|begin|start|practi[sc]e|turns|pairs)$|^(?:thing|task|job|step) is$/;
 const BEFORE_A_NOUN = wordSet(
   'a an the their your his her my our its this these those of in on at for with from some any no',
 );
@@ -66,7 +67,7 @@ function couldStart(words: readonly Word[], place: number, verb: string, isNotes
     return isKnown || (verb === word.bare && /Determiner|Possessive|Value/.test(after?.tag ?? ''));
   if (BEFORE_A_NOUN.has(before.bare) || (endsAPiece(word) && !BEFORE_A_VERB.has(before.bare))) return false;
   if (word.bare.endsWith('ing') && verb !== word.bare)
-    return /^(?:by|and|minutes|time|begin|start|practi[sc]e|turns|pairs)$/.test(before.bare);
+    return BEFORE_A_GERUND.test(`${words[place - 2]?.bare} ${before.bare}`);
   const followsSubject = BEFORE_A_VERB.has(before.bare) || before.bare.endsWith('ly');
   const takesAThing = /^(?:the|an?|their|your|each|\d+|one|two|three)$/.test(after?.bare ?? '');
   if (isKnown && takesAThing && /Noun|Plural/.test(before.tag)) return true;

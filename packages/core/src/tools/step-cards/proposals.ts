@@ -160,7 +160,7 @@ function thingsBefore(reading: Reading, words: readonly Word[], earlier: readonl
       ? objectOf(action.text).map((thing) => ({ thing, from: action.words === words ? 'action' : 'last action' }))
       : []),
     ...inSentence.map((thing) => ({ thing, from: 'sentence' })),
-    ...(inSentence.length === 0
+    ...(inSentence.length === 0 && previous?.role !== 'teacher'
       ? lastThingIn(previous?.text ?? '').map((thing) => ({ thing, from: 'last sentence' }))
       : []),
   ];

@@ -12,7 +12,7 @@ const PHRASE_BREAK = / (?=(?:that|which|with|for|in|on|from|at|about|during|by) 
 const LEFT_HANGING =
   /\b(?:the|an?|of|to|and|or|in|on|for|with|your|is|are|be|that|what|how|which|whether|if|but|not|sure|each|both|either|between \w+(?: \w+)?|as (?:many|much)(?: \w+){0,2}|you|think|happens?|indicate|show|see|(?:is|are) \w+ing)$/i;
 const CAN_END_A_SENTENCE =
-  /\b(?:think|happens?|is|are|you|each|in|on|show|see|\w+ing|(?<=\bwh\w+ .{5,60})(?:for|of|with|to|be))$/;
+  /\b(?:think|happens?|is|are|you|each|both|in|on|show|see|\w+ing|(?<=\bwh\w+ .{5,60})(?:for|of|with|to|be))$/;
 const POINTS_AHEAD = /\b(?:the following|as follows|these steps)\b/i;
 
 const isBalanced = (text: string) =>

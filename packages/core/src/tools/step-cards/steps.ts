@@ -1,8 +1,9 @@
 // Ranks a lesson's proposed cards, with weights that `npm run train:cards` learns from labelled lessons.
-import { LIKELY } from '../../lesson/directive';
 import type { Lesson, Moment } from '../../lesson/lesson';
+import { isImperative } from '../../lesson/verbs';
 import weights from './card-weights.json';
 import { cuesFor } from './cues';
+import { stretch } from './phrases';
 import { proposalsOf, type Proposal } from './proposals';
 
 export interface Step extends Pick<Proposal, 'text' | 'moment' | 'first' | 'last'> {
@@ -10,18 +11,38 @@ export interface Step extends Pick<Proposal, 'text' | 'moment' | 'first' | 'last
   worth: number;
   /** The lesson's reader is sure that pupils do it, so only its wording is in doubt. */
   isStated: boolean;
+  /** It comes from the few words that introduce the rest of its sentence, as "Exit ticket:" does. */
+  isLeadIn: boolean;
 }
 
+/** Two wordings of the same words of the lesson. */
+export const isSameStep = (a: Step, b: Step): boolean =>
+  a.moment === b.moment && a.first <= b.last && b.first <= a.last;
+
+const STATED = 0.7;
 const cueWeights = new Map<string, number>(Object.entries(weights.cues));
+
+/** In log-odds: where a lesson's best few cards usually score, and how far a lesson in an unfamiliar style is raised to it. */
+const USUAL_BEST = 1.2;
+const MOST_RAISED = 1;
 
 export function stepsOf(lesson: Lesson, moments: readonly Moment[]): Step[] {
   const cuesOf = cuesFor(lesson);
-  return proposalsOf(moments).map((proposal) => {
-    const logOdds = cuesOf(proposal).reduce((sum, cue) => sum + (cueWeights.get(cue) ?? 0), weights.bias);
-    return {
-      ...proposal,
-      worth: 1 / (1 + Math.exp(-logOdds)),
-      isStated: proposal.origin === 'rule' && proposal.directive.certainty >= LIKELY,
-    };
-  });
+  const proposals = proposalsOf(moments);
+  const scores = proposals.map((each) =>
+    cuesOf(each).reduce((sum, cue) => sum + (cueWeights.get(cue) ?? 0), weights.bias),
+  );
+  const [, , third = USUAL_BEST] = [...scores].sort((a, b) => b - a);
+  const raised = Math.min(MOST_RAISED, Math.max(0, USUAL_BEST - third));
+  return proposals.map(({ text, moment, first, last, origin, directive, words }, place) => ({
+    text,
+    moment,
+    first,
+    last,
+    worth: 1 / (1 + Math.exp(-scores[place]! - (moment.role === 'pupil' ? raised : 0))),
+    isStated: origin === 'rule' && directive.certainty >= STATED,
+    isLeadIn:
+      (last < 3 || (first === 0 && !isImperative(moment.text))) &&
+      /^\S*(?::| [-–—]) /.test(stretch(words, last, last + 2)),
+  }));
 }

@@ -16,11 +16,11 @@ const STAND_IN = new RegExp(
   `^(\\S+(?: and \\w+)?${PARTICLE}? )(it|them|these|those|this|one|each|yours|your own)(?=$|[,.]| (?:in|into|on|onto|to|with|by|for|as|at|from|up|down|out|off|over|again|back|and|using|under|so|until|around|together|within|face|\\w+ly|partway)\\b)`,
 );
 const NO_OBJECT =
-  /^((?!put on \S+ ?\S*$)(?:tape|mix|transfer|press|rub|drop|thread|lay|dip|copy|convert|hold|put|place|add|tick|fix|stick|glue|record|label|compare|check|sort|order|measure|swap|show|share|present|perform|rehearse|test|mark|annotate|highlight|edit|cut|colou?r|paint|complete|read|reread|redraft|rank|match|plot|trace|fold|weigh|count|draw|note|underline|circle|translate|solve|improve|paste|pin|cut out|write up))(?=$| (?:in|into|on|onto|to|with|by|using|under|against|for|from|as)\b)/i;
+  /^((?!put on \S+ ?\S*$)(?:tape|mix|transfer|press|rub|drop|thread|lay|dip|copy|convert|hold|put|place|add|tick|fix|stick|glue|record|turn in|hand in|submit|label|compare|check|sort|order|measure|swap|show|share|present|perform|rehearse|test|mark|annotate|highlight|edit|cut|colou?r|paint|complete|read|reread|redraft|rank|match|plot|trace|fold|weigh|count|draw|note|underline|circle|translate|solve|improve|paste|pin|cut out|write up))(?=$| (?:in|into|on|onto|to|with|by|using|under|against|for|from|as)\b)/i;
 
 function named([, determiner = '', name = '']: RegExpMatchArray): string[] {
   return NOT_A_THING.test(name) ||
-    /(?:^| )(?:of|the|no|or|and|from|its|each|along|where|some\w+|any\w+|first|-)(?: |$)/i.test(name)
+    /(?:^| )(?:of|the|is|are|has|no|or|and|from|its|each|along|where|some\w+|any\w+|first|-)(?: |$)/i.test(name)
     ? []
     : [`${/your|their/i.test(determiner) ? 'your' : 'the'} ${uncapitalise(name)}`];
 }
