@@ -103,7 +103,8 @@ for (const [device, width, height] of [
     test(`${screens} pass axe, with no word cut or broken, on ${device}`, async ({ app, page }) => {
       test.slow();
       await page.setViewportSize({ width, height });
-      await tour(app, (screen) => audit(page, screen));
+      // Zooming changes no colour, so dark is checked at the full sizes.
+      await tour(app, (screen) => audit(page, screen, device.endsWith('200%') ? ['light'] : undefined));
     });
   }
 }

@@ -39,9 +39,9 @@ function brokenWords(): string[] {
   return broken;
 }
 
-/** Checks the screen as it stands, in light and dark, and lets the test go on to the next. */
-export async function audit(page: Page, screen: string): Promise<void> {
-  for (const colorScheme of ['dark', 'light'] as const) {
+/** Checks the screen as it stands, in each colour scheme, and lets the test go on to the next. */
+export async function audit(page: Page, screen: string, schemes: ('dark' | 'light')[] = ['dark', 'light']) {
+  for (const colorScheme of schemes) {
     await page.emulateMedia({ colorScheme });
     await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))));
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
