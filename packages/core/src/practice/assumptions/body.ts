@@ -73,7 +73,7 @@ export const BODY: readonly Assumption[] = [
       says('burpees|hold a plank|forward rolls?|cartwheels?|handstands?'),
       says('star jumps|jumping jacks'),
     ),
-    unless: says('seated|or \\w+|adapt\\w*'),
+    unless: says('knees OK|seated|or \\w+|adapt\\w*'),
     phrases: ['Everyone does twenty star jumps', 'Touch your toes'],
     assumes: 'every body can make the same movement',
     leavesOut: 'pupils with a physical disability, an injury or pain',
@@ -86,7 +86,7 @@ export const BODY: readonly Assumption[] = [
     udl: '4.1',
     risk: 'excludes',
     cue: says(
-      `(?:${EVERYONE}|${KIDS}) (?:must |should |will |to )?stands?(?! for| in silence| still| as)|stands? up (?:if|when|and)|stand behind (?:${OWN}) chairs?|(?:walk|move)s? a?round the (?:class)?room|gallery walk|sits? on the floor`,
+      `(?:${EVERYONE}|${KIDS}) (?:must |should |will |to )?stands?(?! for| in silence| still| as)|stands? up (?:if|when|and)|stand behind (?:${OWN}) chairs?|(?:walk|move)s? a?round the (?:class)?room|gallery walk|sits? on the floor(?!\\?)`,
     ),
     unless: says('seated|or (?:sit|point|stay)'),
     phrases: ['Everyone stands up', 'Stand up if you agree', 'Walk around the room'],
@@ -102,7 +102,7 @@ export const BODY: readonly Assumption[] = [
     risk: 'excludes',
     cue: anyOf(
       says(
-        'climb\\w* (?:up )?(?:the|a|to)|hik(?:e|ing)|steep|(?:\\w+[- ])(?:mile|km|minute) walk|walk\\w* (?:\\w+ ){0,2}(?:miles?|km)|up the (?:stairs|steps|hill)|no lift|uneven (?:ground|path)',
+        'climb\\w* (?:up )?(?:the|a|to)|hik(?:e|ing)|(?:path|route|track|walk|it) is steep|steep (?:path|hill|climb|steps|bank)|(?:\\w+[- ](?:mile|km)|\\d\\d[- ]min(?:ute)?) walk|walk\\w* (?:\\w+ ){0,2}(?:miles?|km)|up the (?:stairs|steps|hill)|no lift|uneven (?:ground|path)',
       ),
       says('stiles|scrambl\\w+ (?:over|up|down)|(?:second|third|top) floor|upstairs'),
     ),
@@ -162,7 +162,9 @@ export const BODY: readonly Assumption[] = [
       says(
         "last (?:\\w+ ){1,2}standing|last remaining|(?:is|are|you['’]re) (?:out(?=[.,;!]|$| of the game| and)|eliminated|knocked out)|(?:has|have) to sit (?:down|out)|(?:wrong|miss\\w*|mistake|loser)\\W+(?:\\w+ ){0,3}sits? (?:down|out)|elimination (?:game|round)|dodge ?ball",
       ),
-      says('until (?:only )?one is left|leaves? the game'),
+      says(
+        'until (?:only )?one is left|leaves? the game|(?<=^|[-,:] |re |is )out if (?:you|they)|sits? (?:down|out) (?:if|when) (?:\\S+ ){0,3}(?:out|wrong|caught|tagged)',
+      ),
       says('knock[- ]?out|wrong(?: answer)? (?:and|=|means) (?:they|you) sit'),
     ),
     unless: says('variable|term|species|lights?|books'),
@@ -178,7 +180,7 @@ export const BODY: readonly Assumption[] = [
     udl: '1.2',
     risk: 'excludes',
     cue: says(
-      `(?:we all|everyone|everybody) (?:has|have) (?:two|ten|five|2|10|5) \\w+|use (?:all )?(?:of )?(?:(?:${OWN}) )?(?:five|5) (?:of (?:${OWN}) )?senses|(?:everyone|we) can (?:all )?(?:see|hear|walk)(?= and|,|\\.)`,
+      `(?:we all|everyone|everybody) (?:has|have) (?:two|ten|five|2|10|5) \\w+|use (?:all )?(?:of )?(?:(?:${OWN}) )?(?:five|5) (?:of (?:${OWN}) )?senses|(?:^everyone can|we can all) (?:see|hear|walk)(?= and|,|\\.)`,
     ),
     unless: says('minutes|cards|cubes|counters|turns|goes'),
     phrases: ['We all have two hands and ten fingers', 'Everyone has five senses', 'Use all five senses'],
@@ -231,7 +233,7 @@ export const BODY: readonly Assumption[] = [
     risk: 'exposes',
     cue: anyOf(
       says(
-        '(?:slowest|losing|last) (?:(?:team|pupil|student|child|one|group|pair|person|to finish|back|in(?! line)) )+(?:\\w+ )?(?:does|do|runs?|must|has to|have to|puts?|tidies|clears|cleans|collects|packs)|losers? (?:do|does|runs?|tidy|clear|clean|ha\\w+ to)|forfeits?|(?:extra|penalty) laps?',
+        '(?:slowest|losing|last) (?:(?:team|pupil|student|child|one|group|pair|person|to (?:finish|stop|sit|freeze|arrive)|back|in(?! line)) )+(?:\\w+ )?(?:does|do|runs?|must|has to|have to|puts?|tidies|clears|cleans|collects|packs)|losers? (?:do|does|runs?|tidy|clear|clean|ha\\w+ to)|forfeits?|(?:extra|penalty) laps?',
       ),
       says('losers? \\w+ (?:away|up)|whoever (?:comes|is|finishes) last'),
     ),
@@ -416,7 +418,7 @@ export const BODY: readonly Assumption[] = [
     udl: '7.1',
     risk: 'hurts',
     cue: says(
-      '(?:stroke|pet|hold|feed|handle)s? (?:the |a )?(?:animals|dogs?|snakes?|chicks|goats|lambs)|therapy dog|dog (?:visits?|will visit)',
+      '(?:stroke|pet|hold|feed|handle)s? (?:the |a )?(?:animals|dogs?(?! lea)|snakes?|chicks|goats|lambs)|therapy dog|dog (?:visits?|will visit)',
     ),
     phrases: ['Children will stroke the animals'],
     assumes: 'everyone can be close to animals',

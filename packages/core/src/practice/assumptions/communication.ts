@@ -33,7 +33,9 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
       says('hands? in the air|volunteers first'),
     ),
-    unless: says('target|conduct|stretch|arms?|above|no hands|hands? (?:up )?if (?:you|they) (?:have|own|got|went)'),
+    unless: says(
+      'when(?:ever)?|as the|signal|for help|target|conduct|stretch|arms?|above|no hands|hands up who|hands? (?:up )?if (?:you|they) (?:have|own|got|went)',
+    ),
     phrases: ['Hands up if you know', 'Raise your hand to answer', 'First to answer'],
     assumes: 'pupils who have an answer will offer it quickly and in public',
     leavesOut: 'pupils who need longer to think, or find speaking in front of the class hard',
@@ -46,13 +48,15 @@ export const COMMUNICATION: readonly Assumption[] = [
     udl: '7.4',
     risk: 'exposes',
     cue: anyOf(
-      says("(?:pull|draw)\\w* (?:sticks|names)|I(?:['’]ll| will)? (?:pick|choose) who"),
+      says(
+        "(?:pull|draw)\\w* (?:sticks|names)(?! for (?:the )?order)|non[- ]?volunteers|I(?:['’]ll| will)? (?:pick|choose) who",
+      ),
       says(
         `cold[- ]?call\\w*|(?:lolly|lollipop|popsicle|equity) ?sticks(?! (?:and|to (?:make|build)))|random name \\w+|name (?:picker|generator|wheel)|(?:pick|call) on (?:${KIDS}|individuals|people|anyone|those|someone)|no hands up|randomly (?:call|pick|choose|select)\\w* (?:on )?(?:an? )?(?:${KIDS})|(?:respond|answer|put)\\w* (?:\\w+ ){0,2}on the spot|pose,? pause,? pounce`,
       ),
       before('pick|call|choose|select|ask', `(?:${KIDS}|names?|someone|people) at random|random (?:${KIDS})`),
       says(
-        `(?:pull|draw|pick)\\w* (?:a |their )?names?|spin the wheel|fire questions|(?:choose|pick|select) (?:people|${KIDS}|someone|individuals) to (?:answer|share|explain|read)`,
+        `(?:pull|draw|pick)\\w* (?:a |their )?names?|spin the wheel|(?<!quick |rapid )fire questions|(?:choose|pick|select) (?:people|${KIDS}|someone|individuals) to (?:answer|share|explain|read)`,
       ),
     ),
     unless: says('glue|tape|straws|build'),
@@ -78,7 +82,7 @@ export const COMMUNICATION: readonly Assumption[] = [
         'read\\w* (?:\\S+ ){0,5}(?:aloud|out loud)|reads? (?:out )?(?:a|one) (?:paragraph|page|line|verse)',
       ),
       says(
-        '(?:choose|pick|assign) readers|reads? to the class|reads? (?:out )?the next \\w+ out|read\\w* out (?:\\w+ ){0,3}one after',
+        '(?:choose|pick|assign|select|nominate) readers|read\\w*,? (?:a|one) (?:line|stanza|verse|paragraph|page|sentence) each|reads? to the class|reads? (?:out )?the next \\w+ out|read\\w* out (?:\\w+ ){0,3}one after',
       ),
     ),
     unless: says('partner|in pairs|teacher reads|chorally|together'),
@@ -96,7 +100,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     risk: 'exposes',
     cue: anyOf(
       says(
-        '(?:sing|play|perform)\\w* (?:\\w+ ){0,2}(?:solo|alone|on (?:your|their) own|one at a time|individually)|(?:a|their|your) solos?',
+        '(?:sing|play|perform)\\w* (?:\\w+ ){0,2}(?:solo|alone|on (?:your|their) own|one at a time|individually)|(?:a|their|your) (?:\\S+ ){0,2}solos?(?! (?:task|work|activity))',
       ),
       says('while the (?:others|rest|class) (?:listens?|watch\\w*)'),
     ),
@@ -114,7 +118,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     cue: anyOf(
       says('stands? (?:up )?and (?:names?|gives?|shares?)'),
       says(
-        `(?:${EVERYONE}) (?:must|has to|have to|should|will|needs? to|is expected to) (?:speak|present|say|talk|perform|share|contribute)|oral (?:presentation|report)s?|show[- ]and[- ]tell|(?:go|going) a?round the (?:circle|room|class)`,
+        `(?:${EVERYONE}) (?:must|has to|have to|should|will|needs? to|is expected to) (?:speak|present|say|talk|perform|share|contribute)|oral (?:presentation|report)s?|show[- ]and[- ]tell|(?:go|going) a?round the (?:circle|room|class)(?! and (?:let|check|help))`,
       ),
       before(
         'present|presents|presentations?|perform|performs|recites?|speech|speaks?|talk|shares?|explains?|tells?|reads? (?:it|them|out|their|your)',
@@ -127,7 +131,7 @@ export const COMMUNICATION: readonly Assumption[] = [
         'out to everyone|in front of everybody|comes? (?:up )?to the front and|delivers? (?:their|your) (?:pitch|talk|speech)',
       ),
       says(
-        '(?:all|every|each) (?:\\w+ )?members? (?:must|has to|have to|should) (?:talk|speak|present)|speeches from the front|show the class',
+        '(?:all|every|each) (?:\\w+ )?members? (?:must|has to|have to|should) (?:talk|speak|present)|speeches from the front|(?<!^)show the class',
       ),
       says('comes? to the front to|^present (?:it )?to the class'),
     ),
@@ -207,7 +211,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
       before(
         'say|said|play|played|plays|read|explain|explained|give|given|told|tell|listen|instructions|directions',
-        'only once|once only|one time only|once(?=[.,;!]|$| and| so)',
+        'only once|once only|one time only|once(?=[.,;!]|$| so)',
       ),
       says("(?:won['’]t|not) say it again|dictate the|read out and not"),
       says('(?:steps|instructions|through it) quickly|quickly (?:go|run) through'),
@@ -227,7 +231,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     cue: anyOf(
       says('against the timer|beat (?:your|their) (?:partner|time)'),
       says(
-        'against the clock|quick[- ]?fire|rapid[- ]fire|beat the (?:clock|timer|teacher)|speed (?:test|round|drill|quiz|challenge)|timed (?:[\\w-]+ ){0,2}(?:test|quiz|drill|race|sprint|challenge|round)s?|mad minute|(?:fastest|quickest)(?! (?:way|route|method|car|animal|flow|part|speed))|first (?:\\w+ ){0,2}to (?:finish|find|complete|solve|get|spell)|as (?:fast|quickly) as|(?:tables?|maths?|spelling|facts?) race|race to (?:finish|answer|complete|solve)|around the world game|kahoot|blooket|\\d+ (?:\\w+ )?(?:questions|problems|sums|facts|words) in (?:\\d+|one|two|three|five) (?:min|sec)\\w*|\\w+ seconds (?:each|per|to answer)',
+        'against the clock|quick[- ]?fire|rapid[- ]fire|beat the (?:clock|timer)|minute maths?|(?:fact|fluency) sprint|stand (?:up )?when (?:they are |you are )?(?:finished|done)|speed (?:test|round|drill|quiz|challenge)|timed (?:[\\w-]+ ){0,2}(?:test|quiz|drill|race|sprint|challenge|round)s?|mad minute|(?<!(?:ing|s|ed) (?:the )?)(?:fastest|quickest)(?! (?:way|route|method|car|animal|flow|part|speed))|first (?:\\w+ ){0,2}to (?:finish|find|complete|solve|get|spell)|as (?:fast|quickly) as|(?:tables?|maths?|spelling|facts?) race|race to (?:finish|answer|complete|solve)|around the world game|kahoot|blooket|\\d+ (?:\\w+ )?(?:questions|problems|sums|facts|words) in (?:\\d+|one|two|three|five) (?:min|sec)\\w*|\\w+ seconds (?:each|per|to answer)',
       ),
       says(
         'finish(?:es)? first|as many as (?:possible|they can|you can) in|minutes? to do as many|race each other|\\w+[- ]second challenge|speed counts',
@@ -282,14 +286,14 @@ export const COMMUNICATION: readonly Assumption[] = [
   },
   {
     id: 'own-partner',
-    focus: ['communication'],
+    focus: ['communication', 'body'],
     weight: 2,
     udl: '8.4',
     risk: 'exposes',
     cue: anyOf(
       says('(?:choose|pick|select)s? (?:the|their) (?:teams|sides)'),
       says(
-        `(?:teams|groups|partners?) of (?:${OWN}) (?:own )?cho\\w+|(?:find|choose|pick|chooses|picks|grab|form) (?:a|(?:your|their) own|own|your|their) (?:partners?|groups?|teams?)|captains? (?:\\w+ ){0,2}(?:pick|choose|select)\\w*|with (?:your|their|a) (?:best )?friends?|friendship groups|get (?:yourselves|themselves) into|(?:pick|choose)s? teams`,
+        `(?:teams|groups|partners?) of (?:${OWN}) (?:own )?cho\\w+|(?:find|choose|pick|chooses|picks|grab|form) (?:a|(?:your|their) own|own|your|their) (?:partners?|groups?|teams?)|captains? (?:\\w+ ){0,2}(?:pick|choose|select)\\w*|(?:work|sit|pair up|go) with (?:your|their|a) (?:best )?friends?|friendship groups|get (?:yourselves|themselves) into|(?:pick|choose)s? teams`,
       ),
       says(
         'whoever (?:you|they) (?:like|want)|sort (?:yourselves|themselves)|picking (?:players|teams)|(?:your|their) mates|left over joins',
@@ -320,7 +324,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       says('results by name|while (?:classmates|the class|others) (?:watch|count)'),
       says('(?:times|scores|results) (?:are |will be )?(?:recorded|written|put|listed) (?:up )?on the \\w*board'),
     ),
-    unless: says('times tables?|question marks|speech marks|\\w+ times'),
+    unless: says('boats?|designs?|times tables?|question marks|speech marks|\\w+ times'),
     phrases: ['Read out their scores', 'Display the marks', 'Show the leaderboard'],
     assumes: 'being compared in public spurs everyone on',
     leavesOut: 'pupils who are near the bottom each time, in front of everyone',
@@ -354,7 +358,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     risk: 'exposes',
     cue: anyOf(
       says(
-        'comes? (?:up )?to the (?:board|front) (?:and|to) (?:solve|write|show|work|answer|spell)|(?:stay|remain)s? standing until|spelling bee',
+        'comes? (?:up )?to the (?:board|front) (?:and|to) (?:solve|write|show|work|answer|spell)|(?:stay|remain)s? standing until|spelling bee|(?:answers?|says?) (?:\\w+ ){1,5}(?:at the door|to (?:get in|leave))',
       ),
       says('up to (?:do it (?:on|at) )?the board'),
     ),

@@ -88,7 +88,7 @@ export const CULTURE: readonly Assumption[] = [
     risk: 'labels',
     cue: anyOf(
       says(
-        `(?:your|their) (?:church|christian names?|christening)|when (?:${YOU}) go to church|(?:we all|everyone|everybody) (?:celebrates?|believes?|prays?|goes to church|go to church)|our (?:beliefs|religion|faith|god|bible|lord)|(?:we all|everyone|you all) knows? (?:the )?(?:\\w+ )?(?:easter|christmas|nativity|bible)|from (?:church|sunday school)`,
+        `(?:your|their) (?:church|christian names?|christening|(?:first |holy )?communion|confirmation)|when (?:${YOU}) go to church|(?:we all|everyone|everybody) (?:celebrates?|believes?|prays?|goes to church|go to church)|our (?:beliefs|religion|faith|god|bible|lord)|(?:we all|everyone|you all) knows? (?:the )?(?:\\w+ )?(?:easter|christmas|nativity|bible)|from (?:church|sunday school)`,
       ),
       says('as christians,? we'),
     ),
@@ -404,9 +404,7 @@ export const CULTURE: readonly Assumption[] = [
     udl: '1.3',
     risk: 'labels',
     inContent: true,
-    cue: says(
-      '(?:proper|real|serious) (?:music|art|literature|books|poetry)|not (?:real|proper) (?:music|art|reading|books)',
-    ),
+    cue: says('(?:proper|real) (?:music|art|literature|books|poetry)|not (?:real|proper) (?:music|art|reading|books)'),
     phrases: ['Next we will study proper music'],
     assumes: 'one tradition is the real thing and the others are lesser',
     leavesOut: 'pupils whose own tastes and traditions are being ranked below it',

@@ -70,7 +70,9 @@ export const FAMILY: readonly Assumption[] = [
       says(
         `baby (?:photo|pic)\\w*|(?:photo|picture)\\w* of (?:yourself|themselves|you|them) (?:as|when)|(?:timeline|story) of (?:${OWN}) (?:own )?li(?:fe|ves)|(?:personal|life) timeline|family (?:photo|picture)\\w*|(?:photo|picture)\\w* of (?:${OWN}) (?:whole )?family|the day (?:${YOU}) were born|birth (?:weight|story|certificate)|when (?:${YOU}) were (?:a )?bab(?:y|ies)`,
       ),
-      says('from (?:your|their) birth|first (?:word|steps)(?! of| in| to)|(?:your|their) childhood'),
+      says(
+        'from (?:your|their) birth|(?:your|their|my) first (?:words?|steps)(?! of| in| to)|(?:your|their) childhood',
+      ),
     ),
     phrases: ['Bring in a baby photo', 'Make a timeline of your life', 'Share a family photo'],
     assumes: 'every pupil has family pictures or stories that they can share',
@@ -85,7 +87,7 @@ export const FAMILY: readonly Assumption[] = [
     udl: '7.1',
     risk: 'exposes',
     cue: says(
-      `(?:how|why) (?:${YOU}) (?:got|were given) (?:${OWN}) names?|where (?:${OWN}) names? comes? from|who chose (?:${OWN}) name|story (?:of|behind) (?:${OWN}) name`,
+      `(?:how|why) (?:${YOU}) (?:got|were given) (?:${OWN}) names?|where (?:${OWN}) names? comes? from|(?:who|why \\w+) chose (?:${OWN}) name|story (?:of|behind) (?:${OWN}) name`,
     ),
     phrases: ['Find out how you got your name'],
     assumes: 'every pupil can ask who named them and why',
@@ -116,7 +118,7 @@ export const FAMILY: readonly Assumption[] = [
     udl: '1.3',
     risk: 'exposes',
     cue: says(
-      `(?:mum|mom|mummy|mommy|mother)s? ?(?:and|or|&|/|,) ?(?:dad|daddy|father)s?|(?:dad|father)s? (?:and|or|&) (?:mum|mom|mother)s?|(?:your|their|our|(?<=\\b(?:ask|tell|show|with|help) ))(?: ?)(?:${PARENT})(?: (?:and|or) (?:${PARENT}))?(?! tongue)|both (?:of )?(?:(?:${OWN}) )?parents`,
+      `(?:mum|mom|mam|mummy|mommy|mammy|mother)s? ?(?:and|or|&|/|,) ?(?:dad|daddy|father)s?|(?:dad|father)s? (?:and|or|&) (?:mum|mom|mother)s?|(?:your|their|our|(?<=\\b(?:ask|tell|show|with|help) ))(?: ?)(?:${PARENT})(?: (?:and|or) (?:${PARENT}))?(?! tongue)|both (?:of )?(?:(?:${OWN}) )?parents`,
     ),
     unless: says(`(?:${PARENT})['’]s (?:job|work)|carers?|guardians?|alleles?|genes?|chromosomes?|offspring`),
     phrases: ['Ask your mum and dad', 'A day out with their mom and dad', 'Tell your mother'],

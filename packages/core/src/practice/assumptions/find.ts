@@ -31,6 +31,10 @@ const DENIED =
 const OPTIONAL =
   /(?<!not )\boptional\b|\b(?:if (?:they|you) (?:wish|want|like|prefer|choose)|not (?:required|needed|expected|marked)|(?:nobody|no[- ]one) has to|(?:can|may) (?:choose|opt out|pass))\b/i;
 
+// The teacher is already removing the barrier that the sentence names.
+const SEEN_TO =
+  /\b(?:who (?:finds?|dislikes?|prefers?|would rather)|helps? (?:to warn|students|pupils|children)|ear defenders|so that no ?(?:one|body)|avoid \w+ing|support for)\b/i;
+
 /** A story or a piece of history may use the very words that we look for. */
 const isNarrative = (text: string) =>
   IN_THE_PAST.test(text) && !IN_CLASS.test(text) && !isImperative(expandShorthand(text).replace(/^[^:]{1,30}: /, ''));
@@ -49,7 +53,7 @@ function counts({ assumption, sentence, from }: Finding): boolean {
   if (assumption.unless?.test(sentence) || EXAMINED.test(sentence) || NOT_PROSE.test(sentence)) return false;
   if (DENIED.test(sentence.slice(Math.max(0, from - 50), from))) return false;
   if (!assumption.inContent && isNarrative(sentence)) return false;
-  return assumption.risk === 'labels' || !OPTIONAL.test(sentence);
+  return assumption.risk === 'labels' || !(OPTIONAL.test(sentence) || SEEN_TO.test(sentence));
 }
 
 function findingIn(sentence: string, index: number, assumption: Assumption): Finding[] {
@@ -59,7 +63,8 @@ function findingIn(sentence: string, index: number, assumption: Assumption): Fin
     : [];
 }
 
-function findAll(assumptions: readonly Assumption[], sentences: readonly string[]): Finding[] {
+/** Every place where one of these assumptions is made, unless the lesson has seen to it. */
+export function findAll(assumptions: readonly Assumption[], sentences: readonly string[]): Finding[] {
   const lesson = sentences.join('\n');
   return assumptions
     .filter(({ metBy }) => !metBy?.test(lesson))

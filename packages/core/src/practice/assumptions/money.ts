@@ -33,7 +33,7 @@ export const MONEY: readonly Assumption[] = [
     udl: '7.4',
     risk: 'exposes',
     cue: says(
-      `(?:presents?|gifts?|toys) (?:that )?(?:${YOU}) (?:got|received|want|would like|get)|what (?:did )?(?:${YOU}) (?:got|get|want) for (?:christmas|(?:${OWN}) birthday)|(?:${OWN}) (?:(?:best|favou?rite|new|christmas|birthday) )+(?:presents?|gifts?)|(?:christmas|wish) lists?|what (?:santa|father christmas) (?:brought|left)`,
+      `(?:presents?|gifts?|toys) (?:that )?(?:${YOU}) (?:got|received|want|would like|get)|(?:what|everything) (?:did )?(?:${YOU}) (?:got|get|want) (?:for|last|at) (?:christmas|(?:${OWN}) birthday)|(?:${OWN}) (?:(?:best|favou?rite|new|christmas|birthday) )+(?:presents?|gifts?)|(?:christmas|wish) lists?|what (?:santa|father christmas) (?:brought|left)`,
     ),
     phrases: ['Write about the presents you got', 'What did you get for Christmas?'],
     assumes: 'every pupil is given presents, and keeps the same celebrations',
@@ -59,7 +59,7 @@ export const MONEY: readonly Assumption[] = [
       says('no pay,? no|payable|parent ?pay'),
     ),
     unless: says(
-      'per group|how (?:much|many)|change|each pay|if (?:\\w+ ){1,2}(?:buy|pay)|calculate|total|work out|play money|\\d+ ?%|^(?:an?|one) \\w+ costs',
+      '(?:per |cost/)group|(?:fixed|variable) costs|sells?|profit|how (?:much|many)|change|each pay|if (?:\\w+ ){1,2}(?:buy|pay)|calculate|total|work out|play money|\\d+ ?%|^(?:an?|one) \\w+ costs',
     ),
     phrases: ['Bring £2 for the trip', 'Parents need to buy the book'],
     assumes: 'every family can find the money',
@@ -91,7 +91,7 @@ export const MONEY: readonly Assumption[] = [
     risk: 'excludes',
     cue: anyOf(
       says(
-        `comes? (?:to school |in )?(?:dressed|in costume)|(?:wear|bring|buy|make)s? (?:a |(?:${OWN}) )?(?:own |\\w+ )?costumes?|fancy dress|dress[- ]up day|best costume|(?:non|no)[- ]uniform|christmas jumper`,
+        `comes? (?:to school |in )?(?:dressed|in costume)|(?:wear|bring|buy|make)s? (?:a |(?:${OWN}) )?(?:own |\\w+ )?costumes?|costumes? from home|fancy dress|dress[- ]up day|best costume|(?:non|no)[- ]uniform|christmas jumper`,
       ),
       says('dress up as|come (?:in )?as (?:your|their|an?)|provide an? (?:outfit|costume)'),
       says('dress as an?'),

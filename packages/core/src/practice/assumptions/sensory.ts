@@ -12,11 +12,11 @@ export const SENSORY: readonly Assumption[] = [
     cue: anyOf(
       says('without moving'),
       says(
-        `(?:stand|stay|keep|sit|remain)(?:s|ing|ting)? (?:\\w+ )?(?:still|motionless)|sit(?:s|ting)? (?:up straight|up|nicely|smartly|beautifully|properly|cross-legged)|(?:good|best|smart) sitting|legs crossed|criss[- ]cross|quiet hands|(?:hands|arms) (?:in (?:(?:${OWN}) )?laps?|still|folded)|no (?:fidget\\w*|wriggl\\w+|doodling|rocking|moving)|(?:without|not) fidget\\w*|whole[- ]body listening|still bodies`,
+        `(?:stand|stay|keep|sit|remain)(?:s|ing|ting)? (?:\\w+ )?(?:still|motionless)|sit(?:s|ting)? (?:up straight|nicely|smartly|beautifully|properly|cross-legged)|(?:good|best|smart) sitting|legs crossed|criss[- ]cross|quiet hands|(?:hands|arms) (?:in (?:(?:${OWN}) )?laps?|still|folded)|no (?:fidget\\w*|wriggl\\w+|doodling|rocking|moving)|(?:without|not) fidget\\w*|whole[- ]body listening|still bodies`,
       ),
-      says('no fiddling|feet flat on the floor and hands|fidgets? (?:toys )?away'),
+      says('no fiddling|feet flat on the floor and hands|fidgets? (?:toys )?(?:away|go in)'),
     ),
-    unless: says(`positions?|e\\.g\\.|portrait|freeze|statue|${SAFETY_RULE}`),
+    unless: says(`positions?|e\\.g\\.|portrait|draws?|freeze|statue|${SAFETY_RULE}`),
     phrases: ['Stand completely still', 'Sit still and listen', 'No fidgeting'],
     assumes: 'a pupil who moves is not paying attention',
     leavesOut: 'pupils who need to move in order to listen, speak or concentrate',
@@ -42,9 +42,9 @@ export const SENSORY: readonly Assumption[] = [
     risk: 'hurts',
     cue: anyOf(
       says(
-        'lights (?:off|out)|(?:turn|switch)\\w* off the lights|in the dark|(?:stage|bright) lights|spotlights?|flick\\w* the lights',
+        'lights (?:off|out)|(?:turn|switch)\\w* off the lights|in the dark|(?:stage|bright) lights|(?:under|in) (?:the|a) spotlight|flick\\w* the lights',
       ),
-      says('black out|off (?:all )?the lights|darken\\w* (?:the )?(?:class)?room'),
+      says('black out the room|off (?:all )?the lights|darken\\w* (?:the )?(?:class)?room'),
     ),
     phrases: ['Turn the lights off', 'Perform under stage lights'],
     assumes: 'everyone is comfortable when the light changes',
@@ -59,7 +59,7 @@ export const SENSORY: readonly Assumption[] = [
     risk: 'hurts',
     cue: anyOf(
       says(
-        'start(?:ing|er.s) (?:pistol|gun)|air ?horn|party poppers?|whistles?|buzzers?|klaxon|(?:pop|burst)\\w* (?:the |a )?balloons?|rings? (?:the|a) bell|loud (?:bang|noise|timer|alarm|pop)s?|bang (?:the|a)|explosions?(?= demo)',
+        'start(?:ing|er.s) (?:pistol|gun)|air ?horn|party poppers?|(?<!(?:use|pull a) )whistles?|buzzers?|klaxon|(?:pop|burst)\\w* (?:the |a )?balloons?|rings? (?:the|a) bell|loud (?:bang|noise|timer|alarm|pop)s?|bang (?:the|a)|explosions?(?= demo)',
       ),
       says('sirens?'),
     ),
@@ -82,7 +82,7 @@ export const SENSORY: readonly Assumption[] = [
         'as loud(?:ly)? as|loudest|round of applause|(?:everyone|the class) (?:cheers?|claps)|loud music|music (?:on |up |playing )?(?:loud|blasting|full)\\w*|full volume|volume up|(?:get|be|gets) (?:\\w+ )?(?:noisy|loud)|blenders?|(?:all|everyone)(?: \\w+)? plays? (?:\\w+ ){0,3}(?:together|at once|at the same time)',
       ),
       does('shout|scream|yell|cheer'),
-      says('talks? at once|bangs? the drums|as much noise|blaring'),
+      says('(?<=\\()(?:very )?loud|nice and loud|talks? at once|bangs? the drums|as much noise|blaring'),
       says(
         '(?:belt )?sanders?|drills in use|power tools|machines (?:running|in use)|all (?:\\w+ ){1,2}play (?:\\w+ ){0,2}together',
       ),
@@ -163,9 +163,9 @@ export const SENSORY: readonly Assumption[] = [
     cue: anyOf(
       says('led by the hand|group lift'),
       says(
-        `(?:hold|holds|join|holding|link|links) (?:hands|arms)(?! (?:out|up|horizontally))|hands (?:on|around) (?:the|each other['’]s|(?:${OWN}) partner['’]s) (?:waist|shoulders|hips)|high[- ]fives?|shakes? hands|handshakes?|hugs?|human knot|trust falls?|piggy ?backs?|massage|(?:on|draw a?round) (?:each other|(?:${OWN}|a) partner)['’]s (?:backs?|bod(?:y|ies))|partner['’]s pulse`,
+        `(?:hold|holds|join|holding|link|links) (?:hands|arms)(?! (?:out|up|horizontally))|hands (?:on|around) (?:the|each other['’]s|(?:${OWN}) partner['’]s) (?:waist|shoulders|hips)|high[- ]fives?|shakes? hands|handshakes?|hugs?(?! (?:your|their|the) (?!partner))|human knot|trust falls?|piggy ?backs?|massage|(?:on|draw a?round) (?:each other|(?:${OWN}|a) partner)['’]s (?:backs?|bod(?:y|ies))|partner['’]s pulse`,
       ),
-      says('by the hand|each other up|huddle|tackl\\w+ each other|shoulder to shoulder'),
+      says('by the hand|each other up|tackl\\w+ each other|shoulder to shoulder'),
     ),
     phrases: ['Hold hands in a circle', 'Give a high five'],
     assumes: 'everyone is comfortable being touched',
@@ -223,7 +223,7 @@ export const SENSORY: readonly Assumption[] = [
     risk: 'hurts',
     cue: anyOf(
       says(
-        'parades?|crowd\\w* a?round|squeeze (?:in|together)|(?:whole school|all (?:\\w+ )?classes|whole year) (?:\\w+ ){0,2}in the (?:hall|gym)|in the (?:hall|gym) with the whole|pep rally',
+        'parades?|crowds? a?round|squeeze (?:in|together)|(?:whole school|all (?:\\w+ )?classes|whole year) (?:\\w+ ){0,2}in the (?:hall|gym)|in the (?:hall|gym) with the whole|pep rally',
       ),
       says('squeez\\w+ a?round|packed (?:room|hall)'),
     ),
@@ -240,10 +240,11 @@ export const SENSORY: readonly Assumption[] = [
     risk: 'hurts',
     cue: anyOf(
       says(
-        `surprise (?:\\w+ )?(?:test|quiz|starter|visitor|guest|activity)|pop quiz|without (?:any )?warning|(?:don['’]?t|do not) (?:tell|warn) (?:them|the (?:class|${KIDS}))|unannounced|plans may change|as a surprise`,
+        `surprise (?:\\w+ )?(?:test|quiz|starter|visitor|guest|activity)|pop quiz|without (?:any )?warning|(?:don['’]?t|do not) (?:warn (?:them|the (?:class|${KIDS}))|tell (?:them|the (?:class|${KIDS})) (?:in advance|beforehand|about|it|that|what))|unannounced|plans may change|as a surprise`,
       ),
-      says('spring (?:a|it)|keep it (?:a )?secret|fake (?:emergency|fire)|bursts? in|without telling'),
+      says('spring (?:a|it)|fake (?:emergency|fire)|bursts? in|without telling'),
     ),
+    unless: says('rulers?|reaction'),
     phrases: ['A surprise test', 'Do not warn the class'],
     assumes: 'everyone copes with not knowing what is coming',
     leavesOut: 'autistic and anxious pupils, who rely on notice to feel safe',
@@ -277,7 +278,7 @@ export const SENSORY: readonly Assumption[] = [
     cue: anyOf(
       /\b(?:[2-9]\d|twenty|thirty|forty)[- ]?min(?:ute)?s? (?:of )?(?:lecture|teacher talk|carpet|input|silent|in silence|without)/i,
       /\b(?:lectures?|on the carpet|in silence|silently|listen)\b[^.]{0,20}\b(?:[2-9]\d|twenty|thirty|forty) ?min/i,
-      says('(?:total|complete|absolute) silence|without stopping'),
+      says('(?:total|complete|absolute) silence|min\\w* without stopping'),
       says('no talking|minutes straight|long lecture'),
     ),
     unless: says(SAFETY_RULE),

@@ -12,7 +12,7 @@ export const WORDING: readonly Assumption[] = [
     cue: anyOf(
       says('(?:retest|re-?sit|catch[- ]up|redo) (?:at|during|in) (?:lunch|break|recess|play)\\w*'),
       says(
-        '(?:stays? in|stay behind|kept in|(?:finish|complete|redo|do)\\w* (?:it |this |them |work )?) ?(?:at|during|over|for|through) (?:break|lunch|recess|play)\\w*|(?:miss|lose|loses|misses|losing|no|owe) (?:\\w+ ){0,3}(?:break ?time|break(?!s)|playtime|recess|golden time)',
+        '(?:stays? in|stay behind|kept in|(?:finish|complete|redo|do)\\w* (?:it |this |them |work )?) ?(?:at|during|over|for|through) (?:break|lunch|recess|play)\\w*|(?:miss|lose|loses|misses|losing|no|owes?) (?:\\w+ ){0,3}(?:break ?time|break(?!s)|playtime|recess|golden time)',
       ),
       says('stays? behind until'),
     ),
@@ -30,7 +30,7 @@ export const WORDING: readonly Assumption[] = [
     cue: anyOf(
       says('writes? lines|gets? an? (?:C[1-4]|consequence|negative)'),
       says(
-        'detentions?|names? (?:go(?:es)? |will go |written )?on the board(?<!are on the board)|(?:move|moves|moved) (?:\\w+ ){0,2}(?:peg|clip|name)s? down|clip down|(?:on|onto|under|to) the (?:sad|red) (?:face|cloud|side|zone)|behaviou?r (?:chart|points?)|(?:gets?|given|receives?) an? (?:zero|demerit|warning|sanction|strike)|(?:lose|loses) (?:a |\\d+ )?(?:house |dojo |team |table )?points?|sent out|stand (?:at the back|in the corner)',
+        'detentions?|names? (?:go(?:es)? |will go |written )?on the board(?<!are on the board)|(?:move|moves|moved) (?:\\w+ ){0,2}(?:peg|clip|name)s? down|clips? down|(?:on|onto|under|to) the (?:sad|red) (?:face|cloud|side|zone)|behaviou?r (?:chart|points?)|(?:gets?|given|receives?) an? (?:zero|demerit|warning|sanction|strike)|(?:lose|loses) (?:a |\\d+ )?(?:house|dojo|team|table|behaviou?r) points?|sent out|stand (?:at the back|in the corner)',
       ),
       says('(?:down|up) the (?:\\w+ )?chart|(?:thinking|naughty) (?:chair|step|spot)'),
       says('only those (?:with good behaviou?r|who (?:behave|have been good))'),
@@ -71,7 +71,7 @@ export const WORDING: readonly Assumption[] = [
     cue: anyOf(
       before(
         `(?:SEND?|EAL|ELL|ESL|IEP|sped|autistic|dyslexic|disabled|special[- ]needs) (?:${KIDS})|(?:${KIDS}) with (?:SEND?|IEPs?|disabilities|autism)|wheelchair(?: users?)?|non[- ]?swimmers|(?:who|that) (?:can['’]t|cannot)`,
-        'colou?r(?:ing)?(?: in)?|sits? (?:out|on the (?:side|bench))|can watch|(?:just|only) (?:watch|listen|copy|draw|need|do|have)|keeps? (?:the )?score|be (?:the )?(?:scorer|referee|timekeeper)|go(?:es)? (?:out|to the library)|at the back|skip this|(?:is|are) excused',
+        'colou?r(?:ing)?(?![- ]cod)(?: in)?|sits? (?:out|on the (?:side|bench))|can watch|(?:just|only) (?:watch|listen|copy|draw|need|do|have)|keeps? (?:the )?score|be (?:the )?(?:scorer|referee|timekeeper)|go(?:es)? (?:out|to the library)|at the back|skip this|(?:is|are) excused',
       ),
       says(
         `(?:EAL|ELL|SEND?|autistic|dyslexic) (?:${KIDS}|boy|girl) (?:can |will )?(?:copy the|do an? \\w+ instead)|can['’]t join in so`,

@@ -7,6 +7,9 @@ import { SIGNS } from '.';
 import type { Sign } from './sign';
 
 const PLAIN_STEP = 'This names a definite thing to do, so pupils are not left to guess what is wanted.';
+const NUMBERED_STEPS =
+  'The work is set out as numbered steps like this one, so pupils can take one at a time and find their place again.';
+const LEAST_NUMBERED = 3;
 export const NO_SIGN =
   'The wording shows no supports yet, though a plan seldom records all that you do. An easy one to add is a finished example that stays in view.';
 
@@ -18,6 +21,7 @@ export async function signsIn(kit: Kit, moments: readonly Moment[], count: numbe
   const found: Draft[] = [];
   for (const sign of signs) {
     if (found.length === count) break;
+    if (found.some(({ text }) => text === sign.text)) continue;
     const hits = await findHits(kit, [sign], moments);
     const fresh = hits.find((hit) => standsAlone(hit) && !found.some(({ quote }) => quote === hit.quote));
     if (fresh) found.push({ text: sign.text, quote: fresh.quote });
@@ -27,8 +31,10 @@ export async function signsIn(kit: Kit, moments: readonly Moment[], count: numbe
 
 /** The least that can truly be said for a lesson that shows no sign. */
 export function plainestSign(moments: readonly Moment[]): Draft {
-  const step = moments.find(
+  const steps = moments.filter(
     ({ role, quote }) => role === 'pupil' && /^\p{Lu}[^:?]{20,}$/u.test(quote) && quote.length <= QUOTE_LIMIT,
   );
-  return step ? { text: PLAIN_STEP, quote: step.quote } : { text: NO_SIGN };
+  const numbered = steps.filter(({ listed, voice }) => listed === 'number' && voice === 'pupil');
+  if (numbered.length >= LEAST_NUMBERED) return { text: NUMBERED_STEPS, quote: numbered[0]!.quote };
+  return steps[0] ? { text: PLAIN_STEP, quote: steps[0].quote } : { text: NO_SIGN };
 }

@@ -8,7 +8,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '7.1',
     adult: true,
     cue: says(
-      `(?:${PUPILS}|you) (?:can|may|could) (?:choose|decide|pick)|(?:choose|pick|decide on) (?:their|your) own(?! (?:partners?|groups?|teams?))|of (?:their|your) (?:choice|choosing)|(?:a|the) choice of|free choice|choice board|you are free to|or (?:create|make up) (?:their|your) own|(?:pupils|students|children|chn|they|groups|pairs) (?:choose|pick|select) (?:\\S+ ){1,6}or|(?:let|allow) (?:${PUPILS}) (?:to )?(?:choose|pick|decide)|(?:pupils|students|children|chn|they) (?:choose|pick) (?:an?|one|which|how|from)(?! partner)`,
+      `(?:${PUPILS}|you) (?:can|may|could) (?:choose|decide|pick)|(?:choose|pick|decide on) (?:their|your) own(?! (?:partners?|groups?|teams?))|of (?:their|your) (?:choice|choosing)|(?:a|the) choice of|free choice|choice board|you are free to|or (?:create|make up) (?:their|your) own|(?:pupils|students|children|chn|they|groups|pairs) (?:choose|pick|select) (?:\\S+ ){1,6}or|(?:let|allow) (?:${PUPILS}) (?:to )?(?:choose|pick|decide)|(?:pupils|students|children|chn|they) (?:choose|pick) (?:an?|one|which|how|from)(?! partner| side| card)`,
     ),
     unless: says('^you (?:can|may|could)|(?:teams|groups|partners?) of their'),
     phrases: ['Pupils can choose how to do it', 'Choose your own topic', 'A task of their choice', 'Students pick one'],
@@ -104,7 +104,9 @@ export const SUPPORTS: readonly Sign[] = [
     id: 'thinking-time',
     udl: '7.4',
     adult: true,
-    cue: says('(?:think(?:ing)?|wait|quiet (?:think|work)) time|time to think|think[-, /]{1,2}pair[-, /]{1,2}share'),
+    cue: says(
+      '(?:think(?:ing)?|wait|quiet (?:think|work)) time|time to think|(?:quiet|silent) minute|think[-, /]{1,2}pair[-, /]{1,2}share',
+    ),
     phrases: ['Give quiet thinking time', 'Allow wait time', 'Think, pair, share'],
     text: 'Time to think comes before talking, which lets in pupils who need longer to find their words.',
   },
@@ -151,7 +153,7 @@ export const SUPPORTS: readonly Sign[] = [
     cue: anyOf(
       /^(?:\w+: |then |now |first,? )?(?:the )?(?:teacher |T |CT |I )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|understanding|an understanding|knowledge|their|your)\b)/i,
       says(
-        '(?:and|then) (?:model|demonstrate) (?:the|how|an?|one|two)|(?:model|demonstrate|show(?: \\w+){0,2}) how to|worked examples?|I do,? we do|teacher demo|shared writ(?:e|ing)|walk (?:\\w+ ){0,2}through (?:a|an)|watch me|WAGOLL|(?:give|show) (?:\\w+ ){0,3}examples?|copy my|model text',
+        '(?:and|then) (?:model|demonstrate) (?:the|how|an?|one|two)|(?:model|demonstrate|show(?: \\w+){0,2}) how to|worked examples?|I do,? we do|teacher demo|shared writ(?:e|ing)|walk (?:\\w+ ){0,2}through an? (?:\\w+ )?(?:example|sample|problem)|watch me|WAGOLL|(?:give|show) (?:\\w+ ){0,3}examples?|copy my|model text',
       ),
     ),
     unless: says('(?:students|pupils|learners|they|groups) (?:\\w+ ){0,2}(?:demonstrate|model|give|show)'),
@@ -161,6 +163,7 @@ export const SUPPORTS: readonly Sign[] = [
       'Walk through an example',
       'Show them an example',
       'Shared writing',
+      'Read the WAGOLL',
       'I do, we do, you do',
     ],
     text: 'Pupils are shown an example, so they do not have to work out what is wanted from words alone.',
@@ -202,11 +205,11 @@ export const SUPPORTS: readonly Sign[] = [
         '(?:use|uses|using|with|on) (?:\\w+ ){0,2}(?:glockenspiels|instruments|counters|cubes|dienes|numicon|manipulatives|tiles|base[- ]ten|fraction strips|(?:plastic|play|real) (?:coins|money))|card sort',
       ),
       does(
-        'sort|match|build|handle|measure|mix|construct|pour|weigh|roll|scatter|cut|tear|test',
+        'sort|build|handle|measure|mix|construct|pour|weigh|roll|scatter|cut|tear|test',
         'cards?|dice|die|pictures|objects|models?|materials|water|circuits?|soil|leaves|shapes|magnets|bridges?|towers?',
       ),
     ),
-    unless: says('equations?|extrapolate'),
+    unless: says('equations?|extrapolate|prepare|assembled'),
     phrases: [
       'Use counters and cubes',
       'Sort the cards',
@@ -250,7 +253,7 @@ export const SUPPORTS: readonly Sign[] = [
         'already know|KWL|(?:review|remind|go(?:ing)? over|retrieval \\w+) (?:\\w+ ){0,4}(?:last (?:lesson|week)|yesterday|previous lesson)',
       ),
     ),
-    unless: says('revisits? (?:their|your)|should'),
+    unless: says('revisits? (?:their|your)|should|^you'),
     phrases: ['Recap last lesson', 'Ask what they already know', "Go over yesterday's work"],
     text: 'The lesson links back to what pupils have met before, which gives everyone a familiar place to start.',
   },

@@ -145,6 +145,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
     minor: ['sensory', 'social', 'communication', 'attention and movement'],
     situations: ['table', 'graph'],
     cue: does('tally|plot|record', 'times?|totals?|scores?|numbers?|results?|how many|each'),
+    unless: says('sentence|voice|audio'),
     phrases: ['Tally each time it happens', 'Record the scores', 'Plot the results'],
     moves: {
       sensory:

@@ -69,7 +69,7 @@ export const EVERYDAY: readonly Situation[] = [
       test: (text) =>
         BOOK_BY_TITLE.test(text) ||
         says(
-          'read (?:\\w+ ){0,2}(?:own|best|back|theirs|yours)|read (?:\\w+ ){0,3}to (?:\\w+ ){0,2}partner|as you read|and (?:have|ask) (?:students|pupils|them)|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:new )?(?:level|scale|thermometer|clock|time|temperature|music|rhythm)|reads off',
+          'read (?:\\w+ ){0,2}(?:own|best|back|theirs|yours|out)|read (?:\\w+ ){0,3}to (?:\\w+ ){0,2}partner|as you read|and (?:have|ask) (?:students|pupils|them)|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:new )?(?:level|scale|thermometer|clock|time|temperature|music|rhythm)|reads off',
         ).test(text),
     },
     phrases: ['Students read each scenario', 'Read the card', 'Groups read the information'],
@@ -276,7 +276,7 @@ export const EVERYDAY: readonly Situation[] = [
     adult: true,
     cue: anyOf(
       /^(?:then |now |first,? )?(?:show|display|project|present) (?:the|a|an|this|each|one|some|students|pupils|them|chn)\b/i,
-      says('on the (?:slides?|IWB|screen|projector)|under the (?:visuali[sz]er|document camera)'),
+      says('on the (?:slides|IWB|screen|projector)|under the (?:visuali[sz]er|document camera)'),
     ),
     unless: says(
       'works on|their work|leave|add|type|comment|click|drag|your|their|how to|video|clip|episode|film|to the (?:rest|class)|show (?:the )?work',
@@ -317,7 +317,7 @@ export const EVERYDAY: readonly Situation[] = [
       ),
       does('practi[sc]e'),
     ),
-    unless: says('with the class|together|at home'),
+    unless: says('with the class|together|at home|due|logs?'),
     phrases: [
       'Let them work through the assignment',
       'Complete the task',

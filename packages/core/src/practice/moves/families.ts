@@ -6,9 +6,9 @@ import { SUBJECT_FAMILIES } from './subject-families';
 const THINKING: Family = {
   id: 'thinking',
   minor: ['literacy', 'anxiety', 'sensory', 'executive function', 'social', 'attention and movement'],
-  situations: ['open-question', 'asking', 'any-question', 'explain-why', 'explain-reasoning', 'answer-questions'],
+  situations: ['open-question', 'asking', 'any-question', 'explain-why', 'explain-reasoning'],
   questions: true,
-  cue: /^(?:what|why|how|which)\b[^?]{10,120}\?|^(?:identify|suggest|formulate|name) \w+ \w/i,
+  cue: /^(?:what|why|how|which)\b[^?]{10,120}\?|^(?:identify|suggest|formulate|name(?! on)) \w+ \w/i,
   phrases: ['Why did it happen?', 'What is the reason?', 'Identify two examples', 'Suggest a way to do it'],
   moves: {
     sensory:

@@ -157,7 +157,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   {
     id: 'text',
     minor: ['social', 'sensory'],
-    situations: ['reading', 'annotate', 'find-in-text'],
+    situations: ['reading', 'annotate', 'find-in-text', 'sources'],
     cue: does('star|mark|pick out|box', 'main ideas?|paragraphs?|key points?'),
     phrases: ['Mark the main idea of each paragraph', 'Pick out the key points', 'Star the important paragraph'],
     moves: {
@@ -180,7 +180,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   {
     id: 'on-paper',
     minor: ['sensory', 'social', 'attention and movement'],
-    situations: ['long-writing', 'short-writing', 'any-writing', 'gap-fill', 'exit-ticket'],
+    situations: ['long-writing', 'short-writing', 'any-writing'],
     cue: anyOf(
       does('complete|finish|fill in', 'evaluation|reflection|log(?:book)?|journal|sentence'),
       says('(?<!first |second |last |the |each |this )paragraph (?:on|about)'),
@@ -209,10 +209,35 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
     },
   },
   {
+    id: 'exercises',
+    minor: ['sensory', 'social'],
+    situations: ['worksheet', 'gap-fill', 'matching', 'translate', 'answer-questions', 'map-work'],
+    cue: says(
+      'ex(?:ercise)? ?\\d+[a-z]?|(?:Qs?|questions) ?\\d+ ?[-–] ?\\d+|(?:on|do|then|there is) (?:the )?(?:work)?sheet',
+    ),
+    phrases: ['Exercise 3, questions 1-6', 'Do the sheet', 'Record on the sheet'],
+    moves: {
+      sensory:
+        'Offer this on a plain, well-spaced page, with a card to cover the parts not in use. Keep a seat away from the walkway for anyone who wants it.',
+      'executive function':
+        'Do the first one together, and mark which of the rest matter most. Pupils tick each off and can see the end coming.',
+      communication:
+        'Give everyone a card to turn over for “I am stuck” during this. When you come, ask them to point to the place, so they need not put the problem into words.',
+      social:
+        'Say whether pupils may compare answers during this, and name who each can turn to. Offer the words: “Can you show me how you started?”',
+      'attention and movement':
+        'Have pupils do the first few, then walk over to check them against answers across the room. Let anyone who is deep in it carry on.',
+      literacy:
+        'Read the wording of this task aloud before pupils start, and have them circle the word that says what to do. Keep a copy in larger type for anyone.',
+      anxiety:
+        'Start this with one that everyone can do, and say how many are enough. Let pupils check an early answer privately, and skip any that stalls them.',
+    },
+  },
+  {
     id: 'with-others',
-    minor: ['literacy', 'attention and movement'],
+    minor: ['literacy', 'executive function', 'attention and movement'],
     companyOnly: true,
-    situations: ['group-work', 'pair-work', 'any-group', 'any-partner'],
+    situations: ['group-work', 'pair-work', 'any-group', 'any-partner', 'jigsaw', 'settling-on-one'],
     cue: /^(?:each |the )?(?:trios?|buddies|pairs|tables) \w+ \w/i,
     phrases: ['Each trio decides together', 'Pairs check the work', 'Buddies help each other'],
     moves: {

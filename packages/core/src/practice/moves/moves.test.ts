@@ -1,15 +1,19 @@
 import { expect, test } from 'vitest';
 import { isAffirming } from '../../safety/affirming';
 import { fill } from '../../text/template';
+import { ASSUMPTIONS } from '../assumptions';
 import { SITUATIONS } from '.';
 import { ANY_STEP_MOVES, STEP_LIMIT } from './any-step';
+import { BARRIERS } from './barriers';
 import { MOVES_BY_SUBJECT } from './by-subject';
 import { FAMILIES } from './families';
 import { NOTE_NAMES } from './note-names';
 import { MOVE_LIMIT } from './situation';
 import { MOVES_BY_CHARACTER, WHOLE_LESSON_MOVES } from './whole-lesson';
 
-const texts = SITUATIONS.flatMap(({ moves }) => moves.map(([, , text]) => text));
+const texts = [...new Set([...SITUATIONS, ...BARRIERS.values()])].flatMap(({ moves }) =>
+  moves.map(([, , text]) => text),
+);
 
 test('the library holds at least 150 different moves', () => {
   expect(new Set(texts).size).toBe(texts.length);
@@ -30,7 +34,8 @@ test('every move is affirming and fits its space', () => {
 
 test('a situation that uses {thing} can find it, and each has three phrases', () => {
   const faulty = SITUATIONS.filter(
-    ({ moves, thing, phrases }) => phrases.length < 3 || (!thing && moves.some(([, , text]) => text.includes('{'))),
+    ({ moves, thing, phrases }) =>
+      phrases.length < 3 || (!thing && moves.some(([, , text]) => text.includes('{thing}'))),
   );
   expect(faulty.map(({ id }) => id)).toEqual([]);
 });
@@ -42,4 +47,9 @@ test('families, notes and whole-lesson moves name only situations that exist', (
       .flatMap(({ situations }) => situations)
       .filter((id) => !ids.includes(id)),
   ).toEqual([]);
+});
+
+test('every barrier is found by an assumption that exists, and has moves', () => {
+  const ids = ASSUMPTIONS.map(({ id }) => id);
+  expect([...BARRIERS].filter(([id, barrier]) => !ids.includes(id) || !barrier?.moves.length)).toEqual([]);
 });

@@ -10,7 +10,7 @@ export const NUMBER: readonly Situation[] = [
     cue: anyOf(
       does(
         'solve|calculate|work out|simplify|factori[sz]e|convert|evaluate|multiply|divide|subtract|add|find|work through|complete|practi[sc]e|try',
-        'problems?|equations?|calculations?|sums|expressions?|fractions?|decimals?|percentages?|area|perimeter|mean|total|value|missing (?:numbers?|angles?)|angles?|volume|gradient|slope|probability|exercises \\d+',
+        'problems?|equations?|calculations?|sums|expressions?|fractions?|decimals?|percentages?|area|perimeter|mean|total|value|prices|amounts|missing (?:numbers?|angles?)|volume|gradient|slope|probability|exercises \\d+',
       ),
       does('calculate'),
       /\bsolves? [\d(]{0,4}[a-z]? ?[-+×÷=]/i,
@@ -126,7 +126,7 @@ export const NUMBER: readonly Situation[] = [
         'draw|plot|sketch|make|create|construct|complete',
         'graphs?|bar chart|pie chart|pictogram|histogram|coordinates|scatter ?plot|points on|dot plot',
       ),
-      does('graph'),
+      does('graph(?! paper)'),
     ),
     phrases: ['Draw a bar chart', 'Plot the points on a graph', 'Graph the function'],
     moves: [
@@ -153,7 +153,7 @@ export const NUMBER: readonly Situation[] = [
         '(?:use|uses|using) (?:a |the |their |your )?(?:rulers?|protractors?|thermometers?|scales|measuring \\w+|stopwatch|newton ?meters?)',
       ),
     ),
-    unless: says('fingers|eyes|will weigh'),
+    unless: says('fingers|eyes|(?:will|they) weigh the same|will weigh|make sure'),
     phrases: ['Measure the length with a ruler', 'Weigh each object', 'Measure the temperature'],
     lookalikes: ['Write down measures to protect the town', 'Four beats in a measure'],
     moves: [
@@ -199,6 +199,7 @@ export const NUMBER: readonly Situation[] = [
     cue: says(
       'mental (?:maths?|arithmetic|strateg\\w+)|in (?:your|their) heads?|mentally|times[- ]tables?|number talk|number bonds|math facts',
     ),
+    unless: says('read\\w*|follow'),
     phrases: ['Work it out in your head', 'Mental maths practice', 'Practise times tables', 'Number talk'],
     moves: [
       [

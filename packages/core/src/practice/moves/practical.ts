@@ -57,7 +57,7 @@ export const PRACTICAL: readonly Situation[] = [
       does('paint|print', '\\w+'),
       says('(?:use|uses|using|with|mix|mixes) (?:\\w+ ){0,2}(?:paints?|watercolou?rs?)'),
     ),
-    unless: says('plain water|paints? a picture (?:of|in|with)|with words|prints? (?:out|off|the|a|one|copies)'),
+    unless: says('plain water|paints? a picture (?:of|in|with)|with words|prints? (?:on|out|off|the|a|one|copies)'),
     phrases: ['Paint the picture', 'Mix the paints', 'Paint it with watercolours'],
     moves: [
       [
@@ -79,7 +79,7 @@ export const PRACTICAL: readonly Situation[] = [
     part: 'drawing',
     cue: anyOf(does('draw|sketch|illustrate'), does('make', 'drawing|sketch')),
     unless: says(
-      'tables?|columns|grid|draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|a line|lines|inferences?|comparisons?|connections?|graphs?|chart|together|parallels)|on the board|from the (?:bag|hat)|you can draw|illustrates|grid|arrows|number line|chalk',
+      'sticks|rectangles?|tri(?:angles?)?|box plots?|arrays?|graphs?|angles?|tables?|columns|grid|draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|(?:a|the) line|lines|up|inferences?|comparisons?|connections?|graphs?|chart|together|parallels)|on the board|from the (?:bag|hat)|you can draw|illustrates|grid|arrows|number line|chalk',
     ),
     phrases: ['Draw a picture of it', 'Sketch what you see', 'Draw and label a diagram', 'Illustrate your work'],
     lookalikes: ['Draw a conclusion', 'Draw a card from the pile', 'This illustrates the point'],
@@ -214,7 +214,7 @@ export const PRACTICAL: readonly Situation[] = [
     kind: 'touch-mess',
     weight: 3,
     adult: true,
-    cue: says('goggles|safety glasses|lab coats?|aprons?|bunsen(?: burners?)?'),
+    cue: says('goggles|safety glasses|eye protection|lab coats?|aprons?|bunsen(?: burners?)?'),
     unless: says('swim\\w*|pool|towel|mystery'),
     phrases: ['Wear safety goggles', 'Put on aprons', 'Light the Bunsen burner'],
     moves: [
@@ -253,9 +253,10 @@ export const PRACTICAL: readonly Situation[] = [
     part: 'sorting',
     cue: anyOf(
       does(
-        'sort|match|classify|categori[sz]e|order|rank|sequence|group|arrange',
+        'sort|classify|categori[sz]e|order|rank|sequence|group(?!s)|arrange',
         'cards?|words|pics|pictures|objects|shapes|statements|items|events|animals|materials|numbers|fractions|sentences|rocks|definitions|foods?',
       ),
+      does('match', 'cards'),
       says('card sort|diamond (?:nine|9)'),
     ),
     unless: says('stand|against|in order to'),
@@ -358,6 +359,65 @@ export const PRACTICAL: readonly Situation[] = [
         'literacy',
         '5.2',
         'Give the commands as cards or blocks to arrange, each with a symbol. Pupils can then work on the logic without spelling or handwriting in the way.',
+      ],
+    ],
+  },
+  {
+    id: 'matching',
+    kind: 'several-steps',
+    weight: 1,
+    part: 'matching',
+    cue: does('match', 'pics?|pictures?|words?|definitions?|meanings?|columns?|names?'),
+    unless: says('cards'),
+    phrases: ['Match the words to the pictures', 'Match each term to its definition', 'Match the columns'],
+    moves: [
+      [
+        'literacy',
+        '2.2',
+        'Read each word aloud, pointing to it, before the matching starts. Accept a line or a number as the answer, with nothing to copy out.',
+      ],
+      [
+        'executive function',
+        '6.4',
+        'Match the first one together, and have pupils cross off each option as they use it. Say that they can skip one and come back.',
+      ],
+    ],
+  },
+  {
+    id: 'microscope',
+    kind: 'several-steps',
+    weight: 2,
+    part: 'microscope work',
+    cue: anyOf(
+      says('(?:under|through|using|use|focus) (?:the |a |their |your )?microscopes?'),
+      does('focus', 'power|objective|lens'),
+    ),
+    phrases: ['Look at it under the microscope', 'Focus on low power', 'Use the microscopes'],
+    moves: [
+      [
+        'executive function',
+        '6.3',
+        'Put a numbered photo card for focusing beside each microscope, with a picture of what pupils should see. They can then tell for themselves when they have got there.',
+      ],
+      [
+        'sensory',
+        '1.1',
+        'Start with the lamp turned low, and offer a photo or screen view of the slide. A bright eyepiece is painful for some eyes.',
+      ],
+    ],
+  },
+  {
+    id: 'being-recorded',
+    kind: 'performing',
+    weight: 3,
+    adult: true,
+    cue: does('record|film|video', 'performances?|each other|themselves|dances?|scenes?|speeches'),
+    phrases: ['Record the final performance', 'Film each other', 'Video the dances'],
+    moves: [
+      [
+        'anxiety',
+        '7.4',
+        'Say at the start that this will be recorded, who will see or hear it and when it will be deleted. Let anyone take part out of shot.',
       ],
     ],
   },

@@ -11,6 +11,7 @@ export const READING: readonly Situation[] = [
     cue: says(
       `(?:${PUPILS}|volunteers?) (?:\\w+ ){0,3}reads? (?:\\w+ ){0,4}(?:aloud|out loud|out(?= ))|popcorn reading|round[- ]robin reading|take turns (?:to read|reading)|read (?:a)?round the (?:class|room)|be read (?:out|aloud)|read (?:your|their) \\w+ (?:aloud|out|to)`,
     ),
+    unless: says('volunteers?|partner|buddy|in pairs'),
     phrases: [
       'Pupils take turns reading aloud',
       'Students read their work out loud',
@@ -27,6 +28,11 @@ export const READING: readonly Situation[] = [
         '2.2',
         'Give time to rehearse the lines with a partner before anyone reads aloud. Supply a hard word straight away, without making the pupil sound it out in public.',
       ],
+      [
+        'communication',
+        '5.4',
+        'Let pupils read their part with a partner, or follow along and point while someone else voices it. Wait without finishing anyone’s words.',
+      ],
     ],
   },
   {
@@ -42,7 +48,7 @@ export const READING: readonly Situation[] = [
       says('shared reading|story ?time|^(?:then )?tell the story'),
       /^(?:the )?(?:teacher|T) reads\b/i,
     ),
-    unless: says(`each (?:group|pair)|to read aloud|(?:${PUPILS}) (?:\\w+ ){0,2}read|your|their`),
+    unless: says(`each (?:group|pair)|to read aloud|(?:${PUPILS}) (?:\\w+ ){0,2}read|your|their|partner|volunteer`),
     phrases: [
       'Read the story aloud to the class',
       'Listen to the poem',
@@ -87,6 +93,11 @@ export const READING: readonly Situation[] = [
     moves: [
       [
         'literacy',
+        '2.1',
+        'Before this reading, show and say {words}, each with a plain meaning. Offer the text read aloud or in larger, well-spaced type to anyone.',
+      ],
+      [
+        'literacy',
         '2.2',
         'Offer the {thing} read aloud, by a partner or as audio, and explain the three hardest words first. Pupils then get to the same ideas without decoding in the way.',
       ],
@@ -119,7 +130,7 @@ export const READING: readonly Situation[] = [
     part: 'annotation',
     cue: does(
       'underline|highlight|annotate|circle',
-      'words?|phrases?|text|evidence|sentences?|verbs|nouns|adjectives|examples|features|quot\\w+|poem|key \\w+|extract',
+      'words?|phrases?|text|evidence|sentences?|verbs|nouns|adjectives|examples?|features|quot\\w+|poem|key \\w+|extract',
     ),
     unless: says('sketch|features(?! of)|on the board|^highlight (?:that|the (?:fact|importance))'),
     phrases: ['Underline the key words in the text', 'Highlight the evidence', 'Annotate the poem'],
@@ -142,7 +153,7 @@ export const READING: readonly Situation[] = [
     weight: 2,
     part: 'written questions',
     cue: anyOf(
-      does('answer|complete|do|attempt', '(?<!oral |verbal )questions|questionnaire'),
+      does('answer|complete|do|attempt', '(?<!oral |verbal )questions|qs|questionnaire'),
       says('comprehension questions'),
     ),
     phrases: ['Answer the questions', 'Complete the questionnaire', 'Answer the comprehension questions'],
@@ -173,12 +184,17 @@ export const READING: readonly Situation[] = [
     cue: anyOf(
       does(
         'introduce|teach|pre-teach|discuss|explain|review|define|go over|display|learn',
-        'vocab(?:ulary)?|terms?|terminology|key ?words|(?:new|difficult|tricky) words|definitions?|notation',
+        'vocab(?:ulary)?|terms?|terminology|key ?words|(?:new|difficult|tricky|(?<=(?:introduce|teach) )the) words|definitions?|notation',
       ),
       says('key (?:words|vocab(?:ulary)?|terms):|the word [“"\']\\w+|define [“"\']\\w+'),
     ),
     phrases: ['Introduce the key vocabulary', 'Discuss the difficult words', 'Define the new term', 'Key words'],
     moves: [
+      [
+        'literacy',
+        '2.1',
+        'Put {words} on a desk card, each with a picture and a meaning in everyday words. Say each in parts, so nobody has to decode or spell it unaided.',
+      ],
       [
         'literacy',
         '2.1',
@@ -203,6 +219,7 @@ export const READING: readonly Situation[] = [
       ),
       does('blend|segment|spell', 'words?|sounds'),
     ),
+    unless: says('pronunciation'),
     phrases: [
       'Blend the sounds to read the words',
       'Practise the spelling words',
@@ -236,7 +253,7 @@ export const READING: readonly Situation[] = [
     cue: anyOf(
       does('fill in|enter|complete', 'blanks|gaps|missing \\w+|sentences|names'),
       says('cloze|gap[- ]fill'),
-      does('label', 'diagram|pictures?|map|parts|drawing'),
+      does('label', 'diagram|pictures?|pics?|map|parts?|drawing|copy'),
     ),
     unless: says('missing numbers?|variables|axes'),
     phrases: ['Fill in the missing words', 'Label the diagram', 'Complete the sentences'],
@@ -346,6 +363,72 @@ export const READING: readonly Situation[] = [
         'sensory',
         '7.4',
         'Clear everything else from that space first, and check for glare from the back seats. One thing on a plain background is much easier to take in.',
+      ],
+    ],
+  },
+  {
+    id: 'listening-exercise',
+    kind: 'waiting-listening',
+    weight: 3,
+    part: 'listening',
+    cue: says(
+      'listening (?:ex\\w*|task|activity|comprehension|practice)|dictation|listen (?:x ?2|twice|and (?:note|tick|fill|write))',
+    ),
+    phrases: ['Listening exercise 2', 'Listen twice and fill in the grid', 'Dictation of two sentences'],
+    moves: [
+      [
+        'executive function',
+        '6.3',
+        'Give a ready-made place for each answer, and pause after each item for pupils to fill it in. Listening and writing at once overloads working memory.',
+      ],
+      [
+        'literacy',
+        '4.2',
+        'Offer a printed answer sheet with the likely words on it, and read them aloud first. Copying and spelling then do not hide what a pupil heard.',
+      ],
+      [
+        'sensory',
+        '7.4',
+        'Close the door for this listening, and let pupils choose a seat near the sound. Some cannot pick speech out of background noise.',
+      ],
+      [
+        'anxiety',
+        '7.4',
+        'Say before the first item that everyone will miss some, and that there will be one more hearing for anyone who wants it. One gap then does not cause a panic.',
+      ],
+    ],
+  },
+  {
+    id: 'map-work',
+    kind: 'several-steps',
+    weight: 2,
+    part: 'map work',
+    cue: does(
+      'shade|colou?r|mark|plot|locate|find|trace|use|highlight',
+      'maps?|atlas(?:es)?|grid ref\\w*|fig(?:ure)? ref\\w*',
+    ),
+    unless: says('(?:mind|story|concept) maps?'),
+    phrases: [
+      'Shade the countries on the map',
+      'Find the places in an atlas',
+      'Plot the route on a map',
+      'Find the grid references',
+    ],
+    moves: [
+      [
+        'executive function',
+        '6.3',
+        'Do the first place together on a large copy of the map, then give the rest as a list to tick. Pupils can find one at a time without losing their place.',
+      ],
+      [
+        'sensory',
+        '1.1',
+        'Offer an enlarged, uncluttered map and a card window for looking at one part. Let pupils use patterns or letters as well as colours.',
+      ],
+      [
+        'literacy',
+        '2.2',
+        'Say each name aloud while you point to it on the map, and give the names as a printed list. Unfamiliar place names are very hard to decode.',
       ],
     ],
   },

@@ -12,6 +12,7 @@ export const ROUTINES: readonly Situation[] = [
     cue: says(
       'do now|bell ?(?:ringer|work)|entry (?:task|ticket)|starter(?=:| task| activity| -)|(?<!listen.{0,40})(?:as|when) (?:\\w+ ){1,2}(?:enter|arrive|come in)|on entry',
     ),
+    unless: says('play\\w*|music|recording|clip|siren'),
     heading: says('do now|bell ?(?:ringer|work)|entry task'),
     phrases: ['Do Now', 'Starter task as pupils come in', 'Bell ringer', 'Entry task'],
     moves: [
@@ -45,6 +46,7 @@ export const ROUTINES: readonly Situation[] = [
         'retrieval (?:practice|quiz|grid|questions)|what (?:\\w+ ){1,2}(?:already know|remember)|(?:review|remind|go(?:ing)? over) (?:\\w+ ){0,4}(?:last lesson|yesterday|previous lesson|the homework)',
       ),
     ),
+    unless: says('game|simon says|actions'),
     phrases: [
       'Recap last lesson',
       'Ask what they remember from yesterday',
@@ -84,6 +86,11 @@ export const ROUTINES: readonly Situation[] = [
         'communication',
         '5.4',
         'Give the prompts in writing too, and let pupils answer on paper at their own pace. Quick-fire rounds measure how fast words come, not what is understood.',
+      ],
+      [
+        'executive function',
+        '5.3',
+        'Show only a few items at a time, and allow jottings or a reference card. Racing a clock uses up the working memory that pupils need for the answers.',
       ],
     ],
   },
@@ -125,6 +132,7 @@ export const ROUTINES: readonly Situation[] = [
       ),
       does('take|complete|sit|do|give', 'quiz'),
     ),
+    unless: says('trade'),
     phrases: ['A short quiz on the topic', 'Spelling test', 'Students take a quiz'],
     lookalikes: ['Carry out a fair test', 'Test the circuit'],
     moves: [
@@ -176,7 +184,7 @@ export const ROUTINES: readonly Situation[] = [
     part: 'reflection',
     cue: anyOf(
       says(
-        'self[- ](?:assess|evaluat|reflect|mark)\\w*|(?:check|mark) (?:their |your )?own (?:work|answers)|traffic[- ]light\\w*|fist to five|thumbs up',
+        'self[- ](?:assess|evaluat|reflect)\\w*|check (?:their |your )?own (?:work|answers)|traffic[- ]light\\w*|fist to five|thumbs up',
       ),
       does('reflect on'),
       does(
@@ -184,7 +192,7 @@ export const ROUTINES: readonly Situation[] = [
         '(?:your|their) (?:own )?(?:work|learning|understanding|confidence|performance)',
       ),
     ),
-    unless: says('mirror|light (?:ray|beam)|road'),
+    unless: says('mark|mirror|light (?:ray|beam)|road'),
     phrases: [
       'Reflect on what you learned',
       'Self-assess against the success criteria',
@@ -214,7 +222,7 @@ export const ROUTINES: readonly Situation[] = [
     cue: anyOf(
       does('tidy|pack|clean|clear', 'up|away'),
       does('put', '(?:equipment|materials|resources|things|everything) away'),
-      says('tidy[- ]up|clean[- ]up'),
+      says('tidy[- ]up|clean[- ]up|(?:tidy|pack|clear|clean)ing (?:up|away)|wash up'),
     ),
     phrases: ['Tidy up the equipment', 'Pack away', 'Clean up the tables', 'Put the things away'],
     moves: [
@@ -242,7 +250,9 @@ export const ROUTINES: readonly Situation[] = [
     adult: true,
     part: 'moving round',
     cue: anyOf(
-      says('gallery walk|carousel|scavenger hunt|(?:at|to|between|through|around|each|visit) (?:\\w+ ){0,2}stations?'),
+      says(
+        'gallery walk|carousel|scavenger hunt|(?:at|to|between|through|around|each|visit) (?:\\w+ ){0,2}stations?(?<!at the station)',
+      ),
       does('rotate', 'a?round the (?:room|classroom|tables)'),
     ),
     unless: says(
@@ -274,7 +284,7 @@ export const ROUTINES: readonly Situation[] = [
     adult: true,
     part: 'carpet time',
     cue: says(
-      '(?:on|to) the (?:carpet|rug|mat)|carpet time|(?:sit|sits|sitting|gather|stand) (?:\\w+ ){0,2}in a circle',
+      '(?:on|to) (?:the )?(?:carpet|rug)|(?:on|to) the mat|meeting area|carpet time|(?:sit|sits|sitting|gather|stand) (?:\\w+ ){0,2}in a circle',
     ),
     unless: says('roll|balance|gym'),
     phrases: ['Gather the children on the carpet', 'Sit in a circle', 'Come to the rug'],
@@ -304,7 +314,7 @@ export const ROUTINES: readonly Situation[] = [
       ),
     ),
     unless: says(
-      '(?:inside|indoors|hall|classroom) or|or (?:inside|indoors|in the classroom)|outside (?:of )?the|imagine|write|draw',
+      '(?:inside|indoors|hall|classroom) or|or (?:inside|indoors|in the classroom)|outside (?:of )?the|imagine|write|draw|medication|inhalers?',
     ),
     phrases: ['Take the class outside', 'Go to the school hall', 'This is done outdoors on the field'],
     moves: [
@@ -513,6 +523,7 @@ export const ROUTINES: readonly Situation[] = [
     cue: says(
       '(?:on|using|use|open|with) (?:the |their |your |a |an )?(?:laptops?|ipads?|tablets|chromebooks?|computers?|spreadsheet|scratch|desmos|geogebra|google \\w+|simulation)|log ?(?:in|on)(?:to)?',
     ),
+    unless: says('record\\w*|film\\w*|photo\\w*'),
     phrases: ['Open the program on the laptops', 'Log in to the computers', 'Use the iPads', 'Work in Scratch'],
     lookalikes: ['Start again from scratch', 'Computers store data as numbers'],
     moves: [

@@ -6,11 +6,11 @@ const SMELLY = says(
   'vinegar|onions?|garlic|yeast|spices|iodine|ammonia|acetone|ethanol|nail (?:polish|varnish)|permanent markers?|sharpies|compost|manure|incense',
 );
 const WET = says(
-  'cornstarch|cornflour|shaving (?:foam|cream)|jelly|gelatine?|syrup|honey|(?:vegetable|cooking) oil|washing-up liquid|dish soap|ice cubes|wet (?:\\w+ )?(?:towels?|wool|sand|soil|paper)|marshmallows|eggs?(?= (?:white|yolk))|worms|woodlice|mealworms|soaked \\w+|chalk|(?<!in |permanent )ink(?! will)|paste|plaster',
+  'cornstarch|cornflour|shaving (?:foam|cream)|jelly|gelatine?|syrup|honey|(?:vegetable|cooking) oil|washing-up liquid|dish soap|ice cubes|wet (?:\\w+ )?(?:towels?|wool|sand|soil|paper)|marshmallows|eggs?(?= (?:white|yolk))|worms|woodlice|mealworms|soaked \\w+|chalk|(?<!in |permanent )ink(?! will| mark)|(?<=the |wallpaper |flour )paste|plaster',
 );
 const BRIGHT = says('torch(?:es)?|flashlights?|ray box(?:es)?|lasers?|spotlights?');
 const SUDDEN = says(
-  'balloons?(?! debate)|(?:bottle|water|straw) rockets?|(?<!(?:visual|silent|sand) )timer (?:goes|rings|sounds)',
+  'balloons?(?! debate)|(?:bottle|water|straw) rockets?|hair ?dryers?|blenders?|(?<!(?:visual|silent|sand) )timer (?:goes|rings|sounds)',
 );
 const NOT_HANDLED = says(
   'story|poem|picture|photo\\w*|draw\\w*|imagine|overnight|makes them|word|write|writes|read|reads',
@@ -36,6 +36,7 @@ export const SENSES: readonly Situation[] = [
   {
     id: 'wet-thing',
     ...met(WET),
+    adult: false,
     weight: 3,
     phrases: ['Stir in the cornflour', 'Hand out the marshmallows', 'Roll ink onto the block', 'Pick up the worms'],
     moves: [
@@ -64,7 +65,12 @@ export const SENSES: readonly Situation[] = [
     ...met(SUDDEN),
     kind: 'noise',
     weight: 2,
-    phrases: ['Blow up the balloon', 'Launch the bottle rocket', 'When the timer goes, swap'],
+    phrases: [
+      'Blow up the balloon',
+      'Launch the bottle rocket',
+      'When the timer goes, swap',
+      'Dry it with a hairdryer',
+    ],
     moves: [
       [
         'sensory',

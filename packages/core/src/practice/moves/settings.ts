@@ -1,4 +1,5 @@
 // Words that show a lesson belongs to a field. "Run" and "match" mean sport only in a lesson that has several of them.
+import type { Subject } from '../topics/topic';
 import { says } from '../triggers/cues';
 
 const field = (words: string) => new RegExp(says(words), 'gi');
@@ -30,3 +31,14 @@ export const DRAMA = field(
 export const KITCHEN = field(
   'cook\\w*|recipe|ingredients|kitchen|aprons?|oven|hob|pan|kni(?:fe|ves)|simmer|bak(?:e|ing)|flour|dough|veg(?:etables)?',
 );
+
+/** A lesson in one of these subjects is in that field, however few of its words it uses. */
+export const SETTING_OF: Partial<Record<Subject, RegExp>> = {
+  sport: SPORT,
+  music: MUSIC,
+  maths: MATHS,
+  science: SCIENCE,
+  art: MAKING,
+  computing: COMPUTING,
+  drama: DRAMA,
+};

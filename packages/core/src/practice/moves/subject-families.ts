@@ -70,8 +70,8 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
         'solve|calculate|work out|simplify|round|expand|substitute|multiply|subtract|skip count|count (?:on|back|in|by)',
       ),
       does(
-        'find|do|complete|try|answer|check|build|show|make|count|shade',
-        'questions|answers?|numbers?|lengths?|sides?|amounts?|times|\\d+',
+        'find|do|complete|try|answer|check|build|show|make|count|shade|draw|set',
+        'questions|answers?|numbers?|lengths?|sides?|arrays?|rectangles?|clocks?|amounts?|times|\\d+',
       ),
       says('fluency|questions \\d+ ?[-–] ?\\d+'),
     ),
@@ -96,11 +96,11 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
   },
   {
     id: 'practical',
-    situations: ['experiment', 'measure', 'observing'],
+    situations: ['experiment', 'measure', 'observing', 'microscope'],
     setting: SCIENCE,
     cue: anyOf(
       does('pour|stir|heat|mix|connect|test|observe|investigate|shine|dip|load|weigh|time'),
-      does('drip|drop|squirt', 'water|vinegar|acid|iodine|indicator'),
+      does('add|drip|drop|squirt', 'water|vinegar|acid|iodine|indicator'),
       does(
         'put|place|add|fill|drop|take|set up',
         'water|beakers?|cups?|trays?|bulbs?|torch|magnets?|readings|tubes?|flask|pan|bowl|jar',

@@ -23,6 +23,3 @@ export const OPENINGS: readonly (readonly [question: RegExp, opening: string])[]
   [/(?:^|[:"“] ?)why\b/i, 'It might be because…'],
   [/(?:^|[:"“] ?)which\b.*\b(?:best|better|most|would you|do you (?:think|prefer))\b/i, 'I choose… because…'],
 ];
-
-export const BREAK_MOVE =
-  'Put a one-minute movement break just before pupils start this: stretch, or fetch what is needed next. Give the instruction after the break, when attention is fresh.';

@@ -117,6 +117,11 @@ export const TALKING: readonly Situation[] = [
         '4.1',
         'Let partners stand for this talk, and show a short countdown. A quick change of position resets attention for what comes next.',
       ],
+      [
+        'anxiety',
+        '7.4',
+        'Give twenty quiet seconds before partners start, and say now whether anyone will be asked to report back. “We were not sure” is a fine thing to report.',
+      ],
     ],
   },
   {
@@ -226,12 +231,12 @@ export const TALKING: readonly Situation[] = [
     part: 'sharing',
     cue: anyOf(
       says('(?:report|feed|share)s? (?:back|out)|each (?:team|group|pair) (?:to |then )?shares?|feedback to the class'),
-      does('share|tell|explain|read', '(?:with|to) the (?:whole |rest of the )?class'),
+      does('share|tell|explain|read', '(?:with|to) (?:the )?(?:whole |rest of the )?class'),
       does('tell the class'),
       does('share', '(?:answers|ideas|findings|results|thinking|responses|strategies)'),
     ),
     unless: says(
-      'overheard|partners?|neighbou?r|in pairs|^(?:then )?(?:explain|read|share (?:the|with)|tell(?! the class what))',
+      'overheard|partners?|neighbou?r|in pairs|^(?:then )?(?:explain(?! one| your)|read|share the|tell(?! the class what))',
     ),
     phrases: [
       'Groups report back to the class',
@@ -280,7 +285,7 @@ export const TALKING: readonly Situation[] = [
     cue: anyOf(
       does(
         'present',
-        'to the (?:whole |rest of the )?(?:class|group)|their (?:\\w+ ){0,2}(?:solutions?|methods?|work|findings|posters?|ideas|projects?|results|designs?)',
+        'to the (?:whole |rest of the )?(?:class|group)|(?:at|from) the front|for \\d+ min\\w*|their (?:\\w+ ){0,2}(?:solutions?|methods?|work|findings|posters?|ideas|projects?|results|designs?|models?|case)',
       ),
       does('give|deliver|make', '(?:presentation|speech)'),
     ),
@@ -432,10 +437,16 @@ export const TALKING: readonly Situation[] = [
     part: 'interviews',
     cue: anyOf(
       does('interview|survey', 'partner|classmates?|each other|someone|friends?|people|class'),
-      does('ask', 'each other|one another|classmates'),
-      says('find someone who'),
+      does('ask', 'each other|one another|classmates|(?:\\d+|three|four|five) (?:other )?(?:people|others)'),
+      says('find someone who|class survey|speed dating|quiz,? quiz,? trade'),
     ),
-    phrases: ['Interview a partner', 'Ask each other questions', 'Survey your classmates'],
+    phrases: [
+      'Interview a partner',
+      'Ask each other questions',
+      'Survey your classmates',
+      'Get up and ask five people',
+      'Quiz, quiz, trade',
+    ],
     moves: [
       [
         'social',
@@ -446,6 +457,16 @@ export const TALKING: readonly Situation[] = [
         'communication',
         '5.4',
         'Let pupils write their questions first and show them to the person answering. Replies can be spoken, written or ticked.',
+      ],
+      [
+        'anxiety',
+        '7.4',
+        'Let pupils rehearse the question with a neighbour first, and stay in one place for others to come to them. Say that fewer conversations are fine.',
+      ],
+      [
+        'sensory',
+        '7.4',
+        'Have half the class stay seated while the other half moves, and keep one quiet corner for asking. Many voices at once make a single answer hard to hear.',
       ],
     ],
   },
@@ -486,13 +507,12 @@ export const TALKING: readonly Situation[] = [
     adult: true,
     part: 'demonstration',
     cue: anyOf(
-      /^(?:then |now |next,? |first,? )?(?:the )?(?:teacher |T |CT |I )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|shows?|(?:an? |their |your )?(?:understanding|knowledge))\b)/i,
+      /^(?:then |now |next,? |first,? )?(?:the )?(?:teacher |T |CT |I )?(?:to |will |live[- ])?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|shows?|(?:an? |their |your )?(?:understanding|knowledge))\b)/i,
       /[,;] (?:then )?(?:model|demonstrate) (?:that|the|how|an?)\b/i,
       says(
-        'work(?:ing)? (?:\\w+ ){1,4}(?:problems?|examples?) on the board|(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|(?<!errors? in (?:the |a )?)worked examples?|walk (?:\\w+ ){0,2}through (?:a|an|the)|think[- ]aloud|watch me',
+        'work(?:ing)? (?:\\w+ ){1,4}(?:problems?|examples?) on the board|(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|(?<!errors? in (?:the |a )?)worked examples?|walk (?:\\w+ ){0,2}through (?:a|an|the) (?:\\w+ )?(?:examples?|sample|problems?|steps|method)|watch me',
       ),
     ),
-    unless: says('think aloud as you read'),
     phrases: [
       'Work a problem on the board',
       'Model how to do it',
@@ -500,7 +520,6 @@ export const TALKING: readonly Situation[] = [
       'Walk through a worked example',
       'Teacher models the first one',
       'Watch me do it',
-      'Think aloud',
     ],
     heading: /^(?:teacher )?(?:demo(?:nstration)?|modell?ing|I do)\W*$/i,
     lookalikes: ['Make a model of the cell', 'The model predicts the outcome'],
@@ -513,7 +532,7 @@ export const TALKING: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Pause after each step you show and have pupils mime it or predict the next one. Let anyone who watches better on their feet stand at the side.',
+        'Pause after each step you show and have everyone predict or try the next one. Let anyone who watches better on their feet stand at the side.',
       ],
       [
         'communication',
@@ -528,7 +547,7 @@ export const TALKING: readonly Situation[] = [
     weight: 2,
     adult: true,
     cue: does('go over|go through|give|explain|review|read|read out', 'instructions|directions|rules'),
-    unless: says('program|\\bbot\\b|robot|code'),
+    unless: says('^explain that|give (?:\\w+ )?partner|program|\\bbot\\b|robot|code'),
     phrases: ['Go over the instructions', 'Explain the rules of the game', 'Give directions for the task'],
     lookalikes: ['A computer follows instructions', 'The rules of grammar'],
     moves: [
@@ -567,6 +586,28 @@ export const TALKING: readonly Situation[] = [
         'communication',
         '5.4',
         'Let pupils join in by tapping, signing or pointing along, as well as by voice. Show the words, so that keeping up does not rest on hearing alone.',
+      ],
+    ],
+  },
+  {
+    id: 'think-aloud',
+    kind: 'waiting-listening',
+    weight: 1,
+    adult: true,
+    part: 'demonstration',
+    cue: says('think[- ]alouds?'),
+    unless: says('as you read'),
+    phrases: ['Think aloud with the first paragraph', 'Do a think-aloud', 'Teacher thinks aloud'],
+    moves: [
+      [
+        'executive function',
+        '5.3',
+        'Write up each question that you ask yourself as you think aloud. Pupils then have a short list to follow when it is their turn.',
+      ],
+      [
+        'attention and movement',
+        '3.2',
+        'Stop the think-aloud twice for everyone to point to or jot what they would pick out next. Pupils may stand or doodle while they listen.',
       ],
     ],
   },

@@ -1,5 +1,4 @@
 import { anyOf, does, says } from '../triggers/cues';
-import { assumptionCue } from '../assumptions';
 import type { Situation } from './situation';
 
 export const TOGETHER: readonly Situation[] = [
@@ -51,11 +50,11 @@ export const TOGETHER: readonly Situation[] = [
     part: 'group work',
     cue: anyOf(
       says(
-        'in (?:small |their |your |table |mixed )?(?:groups|teams|threes|fours|trios)|as a team|group work|(?:with|in) (?:your|their) (?:group|team)',
+        'in (?:small |their |your |table |mixed )?(?:groups|teams|threes|fours|trios)|as a team|(?<!one )group work|(?:with|in) (?:your|their) (?:group|team)',
       ),
       /^(?:each group|groups|each team|group members) (?:then |will |must )?(?:work|discuss|creat|mak|plan|decid|build|design|prepar|choos|writ)\w*/i,
     ),
-    unless: says('stay with|in pairs|groups of two|module|counters|cubes|count in|equal groups'),
+    unless: says('desks|stay with|in pairs|groups of two|module|counters|cubes|count in|equal groups'),
     phrases: ['Work in small groups', 'In groups of four, pupils do the task', 'Each group plans together'],
     lookalikes: ['Elements are arranged in groups', 'Wolves live in groups'],
     moves: [
@@ -343,49 +342,6 @@ export const TOGETHER: readonly Situation[] = [
         'communication',
         '2.1',
         'Say plainly that this is a reasoned guess about someone else, not a fact to find. Offer the frame “They might think… because…” for pupils who dislike saying what may not be true.',
-      ],
-    ],
-  },
-  {
-    id: 'eye-contact',
-    replaces: true,
-    kind: 'groups',
-    weight: 3,
-    adult: true,
-    cue: says('(?:hold|make|keep|maintain|use|using|making|good) eye[- ]contact|look (?:\\w+ ){1,2}in the eyes?'),
-    phrases: ['Hold eye contact with your partner', 'Make eye contact with the audience', 'Look them in the eye'],
-    moves: [
-      [
-        'social',
-        '8.4',
-        'Make the eye contact optional, and let pupils show that they are following by a reply, a note or a sign. Say: “People pay attention in different ways.”',
-      ],
-      [
-        'anxiety',
-        '7.1',
-        'Say beforehand that nobody has to meet anyone’s eyes, and that pupils may look wherever helps them to think. For some, eye contact hurts.',
-      ],
-    ],
-  },
-  {
-    id: 'own-bodies',
-    replaces: true,
-    kind: 'groups',
-    weight: 3,
-    adult: true,
-    cue: assumptionCue('body-data'),
-    unless: says('objects?|towers?|plants?|trees?'),
-    phrases: ['Pupils weigh themselves', 'Measure each other’s heights', 'Line up from shortest to tallest'],
-    moves: [
-      [
-        'anxiety',
-        '7.4',
-        'Use a made-up set of figures or measure objects here instead of pupils’ bodies. Having their size known can be deeply upsetting, and opting out would single them out.',
-      ],
-      [
-        'social',
-        '8.4',
-        'Swap pupils’ own measurements for number cards that you deal out. The task stays the same, and nobody’s body is compared or talked about.',
       ],
     ],
   },

@@ -14,7 +14,7 @@ export const WRITING: readonly Situation[] = [
       ),
       says('(?:extended|independent|big) writ(?:e|ing)|(?:PEEL?|PETAL|CER) paragraphs?'),
     ),
-    unless: says('sentence together|on the board|the letter \\w\\b|capital letter|program|\\bbot\\b'),
+    unless: says('speech bubbles?|sentence together|on the board|the letter \\w\\b|capital letter|program|\\bbot\\b'),
     thing: says(
       'story|letter|essay|paragraph|report|diary|poem|description|recount|article|speech|narrative|review|script|summary|explanation|conclusion|postcard|leaflet|biography',
     ),
@@ -27,6 +27,11 @@ export const WRITING: readonly Situation[] = [
       'PEEL paragraph',
     ],
     moves: [
+      [
+        'literacy',
+        '5.2',
+        'Put {words} on a desk card for this writing, and let pupils type, dictate or handwrite it. Say that spelling is for later, so they use their best words.',
+      ],
       [
         'executive function',
         '6.3',
@@ -125,7 +130,10 @@ export const WRITING: readonly Situation[] = [
     weight: 2,
     part: 'copying',
     cue: anyOf(
-      does('copy', 'down|out|from the board|into (?:\\w+ ){0,2}books?|neatly|date|notes|table|definitions?|sentences'),
+      does(
+        'copy|copie',
+        'down|out|from the board|into (?:\\w+ ){0,2}books?|neatly|date|notes|table|grid|organi[sz]er|definitions?|sentences',
+      ),
       does('take|make', 'notes'),
     ),
     unless: says('copy (?:/|or)|rhythm|movement'),
@@ -183,7 +191,7 @@ export const WRITING: readonly Situation[] = [
       'record|complete|fill in|fill out|enter|write|add|note|tally',
       'table|chart|organi[sz]er|results|observations|data|findings|measurements|venn diagram',
     ),
-    unless: says('times table|at (?:the|your|their) table|on the board|chart paper|periodic'),
+    unless: says('about|times table|at (?:the|your|their) table|on the board|chart paper|periodic'),
     phrases: [
       'Record the results in a table',
       'Complete the chart',

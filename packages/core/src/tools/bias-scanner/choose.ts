@@ -1,3 +1,4 @@
+import type { Lesson } from '../../lesson/lesson';
 import type { Finding } from '../../practice/assumptions/find';
 
 export const MOST_FINDINGS = 5;
@@ -9,6 +10,12 @@ const span = ({ from, to }: Finding) => to - from;
 function coincide(a: Finding, b: Finding): boolean {
   const shared = Math.min(a.to, b.to) - Math.max(a.from, b.from);
   return a.index === b.index && shared > 0.4 * Math.max(span(a), span(b));
+}
+
+/** The place where a whistle is blown is a better quote than the list of equipment that names it. */
+export function inActivitiesFirst(findings: readonly Finding[], { moments }: Lesson): Finding[] {
+  const inActivity = findings.filter(({ sentence }) => moments.some(({ quote }) => sentence.includes(quote)));
+  return [...new Set([...inActivity, ...findings])];
 }
 
 /** One finding for each kind of assumption and each stretch of words, weightiest first. */

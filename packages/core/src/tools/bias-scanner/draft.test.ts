@@ -75,6 +75,10 @@ test.each([
   'There is no need to make eye contact.',
   'Shift your weight onto one foot.',
   'Pupils can taste the bread if they wish.',
+  'Model counting on from £2.60 to £4.',
+  'Put the ramp in front of the fan.',
+  'Redo your weakest sentence.',
+  'Pupils who find the whistle painful stand further away.',
 ])('finds nothing in “%s”', async (line) => {
   const { doc, findings } = await scan(line);
   expect(findings).toEqual([]);

@@ -6,7 +6,7 @@ import { signsIn } from '../../practice/inclusive-signs/find';
 import { SUPPORTS } from '../../practice/inclusive-signs/supports';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { listOf } from '../../text/words';
-import { distinct, MOST_FINDINGS, toShow } from './choose';
+import { distinct, inActivitiesFirst, MOST_FINDINGS, toShow } from './choose';
 import { HEADINGS, type biasScanner } from './form';
 import { placesForSigns, whatIncludes } from './includes';
 import { quoteOf, wordingFor } from './wording';
@@ -46,7 +46,7 @@ function notesOn(unshown: readonly Finding[], outside: readonly Finding[]): stri
 const scan: Drafter<typeof biasScanner> = async ({ lesson: source, focus }, kit) => {
   const lesson = readLesson(source);
   const sentences = everySentence(source);
-  const all = findAssumptions(sentences);
+  const all = inActivitiesFirst(findAssumptions(sentences), lesson);
   const isSought = ({ assumption }: Finding) =>
     focus.length === 0 || focus.some((each) => assumption.focus.includes(each));
   const sought = distinct(all.filter(isSought));

@@ -6,11 +6,14 @@ import { findAssumptions, MOST_SENTENCES_IN_NOTES, type Finding } from '../../pr
 import { SIGNS } from '../../practice/inclusive-signs';
 import { SIGNS_BY_SUBJECT } from '../../practice/inclusive-signs/by-subject';
 import { NO_SIGN, signsIn } from '../../practice/inclusive-signs/find';
+import { SUPPORTS } from '../../practice/inclusive-signs/supports';
 import { placeTopic } from '../../practice/topics/place';
 import { withoutLabels } from '../../practice/topics/statement';
 import { fold } from '../../text/words';
 
 const MOST_SIGNS = 3;
+/** Ordinary activities say less than planned supports, so they only make up this many. */
+const ENOUGH_SIGNS = 2;
 const LONGEST_FOCUS = 90;
 const SHARED_FOCUS =
   'The whole class shares this one focus, which gives every pupil a common starting point. Keep it, and add a support that anyone can use, such as a finished example left in view.';
@@ -55,7 +58,14 @@ export async function whatIncludes(
 ): Promise<Draft[]> {
   const flagged = [...new Set(findings.map(({ sentence }) => sentence))];
   const isClear = ({ quote }: Moment) => !flagged.some((sentence) => sentence.includes(quote));
-  const signs = await signsIn(kit, placesForSigns(lesson, sentences).filter(isClear), MOST_SIGNS);
+  // A support may be noted anywhere, but a title or a goal is not an activity.
+  const isSaidOfAnActivity = ({ quote }: Moment) => lesson.moments.some((moment) => quote.includes(moment.quote));
+  const places = placesForSigns(lesson, sentences).filter(isClear);
+  const supports = await signsIn(kit, places, MOST_SIGNS, SUPPORTS);
+  const others = (await signsIn(kit, places.filter(isSaidOfAnActivity), ENOUGH_SIGNS)).filter(
+    ({ text, quote }) => !supports.some((support) => support.text === text || support.quote === quote),
+  );
+  const signs = [...supports, ...others].slice(0, Math.max(supports.length, ENOUGH_SIGNS));
   if (signs.length > 0) return signs;
 
   const gentle = flagged.filter((sentence) =>

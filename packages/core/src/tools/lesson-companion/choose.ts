@@ -1,6 +1,6 @@
 // Decides which of the moves that fit a lesson go on its one page.
 import type { Family } from '../../practice/moves/family';
-import type { Situation } from '../../practice/moves/situation';
+import { MOVE_LIMIT, type Advice } from '../../practice/moves/situation';
 import type { Lens } from '../../practice/tags';
 import type { Hit } from '../../practice/triggers/trigger';
 import { fill } from '../../text/template';
@@ -12,6 +12,8 @@ export interface Option {
   text: string;
   hit: Pick<Hit<{ id: string }>, 'trigger' | 'index' | 'quote'>;
   merit: number;
+  /** How often this kind of moment shuts a pupil out, where that is known. */
+  weight?: number;
   /** Good enough to give a lens its share, but never to fill the page. */
   lastResort?: boolean;
   /** From a family, so it rests on a looser reading of the moment. */
@@ -27,28 +29,30 @@ const TOO_ALIKE = 0.3;
 /** Once every lens has its share, a move must be this good to be worth a teacher's time. */
 const WORTH_ADDING = 2;
 /** Below this, a whole-lesson move is likelier to help. */
-const BETTER_THAN_GENERAL = -0.2;
+const BETTER_THAN_GENERAL = -0.8;
 
 /** How far to trust that the moment is of the trigger's kind, and that its quote shows it. */
 const sureness = ({ agreement, isMainAction, recurrences, moment, quote }: Hit<unknown>) =>
   1.5 * agreement + (isMainAction ? 0.5 : 0) + (recurrences > 1 ? 0.3 : 0) + clarity(moment, quote);
 
 /** An everyday verb says little about a moment, so only its most natural moves are worth much. */
-const standing = ({ weight }: Situation, rank: number) => (rank === 0 ? 0.3 : -(weight === 0 ? 0.25 : 0.1) * rank);
+const standing = ({ weight }: Advice, rank: number) => (rank === 0 ? 0.3 : -(weight === 0 ? 0.25 : 0.1) * rank);
 
-export function optionsFor(hits: readonly Hit<Situation>[], lenses: readonly Lens[]): Option[] {
+/** `words` is the lesson's own list of key words, if it has one. */
+export function optionsFor(hits: readonly Hit<Advice>[], lenses: readonly Lens[], words?: string): Option[] {
   return hits.flatMap((hit) =>
     hit.trigger.moves.flatMap(([lens, , template], rank) => {
-      if (!lenses.includes(lens) || (template.includes('{thing}') && !hit.thing)) return [];
+      const text = fill(template, { thing: hit.thing, words });
+      if (!lenses.includes(lens) || text.includes('{') || text.length > MOVE_LIMIT) return [];
       const merit = 0.6 * hit.trigger.weight + sureness(hit) + standing(hit.trigger, rank);
-      return [{ lens, text: fill(template, { thing: hit.thing }), hit, merit }];
+      return [{ lens, text, hit, merit, weight: hit.trigger.weight }];
     }),
   );
 }
 
 /** Broader moves, which rank below a narrow situation's own and above a whole-lesson one. */
 export function familyOptions(
-  hits: readonly Hit<Situation | Family>[],
+  hits: readonly Hit<Advice | Family>[],
   families: readonly Family[],
   lenses: readonly Lens[],
 ): Option[] {
@@ -78,7 +82,8 @@ export function shortlist(options: readonly Option[], lenses: readonly Lens[]): 
 }
 
 const repeats = (option: Option, other: Option) =>
-  (option.lens === other.lens && (option.hit.trigger === other.hit.trigger || option.hit.index === other.hit.index)) ||
+  (option.lens === other.lens &&
+    (option.hit.trigger.id === other.hit.trigger.id || option.hit.index === other.hit.index)) ||
   (option.lastResort && other.lastResort && option.hit.index === other.hit.index) ||
   overlap(option.text, other.text) >= TOO_ALIKE;
 
@@ -91,9 +96,11 @@ function meritBeside(option: Option, chosen: readonly Option[], momentCount: num
   const { index, trigger } = option.hit;
   const gap = Math.min(momentCount, ...chosen.map(({ hit }) => Math.abs(hit.index - index)));
   const sameMoment = chosen.filter(({ hit }) => hit.index === index).length;
-  const sameKind = chosen.filter(({ hit }) => hit.trigger === trigger).length;
+  const sameKind = chosen.filter(({ hit }) => hit.trigger.id === trigger.id).length;
   const likeness = Math.max(0, ...chosen.map(({ text }) => overlap(text, option.text)));
-  return option.merit + Math.min(0.4, (4 * gap) / momentCount) - 0.7 * sameMoment ** 2 - 0.7 * sameKind - 5 * likeness;
+  return (
+    option.merit + Math.min(0.4, (4 * gap) / momentCount) - 0.7 * sameMoment ** 2 - 0.7 * sameKind ** 2 - 5 * likeness
+  );
 }
 
 /** Options that could join `chosen`, best first. */

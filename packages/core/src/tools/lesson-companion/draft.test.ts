@@ -176,3 +176,23 @@ test('notes name an activity without a verb', async () => {
   const { matched } = await guide('Y8 rivers\nLO: meanders\nstarter - key words\nBBC video clip\nplenary', ['sensory']);
   expect(matched.map(({ quote }) => quote)).toContain('BBC video clip');
 });
+
+test('what exposes a pupil is the one thing to change, even when it is jotted without a verb', async () => {
+  const lesson = 'Y5 maths\nLO: factors\nspeed test, 2 mins\nchn write a paragraph in pairs';
+  const { oneThing, working } = await guide(lesson, ['executive function', 'anxiety']);
+  expect(oneThing[0]).toMatchObject({ label: 'anxiety', quote: 'speed test, 2 mins' });
+  expect(working[0].quote).toContain('in pairs');
+});
+
+test('a line that asks for masking is never praised or helped along', async () => {
+  const { doc } = await guide('Talks\nPartners practise while keeping eye contact.', ['communication', 'sensory']);
+  const onIt = doc.sections
+    .flatMap(({ items }) => items)
+    .filter(({ quote, text }) => quote && !text.startsWith(WHOLE_LESSON));
+  expect(onIt.map(({ text }) => text.slice(0, 20))).toEqual(['Take eye contact out', 'Take eye contact out']);
+});
+
+test('a literacy move names the words that the lesson lists', async () => {
+  const { matched } = await guide('Deserts\nVocabulary: arid, dune\nStudents read the passage.', ['literacy']);
+  expect(matched[0].text).toContain('“arid” and “dune”');
+});

@@ -6,11 +6,16 @@ import { SITUATIONS } from '../../practice/moves';
 import { FAMILIES } from '../../practice/moves/families';
 import type { Lens } from '../../practice/tags';
 import { findHits, settingTest } from '../../practice/triggers/trigger';
+import { ignoringMachineLines } from '../../task/machine-lines';
+import { activitiesIn } from './activities';
+import { barrierHits } from './barriers';
 import { chooseMoves, familyOptions, leastPerLens, optionsFor, ranked, shortlist, type Option } from './choose';
 import { clarity, UNCLEAR } from './clarity';
-import { isActivity, isAlreadyDone, isUnfounded } from './fit';
+import { isAlreadyDone, isUnfounded } from './fit';
 import { HEADINGS, type lessonCompanion } from './form';
+import { listedWords, quotedList } from './key-words';
 import { stepOptions } from './steps';
+import { inSubject, whatIsTaught } from './subject';
 import { tailoredOptions } from './tailor';
 import { wholeLessonMoves } from './whole-lesson';
 
@@ -18,7 +23,7 @@ const WHY_FIRST: Record<Lens, string> = {
   sensory: 'a pupil who is overloaded cannot use any other support',
   'executive function': 'pupils who understand the idea can still get lost in the doing',
   communication: 'you will hear from pupils whose thinking you would otherwise miss',
-  social: 'guessing at unwritten rules takes effort away from the learning',
+  social: 'a pupil who is sure of their place among classmates has more effort left for the learning',
   'attention and movement': 'it works with a pupil’s need to move and focus, not against it',
   literacy: 'reading and writing can hide how much a pupil understands',
   anxiety: 'a pupil who feels safe has attention left for the learning',
@@ -33,24 +38,28 @@ const plainness = (moment: Moment) => clarity(moment, moment.quote);
 
 const asDraft = ({ lens, text, hit }: Option): Draft => ({ label: lens, text, quote: hit.quote });
 
+const urgency = ({ merit, weight = 1 }: Option) => merit + weight;
+
 function oneThing({ label, text, quote }: Draft): Draft {
   const action = FIRST_SENTENCE.exec(text)?.[0] ?? text;
   return { label, quote, text: `${action} Start here because ${WHY_FIRST[label as Lens]}.` };
 }
 
-export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, lenses }, kit) => {
+const guide: Drafter<typeof lessonCompanion> = async ({ lesson: source, lenses }, kit) => {
   const read = readLesson(source);
-  const lesson = { ...read, moments: read.moments.filter(isActivity) };
+  const lesson = { ...read, moments: activitiesIn(read.moments) };
   const count = lesson.moments.length;
-  const found = await findHits(kit, SITUATIONS, lesson.moments, plainness);
+  const taught = await whatIsTaught(kit, source, lesson);
+  const families = inSubject(FAMILIES, taught).filter(settingTest(lesson.moments));
+  const barriers = barrierHits(lesson.moments);
   // Where the move is to change the activity, no other move may help it along as it stands.
-  const toChange = new Set(found.filter(({ trigger }) => trigger.replaces).map(({ index }) => index));
+  const toChange = new Set(barriers.filter(({ trigger }) => trigger.replaces).map(({ index }) => index));
   const stands = ({ index }: { index: number }) => !toChange.has(index);
-  const hits = found.filter((hit) => hit.trigger.replaces || stands(hit));
-  const looseHits = (await findHits(kit, FAMILIES, lesson.moments, plainness)).filter(stands);
+  const hits = (await findHits(kit, inSubject(SITUATIONS, taught), lesson.moments, plainness)).filter(stands);
+  const looseHits = (await findHits(kit, families, lesson.moments, plainness)).filter(stands);
   const fitting = [
-    ...optionsFor(hits, lenses),
-    ...familyOptions([...hits, ...looseHits], FAMILIES.filter(settingTest(lesson.moments)), lenses),
+    ...optionsFor([...barriers, ...hits], lenses, quotedList(listedWords(source))),
+    ...familyOptions([...hits, ...looseHits], families, lenses),
     ...[...tailoredOptions(lesson, lenses), ...stepOptions(lesson.moments, lenses)].filter(({ hit }) => stands(hit)),
   ].filter(
     ({ text, hit }) => !isAlreadyDone(text, lesson.moments, hit.index) && !isUnfounded(text, lesson.moments, hit.index),
@@ -62,7 +71,7 @@ export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, l
     const missing = leastPerLens(lenses) - chosen.filter((option) => option.lens === lens).length;
     return Array.from({ length: Math.max(0, missing) }, () => lens);
   });
-  const general = unserved.length > 0 ? unserved.map(await wholeLessonMoves(kit, source, lesson, hits)) : [];
+  const general = unserved.length > 0 ? unserved.map(wholeLessonMoves(source, lesson, hits, taught)) : [];
   const specific = chosen.map((option) => {
     const rivals = options.filter((other) => other.lens === option.lens && other.text !== option.text);
     const spares = ranked(
@@ -73,12 +82,13 @@ export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, l
     const distinct = spares.filter((spare, at) => spares.findIndex(({ text }) => text === spare.text) === at);
     return [option, ...distinct].map(asDraft);
   });
-  const [working = plainestSign(lesson.moments)] = await signsIn(
+  const sound = lesson.moments.filter((_, index) => !barriers.some((hit) => hit.index === index));
+  const [working = plainestSign(sound)] = await signsIn(
     kit,
-    lesson.moments.filter((moment) => plainness(moment) > UNCLEAR),
+    sound.filter((moment) => plainness(moment) > UNCLEAR),
     1,
   );
-  const byMerit = [...chosen].sort((a, b) => b.merit - a.merit).map(asDraft);
+  const byUrgency = [...chosen].sort((a, b) => urgency(b) - urgency(a)).map(asDraft);
 
   return {
     title: lesson.title || 'Lesson guide',
@@ -90,8 +100,10 @@ export const draft: Drafter<typeof lessonCompanion> = async ({ lesson: source, l
       {
         heading: HEADINGS.oneThing,
         shape: 'moves',
-        slots: [(chosen.length > 0 ? byMerit : general[0]!).map(oneThing)],
+        slots: [(chosen.length > 0 ? byUrgency : general[0]!).map(oneThing)],
       },
     ],
   };
 };
+
+export const draft = ignoringMachineLines('lesson', guide);

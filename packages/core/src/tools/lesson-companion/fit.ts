@@ -1,28 +1,7 @@
-// Ways in which a move whose cue is there can still be no use: nothing happens there, the lesson does it already, or
-// the move speaks of something that the lesson does not have.
+// Ways in which a move whose cue is there can still be no use: the lesson does it already, or the move speaks of
+// something that the lesson does not have.
 import type { Moment } from '../../lesson/lesson';
-import { anyOf, says } from '../../practice/triggers/cues';
-
-const ABOUT_THE_LESSON = anyOf(
-  /^\W?(?:in )?(?:this|these|the) (?:\w+ )?(?:lessons?|units?|modules?|activities|course)\b|\bduring the year\b|\bre-?teach/,
-  /^\W?this (?:activity|task|game|exercise) (?:can|may|is|takes|works|helps|allows|gives|provides|requires)\b/,
-  says('will (?:also )?be (?:researched|explored|covered|studied|introduced|assessed|developed|taught|able to)'),
-  says(
-    'are (?:going )?to learn|if (?:we|you) (?:get|have) time|if there is time|(?:physical|cognitive|social|affective|thinking)(?=:)',
-  ),
-  says('(?:when|if) you have (?:\\S+ ){1,2}minutes|by the end of|(?:previous|next|later|future) (?:lessons|units?)'),
-);
-const OVERVIEW = /overview|rationale|background|objectives?|outcomes?|prerequisite|preparation/i;
-const PHASE_LABEL =
-  /^\W*(?:demonstrate|model|explain|explore|practi[sc]e|apply|discuss|share|review|reflect|create)\W*$/i;
-const TIMED_HEADING = /^[^.?!:]{1,30}\(\d+[^()]{0,12}\)$/;
-const ADMIN = /^[\w ]{0,20}\b(?:cost|group size|time required|grade level|duration)\b[\w ]{0,15}:/i;
-const MARKUP = /\w="|https?:/;
-
-/** False for an overview, a planning note, a bare phase label or stray markup. */
-export const isActivity = ({ quote, heading = '' }: Moment): boolean =>
-  ![ABOUT_THE_LESSON, PHASE_LABEL, TIMED_HEADING, ADMIN, MARKUP].some((pattern) => pattern.test(quote)) &&
-  !OVERVIEW.test(heading);
+import { says } from '../../practice/triggers/cues';
 
 /** What a move advises, and the words of a lesson that already does it. */
 const SUPPORTS: readonly (readonly [advice: string, done: string])[] = [
@@ -36,8 +15,14 @@ const SUPPORTS: readonly (readonly [advice: string, done: string])[] = [
     'who works with whom|(?:set|choose|pick) the (?:pairs|teams) yourself|who is in each group',
     'assign\\w*|pre-?(?:set|planned|arranged)|mixed[- ]ability',
   ],
-  ['sentence opening|the frame|two frames|first few words|a starter', 'sentence (?:stems?|starters?|frames?)'],
-  ['bank of the words|words (?:they|pupils) (?:are likely to|will) need', 'word (?:banks?|mats?|walls?)'],
+  [
+    'sentence opening|the frame|two frames|first few words|a starter|first line to borrow',
+    'sentence (?:stems?|starters?|frames?|builders?)',
+  ],
+  [
+    'bank of the words|words (?:they|pupils) (?:are likely to|will) need',
+    'word (?:banks?|mats?|walls?)|sentence builders?',
+  ],
   ['not sure” (?:place|pile)', 'not sure|unsure'],
   ['visual timer', 'timer'],
   ['(?:worked|finished|started) example', '(?:worked|finished|completed) examples?|WAGOLL|exemplar'],
@@ -47,6 +32,8 @@ const SUPPORTS: readonly (readonly [advice: string, done: string])[] = [
   ['whiteboards?', 'whiteboards?|MWBs?'],
   ['gloves', 'gloves'],
   ['visual timer', 'warning'],
+  ['in a whisper', 'whisper'],
+  ['ear defenders', 'ear defenders'],
   ['captions on', 'captions|subtitles'],
 ];
 const PATTERNS = SUPPORTS.map(([advice, done]) => [says(advice), says(done)] as const);
@@ -84,6 +71,10 @@ const GROUNDS = (
     [
       'shake out their hands|into three boxes',
       'paragraphs?|stor(?:y|ies)|letter|essay|report|diary|poem|description|recount|article|speech|narrative|review|account|script|summary|instructions|explanation|reflection|journal|draft\\w*|page|response|argument|leaflet|biography',
+    ],
+    [
+      'type or dictate|write, type|their idea before writing|this writing|who will read',
+      '(?:writ\\w+|draft\\w*|note|jot|list|finish\\w*)(?! (?:down )?(?:the |an? )?(?:numbers?|equations?|max|\\w+ in (?:pencil|the)))|para\\w*|sentences?|journals?|essay|diary|quickwrite',
     ],
     ['Starting from nothing', 'own|design\\w*|invent\\w*|compos\\w+|story|poem'],
   ] as const

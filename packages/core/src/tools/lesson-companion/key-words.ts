@@ -2,11 +2,11 @@ import nlp from 'compromise';
 import type { Lesson } from '../../lesson/lesson';
 import { CONCEPTS_BY_NAME, keyOf } from '../../practice/glossary/names';
 import { COMMON_WORDS, FAMILIAR_WORDS, isRealWord } from '../../practice/pupil-words/dictionary';
-import { contentStems, stem, wordSet, wordsOf } from '../../text/words';
+import { contentStems, listOf, stem, wordSet, wordsOf } from '../../text/words';
 
 const LISTED = /\b(?:key ?words|key terms|(?:key )?vocab(?:ulary)?)\W{0,3}[:–-][ *]{0,4}([^\n.]{3,200})/i;
 const SCHOOL_WORDS = wordSet(`
-  activity activities lesson lessons student students pupils learners children teacher school grade module class
+  activity activities lesson lessons student students pupils learner learners children teacher school grade module class
   english maths mathematics science history geography literacy music drama reading writing introduction minutes
   example examples question questions answer answers group groups games world others people things skills ideas words
   learning understanding knowledge information worksheet practice partner number numbers problem problems
@@ -15,11 +15,11 @@ const TEACHING_WORDS = wordSet(`
   paragraph sentence diagram heading syllable caption dialogue summary sequence estimate conclusion opinion volume
   balance feedback criteria prediction evaluation worksheet whiteboard handout plenary educator organizer organiser
   brainstorm scaffold rubric facilitator classmate quickwrite storyboard checklist notebook clipboard template
-  misconception stopwatch textbook homework classroom workbook beanbag newsprint cardboard toothpick sketchbook
+  section portrait misconception stopwatch textbook homework classroom workbook beanbag newsprint cardboard toothpick sketchbook
 `);
-const NOT_A_NOUN = /(?:ing|ed|ly|i[sz]e|ate)$/;
+const NOT_A_TERM = /(?:ing|ed|ly|i[sz]e|ate|er)$/;
 const [COMMON, FAMILIAR] = [new Set(COMMON_WORDS), new Set(FAMILIAR_WORDS)];
-const SHORTEST = { term: 6, other: 7 };
+const SHORTEST = 7;
 const MOST = 3;
 
 /** Tells the words that a lesson keeps using and that a pupil would not meet every day. */
@@ -29,19 +29,27 @@ export function hardWordTest({ title, goal = '', moments }: Lesson): (word: stri
   for (const key of moments.flatMap(({ quote }) => wordsOf(quote).map(keyOf))) uses.set(key, (uses.get(key) ?? 0) + 1);
   return (word) => {
     const key = keyOf(word);
-    if (key.length < SHORTEST.term || COMMON.has(key) || TEACHING_WORDS.has(key) || SCHOOL_WORDS.has(word))
-      return false;
+    if (key.length < SHORTEST || COMMON.has(key) || TEACHING_WORDS.has(key) || SCHOOL_WORDS.has(word)) return false;
     if (!central.has(key) && (uses.get(key) ?? 0) < 2) return false;
     if (CONCEPTS_BY_NAME.has(key)) return true;
-    return key.length >= SHORTEST.other && !FAMILIAR.has(key) && isRealWord(key) && !NOT_A_NOUN.test(key);
+    return !FAMILIAR.has(key) && isRealWord(key) && !NOT_A_TERM.test(key);
   };
 }
 
-/** The words the lesson lists as key, or else the nouns of its title and goal that its activities go on to use. */
-export function keyWords(source: string, { title, goal = '', moments }: Lesson): string[] {
+/** The first few words that the lesson lists as key, if it lists at least two. */
+export function listedWords(source: string): string[] {
   const listed = LISTED.exec(source)?.[1]?.split(/ ?[,;/] ?| and /) ?? [];
   const terms = listed.map((term) => term.trim()).filter((term) => /^\p{L}[\p{L} -]{2,24}$/u.test(term));
-  if (terms.length >= 2) return terms.slice(0, MOST);
+  return terms.length >= 2 ? terms.slice(0, MOST) : [];
+}
+
+export const quotedList = (words: readonly string[]): string | undefined =>
+  words.length >= 2 ? listOf(words.map((word) => `“${word}”`)) : undefined;
+
+/** The words the lesson lists as key, or else the nouns of its title and goal that its activities go on to use. */
+export function keyWords(source: string, { title, goal = '', moments }: Lesson): string[] {
+  const listed = listedWords(source);
+  if (listed.length > 0) return listed;
 
   const used = new Set(contentStems(moments.map((moment) => moment.text).join(' ')));
   const nouns: string[] = nlp(`${goal}. ${title}`.toLowerCase()).match('#Noun').terms().out('array');

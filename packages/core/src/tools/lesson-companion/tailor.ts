@@ -1,9 +1,9 @@
-// Finds what the tailored moves need in a lesson: a string of steps, hard words, a question, a half-way point.
+// Finds what the tailored moves need in a lesson: a string of steps, hard words or a question.
 import type { Lesson, Moment } from '../../lesson/lesson';
 import { baseVerb, firstWord, isDoingVerb, isTeachingVerb, isVerb } from '../../lesson/verbs';
 import { keyOf } from '../../practice/glossary/names';
 import { MOVE_LIMIT } from '../../practice/moves/situation';
-import { BREAK_MOVE, CHECKLIST_MOVE, HARD_WORD_MOVES, OPENING_MOVE, OPENINGS } from '../../practice/moves/tailored';
+import { CHECKLIST_MOVE, HARD_WORD_MOVES, OPENING_MOVE, OPENINGS } from '../../practice/moves/tailored';
 import type { Lens } from '../../practice/tags';
 import { QUOTE_LIMIT } from '../../practice/triggers/excerpt';
 import { fill } from '../../text/template';
@@ -13,16 +13,14 @@ import { clarity, UNCLEAR } from './clarity';
 import { hardWordTest } from './key-words';
 import { mayBeRepeated } from './steps';
 
-const MERIT = { checklist: 3.1, words: 1.8, opening: 2.5, pause: 1.9 };
+const MERIT = { checklist: 3.1, words: 1.8, opening: 2.5 };
 const LEAST_STEPS = 3;
-const LEAST_MOMENTS_FOR_A_BREAK = 8;
 const MOST_WORDS = 3;
 const BEFORE_THE_STEPS =
   /^.*?\b(?:students?|pupils?|children|chn|learners?|they|them|pairs|groups|teams|partners) (?:will |then |should |must |to )*/i;
+const SAID_TO_PUPILS = /\b(?:ask|explain|introduce|review|teach|define|tell|recap)/i;
 const NOT_ONE_STEP = /^(?:have|let|come)\b|\bI\b| to \w+$/;
 const BETWEEN_STEPS = /,? (?:and then|then|and) |[,;] /;
-const ON_THE_MOVE =
-  /\b(?:run|jog|jump|stretch|danc|throw|walk|warm[- ]up|rotate|stations?|stand|pour|mix|heat|back to|fieldwork|outside|outdoors|move|moving|break)/i;
 
 const option = (
   id: keyof typeof MERIT,
@@ -72,8 +70,8 @@ function hardWordMoves(lesson: Lesson): (moment: Moment, index: number) => Optio
   const isHard = hardWordTest(lesson);
   const met = new Set<string>();
   return (moment, index) => {
-    if (moment.role === 'content' || moment.quote.length > QUOTE_LIMIT || clarity(moment, moment.quote) < UNCLEAR)
-      return [];
+    const isMet = moment.role === 'pupil' || (moment.role === 'teacher' && SAID_TO_PUPILS.test(moment.text));
+    if (!isMet || moment.quote.length > QUOTE_LIMIT || clarity(moment, moment.quote) < UNCLEAR) return [];
     const fresh = (moment.quote.match(/(?<![\p{L}-])\p{Ll}+(?![\p{L}-])/gu) ?? []).filter(
       (word) => isHard(word) && !met.has(keyOf(word)),
     );
@@ -92,31 +90,11 @@ function opening(moment: Moment, index: number): Option[] {
   return found ? [option('opening', 'communication', fill(OPENING_MOVE, { opening: found[1] }), moment, index)] : [];
 }
 
-/** A break before a task that starts near the middle of the lesson, unless pupils are already moving. */
-function pauses(moments: readonly Moment[]): Option[] {
-  if (moments.length < LEAST_MOMENTS_FOR_A_BREAK) return [];
-  return moments.flatMap((moment, index) => {
-    const place = index / moments.length;
-    const nearby = moments.slice(Math.max(0, index - 4), index + 3);
-    const previous = moments[index - 1];
-    const startsAPart = moment.heading !== previous?.heading || previous?.role === 'teacher';
-    const isTask =
-      moment.role === 'pupil' &&
-      !moment.quote.includes(':') &&
-      /^\p{Lu}(?!.*\bask the class\b)\S*(?: \S+){6}/u.test(moment.quote) &&
-      moment.directives.some(({ form }) => form === 'order');
-    if (place < 0.3 || place > 0.75 || !startsAPart || !isTask || nearby.some(({ text }) => ON_THE_MOVE.test(text)))
-      return [];
-    return [option('pause', 'attention and movement', BREAK_MOVE, moment, index)];
-  });
-}
-
 export function tailoredOptions(lesson: Lesson, lenses: readonly Lens[]): Option[] {
   const { moments } = lesson;
-  return [
-    ...[checklist, hardWordMoves(lesson), opening].flatMap((tailor) => moments.flatMap(tailor)),
-    ...pauses(moments),
-  ].filter(
-    ({ lens, text, hit }) => lenses.includes(lens) && text.length <= MOVE_LIMIT && hit.quote.length <= QUOTE_LIMIT,
-  );
+  return [checklist, hardWordMoves(lesson), opening]
+    .flatMap((tailor) => moments.flatMap(tailor))
+    .filter(
+      ({ lens, text, hit }) => lenses.includes(lens) && text.length <= MOVE_LIMIT && hit.quote.length <= QUOTE_LIMIT,
+    );
 }

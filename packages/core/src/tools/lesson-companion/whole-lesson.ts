@@ -1,4 +1,3 @@
-import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import type { Lesson } from '../../lesson/lesson';
 import { isImperative } from '../../lesson/verbs';
@@ -6,18 +5,17 @@ import { MOVES_BY_SUBJECT } from '../../practice/moves/by-subject';
 import { MOVE_LIMIT, type Move, type Situation } from '../../practice/moves/situation';
 import { MOVES_BY_CHARACTER, WHOLE_LESSON_MOVES } from '../../practice/moves/whole-lesson';
 import type { Lens } from '../../practice/tags';
-import { particularsOf } from '../../practice/topics/particulars';
-import { placeTopic } from '../../practice/topics/place';
-import { withoutLabels } from '../../practice/topics/statement';
 import { excerpt } from '../../practice/triggers/excerpt';
 import type { Hit } from '../../practice/triggers/trigger';
 import { fill } from '../../text/template';
-import { listOf, oneLine, shorten, uncapitalise } from '../../text/words';
-import { keyWords } from './key-words';
+import { listOf, oneLine, uncapitalise } from '../../text/words';
+import { clarity } from './clarity';
+import { keyWords, quotedList } from './key-words';
+import { mayBeRepeated } from './steps';
+import type { Taught } from './subject';
 
 export const WHOLE_LESSON = 'Whole lesson: ';
 const MOST_PARTS = 3;
-const LONGEST_HEADING = 100;
 
 /** The parts of the lesson that were recognised, in order: one for each moment, and the weightiest if there are many. */
 function runningOrder(hits: readonly Hit<Situation>[]): string[] {
@@ -34,13 +32,12 @@ function runningOrder(hits: readonly Hit<Situation>[]): string[] {
 
 function particulars(source: string, lesson: Lesson, hits: readonly Hit<Situation>[]) {
   const parts = runningOrder(hits);
-  const words = keyWords(source, lesson).map((word) => `“${word}”`);
   const materials = lesson.materials
     .filter((each) => /^(?!an? |one |the )\p{L}+(?: \p{L}+)?$/iu.test(each))
     .slice(0, 3);
   return {
     parts: parts.length >= 2 ? listOf(parts) : undefined,
-    words: words.length >= 2 ? listOf(words) : undefined,
+    words: quotedList(keyWords(source, lesson)),
     materials: materials.length >= 2 ? listOf(materials.map(uncapitalise)) : undefined,
   };
 }
@@ -65,29 +62,31 @@ function opening(source: string, { moments }: Lesson, hits: readonly Hit<Situati
   return excerpt((first ?? moments.find(({ role }) => role === 'pupil') ?? moments[0])?.quote ?? oneLine(source));
 }
 
-/** The moves for the lesson's subject, where its title or goal says what that is. */
-async function subjectMoves(kit: Kit, source: string, { title, goal = '' }: Lesson) {
-  const heading = shorten(oneLine(source.trimStart().split('\n', 1)[0]!), LONGEST_HEADING);
-  for (const stated of [title || heading, goal].filter(Boolean)) {
-    const statement = withoutLabels(stated) || stated;
-    const placed = await placeTopic(kit, statement, `${heading}\n${title}`);
-    const [subject] = placed.topic.subjects;
-    const { name, keyWords } = particularsOf(placed, statement);
-    if (subject) return { moves: MOVES_BY_SUBJECT[subject], values: { name, keyWords } };
-  }
-  return {};
-}
+/** The fullest plain instruction to pupils, which is where a move for the subject will matter most. */
+const mainTask = ({ moments }: Lesson): string | undefined =>
+  moments
+    .filter((moment) => moment.role === 'pupil' && clarity(moment, moment.quote) === 0)
+    .sort((a, b) => b.quote.length - a.quote.length)
+    .find(mayBeRepeated)?.quote;
 
 /** Gives a lens's whole-lesson moves that this lesson can fill, best first. */
-export async function wholeLessonMoves(kit: Kit, source: string, lesson: Lesson, hits: readonly Hit<Situation>[]) {
-  const subject = await subjectMoves(kit, source, lesson);
-  const values = { ...particulars(source, lesson, hits), ...subject.values };
-  const quote = opening(source, lesson, hits);
-  const textsFor = (moves: readonly Move[], lens: Lens) => moves.flatMap(([own, , text]) => (own === lens ? text : []));
-  return (lens: Lens): Draft[] =>
-    [subject.moves?.[lens] ?? [], textsFor([...characteristicMoves(hits), ...WHOLE_LESSON_MOVES], lens)]
-      .flat()
-      .map((template) => WHOLE_LESSON + uncapitalise(fill(template, values)))
-      .filter((text) => !/\{\w+\}/.test(text) && text.length <= MOVE_LIMIT)
-      .map((text) => ({ label: lens, text, quote }));
+export function wholeLessonMoves(
+  source: string,
+  lesson: Lesson,
+  hits: readonly Hit<Situation>[],
+  { subject, name, keyWords }: Taught,
+) {
+  const values = { ...particulars(source, lesson, hits), name, keyWords };
+  const start = opening(source, lesson, hits);
+  const task = mainTask(lesson) ?? start;
+  const general = [...characteristicMoves(hits), ...WHOLE_LESSON_MOVES];
+  return (lens: Lens): Draft[] => {
+    const forSubject = subject && MOVES_BY_SUBJECT[subject]?.[lens];
+    return [
+      ...(forSubject ? [{ template: forSubject, quote: task }] : []),
+      ...general.flatMap(([own, , template]) => (own === lens ? { template, quote: start } : [])),
+    ]
+      .map(({ template, quote }) => ({ label: lens, text: WHOLE_LESSON + uncapitalise(fill(template, values)), quote }))
+      .filter(({ text }) => !/\{\w+\}/.test(text) && text.length <= MOVE_LIMIT);
+  };
 }
