@@ -12,7 +12,6 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'Which parts are round the outside?',
     answer: 'Electrons',
     seeAlso: ['element', 'proton'],
-    withInterest: 'A model of {likes} is made of atoms, far too small to see.',
   },
   {
     term: 'proton',
@@ -115,7 +114,6 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'Is sea water a mixture?',
     answer: 'Yes',
     seeAlso: ['compound'],
-    withInterest: 'A box holds cards and badges of {likes}. They are mixed, but you can sort them out.',
   },
   {
     term: 'particle',
@@ -151,7 +149,6 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'Which state is milk?',
     answer: 'Liquid',
     seeAlso: ['particle'],
-    withInterest: 'An ice model of {likes} is solid. It melts to a liquid, then dries up as a gas.',
   },
   {
     term: 'melting',
@@ -167,7 +164,7 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'What does chocolate do in a warm hand?',
     answer: 'It turns to liquid.',
     seeAlso: ['freezing'],
-    withInterest: 'A chocolate model of {likes} goes runny in the sun.',
+    words: [{ word: 'Solid', meaning: 'Something that keeps its own shape.' }],
   },
   {
     term: 'freezing',
@@ -180,7 +177,6 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'What is the opposite change?',
     answer: 'Melting',
     seeAlso: ['melting'],
-    withInterest: 'Pour water in a mould of {likes} and chill it. It turns to solid ice.',
   },
   {
     term: 'evaporation',
@@ -193,7 +189,7 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'Will washing dry faster on a warm day or a cold one?',
     answer: 'A warm day',
     seeAlso: ['condensation'],
-    withInterest: 'You paint a picture of {likes}. It dries as the water goes into the air.',
+    words: [{ word: 'Water vapour', meaning: 'Water as a gas in the air. You cannot see it.' }],
   },
   {
     term: 'boiling',
@@ -217,7 +213,6 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'Why does a cold window mist up when you breathe on it?',
     answer: 'Water vapour in your breath cools into drops.',
     seeAlso: ['evaporation'],
-    withInterest: 'You draw {likes} on a misty window. The mist is vapour that cooled into drops.',
   },
   {
     term: 'dissolving',
@@ -230,7 +225,6 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'Which does it in water: salt or sand?',
     answer: 'Salt',
     seeAlso: ['solution'],
-    withInterest: 'Drop a sugar model of {likes} in warm water. It seems to vanish, but the water is sweet.',
   },
   {
     term: 'solution',
@@ -281,7 +275,6 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'Which is a chemical reaction: burning wood or melting ice?',
     answer: 'Burning wood',
     seeAlso: ['reversible change'],
-    withInterest: 'An iron model of {likes} is left in the rain. It rusts, making a new substance.',
   },
   {
     term: 'reversible change',
@@ -461,7 +454,6 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'A stone is 30 g and 10 cubic cm. What is its density?',
     answer: '3 g for each cubic cm',
     seeAlso: ['mass', 'volume'],
-    withInterest: 'Two models of {likes} are the same size. The metal one is denser than the foam one.',
   },
   {
     term: 'melting point and boiling point',
@@ -698,7 +690,6 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     subject: 'science',
     definition: 'A change in form that makes no new substance.',
     example: 'Ice melts, but it is still water.',
-    withInterest: 'You fold a picture of {likes}. It has a new shape, but it is still paper.',
     steps: ['Name the substance before and after.', 'If it is the same one, the change is physical.'],
     watchOut: 'Some cannot be undone, like smashing a cup.',
     question: 'Is tearing paper a physical change?',
@@ -909,5 +900,16 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'Is pH 3 an acid or a base?',
     answer: 'An acid',
     words: [{ word: 'Alkali', meaning: 'A base that dissolves in water.' }],
+  },
+  {
+    term: 'mass number',
+    subject: 'science',
+    definition: 'The count of protons and neutrons in one atom.',
+    example: 'A carbon atom has 6 protons and 6 neutrons. 6 + 6 = 12.',
+    steps: ['Count the protons.', 'Add the neutrons.'],
+    watchOut: 'Electrons are not counted.',
+    question: 'An atom has 3 protons and 4 neutrons. What is its mass number?',
+    answer: '7',
+    seeAlso: ['atomic number', 'neutron'],
   },
 ];

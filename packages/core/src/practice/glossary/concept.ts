@@ -9,7 +9,7 @@ export interface Concept {
   /** 20 words or fewer. */
   definition: string;
   example: string;
-  /** A second example, where an interest (`{likes}`) can carry the idea truthfully. */
+  /** A second example, where an interest can carry the idea. Its slots are `{likes}` and those of a `World`. */
   withInterest?: string;
   steps: readonly string[];
   /** The usual misconception, put right. */

@@ -7,7 +7,7 @@ export const DATA_CONCEPTS: readonly Concept[] = [
     otherNames: ['average', 'mean average'],
     definition: 'The total of some numbers, shared equally among them.',
     example: 'Scores are 2, 4 and 9. They add up to 15. 15 ÷ 3 = 5.',
-    withInterest: 'Three friends have 1, 4 and 7 cards about {likes}. 12 ÷ 3 = 4 each.',
+    withInterest: 'Three groups have 2, 3 and 7 {things}. That is 12 in all. 12 ÷ 3 = 4.',
     steps: ['Add up all the numbers.', 'Divide by how many there are.'],
     watchOut: 'The answer may not be one of your numbers.',
     question: 'What is the mean of 3, 5 and 10?',
@@ -24,7 +24,7 @@ export const DATA_CONCEPTS: readonly Concept[] = [
     question: 'What is the median of 8, 1 and 4?',
     answer: '4',
     seeAlso: ['mean'],
-    withInterest: 'Three videos about {likes} last 2, 5 and 9 minutes. The median is 5.',
+    withInterest: 'Three groups have 2, 5 and 9 {things}. The middle number is 5.',
   },
   {
     term: 'mode',
@@ -36,7 +36,7 @@ export const DATA_CONCEPTS: readonly Concept[] = [
     question: 'What is the mode of 5, 1, 5 and 9?',
     answer: '5',
     seeAlso: ['median'],
-    withInterest: 'Friends rate a film about {likes} as 4, 5, 5 and 3. The mode is 5.',
+    withInterest: 'Four groups have 4, 5, 5 and 3 {things}. The most common number is 5.',
   },
   {
     term: 'range',
@@ -48,7 +48,7 @@ export const DATA_CONCEPTS: readonly Concept[] = [
     question: 'What is the range of 4, 9 and 15?',
     answer: '11',
     seeAlso: ['mean'],
-    withInterest: 'Your videos about {likes} last from 2 to 9 minutes. The range is 7.',
+    withInterest: 'The biggest group has 9 {things}, and the smallest has 2. 9 − 2 = 7.',
   },
   {
     term: 'probability',
@@ -56,7 +56,7 @@ export const DATA_CONCEPTS: readonly Concept[] = [
     otherNames: ['chance'],
     definition: 'How likely something is, from 0 for impossible to 1 for certain.',
     example: 'A fair coin has 2 sides. The chance of heads is 1/2.',
-    withInterest: '1 of your 5 cards is about {likes}. Pick without looking, and your chance is 1/5.',
+    withInterest: '2 out of 5 {things} are {kindA}. Pick one without looking, and your chance of that kind is 2/5.',
     steps: [
       'Count all the equally likely results.',
       'Count the ones you want.',
@@ -78,7 +78,7 @@ export const DATA_CONCEPTS: readonly Concept[] = [
     question: 'A bar ends halfway between 10 and 20. What does it show?',
     answer: '15',
     seeAlso: ['axis'],
-    withInterest: 'Ask who likes {likes}. Draw one bar for yes, and one for no.',
+    withInterest: 'You count 5 {kindA} and 3 {kindB}. Draw one bar 5 squares tall, and one 3 squares tall.',
   },
   {
     term: 'pie chart',

@@ -7,7 +7,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     otherNames: ['adding', 'add', 'plus', 'sum', 'column addition', 'adding up'],
     definition: 'Putting amounts together to find the total.',
     example: 'You have 5 pens and get 3 more. 5 + 3 = 8 pens.',
-    withInterest: 'You have 6 cards about {likes} and get 7 more. 6 + 7 = 13 cards.',
+    withInterest: 'There are 6 {things}, and 7 more are added. 6 + 7 = 13.',
     steps: [
       'Line up the ones, tens and hundreds.',
       'Add the ones first. If you get ten or more, carry a ten.',
@@ -24,7 +24,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     otherNames: ['subtract', 'subtracting', 'take away', 'taking away', 'minus', 'column subtraction'],
     definition: 'Taking one amount from another, or finding the gap between them.',
     example: 'You have 9 grapes and eat 4. 9 − 4 = 5 grapes.',
-    withInterest: 'You have 15 cards about {likes} and give away 6. 15 − 6 = 9 cards.',
+    withInterest: 'There are 15 {things}, and 6 are taken away. 15 − 6 = 9.',
     steps: [
       'Put the starting number on top. Line up the ones.',
       'Take away the ones. If there are too few, swap a ten for ten ones.',
@@ -41,7 +41,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     otherNames: ['multiply', 'multiplying', 'times', 'times table', 'timestable', 'timesing'],
     definition: 'Finding the total of some equal groups.',
     example: '3 bags each hold 4 apples. 3 × 4 = 12 apples.',
-    withInterest: 'You have 4 packs of 5 cards about {likes}. 4 × 5 = 20 cards.',
+    withInterest: 'There are 4 groups, with 5 {things} in each. 4 × 5 = 20.',
     steps: ['Draw the groups.', 'Put the same number of dots in each.', 'Count all the dots.'],
     watchOut: 'Multiplying does not always make things bigger. 5 × 1 = 5.',
     question: 'There are 5 boxes of 6 eggs. How many eggs is that?',
@@ -59,7 +59,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 14 × 12?',
     answer: '168',
     seeAlso: ['place value'],
-    withInterest: 'You have 12 packs of 15 cards about {likes}. 150 + 30 = 180 cards.',
+    withInterest: 'There are 12 groups of 15 {things}. Ten groups make 150, and two make 30. 150 + 30 = 180.',
   },
   {
     term: 'division',
@@ -67,7 +67,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     otherNames: ['divide', 'dividing'],
     definition: 'Splitting an amount into equal groups.',
     example: '12 sweets are shared by 3 people. 12 ÷ 3 = 4 sweets each.',
-    withInterest: 'You share 18 cards about {likes} among 3 friends. 18 ÷ 3 = 6 each.',
+    withInterest: 'Split 18 {things} into 3 equal groups. 18 ÷ 3 = 6 in each.',
     steps: [
       'Draw a circle for each group.',
       'Deal out the amount, one at a time.',
@@ -94,7 +94,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 56 ÷ 4?',
     answer: '14',
     seeAlso: ['remainder'],
-    withInterest: 'You share 84 cards about {likes} among 4 friends. 84 ÷ 4 = 21 each.',
+    withInterest: 'Split 84 {things} into 4 equal groups. 84 ÷ 4 = 21 in each.',
   },
   {
     term: 'long division',
@@ -111,14 +111,15 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is 165 ÷ 11?',
     answer: '15',
     seeAlso: ['multiple', 'remainder'],
-    withInterest: 'You share 156 cards about {likes} among 12 friends. 156 ÷ 12 = 13 each.',
+    withInterest:
+      'Split 252 {things} into 12 equal groups. Two 12s fit in 25, with 1 left. One fits in 12. That is 21 in each.',
   },
   {
     term: 'remainder',
     subject: 'maths',
     definition: 'The amount left over after sharing into equal groups.',
     example: 'Share 7 cakes between 2 people. Each gets 3, and 1 is left over.',
-    withInterest: 'You put 11 cards about {likes} in piles of 5. There is 1 left over.',
+    withInterest: 'Put 11 {things} in groups of 5. That makes 2 groups, with 1 left over.',
     steps: ['Make as many full groups as you can.', 'Count what is left.'],
     watchOut: 'What is left must be less than the number you share by.',
     question: 'What is left when you share 14 among 4?',
@@ -136,7 +137,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is the 7 worth in 472?',
     answer: '70',
     seeAlso: ['digit'],
-    withInterest: 'You have 342 cards about {likes}. The 4 stands for 4 tens, so it is worth 40.',
+    withInterest: 'You count 342 {things}. The 4 stands for 4 tens, so it is worth 40.',
   },
   {
     term: 'digit',
@@ -155,7 +156,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     otherNames: ['round', 'rounding up', 'rounding numbers'],
     definition: 'Swapping a number for a close one that is simpler to use.',
     example: '47 is closer to 50 than to 40. To the nearest ten, it is 50.',
-    withInterest: 'You have 28 cards about {likes}. To the nearest ten, that is 30.',
+    withInterest: 'You count 283 {things}. To the nearest ten, that is 280. To the nearest hundred, it is 300.',
     steps: [
       'Find the place you need, like the tens.',
       'Look at the next digit to the right.',
@@ -178,7 +179,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'About how much is 61 + 19?',
     answer: 'About 80',
     seeAlso: ['rounding'],
-    withInterest: 'A book about {likes} has 19 pages of 21 facts. That is about 20 × 20 = 400.',
+    withInterest: 'There are 19 groups of 21 {things}. That is about 20 × 20 = 400.',
   },
   {
     term: 'significant figures',
@@ -231,19 +232,20 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'Is 57 odd or even?',
     answer: 'Odd',
     seeAlso: ['digit'],
-    withInterest: '6 cards about {likes} make 3 pairs, so 6 is even. With 7, one is left over.',
+    withInterest: '6 {things} make 3 pairs, so 6 is even. With 7, one is left over.',
   },
   {
     term: 'factor',
     subject: 'maths',
     definition: 'A whole number that divides into another with nothing left over.',
     example: '2 × 5 = 10 and 1 × 10 = 10. So 1, 2, 5 and 10 all go into 10.',
-    withInterest: '12 cards about {likes} fit in 3 equal rows of 4. So 3 and 4 are factors of 12.',
+    withInterest: '12 {things} make 3 equal groups of 4. So 3 and 4 are factors of 12.',
     steps: ['Start with 1 and the number itself.', 'Try 2, then 3, and so on.', 'Write each pair that works.'],
     watchOut: 'Factors go into a number. Multiples come from its times table.',
     question: 'What are the factors of 8?',
     answer: '1, 2, 4 and 8',
     seeAlso: ['multiple'],
+    words: [{ word: 'Divisible', meaning: 'Able to be shared equally, with nothing left over.' }],
   },
   {
     term: 'multiple',
@@ -255,7 +257,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What are the first three multiples of 6?',
     answer: '6, 12 and 18',
     seeAlso: ['factor'],
-    withInterest: 'Cards about {likes} come in packs of 4. You can buy 4, 8 or 12.',
+    withInterest: 'Count {things} in groups of 4. You get 4, 8, 12 and so on.',
   },
   {
     term: 'highest common factor',
@@ -268,7 +270,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is the highest common factor for 10 and 15?',
     answer: '5',
     seeAlso: ['factor'],
-    withInterest: 'Split 12 cards and 8 stickers of {likes} into matching bags. The most you can make is 4.',
+    withInterest: 'Split 12 {kindA} and 8 {kindB} into matching groups. The most groups you can make is 4.',
   },
   {
     term: 'lowest common multiple',
@@ -281,7 +283,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is the lowest common multiple for 6 and 9?',
     answer: '18',
     seeAlso: ['multiple'],
-    withInterest: 'Cards of {likes} come in 4s, and sleeves in 6s. They first match at 12.',
+    withInterest: 'You count {things} in 4s, and a friend counts in 6s. You first match at 12.',
   },
   {
     term: 'prime number',
@@ -289,7 +291,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     otherNames: ['prime'],
     definition: 'A whole number with exactly two factors: 1 and itself.',
     example: '7 can only be split evenly by 1 and 7. But 9 can be split by 3 too.',
-    withInterest: 'You cannot put 13 cards about {likes} in equal piles, except one pile or piles of one.',
+    withInterest: 'You cannot put 13 {things} in equal groups, except one group or groups of one.',
     steps: [
       'Try to divide your number by 2, 3, 5 and so on.',
       'Call it prime if only 1 and the number itself go in exactly.',
@@ -419,7 +421,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What goes with 6 to make 10?',
     answer: '4',
     seeAlso: ['addition'],
-    withInterest: 'You have 7 cards about {likes}. You need 3 more to make 10.',
+    withInterest: 'There are 7 {things}. It takes 3 more to make 10.',
   },
   {
     term: 'Roman numerals',
@@ -437,7 +439,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     subject: 'maths',
     definition: 'A part of a whole that has been split into equal pieces.',
     example: 'Cut a pizza into 4 equal slices and eat 3. You ate 3/4 of it.',
-    withInterest: 'You have 8 cards, and 3 are about {likes}. That is 3/8 of your cards.',
+    withInterest: 'There are 8 {things}, and 3 are {kindA}. So 3/8 of them are {kindA}.',
     steps: [
       'Count all the equal parts. That is the bottom number.',
       'Count the parts you have. That is the top number.',
@@ -457,7 +459,8 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is the numerator in 2/7?',
     answer: '2',
     seeAlso: ['denominator'],
-    withInterest: '3 of your 5 books are about {likes}. In 3/5, the numerator is 3.',
+    withInterest: '2 out of 7 {things} are {kindA}. In 2/7, the numerator is 2.',
+    words: [{ word: 'Whole', meaning: 'All of something, before it is split into parts.' }],
   },
   {
     term: 'denominator',
@@ -469,7 +472,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'What is the denominator in 4/9?',
     answer: '9',
     seeAlso: ['numerator'],
-    withInterest: '3 of your 5 books are about {likes}. In 3/5, the denominator is 5.',
+    withInterest: '2 out of 7 {things} are {kindA}. In 2/7, the denominator is 7.',
   },
   {
     term: 'equivalent fraction',
@@ -481,7 +484,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: '1/3 is the same as how many sixths?',
     answer: '2/6',
     seeAlso: ['numerator', 'denominator'],
-    withInterest: 'You read 1/2 of a book about {likes}. That is the same as 2/4 of it.',
+    withInterest: '3 out of 6 {things} are {kindA}. That is 3/6, which is the same as 1/2.',
   },
   {
     term: 'simplifying fractions',
@@ -498,7 +501,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'Simplify 5/15.',
     answer: '1/3',
     seeAlso: ['factor'],
-    withInterest: '4 of your 8 books are about {likes}. 4/8 is the same as 1/2.',
+    withInterest: '4 out of 8 {things} are {kindA}. 4/8 is the same as 1/2.',
   },
   {
     term: 'adding fractions',
@@ -549,7 +552,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     otherNames: ['fraction of a number'],
     definition: 'Part of a total, found by sharing it equally and taking some shares.',
     example: 'For 3/4 of 20, do 20 ÷ 4 = 5. Then 5 × 3 = 15.',
-    withInterest: 'You give away 1/4 of 12 cards about {likes}. 12 ÷ 4 = 3 cards.',
+    withInterest: '1/4 of 12 {things} are {kindA}. 12 ÷ 4 = 3 of them.',
     steps: ['Divide the amount by the bottom number.', 'Multiply that by the top number.'],
     watchOut: 'Divide by the bottom number, not the top one.',
     question: 'What is 2/3 of 12?',
@@ -581,6 +584,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     answer: '7',
     seeAlso: ['improper fraction'],
     withInterest: 'You read two whole books about {likes}, and half of one more. That is 2 1/2.',
+    words: [{ word: 'Whole number', meaning: 'A number with no fraction part, like 2 or 7.' }],
   },
   {
     term: 'decimal',
@@ -588,7 +592,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     otherNames: ['decimal point', 'decimal number'],
     definition: 'A number that uses a dot to show parts smaller than one.',
     example: '2.5 metres is 2 whole metres and 5 tenths of a metre.',
-    withInterest: 'You have 10 cards, and 3 are about {likes}. That is 0.3 of your cards.',
+    withInterest: '3 out of 10 {things} are {kindA}. That is 0.3 of them.',
     steps: ['Read the wholes to the left of the dot.', 'Read tenths, then hundredths, to the right.'],
     watchOut: '0.5 is more than 0.25. Longer does not mean bigger.',
     question: 'Which is bigger: 0.7 or 0.65?',
@@ -601,7 +605,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     otherNames: ['percent', 'per cent'],
     definition: 'An amount out of every hundred.',
     example: '25% means 25 out of 100. So 25% of 40 sweets is 10 sweets.',
-    withInterest: 'You have 100 cards, and 30 are about {likes}. That is 30%.',
+    withInterest: '30 out of 100 {things} are {kindA}. That is 30%.',
     steps: [
       'Divide the whole amount by 100 to find 1%.',
       'Multiply that by the number before the % sign. For 25%, multiply by 25.',
@@ -622,7 +626,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     question: 'A price goes from 20 to 25. What is the rise?',
     answer: '25%',
     seeAlso: ['percentage'],
-    withInterest: 'A book about {likes} goes from 10 coins to 12. That is a rise of 20%.',
+    withInterest: 'The price of {item} goes from 10 coins to 12. That is a rise of 20%.',
   },
   {
     term: 'compound interest',
@@ -640,7 +644,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     subject: 'maths',
     definition: 'A way to compare how much there is of one thing with another.',
     example: 'Mix 1 cup of juice with 4 cups of water. That is 1:4.',
-    withInterest: 'You have 2 cards about {likes} for every 3 other cards. That is 2:3.',
+    withInterest: 'There are 2 {kindA} for every 3 {kindB}. That is 2:3.',
     steps: [
       'Count each thing.',
       'Write the numbers in the order they are named.',
@@ -857,6 +861,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     subject: 'maths',
     definition: 'A way to multiply by splitting numbers into parts, and writing each answer in a box.',
     example: 'For 14 × 3, one box has 10 × 3 = 30. The other has 4 × 3 = 12. So it is 42.',
+    withInterest: 'There are 4 groups of 13 {things}. The boxes hold 40 and 12. 40 + 12 = 52.',
     steps: ['Split the number into tens and ones.', 'Multiply each part in its own box.', 'Add up the boxes.'],
     watchOut: 'The 1 in 14 is worth ten.',
     question: 'What is 16 × 4?',

@@ -11,7 +11,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: '5 newtons push left and 5 push right. Are they balanced?',
     answer: 'Yes',
     words: [{ word: 'newton', meaning: 'The unit for a push or pull.' }],
-    withInterest: 'You push a book about {likes} across the table. Your push is a force.',
+    withInterest: 'Think of {mover}. Any change in speed or direction takes a push or a pull.',
   },
   {
     term: 'gravity',
@@ -19,7 +19,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     otherNames: ['gravitational force'],
     definition: 'The force that pulls things with mass towards each other.',
     example: 'Let go of a ball. The Earth pulls it down.',
-    withInterest: 'Drop a book about {likes}. It falls because the Earth pulls it.',
+    withInterest: 'Think of {mover}. Gravity is pulling down the whole time.',
     steps: [
       'Hold a rubber above your desk, then let go.',
       'Watch it fall. The Earth pulls it towards its centre.',
@@ -35,7 +35,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     subject: 'science',
     definition: 'A force that acts against sliding when two surfaces touch.',
     example: 'Bike brakes rub on the wheel and slow it down.',
-    withInterest: 'Slide a book about {likes} across a table. Rubbing slows it to a stop.',
+    withInterest: 'Think of {mover}. Wherever surfaces rub, friction acts against the sliding.',
     steps: ['Find the two surfaces.', 'Draw an arrow against the way it slides.'],
     watchOut: 'Friction is often useful. You need it to walk.',
     question: 'Which has more: ice or carpet?',
@@ -53,7 +53,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Which falls slower: flat paper or the same paper in a ball?',
     answer: 'Flat paper',
     seeAlso: ['friction'],
-    withInterest: 'Drop a flat picture of {likes}, then a screwed-up one. The air slows the flat one more.',
   },
   {
     term: 'upthrust',
@@ -77,7 +76,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Does your mass change on the Moon?',
     answer: 'No',
     seeAlso: ['weight'],
-    withInterest: 'A book about {likes} has the same mass on Earth and on the Moon.',
   },
   {
     term: 'weight',
@@ -89,7 +87,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'About what does 5 kg weigh on Earth?',
     answer: 'About 50 newtons',
     seeAlso: ['mass', 'gravity'],
-    withInterest: 'A book about {likes} would weigh less on the Moon.',
   },
   {
     term: 'speed',
@@ -102,7 +99,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'A car goes 60 km in 2 hours. What is its speed?',
     answer: '30 km an hour',
     seeAlso: ['velocity'],
-    withInterest: 'You walk 100 m in 50 seconds to a show about {likes}. That is 2 m each second.',
+    withInterest: 'Think of {mover}. Going 20 m in 4 seconds would be 5 m each second.',
   },
   {
     term: 'velocity',
@@ -114,6 +111,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Two cars go at the same speed in opposite ways. Is their velocity the same?',
     answer: 'No',
     seeAlso: ['speed'],
+    words: [{ word: 'Direction', meaning: 'Which way something is going.' }],
   },
   {
     term: 'acceleration',
@@ -125,7 +123,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'A car gains 20 m/s in 4 seconds. How much is that each second?',
     answer: '5 m/s each second',
     seeAlso: ['velocity'],
-    withInterest: 'You walk to a show about {likes}, then start to run. As you speed up, you accelerate.',
   },
   {
     term: 'momentum',
@@ -137,7 +134,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'What is the momentum for 4 kg at 5 m/s?',
     answer: '20 kg m/s',
     seeAlso: ['mass', 'velocity'],
-    withInterest: 'A trolley full of books about {likes} is harder to stop than an empty one.',
+    withInterest: 'Think of {mover}. More mass or more speed would make it harder to stop.',
   },
   {
     term: 'Newton’s laws',
@@ -165,7 +162,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Which presses harder: a pin’s point or its flat end?',
     answer: 'The point',
     seeAlso: ['force', 'area'],
-    withInterest: 'A pin holds up your poster of {likes}. Its tiny point makes high pressure.',
   },
   {
     term: 'energy',
@@ -178,7 +174,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Where does your body get it from?',
     answer: 'Food',
     words: [{ word: 'joule', meaning: 'The unit it is measured in.' }],
-    withInterest: 'The battery stores the energy that plays your video about {likes}.',
   },
   {
     term: 'kinetic energy',
@@ -190,7 +185,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Which has more at the same speed: a lorry or a bike?',
     answer: 'A lorry',
     seeAlso: ['energy'],
-    withInterest: 'A model of {likes} falls off a shelf. The faster it moves, the more it has.',
+    withInterest: 'Think of {mover}. The faster the movement, the more kinetic energy there is.',
   },
   {
     term: 'potential energy',
@@ -203,7 +198,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Where does a swing have most: the top or the bottom?',
     answer: 'The top',
     seeAlso: ['kinetic energy'],
-    withInterest: 'Lift a model of {likes} to a high shelf. Now it has more stored energy.',
   },
   {
     term: 'electricity',
@@ -215,7 +209,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'What unit is current measured in?',
     answer: 'Amps',
     seeAlso: ['circuit'],
-    withInterest: 'It powers the screen when you watch a video about {likes}.',
   },
   {
     term: 'circuit',
@@ -228,7 +221,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'The switch is open. Does the bulb light?',
     answer: 'No',
     seeAlso: ['electricity'],
-    withInterest: 'A night light with a picture of {likes} glows only when its loop is closed.',
+    withInterest: 'Think of {device}. It works only while electricity has a full loop to flow round.',
   },
   {
     term: 'series and parallel circuits',
@@ -292,7 +285,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'What do two negative charges do?',
     answer: 'They push apart.',
     seeAlso: ['electron'],
-    withInterest: 'Rub a balloon, and it can pick up a tiny paper picture of {likes}.',
   },
   {
     term: 'magnet',
@@ -305,7 +297,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'What do two north poles do?',
     answer: 'They push apart.',
     seeAlso: ['force'],
-    withInterest: 'A magnet holds your picture of {likes} on a steel fridge door.',
   },
   {
     term: 'electromagnet',
@@ -328,7 +319,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Which passes heat faster: metal or wood?',
     answer: 'Metal',
     seeAlso: ['convection'],
-    withInterest: 'A metal badge of {likes} warms up in your hand, as heat passes into it.',
   },
   {
     term: 'convection',
@@ -390,7 +380,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'What does a bigger shake do?',
     answer: 'It makes it louder.',
     seeAlso: ['pitch'],
-    withInterest: 'In a video about {likes}, the speaker shakes the air, and you hear it.',
   },
   {
     term: 'light',
@@ -402,7 +391,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Can you see in a room with none at all?',
     answer: 'No',
     seeAlso: ['shadow'],
-    withInterest: 'Light bounces off a poster of {likes} into your eyes, so you see it.',
   },
   {
     term: 'reflection',
@@ -426,7 +414,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Does light slow down or speed up going from air into glass?',
     answer: 'It slows down.',
     seeAlso: ['light'],
-    withInterest: 'Look at a picture of {likes} through a glass of water. Bent light makes it look shifted.',
   },
   {
     term: 'shadow',
@@ -605,7 +592,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'You test how water affects plants. Should the light change too?',
     answer: 'No',
     seeAlso: ['hypothesis'],
-    withInterest: 'To compare two glues on pictures of {likes}, keep the paper and the time the same.',
   },
   {
     term: 'independent and dependent variables',
@@ -618,7 +604,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'You change a ramp’s height and time a car. Which is dependent?',
     answer: 'The time',
     seeAlso: ['fair test'],
-    withInterest: 'You change how long you study {likes}. You measure your quiz score.',
   },
   {
     term: 'resultant force',
@@ -822,6 +807,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'Which is colder: 2 or −5 degrees?',
     answer: '−5 degrees',
     seeAlso: ['heat'],
+    words: [{ word: 'Thermometer', meaning: 'A tool that measures how hot or cold something is.' }],
   },
   {
     term: 'heat',
@@ -942,7 +928,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     otherNames: ['energy transformation'],
     definition: 'Energy moving from one store or place to another.',
     example: 'A torch moves energy from its battery to the room, as light and heat.',
-    withInterest: 'You watch a video about {likes}. Energy moves from the battery as light, sound and heat.',
     steps: ['Name where the energy starts.', 'Name how it moves, and where it ends up.'],
     watchOut: 'Energy is never used up. It only spreads out.',
     question: 'A ball falls. Which store fills as it speeds up?',
@@ -1005,7 +990,6 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'You push a wall with 20 newtons. How hard does it push you?',
     answer: '20 newtons',
     seeAlso: ['force'],
-    withInterest: 'You press down on a book about {likes}. It presses back on your hand as hard.',
   },
   {
     term: 'Hooke’s law',
@@ -1194,5 +1178,27 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
     question: 'What does a flat line mean?',
     answer: 'It is not moving.',
     seeAlso: ['speed'],
+  },
+  {
+    term: 'vibration',
+    subject: 'science',
+    definition: 'A quick movement back and forth.',
+    example: 'Twang a ruler on a desk. It shakes, and you hear a sound.',
+    steps: ['Put your fingers on your throat.', 'Hum, and feel it shake.'],
+    watchOut: 'Many vibrations are too small or fast to see.',
+    question: 'What shakes when you pluck a guitar?',
+    answer: 'The string',
+    seeAlso: ['sound'],
+  },
+  {
+    term: 'supernova',
+    subject: 'science',
+    definition: 'The huge explosion of a star at the end of its life.',
+    example: 'The Crab Nebula is a cloud of gas left by one.',
+    steps: ['Picture a giant star running out of fuel.', 'See its middle collapse, and its outside blast away.'],
+    watchOut: 'The Sun is too small to end this way.',
+    question: 'Which is more likely to explode: a small star or a giant one?',
+    answer: 'A giant one',
+    seeAlso: ['star', 'black hole'],
   },
 ];

@@ -7,12 +7,13 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     otherNames: ['area of a rectangle', 'area of a square'],
     definition: 'The amount of flat space inside a shape.',
     example: 'A rug is 4 m long and 3 m wide. 4 × 3 = 12 square metres.',
-    withInterest: 'A picture of {likes} is 6 cm by 4 cm. 6 × 4 = 24 square cm.',
+    withInterest: 'You draw a plan of {space}, 6 cm by 4 cm. It covers 6 × 4 = 24 square cm.',
     steps: ['Count the squares that cover the shape.', 'For a rectangle, multiply the length by the width instead.'],
     watchOut: 'Area is the space inside. The way round the edge is the perimeter.',
     question: 'A rectangle is 5 cm by 2 cm. What is its area?',
     answer: '10 square cm',
     seeAlso: ['perimeter'],
+    words: [{ word: 'Square centimetre', meaning: 'A square with sides of 1 cm, used to measure flat space.' }],
   },
   {
     term: 'area of a triangle',
@@ -44,7 +45,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     otherNames: ['perimeter of a rectangle', 'perimeter of a square', 'perimeter of a shape'],
     definition: 'The distance all the way round the edge of a shape.',
     example: 'A field is 5 m by 3 m. 5 + 3 + 5 + 3 = 16 m.',
-    withInterest: 'A picture of {likes} is 4 cm by 3 cm. 4 + 3 + 4 + 3 = 14 cm round the edge.',
+    withInterest: 'You draw a plan of {space}, 6 cm by 4 cm. Its edge is 6 + 4 + 6 + 4 = 20 cm.',
     steps: ['Find the length of every side.', 'Add them all up.'],
     watchOut: 'Count every side, even ones with no label.',
     question: 'A square has sides of 6 cm. What is its perimeter?',
@@ -62,7 +63,6 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'A box is 5 cm by 2 cm by 2 cm. What is its volume?',
     answer: '20 cubic cm',
     seeAlso: ['area'],
-    withInterest: 'A box for your things about {likes} is 4 by 3 by 2. It holds 24 cubes.',
   },
   {
     term: 'capacity',
@@ -85,7 +85,6 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'Each face of a cube is 9 square cm. What is the total?',
     answer: '54 square cm',
     seeAlso: ['area'],
-    withInterest: 'You wrap a box of things about {likes}. The paper must cover all six faces.',
   },
   {
     term: 'angle',
@@ -101,7 +100,6 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'How many degrees are in half a turn?',
     answer: '180',
     seeAlso: ['right angle'],
-    withInterest: 'Open a book about {likes} a little, then wider. The angle between the covers grows.',
   },
   {
     term: 'right angle',
@@ -355,6 +353,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'A circle is 10 cm across. What is its radius?',
     answer: '5 cm',
     seeAlso: ['diameter'],
+    words: [{ word: 'Centre', meaning: 'The exact middle of a circle.' }],
   },
   {
     term: 'diameter',
@@ -402,7 +401,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'The short sides are 6 and 8. How long is the third?',
     answer: '10',
     seeAlso: ['hypotenuse', 'square root'],
-    withInterest: 'A poster of {likes} is 6 wide and 8 tall. From corner to corner it is 10.',
+    withInterest: 'Your plan of {space} is 9 cm by 12 cm. 81 + 144 = 225, so corner to corner is 15 cm.',
   },
   {
     term: 'hypotenuse',
@@ -431,7 +430,6 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     answer: '3/4, or 0.75',
     seeAlso: ['hypotenuse'],
     words: [{ word: 'adjacent', meaning: 'The side next to your angle that is not the longest.' }],
-    withInterest: 'You know how far away a tall poster of {likes} is, and the angle up. You can find its height.',
   },
   {
     term: 'bearing',

@@ -2,16 +2,16 @@ import { expect, test } from 'vitest';
 import { GLOSSARY } from '../../practice/glossary';
 import { resultOf } from '../../practice/pupil-words/test/result';
 import { conceptExplainer } from './form';
+import { exampleWith } from './interest';
 
 const explain = (concept, more = {}) => resultOf(conceptExplainer, { concept, ...more });
 
 test('shows every entry whole, with its answer hidden', async () => {
-  for (const { term, subject, definition, example, steps, watchOut, question, answer, withInterest } of GLOSSARY) {
+  for (const concept of GLOSSARY) {
+    const { term, subject, definition, example, steps, watchOut, question, answer, withInterest } = concept;
     const { items, texts } = await explain(`${term} in ${subject.replace('the arts', 'art')}`, { likes: 'trains' });
     expect(texts[0]).toBe(definition);
-    expect(texts[1]).toBe(
-      [example, withInterest?.replaceAll('{likes}', 'trains'), watchOut].filter(Boolean).join('\n'),
-    );
+    expect(texts[1]).toBe([example, ...(withInterest ? [exampleWith(concept, 'trains')] : []), watchOut].join('\n'));
     expect(texts[2]).toBe(steps.join('\n'));
     expect(items[4].map(({ label, text }) => [label, text])).toEqual([
       [undefined, question],
@@ -63,4 +63,13 @@ test('never uses the pupil’s own sum as the example', async () => {
 
 test('explains a word that tells the pupil what to do in a task', async () => {
   expect((await explain('what does justify mean')).texts[0]).toMatch(/reason/);
+});
+
+test('an interest supplies the things in an example, or is left out', async () => {
+  expect((await explain('fractions', { likes: 'sharks' })).texts[1]).toMatch(/8 sharks/);
+  expect((await explain('friction', { likes: 'zorbing' })).notes).toMatch(/no example about what you like/);
+});
+
+test('two ideas may share their last word', async () => {
+  expect((await explain('acute and obtuse angles')).doc.title).toBe('Acute angle and obtuse angle');
 });

@@ -3,35 +3,25 @@ import { relatedTo } from '../../practice/glossary';
 import type { Concept } from '../../practice/glossary/concept';
 import { tidy } from '../../practice/pupil-words/tidy';
 import { findSaying } from '../../practice/sayings';
-import { fill } from '../../text/template';
-import { capitalise, listOf, oneLine, withoutFullStop, wordsOf } from '../../text/words';
+import { capitalise, listOf } from '../../text/words';
 import { findConcepts } from './find-concepts';
 import { HEADINGS, type conceptExplainer } from './form';
 import { asksForTheWork, ideaBehindSum } from './homework';
+import { exampleWith } from './interest';
 import { sayingExplained } from './saying';
 import { QUESTION_FRAME, unknownConcept } from './unknown';
 
 const NO_HOMEWORK = 'This tool does not do your work for you. It explains the idea, so you can try it.';
-const LONGEST_INTEREST = 4;
+const ANYONES_INTEREST = 'animals';
 
 const defined = ({ term, definition }: Concept): Draft => ({ label: capitalise(term), text: definition });
-
-/** The first thing that the pupil likes, if it is short enough to sit in a sentence. */
-function interestOf(likes: string): string | undefined {
-  const [first = ''] = tidy(oneLine(likes))
-    .replace(/ cards$/i, '')
-    .replace(/^i (?:really )?(?:like|love) /i, '')
-    .split(/,| and /);
-  const interest = withoutFullStop(first);
-  return interest !== '' && wordsOf(interest).length <= LONGEST_INTEREST ? interest : undefined;
-}
 
 /** The usual example, unless it happens to be the very sum that the pupil typed. */
 function exampleFor(concept: Concept, typed: string): string {
   const numbersIn = (text: string): string[] => text.match(/\d+/g) ?? [];
   const theirs = numbersIn(typed);
   const givesItAway = theirs.length > 1 && theirs.every((number) => numbersIn(concept.example).includes(number));
-  return givesItAway && concept.withInterest ? fill(concept.withInterest, { likes: 'animals' }) : concept.example;
+  return (givesItAway && ideaBehindSum(typed) && exampleWith(concept, ANYONES_INTEREST)) || concept.example;
 }
 
 /** "Divisor" is explained under "quotient", so its own meaning comes first. */
@@ -42,10 +32,8 @@ const askedWords = (concepts: Concept[], typed: string): Draft[] =>
     .filter(({ word }) => !concepts.some(({ term }) => term.toLowerCase().includes(word.toLowerCase())))
     .map(({ word, meaning }) => ({ label: word, text: meaning }));
 
-function examplesOf(concept: Concept, typed: string, how: string, interest?: string): Draft[] {
-  const own = concept.withInterest && interest && fill(concept.withInterest, { likes: interest });
-  const another = concept.withInterest && how === 'example' && fill(concept.withInterest, { likes: 'animals' });
-  const second = own || another;
+function examplesOf(concept: Concept, typed: string, how: string, own?: string): Draft[] {
+  const second = own ?? (how === 'example' && exampleWith(concept, ANYONES_INTEREST));
   return [
     { text: exampleFor(concept, typed) },
     ...(second ? [{ label: own ? 'With something you like' : 'One more', text: second }] : []),
@@ -63,7 +51,7 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
   if (!main) return unknownConcept(typed, mentioned, notes);
 
   const terms = listOf(concepts.map(({ term }) => term));
-  const interest = interestOf(likes);
+  const ownExamples = concepts.map((each) => exampleWith(each, likes));
   if (isPartial)
     notes.push(
       `This explains “${terms}”, which may be only part of what you asked. Show your teacher your question for the rest.`,
@@ -71,7 +59,7 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
   if (wasRespelt) notes.push(`This is about “${terms}”. If you meant another word, you can copy it from your book.`);
   if (otherMeanings.length > 0)
     notes.push(`This is the meaning in ${main.subject}. Other meanings are in “${HEADINGS.words}”.`);
-  if (likes && !(interest && main.withInterest))
+  if (likes && !ownExamples.some(Boolean))
     notes.push('There is no example about what you like for this idea, so here is the usual one.');
 
   const labelled = (concept: Concept, text: string): Draft => ({
@@ -89,7 +77,7 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
   ];
   const words = [
     ...otherMeanings.map(({ subject, definition }) => ({ label: `In ${subject}`, text: definition })),
-    ...(helpful.length > 0 ? helpful : concepts.map((each) => labelled(each, each.watchOut))).slice(
+    ...(helpful.length > 0 ? helpful : concepts.slice(-1).map((each) => labelled(each, each.watchOut))).slice(
       0,
       how === 'short' ? 1 : 3,
     ),
@@ -106,7 +94,12 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
       {
         heading: HEADINGS.example,
         shape: 'paragraph',
-        slots: second ? concepts.map((each) => labelled(each, each.example)) : examplesOf(main, typed, how, interest),
+        slots: second
+          ? [
+              ...concepts.map((each, at) => labelled(each, ownExamples[at] ?? each.example)),
+              ...(how === 'short' ? [] : [{ label: `Watch out: ${main.term}`, text: main.watchOut }]),
+            ]
+          : examplesOf(main, typed, how, ownExamples[0]),
       },
       {
         heading: HEADINGS.steps,

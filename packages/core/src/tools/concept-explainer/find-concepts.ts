@@ -18,6 +18,9 @@ const ORDINALS: Readonly<Record<string, string>> = { '1st': 'first', '2nd': 'sec
 const AFTER_THE_QUESTION = /(?<=\bmeans?) (?=my|the|miss|sir|we|it|in our)\b.*/i;
 const SAME_SUBJECT = 0.45;
 const NAMES_TWO = /\b(?:and|or|vs|of|in|with|from)\b/i;
+/** "Kinetic and potential energy". */
+const SHARING_A_WORD = /\b(\w+) (?:and|or|vs|v) (\w+) (\w+)\b/i;
+const ANY_PERCENTAGE = /\b\d+ ?(?:%|percent) of (?:something|a number|an amount|things|stuff)\b/i;
 
 const LONG_NAMES = new Map(
   GLOSSARY.flatMap(namesOf)
@@ -37,7 +40,12 @@ function soundingAlike(words: string): string {
 
 export async function findConcepts(kit: Kit, typed: string): Promise<Found> {
   const words = typed.replace(/\b[123](?:st|nd|rd)\b/gi, (ordinal) => ORDINALS[ordinal.toLowerCase()] ?? ordinal);
-  const whole = lookUp(words);
+  const both = SHARING_A_WORD.test(words) ? lookUp(words.replace(SHARING_A_WORD, '$1 $3 and $2 $3')) : undefined;
+  if (both?.concepts.length === 2) return both;
+  const whole = lookUp(words.replace(ANY_PERCENTAGE, 'percentage of an amount'));
+  // A question that uses several terms is about the first of them.
+  if (whole.concepts.length > 2 && /\b(?:why|how)\b/i.test(words) && !NAMES_TWO.test(words))
+    return { ...whole, concepts: whole.concepts.slice(0, 1), isPartial: true };
   if (whole.concepts.length > 0) return whole;
 
   const told = tidy(words);

@@ -8,7 +8,7 @@ const SUMS: readonly (readonly [RegExp, string])[] = [
   [/\d[a-z] ?[-+−] ?\d+ ?= ?-?\d+(?!\w)/i, 'two step equation'],
   [/\d[a-z]\b.*=|\b[a-z] ?[-+−] ?\d+ ?=/i, 'equation'],
   [/\d\([^)]*[a-z]/i, 'expanding brackets'],
-  [/\d ?(?:%|percent) of/i, 'percentage of an amount'],
+  [/\d ?(?:%|percent) of \W?\d/i, 'percentage of an amount'],
   [/\bround \d/i, 'rounding'],
   [new RegExp(`${FRACTION} of \\d`), 'fraction of an amount'],
   [new RegExp(`${FRACTION} ?(?:\\+|plus|add) ?${FRACTION}`), 'adding fractions'],
