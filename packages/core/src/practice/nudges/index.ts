@@ -3,9 +3,10 @@ import { createFinder } from '../pupil-words/finder';
 import { NEEDS, UPSET } from './needs';
 import type { Need, Nudge, StuckReason } from './nudge';
 import { NUDGES } from './nudges';
+import { SNAGS } from './snags';
 import { WORRIES } from './worries';
 
-const { respell } = createFinder([...NEEDS, ...WORRIES, UPSET]);
+const { respell } = createFinder([...NEEDS, ...WORRIES, ...SNAGS, UPSET]);
 
 /** With no reason to go on, a known task is treated as hard to start. */
 export function nudgeFor(reason: StuckReason, family: TaskFamily): Nudge {
@@ -28,6 +29,8 @@ export function findNeed(text: string): Need | undefined {
 }
 
 export const findUpset = (text: string): Need | undefined => (UPSET.cue.test(withoutTopics(text)) ? UPSET : undefined);
+
+export const findSnag = (text: string): Need | undefined => SNAGS.find(({ cue }) => cue.test(withoutTopics(text)));
 
 /** The worry that the pupil named, the first that fits. */
 export function findWorry(text: string): Need | undefined {

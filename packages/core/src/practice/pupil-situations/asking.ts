@@ -22,7 +22,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '5.4',
     lenses: ['communication'],
-    cue: /\b(?:without (?:everyone|anyone|people|the class|the others)|in private|no one (?:else )?(?:to )?(?:know|hear)|everyone (?:will )?(?:looks?|stares?|laughs?|thinks?)|too (?:scared|shy|nervous|embarrassed)|(?:scared|nervous|shy|embarrass\w+|afraid|worried) (?:\w+ ){0,2}(?:ask\w*|hand)|(?:look|sound|think im|feel) (?:stupid|dumb|silly)|hand up)\b/,
+    cue: /\b(?:dont want (?:\w+ ){1,3}(?:know\w*|hear\w*|see\w*)|without (?:everyone|anyone|people|the class|the others)|in private|no one (?:else )?(?:to )?(?:know|hear)|everyone (?:will )?(?:looks?|stares?|laughs?|thinks?)|too (?:scared|shy|nervous|embarrassed)|(?:scared|nervous|shy|embarrass\w+|afraid|worried) (?:\w+ ){0,2}(?:ask\w*|hand)|(?:look|sound|think im|feel) (?:stupid|dumb|silly)|hand up)\b/,
     phrases: [
       'I am scared to put my hand up',
       'I don’t want to look stupid',
@@ -52,6 +52,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
       'I nodded but I didn’t really get it',
       'she will be annoyed if I ask again',
       'the way he explains it doesn’t work for me',
+      'I said I understood last week and now we have moved on and I am lost',
     ],
     why: 'One way of explaining does not work for everyone. You are allowed to ask again.',
     options: ['Ask to watch one being done.', 'Say which part you do get, and where it stops.'],
@@ -182,7 +183,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '5.4',
     lenses: ['communication'],
-    cue: /\b(?:loud|noisy|noise|headphones|ear defenders|ear ?plugs|cant (?:concentrate|focus|think))\b/,
+    cue: /\b(?:loud|noisy|noise|(?:wear\w*|use|have|need) (?:my )?headphones|ear defenders|ear ?plugs)\b/,
     phrases: [
       'it is too noisy to work',
       'can I wear my headphones',
@@ -206,7 +207,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '5.4',
     lenses: ['communication'],
-    cue: /\b(?:(?:present|speak|talk|perform|sing) (?:to|in front)|cold call\w*|pick\w* me to (?:answer|read)|(?:picks|picking|calls|calling) on me (?:when|in|even)|my speech|read(?:ing)? (?:out|aloud)|in front of (?:the|everyone)|presentation|on the spot|(?:picks|calls) on me to)\b/,
+    cue: /\b(?:(?:lolly|popsicle) sticks|picks (?:people|names)|random\w* (?:pick|call)\w*|(?:present|speak|talk|perform|sing) (?:to|in front)|cold call\w*|pick\w* me to (?:answer|read)|(?:picks|picking|calls|calling) on me (?:when|in|even)|my speech|read(?:ing)? (?:out|aloud)|in front of (?:the|everyone)|presentation|on the spot|(?:picks|calls) on me to)\b/,
     phrases: [
       'I don’t want to read out loud',
       'I have to present in front of the class',
@@ -251,7 +252,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '5.4',
     lenses: ['communication'],
-    cue: /\b(?:fidget\w*|stim\w*|sit still|flap\w*|rocking|doodl\w+|draw\w* (?:while|when)|wobble|stand up (?:to|while|when)|chew\w*)\b/,
+    cue: /\b(?:tangle|putty|pop ?it|helps me (?:listen|think|focus|concentrate)|fidget\w*|stim\w*|sit still|flap\w*|rocking|doodl\w+|draw\w* (?:while|when)|wobble|stand up (?:to|while|when)|chew\w*)\b/,
     phrases: [
       'my teacher tells me to stop fidgeting',
       'can I doodle while I listen',
@@ -275,7 +276,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '5.4',
     lenses: ['communication'],
-    cue: /\b(?:(?:harder|more challenging|extension) \w+|too easy|so easy|already know|(?:move|go) up a (?:set|group|level)|finish\w* (?:\w+ ){0,3}(?:early|first|before)(?: \w+){0,4} bored)\b/,
+    cue: /\b(?:(?:want|need|for|have|like|do|try|me) (?:some |a |something )?(?:harder|more challenging|extension \w+)|too babyish|finish\w* (?:\w+ ){0,3}(?:quick\w*|fast|early)|too easy|so easy|already know|(?:move|go) up a (?:set|group|level)|finish\w* (?:\w+ ){0,3}(?:early|first|before)(?: \w+){0,4} bored)\b/,
     phrases: [
       'the work is too easy',
       'I finish first and get bored',
@@ -417,7 +418,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '5.4',
     lenses: ['communication'],
-    cue: /\b(?:was (?:off|away|ill|absent|sick|out sick)|been (?:off|away|ill|sick)|missed (?:last|a|some|two|three|\d) \w+|missed (?:the )?(?:lesson|class|school|test)|catch up)\b/,
+    cue: /\b(?:what i missed|was (?:off|away|ill|absent|sick|out sick)|been (?:off|away|ill|sick)|missed (?:last|a|some|two|three|\d) \w+|missed (?:the )?(?:lesson|class|school|test)|catch up)\b/,
     phrases: [
       'I missed last week because I was ill',
       'I was away and I am behind',

@@ -27,7 +27,7 @@ export const BELONGING_SITUATIONS: readonly Situation[] = [
     topic: 'joining in',
     udl: '8.4',
     lenses: ['social'],
-    cue: /\b(?:(?:game|team|table|group) (?:is|was) full|too many (?:people|players)|no (?:more )?(?:room|space)|only (?:for )?(?:\d|two|three|four) (?:people|players)|already started)\b/,
+    cue: /\b(?:only a (?:\d|two|three|four) (?:person|player)|(?:game|team|table|group) (?:is|was) full|too many (?:people|players)|no (?:more )?(?:room|space)|only (?:for )?(?:\d|two|three|four) (?:people|players)|already started)\b/,
     phrases: ['they said the game is full', 'there is no room for me', 'they say it is only for four players'],
     why: 'They may really have enough for this round, or it may be a way of saying no. It is okay to feel hurt.',
     options: ['Ask to be in the next round, or to swap in.', 'Ask someone else who is free to start a game with you.'],
@@ -56,7 +56,7 @@ export const BELONGING_SITUATIONS: readonly Situation[] = [
     topic: 'joining in',
     udl: '8.4',
     lenses: ['social'],
-    cue: /\b(?:(?:class|group) (?:discussions?|debates?)|discussions?|know the answers?|by the time|(?:share|say) my ideas? in class|put my hand up)\b/,
+    cue: /\b(?:(?:class|group) (?:discussions?|debates?)|discussions?|know the answers?|(?:share|say) my ideas? in class|put my hand up)\b/,
     phrases: [
       'I can’t get into class discussions',
       'by the time I am ready they have moved on',
@@ -76,7 +76,7 @@ export const BELONGING_SITUATIONS: readonly Situation[] = [
     topic: 'joining in',
     udl: '8.4',
     lenses: ['social'],
-    cue: /\b(?:(?:wasnt|not|never) asked|didnt ask me|went (?:\w+ ){0,5}without me|(?:not|wasnt|never|didnt get) invited|didnt invite|everyone (?:else )?(?:got|was|is) invited)\b/,
+    cue: /\b(?:(?:got|has) an invit\w+|(?:wasnt|not|never) asked|didnt ask me|went (?:\w+ ){0,5}without me|(?:not|wasnt|never|didnt get) invited|didnt invite|everyone (?:else )?(?:got|was|is) invited)\b/,
     phrases: ['I wasn’t invited to the party', 'everyone got an invite except me', 'they went out and didn’t ask me'],
     why: 'Not being invited hurts. There may have been a limit on numbers, or another reason that you cannot see.',
     options: [
@@ -263,11 +263,12 @@ export const BELONGING_SITUATIONS: readonly Situation[] = [
     topic: 'joining in',
     udl: '8.4',
     lenses: ['social'],
-    cue: /\b(?:i (?:like|love|do|play|watch|draw|collect|have) (?:\w+ ){0,3}(?:too|as well|aswell)|i also (?:like|love)|(?:likes?|into) the same)\b/,
+    cue: /\b(?:so do i|i (?:like|love|do|play|watch|draw|collect|have) (?:\w+ ){0,3}(?:too|as well|aswell)|i also (?:like|love)|(?:likes?|into) the same)\b/,
     phrases: [
       'they like anime and so do I',
       'some kids draw at lunch and I love drawing too',
       'he has the same game as me',
+      'someone in my class has a bag from my favourite game and I want to talk to them',
     ],
     why: 'You like the same thing, which is a good way in. They may not know that yet.',
     options: [

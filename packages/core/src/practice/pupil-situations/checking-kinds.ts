@@ -71,7 +71,7 @@ export const CHECKING_KIND_SITUATIONS: readonly Situation[] = [
     topic: 'checking my work',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /\b(?:equations?(?<!chemical equations?)|algebra|\d+x(?!\d)|solv\w+ for|x (?:is|equals)|got x)\b/,
+    cue: /\b(?:equations?(?<!(?:chem\w+ |balanc\w+ (?:\w+ ){0,2})equations?)|algebra|\d+x(?!\d)|solv\w+ for|x (?:is|equals)|got x)\b/,
     phrases: ['check my algebra', 'I solved the equation and got x is 4', 'is my value of x right'],
     why: 'This tool does not mark answers, but an equation can check itself. Slips often come from a plus or minus sign.',
     options: [
@@ -152,7 +152,7 @@ export const CHECKING_KIND_SITUATIONS: readonly Situation[] = [
     topic: 'checking my work',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /\b(?:story|narrative|creative writing)\b/,
+    cue: /\b(?:(?<!(?:told|telling|retold) the )story|narrative|creative writing)\b/,
     phrases: ['check my story', 'I finished my story and don’t know if it is good', 'does my story make sense'],
     why: 'You know your story so well that gaps are hard to see. Check the story first, and the spelling last.',
     options: [

@@ -32,6 +32,7 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
       'I wrote some sentences',
       'I wrote a few paragraphs and don’t know if it is done',
       'she says read it through but it looks fine to me',
+      'I leave out small words and don’t notice when I read it back',
     ],
     why: 'Your brain knows what you meant, so it can skip over gaps. Check for one thing at a time.',
     options: [
@@ -56,7 +57,7 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
       'Say each word in parts. Check each part has its letters.',
     ],
     silent: 'Read from the last word back to the first. Dot any word that looks odd.',
-    words: 'I have marked three words[ in my {work}]. Can you help me check them?',
+    words: 'Can you help me check three words[ in my {work}]? I will point to them.',
     who: 'Your teacher, or a class helper.',
   },
   {
@@ -89,7 +90,12 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     udl: '6.4',
     lenses: ['executive function'],
     cue: /\b(?:\d+ marker|\d+ mark question|essay|coursework|answered the question|mark scheme|criteria|report)\b/,
-    phrases: ['check my essay', 'have I answered the question', 'does it meet the mark scheme'],
+    phrases: [
+      'check my essay',
+      'have I answered the question',
+      'does it meet the mark scheme',
+      'I don’t know if I answered the question or only retold the plot',
+    ],
     why: 'A long piece is too much to check at once. Start with whether it answers the question.',
     options: [
       'Read the question, then the first and last line of each paragraph. Check that they answer it.',
@@ -143,7 +149,7 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     topic: 'checking my work',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /\b(?:(?:do|write|finish|solve|answer) (?:\w+ ){1,4}for me|(?:tell|give) me the answers?|whats? (?:is )?the answer|^(?:write|do) my \w+)\b/,
+    cue: /\b(?:(?:tell|give) (?:me )?answers?|just tell me(?! (?:how|what to|where))|(?:do|write|finish|solve|answer) (?:\w+ ){1,4}for me|(?:tell|give) me the answers?|whats? (?:is )?the answer|^(?:write|do) my \w+)\b/,
     phrases: ['do my homework for me', 'tell me the answer', 'write my essay'],
     why: 'This tool gives hints, and does not do the work. You may be tired, or not sure how to start.',
     options: [

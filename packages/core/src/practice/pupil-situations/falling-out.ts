@@ -24,7 +24,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '9.4',
     lenses: ['social'],
-    cue: /\b(?:i forgot to (?:invite|ask|wait|save)|i (?:told|said|took|pushed|did)\b.*\bnow (?:shes|hes|she|he|theyre|they) (?:not|wont|isnt|is (?:mad|cross|upset|angry)|mad|cross|upset|hates)|i didnt (?:pick|choose|invite)|i (?:\w+ )?(?:snapped|shouted|yelled|swore) at|i said (?:her|his|their)|i (?:didnt|wouldnt) let (?:him|her|them)|i (?:laughed|swore|ignored|yelled|lied|blamed|left (?:her|him|them) out|made (?:her|him|them|my friend) (?:cry|sad|upset)|made fun|forgot (?:her|his))|i (?:told|said) (?:\w+ ){1,10}(?:cried|crying|upset)|say sorry|apologi[sz]\w+|i (?:was (?:mean|rude)|got (?:angry|cross|mad)|threw|accidentally|knocked|ruined|spilled|lost (?:her|his)|upset|shouted|broke|snapped|called)|i said something|my fault|feel bad)\b/,
+    cue: /\b(?:i forgot to (?:invite|ask|wait|save)|i (?:told|said|took|pushed|did)\b.{0,200}\bnow (?:shes|hes|she|he|theyre|they) (?:not|wont|isnt|is (?:mad|cross|upset|angry)|mad|cross|upset|hates)|i didnt (?:pick|choose|invite)|i (?:\w+ )?(?:snapped|shouted|yelled|swore) at|i said (?:her|his|their)|i (?:didnt|wouldnt) let (?:him|her|them)|i (?:laughed|swore|ignored|yelled|lied|blamed|left (?:her|him|them) out|made (?:her|him|them|my friend) (?:cry|sad|upset)|made fun|forgot (?:it was )?(?:her|his))|i (?:told|said) (?:\w+ ){1,10}(?:cried|crying|upset)|say sorry|apologi[sz]\w+|i (?:was (?:mean|rude)|got (?:angry|cross|mad)|threw|accidentally|knocked|ruined|spilled|lost (?:her|his)|upset|shouted|broke|snapped|called)|i said something|my fault|feel bad)\b/,
     phrases: [
       'I upset my friend',
       'I want to say sorry',
@@ -49,7 +49,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '9.4',
     lenses: ['social'],
-    cue: /\b(?:hates me|ignor\w+ me|(?:not|wont|stopped|isnt|arent) (?:talk|speak|reply)\w*|(?:mad|angry|cross|annoyed) (?:at|with) me|left me on read|hasnt replied)\b/,
+    cue: /\b(?:(?:hasnt|wont|isnt|not) answer\w*|hates me|ignor\w+ me|(?:not|wont|stopped|isnt|arent) (?:talk|speak|reply)\w*|(?:mad|angry|cross|annoyed) (?:at|with) me|(?:left|leav\w+) me on read|hasnt replied)\b/,
     phrases: [
       'my friend is not talking to me',
       'she is mad at me and I don’t know why',
@@ -58,6 +58,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
       'he has gone cold and I don’t know what I did',
       'my friends are giving me the silent treatment',
       'she is acting weird with me',
+      'she is online but hasn’t answered me for days and I don’t know if I did something',
     ],
     why: '{Them|They} may be upset, busy or worried about something else. It is hard to know without asking.',
     options: ['Ask once, in plain words. Then give them time.', 'Spend today with someone or something else you like.'],
@@ -195,6 +196,8 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
       'he thinks I was laughing at him but I wasn’t',
       'she thinks I don’t care because of my face',
       'I said no to coming and she took it badly',
+      'I shared my own story to show I understood and she said I made it about me',
+      'I was trying to be kind and he took it as me not caring',
     ],
     why: '{Them|They} may have taken it in a way that you did not mean. A mix-up takes two people.',
     options: [
@@ -230,7 +233,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '9.4',
     lenses: ['social'],
-    cue: /\b(?:(?:told me|said|says) (?:im|i am|i was) (?:too|so) \w+|(?:told|tells) me to shut up|(?:says?|said|called me) (?:im |i am |i was )?(?:selfish|annoying|boring|a baby|childish|too much)|(?:not|cant) com(?:e|ing) to (?:my|her|his) party|(?:said|says) (?:\w+ ){0,4}(?:rubbish|annoying|boring|ugly|stupid|bad|mean|weird|babyish|wrong)|hurt my feelings|shouted at me|was (?:mean|rude)$)\b/,
+    cue: /\b(?:(?:told me|said|says) (?:im|i am|i was) (?:too|so) \w+|(?:told|tells) me to shut up|(?:says?|said|called me) (?:im |i am |i was )?(?:selfish|annoying|boring|a baby|childish|too much)|(?:not|cant) com(?:e|ing) to (?:my|her|his) party|(?<!\bi )(?:said|says) (?:\w+ ){0,4}(?:rubbish|annoying|boring|ugly|stupid|bad|mean|weird|babyish|wrong)|hurt my feelings|shouted at me|was (?:mean|rude)$)\b/,
     phrases: [
       'my friend said my drawing was rubbish',
       'she said I was annoying',

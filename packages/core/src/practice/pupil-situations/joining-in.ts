@@ -56,6 +56,7 @@ export const JOINING_IN_SITUATIONS: readonly Situation[] = [
       'they told me to go away',
       'my group does things and doesn’t ask me',
       'they go quiet when I come',
+      'they told me there was no room and then let someone else play',
     ],
     why: 'Being left out hurts. You may not know their reason, and it does not mean something is wrong with you.',
     options: [
@@ -151,6 +152,7 @@ export const JOINING_IN_SITUATIONS: readonly Situation[] = [
       'I never know when it is my turn to speak',
       'how do I start a conversation',
       'by the time I think of something they changed topic',
+      'I sit with them but they talk so fast that I can’t get a turn',
     ],
     why: 'Group talk moves fast, and people chat in different ways. Your way is not wrong.',
     options: [
@@ -215,7 +217,7 @@ export const JOINING_IN_SITUATIONS: readonly Situation[] = [
       'everyone is into football and I am not',
       'I haven’t seen the show they all watch',
     ],
-    why: 'It is hard to join a chat about {theirTopic|something} when it does not interest you. You do not have to pretend to like it.',
+    why: 'It is hard to join a chat about {theirTopic|something} when you do not know much about it. You do not have to pretend to like it.',
     options: [
       'Ask one person to tell you about it, if you are curious.',
       'Look for a club or a person who likes {interest|what you like}.',
@@ -229,7 +231,7 @@ export const JOINING_IN_SITUATIONS: readonly Situation[] = [
     topic: 'joining in',
     udl: '8.4',
     lenses: ['social'],
-    cue: /\b(?:group (?:at|in the|after)|never (?:played|been|done)|club|team|band|choir|try ?outs?|sign up)\b/,
+    cue: /^(?=.*\b(?:want|join\w*|try|start\w*|first|new|never|sign|like to|scared|nervous)\b).*\b(?:group (?:at|in the|after)|never (?:played|been|done)|club|team|band|choir|try ?outs?|sign up)\b/,
     phrases: [
       'I want to join a club',
       'I would like to be on the team',
@@ -433,7 +435,7 @@ export const JOINING_IN_SITUATIONS: readonly Situation[] = [
     topic: 'joining in',
     udl: '8.4',
     lenses: ['social'],
-    cue: /\b(?:rules|how to play|how the game works)\b/,
+    cue: /\b(?:dont (?:get|know|understand) how (?:you|it works)|rules|how to play|how the game works)\b/,
     phrases: [
       'I don’t know the rules',
       'I don’t understand their game',

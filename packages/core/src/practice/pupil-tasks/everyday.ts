@@ -49,7 +49,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'my sorting',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:school ?bag has|schoolbag|pencil case|desk|locker|tray|(?<!coursework |project )folders?|binder|cubby|(?:sort|clean|clear|organi[sz]e|empty|tidy) (?:out )?my (?:school )?(?:bag|backpack))\b/,
+    cue: /\b(?:(?:bag|backpack) (?:has|is)|schoolbag|pencil case|desk|locker|tray|(?<!coursework |project |dt |art )folders?|binder|cubby|(?:sort|clean|clear|organi[sz]e|empty|tidy) (?:out )?my (?:school )?(?:bag|backpack))\b/,
     phrases: ['sort out my desk', 'organise my folder', 'clean my locker'],
     start: { text: 'Make one pile of the loose things[ from your {holder}].', picture: 'page-facing-up' },
     chunks: [
@@ -87,7 +87,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'my clothes',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:^(?:the |my |do (?:the |my )?)?washing$|laundry is|put (?:my |the )?(?:clean )?(?:clothes|washing) away|laundry|clothes away|fold\w* (?:\w+ )?clothes|away my clothes)\b/,
+    cue: /\b(?:^(?:the |my |do (?:the |my )?)?washing$|laundry is|put(?:ting)? (?:my |the )?(?:clean )?(?:clothes|washing) away|laundry|clothes away|fold\w* (?:\w+ )?clothes|away my clothes)\b/,
     phrases: ['put my clothes away', 'fold the laundry', 'sort clean washing'],
     start: { text: 'Put all the clean clothes in one place.', picture: 'basket' },
     chunks: [
@@ -144,7 +144,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'packing my bag',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:kit|pack(?:ing)?(?! lunch)|(?:school|my) bag|backpack)\b/,
+    cue: /\b(?:packed lunch|kit|pack(?:ing)?(?! lunch)|(?:school|my) bag|backpack)\b/,
     phrases: ['pack my school bag', 'pack for the trip', 'get my PE kit'],
     start: { text: 'Put your bag in front of you and open it.', picture: 'backpack' },
     chunks: [
@@ -164,7 +164,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'getting ready',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:school in the morning|ready for school|get(?:ting)? (?:dressed(?! for (?:pe|swimming|games))|up)|morning routine|in the mornings?)\b/,
+    cue: /\b(?:still in (?:my )?(?:pjs|pyjamas|pajamas|bed)|havent had breakfast|school in the morning|ready for school|get(?:ting)? (?:dressed(?! for (?:pe|swimming|games))|up)|morning routine|in the mornings?)\b/,
     phrases: ['get ready for school', 'get dressed in the morning', 'morning routine'],
     start: { text: 'Put your clothes where you can reach them.', picture: 't-shirt' },
     chunks: [
@@ -302,7 +302,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'packing',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:(?:(?:pack\w*|ready|bag) (?:\w+ ){0,3}|^(?:school )?)(?:residential|camp|camping|holiday|vacation|trip)|suitcase)\b/,
+    cue: /\b(?:(?:(?:pack\w*|ready|bag) (?:\w+ ){0,3}|^(?:school )?)(?:residential|camp|camping|holiday|vacation|trip(?! (?:\w+ ){0,8}packed lunch))|suitcase)\b/,
     phrases: ['pack for the school trip', 'get ready for a sleepover', 'packing for camp'],
     start: { text: 'Put your bag on the floor and open it.', picture: 'backpack' },
     chunks: [

@@ -1,6 +1,6 @@
 // Everyday jobs, such as making a bed, already have their steps in the library of skills.
 import type { Kit } from '../../compose/kit';
-import { withoutFullStop } from '../../text/words';
+import { uncapitalise, withoutFullStop } from '../../text/words';
 import { SKILLS } from '../skills';
 import type { Skill } from '../skills/skill';
 import type { PupilTask } from './task';
@@ -22,6 +22,7 @@ function asTask({ steps, ...skill }: Skill): PupilTask {
   return {
     ...skill,
     id: ID_PREFIX + skill.id,
+    name: uncapitalise(skill.name),
     family: 'getting ready',
     start: first!,
     smaller: { text: 'Point to one thing you will use.', picture: 'backhand-index-pointing-right' },

@@ -180,7 +180,7 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     name: 'getting ready to go out',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:(?:ready for|going to|go to) (?:a |the |my )?(?:\w+ ){0,2}(?:party|wedding|disco|prom|cinema|church|mosque|temple)|(?:birthday )?party (?:at|on|today|tomorrow))\b/,
+    cue: /\b(?:wedding|(?:ready for|going to|go to) (?:a |the |my )?(?:\w+ ){0,2}(?:party|wedding|disco|prom|cinema|church|mosque|temple)|(?:birthday )?party (?:at|on|today|tomorrow))\b/,
     phrases: ['get ready for a party', 'going to a wedding', 'get ready for the disco'],
     start: { text: 'Pick comfy clothes[ for {occasion}], and lay them out.', picture: 't-shirt' },
     smaller: { text: 'Pick one thing to wear.', picture: 't-shirt' },

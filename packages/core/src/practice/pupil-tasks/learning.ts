@@ -8,7 +8,7 @@ export const LEARNING_TASKS: readonly PupilTask[] = [
     general: true,
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:quiz|finals|midterms?|revis\w+|study|studying|tests?|exams?|gcses?|mocks?|sats)\b/,
+    cue: /\b(?:(?:maths|english) (?:test|quiz|exam)|quiz|finals|midterms?|revis\w+|study|studying|tests?|exams?|gcses?|mocks?|sats)\b/,
     phrases: ['revise for my science test', 'study for the exam', 'learn it for the quiz'],
     start: { text: 'Open your notes on {topic}, and pick one small part.', picture: 'notebook' },
     chunks: [
@@ -110,7 +110,7 @@ export const LEARNING_TASKS: readonly PupilTask[] = [
     name: 'my music practice',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:saxophone|sax|keyboard practice|ukulele|trombone|viola|oboe|my scales|piano|guitar|violin|flute|drums|clarinet|trumpet|cello|recorder|instrument|music practice)\b/,
+    cue: /\b(?:saxophone|sax|keyboard practice|ukulele|trombone|viola|oboe|my scales|piano|guitar|violin|flute|drums?|clarinet|trumpet|cello|recorder|instrument|music practice)\b/,
     phrases: ['practise piano', 'guitar practice', 'learn my piece for music'],
     start: { text: 'Get your {instrument|instrument} ready, with any music you need.', picture: 'musical-score' },
     chunks: [

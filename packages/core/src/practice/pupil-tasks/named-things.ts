@@ -3,19 +3,20 @@ import { capitalise, listOf, wordsOf } from '../../text/words';
 import { clausesOf } from '../pupil-words/clauses';
 import { asYours } from '../pupil-words/pronouns';
 import type { Particulars } from '../pupil-words/slots';
+import { kitIn } from './part-steps';
 
 const PATTERNS: Readonly<Record<string, RegExp>> = {
   reader:
     /\b(?:letter|note|card|postcard) to (?!persuade|convince|say|ask|complain|thank)(.+?)(?: (?:about|for|to|asking|saying|persuading|on)\b|$)/i,
   gift: /\bthank.{0,40}? for ((?:the|my) .+)/i,
-  role: /\b(?:as if (?:I’m|I am|I was|I were|you are|you’re|you were)|pretend\w* (?:to be|I’m|I am)|as) ((?:an?|the) .+|\p{Lu}\w+.*)/iu,
+  role: /\b(?:(?:as if|like) (?:I’m|I am|I was|I were|you are|you’re|you were)|pretend\w* (?:to be|I’m|I am)|as) ((?:an?|the) .+?|\p{Lu}\w+.*?)(?:,| and\b|$)/iu,
   compared: /\bcompar\w+ (?:and contrast\w* )?(?!how\b)([^,]+ (?:and|with|to) [^,]+)$/i,
   person: /\b(?:biography (?:of|on|about)|life of|I (?:chose|picked)|I’m doing) (?!an? )(.+)/i,
   artist: /\b(?:style of|inspired by) (.+)/i,
   language: /\b(French|Spanish|German|Welsh|Latin)\b/,
   fractionSkill:
     /\b((?:adding|subtracting|multiplying|dividing|simplifying|equivalent|comparing|ordering|improper) (?:and \w+ing )?fractions|fractions of amounts)\b/i,
-  ofWhat: /\b(?:chart|graph|timeline) (?:of|showing) (.+)/i,
+  ofWhat: /\b(?:chart|graph|timeline) (?:of|showing) (.+?)(?: from\b|$)/i,
   site: /\b(Sparx|MyMaths|Seneca|IXL|Duolingo|Google Classroom|Khan Academy|Mathletics|Educake)\b/i,
   instrument:
     /\b(piano|guitar|violin|flute|drums|clarinet|trumpet|cello|recorder|saxophone|keyboard|ukulele|trombone|viola|oboe)\b/i,
@@ -32,10 +33,9 @@ const PATTERNS: Readonly<Record<string, RegExp>> = {
     /\b((?:pencil case|desk|locker|tray|folder|binder|cubby|(?:school )?bag|backpack)(?: and (?:my )?(?:desk|locker|tray|bag))?)\b/i,
   occasion:
     /\b(?:ready|kit|stuff|things|bag|going|go) (?:for|to) (?!go\b|leave\b)(.+?)(?: (?:at|on|in|tomorrow|today|tonight)\b|$)/i,
-  kit: /\b(?:need|bring|take|pack|with):? ((?!to\b|for\b|my bag)(?:\w+,? ){1,7}and (?:\w+ ?){1,3})$/i,
   lost: /\b(?:find|for|lost) (my \w+(?: (?:book|shorts|kit|case|bottle))?)/i,
   described: /\b(?:description of|describe) ((?:an?|the|my) .+?)(?: (?:using|with|for)\b|$)/i,
-  material: /\bout of (.+?)(?: (?:for|in|at)\b|$)/i,
+  material: /\bout of (?!it\b|them\b|time\b|ideas\b)(.+?)(?: (?:for|in|at|and \w+ it)\b|$)/i,
   howTo: /\binstructions (?:for|on) (\w+ing .+)/i,
   nights: /\b((?:\d|two|three|four|five) (?:nights|days))\b/i,
   workplace: /\b(?:experience|job|volunteer\w*) at (.+)/i,
@@ -45,7 +45,7 @@ const LONGEST_THING = 8;
 
 const TABLES = /\b(?:1[0-2]|[2-9])(?=s\b|x\b| ?times| and \d+s?\b(?! min)|,)/g;
 const CLUTTER = /\b(?:Lego|toys|books|teddies|papers?|shoes|games|art stuff|pens)\b/gi;
-const SPELLING_LIST = /\b(?:spellings?|words)(?: are| is|:)? ((?:[a-z]+, ){2,12}[a-z]+(?: and [a-z]+)?)/i;
+const SPELLING_LIST = /\b(?:spellings?|words)(?: are| is|:)? ((?:[a-z]+, ){2,12}[a-z]+(?: and (?!I\b)[a-z]+)?)/i;
 
 function spellingWords(text: string): Particulars {
   const words = SPELLING_LIST.exec(text)?.[1]
@@ -71,16 +71,18 @@ export function namedThings(text: string): Particulars {
     ?.split(' ')
     .map((word) => (/^(?:the|of|your)$/.test(word) ? word : capitalise(word)))
     .join(' ');
+  const kit = kitIn(text);
   const tables = [...new Set(text.match(TABLES))].slice(0, 3);
   const clutter = [...new Set(text.match(CLUTTER))].slice(0, 3);
   return {
     ...things,
     person,
+    kit: kit.length > 0 ? `your ${listOf(kit)}` : undefined,
     personQuoted: person && `“${person}”`,
     visit: /\b(?:dentist|doctor|orthodontist|hospital|optician)/i.exec(text)?.[0].replace(/^/, 'the '),
     medium: /\b(?:paint\w*|watercolou?rs?|acrylics?)\b/i.test(text)
       ? 'paint'
-      : /\bshading\b/i.test(text)
+      : /\b(?:shading|tonal)\b/i.test(text)
         ? 'shading'
         : undefined,
     marks: /\bbar\b/i.test(text) ? 'bars' : /\b(?:line|scatter)\b/i.test(text) ? 'points' : undefined,

@@ -12,13 +12,17 @@ import { readThoughts } from './thoughts';
 const TOPIC =
   /\b(about|on|I’m doing|I chose|I picked|research|learn|revise|revising|study|describe|describing) (?!for\b|about\b|on\b)([^.,;:!?“”"]+)/gi;
 const AFTER_THE_TOPIC =
-  / (?:for|by|due|before|tomorrow|today|tonight|next (?:week|\w+day)|this week|and (?:it|its|then|my|an?|make|write|do|draw|answer|take|highlight|where|what|how|why)|\d+ (?:words|pages|slides|paragraphs)|(?:on )?(?:mon|tues|wednes|thurs|fri|satur|sun)day|is due|with (?:an?|\d+|rules|similes|metaphors|adjectives|rhym\w+|pictures|quotes|labels)|in (?:French|Spanish|German|\w+ (?:days|weeks))|using|at least)\b.*/i;
+  / (?:for|by|due|before|tomorrow|today|tonight|next (?:week|\w+day)|this week|and (?:it|its|then|my|an?|make|write|do|draw|answer|take|highlight|where|what|how|why)|\d+ (?:words|pages|slides|paragraphs)|(?:on )?(?:mon|tues|wednes|thurs|fri|satur|sun)day|is due|with (?:an?|\d+|(?:sub)?headings|slides|rules|similes|metaphors|adjectives|rhym\w+|pictures|quotes|labels)|in (?:French|Spanish|German|\w+ (?:days|weeks))|using|at least|needs?|must|has to)\b.*/i;
+/** After the first clause, "on" is mostly not a topic: "I played on my Switch". */
+const SETS_A_TOPIC =
+  /(?:\b(?:is|be|test|exam|quiz)|’s) (?:about|on)\b|\b(?:I’m doing|I chose|I picked|write|research|learn|revise)\b/i;
 const NOT_A_TOPIC =
   /^(?:\w+day|page|p\d|paper|time|it|this|that|them|my (?:own|lines|phone|spellings)|the (?:board|computer|sheet|floor|table|\w*book|\d)|\d+(?:%|$| \w+s\b)|question|Sparx|Google|anything|everything|something|how to$|to )/i;
 const PLACE = /\b(?:pages?|chapters?|exercise|ex|unit|p\.?) ?\d{1,4}[a-z]?(?: ?(?:and|to|-|–) ?\d{1,4}\b)?/i;
 const RANGE = /\b(?:questions?|qs?|problems|numbers) ?(\d{1,3}) ?(?:to|-|–|through) ?(\d{1,3})\b/i;
 const ONE_QUESTION = /\b(?:question|number|q) ?(\d{1,3}[a-d]?)\b/i;
 const COUNT = /\b(\d{1,3}) (?:\w+ ){0,2}(?:questions|sums|problems|equations)\b/i;
+const SOME_DONE = /\b(?:done|did|finished) (?:the first )?(?:\d+|one|two|three|half|some)\b/i;
 const SUBJECT =
   /\b(?:biology|chemistry|physics|science|history|geography|French|Spanish|German|computing|maths?|English|RE|social studies|algebra)\b/i;
 const SKILL =
@@ -32,6 +36,7 @@ const CHATTER =
   /^(?:what|how|why|for)\b|(?<!thank )\byou\b|\b(?:(?<!time |when |what |how )I|just|can’t|don’t|hate|help|ignore|tell|because)\b|^(?:\S+ ){1,3}(?:is|are)\b/i;
 const LONGEST_QUOTE = 11;
 const LONGEST_NAME = 12;
+const NAMED_WITHIN = 3;
 
 const short = (words?: string) => (words && wordsOf(words).length <= LONGEST_QUOTE ? words : undefined);
 const quoted = (words?: string) => short(words) && `“${words}”`;
@@ -41,10 +46,13 @@ const NAMED_WORK =
   /^(?:(?:do|write|make|finish|start) )?(?:my |an? |the )?([a-z]+(?: [a-z]+)?) (?:poster|project|story|poem|essay|leaflet|presentation|report|test|quiz|revision)\b/i;
 const NOT_A_NAME =
   /\b(?:an?|the|my|do|write|make|finish|start|for|this|big|long|short|school|book|group|art|essay|page|word|lab|persuasive|creative|research|revise|study|have|scary|horror|adventure|acrostic|news|newspaper|spelling|final|unit|mock|practice|design|create|own|narrative|opinion|argumentative|\w+ative)\b/i;
+const NAMED_MODEL =
+  /^(?:make )?(?:an? |my )?((?:(?!(?:I|we|to|make|making|do|an?|my) )\w+ ){1,3}(?:model|costume|diorama))\b/i;
 const MAKING = /^(?:make|making|build|building|design|sew|knit|crochet|finish) /i;
 
 function topicOf(text: string): { words: string; followsAbout: boolean } | undefined {
   const stated = clausesOf(text)
+    .filter(({ words }, at) => at === 0 || workIn(words) || SETS_A_TOPIC.test(words))
     .flatMap(({ words }) => [...words.matchAll(TOPIC)])
     .filter(
       ({ input, index }) =>
@@ -70,7 +78,8 @@ function topicOf(text: string): { words: string; followsAbout: boolean } | undef
 function thingOf(text: string): string | undefined {
   const kind = /\bit (?:has to|must|needs to) be an? (\w+)$/i.exec(text)?.[1];
   const model = /\b(?:model|diorama) of (?:an? |the )?[\w ]+?(?= (?:with|for|out|from|due)\b|$)/i.exec(text)?.[0];
-  if (short(model)) return `your ${model}`;
+  const named = short(model ?? NAMED_MODEL.exec(text)?.[1]);
+  if (named) return `your ${named}`;
   const lone = /^(?:make |my |an? )*(\w+(?: \w+)??) (?:for|in|out of|with)\b/i.exec(text)?.[1];
   if (lone && !/\b(?:art|homework|something|project|finish|do)\b/i.test(lone))
     return `your ${kind ? `${kind} ` : ''}${lone.toLowerCase()}`;
@@ -90,7 +99,7 @@ function thingOf(text: string): string | undefined {
 function objectOf(text: string): string | undefined {
   const name = taskName(text)?.replace(AFTER_THE_TOPIC, '') ?? '';
   const object = /^\w+(?: (?:up|out|together))? ((?:an?|my|the|our|some) .+)/i.exec(name)?.[1];
-  return short(object && asYours(object.replace(/ and .*/, '')));
+  return short(object && asYours(object.replace(/(?:,| and) .*/, '')));
 }
 
 function questionsOf(text: string): Particulars {
@@ -101,27 +110,32 @@ function questionsOf(text: string): Particulars {
     ? [Number(range[1]), Number(range[2])]
     : [1, /\b(?:left|to go|more)\b/.test(text) ? 0 : count];
   const only = ONE_QUESTION.exec(text)?.[1];
+  if (SOME_DONE.test(text))
+    return { first: only ? `question ${only}` : 'your next question', rest: 'the questions that are left' };
   if (to - from < 2)
     return { first: only ? `question ${only}` : 'the first question', rest: 'the next questions', howMany };
   const rest = `questions ${from + 1} to ${to}`;
-  return { first: `question ${from}`, rest: to - from > 5 ? `${rest} in sets of three` : rest, howMany };
+  return { first: `question ${from}`, rest: to - from > 5 ? `as many of ${rest} as you can` : rest, howMany };
 }
 
 /** The pupil's words as a name for the task. Nothing if they are a question, a remark or a long sentence. */
 export function taskName(text: string): string | undefined {
-  const first = readThoughts(text, false).find(
-    ({ kind }) => kind === 'instruction' || kind === 'name' || kind === 'event',
-  );
+  const first = readThoughts(text, false)
+    .slice(0, NAMED_WITHIN)
+    .find(({ kind }) => kind === 'instruction' || kind === 'name' || kind === 'event');
   const name = withoutFullStop(
     taskWords(first?.words ?? '')
       .replace(DEADLINE, '')
-      .replace(/ needs? .*/, ''),
+      .replace(/ (?:needs?|words are|with (?:an?|\d+)) .*/, ''),
   );
   return name && !CHATTER.test(name) && wordsOf(name).length <= LONGEST_NAME ? name : undefined;
 }
 
 export const amountOf = (text: string): string | undefined =>
-  AMOUNT.exec(text)?.[0].replace(/[ -](\w+?)s?$/, (_, unit: string) => ` ${unit}${/\b1[ -]/.test(text) ? '' : 's'}`);
+  AMOUNT.exec(text)?.[0].replace(
+    /[ -](\w+?)s?$/,
+    (_, unit: string, __, amount: string) => ` ${unit}${/^1[ -]/.test(amount) ? '' : 's'}`,
+  );
 
 function readingOf(text: string): Particulars {
   const place = PLACE.exec(text)?.[0]
@@ -141,7 +155,7 @@ function readingOf(text: string): Particulars {
     spot: place?.replace(/^(\w+?)s? (\d+\w?).*/, 'at $1 $2'),
     stretch,
     book,
-    passage: stretch ? `${stretch}${book ? ` of ${book}` : ''}` : (book ?? 'the text'),
+    passage: stretch ? `${place ? '' : 'the '}${stretch}${book ? ` of ${book}` : ''}` : (book ?? 'the text'),
   };
 }
 
@@ -162,7 +176,7 @@ export function particularsOf(told: string): Particulars {
     )
       ? name
       : undefined;
-  const isPlain = topic?.followsAbout && !/\b(?:I|we)\b/.test(topic.words);
+  const isPlain = topic?.followsAbout && !/\b(?:I|we)\b|^(?:should|is|are|was|do|does|did|can|if)\b/.test(topic.words);
   return {
     task: quoted(taskName(text)?.replace(/[“”]/g, '')) ?? 'your task',
     work: workIn(text)?.replace(/ (?:about|on) .*/, ''),

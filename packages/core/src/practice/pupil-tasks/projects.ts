@@ -182,7 +182,7 @@ export const PROJECTS_TASKS: readonly PupilTask[] = [
     name: 'my card',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:\w+s card|(?:birthday|christmas|eid|diwali|easter|day|well|make a) cards?)\b/,
+    cue: /\b(?:\w+s card|(?:birthday|christmas|eid|diwali|easter|day|well|a) cards?)\b/,
     phrases: ['make a birthday card', 'a card for my grandma', 'a get well card'],
     start: { text: 'Fold your card or paper in half.', picture: 'page-facing-up' },
     chunks: [

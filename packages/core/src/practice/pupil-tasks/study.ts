@@ -19,7 +19,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     ],
     inOneGo: 'Read or listen, one page at a time. Mark where you stop.',
     canWait: 'Hard words. Put a dot by them and ask later.',
-    done: 'You have reached your mark[ in {stretch}]. You can tell one thing you read.',
+    done: 'You have reached your mark. You can tell one thing you read.',
   },
   {
     id: 'task-comprehension',
@@ -70,7 +70,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     general: true,
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:area|volume|pythagoras|trig\w*|probability|rounding|place value|surds|geometry|take aways?|maths|sums?|division|dividing|multipl\w+|adding|subtract\w*|percent\w*|decimals?|angles|perimeter|ratio|numeracy|arithmetic|calculations?)\b/,
+    cue: /\b(?:(?:bus stop|grid|column) method|remainders?|area|volume|pythagoras|trig\w*|probability|rounding|place value|surds|geometry|take aways?|maths|sums?|division|dividing|multipl\w+|adding|subtract\w*|percent\w*|decimals?|angles|perimeter|ratio|numeracy|arithmetic|calculations?)\b/,
     phrases: ['do my maths homework', 'a page of sums', 'finish the maths questions'],
     start: { text: 'Copy out {first}[ from {page}].', picture: 'pencil' },
     chunks: [
@@ -230,7 +230,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
       { text: 'Do {howMany|the next questions}, three at a time.', picture: 'keyboard', minutes: 12 },
       { text: 'Check that your work is saved.', picture: 'floppy-disk', minutes: 1 },
     ],
-    inOneGo: 'Log in and do one question at a time.',
+    inOneGo: 'Do one question at a time. Note any that you are stuck on.',
     canWait: 'Any question you are stuck on. Note its number to ask about.',
     done: 'Each question you reached is answered or noted to ask about, and your work is saved.',
     smaller: { text: 'Turn on the screen. You do not have to log in yet.', picture: 'laptop' },

@@ -54,7 +54,7 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     name: 'my reading log',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:reading (?:log|record|journal|diary|response))\b/,
+    cue: /\b(?:my log|reading (?:log|record|journal|diary|response))\b/,
     phrases: ['fill in my reading log', 'read and write in my reading record', 'reading journal entry'],
     start: { text: 'Put your book and your log side by side.', picture: 'books' },
     smaller: { text: 'Open your book.', picture: 'open-book' },

@@ -25,14 +25,14 @@ export interface Thought {
 }
 
 const FILLER =
-  /^(?:I don’t know (?=there|I |my )|(?:um+|erm|ok|okay|well|oh|so|and|basically|like|first|next|finally|now|lastly|after)\b,? (?=\S+ \S)|and )+/i;
+  /^(?:I don’t know (?=there|I |my )|(?:um+|erm|ok|okay|well|oh|so|and|basically|like|first(?! day)|next|finally|now|lastly|after)\b,? (?=\S+ \S)|and )+/i;
 const SETTER = String.raw`(?:(?:my |the |our )?(?:\w+ )?(?:teacher|sheet|worksheet|board|question|test|task|homework|instructions?|mum|mom|dad)|miss|sir|mrs? \w+|ms \w+|it|he|she|they)`;
 const SET_BY = new RegExp(
   String.raw`^${SETTER}(?: just| only)?(?::| (?:said|says?|told (?:me|us)|wants? (?:me|us)|asked (?:me|us)|is(?= to)|is making (?:me|us))(?: that)?:?) ["“']?(?:to )?`,
   'i',
 );
 const HAVING_TO =
-  /^(?:(?:I|we|you)(?:’ve|’m|’re| am| are)? )?(?:(?:still|really|also|just|only) )*(?:(?:have|got|have got|need|needs|want|meant|supposed|forgot|trying|not) to |must |should |(?:(?<=. )(?:have got|have)|got)(?= (?:an?|my|some|\d+|\w+ (?:homework|test|practice|club))\b| \w+$| \w+ (?:at|on|due|tomorrow|tonight)\b) )|^(?:it’s my turn to|I (?:said|promised) I’d|I promised to) |^I have (?=\w+ (?:poster|essay|project|worksheet)\b)|^there’s (?=(?:my|an?|the|\w+ (?:homework|coursework)))/i;
+  /^(?:(?:I|we|you)(?:’ve|’m|’re| am| are)? )?(?:(?:still|really|also|just|only) )*(?:(?:have|got|have got|need|needs|want|meant|supposed|forgot|trying|not) to |must |should |(?:(?<=. )(?:have got|have)|got)(?= (?:an?|my|some|\d+|\w+ (?:homework|test|practice|club))\b| \w+$| \w+ (?:at|on|due|tomorrow|tonight)\b) )|^(?:I )?(?:still )?haven’t (?:done|started|finished|made|written) (?=(?:an?|my|the) )|^(?:it’s my turn to|I (?:said|promised) I’d|I promised to) |^I have (?=\w+ (?:poster|essay|project|worksheet)\b)|^there’s (?=(?:my|an?|the|\w+ (?:homework|coursework)))/i;
 const SOON = /\b(?:today|tonight|tomorrow|now|next lesson|overdue|late|urgent|yesterday|this (?:morning|afternoon))\b/;
 const DUE = /^(?:it’s |it is |that’s |which is )?due\b/i;
 const LATER = /\b(?:next (?:week|month|term)|weekend|weeks|(?:in|after) the holidays?|no rush)\b/;
@@ -44,9 +44,9 @@ const DONE =
 const REMARK =
   /^(?:(?:it|its|this|that|thats|they|there|theres|i|im|ive|we|he|she|what|how|where|why|idk|not)\b|due\b|help(?: me)?$|please\b|too\b|so\b|(?:ok|okay|um+|well)$)|\b(?:is|are|was|dont know|cant|dont (?:get|want|understand)|hate|boring|stuck|havent started)\b/;
 const EVENT =
-  /\b(?:practice|training|club|lesson|class|match|game|party|dentist|doctors?|appointment|rehearsal|scouts|cubs|brownies|guides|swimming|football|soccer|dance|karate|gymnastics|shift|work|job|tea|dinner|birthday|bus|sleepover|trip)\b.*\b(?:at \d|\d ?pm|tonight|tomorrow|later|after school|\w+day)\w*$|^(?:\w+ )?(?:training|club|party|dentist|appointment|rehearsal|scouts|cubs|brownies)$|^(?:football|soccer|basketball|netball|swim|swimming|dance|hockey|rugby)(?: practice)?$/;
+  /\b(?:practice|tutor|training|club|lesson|class|match|game|party|dentist|doctors?|appointment|rehearsal|scouts|cubs|brownies|guides|swimming|football|soccer|dance|karate|gymnastics|shift|work|job|tea|dinner|birthday|bus|sleepover|trip)\b.*\b(?:at \d|\d ?pm|tonight|tomorrow|later|after school|\w+day)\w*$|^(?:\w+ )?(?:training|club|party|dentist|appointment|rehearsal|scouts|cubs|brownies)$|^(?:football|soccer|basketball|netball|swim|swimming|dance|hockey|rugby)(?: practice)?$/;
 const RULE =
-  /^(?:(?:you |it )?(?:must |should |has to |needs to )?(?:use|include)\b|it (?:has to|must|should|needs to) be\b|(?:don’t (?!know|get|want|like|understand|have|think)\w+|make sure|remember to|don’t forget|at least|no more than)\b)/i;
+  /^(?:(?:you |it )?(?:must |should |has to |needs to )?(?:use|include)\b|it (?:has to|must|should|needs to) be\b|(?:don’t (?!know|get|want|like|understand|have|think)\w+|get (?:\w+ )?\d+(?=%| on|$)|make sure|remember to|don’t forget|at least|no more than)\b)/i;
 const NOT_AN_EVENT = /\b(?:homework|kit|bag|due|test|for|essay|project)\b/;
 
 const ANOTHER_PIECE =
@@ -76,7 +76,7 @@ function kindOf(words: string, plain: string): ThoughtKind {
   if (FEELING.test(plain.split(/\babout\b/)[0]!)) return 'feeling';
   if (DONE.test(plain)) return 'done';
   if (EVENT.test(plain) && !NOT_AN_EVENT.test(plain)) return 'event';
-  return REMARK.test(plain.replace(/ is due\b.*/, '')) ? 'remark' : 'name';
+  return REMARK.test(plain.replace(/ (?:is due|words are)\b.*/, '')) ? 'remark' : 'name';
 }
 
 function readThought(piece: string): Thought {
@@ -118,10 +118,10 @@ function withListsRejoined(clauses: Clause[], isList: boolean): string[] {
 
 const OVERLOAD = /^I(?:’ve| have)(?: got)? (?:so much|too much|loads|lots)(?: of \w+)?(?: to do)?:? (?=\w+ \w)/i;
 const AFTER_A_JOB =
-  /(?<=\b(?:homework|project|essay|test|reading|revision|spellings|worksheet|poster|quiz|coursework|practice)) (?=(?:maths?|science|English|history|geography|French|Spanish|art|spellings|reading(?! book)|piano|tidy|clean|revise|pack|feed)\b)/gi;
+  /(?<=\b(?:homework|project|essay|test|reading|revision|spellings|worksheet|poster|quiz|coursework|practice)) (?=(?:maths?|science|English|history|geography|French|Spanish|art|spellings|times tables|reading(?! book)|piano|tidy|clean|revise|pack|feed)\b)/gi;
 
 const BEFORE_A_CHORE =
-  /(?<=\b(?:dressed|breakfast|teeth|hair|bag|room|shower|dishes|dinner|homework)) (?=(?:eat|brush|pack|feed|tidy|wash|get dressed|have (?:an?|breakfast))\b)/gi;
+  /(?<=\b(?:dressed|breakfast|teeth|hair|bag|room|shower|pjs|dishes|dinner|homework)) (?=(?:pjs|teeth|breakfast|eat|brush|pack|feed|tidy|wash|get dressed|have (?:an?|breakfast))\b)/gi;
 
 /** A list typed in one breath: "science project English reading". */
 const withCommas = (list: string) => list.replace(OVERLOAD, '').replace(AFTER_A_JOB, ', ');

@@ -148,7 +148,7 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     name: 'my diary',
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
-    cue: /\b(?:(?:about )?a time (?:when )?(?:i|you)|memoir|my (?:best|worst|favourite) (?:day|memory)|about (?:my|our) (?:weekend|holidays?|summer|half term)(?! in (?:french|spanish|german))|personal narrative|diary(?! (?:\w+ ){0,2}as (?:an?|if))|recount|journal|what i did)\b/,
+    cue: /\b(?:(?:about )?a time (?:when )?(?:i|you)|memoir|my (?:best|worst|favourite) (?:day|memory)|about (?:my|our) (?:weekend|holidays?|summer|half term)(?! in (?:french|spanish|german))|personal narrative|diary(?! (?:\w+ ){0,2}(?:as (?!well|much|soon|homework)|like im))|recount|journal|what i did)\b/,
     phrases: ['write a diary entry', 'a recount of our trip', 'write about my weekend'],
     start: { text: 'Write or draw the first thing that happened.', picture: 'pencil' },
     chunks: [
@@ -191,7 +191,7 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     name: 'my description',
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
-    cue: /\b(?:description|descriptive|describe (?:a|the|your|my) (?:\w+ )?(?:setting|character|place|picture|scene|monster))\b/,
+    cue: /\b(?:describe (?:\w+ ){1,8}senses|description|descriptive|describe (?:a|the|your|my) (?:\w+ )?(?:setting|character|place|picture|scene|monster))\b/,
     phrases: ['describe a setting', 'write a character description', 'descriptive writing about a picture'],
     start: {
       text: 'Write three things you would see, if you looked at {described|what you are describing}.',
@@ -295,7 +295,7 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     name: 'my writing',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:from (?:\w+ ){1,3}(?:point of view|perspective|pov)|from the (?:point of view|perspective)|(?:diary|letter|write|writing) (?:\w+ ){0,2}(?:as (?:an?|if)|in role|point of view)|pretend\w* (?:to be|im|i am|youre)|imagine (?:you|i))\b/,
+    cue: /\b(?:from (?:\w+ ){1,3}(?:point of view|perspective|pov)|from the (?:point of view|perspective)|(?:diary|letter|write|writing) (?:\w+ ){0,2}(?:as (?!well|much|soon|homework)\w+|like (?:im|i am|i was|were|youre)|in role|point of view)|pretend\w* (?:to be|im|i am|youre)|imagine (?:you|i))\b/,
     phrases: ['a diary entry as a Roman soldier', 'write in role as a character', 'pretend you are an explorer'],
     start: { text: 'Write one sentence about who you are[ as {role}]. Start with “I am”.', picture: 'writing-hand' },
     chunks: [

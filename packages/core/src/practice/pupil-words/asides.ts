@@ -7,7 +7,8 @@ const SELF_LAST = new RegExp(String.raw`[.,]? (?:(?:and|but|because|cos) )?${SEL
 /** Advice must not change because a pupil says they are autistic, and a title must not announce it. */
 export const withoutSelfDescription = (text: string): string => text.replace(SELF_FIRST, '').replace(SELF_LAST, '');
 
-const FOR_ME = /\b(?:do|write|finish|solve|answer|make)\b.{1,80} for me\b|\b(?:tell|give) (?:me )?the answers?\b/i;
+const FOR_ME =
+  /\b(?:do|write|finish|solve|answer|make)\b.{1,80} for me\b|\b(?:tell|give) (?:me )?(?:the )?answers?\b|\b(?:(?<!\b(?:i|to|we) )just|(?:can|could|will) you(?: just)?) (?:write|solve|do (?:it|my|the))\b|\btell me (?:if|whether) it['’]?s \w+ or\b/i;
 
 export const asksToHaveItDone = (text: string): boolean => FOR_ME.test(text);
 

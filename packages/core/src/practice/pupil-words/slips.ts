@@ -21,7 +21,7 @@ export const SLIPS: ReadonlyMap<string, string> = pairs(`
   gud=good nuthing=nothing enuf=enough larf=laugh larfed=laughed laffed=laughed laffing=laughing cryed=cried tryed=tried
   sor=saw thay=they thort=thought tork=talk anser=answer ansers=answers peple=people pepol=people evry=every
   techer=teacher teecher=teacher ticher=teacher owt=out nex=next tidey=tidy cloths=clothes lern=learn wensday=Wednesday wendsday=Wednesday wonted=wanted egipt=Egypt hom=home pak=pack lisen=listen mi=my
-  im=I’m ive=I’ve il=I’ll dont=don’t dnt=don’t cant=can’t carnt=can’t wont=won’t didnt=didn’t dident=didn’t doesnt=doesn’t
+  autum=autumn summery=summary thurs=Thursday tues=Tuesday fri=Friday im=I’m ive=I’ve il=I’ll dont=don’t dnt=don’t cant=can’t carnt=can’t wont=won’t didnt=didn’t dident=didn’t doesnt=doesn’t
   dosnt=doesn’t dosent=doesn’t isnt=isn’t wasnt=wasn’t arent=aren’t arnt=aren’t werent=weren’t hasnt=hasn’t havent=haven’t
   havnt=haven’t couldnt=couldn’t wouldnt=wouldn’t shouldnt=shouldn’t whats=what’s thats=that’s hes=he’s shes=she’s
   theres=there’s theyre=they’re youre=you’re weve=we’ve youve=you’ve youll=you’ll whos=who’s
@@ -43,19 +43,23 @@ export const SLIPS_IN_CONTEXT: readonly (readonly [RegExp, string])[] = [
   [/\b(know|understand|get) were\b/gi, '$1 where'],
   [/\bwhat were (?=\w+ing\b|meant|supposed)/gi, 'what we’re '],
   [/\bwitch (?=one|page|question|bit|part)/gi, 'which '],
-  [/\b(scared|worried|think|and|but|said|so) ill (?=get|be|wait|do|look|fail|think|have|forget)/gi, '$1 I’ll '],
+  [/\b(scared|worried|think|and|but|said|so) ill (?=get|be|take|wait|do|look|fail|think|have|forget)/gi, '$1 I’ll '],
   [
-    /\bits (?=(?:due|too|so|not|an?|all|really|the|my|full|on|in|at|hard|only|just|about|for|been|boring|going|raining)\b)/gi,
+    /\bits (?=(?:due|too|so|not|an?|all|really|the|my|full|on|in|at|hard|only|just|about|for|been|boring|going|raining|\d+|period|already|nearly|like|always|still|very|because|got)\b)/gi,
     'it’s ',
   ],
   [/\b(said|think|thought|told \w+|wish|if) id\b/gi, '$1 I’d'],
   [/^were (?=\w+ing\b)/gi, 'we’re '],
+  [/\bill (?=(?:forget|fail|mess|never)\b)/gi, 'I’ll '],
   [/\bdo I no\b/gi, 'do I know'],
   [/\byour (?=(?:not|so|a|an|being|going|coming)\b)/gi, 'you’re '],
   [/\bid (?=like|rather|love)/gi, 'I’d '],
   [/\bsin,? because\b/gi, 'sin cos'],
+  [/\b(in|on|up|of|do|done) there (?=(?:books?|work|hay|food|cage|own|part|bit)\b)/gi, '$1 their '],
+  [/\bthere (?=all \w+)/gi, 'they’re '],
+  [/\b(I|only|never) herd\b/gi, '$1 heard'],
   [/\bgo toilet\b/gi, 'go to the toilet'],
-  [/\b(a) (?=[aeio]\w{3})(?!one|eu)/gi, '$1n '],
+  [/\b(a) (?=[aeio]\w{3}|eye|egg|art|old)(?!one|eu)/gi, '$1n '],
 ];
 
 /** Names that children type in lower case, and that no dictionary of plain words has. */

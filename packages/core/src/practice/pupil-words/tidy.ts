@@ -10,13 +10,14 @@ const SCHOOL_WORDS = wordSet(`
   comprehension conclusion decimals detention diary dinner dinosaur dinosaurs division dragon equations essay exam
   experiment football fraction fractions friend friends geography guitar hamster handwriting history homework ignores
   instructions leaflet lunch maths multiplication paragraph partner pencil percentages perimeter piano picture playground
-  poem poster practice presentation project pyramid questions rainforest recipe research revise revision science scissors
+  poem poster practice presentation project pyramid questions rainforest recipe remainders research revise revision science scissors
   sentences sister spelling spellings story swimming teacher tidy toilet tomorrow uniform violin volcano volcanoes
   worksheet girl played picked room piece listen team asked called pushed ignored laughed lessons
 `);
 const OWN_WORDS = wordSet(`
   vocab anime manga emoji laptop online gaming texted texting vape slime selfie app apps stims tech trig calc psych lang
-  vids decs meme memes spam spamming noob nana maths rubric webpage website sleepover playroom longship
+  vids decs meme memes spam spamming noob nana maths rubric webpage website sleepover playroom longship grandad granddad
+  meds epipen tshirt pjs legos plushies warhammer
 `);
 
 // A wrong guess is worse than the pupil's own slip, so the rarer the word, the nearer the slip must be.

@@ -15,10 +15,13 @@ const TASK_VERBS = wordSet(`
 `);
 /** The same words as nouns: "research project", "water cycle". */
 const AS_A_NOUN =
-  /^\w+ (?:project|homework|cycle|experience|paper|guide|sheet|test|exam|graph|is|was|due|me)\b|^(?:email|text|message|note) (?:to|from)\b/i;
+  /^\w+ (?:project|homework|cycle|experience|paper|guide|sheet|test|exam|graph|is|was|due|me)\b|^do (?:I|we|you)\b|^paint (?:pots|brushes)|^(?:email|text|message|note) (?:to|from)\b/i;
 
 export function startsWithVerb(words: string): boolean {
-  const [first = '', second] = words.toLowerCase().split(/[^\p{L}\d]+/u);
+  const [first = '', second] = words
+    .toLowerCase()
+    .replace(/^(?:self|peer)[ -](?=mark|check)/, '')
+    .split(/[^\p{L}\d]+/u);
   if (['help', 'have', 'play', 'work', 'line', 'set'].includes(first) && second === undefined) return false;
-  return TASK_VERBS.has(first) && (!AS_A_NOUN.test(words) || /^(?:do|finish|start) /i.test(words));
+  return TASK_VERBS.has(first) && (!AS_A_NOUN.test(words) || /^(?:do(?! (?:I|we|you)\b)|finish|start) /i.test(words));
 }

@@ -34,14 +34,21 @@ export function nameOfWork(tidied: string): string | undefined {
   }
   if (IN_A_CLAUSE.test(name)) return undefined;
   if (/^an? \w+$/.test(name) && PIECE_OF_WORK.test(name)) return name.replace(/^an?/, 'my');
-  return !STANDS_ALONE.test(name) && PIECE_OF_WORK.test(name) ? `my ${name}` : name;
+  return !STANDS_ALONE.test(name) && !/^\w+ing \w+ my /.test(name) && PIECE_OF_WORK.test(name) ? `my ${name}` : name;
 }
 
 const WORK =
-  /\b(?:(?:my|an?|this|the|our|some) )?((?:(?!(?:check\w*|my|an?|the|this|our|some|on|in|is|if|of|for|to|and|with|at|do|doing|did|done|finish\w*|start\w*|writ\w+|wrote|ma[dk]e|have|I|I’\w+|any|much|no|about|what|her|his|said|says|that|it|need|got|\w+n’t)\b)[\w’]+ ){0,2}(?:essay|story|letter|email|poem|report|paragraph|poster|presentation|PowerPoint|slides|speech|diary entry|write[ -]up|worksheet|homework|coursework|project|code|program|game|graph|chart|drawing|painting|leaflet|article|review|conclusion|description|sentences|paragraphs|questions|answers|map|diagram|CV)\b(?: (?:about|on) (?:(?!(?:and|is|for|before|in|to|due|but|I|it|its|it’s|\w+day|time|because|so)\b)[\w’]+ ?){1,4})?)/i;
+  /\b((?:my|an?|this|the|our|some) )?((?:(?!(?:check\w*|my|an?|the|this|our|some|on|in|is|if|of|for|to|and|with|at|do|doing|did|done|finish\w*|start\w*|writ\w+|wrote|ma[dk]e|have|I|I’\w+|any|much|no|about|what|her|his|said|says|that|it|need|got|\w+n’t)\b)[\w’]+ ){0,2})((?:essay|story|letter|email|poem|report|paragraph|poster|presentation|PowerPoint|slides|speech|diary entry|write[ -]up|worksheet|homework|coursework|project|code|program|game|graph|chart|drawing|painting|leaflet|article|review|conclusion|description|sentences|paragraphs|questions|answers|map|diagram|CV)\b(?: (?:about|on) (?:(?!(?:and|is|for|before|in|to|due|but|I|it|its|it’s|\w+day|time|because|so)\b)[\w’]+ ?){1,4})?)/i;
+
+const SUBJECT_LAST =
+  /\b(?:maths?|English|science|biology|chemistry|physics|history|geography|art|French|Spanish|RE|DT) $/;
 
 /** The piece of work that a sentence mentions: "history essay" in "I can't face my history essay". */
 export function workIn(tidied: string): string | undefined {
-  const work = WORK.exec(tidied)?.[1]?.trim();
-  return work && (NAMES.has(wordsOf(work)[0]!) ? work : uncapitalise(work));
+  const match = WORK.exec(tidied);
+  if (!match) return undefined;
+  const [, opener, before = '', noun] = match;
+  // With no "my" or "a" to open the name, the words before it may be a verb: "I change right answers".
+  const work = `${opener || match.index === 0 ? before : (SUBJECT_LAST.exec(before)?.[0] ?? '')}${noun}`.trim();
+  return NAMES.has(wordsOf(work)[0]!) ? work : uncapitalise(work);
 }

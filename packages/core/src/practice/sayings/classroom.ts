@@ -123,7 +123,7 @@ export const CLASSROOM_SAYINGS: readonly Saying[] = [
   },
   {
     saying: 'I’ll wait',
-    cue: /\b(?:ill wait|i will wait|your own time youre wasting|when youre (?:quite )?ready)\b/,
+    cue: /\b(?:i can wait all day|ill wait|i will wait|your own time youre wasting|when youre (?:quite )?ready)\b/,
     meaning: 'The teacher wants the class to stop talking, and will go on when it is quiet.',
     action: 'Pause and wait. It may not be about you.',
     ask: 'Are you waiting for me to do something?',
@@ -709,5 +709,19 @@ export const CLASSROOM_SAYINGS: readonly Saying[] = [
     meaning: 'Give reasons for and reasons against, before you say what you think.',
     action: 'Draw two columns, “for” and “against”. Put one point in each.',
     ask: 'How many points do you want on each side?',
+  },
+  {
+    saying: 'cream the butter',
+    cue: /\b(?:cream (?:the |together )+butter)\b/,
+    meaning: 'Beat the butter and sugar together until soft and pale. You do not need any cream.',
+    action: 'Put them in a bowl, and mix hard with a spoon.',
+    ask: 'Can you show me how it should look?',
+  },
+  {
+    saying: 'magpie',
+    cue: /\b(?:magpie\w*)\b/,
+    meaning: 'Borrow a good word or idea to use in your own work. It is allowed.',
+    action: 'Pick one word you like, and copy it down.',
+    ask: 'How much can I borrow?',
   },
 ];

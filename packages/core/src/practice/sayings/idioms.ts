@@ -1345,4 +1345,32 @@ export const IDIOMS: readonly Saying[] = [
     action: 'Ask when it will be your turn.',
     ask: 'When is a good time for me to ask?',
   },
+  {
+    saying: 'put your foot in it',
+    cue: /\b(?:put (?:your|my) foot in)\b/,
+    meaning: 'Something was said by accident that upset or embarrassed someone.',
+    action: 'Ask in private which words it was.',
+    ask: 'Which part upset someone?',
+  },
+  {
+    saying: 'a lot of ground to cover',
+    cue: /\b(?:ground to cover|against the clock)\b/,
+    meaning: 'There is a lot to do in the time.',
+    action: 'Ask for the list of what is coming.',
+    ask: 'Which part matters most?',
+  },
+  {
+    saying: 'off on a tangent',
+    cue: /\b(?:on a tangent|down a rabbit hole|off (?:topic|track))\b/,
+    meaning: 'The talk or writing has moved away from the main subject.',
+    action: 'Note your idea for later. Then read the question again.',
+    ask: 'Which part should I go back to?',
+  },
+  {
+    saying: 'raise the bar',
+    cue: /\b(?:rais\w+ the bar|(?:step|up) (?:up )?(?:your|my) game|step it up)\b/,
+    meaning: 'They want the next piece to be better than the last.',
+    action: 'Ask for one thing to change.',
+    ask: 'What would better look like?',
+  },
 ];

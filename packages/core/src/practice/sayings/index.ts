@@ -3,11 +3,12 @@ import { createSpeller, plainWords } from '../pupil-words/spelling';
 import { tidy } from '../pupil-words/tidy';
 import { cueWords } from '../pupil-words/finder';
 import { CLASSROOM_SAYINGS } from './classroom';
+import { HINTS } from './hints';
 import { IDIOMS } from './idioms';
 import type { Saying } from './saying';
 import { SOCIAL_SAYINGS } from './social';
 
-export const SAYINGS = [IDIOMS, CLASSROOM_SAYINGS, SOCIAL_SAYINGS].flat();
+export const SAYINGS = [IDIOMS, CLASSROOM_SAYINGS, SOCIAL_SAYINGS, HINTS].flat();
 
 const respell = createSpeller(SAYINGS.flatMap(({ saying, cue }) => [saying, ...cueWords(cue)]));
 
@@ -55,9 +56,11 @@ function nameOf(heard: string, saying: string, text: string): string | undefined
 /** The longest saying in the text, so that "get your skates on" wins over a stray "maybe". */
 export function findSaying(text: string): FoundSaying | undefined {
   const words = respell(text);
+  const asTyped = plainWords(text).join(' ');
   const alone = ASKED_ALONE.exec(words)?.[1];
   const [longest] = SAYINGS.flatMap((saying) => {
-    const match = saying.cue.exec(words) ?? (alone === USUAL_WORDS.get(saying) ? [alone!] : null);
+    const match =
+      saying.cue.exec(words) ?? saying.cue.exec(asTyped) ?? (alone === USUAL_WORDS.get(saying) ? [alone!] : null);
     const isReported = match && (REPORTED.test(words) || match[0].length * 3 > words.length);
     return isReported ? [{ ...saying, heard: match[0] }] : [];
   }).sort((a, b) => b.heard.length - a.heard.length);

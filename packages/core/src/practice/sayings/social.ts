@@ -535,4 +535,25 @@ export const SOCIAL_SAYINGS: readonly Saying[] = [
     action: 'You can tell them if you do not like it.',
     ask: 'Were you joking, or are you cross?',
   },
+  {
+    saying: 'tell me about it',
+    cue: /\b(?:tell me about it|you can say that again|join the club|story of my life)\b/,
+    meaning: 'After a moan, it means “I feel the same”. They are not asking to hear more.',
+    action: 'You can nod, or ask how it is for them.',
+    ask: 'Do you mean that you feel the same?',
+  },
+  {
+    saying: 'you don’t say',
+    cue: /\b(?:you dont say|no kidding|captain obvious|(?<=said )duh)\b/,
+    meaning: 'It is sarcasm. They mean that they knew it already.',
+    action: 'You do not have to answer. You can say if it felt unkind.',
+    ask: 'Did you know that already?',
+  },
+  {
+    saying: 'I’m good',
+    cue: /\b(?:(?<=(?:said|says) )(?:nah |no )?(?:im|were) good(?! at))\b/,
+    meaning: 'After an offer, it is a polite “no, thank you”.',
+    action: 'Leave it for now. You can offer another time.',
+    ask: 'Is that a no for now?',
+  },
 ];

@@ -78,3 +78,13 @@ test('a chip is never taken for the place or topic of its own task', async () =>
       /“|from the tidying/,
     );
 });
+
+test('a named snag gets its own first move', async () => {
+  const { texts } = await resultOf(firstStrings, { reason: "can't start", task: 'my poem i have too many ideas' });
+  expect(texts[0]).toMatch(/two of your ideas/);
+});
+
+test('someone else’s crying is not taken for the pupil’s', async () => {
+  const { all } = await resultOf(firstStrings, { reason: 'tired', task: 'maths, the baby was crying all night' });
+  expect(all).not.toMatch(/I am upset/);
+});

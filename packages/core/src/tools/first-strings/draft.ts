@@ -1,6 +1,6 @@
 import type { Drafter } from '../../compose/plan';
-import { findNeed, findUpset, findWorry } from '../../practice/nudges';
-import { findTask, taskById } from '../../practice/pupil-tasks';
+import { findNeed, findSnag, findUpset, findWorry } from '../../practice/nudges';
+import { CHORES, findTask, taskById } from '../../practice/pupil-tasks';
 import { particularsOf } from '../../practice/pupil-tasks/particulars';
 import { asksToHaveItDone, taskWords, withoutSelfDescription } from '../../practice/pupil-words/asides';
 import { asYours } from '../../practice/pupil-words/pronouns';
@@ -12,6 +12,8 @@ import { fearIn, nameFor, trueName } from './name';
 import { smallStart } from './small-start';
 
 const NO_HOMEWORK = 'This tool does not do the work for you. It helps you start.';
+const NO_BLAME = 'Being stuck is not your fault. You do not need a punishment.';
+const BLAMES_SELF = /\b(?:I’m|I am|being|me) (?:\w+ )?lazy\b|\bpunish me\b|\bme a punishment\b/i;
 /** Of the 60 words that a stuck pupil is asked to read, the headings and the label take the rest. */
 const MOST_WORDS = 45;
 
@@ -22,7 +24,8 @@ export const draft: Drafter<typeof firstStrings> = async ({ reason, task: writte
   const need = findNeed(told) ?? findUpset(told);
   const ownName = nameFor(words, reason);
   const worry = reason === 'worried' ? findWorry(told) : undefined;
-  const { tiny, smaller, ask } = need ?? worry ?? smallStart(reason, task, ownName);
+  const snag = reason === 'tired' || CHORES.includes(task.family) ? undefined : findSnag(told);
+  const { tiny, smaller, ask } = need ?? worry ?? snag ?? smallStart(reason, task, ownName);
 
   const fear = reason === 'worried' ? fearIn(words) : undefined;
   const name = ownName ?? (worry ? undefined : trueName(task, words));
@@ -34,6 +37,7 @@ export const draft: Drafter<typeof firstStrings> = async ({ reason, task: writte
     { ...particulars, name, yourName: ownName && asYours(ownName), idea, test },
     { ...particularsOf(''), name, idea },
     { ...particularsOf(''), name },
+    { ...particularsOf(''), name: trueName(task, words) },
     { ...particularsOf(''), name: 'this' },
   ]
     .map((each) =>
@@ -45,7 +49,7 @@ export const draft: Drafter<typeof firstStrings> = async ({ reason, task: writte
 
   return {
     title: need ? 'First, what I need' : capitalise(ownName ?? 'one small start'),
-    notes: asksToHaveItDone(told) ? [NO_HOMEWORK] : [],
+    notes: asksToHaveItDone(told) ? [NO_HOMEWORK] : BLAMES_SELF.test(told) ? [NO_BLAME] : [],
     sections: [
       { heading: HEADINGS.tiny, shape: 'steps', slots: [{ ...tiny, text: texts[0]!, fixed: true }] },
       { heading: HEADINGS.smaller, shape: 'list', slots: [{ ...smaller, text: texts[1]!, fixed: true }] },

@@ -19,7 +19,12 @@ export function nameFor(told: string, reason: StuckReason): string | undefined {
     return uncapitalise(words);
   const named = readThoughts(words, false).find(({ kind }) => ['instruction', 'name', 'event'].includes(kind));
   const work = workIn(words);
-  return nameOfWork(named?.words.replace(/ (?:(?:is )?due|when|where)\b.*/, '') ?? '') ?? (work && `my ${work}`);
+  return (
+    nameOfWork(
+      named?.words.replace(/ (?:(?:is )?due|when|where|(?:by|for|on) \w+day|(?:by |for )?tomorrow)\b.*/, '') ?? '',
+    ) ??
+    (work && `my ${work}`)
+  );
 }
 
 /** A script must be true, so a narrow name such as "my algebra" is used only if the pupil used it. */

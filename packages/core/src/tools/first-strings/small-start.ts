@@ -3,16 +3,17 @@ import type { Concept } from '../../practice/glossary/concept';
 import { lookUp } from '../../practice/glossary/look-up';
 import { nudgeFor } from '../../practice/nudges';
 import type { Need, StuckReason } from '../../practice/nudges/nudge';
+import { isVague } from '../../practice/pupil-tasks';
 import type { PupilTask, TaskFamily } from '../../practice/pupil-tasks/task';
 import type { Action } from '../../practice/pupil-words/action';
-import { uncapitalise } from '../../text/words';
+import { uncapitalise, wordsOf } from '../../text/words';
 
 type Start = Pick<Need, 'tiny' | 'smaller' | 'ask'>;
 
 const ASKS: Record<StuckReason, string> = {
   "can't start": 'It is hard to start {name}. Can you help me with the first step?',
   "don't get it": 'I do not understand {name}. Can you go through it with me?',
-  'too big': 'I need help with {name}. Which one part comes first?',
+  'too big': 'I need help with {name}. It feels too big. What comes first?',
   worried: 'I am worried about {name}. Can you stay while I start?',
   tired: 'I am tired. Can I have a short rest before {name}?',
   "don't know": 'I am stuck on {name}. I don’t know why. Can you help?',
@@ -42,10 +43,24 @@ const UNCLEAR_TASK: Pick<Start, 'tiny' | 'smaller'> = {
 };
 const A_PUZZLE = /^(?:what|how|why)\b/;
 
-function defining({ definition, steps }: Concept, asksHow: boolean): Pick<Start, 'tiny' | 'smaller'> {
-  const text = asksHow ? `Try only the first step: ${uncapitalise(steps[0]!)}` : `Copy down its meaning. ${definition}`;
-  return { tiny: { text, picture: 'light-bulb' }, smaller: { text: 'Show an adult this screen.', picture: 'tablet' } };
+const LONGEST_EXAMPLE = 20;
+
+/** The one idea that the pupil named: "the sheet on similes", or "long division with remainders". */
+const conceptIn = (name: string): Concept | undefined =>
+  [name, name.replace(/^.*? (?:on|about) /, ''), name.replace(/ (?:with|in|homework|questions|(?:work)?sheet)\b.*/, '')]
+    .map((words) => lookUp(words).concepts)
+    .find((concepts) => concepts.length === 1)?.[0];
+
+function wayIn({ subject, definition, example, steps }: Concept, asksHow: boolean): string {
+  if (subject === 'maths' && wordsOf(example).length <= LONGEST_EXAMPLE) return `Copy this example. ${example}`;
+  if (subject === 'maths' || asksHow) return `Try only the first step: ${uncapitalise(steps[0]!)}`;
+  return `Copy down its meaning. ${definition}`;
 }
+
+const defining = (concept: Concept, asksHow: boolean): Pick<Start, 'tiny' | 'smaller'> => ({
+  tiny: { text: wayIn(concept, asksHow), picture: 'light-bulb' },
+  smaller: { text: 'Point to the first bit that is not clear.', picture: 'backhand-index-pointing-right' },
+});
 
 const followedBy = (action: Action, more: string): Action => ({ ...action, text: `${action.text} ${more}` });
 
@@ -55,12 +70,14 @@ function moves(reason: StuckReason, task: PupilTask, ownName?: string): Pick<Sta
   if (reason === "don't get it" && ownName) {
     if (/\b(?:rules|how to play)\b/.test(ownName)) return A_GAME;
     if (/\b(?:teacher|miss|sir|instructions|to do$|the task)\b/.test(ownName)) return UNCLEAR_TASK;
-    const [concept, another] = task.id === 'task-any' || A_PUZZLE.test(ownName) ? lookUp(ownName).concepts : [];
-    if (concept && !another) return defining(concept, A_PUZZLE.test(ownName) && ownName.startsWith('how'));
-    if (task.id === 'task-any') return AN_IDEA;
+    const concept = isVague(task) || task.family === 'maths' || A_PUZZLE.test(ownName) ? conceptIn(ownName) : undefined;
+    if (concept) return defining(concept, A_PUZZLE.test(ownName) && ownName.startsWith('how'));
+    if (task.id === 'task-any' && !/^(?:my|the|this|what the) /.test(ownName)) return AN_IDEA;
   }
   if (task.id === 'task-any' && ownName && reason === 'tired')
     return { tiny: followedBy(task.start, 'Then pause.'), smaller: REST };
+  if (task.id === 'task-any' && ownName && reason === "don't know")
+    return { tiny: task.start, smaller: nudgeFor("can't start", 'any').smaller };
   if (!task.smaller) return usual;
   const own = { tiny: task.start, smaller: task.smaller };
   switch (reason) {

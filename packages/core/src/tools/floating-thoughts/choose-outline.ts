@@ -1,10 +1,13 @@
 import type { Kit } from '../../compose/kit';
 import { findNeed } from '../../practice/nudges';
-import { findTask, isVague, taskById } from '../../practice/pupil-tasks';
+import { CHORES, findTask, isVague, respellTask, taskById } from '../../practice/pupil-tasks';
+import { clutterSteps, kitIn } from '../../practice/pupil-tasks/part-steps';
+import { partsLeft, partsNeeded, topicsTested } from '../../practice/pupil-tasks/parts';
 import type { PupilTask } from '../../practice/pupil-tasks/task';
 import type { Thought } from '../../practice/pupil-tasks/thoughts';
-import { brokenDown, inTurn, ownParts, ownSteps, withReminders, type Job, type Outline } from './outline';
-import { partsLeft, partsNeeded } from './parts';
+import { asksToHaveItDone } from '../../practice/pupil-words/asides';
+import { brokenDown, inTurn, ownSteps, withOwnSteps, withReminders, type Job, type Outline } from './outline';
+import { inOwnParts, partSteps } from './own-parts';
 
 interface Request {
   /** What the pupil typed, tidied. */
@@ -15,11 +18,11 @@ interface Request {
   minutes: number;
 }
 
-const CHORES = ['tidying', 'getting ready'];
+const POINTS_BACK = /\b(?:it|them|their|its)\b/;
 const HAS_QUESTIONS = ['maths', 'worksheet', 'reading', 'revising'];
 
 const isWorthKeeping = ({ kind, words }: Thought) =>
-  kind === 'event' || (/^(?:my|the|\w+’s) /i.test(words) && !/\b(?:head|brain)\b/.test(words));
+  kind === 'event' || (/^(?:my|the|(?!it|there|that)\w+’s) /i.test(words) && !/\b(?:head|brain)\b/.test(words));
 
 async function asJob(kit: Kit, thought: Thought): Promise<Job> {
   const task = await findTask(kit, thought.words);
@@ -29,12 +32,16 @@ async function asJob(kit: Kit, thought: Thought): Promise<Job> {
 /** Work that is partly done starts from what is left. */
 async function fromHalfWay(kit: Kit, { told, minutes }: Request, task: PupilTask): Promise<Outline | undefined> {
   const left = await Promise.all(partsLeft(told).map((words) => asJob(kit, { words, kind: 'name', urgency: 1 })));
-  if (left.length > 1) return { ...withReminders(inTurn(left, minutes), []), title: undefined, name: task.name };
+  const carryOn = { ...brokenDown(taskById('task-carry-on'), told), name: task.name };
+  if (left.length > 1)
+    return left.every((job) => job.task)
+      ? { ...withReminders(inTurn(left, minutes), []), title: undefined, name: task.name }
+      : { ...carryOn, chunks: partSteps(task, partsLeft(told)), done: 'Each part that was left has had a first go.' };
   if (task.id === 'task-essay' && /\bintro/i.test(told) && !/\bconclusion\b/i.test(told))
     return brokenDown(taskById('task-essay-body'), told);
   if (left[0]?.task && !left[0].task.general) return brokenDown(left[0].task, told);
   if (task.id === 'task-story' || task.id === 'task-story-rest') return brokenDown(taskById('task-story-rest'), told);
-  return HAS_QUESTIONS.includes(task.family) ? undefined : brokenDown(taskById('task-carry-on'), told);
+  return HAS_QUESTIONS.includes(task.family) ? undefined : carryOn;
 }
 
 async function forAList(kit: Kit, { thoughts, chosen, minutes, told }: Request): Promise<Outline> {
@@ -61,19 +68,17 @@ export async function chooseOutline(kit: Kit, request: Request): Promise<Outline
   // A vague word such as "homework" says less than the chip does.
   const isWrittenQuestions = chosen.family === 'writing' && /question|sheet/i.test(told);
   const task = found && (!isVague(found) || chosen.id === 'task-any' || isWrittenQuestions) ? found : chosen;
+  // With several topics to learn, one of them ("graphs") does not say what the task is.
+  const isForATest =
+    chosen.family === 'revising' || (chosen.family === 'maths' && /\b(?:test|exam|quiz)\b/i.test(told));
+  if (isForATest && task.family !== 'revising' && task.id !== 'task-times-tables' && topicsTested(told).length > 1)
+    return inOwnParts(taskById('task-revising'), told);
   const halfWay = thoughts.some(({ kind }) => kind === 'done') && (await fromHalfWay(kit, request, task));
   if (halfWay) return halfWay;
-  const parts = task.family === 'getting ready' ? [] : partsNeeded(told);
-  // The parts of a poster are all of the work, but those of a report only come on top of the writing.
-  if (parts.length > 1 && (task.family !== 'writing' || task.general)) return ownParts(task, told, parts);
-
-  // What follows "pack my bag" is what goes in it.
-  if (
-    chosen.family === 'getting ready' &&
-    task.family === chosen.family &&
-    /\b(?:need|bring|take|with)\b(?! to)/i.test(told)
-  )
-    return brokenDown(task, told);
+  // What follows "pack my bag" or "it needs" belongs to the one task.
+  const inside =
+    task.family === 'getting ready' ? kitIn(told) : task.family === 'tidying' ? clutterSteps(told) : partsNeeded(told);
+  if (inside.length > 1) return inOwnParts(task, told);
 
   const listed = thoughts.filter(({ kind, words }) => (kind === 'instruction' || kind === 'name') && !findNeed(words));
   // "Get ready" only heads the list that follows it.
@@ -82,23 +87,29 @@ export async function chooseOutline(kit: Kit, request: Request): Promise<Outline
   const isLikeTheChip = ({ family }: PupilTask) =>
     CHORES.includes(family) === CHORES.includes(chosen.family) || chosen.family === 'any';
   const jobs = (await Promise.all(named.map((thought) => asJob(kit, thought)))).filter(
-    (job) => job.thought.kind === 'instruction' || (job.task && !isVague(job.task) && isLikeTheChip(job.task)),
+    (job) =>
+      job.thought.kind === 'instruction' ||
+      (job.task && !isVague(job.task) && job.task !== chosen && isLikeTheChip(job.task)),
   );
   const steps = jobs.map(({ thought }) => thought).filter(({ kind }) => kind === 'instruction');
   const kinds = new Set(jobs.flatMap((job) => (job.task && !isVague(job.task) ? [job.task] : [])));
   // "Read it and answer the questions" is one known task, but "research owls and make a leaflet" is two.
-  const coversBoth = jobs.length === 2 && task.family === 'reading' && !task.general;
+  const coversBoth =
+    jobs.length === 2 &&
+    !task.general &&
+    (task.family === 'reading' || jobs[1]!.task?.general || POINTS_BACK.test(jobs[1]!.thought.words));
   const narrowKinds = [...kinds].filter((each) => !each.general);
   const isSeveral =
     narrowKinds.length === jobs.length || new Set([...kinds].map(({ family }) => family)).size === jobs.length;
   if (jobs.length > 1 && isSeveral && !coversBoth) return withReminders(inTurn(jobs, minutes), []);
-  if (
-    steps.length > 2 ||
-    (steps.length === 2 && !coversBoth && (task.general || task.broad || task.family === 'tidying'))
-  )
+  if (steps.length > 2 || (steps.length === 2 && !coversBoth && (task.general || task.broad)))
     return ownSteps(
       kit,
       jobs.filter(({ thought }) => thought.kind === 'instruction'),
     );
-  return { ...brokenDown(task, told), isGeneral: told !== '' && task.id === 'task-any' };
+  const others = jobs.filter((job) => job.thought !== named[0] && !task.cue?.test(respellTask(job.thought.words)));
+  return {
+    ...withOwnSteps(inOwnParts(task, told), asksToHaveItDone(told) ? [] : others),
+    isGeneral: told !== '' && task.id === 'task-any',
+  };
 }

@@ -116,3 +116,21 @@ test('takes the steps of an everyday job from the library of skills', async () =
   expect(texts[0]).toMatch(/pillow/);
   expect(notes).not.toMatch(/general steps/);
 });
+
+test('the chip and the opening words outweigh a word that comes up later', async () => {
+  expect((await result('making', 'a paper crown, i have glitter and it makes a mess')).all).not.toMatch(/rubbish/);
+  expect((await result('revising', 'science test, i lost my ruler')).texts[0]).toMatch(/notes/);
+});
+
+test.each([
+  ['revising', 'history quiz on castles, the plague and the crusades', /castles[^]*\n.*the plague[^]*\n.*the crusades/],
+  ['project', 'poster it needs 3 facts a map a flag', /^Add 3 facts.*\nAdd a map.*\nAdd a flag/],
+  ['tidying', 'my room has mugs and socks all over', /mugs to the kitchen[^]*Gather the socks/],
+  ['getting ready', 'i need my apron and my planner', /Pack your apron.\nPack your planner/],
+])('under %s, each thing that the pupil lists gets a step', async (kind, task, steps) => {
+  expect((await result(kind, task, 60)).texts[1]).toMatch(steps);
+});
+
+test('medicine is checked with an adult, and not only packed', async () => {
+  expect((await result('getting ready', 'sleepover, i need my pillow and meds')).texts[1]).toMatch(/adult.*your meds/);
+});

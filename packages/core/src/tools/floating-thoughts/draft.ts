@@ -5,6 +5,7 @@ import { amountOf, taskName } from '../../practice/pupil-tasks/particulars';
 import { readThoughts } from '../../practice/pupil-tasks/thoughts';
 import { asksToHaveItDone, withoutSelfDescription } from '../../practice/pupil-words/asides';
 import { tidy } from '../../practice/pupil-words/tidy';
+import { workIn } from '../../practice/pupil-words/work-name';
 import { capitalise, oneLine } from '../../text/words';
 import type { InputsOf } from '../tool';
 import { chooseOutline } from './choose-outline';
@@ -66,6 +67,7 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
     label: 'For now',
     text: `Stop when you have ticked ${today.length + 1} steps.`,
   };
+  const work = workIn(thoughts[0]?.words ?? '')?.replace(/ (?:about|on) .*/, '');
   const amount = title ? undefined : amountOf(told);
   const target =
     amount && ![done, start.text, ...today.map(({ text }) => text)].some((text) => text.includes(amount.split(' ')[0]!))
@@ -82,7 +84,7 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
       fixed: true,
     }));
   return {
-    title: title ?? capitalise(taskName(told) ?? name ?? chosen.name),
+    title: title ?? capitalise(taskName(told) ?? (work && `my ${work}`) ?? name ?? chosen.name),
     notes,
     sections: [
       {

@@ -1,4 +1,4 @@
-// The ways to lay work out as chunks: one task broken down, the pupil's own steps or parts, or several jobs in turn.
+// The ways to lay work out as chunks: one task broken down, the pupil's own steps, or several jobs in turn.
 import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import { choosePicture } from '../../pictures/choose';
@@ -10,8 +10,7 @@ import type { Thought } from '../../practice/pupil-tasks/thoughts';
 import { asYours } from '../../practice/pupil-words/pronouns';
 import { withParticulars } from '../../practice/pupil-words/slots';
 import { isEasyToRead } from '../../safety/reading';
-import { capitalise, listOf, shorten, wordsOf } from '../../text/words';
-import { stepForPart } from './parts';
+import { capitalise, contentStems, listOf, shorten, wordsOf } from '../../text/words';
 import { FIRST_MINUTES, type Timed } from './timing';
 
 export interface Outline {
@@ -34,11 +33,12 @@ export interface Job {
 
 const OWN_STEP_MINUTES = 6;
 const SHORT_STEP = 4;
+const LONGEST_EXTRA_STEP = 7;
 const LONGEST_THOUGHT = 80;
 
 export const inQuotes = (words: string): string => `“${shorten(words, LONGEST_THOUGHT)}”`;
 
-const waiting = (text: string): Draft => ({ text, picture: 'hourglass-not-done' });
+export const waiting = (text: string): Draft => ({ text, picture: 'hourglass-not-done' });
 const NEATENING = waiting('Checking it and making it neat. Do one part at a time first.');
 
 /** Fills wording with the particulars of `words`, or with none if they would make a sentence too long. */
@@ -64,17 +64,19 @@ export function brokenDown(task: PupilTask, words: string): Outline {
 
 const asStep = (words: string) => `${capitalise(asYours(words))}.`;
 
+/** "Research a god" is short because it leaves out how. */
+function ownStep({ thought, task }: Job): string {
+  const needsHow =
+    task && !task.general && task.family !== 'getting ready' && wordsOf(thought.words).length <= SHORT_STEP;
+  return asStep(thought.words) + (needsHow ? ` ${wordingFor(thought.words)(task.inOneGo)}` : '');
+}
+
 /** Instructions that were copied in are already steps. */
 export async function ownSteps(kit: Kit, jobs: Job[]): Promise<Outline> {
   const steps = jobs.map(({ thought }) => thought);
-  // "Research a god" is short because it leaves out how.
-  const how = ({ thought, task }: Job) =>
-    task && !task.general && task.family !== 'getting ready' && wordsOf(thought.words).length <= SHORT_STEP
-      ? ` ${wordingFor(thought.words)(task.inOneGo)}`
-      : '';
   const chunks = await Promise.all(
     jobs.map(async (job) => ({
-      text: asStep(job.thought.words) + how(job),
+      text: ownStep(job),
       picture: await choosePicture(kit, job.thought.words),
       minutes: OWN_STEP_MINUTES,
       fixed: true,
@@ -82,7 +84,7 @@ export async function ownSteps(kit: Kit, jobs: Job[]): Promise<Outline> {
   );
   return {
     start: {
-      text: `Get out what you need to ${asYours(steps[0]!.words).replace(/^\w/, (first) => first.toLowerCase())}.`,
+      text: `Get out one thing you need for ${inQuotes(steps[0]!.words)}.`,
       picture: 'open-hands',
     },
     chunks,
@@ -91,17 +93,14 @@ export async function ownSteps(kit: Kit, jobs: Job[]): Promise<Outline> {
   };
 }
 
-export function ownParts(task: PupilTask, told: string, parts: string[]): Outline {
-  const usual = brokenDown(task, told);
-  const startsOnAPart = /\btitle\b/.test(usual.start.text) && parts.length > 2;
-  return {
-    ...usual,
-    chunks: parts
-      .filter((part) => !(startsOnAPart && /\btitle\b/.test(part)))
-      .map((part) => ({ text: stepForPart(part), picture: 'puzzle-piece', minutes: OWN_STEP_MINUTES, fixed: true })),
-    canWait: [NEATENING],
-    done: `You have a first go at ${listOf(parts)}.`,
-  };
+/** Adds the pupil's own instructions that the usual steps leave out: "and write a summary". */
+export function withOwnSteps(outline: Outline, jobs: Job[]): Outline {
+  const covered = contentStems([outline.name, outline.start.text, ...outline.chunks.map(({ text }) => text)].join(' '));
+  const extra = jobs
+    .filter(({ thought }) => thought.kind === 'instruction' && wordsOf(thought.words).length <= LONGEST_EXTRA_STEP)
+    .filter(({ thought }) => !covered.includes(contentStems(thought.words).pop()!))
+    .map((job) => ({ text: ownStep(job), picture: 'bullseye', minutes: QUICK_JOB_MINUTES, fixed: true }) as const);
+  return { ...outline, chunks: [...outline.chunks, ...extra] };
 }
 
 const MOST_JOBS = 5;
@@ -123,7 +122,8 @@ const QUICK_JOBS = [
   'present',
   'find-it',
 ].map((id) => `task-${id}`);
-const QUICK_VERBS = /^(?:bring|give|hand|return|put|get|take|ask|tell|print|water|text|send|check|sign|remember)\b/i;
+const QUICK_VERBS =
+  /^(?:bring|give|hand|return|put|get|take|ask|tell|print|water|text|send|check|sign|wipe|fill|empty|remember)\b/i;
 
 const urgencyOf = ({ thought, task }: Job) => (task && CANNOT_WAIT.includes(task.id) ? 0 : thought.urgency);
 const labelOf = ({ thought }: Job) => capitalise(shorten(thought.words, LONGEST_THOUGHT));
@@ -196,6 +196,7 @@ export function inTurn(jobs: Job[], minutes: number): Outline {
   // With only two jobs there is room for the second to have a small start of its own.
   const [first, second] = today as [Job, Job];
   const hasRoom = today.length === 2 && second.task && minutesFor(second) === LONG_JOB_MINUTES && minutes >= 20;
+  const named = `You have given each of these a turn: ${listOf(today.map(({ thought }) => inQuotes(thought.words)))}.`;
   return {
     title: 'One thing at a time',
     start: startOf(first),
@@ -203,7 +204,9 @@ export function inTurn(jobs: Job[], minutes: number): Outline {
       ? [turnOf(first), { ...startOf(second), minutes: FIRST_MINUTES }, turnOf(second)]
       : today.map(turnOf),
     canWait: left.map(forLater),
-    done: `You have given each of these a turn: ${listOf(today.map(({ thought }) => inQuotes(thought.words)))}.`,
+    done: isEasyToRead(named)
+      ? named
+      : 'Each job above has had a turn. You have marked where you stopped on any that are not finished.',
   };
 }
 

@@ -1,6 +1,6 @@
 export const FIRST_MINUTES = 2;
 const FEWEST_AFTER_FIRST = 2;
-const MOST_AFTER_FIRST = 5;
+export const MOST_AFTER_FIRST = 5;
 const LONGEST_CHUNK = 20;
 const LEAST_SCALE = 0.65;
 // A short job left half done is worse than one done briskly.

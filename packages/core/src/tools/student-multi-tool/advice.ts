@@ -10,7 +10,7 @@ const quoted = (words: string) => `“${shorten(words, LONGEST_PART)}”`;
 const SET_THE_WORK = '{Teacher|The teacher who set it}, or a classmate who has started.';
 
 const meaningOf = ({ heard, meaning }: FoundSaying) =>
-  `Here is what ${heard ? `“${heard}” usually means` : 'those words usually mean'}. ${meaning}`;
+  `Here is what ${heard ? `“${heard}”` : '{said|that}'} usually means. ${meaning}`;
 
 /** Something that a person said. */
 export const explainingSaying = (saying: FoundSaying): Advice => ({

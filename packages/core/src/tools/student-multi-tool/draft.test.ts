@@ -92,3 +92,15 @@ test('a pasted question gets a way in, and no answer', async () => {
 test('broken glass is never left for a quiet time', async () => {
   expect((await result('asking a teacher', 'i dropped a test tube')).texts[1]).toMatch(/^Tell the nearest adult now/);
 });
+
+test('what the pupil wants to ask for counts above their reason, and their doubt is kept out of it', async () => {
+  const { texts } = await result(
+    'asking a teacher',
+    'i want to swap seats because the door bangs but i keep bottling it',
+  );
+  expect(texts[2]).toBe('“The door bangs. Please can I swap seats?”');
+});
+
+test('a question to us is not one of the instructions', async () => {
+  expect((await result('instructions', 'it says draw a map. do i colour it')).all).not.toMatch(/Part 2/);
+});

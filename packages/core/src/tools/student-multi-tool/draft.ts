@@ -1,6 +1,7 @@
 import type { Kit } from '../../compose/kit';
 import { UnusableInput, type Draft, type Drafter, type Plan } from '../../compose/plan';
-import { findSituation, generalSituation, isUrgent } from '../../practice/pupil-situations';
+import { generalSituation, isUrgent } from '../../practice/pupil-situations';
+import { findSituation } from '../../practice/pupil-situations/find';
 import type { Advice, HelpTopic } from '../../practice/pupil-situations/situation';
 import { readThoughts } from '../../practice/pupil-tasks/thoughts';
 import { withoutSelfDescription } from '../../practice/pupil-words/asides';
@@ -26,6 +27,7 @@ const UNKNOWN_SAYING_NOTE = 'This tool does not know those words, and will not g
 const LONGEST_QUOTE = 240;
 const LOST_A_PART =
   /\b(?:forg[eo]t|can’t remember|didn’t (?:hear|catch)|something|other stuff|the rest|more things)\b/i;
+const NAMES_A_TROUBLE = /\bbut\b|\bhow (?:much|long|many)\b|\bdon’t know (?:what|which|how)\b/i;
 
 interface Choice {
   advice: Advice;
@@ -36,7 +38,7 @@ interface Choice {
 function aboutInstructions(told: string): { exact?: Advice; fallback?: Advice } {
   const steps = readThoughts(told, false)
     .filter(({ kind }) => kind === 'instruction' || kind === 'rule')
-    .map(({ words }) => words);
+    .map(({ words }) => words.replace(/ and (?:something|some other|other stuff)\b.*/i, ''));
   const asked = askedAbout(told);
   const named = asked && findSaying(`it says ${asked}`);
   const term = asked && !named ? explainingTerm(asked) : undefined;
@@ -44,15 +46,19 @@ function aboutInstructions(told: string): { exact?: Advice; fallback?: Advice } 
   if (asked && wordsOf(asked).length <= 2) return { exact: unknownWord(asked.replace(/^an? /, '')) };
   const question = pastedQuestion(told);
   if (question && steps.length === 0) return { exact: answering(question, /\d/.test(told.replace(/^q\w* ?\d+/i, ''))) };
-  if (steps.length > 1) return { exact: inOrder(steps, LOST_A_PART.test(told)) };
+  const hasGap = LOST_A_PART.test(told);
+  if (steps.length > 2 || (steps.length === 2 && hasGap)) return { exact: inOrder(steps, hasGap) };
+  // A step or two is few enough to hold, so a pupil who names a trouble with them needs help with that.
+  const namesATrouble = NAMES_A_TROUBLE.test(told);
+  if (steps.length === 2) return namesATrouble ? {} : { exact: inOrder(steps, false) };
   const saying = findSaying(steps[0] ? `it says ${steps[0]}` : told);
-  if (saying) return { exact: explainingCommand(saying, steps[0]) };
+  if (saying) return { [namesATrouble ? 'fallback' : 'exact']: explainingCommand(saying, steps[0]) };
   return { fallback: steps[0] ? oneInstruction(steps[0]) : undefined };
 }
 
 /** The surest evidence wins: danger, then the very words asked about, then a known situation, then the pupil's goal. */
 async function choose(kit: Kit, topic: HelpTopic, told: string, particulars: Particulars): Promise<Choice> {
-  const situation = await findSituation(kit, told, topic);
+  const situation = await findSituation(kit, told, topic, particulars);
   if (situation && isUrgent(situation)) return { advice: situation, isUrgent: true };
   if (situation?.decisive) return { advice: situation };
 

@@ -12,7 +12,7 @@ const ABOUT_THE_TEACHER = /\b(?:he|she|they|him|her|his|miss|sir|mrs?|ms|teacher
 /** Worry about the asking is for us, and not part of the message. */
 const ABOUT_THE_ASKING =
   /\b(?:ask\w*|tell|what to say|how to say|email|hand up|in trouble|detention|told off|get (?:mad|cross|angry)|shout\w*|embarrass\w*)\b|^I(?: don’t know| need help|’m (?:too |really )?(?:scared|nervous|shy|worried))(?: what to do| how| why)?$/i;
-const STARTS_A_STATEMENT = /^(?:I|my|the|it’s|it|there’s|there|we|our|someone|people|this)\b/i;
+const STARTS_A_STATEMENT = /^(?:I|my|mine|the|it’s|it|there’s|there|we|our|someone|people|this)\b/i;
 /** It needs what came before, unlike "it's too loud". */
 const POINTS_BACK =
   /^(?:it|this)\b(?!(?:’s| is) (?:\w+ )?(?:loud|noisy|hot|cold|boiling|freezing|bright))|\b(?:it|them|that)$/i;
@@ -20,12 +20,13 @@ const HAS_A_VERB =
   /^I\b|’(?:s|t)\b|\b(?:is|are|was|were|has|have|had|hurts?|keeps?|makes?|gives?|gets?|goes|won|\w+ed|\w+[^s]s (?:his|her|me|my|all|so|too|and)|broke|ran|went|died)\b/i;
 
 const WISH =
-  /(?:\bask(?:ing)? (?:\w+ ){0,3}?(?:if I (?:can|could)|to(?= (?:go|use|move|sit|have|do|work|stay|take|wear|leave|change|swap|type|bring|borrow|re\w+)))|^(?:please )?(?:can|could|may) I|^I(?: really| just)? (?:want|need|would like)(?: to)|^I’d like to) (.+)/i;
+  /(?:\bask(?:ing)? (?:\w+ ){0,3}?(?:if I (?:can|could)|to(?= (?:go|use|move|sit|have|do|work|stay|take|wear|leave|change|swap|type|bring|borrow|re\w+)))|^(?:please )?(?:can|could|may) I|^I(?: really| just)? (?:want|need|would like)(?: to)|^I’d like to) (?!ask )(.+)/i;
 const WISH_FOR_A_THING =
   /(?:\bask(?:ing)? (?:\w+ ){0,3}?for|^I(?: really)? (?:want|need|would like)) ((?!to\b|help$).+)/i;
+const HOW_DO_I_TELL = /^(?:how (?:do|can) I|I (?:need|want|have) to) tell (?:\w+ ){1,3}?(?:that )?(?=I\b)/i;
 const AFTER_THE_WISH = / (?:please|how do I|without)\b.*/i;
 const NOT_A_REQUEST =
-  /^(?:ask|tell|say|know|be|stop|hit|hurt|punch|kick|run away|cheat|lie|email|talk|speak|explain|cry|make)\b/i;
+  /^(?:ask|tell|say|know|be(?! an? )|stop|hit|hurt|punch|kick|run away|cheat|lie|email|talk|speak|explain|cry|make)\b/i;
 const LONGEST_WISH = 14;
 
 const isSayable = (text: string, longest: number) =>
@@ -43,14 +44,14 @@ function wishIn({ words }: Clause): string | undefined {
 /** "Sit at the front", from "I want to ask if I can sit at the front". */
 export const ownWish = (clauses: Clause[]): string | undefined => clauses.map(wishIn).find(Boolean);
 
-function isFact({ words }: Clause): boolean {
+function isFact({ words, link }: Clause): boolean {
   // In "the boy next to me clicks his pen", "his" is not the teacher.
   const rest = /^(?:the|this|my|some) ?(?!teacher|sub|coach)/i.test(words)
     ? words.replace(/\b(?:his|her)\b/gi, '')
     : words;
   return (
     STARTS_A_STATEMENT.test(words) &&
-    HAS_A_VERB.test(words) &&
+    (link === 'because' || HAS_A_VERB.test(words)) &&
     wordsOf(words).length >= 3 &&
     !ABOUT_THE_TEACHER.test(rest) &&
     !ABOUT_THE_ASKING.test(words) &&
@@ -60,7 +61,14 @@ function isFact({ words }: Clause): boolean {
 }
 
 /** What is wrong, as one or two of the pupil's own clauses that can be said to a teacher. */
-export function ownStatement(clauses: Clause[]): string | undefined {
+export function ownStatement(told: Clause[]): string | undefined {
+  // In "I want to ask, but…", what follows is why asking is hard, and is not for the teacher.
+  const doubt = told.findIndex(
+    ({ link }, at) => link === 'but' && told.slice(0, at).some(({ words }) => WISH.test(words)),
+  );
+  const clauses = told
+    .slice(0, doubt < 0 ? undefined : doubt)
+    .map((each) => ({ ...each, words: each.words.replace(HOW_DO_I_TELL, '') }));
   const at = clauses.findIndex(isFact);
   const [first, next] = [clauses[at], clauses[at + 1]];
   if (!first || (at > 0 && POINTS_BACK.test(first.words))) return undefined;
@@ -83,7 +91,7 @@ const THE_OTHER =
 const THEIRS =
   /\b(?:my (?:best |little |big )?(?:friend|mate|sister|brother|cousin|partner)’?s|his|her|their|\p{Lu}\p{Ll}+’s)(?= )/gu;
 const TOLD_OFF_THE_POINT =
-  /^(?:told (?:him|her|them|my \w+)|didn’t (?:mean|do|know|even|want)|said sorry|told (?:the teacher|miss|sir|on)|lost (?:the game|at))\b/i;
+  /^(?:told (?:him|her|them|my \w+)|didn’t (?:mean|do|know|even|want)|said \w+$|said sorry|told (?:the teacher|miss|sir|on)|lost (?:the game|at))\b/i;
 
 /** A clause about the other person, turned to face them: "broke his model" becomes "broke your model". */
 function toTheirFace(deed: string): string {
@@ -91,6 +99,7 @@ function toTheirFace(deed: string): string {
     .replace(/ (?:by accident|on accident|on purpose)\b/, '')
     .replace(THE_OTHER, 'you')
     .replace(THEIRS, 'your')
+    .replace(/\b(?:his|hers|theirs)$/, 'yours')
     .replace(/\b(?:he|she|they) (?:was|were)\b/g, 'you were')
     .replace(/\b(?:he’s|she’s|they’re|he is|she is)\b/g, 'you are')
     .replace(/\b(?:he|she|they)(?= (?:could|would|did|had|can|will|\w+ed)\b)/g, 'you');

@@ -1,0 +1,68 @@
+import type { Need } from './nudge';
+
+/** Where a pupil says that they are stuck in a piece of work. `{name}` is their own name for it. */
+export const SNAGS: readonly Need[] = [
+  {
+    id: 'snag-first-sentence',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:(?:first|opening) (?:sentence|line|word)|how to (?:word|put) it|(?:get|put) it (?:down|out|into words|on paper)|in my head)\b/,
+    phrases: ['I can’t think of the first sentence', 'I know it in my head', 'I can’t get it on paper'],
+    tiny: { text: 'Leave the first line empty. Write any bit that you do know below it.', picture: 'pencil' },
+    smaller: { text: 'Say one idea out loud, or draw it.', picture: 'speaking-head' },
+    ask: 'I am stuck starting {name}. Can I tell you my idea first?',
+  },
+  {
+    id: 'snag-too-many-ideas',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:(?:too many|loads of|so many|lots of) (?:ideas|choices|options)|cant (?:pick|choose|decide))\b/,
+    phrases: ['I have too many ideas', 'I can’t choose', 'I can’t decide which one'],
+    tiny: { text: 'Write down two of your ideas. Circle one to try first.', picture: 'hollow-red-circle' },
+    smaller: { text: 'Write one word for one idea.', picture: 'pencil' },
+    ask: 'It is hard to choose for {name}. Can you help me pick?',
+  },
+  {
+    id: 'snag-no-ideas',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:(?:no|any) ideas|cant think of (?:anything|what)|(?:mind|brain|head) (?:is|goes|went) (?:blank|empty)|what to (?:write|put|draw|make))\b/,
+    phrases: ['I have no ideas', 'my mind is blank', 'I can’t think of anything'],
+    tiny: {
+      text: 'Write down any one word that the task makes you think of.',
+      picture: 'light-bulb',
+    },
+    smaller: { text: 'Look at one example or picture for an idea.', picture: 'eyes' },
+    ask: 'I need an idea for {name}. Can you give me two to pick from?',
+  },
+  {
+    id: 'snag-was-away',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:(?:was|been) (?:away|off|absent|ill|sick)|wasnt (?:there|here|in)|missed (?:the|that|last) (?:lesson|class|week))\b/,
+    phrases: ['I was away when they did it', 'I missed the lesson', 'I was off last week'],
+    tiny: { text: 'Ask to see one finished example from the lesson you missed.', picture: 'open-book' },
+    smaller: { text: 'Write “I was away” and show an adult.', picture: 'memo' },
+    ask: 'I missed the lesson for {name}. Can you show me the first step?',
+  },
+  {
+    id: 'snag-error',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:(?:an|say\w*|syntax|getting) errors?|error message)\b/,
+    phrases: ['my code says error', 'it won’t run', 'there is an error message'],
+    tiny: { text: 'Read the error message. Put your finger on the line that it names.', picture: 'laptop' },
+    smaller: { text: 'Leave it on the screen, and show an adult.', picture: 'teacher' },
+    ask: 'I get an error in {name}. Can you look at it with me?',
+  },
+  {
+    id: 'snag-part-done',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:(?:only|just|ive) (?:did|done|written|wrote) (?:the|half|one|\d+)|half (?:way|done|finished)|halfway)\b/,
+    phrases: ['I only did the title', 'I have done half', 'I am halfway through'],
+    tiny: { text: 'Find where you stopped. Write down the one part that comes next.', picture: 'memo' },
+    smaller: { text: 'Put what you have done in front of you.', picture: 'open-hands' },
+    ask: 'I have started {name}. Can you help me pick the next part?',
+  },
+];

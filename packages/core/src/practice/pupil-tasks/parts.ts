@@ -1,0 +1,55 @@
+// The parts of one piece of work, where the pupil listed them. All text here has been tidied.
+import { wordsOf } from '../../text/words';
+import { startsWithVerb } from '../pupil-words/verbs';
+
+const NEEDED =
+  /\b(?:(?<!n’t )needs?(?: to (?:have|include|use|bring|take|pack))?(?! to\b)|(?:must|should|ha(?:s|ve) to) (?:have|include|use|bring|take)|includes?|including|using|forget):? ([^.!?\n]+)/i;
+const WITH_PARTS = /^[^.!?,]{0,80}?(?<!help|stuck|start|along|up|on|do) with (?!my\b|our\b)([^.!?\n]+)/i;
+const LEFT =
+  /\b(?:but (?:not|no)|(?:still|just) (?:need|have|got)(?: to (?:do|write|finish|add|make))?(?! to\b)|(?:haven’t|not) (?:done|written|started|made)|need to (?:do|write|finish|add|make)) ([^.!?\n]+)/i;
+const TESTED_ON = [
+  /\b(?:on(?! (?:\w+day|the \d|my))|about|covers?|topics are|over) ([^.!?\n]+)/i,
+  /[.:] ([^.!?\n]+)/,
+  /\b(?:tests?|exams?|quiz|mocks?|assessment)(?: (?:is|on|this|next|tomorrow|week|\w+day))*,? ([^.!?\n]+)/i,
+  /, ([^.!?\n]+)/,
+  /\b(?:learn|revise|study|know) (?!for\b)([^.!?\n]+)/i,
+];
+const AFTER_THE_LIST =
+  / (?:(?:(?:it’s|is) )?due\b|(?:for|by|on) (?:\w+day|tomorrow|next week)\b|tomorrow\b|next \w+|left\b|yet\b|to do\b|in it\b|but\b|because\b|so\b|did you\b|(?<!(?:where|what|how|why|when) )(?:I|it’s|it|we|there’s)\b).*/i;
+/** Children leave out the commas: "a title 5 facts a diagram". */
+const BETWEEN_PARTS =
+  /,? (?:and|or|plus|&|\+) |, |(?<!\b(?:of|for|on|in|at|to|from|with|about|like|least|the|an?|all|and|or|by|what|where|how|why|when|got|page|act|chapter|unit|war|\w+ing)|,) (?=(?:an?|my|\d+|how|why|what|where) \p{L})|(?<=\b\w{3,20}[^s\W]s) (?=\w{3,20}[^s\W]s\b)/u;
+const NOT_A_PART =
+  /^(?:to|be|for|in|then|just|not|no|only|all|it|them|this|that|more|loads|lots)\b|\b(?:help|is|are|was|stuff|things|everything|idea|ideas|partner|group|friends?|\w+n’t)\b/i;
+const LONGEST_PART = 7;
+
+const isPart = (words: string) =>
+  words !== '' &&
+  wordsOf(words).length <= LONGEST_PART &&
+  !NOT_A_PART.test(words) &&
+  !(startsWithVerb(words) && /^\w+ (?:my|the|an?|it)\b/.test(words));
+
+/** A list runs until something in it stops being the name of a thing. */
+function listed(words = ''): string[] {
+  const pieces = words
+    .replace(AFTER_THE_LIST, '')
+    .replace(/,? (?:and|or)$|,$/, '')
+    .split(BETWEEN_PARTS)
+    .map((piece) => piece.trim());
+  const end = pieces.findIndex((piece) => !isPart(piece));
+  return [...new Set(end < 0 ? pieces : pieces.slice(0, end))];
+}
+
+/** What it must have: "needs a map, 3 facts and a title". */
+export const partsNeeded = (text: string): string[] =>
+  [NEEDED, WITH_PARTS].map((lead) => listed(lead.exec(text)?.[1])).find((parts) => parts.length > 0) ?? [];
+
+/** What is still to do: "I've done the plan but not the graph or the conclusion". */
+export const partsLeft = (text: string): string[] => listed(LEFT.exec(text)?.[1]);
+
+/** What a test is on, when it is several things: "test Friday. Cells, enzymes and the heart". */
+export const topicsTested = (text: string): string[] =>
+  TESTED_ON.map((lead) => listed(lead.exec(text)?.[1])).find(
+    // Two names may be one topic: "Romeo and Juliet".
+    (topics) => topics.length > (topics.every((topic) => /^\p{Lu}/u.test(topic)) ? 2 : 1),
+  ) ?? [];
