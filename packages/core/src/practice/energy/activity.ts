@@ -5,6 +5,8 @@ export type Give = 'never' | 'shrink' | 'move' | 'stop';
 
 export interface DayActivity extends Entry {
   give: Give;
+  /** It happens at a set time, so it can be missed but not put off. */
+  isTimetabled?: boolean;
   /** A way to make it cost less. */
   lighter: string;
   /** What helps afterwards. */

@@ -3,7 +3,9 @@ import { createFinder } from '../pupil-words/finder';
 import { DAY_ACTIVITIES } from './activities';
 import type { DayActivity, Give } from './activity';
 
-export type ActivityAdvice = Pick<DayActivity, 'give' | 'lighter' | 'recharge'> & { isGeneral?: boolean };
+export type ActivityAdvice = Pick<DayActivity, 'give' | 'lighter' | 'recharge' | 'isTimetabled'> & {
+  isGeneral?: boolean;
+};
 
 const finder = createFinder(DAY_ACTIVITIES);
 const SURE_WITHOUT_CUE = 0.5;
@@ -24,5 +26,8 @@ export async function adviceFor(kit: Kit, name: string): Promise<ActivityAdvice>
   const alike = matches.find(({ entry, score }) => score >= SURE_WITHOUT_CUE && entry.give !== 'stop');
   // "Not stimming" names a need, but is the opposite of meeting it. A meal that comes with masking still stays.
   const masking = /\b(?:at|in|during|through)\b/i.test(name) ? undefined : giving('stop');
-  return (masking ?? giving('never') ?? giving('stop') ?? cued[0] ?? alike)?.entry ?? ANY_ACTIVITY;
+  const named = masking ?? giving('never') ?? giving('stop') ?? cued[0];
+  if (named || !alike) return named?.entry ?? ANY_ACTIVITY;
+  // Likeness alone does not show that something can be put off.
+  return alike.entry.give === 'move' ? { ...alike.entry, give: 'shrink', isGeneral: true } : alike.entry;
 }

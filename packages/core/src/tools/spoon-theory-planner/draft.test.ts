@@ -72,3 +72,8 @@ test('offers to move an unknown, optional activity when the day still does not f
   const { items } = await plan(2, [row('Zorbing', 6), row('Lunch', 1)]);
   expect(items[2].find((item) => /another day/.test(item.text)).label).toBe('Zorbing');
 });
+
+test('a timetabled lesson is swapped for rest, since it cannot be put off', async () => {
+  const { items } = await plan(1, [row('Drama', 4), row('Lunch', 1)]);
+  expect(items[2][0].text).toMatch(/rest somewhere quiet instead/);
+});

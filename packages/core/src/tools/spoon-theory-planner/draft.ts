@@ -42,7 +42,9 @@ function changeLine({ row, saves, moved }: Change<Activity>): Draft {
   if (row.give === 'stop')
     return line(`${row.lighter} That saves ${saves}.`, { label: labelOf(row), picture: 'open-hands' });
   const how = moved
-    ? 'Ask if this can wait for another day.'
+    ? row.isTimetabled
+      ? 'Ask an adult if you can rest somewhere quiet instead today.'
+      : 'Ask if this can wait for another day.'
     : `${row.lighter} Aim for ${spoonCount(row.cost - saves)}, not ${row.cost}.`;
   return line(`${how} That saves ${saves}.`, {
     label: labelOf(row),
@@ -123,8 +125,8 @@ function recharge(day: Activity[], spoons: number): Draft[] {
 export const draft: Drafter<typeof spoonTheoryPlanner> = async ({ spoons, activities }, kit) => {
   const day = await Promise.all(
     activities.map(async (row): Promise<Activity> => {
-      const { give, lighter, recharge, isGeneral } = await adviceFor(kit, row.name);
-      return { ...row, give, lighter, recharge, isGeneral };
+      const { give, lighter, recharge, isGeneral, isTimetabled } = await adviceFor(kit, row.name);
+      return { ...row, give, lighter, recharge, isGeneral, isTimetabled };
     }),
   );
   const used = totalCost(day);
