@@ -118,10 +118,10 @@ export const COMMUNICATION: readonly Assumption[] = [
     cue: anyOf(
       says('stands? (?:up )?and (?:names?|gives?|shares?)'),
       says(
-        `(?:${EVERYONE}) (?:must|has to|have to|should|will|needs? to|is expected to) (?:speak|present|say|talk|perform|share|contribute)|oral (?:presentation|report)s?|show[- ]and[- ]tell|(?:go|going) a?round the (?:circle|room|class)(?! and (?:let|check|help))`,
+        `(?:${EVERYONE}) (?:must|has to|have to|should|will|needs? to|is expected to) (?:speak|present|say|talk|perform|share|contribute)|oral (?:presentation|report)s?|show[- ]and[- ]tell|(?:go|going) a?round (?:the )?(?:circle|room|class)(?! and (?:let|check|help))`,
       ),
       before(
-        'present|presents|presentations?|perform|performs|recites?|speech|speaks?|talk|shares?|explains?|tells?|reads? (?:it|them|out|their|your)',
+        'present|presents|presentations?|perform|performs|recites?|speech|speaks?|talk|shares?|explains?|tells?|reads? (?:it|them|out|theirs?|yours?)',
         'in front of (?:the|everyone)|to the (?:whole |rest of the )?class|at the front|in assembly',
       ),
       says(

@@ -69,7 +69,7 @@ export const CULTURE: readonly Assumption[] = [
     udl: '1.3',
     risk: 'excludes',
     cue: anyOf(
-      says('(?:say|saying) thank(?:s| you) to god|(?:go|walk|going) to (?:the )?church (?:and|for|to)'),
+      says('(?:say|saying) thank(?:s| you) to god|(?:go|walk|going) to (?:the )?church (?:and(?! back)|for|to)'),
       says(
         `(?:say|says|recite|join in)\\w* (?:\\S+ ){0,3}(?:prayer|grace)|pray together|(?:write|writes) (?:a|their own|your own) prayer|bow (?:${OWN}) heads|thank god|sings? (?:a |the )?hymns?`,
       ),

@@ -247,7 +247,7 @@ export const MONEY: readonly Assumption[] = [
         '(?:plan|map|picture) of where (?:you|they) live|house (?:you|they) (?:grew up|live) in|(?:your|their) (?:back garden|front door)',
       ),
       says(
-        `(?:find|locate|show|mark|plot) (?:${OWN}) (?:own )?(?:house|home|street)|(?:nice|rough|posh|bad) (?:area|neighbou?rhood)`,
+        `(?:find|locate|show|mark|plot)s? (?:${OWN}) (?:own )?(?:house|home|street)|(?:nice|rough|posh|bad) (?:area|neighbou?rhood)`,
       ),
     ),
     unless: says('dream|ideal|imaginary|school'),

@@ -125,6 +125,7 @@ export const SENSORY: readonly Assumption[] = [
     udl: '7.1',
     risk: 'hurts',
     cue: near('dissect\\w*', 'hearts?|frogs?|eyes?|eyeballs?|lungs?|kidneys?|fish|rats?|pigs?|squid'),
+    unless: says('clip|video|photos?'),
     metBy: says('virtual|model instead|opt out'),
     phrases: ["Dissect a pig's heart"],
     assumes: 'everyone can see, smell and handle animal tissue',

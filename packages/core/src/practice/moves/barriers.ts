@@ -27,7 +27,7 @@ const OWN_MOVES: readonly Omit<Barrier, 'weight'>[] = [
       [
         'communication',
         '5.4',
-        'Take eye contact out of what is practised or marked, and respond to what pupils say. Many speak and listen best while looking at their notes or away.',
+        'Take eye contact out of what you ask for, and go by what pupils say or do. Many listen and speak best while looking away.',
       ],
       [
         'anxiety',

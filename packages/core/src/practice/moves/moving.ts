@@ -59,7 +59,7 @@ export const MOVING: readonly Situation[] = [
       [
         'sensory',
         '7.1',
-        'Offer a no-touch way to join in, such as holding a band between them or leaving a gap. Show both ways as equally good, since touch can be painful for some pupils.',
+        'Offer a no-touch way to join in, such as a gesture or leaving a gap. Show both ways as equally good, since touch can be painful for some pupils.',
       ],
       [
         'social',

@@ -24,6 +24,7 @@ export interface Option {
 const MOVES_ON_A_PAGE = [0, 3, 6, 6, 8, 7, 7, 7];
 const MOST_PER_LENS = 3;
 const MOST_BROAD_ON_A_MOMENT = 3;
+const ENOUGH_ON_A_MOMENT = 2;
 const SHORTLIST = 8;
 const TOO_ALIKE = 0.3;
 /** Once every lens has its share, a move must be this good to be worth a teacher's time. */
@@ -127,11 +128,13 @@ export function chooseMoves(options: readonly Option[], lenses: readonly Lens[],
   const chosen: Option[] = [];
   const countFor = (lens: Lens) => chosen.filter((option) => option.lens === lens).length;
   const taken = () => lenses.reduce((sum, lens) => sum + Math.max(countFor(lens), leastPerLens(lenses)), 0);
+  const isWorthAdding = ({ merit, hit }: Option) =>
+    merit >= WORTH_ADDING && chosen.filter((other) => other.hit.index === hit.index).length < ENOUGH_ON_A_MOMENT;
   for (let round = 1; round <= MOST_PER_LENS; round++) {
     while (round <= leastPerLens(lenses) || taken() < MOVES_ON_A_PAGE[lenses.length]!) {
       const [best] = ranked(
         weighted.filter(
-          ({ lens, merit }) => countFor(lens) < round && (merit >= WORTH_ADDING || round <= leastPerLens(lenses)),
+          (option) => countFor(option.lens) < round && (isWorthAdding(option) || round <= leastPerLens(lenses)),
         ),
         chosen,
         momentCount,

@@ -47,7 +47,10 @@ export function isAlreadyDone(move: string, moments: readonly Moment[], index: n
 /** What a move takes to be there, and the words that would show it. */
 const GROUNDS = (
   [
-    ['is out|be out|sitting out', 'game|tag\\w*|players?|round|is out|are out|sits? (?:down|out)|team|winner'],
+    [
+      'is out|be out|sitting out',
+      'game|tag\\w*|players?|round|out|eliminat\\w+|knock\\w*|standing|dodge ?ball|sits? (?:down|out)|team|winner',
+    ],
     ['device sounds', 'scratch|python|sprites?|laptops?|computers?|screens?|tablets?|ipads?|files?|blocks?'],
     [
       'point to as they read|by you or a willing partner',
@@ -76,6 +79,7 @@ const GROUNDS = (
       'type or dictate|write, type|their idea before writing|this writing|who will read',
       '(?:writ\\w+|draft\\w*|note|jot|list|finish\\w*)(?! (?:down )?(?:the |an? )?(?:numbers?|equations?|max|\\w+ in (?:pencil|the)))|para\\w*|sentences?|journals?|essay|diary|quickwrite',
     ],
+    ['not sure” (?:pile|place)', '(?:re-)?sort\\w*|classif\\w+|categori[sz]\\w+'],
     ['Starting from nothing', 'own|design\\w*|invent\\w*|compos\\w+|story|poem'],
   ] as const
 ).map(([advice, ground]) => [says(advice), says(ground)] as const);
