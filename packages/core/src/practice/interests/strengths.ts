@@ -10,7 +10,9 @@ export interface Strength {
 
 export const STRENGTHS: readonly Strength[] = [
   {
-    cue: says('details?|spots|clues|observer|notic\\w+|accura\\w+|precis\\w+|observant|perceptive|careful|sharp'),
+    cue: says(
+      'details?|spots(?! patterns)|clues|observer|notic\\w+|accura\\w+|precis\\w+|observant|perceptive|careful|sharp',
+    ),
     name: 'an eye for detail',
     use: 'ask them to point out one thing that everyone else has missed',
   },
@@ -74,7 +76,7 @@ export const STRENGTHS: readonly Strength[] = [
     use: 'let them keep any counts, figures or times that the group needs',
   },
   {
-    cue: says('acting|drama\\w*|perform\\w+|voices|accents|mimic\\w*'),
+    cue: says('copy \\w+ sounds?|impressions|acting|drama\\w*|perform\\w+|voices|accents|mimic\\w*'),
     name: 'a gift for performing',
     use: 'let them give their report in a voice or style of their choice',
     playful: true,

@@ -53,7 +53,7 @@ export const ALGEBRA: readonly Topic[] = [
     id: 'simultaneous',
     subjects: ['maths'],
     name: 'simultaneous equations',
-    cue: says('simultaneous|systems? of (?:linear )?equations'),
+    cue: says('systems by|simultaneous|systems? of (?:linear )?equations'),
     goal: 'find the pair of values that fits two equations',
     snag: 'Two equations and two letters must be tracked over many lines.',
     words: ['variable', 'substitute', 'solution'],

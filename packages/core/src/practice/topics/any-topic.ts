@@ -19,7 +19,27 @@ export const ANY_TOPIC: Omit<Topic, 'cue'> = {
   job: 'collects the group’s best example of each idea',
   ways: [
     'After your first example of {topic}, ask what in {interest} is most like it, and where the likeness stops.',
-    'Put the main ideas of {topic} on cards. The student sets them out as {display} for each, and explains how they connect.',
+    'Put the main ideas of {topic} on cards. The student finds an example or comparison from {interest} for each, and says which fits least well.',
+  ],
+};
+
+/** For something to be done, in no subject that the library knows. */
+export const ANY_SKILL: Omit<Topic, 'cue'> = {
+  ...ANY_TOPIC,
+  goal: 'carry out the steps of this skill, and say how they know that it is done well',
+  snag: 'Someone who has the skill does it too fast for a learner to see the steps or the decisions.',
+  choice: 'Let pupils choose whether to watch again, try with a partner or try alone first.',
+  show: 'Put the steps of {topic} on a numbered photo card, with a picture of what a good result looks like.',
+  express: 'Let pupils show the skill by doing it, or by directing a partner through it.',
+  opener: 'Show where {topic} is needed in real life, and ask what could go wrong without it.',
+  model: 'Demonstrate {topic} once at normal speed, then slowly, saying each decision and any safety rule.',
+  practice: 'In pairs, one pupil tries it while the other follows the steps on the card, and then they swap.',
+  stretch: 'Show two attempts. Pupils judge which is better, and say what they would change in the other.',
+  check: 'Watch each pupil try {topic} once more on a new example, and ask how they know that it is right.',
+  job: 'follows the steps on the card, and says which comes next',
+  ways: [
+    'Ask how someone gets good at {process}. The student breaks {topic} into steps in the same way, and tries the first.',
+    'Set up the practice as a job for {character}. The student carries it out with the same steps as the class.',
   ],
 };
 
@@ -30,7 +50,7 @@ export const ANY_SUBJECT: Required<Omit<SubjectPractice, 'cue'>> = {
   },
   scaffold: {
     udl: '6.3',
-    text: 'Give a four-box organiser for {topic}: what it is, an example, a non-example, why it matters.',
+    text: 'Give a one-page organiser for {topic}, with the first part filled in, for pupils to add to as they go.',
   },
   way: 'Have the student explain {topic} in the style of {format}, using {keyWords} correctly.',
 };

@@ -46,7 +46,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'checks that each label has a job beside it',
     ways: [
       'Ask the student to invent a plant that belongs in {setting}. They sketch it and label how its roots, stem, leaves and flower do their jobs there.',
-      'Give a real plant or a clear photo. The student presents it as {display} for each part, stating that part’s job.',
+      'Give a real plant and a picture of {object}. The student labels each part of both with its job, and says what would fail without it.',
     ],
   },
   {
@@ -93,7 +93,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'checks the order of the stages and the arrows between them',
     ways: [
       'Ask for the stages of {process}, drawn with arrows. The student draws today’s life cycle the same way, and says why this one loops.',
-      'Give photos of the stages. The student sets them out as {display} for each stage, saying what changes.',
+      'Give photos of the stages. The student orders them and reports each change in the style of {format}, using the right word for every stage.',
     ],
   },
   {
@@ -115,7 +115,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'checks that each arrow points the way that the energy goes',
     ways: [
       'Ask what {character} might eat. The student traces that food back to a plant and the Sun, drawing the arrows of the chain.',
-      'Give cards for a real food web. The student sets it out as {display} for each living thing, then removes one and traces the effects.',
+      'Have the student list who depends on whom at {event}, and what happens if one is missing. Then give a real food web, take out one living thing, and ask the same question.',
     ],
   },
   {
@@ -161,7 +161,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'keeps the count for each generation and reports how the population changed',
     ways: [
       'Ask the student to imagine pale and dark creatures living in {setting}. They say which get spotted and eaten, and sketch the population three generations on.',
-      'Give cards for variation, selection, survival and inheritance. The student sets them out as {display} for each, using the lesson’s real species.',
+      'Give twenty counters in two colours to stand for {things}, and a rule that favours one colour. The student plays three rounds in which survivors are copied, and matches each step to the real example.',
     ],
   },
   {
@@ -185,7 +185,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'tests each sorting question to see that it has a clear yes or no',
     ways: [
       'Ask how the student would tell {kindA} from {kindB} with yes-or-no questions. They write the same kind of questions for today’s living things.',
-      'Give pictures of today’s living things. The student sets them out as {display} for each group, listing the features needed to get in.',
+      'Bring pictures of eight {things}. The student builds a branching key for them, then uses the same method on today’s living things.',
     ],
   },
   {
@@ -209,7 +209,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'checks that each part is matched to its job',
     ways: [
       'Ask what gives the orders, guards the way in and supplies the power in {setting}. The student matches those to the nucleus, membrane and mitochondria.',
-      'Give cards for the parts of a cell. The student sets them out as {display} for each part, with its job, and says where the comparison fails.',
+      'Have the student pick something linked to {interest} to stand for each part on a cell diagram, chosen by its job. They say where the comparison breaks down.',
     ],
   },
   {
@@ -232,14 +232,14 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'counts the chromosomes in each cell at every stage',
     ways: [
       'Ask the student to list four {things}, then copy the list so that two people each get a full set. They compare that with chromosomes in mitosis.',
-      'Give pictures of the stages. The student sets them out as {display} for each stage, with the chromosome count.',
+      'Give pictures of the stages. The student orders them and reports each in the style of {format}, keeping the chromosome count right.',
     ],
   },
   {
     id: 'genetics',
     subjects: ['science'],
     name: 'inheritance',
-    cue: says('genetics?|punnett|inheritance|alleles?|heredity|genes'),
+    cue: says('punnett squares?|genetics?|punnett|inheritance|alleles?|heredity|genes'),
     goal: 'explain how a feature is passed on through genes',
     snag: 'Many close terms describe things that cannot be seen, and family examples can be painful.',
     words: ['gene', 'allele', 'dominant'],
@@ -278,7 +278,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'traces each diagram to check that the route has no gaps',
     ways: [
       'Ask how supplies would be delivered round {setting}. The student maps that onto the heart as pump, vessels as routes and oxygen as the load.',
-      'Give cards for heart, lungs, heart again and body. The student sets them out as {display} for each, saying what the blood picks up or drops off.',
+      'Ask when {character} would be resting, busy and flat out. The student sketches a pulse graph for that day, and explains what the blood is delivering at each peak.',
     ],
   },
   {
@@ -301,7 +301,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'checks that the organs are in order and each has its job',
     ways: [
       'Ask what {character} would have for lunch. The student follows that meal through mouth, stomach and intestines, saying what happens in each.',
-      'Give cards for the organs. The student sets them out as {display} for each organ, with its job.',
+      'Have the student list the stages of {process}, with the job of each. Then give the organ cards, to be set out in the same way: what goes in, what is done and what comes out.',
     ],
   },
   {
@@ -324,7 +324,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'keeps the results table and checks that only one condition changes',
     ways: [
       'Ask for two things linked to {interest} that only work if they fit exactly. The student compares them with enzyme and substrate, and says what bending one would do.',
-      'Give the graph cut into rising, peak and falling. The student sets them out as {display} for each, explaining what happens there.',
+      'Ask what conditions {character} works best in, and what happens beyond them. The student sketches that as a graph, then says where an enzyme’s graph is alike and where it is not.',
     ],
   },
   {
@@ -370,7 +370,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'checks that each label has a job beside it',
     ways: [
       'Ask which bones and muscles {character} would use most. The student marks them on a stick figure and gives each one’s job.',
-      'Give cards for five bones. The student sets them out as {display} for each, with its job.',
+      'Bring a picture of {object}. The student finds what holds it up, protects it or lets it move, then finds bones that do each of those jobs.',
     ],
   },
   {
@@ -393,7 +393,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'checks that each route has a defence matched to it',
     ways: [
       'Ask how a cold could spread at {event}. The student marks three places where it could be stopped.',
-      'Give cards for the body’s defences. The student sets them out as {display} for each, saying what it stops.',
+      'Have the student plan how to keep intruders out of {setting}, then match each part of the plan to one of the body’s defences.',
     ],
   },
   {
@@ -416,7 +416,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'checks what goes in and what comes out of each equation',
     ways: [
       'Ask when {character} would work steadily, and when flat out. The student matches each to aerobic or anaerobic respiration.',
-      'Give the words of both equations on cards. The student sets them out as {display} for each kind, with its inputs and products.',
+      'Give both word equations. The student uses them to write advice for {character} on why hard effort cannot last, and why breathing stays fast afterwards.',
     ],
   },
   {
@@ -441,7 +441,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'checks that each label has a job beside it',
     ways: [
       'Ask how {topic} matters to {character} in an ordinary day. The student sketches one moment, and labels the parts at work.',
-      'Put each part or stage from the lesson on a card. The student sets them out as {display} for each, with its job.',
+      'Give today’s facts on cards. The student picks the three that {character} most needs to know, and turns each into advice with its reason.',
     ],
   },
   {

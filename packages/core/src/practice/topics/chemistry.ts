@@ -44,7 +44,7 @@ export const CHEMISTRY: readonly Topic[] = [
     job: 'checks that each stage is named and that the cycle joins up',
     ways: [
       'Say: “{Character} spills some water outside.” The student sketches its journey through evaporation, condensation and rain, and back again.',
-      'Give cards for evaporation, condensation, precipitation and collection. The student sets them out as {display} for each, joined in a loop.',
+      'Bring a picture of {setting}. The student adds arrows for evaporation, condensation, precipitation and collection, showing where each would happen there.',
     ],
   },
   {
@@ -90,7 +90,7 @@ export const CHEMISTRY: readonly Topic[] = [
     job: 'tracks where each part of the mixture ends up',
     ways: [
       'Say: “{Character} has only sandy, salty water.” The student sketches how to get each part back.',
-      'Give cards for sieving, filtering and evaporating. The student sets them out as {display} for each, saying what it removes.',
+      'Say that gravel, sand and salt have been spilt together in {setting}. The student chooses from the real equipment to get each back, and explains the order.',
     ],
   },
   {
@@ -113,7 +113,7 @@ export const CHEMISTRY: readonly Topic[] = [
     job: 'checks each atom’s particles against the periodic table',
     ways: [
       'Ask what {object} is made of. The student finds one of its elements in the periodic table and draws that atom.',
-      'Give cards for six elements. The student sets them out as {display} for each, with its protons, neutrons and electrons as its statistics.',
+      'Ask how the student would arrange {things} in a table so that similar ones share a column. They then look for that kind of pattern in six element cards.',
     ],
   },
   {
@@ -135,7 +135,7 @@ export const CHEMISTRY: readonly Topic[] = [
     job: 'counts the outer electrons before and after each bond',
     ways: [
       'Ask how two people who each need a set of eight {things} could get there by giving or sharing. The student then does the same with outer electrons.',
-      'Give shell outlines and counters. The student builds three compounds and presents them as {display} for each, saying how it bonds.',
+      'Give shell outlines, and counters to stand for {things} that can be given away or shared. The student completes each set, then redraws it as a dot-and-cross diagram.',
     ],
   },
   {
@@ -204,7 +204,7 @@ export const CHEMISTRY: readonly Topic[] = [
     job: 'records each prediction beside its pH',
     ways: [
       'Ask what {character} might drink or clean with. The student predicts where each goes on the pH scale, then looks it up.',
-      'Give cards for six substances. The student sets them out as {display} for each, in pH order.',
+      'Label today’s test liquids as mystery spills found in {setting}. The student tests each, and reports its pH and how it could be made safe.',
     ],
   },
   {
@@ -230,7 +230,7 @@ export const CHEMISTRY: readonly Topic[] = [
     job: 'keeps the before-and-after record for the group',
     ways: [
       'Ask what heat, water or air could do to {object} over time. The student says whether anything new is made, and compares that with today’s example.',
-      'Give before-and-after cards for today’s examples. The student sets them out as {display} for each, with the evidence of change.',
+      'Have the student list five changes that could happen at {event}, such as food cooking or ice melting. They sort them by whether anything new is made, then do the same for today’s examples.',
     ],
   },
 ];

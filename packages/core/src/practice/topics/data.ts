@@ -114,7 +114,7 @@ export const DATA: readonly Topic[] = [
     job: 'checks one answer from each person by a second method',
     ways: [
       'Keep the numbers in today’s first question on {topic}, and retell it as a problem for {character}. The student solves it, then retells the next.',
-      'Write the steps of today’s method on cards. The student sets them out as {display} for each step, and follows it to solve two questions.',
+      'Rewrite three of today’s questions so that they are about {things}, with the same numbers. The student solves them by the class method, and corrects any detail that a fan would not accept.',
     ],
   },
 ];

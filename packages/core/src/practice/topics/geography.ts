@@ -91,7 +91,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     job: 'checks that the arrows on each boundary show how the plates move',
     ways: [
       'Ask where on a plate map it would be safest to build {space}. The student explains by showing with their hands how the plates move.',
-      'Give diagrams of the three kinds of boundary. The student sets them out as {display} for each, with its movement and its hazard.',
+      'Give a plate map and three possible places to hold {event}. The student writes a risk report for each, naming the boundary and its hazard.',
     ],
   },
   {
@@ -138,7 +138,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     job: 'keeps the grid of costs and benefits',
     ways: [
       'Say that {space} stands on a crumbling cliff. The student picks a way to protect it and gives one drawback.',
-      'Give a card for each method. The student sets them out as {display} for each, scored for cost, lifespan and effect on nature.',
+      'Give a budget and a priced card for each method. The student plans how to save {setting} from the sea, and says who would object.',
     ],
   },
   {
@@ -161,7 +161,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     job: 'checks that the steps for each landform are in order',
     ways: [
       'Ask what wind, water and ice would do to a stone statue of {character} over a thousand years. The student sketches three stages and names the processes.',
-      'Give pictures of a landform forming. The student sets them out as {display} for each stage.',
+      'Give pictures of a landform forming. The student marks where {space} could safely go at each stage, and explains what will wear away next.',
     ],
   },
   {
@@ -230,7 +230,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     job: 'compares each figure with the same one for home',
     ways: [
       'Ask what would have to change to hold {event} in the conditions that you are studying. The student gives three changes, each with a fact.',
-      'Give photos and facts on {topic}. The student sets them out as {display} for each zone or feature.',
+      'Give photos and facts on {topic}. The student packs a bag for {character} to spend a week there, backing each item with a fact.',
     ],
   },
   {
@@ -253,7 +253,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     job: 'tracks what each person in the chain gives and gets',
     ways: [
       'Ask where the materials in {object} might come from. The student sketches its route, then compares it with today’s.',
-      'Give a card for each stop on today’s route. The student sets them out as {display} for each, saying who gains there.',
+      'Give a price for {item}, and a card for each person who makes, moves or sells it. The student shares out the money, then compares with today’s real case.',
     ],
   },
   {
@@ -276,7 +276,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     job: 'checks whether each reason pushes or pulls',
     ways: [
       'Ask what might make {character} leave one town for another. The student sorts the reasons into push and pull.',
-      'Give reason cards from today’s case. The student sets them out as {display} for each, ranked by strength.',
+      'Ask what a newcomer to {interest} finds hardest, and what helps. The student then reads today’s accounts for what made moving and settling hard, and what helped.',
     ],
   },
   {

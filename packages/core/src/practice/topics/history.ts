@@ -16,7 +16,7 @@ export const HISTORY: readonly Topic[] = [
     show: 'Put each cause or result on a card with a picture and one sentence, and place the cards on a timeline with arrows.',
     express: 'Let pupils rank and link the cards, then explain aloud, in a diagram or in writing.',
     opener: 'Show {source}, and ask what might have led to it.',
-    model: 'Take one card on {topic}, and explain the link with “This led to … because …”.',
+    model: 'Take one cause from today’s sources, and explain its link with “This led to … because …”.',
     practice: 'Pupils sort the cards into long-term and short-term, and link those that affect each other.',
     stretch:
       'Pupils remove one card, judge whether things would have turned out the same, and defend their top choice.',
@@ -24,7 +24,7 @@ export const HISTORY: readonly Topic[] = [
     job: 'asks “How did that lead to the next thing?” at each link',
     ways: [
       'Ask for three reasons why {event} could go wrong, and which was only the last straw. The student sorts the causes in {topic} the same way.',
-      'Put five causes or results about {topic} on cards. The student sets them out as {display} for each, and shows which led to which.',
+      'Have the student draw a chain showing how one small slip in {process} could lead to a big problem. Then give five cause cards on {topic}, to be chained in the same way, with the most important ringed.',
     ],
   },
   {
@@ -46,7 +46,7 @@ export const HISTORY: readonly Topic[] = [
     job: 'keeps the timeline in order',
     ways: [
       'Ask how {object} differs from older versions, and what has stayed the same. The student asks the same two questions about {topic}.',
-      'Give five dated pictures about {topic}. The student sets them out in order as {display} for each, marking the biggest change.',
+      'Have the student make a short timeline of changes in {interest}. Under it they order five dated pictures on {topic}, and mark the biggest change on each.',
     ],
   },
   {
@@ -68,7 +68,7 @@ export const HISTORY: readonly Topic[] = [
     job: 'asks “What difference did that make?” about each fact',
     ways: [
       'Ask what {character} could not do without, and what would happen if it went. The student puts the same test to {topic}.',
-      'Put five effects about {topic} on cards. The student sets them out as {display} for each, ranked by how much it mattered.',
+      'Have the student set three tests for what counts as great in the world of {interest}. They adapt the tests, and use them to rank five effects of {topic}.',
     ],
   },
   {
@@ -92,7 +92,7 @@ export const HISTORY: readonly Topic[] = [
     job: 'asks “How do we know?” and finds the source for each claim',
     ways: [
       'Ask what someone then might have done in place of {interest}. The student looks for evidence in today’s sources.',
-      'Give pictures of homes, food, work and play from the time. The student sets them out as {display} for each, with one fact.',
+      'Have the student list a day in the life of {character}. Beside it they use today’s sources to list a day for someone of that time, and mark what differs most.',
     ],
   },
   {
@@ -100,7 +100,7 @@ export const HISTORY: readonly Topic[] = [
     subjects: ['history'],
     name: 'reading a source',
     cue: says(
-      'cartoons?|propaganda|source (?:analysis|work|skills)|analy[sz]\\w+ (?:\\w+ ){0,2}(?:sources?|documents?|paintings|photographs|letters|posters?)|how useful',
+      'how do we know|cartoons?|propaganda|source (?:analysis|work|skills)|analy[sz]\\w+ (?:\\w+ ){0,2}(?:sources?|documents?|paintings|photographs|letters|posters?)|how useful',
     ),
     goal: 'work out a source’s message, and support it with details',
     snag: 'A source takes for granted what people knew then, and its message is seldom stated.',
@@ -116,7 +116,7 @@ export const HISTORY: readonly Topic[] = [
     job: 'asks “Which detail shows that?” about each idea',
     ways: [
       'Ask how a picture could make {interest} look wonderful or silly. The student looks for the same tricks in today’s source.',
-      'Give the source cut into parts. The student sets them out as {display} for each, saying what it stands for.',
+      'Bring an advert or review about {interest}. The student says who made it, why, and what it leaves out, then puts the same questions to today’s source.',
     ],
   },
   {
@@ -141,7 +141,7 @@ export const HISTORY: readonly Topic[] = [
     job: 'asks “How do we know?” and finds the source for each claim',
     ways: [
       'Ask how fans of {interest} settle an argument about what really happened. The student puts the same tests to one source on {topic}.',
-      'Put five facts or events about {topic} on cards. The student sets them out as {display} for each, and explains which mattered most.',
+      'Ask what someone who dug up {object} in a thousand years could work out about us. The student then questions a picture or object from {topic} in the same way.',
     ],
   },
 ];

@@ -135,7 +135,7 @@ export const MAKING: readonly Topic[] = [
     job: 'calls out the next step and its safety point',
     ways: [
       'Ask how the student would adapt today’s dish for {character}, keeping the same method and safety rules.',
-      'Print the recipe steps. The student sets them out as {display} for each step, and ticks them off while cooking.',
+      'Have the student write out today’s recipe in the style of {format}, keeping every quantity and safety step, and cook from it.',
     ],
   },
   {

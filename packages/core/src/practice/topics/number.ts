@@ -6,7 +6,9 @@ export const NUMBER: readonly Topic[] = [
     id: 'times-tables',
     subjects: ['maths'],
     name: 'multiplication facts',
-    cue: says('times ?tables?|multiplication (?:facts|tables?)|arrays?|equal groups|repeated addition|\\d+ ?x tables?'),
+    cue: says(
+      'count\\w* (?:in|by) \\w+s|skip[- ]count\\w*|times ?tables?|multiplication (?:facts|tables?)|arrays?|equal groups|repeated addition|\\d+ ?x tables?',
+    ),
     goal: 'work out a multiplication fact from a picture or a fact that they know',
     snag: 'Recall under time pressure hides what pupils can work out.',
     words: ['groups of', 'array', 'product'],
@@ -101,6 +103,7 @@ export const NUMBER: readonly Topic[] = [
     cue: says(
       'skip[- ]count\\w*|count\\w* (?:in|by)|number bonds|doubl\\w+|halving|count(?:ing)? (?:to|on|back|objects)|one more|odd and even|subiti[sz]\\w+|making ten|part[- ]whole',
     ),
+    unless: says('count\\w* (?:in|by) \\w+s|skip[- ]count\\w*'),
     goal: 'show today’s number facts with objects, and say or write them',
     snag: 'Spoken numbers vanish, so pupils lose count before they see the pattern.',
     words: ['part', 'whole', 'equal'],
@@ -144,7 +147,9 @@ export const NUMBER: readonly Topic[] = [
     id: 'place-value',
     subjects: ['maths'],
     name: 'place value',
-    cue: says('place value|(?:order|compar|partition)\\w* (?:\\w+ ){0,3}numbers|tens and ones|expanded form'),
+    cue: says(
+      'tens and (?:units|ones)|place value|(?:order|compar|partition)\\w* (?:\\w+ ){0,3}numbers|tens and ones|expanded form',
+    ),
     goal: 'say what each digit in a number is worth, and use that to compare numbers',
     snag: 'The same digit changes value with its place, and zeros hold places silently.',
     words: ['digit', 'value', 'place holder'],

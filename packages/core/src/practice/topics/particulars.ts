@@ -14,18 +14,29 @@ const USING =
 function mention(statement: string, { concept, backdrop }: Placed): string {
   const words = (readGoal(statement).topic ?? statement).replace(/[“”"]/g, '').replace(USING, '');
   const parts = words.split(/: | [–—-] /);
-  const whole = parts.length === 1 || wordsOf(words).length <= MOST_JOINED_WORDS ? parts.join(' ') : undefined;
-  const short = [whole, concept?.term, backdrop?.cue.exec(words)?.[0], ...parts].find(
+  const whole = parts.length === 1 || wordsOf(words).length <= MOST_JOINED_WORDS ? words : undefined;
+  // What comes before a colon, or a part of one word, is the course or unit, and says less than the opening of a longer one.
+  const openings = (words.includes(': ') ? parts.slice(1) : parts)
+    .map((part) => part.split(/ and (?=\w+ing )|, | \(/)[0]!)
+    .filter((part) => part.includes(' '));
+  const short = [whole, concept?.term, ...openings, backdrop?.cue.exec(words)?.[0], ...parts].find(
     (each) => each && wordsOf(each).length <= MOST_MENTION_WORDS,
   );
   return short ? `“${short}”` : 'today’s topic';
 }
 
-export function keyWordsOf({ topic, backdrop, concept }: Placed): readonly string[] {
+function libraryWords({ topic, backdrop, concept }: Placed): readonly string[] {
   if (backdrop && topic.subjects.includes(backdrop.subject)) return backdrop.words;
   if (!concept) return topic.words ?? [];
   const related = [...(concept.words ?? []).map(({ word }) => word), ...(concept.seeAlso ?? [])];
   return [concept.term, ...related].slice(0, MOST_KEY_WORDS);
+}
+
+/** The terms that the teacher named come before the library's. */
+export function keyWordsOf(placed: Placed): readonly string[] {
+  const known = libraryWords(placed);
+  const named = known.length > 0 ? (placed.terms ?? []) : [];
+  return [...new Set([...named, ...known])].slice(0, MOST_KEY_WORDS);
 }
 
 /** What fills the slots that a topic's texts share. */
@@ -44,4 +55,5 @@ export function particularsOf(placed: Placed, statement: string) {
 export const practiceFor = ({ topic }: Placed) => ({
   ...ANY_SUBJECT,
   ...(topic.subjects[0] && SUBJECTS[topic.subjects[0]]),
+  ...(topic.scaffold && { scaffold: topic.scaffold }),
 });

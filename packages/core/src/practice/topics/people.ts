@@ -72,7 +72,7 @@ export const PEOPLE: readonly Topic[] = [
     job: 'finds the wording that settles each case',
     ways: [
       'Say: “A new law bans anyone from talking or meeting about {interest}.” The student finds which rights that would break.',
-      'Put five rights on cards. The student sets them out as {display} for each, with a case about {character}.',
+      'Have the student write five fair rules for a club for fans of {interest}, then match each to one of today’s rights.',
     ],
   },
   {
@@ -264,6 +264,30 @@ export const PEOPLE: readonly Topic[] = [
     ways: [
       'Ask how {character} might feel just before {event}, how their body might show it and what could help.',
       'Give a blank five-point scale. The student labels its levels with their own images linked to {interest}, and adds what helps at each.',
+    ],
+  },
+  {
+    id: 'listening',
+    subjects: ['wellbeing'],
+    name: 'listening',
+    cue: says('(?:active|good|whole[- ]body) listen\\w+|listening skills|helps them (?:to )?listen'),
+    unless: says('music\\w*|french|spanish|german'),
+    goal: 'say what helps them to listen, and show that they have understood',
+    snag: 'Listening cannot be seen, and looks different in different people. Some listen best while moving or looking away.',
+    words: ['listen', 'understand', 'again, please'],
+    choice: 'Let pupils choose where and how to listen: on a chair, on the floor, standing or holding something.',
+    show: 'Show pictures of people listening in different ways, such as doodling, moving and looking away.',
+    express: 'Let pupils show what they heard by saying it, drawing it, pointing or doing it.',
+    opener: 'Doodle while a pupil tells you something, say it back, and ask whether you were listening.',
+    model:
+      'Listen to a short message in two different ways, say which helped you, and show how to ask to hear it again.',
+    practice: 'Pupils try two ways of listening to a short story or instruction, and mark the one that helped more.',
+    stretch: 'Pupils create a class plan for when one person’s way of listening makes it hard for another.',
+    check: 'Give one new instruction. Pupils follow it in their own way, and show what helped them.',
+    job: 'checks that everyone has heard what they need',
+    ways: [
+      'Ask the student to tell you three things about {interest}, and say them back with one mistake for them to catch. Then swap roles.',
+      'Read out two short pieces about {interest}. The student listens in a different way to each, and decides which helped them to remember more.',
     ],
   },
   {

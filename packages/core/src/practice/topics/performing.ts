@@ -44,7 +44,7 @@ export const PERFORMING: readonly Topic[] = [
     job: 'counts the group in and points to the bar that they are on',
     ways: [
       'Ask the student to play today’s part as the soundtrack to {event}, choosing the speed and volume to suit.',
-      'Put each section of the piece on a card. The student sets them out as {display} for each section, and plays through it.',
+      'Have the student fit words linked to {interest}, such as {words}, to the rhythm of the hardest bar, and say them while playing it.',
     ],
   },
   {
@@ -67,7 +67,7 @@ export const PERFORMING: readonly Topic[] = [
     job: 'gives their group the signal to come in',
     ways: [
       'Warm up by singing or tapping words linked to {interest}, such as {words}, to the song’s first line.',
-      'Put each line on a card. The student sets them out as {display} for each line, and follows it while singing.',
+      'Have the student write a new verse about {interest} that fits the tune, and sing it with the same breaths as the original.',
     ],
   },
   {
@@ -112,7 +112,7 @@ export const PERFORMING: readonly Topic[] = [
     job: 'directs from outside, checking what an audience would see',
     ways: [
       'Ask how {character} would stand when in charge, and when afraid. The student uses those shapes for today’s scene, acting or directing.',
-      'Give blank panels. The student plans the scene as {display} for each moment, noting positions and levels.',
+      'Let the student try today’s technique first on a tense moment at {event}, then bring the best choice from it into the group’s scene.',
     ],
   },
 ];

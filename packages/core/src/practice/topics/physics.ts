@@ -258,7 +258,7 @@ export const PHYSICS: readonly Topic[] = [
     job: 'checks the order of the waves and the use matched to each',
     ways: [
       'Ask which invisible waves {character} might rely on in a day. The student places each on the spectrum.',
-      'Give cards for the seven kinds of wave. The student sets them out in order as {display} for each, with a use and a risk.',
+      'Give cards for the seven kinds of wave. The student orders them, then designs a gadget for {character} that uses one, and says why that wave suits it.',
     ],
   },
   {
@@ -306,7 +306,7 @@ export const PHYSICS: readonly Topic[] = [
     job: 'checks each Moon shape against the model',
     ways: [
       'Say: “{Character} wants a full Moon for a night-time event.” The student sketches where the Sun, Earth and Moon must be.',
-      'Give pictures of the phases. The student sets them out as {display} for each, in order.',
+      'Give pictures of the phases and a blank calendar. The student works out which night would be brightest and which darkest for {event}, and shows why.',
     ],
   },
   {
@@ -330,7 +330,7 @@ export const PHYSICS: readonly Topic[] = [
     job: 'checks the order and the facts for each planet',
     ways: [
       'Ask what would go wrong with {event} on Mars or Neptune. The student gives two reasons from today’s facts.',
-      'Give planet fact cards. The student sets them out as {display} for each planet, in order from the Sun.',
+      'Have the student rank {data}. They then make planet cards with the same kind of statistics, and rank those by size and distance.',
     ],
   },
   {
@@ -353,7 +353,7 @@ export const PHYSICS: readonly Topic[] = [
     job: 'records the evidence for each rock’s group',
     ways: [
       'Ask which rock the student would use for the floor of {space}, and which of its properties matter.',
-      'Give rock samples or photos. The student sets them out as {display} for each type, saying how it formed.',
+      'Give rock samples. The student tests them to choose one for an outdoor statue of {character}, and defends the choice with the results.',
     ],
   },
   {
@@ -399,7 +399,7 @@ export const PHYSICS: readonly Topic[] = [
     job: 'asks “What is our evidence?” before the group settles on an answer',
     ways: [
       'Ask where {topic} might show up in {setting}. The student sketches it and labels it with two of today’s key words.',
-      'Put the key ideas of {topic} on cards. The student sets them out as {display} for each idea, and explains the links.',
+      'Give today’s main diagram or example. The student redraws it using things from {interest}, keeps the scientific labels, and says where the likeness stops.',
     ],
   },
 ];

@@ -1,11 +1,12 @@
 // Places what a teacher typed among the library's topics. Only a cue can choose one: meaning breaks ties.
 import type { Kit } from '../../compose/kit';
-import { contentStems } from '../../text/words';
+import { readGoal } from '../../task/goal';
+import { contentStems, fold } from '../../text/words';
 import { GLOSSARY } from '../glossary';
 import type { Concept } from '../glossary/concept';
 import { lookUp } from '../glossary/look-up';
 import { TOPICS } from '.';
-import { ANY_TOPIC } from './any-topic';
+import { ANY_SKILL, ANY_TOPIC } from './any-topic';
 import { BACKDROPS } from './backdrops';
 import { SUBJECTS } from './subjects';
 import type { Backdrop, Subject, Topic } from './topic';
@@ -15,12 +16,14 @@ export interface Placed {
   backdrop?: Backdrop;
   /** The glossary's entry, for a topic too wide to have facts of its own. */
   concept?: Concept;
+  /** The glossary's terms for this subject, where the statement names several. */
+  terms?: readonly string[];
 }
 
 const MOST_READ = 600;
 const LABEL_WORDS = 4;
 const LEAST_AGREEMENT = 0.2;
-/** A cue this long, such as a title, has no second meaning. */
+/** A cue this long, such as a title, has no second meaning. Nor have several together, or one that is most of the statement. */
 const TELLING_CUE_LENGTH = 10;
 const LEAST_AGREEMENT_ELSEWHERE = 0.35;
 const SAME_SUBJECT = 0.4;
@@ -29,6 +32,9 @@ const CENTRAL_SHARE = 0.51;
 const REACH_BONUS = { narrow: 0.35, broad: 0.2, general: 0 };
 const IN_STATEMENT_BONUS = 0.3;
 const GENRE_BONUS = 0.3;
+const TO_WRITE = /\bwrit|^(?:an? )?(?:diary|explanation|letter|newspaper|poem|story)\b/i;
+const A_DOING =
+  /\b(?:skills|how to)\b|(?:^|: )(?:\w+ )?(?!understanding|learning|exploring)\w{2,}ing (?:an?|the|\w+ (?:in|with|for|on)) /i;
 /** Their narrower topics are kinds of thinking or talk, whose cues mean nothing outside the subject. */
 const MUST_BE_NAMED: readonly Subject[] = ['history', 'languages'];
 /** Their general lessons suit nothing else, so a likeness of wording is not enough to choose one. */
@@ -49,6 +55,9 @@ const generalFor = (subject: Subject) =>
   TOPICS.find(({ reach, subjects }) => reach === 'general' && subjects[0] === subject) ??
   TOPICS.find(({ reach, subjects }) => reach === 'broad' && subjects[0] === subject)!;
 const isGenre = ({ subjects, reach }: Topic) => subjects[0] === 'writing' && !reach;
+
+const isTelling = (cue: RegExp, statement: string) =>
+  (statement.match(new RegExp(cue, 'gi')) ?? []).join('').length >= Math.min(TELLING_CUE_LENGTH, statement.length / 2);
 
 /** The subjects that the opening words name, or a language named anywhere. */
 function subjectsNamed(text: string): Subject[] {
@@ -86,9 +95,21 @@ async function conceptIn(kit: Kit, statement: string, subjects: readonly Subject
     : undefined;
 }
 
+function termsIn(statement: string, { subjects }: Topic): string[] {
+  const { concepts, mentioned } = lookUp(statement);
+  const terms = [...concepts, ...mentioned]
+    .filter(
+      ({ term, subject }) =>
+        fold(statement).includes(fold(term)) && TAUGHT_IN[subject].some((each) => subjects.includes(each)),
+    )
+    .map(({ term }) => term);
+  return terms.length > 1 ? terms : [];
+}
+
 /** `statement` is the topic or goal alone, and `typed` all that came with it. */
 export async function placeTopic(kit: Kit, statement: string, typed: string): Promise<Placed> {
   const text = `${typed.slice(0, MOST_READ)}\n${statement}`;
+  const heading = `${text.split('\n', 1)[0]}\n${statement}`;
   const labelled = subjectsNamed(text);
   const backdrop = BACKDROPS.find(({ cue, subject }) => cue.test(labelled.includes(subject) ? text : statement));
   const named = labelled.length === 0 && backdrop ? [backdrop.subject] : labelled;
@@ -96,16 +117,16 @@ export async function placeTopic(kit: Kit, statement: string, typed: string): Pr
   const ranked = await kit.rank(FINDABLE, statement);
   const fits = (topic: Topic, score: number) => {
     const subject = topic.subjects[0]!;
-    if (!(topic.cue.test(statement) || topic.cue.test(text)) || topic.unless?.test(text)) return false;
+    if (!(topic.cue.test(statement) || topic.cue.test(text)) || topic.unless?.test(heading)) return false;
     // Further down a lesson, a cue is as likely to be a passing mention.
     if (!topic.reach && !topic.cue.test(statement) && score < LEAST_AGREEMENT_ELSEWHERE) return false;
-    if (named.length > 0 && !named.includes('languages') && isGenre(topic) && /\bwrit/i.test(statement)) return true;
+    if (named.length > 0 && !named.includes('languages') && isGenre(topic) && TO_WRITE.test(statement)) return true;
     if (named.length > 0)
       return (
         topic.subjects.some((each) => named.includes(each)) && (score >= LEAST_AGREEMENT || topic.cue.test(statement))
       );
     return (
-      (score >= LEAST_AGREEMENT || (topic.cue.exec(statement)?.[0].length ?? 0) >= TELLING_CUE_LENGTH) &&
+      (score >= LEAST_AGREEMENT || isTelling(topic.cue, statement)) &&
       (!MUST_BE_NAMED.includes(subject) || generalFor(subject).cue.test(text))
     );
   };
@@ -118,7 +139,7 @@ export async function placeTopic(kit: Kit, statement: string, typed: string): Pr
     .filter(({ entry, score }) => fits(entry.topic, score))
     .sort((a, b) => merit(b.entry.topic, b.score) - merit(a.entry.topic, a.score))
     .map(({ entry }) => entry.topic);
-  if (cued && !cued.reach) return { topic: cued, backdrop };
+  if (cued && !cued.reach) return { topic: cued, backdrop, terms: termsIn(statement, cued) };
 
   const concept = await conceptIn(kit, statement, cued?.subjects ?? named);
   const possible = named.length > 0 ? named : concept && TAUGHT_IN[concept.subject];
@@ -127,5 +148,6 @@ export async function placeTopic(kit: Kit, statement: string, typed: string): Pr
       ? possible.includes(entry.topic.subjects[0]!)
       : score >= SAME_SUBJECT && !NEVER_GUESSED.includes(entry.topic.subjects[0]!),
   );
-  return { topic: cued ?? (nearest ? generalFor(nearest.entry.topic.subjects[0]!) : ANY_TOPIC), backdrop, concept };
+  const unknown = readGoal(statement).isSkill || A_DOING.test(statement) ? ANY_SKILL : ANY_TOPIC;
+  return { topic: cued ?? (nearest ? generalFor(nearest.entry.topic.subjects[0]!) : unknown), backdrop, concept };
 }

@@ -13,6 +13,10 @@ export const READING: readonly Topic[] = [
     choice: 'Let pupils choose picture cards to find the words for.',
     show: 'Show today’s letters with a picture and an action, and mark the sounds under each word.',
     express: 'Let pupils move letters, point to the matching picture, say the word or write it.',
+    scaffold: {
+      udl: '5.3',
+      text: 'Give a box or dot for each sound in a word, and take them away as pupils blend without them.',
+    },
     opener: 'Go over three known sounds, then show today’s.',
     model: 'Build one word, point to each sound and blend it.',
     practice: 'Pupils build and read four words with today’s sound.',
@@ -36,6 +40,10 @@ export const READING: readonly Topic[] = [
     choice: 'Let pupils choose a character to be, and a favourite part to tell.',
     show: 'Draw the story as a path of pictures while you read, with an action for each repeated line.',
     express: 'Let pupils retell by moving figures, ordering pictures, signing or speaking.',
+    scaffold: {
+      udl: '5.3',
+      text: 'Leave the story’s pictures in order for anyone to use, and let pupils turn them over one by one when ready.',
+    },
     opener: 'Show three pictures from the story out of order, and ask which comes first.',
     model: 'Retell the story along the path, with everyone joining in the actions.',
     practice: 'Pairs make or follow their own map, and retell the story.',
@@ -143,7 +151,7 @@ export const READING: readonly Topic[] = [
     subjects: ['reading'],
     name: 'how a writer creates an effect',
     cue: says(
-      "analy[sz]\\w+ (?:\\w+ ){0,3}(?:author|writer|poet|language|poem|text|extract|speech)|how (?:does )?(?:the )?(?:author|writer|poet|shakespeare|dickens|priestley)|(?:author|writer)['’]?s (?:craft|methods|choices?)|(?:language|poetry|poem|literary|text) analysis|symbolism|foreshadowing|imagery|tone and mood|unseen poe\\w+|compar\\w+ (?:two )?poems|ozymandias",
+      "analy[sz]\\w+ (?:\\w+ ){0,3}(?:author|writer|poet|language|poem|text|extract|speech)|how (?:does )?(?:the )?(?:author|writer|poet|shakespeare|dickens|priestley)|(?:author|writer)['’]?s (?:craft|methods|choices?)|(?:language|poetry|poem|literary|text) analysis|symbolism|foreshadowing|imagery|tone and mood|unseen poe\\w+|ozymandias",
     ),
     goal: 'explain how a writer’s choice of words affects the reader',
     snag: 'Pupils must decode the text before they can study it, and “effect” is rarely spelt out.',
@@ -160,6 +168,32 @@ export const READING: readonly Topic[] = [
     ways: [
       'Ask how a commentator would make {event} sound tense or grand. The student names the tricks, then looks for the writer’s own in today’s text.',
       'Write one flat and one vivid sentence about {setting}. The student explains the difference, then does the same for a line from the class text.',
+    ],
+  },
+  {
+    id: 'comparing-texts',
+    subjects: ['reading'],
+    name: 'comparing two texts',
+    cue: says(
+      'compar\\w+ (?:\\w+ ){0,3}(?:poems|poets|texts|stories|extracts|writers)|compar\\w+ (?:how|the ways?) (?:\\w+ ){1,3}present\\w*|(?:poetry|poem|text) comparison',
+    ),
+    goal: 'say how two texts treat one idea, with evidence from each',
+    snag: 'Two texts must be held in mind at once, so pupils describe each in turn and never link them.',
+    words: ['both', 'whereas', 'quotation'],
+    choice: 'Let pupils choose which likeness or difference to follow through both texts.',
+    show: 'Read both texts aloud, then put them side by side with a plain summary under each and linked lines joined by arrows.',
+    express: 'Let pupils pair quotation cards or talk the comparison through first, then write, type or dictate it.',
+    opener: 'Show one line from each text, and ask what they share.',
+    model:
+      'Turn that pair of lines into one sentence: “Both show …, but one … whereas the other …”. Then explain a word from each.',
+    practice:
+      'Pupils pair two more quotations, state their own comparison in a sentence, and build it into a paragraph.',
+    stretch: 'Pupils judge which writer makes the idea more powerful, and defend the choice.',
+    check: 'Pupils give one likeness and one difference, each with words from both texts.',
+    job: 'checks that every point has evidence from both texts',
+    ways: [
+      'Ask the student to compare {kindA} with {kindB}, using “both” and “whereas”. They then make the same kind of sentence about the two texts.',
+      'Bring two short pieces that take different views of {interest}. The student marks the words that give each view away, then does so for today’s texts.',
     ],
   },
   {
@@ -184,7 +218,7 @@ export const READING: readonly Topic[] = [
     job: 'finds the exact words that back up each of the group’s ideas',
     ways: [
       'Ask what lesson about life someone could take from {interest}, and which moment shows it. The student asks the same of the class text.',
-      'Give five quotations from the text. The student sets them out as {display} for each, showing how the theme grows.',
+      'Give five quotations on the theme. The student picks one, invents a moment at {event} that shows the same idea, and says what the writer’s version adds.',
       'Have the student explain the writer’s message to {character}, with two quotations as proof.',
     ],
   },
@@ -211,7 +245,7 @@ export const READING: readonly Topic[] = [
     job: 'finds the exact words that back up each of the group’s ideas',
     ways: [
       'Ask what {character} would notice or say at the key moment in today’s text. The student backs up the answer with a quotation.',
-      'Give five short quotations on {topic}. The student sets them out as {display} for each, saying what it reveals.',
+      'Ask what qualities {character} needs. The student rates someone in today’s text on those qualities at two points, with a quotation as proof of each rating.',
     ],
   },
   {

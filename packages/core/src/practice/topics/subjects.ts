@@ -15,11 +15,11 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     way: 'Have the student write two problems like today’s that are about {interest}, with worked answers, and swap them with a partner.',
   },
   science: {
-    cue: says('science|biology|bio|chemistry|chem|physics'),
-    engage: { udl: '7.4', text: 'Collect predictions without names, and treat a changed mind as good science.' },
+    cue: says('(?<!social |computer )sciences?|biology|bio|chemistry|chem|physics'),
+    engage: { udl: '7.4', text: 'Collect first ideas without names, and treat a changed mind as good science.' },
     scaffold: {
       udl: '5.3',
-      text: 'Give the frame “I predict … because …” and a part-labelled diagram, to drop when pupils no longer need them.',
+      text: 'Give the frame “I think … because …” and a part-labelled diagram, to drop when pupils no longer need them.',
     },
     way: 'Have the student explain {name} in the style of {format}, using {keyWords} correctly.',
   },
@@ -36,7 +36,9 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     way: 'Have the student write {format} that uses {name} three times, and underline each one.',
   },
   reading: {
-    cue: says('english(?! (?:civil|channel))|literacy|ELA|language arts|phonics|guided reading|reading(?= ?$)'),
+    cue: says(
+      'english(?! (?:civil|channel))|literacy|ELA|language arts|phonics|guided reading|reading(?= ?$| workshop)',
+    ),
     engage: {
       udl: '8.3',
       text: 'Let pupils try each idea on one partner before anything is shared, or think it through alone.',
@@ -49,7 +51,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
   },
   languages: {
     cue: says(
-      'french(?! revolution)|spanish(?! (?:armada|civil|flu|conquest))|german(?! (?:unification|history))|mandarin|italian|welsh|japanese|MFL',
+      'french(?! revolution)|spanish(?! (?:armada|civil|flu|conquest))|german(?! (?:unification|history))|gaeilge|mandarin|italian|welsh|japanese|MFL',
     ),
     engage: {
       udl: '7.4',
@@ -62,7 +64,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     way: 'Have the student write a short exchange between themselves and {character}, with at least four of today’s phrases.',
   },
   history: {
-    cue: says('history|social studies'),
+    cue: says('history|social (?:studies|sciences?)|HASS|HSIE'),
     engage: {
       udl: '8.3',
       text: 'Give each pair one piece of evidence to bring to the class picture, so that every part is needed.',
@@ -74,7 +76,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     way: 'Have the student report on {topic} in the style of {format}. Every fact must come from the lesson’s sources.',
   },
   geography: {
-    cue: says('geography|geog|social studies'),
+    cue: says('geography|geog|social (?:studies|sciences?)|HASS|HSIE'),
     engage: {
       udl: '7.2',
       text: 'Link {name} to a place that pupils know, and invite anyone to add a place of their own.',
@@ -86,7 +88,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     way: 'Have the student explain {name} in the style of {format}, using {keyWords} correctly.',
   },
   society: {
-    cue: says('business|economics|civics|citizenship|social studies|government'),
+    cue: says('business|economics|civics|citizenship|social (?:studies|sciences?)|HASS|government'),
     engage: { udl: '7.2', text: 'Use a real, local example of {name}, and collect pupils’ questions about it.' },
     scaffold: {
       udl: '6.3',
@@ -103,7 +105,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     scaffold: { udl: '6.3', text: 'Give a two-column organiser: what people do or teach, and why it matters to them.' },
   },
   wellbeing: {
-    cue: says('PSHE|SEL|RSE|health'),
+    cue: says('PSHE|SPHE|SEL|RSE|health(?! (?:and|&) social)'),
     engage: { udl: '7.4', text: 'Say beforehand what the lesson covers, and agree a quiet way to step out or pass.' },
     scaffold: { udl: '5.3', text: 'Offer openings such as “They could …” and “Someone who can help is …”.' },
     way: 'Have the student write three pieces of advice on {name} for a club for fans of {interest}, each with its reason.',

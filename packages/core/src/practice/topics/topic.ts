@@ -40,6 +40,8 @@ export interface Topic {
   choice: string;
   show: string;
   express: string;
+  /** For a topic that its subject's own scaffold does not suit. */
+  scaffold?: UdlOption;
   opener: string;
   model: string;
   practice: string;

@@ -5,7 +5,7 @@ import { isAffirming } from '../../safety/affirming';
 import { fill } from '../../text/template';
 import { INTERESTS } from '../interests';
 import { TOPICS } from '.';
-import { ANY_TOPIC, GRAVE_WAYS, OPEN_WAYS } from './any-topic';
+import { ANY_SKILL, ANY_TOPIC, GRAVE_WAYS, OPEN_WAYS } from './any-topic';
 import { placeTopic } from './place';
 import { withoutLabels } from './statement';
 import { SUBJECTS } from './subjects';
@@ -19,7 +19,7 @@ test('every topic has a task that asks for analysis, judgement or creation', () 
 
 test('every interest fills every way in', () => {
   const templates = [
-    ...[...TOPICS, ANY_TOPIC].flatMap(({ ways }) => ways),
+    ...[...TOPICS, ANY_TOPIC, ANY_SKILL].flatMap(({ ways }) => ways),
     ...Object.values(SUBJECTS).flatMap(({ way }) => way ?? []),
     ...GRAVE_WAYS,
     ...OPEN_WAYS,
@@ -48,6 +48,9 @@ test.each([
   ['Year 4 maths: fractions', 'fractions'],
   ['PE year 5 - throwing', 'throwing'],
   ['Photosynthesis (grade 9 bio)', 'Photosynthesis'],
+  ['4th class history: the Normans', 'the Normans'],
+  ['Sonnets, Y8 bottom set', 'Sonnets'],
+  ['3D shapes', '3D shapes'],
   ['Reading scales', 'Reading scales'],
 ])('“%s” loses only its labels', (typed, rest) => {
   expect(withoutLabels(typed)).toBe(rest);

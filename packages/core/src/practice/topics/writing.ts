@@ -79,7 +79,7 @@ export const WRITING: readonly Topic[] = [
     subjects: ['writing'],
     name: 'information writing',
     cue: says(
-      'non-? ?chronological|information(?:al)? (?:texts?|writing|report)|informative|expository|fact files?|biograph\\w+|research report',
+      'explanation texts?|non-? ?chronological|information(?:al)? (?:texts?|writing|report)|informative|expository|fact files?|biograph\\w+|research report',
     ),
     goal: 'group facts under headings and write them clearly for a reader',
     snag: 'Finding, sorting and rewording facts are three jobs, and copying is the easy way out.',
@@ -291,7 +291,7 @@ export const WRITING: readonly Topic[] = [
     ways: [
       'Ask what {character} would notice first about the poem’s subject. Write down the student’s exact words, and fit them to today’s pattern together.',
       'Write a poem about {setting} in today’s form, with one line that breaks the pattern. The student mends it, then starts their own.',
-      'Let the student borrow a word linked to {interest}, such as one of {words}, as an image in the class poem.',
+      'Let the student borrow words linked to {interest}, such as {words}, as images in the class poem.',
     ],
   },
   {

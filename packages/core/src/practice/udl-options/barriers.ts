@@ -36,7 +36,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'wheelchair',
     cue: says(
-      'wheelchair|mobility|cerebral(?!.*\\b(?:hand|arm))|crutches|physical(?:ly)? disab\\w+|walker|broken (?:leg|arm)',
+      'in a (?:cast|sling|boot)|injur\\w+|wheelchair|mobility|cerebral(?!.*\\b(?:hand|arm))|crutches|physical(?:ly)? disab\\w+|walker|broken (?:leg|arm)',
     ),
     phrases: ['one wheelchair user'],
     label: 'Access',
@@ -70,8 +70,10 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'hands',
-    cue: says('motor|(?:one|left|right)[- ]hand\\w*|sore fingers|scissors|threading|fiddly|grip|cutting'),
-    phrases: ['fine motor difficulties'],
+    cue: says(
+      'protractors?|rulers?|compasses|pencil control|motor|(?:one|left|right)[- ]hand\\w*|sore fingers|scissors|threading|fiddly|grip|cutting',
+    ),
+    phrases: ['cannot hold a pencil properly', 'fine motor difficulties'],
     label: 'Handling',
     text: 'Small, fiddly equipment tests the hands in place of the goal.',
     option: {
@@ -82,7 +84,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'language',
     cue: says(
-      'EAL|ELLs?|ELs|MLs|ESL|ESOL|new to english|english (?:language )?learners?|english as an?|(?:little|no|limited) english|multilingual|bilingual|newly arrived|newcomers?|new arrivals?|refugees?|speaks? (?:only )?(?:\\w+ at home|spanish|arabic|ukrainian|polish|urdu)',
+      '(?:just|recently) (?:arrived|came) from|EAL|ELLs?|ELs|MLs|ESL|ESOL|new to english|english (?:language )?learners?|english as an?|(?:little|no|limited) english|multilingual|bilingual|newly arrived|newcomers?|new arrivals?|refugees?|speaks? (?:only )?(?:\\w+ at home|spanish|arabic|ukrainian|polish|urdu)',
     ),
     phrases: ['pupils new to English'],
     label: 'English',
@@ -90,6 +92,94 @@ export const BARRIERS: readonly Barrier[] = [
     option: {
       udl: '2.3',
       text: 'Share {keyWords} beforehand with pictures and a home-language version, and let pupils think and rehearse in any language.',
+    },
+  },
+  {
+    id: 'stimming',
+    cue: says('stim\\w*|rocks?(?= and|$)|rocking|hums?|humming|flap\\w*|chew\\w*'),
+    phrases: ['he rocks and hums', 'chews everything'],
+    label: 'Moving to stay settled',
+    text: 'A lesson with no room for rocking, humming or chewing takes away what helps some pupils to stay settled.',
+    option: {
+      udl: '7.4',
+      text: 'Let harmless movement and sound carry on, keep safe things to hold or chew to hand, and offer a quieter seat to anyone who is distracted.',
+    },
+  },
+  {
+    id: 'explaining',
+    cue: says('(?:explain|justify)\\w*|reasoning|one[- ]word answers|into words|elaborat\\w+'),
+    phrases: ['they cannot explain their thinking', 'answers are very short'],
+    label: 'Putting thinking into words',
+    text: 'A pupil can understand an idea and still not have the sentences for it.',
+    option: {
+      udl: '5.3',
+      text: 'Let pupils point to or draw their thinking first, then offer “I know … because …” to rehearse with a partner.',
+    },
+  },
+  {
+    id: 'worded',
+    cue: says('word(?:ed|y)? (?:problems?|questions?)|exam questions?|command words'),
+    phrases: ['word problems throw them'],
+    label: 'Worded questions',
+    text: 'The wording of a question can hide a task that pupils could do.',
+    option: {
+      udl: '2.1',
+      text: 'Read each question aloud, and have pupils draw or retell it and ring what it asks before they start.',
+    },
+  },
+  {
+    id: 'asking',
+    cue: says('ask(?:ing)? for help|masks|masking|under the radar|pretends? to'),
+    phrases: ['will not ask for help'],
+    label: 'Asking for help',
+    text: 'If help has to be asked for aloud, some pupils go without.',
+    option: {
+      udl: '8.5',
+      text: 'Give everyone a card to turn over for help, and check in with each table early, asking “Show me where you are.”',
+    },
+  },
+  {
+    id: 'rushing',
+    cue: says('rush\\w*|careless|(?:don.?t|never|not) check\\w*|show (?:their )?working'),
+    phrases: ['they rush and make slips'],
+    label: 'Checking as they go',
+    text: 'If finishing looks like the goal, pupils have no reason to stop and check.',
+    option: {
+      udl: '6.4',
+      text: 'Set fewer items, and stop after the first for everyone to check it against two things on the board.',
+    },
+  },
+  {
+    id: 'belief',
+    cue: says('jehovah\\S*|religio\\w+|faiths?|beliefs?|fasting|ramadan'),
+    phrases: ['one family has religious objections'],
+    label: 'Faith and belief',
+    text: 'Part of a lesson can ask for something that a pupil’s faith or family does not allow.',
+    option: {
+      udl: '8.4',
+      text: 'Ask the pupil or family beforehand what they can join in with, and offer everyone a second way to reach the same goal.',
+    },
+  },
+  {
+    id: 'shortage',
+    cue: says('not enough (?!time)\\w+|to go a?round|log(?:ging)?[- ]?(?:in|on)s?|wi-?fi|passwords'),
+    phrases: ['too few devices to go round', 'the laptops are unreliable'],
+    label: 'Equipment',
+    text: 'Pupils lose the thread while they wait for equipment that is shared or not working.',
+    option: {
+      udl: '4.2',
+      text: 'Set up the equipment beforehand, show the order of turns, and have a paper version of the task for anyone who is waiting.',
+    },
+  },
+  {
+    id: 'contact',
+    cue: says('be(?:ing)? touched|physical contact|personal space|hold(?:ing)? hands'),
+    phrases: ['dislikes being touched'],
+    label: 'Touch',
+    text: 'A task that needs touch or closeness shuts out pupils who cannot bear it.',
+    option: {
+      udl: '7.4',
+      text: 'Show a version with no contact as well, and have pupils ask first and take no for an answer.',
     },
   },
   {
@@ -114,9 +204,9 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'reading',
     cue: says(
-      "(?<!not |n['’]t )read(?:ing|ers?)?(?! (?:the wrong|music|notation))|(?:can['’]?t|cannot) read(?! (?:music|notation))|dyslexi\\w*|decod\\w+|literacy|text[- ]heavy|(?:dense|long) texts?|wordy",
+      "(?:their|his|her) (?:letters|sounds)|phonics|non-?readers?|(?<!not |n['’]t )read(?:ing|ers?)?(?! (?:the wrong|music|notation))|(?:can['’]?t|cannot) read(?! (?:music|notation))|dyslexi\\w*|decod\\w+|literacy|text[- ]heavy|(?:dense|long) texts?|wordy",
     ),
-    phrases: ['some find reading hard', 'dyslexic pupils'],
+    phrases: ['cannot access the text', 'some find reading hard', 'dyslexic pupils'],
     label: 'Print',
     text: 'If the ideas are only in print, decoding decides who gets to them.',
     option: {
@@ -147,8 +237,10 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'writing',
-    cue: says('(?<!essay |extended )writ\\w+|copying|handwriting|dysgraphi\\w*|spelling|recording'),
-    phrases: ['reluctant writers', 'handwriting is slow'],
+    cue: says(
+      'only draws?|pen(?:cil)? to paper|copy (?:from|off) the board|letter formation|(?<!essay |extended )writ\\w+|copying|handwriting|dysgraphi\\w*|spelling|recording',
+    ),
+    phrases: ['will not put pen to paper', 'reluctant writers', 'handwriting is slow'],
     label: 'Writing',
     text: 'If writing is the only way to answer, it hides what pupils know.',
     option: {
@@ -180,7 +272,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'literal',
-    cue: says('literal\\w*|figurative|sarcasm|inference'),
+    cue: says('black and white|literal\\w*|figurative|sarcasm|inference'),
     phrases: ['some take things literally'],
     label: 'Hidden meanings',
     text: 'Meanings that are only implied leave literal thinkers guessing.',
@@ -203,7 +295,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'memory',
     cue: says(
-      'memory|forget\\w*|(?<!hear )instructions|directions|multi[- ]?step|remember\\w*|retain\\w*|lose (?:track|their place)|sequencing|steps',
+      'recall|memory|forget\\w*(?! (?:their )?(?:kit|equipment|pens?))|(?<!hear )instructions|directions|multi[- ]?step|remember\\w*|retain\\w*|lose (?:track|their place)|sequencing|steps',
     ),
     phrases: ['they forget instructions'],
     label: 'Holding steps in mind',
@@ -216,7 +308,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'misconception',
     cue: says(
-      'misconceptions?|(?:some|they|many|pupils|students|children) (?:still |often )?(?:think|believe|assume|just (?!won|don|can))|think that|stereotyp\\w+',
+      'misconceptions?|(?:some|they|many|pupils|students|children) (?:still |often )?(?:think|believe|assume)(?! they| it.?s (?:boring|pointless))|think that(?! they)|stereotyp\\w+',
     ),
     phrases: ['a misconception about it'],
     label: 'An idea they already hold',
@@ -240,7 +332,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'speaking',
     cue: says(
-      "non-?speaking|(?:non|pre|minimally)[- ]?verbal|AAC|PECS|makaton|mutism|mute|shy|stammer\\w*|stutter\\w*|speak(?:ing)?(?= (?:in front|up|aloud|out)|$)|(?:won['’]?t|not) (?:speak|talk)|quiet (?:ones|pupils|students|girls)|presenting",
+      "non-?speaking|(?:non|pre|minimally)[- ]?verbal|AAC|PECS|makaton|mutism|mute|shy|stammer\\w*|stutter\\w*|speak(?:ing)?(?= (?:in front|up|aloud|out)|$)|(?:won['’]?t|not) (?:speak|talk|read (?:out|aloud))|quiet (?:ones|pupils|students|girls)|presenting",
     ),
     phrases: ['some will not speak in front of the class'],
     label: 'Answering aloud',
@@ -253,7 +345,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'watched',
     cue: says(
-      "(?:won['’]?t|not) (?:take part|join in|participate)|perform\\w*|self[- ]conscious|embarrass\\w*|in front of|giggl\\w+|silly comments",
+      "get(?:ting)? changed|laughed at|(?:won['’]?t|not) (?:take part|join in|participate)|perform\\w*|self[- ]conscious|embarrass\\w*|in front of|giggl\\w+|silly comments",
     ),
     phrases: ['some refuse to perform', 'embarrassment'],
     label: 'Being watched',
@@ -266,9 +358,13 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'painful',
     cue: says(
-      'trauma\\w*|bereave\\w+|(?:bad|difficult|personal) experiences?|sensitive (?:topic|subject|issue)s?|upsetting|triggers?|in care|looked[- ]after|died',
+      '(?:sad|difficult|distressing) (?:topics?|content|stor\\w+)|close to (?:home|the bone)|prison|divorc\\w+|passed away|lost (?:his|her|their|a) (?!place)\\w+|eating disorders?|adopted|foster\\w*|fled|trauma\\w*|bereave\\w+|(?:bad|difficult|personal) experiences?|sensitive (?:topic|subject|issue)s?|upsetting|triggers?|in care|looked[- ]after|died',
     ),
-    phrases: ['a child has had a bad experience'],
+    phrases: [
+      'the topic may be upsetting for one child',
+      'something similar happened in her family',
+      'a child has had a bad experience',
+    ],
     label: 'Personal experience',
     text: 'A pupil with a painful experience may be reminded of it without warning.',
     option: {
@@ -289,7 +385,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'allergy',
-    cue: says('allerg\\w+|asthma|diabet\\w+|epilep\\w+|dietary|medical'),
+    cue: says('in(?:to)? (?:his|her|their) mouths?|pica|allerg\\w+|asthma|diabet\\w+|epilep\\w+|dietary|medical'),
     phrases: ['allergies'],
     label: 'Health',
     text: 'Ordinary materials or activities may be unsafe for someone in the class.',
@@ -313,7 +409,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'mess',
-    cue: says('mess(?:y)?|tactile|textures?|sticky|dirty'),
+    cue: says('glue|clay|touch(?:ing)?|feel of|slim[ey]|mess(?:y)?|tactile|textures?|sticky|dirty'),
     phrases: ['one hates messy hands'],
     label: 'Mess and touch',
     text: 'Some textures are too uncomfortable to think through.',
@@ -343,7 +439,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'noise',
-    cue: says('nois\\w+|loud|sensory|overwhelm\\w*|overload\\w*|overstimul\\w+|bright'),
+    cue: says('ear defenders|nois\\w+|(?<!out )loud|sensory|overwhelm\\w*|overload\\w*|overstimul\\w+|bright'),
     phrases: ['sensitive to noise'],
     label: 'Noise',
     text: 'Noise and bustle can fill a pupil’s attention before the lesson does.',
@@ -355,9 +451,9 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'setbacks',
     cue: says(
-      'perfection\\w*|gives? up|giving up|frustrat\\w+|meltdowns?|resilience|(?:hates?|fears?|upset by) errors|rip\\w* up|shuts? down',
+      'upset (?:when|if)|hides?|cries|tears|walks? out|storms? \\w+|perfection\\w*|gives? up|giving up|frustrat\\w+|meltdowns?|resilience|(?:hates?|fears?|upset by) errors|rip\\w* up|shuts? down',
     ),
-    phrases: ['they give up when it goes wrong'],
+    phrases: ['cries when the work is hard', 'they give up when it goes wrong'],
     label: 'When it goes wrong',
     text: 'If only a finished, right result counts, a setback feels like the end.',
     option: {
@@ -368,9 +464,9 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'worry',
     cue: says(
-      'anxi\\w+|phobia|panic\\w*|worr\\w+|confiden\\w+|(?:getting|be|being) (?:it |things )?wrong|mistakes?|fear\\w*|afraid|scared|nervous|self[- ]esteem',
+      '(?:think|say|believe) they(?: are|.re)? (?:can.?t|cannot|bad|rubbish|no good)|copy (?:off )?each other|fixed mindset|anxi\\w+|phobia|panic\\w*|worr\\w+|confiden\\w+|(?:getting|be|being) (?:it |things )?wrong|mistakes?|fear\\w*|afraid|scared|nervous|self[- ]esteem',
     ),
-    phrases: ['worry about getting it wrong', 'maths anxiety'],
+    phrases: ['they think they are no good at it', 'worry about getting it wrong', 'maths anxiety'],
     label: 'Fear of mistakes',
     text: 'If first tries are public, avoiding a mistake matters more than learning.',
     option: {
@@ -391,7 +487,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'calling-out',
-    cue: says('call\\w* out|shout\\w* out|blurt\\w*|interrupt\\w*|chatty|talk\\w* over|impulsiv\\w+'),
+    cue: says('chat(?:ter|ting)|call\\w* out|shout\\w* out|blurt\\w*|interrupt\\w*|chatty|talk\\w* over|impulsiv\\w+'),
     phrases: ['lots of calling out'],
     label: 'Waiting to speak',
     text: 'One voice at a time means a long wait for pupils who are bursting with an idea.',
@@ -429,7 +525,7 @@ export const BARRIERS: readonly Barrier[] = [
     cue: says(
       'fidget\\w*|restless|sit(?:ting)?|move(?:ment)?|energetic|high energy|lively|hyper\\w*|wriggl\\w+|out of (?:their )?seats?',
     ),
-    phrases: ['need to move a lot'],
+    phrases: ['cannot stay in his seat', 'need to move a lot'],
     label: 'Keeping still',
     text: 'Staying in one position uses up the effort of pupils who think better on the move.',
     option: {
@@ -439,13 +535,15 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'tired',
-    cue: says('tired\\w*|hungry|sleepy|first period|last (?:period|lesson)|friday afternoon|fatigue'),
+    cue: says(
+      'no breakfast|fri(?:day)? pm|end of (?:the )?(?:day|term|week)|double(?: lesson| period| on)|period [56]|tired\\w*|hungry|sleepy|first period|last (?:period|lesson)|friday afternoon|fatigue',
+    ),
     phrases: ['tired and hungry'],
     label: 'Low energy',
     text: 'Tired or hungry pupils have little to spare for a demanding start.',
     option: {
       udl: '7.4',
-      text: 'Start gently, keep each part short, and offer water and an allergy-safe snack before any practical work.',
+      text: 'Start gently, keep each part short with its end in sight, and let anyone get water or stretch between parts.',
     },
   },
   {
@@ -462,7 +560,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'change',
     cue: says(
-      'transitions?|routines?|changes?|unpredictab\\w+|uncertain\\w*|tidy\\w*|pack\\w* (?:up|away)|clean[- ]?up',
+      'what(?: is|.s) (?:coming|next)|surprises|(?:supply|substitute) teacher|transitions?|routines?|changes?|unpredictab\\w+|uncertain\\w*|tidy\\w*|pack\\w* (?:up|away)|clean[- ]?up',
     ),
     phrases: ['transitions are hard', 'tidying up is chaos'],
     label: 'Changes',
@@ -494,9 +592,9 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'groups',
     cue: says(
-      'group ?work|groups|team ?work|social\\w*|partners?|friendships?|argu\\w+(?! about losing)|dominat\\w+|turn[- ]taking|sharing|fall\\w* out|group \\w+',
+      'work with (?:any\\w+|others|each other)|work(?:ing)? (?:alone|together)|tak\\w+ turns|left out|takes? over|group ?work|groups|team ?work|social\\w*|partners?|friendships?|argu\\w+(?! about losing)|dominat\\w+|turn[- ]taking|sharing|fall\\w* out|group \\w+',
     ),
-    phrases: ['group work falls apart'],
+    phrases: ['does not get on with the others', 'group work falls apart'],
     label: 'Working with others',
     text: 'Unstructured group work adds social rules that nobody has stated.',
     option: {
@@ -507,7 +605,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'number',
     cue: says(
-      'graph\\w*(?: skills)?|number (?:facts|sense|bonds)|times ?tables?|tables facts|numeracy|arithmetic|negative numbers|(?:skip )?count\\w*|maths?(?: skills| facts|(?= is weak))|place value',
+      '(?<=their )tables|graph\\w*(?: skills)?|number (?:facts|sense|bonds)|times ?tables?|tables facts|numeracy|arithmetic|negative numbers|(?:skip )?count\\w*(?! on (?:their )?fingers)|maths?(?: skills| facts|(?= is weak))|place value',
     ),
     phrases: ['shaky times tables', 'weak negative numbers'],
     label: 'Number skills',
@@ -519,10 +617,10 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'dyscalculia',
-    cue: says('dyscalculi\\w*'),
+    cue: says('on (?:their )?fingers|dyscalculi\\w*'),
     phrases: ['a pupil with dyscalculia'],
     label: 'Number sense',
-    text: 'Numerals alone can carry little meaning for a pupil with dyscalculia.',
+    text: 'Numerals alone can carry little meaning for some pupils.',
     option: {
       udl: '3.3',
       text: 'Show each amount with objects or dots beside its symbol, and leave a number line and a key out for anyone.',
@@ -563,7 +661,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'late',
-    cue: says('late|pulled out|returning|school refus\\w+|EBSA|part[- ]time'),
+    cue: says('reduced timetables?|late|pulled out|returning|school refus\\w+|EBSA|part[- ]time'),
     phrases: ['some arrive late'],
     label: 'Arriving part-way',
     text: 'A pupil who arrives late, or after time away, has missed the way in.',
@@ -574,7 +672,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'excited',
-    cue: says('excit\\w+|spills?|silly with|mess about|safety'),
+    cue: says('(?:gets?|being) silly|excit\\w+|spills?|silly with|mess about|safety'),
     phrases: ['they get excitable with equipment'],
     label: 'Excitement and equipment',
     text: 'New equipment draws all the attention, so instructions given after it arrives are lost.',
@@ -619,7 +717,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'finishers',
     cue: says(
-      'finish\\w* (?:\\w+ )?(?:early|quickly|fast|first)|(?:early|fast) finishers?|gifted|advanced|more able|greater depth|high attain\\w+',
+      'finish\\w* (?:\\w+ )?(?:early|quickly|fast|first)|(?:early|fast) finishers?|gifted|advanced|more able|(?<! to )greater depth|high attain\\w+',
     ),
     phrases: ['some finish very quickly'],
     label: 'Ready for more',
@@ -629,7 +727,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'range',
     cue: says(
-      "mixed|range of|(?:wide|huge|skill) range|experience|abilit\\w+|attain\\w+|behind|below|levels|IEPs?|SEND?|EHCPs?|504s?|learning (?:difficult|disabilit)\\w+|down['’]?s? syndrome",
+      "(?:big|massive|broad) range|spread|working at|mixed|range of|(?:wide|huge|skill) range|experience|abilit\\w+|attain\\w+|behind|below|levels|IEPs?|SEND?|EHCPs?|504s?|learning (?:difficult|disabilit)\\w+|down['’]?s? syndrome",
     ),
     phrases: ['a wide range of attainment'],
     label: 'Different starting points',
@@ -642,9 +740,9 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'interest',
     cue: says(
-      "bor(?:ed|ing)|\\w*motivat\\w+|\\w*engag\\w+|interest\\w*|the point|relevan\\w+|lazy|apath\\w+|cynic\\w+|don['’]?t care",
+      "(?:they|class|most|boys|girls) (?:all )?(?:hates?|dislikes?)|pointless|can.?t be bothered|bor(?:ed|ing)|\\w*motivat\\w+|\\w*engag\\w+|interest\\w*|the point|relevan\\w+|lazy|apath\\w+|cynic\\w+|don['’]?t care",
     ),
-    phrases: ['they find it boring'],
+    phrases: ['they do not like this subject', 'they find it boring'],
     label: 'Seeing the point',
     text: 'Effort is hard to find when the purpose is not clear.',
     option: {
@@ -668,7 +766,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'starting',
     cue: says(
-      'start\\w*|where to begin|blank page|(?:no|out of|thinking of|generating) ideas|disorgani[sz]ed|executive|independen\\w+|rely on',
+      'thinking of an? \\w+|(?:com(?:e|ing) up with|think of) ideas|what to write|start\\w*|where to begin|blank page|(?:no|out of|thinking of|generating) ideas|disorgani[sz]ed|executive|independen\\w+|rely on',
     ),
     phrases: ['trouble getting started'],
     label: 'Getting started',
@@ -679,3 +777,18 @@ export const BARRIERS: readonly Barrier[] = [
     },
   },
 ];
+
+/** For anything else that pupils cannot yet do. `{words}` is all that the teacher said of it. */
+export const EARLIER_STEP: Barrier = {
+  id: 'earlier-step',
+  cue: says(
+    "(?:can['’]?t|cannot|unable to|struggles? to|(?:not|n['’]t) know how to) (?!cope|stand|bear|stop|handle|manage|be\\b)\\w+ \\w+|(?:shaky|weak|not secure) (?:on|at|with)",
+  ),
+  phrases: [],
+  label: 'A step on the way',
+  text: 'You note: “{words}”. That one step can stand between a pupil and the lesson’s real goal.',
+  option: {
+    udl: '5.3',
+    text: 'For the step that you noted (“{words}”), show it by itself first, leave a picture guide out, and offer anyone a version with it started.',
+  },
+};

@@ -59,7 +59,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'text ?books?|worksheets?|workbooks?|articles?|texts?|extracts?|letters|handouts?|story ?books?|novels?|copies|sources?|books|news|scripts?|poems?|passages?|brochures?',
+      'text ?books?|antholog\\w+|worksheets?|workbooks?|articles?|texts?|extracts?|letters|handouts?|story ?books?|novels?|copies|sources?|books|news|scripts?|poems?|passages?|brochures?',
     ),
     option: {
       udl: '2.2',
@@ -67,7 +67,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
     },
   },
   {
-    cue: says('TAs?|teaching assistants?|LSA|aide|para\\w*|co-?teacher'),
+    cue: says('TAs?|assistants?|LSA|SNA|SLSO|EA|technician|helpers?|aide|para\\w*|co-?teacher'),
     option: {
       udl: '8.2',
       text: 'Have the {resource} run a drop-in spot that anyone can visit for a second demonstration.',
@@ -80,7 +80,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
     option: { udl: '3.3', text: 'Let pupils look closely at the {resource} before you explain, and again afterwards.' },
   },
   {
-    cue: says('(?:poster|sugar|chart|big) paper|flip ?chart|felt tips|markers|colou?red pen(?:cil)?s'),
+    cue: says('(?:poster|sugar|chart|big) paper|flip ?chart'),
     option: { udl: '5.1', text: 'Offer the {resource} for showing ideas as a large, labelled diagram.' },
   },
   {

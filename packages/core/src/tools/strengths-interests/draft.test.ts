@@ -82,3 +82,20 @@ test('a topic that only sounds like a remark is kept', async () => {
   const { doc } = await plan('What a plant needs to grow', 'trains');
   expect(docText(doc)).toContain('“What a plant needs to grow”');
 });
+
+test('more about one interest is not a second interest', () => {
+  expect(interestNames('trams - knows every stop, her rabbits')).toEqual(['trams', 'rabbits']);
+});
+
+test('an interest that the library does not know takes the way that needs no details', async () => {
+  const { ways } = await plan('Equivalent fractions', 'antique spoons, trains');
+  expect(ways.map(({ label }) => label)).toEqual([`Trains, ${NO_PREPARATION}`, 'Trains', 'Antique spoons']);
+});
+
+test('a class or a curriculum code is not taken for the goal', async () => {
+  const { doc } = await plan(
+    'Stage 2 Maths - Term 3\nOutcome: MA2-GM-03\nLI: to compare angles\nSort the cards.',
+    'trains',
+  );
+  expect(doc.sections[0].items[0].text).toMatch(/“compare angles”/i);
+});

@@ -2,7 +2,6 @@ import { UnusableInput, type Draft, type Drafter } from '../../compose/plan';
 import { GRAVE_WAYS, OPEN_WAYS } from '../../practice/topics/any-topic';
 import { lessonFor } from '../../practice/topics/lesson';
 import { particularsOf, practiceFor } from '../../practice/topics/particulars';
-import { placeTopic } from '../../practice/topics/place';
 import { readGoal } from '../../task/goal';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { fill } from '../../text/template';
@@ -10,10 +9,11 @@ import { capitalise, listOf } from '../../text/words';
 import { HEADINGS, type strengthsInterests } from './form';
 import { readInterests, type NamedInterest } from './interests';
 import { strengthUses } from './strengths';
-import { statementIn } from './topic';
+import { readTopic } from './topic';
 
 export const NO_PREPARATION = 'no preparation';
 const WAYS = 3;
+const LONGEST_TITLE_TOPIC = 45;
 const NO_INTEREST =
   'No interest was found. Name something the student enjoys, such as “trains”, or ask them what they would do with a free hour.';
 const GENERAL_NOTE =
@@ -31,8 +31,7 @@ const plan: Drafter<typeof strengthsInterests> = async (inputs, kit) => {
   const interests = readInterests(inputs.interests);
   const [lead] = interests;
   if (!lead) throw new UnusableInput(NO_INTEREST);
-  const statement = statementIn(inputs.topic);
-  const placed = await placeTopic(kit, statement, inputs.topic);
+  const { statement, placed } = await readTopic(kit, inputs.topic);
   const { backdrop } = placed;
   const topic = lessonFor(placed);
   const particulars = particularsOf(placed, statement);
@@ -47,9 +46,16 @@ const plan: Drafter<typeof strengthsInterests> = async (inputs, kit) => {
       text: fill(hasEverySlot ? template : OPEN_WAYS[at]!, values),
     };
   };
-  // Each way in starts from a different interest. The same way through another interest is its spare.
+  // Each way in starts from a different interest, and the same way through another is its spare. Only the last way
+  // needs no details, so an interest that the library does not know waits for that one.
+  const known = interests.filter(({ id }) => id);
+  const inTurn = (at: number) => {
+    const pool = at < WAYS - 1 && known.length > 0 ? known : interests;
+    const first = at === WAYS - 1 && known.length < pool.length ? pool.length - 1 : at;
+    return pool.map((_, offset) => pool[(first + offset) % pool.length]!);
+  };
   const ways = (isGrave ? GRAVE_WAYS : [...topic.ways, practiceFor(placed).way].slice(0, WAYS)).map((template, at) =>
-    interests.map((_, offset) => way(template, interests[(at + offset) % interests.length]!, at)),
+    inTurn(at).map((interest) => way(template, interest, at)),
   );
   const titles = isSolemn
     ? [`“Researcher”, for someone who knows ${lead.name} in depth,`]
@@ -63,7 +69,7 @@ const plan: Drafter<typeof strengthsInterests> = async (inputs, kit) => {
   const unknown = interests.filter(({ id }) => !id).map(({ name }) => `“${name}”`);
 
   return {
-    title: `${capitalise(statement.replace(/\?$/, ''))}, through ${listOf(interests.map(({ name }) => name))}`,
+    title: `${capitalise(statement.length <= LONGEST_TITLE_TOPIC ? statement.replace(/\?$/, '') : particulars.name.replace(/[“”]/g, ''))}, through ${lead.name}`,
     notes: [
       ...(unknown.length > 0
         ? [`The library has no details on ${listOf(unknown, 'or')}, so let the student correct and add to those ideas.`]

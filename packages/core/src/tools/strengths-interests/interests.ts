@@ -14,6 +14,9 @@ const LEAD_IN =
 const FILLER =
   /^(?:(?:also|maybe|mainly|mostly|especially|esp|particularly|really|just|and|watching|playing|collecting|all things|anything) )+/iu;
 const COMPANY = / (?:with (?:his|her|their|my|grand\w+|mum|mom|dad|nan)\b.*|stuff|etc|a lot|at the moment)$/i;
+// “Buses - knows every route” says more about one interest, and names no second.
+const ABOUT_THE_STUDENT =
+  /^(?:knows|can|will|has|is|talks|tells|reads|watches|plays|spends|wants|goes|brings|could|would|all|every\w*)\b/i;
 const BETWEEN = /[,;/\n()+]|\.(?: |$)| but | [–—-] | (?=esp(?:ecially)?\b)/;
 
 export interface NamedInterest {
@@ -34,10 +37,13 @@ export function interestNames(text: string): string[] {
         withoutFullStop(piece.trim())
           .replace(FILLER, '')
           .replace(COMPANY, '')
-          .replace(/^(?:his|her) /i, 'their '),
+          .replace(/^(?:his|her|their) (?=.*s$)/i, '')
+          .replace(/\b(?:his|her)\b/i, 'their'),
       ),
     )
-    .filter((name) => /\p{L}/u.test(name) && name.split(' ').length <= MOST_INTEREST_WORDS);
+    .filter(
+      (name) => /\p{L}/u.test(name) && !ABOUT_THE_STUDENT.test(name) && name.split(' ').length <= MOST_INTEREST_WORDS,
+    );
   return [...new Set(names)];
 }
 

@@ -2,7 +2,7 @@ import { STRENGTHS } from '../../practice/interests/strengths';
 import { capitalise } from '../../text/words';
 import { beforeRemark } from './remarks';
 
-const MOST_STRENGTHS = 3;
+const MOST_STRENGTHS = 2;
 const NOT_A_STRENGTH =
   /\b(?:not|non|struggles?|hard(?![- ]?work)|poor|weak|hates?|dislikes?|refuses?|finds|avoids?|low|slow)\b|n['’]t\b/i;
 

@@ -1,5 +1,5 @@
 import type { Kit } from '../../compose/kit';
-import { BARRIERS } from '../../practice/udl-options/barriers';
+import { BARRIERS, EARLIER_STEP } from '../../practice/udl-options/barriers';
 import type { Barrier } from '../../practice/udl-options/option';
 import { isAffirming } from '../../safety/affirming';
 import { namesDeclinedPractice } from '../../safety/declined';
@@ -7,8 +7,9 @@ import { fill } from '../../text/template';
 import { withoutFullStop } from '../../text/words';
 
 const MOST_BARRIERS = 6;
-const SURE = 0.6;
+const SURE = 0.55;
 const MOST_MENTIONS = 10;
+const WHO_THEY_ARE = ['autistic', 'range'];
 const NOTHING = /^(?:none|n\/?a|no|nothing|not sure|unsure|\W*)$/i;
 
 export interface Expected {
@@ -30,11 +31,17 @@ function cuedIn(mention: string): Barrier[] {
     const barrier = BARRIERS.find(({ cue }) => cue.test(part));
     if (barrier) found.push(inOwnWords(barrier, barrier.cue.exec(part)![0]));
   }
-  return found;
+  // “Autistic, so hates noise” names who and then what gets in the way, and only the second is the barrier.
+  const described = found.filter(({ id }) => !WHO_THEY_ARE.includes(id));
+  return described.length > 0 && !mention.includes(' and ') ? described : found;
 }
 
+/** At a desk, the movement that coordination makes hard is handwriting. */
+const atADesk = (barrier: Barrier) =>
+  barrier.id === 'coordination' ? BARRIERS.find(({ id }) => id === 'writing')! : barrier;
+
 /** A barrier for each thing that the teacher mentions, in their order. */
-export async function readBarriers(kit: Kit, typed: string): Promise<Expected> {
+export async function readBarriers(kit: Kit, typed: string, isPhysical: boolean): Promise<Expected> {
   const barriers = new Map<string, Barrier>();
   const others: string[] = [];
   const mentions = typed.split(/[.;,\n]/).map((each) => withoutFullStop(each.trim()));
@@ -42,8 +49,11 @@ export async function readBarriers(kit: Kit, typed: string): Promise<Expected> {
     const cued = cuedIn(mention);
     const [nearest] = cued.length === 0 && barriers.size < MOST_BARRIERS ? await kit.rank(BARRIERS, mention) : [];
     const found = nearest && nearest.score >= SURE ? [inOwnWords(nearest.entry, mention)] : cued;
-    found.forEach((barrier) => barriers.set(barrier.id, barrier));
-    if (found.length === 0 && isAffirming(mention) && !namesDeclinedPractice(mention)) others.push(mention);
+    for (const barrier of isPhysical ? found : found.map(atADesk)) barriers.set(barrier.id, barrier);
+    if (found.length > 0 || !isAffirming(mention) || namesDeclinedPractice(mention)) continue;
+    if (EARLIER_STEP.cue.test(mention) && !barriers.has(EARLIER_STEP.id))
+      barriers.set(EARLIER_STEP.id, inOwnWords(EARLIER_STEP, mention));
+    else others.push(mention);
   }
   return { barriers: [...barriers.values()].slice(0, MOST_BARRIERS), others };
 }

@@ -42,7 +42,7 @@ it.each(TOPICS)('gives “$name” two numbered options under each principle, an
 });
 
 it.each(BARRIERS)('answers the barrier $id with an option', async ({ phrases, option }) => {
-  expect((await plan('Magnets', { barriers: phrases[0] })).body).toContain(option.text.split(/“?\{/)[0]);
+  expect((await plan('PE: throwing', { barriers: phrases[0] })).body).toContain(option.text.split(/“?\{/)[0]);
 });
 
 it('restates a label put on pupils as a barrier in the design', async () => {
@@ -80,4 +80,26 @@ it('names every resource, known or not', async () => {
 
 it('says which barrier it has no answer for', async () => {
   expect((await plan('Magnets', { barriers: 'noise; the boiler judders' })).body).toContain('“the boiler judders”');
+});
+
+it('teaches listening where the lesson asked for was how to look attentive', async () => {
+  const { body, texts } = await plan('Good listening means sitting still, legs crossed', { resources: 'prize box' });
+  expect(texts(HEADINGS.goal)[0]).toContain('what helps them to listen');
+  expect(body).not.toMatch(/legs crossed|prize/);
+});
+
+it('takes the goal from after the topic, and keeps the parts that were listed', async () => {
+  const { body, texts } = await plan('Rivers - explain how landforms are made (meander, oxbow, delta)');
+  expect(texts(HEADINGS.goal)[0]).toContain('everyone can explain how landforms are made');
+  expect(body).toContain('you listed: meander, oxbow, delta.');
+});
+
+it('answers an unknown thing that pupils cannot yet do as a step to teach', async () => {
+  const { texts } = await plan('Magnets', { barriers: 'some cannot tie knots' });
+  expect(texts(HEADINGS.expression).join(' ')).toContain('“some cannot tie knots”');
+});
+
+it('reads dyspraxia as a barrier to writing at a desk, and to movement in PE', async () => {
+  expect((await plan('The Tudors', { barriers: 'dyspraxia' })).body).toContain('dictate');
+  expect((await plan('PE: throwing', { barriers: 'dyspraxia' })).body).toContain('each movement slowly');
 });

@@ -6,18 +6,19 @@ import type { Subject } from '../../practice/topics/topic';
 import { UDL } from '../../practice/udl';
 import type { Barrier, UdlOption } from '../../practice/udl-options/option';
 import { ageNamedIn } from '../../task/age';
-import { leftOutNotes, withoutDeclined } from '../../task/left-out';
+import { leftOutNotes } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { fill } from '../../text/template';
 import { capitalise, listOf, shorten } from '../../text/words';
 import { readBarriers } from './barriers';
 import { HEADINGS, type udlLessonPlanner } from './form';
-import { aimOf, statementIn } from './goal';
+import { aimOf, listedParts, statementIn, teachable } from './goal';
 import { readResources } from './resources';
 import { timeline } from './timeline';
 
 const GUIDELINES = { engagement: /^[789]/, representation: /^[123]/, expression: /^[456]/ };
 const WITH_THE_BODY: readonly Subject[] = ['sport', 'art', 'making'];
+const LONGEST_TITLE = 75;
 const MOST_UNANSWERED = 2;
 const LONGEST_UNANSWERED = 80;
 
@@ -36,19 +37,20 @@ function unanswered(others: readonly string[]): Draft[] {
 }
 
 const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
-  const text = withoutDeclined(inputs.topic);
+  const text = teachable(inputs.topic);
   const statement = statementIn(text);
   const placed = await placeTopic(kit, statement, text);
   const lesson = lessonFor(placed);
   const { engage, scaffold } = practiceFor(placed);
-  const { barriers, others } = await readBarriers(kit, inputs.barriers);
-  const resources = readResources(inputs.resources);
+  const isPhysical = lesson.subjects.some((each) => WITH_THE_BODY.includes(each));
+  const { barriers, others } = await readBarriers(kit, inputs.barriers, isPhysical);
+  const answers = barriers.map(({ option }) => option);
+  const resources = readResources(inputs.resources, answers);
   const particulars = particularsOf(placed, statement);
   const about = (template: string) => fill(template, particulars);
 
-  const expressAs = lesson.subjects.some((each) => WITH_THE_BODY.includes(each)) ? '4.1' : '5.1';
+  const expressAs = isPhysical ? '4.1' : '5.1';
   const oneWayToAnswer = { label: 'One way to take part', text: `${ONE_WAY} See UDL ${expressAs} below.` };
-  const answers = barriers.map(({ option }) => option);
   const options: UdlOption[] = [
     { udl: '7.1', text: lesson.choice },
     { udl: '2.5', text: lesson.show },
@@ -67,11 +69,13 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
       .map(({ udl, text }) => ({ label: `${capitalise(UDL[udl])} (UDL ${udl})`, text: about(text) })),
   });
   const isYoung = (ageNamedIn(text) ?? kit.context.age) === '5-7';
+  const listed = listedParts(statement);
+  const toCover = listed ? ` Cover each part that you listed: ${listed}.` : '';
   const toHand = resources.equipment.length > 0 ? ` Have the ${listOf(resources.equipment)} ready.` : '';
-  const parts = timeline({ ...lesson, practice: lesson.practice + toHand }, inputs.minutes, isYoung);
+  const parts = timeline({ ...lesson, practice: lesson.practice + toCover + toHand }, inputs.minutes, isYoung);
 
   return {
-    title: capitalise(statement),
+    title: capitalise(statement.length <= LONGEST_TITLE ? statement : particulars.name.replace(/[“”]/g, '')),
     notes: [
       ...leftOutNotes(`${inputs.topic}\n${inputs.barriers}`),
       ...(lesson.subjects.length === 0 ? [GENERAL_NOTE] : []),
