@@ -3,13 +3,13 @@ import { baseVerb, firstWord, isVerb, opensWithAction } from '../lesson/verbs';
 import { uncapitalise, wordSet } from '../text/words';
 
 const MORE_VERBS = wordSet(`
-  align animate apply assign attempt attend bind blend borrow buy carve cast chill cite coil comment compile conclude
-  conjugate consider contribute cool count crop crush curl delete dish drill drink drizzle dust eat email embed erase
-  export file flatten flush focus format garnish glaze grind grip grow hem hide imagine import ink interpret invite
+  align animate apply assign attempt attend bind blend borrow buy carve cast chill chisel cite coil comment compile conclude
+  conjugate consider contribute cool count crop crush curl delete dish dress drill drink drizzle dust eat email embed erase
+  export file flatten flush focus format garnish glaze grab grind grip grow hem hide imagine import ink interpret invite
   justify laminate learn lock log lower mash mass explode melt memorise memorize message mop mount navigate paraphrase pay peg
-  persuade pierce plait polish preheat prick proof-read propose punch queue rationalise re-write redo refer reference
+  persuade pierce pipette plait polish preheat prick proof-read propose punch queue rationalise re-write redo refer reference
   refill register reset resit resize retake ride rip sand saw scoop scrape scroll scrub sculpt seal send serve sharpen
-  shred sift sign snip solder spend spray stitch strain swim swirl tape tilt transcribe transfer trim tuck unbutton
+  shower shred sift sign snip solder spend spray stitch strain swim swirl tape tilt transcribe transfer trim tuck unbutton
   unjumble unlock untie unzip up-level uplevel varnish wedge whip wind zip
 `);
 
@@ -17,7 +17,10 @@ const WHO =
   '(?:(?:the |all |each |every |my |our )?(?:students?|pupils?|child(?:ren)?|kids|learners?|class|groups?|pairs?|teams?)|they|you|we|he|she|everyone|everybody)';
 const MODAL = String.raw`(?:['’](?:ll|ve got to|re to)| (?:will|must|should|can|may|then|also|all|each|just|now|first|(?:needs?|ha(?:ve|s)(?: got)?|are|is|get|be able|(?:are|is|be) (?:going|expected|asked|meant|supposed|required)) to))`;
 const SETS_IT = String.raw`(?:I|we)(?:['’]d| would)? (?:want|like|need|ask|expect|get|have asked|['’]ve asked) (?:them|${WHO}) to|(?:your|the|their|this week['’]s) (?:\w+ )?(?:task|job|homework|challenge|assignment|mission|goal) (?:\w+ ){0,2}is to|(?:ask|tell|get) (?:them|${WHO}) to|have (?:them|${WHO})`;
-const SUBJECT = new RegExp(`^(?:${SETS_IT}|${WHO}(?: to\\b|${MODAL}*)|(?:needs?|ha(?:ve|s)|got) to|must) (?=\\w)`, 'i');
+const SUBJECT = new RegExp(
+  `^(?:${SETS_IT}|${WHO}(?: to\\b|${MODAL}*)|(?:needs?|ha(?:ve|s)|got) to|must(?! have)) (?=\\w)`,
+  'i',
+);
 const SUBJECT_AHEAD = new RegExp(` (?=(?:${SETS_IT}|${WHO}${MODAL}*) \\w)`, 'gi');
 const FILLER =
   /^(?:(?:and|so|ok|okay|right|well|basically|then|next(?! \w*(?:day|week|lesson|term))|first(?:ly)?(?! (?:person|draft|thing|aid))|secondly|also|please|finally|lastly|now|just|afterwards?|after that|at the end(?! of)|when (?:you(?: have|['’]ve| are|['’]re)? |they(?: have|['’]ve| are|['’]re) )?(?:finished|done)|once (?:finished|done)|(?:for )?homework(?: (?:this week|tonight))?(?= \w+ (?:an?|the|your|you|\d)\b)|this week|tonight|today|(?:remember|don['’]t forget|be sure|make sure) to|make sure (?:that )?you(?= ))\b[,:]? )+/i;
@@ -45,7 +48,9 @@ export const opensWithVerb = (clause: string): boolean =>
   /^peer (?:assess|mark|review|edit)\b/i.test(clause) ||
   isTaskVerb(firstWord(clause).replace(/^\w+-/, '')) ||
   (!plainForm(firstWord(clause)) && opensWithAction(uncapitalise(clause))) ||
-  /^(?:[a-z]{3,}(?:ate|i[sz]e|ify) \d+ [a-z]|(?:exercise|rest) for )/i.test(clause);
+  /^(?:[a-z]{3,}(?:ate|i[sz]e|ify) \d+ [a-z]|(?:exercise|rest) for |[a-z]{3,}(?<!s|ed|ing) (?:up|out|off) (?:your|the) )/i.test(
+    clause,
+  );
 
 export interface Addressed {
   words: string;
@@ -66,7 +71,8 @@ export function withoutSubject(typed: string): Addressed {
     rest,
     /^(?:he|she|everyone|(?:\w+ )?(?:pupil|student|child|group|pair)) /i.test(subject ?? '') ? /s$/ : /^$/,
   );
-  if (subject && /^(?:need|have) (?!to )/i.test(words)) return { words: `you ${words}`, hadSubject: true };
+  if (subject && /^(?:need|have) (?!to )/i.test(words))
+    return { words: `you ${/must|should/i.test(subject) ? 'must ' : ''}${words}`, hadSubject: true };
   if (subject && /^either /i.test(words)) return { words, hadSubject: true };
   return subject && opensWithVerb(words) ? { words, hadSubject: true } : { words: clause, hadSubject: false };
 }

@@ -36,6 +36,20 @@ it.each([
   expect(read(text)).toEqual(asks);
 });
 
+it.each([
+  ['Bag on hook, gloves off, wash hands', ['Put bag on hook', 'Take gloves off', 'Wash hands']],
+  ['Seneca 15 min, spellings, finish the map', ['Do 15 minutes of Seneca', 'Practise the spellings', 'Finish the map']],
+  ['Read the poem, story and letter', ['Read the poem, story and letter']],
+  [
+    'Make a leaflet. Slogan, opening times, 2 prices',
+    ['Make a leaflet', 'part: slogan', 'part: opening times', 'part: 2 prices'],
+  ],
+  ['Slide 1: habitat. Slide 2: diet.', ['part: slide 1: habitat', 'part: slide 2: diet']],
+  ['- Choose a bird\n- nest sizes\n- Draw it', ['Choose a bird', 'Do this part: nest sizes', 'Draw it']],
+])('tells a list of jobs from a list of things: %s', (text, asks) => {
+  expect(read(text)).toEqual(asks);
+});
+
 it('tells rules, extras and dates from steps', () => {
   expect(read('Draw a leaf. Use 3 shades. Extension: label it. First draft due 2 May.')).toEqual([
     'Draw a leaf',

@@ -1,10 +1,14 @@
 // Reads a whole task, line by line and list by list, into what it asks of the pupil.
+import { MAKES } from '../practice/task-kinds/kinds';
 import { sentencesOf } from '../text/sentences';
-import { listOf, oneLine, uncapitalise, withoutFullStop } from '../text/words';
-import { ask, DUE, isOrder, type Ask } from './ask';
+import { contentStems, listOf, oneLine, uncapitalise, withoutFullStop } from '../text/words';
+import { asAJob, ask, DUE, isOrder, type Ask } from './ask';
 import { clausesOf, opensAnOrder } from './clauses';
-import { partsIn } from './parts';
-import { asksIn, OPENS_A_CHOICE, QUESTION } from './sentence';
+import { HAS_PARTS } from './implied';
+import { workNamedIn } from './naming';
+import { isNumberedSheet, onNumberedSheet, withQuestionRuns } from './numbered';
+import { partsIn, thingsIn } from './parts';
+import { asksIn, isListOfThings, OPENS_A_CHOICE, QUESTION } from './sentence';
 import { spelled } from './spelled';
 
 const NEARBY = 12;
@@ -12,6 +16,10 @@ const LIST_MARK = /^\s*(?:[-•*–]|(?:step |part |task |q)?\d{1,2}[.):]|\(?[a-
 const INLINE_NUMBER = /(?:^| )\(?\d[.)] (?=\p{L})/u;
 const OPENS_A_LIST =
   /\b(?:includ\w+|have|contain\w*|needs?|show|cover|about|mention|use|requirements?|criteria|checklist|sections|headings)\b[^.:]{0,20}:$/i;
+
+const HOW_IT_IS_JUDGED = /\b(?:font|spaced|graded|marked|assessed|rubric)\b/i;
+const AN_OBJECTIVE = /^(?:LO|LI|WALT|(?:learning )?(?:objective|intention|target))\b ?:/i;
+const A_WARNING = /^(?:safety|caution|warning|remember|important)\b[^:]{0,8}: /i;
 
 const bare = (line: string) => oneLine(line.replace(LIST_MARK, '').replace(/^#+ |\*\*|_{3,}/g, ''));
 
@@ -23,7 +31,8 @@ function linesOf(text: string): string[] {
 }
 
 /** The items that follow a line which ends in a colon. */
-function asksInList(lead: string, items: readonly string[]): Ask[] {
+function asksInList(lead: string, lines: readonly string[], asksOn: (line: string) => Ask[]): Ask[] {
+  const items = lines.map(bare);
   const said = sentencesOf(lead).flatMap(asksIn);
   if (OPENS_A_CHOICE.test(lead)) {
     const options = listOf(
@@ -33,11 +42,15 @@ function asksInList(lead: string, items: readonly string[]): Ask[] {
     return [...said.slice(0, -1), ask('order', `${said.at(-1)?.text ?? 'Choose'}: ${options}`)];
   }
   const areParts =
-    OPENS_A_LIST.test(lead) || (said.some(isOrder) && !items.some((item) => opensAnOrder(item) || QUESTION.test(item)));
-  const listed = items.flatMap((item): Ask[] =>
-    areParts && !opensAnOrder(item) && !DUE.test(item) && !/^no /i.test(item)
+    OPENS_A_LIST.test(lead) ||
+    (said.some(isOrder) && !items.some((item) => opensAnOrder(item) || QUESTION.test(item) || !/\p{L}{3}/u.test(item)));
+  const listed = items.flatMap((item, index): Ask[] =>
+    areParts &&
+    !(opensAnOrder(item) && !/^\w+ (?:to \w+$|with |and \w+$)|^\w+$/.test(item)) &&
+    !DUE.test(item) &&
+    !/^no /i.test(item)
       ? [{ role: 'part', text: uncapitalise(withoutFullStop(item)) }]
-      : sentencesOf(item).flatMap(asksIn),
+      : asksOn(lines[index]!),
   );
   const last = said.pop();
   if (last && /^Answer .*\b(?:following|below|these|questions)\b/.test(last.text))
@@ -76,8 +89,11 @@ function tidied(asks: Ask[]): Ask[] {
     const followsWriting = /^Write /.test(asks[index - 1]?.text ?? '') && isOrder(asks[index - 1]!);
     if (followsWriting && /^(?:Say|Tell \w+) (?:what|why|how|where|who)\b/.test(each.text))
       return [ask('rule', each.text.replace(/^(?:Say|Tell \w+)/, 'Mention'))];
-    if (followsWriting && each.role === 'aside' && /^Intro\w*, /.test(each.text))
-      return [ask('rule', `Follow this order: ${uncapitalise(each.text)}`)];
+    const followsWork = asks
+      .slice(Math.max(0, index - 2), index)
+      .some((earlier) => isOrder(earlier) && MAKES.test(earlier.text));
+    if (followsWork && each.role === 'aside' && isListOfThings(each.text) && !HOW_IT_IS_JUDGED.test(each.text))
+      return thingsIn(uncapitalise(each.text)).map((text) => ({ role: 'part', text }));
     const isOpening = index < 3 && asks.slice(0, index + 1).every(({ role }) => role === 'aside' || role === 'name');
     return isOpening && (index === 0 || !/\d/.test(each.text)) && each.text.split(' ').length <= 8
       ? [{ ...each, role: 'name' }]
@@ -93,27 +109,42 @@ function sentencesIn(line: string): string[] {
 }
 
 /** "Titration practical. Put on goggles…" opens with the task's name, and not with its first step. */
-function openingName(firstLine: string): string | undefined {
-  const [first = '', ...rest] = sentencesIn(firstLine);
-  const isShort = (rest.length === 0 ? /^[^:,?]{3,45}(?<!\d)$/ : /^[^\d:,?]{3,45}$/).test(first);
-  return isShort && !opensAnOrder(first) && clausesOf(first)[0]?.words === first ? first : undefined;
+function openingName(firstLine: string, [first, ...rest]: readonly Ask[]): string | undefined {
+  const [opening = '', ...more] = sentencesIn(firstLine);
+  const orders = rest.filter(isOrder);
+  if (!first || !isOrder(first) || opensAnOrder(opening)) return undefined;
+  if (!first.implied || !(HAS_PARTS.test(first.text) || first.text.endsWith(' test'))) return undefined;
+  const work = contentStems(opening.split(/:| (?:on|about) /)[0]!).at(-1)!;
+  if (orders.some(({ text }) => MAKES.test(text) && contentStems(workNamedIn(text) ?? '').includes(work)))
+    return opening;
+  const isShort = (more.length === 0 ? /^[^:,?]{3,45}(?<!\d)$/ : /^[^\d:,?]{3,45}$/).test(opening);
+  return isShort && orders.length >= 2 && clausesOf(opening)[0]?.words === opening ? opening : undefined;
 }
 
 export function readAsks(text: string): Ask[] {
   const lines = linesOf(spelled(text));
+  const isSheet = isNumberedSheet(lines);
+  const listed = lines.filter((line) => LIST_MARK.test(line)).map(bare);
+  const isJobList = listed.filter(opensAnOrder).length * 2 >= listed.length;
+  const asksOn = (typed: string): Ask[] => {
+    if (A_WARNING.test(bare(typed))) return [ask('rule', bare(typed))];
+    if (lines.length > 2 && AN_OBJECTIVE.test(bare(typed))) return [ask('aside', bare(typed))];
+    const found = sentencesIn(bare(typed)).flatMap(asksIn);
+    if (isSheet) return onNumberedSheet(typed, found, typed === lines[0]);
+    return isJobList && LIST_MARK.test(typed) && found.length === 1 ? found.map(asAJob) : found;
+  };
   const asks: Ask[] = [];
   for (let at = 0; at < lines.length; at++) {
-    const line = bare(lines[at]!);
+    const typed = lines[at]!;
     const isMarked = LIST_MARK.test(lines[at + 1] ?? '');
     const isItem = (next?: string) =>
       next !== undefined && (isMarked ? LIST_MARK.test(next) : next.length < 60 && !/[.:]$/.test(next));
     const items: string[] = [];
-    while (line.endsWith(':') && isItem(lines[at + 1])) items.push(bare(lines[++at]!));
-    asks.push(...(items.length > 0 ? asksInList(line, items) : sentencesIn(line).flatMap(asksIn)));
+    while (bare(typed).endsWith(':') && isItem(lines[at + 1])) items.push(lines[++at]!);
+    asks.push(...(items.length > 0 ? asksInList(bare(typed), items, asksOn) : asksOn(typed)));
   }
-  const [first, ...rest] = asks;
-  const name = first && isOrder(first) && rest.filter(isOrder).length >= 2 && openingName(bare(lines[0]!));
-  return tidied(name ? [ask('name', name), ...rest] : asks);
+  const name = openingName(bare(lines[0] ?? ''), asks);
+  return tidied(withQuestionRuns(name ? [ask('name', name), ...asks.slice(1)] : asks));
 }
 
 /** What each order's work must contain: its own list, and the lists and rules after it. */

@@ -9,6 +9,7 @@ import { readAsks } from './asks';
 import { withoutGroupLabels } from './group-labels';
 import { leftOutNotes, NOTHING_LEFT, withoutDeclined } from './left-out';
 import { MACHINE_NOTE, withoutMachineLines } from './machine-lines';
+import { withoutFurniture } from './sheet';
 
 export interface Brief {
   /** The task's own words, less any that ask for masking or a sanction. */
@@ -59,7 +60,7 @@ export function readBrief(typed: string): Brief {
   const kept = withoutDeclined(forPupils);
   const text = withoutGroupLabels(kept).replace(MINUTES_OF, '$1-minute');
   const isLessonPlan = text.length > PLAN_LENGTH && (text.match(PLAN_WORDS)?.length ?? 0) >= 3;
-  const read = isLessonPlan ? readPlan(text) : readTask(text);
+  const read = isLessonPlan ? readPlan(text) : readTask(withoutFurniture(text));
   return {
     ...read,
     text,

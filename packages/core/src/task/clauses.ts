@@ -1,8 +1,8 @@
 // Splits a sentence of a task at each new thing to do. Unlike a lesson, all of a task is the pupil's, so no words are lost.
 import { firstWord } from '../lesson/verbs';
 import { uncapitalise, wordSet } from '../text/words';
-import { afterRunUp, inSecondPerson, opensWithVerb, withoutSubject, withPlainVerb } from './address';
-import { impliedOrder } from './implied';
+import { afterRunUp, inSecondPerson, isTaskVerb, opensWithVerb, withoutSubject, withPlainVerb } from './address';
+import { A_FORMAT, HAS_PARTS, impliedOrder, routineOrder } from './implied';
 
 const JOINT =
   /("[^"]*"|“[^”]*”|\([^()]*\))|,? (?:and |& )?then,? |; | (?:\+|->|→|>|=>|\/) |,? (?:and|&|but) |, | [-–—] (?!\d)|(?<!\b(?:is|are|all|draft|final|copy|version|plan|outline|it['’]s)) (?=due\b)| before (?=\w+ing (?:it|them|the|your|an?)\b)/gi;
@@ -14,7 +14,9 @@ const STARTS_A_RULE =
 const INNER_CLAUSE = /\b(?:how|what|why|whether|if|when|where|which|who|that|so|because|until|about)\b/i;
 const INNER_PURPOSE =
   /\b(?:how to|(?:them|people|readers?|us|children|him|her) to(?! (?:an?|the|your)\b)|should|could|can|will|must) \w+/i;
-const LISTS_THINGS = /\b(?:with|including|includes?|using|such as|like|needs?|labell?ed|showing)\b/i;
+const LISTS_THINGS = /\b(?:with|including|includes?|using|to use|such as|like|needs?|labell?ed|showing)\b/i;
+const FETCHES = /^(?:get|fetch|collect|bring|pack|use|take out)\b/i;
+const BRACKETS = /\([^()]*\)|"[^"]*"|“[^”]*”/g;
 /** Seldom anything but a new instruction when they open a clause. */
 const SURELY_VERBS = wordSet(`
   add analyse analyze annotate answer ask bring calculate choose collect compare complete convert create decide
@@ -28,7 +30,7 @@ const A_THING =
 const PAIRED =
   /^ ?(?:compare and contrast|cause and effect|copy and paste|drag and drop|show and tell|read and write|reading and writing|stop and|pros and|rise and|hide and|question and answer|design and technology|cut and stick (?:\w*sheet|activity))/i;
 const A_LEAD_IN =
-  /^(?:as you|(?:after|before|while) \w+ing|when you|once you|while you|after you|before you|for each|in your|on (?:the|your|a)|at home|from memory|without)\b[^,]{0,40}$/i;
+  /^(?:as you|using|(?:after|before|while) \w+ing|when you|once you|while (?:you|it)|in (?:pairs|groups|teams)|after you|before you|for each|in your|on (?:the|your|a)|at home|from memory|without)\b[^,]{0,40}$/i;
 // These open a clause as often as a noun in a list.
 const OFTEN_NOUNS = wordSet(`
   act aim balance bat bowl box catch change chart circle colour color comment cover dance date design draft drink email end
@@ -42,6 +44,7 @@ const OFTEN_NOUNS = wordSet(`
 export const opensAnOrder = (words: string): boolean =>
   opensWithVerb(words) &&
   !A_THING.test(words) &&
+  !routineOrder(words) &&
   !(
     OFTEN_NOUNS.has(firstWord(words).toLowerCase()) &&
     /^\w+, (?:\d|an? )|^\w+ (?:review|report|project|paper|essay|test|quiz|task|homework|practical|presentation|discussion|work (?:on|about))\b/i.test(
@@ -51,6 +54,9 @@ export const opensAnOrder = (words: string): boolean =>
   !/^\S+(?: (?!wh|how|that|if|it\b|the\b|an?\b|you|they|sure)\S+){0,2} (?:is|are|was|were|has|must|should|will) /i.test(
     words,
   );
+
+export const isSurelyAnOrder = (words: string): boolean =>
+  opensAnOrder(words) && (OBJECT_FOLLOWS.test(words) || SURELY_VERBS.has(firstWord(words).toLowerCase()));
 
 interface Piece {
   joint: string;
@@ -78,13 +84,13 @@ function isNewOrder(current: string, joint: string, words: string, inChain: bool
     return false;
   if (/^(?:either|choose one)\b/i.test(current) && isAnd) return false;
   if (isAnd && PAIRED.test(`${current} and ${words}`.slice(Math.max(0, current.lastIndexOf(' '))))) return false;
-  const outer = current.replace(/\([^()]*\)|"[^"]*"|“[^”]*”/g, '');
+  const outer = current.replace(BRACKETS, '');
   const hasObject = OBJECT_FOLLOWS.test(words);
   if (INNER_PURPOSE.test(outer) && isAnd && !joint.includes(','))
     return /^\S+ (?:it|them)\b/.test(words) && SURELY_VERBS.has(verb);
   if (SURELY_VERBS.has(verb)) return !isBare || inChain || /^(?:pr?e|submit|upload|answer)/.test(verb);
   if (INNER_CLAUSE.test(outer) && isAnd && !inChain) return /^(?:\S+ (?:it|them|your|their|\d)|record the)/.test(words);
-  const isListed = LISTS_THINGS.test(outer) || /^(?:get|fetch|collect|bring|pack|use|take out)\b/i.test(current);
+  const isListed = LISTS_THINGS.test(outer) || FETCHES.test(current);
   if (!hasObject && isAnd && OFTEN_NOUNS.has(verb) && / (?:on|about|of) \w+$/.test(outer)) return false;
   if (isBare) return inChain && !(isListed && OFTEN_NOUNS.has(verb));
   if (hasObject || !OFTEN_NOUNS.has(verb)) return true;
@@ -100,6 +106,24 @@ function secondThingMade(current: string, joint: string, words: string): string 
   return isMade && /and/.test(joint) && /^(?:an?|\d+) /.test(words) ? impliedOrder(words) : undefined;
 }
 
+/** In "Read chapter 4, 5 questions, spellings", each thing after a comma is a job with its verb left out. */
+function isNextJob(current: string, joint: string, words: string): boolean {
+  if (joint.includes(',') && routineOrder(current)) return true;
+  const order = impliedOrder(words);
+  if (!order || (!/[,+/]/.test(joint) && !/\d minutes$/.test(current))) return false;
+  if (routineOrder(words)) return true;
+  if (LISTS_THINGS.test(current.replace(BRACKETS, '')) || FETCHES.test(current)) return false;
+  const saysHowMuch = HAS_PARTS.test(order)
+    ? A_FORMAT.test(words)
+    : /^\d+ (?!minutes|times)|^(?:page|question)/.test(words) &&
+      /(?:sheet|paper|test|quiz|book|\d)$/.test(current) &&
+      !/^read/i.test(current);
+  if (saysHowMuch) return false;
+  // "Read the poem, story and letter" lists what one verb is done to.
+  const isObject = /^(?:the|an?|your) /i.test(words) || (!words.includes(' ') && HAS_PARTS.test(order));
+  return !isObject && (opensAnOrder(current) || impliedOrder(current) !== undefined);
+}
+
 export interface Clause {
   words: string;
   /** It was joined to the one before by "and". */
@@ -108,8 +132,12 @@ export interface Clause {
 
 export function clausesOf(sentence: string): Clause[] {
   const pieces = piecesOf(sentence);
+  // "Plan, draft, edit, publish" has no object for its verbs to share.
+  if (pieces.length >= 3 && pieces.every(({ typed }) => isTaskVerb(typed)))
+    return pieces.map(({ typed }) => ({ words: typed, alongside: false }));
   const opening = pieces[0]!.typed;
-  let endings = withPlainVerb(opening, /ing$/) === opening ? /^$/ : /ing$/;
+  let endings =
+    withPlainVerb(opening, /ing$/) === opening || (pieces.length > 1 && A_LEAD_IN.test(opening)) ? /^$/ : /ing$/;
   let isAbout = /\b(?:until they (?:get|have)|their (?:own|books?|work|partner|answers|results|findings))\b/i.test(
     sentence,
   );
@@ -119,10 +147,11 @@ export function clausesOf(sentence: string): Clause[] {
         (joint === '' || joint.includes(',')) && opensAnOrder(withoutSubject(withPlainVerb(typed, /ing$/)).words),
     ).length >= 2 && pieces.length >= 3;
   const clauses: Clause[] = [];
+  let hasBegun = false;
   for (const { joint, typed } of pieces) {
     const current = clauses.at(-1);
-    const hasBegun = clauses.some(({ words }) => opensAnOrder(words)) || opensAnOrder(withoutSubject(typed).words);
-    const split = hasBegun ? undefined : afterRunUp(typed);
+    hasBegun ||= current !== undefined && opensAnOrder(current.words);
+    const split = hasBegun || opensAnOrder(withoutSubject(typed).words) ? undefined : afterRunUp(typed);
     if (split && /^(?:in|with|using|on|over) /i.test(split.runUp))
       clauses.push({ words: split.runUp, alongside: false });
     const { words: bare, hadSubject } = withoutSubject(split?.rest ?? typed);
@@ -137,15 +166,19 @@ export function clausesOf(sentence: string): Clause[] {
       opensAnOrder(words) &&
       words.includes(' ') &&
       !current.words.includes(',');
+    // "Do bronze then silver"
+    const sharesTheVerb =
+      joint === ' then ' && /^[a-z]+(?: [a-z]+)?$/.test(words) && !opensWithVerb(words) && !impliedOrder(words);
     const isNew =
       !current ||
       hadSubject ||
       isAfterLead ||
-      SURE_JOINT.test(joint) ||
+      (SURE_JOINT.test(joint) && !sharesTheVerb) ||
       STARTS_A_RULE.test(words) ||
       (/[+/]/.test(joint) &&
         !LISTS_THINGS.test(current.words) &&
         (opensAnOrder(words) || impliedOrder(words) !== undefined)) ||
+      isNextJob(current.words, joint, words) ||
       isNewOrder(current.words, joint, words, inChain, clauses.length === 1);
     const second = current && !isNew ? secondThingMade(current.words, joint, words) : undefined;
     if (isAfterLead && A_LEAD_IN.test(current.words)) current.words = `${words} ${uncapitalise(current.words)}`;

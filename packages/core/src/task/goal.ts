@@ -20,7 +20,7 @@ export interface Goal {
 
 const LONGEST_GOAL = 300;
 const LONGEST_TOPIC = 70;
-const CLASS = String.raw`(?:(?:year|yr|y|grade|ks) ?\d{1,2}(?:/\d)?|\d{1,2}(?:st|nd|rd|th)[ -]grade(?:rs)?|GCSE|A[- ]level|reception|kindergarten|EYFS)`;
+const CLASS = String.raw`(?:(?:year|yr|y|grade|ks) ?\d{1,2}(?:/\d)?|\d{1,2}(?:st|nd|rd|th)[ -](?:grade(?:rs)?|year|class)|GCSE|A[- ]level|reception|kindergarten|EYFS)`;
 const SUBJECT =
   '(?:maths?|english|literacy|science|biology|chemistry|physics|history|geography|art|music|PE|RE|PSHE|DT|computing|drama|ELA|social studies)';
 const OPENING = new RegExp(

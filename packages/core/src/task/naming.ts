@@ -44,6 +44,9 @@ export function workAndTopicIn(order: string): string | undefined {
   const rest = work && order.slice(order.indexOf(work) + work.length);
   const topic =
     rest &&
-    /^ (?:about|on|of|to|explaining|showing|describing|comparing) [^,.:;(]+/.exec(rest)?.[0].split(TOPIC_ENDS)[0];
+    /^ (?:about|on|of|to|explaining|showing|describing|comparing) [^,.:;(]+/
+      .exec(rest)?.[0]
+      .split(TOPIC_ENDS)[0]
+      ?.trimEnd();
   return topic && countOf(topic) <= LONGEST_TOPIC && !DANGLES.test(topic) ? work + topic : work;
 }

@@ -1,16 +1,18 @@
 // Turns the parts that were asked for into steps, where they are made one after another.
+import type { Medium } from '../practice/task-kinds/kind';
 import type { StepKindId } from '../practice/task-kinds/step-kinds';
+import { NUMBERED_PART } from './parts';
 import type { Step } from './steps';
 
 /** Worked in all the way through, so never a step of its own. */
 const WOVEN =
-  /\b(?:documents|cue cards|quot\w+|similes?|metaphors?|tenses?|adjectives?|adverb\w*|verbs?|speech|dialogue|evidence|examples?|vocabulary|key ?(?:words?|terms)|punctuation|paragraphs|words$|connectives?|conjunctions?|commas?|full stops|capital letters|devices?|techniques?|(?<=\w )language|details|senses|opinions|rhetorical|alliteration|personification|colou?rs?$|stage directions|statistics|person|format|citations?|clauses?|phrases?|structure|beginning|(?:\d|two|three|four|five) (?:\w+ )?sources|subheadings|headings|working|units|loops?|variables?|comments)\b/i;
+  /\b(?:feelings|thoughts|historical facts|thesis|hook|greeting|sign[- ]off|referencing|documents|cue cards|quot\w+|similes?|metaphors?|tenses?|adjectives?|adverb\w*|verbs?|speech|dialogue|evidence|examples?|vocabulary|key ?(?:words?|terms)|punctuation|(?<!(?:\d|two|three|four) (?:\w+ )?)paragraphs|words$|connectives?|conjunctions?|commas?|full stops|capital letters|devices?|techniques?|(?<=\w )language|details|senses|opinions|rhetorical|alliteration|personification|colou?rs?$|stage directions|statistics|person|format|citations?|clauses?|phrases?|structure|beginning|(?:\d|two|three|four|five) (?:\w+ )?sources|subheadings|headings|working|units|loops?|variables?|comments)\b/i;
 const PICTURED =
-  /\b(?:diagrams?|drawings?|pictures?|illustrations?|maps?|graphs?|charts?|photos?|images?|sketch(?:es)?|pencil copy|copy of)\b/i;
+  /\b(?:diagrams?|cross[- ]section|flag|timeline|drawings?|pictures?|illustrations?|maps?|graphs?|charts?|photos?|images?|sketch(?:es)?|pencil copy|copy of)\b/i;
 const TRIMMING =
-  /\b(?:title|name|date|heading|headline|glossary|sources|footnotes|references?|bibliography|works cited|rating|key$|compass|scale|captions?|contents|border|logo)\b/i;
+  /\b(?:title|name|date|address(?:es)?|heading|headline|glossary|sources|footnotes|references?|bibliography|works cited|rating|key$|compass|scale|captions?|contents|border|logo)\b/i;
 const SECTION =
-  /\b(?:aim|introduction|method|procedure|results|hypothesis|prediction|conclusion|evaluation|summary|description|opinion|recommendation|slogan|tips?|facts?|reasons?|paragraph|section|sentences?|analysis|explanation|reflection|thesis|claims?|counter\w*|discussion|instructions|questions?|biography)\b/i;
+  /\b(?:aim|intro(?:duction)?|arguments?|call to action|risk assessment|equipment list|bio|method|procedure|results|hypothesis|prediction|conclusion|evaluation|summary|description|opinion|recommendation|slogan|tips?|facts?|reasons?|paragraphs?|section|sentences?|analysis|explanation|reflection|thesis|claims?|counter\w*|discussion|instructions|questions?|biography)\b/i;
 const SECTION_KINDS: readonly [RegExp, StepKindId][] = [
   [/hypothesis|prediction/i, 'predict'],
   [/results/i, 'organiser'],
@@ -20,18 +22,30 @@ const A_CLAUSE = /^(?:what|how|why|where|when|who|whether|which)\b/i;
 const HAS_ARTICLE =
   /^(?:an?|the|your|their|his|her|its|some|any|all|at least|\d\S*|one|two|three|four|five|six|seven|eight|ten)\b/i;
 
+const ONE_OF_A_KIND = /^(?:\w+ )?(?:thesis|hook|greeting|sign[- ]off|tense|person|variable)$/i;
+
 export const COLOURED = /^(?:(?:fully |neatly )?colou?red(?: in)?|in colou?r)$/i;
 
 /** A part as it reads after "include". */
 export const withArticle = (part: string): string =>
-  HAS_ARTICLE.test(part) || A_CLAUSE.test(part) || isWoven(part) || /^(?:\w+ )?\w+[^s]s$/.test(part)
+  HAS_ARTICLE.test(part) ||
+  A_CLAUSE.test(part) ||
+  NUMBERED_PART.test(part) ||
+  (isWoven(part) && !ONE_OF_A_KIND.test(part)) ||
+  /^(?:\w+ )?\w+[^si]s$/.test(part)
     ? part
     : `the ${part}`;
 
 export const isWoven = (part: string): boolean =>
-  WOVEN.test(part.replace(/ with .*/, '')) && !COLOURED.test(part) && !A_CLAUSE.test(part) && !PICTURED.test(part);
+  WOVEN.test(part.replace(/ with .*/, '')) &&
+  !NUMBERED_PART.test(part) &&
+  !COLOURED.test(part) &&
+  !A_CLAUSE.test(part) &&
+  !PICTURED.test(part);
 export const isTrimming = (part: string): boolean =>
-  !A_CLAUSE.test(part) && (TRIMMING.test(part) || COLOURED.test(part) || PICTURED.test(part));
+  !A_CLAUSE.test(part) &&
+  !NUMBERED_PART.test(part) &&
+  (TRIMMING.test(part) || COLOURED.test(part) || PICTURED.test(part));
 
 const piece = (text: string, kind: StepKindId | undefined, minutes: number): Step => ({
   text,
@@ -42,8 +56,12 @@ const piece = (text: string, kind: StepKindId | undefined, minutes: number): Ste
 });
 
 /** `medium` is what the parts go into. */
-export function partStep(part: string, medium: 'text' | 'slides' | 'object'): Step {
-  const named = withArticle(part);
+export function partStep(part: string, medium: Medium): Step {
+  // "Why important" is a note, and no part of a sentence.
+  const named = A_CLAUSE.test(part) && part.split(' ').length <= 2 ? `“${part}”` : withArticle(part);
+  if (NUMBERED_PART.test(part))
+    return /^(?:slide|panel)/i.test(part) ? piece(`Make ${part}.`, 'slides', 7) : piece(`Write ${part}.`, 'write', 9);
+  if (medium === 'code') return piece(`Add ${named}, and run your code.`, 'code', 10);
   if (COLOURED.test(part)) return piece('Colour it in.', 'colour', 8);
   if (/\b(?:graph|chart)\b/i.test(part)) return piece(`Draw ${named}.`, 'graph', 12);
   if (/\btable\b/i.test(part)) return piece(`Fill in ${named}.`, 'record', 6);
@@ -63,9 +81,12 @@ export function partStep(part: string, medium: 'text' | 'slides' | 'object'): St
     );
   if (medium === 'object') return piece(`Add ${named}.`, undefined, 8);
   if (medium === 'slides')
-    return piece(/\bslides?\b/i.test(part) ? `Make ${named}.` : `Make the slide on ${part}.`, 'slides', 9);
+    return piece(
+      /\bslides?\b/i.test(part) ? `Make ${named}.` : `Make the slide on ${A_CLAUSE.test(part) ? named : part}.`,
+      'slides',
+      9,
+    );
   const isATopic =
-    A_CLAUSE.test(part) ||
-    /^(?:their|his|her|your|\w+ing) |\b(?:plans|life|journey|weather|family|hobbies)$/i.test(part);
+    A_CLAUSE.test(part) || !/^(?:an?|at least|some|\d\S*|one|two|three|four|five|six|seven|eight|ten) /i.test(part);
   return piece(isATopic ? `Write about ${part}.` : `Add ${named}.`, 'write', 8);
 }

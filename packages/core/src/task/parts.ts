@@ -1,16 +1,17 @@
 // The things that a piece of work must contain: "with a title, a key and 8 landmarks".
-import { withoutFullStop } from '../text/words';
+import { uncapitalise, withoutFullStop } from '../text/words';
 
 const PARTS_FOLLOW =
-  /(?:\bwith(?= (?:an?|\d+|at least|two|three|four|five|six) |[^,]{3,25}, )|\binclud(?:e|es|ing)|\bcontain(?:s|ing)?|\b(?:must|should) (?:have|cover|show|mention|use)|\bneeds?(?! to)|\bcovering|\bthat (?:has|covers)|^(?:mention|cover|use|add))\b:? (.+)/i;
+  /(?:\bwith(?= (?:an?|\d+|at least|two|three|four|five|six) |[^,]{3,25}, )|\binclud(?:e|es|ing)|\bcontain(?:s|ing)?|\b(?:must|should) (?:have|cover|show|mention|use)|(?<=^|^(?:it|you|this) )needs?(?! to)|\bcovering|\bthat (?:has|covers)|^(?:mention|cover|use|add))\b:? (.+)/i;
 const FEATURES_FOLLOW =
   /(?:, |\busing )((?:at least )?(?:\d+ )?(?:(?:first|third) person|(?:past|present) tense|similes|metaphors|fronted adverbials|adjectives|speech marks|dialogue|freeze frames)(?:,| and) .+)/i;
 const IN_BRACKETS = /^(?:write|make|create|design|produce|complete)\b[^(]*\((?!e\.?g)([a-z][^(),]*,[^(),]+,[^()]+)\)/i;
 const LIST_ENDS =
-  /,? (?:and )?then | (?:by|due) (?!\d+ words)| \([^()]*\b(?:words|marks|minutes)\)$| but | to (?:support|show|back|help|make|explain)\b|\betc\b/i;
+  /,? (?:and )?then | due | by (?=next|the end|\w+day|tomorrow|\d(?!\d* words))| \([^()]*\b(?:words|marks|minutes)\)$| but | to (?:support|show|back|help|make|explain)\b|\betc\b/i;
 const BETWEEN = /(?:, (?:and )?|; | and | \+ )(?![^(]{0,60}\))/;
 const NOT_A_PART =
   /^(?:an?|your|the|\w+)(?: \w+)? (?:partner|friend|group|adult|parent|classmates?|family|ruler|pencil|pen|buddy|class|calculator|dictionary|protractor|timer|mirror|grown-up)\b/i;
+export const NUMBERED_PART = /^((?:paragraph|slide|section|panel|verse)s? \d+(?: ?[-–] ?\d+)?)(?::| [-–=])? (?=\S)/i;
 // Pairs that are one thing.
 const PAIRS =
   /\b(beginning, middle|black|before|pros|advantages|strengths|causes?|similarities|for|likes|food|flora|name|question|past|capital letters|beginning|middle) and (?=end|white|after|cons|disadvantages|weaknesses|effects?|differences|against|dislikes|drink|fauna|date|answer|present|full stops)/gi;
@@ -24,7 +25,12 @@ export function thingsIn(list: string): string[] {
     .map((thing) => withoutFullStop(thing.replace(/\u00a0/g, ' ').trim()))
     .filter((thing) => thing.length > 1);
   // In "a slide on rivers and lakes", a last word alone belongs to the item before it.
-  if (things.length >= 2 && !things.at(-1)!.includes(' ') && / (?:on|about|of|for) /.test(things.at(-2)!))
+  if (
+    named.endsWith(` and ${things.at(-1)}`) &&
+    things.length >= 2 &&
+    !things.at(-1)!.includes(' ') &&
+    / (?:on|about|of|for) /.test(things.at(-2)!)
+  )
     things.push(things.splice(-2).join(' and '));
   // In "labels showing food, water and shelter", the list belongs to its first item.
   if (
@@ -33,6 +39,14 @@ export function thingsIn(list: string): string[] {
   )
     return [withoutFullStop(named)];
   return unit ? things.map((thing) => `a ${unit.toLowerCase()} on ${thing}`) : things;
+}
+
+/** "Paragraph 1 summary, paragraph 2 your opinion" as "paragraph 1: summary" and "paragraph 2: your opinion". */
+export function numberedParts(sentence: string): string[] {
+  if (!NUMBERED_PART.test(sentence)) return [];
+  return sentence
+    .split(/[,;] (?:and )?(?=(?:paragraph|slide|section|panel|verse) \d)/i)
+    .map((part) => uncapitalise(part.replace(NUMBERED_PART, '$1: ')));
 }
 
 export function partsIn(clause: string): string[] {

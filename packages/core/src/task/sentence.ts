@@ -1,21 +1,22 @@
 // The asks in one sentence of a task, including those on either side of a colon.
 import { capitalise, uncapitalise, withoutFullStop } from '../text/words';
-import { withoutSubject } from './address';
-import { A_FORMAT, ask, askOf, isOrder, TO_THE_TOOL, type Ask } from './ask';
-import { clausesOf, opensAnOrder } from './clauses';
-import { impliedOrder } from './implied';
-import { thingsIn } from './parts';
+import { withoutSubject, withPlainVerb } from './address';
+import { asAJob, ask, askOf, isOrder, TO_THE_TOOL, type Ask } from './ask';
+import { clausesOf, isSurelyAnOrder, opensAnOrder } from './clauses';
+import { A_FORMAT, HAS_PARTS, impliedOrder } from './implied';
+import { numberedParts, thingsIn } from './parts';
 
 const MOST_LEADS = 5;
+const FEWEST_LISTED = 3;
 const SUBJECT =
   'maths?|english|literacy|science|biology|chemistry|physics|history|geography|art|music|PE|RE|PSHE|DT|computing|drama|ELA|social studies|french|spanish|german';
 const LABEL = new RegExp(
-  String.raw`^(?:(?:(?:year|yr|y|grade|ks) ?\d{1,2}|\d{1,2}(?:st|nd|rd|th)[ -]grade|GCSE|${SUBJECT}|homework|hw|hwk|task|assignment|instructions?|directions|activity|LO|LI|WALT|objective|(?:part|step|week) \w|weekly|this week)\b[ ,]*)+(?:[:–-] |:$|(?<=\d )(?=\w))`,
+  String.raw`^(?:(?:(?:year|yr|y|grade|ks) ?\d{1,2}|\d{1,2}(?:st|nd|rd|th)[ -]grade|GCSE|${SUBJECT}|homework|hw|hwk|task|assignment|instructions?|directions|activity|LO|LI|WALT|objective|(?:part|step|week) \w|weekly|this week|do now|starter|bell ?ringer|main|plenary)\b[ ,]*)+(?:[:–-] |:$|(?<=\d )(?=\w))`,
   'i',
 );
 const LEAD = /^((?:[^:(“"]|\([^()]*\)|"[^"]*"|“[^”]*”){2,120}?)(?::| [-–—]) (.+)/;
 const EXTRA =
-  /^(?:extension|ext|challenge|optional|bonus|extra(?: credit| challenge)?|stretch)\b[^:]{0,12}[:–-] ?|^if (?:you (?:finish|have time|want|like|can)|there(?: is|['’]?s) time|time)[^,]*, |\(optional\)| if (?:you (?:want|like|wish|have time|finish)|there(?: is|['’]?s) time|time\b|finished early).*/i;
+  /^(?:extension|ext|challenge|optional|bonus|extra(?: credit| challenge)?|stretch)\b[^:]{0,12}[:–-] ?|^[^:(]{0,20}\(optional\): |^if (?:you (?:finish|have time|want|like|can)|there(?: is|['’]?s) time|time)[^,]*, |\(optional\)| if (?:you (?:want|like|wish|have time|finish)|there(?: is|['’]?s) time|time\b|finished early).*/i;
 export const QUESTION =
   /^(?:wh\w+|how|is|are|was|were|do(?:es)?|did|can|should|would|to what)\b.*\?(?: ?[([].{0,15})?$|\?$/i;
 export const OPENS_A_CHOICE = /\b(?:choose|pick|select|do|complete) (?:any )?(?:one|two|three|\d|from)\b[^:]{0,50}:?$/i;
@@ -39,27 +40,39 @@ function withParts(lead: Ask, list: string): Ask[] {
 
 /** "Book review, 3 paragraphs + a rating" is one piece of work and its parts. */
 function asNamedWork(words: string): Ask[] | undefined {
-  const [, name, list] = /^([^,(\d]+), (.+)/.exec(words) ?? [];
-  const order = name && !opensAnOrder(name) && impliedOrder(name);
+  const [, name, list] = /^((?:\d+[- ](?:word|page|slide|minute) )?(?:[^,(\d]|(?<=\p{L})\d)+), (.+)/u.exec(words) ?? [];
+  const order = name && askOf(name).implied && impliedOrder(name);
   const isAStep = (thing: string) => /^\w+ (?:the|an?|your|it|them|\d)/.test(thing) && opensAnOrder(thing);
-  return order && !thingsIn(list!.split(/\bthen\b/)[0]!).some(isAStep)
+  return order && HAS_PARTS.test(order) && !thingsIn(list!.split(/\bthen\b/)[0]!).some(isAStep)
     ? withParts(ask('order', order), list!)
     : undefined;
 }
 
+/** "Question, state flag, 3 trials, graph": a few could be orders, but none has to be. */
+export function isListOfThings(words: string): boolean {
+  if (words.split(', ').length < FEWEST_LISTED) return false;
+  const asks = thingsIn(words).map((thing) => askOf(withPlainVerb(withoutSubject(thing).words, /ing$/)));
+  const isSurelyAJob = ({ role, text, implied }: Ask) =>
+    role === 'due' || (role === 'order' && (implied ? !HAS_PARTS.test(text) : isSurelyAnOrder(text)));
+  const typedAsOrders = asks.filter((each) => isOrder(each) && !each.implied);
+  return asks[0]?.role !== 'rule' && !asks.some(isSurelyAJob) && typedAsOrders.length * 2 < asks.length;
+}
+
 function asksInClauses(sentence: string): Ask[] {
-  return (
+  const asks =
     asNamedWork(sentence) ??
     clausesOf(sentence).flatMap(({ words, alongside }) => {
       const found = askOf(words.replace(EXTRA, ''));
       if (EXTRA.test(words)) return { ...found, role: 'extra' as const };
       return asNamedWork(words) ?? { ...found, alongside };
-    })
-  );
+    });
+  return asks.filter(isOrder).length < FEWEST_LISTED ? asks : asks.map((each, at) => (at > 0 ? asAJob(each) : each));
 }
 
 export function asksIn(typed: string): Ask[] {
   const sentence = withoutFullStop(typed.replace(LABEL, ''));
+  const sections = numberedParts(sentence);
+  if (sections.length > 0) return sections.map((text) => ({ role: 'part', text }));
   if (EXTRA.exec(sentence)?.index === 0) {
     const rest = withoutSubject(sentence.replace(EXTRA, '').replace(EXTRA, '')).words;
     return [
@@ -78,7 +91,8 @@ export function asksIn(typed: string): Ask[] {
         ? ask('aside', sentence)
         : ask('order', `Answer: ${capitalise(sentence)}`),
     ];
-  if (!lead || !rest) return asksInClauses(sentence);
+  if (!lead || !rest)
+    return isListOfThings(sentence) && !asNamedWork(sentence) ? [ask('aside', sentence)] : asksInClauses(sentence);
 
   const before = asksInClauses(lead);
   const head = before.at(-1);
@@ -96,6 +110,9 @@ export function asksIn(typed: string): Ask[] {
         opensAnOrder(rest)))
   )
     return joined();
+  if (head.implied && HAS_PARTS.test(head.text) && isListOfThings(rest))
+    return [...before.slice(0, -1), ...withParts(head, rest)];
+  if (!isOrder(head) && isListOfThings(rest)) return withParts(ask('name', lead), rest);
   const after = asksIn(rest);
   const orders = after.filter(isOrder).length;
   const areThings =

@@ -1,8 +1,11 @@
 // Spells out the shorthand of a set task, on top of the shorthand of a lesson plan.
 import { expandShorthand } from '../lesson/shorthand';
+import { isTaskVerb } from './address';
 
 const DAY = '(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri)';
 const SHORT_DAY = new RegExp(String.raw`\b(?<=(?:for|by|on|due|next|in|before) )(${DAY})\b`, 'gi');
+const LEAD_IN =
+  /(?<=^|\. |then )((?:working )?in (?:groups of \w+|pairs|groups|teams)|with a partner|while it (?:is \w+ing|\w{3,}s)) (?!of\b)(?=\w+ \w)/gim;
 const DAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 
 const spelledOut = (text: string) =>
@@ -10,12 +13,24 @@ const spelledOut = (text: string) =>
     text
       .replace(/\bnon[- ]calc(?:ulator)?\b/gi, 'non-calculator')
       .replace(/\bLO\b(?![:–-])/g, 'learning objective')
-      .replace(/\bp(?:g|p)?\.? ?(?=\d)/gi, 'page '),
+      .replace(/\b(?:[Pp][gp]|p|P(?!\d\b))\.? ?(?=\d)/g, 'page '),
   )
     .replace(/(?<=\w )hwk?\b/gi, 'homework')
-    .replace(/^((?:working )?in (?:groups of \w+|pairs|groups|teams)|with a partner) (?!of\b)(?=\w+ \w)/gim, '$1, ')
+    .replace(LEAD_IN, '$1, ')
+    .replace(
+      /(?<=, | and )(?:(?:parents?|adult) (?:to )?)?signs? (?:the )?((?:reading )?(?:diary|record|log))\b/gi,
+      'get your $1 signed',
+    )
+    .replace(/\b(spellings|words|sentences|questions|sums) x ?(\d+)\b/gi, '$2 $1')
+    .replace(/(?<=\w)(?: using| with)? (look,? (?:say,? )?cover,? write,? (?:and )?check)\b/gi, ' ($1)')
+    .replace(/^reading(?::| [-–]) (?=\d+ minutes)/gim, 'Read for ')
+    .replace(
+      /(minutes) x ?(\d)(?: (days|nights))?/g,
+      (_, unit, count, days = 'days') => `${unit} a day for ${count} ${days}`,
+    )
+    // Before a verb, the letter in "Source B." ends a sentence and is not an initial.
+    .replace(/(?<=\w [A-E]\.) (?=(\w+))/g, (space, next) => (isTaskVerb(next) ? '\n' : space))
     .replace(/(?<=[a-z]{3}) x ?(\d)(?=[.,]|$)/gm, ' $1 times')
-    .replace(/(minutes) x ?(\d) (days|nights)/g, '$1 a day for $2 $3')
     .replace(/\bq['’]s\b/gi, 'questions')
     .replace(/\? OR (?=\p{Lu})/gu, '? or: ')
     .replace(/\bthe (?:child|pupil|student)['’]s own\b/gi, 'your own')

@@ -6,10 +6,10 @@ import { withFullStop } from '../text/sentences';
 import type { Ask } from './ask';
 import { partsOf } from './asks';
 import { ordersIn, type Brief } from './brief';
-import { shortName } from './naming';
+import { shortName, workNamedIn } from './naming';
 import { isTrimming, isWoven, partStep } from './part-steps';
 import { piecesOf, usualStepsOf, withTopic } from './pieces';
-import { afterChoosing, inWorkingOrder, planningApart } from './sequence';
+import { afterChoosing, inWorkingOrder, verbsApart } from './sequence';
 
 export interface Step {
   /** To the pupil, verb first, with a full stop. */
@@ -37,10 +37,12 @@ export interface Breakdown {
 }
 
 const KIND_TEXT_LIMIT = 600;
-const MOST_BROKEN_DOWN = 2;
+const IS_SPOKEN = /\b(?:present|talk|speak|share|deliver|pitch)/i;
+const IS_BEGUN = /^(?:finish|continue|carry on)\b/i;
+const LOOK_BACK: Step = { text: 'Look through what you have done so far.', kind: 'skim', minutes: 3 };
 const HAS_ITS_TIME = /^(?:read|practi[sc]e|do|spend|revise)\b.*\b\d+ minutes\b/i;
 const SMALL =
-  /^\w+ (?:at least )?(?:an?|one|two|three|four|five|six|ten|\d+) (?:\w+ )?(?:sentences?|lines|questions|facts|conclusions?)\b/i;
+  /^\w+ (?:at least )?(?:an?|one|two|three|four|five|six|ten|\d+) (?:\w+ )?(?:sentences?|lines|questions|facts|conclusions?)\b|^write (?:about )?1?\d\d words/i;
 const SAME_JOB: Partial<Record<StepKindId, StepKindId>> = {
   read: 'research',
   notes: 'research',
@@ -63,8 +65,11 @@ const jobOf = ({ kind }: Step) => (kind && SAME_JOB[kind]) ?? kind;
 
 function ownStep(order: Ask, index: number, orders: readonly Ask[]): Step {
   const byVerb = stepKindByVerb(order.text);
-  const isSwapped = byVerb === 'mark-own' && stepKindByVerb(orders[index - 1]?.text ?? '') === 'peer-check';
-  const kind = isSwapped ? 'peer-check' : byVerb;
+  const before = orders[index - 1]?.text ?? '';
+  const isSwapped = byVerb === 'mark-own' && stepKindByVerb(before) === 'peer-check';
+  const isDictated = /^write (?:it|them|each)\b/i.test(order.text) && before.startsWith('Listen ');
+  const isNoted = order.text.startsWith('Jot') && stepKindByVerb(before) === 'listen';
+  const kind = isSwapped ? 'peer-check' : isDictated ? 'keep-up' : isNoted ? 'notes' : byVerb;
   return { text: withFullStop(order.text), kind, minutes: usualMinutes(kind), own: true, order };
 }
 
@@ -81,33 +86,40 @@ async function withoutOrders(kit: Kit, brief: Brief, own: Step[]): Promise<Break
   const finish = own.some((step) => jobOf(step) === 'check') ? [] : [usual(kind.finish)];
   const whole = { ...order, text: brief.title };
   const steps = [...kind.prepare.map(usual), ...work, ...finish].map((step) => ({ ...step, order: whole }));
-  return { kinds: [kind], steps: [...steps, ...own], start: usual(kind.start), woven };
+  return {
+    kinds: [kind],
+    steps: [...steps, ...own.filter((step) => step.kind !== 'go-on')],
+    start: usual(kind.start),
+    woven,
+  };
 }
 
 /** "Spelling test: swap and mark" names the work, and gives only what comes after it. */
 async function onlySurroundsTheWork(kit: Kit, { asks }: Brief, own: readonly Step[]): Promise<boolean> {
   const name = asks.find(({ role }) => role === 'name');
   const kind = name && own.length <= 2 ? await kindOfOrder(kit, name.text, true) : undefined;
-  return kind !== undefined && own.every((step) => jobOf(step) === 'check' || isAncillary(step));
+  return (
+    kind !== undefined && own.every((step) => jobOf(step) === 'check' || step.kind === 'go-on' || isAncillary(step))
+  );
 }
 
 /** Beside other instructions, only work with several stages of its own is worth breaking down. */
 const isBig = (kind: KnownTask, step: Step, count: number) =>
   kind.make.length > 1 &&
-  (kind.isActivity ? step.kind === 'dress' || step.kind === 'recall' : kind.prepare.length > 0) &&
-  (!kind.isGeneral || count <= 2) &&
+  (kind.isActivity ? step.kind === 'dress' : kind.prepare.length > 0 && MAKES.test(step.text)) &&
+  count <= (kind.isGeneral ? 2 : 3) &&
+  (kind.isActivity || workNamedIn(step.text) !== undefined) &&
   !SMALL.test(step.text) &&
-  !/^(?:compare|explain|sort|copy)/i.test(step.text);
+  !/^(?:answer|solve)/i.test(step.text);
 
-/** The steps to break down, each with its kind. Many big pieces of work are left whole, or one would crowd out the rest. */
-async function toBreakDown(kit: Kit, own: readonly Step[], isAlone: boolean): Promise<Map<Step, KnownTask>> {
-  const found = new Map<Step, KnownTask>();
-  for (const step of own.filter((each) => !isAncillary(each) && !HAS_ITS_TIME.test(each.text))) {
+/** The first big piece of work. Any others stay in the task's own words, which say more than the library's would. */
+async function toBreakDown(kit: Kit, own: readonly Step[], isAlone: boolean) {
+  for (const step of own) {
+    if (isAncillary(step) || HAS_ITS_TIME.test(step.text) || IS_BEGUN.test(step.text)) continue;
     const kind = await kindOfOrder(kit, step.order!.text, isAlone);
-    if (kind && (isAlone || isBig(kind, step, own.length)) && ![...found.values()].includes(kind))
-      found.set(step, kind);
+    if (kind && (isAlone || isBig(kind, step, own.filter((each) => !isAncillary(each)).length))) return { step, kind };
   }
-  return found.size > MOST_BROKEN_DOWN ? new Map() : found;
+  return undefined;
 }
 
 /** An instruction as it stands, with a step for each separate part that it must have. */
@@ -115,12 +127,15 @@ function leftWhole(step: Step, wanted: readonly string[], isAlone: boolean): Pic
   const isMade = MAKES.test(step.text) && !/^(?:answer|solve)/i.test(step.text);
   const asSteps = (parts: readonly string[], medium: 'text' | 'object') =>
     parts.map((part) => ({ ...partStep(part, medium), order: step.order }));
+  const remaining = IS_BEGUN.test(step.text) ? wanted.filter((part) => !isWoven(part)) : [];
+  if (remaining.length >= 2)
+    return { steps: [LOOK_BACK, ...asSteps(remaining, 'text')], woven: wanted.filter(isWoven) };
   const listed = wanted.filter((part) => step.text.includes(part) && !isWoven(part));
   if (isMade && isAlone && listed.length >= 3) return { steps: asSteps(listed, 'text'), woven: [] };
   const unsaid = wanted.filter((part) => !step.text.includes(part));
   const added = unsaid.filter((part) => isMade && !isWoven(part) && (isTrimming(part) || step.kind !== 'write'));
   return {
-    steps: [...planningApart(step), ...afterChoosing(step), ...asSteps(added, 'object')],
+    steps: [...verbsApart(step), ...afterChoosing(step), ...asSteps(added, 'object')],
     woven: unsaid.filter((part) => !added.includes(part)),
   };
 }
@@ -136,7 +151,10 @@ function brokenDown(
 ): Breakdown {
   const order = step.order!;
   const usual = usualStepsOf(order.text, whole);
-  const { work, woven } = piecesOf(kind, wanted, usual);
+  const { work: pieces, woven } = piecesOf(kind, wanted, usual);
+  // Slides that are only handed in need no practice.
+  const work =
+    kind.parts === 'slides' && !IS_SPOKEN.test(whole) ? pieces.filter((each) => each.kind !== 'rehearse') : pieces;
   const isNew = (each: Step) => ![...before, ...after].some((other) => jobOf(other) === jobOf(each));
   const isLast = after.every(({ kind }) => kind === 'hand-in' || kind === 'present' || kind === 'save');
   const opening = before.length > 0 && ['gather', 'ideas', 'gear'].includes(kind.start[0]) ? [kind.start] : [];
@@ -149,7 +167,9 @@ function brokenDown(
     ...(isLast ? [usual(kind.finish)].filter(isNew) : []),
   ];
   // Preparing a talk is not the whole of giving one.
-  const giving = step.kind === 'present' && !steps.some((each) => each.kind === 'present') ? [step] : [];
+  const giving = steps.some((each) => each.kind === 'present')
+    ? []
+    : verbsApart(step).filter((each) => each.kind === 'present');
   return {
     kinds: [kind],
     steps: [...withTopic(steps, order.text).map((each) => ({ ...each, order })), ...giving],
@@ -164,14 +184,14 @@ export async function breakDown(kit: Kit, brief: Brief, enough: number): Promise
   if (own.every(isAncillary) || (await onlySurroundsTheWork(kit, brief, own))) return withoutOrders(kit, brief, own);
 
   const isAlone = own.filter((step) => !isAncillary(step)).length === 1;
-  const kinds = await toBreakDown(kit, own.length < enough ? own : [], isAlone);
-  const works = own.filter((step) => kinds.has(step) || (MAKES.test(step.text) && !SMALL.test(step.text)));
+  const main = await toBreakDown(kit, own.length < enough ? own : [], isAlone);
+  const works = own.filter((step) => step === main?.step || (MAKES.test(step.text) && !SMALL.test(step.text)));
   const owners = new Set((works.length > 0 ? works : own).map(({ order }) => order!.text));
   const parts = partsOf(brief.asks, (text) => owners.has(text));
 
   const all: Breakdown = { kinds: [], steps: [], woven: [] };
   for (const [index, step] of own.entries()) {
-    const [kind, wanted] = [kinds.get(step), parts.get(step.order!) ?? []];
+    const [kind, wanted] = [step === main?.step ? main.kind : undefined, parts.get(step.order!) ?? []];
     const made: Breakdown = kind
       ? brokenDown(step, kind, wanted, brief.text, all.steps, own.slice(index + 1))
       : { kinds: [], ...leftWhole(step, wanted, isAlone) };

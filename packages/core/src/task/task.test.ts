@@ -61,3 +61,22 @@ it('still has a task when everything typed is left out', () => {
 it('leaves a lesson about obedience alone', () => {
   expect(readBrief('Students will summarise a study of obedience.').notes).toEqual([]);
 });
+
+it('takes only the work from a pasted sheet', () => {
+  const brief = readBrief(
+    [
+      'Name: ______ Date: ______',
+      'Counting bees',
+      '"Fly away home',
+      'Make honey all day"',
+      'Bees live in hives. They collect nectar.',
+      'Safety: wear gloves.',
+      '1. 14 + 9 =',
+      '2. A hive has 40 bees. 12 leave. How many stay?',
+      '3. Draw a bee. (2)',
+      'Total: /6',
+    ].join('\n'),
+  );
+  expect(brief.title).toBe('Counting bees');
+  expect(ordersIn(brief).map(({ text }) => text)).toEqual(['Answer questions 1 to 2', 'Draw a bee (2 marks)']);
+});

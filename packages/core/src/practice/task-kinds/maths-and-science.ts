@@ -130,7 +130,7 @@ export const MATHS_AND_SCIENCE = [
     isNarrow: true,
     udl: '6.3',
     lenses: ['executive function'],
-    cue: /\b(?:lab|science|practical) (?:report|write-?up)\b|\bwrite[- ]up\b[^.]{0,70}\b(?:experiment|practical|investigation|lab)\b/i,
+    cue: /\b(?:lab|science|practical) (?:report|write-?up)\b|\breport\b(?=[^.]{0,80}\b(?:hypothesis|results table))|\bwrite[- ]up\b[^.]{0,70}\b(?:experiment|practical|investigation|lab)\b/i,
     phrases: [
       'write up the experiment',
       'write a lab report with method, results and conclusion',
@@ -170,10 +170,11 @@ export const MATHS_AND_SCIENCE = [
   },
   {
     id: 'program',
+    parts: 'code',
     name: 'a program',
     udl: '6.3',
     lenses: ['executive function'],
-    cue: /\b(?:scratch|python|coding|program(?:ming)?|micro:?bit|html)\b|^code\b|^(?:make|create|build|design) (?:\w+ ){1,2}(?:website|web ?page|app)\b/i,
+    cue: /\b(?:(?:scratch|python)(?: (?:\w+ ){0,2}(?:game|quiz|animation))?|coding|program(?:ming)?|micro:?bit|html|(?:bee-?bot|robot) algorithm|bee-?bots?)\b|^code\b|^(?:make|create|build|design) (?:\w+ ){1,2}(?:website|web ?page|app)\b/i,
     phrases: ['code a game in Scratch', 'write a Python program', 'build a web page'],
     needs: ['a charged computer and your login'],
     start: ['device', 2, 'Open a new project and save it with a name.'],

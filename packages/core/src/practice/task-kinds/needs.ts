@@ -13,7 +13,7 @@ interface Need {
 }
 
 export const PLATFORM =
-  /\b([Gg]oogle (?:[Cc]lassroom|Docs|Slides|Sheets|Forms)|Teams|[Ss]eneca|[Ss]parx(?: [Mm]aths| Reader)?|TTRS|ttrs|Times Tables? Rock ?Stars|MyMaths|Mathletics|Hegarty\w*|Quizlet|Kahoot|Duolingo|Khan Academy|IXL|Canvas|Schoology|Seesaw|Padlet|Showbie|Satchel(?: One)?|Educake|Tassomai|Bedrock|Lexia|Edpuzzle|Spelling Shed|Purple Mash|Language ?nut|Desmos|Newsela|Turnitin)\b/;
+  /\b([Gg]oogle (?:[Cc]lassroom|Docs|Slides|Sheets|Forms)|Teams|[Ss]eneca|[Ss]parx(?: [Mm]aths| Reader)?|TTRS|ttrs|TT ?Rock ?[Ss]tars|NumBots|Reading Eggs|i-?Ready|Zearn|Times Tables? Rock ?Stars|MyMaths|Mathletics|Hegarty\w*|Quizlet|Kahoot|Duolingo|Khan Academy|IXL|Canvas|Schoology|Seesaw|Padlet|Showbie|Satchel(?: One)?|Educake|Tassomai|Bedrock|Lexia|Edpuzzle|Spelling Shed|Purple Mash|Language ?nut|Desmos|Newsela|Turnitin)\b/;
 
 export const PAPER_AND_PEN = 'paper and a pen, or a device to write on';
 
@@ -32,7 +32,7 @@ export const NEEDS: readonly Need[] = [
   },
   {
     sort: 'device',
-    cue: /\b(?:online|upload|e-?mail|website|slides?|slideshow|spreadsheet|typed?|font|log ?in|app|program|link|double[- ]spaced)\b|^watch\b/i,
+    cue: /\b(?:online|upload|e-?mail|website|slides?|slideshow|spreadsheet|typed?|font|log ?in|app|program|(?:the|this) link|double[- ]spaced)\b|^watch\b/i,
     need: 'a charged device, and any login you need',
     unless: /\bhand-?written or\b|\bor (?:hand-?written|by hand)/i,
     covers: /device|computer|login|slides/,
@@ -74,6 +74,12 @@ export const NEEDS: readonly Need[] = [
     covers: /\btext\b|\bbook\b/,
   },
   {
+    sort: 'text',
+    cue: /\b(?:from|of|use|using) the ((?:articles?|texts?|extracts?|sources|novel|poems?)) (?:we|you|read|provided|in)\b/i,
+    need: 'the {it}',
+    covers: /\btext\b|sources/,
+  },
+  {
     sort: 'dictionary',
     cue: /^(?:look up|define)\b.*\b(?:words?|definitions?|meanings?)\b/i,
     need: 'a dictionary, in print or online',
@@ -87,7 +93,7 @@ export const NEEDS: readonly Need[] = [
   { sort: 'materials', cue: /^(?:choose|pick) one\b.*:/i, need: 'the things for the option that you choose' },
   {
     sort: 'sheet',
-    cue: /\b((?:work ?sheet|packet|workbook|textbook|booklet|past paper|practice paper|paper \d|graphic organi[sz]er|template)s?|sheets?(?! of))\b/i,
+    cue: /\b((?:work ?sheet|packet|workbook|textbook|booklet|past paper|practice paper|paper \d|graphic organi[sz]er|template)s?|(?:(?!the |an? |your |both |this |\d)[a-z]+ (?<=(?:the|your) \w+ ))?sheets?(?! of))\b/i,
     need: 'the {it}',
     covers: /questions|the paper/,
   },
@@ -141,7 +147,7 @@ export const NEEDS: readonly Need[] = [
   },
   {
     sort: 'sources',
-    cue: /^(?:research|find out)\b|\b(?:\d+|two|three) (?:\w+ )?sources\b/i,
+    cue: /^(?:research|find out)\b|\b(?:\d+|two|three) (?:\w+ )?sources\b(?! of error)/i,
     need: 'books or websites to find facts in',
     covers: /books or websites|sources|facts/,
   },
@@ -201,11 +207,17 @@ export const NEEDS: readonly Need[] = [
     need: 'a ruler or tape measure',
     covers: /ruler/,
   },
+  {
+    sort: 'paint',
+    cue: /^paint\b|\b(?:acrylics?|watercolou?rs?)\b/i,
+    need: 'paints and brushes',
+    covers: /paint|art materials/,
+  },
   { sort: 'highlighter', cue: /^highlight\b/i, need: 'a highlighter', covers: /highlighter/, inAnyStep: true },
   { sort: 'glue', cue: /^(?:cut out|stick|glue)\b(?! to)/i, need: 'scissors and glue', covers: /glue/ },
   {
     sort: 'drawing',
-    cue: /^(?:draw|sketch|illustrate|colou?r|decorate|finish .*(?:portrait|drawing))\b(?!.*\b(?:graph|table|chart|conclusions?)\b)|\bcolou?red in\b/i,
+    cue: /^(?:draw|sketch|illustrate|colou?r|decorate|finish .*(?:portrait|drawing))\b(?!.*\b(?:graph|table|chart|conclusions?)\b)|\bcolou?red in\b|\b(?:poster|leaflet|comic)\b/i,
     need: 'paper and things to draw with',
     covers: /pencil|pens|art materials|^paper/,
     unless: /\b(?:paint|canva|digital)/i,

@@ -1,6 +1,7 @@
 // The amounts and times that an assignment states.
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const COUNT = `(\\d{1,3}(?:,\\d{3})|\\d{1,5}|${NUMBER_WORDS.join('|')})`;
+const HALF_A_DAY = 720;
 
 /** Numbered or counted things, so that a long run of them can be split by number. */
 export interface Run {
@@ -34,12 +35,20 @@ export function runOf(text: string, unit: string): Run | undefined {
   return count && named ? { things: named.toLowerCase(), from: 1, to: count } : undefined;
 }
 
+/** "From 11:20 to 13:00". */
+function minutesBetween(text: string): number | undefined {
+  const [, ...clock] = /\b(\d\d?):(\d\d) ?(?:[ap]m )?(?:to|until|-|–) ?(\d\d?):(\d\d)\b/.exec(text) ?? [];
+  const [fromHour = 0, fromMinute = 0, toHour = 0, toMinute = 0] = clock.map(Number);
+  const isOnAClock = /\b(?:every|observe|record|attend|[ap]m)\b/i.test(text);
+  return (isOnAClock && ((toHour - fromHour + 24) * 60 + toMinute - fromMinute) % HALF_A_DAY) || undefined;
+}
+
 export function statedMinutes(text: string): number | undefined {
   const [, count, unit] =
     new RegExp(`(?:\\b(?:for|in|spend|do|complete) (?:at least |about )?|\\()${COUNT} ?(min|hour)`, 'i').exec(text) ??
     new RegExp(`\\b${COUNT} ?(min)\\w* (?:a|each|every|per|daily)\\b`, 'i').exec(text) ??
     [];
-  return count ? toNumber(count) * (unit!.toLowerCase() === 'hour' ? 60 : 1) : undefined;
+  return count ? toNumber(count) * (unit!.toLowerCase() === 'hour' ? 60 : 1) : minutesBetween(text);
 }
 
 /** How long a thing lasts: "the 12-minute video". */

@@ -161,3 +161,20 @@ it('splits a sentence that is too long for a pupil', async () => {
   );
   expect(texts(HEADINGS.done)[0]).toMatch(/opening hours\. Use the notes/);
 });
+
+it('gives a part’s word count to that part alone', async () => {
+  const { body } = await plan('Lab report: method, results table, conclusion (300 words)', 120, 40);
+  expect(body).toContain('Write the conclusion (300 words)');
+  expect(body).not.toMatch(/about \d+ words|words would be enough/);
+});
+
+it('plans a piece of work once when its heading names it too', async () => {
+  const { texts } = await plan('Opinion essay: Are zoos fair?\nWrite a 400-word essay.', 120, 40);
+  expect(texts(HEADINGS.steps).filter((text) => /^Write an (?:opening|introduction)/.test(text))).toHaveLength(1);
+});
+
+it('does not start again on work that only needs finishing', async () => {
+  const steps = (await plan('Finish your story. You need 2 paragraphs and a title.')).texts(HEADINGS.steps).join(' ');
+  expect(steps).toContain('Write 2 paragraphs');
+  expect(steps).not.toMatch(/Plan|opening/);
+});

@@ -2,6 +2,7 @@ import { UnusableInput, type Draft, type Drafter } from '../../compose/plan';
 import { ageNamedIn } from '../../task/age';
 import { readBrief, type Brief } from '../../task/brief';
 import { inMinutes } from '../../task/minutes';
+import { withArticle } from '../../task/part-steps';
 import { breakDown, GENERAL_NOTE, generalSteps, isAncillary, type Step } from '../../task/steps';
 import { listOf } from '../../text/words';
 import { checkIns } from './check-ins';
@@ -29,13 +30,19 @@ const withRoom = (steps: readonly Step[]): Step[] =>
     ...step,
     minutes: Math.max(
       step.minutes,
-      steps.length === 1 ? 20 : step.kind || !step.own ? 0 : /^(?:make|create|produce)/i.test(step.text) ? 20 : 8,
+      steps.length === 1
+        ? 20
+        : step.kind || !step.own
+          ? 0
+          : /^(?:make|create|produce|complete|finish)/i.test(step.text)
+            ? 20
+            : 8,
     ),
   }));
 
 /** The closing steps that the assignment implies: looking for what it must contain, ticking off and handing in. */
 function closing({ asks }: Brief, woven: readonly string[], steps: readonly Step[], lines: number): Step[] {
-  const list = listOf(woven);
+  const list = listOf(woven.map(withArticle));
   const hasList = list !== '' && list.split(' ').length <= LONGEST_CHECK;
   const isDue =
     asks.some(({ role }) => role === 'due') && !steps.some(({ kind }) => kind === 'hand-in' || kind === 'present');
@@ -64,7 +71,8 @@ function framed(steps: readonly TimedStep[], start: Step, close: readonly Step[]
   const opened = isSmall
     ? [{ ...first, most: Math.min(first.most, LONGEST_FIRST_STEP) }, ...rest]
     : [exactly(start), ...steps];
-  const at = opened.length - (opened.length > 1 && ['hand-in', 'present'].includes(opened.at(-1)!.kind ?? '') ? 1 : 0);
+  let at = opened.length;
+  while (at > 1 && ['hand-in', 'present'].includes(opened[at - 1]!.kind ?? '')) at--;
   return [...opened.slice(0, at), ...close.map(exactly), ...opened.slice(at)];
 }
 

@@ -21,6 +21,7 @@ export interface TimedStep extends Step {
 const WRITING_PACE: Record<AgeBand, number> = { '5-7': 3, '7-11': 7, '11-14': 11, '14-18': 14 };
 const WORDS_A_PAGE = 220;
 const LONG_PIECE = 700;
+const WORTH_SHARING = 150;
 const IN_A_NEW_LANGUAGE = 0.35;
 const GOES_WITH_THE_DAY = /^(?:record|log|draw|measure|observe|photo|count)$/;
 const HAS_GAPS = /\d, \d|\b(?:odds?|evens?)\b/i;
@@ -32,22 +33,23 @@ const MINUTES_A_SOURCE = 7;
 
 /** Minutes for one of each counted thing, in any step or only in the sorts of step listed. */
 const EACH: readonly [things: string, minutes: number, kinds?: readonly StepKindId[]][] = [
+  ['marks?(?=\\)|$)|marks', 1.2],
   ['pages', 1.5, ['read', 'quiet-read', 'read-aloud']],
   ['chapters?', 13],
   ['pages|sheets|worksheets', 10, ['answer', 'calculate']],
   ['paragraphs?', 9, ['write']],
-  ['sentences?|facts|definitions|captions|tips|reasons|targets|conclusions', 2],
+  ['sentences?|bullet points|facts|definitions|captions|tips|reasons|targets|conclusions', 2],
   ['slides', 6],
   ['trials|experiments|interviews', 12],
   ['sketches|drawings|studies', 10],
   ['panels|frames', 4],
   ['flash ?cards|cards|objects|items|photos|examples|people|landmarks|events', 1.5],
   ['spellings|words|terms', 0.8, ['recall']],
+  ['words|terms', 1.5, ['define']],
   ['questions', 3, ['interview', 'sentence']],
   ['questions?|problems|sums|equations|calculations', 1.4],
   ['times', 1.2, ['rehearse']],
   ['sources|articles', MINUTES_A_SOURCE, ['research', 'read']],
-  ['marks', 1.2],
 ];
 
 const exactly = (step: Step, minutes: number): TimedStep => ({ ...step, minutes, least: minutes, most: minutes });
@@ -55,14 +57,15 @@ const exactly = (step: Step, minutes: number): TimedStep => ({ ...step, minutes,
 function timed(step: Step, measured?: number): TimedStep {
   const minutes = Math.max(1, Math.round(measured ?? step.minutes));
   const least = Math.min(minutes, Math.max(2, Math.round(minutes * (measured || step.own ? QUICK_PACE : SQUEEZE))));
-  const isChore = (minutes <= 3 && !measured) || ['tidy', 'gather', 'check', 'present'].includes(step.kind ?? '');
+  const isChore =
+    (minutes <= 3 && !measured) || ['tidy', 'gather', 'check', 'present', 'hand-in'].includes(step.kind ?? '');
+  // Spare time goes to the work itself, before the steps that lead up to it.
+  const isSlight = step.own ? !step.kind && minutes < 10 : !step.piece && !/research|evidence/.test(step.kind ?? '');
   return {
     ...step,
     minutes,
     least,
-    most: isChore
-      ? minutes + 1
-      : Math.round(minutes * (step.own && !step.kind && minutes < 10 ? 1.5 : measured ? 2 : STRETCH)),
+    most: isChore ? minutes + 1 : Math.round(minutes * (isSlight ? 1.5 : measured ? 2 : STRETCH)),
   };
 }
 
@@ -85,7 +88,11 @@ function counted({ text, kind }: Step): { minutes: number; run: Run } | undefine
           ? 2
           : 1;
     const share = /\b(?:odds?|evens?)\b/i.test(text) ? 0.5 : 1;
-    if (run) return { run, minutes: Math.max(2, sizeOf(run) * each * effort * share) };
+    if (run)
+      return {
+        run,
+        minutes: Math.max(kind === 'read' || kind === 'research' ? 6 : 2, sizeOf(run) * each * effort * share),
+      };
   }
   return undefined;
 }
@@ -117,7 +124,13 @@ function timeOwnStep(step: Step, earlier: Step | undefined, rules: string, pace:
 }
 
 /** An amount stated for a whole piece ("800 words") is shared between the steps that write it. */
-function timePiece(step: Step, all: readonly Step[], said: string, pace: number): TimedStep {
+function timePiece(step: Step, all: readonly Step[], typed: string, pace: number): TimedStep {
+  const ownWords = step.isPart ? wordsIn(step.text) : undefined;
+  if (ownWords) return timed(step, ownWords / pace);
+  // A count that belongs to one part says nothing about the whole.
+  const said = typed.replace(/\b\d+ words\b/g, (count) =>
+    all.some(({ isPart, text }) => isPart && text.includes(count)) ? '' : count,
+  );
   const writing = all.filter(
     (each) =>
       each.piece && each.order === step.order && /write|summarise|first-line|develop|ending/.test(each.kind ?? ''),
@@ -127,15 +140,17 @@ function timePiece(step: Step, all: readonly Step[], said: string, pace: number)
   const weightOf = ({ kind, minutes }: Step) =>
     kind === 'develop' && (words ?? 0) >= LONG_PIECE ? minutes * 1.6 : minutes;
   const [place, weights] = [writing.indexOf(step), writing.map(weightOf)];
-  const whole = words ? words / pace : (countOf(said, 'paragraphs?') ?? 0) * 8;
+  const whole = words ? words / pace : step.isPart ? 0 : (countOf(said, 'paragraphs?') ?? 0) * 8;
   if (place !== -1 && whole > 0) {
-    const shares = stated >= 50 && stated % 10 === 0 && writing.length > 1 ? shareOut(stated / 10, weights) : [];
+    const shares =
+      stated >= WORTH_SHARING && stated % 10 === 0 && writing.length > 1 ? shareOut(stated / 10, weights) : [];
     return { ...timed(step, Math.max(2, (whole * weightOf(step)) / sum(weights))), words: (shares[place] ?? 0) * 10 };
   }
   const sources = step.kind === 'research' ? countOf(said, 'sources') : undefined;
-  const amount = step.piece ? counted(step) : undefined;
+  const amount = step.piece ? counted(step.isPart ? { ...step, text: step.text.split(' (')[0]! } : step) : undefined;
+  const isSmaller = step.kind === 'slides' && amount && amount.minutes < step.minutes;
   return {
-    ...timed(step, sources ? sources * MINUTES_A_SOURCE : amount?.minutes),
+    ...timed(step, sources ? sources * MINUTES_A_SOURCE : isSmaller ? undefined : amount?.minutes),
     run: HAS_GAPS.test(step.text) ? undefined : amount?.run,
   };
 }

@@ -16,6 +16,7 @@ import { nameOf } from './timeline';
 
 const POINTS_BACK = /^\w+ (?:it|its|them|each|both|this)\b/i;
 const LEADS_TO_IT = /^(?:read|watch|listen|research|pick|choose)\b/i;
+const WORTH_CUTTING = 12;
 const CAN_GO = /\bcan (?:go|wait)\b/;
 
 function overage({ blocks, over }: Schedule, total: number): string[] {
@@ -30,13 +31,16 @@ function overage({ blocks, over }: Schedule, total: number): string[] {
 
 function smallerAmount(work: readonly TimedStep[], text: string): string | undefined {
   const words = countOf(text, 'words?') ?? 0;
-  if (words >= 50)
+  if (words >= 50 && !work.some((step) => step.isPart && countOf(step.text, 'words?')))
     return `Ask your teacher if ${Math.round((words * 0.6) / 10) * 10} words would be enough, in place of ${words}.`;
   const total = sum(work.map(({ minutes }) => minutes));
   const [run] = work
     .filter(
       (step) =>
-        step.run && step.minutes * 4 >= total && sizeOf(step.run) > 2 && /(?<!time|mark|trial)s$/.test(step.run.things),
+        step.run &&
+        step.minutes >= Math.max(WORTH_CUTTING, total / 4) &&
+        sizeOf(step.run) > 2 &&
+        /(?<!time|mark|trial)s$/.test(step.run.things),
     )
     .sort((a, b) => b.minutes - a.minutes)
     .map((step) => step.run!);

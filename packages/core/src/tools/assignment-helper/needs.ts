@@ -6,7 +6,7 @@ import { capitalise, listOf } from '../../text/words';
 
 const MOST_NEEDS = 7;
 const WRITES =
-  /^(?:write|sentence|notes|summarise|reason|conclude|develop|question|answer|calculate|record|reflect|extended)$/;
+  /^(?:write|sentence|notes|summarise|reason|conclude|develop|question|answer|calculate|record|reflect|extended|organiser|label)$/;
 
 /** What the assignment's own words show to be needed. Each sort of thing is listed once, by its likeliest entry. */
 export function needsOf({ asks, materials }: Brief, { kinds, steps }: Breakdown): string[] {

@@ -27,6 +27,7 @@ const SLACK = 0.07;
 const MOST_SPARE = 0.25;
 const TIGHT_PACE = 0.6;
 const BRISK_PACE = 0.75;
+const NEARBY_PACES = 10;
 const PACES = Array.from({ length: 126 }, (_, index) => 2.5 - index * 0.02);
 
 export const minutesOf = (blocks: readonly Block[]): number => sum(blocks.map((block) => block.minutes));
@@ -49,10 +50,14 @@ function sittings(step: TimedStep, wanted: number, session: number, carried: num
   );
   const total = Math.min(wanted, needed * session);
   const things = step.run ? sizeOf(step.run) : 0;
-  if (needed > 1 && things >= needed && things <= 6) return shareOut(total, Array(things).fill(1));
+  if (needed > 1 && things >= needed && things <= Math.min(6, needed + 1) && total / things >= FEW_MINUTES)
+    return shareOut(total, Array(things).fill(1));
   // A break just after getting ready helps nobody, so the step shares that first session.
   const shared = total + carried > needed * session ? needed * session - carried : total;
-  if (shared < step.least) return shareOut(total, Array(needed).fill(1));
+  if (shared < step.least) {
+    const isWorthSplitting = carried > 0 && !step.days && total >= FEW_MINUTES * 2;
+    return shareOut(total, Array(isWorthSplitting ? needed + 1 : needed).fill(1));
+  }
   const [first = 0, ...rest] = shareOut(shared + carried, Array(needed).fill(1));
   return [first - carried, ...rest];
 }
@@ -64,7 +69,10 @@ function layOut(steps: readonly TimedStep[], pace: number, session: number, mayS
   for (const [index, step] of steps.entries()) {
     const carried = worked < Math.min(FEW_MINUTES, session / 2) ? worked : 0;
     const wanted = Math.min(step.most, Math.max(step.least, Math.round(step.minutes * pace)));
-    const shares = sittings(step, wanted, session, carried, maySplit);
+    // A step that nearly fits before the break gives up a little, so that no sitting is cut short for it.
+    const left = session - worked;
+    const nearlyFits = wanted > left && left >= Math.max(step.least, wanted * BRISK_PACE);
+    const shares = nearlyFits ? [left] : sittings(step, wanted, session, carried, maySplit);
     for (const [part, minutes] of shares.entries()) {
       if (worked + minutes > session) {
         blocks.push({ type: 'break', minutes: breakLength(session) });
@@ -88,15 +96,26 @@ function layOut(steps: readonly TimedStep[], pace: number, session: number, mayS
   return blocks;
 }
 
+/** A break with only a minute or two of work after it. */
+function endsInAStub(blocks: readonly Block[]): boolean {
+  const last = blocks.map(({ type }) => type).lastIndexOf('break');
+  return last !== -1 && minutesOf(blocks.slice(last + 1)) < FEW_MINUTES;
+}
+
 /** The most generous pace that leaves some slack, or failing that, a plan at a brisk pace and its overage. */
 export function schedule(steps: readonly TimedStep[], total: number, session: number): Schedule {
   const room = total - Math.max(1, Math.round(total * SLACK));
   const canFit = sum(steps.map(({ least }) => least)) <= total;
   const fitted = (maySplit: boolean) => {
-    const paceWithin = (minutes: number) =>
-      canFit ? PACES.find((each) => minutesOf(layOut(steps, each, session, maySplit)) <= minutes) : undefined;
+    const at = (pace: number) => layOut(steps, pace, session, maySplit);
+    const paceWithin = (minutes: number) => {
+      const first = canFit ? PACES.findIndex((each) => minutesOf(at(each)) <= minutes) : -1;
+      if (first === -1) return undefined;
+      const isTidy = (blocks: Block[]) => minutesOf(blocks) <= minutes && !endsInAStub(blocks);
+      return PACES.slice(first, first + NEARBY_PACES).find((each) => isTidy(at(each))) ?? PACES[first];
+    };
     const pace = paceWithin(room) ?? paceWithin(total) ?? BRISK_PACE;
-    const blocks = layOut(steps, pace, session, maySplit);
+    const blocks = at(pace);
     return { pace, blocks, spare: total - minutesOf(blocks) };
   };
   // A step is stretched past one sitting only when much of the time would otherwise go unused.
