@@ -5,8 +5,7 @@ export const MANY_STEPS: Load = {
   demand: 'working memory',
   udl: '6.3',
   hidden: 'There are {count} steps to keep in order, and finishing one does not prompt the next.',
-  support:
-    'Put the {count} steps on a strip to tick, from “{first}” to “{last}”, and point to it in place of repeating them.',
+  support: 'Put the {count} steps on a strip to tick, and point to it in place of repeating them.',
 };
 
 /** The one sticking point for an evacuation, where the usual offers of a pause or a smaller step would be unsafe. */

@@ -5,7 +5,6 @@ import { MANY_STEPS } from '../../practice/demands/whole-task';
 import { isAffirming } from '../../safety/affirming';
 import type { Brief } from '../../task/brief';
 import { isLeftOut } from '../../task/left-out';
-import { shortName } from '../../task/naming';
 import type { Step } from '../../task/steps';
 import { fill } from '../../text/template';
 import { withoutFullStop } from '../../text/words';
@@ -18,7 +17,7 @@ export interface Placed {
 }
 
 const MOST_AROUND = 2;
-const LONG_TASK = 4;
+const LONG_TASK = 5;
 const LONGEST_PHRASE = 8;
 
 /** `said` are the loads already placed on steps. */
@@ -54,7 +53,7 @@ export function aroundTheSteps(
 export function fromItsLength(steps: readonly Step[], said: readonly Load[]): Placed[] {
   if (steps.filter(({ own }) => own).length < LONG_TASK || said.some((other) => saysTheSame(other, MANY_STEPS)))
     return [];
-  const words = { count: steps.length, first: shortName(steps[0]!.text), last: shortName(steps.at(-1)!.text) };
+  const words = { count: steps.length };
   const load = { ...MANY_STEPS, hidden: fill(MANY_STEPS.hidden, words), support: fill(MANY_STEPS.support, words) };
   return [{ load, where: `Steps 1 to ${steps.length}` }];
 }

@@ -41,7 +41,7 @@ it('does not repeat a label put on the child', async () => {
   expect((await run(taskAnalysis, { task: TASK, stalls: 'He is lazy and will not start' })).body).not.toContain('lazy');
 });
 
-it('says when steps are the usual ones, general ones or only the first twelve', async () => {
+it('says when steps are the usual ones, general ones or more than a page holds', async () => {
   expect((await run(taskAnalysis, { task: 'Write a story about a fox' })).notes).toContain('usual ones for a story');
   expect((await run(taskAnalysis, { task: 'Zorbing safari induction' })).notes).toContain('general');
   expect((await run(taskAnalysis, { task: `${TASK} ${TASK} ${TASK}` })).notes).toContain('15 steps');
@@ -78,4 +78,17 @@ it('never offers a pause in an evacuation', async () => {
   const { texts } = await run(taskAnalysis, { task: 'Fire drill', stalls: 'cries and refuses to stop' });
   expect(texts(HEADINGS.supports)[0]).toContain('at once');
   expect(texts(HEADINGS.supports).join()).not.toMatch(/break signal|pause|give notice/i);
+});
+
+it('keeps the last step of a task that has more steps than rows', async () => {
+  const rows = (await run(taskAnalysis, { task: `${TASK} ${TASK} ${TASK} Line up.` })).texts(HEADINGS.grid);
+  expect(rows).toHaveLength(12);
+  expect(rows.at(-1)).toMatch(/line up/i);
+});
+
+it('looks before a step that is never reached', async () => {
+  const [point] = (await run(taskAnalysis, { task: TASK, stalls: 'never gets to the bar chart' })).texts(
+    HEADINGS.stickingPoint,
+  );
+  expect(point).toMatch(/^Step [23]:/);
 });

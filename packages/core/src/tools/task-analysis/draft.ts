@@ -1,9 +1,8 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import { SIGNS } from '../../practice/demands/demand';
 import { AT_THE_ALARM } from '../../practice/demands/whole-task';
-import { stepKindByVerb } from '../../practice/task-kinds/step-kinds';
 import { isAffirming } from '../../safety/affirming';
-import { readBrief, type Brief } from '../../task/brief';
+import { readBrief } from '../../task/brief';
 import { isLeftOut } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { shortName } from '../../task/naming';
@@ -13,11 +12,11 @@ import { listOf, oneLine, overlap, withoutFullStop } from '../../text/words';
 import { aroundTheSteps, fromItsLength, type Placed } from './around';
 import { HEADINGS, type taskAnalysis } from './form';
 import { grid } from './grid';
-import { highsIn, lighterIn, rate, saysTheSame, type High } from './loads';
+import { highsIn, lighterIn, saysTheSame, type High } from './loads';
+import { inSmallerSteps, MOST_ROWS, rowsOf } from './rows';
 import { findStickingPoints, type StickingPoint } from './sticking-point';
 
 const ENOUGH_OWN_STEPS = 3;
-const MOST_STEPS = 12;
 const SAME_POINT = 0.35;
 const REHEARSAL_ONLY =
   'These supports are for rehearsal on a calm day. In a real alarm, an adult stays with the pupil and they leave at once, following the pupil’s evacuation plan.';
@@ -27,16 +26,6 @@ function onSteps({ load, steps }: High): Placed {
   const where = steps.length > 1 ? `Steps ${numbers}` : `Step ${numbers}, “${shortName(steps[0]!.text)}”`;
   return { load, where };
 }
-
-/** On a pupil's sheet, showing working is a condition and an extra is optional. Here each is a step, with its own demands. */
-const withWorkingAsAStep = (brief: Brief): Brief => ({
-  ...brief,
-  asks: brief.asks.map((ask) =>
-    stepKindByVerb(ask.text) === 'working' || (ask.role === 'extra' && ask !== brief.asks[0])
-      ? { ...ask, role: 'order' }
-      : ask,
-  ),
-});
 
 const line = ({ load, where }: Placed, text: string): Draft => ({ label: `${where}: ${load.demand}`, text });
 
@@ -68,12 +57,12 @@ function withoutRepeats(points: readonly StickingPoint[], heaviest: readonly Hig
 }
 
 const plan: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit) => {
-  const brief = withWorkingAsAStep(readBrief(task));
+  const brief = inSmallerSteps(readBrief(task));
   const { kinds, steps: found, start } = await breakDown(kit, brief, ENOUGH_OWN_STEPS);
   const isGeneral = found.length < 2 && !start && found[0]?.kind !== 'listen';
   const needsStart = start && found.length < 7;
   const all = isGeneral ? generalSteps(brief, found) : [...(needsStart ? [start] : []), ...found];
-  const steps = all.slice(0, MOST_STEPS).map(rate);
+  const { rows: steps, isCut } = rowsOf(all);
 
   const account =
     sentencesOf(stalls)
@@ -92,8 +81,7 @@ const plan: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit
     ({ load }) => load === sticking.load || overlap(load.hidden, sticking.load.hidden) < SAME_POINT,
   );
   const inLength = fromItsLength(steps, said);
-  const light =
-    unsaid.length + inLength.length < 2 ? lighterIn(steps, [...said, ...explained.map(({ load }) => load)]) : [];
+  const light = unsaid.length === 0 ? lighterIn(steps, [...said, ...explained.map(({ load }) => load)]) : [];
   const around = [...light.map(onSteps), ...inLength, ...aroundTheSteps(brief, all, setting, said)];
   const hidden = [...(unsaid.length + light.length > 0 ? unsaid : highs).map(onSteps), ...around];
   const seen = isAffirming(account) && !isLeftOut(account) ? oneLine(account) : '';
@@ -108,9 +96,9 @@ const plan: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit
         ]
       : []),
     ...(brief.activity ? [`This looks at one activity in the lesson: “${brief.activity}”.`] : []),
-    ...(all.length > MOST_STEPS
+    ...(all.length > MOST_ROWS
       ? [
-          `The task has ${all.length} steps, and these are the first ${MOST_STEPS}. That many is a demand in itself, so consider setting it in parts.`,
+          `The task has ${all.length} steps, so ${isCut ? 'the last are not shown' : 'some share a row'}. That many is a demand in itself, so consider setting it in parts.`,
         ]
       : []),
   ];

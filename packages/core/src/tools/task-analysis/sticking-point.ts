@@ -1,9 +1,10 @@
 // Places what the teacher saw on a step, and names the demand that it may point to.
 import { similarity, type Kit } from '../../compose/kit';
 import type { Load, Stall } from '../../practice/demands/demand';
-import { STALLS } from '../../practice/demands/stalls';
+import { sum } from '../../task/minutes';
 import { contentStems, wordSet } from '../../text/words';
 import { weightOf, type RatedStep } from './loads';
+import { signsIn, troublesIn } from './signs';
 
 export interface StickingPoint {
   step: RatedStep;
@@ -12,90 +13,71 @@ export interface StickingPoint {
   isPlaced: boolean;
 }
 
-const SURE_STALL = 0.5;
-const SURE_ANYWHERE = 0.62;
-const MUCH_CLOSER = 0.2;
+const FOR_ITS_SORT = 0.55;
+const FOR_A_SHARED_WORD = 0.2;
+const A_TIE = 0.05;
 const SURE_STEP = 0.3;
-const GOES_WELL = /\b(?:fine|okay|ok|happily|well|no problem|gets? done|great|good|loves?|enjoys?|can do|manages)\b/i;
 const THEN_NOTHING = /\b(?:then|and) (?:just )?(?:stops?|nothing|sits|stalls)\b|^(?:stops?|stalls?|stuck) after\b/i;
+const NEVER_REACHED = /\b(?:never|doesn't|don't) (?:gets? (?:to|as far as|on ?to)|reach)/i;
 const SAYS_LITTLE = wordSet(
   'get work tim start go mak put tak just on first next last end day every whil then thing say keep',
 );
 
-const heaviest = (steps: readonly RatedStep[]) => [...steps].sort((a, b) => weightOf(b) - weightOf(a))[0];
+const heaviest = (steps: readonly RatedStep[]) => [...steps].sort((a, b) => weightOf(b) - weightOf(a))[0]!;
 
-/** The step that shares most words with a clause. A word counts for less the more steps have it, and a verb double. */
-function stepNamedIn(clause: string, steps: readonly RatedStep[]): RatedStep | undefined {
+/** How many words each step shares with a clause. A word counts for less the more steps have it, and a verb double. */
+function sharedWords(clause: string, steps: readonly RatedStep[]): number[] {
   const said = new Set(contentStems(clause).filter((word) => !SAYS_LITTLE.has(word) && !/\d/.test(word)));
   const words = steps.map((step) => [...new Set(contentStems(step.text))]);
   const worth = (word: string, place: number) =>
     said.has(word) ? (place === 0 ? 2 : 1) / words.filter((each) => each.includes(word)).length : 0;
-  const scores = words.map((each) => each.reduce((total, word, place) => total + worth(word, place), 0));
-  const best = Math.max(...scores);
-  return best >= 0.6 ? steps[scores.indexOf(best)] : undefined;
+  return words.map((each) => Math.min(2, sum(each.map(worth))));
 }
 
-/** "Does the reading, but the writing stalls" is about the writing, and "copies the title then stops" about what follows. */
-function stepIn(account: string, steps: readonly RatedStep[]): RatedStep | undefined {
-  const trouble = account.split(/\bbut\b/i).at(-1)!;
-  const clauses = trouble.split(/[.;,]|\b(?:then|until)\b/i).filter((clause) => !GOES_WELL.test(clause));
-  const named = clauses.flatMap((clause) => stepNamedIn(clause, steps) ?? []).at(-1);
-  // The library's order may not be the pupil's, so after one of its steps the work itself is what has not begun.
-  const next = named?.own ? steps[named.number] : steps.find(({ piece }) => piece);
-  if (named) return THEN_NOTHING.test(trouble) ? (next ?? named) : named;
-  const numbered = /\bstep (\d+)/i.exec(account)?.[1];
-  return numbered ? steps[Number(numbered) - 1] : undefined;
+/** From 0 to 1: how usual a place each step is for the stall, beside the task's other steps. */
+function usualness(steps: readonly RatedStep[], stall?: Stall): number[] {
+  const present = stall?.at.filter((kind) => steps.some((step) => step.kind === kind)) ?? [];
+  const sureness = stall?.isOutcome ? 0.3 : stall?.onlyThere ? 2 : 1;
+  return steps.map(({ kind, raised }) => {
+    if (raised.some(({ demand }) => demand === stall?.demand)) return Math.max(1, sureness);
+    return kind && present.includes(kind) ? sureness / (1 + present.indexOf(kind)) : 0;
+  });
 }
 
-/** The steps of the likeliest sort for a stall that the task has. */
-const usualPlaces = ({ at }: Stall, steps: readonly RatedStep[]) =>
-  at.map((kind) => steps.filter((step) => step.kind === kind)).find((found) => found.length > 0) ?? [];
-
-const possibleIn = (steps: readonly RatedStep[]) =>
-  STALLS.filter((stall) => !stall.onlyThere || usualPlaces(stall, steps).length > 0);
-
-/** A telling word first, then a general sign, then a close likeness. */
-async function stallIn(kit: Kit, account: string, steps: readonly RatedStep[]): Promise<Stall | undefined> {
-  const ranked = await kit.rank(possibleIn(steps), account);
-  const cued = possibleIn(steps).flatMap((stall) => ranked.find(({ entry, cued }) => entry === stall && cued) ?? []);
-  const telling = cued.filter(({ entry }) => !entry.isOutcome);
-  const [first] = telling;
-  const closer = telling.find(({ score }) => first && score > first.score + MUCH_CLOSER);
-  const isAtHome = (stall: Stall) => stall.isOutcome || stall.at.length === 0 || usualPlaces(stall, steps).length > 0;
-  const like = ranked.find(
-    ({ entry, score, cued }) => !cued && score >= (isAtHome(entry) ? SURE_STALL : SURE_ANYWHERE),
+async function stepFor(kit: Kit, steps: readonly RatedStep[], words: string, stall?: Stall) {
+  const [said, shared, usual] = [await kit.embed(words), sharedWords(words, steps), usualness(steps, stall)];
+  const scores = await Promise.all(
+    steps.map(
+      async ({ text }, at) =>
+        similarity(said, await kit.embed(text)) / 2 + shared[at]! * FOR_A_SHARED_WORD + usual[at]! * FOR_ITS_SORT,
+    ),
   );
-  const general = cued.find(({ entry }) => entry.isOutcome);
-  return (closer ?? first ?? general ?? like)?.entry;
+  const most = Math.max(...scores);
+  return most >= SURE_STEP ? steps[scores.findIndex((score) => score > most - A_TIE)] : undefined;
 }
 
-/** The step that the account is plainly about although they share no word. */
-async function stepLike(
-  kit: Kit,
-  account: string,
-  steps: readonly RatedStep[],
-  sure = SURE_STEP,
-): Promise<RatedStep | undefined> {
-  const said = await kit.embed(account);
-  const scores = await Promise.all(steps.map(async ({ text }) => similarity(said, await kit.embed(text))));
-  const best = Math.max(...scores);
-  return best >= sure ? steps[scores.indexOf(best)] : undefined;
+/** "Copies the title then stops" is about the step after, and "never gets to the graph" about one before. */
+function stepBeside(account: string, steps: readonly RatedStep[]): RatedStep | undefined {
+  const [done, unreached] = [THEN_NOTHING.test(account), account.split(NEVER_REACHED)[1]];
+  const shared = sharedWords(unreached ?? account, steps);
+  const named = Math.max(...shared) >= 1 ? steps[shared.indexOf(Math.max(...shared))] : undefined;
+  if (!named) return undefined;
+  if (unreached) return heaviest(steps.slice(0, Math.max(1, named.number - 1)));
+  // The library's order may not be the pupil's, so after one of its steps the work itself is what has not begun.
+  return done ? (named.own ? steps[named.number] : steps.find(({ piece }) => piece)) : undefined;
 }
 
-async function place(kit: Kit, steps: readonly RatedStep[], account: string, stall?: Stall): Promise<StickingPoint> {
-  const named = stepIn(account, steps);
-  const places = stall ? usualPlaces(stall, steps) : [];
-  const isOpen = places.length > 1 && places[0]!.own && stall?.demand !== 'starting';
-  const usual = isOpen ? await stepLike(kit, account, places, -1) : places[0];
-  // A shared noun, or any word shared with a step that the library supplied, is weaker evidence than the sort of step.
-  const namesItsVerb = named && contentStems(account).includes(contentStems(named.text)[0]!);
-  const fitsTheStall = named?.kind && stall?.at.includes(named.kind);
-  const isNamedSurely = named?.own && (fitsTheStall || (!stall?.onlyThere && (namesItsVerb || stall?.isOutcome)));
-  const placed = isNamedSurely
-    ? named
-    : (usual ?? named ?? (account && (!stall || stall.isOutcome) ? await stepLike(kit, account, steps) : undefined));
-  const step =
-    placed ?? (stall?.demand === 'starting' ? (steps.find(({ own }) => own) ?? steps[0]!) : heaviest(steps)!);
+async function place(kit: Kit, steps: readonly RatedStep[], account: string, words: string, stall?: Stall) {
+  const numbered = steps[Number(/\bstep (\d+)/i.exec(account)?.[1]) - 1];
+  const isGeneral = !stall || stall.isOutcome;
+  const troubles = troublesIn(account).join(', ');
+  const placed =
+    numbered ??
+    (isGeneral ? stepBeside(account, steps) : undefined) ??
+    (words ? await stepFor(kit, steps, words, stall) : undefined) ??
+    (troubles ? await stepFor(kit, steps, troubles, stall) : undefined);
+  const usual = steps.find(({ kind }) => kind && stall?.at.includes(kind));
+  const step = placed ?? (stall?.demand === 'starting' ? (usual ?? steps[0]!) : heaviest(steps));
   return { step, load: stall ?? step.usual, isPlaced: placed !== undefined };
 }
 
@@ -106,16 +88,7 @@ export async function findStickingPoints(
   typed: string,
 ): Promise<StickingPoint[]> {
   const account = typed.replace(/’/g, "'").replace(/\b(can|won|don|doesn)t\b/gi, "$1't");
-  const stall = account ? await stallIn(kit, account, steps) : undefined;
-  const clauses = account.split(/[.;,] | or /).filter((clause) => !GOES_WELL.test(clause));
-  const apart =
-    stall && clauses.some((clause) => stall.cue.test(clause))
-      ? clauses.filter((clause) => !stall.cue.test(clause))
-      : [];
-  for (const clause of apart) {
-    const other = possibleIn(steps).find(({ cue }) => cue.test(clause));
-    if (!other || other.isOutcome || other.demand === stall?.demand) continue;
-    return [await place(kit, steps, account.replace(clause, ''), stall), await place(kit, steps, clause, other)];
-  }
-  return [await place(kit, steps, account, stall)];
+  const signs = account ? await signsIn(kit, account, steps) : [];
+  if (signs.length === 0) return [await place(kit, steps, account, '')];
+  return Promise.all(signs.map(({ words, stall }) => place(kit, steps, account, words, stall)));
 }
