@@ -159,7 +159,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
   },
   {
     name: 'Communication',
-    cue: /\bdelivery|\bspeaking|\bvoice|\bconfiden\w*|(?<!written )\bcommunicat\w*|\bclarity|\boracy/i,
+    cue: /\bdelivery|pitch|\bspeaking|\bvoice|\bconfiden\w*|(?<!written )\bcommunicat\w*|\bclarity|\boracy/i,
     phrases: ['delivery', 'clear communication', 'speaking skills'],
     levels: [
       'Gets one idea across, in any form',
@@ -533,7 +533,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
   },
   {
     name: 'Use of resources',
-    cue: /\b(?:costs?\b|budget|waste|use of materials)/i,
+    cue: /\b(?:costs?(?!s? and profit)\b|budget|waste|use of materials)/i,
     phrases: ['cost', 'keeping to a budget', 'use of materials'],
     levels: [
       'Picks materials from those offered',

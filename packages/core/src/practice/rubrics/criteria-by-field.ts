@@ -906,13 +906,12 @@ export const CRITERIA_BY_FIELD: readonly (Criterion & { cue: RegExp; field?: Fie
     ],
   },
   {
-    field: 'art',
     name: 'Annotation',
-    cue: /\b(?:annotat\w+|notes)\b/i,
+    cue: /\b(?:annotat\w+)\b/i,
     levels: [
       'Labels a piece with its material',
       'Notes what they did',
-      'Explains choices in art words',
+      'Writes notes that explain each part in subject words',
       'Says what to try next, and why',
     ],
   },
@@ -930,7 +929,7 @@ export const CRITERIA_BY_FIELD: readonly (Criterion & { cue: RegExp; field?: Fie
   {
     field: 'maths',
     name: 'Formula',
-    cue: /\b(?:formula\w*|equations?|substitut\w+)\b/i,
+    cue: /\b(?:formula\w*|substitut\w+)\b/i,
     levels: [
       'Matches each value to its letter',
       'Substitutes into a given formula',
@@ -1068,6 +1067,102 @@ export const CRITERIA_BY_FIELD: readonly (Criterion & { cue: RegExp; field?: Fie
       'Finds the faulty part with a hint',
       'Tests in small steps and fixes own bugs',
       'Plans tests that include unusual cases',
+    ],
+  },
+  {
+    field: 'maths',
+    name: 'Writing the equation',
+    cue: /\b(?:equations?|number sentences?)\b/i,
+    levels: [
+      'Picks the equation that fits a problem, from two',
+      'Fills the gaps in a started equation',
+      'Writes an equation that fits the problem, and says what each part stands for',
+      'Writes a new problem to fit a given equation',
+    ],
+  },
+  {
+    field: 'maths',
+    name: 'Inverse operations',
+    cue: /\b(?:inverses?(?: operations?)?)\b/i,
+    levels: [
+      'Matches an operation to the one that undoes it',
+      'Undoes one step, with a worked example alongside',
+      'Undoes each step in the right order',
+      'Explains why the order of undoing matters',
+    ],
+  },
+  {
+    field: 'maths',
+    name: 'Exchanging',
+    cue: /\b(?:regroup\w+|exchang\w+|carrying|borrowing)\b/i,
+    levels: [
+      'Swaps ten ones for a ten with equipment',
+      'Records one exchange, with a worked example alongside',
+      'Records every exchange in the right column',
+      'Finds and explains an exchanging error in someone else’s work',
+    ],
+  },
+  {
+    field: 'language',
+    name: 'Agreement',
+    cue: /\b(?:agreements?|gender|endings)\b/i,
+    levels: [
+      'Picks the right form of a word, from two',
+      'Changes endings by following a table',
+      'Matches endings to gender and number in own sentences',
+      'Uses irregular forms, and corrects own slips',
+    ],
+  },
+  {
+    field: 'reading',
+    name: 'Point',
+    cue: /\b(?:points?|topic sentences?)\b/i,
+    levels: [
+      'Picks a point that fits the question, from two',
+      'Makes a point using a sentence starter',
+      'Opens with a clear point that answers the question',
+      'Makes a point about what the writer is trying to show',
+    ],
+  },
+  {
+    name: 'Costs and profit',
+    cue: /\b(?:profits?|pricing|financ\w+)\b/i,
+    levels: [
+      'Matches prices to the things needed',
+      'Adds up the costs on a ready-made table',
+      'Works out costs, income and profit correctly',
+      'Shows how a change in price would alter the profit',
+    ],
+  },
+  {
+    field: 'science',
+    name: 'Measuring',
+    cue: /\b(?:measur\w+|readings)\b/i,
+    levels: [
+      'Takes one reading with the place on the scale marked',
+      'Takes readings by following a picture guide',
+      'Takes every reading accurately, with its unit',
+      'Repeats readings and explains any that differ',
+    ],
+  },
+  {
+    name: 'Using tools',
+    cue: /\b(?:tools?|equipment)\b/i,
+    levels: [
+      'Picks the tool for a job, from two',
+      'Uses a tool by copying a demonstration',
+      'Chooses each tool and uses it safely for its job',
+      'Changes tool or grip to get a particular result, and says why',
+    ],
+  },
+  {
+    name: 'Definitions',
+    cue: /\b(?:defin\w+)\b/i,
+    levels: [
+      'Matches a term to its meaning',
+      'Completes a definition from a starter',
+      'Defines each term accurately in own words',
+      'Adds an example and a non-example to each definition',
     ],
   },
 ];

@@ -151,6 +151,7 @@ export const EVERYDAY_GOALS: readonly SkillRubric[] = [
   {
     cue: /\b(?:(?<!(?:draw|make|create|plot|construct) and )(?:interpret|read|analy[sz])\w* (?:\w+ ){0,4}(?:graphs?|charts?|pictograms?|tables|timetables?|data))\b/i,
     field: 'maths',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Reading values',
@@ -521,6 +522,7 @@ export const EVERYDAY_GOALS: readonly SkillRubric[] = [
   {
     cue: /\b(?:team ?work|^(?:work|working) (?:together|in a group|collaborativ\w+|co-?operativ\w+)|collaborat\w+|group work)\b/i,
     field: 'personal',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Own part',

@@ -3,6 +3,7 @@ import type { TaskRubric } from './rubric';
 export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
   {
     kinds: ['poster'],
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Information',
@@ -38,9 +39,10 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
     ],
   },
   {
-    kinds: ['presentation', 'talk'],
+    kinds: ['presentation', 'talk', 'show-and-tell'],
     cue: /\b(?:talk|presentation|speech(?! marks)|present (?:your|their|an?))\b/i,
     field: 'speaking',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Content',
@@ -78,6 +80,7 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
   {
     kinds: ['debate', 'seminar'],
     field: 'speaking',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Making a case',
@@ -115,6 +118,7 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
   {
     kinds: ['recording'],
     field: 'speaking',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Content',
@@ -488,6 +492,7 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
   {
     kinds: ['group-project'],
     field: 'personal',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Own part',
@@ -523,7 +528,18 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
     ],
   },
   {
-    kinds: ['changing', 'packing', 'homework-routine', 'arriving', 'tidying', 'lunch', 'moving', 'assembly', 'copying'],
+    kinds: [
+      'changing',
+      'packing',
+      'homework-routine',
+      'arriving',
+      'tidying',
+      'lunch',
+      'moving',
+      'assembly',
+      'stations',
+      'copying',
+    ],
     field: 'personal',
     criteria: [
       {

@@ -153,8 +153,9 @@ export const MATHS_AND_SCIENCE: readonly TaskRubric[] = [
   },
   {
     kinds: ['data', 'spreadsheet'],
-    cue: /\b(?:pie charts?|tally|survey|data)\b/i,
+    cue: /\b(?:pie charts?|graphs?|tally|survey|data)\b/i,
     field: 'maths',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Recording data',
@@ -267,6 +268,7 @@ export const MATHS_AND_SCIENCE: readonly TaskRubric[] = [
     kinds: ['diagram'],
     cue: /\b(?:label\w*)\b/i,
     field: 'science',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Parts',

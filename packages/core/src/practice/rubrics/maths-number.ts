@@ -224,7 +224,7 @@ export const NUMBER: readonly SkillRubric[] = [
     ],
   },
   {
-    cue: /\b(?:percent\w*)\b/i,
+    cue: /\bpercent|\d% of\b/i,
     field: 'maths',
     criteria: [
       {

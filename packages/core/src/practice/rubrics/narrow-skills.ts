@@ -413,6 +413,7 @@ export const NARROW_SKILLS: readonly SkillRubric[] = [
     cue: /\b(?:stop[- ]?motion|animation)\b/i,
     isProduct: true,
     field: 'making',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Content',
@@ -523,7 +524,7 @@ export const NARROW_SKILLS: readonly SkillRubric[] = [
     ],
   },
   {
-    cue: /\b(?:capital letters|full stops)\b/i,
+    cue: /\b(?:capital letters?|full stops?)\b/i,
     field: 'writing',
     criteria: [
       {
@@ -594,6 +595,117 @@ export const NARROW_SKILLS: readonly SkillRubric[] = [
     supports: [
       'Give picture pairs to compare, and say plainly that the words are not meant literally.',
       'Offer frames such as “as … as …” with a word bank.',
+    ],
+  },
+  {
+    cue: /\b(?:CER|claim,? evidence,? (?:and )?reasoning|(?:construct|support|make) an? (?:argument|claim))\b/i,
+    field: 'science',
+    criteria: [
+      {
+        name: 'Claim',
+        levels: [
+          'Picks a claim from two',
+          'States a claim using a sentence starter',
+          'States a claim that answers the question exactly',
+          'Says when the claim would and would not hold',
+        ],
+      },
+      {
+        name: 'Evidence',
+        levels: [
+          'Points to a result that fits the claim',
+          'Gives one observation or measurement',
+          'Gives several pieces of data that support the claim',
+          'Says which evidence is strongest, and what more is needed',
+        ],
+      },
+      {
+        name: 'Reasoning',
+        levels: [
+          'Matches a piece of evidence to a science idea',
+          'Links evidence to the claim with “because”',
+          'Uses a science idea to explain why the evidence supports the claim',
+          'Uses the evidence to rule out another explanation',
+        ],
+      },
+    ],
+    supports: [
+      'Give a frame with one coloured box each for claim, evidence and reasoning.',
+      'Put the evidence on cards to sort into “supports it” and “does not” before writing.',
+    ],
+  },
+  {
+    cue: /\b(?:(?:chest|bounce|shoulder|push|overhead) pass\w*|pass\w* (?:and (?:receiv|mov|shoot)\w+|in (?:netball|football|soccer|basketball|hockey|rugby)))\b/i,
+    field: 'pe',
+    criteria: [
+      {
+        name: 'Passing',
+        levels: [
+          'Sends the ball towards a partner close by',
+          'Uses the taught action from a standing start',
+          'Uses the taught action to reach a teammate in most tries',
+          'Passes ahead of a moving teammate, past a defender',
+        ],
+      },
+      {
+        name: 'Receiving and footwork',
+        levels: [
+          'Stops or catches a slow ball',
+          'Receives a pass while standing ready',
+          'Receives on the move and steadies the feet within the rules',
+          'Receives, turns and passes on in one movement',
+        ],
+      },
+      {
+        name: 'In a game',
+        levels: [
+          'Passes in a practice with no defender',
+          'Finds a free teammate when there is one defender',
+          'Passes, then moves into space for the return',
+          'Chooses between passes, and explains the choice',
+        ],
+      },
+    ],
+    supports: [
+      'Offer a softer or larger ball and a choice of distance, and set the teams yourself.',
+      'Mark where to stand with floor spots, and use a visual stop signal in place of a whistle.',
+    ],
+  },
+  {
+    cue: /\b(?:(?:reflect|rotat|translat|enlarg)\w* (?:\w+ ){0,3}shapes?|transformations?)\b/i,
+    field: 'maths',
+    criteria: [
+      {
+        name: 'Moving the shape',
+        levels: [
+          'Moves a cut-out shape to show the change',
+          'Places each corner using tracing paper or a mirror',
+          'Draws the image with every corner in the right place',
+          'Works back from an image to the original',
+        ],
+      },
+      {
+        name: 'Describing',
+        levels: [
+          'Matches a change to its name',
+          'Names the change shown in a diagram',
+          'Describes a change fully enough for someone to repeat it',
+          'Finds one change that does the same as two',
+        ],
+      },
+      {
+        name: 'Checking',
+        levels: [
+          'Lays a tracing over the image',
+          'Checks one corner by counting squares',
+          'Checks every corner and fixes any slip',
+          'Explains what stays the same and what changes',
+        ],
+      },
+    ],
+    supports: [
+      'Keep tracing paper, mirrors and cut-out shapes on every table.',
+      'Give large grids, with each corner of the shape in its own colour.',
     ],
   },
 ];

@@ -27,6 +27,8 @@ export type Field =
 
 export interface Rubric {
   field?: Field;
+  /** It judges a way of thinking or working, so it suits goals outside its own field. */
+  isForAnySubject?: boolean;
   criteria: readonly Criterion[];
   supports: readonly string[];
 }

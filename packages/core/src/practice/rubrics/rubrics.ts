@@ -1,3 +1,4 @@
+import { EARLY_SKILLS } from './early-skills';
 import { ENGLISH_SKILLS } from './english-skills';
 import { EVERYDAY_GOALS } from './everyday-goals';
 import { MAKING_AND_PERFORMING } from './making-and-performing';
@@ -5,7 +6,7 @@ import { MATHS_AND_SCIENCE } from './maths-and-science';
 import { NUMBER } from './maths-number';
 import { MATHS_TOPICS } from './maths-topics';
 import { NARROW_SKILLS } from './narrow-skills';
-import type { Criterion, Rubric, SkillRubric, TaskRubric } from './rubric';
+import type { Rubric, SkillRubric, TaskRubric } from './rubric';
 import { SINGLE_SKILLS } from './single-skills';
 import { STUDY } from './study';
 import { SUBJECT_SKILLS } from './subject-skills';
@@ -13,8 +14,9 @@ import { WRITING } from './writing';
 
 export const RUBRICS: readonly TaskRubric[] = [...WRITING, ...STUDY, ...MATHS_AND_SCIENCE, ...MAKING_AND_PERFORMING];
 
-/** The first whose cue matches is used. */
+/** The first whose cue matches, in a field that suits the goal, is used. */
 export const SKILL_RUBRICS: readonly SkillRubric[] = [
+  ...EARLY_SKILLS,
   ...NARROW_SKILLS,
   ...EVERYDAY_GOALS,
   ...SUBJECT_SKILLS,
@@ -61,25 +63,16 @@ export const UNDERSTANDING: Rubric = {
   ],
 };
 
-/** For a goal of doing something that the library does not know. */
+/** The rows that follow a goal's own actions, when the library does not know it. */
 export const ANY_SKILL: Rubric = {
   criteria: [
-    {
-      name: 'Doing it',
-      levels: [
-        'Does one step alongside someone',
-        'Does several steps with a model or checklist',
-        'Completes every step of {goal}, with any supports they choose',
-        'Adapts the steps to a new situation',
-      ],
-    },
     {
       name: 'Knowing why',
       levels: [
         'Picks a good example from two',
         'Says or shows what comes next',
         'Explains what each step is for',
-        'Shows someone else how, with a tip for the hard part',
+        'Adapts the steps to a new situation, and says why',
       ],
     },
     {
@@ -97,21 +90,3 @@ export const ANY_SKILL: Rubric = {
     'Let anyone practise one step at a time before joining them up.',
   ],
 };
-
-/** For a teacher's own criterion that the library has no levels for: something done ("uses a ruler"), or a part of the work. */
-export const anyCriterion = (name: string, isDone: boolean): Criterion => ({
-  name,
-  levels: isDone
-    ? [
-        `Once, following a model: ${name}`,
-        `In some places, with a reminder: ${name}`,
-        `Wherever the task calls for it: ${name}`,
-        `Also checks own work for this, and explains why it matters`,
-      ]
-    : [
-        `Points out the ${name} in a finished example`,
-        `Works on the ${name} with that example alongside`,
-        `Meets every point on the class checklist for ${name}`,
-        `Improves the ${name} after feedback, and explains the change`,
-      ],
-});

@@ -189,6 +189,7 @@ export const STUDY: readonly TaskRubric[] = [
   {
     kinds: ['research', 'interview', 'project'],
     field: 'humanities',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Questions',
@@ -225,7 +226,7 @@ export const STUDY: readonly TaskRubric[] = [
   },
   {
     kinds: ['sources'],
-    cue: /\b(?:(?:primary|historical) sources?|political cartoons?|propaganda|artefacts?)\b/i,
+    cue: /\b(?:(?:primary|historical) sources?|primary (?:or|and) secondary|sources?\b.{0,150}\b(?:useful|reliable)|political cartoons?|propaganda|artefacts?)\b/i,
     field: 'humanities',
     criteria: [
       {
@@ -373,7 +374,6 @@ export const STUDY: readonly TaskRubric[] = [
   },
   {
     kinds: ['language', 'translation'],
-    cue: /\b(?:French|Spanish|German|Mandarin)\b/i,
     field: 'language',
     criteria: [
       {

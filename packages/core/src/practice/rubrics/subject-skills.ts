@@ -189,6 +189,7 @@ export const SUBJECT_SKILLS: readonly SkillRubric[] = [
   {
     cue: /\b(?:^(?:evaluate|assess|discuss|decide|argue|judge) (?:whether|if|how far|the (?:impact|importance|significance|view|success|benefits|effect))|(?:decide|judge|argue) whether|to what extent|how far (?:do|was|were|did)|advantages and disadvantages|pros and cons)\b/i,
     field: 'humanities',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Both sides',

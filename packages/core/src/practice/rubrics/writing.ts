@@ -154,6 +154,7 @@ export const WRITING: readonly TaskRubric[] = [
     kinds: ['persuasion'],
     cue: /\b(?:persua\w+|advert\w*)\b/i,
     field: 'writing',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Point of view',
@@ -191,6 +192,7 @@ export const WRITING: readonly TaskRubric[] = [
   {
     kinds: ['essay'],
     field: 'writing',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Argument',
@@ -265,6 +267,7 @@ export const WRITING: readonly TaskRubric[] = [
   {
     kinds: ['letter', 'email'],
     field: 'writing',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Purpose',
@@ -302,6 +305,7 @@ export const WRITING: readonly TaskRubric[] = [
   {
     kinds: ['recount'],
     field: 'writing',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Events',
@@ -376,6 +380,7 @@ export const WRITING: readonly TaskRubric[] = [
   {
     kinds: ['retelling'],
     field: 'writing',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Events',
@@ -413,6 +418,7 @@ export const WRITING: readonly TaskRubric[] = [
   {
     kinds: ['report'],
     field: 'writing',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Information',
@@ -450,6 +456,7 @@ export const WRITING: readonly TaskRubric[] = [
   {
     kinds: ['news'],
     field: 'writing',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Key facts',
@@ -487,6 +494,7 @@ export const WRITING: readonly TaskRubric[] = [
   {
     kinds: ['instructions'],
     field: 'writing',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Steps',
@@ -598,6 +606,7 @@ export const WRITING: readonly TaskRubric[] = [
   {
     kinds: ['summary', 'watching', 'mind-map'],
     field: 'reading',
+    isForAnySubject: true,
     criteria: [
       {
         name: 'Main points',

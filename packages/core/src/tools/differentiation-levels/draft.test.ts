@@ -101,3 +101,23 @@ it('keeps what is said about the class out of the goal', async () => {
   const { texts } = await rubric('Write a limerick. Some of them barely write.');
   expect(texts(HEADINGS.goal)[0]).toContain('“write a limerick”');
 });
+
+it('does not take a word in another subject’s sense', async () => {
+  expect((await rubric('Use a map of the local area')).body).not.toMatch(/perimeter|squared/);
+  expect((await rubric('Find the area of a rectangle')).body).toMatch(/squared/);
+});
+
+it('gives a row to what the task says to use', async () => {
+  expect((await rubric('Compose a tune using a drone')).texts(HEADINGS.rubric)).toContain('Drone');
+});
+
+it('builds rows from the goal’s own actions when the library has none', async () => {
+  const { texts, notes } = await rubric('Pump up the tyres and fix a puncture');
+  expect(texts(HEADINGS.rubric).slice(0, 2)).toEqual(['Pump up the tyres', 'Fix a puncture']);
+  expect(notes).toContain('general ones');
+});
+
+it('keeps a standard’s code and a request for levels out of the goal', async () => {
+  const { texts } = await rubric('4.NF.1 Find equivalent fractions. Mild, spicy, hot please');
+  expect(texts(HEADINGS.goal)[0]).toContain('“find equivalent fractions”');
+});

@@ -1,16 +1,14 @@
 import type { Drafter } from '../../compose/plan';
 import type { AgeBand } from '../../generation/wire';
-import { expandShorthand } from '../../lesson/shorthand';
 import { UNDERSTANDING } from '../../practice/rubrics/rubrics';
 import { ageNamedIn } from '../../task/age';
-import { ordersIn, readBrief, type Brief } from '../../task/brief';
-import { readGoal, type Goal } from '../../task/goal';
+import { readBrief } from '../../task/brief';
 import { ignoringMachineLines } from '../../task/machine-lines';
-import { sentencesOf } from '../../text/sentences';
 import { findRubric } from './choose';
 import { withTheIdea } from './content';
 import { chooseCriteria } from './criteria';
 import { HEADINGS, type differentiationLevels } from './form';
+import { goalOf } from './goal';
 import { particularsOf, withParticulars } from './particulars';
 
 const LEVEL_NAMES: Record<number, string[]> = {
@@ -21,8 +19,6 @@ const LEVEL_NAMES: Record<number, string[]> = {
 
 const GENERAL_NOTE =
   'The library has no rubric for this kind of task, so these levels are general ones. Say what pupils will make or do for a closer fit.';
-const ABOUT_THE_CLASS =
-  /^(?:I|we|my|our|this is|it['’]s|mixed|some|most|several|a few|one (?:pupil|student|child)|please|can you|need|so|ok)\b|\b(?:ability|levels|rubric|EAL|ELLs?|SEND?|IEPs?|dyslexi\w+|autis\w+|ADHD)\b/i;
 const ANY_LEVEL = 'Show an example of the work at each level, and let pupils choose what to aim for in each row.';
 
 /** Which of a criterion's four written levels to show. The youngest classes stop sooner, and the oldest start further on. */
@@ -30,14 +26,6 @@ function rungs(levels: number, age?: AgeBand): number[] {
   if (levels === 4) return [0, 1, 2, 3];
   const three = age === '5-7' ? [0, 1, 2] : age === '14-18' ? [1, 2, 3] : [0, 2, 3];
   return levels === 3 ? three : [three[0]!, 2];
-}
-
-/** The goal alone, without what the teacher says about the class or asks of this tool. */
-function goalOf(brief: Brief): Goal {
-  const [first = brief.text, ...rest] = sentencesOf(expandShorthand(brief.text));
-  const goal = readGoal([first, ...rest.filter((each) => !ABOUT_THE_CLASS.test(each))].join('\n'));
-  const orders = ordersIn(brief).map(({ text }) => text);
-  return goal.isAction || orders.length === 0 || !ABOUT_THE_CLASS.test(first) ? goal : readGoal(orders.join('\n'));
 }
 
 const plan: Drafter<typeof differentiationLevels> = async ({ task, levels, criteria: typed }, kit) => {

@@ -8,20 +8,23 @@ export type Particulars = Partial<Record<'topic' | 'goal' | 'work' | 'role' | 'a
 
 const OTHERWISE: Particulars = { topic: 'the topic', goal: 'the task', work: 'piece', artist: 'the artist' };
 const LONGEST_REPEATED = 6;
+const LONGEST_QUOTED = 8;
 const NAME = String.raw`\p{Lu}[\p{L}-]+(?: (?:van |da )?\p{Lu}[\p{L}’'-]+)?`;
 const ROLE = new RegExp(`\\b(?:as|(?:view|perspective) of) (${NAME})`, 'u');
 const ARTIST = new RegExp(`\\b(?:style of|inspired by) (${NAME})`, 'u');
 const ITS_SUBJECT =
   /\b(?:causes?|consequences|effects|impact|parts|stages|features) of ([^,.;]{3,50}?)(?= (?:using|and|with|in (?!the \w+$))\b|[,.;]|$)|^compare (how [^,.;]{3,70})|\bhow \w+ (?:\w+ )?presents? ([^,.;]{3,40}?)(?= in\b|[,.;?]|$)/i;
 const OF_SOMETHING = /^\w+ an? (?:[\w-]+ ){1,3}of (the [^,.;(]{3,50}|\p{Lu}[^,.;(]{2,40})/u;
-const HOW_IT_IS_DONE = / (?:using|with|in (?:groups|pairs|French|Spanish|German))\b.*/;
+const HOW_IT_IS_DONE = / (?:using|with (?=an? |\d|at least)|in (?:groups|pairs|French|Spanish|German))\b.*/;
 
 export function particularsOf({ words, topic, isSkill }: Goal, isAboutKnowing: boolean): Particulars {
   // Words in quotation marks are the whole goal, which is a topic only when no work is named in it.
   const named = (isAboutKnowing || !topic?.startsWith('“') ? topic : undefined)?.replace(/ \(.*\)$/, '');
   const subject = ITS_SUBJECT.exec(words)?.slice(1).find(Boolean);
   const unquoted =
-    named?.startsWith('comparing') || (named?.startsWith('“') && named.split(' ').length > 4) ? undefined : named;
+    named?.startsWith('comparing') || (named?.startsWith('“') && named.split(' ').length > LONGEST_QUOTED)
+      ? undefined
+      : named;
   const about = (
     subject ?? (isSkill ? (topicOf(words) ?? OF_SOMETHING.exec(words)?.[1]) : (unquoted ?? topicOf(words)))
   )?.replace(HOW_IT_IS_DONE, '');

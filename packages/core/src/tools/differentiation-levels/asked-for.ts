@@ -1,0 +1,73 @@
+// Rows for what the task itself says the work must have or use.
+import { anyFeature } from '../../practice/rubrics/any-criterion';
+import type { Criterion, Rubric } from '../../practice/rubrics/rubric';
+import { isAffirming } from '../../safety/affirming';
+import type { Brief } from '../../task/brief';
+import { opensAnOrder } from '../../task/clauses';
+import { isLeftOut } from '../../task/left-out';
+import { partsIn, thingsIn } from '../../task/parts';
+import { capitalise, listOf, overlap } from '../../text/words';
+import { levelsNamed, stemsOf } from './levels';
+
+const LONGEST_PARTS = 130;
+const LONGEST_PART = 7;
+const LONGEST_FEATURE = 5;
+const MOST_FEATURES = 2;
+const COUNTED = /^((?:at least )?(?:\d+|three|four|five|six|eight|ten)) ((?:\w+ ){0,2}\w+s)$/;
+const TO_USE = /(?<=\w,? )using ([^.:;(]{3,90}?)(?= (?:to|for|in|on|so|when|that|which|where|as|\w+ly)\b| \(|$)/i;
+
+function forParts(parts: readonly string[], { criteria }: Rubric): Criterion[] {
+  const list = listOf(parts);
+  const hasRow = (part: string) => criteria.some(({ name }) => overlap(name, part) >= 0.5);
+  const [, count, things] = (parts.length === 1 && COUNTED.exec(list)) || [];
+  if (things && isAffirming(list)) {
+    const levels = [
+      `Makes a start on the ${things}, choosing from examples`,
+      `Includes some ${things} of their own`,
+      `Includes ${count} ${things}`,
+      `Explains which of the ${things} matters most, and why`,
+    ] as const;
+    return [{ name: capitalise(list), levels }];
+  }
+  const areShort = parts.every((part) => part.split(' ').length <= LONGEST_PART && !/ly\b/.test(part));
+  if (parts.length >= 2 && areShort && !parts.every(hasRow) && list.length <= LONGEST_PARTS && isAffirming(list)) {
+    const levels = [
+      `Includes one of these: ${listOf(parts, 'or')}`,
+      parts.length > 2
+        ? 'Includes two of the things asked for, using a checklist'
+        : 'Completes one of the two and starts the other',
+      `Includes ${list}`,
+      'Includes them all, and explains what each one adds to the work',
+    ] as const;
+    return [{ name: 'What was asked for', levels }];
+  }
+  return [];
+}
+
+function forFeature(feature: string, rubric: Rubric): Criterion[] {
+  const name = capitalise(feature.replace(/^(?:an?|the|their) /, ''));
+  const known = levelsNamed(name, new Set(), rubric);
+  // Outside writing, a feature's name is often a word with another sense, so the levels must speak of the very thing.
+  const isExact =
+    known &&
+    (rubric.field === 'writing' || stemsOf([known.name, ...known.levels].join(' ')).includes(stemsOf(name).at(-1)!));
+  if (isExact)
+    return rubric.criteria.some((each) => overlap(each.name, known.name) >= 0.5)
+      ? []
+      : [{ name, levels: known.levels }];
+  return [anyFeature(name, feature)];
+}
+
+export function askedFor({ asks }: Brief, rubric: Rubric): Criterion[] {
+  // A goal that opens with "Use" names a skill, and not a list of parts.
+  const parts = asks.flatMap(({ role, text }, at) =>
+    role === 'part' ? [text] : role === 'aside' || (at === 0 && role === 'rule') ? [] : partsIn(text),
+  );
+  const features = asks
+    .flatMap(({ text }) => thingsIn(TO_USE.exec(text)?.[1]?.replace(/\b(?:your|my)\b/g, 'their') ?? ''))
+    .filter((each) => each.split(' ').length <= LONGEST_FEATURE && isAffirming(each) && !isLeftOut(each))
+    .filter((each) => !(opensAnOrder(each) && /^\w+ (?:it|them|the|an?)\b/.test(each)));
+  if (features.length === 0 || features.length > MOST_FEATURES)
+    return forParts(parts.length > 0 ? parts : features, rubric);
+  return features.flatMap((feature) => forFeature(feature, rubric));
+}
