@@ -29,7 +29,7 @@ const EXAMINED = /\b(?:stereotyp\w+|prejudice\w*|offensive|myths?|outdated|discr
 const DENIED =
   /(?:\b(?:no|not|never|avoid|instead of|rather than|nobody)|n['’]t) (?:(?:need|needs|have|has|required|expected|asked|be|to|make|making|use|ask|students|pupils|what|for|require|mark|insist on|any|a) ){0,4}$/i;
 const OPTIONAL =
-  /(?<!not )\boptional\b|\b(?:if (?:they|you) (?:wish|want|like|prefer|choose)|not (?:required|needed|expected|marked)|(?:nobody|no[- ]one) has to|(?:can|may) (?:choose|opt out|pass))\b/i;
+  /(?<!not )\boptional\b|\b(?:if (?:they|you) (?:wish|want|like|prefer|choose)|(?:not|\w{2,6}n['’]t) (?:be )?(?:required|needed|expected|marked)|or (?:an? )?(?:made[- ]up|imaginary|invented)|(?:nobody|no[- ]one) has to|(?:can|may) (?:choose|opt out|pass))\b/i;
 
 // The teacher is already removing the barrier that the sentence names.
 const SEEN_TO =

@@ -78,6 +78,8 @@ test.each([
   'Model counting on from £2.60 to £4.',
   'Put the ramp in front of the fan.',
   'Redo your weakest sentence.',
+  'Sitting still isn’t expected.',
+  'Describe your bedroom, or a made-up one.',
   'Pupils who find the whistle painful stand further away.',
 ])('finds nothing in “%s”', async (line) => {
   const { doc, findings } = await scan(line);
