@@ -16,7 +16,7 @@ const EYE_CONTACT: Practice = {
   named:
     /\beye[- ]contact\b|\blook(?:s|ing)? (?:\w+ ){0,2}in the eyes?\b|\blook(?:s|ing)? at (?:me|us|people|adults|teachers?|the (?:teacher|speaker|person))\b[^.]{0,20}\b(?:when|while)\b/i,
   imposed:
-    /\b(?:eyes (?:on|to) (?:the )?(?:teacher|speaker|front|me|audience)|track(?:s|ing)? the (?:speaker|teacher)|look(?:s|ing)? at the audience|look at (?:the |your )?(?:partner|teacher|speaker|friend|person|adult)['’]s (?:eyes|face)|(?<=^|(?:must|should|please) )look at (?:me|the (?:teacher|speaker)))\b(?!['’]s)/i,
+    /\b(?:eyes (?:on|to) (?:the )?(?:teacher|speaker|front|me|audience)|track(?:s|ing)? the (?:speaker|teacher)|look(?:s|ing)? at the audience|(?:look(?:s|ing)? at|fac(?:e|es|ing)|eyes on) (?:whoever|the (?:person|one|child|adult)(?: who)?)(?: is|['’]s)? (?:speak|talk)ing|look at (?:the |your )?(?:partner|teacher|speaker|friend|person|adult)['’]s (?:eyes|face)|(?<=^|(?:must|should|please) )look at (?:me|the (?:teacher|speaker)))\b(?!['’]s)/i,
   note: 'Eye contact is left out because it can be painful and make listening harder; agree another sign of listening, such as a thumbs-up or saying the first step back.',
 };
 
@@ -24,7 +24,7 @@ const STILLNESS: Practice = {
   named:
     /(?<!\b(?:things|objects?|it) )\b(?:sit|sits|sitting|stay|staying|keep|keeping) (?:(?:him|her|them|very|completely|perfectly|totally|really|nice and|(?:\w+ )?(?:body|bodies|legs|feet)) )?still\b|\bquiet hands\b|\bwhole[- ]body listening\b|\bhands still\b/i,
   imposed:
-    /\b(?:stand(?:s|ing)? still|stillness|firm handshakes?|(?:good|nice) sitting|sit(?:s|ting)? (?:nicely|properly|up straight))\b/i,
+    /\b(?:stand(?:s|ing)? still|(?:sit|sits|sitting|stand|stands|standing) (?:[\w-]+,? ){1,4}and (?:(?:be|stay|keep|very|\w+ly) ){0,2}still(?! \w+ (?:the|an?|it)\b)|stillness|firm handshakes?|(?:good|nice) sitting|sit(?:s|ting)? (?:nicely|properly|up straight))\b/i,
   note: 'Sitting still is left out because many pupils need to move in order to listen; offer a place to stand, something to hold or a job that involves walking.',
 };
 
