@@ -6,11 +6,11 @@ const NOT_COUNTED = wordSet(`
   dough drama easter eid encouragement equipment exercise experience feet food football fruit fun gum halloween help
   homework humor humour information juice lego lunch lunchtime math milk minecraft money movement mud music noise notice
   paper pe people pizza play playdough playtime pokemon practice praise preparation pressure putty quiet rain
-  reassurance recess roblox routine sand school science silence slime soccer space staff support tack teeth time toast
+  reassurance recess roblox routine sand school science shade silence slime soccer space staff support tack teeth time toast
   transport warning water weather work yoga
 `);
 const DETERMINED =
-  /^(?:an?|the|my|his|her|their|our|no|not|some|one|two|three|\d+|lots|extra|more|when|what|how|to|being|if|mum|mom|dad|m(?:rs?|s|iss)|dr|\S+['’]s?)\b|^\w+ing\b(?<!reading|swimming|sleeping|talking|climbing|changing|cooking|building|seating|writing|morning|evening|spelling|drumming|training|boxing)|^\w+ing(?:$| (?:a|an|the|my|his|her|it|to|in|on|at|up|with|for|things)\b)/i;
+  /^(?:an?|the|my|his|her|their|our|no|not|some|one|two|three|\d+|lots|extra|more|when|what|how|to|being|if|mum|mom|dad|m(?:rs?|s|iss)|dr|\S+['’]s?)\b|^\w+ing\b(?<!reading|swimming|sleeping|talking|climbing|changing|cooking|building|seating|writing|morning|evening|spelling|drumming|training|boxing|hearing)|^\w+ing(?:$| (?:a|an|the|my|his|her|it|to|in|on|at|up|with|for|things)\b)/i;
 const AFTER_THE_HEAD =
   /(?: (?:in|at|on|with|by|for|of|to|from|near|next|this|tomorrow|today|before|after|during|out|that|and|or|nearby)\b|[,(/:]).*/i;
 
@@ -35,5 +35,8 @@ export function lacksArticle(phrase: string): boolean {
   );
 }
 
+const articleFor = (phrase: string) =>
+  /^(?:same|(?:end|front|back) of)\b/i.test(phrase) ? 'the' : /^(?:[aeio]|u[mp])/i.test(phrase) ? 'an' : 'a';
+
 export const withArticle = (phrase: string): string =>
-  lacksArticle(phrase) ? `${/^(?:[aeio]|u[mp])/i.test(phrase) ? 'an' : 'a'} ${phrase}` : phrase;
+  lacksArticle(phrase) ? `${articleFor(phrase)} ${phrase}` : phrase;

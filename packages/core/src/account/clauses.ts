@@ -12,6 +12,10 @@ const BEFORE_A_NAME =
   /(?<=\p{Ll}{2})(?<!\p{Lu}\p{Ll}{1,12}),? (?:and|but|so|then) (?=\p{Lu}\p{Ll}+ (?:\p{Ll}+ed|was|got|threw|hit|ran|went|said)\b)/u;
 const LEAD = /^(?:(?:and|but|so|then|also|honestly|anyway|eventually),? (?=\S+ ))+/i;
 
+/** A guess at why, which can be lifted out of a clause and leave a plain observation behind. */
+export const MOTIVE =
+  /,? ?\b(?:on purpose|deliberately|for no (?:\w+ )?reason|out of (?:nowhere|the blue)|over nothing|(?:(?:just|purely|only|all) )?(?:for attention|to (?:wind|annoy|provoke|get (?:out(?! of the (?:door|room|way))|attention|his|her|their))\b.*)|as usual|yet again|rudely|in an? (?:\w+ )?(?:rude|cheeky|sarcastic|disrespectful|nasty) (?:tone|way|voice))\b,? ?/i;
+
 /** Each sentence, split where someone new starts to act. */
 export const clausesOf = (text: string): string[] =>
   sentencesOf(text)
@@ -26,3 +30,12 @@ export function quoted(words: string): string {
   const short = shorten(whole, QUOTE_LIMIT);
   return short === whole ? `“${whole}”` : `“${short.slice(0, -1)}”…`;
 }
+
+const ONLY_WHO =
+  /^(?:(?:an?|my|autistic|adhd|y(?:ear|r)? ?\d+|\d+\w*|grade|grader|class|years?|old|age|boy|girl|pupil|student|child|reception|nursery|kindergarten|post)\b[- ]?){1,6}$/i;
+
+/** The opening phrase, after any that says only who the pupil is. */
+export const subjectOf = (text: string): string =>
+  sentencesOf(text)
+    .flatMap((sentence) => sentence.replace(/\.$/, '').split(/[,;:] | [-–] /))
+    .find((piece) => !ONLY_WHO.test(piece)) ?? text;

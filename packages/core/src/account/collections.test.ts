@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { PATTERNS } from '../practice/patterns';
+import { FOLLOW_UPS } from '../practice/patterns/pupil-words';
 import { SETTINGS } from '../practice/patterns/settings';
 import { TO_BUILD_ON, TO_LET_GO } from '../practice/patterns/tried';
 import { RESPONSES } from '../practice/reflection/responses';
@@ -51,6 +52,8 @@ test('every label has four words or fewer, and every skill 4 to 10 steps', () =>
 
 test('every pattern that another entry names exists', () => {
   const ids = PATTERNS.map(({ id }) => id);
-  const named = [...PATTERNS, ...SETTINGS, ...RESPONSES].flatMap(({ within, implies }) => within ?? implies ?? []);
+  const named = [...PATTERNS, ...SETTINGS, ...RESPONSES, ...FOLLOW_UPS].flatMap(
+    ({ within, implies, suggests }) => within ?? implies ?? suggests ?? [],
+  );
   expect(named.filter((id) => !ids.includes(id))).toEqual([]);
 });

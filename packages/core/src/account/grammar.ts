@@ -46,7 +46,7 @@ const hasPlainAction = (text: string) =>
 export const hasFiniteVerb = (text: string): boolean =>
   AUXILIARY.test(text) ||
   hasPlainAction(text) ||
-  /^(?:an?|the) (?:\w+ )?\w+ (?:comes|arrives|visits|helps|stays|waits|starts|ends|rings|leaves)$|^(?:\w+ )?\w+s (?:get|stay|go|come|need|feel|wear|sit|watch|clap|cheer|attend)\b/i.test(
+  /^(?:an?|the) (?:\w+ )?\w+ (?:comes|arrives|visits|helps|stays|waits|starts|ends|rings|leaves)$|^(?:\w+ )?\w+s (?:get|stay|go|come|need|feel|wear|sit|watch|clap|cheer|attend|cry|help|supervise|change|eat|walk|line up|bring)\b/i.test(
     text,
   ) ||
   /\b(?:starts?|begins?) (?:on|in|at|next|tomorrow)\b/i.test(text) ||

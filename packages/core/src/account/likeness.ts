@@ -11,19 +11,20 @@ function meanOf(vectors: readonly Float32Array[]): Float32Array {
 }
 
 function direction(vector: Float32Array, from?: Float32Array): Float32Array {
-  const offset = from ? vector.map((value, i) => value - from[i]!) : vector;
+  const offset = vector.slice();
+  if (from) for (let i = 0; i < offset.length; i++) offset[i]! -= from[i]!;
   const length = Math.sqrt(similarity(offset, offset)) || 1;
-  return offset.map((value) => value / length);
+  for (let i = 0; i < offset.length; i++) offset[i]! /= length;
+  return offset;
 }
 
-interface Likeness<T> {
-  entry: T;
-  score: number;
-}
-
-/** Prepares the entries once, then ranks them for any text by its whole and by its nearest sentence. */
-export async function likenessTo<T extends Findable>(kit: Kit, entries: readonly T[]) {
-  const raw = await Promise.all(entries.map(({ phrases }) => kit.embedFixed(phrases)));
+/** Prepares the entries once, then scores them for any text by its whole and by its nearest sentence. */
+export async function likenessTo<T extends Findable>(
+  kit: Kit,
+  entries: readonly T[],
+  wording: (entry: T) => readonly string[] = ({ phrases }) => phrases,
+) {
+  const raw = await Promise.all(entries.map((entry) => kit.embedFixed(wording(entry))));
   const shared = meanOf(raw.flat());
   const known = raw.map((vectors) => {
     const phrases = vectors.map((vector) => direction(vector, shared));
@@ -36,14 +37,13 @@ export async function likenessTo<T extends Findable>(kit: Kit, entries: readonly
         (similarity(vector, centre) + Math.max(...phrases.map((phrase) => similarity(vector, phrase)))) / 2,
     );
   }
-  return async (text: string): Promise<Likeness<T>[]> => {
+  return async (text: string): Promise<(entry: T) => number> => {
+    if (!text.trim()) return () => 0;
     const whole = await scores(text);
     const sentences = await Promise.all(sentencesOf(text).slice(0, SENTENCES_READ).map(scores));
-    return entries
-      .map((entry, at) => ({
-        entry,
-        score: (whole[at]! + Math.max(whole[at]!, ...sentences.map((each) => each[at]!))) / 2,
-      }))
-      .sort((a, b) => b.score - a.score);
+    return (entry) => {
+      const at = entries.indexOf(entry);
+      return (whole[at]! + Math.max(whole[at]!, ...sentences.map((each) => each[at]!))) / 2;
+    };
   };
 }

@@ -1,19 +1,30 @@
 import type { Kit } from '../compose/kit';
 import { PATTERNS } from '../practice/patterns';
 import type { Pattern, Setting } from '../practice/patterns/pattern';
+import { followUpFor } from '../practice/patterns/pupil-words';
 import { SETTINGS } from '../practice/patterns/settings';
 import { sentencesOf } from '../text/sentences';
-import { wordsOf } from '../text/words';
 import { pupilClauses } from './actors';
 import { likenessTo } from './likeness';
 import { cueIn } from './match';
+import { inLibraryTerms } from './school-terms';
+import { wordsSharedWith } from './shared-words';
 
-/** Added to how alike an account and a pattern sound. A cue alone can be an accident of wording. */
-const WEIGHTS = { named: 0.24, around: 0.14, hinted: 0.08, reaction: -0.2, general: -0.08, explainsAll: 0.05 };
-const LEAST = { named: 0.39, unnamed: 0.46, reaction: 0.05 };
-const SHORT_NOTE = 16;
-const EXCEPTION =
-  /\b(?:fine|ok|okay|happy|great|settled|never(?: happens)?|doesn['’]t happen|loves|enjoys|good|well|not) (?:\w+ ){0,2}$/i;
+/** Fitted to model-labelled accounts. A cue counts for little, since alone it can be an accident of wording. */
+const WEIGHTS = {
+  told: 0.31,
+  meant: 0.18,
+  said: 0.16,
+  words: 0.34,
+  opening: 0.09,
+  named: 0.05,
+  around: 0.025,
+  suggested: 0.08,
+};
+const STANDING = { reaction: -0.08, general: -0.02 };
+const LEAST = { named: 0.18, unnamed: 0.23, reaction: 0.05 };
+const GOES_WELL_THERE =
+  /\b(?:(?:fine|ok|okay|happy|great|brilliant|settled|never happens|doesn['’]t happen|loves|enjoys|good|well) (?:(?!but|until|except)\w+ ){0,5}|(?:never|not) (?:\w+ ){0,2})$/i;
 const SPEECH = /["“][^"”]{0,300}["”]/g;
 const A_WISH = /^(?:(?:I|we) )?(?:want|need|would like)\b|\bplan (?:to|for)\b|^(?:how|what) (?:do|can|should)\b/i;
 
@@ -37,63 +48,73 @@ const withoutWishes = (text: string) =>
 export const findConcern = (text: string): Pattern | undefined =>
   PATTERNS.find(({ passOn, cue }) => passOn && sentencesOf(text).some((sentence) => cueIn(cue, sentence)));
 
+const sharedWords = wordsSharedWith(PATTERNS, ({ title, phrases, messages }) => [title, ...phrases, ...messages]);
+
 /** A pattern that says why beats one that says only how it looked. */
-const standing = ({ reaction, general, explainsAll }: Pattern) =>
-  reaction ? WEIGHTS.reaction : general ? WEIGHTS.general : explainsAll ? WEIGHTS.explainsAll : 0;
+const standing = ({ reaction, general }: Pattern) => (reaction ? STANDING.reaction : general ? STANDING.general : 0);
 
-/** `context` can say what sets a pattern off or raise a concern, but the account says what the pattern is. */
-export async function findPatterns(kit: Kit, account: string, context = ''): Promise<Patterns> {
-  const rank = await likenessTo(kit, PATTERNS);
-  const told = withoutWishes(account);
+interface Context {
+  /** What comes before and after. */
+  around?: string;
+  pupilWords?: string;
+}
+
+/** Every field is weighed together, and the pupil's own words are held against what each pattern may mean. */
+async function weighPatterns(kit: Kit, account: string, { around = '', pupilWords = '' }: Context) {
+  const told = inLibraryTerms(withoutWishes(account));
+  const context = inLibraryTerms(`${around}\n${pupilWords}`);
   const whole = `${told}\n${context}`.trim();
-  const inContext = new Map((await rank(whole)).map(({ entry, score }) => [entry, score]));
-  const [theirs, sentences, around] = [pupilClauses(told), sentencesOf(told), sentencesOf(context)];
-  const isIn = (pieces: string[], cue?: RegExp) => pieces.some((words) => cueIn(cue, words));
+  const likeMessages = await likenessTo(kit, PATTERNS, ({ messages, script }) => [...messages, script[0]!]);
+  const [likeTold, likeMeant, likeSaid] = await Promise.all([
+    (await likenessTo(kit, PATTERNS))(whole),
+    likeMessages(whole),
+    likeMessages(pupilWords),
+  ]);
+  const shared = sharedWords(whole);
+  const suggested = followUpFor(pupilWords)?.suggests ?? [];
+  const [theirs, sentences, others] = [pupilClauses(told), sentencesOf(told), sentencesOf(context)];
 
-  const weighed = (await rank(told))
-    .filter(({ entry }) => !entry.passOn)
-    .map(({ entry, score }) => {
-      // "The driver gets cross" is nobody's overload.
-      const isNamed = isIn(entry.reaction ? theirs : sentences, entry.cue);
-      const isAround = !entry.reaction && isIn(around, entry.cue);
-      const words = isNamed ? WEIGHTS.named : isAround ? WEIGHTS.around : cueIn(entry.hint, whole) ? WEIGHTS.hinted : 0;
-      const likeness = (score + inContext.get(entry)!) / 2;
-      return {
-        entry,
-        isNamed,
-        isAround,
-        likeness,
-        weight: likeness + words,
-        order: likeness + words + standing(entry) + (isNamed || isAround ? 0 : WEIGHTS.general),
-      };
-    })
-    .filter(({ entry, isNamed, isAround }) => isNamed || isAround || !entry.urgent)
-    .sort((a, b) => b.order - a.order);
+  return PATTERNS.map((entry) => {
+    // "The driver gets cross" is nobody's overload.
+    const place = (entry.reaction ? theirs : sentences).findIndex((words) => cueIn(entry.cue, words));
+    const isNamed = place >= 0;
+    const isAround = !entry.reaction && others.some((words) => cueIn(entry.cue, words));
+    const weight =
+      WEIGHTS.told * likeTold(entry) +
+      WEIGHTS.meant * likeMeant(entry) +
+      WEIGHTS.said * likeSaid(entry) +
+      WEIGHTS.words * shared(entry) +
+      (suggested.includes(entry.id) ? WEIGHTS.suggested : 0) +
+      (place === 0 ? WEIGHTS.opening : isNamed ? WEIGHTS.named : isAround ? WEIGHTS.around : 0);
+    return { entry, isNamed, isAround, likeness: likeTold(entry), weight };
+  })
+    .filter(({ entry, isNamed, isAround }) => !entry.passOn && (isNamed || isAround || !entry.urgent))
+    .sort((a, b) => b.weight + standing(b.entry) - a.weight - standing(a.entry));
+}
 
+export async function findPatterns(kit: Kit, account: string, context: Context = {}): Promise<Patterns> {
+  const weighed = await weighPatterns(kit, account, context);
   const danger = weighed.find(({ entry }) => entry.urgent && !entry.reaction)?.entry;
   const reactions = weighed
     .filter(({ entry, isNamed, likeness }) => entry.reaction && isNamed && (entry.urgent || likeness >= LEAST.reaction))
     .map(({ entry }) => entry)
     .sort((a, b) => Number(b.urgent ?? false) - Number(a.urgent ?? false));
   const best = weighed.find(
-    ({ isNamed, isAround, weight }) => weight >= (isNamed || isAround ? LEAST.named : LEAST.unnamed),
+    ({ weight, isNamed, isAround }) => weight >= (isNamed || isAround ? LEAST.named : LEAST.unnamed),
   )?.entry;
-  // A short note sounds like little else, and has few words to cue by accident.
-  const lastResort =
-    wordsOf(told).length <= SHORT_NOTE
-      ? weighed.find(({ entry, isNamed }) => isNamed && !entry.reaction)?.entry
-      : undefined;
-  const main = danger ?? (best?.reaction ? (reactions[0] ?? best) : (best ?? reactions[0] ?? lastResort));
+  const main = danger ?? (best && (!best.reaction || reactions.includes(best)) ? best : (reactions[0] ?? best));
   const reaction = reactions.find((pattern) => pattern !== main && !pattern.within?.includes(main!.id));
-  return { main, reaction, concern: findConcern(`${account}\n${context}`) };
+  return { main, reaction, concern: findConcern([account, context.around, context.pupilWords].join('\n')) };
 }
 
 /** The times and places named, in the order written, leaving out those where things go well or that add nothing. */
 export function findSettings(account: string, pattern?: Pattern): Setting[] {
-  const found = sentencesOf(account.replace(SPEECH, '')).flatMap((sentence) =>
+  const found = sentencesOf(inLibraryTerms(account).replace(SPEECH, '')).flatMap((sentence) =>
     SETTINGS.flatMap((setting) => {
       const at = cueIn(setting.cue, sentence)?.index;
-      return at === undefined || EXCEPTION.test(sentence.slice(Math.max(0, at - 40), at)) ? [] : [{ setting, at }];
+      return at === undefined || GOES_WELL_THERE.test(sentence.slice(Math.max(0, at - 40), at))
+        ? []
+        : [{ setting, at }];
     }).sort((a, b) => a.at - b.at),
   );
   return [...new Set(found.map(({ setting }) => setting))]

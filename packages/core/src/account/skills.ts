@@ -28,7 +28,9 @@ const OPPOSITES: readonly (readonly [RegExp, RegExp])[] = [
   [/\bpack(?:ing)?\b/i, /\bchang\w+/i],
   [/\bload\w*/i, /\b(?:unload|empty)\w*/i],
   [/\blog\w* (?:in|on)/i, /\blog\w* (?:out|off)/i],
-  [/\b(?:add\w*)\b/i, /\b(?:subtract|multipl|divid)\w*/i],
+  [/\badd(?:s|ing|ition)?\b/i, /\b(?:subtract|multipl|divi[ds])/i],
+  [/\bsubtract/i, /\b(?:multipl|divi[ds])/i],
+  [/\bmultipl/i, /\bdivi[ds]/i],
 ];
 
 /** Doing and undoing sound alike to an embedder, and their steps run in opposite orders. */
@@ -42,6 +44,7 @@ const isReverse = ({ name }: Skill, text: string) =>
 const NAME_WORDS = new Set(SKILLS.flatMap(({ name }) => contentStems(name)));
 const ANY_ACTION = new Set(contentStems('use make do get put take go off learn how school adult'));
 const OTHER_NUMBERS = /\b(?:fraction|percent|equation)/i;
+const WHERE = / (?:in|at) the .*/i;
 const WORDS_THAT_NAME = 2;
 
 const wordsOfSkill = ({ name, phrases, steps }: Skill) =>
@@ -54,16 +57,19 @@ function namesAnother(skill: Skill, text: string): boolean {
   return opening.slice(0, WORDS_THAT_NAME).some((word) => NAME_WORDS.has(word) && !known.has(word));
 }
 
-/** Whether the skill accounts for every word of the request. */
-export const coversWords = (skill: Skill, text: string): boolean =>
-  contentStems(text).every((word) => word.length < 3 || wordsOfSkill(skill).has(word));
+/** How much of the request's wording the skill accounts for, from 0 to 1. */
+export function shareCovered(skill: Skill, text: string): number {
+  const known = wordsOfSkill(skill);
+  const words = contentStems(text).filter((word) => word.length >= 3);
+  return words.length === 0 ? 1 : words.filter((word) => known.has(word)).length / words.length;
+}
 
 export async function findSkill(kit: Kit, text: string): Promise<Skill | undefined> {
   const fits = (await fitting(kit, SKILLS, text, BAR)).filter(
     ({ entry, cued }) =>
       coversHazard(entry, text) &&
       !isReverse(entry, text) &&
-      !((!cued || OTHER_NUMBERS.test(text)) && namesAnother(entry, text)),
+      !((!cued || OTHER_NUMBERS.test(text) || !entry.cue?.test(text.replace(WHERE, ''))) && namesAnother(entry, text)),
   );
-  return (fits.find(({ entry, cued }) => cued && coversWords(entry, text)) ?? fits[0])?.entry;
+  return (fits.find(({ entry, cued }) => cued && shareCovered(entry, text) === 1) ?? fits[0])?.entry;
 }

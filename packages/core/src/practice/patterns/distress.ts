@@ -184,7 +184,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     act: 'Alert a second adult and keep the student in sight without chasing or cornering. If they head for a road or off site, follow the school’s emergency procedure at once.',
     say: 'You can have space. I’ll stay over here where I can see you.',
     staff:
-      'Write down who follows, who stays with the class and who is called. Everyone honours the exit card first time, and welcomes the student back without comment.',
+      'Write down who follows, who stays with the class and who is called. Agree an exit card, honour it first time, and welcome the student back without comment.',
     script: [
       'Sometimes my body feels that it needs to get away.',
       'I can show an adult and go to a safe place that we choose together.',
@@ -212,7 +212,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'shoved past and kicked out at another child',
       'slaps or pinches whoever is nearest',
     ],
-    cue: /\b(?:hit(?:s|ting)?\b(?! (?:him|her|them)sel| (?:him|her(?! (?:friend|class|T|t|peer|sis|bro)))\b| (?:his|her|their) (?:own )?head| the (?:\w+ )?(?:door|wall|table|desk))|(?:kick|punch)(?!\w* (?:off|(?:him|her|them)sel|(?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|ball|furniture)))|lash\w* out|(?:bit|bites|biting)\b (?:other|another|a |me\b|staff|child|peer|people|the T|adult|class)|biting\b(?=[.,]|$| (?:and|or|when|if)\b)|push(?:es|ed|ing)?\b(?! (?:\w+ ){1,3}(?:away|aside|off the|on the floor)| back| (?:to the front|in)\b)|shov(?:e|ing)(?!\w* (?:\w+ ){1,2}(?:in|into|away|off)\b)|slap|spit(?!e|\w* on (?:the|his|her) (?:floor|desk|table))|spat\b|pinch(?!\w* (?:him|her|them)sel)|aggress|(?<!want a |play[- ]?)fight|violen|hurt\w* (?:other|another|child|peer|staff)|scratch\w* (?:other|another|staff|me\b)|pull\w* (?:\w+['’]?s|other \w+) hair|bit(?:es)? (?:the|his|her) (?:friend|TA|teacher)|bites\b(?=[.,]|$| (?:and|or|when|if)\b)|(?<!panic |anxiety |asthma )attack|threaten\w* (?:other|to (?:hit|hurt|kill))|bit (?:my|his|her|the \w+['’]s|a \w+['’]s) (?:arm|hand|leg|finger|shoulder)(?<!bit (?:his|her) \w+))/i,
+    cue: /\b(?:hit(?:s|ting)?\b(?! (?:him|her|them)sel| (?:him|her(?! (?:friend|class|T|t|peer|sis|bro)))\b| (?:his|her|their) (?:own )?(?:head|legs?|face|chest)| the (?:\w+ )?(?:door|wall|table|desk))|(?:kick|punch)(?!\w* (?:off|(?:him|her|them)sel|(?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|ball|furniture)))|lash\w* out|(?:bit|bites|biting)\b (?:other|another|a |me\b|staff|child|peer|people|the T|adult|class)|biting\b(?=[.,]|$| (?:and|or|when|if)\b)|(?<!\b(?:if|when|being|gets|was|is) )push(?:es|ed|ing)?\b(?! (?:his|her|the|a) (?:desk|chair|table|book|work)| (?:\w+ ){1,3}(?:away|aside|off the|on the floor)| back| (?:to the front|in)\b)|shov(?:e|ing)(?!\w* (?:\w+ ){1,2}(?:in|into|away|off|desk|chair|table)\b)|slap|spit(?!e|\w* on (?:the|his|her) (?:floor|desk|table))|spat\b|pinch(?!\w* (?:him|her|them)sel)|aggress|(?<!want a |play[- ]?)fight|violen|hurt\w* (?:other|another|child|peer|staff)|scratch\w* (?:other|another|staff|m[ey]\b)|pull\w* (?:\w+['’]?s|other \w+) hair|bit(?:es)? (?:the|his|her) (?:friend|TA|teacher)|(?<!(?:two|three|few|more|\d) )bites\b(?=[.,]|$| (?:and|or|when|if)\b)|(?<!panic |anxiety |asthma )attack|threaten\w* (?:other|to (?:hit|hurt|kill))|bit (?:my|his|her|the \w+['’]s|a \w+['’]s) (?:arm|hand|leg|finger|shoulder)(?<!bit (?:his|her) \w+))/i,
     urgent: true,
     title: 'When distress reaches other people',
     framing:
@@ -254,7 +254,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'threw his water bottle across the room',
       'flips desks when frustrated',
     ],
-    cue: /\b(?:thr(?:ow|ew)(?!\w* (?:up|a (?:tantrum|fit|strop)|\w+self))|chuck|(?:tip|flip|knock)\w* (?!water)(?:\w+ ){0,2}over|flip\w* (?:\w+ )?(?:table|desk|chair)|(?:kick|punch|hit)\w* (?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|furniture)|(?:break|broke|snap)\w* (?:\w+ )?(?:things|pencils?|rulers?|equipment)|smash|trash|swe(?:ep|pt)\w* [^.]{0,20}(?:off|on(?:to)? the floor)|slam|(?:rip|pull|tear|tore)\w* (?:\w+ ){0,2}(?:off|down) the wall|(?:rip|pull|tear)\w* (?:down )?(?:\w+ )?displays?|damag|vandal|destroy\w* (?:\w+ )?(?:room|class|other)|(?:tipped|dumped) (?:\w+ ){0,2}(?:out|on))/i,
+    cue: /\b(?:thr(?:ow|ew)(?!\w* (?:up|a (?:tantrum|fit|strop)|\w+self))|chuck|(?:tip|flip|knock)\w* (?!water)(?:(?:\w+ )?(?:things|everything|\w*chairs?|tables?|desks?|furniture|bins?|trays?|pots?|it) over|over (?:the|a|his|her|things|chairs|tables|furniture))|flip\w* (?:\w+ )?(?:table|desk|chair)|(?:kick|punch|hit)\w* (?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|furniture)|(?:break|broke|snap)\w* (?:\w+ )?(?:things|pencils?|rulers?|equipment)|smash|trash|swe(?:ep|pt)\w* [^.]{0,20}(?:off|on(?:to)? the floor)|slam|(?:rip|pull|tear|tore)\w* (?:\w+ ){0,2}(?:off|down) the wall|(?:rip|pull|tear)\w* (?:down )?(?:\w+ )?displays?|damag|vandal|destroy\w* (?:\w+ )?(?:room|class|other)|(?:tipped|dumped) (?:\w+ ){0,2}(?:out|on))/i,
     urgent: true,
     title: 'When it comes out on objects',
     framing:
@@ -286,6 +286,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     phrases: ['climbs on furniture and window ledges', 'jumps off tables', 'climbs up high in the playground'],
     cue: /\b(?:climb(?!\w* (?:under|frame|wall|in\b|into))\w* (?:on|onto|up|over|out|the|furniture|things|everything|trees?|fences?|shelves)|climb(?:s|ing)(?=[.,]|$)|jump\w* (?:off|from) |stand\w* on (?:\w+ )?(?:table|chair|desk))/i,
     urgent: true,
+    reaction: 'If they climb',
     title: 'Climbing and jumping',
     framing:
       'Climbing gives strong feedback to the body and a place away from everyone. The need is real, and it needs a safe outlet.',
@@ -493,6 +494,9 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'shouts at classmates to be quiet',
       'cannot bear the music lesson',
       'dropped to the ground when the whistle blew',
+      'bolts from the hall when it gets noisy',
+      'shouts at the class to be quiet',
+      'wears headphones or earbuds to block out sound',
     ],
     cue: /\b(?:(?:cover|hold|block)\w* (?:\w+ )?ears|(?:hands?|fingers) (?:over|in|on) (?:\w+ )?ears|too (?:loud|noisy)|sensory overload|(?:remove|take off|wears?|keeps?) (?:\w+ )?(?:headphones|ear defenders)|(?:when|whenever|if|as soon as|at) (?:\w+ ){0,3}(?:singing|clapping|hand ?dr[iy]ers?|(?:fire )?alarm|(?:is|gets|got) (?:loud|noisy))|so loud|holding (?:his|her) head)/i,
     title: 'When sound hurts',
@@ -515,7 +519,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
     question: 'What could the student hear that you had stopped noticing?',
     ask: 'Which sounds are the worst, and where is it easier?',
     next: 'Before the next loud activity, tell the student privately and offer ear defenders or a spot near the door.',
-    hint: /\b(?:loud|nois[ey]|music|recorders?|singing|whistle|bell\b|balloons?|be quiet|ears\b|bang)/i,
   },
   {
     ...DISTRESS,
@@ -560,6 +563,8 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'fine at school but falls apart at home',
       'parents report meltdowns after school',
       'holds it together all day then collapses',
+      'model pupil who explodes as soon as she gets home',
+      'we see nothing in class but the family is at breaking point',
     ],
     cue: /\b(?:(?:fine|perfect|quiet|angel|model \w+|no problems?) (?:at|in) (?:school|class)|mask(?:s|ing)\b|holds? it (?:together|in)|(?:melt ?downs?|explod\w+|falls? apart) (?:\w+ ){0,2}(?:at home|after school|gets? home)|as soon as (?:s?he|they) (?:gets? (?:home|in the car))|we (?:don['’]?t|do not|never) see (?:any|it|this)|(?:melt ?downs?|explod\w+)[^.]{0,20}(?:every (?:night|evening)|in the evening))/i,
     explainsAll: true,
@@ -594,6 +599,8 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'will not get out of the car at school',
       'often absent with tummy aches',
       'attendance has dropped and she stays at home',
+      'attendance is falling and mornings are a battle at home',
+      'reaches reception and cannot get any further',
     ],
     cue: /\b(?:school (?:refus|avoid)|(?:refus\w+|won['’]?t|wouldn['’]?t|will not|can['’]?t) (?:to )?(?:come|go|get) (?:(?:in)?to (?:school|the building)|in (?:\w+ ){0,2}mornings?|out of the car)|attendance|absen(?:t|ce)|ebsa|miss\w* (?:\w+ ){0,3}days? (?:a|of|each)|stopped (?:attending|coming))/i,
     title: 'Getting through the door',

@@ -25,8 +25,6 @@ export interface Pattern extends Entry {
   next: string;
   /** Shows distress without saying what set it off, so a pattern that does say leads the plan. Such as "If they run". */
   reaction?: string;
-  /** Weaker words than the cue, which count only when the account names nothing more exact. */
-  hint?: RegExp;
   /** Patterns whose advice already covers this reaction. */
   within?: readonly string[];
   /** Who else needs seeing to afterwards. */

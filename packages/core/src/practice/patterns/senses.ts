@@ -64,7 +64,6 @@ export const OF_THE_SENSES: readonly Pattern[] = [
     question: 'What could the student smell or feel that you had stopped noticing?',
     ask: 'Which part is worst to touch or smell?',
     next: 'Tell the student beforehand what there will be to touch or smell, and agree a way to take part from a distance.',
-    hint: /\b(?:touch|hold hands|feels?\b|smell|wet\b)/i,
   },
   {
     ...DISTRESS,
@@ -97,7 +96,12 @@ export const OF_THE_SENSES: readonly Pattern[] = [
   {
     ...BODY,
     id: 'tics',
-    phrases: ['has vocal tics', 'blinks, jerks and shouts words involuntarily', 'swore during a Tourette’s tic'],
+    phrases: [
+      'has vocal tics',
+      'blinks, jerks and shouts words involuntarily',
+      'swore during a Tourette’s tic',
+      'clears his throat, sniffs or twitches repeatedly',
+    ],
     cue: /\b(?:tics?\b|ticc?ing|tourette|involuntar)/i,
     title: 'Sounds and movements that are not chosen',
     framing:
@@ -224,6 +228,8 @@ export const OF_THE_SENSES: readonly Pattern[] = [
       'panics in crowds',
       'waits until everyone has gone',
       'will not go into the packed hall',
+      'shoves when squashed in a line, doorway or cloakroom',
+      'waits until the corridors have emptied',
     ],
     cue: /\b(?:crowds?\b|too many people|(?:like|hates?|avoids?|miss(?:es)?) the (?:\w+ )?(?:hallway|corridor|halls|rush|crush)|before the bell)/i,
     title: 'When it is too crowded',
@@ -246,7 +252,6 @@ export const OF_THE_SENSES: readonly Pattern[] = [
     question: 'What is that space like at its busiest, from the student’s height?',
     ask: 'Which places feel too crowded, and when?',
     next: 'Give the student a pass to move three minutes before the crowd.',
-    hint: /\b(?:corridor|hallway|busy|packed)/i,
   },
   {
     ...DISTRESS,
@@ -280,7 +285,6 @@ export const OF_THE_SENSES: readonly Pattern[] = [
     question: 'What did the student believe was about to happen?',
     ask: 'What did you think might happen, and what would you like to know?',
     next: 'Before it can come up again, go through the facts with the student and write a three-step plan for them to keep.',
-    hint: /\b(?:scared|afraid|frighten|panic)/i,
   },
   {
     ...DISTRESS,
@@ -291,6 +295,8 @@ export const OF_THE_SENSES: readonly Pattern[] = [
       'someone moved his things',
       'cannot be without a particular object',
       'will only use the same pen',
+      'I threw away something she had been keeping',
+      'will only use one special pen',
     ],
     cue: /\b(?:(?:model|creation|tower|pencil|toy|drawing|picture|things|stuff|collection)\b[^.]{0,70}(?:broke|snapped|knocked|(?:was|been|got|were) (?:moved|taken|lost|thrown|ruined))|(?:moved|broke|knocked over|tidied|threw away) (?:his|her|their|a \w+['’]s) (?:\w+ )?(?:model|creation|tower|things|stuff|toy|collection)|(?:the same|one particular|a specific) (?:\w+ )?(?:pen|pencil|cup|chair|ruler|object|toy))/i,
     title: 'When a particular thing matters',
@@ -313,6 +319,38 @@ export const OF_THE_SENSES: readonly Pattern[] = [
     question: 'What might that object have meant to the student?',
     ask: 'What was special about it, and how shall we put it right?',
     next: 'Agree a safe place for things that matter to the student, and ask before moving any of them.',
-    hint: /\b(?:same \w+|only (?:one|use)|favou?rite|special|missing)/i,
+  },
+  {
+    ...BODY,
+    id: 'revved-up',
+    phrases: [
+      'gets giddy and wild and cannot stop',
+      'becomes over-excited, shrieking and racing about',
+      'is more and more hyper as the afternoon goes on',
+      'laughs uncontrollably and cannot come back down',
+    ],
+    cue: /\b(?:giddy|over-?excited|manic|(?:gets?|goes|and) wild|bouncing off|gets? (?:very |really |so )?hyper)/i,
+    title: 'Too revved up to stop',
+    framing:
+      'Giddiness can look like fun, and be a sign of tiredness or too much input. By the time that it shows, slowing down on request may be out of reach.',
+    messages: ['My brain and body are going too fast', 'I can’t find the brakes'],
+    causes: [
+      'Noise, excitement and loose structure may build with no quiet stretch between them.',
+      'Some students speed up when they are worn out.',
+    ],
+    teach:
+      'Make a speed dial together, and practise noticing “getting fast” and choosing slow, heavy movement, such as carrying books.',
+    act: 'Lower your own voice and pace, and give one physical job somewhere quieter, away from an audience.',
+    say: 'Your body looks fast. Come and carry these with me.',
+    staff:
+      'Plan heavy movement and then five quiet minutes before the usual time, and keep tasks short and hands-on after it.',
+    script: [
+      'Sometimes my body and brain go very fast.',
+      'I can push or carry something heavy, somewhere quiet.',
+      'An adult will help me find a slower speed.',
+    ],
+    question: 'When did the student start to speed up, and what chance was there to slow down?',
+    ask: 'What does it feel like just before you get fast?',
+    next: 'Ten minutes before the usual time, send the student on a carrying errand, then offer a quiet start.',
   },
 ];

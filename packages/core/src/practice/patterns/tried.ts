@@ -19,11 +19,11 @@ export const TO_LET_GO: readonly Attempt[] = [
     next: 'Being held or shut in is frightening and raises the next alarm. Review each occasion with your safeguarding lead, and plan for space in its place.',
   },
   {
-    cue: /\b(?:(?:los|miss|tak|remov)\w* (?:\w+ ){0,3}(?:break|play|recess|lunch|golden)|ke(?:pt|ep\w*) (?:\w+ )?in\b|stay\w* in\b)/i,
+    cue: /\b(?:(?:los|miss|tak|took|remov)\w* (?:\w+ ){0,3}(?:break|play|recess|lunch|golden)|ke(?:pt|ep\w*) (?:\w+ )?in\b|stay\w* in\b|(?:finish|complet|catch|work)\w* (?:\w+ ){0,2}(?:at|in|during|through) (?:break|play|recess|lunch))/i,
     next: 'Breaks are when the student recovers, so give them back in full, whatever has happened.',
   },
   {
-    cue: /\b(?:detention|sanction|consequence|punish|isolation|suspen|exclu|(?<!minute )warnings\b|zeros?\b|(?:to|at) (?:the )?back\b|report card|referral|write-?ups?|names? on (?:the )?board|ban(?:s|ned|ning)?\b|confiscat|tak\w+ (?:\w+ ){0,3}away|remov\w+ (?:\w+ )?(?:access|privileges?)|privileges|making \w+ (?:clean|tidy|redo|stay|finish)|demerit|(?:tardy|late) (?:slip|mark)|on report|(?:red|yellow) cards?|(?:writ\w+|giv\w+) lines|tell\w* (?:\w+ )?off)/i,
+    cue: /\b(?:detention|sanction|consequence|punish|isolation|suspen|exclu|(?<!minute )warnings\b|zeros?\b|(?:to|at) (?:the )?back\b|report card|referral|write-?ups?|names? on (?:the )?board|ban(?:s|ned|ning)?\b|confiscat|(?:tak\w+|took) (?:\w+ ){0,3}away|took (?:the|his|her|their)\b|c[1-4]\b|clip\w* down|remov\w+ (?:\w+ )?(?:access|privileges?)|privileges|making \w+ (?:clean|tidy|redo|stay|finish|miss)|demerit|(?:tardy|late) (?:slip|mark)|on report|(?:red|yellow) cards?|(?:writ\w+|giv\w+) lines|tell\w* (?:\w+ )?off)/i,
     next: 'Penalties leave the difficulty where it was. Set them aside for this pattern, and solve one problem together afterwards.',
   },
   {
@@ -31,7 +31,7 @@ export const TO_LET_GO: readonly Attempt[] = [
     next: 'An incentive cannot supply a missing skill or quieten a room, and missing it adds shame. Put that effort into removing one barrier.',
   },
   {
-    cue: /\b(?:sen[dt]\w* (?:\w+ )?(?:out|to)|time[- ]?out(?! (?:card|pass))|remov\w+ from)/i,
+    cue: /\b(?:sen[dt]\w* (?:\w+ )?(?:out|to)|time[- ]?out(?! (?:card|pass))|remov\w+ from|(?:thinking|naughty|reflection) (?:chair|spot|step|room)|buddy class)/i,
     next: 'Being sent away may bring relief and shame together. Offer the relief earlier, as a break that the student chooses.',
   },
   { cue: /\bignor/i, next: 'An unanswered message tends to get louder. Respond early and briefly to the need.' },
@@ -43,7 +43,23 @@ export const TO_LET_GO: readonly Attempt[] = [
     cue: /\b(?:(?:mak|made|forc)\w* \w+ (?:say sorry|apologi)|apology letter)/i,
     next: 'An apology on demand teaches little. Once all is calm, let the student choose a way to put things right.',
   },
+  {
+    cue: /\bhand[- ]over[- ]hand/i,
+    next: 'Let this go, since being moved by someone else can be frightening. Do the task alongside, and let the student join when ready.',
+  },
   MASKING,
+];
+
+/** How an attempt went, where that says more than what it was. */
+export const OUTCOMES: readonly Attempt[] = [
+  {
+    cue: /\bworse\b/i,
+    next: 'Stop this. That it made things worse is a clue, so ask the student what it felt like.',
+  },
+  {
+    cue: /\b(?:(?:wo|does|did)n['’]?t|will not|never|refuses? to) (?:use|wear)/i,
+    next: 'Using it may feel too public, or be out of reach once stress is high. Keep it on offer, and design a quieter version together.',
+  },
 ];
 
 /** What staff commonly try that can help, and how to build on it. */
@@ -57,7 +73,7 @@ export const TO_BUILD_ON: readonly Attempt[] = [
     next: 'Counting down calms some students and alarms others. Ask which, and try ending at a natural stopping point.',
   },
   {
-    cue: /\b(?:visual|(?<!revision )timetable|now and next|first.then|checklist)/i,
+    cue: /\b(?:visual|(?<!revision )timetable|now and next|first.then|checklist|task (?:board|plan))/i,
     next: 'Keep it within the student’s reach, let them mark it off themselves and use it on easy days too.',
   },
   {
@@ -69,12 +85,12 @@ export const TO_BUILD_ON: readonly Attempt[] = [
     next: 'Ask the student whether it helps, offer a choice of two, and have it out before it is needed.',
   },
   {
-    cue: /\b(?:remind|nag|prompt|telling|told|asking|explain|reason|talk\w*|chats?|conversation|reassur|redirect|lesson\b|restorative)/i,
-    next: 'Words alone ask the student to do differently in the same conditions. Keep talks for hearing their view, and change the conditions first.',
-  },
-  {
     cue: /\b(?:(?:call|phon|ring|rang|email|contact|meet|met|sp[eo]a?k|talk|letter|note)\w* (?:\w+ )?(?:parents?|home|mum|mom|dad|family|carers?)|(?:parent|home)[- ](?:meeting|conference|school|call|contact))/i,
     next: 'Keep talking with the family: ask what helps at home, and share good moments too.',
+  },
+  {
+    cue: /\b(?:remind|nag|prompt|telling|told|asking|explain|reason|talk\w*|chats?|conversation|reassur|redirect|lesson\b|restorative)/i,
+    next: 'Words alone ask the student to do differently in the same conditions. Keep talks for hearing their view, and change the conditions first.',
   },
   {
     cue: /\b(?:prais|encourag)/i,

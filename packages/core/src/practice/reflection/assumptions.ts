@@ -53,7 +53,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'No reason was visible from where you stood. There may have been a build-up that only the student felt.',
   },
   {
-    cue: /\b(?:over-?react\w*|dramatic|(?:such a|all the|so much) drama\b|tantrum|a fuss|too sensitive|(?:tiny|trivial|such a (?:small|little)) thing|no big deal)/i,
+    cue: /\b(?:over-?react\w*|hysterical|dramatic|(?:such a|all the|so much) drama\b|tantrum|a fuss|too sensitive|(?:tiny|trivial|such a (?:small|little)) thing|no big deal)/i,
     otherwise:
       'This measures the event by how it felt to you. It may have been much bigger for the student, or the last of many.',
   },
@@ -76,7 +76,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'This was a prediction, and a well-meant one. The same thing can feel quite different to someone else.',
   },
   {
-    cue: /\b(?:(?:usually|always) (?:in trouble|the one|starts it)|reputation|known for)/i,
+    cue: /\b(?:(?:usually|always) (?:in trouble|the one|starts it)|reputation|known for|it was (?:him|her) again)/i,
     otherwise: 'This is the student’s history, and it can fill in a gap where nobody saw what happened.',
   },
   {
@@ -88,7 +88,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'This joins one moment to many others. The times when it did not happen may hold the best clue.',
   },
   {
-    cue: /\b(?:I (?:just |honestly |really |don['’]t )?(?:assumed|thought|think|figured|presumed|reckon|suspect|was sure|bet)\b(?! (?:I|about|of)\b)|obviously|clearly (?:did|was|just|want|had)\w*|seem(?:ed|s)|must have(?! been (?:about )?\d)|probably|(?:he|she|they) (?:just |only )?want(?:ed|s) to|(?:was|were) trying to (?:get|make|avoid))/i,
+    cue: /\b(?:I (?:just |honestly |really |don['’]t )?(?:assumed|thought|think|figured|presumed|reckon|suspect|was sure|bet)\b(?! (?:I|about|of)\b)|obviously|clearly (?:did|was|just|want|had)\w*|seem(?:ed|s)|must have(?! been (?:about )?\d)|probably(?! (?:about |only )?\d)|assumed|(?<!(?:if|whether) )(?:he|she|they) (?:just |only )?want(?:ed|s) to|(?:was|were) trying to (?:get|make|avoid))/i,
     otherwise: 'This is how it looked from where you stood. It is a reading, which only the other person can confirm.',
   },
 ];

@@ -32,7 +32,7 @@ export const OTHER_MOMENTS: readonly OtherMoment[] = [
     title: 'A hard moment with a family',
     who: 'The family',
     reading:
-      'It may have seemed that you and the family were on opposite sides. What they said could also have come from worry for their child.',
+      'It may have seemed that you and the family were on opposite sides. How they responded could also have come from worry for their child, or from feeling judged.',
     question: 'What might they be afraid of for their child, and what does the child need from you both?',
     setting: 'How did the place, the timing and who could hear shape the conversation?',
     own: 'What did you most want them to understand, and what might they have taken from that?',
@@ -43,7 +43,7 @@ export const OTHER_MOMENTS: readonly OtherMoment[] = [
     next: 'Open the next conversation by summing up their worry in their words, then agree one small thing that each of you will do.',
   },
   {
-    cue: /^(?:\S+ ){0,6}(?:colleague|TA|teaching assistant|aide|para\w*|co-teacher|head ?teacher|head of \w+|deputy|principal|mentor|another teacher|supervisor|senco|line manager|observer)\b(?:\.? \w+){0,3} (?:(?:said|told me|says) (?:that )?(?:I|my|me)\b|told me|had a go|I (?:disagree|argu|f[ae]ll out|had (?:a row|words))|undermin|critici|contradict|disagree|overrul|corrected me|snapped at me)|^(?:\S+ ){0,4}I (?:snapped at|argued with|disagreed with|corrected|contradicted|undermined|told off|overruled) (?:my|a|the|our) (?:\w+ )?(?:colleague|TA|teaching assistant|aide|para\w*|co-teacher|senco)/i,
+    cue: /^(?:\S+ ){0,6}(?:colleague|TA|teaching assistant|aide|para\w*|co-teacher|head ?teacher|head of \w+|deputy|principal|mentor|another teacher|supervisor|senco|line manager|observer)\b(?:\.? \w+){0,3} (?:(?:said|told me|says) (?:that )?(?:I|my|me)\b|told me|had a go|I (?:disagree|argu|f[ae]ll out|had (?:a row|words))|undermin|critici|contradict|disagree|overrul|corrected me|snapped at me)|^(?:\S+ ){0,4}I (?:snapped at|argued with|disagreed with|corrected|contradicted|undermined|told off|overruled) (?:my|a|the|our) (?:\w+ )?(?:colleague|TA|teaching assistant|aide|para\w*|co-teacher|senco)|^(?:my|the|our|a) (?:colleague|TA|teaching assistant|aide|co-teacher)\b[^]{0,200}\bI (?:overruled|contradicted|undermined|disagreed)/i,
     title: 'A hard moment with a colleague',
     who: 'Your colleague',
     reading:

@@ -3,7 +3,7 @@ import type { Entry } from '../entry';
 /** Something an adult did in a hard moment. */
 export interface Response extends Entry {
   cue: RegExp;
-  /** A belief that the response may have rested on. Follows "the idea". */
+  /** A belief that the response may have rested on. Follows "taking it for granted". */
   assumes: string;
   question: string;
   /** Words that own it. `{did}` is the teacher's own account of it, or else `did`. */

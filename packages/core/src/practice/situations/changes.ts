@@ -51,7 +51,7 @@ export const CHANGES: readonly Situation[] = [
       'changing classroom while ours is painted',
       'moving to a temporary classroom',
     ],
-    cue: /\b(?:(?:class|we|lessons?)\b[^.]{0,20}(?:mov\w+|relocat\w+) (?:in)?to (?:the |a |an )?(?:\w+ )?(?:library|hall|room|classroom|portable|portacabin|building|mobile)|(?:temporary|different|another) (?:class)?room|mov\w+ (?:class)?rooms)/i,
+    cue: /\b(?:(?:class|we|lessons?)\b[^.]{0,20}(?:mov\w+|relocat\w+) (?:in)?to (?:the |a |an )?(?:\w+ )?(?:library|hall|room|classroom|portable|portacabin|building|mobile)|(?:temporary|different|another|new) (?:class)?room|mov\w+ (?:class)?rooms)/i,
     title: 'Working in a different room',
     happens: [
       ['Sometimes a class works in a different room.', 'Different room', 'door'],
@@ -401,7 +401,12 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'running-late',
-    phrases: ['arriving late to school', 'the taxi is late', 'walking into class after it has started'],
+    phrases: [
+      'arriving late to school',
+      'the taxi is late',
+      'walking into class after it has started',
+      'coming in late after an appointment',
+    ],
     cue: /\b(?:(?:is|am|being|arriv\w+|running|comes? in) late)/i,
     title: 'When I am late',
     happens: [
@@ -477,7 +482,12 @@ export const CHANGES: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'honest-words',
-    phrases: ['commenting on how people look', 'saying blunt things that hurt feelings', 'asking personal questions'],
+    phrases: [
+      'commenting on how people look',
+      'saying blunt things that hurt feelings',
+      'asking personal questions',
+      'tells people what he thinks of their bodies',
+    ],
     cue: /\b(?:blunt|comment\w* (?:on|about)|personal (?:questions|comments|remarks)|hurt\w* (?:\w+['’]?s? ){0,2}feelings|no filter)/i,
     title: 'Thoughts about other people',
     happens: [
@@ -523,6 +533,7 @@ export const CHANGES: readonly Situation[] = [
       'new school uniform with a blazer and tie',
       'having to wear a coat in winter',
       'changing to summer uniform',
+      'has to wear a sun hat outside',
     ],
     cue: /\b(?:(?<!non[- ]|no )uniform|blazer|wear\w* (?:a |his |her )?(?:winter )?(?:coat|sun ?hat)|sun ?(?:cream|screen))/i,
     title: 'Wearing different clothes',

@@ -30,7 +30,12 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'residential',
-    phrases: ['residential trip staying overnight', 'school camp', 'sleeping away from home'],
+    phrases: [
+      'residential trip staying overnight',
+      'school camp',
+      'sleeping away from home',
+      'two nights at an activity centre with the class',
+    ],
     cue: /\b(?:residential|camp\b|overnight|sleepover|away from home)/i,
     title: 'Staying away overnight',
     happens: [
@@ -193,7 +198,12 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'visitor',
-    phrases: ['a visitor is coming to class', 'inspectors watching lessons', 'a guest speaker'],
+    phrases: [
+      'a visitor is coming to class',
+      'inspectors watching lessons',
+      'a guest speaker',
+      'firefighters or police officers are coming in to talk to the class',
+    ],
     cue: /\b(?:visitor|visit from|inspect|ofsted|guest|(?:is|are) visiting)/i,
     title: 'A visitor at school',
     happens: [
@@ -298,7 +308,7 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'transport',
-    phrases: ['riding the school bus', 'going to school by taxi', 'taking the train'],
+    phrases: ['riding the school bus', 'going to school by taxi', 'taking the train', 'a new taxi driver or escort'],
     cue: /\b(?:bus\b|taxi|train\b|minibus)/i,
     title: 'My journey',
     happens: [
@@ -378,7 +388,12 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'worship',
-    phrases: ['visiting a church', 'a class visit to a mosque or temple', 'going to a place of worship'],
+    phrases: [
+      'visiting a church',
+      'a class visit to a mosque or temple',
+      'going to a place of worship',
+      'a class mass or communion service',
+    ],
     cue: /\b(?:(?:to|at|visit\w*) (?:the |a )?(?:local )?(?:church|mosque|temple|synagogue|gurdwara|cathedral)|place of worship)/i,
     title: 'Visiting a place of worship',
     happens: [
@@ -539,7 +554,12 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'term-end',
-    phrases: ['the summer holidays are coming', 'last week of term', 'winter break starts soon'],
+    phrases: [
+      'the summer holidays are coming',
+      'last week of term',
+      'winter break starts soon',
+      'the last days before summer are off timetable',
+    ],
     cue: /\b(?:(?:end|last \w+) of (?:the )?(?:term|year)|holidays|vacation|half[- ]term|christmas)/i,
     title: 'Around the school holidays',
     happens: [
@@ -654,8 +674,14 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'leaving',
-    phrases: ['my teacher is leaving', 'the teaching assistant has a new job', 'the head teacher is retiring'],
-    cue: /\b(?:(?:is|are|be) leaving|retir|last day|new job)/i,
+    phrases: [
+      'my teacher is leaving',
+      'the teaching assistant has a new job',
+      'the head teacher is retiring',
+      'his TA is leaving at the end of term',
+      'I am leaving the school and another teacher will take the class',
+    ],
+    cue: /\b(?:(?:is|are|be|am|I['’]m) leaving|retir|last day|new job)/i,
     title: 'When someone leaves',
     happens: [
       ['Sometimes a person I know leaves our school.', 'Someone leaves', 'waving-hand'],

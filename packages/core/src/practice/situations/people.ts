@@ -4,7 +4,13 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'losing',
-    phrases: ['losing a game', 'not winning or coming first', 'upset when his team loses'],
+    phrases: [
+      'losing a game',
+      'not winning or coming first',
+      'upset when his team loses',
+      'getting out in a playground game',
+      'says others cheated when he does not win',
+    ],
     cue: /\b(?:los(?:e|es|ing)\b(?! (?:a|an|his|her|their|my|the) (?!\w* ?(?:game|race|match))| (?:things|teeth|belongings))|win(?:s|ning)?\b)/i,
     title: 'Winning and losing',
     happens: [
@@ -28,6 +34,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
       'taking turns with equipment',
       'waiting for my turn',
       'someone else is using the thing I want',
+      'grabs things from other children',
     ],
     cue: /\b(?:shar(?:e|es|ing)\b|turn[- ]taking|tak\w+ turns|(?:my|his|her|their) turn|snatch|borrow|someone else (?:is using|has|is on))/i,
     title: 'Taking turns',
@@ -47,7 +54,12 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'joining',
-    phrases: ['joining in a game', 'making friends', 'wants to play but is left out'],
+    phrases: [
+      'joining in a game',
+      'making friends',
+      'wants to play but is left out',
+      'does not know how to ask to play',
+    ],
     cue: /\b(?:join(?:s|ing)? (?:in|a game|games)|mak\w+ friends|left out|to play with|ask\w* (?:\w+ ){0,2}to play|lonely|no to play)/i,
     title: 'Joining in',
     happens: [
@@ -146,7 +158,12 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'big-feelings',
-    phrases: ['feeling angry or overwhelmed', 'hitting when frustrated', 'using the calm corner'],
+    phrases: [
+      'feeling angry or overwhelmed',
+      'hitting when frustrated',
+      'using the calm corner',
+      'throws things or lashes out when upset',
+    ],
     cue: /\b(?:ang(?:ry|er)|frustrat|overwhelm|meltdown|calm (?:corner|down|space)|hit(?:s|ting)\b|bit(?:es|ing)\b|kick|big feelings|break card|kind hands|gentle hands)/i,
     broad: true,
     title: 'When feelings get big',

@@ -31,7 +31,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ...EVENT,
     id: 'evacuation',
     phrases: ['fire drill', 'the fire alarm goes off', 'evacuating the building'],
-    cue: /\b(?:fire (?:drill|alarm|practice|bell|evac)|evacuat|smoke alarm|(?:is|there['’]?s|of) a fire\b|(?:the|an) alarm(?! clock)|leav\w+ the building)/i,
+    cue: /\b(?:fire (?:drill|alarm|practice|bell|evac)|evacuat|smoke alarm|(?:is|there['’]?s|of) a fire\b|(?:the|an) alarm(?! clock| might| may\b| could)|leav\w+ the building)/i,
     title: 'When the fire alarm rings',
     happens: [
       ['Sometimes the fire alarm rings. It is very loud.', 'Alarm rings', 'bell'],
@@ -94,7 +94,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ...PEOPLE,
     id: 'bullying',
     phrases: ['being bullied', 'other children call him names', 'teased and picked on at break'],
-    cue: /\b(?:bull(?:y|ied|ies)|teas(?:e|ing)|pick(?:s|ed|ing)? on|name[- ]calling|call\w* (?:him|her|them|me) (?:names|weird|stupid)|mak\w+ fun of|laugh\w* at (?:him|her|them|me)|(?:mean|unkind|nasty) to (?:him|her|them|me)|(?:boys?|girls?|kids|children|pupils?|students?|someone|others) (?:\w+ ){0,2}(?:hit|push|kick|hurt|threaten)\w* (?:him|her|me)|(?:exclud|whisper)\w* (?:about )?(?:him|her|them)|rumou?rs|gang\w* up)/i,
+    cue: /\b(?:bull(?:y|ied|ies)|teas(?:e|ing)|pick(?:s|ed|ing)? on\b|name[- ]calling|call\w* (?:him|her|them|me) (?:names|weird|stupid)|mak\w+ fun of|laugh\w* at (?:him|her|them|me)|(?:mean|unkind|nasty) to (?:him|her|them|me)|(?:boys?|girls?|kids|children|pupils?|students?|someone|others) (?:\w+ ){0,2}(?:hit|push|kick|hurt|threaten)\w* (?:him|her|me)|(?:exclud|whisper)\w* (?:about )?(?:him|her|them)|rumou?rs|gang\w* up)/i,
     title: 'If someone is unkind or hurts me',
     happens: [
       ['Sometimes a person says or does things that hurt someone.', 'Someone is unkind', 'pensive-face'],
@@ -119,7 +119,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ...PEOPLE,
     id: 'body-safety',
     phrases: ['private parts and safe touch', 'someone asks me to keep a secret', 'body safety rules'],
-    cue: /\b(?:private parts?|(?:un)?safe touch|body safety|secrets?\b|abus|touch\w* (?:him|her|me) inappropriately|touch\w* (?:him|her|me) (?:in|under|when))/i,
+    cue: /\b(?:private parts?|(?:un)?safe touch|body safety|secrets?\b(?! santa)|abus|touch\w* (?:him|her|me) inappropriately|touch\w* (?:him|her|me) (?:in|under|when))/i,
     title: 'My body belongs to me',
     happens: [
       [
@@ -147,7 +147,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ...PEOPLE,
     id: 'stranger',
     phrases: ['stranger danger', 'someone I do not know asks me to go with them', 'talking to strangers'],
-    cue: /\b(?:strangers?\b(?![^.]*online)|(?:man|woman|someone|person|adult) [^.]{0,40}(?:(?:in|into) (?:his|her|their|a) (?:car|van)|go with (?:him|her|them)|offer\w* (?:\w+ ){0,2}(?:lift|sweets)))/i,
+    cue: /\b(?:strangers?\b(?![^.]*online| (?:will|may|might) be (?:in|watching)| with (?:lanyards|badges))|(?:man|woman|someone|person|adult) [^.]{0,40}(?:(?:in|into) (?:his|her|their|a) (?:car|van)|go with (?:him|her|them)|offer\w* (?:\w+ ){0,2}(?:lift|sweets)))/i,
     title: 'If someone asks me to go with them',
     happens: [
       [
@@ -170,7 +170,12 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...PEOPLE,
     id: 'online',
-    phrases: ['staying safe online', 'someone online asks for photos', 'upsetting messages in a game chat'],
+    phrases: [
+      'staying safe online',
+      'someone online asks for photos',
+      'upsetting messages in a game chat',
+      'a player in a game wants to know where he lives',
+    ],
     cue: /\b(?:online (?:safety|friend|chat|gam)|safe\w* online|strangers? online|internet safety|social media|group chat|(?:someone|people) online)/i,
     title: 'Staying safe online',
     happens: [
@@ -190,6 +195,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...CHANGE,
     id: 'lost',
+    oftenAnAside: true,
     phrases: ['getting lost on a trip', 'separated from the group', 'cannot find my adult'],
     cue: /\b(?:(?:gets?|getting|is|am) lost|separated from)/i,
     title: 'If I cannot find my adult',
@@ -211,7 +217,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ...CHANGE,
     id: 'road-safety',
     phrases: ['running into the road', 'staying with the adult near traffic', 'running out of the school gate'],
-    cue: /\b(?:road safety|(?:into|in|near|cross\w*) (?:the |a )?(?:road|street|traffic|car park)|run\w* (?:off|away|out of (?:school|the gate))|bolt(?:s|ing)|abscond|elop|near (?:the |a )?(?:pond|river|water|canal|railway|lake)|water safety)/i,
+    cue: /\b(?:road safety|(?:into|near|cross\w*) (?:the |a )?(?:road|street|traffic|car park)|in (?:the )?(?:road|traffic)|run\w* (?:off|away|out of (?:school|the gate))|bolt(?:s|ing)|abscond|elop|near (?:the |a )?(?:pond|river|water|canal|railway|lake)|water safety)/i,
     title: 'Staying safe with my adult',
     happens: [
       ['Some places have dangers, like cars or deep water.', 'Look for danger', 'warning'],

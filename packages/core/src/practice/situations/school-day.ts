@@ -24,7 +24,13 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...EVENT,
     id: 'lunch',
-    phrases: ['eating in the lunch hall', 'noisy cafeteria', 'school dinners and food smells'],
+    phrases: [
+      'eating in the lunch hall',
+      'noisy cafeteria',
+      'school dinners and food smells',
+      'changing from packed lunch to hot dinners',
+      'queuing and choosing food in the canteen',
+    ],
     cue: /\b(?:lunch ?(?:hall|room|time)|canteen|cafeteria|(?:dinner|dining) hall|school (?:dinner|lunch))/i,
     title: 'Lunchtime',
     happens: [
@@ -84,8 +90,14 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'supply',
-    phrases: ['a supply teacher is covering', 'substitute teacher tomorrow', 'my teacher is away'],
-    cue: /\b(?:supply|substitute|(?:teacher|TA|assistant|aide)\b[^.]{0,30} is (?:away|off|absent)|cover (?:teacher|lesson)|(?:teacher|TA|assistant|aide|M(?:rs?|s|iss) \w+) (?:is|will be|being) (?:away|off|absent|ill|sick|out|on a course)|different teacher|(?:teacher|TA|assistant|aide|para)\b[^.]{0,20}(?:is|will be) (?:\w+ )?(?:off|away|out)\b|\bsub\b)/i,
+    phrases: [
+      'a supply teacher is covering',
+      'substitute teacher tomorrow',
+      'my teacher is away',
+      'I will be out for a few days and someone else will teach the class',
+      'his TA is off sick',
+    ],
+    cue: /\b(?:supply|substitute|(?:teacher|TA|assistant|aide)\b[^.]{0,30} is (?:away|off|absent)|cover (?:teacher|lesson)|(?:teacher|TA|assistant|aide|M(?:rs?|s|iss) \w+) (?:is|will be|being) (?:away|off|absent|ill|sick|out|on a course)|different teacher|(?:teacher|TA|assistant|aide|para)\b[^.]{0,20}(?:is|will be) (?:\w+ )?(?:off|away|out)\b|\bsub\b|I(?:['’]m| am| will be|['’]ll be) (?:away|off|out|absent|on a course)\b)/i,
     title: 'When a different adult is with us',
     happens: [
       ['Sometimes an adult I know is away from school.', 'Teacher away', 'house'],
@@ -109,7 +121,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
       'the routine is different today',
       'a new rota with different times',
     ],
-    cue: /\b(?:cancel|(?:timetable|schedule|routine|plans?) (?:\w+ )?chang|chang\w* (?:\w+ ){0,2}(?:timetable|schedule|routine|plans?)|unexpected|new (?:\w+ )?(?:rota|timetable|schedule|routine|time)|instead of|different time)/i,
+    cue: /\b(?:cancel|(?:timetable|schedule|routine|plans?) (?:\w+ )?chang|chang\w* (?:\w+ ){0,2}(?:timetable|schedule|routine|plans?)|unexpected|new (?:\w+ )?(?:rota|timetable|schedule|routine|time)|different time)/i,
     title: 'When the plan changes',
     happens: [
       ['Most days follow a plan.', 'The plan', 'spiral-calendar'],
@@ -133,7 +145,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
       'moving up a year group',
       'first day of a new grade',
     ],
-    cue: /\b(?:new (?:class(?:room)?|teacher)\b|next year['’]?s|mov\w+ (?:up|to year|into year|to \w+ grade)|(?:first day (?:of|in)|start\w*) (?:year \d|\w+ grade|grade \d)|mov\w+ (?:up )?(?:in)?to y(?:r)? ?\d)/i,
+    cue: /\b(?:new (?:class|teacher)\b|next year['’]?s|mov\w+ (?:up|to year|into year|to \w+ grade)|(?:first day (?:of|in)|start\w*) (?:year \d|\w+ grade|grade \d)|mov\w+ (?:up )?(?:in)?to y(?:r)? ?\d)/i,
     title: 'A new class or teacher',
     happens: [
       ['Classes and teachers sometimes change. This is going to happen for me.', 'Something new', 'teacher'],
@@ -151,8 +163,13 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'new-school',
-    phrases: ['starting secondary school', 'first day at a new school', 'transition to high school'],
-    cue: /\b(?:(?:new|secondary|high|middle|big) school|start\w* (?:school|college|secondary|reception|kindergarten|year 7)|(?:to|at) secondary|mov\w+ (?:up )?(?:in)?to (?:year 7|\w+ school|college)|transition (?:day|visit))/i,
+    phrases: [
+      'starting secondary school',
+      'first day at a new school',
+      'transition to high school',
+      'moving up to middle school, with lockers and many teachers',
+    ],
+    cue: /\b(?:(?:new|secondary|high|middle|big) school|start\w* (?:school(?! (?:dinner|lunch))|college|secondary|reception|kindergarten|year 7)|(?:to|at) secondary|mov\w+ (?:up )?(?:in)?to (?:year 7|\w+ school|college)|transition (?:day|visit))/i,
     title: 'Going to a new school',
     happens: [
       ['I am going to a new school.', 'New school', 'school'],
@@ -170,7 +187,12 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...EVENT,
     id: 'drop-off',
-    phrases: ['saying goodbye in the morning', 'separating from mum at the gate', 'coming into school'],
+    phrases: [
+      'saying goodbye in the morning',
+      'separating from mum at the gate',
+      'coming into school',
+      'upset when a parent leaves at the classroom door',
+    ],
     cue: /\b(?:drop[- ]?off|separation|say\w* goodbye (?:to (?:\w+ )?(?:mum|mom|dad|parent)|in the morning|at the)|com\w+ (?:in)?to school|leav\w+ (?:\w+ )?(?:mum|mom|dad))/i,
     title: 'Saying goodbye in the morning',
     happens: [
@@ -218,6 +240,8 @@ export const SCHOOL_DAY: readonly Situation[] = [
       'time to come off the tablet',
       'transition from play to work',
       'stopping play when the whistle goes',
+      'coming back inside when break ends',
+      'packing away at tidy-up time',
     ],
     cue: /\b(?:(?:stop|finish|end|leav|com)\w* (?:off )?(?:\w+ ){0,3}(?:ipad|tablet|computer|screen|activity|playing|lego)|tidy|transitions?\b)/i,
     title: 'When it is time to stop',
@@ -257,7 +281,12 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'mistakes',
-    phrases: ['making a mistake in my work', 'getting an answer wrong', 'work has to be perfect'],
+    phrases: [
+      'making a mistake in my work',
+      'getting an answer wrong',
+      'work has to be perfect',
+      'rips up work when something is wrong',
+    ],
     cue: /\b(?:mistake|(?:get|got)\w* (?:\w+ ){0,2}wrong|perfect|correct(?:ed|ion))/i,
     title: 'When I make a mistake',
     happens: [
@@ -295,7 +324,13 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'waiting',
-    phrases: ['waiting in line', 'lining up and not being first', 'having to queue'],
+    phrases: [
+      'waiting in line',
+      'lining up and not being first',
+      'having to queue',
+      'has to be the line leader',
+      'pushes to the front of the line',
+    ],
     cue: /\b(?:lin(?:e|ing) up|queu|in (?:the )?line|waiting(?! (?:\w+ ){0,2}turn)|be(?:ing)? first)/i,
     title: 'Waiting and lining up',
     happens: [
@@ -315,7 +350,12 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'calling-out',
-    phrases: ['putting my hand up to speak', 'calling out answers', 'not being picked by the teacher'],
+    phrases: [
+      'putting my hand up to speak',
+      'calling out answers',
+      'not being picked by the teacher',
+      'shouts out and is upset when not chosen to answer',
+    ],
     cue: /\b(?:call\w* out|shout\w* out|blurt|interrupt\w* (?:\w+ ){0,2}(?:lesson|class|teacher)|hand up|rais\w+ (?:\w+ )?hand|(?:not|isn['’]?t) (?:being )?(?:picked|chosen)|(?:n['’]?t|not) (?:pick|choose|call on) (?:me|him|her)|hand is up)/i,
     title: 'Sharing my ideas',
     happens: [
@@ -433,7 +473,12 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'seat',
-    phrases: ['a new seating plan', 'someone is sitting in my seat', 'the classroom has been rearranged'],
+    phrases: [
+      'a new seating plan',
+      'someone is sitting in my seat',
+      'the classroom has been rearranged',
+      'I am changing who sits at which table',
+    ],
     cue: /\b(?:seating|(?:new|my|his|her|different) (?:seat|chair|desk)|rearrang|mov\w+ (?:seats|tables|desks))/i,
     title: 'When seats change',
     happens: [

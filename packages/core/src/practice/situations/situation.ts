@@ -23,6 +23,8 @@ export interface SafetySituation extends Situation {
   cue: RegExp;
   /** Replaces the usual offer of a break, which must never delay getting safe. */
   pause: string;
+  /** Often one worry among several about something else, so it counts only as the subject of a request. */
+  oftenAnAside?: boolean;
   /** Said after the things that help. */
   safetyFirst?: string;
 }

@@ -5,7 +5,7 @@ export const CLASSROOM: readonly Skill[] = [
     ...ROUTINE,
     id: 'arrive',
     phrases: ['morning arrival routine', 'unpacking bag and hanging up coat', 'coming into class and settling'],
-    cue: /\b(?:arriv|unpack|morning routine|hang\w* (?:up )?(?:\w+ )?(?:coat and (?:\w+ )?)?bag|com\w+ in(?:to)? (?:to )?(?:class|school|the morning)|(?:coat|bag) on (?:\w+ )?(?:peg|hook))/i,
+    cue: /\b(?:arriv|unpack|morning routine|com\w+ in(?:to)? (?:to )?(?:class|school|the morning)|(?:coat|bag) on (?:\w+ )?(?:peg|hook))/i,
     name: 'Arriving in class',
     steps: [
       ['Hang your coat on the peg.', 'Hang up coat', 'coat'],
@@ -151,7 +151,7 @@ export const CLASSROOM: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'glue',
     phrases: ['using a glue stick', 'sticking a sheet into a book', 'glue in a picture'],
-    cue: /\b(?:glu(?:e|ing)|stick\w* (?:in|a sheet))/i,
+    cue: /\b(?:glu(?:e|ing)|stick\w* (?:in|a sheet)|stick\w* (?:\w+ ){1,2}in(?:to)?\b)/i,
     name: 'Using a glue stick',
     steps: [
       ['Turn the sheet face down.', 'Turn over', 'page-facing-up'],
@@ -285,8 +285,8 @@ export const CLASSROOM: readonly Skill[] = [
   {
     ...ROUTINE,
     id: 'division',
-    phrases: ['long division', 'dividing with the written method', 'bus stop division'],
-    cue: /\b(?:division|dividing(?! fractions))/i,
+    phrases: ['long division', 'dividing with the written method', 'dividing by a two-digit number'],
+    cue: /\b(?:(?<!short |stop )division|dividing(?! fractions))/i,
     name: 'Written division',
     steps: [
       ['Write the number inside the bracket and the divisor outside.', 'Set it out', 'writing-hand'],
@@ -505,7 +505,7 @@ export const CLASSROOM: readonly Skill[] = [
     ...SPEAKING_UP,
     id: 'join-in',
     phrases: ['asking to join a game', 'joining in with peers at playtime', 'inviting a friend to play'],
-    cue: /\b(?:join\w* (?:in|a|the)|ask\w* (?:\w+ ){0,2}to play)/i,
+    cue: /\b(?:join\w* (?:in\b|(?:a|the) (?:\w+ )?(?:game|group|play))|ask\w* (?:\w+ ){0,2}to play)/i,
     name: 'Asking to join in',
     steps: [
       ['Pick a game that you would like to play.', 'Pick a game', 'soccer-ball'],
@@ -515,5 +515,20 @@ export const CLASSROOM: readonly Skill[] = [
       ['Join in, or choose another game or ask an adult.', 'Play or choose', 'people-holding-hands'],
     ],
     adapt: 'Teach this only if the learner wants company, and teach classmates how to welcome someone in.',
+  },
+  {
+    ...ROUTINE,
+    id: 'hang-up',
+    phrases: ['hanging up coat and bag', 'putting bag and coat on the peg', 'hang backpack and jacket in the cubby'],
+    cue: /\b(?:hang\w* (?:up )?(?:\w+ )?(?:(?:coat|jacket) and (?:\w+ )?)?(?:bag|backpack))/i,
+    name: 'Hanging up a coat and bag',
+    steps: [
+      ['Find the peg with your name or picture.', 'Find my peg', 'label'],
+      ['Take off your bag and put it down.', 'Bag off', 'backpack'],
+      ['Undo your coat and take it off.', 'Coat off', 'coat'],
+      ['Hang the coat by its loop or hood.', 'Hang coat', 'up-arrow'],
+      ['Hang the bag by its top handle.', 'Hang bag', 'check-mark-button'],
+    ],
+    adapt: 'Give an end peg at shoulder height, and sew a large loop into the coat.',
   },
 ];

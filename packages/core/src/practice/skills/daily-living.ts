@@ -70,7 +70,7 @@ export const DAILY_LIVING: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'hot-drink',
     phrases: ['making a cup of tea', 'using the kettle', 'make a hot drink'],
-    cue: /\b(?:tea\b|kettle|hot drink)/i,
+    cue: /\b(?:tea\b|kettle|hot drink|coffee)/i,
     name: 'Making a cup of tea',
     steps: [
       ['Fill the kettle to the mark.', 'Fill kettle', 'droplet'],
@@ -88,7 +88,7 @@ export const DAILY_LIVING: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'microwave',
     phrases: ['using a microwave', 'heating up a meal', 'warm soup in the microwave'],
-    cue: /\b(?:microwav)/i,
+    cue: /\b(?:microwav|ready meal)/i,
     name: 'Using a microwave',
     steps: [
       ['Put the food in a microwave-safe dish, with no metal.', 'Food in dish', 'bowl-with-spoon'],
@@ -220,7 +220,7 @@ export const DAILY_LIVING: readonly Skill[] = [
     ...ROUTINE,
     id: 'fold',
     phrases: ['folding clothes', 'fold a t-shirt', 'putting clean clothes away folded'],
-    cue: /\b(?:fold\w* (?:\w+ ){0,2}(?:clothes|t-?shirts?|tops?|laundry|jumper))/i,
+    cue: /\b(?:fold\w* (?:\w+ ){0,2}(?:clothes|t[- ]?shirts?|tops?|laundry|jumper))/i,
     name: 'Folding a top',
     steps: [
       ['Lay the top face down and smooth it.', 'Lay flat', 't-shirt'],
@@ -393,7 +393,7 @@ export const DAILY_LIVING: readonly Skill[] = [
     ...ROUTINE,
     id: 'bus',
     phrases: ['catching the bus', 'travel training on public transport', 'taking the bus to college'],
-    cue: /\b(?:bus\b)/i,
+    cue: /\b(?:bus\b(?! (?:stop method|timetable)))/i,
     name: 'Catching a bus',
     steps: [
       ['Wait at the stop, back from the kerb, with your pass ready.', 'Wait at stop', 'round-pushpin'],

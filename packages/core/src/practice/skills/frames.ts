@@ -50,7 +50,7 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
     ],
   },
   {
-    cue: /^(?:clean|wip|wash)(?:e|ing)? (?:down )?((?:\w+ ){0,2}(?:table|desk|\w*board|window|mirror|tray|surface|worktop|counter|sink|shelf)s?)$/i,
+    cue: /^(?:clean|wip|wash)(?:e|ing)? (?:down )?((?:\w+ ){0,2}(?:table|desk|\w*board|window|mirror|tray|surface|worktop|counter|sink|shelf)s?)(?: (?:in|at) .*)?$/i,
     steps: [
       'Move anything that is in the way',
       'Wet a cloth and squeeze it out',

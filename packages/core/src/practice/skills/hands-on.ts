@@ -324,6 +324,7 @@ export const HANDS_ON: readonly Skill[] = [
       'requesting with a communication device',
       'using picture cards to ask for something',
       'making a choice with AAC',
+      'exchanging a symbol to request something',
     ],
     cue: /\b(?:aac\b|pecs\b|talker|communication (?:device|book|board|aid)|request\w* (?:an? |items|things))/i,
     name: 'Asking with a communication aid',
@@ -355,7 +356,12 @@ export const HANDS_ON: readonly Skill[] = [
   {
     ...ROUTINE,
     id: 'date-title',
-    phrases: ['writing the date and underlining it', 'copying the title', 'underline the title'],
+    phrases: [
+      'writing the date and underlining it',
+      'copying the title',
+      'underline the title',
+      'writing the date and learning objective, underlined with a ruler',
+    ],
     cue: /\b(?:underlin|writ\w+ the date)/i,
     name: 'Writing and underlining a heading',
     steps: [
@@ -477,7 +483,7 @@ export const HANDS_ON: readonly Skill[] = [
     ...ROUTINE,
     id: 'money',
     phrases: ['counting money', 'adding up coins', 'work out how much money I have'],
-    cue: /\b(?:(?:count|add)\w* (?:\w+ ){0,2}(?:money|coins|change))/i,
+    cue: /\b(?:(?:count|add)\w* (?:\w+ ){0,2}(?:money|coins|change)|mak\w+ amounts)/i,
     name: 'Counting coins',
     steps: [
       ['Sort the coins into kinds.', 'Sort', 'coin'],
@@ -569,7 +575,7 @@ export const HANDS_ON: readonly Skill[] = [
     ...ROUTINE,
     id: 'online-work',
     phrases: ['submitting an assignment online', 'turning in work on Google Classroom', 'uploading homework to Teams'],
-    cue: /\b(?:google classroom|upload|(?:submit|hand|turn)\w* [^.]{0,25}(?:online|teams))/i,
+    cue: /\b(?:upload|(?:submit|hand|turn)\w* [^.]{0,25}(?:online|teams|classroom|canvas|seesaw))/i,
     name: 'Handing in work online',
     steps: [
       ['Open the class site.', 'Open site', 'laptop'],

@@ -71,7 +71,7 @@ export const SELF_CARE: readonly Skill[] = [
   {
     ...BODY_SKILL,
     id: 'zip',
-    phrases: ['zipping up a coat', 'doing up a zip', 'fasten jacket zipper'],
+    phrases: ['zipping up a coat', 'doing up a zip', 'fasten jacket zipper', 'zip it up'],
     cue: /\b(?:zip(?![^.]*(?:case|bag|trousers))|(?:do\w* up|fasten\w*) (?:\w+ ){0,2}(?:coat|jacket))/i,
     name: 'Doing up a zip',
     steps: [
@@ -187,8 +187,8 @@ export const SELF_CARE: readonly Skill[] = [
   {
     ...BODY_SKILL,
     id: 'pe-change',
-    phrases: ['getting changed for PE', 'changing into gym kit', 'change clothes for sport'],
-    cue: /\b(?:chang\w+ (?:\w+ )?(?:for|into) (?:\w+ )?(?:pe|gym|games|sport)|(?:pe|gym) kit|(?:un)?dress\w* for (?:pe|gym))/i,
+    phrases: ['getting changed for PE', 'changing into gym kit', 'change clothes for sport', 'getting ready for PE'],
+    cue: /\b(?:chang\w+ (?:\w+ )?(?:for|into) (?:\w+ )?(?:pe|gym|games|sport)|(?:pe|gym) kit|(?:un)?dress\w* for (?:pe|gym)|ready for (?:pe|gym)\b)/i,
     name: 'Changing for PE',
     steps: [
       ['Take the PE bag to your changing spot.', 'Get PE bag', 'backpack'],
@@ -415,5 +415,21 @@ export const SELF_CARE: readonly Skill[] = [
       ['Check in the mirror.', 'Check', 'mirror'],
     ],
     adapt: 'Firm, slow pressure is often easier to bear than a light wipe. Let the learner choose the cloth.',
+  },
+  {
+    ...BODY_SKILL,
+    id: 'after-pe',
+    phrases: ['getting dressed after PE', 'changing back into uniform after gym', 'getting changed after games'],
+    cue: /\b(?:(?:dress|chang)\w* (?:\w+ ){0,3}after (?:pe|gym|games|sport)\b)/i,
+    name: 'Changing after PE',
+    steps: [
+      ['Take off PE shoes.', 'Shoes off', 'running-shoe'],
+      ['Swap the PE top for the school top.', 'School top on', 't-shirt'],
+      ['Swap PE shorts for trousers or skirt.', 'Trousers or skirt', 'jeans'],
+      ['Put on any jumper.', 'Jumper on', 'coat'],
+      ['Put on school shoes.', 'School shoes on', 'running-shoe'],
+      ['Put the PE kit in its bag.', 'Kit in bag', 'backpack'],
+    ],
+    adapt: 'Leave school clothes the right way out, piled in the order that they go on, and allow a few extra minutes.',
   },
 ];

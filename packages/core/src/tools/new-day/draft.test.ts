@@ -104,3 +104,21 @@ test('the script promises only a plan', async () => {
   const { texts } = await run(newDay, newDay.example);
   expect(texts('Script').filter((line) => line.startsWith('An adult will'))).toEqual([]);
 });
+
+test('the pupil’s own words decide between readings of one account', async () => {
+  const title = async (pupilWords) => (await run(newDay, { pattern: 'He leaves his page', pupilWords })).doc.title;
+  expect(await title('My hand hurts when I write')).toMatch(/handwriting/);
+  expect(await title('Everyone is ahead and I can’t catch up')).toMatch(/left behind/);
+});
+
+test('a lesson that goes well is not taken for the hard time', async () => {
+  expect((await run(newDay, { pattern: 'She calls out answers. Fine in art and PE.' })).doc.title).not.toContain('PE');
+});
+
+test.each([
+  ['took away playtime', /give them back in full/],
+  ['a countdown, which made it worse', /Stop this/],
+  ['a time out pass that he never uses', /Keep it on offer/],
+])('“%s” is answered for what it was', async (tried, advice) => {
+  expect((await run(newDay, { pattern: 'He calls out answers', tried })).all).toMatch(advice);
+});

@@ -1,11 +1,11 @@
 import { pupilClauses } from '../../account/actors';
-import { clausesOf, quoted } from '../../account/clauses';
+import { clausesOf, MOTIVE, quoted } from '../../account/clauses';
 import { cueIn } from '../../account/match';
 import { findPatterns, findSettings, isWish } from '../../account/patterns';
 import type { Drafter, SectionPlan, Slot } from '../../compose/plan';
 import { AFTERMATHS } from '../../practice/patterns/aftermaths';
 import type { Pattern, Setting } from '../../practice/patterns/pattern';
-import { FOLLOW_UPS } from '../../practice/patterns/pupil-words';
+import { followUpFor } from '../../practice/patterns/pupil-words';
 import { isAffirming } from '../../safety/affirming';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
@@ -36,14 +36,16 @@ interface Reading {
   isExplained: boolean;
   reaction?: Pattern;
   setting?: Setting;
+  /** Something earlier in the day that leaves the pupil with less. */
+  strain?: Setting;
   /** The teacher's words for when it happens, where no setting in the library says more. */
   trigger?: string;
 }
 
 function framing(account: string, { main }: Reading): Slot[] {
-  const pieces = [...sentencesOf(account).filter((each) => each.length <= 160), ...clausesOf(account)].filter(
-    isFitToQuote,
-  );
+  const pieces = [...sentencesOf(account).filter((each) => each.length <= 160), ...clausesOf(account)]
+    .map((piece) => piece.split(MOTIVE)[0]!)
+    .filter((piece) => piece && isFitToQuote(piece));
   const described = pieces.find((piece) => cueIn(main.cue, piece)) ?? pieces[0];
   const close = main.passOn
     ? 'What follows supports that, and never replaces it.'
@@ -53,9 +55,7 @@ function framing(account: string, { main }: Reading): Slot[] {
 
 function communicating({ main, isExplained, setting }: Reading, pupilWords: string, beforeAfter: string): Slot[] {
   const messages = [...(setting && !isExplained ? [setting.message] : []), ...main.messages];
-  const followUp = main.passOn
-    ? 'Pass on these exact words.'
-    : FOLLOW_UPS.find(({ cue }) => cue.test(pupilWords))?.next;
+  const followUp = main.passOn ? 'Pass on these exact words.' : followUpFor(pupilWords)?.next;
   const listen =
     followUp ??
     'These words are better evidence than any guess below. At a calm time, say them back and add: “Tell me or show me more.”';
@@ -73,11 +73,11 @@ function communicating({ main, isExplained, setting }: Reading, pupilWords: stri
   ];
 }
 
-function contributing({ main, setting }: Reading, account: string): Slot[] {
+function contributing({ main, setting, strain }: Reading, account: string): Slot[] {
   const began = sentencesOf(account).find((sentence) => BEGAN.test(sentence));
   const [around, within] = main.causes;
   return [
-    ...(setting ? [{ label: capitalise(setting.when), text: setting.cause }] : []),
+    ...[setting, strain].flatMap((each) => (each ? { label: capitalise(each.when), text: each.cause } : [])),
     { label: 'In the setting', text: around! },
     { label: 'For the student', text: within! },
     ...(began && !main.passOn
@@ -142,16 +142,20 @@ function staffApproach({ main, reaction, setting, trigger }: Reading, account: s
 
 const plan: Drafter<typeof newDay> = async ({ pattern, beforeAfter, tried, pupilWords, includeScript }, kit) => {
   const account = `${pattern}\n${beforeAfter}`;
-  const found = await findPatterns(kit, pattern, `${beforeAfter}\n${pupilWords}`);
+  const found = await findPatterns(kit, pattern, { around: beforeAfter, pupilWords });
   const known = found.concern ?? found.main;
   const isExplained = known !== undefined && !known.reaction;
   const before = sentencesOf(beforeAfter).filter((sentence) => !AFTERWARDS.test(sentence) && !BEGAN.test(sentence));
-  const around = findSettings([...before, pupilWords].join('\n'), known);
-  const [setting] = [...findSettings(pattern, known), ...around.filter(({ lingers }) => lingers || !isExplained)];
+  const around = findSettings(before.join('\n'), known);
+  const [setting] = [
+    ...findSettings(`${pattern}\n${pupilWords}`, known),
+    ...around.filter(({ lingers }) => lingers || !isExplained),
+  ];
+  const strain = around.find((each) => each.lingers && each !== setting);
   const trigger = setting || isExplained ? undefined : TRIGGER.exec(pattern)?.find(isFitToQuote);
   const main = known ?? generalPattern(pupilClauses(pattern).find(isFitToQuote), trigger);
-  const reading = { main, isExplained, reaction: found.concern ? undefined : found.reaction, setting, trigger };
-  const ownThought = FOLLOW_UPS.find(({ cue }) => cue.test(pupilWords))?.script;
+  const reading = { main, isExplained, reaction: found.concern ? undefined : found.reaction, setting, strain, trigger };
+  const ownThought = followUpFor(pupilWords)?.script;
   return {
     title: setting ? `${main.title} (${setting.when})` : main.title,
     notes: [...leftOutNotes(sentencesOf(pattern).filter(isWish).join(' ')), ...(known ? [] : [GENERAL_NOTE])],

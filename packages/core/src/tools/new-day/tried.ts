@@ -1,14 +1,15 @@
 // What to say about each thing that staff have tried. Masking and sanctions end: they are never improved.
 import { quoted } from '../../account/clauses';
+import { inLibraryTerms } from '../../account/school-terms';
 import type { Pattern } from '../../practice/patterns/pattern';
-import { COERCION_NEXT, MASKING, TO_BUILD_ON, TO_LET_GO } from '../../practice/patterns/tried';
+import { COERCION_NEXT, MASKING, OUTCOMES, TO_BUILD_ON, TO_LET_GO } from '../../practice/patterns/tried';
 import { isLeftOut } from '../../task/left-out';
 import { sentencesOf } from '../../text/sentences';
 import { listOf, withoutFullStop } from '../../text/words';
 
 const A_PROMPT = /\b(?:remind|prompt|tell|ask|talk|explain|redirect|visual|cue|signal|checklist|prais|encourag)/i;
 const HELPED =
-  /(?<!\b(?:not|never|nothing|neither|none|n['’]?t)(?: \w+){0,2} )\b(?:help(?:s|ed)\b|seems? to help|work(?:s|ed)\b|(?:is|was) better)/i;
+  /(?<!\b(?:not|never|nothing|neither|none|n['’]?t)(?: \w+){0,2} )\b(?:help(?:s|ed)\b|seems? to help|work(?:s|ed)\b|(?:is|was|bit) better|(?<=\()better)/i;
 const FAILED =
   /\b(?:worse|(?:wo|did|does)nt|not|no (?:change|difference|effect)|refus|ignor|for (?:a|one|two|\d) (?:day|week)|at first|until)|n['’]t\b/i;
 const NOTHING = /^(?:nothing|none|not much|n\/a|no\b|everything)/i;
@@ -40,7 +41,7 @@ const attemptsIn = (tried: string) =>
     .filter((piece) => piece && !NOTHING.test(piece) && !AN_OUTCOME.test(piece));
 
 const whyLetGo = (piece: string) =>
-  TO_LET_GO.find(({ cue }) => cue.test(piece))?.next ?? (isLeftOut(piece) ? COERCION_NEXT : undefined);
+  TO_LET_GO.find(({ cue }) => cue.test(piece))?.next ?? (isLeftOut(inLibraryTerms(piece)) ? COERCION_NEXT : undefined);
 
 /** One line for each piece of advice: what helped, then what to let go, then the rest. */
 export function reviewTried(tried: string, pattern: Pattern): string[] {
@@ -52,6 +53,8 @@ export function reviewTried(tried: string, pattern: Pattern): string[] {
     if (why) return { piece, next: why, order: 1 };
     if (mayMask && A_PROMPT.test(piece)) return [];
     if (HELPED.test(piece) && !FAILED.test(piece)) return { piece, next: KEEP, order: 0 };
+    const outcome = OUTCOMES.find(({ cue }) => cue.test(piece))?.next;
+    if (outcome) return { piece, next: outcome, order: 1 };
     const how = TO_BUILD_ON.find(({ cue }) => cue.test(piece))?.next;
     return how && !FAILED.test(piece) ? { piece, next: how, order: 2 } : { piece, next: ASK, order: 3 };
   });

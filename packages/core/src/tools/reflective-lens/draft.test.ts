@@ -78,3 +78,15 @@ test('the cause is looked for before the adult’s response, unless what followe
   expect(await title('She called out the answer. I shouted. She scribbled over her page.')).toMatch(/cannot wait/);
   expect(await title('She called out the answer. I shouted. She fainted.')).toMatch(/health/);
 });
+
+test('an apology repeats neither the offence nor a label', async () => {
+  const apology = async (happened) => (await run(reflectiveLens, { happened })).texts('Repair')[0];
+  expect(await apology('I sent her out for chatting.')).toContain('I sent you out. ');
+  expect(await apology('I sent the ADHD one out of the room.')).not.toContain('ADHD');
+});
+
+test('taking an arm is a hold, and not a thing to give back', async () => {
+  const { all } = await run(reflectiveLens, { happened: 'She would not move. I took her wrist.' });
+  expect(all).toContain('report any hold');
+  expect(all).not.toContain('Give back');
+});

@@ -15,9 +15,12 @@ const GENERAL_NOTE =
   'Some of this is general, because the moment is not one that the library knows. Add what each person did and said for closer questions.';
 const NOTHING_SEEN =
   'Your account is mostly how it seemed and felt. Write one line on what a camera would have recorded: who did or said what.';
+const COULD_HAVE_CHOSEN = 'that the student could easily have done differently';
+const FEELS_THE_SAME = 'that it would feel to this student as it does to most';
 const SORRY_THAT = 'I’m sorry that I {did}. I wish I had asked what was going on for you.';
 const SORRY_FOR_THE_EFFECT =
   'I’ve been thinking about when I {did}. I’m sorry that I didn’t see how that would be for you.';
+const SORRY_FOR_THE_WAY = 'I’m sorry for the way I handled that. I wish I had asked what was going on for you.';
 const RECONNECT = 'I’ve been thinking about what happened, and I’d like to understand it. You’re not in trouble.';
 
 function whatISaw({ account: { seen } }: Moment): Slot[] {
@@ -50,11 +53,10 @@ function whatIAssumed(moment: Moment): Slot[] {
     return { text: `${words.map((each) => quoted(each.words)).join(' and ')}. ${reading}`, fixed: true };
   });
   if (other) return [...stated, other.reading];
-  const unstated = response
-    ? `You name no motive. Still, ${quoted(response.words)} may have rested on the idea ${response.assumes}.`
-    : act
-      ? `You name no motive. Still, ${quoted(act.words)} may have rested on the idea that ${act.isAimed ? 'the student could easily have done differently just then' : 'it would feel to this student as it does to most'}.`
-      : 'You name no motive. Finish the sentence “I took it that the student…”, then check whether anything that you saw shows it.';
+  const idea = response?.assumes ?? (act && (act.isAimed ? COULD_HAVE_CHOSEN : FEELS_THE_SAME));
+  const unstated = idea
+    ? `You wrote ${quoted(response?.words ?? act!.words)}. At the time, you may have been taking it for granted ${idea}.`
+    : 'You name no motive. Finish the sentence “I took it that the student…”, then check whether anything that you saw shows it.';
   const text = anotherReading(moment);
   return [...(stated.length > 0 ? stated : [unstated]), ...(text ? [{ label: 'Another reading', text }] : [])];
 }
@@ -63,7 +65,7 @@ function whatIAssumed(moment: Moment): Slot[] {
 function owning({ act, responses: [response] }: Moment): string[] {
   const say = response?.say ?? (act?.isAimed ? SORRY_THAT : SORRY_FOR_THE_EFFECT);
   const own = act?.did ? [fill(say, { did: act.did })] : [];
-  return [...own, response ? fill(say, { did: response.did }) : RECONNECT];
+  return [...own, response ? fill(say, { did: response.did }) : act?.isAimed ? SORRY_FOR_THE_WAY : RECONNECT];
 }
 
 function repair(moment: Moment): Slot[] {

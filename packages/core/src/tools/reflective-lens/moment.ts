@@ -3,6 +3,7 @@ import { isAboutWriter, pupilClauses } from '../../account/actors';
 import { clausesOf } from '../../account/clauses';
 import { cueIn } from '../../account/match';
 import { findConcern, findPatterns, findSettings, isWish, type Patterns } from '../../account/patterns';
+import { inLibraryTerms } from '../../account/school-terms';
 import { toThePupil } from '../../account/second-person';
 import type { Kit } from '../../compose/kit';
 import { PATTERNS } from '../../practice/patterns';
@@ -10,10 +11,10 @@ import type { Setting } from '../../practice/patterns/pattern';
 import { OTHER_MOMENTS, type OtherMoment } from '../../practice/reflection/other-adults';
 import type { Response } from '../../practice/reflection/response';
 import { RESPONSES } from '../../practice/reflection/responses';
-import { actionsIn, isAimedAtPupil } from './actions';
-import { sortAccount, type SortedAccount } from './sort';
+import { actionsIn, isAimedAtPupil, isFitToSayBack } from './actions';
+import { isAssumption, sortAccount, type SortedAccount } from './sort';
 
-const BEFORE_I = /^(?:\S+ ){1,6}?(?=I\b)/i;
+const BEFORE_I = /^(?!I\b)(?:\S+ ){1,6}?(?=I\b)/i;
 // With nobody else named yet, a note that opens this way is the writer speaking.
 const OPENS_WITH_SAID = /^(?:said|asked|told|shouted|snapped)\b/i;
 const LEARNED_LATER = /\b(?:said|says|told|asked|found out|turn(?:s|ed) out|later|afterwards|wet)\b/i;
@@ -58,7 +59,11 @@ function findAct(own: string[], [response]: OwnResponse[]): Moment['act'] {
   const words = response?.words ?? aimed ?? latest.find((clause) => actionsIn(clause).length > 0);
   if (!words) return undefined;
   const action = actionsIn(words).find((each) => (response ? response.cue.test(each) : !aimed || isAimedAtPupil(each)));
-  return { words, did: action && toThePupil(action), isAimed: aimed !== undefined };
+  return {
+    words,
+    did: action && isFitToSayBack(action) ? toThePupil(action) : undefined,
+    isAimed: aimed !== undefined,
+  };
 }
 
 /** What follows the adult's response is mostly a reaction to it, so the cause is looked for in what came first. */
@@ -91,9 +96,9 @@ export async function readMoment(happened: string, before: string, kit: Kit): Pr
     .filter((clause) => !isWish(clause));
   // Only what was seen counts as evidence, or the plan would follow the assumption.
   const evidence = account.seen.map((words) => words.replace(VERDICT, ''));
-  const theirs = evidence.flatMap(pupilClauses).filter((clause) => !own.includes(clause));
+  const theirs = evidence.flatMap(pupilClauses).filter((clause) => !own.includes(clause) && !isAssumption(clause));
   const concern = findConcern(`${happened}\n${before}`);
-  const other = concern ? undefined : OTHER_MOMENTS.find(({ cue }) => cue.test(happened));
+  const other = concern ? undefined : OTHER_MOMENTS.find(({ cue }) => cue.test(inLibraryTerms(happened)));
   if (other)
     return { account, other, isClass: false, responses: [], act: own[0] ? { words: own[0] } : undefined, theirs, own };
   const responses = findResponses(own, happened);

@@ -1,6 +1,7 @@
 import { quoted } from '../../account/clauses';
 import { cueIn } from '../../account/match';
 import { findSettings } from '../../account/patterns';
+import { inLibraryTerms } from '../../account/school-terms';
 import type { Slot } from '../../compose/plan';
 import { FEELINGS } from '../../practice/reflection/feelings';
 import { LEAD_UPS } from '../../practice/reflection/lead-ups';
@@ -8,7 +9,7 @@ import { wordsOf } from '../../text/words';
 import type { Moment } from './moment';
 
 const THEY_SPOKE =
-  /^(?:(?:later|afterwards|then|finally),? )?(?:s?he|they|the (?:student|pupil)) (?:\w+ ){0,3}(?:said|says|shouted|muttered|whispered|told (?:me|the \w+)) (?!nothing|no\b|sorry|ok)(?:that )?\S+ \S/i;
+  /^(?:(?:later|afterwards|then|finally),? )?(?:s?he|they|the (?:student|pupil)) (?:\w+ ){0,3}(?:said|says|shouted|muttered|whispered|told (?:me|the \w+)) (?:that )?["“'‘]?(?:I|s?he|they|it|my|his|her|everyone|nobody|no one)\b/i;
 
 const OPENS_WITH_THEM = /^(?:\S+ ){0,4}(?:s?he|student|pupil|boy|girl|child|kid|lad|\w+ grader)\b(?: \S+){3}/i;
 
@@ -18,14 +19,15 @@ const about = (label: string, words: string | undefined, question: string): Slot
   { label, text: question },
 ];
 
-function aboutTheSetting({ main, setting, other }: Moment, before: string): Slot {
+function aboutTheSetting({ setting, other }: Moment, before: string): Slot {
   const label = 'The setting';
   if (before) {
-    const known = other ? undefined : (LEAD_UPS.find(({ cue }) => cue.test(before)) ?? findSettings(before)[0]);
+    const known = other
+      ? undefined
+      : (LEAD_UPS.find(({ cue }) => cue.test(inLibraryTerms(before))) ?? findSettings(before)[0]);
     return about(label, before, known?.question ?? 'How might that have changed what each of you could manage?');
   }
-  const isExplained = main && !main.reaction && !main.general;
-  const question = other?.setting ?? (isExplained ? undefined : setting?.question);
+  const question = other?.setting ?? setting?.question;
   return { label, text: question ?? 'What about the room, the task or who was watching might have made this harder?' };
 }
 
@@ -38,7 +40,9 @@ export function whatTheyDid({ main, concern, other, theirs, own, account }: Mome
   return (
     [...theirs, ...account.seen.filter((words) => !own.some((each) => words.includes(each)))].find((words) =>
       cueIn(cue, words),
-    ) ?? fullest
+    ) ??
+    // A question about the cause sits badly on how it ended.
+    (main && !main.reaction ? (account.seen.find((words) => cueIn(cue, words)) ?? account.seen[0]) : fullest)
   );
 }
 

@@ -1,6 +1,6 @@
 // Sorts an account into what a camera would have recorded and what the writer read into it.
 import { isAboutWriter } from '../../account/actors';
-import { clausesOf } from '../../account/clauses';
+import { clausesOf, MOTIVE } from '../../account/clauses';
 import { cueIn } from '../../account/match';
 import { ASSUMPTIONS } from '../../practice/reflection/assumptions';
 import { sentencesOf } from '../../text/sentences';
@@ -16,12 +16,9 @@ const FEELING =
   /^(?:now )?I(?:['’]m| am| was| felt| feel| still feel| keep)\b(?! (?!feeling|thinking|replaying)\w+ing\b| (?:on|in|at|about to|told|the|with|off|out)\b)|^(?:felt|feel(?:ing)?)\b/i;
 const WONDERING =
   /\?$|^(?:how|what|why|should|can) (?:\w+ ){0,2}I\b|^I (?:just |really )?(?:don['’]?t know|wish|should|regret|want|need)\b|^(?:nothing (?:dramatic|major|big|much)|not sure|it went \w+)/i;
-const REPORTED_SPEECH = /["“][^"”]{0,300}["”]|\b(?:said|says|shouted|told \w+|called \w+|yelled|asked)\b.*/gi;
+const REPORTED_SPEECH = /["“][^"”]{0,300}["”]|\b(?:said|says?|emailed|shouted|told \w+|called \w+|yelled|asked)\b.*/gi;
 const OWN_TONE =
   /\b(?:(?:said|I was|made|got|I was being) (?:something |a |a bit |quite |really )?(?:sarcastic|rude)|sarcastically)\b/gi;
-// These can be lifted out of a clause and leave a plain observation behind.
-const ASIDE =
-  /,? ?\b(?:on purpose|deliberately|for no (?:\w+ )?reason|out of (?:nowhere|the blue)|over nothing|(?:just )?(?:for attention|to (?:wind|annoy|provoke|get (?:out(?! of the (?:door|room|way))|attention|his|her|their))\b.*)|as usual|yet again|rudely|in an? (?:\w+ )?(?:rude|cheeky|sarcastic|disrespectful|nasty) (?:tone|way|voice))\b,? ?/i;
 const SPEECH_VERB = /\b(?:said|told|snapped|shouted|called|asked|yelled|saying|telling)\b/i;
 const LEFT_HANGING =
   /^I (?:know|knew|felt|feel)\b|\b(?:trying|being|just|only|was|is|wanted|(?:did|doing|does) (?:it|this|that))$/i;
@@ -32,12 +29,14 @@ function assumptionIn(clause: string) {
   // What the writer said aloud shows what they believed. What the pupil said does not.
   const own = isAboutWriter(clause)
     ? clause.replace(OWN_TONE, '')
-    : clause.replace(REPORTED_SPEECH, (speech) => (ASIDE.test(speech) ? speech : ''));
+    : clause.replace(REPORTED_SPEECH, (speech) => (MOTIVE.test(speech) ? speech : ''));
   return ASSUMPTIONS.find(({ cue }) => cueIn(cue, own));
 }
 
+export const isAssumption = (clause: string): boolean => assumptionIn(clause) !== undefined;
+
 const isObservation = (piece: string) =>
-  wordsOf(piece).length >= 3 && !assumptionIn(piece) && !LEFT_HANGING.test(piece);
+  wordsOf(piece).length >= 3 && !isAssumption(piece) && !LEFT_HANGING.test(piece);
 
 /** What a camera would have caught in a clause that also holds an assumption. */
 function seenIn(clause: string, cue: RegExp): string[] {
@@ -47,9 +46,9 @@ function seenIn(clause: string, cue: RegExp): string[] {
     const [said, reason] = clause.split(/ (?:as|since) (?=(?:he|she|they|I)\b)/i);
     return [reason && isObservation(said!) ? said! : clause];
   }
-  if (ASIDE.test(clause))
+  if (MOTIVE.test(clause))
     return clause
-      .split(ASIDE)
+      .split(MOTIVE)
       .map((piece) => piece.replace(/^and /, ''))
       .filter(isObservation);
   const pieces = clause.split(/, | and | as (?=I )/);

@@ -1,18 +1,19 @@
 // Where a chain's steps come from: the teacher, then the library, and last an outline.
-import { quoted } from '../../account/clauses';
+import { quoted, subjectOf } from '../../account/clauses';
 import { asInstruction, startsWithVerb } from '../../account/grammar';
 import { typedList } from '../../account/listed';
-import { coversWords, findSkill, RISKY } from '../../account/skills';
+import { findSkill, RISKY, shareCovered } from '../../account/skills';
 import type { Kit } from '../../compose/kit';
 import { UnusableInput } from '../../compose/plan';
-import { firstWord, isDoingVerb } from '../../lesson/verbs';
 import { choosePicture } from '../../pictures/choose';
 import { inPlaceOf } from '../../practice/skills';
 import type { Skill } from '../../practice/skills/skill';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { sentencesOf } from '../../text/sentences';
-import { capitalise, shorten, uncapitalise, withoutFullStop } from '../../text/words';
+import { capitalise, listOf, shorten, uncapitalise, withoutFullStop } from '../../text/words';
+import { joinedSkills } from './joined';
 import { isTeachable, outlineOf } from './outline';
+import { inFull, withVerb } from './shorthand';
 
 export interface Chain {
   name: string;
@@ -27,7 +28,7 @@ const NAME_LIMIT = 200;
 const LEARNER =
   /^(?:.{0,60}?\b(?:(?:learn|learning|needs?|wants?|how|able|him|her|them) to|struggles with|can['’]?t|cannot) ){1,3}/i;
 const OCCASION =
-  /,.*| (?:at (?:home|snack|lunch|break|the (?:end|start))|independently|properly|by (?:him|her|them)sel\w+|on (?:his|her|their) own|without|after(?! swim)|before|when|so that|because)\b.*/i;
+  /,.*| (?:at (?:home|snack|lunch|break|the (?:end|start))|independently|properly|by (?:him|her|them)sel\w+|on (?:his|her|their) own|without|after(?! swim)|before|when|so that|because|for (?:(?:\w+ ){0,2}work (?:placement|experience)|yard|recess|play ?time)|in life skills)\b.*/i;
 // Asked about people or feelings, the model writes steps for masking.
 const PERSONAL =
   /\b(?:hug\w*|kiss\w*|touch\w*|smil\w+|people|adults?|others|friends?|polite\w*|manners|feel\w*|calm\w*|behav\w+|conversations?|quiet\w*)\b/i;
@@ -39,18 +40,6 @@ const withPictures = (kit: Kit, steps: string[]) =>
   Promise.all(
     steps.map(async (step) => ({ text: `${withoutFullStop(step)}.`, picture: await choosePicture(kit, step) })),
   );
-
-/** "Coat on" and "shoes off" are steps whose verb goes without saying. */
-function withVerb(step: string): string {
-  const [, place] = /^\w+(?: \w+)? (in|on|away|off|out|up)$/.exec(step) ?? [];
-  if (
-    !place ||
-    (isDoingVerb(firstWord(step)) && !/^\w+ (?:case|bottle|bag|kit|box) /.test(step)) ||
-    /^(?:log|sign|switch|turn|breathe|zip|sit|stand|plug|tuck|rinse|dry)\b/i.test(step)
-  )
-    return step;
-  return `${place === 'off' || place === 'out' ? 'Take' : 'Put'} ${uncapitalise(step)}`;
-}
 
 async function typedChain(text: string, kit: Kit): Promise<Chain | undefined> {
   const { lead, items } = typedList(text);
@@ -67,28 +56,47 @@ async function typedChain(text: string, kit: Kit): Promise<Chain | undefined> {
   const name = opensWithName ? typed[0]! : lead;
   const listed = typed.slice(opensWithName ? 1 : 0);
   const steps = listed.filter(isTeachable);
-  if (steps.length < FEWEST_TYPED_STEPS) return undefined;
+  // What is left of a short list built round masking is no skill.
+  if (steps.length < FEWEST_TYPED_STEPS + Number(steps.length < listed.length)) return undefined;
+  const skill = name ? await findSkill(kit, skillNamed(name)) : undefined;
   return {
     name: name && isTeachable(name) ? capitalise(name) : `From ${quoted(steps[0]!)}`,
-    steps: await withPictures(kit, steps),
-    adapt: RISKY.test(text) ? RISK_ADVICE : name ? (await findSkill(kit, name))?.adapt : undefined,
+    steps: await withPictures(kit, inFull(steps, name, skill)),
+    adapt: RISKY.test(text) ? RISK_ADVICE : skill?.adapt,
     notes: steps.length < listed.length ? [LEFT_OUT_NOTE] : [],
   };
 }
 
 /** The skill itself, without who is learning it or when it is needed. */
 function skillNamed(text: string): string {
-  const first = withoutFullStop(shorten(sentencesOf(text)[0] ?? text, NAME_LIMIT));
+  const first = withoutFullStop(
+    shorten(sentencesOf(text.slice(Math.max(0, text.indexOf(subjectOf(text)))))[0] ?? text, NAME_LIMIT),
+  );
   return first.replace(LEARNER, '').replace(OCCASION, '') || first;
 }
 
 /** Says so when the teacher's words go beyond the library's skill, whose steps may then need changing. */
 function nearestNote(named: string, skill: Skill): string[] {
-  return coversWords(skill, named)
+  return shareCovered(skill, named) === 1
     ? []
     : [
         `These are the usual steps for “${skill.name}”. Change any that differ for ${quoted(named)}, or type your own, one a line.`,
       ];
+}
+
+const stepsOf = ({ steps }: Skill) => steps.map(([text, , picture]) => ({ text, picture }));
+
+async function joinedChain(parts: (Skill | string)[], kit: Kit): Promise<Chain> {
+  const skills = parts.filter((part) => typeof part !== 'string');
+  const steps = await Promise.all(
+    parts.map(async (part) => (typeof part === 'string' ? withPictures(kit, [part]) : stepsOf(part))),
+  );
+  return {
+    name: capitalise(listOf(skills.map(({ name }) => uncapitalise(name)))),
+    steps: steps.flat(),
+    adapt: skills.map(({ adapt }) => adapt).join(' '),
+    notes: [],
+  };
 }
 
 export async function findChain(text: string, kit: Kit): Promise<Chain> {
@@ -96,14 +104,15 @@ export async function findChain(text: string, kit: Kit): Promise<Chain> {
   if (typed) return typed;
   const instead = isLeftOut(text) && inPlaceOf(text);
   const named = skillNamed(text);
+  const joined = instead ? [] : await joinedSkills(named, kit);
+  if (joined.length > 0) return joinedChain(joined, kit);
   const known = instead || (await findSkill(kit, named));
   if (known) {
-    const steps = known.steps.map(([step, , picture]) => ({ text: step, picture }));
     return {
       name: known.name,
       adapt: known.adapt,
       notes: instead ? leftOutNotes(text) : nearestNote(named, known),
-      steps,
+      steps: stepsOf(known),
     };
   }
   const name = isTeachable(named) ? capitalise(named) : 'A new skill';

@@ -81,3 +81,13 @@ test.each([
 ])('“%s” is not given the steps of its opposite or its neighbour', async (skill, title) => {
   expect((await run(skillChaining, { skill, direction: 'forward' })).doc.title).toMatch(title);
 });
+
+test('skills named together are chained together, in order', async () => {
+  const { texts } = await run(skillChaining, { skill: 'Washing hands and brushing teeth' });
+  expect(texts('The chain').join(' ')).toMatch(/soap[^]*toothpaste/);
+});
+
+test('a step typed without its verb is given one', async () => {
+  const { texts } = await run(skillChaining, { skill: 'Art start: apron, paper on easel, sleeves up, choose a brush' });
+  expect(texts('The chain')).toEqual(['Get the apron.', 'Put paper on easel.', 'Pull sleeves up.', 'Choose a brush.']);
+});

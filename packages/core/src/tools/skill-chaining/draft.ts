@@ -8,7 +8,7 @@ import { MOST_STEPS, partOf, spanText, splitIntoParts, stagesOf, type Direction 
 
 const TRIES = ['Day 1', 'Day 2', 'Day 3', 'Day 4', 'Day 5'];
 const NOT_YET =
-  /\b(?:not|cannot|struggl\w+|needs?|with help|hard|unable|forgets?|nothing|none|stuck)\b|n['’]?t\b(?<=n['’]t|cant|wont)/i;
+  /\b(?:not?|except|apart from|cannot|struggl\w+|needs?|with help|hard|unable|forgets?|nothing|none|stuck)\b|n['’]?t\b(?<=n['’]t|cant|wont)/i;
 
 // "Takes shoes off" is not "take off the wet swimwear".
 const ANY_STEP = 'take put get off use know make go';
@@ -17,14 +17,19 @@ const ANY_STEP = 'take put get off use know make go';
 function stepsAlreadyKnown(canDo: string, { name, steps }: Chain): number[] {
   const abilities = clausesOf(canDo)
     .flatMap((clause) => clause.split(/ but /))
+    .flatMap((clause) => (!NOT_YET.test(clause.split(', ')[0]!) ? clause.split(', ') : clause))
     .filter((clause) => !NOT_YET.test(clause))
-    .flatMap((clause) => clause.split(/, | and /));
+    .flatMap((clause) => clause.split(' and '));
   const inName = new Set(contentStems(`${name} ${ANY_STEP}`));
   const known = abilities.flatMap((ability) => {
     const words = new Set(contentStems(ability).filter((word) => !inName.has(word)));
     const shared = steps.map(({ text }) => new Set(contentStems(text).filter((word) => words.has(word))).size);
     const most = Math.max(...shared);
-    const standsOut = most > 0 && most * 3 >= words.size && shared.indexOf(most) === shared.lastIndexOf(most);
+    // A shared noun or two can be an accident. The same action is not.
+    const [action = ''] = contentStems(ability);
+    const isSameAction = contentStems(steps[shared.indexOf(most)]!.text).includes(action);
+    const standsOut =
+      most > (isSameAction ? 0 : 2) && most * 3 >= words.size && shared.indexOf(most) === shared.lastIndexOf(most);
     return standsOut ? [shared.indexOf(most) + 1] : [];
   });
   return [...new Set(known)].sort((a, b) => a - b);

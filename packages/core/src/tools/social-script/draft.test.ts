@@ -109,3 +109,29 @@ test('a script about abuse names no adult to go to', async () => {
   const { texts } = await run(socialScript, { situation: 'Safe touch', facts: 'She will be with Mr Ode on Friday.' });
   expect(texts('Who can help').join(' ')).not.toContain('Mr Ode');
 });
+
+test('the subject outweighs the worries that follow it, unless a danger is the subject', async () => {
+  const title = async (situation) => (await run(socialScript, { situation })).doc.title;
+  expect(await title('School trip to the museum, worried about the toilets and getting lost')).toBe('Going on a trip');
+  expect(await title('Getting lost on the museum trip')).toBe('If I cannot find my adult');
+});
+
+test('the teacher’s own “I” is never given to the pupil', async () => {
+  const { texts } = await run(socialScript, { situation: 'I am away tomorrow', facts: 'I come back on Friday.' });
+  expect(texts('What happens')).toContain('My teacher comes back on Friday.');
+  const own = await run(socialScript, { situation: 'Sports day', facts: 'I will sit with my class.' });
+  expect(own.texts('What happens')).toContain('I will sit with my class.');
+});
+
+test('a fragment is quoted whole, with no grammar guessed for it', async () => {
+  const { texts } = await run(socialScript, { situation: 'School camp', facts: 'Fencing, Oakwood' });
+  expect(texts('What happens')).toContain('My plan says “Fencing, Oakwood”.');
+});
+
+test('picking one thing is not being picked on', async () => {
+  const { doc } = await run(socialScript, {
+    situation: 'A school trip to the farm',
+    facts: 'Everyone picks one apple.',
+  });
+  expect(doc.title).toBe('Going on a trip');
+});

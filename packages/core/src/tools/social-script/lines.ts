@@ -57,6 +57,8 @@ export const isAnOption = (fact: string): boolean =>
   /^I (?:can|may|am allowed|(?:don['’]t|do not) have to)\b|^Nobody has to\b/.test(fact);
 
 const saysWhen = ({ text }: Draft) => /^(?:This|It) (?:is|will)\b/.test(text);
+const comesBeforeADrill = (fact: Draft) =>
+  saysWhen(fact) || /\b(?:alarm|siren|signal|bell|announc\w+|which day|drill|practice)\b/i.test(fact.text);
 const comesLast = ({ text }: Draft) => /^(?:Afterwards|At the end)\b|\b(?:be|are|am|come|get) back\b/.test(text);
 const SETS_THE_SCENE = /^(?:Sometimes|On some|Some people|Many|Most|Every|People|In class)\b/;
 
@@ -71,6 +73,11 @@ export function inTellingOrder(
     ...usual,
     ...facts.filter((fact) => !isEarly(fact)),
   ];
+  if (kind.isSafety && kind.isEvent) {
+    const [signal, ...steps] = usual;
+    const later = facts.filter((fact) => !comesBeforeADrill(fact));
+    return [signal!, ...facts.filter(comesBeforeADrill), ...steps.slice(0, -1), ...later, ...steps.slice(-1)];
+  }
   if (kind.isSafety) return around(saysWhen);
   const opensWell = !kind.isEvent && SETS_THE_SCENE.test(usual[0]?.text ?? '') && !facts.some(saysWhen);
   return around((fact) => !opensWell && !comesLast(fact));

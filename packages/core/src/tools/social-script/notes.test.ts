@@ -10,6 +10,8 @@ test.each([
   ['We pack pens, books and a ruler', ['We pack pens, books and a ruler']],
   ['Class teacher is Mr Ode. Akela is in charge', ['The class teacher is Mr Ode', 'Akela is in charge']],
   ['Mon, Tues. snacks provided', ['It is on Monday and Tuesday', 'Snacks are provided']],
+  ['Games: tag, rounders, relay', ['The games are tag, rounders and relay']],
+  ['bring towel. wait at main gate', ['I bring a towel', 'I wait at the main gate']],
 ])('%s', (typed, sentences) => {
   expect(notesIn(typed).map(asSentence)).toEqual(sentences);
 });

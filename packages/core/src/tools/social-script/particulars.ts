@@ -5,13 +5,15 @@ import { hasFiniteVerb } from '../../account/grammar';
 import { isEasyToRead } from '../../safety/reading';
 import { sentencesOf } from '../../text/sentences';
 import { capitalise, listOf, oneLine, withoutFullStop, wordsOf } from '../../text/words';
-import { asNote, asSentence, notesIn, withApostrophes } from './notes';
+import { asNote, asSentence, notesIn } from './notes';
 import { isFitForSafetyScript, isFitForScript } from './screen';
+import { withApostrophes } from './shorthand';
+import { asScriptLine, withMyTeacher, withWriterNamed } from './writer';
 
 type Voice = (sentence: string) => string;
 
+const FACTS_READ = 40;
 const MOST_FACTS = 14;
-const NOTES_A_LINE = 3;
 const A_PLAN =
   /\b(?:will(?! only)|won['’]t be|now|died|(?:is|are|am|be|we['’]re|they['’]re) (?:\w+ing|in$|off|away|on|due|cancell?ed|closed|in hospital)|(?:has|have) (?:a|an|been|moved|left)|next (?:week|term|month|year)|tomorrow|(?:on|this|next) \w+day|in (?:january|february|march|april|may|june|july|september|october|november|december))\b/i;
 const FOR_THE_WRITER =
@@ -19,12 +21,14 @@ const FOR_THE_WRITER =
 const SOMETHING_I_DO =
   /^(?:going|moving|starting|visiting|returning|having|getting|giving|taking|staying|joining|coming) (?:up |back )?(?:to|a|an|the|my|part|secondary|high|middle|year)\b/i;
 const ABOUT_THE_PUPIL =
-  /\b(?:for|with) (?:an? |my )?(?:autistic|y(?:ear ?)?\d+|\d+[- ]?(?:year|yo|th))\b.*|\s*\((?:age|y|\d)[^)]*\)|(?<! to| into| in| of| starting),? y(?:r|ear)? ?\d+$/i;
+  /\b(?:for|with) (?:an? |my )?(?:autistic|y(?:ear ?)?\d+|\d+[- ]?(?:year|yo|th))\b.*|\s*\((?:age|y|\d)[^)]*\)|(?<! to| into| in| of| starting),? y(?:r|ear)? ?\d+(?=,|$)|, (?:\d\w\w grade|aged? \d+)(?=,|$)/i;
 const AN_ORDER =
   /^(?:sit|stand|go|leave|bring|wear|hold|take|use|arrive|stay|have|keep) (?:near|by|next|at|in|on|with|to|an?|the|his|her|my|first|last|early|breaks)\b/i;
 const AN_ADULT = /\b(?:M(?:rs?|s|iss|x)|Dr|Coach|Nurse)\.? \p{Lu}[\p{L}-]*/gu;
+const SOMEONE_AWAY =
+  /\b(?:(?:is|be) (?:off|away|out|absent|leaving|in hospital)|[mp]aternity|supply|sub(?:stitute)?|relief)\b/i;
 const NOT_THERE =
-  /\b(?:leav\w+|left|last day|away|off|absent|died|ill|sick|maternity|retir\w+|conference|course|back|hospital|holiday|instead of|replac\w+|usual|old|not)\b/i;
+  /\b(?:leav\w+|left|last day|away|off|be out|is out|absent|died|ill|sick|maternity|retir\w+|conference|course|back|hospital|holiday|instead of|replac\w+|usual|old|not)\b/i;
 
 /** Literally true, with no orders. */
 const soften = (text: string) =>
@@ -39,20 +43,25 @@ const keepable = (line: string) =>
   isEasyToRead(line) && isFitForScript(line) && !/ and \w+ (?:has never|needs|wants|thinks|finds)\b/.test(line)
     ? [line]
     : line.split(
-        /,? (?:and|but|so|because) (?=(?:he|she|they|we|it|there|the|is|gets|\w+ (?:has|is|needs|gets|finds|wants))\b)|, (?=(?:he|she|they|we|it|there|worried|very)\b)/,
+        /,? (?:and|but|so|because) (?=(?:he|she|they|we|it|there|the|is|gets|\w+ (?:has|is|needs|gets|finds|wants))\b)|, (?=(?:he|she|they|we|it|there|worried|very|gets|hates)\b)/,
       );
 
-/** Sentences as they are, and then the fragments in short lists. */
-function factLines(facts: string[], voice: Voice): string[] {
-  const read = facts.map((fact) => ({ fact, sentence: asSentence(fact) }));
-  const voiced = read.map(({ fact, sentence }) => soften(voice(sentence ?? fact)));
-  const notes = voiced.filter((_, at) => !read[at]!.sentence).map(asNote);
-  const lists = notes.flatMap((_, at) =>
-    at % NOTES_A_LINE === 0
-      ? `My plan ${at === 0 ? '' : 'also '}says: ${notes.slice(at, at + NOTES_A_LINE).join(', ')}`
-      : [],
-  );
-  return [...voiced.filter((_, at) => read[at]!.sentence), ...lists].map((line) => `${line}.`);
+/** Sentences first. Fragments follow in quotation marks, so that no grammar is guessed for them. */
+function factLines(facts: string[], voice: Voice, isSomeoneAway: boolean): string[] {
+  const sentences: string[] = [];
+  const lists: string[][] = [];
+  const plan = (notes: string[], at: number) =>
+    `My plan ${at === 0 ? '' : 'also '}says ${listOf(notes.map((note) => `“${note}”`))}.`;
+  for (const fact of facts) {
+    // "Back on Monday" is then not the pupil's return.
+    const sentence = isSomeoneAway && /^back\b/i.test(fact) ? undefined : asSentence(fact);
+    const words = soften(voice(sentence ?? asNote(fact)));
+    const last = lists[lists.length - 1];
+    if (sentence) sentences.push(`${words}.`);
+    else if (last && isEasyToRead(plan([...last, words], lists.length))) last.push(words);
+    else lists.push([words]);
+  }
+  return [...sentences, ...lists.map(plan)];
 }
 
 /** What the situation itself says will happen. */
@@ -76,7 +85,7 @@ function openingOf(situation: string, voice: Voice): string[] {
   const phrase = asNote(voice(topic)).replace(/, (?=bring\b)/, '. I can ');
   const line = SOMETHING_I_DO.test(phrase)
     ? `I will be ${phrase}.`
-    : `This is about ${lacksArticle(phrase) ? 'the ' : ''}${phrase}.`;
+    : `This is about ${lacksArticle(phrase.replace(/ \w+ing$/, '')) ? 'the ' : ''}${phrase}.`;
   return [...(wordsOf(topic).length > 1 ? [line] : []), ...rest()];
 }
 
@@ -114,21 +123,22 @@ export interface Particulars {
 }
 
 export function readParticulars(
-  inputs: { situation: string; facts: string; helps: string },
+  typed: { situation: string; facts: string; helps: string },
   aboutSafety: boolean,
 ): Particulars {
+  const inputs = withWriterNamed(typed);
   const account = [inputs.situation, inputs.facts, inputs.helps].join('\n');
   const newVoice = () => firstPersonVoice(account, `${inputs.situation}\n${inputs.helps}`);
   const voice = newVoice();
   const isUsable = aboutSafety ? isFitForSafetyScript : isFitForScript;
   const isShown = (fact: string) => isUsable(fact) && isEasyToRead(soften(asSentence(fact) ?? fact));
   const allFacts = notesIn(inputs.facts).flatMap(keepable);
-  const facts = allFacts.filter(isShown).slice(0, MOST_FACTS);
+  const facts = allFacts.slice(0, FACTS_READ).filter(isShown).slice(0, MOST_FACTS);
   const helps = sentencesOf(inputs.helps)
     .flatMap((sentence) => withoutFullStop(sentence).split(/[,;] ?(?:and )?/))
     .map(oneLine)
     .filter(Boolean);
-  const opening = openingOf(inputs.situation, voice).filter(isEasyToRead);
+  const opening = openingOf(inputs.situation, voice).filter(isEasyToRead).map(asScriptLine);
   const gone = sentencesOf(account)
     .filter((sentence) => NOT_THERE.test(sentence))
     .flatMap((sentence) => sentence.match(AN_ADULT)?.[0] ?? []);
@@ -137,9 +147,9 @@ export function readParticulars(
     opening: aboutSafety
       ? opening.filter((line) => /\b(?:drill|practice)\b/i.test(line) && isUsable(line)).slice(0, 1)
       : opening,
-    facts: factLines(facts, voice),
-    helps: helpLines(helps.filter(isUsable), (piece) => newVoice()(piece)),
-    adults: [...new Set(named)].filter((name) => !gone.includes(name)),
+    facts: factLines(facts, voice, SOMEONE_AWAY.test(inputs.situation)).map(asScriptLine),
+    helps: helpLines(helps.filter(isUsable), (piece) => newVoice()(piece)).map(asScriptLine),
+    adults: [...new Set(named)].filter((name) => !gone.includes(name)).map(withMyTeacher),
     leftOut: [...allFacts.filter((fact) => !facts.includes(fact)), ...helps.filter((help) => !isUsable(help))],
   };
 }

@@ -1,6 +1,8 @@
 // Chooses the board: the teacher's own labels first, then the library's, and last a starter set.
 import { likenessTo } from '../../account/likeness';
 import { cueIn } from '../../account/match';
+import { inLibraryTerms } from '../../account/school-terms';
+import { wordsSharedWith } from '../../account/shared-words';
 import { findSafetySituation, findSituation } from '../../account/situations';
 import { findSkill } from '../../account/skills';
 import type { Kit } from '../../compose/kit';
@@ -9,7 +11,7 @@ import type { PicturedStep } from '../../practice/skills/skill';
 import { FORMATS } from '../../practice/visuals/formats';
 import type { Need, Support } from '../../practice/visuals/support';
 import { SUPPORTS } from '../../practice/visuals/supports';
-import { isLeftOut } from '../../task/left-out';
+import { apartFromPenalties, isLeftOut } from '../../task/left-out';
 import { card, fromLines, type Board } from './cards';
 import { namedActivities } from './labels';
 import { listIn } from './lists';
@@ -37,10 +39,10 @@ const MEDICAL = /\b(?:epi-?pen|anaphyla\w+|seizures?|asthma|inhaler|insulin|chok
 const CARE_PLAN =
   'These cards only help the student to raise the alarm. Take treatment steps from their care plan, and in an emergency act and call for help before any card.';
 const WAITING_FOR = /\b(?:when|before|until|till?|wait\w* for|time for|yet)\b/i;
-const LOWEST_PLACE = 8;
-const SURE_WITHOUT_CUE = 0.34;
-const SURE_OF_A_PLACE = 0.5;
-const SURE_WITHIN_A_NEED = 0.26;
+const WEIGHTS = { words: 0.5, cue: 0.2 };
+const SURE_WITHOUT_CUE = 0.42;
+const SURE_OF_A_PLACE = 0.58;
+const SURE_WITHIN_A_NEED = 0.3;
 const A_DIFFICULTY = /\b(?:asks?|asking|refus\w+|won['’]?t|runs? (?:out|off|away)|hits?)\b/i;
 const CALLED_OFF_CUE =
   /\b(?:cancel\w*|instead of(?! (?:ask|say|tell|us|do|wait|putt|rais|work|listen|go|com|walk|sitt)ing)|postponed|moved (?:to|from)|replaced|swapp\w+|instead\b(?! of))/i;
@@ -58,23 +60,29 @@ const NEED_CUES: readonly (readonly [Need, RegExp])[] = [
   ['sequence', /\b(?:what to do next|routine|steps|what order)\b/i],
 ];
 
+function guessNeed(text: string): Need | undefined {
+  const need = NEED_CUES.find(([, cue]) => cue.test(text))?.[0];
+  // Choosing may be only one step of a routine.
+  return need === 'choice' && /\bthen\b/i.test(text) && listIn(text)?.kind === 'sequence' ? 'sequence' : need;
+}
+
 const fromSteps = (steps: readonly PicturedStep[]): Draft[] => steps.map(([, text, picture]) => ({ text, picture }));
 
-/** Those that the words name and that sound right, and then the nearest if it is near enough. */
-async function supportsFor(text: string, need: Need | undefined, kit: Kit) {
-  const ranked = await (await likenessTo(kit, SUPPORTS))(text);
-  const matches = ranked
-    .map(({ entry, score }, place) => ({
-      entry,
-      score,
-      cued: place < LOWEST_PLACE && cueIn(entry.cue, text) !== undefined,
-    }))
-    .filter(({ entry }) => !need || entry.need === need);
+const sharedWords = wordsSharedWith(SUPPORTS, ({ name, phrases }) => [name, ...phrases]);
+
+/** Those that fit, best first. A chosen need narrows the field, so less likeness is enough. */
+async function supportsFor(typed: string, need: Need | undefined, kit: Kit) {
+  const text = inLibraryTerms(typed);
+  const like = await (await likenessTo(kit, SUPPORTS))(text);
+  const shared = sharedWords(text);
   const least = need ? SURE_WITHIN_A_NEED : SURE_WITHOUT_CUE;
-  return [
-    ...matches.filter(({ cued }) => cued),
-    ...matches.filter(({ entry, cued, score }) => !cued && score >= (entry.broad ? least : SURE_OF_A_PLACE)),
-  ];
+  return SUPPORTS.filter((entry) => !need || entry.need === need)
+    .map((entry) => {
+      const cued = cueIn(entry.cue, text) !== undefined;
+      return { entry, cued, score: like(entry) + WEIGHTS.words * shared(entry) + (cued ? WEIGHTS.cue : 0) };
+    })
+    .filter(({ entry, cued, score }) => score >= (cued || entry.broad ? least : SURE_OF_A_PLACE))
+    .sort((a, b) => b.score - a.score);
 }
 
 async function libraryBoard(text: string, need: Need | undefined, kit: Kit): Promise<Board | undefined> {
@@ -100,7 +108,8 @@ async function starterBoard(text: string, need: Need | undefined, kit: Kit): Pro
   if (format === 'time' && own[0] && WAITING_FOR.test(text))
     return { format, origin: 'starter', cards: [...cards.slice(0, -1), { ...own[0], label: 'Next' }] };
   // The activity takes the place of the starter card that stands for it.
-  if (own.length > 0 && format !== 'asking') cards.splice(format === 'sequence' ? 1 : 0, 1, ...own);
+  if (own.length > Number(format === 'choice') && format !== 'asking')
+    cards.splice(format === 'sequence' ? 1 : 0, 1, ...own);
   return { format, origin: 'starter', cards };
 }
 
@@ -112,10 +121,14 @@ export async function chooseBoard(text: string, chosen: Need | '', kit: Kit): Pr
     return { format: 'sequence', name: safety.title, tip, cards: fromSteps(safety.happens) };
   }
   if (MEDICAL.test(text) && !listIn(text)) return { ...supportNamed('“It hurts” cards'), tip: CARE_PLAN };
-  const need = chosen || NEED_CUES.find(([, cue]) => cue.test(text))?.[0];
+  const need = chosen || guessNeed(text);
   const own = await ownBoard(text, need, kit);
   if (own) return own;
-  if (isLeftOut(text) && !need) return supportNamed(inPlaceOf(text));
+  if (isLeftOut(text) && !need) {
+    // A chart for calling out still says what is hard. Its threats name only what is at stake.
+    const [support] = await supportsFor(apartFromPenalties(text).rest || text, undefined, kit);
+    return support?.cued ? boardOf(support.entry) : supportNamed(inPlaceOf(text));
+  }
   // A guessed need can be wrong.
   const mayDiffer = need && !chosen && need !== 'change';
   return (

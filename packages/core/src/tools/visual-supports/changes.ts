@@ -37,9 +37,13 @@ const CALLED_OFF = expression(
 const IN_ITS_PLACE = expression(
   String.raw`\breplaced (?:by|with) ${THING}${END}|${THING} instead\b(?! of)|${THING} (?:is|will be) (?:covering|teaching|taking (?:us|the))|, (?:doing|having|going to|we have) ${THING}${END}|\bso (?:we(?:['’]re| are| will|['’]ll)?|it['’]s|there(?: will be| is|['’]s)) ${THING}${END}`,
 );
+const NEW_DAY = expression(String.raw`^${THING} (?:has |is |has been |will be )?mov\w+ from (\w+day) to (\w+day)`);
+const NEW_COLLECTOR = expression(
+  String.raw`^${THING} (?:is |will be )?(?:collecting|picking (?:\w+ )?up)[^.]{0,20}? (?:not|instead of) ${THING}${END}`,
+);
 const WHEN = /\b(?:today|tomorrow|(?:mon|tues|wednes|thurs|fri)day|(?:this|next) week)\b/i;
 const WHEN_PHRASE =
-  /\b(?:on |this |next )?(?:today|tomorrow|(?:mon|tues|wednes|thurs|fri)day)(?:['’]s)?\b|\b(?:this|next|all) week\b/gi;
+  /\b(?:on |this |next |from )?(?:today|tomorrow|(?:mon|tues|wednes|thurs|fri)day)(?:['’]s| morning| afternoon)?\b|\b(?:this|next|all) week\b/gi;
 const UP_TO_THE_THING =
   /^.*\b(?:when|if|because|but|and|that|so|be|is|are|do|doing|have|having|has|get|going to|go to|it['’]s|we['’]re|we['’]ll|will) /i;
 
@@ -59,6 +63,11 @@ export function swapIn(text: string): Swap | undefined {
   // A long sentence is not a plain statement of a change, and would be slow to search.
   const sentences = sentencesOf(text).filter((sentence) => sentence.length <= 240);
   const groups = (pattern: RegExp) => sentences.map((sentence) => pattern.exec(sentence)?.slice(1)).find(Boolean) ?? [];
+  const [event, from, to] = groups(NEW_DAY).map((words, at) => (at === 0 ? labelOf(words) : capitalise(words)));
+  if (event && size(event) <= 2) return { old: `${event} on ${from}`, instead: `${event} on ${to}` };
+  const [collector, usual] = groups(NEW_COLLECTOR).map(labelOf);
+  if (collector && usual && Math.max(size(collector), size(usual)) <= 2)
+    return { old: `${usual} collects me`, instead: `${collector} collects me`, when };
   const subject = labelOf(groups(WHAT_MOVED)[0]);
   const withSubject = (label: string) => (subject && size(subject) + size(label) <= 4 ? `${subject}: ${label}` : label);
   for (const [old, instead] of [

@@ -86,3 +86,19 @@ test('an older student is offered something discreet', async () => {
   expect(await names('Year 10 routine: books, pen, planner')).toContain('Pocket checklist');
   expect(await names('Year 3 routine: books, pen, planner')).not.toContain('Pocket checklist');
 });
+
+test('a list is read whole when one of its steps is to choose', async () => {
+  expect(await board('He has to sign in, choose a book, find a seat, then read')).toHaveLength(4);
+});
+
+test('the chosen need decides what a list is for', async () => {
+  expect(await board('We have paint, clay, chalk', 'choice')).toEqual(['Paint', 'Clay', 'Chalk', 'Something else']);
+});
+
+test('each thing to ask for gets a card, wherever it is named', async () => {
+  expect(await board('He is often thirsty and never says. Same when he feels sick.', 'asking')).toEqual([
+    'I need a drink',
+    'I feel ill',
+    'Something else',
+  ]);
+});

@@ -1,4 +1,5 @@
 import { clausesOf, quoted } from '../../account/clauses';
+import { inLibraryTerms } from '../../account/school-terms';
 import type { Drafter } from '../../compose/plan';
 import { FORMATS } from '../../practice/visuals/formats';
 import { isAffirming } from '../../safety/affirming';
@@ -22,9 +23,9 @@ const LONGEST_QUOTE = 160;
 /** The first words that say what is hard, rather than only who it is hard for. */
 function difficulty(situation: string): string | undefined {
   const pieces = sentencesOf(situation).flatMap((sentence) =>
-    sentence.length <= LONGEST_QUOTE && !isLeftOut(sentence) ? sentence : clausesOf(sentence),
+    sentence.length <= LONGEST_QUOTE ? sentence : clausesOf(sentence),
   );
-  const fit = pieces.filter((piece) => !isLeftOut(piece) && isAffirming(piece));
+  const fit = pieces.filter((piece) => isAffirming(piece));
   return fit.find((piece) => wordsOf(piece).length > 5) ?? fit[0];
 }
 
@@ -38,7 +39,8 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
     last: cards[cards.length - 1]?.text,
     count: cards.length,
   };
-  const opening = difficulty(situation);
+  const account = inLibraryTerms(situation);
+  const opening = isLeftOut(account) ? undefined : difficulty(situation);
   const kind = (board.why && board.name) || format.name;
   const why = board.why ?? fill(format.why, labels);
   const [usual, other] = board.alternatives ?? format.alternatives;
@@ -47,7 +49,7 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
   return {
     title: board.name ?? `${format.name}: ${[...new Set(cards.map(({ text }) => text))].slice(0, 2).join(', ')}`,
     notes: [
-      ...leftOutNotes(situation),
+      ...leftOutNotes(account),
       ...(board.origin === 'starter' || (board.origin && board.format !== 'asking')
         ? [ORIGIN_NOTES[board.origin]]
         : []),

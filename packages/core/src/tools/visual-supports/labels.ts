@@ -6,7 +6,7 @@ import { isAffirming } from '../../safety/affirming';
 import { isLeftOut } from '../../task/left-out';
 import { capitalise, oneLine, withoutFullStop } from '../../text/words';
 
-const MOST_WORDS = 4;
+export const MOST_WORDS = 4;
 const POSSESSIVE = /\b(?:his|her|their|your) (?=\w)/gi;
 const FILLER = /\b(?:the|a|an|my|our|some) /gi;
 const LEAD =
@@ -78,7 +78,13 @@ export function firstAndThen(text: string): string[] {
   const [beforeFirst, between] = [text.slice(0, a.at), text.slice(a.at, b.at)];
   if (/\bafter\b/i.test(between) || (MOVING_ON.test(between) && !MOVING_ON.test(beforeFirst)))
     return [b.label, a.label];
-  if (MOVING_ON.test(beforeFirst) || WANTED.test(between) || /\b(?:then|until|followed by)\b/.test(between))
+  if (
+    MOVING_ON.test(beforeFirst) ||
+    WANTED.test(between) ||
+    /\b(?:then|until|followed by|(?:go|goes|going|move|moves|back|time) (?:on )?(?:to|for)|to (?:do|start))\b/.test(
+      between,
+    )
+  )
     return [a.label, b.label];
   return WANTED.test(beforeFirst) ? [b.label, a.label] : [];
 }

@@ -5,7 +5,7 @@ import { UnusableInput } from '../../compose/plan';
 import type { FormatId } from '../../practice/visuals/formats';
 import { sentencesOf } from '../../text/sentences';
 import { withoutFullStop } from '../../text/words';
-import { namedActivities, size, stepLabel } from './labels';
+import { MOST_WORDS, namedActivities, size, stepLabel } from './labels';
 
 export interface Listed {
   labels: string[];
@@ -15,7 +15,7 @@ export interface Listed {
 
 const MOST_CARDS = 16;
 const LONGEST_ITEM = 9;
-const LEADS: readonly (readonly [FormatId, RegExp])[] = [
+const LEADS: readonly (readonly [FormatId | undefined, RegExp])[] = [
   [
     'asking',
     /\b(?:ask(?:s|ing)? (?:\w+ )?for|request(?:s|ing)?|communicate|(?:to|and|can['’]?t|cannot) (?:say|tell (?:us|me|staff|adults|anyone)|show (?:us|me))(?: (?:that|when|if|whether))?(?: (?:s?he|they)(?:['’]s| is| are| needs?| wants?| feels?)(?: to)?)?):? /gi,
@@ -32,7 +32,9 @@ const LEADS: readonly (readonly [FormatId, RegExp])[] = [
     'sequence',
     /\b(?:(?:needs?|has|have|supposed|meant|expected) to(?: do is)?|should|must|(?:routine|order|steps|morning|afternoon|\w*day|timetable|schedule|plan|stations|rotation)s?(?: is| are| goes)?(?= [^,]{1,25},)|we (?:have|do|will(?: be)?|are going to)|the (?:class|children|students|pupils)|they|we|s?he):? /gi,
   ],
+  [undefined, /\b(?:are|include|needs|could|can|such as|like|e\.?g\.?) (?=[^,]{1,25},)/gi],
 ];
+const DESCRIBES_THE_PUPIL = /^(?:no|not|needs|has|new to|very|just)\b|\b(?:pupil|student|boy|girl|child|grader|old)\b/i;
 const SEPARATOR = /,? (?:and then|and finally|then|followed by) |, (?:and |or )?|; ?| \/ /;
 
 const isAction = (piece: string) => isEverydayVerb(asInstruction(piece).split(' ')[0]!);
@@ -64,7 +66,9 @@ function markedList(text: string): Listed | undefined {
   const hasSlashes = text.split(' / ').length > 2;
   const { lead, items } = typedList(hasSlashes ? text.replace(/ \/ /g, '; ') : text);
   const isMarked = lead !== '' || text.trim().includes('\n');
-  const isBare = items.every((item) => size(item) <= 4) && !/^(?:he|she|they|we|I)\b/i.test(text);
+  const isBare =
+    items.every((item) => size(item) <= MOST_WORDS && !DESCRIBES_THE_PUPIL.test(item)) &&
+    !/^(?:he|she|they|we|I)\b/i.test(text);
   if (items.length < (isMarked ? 2 : 3) || !(isMarked || isBare) || items.some((item) => size(item) > 2 * LONGEST_ITEM))
     return undefined;
   const kind = hasSlashes ? 'choice' : kindOf(lead, items.join(' '));
@@ -74,15 +78,18 @@ function markedList(text: string): Listed | undefined {
   return labels.length >= 2 ? { labels, kind } : undefined;
 }
 
+const longest = (lists: Listed[]) => lists.sort((a, b) => b.labels.length - a.labels.length)[0];
+
 function listInProse(sentence: string): Listed | undefined {
   const firstBreak = sentence.search(/,| then | or | and /);
+  const found: Listed[] = [];
   for (const [kind, leads] of LEADS) {
     // The lead nearest to the list leaves the shortest first item.
     const starts = [...sentence.matchAll(leads)].map((lead) => lead.index + lead[0].length);
     const start = starts.filter((at) => at <= firstBreak).pop() ?? starts[0];
     if (start === undefined) continue;
     const list = withoutFullStop(sentence.slice(start)).replace(
-      /,? (?:but|because|so|which) .*| (?:at|during|when) (?:the (?:start|end)|\w+ (?:time|play)|class|lessons|(?:s?he|they)\b)(?![^,]*,).*/,
+      /,? (?:but|because|so|which) .*| (?:at|during|when) (?:the (?:start|end|table)|\w+ (?:time|play)|class|lessons|(?:s?he|they)\b)(?![^,]*,).*/,
       '',
     );
     const pieces = withLastSplit(list.split(SEPARATOR));
@@ -91,15 +98,17 @@ function listInProse(sentence: string): Listed | undefined {
       pieces.some((piece) => size(piece) > LONGEST_ITEM)
     )
       continue;
-    const isPlain = (piece: string) => isAction(piece) || size(piece) <= 3 || namedActivities(piece).length > 0;
+    const isPlain = (piece: string) =>
+      isAction(piece) || size(piece) <= MOST_WORDS || namedActivities(piece).length > 0;
     // After a bare "he", a list is a routine only if every part is something to do.
     if (/\b(?:s?he|they) $/i.test(sentence.slice(0, start)) && kind === 'sequence' && !pieces.every(isAction)) continue;
     if (!pieces.every(isPlain) && kind !== 'asking') continue;
     const labels = asLabels(pieces);
     if ((labels.length === pieces.length && labels.length >= 2) || labels.length >= 3)
-      return { labels, kind: kind === 'sequence' ? (kindOf('', list) ?? kind) : kind };
+      found.push({ labels, kind: kind === 'sequence' ? (kindOf('', list) ?? kind) : kind });
   }
-  return undefined;
+  // A lead word inside an item, as in "choose lunch", starts only the tail of the list.
+  return longest(found);
 }
 
 export function listIn(text: string): Listed | undefined {
@@ -113,5 +122,5 @@ export function listIn(text: string): Listed | undefined {
         : (listInProse(sentence) ?? markedList(sentence)),
     ),
   ].filter((each) => each !== undefined);
-  return found.sort((a, b) => b.labels.length - a.labels.length)[0];
+  return longest(found);
 }

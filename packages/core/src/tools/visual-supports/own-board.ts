@@ -1,7 +1,9 @@
 // A board made of the teacher's own words.
+import { inLibraryTerms } from '../../account/school-terms';
 import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import { FORMATS } from '../../practice/visuals/formats';
+import { MESSAGES } from '../../practice/visuals/messages';
 import type { Need } from '../../practice/visuals/support';
 import { isLeftOut } from '../../task/left-out';
 import { card, fromLines, type Board } from './cards';
@@ -16,7 +18,7 @@ const COUNTS_DAYS =
 const ASKS_WHICH_DAY = /\bask\w* (?:\w+ )?when\b[^.]{0,30}?\b(trip|holidays?|birthday|party|christmas|vacation)\b/i;
 const ENDING = /\b(?:stop\w*|com\w+ off|get\w* off|put\w* (?:\w+ ){0,2}away|leav\w+|ends?|is (?:over|up))\b/i;
 const ASKS_WHEN =
-  /\b(?:when (?:is|it['’]?s|it is|will it be)|(?:is it|if it['’]?s)(?: nearly| time for)?|how long (?:until|till|to)|what time is) ([^.,;]{2,30})/i;
+  /\b(?:when(?: is| it['’]?s| it is| will it be|(?= \w+ is(?:[.,]|$)))|(?:is it|if it['’]?s)(?: nearly| time for)?|how long (?:until|till|to)|what time is) ([^.,;]{2,30})/i;
 const UNTIL_TIP =
   'Write the real activity on the first two cards each day, so that the wait is measured in things that happen.';
 const UNTIL = fromLines([
@@ -24,6 +26,12 @@ const UNTIL = fromLines([
   ['One more activity', 'index-pointing-up'],
   ['Tidy up', 'basket'],
 ]);
+const AN_ADULT = /^(?:M(?:rs?|s|iss)|Dr)\b|\b(?:teacher|TA|aide)$/;
+const COVER = /\b(?:supply|substitute|cover teacher)\b/i;
+const AWAITS_A_TURN = /\bwait\w* (?:\w+ ){0,2}turn\b/i;
+const DIFFERENT_ADULT: Draft = { text: 'Different adult', picture: 'person' };
+const MY_TURN: Draft = { text: 'My turn', picture: 'index-pointing-up' };
+const THEIR_TURN: Draft = { text: 'Their turn', picture: 'person' };
 const FINISHED: Draft = { text: 'Finished', picture: 'chequered-flag' };
 const SOMETHING_ELSE: Draft = { text: 'Something else', picture: 'shuffle-tracks-button' };
 const AFTER_A_CHANGE = fromLines([
@@ -35,18 +43,25 @@ async function changeBoard(text: string, kit: Kit): Promise<Board | undefined> {
   const swap = swapIn(text);
   if (!swap) return undefined;
   const { old, instead, when = 'This time' } = swap;
+  const hasCover =
+    COVER.test(inLibraryTerms(text)) && !COVER.test(inLibraryTerms(instead ?? '')) && !AN_ADULT.test(old);
   if (instead)
     return {
       format: 'change',
-      cards: [await card(kit, old, 'Usually'), await card(kit, instead, when), ...AFTER_A_CHANGE],
+      cards: [
+        await card(kit, old, 'Usually'),
+        await card(kit, instead, when),
+        ...(hasCover ? [{ ...DIFFERENT_ADULT, label: when }] : []),
+        ...AFTER_A_CHANGE,
+      ],
     };
-  if (/^(?:M(?:rs?|s|iss)|Dr)\b|\b(?:teacher|TA|aide)$/.test(old))
+  if (AN_ADULT.test(inLibraryTerms(old)))
     return {
       format: 'change',
       tip: 'Add the name and photo of whoever is covering, and give a return day only if you are sure of it.',
       cards: [
         await card(kit, old, `Away ${when.replace(/^T(?=o|his)|^N/, (letter) => letter.toLowerCase())}`),
-        { label: 'With me', text: 'Different adult', picture: 'person' },
+        { ...DIFFERENT_ADULT, label: 'With me' },
         ...AFTER_A_CHANGE,
       ],
     };
@@ -79,16 +94,11 @@ async function timeBoard(text: string, kit: Kit): Promise<Board | undefined> {
   const total = /\b(?:takes|spends) (?:about |over )?\d/i.test(text) ? undefined : minutesIn(text);
   const paced = total && shares(text, total);
   if (paced) return { format: 'pacing', cards: paced };
+  if (total && AWAITS_A_TURN.test(text)) return { format: 'time', cards: [THEIR_TURN, ...minutesLeft(total), MY_TURN] };
   const pair = firstAndThen(text);
-  const [now, next] =
-    pair.length > 0
-      ? pair
-      : total
-        ? namedActivities(text)
-            .slice(0, 1)
-            .map(({ label }) => label)
-        : [];
   const [awaited] = namedActivities(ASKS_WHEN.exec(text)?.[1] ?? '');
+  const current = namedActivities(text).find(({ label }) => label !== awaited?.label);
+  const [now, next] = pair.length > 0 || !total ? pair : [current?.label, awaited?.label];
   if (!total && !next && awaited && !/^(?:home|dismissal|go)/i.test(awaited.label))
     return { format: 'time', tip: UNTIL_TIP, cards: [...UNTIL, await card(kit, awaited.label, 'Next')] };
   if (!total && (!next || tasksLeft(text))) return undefined;
@@ -118,15 +128,26 @@ async function firstThenBoard([first, then]: string[], kit: Kit): Promise<Board 
 async function listBoard(text: string, need: Need | undefined, kit: Kit): Promise<Board | undefined> {
   const { labels = [], kind } = listIn(text) ?? {};
   const isUnordered = (format?: string) => format === 'choice' || format === 'asking';
-  // Steps are not options, whichever need was ticked.
-  if (labels.length < 2 || (kind && need && isUnordered(kind) !== isUnordered(need) && labels.length < 3))
-    return undefined;
-  const format = isUnordered(need) && kind !== 'sequence' ? need! : (kind ?? 'sequence');
+  const isAtOdds = kind !== undefined && need !== undefined && isUnordered(kind) !== isUnordered(need);
+  // Things to do are not things to say, and a pair is too few to overrule the need.
+  if (labels.length < 2 || (isAtOdds && (need === 'asking' || labels.length < 3))) return undefined;
+  const format = isUnordered(need) ? need! : (kind ?? 'sequence');
   if (format === 'sequence' && labels.length === 2) return firstThenBoard(labels, kit);
   const cards = await Promise.all(
     labels.map((label) => card(kit, format === 'asking' && /^break$/i.test(label) ? 'I need a break' : label)),
   );
   return { format, cards: isUnordered(format) ? [...cards, SOMETHING_ELSE] : cards };
+}
+
+/** Several things to ask for, named anywhere in the account, unless the teacher's own list has more. */
+function messagesBoard(text: string): Board | undefined {
+  const account = inLibraryTerms(text);
+  const cards = MESSAGES.filter(([named]) => named.test(account)).map(([, text, picture]) => ({ text, picture }));
+  const listed = listIn(text);
+  const least = Math.max(2, listed && listed.kind !== 'sequence' ? listed.labels.length : 0);
+  return cards.length >= least
+    ? { format: 'asking', name: 'Asking cards', cards: [...cards, SOMETHING_ELSE] }
+    : undefined;
 }
 
 async function tasksBoard(text: string, kit: Kit): Promise<Board | undefined> {
@@ -144,6 +165,7 @@ export async function ownBoard(text: string, need: Need | undefined, kit: Kit): 
   return (
     (need === 'change' ? await changeBoard(text, kit) : undefined) ??
     (await countdownBoard(text, kit)) ??
+    (need === 'asking' ? messagesBoard(text) : undefined) ??
     (await listBoard(text, need, kit)) ??
     (need === 'time' ? await timeBoard(text, kit) : undefined) ??
     (!need || need === 'time' || need === 'sequence' ? await tasksBoard(text, kit) : undefined) ??

@@ -1,0 +1,61 @@
+// In a script "I" is the pupil, so a teacher's own "I" has to become "my teacher".
+import { capitalise } from '../../text/words';
+
+/** Stands for the writer while the notes are reworded, because the rules already leave a named adult alone. */
+const WRITER = 'Mx Writer';
+const SPEAKS_AS_STAFF =
+  /\bI(?:['’]m| am| will be|['’]ll be) (?:\w+ )?(?:out|off|away|absent|leaving|retiring|pregnant|married|changing|on (?:a course|leave|maternity|jury))\b|\bmy (?:pupil|student)/i;
+const NAMES_THE_PUPIL = /\b(?:s?he|him|his|her)\b/i;
+const IN_THE_PUPILS_VOICE =
+  /\b[Mm]y\b|\bI(?:['’](?:m|ll)| (?:am|can(?!['’])|will|might|may|feel|need|get|go|sit|have|stay|wear|walk|eat|do|don['’]t|like|bring|wait))\b/;
+const MIXES_I_AND_THE_PUPIL =
+  /\bI\b[^.A-Z]{0,60}\b(?:him|her|s?he)\b|\b(?:[Ss]he|[Hh]e) (?:can|will|is|sits)\b[^.]{0,60}\b(?:with|to|by|near|ask|tell) me\b/;
+const AGREEING: Record<string, string> = {
+  am: 'is',
+  m: 'is',
+  ll: 'will',
+  ve: 'has',
+  d: 'would',
+  have: 'has',
+  do: 'does',
+  go: 'goes',
+  teach: 'teaches',
+  "don't": 'does not',
+};
+const UNCHANGED = /^(?:will|won't|can|can't|cannot|could|may|might|would|was|had|did|\w+ed|\w+ly|also|always|still)$/;
+
+function asNamedAdult(text: string): string {
+  const agreeing = (verb: string) =>
+    Object.hasOwn(AGREEING, verb) ? AGREEING[verb] : UNCHANGED.test(verb) ? verb : `${verb}s`;
+  return text
+    .replace(/\bI[ '’]([a-z'’]+)/gi, (_, verb: string) => `${WRITER} ${agreeing(verb.replace('’', "'"))}`)
+    .replace(/\bme\b/g, WRITER)
+    .replace(/\bmy\b(?! (?:class|pupil|student))/gi, `${WRITER}’s`);
+}
+
+/** Facts that are already in the pupil's voice stay as they are. */
+export function withWriterNamed<T extends { situation: string; facts: string; helps: string }>(inputs: T): T {
+  const { situation, facts, helps } = inputs;
+  const isStaff = SPEAKS_AS_STAFF.test(situation);
+  const named = (text: string, isWriter: boolean) => (isWriter && !/["“]/.test(text) ? asNamedAdult(text) : text);
+  return {
+    ...inputs,
+    situation: named(situation, isStaff),
+    facts: named(
+      facts,
+      isStaff ||
+        MIXES_I_AND_THE_PUPIL.test(facts) ||
+        (/\bI\b/.test(facts) && !IN_THE_PUPILS_VOICE.test(`${situation} ${facts}`)),
+    ),
+    helps: named(
+      helps,
+      isStaff ||
+        NAMES_THE_PUPIL.test(`${situation} ${helps}`) ||
+        !IN_THE_PUPILS_VOICE.test(`${situation} ${facts} ${helps}`),
+    ),
+  };
+}
+
+export const withMyTeacher = (line: string): string => line.replaceAll(WRITER, 'my teacher');
+
+export const asScriptLine = (line: string): string => capitalise(withMyTeacher(line));
