@@ -47,7 +47,7 @@ const CHART: Practice = {
   named:
     /\b(?:reward|sticker|star(?![^.]{0,60}(?:planet|constellation|sky))|behaviou?r|clip|marble)[- ](?:charts?|systems?|jars?|ladders?)\b|\btoken (?:boards?|economy|systems?)\b|\btraffic[- ]light behaviou?r\b/i,
   imposed:
-    /\b(?:(?:points?|dojo|merit|traffic[- ]light|peg|sad face) (?:charts?|systems?|boards?)|(?:is|['’]s|are|goes|put) on red|name and shame|names? on (?:the )?board|if (?:you are |you['’]re )?good(?! (?:at|enough|\w+ (?:is|are))))\b/i,
+    /\b(?:(?:points?|dojo|merit|traffic[- ]light|peg|sad face) (?:charts?|systems?|boards?)|(?:is|['’]s|are|goes|put) on red|name and shame|(?<!(?:regist\w+|arriv\w+|sign(?:s|ing)? in|coat|bag)\b[^.]{0,80})names? on (?:the )?board|if (?:you are |you['’]re )?good(?! (?:at|enough|\w+ (?:is|are))))\b/i,
   note: 'A reward or behaviour chart is left out because it measures compliance and leaves the difficulty where it was; try a private checklist that the pupil ticks, and take away one barrier.',
 };
 
@@ -64,7 +64,7 @@ const WRITING_LINES: Practice = {
 
 const RESTRAINT: Practice = {
   ofAPupil:
-    /\b(?:restrain\w*|seclu\w+|time[- ]out(?! card)|naughty|(?:hold|holds|pin|carry) (?:me|him|her)(?= down| still|[.,]|$)|lock\w* (?:me|him|her|them|in\b|until))/i,
+    /\b(?:restrain\w*|seclu\w+|time[- ]out(?! card| pass)|naughty|(?:hold|holds|pin|carry) (?:me|him|her)(?= down| still|[.,]|$)|lock\w* (?:me|him|her|them|in\b|until))/i,
   note: 'Holding, shutting in and time out are left out because they frighten and can injure; plan a way for the pupil to ask for space, and review any use with your safeguarding lead.',
 };
 

@@ -68,7 +68,7 @@ const scan: Drafter<typeof biasScanner> = async ({ lesson: source, focus }, kit)
       : nothingToChange(source);
 
   return {
-    title: lesson.title || 'Assumptions in this lesson',
+    title: lesson.name || 'Assumptions in this lesson',
     notes: notesOn(
       sought.filter(({ assumption }) => assumption.weight > 1).slice(MOST_FINDINGS),
       first ? outside : outside.slice(1),

@@ -91,7 +91,7 @@ const guide: Drafter<typeof lessonCompanion> = async ({ lesson: source, lenses }
   const byUrgency = [...chosen].sort((a, b) => urgency(b) - urgency(a)).map(asDraft);
 
   return {
-    title: lesson.title || 'Lesson guide',
+    title: lesson.name || 'Lesson guide',
     page: 'single',
     notes: chosen.length === 0 ? [NO_MOMENTS] : [],
     sections: [
