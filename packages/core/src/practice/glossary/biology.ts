@@ -809,7 +809,7 @@ export const BIOLOGY_CONCEPTS: readonly Concept[] = [
     definition: 'The way living things make new living things of their own kind.',
     example: 'A hen lays eggs that hatch into chicks.',
     steps: ['Ask if there is one parent or two.', 'With two, the young get genes from both.'],
-    watchOut: 'Plants respire too.',
+    watchOut: 'Plants reproduce too.',
     question: 'A plant makes a copy of itself from a runner. How many parents is that?',
     answer: '1',
     seeAlso: ['life cycle'],
@@ -1369,7 +1369,7 @@ export const BIOLOGY_CONCEPTS: readonly Concept[] = [
     steps: [
       'Your brain spots a possible danger.',
       'Your body gets ready to act.',
-      'The feeling fades in time. An adult you trust can help.',
+      'The feeling usually fades in time. An adult you trust can help.',
     ],
     watchOut: 'Anxiety is not your fault, and can come when you are safe.',
     question: 'Can it be felt in the body, as well as in thoughts?',

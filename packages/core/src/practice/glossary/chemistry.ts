@@ -794,7 +794,7 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     definition: 'Adding one liquid to another, drop by drop, to find how much is needed to react.',
     example: 'Acid is dripped into an alkali until a dye changes colour.',
     steps: [
-      'Measure one liquid into a flask, and add the dye.',
+      'With a teacher, and goggles on, measure one liquid into a flask. Add the dye.',
       'Add the other slowly, until the colour changes.',
       'Read how much you used.',
     ],
@@ -809,7 +809,7 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     definition: 'Splitting a mix of liquids by their different boiling points.',
     example: 'Crude oil is split into petrol, diesel and other parts.',
     steps: [
-      'Heat the mix until it turns to gas.',
+      'Picture the mix being heated until it turns to gas.',
       'Let it rise up a tower that is cooler at the top.',
       'Each part turns back to liquid at its own level.',
     ],

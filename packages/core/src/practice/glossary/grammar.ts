@@ -229,7 +229,7 @@ export const GRAMMAR_CONCEPTS: readonly Concept[] = [
     subject: 'English',
     definition: 'Two main clauses joined by a word like and, but or so.',
     example: '“I was cold, so I shut the door.”',
-    steps: ['Write two ideas that each make sense alone.', 'Join them with and, but, or or so.'],
+    steps: ['Write two ideas that each make sense alone.', 'Join them with a word like “and”, “but” or “so”.'],
     watchOut: '“Fish and chips” joins only words, not clauses.',
     question: 'Is “I sang and she danced” a compound sentence?',
     answer: 'Yes',

@@ -697,7 +697,7 @@ export const HISTORY_CONCEPTS: readonly Concept[] = [
       'A system with one all-powerful leader, extreme national pride, and force against anyone who disagrees.',
     example: 'Mussolini ruled Italy as a fascist.',
     steps: ['Ask who holds power.', 'Ask what happens to people who speak out.'],
-    watchOut: 'Fascism does not mean any strict rule.',
+    watchOut: 'Not all strict rule is fascism.',
     question: 'Does it allow free elections?',
     answer: 'No',
     seeAlso: ['dictatorship'],

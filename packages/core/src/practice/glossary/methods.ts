@@ -537,7 +537,7 @@ export const METHOD_CONCEPTS: readonly Concept[] = [
     subject: 'maths',
     otherNames: ['law of sines'],
     definition: 'In any triangle, each side divided by the sine of the angle facing it gives the same answer.',
-    example: 'A side of 5 faces 30°, and 5 ÷ 0.5 = 10. So every side divided by its sine gives 10.',
+    example: 'A side of 5 faces 30°, and 5 ÷ 0.5 = 10. So every side divided by the sine of its facing angle gives 10.',
     steps: [
       'Find a side and the angle facing it, both known.',
       'Write a ÷ sin A = b ÷ sin B.',

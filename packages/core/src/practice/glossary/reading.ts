@@ -313,7 +313,7 @@ export const READING_CONCEPTS: readonly Concept[] = [
     subject: 'English',
     otherNames: ['patriarchal', 'patriarchal society'],
     definition: 'A way of life in which men hold most of the power.',
-    example: 'In Romeo and Juliet, her father expects to choose who she marries.',
+    example: 'In Romeo and Juliet, Juliet’s father expects to choose who she marries.',
     steps: ['Ask who makes the rules and choices.', 'Ask what happens when a woman says no.'],
     watchOut: 'The word describes a whole system, not one man.',
     question: 'Only sons may own land in a story. Who holds the power?',

@@ -263,9 +263,9 @@ export const SOCIETY_CONCEPTS: readonly Concept[] = [
     definition: 'The main duties of a Muslim: faith, prayer, giving, fasting and pilgrimage.',
     example: 'Many Muslims pray five times a day.',
     steps: [
-      'State your faith, and pray each day.',
-      'Give to people in need, and fast in Ramadan.',
-      'Go to Makkah once, if you can.',
+      'Muslims state their faith, and pray each day.',
+      'They give to people in need, and fast in Ramadan.',
+      'They go to Makkah once, if they can.',
     ],
     watchOut: 'The pillars are duties, not parts of a building.',
     question: 'In which month do Muslims fast?',
@@ -425,7 +425,7 @@ export const SOCIETY_CONCEPTS: readonly Concept[] = [
     example: 'A family eats before dawn. At sunset they share a meal called iftar.',
     steps: [
       'Start with the new moon.',
-      'Follow a month of fasting, prayer and giving.',
+      'Picture a month of fasting, prayer and giving.',
       'End with the festival of Eid.',
     ],
     watchOut: 'Young children and people who are ill do not have to fast.',

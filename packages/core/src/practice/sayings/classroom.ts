@@ -111,7 +111,7 @@ export const CLASSROOM_SAYINGS: readonly Saying[] = [
     saying: 'see me after class',
     cue: /\b(?:(?<!(?:cant|didnt|not|doesnt) )see me|have a word|stay behind|need to talk|quick chat)\b/,
     meaning: 'They want to talk with you. It may be to help you, and it does not always mean trouble.',
-    action: 'Find them at the start or end of the lesson. Ask what it is about.',
+    action: 'Find them at the time they said. Ask what it is about.',
     ask: 'What is it about? Am I in trouble?',
   },
   {
@@ -601,7 +601,7 @@ export const CLASSROOM_SAYINGS: readonly Saying[] = [
   {
     saying: 'line of best fit',
     cue: /\b(?:line of best fit)\b/,
-    meaning: 'One straight line through the middle of the points. It does not join them up.',
+    meaning: 'One line, often straight, through the middle of the points. It does not join them up.',
     action: 'Move your ruler until about half the points are on each side.',
     ask: 'Can you check where my ruler is?',
   },

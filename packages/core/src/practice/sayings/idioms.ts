@@ -347,7 +347,7 @@ export const IDIOMS: readonly Saying[] = [
   {
     saying: 'beat around the bush',
     cue: /\b(?:long story short|bottom line|short and sweet|(?:around|about) the bush|cut to the chase|get to the point|spit it out|nutshell)\b/,
-    meaning: 'Say the main thing, in few words.',
+    meaning: 'It is about saying the main thing in few words. To “beat around the bush” is to avoid saying it.',
     action: 'Pick your main point. Write it first if that helps.',
     ask: 'I need a moment to find the words.',
   },
@@ -389,7 +389,7 @@ export const IDIOMS: readonly Saying[] = [
   {
     saying: 'get your act together',
     cue: /\b(?:man up|toughen up|suck it up|act together|pull (?:yourself|myself) together|get a grip|buck up|sort yourself out)\b/,
-    meaning: 'They want something to change, but have not said what.',
+    meaning: 'They want something to change, but have not said what. Your feelings are still allowed.',
     action: 'Ask for one clear thing. You can ask for a break first.',
     ask: 'Please tell me one thing you want me to do.',
   },
@@ -698,7 +698,7 @@ export const IDIOMS: readonly Saying[] = [
     saying: 'I’ve got my eye on you',
     cue: /\b(?:(?:got|have) (?:my|her|his) eyes? on (?:you|me)|watching you)\b/,
     meaning: 'They will be checking what you do. It can be a warning or a joke.',
-    action: 'Ask what they want to see.',
+    action: 'Ask what they want to see. If it scared you, tell an adult you trust instead.',
     ask: 'Is there something you want me to change?',
   },
   {
@@ -1146,7 +1146,7 @@ export const IDIOMS: readonly Saying[] = [
     saying: 'the cold shoulder',
     cue: /\b(?:cold shoulder|silent treatment)\b/,
     meaning: 'Someone is not talking to another person, on purpose.',
-    action: 'Ask once if something is wrong, then give it time.',
+    action: 'Ask once if something is wrong, then give it time. Tell an adult if it keeps happening.',
     ask: 'Is something wrong between us?',
   },
   {
@@ -1215,8 +1215,8 @@ export const IDIOMS: readonly Saying[] = [
   {
     saying: 'a white lie',
     cue: /\b(?:white lie|porky|porkies|fibs?|telling tales|tall (?:tale|story))\b/,
-    meaning: 'It is about saying something that is not true.',
-    action: 'Ask which part they think is not true.',
+    meaning: 'It is about saying something that is not true. A white lie is a small one, told to be kind.',
+    action: 'Ask which part they think is not true. It is always okay to tell an adult about harm.',
     ask: 'Which part do you mean?',
   },
   {
@@ -1229,7 +1229,8 @@ export const IDIOMS: readonly Saying[] = [
   {
     saying: 'throw under the bus',
     cue: /\b(?:under the bus|in the back|dropped (?:me|him|her) in it)\b/,
-    meaning: 'Someone feels that a friend let them take the blame, or let them down. No one was really hurt that way.',
+    meaning:
+      'Someone feels that a friend let them take the blame, or let them down. If someone was really hurt, tell an adult.',
     action: 'Ask what they think happened, then give your side.',
     ask: 'What do you think I did?',
   },

@@ -370,7 +370,7 @@ export const SOCIAL_SAYINGS: readonly Saying[] = [
   {
     saying: 'shut up!',
     cue: /\b(?:(?:omg|no way) shut up|shut up no way|get out of here|no way)\b/,
-    meaning: 'Said with a smile after news, it means “I am amazed”. They do not want you to stop or leave.',
+    meaning: 'Said with a smile after news, it means “I am amazed”. Said crossly, it means “no”, “stop” or “go away”.',
     action: 'Go on with your news, if they seem keen.',
     ask: 'Do you mean you are surprised?',
   },
@@ -476,7 +476,7 @@ export const SOCIAL_SAYINGS: readonly Saying[] = [
     saying: 'wyd',
     cue: /\b(?:wyd|hbu|wbu|wuu2)\b/,
     meaning: 'It is short for “what are you doing?” or “how about you?” It starts a chat.',
-    action: 'Reply with one thing about you, and ask them back.',
+    action: 'If you know them in real life, reply with one thing, and ask them back.',
     ask: 'Not much. How about you?',
   },
   {
@@ -497,14 +497,15 @@ export const SOCIAL_SAYINGS: readonly Saying[] = [
     saying: 'ily',
     cue: /\b(?:ily|ilysm|love ya)\b/,
     meaning: 'It is short for “I love you”. Friends often use it to mean they like you a lot.',
-    action: 'You can answer in your own way. You do not have to say it back.',
+    action:
+      'You can answer in your own way. You do not have to say it back. If it came from a stranger or feels wrong, tell an adult you trust.',
     ask: 'Do you mean as a friend?',
   },
   {
     saying: 'how are you?',
     cue: /\b(?:how are you|you all ?right|hows it going)\b/,
     meaning: 'It is often only a way to say hello. A short answer is enough.',
-    action: 'Say “Fine, thanks” or “Hi”. If you are not okay, you can tell someone you trust.',
+    action: 'Say “Hi”, or “Fine, thanks” if that is true. If you are not okay, you can tell someone you trust.',
     ask: 'Is that a hello, or do you want to know?',
   },
   {
