@@ -256,7 +256,7 @@ export const EVERYDAY_GOALS: readonly SkillRubric[] = [
       },
     ],
     supports: [
-      'Offer balloons, shorter handles and a lower net.',
+      'Offer shorter handles, a lower net and, if nobody has a latex allergy, balloons.',
       'Show the key points on picture cards, and mark target areas on the floor.',
     ],
   },

@@ -331,7 +331,7 @@ export const SUBJECT_SKILLS: readonly SkillRubric[] = [
       },
     ],
     supports: [
-      'Allow floats, goggles and earplugs, with a quieter lane on offer.',
+      'Allow floats, goggles and earplugs, with a visual stop signal and a quieter, supervised lane.',
       'Show each skill on a waterproof picture card before pupils get in.',
     ],
   },
@@ -554,7 +554,7 @@ export const SUBJECT_SKILLS: readonly SkillRubric[] = [
     ],
     supports: [
       'Use made-up situations and puppets or comic strips, never a pupil’s own quarrel.',
-      'Offer phrase cards, including “I need some space”.',
+      'Offer phrase cards, including “I need some space”. Tell everyone that bullying always needs an adult.',
     ],
   },
 ];

@@ -35,7 +35,7 @@ export const BIOLOGY: readonly Topic[] = [
     goal: 'name the main parts of a plant and say what each does',
     snag: 'Naming a part is easier than seeing its job, which happens slowly or out of sight.',
     words: ['root', 'stem', 'flower'],
-    choice: 'Let pupils choose a plant to study closely.',
+    choice: 'Let pupils choose a plant to study closely, from a non-toxic set checked for allergies.',
     show: 'Put a real plant beside a large diagram, and join each part to its name and job.',
     express: 'Let pupils place labels, draw, or point and tell, with no need to touch the plant.',
     opener: 'Show a plant and ask what each part might be for.',
@@ -161,7 +161,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'keeps the count for each generation and reports how the population changed',
     ways: [
       'Ask the student to imagine pale and dark creatures living in {setting}. They say which get spotted and eaten, and sketch the population three generations on.',
-      'Give twenty counters in two colours to stand for {things}, and a rule that favours one colour. The student plays three rounds in which survivors are copied, and matches each step to the real example.',
+      'Give twenty counters in two colours to stand for moths hiding among {things}, and a rule that favours one colour. The student plays three rounds in which survivors are copied, and matches each step to the real example.',
     ],
   },
   {
@@ -393,7 +393,7 @@ export const BIOLOGY: readonly Topic[] = [
     job: 'checks that each route has a defence matched to it',
     ways: [
       'Ask how a cold could spread at {event}. The student marks three places where it could be stopped.',
-      'Have the student plan how to keep intruders out of {setting}, then match each part of the plan to one of the body’s defences.',
+      'Have the student plan how to keep pests out of {setting}, then match each part of the plan to one of the body’s defences.',
     ],
   },
   {

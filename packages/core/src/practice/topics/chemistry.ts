@@ -204,7 +204,7 @@ export const CHEMISTRY: readonly Topic[] = [
     job: 'records each prediction beside its pH',
     ways: [
       'Ask what {character} might drink or clean with. The student predicts where each goes on the pH scale, then looks it up.',
-      'Label today’s test liquids as mystery spills found in {setting}. The student tests each, and reports its pH and how it could be made safe.',
+      'Label today’s test liquids as mystery spills found in {setting}. The student tests each wearing eye protection, and reports its pH and what would neutralise it.',
     ],
   },
   {

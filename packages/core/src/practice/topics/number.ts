@@ -181,7 +181,7 @@ export const NUMBER: readonly Topic[] = [
     opener: 'Ask when “about 50” is more useful than an exact number.',
     model: 'Mark the two round numbers either side, find halfway, and place the number.',
     practice: 'Pupils round a set of numbers, sketching a line for the first three.',
-    stretch: 'Pupils find the smallest and largest numbers that round to the same answer, and justify them.',
+    stretch: 'Pupils find the range of numbers that round to the same answer, and justify its limits.',
     check: 'Give one new number to round. Pupils show the two numbers that it lies between, and which is nearer.',
     job: 'marks the halfway point on the group’s number line',
     ways: [
@@ -324,7 +324,7 @@ export const NUMBER: readonly Topic[] = [
     check: 'Show four mixed coins. Pupils give the total and show the order in which they counted.',
     job: 'runs the till and checks each total',
     ways: [
-      'Ask the student to price one of the {kindA} and one of the {kindB} for a pretend shop, then draw the coins that pay for each.',
+      'Ask the student to price a picture of {kindA} and a picture of {kindB} for a pretend shop, then draw the coins that pay for each.',
       'Set up a small shop with pictures of {things} and price tags. The student buys, sells and records each total.',
     ],
   },

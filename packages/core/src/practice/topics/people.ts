@@ -153,7 +153,7 @@ export const PEOPLE: readonly Topic[] = [
     snag: 'The meaning lies under the surface, and the setting is unfamiliar.',
     words: ['story', 'meaning', 'believer'],
     choice: 'Let pupils choose one character to follow, with no need to share their own beliefs.',
-    show: 'Tell the story with a picture for each scene, and explain who each person is. Leave out any figure that the faith does not picture.',
+    show: 'Tell the story with a picture for each scene, and explain who each person is. Keep any figure that the faith does not depict out of every picture, including pupils’ own.',
     express: 'Let pupils order pictures, draw the key moment or explain aloud.',
     opener: 'Give an everyday dilemma like the one in the story, and ask what could happen.',
     model: 'Tell the story, stop at its turning point, and say what many believers take from it.',

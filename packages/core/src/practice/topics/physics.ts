@@ -371,7 +371,7 @@ export const PHYSICS: readonly Topic[] = [
     express: 'Let pupils plan with the notes, pictures or sentences.',
     opener: 'Run a plainly unfair test, and ask what is wrong with it.',
     model: 'Turn one question into a plan by sorting its variables.',
-    practice: 'Pupils plan their own test, and try it if there is time.',
+    practice: 'Pupils plan their own test, and try it if there is time, once you have checked that it is safe.',
     stretch: 'Pupils judge a partner’s plan and justify one improvement.',
     check: 'Give a new question. Pupils name what to change, what to measure and two things to keep the same.',
     job: 'makes sure that only one thing changes',

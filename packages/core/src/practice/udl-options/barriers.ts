@@ -8,7 +8,7 @@ export const BARRIERS: readonly Barrier[] = [
     cue: says('colou?r[- ]?(?:blind\\w*|vision)'),
     phrases: ['a colour-blind pupil'],
     label: 'Colour',
-    text: 'Anything shown by colour alone is lost to a colour-blind pupil.',
+    text: 'Anything shown by colour alone can be lost to a colour-blind pupil.',
     option: { udl: '1.2', text: 'Give everything that is coloured a letter, symbol or pattern as well.' },
   },
   {
@@ -65,7 +65,7 @@ export const BARRIERS: readonly Barrier[] = [
     text: 'A tool that could hurt makes some pupils freeze and others rush.',
     option: {
       udl: '4.2',
-      text: 'Show the safe grip first, start with soft things and safer tools, and keep first tries beside an adult.',
+      text: 'Show the safe grip first, start with soft things and safer tools, and keep first tries beside an adult. Supervise every use.',
     },
   },
   {
@@ -543,7 +543,7 @@ export const BARRIERS: readonly Barrier[] = [
     text: 'Tired or hungry pupils have little to spare for a demanding start.',
     option: {
       udl: '7.4',
-      text: 'Start gently, keep each part short with its end in sight, and let anyone get water or stretch between parts.',
+      text: 'Start gently, keep each part short with its end in sight, and let anyone get water or stretch between parts. Arrange food that is safe for any hungry pupil.',
     },
   },
   {
