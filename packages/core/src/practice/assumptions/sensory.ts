@@ -214,7 +214,8 @@ export const SENSORY: readonly Assumption[] = [
     phrases: ['Smell each pot', 'Light the incense'],
     assumes: 'everyone can tolerate the smell',
     leavesOut: 'pupils for whom strong smells bring nausea, headaches or asthma',
-    rewrite: 'Open a window, and say: “You choose how close to get. Looking instead is fine.”',
+    rewrite:
+      'Check for asthma and allergies, open a window, and say: “You choose how close to get. Looking instead is fine.”',
   },
   {
     id: 'crowd',

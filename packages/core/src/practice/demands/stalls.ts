@@ -651,7 +651,8 @@ export const STALLS: readonly Stall[] = [
       'pushes in the line',
     ],
     hidden: 'The wait has no visible end and gives the body nothing to do.',
-    support: 'Show how long the wait will be or whose turn is next, and give a small job to do until it ends.',
+    support:
+      'Show how long the wait will be or whose turn is next, and give a small job to do until it ends. Leave space between pupils, and see first to anyone who is hurt.',
   },
   {
     id: 'moving-on',
@@ -931,7 +932,8 @@ export const STALLS: readonly Stall[] = [
     cue: /\b(?:runs? (?:to|for|ahead)|bolts?|leaves? (?:early|before))\b/i,
     phrases: ['runs to the door', 'leaves before being called'],
     hidden: 'What the pupil is waiting for is in sight, and the wait has no visible end.',
-    support: 'Give a set place in the order, near the front, and something to hold or do until it comes.',
+    support:
+      'Give a set place in the order, near the front and close to an adult, and something to hold or do until it comes.',
   },
   {
     id: 'collapse',
@@ -1322,7 +1324,7 @@ export const STALLS: readonly Stall[] = [
     ],
     hidden: 'The goal has to be carried in mind past many more interesting things, with no reminder on the way.',
     support:
-      'Give a card to carry that shows where to go and “then back”, and have something waiting on the pupil’s return.',
+      'Give a card to carry that shows where to go and “then back”, and have something waiting on the pupil’s return. If they are late, have an adult find them at once.',
   },
   {
     id: 'feels-known',

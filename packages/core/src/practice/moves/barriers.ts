@@ -101,7 +101,7 @@ const OWN_MOVES: readonly Omit<Barrier, 'weight'>[] = [
       [
         'anxiety',
         '7.4',
-        'Say before play that nothing happens to whoever is last, and keep to it. Fear of being singled out makes a slower pupil freeze or give up.',
+        'Say before play that nothing happens to whoever is last, and keep to it. Fear of being singled out can make a pupil freeze or give up.',
       ],
     ],
   },

@@ -166,7 +166,7 @@ export const MOVES_BY_SUBJECT: Partial<Record<Subject, Record<Lens, string>>> = 
       'Show an easier and a harder version of each move, and, where it is safe, have everyone practise at once so that nobody is on show.',
   },
   computing: {
-    sensory: 'If devices are used, mute them and let pupils set their own brightness and zoom.',
+    sensory: 'If devices are used, mute all but communication aids, and let pupils set their own brightness and zoom.',
     'executive function':
       'Give a card with a screenshot of each step, and have pupils make one change and test it before the next.',
     communication: 'Point to each command or button as you name it, and give a card to put up for “I am stuck”.',

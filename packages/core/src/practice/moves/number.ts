@@ -165,7 +165,7 @@ export const NUMBER: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Let pupils stand to measure, and have them walk their first reading over to you. It is a reason to move and an early check in one.',
+        'Let pupils stand to measure and, unless anything is hot, walk their first reading over to you. It is a reason to move and an early check in one.',
       ],
     ],
   },

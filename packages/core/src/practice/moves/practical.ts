@@ -33,12 +33,12 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'sensory',
         '4.2',
-        'Put out gloves or a tool for anyone who would rather not touch the {thing}, and a damp cloth on each table. Let pupils wash their hands whenever they need to.',
+        'Check allergies, then put out gloves or a tool for anyone who would rather not touch the {thing}, and a damp cloth on each table. Let pupils wash their hands whenever they need to.',
       ],
       [
         'sensory',
         '4.2',
-        'Put out gloves, long-handled tools and a damp cloth before the messy part. Let pupils wash their hands whenever they need to, without asking.',
+        'Check allergies, and put out gloves, long-handled tools and a damp cloth before the messy part. Let pupils wash their hands whenever they need to, without asking.',
       ],
       [
         'executive function',
@@ -327,7 +327,7 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Give the handing out or fetching to pupils who need to move. Finish explaining before things reach the tables, since objects in reach win over a voice.',
+        'Give the handing out or fetching to pupils who need to move, except for anything sharp, hot or chemical. Finish explaining before things reach the tables, since objects in reach win over a voice.',
       ],
       [
         'executive function',

@@ -239,7 +239,7 @@ export const ROUTINES: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Give the carrying and collecting jobs to pupils who need to move. Finish with a clear signal and a place to be, so the movement has an end.',
+        'Give the carrying and collecting jobs to pupils who need to move, except for anything sharp, hot or chemical. Finish with a clear signal and a place to be, so the movement has an end.',
       ],
     ],
   },

@@ -27,7 +27,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
       literacy:
         'Put the name of each action or rule here on a large card with a stick figure, and hold it up as you show it. Nobody has to read to take part.',
       anxiety:
-        'Let anyone watch one round of this before joining, and offer a slower version. Have everyone move at once, so nobody is on display.',
+        'Let anyone watch one round of this before joining, and offer a slower version. Where it is safe, have everyone move at once, so nobody is on display.',
     },
   },
   {

@@ -24,7 +24,7 @@ export const WHOLE_LESSON_MOVES: readonly Move[] = [
   [
     'sensory',
     '9.2',
-    'Before you begin, show pupils one calm spot where they can take the same work. Let them go without giving a reason, and come back when ready.',
+    'Before you begin, show pupils one calm spot in your sight where they can take the same work. Let them go without giving a reason, and come back when ready.',
   ],
 
   [
@@ -157,7 +157,7 @@ export const MOVES_BY_CHARACTER: readonly { situations: readonly string[]; moves
       [
         'anxiety',
         '7.1',
-        'Show each physical activity before pupils try it, and mark a place where anyone can watch a round first. Have everyone move at once, so no one is on display.',
+        'Show each physical activity before pupils try it, and mark a place where anyone can watch a round first. Where it is safe, have everyone move at once, so no one is on display.',
       ],
       [
         'sensory',

@@ -299,7 +299,7 @@ export const ADJUSTMENT_SITUATIONS: readonly Situation[] = [
       'I copied and I want to own up',
       'I spilled water on the laptop',
     ],
-    why: 'Owning up can feel scary. {Teacher|Your teacher} can help put it right once they know.',
+    why: 'Saying what happened can feel scary. {Teacher|Your teacher} can help put it right once they know.',
     options: [
       'Tell them soon, in private. Say what happened in one sentence.',
       'Ask what you can do to help put it right.',

@@ -285,7 +285,7 @@ export const CHECKING_KIND_SITUATIONS: readonly Situation[] = [
     phrases: ['check my times tables', 'I did my times table sheet', 'are my number facts right'],
     why: 'This tool does not mark answers, but you can test {sum|them}. Facts that sit close together are often mixed up.',
     options: [
-      'Count up in steps, and see if you land on {result|your answer}.',
+      'Count up in steps, one step for each group. See if you end on {result|your answer}.',
       'Start from a fact you are sure of, and add or take away one more group.',
     ],
     silent: 'Look it up on a times table square. Dot any answer that differs.',

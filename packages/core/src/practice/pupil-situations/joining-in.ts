@@ -503,7 +503,7 @@ export const JOINING_IN_SITUATIONS: readonly Situation[] = [
     lenses: ['social'],
     cue: /\b(?:(?:can only|only let me|only get to) (?:play|join|be)|always (?:have to be|make me)|make me be)\b/,
     phrases: ['they only let me play if I do what they say', 'I always have to be it', 'they make me be the baddie'],
-    why: 'Always getting the part no one wants is not fair. You are allowed to want a turn at the others.',
+    why: 'Always getting the part no one wants is not fair. You are allowed to want a turn at the other parts.',
     options: [
       'Ask to take turns with the parts.',
       'If they say no, tell the adult on duty. You can pick another game.',

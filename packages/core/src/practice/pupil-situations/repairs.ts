@@ -216,7 +216,7 @@ export const REPAIR_SITUATIONS: readonly Situation[] = [
       'I missed the penalty and they are all cross',
       'they say it is my fault we lost',
     ],
-    why: 'People who are upset about losing often look for someone to blame. One moment does not lose a whole game.',
+    why: 'People who are upset about losing often look for someone to blame. The result comes from the whole team and the whole game.',
     options: ['Give it some time, and stay near a teammate who is kind.', 'Tell the coach or teacher what was said.'],
     silent: 'Write down what was said, and give it to the coach or teacher.',
     words: 'I am being blamed for losing, and it hurts. Can you help?',

@@ -14,7 +14,11 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     start: { text: 'Fetch a cloth or sponge for {object|the job}.', picture: 'sponge' },
     smaller: { text: 'Pick up one cloth.', picture: 'sponge' },
     chunks: [
-      { text: 'Ask an adult if it is safe to get wet. Then get warm, soapy water.', picture: 'bucket', minutes: 3 },
+      {
+        text: 'Ask an adult if water is safe to use on it. Then get warm, soapy water.',
+        picture: 'bucket',
+        minutes: 3,
+      },
       { text: 'Wash one small part. Start at the top.', picture: 'sponge', minutes: 4 },
       { text: 'Wash the other parts, one at a time.', picture: 'repeat-button', minutes: 10 },
       { text: 'Rinse or wipe off the soap, and put your things away.', picture: 'droplet', minutes: 4 },
@@ -300,14 +304,14 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     smaller: { text: 'Pick up one thing you will use.', picture: 'open-hands' },
     chunks: [
       {
-        text: 'Do a part you can already do. Get an adult for water, roads, heat or sharp things.',
+        text: 'Get an adult for water, roads, heat or sharp things. Then do a part you already know.',
         picture: 'thumbs-up',
         minutes: 3,
       },
       { text: 'Pick one tricky part. Do it slowly, a few times.', picture: 'turtle', minutes: 6 },
       { text: 'Try the whole thing once, and keep going past any slips.', picture: 'repeat-button', minutes: 4 },
     ],
-    inOneGo: 'Practise one tricky part, slowly.',
+    inOneGo: 'Get an adult for water, roads, heat or sharp things. Practise one tricky part, slowly.',
     canWait: 'Speed, and the other tricky parts.',
     done: 'You have practised one tricky part, and tried the whole thing.',
   },
@@ -495,7 +499,7 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
       { text: 'Do the other surfaces, one at a time.', picture: 'repeat-button', minutes: 9 },
       { text: 'Put the cleaning things away, and wash your hands.', picture: 'wash-hands', minutes: 2 },
     ],
-    inOneGo: 'Clear and wipe one surface at a time.',
+    inOneGo: 'Ask an adult which cleaner to use. Clear and wipe one surface at a time.',
     canWait: 'The floor, and inside cupboards.',
     done: 'The surfaces are wiped, and the cleaning things are put away.',
   },

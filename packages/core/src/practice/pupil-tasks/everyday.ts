@@ -335,7 +335,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
       { text: 'Copy only the first move, three times.', picture: 'open-hands', minutes: 4 },
       { text: 'Add the next move, and try the two together.', picture: 'puzzle-piece', minutes: 5 },
     ],
-    inOneGo: 'Practise the first move a few times.',
+    inOneGo: 'Get an adult for water, roads, heat or sharp things. Practise the first move.',
     canWait: 'Doing it fast, or all in one go.',
     done: 'You have tried the first two moves.',
     smaller: { text: 'Pick up one thing you will use.', picture: 'open-hands' },

@@ -249,7 +249,11 @@ export const PROJECTS_TASKS: readonly PupilTask[] = [
     start: { text: 'Wash your hands, ready to make {dish|the food}.', picture: 'wash-hands' },
     chunks: [
       { text: 'Find the recipe or steps. Put out each thing it needs.', picture: 'bowl-with-spoon', minutes: 4 },
-      { text: 'Ask an adult to help with any heat or sharp tools.', picture: 'person', minutes: 2 },
+      {
+        text: 'Ask an adult to check allergies, and to help with any heat or sharp tools.',
+        picture: 'person',
+        minutes: 2,
+      },
       { text: 'Follow the first half of the steps. Tick each one.', picture: 'spoon', minutes: 9 },
       { text: 'Follow the rest. Set a timer if it has to cook.', picture: 'cooking', minutes: 10 },
     ],

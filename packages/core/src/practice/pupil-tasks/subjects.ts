@@ -511,7 +511,11 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     start: { text: 'Clear a safe space, and stand in it.', picture: 'person-standing' },
     smaller: { text: 'Stretch your arms once.', picture: 'person-standing' },
     chunks: [
-      { text: 'Warm up with some gentle moves.', picture: 'person-walking', minutes: 3 },
+      {
+        text: 'Warm up with some gentle moves. Get an adult for any upside-down moves.',
+        picture: 'person-walking',
+        minutes: 3,
+      },
       { text: 'Do one part slowly, a few times. Stop if anything hurts.', picture: 'turtle', minutes: 7 },
       { text: 'Try it at your usual speed, then have a drink.', picture: 'person-running', minutes: 6 },
     ],

@@ -57,7 +57,7 @@ export const SENSORY_OPTIONS: readonly RegulationOption[] = [
     places: ['in class', 'hall or corridor', 'at home'],
   },
   {
-    text: 'Turn towards the daylight. Find one thing that is moving.',
+    text: 'Turn towards the daylight, but do not look at the sun. Find one thing that is moving.',
     picture: 'sun',
     feelings: ['tired', 'sad'],
     goals: ['more awake', 'ready'],
