@@ -198,7 +198,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
     ],
     teach: 'Let the student choose how to be noticed: a note, a quiet word or nothing yet.',
     act: 'Move the attention elsewhere, and say no more about the work for now.',
-    say: 'I’ll keep it between us. You decide who sees it.',
+    say: 'I won’t show the class. You decide who sees it.',
     staff: 'Everyone asks before sharing the student’s work, and describes what they did in place of judging it.',
     script: [
       'Being noticed can feel like too much, even for good things.',

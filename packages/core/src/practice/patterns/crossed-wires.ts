@@ -265,7 +265,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
     ],
     question: 'What do you know about when the student last ate?',
     ask: 'Are you hungry at school?',
-    next: 'Offer a snack each morning with no questions, and tell your safeguarding lead today.',
+    next: 'Check allergies, offer a snack each morning with no questions, and tell your safeguarding lead today.',
     explainsAll: true,
   },
   {

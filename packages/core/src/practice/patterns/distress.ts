@@ -93,7 +93,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     urgent: true,
     passOn: true,
     ask: 'Is there anything that is making you feel unsafe?',
-    next: 'Write down exactly what you saw and heard, and hand it to your safeguarding lead today.',
+    next: 'Write down exactly what you saw and heard, and hand it to your safeguarding lead straight away.',
   },
   {
     ...DISTRESS,
@@ -109,7 +109,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'The student may have no control over it, or no words for it.',
     ],
     teach: 'Practise showing an “I feel unwell” card to any adult, with a body picture to point at.',
-    act: 'Stay with the student, keep them safe, note the time and send for a first aider. Follow any care plan. Call the emergency services if they do not respond, struggle to breathe or have a first seizure.',
+    act: 'Stay with the student, keep them safe, note the time and send for a first aider. Follow any care plan. Call the emergency services if they do not respond, struggle to breathe, or have a first seizure or one lasting five minutes.',
     say: 'I’m with you. You’re not in trouble, and I’m getting someone to help.',
     staff:
       'Log the time, length and signs of each occasion for the family to take to a doctor. Water, food, rest and the toilet are never limited.',
@@ -225,7 +225,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     teach:
       'Rehearse one quick signal for “back off”, such as a flat hand, and a route to somewhere with more room. Teach classmates to respect the signal.',
     act: 'Move other people out of reach, step back, leave the way out clear and call a second adult. Look after anyone who is hurt.',
-    say: 'I’m giving you room. I’m going to keep everyone safe.',
+    say: 'I’m giving you room. My job is to keep everyone safe.',
     staff:
       'Agree the student’s early signs and offer space at the first one. Record injuries, support anyone who was hurt, and hear each side separately later.',
     script: [
@@ -398,7 +398,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     act: 'Check that the spot is safe, then sit a little way off, with no coaxing and no audience. Leave an easy way back in.',
     say: 'You can stay there. I’ll check on you in two minutes.',
     staff:
-      'Nobody pulls or talks the student out. One adult checks in at the promised time, and the return passes without comment.',
+      'Except in an emergency, nobody pulls or talks the student out. One adult checks in at the promised time, and the return passes without comment.',
     script: [
       'Sometimes I need to be somewhere small and quiet.',
       'I can go to a quiet place that we choose together.',
@@ -430,7 +430,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'Some students respond to overload by switching off, and recover slowly.',
     ],
     teach: 'Practise pointing to one of three cards: “time”, “help” or “somewhere else”.',
-    act: 'Stop asking questions. Put a short note within reach, then step away and look in every few minutes.',
+    act: 'Check that the student is awake and well, and get first aid if not. Stop asking questions. Put a short note within reach, then step away and look in every few minutes.',
     say: 'No need to talk. I’ll come back in five minutes.',
     staff: 'Everyone treats silence as “not yet”, and offers one small way back in, with no catching up demanded.',
     script: [
@@ -507,7 +507,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'Sensitivity often rises with tiredness, so the same place can be bearable one day and too much the next.',
     ],
     teach: 'Let the student try ear defenders and a quieter spot, and practise getting either without having to ask.',
-    act: 'Turn down the source or walk with the student to somewhere quieter. Let them keep their ears covered.',
+    act: 'Turn down the source or walk with the student to somewhere quieter. Let them keep their ears covered. If it is a fire alarm, leave together at once.',
     say: 'It’s too much in here. Let’s find somewhere quieter.',
     staff:
       'Warn before planned noise, keep ear defenders within reach in every room and never ask the student to get used to it.',

@@ -20,7 +20,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
   {
     cue: /\b(?:hungry|starving|no (?:food|breakfast))/i,
     suggests: ['hungry'],
-    next: 'Offer food now, with no conditions. If the student is often hungry, tell your safeguarding lead.',
+    next: 'Check allergies and offer food now, with no conditions. If the student is often hungry, tell your safeguarding lead.',
   },
   {
     cue: /\b(?:(?:head|brain) (?:\w+ ){0,2}(?:full|buzz|explod|burst|fuzzy|racing|too fast)|too much\b)/i,

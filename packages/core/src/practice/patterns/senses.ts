@@ -22,7 +22,7 @@ export const OF_THE_SENSES: readonly Pattern[] = [
     teach: 'Try two or three versions in private, and practise saying or showing which part is uncomfortable.',
     act: 'Ask privately what is wrong with it and offer another. If it is for safety, keep the rule and offer a real role at a safe distance.',
     say: 'Is it how it feels? Let’s find one that works for you.',
-    staff: 'Keep the version that works labelled for this student, and let them put it on last and take it off first.',
+    staff: 'Keep the version that works labelled for this student, and let them wear it only while it is needed.',
     script: [
       'Some things feel wrong on my body.',
       'I can show which part is uncomfortable, and ask for another.',

@@ -742,7 +742,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
     ],
     teach: 'With your safeguarding lead, plan literal teaching about public and private, consent and who to tell.',
     act: 'Protect everyone’s privacy and redirect quietly, without shaming. Write down exactly what was seen and said.',
-    say: 'Let’s stop that here. Come with me, and we’ll sort it out privately.',
+    say: 'Let’s stop that here. You’re not in trouble. Here’s something else to do.',
     staff:
       'Use the same calm words, record each occasion for the safeguarding lead and support any other student involved.',
     script: [

@@ -194,7 +194,7 @@ export const CHANGES: readonly Situation[] = [
       ['I can ask to use a spoon in place of my hands.', 'spoon'],
       ['I can choose not to taste it.', 'person-gesturing-no'],
     ],
-    adult: 'An adult can help with hot or sharp things.',
+    adult: 'An adult can check for allergies, and help with hot or sharp things.',
   },
   {
     ...EVENT,
@@ -627,7 +627,7 @@ export const CHANGES: readonly Situation[] = [
       ['Some routines at home may change.', 'Some changes', 'house'],
       ['People can still care about each other when they are apart.', 'Still family', 'red-heart'],
     ],
-    why: 'Adults are sometimes away for grown-up reasons. It is not because of me.',
+    why: 'Adults are sometimes away for work or other reasons. It is not because of me.',
     feel: 'I might miss them, or feel worried or cross. I might still have good days.',
     can: [
       ['I can draw or write something to share with them.', 'envelope'],

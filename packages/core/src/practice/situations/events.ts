@@ -104,7 +104,7 @@ export const EVENTS: readonly Situation[] = [
       ['The people watching often clap.', 'Clapping', 'clapping-hands'],
       ['Then the show ends.', 'Finished', 'chequered-flag'],
     ],
-    why: 'A show shares something that people have practised. Clapping means that people liked it.',
+    why: 'A show shares something that people have practised. Clapping usually means that people liked it.',
     feel: 'I might feel proud or nervous. The lights and sounds might feel strong.',
     can: [
       ['I can ask to see the room when it is empty.', 'eyes'],
@@ -143,7 +143,7 @@ export const EVENTS: readonly Situation[] = [
       ['Many people wear clothes from home. Lessons usually stay the same.', 'Same lessons', 'books'],
       ['Afterwards, the usual rule about clothes comes back.', 'Back to usual', 'school'],
     ],
-    why: 'These days often raise money. The school has said it is allowed, so nobody is breaking a rule.',
+    why: 'Days like this often raise money. The school has said it is allowed, so nobody is breaking a rule.',
     feel: 'It might feel fun, strange or wrong. People may look different.',
     can: [
       ['I can choose clothes that feel comfortable.', 'socks'],
@@ -162,7 +162,7 @@ export const EVENTS: readonly Situation[] = [
       ['Some may wear masks or face paint. They are the same people underneath.', 'Same people', 'performing-arts'],
       ['Afterwards, clothes go back to usual.', 'Back to usual', 'school'],
     ],
-    why: 'These days celebrate something or raise money. Some people enjoy dressing up and some do not.',
+    why: 'Days like this celebrate something or raise money. Some people enjoy dressing up and some do not.',
     feel: 'It might feel fun or strange. Some clothes might itch.',
     can: [
       ['I can choose clothes that feel comfortable.', 'socks'],
@@ -523,7 +523,7 @@ export const EVENTS: readonly Situation[] = [
       ['I stay with a school adult until it is time to go.', 'Wait with adult', 'teacher'],
       ['The adults check who I am going with.', 'Time to go', 'house'],
     ],
-    why: 'Grown-ups sometimes have work or other things to do. They make a plan so that I am looked after.',
+    why: 'Adults sometimes have work or other things to do. They make a plan so that I am looked after.',
     feel: 'I might feel unsure or keep thinking about it. I might feel fine.',
     can: [
       ['I can ask to have the plan written or drawn.', 'memo'],
@@ -705,7 +705,7 @@ export const EVENTS: readonly Situation[] = [
     happens: [
       ['A period is when some blood comes out of the vagina.', 'Period', 'droplet'],
       ['It often comes about once a month and lasts a few days.', 'A few days', 'spiral-calendar'],
-      ['A pad or period pants soak it up. They are changed in the toilet.', 'Change pad', 'toilet'],
+      ['A pad or period pants soak it up. They are changed in private.', 'Change pad', 'toilet'],
     ],
     why: 'Periods are a healthy part of growing up. The blood does not mean I am injured.',
     feel: 'My tummy might ache. I might feel tired or more sensitive.',

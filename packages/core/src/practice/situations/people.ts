@@ -18,7 +18,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
       ['Sometimes I win. Sometimes someone else does.', 'Someone wins', 'trophy'],
       ['The winner may cheer.', 'Game over', 'chequered-flag'],
     ],
-    why: 'Games depend on luck as well as practice. Nobody wins every time.',
+    why: 'Many games depend on luck as well as practice. Nobody wins every time.',
     feel: 'Losing might make me feel hot, sad or cross. The feeling usually gets smaller with time.',
     can: [
       ['I can step away until I feel ready.', 'person-walking'],

@@ -181,7 +181,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     happens: [
       ['People online are not always who they say they are.', 'People online', 'laptop'],
       ['Someone might ask for photos, my address or to meet.', 'Someone asks', 'mobile-phone'],
-      ['I keep those things private and tell an adult.', 'Tell an adult', 'shield'],
+      ['I tell an adult, and do not send anything or go to meet.', 'Tell an adult', 'shield'],
     ],
     why: 'Things sent online can be copied and shared. It is never too late to get help.',
     feel: 'I might feel pushed, worried or embarrassed. I might like the person.',
@@ -211,7 +211,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
       ['I can tell or show a worker nearby that I am lost.', 'person-raising-hand'],
     ],
     pause: 'Once I am back with my adult, I can point here to ask for a break.',
-    adult: 'A police officer or a worker with a badge can ring my adult. I do not leave the place with anyone else.',
+    adult: 'A police officer or a worker with a badge can ring my adult. I stay in that place until my adult comes.',
   },
   {
     ...CHANGE,

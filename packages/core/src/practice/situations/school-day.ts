@@ -271,7 +271,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
       ['An adult says when the time is up.', 'Finished', 'chequered-flag'],
     ],
     why: 'A test shows some of what I know on one day. It does not show everything about me.',
-    feel: 'I might feel nervous. My mind might go blank for a bit.',
+    feel: 'I might feel nervous. I might forget things for a while.',
     can: [
       ['I can leave a hard question and come back to it.', 'right-arrow'],
       ['I can raise my hand if I need something.', 'person-raising-hand'],

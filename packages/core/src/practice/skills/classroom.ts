@@ -321,10 +321,10 @@ export const CLASSROOM: readonly Skill[] = [
     name: 'Reading a clock',
     steps: [
       ['Point to the short hand.', 'Short hand', 'three-oclock'],
-      ['Write the number it is on or has just passed.', 'The hour', 'writing-hand'],
+      ['Write the number it is on, or the last one it passed.', 'The hour', 'writing-hand'],
       ['Point to the long hand.', 'Long hand', 'index-pointing-up'],
       ['Count in fives from the top round to it, then on in ones.', 'Count minutes', 'input-numbers'],
-      ['Write the minutes after the hour, and read out the time.', 'The time', 'check-mark-button'],
+      ['Write the minutes as two digits after the hour, and read out the time.', 'The time', 'check-mark-button'],
     ],
     adapt: 'Use a geared clock with the hands in two colours and the minutes marked round the edge.',
   },

@@ -165,7 +165,7 @@ export const DAILY_LIVING: readonly Skill[] = [
       ['Eat as much as you want.', 'Eat', 'fork-and-knife-with-plate'],
       ['Take the tray to the clearing point.', 'Clear tray', 'wastebasket'],
     ],
-    adapt: 'Show the menu in the morning and go in five minutes before the rush.',
+    adapt: 'Check allergies, show the menu in the morning and go in five minutes before the rush.',
   },
   {
     ...ROUTINE,
@@ -321,7 +321,7 @@ export const DAILY_LIVING: readonly Skill[] = [
       ['Turn the fruit and repeat until it is bare.', 'Next strip', 'repeat-button'],
       ['Put the peel in the bin.', 'Bin', 'wastebasket'],
     ],
-    adapt: 'Nick the skin beforehand, and keep a damp cloth close for sticky fingers.',
+    adapt: 'Check allergies, nick the skin beforehand, and keep a damp cloth close for sticky fingers.',
   },
   {
     ...BODY_SKILL,
@@ -382,7 +382,7 @@ export const DAILY_LIVING: readonly Skill[] = [
       ['Walk to the crossing with your adult.', 'Find crossing', 'person-walking'],
       ['Stop a step back from the kerb.', 'Stop', 'stop-sign'],
       ['Press the button if there is one.', 'Press button', 'backhand-index-pointing-right'],
-      ['Wait for the signal to cross, or for a clear road.', 'Wait', 'hourglass-not-done'],
+      ['Wait for the signal to cross, or for a clear road where there are no lights.', 'Wait', 'hourglass-not-done'],
       ['Look both ways and listen, to check that nothing is moving.', 'Look and listen', 'eyes'],
       ['Walk straight across together, still looking.', 'Walk across', 'footprints'],
     ],

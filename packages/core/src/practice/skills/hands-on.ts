@@ -73,7 +73,8 @@ export const HANDS_ON: readonly Skill[] = [
       ['Add the flavouring and stir.', 'Stir', 'spoon'],
       ['Let it cool before eating.', 'Let it cool', 'hourglass-not-done'],
     ],
-    adapt: 'Rehearse with cold water first. An adult stays within reach whenever the water is hot.',
+    adapt:
+      'Check allergies, and rehearse with cold water first. An adult stays within reach whenever the water is hot.',
   },
   {
     ...BODY_SKILL,
@@ -104,7 +105,8 @@ export const HANDS_ON: readonly Skill[] = [
       ['Move the claw back and cut again.', 'Move back', 'repeat-button'],
       ['Lay the knife at the back of the board.', 'Knife down', 'check-mark-button'],
     ],
-    adapt: 'Begin with soft food, a safety knife and a non-slip board. An adult stays within reach at every stage.',
+    adapt:
+      'Check allergies. Begin with soft food, a safety knife and a non-slip board. An adult stays within reach at every stage.',
   },
   {
     ...BODY_SKILL,

@@ -143,7 +143,7 @@ export const LOOKING_AFTER_MYSELF: readonly Skill[] = [
       ['Stir until the powder has gone.', 'Stir', 'spoon'],
       ['Leave it to cool before the first sip.', 'Let it cool', 'hourglass-not-done'],
     ],
-    adapt: 'Start with warm liquid in a small jug, mark the fill line and keep an adult within reach.',
+    adapt: 'Check allergies. Start with warm liquid in a small jug, mark the fill line and keep an adult within reach.',
   },
   {
     ...ROUTINE,

@@ -368,7 +368,7 @@ export const IN_SUBJECTS: readonly Skill[] = [
     steps: [
       ['Circle the two denominators.', 'Circle denominators', 'pencil'],
       ['Write a number that both divide into.', 'Common denominator', 'thinking-face'],
-      ['Rewrite each fraction with that denominator.', 'Rewrite both', 'writing-hand'],
+      ['Rewrite each as an equivalent fraction with that denominator.', 'Rewrite both', 'writing-hand'],
       ['Subtract the second numerator from the first, keeping the denominator.', 'Subtract the tops', 'minus'],
       ['Simplify the answer if you can.', 'Simplify', 'check-mark-button'],
     ],

@@ -25,7 +25,7 @@ export const TOOLS_AND_METHODS: readonly Skill[] = [
     steps: [
       ['Circle the two denominators.', 'Circle denominators', 'pencil'],
       ['Write a number that both divide into.', 'Common denominator', 'thinking-face'],
-      ['Rewrite each fraction with that denominator.', 'Rewrite both', 'writing-hand'],
+      ['Rewrite each as an equivalent fraction with that denominator.', 'Rewrite both', 'writing-hand'],
       ['Add the numerators and keep the denominator.', 'Add the tops', 'pencil'],
       ['Simplify the answer if you can.', 'Simplify', 'check-mark-button'],
     ],
@@ -40,7 +40,11 @@ export const TOOLS_AND_METHODS: readonly Skill[] = [
     steps: [
       ['Underline the digit in the place you are rounding to.', 'Underline it', 'pencil'],
       ['Circle the digit to its right.', 'Circle the next', 'eyes'],
-      ['Add one to the underlined digit if the circled digit is 5 or more.', '5 or more?', 'thinking-face'],
+      [
+        'Add one to the underlined digit if the circled digit is 5 or more, carrying if that makes ten.',
+        '5 or more?',
+        'thinking-face',
+      ],
       ['Write the new number, with zeros to keep each whole-number place.', 'Write it', 'check-mark-button'],
     ],
     adapt: 'Show the first few on a number line with the halfway point marked.',
@@ -436,7 +440,8 @@ export const TOOLS_AND_METHODS: readonly Skill[] = [
       ['Lift that foot and glide.', 'Glide', 'right-arrow'],
       ['Press the brake and step off.', 'Stop', 'stop-sign'],
     ],
-    adapt: 'Start with three wheels on flat, empty ground away from traffic, with the handlebar at waist height.',
+    adapt:
+      'Start with three wheels on flat, empty ground away from traffic, with the handlebar at waist height and an adult alongside.',
   },
   {
     ...ROUTINE,

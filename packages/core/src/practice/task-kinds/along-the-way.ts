@@ -2,7 +2,7 @@ import type { StepKindId } from './step-kinds';
 
 /** What to show or ask after each sort of step, said to the pupil. */
 export const STEP_CHECK_INS: Partial<Record<StepKindId, string>> = {
-  read: 'Tell or show someone one thing you have read. Ask about any word that is in the way.',
+  read: 'Tell or show someone one thing you have read. Ask about any word that you do not know.',
   listen: 'Tell or show someone one thing you noticed. Ask for any part that you missed.',
   mark: 'Show someone what you marked. Ask: “Does this look right?”',
   choose: 'Show someone your choice. Ask: “Does this fit the task?”',

@@ -187,11 +187,11 @@ export const ROUTINES = [
     start: ['gather', 1, 'Bring the thing you will show to your place.'],
     prepare: [['listen', 6, 'Listen while others have their turn.']],
     make: [
-      ['present', 3, 'Show your thing, and say or sign something about it.'],
+      ['present', 3, 'Show your item, and say or sign something about it.'],
       ['discuss', 4, 'Take turns to ask and answer questions.'],
     ],
-    finish: ['stow', 1, 'Put your thing away safely.'],
-    done: 'You have shown your thing, in your own way.',
+    finish: ['stow', 1, 'Put your item away safely.'],
+    done: 'You have shown your item, in your own way.',
     core: 'Show it and share one fact.',
   },
   {

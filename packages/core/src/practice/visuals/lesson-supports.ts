@@ -19,7 +19,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       ['It is urgent', 'warning'],
       ['I have finished', 'check-mark-button'],
     ],
-    tip: 'Nod as soon as a card goes up, and show with your fingers how many minutes you will be.',
+    tip: 'Nod as soon as a card goes up, and show with your fingers how many minutes you will be. Go at once for “It is urgent”.',
   },
   {
     ...ASKING,
@@ -547,7 +547,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       ['Tick it, then next', 'check-box-with-check'],
       ['Clear away', 'sponge'],
     ],
-    tip: 'Clip the day’s method beside it, numbered, with everything but the current step covered.',
+    tip: 'Clip the day’s method beside it, numbered, with everything but the safety rules and the current step covered.',
   },
   {
     ...SEQUENCE,

@@ -283,7 +283,7 @@ export const SUPPORTS: readonly Support[] = [
       ['It is urgent', 'warning'],
       ['Write it down', 'memo'],
     ],
-    tip: 'Nod as soon as a card goes up, and come back to it within a minute.',
+    tip: 'Nod as soon as a card goes up, and come back to it within a minute. Answer “It is urgent” at once.',
     broad: true,
   },
   {
