@@ -16,7 +16,7 @@ export interface Moment {
   /** What it asks of pupils. Doubtful ones may be here even when the role is not `pupil`. */
   directives: Directive[];
   listed?: 'bullet' | 'number';
-  opensNumberedItem: boolean;
+  opensNumberedItem?: boolean;
   /** Who the sentence speaks to. */
   voice: Voice;
   /** What its lead-in, column or heading says it is. */
