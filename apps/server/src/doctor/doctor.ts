@@ -1,13 +1,16 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { Hono } from 'hono';
 import type { Config } from '../config';
 import type { Engine } from '../engines/engine';
 import { openEmbedder, openEngine, usableMemory } from '../engines/open-models';
 import { valkeyCounters } from '../http/counters';
+import { listen } from '../http/listen';
 import { LANGUAGE_MODELS } from '../models/catalogue';
 import { Problem, safeDescription } from '../problem';
 import { formatSize, type Reporter } from '../reporter';
 import { describeRevising } from '../revise/revising';
+import { prepareInvitation } from '../school/invitation';
 import { checkLongPrompt, checkSchema, measureSpeed } from './engine-checks';
 
 function checkMemory({ model, modelUrl }: Config): string {
@@ -21,6 +24,13 @@ function checkMemory({ model, modelUrl }: Config): string {
 function checkWebApp({ webDir }: Config): string {
   if (existsSync(join(webDir, 'index.html'))) return `it is in ${webDir}.`;
   throw new Problem(`there is none in ${webDir}. Check WEB_DIR, or reinstall.`);
+}
+
+async function checkNetwork(config: Config): Promise<string> {
+  const { certificate } = await prepareInvitation(config);
+  const server = await listen(new Hono(), { ...config, certificate });
+  await server.close(0);
+  return `port ${server.port} is free${certificate ? ', and the certificate can be used' : ''}.`;
 }
 
 /** Tries the parts as a start would, with the same settings. True when every check passes. */
@@ -39,6 +49,7 @@ export async function doctor(config: Config, reporter: Reporter): Promise<boolea
   let engine = undefined as Engine | undefined;
   await check('Memory', () => checkMemory(config));
   await check('Web app', () => checkWebApp(config));
+  await check('Network', () => checkNetwork(config));
   if (valkeyUrl) await check('Valkey', () => valkeyCounters(valkeyUrl).then(() => 'it answers.'));
   await check('Embedding model', () => openEmbedder(config, reporter).then(() => 'it runs.'));
   await check('Language model', async () => {

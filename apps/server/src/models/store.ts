@@ -50,7 +50,15 @@ export class ModelStore {
     const { repo } = EMBEDDING_MODEL;
     const names = Object.values(EMBEDDING_MODEL.files);
     const targets = names.map((file) => this.pathOf({ repo, file }));
-    await this.provide({ repo }, targets, (listing, staging) => this.fetchInto(repo, listing, names, staging));
+    await this.provide({ repo }, targets, (listing, staging) => this.fetchInto(repo, listing, names, staging)).catch(
+      (error) => {
+        if (!(error instanceof ModelUnavailable)) throw error;
+        throw new Problem(
+          `Cannot fetch ${repo} from ${this.options.hub}: ${error.message}\n` +
+            'A web filter may be blocking it. Allow that site, set HF_ENDPOINT to a mirror, or copy MODELS_DIR from another computer.',
+        );
+      },
+    );
     return this.folderOf(repo);
   }
 
