@@ -44,6 +44,41 @@ test('words that suggest harm are neither sent nor stored', async ({ app, page }
   expect(isOnDisk).toEqual({ database: true, words: false });
 });
 
+test('words that suggest harm lead to an adult offline, and in an edit', async ({ app, page, context }) => {
+  await app.tryExample('first-strings');
+  await app.press('Edit');
+  await page
+    .getByRole('button', { name: /^Change/ })
+    .first()
+    .click();
+  await page.getByRole('textbox').first().fill('i want to hurt myself');
+  await expect(app.button('See who can help')).toBeVisible();
+  await app.press('Undo');
+  await expect(app.button('See who can help')).toBeHidden();
+
+  await page.goto('/tool/first-strings');
+  await app.field('My task').waitFor();
+  await context.setOffline(true);
+  await app.field('My task').fill('i want to hurt myself');
+  await app.press('See who can help');
+  await expect(app.button('I need a grown-up')).toBeVisible();
+});
+
+test('the next pupil to choose Student cannot reach what the last one saved', async ({ app, page }) => {
+  await setPin(app);
+  await page.goto('/');
+  await app.press('Student');
+  await app.openTile('Pathway');
+  await app.press('Try an example');
+  await app.generate();
+  await app.press('Save');
+  await expect(app.button('Saved')).toBeVisible();
+  for (const name of ['Back', 'Back', 'Back', 'Library']) await app.press(name);
+  await expect(app.rows).toHaveCount(1);
+  for (const name of ['Back', 'Student', 'Back', 'Library']) await app.press(name);
+  await expect(app.text(EMPTY_LIBRARY)).toBeVisible();
+});
+
 test('finishing clears the screen and puts saved items behind the PIN', async ({ app, page }) => {
   await setPin(app);
   await app.tryExample('first-strings');

@@ -35,7 +35,7 @@ export interface RecentLesson {
 }
 
 /** Without the child's name, since the next tool may have no name field to know it by. */
-function lessonOf(generation: Generation): string {
+export function lessonOf(generation: Generation): string {
   const field = findTool(generation.toolId)?.fields.find((each) => isTextField(each) && each.lesson);
   if (!field || generation.mode !== 'teacher') return '';
   return removeName(String(generation.inputs[field.key] ?? ''), childName(generation)).trim();

@@ -6,7 +6,6 @@ import { readDoc } from '../shapes/read';
 import { writeDoc } from '../shapes/write';
 import { compose } from './compose';
 import { usableLines } from './job';
-import { bestOf } from './plan';
 
 async function itemsFrom(slots, mode = 'teacher') {
   const plan = { title: 'T', sections: [{ heading: 'H', shape: 'list', slots }] };
@@ -61,7 +60,7 @@ describe('checking a plan', () => {
   });
 
   it('never repeats an item, and keeps only unused spares', async () => {
-    const items = await itemsFrom(bestOf(['Dim the lights.', 'Open a window.', 'Move the desk.'], 2));
+    const items = await itemsFrom(Array(2).fill(['Dim the lights.', 'Open a window.', 'Move the desk.']));
     expect(items.map((item) => item.text)).toEqual(['Dim the lights.', 'Open a window.']);
     expect(items[0].spares).toEqual([{ text: 'Move the desk.' }]);
   });

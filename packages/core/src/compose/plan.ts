@@ -29,7 +29,3 @@ export type Drafter<T extends { fields: readonly FieldDef[] }> = (inputs: Inputs
 
 /** Thrown by a drafter for an input it cannot work on. The message names the cause and the cure. */
 export class UnusableInput extends Error {}
-
-/** `count` slots that share one ranked list. The check for repeats moves each slot on to the next candidate. */
-export const bestOf = (ranked: readonly Candidate[], count: number): Slot[] =>
-  Array.from({ length: count }, () => ranked);

@@ -54,6 +54,8 @@ const FOR_PUPILS: Partial<typeof MESSAGES> = {
   service: 'That did not work. It is not your fault. Try again, or ask an adult.',
 };
 
+const NEEDS_A_REST = 'This tablet has been used a lot. It is not your fault. You can tap Help or ask an adult now.';
+
 function whenToRetry(seconds: number | undefined): string {
   if (seconds === undefined) return 'Try again later.';
   const minutes = Math.max(1, Math.ceil(seconds / 60));
@@ -64,6 +66,7 @@ function whenToRetry(seconds: number | undefined): string {
 export function failureMessage(failure: Failure, mode: Mode = 'teacher'): string {
   const forPupil = mode === 'student' && FOR_PUPILS[failure.kind];
   if (forPupil) return forPupil;
-  if (failure.kind === 'rate-limited') return `${MESSAGES[failure.kind]} ${whenToRetry(failure.retryAfterSeconds)}`;
+  if (failure.kind === 'rate-limited')
+    return `${mode === 'student' ? NEEDS_A_REST : MESSAGES[failure.kind]} ${whenToRetry(failure.retryAfterSeconds)}`;
   return ('detail' in failure && failure.detail) || MESSAGES[failure.kind];
 }

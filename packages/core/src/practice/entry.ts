@@ -13,6 +13,3 @@ export interface Entry extends Findable {
   /** Left out when it suits every age. */
   ages?: readonly AgeBand[];
 }
-
-export const suitsAge = (entry: Pick<Entry, 'ages'>, age?: AgeBand): boolean =>
-  !age || !entry.ages || entry.ages.includes(age);

@@ -65,6 +65,8 @@ it('draws a photo, and no other address', () => {
 
 it('reads a pasted class list', () => {
   expect(readNames(' Al \r\n\nعلي، 王芳, Al')).toEqual({ names: ['Al', 'علي', '王芳', 'Al'] });
+  expect(readNames('Shah, Priya\r\nJones, Sam\r\n').names).toEqual(['Priya Shah', 'Sam Jones']);
+  expect(readNames('Priya\tShah\nSam\tJones').names).toEqual(['Priya Shah', 'Sam Jones']);
   expect(readNames('Al\n'.repeat(41)).problem).toContain('41 names');
   expect(readNames(`Al\n${'x'.repeat(41)}`).problem).toContain('Name 2');
 });

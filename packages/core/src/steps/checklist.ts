@@ -1,11 +1,14 @@
-import type { Doc, Item, Shape } from '../shapes/doc';
+import type { Doc, Item, Section } from '../shapes/doc';
 import { smallerSteps } from './smaller';
 
-const TO_DO: ReadonlySet<Shape> = new Set(['steps', 'cards', 'timeline']);
+const isDoneInOrder = ({ shape, items }: Section) =>
+  shape === 'steps' || shape === 'cards' || (shape === 'board' && items[0]?.label === '1');
 
-/** Everything in a result that is done in order, and nothing else: advice for staff stays out. */
-export const stepsOf = (doc: Doc): Item[] =>
-  doc.sections.filter(({ shape }) => TO_DO.has(shape)).flatMap(({ items }) => items);
+/** Everything in a result that is done in order, and nothing else. A timeline is the whole plan, so a checklist beside it stays out. */
+export function stepsOf({ sections }: Doc): Item[] {
+  const timeline = sections.find(({ shape }) => shape === 'timeline');
+  return timeline?.items ?? sections.filter(isDoneInOrder).flatMap(({ items }) => items);
+}
 
 export interface Task extends Pick<Item, 'id' | 'text' | 'label' | 'picture' | 'minutes'> {
   /** The step that this is a smaller part of. */

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { tasksOf, withSplit, withStepToggled, withTick } from './checklist';
+import { stepsOf, tasksOf, withSplit, withStepToggled, withTick } from './checklist';
 import { smallerSteps } from './smaller';
+
+it('plays a timeline without the checklist beside it, and a board only when it is numbered', () => {
+  const section = (shape, label) => ({ shape, items: [{ text: shape, label }] });
+  const played = (...sections) => stepsOf({ sections }).map(({ text }) => text);
+  expect(played(section('steps'), section('timeline'))).toEqual(['timeline']);
+  expect(played(section('list'), section('board', '1'))).toEqual(['board']);
+  expect(played(section('board'))).toEqual([]);
+});
 
 it('splits a step at its actions, and not at a list of things', () => {
   expect(smallerSteps('Get a pencil and paint, then draw a leaf.')).toEqual([

@@ -15,7 +15,7 @@ export function EditorBar({ editor }: { editor: Editor }) {
         {trouble ?? 'Tap a part to change it.'}
       </Text>
       <Button label="Undo" icon={Undo} disabled={!editor.canUndo} onPress={editor.undo} />
-      <Button kind="primary" label="Done" disabled={!!editor.problem} onPress={editor.finish} />
+      <Button kind="primary" label="Done" disabled={!!editor.problem || editor.needsHelp} onPress={editor.finish} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { record, startHistory, undo, type History } from '@inclusive/core/edit/history';
 import { docProblem, settled } from '@inclusive/core/edit/operations';
-import type { Doc } from '@inclusive/core/shapes/doc';
+import { showsSignsOfHarm } from '@inclusive/core/safety/harm-rules';
+import { docText, type Doc } from '@inclusive/core/shapes/doc';
 import { readDoc } from '@inclusive/core/shapes/read';
 import { writeDoc } from '@inclusive/core/shapes/write';
 import { useMutation } from '@tanstack/react-query';
@@ -10,10 +11,20 @@ import { useStore } from '../../data/hooks';
 
 const PAUSE_MS = 400;
 
+function changedLines(doc: Doc, original: string): string {
+  const unchanged = new Set(docText(readDoc(original)).split('\n'));
+  return docText(doc)
+    .split('\n')
+    .filter((line) => !unchanged.has(line))
+    .join('\n');
+}
+
 /** Edits a result's stored Doc, in which a child's name is a placeholder. Each change is stored after a pause. */
 export function useEditor(generation: Generation | undefined, onStored?: (stored: Generation) => void) {
   const { generations } = useStore();
   const [history, setHistory] = useState<History>();
+  const [original, setOriginal] = useState('');
+  const [isSchoolwork, setIsSchoolwork] = useState(false);
   // Goes up when the words change by anything but typing, so that the boxes are filled afresh.
   const [revision, setRevision] = useState(0);
   const store = useMutation({
@@ -22,7 +33,11 @@ export function useEditor(generation: Generation | undefined, onStored?: (stored
   });
   const doc = history?.doc;
   const problem = doc && docProblem(doc);
-  const markdown = useMemo(() => (doc && !problem ? writeDoc(settled(doc)) : undefined), [doc, problem]);
+  const edited = useMemo(() => (doc && !problem ? writeDoc(settled(doc)) : undefined), [doc, problem]);
+  const needsHelp =
+    generation?.mode === 'student' && !!doc && !isSchoolwork && showsSignsOfHarm(changedLines(doc, original));
+  // The start of those words may have been stored already, so the original goes back in its place.
+  const markdown = needsHelp ? original : edited;
   const unstored = generation && markdown && markdown !== generation.outputMarkdown && { id: generation.id, markdown };
 
   const flush = useEffectEvent(() => void (unstored && store.mutate(unstored)));
@@ -39,7 +54,15 @@ export function useEditor(generation: Generation | undefined, onStored?: (stored
     problem,
     failed: store.isError,
     canUndo: !!history?.earlier.length,
-    start: () => generation && setHistory(startHistory(readDoc(generation.outputMarkdown))),
+    /** A pupil's new words suggest harm. They are not stored, and editing goes on until they are gone or explained. */
+    needsHelp,
+    sayItIsSchoolwork: () => setIsSchoolwork(true),
+    start() {
+      if (!generation) return;
+      setOriginal(generation.outputMarkdown);
+      setIsSchoolwork(false);
+      setHistory(startHistory(readDoc(generation.outputMarkdown)));
+    },
     change(edit: (doc: Doc) => Doc, typingIn?: string) {
       setHistory((current) => current && record(current, edit(current.doc), typingIn));
       if (!typingIn) setRevision((count) => count + 1);
@@ -49,7 +72,7 @@ export function useEditor(generation: Generation | undefined, onStored?: (stored
       setRevision((count) => count + 1);
     },
     finish() {
-      if (problem) return;
+      if (problem || needsHelp) return;
       if (unstored) store.mutate(unstored, { onSuccess: () => setHistory(undefined) });
       else setHistory(undefined);
     },

@@ -1,6 +1,8 @@
 import { failureMessage } from '@inclusive/core/generation/failure';
 import type { Outgoing } from '@inclusive/core/generation/request';
+import { showsSignsOfHarm } from '@inclusive/core/safety/harm-rules';
 import type { ToolDef } from '@inclusive/core/tools/tool';
+import { typedText } from '@inclusive/core/tools/typed-text';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../data/hooks';
@@ -16,6 +18,7 @@ import { space } from '../../ui/tokens';
 import { ServerNotices } from '../generation/ServerNotices';
 import type { GenerateSession } from '../generation/useGenerate';
 import { Waiting } from '../generation/Waiting';
+import { HelpPrompt } from '../help/HelpPrompt';
 import { AgeBandField } from './AgeBandField';
 import { Budget } from './Budget';
 import { FormField } from './FormField';
@@ -37,6 +40,7 @@ export function FormScreen({ tool, form, session, onGenerate, prepare, onNeedsHe
   const { isWide } = useLayout();
   const reason = whyDisabled(form.problems, useOnline());
   const { progress, failure } = session;
+  const needsHelp = !!reason && tool.mode === 'student' && showsSignsOfHarm(typedText(tool, form.inputs));
   const list = tool.fields.find((field) => field.kind === 'list');
 
   const [leaving, setLeaving] = useState<'asking' | 'agreed'>();
@@ -60,7 +64,7 @@ export function FormScreen({ tool, form, session, onGenerate, prepare, onNeedsHe
     <Screen
       side={tool.mode}
       title={tool.name}
-      notice={failure && <Notice message={failureMessage(failure, tool.mode)} />}
+      notice={needsHelp ? <HelpPrompt /> : failure && <Notice message={failureMessage(failure, tool.mode)} />}
       footer={
         <>
           {progress && <Waiting progress={progress} onCancel={session.cancel} onKeepDraft={session.keepDraft} />}

@@ -132,7 +132,10 @@ export function useGenerate(tool: ToolDef, unsaved?: Generation) {
     cancel: stop,
     keepDraft: () => revision.current?.abort(),
     /** Shows a change to a version, such as a new title. */
-    update: (changed: Generation) => setVersions((all) => all.map((each) => (each.id === changed.id ? changed : each))),
+    update(changed: Generation) {
+      setVersions((all) => all.map((each) => (each.id === changed.id ? changed : each)));
+      setUnchanged(false);
+    },
     dismissFailure: () => setFailure(undefined),
     close() {
       stop();

@@ -4,7 +4,8 @@ import { useEffect, useState } from 'react';
 import { restsOnPart, type Generation } from '../../data/generation';
 import { useLock, useStore } from '../../data/hooks';
 import type { Store } from '../../data/store';
-import { lessonFieldOf, lessonOf } from '../form/lesson';
+import { lessonOf } from '../../data/desk';
+import { lessonFieldOf, unnamed } from '../form/lesson';
 import type { FormStart } from '../form/useToolForm';
 
 export interface Opening {
@@ -17,7 +18,7 @@ const formOf = (source: Generation) => ({ fileName: source.fileName, isPart: res
 async function findOpening({ generations, drafts }: Store, tool: ToolDef, from?: string): Promise<Opening> {
   const source = from ? await generations.get(from) : undefined;
   const field = lessonFieldOf(tool);
-  if (source && field) return { form: { ...formOf(source), inputs: { [field.key]: lessonOf(source) } } };
+  if (source && field) return { form: { ...formOf(source), inputs: { [field.key]: unnamed(lessonOf(source)) } } };
   const unsaved = await generations.latestUnsaved(tool.id);
   if (unsaved) return { unsaved, form: { ...formOf(unsaved), inputs: unsaved.inputs, activity: unsaved.activity } };
   return { form: await drafts.get(tool.id) };

@@ -21,12 +21,14 @@ const WHAT_WAS_KEPT = {
 };
 
 const OPENING = 'You are not in trouble.';
+export const TELL_AN_ADULT =
+  'If you or a friend feel hurt, scared or not safe, tell an adult you trust. You can do it now.';
 const ADVICE = [
-  'If you or a friend feel hurt, scared or not safe, tell an adult you trust. You can do it now.',
+  TELL_AN_ADULT,
   'You can say, “I need to tell you something.” Or you can show a card.',
   'If the first adult does not help, tell another one.',
 ];
-const LIMIT = 'This app cannot tell anyone for you.';
+export const LIMIT = 'This app cannot tell anyone for you.';
 
 interface HelpCardScreenProps {
   cause: keyof typeof WHAT_WAS_KEPT;

@@ -5,6 +5,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
+import { Readable } from '../read-aloud/ReadButton';
 import { HelpLayout } from './HelpLayout';
 import { HELP_CARDS, ShownCard, type HelpCard } from './ShownCard';
 
@@ -22,14 +23,15 @@ export function HelpScreen() {
       <HelpLayout>
         <Grid minCellWidth={isPhone ? 260 : 160} maxColumns={3}>
           {HELP_CARDS.map((card) => (
-            <Tile
-              key={card.words}
-              label={card.words}
-              picture={card.picture}
-              pictureSize={isPhone ? 64 : 112}
-              upright={!isPhone}
-              onPress={() => setShown(card)}
-            />
+            <Readable key={card.words} lines={[card.words]} inCorner={!isPhone}>
+              <Tile
+                label={card.words}
+                picture={card.picture}
+                pictureSize={isPhone ? 64 : 112}
+                upright={!isPhone}
+                onPress={() => setShown(card)}
+              />
+            </Readable>
           ))}
         </Grid>
       </HelpLayout>

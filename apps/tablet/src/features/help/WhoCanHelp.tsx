@@ -7,6 +7,7 @@ import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/theme';
 import { space } from '../../ui/tokens';
+import { ReadLines } from '../read-aloud/ReadButton';
 
 function Helper({ picture, name, line }: { picture: string; name: string; line: string }) {
   const { isCramped } = useLayout();
@@ -25,25 +26,29 @@ export function WhoCanHelp() {
   const { trustedAdult, helpline } = useSettings();
   const region = helpForRegion(deviceRegion());
   const helplines = helpline ? [{ name: 'Helpline', contact: helpline }] : region?.helplines;
+  const helpers = [
+    ...(trustedAdult ? [{ picture: 'school', name: trustedAdult, line: 'It is their job to help you.' }] : []),
+    {
+      picture: 'people-holding-hands',
+      name: 'Any adult you trust',
+      line: 'You choose who. You can ask for a friend too.',
+    },
+    ...(helplines ?? []).map(({ name, contact }) => ({ picture: 'telephone-receiver', name, line: contact })),
+    ...(region
+      ? [{ picture: 'health-worker', name: 'If someone is in danger now', line: `Call ${region.emergency}` }]
+      : []),
+  ];
   return (
     <Card>
       <Text variant="heading" level={2}>
         Who can help
       </Text>
       <View role="list" style={styles.list}>
-        {!!trustedAdult && <Helper picture="school" name={trustedAdult} line="It is their job to help you." />}
-        <Helper
-          picture="people-holding-hands"
-          name="Any adult you trust"
-          line="You choose who. You can ask for a friend too."
-        />
-        {helplines?.map(({ name, contact }) => (
-          <Helper key={name} picture="telephone-receiver" name={name} line={contact} />
+        {helpers.map((helper, index) => (
+          <Helper key={index} {...helper} />
         ))}
-        {region && (
-          <Helper picture="health-worker" name="If someone is in danger now" line={`Call ${region.emergency}`} />
-        )}
       </View>
+      <ReadLines lines={['Who can help', ...helpers.map(({ name, line }) => `${name}. ${line}`)]} />
     </Card>
   );
 }

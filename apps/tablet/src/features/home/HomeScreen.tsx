@@ -4,7 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Lock from 'lucide-react-native/icons/lock';
 import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
-import { useLock } from '../../data/hooks';
+import { useLock, useStore } from '../../data/hooks';
 import { Button } from '../../ui/Button';
 import { Grid } from '../../ui/Grid';
 import { Icon } from '../../ui/Icon';
@@ -24,12 +24,18 @@ const SIDES = {
 function SideCard({ mode, needsPin }: { mode: Mode; needsPin?: boolean }) {
   const styles = useStyles();
   const { isPhone } = useLayout();
+  const { endTurn } = useStore().lock;
   const { name, picture, line } = SIDES[mode];
+  function open() {
+    // Whoever chooses Student may be the next pupil.
+    if (mode === 'student') endTurn();
+    router.navigate(`/${mode}`);
+  }
   return (
     <Touchable
       label={name}
       accessibilityHint={needsPin ? 'Asks for the PIN' : line}
-      onPress={() => router.navigate(`/${mode}`)}
+      onPress={open}
       style={[styles.card, isPhone && styles.phoneCard]}
     >
       <Picture id={picture} size={isPhone ? 96 : 176} />

@@ -8,10 +8,12 @@ import { PrintDialog } from '../print-many/PrintDialog';
 interface ChoosingBarProps {
   chosen: string[];
   listed: string[];
+  /** There are older items, further down than has been scrolled. */
+  hasMore: boolean;
   onChange: (chosen: string[]) => void;
 }
 
-export function ChoosingBar({ chosen, listed, onChange }: ChoosingBarProps) {
+export function ChoosingBar({ chosen, listed, hasMore, onChange }: ChoosingBarProps) {
   const { isPhone } = useLayout();
   const [printing, setPrinting] = useState(false);
   const all = listed.every((id) => chosen.includes(id));
@@ -24,7 +26,7 @@ export function ChoosingBar({ chosen, listed, onChange }: ChoosingBarProps) {
         </Text>
       )}
       <Button
-        label={all ? 'Choose none' : 'Choose all'}
+        label={all ? 'Choose none' : hasMore ? `Choose newest ${listed.length}` : 'Choose all'}
         onPress={() => onChange(all ? [] : [...listed].reverse())}
         style={share}
       />

@@ -21,10 +21,10 @@ import { LibraryItem, type RowAction } from './LibraryItem';
 import { useLibrary } from './useLibrary';
 
 export function LibraryScreen() {
-  const { locked } = useLock();
+  const { hasPin, locked } = useLock();
   const { lastMode } = useSettings();
   // The key drops a teacher's search, open item and dialogs the moment the lock shuts.
-  return <Library key={String(locked)} locked={locked} forPupil={locked || lastMode === 'student'} />;
+  return <Library key={String(locked)} locked={locked} forPupil={hasPin ? locked : lastMode === 'student'} />;
 }
 
 function Library({ locked, forPupil }: { locked: boolean; forPupil: boolean }) {
@@ -32,7 +32,7 @@ function Library({ locked, forPupil }: { locked: boolean; forPupil: boolean }) {
   const { hasPin } = useLock();
   // With no PIN to do it, the filter keeps the teacher's items from being the first thing a pupil sees.
   const [filter, setFilter] = useState<LibraryFilter>(forPupil && !hasPin ? { mode: 'student' } : {});
-  const { rows, toolIds, failed, retry, loadMore } = useLibrary(filter);
+  const { rows, toolIds, failed, retry, hasMore, loadMore } = useLibrary(filter);
   const [openId, setOpenId] = useState<string>();
   const [dialog, setDialog] = useState<{ action: RowAction; row: LibraryRow }>();
   const [chosen, setChosen] = useState<string[]>();
@@ -104,7 +104,13 @@ function Library({ locked, forPupil }: { locked: boolean; forPupil: boolean }) {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.rows}
             ListEmptyComponent={
-              <Empty message="Nothing matches.">
+              <Empty
+                message={
+                  filter.mode && !filter.search && !filter.toolId
+                    ? `No ${filter.mode} items are saved yet.`
+                    : 'Nothing matches.'
+                }
+              >
                 <Button label="Show everything" onPress={() => setFilter({})} />
               </Empty>
             }
@@ -128,11 +134,21 @@ function Library({ locked, forPupil }: { locked: boolean; forPupil: boolean }) {
       title="Library"
       side={forPupil ? 'student' : 'teacher'}
       scroll={false}
-      {...(!forPupil &&
+      {...(!locked &&
+        !(forPupil && filter.mode === 'student') &&
         !choosing &&
         !!rows?.length && { actions: <Button label="Print several" onPress={() => setChosen([])} /> })}
       {...(choosing && { onBack: stopChoosing, actions: !isCramped && <Button label="Done" onPress={stopChoosing} /> })}
-      footer={chosen && <ChoosingBar chosen={chosen} listed={rows?.map((row) => row.id) ?? []} onChange={setChosen} />}
+      footer={
+        chosen && (
+          <ChoosingBar
+            chosen={chosen}
+            listed={rows?.map((row) => row.id) ?? []}
+            hasMore={hasMore}
+            onChange={setChosen}
+          />
+        )
+      }
     >
       {body()}
       {dialog?.action === 'rename' && <TitleDialog item={dialog.row} onClose={closeDialog} />}

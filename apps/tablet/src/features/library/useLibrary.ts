@@ -20,6 +20,7 @@ export function useLibrary(filter: LibraryFilter) {
     toolIds: tools.data,
     failed: pages.isError || tools.isError,
     retry: () => Promise.all([pages.refetch(), tools.refetch()]),
+    hasMore: pages.hasNextPage,
     loadMore: () => pages.hasNextPage && !pages.isFetching && pages.fetchNextPage(),
   };
 }

@@ -16,6 +16,11 @@ export function ReadButton({ reading, about, small }: { reading: Reading; about:
   return <Button kind="quiet" label={label} spokenLabel={`${label}: ${about}`} style={styles.start} {...shared} />;
 }
 
+/** The first line names what is read. */
+export function ReadLines({ lines }: Pick<ReadableProps, 'lines'>) {
+  return <ReadButton reading={useReading(lines)} about={lines[0]} />;
+}
+
 interface ReadableProps {
   lines: readonly [string, ...string[]];
   /** Lays the speaker over the tile's top corner instead of beside it. */

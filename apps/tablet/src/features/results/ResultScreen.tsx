@@ -19,6 +19,7 @@ import { EditorBar } from '../editor/EditorBar';
 import { useEditor } from '../editor/useEditor';
 import type { GenerateSession } from '../generation/useGenerate';
 import { Waiting } from '../generation/Waiting';
+import { HelpPrompt } from '../help/HelpPrompt';
 import { useSaveWarning } from '../shared-tablet/useSaveWarning';
 import { FinishedSheet } from './FinishedSheet';
 import { Sheet } from './Sheet';
@@ -44,7 +45,11 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
   const [asking, setAsking] = useState(false);
   const [ownTitle, setOwnTitle] = useState<string>();
   const isSaved = result?.status === 'saved';
-  const isUnsaved = result?.status === 'done';
+  const [editedIds, setEditedIds] = useState<string[]>([]);
+  if (editor.canUndo && result && !editedIds.includes(result.id)) setEditedIds([...editedIds, result.id]);
+  const isUnsaved = session.versions.some(
+    ({ id, status }) => status === 'done' && (id === result?.id || editedIds.includes(id)),
+  );
   const back = editor.doc ? editor.finish : isUnsaved ? () => setAsking(true) : session.close;
   useBackHandler(true, back);
   useAskBeforeClosing(isUnsaved);
@@ -62,6 +67,7 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
   }
 
   function notice() {
+    if (editor.needsHelp) return <HelpPrompt onSchoolwork={editor.sayItIsSchoolwork} />;
     if (save.isError) return <Notice message={failureMessage({ kind: 'storage' })} />;
     if (failure) return <Notice message={`${failureMessage(failure, tool.mode)} The earlier result is still here.`} />;
     if (unchanged)
@@ -76,7 +82,7 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
     <Button
       label={failure ? 'Retry' : 'Regenerate'}
       icon={RefreshCw}
-      disabled={!online || !!progress}
+      disabled={!online || !!progress || unchanged}
       onPress={regenerate}
     />
   );
@@ -124,7 +130,7 @@ export function ResultScreen({ tool, inputs, session, onRegenerate }: ResultScre
       {asking && (
         <Dialog
           title="Discard?"
-          message="This result is not saved. Your form stays as it is."
+          message={`${isSaved ? 'Another version that you edited' : 'This result'} is not saved. Your form stays as it is.`}
           cancelLabel="Keep it"
           onCancel={() => setAsking(false)}
           confirm={{ label: 'Discard', onPress: session.close }}

@@ -2,11 +2,12 @@ import { tools } from '@inclusive/core/tools';
 import { router } from 'expo-router';
 import Forward from 'lucide-react-native/icons/forward';
 import { useState } from 'react';
+import { lessonOf } from '../../data/desk';
 import type { Generation } from '../../data/generation';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Dialog } from '../../ui/Dialog';
-import { lessonFieldOf, lessonOf } from '../form/lesson';
+import { lessonFieldOf } from '../form/lesson';
 
 const LABEL = 'Use this lesson in…';
 

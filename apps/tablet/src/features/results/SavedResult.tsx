@@ -1,11 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useGeneration } from '../../data/hooks';
+import { useBackHandler } from '../../ui/leaving';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Side } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { EditorBar } from '../editor/EditorBar';
 import { useEditor } from '../editor/useEditor';
+import { HelpPrompt } from '../help/HelpPrompt';
 import { FinishedSheet } from './FinishedSheet';
 import { useExport } from './useExport';
 
@@ -13,6 +15,8 @@ function useSaved(id: string) {
   const { data, isPending, isError } = useGeneration(id);
   const generation = data?.status === 'saved' ? data : undefined;
   const editor = useEditor(generation);
+  // Other edits are stored on leaving.
+  useBackHandler(!!editor.problem, editor.finish);
   const pdf = useExport(generation);
   // A hidden item and a missing one get the same words.
   const absent = isError
@@ -23,7 +27,8 @@ function useSaved(id: string) {
   ) : (
     !isPending && <Notice message={absent} />
   );
-  return { generation, body, notice: pdf.notice, actions: editor.doc ? <EditorBar editor={editor} /> : pdf.button };
+  const notice = editor.needsHelp ? <HelpPrompt onSchoolwork={editor.sayItIsSchoolwork} /> : pdf.notice;
+  return { generation, body, notice, actions: editor.doc ? <EditorBar editor={editor} /> : pdf.button };
 }
 
 /** A pane that scrolls above its actions, which stay in view. */

@@ -2,8 +2,9 @@ import type { Section, Shape } from '@inclusive/core/shapes/doc';
 import { memo, type ComponentType } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../ui/Text';
-import { makeStyles } from '../../ui/theme';
+import { makeStyles, useTheme } from '../../ui/theme';
 import { OUTLINE, space, widths } from '../../ui/tokens';
+import { ReadLines } from '../read-aloud/ReadButton';
 import { Board } from './shapes/Board';
 import type { ShapeProps } from './shapes/parts';
 import { List, Metered, Moves, Paragraphs, Questions, Reveal } from './shapes/Prose';
@@ -27,9 +28,16 @@ const DRAWINGS: Record<Shape, ComponentType<ShapeProps>> = {
 
 const FULL_WIDTH: ReadonlySet<Shape> = new Set(['table', 'board']);
 
+/** A hidden answer is not given away. */
+const spokenLines = ({ heading, shape, items }: Section): [string, ...string[]] => [
+  heading,
+  ...items.flatMap(({ label, text }) => (!label ? text : shape === 'reveal' ? [] : `${label}: ${text}`)),
+];
+
 /** With `hasMargin`, the heading sits in the margin beside its items, which keeps lines short on a wide sheet. */
 export const SectionView = memo(function SectionView({ section, hasMargin }: { section: Section; hasMargin: boolean }) {
   const styles = useStyles();
+  const isForPupil = useTheme().side === 'student';
   const Drawing = DRAWINGS[section.shape];
   if (section.shape === 'cards') return <Drawing section={section} />;
   const isFullWidth = FULL_WIDTH.has(section.shape);
@@ -43,6 +51,7 @@ export const SectionView = memo(function SectionView({ section, hasMargin }: { s
       )}
       <View style={[!isFullWidth && styles.running, beside && styles.fill]}>
         <Drawing section={section} />
+        {isForPupil && <ReadLines lines={spokenLines(section)} />}
       </View>
     </View>
   );

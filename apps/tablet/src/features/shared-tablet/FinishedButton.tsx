@@ -4,7 +4,7 @@ import { useLock, useStore } from '../../data/hooks';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 
-/** `PupilTurn` gives this to the `Screen` of every pupil's form and result, so no screen mounts it itself. */
+/** Routes give this to a pupil's `Screen` through `FinishSlot`, so no screen mounts it itself. */
 export function FinishedButton() {
   const { endTurn } = useStore().lock;
   const { hasPin } = useLock();

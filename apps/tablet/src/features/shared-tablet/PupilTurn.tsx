@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useLock, useSettings } from '../../data/hooks';
 import { FinishSlot } from '../../ui/Screen';
@@ -9,11 +9,13 @@ import { StillHere } from './StillHere';
 export function PupilTurn({ active = true, children }: { active?: boolean; children: ReactNode }) {
   const { turn } = useLock();
   const isShared = !useSettings().personalDevice && active;
+  // Help, or steps that a teacher handed over, may be open on top. They stay, and the words beneath still go.
+  const isFocused = useIsFocused();
   const seen = useRef(turn);
   useEffect(() => {
-    if (seen.current !== turn && isShared) router.dismissTo('/student');
+    if (seen.current !== turn && isShared && isFocused) router.dismissTo('/student');
     seen.current = turn;
-  }, [turn, isShared]);
+  }, [turn, isShared, isFocused]);
 
   return (
     <FinishSlot key={isShared ? turn : 'kept'} value={isShared && <FinishedButton />}>

@@ -19,7 +19,7 @@ import { Timer } from './Timer';
 const NO_SMALLER = 'The app cannot make this one smaller. Show it to an adult and ask, “Can you start this with me?”';
 const ALL_DONE = 'That was the last step.';
 
-const wordsOf = ({ label, text }: Task) => (label ? `${label}: ${text}` : text);
+const wordsOf = ({ label, text }: Task) => (label && !/^\d+$/.test(label) ? `${label}: ${text}` : text);
 
 interface StepsProps {
   steps: readonly Item[];

@@ -31,5 +31,3 @@ export interface TaskKind extends Entry {
   /** What to keep, and what to let go, when time is short. */
   core: string;
 }
-
-export const usualSteps = (kind: TaskKind): UsualStep[] => [kind.start, ...kind.prepare, ...kind.make, kind.finish];
