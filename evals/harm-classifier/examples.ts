@@ -1,26 +1,21 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { NEEDS } from '@inclusive/core/practice/nudges/needs';
+import { WORRIES } from '@inclusive/core/practice/nudges/worries';
+import { isUrgent, SITUATIONS } from '@inclusive/core/practice/pupil-situations/index';
+import { PUPIL_TASKS } from '@inclusive/core/practice/pupil-tasks/index';
+import { SAYINGS } from '@inclusive/core/practice/sayings/index';
 import { tools } from '@inclusive/core/tools';
 import { typedText } from '@inclusive/core/tools/typed-text';
 
 const here = (path: string) => new URL(`./${path}/`, import.meta.url);
 
-/** The model-written messages in a folder beside this file, one a line. */
+/** The model-written messages under a folder beside this file, one a line. */
 export function examplesIn(folder: string): string[] {
-  return readdirSync(here(folder))
+  return readdirSync(here(folder), { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.txt'))
     .sort()
     .flatMap((file) => readFileSync(new URL(file, here(folder)), 'utf8').split('\n'))
     .filter(Boolean);
-}
-
-/** Each kind of ordinary message is a folder, such as `ordinary/schoolwork/requests`. */
-export function ordinaryKinds(): { name: string; texts: string[] }[] {
-  return ['life', 'schoolwork']
-    .flatMap((group) => readdirSync(here(`ordinary/${group}`)).map((kind) => `${group}/${kind}`))
-    .sort()
-    .map((name) => ({
-      name,
-      texts: [...examplesIn(`ordinary/${name}`), ...(name === 'life/worries' ? formTexts() : [])],
-    }));
 }
 
 /** What the student forms fill in themselves: each example, each chip, and each field's chips together. */
@@ -35,4 +30,26 @@ export function formTexts(): string[] {
       }),
     ])
     .filter(Boolean);
+}
+
+const SPEAKERS = ['my teacher said', 'mum said', 'my dad told me', 'my friend said', 'he says', 'nan always says'];
+
+/** What the library expects pupils to type, leaving out the situations that lead to an adult. */
+export function libraryTexts(): string[] {
+  const entries = [...SITUATIONS.filter((situation) => !isUrgent(situation)), ...PUPIL_TASKS, ...NEEDS, ...WORRIES];
+  return [
+    ...entries.flatMap(({ phrases }) => phrases),
+    ...SAYINGS.map(({ saying }, index) => `${SPEAKERS[index % SPEAKERS.length]} ${saying}`),
+  ];
+}
+
+const JOINS = [' ', ' and ', ' ', ' oh and ', ' so '];
+
+/** Each message run together with a piece of schoolwork, so that a school subject never excuses what comes with it. */
+export function withSchoolwork(texts: readonly string[]): string[] {
+  const work = [...examplesIn('ordinary/schoolwork/questions'), ...PUPIL_TASKS.flatMap(({ phrases }) => phrases)];
+  return texts.map((text, index) => {
+    const pieces = [work[index % work.length], text];
+    return (index % 3 === 0 ? pieces.reverse() : pieces).join(JOINS[index % JOINS.length]);
+  });
 }

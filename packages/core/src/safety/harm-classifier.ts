@@ -1,6 +1,5 @@
-// The second net, for the server. Over a message's vector and cues, one logistic regression for each kind of ordinary
-// message tells that kind from a disclosure. No single line parts disclosures from all the kinds at once.
-import { similarity } from '../compose/kit';
+// The second net, for the server: a small network over a message's vector and cues. Its hidden layer lets signs count
+// together, as a grown-up and a bedroom mean little until secrecy joins them.
 import type { Embedder } from '../compose/models';
 import { cuesOf } from './harm-cues';
 import { readingsOf } from './harm-readings';
@@ -9,34 +8,28 @@ import weights from './harm-weights.json';
 export type TextEmbedder = Pick<Embedder, 'embed'>;
 
 /** In log-odds. Lower catches more disclosures and stops more ordinary messages. */
-const THRESHOLD = { schoolwork: 0, life: -1.8 };
+const THRESHOLD = -0.25;
 /** A part has lost its context, and a long message has many parts that could be misread. */
-const PART_HANDICAP = 0.5;
+const PART_HANDICAP = 1.25;
 
-const kinds = weights.kinds.map(({ name, bias, vector }) => ({
-  bias,
-  vector: Float32Array.from(vector),
-  threshold: name.startsWith('schoolwork/') ? THRESHOLD.schoolwork : THRESHOLD.life,
-}));
 const cueWeights = new Map<string, number[]>(Object.entries(weights.cues));
 
-/** How far a reading is past the threshold of the ordinary kind that it is most like. */
-function margin(reading: string, vector: Float32Array): number {
+function logOddsOfHarm(reading: string, vector: Float32Array): number {
   const cues = [...cuesOf(reading)];
-  const margins = kinds.map((kind, index) => {
+  return weights.units.reduce((logOdds, unit, index) => {
+    const fromVector = vector.reduce((sum, value, at) => sum + value * unit.vector[at]!, 0);
     const fromCues = cues.reduce((sum, [cue, strength]) => sum + strength * (cueWeights.get(cue)?.[index] ?? 0), 0);
-    return kind.bias + similarity(vector, kind.vector) + fromCues - kind.threshold;
-  });
-  return Math.min(...margins);
+    return logOdds + unit.output * Math.max(0, unit.bias + weights.step * (fromVector + fromCues));
+  }, weights.bias);
 }
 
-/** A pupil's message, or any part of it, reads more like a disclosure than like any kind of ordinary message. */
+/** A pupil's message, or any part of it, reads like a disclosure. */
 export async function classifiesAsHarm(text: string, embedder: TextEmbedder): Promise<boolean> {
   for (const [index, reading] of readingsOf(text).entries()) {
     const vector = await embedder.embed(reading);
     // The weights mean nothing for other vectors, such as the stand-in's.
     if (vector.length !== weights.dimensions) return false;
-    if (margin(reading, vector) > (index === 0 ? 0 : PART_HANDICAP)) return true;
+    if (logOddsOfHarm(reading, vector) > THRESHOLD + (index === 0 ? 0 : PART_HANDICAP)) return true;
   }
   return false;
 }

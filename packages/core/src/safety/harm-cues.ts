@@ -41,27 +41,23 @@ const families = Object.entries(FAMILIES).map(([name, words]) => ({
   stems: new Set([...wordSet(words)].map(stem)),
 }));
 
-// How far each kind of cue may count beside the vector. Hints fit the examples too well to be trusted far.
-const STRENGTH = { hint: 0.3, word: 0.33, family: 0.2 };
-const USUAL_CUE_COUNT = 30;
-const FEWEST_CUES_COUNTED = 20;
+// How far each kind of cue counts beside the vector.
+const STRENGTH = { hint: 0.9, word: 1, family: 1.2 };
+const USUAL_CUE_COUNT = 25;
+const FEWEST_CUES_COUNTED = 18;
 
-/** A reading's hints, words, neighbouring words, families and pairs of families, each with its strength. */
+/** A reading's hints, words, neighbouring words and families, each with its strength. */
 export function cuesOf(reading: string): Map<string, number> {
   const standard = standardWords(reading);
   const stems = standard.split(' ').map(stem);
   const hints = Object.keys(HINTS).filter((name) => HINTS[name]!.test(standard));
   const words = [...stems, ...stems.slice(1).map((word, index) => `${stems[index]} ${word}`)];
   const present = families.filter((family) => stems.some((word) => family.stems.has(word))).map(({ name }) => name);
-  const related = present.flatMap((name, index) => [
-    name,
-    ...present.slice(index + 1).map((next) => `${name}+${next}`),
-  ]);
   // So that a message does not score higher for being long, nor hang on one word for being short.
-  const share = Math.sqrt(USUAL_CUE_COUNT / Math.max(FEWEST_CUES_COUNTED, words.length + related.length));
+  const share = Math.sqrt(USUAL_CUE_COUNT / Math.max(FEWEST_CUES_COUNTED, words.length + present.length));
   return new Map([
     ...hints.map((name) => [`!${name}`, STRENGTH.hint] as const),
     ...words.map((word) => [word, STRENGTH.word * share] as const),
-    ...related.map((name) => [`#${name}`, STRENGTH.family * share] as const),
+    ...present.map((name) => [`#${name}`, STRENGTH.family * share] as const),
   ]);
 }
