@@ -12,7 +12,7 @@ const JOINT = /(?: [-–—|/]+|:)(?= |$)/g;
 
 const LONGEST_GOAL = 70;
 
-/** What the lesson is about: its title if that is only a topic, or else its goal, or else the topic within its title. */
+/** What the lesson is about: the topic in its title, or its goal when the title has no clear one. */
 export function nameOf(title: string, goal = ''): string {
   const parts = oneLine(NOT_A_NAME.test(title) ? '' : title.replace(SLOT, '')).split(JOINT);
   const topics = parts
@@ -20,5 +20,6 @@ export function nameOf(title: string, goal = ''): string {
     .map((part) => withoutFullStop(oneLine(part)));
   const isPlain = topics.length === parts.length && parts.length <= 2 && title.search(SLOT) < 0;
   if (isPlain) return title;
-  return capitalise((goal.length <= LONGEST_GOAL && goal) || topics.slice(0, 2).join(': ') || goal);
+  const isClear = topics.length === 1 && topics[0]!.includes(' ');
+  return capitalise((!isClear && goal.length <= LONGEST_GOAL && goal) || topics.slice(0, 2).join(': ') || goal);
 }
