@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { readDocument } from './document';
 import { LIMITS } from './limits';
 import { repairGlyphs } from './pdf-glyphs';
-import { at, docx, japanese, odt, pdf, pptx, shape, wordParagraph, zip } from './test/files';
+import { at, docx, japanese, odt, pdf, pptx, raised, shape, wordParagraph, zip } from './test/files';
 
 const linesOf = async (file) => {
   const reply = await readDocument(file);
@@ -61,6 +61,23 @@ describe('PDF', () => {
     expect(
       await linesOf(pdf([[at(50, 200, '12 + 34 = ___'), at(50, 240, '56 + 78 = ___'), at(50, 280, '90 + 12 = 102')]])),
     ).toHaveLength(3);
+  });
+
+  it.each([
+    ['1.5 Graphing', '', '1.5 Graphing'],
+    ['Plot it.', ' Then stop.', 'Plot it. Then stop.'],
+    ['Give it in cm', '', 'Give it in cm2'],
+    ['Work out side', ' + 4', 'Work out side2 + 4'],
+    ['Area = side', '', 'Area = side2'],
+  ])('drops a footnote’s mark and keeps a power: %s', async (before, after, read) => {
+    const end = 50 + before.length * 6;
+    const page = [
+      at(50, 100, 'Pupils sort the picture cards into two hoops.'),
+      at(50, 200, before),
+      raised(end, 200, '2'),
+      at(end + 3.6, 200, after),
+    ];
+    expect((await linesOf(pdf([page]))).at(-1)).toBe(read);
   });
 
   it('repairs the ligatures and accents of TeX fonts', () => {

@@ -21,16 +21,34 @@ export const STARTS_ITEM = new RegExp(`^${MARKER}[ \u200b]|^[\\p{Co}•●]`, 'u
 
 export const onSameLine = (a: Run, b: Run): boolean => Math.abs(a.y - b.y) < 0.6 * Math.max(a.size, b.size);
 
+const isBlank = ({ text }: Run) => /^ *$/.test(text);
+
+const AFTER_A_CLAUSE = /\p{L}{2}[.,;:!?”’]+$/u;
+const AFTER_A_WORD = /\p{L}{4}$/u;
+
+/** A power is raised too. It follows a number or a short unit, or has more of its sum on the same line. */
+function isFootnoteMark(piece: Run, run: Run, next?: Run): boolean {
+  const isRaised = onSameLine(run, piece) && run.y - piece.y > 0.2 * run.size && piece.size < 0.8 * run.size;
+  if (!isRaised || !/^\d{1,3} ?$/.test(piece.text)) return false;
+  const ending = run.text.slice(-8);
+  const endsLine = !next || !onSameLine(run, next);
+  return AFTER_A_CLAUSE.test(ending) || (endsLine && AFTER_A_WORD.test(ending) && !run.text.includes('='));
+}
+
 /** Joins a page's scraps of text, in the order they were drawn, up to the end of a line or a gap between cells. */
 export function runsOf(pieces: readonly Run[]): Run[] {
   const runs: Run[] = [];
   let afterSpace = false;
+  const inked = pieces.filter((piece) => !isBlank(piece));
+  let seen = 0;
   for (const piece of pieces) {
-    if (/^ *$/.test(piece.text)) {
+    if (isBlank(piece)) {
       afterSpace ||= piece.text !== '';
       continue;
     }
     const run = runs.at(-1);
+    const next = inked[++seen];
+    if (run && !afterSpace && isFootnoteMark(piece, run, next)) continue;
     const gap = run ? Math.max(piece.left - run.right, run.left - piece.right) / Math.max(run.size, piece.size) : 0;
     if (run && onSameLine(run, piece) && (gap < CELL_GAP || ONLY_MARKER.test(run.text))) {
       if (piece.right - piece.left > run.right - run.left) Object.assign(run, { y: piece.y, size: piece.size });

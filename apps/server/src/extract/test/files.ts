@@ -32,6 +32,7 @@ export function pptx(slides: [name: string, shapes: string][]) {
 
 /** A line of 10-point Courier, so each letter is 6 points wide. `y` runs down an 800-point page. */
 export const at = (x: number, y: number, text: string) => `BT /Latin 10 Tf ${x} ${800 - y} Td (${text}) Tj ET`;
+export const raised = (x: number, y: number, text: string) => `BT /Latin 6 Tf ${x} ${804 - y} Td (${text}) Tj ET`;
 export const japanese = (text: string) =>
   `BT /Japanese 10 Tf 50 600 Td <${Buffer.from(text, 'utf16le').swap16().toString('hex')}> Tj ET`;
 
