@@ -110,7 +110,54 @@ describe('layOut', () => {
     const staff = section('list', 'Staff approach', [{ text: 'Agree one signal.' }]);
     const { pages } = print(doc('Leaves the room', [staff, script, staff], { notes: ['For staff.'] }));
     expect(pages).toHaveLength(2);
-    expect(linesOf(pages[1])).toEqual(['A Tool', '6 January 2027', 'Script', 'I can ask for a break.', 'Page 2 of 2']);
+    expect(linesOf(pages[1])).toEqual([
+      'A Tool · Script',
+      '6 January 2027',
+      'My plan',
+      'I can ask for a break.',
+      'Page 2 of 2',
+    ]);
+  });
+
+  it.each([
+    ['Words and pictures', 'My steps'],
+    ['Mornings', 'Mornings'],
+  ])('titles a child’s board headed “%s” as “%s”', (heading, title) => {
+    const board = section('board', heading, [{ label: '1', text: 'Coat' }], { ownPage: true });
+    expect(linesOf(print(doc('T', [section('list', 'Staff', [{ text: 'Point.' }]), board])).pages[1])[2]).toBe(title);
+  });
+
+  it('gives a child’s pictured script a second page rather than small type', () => {
+    const lines = times(20, () => ({ text: 'I can wait.', picture: 'pencil' }));
+    const marks = textMarks(print(doc('T', [section('list', 'Why', lines)])).pages.flat());
+    expect(marks.filter((mark) => lineOf(mark) === 'I can wait.').map(({ size }) => size)).toEqual(Array(20).fill(17));
+  });
+
+  it('counts on through steps that follow steps, and starts again after anything else', () => {
+    const part = (shape, count) =>
+      section(
+        shape,
+        'H',
+        times(count, () => ({ text: 'Go.' })),
+      );
+    const [page] = print(doc('T', [part('steps', 1), part('steps', 2), part('list', 1), part('steps', 1)])).pages;
+    expect(linesOf(page).filter((line) => /^\d$/.test(line))).toEqual(['1', '2', '3', '1']);
+  });
+
+  it.each(SHAPES)('prints a source only for moves, as the screen does: %s', (shape) => {
+    const [page] = print(doc('T', [section(shape, 'H', [{ text: 'Go.', quote: 'Source' }])])).pages;
+    expect(textOf(page).includes('Source')).toBe(shape === 'moves');
+  });
+
+  it('sets High apart from Some, without colour', () => {
+    const grid = section('table', 'H', [{ text: 'Go.', cells: ['High', 'Some'] }], { columns: ['Step', 'A', 'B'] });
+    const [page] = print(doc('T', [grid])).pages;
+    const isRinged = ({ x }) => page.some((mark) => mark.kind === 'box' && mark.x < x && x < mark.x + mark.width);
+    const look = (mark) => [lineOf(mark), !!mark.spans[0].bold, isRinged(mark)];
+    expect(textMarks(page).slice(-2).map(look)).toEqual([
+      ['High', true, true],
+      ['Some', false, false],
+    ]);
   });
 
   it("repeats a table's column heads on each page", () => {

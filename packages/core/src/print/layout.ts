@@ -1,7 +1,9 @@
 import type { Section } from '../shapes/doc';
 import { footer, header, headingRow, noteRows } from './furniture';
+import { handoutTitle, isHandout } from './handout';
 import type { PrintJob } from './job';
 import { at, shift, stack, type Block, type Frame, type Mark, type Row } from './marks';
+import { firstNumber } from './numbering';
 import { paginate, roomFor } from './paginate';
 import { MARGIN, paperFor, type Paper } from './paper';
 import { DRAW } from './shapes';
@@ -25,7 +27,8 @@ const settings = (sizes: number[], more?: Partial<Setting>): Setting[] => sizes.
 
 // Best first. A part takes the first setting that costs no extra page.
 const STAFF = [...settings([13, 12, 11], { whole: true }), ...settings([13, 12, 11.5, 11, 10.5, 10])];
-const PUPIL = [...settings([17, 15, 14], { whole: true }), ...STAFF];
+// A child gets a second page rather than small type.
+const PUPIL = [...settings([17, 15, 14], { whole: true }), ...settings([14])];
 const TIGHT = settings([10.5, 10, 9.5, 9, 8.5, 8, 7.5], { tight: true });
 const TITLE_SIZE = { first: 20, tight: 16, later: 12 };
 
@@ -71,19 +74,23 @@ function sectionRows(job: PrintJob, section: Section, frame: Frame, heading: str
 function layOutPart(job: PrintJob, sections: Section[], opens: boolean, paper: Paper): Block[] {
   const width = paper.width - 2 * MARGIN.side;
   const height = paper.height - MARGIN.top - MARGIN.bottom;
-  // A page of its own may be handed to a pupil, and the title was written for staff. A table is a record, and needs it.
-  const handout = !opens && sections[0]!.shape !== 'table' ? sections[0] : undefined;
-  const title = handout?.heading ?? job.doc.title;
-  const later = header(job, title, width, TITLE_SIZE.later);
+  // The result's title was written for staff.
+  const handout = !opens && isHandout(sections[0]!) ? sections[0] : undefined;
+  const title = handout ? handoutTitle(handout) : job.doc.title;
+  const toolName = handout && handout.heading !== title ? `${job.toolName} · ${handout.heading}` : job.toolName;
+  const headerAt = (size: number) => header({ ...job, toolName }, title, width, size);
+  const later = headerAt(TITLE_SIZE.later);
   const headingOf = ({ shape, heading }: Section) =>
     handout || (shape === 'cards' && sections.length === 1) ? '' : heading;
 
   const attempt = ({ size, tight = false, whole }: Setting) => {
-    const first = header(job, title, width, tight ? TITLE_SIZE.tight : TITLE_SIZE.first);
+    const first = headerAt(tight ? TITLE_SIZE.tight : TITLE_SIZE.first);
     const headerOn = (index: number) => (index === 0 ? first : later);
     const notes = opens ? noteRows(notesFor(job, sections), width, size) : [];
     const frame = { width, size, tight, room: height - first.height - roomFor(notes) };
-    const rows = sections.flatMap((section) => sectionRows(job, section, frame, headingOf(section), whole));
+    const rows = sections.flatMap((section, index) =>
+      sectionRows(job, section, { ...frame, from: firstNumber(sections, index) }, headingOf(section), whole),
+    );
     const bodies = paginate([...notes, ...rows], (index) => height - headerOn(index).height);
     return bodies.map((body, index) => stack([headerOn(index), body]));
   };

@@ -67,6 +67,8 @@ export interface Frame {
   size: number;
   /** Space is short, so a shape takes its most compact form. */
   tight: boolean;
+  /** The number of the section's first step. */
+  from?: number;
 }
 
 export const shift = (marks: readonly Mark[], x: number, y: number): Mark[] =>

@@ -35,7 +35,11 @@ const spokenLines = ({ heading, shape, items }: Section): [string, ...string[]] 
 ];
 
 /** With `hasMargin`, the heading sits in the margin beside its items, which keeps lines short on a wide sheet. */
-export const SectionView = memo(function SectionView({ section, hasMargin }: { section: Section; hasMargin: boolean }) {
+export const SectionView = memo(function SectionView({
+  section,
+  from,
+  hasMargin,
+}: ShapeProps & { hasMargin: boolean }) {
   const styles = useStyles();
   const isForPupil = useTheme().side === 'student';
   const Drawing = DRAWINGS[section.shape];
@@ -50,7 +54,7 @@ export const SectionView = memo(function SectionView({ section, hasMargin }: { s
         </Text>
       )}
       <View style={[!isFullWidth && styles.running, beside && styles.fill]}>
-        <Drawing section={section} />
+        <Drawing section={section} from={from} />
         {isForPupil && <ReadLines lines={spokenLines(section)} />}
       </View>
     </View>

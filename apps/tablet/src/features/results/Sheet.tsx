@@ -1,3 +1,4 @@
+import { firstNumber } from '@inclusive/core/print/numbering';
 import type { Doc } from '@inclusive/core/shapes/doc';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -67,7 +68,12 @@ export function Sheet({ doc, caption, childName, controls, onward, foot, childre
       )}
       {children ??
         doc.sections.map((section, index) => (
-          <SectionView key={index} section={section} hasMargin={width / textScale >= ROOM_FOR_MARGIN} />
+          <SectionView
+            key={index}
+            section={section}
+            from={firstNumber(doc.sections, index)}
+            hasMargin={width / textScale >= ROOM_FOR_MARGIN}
+          />
         ))}
       {!!foot && <Text variant="hint">{foot}</Text>}
       {!isRoomy && onwardRow}

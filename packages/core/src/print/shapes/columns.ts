@@ -1,5 +1,6 @@
 import type { Item } from '../../shapes/doc';
 import { characterCount } from '../../text/words';
+import { standsOut } from '../emphasis';
 import type { Span } from '../marks';
 import { inkWidth, wordsIn } from '../type';
 import { spansOf } from './parts';
@@ -30,7 +31,7 @@ export function columnsOf(items: readonly Item[], heads: readonly string[]): Col
   return Array.from({ length: count }, (_, index) => {
     const texts = items.map((item) => item.cells?.[index - 1] ?? '');
     const isNarrow = index > 0 && texts.every((text) => characterCount(text) <= MARK_LENGTH);
-    const cells = index === 0 ? rowHeads : texts.map((text) => [{ text }]);
+    const cells = index === 0 ? rowHeads : texts.map((text) => [{ text, bold: standsOut(text) }]);
     return { head: [{ text: heads[index] ?? '', bold: true }], cells, isNarrow };
   });
 }

@@ -28,15 +28,15 @@ export function quoted(quote: string | undefined, width: number, size: number): 
   return overlay(at(line(0, words.height - 3, { weight: 1.5, colour: RULE }), 0.75, 1.5), at(words, indent));
 }
 
-export const wordsAndQuote = (item: Item, width: number, size: number): Block =>
-  stack([typeset(spansOf(item), { size, width }), quoted(item.quote, width, size)], size * 0.25);
+/** Without its source, which the screen too shows only when asked. */
+export const itemWords = (item: Item, width: number, size: number): Block => typeset(spansOf(item), { size, width });
 
 /** An item's words, beside a column of pictures when any item of its section has one. */
 export function illustrated(item: Item, all: readonly Item[], { width, size }: Pick<Frame, 'width' | 'size'>): Block {
-  if (!all.some(hasPicture)) return wordsAndQuote(item, width, size);
+  if (!all.some(hasPicture)) return itemWords(item, width, size);
   const side = size * 2.8;
   const indent = side + size * 0.7;
-  const words = wordsAndQuote(item, width - indent, size);
+  const words = itemWords(item, width - indent, size);
   return overlay(pictureOf(item, side), centred(words, indent, Math.max(side, words.height)));
 }
 

@@ -2,7 +2,7 @@ import type { Section } from '../../shapes/doc';
 import { footnote } from '../furniture';
 import { at, box, centred, overlay, stack, type Frame, type Row } from '../marks';
 import { LEADING, typeset } from '../type';
-import { hasPicture, illustrated, spansOf, wordsAndQuote, writingLines } from './parts';
+import { hasPicture, illustrated, itemWords, spansOf, writingLines } from './parts';
 
 export const paragraph = ({ items }: Section, frame: Frame): Row[] =>
   items.map((item) => ({ ...illustrated(item, items, frame), gap: frame.size * 0.55 }));
@@ -14,7 +14,7 @@ export function list(section: Section, frame: Frame): Row[] {
   return section.items.map((item) => ({
     ...overlay(
       centred(bullet, size * 0.15, size * (LEADING + 0.1)),
-      at(wordsAndQuote(item, width - size * 1.1, size), size * 1.1),
+      at(itemWords(item, width - size * 1.1, size), size * 1.1),
     ),
     gap: size * 0.4,
   }));
@@ -23,7 +23,7 @@ export function list(section: Section, frame: Frame): Row[] {
 export function questions({ items }: Section, { width, size }: Frame): Row[] {
   const indent = size * 1.8;
   return items.map((item, index) => {
-    const body = stack([wordsAndQuote(item, width - indent, size), writingLines(2, width - indent)]);
+    const body = stack([itemWords(item, width - indent, size), writingLines(2, width - indent)]);
     const number = typeset(`${index + 1}.`, { size, width, bold: true });
     return { ...overlay(number, at(body, indent)), gap: size * 1.1 };
   });

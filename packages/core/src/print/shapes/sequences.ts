@@ -8,7 +8,7 @@ const isTimed = (item: Item) => item.minutes !== undefined;
 /** Minutes have a column of their own, so a label that only repeats them is left out. */
 const untimed = (item: Item): Item => (item.label === duration(item.minutes) ? { ...item, label: undefined } : item);
 
-export function steps({ items }: Section, { width, size }: Frame): Row[] {
+export function steps({ items }: Section, { width, size, from = 1 }: Frame): Row[] {
   const side = size * 1.6;
   const indent = side + size * 0.8;
   const time = items.some(isTimed) ? size * 4.4 : 0;
@@ -18,7 +18,7 @@ export function steps({ items }: Section, { width, size }: Frame): Row[] {
     const height = Math.max(side, words.height);
     const minutes = typeset(duration(item.minutes), { size: size * 0.9, width: time, colour: SOFT_INK, align: 'end' });
     const body = overlay(
-      centred(numberRing(index + 1, side), 0, height),
+      centred(numberRing(from + index, side), 0, height),
       centred(words, indent, height),
       centred(minutes, width - indent - time, height),
       centred(tickBox(side), width - side, height),

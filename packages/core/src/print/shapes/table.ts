@@ -1,6 +1,19 @@
 import type { Section } from '../../shapes/doc';
-import { at, centred, hairline, line, overlay, space, type Block, type Frame, type Row, type Span } from '../marks';
-import { typeset } from '../type';
+import { standsOut } from '../emphasis';
+import {
+  at,
+  box,
+  centred,
+  hairline,
+  line,
+  overlay,
+  space,
+  type Block,
+  type Frame,
+  type Row,
+  type Span,
+} from '../marks';
+import { inkWidth, typeset } from '../type';
 import { columnsOf, PAD, sum, widthsOf } from './columns';
 
 const WRITING_HEIGHT = 34;
@@ -12,6 +25,12 @@ function turnedHead(head: Span[], width: number, size: number): Block {
   const height = size * TURNED_LENGTH;
   const left = (width - lines.height) / 2;
   return { height, marks: lines.marks.map((mark) => ({ ...mark, x: left + mark.y, y: height, turned: true })) };
+}
+
+/** An outline round a centred word, which survives a copier. */
+function ringed(cell: Block, length: number, width: number): Block {
+  const ring = box(length + 8, cell.height + 3, { weight: 1.3, radius: 5 });
+  return { ...overlay(cell, at(ring, (width - length) / 2 - 4, -1.5)), height: cell.height };
 }
 
 function ruled(
@@ -48,7 +67,13 @@ export function table({ items, columns: heads = [] }: Section, frame: Frame): Ro
   const isGrid = columns.some((column) => column.isNarrow);
   const isForWriting = columns.some(({ cells }) => cells.every((cell) => cell.every((span) => !span.text)));
   const rows = items.map((_, row) => {
-    const cells = columns.map((column, index) => set(column.cells[row]!, index));
+    const cells = columns.map((column, index) => {
+      const spans = column.cells[row]!;
+      const cell = set(spans, index);
+      return column.isNarrow && standsOut(spans[0]?.text)
+        ? ringed(cell, inkWidth(spans[0]!, size), measure(index))
+        : cell;
+    });
     const place = (cell: Block, x: number, height: number) => (isGrid ? centred(cell, x, height) : at(cell, x, PAD.y));
     return { ...ruled(cells, widths, place, isForWriting ? WRITING_HEIGHT : 0), reprise };
   });

@@ -70,7 +70,7 @@ function Step({ item, number, isCard, pictureSize, stacked }: StepProps) {
 }
 
 /** Draws steps, and cards as larger steps. */
-export function Steps({ section: { shape, items } }: ShapeProps) {
+export function Steps({ section: { shape, items }, from = 1 }: ShapeProps) {
   const styles = useStyles();
   const { width, onLayout } = useWidth();
   const { isCramped, textScale } = useLayout();
@@ -84,7 +84,7 @@ export function Steps({ section: { shape, items } }: ShapeProps) {
         <Step
           key={item.id}
           item={item}
-          number={index + 1}
+          number={from + index}
           isCard={isCard}
           pictureSize={pictureSize}
           stacked={isCramped || (isNarrow && (hasPictures || isCard))}

@@ -1,3 +1,4 @@
+import { standsOut } from '@inclusive/core/print/emphasis';
 import type { Item } from '@inclusive/core/shapes/doc';
 import { View } from 'react-native';
 import { useWidth } from '../../../ui/Grid';
@@ -14,6 +15,18 @@ function columnWidth(head: string, cells: string[]): number {
   const longest = (texts: string[]) => Math.max(0, ...texts.map((text) => text.length));
   const longestWord = longest([head, ...cells].flatMap((text) => text.split(' ')));
   return Math.max(longestWord, Math.min(longest(cells), LETTERS_A_LINE)) * LETTER_WIDTH + 2 * space.sm;
+}
+
+function Cell({ words, variant, strong }: { words?: string; variant?: 'body' | 'hint'; strong?: boolean }) {
+  const styles = useStyles();
+  const isMarked = standsOut(words);
+  return (
+    <View style={isMarked && styles.marked}>
+      <Text variant={variant} tone={isMarked ? 'paper' : 'ink'} strong={strong || isMarked}>
+        {words}
+      </Text>
+    </View>
+  );
 }
 
 /** A cell that is blank, or holds only a dash, has nothing to say outside a grid. */
@@ -35,7 +48,7 @@ function RowBlock({ item, columns }: { item: Item; columns: string[] }) {
               <Text variant="hint" strong tone="accent">
                 {head}
               </Text>
-              <Text>{words}</Text>
+              <Cell words={words} />
             </View>
           ))}
         </View>
@@ -90,9 +103,7 @@ export function Table({ section: { heading, columns = [], items } }: ShapeProps)
           <View key={item.id} role="row" style={[styles.row, styles.below]}>
             {columns.map((_, at) => (
               <View key={at} role={at === 0 ? 'rowheader' : 'cell'} style={cell(at)}>
-                <Text variant={variant} tone="ink" strong={at === 0}>
-                  {rows[index]?.[at]}
-                </Text>
+                <Cell words={rows[index]?.[at]} variant={variant} strong={at === 0} />
                 {at === 0 && <Source item={item} />}
               </View>
             ))}
@@ -110,6 +121,13 @@ const useStyles = makeStyles(({ colors }) => ({
   below: { borderTopWidth: OUTLINE, borderColor: colors.line },
   cell: { gap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.md },
   ruled: { borderLeftWidth: OUTLINE, borderColor: colors.line },
+  marked: {
+    alignSelf: 'flex-start',
+    marginHorizontal: -space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: 6,
+    backgroundColor: colors.accent,
+  },
   blocks: { gap: space.md },
   blockPart: { gap: space.md, padding: space.md },
 }));

@@ -8,6 +8,8 @@ import { space } from '../../../ui/tokens';
 
 export interface ShapeProps {
   section: Section;
+  /** The number of its first step. */
+  from?: number;
 }
 
 /** Whether items show the input's words that they came from. Moves always do. */
