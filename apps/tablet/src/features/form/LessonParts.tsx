@@ -60,8 +60,9 @@ export function LessonParts({ form, text, limit }: { form: ToolForm; text: strin
   const [kept, setKept] = useState<{ whole: string; chosen: number[] }>();
   const earlier = kept?.whole === whole ? kept?.chosen : undefined;
   const held = !earlier && whole?.startsWith(text) ? `its first ${thousands(limit)} characters are` : 'part of it is';
+  const cure = whole ? '' : ' To choose other parts, upload or paste the whole lesson again.';
   return (
-    <Notice kind="caution" message={`This lesson is long, so only ${held} here.`}>
+    <Notice kind="caution" message={`This lesson is long, so only ${held} here.${cure}`}>
       {whole && <Button label="Choose parts" onPress={() => setOpen(true)} />}
       {whole && open && (
         <PartsDialog

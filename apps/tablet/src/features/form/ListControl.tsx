@@ -65,19 +65,22 @@ export function ListControl({ field, rows, error, onChange, onNeedsHelp }: ListC
   const styles = useStyles();
   const isFull = rows.length >= field.maxRows;
   const add = (name: string, cost: number) => onChange([...rows, { name, cost, must: false }]);
+  const lastRowOf = (name: string) => rows.map((row) => row.name).lastIndexOf(name);
+  const remove = (index: number) => onChange(rows.filter((_, at) => at !== index));
   return (
     <Field
       label={field.label}
-      hint={field.hint ?? `Tap to add. Then set the ${field.unit} that each one takes.`}
+      hint={field.hint ?? `Tap to add. Then set the ${field.unit} for each in the list below.`}
       error={error}
     >
       {field.chips && (
         <Options
           label={`Add to ${field.label}`}
           options={field.chips}
-          role="button"
+          role="checkbox"
+          isSelected={({ value }) => lastRowOf(value) >= 0}
           disabled={isFull}
-          onChoose={({ value, cost }) => add(value, cost)}
+          onChoose={({ value, cost }) => (lastRowOf(value) < 0 ? add(value, cost) : remove(lastRowOf(value)))}
           onNeedsHelp={onNeedsHelp}
         />
       )}
@@ -88,7 +91,7 @@ export function ListControl({ field, rows, error, onChange, onNeedsHelp }: ListC
           row={row}
           position={index + 1}
           onChange={(changed) => onChange(rows.map((each, at) => (at === index ? changed : each)))}
-          onRemove={() => onChange(rows.filter((_, at) => at !== index))}
+          onRemove={() => remove(index)}
         />
       ))}
       <Button

@@ -147,7 +147,8 @@ function OwnCards({ left }: { left: Draft['inputs'] }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  // Without a least width, a browser lets one long word widen its row.
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   columns: { gap: space.xl },
   beside: { flexDirection: 'row' },

@@ -40,12 +40,12 @@ export const pathway = defineTool({
       kind: 'choice',
       required: true,
       options: [
+        { value: 'calmer', picture: 'relieved-face' },
         { value: 'ready', label: 'Ready to work', picture: 'pencil' },
         { value: 'more awake', picture: 'sun' },
         { value: 'alone', label: 'On my own', picture: 'tent' },
         { value: 'help', label: 'With someone who helps', picture: 'handshake' },
         { value: 'stay as I am', label: 'As I am', picture: 'open-hands' },
-        { value: 'calmer', picture: 'relieved-face' },
       ],
     },
     {
