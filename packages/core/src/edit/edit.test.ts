@@ -6,7 +6,7 @@ import { writeDoc } from '../shapes/write';
 import { oneLine } from '../text/words';
 import { record, startHistory, undo } from './history';
 import { lessonParts } from './lesson-parts';
-import { addItem, changeItem, docProblem, itemsOf, moveItem, removeItem, settled } from './operations';
+import { addItem, changeHead, changeItem, docProblem, itemsOf, moveItem, removeItem, settled } from './operations';
 import { shorter, simpler } from './reword';
 import { unseenVersion, withNextSpare, wordingOf } from './spares';
 
@@ -32,8 +32,21 @@ it('keeps numbers in their places, and refuses an overlong card or an empty resu
   expect(docProblem(removeItem(removeItem(cards, 'a'), 'b'))).toContain('at least one');
 });
 
+it('keeps the number of a row, which other sections cite', () => {
+  const grid = docOf('table', { id: 'a', text: '1. Fold it' }, { id: 'b', text: '2. Float it' });
+  expect(itemsOf(removeItem(grid, 'a'))).toEqual([{ id: 'b', text: '2. Float it' }]);
+});
+
+it.each(['Gold | *Silver*', ''])('stores “%s” as a heading or a column name', (name) => {
+  const doc = changeHead(docOf('table', { ...float, cells: ['Yes'] }), 0, { heading: name, columns: ['Step', name] });
+  expect(readDoc(writeDoc(doc)).sections).toMatchObject([{ heading: name, columns: ['Step', name], items: [float] }]);
+});
+
 it('undoes a run of typing as one step', () => {
-  const typed = ['F', 'Fl'].reduce((h, text) => record(h, changeItem(h.doc, 'a', { text }), 'a'), startHistory(cards));
+  const typed = ['F', 'Fl'].reduce(
+    (h, text) => record(h, (doc) => changeItem(doc, 'a', { text }), 'a'),
+    startHistory(cards),
+  );
   expect(undo(typed).doc).toEqual(cards);
 });
 

@@ -1,21 +1,26 @@
 import type { Doc } from '../shapes/doc';
+import { asEdited, type Follow } from './follow';
 
 export interface History {
   doc: Doc;
   earlier: Doc[];
-  /** The box being typed in. A run of typing in one box is undone as one step. */
+  follow: Follow;
+  /** The box being typed in. A run of typing in one box is one edit, and is undone as one step. */
   typingIn?: string;
 }
 
-export const startHistory = (doc: Doc): History => ({ doc, earlier: [] });
+export const startHistory = (doc: Doc, follow = asEdited): History => ({ doc, earlier: [], follow });
 
 /** The server's checks have not seen an edit, so the Doc stops claiming them. */
-export function record({ doc, earlier, typingIn: before }: History, edited: Doc, typingIn?: string): History {
-  const { checked: _checked, ...next } = edited;
-  return { doc: next, earlier: typingIn && typingIn === before ? earlier : [...earlier, doc], typingIn };
+export function record(history: History, edit: (doc: Doc) => Doc, typingIn?: string): History {
+  // Each keystroke starts again from before the typing, so that nothing is lost by following a half-typed line.
+  const { doc, earlier, follow } = typingIn && typingIn === history.typingIn ? undo(history) : history;
+  const { checked: _checked, ...next } = follow(doc, edit(doc));
+  return { doc: next, earlier: [...earlier, doc], follow, typingIn };
 }
 
 export function undo(history: History): History {
-  const doc = history.earlier[history.earlier.length - 1];
-  return doc ? { doc, earlier: history.earlier.slice(0, -1) } : history;
+  const { earlier, follow } = history;
+  const doc = earlier[earlier.length - 1];
+  return doc ? { doc, earlier: earlier.slice(0, -1), follow } : history;
 }

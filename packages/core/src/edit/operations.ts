@@ -6,19 +6,21 @@ export const MOST_CARDS = 10;
 
 export const itemsOf = ({ sections }: Doc): Item[] => sections.flatMap(({ items }) => items);
 
-const isBlank = ({ text }: Item) => text === '';
+export const isBlank = ({ text }: Item): boolean => text === '';
 
-const ROW_NUMBER = /^\d+\. /;
+const OWN = 'own-';
 
-/** Some tools count in their labels or row heads. The count stays with the place, not with the item. */
+// Never one that a removed item had, since a tick may still point at that.
+export const newItemId = (): string => `${OWN}${Date.now()}`;
+
+/** Added by the user. */
+export const isOwn = ({ id }: Item): boolean => id.startsWith(OWN);
+
+/** A count in the labels stays with the place. One in a row's head stays with the row, since other sections cite it. */
 function renumbered(before: Item[], after: Item[]): Item[] {
   const written = before.filter((item) => !isBlank(item));
-  if (written.length === 0) return after;
-  if (written.every(({ label = '' }) => /^\d+$/.test(label))) {
-    return after.map((item, index) => ({ ...item, label: String(index + 1) }));
-  }
-  if (!written.every(({ text }) => ROW_NUMBER.test(text))) return after;
-  return after.map((item, index) => ({ ...item, text: item.text.replace(ROW_NUMBER, `${index + 1}. `) }));
+  const isCounted = written.length > 0 && written.every(({ label = '' }) => /^\d+$/.test(label));
+  return isCounted ? after.map((item, index) => ({ ...item, label: String(index + 1) })) : after;
 }
 
 function inSectionOf(doc: Doc, id: string, change: (items: Item[], at: number) => Item[]): Doc {
@@ -58,6 +60,15 @@ export const moveItem = (doc: Doc, id: string, by: -1 | 1): Doc =>
       items.map((item) => (item === moved ? other : item === other ? moved : item)),
     );
   });
+
+export const changeHead = (
+  doc: Doc,
+  sectionIndex: number,
+  change: Partial<Pick<Section, 'heading' | 'columns'>>,
+): Doc => ({
+  ...doc,
+  sections: doc.sections.map((section, index) => (index === sectionIndex ? { ...section, ...change } : section)),
+});
 
 export const hasRoom = ({ shape, items }: Section): boolean => shape !== 'cards' || items.length < MOST_CARDS;
 

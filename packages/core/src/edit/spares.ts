@@ -1,5 +1,6 @@
 // Spares came with the result and have passed the same checks, so using one needs no request.
 import type { Doc, Item, ItemContent, Section } from '../shapes/doc';
+import { asEdited } from './follow';
 import { itemsOf } from './operations';
 
 /** A `moment` is for other words of the lesson. An `idea` is for the same ones. */
@@ -38,11 +39,13 @@ export const wordingOf = (doc: Doc): string =>
   JSON.stringify(itemsOf(doc).map(({ label, text, cells, quote }) => [label, text, cells, quote]));
 
 /** The Doc itself or, if that has been seen, a version with spares in its items' places. Undefined when all have. */
-export function unseenVersion(doc: Doc, seen: readonly string[]): Doc | undefined {
+export function unseenVersion(doc: Doc, seen: readonly string[], follow = asEdited): Doc | undefined {
   const turns = Math.max(0, ...itemsOf(doc).map(({ spares = [] }) => spares.length));
-  const versions = Array.from({ length: turns }, (_, turn) => ({
-    ...doc,
-    sections: doc.sections.map((section) => turned(section, turn)),
-  }));
+  const versions = Array.from({ length: turns }, (_, turn) =>
+    follow(doc, {
+      ...doc,
+      sections: doc.sections.map((section) => turned(section, turn)),
+    }),
+  );
   return [doc, ...versions].find((version) => !seen.includes(wordingOf(version)));
 }

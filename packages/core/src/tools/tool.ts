@@ -1,4 +1,5 @@
 import type { PictureId } from '../pictures/catalogue';
+import type { Doc } from '../shapes/doc';
 
 export type Mode = 'teacher' | 'student';
 
@@ -109,6 +110,8 @@ export interface ToolDef {
   promptTemplate: string;
   /** The headings a whole result has, in order. */
   outputSections(inputs: Inputs): string[];
+  /** For a result with parts that are worked out from others: gives `after` with those parts redone. */
+  followEdit?(before: Doc, after: Doc, inputs: Inputs): Doc;
   /** For a tool whose result is an exact number of cards: the number field that says how many. */
   cardCountKey?: string;
   /** The input describes a real pupil, so signs of harm put a safeguarding note above the result. */
@@ -119,9 +122,13 @@ export interface ToolDef {
   example: Inputs;
 }
 
-type TypedTool<Fields extends readonly FieldDef[]> = Omit<ToolDef, 'fields' | 'outputSections' | 'example'> & {
+type TypedTool<Fields extends readonly FieldDef[]> = Omit<
+  ToolDef,
+  'fields' | 'outputSections' | 'followEdit' | 'example'
+> & {
   fields: Fields;
   outputSections(inputs: Sendable<Fields>): string[];
+  followEdit?(before: Doc, after: Doc, inputs: Sendable<Fields>): Doc;
   example: Partial<Sendable<Fields>>;
 };
 

@@ -1,4 +1,4 @@
-import { addItem, hasRoom, MOST_CARDS } from '@inclusive/core/edit/operations';
+import { addItem, hasRoom, MOST_CARDS, newItemId } from '@inclusive/core/edit/operations';
 import type { Doc } from '@inclusive/core/shapes/doc';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -6,11 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
+import { HeadEditor } from './HeadEditor';
 import { ClosedItem, OpenItem } from './ItemEditor';
 import type { Editor } from './useEditor';
-
-// Never one that a removed item had, since a tick may still point at that.
-const newItemId = () => `own-${Date.now()}`;
 
 /** Every shape is edited the same way: as rows, one of which is open. */
 export function EditableSections({ doc, childName, editor }: { doc: Doc; childName: string; editor: Editor }) {
@@ -27,6 +25,11 @@ export function EditableSections({ doc, childName, editor }: { doc: Doc; childNa
           {section.heading}
         </Text>
       )}
+      <HeadEditor
+        {...{ section, index, childName, editor }}
+        isOpen={openId === `head ${index}`}
+        onOpen={() => setOpenId(`head ${index}`)}
+      />
       {section.items.map((item) => {
         const props = { item, section, childName, editor };
         return item.id === openId ? (

@@ -4,38 +4,27 @@ import type { Shape } from '@inclusive/core/shapes/doc';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ImageIcon from 'lucide-react-native/icons/image';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Picture } from '../../ui/Picture';
-import { makeStyles } from '../../ui/theme';
-import { OUTLINE, radius, space } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
-import { ItemBody } from '../results/shapes/parts';
+import { space } from '../../ui/tokens';
 import { asShown, ItemFields, type ItemProps } from './ItemFields';
+import { ClosedPart, OpenPart } from './Part';
 import { PictureDialog } from './PictureDialog';
 
 const REFINE_LABELS = { idea: 'Another idea', moment: 'Another moment', shorter: 'Shorter', simpler: 'Simpler' };
 const PICTURED: ReadonlySet<Shape> = new Set(['cards', 'steps', 'board', 'list']);
 
 export function ClosedItem({ item, childName, onOpen }: ItemProps & { onOpen: () => void }) {
-  const styles = useStyles();
   const shown = asShown({ ...item, text: item.text || 'Empty, so it will be left out' }, childName);
-  return (
-    <Touchable label={`Change: ${shown.text}`} onPress={onOpen} style={[styles.frame, styles.closed]}>
-      <ItemBody item={shown} />
-      <Icon icon={Pencil} tone="softInk" size={20} />
-    </Touchable>
-  );
+  return <ClosedPart name={shown.text} item={shown} onOpen={onOpen} />;
 }
 
 export function OpenItem(props: ItemProps) {
   const { item, section, editor } = props;
-  const styles = useStyles();
   const [choosing, setChoosing] = useState(false);
   const { id } = item;
   const move = (by: -1 | 1) => ({
@@ -43,7 +32,7 @@ export function OpenItem(props: ItemProps) {
     onPress: () => editor.change((doc) => moveItem(doc, id, by)),
   });
   return (
-    <View style={[styles.frame, styles.open]}>
+    <OpenPart>
       <ItemFields key={editor.revision} {...props} />
       <View style={styles.row}>
         <Picture id={item.picture} size={56} />
@@ -76,14 +65,11 @@ export function OpenItem(props: ItemProps) {
           }}
         />
       )}
-    </View>
+    </OpenPart>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  frame: { gap: space.md, padding: space.md, borderWidth: OUTLINE, borderRadius: radius.control },
-  closed: { flexDirection: 'row', alignItems: 'center', borderColor: colors.line },
-  open: { borderColor: colors.accent, backgroundColor: colors.ground },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   end: { marginLeft: 'auto' },
-}));
+});

@@ -1,10 +1,9 @@
 import { changeItem, itemProblem } from '@inclusive/core/edit/operations';
-import { removeName, restoreName } from '@inclusive/core/safety/names';
+import { restoreName } from '@inclusive/core/safety/names';
 import type { Item, ItemContent, Section } from '@inclusive/core/shapes/doc';
-import { oneLine } from '@inclusive/core/text/words';
-import { TextField } from '../../ui/TextField';
 import { useLayout } from '../../ui/theme';
 import type { Editor } from './useEditor';
+import { WordsBox } from './WordsBox';
 
 /** An item as it reads, with the child's name in place. */
 export const asShown = (item: Item, childName: string): Item =>
@@ -18,28 +17,25 @@ export interface ItemProps {
   editor: Editor;
 }
 
-/** The boxes keep what is typed as it is. The Doc gets it on one line, with the child's name taken out. */
 export function ItemFields({ item, section, childName, editor }: ItemProps) {
   const { isPhone } = useLayout();
   const { shape, columns = [], items } = section;
   const shown = asShown(item, childName);
   const box = (name: string, value: string | undefined, change: (words: string) => Partial<ItemContent>) => ({
-    defaultValue: value,
-    onChangeText(typed: string) {
-      const words = removeName(oneLine(typed), childName);
-      editor.change((doc) => changeItem(doc, item.id, change(words)), `${item.id} ${name}`);
-    },
+    words: value,
+    childName,
+    onWords: (words: string) => editor.change((doc) => changeItem(doc, item.id, change(words)), `${item.id} ${name}`),
   });
   const linesFor = (text = '') => Math.max(2, Math.ceil(text.length / (isPhone ? 28 : 60)));
   return (
     <>
       {shape === 'moves' && (
-        <TextField label="Moment in the lesson" lines={2} {...box('quote', shown.quote, (quote) => ({ quote }))} />
+        <WordsBox label="Moment in the lesson" lines={2} {...box('quote', shown.quote, (quote) => ({ quote }))} />
       )}
       {shape !== 'table' && items.some(({ label }) => label) && (
-        <TextField label="Label" optional {...box('label', shown.label, (label) => ({ label }))} />
+        <WordsBox label="Label" optional {...box('label', shown.label, (label) => ({ label }))} />
       )}
-      <TextField
+      <WordsBox
         label={columns[0] || 'Words'}
         lines={linesFor(shown.text)}
         autoFocus={item.text === ''}
@@ -47,7 +43,7 @@ export function ItemFields({ item, section, childName, editor }: ItemProps) {
         {...box('text', shown.text, (text) => ({ text }))}
       />
       {shown.cells?.map((cell, at) => (
-        <TextField
+        <WordsBox
           key={at}
           label={columns[at + 1] || `Column ${at + 2}`}
           lines={linesFor(cell)}
@@ -55,7 +51,7 @@ export function ItemFields({ item, section, childName, editor }: ItemProps) {
         />
       ))}
       {items.some(({ minutes }) => minutes !== undefined) && (
-        <TextField
+        <WordsBox
           label="Minutes"
           inputMode="numeric"
           maxLength={3}

@@ -1,9 +1,11 @@
+import { followerOf } from '@inclusive/core/edit/follow';
 import { record, startHistory, undo, type History } from '@inclusive/core/edit/history';
 import { docProblem, settled } from '@inclusive/core/edit/operations';
 import { showsSignsOfHarm } from '@inclusive/core/safety/harm-rules';
 import { docText, type Doc } from '@inclusive/core/shapes/doc';
 import { readDoc } from '@inclusive/core/shapes/read';
 import { writeDoc } from '@inclusive/core/shapes/write';
+import { findTool } from '@inclusive/core/tools';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { Generation } from '../../data/generation';
@@ -61,10 +63,11 @@ export function useEditor(generation: Generation | undefined, onStored?: (stored
       if (!generation) return;
       setOriginal(generation.outputMarkdown);
       setIsSchoolwork(false);
-      setHistory(startHistory(readDoc(generation.outputMarkdown)));
+      const follow = followerOf(findTool(generation.toolId), generation.inputs);
+      setHistory(startHistory(readDoc(generation.outputMarkdown), follow));
     },
     change(edit: (doc: Doc) => Doc, typingIn?: string) {
-      setHistory((current) => current && record(current, edit(current.doc), typingIn));
+      setHistory((current) => current && record(current, edit, typingIn));
       if (!typingIn) setRevision((count) => count + 1);
     },
     undo() {

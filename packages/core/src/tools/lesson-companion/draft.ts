@@ -12,8 +12,9 @@ import { barrierHits } from './barriers';
 import { chooseMoves, familyOptions, leastPerLens, optionsFor, ranked, shortlist, type Option } from './choose';
 import { clarity, UNCLEAR } from './clarity';
 import { isAlreadyDone, isUnfounded } from './fit';
-import { HEADINGS, type lessonCompanion } from './form';
+import type { lessonCompanion } from './form';
 import { listedWords, quotedList } from './key-words';
+import { HEADINGS, oneThingText } from './one-thing';
 import { stepOptions } from './steps';
 import { inSubject, whatIsTaught } from './subject';
 import { tailoredOptions } from './tailor';
@@ -31,19 +32,17 @@ const WHY_FIRST: Record<Lens, string> = {
 const NO_MOMENTS =
   'No particular activity was recognised, so these moves are for the lesson as a whole. Add a line or two on what pupils will do to get closer ones.';
 
-// Words to say are kept whole, even when they run to two sentences.
-const FIRST_SENTENCE = /^(?:[^.?!“]|“[^”]*”)*?(?:[.?!]|“[^”]*[.?!]”)(?= [A-Z]|$)/;
-
 const plainness = (moment: Moment) => clarity(moment, moment.quote);
 
 const asDraft = ({ lens, text, hit }: Option): Draft => ({ label: lens, text, quote: hit.quote });
 
 const urgency = ({ merit, weight = 1 }: Option) => merit + weight;
 
-function oneThing({ label, text, quote }: Draft): Draft {
-  const action = FIRST_SENTENCE.exec(text)?.[0] ?? text;
-  return { label, quote, text: `${action} Start here because ${WHY_FIRST[label as Lens]}.` };
-}
+const oneThing = (move: Draft): Draft => ({
+  label: move.label,
+  quote: move.quote,
+  text: oneThingText(move, WHY_FIRST[move.label as Lens]),
+});
 
 const guide: Drafter<typeof lessonCompanion> = async ({ lesson: source, lenses }, kit) => {
   const read = readLesson(source);

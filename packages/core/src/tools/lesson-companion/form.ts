@@ -1,6 +1,5 @@
 import { defineTool } from '../tool';
-
-export const HEADINGS = { working: 'Already working', moves: 'Moves', oneThing: 'If you do one thing' } as const;
+import { followMoves, HEADINGS } from './one-thing';
 
 export const lessonCompanion = defineTool({
   id: 'lesson-companion',
@@ -45,6 +44,7 @@ export const lessonCompanion = defineTool({
     'Use the headings "Already working", "Moves" and "If you do one thing". Give at most nine moves, in lesson order. ' +
     'Each quotes a moment of the lesson exactly, names its lens and says what to do or say.\n\nLesson:\n{lesson}',
   outputSections: () => Object.values(HEADINGS),
+  followEdit: followMoves,
   example: {
     lesson: [
       'Year 5 science: Separating mixtures',

@@ -1,4 +1,6 @@
 import { defineTool } from '../tool';
+import { followChain } from './follow';
+import { HEADINGS } from './lines';
 
 export const skillChaining = defineTool({
   id: 'skill-chaining',
@@ -28,6 +30,7 @@ export const skillChaining = defineTool({
     'Plan {direction} chaining for this skill, in 4 to 10 observable steps, with a way for the learner to say stop. ' +
     'Use the headings The chain, Teaching stages, Fading help, When to move on or pause and Record sheet.' +
     '\n\nSkill:\n{skill}\n\nThe learner can already:\n{canDo}',
-  outputSections: () => ['The chain', 'Teaching stages', 'Fading help', 'When to move on or pause', 'Record sheet'],
+  outputSections: () => Object.values(HEADINGS),
+  followEdit: followChain,
   example: { skill: 'Zipping up a coat', direction: 'backward', canDo: 'Can pull the zip up once it is started' },
 });

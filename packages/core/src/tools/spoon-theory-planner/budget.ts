@@ -17,7 +17,7 @@ export interface Change<T> {
 export const isKept = (row: Row): boolean => (row.must && row.give !== 'stop') || row.give === 'never';
 
 /** A lighter version is trusted to save half at most. */
-const lighterBy = (row: Row) => Math.floor(row.cost / 2);
+export const lighterBy = (row: ListRow): number => Math.floor(row.cost / 2);
 const mostByShrinking = (rows: readonly Row[]) => rows.reduce((sum, row) => sum + lighterBy(row), 0);
 
 const subsetsOf = <T>(rows: readonly T[]): T[][] =>

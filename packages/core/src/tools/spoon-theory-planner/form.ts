@@ -1,6 +1,6 @@
 import { defineTool } from '../tool';
-
-export const HEADINGS = { spoons: 'My spoons', day: 'My day', change: 'What could change', rest: 'Recharge' } as const;
+import { followDay } from './follow';
+import { HEADINGS } from './sums';
 
 export const spoonTheoryPlanner = defineTool({
   id: 'spoon-theory-planner',
@@ -56,6 +56,7 @@ export const spoonTheoryPlanner = defineTool({
     'before dropping anything. Never cut food, drink, toilet, medicine or rest. Use the headings "My spoons", ' +
     '"My day", "What could change" and "Recharge".\n\nSpoons they have: {spoons}\nActivities, with costs: {activities}',
   outputSections: () => Object.values(HEADINGS),
+  followEdit: followDay,
   example: {
     spoons: 8,
     activities: [
