@@ -66,9 +66,9 @@ describe('PDF', () => {
   it.each([
     ['1.5 Graphing', '', '1.5 Graphing'],
     ['Plot it.', ' Then stop.', 'Plot it. Then stop.'],
-    ['Give it in cm', '', 'Give it in cm2'],
-    ['Work out side', ' + 4', 'Work out side2 + 4'],
-    ['Area = side', '', 'Area = side2'],
+    ['Give it in cm', '', 'Give it in cm²'],
+    ['Work out side', ' + 4', 'Work out side² + 4'],
+    ['Area = side', '', 'Area = side²'],
   ])('drops a footnote’s mark and keeps a power: %s', async (before, after, read) => {
     const end = 50 + before.length * 6;
     const page = [

@@ -26,10 +26,16 @@ const isBlank = ({ text }: Run) => /^ *$/.test(text);
 const AFTER_A_CLAUSE = /\p{L}{2}[.,;:!?”’]+$/u;
 const AFTER_A_WORD = /\p{L}{4}$/u;
 
+const isRaisedNumber = (piece: Run, run: Run) =>
+  onSameLine(run, piece) &&
+  run.y - piece.y > 0.2 * run.size &&
+  piece.size < 0.8 * run.size &&
+  /^\d{1,3} ?$/.test(piece.text);
+
+const asPower = (digits: string) => digits.replace(/\d/g, (digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)]!);
+
 /** A power is raised too. It follows a number or a short unit, or has more of its sum on the same line. */
 function isFootnoteMark(piece: Run, run: Run, next?: Run): boolean {
-  const isRaised = onSameLine(run, piece) && run.y - piece.y > 0.2 * run.size && piece.size < 0.8 * run.size;
-  if (!isRaised || !/^\d{1,3} ?$/.test(piece.text)) return false;
   const ending = run.text.slice(-8);
   const endsLine = !next || !onSameLine(run, next);
   return AFTER_A_CLAUSE.test(ending) || (endsLine && AFTER_A_WORD.test(ending) && !run.text.includes('='));
@@ -48,11 +54,13 @@ export function runsOf(pieces: readonly Run[]): Run[] {
     }
     const run = runs.at(-1);
     const next = inked[++seen];
-    if (run && !afterSpace && isFootnoteMark(piece, run, next)) continue;
+    const isRaised = run && isRaisedNumber(piece, run);
+    if (isRaised && !afterSpace && isFootnoteMark(piece, run, next)) continue;
     const gap = run ? Math.max(piece.left - run.right, run.left - piece.right) / Math.max(run.size, piece.size) : 0;
     if (run && onSameLine(run, piece) && (gap < CELL_GAP || ONLY_MARKER.test(run.text))) {
       if (piece.right - piece.left > run.right - run.left) Object.assign(run, { y: piece.y, size: piece.size });
-      run.text += (afterSpace || gap > WORD_GAP ? ' ' : '') + piece.text;
+      run.text +=
+        (afterSpace || gap > WORD_GAP ? ' ' : '') + (isRaised && !afterSpace ? asPower(piece.text) : piece.text);
       run.left = Math.min(run.left, piece.left);
       run.right = Math.max(run.right, piece.right);
     } else runs.push({ ...piece });

@@ -1,11 +1,16 @@
+import { firstNumber } from '../print/numbering';
 import { capitalise } from '../text/words';
 import type { Doc, Item, Section, Shape } from './doc';
 
 const NUMBERED: ReadonlySet<Shape> = new Set(['steps', 'cards', 'questions']);
 const UNMARKED: ReadonlySet<Shape> = new Set(['paragraph', 'meter', 'table']);
 
-function itemLines({ label, text, cells = [], quote, minutes }: Item, index: number, { shape, columns = [] }: Section) {
-  const marker = NUMBERED.has(shape) ? `${index + 1}. ` : UNMARKED.has(shape) ? '' : '• ';
+function itemLines(
+  { label, text, cells = [], quote, minutes }: Item,
+  number: number,
+  { shape, columns = [] }: Section,
+) {
+  const marker = NUMBERED.has(shape) ? `${number}. ` : UNMARKED.has(shape) ? '' : '• ';
   const lead = label ? `${capitalise(label)}${/[?!.:]$/.test(label) ? '' : ':'} ` : '';
   const time = minutes !== undefined && !label?.includes(`${minutes} min`) ? ` (${minutes} min)` : '';
   return [
@@ -17,8 +22,11 @@ function itemLines({ label, text, cells = [], quote, minutes }: Item, index: num
 
 /** For pasting into a document or an email: no Markdown, and each table row as labelled lines. */
 export function plainText({ title, notes, sections }: Doc): string {
-  const blocks = sections.map((section) =>
-    [section.heading, ...section.items.flatMap((item, index) => itemLines(item, index, section))]
+  const blocks = sections.map((section, place) =>
+    [
+      section.heading,
+      ...section.items.flatMap((item, index) => itemLines(item, firstNumber(sections, place) + index, section)),
+    ]
       .filter(Boolean)
       .join('\n'),
   );

@@ -1,3 +1,4 @@
+import { followerOf } from '@inclusive/core/edit/follow';
 import { PART_OF_LESSON_NOTE } from '@inclusive/core/edit/lesson-parts';
 import { unseenVersion, wordingOf } from '@inclusive/core/edit/spares';
 import { FailureError, type Failure } from '@inclusive/core/generation/failure';
@@ -63,7 +64,9 @@ export function useGenerate(tool: ToolDef, unsaved?: Generation) {
       });
       const answer = readDoc(markdown);
       const onShow = versions.map(({ outputMarkdown }) => wordingOf(readDoc(outputMarkdown)));
-      const doc = unseenVersion(answer, [...arrived.current, ...onShow]) ?? unseenVersion(answer, onShow);
+      const follow = followerOf(tool, form.inputs);
+      const doc =
+        unseenVersion(answer, [...arrived.current, ...onShow], follow) ?? unseenVersion(answer, onShow, follow);
       if (!doc) return void drop(id);
       if (!signal.aborted) arrived.current.push(wordingOf(doc));
       const notes = isPart ? [...doc.notes, PART_OF_LESSON_NOTE] : doc.notes;
