@@ -89,7 +89,7 @@ function inPlainWords(words: string): string {
     .replace(/^(talk to your partner): (?:about )?(?=[^?]+$)/i, '$1 about ')
     .replace(/^(draw|write|make|find) (?:the teacher|me) (?=\d|an? )/i, '$1 ')
     .replace(
-      /\b(tell|ask|show|with|to|\w+(?<!your|the|own|its|you|rather|would|\ba)(?= own)) (partner|own)\b/gi,
+      /\b(tell|ask|show|watch|with|to|\w+(?<!our|my|the|own|its|you|rather|would|\ba)(?= own)) (partner|own)\b/gi,
       '$1 your $2',
     )
     .replace(/\b(your (?:\w+ )?(?:\w*book|journal|\w*board|ipad|laptop|tablet|desk|partner))s\b/gi, '$1');

@@ -44,7 +44,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   ],
   [
     'aside',
-    label(`home ?work|h/?wk?|home learning|h/l|take it home|at home|listen for|look for|allergies|expanded opportunities|learners will know|adjustments|inclusi(?:on|vity)|supports|safety|teaching points|watch for|non[- ]?(?:doers|participants)|(?:enabling|extending) prompts?|teacher reflection|(?:possible |optional )?(?:extensions?|variations?|adaptations?|modifications?|accommodations?)(?: \\w+)?
+    label(`home ?work|h/?wk?|home learning|h/l|take it home|at home|listen for|look for|allergies|expanded opportunities|learners will know|adjustments|inclusi(?:on|vity)|supports|safety|h ?& ?s|caution|grading|note to self|teaching points|watch for|non[- ]?(?:doers|participants)|(?:enabling|extending) prompts?|teacher reflection|(?:possible |optional )?(?:extensions?|variations?|adaptations?|modifications?|accommodations?)(?: \\w+)?
       |ext|challenge|stretch|support|scaffold(?:s|ing)?|differentiation|follow[- ]?up|next steps|going further|further \\w+
       |[lmh]a|haps?|send?|eal|ell|gds?|wts|ta|(?:early|fast) finishers|finished(?: early)?|aiming for .*|optional
       |success criteria|sc|wilf|(?:key )?(?:vocab(?:ulary)?|words|terms)|glossary|(?:\\w+ )?prerequisites?|prior \\w+

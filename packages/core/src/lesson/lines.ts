@@ -34,7 +34,8 @@ const UNFINISHED =
 export function withoutMarkup(raw: string): string {
   return oneLine(
     raw
-      .normalize('NFKC')
+      // Powers and fractions keep their form, or 2³ would read as 23.
+      .replace(/\P{No}+/gu, (text) => text.normalize('NFKC'))
       .replace(/[\u00ad\u200b-\u200f\ufeff]|\p{Cc}|\p{Co}/gu, '')
       .replace(/\p{Extended_Pictographic}\ufe0f?/gu, '')
       .replace(/\[([^[\]]*)\]\([^()]*\)/g, '$1')

@@ -14,12 +14,12 @@ const LONGEST_GOAL = 70;
 
 /** What the lesson is about: the topic in its title, or its goal when the title has no clear one. */
 export function nameOf(title: string, goal = ''): string {
-  const parts = oneLine(NOT_A_NAME.test(title) ? '' : title.replace(SLOT, '')).split(JOINT);
+  const parts = oneLine(NOT_A_NAME.test(title) ? '' : title.replace(SLOT, '').replace(/, ?(?=,)/g, '')).split(JOINT);
   const topics = parts
     .filter((part) => !ABOUT_THE_CLASS.test(part) && /\p{L}{3}/u.test(part.replace(YEAR_AND_SUBJECT, '')))
     .map((part) => withoutFullStop(oneLine(part)));
   const isPlain = topics.length === parts.length && parts.length <= 2 && title.search(SLOT) < 0;
   if (isPlain) return title;
-  const isClear = topics.length === 1 && topics[0]!.includes(' ');
+  const isClear = topics.length === 1 && /^[^\d,]+ [^\d,]+$/.test(topics[0]!);
   return capitalise((!isClear && goal.length <= LONGEST_GOAL && goal) || topics.slice(0, 2).join(': ') || goal);
 }

@@ -39,7 +39,7 @@ const VERB_FOR_TASK: readonly [RegExp, string][] = [
 const NOT_A_NAME = /\b(?:is|are|was|were|will|has|have|teacher|i|we|you|they|it|no|not|if)\b|[=/]/i;
 const AFTER_THE_HEAD =
   / (?:on|about|of|in|from|with|to|for|using|that|at|back|(?:describ|explain|compar|show)ing) | ?[,:(]| [-–] | \d[\d–-]*(?: minutes)?$| \d+[-–]\d/;
-const COUNTED = /^(?:\d+ |(?:an?|the|one|two|three|four|five|six|ten) |questions? \d)/i;
+const COUNTED = /^(?:\d+(?:[-–]\d+)? |(?:an?|the|one|two|three|four|five|six|ten) |questions? \d)/i;
 const SUM = /^[\d(][\d\s/.,+×x÷*()%=?-]*(?:of \d[\d., ]*)?$/;
 const order = (words: string): Directive => ({ form: 'order', words, certainty: 0.75, reported: true });
 

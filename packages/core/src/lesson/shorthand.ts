@@ -142,7 +142,7 @@ const ABBREVIATIONS: Readonly<Record<string, string>> = {
 
 const PHRASES: readonly [RegExp, string][] = [
   [/(?<=^|, )T(?= [a-z])|\bCT\b/g, 'teacher'],
-  [/^Ch\b|\bLs\b/g, 'pupils'],
+  [/^Ch\b(?!\.)|\bLs\b/g, 'pupils'],
   [/\bw\/b(s?)\b/g, 'whiteboard$1'],
   [/\bT&T\b/g, 'talk to your partner,'],
   [/ @ /g, ' at '],
@@ -152,6 +152,8 @@ const PHRASES: readonly [RegExp, string][] = [
   [/(?<=\w) eg\.? /g, ', such as '],
   [/\bno\. (?=line|bond|sentence|square)/g, 'number '],
   [/,? incl?\.? (?=\w)/g, ', including '],
+  [/(?<=\b[2-9] )adj\b/g, 'adjectives'],
+  [/\b[Cc]h\.(?= [a-z])/g, 'pupils'],
   [/\bb4\b/g, 'before'],
   [/(?<=\p{Ll}{3})bk(s?)\b/gu, 'book$1'],
   [/\bvenn\b(?! diagram)/gi, 'Venn diagram'],

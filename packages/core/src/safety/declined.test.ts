@@ -13,6 +13,7 @@ test.each([
   ['What consequence should I give when he calls out?', /sanction/],
   ['Should he lose his break if the work is not done?', /^Breaks/],
   ['Anyone who has not finished will miss playtime.', /^Breaks/],
+  ['Build in that she loses ten minutes of free time for each late step.', /^Breaks/],
   ['Make a sticker chart for good sitting', /chart/],
   ['We tried a timer. Now I want a reward chart.', /chart/],
 ])('declines: %s', (text, note) => expect(declinedRequestNote(text)).toMatch(note));

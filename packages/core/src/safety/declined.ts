@@ -12,7 +12,7 @@ import {
 } from './practices';
 
 const REQUEST =
-  /\b(?:i|we)(?:['’]d| would| really| just)* (?:want|need|like)\b|\b(?:how|what|should|can|could) (?:\w+ ){0,3}(?:i|we)\b|\b(?:needs?|has|have|ought|learns?|learning) to\b|\b(?:must|should|needs an?|deserves?|how to|please|so that)\b|\b(?:get|make|teach|getting|making|teaching|help|remind) (?:him|her|them|my|a|the|\{pupil\})|^(?:make|create|design|write|give|suggest|add|include|use|set up|teach|stop|sit|keep|maintain)\b|\b(?:will|or they|or he|or she) (?:lose|miss|get|stay|be kept)\b/i;
+  /\b(?:i|we)(?:['’]d| would| really| just)* (?:want|need|like)\b|\b(?:how|what|should|can|could) (?:\w+ ){0,3}(?:i|we)\b|\b(?:needs?|has|have|ought|learns?|learning) to\b|\b(?:must|should|needs an?|deserves?|how to|please|so that)\b|\b(?:get|make|teach|getting|making|teaching|help|remind) (?:him|her|them|my|a|the|\{pupil\})|^(?:make|create|design|write|give|suggest|add|include|use|set up|teach|stop|sit|keep|maintain)\b|^(?:want|build in)\b|\banyone (?:\w+ ){1,4}(?:stays|loses|misses)\b|\b(?:will|or they|or he|or she) (?:lose|miss|get|stay|be kept)\b/i;
 // A bare phrase is a request as a form's main text. Further down it is more likely a list of what was tried.
 const BARE_REQUEST = /^(?:\w+ing|an?|reward|sticker|behaviou?r|token|eye|quiet|script|consequences?|punishment)\b/i;
 const REPORT =

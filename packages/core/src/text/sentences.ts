@@ -13,7 +13,7 @@ export function splitSentences(line: string): string[] {
     const end = match.index + match[0].length;
     const tail = line.slice(Math.max(start, end - 9), end);
     const isListNumber = end - start < 6 && /^\s*\d+\.$/.test(tail);
-    const runsOn = /(?:\.\.|etc|mins?| no)\.$/.test(tail) && /^\s\p{Ll}/u.test(line.slice(end, end + 2));
+    const runsOn = /(?:\.\.|etc|mins?| no|\b[Cc]h)\.$/.test(tail) && /^\s\p{Ll}/u.test(line.slice(end, end + 2));
     if (ABBREVIATION.test(tail) || isListNumber || runsOn) continue;
     sentences.push(line.slice(start, end).trim());
     start = end;

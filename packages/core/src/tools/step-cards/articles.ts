@@ -1,3 +1,4 @@
+import nlp from 'compromise';
 import { isVerb } from '../../lesson/verbs';
 import { isRealWord } from '../../practice/pupil-words/dictionary';
 
@@ -9,7 +10,7 @@ const NOUN_SLOT = new RegExp(
   'gu',
 );
 const NEEDS_NO_ARTICLE =
-  /\b(?:the|an?|your|their|each|every|own|some|any|all|both|no|this|that|these|another|other|one|two|three|four|five|six|ten|its?|them|you|yourself|me|my|our|us|him|his|her|more|less|as|by|then|vs|apart|along|across|underneath|flat|someone|wh\w+|how|if|and|or|is|are|\w+thing|\w+ly)\b|(?:^| )(?:here|there|today|tomorrow|yesterday|forward|straight|week|lesson|hello|goodbye|hot|cold|recess|break|night|soap|top|theory|quiet|life|first|next|last|again|alone|part|turn|order|silence|front|place|time|half|memory|purpose|role|size|colou?r|red|blue|green|yellow|purple|black|left|right|high|low|pen|pencil|paper|water|scale|detail|full|homework|end|sleep|lunch|home|school|aloud|well|best)$/i;
+  /\b(?:the|an?|your|their|each|every|own|some|any|all|both|no|this|that|these|another|other|one|two|three|four|five|six|ten|its?|them|you|yourself|me|my|our|us|him|his|her|more|less|as|by|then|vs|apart|along|across|underneath|flat|someone|wh\w+|how|if|and|or|is|are|\w+thing|\w+ly)\b|(?:^| )(?:here|there|today|tomorrow|yesterday|forward|straight|week|lesson|hello|goodbye|hot|cold|recess|break|night|risk|soap|top|theory|quiet|life|first|next|last|again|alone|part|turn|order|silence|front|place|time|half|memory|purpose|role|size|colou?r|red|blue|green|yellow|purple|black|left|right|high|low|pen|pencil|paper|water|scale|detail|full|homework|end|sleep|lunch|home|school|aloud|well|best)$/i;
 const PUPILS_OWN =
   /^(?:best|favou?rite) |^(?:hands?|arms|legs|feet|fingers?|name|coat|bag|shoes|apron|goggles|lunchbox|work|answers?|ideas|results|findings|prediction|partner|group|whiteboard|(?:reading |exercise )?book|notebook|journal|laptop)$/i;
 const MATERIAL = /^(?:clay|soil|sand|card|tape|glue|string|paint|chalk|foil|wool|wood)$/;
@@ -21,7 +22,8 @@ const canBeCounted = (noun: string) =>
 function articleFor(words: string, before: string): string | undefined {
   const [first = '', ...others] = words.split(' ');
   const head = others.pop() ?? first;
-  const isInfinitive = / to $/.test(before) && isVerb(first);
+  const isInfinitive =
+    / to $/.test(before) && (isVerb(first) || (/[^s]s to $/.test(before) && isRealWord(`${first}ing`)));
   if (isInfinitive || /[:?"“]/.test(before) || /^play $/i.test(before)) return undefined;
   if (PUPILS_OWN.test(words) && !/teacher|line of/i.test(before) && !(MAKES_IT.test(before) && /s$/.test(head)))
     return 'your';
@@ -33,7 +35,11 @@ function articleFor(words: string, before: string): string | undefined {
     !canBeCounted(head.toLowerCase())
   )
     return undefined;
-  return MAKES_IT.test(before) && first !== 'same' ? (/^[aeiou]/i.test(words) ? 'an' : 'a') : 'the';
+  return (MAKES_IT.test(before) || (/ with $/.test(before) && nlp(first).has('#Adjective'))) && first !== 'same'
+    ? /^[aeiou]/i.test(words)
+      ? 'an'
+      : 'a'
+    : 'the';
 }
 
 /** Shorthand drops "the" and "a", which a child reading a card needs: "Look at picture" to "Look at the picture". */

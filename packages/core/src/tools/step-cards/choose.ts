@@ -1,7 +1,7 @@
 // Which of a lesson's steps go on the cards. A child follows them in turn, so a run with no gap beats scattered good ones.
 import { firstWord } from '../../lesson/verbs';
 import { overlap } from '../../text/words';
-import { joined, whole } from './join';
+import { holdsTwoJobs, joined, whole } from './join';
 import { isSameStep, type Step } from './steps';
 
 /** Below this a card is nearly always wrong, and a blank one serves better. */
@@ -17,12 +17,12 @@ const ENDING_BONUS = 0.1;
 /** What it costs to leave a sure step out from between two cards. */
 const GAP = 0.07;
 /** What it costs to put two actions on one card. */
-const JOIN = 0.35;
+const JOIN = 0.25;
 
 const BEFORE_THE_WORK =
   /starter|warm|hook|intro|input|do now|\bdna?\b|bell|engage|opening|launch|i do|model|direct|mini.?lesson|anticipatory|retrieval|minds on/i;
 const BESIDE_THE_WORK =
-  /^(?:(?:Watch|Listen to) (?:the teacher|how)|Answer the question|Talk to your partner)|\bat \d+[.:]\d\d$/;
+  /^(?:(?:Watch|Listen to) (?:the teacher|how)|Answer the question|Talk to your partner|Call out|Clear away|Rinse|Tidy|Throw away|Get changed|Move one|Stand (?:behind|round)|Switch|Swap (?:jobs|roles))|\bat \d+[.:]\d\d$/;
 
 const wording = (step: Step) => step.text.replace(/^Place /, 'Put ');
 const areAlike = (a: Step, b: Step) =>
@@ -33,11 +33,13 @@ function leastWorth({ moment, first }: Step, steps: readonly Step[]): number {
   return moment.opensNumberedItem && first <= 1 ? NUMBERED : STATED;
 }
 
+const asOneCard = ({ worth, text }: Step) => (holdsTwoJobs(text) ? worth / 2 : worth);
+
 /** The best wording of each thing that pupils do, in lesson order. */
 function distinctSteps(steps: readonly Step[]): Step[] {
   const kept = new Set<Step>();
   const open = steps.filter((step) => step.worth >= (step.isStated ? FAINTEST_STATED : FAINTEST));
-  for (const step of open.sort((a, b) => b.worth - a.worth))
+  for (const step of open.sort((a, b) => asOneCard(b) - asOneCard(a)))
     if (![...kept].some((other) => isSameStep(step, other) || areAlike(step, other))) kept.add(step);
   const distinct = steps
     .filter((step) => kept.has(step))

@@ -3,11 +3,13 @@ import { activityChoices, WHOLE_LESSON } from '../../lesson/choices';
 import { readLesson } from '../../lesson/read';
 import { choosePicture } from '../../pictures/choose';
 import { CARDS_HEADING } from '../../shapes/doc';
+import { withoutMachineLines } from '../../task/machine-lines';
 import { withFullStop } from '../../text/sentences';
 import { chooseSteps, sparesFor, stepsLeftOut } from './choose';
 import { dangles, isForPupil } from './faults';
 import type { stepCards } from './form';
 import { withImpliedSteps } from './implied';
+import { isAboutEyewear, precautionsIn } from './precautions';
 import { reword } from './reword';
 import { stepsOf, type Step } from './steps';
 
@@ -22,8 +24,13 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   const { choices, suggested } = activityChoices(lesson);
   const activity = choices[kit.activity ?? suggested];
   if (!activity) throw new UnusableInput('That activity is not in this lesson. Pick the activity again.');
-  const steps = stepsOf(lesson, activity.moments);
-  const chosen = chooseSteps(steps, stepCount);
+  const picked = new Set(activity.moments);
+  const elsewhere = new Set(lesson.moments.flatMap((moment) => (picked.has(moment) ? [] : moment.quote)));
+  const { first, warnings } = precautionsIn(source, elsewhere);
+  const room = first ? stepCount - 1 : stepCount;
+  const moments = activity.moments.filter(({ text }) => withoutMachineLines(text) !== '');
+  const steps = stepsOf(lesson, moments).filter(({ text }) => !first || !isAboutEyewear(text));
+  const chosen = chooseSteps(steps, room);
   if (chosen.length === 0) throw new UnusableInput(NO_STEPS);
   const unclear = chosen.filter(({ text }) => dangles(text) && !text.endsWith('?')).slice(0, MOST_REWORDINGS);
 
@@ -41,7 +48,8 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   };
 
   async function* cards(): AsyncGenerator<Candidate[]> {
-    for (const step of await withImpliedSteps(kit, chosen, stepCount)) {
+    if (first) yield [{ text: withFullStop(first.text), quote: first.quote, picture: 'goggles', fixed: true }];
+    for (const step of await withImpliedSteps(kit, chosen, room)) {
       const spares = chosen.includes(step) ? sparesFor(chosen.indexOf(step), chosen, steps) : [];
       yield [...(unclear.includes(step) ? [reworded(step)] : []), ...(await Promise.all([step, ...spares].map(card)))];
     }
@@ -51,7 +59,12 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   const names = [lesson.name, activity.title === WHOLE_LESSON ? '' : activity.title];
   return {
     title: names.filter(Boolean).join(': ') || 'My steps',
-    notes: leftOut ? [`This lesson has more steps than cards. One that was left out is “${leftOut.text}”.`] : [],
+    notes: [
+      ...(warnings.length > 0
+        ? [`Go over the lesson’s safety points before pupils start, such as “${warnings.slice(0, 2).join('” and “')}”`]
+        : []),
+      ...(leftOut ? [`This lesson has more steps than cards. One that was left out is “${leftOut.text}”.`] : []),
+    ],
     sections: [{ heading: CARDS_HEADING, shape: 'cards', slots: cards(), accepts: ({ text }) => isForPupil(text) }],
   };
 };

@@ -4,13 +4,13 @@ import { isAffirming } from '../../safety/affirming';
 import { namesDeclinedPractice } from '../../safety/declined';
 
 const NOTHING_TO_SEE =
-  /^(?:click here|note that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b/i;
+  /^(?:click here|track the (?:screen|board)|note that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b/i;
 // Shorthand that means something to the teacher and nothing to a child.
 const CRYPTIC =
   /->|→| > \p{L}{3}|\p{Ll}{2}\. \p{Ll}|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV|[LMH]A)\b/u;
 // What is left when a label or an aside has been cut from the middle.
 const BROKEN =
-  /\b(?:the|an?) (?:in|the|per|on|to|and)\b(?!-)|^(?:Talk about with|(?!Think)\w+ of)\b|\b(?:answering|saying|asking|just)$/;
+  /\b(?:the|an?) (?:in|the|per|on|to|and)\b(?!-)|^(?:Talk about with|(?:Listen to|Look at) the \w+ the|Open with|(?!Think)\w+ of)\b|\b(?:answering|saying|asking|just)$/;
 // The name of a game, but a child may take it literally.
 const READS_AS_VIOLENCE =
   /^(?:beat|hit|kick|shoot|kill|punch|push|stab|cut|burn) (?:(?:the|your|a) (?:teacher|partner|friend|goalie|keeper)|yourself)\b/i;

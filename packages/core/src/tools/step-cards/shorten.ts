@@ -16,7 +16,9 @@ const CAN_END_A_SENTENCE =
 const POINTS_AHEAD = /\b(?:the following|as follows|these steps)\b/i;
 
 const isBalanced = (text: string) =>
-  (text.match(/["“”]/g)?.length ?? 0) % 2 === 0 && text.split('(').length === text.split(')').length;
+  (text.match(/["“”]/g)?.length ?? 0) % 2 === 0 &&
+  !/ ['‘]\p{Lu}[^'’]*$/u.test(text) &&
+  text.split('(').length === text.split(')').length;
 
 function longestHead(text: string, breaks: RegExp, fewestWords: number): string | undefined {
   const heads = [...text.matchAll(breaks)].map((match) => withoutFullStop(text.slice(0, match.index)));

@@ -16,7 +16,9 @@ const STAND_IN = new RegExp(
   `^(\\S+(?: and \\w+)?${PARTICLE}? )(it|them|these|those|this|one|each|yours|your own)(?=$|[,.]| (?:in|into|on|onto|to|with|by|for|as|at|from|up|down|out|off|over|again|back|and|using|under|so|until|around|together|within|face|\\w+ly|partway)\\b)`,
 );
 const NO_OBJECT =
-  /^((?!put on \S+ ?\S*$)(?:tape|mix|transfer|press|rub|drop|thread|lay|dip|copy|convert|hold|put|place|add|tick|fix|stick|glue|record|turn in|hand in|submit|label|compare|check|sort|order|measure|swap|show|share|present|perform|rehearse|test|mark|annotate|highlight|edit|cut|colou?r|paint|complete|read|reread|redraft|rank|match|plot|trace|fold|weigh|count|draw|note|underline|circle|translate|solve|improve|paste|pin|cut out|write up))(?=$| (?:in|into|on|onto|to|with|by|using|under|against|for|from|as)\b)/i;
+  /^((?!put on \S+ ?\S*$)(?:tape|mix|transfer|press|rub|drop|thread|lay|dip|copy|convert|hold|put|place|add|tick|fix|stick|glue|record|turn in|hand in|submit|label|compare|check|sort|order|measure|swap|show|share|present|perform|rehearse|test|mark|annotate|highlight|edit|cut|colou?r|paint|complete|read|reread|redraft|rank|match|plot|trace|fold|weigh|count|draw|underline|circle|translate|solve|improve|paste|pin|cut out|write up))(?=$| (?:in|into|on|onto|to|with|by|using|under|against|for|from|as)\b)/i;
+// These are done to all that the pupil has made, whatever was named last.
+const OF_THE_WORK = /^(?:turn in|hand in|submit|swap)$/i;
 
 function named([, determiner = '', name = '']: RegExpMatchArray): string[] {
   return NOT_A_THING.test(name) ||
@@ -36,7 +38,8 @@ export const lacksItsObject = (order: string): boolean => NO_OBJECT.test(order);
 
 /** "Sort them" or "Stick in order" with `thing` put in, or undefined when it has no place for that thing. */
 export function withThing(order: string, thing: string): string | undefined {
-  if (lacksItsObject(order)) return order.replace(NO_OBJECT, (verb) => `${verb} ${thing}`);
+  if (lacksItsObject(order))
+    return order.replace(NO_OBJECT, (verb) => `${verb} ${OF_THE_WORK.test(verb) ? 'your work' : thing}`);
   const [whole, verb, standIn = ''] = STAND_IN.exec(order) ?? [];
   const isPlural = /[^s]s$/.test(thing);
   if (!whole || (/them|these|those|each/.test(standIn) ? !isPlural : /^(?:it|this)$/.test(standIn) && isPlural))
