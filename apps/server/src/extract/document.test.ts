@@ -95,6 +95,13 @@ describe('office files', () => {
     ).toEqual(['fish & chips <b>', 'Main | Fold the strip. Shade one half.', 'Plenary', 'Share.']);
   });
 
+  it('keeps a power in Word and in slides', async () => {
+    const word = '<w:r><w:t>Find 2</w:t></w:r><w:r><w:rPr><w:vertAlign w:val="superscript"/></w:rPr><w:t>3</w:t></w:r>';
+    const slide = shape('Find 2</a:t></a:r><a:r><a:rPr baseline="30000"/><a:t>3');
+    expect(await linesOf(docx(`<w:p>${word}</w:p>`))).toEqual(['Find 2³']);
+    expect(await linesOf(pptx([['slide1', slide]]))).toEqual(['Find 2³']);
+  });
+
   it('reads slides in the order shown, title first, without their numbers', async () => {
     const file = pptx([
       ['slide2', shape('Body') + shape('Title', 'title') + shape('1', 'sldNum')],

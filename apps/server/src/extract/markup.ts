@@ -1,5 +1,5 @@
 import { DomUtils, ElementType, parseDocument } from 'htmlparser2';
-import { rowLines } from './tidy';
+import { asPower, rowLines } from './tidy';
 
 type Document = ReturnType<typeof parseDocument>;
 type Node = Document['children'][number];
@@ -13,6 +13,7 @@ export interface Dialect {
   lineBreak: string;
   spaces: readonly string[];
   isHidden(element: Element): boolean;
+  isRaised?(element: Element): boolean;
   /** The bullet or number that this element puts before its first line. */
   marker(element: Element): string;
 }
@@ -35,6 +36,7 @@ function inlineText(node: Node, dialect: Dialect): string {
     return `\n${rowLines(cells.map((cell) => linesOf(cell, dialect))).join('\n')}\n`;
   }
   const text = node.children.map((child) => inlineText(child, dialect)).join('');
+  if (dialect.isRaised?.(node)) return asPower(text);
   return dialect.paragraphs.includes(name) ? `\n${dialect.marker(node)}${text.trim()}\n` : text;
 }
 

@@ -1,3 +1,5 @@
+import { asPower } from './tidy';
+
 /** Text on one baseline, in points from the top left of the page. */
 export interface Run {
   text: string;
@@ -31,8 +33,6 @@ const isRaisedNumber = (piece: Run, run: Run) =>
   run.y - piece.y > 0.2 * run.size &&
   piece.size < 0.8 * run.size &&
   /^\d{1,3} ?$/.test(piece.text);
-
-const asPower = (digits: string) => digits.replace(/\d/g, (digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)]!);
 
 /** A power is raised too. It follows a number or a short unit, or has more of its sum on the same line. */
 function isFootnoteMark(piece: Run, run: Run, next?: Run): boolean {

@@ -1,6 +1,6 @@
 import { posix } from 'node:path';
 import { LIMITS } from './limits';
-import { findAll, linesOf, nameOf, parseXml, type Dialect, type Element } from './markup';
+import { childrenOf, findAll, linesOf, nameOf, parseXml, type Dialect, type Element } from './markup';
 import { Refusal } from './refusal';
 import { BULLET } from './tidy';
 
@@ -18,6 +18,8 @@ const DRAWING: Dialect = {
   isHidden: (element) =>
     ['Fallback', 'timing', 'tblPr', 'extLst'].includes(nameOf(element)) ||
     (nameOf(element) === 'sp' && FURNITURE.includes(placeholderType(element))),
+  isRaised: (element) =>
+    nameOf(element) === 'r' && childrenOf(element).some(({ attribs }) => Number(attribs.baseline) > 0),
   marker: (paragraph) => (['buChar', 'buAutoNum'].some((name) => findAll(paragraph, name).length > 0) ? BULLET : ''),
 };
 

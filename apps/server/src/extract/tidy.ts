@@ -34,3 +34,6 @@ export function rowLines(cells: readonly (readonly string[])[]): string[] {
   while (texts.at(-1) === '') texts.pop();
   return [texts.join(CELL_BREAK)];
 }
+
+/** Raised digits keep their form, or 2³ would read as 23. */
+export const asPower = (digits: string) => digits.replace(/\d/g, (digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)]!);

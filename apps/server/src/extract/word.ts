@@ -16,6 +16,7 @@ const HTML: Dialect = {
   spaces: [],
   // The links to and from footnotes.
   isHidden: (element) => /^#(?:foot|end)note-/.test(element.attribs.href ?? ''),
+  isRaised: (element) => element.name === 'sup',
   marker: (element) => (element.name === 'li' ? listMarker(element) : ''),
 };
 

@@ -24,7 +24,8 @@ function articleFor(words: string, before: string): string | undefined {
   const head = others.pop() ?? first;
   const isInfinitive =
     / to $/.test(before) && (isVerb(first) || (/[^s]s to $/.test(before) && isRealWord(`${first}ing`)));
-  if (isInfinitive || /[:?"“]/.test(before) || /^play $/i.test(before)) return undefined;
+  if (isInfinitive || /[:?"“]/.test(before) || /^play $|\b(?:cup|spoon(?:ful)?|drop|ml|g)s? of $/i.test(before))
+    return undefined;
   if (PUPILS_OWN.test(words) && !/teacher|line of/i.test(before) && !(MAKES_IT.test(before) && /s$/.test(head)))
     return 'your';
   if (
