@@ -134,7 +134,7 @@ export const MACHINES: readonly Interest[] = [
   },
   {
     id: 'cars',
-    cue: says('cars?|motorbikes?|motorcycles?|hot wheels|monster trucks?|mechanics'),
+    cue: says('cars?|motorbikes?|motorcycles?|lowriders?|hot wheels|monster trucks?|mechanics'),
     world: {
       things: 'vehicles',
       group: 'showroom',
@@ -290,7 +290,7 @@ export const MACHINES: readonly Interest[] = [
   },
   {
     id: 'farming',
-    cue: says('tractors?|farm\\w*|cows|sheep|chickens?'),
+    cue: says('tractors?|farm\\w*'),
     world: {
       things: 'farm animals',
       group: 'field',

@@ -33,7 +33,7 @@ export const STRENGTHS: readonly Strength[] = [
   },
   { cue: says('draw\\w*|art\\w*|sketch\\w*'), name: 'drawing', use: 'let them show what they find in quick sketches' },
   {
-    cue: says('build\\w*|hands|practical|making|makes|fix\\w*|apart|construct\\w*'),
+    cue: says('(?<!world[- ])build\\w*|hands|practical|making|makes|fix\\w*|apart|construct\\w*'),
     name: 'practical skill',
     use: 'let them show what they find with objects or a quick model',
   },

@@ -9,13 +9,14 @@ export const ANY_TOPIC: Omit<Topic, 'cue'> = {
   goal: 'explain or show one main idea in {topic}, with an example',
   snag: 'New words and new ideas arrive together, and one way of explaining will not reach everyone.',
   choice: 'Collect pupils’ own questions about {topic}, and let each choose one to follow.',
-  show: 'Show one real example of {topic} beside a simple labelled diagram, and leave both in view.',
+  show: 'Put the three main points about {topic} on cards, each with a photo or object and one plain sentence.',
   express: 'Let pupils show what they know by a labelled drawing, speech, writing or a demonstration.',
   opener: 'Show a picture or object linked to {topic}. Pupils note what they know and wonder.',
-  model: 'Go through one clear example of {topic}, thinking aloud and naming each part.',
-  practice: 'Pupils work through a second example in the same way, alone or with a partner.',
-  stretch: 'Give two examples. Pupils judge which shows the idea better, then create one of their own.',
-  check: 'Give one new example of {topic}. Pupils say or show how today’s idea applies to it.',
+  model: 'Go through the main points one card at a time, linking each to something that pupils already know.',
+  practice:
+    'Pupils match new pictures or facts to the main points, then put each point in their own words or drawings.',
+  stretch: 'Pupils judge which point matters most, and create a question on it for a partner.',
+  check: 'Cover the cards. Pupils say or show two things that they now know about {topic}, with an example of one.',
   job: 'collects the group’s best example of each idea',
   ways: [
     'After your first example of {topic}, ask what in {interest} is most like it, and where the likeness stops.',
@@ -31,11 +32,11 @@ export const ANY_SKILL: Omit<Topic, 'cue'> = {
   choice: 'Let pupils choose whether to watch again, try with a partner or try alone first.',
   show: 'Put the steps of {topic} on a numbered photo card, with a picture of what a good result looks like.',
   express: 'Let pupils show the skill by doing it, or by directing a partner through it.',
-  opener: 'Show where {topic} is needed in real life, and ask what could go wrong without it.',
-  model: 'Demonstrate {topic} once at normal speed, then slowly, saying each decision and any safety rule.',
+  opener: 'Show where this skill is used in real life, and what a good result looks like.',
+  model: 'Demonstrate it once at normal speed, then slowly, saying each decision and any safety rule.',
   practice: 'In pairs, one pupil tries it while the other follows the steps on the card, and then they swap.',
   stretch: 'Show two attempts. Pupils judge which is better, and say what they would change in the other.',
-  check: 'Watch each pupil try {topic} once more on a new example, and ask how they know that it is right.',
+  check: 'Watch each pupil do it once more without prompts, and ask how they know that it is right.',
   job: 'follows the steps on the card, and says which comes next',
   ways: [
     'Ask how someone gets good at {process}. The student breaks {topic} into steps in the same way, and tries the first.',
@@ -58,13 +59,13 @@ export const ANY_SUBJECT: Required<Omit<SubjectPractice, 'cue'>> = {
 /** For war, persecution and the like: the student's ways of thinking carry over, and the interest's props do not. */
 export const GRAVE_WAYS: readonly string[] = [
   'Ask how the student decides whether a claim about {interest} can be trusted. They put the same tests to one source on {topic}, and say what it shows.',
-  'Ask how they keep track of all that they know about {interest}. Give dated cards on {topic}, for them to organise with the same system.',
-  'Ask what a newcomer to {interest} needs explained first. The student writes a serious beginner’s guide to {topic} on that plan, using {keyWords}.',
+  'Ask which small details they notice in {interest} that others miss. Give one source on {topic} to study as closely, marking three details and what each shows.',
+  'Ask what someone would miss about {interest} if they heard only one person’s account. The student then lists what one source on {topic} tells us, and what it leaves out.',
 ];
 
 /** For an interest whose particulars only the student knows. */
 export const OPEN_WAYS: readonly string[] = [
   'Show your first example of {name}, then ask the student to rework it so that it is about {interest}. They supply the details, and you check that the idea still holds.',
   'Bring three pictures linked to {interest}. The student picks one and builds an example or question on {name} round it, using {keyWords}.',
-  'Have the student make a one-page guide to {name} for someone who loves {interest}, with a comparison or example that such a reader would enjoy.',
+  'Put each main idea of {name} on a card. The student matches each to a real example or comparison from {interest}, and explains one match to a partner.',
 ];

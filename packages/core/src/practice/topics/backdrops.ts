@@ -7,7 +7,7 @@ export const BACKDROPS: readonly Backdrop[] = [
     subject: 'history',
     cue: says('stone age|bronze age|iron age|neolithic|prehistor\\w+|skara brae'),
     source: 'a picture of a flint tool',
-    words: ['hunter-gatherer', 'settlement', 'artefact'],
+    words: ['artefact', 'settlement', 'archaeologist'],
   },
   {
     id: 'egypt',

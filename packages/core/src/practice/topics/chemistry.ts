@@ -22,7 +22,7 @@ export const CHEMISTRY: readonly Topic[] = [
     job: 'records each material’s state before and after it is heated or cooled',
     ways: [
       'Ask the student to find a solid, a liquid and a gas in {setting}, and say what would melt or freeze if it got very hot or cold.',
-      'Give a brief: {character} must carry an ice cube for an hour. The student designs the container and explains what makes ice melt.',
+      'Have the student draw a three-panel scene, linked to {interest}, in which ice melts and then boils, with a close-up of what the water is like in each panel.',
     ],
   },
   {

@@ -140,10 +140,10 @@ export const COMPUTING: readonly Topic[] = [
   },
   {
     id: 'searching',
-    subjects: ['computing', 'reading', 'history', 'society'],
+    subjects: ['computing', 'reading', 'history', 'society', 'wellbeing'],
     name: 'judging sources',
     cue: says(
-      'search engines?|reliab\\w+|credib\\w+|fake news|misinformation|evaluat\\w+ (?:\\w+ )?(?:sources|websites)|media literacy|research skills',
+      'search engines?|reliab\\w+|credib\\w+|fake news|fact[- ]?check\\w*|(?:if|whether) (?:\\w+ ){1,5}is (?:true|real|fake)|misinformation|evaluat\\w+ (?:\\w+ )?(?:sources|websites)|media literacy|research skills',
     ),
     goal: 'judge whether a source can be trusted, and give reasons',
     snag: 'A polished page looks true, and there is too much text to check.',

@@ -187,7 +187,7 @@ export const FRACTIONS: readonly Topic[] = [
     job: 'estimates each answer first, so that the group can tell if it is sensible',
     ways: [
       'Ask what {item} costs. The student finds 10% of that price, builds 25% from it, and works out the sale price.',
-      'Give a table of 200 {things}, of which 50 are {kindA} and 30 are {kindB}. The student finds each percentage, then uses the figures for today’s method.',
+      'Rewrite three of today’s percentage questions so that they are about {things}, with the same numbers. The student draws a bar for each, marks what 100% is, and solves it.',
     ],
   },
   {

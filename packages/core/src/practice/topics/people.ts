@@ -173,7 +173,7 @@ export const PEOPLE: readonly Topic[] = [
     reach: 'general',
     name: 'beliefs and practices',
     cue: says(
-      "(?<!['’])RE|religio\\w+|islam\\w*|muslims?|christian\\w*|hindu\\w*|sikh\\w*|buddh\\w+|judaism|jewish|jews|worship|pray\\w*|pilgrimage|diwali|ramadan|passover|easter|philosophy|ethics",
+      "(?<!['’])RE|religio\\w+|islam\\w*|muslims?|christian\\w*|hindu\\w*|sikh\\w*|buddh\\w+|judaism|jewish|jews|worship|pray\\w*|pilgrimage|diwali|ramadan|passover|easter(?! rising| island)|philosophy|ethics",
     ),
     goal: 'describe a belief or practice, and explain what it means to the people who hold it',
     snag: 'Unfamiliar words and customs come together, and pupils of that faith can be put on the spot.',

@@ -51,16 +51,18 @@ const TAUGHT_IN: Record<Concept['subject'], readonly Subject[]> = {
 };
 
 const FINDABLE = TOPICS.map((topic) => ({ topic, phrases: [topic.name, topic.goal.replace('{topic}', topic.name)] }));
-const generalFor = (subject: Subject) =>
+export const generalFor = (subject: Subject): Topic =>
   TOPICS.find(({ reach, subjects }) => reach === 'general' && subjects[0] === subject) ??
   TOPICS.find(({ reach, subjects }) => reach === 'broad' && subjects[0] === subject)!;
 const isGenre = ({ subjects, reach }: Topic) => subjects[0] === 'writing' && !reach;
+
+export const isADoing = (statement: string): boolean => readGoal(statement).isSkill || A_DOING.test(statement);
 
 const isTelling = (cue: RegExp, statement: string) =>
   (statement.match(new RegExp(cue, 'gi')) ?? []).join('').length >= Math.min(TELLING_CUE_LENGTH, statement.length / 2);
 
 /** The subjects that the opening words name, or a language named anywhere. */
-function subjectsNamed(text: string): Subject[] {
+export function subjectsNamed(text: string): Subject[] {
   const label = text
     .split(/[:,\n]| [–—-] /)[0]!
     .split(' ')
@@ -148,6 +150,6 @@ export async function placeTopic(kit: Kit, statement: string, typed: string): Pr
       ? possible.includes(entry.topic.subjects[0]!)
       : score >= SAME_SUBJECT && !NEVER_GUESSED.includes(entry.topic.subjects[0]!),
   );
-  const unknown = readGoal(statement).isSkill || A_DOING.test(statement) ? ANY_SKILL : ANY_TOPIC;
+  const unknown = isADoing(statement) ? ANY_SKILL : ANY_TOPIC;
   return { topic: cued ?? (nearest ? generalFor(nearest.entry.topic.subjects[0]!) : unknown), backdrop, concept };
 }

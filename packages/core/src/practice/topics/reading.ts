@@ -151,7 +151,7 @@ export const READING: readonly Topic[] = [
     subjects: ['reading'],
     name: 'how a writer creates an effect',
     cue: says(
-      "analy[sz]\\w+ (?:\\w+ ){0,3}(?:author|writer|poet|language|poem|text|extract|speech)|how (?:does )?(?:the )?(?:author|writer|poet|shakespeare|dickens|priestley)|(?:author|writer)['’]?s (?:craft|methods|choices?)|(?:language|poetry|poem|literary|text) analysis|symbolism|foreshadowing|imagery|tone and mood|unseen poe\\w+|ozymandias",
+      "analy[sz]\\w+ (?:\\w+ ){0,3}(?:author|writer|poet|language|poem|text|extract|speech)|how (?:does )?(?:the )?(?:author|writer|poet|shakespeare|dickens|priestley)|how does \\w+ (?:make (?:us|the reader|the audience)|present|portray|create (?:tension|sympathy|suspense))|(?:author|writer)['’]?s (?:craft|methods|choices?)|(?:language|poetry|poem|literary|text) analysis|symbolism|foreshadowing|imagery|tone and mood|unseen poe\\w+|ozymandias",
     ),
     goal: 'explain how a writer’s choice of words affects the reader',
     snag: 'Pupils must decode the text before they can study it, and “effect” is rarely spelt out.',
@@ -160,7 +160,7 @@ export const READING: readonly Topic[] = [
     show: 'Read the extract aloud with a plain summary beside it, and mark one choice of the writer’s at a time.',
     express: 'Let pupils annotate, draw the effect, talk it through or write a paragraph.',
     opener: 'Show one line from the text beside a flat rewording, and ask what is lost.',
-    model: 'Take one quotation on {topic}: what it says, which word matters and what it does to the reader.',
+    model: 'Take one quotation from today’s text: what it says, which word matters and what it does to the reader.',
     practice: 'Pupils do the same for two quotations from their extract.',
     stretch: 'Pupils judge which quotation has the strongest effect, and defend it against another.',
     check: 'Give one new line. Pupils pick a word or technique and explain its effect.',

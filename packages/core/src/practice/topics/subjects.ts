@@ -105,7 +105,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     scaffold: { udl: '6.3', text: 'Give a two-column organiser: what people do or teach, and why it matters to them.' },
   },
   wellbeing: {
-    cue: says('PSHE|SPHE|SEL|RSE|health(?! (?:and|&) social)'),
+    cue: says('PSHE|PSE|SPHE|SEL|RSE|health(?! (?:and|&) social)'),
     engage: { udl: '7.4', text: 'Say beforehand what the lesson covers, and agree a quiet way to step out or pass.' },
     scaffold: { udl: '5.3', text: 'Offer openings such as “They could …” and “Someone who can help is …”.' },
     way: 'Have the student write three pieces of advice on {name} for a club for fans of {interest}, each with its reason.',

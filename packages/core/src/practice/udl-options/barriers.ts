@@ -150,8 +150,87 @@ export const BARRIERS: readonly Barrier[] = [
     },
   },
   {
+    id: 'fasting',
+    cue: says('fasting|ramadan'),
+    phrases: ['several are fasting'],
+    label: 'Fasting',
+    text: 'Pupils who are fasting may have less energy, especially late in the day.',
+    option: {
+      udl: '7.4',
+      text: 'Put the hardest part early, offer everyone a seated or gentler way to take part, and keep tasting out of the lesson.',
+    },
+  },
+  {
+    id: 'hungry',
+    cue: says('hungry|hunger|(?:no|without|miss\\w*) breakfast'),
+    phrases: ['some come in hungry'],
+    label: 'Hunger',
+    text: 'A hungry pupil has little attention to spare.',
+    option: {
+      udl: '7.4',
+      text: 'Quietly arrange food that is safe for any hungry pupil before the work starts.',
+    },
+  },
+  {
+    id: 'dark',
+    cue: says('lights? (?:being |going |are |go )?(?:off|out)|the dark|darkness'),
+    phrases: ['scared of the dark'],
+    label: 'A darkened room',
+    text: 'Sudden darkness can frighten a pupil out of the lesson.',
+    option: {
+      udl: '7.4',
+      text: 'Keep the room lights on, and shade any lamp work with a box or screen. Say beforehand if the light will change at all.',
+    },
+  },
+  {
+    id: 'comments',
+    cue: says(
+      '(?:make|makes|making|unkind|rude|sexist|racist|inappropriate) (?:comments|remarks|jokes)|banter|teas(?:e|ing)',
+    ),
+    phrases: ['some will make comments'],
+    label: 'Hurtful comments',
+    text: 'One remark can make a topic unsafe for others to talk about.',
+    option: {
+      udl: '9.4',
+      text: 'Agree beforehand how the class talks about people, take first thoughts in writing, and answer a hurtful remark briefly, then follow up in private.',
+    },
+  },
+  {
+    id: 'role-play',
+    cue: says('role[- ]?play\\w*|acting (?:it|things) out'),
+    phrases: ['they dislike role play'],
+    label: 'Role play',
+    text: 'Having to act a part can shut out pupils who understand the idea.',
+    option: {
+      udl: '5.1',
+      text: 'Use written or pictured situations to sort and advise on, so that nobody has to act.',
+    },
+  },
+  {
+    id: 'hush',
+    cue: says('(?:stay|keep|be) (?:quiet|silent)|(?:exams?|testing) next door'),
+    phrases: ['we have to stay quiet'],
+    label: 'A quiet room',
+    text: 'When the room must stay quiet, pupils who think by talking or moving lose their usual way in.',
+    option: {
+      udl: '4.1',
+      text: 'Let pairs talk on paper, and spread the task round the walls so that anyone can stand and move without noise.',
+    },
+  },
+  {
+    id: 'two-classes',
+    cue: says('(?:two|three|\\d) (?:classes|year groups|grades)|multi[- ]?(?:grade|age)|composite|split class'),
+    phrases: ['two year groups in one room'],
+    label: 'More than one year group',
+    text: 'One pitch will not suit every year group, and one group waits while you teach another.',
+    option: {
+      udl: '8.2',
+      text: 'Open together, then set the same task at two depths, with a picture card that one group can follow while you are with the other.',
+    },
+  },
+  {
     id: 'belief',
-    cue: says('jehovah\\S*|religio\\w+|faiths?|beliefs?|fasting|ramadan'),
+    cue: says('jehovah\\S*|religio\\w+|faiths?|beliefs?'),
     phrases: ['one family has religious objections'],
     label: 'Faith and belief',
     text: 'Part of a lesson can ask for something that a pupil’s faith or family does not allow.',
@@ -272,7 +351,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'literal',
-    cue: says('black and white|literal\\w*|figurative|sarcasm|inference'),
+    cue: says('black and white|face value|literal\\w*|figurative|sarcasm|inference'),
     phrases: ['some take things literally'],
     label: 'Hidden meanings',
     text: 'Meanings that are only implied leave literal thinkers guessing.',
@@ -332,7 +411,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'speaking',
     cue: says(
-      "non-?speaking|(?:non|pre|minimally)[- ]?verbal|AAC|PECS|makaton|mutism|mute|shy|stammer\\w*|stutter\\w*|speak(?:ing)?(?= (?:in front|up|aloud|out)|$)|(?:won['’]?t|not) (?:speak|talk|read (?:out|aloud))|quiet (?:ones|pupils|students|girls)|presenting",
+      "non-?speaking|(?:non|pre|minimally)[- ]?verbal|AAC|PECS|communication (?:book|board|device|aid)|talker|makaton|mutism|mute|shy|stammer\\w*|stutter\\w*|speak(?:ing)?(?= (?:in front|up|aloud|out)|$)|(?:won['’]?t|not) (?:speak|talk|read (?:out|aloud))|quiet (?:ones|pupils|students|girls)|presenting",
     ),
     phrases: ['some will not speak in front of the class'],
     label: 'Answering aloud',
@@ -397,7 +476,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'fear',
     cue: says(
-      '(?:fear|afraid|scared|frightened|nervous) (?:of|about) (?:the )?(?:water|heat|heights?|knives|fire|flames?|balls?|dark|animals|insects|bunsen\\w*)',
+      '(?:fear|afraid|scared|frightened|nervous) (?:of|about) (?:the )?(?:water|heat|heights?|knives|fire|flames?|balls?|animals|insects|bunsen\\w*)',
     ),
     phrases: ['fear of water'],
     label: 'Fear',
@@ -536,14 +615,14 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'tired',
     cue: says(
-      'no breakfast|fri(?:day)? pm|end of (?:the )?(?:day|term|week)|double(?: lesson| period| on)|period [56]|tired\\w*|hungry|sleepy|first period|last (?:period|lesson)|friday afternoon|fatigue',
+      'fri(?:day)? pm|end of (?:the )?(?:day|term|week)|double(?: lesson| period| on)|period [56]|tired\\w*|sleepy|first period|last (?:period|lesson)|friday afternoon|fatigue',
     ),
-    phrases: ['tired and hungry'],
+    phrases: ['tired by the afternoon'],
     label: 'Low energy',
-    text: 'Tired or hungry pupils have little to spare for a demanding start.',
+    text: 'Tired pupils have little to spare for a demanding start.',
     option: {
       udl: '7.4',
-      text: 'Start gently, keep each part short with its end in sight, and let anyone get water or stretch between parts. Arrange food that is safe for any hungry pupil.',
+      text: 'Start gently, keep each part short with its end in sight, and let anyone rest or stretch between parts.',
     },
   },
   {
@@ -592,7 +671,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'groups',
     cue: says(
-      'work with (?:any\\w+|others|each other)|work(?:ing)? (?:alone|together)|tak\\w+ turns|left out|takes? over|group ?work|groups|team ?work|social\\w*|partners?|friendships?|argu\\w+(?! about losing)|dominat\\w+|turn[- ]taking|sharing|fall\\w* out|group \\w+',
+      'work with (?:any\\w+|others|each other)|work(?:ing)? (?:alone|together)|tak\\w+ turns|left out|takes? over|group ?work|groups|team ?work|social\\w*|partners?|friendships?|argu\\w+(?! about losing)|dominat\\w+|turn[- ]taking|sharing|fall\\w* out|group (?!of\\b)\\w+',
     ),
     phrases: ['does not get on with the others', 'group work falls apart'],
     label: 'Working with others',
@@ -740,7 +819,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'interest',
     cue: says(
-      "(?:they|class|most|boys|girls) (?:all )?(?:hates?|dislikes?)|pointless|can.?t be bothered|bor(?:ed|ing)|\\w*motivat\\w+|\\w*engag\\w+|interest\\w*|the point|relevan\\w+|lazy|apath\\w+|cynic\\w+|don['’]?t care",
+      "(?:they|class|most|boys|girls) (?:all )?(?:hates?|dislikes?)|pointless|why they (?:have|need) to|can.?t be bothered|bor(?:ed|ing)|\\w*motivat\\w+|\\w*engag\\w+|interest\\w*|the point|relevan\\w+|lazy|apath\\w+|cynic\\w+|don['’]?t care",
     ),
     phrases: ['they do not like this subject', 'they find it boring'],
     label: 'Seeing the point',
@@ -753,7 +832,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'unsettled',
     cue: says(
-      'behaviou?r\\w*|disrupt\\w+|SEMH|dysregulat\\w+|outbursts?|anger|angry|unsettled|after (?:lunch|break|recess)',
+      'behaviou?r\\w*|disrupt\\w+|SEMH|dysregulat\\w+|outbursts?|anger|angry|unsettled|high as (?:a )?kites?|giddy|wound up|after (?:lunch|break|recess)',
     ),
     phrases: ['unsettled after lunch'],
     label: 'Feeling unsettled',

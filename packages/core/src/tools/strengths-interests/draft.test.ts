@@ -99,3 +99,16 @@ test('a class or a curriculum code is not taken for the goal', async () => {
   );
   expect(doc.sections[0].items[0].text).toMatch(/“compare angles”/i);
 });
+
+test.each([
+  ['goats!! talks about nothing else', ['goats']],
+  ['kayaking w/ her auntie', ['kayaking']],
+  ['kites. NOT balloons, those upset him', ['kites']],
+])('finds only the interests in “%s”', (typed, names) => {
+  expect(interestNames(typed)).toEqual(names);
+});
+
+test('a word inside the name of an interest does not choose its world', async () => {
+  const { doc } = await plan('Equivalent fractions', 'Sharks lineups');
+  expect(doc.notes.join(' ')).toContain('no details on “Sharks lineups”');
+});

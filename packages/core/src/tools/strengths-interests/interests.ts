@@ -1,6 +1,7 @@
 // Reads the interests that a teacher lists, and finds each one's world.
 import { INTERESTS } from '../../practice/interests';
 import { openWorld, type World } from '../../practice/interests/interest';
+import { isRealWord } from '../../practice/pupil-words/dictionary';
 import { fill } from '../../text/template';
 import { withoutFullStop } from '../../text/words';
 import { beforeRemark, isRequest } from './remarks';
@@ -8,16 +9,24 @@ import { beforeRemark, isRequest } from './remarks';
 const MOST_INTERESTS = 3;
 const MOST_INTEREST_WORDS = 6;
 const DISLIKE =
-  /\b(?:hates?|dislikes?|not|never|scared|afraid|nothing|none|unsure|no idea|dunno)\b|n['’]t\b|\bdoesnt\b/i;
+  /\b(?:hates?|dislikes?|not|never|scared|afraid|upsets?|nothing|none|unsure|no idea|dunno)\b|n['’]t\b|\bdoesnt\b/i;
+/** “Talks of nothing else” is the opposite of a dislike. */
+const ALL_THE_TIME =
+  /(?: and)?(?: \w+ (?:of|about))? (?:nothing|not much) else\b|\b(?:never|won['’]?t) stops? talking about\b/gi;
 const LEAD_IN =
   /^.{0,40}?\b(?:loves?|likes?|enjoys?|into|obsessed with|interested in|fascinated by|fan of|mad (?:about|on)|knows (?:everything|all) about|anything (?:about|to do with)) /i;
 const FILLER =
   /^(?:(?:also|maybe|mainly|mostly|especially|esp|particularly|really|just|and|watching|playing|collecting|all things|anything) )+/iu;
-const COMPANY = / (?:with (?:his|her|their|my|grand\w+|mum|mom|dad|nan)\b.*|stuff|etc|a lot|at the moment)$/i;
+const COMPANY =
+  / (?:with (?:his|her|their|my|grand\w+|mum|mom|dad|nan)\b.*|stuff|etc|a lot|at the (?:moment|minute))$/i;
 // “Buses - knows every route” says more about one interest, and names no second.
 const ABOUT_THE_STUDENT =
-  /^(?:knows|can|will|has|is|talks|tells|reads|watches|plays|spends|wants|goes|brings|could|would|all|every\w*)\b/i;
-const BETWEEN = /[,;/\n()+]|\.(?: |$)| but | [–—-] | (?=esp(?:ecially)?\b)/;
+  /^(?:knows|can|will|has|is|talks|tells|reads|watches|plays|spends|wants|goes|brings|could|would|those|these|they|it|that|which|all|every\w*)\b/i;
+const ADDS_NO_SUBJECT =
+  /^(?:$|\W*\d| (?:in|on|at|of|from|for|like|videos?|games?|books?|films?|movies|shows?|facts|cards|toys|sets|club|team|lessons|music|maps?|routes|timetables|spotting)\b)/i;
+const ITS_DETAILS =
+  /^ (?:stats|statistics|scores|results|breeds|species|names|types|models|sounds|stickers|kits|players|training|history)$/i;
+const BETWEEN = /[,;/\n()+!]|\.(?: |$)| but | [–—-] | (?=esp(?:ecially)?\b)/;
 
 export interface NamedInterest {
   /** As the teacher wrote it. */
@@ -29,9 +38,13 @@ export interface NamedInterest {
 
 export function interestNames(text: string): string[] {
   const names = text
+    .replace(/\bw\/ ?/gi, 'with ')
+    .replace(ALL_THE_TIME, '')
     .split(BETWEEN)
     .filter((piece) => !DISLIKE.test(piece) && !isRequest(piece))
-    .flatMap((piece) => piece.replace(LEAD_IN, '').split(/(?<!dungeons|kings|\bd) (?:and|&) /i))
+    .map((piece) => piece.replace(LEAD_IN, '').trim().replace(FILLER, ''))
+    .filter((piece) => !ABOUT_THE_STUDENT.test(piece))
+    .flatMap((piece) => piece.split(/(?<!dungeons|kings|\bd) (?:and|&) /i))
     .map((piece) =>
       beforeRemark(
         withoutFullStop(piece.trim())
@@ -47,9 +60,26 @@ export function interestNames(text: string): string[] {
   return [...new Set(names)];
 }
 
+/** “Ore boat horn signals” are signals, not boats. A title or brand is itself wherever it comes. */
+function isTheInterest(name: string, cue: RegExp, { 0: words, index }: RegExpExecArray): boolean {
+  const after = name.slice(index + words.length);
+  // With a capital, “Sharks stats” are a team’s.
+  const isMoreOfTheSame = cue.test(after) || (ITS_DETAILS.test(after) && !/^\p{Lu}.*s$/u.test(words));
+  return (
+    isMoreOfTheSame ||
+    words.includes(' ') ||
+    !isRealWord(words.toLowerCase()) ||
+    words.endsWith('ing') ||
+    ADDS_NO_SUBJECT.test(after)
+  );
+}
+
 function recognise(name: string): NamedInterest {
   // The longest cue is the most telling: "true crime" over "podcasts", "American football" over "football".
-  const [match] = INTERESTS.map((entry) => ({ entry, length: entry.cue.exec(name)?.[0].length ?? 0 }))
+  const [match] = INTERESTS.map((entry) => {
+    const found = entry.cue.exec(name);
+    return { entry, length: found && isTheInterest(name, entry.cue, found) ? found[0].length : 0 };
+  })
     .filter(({ length }) => length > 0)
     .sort((a, b) => b.length - a.length);
   const slots = Object.entries(match?.entry.world ?? openWorld(name));

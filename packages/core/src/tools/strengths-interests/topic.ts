@@ -3,7 +3,8 @@ import type { Kit } from '../../compose/kit';
 import { readLesson } from '../../lesson/read';
 import { TOPICS } from '../../practice/topics';
 import { BACKDROPS } from '../../practice/topics/backdrops';
-import { placeTopic, type Placed } from '../../practice/topics/place';
+import type { Placed } from '../../practice/topics/place';
+import { placeLesson } from '../../practice/topics/place-lesson';
 import { withoutLabels } from '../../practice/topics/statement';
 import type { Subject, Topic } from '../../practice/topics/topic';
 import { readGoal } from '../../task/goal';
@@ -80,7 +81,7 @@ export async function readTopic(kit: Kit, text: string): Promise<{ statement: st
   const [first] = statements as [string];
   const statement =
     readGoal(first).isAction || /^(?:how|why)\b/i.test(first) ? first : (statements.find(namesATopic) ?? first);
-  const placed = await placeTopic(kit, statement, text);
+  const placed = await placeLesson(kit, statement, text);
   const topic = placed.topic.reach === 'general' && !placed.backdrop && recurringTopic(text, placed.topic.subjects);
   if (!topic) return { statement, placed };
   return { statement: readGoal(statement).isAction ? statement : topic.name, placed: { topic } };

@@ -1,4 +1,5 @@
 import type { Kit } from '../../compose/kit';
+import { withoutLabels } from '../../practice/topics/statement';
 import { BARRIERS, EARLIER_STEP } from '../../practice/udl-options/barriers';
 import type { Barrier } from '../../practice/udl-options/option';
 import { isAffirming } from '../../safety/affirming';
@@ -10,7 +11,7 @@ const MOST_BARRIERS = 6;
 const SURE = 0.55;
 const MOST_MENTIONS = 10;
 const WHO_THEY_ARE = ['autistic', 'range'];
-const NOTHING = /^(?:none|n\/?a|no|nothing|not sure|unsure|\W*)$/i;
+const NOTHING = /^(?:none|n\/?a|no|nothing|not sure|unsure|it['’]?s \w+|\W*)$/i;
 
 export interface Expected {
   barriers: Barrier[];
@@ -53,7 +54,7 @@ export async function readBarriers(kit: Kit, typed: string, isPhysical: boolean)
     if (found.length > 0 || !isAffirming(mention) || namesDeclinedPractice(mention)) continue;
     if (EARLIER_STEP.cue.test(mention) && !barriers.has(EARLIER_STEP.id))
       barriers.set(EARLIER_STEP.id, inOwnWords(EARLIER_STEP, mention));
-    else others.push(mention);
+    else if (withoutLabels(mention)) others.push(mention);
   }
   return { barriers: [...barriers.values()].slice(0, MOST_BARRIERS), others };
 }

@@ -103,3 +103,27 @@ it('reads dyspraxia as a barrier to writing at a desk, and to movement in PE', a
   expect((await plan('The Tudors', { barriers: 'dyspraxia' })).body).toContain('dictate');
   expect((await plan('PE: throwing', { barriers: 'dyspraxia' })).body).toContain('each movement slowly');
 });
+
+it.each([
+  ['Carnivorous plants and their traps', 'need to grow'],
+  ['Adding vectors', 'tens and ones'],
+  ['Reading tea leaves', 'quotation'],
+])('does not teach a neighbouring lesson for “%s”', async (topic, other) => {
+  expect((await plan(topic)).body).not.toContain(other);
+});
+
+it('designs round the verb when it lacks the content', async () => {
+  const { texts } = await plan('comparing two canal locks');
+  expect(texts(HEADINGS.goal)[0]).toContain('everyone can compare two canal locks');
+  expect(texts(HEADINGS.check)[0]).toContain('one similarity and one difference');
+});
+
+it('models and checks each part that was named, and keeps what was added', async () => {
+  const { texts } = await plan('Ratio: writing a ratio, then simplifying it. Ends with a paint chart');
+  expect(texts(HEADINGS.timeline).join(' ')).toMatch(/writing a ratio, simplifying it.*Ends with a paint chart/);
+  expect(texts(HEADINGS.check).join(' ')).toContain('simplifying it');
+});
+
+it('offers no food to tired pupils who are fasting', async () => {
+  expect((await plan('Magnets', { barriers: 'tired and fasting' })).body).not.toContain('food');
+});

@@ -1,7 +1,8 @@
 import type { Draft, Drafter, SectionPlan } from '../../compose/plan';
 import { lessonFor } from '../../practice/topics/lesson';
+import { listedParts } from '../../practice/topics/own-aim';
 import { particularsOf, practiceFor } from '../../practice/topics/particulars';
-import { placeTopic } from '../../practice/topics/place';
+import { placeLesson } from '../../practice/topics/place-lesson';
 import type { Subject } from '../../practice/topics/topic';
 import { UDL } from '../../practice/udl';
 import type { Barrier, UdlOption } from '../../practice/udl-options/option';
@@ -12,7 +13,7 @@ import { fill } from '../../text/template';
 import { capitalise, listOf, shorten } from '../../text/words';
 import { readBarriers } from './barriers';
 import { HEADINGS, type udlLessonPlanner } from './form';
-import { aimOf, listedParts, statementIn, teachable } from './goal';
+import { aimOf, notesAfter, statementIn, teachable } from './goal';
 import { readResources } from './resources';
 import { timeline } from './timeline';
 
@@ -23,7 +24,7 @@ const MOST_UNANSWERED = 2;
 const LONGEST_UNANSWERED = 80;
 
 const GENERAL_NOTE =
-  'The library has no design for this subject, so this is a general one. Naming the subject may give a closer fit.';
+  'The library has no lesson on exactly this, so the design is a general one and the subject facts stay with you.';
 const ONE_WAY = 'If there is only one way to do the task, some pupils cannot show what they have learnt.';
 const NEXT_STEP =
   'Accept any of the ways of answering above. Note who is ready to go on and who needs another example, and start the next lesson from there.';
@@ -39,7 +40,7 @@ function unanswered(others: readonly string[]): Draft[] {
 const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
   const text = teachable(inputs.topic);
   const statement = statementIn(text);
-  const placed = await placeTopic(kit, statement, text);
+  const placed = await placeLesson(kit, statement, text);
   const lesson = lessonFor(placed);
   const { engage, scaffold } = practiceFor(placed);
   const isPhysical = lesson.subjects.some((each) => WITH_THE_BODY.includes(each));
@@ -70,9 +71,14 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
   });
   const isYoung = (ageNamedIn(text) ?? kit.context.age) === '5-7';
   const listed = listedParts(statement);
-  const toCover = listed ? ` Cover each part that you listed: ${listed}.` : '';
+  const toCover = listed.length > 0 ? ` Then show one example of each part that you listed: ${listed.join(', ')}.` : '';
+  const toTry = listed.length > 0 ? ' Give everyone a turn at each of those parts.' : '';
+  const toCheck = listed.length > 0 ? [`Add one quick question on each part: ${listed.join(', ')}.`] : [];
+  const added = notesAfter(statement, text).map((note) => `“${note}”`);
+  const toInclude = added.length > 0 ? ` Build in what you noted: ${listOf(added)}.` : '';
   const toHand = resources.equipment.length > 0 ? ` Have the ${listOf(resources.equipment)} ready.` : '';
-  const parts = timeline({ ...lesson, practice: lesson.practice + toCover + toHand }, inputs.minutes, isYoung);
+  const practice = lesson.practice + toTry + toInclude + toHand;
+  const parts = timeline({ ...lesson, model: lesson.model + toCover, practice }, inputs.minutes, isYoung);
 
   return {
     title: capitalise(statement.length <= LONGEST_TITLE ? statement : particulars.name.replace(/[“”]/g, '')),
@@ -108,7 +114,7 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
         shape: 'timeline',
         slots: parts.map((part) => ({ ...part, text: about(part.text) })),
       },
-      { heading: HEADINGS.check, shape: 'list', slots: [about(lesson.check), NEXT_STEP] },
+      { heading: HEADINGS.check, shape: 'list', slots: [about(lesson.check), ...toCheck, NEXT_STEP] },
     ],
   };
 };

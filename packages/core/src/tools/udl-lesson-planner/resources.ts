@@ -6,7 +6,7 @@ import { listOf, overlap, withoutFullStop } from '../../text/words';
 const MOST_USES = 4;
 const ALIKE = 0.1;
 const MOST_NAME_WORDS = 4;
-const LACKING = /\b(?:no|none|not|nothing|without|broken|n\/a)\b|n['’]t\b/i;
+const LACKING = /\b(?:no|none|not|nothing|without|broken|banned|locked|unavailable|n\/a)\b|n['’]t\b/i;
 const AMOUNT =
   /^(?:(?:we have|I have|just|only|an?|the|some|one|two|three|four|five|six|ten|\d+x?|(?:class )?sets? of|lots of|a few|access to|1:1) )+/i;
 const PLACE =
