@@ -1,5 +1,6 @@
 import type { Kit } from '../../compose/kit';
 import { createFinder } from '../pupil-words/finder';
+import { plainWords, usualSpelling } from '../pupil-words/spelling';
 import { DAY_ACTIVITIES } from './activities';
 import type { DayActivity, Give } from './activity';
 
@@ -8,22 +9,33 @@ export type ActivityAdvice = Pick<DayActivity, 'give' | 'lighter' | 'recharge' |
 };
 
 const finder = createFinder(DAY_ACTIVITIES);
-const SURE_WITHOUT_CUE = 0.5;
+const MAY_BE_A_NEED = 0.5;
+const SURE_WITHOUT_CUE = 0.62;
+const SHORT_WORD = 5;
 
 // Something unrecognised may be a need, so it is never put off.
 const ANY_ACTIVITY: ActivityAdvice = {
   give: 'shrink',
-  lighter: 'Ask to do it for a shorter time, or with a break in the middle.',
+  lighter: 'Tell an adult which part is hardest. Ask for help with that part, or for less of it.',
   isGeneral: true,
   recharge: 'Take ten quiet minutes, or move in a way you like.',
 };
 
+/** One short word is too little to guess from: “mosk” is as near to “mask” as to “mosque”. */
+function restsOnAGuess({ cue }: DayActivity, name: string): boolean {
+  const asTyped = plainWords(name).map((word) => usualSpelling(word) ?? word);
+  return !cue!.test(asTyped.join(' ')) && cue!.exec(finder.respell(name))![0].length <= SHORT_WORD;
+}
+
 /** Any word for a basic need wins, since wrongly keeping something is safer than wrongly cutting it. */
 export async function adviceFor(kit: Kit, name: string): Promise<ActivityAdvice> {
   const matches = await finder.rank(kit, name);
-  const cued = matches.filter((match) => match.cued);
+  const cued = matches.filter(({ cued, entry }) => cued && (entry.give === 'never' || !restsOnAGuess(entry, name)));
   const giving = (give: Give) => cued.find(({ entry }) => entry.give === give);
-  const alike = matches.find(({ entry, score }) => score >= SURE_WITHOUT_CUE && entry.give !== 'stop');
+  const alike = matches.find(
+    ({ entry, score, cued }) =>
+      !cued && entry.give !== 'stop' && score >= (entry.give === 'never' ? MAY_BE_A_NEED : SURE_WITHOUT_CUE),
+  );
   // "Not stimming" names a need, but is the opposite of meeting it. A meal that comes with masking still stays.
   const masking = /\b(?:at|in|during|through)\b/i.test(name) ? undefined : giving('stop');
   const named = masking ?? giving('never') ?? giving('stop') ?? cued[0];
