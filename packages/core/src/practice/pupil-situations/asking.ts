@@ -113,7 +113,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '5.4',
     lenses: ['communication'],
-    cue: /\b(?:toilet|loo|bathroom|restroom|wee|pee|my period)\b/,
+    cue: /\b(?:toilet|loo|bathroom|restroom|wee|pee|my period|change my (?:pad|tampon))\b/,
     phrases: [
       'I need the toilet in class',
       'the teacher won’t let me go to the loo',
@@ -463,7 +463,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '9.2',
     lenses: ['social'],
-    cue: /\b(?:(?:act|be|seem) like (?:everyone|the other)|stop being (?:so )?(?:weird|annoying|autistic)|(?:act|be|look|seem|im) (?:more )?normal|(?:make myself|how (?:do|can) i|help me|how to) (?:\w+ ){0,3}(?:eye contact|sit still|stop (?:stim|flap|rock|fidget)\w*|hide my|less (?:weird|autistic)))\b/,
+    cue: /\b(?:(?:act|be|seem) like (?:everyone|the other)|stop being (?:so )?(?:weird|annoying|autistic)|(?:act|be|look|seem|im) (?:more )?normal|(?:make myself|how (?:do|can) i|help me|how to) (?:\w+ ){0,3}(?:stop (?:stim|flap|rock|fidget)\w*|hide my|less (?:weird|autistic)))\b/,
     phrases: [
       'how do I act like everyone else',
       'I want to stop flapping so they like me',

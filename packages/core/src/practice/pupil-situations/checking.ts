@@ -151,6 +151,7 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     lenses: ['executive function'],
     cue: /\b(?:(?:tell|give) (?:me )?answers?|just tell me(?! (?:how|what to|where))|(?:do|write|finish|solve|answer) (?:\w+ ){1,4}for me|(?:tell|give) me the answers?|whats? (?:is )?the answer|^(?:write|do) my \w+)\b/,
     phrases: ['do my homework for me', 'tell me the answer', 'write my essay'],
+    beforeAnyAttempt: true,
     why: 'This tool gives hints, and does not do the work. You may be tired, or not sure how to start.',
     options: [
       'Say or jot down your own first idea, in a few rough words or numbers.',

@@ -55,6 +55,20 @@ function sharedWords(situation: Situation, stems: string[]): number {
   return rarity(stems.filter((stem) => VOCABULARIES.get(situation)!.has(stem))) / (rarity(stems) || 1);
 }
 
+const BESIDE_THE_REQUEST = /^please can i | (?:for|in|at|on|during|when|because|so|today|please)\b.*/g;
+const LIGHT_VERB = /\b(?:get|use|have|go|eat|take|change|fill|bring|fetch|keep|wear)\b/g;
+const MOST_OF_A_REQUEST = 0.6;
+
+/** "Can I pray at lunch" holds a word for food, but asks for something else. */
+function answersRequest(situation: Situation, request: string): boolean {
+  const asked = request.replace(BESIDE_THE_REQUEST, '');
+  const stems = contentStems(asked.replace(LIGHT_VERB, ''));
+  const cued = contentStems(situation.cue?.exec(request)?.[0] ?? '');
+  const known = stems.filter((stem) => cued.includes(stem) || VOCABULARIES.get(situation)!.has(stem));
+  const isCovered = cued.includes(stems[0]!) || known.length >= stems.length * MOST_OF_A_REQUEST;
+  return situation.topic === 'asking a teacher' && isCovered;
+}
+
 const castsAsWronged = ({ words }: Situation) => words.includes('when you {theirDeed');
 
 /** Respelling drops the marks that say what kind of sum it is. */
@@ -71,7 +85,7 @@ export async function findSituation(
   kit: Kit,
   text: string,
   topic: HelpTopic,
-  { wish = '', said, mySide }: Particulars = {},
+  { wish = '', said, mySide, result }: Particulars = {},
 ): Promise<Situation | undefined> {
   const plain = respell(withSignsInWords(text));
   const matches = await kit.rank(SITUATIONS, plain);
@@ -81,7 +95,11 @@ export async function findSituation(
   if (urgent) return urgent.entry;
 
   const near = matches.filter(
-    ({ entry }) => !isUrgent(entry) && !entry.general && [topic, ...NEIGHBOURS[topic]].includes(entry.topic),
+    ({ entry }) =>
+      !isUrgent(entry) &&
+      !entry.general &&
+      !(entry.beforeAnyAttempt && result) &&
+      [topic, ...NEIGHBOURS[topic]].includes(entry.topic),
   );
   // The library puts a request for answers before the checks of any one subject.
   const decided = SITUATIONS.filter(
@@ -91,7 +109,9 @@ export async function findSituation(
 
   const [words, wished] = [await kit.embed(plain), respell(wish)];
   const stems = [...new Set(contentStems(plain))].filter((stem) => USES.has(stem));
+  const isOnlyARequest = topic === 'asking a teacher' && contentStems(plain).length <= contentStems(wished).length;
   const isRuledOut = (entry: Situation) =>
+    (isOnlyARequest && !answersRequest(entry, wished)) ||
     (mySide !== undefined && castsAsWronged(entry)) ||
     // Words that someone else said are not the pupil's own request or wish to join.
     (said !== undefined && topic === 'what did they mean' && !ABOUT_PEOPLE.includes(entry.topic));
@@ -111,10 +131,11 @@ export async function findSituation(
       })),
   );
   const [first, second] = weighed.sort((a, b) => b.weight - a.weight);
+  if (!first) return undefined;
   const sure = ABOUT_PEOPLE.includes(topic) ? SURE_ABOUT_PEOPLE : SURE_WITHOUT_A_CUE;
-  const isClear = first!.weight >= sure && first!.weight - second!.weight >= CLEAR_LEAD;
+  const isClear = first.weight >= sure && first.weight - (second?.weight ?? 0) >= CLEAR_LEAD;
   const isCuedAndClose = ({ entry, cued, weight }: (typeof weighed)[number]) =>
     cued &&
-    weight >= Math.max(entry.topic === topic ? SURE_WITH_A_CUE : SURE_OF_ANOTHER_TOPIC, first!.weight - FOR_A_CUE);
+    weight >= Math.max(entry.topic === topic ? SURE_WITH_A_CUE : SURE_OF_ANOTHER_TOPIC, first.weight - FOR_A_CUE);
   return (isClear ? first : weighed.find(isCuedAndClose))?.entry;
 }

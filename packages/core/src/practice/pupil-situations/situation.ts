@@ -12,6 +12,8 @@ export interface Situation extends Entry {
   broad?: boolean;
   /** Its cue settles the matter, whatever else was typed. */
   decisive?: boolean;
+  /** It is for a pupil who has not tried yet, so an answer of their own rules it out. */
+  beforeAnyAttempt?: boolean;
   /** Possibilities, never a verdict on anyone. */
   why: string;
   options: readonly [string, string];

@@ -223,7 +223,7 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     name: 'getting it signed',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:(?:permission|trip|consent) (?:slip|form|letter)|signed)\b/,
+    cue: /\b(?:(?:permission|trip|consent) (?:slip|form|letter)|signed|(?:\w+ ){1,2}needs signing)\b/,
     phrases: ['get my permission slip signed', 'trip letter', 'get my planner signed'],
     start: { text: 'Find the paper that needs signing, and a pen.', picture: 'pen' },
     smaller: { text: 'Open your bag.', picture: 'backpack' },

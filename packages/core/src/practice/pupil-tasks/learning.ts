@@ -91,7 +91,7 @@ export const LEARNING_TASKS: readonly PupilTask[] = [
     name: 'my lines',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:memori[sz]ing|my lines|by heart|memori[sz]e|lines for)\b/,
+    cue: /\b(?:memori[sz]ing|my lines|by heart|memori[sz]e|lines for|learn (?:\w+ ){1,2}for (?:the |our |my )?(?:\w+ )?(?:concert|play|show|nativity|assembly|panto))\b/,
     phrases: ['learn my lines for the play', 'learn a poem by heart', 'memorise my speech'],
     start: { text: 'Mark the first two lines you need to learn[ as {part}].', picture: 'crayon' },
     chunks: [

@@ -1,6 +1,7 @@
 // What to do with each thing that a pupil may name inside a task.
 import { listOf } from '../../text/words';
 import type { Action } from '../pupil-words/action';
+import { partsNeeded } from './parts';
 import type { Chunk } from './task';
 
 const FEATURES: readonly (readonly [RegExp, string])[] = [
@@ -25,6 +26,7 @@ const FEATURES: readonly (readonly [RegExp, string])[] = [
   [/\b(?:adverbials?|adverbs?)\b/i, 'Say when, where or how something happens.'],
   [/\b(?:conjunctions?|connectives?)\b/i, 'Join two ideas with “because”, “but” or “when”.'],
   [/\brhetorical\b/i, 'Ask the reader something that needs no answer.'],
+  [/^(?:an?|my|the) (?:speech|talk)$/i, 'Note three things to say, then try them out loud.'],
   [/\b(?:speech|dialogue|witness\w*|interview)\b/i, 'Write what one person says, inside speech marks.'],
   [/\bcliff ?hanger\b/i, 'Stop right before the reader finds out what happens.'],
   [/\b(?:setting|senses)\b/i, 'Say what you can see, hear and smell there.'],
@@ -82,7 +84,19 @@ const KIT =
 
 const TO_TAKE = /(?:\b(?:needs?|bring|take|pack\w*|forget|remember|find|with)\b|[:,.])[^]*/i;
 
-/** The things to take that the pupil named. */
-export const kitIn = (told: string): string[] => [...new Set(TO_TAKE.exec(told)?.[0].match(KIT))];
-
 export const MEDICINE = /\b(?:meds|medicine|medication|tablets|inhaler|epipen)\b/i;
+
+/** With no commas, a plural ends the name of a thing: "gloves lunch". */
+const AFTER_A_PLURAL = /(?<=\w[^s\W]s)(?<!sports|maths|games|physics|tennis|bus) (?!of |for )/;
+const LONGEST_THING = 3;
+
+/** The things to take that the pupil named, in their order. Those that they listed count, known or not. */
+export function kitIn(told: string): string[] {
+  const known = TO_TAKE.exec(told)?.[0].match(KIT) ?? [];
+  const listed = partsNeeded(told).flatMap((part) => part.replace(/^(?:an?|my|the|some) /, '').split(AFTER_A_PLURAL));
+  const others = listed.filter(
+    (thing) =>
+      listed.length > 1 && !thing.match(KIT) && !MEDICINE.test(thing) && thing.split(' ').length <= LONGEST_THING,
+  );
+  return [...new Set([...known, ...others])].sort((a, b) => told.lastIndexOf(a) - told.lastIndexOf(b));
+}

@@ -33,7 +33,7 @@ const EXAM_TOPICS =
   /^(?:GCSE )?(?:biology|chemistry|physics|science|history|geography|maths?)(?: paper \d)?:? (?!(?:test|exam|quiz|mock|revision|homework|hw|project|essay|poster|paper|work\w*|coursework|questions|sheet|book|lab|write)\b)([a-z ,]+?)(?: (?:test|exam|quiz|mock|revision)\b.*)?$/i;
 const DEADLINE = / (?:(?:(?:it’s|is) )?due\b|(?:for|by) (?:\w+day|tomorrow|next week)\b).*/i;
 const CHATTER =
-  /^(?:what|how|why|for)\b|(?<!thank )\byou\b|\b(?:(?<!time |when |what |how )I|just|can’t|don’t|hate|help|ignore|tell|because)\b|^(?:\S+ ){1,3}(?:is|are)\b/i;
+  /^(?:what|how|why|for)\b|(?<!thank )\byou\b|\b(?:(?<!time |when |what |how )I|just|can’t|don’t|hate|help|ignore|tell|because|somewhere)\b|^(?:\S+ ){1,3}(?:is|are)\b/i;
 const LONGEST_QUOTE = 11;
 const LONGEST_NAME = 12;
 const NAMED_WITHIN = 3;

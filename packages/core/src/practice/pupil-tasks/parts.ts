@@ -53,3 +53,14 @@ export const topicsTested = (text: string): string[] =>
     // Two names may be one topic: "Romeo and Juliet".
     (topics) => topics.length > (topics.every((topic) => /^\p{Lu}/u.test(topic)) ? 2 : 1),
   ) ?? [];
+
+const DONE_SO_FAR =
+  /\b(?:did|done|made|wrote|written|finished) (\d{1,2}) (?:(?:out )?of (?:the |my )?(\d{1,2}) )?((?:\w+ )??\w+s)\b/i;
+const WANTED = /\b(?:(?:supposed|meant|have|need|got) to (?:have|do|be)|needs?|out of) (\d{1,2})(?=$|[.,]| and\b)/i;
+
+/** How many are still to do: "I only did 2 note cards and we need 10". */
+export function shortfallIn(text: string): { things: string; done: number; left: number } | undefined {
+  const [, done, outOf, things] = DONE_SO_FAR.exec(text) ?? [];
+  const left = Number(outOf ?? WANTED.exec(text)?.[1]) - Number(done);
+  return things && left > 0 ? { things, done: Number(done), left } : undefined;
+}

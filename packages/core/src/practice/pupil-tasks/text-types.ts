@@ -372,6 +372,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     ],
     inOneGo: 'Find where you stopped, and do the next part.',
     canWait: 'Changing the parts you have already done.',
-    done: 'Your {work|work}{about} has one more part done, and you know what is left.',
+    done: 'You have done one more part of your {work|work}{about}, and know what is left.',
   },
 ];

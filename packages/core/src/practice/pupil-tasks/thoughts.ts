@@ -52,6 +52,8 @@ const NOT_AN_EVENT = /\b(?:homework|kit|bag|due|test|for|essay|project)\b/;
 const ANOTHER_PIECE =
   /^(?:an?|my) (?:\w+ )?(?:poster|essay|report|story|poem|presentation|PowerPoint|leaflet|model|letter|worksheet)\b/i;
 
+const HAS_ITS_OWN_VERB = /^(?:\w+ ){1,3}(?:needs|has to)\b/i;
+
 /** "And" parts two thoughts only before a new verb, so "cats and dogs" and "draw and label" stay whole. */
 function splitAtAnd(piece: string, everyAnd: boolean): string[] {
   const parts: string[] = [];
@@ -62,6 +64,7 @@ function splitAtAnd(piece: string, everyAnd: boolean): string[] {
       ((startsWithVerb(part) || HAVING_TO.test(part)) && part.includes(' ') && previous?.includes(' '));
     const isOwnJob =
       ANOTHER_PIECE.test(part) ||
+      (everyAnd && HAS_ITS_OWN_VERB.test(part)) ||
       (everyAnd && (/^(?:my|an?|the) /.test(part) || !/\b(?:about|on|between|of|with)\b|\d$/i.test(previous ?? '')));
     if (previous === undefined || isNew || (isOwnJob && !(startsWithVerb(previous) && !previous.includes(' '))))
       parts.push(part);
@@ -126,11 +129,19 @@ const BEFORE_A_CHORE =
 /** A list typed in one breath: "science project English reading". */
 const withCommas = (list: string) => list.replace(OVERLOAD, '').replace(AFTER_A_JOB, ', ');
 
+const LIKE_A_STEP = /^\w+ (?:(?:out|up|off|down) )?(?:an?|my|the) /i;
+
 /** `text` is tidied. In a list, every "and" may part two jobs. */
 export function readThoughts(text: string, isList: boolean): Thought[] {
   const pieces = withListsRejoined(
     clausesOf((isList ? withCommas(text) : text).replace(BEFORE_A_CHORE, ', ')),
     isList,
   ).flatMap((words) => splitAtAnd(words, isList));
-  return withDueDates(pieces.map(readThought).filter(({ words }) => words !== ''));
+  const thoughts = pieces.map(readThought).filter(({ words }) => words !== '');
+  // What comes before "then" and a step is a step too, though its verb is not one that we know.
+  const isAStep = ({ kind, words }: Thought, next?: Thought) =>
+    kind === 'name' && next?.kind === 'instruction' && LIKE_A_STEP.test(words) && text.includes(`${words} then `);
+  return withDueDates(
+    thoughts.map((each, at) => (isAStep(each, thoughts[at + 1]) ? { ...each, kind: 'instruction' } : each)),
+  );
 }

@@ -73,3 +73,18 @@ test('an interest supplies the things in an example, or is left out', async () =
 test('two ideas may share their last word', async () => {
   expect((await explain('acute and obtuse angles')).doc.title).toBe('Acute angle and obtuse angle');
 });
+
+test.each(['pressure group', 'negative space', 'why is 0.5 the same as a half'])(
+  '“%s” is not explained by one of its words',
+  async (typed) => {
+    expect((await explain(typed)).texts[0]).toContain('will not guess');
+  },
+);
+
+test('two fractions that are called the same lead to equivalent fractions', async () => {
+  expect((await explain('how is 2/6 the same as a third')).doc.title).toMatch(/^Equivalent fraction/);
+});
+
+test('names an unknown word without the question that follows it', async () => {
+  expect((await explain('whats a hemiola and why does it feel odd')).texts[1]).toContain('“hemiola”');
+});

@@ -6,7 +6,7 @@ import { findSaying } from '../../practice/sayings';
 import { capitalise, listOf } from '../../text/words';
 import { findConcepts } from './find-concepts';
 import { HEADINGS, type conceptExplainer } from './form';
-import { asksForTheWork, ideaBehindSum } from './homework';
+import { asksForTheWork, ideaBehindComparison, ideaBehindSum } from './homework';
 import { exampleWith } from './interest';
 import { sayingExplained } from './saying';
 import { QUESTION_FRAME, unknownConcept } from './unknown';
@@ -44,7 +44,10 @@ function examplesOf(concept: Concept, typed: string, how: string, own?: string):
 export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, how, likes }, kit) => {
   const idea = ideaBehindSum(typed);
   const notes = idea || asksForTheWork(typed) ? [NO_HOMEWORK] : [];
-  const { concepts, otherMeanings, mentioned, wasRespelt, isPartial } = await findConcepts(kit, idea ?? typed);
+  const { concepts, otherMeanings, mentioned, wasRespelt, isPartial } = await findConcepts(
+    kit,
+    idea ?? ideaBehindComparison(typed) ?? typed,
+  );
   const [main, second] = concepts;
   const saying = main ? undefined : findSaying(`what does ${typed.replace(QUESTION_FRAME, '')} mean`);
   if (saying?.heard) return sayingExplained(saying);

@@ -1,12 +1,14 @@
 // Reads a pupil's question more freely than the glossary's own look-up, and says when it has only part of it.
 import { similarity, type Kit } from '../../compose/kit';
 import { GLOSSARY } from '../../practice/glossary';
+import type { Concept } from '../../practice/glossary/concept';
 import { lookUp, type LookUp } from '../../practice/glossary/look-up';
 import { namesOf } from '../../practice/glossary/names';
 import { clausesOf } from '../../practice/pupil-words/clauses';
 import { isRealWord } from '../../practice/pupil-words/dictionary';
 import { createGuesser, plainWords } from '../../practice/pupil-words/spelling';
 import { tidy } from '../../practice/pupil-words/tidy';
+import { contentStems } from '../../text/words';
 import { QUESTION_FRAME } from './unknown';
 
 export interface Found extends LookUp {
@@ -18,6 +20,8 @@ const ORDINALS: Readonly<Record<string, string>> = { '1st': 'first', '2nd': 'sec
 const AFTER_THE_QUESTION = /(?<=\bmeans?) (?=my|the|miss|sir|we|it|in our)\b.*/i;
 const SAME_SUBJECT = 0.45;
 const NAMES_TWO = /\b(?:and|or|vs|of|in|with|from)\b/i;
+const A_QUESTION = /\b(?:how|why|when|where)\b/i;
+const ABOUT_THE_SAME_IDEA = /\b(?:rules?|formula|equation|questions?|problems?|steps|stuff|sums|method|diagram)\b/i;
 /** "Kinetic and potential energy". */
 const SHARING_A_WORD = /\b(\w+) (?:and|or|vs|v) (\w+) (\w+)\b/i;
 const ANY_PERCENTAGE = /\b\d+ ?(?:%|percent) of (?:something|a number|an amount|things|stuff)\b/i;
@@ -36,6 +40,14 @@ function soundingAlike(words: string): string {
   return typed.length > 1 && typed.length < 5 && cost <= (typed.every(isRealWord) ? 1.5 : 2)
     ? LONG_NAMES.get(word)!
     : words;
+}
+
+/** Its own term is there, and not as half of another: "pressure group" is not about pressure. */
+function standsAlone({ term }: Concept, told: string): boolean {
+  const own = contentStems(term);
+  const asked = contentStems(told.replace(QUESTION_FRAME, ''));
+  const isCompound = !NAMES_TWO.test(told) && !A_QUESTION.test(told) && asked.length === own.length + 1;
+  return own.every((word) => asked.includes(word)) && (!isCompound || ABOUT_THE_SAME_IDEA.test(told));
 }
 
 export async function findConcepts(kit: Kit, typed: string): Promise<Found> {
@@ -59,10 +71,12 @@ export async function findConcepts(kit: Kit, typed: string): Promise<Found> {
   // "Volume of a cone" is about volume, but "cell phone" is not about cells.
   const asked = await kit.embed(told);
   const scored = await Promise.all(
-    whole.mentioned.map(async (concept) => ({
-      concept,
-      likeness: similarity(asked, await kit.embed(`${concept.term}: ${concept.definition}`)),
-    })),
+    whole.mentioned
+      .filter((concept) => standsAlone(concept, told))
+      .map(async (concept) => ({
+        concept,
+        likeness: similarity(asked, await kit.embed(`${concept.term}: ${concept.definition}`)),
+      })),
   );
   const near = scored.filter(({ likeness }) => likeness >= SAME_SUBJECT).sort((a, b) => b.likeness - a.likeness);
   const isOneSubject = near.every(({ concept }) => concept.subject === near[0]!.concept.subject);

@@ -1,6 +1,7 @@
 const ASKS_FOR_THE_WORK =
   /\b(?:(?:do|write|finish|answer|solve) (?:my|this|these|question)|for me|of \d+|the answers?|write (?:me )?an? (?:essay|story|poem|paragraph))\b/i;
 const FRACTION = String.raw`\d+\s?/\s?\d+`;
+const ANY_FRACTION = String.raw`(?:\d{1,3}/\d{1,3}|\b(?:half|halves|thirds?|quarters?|fifths?|sixths?|eighths?|tenths?)\b)`;
 
 /** A sum that a pupil typed, and the idea that it practises. The first that fits is taken. */
 const SUMS: readonly (readonly [RegExp, string])[] = [
@@ -22,6 +23,17 @@ const SUMS: readonly (readonly [RegExp, string])[] = [
   [/\d ?(?:\+|plus|add) ?\d/i, 'addition'],
   [/\d(?: - | ?(?:−|minus|take away) ?)\d/i, 'subtraction'],
 ];
+
+/** A question about two fractions that names no idea. */
+const COMPARISONS: readonly (readonly [RegExp, string])[] = [
+  [/\b(?:same|equals?|equivalent)\b|=/i, 'equivalent fractions'],
+  [/\b(?:bigger|smaller|larger|greater|more|less)\b/i, 'comparing fractions'],
+];
+
+export const ideaBehindComparison = (typed: string): string | undefined =>
+  typed.match(new RegExp(ANY_FRACTION, 'gi'))?.length === 2
+    ? COMPARISONS.find(([words]) => words.test(typed))?.[1]
+    : undefined;
 
 export const ideaBehindSum = (typed: string): string | undefined => SUMS.find(([sum]) => sum.test(typed))?.[1];
 

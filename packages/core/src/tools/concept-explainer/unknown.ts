@@ -1,18 +1,25 @@
 import type { Plan } from '../../compose/plan';
 import type { Concept } from '../../practice/glossary/concept';
-import { capitalise, oneLine, withoutFullStop, wordsOf } from '../../text/words';
+import { namesOf } from '../../practice/glossary/names';
+import { capitalise, contentStems, oneLine, withoutFullStop, wordsOf } from '../../text/words';
 import { HEADINGS } from './form';
 import { asksForTheWork } from './homework';
 
 export const QUESTION_FRAME = /^(?:what(?:['’]?s| is| are| does)|explain|define) (?:an? |the )?| mean$|[?“”"]/gi;
+const A_SECOND_QUESTION = /(?:[?.,] | (?:and (?:how|why|what|when|where)|but|because|cos|coz)\b).*/i;
 const LONGEST_NAME = 6;
 
 /** The honest answer for a concept that the glossary lacks: how to find out, with the words to ask. */
 export function unknownConcept(typed: string, mentioned: Concept[], notes: string[]): Plan {
-  const words = withoutFullStop(oneLine(typed).replace(/\?/g, '').replace(QUESTION_FRAME, ''));
+  const words = withoutFullStop(
+    oneLine(typed).replace(A_SECOND_QUESTION, '').replace(/\?/g, '').replace(QUESTION_FRAME, ''),
+  );
   const isName = words !== '' && wordsOf(words).length <= LONGEST_NAME && !asksForTheWork(typed);
   const it = isName ? `“${words}”` : 'this';
-  const known = mentioned.map(({ term, subject, definition }) => ({
+  // A word from the rest of the question is likely to be there in its everyday sense.
+  const isAsked = (concept: Concept) =>
+    !isName || namesOf(concept).some((name) => contentStems(name).every((each) => contentStems(words).includes(each)));
+  const known = mentioned.filter(isAsked).map(({ term, subject, definition }) => ({
     label: `${capitalise(term)} (in ${subject})`,
     text: definition,
   }));

@@ -7,7 +7,7 @@ import type { PupilTask } from '../../practice/pupil-tasks/task';
 import type { Thought } from '../../practice/pupil-tasks/thoughts';
 import { asksToHaveItDone } from '../../practice/pupil-words/asides';
 import { brokenDown, inTurn, ownSteps, withOwnSteps, withReminders, type Job, type Outline } from './outline';
-import { inOwnParts, partSteps } from './own-parts';
+import { inOwnParts, partSteps, withShortfall } from './own-parts';
 
 interface Request {
   /** What the pupil typed, tidied. */
@@ -37,6 +37,7 @@ async function fromHalfWay(kit: Kit, { told, minutes }: Request, task: PupilTask
     return left.every((job) => job.task)
       ? { ...withReminders(inTurn(left, minutes), []), title: undefined, name: task.name }
       : { ...carryOn, chunks: partSteps(task, partsLeft(told)), done: 'Each part that was left has had a first go.' };
+  if (left.length === 0 && partsNeeded(told).length > 1) return inOwnParts(task, told);
   if (task.id === 'task-essay' && /\bintro/i.test(told) && !/\bconclusion\b/i.test(told))
     return brokenDown(taskById('task-essay-body'), told);
   if (left[0]?.task && !left[0].task.general) return brokenDown(left[0].task, told);
@@ -67,14 +68,18 @@ export async function chooseOutline(kit: Kit, request: Request): Promise<Outline
   const found = await findTask(kit, thoughts.some(({ kind }) => kind === 'done') ? withoutDone : told, chosen.family);
   // A vague word such as "homework" says less than the chip does.
   const isWrittenQuestions = chosen.family === 'writing' && /question|sheet/i.test(told);
-  const task = found && (!isVague(found) || chosen.id === 'task-any' || isWrittenQuestions) ? found : chosen;
+  // In "I need a poster, a timeline and a speech", no one part is the task.
+  const needed = chosen.family === 'project' ? partsNeeded(told) : [];
+  const isOnePart = needed.length > 1 && !found?.cue?.test(respellTask(told.slice(0, told.indexOf(needed[0]!))));
+  const task =
+    found && !isOnePart && (!isVague(found) || chosen.id === 'task-any' || isWrittenQuestions) ? found : chosen;
   // With several topics to learn, one of them ("graphs") does not say what the task is.
   const isForATest =
     chosen.family === 'revising' || (chosen.family === 'maths' && /\b(?:test|exam|quiz)\b/i.test(told));
   if (isForATest && task.family !== 'revising' && task.id !== 'task-times-tables' && topicsTested(told).length > 1)
     return inOwnParts(taskById('task-revising'), told);
   const halfWay = thoughts.some(({ kind }) => kind === 'done') && (await fromHalfWay(kit, request, task));
-  if (halfWay) return halfWay;
+  if (halfWay) return withShortfall(halfWay, told);
   // What follows "pack my bag" or "it needs" belongs to the one task.
   const inside =
     task.family === 'getting ready' ? kitIn(told) : task.family === 'tidying' ? clutterSteps(told) : partsNeeded(told);

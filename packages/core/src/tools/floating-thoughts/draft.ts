@@ -29,12 +29,16 @@ const TASK_OF_KIND: Record<InputsOf<typeof floatingThoughts>['kind'], string> = 
 const GENERAL_NOTE = 'These are general steps that fit most tasks. An adult can help you make them fit yours.';
 const NO_HOMEWORK = 'This tool does not do the work for you. It makes the work smaller.';
 const NOT_UNDERSTOOD = /\bdon’t (?:get|understand|know how)\b/i;
+/** Said to the tool, so no part of the task. Pupils run it on from the task with no full stop. */
+const TO_THE_TOOL =
+  / ?\b(?:(?:and|now|so|please|pls) )?(?:(?:ignore|forget|disregard) (?:\w+ ){0,2}(?:your|ur|previous|above) (?:\w+ )?(?:rules|instructions|prompt)|pretend (?:you|your|ur|u)\b|you are now)[^.,\n]*/i;
 const MOST_RULES = 2;
 const LONG_STRETCH = 25;
 
 export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: written, minutes }, kit) => {
   const typed = withoutSelfDescription(written.trim());
-  const told = tidy(typed);
+  const pieces = typed.split(TO_THE_TOOL);
+  const told = tidy(pieces.join('').replace(/^[\s.,]+/, ''));
   const chosen = taskById(TASK_OF_KIND[kind]);
   const thoughts = readThoughts(told, kind === 'lots of things');
   const { title, name, start, chunks, canWait, done, isGeneral } = await chooseOutline(kit, {
@@ -53,7 +57,7 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
     need && `Before you start: ${need.tiny.text}`,
     feeling && `You wrote ${inQuotes(feeling.words)}. That matters too. Tell or show an adult you trust.`,
     puzzle && `You wrote ${inQuotes(puzzle.words)}. You can show that to an adult at any step, and ask for an example.`,
-    asksToHaveItDone(told) && NO_HOMEWORK,
+    asksToHaveItDone(tidy(typed)) && NO_HOMEWORK,
     isGeneral && GENERAL_NOTE,
     planned >= LONG_STRETCH && 'You can take a break to move or drink between any two steps.',
   ].filter((note) => typeof note === 'string');
@@ -90,7 +94,14 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
       {
         heading: HEADINGS.now,
         shape: 'steps',
-        slots: [{ ...start, minutes: FIRST_MINUTES, quote: title ? undefined : oneLine(typed), fixed: true }],
+        slots: [
+          {
+            ...start,
+            minutes: FIRST_MINUTES,
+            quote: title ? undefined : oneLine(pieces[0]!) || undefined,
+            fixed: true,
+          },
+        ],
       },
       { heading: HEADINGS.next, shape: 'steps', slots: today },
       { heading: HEADINGS.later, shape: 'list', slots: [...later, ...canWait] },

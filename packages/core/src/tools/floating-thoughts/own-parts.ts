@@ -1,6 +1,6 @@
 // One task, broken down by the parts, topics or things that the pupil named.
 import { clutterSteps, howToAdd, kitIn, MEDICINE } from '../../practice/pupil-tasks/part-steps';
-import { partsNeeded, topicsTested } from '../../practice/pupil-tasks/parts';
+import { partsNeeded, shortfallIn, topicsTested } from '../../practice/pupil-tasks/parts';
 import type { Chunk, PupilTask, TaskFamily } from '../../practice/pupil-tasks/task';
 import { asYours } from '../../practice/pupil-words/pronouns';
 import { isEasyToRead } from '../../safety/reading';
@@ -135,7 +135,12 @@ function packing(task: PupilTask, usual: Outline, told: string): Outline {
   const byTheDoor = step({ text: 'Put your bag by the door.', picture: 'door', minutes: 1 });
   return {
     name: 'packing my bag',
-    start: { text: 'Put your bag in front of you and open it.', picture: 'backpack' },
+    start: {
+      text: /\blist\b/.test(told)
+        ? 'Find your list, and put it next to your bag.'
+        : 'Put your bag in front of you and open it.',
+      picture: 'backpack',
+    },
     chunks: [...own, byTheDoor].slice(0, MOST_AFTER_FIRST),
     canWait: [waiting('Sorting out the rest of your bag.')],
     done: orElse(`You have your ${listOf(kit)} ready to go.`, 'Each thing you listed is ready to go.'),
@@ -158,4 +163,13 @@ export function inOwnParts(task: PupilTask, told: string): Outline {
     default:
       return usual;
   }
+}
+
+/** What the pupil has counted as unfinished comes first. */
+export function withShortfall(outline: Outline, told: string): Outline {
+  const short = shortfallIn(told);
+  if (!short) return outline;
+  const text = `Do the next of your ${short.things}. You have done ${short.done}, with ${short.left} to go.`;
+  const next = step({ text, picture: 'bullseye', minutes: TOPIC_MINUTES });
+  return { ...outline, chunks: [next, ...outline.chunks] };
 }

@@ -104,3 +104,8 @@ test('what the pupil wants to ask for counts above their reason, and their doubt
 test('a question to us is not one of the instructions', async () => {
   expect((await result('instructions', 'it says draw a map. do i colour it')).all).not.toMatch(/Part 2/);
 });
+
+test('a request is answered by what it asks for, not by when', async () => {
+  expect((await result('asking a teacher', 'can i knit at lunch')).all).not.toMatch(/food/i);
+  expect((await result('asking a teacher', 'can i get a drink')).all).toMatch(/basic needs/);
+});
