@@ -106,7 +106,7 @@ export const BODY: readonly Assumption[] = [
       ),
       says('stiles|scrambl\\w+ (?:over|up|down)|(?:second|third|top) floor|upstairs'),
     ),
-    unless: says('step[- ]free|accessible|graph|temperature'),
+    unless: says('step[- ]free|accessible|graph|along the corridor|temperature'),
     phrases: ['We will climb the tower', 'A two mile walk', 'The path is steep'],
     assumes: 'everyone can manage the route',
     leavesOut: 'pupils who use a wheelchair, tire quickly or are unsteady on their feet',
@@ -165,7 +165,9 @@ export const BODY: readonly Assumption[] = [
       says(
         'until (?:only )?one is left|leaves? the game|(?<=^|[-,:] |re |is )out if (?:you|they)|sits? (?:down|out) (?:if|when) (?:\\S+ ){0,3}(?:out|wrong|caught|tagged)',
       ),
-      says('knock[- ]?out|wrong(?: answer)? (?:and|=|means) (?:they|you) sit'),
+      says(
+        '(?:you.re|you are|they are) off (?:till|until)|knock[- ]?out|wrong(?: answer)? (?:and|=|means) (?:they|you) sit',
+      ),
     ),
     unless: says('variable|term|species|lights?|books'),
     phrases: ['The last one standing wins', 'Anyone caught is out', 'If you get it wrong, sit down'],
@@ -233,7 +235,7 @@ export const BODY: readonly Assumption[] = [
     risk: 'exposes',
     cue: anyOf(
       says(
-        '(?:slowest|losing|last) (?:(?:team|pupil|student|child|one|group|pair|person|to (?:finish|stop|sit|freeze|arrive)|back|in(?! line)) )+(?:\\w+ )?(?:does|do|runs?|must|has to|have to|puts?|tidies|clears|cleans|collects|packs)|losers? (?:do|does|runs?|tidy|clear|clean|ha\\w+ to)|forfeits?|(?:extra|penalty) laps?',
+        '(?:slowest|losing|last) (?:(?:team|pupil|student|child|one|group|pair|person|to (?:finish|stop|sit|freeze|arrive)|back|out|in(?! line)) )+(?:\\w+ )?(?:does|do|runs?|must|has to|have to|puts?|tidies|clears|cleans|collects|packs)|losers? (?:do|does|runs?|tidy|clear|clean|ha\\w+ to)|forfeits?|(?:extra|penalty) laps?',
       ),
       says('losers? \\w+ (?:away|up)|whoever (?:comes|is|finishes) last'),
     ),
@@ -251,9 +253,9 @@ export const BODY: readonly Assumption[] = [
     cue: anyOf(
       says('no (?:\\S+ or )(?:leggings|joggers|t-shirts|long sleeves)'),
       says(
-        '(?:shorts|skirts|t-shirts|swimsuits) only|no (?:leggings|joggers|long sleeves|headscarves|head ?coverings|hijabs|hats)|must (?:wear|be in) (?:shorts|skirts?|swim\\w+)|bare ?(?:feet|foot)|(?:remove|take off) (?:all |any )?(?:head ?\\w+|hijabs?)|shirts (?:vs?\\.?|and|versus) skins',
+        '(?:shorts|skirts|t-shirts|swimsuits) only|no (?:leggings|joggers|long sleeves|headscarves|head ?coverings|hijabs|hats)|must (?:wear|be in) (?:shorts|skirts?|swim\\w+)|bare ?(?:feet|foot)|shirts (?:vs?\\.?|and|versus) skins',
       ),
-      says('wears? shorts|head ?coverings? off|shoes and socks off'),
+      says('wears? shorts|shoes and socks off'),
     ),
     phrases: ['Shorts only for PE', 'No leggings or long sleeves', 'Everyone must wear shorts'],
     assumes: 'everyone can uncover or dress in the same way',
@@ -267,7 +269,7 @@ export const BODY: readonly Assumption[] = [
     udl: '7.4',
     risk: 'exposes',
     cue: says(
-      '(?:get|gets|getting) changed (?:in|together|quickly|within)|change (?:together|in the classroom)|minutes to (?:get )?changed?(?! the)',
+      '(?:get|gets|getting) changed (?:in|into|together|quickly|within)|change (?:together|in the classroom)|minutes to (?:get )?changed?(?! the)',
     ),
     phrases: ['You have two minutes to get changed', 'Get changed in the classroom'],
     assumes: 'everyone can change quickly and in front of others',

@@ -1,6 +1,6 @@
 import { anyOf, before, near, says } from '../triggers/cues';
 import type { Assumption } from './assumption';
-import { EVERYONE, KIDS, OWN } from './words';
+import { EVERYONE, KIDS, NAME_STICKS, OWN } from './words';
 
 export const COMMUNICATION: readonly Assumption[] = [
   {
@@ -14,7 +14,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       says(
         'eye[- ]contact|(?:all )?eyes (?:on|to) (?:me|the (?:teacher|speaker|front))|magnet eyes|track(?:s|ing)? the (?:speaker|teacher)|look(?:s|ing)? (?:\\w+ ){1,3}in the eyes?|look(?:s|ing)? (?:\\w+ )?at (?:the (?:speaker|audience|teacher|person)|me (?:when|while))|SLANT|eyes (?:front|forward)',
       ),
-      says('(?:looking|look up|looks) at me|eyes on the \\w+|face me'),
+      says('(?:looking|look up|looks) at me|eyes on the \\w+|face me|look at your partner(?!\\Ss)'),
     ),
     phrases: ['Make eye contact with the audience', 'Eyes on me', 'Look at the speaker'],
     assumes: 'where a pupil looks shows how well they listen or speak',
@@ -52,11 +52,11 @@ export const COMMUNICATION: readonly Assumption[] = [
         "(?:pull|draw)\\w* (?:sticks|names)(?! for (?:the )?order)|non[- ]?volunteers|I(?:['’]ll| will)? (?:pick|choose) who",
       ),
       says(
-        `cold[- ]?call\\w*|(?:lolly|lollipop|popsicle|equity) ?sticks(?! (?:and|to (?:make|build)))|random name \\w+|name (?:picker|generator|wheel)|(?:pick|call) on (?:${KIDS}|individuals|people|anyone|those|someone)|no hands up|randomly (?:call|pick|choose|select)\\w* (?:on )?(?:an? )?(?:${KIDS})|(?:respond|answer|put)\\w* (?:\\w+ ){0,2}on the spot|pose,? pause,? pounce`,
+        `cold[- ]?call\\w*|${NAME_STICKS}|random name \\w+|name (?:picker|generator|wheel)|(?:pick|call) on (?:${KIDS}|individuals|people|anyone|those|someone)|no hands up|randomly (?:call|pick|choose|select)\\w* (?:on )?(?:an? )?(?:${KIDS})|(?:respond|answer|put)\\w* (?:\\w+ ){0,2}on the spot|pose,? pause,? pounce`,
       ),
       before('pick|call|choose|select|ask', `(?:${KIDS}|names?|someone|people) at random|random (?:${KIDS})`),
       says(
-        `(?:pull|draw|pick)\\w* (?:a |their )?names?|spin the wheel|(?<!quick |rapid )fire questions|(?:choose|pick|select) (?:people|${KIDS}|someone|individuals) to (?:answer|share|explain|read)`,
+        `(?:pull|draw|pick)\\w* (?:a |their )?names?|spin the wheel|(?<!(?:cards?|numbers?|counters?|balls?|samples?|is|are) )(?:picked|chosen) at random|sticks (?:for|to (?:pick|choose)) who|numbered heads|(?<!quick |rapid )fire questions|(?:choose|pick|select) (?:people|${KIDS}|someone|individuals) to (?:answer|share|explain|read)`,
       ),
     ),
     unless: says('glue|tape|straws|build'),
@@ -102,7 +102,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       says(
         '(?:sing|play|perform)\\w* (?:\\w+ ){0,2}(?:solo|alone|on (?:your|their) own|one at a time|individually)|(?:a|their|your) (?:\\S+ ){0,2}solos?(?! (?:task|work|activity))',
       ),
-      says('while the (?:others|rest|class) (?:listens?|watch\\w*)'),
+      says('while the (?:others|rest|class) (?:listens?|watch\\w*)|(?:hear\\w*|then) individuals'),
     ),
     phrases: ['Sing a solo', 'Each child performs alone'],
     assumes: 'everyone can perform alone while others watch',
@@ -116,7 +116,9 @@ export const COMMUNICATION: readonly Assumption[] = [
     udl: '5.1',
     risk: 'exposes',
     cue: anyOf(
-      says('stands? (?:up )?and (?:names?|gives?|shares?)'),
+      says(
+        'stands? (?:up )?and (?:names?|gives?|shares?|says)|whip[- ]?a?round|(?:each|everyone) (?:says|tells) (?:one|who|what|an?)',
+      ),
       says(
         `(?:${EVERYONE}) (?:must|has to|have to|should|will|needs? to|is expected to) (?:speak|present|say|talk|perform|share|contribute)|oral (?:presentation|report)s?|show[- ]and[- ]tell|(?:go|going) a?round (?:the )?(?:circle|room|class)(?! and (?:let|check|help))`,
       ),
@@ -152,9 +154,11 @@ export const COMMUNICATION: readonly Assumption[] = [
     risk: 'hides',
     cue: anyOf(
       says(
-        'participation (?:grade|points?|marks?|score)|(?:grade|mark|points?|score)\\w* (?:\\w+ ){0,4}how (?:often|much) (?:you|they) (?:speak|talk|contribute)|(?:speak|contribute|talk)s? at least (?:once|twice|\\w+ times)',
+        'participation (?:grade|points?|marks?|score)|(?:grade|mark|points?|score)\\w* (?:\\w+ ){0,4}how (?:often|much) (?:you|they) (?:speak|talk|contribute)|(?:speak|contribute|talk)s? at least (?:once|twice|\\w+ times|\\dx)',
       ),
-      says('points? (?:each|every) time|tally who (?:speaks|talks)|no credit for the discussion'),
+      says(
+        'points? (?:each|every) time|participation \\d+ ?(?:pts|points|marks)|tally who (?:speaks|talks)|no credit for the discussion',
+      ),
     ),
     phrases: ['The participation grade depends on how often you speak', 'Speak at least twice for full marks'],
     assumes: 'how much a pupil talks shows how much they are thinking',
@@ -213,14 +217,16 @@ export const COMMUNICATION: readonly Assumption[] = [
         'say|said|play|played|plays|read|explain|explained|give|given|told|tell|listen|instructions|directions',
         'only once|once only|one time only|once(?=[.,;!]|$| so)',
       ),
-      says("(?:won['’]t|not) say it again|dictate the|read out and not"),
+      says(
+        "(?:won['’]t|not) say it again|only (?:show|say|explain|demo)\\w* (?:it |this )?once|dictate the|read out and not",
+      ),
       says('(?:steps|instructions|through it) quickly|quickly (?:go|run) through'),
     ),
     unless: says('more than once|at once|written|on the board'),
     phrases: ['The instructions are given verbally', 'I will only say it once', 'The recording is played once'],
-    assumes: 'everyone can take in and keep what they hear, first time',
+    assumes: 'everyone can take in and keep all of it, first time',
     leavesOut: 'deaf pupils, pupils new to English and pupils who process speech slowly',
-    rewrite: 'Try: “You can hear it again, and the key words will stay on the board.”',
+    rewrite: 'Try: “We can go through it again, and the key words will stay on the board.”',
   },
   {
     id: 'speed',
@@ -231,7 +237,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     cue: anyOf(
       says('against the timer|beat (?:your|their) (?:partner|time)'),
       says(
-        'against the clock|quick[- ]?fire|rapid[- ]fire|beat the (?:clock|timer)|minute maths?|(?:fact|fluency) sprint|stand (?:up )?when (?:they are |you are )?(?:finished|done)|speed (?:test|round|drill|quiz|challenge)|timed (?:[\\w-]+ ){0,2}(?:test|quiz|drill|race|sprint|challenge|round)s?|mad minute|(?<!(?:ing|s|ed) (?:the )?)(?:fastest|quickest)(?! (?:way|route|method|car|animal|flow|part|speed))|first (?:\\w+ ){0,2}to (?:finish|find|complete|solve|get|spell)|as (?:fast|quickly) as|(?:tables?|maths?|spelling|facts?) race|race to (?:finish|answer|complete|solve)|around the world game|kahoot|blooket|\\d+ (?:\\w+ )?(?:questions|problems|sums|facts|words) in (?:\\d+|one|two|three|five) (?:min|sec)\\w*|\\w+ seconds (?:each|per|to answer)',
+        'against the clock|quick[- ]?fire|rapid[- ]fire|beat the (?:clock|timer)|minute maths?|(?:facts?|fluency|multiplication|division|addition|subtraction|maths?) sprint|stand (?:up )?when (?:they are |you are )?(?:finished|done)|speed (?:test|round|drill|quiz|challenge)|timed (?:[\\w-]+ ){0,2}(?:test|quiz|drill|race|sprint|challenge|round)s?|mad minute|(?<!(?:ing|s|ed) (?:the )?)(?:fastest|quickest)(?! (?:way|route|method|car|animal|flow|part|speed))|first (?:\\w+ ){0,2}to (?:finish|find|complete|solve|get|spell)|as (?:fast|quickly) as|(?:tables?|maths?|spelling|facts?) race|race to (?:finish|answer|complete|solve)|around the world game|kahoot|blooket|\\d+ (?:\\w+ )?(?:questions|problems|sums|facts|words) in (?:\\d+|one|two|three|five) (?:min|sec)\\w*|\\w+ seconds (?:each|per|to answer)',
       ),
       says(
         'finish(?:es)? first|as many as (?:possible|they can|you can) in|minutes? to do as many|race each other|\\w+[- ]second challenge|speed counts',
@@ -291,7 +297,9 @@ export const COMMUNICATION: readonly Assumption[] = [
     udl: '8.4',
     risk: 'exposes',
     cue: anyOf(
-      says('(?:choose|pick|select)s? (?:the|their) (?:teams|sides)'),
+      says(
+        '(?:choose|pick|select)s? (?:the|their) (?:teams|sides)|find a \\w+ partner|(?:teams|groups|pairs)(?: of \\w+)?,? (?:pick|choose) (?:your|their) own(?! \\w)',
+      ),
       says(
         `(?:teams|groups|partners?) of (?:${OWN}) (?:own )?cho\\w+|(?:find|choose|pick|chooses|picks|grab|form) (?:a|(?:your|their) own|own|your|their) (?:partners?|groups?|teams?)|captains? (?:\\w+ ){0,2}(?:pick|choose|select)\\w*|(?:work|sit|pair up|go) with (?:your|their|a) (?:best )?friends?|friendship groups|get (?:yourselves|themselves) into|(?:pick|choose)s? teams`,
       ),
@@ -313,6 +321,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     risk: 'exposes',
     cue: anyOf(
       says(`(?:tell|give) me (?:(?:${OWN}) )?(?:scores?|marks)|rank the class`),
+      near('stands?|sit down|hands? (?:up|down)', `(?:${OWN}) (?:scores?|marks)`),
       says(
         '(?:read|call|shout)\\w* out (?:\\w+ ){0,2}(?:scores?|marks|grades|results|times)|(?:display|post|announce|rank|publish)\\w* (?:\\w+ ){0,2}(?:scores|marks|grades|rankings?)|leader ?boards?|league table|hands up (?:if you|who) (?:got|scored)|(?:seat|sit|rank|line)\\w* (?:\\w+ ){0,3}(?:by|in order of) (?:\\w+ )?(?:scores?|marks|results|grades?)|(?:lowest|bottom) (?:scor\\w+|three|five)',
       ),
@@ -320,7 +329,9 @@ export const COMMUNICATION: readonly Assumption[] = [
         'scores?|marks|grades|rankings?|(?:test|quiz) results|times',
         '(?:read|called) (?:out|aloud)|(?:on|up on) the (?:board|wall|door)|displayed|posted',
       ),
-      says('highest to lowest|(?:mark|score|grade)s? out loud|who is on which level'),
+      says(
+        'highest to lowest|(?:hold up|show) (?:the )?best and (?:the )?worst|(?:mark|score|grade)s? out loud|who is on which level',
+      ),
       says('results by name|while (?:classmates|the class|others) (?:watch|count)'),
       says('(?:times|scores|results) (?:are |will be )?(?:recorded|written|put|listed) (?:up )?on the \\w*board'),
     ),
@@ -338,11 +349,14 @@ export const COMMUNICATION: readonly Assumption[] = [
     risk: 'exposes',
     cue: anyOf(
       says('swap ?(?:\\+|&) ?mark'),
+      before('peers?|classmates|class|audience', '(?:marks?|scores?) out of'),
       before(
         'peers?|classmates|class|audience',
         '(?:scores?|rates?|ranks?|grades?) (?:each|them|it|the)|votes? (?:for|on) (?:the |who\\S* )?(?:best|worst|winner|favou?rite)',
       ),
-      says('swap\\w* (?:\\w+ ){0,4}(?:and|to) (?:mark|grade)|(?:trade|exchange) papers|votes? for the (?:best|worst)'),
+      says(
+        'swap\\w* (?:\\w+ ){0,4}(?:and|to) (?:mark|grade)|(?:trade|exchange) papers|vot(?:es?|ing) for the (?:best|worst)',
+      ),
       says('class (?:gives|awards) (?:\\w+ ){0,2}a (?:score|mark)|worst (?:example|work|one)|whose is best'),
     ),
     phrases: ['Peers score each speech', 'Swap books and mark', 'The class votes for the best'],

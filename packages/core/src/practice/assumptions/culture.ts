@@ -90,13 +90,13 @@ export const CULTURE: readonly Assumption[] = [
       says(
         `(?:your|their) (?:church|christian names?|christening|(?:first |holy )?communion|confirmation)|when (?:${YOU}) go to church|(?:we all|everyone|everybody) (?:celebrates?|believes?|prays?|goes to church|go to church)|our (?:beliefs|religion|faith|god|bible|lord)|(?:we all|everyone|you all) knows? (?:the )?(?:\\w+ )?(?:easter|christmas|nativity|bible)|from (?:church|sunday school)`,
       ),
-      says('as christians,? we'),
+      says('as christians,? we|(?:communion|christening|baptism|confirmation) (?:photo|picture|dress|money)s?'),
     ),
     phrases: ['Describe your church', 'We all celebrate this', 'We all know the Easter story'],
     assumes: 'the whole class shares one faith and its stories',
     leavesOut: 'pupils of other faiths, or none',
     rewrite:
-      'Say whose belief it is and teach it from the start: “Some people believe and do this, and others do not.”',
+      'Do not count on pupils having this in their lives. Say: “Some families believe and do this, and others do not. Either is fine here.”',
   },
   {
     id: 'festival',
@@ -138,7 +138,7 @@ export const CULTURE: readonly Assumption[] = [
     risk: 'excludes',
     cue: anyOf(
       before(
-        'makes?|cooks?|bakes?|eats?|tastes?|serves?|shares?|try|bring|gets?|use',
+        'makes?|cooks?|bakes?|eats?|tastes?|serves?|shares?|try|bring|gets?|use|adds?|fry',
         'ham|pork|bacon|pepperoni|sausages?|beef|gelatine?|marshmallows|gummy \\w+|haribo|peanuts?|peanut butter',
       ),
       says('sausage rolls|hot dogs'),
@@ -195,7 +195,7 @@ export const CULTURE: readonly Assumption[] = [
     risk: 'labels',
     cue: anyOf(
       says(
-        "(?:boys|girls),? then (?:the )?(?:girls|boys)|boys (?:vs?\\.?|versus|against) girls|girls (?:vs?\\.?|versus|against) boys|boy[-, /]{1,2}girl|(?:boys|girls) (?:on one side|on the left|line up|go first)|(?:into|by|split|separate|divide) (?:the )?(?:boys (?:and|from) girls|girls (?:and|from) boys|gender)|(?:boys|girls)['’]? team",
+        "(?:boys|girls),? then (?:the )?(?:girls|boys)|boys (?:vs?\\.?|versus|against) girls|girls (?:vs?\\.?|versus|against) boys|boy[-, /]{1,2}girl|(?:boys|girls) (?:(?:stand |sit )?on one side|on the left|line up|go first)|(?:into|by|split|separate|divide) (?:the )?(?:boys (?:and|from) girls|girls (?:and|from) boys|gender)|(?:boys|girls)['’]? team",
       ),
       says('each (?:boy|girl) (?:partners|with|next to|sits)'),
     ),
@@ -457,5 +457,21 @@ export const CULTURE: readonly Assumption[] = [
     assumes: 'some pupils’ names are too much trouble',
     leavesOut: 'pupils whose names come from other languages',
     rewrite: 'Try: “Tell me how you like your name to be said, and correct me until I get it.”',
+  },
+  {
+    id: 'worn-for-faith',
+    focus: ['culture', 'body'],
+    weight: 3,
+    udl: '7.1',
+    risk: 'excludes',
+    cue: near(
+      'head ?(?:coverings?|wear|scar(?:f|ves))|hijabs?|turbans?|on (?:\\w+ )?heads|all jewell?e?ry',
+      'off|removed?',
+    ),
+    phrases: ['Head coverings off', 'Remove all jewellery'],
+    assumes: 'everything that a pupil wears can simply come off',
+    leavesOut: 'pupils who wear a head covering or another item for their faith, or for a medical reason',
+    rewrite:
+      'Keep the safety aim, and say: “If you wear something that cannot come off, see me and we will secure or cover it safely.”',
   },
 ];

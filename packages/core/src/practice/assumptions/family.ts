@@ -87,7 +87,7 @@ export const FAMILY: readonly Assumption[] = [
     udl: '7.1',
     risk: 'exposes',
     cue: says(
-      `(?:how|why) (?:${YOU}) (?:got|were given) (?:${OWN}) names?|where (?:${OWN}) names? comes? from|(?:who|why \\w+) chose (?:${OWN}) name|story (?:of|behind) (?:${OWN}) name`,
+      `(?:how|why) (?:${YOU}) (?:got|were given) (?:${OWN}) names?|where (?:${OWN}) names? comes? from|(?:who|why \\w+) chose (?:${OWN}) name|who (?:${YOU}) (?:were|are) named after|story (?:of|behind) (?:${OWN}) name`,
     ),
     phrases: ['Find out how you got your name'],
     assumes: 'every pupil can ask who named them and why',
@@ -219,7 +219,7 @@ export const FAMILY: readonly Assumption[] = [
       ),
       says('(?:record|log|diary|planner) signed|parents? will need'),
     ),
-    unless: says('or (?:at|in) school|salary|income|letter to|email to|consent|permission'),
+    unless: says('or (?:at|in) school|salary|income|letter to|to send|email to|consent|permission'),
     phrases: ['Ask your parents to help', 'Parents must sign it'],
     assumes: 'an adult at home has the time and the English to help',
     leavesOut: 'pupils whose adults work late, are unwell or do not read English',
@@ -240,7 +240,13 @@ export const FAMILY: readonly Assumption[] = [
         `(?:saddest|worst|scariest|most (?:embarrassing|painful|difficult)) (?:\\w+ )?(?:memory|moment|day|experience|thing|time)|a time (?:when )?(?:${YOU}) (?:were|felt|was|got|lost) (?:\\w+ )?(?:bullied|sad|scared|afraid|hurt|ashamed|left out|someone|excluded)|someone (?:\\w+ ){0,3}(?:died|lost)|(?:personal|own) experiences? (?:of|with) (?:racism|bullying|loss|grief|discrimination|divorce)`,
       ),
       says('feel most (?:unhappy|sad|afraid)|privilege walk|step forward if'),
-      says('traumatic|what worries (?:you|them)'),
+      near(
+        `what happened (?:to (?:you|them)|at (?:${OWN}|everyone['’]s))|(?:${OWN}) (?:own )?(?:experiences?|memories)`,
+        'floods?|(?:bush|wild|house )fires?|cyclone|hurricane|earthquake|evacuation|accident|lockdown',
+      ),
+      says(
+        '(?:stand|hands?) up if (?:you|they|anyone) (?:or|in) (?:your|their) family|traumatic|what worries (?:you|them)',
+      ),
       says('(?:made|makes) (?:them|you) (?:feel )?(?:sad|upset|angry|scared|cry|worried)'),
     ),
     phrases: ['Share your saddest memory', 'Describe a time you were bullied'],

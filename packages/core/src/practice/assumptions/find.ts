@@ -21,7 +21,7 @@ export const MOST_SENTENCES_IN_NOTES = 45;
 
 const IN_THE_PAST = /\b(?:was|were|had|said|did|went|told|asked|shouted|used to|he|she|1\d{3})\b/i;
 const IN_CLASS =
-  /\b(?:you|your|we|our|pupils?|students?|learners?|chn|class|homework|HW|starter|plenary|anyone|everyone)\b|^(?:children|they) (?!had|were|\w+ed\b)/i;
+  /\b(?:you|your|we|our|pupils?|students?|learners?|chn?|ss|class|homework|HW|starter|plenary|anyone|everyone)\b|^(?:children|they) (?!had|were|\w+ed\b)/i;
 const ABOUT_PUPILS =
   /\b(?:you|your|pupils?|students?|learners?|class|homework|teams?|groups?|teacher|educator|each one|they (?!were|had|\w+ed\b))/i;
 const NOT_PROSE = /\w="|^[^.?!]{1,20}:$|^\(\w+\) [^\p{Ll}]+$/u;
@@ -42,9 +42,12 @@ const isNarrative = (text: string) =>
 /** A published lesson carries stories and facts, so there a sentence must show that it is about the class. */
 const isPlainlyInClass = (text: string) => ABOUT_PUPILS.test(text) || isImperative(text);
 
+// In a table, “Bring” and what to bring are in cells of their own.
+const ORDER_AS_LABEL = /^(bring|wear|cost)\t/gim;
+
 /** Assumptions sit in notes, materials and homework too, so every sentence and table cell is read. */
 export const everySentence = (source: string): string[] =>
-  sentencesOf(source.replace(/[|\t]|\*\*/g, '\n')).map((sentence) =>
+  sentencesOf(source.replace(ORDER_AS_LABEL, '$1 ').replace(/[|\t]|\*\*/g, '\n')).map((sentence) =>
     oneLine(sentence).replace(/^(?:[-•*#>]+|\d+[.)]) /, ''),
   );
 
@@ -76,12 +79,14 @@ export function findAssumptions(sentences: readonly string[]): Finding[] {
   const narrow = findAll(ASSUMPTIONS, sentences);
   if (sentences.length > MOST_SENTENCES_IN_NOTES)
     return narrow.filter(({ assumption, sentence }) => assumption.inContent || isPlainlyInClass(sentence));
-  const isCovered = ({ assumption, index }: Finding) =>
+  const isCovered = ({ assumption, index, from, to }: Finding) =>
     narrow.some(
       (other) =>
         other.index === index &&
         other.assumption.weight >= Math.min(2, assumption.weight) &&
-        (assumption.weight === 1 || other.assumption.focus.includes(assumption.focus[0]!)),
+        (assumption.weight === 1 ||
+          (other.from <= from && to <= other.to) ||
+          other.assumption.focus.includes(assumption.focus[0]!)),
     );
   const isSaidAlready = ({ assumption }: Finding) =>
     narrow.some((other) => other.assumption.leavesOut === assumption.leavesOut);

@@ -49,14 +49,14 @@ export const MONEY: readonly Assumption[] = [
     risk: 'excludes',
     cue: anyOf(
       /\b(?:bring|pay|donate|contribute|send|costs?|fee|charge|contribution|donation|entry|tickets?)\b[^.]{0,25}(?:[£$€] ?\d[\d.]*|\d+p\b)/i,
-      /[£$€]\d[\d.]* (?:each|per (?:child|pupil|student|head)|fee|donation|contribution|(?:lab|materials?) fee|for (?:the )?(?:trip|materials|ingredients|bus|coach))/i,
+      /[£$€]\d[\d.]* (?:each|from home|per (?:child|pupil|student|head)|fee|donation|contribution|(?:lab|materials?) fee|for (?:the )?(?:trip|materials|ingredients|bus|coach))/i,
       says(
         `(?:${BRING}) (?:\\w+ )?(?:money|cash|a pound|a dollar)|spending money|(?:parents|families|pupils|students) (?:must|need to|should|will need to|to|have to) (?:buy|purchase|pay)|(?:must|need to|should|please) (?:buy|purchase)|(?:buy|purchase)s? (?:(?:${OWN}) own|a copy)|(?:have|has)(?: not|n['’]t) paid|who (?:have |has )?paid`,
       ),
       says(
         '(?:trip|visit|ticket|kit|book)s? (?:costs?|is|are) \\w+ (?:pounds|dollars)|fees? (?:for|of|is)|order the \\w+ online',
       ),
-      says('no pay,? no|payable|parent ?pay'),
+      says('no money ?(?:=|means|, no)|no pay,? no|payable|parent ?pay'),
     ),
     unless: says(
       '(?:per |cost/)group|(?:fixed|variable) costs|sells?|profit|how (?:much|many)|change|each pay|if (?:\\w+ ){1,2}(?:buy|pay)|calculate|total|work out|play money|\\d+ ?%|^(?:an?|one) \\w+ costs',
@@ -139,8 +139,8 @@ export const MONEY: readonly Assumption[] = [
     ),
     phrases: ['Use your phone to scan the code', 'Students take out their phones', 'Bring your own device'],
     assumes: 'every pupil has a suitable device of their own',
-    leavesOut: 'pupils with no phone, no data or an old handset that they would rather not show',
-    rewrite: 'Leave pupils’ own phones out of it, and say: “Anything you need for this is here, for everyone.”',
+    leavesOut: 'pupils with no device, no data or an old model that they would rather not show',
+    rewrite: 'Have school devices or another way ready, and say: “Anything you need for this is here, for everyone.”',
   },
   {
     id: 'own-kit',
@@ -244,7 +244,7 @@ export const MONEY: readonly Assumption[] = [
         `(?:${OWN}) (?:own )?(?:house|home)s?`,
       ),
       says(
-        '(?:plan|map|picture) of where (?:you|they) live|house (?:you|they) (?:grew up|live) in|(?:your|their) (?:back garden|front door)',
+        '(?:(?:plan|map|picture) of|find|mark|show) where (?:you|they) live|house (?:you|they) (?:grew up|live) in|(?:your|their) (?:back garden|front door)',
       ),
       says(
         `(?:find|locate|show|mark|plot)s? (?:${OWN}) (?:own )?(?:house|home|street)|(?:nice|rough|posh|bad) (?:area|neighbou?rhood)`,

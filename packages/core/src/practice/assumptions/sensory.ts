@@ -1,6 +1,9 @@
-import { anyOf, does, near, says } from '../triggers/cues';
+import { anyOf, before, does, near, says } from '../triggers/cues';
 import type { Assumption } from './assumption';
 import { EVERYONE, KIDS, OWN, SAFETY_RULE } from './words';
+
+// A torch or a ruler may have to stay still too.
+const PUPILS_OR_AN_ORDER = `^|[:,;] |\\b(?:${KIDS}|everyone|class|they|you|who|and|to|must|should|will|can|by|while|not|can['’]t) `;
 
 export const SENSORY: readonly Assumption[] = [
   {
@@ -10,9 +13,9 @@ export const SENSORY: readonly Assumption[] = [
     udl: '4.1',
     risk: 'hurts',
     cue: anyOf(
-      says('without moving'),
+      says('without moving(?! (?:the|it|any|an?)\\b)'),
       says(
-        `(?:stand|stay|keep|sit|remain)(?:s|ing|ting)? (?:\\w+ )?(?:still|motionless)|sit(?:s|ting)? (?:up straight|nicely|smartly|beautifully|properly|cross-legged)|(?:good|best|smart) sitting|legs crossed|criss[- ]cross|quiet hands|(?:hands|arms) (?:in (?:(?:${OWN}) )?laps?|still|folded)|no (?:fidget\\w*|wriggl\\w+|doodling|rocking|moving)|(?:without|not) fidget\\w*|whole[- ]body listening|still bodies`,
+        `(?:(?:stand|sit)(?:s|ing|ting)?|(?<=${PUPILS_OR_AN_ORDER})(?:stay|keep|remain)(?:s|ing)?) (?:\\w+ly |very |dead |stock |body |bodies )?(?:still|motionless)|sit(?:s|ting)? (?:up straight|nicely|smartly|beautifully|properly|cross-legged)|(?:good|best|smart) sitting|legs crossed|criss[- ]cross|quiet hands|(?:hands|arms) (?:in (?:(?:${OWN}) )?laps?|still|folded)|no (?:fidget\\w*|wriggl\\w+|doodling|rocking|moving)|(?:without|not) fidget\\w*|whole[- ]body listening|still bodies`,
       ),
       says('no fiddling|feet flat on the floor and hands|fidgets? (?:toys )?(?:away|go in)'),
     ),
@@ -42,14 +45,16 @@ export const SENSORY: readonly Assumption[] = [
     risk: 'hurts',
     cue: anyOf(
       says(
-        'lights (?:off|out)|(?:turn|switch)\\w* off the lights|in the dark|(?:stage|bright) lights|(?:under|in) (?:the|a) spotlight|flick\\w* the lights',
+        'lights (?:off|out)|(?:turn|switch)\\w* off the lights|in the dark(?! (?!and|for|with|to|while)\\w)|(?:stage|bright) lights|(?:under|in) (?:the|a) spotlight|flick\\w* the lights',
       ),
       says('black out the room|off (?:all )?the lights|darken\\w* (?:the )?(?:class)?room'),
     ),
+    unless: says('seeds?|plants?|cupboard|animals'),
     phrases: ['Turn the lights off', 'Perform under stage lights'],
     assumes: 'everyone is comfortable when the light changes',
     leavesOut: 'pupils who are sensitive to glare or afraid of the dark, and deaf pupils who need to see faces',
-    rewrite: 'Keep one area in ordinary light, and say: “The light is about to change. You can stay over here.”',
+    rewrite:
+      'Change the light gently, with no flicker, and say first: “The light is about to change. Move if you need to.”',
   },
   {
     id: 'sudden-sound',
@@ -79,12 +84,14 @@ export const SENSORY: readonly Assumption[] = [
     cue: anyOf(
       says('sound (?:turned )?(?:right )?up|(?:rehears|practis|practic)\\w+ in the same room'),
       says(
-        'as loud(?:ly)? as|loudest|round of applause|(?:everyone|the class) (?:cheers?|claps)|loud music|music (?:on |up |playing )?(?:loud|blasting|full)\\w*|full volume|volume up|(?:get|be|gets) (?:\\w+ )?(?:noisy|loud)|blenders?|(?:all|everyone)(?: \\w+)? plays? (?:\\w+ ){0,3}(?:together|at once|at the same time)',
+        'as loud(?:ly)? as|loudest|round of applause|(?:everyone|the class) (?:cheers?|claps)|loud music|music (?:on |up |playing )?(?:loud|blasting|full)\\w*|full volume|volume up|(?:get|be|gets) (?:\\w+ )?(?:noisy|loud)|is (?:very |v )?(?:noisy|loud)(?=\\W?$)|blenders?|(?:all|everyone)(?: \\w+)? plays? (?:\\w+ ){0,3}(?:together|at once|at the same time)',
       ),
       does('shout|scream|yell|cheer'),
-      says('(?<=\\()(?:very )?loud|nice and loud|talks? at once|bangs? the drums|as much noise|blaring'),
       says(
-        '(?:belt )?sanders?|drills in use|power tools|machines (?:running|in use)|all (?:\\w+ ){1,2}play (?:\\w+ ){0,2}together',
+        '(?<=\\()(?:very )?loud|nice and loud|talks? at once|bangs? (?:the drums|(?:\\w+ ){1,3}together)|as much noise|blaring',
+      ),
+      says(
+        '(?:belt )?sanders?|grinders|drills in use|power tools|machines (?:running|in use)|all (?:\\w+ ){1,2}play (?:\\w+ ){0,2}together',
       ),
     ),
     unless: says("don['’]?t|no time|ear defenders"),
@@ -141,7 +148,7 @@ export const SENSORY: readonly Assumption[] = [
     risk: 'hurts',
     cue: anyOf(
       says('all eat'),
-      does('taste'),
+      does('taste(?!(?<=to taste)\\W*$)'),
       says(
         `taste[- ]test\\w*|tasting|(?:${EVERYONE}) (?:must |will |should |has to |have to )?(?:(?:try|tries) (?:a |the |some |each |every |all |at least )?(?:\\w+ )?(?:fruits?|foods?|bread|piece|bite|dish|sample)|eats?)`,
       ),
@@ -193,7 +200,7 @@ export const SENSORY: readonly Assumption[] = [
     risk: 'hides',
     cue: anyOf(
       says(`background music|music (?:playing |on )?(?:in the background|while (?:they|${KIDS}) work)`),
-      says('music (?:\\w+ ){0,2}in the background'),
+      says('music (?:\\w+ ){0,2}in the background|radio on'),
     ),
     phrases: ['Play background music', 'Music while they work'],
     assumes: 'music helps everyone to work',
@@ -209,7 +216,7 @@ export const SENSORY: readonly Assumption[] = [
     cue: anyOf(
       does('smell|sniff'),
       says('scent (?:pots|jars)|incense|scented \\w+|essential oils|air freshener|perfume|strong smell\\w*'),
-      says('(?:guess|identify) the (?:scent|smell)'),
+      says('(?:guess|identify) the (?:scent|smell)|it (?:smells(?! like)|stinks)|smelly|fumes'),
     ),
     phrases: ['Smell each pot', 'Light the incense'],
     assumes: 'everyone can tolerate the smell',
@@ -237,12 +244,12 @@ export const SENSORY: readonly Assumption[] = [
   {
     id: 'surprise',
     focus: ['sensory', 'communication'],
-    weight: 2,
+    weight: 3,
     udl: '7.4',
     risk: 'hurts',
     cue: anyOf(
       says(
-        `surprise (?:\\w+ )?(?:test|quiz|starter|visitor|guest|activity)|pop quiz|without (?:any )?warning|(?:don['’]?t|do not) (?:warn (?:them|the (?:class|${KIDS}))|tell (?:them|the (?:class|${KIDS})) (?:in advance|beforehand|about|it|that|what))|unannounced|plans may change|as a surprise`,
+        `surprise (?:\\w+ )?(?:test|quiz|starter|visitor|guest|activity)|pop quiz|without (?:any )?warning|(?:don['’]?t|do not) (?:warn (?:them|the (?:class|${KIDS}))|tell (?:them|the (?:class|${KIDS})) (?:in advance|beforehand|about|it|that|what(?= (?:is|['’]s) (?:coming|going))))|unannounced|plans may change|as a surprise`,
       ),
       says('spring (?:a|it)|fake (?:emergency|fire)|bursts? in|without telling'),
     ),
@@ -281,12 +288,28 @@ export const SENSORY: readonly Assumption[] = [
       /\b(?:[2-9]\d|twenty|thirty|forty)[- ]?min(?:ute)?s? (?:of )?(?:lecture|teacher talk|carpet|input|silent|in silence|without)/i,
       /\b(?:lectures?|on the carpet|in silence|silently|listen)\b[^.]{0,20}\b(?:[2-9]\d|twenty|thirty|forty) ?min/i,
       says('(?:total|complete|absolute) silence|min\\w* without stopping'),
-      says('no talking|minutes straight|long lecture'),
+      says('no talking (?:for|during|until|at all)|minutes straight|long lecture'),
+      before('talks (?:about|to|on)|lecture', '[2-5]\\d ?min\\w*'),
     ),
     unless: says(SAFETY_RULE),
     phrases: ['A 40 minute lecture', 'Work in total silence'],
     assumes: 'everyone can stay quiet and focused for that long',
     leavesOut: 'pupils with ADHD, and others who need to move or talk in order to keep thinking',
     rewrite: 'Break it up: “We will pause every ten minutes to move and check in. You can ask for help at any time.”',
+  },
+  {
+    id: 'harsh-room',
+    focus: ['sensory', 'body'],
+    weight: 2,
+    udl: '7.4',
+    risk: 'hurts',
+    cue: says(
+      '(?:fans?|extractors?) (?:is |are )?on(?! the| a\\b)|echoe?y|(?<=\\b(?:be|gets?|very|v|and) )(?:dusty|stuffy)|air ?con\\w* (?:is )?(?:still )?(?:out|broken)|(?:heating|heater) (?:is )?(?:still )?(?:off|out|broken)',
+    ),
+    phrases: ['The fans are on', 'The hall is echoey', 'It will be dusty', 'The heating is broken'],
+    assumes: 'everyone can tune out their surroundings (“{words}”)',
+    leavesOut: 'pupils for whom steady noise, heat, cold or poor air is exhausting or brings on illness',
+    rewrite:
+      'Tell pupils beforehand what it will be like, and say: “You can move to the most comfortable spot, or take a short break.”',
   },
 ];

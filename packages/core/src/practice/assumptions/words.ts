@@ -11,3 +11,6 @@ export const AT_HOME = 'homework|HW|h/w|at home|home learning|tonight|over the w
 export const FEAST = 'christmas|xmas|easter|thanksgiving|halloween';
 /** A rule that keeps pupils safe must never be offered back as a choice. */
 export const SAFETY_RULE = 'fire (?:drill|alarm)s?|evacuat\\w+|lockdown|seat ?belts?|life ?jackets?';
+/** In a list of things, or in pupils' hands, the same sticks are for making something. */
+export const NAME_STICKS =
+  '(?<!\\b(?:gets?|take|\\d+) )(?:lolly|lollipop|popsicle|equity|name) ?sticks(?!,| (?:and|\\+|to (?:make|build)))';

@@ -106,13 +106,11 @@ export const ACTIVITIES: readonly Sign[] = [
     outlastsChange: true,
     cue: anyOf(
       does('sketch|illustrate|plot'),
-      does(
-        'draw|paint|label',
-        'pictures?|diagrams?|what|posters?|maps?|designs?|scenes?|portraits?|(?:the|their|your) \\w+',
-      ),
+      does('label', 'pictures?|diagrams?|maps?'),
+      does('draw|paint', 'pictures?|diagrams?|what|posters?|maps?|designs?|scenes?|portraits?|(?:the|their|your) \\w+'),
     ),
     unless: says(
-      'variables|from (?:the|a) (?:jar|hat|bag|box|pile|envelope|tin)|on the board|lines?|conclusions?|on (?:your|their)|attention|a (?:card|name)|lots',
+      'variables|from (?:the|a) (?:jar|hat|bag|box|pile|envelope|tin|bucket|deck)|on the board|lines?|conclusions?|on (?:your|their)|attention|a (?:\\w+ )?(?:card|name|ticket)|lots',
     ),
     phrases: ['Draw a picture', 'Sketch a diagram', 'Paint what you see', 'Label the diagram'],
     text: 'Pupils can show their thinking in a picture, a route that does not depend on long writing or speech.',
@@ -134,7 +132,7 @@ export const ACTIVITIES: readonly Sign[] = [
     udl: '1.2',
     adult: true,
     outlastsChange: true,
-    cue: does('observe|dissect|examine|handle|hunt', '\\w+'),
+    cue: does('observe|dissect|examine|handle', '\\w+'),
     phrases: ['Observe the plants', 'Investigate what happens', 'Measure it', 'Taste the fruit', 'Dissect it'],
     text: 'Pupils find out at first hand, so the learning does not rest on talk and print alone.',
   },

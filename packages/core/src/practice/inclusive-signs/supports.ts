@@ -8,7 +8,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '7.1',
     adult: true,
     cue: says(
-      `(?:${PUPILS}|you) (?:can|may|could) (?:choose|decide|pick)|(?:choose|pick|decide on) (?:their|your) own(?! (?:partners?|groups?|teams?))|of (?:their|your) (?:choice|choosing)|(?:a|the) choice of|free choice|choice board|you are free to|or (?:create|make up) (?:their|your) own|(?:pupils|students|children|chn|they|groups|pairs) (?:choose|pick|select) (?:\\S+ ){1,6}or|(?:let|allow) (?:${PUPILS}) (?:to )?(?:choose|pick|decide)|(?:pupils|students|children|chn|they) (?:choose|pick) (?:an?|one|which|how|from)(?! partner| side| card)`,
+      `(?:${PUPILS}|you) (?:can|may|could) (?:choose|decide|pick)|(?:choose|pick|decide on) (?:their|your) own (?!partners?|groups?|teams?)\\w+|of (?:their|your) (?:choice|choosing)|(?:a|the) choice of|free choice|choice board|you are free to|or (?:create|make up) (?:their|your) own|(?:pupils|students|children|chn|they|groups|pairs) (?:choose|pick|select) (?:\\S+ ){1,6}or|(?:let|allow) (?:${PUPILS}) (?:to )?(?:choose|pick|decide)|(?:pupils|students|children|chn|they) (?:choose|pick) (?:an?|one|which|how|from)(?! partner| side| card)`,
     ),
     unless: says('^you (?:can|may|could)|(?:teams|groups|partners?) of their'),
     phrases: ['Pupils can choose how to do it', 'Choose your own topic', 'A task of their choice', 'Students pick one'],
@@ -74,7 +74,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '5.3',
     adult: true,
     cue: says(
-      'sentence (?:stems?|starters?|frames?|builders?)|formula (?:triangle|sheet)|knowledge organi[sz]er|writing mat|stem sentences?|word (?:banks?|mats?|walls?)|writing frames?|graphic organi[sz]ers?|checklists?|planning (?:frame|sheet|grid)|story ?(?:map|board)|vocab(?:ulary)? mats?',
+      'sentence (?:stems?|starters?|frames?|builders?)|formula (?:triangle|sheet)|knowledge organi[sz]er|writing mat|stem sentences?|word (?:banks?|mats?|walls?)|writing frames?|graphic organi[sz]ers?|(?<!with )checklists?|planning (?:frame|sheet|grid)|(?<!^)story ?(?:map|board)|vocab(?:ulary)? mats?',
     ),
     unless: says('^(?:these|this|it) (?:is|are)'),
     phrases: [

@@ -9,13 +9,12 @@ export interface Barrier extends Advice {
 
 /** Assumptions that an ordinary situation already has the moves for. */
 const SITUATION_FOR: Readonly<Record<string, string>> = {
-  'on-the-spot': 'cold-call',
   'public-reading': 'read-aloud-pupils',
   'sudden-sound': 'whistle',
   touching: 'contact',
   'knocked-out': 'elimination',
-  disclosure: 'personal',
-  speed: 'timed',
+  lighting: 'lights',
+  tasting: 'taste-smell',
 };
 
 /** Each `id` is an assumption's. */
@@ -96,12 +95,12 @@ const OWN_MOVES: readonly Omit<Barrier, 'weight'>[] = [
       [
         'social',
         '8.4',
-        'Drop the forfeit, and count how often the whole class manages it together. Otherwise the same few pupils are shown up in every round.',
+        'Drop the forfeit, and share any jobs by rota. Otherwise the same few pupils are shown up every time.',
       ],
       [
         'anxiety',
         '7.4',
-        'Say before play that nothing happens to whoever is last, and keep to it. Fear of being singled out can make a pupil freeze or give up.',
+        'Say beforehand that nothing happens to whoever is last, and keep to it. Fear of being singled out can make a pupil freeze or give up.',
       ],
     ],
   },
@@ -163,6 +162,94 @@ const OWN_MOVES: readonly Omit<Barrier, 'weight'>[] = [
         'communication',
         '5.4',
         'Give the prompt a few minutes ahead, and accept the answer written or pointed to as well as spoken. Some pupils cannot find words while others wait.',
+      ],
+    ],
+  },
+  {
+    id: 'on-the-spot',
+    moves: [
+      [
+        'anxiety',
+        '7.4',
+        'Say early on that names will be picked here, and that anyone may answer “Not yet”. Tell a pupil who dreads it privately whether their turn is coming.',
+      ],
+      [
+        'communication',
+        '5.4',
+        'Let everyone jot or rehearse what they would say before any name is picked. Whoever is chosen can read it, show it or have a partner voice it.',
+      ],
+    ],
+  },
+  {
+    id: 'speed',
+    moves: [
+      [
+        'anxiety',
+        '7.4',
+        'Take the race out of this, and say: “Careful counts, whenever you finish.” Being timed against classmates makes some pupils freeze and others rush.',
+      ],
+    ],
+  },
+  {
+    id: 'income',
+    replaces: true,
+    moves: [
+      [
+        'anxiety',
+        '7.4',
+        'Use the figures for a made-up household here, and keep pupils’ own homes out of it. Having their family’s money known can be humiliating, and opting out would show it too.',
+      ],
+      [
+        'social',
+        '8.4',
+        'Deal out cards for made-up households, and have pupils use those here. The task stays the same, and nobody’s family is compared.',
+      ],
+    ],
+  },
+  {
+    id: 'disclosure',
+    replaces: true,
+    moves: [
+      [
+        'anxiety',
+        '7.1',
+        'Let everyone use a made-up example here, and say so first. Some pupils’ own answer is painful or unsafe to give in class, so name an adult they can talk to afterwards.',
+      ],
+      [
+        'social',
+        '8.4',
+        'Make this about a character or an example of each pupil’s choosing. Nobody then has to show classmates how their own life differs.',
+      ],
+      [
+        'communication',
+        '5.4',
+        'Give this prompt ahead of time, and say plainly that an invented answer, or none, is fine. A pupil who takes it literally may otherwise tell more than they want to.',
+      ],
+    ],
+  },
+  {
+    id: 'penalty',
+    replaces: true,
+    moves: [
+      [
+        'anxiety',
+        '7.4',
+        'Drop the penalty, and say: “If this is hard today, give me a signal and we will find another way.” It tends to fall on pupils who are stuck or overloaded.',
+      ],
+    ],
+  },
+  {
+    id: 'changing',
+    moves: [
+      [
+        'anxiety',
+        '7.4',
+        'Offer a private place to change and a head start to anyone who wants them, and make nothing of who is last. Changing can be the most dreaded part of the lesson.',
+      ],
+      [
+        'executive function',
+        '6.3',
+        'Put up a picture list of the order for changing, and give each pupil one spot for their things. Let anyone who needs longer start first.',
       ],
     ],
   },
@@ -288,9 +375,15 @@ const OWN_MOVES: readonly Omit<Barrier, 'weight'>[] = [
   },
 ];
 
+/** Assumptions that ask for a pupil's own life, as `disclosure` does. */
+const OWN_LIFE = ['family-tree', 'baby-photo', 'parents-jobs', 'presents', 'name-story'];
+
+const OWN = OWN_MOVES.map((barrier): Barrier => ({ ...barrier, weight: 3 }));
+
 /** By the id of the assumption that finds it. */
 export const BARRIERS: ReadonlyMap<string, Barrier> = new Map([
-  ...OWN_MOVES.map((barrier): [string, Barrier] => [barrier.id, { ...barrier, weight: 3 }]),
+  ...OWN.map((barrier): [string, Barrier] => [barrier.id, barrier]),
+  ...OWN_LIFE.map((id): [string, Barrier] => [id, OWN.find((each) => each.id === 'disclosure')!]),
   ...Object.entries(SITUATION_FOR).map(([id, situation]): [string, Barrier] => [
     id,
     SITUATIONS.find((each) => each.id === situation)!,

@@ -1,35 +1,32 @@
 import type { Lens } from '../tags';
 import type { Subject } from '../topics/topic';
 
-/** Whole-lesson moves that hold for any lesson in a subject. `{name}` and `{keyWords}` are its topic's. */
+/** Whole-lesson moves that hold for any lesson in a subject. `{words}` are the lesson's own key words. */
 export const MOVES_BY_SUBJECT: Partial<Record<Subject, Record<Lens, string>>> = {
   maths: {
     sensory:
       'Show one problem at a time with white space round it, and put any equipment on a mat to cut the clatter. Keep a quiet table for anyone who wants it.',
     'executive function':
-      'Keep one worked example on {name} in view with its steps numbered, and have pupils jot down each in-between result.',
+      'Keep one worked example in view with its steps numbered, and have pupils jot down each in-between result.',
     communication:
-      'Accept a drawing or pointing through the working as an explanation of {name}, and wait ten seconds after each question.',
+      'Accept a drawing or pointing through the working as an explanation, and wait ten seconds after each question.',
     social:
       'Have pupils try each problem alone, then check with one named person, using: “I got something different. How did you start?”',
     'attention and movement':
-      'Put the answers across the room, so that checking after every few questions is a reason to walk.',
-    literacy: 'Read each problem aloud, symbols included, and keep {keyWords} on show with an example of each.',
-    anxiety:
-      'Keep first tries at {name} on scrap paper or whiteboards that only you see, and say that speed does not count.',
+      'Offer a place to do the maths standing, and have pupils bring their first try over to show you.',
+    literacy: 'Read each problem aloud, symbols included, and keep {words} on show with an example of each.',
+    anxiety: 'Keep first tries on scrap paper or whiteboards that only you see, and say that speed does not count.',
   },
   science: {
-    sensory:
-      'Say beforehand what pupils will see, hear, smell or touch in the work on {name}, and let anyone watch from further back.',
-    'executive function':
-      'Put the stages of the work on {name} on a picture checklist, with a stop for recording after each.',
+    sensory: 'Say beforehand what pupils will see, hear, smell or touch, and let anyone watch from further back.',
+    'executive function': 'Put the stages of the work on a picture checklist, with a stop for recording after each.',
     communication:
       'Give the frame “I noticed… I think this is because…”, and accept a labelled sketch in place of a spoken explanation.',
     social: 'For any shared equipment or task, say who handles it first, who records and when they swap.',
     'attention and movement':
       'Stop each explanation after a few minutes for pupils to sketch or gesture the idea, and hand out equipment only once you have finished.',
-    literacy: 'Teach {keyWords} first, each with a picture, and let pupils label with ready-printed words.',
-    anxiety: 'Say that a prediction about {name} is never marked wrong, and collect predictions without names.',
+    literacy: 'Teach {words} first, each with a picture, and let pupils label with ready-printed words.',
+    anxiety: 'Say that a prediction is never marked wrong, and collect predictions without names.',
   },
   writing: {
     sensory:
@@ -41,7 +38,7 @@ export const MOVES_BY_SUBJECT: Partial<Record<Subject, Record<Lens, string>>> = 
       'Say who will read today’s writing, and give any partner one set reply: “The part that worked for me was…”.',
     'attention and movement':
       'Write in bursts of about eight minutes, with a stretch between them, and offer a place to write standing up.',
-    literacy: 'Keep {keyWords} on show with an example of each, and let pupils type or dictate.',
+    literacy: 'Keep {words} on show with an example of each, and let pupils type or dictate.',
     anxiety:
       'Show a rough draft of your own with the crossings-out left in, and ask before reading anyone’s work aloud.',
   },
@@ -68,39 +65,37 @@ export const MOVES_BY_SUBJECT: Partial<Record<Subject, Record<Lens, string>>> = 
     anxiety: 'Rehearse every phrase all together before anyone is heard alone, and let pupils pass.',
   },
   history: {
-    sensory: 'Show one picture or source on {name} at a time, and warn before anything loud or graphic.',
+    sensory: 'Show one picture or source at a time, and warn before anything loud or graphic.',
     'executive function':
-      'Keep a simple timeline for {name} on show, and give three prompts for each source: who, what and so what.',
+      'Keep a simple timeline on show, and give three prompts for each source: who, what and so what.',
     communication: 'Give the frame “I think… because the source shows…”, and accept pointing to the evidence.',
     social: 'Set the pairs for any source work, and give each partner their own piece of evidence to bring.',
     'attention and movement': 'Put sources or facts round the room, so that pupils walk to the next one.',
-    literacy: 'Teach {keyWords} first, and read any written source aloud with plain wording beside it.',
-    anxiety: 'Tell pupils at the start if anything in {name} is sad or violent, and agree a quiet way to step out.',
+    literacy: 'Teach {words} first, and read any written source aloud with plain wording beside it.',
+    anxiety: 'Tell pupils at the start if anything today is sad or violent, and agree a quiet way to step out.',
   },
   geography: {
     sensory: 'Give a simple, uncluttered copy of any map or diagram, with a card window for looking at one part.',
-    'executive function':
-      'Give a part-filled organiser for {name}, and have pupils finish one box before moving to the next.',
+    'executive function': 'Give a part-filled organiser, and have pupils finish one box before moving to the next.',
     communication:
       'Let pupils point on a map, photo or diagram before they explain, and offer the opening “This happens because…”.',
     social: 'For any shared map or task, say who finds, who records and when they swap.',
     'attention and movement':
       'Put maps or photos round the room, so that pupils walk between them with one thing to find at each.',
-    literacy: 'Teach {keyWords} first, each with a photo, and read any labels aloud.',
+    literacy: 'Teach {words} first, each with a photo, and read any labels aloud.',
     anxiety:
       'Say that nobody will be asked where they have travelled or where their family is from, and that a guess is welcome.',
   },
   wellbeing: {
-    sensory:
-      'Offer chairs with space between them, and let anyone hold something or sit at the edge while you talk about {name}.',
-    'executive function': 'Boil the advice on {name} down to three steps on a card that pupils keep.',
-    communication: 'Use plain, literal words for {name}, and take questions on unsigned slips as well as aloud.',
+    sensory: 'Offer chairs with space between them, and let anyone hold something or sit at the edge while you talk.',
+    'executive function': 'Boil the advice down to three steps on a card that pupils keep.',
+    communication: 'Use plain, literal words, and take questions on unsigned slips as well as aloud.',
     social: 'Agree ground rules first: talk about made-up people, name nobody, and anyone may pass.',
     'attention and movement':
       'Break up the talk with a sorting task or a thumbs vote every five minutes, and let pupils doodle as they listen.',
     literacy: 'Read every scenario or statement aloud, and accept ticks, drawings or spoken answers.',
     anxiety:
-      'Say at the start what the lesson on {name} covers, that nobody has to share anything personal, and who pupils can talk to afterwards.',
+      'Say at the start what the lesson covers, that nobody has to share anything personal, and who pupils can talk to afterwards.',
   },
   art: {
     sensory:
@@ -156,7 +151,7 @@ export const MOVES_BY_SUBJECT: Partial<Record<Subject, Record<Lens, string>>> = 
     sensory:
       'Use a raised hand in place of a whistle except in an emergency, and mark a calm spot in your sight where anyone can take a breather.',
     'executive function':
-      'Teach {name} as three short cues on picture cards, adding one at a time, with floor spots for where to be.',
+      'Teach each skill as three short cues on picture cards, adding one at a time, with floor spots for where to be.',
     communication: 'Show each action as you name it, and teach hand signals for stop, go and “I need a rest”.',
     social: 'Choose partners and teams yourself, and agree that nobody comments on how another person moves.',
     'attention and movement':

@@ -11,10 +11,13 @@ export const EVERYDAY: readonly Situation[] = [
     weight: 0,
     part: 'writing',
     cue: anyOf(
-      does('write|draft|free-?write|rewrite|jot|note down|respond|notate'),
-      says(
-        'quick[- ]?write|index cards?|in (?:their |your )?(?:books|journals?|notebooks?)|(?:\\d+|six|four|twelve)[- ]mark(?:er| question)',
+      does('draft|free-?write|rewrite|respond'),
+      // A name, a number or a label is not writing that needs support.
+      does(
+        'write|jot|note down',
+        'about|why|what|how|which|whether|up|sentences?|lines|dialogue|definitions?|responses?|reflections?|justification|statement|message|email|ideas?|reasons?|thoughts|\\d+[- ]words?',
       ),
+      says('quick[- ]?write|in (?:their |your )?journals?|(?:\\d+|six|four|twelve)[- ]mark(?:er| question)'),
     ),
     unless: says(
       'the title|\\d marker(?! on)|scores?|the results? down|down what you get|(?:it|this) down|their names?|on the board|chart paper|flip ?chart|shared writ\\w+|program|respond(?! in writing| to the (?:prompt|question))',
@@ -24,7 +27,6 @@ export const EVERYDAY: readonly Situation[] = [
       'Write your response',
       'Respond to the prompt in their journals',
       'Answer the six-mark question',
-      'Notate it',
     ],
     moves: [
       [
@@ -69,7 +71,7 @@ export const EVERYDAY: readonly Situation[] = [
       test: (text) =>
         BOOK_BY_TITLE.test(text) ||
         says(
-          'read (?:\\w+ ){0,2}(?:own|best|back|theirs|yours|out)|read (?:\\w+ ){0,3}to (?:\\w+ ){0,2}partner|as you read|and (?:have|ask) (?:students|pupils|them)|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:new )?(?:level|scale|thermometer|clock|time|temperature|music|rhythm)|reads off',
+          'read (?:\\w+ ){0,2}(?:own|best|back|theirs|yours|out)|read (?:\\w+ ){0,3}to (?:\\w+ ){0,2}partner|as you read|and (?:have|ask) (?:students|pupils|them)|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:new )?(?:level|weight|mass|volume|scale|thermometer|clock|time|temperature|music|rhythm)|reads? (?:\\w+ ){0,2}off',
         ).test(text),
     },
     phrases: ['Students read each scenario', 'Read the card', 'Groups read the information'],
@@ -127,7 +129,9 @@ export const EVERYDAY: readonly Situation[] = [
     adult: true,
     part: 'group work',
     cue: anyOf(
-      says('(?:each|every|your|their) (?:group|team|table group)|count off'),
+      says(
+        '(?<=^|[:,] |\\b(?:then|with|to|in|tell|give|have|ask|let) )(?:each|every|your|their) (?:group|team|table group)|count off',
+      ),
       /^(?:the )?(?:groups|teams) \w/i,
     ),
     unless: says(
@@ -163,7 +167,9 @@ export const EVERYDAY: readonly Situation[] = [
     weight: 0,
     adult: true,
     part: 'pair work',
-    cue: says('each pair|(?:a|your|their) partner|partners? [AB12]|partners (?:then |will )?\\w+'),
+    cue: says(
+      '(?<!for )each pair|(?<!at )(?:a|your|their|shoulder|elbow) partner|partners? [AB12]|partners (?!are )(?:then |will )?\\w+',
+    ),
     unless: says('pair of (?!students|pupils|children)|print|copies'),
     phrases: ['Give each pair the materials', 'Partner B checks', 'Show your partner', 'Partners swap'],
     moves: [
@@ -275,7 +281,7 @@ export const EVERYDAY: readonly Situation[] = [
     weight: 0,
     adult: true,
     cue: anyOf(
-      /^(?:then |now |first,? )?(?:show|display|project|present) (?:the|a|an|this|each|one|some|students|pupils|them|chn)\b/i,
+      /^(?:then |now |first,? )?(?:show|display|project|present) (?:the|a|an|this|each|one|some|(?:students|pupils|them|chn) (?:the|an?|some))\b/i,
       says('on the (?:slides|IWB|screen|projector)|under the (?:visuali[sz]er|document camera)'),
     ),
     unless: says(
@@ -315,7 +321,7 @@ export const EVERYDAY: readonly Situation[] = [
       says(
         'work(?:s|ing)? (?:through|on) (?:it|the|their|a)|(?:complete|finish|do|try)s? (?:the |this |their )?(?:task|activity|assignment|exercises?|page \\d+|challenge)|hand out the assignment',
       ),
-      does('practi[sc]e'),
+      does('practi[sc]e(?! on\\W*$)'),
     ),
     unless: says('with the class|together|at home|due|logs?'),
     phrases: [

@@ -3,7 +3,7 @@ import type { Family } from './family';
 import { LANGUAGE_FAMILIES } from './language-families';
 import { SUBJECT_FAMILIES } from './subject-families';
 
-const THINKING: Family = {
+export const THINKING: Family = {
   id: 'thinking',
   minor: ['literacy', 'anxiety', 'sensory', 'executive function', 'social', 'attention and movement'],
   situations: ['open-question', 'asking', 'any-question', 'explain-why', 'explain-reasoning'],

@@ -230,7 +230,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
       literacy:
         'Read the wording of this task aloud before pupils start, and have them circle the word that says what to do. Keep a copy in larger type for anyone.',
       anxiety:
-        'Start this with one that everyone can do, and say how many are enough. Let pupils check an early answer privately, and skip any that stalls them.',
+        'Let pupils check their first answer to this privately with you. Say that they can leave a part that stalls them and come back to it.',
     },
   },
   {
@@ -238,7 +238,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
     minor: ['literacy', 'executive function', 'attention and movement'],
     companyOnly: true,
     situations: ['group-work', 'pair-work', 'any-group', 'any-partner', 'jigsaw', 'settling-on-one'],
-    cue: /^(?:each |the )?(?:trios?|buddies|pairs|tables) \w+ \w/i,
+    cue: /^(?:each |the )?(?:trios?|buddies|pairs|tables) (?!\w+ed )\w+ \w/i,
     phrases: ['Each trio decides together', 'Pairs check the work', 'Buddies help each other'],
     moves: {
       sensory:

@@ -3,15 +3,16 @@ import { isAffirming } from '../../safety/affirming';
 import { fill } from '../../text/template';
 import { ASSUMPTIONS } from '../assumptions';
 import { SITUATIONS } from '.';
-import { ANY_STEP_MOVES, STEP_LIMIT } from './any-step';
+import { ANY_STEP_MOVES, MANNERS, STEP_LIMIT } from './any-step';
 import { BARRIERS } from './barriers';
 import { MOVES_BY_SUBJECT } from './by-subject';
 import { FAMILIES } from './families';
 import { NOTE_NAMES } from './note-names';
 import { MOVE_LIMIT } from './situation';
+import { WARNINGS } from './warnings';
 import { MOVES_BY_CHARACTER, WHOLE_LESSON_MOVES } from './whole-lesson';
 
-const texts = [...new Set([...SITUATIONS, ...BARRIERS.values()])].flatMap(({ moves }) =>
+const texts = [...new Set([...SITUATIONS, ...BARRIERS.values(), ...WARNINGS])].flatMap(({ moves }) =>
   moves.map(([, , text]) => text),
 );
 
@@ -25,7 +26,9 @@ test('every move is affirming and fits its space', () => {
   const all = [
     ...texts.map((text) => fill(text, { thing: 'fraction strips' })),
     ...FAMILIES.flatMap(({ moves }) => Object.values(moves)),
-    ...Object.values(ANY_STEP_MOVES).map((text) => fill(text, { step: `“${'a'.repeat(STEP_LIMIT)}”` })),
+    ...[ANY_STEP_MOVES, ...MANNERS.map(({ moves }) => moves)]
+      .flatMap(Object.values)
+      .map((text) => fill(text, { step: `“${'a'.repeat(STEP_LIMIT)}”` })),
     ...Object.values(MOVES_BY_SUBJECT).flatMap((moves) => Object.values(moves).map((text) => `Whole lesson: ${text}`)),
     ...general.map(([, , text]) => `Whole lesson: ${text}`),
   ];
@@ -52,4 +55,8 @@ test('families, notes and whole-lesson moves name only situations that exist', (
 test('every barrier is found by an assumption that exists, and has moves', () => {
   const ids = ASSUMPTIONS.map(({ id }) => id);
   expect([...BARRIERS].filter(([id, barrier]) => !ids.includes(id) || !barrier?.moves.length)).toEqual([]);
+});
+
+test('every warning is cued by its own phrases', () => {
+  expect(WARNINGS.flatMap(({ cue, phrases }) => phrases.filter((phrase) => !cue.test(phrase)))).toEqual([]);
 });

@@ -235,7 +235,7 @@ export const MOVING: readonly Situation[] = [
     adult: true,
     part: 'breathing',
     cue: anyOf(
-      does('inhale|exhale|breathe'),
+      does('inhale|exhale|breathe (?:in|out|slowly|deeply)'),
       says('close (?:your|their) eyes|eyes closed|deep breaths?|lie (?:down|on the floor)'),
     ),
     phrases: ['Breathe in slowly through your nose', 'Close your eyes and relax', 'Take deep breaths'],

@@ -3,7 +3,7 @@ import { says } from '../triggers/cues';
 /** What a teacher's own notes call a situation, where there is no verb to go by. */
 export const NOTE_NAMES: Readonly<Record<string, RegExp>> = {
   video: says('video|clip|film|youtube|brainpop|bitesize|documentary'),
-  singing: says('song'),
+  singing: says('(?<!up )song'),
   rhythm: says('clapping'),
   debate: says('debate'),
   quiz: says('quiz|kahoot|blooket|plickers|spelling test'),
@@ -23,7 +23,7 @@ export const NOTE_NAMES: Readonly<Record<string, RegExp>> = {
   present: says('presentations?'),
   gymnastics: says('tuck|pike|straddle|rolls|balances|apparatus'),
   running: says('laps?|sprints?|shuttle runs?|tag|relays?'),
-  'picture-study': says('(?:photos?|pics?|images?)(?= of|:)'),
+  'picture-study': says('(?:photos?|pics?|images?)(?= of|:)(?!.*\\bupload)'),
   reading: says('(?:ch|chapter|pp|pages) ?\\d+|article|extract'),
   'peer-feedback': says('peer \\w+'),
   outside: says('playground|outside|field'),

@@ -9,7 +9,7 @@ export const NUMBER: readonly Situation[] = [
     part: 'number work',
     cue: anyOf(
       does(
-        'solve|calculate|work out|simplify|factori[sz]e|convert|evaluate|multiply|divide|subtract|add|find|work through|complete|practi[sc]e|try',
+        'solve|calculate|work out|simplify|factori[sz]e|convert|evaluate|multiply|divide|subtract|add(?! \\w+,)|find|work through|complete|practi[sc]e|try',
         'problems?|equations?|calculations?|sums|expressions?|fractions?|decimals?|percentages?|area|perimeter|mean|total|value|prices|amounts|missing (?:numbers?|angles?)|volume|gradient|slope|probability|exercises \\d+',
       ),
       does('calculate'),
@@ -35,12 +35,12 @@ export const NUMBER: readonly Situation[] = [
       [
         'attention and movement',
         '4.1',
-        'Let pupils work this out standing at a board or shelf, and put a way to check it across the room. The walk is a built-in break.',
+        'Have pupils do this one calculation at a time, ticking each off, and offer a place to work standing. A near finish line is easier to stay with.',
       ],
       [
         'anxiety',
         '9.1',
-        'Offer a whiteboard for first tries at this, and a hint to turn over. Say: “Getting stuck is part of maths, and there is no hurry.”',
+        'Offer a whiteboard for first tries at this, and a hint to turn over. Say: “Show me how far you get. A part-finished try is useful too.”',
       ],
       [
         'literacy',
@@ -87,7 +87,7 @@ export const NUMBER: readonly Situation[] = [
     adult: true,
     part: 'hands-on maths',
     cue: says(
-      '(?:use|uses|using|with|give|out|of) (?:\\w+ ){0,3}(?:counters|(?<!ice |sugar )cubes|base[- ](?:ten|10)(?: blocks)?|dienes|numicon|fraction (?:strips|tiles|walls?)|ten frames?|manipulatives|algebra tiles|pattern blocks|cuisenaire rods|bead strings?|coins)',
+      '(?:use|uses|using|with|give|(?:hand|get|put) out|(?:tubs?|bags?|sets?) of) (?:\\w+ ){0,3}(?:counters|(?<!ice |sugar )cubes|base[- ](?:ten|10)(?: blocks)?|dienes|numicon|fraction (?:strips|tiles|walls?)|ten frames?|manipulatives|algebra tiles|pattern blocks|cuisenaire rods|bead strings?|coins)',
     ),
     thing: says(
       'counters|cubes|dienes|numicon|fraction (?:strips|tiles)|manipulatives|algebra tiles|pattern blocks|cuisenaire rods|coins',
@@ -138,7 +138,7 @@ export const NUMBER: readonly Situation[] = [
       [
         'literacy',
         '2.1',
-        'Put a labelled example beside pupils that shows what each part of the graph is called. Have them read one value aloud as a sentence before they add the rest.',
+        'Put a labelled example beside pupils that shows what each part of the graph is called. Read the labels and any symbols aloud before they start.',
       ],
     ],
   },
@@ -160,12 +160,12 @@ export const NUMBER: readonly Situation[] = [
       [
         'executive function',
         '6.3',
-        'Put a three-step card by the equipment: set it up, read it, write it down. Have pupils note each reading before they take the next.',
+        'Show one measurement from start to finish, and leave up a picture of where to read it. Have pupils note or tick off each one before they take the next.',
       ],
       [
         'attention and movement',
         '4.1',
-        'Let pupils stand to measure and, unless anything is hot, walk their first reading over to you. It is a reason to move and an early check in one.',
+        'Have pupils guess each measurement just before they take it, and give anyone waiting the job of checking it. Each reading then has a small result to stay for.',
       ],
     ],
   },
@@ -251,6 +251,7 @@ export const NUMBER: readonly Situation[] = [
       does('spot|find|identify|explain', 'mistakes?|errors?|odd one out'),
       says("which one doesn['’]t belong|true or false|always,? sometimes,? (?:or )?never"),
     ),
+    unless: says('sources? of|percent\\w*'),
     phrases: ['Spot the mistake', 'Find the odd one out', 'True or false', "Which one doesn't belong?"],
     moves: [
       [

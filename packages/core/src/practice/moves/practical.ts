@@ -9,10 +9,10 @@ export const PRACTICAL: readonly Situation[] = [
     weight: 3,
     part: 'hands-on work',
     cue: anyOf(
-      does('paint|glue|knead|mould|sculpt|smear'),
+      does('paint|knead|mould|sculpt|smear'),
       does('make', 'clay|dough|slime|papier[- ]m[aâ]ch[eé]'),
       says(
-        '(?:use|using|with|mix|add|spread|apply|pour|shape|roll|dip|fill|pack|press|scoop)(?:e?s)? (?:\\w+ ){0,3}(?:paints?|glue|clay|play ?dough|dough|plasticine|papier[- ]m[aâ]ch[eé]|slime|soil|compost|sand|mud|charcoal|pastels|flour|cornflour|shaving foam|watercolou?rs?|ink)',
+        '(?:use|using|mix|add|spread|apply|pour|shape|roll|dip|fill|pack|press|scoop|cover)(?:e?s)? (?:\\w+ ){0,3}(?:paints?|glue|clay|play ?dough|dough|plasticine|papier[- ]m[aâ]ch[eé]|slime|soil|compost|sand|mud|charcoal|pastels|flour|cornflour|shaving foam|watercolou?rs?|ink)',
       ),
     ),
     unless: says(
@@ -79,7 +79,7 @@ export const PRACTICAL: readonly Situation[] = [
     part: 'drawing',
     cue: anyOf(does('draw|sketch|illustrate'), does('make', 'drawing|sketch')),
     unless: says(
-      'sticks|rectangles?|tri(?:angles?)?|box plots?|arrays?|graphs?|angles?|tables?|columns|grid|draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|(?:a|the) line|lines|up|inferences?|comparisons?|connections?|graphs?|chart|together|parallels)|on the board|from the (?:bag|hat)|you can draw|illustrates|grid|arrows|number line|chalk',
+      'sticks|rectangles?|tri(?:angles?)?|box plots?|arrays?|graphs?|angles?|tables?|columns|grid|draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|(?:a|the) line|lines|up|inferences?|comparisons?|connections?|graphs?|chart|together|parallels)|on the board|from the (?:bag|hat|jar|bucket|box|pile|deck)|you can draw|illustrates|grid|arrows|number line|chalk',
     ),
     phrases: ['Draw a picture of it', 'Sketch what you see', 'Draw and label a diagram', 'Illustrate your work'],
     lookalikes: ['Draw a conclusion', 'Draw a card from the pile', 'This illustrates the point'],
@@ -232,7 +232,7 @@ export const PRACTICAL: readonly Situation[] = [
     adult: true,
     part: 'sensory activity',
     cue: anyOf(
-      does('taste|smell|sniff'),
+      does('taste(?!(?<=to taste)\\W*$)|smell|sniff'),
       does('feel|touch|handle', 'objects?|materials?|textures?|samples?|fabrics?|rocks?|artefacts?'),
       says('feely (?:bag|box)|taste test|blindfold\\w*'),
     ),

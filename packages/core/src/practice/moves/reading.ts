@@ -43,7 +43,7 @@ export const READING: readonly Situation[] = [
     part: 'reading',
     cue: anyOf(
       does('read', 'aloud|to the (?:class|children|students|pupils)|with the class|as a class'),
-      does('listen', 'story|poem|passage|extract'),
+      does('listen', 'story|poem|passage'),
       /^(?:then )?(?:read|share) the (?:picture )?book\b/i,
       says('shared reading|story ?time|^(?:then )?tell the story'),
       /^(?:the )?(?:teacher|T) reads\b/i,
@@ -85,7 +85,9 @@ export const READING: readonly Situation[] = [
       ),
       says('(?:silent|independent|guided|close) reading'),
     ),
-    unless: says('read on|aloud|out loud|to the class|with the class|and (?:have|ask) (?:students|pupils|them)'),
+    unless: says(
+      'read (?:on|out)|aloud|out loud|to the class|with the class|and (?:have|ask) (?:students|pupils|them)',
+    ),
     thing: says(
       'text|passage|article|chapter|extract|excerpt|story|poem|information|sources?|case study|statements|handout',
     ),
@@ -404,7 +406,7 @@ export const READING: readonly Situation[] = [
     weight: 2,
     part: 'map work',
     cue: does(
-      'shade|colou?r|mark|plot|locate|find|trace|use|highlight',
+      'shade|colou?r|mark|plot|locate|find|trace|use|highlight|label',
       'maps?|atlas(?:es)?|grid ref\\w*|fig(?:ure)? ref\\w*',
     ),
     unless: says('(?:mind|story|concept) maps?'),

@@ -46,7 +46,7 @@ export const ROUTINES: readonly Situation[] = [
         'retrieval (?:practice|quiz|grid|questions)|what (?:\\w+ ){1,2}(?:already know|remember)|(?:review|remind|go(?:ing)? over) (?:\\w+ ){0,4}(?:last lesson|yesterday|previous lesson|the homework)',
       ),
     ),
-    unless: says('game|simon says|actions'),
+    unless: says('game|simon says|actions|rules'),
     phrases: [
       'Recap last lesson',
       'Ask what they remember from yesterday',
@@ -192,7 +192,7 @@ export const ROUTINES: readonly Situation[] = [
         '(?:your|their) (?:own )?(?:work|learning|understanding|confidence|performance)',
       ),
     ),
-    unless: says('mark|mirror|light (?:ray|beam)|road'),
+    unless: says('mark\\w*|answers|mirror|light (?:ray|beam)|road'),
     phrases: [
       'Reflect on what you learned',
       'Self-assess against the success criteria',
@@ -308,7 +308,10 @@ export const ROUTINES: readonly Situation[] = [
     adult: true,
     part: 'time outside',
     cue: anyOf(
-      does('go|take|head|move|walk|lead', 'outside|outdoors|to the (?:school )?(?:hall|gym|library|playground|field)'),
+      does(
+        'go|take|head|move|walk|lead',
+        'outside(?! (?:foot|leg|hand|edge|lane))|outdoors|to the (?:school )?(?:hall|gym|library|playground|field)',
+      ),
       says(
         '(?:done|played|held) (?:outside|outdoors|out of doors)|(?:in|on|around) the (?:school grounds|playground|playing field|school hall)|field trip|nature walk',
       ),
@@ -523,7 +526,7 @@ export const ROUTINES: readonly Situation[] = [
     cue: says(
       '(?:on|using|use|open|with) (?:the |their |your |a |an )?(?:laptops?|ipads?|tablets|chromebooks?|computers?|spreadsheet|scratch|desmos|geogebra|google \\w+|simulation)|log ?(?:in|on)(?:to)?',
     ),
-    unless: says('record\\w*|film\\w*|photo\\w*'),
+    unless: says('record\\w*|film\\w*|photo\\w*|needed'),
     phrases: ['Open the program on the laptops', 'Log in to the computers', 'Use the iPads', 'Work in Scratch'],
     lookalikes: ['Start again from scratch', 'Computers store data as numbers'],
     moves: [
@@ -564,7 +567,7 @@ export const ROUTINES: readonly Situation[] = [
       does('find out|look up|search', 'about|online|internet|information'),
       says('(?:do|conduct|carry out) (?:\\w+ )?research|consult your own sources'),
     ),
-    unless: says('research (?:shows|suggests|has|is)|you will find out'),
+    unless: says('research (?:shows|suggests|has|is)|you will find out|^while it'),
     phrases: ['Research the topic online', 'Find out about it using books', 'Look up information'],
     moves: [
       [

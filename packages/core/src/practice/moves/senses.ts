@@ -3,12 +3,12 @@ import { says } from '../triggers/cues';
 import type { Situation } from './situation';
 
 const SMELLY = says(
-  'vinegar|onions?|garlic|yeast|spices|iodine|ammonia|acetone|ethanol|nail (?:polish|varnish)|permanent markers?|sharpies|compost|manure|incense',
+  'vinegar|onions?|garlic|yeast|spices|iodine|ammonia|acetone|ethanol|nail (?:polish|varnish)|permanent markers?|sharpies|compost|manure|incense|liver|raw fish',
 );
 const WET = says(
-  'cornstarch|cornflour|shaving (?:foam|cream)|jelly|gelatine?|syrup|honey|(?:vegetable|cooking) oil|washing-up liquid|dish soap|ice cubes|wet (?:\\w+ )?(?:towels?|wool|sand|soil|paper)|marshmallows|eggs?(?= (?:white|yolk))|worms|woodlice|mealworms|soaked \\w+|chalk|(?<!in |permanent )ink(?! will| mark)|(?<=the |wallpaper |flour )paste|plaster',
+  'cornstarch|cornflour|shaving (?:foam|cream)|jelly|gelatine?|syrup|(?:vegetable|cooking) oil|washing-up liquid|dish soap|ice cubes|wet (?:\\w+ )?(?:towels?|wool|sand|soil|paper)|marshmallows|eggs?(?= (?:white|yolk))|worms|woodlice|mealworms|soaked \\w+|chalk|(?<!in |permanent )ink(?! will| mark)|(?<=the |wallpaper |flour )paste|plaster',
 );
-const BRIGHT = says('torch(?:es)?|flashlights?|ray box(?:es)?|lasers?|spotlights?');
+const BRIGHT = says('torch(?:es)?|flashlights?|ray box(?:es)?|lasers?');
 const SUDDEN = says(
   'balloons?(?! debate)|(?:bottle|water|straw) rockets?|hair ?dryers?|blenders?|(?<!(?:visual|silent|sand) )timer (?:goes|rings|sounds)',
 );

@@ -5,7 +5,7 @@ import { says } from '../triggers/cues';
 const field = (words: string) => new RegExp(says(words), 'gi');
 
 export const SPORT = field(
-  'PE|warm[- ]?up|cool[- ]?down|balls?|cones?|bibs?|hoops?|pitch|court|tag|tagg\\w+|relay|jog\\w*|sprint\\w*|run|runners?|jump\\w*|stretch\\w*|danc\\w+|gym\\w*|netball|football|defenders?|throw\\w*|catch\\w*|whistle|knees|legs|bean ?bags?',
+  'PE|warm[- ]?up|cool[- ]?down|balls?|cones?|bibs?|hoops?|pitch|court|tag|tagg\\w+|relay|jog\\w*|sprint\\w*|run|runners?|jump\\w*|stretch\\w*|danc\\w+|gym\\w*|netball|football|defenders?|throw\\w*|catch\\w*|whistle|knees|legs|bean ?bags?|swim\\w*|widths|floats?|kick\\w*',
 );
 export const MUSIC = field(
   'music\\w*|songs?|sing\\w*|rhythms?|beats?|pulse|melod\\w+|chords?|instruments?|drums?|percussion|tempo|lyrics|keyboards|ukuleles?|bass|bars|clap\\w*|ostinato',
@@ -14,7 +14,7 @@ export const MATHS = field(
   'maths?|mathematics|equations?|fractions?|decimals?|digits?|subtract\\w*|multipl[yi]\\w*|calculat\\w+|solve|angles?|triangles?|probability|algebra|number line|sums?|place value|graphs?|o.clock|half past|perimeter|circumference|formula|cents|pence|coins|counting|addition|division',
 );
 export const SCIENCE = field(
-  'science|experiments?|investigat\\w+|hypothesis|predict\\w*|beakers?|goggles|circuits?|bulbs?|observ\\w+|results|liquids?|acid|mixtures?|water|torch|magnets?|recipe|ingredients|apparatus|equipment|pour',
+  'science|experiments?|investigat\\w+|hypothesis|predict\\w*|beakers?|goggles|circuits?|bulbs?|observ\\w+|results|liquids?|acid|mixtures?|water|torch|magnets?|apparatus|equipment|pour',
 );
 export const MAKING = field(
   'art|craft|glue|scissors|paint\\w*|crayons|markers|card(?:board)?|paper|tape|clay|fabric|string|straws|decorat\\w+|ink|collage|felt|needles?|stitch\\w*|sew\\w*|thread|wool|templates?|rubbings?',
@@ -30,6 +30,12 @@ export const DRAMA = field(
 );
 export const KITCHEN = field(
   'cook\\w*|recipe|ingredients|kitchen|aprons?|oven|hob|pan|kni(?:fe|ves)|simmer|bak(?:e|ing)|flour|dough|veg(?:etables)?',
+);
+export const DEVICES = field(
+  'laptops?|chromebooks?|computers?|ipads?|tablets?|files?|folders?|spreadsheets?|cells?|templates?|online|websites?|tabs?|click\\w*|drag|screenshots?|upload\\w*|download\\w*|submit|save|log ?in|google|excel|onenote|shared drive',
+);
+export const HANDLING = field(
+  'hands?|tools?|water|paper|card|tape|glue|string|twine|rope|wire|wool|clay|wood|fabric|soil|sticks?|straws?|leaves|bowls?|cups?|jars?|trays?|bags?|tubes?|flasks?|beakers?|scissors|knife|bench\\w*|goggles|aprons?|pieces?|ends|edges?|strips?|bands?|holes?|cut|fold|wrap|rub|pour|clamp|tie|peel|rinse',
 );
 
 /** A lesson in one of these subjects is in that field, however few of its words it uses. */

@@ -96,6 +96,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
   },
   {
     id: 'practical',
+    minor: ['sensory'],
     situations: ['experiment', 'measure', 'observing', 'microscope'],
     setting: SCIENCE,
     cue: anyOf(
@@ -109,7 +110,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
     phrases: ['Pour the water into the cup', 'Connect the bulb and test each object', 'Observe what happens'],
     moves: {
       sensory:
-        'Say what pupils will see, hear, smell or touch in this step before it starts. Offer gloves or a tool, and a work space with room to step back.',
+        'Keep a work space at the end of the row for this, with elbow room and nobody passing behind. Shared equipment brings crowding and clatter that some pupils cannot work in.',
       'executive function':
         'Lay out only the equipment for this step, in the order it is used, beside a picture checklist. Pupils tick each action before the next.',
       communication:
@@ -148,7 +149,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
       social:
         'Say which materials are shared and how to ask: “Can I have that after you?” Mark each work space, and agree to ask before touching another’s work.',
       'attention and movement':
-        'Let pupils do this standing, and keep the materials across the room so fetching is a break. Warn five minutes before they must put it down.',
+        'Let pupils sit or stand for this, and pause half-way to put tools down and shake out their hands. Warn five minutes before they must stop.',
       literacy:
         'Show this step as a photo or sketch, and label the materials with a word and a picture. Pupils can get on with making without reading instructions.',
       anxiety:

@@ -1,3 +1,4 @@
+import { NAME_STICKS } from '../assumptions/words';
 import { anyOf, does, says } from '../triggers/cues';
 import type { Situation } from './situation';
 
@@ -11,7 +12,7 @@ export const TALKING: readonly Situation[] = [
     part: 'discussion',
     cue: anyOf(
       says(
-        '(?:class|whole[- ]class|whole[- ]group) (?:discussion|conversation)|debrief|(?:lead|hold|have|conduct|facilitate|start|begin|open|participate in) an? (?:\\w+ )?discussion|circle time',
+        '(?:class|whole[- ]class|whole[- ]group) (?:discussion|conversation)|debrief|(?<=just )jump in|inner circle (?:discuss|talk)\\w*|(?:lead|hold|have|conduct|facilitate|start|begin|open|participate in) an? (?:\\w+ )?discussion|circle time',
       ),
       does('discuss', 'as a (?:whole )?(?:class|group)|with the (?:whole )?class'),
       says('as a (?:whole )?class,? (?:we )?(?:discuss|talk)'),
@@ -21,6 +22,7 @@ export const TALKING: readonly Situation[] = [
       'Lead a whole-class discussion',
       'Discuss the question as a class',
       'Have a discussion about what happened',
+      'The inner circle discusses',
     ],
     moves: [
       [
@@ -131,7 +133,7 @@ export const TALKING: readonly Situation[] = [
     adult: true,
     questions: true,
     cue: says(
-      'cold[- ]call\\w*|(?:lolly|lollipop|popsicle|equity|name) ?sticks|no hands up|random name\\w*|(?:call on|pick|choose|select) (?:\\w+ ){0,2}(?:students?|pupils?|children|chn|learners?) (?:at random|to (?:answer|explain|share|say))|call on (?:\\w+ ){0,3}(?:students?|pupils?|children)',
+      `cold[- ]call\\w*|${NAME_STICKS}|no hands up|random name\\w*|(?:call on|pick|choose|select) (?:\\w+ ){0,2}(?:students?|pupils?|children|chn|learners?) (?:at random|to (?:answer|explain|share|say))|call on (?:\\w+ ){0,3}(?:students?|pupils?|children)`,
     ),
     phrases: [
       'Cold call pupils for answers',
@@ -230,7 +232,9 @@ export const TALKING: readonly Situation[] = [
     adult: true,
     part: 'sharing',
     cue: anyOf(
-      says('(?:report|feed|share)s? (?:back|out)|each (?:team|group|pair) (?:to |then )?shares?|feedback to the class'),
+      says(
+        '(?:report|feed|share)s? (?:back|out(?! the| \\d))|each (?:team|group|pair) (?:to |then )?shares?|feedback to the class',
+      ),
       does('share|tell|explain|read', '(?:with|to) (?:the )?(?:whole |rest of the )?class'),
       does('tell the class'),
       does('share', '(?:answers|ideas|findings|results|thinking|responses|strategies)'),

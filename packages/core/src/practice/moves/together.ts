@@ -11,7 +11,7 @@ export const TOGETHER: readonly Situation[] = [
     cue: anyOf(
       does('divide|split|break|put|organi[sz]e|arrange|get|place|sort', 'into (?:\\w+ ){0,2}(?:groups|teams|pairs)'),
       says(
-        '(?:divided|split(?: them| the class)?|breaking (?:\\w+ ){1,2}|put) ?into (?:\\w+ )?(?:groups|teams|pairs)|form (?:\\w+ )?(?:groups|teams|pairs)|pair (?:up|students|pupils)|(?:find|choose|pick) a partner|pick (?:their |your )?teams',
+        '(?:divided|split(?: them| the class)?|breaking (?:\\w+ ){1,2}|put) ?into (?:\\w+ )?(?:groups|teams|pairs)|form (?:\\w+ )?(?:groups|teams|pairs)|pair (?:up(?! the)|students|pupils)|(?:find|choose|pick) a (?:\\w+ )?partner|pick (?:their |your )?teams',
       ),
     ),
     unless: says(
@@ -33,7 +33,7 @@ export const TOGETHER: readonly Situation[] = [
       [
         'sensory',
         '7.4',
-        'Send pupils to their places a few at a time, to cut the scraping and jostling. Keep the quietest corner for whoever finds noise hardest.',
+        'Send pupils to their places a few at a time, to cut the noise and jostling. Keep the calmest spot for whoever finds noise hardest.',
       ],
       [
         'executive function',
@@ -208,17 +208,17 @@ export const TOGETHER: readonly Situation[] = [
       [
         'anxiety',
         '7.4',
-        'Say beforehand how the game ends and what happens if you do not win. Offer a way to play against your own last try, or to keep score for a round.',
+        'Say beforehand how the winner is decided, and that nothing else hangs on it. Offer a way to compete only with your own last try.',
       ],
       [
         'social',
         '9.4',
-        'Agree before play who settles a disputed result, and practise what to say at the end: “Good game.” Unclear or changing rules feel deeply unfair to some pupils.',
+        'Agree beforehand who settles a disputed result, and practise what to say whoever wins: “Well done.” Unclear or changing rules feel deeply unfair to some pupils.',
       ],
       [
         'sensory',
         '7.4',
-        'Agree a quiet way to celebrate, such as arms in the air, before play starts. Cheering comes without warning, so let pupils choose a place away from it.',
+        'Agree a quiet way to celebrate, such as arms in the air, before this starts. Cheering comes without warning, so let pupils choose a place away from it.',
       ],
     ],
   },

@@ -1,9 +1,8 @@
 import type { Move } from './situation';
 
 /**
- * For a lens that no moment calls for, best first. Each sits under the lesson's opening and is skipped when the lesson
- * cannot fill it: `{parts}` is its running order, `{words}` its key words and
- * `{materials}` what it uses. Every lens ends with two that need none of these.
+ * For a lens that no moment calls for, best first. Each is skipped when the lesson cannot fill it: `{parts}` is its
+ * running order, `{words}` its key words and `{materials}` what it uses. Every lens ends with two that need none of these.
  */
 export const WHOLE_LESSON_MOVES: readonly Move[] = [
   [

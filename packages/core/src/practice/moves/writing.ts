@@ -30,7 +30,7 @@ export const WRITING: readonly Situation[] = [
       [
         'literacy',
         '5.2',
-        'Put {words} on a desk card for this writing, and let pupils type, dictate or handwrite it. Say that spelling is for later, so they use their best words.',
+        'Put {words} on a desk card, each with a plain meaning, and let pupils type, dictate or handwrite this. Say that spelling is for later.',
       ],
       [
         'executive function',
@@ -189,7 +189,7 @@ export const WRITING: readonly Situation[] = [
     part: 'recording',
     cue: does(
       'record|complete|fill in|fill out|enter|write|add|note|tally',
-      'table|chart|organi[sz]er|results|observations|data|findings|measurements|venn diagram',
+      'table|chart|grid|organi[sz]er|results|observations|data|findings|measurements|venn diagram',
     ),
     unless: says('about|times table|at (?:the|your|their) table|on the board|chart paper|periodic'),
     phrases: [
@@ -202,12 +202,17 @@ export const WRITING: readonly Situation[] = [
       [
         'executive function',
         '6.3',
-        'Hand out a ready-made grid with the headings in and one entry done. Build in a stop for recording, since doing and noting at the same time is where results get lost.',
+        'Build in a stop for recording after each result, and fill in the first entry together. Doing and noting at the same time is where results get lost.',
+      ],
+      [
+        'executive function',
+        '6.4',
+        'Fill in one box together first, then have pupils take one box at a time with the rest covered. Say how much belongs in each.',
       ],
       [
         'literacy',
         '5.1',
-        'Let pupils record with numbers, ticks, sketches or photos as well as words. Read any headings aloud and put a small picture beside each.',
+        'Read each heading aloud before pupils fill this in, and show one sample entry. Say that entries can be brief and that spelling does not count here.',
       ],
     ],
   },
@@ -388,10 +393,10 @@ export const WRITING: readonly Situation[] = [
     questions: true,
     part: 'prediction',
     cue: anyOf(
-      does('predict|estimate|guess|hypothesi[sz]e'),
+      does('predict|estimate|hypothesi[sz]e'),
+      does('guess', 'how|what|which|answer'),
       says('(?:make|write|record)s? (?:a |an |their |your )?(?:predictions?|estimates?|hypothesis)'),
     ),
-    unless: says('guess the words?'),
     phrases: ['Predict what will happen', 'Make an estimate first', 'Guess the answer'],
     moves: [
       [

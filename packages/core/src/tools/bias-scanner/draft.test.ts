@@ -70,6 +70,8 @@ test.each([
   'Victorian children had to sit still all day.',
   'Discuss the stereotype that girls will prefer sewing.',
   'Plot the normal distribution.',
+  'The lamp stays still.',
+  'Don’t tell them what the answer is.',
   'Learn why Christians celebrate Easter.',
   'A pen costs £2. How much do three cost?',
   'There is no need to make eye contact.',

@@ -1,12 +1,16 @@
 // Turns the reader's sentences into the activities that a move can sit on.
-import type { Moment } from '../../lesson/lesson';
+import { labelKind } from '../../lesson/labels';
+import type { Lesson, Moment } from '../../lesson/lesson';
+import { readLesson } from '../../lesson/read';
 import { expandShorthand } from '../../lesson/shorthand';
 import { isImperative } from '../../lesson/verbs';
 import { anyOf, says } from '../../practice/triggers/cues';
+import { oneLine } from '../../text/words';
 
 const ABOUT_THE_LESSON = anyOf(
   /^\W?(?:in )?(?:this|these|the) (?:\w+ )?(?:lessons?|units?|modules?|activities|course)\b|^in this (?:\w+ )?task for\b|\b(?:per term|the learner (?:may|will))\b|\bduring the year\b|\bre-?teach/,
   /^\W?this (?:activity|task|game|exercise) (?:can|may|is|takes|works|helps|allows|gives|provides|requires)\b/,
+  /^today,? (?:you|we)(?:['’]ll| will) (?:use|learn|be)\b|^once we\b|\b(?:most likely|will have) \w+ed\b/,
   says('will (?:also )?be (?:researched|explored|covered|studied|introduced|assessed|developed|taught|able to)'),
   says(
     'are (?:going )?to learn|if (?:we|you) (?:get|have) time|if there is time|(?:physical|cognitive|social|affective|thinking)(?=:)',
@@ -17,10 +21,11 @@ const OVERVIEW = /overview|rationale|background|objectives?|outcomes?|prerequisi
 const PHASE_LABEL =
   /^\W*(?:demonstrate|model|explain|explore|practi[sc]e|apply|discuss|share|review|reflect|create)\W*$/i;
 const TIMED_HEADING = /^[^.?!:]{1,30}\(\d+[^()]{0,12}\)$/;
-const ADMIN = /^[\w ]{0,20}\b(?:cost|group size|time required|grade level|duration)\b[\w ]{0,15}:/i;
-const MARKUP = /\w="|https?:/;
+const ADMIN = /^[\w ]{0,20}\b(?:cost|group size|strand|time required|grade level|duration)\b[\w ]{0,15}:/i;
+const MARKUP = /\w="|https?:|<\/\w+>|\w\(["']|^[,;]|^\([^()]*\) \p{Ll}/u;
 const BESIDE_THE_LESSON = anyOf(
   /^(?:HWK?|homework|ext|LA|MA|HA|SEND?|EAL)\b|^you will need\b|^(?:our |the )?(?:goal|aim) is\b|\(TA\)$/,
+  /^(?:need|gear|kit|mods)\b|^(?:thanks|thank you|sorry|heads[- ]up|FYI)\b|^before the lesson\b|, register,|^\w+ (?:table|group|grp) (?:with|w\/) /,
   says('if time|due|(?:quiz|test) (?:on )?(?:mon|tues?|wed|thurs?|fri)(?:day)?$'),
   /^(?:meet and greet|(?:take )?(?:the )?(?:register|attendance|roll$))[^.]{0,15}$/,
 );
@@ -51,7 +56,27 @@ function asActivity(moment: Moment): Moment {
   return { ...moment, role, text: role === 'pupil' ? moment.text.replace(SET_QUESTION, '$1') : moment.text };
 }
 
-export function activitiesIn(moments: readonly Moment[]): Moment[] {
-  const activities = moments.filter(isActivity).map(asActivity);
+const LIST_OF_THINGS = /^(?:[^,]{1,25}, ){3,}[^,]{1,25}$/;
+const LEAST_LINES_UNDER_A_TITLE = 3;
+
+/** Tells the title row and a list of equipment, which name activities without being one. */
+function frontMatterTest(source: string): (moment: Moment) => boolean {
+  const [top = '', ...rest] = source.trim().split(/\n+/);
+  const title = rest.length >= LEAST_LINES_UNDER_A_TITLE ? oneLine(top) : '';
+  return ({ role, heading, quote }) =>
+    role !== 'pupil' && !heading && (title.includes(quote) || LIST_OF_THINGS.test(quote));
+}
+
+export function activitiesIn(moments: readonly Moment[], source = ''): Moment[] {
+  const isFrontMatter = frontMatterTest(source);
+  const activities = moments.filter((moment) => isActivity(moment) && !isFrontMatter(moment)).map(asActivity);
   return activities.length <= MOST_MOMENTS_WHEN_RUN_ON ? activities.flatMap(stepsOf) : activities;
+}
+
+/** The reader sets aside whatever is headed “Teacher notes”, which is sometimes the whole lesson. */
+export function readEvenUnderNotes(source: string): Lesson {
+  const lesson = readLesson(source);
+  if (lesson.moments.length > 0) return lesson;
+  const { moments } = readLesson(source.replace(/.+/g, (line) => (labelKind(line) === 'aside' ? '' : line)));
+  return { ...lesson, moments };
 }

@@ -6,17 +6,18 @@ import type { Hit } from '../../practice/triggers/trigger';
 import { fill } from '../../text/template';
 import { overlap } from '../../text/words';
 import { clarity } from './clarity';
+import { isSameAdvice } from './fit';
 
 export interface Option {
   lens: Lens;
   text: string;
-  hit: Pick<Hit<{ id: string }>, 'trigger' | 'index' | 'quote'>;
+  hit: Pick<Hit<{ id: string; replaces?: boolean }>, 'trigger' | 'index' | 'quote'>;
   merit: number;
   /** How often this kind of moment shuts a pupil out, where that is known. */
   weight?: number;
-  /** Good enough to give a lens its share, but never to fill the page. */
-  lastResort?: boolean;
-  /** From a family, so it rests on a looser reading of the moment. */
+  /** The lesson's instruction that it is built round. Such a move always serves better than a whole-lesson one. */
+  ownStep?: string;
+  /** From a family or a verb alone, so it rests on a looser reading of the moment. */
   broad?: boolean;
 }
 
@@ -25,10 +26,10 @@ const MOVES_ON_A_PAGE = [0, 3, 6, 6, 8, 7, 7, 7];
 const MOST_PER_LENS = 3;
 const MOST_BROAD_ON_A_MOMENT = 3;
 const ENOUGH_ON_A_MOMENT = 2;
-const SHORTLIST = 8;
+const SHORTLIST = 7;
 const TOO_ALIKE = 0.3;
 /** Once every lens has its share, a move must be this good to be worth a teacher's time. */
-const WORTH_ADDING = 2;
+const WORTH_ADDING = 2.7;
 /** Below this, a whole-lesson move is likelier to help. */
 const BETTER_THAN_GENERAL = -0.8;
 
@@ -79,13 +80,17 @@ export function familyOptions(
 /** The best few for each lens. Weighing every option against every other is what a long lesson would make slow. */
 export function shortlist(options: readonly Option[], lenses: readonly Lens[]): Option[] {
   const byMerit = [...options].sort((a, b) => b.merit - a.merit);
-  return lenses.flatMap((lens) => byMerit.filter((option) => option.lens === lens).slice(0, SHORTLIST));
+  const kinds = [byMerit.filter(({ ownStep }) => !ownStep), byMerit.filter(({ ownStep }) => ownStep)];
+  return lenses.flatMap((lens) =>
+    kinds.flatMap((kind) => kind.filter((each) => each.lens === lens).slice(0, SHORTLIST)),
+  );
 }
 
 const repeats = (option: Option, other: Option) =>
   (option.lens === other.lens &&
     (option.hit.trigger.id === other.hit.trigger.id || option.hit.index === other.hit.index)) ||
-  (option.lastResort && other.lastResort && option.hit.index === other.hit.index) ||
+  (option.hit.trigger.id === other.hit.trigger.id && option.hit.trigger.replaces) ||
+  isSameAdvice(option.text, other.text) ||
   overlap(option.text, other.text) >= TOO_ALIKE;
 
 /** If the moment was misread, every broad move on it is wrong, so few are staked on one moment. */
@@ -97,7 +102,7 @@ function meritBeside(option: Option, chosen: readonly Option[], momentCount: num
   const { index, trigger } = option.hit;
   const gap = Math.min(momentCount, ...chosen.map(({ hit }) => Math.abs(hit.index - index)));
   const sameMoment = chosen.filter(({ hit }) => hit.index === index).length;
-  const sameKind = chosen.filter(({ hit }) => hit.trigger.id === trigger.id).length;
+  const sameKind = option.ownStep ? 0 : chosen.filter(({ hit }) => hit.trigger.id === trigger.id).length;
   const likeness = Math.max(0, ...chosen.map(({ text }) => overlap(text, option.text)));
   return (
     option.merit + Math.min(0.4, (4 * gap) / momentCount) - 0.7 * sameMoment ** 2 - 0.7 * sameKind ** 2 - 5 * likeness
@@ -120,10 +125,10 @@ export const leastPerLens = (lenses: readonly Lens[]): number => (lenses.length 
 export function chooseMoves(options: readonly Option[], lenses: readonly Lens[], momentCount: number): Option[] {
   // A lens with little to choose from goes early, before its moment is taken.
   const weighted = options
-    .filter(({ merit, lastResort }) => lastResort || merit >= BETTER_THAN_GENERAL)
+    .filter(({ merit, ownStep }) => ownStep || merit >= BETTER_THAN_GENERAL)
     .map((option) => {
-      const rivals = options.filter(({ lens, lastResort }) => lens === option.lens && !lastResort).length;
-      return option.lastResort ? option : { ...option, merit: option.merit + 1 / rivals };
+      const rivals = options.filter(({ lens }) => lens === option.lens).length;
+      return { ...option, merit: option.merit + 1 / rivals };
     });
   const chosen: Option[] = [];
   const countFor = (lens: Lens) => chosen.filter((option) => option.lens === lens).length;

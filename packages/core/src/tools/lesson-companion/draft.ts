@@ -1,22 +1,21 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import type { Moment } from '../../lesson/lesson';
-import { readLesson } from '../../lesson/read';
 import { plainestSign, signsIn } from '../../practice/inclusive-signs/find';
 import { SITUATIONS } from '../../practice/moves';
 import { FAMILIES } from '../../practice/moves/families';
 import type { Lens } from '../../practice/tags';
 import { findHits, settingTest } from '../../practice/triggers/trigger';
 import { ignoringMachineLines } from '../../task/machine-lines';
-import { activitiesIn } from './activities';
-import { barrierHits } from './barriers';
+import { activitiesIn, readEvenUnderNotes } from './activities';
+import { barrierHits, beyondTheLenses, momentsToChange, withSideNotes } from './barriers';
 import { chooseMoves, familyOptions, leastPerLens, optionsFor, ranked, shortlist, type Option } from './choose';
 import { clarity, UNCLEAR } from './clarity';
 import { isAlreadyDone, isUnfounded } from './fit';
 import type { lessonCompanion } from './form';
 import { listedWords, quotedList } from './key-words';
 import { HEADINGS, oneThingText } from './one-thing';
-import { stepOptions } from './steps';
-import { inSubject, whatIsTaught } from './subject';
+import { mayBeRepeated, stepOptions } from './steps';
+import { inMainFields, inSubject, whatIsTaught } from './subject';
 import { tailoredOptions } from './tailor';
 import { wholeLessonMoves } from './whole-lesson';
 
@@ -45,25 +44,28 @@ const oneThing = (move: Draft): Draft => ({
 });
 
 const guide: Drafter<typeof lessonCompanion> = async ({ lesson: source, lenses }, kit) => {
-  const read = readLesson(source);
-  const lesson = { ...read, moments: activitiesIn(read.moments) };
+  const read = readEvenUnderNotes(source);
+  const lesson = { ...read, moments: activitiesIn(withSideNotes(read.moments, source), source) };
   const count = lesson.moments.length;
   const taught = await whatIsTaught(kit, source, lesson);
-  const families = inSubject(FAMILIES, taught).filter(settingTest(lesson.moments));
+  const families = inMainFields(FAMILIES, lesson.moments, taught).filter(settingTest(lesson.moments));
   const barriers = barrierHits(lesson.moments);
-  // Where the move is to change the activity, no other move may help it along as it stands.
-  const toChange = new Set(barriers.filter(({ trigger }) => trigger.replaces).map(({ index }) => index));
+  const toChange = momentsToChange(lesson.moments, barriers);
   const stands = ({ index }: { index: number }) => !toChange.has(index);
   const hits = (await findHits(kit, inSubject(SITUATIONS, taught), lesson.moments, plainness)).filter(stands);
   const looseHits = (await findHits(kit, families, lesson.moments, plainness)).filter(stands);
+  const listed = listedWords(source);
   const fitting = [
-    ...optionsFor([...barriers, ...hits], lenses, quotedList(listedWords(source))),
+    ...optionsFor(hits, lenses, quotedList(listed)),
     ...familyOptions([...hits, ...looseHits], families, lenses),
-    ...[...tailoredOptions(lesson, lenses), ...stepOptions(lesson.moments, lenses)].filter(({ hit }) => stands(hit)),
-  ].filter(
-    ({ text, hit }) => !isAlreadyDone(text, lesson.moments, hit.index) && !isUnfounded(text, lesson.moments, hit.index),
+    ...[...tailoredOptions(lesson, lenses, listed), ...stepOptions(lesson.moments, lenses)].filter(({ hit }) =>
+      stands(hit),
+    ),
+  ].filter(({ text, hit }) => !isUnfounded(text, lesson.moments, hit.index));
+  const needed = [...optionsFor(barriers, lenses), ...fitting].filter(
+    ({ text, hit }) => !isAlreadyDone(text, lesson.moments, hit.index),
   );
-  const options = shortlist(fitting, lenses);
+  const options = shortlist(needed, lenses);
   const chosen = chooseMoves(options, lenses, count);
 
   const unserved = lenses.flatMap((lens) => {
@@ -81,7 +83,9 @@ const guide: Drafter<typeof lessonCompanion> = async ({ lesson: source, lenses }
     const distinct = spares.filter((spare, at) => spares.findIndex(({ text }) => text === spare.text) === at);
     return [option, ...distinct].map(asDraft);
   });
-  const sound = lesson.moments.filter((_, index) => !barriers.some((hit) => hit.index === index));
+  const sound = lesson.moments.filter(
+    (moment, index) => !barriers.some((hit) => hit.index === index) && mayBeRepeated(moment),
+  );
   const [working = plainestSign(sound)] = await signsIn(
     kit,
     sound.filter((moment) => plainness(moment) > UNCLEAR),
@@ -92,7 +96,7 @@ const guide: Drafter<typeof lessonCompanion> = async ({ lesson: source, lenses }
   return {
     title: lesson.name || 'Lesson guide',
     page: 'single',
-    notes: chosen.length === 0 ? [NO_MOMENTS] : [],
+    notes: [...(chosen.length === 0 ? [NO_MOMENTS] : []), ...beyondTheLenses(barriers, lenses)],
     sections: [
       { heading: HEADINGS.working, shape: 'moves', slots: [working] },
       { heading: HEADINGS.moves, shape: 'moves', slots: [...general, ...specific] },

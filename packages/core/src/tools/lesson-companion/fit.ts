@@ -1,5 +1,5 @@
-// Ways in which a move whose cue is there can still be no use: the lesson does it already, or the move speaks of
-// something that the lesson does not have.
+// Ways in which a move whose cue is there can still be no use: the lesson does it already, the move speaks of
+// something that the lesson does not have, or another move has said it.
 import type { Moment } from '../../lesson/lesson';
 import { says } from '../../practice/triggers/cues';
 
@@ -30,7 +30,7 @@ const SUPPORTS: readonly (readonly [advice: string, done: string])[] = [
   ['ready-(?:made|drawn)', 'templates?|pre-?(?:drawn|printed)|provided'],
   ['practice round', 'practice (?:round|go)'],
   ['whiteboards?', 'whiteboards?|MWBs?'],
-  ['gloves', 'gloves'],
+  ['gloves', 'gloves|forceps|tongs'],
   ['visual timer', 'warning'],
   ['in a whisper', 'whisper'],
   ['ear defenders', 'ear defenders'],
@@ -80,6 +80,14 @@ const GROUNDS = (
       '(?:writ\\w+|draft\\w*|note|jot|list|finish\\w*)(?! (?:down )?(?:the |an? )?(?:numbers?|equations?|max|\\w+ in (?:pencil|the)))|para\\w*|sentences?|journals?|essay|diary|quickwrite',
     ],
     ['not sure” (?:pile|place)', '(?:re-)?sort\\w*|classif\\w+|categori[sz]\\w+'],
+    ['part-filled page', 'notes|note-?taking|table|grid|definitions'],
+    ['stop for recording', 'results?|measur\\w+|data|observ\\w+|readings?|record\\w*|tally|trials?'],
+    ['Good game|how to play', 'games?|play\\w*|match|rounds?|bingo'],
+    [
+      'Read each problem aloud|one calculation at a time',
+      'each|both|problems?|questions|equations?|sums|calculations|exercises',
+    ],
+    ['freeze signal before', 'mingle|a?round|walk\\w*|mov\\w+|hunt'],
     ['Starting from nothing', 'own|design\\w*|invent\\w*|compos\\w+|story|poem'],
   ] as const
 ).map(([advice, ground]) => [says(advice), says(ground)] as const);
@@ -87,3 +95,23 @@ const GROUNDS = (
 /** Whether the move speaks of something that its moment gives no sign of. */
 export const isUnfounded = (move: string, moments: readonly Moment[], index: number): boolean =>
   GROUNDS.some(([advice, ground]) => advice.test(move) && !ground.test(moments[index]!.text));
+
+/** Pieces of advice that the library words in several ways. */
+const GISTS = [
+  'who works with whom|(?:pairs|teams|together) yourself|who is in each group|who (?:they )?will be (?:with|in their group)',
+  'Spread (?:pupils|the groups) out|gap between groups|(?:quietest|calmest) (?:corner|spot)|one calmer place',
+  '(?:this|writing|maths|draw|work|it) standing|standing (?:place|up)|sit or stand',
+  'type,? (?:or )?dictate|keyboard or a scribe',
+  'gloves',
+  'tick list|picture checklist',
+  'way back in|anyone who is out',
+  'desk card|bank of the words|decode or spell|each with a plain meaning',
+  'choose a name|names will be picked|picked without warning',
+  'before you choose anyone|before any name is picked',
+  'Make speed optional|Take the race out',
+  'before the light changes|it will be dark',
+  'Leave any marks|classmates’ marks',
+].map(says);
+
+export const isSameAdvice = (move: string, other: string): boolean =>
+  GISTS.some((gist) => gist.test(move) && gist.test(other));

@@ -4,7 +4,9 @@ import { CONCEPTS_BY_NAME, keyOf } from '../../practice/glossary/names';
 import { COMMON_WORDS, FAMILIAR_WORDS, isRealWord } from '../../practice/pupil-words/dictionary';
 import { contentStems, listOf, stem, wordSet, wordsOf } from '../../text/words';
 
-const LISTED = /\b(?:key ?words|key terms|(?:key )?vocab(?:ulary)?)\W{0,3}[:–-][ *]{0,4}([^\n.]{3,200})/i;
+const LISTED =
+  /\b(?:(?:key ?words|key terms|these (?:words|terms)|(?:key )?vocab(?:ulary)?)\W{0,3}[:–\t-][ *]{0,4}|(?:use|using|introduce) the (?:words|terms) (?!in |from |on |to |below|you|they|that))([^\n.]{3,200})/i;
+const AFTER_THE_LIST = / in (?:your|their) .*|,? and (?:ask|have|then) .*/;
 const SCHOOL_WORDS = wordSet(`
   activity activities lesson lessons student students pupils learner learners children teacher school grade module class
   english maths mathematics science history geography literacy music drama reading writing introduction minutes
@@ -21,6 +23,7 @@ const NOT_A_TERM = /(?:ing|ed|ly|i[sz]e|ate|er)$/;
 const [COMMON, FAMILIAR] = [new Set(COMMON_WORDS), new Set(FAMILIAR_WORDS)];
 const SHORTEST = 7;
 const MOST = 3;
+const MOST_LISTED = 6;
 
 /** Tells the words that a lesson keeps using and that a pupil would not meet every day. */
 export function hardWordTest({ title, goal = '', moments }: Lesson): (word: string) => boolean {
@@ -32,15 +35,18 @@ export function hardWordTest({ title, goal = '', moments }: Lesson): (word: stri
     if (key.length < SHORTEST || COMMON.has(key) || TEACHING_WORDS.has(key) || SCHOOL_WORDS.has(word)) return false;
     if (!central.has(key) && (uses.get(key) ?? 0) < 2) return false;
     if (CONCEPTS_BY_NAME.has(key)) return true;
-    return !FAMILIAR.has(key) && isRealWord(key) && !NOT_A_TERM.test(key);
+    return central.has(key) && !FAMILIAR.has(key) && isRealWord(key) && !NOT_A_TERM.test(key);
   };
 }
 
-/** The first few words that the lesson lists as key, if it lists at least two. */
+/** The words that the lesson lists as key, if it lists at least two. */
 export function listedWords(source: string): string[] {
-  const listed = LISTED.exec(source)?.[1]?.split(/ ?[,;/] ?| and /) ?? [];
-  const terms = listed.map((term) => term.trim()).filter((term) => /^\p{L}[\p{L} -]{2,24}$/u.test(term));
-  return terms.length >= 2 ? terms.slice(0, MOST) : [];
+  const listed =
+    LISTED.exec(source)?.[1]
+      ?.replace(AFTER_THE_LIST, '')
+      .split(/,? and | ?[,;/] ?/) ?? [];
+  const terms = listed.map((term) => term.trim()).filter((term) => /^\p{L}[\p{L}\d -]{2,24}$/u.test(term));
+  return terms.length >= 2 ? terms.slice(0, MOST_LISTED) : [];
 }
 
 export const quotedList = (words: readonly string[]): string | undefined =>
@@ -52,7 +58,7 @@ export function keyWords(source: string, { title, goal = '', moments }: Lesson):
   if (listed.length > 0) return listed;
 
   const used = new Set(contentStems(moments.map((moment) => moment.text).join(' ')));
-  const nouns: string[] = nlp(`${goal}. ${title}`.toLowerCase()).match('#Noun').terms().out('array');
+  const nouns: string[] = nlp(`${goal}. ${title}`.toLowerCase()).match('#Noun').not('#Place').terms().out('array');
   const words = nouns
     .map((noun) => noun.replace(/^\P{L}+|\P{L}$/gu, ''))
     .filter((word) => /^\p{L}{5,20}$/u.test(word) && !SCHOOL_WORDS.has(word) && used.has(stem(word)));

@@ -1,7 +1,6 @@
 import type { Kit } from '../../compose/kit';
-import type { Lesson } from '../../lesson/lesson';
+import type { Lesson, Moment } from '../../lesson/lesson';
 import { SETTING_OF } from '../../practice/moves/settings';
-import { particularsOf } from '../../practice/topics/particulars';
 import { placeTopic } from '../../practice/topics/place';
 import { withoutLabels } from '../../practice/topics/statement';
 import { SUBJECTS } from '../../practice/topics/subjects';
@@ -11,29 +10,41 @@ import { oneLine, shorten } from '../../text/words';
 
 const LONGEST_HEADING = 100;
 
-export interface Taught {
-  subject?: Subject;
-  /** The subject is named or its topic is known, so it was not just guessed from a likeness of wording. */
-  isSure?: boolean;
-  name?: string;
-  keyWords?: string;
-}
-
-/** The lesson's subject and topic, where its title or goal says what they are. */
-export async function whatIsTaught(kit: Kit, source: string, { title, goal = '' }: Lesson): Promise<Taught> {
+/** The lesson's subject, where its title or goal names it or a known topic. A mere likeness of wording is not enough. */
+export async function whatIsTaught(
+  kit: Kit,
+  source: string,
+  { title, goal = '' }: Lesson,
+): Promise<Subject | undefined> {
   const heading = shorten(oneLine(source.trimStart().split('\n', 1)[0]!), LONGEST_HEADING);
   for (const stated of [title || heading, goal].filter(Boolean)) {
-    const statement = withoutLabels(stated) || stated;
-    const placed = await placeTopic(kit, statement, `${heading}\n${title}`);
-    const [subject] = placed.topic.subjects;
-    const { name, keyWords } = particularsOf(placed, statement);
-    if (subject) return { subject, name, keyWords, isSure: !placed.topic.reach || SUBJECTS[subject].cue.test(heading) };
+    const { topic } = await placeTopic(kit, withoutLabels(stated) || stated, `${heading}\n${title}`);
+    const [subject] = topic.subjects;
+    if (subject && (!topic.reach || SUBJECTS[subject].cue.test(heading))) return subject;
   }
-  return {};
+  return undefined;
 }
 
 /** The same triggers, with those of this subject's own field no longer needing its words in the lesson. */
-export const inSubject = <T extends Trigger>(triggers: readonly T[], { subject, isSure }: Taught): T[] =>
+export const inSubject = <T extends Trigger>(triggers: readonly T[], subject?: Subject): T[] =>
   triggers.map((each) =>
-    subject && isSure && each.setting && each.setting === SETTING_OF[subject] ? { ...each, setting: undefined } : each,
+    subject && each.setting && each.setting === SETTING_OF[subject] ? { ...each, setting: undefined } : each,
   );
+
+/** How many different words of a field these moments use. */
+export const wordsOfField = (field: RegExp, moments: readonly Moment[]): number =>
+  new Set(moments.flatMap(({ text }) => text.toLowerCase().match(field) ?? [])).size;
+
+const CLEARLY_MORE = 1.5;
+
+/** Drops a field that another clearly outweighs: a recipe has water and pouring in it, but it is no experiment. */
+export function inMainFields<T extends Trigger>(
+  triggers: readonly T[],
+  moments: readonly Moment[],
+  subject?: Subject,
+): T[] {
+  const most = Math.max(...triggers.map(({ setting }) => (setting ? wordsOfField(setting, moments) : 0)));
+  return inSubject(triggers, subject).filter(
+    ({ setting }) => !setting || wordsOfField(setting, moments) * CLEARLY_MORE > most,
+  );
+}

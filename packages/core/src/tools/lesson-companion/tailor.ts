@@ -3,15 +3,21 @@ import type { Lesson, Moment } from '../../lesson/lesson';
 import { baseVerb, firstWord, isDoingVerb, isTeachingVerb, isVerb } from '../../lesson/verbs';
 import { keyOf } from '../../practice/glossary/names';
 import { MOVE_LIMIT } from '../../practice/moves/situation';
-import { CHECKLIST_MOVE, HARD_WORD_MOVES, OPENING_MOVE, OPENINGS } from '../../practice/moves/tailored';
+import {
+  CHECKLIST_MOVE,
+  HARD_WORD_MOVES,
+  LISTED_WORDS_MOVE,
+  OPENING_MOVE,
+  OPENINGS,
+} from '../../practice/moves/tailored';
 import type { Lens } from '../../practice/tags';
 import { QUOTE_LIMIT } from '../../practice/triggers/excerpt';
 import { fill } from '../../text/template';
-import { listOf, withoutFullStop } from '../../text/words';
+import { fold, listOf, withoutFullStop } from '../../text/words';
 import type { Option } from './choose';
 import { clarity, UNCLEAR } from './clarity';
-import { hardWordTest } from './key-words';
-import { mayBeRepeated } from './steps';
+import { hardWordTest, quotedList } from './key-words';
+import { mayBeRepeated, numbered } from './steps';
 
 const MERIT = { checklist: 3.1, words: 1.8, opening: 2.5 };
 const LEAST_STEPS = 3;
@@ -60,9 +66,7 @@ function stepsIn({ quote }: Moment): string[] {
 function checklist(moment: Moment, index: number): Option[] {
   const steps = moment.role === 'pupil' ? stepsIn(moment) : [];
   if (steps.length === 0 || !mayBeRepeated(moment)) return [];
-  const text = fill(CHECKLIST_MOVE, {
-    steps: steps.map((step, at) => `(${at + 1}) ${step.replace(/^\w/, (letter) => letter.toLowerCase())}`).join(', '),
-  });
+  const text = fill(CHECKLIST_MOVE, { steps: numbered(steps) });
   return [option('checklist', 'executive function', text, moment, index)];
 }
 
@@ -84,16 +88,31 @@ function hardWordMoves(lesson: Lesson): (moment: Moment, index: number) => Optio
   };
 }
 
+/** The teacher's own key words go where one of them first comes up, or else before the first thing that pupils do. */
+function listedWordMoves(moments: readonly Moment[], listed: readonly string[]): Option[] {
+  const words = quotedList(listed);
+  const plain = moments.filter(
+    (each) => each.quote.length <= QUOTE_LIMIT && clarity(each, each.quote) > UNCLEAR && mayBeRepeated(each),
+  );
+  const first =
+    plain.find(({ text }) => listed.some((word) => fold(text).includes(fold(word)))) ??
+    plain.find(({ role }) => role === 'pupil');
+  return words && first
+    ? [option('words', 'literacy', fill(LISTED_WORDS_MOVE, { words }), first, moments.indexOf(first), 1.3)]
+    : [];
+}
+
 function opening(moment: Moment, index: number): Option[] {
   const isAsked = moment.role === 'pupil' || /^ask\b/i.test(moment.text);
   const found = isAsked && /\?|^ask\b/i.test(moment.text) && OPENINGS.find(([question]) => question.test(moment.text));
   return found ? [option('opening', 'communication', fill(OPENING_MOVE, { opening: found[1] }), moment, index)] : [];
 }
 
-export function tailoredOptions(lesson: Lesson, lenses: readonly Lens[]): Option[] {
+export function tailoredOptions(lesson: Lesson, lenses: readonly Lens[], listed: readonly string[]): Option[] {
   const { moments } = lesson;
   return [checklist, hardWordMoves(lesson), opening]
     .flatMap((tailor) => moments.flatMap(tailor))
+    .concat(listed.length > 0 ? listedWordMoves(moments, listed) : [])
     .filter(
       ({ lens, text, hit }) => lenses.includes(lens) && text.length <= MOVE_LIMIT && hit.quote.length <= QUOTE_LIMIT,
     );

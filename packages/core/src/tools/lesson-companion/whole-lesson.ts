@@ -1,18 +1,14 @@
 import type { Draft } from '../../compose/plan';
 import type { Lesson } from '../../lesson/lesson';
-import { isImperative } from '../../lesson/verbs';
 import { MOVES_BY_SUBJECT } from '../../practice/moves/by-subject';
 import { MOVE_LIMIT, type Move, type Situation } from '../../practice/moves/situation';
 import { MOVES_BY_CHARACTER, WHOLE_LESSON_MOVES } from '../../practice/moves/whole-lesson';
 import type { Lens } from '../../practice/tags';
-import { excerpt } from '../../practice/triggers/excerpt';
+import type { Subject } from '../../practice/topics/topic';
 import type { Hit } from '../../practice/triggers/trigger';
 import { fill } from '../../text/template';
-import { listOf, oneLine, uncapitalise } from '../../text/words';
-import { clarity } from './clarity';
+import { listOf, uncapitalise } from '../../text/words';
 import { keyWords, quotedList } from './key-words';
-import { mayBeRepeated } from './steps';
-import type { Taught } from './subject';
 
 export const WHOLE_LESSON = 'Whole lesson: ';
 const MOST_PARTS = 3;
@@ -54,39 +50,14 @@ function characteristicMoves(hits: readonly Hit<Situation>[]): Move[] {
     .flatMap(({ moves }) => moves);
 }
 
-/** Where the teaching starts: the first thing anyone is asked to do, or failing that the first words. */
-function opening(source: string, { moments }: Lesson, hits: readonly Hit<Situation>[]): string {
-  const first = moments.find(
-    ({ role, text }, index) => hits.some((hit) => hit.index === index) || (role === 'pupil' && isImperative(text)),
-  );
-  return excerpt((first ?? moments.find(({ role }) => role === 'pupil') ?? moments[0])?.quote ?? oneLine(source));
-}
-
-/** The fullest plain instruction to pupils, which is where a move for the subject will matter most. */
-const mainTask = ({ moments }: Lesson): string | undefined =>
-  moments
-    .filter((moment) => moment.role === 'pupil' && clarity(moment, moment.quote) === 0)
-    .sort((a, b) => b.quote.length - a.quote.length)
-    .find(mayBeRepeated)?.quote;
-
-/** Gives a lens's whole-lesson moves that this lesson can fill, best first. */
-export function wholeLessonMoves(
-  source: string,
-  lesson: Lesson,
-  hits: readonly Hit<Situation>[],
-  { subject, name, keyWords }: Taught,
-) {
-  const values = { ...particulars(source, lesson, hits), name, keyWords };
-  const start = opening(source, lesson, hits);
-  const task = mainTask(lesson) ?? start;
+/** Gives a lens's whole-lesson moves that this lesson can fill, best first. They are for no moment, so they quote none. */
+export function wholeLessonMoves(source: string, lesson: Lesson, hits: readonly Hit<Situation>[], subject?: Subject) {
+  const values = particulars(source, lesson, hits);
   const general = [...characteristicMoves(hits), ...WHOLE_LESSON_MOVES];
   return (lens: Lens): Draft[] => {
     const forSubject = subject && MOVES_BY_SUBJECT[subject]?.[lens];
-    return [
-      ...(forSubject ? [{ template: forSubject, quote: task }] : []),
-      ...general.flatMap(([own, , template]) => (own === lens ? { template, quote: start } : [])),
-    ]
-      .map(({ template, quote }) => ({ label: lens, text: WHOLE_LESSON + uncapitalise(fill(template, values)), quote }))
+    return [...(forSubject ? [forSubject] : []), ...general.flatMap(([own, , text]) => (own === lens ? text : []))]
+      .map((template) => ({ label: lens, text: WHOLE_LESSON + uncapitalise(fill(template, values)) }))
       .filter(({ text }) => !/\{\w+\}/.test(text) && text.length <= MOVE_LIMIT);
   };
 }
