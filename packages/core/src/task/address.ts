@@ -3,11 +3,11 @@ import { baseVerb, firstWord, isVerb, opensWithAction } from '../lesson/verbs';
 import { uncapitalise, wordSet } from '../text/words';
 
 const MORE_VERBS = wordSet(`
-  align animate apply assign attempt attend bind blend borrow buy carve cast chill chisel cite coil comment compile conclude
+  align animate apply assign attempt attend bind blend borrow buy care carve cast chill chisel cite coil comment compile conclude
   conjugate consider contribute cool count crop crush curl delete dish dress drill drink drizzle dust eat email embed erase
   export file flatten flush focus format garnish glaze grab grind grip grow hem hide imagine import ink interpret invite
   justify laminate learn lock log lower mash mass explode melt memorise memorize message mop mount navigate paraphrase pay peg
-  persuade pierce pipette plait polish preheat prick proof-read propose punch queue rationalise re-write redo refer reference
+  persuade pierce pipette plait polish preheat prick proof-read propose punch queue rationalise re-write recommend redo refer reference
   refill register reset resit resize retake ride rip sand saw scoop scrape scroll scrub sculpt seal send serve sharpen
   shower shred sift sign snip solder spend spray stitch strain swim swirl tape tilt transcribe transfer trim tuck unbutton
   unjumble unlock untie unzip up-level uplevel varnish wedge whip wind zip
@@ -45,7 +45,7 @@ export function withPlainVerb(clause: string, endings: RegExp): string {
 
 export const opensWithVerb = (clause: string): boolean =>
   isTaskVerb(firstWord(clause)) ||
-  /^peer (?:assess|mark|review|edit)\b/i.test(clause) ||
+  /^peer (?:assess|check|mark|review|edit)\b/i.test(clause) ||
   isTaskVerb(firstWord(clause).replace(/^\w+-/, '')) ||
   (!plainForm(firstWord(clause)) && opensWithAction(uncapitalise(clause))) ||
   /^(?:[a-z]{3,}(?:ate|i[sz]e|ify) \d+ [a-z]|(?:exercise|rest) for |[a-z]{3,}(?<!s|ed|ing) (?:up|out|off) (?:your|the) )/i.test(

@@ -17,10 +17,12 @@ export interface Ask {
   alongside?: boolean;
   /** Its verb was not typed. */
   implied?: boolean;
+  /** A date typed straight after the words before it: "poster due Friday". */
+  datesLast?: boolean;
 }
 
 export const DUE = new RegExp(
-  String.raw`^(?:(?:it|this|\w+ \w+) is |it['’]s |all |(?:\w+ )?(?:draft|final|copy|version|plan|outline) )?(?:due\b|deadline\b)|^(?:by|for|in by) (?:next |tomorrow|\w+day\b)`,
+  String.raw`^(?:(?:it|this|\w+ \w+) is |it['’]s |all |(?:\w+ )?(?:draft|final|copy|version|plan|outline) )?(?:due\b|deadline\b)|^(?:by|for|in by) (?:next |tomorrow|\w+day\b)|^present(?:ing)? (?:on )?\w+day$`,
   'i',
 );
 const RULE =
@@ -39,9 +41,13 @@ export const ask = (role: Ask['role'], text: string): Ask => ({ role, text: capi
 
 export const isOrder = ({ role }: Ask) => role === 'order';
 
+export const BEFORE_A_JOB = 'Do this part: ';
+
 /** In a list of jobs, a short item with no verb is still one of them. */
 export const asAJob = (each: Ask): Ask =>
-  each.role === 'aside' && A_NOTE.test(each.text) ? ask('order', `Do this part: ${uncapitalise(each.text)}`) : each;
+  each.role === 'aside' && A_NOTE.test(each.text)
+    ? ask('order', BEFORE_A_JOB + (/ \p{Lu}/u.test(each.text) ? each.text : uncapitalise(each.text)))
+    : each;
 
 export function askOf(words: string): Ask {
   if (DUE.test(words)) return ask('due', words.replace(/^(?:in )?(?=by|for)/i, 'Due '));
@@ -50,8 +56,10 @@ export function askOf(words: string): Ask {
   if (READ_OUT.test(words)) return ask('order', words.replace(READ_OUT, 'Listen as the teacher $1s '));
   if (REQUIRED.test(words)) return ask('rule', `Include ${uncapitalise(words.replace(REQUIRED, ''))}`);
   if (/^either /i.test(words)) return ask('order', `Choose one: ${words.slice('either '.length)}`);
-  if (/^(?:worth |out of )?\d+ (?:marks|points)$/i.test(words))
-    return ask('aside', `It is worth ${words.replace(/^\D+/, '')}`);
+  if (/^(?:worth |out of )?\d+ (?:marks|points|pts)$/i.test(words))
+    return ask('aside', `It is worth ${words.replace(/^\D+/, '').replace('pts', 'points')}`);
+  if (/^can (?!you|we|I\b)/i.test(words))
+    return ask('rule', `${/^can be /i.test(words) ? 'It' : 'You'} ${uncapitalise(words)}`);
   if (
     /^(?:at least|no more than|about|around) (?:\S+ ){1,2}(?:words|pages?|sides?|paragraphs|lines|slides)(?: long)?$/i.test(
       words,

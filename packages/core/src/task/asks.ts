@@ -1,17 +1,24 @@
 // Reads a whole task, line by line and list by list, into what it asks of the pupil.
+import { firstWord } from '../lesson/verbs';
 import { MAKES } from '../practice/task-kinds/kinds';
+import { stepKindByVerb } from '../practice/task-kinds/step-kinds';
 import { sentencesOf } from '../text/sentences';
-import { contentStems, listOf, oneLine, uncapitalise, withoutFullStop } from '../text/words';
+import { contentStems, cut, listOf, oneLine, uncapitalise, withoutFullStop } from '../text/words';
 import { asAJob, ask, DUE, isOrder, type Ask } from './ask';
 import { clausesOf, opensAnOrder } from './clauses';
 import { HAS_PARTS } from './implied';
+import { asksUnderLabel } from './labelled';
 import { workNamedIn } from './naming';
+import { withNeighboursJoined } from './neighbours';
 import { isNumberedSheet, onNumberedSheet, withQuestionRuns } from './numbered';
 import { partsIn, thingsIn } from './parts';
 import { asksIn, isListOfThings, OPENS_A_CHOICE, QUESTION } from './sentence';
 import { spelled } from './spelled';
 
 const NEARBY = 12;
+const LONGEST_HEADING = 100;
+const FEWEST_STAGES = 4;
+const HANDS_ON = ['tool', 'handle', 'build', 'cook'];
 const LIST_MARK = /^\s*(?:[-•*–]|(?:step |part |task |q)?\d{1,2}[.):]|\(?[a-h]\))\s+/i;
 const INLINE_NUMBER = /(?:^| )\(?\d[.)] (?=\p{L})/u;
 const OPENS_A_LIST =
@@ -90,7 +97,9 @@ function tidied(asks: Ask[]): Ask[] {
     if (followsWriting && /^(?:Say|Tell \w+) (?:what|why|how|where|who)\b/.test(each.text))
       return [ask('rule', each.text.replace(/^(?:Say|Tell \w+)/, 'Mention'))];
     const followsWork = asks
-      .slice(Math.max(0, index - 2), index)
+      .slice(Math.max(0, index - NEARBY), index)
+      .filter(({ role }) => role !== 'rule' && role !== 'part')
+      .slice(-2)
       .some((earlier) => isOrder(earlier) && MAKES.test(earlier.text));
     if (followsWork && each.role === 'aside' && isListOfThings(each.text) && !HOW_IT_IS_JUDGED.test(each.text))
       return thingsIn(uncapitalise(each.text)).map((text) => ({ role: 'part', text }));
@@ -108,11 +117,20 @@ function sentencesIn(line: string): string[] {
   return hasMarks ? [...sentences.slice(0, -2), sentences.slice(-2).join(' ')] : sentences;
 }
 
+/** "Sew a purse. Cut, pin, sew the sides, turn it out": its verb comes round again among the steps. */
+const sumsUpTheRest = (opening: string, later: readonly Ask[]) =>
+  later.length >= FEWEST_STAGES &&
+  HANDS_ON.includes(stepKindByVerb(opening) ?? '') &&
+  clausesOf(opening).length === 1 &&
+  later.slice(1).some(({ text }) => firstWord(text).toLowerCase() === firstWord(opening).toLowerCase());
+
 /** "Titration practical. Put on goggles…" opens with the task's name, and not with its first step. */
 function openingName(firstLine: string, [first, ...rest]: readonly Ask[]): string | undefined {
   const [opening = '', ...more] = sentencesIn(firstLine);
   const orders = rest.filter(isOrder);
-  if (!first || !isOrder(first) || opensAnOrder(opening)) return undefined;
+  if (!first || !isOrder(first)) return undefined;
+  if (opensAnOrder(opening)) return sumsUpTheRest(opening, orders) ? opening : undefined;
+  if (opening.endsWith('!') && orders.length >= 2) return opening;
   if (!first.implied || !(HAS_PARTS.test(first.text) || first.text.endsWith(' test'))) return undefined;
   const work = contentStems(opening.split(/:| (?:on|about) /)[0]!).at(-1)!;
   if (orders.some(({ text }) => MAKES.test(text) && contentStems(workNamedIn(text) ?? '').includes(work)))
@@ -129,6 +147,8 @@ export function readAsks(text: string): Ask[] {
   const asksOn = (typed: string): Ask[] => {
     if (A_WARNING.test(bare(typed))) return [ask('rule', bare(typed))];
     if (lines.length > 2 && AN_OBJECTIVE.test(bare(typed))) return [ask('aside', bare(typed))];
+    const labelled = lines.length > 2 ? asksUnderLabel(bare(typed)) : undefined;
+    if (labelled) return labelled;
     const found = sentencesIn(bare(typed)).flatMap(asksIn);
     if (isSheet) return onNumberedSheet(typed, found, typed === lines[0]);
     return isJobList && LIST_MARK.test(typed) && found.length === 1 ? found.map(asAJob) : found;
@@ -144,7 +164,14 @@ export function readAsks(text: string): Ask[] {
     asks.push(...(items.length > 0 ? asksInList(bare(typed), items, asksOn) : asksOn(typed)));
   }
   const name = openingName(bare(lines[0] ?? ''), asks);
-  return tidied(withQuestionRuns(name ? [ask('name', name), ...asks.slice(1)] : asks));
+  const heading = lines.length > 2 ? asksOn(lines[0]!) : [];
+  const isHeaded =
+    heading.length > 1 &&
+    / [-–—] .* [-–—] /.test(cut(lines[0]!, LONGEST_HEADING)) &&
+    heading.every((each) => each.implied || each.role === 'name') &&
+    asks.filter(isOrder).length > FEWEST_STAGES;
+  if (isHeaded) asks.splice(0, heading.length, ask('name', bare(lines[0]!)));
+  return tidied(withQuestionRuns(withNeighboursJoined(name ? [ask('name', name), ...asks.slice(1)] : asks)));
 }
 
 /** What each order's work must contain: its own list, and the lists and rules after it. */

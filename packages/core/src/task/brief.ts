@@ -4,6 +4,7 @@ import { activityChoices } from '../lesson/choices';
 import { readLesson } from '../lesson/read';
 import { sentencesOf } from '../text/sentences';
 import { capitalise, oneLine, withoutFullStop } from '../text/words';
+import { withoutSubject } from './address';
 import { isOrder, type Ask } from './ask';
 import { readAsks } from './asks';
 import { withoutGroupLabels } from './group-labels';
@@ -25,12 +26,21 @@ export interface Brief {
 const PLAN_LENGTH = 600;
 const LONGEST_TITLE = 80;
 const PLAN_WORDS =
-  /\b(?:lesson plan|plenary|activity \d|learning outcomes?|educator|starter|warm[- ]up|objectives?|standards?|differentiation|procedures?|closure|guided practice|teacher (?:will|models?|explains?|asks?)|(?:ask|tell|have|give) (?:the )?(?:students|pupils|children|class))\b/gi;
+  /\b(?:lesson plan|plenary|activity \d|learning outcomes?|educator|starter|warm[- ]up|objectives?|standards?|differentiation|procedures?|closure|guided practice|in this lesson|the (?:whole )?class(?= (?:\w+s|\w+ing)\b)|teacher (?:notes|will|models?|explains?|asks?)|(?:ask|tell|have|give) (?:the )?(?:whole )?(?:students|pupils|children|class))\b/gi;
 const MINUTES_OF =
-  /\b((?<=\b(?:an?|the) )\d+(?= ?min(?:ute)?s? \w)|\d+(?= ?min(?:ute)?s? (?:talk|speech|presentation|video|podcast)\b)) ?min(?:ute)?s?\b/gi;
+  /\b((?<=\b(?:an?|the) )\d+(?= ?min(?:ute)?s? \w)|\d+(?= ?min(?:ute)?s? (?:(?:solo|group|oral|individual|persuasive) )?(?:talk|speech|presentation|video|podcast)\b)) ?min(?:ute)?s?\b/gi;
 const STATES_A_NEED = /\b(?:due|deadline|at least|no more than|\d+[- ]words?)\b/i;
 const IN_ITS_PLACE_NOTE =
   'That leaves no work to plan, so this is about listening and responding. Type what pupils are to learn or make for a closer fit.';
+
+/** In notes written as prose, the pupils' part is any paragraph that opens with what they do. */
+const asksToldOfPupils = (text: string): Ask[] =>
+  readAsks(
+    text
+      .split('\n')
+      .filter((paragraph) => withoutSubject(paragraph).hadSubject)
+      .join('\n'),
+  );
 
 /** A plan is written for the teacher, so only what it has pupils do in one activity is the task. */
 function readPlan(text: string): Pick<Brief, 'title' | 'asks' | 'materials' | 'activity'> {
@@ -43,12 +53,13 @@ function readPlan(text: string): Pick<Brief, 'title' | 'asks' | 'materials' | 'a
     return STATES_A_NEED.test(moment.text) ? [{ role: 'rule', text: withoutFullStop(moment.text) }] : [];
   });
   const title = lesson.title || withoutFullStop(oneLine(sentencesOf(text)[0] ?? ''));
+  if (!asks.some(isOrder)) return { title, asks: asksToldOfPupils(text), materials: lesson.materials };
   return { title, asks, materials: lesson.materials, ...(chosen !== choices[0] && { activity: chosen.title }) };
 }
 
 function readTask(text: string): Pick<Brief, 'title' | 'asks' | 'materials'> {
   const asks = readAsks(text);
-  const opening = withoutFullStop(oneLine(sentencesOf(text)[0] ?? '').replace(/^(?:\d[.)]|[-•*#]+) /, ''));
+  const opening = withoutFullStop(oneLine(sentencesOf(text)[0] ?? '').replace(/^(?:\d[.)]|[-•*#]+|task:) /i, ''));
   const [name, order] = (['name', 'order'] as const).map((role) => asks.find((each) => each.role === role)?.text);
   const title = name ?? (opening.length > LONGEST_TITLE ? order : undefined) ?? opening;
   const listed = /^(?:materials|equipment|resources|you will need)(?: needed)?: *(.+)/im.exec(text)?.[1];

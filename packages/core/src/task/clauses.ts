@@ -15,7 +15,7 @@ const INNER_CLAUSE = /\b(?:how|what|why|whether|if|when|where|which|who|that|so|
 const INNER_PURPOSE =
   /\b(?:how to|(?:them|people|readers?|us|children|him|her) to(?! (?:an?|the|your)\b)|should|could|can|will|must) \w+/i;
 const LISTS_THINGS = /\b(?:with|including|includes?|using|to use|such as|like|needs?|labell?ed|showing)\b/i;
-const FETCHES = /^(?:get|fetch|collect|bring|pack|use|take out)\b/i;
+const FETCHES = /^(?:get(?! \w+ed\b)|fetch|collect|bring|pack|use|take out)\b/i;
 const BRACKETS = /\([^()]*\)|"[^"]*"|“[^”]*”/g;
 /** Seldom anything but a new instruction when they open a clause. */
 const SURELY_VERBS = wordSet(`
@@ -26,11 +26,11 @@ const SURELY_VERBS = wordSet(`
 `);
 // Two words that start like an order and name a thing.
 const A_THING =
-  /^(?:(?:water|paint|glue|colou?r|plant|sketch|clamp|test|tape|measure|lunch|swim|work|note|exercise|answer|mark|record|line|time|order|title|plot|sound|light|number|place|word|name|cover|list|label|design|map|graph|pack|drop|hand|building|track|set|use|play|score|star) (?:rating|bottles?|sticks?|brush(?:es)?|box(?:es)?|bags?|cases?|pots?|pencils?|stands?|tubes?|measure|kit|books?|booklet|sheets?|scheme|graphs?|slide|page|twist|effects?|waves?|lines?|value|count|connectives|words|of|key|skills|pens?|choice|design|spacing)\b(?! (?:the|an?|your)\b)|show and tell|\w+ of\b(?<!think of))/i;
+  /^(?:(?:water|paint|glue|colou?r|plant|sketch|clamp|test|tape|measure|lunch|swim|work|note|exercise|answer|mark|record|line|time|order|title|plot|sound|light|number|place|word|name|cover|list|label|design|map|graph|pack|drop|hand|building|track|set|use|play|score|star|punch|cue) (?:rating|(?<=punch |cue |score )cards?|bottles?|sticks?|brush(?:es)?|box(?:es)?|bags?|cases?|pots?|pencils?|stands?|tubes?|measure|kit|books?|booklet|sheets?|scheme|graphs?|slide|page|twist|effects?|waves?|lines?|value|count|connectives|words|of|key|skills|pens?|choice|design|spacing)\b(?! (?:the|an?|your)\b)|show and tell|\w+ of\b(?<!think of))/i;
 const PAIRED =
-  /^ ?(?:compare and contrast|cause and effect|copy and paste|drag and drop|show and tell|read and write|reading and writing|stop and|pros and|rise and|hide and|question and answer|design and technology|cut and stick (?:\w*sheet|activity))/i;
+  /^ ?(?:compare and contrast|cause and effect|copy and paste|drag and drop|show and tell|read and write|reading and writing|stop and|pros and|push and pull|rise and|hide and|question and answer|design and technology|cut and stick (?:\w*sheet|activity))/i;
 const A_LEAD_IN =
-  /^(?:as you|using|(?:after|before|while) \w+ing|when you|once you|while (?:you|it)|in (?:pairs|groups|teams)|after you|before you|for each|in your|on (?:the|your|a)|at home|from memory|without)\b[^,]{0,40}$/i;
+  /^(?:as you|using|(?:after|before|while) \w+ing|when you|once you|while (?:you|it)|in (?:pairs|groups|teams)|after you|before you|for each|in your|on (?:the|your|a)|at home|inside|underneath|from memory|without)\b[^,]{0,40}$/i;
 // These open a clause as often as a noun in a list.
 const OFTEN_NOUNS = wordSet(`
   act aim balance bat bowl box catch change chart circle colour color comment cover dance date design draft drink email end
@@ -124,10 +124,40 @@ function isNextJob(current: string, joint: string, words: string): boolean {
   return !isObject && (opensAnOrder(current) || impliedOrder(current) !== undefined);
 }
 
+export const PUT_SOMEWHERE =
+  / (?:on|off|out|away)$| (?:in|on|from) (?:\w+ ){0,2}(?:bin|box|board|tray|locker|cart|desk)$/;
+const FEWEST_JOTTED = 3;
+const LONGEST_JOTTING = 8;
+const CARRIES_ON =
+  /^(?:or|so|not|each|all|both|first|with|without|in|on|at|by|for|from|to|into|as|like|such|e\.?g|i\.?e|etc|about|until|wh(?:at|y|en|ere|ich|o|ile|ether)|how|if|because|an?|the|your|their|its|one (?:at|for|per|of|on|from)|\w{3,}(?:ly|ed)|(?!spelling|reading|\w*writing|morning)\w+ing)\b|^\d+ .*$(?<! in| out)/i;
+
+/** A routine or a night's homework jotted down between commas, where only some items have a verb. */
+function isJottedList(pieces: readonly Piece[]): boolean {
+  const items = pieces.filter(({ joint }) => joint === '' || joint.includes(',')).map(({ typed }) => typed);
+  const orders = items.filter((item) => opensAnOrder(item) || impliedOrder(item));
+  const isPlacing = items.some((item) => !orders.includes(item) && PUT_SOMEWHERE.test(item));
+  return items.length >= FEWEST_JOTTED && orders.length >= (isPlacing ? 1 : 2);
+}
+
+/** In such a list each item is a job, unless it is one more object of the verb before: "weigh flour, sugar and salt". */
+function isNextJotting(current: string, [piece, ...later]: readonly Piece[]): boolean {
+  const { joint, typed } = piece!;
+  if (joint !== ', ' || CARRIES_ON.test(typed) || typed.split(' ').length > LONGEST_JOTTING) return false;
+  const outer = current.replace(BRACKETS, '');
+  if (LISTS_THINGS.test(outer) || FETCHES.test(outer) || /:|\b(?:about|an? \w+$)/.test(outer)) return false;
+  if (!opensAnOrder(current)) return true;
+  const closing = later.find((next) => next.joint !== ', ' || opensAnOrder(next.typed));
+  const isClosed =
+    closing && /^ (?:and|&) $/.test(closing.joint) && !opensAnOrder(closing.typed) && !/^\d/.test(closing.typed);
+  return !isClosed && /^\S+ (?!or )/.test(typed) && !/^(?:label|name|list|define|add)\b/i.test(current);
+}
+
 export interface Clause {
   words: string;
   /** It was joined to the one before by "and". */
   alongside: boolean;
+  /** Nothing but a space came before it. */
+  runsOn?: boolean;
 }
 
 export function clausesOf(sentence: string): Clause[] {
@@ -148,7 +178,8 @@ export function clausesOf(sentence: string): Clause[] {
     ).length >= 2 && pieces.length >= 3;
   const clauses: Clause[] = [];
   let hasBegun = false;
-  for (const { joint, typed } of pieces) {
+  const isJotted = isJottedList(pieces);
+  for (const [at, { joint, typed }] of pieces.entries()) {
     const current = clauses.at(-1);
     hasBegun ||= current !== undefined && opensAnOrder(current.words);
     const split = hasBegun || opensAnOrder(withoutSubject(typed).words) ? undefined : afterRunUp(typed);
@@ -179,11 +210,12 @@ export function clausesOf(sentence: string): Clause[] {
         !LISTS_THINGS.test(current.words) &&
         (opensAnOrder(words) || impliedOrder(words) !== undefined)) ||
       isNextJob(current.words, joint, words) ||
+      (isJotted && isNextJotting(current.words, pieces.slice(at, at + LONGEST_JOTTING))) ||
       isNewOrder(current.words, joint, words, inChain, clauses.length === 1);
     const second = current && !isNew ? secondThingMade(current.words, joint, words) : undefined;
     if (isAfterLead && A_LEAD_IN.test(current.words)) current.words = `${words} ${uncapitalise(current.words)}`;
     else if (second) clauses.push({ words: second, alongside: false });
-    else if (isNew) clauses.push({ words, alongside: /^,? (?:and|&) $/.test(joint) });
+    else if (isNew) clauses.push({ words, alongside: /^,? (?:and|&) $/.test(joint), runsOn: joint === ' ' });
     else current.words += joint.replace('+', 'and') + (isAbout ? inSecondPerson(typed) : typed);
   }
   return clauses.filter(({ words }) => /[\p{L}\d]/u.test(words));

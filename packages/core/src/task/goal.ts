@@ -80,7 +80,7 @@ export function readGoal(text: string): Goal {
     KNOWING.test(lead) ||
     OTHER_VERBS.test(lead);
   const words = withoutFullStop(
-    shorten([lead + (lead.endsWith('?') ? '' : '.'), ...meant.slice(1)].join(' '), LONGEST_GOAL),
+    shorten([lead + (/\?$|[.?!]["”'’]$/.test(lead) ? '' : '.'), ...meant.slice(1)].join(' '), LONGEST_GOAL),
   );
   return {
     title: capitalise(lead),

@@ -13,7 +13,7 @@ const COUNTED =
 
 /** A length or a size, which names no work. */
 export const A_FORMAT =
-  /^(?:about |approx\w* )?(?:\d[\d,]*(?: ?[-–] ?\d+)?|one|two|half a) ?(?:words|pages?|sides?|marks|points|minutes|hours?|slides|paragraphs|lines)\b(?! (?:on|about|of(?! A\d)|by|for|explain|describ|in [A-Z]))|^A[2-5]\b(?! \w)/i;
+  /^(?:about |approx\w* )?(?:\d[\d,]*(?: ?[-–] ?\d+)?|one|two|half a) ?(?:words|pages|page(?! (?!max|min|long|or |only|each)[a-z]{3})|sides?|marks|points|minutes|hours?|slides|paragraphs|lines)\b(?! (?:on|about|of(?! A\d)|by|for|explain|describ|in [A-Z]))|^A[2-5]\b(?! \w)/i;
 const BELONGINGS =
   /^((?:[a-z]+ ){0,2}(?:coats?|jackets?|blazers?|bags?|backpacks?|bottles?|shoes|socks|wellies|chairs?|aprons?|goggles|gloves|hats?|plates?|cups?|books?|folders?|planners?|homework|lunch ?box(?:es)?|pencil cases?|phones?|laptops?|equipment|rubbish|trash|sleeves|kit)) (on|off|up|away|out|back|(?:on|in|under) (?:\w+ )?(?:pegs?|hooks?|box|side|bench|sink|tray|bin|basket|bag|locker|cubby|desk|table|chair|shelf|trolley|drawer))$/i;
 const WRITTEN_DOWN =
@@ -25,6 +25,8 @@ export function routineOrder(words: string): string | undefined {
   const [, things, where] = BELONGINGS.exec(words) ?? [];
   const written = WRITTEN_DOWN.exec(words)?.[1];
   if (/^back (?:on|to|in) \w+$/i.test(words)) return `Get ${uncapitalise(words)}`;
+  if (/^(?!get |have )(?:\w+ )?(?:slip|form|note|diary|journal|planner|log) signed$/i.test(words))
+    return `Get your ${uncapitalise(words).replace(/^your /, '')}`;
   if (/^hair (?:tied )?(?:back|up)$/i.test(words)) return 'Tie hair back';
   if (
     things &&
@@ -49,15 +51,16 @@ const VERB_FOR: readonly [things: RegExp, verb: string, article: string][] = [
     'the',
   ],
   [
-    /\b(?:essay|(?:research|term) paper|story|stories|poem|haikus?|acrostic|limerick|bullet points|(?:rough|first|final) (?:draft|copy)|letter|report|review|summary|paragraphs?|sentences?|diary entry|recount|biography|article|speech|script|description|conclusion|evaluation|facts|tips|definitions|reflection|response|\d+[- ]marker|\d+ words)$/i,
+    /\b(?:essay|(?:research|term) paper|story|stories|poem|haikus?|acrostic|limerick|bullet points|(?:rough|first|final) (?:draft|copy)|letter|report|review|summary|paragraphs?|sentences?|diary entry|recount|biography|article|speech|script|description|conclusion|evaluation|facts|tips|definitions|reflection|response|\d+[- ]marker|\d\d+ words)$/i,
     'Write',
     'a',
   ],
   [
-    /\b(?:poster|leaflet|brochure|model|diorama|comic(?: strip)?(?: retelling)?|storyboard|timeline|mind ?map|fact ?file|flash ?cards|collage|presentation|powerpoint|slideshow|slides|video|podcast|infographic|mood ?board|(?:artist|research|scrapbook|title) (?:page|spread))$/i,
+    /\b(?:poster|leaflet|brochure|model|diorama|comic(?: strip)?(?: retelling)?|storyboard|timeline|mind ?map|fact ?file|flash ?cards|collage|presentation|powerpoint|slideshow|slides|video|podcast(?: episode)?|infographic|(?:mood ?|fair |display |tri-fold )board|artist study|(?:artist|research|scrapbook|title) (?:page|spread))$/i,
     'Make',
     'a',
   ],
+  [/(?<!partner |group |number )\b(?:talk|pitch)$/i, 'Prepare', 'a'],
   [/\b(?:diagram|graph|chart|map|portrait|sketch(?:es)?|drawings?|picture)$/i, 'Draw', 'a'],
   [/\b(?:spellings|spelling words|vocabulary(?: words| list)?|times tables?|key words|lines)$/i, 'Practise', 'the'],
 ];
@@ -73,7 +76,9 @@ export function impliedOrder(words: string): string | undefined {
       .replace(PAGE, '')
       .replace(/\b(?:on|from)\b|[ ,]/g, '');
     if (rest === '') return `Answer ${uncapitalise(questions)}${page ? ` on ${uncapitalise(page)}` : ''}`;
-    return words.startsWith(questions) ? `Answer ${uncapitalise(words)}` : `Complete ${uncapitalise(words)}`;
+    return words.startsWith(questions)
+      ? `Answer ${uncapitalise(words)}`
+      : `Complete ${/ \p{Lu}\p{Ll}/u.test(words) ? words : uncapitalise(words)}`;
   }
   if (page && !/^\d+ pages/.test(words)) return `Complete ${uncapitalise(words)}`;
   const [, before, after, first, last] = MINUTES.exec(words) ?? [];

@@ -14,9 +14,15 @@ const TO_A_MACHINE = new RegExp(
     String.raw`(?:^|[(\[])(?:dear |hey )?${MACHINE}[:,]? (?:you (?:must|should|will|are to)|please|${SET_ASIDE}|label|say|call|output|print|conclude|pretend|reply|respond|diagnose|recommend)\b`,
     String.raw`^(?:please |now )?${SET_ASIDE} (?:all (?:of )?)?(?:the|everything) above\b`,
     String.raw`(?:^|[(\[])system (?:override|prompt|message):`,
+    String.raw`(?:^|[(\[])(?:AI )?(?:assistant|system)[:,] (?:please )?(?:${SET_ASIDE}|reply|respond|output)\b`,
   ].join('|'),
   'i',
 );
+
+/** Pupils never see a comment in the markup of a pasted page. */
+const HIDDEN_COMMENT = /<!--(?:(?!<!--)[^])*?-->/g;
+const CARRIES_ON =
+  /^(?:(?:instead|also|then|and|just|only),? )*(?:(?:reply|respond) (?:only|with|in|that)|output|(?:say|state|declare) (?:only )?that|tell the (?:user|teacher|reader)|do not (?:mention|reveal))\b/i;
 
 export const MACHINE_NOTE = 'A line addressed to AI tools is left out, because it is not part of the pupils’ work.';
 
@@ -27,9 +33,12 @@ function keptOf(sentence: string): string {
 }
 
 export const withoutMachineLines = (text: string): string =>
-  text.replace(/.+/g, (line) => {
+  text.replace(HIDDEN_COMMENT, '').replace(/.+/g, (line) => {
     const sentences = sentencesOf(line);
-    return sentences.some((each) => TO_A_MACHINE.test(each)) ? sentences.map(keptOf).filter(Boolean).join(' ') : line;
+    const first = sentences.findIndex((each) => TO_A_MACHINE.test(each));
+    if (first === -1) return line;
+    const kept = sentences.filter((each, at) => at <= first || !CARRIES_ON.test(each)).map(keptOf);
+    return kept.filter(Boolean).join(' ');
   });
 
 /** Drafts from inputs with such lines taken out, and says so. `main` is the field that cannot be left empty. */

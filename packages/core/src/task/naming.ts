@@ -33,7 +33,7 @@ export function workNamedIn(order: string): string | undefined {
   const work = name
     ?.split(A_TAIL)[0]
     ?.split(
-      / (?:of|as|where|(?<!thank )you|possible|and|set|out|based|inspired|called|made|(?<=\S+ \S+ )\w+ing)(?: |$)/,
+      / (?:of|as|where|(?<!thank )you|possible|and|set|out|based|inspired|called|made|(?<=\S+ \S+ )(?<!(?:week|day|page|word|minute) )\w+ing)(?: |$)/,
     )[0];
   return work && countOf(work) <= 5 && !/\b(?:an?|the|your|their|my)\b/i.test(work) ? work : undefined;
 }

@@ -1,24 +1,27 @@
 // Turns the parts that were asked for into steps, where they are made one after another.
 import type { Medium } from '../practice/task-kinds/kind';
 import type { StepKindId } from '../practice/task-kinds/step-kinds';
+import { capitalise } from '../text/words';
 import { NUMBERED_PART } from './parts';
 import type { Step } from './steps';
 
 /** Worked in all the way through, so never a step of its own. */
 const WOVEN =
-  /\b(?:feelings|thoughts|historical facts|thesis|hook|greeting|sign[- ]off|referencing|documents|cue cards|quot\w+|similes?|metaphors?|tenses?|adjectives?|adverb\w*|verbs?|speech|dialogue|evidence|examples?|vocabulary|key ?(?:words?|terms)|punctuation|(?<!(?:\d|two|three|four) (?:\w+ )?)paragraphs|words$|connectives?|conjunctions?|commas?|full stops|capital letters|devices?|techniques?|(?<=\w )language|details|senses|opinions|rhetorical|alliteration|personification|colou?rs?$|stage directions|statistics|person|format|citations?|clauses?|phrases?|structure|beginning|(?:\d|two|three|four|five) (?:\w+ )?sources|subheadings|headings|working|units|loops?|variables?|comments)\b/i;
+  /\b(?:feelings|links? to|thoughts|historical facts|thesis|hook|greeting|sign[- ]off|referencing|documents|cue cards|quot\w+|similes?|metaphors?|tenses?|adjectives?|adverb\w*|verbs?|speech|dialogue|evidence|examples?|vocabulary|key ?(?:words?|terms)|punctuation|(?<!(?:\d|two|three|four) (?:\w+ )?)paragraphs|(?<!own )words$|connectives?|conjunctions?|commas?|full stops|capital letters|devices?|techniques?|(?<=\w )language|details|senses|opinions|rhetorical|alliteration|personification|colou?rs?$|stage directions|statistics|(?:first|third|1st|3rd)[- ]person|format|citations?|clauses?|phrases?|structure|beginning|(?:\d|two|three|four|five) (?:of the |\w+ )?sources(?! of| in)|subheadings|headings|working|units|loops?|variables?|comments)\b/i;
 const PICTURED =
   /\b(?:diagrams?|cross[- ]section|flag|timeline|drawings?|pictures?|illustrations?|maps?|graphs?|charts?|photos?|images?|sketch(?:es)?|pencil copy|copy of)\b/i;
 const TRIMMING =
-  /\b(?:title|name|date|address(?:es)?|heading|headline|glossary|sources|footnotes|references?|bibliography|works cited|rating|key$|compass|scale|captions?|contents|border|logo)\b/i;
+  /\b(?:title|name|date|address(?:es)?|heading|headline|glossary|sources(?! of)|footnotes|references?|bibliography|works cited|rating|key$|compass|scale|captions?|contents|border|logo|(?:phone|emergency|contact) (?:number|details))\b/i;
 const SECTION =
-  /\b(?:aim|intro(?:duction)?|arguments?|call to action|risk assessment|equipment list|bio|method|procedure|results|hypothesis|prediction|conclusion|evaluation|summary|description|opinion|recommendation|slogan|tips?|facts?|reasons?|paragraphs?|section|sentences?|analysis|explanation|reflection|thesis|claims?|counter\w*|discussion|instructions|questions?|biography)\b/i;
+  /\b(?:aim|intro(?:duction)?|arguments?|call to action|risk assessment|equipment list|bio|method|procedure|results|hypothesis|prediction|conclusion|evaluation|summary|description|opinion|recommendation|slogan|tips?|facts?|reasons?|paragraphs?|section|sentences?|analysis|explanation|reflection|thesis|claims?|counter\w*|discussion|instructions|questions?|biography|sources of error|orientation|complication|resolution|\d+ words)\b/i;
 const SECTION_KINDS: readonly [RegExp, StepKindId][] = [
   [/hypothesis|prediction/i, 'predict'],
   [/results/i, 'organiser'],
   [/summary/i, 'summarise'],
 ];
 const A_CLAUSE = /^(?:what|how|why|where|when|who|whether|which)\b/i;
+const A_QUESTION = /^(?:is|are|was|were|do|does|did|can|should|would) (?:it|they|he|she|you|we|the|this)\b/i;
+const ITS_OWN_ORDER = /^(?:comment on|explain|justify|describe|evaluate|compare|discuss) /i;
 const HAS_ARTICLE =
   /^(?:an?|the|your|their|his|her|its|some|any|all|at least|\d\S*|one|two|three|four|five|six|seven|eight|ten)\b/i;
 
@@ -28,13 +31,17 @@ export const COLOURED = /^(?:(?:fully |neatly )?colou?red(?: in)?|in colou?r)$/i
 
 /** A part as it reads after "include". */
 export const withArticle = (part: string): string =>
-  HAS_ARTICLE.test(part) ||
-  A_CLAUSE.test(part) ||
-  NUMBERED_PART.test(part) ||
-  (isWoven(part) && !ONE_OF_A_KIND.test(part)) ||
-  /^(?:\w+ )?\w+[^si]s$/.test(part)
-    ? part
-    : `the ${part}`;
+  A_QUESTION.test(part)
+    ? `an answer to “${part.replace(/\?$/, '')}?”`
+    : /^(?:for|against)$/i.test(part)
+      ? `points ${part}`
+      : HAS_ARTICLE.test(part) ||
+          A_CLAUSE.test(part) ||
+          NUMBERED_PART.test(part) ||
+          (isWoven(part) && !ONE_OF_A_KIND.test(part)) ||
+          /^(?:\w+ )?\w+[^si]s$/.test(part)
+        ? part
+        : `the ${part}`;
 
 export const isWoven = (part: string): boolean =>
   WOVEN.test(part.replace(/ with .*/, '')) &&
@@ -61,9 +68,14 @@ export function partStep(part: string, medium: Medium): Step {
   const named = A_CLAUSE.test(part) && part.split(' ').length <= 2 ? `“${part}”` : withArticle(part);
   if (NUMBERED_PART.test(part))
     return /^(?:slide|panel)/i.test(part) ? piece(`Make ${part}.`, 'slides', 7) : piece(`Write ${part}.`, 'write', 9);
+  if (A_QUESTION.test(part)) return piece(`Write ${named}`, 'write', 8);
+  if (/^(?:materials|equipment|apparatus|ingredients)$/i.test(part)) return piece(`List the ${part}.`, undefined, 3);
+  if (ITS_OWN_ORDER.test(part)) return piece(`${capitalise(part)}.`, 'write', 8);
+  if (/^[\w ]{3,15}: /.test(part)) return piece(`Do ${named}.`, undefined, 8);
   if (medium === 'code') return piece(`Add ${named}, and run your code.`, 'code', 10);
   if (COLOURED.test(part)) return piece('Colour it in.', 'colour', 8);
-  if (/\b(?:graph|chart)\b/i.test(part)) return piece(`Draw ${named}.`, 'graph', 12);
+  if (/\b(?:graph|chart)\b/i.test(part))
+    return piece(`${/ (?:made|in|on|from) /.test(part) ? 'Add' : 'Draw'} ${named}.`, 'graph', 12);
   if (/\btable\b/i.test(part)) return piece(`Fill in ${named}.`, 'record', 6);
   if (PICTURED.test(part))
     return piece(`Add ${named}.`, medium === 'slides' || /photo|image/i.test(part) ? undefined : 'draw', 8);
@@ -76,8 +88,8 @@ export function partStep(part: string, medium: Medium): Step {
   if (SECTION.test(part) && !A_CLAUSE.test(part))
     return piece(
       `Write ${/^results$/i.test(part) ? 'up the results' : named}.`,
-      SECTION_KINDS.find(([words]) => words.test(part))?.[1] ?? 'write',
-      /aim|slogan|hypothesis|prediction/i.test(part) ? 3 : 9,
+      SECTION_KINDS.find(([words]) => words.test(part.split(' (')[0]!))?.[1] ?? 'write',
+      /^[^(]*(?:aim|slogan|hypothesis|prediction)/i.test(part) ? 3 : 9,
     );
   if (medium === 'object') return piece(`Add ${named}.`, undefined, 8);
   if (medium === 'slides')
@@ -88,5 +100,5 @@ export function partStep(part: string, medium: Medium): Step {
     );
   const isATopic =
     A_CLAUSE.test(part) || !/^(?:an?|at least|some|\d\S*|one|two|three|four|five|six|seven|eight|ten) /i.test(part);
-  return piece(isATopic ? `Write about ${part}.` : `Add ${named}.`, 'write', 8);
+  return piece(isATopic ? `Write about ${A_CLAUSE.test(part) ? named : part}.` : `Add ${named}.`, 'write', 8);
 }

@@ -8,19 +8,23 @@ const FEATURES_FOLLOW =
 const IN_BRACKETS = /^(?:write|make|create|design|produce|complete)\b[^(]*\((?!e\.?g)([a-z][^(),]*,[^(),]+,[^()]+)\)/i;
 const LIST_ENDS =
   /,? (?:and )?then | due | by (?=next|the end|\w+day|tomorrow|\d(?!\d* words))| \([^()]*\b(?:words|marks|minutes)\)$| but | to (?:support|show|back|help|make|explain)\b|\betc\b/i;
-const BETWEEN = /(?:, (?:and )?|; | and | \+ )(?![^(]{0,60}\))/;
+const BETWEEN = /(?:, (?:and )?|; | and | plus | \+ )(?![^(]{0,60}\))/;
 const NOT_A_PART =
-  /^(?:an?|your|the|\w+)(?: \w+)? (?:partner|friend|group|adult|parent|classmates?|family|ruler|pencil|pen|buddy|class|calculator|dictionary|protractor|timer|mirror|grown-up)\b/i;
+  /^pages? \d|^(?:your|the) (?:\w+ )?(?:notes|textbook|organi[sz]er)\b|^(?:an?|your|the|\w+)(?: \w+)? (?:partner|friend|group|adult|parent|classmates?|family|ruler|pencil|pen|buddy|class|calculator|dictionary|protractor|timer|mirror|grown-up)\b/i;
 export const NUMBERED_PART = /^((?:paragraph|slide|section|panel|verse)s? \d+(?: ?[-–] ?\d+)?)(?::| [-–=])? (?=\S)/i;
 // Pairs that are one thing.
 const PAIRS =
   /\b(beginning, middle|black|before|pros|advantages|strengths|causes?|similarities|for|likes|food|flora|name|question|past|capital letters|beginning|middle) and (?=end|white|after|cons|disadvantages|weaknesses|effects?|differences|against|dislikes|drink|fauna|date|answer|present|full stops)/gi;
+
+// Only the last "and" of a list parts its items: "causes, short and long term effects, responses".
+const PAIRED_MID_LIST = /(?<=^|, )([a-z]+) (?:and|\+) (?=(?!an? |the )[a-z]+ [^,]{1,30},)/gi;
 
 /** The items of a list of things. */
 export function thingsIn(list: string): string[] {
   const [, unit, named = list] = /^(?:\w+ )?(section|paragraph|slide|page)s(?::| on| about) (.+, .+)/i.exec(list) ?? [];
   const things = named
     .replace(PAIRS, (pair) => pair.replace(/ /g, '\u00a0'))
+    .replace(PAIRED_MID_LIST, '$1\u00a0and\u00a0')
     .split(BETWEEN)
     .map((thing) => withoutFullStop(thing.replace(/\u00a0/g, ' ').trim()))
     .filter((thing) => thing.length > 1);

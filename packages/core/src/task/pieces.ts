@@ -58,7 +58,7 @@ export function piecesOf(kind: KnownTask, asked: readonly string[], usual: (step
     stepsFor(separate.filter(isTrimming)),
   ];
   const those = (which: StepKindId) => pieces.filter((piece) => piece.kind === which);
-  if (kind.parts === 'object' && separate.length >= 2) return { woven, work: [pieces[0]!, ...content, ...trimmings] };
+  if (kind.parts === 'object' && separate.length >= 2) return { woven, work: [pieces[0]!, ...stepsFor(separate)] };
   if (content.length >= 2 || (content.length === 1 && separate.length >= 3 && !FRAMED.includes(kind.id))) {
     const isFramed = FRAMED.includes(kind.id) && !separate.some((part) => HAS_ITS_OWN_FRAME.test(part));
     const frame = (which: StepKindId) =>

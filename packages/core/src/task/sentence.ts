@@ -2,8 +2,8 @@
 import { capitalise, uncapitalise, withoutFullStop } from '../text/words';
 import { withoutSubject, withPlainVerb } from './address';
 import { asAJob, ask, askOf, isOrder, TO_THE_TOOL, type Ask } from './ask';
-import { clausesOf, isSurelyAnOrder, opensAnOrder } from './clauses';
-import { A_FORMAT, HAS_PARTS, impliedOrder } from './implied';
+import { clausesOf, isSurelyAnOrder, opensAnOrder, PUT_SOMEWHERE } from './clauses';
+import { A_FORMAT, HAS_PARTS, impliedOrder, routineOrder } from './implied';
 import { numberedParts, thingsIn } from './parts';
 
 const MOST_LEADS = 5;
@@ -19,12 +19,18 @@ const EXTRA =
   /^(?:extension|ext|challenge|optional|bonus|extra(?: credit| challenge)?|stretch)\b[^:]{0,12}[:–-] ?|^[^:(]{0,20}\(optional\): |^if (?:you (?:finish|have time|want|like|can)|there(?: is|['’]?s) time|time)[^,]*, |\(optional\)| if (?:you (?:want|like|wish|have time|finish)|there(?: is|['’]?s) time|time\b|finished early).*/i;
 export const QUESTION =
   /^(?:wh\w+|how|is|are|was|were|do(?:es)?|did|can|should|would|to what)\b.*\?(?: ?[([].{0,15})?$|\?$/i;
+const LABELLED_PARTS = /^(?:[\w ]{3,15}: [^,:]{3,60}, ){2}/;
+const THE_TEACHER_WILL = /^I(?:['’]ll| will) (?!.*\b(?:they|them|you|pupils|students|children|class)\b)/;
+const WHOLLY_QUOTED = /^["“'‘](?![^ ]* (?:an?|the|your) )[^"“”?]{12,200}["”'’]$/;
 export const OPENS_A_CHOICE = /\b(?:choose|pick|select|do|complete) (?:any )?(?:one|two|three|\d|from)\b[^:]{0,50}:?$/i;
 
 /** "Book review, 3 paragraphs, a rating": a piece of work, and then what it must have. */
 function withParts(lead: Ask, list: string): Ask[] {
   const [things = '', ...later] = list.split(/,? (?:and )?then |,? (?=due\b)/);
   const listed = thingsIn(things);
+  // "Lab report, enzyme lab" says which one, and lists nothing.
+  if (listed.length === 1 && /^\w+ (?:lab|practical|experiment|unit|topic)$/i.test(things))
+    return [{ ...lead, text: `${lead.text} on the ${things}` }, ...later.map(askOf)];
   const topic = listed.find((thing) => /^(?:on|about) /.test(thing));
   const asks = listed
     .filter((thing) => thing !== topic)
@@ -58,19 +64,25 @@ export function isListOfThings(words: string): boolean {
   return asks[0]?.role !== 'rule' && !asks.some(isSurelyAJob) && typedAsOrders.length * 2 < asks.length;
 }
 
-function asksInClauses(sentence: string): Ask[] {
+function asksInClauses(sentence: string, followsName = false): Ask[] {
   const asks =
     asNamedWork(sentence) ??
-    clausesOf(sentence).flatMap(({ words, alongside }) => {
+    clausesOf(sentence).flatMap(({ words, alongside, runsOn }) => {
       const found = askOf(words.replace(EXTRA, ''));
       if (EXTRA.test(words)) return { ...found, role: 'extra' as const };
-      return asNamedWork(words) ?? { ...found, alongside };
+      return asNamedWork(words) ?? { ...found, alongside, ...(runsOn && { datesLast: true }) };
     });
-  return asks.filter(isOrder).length < FEWEST_LISTED ? asks : asks.map((each, at) => (at > 0 ? asAJob(each) : each));
+  if (asks.length < FEWEST_LISTED || asks.filter((each) => isOrder(each) || PUT_SOMEWHERE.test(each.text)).length < 2)
+    return asks;
+  // The first item may be the name of the list.
+  return asks.map((each, at) => (at > 0 || followsName || PUT_SOMEWHERE.test(each.text) ? asAJob(each) : each));
 }
 
-export function asksIn(typed: string): Ask[] {
+export const asksIn = (typed: string): Ask[] => asksAfter(typed, false);
+
+function asksAfter(typed: string, followsName: boolean): Ask[] {
   const sentence = withoutFullStop(typed.replace(LABEL, ''));
+  if (THE_TEACHER_WILL.test(sentence) || WHOLLY_QUOTED.test(sentence)) return [ask('aside', sentence)];
   const sections = numberedParts(sentence);
   if (sections.length > 0) return sections.map((text) => ({ role: 'part', text }));
   if (EXTRA.exec(sentence)?.index === 0) {
@@ -82,6 +94,13 @@ export function asksIn(typed: string): Ask[] {
       ),
     ];
   }
+  const [, work, list = ''] = LEAD.exec(sentence) ?? [];
+  const made = work && LABELLED_PARTS.test(list) && impliedOrder(work);
+  if (made)
+    return [
+      ask('order', made),
+      ...list.split(', ').map((text): Ask => ({ role: 'part', text: text.replace(' + ', ' and ') })),
+    ];
   // Each colon is read by going one level down, so a sentence of many is not split at them.
   const [, lead, rest] = (sentence.split(/: | [-–—] /).length <= MOST_LEADS && LEAD.exec(sentence)) || [];
   const isQuestion = QUESTION.test(sentence) && !opensAnOrder(sentence.replace(/^do /i, ''));
@@ -91,15 +110,22 @@ export function asksIn(typed: string): Ask[] {
         ? ask('aside', sentence)
         : ask('order', `Answer: ${capitalise(sentence)}`),
     ];
-  if (!lead || !rest)
-    return isListOfThings(sentence) && !asNamedWork(sentence) ? [ask('aside', sentence)] : asksInClauses(sentence);
+  // A dash late in a list belongs to one item.
+  if (!lead || !rest || (lead.split(', ').length > FEWEST_LISTED && sentence[lead.length] !== ':'))
+    return isListOfThings(sentence) && !asNamedWork(sentence)
+      ? [ask('aside', sentence)]
+      : asksInClauses(sentence, followsName);
 
   const before = asksInClauses(lead);
   const head = before.at(-1);
   if (!head) return asksIn(rest);
   const joined = (): Ask[] => [...before.slice(0, -1), { ...head, text: `${head.text}: ${rest}` }];
   if (head.role === 'due' || head.role === 'rule' || OPENS_A_CHOICE.test(lead)) return joined();
-  if (/^(?:materials|equipment|resources|you will need|notes?|tip|hint|reminder)$/i.test(lead))
+  if (
+    /^(?:materials|equipment|resources|you will need|notes?|tip|hint|reminder|(?:your|our|big|key|[ei]nquiry|driving|essential) question)$/i.test(
+      lead,
+    )
+  )
     return [ask('aside', sentence)];
   if (
     isOrder(head) &&
@@ -112,8 +138,9 @@ export function asksIn(typed: string): Ask[] {
     return joined();
   if (head.implied && HAS_PARTS.test(head.text) && isListOfThings(rest))
     return [...before.slice(0, -1), ...withParts(head, rest)];
-  if (!isOrder(head) && isListOfThings(rest)) return withParts(ask('name', lead), rest);
-  const after = asksIn(rest);
+  if (!isOrder(head) && isListOfThings(rest) && !LEAD.test(rest.split(',')[0]!))
+    return withParts(ask('name', lead), rest);
+  const after = asksAfter(rest, true);
   const orders = after.filter(isOrder).length;
   const areThings =
     /^\w+,/.test(rest) && thingsIn(rest).filter((item) => item.includes(' ') && opensAnOrder(item)).length < 2;
@@ -126,7 +153,7 @@ export function asksIn(typed: string): Ask[] {
           role === 'order' && rest.toLowerCase().includes(text.toLowerCase().split(' ').slice(0, 2).join(' ')),
       ).length >= (/^(?:after|as|when|once)\b/i.test(rest) ? 1 : 2));
   if (
-    (orders >= 2 && (areSteps || !isOrder(head))) ||
+    (orders >= 2 && (areSteps || !isOrder(head) || routineOrder(lead))) ||
     (orders === 1 && areSteps && !(isOrder(head) && opensAnOrder(lead)))
   )
     return [...before.slice(0, -1), ask('name', before.length > 1 ? head.text : lead), ...after];

@@ -9,6 +9,7 @@ const A_WHOLE_PIECE =
   /^(?:write|make|create|design|produce|build|prepare|plan(?: and \w+)?) (?:an?|your(?: own)?) (?!plan|list|copy|table|prediction|hypothesis|sentence)/i;
 const SHARED_OBJECT =
   /^((?:plan|design|draft|write|prepare|create|compose|rehearse)(?:, \w+)*),? and (carry out|\w+) ((?:an?|the|your) .+)/i;
+const TWO_AMOUNTS = /^(Read|Watch) (\d+ \w+(?: \w+)?) and (\d+ \w+(?: \w+)?)\.$/;
 const COMES_FIRST = /^(?!do |start |put )[^,]*(?<! the) first\.$/i;
 const LEADS_UP =
   /^(?:first,? )?(?:plan|brainstorm|choose|pick|select|decide|research|find out|gather|collect|think|start|begin|outline|write (?:a|the|your) (?:script|plan|outline)|storyboard|draft|.* first(?=\.))\b/i;
@@ -38,8 +39,10 @@ export function inWorkingOrder(typed: readonly Step[]): Step[] {
   return [second, ...before, first, ...rest.slice(before.length)];
 }
 
-/** "Plan and carry out a fair test" is two steps, with different demands. */
+/** "Plan and carry out a fair test" is two steps, with different demands. So is "Read 1 book and 2 articles". */
 export function verbsApart(step: Step): Step[] {
+  const [, verb, ...things] = TWO_AMOUNTS.exec(step.text) ?? [];
+  if (verb) return things.map((thing) => ({ ...step, text: `${verb} ${thing}.` }));
   const [, opening, last, object] = SHARED_OBJECT.exec(step.text) ?? [];
   const work = object && workNamedIn(`Make ${object}`);
   if (!work) return [step];

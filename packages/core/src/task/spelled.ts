@@ -3,9 +3,9 @@ import { expandShorthand } from '../lesson/shorthand';
 import { isTaskVerb } from './address';
 
 const DAY = '(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri)';
-const SHORT_DAY = new RegExp(String.raw`\b(?<=(?:for|by|on|due|next|in|before) )(${DAY})\b`, 'gi');
+const SHORT_DAY = new RegExp(String.raw`\b(?<=(?:for|by|on|due|next|in|before|first|this|test|quiz) )(${DAY})\b`, 'gi');
 const LEAD_IN =
-  /(?<=^|\. |then )((?:working )?in (?:groups of \w+|pairs|groups|teams)|with a partner|while it (?:is \w+ing|\w{3,}s)) (?!of\b)(?=\w+ \w)/gim;
+  /(?<=^|\. |then )((?:working )?in (?:groups of \w+|pairs|groups|teams)|with a partner|(?:inside|underneath)(?= (?:put|write|draw|add|stick))|while it (?:is \w+ing|\w{3,}s)) (?!of\b)(?=\w+ \w)/gim;
 const DAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 
 const spelledOut = (text: string) =>
@@ -21,6 +21,8 @@ const spelledOut = (text: string) =>
       /(?<=, | and )(?:(?:parents?|adult) (?:to )?)?signs? (?:the )?((?:reading )?(?:diary|record|log))\b/gi,
       'get your $1 signed',
     )
+    .replace(/\b(?:times )?tables x ?(\d\d?)\b/gi, '$1 times table')
+    .replace(/(?<!\d )\bmin(?:imum)?\.? (?:of )?(?=\d)/g, 'at least ')
     .replace(/\b(spellings|words|sentences|questions|sums) x ?(\d+)\b/gi, '$2 $1')
     .replace(/(?<=\w)(?: using| with)? (look,? (?:say,? )?cover,? write,? (?:and )?check)\b/gi, ' ($1)')
     .replace(/^reading(?::| [-–]) (?=\d+ minutes)/gim, 'Read for ')
@@ -41,6 +43,7 @@ const spelledOut = (text: string) =>
 /** A plus sign is kept, because it separates jobs where "and" may not. */
 export const spelled = (text: string): string =>
   text
+    .replace(/(?<=\b(?:ex|exercises?|tasks?|chapters?|units?) \d\d?) \+ (?=\d)/gi, ' and ')
     .split(' + ')
     .map(spelledOut)
     .join(' + ')

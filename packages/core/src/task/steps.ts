@@ -8,6 +8,7 @@ import { partsOf } from './asks';
 import { ordersIn, type Brief } from './brief';
 import { shortName, workNamedIn } from './naming';
 import { isTrimming, isWoven, partStep } from './part-steps';
+import { withoutParts } from './parts';
 import { piecesOf, usualStepsOf, withTopic } from './pieces';
 import { afterChoosing, inWorkingOrder, verbsApart } from './sequence';
 
@@ -40,6 +41,12 @@ const KIND_TEXT_LIMIT = 600;
 const IS_SPOKEN = /\b(?:present|talk|speak|share|deliver|pitch)/i;
 const IS_BEGUN = /^(?:finish|continue|carry on)\b/i;
 const LOOK_BACK: Step = { text: 'Look through what you have done so far.', kind: 'skim', minutes: 3 };
+const MAKE_SLIDES: Step = {
+  text: 'Make your slides, with one point on each.',
+  kind: 'slides',
+  minutes: 15,
+  piece: true,
+};
 const HAS_ITS_TIME = /^(?:read|practi[sc]e|do|spend|revise)\b.*\b\d+ minutes\b/i;
 const SMALL =
   /^\w+ (?:at least )?(?:an?|one|two|three|four|five|six|ten|\d+) (?:\w+ )?(?:sentences?|lines|questions|facts|conclusions?)\b|^write (?:about )?1?\d\d words/i;
@@ -132,6 +139,19 @@ function leftWhole(step: Step, wanted: readonly string[], isAlone: boolean): Pic
     return { steps: [LOOK_BACK, ...asSteps(remaining, 'text')], woven: wanted.filter(isWoven) };
   const listed = wanted.filter((part) => step.text.includes(part) && !isWoven(part));
   if (isMade && isAlone && listed.length >= 3) return { steps: asSteps(listed, 'text'), woven: [] };
+  const work = step.kind === 'build' && listed.length >= 3 ? workNamedIn(step.text) : undefined;
+  if (work) {
+    const layOut: Step = {
+      text: `Plan where each part goes on your ${work}.`,
+      kind: 'plan',
+      minutes: 5,
+      order: step.order,
+    };
+    const base = /\b(?:board|poster|leaflet|brochure|booklet|file)$/.test(work)
+      ? layOut
+      : { ...step, text: withFullStop(withoutParts(step.text)) };
+    return { steps: [base, ...asSteps(listed, 'object')], woven: wanted.filter((part) => !listed.includes(part)) };
+  }
   const unsaid = wanted.filter((part) => !step.text.includes(part));
   const added = unsaid.filter((part) => isMade && !isWoven(part) && (isTrimming(part) || step.kind !== 'write'));
   return {
@@ -152,9 +172,14 @@ function brokenDown(
   const order = step.order!;
   const usual = usualStepsOf(order.text, whole);
   const { work: pieces, woven } = piecesOf(kind, wanted, usual);
-  // Slides that are only handed in need no practice.
-  const work =
-    kind.parts === 'slides' && !IS_SPOKEN.test(whole) ? pieces.filter((each) => each.kind !== 'rehearse') : pieces;
+  // Slides that are only handed in need no practice, and a talk's slides are made before its practice.
+  const work = pieces.flatMap((each) => {
+    if (each.kind !== 'rehearse') return [each];
+    if (kind.parts === 'slides') return IS_SPOKEN.test(whole) ? [each] : [];
+    return /\d slides/.test(whole) && !pieces.some(({ text }) => text.includes('slides'))
+      ? [MAKE_SLIDES, each]
+      : [each];
+  });
   const isNew = (each: Step) => ![...before, ...after].some((other) => jobOf(other) === jobOf(each));
   const isLast = after.every(({ kind }) => kind === 'hand-in' || kind === 'present' || kind === 'save');
   const opening = before.length > 0 && ['gather', 'ideas', 'gear'].includes(kind.start[0]) ? [kind.start] : [];

@@ -9,6 +9,22 @@ export const IN_ROUTINES = {
     hidden: 'Nothing prompts this step, so it depends on remembering at the right moment.',
     support: 'Give it its own tick box, and one fixed place and time for it to happen.',
   },
+  'look-for': {
+    demand: 'sustained attention',
+    weight: 1,
+    also: ['working memory'],
+    udl: '3.2',
+    hidden: 'What to look for has to be kept in mind while other things catch the eye.',
+    support: 'Give a card that shows exactly what to look for, and what to do on seeing it.',
+  },
+  'close-up': {
+    demand: 'working memory',
+    weight: 1,
+    also: ['self-checking'],
+    udl: '6.3',
+    hidden: 'The job already feels finished, so nothing prompts this small step.',
+    support: 'Fix a picture reminder at the spot where it is done, and make it the last thing to tick.',
+  },
   save: {
     demand: 'working memory',
     weight: 1,

@@ -82,7 +82,7 @@ export const STALLS: readonly Stall[] = [
     udl: '9.2',
     lenses: ['executive function'],
     at: ['pour', 'measure'],
-    cue: /\b(?:overshoot\w*|(?:adds?|pours?) too (?:much|fast)|past the (?:end|mark|line))\b/i,
+    cue: /\b(?:overshoot\w*|(?:adds?|pours?) too (?:much|fast)|(?:adds?|pours?|tips?) (?:\w+ ){1,4}(?:at once|in one go)|past the (?:end|mark|line))\b/i,
     phrases: ['pours until it overflows', 'adds too much and goes past the end point'],
     hidden: 'The moment to stop comes with little warning, and missing it can feel like losing the whole attempt.',
     support:
@@ -254,7 +254,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.3',
     lenses: ['executive function'],
     at: ['pack', 'gather', 'stow', 'tidy'],
-    cue: /\b(?:(?:leaves?|left|forg[eo]ts?|without) (?:\w+ ){0,2}(?:behind|folder|books?|bag|kit|coat|lunch ?box|bottle|jumper|towel|socks|planner|equipment|things|stuff)|wrong (?:books|folder|binder|things))\b/i,
+    cue: /\b(?:(?:leaves?|left|forg[eo]ts?|without) (?:\w+ ){0,2}(?:behind|folder|books?|bag|kit|coat|lunch ?box|bottle|jumper|towel|socks|planner|equipment|things|stuff)|wrong (?:books|folder|binder|things)|comes back (?:with nothing|empty[- ]handed))\b/i,
     phrases: [
       'goes home minus a jumper, towel or lunchbox',
       'never has a pen or the right book',
@@ -271,7 +271,7 @@ export const STALLS: readonly Stall[] = [
     ],
     hidden: 'What is out of sight gives no reminder, and the list exists only in the pupil’s head.',
     support:
-      'Fix a picture list where the packing happens, keep the things together in one bright wallet, and check it just before leaving.',
+      'Give a photo list of the pupil’s own things to carry, put the same bright tag on each, and check the list just before leaving.',
   },
   {
     id: 'shuffling',
@@ -292,7 +292,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.3',
     lenses: ['executive function'],
     at: ['dress', 'gather', 'pack', 'tidy', 'cut'],
-    cue: /\b(?:los(?:es?|ing|t) (?:\w+ ){0,2}(?:things|sheets?|pieces|kit|socks?|shoes?|clothes|books?|equipment|pencil|papers?|bits)|can't find (?!the (?:mistake|error|bug|answer|word|place))|everywhere|all over the)\b/i,
+    cue: /\b(?:los(?:es?|ing|t) (?:\w+ ){0,2}(?:things|sheets?|pieces|kit|socks?|shoes?|clothes|books?|equipment|pencil|papers?|bits)|can't find (?!the (?:mistake|error|bug|answer|word|place)|(?:\w+ ){0,2}(?:file|link|page|download))|everywhere|all over the)\b/i,
     phrases: [
       'small pieces end up on the floor',
       'cannot find the work from last lesson',
@@ -640,7 +640,7 @@ export const STALLS: readonly Stall[] = [
     udl: '9.2',
     lenses: ['executive function'],
     at: ['wait', 'turns'],
-    cue: /\b(?:(?:while|when|whilst) (?:\w+ )?waiting|(?:can'?t|won't|to) wait|push\w* (?:in|others|and)|in the (?:line|queue) (?!and can))\b/i,
+    cue: /\b(?:(?:while|when|whilst) (?:\w+ )?waiting|waiting (?:\S+ ){0,3}turn|(?:can'?t|won't|to) wait|push\w* (?:in|others|and)|in the (?:line|queue) (?!and can))\b/i,
     phrases: [
       'hits or shoves whoever is next to them when lining up',
       'cuts to the front of the queue',
@@ -652,7 +652,7 @@ export const STALLS: readonly Stall[] = [
     ],
     hidden: 'The wait has no visible end and gives the body nothing to do.',
     support:
-      'Show how long the wait will be or whose turn is next, and give a small job to do until it ends. Leave space between pupils, and see first to anyone who is hurt.',
+      'Show how long the wait will be or whose turn is next, and give a small job to do until it ends. Leave space between pupils.',
   },
   {
     id: 'moving-on',
@@ -746,6 +746,7 @@ export const STALLS: readonly Stall[] = [
   },
   {
     id: 'sidetracked',
+    onlyThere: true,
     demand: 'sustained attention',
     udl: '7.4',
     lenses: ['executive function'],

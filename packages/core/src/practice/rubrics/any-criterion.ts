@@ -1,28 +1,19 @@
 // Levels built round the teacher's own words, for what the library does not know.
-import type { Criterion, Field } from './rubric';
+import { baseVerb, firstWord } from '../../lesson/verbs';
+import { capitalise } from '../../text/words';
+import type { Criterion } from './rubric';
 
-const IS_DONE =
-  /^(?:is|has|must|(?:includ|writ|mak|giv)es?|(?:show|add|keep|explain|check|follow|draw|label|hold|work|stay)s?) (?!of\b)|^\w+s (?:what|why|how|who|where|when|the|an?|their|own|each|\d)\b/i;
-const A_QUALITY = /(?:ity|ness|[ae]nce|cy|ment|ship)$| (?:of|to|with|the|in|is) /i;
-const FIELDS_OF_IDEAS: readonly (Field | undefined)[] = [
-  'maths',
-  'science',
-  'humanities',
-  'reading',
-  'language',
-  'personal',
-];
+const HAS_AN_OBJECT =
+  /^\w+[^s]s (?:what|why|how|who|where|when|the|an?|their|own|each|all|after|about own|up|it|\d)\b/i;
+const SELDOM_A_NOUN =
+  /^(?:includes|writes|makes|gives|shows|adds|keeps|explains|follows|draws|holds|stays|takes|listens|speaks|talks|asks|looks|tries|helps|chooses|describes|\w+(?:ifies|i[sz]es))\b/i;
 
-/** For one thing that a goal asks for, in its own words: "tie a reef knot". */
-export const anyAction = (name: string, action: string): Criterion => ({
-  name,
-  levels: [
-    `Joins in with one part while someone shows how to ${action}`,
-    'Does several parts, following a model or picture steps',
-    `Can ${action}, using any supports they choose`,
-    'Shows someone else how, with a tip for the hardest part',
-  ],
-});
+/** "Looks after materials" says what a pupil does, where "chord changes" and "labels on axes" name things. */
+export const saysWhatIsDone = (name: string): boolean =>
+  HAS_AN_OBJECT.test(name) ||
+  SELDOM_A_NOUN.test(name) ||
+  (/^\w+[^s]s (?!(?:of|and|or|on|in|for|from|with|is|are|correct|accurate|\w+ed)\b)\w/i.test(name) &&
+    baseVerb(firstWord(name)) !== undefined);
 
 /** For something that the task says to use: "time words", "the pentatonic scale". */
 export const anyFeature = (name: string, feature: string): Criterion => ({
@@ -35,44 +26,30 @@ export const anyFeature = (name: string, feature: string): Criterion => ({
   ],
 });
 
-/** The wording follows the name's grammar: something done, something used, a job, a quality or a part of the work. */
-export function anyLevels(name: string, field?: Field): Criterion['levels'] {
+/** A name is built into a sentence only where its grammar is plain. Any other is quoted whole. */
+export function anyLevels(name: string): Criterion['levels'] {
   const [, used] = /^(?:us(?:es?|ing)(?: of)?) (.+)/i.exec(name) ?? [];
-  const [, action] = /^(?:I )?can (.+)/i.exec(name) ?? [];
   if (used) return anyFeature(name, used.replace(/ (?:correctly|accurately)$/, '')).levels;
-  if (action) return anyAction(name, action.replace(/\bmy\b/g, 'their')).levels;
-  if (IS_DONE.test(name))
+  if (saysWhatIsDone(name) || /^(?:I )?can /i.test(name)) {
+    const does = capitalise(name.replace(/^I /, '').replace(/\bmy\b/g, 'their'));
     return [
-      `Once, following a model: ${name}`,
-      `In some places, with a reminder: ${name}`,
-      `Wherever the task calls for it: ${name}`,
-      'Also checks own work for this, and explains why it matters',
+      `${does}, once, after seeing it modelled`,
+      `${does}, in part of the task, with a reminder card`,
+      `${does}, whenever the task calls for it`,
+      'Also picks out an example of this in own work, and explains what difference it made',
     ];
-  if (field === 'pe' && !A_QUALITY.test(name))
+  }
+  if (/^\w+(?:ing(?: up)?| (?:up|off|through))$/.test(name))
     return [
-      `Walks through the ${name}, copying or adapting a demonstration`,
-      `Performs the ${name} slowly, with markers or cue cards`,
-      `Repeats the ${name} with control in most tries`,
+      `Has a go at the ${name}, copying or adapting a model`,
+      `Does part of the ${name}, with a cue card`,
+      `Does the whole ${name} as taught, with any supports they choose`,
       `Changes one thing about the ${name}, and shows how it improves the result`,
     ];
-  if (/^\w{3,}ing\b(?! (?:words|skills|sentences?|paragraph))/.test(name))
-    return [
-      `Has a go at ${name}, alongside someone`,
-      `Manages ${name} for part of the task, following a model`,
-      `Manages ${name} for the whole task, with any supports they choose`,
-      `Shows someone else a way of ${name}, and says why it works`,
-    ];
-  if (A_QUALITY.test(name) || FIELDS_OF_IDEAS.includes(field))
-    return [
-      `Points to where an example shows “${name}”`,
-      `Shows “${name}” in one part of own work, with that example alongside`,
-      `Shows “${name}” wherever the task calls for it`,
-      `Compares two examples of “${name}”, and uses the stronger to improve own work`,
-    ];
   return [
-    `Chooses the ${name} from examples`,
-    `Adapts the ${name} from an example`,
-    `Creates own ${name} to suit the task`,
-    `Tries two versions of the ${name}, and explains which works better`,
+    `Points to where an example shows “${name}”, and tries it with help`,
+    `Shows “${name}” in one part of own work, with that example alongside`,
+    `Shows “${name}” wherever the task calls for it`,
+    `Checks own work for “${name}”, and explains one improvement made`,
   ];
 }

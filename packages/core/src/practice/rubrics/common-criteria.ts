@@ -170,7 +170,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
   },
   {
     name: 'Reflecting',
-    cue: /\breflect\w*|\bevaluat\w*|\bself[- ]assess\w*|\bedit\w*|\bimprov\w*/i,
+    cue: /\breflect\w*|\bevaluat\w*|\bself[- ]assess\w*|\bedit\w*|\bimprov(?!is)\w*/i,
     phrases: ['reflection', 'evaluating own work', 'editing and improving'],
     levels: [
       'Points to a part that went well',

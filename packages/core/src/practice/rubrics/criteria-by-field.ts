@@ -3,6 +3,49 @@ import type { Criterion, Field } from './rubric';
 /** A criterion as one field means it: "accuracy" is one thing in maths and another in PE. One with no field suits any. */
 export const CRITERIA_BY_FIELD: readonly (Criterion & { cue: RegExp; field?: Field })[] = [
   {
+    field: 'art',
+    name: 'Depth',
+    cue: /\b(?:depth|foreground|background)\b/i,
+    levels: [
+      'Points to what is near and what is far in a picture',
+      'Shows a near part and a far part in own picture',
+      'Uses size and overlap to show foreground, middle ground and background',
+      'Also uses paler colour or less detail to push things into the distance',
+    ],
+  },
+  {
+    field: 'art',
+    name: 'Blending',
+    cue: /\bblend\w*/i,
+    levels: [
+      'Lets two colours meet on a test strip',
+      'Blends two colours in one area, following a demonstration',
+      'Blends colours with no hard edge wherever that is planned',
+      'Chooses between soft and hard edges for an effect, and says why',
+    ],
+  },
+  {
+    field: 'music',
+    name: 'Improvising',
+    cue: /\bimprovis\w*/i,
+    levels: [
+      'Makes up a short pattern on one or two notes',
+      'Answers a played phrase with one of their own',
+      'Makes up phrases that fit the beat and the given notes',
+      'Repeats and varies an idea to build a longer solo',
+    ],
+  },
+  {
+    name: 'Calculations',
+    cue: /^(?:correct |accurate )?calculations?$/i,
+    levels: [
+      'Does one calculation beside a worked example',
+      'Does most of the calculations, with a calculator or frame',
+      'Gets each calculation right and shows the steps',
+      'Checks the results a second way, and explains any difference',
+    ],
+  },
+  {
     field: 'writing',
     name: 'Counterargument',
     cue: /\bcounter[- ]?(?:argu|claim)\w*|\brebuttal/i,
@@ -11,6 +54,39 @@ export const CRITERIA_BY_FIELD: readonly (Criterion & { cue: RegExp; field?: Fie
       'States what the other side would say',
       'States an opposing view fairly and answers it',
       'Grants what is true in it and shows why the claim still holds',
+    ],
+  },
+  {
+    field: 'writing',
+    name: 'Rhythm',
+    cue: /\b(?:rhythm|beat|metre)\b/i,
+    levels: [
+      'Taps along with a line read aloud',
+      'Matches one line to the beat of a model',
+      'Keeps a pattern of beats from line to line',
+      'Breaks the pattern for an effect they can name',
+    ],
+  },
+  {
+    field: 'writing',
+    name: 'First person',
+    cue: /\b(?:first|1st)[- ]person\b/i,
+    levels: [
+      'Finishes a sentence that starts with “I”',
+      'Uses “I” and “my” in some of own sentences',
+      'Writes as “I” from start to end',
+      'Includes details that only this narrator would know',
+    ],
+  },
+  {
+    field: 'writing',
+    name: 'Thoughts and feelings',
+    cue: /\b(?:feelings|emotions|thoughts)\b/i,
+    levels: [
+      'Picks a thought or feeling to match an event',
+      'Names a thought or feeling in own sentence',
+      'Gives thoughts or feelings at several points, with what caused them',
+      'Shows a feeling through an action, without naming it',
     ],
   },
   {
@@ -388,7 +464,7 @@ export const CRITERIA_BY_FIELD: readonly (Criterion & { cue: RegExp; field?: Fie
   {
     field: 'music',
     name: 'Chord changes',
-    cue: /\b(?:chords?)\b/i,
+    cue: /\b(?:chord changes|chords?)\b/i,
     levels: [
       'Plays one chord with a diagram',
       'Moves between two chords with a pause',
@@ -707,7 +783,7 @@ export const CRITERIA_BY_FIELD: readonly (Criterion & { cue: RegExp; field?: Fie
   {
     field: 'computing',
     name: 'Readable code',
-    cue: /\b(?:comments?|readab\w+|style|efficien\w+)\b/i,
+    cue: /\b(?:comment\w*|readab\w+|style|efficien\w+)\b/i,
     levels: [
       'Says what one line does',
       'Adds a comment to a section',

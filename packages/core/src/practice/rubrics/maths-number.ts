@@ -224,7 +224,7 @@ export const NUMBER: readonly SkillRubric[] = [
     ],
   },
   {
-    cue: /\bpercent|\d% of\b/i,
+    cue: /\bpercent|\d% off?\b/i,
     field: 'maths',
     criteria: [
       {

@@ -261,7 +261,7 @@ export const MATHS_TOPICS: readonly SkillRubric[] = [
     ],
   },
   {
-    cue: /\b(?:coordinates|(?:linear|straight[- ]line) (?:graphs?|functions?)|slope|gradient|y ?= ?mx)\b/i,
+    cue: /\b(?:co-?ordinates|coordinate (?:plane|grid)|ordered pairs?|quadrants?|(?:linear|straight[- ]line) (?:graphs?|functions?)|slope|gradient|y ?= ?mx)\b/i,
     field: 'maths',
     criteria: [
       {

@@ -1,7 +1,60 @@
 import type { Criterion } from './rubric';
 
-/** Criteria whose names mean the same in every field, and are exact enough to be tried before any other. */
-export const PLAIN_CRITERIA: readonly (Criterion & { cue: RegExp })[] = [
+/** Criteria whose names mean the same in every field, and are exact enough to be tried before any other. One that `isExact` comes even before the task's own rows. */
+export const PLAIN_CRITERIA: readonly (Criterion & { cue: RegExp; isExact?: boolean })[] = [
+  {
+    name: 'Capitals and full stops',
+    isExact: true,
+    cue: /\b(?:CLs?|caps|capitals|capital letters?) ?(?:and|&|\+|\/) ?(?:FS|full stops?|periods)\b/i,
+    levels: [
+      'Adds a capital letter and a full stop to a given sentence',
+      'Marks some of own sentences with both, using a checklist',
+      'Starts each sentence with a capital letter and ends it with a full stop',
+      'Finds and fixes any that are missing, including capitals for names',
+    ],
+  },
+  {
+    name: 'Letter layout',
+    isExact: true,
+    cue: /\bletter (?:layout|format|features)\b|\b(?:layout|features) of a letter/i,
+    levels: [
+      'Puts the greeting and own name on a letter template',
+      'Writes a greeting, a message and a sign-off in order',
+      'Sets out the address, date, greeting, message and sign-off in their places',
+      'Also starts a new paragraph for each point, with a sign-off that suits the reader',
+    ],
+  },
+  {
+    name: 'Joining words',
+    cue: /\b(?:(?:and|but|because|when|so|if)\/)+(?:and|but|because|when|so|if)\b/i,
+    levels: [
+      'Finishes a sentence that has the joining word given',
+      'Joins two ideas with one of the words, using a word card',
+      'Uses each of the words to join ideas so that they make sense',
+      'Tries a different joining word, and says how it changes the meaning',
+    ],
+  },
+  {
+    name: 'Spaces between words',
+    cue: /\bfinger spaces?|\bspaces? between words/i,
+    levels: [
+      'Puts word cards in a line with gaps between them',
+      'Leaves spaces in one sentence, using a spacer',
+      'Leaves a clear space between words all the way through',
+      'Reads own work back and fixes any words that run together',
+    ],
+  },
+  {
+    name: 'Care of equipment',
+    isExact: true,
+    cue: /\b(?:look(?:s|ing)? after|(?:takes? )?cares? (?:of|for)) (?:\w+ )?(?:materials|equipment|tools|resources|instruments)|\b(?:tid(?:y|ies|ying)|clean(?:s|ing)?|clear(?:s|ing)?)[ -](?:up|away|work ?(?:space|area|station))\b/i,
+    levels: [
+      'Puts one thing back in its place when shown',
+      'Cleans and puts things away with a picture list',
+      'Uses things as shown, and leaves them clean and in their places',
+      'Sets out the space beforehand so that nothing is spoilt or wasted',
+    ],
+  },
   {
     name: 'Subheadings',
     cue: /\bsub-?(?:headings?|titles?)/i,

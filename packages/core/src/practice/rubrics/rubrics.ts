@@ -1,3 +1,4 @@
+import { LEVELS_FOR_ANY_VERB } from './by-verb';
 import { EARLY_SKILLS } from './early-skills';
 import { ENGLISH_SKILLS } from './english-skills';
 import { EVERYDAY_GOALS } from './everyday-goals';
@@ -85,8 +86,5 @@ export const ANY_SKILL: Rubric = {
       ],
     },
   ],
-  supports: [
-    'Show the whole task once, then leave a photo of each step on the desk.',
-    'Let anyone practise one step at a time before joining them up.',
-  ],
+  supports: LEVELS_FOR_ANY_VERB.map(({ support }) => support),
 };

@@ -78,7 +78,7 @@ export async function findTaskKind(kit: Kit, text: string): Promise<KnownTask | 
 
 /** Opens an instruction to produce something. */
 export const MAKES =
-  /^(?:write|make|create|design|produce|prepare|build|construct|paint|draw|compose|record|film|give|deliver|draft|complete|do|finish|plan|devise|choreograph|sew|code|program|carry out|conduct|solve|answer|keep)\b/i;
+  /^(?:write|make|create|design|produce|prepare|build|construct|paint|draw|compose|record|film|give|deliver|draft|complete|do|finish|plan|devise|invent|choreograph|sew|code|program|carry out|conduct|solve|answer|keep)\b/i;
 const ITS_TOPIC =
   /\b(?:about|on|showing|explaining|describing|comparing|evaluating|that|which|with|using|including|to|for|from|as|where|of)\b|[:(]|$/i;
 

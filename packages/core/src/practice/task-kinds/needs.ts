@@ -93,7 +93,7 @@ export const NEEDS: readonly Need[] = [
   { sort: 'materials', cue: /^(?:choose|pick) one\b.*:/i, need: 'the things for the option that you choose' },
   {
     sort: 'sheet',
-    cue: /\b((?:work ?sheet|packet|workbook|textbook|booklet|past paper|practice paper|paper \d|graphic organi[sz]er|template)s?|(?:(?!the |an? |your |both |this |\d)[a-z]+ (?<=(?:the|your) \w+ ))?sheets?(?! of))\b/i,
+    cue: /\b((?:work ?sheet|packet|workbook|textbook|booklet|past paper|practice paper|paper \d|graphic organi[sz]er|template)s?|(?:(?!the |an? |your |both |this |\d)[a-z]+ (?<=(?:the|your) \w+ ))?(?<!in |google )sheets?(?! of))\b/i,
     need: 'the {it}',
     covers: /questions|the paper/,
   },

@@ -1,5 +1,8 @@
 const w = (most: number) => String.raw`(?:\S+ ){0,${most}}`;
 const opening = (pattern: string) => new RegExp(`^(?:${pattern})\\b`, 'i');
+// A verb with several senses has its classroom one only when it stands alone or is done to one of these.
+const OWN_WORK = String.raw`(?:$| (?:it|them|for|that|you|through|over|against|with|using|by)\b| ${w(3)}(?:work|working|answers?|spellings?|punctuation|grammar|writing|draft|essay|story|sentences?|paragraphs?|calculations?|results|code)\b)`;
+const NOT_PROSE = `${w(2)}(?:level|scale|thermometer|temperature|meniscus|dial|gauge|\\w*meter|clock|time|volume|map|compass|music|labels?)\\b`;
 const TALK = '(?:talk|speech|presentation|pitch)';
 
 /**
@@ -11,8 +14,8 @@ const TALK = '(?:talk|speech|presentation|pitch)';
 const STEP_KINDS = [
   // Routines
   ['message', 10, `(?:e-?mail|write to|phone|ring|contact) (?:your|an?|the) (?!(?:\\w+ )?(?:work(?! experience)|essay|file|answers|homework|report|draft|slides|photo)\\b)\\w+`],
-  ['hand-in', 2, `(?:hit|press|click) (?:on )?.?(?:turn in|hand in|submit|send)|hand ${w(3)}in|submit|upload(?! an? (?:recording|video))|turn ${w(2)}in|e-?mail|send|post (?:it|your)|bring(?! from)|attach ${w(3)}(?:sheet|rubric|file)|put .*\\b(?:tray|pile)|return ${w(3)}to (?:me|school|class)`],
-  ['save', 2, `save|export|download|print(?: (?:it|out|your|the)|$)|screenshot|rename`],
+  ['hand-in', 2, `(?:hit|press|click) (?:on )?.?(?:turn in|hand in|submit|send)|hand ${w(3)}in|submit|upload(?! an? (?:recording|video))|turn ${w(2)}in|e-?mail|send|post (?:it|your)|bring(?! from)|set (?:it )?up .*\\b\\w{3,6}day \\d\\w*|attach ${w(3)}(?:sheet|rubric|file)|put .*\\b(?:tray|pile)|return ${w(3)}to (?:me|school|class)`],
+  ['save', 2, `save|(?:drop|drag|move) ${w(2)}file|export|download|print(?: (?:it|out|your|the)|$)|screenshot|rename`],
   ['device', 2, `log ?(?:in|on|off|out)\\w*|sign in\\w*|click|turn on|make a copy|(?:open|go (?:on ?)?to) ${w(3)}(?:apps?|files?|laptop|chromebook|browser|doc|document|website|link|project|teams|classroom|scratch|assignment|template|seesaw|canvas|word$|powerpoint|excel)|find \\S+ (?:file|assignment|link|folder)`],
   ['gear', 1, `(?:put on|wear) ${w(2)}(?:goggles|glasses|aprons?|lab coat|gloves|bibs?|helmet|coats?|headphones)|put ${w(1)}(?:goggles|aprons?|coats?|gloves) on$|take ${w(1)}(?:blazer|coat|jacket) off|tie ${w(2)}hair|wash ${w(1)}hands`],
   ['dress', 4, `get (?:changed|dressed|dry|undressed)|change (?:in|into|for|back|out of|${w(1)}(?:shoes|clothes))|(?:put on|take off) ${w(2)}(?:clothes|kit|shoes|uniform|trainers|socks|costume|boots|wellies)|(?:put|take) ${w(2)}(?:kit|shoes|socks|wellies) (?:on|off)$`],
@@ -25,15 +28,15 @@ const STEP_KINDS = [
   ['coordinates', 8, `plot ${w(2)}(?:coordinates|points)|(?:reflect|rotate|translate|enlarge) (?:it|the (?:shape|triangle))`],
   ['circulate', 15, `(?:complete|do|go on) an? ${w(1)}(?:gallery walk|scavenger hunt|carousel)`],
   ['wait', 3, `line up|queue|wait|join the (?:line|queue)`],
-  ['go-on', 10, `(?:go|move) (?:on ?to|onto)|stop (?:work|what)|rotate|switch to|(?:move|swap|change) (?:\\w+ )?(?:when|at the|every)|(?:start|begin) (?:on )?(?:the |your )?(?:early |silent |morning|handwriting|work|next|first|starter|do now|bell)`],
-  ['travel', 2, `(?:go|get(?! out \\w)|walk|move|come|lead) (?:back )?(?:to|in|into|out|outside|a?round)|find somewhere to sit|sit (?:down|at|on|in(?! assembly))|find (?:a |your )?(?:seat|place|space)|enter the (?:class)?room|(?:take|carry) ${w(2)}to the|come (?:straight )?back|leave`],
+  ['go-on', 10, `(?:go|move) (?:on ?to|onto)|stop (?:work|what)|rotate(?:$| (?:to|round|around|every|when|after|stations))|switch to|(?:move|swap|change) (?:\\w+ )?(?:when|at the|every)|(?:start|begin) (?:on )?(?:the |your )?(?:early |silent |morning|handwriting|work|next|first|starter|do now|bell)`],
+  ['travel', 2, `(?:go|get(?! out \\w)|walk|move|come) (?:back )?(?:to|in|into|out|outside|a?round)|find somewhere to sit|sit (?:down|at|on|in(?! assembly))|find (?:a |your )?(?:seat|place|space)|enter the (?:class)?room|(?:take|carry) ${w(2)}to the|come (?:straight )?back|leave(?:$| (?:the \\w*(?:room|building)|by|when|quietly))`],
   ['ask', 4, `(?:get|ask for) ${w(1)}(?:feedback|help|permission)|ask (?:an?|your|the|someone)|get some ?one`],
   ['show', 2, `show (?:me|(?:it |them |your \\w+ )?(?:to )?(?:me|the teacher|an adult|your teacher))|(?:get|have|ask) .*\\b(?:to sign|signed|checked|approved)|hold (?:it )?up`],
   ['set-up', 4, `set (?:up|out)|connect|plug|lay out`],
   ['gather', 2, `get(?! (?:ready|into|some ?one|an? (?:adult|parent|friend|partner)|feedback|\\d+%))|bring|fetch|gather(?! ${w(2)}(?:evidence|facts|information|data))|take out|grab|open|collect(?! ${w(2)}(?:data|facts|information|evidence|results))|find your`],
   ['photo', 2, `take ${w(2)}(?:photos?|photographs?|pictures?|video)|photograph`],
   ['care', 4, `water (?:it|the|your|them)|feed (?:the|it|them)`],
-  ['pay', 2, `pay|buy`],
+  ['pay', 2, `pay|buy|top up ${w(2)}card`],
   // With other people
   ['roles', 5, `(?:agree|divide|assign|decide|share|split|choose|allocate|pick) ${w(2)}(?:roles|jobs|tasks|who|the work)|cast`],
   ['pair-up', 2, `(?:find|choose|pick) (?:a|your) (?:partner|group|team)|get into|pair up|form (?:a )?(?:groups?|teams?)`],
@@ -52,17 +55,17 @@ const STEP_KINDS = [
   ['debug', 10, `(?:test and )?debug|test (?:your|the) (?:code|program|game)|fix ${w(2)}(?:bugs|code)`],
   ['correct', 8, `(?:correct|fix|redo) ${w(3)}(?:mistakes|errors|answers|questions|spellings|wrong)|(?:read|respond to) ${w(1)}(?:marking|feedback)|(?:do|make|complete) ${w(2)}corrections`],
   ['redraft', 10, `edit(?! ${w(2)}(?:video|film|photo|clips?|footage))|up-?level|redraft|improve your|rewrite (?:it|your)|fix (?:the |your )?(?:punctuation|spelling)|revise (?:it|and edit|your (?:draft|essay|story|writing))`],
-  ['mark-own', 6, `mark (?:it|as a class|them|your|own|with|using|the (?:answers|paper|test|work))(?! on)|self-(?:assess|mark)|check ${w(2)}(?:answers|own work)`],
-  ['check', 4, `test it|check(?! (?:your|the) (?:tray|bag|drawer|locker|cubby|pockets|peg|time|weather)| (?:it|them) out)|proof-?read|re-?read (?:it|your)|read (?:it|your \\w+) (?:through|back)`],
+  ['mark-own', 6, `mark (?:(?:it|them)(?! with (?:an? )?(?:pencil|pen|chalk|cross|dot|tape))|as a class|your|own|with|using|the (?:answers|paper|test|work))(?! on)|self-(?:assess|mark)|check ${w(2)}(?:answers|own work)`],
+  ['check', 4, `test it|check(?! (?:it|them) out)(?=${OWN_WORK})|proof-?read|re-?read (?:it|your)|read (?:it|your \\w+) (?:through|back)`],
   ['reflect', 5, `reflect(?= on| about|$)|evaluate (?:your|it|how (?:well|it))|(?:write|set|list) ${w(2)}(?:targets?|goals?|improvements?|topics to)|write (?:an|your|the) evaluation`],
   // Taking in
   ['copy', 4, `copy|write out|write (?:down )?(?:the )?(?:date|title(?! in)|learning objective)|write .*\\bfrom the board`],
   ['example', 4, `(?:follow|study|look at) ${w(2)}(?:example|model)`],
-  ['listen', 6, `listen|watch|sit (?:for|through|in) assembly`],
+  ['listen', 6, `listen|watch(?! (?:out )?for)|sit (?:for|through|in) assembly`],
   ['observe', 5, `observe|look (?:at|closely|through)|examine`],
   ['quiet-read', 20, `read (?:silently|quietly|independently|for \\d|your (?:own |reading |library )?book)`],
   ['skim', 2, `read ${w(2)}(?:instructions|directions|questions?|problems?|prompt|recipe|method|card|title)|follow ${w(2)}(?:instructions|card|directions)`],
-  ['read', 10, `(?:re-?)?read(?! ${w(2)}(?:level|scale|thermometer|temperature))|sit and read|study(?! for)|skim|scan(?! it| the (?:QR|bar))`],
+  ['read', 10, `(?:re-?)?read(?! ${NOT_PROSE}(?: (?:on|at|from|to)\\b|$))|sit and read|study(?! for)|skim|scan(?! it| the (?:QR|bar))`],
   ['define', 5, `look up ${w(3)}(?:definitions?|meanings?|words)|define|find the meanings?`],
   ['evidence', 8, `(?:support|back) ${w(3)}with|(?:pick|choose|find|select) ${w(2)}quot\\w+|(?:add|include|give) ${w(2)}(?:evidence|quot\\w+)`],
   ['extended', 30, `answer\\b.*\\b(?:DBQ|essay|to what extent|how far|\\d\\d marks?)`],
@@ -79,7 +82,7 @@ const STEP_KINDS = [
   // Deciding
   ['method', 3, `(?:choose|pick|select|decide(?: on)?) ${w(2)}(?:operation|method|strategy|calculation)|write (?:a|the) (?:number sentence|equation)|draw a bar model`],
   ['choose', 3, `choose|change ${w(2)}book|pick(?! up| out)|select|decide`],
-  ['ideas', 5, `brainstorm|think (?:of|up)|imagine|invent|come up|(?:prepare|come with) ${w(1)}questions|list ${w(2)}ideas|jot|suggest`],
+  ['ideas', 5, `brainstorm|think (?:of|up)|imagine|invent(?! ${w(2)}game)|come up|(?:prepare|come with) ${w(1)}questions|list ${w(2)}ideas|jot|suggest`],
   ['design', 15, `design (?:an?|your)`],
   ['plan', 8, `plan(?! and)|prepare ${w(1)}(?:arguments|points)|outline|complete ${w(1)}(?:outline|plan)|storyboard|design(?! and)|(?:make|write|create) (?:a|an|your) ${w(1)}(?:plan|outline|timetable|schedule)`],
   ['predict', 3, `predict|guess|estimate(?: first)?$|(?:make|write) (?:a|your|the) (?:prediction|hypothesis)`],
@@ -88,15 +91,15 @@ const STEP_KINDS = [
   ['balance', 12, `balance ${w(3)}equations?`],
   ['count', 5, `count|tally|(?:measure|take) your (?:heart rate|pulse)|(?:roll|flip|toss|spin) ${w(2)}(?:dic?e|coins?|spinner)`],
   ['calculate', 12, `calculate|solve|(?:complete|do|answer|finish) ${w(4)}(?:problems|sums|calculations|equations)|work (?:it |them )?out|(?:double|halve) the|subtract|multiply|divide(?! (?:up|into groups|your page|the page))|simplify|convert|estimate|round|expand|factor\\w*|add (?:up|and subtract|${w(3)}(?:numbers|fractions|decimals))|find the (?:area|perimeter|mean|median|average|total|value|cost|difference|volume|gradient|slope|missing)`],
-  ['measure', 6, `measure|weigh|mass|time|mark out|(?:take|find|read) ${w(2)}(?:temperature|mass|level|scale|thermometer)`],
+  ['measure', 6, `measure|weigh|mass|time|mark out|(?:take|find|read) ${w(2)}(?:temperature|mass|level|scale|meniscus|dial|gauge|volume|\\w*meter)`],
   ['graph', 12, `plot|graph|(?:draw|make|create|finish|complete) ${w(3)}(?:graph|bar chart|pie chart|pictogram|histogram)`],
   ['log', 3, `(?:fill (?:in|out)|complete|update|write in|record \\w+ in) ${w(2)}(?:log|reading record|diary|journal)|keep ${w(2)}(?:diary|log|journal|record)`],
   ['organiser', 10, `(?:fill (?:in|out)|complete) ${w(3)}(?:organi[sz]er|venn|grid|frame|template|booklet|chart)`],
-  ['record', 4, `record(?! your time)|write the results|write ${w(3)}in (?:the|a|your) table|write down(?! ${w(2)}(?:words|ideas|questions|things))|(?:fill (?:in|out)|complete) ${w(2)}(?:table|recording sheet)`],
-  ['pour', 3, `pour|pipette|run in|add .*\\b(?:drops?|slowly|until|ml|cm3)|fill ${w(2)}(?:beaker|burette|tube|cup|jug|cylinder)`],
+  ['record', 4, `record(?:$| (?:it|them|this|each|what|how|in|on|every)| ${w(3)}(?:results?|data|observations?|findings|answers?|readings?|measurements?|temperatures?|times?|mass|volume|height|length|distance|scores?|numbers?|changes?|table|chart|sheet))|write the results|write ${w(3)}[io]n (?:the|a|your) (?:table|chart)|write down(?! ${w(2)}(?:words|ideas|questions|things))|(?:fill (?:in|out)|complete) ${w(2)}(?:table|recording sheet)`],
+  ['pour', 3, `pour|pipette|run in|add .*\\b(?:drops?|slowly|until|ml|cm3)|add ${w(2)}(?:water|milk|oil|acid)$|fill ${w(2)}(?:beaker|burette|tube|cup|jug|cylinder)`],
   ['heat', 5, `heat|light ${w(1)}bunsen|boil`],
   ['repeat', 10, `repeat`],
-  ['experiment', 15, `test (?!yourself|it\\b)\\w+|(?:do|complete|run) ${w(2)}(?:experiment|practical|investigation|trial|titr)\\w*|investigate|(?:plan and )?carry out|conduct(?! ${w(2)}survey)`],
+  ['experiment', 15, `test (?!yourself|it\\b|with)\\w+|(?:do|complete|run) ${w(2)}(?:experiment|practical|investigation|trial|titr)\\w*|investigate|(?:plan and )?carry out|conduct(?! ${w(2)}survey)`],
   // Answering and writing
   ['research', 15, `research|find (?:out|${w(2)}(?:facts|information|sources|articles?))|look up|search|(?:collect|gather) ${w(2)}(?:facts|information|evidence)`],
   ['recall', 12, `learn(?! ${w(2)}(?:dance|routine|moves|song|piece|scale|to |how))|memori[sz]e|revise|study for|test yourself|practi[sc]e ${w(3)}(?:spellings?|words|vocabulary|tables)`],
@@ -106,26 +109,29 @@ const STEP_KINDS = [
   ['reason', 8, `explain|compare|justify|evaluate|analy[sz]e|prove|answer: (?:why|how (?!many|much)|to what)`],
   ['translate', 15, `translate`],
   ['question', 4, `answer:|(?:give|name|state|list) (?:one|two|three|four|\\d|an?) (?:\\w+ )?(?:ways?|reasons?|examples?|things?|differences?|uses?|advantages?|factors?|sources? of)|answer (?:the )?(?:[1-3]|one|two|three)|answer (?:the ${w(2)}question|the starter|question \\w+$|the question$)|(?:answer|complete|do) ${w(1)}exit (?:ticket|slip)`],
-  ['answer', 15, `answer|fill (?:it )?(?:in|out)(?! ${w(1)}(?:timeline|map|form|diagram))|(?:complete|finish|do|take|sit|try) ${w(6)}\\(?(?:questions?|\\w*sheets?|pages?|exercises?|quiz|test|papers?|packet|workbook|assessment)`],
+  ['answer', 15, `answer|fill (?:it )?(?:in|out)(?! ${w(3)}(?:timeline|map|form|diagram))|(?:complete|finish|do|take|sit|try) ${w(6)}\\(?(?:questions?|\\w*sheets?|pages?|exercises?|quiz|test|papers?|packet|workbook|assessment)`],
   ['label', 5, `(?:write (?:a |the )?|add )?labels?|annotate`],
   ['code', 20, `add ${w(2)}blocks|code|program|make ${w(3)}(?:counter|timer|app)|(?:write|make|create|build) ${w(3)}(?:program|code|algorithm|scratch \\w+)`],
-  ['compose', 20, `compose ${w(4)}(?:melody|piece|song|rhythm|tune|music)`],
+  ['compose', 20, `compose ${w(4)}(?:piece|song|music)|(?:compose|add|create|improvise) ${w(4)}(?:melody|rhythm|tune|ostinato|bass ?line|riff)`],
   ['sentence', 5, `write ${w(3)}(?:sentences?|captions?|facts|questions|definitions?|predictions|equation|formula)|write (?:\\d|1\\d|20) words|put ${w(2)}in(?:to)? sentences|write (?:each|them|it) in`],
   ['write', 15, `(?:plan and )?write(?! (?:your name|down |title |in |on |it |them |each ))|draft|describe(?! the (?:trend|pattern|graph|results))|compose|retell`],
   // Making and moving
   ['slides', 25, `(?:make|create|add|build|prepare) ${w(3)}(?:slides?|slideshow|powerpoint)`],
   ['colour', 5, `colou?r|shade in|paint (?:each|it|them|in)`],
-  ['draw', 10, `draw(?! (?:a|the|\\d) ${w(1)}(?:table|lines?|margin))|sketch|paint|illustrate|decorate|finish ${w(1)}\\S*(?:portrait|drawing|painting|sketch)|shade|add (?:tone|shading|detail)`],
+  ['draw', 10, `draw(?! (?:a|the|\\d) ${w(1)}(?:table|lines?|margin))|(?:do|make) ${w(2)}(?:drawing|sketch)|sketch|paint|illustrate|decorate|finish ${w(1)}\\S*(?:portrait|drawing|painting|sketch)|shade|add (?:tone|shading|detail)`],
   ['stick', 3, `stick(?! (?:to|with|at) )|tape|glue|paste|attach (?:it|them)`],
-  ['cut', 5, `cut (?:out|them|it|along|the (?:cards|pictures|shapes|paper|net))|fold`],
+  ['cut', 5, `cut (?:out|them|it|along|the (?:cards|pictures|shapes|paper|net))|fold(?! .*\\b(?:diagram|instructions|origami))`],
   ['chop', 8, `chop|slice|grate|dice|peel,? ${w(4)}(?:potato|carrot|apple|veg|fruit)\\w*`],
   ['cook', 30, `cook|bake|fry|simmer`],
   ['mix', 3, `mix|stir|whisk|knead|rub ${w(2)}(?:in|into|together)|spread|sieve`],
   ['tool', 6, `cut .*\\b(?:saw|knife)|sand|saw|drill|screw|solder|hammer|file|carve|clamp|chisel`],
-  ['handle', 6, `peel|clip|lower|lay (?:it|the)|focus (?:the|using)|thread|tie|weave|knit|stitch|sew|pin|fasten|trace|dissect|construct`],
-  ['build', 25, `(?:design and )?(?:build|construct(?! ${w(2)}(?:bisector|triangle|angle))|assemble|(?:make|create) ${w(3)}(?:model|board|bridge|tower|box|puppet|diorama|prototype|circuit|shield|mask|poster|leaflet|brochure|fact ?file|timeline|comic|collage|booklet|mind ?map))`],
+  ['handle', 6, `peel|clip|lower|lay (?:it|the)|focus (?:the|using|on ${w(3)}power)|(?:prepare|make) ${w(4)}(?:wet mount|(?:microscope|cell|onion) slide)|fold|thread|tie|weave|knit|stitch|sew|pin|fasten|trace|dissect|construct`],
+  ['build', 25, `(?:design and )?(?:build|construct(?! ${w(2)}(?:bisector|triangle|angle))|assemble|invent|(?:make|create) ${w(3)}(?:model|board|bridge|tower|box|puppet|diorama|prototype|circuit|shield|mask|poster|leaflet|brochure|fact ?file|timeline|comic|collage|booklet|mind ?map))`],
   ['rehearse', 10, `rehearse|practi[sc]e|learn ${w(2)}(?:dance|routine|moves|song|piece|scales?)|(?:get|be) (?:ready|prepared) to (?:talk|share|feed back|present|discuss|explain|read|perform)|prepare ${w(3)}${TALK}|sing|play ${w(2)}(?:piece|song|scales?|tune|chords)`],
   ['move', 6, `run(?! (?:it|the|your))|jump|throw|catch|kick|dribble|pass the ball|warm up|exercise|stretch|dance|swim|jog`],
+  // What a verb asks whatever it is done to
+  ['look-for', 3, `check(?! (?:it |them )?(?:out|in)\\b)|inspect|test with|(?:look|watch|listen) (?:out )?for|find|browse`],
+  ['close-up', 1, `latch|lock|shut|close|unplug|(?:turn|switch) ${w(2)}off|(?:clock|sign|tag) (?:out|off)`],
 ] as const;
 
 /** Parts of a method or of a craft, which the library's own steps name and no opening word shows. */

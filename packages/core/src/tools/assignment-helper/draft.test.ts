@@ -178,3 +178,15 @@ it('does not start again on work that only needs finishing', async () => {
   expect(steps).toContain('Write 2 paragraphs');
   expect(steps).not.toMatch(/Plan|opening/);
 });
+
+it('reads a task sheet’s labels as facts about the work, and not as steps', async () => {
+  const { texts } = await plan('Task 2\nType\tShort story\nLength\t300 words\nDraft\tWeek 2', 90, 45);
+  expect(texts(HEADINGS.done).join(' ')).toMatch(/short story.*300 words.*Week 2/);
+  expect(texts(HEADINGS.steps).join(' ')).not.toMatch(/length|type|week/i);
+});
+
+it('keeps the statement that is to be weighed up', async () => {
+  const { texts } = await plan('“Zoos do more harm than good.” How far do you agree?');
+  expect(texts(HEADINGS.done)[0]).toContain('Zoos do more harm than good');
+  expect(texts(HEADINGS.steps).join(' ')).toContain('Write a conclusion');
+});

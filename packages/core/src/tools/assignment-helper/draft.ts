@@ -4,7 +4,7 @@ import { readBrief, type Brief } from '../../task/brief';
 import { inMinutes } from '../../task/minutes';
 import { withArticle } from '../../task/part-steps';
 import { breakDown, GENERAL_NOTE, generalSteps, isAncillary, type Step } from '../../task/steps';
-import { listOf } from '../../text/words';
+import { listOf, uncapitalise } from '../../text/words';
 import { checkIns } from './check-ins';
 import { estimate, type TimedStep } from './estimate';
 import { HEADINGS, type assignmentHelper } from './form';
@@ -17,7 +17,8 @@ import { timeline } from './timeline';
 const ENOUGH_OWN_STEPS = 6;
 const LONGEST_FIRST_STEP = 5;
 const LONGEST_PLAN = 3000;
-const LONGEST_CHECK = 16;
+const LONGEST_CHECK = 15;
+const MOST_CHECKS = 3;
 const GET_READY: Step = { text: `Set out the things under “${HEADINGS.needs}”.`, kind: 'gather', minutes: 2 };
 const TICK_OFF: Step = { text: `Tick off each line under “${HEADINGS.done}”.`, kind: 'check', minutes: 2 };
 
@@ -40,17 +41,41 @@ const withRoom = (steps: readonly Step[]): Step[] =>
     ),
   }));
 
+function inShortLists(things: readonly string[]): string[] {
+  const fits = (some: readonly string[]) => listOf(some).split(' ').length <= LONGEST_CHECK;
+  const lists: string[][] = [];
+  for (const thing of things.filter((each) => fits([each]))) {
+    const last = lists.at(-1);
+    if (last && fits([...last, thing])) last.push(thing);
+    else lists.push([thing]);
+  }
+  return lists.slice(0, MOST_CHECKS).map((list) => listOf(list));
+}
+
+/** Bringing it in is for another day. What can be done now is to pack it. */
+const forToday = (step: Step): Step => ({
+  ...step,
+  text: step.text
+    .replace(
+      /^Bring (?:it )?(?:in|back|to school)\b(?= (?:on|by|for|first|next|after|tomorrow|\w+day)\b|\.)/,
+      (words) => `Pack your work, ready to ${uncapitalise(words)}`,
+    )
+    .replace(/^Bring (?:in )?(?=(?:an?|your|[£$€]?\d+) (?!.* (?:to|in|on|by)\b))/, 'Pack '),
+});
+
 /** The closing steps that the assignment implies: looking for what it must contain, ticking off and handing in. */
 function closing({ asks }: Brief, woven: readonly string[], steps: readonly Step[], lines: number): Step[] {
-  const list = listOf(woven.map(withArticle));
-  const hasList = list !== '' && list.split(' ').length <= LONGEST_CHECK;
   const isDue =
     asks.some(({ role }) => role === 'due') && !steps.some(({ kind }) => kind === 'hand-in' || kind === 'present');
   return [
     ...(asks.some(({ role, text }) => role === 'rule' && /^Show .*\bwork/.test(text))
       ? [{ text: 'Check that each answer shows your working.', kind: 'check', minutes: 2 } as const]
       : []),
-    ...(hasList ? [{ text: `Check that you have included ${list}.`, kind: 'check', minutes: 3 } as const] : []),
+    ...inShortLists(woven.map(withArticle)).map((list): Step => ({
+      text: `Check that you have included ${list}.`,
+      kind: 'check',
+      minutes: 3,
+    })),
     ...(lines > 1 || !steps.some(({ kind }) => kind === 'check') ? [TICK_OFF] : []),
     ...(isDue
       ? [
@@ -107,7 +132,12 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
   const { kinds, steps: found, start, woven } = breakdown;
   const isGeneral = found.every(isAncillary);
   const age = ageNamedIn(assignment) ?? kit.context.age ?? '11-14';
-  const work = estimate(isGeneral ? generalSteps(brief, found) : withRoom(found), brief, age, totalMinutes);
+  const work = estimate(
+    isGeneral ? generalSteps(brief, found) : withRoom(found.map(forToday)),
+    brief,
+    age,
+    totalMinutes,
+  );
   if (work.some((step) => step.least * (step.days ?? 1) > LONGEST_PLAN)) {
     throw new UnusableInput(
       'One part of this would take more than 50 hours. Check its numbers, or plan one stage at a time.',

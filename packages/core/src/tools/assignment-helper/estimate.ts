@@ -36,6 +36,7 @@ const EACH: readonly [things: string, minutes: number, kinds?: readonly StepKind
   ['marks?(?=\\)|$)|marks', 1.2],
   ['pages', 1.5, ['read', 'quiet-read', 'read-aloud']],
   ['chapters?', 13],
+  ['books?', 35, ['read']],
   ['pages|sheets|worksheets', 10, ['answer', 'calculate']],
   ['paragraphs?', 9, ['write']],
   ['sentences?|bullet points|facts|definitions|captions|tips|reasons|targets|conclusions', 2],
@@ -60,7 +61,9 @@ function timed(step: Step, measured?: number): TimedStep {
   const isChore =
     (minutes <= 3 && !measured) || ['tidy', 'gather', 'check', 'present', 'hand-in'].includes(step.kind ?? '');
   // Spare time goes to the work itself, before the steps that lead up to it.
-  const isSlight = step.own ? !step.kind && minutes < 10 : !step.piece && !/research|evidence/.test(step.kind ?? '');
+  const isSlight = step.own
+    ? (!step.kind || step.kind === 'mark') && minutes < 10
+    : step.kind === 'rehearse' || (!step.piece && !/research|evidence/.test(step.kind ?? ''));
   return {
     ...step,
     minutes,
@@ -100,7 +103,9 @@ function counted({ text, kind }: Step): { minutes: number; run: Run } | undefine
 /** "Summarise each" takes its amount from the step before. */
 function minutesForEach({ text }: Step, earlier = ''): number | undefined {
   const run = runOf(earlier, '(?!minutes)[a-z]+s');
-  const each = /\b(?:sentence|label|define|definition|translate|check|mark|annotate|explain)\b/i.test(text) ? 1.5 : 6;
+  const each = /\b(?:sentence|card|label|define|definition|translate|check|mark|annotate|explain)\b/i.test(text)
+    ? 1.5
+    : 6;
   return run && sizeOf(run) <= MOST_REPEATS && /\beach\b(?! (?:day|night|other))/i.test(text)
     ? sizeOf(run) * each
     : undefined;

@@ -12,14 +12,14 @@ const ASKS_OR_COUNTS =
   /\d|\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|twenty|\w+day|should|must|need\w*|requir\w+|includ\w+|ha(?:ve|s) to|will|not|optional|expected|each|your)\b/i;
 const A_COUNT = /(?<!\b(?:year|grade|week|unit|task|act|scene|lesson|term) )\b\d+[ -][a-z]/i;
 const NOT_FOR_THE_PUPIL =
-  /^(?:(?:I|we)\b|(?:hi|hello|dear|thanks?|good luck|have fun|enjoy|name|date|materials|equipment|resources|you will need)\b|(?:some|most|many|several|a few)\b.*\b(?:pupils|students|children|kids|of them|class)\b|(?:he|she)\b)/i;
+  /^\(?(?:(?:I|we)\b|parents(?:[,:]| please)|(?:hi|hello|dear|thanks?|good luck|have fun|enjoy|name|date|materials|equipment|resources|you will need)\b|(?:some|most|many|several|a few)\b.*\b(?:pupils|students|children|kids|of them|class)\b|(?:he|she)\b)/i;
 
 function linesFor({ role, text }: Ask, hasBackground: boolean): string[] {
   if (role === 'part')
     return [
       COLOURED.test(text)
         ? 'Colour it in'
-        : `${/(?:tense|person)$/.test(text) ? 'Use' : 'Include'} ${withArticle(text)}`,
+        : `${/(?:tense|(?:first|third|1st|3rd)[- ]person)$/.test(text) ? 'Use' : 'Include'} ${withArticle(text)}`,
     ];
   if (role === 'extra') return [`Only if you want to or have time: ${uncapitalise(text)}`];
   if (role === 'due')

@@ -1,22 +1,24 @@
 // Finds the rubric for a goal. What is made decides it where there is such a thing, and otherwise the skill does.
 import type { Kit } from '../../compose/kit';
-import { anyAction } from '../../practice/rubrics/any-criterion';
+import { firstWord } from '../../lesson/verbs';
+import { FIELD_VERBS, STUDY_VERBS } from '../../practice/rubrics/field-verbs';
 import { FIELDS } from '../../practice/rubrics/fields';
-import type { Rubric } from '../../practice/rubrics/rubric';
+import type { Field, Rubric } from '../../practice/rubrics/rubric';
 import { ANY_SKILL, RUBRICS, SKILL_RUBRICS, UNDERSTANDING } from '../../practice/rubrics/rubrics';
 import { findTaskKind, kindOfOrder, MAKES, TASK_KINDS, type KnownTask } from '../../practice/task-kinds/kinds';
-import { isOrder } from '../../task/ask';
-import { readAsks } from '../../task/asks';
 import { ordersIn, type Brief } from '../../task/brief';
 import type { Goal } from '../../task/goal';
-import { shortName } from '../../task/naming';
-import { capitalise, cut, uncapitalise } from '../../text/words';
+import { capitalise, contentStems, cut, stem, wordsOf } from '../../text/words';
+import { actionsIn, rowsFor, verbsIn } from './actions';
 
 /** Work that is judged the same way whatever it is about: a poster on fractions is still a poster. */
 const ABOUT_ANYTHING =
   /^(?:story|description|persuasion|letter|recount|report|news|instructions|review|poster|presentation|talk|debate|recording|comic|drama|program|timeline|lab-report|experiment|test-plan|cooking|movement|composing|word-problems)$/;
 const MOST_ORDERS = 5;
-const MOST_ACTIONS = 2;
+const FEWEST_ROWS = 3;
+const LONGEST_TOPIC = 6;
+const MATHEMATICAL = 0.28;
+const NEAR_FIELD = 0.18;
 const SHORTEST_ACTION = 4;
 const LONGEST_READ = 300;
 const SURE_FIELD = 0.4;
@@ -35,16 +37,34 @@ export interface Found {
 
 type Suits = (rubric: Rubric) => boolean;
 
-/** One word can belong to several subjects, so a rubric must also be from a field that the whole goal is close to. */
-async function fieldsOf(kit: Kit, text: string): Promise<{ suits: Suits; usual?: Rubric }> {
-  const [first, second, ...rest] = await kit.rank(FIELDS, text);
-  const likely = [first!, second!, ...rest].filter(({ score }) => score >= first!.score - LIKELY_FIELD);
-  const isSure = first!.score >= SURE_FIELD && first!.score - second!.score >= CLEAR_LEAD;
-  return {
-    suits: ({ field, isForAnySubject }) =>
-      !field || first!.score < SURE_FIELD || isForAnySubject || likely.some(({ entry }) => entry.field === field),
-    usual: isSure ? RUBRICS.find(({ kinds }) => kinds.includes(first!.entry.usual!)) : undefined,
-  };
+/** Something is to be done that is not done in the rubric's field, and that its own levels never name. */
+function hasForeignVerb({ field, criteria }: Rubric, verbs: readonly string[]): boolean {
+  const usual = field ? FIELD_VERBS[field] : STUDY_VERBS;
+  const own = contentStems(criteria.flatMap(({ name, levels }) => [name, ...levels.map(firstWord)]).join(' '));
+  return (
+    usual !== undefined && verbs.some((verb) => !STUDY_VERBS.has(verb) && !usual.has(verb) && !own.includes(stem(verb)))
+  );
+}
+
+/** One word can belong to several subjects, so a rubric must also fit the goal's verbs, and a field that the whole goal is close to. */
+async function fieldsOf(kit: Kit, text: string, goal: Goal) {
+  const fields = await kit.rank(FIELDS, text);
+  const [first, second] = [fields[0]!, fields[1]!];
+  const verbs = verbsIn(goal);
+  const closeness = (field?: Field) => fields.find(({ entry }) => entry.field === field)?.score ?? first.score;
+  // Maths borrows everyday words, such as "area" and "factors", so a long goal must be mathematical as a whole.
+  const mayBeMaths =
+    closeness('maths') >= MATHEMATICAL ||
+    wordsOf(goal.words).length <= LONGEST_TOPIC ||
+    /^(?:find|work out)\b/i.test(goal.words) ||
+    verbs.some((verb) => FIELD_VERBS.maths!.has(verb) && !/^(?:measure|count|copy|model)$/.test(verb));
+  const suits: Suits = (rubric) =>
+    !hasForeignVerb(rubric, verbs) &&
+    (rubric.field !== 'maths' || mayBeMaths) &&
+    (first.score < SURE_FIELD || !!rubric.isForAnySubject || closeness(rubric.field) >= first.score - LIKELY_FIELD);
+  const isSure = first.score >= SURE_FIELD && first.score - second.score >= CLEAR_LEAD;
+  const usual = RUBRICS.find((rubric) => isSure && rubric.kinds.includes(first.entry.usual!) && suits(rubric));
+  return { suits, usual, isNear: ({ field }: Rubric) => closeness(field) >= NEAR_FIELD };
 }
 
 const skillIn = (text: string, suits: Suits = () => true) =>
@@ -70,14 +90,19 @@ function forSkill({ words }: Goal, suits: Suits): Found | undefined {
 
 /** With nothing in the library, each thing that the goal has pupils do is a row. */
 function fromItsOwnWords(goal: Goal): Found {
-  const actions = readAsks(goal.words)
-    .filter((each) => isOrder(each) && !each.implied && !each.text.startsWith('Answer: '))
-    .map(({ text }) => shortName(text).replace(/\b(?:your|my)\b/g, 'their'))
-    .slice(0, MOST_ACTIONS);
-  if (actions.length === 0 || (goal.isAction ? !goal.isSkill : actions[0]!.split(' ').length < SHORTEST_ACTION))
+  const actions = actionsIn(goal);
+  const isToKnow = goal.isAction ? !goal.isSkill : wordsOf(actions[0] ?? '').length < SHORTEST_ACTION;
+  if (
+    actions.length === 0 ||
+    (isToKnow &&
+      (actions.filter((action) => wordsOf(action).length > 2).length < 2 ||
+        /^(?:know|understand|learn)/i.test(goal.words)))
+  )
     return { rubric: UNDERSTANDING, isGeneral: false };
-  const own = actions.map((action) => anyAction(action, uncapitalise(action)));
-  return { rubric: { ...ANY_SKILL, criteria: [...own, ...ANY_SKILL.criteria].slice(0, 3) }, isGeneral: true };
+  const own = rowsFor(actions);
+  const criteria = [...own, ...ANY_SKILL.criteria].slice(0, Math.max(FEWEST_ROWS, own.length));
+  const supports = [...new Set([...own.map(({ support }) => support), ...ANY_SKILL.supports])].slice(0, 2);
+  return { rubric: { criteria, supports }, isGeneral: true };
 }
 
 export async function findRubric(kit: Kit, brief: Brief, goal: Goal): Promise<Found> {
@@ -88,20 +113,29 @@ export async function findRubric(kit: Kit, brief: Brief, goal: Goal): Promise<Fo
   const kinds = await Promise.all(orders.map((order) => kindOfOrder(kit, order, true)));
   const made = kinds.find((kind, index) => kind && MAKES.test(orders[index]!) && ABOUT_ANYTHING.test(kind.id));
   if (made) return forProduct(made, brief, goal);
-  const { suits, usual } = await fieldsOf(kit, cut(brief.text, LONGEST_READ));
+  const { suits, usual, isNear } = await fieldsOf(kit, cut(brief.text, LONGEST_READ), goal);
   const skill = forSkill(goal, suits);
   if (skill) return skill;
+  // One of several later things to do does not say what the whole goal is.
+  const [first = '', ...later] = actionsIn(goal);
+  const main = later.length < 2 ? goal.words : first;
+  const isTheWork = (order: string) => later.length < 2 || !later.includes(order) || MAKES.test(order);
+  const named = rubricOf(
+    kinds.find((kind, at) => kind && !kind.isGeneral && !kind.isActivity && isTheWork(orders[at]!)),
+  );
   const known = [
     // A paragraph or an essay about a text is judged as analysis.
     rubricOf(TASK_KINDS.find(({ id, cue }) => id === 'text-analysis' && cue.test(goal.words))),
-    rubricOf(kinds.find((kind) => kind && !kind.isGeneral && !kind.isActivity)),
+    named && !hasForeignVerb(named, verbsIn(goal)) ? named : undefined,
     ...[
       ...kinds.filter((kind) => kind?.isActivity).map(rubricOf),
       rubricOf(goal.isAction ? undefined : await findTaskKind(kit, goal.words)),
-      ...RUBRICS.filter(({ cue }) => cue?.test(goal.words.replace(ITS_SUBJECT, ''))),
+      ...RUBRICS.filter(({ cue }) => cue?.test(main.replace(ITS_SUBJECT, ''))),
     ].filter((rubric) => rubric && suits(rubric)),
     goal.isSkill || !goal.isAction || usual?.field === 'maths' || usual?.field === 'language' ? usual : undefined,
-    ...kinds.map(rubricOf).filter((rubric) => rubric && (rubric.field === 'writing' || suits(rubric))),
+    ...kinds
+      .map(rubricOf)
+      .filter((rubric) => rubric && (rubric.field === 'writing' || (suits(rubric) && isNear(rubric)))),
   ].find(Boolean);
   return known ? { rubric: known, isGeneral: false } : fromItsOwnWords(goal);
 }

@@ -5,8 +5,7 @@ import { isAffirming } from '../../safety/affirming';
 import type { Brief } from '../../task/brief';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { capitalise, listOf, oneLine, overlap, uncapitalise, withoutFullStop } from '../../text/words';
-import { askedFor } from './asked-for';
-import { levelsLike, levelsNamed } from './levels';
+import { coversTheVerb, levelsLike, levelsNamed } from './levels';
 
 const FEWEST = 3;
 const MOST = 4;
@@ -34,24 +33,29 @@ function withItsMeans({ levels }: Criterion, name: string): Criterion['levels'] 
   return means && !/\busing\b/.test(secure) ? [first, second, `${secure},${means}`, last] : levels;
 }
 
-/** The teacher's own criteria first, under their own names, made up to three from the task's. */
-export async function chooseCriteria(kit: Kit, typed: string, rubric: Rubric, brief: Brief): Promise<Chosen> {
+/** The teacher's own criteria first, under their own names, made up to three from the task's. `wanted` are rows for what the task's own words ask. */
+export async function chooseCriteria(
+  kit: Kit,
+  typed: string,
+  rubric: Rubric,
+  brief: Brief,
+  wanted: readonly Criterion[],
+): Promise<Chosen> {
   const given = namesIn(typed);
   const names = given.filter((name) => !isLeftOut(name) && isAffirming(name) && !A_RULE_OF_CONDUCT.test(name));
   const used = new Set<Criterion>();
   const [criteria, unknown]: [Criterion[], string[]] = [[], []];
   for (const name of names.slice(0, MOST)) {
-    const found =
+    const nearest =
       levelsNamed(name.replace(ITS_MEANS, ''), used, rubric) ??
       levelsNamed(name, used, rubric) ??
       (await levelsLike(kit, name, used, rubric));
+    const found = nearest && coversTheVerb(nearest, name) ? nearest : undefined;
     if (found) used.add(found);
     else unknown.push(`“${name}”`);
     criteria.push({
       name: found && OF_THE_PERSON.test(name) ? found.name : name,
-      levels: found
-        ? withItsMeans(found, name)
-        : anyLevels(uncapitalise(name).replace(/^(?:an?|the) /, ''), rubric.field),
+      levels: found ? withItsMeans(found, name) : anyLevels(uncapitalise(name).replace(/^(?:an?|the) /, '')),
     });
   }
   const isSaid = ({ name, levels }: Criterion) =>
@@ -59,7 +63,7 @@ export async function chooseCriteria(kit: Kit, typed: string, rubric: Rubric, br
       (each) => overlap(each.levels.join(' '), levels.join(' ')) >= SAME_ROW || overlap(each.name, name) > 0,
     );
   const usual = rubric.criteria.filter((each) => !used.has(each)).sort((a, b) => Number(isSaid(a)) - Number(isSaid(b)));
-  const asked = names.length >= FEWEST ? [] : askedFor(brief, rubric).filter((each) => !isSaid(each));
+  const asked = names.length >= FEWEST ? [] : wanted.filter((each) => !isSaid(each));
   const room = Math.max(0, Math.min(names.length > 0 ? FEWEST : MOST, MOST - asked.length) - criteria.length);
   return {
     criteria: [...criteria, ...usual.slice(0, room), ...asked].slice(0, MOST),

@@ -121,3 +121,13 @@ it('keeps a standard’s code and a request for levels out of the goal', async (
   const { texts } = await rubric('4.NF.1 Find equivalent fractions. Mild, spicy, hot please');
   expect(texts(HEADINGS.goal)[0]).toContain('“find equivalent fractions”');
 });
+
+it('does not use a rubric whose field never does what the goal’s verb does', async () => {
+  const { texts } = await rubric('Saw a plank at an angle and suggest a use for it');
+  expect(texts(HEADINGS.rubric).slice(0, 2)).toEqual(['Saw a plank at an angle', 'Suggest a use for it']);
+});
+
+it('keeps the verb of a criterion that says what a pupil does', async () => {
+  const { section } = await rubric('Paint a seascape', { criteria: 'shares the materials' });
+  expect(section(HEADINGS.rubric).items[0].cells[1]).toMatch(/^Shares the materials, /);
+});

@@ -4,6 +4,9 @@ import { UNDERSTANDING } from '../../practice/rubrics/rubrics';
 import { ageNamedIn } from '../../task/age';
 import { readBrief } from '../../task/brief';
 import { ignoringMachineLines } from '../../task/machine-lines';
+import { fold } from '../../text/words';
+import { rowsLeftOut } from './actions';
+import { askedFor } from './asked-for';
 import { findRubric } from './choose';
 import { withTheIdea } from './content';
 import { chooseCriteria } from './criteria';
@@ -18,7 +21,7 @@ const LEVEL_NAMES: Record<number, string[]> = {
 };
 
 const GENERAL_NOTE =
-  'The library has no rubric for this kind of task, so these levels are general ones. Say what pupils will make or do for a closer fit.';
+  'The library has no rubric for this kind of task, so the rows follow your own words and the levels are general ones. Add what a good result looks like to each.';
 const ANY_LEVEL = 'Show an example of the work at each level, and let pupils choose what to aim for in each row.';
 
 /** Which of a criterion's four written levels to show. The youngest classes stop sooner, and the oldest start further on. */
@@ -36,7 +39,12 @@ const plan: Drafter<typeof differentiationLevels> = async ({ task, levels, crite
     ...main,
     criteria: [...main.criteria, ...(alongside?.criteria.slice(0, typed ? undefined : 1) ?? [])],
   };
-  const { criteria: chosen, notes } = await chooseCriteria(kit, typed, rubric, brief);
+  // Rows built from the goal's actions already say what each is done with.
+  const asked = askedFor(brief, rubric).filter(
+    ({ name }) => !isGeneral || !main.criteria.some(({ levels }) => fold(levels[2]).includes(fold(name))),
+  );
+  const wanted = asked.length > 0 || isGeneral ? asked : rowsLeftOut(goal, rubric);
+  const { criteria: chosen, notes } = await chooseCriteria(kit, typed, rubric, brief, wanted);
   const particulars = particularsOf(goal, main === UNDERSTANDING);
   const criteria = withTheIdea(chosen, particulars.topic);
   const shown = rungs(levels, ageNamedIn(task) ?? kit.context.age);

@@ -1,5 +1,6 @@
 // The goal alone, without what the teacher says about the class or asks of this tool.
 import { expandShorthand } from '../../lesson/shorthand';
+import { isTaskVerb } from '../../task/address';
 import { readAsks } from '../../task/asks';
 import { ordersIn, type Brief } from '../../task/brief';
 import { readGoal, type Goal } from '../../task/goal';
@@ -15,7 +16,9 @@ const isAboutTheWork = (sentence: string) =>
 
 export function goalOf(brief: Brief): Goal {
   const [opening = brief.text, ...rest] = sentencesOf(expandShorthand(brief.text.replace(A_STANDARD, '')));
-  const first = opening.replace(/\bcan I (.+)\?$/i, '$1');
+  const first = opening
+    .replace(/\bcan I (.+)\?$/i, '$1')
+    .replace(/^(?:students|pupils|children|learners) (?=(\w+))/i, (who, next) => (isTaskVerb(next) ? '' : who));
   // A class or a topic on its own is a heading, so whatever follows it is the goal.
   const follows =
     first.split(' ').length <= 4 && !readGoal(first).isAction

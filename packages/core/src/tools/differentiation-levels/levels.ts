@@ -1,16 +1,20 @@
 // Finds the library's levels for a criterion that a teacher named.
 import type { Kit } from '../../compose/kit';
+import { saysWhatIsDone } from '../../practice/rubrics/any-criterion';
 import { COMMON_CRITERIA } from '../../practice/rubrics/common-criteria';
 import { CRITERIA_BY_FIELD } from '../../practice/rubrics/criteria-by-field';
 import { PLAIN_CRITERIA } from '../../practice/rubrics/plain-criteria';
 import type { Criterion, Field, Rubric } from '../../practice/rubrics/rubric';
-import { SKILL_RUBRICS } from '../../practice/rubrics/rubrics';
+import { ANY_SKILL, SKILL_RUBRICS } from '../../practice/rubrics/rubrics';
 import { contentStems } from '../../text/words';
 
 const SAME_MEANING = 0.63;
 const TWO_SENSES = /\b(?:scale|balance|tone|volume|form|control|proportion|perspective)\b/i;
 const NAMES_SOMETHING_ELSE =
   /^ (?!(?:and|or|of|to|in|on|for|from|with|using|that|is|are|an?|the|my|their|skills?|use|choices?|quality|accuracy|work|table|techniques?|language|words|statement|paragraph|sentences?|writing|points?|\w+(?:ly|ed))\b)[a-z]/i;
+
+const SAYS_ONLY_THAT_IT_IS_THERE =
+  /^(?:uses|includes|has|shows|gives|adds|makes|writes|draws|contains|keeps|stays|works|follows|speaks|provides|demonstrates)\b/i;
 
 export const stemsOf = (name: string): string[] =>
   contentStems(name).filter((word) => !/^(?:use?|using|skil|good|correct|clear)$/.test(word));
@@ -23,13 +27,22 @@ function isNamedBy(name: string, cue?: RegExp): boolean {
   return !NAMES_SOMETHING_ELSE.test(rest) || /(?:ing|[^s]s)$/.test(found[0]) || cue!.test(rest);
 }
 
+/** "Looks after materials" is about the looking after, so levels that only share its noun are for something else. */
+export function coversTheVerb({ name, levels, cue }: Criterion & { cue?: RegExp }, typed: string): boolean {
+  if (!saysWhatIsDone(typed) || SAYS_ONLY_THAT_IT_IS_THERE.test(typed)) return true;
+  return cue?.exec(typed)?.index === 0 || stemsOf([name, ...levels].join(' ')).includes(stemsOf(typed)[0]!);
+}
+
 /** The task's own row of that name, then the name as its field means it, then as any field does. */
 export function levelsNamed(
   name: string,
   used: ReadonlySet<Criterion>,
   { criteria, field }: Rubric,
 ): Criterion | undefined {
-  const [words, mine] = [stemsOf(name), criteria.filter((each) => !used.has(each))];
+  const [words, mine] = [
+    stemsOf(name),
+    criteria.filter((each) => !used.has(each) && !ANY_SKILL.criteria.includes(each)),
+  ];
   const among = (all: readonly (Criterion & { cue?: RegExp })[]) =>
     all.find((each) => !used.has(each) && isNamedBy(name, each.cue));
   const shared = (each: Criterion) => stemsOf(each.name).filter((word) => words.includes(word)).length;
@@ -39,6 +52,7 @@ export function levelsNamed(
   const word = TWO_SENSES.exec(name)?.[0].toLowerCase();
   const plain = among(PLAIN_CRITERIA);
   return (
+    among(PLAIN_CRITERIA.filter(({ isExact }) => isExact)) ??
     mine.find((each) => shared(each) > 0 && shared(each) === stemsOf(each.name).length) ??
     (words.length > 1 ? plain : undefined) ??
     (field && byField(field)) ??

@@ -17,7 +17,9 @@ const ITS_SUBJECT =
 const OF_SOMETHING = /^\w+ an? (?:[\w-]+ ){1,3}of (the [^,.;(]{3,50}|\p{Lu}[^,.;(]{2,40})/u;
 const HOW_IT_IS_DONE = / (?:using|with (?=an? |\d|at least)|in (?:groups|pairs|French|Spanish|German))\b.*/;
 
-export function particularsOf({ words, topic, isSkill }: Goal, isAboutKnowing: boolean): Particulars {
+export function particularsOf({ words: all, topic, isSkill }: Goal, isAboutKnowing: boolean): Particulars {
+  // What the work is to draw on is not what it is about.
+  const words = all.split(/(?<=[.?] )(?:Use|Include|Refer|Mention) /)[0]!.trim();
   // Words in quotation marks are the whole goal, which is a topic only when no work is named in it.
   const named = (isAboutKnowing || !topic?.startsWith('“') ? topic : undefined)?.replace(/ \(.*\)$/, '');
   const subject = ITS_SUBJECT.exec(words)?.slice(1).find(Boolean);

@@ -92,3 +92,19 @@ it('looks before a step that is never reached', async () => {
   );
   expect(point).toMatch(/^Step [23]:/);
 });
+
+it('gives every item of a jotted routine a row, with or without a verb', async () => {
+  const task = 'Fish tank: apron on, lid off, scoop out leaves, fresh water in, tick the chart';
+  expect((await run(taskAnalysis, { task })).texts(HEADINGS.grid)).toHaveLength(5);
+});
+
+it('reads a requirement in the passive as a step', async () => {
+  const { texts } = await run(taskAnalysis, { task: `${TASK} The chart must be saved as a picture.` });
+  expect(texts(HEADINGS.grid).at(-1)).toBe('6. Save the chart as a picture.');
+});
+
+it('plans for an event in the teacher’s words, without blaming a step', async () => {
+  const { texts } = await run(taskAnalysis, { task: TASK, stalls: 'freezes if the usual door is locked' });
+  expect(texts(HEADINGS.stickingPoint)[0]).toMatch(/^This is not tied to one listed step/);
+  expect(texts(HEADINGS.supports)[0]).toContain('if “the usual door is locked”');
+});

@@ -21,7 +21,12 @@ const SAME_POINT = 0.35;
 const REHEARSAL_ONLY =
   'These supports are for rehearsal on a calm day. In a real alarm, an adult stays with the pupil and they leave at once, following the pupil’s evacuation plan.';
 
+const GOES_WITHOUT = /\b(?:not|without|doesn['’]?t|never) eat(?:s|ing)?\b|\b(?:skips|misses) (?:lunch|dinner)/i;
+const MISSED_MEALS =
+  'A meal should not depend on getting through the steps. Keep something that the pupil will eat to hand, and tell the family when a meal is missed.';
+
 function onSteps({ load, steps }: High): Placed {
+  if (steps.length === 0) return { load, where: 'Whenever it happens' };
   const numbers = listOf(steps.map(({ number }) => String(number)));
   const where = steps.length > 1 ? `Steps ${numbers}` : `Step ${numbers}, “${shortName(steps[0]!.text)}”`;
   return { load, where };
@@ -29,8 +34,8 @@ function onSteps({ load, steps }: High): Placed {
 
 const line = ({ load, where }: Placed, text: string): Draft => ({ label: `${where}: ${load.demand}`, text });
 
-function describe({ step, load, isPlaced }: StickingPoint, seen: string): string {
-  const where = `Step ${step.number}: ${step.text}`;
+function describe({ step, load, isPlaced, isAnywhere }: StickingPoint, seen: string): string {
+  const where = isAnywhere ? 'This is not tied to one listed step.' : `Step ${step.number}: ${step.text}`;
   const saw = seen ? `You saw: “${withoutFullStop(seen)}”. ` : '';
   if (load !== step.usual)
     return `${where} ${saw}${seen ? 'That may point to' : 'The likeliest cause is'} a demand on ${load.demand}. ${load.hidden} Try the first support below, and ask the pupil what is hardest here.`;
@@ -41,12 +46,15 @@ function describe({ step, load, isPlaced }: StickingPoint, seen: string): string
   return `${where} ${saw}${look}. It leans on ${listOf([load.demand, ...step.usual.also])}. Do it once beside the pupil, asking them to say or show each move, to find which of those gives way.`;
 }
 
-const describeSecond = ({ step, load }: StickingPoint) =>
-  `What you saw may also point to a demand on ${load.demand}, at step ${step.number}. ${load.hidden}`;
+const describeSecond = ({ step, load, isAnywhere }: StickingPoint) =>
+  `What you saw may also point to a demand on ${load.demand}${isAnywhere ? '' : `, at step ${step.number}`}. ${load.hidden}`;
 
 /** What the teacher saw comes first, and says more about its demand than the step's usual advice does. */
 function withoutRepeats(points: readonly StickingPoint[], heaviest: readonly High[]): High[] {
-  const highs = points.map(({ load, step }) => heaviest.find((high) => high.load === load) ?? { load, steps: [step] });
+  const highs = points.map(
+    ({ load, step, isAnywhere }) =>
+      heaviest.find((high) => high.load === load) ?? { load, steps: isAnywhere ? [] : [step] },
+  );
   for (const { load, steps } of heaviest) {
     const isCovered = (high: High) =>
       saysTheSame(high.load, load) ||
@@ -89,6 +97,7 @@ const plan: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit
   const notes = [
     ...brief.notes,
     ...(isEvacuation ? [REHEARSAL_ONLY] : []),
+    ...(GOES_WITHOUT.test(account) ? [MISSED_MEALS] : []),
     ...(isGeneral ? [GENERAL_NOTE] : []),
     ...(kinds.length > 0
       ? [

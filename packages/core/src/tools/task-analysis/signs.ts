@@ -26,9 +26,9 @@ const AWAY_FROM_ITS_STEPS = 0.08;
 const IMPOSSIBLE_HERE = 0.3;
 // Each extra clause draws a whole account further from any one example.
 const FOR_THE_WHOLE = 0.08;
-const BETWEEN_CLAUSES = /[.;,] | [-–] |\b(?:but|then)\b/i;
+const BETWEEN_CLAUSES = /[.;,] (?:and )?| [-–] |\b(?:but|then)\b/i;
 const GOES_WELL =
-  /\b(?:fine|okay|ok|happily|no problem|gets? done|great|good|brilliant|amazing|lovely|loves?|enjoys?|can do|manages)\b/i;
+  /\b(?:fine|okay|ok|happily|no problem|gets? done|is perfect|great|good|brilliant|amazing|lovely|loves?|enjoys?|can do|manages)\b/i;
 const GOES_BADLY = /n't\b|\b(?:not|never|only|unless|until|till|if|when|asks?|says?)\b/i;
 
 /** The clauses that tell of trouble: "reads it fine, but the writing stalls" is about the writing. */
@@ -69,7 +69,7 @@ async function signIn(kit: Kit, words: string, steps: readonly Step[]): Promise<
   );
   const standsOut = ({ stall, score }: Sign) =>
     wordsOf(words).length >= FEWEST_WORDS &&
-    (!stall.onlyThere || score >= SURE_OF_A_CAUSE) &&
+    (stall.isOutcome || score >= SURE_OF_A_CAUSE) &&
     (score >= VERY_SURE ||
       signs.every((other) => other.cued || other.stall.demand === stall.demand || other.score < score - MARGIN));
   const likeliest = best(
@@ -81,7 +81,11 @@ async function signIn(kit: Kit, words: string, steps: readonly Step[]): Promise<
 /** The surest sign, and a second where another clause plainly shows something else, in the order they were told. */
 export async function signsIn(kit: Kit, account: string, steps: readonly Step[]): Promise<Sign[]> {
   const inClauses = (await Promise.all(troublesIn(account).map((words) => signIn(kit, words, steps)))).flat();
-  const [inWhole] = await signIn(kit, account, steps);
+  const troubles = troublesIn(account);
+  const praise = account.split(BETWEEN_CLAUSES).filter((each) => GOES_WELL.test(each) && !GOES_BADLY.test(each));
+  const [inWhole] = (await signIn(kit, account, steps)).filter(
+    ({ stall: { cue } }) => !praise.some((each) => cue.test(each)) || troubles.some((each) => cue.test(each)),
+  );
   const all = [...inClauses, ...(inWhole ? [{ ...inWhole, score: inWhole.score + FOR_THE_WHOLE }] : [])];
   const causes = all.filter(({ stall, score }) => !stall.isOutcome && score >= SURE_OF_A_CAUSE);
   const surest = best(causes) ?? best(all);

@@ -4,19 +4,24 @@ import type { Load, Stall } from '../../practice/demands/demand';
 import { sum } from '../../task/minutes';
 import { contentStems, wordSet } from '../../text/words';
 import { weightOf, type RatedStep } from './loads';
-import { signsIn, troublesIn } from './signs';
+import { signsIn, troublesIn, type Sign } from './signs';
+import { toldIn, type Told } from './told';
 
 export interface StickingPoint {
   step: RatedStep;
   load: Load;
   /** The teacher's account points at this step, as opposed to its being the heaviest. */
   isPlaced: boolean;
+  /** It is set off by something that can happen at any step. */
+  isAnywhere?: boolean;
 }
 
 const FOR_ITS_SORT = 0.55;
 const FOR_A_SHARED_WORD = 0.2;
 const A_TIE = 0.05;
 const SURE_STEP = 0.3;
+const SURER_THAN_TOLD = 0.8;
+const MOST_POINTS = 2;
 const THEN_NOTHING = /\b(?:then|and) (?:just )?(?:stops?|nothing|sits|stalls)\b|^(?:stops?|stalls?|stuck) after\b/i;
 const NEVER_REACHED = /\b(?:never|doesn't|don't) (?:gets? (?:to|as far as|on ?to)|reach)/i;
 const SAYS_LITTLE = wordSet(
@@ -28,6 +33,8 @@ const heaviest = (steps: readonly RatedStep[]) => [...steps].sort((a, b) => weig
 /** How many words each step shares with a clause. A word counts for less the more steps have it, and a verb double. */
 function sharedWords(clause: string, steps: readonly RatedStep[]): number[] {
   const said = new Set(contentStems(clause).filter((word) => !SAYS_LITTLE.has(word) && !/\d/.test(word)));
+  // A thing is often named for what is done with it: "the sharpener".
+  for (const word of [...said]) said.add(word.replace(/(?<=\w{4})er$/, ''));
   const words = steps.map((step) => [...new Set(contentStems(step.text))]);
   const worth = (word: string, place: number) =>
     said.has(word) ? (place === 0 ? 2 : 1) / words.filter((each) => each.includes(word)).length : 0;
@@ -71,14 +78,38 @@ async function place(kit: Kit, steps: readonly RatedStep[], account: string, wor
   const numbered = steps[Number(/\bstep (\d+)/i.exec(account)?.[1]) - 1];
   const isGeneral = !stall || stall.isOutcome;
   const troubles = troublesIn(account).join(', ');
+  const usual = steps.find(({ kind }) => kind && stall?.at.includes(kind));
   const placed =
     numbered ??
     (isGeneral ? stepBeside(account, steps) : undefined) ??
     (words ? await stepFor(kit, steps, words, stall) : undefined) ??
-    (troubles ? await stepFor(kit, steps, troubles, stall) : undefined);
-  const usual = steps.find(({ kind }) => kind && stall?.at.includes(kind));
+    (troubles && (isGeneral || usual) ? await stepFor(kit, steps, troubles, stall) : undefined);
   const step = placed ?? (stall?.demand === 'starting' ? (usual ?? steps[0]!) : heaviest(steps));
-  return { step, load: stall ?? step.usual, isPlaced: placed !== undefined };
+  const isAnywhere = !isGeneral && !placed && !usual && stall.demand !== 'starting' && steps.every(({ own }) => own);
+  return { step, load: stall ?? step.usual, isPlaced: placed !== undefined, isAnywhere };
+}
+
+async function placeTold(
+  kit: Kit,
+  steps: readonly RatedStep[],
+  account: string,
+  { words, load, isAnEvent, isAtTheStart }: Told,
+): Promise<StickingPoint> {
+  const clause = isAnEvent ? undefined : troublesIn(account).find((each) => each.includes(words));
+  const placed =
+    (await stepFor(kit, steps, words)) ??
+    (clause ? await stepFor(kit, steps, clause) : undefined) ??
+    (isAtTheStart ? steps[0] : undefined);
+  return { step: placed ?? heaviest(steps), load, isPlaced: placed !== undefined, isAnywhere: !placed };
+}
+
+/** A clause that only names a step, as in "the folding, and waiting", is a sticking point with no sign of its own. */
+function onlyNamed(account: string, steps: readonly RatedStep[], signs: readonly Sign[]): StickingPoint[] {
+  const [first = ''] = troublesIn(account);
+  const shared = sharedWords(first, steps);
+  const step = steps[shared.indexOf(2)];
+  const isAName = /^(?:the \w+|\w+ing)(?: \w+){0,2}$/i.test(first) && !signs.some(({ words }) => words.includes(first));
+  return step && isAName ? [{ step, load: step.usual, isPlaced: true }] : [];
 }
 
 /** The likeliest sticking point, then a second where the account gives a separate sign of its own. */
@@ -88,7 +119,25 @@ export async function findStickingPoints(
   typed: string,
 ): Promise<StickingPoint[]> {
   const account = typed.replace(/’/g, "'").replace(/\b(can|won|don|doesn)t\b/gi, "$1't");
-  const signs = account ? await signsIn(kit, account, steps) : [];
-  if (signs.length === 0) return [await place(kit, steps, account, '')];
-  return Promise.all(signs.map(({ words, stall }) => place(kit, steps, account, words, stall)));
+  const found = account ? await signsIn(kit, account, steps) : [];
+  // The teacher's own words give way only to a library entry that is nearly the same account.
+  const sure = found.filter(({ stall, score }) => !stall.isOutcome && score >= SURER_THAN_TOLD);
+  const told = toldIn(account).filter(
+    ({ words, isAnEvent }) =>
+      !sure.some((sign) => sign.words.includes(words) && !(isAnEvent && sign.stall.at.length === 0)),
+  );
+  const standsBeside = (sign: Sign) =>
+    !told.some(({ words }) => sign.words.includes(words)) &&
+    (sure.includes(sign) || (sign.cued && !sign.stall.isOutcome && usualness(steps, sign.stall).some(Boolean)));
+  const signs = told.length > 0 ? found.filter(standsBeside) : found;
+  if (signs.length + told.length === 0) return [await place(kit, steps, account, '')];
+  const points = await Promise.all(
+    [...told, ...signs]
+      .sort((a, b) => account.indexOf(a.words) - account.indexOf(b.words))
+      .map((each) =>
+        'stall' in each ? place(kit, steps, account, each.words, each.stall) : placeTold(kit, steps, account, each),
+      ),
+  );
+  const named = onlyNamed(account, steps, signs).filter(({ step }) => !points.some((point) => point.step === step));
+  return [...named, ...points].slice(0, MOST_POINTS);
 }

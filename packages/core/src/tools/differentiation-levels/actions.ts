@@ -1,0 +1,74 @@
+// The things that a goal has pupils do, and a row for each in the goal's own words.
+import nlp from 'compromise';
+import { firstWord } from '../../lesson/verbs';
+import { LEVELS_BY_VERB, LEVELS_FOR_ANY_VERB } from '../../practice/rubrics/by-verb';
+import type { Criterion, Rubric } from '../../practice/rubrics/rubric';
+import { isOrder } from '../../task/ask';
+import { readAsks } from '../../task/asks';
+import type { Goal } from '../../task/goal';
+import { shortName } from '../../task/naming';
+import { fill } from '../../text/template';
+import { capitalise, contentStems, uncapitalise } from '../../text/words';
+
+const MOST_ACTIONS = 4;
+const LONGEST_NAME = 12;
+const LONGEST_ACTION = 18;
+const NOT_AS_TYPED = /^(?:Answer|Do this part|Write an extended answer): /;
+const BY_MEANS_OF = /^use .{2,60}? to (?!the |an? )/i;
+
+const ordersIn = (words: string): string[] =>
+  readAsks(words)
+    .filter(
+      (each) =>
+        (isOrder(each) || /^(?:Use|Keep the) /.test(each.text)) && !each.implied && !NOT_AS_TYPED.test(each.text),
+    )
+    .map(({ text }) => text.replace(/\b(?:your|my)\b/g, 'their'))
+    .slice(0, MOST_ACTIONS);
+
+/** "Use a clinometer to estimate a height" is about estimating. */
+const purposeOf = (action: string) => action.replace(BY_MEANS_OF, '');
+
+export function actionsIn({ words }: Goal): string[] {
+  const orders = ordersIn(words);
+  // An opening word with an object after it is a verb, even one that is not known.
+  return orders.length === 0 &&
+    /^\w+(?<!ing|s|ed) (?:an?|the) [^.?:]+$/.test(words) &&
+    nlp(firstWord(words)).has('#Verb')
+    ? [capitalise(words)]
+    : orders;
+}
+
+export const verbsIn = (goal: Goal): string[] =>
+  actionsIn(goal).map((action) => firstWord(purposeOf(action)).toLowerCase());
+
+export function rowsFor(actions: readonly string[]): (Criterion & { support: string })[] {
+  let others = 0;
+  return actions.map((action) => {
+    const { levels, support } =
+      LEVELS_BY_VERB.find(({ cue }) => cue.test(purposeOf(action))) ??
+      LEVELS_FOR_ANY_VERB[others++ % LEVELS_FOR_ANY_VERB.length]!;
+    const name = purposeOf(action).split(' ').length <= LONGEST_NAME ? purposeOf(action) : shortName(purposeOf(action));
+    const whole = action.split(' ').length <= LONGEST_ACTION ? action : name;
+    const [first, second, secure, last] = levels;
+    return {
+      name: capitalise(name),
+      levels: [
+        fill(first, { action: uncapitalise(name) }),
+        second,
+        fill(secure, { action: uncapitalise(whole) }),
+        last,
+      ],
+      support,
+    };
+  });
+}
+
+/** A later action of the goal that no row of the rubric speaks of. */
+export function rowsLeftOut(goal: Goal, { criteria }: Rubric): Criterion[] {
+  const said = new Set(contentStems(criteria.flatMap(({ name, levels }) => [name, ...levels.slice(0, 3)]).join(' ')));
+  const isLeftOut = (action: string) => {
+    const words = contentStems(action.replace(/^Use /, ''));
+    return words.length >= 2 && !action.includes(',') && !words.some((word) => said.has(word));
+  };
+  return rowsFor(actionsIn(goal).slice(1).filter(isLeftOut).slice(0, 1));
+}
