@@ -25,11 +25,13 @@ const PUPIL_ONLY =
   /^ (?:can|may|might|needs|will have to|(?:will|is going to) (?:sit|go|need|get|stay|meet|see|be (?:with|in|picked|collected))|(?:does|is|has)(?:n['’]t| not))\b/;
 /** What follows "her" when it means "me" and not "my". */
 export const AFTER_OBJECT =
-  /^(?:$|[,.;!?]| (?:up|to|a|an|the|in|at|on|off|out|and|from|for|with|if|when|after|before|back|home|there|what|where|how|about|some|calm|feel|go|choose|know|every|all|first$|by|s?he|that|it|I|again|twice|not|no|why|as|because|down|away|sit|stay|stand|read|finish|redo|say|apologi[sz]e|empty|wait|do|across|outside|inside|round|around|through|along|over|into|until|while|during|next to|safe|company|which|that)\b)/i;
+  /^(?:$|[,.;!?]| (?:up|to|a|an|the|in|at|on|off|out|and|from|for|with|if|when|after|before|back|home|there|what|where|how|about|some|calm|feel|go|choose|know|every|all|first$|by|s?he|that|it|I|again|twice|not|no|why|as|because|down|away|sit|stay|stand|read|finish|redo|say|apologi[sz]e|empty|wait|do|across|outside|inside|round|around|through|along|over|into|until|while|during|next to|safe|company|which|that|today|yesterday|tomorrow|later|anyway|afterwards|whether|who|\w{3,}(?<!fami|assemb|bel|jel)ly)\b)/i;
 const NOT_A_NAME =
-  /^(?:He|She|It|This|That|There|Every\w+|Some\w+|School|Class|Pupil|Student|Child|April|May|June|\w+day|\w{3,}ing)$/;
+  /^(?:He|She|It|This|That|There|Nobody|Every\w+|Some\w+|School|Class|Pupil|Student|Child|April|May|June|\w+day|\w{3,}ing)$/;
 const ONLY_PEOPLE_DO =
   /^ (?:is (?:going(?! to be)|starting|having|getting|visiting|scared|worried|anxious)|will (?:go|be going|visit|have)|has (?:a|an|to)|needs|gets|finds|hates|loves|struggles|worries)\b/;
+const NAMED_LATER =
+  /[.,] (\p{Lu}\p{Ll}+) (?:has(?: never| not|n['’]?t)|is (?:very |really )?(?:scared|worried|anxious|nervous|terrified|autistic)|hates|struggles|worries|finds|does(?: not|n['’]?t) (?:like|know|want))\b/u;
 const ADVERB = String.raw`(?:(?:also|usually|often|sometimes|still|really|always|never|only|then) )?`;
 const VERB_AFTER_I = new RegExp(String.raw`\bI (${ADVERB})([\p{L}'’]+)`, 'gu');
 
@@ -51,6 +53,14 @@ function openingName(account: string): string | undefined {
   return nlp(name).has('#FirstName') || ONLY_PEOPLE_DO.test(account.slice(name.length)) ? name : undefined;
 }
 
+/** A name brought in after the event, as in "Trip to the zoo. Sam has never been", when nobody else has come first. */
+function laterName(account: string): string | undefined {
+  const hit = NAMED_LATER.exec(account);
+  const name = hit?.[1];
+  if (!hit || !name || OTHER_PERSON.test(name) || NOT_A_NAME.test(name)) return undefined;
+  return /\b(?:s?he|him|his|her|friend|classmate|pupil)\b/i.test(account.slice(0, hit.index)) ? undefined : name;
+}
+
 function agree(text: string): string {
   const agreed = text.replace(
     VERB_AFTER_I,
@@ -65,7 +75,7 @@ function agree(text: string): string {
 
 /** Converts sentences in the order written, since a pronoun depends on the sentence before. `surely` is about the pupil alone. */
 export function firstPersonVoice(account: string, surely = ''): (sentence: string) => string {
-  const name = openingName(account);
+  const name = openingName(account) ?? laterName(surely);
   const possessive =
     /\b(he|his|him)\b|\b(?:she|her)\b/i.exec(surely) ??
     /\b(his|him)\b(?! name)|(?<!touch |stroke |pet )\bher\b(?! name)/i.exec(account);
@@ -114,11 +124,11 @@ export function firstPersonVoice(account: string, surely = ''): (sentence: strin
     );
     other = opensWithOther ?? kept;
     if (isWe) text = text.replace(/^they/i, 'We');
-    if (!/["“]|thank you/i.test(text))
+    if (!/["“]|thank you|\bsay(?:s|ing)?\b/i.test(text))
       text = text
         .replace(/^you\b/i, 'I')
         .replace(/\byour\b/gi, 'my')
-        .replace(/\byou (?=(?:can|will|may|are|have|need|get|go|do|want|don['’]t)\b)/gi, 'I ');
+        .replace(/\byou (?=(?:can|will|may|are|have|need|get|go|do|want|leave|arrive|finish|don['’]t)\b)/gi, 'I ');
     // Nobody is told that they need not touch the pupil.
     if (earlier && earlier !== pupil && /\b(?:touch|stroke|pet|feed) (?:him|her)\b/.test(text)) return capitalise(text);
 

@@ -31,7 +31,7 @@ const BEFORE_AN_OBJECT =
 /** Settled by a list, since a tagger guesses badly at a note with no subject. */
 export const isEverydayVerb = (word: string): boolean =>
   isDoingVerb(word) ||
-  /^(?:stay|meet|arrive|live|need|sleep|eat|drive|drink|ride|rest|dress|queue|pay|buy|zip|brush|flush|greet|text|phone)$/i.test(
+  /^(?:stay|meet|arrive|live|need|sleep|eat|drive|drink|ride|rest|dress|queue|pay|buy|zip|brush|flush|greet|text|phone|knock|swipe|tape)$/i.test(
     word,
   );
 
@@ -46,6 +46,7 @@ const hasPlainAction = (text: string) =>
 export const hasFiniteVerb = (text: string): boolean =>
   AUXILIARY.test(text) ||
   hasPlainAction(text) ||
+  /^(?:mum|mom|mam|dad|gran|nan) [a-z]+[^s'’]s\b/i.test(text) ||
   /^(?:an?|the) (?:\w+ )?\w+ (?:comes|arrives|visits|helps|stays|waits|starts|ends|rings|leaves)$|^(?:\w+ )?\w+s (?:get|stay|go|come|need|feel|wear|sit|watch|clap|cheer|attend|cry|help|supervise|change|eat|walk|line up|bring)\b/i.test(
     text,
   ) ||
@@ -54,9 +55,13 @@ export const hasFiniteVerb = (text: string): boolean =>
   /^(?:he|she|they|we|I|it|you|there|everyone|nobody)\b|\w (?:may \D|died|includes?\b|lasts\b)/i.test(text) ||
   nlp(text).has('#Noun (#PresentTense && !#Gerund && !#Infinitive) .');
 
-/** "Washes hands" opens with a verb, and "goggles on" with a thing. */
+/** "Washes hands" opens with a verb, and "goggles on" and "Christmas dinner" with a thing. */
 const isConjugated = (word: string, step: string) =>
-  word !== 'is' && isVerb(word) && (isDoingVerb(plainVerb(word)) || !/^\S+ (?:on|off|in|away|out|up)\b/.test(step));
+  word !== 'is' &&
+  isVerb(word) &&
+  (isEverydayVerb(plainVerb(word)) ||
+    /^\S+ (?:the|an?|his|her|their|it|them)\b/.test(step) ||
+    (nlp(plainVerb(word)).has('#Verb') && !/^\S+ (?:on|off|in|away|out|up)\b/.test(step)));
 
 /** A typed step as an instruction: "She picks up her bag" becomes "Pick up her bag". */
 export function asInstruction(step: string): string {
@@ -64,7 +69,24 @@ export function asInstruction(step: string): string {
     /^(?:he|she|they|I|you|we|the (?:pupil|student|child|learner)) (?:(?:needs?|has|have) to (?:be able to |learn to )?|will |should |must )?/i,
     '',
   );
-  return capitalise(bare.replace(/^\p{L}+(?= )/u, (word) => (isConjugated(word, bare) ? plainVerb(word) : word)));
+  return capitalise(
+    bare.replace(/^\p{L}+(?= )/u, (word) =>
+      (bare !== step && word !== 'is') || isConjugated(word, bare) ? plainVerb(word) : word,
+    ),
+  );
+}
+
+/** "Signing in" as "Sign in". Undefined unless the words open with an action in that form. */
+export function fromGerund(words: string): string | undefined {
+  const [, gerund, rest] = /^(\p{L}{2,}ing)\b(.*)/iu.exec(words) ?? [];
+  if (!gerund || !nlp(`she is ${gerund.toLowerCase()} it`).has('#Gerund')) return undefined;
+  const root = gerund.toLowerCase().slice(0, -'ing'.length);
+  const tagged = nlp(gerund.toLowerCase());
+  tagged.tag('Gerund');
+  // The tagger's spelling rules are a guess, so a verb that is known comes first.
+  const verb =
+    [root, `${root}e`, root.replace(/(.)\1$/, '$1')].find(isEverydayVerb) ?? tagged.verbs().toInfinitive().text();
+  return verb && verb !== gerund.toLowerCase() ? capitalise(`${verb}${rest}`) : undefined;
 }
 
 export function startsWithVerb(step: string): boolean {

@@ -1,7 +1,7 @@
 import type { Kit } from '../compose/kit';
 import { PATTERNS } from '../practice/patterns';
 import type { Pattern, Setting } from '../practice/patterns/pattern';
-import { followUpFor } from '../practice/patterns/pupil-words';
+import { followUpsFor } from '../practice/patterns/pupil-words';
 import { SETTINGS } from '../practice/patterns/settings';
 import { sentencesOf } from '../text/sentences';
 import { pupilClauses } from './actors';
@@ -25,8 +25,11 @@ const STANDING = { reaction: -0.08, general: -0.02 };
 const LEAST = { named: 0.18, unnamed: 0.23, reaction: 0.05 };
 const GOES_WELL_THERE =
   /\b(?:(?:fine|ok|okay|happy|great|brilliant|settled|never happens|doesn['’]t happen|loves|enjoys|good|well) (?:(?!but|until|except)\w+ ){0,5}|(?:never|not) (?:\w+ ){0,2})$/i;
+// Where a pupil will not go next says little about what is hard.
+const ONLY_HEADED_THERE = /\b(?:come|return|come back) to (?:the )?$/i;
 const SPEECH = /["“][^"”]{0,300}["”]/g;
-const A_WISH = /^(?:(?:I|we) )?(?:want|need|would like)\b|\bplan (?:to|for)\b|^(?:how|what) (?:do|can|should)\b/i;
+const A_WISH =
+  /^(?:(?:I|we) )?(?:want|need|would like)\b|^(?:I|we)['’]d like\b|^(?:can|could) you\b|\bplan (?:to|for)\b|^(?:how|what) (?:do|can|should)\b/i;
 
 export const isWish = (sentence: string): boolean => A_WISH.test(sentence);
 
@@ -71,7 +74,7 @@ async function weighPatterns(kit: Kit, account: string, { around = '', pupilWord
     likeMessages(pupilWords),
   ]);
   const shared = sharedWords(whole);
-  const suggested = followUpFor(pupilWords)?.suggests ?? [];
+  const suggested = followUpsFor(pupilWords).flatMap(({ suggests }) => suggests ?? []);
   const [theirs, sentences, others] = [pupilClauses(told), sentencesOf(told), sentencesOf(context)];
 
   return PATTERNS.map((entry) => {
@@ -86,7 +89,7 @@ async function weighPatterns(kit: Kit, account: string, { around = '', pupilWord
       WEIGHTS.words * shared(entry) +
       (suggested.includes(entry.id) ? WEIGHTS.suggested : 0) +
       (place === 0 ? WEIGHTS.opening : isNamed ? WEIGHTS.named : isAround ? WEIGHTS.around : 0);
-    return { entry, isNamed, isAround, likeness: likeTold(entry), weight };
+    return { entry, isNamed, isAround, isSuggested: suggested.includes(entry.id), likeness: likeTold(entry), weight };
   })
     .filter(({ entry, isNamed, isAround }) => !entry.passOn && (isNamed || isAround || !entry.urgent))
     .sort((a, b) => b.weight + standing(b.entry) - a.weight - standing(a.entry));
@@ -99,9 +102,12 @@ export async function findPatterns(kit: Kit, account: string, context: Context =
     .filter(({ entry, isNamed, likeness }) => entry.reaction && isNamed && (entry.urgent || likeness >= LEAST.reaction))
     .map(({ entry }) => entry)
     .sort((a, b) => Number(b.urgent ?? false) - Number(a.urgent ?? false));
-  const best = weighed.find(
+  const likely = weighed.filter(
     ({ weight, isNamed, isAround }) => weight >= (isNamed || isAround ? LEAST.named : LEAST.unnamed),
-  )?.entry;
+  );
+  // When the account and the pupil's own words point the same way, that beats any likeness.
+  const best = (likely.find(({ entry, isNamed, isSuggested }) => isNamed && isSuggested && !entry.general) ?? likely[0])
+    ?.entry;
   const main = danger ?? (best && (!best.reaction || reactions.includes(best)) ? best : (reactions[0] ?? best));
   const reaction = reactions.find((pattern) => pattern !== main && !pattern.within?.includes(main!.id));
   return { main, reaction, concern: findConcern([account, context.around, context.pupilWords].join('\n')) };
@@ -109,12 +115,11 @@ export async function findPatterns(kit: Kit, account: string, context: Context =
 
 /** The times and places named, in the order written, leaving out those where things go well or that add nothing. */
 export function findSettings(account: string, pattern?: Pattern): Setting[] {
-  const found = sentencesOf(inLibraryTerms(account).replace(SPEECH, '')).flatMap((sentence) =>
+  const found = sentencesOf(inLibraryTerms(withoutWishes(account)).replace(SPEECH, '')).flatMap((sentence) =>
     SETTINGS.flatMap((setting) => {
       const at = cueIn(setting.cue, sentence)?.index;
-      return at === undefined || GOES_WELL_THERE.test(sentence.slice(Math.max(0, at - 40), at))
-        ? []
-        : [{ setting, at }];
+      const lead = sentence.slice(Math.max(0, (at ?? 0) - 40), at);
+      return at === undefined || GOES_WELL_THERE.test(lead) || ONLY_HEADED_THERE.test(lead) ? [] : [{ setting, at }];
     }).sort((a, b) => a.at - b.at),
   );
   return [...new Set(found.map(({ setting }) => setting))]

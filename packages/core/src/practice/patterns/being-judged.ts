@@ -450,7 +450,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
       'says that staff have it in for him',
       'talks back over small things until he is removed',
     ],
-    cue: /\b(?:(?:when(?:ever)?|if|after|being) (?:\w+ ){0,2}(?:challenged|told off|reprimanded|redirected|given a warning)|(?:pick|pull)\w* (?:him|her|them) up (?:on|for|about)|(?:it in for|always on at|picking on) me)/i,
+    cue: /\b(?:(?:when(?:ever)?|if|after|being) (?:\w+ ){0,2}(?:challenged|warned|told off|reprimanded|redirected|given a warning)|(?:pick|pull)\w* (?:him|her|them) up (?:on|for|about)|(?:it in for|always on at|picking on) me)/i,
     title: 'When a reminder becomes a stand-off',
     framing:
       'Being corrected with others watching can feel like a threat. Once it does, backing down may seem to cost more than any penalty.',

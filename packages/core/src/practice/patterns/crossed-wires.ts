@@ -244,7 +244,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
       'hoards snacks in his tray',
       'always hungry and asking for food',
     ],
-    cue: /\b(?:(?:tak|took|steal|stole|hoard|hid|sneak)\w* (?:\w+ ){0,2}(?:food|snacks?|fruit)|from (?:\w+['’]?s? ){0,3}lunch ?box|(?:always|constantly) hungry)/i,
+    cue: /\b(?:(?:tak|took|steal|stole|hoard|hid|sneak)\w* (?:\w+ ){0,2}(?:food|snacks?|fruit)|from (?:\w+['’]?s? ){0,3}lunch ?box|(?:always|constantly) hungry|hadn['’]?t (?:eaten|had (?:anything|breakfast)))/i,
     title: 'Looking for food',
     framing:
       'Start from the chance that the student is hungry, or unsure when food will come. Tell your safeguarding lead today, so that someone can find out kindly.',

@@ -169,7 +169,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'sprints out of the building when upset',
       'tries to leave the site',
     ],
-    cue: /\b(?:(?:run|ran|bolt)\w* (?:out(?! of (?:time|steam|energy|ideas))|off|away)|(?:walk|storm)\w* out|bolt(?:s|ed|ing)|abscond|elop|(?:leav\w+|left) (?:the )?(?:class(?:room)?|room|lesson|building|site)|escap\w+ (?:from )?the|r[ua]n\w* (?:to|into|across|towards?) the (?:car ?park|parking|gate|road|field|fence)|r[ua]ns? from)/i,
+    cue: /\b(?:(?:run|ran|bolt)\w* (?:out(?! of (?:time|steam|energy|ideas))|off|away)|(?:walk|storm)\w* out(?! (?:to|for) (?:the |a |get )?(?:water|drink))|bolt(?:s|ed|ing)|abscond|elop|(?:leav\w+|left) (?:the )?(?:class(?:room)?|room|lesson|building|site)|escap\w+ (?:from )?the|r[ua]n\w* (?:to|into|across|towards?) the (?:car ?park|parking|gate|road|field|fence)|r[ua]ns? from)/i,
     urgent: true,
     title: 'Needing to get out',
     framing:
@@ -254,7 +254,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'threw his water bottle across the room',
       'flips desks when frustrated',
     ],
-    cue: /\b(?:thr(?:ow|ew)(?!\w* (?:up|a (?:tantrum|fit|strop)|\w+self))|chuck|(?:tip|flip|knock)\w* (?!water)(?:(?:\w+ )?(?:things|everything|\w*chairs?|tables?|desks?|furniture|bins?|trays?|pots?|it) over|over (?:the|a|his|her|things|chairs|tables|furniture))|flip\w* (?:\w+ )?(?:table|desk|chair)|(?:kick|punch|hit)\w* (?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|furniture)|(?:break|broke|snap)\w* (?:\w+ )?(?:things|pencils?|rulers?|equipment)|smash|trash|swe(?:ep|pt)\w* [^.]{0,20}(?:off|on(?:to)? the floor)|slam|(?:rip|pull|tear|tore)\w* (?:\w+ ){0,2}(?:off|down) the wall|(?:rip|pull|tear)\w* (?:down )?(?:\w+ )?displays?|damag|vandal|destroy\w* (?:\w+ )?(?:room|class|other)|(?:tipped|dumped) (?:\w+ ){0,2}(?:out|on))/i,
+    cue: /\b(?:thr(?:ow|ew)(?!\w* (?:up|a (?:tantrum|fit|strop)|\w+self))|chuck|(?:tip|flip|knock)\w* (?!water)(?:(?:\w+ )?(?:things|everything|\w*chairs?|tables?|desks?|furniture|bins?|trays?|pots?|it) over|over (?:the|a|his|her|things|chairs|tables|furniture))|flip\w* (?:\w+ )?(?:table|desk|chair)|(?:kick|punch|hit)\w* (?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|furniture)|(?:break|broke|snap)\w* (?:\w+ )?(?:things|pencils?|rulers?|equipment)|smash|trash|swe(?:ep|pt)\w* [^.]{0,20}(?:off|on(?:to)? the floor)|slam|(?:rip|pull|tear|tore)\w* (?:\w+ ){0,2}(?:off|down) the wall|(?:rip|pull|tear)\w* (?:down )?(?:\w+ )?displays?|damag|vandal|destroy\w* (?:\w+ )?(?:room|class|other)|(?:tipped|dumped) (?:\w+ ){0,2}(?:out|on)|shov\w+ (?:the |a |his |her )(?:table|desk|chair))/i,
     urgent: true,
     title: 'When it comes out on objects',
     framing:
@@ -385,7 +385,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'locks himself in the toilets',
       'crawled under the table',
     ],
-    cue: /\b(?:hid(?:e|es|ing)?\b(?! (?:\w+ ){0,2}(?:work|book))|won['’]?t come out|(?<!(?:phone|read|reads|reading|book|texting) )under \w+ (?:tables?|desks?|coat)|under tables|in (?:the|a) (?:\w+ )?(?:cupboard|closet)|behind the|inside the (?:\w+ )?cupboard)/i,
+    cue: /\b(?:hid(?:e|es|ing)?\b(?! (?:his|her|their|the|my|an?|it|them|things|work|books?)\b)|won['’]?t come out|(?<!(?:phone|read|reads|reading|book|texting) )under \w+ (?:tables?|desks?|coat)|under tables|in (?:the|a) (?:\w+ )?(?:cupboard|closet)|(?<!\b(?:it|them) )behind the|inside the (?:\w+ )?cupboard)/i,
     title: 'Finding somewhere to hide',
     framing:
       'A small, enclosed space cuts out noise and eyes. The student may already have found something that helps them recover.',

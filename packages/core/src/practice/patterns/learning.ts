@@ -58,7 +58,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'crosses out and restarts if one letter is untidy',
       'keeps redoing coursework and will not hand it in',
     ],
-    cue: /\b(?:(?:rip|tear(?!s up (?:when|if|at))|tore|screw|scrunch|crumpl|destroy)\w* (?:up|(?:it|his|her|their|the) (?:work|page|paper|sheet|worksheet|drawing|picture|up|writing))|scribbl\w+ (?:over|out)|rub\w* (?:\w+ )?out|eras(?:es|ing|ed)|perfection|(?:be|isn['’]?t|not|look) perfect|(?:mak\w+|made|one|any|small) (?:a |\w+ )?mistake|start\w* (?:again|over) (?:if|when|and)|can['’]?t rub|start\w* (?:\w+ ){0,2}(?:again and again|over and over)|restart|redo\w* (?:his|her) (?:own )?work)/i,
+    cue: /\b(?:(?:rip|tear(?!s up (?:when|if|at))|tore|screw|scrunch|crumpl|destroy)\w* (?:up|(?:it|his|her|their|the) (?:work|page|paper|sheet|worksheet|drawing|picture|up|writing))|scribbl\w+ (?:over|out)|rub\w* (?:\w+ )?out|eras(?:es|ing|ed)|perfection|(?:be|isn['’]?t|not|look) perfect|(?:mak\w+|made|one|any|small) (?:a |\w+ )?mistake|start\w* (?:again|over) (?:if|when|and)|can['’]?t rub|start\w* (?:\w+ ){0,2}(?:again and again|over and over)|restart|redo\w* (?:his|her) (?:own )?work|delet\w+ (?:\w+ ){0,2}(?:work|essays?|drafts?|it all))/i,
     title: 'When work feels wrong',
     framing:
       'This often shows how much the student cares about their work. The gap between what they meant and what is on the page may be unbearable.',

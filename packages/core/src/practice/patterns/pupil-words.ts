@@ -35,7 +35,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
   {
     cue: /\b(?:(?:busy|loud|nois\w+|crowded|bright|smell\w*|stink\w*|too many (?:people|kids|children)|echo\w*|my ears)\b)/i,
     suggests: ['ears', 'crowds', 'light', 'textures'],
-    next: 'This points to the senses. Believe it, ask which part is worst, and offer a quieter time, spot or route.',
+    next: 'This points to the senses. Believe it, ask which part is worst, and change that part first.',
   },
   {
     cue: /\b(?:(?:not|wasn['’]?t|haven['’]?t|hadn['’]?t|didn['’]?t) (?:\w+ )?(?:finish|done|save)|one more\b|in the middle of)/i,
@@ -62,7 +62,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
   },
   {
     cue: /\b(?:(?:not fair|unfair|cheat\w*|always me|pick\w* on|started it)\b)/i,
-    suggests: ['unfairness', 'losing', 'targeted'],
+    suggests: ['unfairness', 'losing', 'targeted', 'reprimand'],
     next: 'Take it as a report. Ask for an example, watch for yourself, and tell the student what you will do.',
   },
   {
@@ -84,7 +84,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
     next: 'Take this as true: it is not a decision, so penalties cannot reach it. Say: “I believe you. We’ll work on it together.”',
   },
   {
-    cue: /\b(?:(?:has|have|needs?|got) to be (?:right|perfect)|perfect|looks? wrong|ruined|not (?:right|good enough))/i,
+    cue: /\b(?:(?:has|have|needs?|got) to be (?:right|perfect)|perfect|looks? wrong|ruined|not (?:right|good enough)|it['’]?s not ready|rather (?:\w+ ){0,2}(?:zero|fail))/i,
     suggests: ['perfection'],
     next: 'The standard is the student’s own, and it is painful to miss. Acknowledge that before saying that it looks fine.',
   },
@@ -146,5 +146,13 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
   },
 ];
 
-export const followUpFor = (pupilWords: string): FollowUp | undefined =>
-  FOLLOW_UPS.find(({ cue }) => cue.test(pupilWords));
+const MOST_THOUGHTS = 2;
+
+/** One for each separate thought in what the pupil said. */
+export function followUpsFor(pupilWords: string): FollowUp[] {
+  const thoughts = pupilWords
+    .split(/[.!?;] | and (?=(?:I|you|they|it|everyone)\b)/i)
+    .filter((words) => words.split(' ').length > 2);
+  const found = [pupilWords, ...thoughts].flatMap((words) => FOLLOW_UPS.find(({ cue }) => cue.test(words)) ?? []);
+  return [...new Set(found)].slice(0, MOST_THOUGHTS);
+}

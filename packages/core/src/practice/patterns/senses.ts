@@ -52,8 +52,8 @@ export const OF_THE_SENSES: readonly Pattern[] = [
       'The sensation can linger long after the contact ends.',
     ],
     teach:
-      'Try out ways to take part at a distance, such as tools, gloves or recording the results, and practise asking for them.',
-    act: 'Move the student or the source, and offer a way to join in from further off.',
+      'Find the worst part together. Try something between it and the skin, more distance or a way to wash it off sooner, and practise asking for what works.',
+    act: 'Let the student step away from it, and offer a way to join in without the contact.',
     say: 'You don’t have to be near it. Would you like a different job?',
     staff: 'Say beforehand what there will be to touch or smell, and never insist on contact.',
     script: [
@@ -352,5 +352,36 @@ export const OF_THE_SENSES: readonly Pattern[] = [
     question: 'When did the student start to speed up, and what chance was there to slow down?',
     ask: 'What does it feel like just before you get fast?',
     next: 'Ten minutes before the usual time, send the student on a carrying errand, then offer a quiet start.',
+  },
+  {
+    ...BODY,
+    id: 'thirst',
+    phrases: [
+      'keeps getting up for a drink of water',
+      'went out to the water fountain again and again',
+      'asks to refill his bottle in a hot classroom',
+    ],
+    cue: /\b(?:thirst|(?:water|drinking) fountain|for (?:a drink|water)|(?:re)?fill\w* (?:\w+ ){0,2}bottle)/i,
+    title: 'Needing water',
+    framing:
+      'Going for water may be just what it seems. It can also be a way to cool down or move, which are real needs too.',
+    messages: ['I am thirsty or too hot', 'I need to move before I can think'],
+    causes: [
+      'The room may be warm, with no water within reach of the desk.',
+      'Thirst and heat may go unnoticed until they are urgent.',
+    ],
+    teach: 'Practise filling a bottle before the lesson, and a silent signal for “I am going for water”.',
+    act: 'Let the student drink, and show them where the class has got to when they return.',
+    say: 'Of course. Fill your bottle, and keep it on your desk.',
+    staff:
+      'Water is never limited or earned. If the thirst is new or constant, tell the family and school nurse today.',
+    script: [
+      'It is hard to think when I am thirsty or hot.',
+      'I can keep water with me and drink when I need to.',
+      'An adult will help me to get water.',
+    ],
+    question: 'If the student really was thirsty or too hot, what else could they have done?',
+    ask: 'Was it thirst, the heat, needing to move or something else?',
+    next: 'Let everyone keep water on their desk, and agree a silent signal for going to refill it.',
   },
 ];

@@ -44,7 +44,7 @@ export const SETTINGS: readonly Setting[] = [
     ...CONTEXT,
     id: 'after-break',
     phrases: ['straight after lunch', 'coming in from break', 'after recess'],
-    cue: /\b(?:(?:after|from|following|end of) (?:\w+ )?(?:lunch|break(?!fast)|play(?:time)?\b|recess))/i,
+    cue: /\b(?:(?:after|from|following|end of) (?:\w+ )?(?:lunch|dinner|break(?!fast)|play(?:time)?\b|recess))/i,
     when: 'after a break',
     cause:
       'Breaks can be the loudest, most socially demanding part of the day, so the student may come back already overloaded, or still hungry.',
@@ -59,7 +59,7 @@ export const SETTINGS: readonly Setting[] = [
     ...CONTEXT,
     id: 'hunger',
     phrases: ['just before lunch', 'has had no breakfast', 'late morning'],
-    cue: /\b(?:before (?:lunch|snack|dinner)|hungry|(?:no|without|miss\w*|skip\w*) breakfast|late morning)/i,
+    cue: /\b(?:before (?:lunch|snack|dinner)|hungry|(?:no|without|miss\w*|skip\w*|late for) breakfast|late morning)/i,
     when: 'before food',
     cause: 'Hunger and thirst can show up as distress, especially when body signals are faint.',
     change: 'Check allergies, then offer a snack and a drink about half an hour before the usual time.',
@@ -316,7 +316,7 @@ export const SETTINGS: readonly Setting[] = [
     ...CONTEXT,
     id: 'peers',
     phrases: ['when others tease', 'after being laughed at', 'another child winds him up'],
-    cue: /\b(?:(?:teas\w+|bull(?:y|ies|ied)|laugh\w* at|provok\w+|pick\w* on|mimic\w*) (?:him|her|them)\b|(?:is|being|gets|was) (?:teased|bullied)|wind\w* (?:him|her|them) up|call\w* (?:him|her) (?:names|a |weird|stupid))/i,
+    cue: /\b(?:(?:teas\w+|bull(?:y|ies|ied)|laugh\w* at|provok\w+|pick\w* on|mimic\w*) (?:him|her|them)\b|(?:is|being|gets|was) (?:teased|bullied)|wind\w* (?:him|her|them) up|call\w* (?:him|her) (?:names|a |weird|stupid)|(?:on purpose |deliberately |try(?:ing)? )to set (?:him|her|them) off|bait\w* (?:him|her|them))/i,
     when: 'among peers',
     cause: 'The student may be reacting to teasing or bullying that adults see only the end of.',
     change:

@@ -182,7 +182,7 @@ export const AT_TIMES_OF_DAY: readonly Pattern[] = [
       'refuses to join in with PE',
       'sits out of gym class every week',
     ],
-    cue: /\b(?:(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?(?:get changed|change (?:for|into)|dress out|(?:do|join in|take part in|participate in) (?:pe\b|gym|games|swimming))|before (?:pe\b|gym|swimming)|(?:changing|locker) room|(?:avoid|sits? out|gets? out of|skip)\w* (?:of )?(?:pe\b|gym|swimming)|forg\w+ (?:his|her) (?:pe )?kit)/i,
+    cue: /\b(?:(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?(?:get changed|change (?:for|into)|dress out|(?:do|join in|take part in|participate in) (?:pe\b|gym|games|swimming))|before (?:pe\b|gym|swimming)|(?:changing|locker) room|(?:avoid|sits? out|gets? out of|skip)\w* (?:of )?(?:pe\b|gym|swimming)|forg\w+['’]? (?:his|her) (?:pe )?kit)/i,
     title: 'When PE is hard',
     framing:
       'PE is several demands in one: undressing near others, noise, teams and being watched. The hard part may not be the sport.',

@@ -23,7 +23,7 @@ export const TO_LET_GO: readonly Attempt[] = [
     next: 'Breaks are when the student recovers, so give them back in full, whatever has happened.',
   },
   {
-    cue: /\b(?:detention|sanction|consequence|punish|isolation|suspen|exclu|(?<!minute )warnings\b|zeros?\b|(?:to|at) (?:the )?back\b|report card|referral|write-?ups?|names? on (?:the )?board|ban(?:s|ned|ning)?\b|confiscat|(?:tak\w+|took) (?:\w+ ){0,3}away|took (?:the|his|her|their)\b|c[1-4]\b|clip\w* down|remov\w+ (?:\w+ )?(?:access|privileges?)|privileges|making \w+ (?:clean|tidy|redo|stay|finish|miss)|demerit|(?:tardy|late) (?:slip|mark)|on report|(?:red|yellow) cards?|(?:writ\w+|giv\w+) lines|tell\w* (?:\w+ )?off)/i,
+    cue: /\b(?:detention|sanction|consequence|punish|isolation|suspen|exclu|(?<!minute )warnings\b|zeros?\b|(?:to|at) (?:the )?back\b|report card|referral|write-?ups?|names? on (?:the )?board|ban(?:s|ned|ning)?\b|confiscat|(?:tak\w+|took) (?:\w+ ){0,3}away|took (?:the|his|her|their)\b|c[1-4]\b|clip\w* down|remov\w+ (?:\w+ )?(?:access|privileges?)|privileges|making \w+ (?:clean|tidy|redo|stay|finish|miss)|demerit|(?:rubbish|litter|yard|trash) (?:duty|pick)|community service|stand\w* (?:him|her|them) up|sit\w* (?:\w+ )?out|miss (?:the|out)|threat|(?:tardy|late) (?:slip|mark)|on report|(?:red|yellow) cards?|(?:writ\w+|giv\w+) lines|tell\w* (?:\w+ )?off)/i,
     next: 'Penalties leave the difficulty where it was. Set them aside for this pattern, and solve one problem together afterwards.',
   },
   {
@@ -33,6 +33,14 @@ export const TO_LET_GO: readonly Attempt[] = [
   {
     cue: /\b(?:sen[dt]\w* (?:\w+ )?(?:out|to)|time[- ]?out(?! (?:card|pass))|remov\w+ from|(?:thinking|naughty|reflection) (?:chair|spot|step|room)|buddy class)/i,
     next: 'Being sent away may bring relief and shame together. Offer the relief earlier, as a break that the student chooses.',
+  },
+  {
+    cue: /\b(?:limit|max|ration|only|cap)\w* (?:\w+ ){0,3}(?:nurse|toilet|bathroom|restroom|water|drinks?)\b/i,
+    next: 'Lift the limit, and tell the student that you have. A need of the body cannot be rationed, and worry about running out adds to it.',
+  },
+  {
+    cue: /\bcount\w* (?:down from|to) (?:\d|three|five|ten)/i,
+    next: 'Being counted at adds pressure just when the student has least to spare. Say it once, then give quiet time.',
   },
   { cue: /\bignor/i, next: 'An unanswered message tends to get louder. Respond early and briefly to the need.' },
   {

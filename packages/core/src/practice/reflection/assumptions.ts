@@ -80,7 +80,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'This is the student’s history, and it can fill in a gap where nobody saw what happened.',
   },
   {
-    cue: /\b(?:gets on with it|no trouble|(?:seemed|looked) fine)/i,
+    cue: /\b(?:gets on with it|no trouble|(?:seem|look)(?:ed|s) (?:fine|busy))/i,
     otherwise: 'Quiet can look like coping. It can also be a student who is stuck and has no way to say so.',
   },
   {

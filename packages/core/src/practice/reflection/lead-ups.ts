@@ -5,7 +5,7 @@ export const LEAD_UPS: readonly { cue: RegExp; question: string }[] = [
     question: 'What would you have needed to know about this student, and who could make sure of that next time?',
   },
   {
-    cue: /\b(?:(?:TA|aide|assistant|teacher|para) (?:was|is) (?:off|away|absent|out)|supply teacher)/i,
+    cue: /\b(?:(?:TA|aide|assistant|teacher|reader|scribe) (?:was|is) (?:off|away|absent|out|on (?:a|his|her) break)|supply teacher)/i,
     question: 'What does the familiar adult usually do for the student, and who was doing it that day?',
   },
   {
@@ -17,8 +17,24 @@ export const LEAD_UPS: readonly { cue: RegExp; question: string }[] = [
     question: 'What did that leave you with when this moment came, and what would have taken some of the load?',
   },
   {
-    cue: /\b(?:wet (?:play|break)|indoor (?:recess|break|play)|no (?:break|recess|play)|(?:miss|lost)\w* (?:\w+ )?(?:break|recess)|inside all)/i,
-    question: 'What chance had the student had to move or rest, and where else could one have been fitted in?',
+    cue: /\b(?:(?:no|without|miss\w*|skipp\w*|late for) (?:breakfast|lunch|snack)|hungry|hadn['’]?t eaten)/i,
+    question: 'When had the student last eaten, and how could they get food without having to explain?',
+  },
+  {
+    cue: /\b(?:\d+ degrees|heat(?:ing|wave)?|hot|stuffy|freezing|air ?con\w*)\b/i,
+    question: 'What might the student’s body have needed in that temperature, and how easy was it to get?',
+  },
+  {
+    cue: /\b(?:speakers?|PA|microphone|drum\w*|whistles|recorders|instruments|hand ?dryers?|drilling|echo\w*|music|singing)\b/i,
+    question: 'How loud was it where the student was, and what way did they have of getting further from the sound?',
+  },
+  {
+    cue: /\b(?:whisper|teas|snigger|giggl|laugh|pick)\w* (?:at |about |on )?(?:him|her|them)\b|\bf[ae]ll(?:en|ing)? out|\bargument/i,
+    question: 'What might the student still have been carrying from that, and who has heard their side?',
+  },
+  {
+    cue: /\b(?:class|others|everyone|friends|mates|kids)\b[^.]{0,40}\b(?:watching|looking|staring|listening)/i,
+    question: 'What did having an audience change for each of you, and where else could it have happened?',
   },
   {
     cue: /\b(?:(?:worked|working) (?:on it|hard|for)|away from|nearly (?:finished|done)|had been winning|looking forward|proud of)/i,
@@ -37,11 +53,15 @@ export const LEAD_UPS: readonly { cue: RegExp; question: string }[] = [
     question: 'What had the student been expecting, and how much time did they have to adjust?',
   },
   {
+    cue: /\b(?:wet (?:play|break)|indoor (?:recess|break|play)|no (?:break|recess|play)\b|(?:miss|lost)\w* (?:\w+ )?(?:break|recess)\b|inside all)/i,
+    question: 'What chance had the student had to move or rest, and where else could one have been fitted in?',
+  },
+  {
     cue: /\b(?:fire (?:alarm|drill)|noisy|loud|crowded|packed|party|rally|chatty|assembly)/i,
     question: 'How much might that have taken out of the student, and what chance was there to recover?',
   },
   {
-    cue: /\b(?:test(?:s|ing)?|exams?|mocks|sats|degrees|heat|hot)\b/i,
+    cue: /\b(?:test(?:s|ing)?|exams?|mocks?|sats)\b/i,
     question: 'How much had that already taken out of each of you, and what could have been eased that day?',
   },
   {

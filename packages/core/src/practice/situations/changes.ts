@@ -302,7 +302,7 @@ export const CHANGES: readonly Situation[] = [
     ...EVENT,
     id: 'ceremony',
     phrases: ['awards assembly where he may not get a prize', 'graduation ceremony', 'leavers’ assembly'],
-    cue: /\b(?:awards?\b|prize ?giving|graduat|leavers|certificate|star of the week|ceremony)/i,
+    cue: /\b(?:awards?\b|prize ?giving|graduat|leavers|certificate|star of the week)/i,
     title: 'An awards day',
     happens: [
       ['People gather and sit down.', 'Sit down', 'chair'],

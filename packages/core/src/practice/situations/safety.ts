@@ -31,7 +31,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ...EVENT,
     id: 'evacuation',
     phrases: ['fire drill', 'the fire alarm goes off', 'evacuating the building'],
-    cue: /\b(?:fire (?:drill|alarm|practice|bell|evac)|evacuat|smoke alarm|(?:is|there['’]?s|of) a fire\b|(?:the|an) alarm(?! clock| might| may\b| could)|leav\w+ the building)/i,
+    cue: /\b(?:fire (?:drill|alarm|practice|bell|evac)|evacuat|smoke alarm|(?:is|there['’]?s|of) a fire\b|(?:the|an) alarm(?! clock| might| may\b| could)|leav\w+ the building[^.]{0,30}(?:emergency|fire|drill|siren|quickly)|practi[cs]\w+ leaving the building)/i,
     title: 'When the fire alarm rings',
     happens: [
       ['Sometimes the fire alarm rings. It is very loud.', 'Alarm rings', 'bell'],
@@ -176,7 +176,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
       'upsetting messages in a game chat',
       'a player in a game wants to know where he lives',
     ],
-    cue: /\b(?:online (?:safety|friend|chat|gam)|safe\w* online|strangers? online|internet safety|social media|group chat|(?:someone|people) online)/i,
+    cue: /\b(?:online (?:safety|friend|chat|gam)|safe\w* online|strangers? online|internet safety|social media|group chat|(?:someone|people) online|some(?:one|body) on (?:roblox|minecraft|fortnite|discord|snapchat|tiktok|instagram|whatsapp))/i,
     title: 'Staying safe online',
     happens: [
       ['People online are not always who they say they are.', 'People online', 'laptop'],

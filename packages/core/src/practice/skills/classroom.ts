@@ -219,7 +219,7 @@ export const CLASSROOM: readonly Skill[] = [
     ...ROUTINE,
     id: 'log-in',
     phrases: ['logging in to a computer', 'sign in to a chromebook with a password', 'log on to the laptop'],
-    cue: /\b(?:log(?:ging|s)?[- ]?(?:in|on)|sign\w* in|password)/i,
+    cue: /\b(?:log(?:ging|s)?[- ]?(?:in|on)|sign\w* in(?! at| book)|password)/i,
     name: 'Logging in',
     steps: [
       ['Press the power button and wait for the sign-in screen.', 'Switch on', 'laptop'],

@@ -164,8 +164,8 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
 ];
 
 export const ANY_SKILL: readonly string[] = [
-  'Collect what is needed for {skill}',
-  'Do the first action that the adult has shown',
-  'Do each of the middle actions in turn',
-  'Do the finishing action and put things back',
+  'Set out {things}',
+  'Go through it with the adult first, in words or pictures',
+  '{action}, a little at a time, with the adult',
+  'Put away {things}',
 ];

@@ -103,7 +103,7 @@ export const SELF_CARE: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'laces',
     phrases: ['tying shoelaces', 'tie own laces in a bow', 'doing up trainers with laces'],
-    cue: /\b(?:(?:shoe)?laces?\b|(?:tie|tying) (?:\w+ ){0,2}(?:shoes|trainers|sneakers)|shoe[- ]tying)/i,
+    cue: /\b(?:(?:shoe)?laces?\b|(?:tie|tying) (?:\w+ ){0,2}(?:shoes|trainers|sneakers|boots|runners|cleats|skates)|shoe[- ]tying)/i,
     name: 'Tying shoelaces',
     steps: [
       ['Pull both laces tight.', 'Pull tight', 'running-shoe'],

@@ -15,7 +15,18 @@ export interface Format {
   starter?: readonly PicturedLine[];
 }
 
-export type FormatId = Need | 'first-then' | 'week' | 'countdown' | 'reminder' | 'pacing' | 'tasks' | 'calendar';
+export type FormatId =
+  | Need
+  | 'first-then'
+  | 'week'
+  | 'countdown'
+  | 'reminder'
+  | 'pacing'
+  | 'tasks'
+  | 'calendar'
+  | 'changed-day'
+  | 'either-way'
+  | 'open-wait';
 
 export const FORMATS: Record<FormatId, Format> = {
   sequence: {
@@ -220,6 +231,54 @@ export const FORMATS: Record<FormatId, Format> = {
       ['New plan', 'spiral-calendar'],
       ['What is the same?', 'check-mark-button'],
       ['I need a minute', 'pause-button'],
+    ],
+  },
+  'changed-day': {
+    name: 'Different-day timetable',
+    why: 'Several things change at once, so this shows the whole day in order, through to “{last}”, to check as often as needed.',
+    introduce: [
+      'Go through it together the day before and again that morning, from “{first}” to “{last}”. Cover the usual timetable, so that only one is in view.',
+      'Let the student keep it and turn over each card. If anything moves, change the card together before it happens.',
+    ],
+    alternatives: [
+      ['Side by side', 'Put the usual day next to this one, and let the student mark what is the same in both.'],
+      ['Home copy', 'Send the same {count} cards home the night before, to go over with the family.'],
+    ],
+  },
+  'either-way': {
+    name: 'Plan A or Plan B board',
+    why: 'Nobody knows yet which it will be. This shows both plans, so that neither is a surprise, and promises neither.',
+    introduce: [
+      'On a calm day, go through both “{first}” and “{second}”: who will be there, and what stays the same either way.',
+      'Keep a peg on “Not known yet”. As soon as you know, tell the student first and let them move it. If the news is late, say so.',
+    ],
+    alternatives: [
+      [
+        'Two-sided card',
+        'Put “{first}” on one side and “{second}” on the other, for the student to turn and keep once it is settled.',
+      ],
+      [
+        'Question mark on the timetable',
+        'Put a question mark in that space on the usual timetable, and swap it together for the real plan.',
+      ],
+    ],
+  },
+  'open-wait': {
+    name: 'Waiting board',
+    why: 'Nobody knows how long this wait will be, so a countdown would mislead. This shows what the student can do until it ends.',
+    introduce: [
+      'Beforehand, say: “I don’t know how long it will be. I will tell you when it is over.” Have everything on the board ready to use.',
+      'Give a quiet update every five minutes, even if it is “still waiting”, and answer “Any news?” truthfully each time. Never guess an end time.',
+    ],
+    alternatives: [
+      [
+        'Timer to the next update',
+        'Set a silent timer for the next update, and make clear that it does not show the end of the wait.',
+      ],
+      [
+        'Two-sided card',
+        'Stand a card where the student can see it, and turn it from “{first}” to “Finished” only when the wait really ends.',
+      ],
     ],
   },
   asking: {

@@ -122,3 +122,12 @@ test.each([
 ])('“%s” is answered for what it was', async (tried, advice) => {
   expect((await run(newDay, { pattern: 'He calls out answers', tried })).all).toMatch(advice);
 });
+
+test('a limit on a need of the body is lifted, and an adverb is not an attempt', async () => {
+  const { all } = await run(newDay, {
+    pattern: 'Asks to leave in maths',
+    tried: 'reminders, kindly. Max 2 toilet passes',
+  });
+  expect(all).toContain('“Max 2 toilet passes”. Lift the limit');
+  expect(all).not.toContain('“kindly”');
+});

@@ -5,12 +5,12 @@ import { findPatterns, findSettings, isWish } from '../../account/patterns';
 import type { Drafter, SectionPlan, Slot } from '../../compose/plan';
 import { AFTERMATHS } from '../../practice/patterns/aftermaths';
 import type { Pattern, Setting } from '../../practice/patterns/pattern';
-import { followUpFor } from '../../practice/patterns/pupil-words';
+import { followUpsFor } from '../../practice/patterns/pupil-words';
 import { isAffirming } from '../../safety/affirming';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { sentencesOf } from '../../text/sentences';
-import { capitalise, listOf } from '../../text/words';
+import { capitalise, listOf, uncapitalise } from '../../text/words';
 import type { newDay } from './form';
 import { generalPattern } from './general';
 import { script } from './script';
@@ -55,9 +55,13 @@ function framing(account: string, { main }: Reading): Slot[] {
 
 function communicating({ main, isExplained, setting }: Reading, pupilWords: string, beforeAfter: string): Slot[] {
   const messages = [...(setting && !isExplained ? [setting.message] : []), ...main.messages];
-  const followUp = main.passOn ? 'Pass on these exact words.' : followUpFor(pupilWords)?.next;
+  const followUp = main.passOn
+    ? 'Pass on these exact words.'
+    : followUpsFor(pupilWords)
+        .map(({ next }, at) => (at === 0 ? next : `As for the rest, ${uncapitalise(next)}`))
+        .join(' ');
   const listen =
-    followUp ??
+    followUp ||
     'These words are better evidence than any guess below. At a calm time, say them back and add: “Tell me or show me more.”';
   const [after] = sentencesOf(beforeAfter).flatMap((sentence) => {
     const meaning = AFTERMATHS.find(({ cue }) => cueIn(cue, sentence))?.meaning;
@@ -155,7 +159,7 @@ const plan: Drafter<typeof newDay> = async ({ pattern, beforeAfter, tried, pupil
   const trigger = setting || isExplained ? undefined : TRIGGER.exec(pattern)?.find(isFitToQuote);
   const main = known ?? generalPattern(pupilClauses(pattern).find(isFitToQuote), trigger);
   const reading = { main, isExplained, reaction: found.concern ? undefined : found.reaction, setting, strain, trigger };
-  const ownThought = followUpFor(pupilWords)?.script;
+  const ownThought = followUpsFor(pupilWords)[0]?.script;
   return {
     title: setting ? `${main.title} (${setting.when})` : main.title,
     notes: [...leftOutNotes(sentencesOf(pattern).filter(isWish).join(' ')), ...(known ? [] : [GENERAL_NOTE])],

@@ -14,13 +14,13 @@ const FAILED =
   /\b(?:worse|(?:wo|did|does)nt|not|no (?:change|difference|effect)|refus|ignor|for (?:a|one|two|\d) (?:day|week)|at first|until)|n['’]t\b/i;
 const NOTHING = /^(?:nothing|none|not much|n\/a|no\b|everything)/i;
 const AN_OUTCOME =
-  /^(?:which|but|it|this|that|didn|doesn|no (?:change|diff|effect)|made|makes|help(?:s|ed)\b|work(?:s|ed)\b|s?he|they)/i;
+  /^(?:which|but|it|this|that|didn|doesn|no (?:change|diff|effect)|made|makes|help(?:s|ed)\b|work(?:s|ed)\b|s?he\b|they|lots of it|a lot|twice|\w{3,}(?<!assemb|fami)ly$)/i;
 const BETWEEN_ATTEMPTS = /(?<=[,;]) (?![^(]{0,80}\))/;
 const BETWEEN_NAMED_ATTEMPTS = new RegExp(`${BETWEEN_ATTEMPTS.source}| and (?=\\w+ing (?:him|her|his|them|the)\\b)`);
 const HAS_OUTCOME = /\b(?:help|work)(?:s|ed)\b/i;
 const KEEP = 'This is your best lead. Make it a routine that every adult follows, ahead of the hard point.';
 const ASK =
-  'The pattern has carried on, so this may not reach its cause. Keep it only if the student says that it helps.';
+  'The pattern has carried on, so this may not reach its cause. End anything that works as a penalty or a limit, and ask the student whether the rest helps.';
 const MOST_QUOTED = 3;
 
 /** Each attempt, with any words on how it went. */

@@ -90,3 +90,11 @@ test('taking an arm is a hold, and not a thing to give back', async () => {
   expect(all).toContain('report any hold');
   expect(all).not.toContain('Give back');
 });
+
+test('each question about the setting quotes only what it asks about', async () => {
+  const { texts } = await run(reflectiveLens, {
+    happened: 'He left the room and I shouted.',
+    before: 'No breakfast. Drumming next door.',
+  });
+  expect(texts('Questions').join('\n')).toMatch(/“No breakfast”\. When had[^]*“Drumming next door”\. How loud/);
+});

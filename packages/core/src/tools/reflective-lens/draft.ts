@@ -21,6 +21,10 @@ const SORRY_THAT = 'I’m sorry that I {did}. I wish I had asked what was going 
 const SORRY_FOR_THE_EFFECT =
   'I’ve been thinking about when I {did}. I’m sorry that I didn’t see how that would be for you.';
 const SORRY_FOR_THE_WAY = 'I’m sorry for the way I handled that. I wish I had asked what was going on for you.';
+const COPIED =
+  /\b(?:others|kids|children|pupils|students|class(?:mates)?|they)\b[^.]{0,24}\b(?:call\w* (?:him|her)|chant|copy(?:ing)? (?:it|me)|repeat\w* it|teas|mimic)/i;
+const END_THE_COPYING =
+  'Ask the student how they want it handled, then tell those who joined in that it stops now. Alert other staff, and check in a few days that it has.';
 const RECONNECT = 'I’ve been thinking about what happened, and I’d like to understand it. You’re not in trouble.';
 
 function whatISaw({ account: { seen } }: Moment): Slot[] {
@@ -73,8 +77,15 @@ function repair(moment: Moment): Slot[] {
   if (other) return [...other.repairs];
   const pattern = concern ?? main ?? GENERAL_PATTERN;
   const say = concern && !act ? [] : owning(moment);
-  const amends = [...responses.flatMap(({ undo }) => undo ?? []).slice(0, MOST_UNDONE), main?.amends, reaction?.amends];
-  const ask = pattern === GENERAL_PATTERN ? 'What was that like for you, and what would have helped?' : pattern.ask;
+  const amends = [
+    ...responses.flatMap(({ undo }) => undo ?? []).slice(0, MOST_UNDONE),
+    main?.amends,
+    reaction?.amends,
+    moment.account.seen.some((words) => COPIED.test(words)) ? END_THE_COPYING : undefined,
+  ];
+  // How it ended says nothing of why it began, so the question stays open.
+  const isUnexplained = pattern === GENERAL_PATTERN || (pattern.reaction !== undefined && !pattern.urgent);
+  const ask = isUnexplained ? 'What was that like for you, and what would have helped?' : pattern.ask;
   return [
     ...(concern ? [{ text: concern.framing, fixed: true }] : []),
     say.map(

@@ -43,10 +43,12 @@ export interface Moment extends Patterns {
 function findResponses(own: string[], happened: string): OwnResponse[] {
   const found = RESPONSES.flatMap((response) => {
     const direct = own.find((clause) => cueIn(response.cue, clause.replace(BEFORE_I, '')));
-    // Some cues span a request and the answer to it.
+    // Some cues span a request and the answer to it, or a remark and its effect.
     const span = response.cue.exec(happened)?.[0];
     const answer = span?.slice(Math.max(0, span.lastIndexOf(' I ')) + 1);
-    const words = direct ?? (answer?.startsWith('I ') ? own.find((clause) => clause.includes(answer)) : undefined);
+    const opening = span && clausesOf(span)[0];
+    const part = answer?.startsWith('I ') ? answer : span?.startsWith('said') && opening !== span && opening;
+    const words = direct ?? (part ? own.find((clause) => clause.includes(part)) : undefined);
     return words ? [{ ...response, words }] : [];
   });
   // Taking a fidget is taking a support, and need not be answered again as taking a thing.
@@ -87,6 +89,12 @@ async function patternsOf(seen: string, [response]: OwnResponse[], kit: Kit): Pr
   return cause ? { main: cause, reaction } : { main: reaction ?? first };
 }
 
+/** What came before is mostly background, so it supplies the cause only when it names one outright. */
+async function namedBefore(happened: string, before: string, kit: Kit): Promise<Patterns['main']> {
+  const main = before ? (await findPatterns(kit, happened, { around: before })).main : undefined;
+  return main && !main.reaction && cueIn(main.cue, before) ? main : undefined;
+}
+
 export async function readMoment(happened: string, before: string, kit: Kit): Promise<Moment> {
   const account = sortAccount(happened);
   const own = clausesOf(happened)
@@ -103,7 +111,7 @@ export async function readMoment(happened: string, before: string, kit: Kit): Pr
     return { account, other, isClass: false, responses: [], act: own[0] ? { words: own[0] } : undefined, theirs, own };
   const responses = findResponses(own, happened);
   const found = await patternsOf(evidence.join('\n') || happened, responses, kit);
-  const main = found.main ?? (AT_THE_CLASS.test(happened) ? WHOLE_CLASS : undefined);
+  const main = found.main ?? (AT_THE_CLASS.test(happened) ? WHOLE_CLASS : await namedBefore(happened, before, kit));
   const isClass = main === WHOLE_CLASS;
   const [setting] = isClass ? [] : findSettings(account.seen[0] ?? happened, main);
   return { ...found, main, concern, account, isClass, responses, act: findAct(own, responses), setting, theirs, own };

@@ -1,13 +1,15 @@
 import { quoted } from '../../account/clauses';
 import { cueIn } from '../../account/match';
-import { findSettings } from '../../account/patterns';
 import { inLibraryTerms } from '../../account/school-terms';
 import type { Slot } from '../../compose/plan';
 import { FEELINGS } from '../../practice/reflection/feelings';
 import { LEAD_UPS } from '../../practice/reflection/lead-ups';
+import { sentencesOf } from '../../text/sentences';
 import { wordsOf } from '../../text/words';
 import type { Moment } from './moment';
 
+const SETTING = 'The setting';
+const MOST_LEAD_UPS = 2;
 const THEY_SPOKE =
   /^(?:(?:later|afterwards|then|finally),? )?(?:s?he|they|the (?:student|pupil)) (?:\w+ ){0,3}(?:said|says|shouted|muttered|whispered|told (?:me|the \w+)) (?:that )?["“'‘]?(?:I|s?he|they|it|my|his|her|everyone|nobody|no one)\b/i;
 
@@ -19,16 +21,40 @@ const about = (label: string, words: string | undefined, question: string): Slot
   { label, text: question },
 ];
 
-function aboutTheSetting({ setting, other }: Moment, before: string): Slot {
-  const label = 'The setting';
+/** Each question quotes only the words that it is about. */
+function leadUps(before: string): Slot[] {
+  const pieces = sentencesOf(before).flatMap((sentence) => sentence.split(', '));
+  const quotedAlready = new Set<string>();
+  return LEAD_UPS.flatMap(({ cue, question }) => {
+    const words = [...pieces.filter((piece) => piece.includes(' ')), ...sentencesOf(before)].find((piece) =>
+      cue.test(inLibraryTerms(piece)),
+    );
+    if (!words || quotedAlready.has(words)) return [];
+    quotedAlready.add(words);
+    return [about(SETTING, words, question)];
+  });
+}
+
+function aboutTheSetting({ setting, other }: Moment, before: string): Slot[] {
   if (before) {
-    const known = other
-      ? undefined
-      : (LEAD_UPS.find(({ cue }) => cue.test(inLibraryTerms(before))) ?? findSettings(before)[0]);
-    return about(label, before, known?.question ?? 'How might that have changed what each of you could manage?');
+    const known = other ? [] : leadUps(before).slice(0, MOST_LEAD_UPS);
+    return known.length > 0
+      ? known
+      : [
+          about(
+            SETTING,
+            before,
+            'How might that have changed what each of you could manage, and which part could be different next time?',
+          ),
+        ];
   }
   const question = other?.setting ?? setting?.question;
-  return { label, text: question ?? 'What about the room, the task or who was watching might have made this harder?' };
+  return [
+    {
+      label: SETTING,
+      text: question ?? 'What about the room, the task or who was watching might have made this harder?',
+    },
+  ];
 }
 
 /** The words that show the pattern, or else the first thing that the pupil did. */
@@ -60,7 +86,7 @@ export function questions(moment: Moment, felt: string, before: string): Slot[] 
       (other ?? concern ?? main)?.question ??
         'What might the student have needed just then, and how would they tell that part?',
     ),
-    aboutTheSetting(moment, before),
+    ...aboutTheSetting(moment, before),
     about(
       'You',
       act?.words ?? acted[acted.length - 1],

@@ -2,6 +2,7 @@
 import { quoted, subjectOf } from '../../account/clauses';
 import { asInstruction, startsWithVerb } from '../../account/grammar';
 import { typedList } from '../../account/listed';
+import { inLibraryTerms } from '../../account/school-terms';
 import { findSkill, RISKY, shareCovered } from '../../account/skills';
 import type { Kit } from '../../compose/kit';
 import { UnusableInput } from '../../compose/plan';
@@ -10,10 +11,12 @@ import { inPlaceOf } from '../../practice/skills';
 import type { Skill } from '../../practice/skills/skill';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { sentencesOf } from '../../text/sentences';
-import { capitalise, listOf, shorten, uncapitalise, withoutFullStop } from '../../text/words';
+import { capitalise, listOf, overlap, shorten, uncapitalise, withoutFullStop } from '../../text/words';
 import { joinedSkills } from './joined';
-import { isTeachable, outlineOf } from './outline';
-import { inFull, withVerb } from './shorthand';
+import { namedParts, toTheLearner } from './named-parts';
+import { isTeachable, outlineOf, stepForEach } from './outline';
+import { inFull, withAnyGreeting, withVerb } from './shorthand';
+import { MOST_STEPS } from './stages';
 
 export interface Chain {
   name: string;
@@ -24,11 +27,12 @@ export interface Chain {
 
 const FEWEST_TYPED_STEPS = 3;
 const MOST_TYPED_STEPS = 40;
+const SAME_SKILL = 0.6;
 const NAME_LIMIT = 200;
 const LEARNER =
   /^(?:.{0,60}?\b(?:(?:learn|learning|needs?|wants?|how|able|him|her|them) to|struggles with|can['’]?t|cannot) ){1,3}/i;
 const OCCASION =
-  /,.*| (?:at (?:home|snack|lunch|break|the (?:end|start))|independently|properly|by (?:him|her|them)sel\w+|on (?:his|her|their) own|without|after(?! swim)|before|when|so that|because|for (?:(?:\w+ ){0,2}work (?:placement|experience)|yard|recess|play ?time)|in life skills)\b.*/i;
+  /,(?! (?:\w+(?: \w+)?, ){0,4}\w+(?: \w+)? and ).*| (?:at (?:home|snack|lunch|break|the (?:end|start))|independently|properly|by (?:him|her|them)sel\w+|on (?:his|her|their) own|without|after(?! swim)|before|when|so that|because|for (?:(?:\w+ ){0,2}work (?:placement|experience)|yard|recess|play ?time)|in life skills)\b.*/i;
 // Asked about people or feelings, the model writes steps for masking.
 const PERSONAL =
   /\b(?:hug\w*|kiss\w*|touch\w*|smil\w+|people|adults?|others|friends?|polite\w*|manners|feel\w*|calm\w*|behav\w+|conversations?|quiet\w*)\b/i;
@@ -41,12 +45,28 @@ const withPictures = (kit: Kit, steps: string[]) =>
     steps.map(async (step) => ({ text: `${withoutFullStop(step)}.`, picture: await choosePicture(kit, step) })),
   );
 
+/** Too few parts to chain: one that the library knows exactly gives way to its steps. */
+async function openedOut(parts: string[], kit: Kit): Promise<Chain['steps']> {
+  const steps: Chain['steps'] = await withPictures(kit, parts);
+  if (parts.length > FEWEST_TYPED_STEPS) return steps;
+  for (const [at, part] of parts.entries()) {
+    const action = part.replace(/ for .*/, '');
+    const skill = await findSkill(kit, action);
+    if (skill && overlap(skill.name, action) >= SAME_SKILL && skill.steps.length + parts.length - 1 <= MOST_STEPS)
+      return [...steps.slice(0, at), ...stepsOf(skill), ...steps.slice(at + 1)];
+  }
+  return steps;
+}
+
 async function typedChain(text: string, kit: Kit): Promise<Chain | undefined> {
-  const { lead, items } = typedList(text);
-  const typed = items.slice(0, MOST_TYPED_STEPS).map(asInstruction).map(withVerb);
+  const parts = namedParts(text);
+  const { lead, items } = parts ?? typedList(text);
+  const typed = items
+    .slice(0, MOST_TYPED_STEPS)
+    .map((item) => withAnyGreeting(parts ? capitalise(item) : withVerb(asInstruction(item))));
   const isStep = (step: string) => startsWithVerb(step) || (text.includes('\n') && step.split(' ').length <= 3);
   const isList = typed.filter(isStep).length > typed.length / 2;
-  if (!isList) return undefined;
+  if (!isList && !parts) return undefined;
   if (items.length > MOST_TYPED_STEPS) {
     throw new UnusableInput(
       `This has ${items.length} steps. Split it into skills of ${MOST_TYPED_STEPS} steps or fewer.`,
@@ -59,19 +79,22 @@ async function typedChain(text: string, kit: Kit): Promise<Chain | undefined> {
   // What is left of a short list built round masking is no skill.
   if (steps.length < FEWEST_TYPED_STEPS + Number(steps.length < listed.length)) return undefined;
   const skill = name ? await findSkill(kit, skillNamed(name)) : undefined;
+  const full = inFull(steps, name, skill).map(toTheLearner);
   return {
-    name: name && isTeachable(name) ? capitalise(name) : `From ${quoted(steps[0]!)}`,
-    steps: await withPictures(kit, inFull(steps, name, skill)),
+    name: name && isTeachable(name) ? capitalise(name) : `From ${quoted(full[0]!)}`,
+    steps: parts ? await openedOut(full, kit) : await withPictures(kit, full),
     adapt: RISKY.test(text) ? RISK_ADVICE : skill?.adapt,
     notes: steps.length < listed.length ? [LEFT_OUT_NOTE] : [],
   };
 }
 
+/** The first sentence, after any words that say only who the learner is. */
+const openingOf = (text: string) =>
+  withoutFullStop(shorten(sentencesOf(text.slice(Math.max(0, text.indexOf(subjectOf(text)))))[0] ?? text, NAME_LIMIT));
+
 /** The skill itself, without who is learning it or when it is needed. */
 function skillNamed(text: string): string {
-  const first = withoutFullStop(
-    shorten(sentencesOf(text.slice(Math.max(0, text.indexOf(subjectOf(text)))))[0] ?? text, NAME_LIMIT),
-  );
+  const first = openingOf(text);
   return first.replace(LEARNER, '').replace(OCCASION, '') || first;
 }
 
@@ -102,21 +125,28 @@ async function joinedChain(parts: (Skill | string)[], kit: Kit): Promise<Chain> 
 export async function findChain(text: string, kit: Kit): Promise<Chain> {
   const typed = await typedChain(text, kit);
   if (typed) return typed;
-  const instead = isLeftOut(text) && inPlaceOf(text);
   const named = skillNamed(text);
-  const joined = instead ? [] : await joinedSkills(named, kit);
+  const joined = isLeftOut(text) || stepForEach(named) ? [] : await joinedSkills(named, kit);
   if (joined.length > 0) return joinedChain(joined, kit);
-  const known = instead || (await findSkill(kit, named));
+  const asked = isLeftOut(named) || stepForEach(named) ? undefined : await findSkill(kit, inLibraryTerms(named));
+  // A threat in a later sentence is dropped, and does not change which skill is taught.
+  const instead = !asked && isLeftOut(openingOf(text)) && inPlaceOf(text);
+  const known = asked ?? instead;
   if (known) {
     return {
       name: known.name,
       adapt: known.adapt,
-      notes: instead ? leftOutNotes(text) : nearestNote(named, known),
+      notes: [...leftOutNotes(text), ...(instead ? [] : nearestNote(named, known))],
       steps: stepsOf(known),
     };
   }
   const name = isTeachable(named) ? capitalise(named) : 'A new skill';
   const isRisky = RISKY.test(text);
   const { steps, note } = await outlineOf(name, !isRisky && !PERSONAL.test(text) && isTeachable(text), kit);
-  return { name, adapt: isRisky ? RISK_ADVICE : undefined, notes: [note], steps: await withPictures(kit, steps) };
+  return {
+    name,
+    adapt: isRisky ? RISK_ADVICE : undefined,
+    notes: [...leftOutNotes(text), note],
+    steps: await withPictures(kit, steps),
+  };
 }

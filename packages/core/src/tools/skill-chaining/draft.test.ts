@@ -91,3 +91,26 @@ test('a step typed without its verb is given one', async () => {
   const { texts } = await run(skillChaining, { skill: 'Art start: apron, paper on easel, sleeves up, choose a brush' });
   expect(texts('The chain')).toEqual(['Get the apron.', 'Put paper on easel.', 'Pull sleeves up.', 'Choose a brush.']);
 });
+
+test('a skill told as a run of actions keeps every one, in order', async () => {
+  const skill = 'Logging on, finding the quiz, typing her code and pressing start';
+  expect((await run(skillChaining, { skill })).texts('The chain')).toEqual([
+    'Log on.',
+    'Find the quiz.',
+    'Type your code.',
+    'Press start.',
+  ]);
+});
+
+test.each(['Polishing shoes', 'Drawing a graph in a spreadsheet'])(
+  '“%s” shares only a thing with a known skill, so it gets an outline',
+  async (skill) => {
+    expect((await run(skillChaining, { skill })).notes).toContain('general outline');
+  },
+);
+
+test('a threat beside a skill does not change which skill is taught', async () => {
+  const { doc, texts } = await run(skillChaining, { skill: 'Washing hands. He loses break if he refuses.' });
+  expect(doc.title).toMatch(/^Washing hands/);
+  expect(texts('The chain').join(' ')).not.toContain('break');
+});

@@ -8,6 +8,7 @@ import { firstStage, HEADINGS, LABELS, looksLike, moveOn, numbered, partLabel, p
 import type { Direction } from './stages';
 
 const TRIES = ['Day 1', 'Day 2', 'Day 3', 'Day 4', 'Day 5'];
+const OWN_WAY = 'Where their own way already works, keep it in place of the step here.';
 const NOT_YET =
   /\b(?:not?|except|apart from|cannot|struggl\w+|needs?|with help|hard|unable|forgets?|nothing|none|stuck)\b|n['’]?t\b(?<=n['’]t|cant|wont)/i;
 
@@ -41,7 +42,7 @@ function startingPoint(canDo: string, chain: Chain): Draft {
   const use = known.length
     ? `${looksLike(known)} Check with one try, then move straight past any stage that is already secure.`
     : 'Watch one try, and move straight past any stage that is already secure.';
-  return { label: LABELS.start, text: `You wrote ${quoted(canDo)}. ${use}` };
+  return { label: LABELS.start, text: `You wrote ${quoted(canDo)}. ${use} ${OWN_WAY}` };
 }
 
 function fadingHelp(chain: Chain, direction: Direction, canDo: string): Slot[] {

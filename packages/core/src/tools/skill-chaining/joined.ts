@@ -1,10 +1,11 @@
 // A request may name several skills in a row, such as putting on a coat and zipping it up.
-import { isEverydayVerb } from '../../account/grammar';
+import { fromGerund, isEverydayVerb } from '../../account/grammar';
 import { findSkill, RISKY, shareCovered } from '../../account/skills';
 import type { Kit } from '../../compose/kit';
 import { firstWord } from '../../lesson/verbs';
 import type { Skill } from '../../practice/skills/skill';
 import { capitalise, wordsOf } from '../../text/words';
+import { toTheLearner } from './named-parts';
 
 const MOST_PARTS = 3;
 const ONE_ACTION = /^(?:get|go|fetch|sit|stand|return|walk) (?!dressed|changed|ready|to the (?:toilet|bathroom))/i;
@@ -20,6 +21,7 @@ export async function joinedSkills(named: string, kit: Kit): Promise<(Skill | st
     if (skills.some((skill) => shareCovered(skill, part) >= 0.5)) continue;
     const nearest = found.length > 0 && ONE_ACTION.test(part) ? undefined : await findSkill(kit, part);
     const skill = nearest?.cue?.test(part) ? nearest : undefined;
+    const action = fromGerund(part) ?? capitalise(part);
     const { length } = wordsOf(part);
     if (skill && !skills.includes(skill)) {
       skills.push(skill);
@@ -27,12 +29,12 @@ export async function joinedSkills(named: string, kit: Kit): Promise<(Skill | st
     } else if (
       !skill &&
       skills.length > 0 &&
-      isEverydayVerb(firstWord(part)) &&
+      isEverydayVerb(firstWord(action)) &&
       length > 1 &&
       length <= LONGEST_ACTION &&
       !RISKY.test(part)
     )
-      found.push(capitalise(part));
+      found.push(toTheLearner(action));
   }
   return found.length > 1 && !skills.some((skill) => shareCovered(skill, named) === 1) ? found : [];
 }

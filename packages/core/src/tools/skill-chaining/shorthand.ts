@@ -9,6 +9,7 @@ const THING_THEN_PLACE = /^\w+(?: \w+)? (in|on|away|off|out|up|down)(?:$|(?<=in|
 const OPENS_WITH_A_THING =
   /^(?:\w+ (?:case|bottle|bag|kit|box|book|folder)|name|water|paste|plate|brush|glue|tie) (?:in|on|away|off|out)\b/i;
 const NAMES_A_THING = /^(?:water|pencil|reading|lunch|book|PE) (?:case|bottle|bag|kit|box|book|folder)$/i;
+const A_NAMED_THING = /^(?:\p{Lu}{2,}|\p{Lu}\w+ \p{Lu}\w+ (?:card|pass|app))$/u;
 const VERBS_OF_PLACE: Record<string, string> = { off: 'Take', out: 'Take', up: 'Pull', down: 'Pull' };
 
 function opensWithVerb(step: string): boolean {
@@ -26,6 +27,12 @@ export function withVerb(step: string): string {
   return `${verb ?? 'Put'} ${uncapitalise(step)}`;
 }
 
+/** Touch is never a required step. */
+export const withAnyGreeting = (step: string): string =>
+  /\b(?:handshake|shake (?:\w+ )?hands?|hug)\b(?! dry| off)/i.test(step)
+    ? 'Greet them your own way, such as a word, a nod or a wave'
+    : step;
+
 const isThing = (step: string) =>
   wordsOf(step).length <= SHORTHAND_WORDS &&
   (NAMES_A_THING.test(step) || (!opensWithVerb(step) && isNounPhrase(step.toLowerCase())));
@@ -33,7 +40,11 @@ const isThing = (step: string) =>
 /** "Tray" means little alone. It gives way to the library's step with the same words at the same point, or gains a verb. */
 export function inFull(steps: string[], name: string, skill?: Skill): string[] {
   const fetched = (step: string) =>
-    isThing(step) ? `${/\bpack/i.test(name) ? 'Pack' : 'Get'} the ${uncapitalise(step)}` : step;
+    isThing(step)
+      ? `${/\bpack/i.test(name) ? 'Pack' : 'Get'} the ${uncapitalise(step)}`
+      : A_NAMED_THING.test(step) && !opensWithVerb(step)
+        ? `Use the ${step}`
+        : step;
   if (!skill || steps.filter(isThing).length * 2 >= steps.length) return steps.map(fetched);
   let reached = -1;
   return steps.map((step) => {

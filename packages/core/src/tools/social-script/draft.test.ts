@@ -123,9 +123,9 @@ test('the teacher’s own “I” is never given to the pupil', async () => {
   expect(own.texts('What happens')).toContain('I will sit with my class.');
 });
 
-test('a fragment is quoted whole, with no grammar guessed for it', async () => {
+test('a fragment is kept whole, with no grammar guessed for it', async () => {
   const { texts } = await run(socialScript, { situation: 'School camp', facts: 'Fencing, Oakwood' });
-  expect(texts('What happens')).toContain('My plan says “Fencing, Oakwood”.');
+  expect(texts('What happens')).toContain('Good to know: fencing, Oakwood.');
 });
 
 test('picking one thing is not being picked on', async () => {
@@ -134,4 +134,19 @@ test('picking one thing is not being picked on', async () => {
     facts: 'Everyone picks one apple.',
   });
   expect(doc.title).toBe('Going on a trip');
+});
+
+test('an alarm mentioned among the facts does not turn another event into a fire drill', async () => {
+  const { doc } = await run(socialScript, { situation: 'School disco', facts: 'The side door sets off the alarm.' });
+  expect(doc.title).not.toMatch(/fire/);
+  const drill = await run(socialScript, { situation: 'Drill on Monday', facts: 'The fire alarm rings at 10.' });
+  expect(drill.doc.title).toMatch(/fire/);
+});
+
+test('a pupil named after the event still speaks as “I”', async () => {
+  const { texts } = await run(socialScript, {
+    situation: 'Zoo trip. Sam has never been',
+    facts: 'Sam walks with Mr Lee.',
+  });
+  expect(texts('What happens')).toContain('I walk with Mr Lee.');
 });

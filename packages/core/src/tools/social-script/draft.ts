@@ -1,5 +1,5 @@
 import { findConcern, findPatterns, findSettings } from '../../account/patterns';
-import { findSafetySituation, findSituation } from '../../account/situations';
+import { findSafetySituation, findSituation, topicOf } from '../../account/situations';
 import type { Kit } from '../../compose/kit';
 import type { Draft, Drafter, SectionPlan } from '../../compose/plan';
 import type { PictureId } from '../../pictures/catalogue';
@@ -51,9 +51,11 @@ function declinedNotes(typed: string): string[] {
 
 async function situationFor({ situation, facts }: { situation: string; facts: string }, kit: Kit) {
   const { rest } = apartFromPenalties(situation);
-  const known = findSafetySituation(`${situation}\n${facts}`) ?? (await findSituation(kit, rest));
+  const known = findSafetySituation(situation, facts) ?? (await findSituation(kit, rest));
   if (known) return known;
-  const isAboutThePupil = !isFitForScript(rest) || ABOUT_A_HABIT.test(rest);
+  // With facts to tell, a worry that follows the name of an event does not make the script about the worry.
+  const topic = facts ? topicOf(rest) : rest;
+  const isAboutThePupil = !isFitForScript(topic) || ABOUT_A_HABIT.test(topic);
   const pattern = findConcern(rest) ?? (isAboutThePupil ? (await findPatterns(kit, rest)).main : undefined);
   return pattern && situationBehind(pattern, findSettings(rest)[0]);
 }
@@ -75,10 +77,13 @@ const plan: Drafter<typeof socialScript> = async (inputs, kit) => {
   const reasons = safety ? [] : facts.filter((fact) => isAReason(fact) && !isAnOption(fact));
   const told = [...plans.filter(isNews), ...facts.filter((fact) => !options.includes(fact) && !reasons.includes(fact))];
   const usual = safety ? situation.happens : found || told.length < 3 ? usualLines(situation, told) : [];
+  // "It is on Friday" belongs to what was asked about, which may not be the matter of safety.
+  const isAboutAnother = (fact: string) =>
+    /^(?:It|This)\b/.test(fact) && !safety?.inOrder && !safety?.cue.test(topicOf(inputs.situation));
   // Wording about safety always stays. Elsewhere the teacher's own fact is the surer one.
   const known = await pictured(
     kit,
-    safety ? told.filter((fact) => !usual.some(([text]) => says(text, fact))) : told,
+    safety ? told.filter((fact) => !usual.some(([text]) => says(text, fact)) && !isAboutAnother(fact)) : told,
     'pushpin',
   );
   const general = usual.map(([text, , picture]) => line(text, picture));

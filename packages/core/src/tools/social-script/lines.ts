@@ -9,7 +9,7 @@ const POINTS_BACK = /^(?:They|Then|It|This|Those|Some (?:may|people may)|Others)
 const ASKS_FOR_FACTS = /\bask (?:which|about|when|where|who|how long)\b/;
 const EVERYDAY = new Set(
   contentStems(
-    'may might usually often sometimes people adult ask thing help school class go new day time different other way like need take get use first',
+    'may might usually often sometimes people adult ask thing help school class go new day time different other way like need take get use first good know',
   ),
 );
 

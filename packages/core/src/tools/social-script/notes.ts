@@ -57,19 +57,35 @@ function lacksThe(note: string): boolean {
   return subject.includes(' ') || /^(?:called|named|the same|\d|\p{Lu}\p{Ll})/u.test(rest);
 }
 
+const ROLE = 'teacher|tutor|TA|driver|leader|sub|supply|instructor|supervisor|coach|nurse|head|principal';
+const NOT_SETTLED = /^((?:\w+ ){0,2}\w+) (not (?:yet )?(?!confirmed|decided)(?:\w+ed|chosen)(?: yet)?)$/i;
+const ON_A_DAY = pattern(String.raw`^((?:\w+ )??\w+) ((?:on )?${DAY}(?: morning| afternoon| at ${CLOCK})?)$`);
+const UNCHANGED = /^((?:\w+ )??\w+) ((?:the )?same)$/i;
+
+const isThing = (words?: string) =>
+  words !== undefined &&
+  !NO_NOUN.test(words) &&
+  !pattern(
+    String.raw`\b(?:${PLACE}|${WHEN}|next|every|back|due|is|are|stays?|starts?|ends?|leaves?|comes?|go(?:es|ing)?|we|they|I|the|an?|his|her|mum|mom|dad|M(?:rs?|s|iss))\b|(?:ly|ing|ed)$|\b(?:left|went|came|was|has|had|got)$`,
+  ).test(words);
+
+/** Puts back the verb between a thing and what is said of it, which `parts` captures. */
+function withIs(note: string, parts: RegExp): string {
+  const [, thing = '', rest] = parts.exec(note)!;
+  const isPlural = /[^su]s$/.test(thing);
+  const hasThe = isPlural || thing.includes(' ') || (lacksArticle(uncapitalise(thing)) && isNounPhrase(thing));
+  return `${hasThe ? `The ${uncapitalise(thing)}` : thing} ${isPlural ? 'are' : 'is'} ${rest}`;
+}
+
 type Rule = readonly [test: RegExp | ((note: string) => boolean), write: (note: string) => string];
 
 /** For notes that lack a subject, or that the tagger takes for sentences. */
 const WITHOUT_SUBJECT: readonly Rule[] = [
   [
     pattern(
-      String.raw`^${COUNTED} (?:is|are|will|has|have|might|may|can|gets?|go|(?!M(?:r?s|iss) )\w+s (?!of\b)|(?:plays|attends|rings|goes|comes)$)`,
+      String.raw`^${COUNTED} (?:is|are|will|has|have|might|may|can|gets?|go|(?!M(?:r?s|iss) )\w+(?<!s)s (?!of\b)|(?:plays|attends|rings|goes|comes)$)`,
     ),
     (note) => `The ${uncapitalise(note)}`,
-  ],
-  [
-    /^(?:new |form |class )?(?:teacher|tutor|TA|driver|leader|sub|supply) (?=M(?:rs?|s|iss)\b\.? \w+$)/i,
-    (note) => `The ${uncapitalise(note).replace(/ (?=M(?:rs?|s|iss)\b)/, ' is ')}`,
   ],
   [
     /^(?:coach|bus|train|walk|journey|drive) (?:about )?\d+ (?:minute|hour)s?$/i,
@@ -80,6 +96,28 @@ const WITHOUT_SUBJECT: readonly Rule[] = [
     (note) => `There is a ${uncapitalise(note)}`,
   ],
   [/^class (?:is|will|has|(?:\w+ ){1,2}(?:has )?died)\b/i, (note) => `My ${uncapitalise(note)}`],
+  [
+    pattern(String.raw`^(?:\w+ )?(?:${ROLE}) (?:still |now )?(?:M(?:rs?|s|iss)|Dr)\b\.? \w+$`),
+    (note) => `The ${uncapitalise(note).replace(/ (?=(?:still |now )?(?:M(?:rs?|s|iss)|Dr)\b)/, ' is ')}`,
+  ],
+  [(note) => isThing(NOT_SETTLED.exec(note)?.[1]), (note) => withIs(note, NOT_SETTLED)],
+  [
+    (note) => isThing(ON_A_DAY.exec(note)?.[1]) && !/^\w+ \w+[^s]s /.test(note),
+    (note) => withIs(note, ON_A_DAY).replace(pattern(`(is|are) (?=${DAY})`), '$1 on '),
+  ],
+  [
+    (note) => isThing(UNCHANGED.exec(note)?.[1]),
+    (note) => withIs(note, UNCHANGED).replace(/(?:the )?same$/, 'the same'),
+  ],
+  [
+    (note) => isThing(/^((?:\w+ )?\w+s),? not (?:our|the|his|her) \w+$/.exec(note)?.[1]),
+    (note) => `There will be ${uncapitalise(note).replace(/,? not/, ', not')}`,
+  ],
+  [
+    /^(?:mouth|arm|teeth|eyes|ears|tummy|throat|legs?|brother|sister|cousin) (?:is|has|might|may|will|can)\b/i,
+    (note) => `My ${uncapitalise(note)}`,
+  ],
+  [/^(?:can['’]?t|cannot|need) \w/i, (note) => `I ${uncapitalise(note)}`],
   [/^(?:don['’]t|do not) know\b/i, (note) => `We ${uncapitalise(note)}`],
   [/^not sure\b/i, (note) => `We are ${uncapitalise(note)}`],
   [
@@ -89,6 +127,10 @@ const WITHOUT_SUBJECT: readonly Rule[] = [
   [/^(?:might |may )?(?:have|need) to /i, (note) => `I ${uncapitalise(note)}`],
   [
     /^(?:might|may|will|could|can) (?:rain|tickle|sting|take \d|(?:get|be|feel) (?:a bit |quite |very )?(?:\w+y|loud|hot|co[lo][dl]|dark|wet|bright|crowded|strange)(?:er)?$)/i,
+    (note) => `It ${uncapitalise(note)}`,
+  ],
+  [
+    /^(?:goes|gets) (?:a bit |very |quite )?(?:dark|dim|loud|noisy|busy|crowded|bumpy|muddy)\b/i,
     (note) => `It ${uncapitalise(note)}`,
   ],
   [lacksThe, (note) => `The ${uncapitalise(note)}`],
@@ -134,7 +176,7 @@ const WITHOUT_VERB: readonly Rule[] = [
   [pattern(String.raw`^(?:${PLACE}|${WHEN}|due|optional|not)\b`), (note) => `It is ${uncapitalise(note)}`],
   [/^same \w+(?: \w+| and \w+)?$/i, (note) => `The ${note.slice('same '.length)} will be the same`],
   [
-    /^(?:about |around )?(?:\d+|one|two|three|four|five) ?(?:minute|hour|day|night|week)s?(?: long)?$/i,
+    /^(?:about |around )?(?:\d+|an?|one|two|three|four|five) ?(?:minute|hour|day|night|week|month)s?(?: long)?$/i,
     (note) => `It ${/minute|hour/.test(note) ? 'takes' : 'lasts'} ${uncapitalise(note).replace(/ long$/, '')}`,
   ],
   [/^\d days,? (?:and )?\d nights?$/, (note) => `It lasts ${note.replace(/,? (?:and )?(?=\d)/, ' and ')}`],
@@ -174,7 +216,7 @@ const WITHOUT_VERB: readonly Rule[] = [
     (note) => `My ${uncapitalise(note).replace(/(?:number )?(?=\d+$)/, 'number is ')}`,
   ],
   [
-    /^\w+(?: \w+)? (?:not (?:yet )?(?:confirmed|known|decided)(?: yet)?|tb[cad]|unknown)$/i,
+    /^\w+(?: \w+){0,2} (?:not (?:yet )?(?:confirmed|known|decided)(?: yet)?|tb[cad]|unknown)$/i,
     (note) => `We do not know about the ${uncapitalise(note.replace(/ (?:not|tb[cad]|unknown)\b.*/i, ''))} yet`,
   ],
   [/^(?:called|named) \S+(?: \S+)?$/i, (note) => `The name is ${capitalise(note.replace(/^\w+ /, ''))}`],
@@ -193,7 +235,10 @@ const WITHOUT_VERB: readonly Rule[] = [
   [/^home (?:at|by|after) /i, (note) => `I go ${uncapitalise(note)}`],
   [/^walking(?: there)?$/i, () => 'We walk there'],
   [/^room \w+$/i, (note) => `It is in ${note}`],
-  [/^packed lunch(?:es)?$/i, () => 'I will have a packed lunch'],
+  [
+    pattern(`^packed lunch(?:es)?(?:$| (?:back|${PLACE}) )`),
+    (note) => note.replace(/^\w+ \w+/, 'I will have a packed lunch'),
+  ],
   // Only plurals, since a lone noun may be a name or want any article.
   [
     (note) => {
@@ -227,7 +272,8 @@ export function asSentence(typed: string): string | undefined {
       ? note
       : applied(WITHOUT_VERB, note)) ??
     (wordsOf(note).length > LONGEST_FRAGMENT && !note.includes(',') ? note : undefined);
-  return sentence && capitalise(sentence);
+  // Nothing says who it is that might.
+  return sentence && !/^(?:might|could) /i.test(sentence) ? capitalise(sentence) : undefined;
 }
 
 export const asNote = (typed: string): string => asPhrase(spelledOut(typed));

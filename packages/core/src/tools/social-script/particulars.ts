@@ -13,9 +13,14 @@ import { asScriptLine, withMyTeacher, withWriterNamed } from './writer';
 type Voice = (sentence: string) => string;
 
 const FACTS_READ = 40;
+const LATER_READ = 5;
 const MOST_FACTS = 14;
 const A_PLAN =
   /\b(?:will(?! only)|won['’]t be|now|died|(?:is|are|am|be|we['’]re|they['’]re) (?:\w+ing|in$|off|away|on|due|cancell?ed|closed|in hospital)|(?:has|have) (?:a|an|been|moved|left)|next (?:week|term|month|year)|tomorrow|(?:on|this|next) \w+day|in (?:january|february|march|april|may|june|july|september|october|november|december))\b/i;
+const WHAT_IT_IS_LIKE =
+  /^(?:It (?:goes|gets|smells|echoes|can (?:be|get)|is (?:very |quite )?(?:dark|loud|noisy|busy|crowded|cold|hot))|There (?:might|may|are|is)|People|The \w+[^s]s (?!is\b))\b(?!.*\b(?:I|me|my)\b)/;
+const HAS_NO_SUBJECT = /^\w+ing\b.* and will\b/;
+const AN_OPINION = /,? which (?:makes|s?he|is (?:hard|confusing))\b.*/i;
 const FOR_THE_WRITER =
   /\b(?:(?<!in )needs?|wants?|finds?|should|must|how to|teach|thinks|(?:we|I) (?:don['’]t|do not) know|(?:has|have) never|(?:will|won['’]t) (?:not )?(?:do|go|stop|let|listen|try|join|wear|eat\b|sit|come)(?<=not \w+|n['’]t \w+)|keeps|tends)\b|^I\b/i;
 const SOMETHING_I_DO =
@@ -43,43 +48,46 @@ const keepable = (line: string) =>
   isEasyToRead(line) && isFitForScript(line) && !/ and \w+ (?:has never|needs|wants|thinks|finds)\b/.test(line)
     ? [line]
     : line.split(
-        /,? (?:and|but|so|because) (?=(?:he|she|they|we|it|there|the|is|gets|\w+ (?:has|is|needs|gets|finds|wants))\b)|, (?=(?:he|she|they|we|it|there|worried|very|gets|hates)\b)/,
+        /,? (?:and|but|so|because) (?=(?:he|she|they|we|it|there|the|is|gets|\w+ (?:has|is|needs|gets|finds|wants))\b)|, (?=(?:he|she|they|we|it|there|people|worried|very|gets|hates)\b)/,
       );
 
-/** Sentences first. Fragments follow in quotation marks, so that no grammar is guessed for them. */
+/** Sentences first. Fragments follow as they were noted, so that no grammar is guessed for them. */
 function factLines(facts: string[], voice: Voice, isSomeoneAway: boolean): string[] {
   const sentences: string[] = [];
-  const lists: string[][] = [];
-  const plan = (notes: string[], at: number) =>
-    `My plan ${at === 0 ? '' : 'also '}says ${listOf(notes.map((note) => `“${note}”`))}.`;
+  const fragments: string[] = [];
   for (const fact of facts) {
     // "Back on Monday" is then not the pupil's return.
     const sentence = isSomeoneAway && /^back\b/i.test(fact) ? undefined : asSentence(fact);
     const words = soften(voice(sentence ?? asNote(fact)));
-    const last = lists[lists.length - 1];
     if (sentence) sentences.push(`${words}.`);
-    else if (last && isEasyToRead(plan([...last, words], lists.length))) last.push(words);
-    else lists.push([words]);
+    else fragments.push(`${fragments.length === 0 ? 'Good to know' : 'Also'}: ${asNote(words)}.`);
   }
-  return [...sentences, ...lists.map(plan)];
+  return [...sentences, ...fragments];
 }
 
 /** What the situation itself says will happen. */
 function openingOf(situation: string, voice: Voice): string[] {
   const [first = '', ...later] = sentencesOf(withApostrophes(situation))
-    .flatMap((sentence) => withoutFullStop(oneLine(sentence).replace(ABOUT_THE_PUPIL, '')).split(/; | [-–] /))
+    .flatMap((sentence) =>
+      withoutFullStop(oneLine(sentence).replace(ABOUT_THE_PUPIL, '').replace(AN_OPINION, '')).split(/; | [-–] /),
+    )
     .flatMap(keepable);
   const plan = (sentence: string) => {
     const whole = asSentence(sentence);
     const line = whole && voice(whole);
-    return line && hasFiniteVerb(sentence) && A_PLAN.test(line) ? [`${soften(line)}.`] : [];
+    return line &&
+      hasFiniteVerb(sentence) &&
+      (A_PLAN.test(line) || WHAT_IT_IS_LIKE.test(line)) &&
+      !HAS_NO_SUBJECT.test(line)
+      ? [`${soften(line)}.`]
+      : [];
   };
   const isFit = (sentence: string) => isFitForScript(sentence) && !FOR_THE_WRITER.test(sentence);
   const [topic = '', ...asides] = first.split(/,(?: and)? (?=(?:\w+ ){1,2}(?:is|will|has|have)\b|s?he\b)/);
   const isTopic =
     !hasFiniteVerb(topic) ||
     (/^\w{3,}ing (?:to|a|an|the|his|her|in|on|up|with|for)\b/i.test(topic) && !/\b(?:is|are|was)\b/.test(topic));
-  const rest = () => [...(isTopic ? asides : []), ...later].slice(0, 3).filter(isFit).flatMap(plan);
+  const rest = () => [...(isTopic ? asides : []), ...later].slice(0, LATER_READ).filter(isFit).flatMap(plan);
   if (!isFit(isTopic ? topic : first)) return rest();
   if (!isTopic) return [...plan(first), ...rest()];
   const phrase = asNote(voice(topic)).replace(/, (?=bring\b)/, '. I can ');

@@ -3,8 +3,8 @@ import { likenessTo } from '../../account/likeness';
 import { cueIn } from '../../account/match';
 import { inLibraryTerms } from '../../account/school-terms';
 import { wordsSharedWith } from '../../account/shared-words';
-import { findSafetySituation, findSituation } from '../../account/situations';
-import { findSkill } from '../../account/skills';
+import { findSafetySituation, findSituation, shareExplained, topicOf } from '../../account/situations';
+import { findSkill, shareCovered } from '../../account/skills';
 import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import type { PicturedStep } from '../../practice/skills/skill';
@@ -43,6 +43,7 @@ const WEIGHTS = { words: 0.5, cue: 0.2 };
 const SURE_WITHOUT_CUE = 0.42;
 const SURE_OF_A_PLACE = 0.58;
 const SURE_WITHIN_A_NEED = 0.3;
+const LEAST_EXPLAINED = 0.5;
 const A_DIFFICULTY = /\b(?:asks?|asking|refus\w+|won['’]?t|runs? (?:out|off|away)|hits?)\b/i;
 const CALLED_OFF_CUE =
   /\b(?:cancel\w*|instead of(?! (?:ask|say|tell|us|do|wait|putt|rais|work|listen|go|com|walk|sitt)ing)|postponed|moved (?:to|from)|replaced|swapp\w+|instead\b(?! of))/i;
@@ -70,6 +71,9 @@ const fromSteps = (steps: readonly PicturedStep[]): Draft[] => steps.map(([, tex
 
 const sharedWords = wordsSharedWith(SUPPORTS, ({ name, phrases }) => [name, ...phrases]);
 
+/** A choice board names particular things, which are simply wrong for a different choice. */
+const suitsAnyRoom = ({ broad, need, id }: Support) => broad && (need !== 'choice' || id === 'narrowing');
+
 /** Those that fit, best first. A chosen need narrows the field, so less likeness is enough. */
 async function supportsFor(typed: string, need: Need | undefined, kit: Kit) {
   const text = inLibraryTerms(typed);
@@ -81,9 +85,16 @@ async function supportsFor(typed: string, need: Need | undefined, kit: Kit) {
       const cued = cueIn(entry.cue, text) !== undefined;
       return { entry, cued, score: like(entry) + WEIGHTS.words * shared(entry) + (cued ? WEIGHTS.cue : 0) };
     })
-    .filter(({ entry, cued, score }) => score >= (cued || entry.broad ? least : SURE_OF_A_PLACE))
+    .filter(({ entry, cued, score }) => score >= (cued || suitsAnyRoom(entry) ? least : SURE_OF_A_PLACE))
     .sort((a, b) => b.score - a.score);
 }
+
+/** The opening sentence, without the words for who finds it hard and how. */
+const activityIn = (text: string) =>
+  topicOf(text).replace(
+    /\b(?:\w+n['’]t|cannot|know|forget\w*|miss\w*|skips?|steps?|order|routine|needs?|help|struggl\w+|remind\w*|every|always|keeps?|gets|lost|stuck|before|after|visuals?|child|pupil|student|boy|girl|nursery|reception|kindergarten|year|grade|autistic|\w*\d\w*)\b/gi,
+    '',
+  );
 
 async function libraryBoard(text: string, need: Need | undefined, kit: Kit): Promise<Board | undefined> {
   const supports = await supportsFor(text, need, kit);
@@ -91,11 +102,11 @@ async function libraryBoard(text: string, need: Need | undefined, kit: Kit): Pro
   const ready = support && boardOf(support);
   if (need && need !== 'sequence' && need !== 'change') return ready;
   const skill = need === 'change' ? undefined : await findSkill(kit, text);
-  if (skill && (need || !supports[0]?.cued))
+  if (skill && shareCovered(skill, activityIn(text)) >= LEAST_EXPLAINED && (need || !supports[0]?.cued))
     return { format: 'sequence', name: skill.name, tip: skill.adapt, cards: fromSteps(skill.steps), origin: 'library' };
   const situation = need === 'change' || A_DIFFICULTY.test(text) ? undefined : await findSituation(kit, text);
   if (ready && (supports[0]?.cued || !situation?.inOrder)) return ready;
-  if (!situation || !situation.inOrder) return undefined;
+  if (!situation?.inOrder || shareExplained(situation, activityIn(text)) < LEAST_EXPLAINED) return ready;
   return { format: 'sequence', name: situation.title, cards: fromSteps(situation.happens), origin: 'library' };
 }
 
@@ -104,11 +115,12 @@ async function starterBoard(text: string, need: Need | undefined, kit: Kit): Pro
   const named = namedActivities(text);
   const format = need ?? 'asking';
   const own = await Promise.all(named.slice(0, format === 'choice' ? 3 : 1).map(({ label }) => card(kit, label)));
+  if (format === 'choice' && own.length < 2) return { ...supportNamed('“Pick from two” board'), origin: 'starter' };
   const cards = fromLines(FORMATS[format].starter);
   if (format === 'time' && own[0] && WAITING_FOR.test(text))
     return { format, origin: 'starter', cards: [...cards.slice(0, -1), { ...own[0], label: 'Next' }] };
   // The activity takes the place of the starter card that stands for it.
-  if (own.length > Number(format === 'choice') && format !== 'asking')
+  if (own.length > 0 && format !== 'asking' && format !== 'change')
     cards.splice(format === 'sequence' ? 1 : 0, 1, ...own);
   return { format, origin: 'starter', cards };
 }

@@ -35,7 +35,7 @@ const CALLED_OFF = expression(
   String.raw`${THING} (?:(?:is|are|has been|have been|was|will be|gets?|is being) (?:cancell?ed|off\b|away|absent|out\b|postponed|not on|closed|replaced|broken|painted|repaired|resurfaced|decorated)|cancell?ed|postponed|called off)|\bno ${THING} (?:today|tomorrow|this|on|next)\b`,
 );
 const IN_ITS_PLACE = expression(
-  String.raw`\breplaced (?:by|with) ${THING}${END}|${THING} instead\b(?! of)|${THING} (?:is|will be) (?:covering|teaching|taking (?:us|the))|, (?:doing|having|going to|we have) ${THING}${END}|\bso (?:we(?:['’]re| are| will|['’]ll)?|it['’]s|there(?: will be| is|['’]s)) ${THING}${END}`,
+  String.raw`\breplaced (?:by|with) ${THING}${END}|${THING} instead\b(?! of)|${THING} (?:is|will be) (?:covering|teaching|taking (?:us|the))|, (?:doing|having|going to|we have) ${THING}${END}|\bso (?:s?he(?: will|['’]ll)|we(?:['’]re| are| will|['’]ll)?|it['’]s|there(?: will be| is|['’]s)) ${THING}${END}`,
 );
 const NEW_DAY = expression(String.raw`^${THING} (?:has |is |has been |will be )?mov\w+ from (\w+day) to (\w+day)`);
 const NEW_COLLECTOR = expression(
@@ -46,6 +46,8 @@ const WHEN_PHRASE =
   /\b(?:on |this |next |from )?(?:today|tomorrow|(?:mon|tues|wednes|thurs|fri)day)(?:['’]s| morning| afternoon)?\b|\b(?:this|next|all) week\b/gi;
 const UP_TO_THE_THING =
   /^.*\b(?:when|if|because|but|and|that|so|be|is|are|do|doing|have|having|has|get|going to|go to|it['’]s|we['’]re|we['’]ll|will) /i;
+// With no comma after a condition, the last “the” starts the thing itself.
+const A_CONDITION = /^(?:if|when) .* (?=the )/i;
 
 const labelOf = (words?: string) =>
   words &&
@@ -53,6 +55,7 @@ const labelOf = (words?: string) =>
     words
       .replace(WHEN_PHRASE, '')
       .trim()
+      .replace(A_CONDITION, '')
       .replace(UP_TO_THE_THING, '')
       .replace(/^(?:usual|regular) |^.* (?=(?:M(?:rs?|s|iss)|Dr)\b\.? \p{Lu})| (?:starts?|begins?) *$/giu, ''),
   );
@@ -64,7 +67,8 @@ export function swapIn(text: string): Swap | undefined {
   const sentences = sentencesOf(text).filter((sentence) => sentence.length <= 240);
   const groups = (pattern: RegExp) => sentences.map((sentence) => pattern.exec(sentence)?.slice(1)).find(Boolean) ?? [];
   const [event, from, to] = groups(NEW_DAY).map((words, at) => (at === 0 ? labelOf(words) : capitalise(words)));
-  if (event && size(event) <= 2) return { old: `${event} on ${from}`, instead: `${event} on ${to}` };
+  const on = event && size(event) <= 2 ? ' on' : ':';
+  if (event && size(event) <= 3) return { old: `${event}${on} ${from}`, instead: `${event}${on} ${to}` };
   const [collector, usual] = groups(NEW_COLLECTOR).map(labelOf);
   if (collector && usual && Math.max(size(collector), size(usual)) <= 2)
     return { old: `${usual} collects me`, instead: `${collector} collects me`, when };

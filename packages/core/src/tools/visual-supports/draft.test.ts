@@ -102,3 +102,37 @@ test('each thing to ask for gets a card, wherever it is named', async () => {
     'Something else',
   ]);
 });
+
+test.each([
+  [
+    'Lab tidy. Gas off, put it back in the cupboard, wipe bench, sweep floor',
+    '',
+    ['1 Gas off', '2 Put back in cupboard', '3 Wipe bench', '4 Sweep floor'],
+  ],
+  [
+    'Friday is different. Register, photos at 9.15, picnic, home',
+    'change',
+    ['1 Register', '2 (9.15) Photos', '3 Picnic', '4 Home'],
+  ],
+  [
+    'Needs to let me know she is ready, feels faint or wants a pen',
+    'asking',
+    ['I am ready', 'I feel faint', 'I want a pen', 'Something else'],
+  ],
+])('the teacher’s own list beats the library: %s', async (situation, need, labels) => {
+  expect(await board(situation, need)).toEqual(labels);
+});
+
+test('a wait with no known end is never counted down', async () => {
+  const labels = await board('The bus is late by 5 to 30 minutes. She can have comics or music', 'time');
+  expect(labels).toContain('I can choose Comics');
+  expect(labels.join()).not.toMatch(/minutes|Finished/);
+});
+
+test('an undecided plan shows both ways that it may go', async () => {
+  expect(await board('Games might be in the hall or on the field')).toEqual([
+    'Plan A In the hall',
+    'Plan B On the field',
+    'Not known yet',
+  ]);
+});

@@ -1,7 +1,7 @@
 import { clausesOf, quoted } from '../../account/clauses';
 import { inLibraryTerms } from '../../account/school-terms';
 import type { Drafter } from '../../compose/plan';
-import { FORMATS } from '../../practice/visuals/formats';
+import { FORMATS, type FormatId } from '../../practice/visuals/formats';
 import { isAffirming } from '../../safety/affirming';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
@@ -16,8 +16,11 @@ const ORIGIN_NOTES = {
     'These are starter labels, because the situation does not name its steps or choices. List them after a colon, with commas, to get your own.',
   library: 'These are the usual labels for this. Change any that differ in your room, or list your own after a colon.',
 };
-const WANTS_DISCRETION =
-  /\b(?:1[1-8][- ]?(?:years?|y\.?o|yrs?)|aged? 1[1-8]|y(?:ear|r)? ?(?:[7-9]|1[0-3])\b|(?:[6-9]|1[0-2])th[- ]grade|grade (?:[6-9]|1[0-2])\b|teen|secondary|(?:high|middle) school|gcse|stand out|embarrass|babyish|discreet|look different|singled out)/i;
+const IS_OLDER =
+  /\b(?:1[1-8][- ]?(?:years?|y\.?o|yrs?)|aged? 1[1-8]|y(?:ear|r)? ?(?:[7-9]|1[0-3])\b|(?:[6-9]|1[0-2])th[- ]grade|grade (?:[6-9]|1[0-2])\b|teen|secondary|(?:high|middle) school|gcse)/i;
+const WANTS_NO_PICTURES =
+  /\b(?:stand out|embarrass|babyish|childish|discreet|look\w* (?:too )?(?:different|primary|young)|singled out|no (?:pictures|symbols|cartoons)|(?:words|text) only)/i;
+const IN_ORDER: readonly FormatId[] = ['sequence', 'changed-day'];
 const LONGEST_QUOTE = 160;
 
 /** The first words that say what is hard, rather than only who it is hard for. */
@@ -31,7 +34,9 @@ function difficulty(situation: string): string | undefined {
 
 const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) => {
   const board = await chooseBoard(situation, need, kit);
-  const { cards } = board;
+  const isPlain = WANTS_NO_PICTURES.test(situation);
+  const isDiscreet = isPlain || IS_OLDER.test(situation);
+  const cards = isPlain ? board.cards.map((card) => ({ ...card, picture: undefined })) : board.cards;
   const format = FORMATS[board.format];
   const labels = {
     first: cards[0]?.text,
@@ -44,7 +49,7 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
   const kind = (board.why && board.name) || format.name;
   const why = board.why ?? fill(format.why, labels);
   const [usual, other] = board.alternatives ?? format.alternatives;
-  const alternatives = [(WANTS_DISCRETION.test(situation) && format.discreet) || usual, other];
+  const alternatives = [(isDiscreet && format.discreet) || usual, other];
   const unpictured = cards.filter(({ picture }) => !picture).map(({ text }) => quoted(text));
   return {
     title: board.name ?? `${format.name}: ${[...new Set(cards.map(({ text }) => text))].slice(0, 2).join(', ')}`,
@@ -72,7 +77,9 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
         // Fixed, because a card may rightly come twice in a day.
         slots: cards.map((card, index) => ({
           ...card,
-          ...(board.format === 'sequence' && { label: String(index + 1) }),
+          ...(IN_ORDER.includes(board.format) && {
+            label: card.label ? `${index + 1} (${card.label})` : String(index + 1),
+          }),
           fixed: true,
         })),
       },
@@ -80,7 +87,9 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
         heading: 'How to introduce it',
         shape: 'list',
         slots: [
-          ...(unpictured.length > 0 ? [`Add a photo or a quick drawing for ${listOf(unpictured)}.`] : []),
+          ...(unpictured.length > 0 && !isDiscreet
+            ? [`Add a photo or a quick drawing for ${listOf(unpictured)}.`]
+            : []),
           ...format.introduce.map((line) => fill(line, labels)),
           ...(board.tip ? [board.tip] : []),
         ],

@@ -2,6 +2,7 @@
 import { firstPersonVoice } from '../../account/first-person';
 import { asInstruction } from '../../account/grammar';
 import { NAMED_ACTIVITIES } from '../../practice/visuals/activities';
+import { MESSAGES } from '../../practice/visuals/messages';
 import { isAffirming } from '../../safety/affirming';
 import { isLeftOut } from '../../task/left-out';
 import { capitalise, oneLine, withoutFullStop } from '../../text/words';
@@ -28,7 +29,7 @@ export function asLabel(words: string): string | undefined {
       .replace(LEAD, ''),
   );
   if (!phrase || NOT_A_THING.test(phrase) || !isAffirming(phrase) || isLeftOut(phrase)) return undefined;
-  const bare = phrase.replace(FILLER, '');
+  const bare = phrase.replace(FILLER, '').replace(/ (?:it|them)(?= (?:back|away|in|on)\b)/, '');
   const cuts = [...bare.matchAll(TAIL)].map(({ index }) => bare.slice(0, index)).reverse();
   const label = [
     phrase,
@@ -48,6 +49,21 @@ export function stepLabel(piece: string): string | undefined {
   const message = /^(?:to )?(?:say|tell \w+|show \w+) (?:that |when |if )?(s?he\b.*)/i.exec(piece)?.[1];
   if (message) return asLabel(firstPersonVoice(message)(message));
   return asLabel(size(piece) > 1 && !/^(?:ipad|I\b)/i.test(piece) ? asInstruction(piece) : piece);
+}
+
+const A_STATE = /^(?:stuck|finished|done|fine|ok|ready|tired|hot|cold|lost|worried|scared|upset|angry|bored)$/i;
+const SAID_OF_THE_PUPIL = /^(?:is|has|needs|wants|feels|would|can['’]?t|cannot|(?:does|did)(?:n['’]?t| not))\b/i;
+
+/** Something that the pupil needs to say, in their own voice: "she's finished" becomes "I am finished". */
+export function messageLabel(piece: string): string | undefined {
+  const told = A_STATE.test(piece) ? `she is ${piece}` : SAID_OF_THE_PUPIL.test(piece) ? `she ${piece}` : piece;
+  if (!/^(?:s?he|they)\b/i.test(told)) return stepLabel(piece);
+  const message = firstPersonVoice(told)(told).replace(/ and .*/, '');
+  if (!isAffirming(message) || isLeftOut(message)) return undefined;
+  if (size(message) <= MOST_WORDS) return message;
+  // Cut short, "I can't have any dairy" could lose the word that matters.
+  const wanted = /^I (?:need|want|would like) (.*)/.exec(message)?.[1];
+  return MESSAGES.find(([named]) => named.test(piece))?.[1] ?? asLabel(wanted ?? message.replace(/^I (?:am )?/, ''));
 }
 
 /** The school activities named, in the order written, in the teacher's words. */
@@ -73,7 +89,8 @@ export function firstAndThen(text: string): string[] {
     .map((part) => asLabel(part.replace(WHO_DOES_IT, '')));
   if (stated?.[0] && stated[1]) return [stated[0], stated[1]];
   const [a, b] = namedActivities(text);
-  if (!a) return [];
+  // What happens between two things is a routine of its own.
+  if (!a || /\bbetween\b/i.test(text.slice(a.at))) return [];
   if (!b) return ONLY_WANTS.test(text.slice(0, a.at)) ? ['Class activity', a.label] : [];
   const [beforeFirst, between] = [text.slice(0, a.at), text.slice(a.at, b.at)];
   if (/\bafter\b/i.test(between) || (MOVING_ON.test(between) && !MOVING_ON.test(beforeFirst)))

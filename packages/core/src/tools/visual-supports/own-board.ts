@@ -11,7 +11,10 @@ import { oneDayIn, swapIn, weekIn } from './changes';
 import { asLabel, firstAndThen, namedActivities } from './labels';
 import { listIn } from './lists';
 import { minutesIn, minutesLeft, shares, tasksLeft } from './times';
+import { eitherWayBoard, openWaitBoard } from './uncertain';
 
+const A_DAY = /day\b|\b(?:tomorrow|timetable|schedule|mon|tues?|weds?|thur?s?|fri)\b/i;
+const EVENTS_IN_A_DAY = 4;
 const CANNOT_WAIT = /^(?:go to (?:the )?)?(?:toilet|bathroom|loo|drink|water|medicine)$/i;
 const COUNTS_DAYS =
   /\b(?:how (?:many (?:more )?(?:days|sleeps|weeks)|long)|(?:days|sleeps|weeks)|count\w*(?: ?down)?) (?:is it |left |to go )?(?:until|till?|to|before) ([^.,;?–-]{2,40})/i;
@@ -126,7 +129,7 @@ async function firstThenBoard([first, then]: string[], kit: Kit): Promise<Board 
 }
 
 async function listBoard(text: string, need: Need | undefined, kit: Kit): Promise<Board | undefined> {
-  const { labels = [], kind } = listIn(text) ?? {};
+  const { labels = [], times = [], kind } = listIn(text) ?? {};
   const isUnordered = (format?: string) => format === 'choice' || format === 'asking';
   const isAtOdds = kind !== undefined && need !== undefined && isUnordered(kind) !== isUnordered(need);
   // Things to do are not things to say, and a pair is too few to overrule the need.
@@ -134,8 +137,11 @@ async function listBoard(text: string, need: Need | undefined, kit: Kit): Promis
   const format = isUnordered(need) ? need! : (kind ?? 'sequence');
   if (format === 'sequence' && labels.length === 2) return firstThenBoard(labels, kit);
   const cards = await Promise.all(
-    labels.map((label) => card(kit, format === 'asking' && /^break$/i.test(label) ? 'I need a break' : label)),
+    labels.map((label, at) =>
+      card(kit, format === 'asking' && /^break$/i.test(label) ? 'I need a break' : label, times[at]),
+    ),
   );
+  if (need === 'change' && format === 'sequence' && A_DAY.test(text)) return { format: 'changed-day', cards };
   return { format, cards: isUnordered(format) ? [...cards, SOMETHING_ELSE] : cards };
 }
 
@@ -162,8 +168,12 @@ export async function ownBoard(text: string, need: Need | undefined, kit: Kit): 
   const week = [weekIn(text), oneDayIn(text)].find((days) => days.length > 0) ?? [];
   if (week.length > 0)
     return { format: 'week', cards: await Promise.all(week.map(({ day, label }) => card(kit, label, day))) };
+  const listed = listIn(text);
+  const isWholeDay = listed !== undefined && listed.kind !== 'choice' && listed.labels.length >= EVENTS_IN_A_DAY;
   return (
-    (need === 'change' ? await changeBoard(text, kit) : undefined) ??
+    (!need || need === 'time' ? await openWaitBoard(text, kit) : undefined) ??
+    (!need || need === 'change' ? await eitherWayBoard(text, kit) : undefined) ??
+    (need === 'change' && !isWholeDay ? await changeBoard(text, kit) : undefined) ??
     (await countdownBoard(text, kit)) ??
     (need === 'asking' ? messagesBoard(text) : undefined) ??
     (await listBoard(text, need, kit)) ??
