@@ -37,8 +37,8 @@ function sentencesIn({ raw }: Passage, voice: Voice): string[] {
   return pieces.flatMap(splitSentences);
 }
 
-function isSetQuestion(text: string, passage: Passage, voice: Voice, previous?: Moment): boolean {
-  const standsAlone = (passage.kind === 'phase' || voice !== 'teacher') && clean(passage.raw) === text;
+function isSetQuestion(raw: string, passage: Passage, voice: Voice, previous?: Moment): boolean {
+  const standsAlone = (passage.kind === 'phase' || voice !== 'teacher') && passage.raw === raw;
   return Boolean(
     passage.listed || passage.labelled || standsAlone || /\b(?:ask|discuss|answer)/i.test(previous?.text ?? ''),
   );
@@ -66,7 +66,7 @@ function momentOf(raw: string, passage: Passage, voice: Voice, inSpeech: boolean
   const text = clean(raw);
   const isNote =
     voice === 'notes' || (passage.labelled === true && !/[.?!]$/.test(passage.raw)) || passage.kind === 'pupils';
-  const question = questionIn(text, isSetQuestion(text, passage, voice, previous));
+  const question = questionIn(text, isSetQuestion(raw, passage, voice, previous));
   const asOrder = passage.kind === 'pupils' && isImperative(text);
   const read = readSentence(text, asOrder || voice === 'pupil' ? 'pupil' : isNote ? 'notes' : voice);
 

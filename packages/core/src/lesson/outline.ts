@@ -162,10 +162,17 @@ class Outliner {
   }
 }
 
-export function outline(source: string): Outline {
-  const lines = toLines(source);
+function outlineOf(lines: readonly Line[]): Outline {
   const numbered = lines.filter(({ raw }) => (splitLeadIn(raw)?.kind ?? labelKind(withoutMarkup(raw))) === 'activity');
   const outliner = new Outliner(numbered.length < 2);
   lines.forEach((line, index) => outliner.add(line, lines[index - 1], lines[index + 1]));
   return outliner.found;
+}
+
+export function outline(source: string): Outline {
+  const lines = toLines(source);
+  const found = outlineOf(lines);
+  if (found.parts.some(({ passages }) => passages.length > 0)) return found;
+  // A whole lesson may be written under a heading such as "Teacher notes".
+  return { ...found, parts: outlineOf(lines.filter(({ raw }) => labelKind(withoutMarkup(raw)) !== 'aside')).parts };
 }

@@ -162,7 +162,7 @@ const PHRASES: readonly [RegExp, string][] = [
   [/(?<=\w )re:? (?=\w{2})/g, 'about '],
   [/(?<= )ur(?= [a-z])/g, 'your'],
   [/\bw\/up\b/g, 'warm up'],
-  [/(?<=\w )Q\b(?![ :]?\d)/g, 'question'],
+  [/(?<=\w )Q\b(?![ :]?\d| ?& ?A)/g, 'question'],
   [/(?<= )yr(?= [a-z])/g, 'your'],
   [/(?<= )u(?= [a-z]{3})/g, 'you'],
   [/\bEx\.? ?(?=\d)/g, 'exercise '],

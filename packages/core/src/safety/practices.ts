@@ -64,7 +64,7 @@ const WRITING_LINES: Practice = {
 
 const RESTRAINT: Practice = {
   ofAPupil:
-    /\b(?:restrain\w*|seclu\w+|time[- ]out(?! card| pass)|naughty|(?:hold|holds|pin|carry) (?:me|him|her)(?= down| still|[.,]|$)|lock\w* (?:me|him|her|them|in\b|until))/i,
+    /\b(?:restrain\w*|seclu\w+|time[- ]out(?! card| pass)|naughty|(?:hold|holds|pin|carry) (?:me|him|her)(?= down| still|[.,]|$)|lock(?:s|ed|ing)? (?:me|him|her|them|in\b|until))/i,
   note: 'Holding, shutting in and time out are left out because they frighten and can injure; plan a way for the pupil to ask for space, and review any use with your safeguarding lead.',
 };
 

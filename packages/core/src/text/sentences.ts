@@ -1,7 +1,7 @@
 import { withoutFullStop } from './words';
 
 const ABBREVIATION =
-  /(?:^|[\s(])(?:e\.g|i\.e|vs|approx|Mr|Mrs|Ms|Dr|St|Fig|No|incl?|pp?|pg|ex|(?<!(?:ample|ource|agram|igure|[Pp]art|roup|able|ube|ask|[Bb]ox) )[A-Z])\.$/;
+  /(?:^|[\s(])(?:e\.g|i\.e|vs|approx|Mr|Mrs|Ms|Dr|Sra?|Mme|St|Fig|No|incl?|pp?|pg|ex|(?<!(?:ample|ource|agram|igure|[Pp]art|roup|able|ube|ask|[Bb]ox) )[A-Z])\.$/;
 // Matching only from the first mark of a run keeps a line of dots linear.
 const SENTENCE_END = /(?<![.!?])[.!?]+["'”’)\]*]*(?=\s+[^\s\p{Ll}])|\.(?=\s)/gu;
 

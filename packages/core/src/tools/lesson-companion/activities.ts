@@ -1,7 +1,5 @@
 // Turns the reader's sentences into the activities that a move can sit on.
-import { labelKind } from '../../lesson/labels';
-import type { Lesson, Moment } from '../../lesson/lesson';
-import { readLesson } from '../../lesson/read';
+import type { Moment } from '../../lesson/lesson';
 import { expandShorthand } from '../../lesson/shorthand';
 import { isImperative } from '../../lesson/verbs';
 import { anyOf, says } from '../../practice/triggers/cues';
@@ -71,12 +69,4 @@ export function activitiesIn(moments: readonly Moment[], source = ''): Moment[] 
   const isFrontMatter = frontMatterTest(source);
   const activities = moments.filter((moment) => isActivity(moment) && !isFrontMatter(moment)).map(asActivity);
   return activities.length <= MOST_MOMENTS_WHEN_RUN_ON ? activities.flatMap(stepsOf) : activities;
-}
-
-/** The reader sets aside whatever is headed “Teacher notes”, which is sometimes the whole lesson. */
-export function readEvenUnderNotes(source: string): Lesson {
-  const lesson = readLesson(source);
-  if (lesson.moments.length > 0) return lesson;
-  const { moments } = readLesson(source.replace(/.+/g, (line) => (labelKind(line) === 'aside' ? '' : line)));
-  return { ...lesson, moments };
 }

@@ -1,12 +1,13 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import type { Moment } from '../../lesson/lesson';
+import { readLesson } from '../../lesson/read';
 import { plainestSign, signsIn } from '../../practice/inclusive-signs/find';
 import { SITUATIONS } from '../../practice/moves';
 import { FAMILIES } from '../../practice/moves/families';
 import type { Lens } from '../../practice/tags';
 import { findHits, settingTest } from '../../practice/triggers/trigger';
 import { ignoringMachineLines } from '../../task/machine-lines';
-import { activitiesIn, readEvenUnderNotes } from './activities';
+import { activitiesIn } from './activities';
 import { barrierHits, beyondTheLenses, momentsToChange, withSideNotes } from './barriers';
 import { chooseMoves, familyOptions, leastPerLens, optionsFor, ranked, shortlist, type Option } from './choose';
 import { clarity, UNCLEAR } from './clarity';
@@ -44,7 +45,7 @@ const oneThing = (move: Draft): Draft => ({
 });
 
 const guide: Drafter<typeof lessonCompanion> = async ({ lesson: source, lenses }, kit) => {
-  const read = readEvenUnderNotes(source);
+  const read = readLesson(source);
   const lesson = { ...read, moments: activitiesIn(withSideNotes(read.moments, source), source) };
   const count = lesson.moments.length;
   const taught = await whatIsTaught(kit, source, lesson);

@@ -5,9 +5,11 @@ import { MOVE_LIMIT, type Move, type Situation } from '../../practice/moves/situ
 import { MOVES_BY_CHARACTER, WHOLE_LESSON_MOVES } from '../../practice/moves/whole-lesson';
 import type { Lens } from '../../practice/tags';
 import type { Subject } from '../../practice/topics/topic';
+import { excerpt } from '../../practice/triggers/excerpt';
 import type { Hit } from '../../practice/triggers/trigger';
+import { sentencesOf } from '../../text/sentences';
 import { fill } from '../../text/template';
-import { listOf, uncapitalise } from '../../text/words';
+import { listOf, oneLine, uncapitalise } from '../../text/words';
 import { keyWords, quotedList } from './key-words';
 
 export const WHOLE_LESSON = 'Whole lesson: ';
@@ -50,14 +52,16 @@ function characteristicMoves(hits: readonly Hit<Situation>[]): Move[] {
     .flatMap(({ moves }) => moves);
 }
 
-/** Gives a lens's whole-lesson moves that this lesson can fill, best first. They are for no moment, so they quote none. */
+/** Gives a lens's whole-lesson moves that this lesson can fill, best first. They are for no moment, so they quote its title or opening. */
 export function wholeLessonMoves(source: string, lesson: Lesson, hits: readonly Hit<Situation>[], subject?: Subject) {
   const values = particulars(source, lesson, hits);
+  const opening = sentencesOf(source.replace(/\t/g, '\n')).find((words) => /\p{L}{3}/u.test(words)) ?? source;
+  const quote = lesson.title && oneLine(source).includes(lesson.title) ? lesson.title : excerpt(oneLine(opening));
   const general = [...characteristicMoves(hits), ...WHOLE_LESSON_MOVES];
   return (lens: Lens): Draft[] => {
     const forSubject = subject && MOVES_BY_SUBJECT[subject]?.[lens];
     return [...(forSubject ? [forSubject] : []), ...general.flatMap(([own, , text]) => (own === lens ? text : []))]
-      .map((template) => ({ label: lens, text: WHOLE_LESSON + uncapitalise(fill(template, values)) }))
+      .map((template) => ({ label: lens, text: WHOLE_LESSON + uncapitalise(fill(template, values)), quote }))
       .filter(({ text }) => !/\{\w+\}/.test(text) && text.length <= MOVE_LIMIT);
   };
 }
