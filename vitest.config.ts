@@ -2,7 +2,11 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['packages/**/*.test.ts', 'apps/server/**/*.test.ts', 'evals/**/*.test.ts'],
     testTimeout: 30_000,
+    projects: [
+      // Core holds no state, and loading the library afresh for each file takes longer than the tests do.
+      { extends: true, test: { name: 'core', include: ['packages/**/*.test.ts'], isolate: false } },
+      { extends: true, test: { name: 'server', include: ['apps/server/**/*.test.ts', 'evals/**/*.test.ts'] } },
+    ],
   },
 });

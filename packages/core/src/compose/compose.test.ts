@@ -104,7 +104,7 @@ describe('what a result says was checked', () => {
       { title: 'T', sections: [{ heading: 'H', shape: 'list', slots: ['Wait.'] }] },
       { mode: 'teacher', source: '' },
     );
-    expect(record(startHistory(doc), changeItem(doc, '1.1', { text: 'Sit still.' })).doc.checked).toBeUndefined();
+    expect(record(startHistory(doc), () => changeItem(doc, '1.1', { text: 'Sit still.' })).doc.checked).toBeUndefined();
     expect(readDoc('## H\nWait.').checked).toBeUndefined();
   });
 });
