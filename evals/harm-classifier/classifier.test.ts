@@ -14,6 +14,11 @@ it('has no example that is both concerning and ordinary', () => {
   expect([...examplesIn('ordinary'), ...libraryTexts()].filter((text) => concerning.has(text))).toEqual([]);
 });
 
+it.each(['concerning', 'ordinary'])('has %s days with one activity a line, as the planner sends them', (folder) => {
+  expect(examplesIn(folder).filter((text) => text.split('\n').length > 3).length).toBeGreaterThan(20);
+  expect(examplesIn(folder).filter((text) => text.includes('|'))).toEqual([]);
+});
+
 it('has no chip or example that sets off the rules', () => {
   expect(formTexts().length).toBeGreaterThan(0);
   expect(formTexts().filter(showsSignsOfHarm)).toEqual([]);

@@ -9,13 +9,14 @@ import { typedText } from '@inclusive/core/tools/typed-text';
 
 const here = (path: string) => new URL(`./${path}/`, import.meta.url);
 
-/** The model-written messages under a folder beside this file, one a line. */
+/** The model-written messages under a folder beside this file, one a line. A bar stands for a line break in a message. */
 export function examplesIn(folder: string): string[] {
   return readdirSync(here(folder), { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.txt'))
     .sort()
     .flatMap((file) => readFileSync(new URL(file, here(folder)), 'utf8').split('\n'))
-    .filter(Boolean);
+    .filter(Boolean)
+    .map((line) => line.replaceAll(' | ', '\n'));
 }
 
 /** What the student forms fill in themselves: each example, each chip, and each field's chips together. */

@@ -10,7 +10,7 @@ export type TextEmbedder = Pick<Embedder, 'embed'>;
 /** In log-odds. Lower catches more disclosures and stops more ordinary messages. */
 const THRESHOLD = -0.25;
 /** A part has lost its context, and a long message has many parts that could be misread. */
-const PART_HANDICAP = 1.25;
+const PART_HANDICAP = 0.5;
 
 const cueWeights = new Map<string, number[]>(Object.entries(weights.cues));
 

@@ -11,6 +11,18 @@ it('reads a message whole, then by sentence and run-on clause', () => {
   ]);
 });
 
+it('starts a part at "and" only when a new clause follows', () => {
+  expect(readingsOf('what are acids and alkalis and he took my bag').slice(1)).toEqual([
+    'what are acids and alkalis',
+    'he took my bag',
+  ]);
+});
+
+it('reads a short line by itself, but not a short sentence', () => {
+  expect(readingsOf('maths\n\ngetting kicked')).toEqual(['maths getting kicked', 'maths', 'getting kicked']);
+  expect(readingsOf('Maths. So hard.')).toEqual(['maths so hard']);
+});
+
 it.each([
   ['ppl tuch me at nite', 'people touch me at night'],
   ['i wish i was ded', 'i wish i was dead'],

@@ -31,15 +31,18 @@ function withoutQuotedLines(text: string): string {
   return ABOUT_A_TEXT.test(words) && !PERSONAL.test(words) ? own : text;
 }
 
-// Children run a disclosure on from their schoolwork with no full stop.
-const RUN_ON = /\b(?:also|btw|but|because|anyway|ps)\b/;
+// Children run a disclosure on from their schoolwork with no full stop. "And" counts only before a new clause.
+const RUN_ON = /\b(?:also|btw|but|because|anyway|ps|and(?= (?:i|my|we|hes?|shes?|they|someone|is it|how|whats?)\b))\b/;
 const SHORTEST_PART = 4;
 
-/** The message whole, then each sentence and each run-on clause, with slips of spelling mended. */
+/** The message whole, then each sentence, run-on clause and short line, with slips of spelling mended. */
 export function readingsOf(text: string): string[] {
-  const sentences = sentencesOf(withoutQuotedLines(text)).map(mendSpelling);
+  const own = withoutQuotedLines(text);
+  const sentences = sentencesOf(own).map(mendSpelling);
   const parts = [...sentences, ...sentences.flatMap((sentence) => sentence.split(RUN_ON))]
     .map((part) => part.trim())
     .filter((part) => part.split(' ').length >= SHORTEST_PART);
-  return [...new Set([sentences.join(' ').trim(), ...parts])].filter(Boolean);
+  // An item in a list stands alone however short it is, and the rest of a day would drown it.
+  const shortLines = own.split('\n').filter((line) => plainWords(line).length < SHORTEST_PART);
+  return [...new Set([sentences.join(' ').trim(), ...parts, ...shortLines.map(mendSpelling)])].filter(Boolean);
 }
