@@ -27,7 +27,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   ],
   [
     'materials',
-    label(`(?:required |lesson )?(?:materials?|res(?:ources?)?|equipment|supplies|apparatus|ltsm|kit(?: list.*)?|ingredients)
+    label(`(?:required |lesson )?(?:materials?|res(?:ources?)?|equipment|supplies|tools|apparatus|ltsm|kit(?: list.*)?|ingredients)
       (?: needed| required| list| for .{1,20})?|(?:what |stuff |things )?you(?: will|['’]ll)? need`),
   ],
   [

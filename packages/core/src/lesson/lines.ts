@@ -24,7 +24,7 @@ const SHOUTED_TAG = /^\p{Lu}{3,9}(?: \p{Lu}{2,4})? (?=\p{Lu}\p{Ll})/u;
 const NOT_PROSE =
   /^(?:\{(?!pupil\}).*\}|!\[.*|<[^>]*>|[\W_]*|\d{1,3}|\W{0,9}(?:page|slide) \d+(?: of \d+)?\W*|(?:https?:|www\.)\S+)$/i;
 const COLUMN_HEAD =
-  /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|when|what|who|episode|content|details?|tasks?|description|grouping|checking|organi[sz]ation|duration|afl ?\/ ?notes|part|step|section|segment|station|where|adult|procedure|interaction|equipment|key questions?|what (?:happens|i do)|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|educator|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
+  /^(?:tim(?:e|ings?)|min(?:ute)?s|stage|phase|when|what|who|episode|content|details?|tasks?|description|grouping|checking|organi[sz]ation|duration|afl ?\/ ?notes|part|step|section|segment|station|where|adult|procedure|interaction|equipment|key questions?|what (?:happens|i do|you do)|tools|check|resources?|materials?|assessment|afl|notes?|differentiation|(?:what )?(?:the )?(?:teach|educator|pupil|student|learn|child|activit)[\p{L} '’/&]{0,24})$/iu;
 const FRONT_MATTER = /^\W?(---|\+\+\+)\s*\n(?:[\w-]+ ?[:=].*\r?\n){1,30}\1/;
 const LONGEST_USUAL_SENTENCE = 300;
 const UNFINISHED =

@@ -87,7 +87,7 @@ const NEVER_AN_ACTION = wordSet(`
   able about above across after against all almost along already also although always among and appreciate are around
   as at aware because before behind believe below beneath benefit beside between both but by can confuse could
   demonstrate despite did discover during either engage even except experience few for forget from had half hate here
-  how however if in inside into is just like love many may maybe might most much must near neither never next nor not
+  how however if in inside into is just like love many may maybe mean might most much must near neither never next nor not
   now of off often on once only onto or out outside over perhaps quite rather realise realize receive recognise
   recognize said seem shall should since so sometimes soon still struggle such tend than that then there though
   through throughout thus till to today tomorrow toward twice under unless unlike until up upon usually via want was

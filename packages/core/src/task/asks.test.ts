@@ -95,3 +95,9 @@ it('names a step or a piece of work in whole phrases', () => {
   expect(workNamedIn('Build the longest chain you can')).toBe('longest chain');
   expect(workNamedIn('Make a kite out of bin bags')).toBe('kite');
 });
+
+it.each(['report', 'essay', 'poster', 'presentation'])('takes a %s as set when only its rules name it', (piece) => {
+  const asks = readAsks(`Build a kite. Your ${piece} must have Plan, Test and Review sections.`);
+  const orders = asks.filter(({ role }) => role === 'order').map(({ text }) => text);
+  expect(orders).toEqual(['Build a kite', expect.stringContaining(piece)]);
+});

@@ -3,10 +3,10 @@ import { firstWord } from '../lesson/verbs';
 import { MAKES } from '../practice/task-kinds/kinds';
 import { stepKindByVerb } from '../practice/task-kinds/step-kinds';
 import { sentencesOf } from '../text/sentences';
-import { contentStems, cut, listOf, oneLine, uncapitalise, withoutFullStop } from '../text/words';
+import { capitalise, contentStems, cut, listOf, oneLine, uncapitalise, withoutFullStop } from '../text/words';
 import { asAJob, ask, DUE, isOrder, type Ask } from './ask';
 import { clausesOf, opensAnOrder } from './clauses';
-import { HAS_PARTS } from './implied';
+import { HAS_PARTS, impliedOrder } from './implied';
 import { asksUnderLabel } from './labelled';
 import { workNamedIn } from './naming';
 import { withNeighboursJoined } from './neighbours';
@@ -139,8 +139,20 @@ function openingName(firstLine: string, [first, ...rest]: readonly Ask[]): strin
   return isShort && orders.length >= 2 && clausesOf(opening)[0]?.words === opening ? opening : undefined;
 }
 
+const SET_BY_ITS_RULES =
+  /(?<=[.\n] ?)(?:the |your )?(report|essay|poster|presentation) (?:must|should) (?:have|include|contain) /i;
+
+/** "Report must have…" sets a report, when nothing before it has. */
+const withImpliedPiece = (text: string) =>
+  text.replace(SET_BY_ITS_RULES, (rule, named: string, at: number) => {
+    const piece = named.toLowerCase();
+    return text.slice(0, at).toLowerCase().includes(piece)
+      ? rule
+      : `${capitalise(impliedOrder(piece)!)}. It must have `;
+  });
+
 export function readAsks(text: string): Ask[] {
-  const lines = linesOf(spelled(text));
+  const lines = linesOf(withImpliedPiece(spelled(text)));
   const isSheet = isNumberedSheet(lines);
   const listed = lines.filter((line) => LIST_MARK.test(line)).map(bare);
   const isJobList = listed.filter(opensAnOrder).length * 2 >= listed.length;

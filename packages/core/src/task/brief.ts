@@ -29,6 +29,8 @@ const PLAN_WORDS =
   /\b(?:lesson plan|plenary|activity \d|learning outcomes?|educator|starter|warm[- ]up|objectives?|standards?|differentiation|procedures?|closure|guided practice|in this lesson|the (?:whole )?class(?= (?:\w+s|\w+ing)\b)|teacher (?:notes|will|models?|explains?|asks?)|(?:ask|tell|have|give) (?:the )?(?:whole )?(?:students|pupils|children|class))\b/gi;
 const MINUTES_OF =
   /\b((?<=\b(?:an?|the) )\d+(?= ?min(?:ute)?s? \w)|\d+(?= ?min(?:ute)?s? (?:(?:solo|group|oral|individual|persuasive) )?(?:talk|speech|presentation|video|podcast)\b)) ?min(?:ute)?s?\b/gi;
+/** Only the lesson's reader keeps a table's columns apart. */
+const A_TABLE_ROW = /^[^\t\n]+\t[^\t\n]+\t/gm;
 const STATES_A_NEED = /\b(?:due|deadline|at least|no more than|\d+[- ]words?)\b/i;
 const IN_ITS_PLACE_NOTE =
   'That leaves no work to plan, so this is about listening and responding. Type what pupils are to learn or make for a closer fit.';
@@ -71,7 +73,8 @@ export function readBrief(typed: string): Brief {
   const kept = withoutDeclined(forPupils);
   const text = withoutGroupLabels(kept).replace(MINUTES_OF, '$1-minute');
   const isLessonPlan = text.length > PLAN_LENGTH && (text.match(PLAN_WORDS)?.length ?? 0) >= 3;
-  const read = isLessonPlan ? readPlan(text) : readTask(withoutFurniture(text));
+  const read =
+    isLessonPlan || (text.match(A_TABLE_ROW)?.length ?? 0) >= 3 ? readPlan(text) : readTask(withoutFurniture(text));
   return {
     ...read,
     text,

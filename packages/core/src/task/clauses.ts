@@ -15,6 +15,8 @@ const INNER_CLAUSE = /\b(?:how|what|why|whether|if|when|where|which|who|that|so|
 const INNER_PURPOSE =
   /\b(?:how to|(?:them|people|readers?|us|children|him|her) to(?! (?:an?|the|your)\b)|should|could|can|will|must) \w+/i;
 const LISTS_THINGS = /\b(?:with|including|includes?|using|to use|such as|like|needs?|labell?ed|showing)\b/i;
+// In "must have Plan, Test and Review sections", the capitals make them names.
+const NAMED_PARTS = /\b(?:have|has|include) (?:\p{Lu}\p{Ll}+(?:, |$))+$/u;
 const FETCHES = /^(?:get(?! \w+ed\b)|fetch|collect|bring|pack|use|take out)\b/i;
 const BRACKETS = /\([^()]*\)|"[^"]*"|“[^”]*”/g;
 /** Seldom anything but a new instruction when they open a clause. */
@@ -144,6 +146,7 @@ function isNextJotting(current: string, [piece, ...later]: readonly Piece[]): bo
   const { joint, typed } = piece!;
   if (joint !== ', ' || CARRIES_ON.test(typed) || typed.split(' ').length > LONGEST_JOTTING) return false;
   const outer = current.replace(BRACKETS, '');
+  if (/(?:^|, )no \w+$/i.test(outer)) return false;
   if (LISTS_THINGS.test(outer) || FETCHES.test(outer) || /:|\b(?:about|an? \w+$)/.test(outer)) return false;
   if (!opensAnOrder(current)) return true;
   const closing = later.find((next) => next.joint !== ', ' || opensAnOrder(next.typed));
@@ -181,6 +184,10 @@ export function clausesOf(sentence: string): Clause[] {
   const isJotted = isJottedList(pieces);
   for (const [at, { joint, typed }] of pieces.entries()) {
     const current = clauses.at(-1);
+    if (current && NAMED_PARTS.test(current.words.slice(-80)) && /^\p{Lu}/u.test(typed)) {
+      current.words += joint + typed;
+      continue;
+    }
     hasBegun ||= current !== undefined && opensAnOrder(current.words);
     const split = hasBegun || opensAnOrder(withoutSubject(typed).words) ? undefined : afterRunUp(typed);
     if (split && /^(?:in|with|using|on|over) /i.test(split.runUp))

@@ -169,7 +169,9 @@ export const BODY: readonly Assumption[] = [
         '(?:you.re|you are|they are) off (?:till|until)|knock[- ]?out|wrong(?: answer)? (?:and|=|means) (?:they|you) sit',
       ),
     ),
-    unless: says('variable|term|species|lights?|books'),
+    unless: says(
+      'variable|term|species|lights?|books|unsafe\\w*|danger\\w*|rough\\w*|fouls?|contact|who (?:[\\w-]*sticks|push\\w+|trips|tackles|hits|kicks|shoves)',
+    ),
     phrases: ['The last one standing wins', 'Anyone caught is out', 'If you get it wrong, sit down'],
     assumes: 'being knocked out is harmless fun',
     leavesOut: 'the pupils who find it hardest, who go out first, in public, and get the least practice',

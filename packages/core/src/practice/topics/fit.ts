@@ -45,6 +45,9 @@ function vocabularyOf({ name, goal, snag, words = [], show, model, practice, che
   return new Set(contentStems([name, goal, snag, ...words, show, model, practice, check, ...cueWords(cue)].join(' ')));
 }
 
+export const knowsAll = (topic: Topic, words: string): boolean =>
+  contentStems(words).every((each) => vocabularyOf(topic).has(each));
+
 const cuedWords = ({ cue }: Topic, statement: string) => [
   ...new Set(wordsOf((statement.match(new RegExp(cue, 'gi')) ?? []).join(' '))),
 ];

@@ -3,7 +3,7 @@ import type { Kit } from '../../compose/kit';
 import { sentencesOf } from '../../text/sentences';
 import { lookUp } from '../glossary/look-up';
 import { ANY_SKILL, ANY_TOPIC } from './any-topic';
-import { accountsFor, namesOtherMaths, phrasesOf } from './fit';
+import { accountsFor, knowsAll, namesOtherMaths, phrasesOf } from './fit';
 import { opensWithADoing } from './own-aim';
 import { generalFor, isADoing, placeTopic, subjectsNamed, type Placed } from './place';
 import { thinkingIn } from './thinking';
@@ -15,6 +15,9 @@ const WAYS_OF_WORKING: readonly Subject[] = ['history', 'languages', 'writing', 
 /** Their general lessons say little, so the kind of thinking is the better guide. */
 const LED_BY_THE_VERB: readonly Subject[] = ['science', 'geography', 'society', 'computing'];
 const NOT_ONLY_IN_BOOKS = /\b(?:reading|characters?|plot|point of view)\b/gi;
+const AN_OPERATION_ON = /^(?:(?:add|subtract|multiply|divid)\w* (?:and )?)+(.+)/i;
+/** The book or theme that a lesson is taught through is not its subject, nor is an aside to a goal that is stated in full. */
+const ONLY_THE_VEHICLE = /, (?:using|based on|link(?:ed|ing)? to) \p{Lu}[^.\n]*|(?<=(?: \S{1,20}){8}) \([^()]*\)/gu;
 
 async function isTheLesson(kit: Kit, topic: Topic, statement: string, typed: string): Promise<boolean> {
   const isNamed = subjectsNamed(typed).some((subject) => topic.subjects.includes(subject));
@@ -25,10 +28,20 @@ async function isTheLesson(kit: Kit, topic: Topic, statement: string, typed: str
   return naming !== undefined && !namesOtherMaths(topic, naming) && accountsFor(kit, topic, naming);
 }
 
-/** `statement` is the topic or goal alone, and `typed` all that came with it. */
-export async function placeLesson(kit: Kit, statement: string, typed: string): Promise<Placed> {
+/** “Adding integers” is a lesson on integers: the kind of number decides, not the operation. */
+function withNarrowerMaths(placed: Placed, statement: string): Placed {
+  const [, numbers] = AN_OPERATION_ON.exec(phrasesOf(statement)[0]!) ?? [];
+  const entry = TOPICS.find(({ id }) => id === placed.topic.id);
+  if (!numbers || !entry || knowsAll(entry, numbers)) return placed;
+  const named = TOPICS.find(({ cue, reach, subjects }) => subjects[0] === 'maths' && !reach && cue.test(numbers));
+  return named && !entry.cue.test(numbers) ? { topic: named } : placed;
+}
+
+/** `whole` is the topic or goal alone, and `allTyped` all that came with it. */
+export async function placeLesson(kit: Kit, whole: string, allTyped: string): Promise<Placed> {
+  const [statement, typed] = [whole.replace(ONLY_THE_VEHICLE, ''), allTyped.replace(ONLY_THE_VEHICLE, '')];
   const [, next] = sentencesOf(typed);
-  const first = await placeTopic(kit, statement, typed);
+  const first = withNarrowerMaths(await placeTopic(kit, statement, typed), statement);
   // A question is often only the hook, and the topic comes after it.
   const isHook = statement.endsWith('?') && next && first.topic.reach === 'general' && !first.backdrop;
   const second = isHook ? await placeTopic(kit, next, typed) : undefined;

@@ -176,10 +176,12 @@ export const SHAPE_AND_MEASURE: readonly Topic[] = [
     show: 'Draw squares on the sides of a 3, 4, 5 triangle, so that 9 + 16 = 25 can be counted.',
     express: 'Give a frame of label, square, add or subtract, root, and let pupils write it or talk it through.',
     opener: 'Ask how much is saved by cutting across a field that is 30 m by 40 m.',
-    model: 'Mark the right angle and the hypotenuse, then solve for sides 6 and 8, one step to a line.',
+    model:
+      'Mark the hypotenuse, then solve one of today’s triangles a step to a line: add the squares for the hypotenuse, and subtract for a shorter side.',
     practice: 'Pupils label and solve triangles turned different ways, with a calculator.',
     stretch: 'Pupils judge whether sides of 5, 12 and 13, and of 6, 7 and 9, make right angles, and justify it.',
-    check: 'Give shorter sides of 9 and 12. Look for 15. An answer of 225 has missed the square root.',
+    check:
+      'Hide one side of a 9, 12, 15 triangle, of the kind practised today. Look for the right choice of adding or subtracting, then the square root.',
     job: 'marks the hypotenuse on each triangle before anyone calculates',
     ways: [
       'Say: “{Space} is 6 m by 8 m. How far is it from corner to corner?” The student sketches the triangle, then chooses new lengths.',

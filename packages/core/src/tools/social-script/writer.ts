@@ -10,6 +10,7 @@ const IN_THE_PUPILS_VOICE =
   /\b[Mm]y\b|\bI(?:['’](?:m|ll)| (?:am|can(?!['’])|will|might|may|feel|need|get|go|sit|have|stay|wear|walk|eat|do|don['’]t|like|bring|wait))\b/;
 const MIXES_I_AND_THE_PUPIL =
   /\bI\b[^.A-Z]{0,60}\b(?:him|her|s?he)\b|\b(?:[Ss]he|[Hh]e) (?:can|will|is|sits)\b[^.]{0,60}\b(?:with|to|by|near|ask|tell) me\b/;
+const AN_ADULT = /\b(?:Mrs?|Ms|Miss|Dr|teacher|nurse|dentist|doctor|driver|m[uo]m|dad|sister|brother|friend)\b/i;
 const AGREEING: Record<string, string> = {
   am: 'is',
   m: 'is',
@@ -33,6 +34,12 @@ function asNamedAdult(text: string): string {
     .replace(/\bmy\b(?! (?:class|pupil|student))/gi, `${WRITER}’s`);
 }
 
+/** A "he" or "she" with no adult named before it is the pupil, so "I" in the same notes is someone else. */
+const tellsOfThePupil = (facts: string) => {
+  const at = facts.search(NAMES_THE_PUPIL);
+  return at >= 0 && !AN_ADULT.test(facts.slice(0, at));
+};
+
 /** Facts that are already in the pupil's voice stay as they are. */
 export function withWriterNamed<T extends { situation: string; facts: string; helps: string }>(inputs: T): T {
   const { situation, facts, helps } = inputs;
@@ -45,6 +52,7 @@ export function withWriterNamed<T extends { situation: string; facts: string; he
       facts,
       isStaff ||
         MIXES_I_AND_THE_PUPIL.test(facts) ||
+        (!IN_THE_PUPILS_VOICE.test(situation) && tellsOfThePupil(facts)) ||
         (/\bI\b/.test(facts) && !IN_THE_PUPILS_VOICE.test(`${situation} ${facts}`)),
     ),
     helps: named(

@@ -9,7 +9,7 @@ import { chooseSteps, sparesFor, stepsLeftOut } from './choose';
 import { dangles, isForPupil } from './faults';
 import type { stepCards } from './form';
 import { withImpliedSteps } from './implied';
-import { isAboutEyewear, precautionsIn } from './precautions';
+import { isAboutEyewear, precautionsIn, withAnAdult } from './precautions';
 import { reword } from './reword';
 import { stepsOf, type Step } from './steps';
 
@@ -26,7 +26,7 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   if (!activity) throw new UnusableInput('That activity is not in this lesson. Pick the activity again.');
   const picked = new Set(activity.moments);
   const elsewhere = new Set(lesson.moments.flatMap((moment) => (picked.has(moment) ? [] : moment.quote)));
-  const { first, warnings } = precautionsIn(source, elsewhere);
+  const { first, warnings, isSupervised } = precautionsIn(source, elsewhere);
   const room = first ? stepCount - 1 : stepCount;
   const moments = activity.moments.filter(({ text }) => withoutMachineLines(text) !== '');
   const steps = stepsOf(lesson, moments).filter(({ text }) => !first || !isAboutEyewear(text));
@@ -35,7 +35,7 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   const unclear = chosen.filter(({ text }) => dangles(text) && !text.endsWith('?')).slice(0, MOST_REWORDINGS);
 
   const card = async ({ text, moment }: Step): Promise<Draft> => ({
-    text: withFullStop(text),
+    text: withFullStop(isSupervised ? withAnAdult(text) : text),
     quote: moment.quote,
     picture: await choosePicture(kit, text),
   });

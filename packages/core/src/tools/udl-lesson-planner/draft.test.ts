@@ -107,6 +107,8 @@ it('reads dyspraxia as a barrier to writing at a desk, and to movement in PE', a
 it.each([
   ['Carnivorous plants and their traps', 'need to grow'],
   ['Adding vectors', 'tens and ones'],
+  ['Subtracting negative numbers', 'tens and ones'],
+  ['Apostrophes for possession, using The Roman Mysteries', 'source'],
   ['Reading tea leaves', 'quotation'],
 ])('does not teach a neighbouring lesson for “%s”', async (topic, other) => {
   expect((await plan(topic)).body).not.toContain(other);
