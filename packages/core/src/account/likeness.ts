@@ -18,6 +18,28 @@ function direction(vector: Float32Array, from?: Float32Array): Float32Array {
   return offset;
 }
 
+interface Centred {
+  all: Float32Array[];
+  shared: Float32Array;
+  known: { phrases: Float32Array[]; centre: Float32Array }[];
+}
+
+// The embedder gives the same vectors for the library every time, so the work on them is kept with the first.
+const kept = new WeakMap<Float32Array, Centred>();
+
+function centred(raw: readonly Float32Array[][]): Centred {
+  const all = raw.flat();
+  const earlier = kept.get(all[0]!);
+  if (earlier?.all.length === all.length && all.every((vector, at) => vector === earlier.all[at])) return earlier;
+  const shared = meanOf(all);
+  const known = raw.map((vectors) => {
+    const phrases = vectors.map((vector) => direction(vector, shared));
+    return { phrases, centre: direction(meanOf(phrases)) };
+  });
+  kept.set(all[0]!, { all, shared, known });
+  return { all, shared, known };
+}
+
 /** Prepares the entries once, then scores them for any text by its whole and by its nearest sentence. */
 export async function likenessTo<T extends Findable>(
   kit: Kit,
@@ -25,11 +47,7 @@ export async function likenessTo<T extends Findable>(
   wording: (entry: T) => readonly string[] = ({ phrases }) => phrases,
 ) {
   const raw = await Promise.all(entries.map((entry) => kit.embedFixed(wording(entry))));
-  const shared = meanOf(raw.flat());
-  const known = raw.map((vectors) => {
-    const phrases = vectors.map((vector) => direction(vector, shared));
-    return { phrases, centre: direction(meanOf(phrases)) };
-  });
+  const { shared, known } = centred(raw);
   async function scores(text: string) {
     const vector = direction(await kit.embed(text), shared);
     return known.map(

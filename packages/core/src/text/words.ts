@@ -10,7 +10,8 @@ export const uncapitalise = (text: string): string =>
 export const withoutFullStop = (text: string): string => text.replace(/(?<![\s.!;:,])[\s.!;:,]+$/, '');
 
 /** Lower case without accents, for comparing and searching. */
-export const fold = (text: string): string => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+export const fold = (text: string): string =>
+  (/[^\n -~]/.test(text) ? text.normalize('NFKD').replace(/\p{M}/gu, '') : text).toLowerCase();
 
 export const wordsOf = (text: string): string[] =>
   fold(text)
@@ -43,14 +44,18 @@ const FUNCTION_WORDS = wordSet(`
   these they this those to up us was we were what when where which who why will with would you your
 `);
 
+const HAS_AN_ENDING = /[se]$|ng|ed|(.)\1/;
+
 /** A rough stem: enough for "writing", "writes" and "write" to meet. */
 export const stem = (word: string): string =>
-  word
-    .replace(/'s$/, '')
-    .replace(/(..)ie[sd]$/, '$1y')
-    .replace(/(...)(?:ing|ed|es)$|(..[^s])s$/, '$1$2')
-    .replace(/(..)e$/, '$1')
-    .replace(/([b-df-hj-np-tv-z])\1$/, '$1');
+  !HAS_AN_ENDING.test(word.slice(-2))
+    ? word
+    : word
+        .replace(/'s$/, '')
+        .replace(/(..)ie[sd]$/, '$1y')
+        .replace(/(...)(?:ing|ed|es)$|(..[^s])s$/, '$1$2')
+        .replace(/(..)e$/, '$1')
+        .replace(/([b-df-hj-np-tv-z])\1$/, '$1');
 
 export const contentStems = (text: string): string[] =>
   wordsOf(text)
