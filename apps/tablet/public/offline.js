@@ -5,11 +5,13 @@
   let touched = false;
   for (const type of ['pointerdown', 'keydown']) addEventListener(type, () => (touched = true), { capture: true });
 
-  const isUpdate = navigator.serviceWorker.controller !== null;
-  navigator.serviceWorker.addEventListener('controllerchange', () => isUpdate && location.reload());
+  navigator.serviceWorker.onmessage = ({ data }) => {
+    if (data === 'only-tab' && !touched)
+      location.replace(`/updating.html#${location.href.slice(`${location.origin}/`.length)}`);
+  };
 
   const registration = await navigator.serviceWorker.register('/sw.js', { updateViaCache: 'none' });
-  const apply = () => !touched && registration.waiting?.postMessage('take-over');
+  const apply = () => !touched && registration.waiting?.postMessage('only-tab?');
   const watch = () => registration.installing?.addEventListener('statechange', apply);
   registration.addEventListener('updatefound', watch);
   watch();

@@ -13,7 +13,7 @@ const { count, size, warnings } = await generateSW({
   // A name with a content hash can come from the browser's own cache, so it is not fetched twice.
   dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,
   swDest: `${folder}/sw.js`,
-  importScripts: ['take-over.js'],
+  importScripts: ['only-tab.js'],
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/api\//],
   clientsClaim: true,
