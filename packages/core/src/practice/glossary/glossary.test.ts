@@ -77,11 +77,11 @@ test.each([
 
 test.each([
   'faction',
-  'diffraction',
+  'rarefaction',
   'illusion',
   'dark energy',
   'cell phone',
-  'volume of a sphere',
+  'volume of a torus',
   'prime time',
   'gravity on the moon',
   'power in history',

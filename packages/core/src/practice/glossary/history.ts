@@ -104,7 +104,7 @@ export const HISTORY_CONCEPTS: readonly Concept[] = [
     term: 'century',
     subject: 'history',
     definition: 'One hundred years.',
-    example: '1850 is in the 19th one.',
+    example: 'The year 1850 is in the 19th century.',
     steps: ['Take the hundreds of the year, like 18 from 1850.', 'Add one, unless the year ends in 00.'],
     watchOut: 'The 1900s are mostly the 20th, not the 19th.',
     question: 'Which century is 1564 in?',
@@ -1187,6 +1187,7 @@ export const HISTORY_CONCEPTS: readonly Concept[] = [
     question: 'Were most people in the Middle Ages lords or peasants?',
     answer: 'Peasants',
     seeAlso: ['feudal system'],
+    words: [{ word: 'serf', meaning: 'A farm worker who was not free to leave the lord’s land.' }],
   },
   {
     term: 'motte and bailey',

@@ -13,11 +13,12 @@ const ASKING = keys(`
   my need not of on or out please pls plz really said say school simple sir so spot stuck teacher tell term test thank
   that the them there these they thing this to today topic understand use used versus vs want was we were what whats
   when where which who why with word work working would write year you your cause caused important formed made
+  isnt arent doesnt same one mixing mix up keep tomorrow away quiz exam never always
 `);
 const SUBJECT_WORDS = new Map<string, Subject>(
   Object.entries({
     maths: 'maths math geometry',
-    English: 'english grammar poetry poem writing literacy story',
+    English: 'english grammar poetry poem writing reading literacy literature story',
     science: 'science biology chemistry physics experiment',
     geography: 'geography map',
     history: 'history',
@@ -77,11 +78,7 @@ const asksAboutNothing = (words: string[]) => / (?:it|this|that|they|you) mean$/
 const wordsAbout = (concept: Concept) =>
   new Set(plainWords([...namesOf(concept), concept.definition, concept.example, ...concept.steps].join(' ')).map(stem));
 
-/**
- * Finds what a pupil asked for. A name with any other word attached ("cell division", "area of a kite")
- * is a different concept, so it is only `mentioned`.
- */
-export function lookUp(typed: string): LookUp {
+function read(typed: string) {
   const asTyped = plainWords(typed).slice(0, MOST_WORDS);
   const words = withoutArticles(
     asTyped.flatMap((word) => (isFiller(keyOf(word)) ? word : glossarySpelling(word).split(' '))),
@@ -89,6 +86,35 @@ export function lookUp(typed: string): LookUp {
   const mentions = mentionsIn(words);
   const isInName = (at: number) => mentions.some(({ from, to }) => at >= from && at < to);
   const subject = words.map((word, at) => !isInName(at) && SUBJECT_WORDS.get(word)).find(Boolean);
+  return { asTyped, words, mentions, isInName, subject };
+}
+
+export interface OpeningName {
+  name: string[];
+  /** The words after it, respelt. */
+  rest: string[];
+  /** Its meanings, in the subject that the pupil named if they named one. */
+  meanings: Concept[];
+}
+
+/** The name that a question opens with, whatever follows: "natural selection" in "what is natural selection Darwin". */
+export function openingName(typed: string): OpeningName | undefined {
+  const { words, mentions, subject } = read(typed);
+  const [first] = mentions;
+  if (!first || !words.slice(0, first.from).every(isFiller)) return undefined;
+  return {
+    name: words.slice(first.from, first.to),
+    rest: words.slice(first.to),
+    meanings: first.meanings.filter((each) => !subject || each.subject === subject),
+  };
+}
+
+/**
+ * Finds what a pupil asked for. A name with any other word attached ("cell division", "area of a kite")
+ * is a different concept, so it is only `mentioned`.
+ */
+export function lookUp(typed: string): LookUp {
+  const { asTyped, words, mentions, isInName, subject } = read(typed);
   const meant = mentions.map(({ meanings }) => meanings.find((each) => each.subject === subject) ?? meanings[0]!);
   const concepts = [...new Set(meant)];
 

@@ -516,6 +516,7 @@ export const METHOD_CONCEPTS: readonly Concept[] = [
     question: 'What fraction of a circle is a 180° sector?',
     answer: '1/2',
     seeAlso: ['circumference'],
+    words: [{ word: 'arc', meaning: 'A part of the edge of a circle.' }],
   },
   {
     term: 'circle theorems',

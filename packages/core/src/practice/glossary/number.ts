@@ -536,7 +536,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
   {
     term: 'dividing fractions',
     subject: 'maths',
-    otherNames: ['divide fractions'],
+    otherNames: ['keep change flip', 'flip the fraction', 'divide fractions'],
     definition: 'Finding how many times one part of a whole fits into another.',
     example: 'Two quarters fit into a half. 1/2 ÷ 1/4 = 2.',
     steps: ['Keep the first fraction.', 'Turn the second one upside down.', 'Multiply them.'],
@@ -820,7 +820,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
     term: 'number line',
     subject: 'maths',
     definition: 'A straight mark with values set out along it, in order and evenly spaced.',
-    example: 'A ruler is one. Start at 3 and jump on 4, and you land on 7.',
+    example: 'A ruler is like a number line. Start at 3 and jump on 4, and you land on 7.',
     steps: ['Find what each step is worth.', 'Jump right to add, or left to take away.'],
     watchOut: 'Count the jumps, not the mark you start on.',
     question: 'Start at 9 and jump back 3. Where are you?',

@@ -84,6 +84,10 @@ export const READING_CONCEPTS: readonly Concept[] = [
     question: 'Which person is “We opened the door”?',
     answer: 'First person',
     seeAlso: ['narrator'],
+    words: [
+      { word: 'first person', meaning: 'Telling a story as “I” or “we”.' },
+      { word: 'third person', meaning: 'Telling a story with “he”, “she” or “they”.' },
+    ],
   },
   {
     term: 'context clues',

@@ -6,8 +6,10 @@ import { exampleWith } from './interest';
 
 const explain = (concept, more = {}) => resultOf(conceptExplainer, { concept, ...more });
 
-test('shows every entry whole, with its answer hidden', async () => {
-  for (const concept of GLOSSARY) {
+const subjects = [...new Set(GLOSSARY.map(({ subject }) => subject))];
+
+test.each(subjects)('shows every entry in %s whole, with its answer hidden', async (chosen) => {
+  for (const concept of GLOSSARY.filter(({ subject }) => subject === chosen)) {
     const { term, subject, definition, example, steps, watchOut, question, answer, withInterest } = concept;
     const { items, texts } = await explain(`${term} in ${subject.replace('the arts', 'art')}`, { likes: 'trains' });
     expect(texts[0]).toBe(definition);
@@ -74,7 +76,7 @@ test('two ideas may share their last word', async () => {
   expect((await explain('acute and obtuse angles')).doc.title).toBe('Acute angle and obtuse angle');
 });
 
-test.each(['pressure group', 'negative space', 'why is 0.5 the same as a half'])(
+test.each(['pressure point', 'negative equity', 'why is 0.5 the same as a half'])(
   '“%s” is not explained by one of its words',
   async (typed) => {
     expect((await explain(typed)).texts[0]).toContain('will not guess');
@@ -87,4 +89,17 @@ test('two fractions that are called the same lead to equivalent fractions', asyn
 
 test('names an unknown word without the question that follows it', async () => {
   expect((await explain('whats a hemiola and why does it feel odd')).texts[1]).toContain('“hemiola”');
+});
+
+test.each([
+  ['sonnet (the 14 line one)', 'Sonnet'],
+  ['continental drift wegener', 'Continental drift'],
+  ['what is a net not for fishing', 'Net'],
+])('a remark after the name does not hide it: “%s”', async (typed, title) => {
+  expect((await explain(typed)).doc.title).toBe(title);
+});
+
+test('a word in a remark or a why question is not taken for the thing asked about', async () => {
+  expect((await explain('hemiola (it was in the volcano video)')).texts[1]).toContain('“hemiola”');
+  expect((await explain('why are crisps salty')).texts[0]).toContain('will not guess');
 });

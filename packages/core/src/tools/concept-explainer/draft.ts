@@ -1,7 +1,8 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import { relatedTo } from '../../practice/glossary';
 import type { Concept } from '../../practice/glossary/concept';
-import { tidy } from '../../practice/pupil-words/tidy';
+import { glossarySpelling, keyOf } from '../../practice/glossary/names';
+import { plainWords } from '../../practice/pupil-words/spelling';
 import { findSaying } from '../../practice/sayings';
 import { capitalise, listOf } from '../../text/words';
 import { findConcepts } from './find-concepts';
@@ -9,7 +10,7 @@ import { HEADINGS, type conceptExplainer } from './form';
 import { asksForTheWork, ideaBehindComparison, ideaBehindSum } from './homework';
 import { exampleWith } from './interest';
 import { sayingExplained } from './saying';
-import { QUESTION_FRAME, unknownConcept } from './unknown';
+import { nameAsked, unknownConcept } from './unknown';
 
 const NO_HOMEWORK = 'This tool does not do your work for you. It explains the idea, so you can try it.';
 const ANYONES_INTEREST = 'animals';
@@ -25,12 +26,15 @@ function exampleFor(concept: Concept, typed: string): string {
 }
 
 /** "Divisor" is explained under "quotient", so its own meaning comes first. */
-const askedWords = (concepts: Concept[], typed: string): Draft[] =>
-  concepts
+function askedWords(concepts: Concept[], typed: string): Draft[] {
+  const keysOf = (text: string) => ` ${plainWords(text).map(glossarySpelling).map(keyOf).join(' ')} `;
+  const asked = keysOf(typed);
+  return concepts
     .flatMap(({ words = [] }) => words)
-    .filter(({ word }) => tidy(typed).toLowerCase().includes(word.toLowerCase()))
-    .filter(({ word }) => !concepts.some(({ term }) => term.toLowerCase().includes(word.toLowerCase())))
-    .map(({ word, meaning }) => ({ label: word, text: meaning }));
+    .filter(({ word }) => asked.includes(keysOf(word)))
+    .filter(({ word }) => !concepts.some(({ term }) => keysOf(term).includes(keysOf(word))))
+    .map(({ word, meaning }) => ({ label: capitalise(word), text: meaning }));
+}
 
 function examplesOf(concept: Concept, typed: string, how: string, own?: string): Draft[] {
   const second = own ?? (how === 'example' && exampleWith(concept, ANYONES_INTEREST));
@@ -49,8 +53,9 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
     idea ?? ideaBehindComparison(typed) ?? typed,
   );
   const [main, second] = concepts;
-  const saying = main ? undefined : findSaying(`what does ${typed.replace(QUESTION_FRAME, '')} mean`);
-  if (saying?.heard) return sayingExplained(saying);
+  const saying = main ? undefined : findSaying(`what does ${nameAsked(typed)} mean`);
+  // "Why is the sea salty" holds a bit of slang, but does not ask about it.
+  if (saying?.heard && !/^(?:why|how)\b/i.test(typed)) return sayingExplained(saying);
   if (!main) return unknownConcept(typed, mentioned, notes);
 
   const terms = listOf(concepts.map(({ term }) => term));
@@ -69,6 +74,7 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
     text,
     ...(second && { label: capitalise(concept.term) }),
   });
+  const asked = askedWords(concepts, typed);
   const helpful = [
     ...concepts
       .flatMap(({ words = [] }) => words)
@@ -77,7 +83,7 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
       .flatMap(relatedTo)
       .filter((each) => !concepts.includes(each))
       .map(defined),
-  ];
+  ].filter(({ text }) => !asked.some((word) => word.text === text));
   const words = [
     ...otherMeanings.map(({ subject, definition }) => ({ label: `In ${subject}`, text: definition })),
     ...(helpful.length > 0 ? helpful : concepts.slice(-1).map((each) => labelled(each, each.watchOut))).slice(
@@ -92,7 +98,7 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
       {
         heading: HEADINGS.definition,
         shape: 'paragraph',
-        slots: [...askedWords(concepts, typed), ...concepts.map(defined)],
+        slots: [...asked, ...concepts.map(defined)],
       },
       {
         heading: HEADINGS.example,

@@ -1,14 +1,14 @@
 // Reads a pupil's question more freely than the glossary's own look-up, and says when it has only part of it.
 import { similarity, type Kit } from '../../compose/kit';
 import { GLOSSARY } from '../../practice/glossary';
-import type { Concept } from '../../practice/glossary/concept';
-import { lookUp, type LookUp } from '../../practice/glossary/look-up';
+import type { Concept, Subject } from '../../practice/glossary/concept';
+import { lookUp, openingName, type LookUp } from '../../practice/glossary/look-up';
 import { namesOf } from '../../practice/glossary/names';
 import { clausesOf } from '../../practice/pupil-words/clauses';
-import { isRealWord } from '../../practice/pupil-words/dictionary';
+import { FAMILIAR_WORDS, isRealWord } from '../../practice/pupil-words/dictionary';
 import { createGuesser, plainWords } from '../../practice/pupil-words/spelling';
 import { tidy } from '../../practice/pupil-words/tidy';
-import { contentStems } from '../../text/words';
+import { contentStems, wordSet } from '../../text/words';
 import { QUESTION_FRAME } from './unknown';
 
 export interface Found extends LookUp {
@@ -25,6 +25,16 @@ const ABOUT_THE_SAME_IDEA = /\b(?:rules?|formula|equation|questions?|problems?|s
 /** "Kinetic and potential energy". */
 const SHARING_A_WORD = /\b(\w+) (?:and|or|vs|v) (\w+) (\w+)\b/i;
 const ANY_PERCENTAGE = /\b\d+ ?(?:%|percent) of (?:something|a number|an amount|things|stuff)\b/i;
+const CONTRASTS = /\b(?:and|or|vs|same as|isn’t it)\b/i;
+/** A bracket or dash ends a name as surely as "like" does. */
+const AN_ASIDE = /[(,:]| [-–] /;
+const ENDS_A_NAME = wordSet('like not for and or vs why how which what when is isnt i my we it its from with');
+const EVERYDAY_WORDS = new Set(FAMILIAR_WORDS);
+const LONGEST_EVERYDAY_WORD = 9;
+const CIVIC_SUBJECTS: readonly Subject[] = ['history', 'society'];
+
+const isAllied = (one: Subject, other: Subject) =>
+  one === other || (CIVIC_SUBJECTS.includes(one) && CIVIC_SUBJECTS.includes(other));
 
 const LONG_NAMES = new Map(
   GLOSSARY.flatMap(namesOf)
@@ -42,7 +52,7 @@ function soundingAlike(words: string): string {
     : words;
 }
 
-/** Its own term is there, and not as half of another: "pressure group" is not about pressure. */
+/** Its own term is there, and not as half of another: "pressure point" is not about pressure. */
 function standsAlone({ term }: Concept, told: string): boolean {
   const own = contentStems(term);
   const asked = contentStems(told.replace(QUESTION_FRAME, ''));
@@ -50,11 +60,32 @@ function standsAlone({ term }: Concept, told: string): boolean {
   return own.every((word) => asked.includes(word)) && (!isCompound || ABOUT_THE_SAME_IDEA.test(told));
 }
 
+const likenessOf = async (kit: Kit, told: string, concepts: Concept[]) => {
+  const asked = await kit.embed(told);
+  const scored = await Promise.all(
+    concepts.map(async (concept) => ({
+      concept,
+      likeness: similarity(asked, await kit.embed(`${concept.term}: ${concept.definition}`)),
+    })),
+  );
+  return scored.sort((a, b) => b.likeness - a.likeness);
+};
+
+/** The name that opens the question, unless an everyday word could be half of another: "pressure point". */
+async function byOpeningName(kit: Kit, told: string): Promise<Concept | undefined> {
+  const opening = openingName(told);
+  if (!opening) return undefined;
+  const { name, rest, meanings } = opening;
+  const isTechnical = name.join(' ').length > LONGEST_EVERYDAY_WORD || name.length > 1 || !EVERYDAY_WORDS.has(name[0]!);
+  if (!isTechnical && !ENDS_A_NAME.has(rest[0]!)) return undefined;
+  return meanings.length > 1 ? (await likenessOf(kit, told, meanings))[0]!.concept : meanings[0];
+}
+
 export async function findConcepts(kit: Kit, typed: string): Promise<Found> {
   const words = typed.replace(/\b[123](?:st|nd|rd)\b/gi, (ordinal) => ORDINALS[ordinal.toLowerCase()] ?? ordinal);
   const both = SHARING_A_WORD.test(words) ? lookUp(words.replace(SHARING_A_WORD, '$1 $3 and $2 $3')) : undefined;
-  if (both?.concepts.length === 2) return both;
   const whole = lookUp(words.replace(ANY_PERCENTAGE, 'percentage of an amount'));
+  if (both?.concepts.length === 2 && whole.concepts.length !== 1) return both;
   // A question that uses several terms is about the first of them.
   if (whole.concepts.length > 2 && /\b(?:why|how)\b/i.test(words) && !NAMES_TWO.test(words))
     return { ...whole, concepts: whole.concepts.slice(0, 1), isPartial: true };
@@ -69,17 +100,18 @@ export async function findConcepts(kit: Kit, typed: string): Promise<Found> {
   if (bySound.concepts.length > 0) return { ...bySound, wasRespelt: true };
 
   // "Volume of a cone" is about volume, but "cell phone" is not about cells.
-  const asked = await kit.embed(told);
-  const scored = await Promise.all(
-    whole.mentioned
-      .filter((concept) => standsAlone(concept, told))
-      .map(async (concept) => ({
-        concept,
-        likeness: similarity(asked, await kit.embed(`${concept.term}: ${concept.definition}`)),
-      })),
-  );
-  const near = scored.filter(({ likeness }) => likeness >= SAME_SUBJECT).sort((a, b) => b.likeness - a.likeness);
-  const isOneSubject = near.every(({ concept }) => concept.subject === near[0]!.concept.subject);
-  const concepts = isOneSubject ? near.slice(0, NAMES_TWO.test(told) ? 2 : 1).map(({ concept }) => concept) : [];
-  return concepts.length > 0 ? { ...whole, concepts, isPartial: true } : whole;
+  const named = whole.mentioned.filter((concept) => standsAlone(concept, told));
+  const alike = (await likenessOf(kit, told, named)).filter(({ likeness }) => likeness >= SAME_SUBJECT);
+  const near = named.filter((each) => alike.some(({ concept }) => concept === each));
+  const opening = await byOpeningName(kit, words.replace(AN_ASIDE, ' like '));
+  if (
+    !opening &&
+    inAClause &&
+    whole.mentioned.every(({ subject }) => isAllied(subject, inAClause.concepts[0]!.subject))
+  )
+    return inAClause;
+  const main = opening ?? (near.every(({ subject }) => subject === near[0]!.subject) ? near[0] : undefined);
+  if (!main) return whole;
+  const second = CONTRASTS.test(told) ? near.filter((each) => each !== main && each.subject === main.subject) : [];
+  return { ...whole, concepts: [main, ...second.slice(0, 1)], isPartial: true };
 }

@@ -6,14 +6,16 @@ import { HEADINGS } from './form';
 import { asksForTheWork } from './homework';
 
 export const QUESTION_FRAME = /^(?:what(?:['’]?s| is| are| does)|explain|define) (?:an? |the )?| mean$|[?“”"]/gi;
-const A_SECOND_QUESTION = /(?:[?.,] | (?:and (?:how|why|what|when|where)|but|because|cos|coz)\b).*/i;
-const LONGEST_NAME = 6;
+const A_SECOND_QUESTION = /(?:[?.,] | ?\(| [-–] | (?:and (?:how|why|what|when|where)|but|because|cos|coz)\b).*/i;
+const LONGEST_NAME = 10;
+
+/** What was asked about, without the asking or any remark after it. */
+export const nameAsked = (typed: string): string =>
+  withoutFullStop(oneLine(typed).replace(A_SECOND_QUESTION, '').replace(/\?/g, '').replace(QUESTION_FRAME, ''));
 
 /** The honest answer for a concept that the glossary lacks: how to find out, with the words to ask. */
 export function unknownConcept(typed: string, mentioned: Concept[], notes: string[]): Plan {
-  const words = withoutFullStop(
-    oneLine(typed).replace(A_SECOND_QUESTION, '').replace(/\?/g, '').replace(QUESTION_FRAME, ''),
-  );
+  const words = nameAsked(typed);
   const isName = words !== '' && wordsOf(words).length <= LONGEST_NAME && !asksForTheWork(typed);
   const it = isName ? `“${words}”` : 'this';
   // A word from the rest of the question is likely to be there in its everyday sense.
