@@ -8,6 +8,7 @@ const onPath = ['chromium', 'chromium-browser', 'google-chrome']
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './scripts/before-tests.mjs',
   fullyParallel: true,
   workers: 3,
   forbidOnly: !!process.env.CI,

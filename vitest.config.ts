@@ -6,7 +6,14 @@ export default defineConfig({
     projects: [
       // Core holds no state, and loading the library afresh for each file takes longer than the tests do.
       { extends: true, test: { name: 'core', include: ['packages/**/*.test.ts'], isolate: false } },
-      { extends: true, test: { name: 'server', include: ['apps/server/**/*.test.ts', 'evals/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          globalSetup: 'scripts/before-tests.mjs',
+          include: ['apps/server/**/*.test.ts', 'evals/**/*.test.ts'],
+        },
+      },
     ],
   },
 });

@@ -11,7 +11,7 @@ export type DemoServer = Awaited<ReturnType<typeof startServer>>;
 
 /** The real server in demo mode, on a free port. */
 export async function startServer(webDir = WEB_DIR, settings: Record<string, string> = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts', '--demo'], {
+  const child = spawn(process.execPath, ['apps/server/dist/main.js', '--demo'], {
     cwd: ROOT,
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', WEB_DIR: webDir, ...settings },
     stdio: ['pipe', 'pipe', 'inherit'],

@@ -8,8 +8,7 @@ import { copyOfEmbedder, TIME_TO_DOWNLOAD } from './real-models';
 import { cardsRequest, variedRequests } from './requests';
 import { spawnServer } from './server-process';
 
-// Made at run time, since the TypeScript loader keeps a copy of the source in the temporary folder.
-const MARKER = ['quokka', 'zx', 'qv'].join('');
+const MARKER = 'quokkazxqv';
 const SENTENCE = `Cut out the ${MARKER} shapes and glue them on the card.`;
 
 const BAD_REQUESTS = [

@@ -1,19 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
 
-const LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
-const MAIN = fileURLToPath(new URL('../src/main.ts', import.meta.url));
-const FROM_SOURCE = [process.execPath, '--import', LOADER, MAIN];
+const AS_BUILT = [process.execPath, fileURLToPath(new URL('../dist/main.js', import.meta.url))];
 
 /** The real server in a process of its own, on a free port. */
 export function spawnServer(
   env: Record<string, string> = {},
   args: string[] = [],
   cwd?: string,
-  [program, ...own] = FROM_SOURCE,
+  [program, ...own] = AS_BUILT,
 ) {
   const child = spawn(program!, [...own, ...args], {
     cwd,

@@ -1,5 +1,5 @@
 // Copies the pictures and the print font out of their packages into git-ignored modules, so that they work offline.
-import { readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create as readFont } from 'fontkit';
 import { optimize } from 'svgo';
@@ -9,7 +9,9 @@ const require = createRequire(import.meta.url);
 
 function writeModule(path, credit, name, type, value) {
   const source = `// Written by scripts/inline-assets.mjs. ${credit}\nexport const ${name}: ${type} = ${JSON.stringify(value)};\n`;
-  writeFileSync(new URL(`../src/${path}.generated.ts`, import.meta.url), source);
+  const file = new URL(`../src/${path}.generated.ts`, import.meta.url);
+  // Another build may be reading it.
+  if (!existsSync(file) || readFileSync(file, 'utf8') !== source) writeFileSync(file, source);
 }
 
 // Drawn in OpenMoji's style and colours: it has no glue, its pause sign is too faint for a pupil to point at,
