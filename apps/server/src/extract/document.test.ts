@@ -95,11 +95,19 @@ describe('office files', () => {
     ).toEqual(['fish & chips <b>', 'Main | Fold the strip. Shade one half.', 'Plenary', 'Share.']);
   });
 
-  it('keeps a power in Word and in slides', async () => {
+  it('keeps a power in every format', async () => {
     const word = '<w:r><w:t>Find 2</w:t></w:r><w:r><w:rPr><w:vertAlign w:val="superscript"/></w:rPr><w:t>3</w:t></w:r>';
     const slide = shape('Find 2</a:t></a:r><a:r><a:rPr baseline="30000"/><a:t>3');
     expect(await linesOf(docx(`<w:p>${word}</w:p>`))).toEqual(['Find 2³']);
     expect(await linesOf(pptx([['slide1', slide]]))).toEqual(['Find 2³']);
+    expect(await linesOf(rtf(' Find 2{\\super 3} + 4\\super 2\\nosupersub  + 1'))).toEqual(['Find 2³ + 4² + 1']);
+    const style = (name, position) =>
+      `<style:style style:name="${name}"><style:text-properties style:text-position="${position}"/></style:style>`;
+    const span = (name, text) => `<text:span text:style-name="${name}">${text}</text:span>`;
+    const styles = style('T1', 'super 58%') + style('T2', '0% 100%');
+    expect(await linesOf(odt(`${styles}<text:p>Find 2${span('T1', 3)}${span('T2', ' + 1')}</text:p>`))).toEqual([
+      'Find 2³ + 1',
+    ]);
   });
 
   it('reads slides in the order shown, title first, without their numbers', async () => {

@@ -1,5 +1,5 @@
 import { LIMITS } from './limits';
-import { findAll, linesOf, nameOf, parseXml, type Dialect } from './markup';
+import { findAll, linesOf, nameOf, parseXml, type Dialect, type Element } from './markup';
 import { Refusal } from './refusal';
 import { BULLET } from './tidy';
 
@@ -17,11 +17,23 @@ const OPEN_DOCUMENT: Dialect = {
   marker: (element) => (nameOf(element) === 'list-item' ? BULLET : ''),
 };
 
+/** The position is "super", "sub" or a percentage above the line. */
+const raisesText = (style: Element) =>
+  findAll(style, 'text-properties').some(({ attribs }) => /^(super|[1-9])/.test(attribs['style:text-position'] ?? ''));
+
 /** Text documents (.odt) and presentations (.odp). */
 export function readOpenDocument(readPart: (path: string) => string): string[] {
   if (readPart('META-INF/manifest.xml').includes('encryption-data')) throw new Refusal('password');
-  const [body] = findAll(parseXml(readPart('content.xml')), 'body');
+  const content = parseXml(readPart('content.xml'));
+  const [body] = findAll(content, 'body');
   if (!body) throw new Refusal('damaged');
   if (findAll(body, 'page').length > LIMITS.pages) throw new Refusal('pages');
-  return linesOf(body, OPEN_DOCUMENT);
+  const raisedStyles = new Set(
+    findAll(content, 'style')
+      .filter(raisesText)
+      .map(({ attribs }) => attribs['style:name']),
+  );
+  const isRaised = (element: Element) =>
+    nameOf(element) === 'span' && raisedStyles.has(element.attribs['text:style-name']);
+  return linesOf(body, { ...OPEN_DOCUMENT, isRaised });
 }

@@ -3,7 +3,7 @@ import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { wordSet } from '@inclusive/core/text/words';
 import { Tokenize } from 'rtf-stream-parser';
 import { Refusal } from './refusal';
-import { rowLines } from './tidy';
+import { asPower, rowLines } from './tidy';
 
 interface Token {
   type: number;
@@ -23,6 +23,7 @@ const CHARACTERS = new Map(Object.entries({
   tab: ' ', '~': ' ', _: '-', '\\': '\\', '{': '{', '}': '}', emdash: '—', endash: '–', bullet: '•',
   lquote: '‘', rquote: '’', ldblquote: '“', rdblquote: '”', nestcell: ' ',
 }));
+const TEXT_POSITIONS = wordSet('super sub nosupersub plain');
 const PARAGRAPH_ENDS = new Set(['par', 'line', 'page', 'sect', 'nestrow', '\n', '\r']);
 
 // The file names its code page, and each font may name a character set of its own.
@@ -39,6 +40,7 @@ const PAGE_LABELS: Record<number, string> = {
 /** Formatting that a group inherits and gives back. `standIns` is how many characters follow each Unicode one. */
 interface Group {
   hidden: boolean;
+  raised: boolean;
   font: number;
   standIns: number;
 }
@@ -46,7 +48,7 @@ interface Group {
 class RtfText {
   readonly lines: string[] = [];
   readonly outer: Group[] = [];
-  private group: Group = { hidden: false, font: 0, standIns: 1 };
+  private group: Group = { hidden: false, raised: false, font: 0, standIns: 1 };
   private codePage = 1252;
   private readonly fontPages = new Map<number, number | undefined>();
   private bytes: Buffer[] = [];
@@ -78,7 +80,8 @@ class RtfText {
   private decodeBytes(): void {
     if (this.bytes.length === 0) return;
     const page = this.fontPages.get(this.group.font) ?? this.codePage;
-    this.paragraph += new TextDecoder(PAGE_LABELS[page] ?? `windows-${page}`).decode(Buffer.concat(this.bytes));
+    const text = new TextDecoder(PAGE_LABELS[page] ?? `windows-${page}`).decode(Buffer.concat(this.bytes));
+    this.paragraph += this.group.raised ? asPower(text) : text;
     this.bytes = [];
   }
 
@@ -87,6 +90,7 @@ class RtfText {
     else if (word === 'f') this.group.font = param;
     else if (word === 'fcharset') this.fontPages.set(this.group.font, CHARSET_PAGES[param]);
     else if (word === 'uc') this.group.standIns = param;
+    else if (TEXT_POSITIONS.has(word)) this.group.raised = word === 'super' && param !== 0;
     else if (HIDDEN.has(word) && param !== 0) this.group.hidden = true;
     else if (!this.group.hidden) this.content(word, param);
   }
