@@ -1,7 +1,7 @@
 // How tablets on the school's network find the server and are let in.
 import { networkInterfaces } from 'node:os';
 import { joinLink } from '@inclusive/core/generation/join-link';
-import { renderANSI } from 'uqr';
+import { renderUnicodeCompact } from 'uqr';
 import type { Config } from '../config';
 import { AUTHORITY_PATH } from '../http/plain-http';
 import { Problem } from '../problem';
@@ -34,14 +34,17 @@ const trustAdvice = (address: string, fingerprint: string) =>
     fingerprint,
   ].join('\n');
 
+/** Two rows to a line, so that it fits a terminal, and in fixed colours, since a light theme would invert it. */
+const qrCode = (link: string) => renderUnicodeCompact(link, { border: 2 }).replace(/.+/g, '\x1b[97;40m$&\x1b[0m');
+
 async function onSchoolNetwork(config: Config, joinCode: string): Promise<Invitation> {
   const name = nameOnNetwork(config);
   const certificate = await (config.tls ? schoolCertificate(config.tls, name) : ownCertificate(config.dataDir, name));
   function describe(port: number) {
     const address = config.publicUrl ?? `https://${name.includes(':') ? `[${name}]` : name}:${port}`;
     const link = joinLink(address, joinCode);
-    const trust = certificate.authority ? `\n\n${trustAdvice(address, certificate.authority.fingerprint256)}` : '';
-    return `\n${renderANSI(link, { border: 2 })}\n\nOn a tablet, scan this or open ${link}\nAnyone with the link can use the server, so keep it within the school.${trust}`;
+    const trust = certificate.authority ? `\n${trustAdvice(address, certificate.authority.fingerprint256)}\n` : '';
+    return `${trust}\n${qrCode(link)}\nOn a tablet, scan this or open ${link}\nAnyone with the link can use the server, so keep it within the school.`;
   }
   return { joinCode, certificate, describe };
 }
