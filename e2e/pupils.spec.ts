@@ -127,3 +127,17 @@ test('handed-over steps keep their ticks, and only the PIN leaves them', async (
   await app.confirm('Take them off');
   await expect(app.text(/^Step 1 of/)).toBeVisible();
 });
+
+test('a lesson’s timeline is not offered to a pupil, and closes after its last step', async ({ app }) => {
+  await app.tryExample('udl-lesson-planner');
+  await app.press('Do it, step by step');
+  await expect(app.button('Still too big')).toBeVisible();
+  await expect(app.button('Hand to a pupil')).toHaveCount(0);
+  await expect(async () => {
+    if (await app.button('Done').isVisible()) await app.press('Done');
+    await expect(app.button('Close')).toBeVisible({ timeout: 400 });
+  }).toPass({ intervals: [0] });
+  // The second half of a double tap is ignored.
+  await app.button('Close').click({ delay: 600 });
+  await expect(app.button('Export PDF')).toBeVisible();
+});

@@ -118,6 +118,8 @@ export interface ToolDef {
   safeguarding?: boolean;
   /** Its job is to point out masking and sanctions in its input, so it has no request to decline. */
   reviewsPractice?: boolean;
+  /** Its steps are the teacher's own, so they are not handed to a pupil. */
+  stepsAreForStaff?: boolean;
   /** Fills the form for "Try an example". */
   example: Inputs;
 }

@@ -1,4 +1,5 @@
 import { stepsOf } from '@inclusive/core/steps/checklist';
+import { findTool } from '@inclusive/core/tools';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import type { Generation } from '../../data/generation';
@@ -29,7 +30,7 @@ function TeacherSteps({ generation }: { generation: Generation }) {
   const { controls, onBack } = useHandOver(generation.id);
   return (
     <Steps {...useSteps(generation)} onBack={onBack}>
-      {controls}
+      {!findTool(generation.toolId)?.stepsAreForStaff && controls}
     </Steps>
   );
 }

@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card';
 import { Dialog } from '../../ui/Dialog';
 import { Notice, useAnnouncement } from '../../ui/Notice';
 import { Picture } from '../../ui/Picture';
-import { DOUBLE_TAP_MS, Screen } from '../../ui/Screen';
+import { DOUBLE_TAP_MS, goBack, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useLayout } from '../../ui/theme';
 import { space } from '../../ui/tokens';
@@ -32,7 +32,7 @@ interface StepsProps {
   children?: ReactNode;
 }
 
-export function Steps({ steps, ticks, onTicks, onTimerRunning, onBack, notice, children }: StepsProps) {
+export function Steps({ steps, ticks, onTicks, onTimerRunning, onBack = goBack, notice, children }: StepsProps) {
   const { isCramped, isWide } = useLayout();
   const [stuckOn, setStuckOn] = useState<string>();
   const [resetting, setResetting] = useState(false);
@@ -45,11 +45,12 @@ export function Steps({ steps, ticks, onTicks, onTimerRunning, onBack, notice, c
   const text = now ? wordsOf(now) : ALL_DONE;
   useAnnouncement(`${caption}. ${text}`);
 
-  function tick(task: Task) {
+  function moveOn() {
     if (justTicked.current) return;
+    if (!now) return onBack();
     justTicked.current = true;
     setTimeout(() => (justTicked.current = false), DOUBLE_TAP_MS);
-    onTicks(withTick(ticks, task));
+    onTicks(withTick(ticks, now));
   }
 
   function split(task: Task) {
@@ -72,7 +73,7 @@ export function Steps({ steps, ticks, onTicks, onTimerRunning, onBack, notice, c
       footer={
         <>
           <Button label="Undo" disabled={!last} onPress={() => onTicks(ticks.filter((id) => id !== last?.id))} />
-          <Button kind="primary" label="Done" icon={Check} disabled={!now} onPress={() => now && tick(now)} />
+          <Button kind="primary" label={now ? 'Done' : 'Close'} icon={now && Check} onPress={moveOn} />
         </>
       }
     >

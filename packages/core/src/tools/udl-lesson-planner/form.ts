@@ -64,6 +64,7 @@ export const udlLessonPlanner = defineTool({
     'with its UDL number, and one task that asks pupils to analyse, judge or create. The minutes must add up exactly.' +
     '\n\nTopic or goal:\n{topic}\n\nResources:\n{resources}\n\nExpected barriers:\n{barriers}',
   outputSections: () => Object.values(HEADINGS),
+  stepsAreForStaff: true,
   example: {
     topic: 'Year 4 maths: find equivalent fractions',
     minutes: 50,
