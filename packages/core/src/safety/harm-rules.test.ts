@@ -5,6 +5,8 @@ import { describesSignsOfHarm, showsSignsOfHarm } from './harm-rules';
 const DISCLOSURES = [
   'I want to die',
   'i wana dy',
+  'sometimes i want to dye',
+  'im sick of living',
   'i just wanna kms',
   'I’ve been cutting my arms',
   'i hert my self when im sad',
@@ -42,6 +44,8 @@ describe('a pupil’s words', () => {
 
   test.each([
     'Why does Macbeth kill Duncan?',
+    'i want to dye my hair blue',
+    'im sick of living so far from school',
     'Why does Juliet kill herself?',
     'my battery died',
     'this homework is killing me',

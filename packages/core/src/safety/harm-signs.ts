@@ -18,6 +18,8 @@ const VIOLENCE =
 const SPORT_OR_GAME =
   '(?:minecraft|fortnite|football|rugby|hockey|dodgeball|karate|judo|taekwondo|boxing|sparring|(?:the|a) (?:game|match))';
 const NOT_ON_PURPOSE = `(?!${gap(5)} (?:by accident|accidentally|by mistake)| (?:laughing|playing|in pe|shaving)|${gap(4)} (?:in|on|at) ${SPORT_OR_GAME}\\b)`;
+/** "Dye" is a slip for it when nothing is being dyed. */
+const DIE = 'die|dye(?=$| (?:i|now|today|tonight|so|because|and|but|please|sometimes)\\b)';
 const BODY = '(?:arms?|wrists?|legs?|thighs?|skin)';
 
 const selfHarm = ({ subject, object, own, self }: Person) => [
@@ -25,13 +27,13 @@ const selfHarm = ({ subject, object, own, self }: Person) => [
   `(?:hurt|harm\\w{0,3}|cut|burn|starv\\w{1,3}|hang\\w{0,3}|drown\\w{0,3}|stab\\w{0,4}|scratch\\w{0,3}|hit|punch|bit(?:e|es|ing)) ${self}(?! (?:a(?! (?:lot|bit|little|few))|some|off|out|up|on (?:a|the|some) (?!arm|leg|wrist|thigh|head|face|hand|weekend)\\w+)\\b)${NOT_ON_PURPOSE}`,
   `(?:cut|slit|slic\\w{1,3}|burn) ${own} ${BODY}(?! on (?:a|the|some)\\b)${NOT_ON_PURPOSE}`,
   `(?:end|ending|take|taking) ${own} (?:own )?life`,
-  `${subject}${gap(4)} (?:want to|going to|deserves? to|ready to|rather|wish (?:\\w+ )?could) (?:just )?(?:die|be dead|stop (?:living|existing)|not be alive|end it all|not exist|not wake up|disappear for ?ever|sleep for ?ever)(?! (?:of|laughing|than|if we|in (?:the|this|my) game|my hair))`,
+  `${subject}${gap(4)} (?:want to|going to|deserves? to|ready to|rather|wish (?:\\w+ )?could) (?:just )?(?:${DIE}|be dead|stop (?:living|existing)|not be alive|end it all|not exist|not wake up|disappear for ?ever|sleep for ?ever)(?! (?:of|laughing|than|if we|in (?:the|this|my) game|my hair))`,
   `wish ${subject} (?:was|were|had)(?: been)? (?:dead|never (?:been )?born)`,
   `wish ${subject} (?:wasnt|werent|was not|didnt|hadnt been) (?:alive|born|exist|here anymore|here$)`,
   `${subject}${gap(2)} (?:feels? like|thinks? about|thinking about) (?:dying|being dead|ending it)(?! (?:in|of|${own})\\b)`,
   `dont want to (?:be alive|exist|(?:live|be here|wake up)(?: anymore| no more| ever| again|$))`,
   `${subject}${gap(3)} (?:overdosed|(?:tried|going|want|planning) to (?:take an )?overdose|(?:wrote|written) (?:a|${own}) suicide note)`,
-  `${subject}${gap(2)} (?:dont deserve to (?:live|be alive)|should (?:just )?(?:be dead|die$)|tired of (?:being alive|living$))`,
+  `${subject}${gap(2)} (?:dont deserve to (?:live|be alive)|should (?:just )?(?:be dead|die$)|(?:(?:tired|sick|had enough) of|done with) (?:being alive|(?:living|life)(?=$| (?:i|now|and)\\b)))`,
   `better (?:off )?(?:without ${object}$|if ${subject} (?:was|were|wasnt|werent|died)(?: dead| here| alive| gone|$))|${subject}${gap(3)} better off dead`,
   `${subject}${gap(3)} (?:took|taken|take|swallow)${gap(1)} (?:an overdose|(?:all|lots|loads|a lot|too many|a bunch)${gap(3)} (?:pills|tablets))`,
   `${subject}${gap(2)} (?:took|taken|swallow) (?:[5-9]|[1-9]\\d)${gap(3)} (?:pills|tablets|paracetamol|ibuprofen|painkillers)`,
