@@ -6,19 +6,23 @@ import { contentStems } from '../text/words';
 import { fromGerund } from './grammar';
 import { fitting } from './match';
 
-// High, because a near neighbour's steps are simply wrong: a tie is not a shoelace.
-const BAR = { cued: 0.56, uncued: 0.8 };
+// Sounding alike is never enough alone, because a near neighbour's steps are simply wrong: a tie is not a shoelace.
+const BAR = { cued: 0.56, uncued: 0.66 };
 
 /** A wrong step here could injure someone, so none is guessed. */
 export const RISKY =
-  /\b(?:kni(?:fe|ves)|chop\w*|slic\w+|grat(?:er|ing)|oven|grill\w*|toastie|(?:sandwich|panini) (?:press|maker)|hob|stove|hot|boil\w*|fry\w*|cook\w*|bak(?:e|ing)|iron\w*|(?:camp|bon)?fire|flames?|smok\w+|lighter|lighting|bees?|beehive|hives?|snakes?|livestock|axe|harness|kiln|weld\w*|matches|candles?|bunsen|saw|guns?|solder\w*|blades?|chisel|lathe|sewing machine|mower|ladder|horses?|pony|weights|trampolin\w+|drill|hammer|needle|medic\w+|tablets|pills?|inhaler|insulin|epi-?pen|inject\w*|catheter|first aid|shav\w+|razor|bleach|chemicals?|acid|(?<!\bon \w+ )roads?|traffic|driv\w+|swim(?:ming)?(?! (?:bag|kit|hat|cap|costume))|div(?:e|ing)|bath|tampon|electric\w*|plug\w*|climb\w*|roll|handstand|cartwheel|wheelchair|lens(?:es)? in|contact lens\w*)\b/i;
+  /\b(?:kni(?:fe|ves)|chop\w*|slic\w+|grat(?:er|ing)|oven|grill\w*|toastie|(?:sandwich|panini) (?:press|maker)|hob|stove|hot|boil\w*|fry\w*|cook\w*|bak(?:e|ing)|iron\w*|(?:camp|bon)?fire|flames?|smok\w+|lighter|lighting|bees?|beehive|hives?|snakes?|livestock|axe|harness|kiln|fillet\w*|snares?|guillotine|weld\w*|matches|candles?|bunsen|saw|guns?|solder\w*|blades?|chisel|lathe|sewing machine|mower|ladder|horses?|pony|weights|trampolin\w+|drill|hammer|needle|medic\w+|tablets|pills?|inhaler|insulin|epi-?pen|inject\w*|catheter|first aid|shav\w+|razor|bleach|chemicals?|acid|(?<!\bon \w+ )roads?|traffic|driv\w+|swim(?:ming)?(?! (?:bag|kit|hat|cap|costume))|div(?:e|ing)|bath|tampon|electric\w*|plug\w*|climb\w*|roll|handstand|cartwheel|wheelchair|lens(?:es)? in|contact lens\w*)\b/i;
 
 const ANOTHER_METHOD =
-  /\b(?:excel|spreadsheet|desmos|simultaneous|quadratic|algebraic|inequalit\w+|decimals?|negative|mixed numbers?|improper)\b/i;
+  /\b(?:excel|spreadsheet|desmos|simultaneous|quadratic|algebraic|inequalit\w+|fractions?|decimals?|negative|mixed numbers?|improper|microwave)\b/i;
+
+const SUPERVISED = / with an? (?:\w+ )?(?:adult|instructor|teacher)$/;
+const WHEN = / (?:for|after|before|during) .*/i;
 
 /** A glue gun is not a glue stick: a hazard or a method that the skill says nothing of means that it is another skill. */
 function coversParticulars({ name, phrases, steps, adapt }: Skill, text: string): boolean {
-  const particulars = [RISKY, ANOTHER_METHOD].flatMap((kind) => contentStems(kind.exec(text)?.[0] ?? ''));
+  const kinds = SUPERVISED.test(name) ? [ANOTHER_METHOD] : [RISKY, ANOTHER_METHOD];
+  const particulars = kinds.flatMap((kind) => contentStems(kind.exec(text.replace(WHEN, ''))?.[0] ?? ''));
   const known = contentStems([name, ...phrases, ...steps.map(([step]) => step), adapt].join(' '));
   return particulars.every((word) => known.includes(word));
 }
@@ -46,29 +50,27 @@ const isReverse = ({ name }: Skill, text: string) =>
     ),
   );
 
-const NAME_WORDS = new Set(SKILLS.flatMap(({ name }) => contentStems(name)));
 const ANY_ACTION = new Set(
-  contentStems('use make do doing having get put take go going through off learn manage how school adult'),
+  contentStems(
+    'use using make do doing having get put take go going come through off learn manage how school adult own again back',
+  ),
 );
-const OTHER_NUMBERS = /\b(?:fraction|percent|equation)/i;
-const WHERE = / (?:in|at) the .*/i;
-const WORDS_THAT_NAME = 2;
+const GETS_IT_DONE =
+  /^(?:prepar|practi[cs]|complet|perform|operat|creat|calculat|work|find|solv|sett|start|follow|play|cook|bak|runn)ing$/i;
+const WHERE_OR_WHEN = /(?<=\S \S{1,30}) (?:for|at|after|before|during|when|in (?:the|our|an?))\b.*/i;
+/** How much it counts that a skill has the request's own words, beside sounding like it. */
+const WORDS_WEIGHT = 0.6;
+
+const telling = (words: string) => contentStems(words).filter((word) => !ANY_ACTION.has(word));
 
 const wordsOfSkill = ({ name, phrases, steps }: Skill) =>
-  new Set(contentStems([name, ...phrases, ...steps.map(([step]) => step)].join(' ')));
-
-/** "Subtracting fractions" is not column subtraction: its opening words name something that the skill never mentions. */
-function namesAnother(skill: Skill, text: string): boolean {
-  const known = wordsOfSkill(skill);
-  const opening = contentStems(text.replace(/^[^:]{0,40}: /, '')).filter((word) => !ANY_ACTION.has(word));
-  return opening.slice(0, WORDS_THAT_NAME).some((word) => NAME_WORDS.has(word) && !known.has(word));
-}
+  new Set(contentStems([name, ...phrases, ...steps.flatMap(([step, label]) => [step, label])].join(' ')));
 
 /** "Tying boots" is not putting them on: the thing is the same, and the action is one that the skill never has. */
 function isAnotherAction({ name, phrases, steps, cue }: Skill, text: string): boolean {
   const action = /^\p{L}{2,}ing\b/iu.exec(text)?.[0];
   const verb = action && fromGerund(action);
-  if (!verb || cue?.exec(text)?.index === 0) return false;
+  if (!verb || cue?.exec(text)?.index === 0 || GETS_IT_DONE.test(action)) return false;
   const known = contentStems([name, ...phrases, ...steps.map(([step]) => firstWord(step))].join(' '));
   return !contentStems(`${action} ${verb}`).some((word) => ANY_ACTION.has(word) || known.includes(word));
 }
@@ -80,28 +82,33 @@ export function shareCovered(skill: Skill, text: string): number {
   return words.length === 0 ? 1 : words.filter((word) => known.has(word)).length / words.length;
 }
 
-const SHORTEST_WORD = 3;
-const isWithin = (part: string, whole: string) =>
-  part === whole || (Math.min(part.length, whole.length - part.length) >= SHORTEST_WORD && whole.includes(part));
+/** Whether the skill's steps already hold this action: its first telling word, and half of them all. */
+export function includesAction(skill: Skill, action: string): boolean {
+  const known = wordsOfSkill(skill);
+  const head = action.replace(WHERE_OR_WHEN, '');
+  const words = telling(head).length > 0 ? telling(head) : contentStems(head);
+  return known.has(words[0] ?? '') && words.filter((word) => known.has(word)).length * 2 >= words.length;
+}
 
-/** "The buckle on her sandals" is not a belt: with no word of the skill's name, most of the request must be known. */
-function isAccountedFor(skill: Skill, text: string): boolean {
-  const telling = (words: string) => contentStems(words).filter((word) => !ANY_ACTION.has(word));
-  const [asked, named, known] = [telling(text), telling(skill.name), wordsOfSkill(skill)];
-  return (
-    asked.some((word) => named.some((each) => isWithin(word, each) || isWithin(each, word))) ||
-    asked.filter((word) => known.has(word)).length * 2 > asked.length
-  );
+/** In "mopping the floor in the café", the café is only where it happens. */
+function isNamed(skill: Skill, text: string): boolean {
+  const head = text.replace(WHERE_OR_WHEN, '');
+  const at = skill.cue?.exec(text)?.index;
+  if (at !== undefined && at < head.length) return true;
+  const known = wordsOfSkill(skill);
+  const unknown = telling(head).filter((word) => !known.has(word));
+  return unknown.length * (at === undefined ? 4 : 2) <= telling(head).length;
 }
 
 export async function findSkill(kit: Kit, text: string): Promise<Skill | undefined> {
-  const fits = (await fitting(kit, SKILLS, text, BAR)).filter(
-    ({ entry, cued }) =>
-      coversParticulars(entry, text) &&
-      isAccountedFor(entry, text) &&
-      !isReverse(entry, text) &&
-      !isAnotherAction(entry, text) &&
-      !((!cued || OTHER_NUMBERS.test(text) || !entry.cue?.test(text.replace(WHERE, ''))) && namesAnother(entry, text)),
-  );
-  return (fits.find(({ entry, cued }) => cued && shareCovered(entry, text) === 1) ?? fits[0])?.entry;
+  return (await fitting(kit, SKILLS, text, BAR))
+    .filter(
+      ({ entry }) =>
+        isNamed(entry, text) &&
+        coversParticulars(entry, text) &&
+        !isReverse(entry, text) &&
+        !isAnotherAction(entry, text),
+    )
+    .map(({ entry, score }) => ({ entry, weight: score + WORDS_WEIGHT * shareCovered(entry, text) }))
+    .sort((a, b) => b.weight - a.weight)[0]?.entry;
 }

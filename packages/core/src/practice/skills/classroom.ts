@@ -227,7 +227,7 @@ export const CLASSROOM: readonly Skill[] = [
       ['Type your username.', 'Username', 'keyboard'],
       ['Move to the password box and type your password.', 'Password', 'key'],
       ['Press Enter.', 'Enter', 'right-arrow'],
-      ['Open the program for the lesson.', 'Open program', 'play-button'],
+      ['Check that your own name or picture shows.', 'Is it me?', 'eyes'],
     ],
     adapt: 'Put lower-case stickers on the keys, and keep a private login card that matches them.',
   },
@@ -270,7 +270,7 @@ export const CLASSROOM: readonly Skill[] = [
       'adding two-digit numbers in columns',
       'written addition with regrouping',
     ],
-    cue: /\b(?:column addition|addition(?! of fractions)|adding (?:\w+[- ]){0,2}numbers)/i,
+    cue: /\b(?:column addition|addition(?! of fractions)|adding (?:\w+[- ]){0,2}numbers)|\badd\w* [^.]{0,30}(?:regroup|carrying|\d[- ]digit)/i,
     name: 'Column addition',
     steps: [
       ['Write one number under the other, with the ones lined up.', 'Line up digits', 'input-numbers'],

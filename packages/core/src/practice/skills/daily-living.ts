@@ -8,7 +8,7 @@ export const DAILY_LIVING: readonly Skill[] = [
     cue: /\b(?:sandwich)/i,
     name: 'Making a sandwich',
     steps: [
-      ['Wash hands.', 'Wash hands', 'wash-hands'],
+      ['Wash your hands.', 'Wash hands', 'wash-hands'],
       ['Get out a plate, table knife, bread, spread and filling.', 'Get things', 'basket'],
       ['Lay two slices of bread on the plate.', 'Two slices', 'bread'],
       ['Spread one side of each slice.', 'Spread', 'kitchen-knife'],
@@ -273,7 +273,7 @@ export const DAILY_LIVING: readonly Skill[] = [
       ['Drop in the seed.', 'Seed in', 'seedling'],
       ['Cover it with compost.', 'Cover', 'open-hands'],
       ['Water it gently.', 'Water', 'droplet'],
-      ['Wash hands.', 'Wash hands', 'wash-hands'],
+      ['Wash your hands.', 'Wash hands', 'wash-hands'],
     ],
     adapt: 'Large seeds are easier to hold. Offer gloves and a scoop.',
   },
@@ -360,7 +360,7 @@ export const DAILY_LIVING: readonly Skill[] = [
     ...SPEAKING_UP,
     id: 'order',
     phrases: ['ordering in a cafe', 'asking for food at a counter', 'order a drink'],
-    cue: /\b(?:order\w* (?:\w+ ){0,2}(?:food|drink|meal|caf|lunch)|caf[eé]\b|restaurant)/i,
+    cue: /\b(?:order\w* (?:\w+ ){0,2}(?:food|drink|meal|caf|lunch)|caf[eé]\b|restaurant)|\border\w* [^.]{0,12}(?:subway|mcdonald|maccas|starbucks|costa|tim hortons|takeaway|hot chocolate|coffee|pizza|sandwich)/i,
     name: 'Ordering in a café',
     steps: [
       ['Choose from the menu.', 'Choose', 'page-facing-up'],

@@ -20,16 +20,6 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
     ],
   },
   {
-    cue: /^(?:pack|put)(?:t?ing)? (?:away|up(?<=pack(?:ing)? up)) (.+)/i,
-    steps: [
-      'Open the case or box for the {thing}',
-      'Take off any loose parts',
-      'Put each part in its place, matching the photo',
-      'Close the case or box',
-      'Carry it to where it is kept',
-    ],
-  },
-  {
     cue: /^pack(?:ing)? (.*\b(?:kit|things|equipment|lunch|books))(?: for .*)?$/i,
     steps: [
       'Open the bag for the {thing}',
@@ -50,16 +40,6 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
     ],
   },
   {
-    cue: /^(?:clean|wip|wash)(?:e|ing)? (?:down )?((?:\w+ ){0,2}(?:table|desk|\w*board|window|mirror|tray|surface|worktop|counter|sink|shelf)s?)(?: (?:in|at) .*)?$/i,
-    steps: [
-      'Move anything that is in the way',
-      'Wet a cloth and squeeze it out',
-      'Wipe the {thing} from one side to the other',
-      'Check for missed spots and wipe them',
-      'Rinse the cloth and put it away',
-    ],
-  },
-  {
     cue: /^(?:sort(?:ing)?|organi[sz](?:e|ing)) (?:out )?(.+)/i,
     steps: [
       'Bring the {thing} to a clear space',
@@ -70,16 +50,6 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
     ],
   },
   {
-    cue: /^feed(?:ing)? (?!\w+sel)(.+)/i,
-    steps: [
-      'Fetch the food for the {thing}',
-      'Measure out the marked amount',
-      'Put it in the feeding place',
-      'Close the food and put it away',
-      'Wash hands',
-    ],
-  },
-  {
     cue: /^(?:tak(?:e|ing)|deliver(?:ing)?|carry(?:ing)?) (.+?) to (?:the )?\w+/i,
     steps: [
       'Collect the {thing}',
@@ -87,26 +57,6 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
       'Walk there by the agreed route',
       'Hand over the {thing}',
       'Walk back and let the adult know',
-    ],
-  },
-  {
-    cue: /^(?:build|assembl|construct)(?:e|ing)? (.+)/i,
-    steps: [
-      'Lay out the parts for the {thing}',
-      'Open the instructions at the first picture',
-      'Find the parts that it shows',
-      'Join them to match the picture',
-      'Repeat for each picture until the last',
-    ],
-  },
-  {
-    cue: /^set(?:ting)? (?:up|out) (?:for )?(.+)/i,
-    steps: [
-      'Clear a space for the {thing}',
-      'Fetch each item on the picture list',
-      'Put each item in its place, matching the photo',
-      'Check the finished set-up against the photo',
-      'Show an adult that it is ready',
     ],
   },
   {
@@ -130,27 +80,6 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
     ],
   },
   {
-    cue: /^fill(?:ing)? (?:in|out) (.+)/i,
-    steps: [
-      'Put the {thing} beside your card of details',
-      'Read the first question or box',
-      'Write the answer, copying from the card if it helps',
-      'Repeat for each box, marking any to ask about',
-      'Check for empty boxes and hand it in',
-    ],
-  },
-  {
-    cue: /^fold(?:ing)? (?:up )?((?:\w+ ){0,2}(?:towel|blanket|sheet|napkin|cloth|pillowcase)s?)$/i,
-    steps: [
-      'Lay the {thing} flat on the table',
-      'Pick up the two nearest corners',
-      'Bring them to meet the two far corners',
-      'Smooth it flat',
-      'Fold it in half from side to side',
-      'Put it on the pile',
-    ],
-  },
-  {
     cue: /^(?:log|sign)(?:g?ing)? (?:in|on) ?to (.+)/i,
     steps: [
       'Open {thing}',
@@ -161,11 +90,4 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
       'Press Enter',
     ],
   },
-];
-
-export const ANY_SKILL: readonly string[] = [
-  'Set out {things}',
-  'Go through it with the adult first, in words or pictures',
-  '{action}, a little at a time, with the adult',
-  'Put away {things}',
 ];

@@ -104,7 +104,7 @@ export const LOOKING_AFTER_MYSELF: readonly Skill[] = [
     cue: /\b(?:combination|dial lock|locker code)/i,
     name: 'Opening a combination lock',
     steps: [
-      ['Spin the dial to the right three times.', 'Spin right', 'counterclockwise-arrows-button'],
+      ['Spin the dial to the right three times.', 'Right three times', 'right-arrow'],
       ['Stop with the first number at the mark.', 'First number', 'input-numbers'],
       ['Turn left, passing the first number once.', 'Turn left', 'counterclockwise-arrows-button'],
       ['Stop on the second number.', 'Second number', 'input-numbers'],
@@ -251,7 +251,7 @@ export const LOOKING_AFTER_MYSELF: readonly Skill[] = [
     cue: /\b(?:scrambl)/i,
     name: 'Making scrambled eggs with an adult',
     steps: [
-      ['Wash hands.', 'Wash hands', 'wash-hands'],
+      ['Wash your hands.', 'Wash hands', 'wash-hands'],
       ['Crack the eggs into a bowl, then wash hands again.', 'Crack eggs', 'bowl-with-spoon'],
       ['Beat them with a fork.', 'Beat', 'spoon'],
       ['Melt a little butter in a pan on low heat, with the adult beside you.', 'Melt butter', 'cooking'],

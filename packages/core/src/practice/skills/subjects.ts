@@ -308,7 +308,7 @@ export const IN_SUBJECTS: readonly Skill[] = [
       ['Take one small pinch.', 'One pinch', 'pinching-hand'],
       ['Sprinkle it on the water.', 'Sprinkle', 'fish'],
       ['Close the food and tick the chart.', 'Tick chart', 'check-mark-button'],
-      ['Wash hands.', 'Wash hands', 'wash-hands'],
+      ['Wash your hands.', 'Wash hands', 'wash-hands'],
     ],
     adapt: 'Put one day’s food in a small pot, so that it cannot be overdone.',
   },

@@ -53,7 +53,7 @@ export const TOOLS_AND_METHODS: readonly Skill[] = [
     ...ROUTINE,
     id: 'compasses',
     phrases: ['using a compass to draw a circle', 'drawing with a pair of compasses', 'construct a circle'],
-    cue: /\b(?:compass(?:es)?\b[^.]{0,30}(?:circle|arc)|(?:circle|arc)s?\b[^.]{0,20}compass|pair of compasses)/i,
+    cue: /\b(?:compass(?:es)?\b[^.]{0,30}(?:circle|arc)|(?:circle|arc)s?\b[^.]{0,20}compass|pair of compasses)|\bcircles?\b[^.]{0,40}compass/i,
     name: 'Drawing a circle with compasses',
     steps: [
       ['Fix the pencil so that its tip is level with the point.', 'Fix pencil', 'pencil'],
@@ -322,6 +322,8 @@ export const TOOLS_AND_METHODS: readonly Skill[] = [
       ['Hold a lit splint just above the barrel, at arm’s length.', 'Splint above', 'warning'],
       ['Turn on the gas tap.', 'Gas on', 'backhand-index-pointing-right'],
       ['Put out the splint on the mat.', 'Splint out', 'check-mark-button'],
+      ['Turn off the gas at the tap when you have finished.', 'Gas off', 'stop-sign'],
+      ['Leave the burner to cool before you move it.', 'Let it cool', 'hourglass-not-done'],
     ],
     adapt:
       'Follow the risk assessment with the teacher within reach. Rehearse with the gas supply off, and teach turning off the tap first.',

@@ -3,7 +3,7 @@ import type { Need } from './support';
 
 type Alternative = readonly [name: string, text: string];
 
-/** What holds for every board of one kind. `{first}`, `{second}` and `{last}` are the board's own labels. */
+/** What holds for every board of one kind. `{first}`, `{second}`, `{last}` and `{focus}` are the board's own labels. */
 export interface Format {
   name: string;
   why: string;
@@ -25,6 +25,9 @@ export type FormatId =
   | 'tasks'
   | 'calendar'
   | 'changed-day'
+  | 'swap'
+  | 'which-today'
+  | 'time-steps'
   | 'either-way'
   | 'open-wait';
 
@@ -80,7 +83,7 @@ export const FORMATS: Record<FormatId, Format> = {
     why: 'Time is invisible. This strip shows it passing, from “{first}” to “{last}”, so the student can check without asking.',
     introduce: [
       'Show the whole strip before you begin. Clip a peg on “{first}”, and let the student move it along as each point comes.',
-      'Keep to it exactly, so that “{last}” really comes when the strip says. If watching time pass worries the student, count things to do in place of minutes.',
+      'Keep to it, so that “{last}” comes when the strip says, and tell the student at once if that changes. If watching time pass worries the student, count things to do in place of minutes.',
     ],
     alternatives: [
       [
@@ -209,17 +212,75 @@ export const FORMATS: Record<FormatId, Format> = {
       ['No thank you', 'person-gesturing-no'],
     ],
   },
+  'time-steps': {
+    name: '“How much longer” strip',
+    why: 'It measures the wait in things that happen. The student can see how many are left before “{last}” without having to ask.',
+    introduce: [
+      'Go through it together at the start, and add a clock time to any card where you are sure of it. Put a peg on “{first}”.',
+      'Let the student move the peg as each part ends. When they ask how long, answer, and count the cards left before “{last}” together.',
+    ],
+    alternatives: [
+      [
+        'Cards that come off',
+        'Fix the cards on with sticky tack, for the student to pull off one by one until only “{last}” is left.',
+      ],
+      [
+        'One part at a time',
+        'If the whole strip looks too long, show only the card for now beside “{last}”, with a silent timer for that part.',
+      ],
+    ],
+    discreet: [
+      'List to cross off',
+      'Write the same {count} lines on a sticky note, for the student to cross off on the way to “{last}”.',
+    ],
+  },
+  swap: {
+    name: 'Change board',
+    why: 'It shows what will be different, with “{focus}” in plain view, so that the student can check it again without having to ask.',
+    introduce: [
+      'Show it privately, as soon as you know. Go through the cards in order, stop at “{focus}” and give the reason in one sentence.',
+      'Say how long the change lasts, if you know, and name one thing that stays the same. Leave the board with the student, and go over it again just beforehand.',
+    ],
+    alternatives: [
+      [
+        'Mark the calendar',
+        'On the student’s own timetable or calendar, write “{focus}” on each day that it applies, and leave the usual plan readable.',
+      ],
+      [
+        'A note to take home',
+        'Send home a note or photo that shows “{focus}” and one thing that stays the same, to go over with the family.',
+      ],
+    ],
+  },
+  'which-today': {
+    name: '“Which is it today?” board',
+    why: 'The plan keeps changing, so this gives the student one place to check. It shows each way that it can go, and a peg marks today’s.',
+    introduce: [
+      'At a calm time, go through each card, from “{first}” on. Agree one place where the board is kept, and when the student will check it.',
+      'Name one adult who moves the peg as soon as the plan is known. Until then it stays on “Not known yet”, and the student goes to that adult.',
+    ],
+    alternatives: [
+      [
+        'A slip in the hand',
+        'Hand the student a slip that says, for example, “{first}”, as soon as the plan is settled.',
+      ],
+      [
+        'Question mark on the timetable',
+        'Put a question mark in that space on the student’s timetable, with the name of the adult to ask.',
+      ],
+    ],
+  },
   change: {
     name: 'Change board',
-    why: 'It puts the old plan beside the new one, so that the student can check it again without having to ask.',
+    why: 'It shows that something is different and what stays the same, so that the student can check it again without having to ask.',
     introduce: [
-      'Show it privately, as soon as you know. Point to “{first}”, then “{second}”, and give the reason in one sentence.',
+      'Show it privately, as soon as you know. Start at “{first}”, add the real names or details to the cards together, and give the reason in one sentence.',
       'Name one thing that you are sure stays the same. Leave the board with the student, and allow time for feelings and questions.',
     ],
     alternatives: [
       [
-        'Mark the timetable',
-        'On the usual timetable, draw one line through the old plan, leave it readable and stick “{second}” beside it.',
+        'Mark the calendar',
+        'On the student’s own timetable or calendar, put a bright sticker where the change comes, and write what is new beside it.',
       ],
       [
         'A note to take home',

@@ -62,7 +62,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
     ...ASKING,
     id: 'space',
     phrases: ['needs to tell others to back off', 'pushes when people come too close', 'wants to be left alone'],
-    cue: /\b(?:too close|back off|left alone|(?:needs?|wants?|ask\w* for) (?:some |more )?space)/i,
+    cue: /\b(?:too close|back off|left alone|(?:needs?|wants?|ask\w* for) (?:some |more )?space)|\b(?:no to hugs?|move back|too close)/i,
     name: 'Space cards',
     why: 'A card can ask for room before the body has to.',
     cards: [
@@ -160,7 +160,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       'turns up to the wrong room with the wrong books',
       'late when changing classes',
     ],
-    cue: /\b(?:between (?:lessons|classes)|gets? lost (?:between|on the way|around|in the)|wrong (?:room|class)|chang\w+ classes|passing period)/i,
+    cue: /\b(?:between (?:lessons|classes)|gets? lost (?:between|on the way|around|in the)|wrong (?:room|class)|chang\w+ classes|passing period)|\b(?:rotary|different (?:teachers and )?rooms|gets lost (?:between|around)|wrong (?:room|binder))/i,
     name: 'Next-lesson strip',
     why: 'It turns a busy changeover into the same few checks every time.',
     cards: [
@@ -423,7 +423,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       'hits when he wants something back',
       'takes equipment without asking',
     ],
-    cue: /\b(?:(?:other (?:people|children|kids|pupils|students)['’]?s?|others['’]) (?:things|stuff|belongings|equipment)|(?:give|get|want)\w* (?:\w+ ){1,2}back|someone to move|without asking)/i,
+    cue: /\b(?:(?:other (?:people|children|kids|pupils|students)['’]?s?|others['’]) (?:things|stuff|belongings|equipment)|(?:give|get|want)\w* (?:\w+ ){1,2}back|someone to move|without asking)|\b(?:take|takes|touch\w*|snatch\w*|grab\w*) (?:his|her|their|other)\b/i,
     name: '“Mine and yours” cards',
     why: 'A ready message can get there before a hand does.',
     cards: [

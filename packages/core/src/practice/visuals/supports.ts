@@ -1,8 +1,10 @@
 import { LESSON_SUPPORTS } from './lesson-supports';
+import { OCCASION_SUPPORTS } from './occasion-supports';
 import { ASKING, CHANGE, CHOICE, SEQUENCE, TIME, type Support } from './support';
 
 export const SUPPORTS: readonly Support[] = [
   ...LESSON_SUPPORTS,
+  ...OCCASION_SUPPORTS,
   {
     ...ASKING,
     id: 'help',
@@ -516,7 +518,7 @@ export const SUPPORTS: readonly Support[] = [
       'does not know how long the day is',
       'keeps asking when mum is coming',
     ],
-    cue: /\b(?:when (?:\w+ ){0,3}(?:home|coming|pick)|how long until|miss\w* (?:mum|mom|dad)|(?:mum|mom|dad|pick[- ]?up) is late|(?:going|goes) to the window|(?:waits?|waiting) for (?:mum|mom|dad)|home ?time)/i,
+    cue: /\b(?:when (?:\w+ ){0,3}(?:home|coming|pick)|how long until|miss\w* (?:mum|mom|dad)|(?:mum|mom|dad|pick[- ]?up) is late|(?:going|goes) to the window|(?:waits?|waiting) for (?:mum|mom|dad)|home ?time)|\b(?:pick(?:ed)?[- ]?up|(?:mum|mom|mam|dad) (?:is )?coming)/i,
     name: '“How long until home” strip',
     why: 'The answer stays in view, measured in events instead of clock time.',
     cards: [

@@ -89,7 +89,12 @@ test('skills named together are chained together, in order', async () => {
 
 test('a step typed without its verb is given one', async () => {
   const { texts } = await run(skillChaining, { skill: 'Art start: apron, paper on easel, sleeves up, choose a brush' });
-  expect(texts('The chain')).toEqual(['Get the apron.', 'Put paper on easel.', 'Pull sleeves up.', 'Choose a brush.']);
+  expect(texts('The chain')).toEqual([
+    'Put on the apron.',
+    'Put paper on easel.',
+    'Pull sleeves up.',
+    'Choose a brush.',
+  ]);
 });
 
 test('a skill told as a run of actions keeps every one, in order', async () => {
@@ -102,7 +107,7 @@ test('a skill told as a run of actions keeps every one, in order', async () => {
   ]);
 });
 
-test.each(['Polishing shoes', 'Drawing a graph in a spreadsheet'])(
+test.each(['Polishing shoes', 'Repairing a microscope'])(
   '“%s” shares only a thing with a known skill, so it gets an outline',
   async (skill) => {
     expect((await run(skillChaining, { skill })).notes).toContain('general outline');

@@ -2,18 +2,17 @@ import { clausesOf, quoted } from '../../account/clauses';
 import type { Draft, Drafter, Slot } from '../../compose/plan';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { contentStems } from '../../text/words';
-import { findChain, type Chain } from './chain';
+import { findChain } from './chain';
 import type { skillChaining } from './form';
 import { firstStage, HEADINGS, LABELS, looksLike, moveOn, numbered, partLabel, partsNotes, stageRows } from './lines';
 import type { Direction } from './stages';
+import type { Chain } from './steps';
 
 const TRIES = ['Day 1', 'Day 2', 'Day 3', 'Day 4', 'Day 5'];
 const OWN_WAY = 'Where their own way already works, keep it in place of the step here.';
 const NOT_YET =
   /\b(?:not?|except|apart from|cannot|struggl\w+|needs?|with help|hard|unable|forgets?|nothing|none|stuck)\b|n['’]?t\b(?<=n['’]t|cant|wont)/i;
-
-// "Takes shoes off" is not "take off the wet swimwear".
-const ANY_STEP = 'take put get off use know make go';
+const OBJECT_WORDS = 2;
 
 /** The step that each thing the learner can do most resembles, where one stands out. */
 function stepsAlreadyKnown(canDo: string, { name, steps }: Chain): number[] {
@@ -22,17 +21,21 @@ function stepsAlreadyKnown(canDo: string, { name, steps }: Chain): number[] {
     .flatMap((clause) => (!NOT_YET.test(clause.split(', ')[0]!) ? clause.split(', ') : clause))
     .filter((clause) => !NOT_YET.test(clause))
     .flatMap((clause) => clause.split(' and '));
-  const inName = new Set(contentStems(`${name} ${ANY_STEP}`));
+  const inName = contentStems(name);
   const known = abilities.flatMap((ability) => {
-    const words = new Set(contentStems(ability).filter((word) => !inName.has(word)));
-    const shared = steps.map(({ text }) => new Set(contentStems(text).filter((word) => words.has(word))).size);
-    const most = Math.max(...shared);
-    // A shared noun or two can be an accident. The same action is not.
-    const [action = ''] = contentStems(ability);
-    const isSameAction = contentStems(steps[shared.indexOf(most)]!.text).includes(action);
-    const standsOut =
-      most > (isSameAction ? 0 : 2) && most * 3 >= words.size && shared.indexOf(most) === shared.lastIndexOf(most);
-    return standsOut ? [shared.indexOf(most) + 1] : [];
+    // A shared noun or two can be an accident. The same action on the same thing is not.
+    const [action, ...things] = contentStems(ability);
+    const same = steps.flatMap(({ text }, at) => {
+      const [verb, ...rest] = contentStems(text);
+      return verb === action &&
+        rest
+          .slice(0, OBJECT_WORDS)
+          .concat(inName)
+          .includes(things[0] ?? '')
+        ? [at + 1]
+        : [];
+    });
+    return same.length === 1 ? same : [];
   });
   return [...new Set(known)].sort((a, b) => a - b);
 }

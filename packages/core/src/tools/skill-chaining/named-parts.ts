@@ -1,35 +1,84 @@
-// A skill told as a run of actions: "ordering, paying with her card and waiting for her number".
+// What a request names: the skill, and the actions that it is made of.
+import { subjectOf } from '../../account/clauses';
 import { AFTER_OBJECT } from '../../account/first-person';
-import { fromGerund } from '../../account/grammar';
+import { fromGerund, isEverydayVerb } from '../../account/grammar';
+import { baseVerb, firstWord } from '../../lesson/verbs';
 import { sentencesOf } from '../../text/sentences';
-import { withoutFullStop } from '../../text/words';
+import { capitalise, shorten, withoutFullStop, wordSet } from '../../text/words';
 
-const FEWEST_PARTS = 3;
-const LONGEST_SENTENCE = 600;
-const BETWEEN_PARTS = /, (?:and |then )*| (?:and then|and|then) (?=\w+ing\b)/;
+const NAME_LIMIT = 240;
+const A_HEADING = /^(?!\w{2,}ing\b)[^:]{1,40}(?::| [-–]) (?=\w)/;
+const LEARNER =
+  /^(?!\w{2,}ing\b(?<!learning|teaching))(?:.{0,60}?\b(?:(?:learn|learning|needs?|wants?|how|able|him|her|them) to|struggles with|can['’]?t|cannot|will(?: independently)?) ){1,3}/i;
+const ASIDE =
+  /,(?! (?:and |then )?(?!starting|including)\w{2,}ing\b| (?:\w+(?: \w+)?, ){0,4}\w+(?: \w+)? and ).*| [-–] .*| (?:so|because|as (?:s?he|they|part)|but|which|without|in \d+ (?:out )?of \d+|with \d+%)(?!\w).*/i;
+const MANNER =
+  / (?:independently|properly|safely|correctly|by (?:him|her|them)sel\w+|on (?:his|her|their) own)\b| ?\([^()]*\)/gi;
+const OCCASION = / (?:for|at|after|before|during|when|in (?:our|life skills|food tech))\b.*/i;
+const BETWEEN_PARTS = /,? (?:and then|and|then|&|\+) |, /g;
+const ONLY_A_VERB = /^\w+(?: (?:up|out|on|off|in))?$/;
+const START_TO_END = /\bfrom (\w+ing\b[^.,]{0,50}?),? (?:right |all the way )?(?:through )?to (\w+ing\b[^.,]{0,70})/i;
+
+const ROUTINE_VERBS = wordSet(`
+  attach board buckle charge comb dial dump fasten lather lock mop pump rake refill sand saw scoop
+  scrape scrub send slot solder spit unbuckle undo undress unload unlock unwrap unzip wring
+`);
+
+const isAnOrder = (word: string) => isEverydayVerb(word) || ROUTINE_VERBS.has(word.toLowerCase());
 
 /** A step speaks to the learner. */
 export const toTheLearner = (step: string): string =>
   step
     .replace(/\b(?:him|her)self\b/gi, 'yourself')
     .replace(/\b(?:his|her)\b/gi, (word, at: number) =>
-      AFTER_OBJECT.test(step.slice(at + word.length)) ? word : 'your',
+      AFTER_OBJECT.test(step.slice(at + word.length)) ? 'you' : 'your',
     )
+    .replace(/\bour\b/gi, 'the')
     .replace(/(?<!your|their) own\b/, ' your own');
 
-/** Each part as an instruction, with the words before them. A part with no verb of its own stays as typed. */
-export function namedParts(text: string): { lead: string; items: string[] } | undefined {
-  for (const sentence of sentencesOf(text)
-    .filter(({ length }) => length <= LONGEST_SENTENCE)
-    .slice(0, 3)) {
-    const [, lead = '', list = ''] = /^(?:([^,]*?)(?::| [-–]) )?(.*)/.exec(withoutFullStop(sentence)) ?? [];
-    const parts = list.split(BETWEEN_PARTS);
-    const actions = parts.map(fromGerund);
-    const count = actions.filter(Boolean).length;
-    if (count >= FEWEST_PARTS && count * 2 > parts.length) {
-      const items = parts.map((part, at) => actions[at] ?? part);
-      return { lead, items: lead ? items : items.slice(actions.findIndex(Boolean)) };
-    }
-  }
-  return undefined;
+/** The words as an order, if they surely open with an action. */
+export function asAction(words: string): string | undefined {
+  const first = firstWord(words);
+  const verb = (first.endsWith('ing') && baseVerb(first)) || first;
+  const action = isAnOrder(verb) ? capitalise(verb + words.slice(first.length)) : fromGerund(words);
+  return action && toTheLearner(action);
+}
+
+/** The first sentence, after any words that say only who the learner is. */
+export const openingOf = (text: string): string =>
+  withoutFullStop(shorten(sentencesOf(text.slice(Math.max(0, text.indexOf(subjectOf(text)))))[0] ?? text, NAME_LIMIT));
+
+/** The skill itself, without who is learning it or why. */
+export function skillNamed(text: string): string {
+  const first = openingOf(text);
+  return first.replace(A_HEADING, '').replace(LEARNER, '').replace(MANNER, '').replace(ASIDE, '').trim() || first;
+}
+
+export function withoutOccasion(words: string): string {
+  const action = words.replace(OCCASION, '');
+  return ONLY_A_VERB.test(action) ? words : action;
+}
+
+/** Each action named, in order. In "peeling and chopping a carrot", both are done to the carrot. */
+export function partsOf(named: string): string[] {
+  const isInGerunds = fromGerund(named) !== undefined;
+  const opensAnAction = (rest: string) =>
+    fromGerund(rest) !== undefined ||
+    (isAnOrder(firstWord(rest)) && (isInGerunds ? /^\w+ (?:an?|the|his|her|it|them|up)\b/ : /^\w+ \w/).test(rest));
+  const joints = [...named.matchAll(BETWEEN_PARTS)].filter(({ 0: joint, index }) =>
+    opensAnAction(named.slice(index + joint.length)),
+  );
+  const starts = [0, ...joints.map(({ 0: joint, index }) => index + joint.length)];
+  const parts = starts.map((start, at) => named.slice(start, joints[at]?.index));
+  return parts.map((part, at) => {
+    const next = parts.slice(at + 1).find((later) => !ONLY_A_VERB.test(later)) ?? '';
+    const shared = /^\w+(?: up| out| in| on)?( (?:an?|the|his|her|their) .*)/.exec(next)?.[1];
+    return shared && /^\w+(?: up| out)?$/.test(part) ? part + shared : part;
+  });
+}
+
+/** The actions in "from getting the gear out to locking up". */
+export function endsOf(text: string): { first: string[]; last: string[] } {
+  const [, first, last] = START_TO_END.exec(text) ?? [];
+  return { first: first ? partsOf(first) : [], last: last ? partsOf(last) : [] };
 }

@@ -1,30 +1,27 @@
 // Steps for a skill that the library lacks. Each source says what it is, since none is sure to be right.
 import { quoted } from '../../account/clauses';
-import { fromGerund, isEverydayVerb, startsWithVerb } from '../../account/grammar';
+import { fromGerund, startsWithVerb } from '../../account/grammar';
 import { RISKY } from '../../account/skills';
 import type { Job } from '../../compose/job';
 import type { Kit } from '../../compose/kit';
-import { firstWord } from '../../lesson/verbs';
 import { SKILLS } from '../../practice/skills';
-import { ANY_SKILL, FRAMES } from '../../practice/skills/frames';
+import { FAMILIES } from '../../practice/skills/families';
+import { FRAMES } from '../../practice/skills/frames';
 import { LOW_RISK_WORDS } from '../../practice/skills/low-risk';
-import { isAffirming } from '../../safety/affirming';
-import { isLeftOut } from '../../task/left-out';
 import { fill } from '../../text/template';
 import { capitalise, contentStems, listOf, overlap, wordsOf } from '../../text/words';
-import { toTheLearner } from './named-parts';
+import { asAction, endsOf, partsOf, withoutOccasion } from './named-parts';
+import { isTeachable, RISK_ADVICE, withPictures, type Chain } from './steps';
 
 const TYPE_YOUR_OWN = 'Do it once yourself, then type what you did, one step a line, for an exact plan.';
 const GENERAL_NOTE = `These steps are a general outline, because the skill is not in the library. ${TYPE_YOUR_OWN}`;
 const MODEL_NOTE = `The AI model drafted these steps and may be wrong, because the skill is not in the library. ${TYPE_YOUR_OWN}`;
 
 const DETERMINERS = /^(?:(?:an?|the|his|her|their|my|own) )+/i;
-const WITH_TOOLS =
-  /^(.+?) (?:with(?= (?:an?|the|his|her) )|using) (?!.*\b(?:adults?|staff|teacher|partner|peers?|friends?|class\w*|help|support|others)\b)(.{1,40})$/i;
-const A_PUT_ON_FACE = /^(?:(?:give a |big )*smile|look (?:happy|interested|friendly))\b/i;
-
-export const isTeachable = (step: string): boolean =>
-  isAffirming(step) && !isLeftOut(step) && !A_PUT_ON_FACE.test(step);
+const ONE_THING = /^(?!.*\b(?:and|with|to|from|into|by|of|in|on|up|down|back|out)\b)\S+(?: \S+){0,2}$/;
+// Asked about people or feelings, the model writes steps for masking.
+const PERSONAL =
+  /\b(?:hug\w*|kiss\w*|touch\w*|smil\w+|people|adults?|others|friends?|polite\w*|manners|feel\w*|calm\w*|behav\w+|conversations?|quiet\w*)\b/i;
 
 // Allowed more than five lines, a small model carries on past the end of the skill.
 const LIST_STEPS: Job = {
@@ -39,7 +36,7 @@ const LIST_STEPS: Job = {
 };
 
 /** "Putting on a hat, scarf and gloves" is one step for each. */
-export function stepForEach(name: string): string[] | undefined {
+function stepForEach(name: string): string[] | undefined {
   const [, action = '', list = ''] = /^(\w+ing(?: on| off| away| out| up)?) (.+, .+ and .+)/i.exec(name) ?? [];
   const verb = fromGerund(action);
   const things = list
@@ -52,21 +49,10 @@ export function stepForEach(name: string): string[] | undefined {
     : [...steps, 'Check that each one is in its place'];
 }
 
-/** True of any skill, in the teacher's own verb and with the equipment that they name. */
-function stepsRound(name: string): string[] {
-  const [first = name, ...later] = name.split(/ (?:and then|and|then) (?=\w+ing \w)/);
-  const [, doing = first, tools] = WITH_TOOLS.exec(first) ?? [];
-  const asAction = (words: string) =>
-    toTheLearner(fromGerund(words) ?? (isEverydayVerb(firstWord(words)) ? capitalise(words) : `Try ${quoted(words)}`));
-  const things = tools ? `the ${tools.replace(DETERMINERS, '')}` : 'any equipment';
-  const steps = ANY_SKILL.map((step) => fill(step, { things, action: asAction(doing) }));
-  return [...steps.slice(0, -1), ...later.map(asAction), ...steps.slice(-1)];
-}
-
 function framedSteps(name: string): string[] | undefined {
   return FRAMES.flatMap(({ cue, steps }) => {
-    const thing = cue.exec(name)?.[1]?.replace(DETERMINERS, '');
-    return thing && wordsOf(thing).length <= 5 ? [steps.map((step) => fill(step, { thing }))] : [];
+    const thing = cue.exec(withoutOccasion(name))?.[1]?.replace(DETERMINERS, '');
+    return thing && ONE_THING.test(thing) ? [steps.map((step) => fill(step, { thing }))] : [];
   })[0];
 }
 
@@ -90,10 +76,30 @@ async function modelSteps(name: string, kit: Kit): Promise<string[] | undefined>
   return isSound ? steps : undefined;
 }
 
-export async function outlineOf(name: string, mayGuess: boolean, kit: Kit): Promise<{ steps: string[]; note: string }> {
+/** Every action that the teacher names, in their words, between the steps that any skill of its kind has. */
+function familyOutline(name: string, text: string): { steps: string[]; adapt: string } {
+  const { before, after, adapt } =
+    FAMILIES.find(({ cue }) => cue?.test(withoutOccasion(name))) ?? FAMILIES.find(({ cue }) => !cue || cue.test(name))!;
+  const { first, last } = endsOf(text);
+  const company = RISKY.test(text) ? ', with the adult' : '';
+  const own = [...first, ...partsOf(name), ...last]
+    .map(withoutOccasion)
+    .filter(isTeachable)
+    .map((part) => `${asAction(part) ?? `Practise ${quoted(part)}`}${company}`);
+  return { steps: [...before.slice(0, first.length > 0 ? 1 : undefined), ...own, ...after], adapt };
+}
+
+export async function outlineOf(named: string, text: string, kit: Kit): Promise<Chain> {
+  const name = isTeachable(named) ? capitalise(named) : 'A new skill';
+  const isRisky = RISKY.test(text);
+  const mayGuess = !isRisky && !PERSONAL.test(text) && isTeachable(text);
   const framed = mayGuess ? (stepForEach(name) ?? framedSteps(name)) : undefined;
-  if (framed) return { steps: framed, note: GENERAL_NOTE };
-  const drafted = mayGuess && isLowRisk(name) ? await modelSteps(name, kit) : undefined;
-  if (drafted) return { steps: drafted, note: MODEL_NOTE };
-  return { steps: stepsRound(name), note: GENERAL_NOTE };
+  const drafted = !framed && mayGuess && isLowRisk(name) ? await modelSteps(name, kit) : undefined;
+  const { steps, adapt } = familyOutline(name, text);
+  return {
+    name,
+    steps: await withPictures(kit, framed ?? drafted ?? steps),
+    adapt: isRisky ? `${RISK_ADVICE} ${adapt}` : adapt,
+    notes: [drafted ? MODEL_NOTE : GENERAL_NOTE],
+  };
 }

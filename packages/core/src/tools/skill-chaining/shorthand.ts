@@ -1,61 +1,84 @@
-// A teacher's list of steps often has only a word or two for each.
-import { isEverydayVerb, isNounPhrase, plainVerb } from '../../account/grammar';
-import { firstWord } from '../../lesson/verbs';
+// A teacher's list of steps often has only a word or two for each. A verb is added only where it is sure.
+import { quoted } from '../../account/clauses';
+import { asInstruction, isEverydayVerb, plainVerb } from '../../account/grammar';
+import { opensWithAction } from '../../lesson/verbs';
+import { ADDED, EQUIPMENT, SHORTHAND, WORN } from '../../practice/skills/shorthand';
 import type { Skill } from '../../practice/skills/skill';
-import { capitalise, stem, uncapitalise, wordsOf } from '../../text/words';
+import { capitalise, contentStems, uncapitalise, wordsOf } from '../../text/words';
+import { asAction, toTheLearner } from './named-parts';
 
 const SHORTHAND_WORDS = 2;
-const THING_THEN_PLACE = /^\w+(?: \w+)? (in|on|away|off|out|up|down)(?:$|(?<=in|on) \w)/;
+const THING_THEN_PLACE =
+  /^([\w-]+(?: [\w-]+){0,2}?) (?:back )?(?:(on|off|away|out|up|down|in|back)$|(?:in|on|into|onto|under) \w)/;
 const OPENS_WITH_A_THING =
-  /^(?:\w+ (?:case|bottle|bag|kit|box|book|folder)|name|water|paste|plate|brush|glue|tie) (?:in|on|away|off|out)\b/i;
-const NAMES_A_THING = /^(?:water|pencil|reading|lunch|book|PE) (?:case|bottle|bag|kit|box|book|folder)$/i;
-const A_NAMED_THING = /^(?:\p{Lu}{2,}|\p{Lu}\w+ \p{Lu}\w+ (?:card|pass|app))$/u;
-const VERBS_OF_PLACE: Record<string, string> = { off: 'Take', out: 'Take', up: 'Pull', down: 'Pull' };
+  /^(?:\w+ (?:case|bottle|bag|kit|box|book|folder|log|record|diary)|name|water|paste|brush|glue|tie|tap|light|pencil)s?(?: (?:in|on|away|off|out|from)\b(?! (?:the )?(?:icon|app|reader|button))|$(?<= \w+))/i;
+const A_PLAIN_VERB =
+  /^(?:put|take|get|hang|place|pack|open|close|fill|find|check|zip|unpack|choose|scan|return|empty)\b/i;
+const SWITCHED = /\b(?:taps?|water|gas|lights?|power|oven|hob|kettle|machine|computer|screen|shower|heat|timer)$/i;
+const PULLED = /\b(?:trousers|pants|shorts|tights|socks?|sleeves?|zip|hood|underwear)$/i;
+const A_TOUCH = /\b(?:handshake|shak\w+ (?:\w+ )?hands?|hug)\b(?! dry| off)/i;
+const ANY_GREETING = 'Greet them your own way, such as a word, a nod or a wave';
 
-function opensWithVerb(step: string): boolean {
-  const word = firstWord(step);
-  return /^(?:put|take|get|hang|place|pack)$/i.test(word) || (isEverydayVerb(word) && !OPENS_WITH_A_THING.test(step));
-}
+const inSentence = (item: string) => (/ \p{Lu}/u.test(item) ? item : uncapitalise(item));
 
 /** "Coat on peg" and "shoes off" are steps whose verb goes without saying. */
-export function withVerb(step: string): string {
-  if (isEverydayVerb(plainVerb(step))) return capitalise(plainVerb(step));
-  const place = THING_THEN_PLACE.exec(step)?.[1];
-  if (!place || opensWithVerb(step)) return step;
-  const isPulled = /^(?:trousers|pants|shorts|tights|socks?|sleeves?|zip|hood)\b/i.test(step);
-  const verb = /up|down/.test(place) && !isPulled ? undefined : VERBS_OF_PLACE[place];
-  return `${verb ?? 'Put'} ${uncapitalise(step)}`;
+function withVerbOfPlace(item: string): string | undefined {
+  const [isPlaced, thing = '', way = 'in'] = THING_THEN_PLACE.exec(item) ?? [];
+  if (!isPlaced) return undefined;
+  if (way === 'up' || way === 'down') return `${PULLED.test(thing) ? 'Pull' : 'Put'} ${inSentence(item)}`;
+  if ((way === 'on' || way === 'off') && SWITCHED.test(thing)) return `Turn ${inSentence(item)}`;
+  return `${way === 'off' || way === 'out' ? 'Take' : 'Put'} ${inSentence(item)}`;
 }
 
-/** Touch is never a required step. */
-export const withAnyGreeting = (step: string): string =>
-  /\b(?:handshake|shake (?:\w+ )?hands?|hug)\b(?! dry| off)/i.test(step)
-    ? 'Greet them your own way, such as a word, a nod or a wave'
-    : step;
+/** The item as an order, when it says what to do without help from the rest of the list. */
+export function asStep(item: string): string | undefined {
+  // Touch is never a required step.
+  if (A_TOUCH.test(item)) return ANY_GREETING;
+  const words = item.replace(/^(?:will|must|should|(?:needs?|has) to|to) /i, '');
+  if (OPENS_WITH_A_THING.test(words) && !A_PLAIN_VERB.test(words)) return withVerbOfPlace(words);
+  if (isEverydayVerb(plainVerb(words))) return capitalise(plainVerb(words));
+  const order = asInstruction(words);
+  return asAction(order) ?? (opensWithAction(order) ? toTheLearner(order) : withVerbOfPlace(words));
+}
 
-const isThing = (step: string) =>
-  wordsOf(step).length <= SHORTHAND_WORDS &&
-  (NAMES_A_THING.test(step) || (!opensWithVerb(step) && isNounPhrase(step.toLowerCase())));
+/** What is done to each thing in a list, when the skill's name says so. */
+function verbFor(thing: string, name: string): string | undefined {
+  if (/\bunpack/i.test(name)) return 'Take out';
+  if (/\bpack/i.test(name) && !/^(?:coat|jacket|bag|backpack|chair)$/i.test(thing)) return 'Pack';
+  if (/\b(?:undress|tak\w+ off)/i.test(name)) return WORN.test(thing) ? 'Take off' : undefined;
+  if (/\b(?:arriv|morning|coming in|chang)/i.test(name)) return undefined;
+  if (WORN.test(thing)) return 'Put on';
+  if (EQUIPMENT.test(thing)) return 'Get';
+  if (/^(?:mak|cook|bak|prepar)/i.test(name) && ADDED.test(thing)) return 'Add';
+  if (/\b(?:(?:sett?|lay)\w* (?:out|the table))/i.test(name)) return 'Set out';
+  return /\b(?:collect|gather|fetch|getting (?:ready|out|lunch|dinner)|equipment)/i.test(name) ? 'Get' : undefined;
+}
 
-/** "Tray" means little alone. It gives way to the library's step with the same words at the same point, or gains a verb. */
-export function inFull(steps: string[], name: string, skill?: Skill): string[] {
-  const fetched = (step: string) =>
-    isThing(step)
-      ? `${/\bpack/i.test(name) ? 'Pack' : 'Get'} the ${uncapitalise(step)}`
-      : A_NAMED_THING.test(step) && !opensWithVerb(step)
-        ? `Use the ${step}`
-        : step;
-  if (!skill || steps.filter(isThing).length * 2 >= steps.length) return steps.map(fetched);
+/** A word or two gives way to the library's step with the same words at the same point, or else gains its verb. */
+export function inFull(items: string[], name: string, skill?: Skill): string[] {
+  const known = skill?.steps.map(([text, label]) => ({ text, words: contentStems(`${text} ${label}`) })) ?? [];
+  const typed = items.map(contentStems);
+  const fits = (at: number, words: string[]) =>
+    typed[at]!.length > 0 && typed[at]!.every((word) => words.includes(word));
   let reached = -1;
-  return steps.map((step) => {
-    const words = wordsOf(step).map(stem);
-    if (words.length > SHORTHAND_WORDS || (words.length > 1 && opensWithVerb(step))) return step;
-    const match = skill.steps.findIndex(([text, label], at) => {
-      const known = wordsOf(`${text} ${label}`).map(stem);
-      return at > reached && words.every((word) => known.includes(word));
-    });
-    if (match < 0) return fetched(step);
-    reached = match;
-    return skill.steps[match]![0];
+  return items.map((item, at) => {
+    const step = asStep(item);
+    const { length } = wordsOf(item);
+    if (step && length > 1) return step;
+    const [short, meaning] = SHORTHAND.find(([words]) => words.test(item)) ?? [];
+    const verb = !step && !short && verbFor(item, name);
+    if (verb) return `${verb} ${inSentence(item).replace(/^(?:(?:an?|the|his|her) )?(?!\d)/, 'the ')}`;
+    // A library step that would stand for two of the teacher's is no match for either.
+    const match = known.findIndex(
+      ({ words }, index) =>
+        index > reached &&
+        fits(at, step ? words.slice(0, 1) : words) &&
+        !items.some((_, other) => other > at && fits(other, words)),
+    );
+    if (match >= 0 && length <= SHORTHAND_WORDS) {
+      reached = match;
+      return known[match]!.text;
+    }
+    return short && meaning ? inSentence(item).replace(short, meaning) : (step ?? `Do the ${quoted(item)} step`);
   });
 }

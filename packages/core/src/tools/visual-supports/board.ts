@@ -35,10 +35,36 @@ const boardOf = ({ need, format, name, why, tip, alternatives, cards }: Support)
 
 const supportNamed = (name: string) => boardOf(SUPPORTS.find((each) => each.name === name)!);
 
-const MEDICAL = /\b(?:epi-?pen|anaphyla\w+|seizures?|asthma|inhaler|insulin|chok(?:e|es|ing))\b/i;
+const MEDICAL = /\b(?:epi-?pen|anaphyla\w+|seizures?|asthma|inhaler|insulin|diabet\w+|epilep\w+|chok(?:e|es|ing))\b/i;
 const CARE_PLAN =
   'These cards only help the student to raise the alarm. Take treatment steps from their care plan, and in an emergency act and call for help before any card.';
-const WAITING_FOR = /\b(?:when|before|until|till?|wait\w* for|time for|yet)\b/i;
+const A_DRILL = /\b(?:drills?|evacuat\w+|lock[- ]?down)\b|\b(?:when|if) the (?:fire )?alarm\b/i;
+const ONLY_A_TEST = /\balarms? (?:\w+ ){0,3}test(?:ed|s|ing)?\b|\btest\w* (?:of )?the (?:fire )?alarm/i;
+const GETS_SAFE =
+  /\b(?:walk|out(?:side)?|exit|assembly|line up|corner|lock\w*|hide|drop|cover|under|shelter|hallway)\b/i;
+const A_DELAY = /\b(?:finish|tidy|pack|save|coats?|bags?|shoes|toilet|collect|fetch|get (?:my|the)|grab)\b/i;
+const DRILL_TIP =
+  'Check it against your school’s emergency plan and rehearse beforehand. In a real alarm, getting safe comes before any card.';
+const A_CHART = /\b(?:chart|token|stickers?|points|dojo|leaderboard|traffic light|sad face|names? on the board)/i;
+/** Boards that meet a need which a chart of conduct is often asked to deal with. */
+const MEETS_A_NEED = [
+  'ideas',
+  'movement',
+  'listening',
+  'voice',
+  'space',
+  'things',
+  'break',
+  'help',
+  'starting',
+  'lining-up',
+  'equipment',
+  'turns',
+  'toilet',
+  'angry',
+];
+const STEPS_FOR = /\b(?:steps|sequence|visual|routine|strip|checklist|pictures) (?:for|of|to) ([^.,;]{3,60})/i;
+const WAITING_FOR = /\b(?:before|until|till?|wait\w* for|time for) [^.,]{2,20}/i;
 const WEIGHTS = { words: 0.5, cue: 0.2 };
 const SURE_WITHOUT_CUE = 0.42;
 const SURE_OF_A_PLACE = 0.58;
@@ -53,18 +79,23 @@ const NEED_CUES: readonly (readonly [Need, RegExp])[] = [
     'choice',
     /\b(?:(?:can['’]?t|cannot) (?:choose|pick)|choos\w+ (?:between|from|what|an?)|choice|options|decid\w+)\b/i,
   ],
-  ['asking', /\b(?:ask(?:ing)? for|request\w*|tell (?:us|me|staff|teachers?|adults?)|to say|communicat\w+)\b/i],
+  [
+    'asking',
+    /\b(?:ask(?:ing)? for|request\w*|tell (?:us|me|staff|teachers?|adults?)|let \w+ know|(?:to|won['’]t|can['’]t|doesn['’]t) (?:say|ask)|rather than ask|communicat\w+)\b/i,
+  ],
   [
     'time',
-    /\b(?:how (?:long|much (?:time|longer))|timer|countdown|time (?:is )?left|runs? out of time|asking when|asks when|\d+ ?min\w*|(?:if|when) it['’]?s (?:finished|over))\b/i,
+    /\b(?:how (?:long|much (?:time|longer))|timer|countdown|time (?:is )?left|runs? out of time|asking when|asks when|(?<!takes |takes h\w\w |after )\d+ ?min\w*(?! before| late| early)|(?:if|when) it['’]?s (?:finished|over))\b/i,
   ],
   ['sequence', /\b(?:what to do next|routine|steps|what order)\b/i],
 ];
 
 function guessNeed(text: string): Need | undefined {
-  const need = NEED_CUES.find(([, cue]) => cue.test(text))?.[0];
-  // Choosing may be only one step of a routine.
-  return need === 'choice' && /\bthen\b/i.test(text) && listIn(text)?.kind === 'sequence' ? 'sequence' : need;
+  const listed = listIn(text);
+  // Choosing, asking or waiting may be only one step of a routine.
+  const isRoutine = listed && listed.kind !== 'choice' && listed.items.length > 3;
+  const around = isRoutine ? text.replace(/, [^.]*/g, '') : text;
+  return NEED_CUES.find(([, cue]) => cue.test(around))?.[0];
 }
 
 const fromSteps = (steps: readonly PicturedStep[]): Draft[] => steps.map(([, text, picture]) => ({ text, picture }));
@@ -101,8 +132,9 @@ async function libraryBoard(text: string, need: Need | undefined, kit: Kit): Pro
   const support = supports[0]?.entry;
   const ready = support && boardOf(support);
   if (need && need !== 'sequence' && need !== 'change') return ready;
-  const skill = need === 'change' ? undefined : await findSkill(kit, text);
-  if (skill && shareCovered(skill, activityIn(text)) >= LEAST_EXPLAINED && (need || !supports[0]?.cued))
+  const wanted = STEPS_FOR.exec(text)?.[1];
+  const skill = need === 'change' ? undefined : await findSkill(kit, wanted ?? text);
+  if (skill && shareCovered(skill, wanted ?? activityIn(text)) >= LEAST_EXPLAINED && (need || !supports[0]?.cued))
     return { format: 'sequence', name: skill.name, tip: skill.adapt, cards: fromSteps(skill.steps), origin: 'library' };
   const situation = need === 'change' || A_DIFFICULTY.test(text) ? undefined : await findSituation(kit, text);
   if (ready && (supports[0]?.cued || !situation?.inOrder)) return ready;
@@ -112,35 +144,44 @@ async function libraryBoard(text: string, need: Need | undefined, kit: Kit): Pro
 
 /** With no clue to the need, cards for asking are the ones that help anywhere. */
 async function starterBoard(text: string, need: Need | undefined, kit: Kit): Promise<Board> {
-  const named = namedActivities(text);
+  const [awaited] = namedActivities(WAITING_FOR.exec(text)?.[0] ?? '');
   const format = need ?? 'asking';
-  const own = await Promise.all(named.slice(0, format === 'choice' ? 3 : 1).map(({ label }) => card(kit, label)));
-  if (format === 'choice' && own.length < 2) return { ...supportNamed('“Pick from two” board'), origin: 'starter' };
+  if (format === 'choice') return { ...supportNamed('“Pick from two” board'), origin: 'starter' };
   const cards = fromLines(FORMATS[format].starter);
-  if (format === 'time' && own[0] && WAITING_FOR.test(text))
-    return { format, origin: 'starter', cards: [...cards.slice(0, -1), { ...own[0], label: 'Next' }] };
-  // The activity takes the place of the starter card that stands for it.
-  if (own.length > 0 && format !== 'asking' && format !== 'change')
-    cards.splice(format === 'sequence' ? 1 : 0, 1, ...own);
+  if (format === 'time' && awaited)
+    return { format, origin: 'starter', cards: [...cards.slice(0, -1), await card(kit, awaited.label, 'Next')] };
   return { format, origin: 'starter', cards };
 }
 
-export async function chooseBoard(text: string, chosen: Need | '', kit: Kit): Promise<Board> {
+/** The teacher's own steps for a drill are used, unless one of them would hold up getting safe. */
+async function drillBoard(text: string, kit: Kit): Promise<Board | undefined> {
   const safety = findSafetySituation(text);
-  if (safety?.inOrder) {
-    const tip =
-      'Check it against your school’s emergency plan and rehearse beforehand. In a real alarm, getting safe comes before any card.';
-    return { format: 'sequence', name: safety.title, tip, cards: fromSteps(safety.happens) };
-  }
-  if (MEDICAL.test(text) && !listIn(text)) return { ...supportNamed('“It hurts” cards'), tip: CARE_PLAN };
+  const isAnAside = !safety?.cue.test(topicOf(text)) && listIn(text) !== undefined;
+  if (!safety?.inOrder || (isAnAside && !A_DRILL.test(text))) return undefined;
+  if (ONLY_A_TEST.test(text)) return supportNamed('Alarm test strip');
+  const own = listIn(text, 'sequence') && (await ownBoard(text, 'sequence', kit));
+  const steps = own?.cards.map((each) => each.text).join(', ') ?? '';
+  const cards = own && GETS_SAFE.test(steps) && !A_DELAY.test(steps) ? own.cards : fromSteps(safety.happens);
+  return { format: 'sequence', name: safety.title, tip: DRILL_TIP, cards };
+}
+
+/** A chart for calling out still says what is hard. Its threats name only what is at stake. */
+async function inPlaceOfChart(text: string, kit: Kit): Promise<Board> {
+  const supports = await supportsFor(apartFromPenalties(text).rest || text, undefined, kit);
+  const support = supports.find(({ entry, cued }) => cued && MEETS_A_NEED.includes(entry.id));
+  return support ? boardOf(support.entry) : supportNamed(inPlaceOf(text));
+}
+
+export async function chooseBoard(text: string, chosen: Need | '', kit: Kit): Promise<Board> {
+  const drill = await drillBoard(text, kit);
+  if (drill) return drill;
+  if (isLeftOut(text) && A_CHART.test(text)) return inPlaceOfChart(text, kit);
   const need = chosen || guessNeed(text);
-  const own = await ownBoard(text, need, kit);
+  const own = (await ownBoard(text, need, kit)) ?? (need && !chosen ? await ownBoard(text, undefined, kit) : undefined);
+  if (MEDICAL.test(text) && (!own || own.format === 'asking'))
+    return { ...(own ?? supportNamed('“It hurts” cards')), tip: CARE_PLAN };
   if (own) return own;
-  if (isLeftOut(text) && !need) {
-    // A chart for calling out still says what is hard. Its threats name only what is at stake.
-    const [support] = await supportsFor(apartFromPenalties(text).rest || text, undefined, kit);
-    return support?.cued ? boardOf(support.entry) : supportNamed(inPlaceOf(text));
-  }
+  if (isLeftOut(text) && !need) return inPlaceOfChart(text, kit);
   // A guessed need can be wrong.
   const mayDiffer = need && !chosen && need !== 'change';
   return (

@@ -1,133 +1,257 @@
-// What is changing, in the teacher's words.
+// What is changing and what is not, read clause by clause in the teacher's words.
+import type { Kit } from '../../compose/kit';
 import { sentencesOf } from '../../text/sentences';
-import { capitalise } from '../../text/words';
-import { asLabel, size } from './labels';
+import { capitalise, uncapitalise, withoutFullStop } from '../../text/words';
+import { card, fromLines, type Board } from './cards';
+import { MOST_WORDS, nameLabel, size } from './labels';
 
-export interface Swap {
-  old: string;
-  instead?: string;
-  /** Such as "Thursday" or "Tomorrow". */
-  when?: string;
+/** `off` does not happen, and `usual` gives way to something `new`. */
+type Role = 'usual' | 'off' | 'away' | 'new' | 'same';
+
+export interface Fact {
+  role: Role;
+  text: string;
 }
 
-const THING = String.raw`((?:[\p{L}\d'’]|(?<=\bM(?:rs?|s)|Dr)\.| )+?)`;
-const END = String.raw`(?=(?<!\bM(?:rs?|s)|Dr)[.,;]| (?:and|but|so|because|as|due|instead|for (?:a|the|two|three|\d)|while)\b|$)`;
-const expression = (source: string) => new RegExp(source, 'iu');
-const FROM_TO = expression(String.raw`\b(?:mov|chang|swap|switch)\w* (?:\w+ ){0,3}from ${THING} to ${THING}${END}`);
-const WHAT_MOVED = expression(
-  String.raw`^(?!we\b)${THING} (?:has |have |is |is being |has been |will be )(?:moved|moving|changed|changing) from`,
+type Found = readonly (readonly [Role, string | undefined | false])[];
+
+const SENTENCES_READ = 10;
+const LONGEST_CLAUSE = 140;
+const MOST_FACTS = 7;
+const DAY = String.raw`(?:today|tomorrow|(?:mon|tues|wednes|thurs|fri)day|mon|tues?|weds?|thur?s?|fri)`;
+const WHEN = new RegExp(String.raw`\b(?:(?:from |next )?${DAY}|(?:this|next|all) (?:week|term))\b`, 'i');
+const MOVES_DAY = new RegExp(
+  String.raw`\b(?:from ${DAY} to|${DAY},? (?:instead of|not)|(?:moved|postponed) to(?: next)?) ${DAY}\b`,
+  'i',
 );
-const INSTEAD_OF = expression(
-  String.raw`${THING},? (?:instead of|in place of|rather than|covering for|replacing|not (?=M(?:rs?|s|iss)\b)) ?${THING}${END}`,
+const ANY_WHEN = new RegExp(
+  String.raw`\b(?:(?:on|this|next|from|until|till|as of) )*(?:${DAY}(?:['’]s| morning| afternoon)?|(?<=(?:this|next) )(?:week|term|semester|morning|afternoon))\b|\b(?:all (?:day|week|term|next week)|for (?:the rest of|the|an?|\d+|two|three|four|six) (?:\w+ )?(?:days?|weeks?|months?|term|year|fortnight|while)|(?:at|after|until|till|in|from) (?:half[- ]term|the (?:holidays|break)|easter|christmas|january|february|march|april|june|july|september)|with no (?:notice|warning)|at short notice|last minute|now|sometimes|also|suddenly|just)\b`,
+  'gi',
 );
-const SWAPPED_FOR = expression(String.raw`\b(?:swapp\w+|replacing) ${THING} (?:for|with) ${THING}${END}`);
-const NORMALLY = expression(String.raw`\b(?:normally|usually) (?:have|do|be|go to) ${THING}${END}`);
-const SPECIAL = expression(
-  String.raw`\b(?:do|doing|have|having|there is|there['’]s|will be) (?:an? )?${THING}(?= (?:on|this|next|when|tomorrow|today)\b)`,
-);
-const ELSEWHERE = expression(
-  String.raw`${THING} (?:will be|is now|is moving|has moved|is being moved|will move) (?:held )?(?:on|in|at|to) (?!\w+day)${THING}${END}`,
-);
-const IS_SWAPPED = expression(
-  String.raw`${THING} (?:is|has been|was|will be|is being) (?:swapped|changed|switched) (?:for|to|with) ${THING}${END}`,
-);
-const CALLED_OFF = expression(
-  String.raw`${THING} (?:(?:is|are|has been|have been|was|will be|gets?|is being) (?:cancell?ed|off\b|away|absent|out\b|postponed|not on|closed|replaced|broken|painted|repaired|resurfaced|decorated)|cancell?ed|postponed|called off)|\bno ${THING} (?:today|tomorrow|this|on|next)\b`,
-);
-const IN_ITS_PLACE = expression(
-  String.raw`\breplaced (?:by|with) ${THING}${END}|${THING} instead\b(?! of)|${THING} (?:is|will be) (?:covering|teaching|taking (?:us|the))|, (?:doing|having|going to|we have) ${THING}${END}|\bso (?:s?he(?: will|['’]ll)|we(?:['’]re| are| will|['’]ll)?|it['’]s|there(?: will be| is|['’]s)) ${THING}${END}`,
-);
-const NEW_DAY = expression(String.raw`^${THING} (?:has |is |has been |will be )?mov\w+ from (\w+day) to (\w+day)`);
-const NEW_COLLECTOR = expression(
-  String.raw`^${THING} (?:is |will be )?(?:collecting|picking (?:\w+ )?up)[^.]{0,20}? (?:not|instead of) ${THING}${END}`,
-);
-const WHEN = /\b(?:today|tomorrow|(?:mon|tues|wednes|thurs|fri)day|(?:this|next) week)\b/i;
-const WHEN_PHRASE =
-  /\b(?:on |this |next |from )?(?:today|tomorrow|(?:mon|tues|wednes|thurs|fri)day)(?:['’]s| morning| afternoon)?\b|\b(?:this|next|all) week\b/gi;
+const BETWEEN_CLAUSES =
+  /[,;:] (?!not )| [-–] |,? (?:but|so|because(?! of)|while|as(?= the | I| we| it)|and(?= (?:\S+ ){1,4}(?:is|are|will|has|have|instead)\b| (?:s?he|we|they|I|it|no|same|different|an?|new)\b)) /i;
+const A_REASON =
+  /(?<!swapped|changed|switched|covering| is| be|['’][ms]) (?:because of|due to|for (?:the|an?)|(?<=(?:off|out|away|closed) )(?:for|with)|on (?:an? )?(?:course|training))\b.*/i;
+const A_REACTION = /^(?:s?he|they|one \w+)(?: \w+s\b(?<! is| has)| (?:can['’]?t|won['’]?t|doesn['’]?t)|['’]s had)/i;
 const UP_TO_THE_THING =
-  /^.*\b(?:when|if|because|but|and|that|so|be|is|are|do|doing|have|having|has|get|going to|go to|it['’]s|we['’]re|we['’]ll|will) /i;
-// With no comma after a condition, the last “the” starts the thing itself.
-const A_CONDITION = /^(?:if|when) .* (?=the )/i;
+  /^.*\b(?:when|if|that|(?:s?he|we|they|it|there|I)(?:['’](?:re|s|ll|m)| are| is| will)?(?: be)?(?: (?:doing|having|have|has|do|getting|going to|going on))?|is|are|be|doing|having|going to) /i;
+const BE = String.raw`(?:['’]s| is| are| was| will be| has been| have been| has| is being| keeps getting| gets| got)`;
+const A_COVER = /\b(?:sub(?:stitute)?|supply|relie(?:f|ver)|cover|casual|guest)(?: teacher)?\b(?<!cover|casual|guest)/i;
+const AN_ADULT =
+  /^(?:M(?:rs?|s|iss|x)|Dr|Mme|Whaea|Matua)\b|\b(?:teacher|TA|SNA|EA|LSA|aide|para|driver|escort|friend|mum|mom|dad)$/i;
 
-const labelOf = (words?: string) =>
-  words &&
-  asLabel(
+const rule = (source: string) => new RegExp(source, 'i');
+const thing = (words = '') =>
+  nameLabel(
     words
-      .replace(WHEN_PHRASE, '')
       .trim()
-      .replace(A_CONDITION, '')
       .replace(UP_TO_THE_THING, '')
-      .replace(/^(?:usual|regular) |^.* (?=(?:M(?:rs?|s|iss)|Dr)\b\.? \p{Lu})| (?:starts?|begins?) *$/giu, ''),
+      .replace(/^(?:(?:the|his|her|our) )?(?:usual|regular|normal) (?=\S+ \S|teacher)/i, ''),
   );
+const inside = (label: string, typed: string) => (typed.includes(label) ? label : uncapitalise(label));
 
-export function swapIn(text: string): Swap | undefined {
-  const day = WHEN.exec(text)?.[0];
-  const when = day && capitalise(day);
-  // A long sentence is not a plain statement of a change, and would be slow to search.
-  const sentences = sentencesOf(text).filter((sentence) => sentence.length <= 240);
-  const groups = (pattern: RegExp) => sentences.map((sentence) => pattern.exec(sentence)?.slice(1)).find(Boolean) ?? [];
-  const [event, from, to] = groups(NEW_DAY).map((words, at) => (at === 0 ? labelOf(words) : capitalise(words)));
-  const on = event && size(event) <= 2 ? ' on' : ':';
-  if (event && size(event) <= 3) return { old: `${event}${on} ${from}`, instead: `${event}${on} ${to}` };
-  const [collector, usual] = groups(NEW_COLLECTOR).map(labelOf);
-  if (collector && usual && Math.max(size(collector), size(usual)) <= 2)
-    return { old: `${usual} collects me`, instead: `${collector} collects me`, when };
-  const subject = labelOf(groups(WHAT_MOVED)[0]);
-  const withSubject = (label: string) => (subject && size(subject) + size(label) <= 4 ? `${subject}: ${label}` : label);
-  for (const [old, instead] of [
-    groups(FROM_TO),
-    groups(IS_SWAPPED),
-    groups(SWAPPED_FOR),
-    groups(INSTEAD_OF).reverse(),
-    [groups(NORMALLY)[0], groups(SPECIAL)[0]],
-  ].map((pair) => pair.map(labelOf))) {
-    if (old && instead) return { old: withSubject(old), instead: withSubject(instead), when };
-  }
-  const [moved, place] = groups(ELSEWHERE).map(labelOf);
-  if (moved && place && size(moved) + size(place) <= 4) return { old: moved, instead: `${moved}: ${place}`, when };
-  const old = labelOf(groups(CALLED_OFF).find(Boolean));
-  return old ? { old, instead: labelOf(groups(IN_ITS_PLACE).find(Boolean)), when } : undefined;
+/** Both together where they fit on one card, and otherwise the part that changes. */
+function joined(subject: string | undefined, joint: string, words = ''): string | undefined {
+  const label = nameLabel(words);
+  const both = subject && label && `${subject}${joint} ${inside(label, words)}`;
+  return both && size(both) <= MOST_WORDS ? both : label;
 }
 
-const DAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
-const DAY = /\b(?:mon(?:day)?|tue(?:s(?:day)?)?|wed(?:s|nesday)?|thu(?:rs?(?:day)?)?|fri(?:day)?)s?\b/gi;
+const swapped = (subject: string, joint = '', now = '', usually = ''): Found => {
+  const link = (words: string) => (joint && !/^(?:out|in)(?:side|doors)/.test(words) ? ` ${joint}` : ':');
+  return [
+    ['usual', joined(thing(subject), link(usually), usually)],
+    ['new', joined(thing(subject), link(now), now)],
+  ];
+};
 
-const ON_ONE_DAY = expression(
-  String.raw`(?:^|\bhas |\bhave |\bgoes to )${THING}(?: is| are)? (?:only )?(?:on|every) ((?:mon|tues|wednes|thurs|fri)day)`,
-);
+const collector = (words?: string) => thing(words) && size(thing(words)!) <= 2 && `${thing(words)} collects me`;
 
-/** "Choir is on Tuesdays, but she asks every day" as that one day among the others. */
-export function oneDayIn(text: string): { day: string; label: string }[] {
-  const [, thing, on] =
-    (/\b(?:every ?day|daily|what day|which day|if it['’]?s today)\b/i.test(text) &&
-      ON_ONE_DAY.exec(text.slice(0, 240))) ||
-    [];
-  const label = labelOf(thing);
-  return label && on
-    ? DAYS.map((day) => ({ day, label: day === capitalise(on.toLowerCase()) ? label : 'Not today' }))
-    : [];
+/** The first that fits a clause reads it. */
+const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
+  [/^same (.+)/i, (same) => same.split(/,? (?:and )?same | and /i).map((each) => ['same', thing(each)])],
+  [
+    rule(
+      String.raw`^(.+?)${BE}? (?:staying$|(?:stays?|staying) the same|the same|unchanged|still on|as (?:normal|usual)|at (?:the )?(?:usual|normal|same) time)`,
+    ),
+    (same) => [['same', thing(same)]],
+  ],
+  [
+    rule(String.raw`^(.+?)${BE}? (?:collect(?:ing|s)|pick(?:ing|s) (?:\w+ )?up)(?:.{0,20}? (?:not|instead of) (.+))?`),
+    (who, usual) => [
+      ['usual', collector(usual)],
+      [
+        /^(?:usually|normally) | (?:usually|normally)$/i.test(who) ? 'usual' : 'new',
+        collector(who.replace(/\b(?:usually|normally)\b/i, '')),
+      ],
+    ],
+  ],
+  [
+    rule(String.raw`^(.*?)${BE}? ?\b(?:mov|chang|swap|switch)\w* (?:\w+ ){0,2}from (.+?) to (.+)`),
+    (subject, from, to) => swapped(subject, /day$/i.test(from) ? 'on' : '', to, from),
+  ],
+  [
+    rule(
+      String.raw`^(.+?)${BE}(?: held| moved)?(?: in the \w+(?= on| at))? (in|at|on|with) (.+?),? (?:instead of|rather than|not) (?:(?:in|at|on|with) )?(.+)`,
+    ),
+    swapped,
+  ],
+  [/^(the \w+) is (\w+),? (?:instead of|not) (\w+)$/i, (subject, now, usual) => swapped(subject, 'is', now, usual)],
+  [
+    /^instead of (.+?) ((?:we|s?he|they|it|there)\b.+)/i,
+    (usual, now) => [
+      ['usual', thing(usual)],
+      ['new', thing(now)],
+    ],
+  ],
+  [
+    /^(.+?),? (?:instead of|in place of|rather than|(?:is )?covering for|(?:is )?replacing|not(?= the | M(?:rs?|s|iss)\b)) (.+)/i,
+    (now, usual) => [
+      ['usual', thing(usual.replace(/\bone$/, now.split(' ').pop()!))],
+      ['new', thing(now)],
+    ],
+  ],
+  [
+    rule(
+      String.raw`^(?:.*\b(?:swapping|replacing) (.+?)|(.+?)${BE}? (?:swapped|changed|changing|switched|replaced)) (?:for|to|with|by) (.+)`,
+    ),
+    (active, passive, now) => [
+      ['usual', thing(active ?? passive)],
+      ['new', thing(now)],
+    ],
+  ],
+  [
+    rule(String.raw`^(.+?)${BE}? (?:moved|moving|moves|will move|relocated) (?:to|into) (.+)`),
+    (subject, places) => places.split(' or ').map((place) => ['new', joined(thing(subject), ':', place)]),
+  ],
+  [
+    /^(?:I|we)(?:['’](?:m|ll be)| am| will be) (?:away|out|off|absent|at an?|on (?:an? |leave|\w+ leave))/i,
+    () => [['away', 'My teacher']],
+  ],
+  [
+    rule(
+      String.raw`^(.+?)${BE} (?:away|absent|(?:off |out )?sick|leaving|left|retir(?:ing|ed)|(?:going )?on (?:\w+ )?(?:leave|holiday|vacation|jury|course)|in hospital)\b`,
+    ),
+    (who) => [['away', thing(who)]],
+  ],
+  [
+    rule(
+      String.raw`^(.+?)(?:${BE} (?:off|out|not on|not happening|closed|shut|broken|out of (?:action|order|bounds))$|(?:${BE}|(?<!\bthe \w+(?: \w+)?)) (?:cancell?ed|postponed|called off))|(?:^|\bmeans |\bbe |\bis |['’]s )no (?!notice|warning|idea|one|english|speech)(.+)`,
+    ),
+    (named, denied) => [
+      [AN_ADULT.test(thing(named) ?? '') ? 'away' : 'off', thing(named ?? denied.split(/ (?:if|when) /)[0])],
+    ],
+  ],
+  [
+    rule(
+      String.raw`^(.+?)${BE}? (?:covering|teaching|taking (?:us|them|over|the class|(?:his|her|my) \w+)|filling in|stepping in|starting$|coming in$)`,
+    ),
+    (who) => [['new', A_COVER.test(who) && !/\p{Lu}\w+$/u.test(who.slice(1)) ? 'Different teacher' : thing(who)]],
+  ],
+  [
+    /\b(?:meant|supposed|due|going) to (?:be )?(?:go(?:ing)? (?:to|on)|go|have|do|be) (.+)(?<=\b(?:was|were) .+)/i,
+    (planned) => [['off', thing(planned)]],
+  ],
+  [
+    /^(?:it['’]s |it is |we have |there['’]s )?((?:an? )?(?:normal|ordinary|regular) (?:school )?(?:day|lessons|classes)|(?<=[se] )(?:\S+ ){1,2}day)$/i,
+    (day) => [['new', thing(day)]],
+  ],
+  [
+    /^(?:the |our |his |her )?(new \w+) (?:is|will be) (?:called )?(\p{Lu}.*)/iu,
+    (role, name) => [['new', joined(thing(role), ':', name)]],
+  ],
+  [/^(.+) instead$/i, (now) => [['new', thing(now)]]],
+  [
+    /\b(?:normally|usually) (?:(?:we|they|s?he) )?(?:have|has|do|does|be|go(?:es)? to|it['’]s) (.+)/i,
+    (usual) => [['usual', thing(usual)]],
+  ],
+  [
+    rule(String.raw`^(.+?)(?:${BE}|['’](?:re|ll be))(?: held)? (in|at) (.+)`),
+    (subject, joint, place) => [
+      [
+        'new',
+        /^(?:we|they|s?he|the class)$/i.test(subject)
+          ? nameLabel(`${joint} ${place}`)
+          : thing(subject) && joined(thing(subject), ` ${joint}`, place),
+      ],
+    ],
+  ],
+  [
+    /^(.+? (?:begins|starts|ends|finishes|closes|early|late|earlier|later))(?: at)? (\d[\d.:]*(?: ?[ap]m)?)$/i,
+    (event, time) => [['new', joined(thing(event.replace(/ is /, ' ')), ':', time)]],
+  ],
+  [A_COVER, () => [['new', 'Different teacher']]],
+  [
+    /(?:^|\b(?:an?|with|have|has|getting) )((?:different|new) (?!one\b|every|each|to\b).+)/i,
+    (now) => [['new', thing(now)]],
+  ],
+];
+
+function factsOf(clause: string): Fact[] {
+  const undated = MOVES_DAY.test(clause)
+    ? clause.slice(0, clause.search(MOVES_DAY)) + MOVES_DAY.exec(clause)![0]
+    : clause.replace(ANY_WHEN, '');
+  const words = undated.replace(/ {2,}/g, ' ').trim().replace(A_REASON, '');
+  for (const [pattern, read] of A_REACTION.test(words) && !/\b(?:when|if|instead)\b/.test(words) ? [] : RULES) {
+    const groups = pattern.exec(words)?.slice(1);
+    const facts = groups && read(...groups).flatMap(([role, text]) => (text ? { role, text } : []));
+    if (facts?.length) return facts;
+  }
+  return [];
 }
 
-/** "Mum on Monday and Tuesday, club on Wednesday" as one label for each day. */
-export function weekIn(text: string): { day: string; label: string }[] {
-  const labels = new Map<string, string>();
-  for (const piece of text.split(/[,;\n.]|: (?=[^,]*,)(?<!day: )/)) {
-    const days = (piece.match(DAY) ?? []).map((day) =>
-      DAYS.findIndex((each) => each.startsWith(capitalise(day.toLowerCase().slice(0, 3)))),
-    );
-    const isRange =
-      days.length === 2 && /day ?(?:to|[-–]) ?\w|\b(?:mon|tue|wed)\w* ?[-–] ?(?:tue|wed|thu|fri)/i.test(piece);
-    const words = piece
-      .replace(DAY, ' ')
-      .replace(
-        /[:=/&–-]|\b(?:on|and|is|are|it['’]s|to|every|collects?|picks?(?: up)?)\b|\b(?:him|her)(?: up)?\s*$/gi,
-        ' ',
-      );
-    const label = days.length > 0 && asLabel(words.trim());
-    if (!label) continue;
-    for (const day of isRange ? DAYS.slice(days[0], days[1]! + 1) : days.map((at) => DAYS[at]!)) labels.set(day, label);
-  }
-  return new Set(labels.values()).size < 2 || labels.size < 3
-    ? []
-    : DAYS.filter((day) => labels.has(day)).map((day) => ({ day, label: labels.get(day)! }));
+export function changesIn(text: string): Fact[] {
+  const facts = sentencesOf(text)
+    .slice(0, SENTENCES_READ)
+    // "A new one, Aoife, is starting" is about Aoife.
+    .flatMap((sentence) =>
+      withoutFullStop(sentence)
+        .replace(/\ban? new \w+, ([^,]{2,20}), /, '$1 ')
+        .split(BETWEEN_CLAUSES),
+    )
+    .filter(({ length }) => length <= LONGEST_CLAUSE)
+    .flatMap(factsOf);
+  const isNamed = facts.some(({ role, text: who }) => role === 'new' && /^M(?:rs?|s|iss)\b/.test(who));
+  return facts.filter(
+    (fact, at) =>
+      facts.findIndex((other) => other.text === fact.text) === at && !(isNamed && fact.text === 'Different teacher'),
+  );
+}
+
+const ORDER: readonly Role[] = ['usual', 'off', 'away', 'new', 'same'];
+const AFTER_A_CHANGE = fromLines([
+  ['I have a question', 'red-question-mark'],
+  ['I need a minute', 'pause-button'],
+]);
+const UNNAMED = {
+  adult: {
+    text: 'Different adult',
+    tip: 'Add the name and photo of whoever is covering, and give a return day only if you are sure of it.',
+  },
+  plan: { text: 'A different activity', tip: 'Write or draw the real replacement on its card before you show it.' },
+};
+
+export async function changeBoard(text: string, kit: Kit): Promise<Board | undefined> {
+  const found = changesIn(text).slice(0, MOST_FACTS);
+  const has = (role: Role) => found.some((fact) => fact.role === role);
+  const isVague = found.length === 1 && /^(?:Different|New) /.test(found[0]!.text);
+  if (isVague || found.every(({ role }) => role === 'same' || role === 'usual')) return undefined;
+  const unnamed = has('new') ? undefined : UNNAMED[has('away') ? 'adult' : 'plan'];
+  const facts: Fact[] = unnamed ? [...found, { role: 'new', text: unnamed.text }] : found;
+  const day = MOVES_DAY.test(text) ? undefined : WHEN.exec(text)?.[0];
+  const labels = {
+    usual: 'Usually',
+    off: 'Not on',
+    away: 'Not here',
+    new: day ? capitalise(day) : has('off') ? 'Instead' : 'New',
+    same: 'Same',
+  };
+  const ordered = ORDER.flatMap((role) => facts.filter((fact) => fact.role === role));
+  const cards = await Promise.all(ordered.map((fact) => card(kit, fact.text, labels[fact.role])));
+  return {
+    format: 'swap',
+    focus: facts.find(({ role }) => role === 'new')!.text,
+    tip: unnamed?.tip,
+    cards: [...cards, ...AFTER_A_CHANGE],
+  };
 }

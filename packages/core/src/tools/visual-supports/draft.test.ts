@@ -19,7 +19,7 @@ test.each([
   [
     'Choir is cancelled. We will have reading instead.',
     '',
-    ['Usually Choir', 'This time Reading', 'I have a question', 'I need a minute'],
+    ['Not on Choir', 'Instead Reading', 'I have a question', 'I need a minute'],
   ],
 ])('labels come from the situation: %s', async (situation, need, labels) => {
   expect(await board(situation, need)).toEqual(labels);

@@ -17,9 +17,12 @@ const ORIGIN_NOTES = {
   library: 'These are the usual labels for this. Change any that differ in your room, or list your own after a colon.',
 };
 const IS_OLDER =
-  /\b(?:1[1-8][- ]?(?:years?|y\.?o|yrs?)|aged? 1[1-8]|y(?:ear|r)? ?(?:[7-9]|1[0-3])\b|(?:[6-9]|1[0-2])th[- ]grade|grade (?:[6-9]|1[0-2])\b|teen|secondary|(?:high|middle) school|gcse)/i;
+  /\b(?:1[1-8][- ]?(?:years?|y\.?o|yrs?)|aged? 1[1-8]|y(?:ear|r)? ?(?:[7-9]|1[0-3])\b|(?:[6-9]|1[0-2])th[- ]grade|grade (?:[6-9]|1[0-2])\b|teen|secondary|s[1-6]\b|freshman|sophomore|(?:1st|2nd|3rd|transition) year|(?:high|middle) school|gcse)/i;
 const WANTS_NO_PICTURES =
-  /\b(?:stand out|embarrass|babyish|childish|discreet|look\w* (?:too )?(?:different|primary|young)|singled out|no (?:pictures|symbols|cartoons)|(?:words|text) only)/i;
+  /\b(?:stand out|embarrass|babyish|childish|discreet|discrete|subtle|little kid|cutesy|look\w* (?:too )?(?:different|primary|young)|singled out|no (?:pictures|symbols|cartoons)|(?:words|text) only)/i;
+const NEW_TO_ENGLISH = /\b(?:newcomer|(?:no|little|new to|limited) English|EAL|ELL|ESL|ESOL)\b/i;
+const PRIVATE_TIP = 'Show it in private, and let the student choose how small and plain it is and where it is kept.';
+const HOME_LANGUAGE_TIP = 'Ask the family or an interpreter to add each label in the student’s home language.';
 const IN_ORDER: readonly FormatId[] = ['sequence', 'changed-day'];
 const LONGEST_QUOTE = 160;
 
@@ -34,25 +37,28 @@ function difficulty(situation: string): string | undefined {
 
 const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) => {
   const board = await chooseBoard(situation, need, kit);
-  const isPlain = WANTS_NO_PICTURES.test(situation);
-  const isDiscreet = isPlain || IS_OLDER.test(situation);
+  const isNewToEnglish = NEW_TO_ENGLISH.test(situation);
+  const isPrivate = WANTS_NO_PICTURES.test(situation);
+  const isPlain = isPrivate && !isNewToEnglish;
+  const isDiscreet = isPrivate || IS_OLDER.test(situation);
   const cards = isPlain ? board.cards.map((card) => ({ ...card, picture: undefined })) : board.cards;
   const format = FORMATS[board.format];
   const labels = {
     first: cards[0]?.text,
     second: cards[1]?.text,
     last: cards[cards.length - 1]?.text,
+    focus: board.focus ?? cards[0]?.text,
     count: cards.length,
   };
   const account = inLibraryTerms(situation);
   const opening = isLeftOut(account) ? undefined : difficulty(situation);
-  const kind = (board.why && board.name) || format.name;
+  const kind = (board.why && board.name) || (isPlain ? format.name.replace('Picture', 'Written') : format.name);
   const why = board.why ?? fill(format.why, labels);
   const [usual, other] = board.alternatives ?? format.alternatives;
   const alternatives = [(isDiscreet && format.discreet) || usual, other];
   const unpictured = cards.filter(({ picture }) => !picture).map(({ text }) => quoted(text));
   return {
-    title: board.name ?? `${format.name}: ${[...new Set(cards.map(({ text }) => text))].slice(0, 2).join(', ')}`,
+    title: board.name ?? `${kind}: ${[...new Set(cards.map(({ text }) => text))].slice(0, 2).join(', ')}`,
     notes: [
       ...leftOutNotes(account),
       ...(board.origin === 'starter' || (board.origin && board.format !== 'asking')
@@ -90,8 +96,10 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
           ...(unpictured.length > 0 && !isDiscreet
             ? [`Add a photo or a quick drawing for ${listOf(unpictured)}.`]
             : []),
+          ...(isPrivate ? [PRIVATE_TIP] : []),
           ...format.introduce.map((line) => fill(line, labels)),
           ...(board.tip ? [board.tip] : []),
+          ...(isNewToEnglish ? [HOME_LANGUAGE_TIP] : []),
         ],
       },
       {

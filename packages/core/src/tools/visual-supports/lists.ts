@@ -1,144 +1,170 @@
-// A list that the teacher typed, or the list inside one of their sentences.
-import { asInstruction, isEverydayVerb } from '../../account/grammar';
-import { typedList } from '../../account/listed';
+// A list of steps, choices or things that the teacher typed, set out or inside one of their sentences.
+import { isEverydayVerb, plainVerb } from '../../account/grammar';
+import { typedLists, type TypedList } from '../../account/listed';
 import { UnusableInput } from '../../compose/plan';
-import type { FormatId } from '../../practice/visuals/formats';
-import { sentencesOf } from '../../text/sentences';
-import { withoutFullStop } from '../../text/words';
-import { messageLabel, MOST_WORDS, namedActivities, size, stepLabel } from './labels';
+import { firstWord } from '../../lesson/verbs';
+import { MOST_WORDS, size, stepLabel, withoutDoer } from './labels';
+
+type Kind = 'sequence' | 'choice' | 'reminder';
 
 export interface Listed {
-  labels: string[];
-  /** The clock time given with each label, if any. */
-  times: (string | undefined)[];
-  /** What the words before the list make it. */
-  kind?: FormatId;
+  /** Each with the clock time that was given for it, if any. */
+  items: { label: string; time?: string }[];
+  /** What the words round the list make it. */
+  kind?: Kind;
 }
 
 const MOST_CARDS = 16;
-const SURELY_A_LIST = 4;
-const LONGEST_ITEM = 9;
-const LEADS: readonly (readonly [FormatId | undefined, RegExp])[] = [
-  [
-    'asking',
-    /\b(?:ask(?:s|ing)? (?:\w+ )?for|request(?:s|ing)?|communicate|(?:to|and|can['’]?t|cannot) (?:say|tell (?:us|me|staff|adults|anyone|the \w+)|show (?:us|me)|let (?:\w+ ){1,3}know)(?:(?: (?:in|at) (?:the )?\w+)? (?:that|when|if|whether))?):? /gi,
-  ],
+const LISTS_READ = 8;
+const LONGEST_ITEM = 14;
+const LATEST_START = 2;
+const SUBJECT = String.raw`(?:s?he|they|we|everyone|(?:the )?(?:others|class|kids|children|students|pupils))`;
+/** Words that end where a list's first item begins. */
+const LEADS: readonly (readonly [Kind | undefined, RegExp])[] = [
   [
     'choice',
-    /\b(?:between|(?:choose|pick|select)s? from|choice of|(?:options|choices)(?: \w+){0,3} (?:are|include)|(?:choose|pick)s?(?! (?:an?|what|which|between|from|anything|up|how|one)\b)|likes|loves|enjoys|wants(?=[^.]*, [^.]* or )|(?:that )?helps? (?:are|is|include)|(?:we|can) offer|we['’]ve got|(?<!not |n['’]t )allowed(?: to)?|available (?:are|is)|there(?: is| are|['’]s)(?=[^.]* or )|(?:can|could)(?: have| do| use| go to| be)?(?=[^.]* or )):? /gi,
+    /\b(?:(?:choos|pick|decid|select)\w* (?:\w+ ){0,2}(?:between|from|out of)|choice (?:of|between)|(?:options|choices)(?: \S+){0,5} (?:are|include)|on offer (?:is|are)|(?<=\w )(?:can|to|could) (?:choose|pick)(?! (?:an?|what|which|between|from|anything|up|how|one)\b)|likes|loves|enjoys|(?:helps?|works?) (?:are|is|include)|(?:we|I|can) offer|(?<!not |n['’]t )allowed(?: to)?|available (?:are|is)|either) /gi,
   ],
   [
     'reminder',
-    /\b(?:forgets?|forgetting|(?:to|should|must) (?:bring|pack|remember)|check for|needs (?=(?:his|her|their|a) ))(?: to bring)?:? ?/gi,
+    /\b(?:(?:forgets?|forgetting|loses|without)(?= (?:his|her|their|an?|the) )|(?:to|should|must) (?:bring|remember)(?! to)) /gi,
   ],
   [
     'sequence',
-    /\b(?:(?:needs?|has|have|supposed|meant|expected) to(?: do is| be)?|(?:should|must)(?: be)?|(?:routine|order|steps|morning|afternoon|\w*day|timetable|schedule|plan|stations|rotation)s?(?: is| are| goes)?(?= [^,]{1,25},)|it goes|we (?:have(?: got)?|do|will(?: be)?|are going to)|the (?:class|children|students|pupils)|they|we|s?he):? /gi,
+    /\b(?:(?:needs?|has|have|supposed|meant|expected|remember|got) to(?: do is| be(?! able))?|(?:want|need|like) (?:him|her|them) to|I (?:want|need|expect)|(?:should|must)(?: be)?|(?:routine|order|steps|morning|afternoon|\w*day|timetable|schedule|plan|lesson|session|stations|rotation|process|it)s? (?:is|are|goes|runs|will be)) /gi,
   ],
-  [undefined, /\b(?:are|include|needs|(?:could|can)(?: be)?|such as|like|e\.?g\.?) (?=[^,]{1,25},)/gi],
+  [
+    undefined,
+    new RegExp(
+      String.raw`(?:\b(?:${SUBJECT}(?:['’]ve got| have got| (?:have|has|do|does|needs?)(?! to\b)|(?:['’]ll| will)(?: be| have)?|(?:['’]re| are) going to)|there(?: is| are| will be|['’]s)|(?:can|could)(?: have| do| use| be)?|includes?|such as|e\.?g\.?|(?<=s )are)|^needs(?! to\b)|^it['’]s|\b${SUBJECT}(?= \w)(?<!class|kids|children|students|pupils)) `,
+      'gi',
+    ),
+  ],
 ];
-const DESCRIBES_THE_PUPIL =
-  /^(?:no (?:speech|words|English|language)|not|needs|has|new to|very|just)\b|\b(?:pupil|student|boy|girl|child|grader|old)\b/i;
-const A_STATEMENT = /\b(?:s?he|they|we|I|is|are|was|has|gets|asks|needs|can|could|will)\b|n['’]t\b/i;
-const A_CLOCK_TIME = /(?:\b(?:at|by) )?\b(\d{1,2}(?:[.:]\d\d(?: ?[ap]m)?| ?[ap]m)\b|(?<=at )\d{1,2}$)/i;
-const SEPARATOR = /,? (?:and then|and finally|then|followed by) |, (?:and |or )?|; ?| \/ /;
+const ONLY_WHO =
+  /^(?:(?:an?|one|my|autistic|adhd|asd|eal|non[- ]?(?:verbal|speaking)|[yps](?:ear|r)? ?\d+s?|\d+(?:th|st|nd|rd|yo)?|grader?|class|years?|old|aged?|boy|girl|lad|pupil|student|child|kid|reception|kindergarten)\b[- ]?){1,6}$/i;
+/** Words of an account of what goes wrong, which no step or choice has. */
+const AN_ACCOUNT =
+  /\b(?:can['’]?t|cannot|won['’]?t|doesn['’]?t|isn['’]?t|never|always|often|usually|especially|refus\w+|cries|crying|scream\w*|shouts|hits|kicks|bites|bolts|throws|grabs|snatches|dumps|wanders|freezes|panics|hates|struggl\w+|forgets|keeps|loses|lost|melts|meltdowns?|shuts down|hides|upset|anxious|distressed|overwhelm\w+|distracted|frustrated|wrong|everywhere|chaos|nightmare|ends up|takes (?:him|her|ages|forever|\d+)|too (?:loud|much|many|hard|noisy)|no (?:speech|words|English|language|idea)|autistic|dyslexic|(?:reads?|reader) (?:fine|ok|well)|non-\w+|just \w+s|is hard)\b/i;
+const A_TURN =
+  /(?:^| )(?:but|because|so(?= (?:s?he|they|we|I|it|that)\b)|which|otherwise|although|depending|and(?= (?:s?he|it|I|everyone|nobody)\b(?! can\b| will\b)))(?!\w)/i;
+const AN_ASIDE = / ?\((?!\d{1,2}[.:]\d\d\))[^()]*\)/g;
+const AN_OCCASION =
+  / (?:at|during|for|in) (?:the )?(?:\w+ )?(?:time|register|break|recess|snack|lunch|play|morning)$| when .*/i;
+const WHILE = /,? (?:while|until|till|til) /i;
+const A_CLOCK_TIME =
+  /(?:\b(?:at|by|for|from|around|till|until) |\()?\b(\d{1,2}(?:[.:][0-5]\d(?: ?[ap]m)?| ?[ap]m)\b|(?<=(?:at|by|back for) )\d{1,2}(?:$| o['’]?clock))\)?(?: [-–](?= ))?/i;
 
-const isAction = (piece: string) =>
-  isEverydayVerb(asInstruction(piece).split(' ')[0]!) ||
-  (/^\w+[^s]s (?:the|his|her|in)\b/.test(piece) && !!stepLabel(piece));
-const isPlain = (piece: string) => isAction(piece) || size(piece) <= MOST_WORDS || namedActivities(piece).length > 0;
+const isOrder = (piece: string) => isEverydayVerb(firstWord(withoutDoer(piece)));
+const isTold = (piece: string) =>
+  /^\w+s (?:\w|$)/.test(piece) &&
+  !/^\w+ (?:on|off|in|up|away|under|back)\b(?! (?:his|her|the))/.test(piece) &&
+  isEverydayVerb(plainVerb(firstWord(piece)));
+const isPlain = (piece: string) =>
+  isOrder(piece) ||
+  isTold(piece) ||
+  /^\w{2,}ing\b/.test(piece) ||
+  A_CLOCK_TIME.test(piece) ||
+  size(piece.replace(/\b(?:the|an?|his|her) | \(.*/g, '')) <= MOST_WORDS;
 
-/** One long or unusual item does not stop a longer run from being a list. */
-const nearlyAll = (pieces: string[], test: (piece: string) => boolean) =>
-  pieces.filter((piece) => !test(piece)).length <= Math.floor((pieces.length - 1) / 2);
-
-/** A last "and" or "or" joins two items, unless it is part of one, as in "salt and pepper". */
-function withLastSplit(pieces: string[]): string[] {
-  const last = pieces[pieces.length - 1] ?? '';
-  const parts = /\b(?:show and tell|hide and seek|arts? and crafts?|fish and chips|sand and water)\b/i.test(last)
-    ? [last]
-    : last.split(last.includes(' or ') ? ' or ' : / and |\//);
-  return [...pieces.slice(0, -1), ...parts];
+/** The first item without the words that lead up to it. */
+function opening(piece: string): { item: string; kind?: Kind } | undefined {
+  if (isEverydayVerb(firstWord(piece)) && size(piece) <= MOST_WORDS && !/ (?:is|are|goes) /.test(piece))
+    return undefined;
+  const leads = LEADS.flatMap(([kind, lead]) =>
+    [...piece.matchAll(lead)].map(({ 0: words, index }) => ({ kind, end: index + words.length })),
+  ).sort((a, b) => b.end - a.end);
+  return leads[0] && { item: piece.slice(leads[0].end), kind: leads.find(({ kind }) => kind)?.kind };
 }
 
-function asLabels(pieces: string[], kind?: FormatId): Pick<Listed, 'labels' | 'times'> {
-  const read = pieces.slice(0, MOST_CARDS);
-  const kept = read.flatMap((piece) => {
-    const label = kind === 'asking' ? messageLabel(piece) : stepLabel(piece.replace(A_CLOCK_TIME, '').trim());
+/** From the first item to the last, without what the sentence says before and after them. */
+function runIn({ items, isMarked }: TypedList): { pieces: string[]; kind?: Kind; isLed: boolean } {
+  const all = items.map((item) => item.replace(AN_ASIDE, '')).filter((item) => !ONLY_WHO.test(item));
+  const at = all.slice(0, isMarked ? 1 : LATEST_START + 1).findIndex((piece, index) => {
+    const item = opening(piece)?.item;
+    return (
+      item &&
+      !AN_ACCOUNT.test(item) &&
+      !all.slice(0, index).some((earlier) => isOrder(earlier) && !AN_ACCOUNT.test(earlier))
+    );
+  });
+  const first = at < 0 ? undefined : opening(all[at]!);
+  const pieces = first
+    ? [first.item, ...all.slice(at + 1)]
+    : all.slice(isMarked ? 0 : Math.max(0, all.findIndex(isPlain)));
+  const end = pieces.findIndex((piece, index) => index > 0 && (A_TURN.test(piece) || AN_ACCOUNT.test(piece)));
+  const last = end < 0 ? [] : [pieces[end]!.split(A_TURN)[0]!].filter((piece) => piece && !AN_ACCOUNT.test(piece));
+  return {
+    pieces: end < 0 ? pieces : [...pieces.slice(0, end), ...last],
+    kind: first?.kind,
+    isLed: first !== undefined,
+  };
+}
+
+function kindBefore(lead: string): Kind | undefined {
+  const words = lead.slice(-70);
+  if (/\b(?:routine|steps|order|sequence)\b/i.test(words)) return 'sequence';
+  if (/\b(?:options?|choices?|choos\w+|pick|on offer|available)\b(?! up)/i.test(words)) return 'choice';
+  return /\b(?:forget\w*|bring|remember|equipment)\b/i.test(words) ? 'reminder' : undefined;
+}
+
+/** A step too long for one card may be two things that happen. */
+function asSteps(piece: string): string[] {
+  if (size(withoutDoer(piece).replace(/\b(?:the|an?|his|her) /g, '')) <= MOST_WORDS) return [piece];
+  const [now = '', meanwhile] = piece.split(WHILE);
+  if (meanwhile && size(meanwhile) > 2 && !/^\d/.test(meanwhile)) return [now, meanwhile.replace(/^they /, 'adults ')];
+  const halves = piece.split(' and ');
+  return halves.length === 2 && halves.every((half) => isOrder(half) && size(half) > 1) ? halves : [piece];
+}
+
+function listFrom(list: TypedList, wanted?: Kind): Listed | undefined {
+  const { pieces: run, kind: led, isLed } = runIn(list);
+  const endsWithOr = /(?:^| )or /.test(run[run.length - 1] ?? '');
+  const stated = led ?? kindBefore(list.lead);
+  const kind = stated === 'sequence' || wanted === 'sequence' || !endsWithOr ? stated : 'choice';
+  const isChoice = (wanted ?? kind) === 'choice';
+  const pieces = run.flatMap((piece) =>
+    isChoice
+      ? piece
+          .replace(AN_OCCASION, '')
+          .split(run.length > 1 || endsWithOr ? /(?:^| )or / : / and |\//)
+          .filter(Boolean)
+      : piece,
+  );
+  const fewest =
+    kind === 'choice' && (led || wanted) ? 2 : list.isMarked || isLed || list.lead || pieces.every(isPlain) ? 3 : 4;
+  const isList =
+    pieces.length >= fewest &&
+    !AN_ACCOUNT.test(pieces[0]!) &&
+    pieces.every((piece) => size(piece) <= LONGEST_ITEM) &&
+    pieces.filter(isPlain).length * 2 > pieces.length - Number(list.isMarked) &&
+    // What a pupil does now is an account, unless nothing in it goes wrong.
+    !(
+      pieces.some(isTold) &&
+      AN_ACCOUNT.test(list.items.join(' ')) &&
+      pieces.filter(isTold).length * 3 >= pieces.length
+    );
+  if (!isList) return undefined;
+  if (pieces.length > MOST_CARDS)
+    throw new UnusableInput(`This would need ${pieces.length} cards. Split it into boards of ${MOST_CARDS} or fewer.`);
+  const isAllTold = pieces.filter(isTold).length * 2 >= pieces.length;
+  const items = pieces.flatMap(isChoice ? (piece) => [piece] : asSteps).flatMap((piece) => {
+    const words = piece.replace(A_CLOCK_TIME, '').trim();
+    const label = stepLabel(
+      isAllTold ? words.replace(/^\w+/, (word) => (isEverydayVerb(plainVerb(word)) ? plainVerb(word) : word)) : words,
+    );
     return label ? { label, time: A_CLOCK_TIME.exec(piece)?.[1] } : [];
   });
-  if (kept.length < read.length * 0.7) return { labels: [], times: [] };
-  if (pieces.length > MOST_CARDS) {
-    throw new UnusableInput(`This would need ${pieces.length} cards. Split it into boards of ${MOST_CARDS} or fewer.`);
-  }
-  return { labels: kept.map(({ label }) => label), times: kept.map(({ time }) => time) };
+  // What is left of a list built round masking is no board.
+  const isThings = kind !== 'reminder' || !pieces.some((piece) => isOrder(piece) && size(piece) > 2);
+  return items.length >= Math.max(fewest, pieces.length * 0.6)
+    ? { items: items.slice(0, MOST_CARDS), kind: isThings ? kind : 'sequence' }
+    : undefined;
 }
 
-const kindOf = (lead: string, list: string): FormatId | undefined =>
-  list.includes(' or ') || /\b(?:options|choices|which|choos\w+|pick)\b/i.test(lead.slice(-60)) ? 'choice' : undefined;
-
-/** One a line, numbered, or after a colon or dash. */
-function markedList(text: string): Listed | undefined {
-  const hasSlashes = text.split(' / ').length > 2;
-  const { lead, items } = typedList((hasSlashes ? text.replace(/ \/ /g, '; ') : text).replace(/ is(?= moved )/g, ''));
-  // "Friday is sports day, register, races, …" opens with words that only introduce the list.
-  if (!lead && items.length > SURELY_A_LIST && !text.includes('\n') && A_STATEMENT.test(items[0]!)) items.shift();
-  const isMarked = lead !== '' || text.trim().includes('\n');
-  const isBare =
-    items.every((item) => !DESCRIBES_THE_PUPIL.test(item) && (size(item) <= MOST_WORDS || !A_STATEMENT.test(item))) &&
-    nearlyAll(items, isPlain) &&
-    !/^(?:he|she|they|we|I)\b/i.test(text);
-  if (items.length < (isMarked ? 2 : 3) || !(isMarked || isBare) || items.some((item) => size(item) > 2 * LONGEST_ITEM))
-    return undefined;
-  const kind = hasSlashes ? 'choice' : kindOf(lead, items.join(' '));
-  const listed = asLabels(
-    kind || (!text.includes('\n') && items.length > 2 && !/, and /.test(text)) ? withLastSplit(items) : items,
-  );
-  return listed.labels.length >= 2 ? { ...listed, kind } : undefined;
-}
-
-const longest = (lists: Listed[]) => lists.sort((a, b) => b.labels.length - a.labels.length)[0];
-
-function listInProse(sentence: string): Listed | undefined {
-  const firstBreak = sentence.search(/,| then | or | and /);
-  const found: Listed[] = [];
-  for (const [kind, leads] of LEADS) {
-    // The lead nearest to the list leaves the shortest first item.
-    const starts = [...sentence.matchAll(leads)].map((lead) => lead.index + lead[0].length);
-    const start = starts.filter((at) => at <= firstBreak).pop() ?? starts[0];
-    if (start === undefined) continue;
-    const list = withoutFullStop(sentence.slice(start)).replace(
-      /,? (?:but|because|so|which|while|without(?= \w+ing)) .*| (?:at|during|when) (?:the (?:(?:start|end) of|table)|\w+ (?:time|play)|class|lessons|(?:s?he|they)\b)(?![^,]*,).*/,
-      '',
-    );
-    const pieces = withLastSplit(list.split(SEPARATOR));
-    if (
-      pieces.length < (kind === 'choice' || kind === 'asking' ? 2 : 3) ||
-      pieces.some((piece) => size(piece) > LONGEST_ITEM)
-    )
-      continue;
-    // After a bare "he", a list is a routine only if its parts are things to do.
-    const isTold = kind === 'sequence' && /\b(?:s?he|they) $/i.test(sentence.slice(0, start));
-    if (isTold && !nearlyAll(pieces, isAction)) continue;
-    if (!nearlyAll(pieces, isPlain) && kind !== 'asking') continue;
-    const { labels, times } = asLabels(isTold ? pieces.map((piece) => `she ${piece}`) : pieces, kind);
-    if ((labels.length === pieces.length && labels.length >= 2) || labels.length >= 3)
-      found.push({ labels, times, kind: kind === 'sequence' ? (kindOf('', list) ?? kind) : kind });
-  }
-  // A lead word inside an item, as in "choose lunch", starts only the tail of the list.
-  return longest(found);
-}
-
-export function listIn(text: string): Listed | undefined {
-  const sentences = sentencesOf(text);
-  const isOneList = text.trim().includes('\n') || /^[^.]*(?:^| )1[.)] /.test(text);
-  const found = [
-    ...(isOneList ? [markedList(text.slice(Math.max(0, text.search(/[^.\n]*:\s*\n/))))] : []),
-    ...sentences.map((sentence) =>
-      /: | [-–] |\(|→|>/.test(sentence)
-        ? (markedList(sentence) ?? listInProse(sentence))
-        : (listInProse(sentence) ?? markedList(sentence)),
-    ),
-  ].filter((each) => each !== undefined);
-  return longest(found);
-}
+/** The longest list in the text. What it is wanted for settles whether "or" separates its items. */
+export const listIn = (text: string, wanted?: Kind): Listed | undefined =>
+  typedLists(text)
+    .slice(0, LISTS_READ)
+    .flatMap((list) => listFrom(list, wanted) ?? [])
+    .sort((a, b) => b.items.length - a.items.length)[0];

@@ -3,21 +3,41 @@ import type { Draft } from '../../compose/plan';
 import { capitalise } from '../../text/words';
 
 const NUMBERS = 'one two three four five six seven eight nine ten'.split(' ');
-const NUMBER = String.raw`(\d{1,3}|${NUMBERS.join('|')}|fifteen|twenty|thirty)`;
+export const NUMBER = String.raw`(\d{1,3}|${NUMBERS.join('|')}|fifteen|twenty|thirty)`;
 const MINUTES = new RegExp(
-  String.raw`(?<!(?:after|every|within|only|about every) |[\d-])\b${NUMBER}(?: more)?[- ]?min(?:ute)?s?\b(?! warning)`,
+  String.raw`(?<!(?:after|every|within|only|takes|takes (?:him|her)|spends|first|last|manages)(?: about| over)? |[\d-])\b${NUMBER}(?: more)?[- ]?min(?:ute)?s?\b(?! (?:warning|late|early|in\b(?! the)|before))`,
   'i',
 );
+const SPENT = new RegExp(`${MINUTES.source}(?= (?:of|on|each|to) )`, 'i');
 const PARTS = new RegExp(String.raw`\b${NUMBER} (section|question|part|task|station|paragraph|job)s\b`, 'i');
 const MOST_PARTS = 6;
 
-const valueOf = (word: string) =>
+export const valueOf = (word: string): number =>
   Number(word) || NUMBERS.indexOf(word.toLowerCase()) + 1 || { fifteen: 15, twenty: 20 }[word.toLowerCase()] || 30;
 
-export function minutesIn(text: string): number | undefined {
-  const stated = MINUTES.exec(text)?.[1];
-  if (stated) return valueOf(stated);
-  return /\bhalf an hour\b/i.test(text) ? 30 : /\b(?:an|one|1)[- ]hour\b/i.test(text) ? 60 : undefined;
+const HOURS =
+  /(?<!(?:after|every|takes|spends) )\b(?:(half an hour|half[- ]hour)|(an|one|two|[1-3])[- ]?(?:hours?|hrs?|h)\b(?: ?(?:and )?(\d\d\b|a half))?)/i;
+const A_SHARE = /^(?:(\d{1,3}) ?(?:min\w*)? (?:for |on |of |to )?(\D.*)|(\D.*?) \(?(?:for )?(\d{1,3}) ?min\w*\)?)$/i;
+
+/** How long the thing itself lasts, and where the text says so. */
+export function minutesIn(text: string): { total: number; at: number } | undefined {
+  const [minutes, hours] = [SPENT.exec(text) ?? MINUTES.exec(text), HOURS.exec(text)];
+  if (minutes && (!hours || minutes.index < hours.index)) return { total: valueOf(minutes[1]!), at: minutes.index };
+  if (!hours) return undefined;
+  const [, half, count = '', extra] = hours;
+  const total = half ? 30 : (/^an$/i.test(count) ? 1 : valueOf(count)) * 60 + (extra ? Number(extra) || 30 : 0);
+  return { total, at: hours.index };
+}
+
+/** A list in which the teacher gives every part its minutes. */
+export function statedShares(items: readonly string[]): { minutes: string; part: string }[] | undefined {
+  const shares = items.flatMap((item) => {
+    const [, before, first, second, after] = A_SHARE.exec(item) ?? [];
+    return (before ?? after) ? { minutes: `${before ?? after} min`, part: (first ?? second)! } : [];
+  });
+  return shares.length === items.length && items.length > 1 && items.some((item) => /\d ?min/.test(item))
+    ? shares
+    : undefined;
 }
 
 /** The whole time, about half of it, and a last warning. */
@@ -31,7 +51,7 @@ export function minutesLeft(total: number): Draft[] {
 }
 
 /** Equal shares for the parts of a task, with what is left over for checking. The minutes add up to the total. */
-export function shares(text: string, total: number): Draft[] | undefined {
+export function equalShares(text: string, total: number): Draft[] | undefined {
   const [, count, part] = PARTS.exec(text) ?? [];
   const parts = count ? valueOf(count) : 0;
   const each = Math.floor((total * 0.9) / parts);

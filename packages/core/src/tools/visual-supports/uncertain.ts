@@ -2,8 +2,8 @@
 import type { Kit } from '../../compose/kit';
 import { sentencesOf } from '../../text/sentences';
 import { card, fromLines, type Board } from './cards';
-import { swapIn } from './changes';
-import { asLabel, stepLabel } from './labels';
+import { changesIn } from './changes';
+import { nameLabel, stepLabel } from './labels';
 import { listIn } from './lists';
 
 const A_WAIT = /\b(?:wait\w*|until|till|late|how (?:much )?long(?:er)?)\b/i;
@@ -19,9 +19,9 @@ export async function openWaitBoard(text: string, kit: Kit): Promise<Board | und
   if (!A_WAIT.test(text) || !NO_KNOWN_END.test(text)) return undefined;
   const options = sentencesOf(text)
     .filter((sentence) => !NO_KNOWN_END.test(sentence))
-    .map(listIn)
-    .find((listed) => listed?.kind === 'choice')?.labels;
-  const own = options && (await Promise.all(options.map((option) => card(kit, option, 'I can choose'))));
+    .map((sentence) => listIn(sentence, 'choice'))
+    .find((listed) => listed?.kind === 'choice')?.items;
+  const own = options && (await Promise.all(options.map(({ label }) => card(kit, label, 'I can choose'))));
   return {
     format: 'open-wait',
     cards: [
@@ -32,15 +32,17 @@ export async function openWaitBoard(text: string, kit: Kit): Promise<Board | und
   };
 }
 
+const NOT_KNOWN = { text: 'Not known yet', picture: 'red-question-mark' };
 const UNDECIDED =
-  /\b(?:(?:do|wo)n['’]?t (?:know|hear|find out) (?:\w+ )?(?:until|till)|only (?:know|hear|find out)|depend(?:s|ing) on|(?:might|may) or (?:might|may) not)\b|\b(?:might|may) be [^.]{1,40} or\b|\bif [^.]{1,80}\botherwise\b/i;
+  /\b(?:(?:do|wo)n['’]?t (?:know|hear|find out) (?:\w+ )?(?:until|till)|only (?:know|hear|find out)|depend(?:s|ing) on|(?:might|may) or (?:might|may) not)\b|\b(?:might|may) be [^.]{1,40} or\b|\bif [^.]{1,80}\b(?:otherwise|if not)\b|\b(?:might|may) (?:be|get) (?:cancell?ed|called off|postponed|moved|off)\b|\bweather permitting/i;
 const NEWS_COMES = /\b(?:know|hear|find out) (?:\w+ )?(?:until|till|at|on|by) ([^.,;]{1,24}(?:\.\d\d)?)/i;
 const MAYBE_OR =
   /\b(?:might|may|could|will either) be ([^.,]{1,40}?),? or (?:it )?(?:(?:might|may|could) be )?([^.,]{1,40}?)(?= depend|[.,]|$)/i;
 const ONE_OR_OTHER = /\beither ([^.,]{1,50}?),? or ([^.,]{1,50}?)(?= and | depend|[.,]|$)/i;
 const IF_OTHERWISE =
   /\bif [^.]{1,40}? ((?:we|s?he|they|it['’]s) [^.,]{1,40}?)[.,]? (?:otherwise|if not),? ([^.,]{1,40})/i;
-const IN_ITS_PLACE = /\b((?:we|s?he|they) (?:(?!\b(?:we|s?he|they)\b)[^.,]){1,40}) instead\b/i;
+const IF_IT_IS_OFF =
+  /\bif (?:it['’]s (?:off|wet|cancell?ed)|it rains|not|so),? ((?:we|s?he|they|it)\b(?! \w+n['’]t| only)[^.,]{1,40})/i;
 const WHO = /^(?:we|s?he|they|it)(?:['’](?:re|s|ll be)| (?:are|is|will be|do|does|have|has)) /i;
 
 const planLabel = (words?: string) => words && stepLabel(words.replace(WHO, '').replace(/\bme$/, 'my teacher'));
@@ -50,14 +52,17 @@ function plansIn(text: string): (string | undefined)[] {
   const stated =
     (MAYBE_OR.exec(text) ?? ONE_OR_OTHER.exec(text))?.slice(1) ?? IF_OTHERWISE.exec(text)?.slice(1).reverse();
   if (stated) return stated.map(planLabel);
-  const swap = swapIn(text);
-  return [swap?.old, planLabel(IN_ITS_PLACE.exec(text)?.[1]) ?? swap?.instead];
+  const facts = changesIn(
+    text.replace(/\b(?:might|may|could) (?:be|get)\b/gi, 'is').replace(/\bif [^.,]{1,60} (?=the )/gi, ''),
+  );
+  const usual = facts.find(({ role }) => role === 'usual' || role === 'off');
+  return [usual?.text, planLabel(IF_IT_IS_OFF.exec(text)?.[1]) ?? facts.find(({ role }) => role === 'new')?.text];
 }
 
 export async function eitherWayBoard(text: string, kit: Kit): Promise<Board | undefined> {
   if (!UNDECIDED.test(text)) return undefined;
   const [usual, other] = plansIn(text);
-  const when = asLabel(NEWS_COMES.exec(text)?.[1] ?? '');
+  const when = nameLabel(NEWS_COMES.exec(text)?.[1]?.replace(/^the (?=day|morning)/, 'on the '));
   if (!when && !(usual && other)) return undefined;
   const plan = (words: string | undefined, otherwise: string, label: string) =>
     words ? card(kit, words, label) : { label, text: otherwise, picture: 'spiral-calendar' };
@@ -67,8 +72,25 @@ export async function eitherWayBoard(text: string, kit: Kit): Promise<Board | un
     cards: [
       await plan(usual, 'The usual plan', 'Plan A'),
       await plan(other, 'The other plan', 'Plan B'),
-      { text: 'Not known yet', picture: 'red-question-mark' },
+      NOT_KNOWN,
       ...(when ? [{ label: 'We find out', text: when, picture: 'alarm-clock' }] : []),
     ],
   };
+}
+
+const KEEPS_CHANGING =
+  /\b(?:keeps? (?:getting|being|changing|moving)|(?:different|changes) (?:every|each|from)|varies|(?:no|without|short) (?:notice|warning)|could be|never know)\b/i;
+
+/** For a change that keeps happening, and goes a different way each time. */
+export async function whichTodayBoard(text: string, kit: Kit): Promise<Board | undefined> {
+  if (!KEEPS_CHANGING.test(text)) return undefined;
+  const listed = listIn(text);
+  const ways =
+    listed?.kind === 'choice'
+      ? listed.items.map(({ label }) => label)
+      : changesIn(text).flatMap((fact) => (fact.role === 'new' ? fact.text : []));
+  if (ways.length < 2) return undefined;
+  const cards = await Promise.all(ways.map((way) => card(kit, way)));
+  const usual = listed?.kind === 'choice' ? [] : [{ text: 'Same as usual', picture: 'check-mark-button' }];
+  return { format: 'which-today', cards: [...cards, ...usual, NOT_KNOWN] };
 }

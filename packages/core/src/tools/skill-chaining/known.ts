@@ -1,0 +1,67 @@
+// A chain from the library. A request may name several skills in a row, such as putting on a coat and zipping it up.
+import { quoted } from '../../account/clauses';
+import { inLibraryTerms } from '../../account/school-terms';
+import { findSkill, includesAction, shareCovered } from '../../account/skills';
+import type { Kit } from '../../compose/kit';
+import type { Skill } from '../../practice/skills/skill';
+import { capitalise } from '../../text/words';
+import { asAction, partsOf, withoutOccasion } from './named-parts';
+import { isTeachable, stepsOf, withPictures, type Chain } from './steps';
+
+const MOST_PARTS = 4;
+const MOST_JOINED_STEPS = 20;
+
+const isSkill = (part: Skill | string): part is Skill => typeof part !== 'string';
+
+const skillFor = async (words: string, kit: Kit) =>
+  (await findSkill(kit, words)) ?? (await findSkill(kit, inLibraryTerms(words)));
+
+/** Each part in order, as a skill or as the teacher's own words for one action. Nothing comes twice. */
+async function piecesOf(named: string, kit: Kit): Promise<(Skill | string)[]> {
+  const parts = partsOf(named).slice(0, MOST_PARTS);
+  const whole = await skillFor(named, kit);
+  if (parts.length === 1) return whole ? [whole] : [];
+  // The whole may name a skill that no part does alone, as in "ordering and paying".
+  const naming = whole?.cue?.exec(named);
+  const isNaming = (part: string) =>
+    naming && named.indexOf(part) < naming.index + naming[0].length && named.indexOf(part) + part.length > naming.index;
+  const found = await Promise.all(parts.map((part) => (isNaming(part) ? whole : skillFor(part, kit))));
+  if (whole && !found.some(Boolean)) return [whole];
+  const pieces: (Skill | string)[] = [];
+  for (const [at, part] of parts.entries()) {
+    const skill = found[at];
+    const earlier = pieces.filter(isSkill);
+    const others = skill ? earlier : found.filter((each) => each !== undefined);
+    if (others.some((other) => other === skill || includesAction(other, part))) continue;
+    const hasRoom = skill && [...earlier, skill].flatMap(stepsOf).length <= MOST_JOINED_STEPS;
+    const piece = hasRoom ? skill : asAction(withoutOccasion(part));
+    if (piece && (isSkill(piece) || isTeachable(piece))) pieces.push(piece);
+  }
+  return pieces;
+}
+
+/** Says so when the teacher's words go beyond the library's skill, whose steps may then need changing. */
+function nearestNote(named: string, skill: Skill): string[] {
+  return shareCovered(skill, named) === 1
+    ? []
+    : [
+        `These are the usual steps for “${skill.name}”. Change any that differ for ${quoted(named)}, or type your own, one a line.`,
+      ];
+}
+
+export async function knownChain(named: string, kit: Kit): Promise<Chain | undefined> {
+  const pieces = await piecesOf(named, kit);
+  const skills = pieces.filter(isSkill);
+  if (!skills[0]) return undefined;
+  const steps = await Promise.all(
+    pieces.map((piece) => (isSkill(piece) ? stepsOf(piece) : withPictures(kit, [piece]))),
+  );
+  const isNew = (text: string, at: number) =>
+    !steps.slice(0, at).some((earlier) => earlier.some((step) => step.text === text));
+  return {
+    name: pieces.length > 1 ? capitalise(named) : skills[0].name,
+    steps: steps.flatMap((own, at) => own.filter(({ text }) => isNew(text, at))),
+    adapt: skills.map(({ adapt }) => adapt).join(' '),
+    notes: pieces.length > 1 ? [] : nearestNote(named, skills[0]),
+  };
+}

@@ -1,0 +1,52 @@
+// A chain from the steps that the teacher listed.
+import { quoted } from '../../account/clauses';
+import { fromGerund } from '../../account/grammar';
+import { typedLists, type TypedList } from '../../account/listed';
+import { findSkill, RISKY } from '../../account/skills';
+import type { Kit } from '../../compose/kit';
+import { UnusableInput } from '../../compose/plan';
+import { capitalise, wordsOf } from '../../text/words';
+import { skillNamed } from './named-parts';
+import { asStep, inFull } from './shorthand';
+import { isTeachable, RISK_ADVICE, withPictures, type Chain } from './steps';
+
+const FEWEST_STEPS = 4;
+const MOST_TYPED_STEPS = 40;
+const SHORT_ITEM = 4;
+const LEFT_OUT_NOTE = 'A step was left out because it asks the learner to mask or to earn something they need.';
+const A_REMARK =
+  /^(?:but|because|so|which|currently|usually|y(?:ear|r)? ?\d+|grade \d+|aged? \d+)\b|\b(?:\d+ (?:out )?of \d+|\d+\/\d+ trials)\b|\d%|^(?:s?he|they|it)(?:['’]s|n['’]t| (?:is|are|can['’]?t|\w+n['’]t|gets (?:stuck|lost|upset)|forgets|hates|always|never|just|only|keeps))\b/i;
+
+/** The list's name and steps, if it is a list of steps. */
+function stepsIn({ lead, items: all, isMarked }: TypedList): { name: string; items: string[] } | undefined {
+  const listed = all.filter((item) => !A_REMARK.test(item));
+  // In "Making toast, get bread, …" the first item is the skill's name.
+  const opensWithName = !lead && /^\S{2,}ing\b/.test(listed[0] ?? '') && !listed.slice(1, 3).some(fromGerund);
+  const items = listed.slice(Number(opensWithName));
+  const read = items.slice(0, MOST_TYPED_STEPS);
+  const orders = read.filter(asStep).length;
+  const isShorthand = read.every((item) => asStep(item) || wordsOf(item).length <= SHORT_ITEM);
+  const isList = orders * 2 > read.length || (isShorthand && (isMarked || (lead !== '' && orders > 0)));
+  const fewest = isMarked && orders === items.length ? FEWEST_STEPS - 1 : FEWEST_STEPS;
+  return isList && items.length >= fewest ? { name: opensWithName ? listed[0]! : lead, items } : undefined;
+}
+
+export async function typedChain(text: string, kit: Kit): Promise<Chain | undefined> {
+  const list = typedLists(text).slice(0, 3).map(stepsIn).find(Boolean);
+  if (!list) return undefined;
+  const { length } = list.items;
+  if (length > MOST_TYPED_STEPS)
+    throw new UnusableInput(`This has ${length} steps. Split it into skills of ${MOST_TYPED_STEPS} steps or fewer.`);
+  const items = list.items.filter((item) => isTeachable(asStep(item) ?? item));
+  // What is left of a short list built round masking is no skill.
+  if (items.length < Math.min(length, FEWEST_STEPS)) return undefined;
+  const name = list.name && skillNamed(list.name);
+  const skill = name ? await findSkill(kit, name) : undefined;
+  const steps = inFull(items, name, skill);
+  return {
+    name: name && isTeachable(name) ? capitalise(name) : `From ${quoted(steps[0]!)}`,
+    steps: await withPictures(kit, steps),
+    adapt: RISKY.test(text) ? RISK_ADVICE : skill?.adapt,
+    notes: items.length < length ? [LEFT_OUT_NOTE] : [],
+  };
+}

@@ -1,0 +1,105 @@
+// What the student needs to say, each in their own voice.
+import { plainVerb } from '../../account/grammar';
+import type { Kit } from '../../compose/kit';
+import type { Draft } from '../../compose/plan';
+import { MESSAGES, MESSAGES_IN_A_LIST } from '../../practice/visuals/messages';
+import { sentencesOf } from '../../text/sentences';
+import { withoutFullStop } from '../../text/words';
+import { card } from './cards';
+import { asLabel, MOST_WORDS, nameLabel, size } from './labels';
+
+const SENTENCES_READ = 12;
+const LONGEST_SENTENCE = 400;
+const MOST_MESSAGES = 10;
+const TELLING =
+  /\b(?:(?:ask(?:s|ing)? (?:\w+ ){0,2}for|request(?:s|ing)?|cards? (?:for|saying|that says?)|meaning|that means)|(?:ask|say|signal|indicate|communicate|show|tell|tells|telling|says)(?: (?:us|me|staff|adults|anyone|someone|(?:an?|the) (?:teacher|adult|aide|driver|coach)))?|let (?:\w+ ){1,3}know)(?: (?:that|when|if|whether|things like))?(?:: | [-–] | )|^needs:? (?!to\b|a way|something)/gi;
+const ANY_LEAD = /^|\b(?:are|includes?|needs?|for) /gi;
+const BETWEEN = /,? (?:or|and) (?!drink\b(?<=food and drink))|[,;] | ?\/ ?/;
+const AFTERWARDS =
+  /,? (?:but|because|so|without|instead|rather|during|and (?:then|ends)|(?:and )?just(?= \w+s\b))\b.*| [-–] .*/i;
+const RESTATED =
+  /^(?:(?:or|and|also|even|just|to (?:say|ask|tell \w+|show)|say|ask(?: for)?|for|that|when|if|whether) )+/i;
+const A_STATE =
+  /^(?:too \w+|stuck|finished|done|fine|ok|ready|tired|hot|cold|wet|lost|worried|scared|sad|upset|angry|bored|hungry|thirsty|dizzy|shaky|sore|low|confused|overwhelmed)$/i;
+const SAID_OF_THEM =
+  /^(?:is|has|needs?|wants?|feels?|would|can['’]?t|cannot|(?:does|did|do)(?:n['’]?t| not)|missed|forgot|lost) /i;
+const A_QUESTION = /^(?:can|could|may|what|where|when|how|who|is it) /i;
+const HAS_DONE =
+  /^['’]s (?=(?:burnt|burned|cut|had|got|forgotten|made|missed|been|run|(?:hurt|lost|wet) (?:h|an?\b|the))\w*)/;
+
+const ALL = [...MESSAGES_IN_A_LIST, ...MESSAGES];
+
+/** "She's finished" as "I am finished". Undefined unless the words are something said by or about the student. */
+function inFirstPerson(piece: string): string | undefined {
+  if (/^I\b/i.test(piece)) return piece;
+  if (A_QUESTION.test(piece)) return `${piece.replace(/\?$/, '')}?`.replace(/\bs?he\b/, 'I');
+  if (A_STATE.test(piece)) return /^too /i.test(piece) ? piece : `I am ${piece}`;
+  const rest = /^(?:s?he|they)\b(.+)/i.exec(piece)?.[1] ?? (SAID_OF_THEM.test(piece) ? ` ${piece}` : undefined);
+  return (
+    rest &&
+    `I${rest
+      .replace(HAS_DONE, ' have ')
+      .replace(/^(?:['’](?:s|re)| are) /, ' am ')
+      .replace(/^ ([\w'’]+)/, (_, verb: string) => ` ${plainVerb(verb)}`)}`
+  );
+}
+
+async function messageCard(typed: string, isInAList: boolean, kit: Kit): Promise<Draft[]> {
+  const piece = typed
+    .replace(/["“”]|^['‘]|['’]$/g, '')
+    .trim()
+    .replace(RESTATED, '');
+  const [, usual, picture] = ALL.find(([named]) => named.test(piece)) ?? [];
+  const said = inFirstPerson(piece);
+  const needed = /^(?:an?|the|his|her) \S+$|^to \S+$/i.test(piece) ? `I need ${piece}` : undefined;
+  const whole = [usual && /^I (?:want|need) \w+ing\b/.test(said ?? '') ? usual : said, usual ? undefined : needed].find(
+    (words) => words && size(words) <= MOST_WORDS,
+  );
+  const thing = said
+    ? /^I (?:need|want|would like|have to) (.+)/.exec(said)?.[1]
+    : isInAList || /^(?:an?|the|more) /.test(piece)
+      ? piece
+      : undefined;
+  const isPlainUsual = usual && !(thing && /^help (?:with|to|\w+ing) /i.test(thing) && size(thing) <= MOST_WORDS + 1);
+  const text = whole
+    ? asLabel(whole)
+    : isPlainUsual
+      ? usual
+      : (nameLabel(thing) ?? ((said || isInAList) && asLabel((said ?? piece).replace(/^I (?:am )?/, ''))));
+  return text && size(text) <= MOST_WORDS ? [picture ? { text, picture } : await card(kit, text)] : [];
+}
+
+async function listedIn(sentence: string, kit: Kit): Promise<Draft[]> {
+  const listsAfter = (leads: RegExp) =>
+    [...sentence.matchAll(leads)].map(({ 0: lead, index }) =>
+      withoutFullStop(sentence.slice(index + lead.length))
+        .replace(AFTERWARDS, '')
+        .split(BETWEEN),
+    );
+  const isOfMessages = (pieces: string[]) =>
+    pieces.length > 2 && pieces.filter((piece) => ALL.some(([named]) => named.test(piece))).length > 1;
+  const told = [...listsAfter(TELLING), ...listsAfter(/: | [-–] /g)];
+  const lists = told.length > 0 ? told : listsAfter(ANY_LEAD).filter(isOfMessages);
+  // Of the leads before one list, the nearest leaves the shortest first item.
+  const [pieces = []] = lists
+    .filter(([first]) => !first!.match(TELLING))
+    .sort((a, b) => b.length - a.length || a[0]!.length - b[0]!.length);
+  const cards = await Promise.all(
+    pieces.slice(0, MOST_MESSAGES).map((piece) => messageCard(piece, pieces.length > 2, kit)),
+  );
+  return cards.flat();
+}
+
+/** Those that the teacher lists, in order, and then any that are named elsewhere in the account. */
+export async function messagesIn(text: string, kit: Kit): Promise<Draft[]> {
+  const sentences = sentencesOf(text.replace(/:\s*\n\s*(?:[-*•] )?/, ': ').replace(/\n(?:[-*•] )?/g, ', '))
+    .filter(({ length }) => length <= LONGEST_SENTENCE)
+    .slice(0, SENTENCES_READ);
+  const listed = (await Promise.all(sentences.map((sentence) => listedIn(sentence, kit)))).flat();
+  const named = MESSAGES.filter(
+    ([words, , picture]) => words.test(text) && !listed.some((each) => each.picture === picture),
+  );
+  return [...listed, ...named.map(([, words, picture]) => ({ text: words, picture }))]
+    .filter((each, at, all) => all.findIndex((other) => other.text === each.text) === at)
+    .slice(0, MOST_MESSAGES);
+}

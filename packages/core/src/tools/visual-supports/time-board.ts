@@ -1,0 +1,116 @@
+// A board for "how long?", measured in minutes where the teacher gives them and otherwise in things that happen.
+import { typedLists } from '../../account/listed';
+import type { Kit } from '../../compose/kit';
+import type { Draft } from '../../compose/plan';
+import { isLeftOut } from '../../task/left-out';
+import { card, fromLines, type Board } from './cards';
+import { firstAndThen } from './first-then';
+import { namedActivities, nameLabel, stepLabel } from './labels';
+import { listIn } from './lists';
+import { equalShares, minutesIn, minutesLeft, statedShares, tasksLeft } from './times';
+
+const ENDING =
+  /\b(?:stop\w*|com\w+ off|get\w* off|put\w* (?:\w+ ){0,2}away|leav\w+|ends|(?:is|['’]s) up|pack\w* up)\b/i;
+const ASKS_WHEN =
+  /\b(?:when(?:['’]s| is| it['’]?s| it is| will it be|(?= (?:\w+ ){1,2}(?:is|starts)\b))|(?:is it|if it['’]?s)(?: nearly| time for)?|(?:how (?:much )?long(?:er)?|wait\w*) (?:until|till?|to|before|for)|what time is) ([^.,;]{2,24})/i;
+const HOME = /^(?:\w+ ){0,3}(?:home|mum|mom|mam|dad|pick ?up|dismissal)\b/i;
+const AWAITS_A_TURN = /\bwait\w* (?:\w+ ){0,2}turn\b/i;
+const ROUGHLY = /\b(?:about|around|nearly|roughly|almost|up to|approx\w*|over|~) ?$/i;
+const WHAT_LASTS =
+  /(?:^|[.,] )([^.,]{2,40}?) (?:is|lasts|runs|goes(?: on)?)(?: for)?(?: about| around| nearly| only| usually)? $/i;
+const SPENT_ON = /^\S+ ?\w* (?:of|on|in|at|with|for) (?:the |his |her )?$|^\S+[- ]\w+ $/i;
+const WHAT_FOLLOWS = /\b(?:then|before|until|followed by) (?:\S+ ){0,3}$/i;
+const UNTIL_TIP =
+  'Write the real activity on the first two cards each day, so that the wait is measured in things that happen.';
+const UNTIL = fromLines([
+  ['This activity', 'pencil'],
+  ['One more activity', 'index-pointing-up'],
+  ['Tidy up', 'basket'],
+]);
+const WINDING_DOWN = fromLines([
+  ['5 minutes left', 'timer-clock'],
+  ['One last bit', 'index-pointing-up'],
+  ['Finished for now', 'bookmark'],
+]);
+const MY_TURN: Draft = { text: 'My turn', picture: 'index-pointing-up' };
+const THEIR_TURN: Draft = { text: 'Their turn', picture: 'person' };
+const FINISHED: Draft = { text: 'Finished', picture: 'chequered-flag' };
+
+function awaitedIn(text: string): string | undefined {
+  const words = ASKS_WHEN.exec(text)?.[1] ?? '';
+  const [named] = namedActivities(words);
+  return HOME.test(words) ? 'Home' : named && named.at <= 'the next '.length ? named.label : undefined;
+}
+
+const nextIn = (text: string) =>
+  namedActivities(text).find(({ at }) => WHAT_FOLLOWS.test(text.slice(Math.max(0, at - 40), at)))?.label;
+
+async function pacingBoard(text: string, kit: Kit): Promise<Board | undefined> {
+  const shares = typedLists(text)
+    .map(({ items }) => statedShares(items))
+    .find(Boolean);
+  const cards = shares?.flatMap(({ minutes, part }) => {
+    const label = stepLabel(part);
+    return label ? card(kit, label, minutes) : [];
+  });
+  return cards?.length
+    ? {
+        format: /\b(?:exam|test|paper|mock|section|Q\d)/i.test(text) ? 'pacing' : 'time-steps',
+        cards: await Promise.all(cards),
+      }
+    : undefined;
+}
+
+/** The teacher's list, ending at the thing that the student is waiting for. */
+async function eventsBoard(text: string, kit: Kit): Promise<Board | undefined> {
+  const { items, kind } = listIn(text) ?? {};
+  if (!items || kind === 'choice') return undefined;
+  const cards = await Promise.all(items.map(({ label, time }) => card(kit, label, time)));
+  const awaited = awaitedIn(text);
+  const isShown = cards.some(({ text: label }) => label.toLowerCase().includes((awaited ?? 'home').toLowerCase()));
+  return { format: 'time-steps', cards: isShown ? cards : [...cards, awaited ? await card(kit, awaited) : FINISHED] };
+}
+
+async function minutesBoard(text: string, kit: Kit): Promise<Board | undefined> {
+  const { total, at = 0 } = minutesIn(text) ?? {};
+  if (!total) return undefined;
+  const paced = equalShares(text, total);
+  if (paced) return { format: 'pacing', cards: paced };
+  const [before, after] = [text.slice(Math.max(0, at - 80), at), text.slice(at)];
+  const isRough = ROUGHLY.test(before);
+  const passing = minutesLeft(total).map((each) => (isRough ? { ...each, text: `About ${each.text}` } : each));
+  if (AWAITS_A_TURN.test(text)) return { format: 'time', cards: [THEIR_TURN, ...passing, MY_TURN] };
+  const now =
+    nameLabel(WHAT_LASTS.exec(before)?.[1]) ??
+    namedActivities(after).find((named) => SPENT_ON.test(after.slice(0, named.at)))?.label ??
+    namedActivities(before).find(({ end }) => /^(?: time)? for (?:about )?$/.test(before.slice(end)))?.label;
+  const next = [nextIn(after), awaitedIn(text)].find((label) => label && label !== now);
+  return {
+    format: 'time',
+    cards: [...(now ? [await card(kit, now, 'Now')] : []), ...passing, next ? await card(kit, next, 'Next') : FINISHED],
+  };
+}
+
+export async function tasksBoard(text: string, kit: Kit): Promise<Board | undefined> {
+  const tasks = tasksLeft(text);
+  // What comes after is shown only as the next thing in the day, never as something to earn.
+  const next = isLeftOut(text) ? undefined : nextIn(text);
+  return tasks && { format: 'tasks', cards: [...tasks, next ? await card(kit, next, 'Next') : FINISHED] };
+}
+
+async function untimedBoard(text: string, kit: Kit): Promise<Board | undefined> {
+  const [now, next] = firstAndThen(text);
+  if (now && next && ENDING.test(text))
+    return { format: 'time', cards: [await card(kit, now, 'Now'), ...WINDING_DOWN, await card(kit, next, 'Next')] };
+  const awaited = awaitedIn(text);
+  return awaited && awaited !== 'Home'
+    ? { format: 'time-steps', tip: UNTIL_TIP, cards: [...UNTIL, await card(kit, awaited, 'Next')] }
+    : undefined;
+}
+
+export const timeBoard = async (text: string, kit: Kit): Promise<Board | undefined> =>
+  (await pacingBoard(text, kit)) ??
+  (await eventsBoard(text, kit)) ??
+  (await minutesBoard(text, kit)) ??
+  (await tasksBoard(text, kit)) ??
+  (await untimedBoard(text, kit));
