@@ -10,13 +10,15 @@ export const BROAD: readonly Assumption[] = [
     weight: 3,
     udl: '2.4',
     risk: 'labels',
-    cue: says('boys|girls|guys|lads|ladies|gentlemen'),
-    unless: says(
-      'boys and girls(?! (?:separate|line|sit|will be))|girls and boys|victorian|evacu\\w+|equal|fair|story|novel|data|how many|ratio',
+    cue: says(
+      '(?:boys|girls|lads|ladies|gentlemen)(?: will| can| should| may| might| are (?:better|more|less|not)| need| struggle| love| hate| tend| usually| always| first| to \\w+| ?[:=])|(?:for|keep|engage|hook|suits?|separate|split) (?:the )?(?:boys|girls|lads)',
     ),
-    phrases: ['Guys usually love this one', 'Girls will have sewn before'],
+    unless: says(
+      'boys and girls(?! (?:separate|line|sit|will be))|girls and boys|victorian|evacu\\w+|equal|fair|story|novel|data|how many|ratio|lads and girls',
+    ),
+    phrases: ['Girls will want the poem', 'Something to hook the boys'],
     assumes: 'gender tells you what a pupil can do, likes or should be grouped with',
-    leavesOut: 'any pupil who does not fit what is expected of “{words}”',
+    leavesOut: 'any pupil who does not fit what is expected of a boy or a girl',
     rewrite:
       'Leave gender out of how you group pupils and what you expect, and say: “Every option here is open to everyone.”',
   },
@@ -55,10 +57,10 @@ export const BROAD: readonly Assumption[] = [
     udl: '1.3',
     risk: 'exposes',
     cue: says(
-      `(?:${PARENT})(?:['’]s)?|(?:${OWN}) (?:own )?(?:parents?|family|families|grandparents?|siblings?|brothers?|sisters?)|who (?:tucks|looks after|lives with) (?:you|them)`,
+      `(?<=\\b(?:does|do|did|with|for|to|from|when|ask|tell|and|or) )(?:${PARENT})(?:['’]s)?|(?:${OWN}) (?:own )?(?:parents?|family|families|grandparents?|siblings?|brothers?|sisters?)|who (?:tucks|looks after|lives with) (?:you|them)`,
     ),
     unless: says(
-      "(?:his|her|\\w+['’]s) (?:mum|mom|mother|dad|father)|earns|read|carers?|guardians?|alleles?|genes?|offspring|character|mother (?:tongue|nature|earth)|father christmas|founding|word famil\\w+|fact famil\\w+|imagin\\w+|invent\\w*",
+      "(?:his|her|\\w+['’]s) (?:mum|mom|mother|dad|father)|earns|read|carers?|guardians?|alleles?|genes?|offspring|character|mother (?:tongue|nature|earth)|father christmas|founding|word famil\\w+|fact famil\\w+|imagin\\w+|invent\\w*|happened to|story|novel|poem|letter (?:home|to)|sentences?|says|said|buys|has \\d+|consent|permission|mother (?:goat|hen|goose)|evacuees|emergency",
     ),
     phrases: ['What time does Daddy get home?', 'Where did your parents take you?'],
     assumes: '“{words}” fits every pupil’s life at home',
@@ -73,7 +75,7 @@ export const BROAD: readonly Assumption[] = [
     risk: 'excludes',
     cue: says(`(?:${FEAST})|santa|father christmas|nativity|advent|valentine['’]?s?`),
     unless: says(
-      'learn\\w*|christians|why|explain|compare|christmas carol|some (?:people|families)|diwali|eid|hanukkah|term|holidays? homework|island',
+      'learn\\w*|christians|why|explain|compare|christmas carol|some (?:people|families)|diwali|eid|hanukkah|term|holidays? homework|island|moved|(?:before|after|until|since|by|over) (?:christmas|xmas|easter|thanksgiving)|practice|rehearsal|fair|concert',
     ),
     phrases: ['Say what they eat on Christmas Day'],
     assumes: '{words} is part of every pupil’s life',
@@ -86,9 +88,11 @@ export const BROAD: readonly Assumption[] = [
     weight: 2,
     udl: '1.3',
     risk: 'labels',
-    cue: says(`church|bible|god|prayers?|bride and groom|(?:${OWN}) (?:own )?(?:future )?wedding|other people do it`),
+    cue: says(
+      `church|bible|(?<!a |the |sun )god|prayers?|bride and groom|(?:${OWN}) (?:own )?(?:future )?wedding|other people do it`,
+    ),
     unless: says(
-      'serving|learn\\w*|christians|muslims|hindus|jews|sikhs|why|explain|compare|some people|believers|henry|greek|roman|egypt\\w*|norse|maps?|grid|symbols?',
+      'serving|learn\\w*|christians|muslims|hindus|jews|sikhs|why|explain|compare|some people|believers|henry|greek|roman|egypt\\w*|norse|maps?|grid|symbols?|poem|novel|quot\\w+|sea|act \\d|macbeth|medieval|tudor',
     ),
     phrases: ['We act out a wedding in the church'],
     assumes: 'one faith or custom is the usual one for this class',
@@ -123,7 +127,7 @@ export const BROAD: readonly Assumption[] = [
     udl: '4.2',
     risk: 'excludes',
     cue: says(
-      `(?:${KIDS}|you|they|everyone) (?:will )?(?:needs?|must (?:have|wear|bring)) (?:an? |their |your )?(?:\\w+ )?(?:trainers|sneakers|coat|watch|boots|kit|swim\\w+|goggles|apron|bike|helmet|instrument|device|laptop|folder|binder)|wear an? (?:shirt|tie|suit|dress)|brings? (?!(?:in the|only|its|the|them|it|everyone|class|back|up|out|together|this|these|to)\\b)\\w+`,
+      `(?:${KIDS}|you|they|everyone) (?:will )?(?:needs?|must (?:have|wear|bring)) (?:an? |their |your )?(?:\\w+ )?(?:trainers|sneakers|coat|watch|boots|kit|swim\\w+|goggles|apron|bike|helmet|instrument|device|laptop|folder|binder)|wear an? (?:shirt|tie|suit|dress)|(?<=(?:${KIDS}|must|please|everyone|remember to|them to) )brings? (?!(?:in the|only|its|the|their|them|it|back|up|out|together|this|these|to)\\b)\\w+`,
     ),
     unless: says('photos?|pictures?|provided|spares?|borrow|I (?:will )?bring|teacher|to bring \\w+ in'),
     phrases: ['Pupils need trainers and a coat', 'Wear a shirt and tie'],
@@ -187,7 +191,7 @@ export const BROAD: readonly Assumption[] = [
     udl: '6.5',
     risk: 'labels',
     cue: says(
-      `less confident|(?:honou?rs|gifted|able|advanced|remedial) (?:${KIDS})|(?:the|my) weake(?:r|st)(?! \\w+ (?:is|of))|strugglers|lower (?:ones|set)|(?:are|too|so) (?:lazy|dumb|stupid|hopeless)`,
+      `less confident|(?:honou?rs|gifted|able|remedial) (?:${KIDS})|(?:the|my) weake(?:r|st)(?= (?:can|will|just|do|need))|strugglers|lower (?:ones|set)|(?:are|too|so) (?:lazy|dumb|stupid|hopeless)`,
     ),
     unless: says('acid|magnet|force|argument|evidence|bond|paragraph|point|reason'),
     phrases: ['The less confident writers trace', 'Honors kids can skip it'],
@@ -199,14 +203,14 @@ export const BROAD: readonly Assumption[] = [
   {
     id: 'any-contest',
     focus: ['communication', 'body'],
-    weight: 2,
+    weight: 1,
     udl: '8.4',
     risk: 'hides',
     cue: says(
-      '(?:is|are) the winners?|winners? (?:stays?|is|are)|wins|competition|contest|jeopardy|around the world with|head[- ]to[- ]head|league',
+      '(?:is|are) the winners?|winners? (?:stays?|is|are)|(?:\\w+est|most|first) (?:\\w+ ){0,5}wins|(?:class|team|a) (?:competition|contest)|jeopardy|around the world with|head[- ]to[- ]head',
     ),
     unless: says('war|battle|election|species|plants|business|market|story'),
-    phrases: ['The farthest launch wins'],
+    phrases: ['The tallest tower wins', 'Winner stays on'],
     assumes: 'competing spurs everyone on',
     leavesOut: 'pupils who seldom win, or who cannot think under that pressure',
     rewrite:
@@ -218,7 +222,9 @@ export const BROAD: readonly Assumption[] = [
     weight: 2,
     udl: '8.2',
     risk: 'hides',
-    cue: says('timed|time limit|countdown|on the clock|timer (?:on the board|running|is on)|before it disappears'),
+    cue: says(
+      'timed|time limit|countdown (?:timer )?on|on the clock|timer (?:on the board|running|is on)|before it disappears',
+    ),
     unless: says('visual timer|sand timer|experiment|reaction|pendulum|untimed'),
     phrases: ['A timed essay'],
     assumes: 'everyone can show what they know in the same time',
@@ -232,13 +238,13 @@ export const BROAD: readonly Assumption[] = [
     udl: '5.1',
     risk: 'exposes',
     cue: says(
-      '(?:everyone|(?:each|every) (?:pupil|student|child|learner|member|person|candidate|speaker)) (?:\\w+ )?(?:speaks|says|tells|presents|performs|answers)|in front of (?:the (?:whole )?(?:class|group|school)|everyone)|(?<!^|: |then )tell the (?:class|circle|group)(?! that)|hot[- ]?seat\\w*|oral(?:ly)? (?:test|quiz|exam)\\w*',
+      '(?:everyone|(?:each|every) (?:pupil|student|child|learner|member|person|candidate|speaker)) (?:\\w+ )?(?:speaks|says|tells|presents|performs|answers)|(?<=(?:one at a time|one by one|alone|in turn) )in front of (?:the (?:whole )?(?:class|group|school)|everyone)|(?<!^|: |then )tell the (?:class|circle|group)(?! that)|oral(?:ly)? (?:test|quiz|exam)\\w*',
     ),
     unless: says('volunteers?|partner|or (?:write|draw|record)|teacher|I (?:will )?(?:model|demonstrate)'),
-    phrases: ['Each member speaks for one minute', 'Hot seating'],
-    assumes: 'everyone can speak with others watching',
-    leavesOut: 'non-speaking pupils, pupils who stammer and those for whom an audience is frightening',
-    rewrite: 'Give time to prepare, and say: “You can speak, show it in writing or ask someone to say it for you.”',
+    phrases: ['Each member speaks for one minute'],
+    assumes: 'everyone can do this with others watching',
+    leavesOut: 'anxious pupils, and pupils who cannot speak or move freely in front of an audience',
+    rewrite: 'Give time to prepare, and say: “You can do this for the class, for a partner or just for me.”',
   },
   {
     id: 'any-once',
@@ -273,9 +279,9 @@ export const BROAD: readonly Assumption[] = [
     weight: 2,
     udl: '7.4',
     risk: 'hurts',
-    cue: says(`shout|loud(?:ly)?|noisy|scream|cheer(?:s|ing)|sirens?|megaphone|\\d{3} (?:${KIDS})`),
-    unless: says('nobody|no time|out loud|ear defenders|soft|quiet|no shouting|pitch'),
-    phrases: ['Finish with a big shout'],
+    cue: says(`loud(?:ly)?|noisy|sirens?|megaphone|\\d{3} (?:${KIDS})`),
+    unless: says('nobody|no time|out loud|ear defenders|soft|quiet|no shouting|pitch|= loud|louder|forte|dynamics'),
+    phrases: ['It will be a noisy one'],
     assumes: 'everyone can cope with the noise',
     leavesOut: 'pupils who are sensitive to sound, and pupils who use hearing aids',
     rewrite: 'Warn before it, and say: “Ear defenders and a quieter place by the door are there for anyone.”',
@@ -287,7 +293,7 @@ export const BROAD: readonly Assumption[] = [
     udl: '4.2',
     risk: 'hurts',
     cue: says(
-      'messy|sticky(?! notes?| tack| tape| dots| labels)|slim[ey]|gooey|gunge|(?<!stuck in the )mud|glitter|raw (?:egg|meat|chicken)',
+      '(?<=(?:be|is|gets?|very|v) )messy|messy play|(?<=(?:be|is|gets?|very) )sticky|slim[ey]|gooey|gunge|muddy(?! water)|raw (?:egg|meat|chicken)',
     ),
     unless: says('gloves|tools|spoons|work|writing'),
     phrases: ['A messy activity with slime'],
@@ -303,7 +309,7 @@ export const BROAD: readonly Assumption[] = [
     udl: '4.1',
     risk: 'excludes',
     cue: says(
-      `stands? (?:throughout|for the whole|all lesson)|(?:no|without) (?:stools|chairs|sitting)|on (?:${OWN}) feet`,
+      `stands? (?:throughout|for the whole|all lesson)|(?:no|without) (?:stools|chairs|sitting)|on (?:${OWN}) feet (?:all|for|the whole)`,
     ),
     phrases: ['Stand throughout'],
     assumes: 'everyone can stay on their feet',
@@ -316,9 +322,11 @@ export const BROAD: readonly Assumption[] = [
     weight: 2,
     udl: '1.2',
     risk: 'excludes',
-    cue: near('red', 'green|brown'),
-    unless: says('paint\\w*|mix\\w*|apples|symbols?|labell?ed|light'),
-    phrases: ['It goes from green to red'],
+    cue: near('(?:in|is|are|for|=|the) red', 'green|brown'),
+    unless: says(
+      'paint\\w*|mix\\w*|apples|symbols?|labell?ed|light|green one red|means stop|self[- ]mark\\w*|colou?r (?:the|in)',
+    ),
+    phrases: ['Acids are red and neutral ones green'],
     assumes: 'everyone can tell these colours apart',
     leavesOut: 'colour-blind pupils, about one in most classes',
     rewrite: 'Add a second signal, such as a word or symbol, and say: “Check the colour with a partner if you like.”',

@@ -1,6 +1,6 @@
 import { anyOf, before, near, says } from '../triggers/cues';
 import type { Assumption } from './assumption';
-import { EVERYONE, KIDS, NAME_STICKS, OWN } from './words';
+import { EVERYONE, KIDS, NAME_STICKS, OWN, THEIRS } from './words';
 
 export const COMMUNICATION: readonly Assumption[] = [
   {
@@ -34,7 +34,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       says('hands? in the air|volunteers first'),
     ),
     unless: says(
-      'when(?:ever)?|as the|signal|for help|target|conduct|stretch|arms?|above|no hands|hands up who|hands? (?:up )?if (?:you|they) (?:have|own|got|went)',
+      'when(?:ever)?|as the|signal|for help|target|conduct|stretch|arms?|above|no hands|hands up who|hands? (?:up )?if (?:you|they) (?:have|own|got|went)|pair up|hands? (?:up )?for|and ask',
     ),
     phrases: ['Hands up if you know', 'Raise your hand to answer', 'First to answer'],
     assumes: 'pupils who have an answer will offer it quickly and in public',
@@ -57,6 +57,9 @@ export const COMMUNICATION: readonly Assumption[] = [
       before('pick|call|choose|select|ask', `(?:${KIDS}|names?|someone|people) at random|random (?:${KIDS})`),
       says(
         `(?:pull|draw|pick)\\w* (?:a |their )?names?|spin the wheel|(?<!(?:cards?|numbers?|counters?|balls?|samples?|is|are) )(?:picked|chosen) at random|sticks (?:for|to (?:pick|choose)) who|numbered heads|(?<!quick |rapid )fire questions|(?:choose|pick|select) (?:people|${KIDS}|someone|individuals) to (?:answer|share|explain|read)`,
+      ),
+      says(
+        'spinner (?:picks|chooses|decides)|when (?:picked|called on)|(?:revealed|given) on the spot|paddle pop sticks',
       ),
     ),
     unless: says('glue|tape|straws|build'),
@@ -85,7 +88,7 @@ export const COMMUNICATION: readonly Assumption[] = [
         '(?:choose|pick|assign|select|nominate) readers|read\\w*,? (?:a|one) (?:line|stanza|verse|paragraph|page|sentence) each|reads? to the class|reads? (?:out )?the next \\w+ out|read\\w* out (?:\\w+ ){0,3}one after',
       ),
     ),
-    unless: says('partner|in pairs|teacher reads|chorally|together'),
+    unless: says('partner|in pairs|teacher reads|chorally|together|because'),
     phrases: ['Take turns reading aloud', 'Each student reads a paragraph aloud', 'Read round the class'],
     assumes: 'everyone can read aloud, unprepared, in front of others',
     leavesOut: 'dyslexic pupils, pupils who stammer and pupils who are new to English',
@@ -176,7 +179,7 @@ export const COMMUNICATION: readonly Assumption[] = [
         'speak\\w* (?:\\w+ )?(?:clearly|fluently|confidently|properly|loudly)|(?:loud|clear|confident|big|strong),? (?:and )?(?:\\w+ )?voices?|without (?:hesitat\\w+|pausing|stumbling|stuttering)|(?:speak|respond|talk)s? in (?:full|complete) sentences|no (?:ums?|mumbling|hesitat\\w+|filler words)|confident body language|firm handshake',
       ),
       before('marks?|marked|graded?|points|assessed|judged', 'fluency|confiden\\w+|body language|posture'),
-      says('project (?:your|their) voices?|sound confident|speak up'),
+      says('project (?:your|their) voices?|sound confident|speak up(?= so| please|!)'),
     ),
     phrases: ['Speak clearly and confidently', 'Use a loud, clear voice', 'Marks for confident delivery'],
     assumes: 'a good contribution sounds smooth and confident',
@@ -197,6 +200,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       says(
         'no looking at|learn (?:your|their) lines|without (?:the|their|your) (?:sheet|script|book)|remember the (?:method|steps|instructions)',
       ),
+      says('from memory (?:at|on|in front|to the)'),
     ),
     phrases: ['Speak without notes', 'Learn it by heart', 'Students must remember the steps'],
     assumes: 'everyone can hold it all in mind with nothing to look at',
@@ -211,7 +215,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     risk: 'excludes',
     cue: anyOf(
       says(
-        "(?:verbal|oral|spoken) (?:instructions|directions)|(?:instructions|directions|steps) (?:\\w+ ){0,3}(?:verbally|orally)|(?:won['’]?t|will not|not be|do not|don['’]t) repeat\\w*|no repeats|no repeating",
+        "(?:verbal|oral|spoken) (?:instructions|directions)|(?:instructions|directions|steps) (?:\\w+ ){0,3}(?:verbally|orally)|(?:won['’]?t|will not|not be|do not|don['’]t) repeat\\w*|no repeating",
       ),
       before(
         'say|said|play|played|plays|read|explain|explained|give|given|told|tell|listen|instructions|directions',
@@ -237,14 +241,16 @@ export const COMMUNICATION: readonly Assumption[] = [
     cue: anyOf(
       says('against the timer|beat (?:your|their) (?:partner|time)'),
       says(
-        'against the clock|quick[- ]?fire|rapid[- ]fire|beat the (?:clock|timer)|minute maths?|(?:facts?|fluency|multiplication|division|addition|subtraction|maths?) sprint|stand (?:up )?when (?:they are |you are )?(?:finished|done)|speed (?:test|round|drill|quiz|challenge)|timed (?:[\\w-]+ ){0,2}(?:test|quiz|drill|race|sprint|challenge|round)s?|mad minute|(?<!(?:ing|s|ed) (?:the )?)(?:fastest|quickest)(?! (?:way|route|method|car|animal|flow|part|speed))|first (?:\\w+ ){0,2}to (?:finish|find|complete|solve|get|spell)|as (?:fast|quickly) as|(?:tables?|maths?|spelling|facts?) race|race to (?:finish|answer|complete|solve)|around the world game|kahoot|blooket|\\d+ (?:\\w+ )?(?:questions|problems|sums|facts|words) in (?:\\d+|one|two|three|five) (?:min|sec)\\w*|\\w+ seconds (?:each|per|to answer)',
+        'against the clock|quick[- ]?fire|rapid[- ]fire|beat the (?:clock|timer)|minute maths?|(?:facts?|fluency|multiplication|division|addition|subtraction|maths?) sprint|stand (?:up )?when (?:they are |you are )?(?:finished|done)|speed (?:test|round|drill|quiz|challenge)|timed (?:[\\w-]+ ){0,2}(?:test|quiz|drill|race|sprint|challenge|round)s?|mad minute|(?:fastest|quickest) (?:table|team|group|pair|pupil|student|child|finishers?|answer|finger|wins|gets|to \\w+(?<!slowest))|first (?:\\w+ ){0,2}to (?:finish|find|complete|solve|get|spell)(?! can| may)|as (?:fast|quickly) as|(?:tables?|maths?|spelling|facts?) race|race to (?:finish|answer|complete|solve)|around the world game|kahoot|blooket|\\d+ (?:\\w+ )?(?:questions|problems|sums|facts|words) in (?:\\d+|one|two|three|five) (?:min|sec)\\w*|\\w+ seconds (?:each|per|to answer)',
       ),
       says(
         'finish(?:es)? first|as many as (?:possible|they can|you can) in|minutes? to do as many|race each other|\\w+[- ]second challenge|speed counts',
       ),
       says('at speed'),
     ),
-    unless: says('run|sprint to|laps?|untimed|timer off'),
+    unless: says(
+      'run|sprint to|laps?|untimed|timer off|touch them|sharps|if time|catch it|tidy\\w*|clean\\w*|pack\\w*',
+    ),
     phrases: ['Quick-fire questions', 'The first to finish wins', 'A timed test', 'Answer as fast as you can'],
     assumes: 'being quick is the same as understanding',
     leavesOut: 'pupils who think carefully, process more slowly or freeze under time pressure',
@@ -298,7 +304,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     risk: 'exposes',
     cue: anyOf(
       says(
-        '(?:choose|pick|select)s? (?:the|their) (?:teams|sides)|find a \\w+ partner|(?:teams|groups|pairs)(?: of \\w+)?,? (?:pick|choose) (?:your|their) own(?! \\w)',
+        '(?:choose|pick|select)s? (?:the|their) (?:teams|sides)|find a lab partner|(?:teams|groups|pairs)(?: of \\w+)?,? (?:pick|choose) (?:your|their) own(?! \\w)',
       ),
       says(
         `(?:teams|groups|partners?) of (?:${OWN}) (?:own )?cho\\w+|(?:find|choose|pick|chooses|picks|grab|form) (?:a|(?:your|their) own|own|your|their) (?:partners?|groups?|teams?)|captains? (?:\\w+ ){0,2}(?:pick|choose|select)\\w*|(?:work|sit|pair up|go) with (?:your|their|a) (?:best )?friends?|friendship groups|get (?:yourselves|themselves) into|(?:pick|choose)s? teams`,
@@ -307,7 +313,7 @@ export const COMMUNICATION: readonly Assumption[] = [
         'whoever (?:you|they) (?:like|want)|sort (?:yourselves|themselves)|picking (?:players|teams)|(?:your|their) mates|left over joins',
       ),
     ),
-    unless: says('or alone|alone or|on (?:your|their) own or'),
+    unless: says('or alone|alone or|on (?:your|their) own or|new partner'),
     phrases: ['Find a partner', 'Captains pick the teams', 'Choose your own group'],
     assumes: 'everyone has someone who will choose them',
     leavesOut: 'pupils who are new, are often left until last or find it hard to ask to join',
@@ -323,7 +329,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       says(`(?:tell|give) me (?:(?:${OWN}) )?(?:scores?|marks)|rank the class`),
       near('stands?|sit down|hands? (?:up|down)', `(?:${OWN}) (?:scores?|marks)`),
       says(
-        '(?:read|call|shout)\\w* out (?:\\w+ ){0,2}(?:scores?|marks|grades|results|times)|(?:display|post|announce|rank|publish)\\w* (?:\\w+ ){0,2}(?:scores|marks|grades|rankings?)|leader ?boards?|league table|hands up (?:if you|who) (?:got|scored)|(?:seat|sit|rank|line)\\w* (?:\\w+ ){0,3}(?:by|in order of) (?:\\w+ )?(?:scores?|marks|results|grades?)|(?:lowest|bottom) (?:scor\\w+|three|five)',
+        '(?:read|call|shout)\\w* out (?:\\w+ ){0,2}(?:scores?|marks|grades|results|times)|(?:display|post|announce|rank|publish)\\w* (?:\\w+ ){0,2}(?:scores|marks|grades|rankings?)|leader ?boards?|class league table|hands up (?:if you|who) (?:got|scored)|(?:seat|sit|rank|line)\\w* (?:\\w+ ){0,3}(?:by|in order of) (?:\\w+ )?(?:scores?|marks|results|grades?)|(?:lowest|bottom) (?:scor\\w+|three|five)',
       ),
       before(
         'scores?|marks|grades|rankings?|(?:test|quiz) results|times',
@@ -334,8 +340,13 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
       says('results by name|while (?:classmates|the class|others) (?:watch|count)'),
       says('(?:times|scores|results) (?:are |will be )?(?:recorded|written|put|listed) (?:up )?on the \\w*board'),
+      says(
+        `(?:stand|hands?) up if (?:you|they) (?:got|scored)|(?:read|call)s? (?:${THEIRS} )?(?:scores?|marks|grades) out|(?:rank|order)\\w* (?:\\w+ ){0,2}(?:fastest to slowest|best to worst)|(?:${KIDS}) stand when (?:finished|done)|(?:hand|give)s? (?:\\w+ )?back in (?:rank |score |grade )order`,
+      ),
     ),
-    unless: says('boats?|designs?|times tables?|question marks|speech marks|\\w+ times'),
+    unless: says(
+      'boats?|designs?|times tables?|question marks|speech marks|(?:\\d+|two|three|four|five|ten|few|several|many) times|soils?|liquids|cars|animals|materials',
+    ),
     phrases: ['Read out their scores', 'Display the marks', 'Show the leaderboard'],
     assumes: 'being compared in public spurs everyone on',
     leavesOut: 'pupils who are near the bottom each time, in front of everyone',
@@ -524,5 +535,77 @@ export const COMMUNICATION: readonly Assumption[] = [
     leavesOut: 'pupils who need a clear picture of the task before they can start',
     rewrite:
       'Add an example and a limit: “Here is one way it could look. It is finished when it has these three things.”',
+  },
+  {
+    id: 'corrected-in-public',
+    focus: ['communication', 'body'],
+    weight: 2,
+    udl: '8.5',
+    risk: 'exposes',
+    cue: says(
+      `(?:call|shout)s? out (?:\\w+ )?(?:corrections|mistakes|errors|faults)|correct\\w* (?:\\w+ ){0,3}(?:in front of|publicly|on the spot|out loud)|(?:point|pick|single)s? out (?:those|anyone|who|(?:${KIDS}) who)|name and shame|(?:show|use)s? (?:\\w+ ){0,3}as (?:a |an )?(?:bad|poor|non-?) ?example|show[- ]call`,
+    ),
+    phrases: ['Call out corrections as they practise', 'Correct pronunciation on the spot'],
+    assumes: 'everyone can learn from having their work picked out in front of others',
+    leavesOut: 'anxious pupils, and pupils whose slips come most often',
+    rewrite:
+      'Give tips to the whole class with no names. Speak to one pupil quietly, and ask before showing anyone’s work.',
+  },
+  {
+    id: 'non-stop',
+    focus: ['communication', 'body'],
+    weight: 2,
+    udl: '5.1',
+    risk: 'hides',
+    cue: says(
+      `(?:pencils?|pens?|hands?) (?:may|must|can|should|do)(?: not|n['’]t|not|['’]t) stop|keep (?:${THEIRS} |the )?(?:pencils?|pens?) moving|writ\\w+ (?:non-?stop|without stopping)|(?:no|don['’]t) stop(?:ping)? writing`,
+    ),
+    phrases: ['Your pen must not stop'],
+    assumes: 'everyone can think and write at once without a pause',
+    leavesOut: 'pupils whose hands tire or hurt, and pupils who need to think before words come',
+    rewrite: 'Try: “Stay with your ideas until the time is up. Pausing, sketching and typing all count.”',
+  },
+  {
+    id: 'test-conditions',
+    focus: ['communication'],
+    weight: 2,
+    udl: '7.4',
+    risk: 'hides',
+    cue: says('\\d+ ?min\\w*,? timed|timed (?:essay|writ\\w+|paragraph|question|answer)|(?:exam|test) cond(?:ition)?s'),
+    metBy: says('extra time|access arrangements'),
+    phrases: ['Ten minutes, exam conditions'],
+    assumes: 'everyone can show what they know in the same time and with no help',
+    leavesOut: 'pupils who read, write or process more slowly, or freeze under pressure',
+    rewrite:
+      'Keep each pupil’s usual extra time and aids, and say: “Mark where you got to when time is up, then finish your point.”',
+  },
+  {
+    id: 'jump-in',
+    focus: ['communication'],
+    weight: 2,
+    udl: '5.1',
+    risk: 'hides',
+    cue: says('just jump in|no hand[- ]rais\\w+|(?:fast|rapid)[- ]paced (?:discussion|debate)|free[- ]for[- ]all'),
+    phrases: ['No hand raising, just jump in'],
+    assumes: 'everyone can find a gap in fast talk and speak into it',
+    leavesOut: 'pupils who need time to find words, stammer or cannot tell when it is their turn',
+    rewrite:
+      'Give a visible way to get a turn, such as putting down a card, and say: “You can also write your point and pass it in.”',
+  },
+  {
+    id: 'public-stand',
+    focus: ['communication', 'culture'],
+    weight: 2,
+    udl: '7.4',
+    risk: 'exposes',
+    cue: says(
+      `(?:defend|justify)s? ${THEIRS} (?:spot|position|corner|place|side|stance|vote)|(?:pick|choose|challenge)s? (?:a few|some|\\d(?: or \\d)?) to (?:defend|justify)`,
+    ),
+    unless: says('writ\\w+|paragraph|essay'),
+    phrases: ['Stand on the line and defend your spot'],
+    assumes: 'everyone can take a side in public and argue for it at once',
+    leavesOut: 'pupils who need time to find words, and pupils whose view is private or in the minority',
+    rewrite:
+      'Let pupils jot a reason first, and say: “You can give your own view or one that someone might hold. I will ask only those who offer.”',
   },
 ];

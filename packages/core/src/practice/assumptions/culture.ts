@@ -1,6 +1,6 @@
 import { anyOf, before, near, says } from '../triggers/cues';
 import type { Assumption } from './assumption';
-import { FEAST, KIDS, OWN, YOU } from './words';
+import { EVERYONE, FEAST, KIDS, OWN, THEIRS, YOU } from './words';
 
 export const CULTURE: readonly Assumption[] = [
   {
@@ -55,6 +55,10 @@ export const CULTURE: readonly Assumption[] = [
       ),
       says(
         `can (?:tell|show|teach) (?:us|the class) (?:all )?(?:about (?:ramadan|eid|diwali|hanukkah|china|india|africa|his|her|their (?:culture|religion|country))|how \\w+s (?:eat|pray|dress))|(?:black|muslim|asian|jewish) (?:${KIDS})['’]s? (?:view|opinion|perspective)`,
+      ),
+      /\b(?:ask|get|have) \w+(?: and \w+)? to (?:tell|show|explain|talk|teach|share)\b[^.]{0,40}\b(?:ramadan|eid|diwali|hanukkah|mosque|hijab|fasting|lunar new year|chinese new year|marae|reserve|halting site|refugee|(?:his|her) (?:journey|home country|language))\b/i,
+      says(
+        `(?:our|the|any) (?:māori|maori|pasifika|aboriginal|indigenous|first nations|native|navajo|traveller|roma|ukrainian|syrian|somali) (?:${KIDS}|boys?|girls?) (?:can|could|will|to|might) (?:lead|tell|share|explain|show|teach|talk)|anyone (?:with family )?from (?:another|a different) country can`,
       ),
     ),
     phrases: ['Ask the Muslim pupils to explain Ramadan', 'Where are you really from?'],
@@ -139,7 +143,7 @@ export const CULTURE: readonly Assumption[] = [
     cue: anyOf(
       before(
         'makes?|cooks?|bakes?|eats?|tastes?|serves?|shares?|try|bring|gets?|use|adds?|fry',
-        'ham|pork|bacon|pepperoni|sausages?|beef|gelatine?|marshmallows|gummy \\w+|haribo|peanuts?|peanut butter',
+        'ham|pork|bacon|lard|chorizo|salami|mince|nutella|pepperoni|sausages?|beef|gelatine?|marshmallows|gummy \\w+|haribo|peanuts?|peanut butter',
       ),
       says('sausage rolls|hot dogs'),
     ),
@@ -264,6 +268,7 @@ export const CULTURE: readonly Assumption[] = [
       says(
         'no speaking \\w+|(?:home|other|first) languages? (?:are|is) (?:not allowed|banned)|correct (?:their|any) dialect',
       ),
+      says('no (?:urdu|punjabi|polish|arabic|mandarin|spanglish)|(?:speak|talk) properly'),
     ),
     phrases: ['English only in groups', 'Speak proper English', 'No home languages'],
     assumes: 'one kind of English is the only good language to think and talk in',
@@ -335,7 +340,7 @@ export const CULTURE: readonly Assumption[] = [
     cue: says(
       `(?:from|of|about|represents?) (?:${OWN}) (?:own )?(?:culture|heritage|home country|country of origin|homeland)|(?:${OWN}) (?:traditional|national) (?:dress|dish|costume|food|flag)`,
     ),
-    unless: says('if (?:you|they)'),
+    unless: says('if (?:you|they)|some aspect'),
     phrases: ['Bring a dish from your culture', 'Draw the flag of your home country'],
     assumes: 'every pupil has one culture that they know and want to display',
     leavesOut: 'pupils of mixed heritage, adopted pupils and those who had to leave a country',
@@ -385,13 +390,11 @@ export const CULTURE: readonly Assumption[] = [
     risk: 'hides',
     inContent: true,
     cue: anyOf(
-      says(
-        "innings|touchdowns?|batting average|wickets?|\\d+ for \\d(?= ?[.,]|$)|under par|offside|(?:we all|everyone|you all|they all|(?:you|they|we)(?:['’]ve| have) all)(?: has| have)? (?:seen|watched|played|read|knows? the (?:story|rules|song|rhyme))",
-      ),
-      says('we all grew up|will all (?:have|know)'),
+      says('innings|touchdowns?|batting average|wickets?|\\d+ for \\d(?= ?[.,]|$)|under par|offside'),
+      says('no need to (?:explain|teach|go over) the (?:rules|story|game)'),
     ),
     unless: says('explain|PE|bowl\\w*|bat'),
-    phrases: ['They have all seen the film', 'A cricket team is 120 for 4'],
+    phrases: ['A cricket team is 120 for 4'],
     assumes: 'everyone has met this outside school',
     leavesOut: 'pupils who grew up with different games, stories and screens',
     rewrite:
@@ -473,5 +476,107 @@ export const CULTURE: readonly Assumption[] = [
     leavesOut: 'pupils who wear a head covering or another item for their faith, or for a medical reason',
     rewrite:
       'Keep the safety aim, and say: “If you wear something that cannot come off, see me and we will secure or cover it safely.”',
+  },
+  {
+    id: 'our-people',
+    focus: ['culture'],
+    weight: 3,
+    udl: '2.4',
+    risk: 'labels',
+    inContent: true,
+    cue: says(
+      'our\\W? (?:brave |own )?(?:anzacs|diggers|ancestors|forefathers|founding fathers|pioneers|boys|soldiers|troops|empire|heritage|way of life|native (?:tongue|language)|national (?:game|sport|dish))|(?:when|how|why) we (?:won|beat|defeated|settled|discovered|conquered|ruled)|(?:different (?:from|to)|compared? (?:to|with)) (?:us|ours|our (?:food|culture|religion|festivals?))|them and us',
+    ),
+    unless: says('the match|sports day|evolution|apes?|fossils?'),
+    phrases: ['We remember our brave soldiers', 'How is their food different from ours?'],
+    assumes: 'everyone in the class belongs to the same “we”',
+    leavesOut: 'pupils whose families came from elsewhere, were here first or were on the other side',
+    rewrite:
+      'Name the people you mean instead of saying “we” or “our”, and add an account from someone who saw it differently.',
+  },
+  {
+    id: 'taking-part-in-faith',
+    focus: ['culture', 'family'],
+    weight: 3,
+    udl: '1.3',
+    risk: 'excludes',
+    cue: anyOf(
+      before(
+        'mak(?:e|es|ing)|build\\w*|decorat\\w+|set(?:ting)? up|creat\\w+|put|place|tape|add',
+        'ofrendas?|altars?|shrines?|advent wreaths?|christingles?|prayer (?:flags|beads|mats?|cards?)',
+      ),
+      says(
+        `(?:${EVERYONE}|class|all|we) (?:\\w+ ){0,2}(?:to|attends?|at|for) (?:mass(?! of)|chapel|confession|the carol service)|${THEIRS} lenten promise|giv(?:e|ing) up for lent|bless (?:yourself|themselves)|sign of the cross|(?:try|practi[sc]e|act out|copy)s? (?:the )?(?:prayer (?:positions|movements)|wudu|salah|praying)|(?:opening|closing|morning|(?:start|begin|end|finish|close) with (?:a|the)) prayer|(?:everyone|all) (?:has|have|gets) a part in the nativity`,
+      ),
+    ),
+    unless: says('label|diagram|model of'),
+    phrases: ['We are building a class ofrenda', 'Everyone goes to Mass', 'Pupils try the prayer positions'],
+    assumes: 'every pupil can take part in this religious custom',
+    leavesOut: 'pupils whose own faith does not allow it, and pupils with none',
+    rewrite:
+      'Teach whose custom it is and what it means to them. Offer an equal task that is not an observance, and say: “You can join in or learn by watching.”',
+  },
+  {
+    id: 'borrowed-sacred',
+    focus: ['culture'],
+    weight: 3,
+    udl: '1.3',
+    risk: 'labels',
+    cue: before(
+      'mak(?:e|es|ing)|make up|invent\\w*|design\\w*|creat\\w+|writ\\w+|paint\\w*|own',
+      'dream(?:time|ing) stor(?:y|ies)|(?:aboriginal|indigenous)(?:[- ]style)? (?:dot )?(?:art|paintings?|symbols)|totem poles?|dream ?catchers?|spirit animals?|(?:own|a) haka|(?:tā )?moko|kachina',
+    ),
+    unless: says('elders?|kaumātua|permission|not (?:to )?cop\\w+'),
+    phrases: ['Make up your own Dreamtime story', 'Design a totem pole'],
+    assumes: 'a people’s sacred or inherited forms are free for anyone to copy',
+    leavesOut: 'Indigenous pupils, who see something that matters to them turned into an exercise',
+    rewrite:
+      'Study the work of a named maker from that nation, and ask the local community what is right to try. Have pupils make something about their own lives in their own style.',
+  },
+  {
+    id: 'only-in-the-past',
+    focus: ['culture'],
+    weight: 2,
+    udl: '1.3',
+    risk: 'labels',
+    inContent: true,
+    cue: says(
+      'how (?:the )?(?:aborigin\\w+(?: people)?|native americans|indians|first nations(?: people)?|māori|maori|inuit|natives|travellers) (?:used to live|lived)|(?:aborigin\\w+(?: people)?|native americans|indians|first nations(?: people)?|māori|inuit) (?:used to|once) live\\w*|first (?:people|settlers) (?:to arrive )?(?:came|arrived) in 1\\d{3}|before (?:anyone|people) lived here',
+    ),
+    phrases: ['Learn how Native Americans used to live'],
+    assumes: 'the first peoples of a place belong only to its past',
+    leavesOut: 'Indigenous pupils, whose people are here now',
+    rewrite:
+      'Name the nation, speak of it in the present tense too, and add something made or said by one of its people today.',
+  },
+  {
+    id: 'national-ritual',
+    focus: ['culture'],
+    weight: 2,
+    udl: '1.3',
+    risk: 'excludes',
+    cue: says(
+      `(?:all|everyone|must|${KIDS}) (?:\\w+ )?(?:stands?|rises?|sings?|recites?|says?) (?:\\w+ ){0,3}(?:anthem|pledge)|hands? on (?:${THEIRS} )?hearts?|why (?:we|you|they) (?:love|celebrate) (?:australia|columbus|canada) day|proud to be (?:an? )?(?:american|australian|british|english|irish|canadian|kiwi|scottish)`,
+    ),
+    phrases: ['Everyone stands for the anthem', 'Write why you are proud to be British'],
+    assumes: 'every pupil belongs to this nation and feels the same way about it',
+    leavesOut: 'pupils of other nationalities, Indigenous pupils and those whose faith rules it out',
+    rewrite:
+      'Teach what it means to different people, and say: “You can join in, or take part by listening. Any honest view is welcome.”',
+  },
+  {
+    id: 'papers',
+    focus: ['culture', 'family'],
+    weight: 3,
+    udl: '7.4',
+    risk: 'exposes',
+    cue: says(
+      `${THEIRS} (?:(?<=bring (?:your|their) )passports?|citizenship|visas?|social security (?:number|card))|who (?:is|are) (?:an? )?(?:citizens?|immigrants?)|(?:pin|mark|show|say|share|tell)s? (?:\\w+ ){0,4}where (?:${YOU}) (?:were born|come from)`,
+    ),
+    unless: says('reading passport|stamp\\w*|pretend|make'),
+    phrases: ['Mark on the map where you were born', 'Bring your passport'],
+    assumes: 'every pupil can safely say where they are from and what papers they hold',
+    leavesOut: 'pupils who are refugees, or whose family’s status is unsettled',
+    rewrite: 'Use made-up people and documents, and say: “Nobody will be asked about their own.”',
   },
 ];

@@ -1,6 +1,6 @@
 import { anyOf, before, near, says } from '../triggers/cues';
 import type { Assumption } from './assumption';
-import { OWN, PARENT, RELATIVE, YOU } from './words';
+import { ELDER, OWN, PARENT, RELATIVE, THEIRS, YOU } from './words';
 
 export const FAMILY: readonly Assumption[] = [
   {
@@ -25,11 +25,11 @@ export const FAMILY: readonly Assumption[] = [
     udl: '7.1',
     risk: 'exposes',
     cue: anyOf(
-      says('(?:who|if they|if you) ha(?:s|ve) (?:an? )?(?:great[- ])*(?:grand\\w+|relatives?|ancestors?) who'),
+      says('(?:two|2) sets of grandparents|own family tree|back to (?:great[- ])?grandparents'),
       says(
         `(?:${OWN}) (?:own )?(?:family (?:trees?|history|origins?|heritage|crest)|ancest\\w+)|(?:both sets of|all four) grandparents|(?:draw|make|create|complete|build|fill in)s? (?:an? |the )?family (?:tree|pedigree)(?! (?:of|for))|(?:three|3|four) generations|where (?:${OWN}) (?:family|grandparents|parents) (?:came|comes?|is|are|were) from|^family trees?`,
       ),
-      says('(?:your|their) (?:roots|surname)|family stor(?:y|ies)'),
+      says('(?:your|their) (?:roots|surname(?= means?| comes?| and make))|family stor(?:y|ies)'),
     ),
     phrases: ['Draw your family tree', 'Research their family history', 'Find out about your ancestors'],
     assumes: 'every pupil knows their family’s past and can share it',
@@ -70,10 +70,9 @@ export const FAMILY: readonly Assumption[] = [
       says(
         `baby (?:photo|pic)\\w*|(?:photo|picture)\\w* of (?:yourself|themselves|you|them) (?:as|when)|(?:timeline|story) of (?:${OWN}) (?:own )?li(?:fe|ves)|(?:personal|life) timeline|family (?:photo|picture)\\w*|(?:photo|picture)\\w* of (?:${OWN}) (?:whole )?family|the day (?:${YOU}) were born|birth (?:weight|story|certificate)|when (?:${YOU}) were (?:a )?bab(?:y|ies)`,
       ),
-      says(
-        'from (?:your|their) birth|(?:your|their|my) first (?:words?|steps)(?! of| in| to)|(?:your|their) childhood',
-      ),
+      says('from (?:your|their) birth|(?:your|their|my) first (?:words?|steps)(?! of| in| to)|your childhood'),
     ),
+    unless: says('^include|suitcase'),
     phrases: ['Bring in a baby photo', 'Make a timeline of your life', 'Share a family photo'],
     assumes: 'every pupil has family pictures or stories that they can share',
     leavesOut: 'pupils who are adopted, in care or refugees, who may have none, or painful ones',
@@ -97,7 +96,7 @@ export const FAMILY: readonly Assumption[] = [
   {
     id: 'parents-jobs',
     focus: ['family', 'money'],
-    weight: 3,
+    weight: 2,
     udl: '7.4',
     risk: 'exposes',
     cue: anyOf(
@@ -109,18 +108,20 @@ export const FAMILY: readonly Assumption[] = [
     phrases: ['What do your parents do for a living?', "Write about their dad's job"],
     assumes: 'every pupil has a parent with a job that they can talk about',
     leavesOut: 'pupils whose adults are out of work, ill, absent or in prison',
-    rewrite: 'Widen it to “any job that you are curious about”.',
+    rewrite: 'Keep pupils’ own adults out of it, and say: “Use a made-up person, or anyone whose work you know about.”',
   },
   {
     id: 'mum-and-dad',
     focus: ['family'],
-    weight: 3,
+    weight: 2,
     udl: '1.3',
     risk: 'exposes',
     cue: says(
-      `(?:mum|mom|mam|mummy|mommy|mammy|mother)s? ?(?:and|or|&|/|,) ?(?:dad|daddy|father)s?|(?:dad|father)s? (?:and|or|&) (?:mum|mom|mother)s?|(?:your|their|our|(?<=\\b(?:ask|tell|show|with|help) ))(?: ?)(?:${PARENT})(?: (?:and|or) (?:${PARENT}))?(?! tongue)|both (?:of )?(?:(?:${OWN}) )?parents`,
+      `(?:mum|mom|mam|mummy|mommy|mammy|mother)s? ?(?:and|or|&|/|,) ?(?:dad|daddy|father)s?|(?:dad|father)s? (?:and|or|&) (?:mum|mom|mother)s?|(?:your|their|our|(?<=\\b(?:ask|tell|show|with|text|ring|help|helps|helped) ))(?: ?)(?:${PARENT})(?: (?:and|or) (?:${PARENT}))?(?! tongue)|both (?:of )?(?:(?:${OWN}) )?parents`,
     ),
-    unless: says(`(?:${PARENT})['’]s (?:job|work)|carers?|guardians?|alleles?|genes?|chromosomes?|offspring`),
+    unless: says(
+      `(?:${PARENT})['’]s (?:job|work)|carers?|guardians?|alleles?|genes?|chromosomes?|offspring|permission|consent`,
+    ),
     phrases: ['Ask your mum and dad', 'A day out with their mom and dad', 'Tell your mother'],
     assumes: 'every pupil lives with, or can turn to, a particular parent',
     leavesOut: 'pupils who live with one parent, two mums or dads, relatives or carers',
@@ -183,7 +184,7 @@ export const FAMILY: readonly Assumption[] = [
     risk: 'excludes',
     cue: anyOf(
       says(
-        `(?:ask|interview|talk to|speak to|phone|call|visit|with)\\w* (?:(?:a|an|${OWN}) )?(?:grandparents?|gran(?:d?ma|d?pa|d?dad|ny|dmother|dfather)|older (?:relative|family member))`,
+        `(?:ask|interview|talk to|speak to|phone|ring|call|visit|with|find out from)\\w* (?:(?:a|an|${OWN}) )?(?:${ELDER}|older (?:relative|family member))`,
       ),
       says('(?:elderly|older) relatives?'),
     ),
@@ -218,6 +219,9 @@ export const FAMILY: readonly Assumption[] = [
         `(?:ask|get|with|interview|read to)s? (?:(?:a|an|${OWN}) )?(?:parents?|family members?|adult at home|grown[- ]up at home)|(?:read|practi[sc]e|do|complete|cook|discuss)\\w* (?:\\w+ ){0,3}with (?:${OWN}) famil(?:y|ies)|(?:parents?|families) (?:should|must|will|can|to|needs? to) (?:help|sign|check|listen|practi[sc]e|test|read|supervise)|(?:help (?:of|from)|signed by) (?:(?:a|an|${OWN}) )?(?:parents?|adult)|parent(?:al|['’]s)? (?:signature|help)`,
       ),
       says('(?:record|log|diary|planner) signed|parents? will need'),
+      says(
+        '(?:parents?|adults?|grown[- ]ups?|whānau) (?:at home )?(?:to|must|can|will) (?:sign|initial|help|test|time|listen)|get (?:it|this) signed|with (?:an?|your) (?:adult|grown[- ]up) at home',
+      ),
     ),
     unless: says('or (?:at|in) school|salary|income|letter to|to send|email to|consent|permission'),
     phrases: ['Ask your parents to help', 'Parents must sign it'],
@@ -248,6 +252,13 @@ export const FAMILY: readonly Assumption[] = [
         '(?:stand|hands?) up if (?:you|they|anyone) (?:or|in) (?:your|their) family|traumatic|what worries (?:you|them)',
       ),
       says('(?:made|makes) (?:them|you) (?:feel )?(?:sad|upset|angry|scared|cry|worried)'),
+      near(
+        `${THEIRS}|who|anyone`,
+        '(?:parents? (?:are|is) (?:divorced|separated|in prison)|(?:smokes?|vapes?|drinks?) at home|family (?:members? )?(?:who )?(?:smokes?|drinks?|vapes?))',
+      ),
+      says(
+        '(?:share|tell|describe|write about)s? (?:\\w+ ){0,2}(?:something personal|a secret|an embarrassing|a personal (?:struggle|problem|challenge))',
+      ),
     ),
     phrases: ['Share your saddest memory', 'Describe a time you were bullied'],
     assumes: 'every pupil’s true answer is safe to bring into class',
@@ -278,5 +289,69 @@ export const FAMILY: readonly Assumption[] = [
     assumes: 'pupils can report their family’s private views in class',
     leavesOut: 'pupils whose families cannot vote, disagree with the majority or need privacy',
     rewrite: 'Keep families out of it: “Here are four made-up people. What might each think, and why?”',
+  },
+  {
+    id: 'grief',
+    focus: ['family', 'culture'],
+    weight: 3,
+    udl: '7.4',
+    risk: 'hurts',
+    cue: says(
+      `(?:someone|somebody|person|relative|${ELDER}|loved one|family member|pet)s? (?:\\w+ ){0,3}(?:who|that) (?:has |have )?(?:died|passed(?! the| it| a\\b))|(?:someone|person|people|pet) (?:${YOU})(?: have|['’]ve)? (?:lost|miss)|(?:dead|deceased|late|lost) (?:relatives?|loved ones?|family members?)|${THEIRS} (?:eulogy|obituary|funeral|gravestone)`,
+    ),
+    unless: says('character|in the (?:poem|story|novel)'),
+    phrases: ['Write about a relative who has died', 'Bring a photo of someone you have lost'],
+    assumes: 'every pupil can think about a death close to them in class, and has one that they can speak of',
+    leavesOut: 'pupils who are newly bereaved, and those whose family or faith keeps the dead private',
+    rewrite:
+      'Tell families beforehand, and widen it to “someone or something that matters to you, from now or the past”. Make any sharing a choice.',
+  },
+  {
+    id: 'family-past',
+    focus: ['family', 'culture'],
+    weight: 3,
+    udl: '1.3',
+    risk: 'exposes',
+    cue: near(
+      `(?:who|whose|if (?:you|they)|anyone|any of (?:you|them)) (?:\\w+ ){0,3}(?:${ELDER}|relatives?|family)|${THEIRS} (?:${ELDER}|relatives?|family)`,
+      'fought|served|wars?|WW ?(?:I|II|1|2)|gallipoli|somme|army|military|veterans?|famine|[ei]m?migrat\\w+|came (?:to|here|over)|arrived|settled|convicts?|pioneers?|residential schools?|mines?|mills?',
+    ),
+    phrases: ['Ask whose grandfather served in the war', 'Find out when your family came to this country'],
+    assumes: 'pupils’ families share this history, and that pupils know and can tell their part in it',
+    leavesOut:
+      'pupils whose families were elsewhere, were on another side or suffered in it, and pupils who cannot ask',
+    rewrite:
+      'Use published accounts from people on different sides, and ask: “What might this have meant for this person?” Leave family stories for pupils to offer.',
+  },
+  {
+    id: 'household',
+    focus: ['family', 'culture'],
+    weight: 3,
+    udl: '7.4',
+    risk: 'exposes',
+    cue: says(
+      `who (?:slept|sleeps|stays|lives?|is|was) (?:in|at) ${THEIRS} (?:house|home|household)|(?:census|return|form) (?:\\w+ ){0,2}for ${THEIRS} (?:house|home|household|family)|(?:each|every) (?:person|member) (?:in|of) ${THEIRS} (?:house|home|household|family|whānau)|(?:biggest|largest|smallest) family|(?:number of|how many) people (?:\\w+ ){0,2}(?:at home|${THEIRS} (?:house|home|family))|head of ${THEIRS} (?:house\\w*|family)`,
+    ),
+    phrases: ['List who lives in your house', 'Fill in a census for your own household'],
+    assumes: 'who is in a pupil’s home is simple, settled and safe to tell',
+    leavesOut: 'pupils in care, in temporary housing or living between homes',
+    rewrite:
+      'Give everyone the choice of an invented household, and say: “Real or made up, nobody needs to say which.”',
+  },
+  {
+    id: 'feelings-on-show',
+    focus: ['communication', 'family'],
+    weight: 2,
+    udl: '7.4',
+    risk: 'exposes',
+    cue: near(
+      'circle|go(?:es|ing)? a?round|(?:with|tells?|to) the (?:class|group)|aloud|in turn|on the (?:board|wall|chart)',
+      `how (?:you|they)(?: are|['’]re)? (?:really )?feel(?:ing)?(?= today| right now| this morning|\\W*$)|${THEIRS} (?:worry|worries|feelings|mood|zone|weakness\\w*)|rose and (?:a )?thorn|highs? and lows?`,
+    ),
+    metBy: says('(?:ok|okay|fine|right|may|can|free) (?:to )?pass'),
+    phrases: ['Go round the circle saying how you are feeling today', 'Each tells the class their worry'],
+    assumes: 'every pupil can name how they feel, and is safe to do so in front of others',
+    leavesOut: 'pupils who find feelings hard to put into words, and those who are having a hard time',
+    rewrite: 'Make it private, and say: “Note it for yourself or just for me. ‘Not sure’ and passing are both fine.”',
   },
 ];

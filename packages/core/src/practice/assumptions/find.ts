@@ -5,6 +5,7 @@ import { oneLine } from '../../text/words';
 import { ASSUMPTIONS } from '.';
 import type { Assumption } from './assumption';
 import { BROAD } from './broad';
+import { LOOSE_CUES } from './loose-cues';
 
 export interface Finding {
   assumption: Assumption;
@@ -27,7 +28,7 @@ const ABOUT_PUPILS =
 const NOT_PROSE = /\w="|^[^.?!]{1,20}:$|^\(\w+\) [^\p{Ll}]+$/u;
 const EXAMINED = /\b(?:stereotyp\w+|prejudice\w*|offensive|myths?|outdated|discriminat\w+|misconceptions?)\b/i;
 const DENIED =
-  /(?:\b(?:no|not|never|avoid|instead of|rather than|nobody)|n['’]t) (?:(?:need|needs|have|has|required|expected|asked|be|to|make|making|use|ask|students|pupils|what|for|require|mark|insist on|any|a) ){0,4}$/i;
+  /(?:\b(?:no|not|never|avoid|instead of|rather than|nobody)|n['’]t) (?:(?:need|needs|have|has|required|expected|asked|be|to|make|making|use|ask|students|pupils|what|for|require|include|share|mark|insist on|any|a) ){0,4}$/i;
 const OPTIONAL =
   /(?<!not )\boptional\b|\b(?:if (?:they|you) (?:wish|want|like|prefer|choose)|(?:not|\w{2,6}n['’]t) (?:be )?(?:required|needed|expected|marked)|or (?:an? )?(?:made[- ]up|imaginary|invented)|(?:nobody|no[- ]one) has to|(?:can|may) (?:choose|opt out|pass))\b/i;
 
@@ -59,8 +60,8 @@ function counts({ assumption, sentence, from }: Finding): boolean {
   return assumption.risk === 'labels' || !(OPTIONAL.test(sentence) || SEEN_TO.test(sentence));
 }
 
-function findingIn(sentence: string, index: number, assumption: Assumption): Finding[] {
-  const match = assumption.cue.exec(sentence);
+function findingIn(sentence: string, index: number, assumption: Assumption, looseCue?: RegExp): Finding[] {
+  const match = assumption.cue.exec(sentence) ?? looseCue?.exec(sentence);
   return match
     ? [{ assumption, sentence, index, from: match.index, to: match.index + match[0].length }].filter(counts)
     : [];
@@ -69,9 +70,13 @@ function findingIn(sentence: string, index: number, assumption: Assumption): Fin
 /** Every place where one of these assumptions is made, unless the lesson has seen to it. */
 export function findAll(assumptions: readonly Assumption[], sentences: readonly string[]): Finding[] {
   const lesson = sentences.join('\n');
-  return assumptions
-    .filter(({ metBy }) => !metBy?.test(lesson))
-    .flatMap((assumption) => sentences.flatMap((sentence, index) => findingIn(sentence, index, assumption)));
+  const looseCues = sentences.length <= MOST_SENTENCES_IN_NOTES ? LOOSE_CUES : {};
+  return assumptions.flatMap((assumption) => {
+    const found = sentences.flatMap((sentence, index) =>
+      findingIn(sentence, index, assumption, looseCues[assumption.id]),
+    );
+    return found.length > 0 && assumption.metBy?.test(lesson) ? [] : found;
+  });
 }
 
 /** Every place where the sentences take something for granted. A broad finding gives way to a narrow one of its kind. */

@@ -2,6 +2,7 @@ import type { Assumption } from './assumption';
 import { BODY } from './body';
 import { COMMUNICATION } from './communication';
 import { CULTURE } from './culture';
+import { EXPERIENCE } from './experience';
 import { FAMILY } from './family';
 import { MONEY } from './money';
 import { SENSORY } from './sensory';
@@ -12,6 +13,7 @@ export const ASSUMPTIONS: readonly Assumption[] = [
   FAMILY,
   MONEY,
   CULTURE,
+  EXPERIENCE,
   BODY,
   COMMUNICATION,
   SENSORY,

@@ -1,6 +1,6 @@
 import { anyOf, before, near, says } from '../triggers/cues';
 import type { Assumption } from './assumption';
-import { AT_HOME, BRING, KIDS, OWN, RELATIVE, YOU } from './words';
+import { AT_HOME, BRING, KIDS, OWN, RELATIVE, THEIRS, YOU } from './words';
 
 export const MONEY: readonly Assumption[] = [
   {
@@ -18,7 +18,10 @@ export const MONEY: readonly Assumption[] = [
       ),
       says('(?:at|to) the airport|in the (?:summer )?holidays|who (?:has|have) been to|hotel (?:you|they)|souvenirs?'),
       says(`where (?:${YOU}) (?:went|stayed|travell?ed)`),
-      says('road trip|family (?:trip|holiday|vacation)'),
+      says('family (?:trip|holiday|vacation)'),
+      says(
+        `${THEIRS} (?:cottage|cabin|bach|caravan|hotel|ski trip|lake house)|(?:holidays?|vacation|summer) (?:snaps|highlights)`,
+      ),
     ),
     unless: says('dream|imagin\\w+'),
     phrases: ['Write about your summer holiday', 'Who went away on holiday?', 'Countries you have visited'],
@@ -51,15 +54,17 @@ export const MONEY: readonly Assumption[] = [
       /\b(?:bring|pay|donate|contribute|send|costs?|fee|charge|contribution|donation|entry|tickets?)\b[^.]{0,25}(?:[£$€] ?\d[\d.]*|\d+p\b)/i,
       /[£$€]\d[\d.]* (?:each|from home|per (?:child|pupil|student|head)|fee|donation|contribution|(?:lab|materials?) fee|for (?:the )?(?:trip|materials|ingredients|bus|coach))/i,
       says(
-        `(?:${BRING}) (?:\\w+ )?(?:money|cash|a pound|a dollar)|spending money|(?:parents|families|pupils|students) (?:must|need to|should|will need to|to|have to) (?:buy|purchase|pay)|(?:must|need to|should|please) (?:buy|purchase)|(?:buy|purchase)s? (?:(?:${OWN}) own|a copy)|(?:have|has)(?: not|n['’]t) paid|who (?:have |has )?paid`,
+        `(?:${BRING}) (?:\\w+ )?(?:money|cash|a pound|a dollar)|spending money|(?:parents|families|pupils|students) (?:must|need to|should|will need to|to|have to) (?:buy|purchase|pay)|(?<!(?:he|she) )(?:must|need to|should|please) (?:buy|purchase)|(?:buy|purchase)s? (?:(?:${OWN}) own|a copy)|(?:have|has)(?: not|n['’]t) paid|who (?:have |has )?paid`,
       ),
       says(
         '(?:trip|visit|ticket|kit|book)s? (?:costs?|is|are) \\w+ (?:pounds|dollars)|fees? (?:for|of|is)|order the \\w+ online',
       ),
       says('no money ?(?:=|means|, no)|no pay,? no|payable|parent ?pay'),
+      /[£$€]\d[\d.]*\b[^.]{0,30}\b(?:(?:by|before|due) (?:mon|tue|wed|thu|fri|tomorrow|next)\w*|to the office|owing|owed)\b/i,
+      says('gold coin|(?:bring|send) (?:in )?(?:an? )?(?:koha|toonie|loonie)|voluntary contribution'),
     ),
     unless: says(
-      '(?:per |cost/)group|(?:fixed|variable) costs|sells?|profit|how (?:much|many)|change|each pay|if (?:\\w+ ){1,2}(?:buy|pay)|calculate|total|work out|play money|\\d+ ?%|^(?:an?|one) \\w+ costs',
+      '(?:per |cost/)group|(?:fixed|variable) costs|sells?|profit|how (?:much|many)|change|each pay|if (?:\\w+ ){1,2}(?:buy|pay)|calculate|total|work out|play money|\\d+ ?%|^(?:an?|one) \\w+ costs|(?:gross|net|average|take-home) pay|pay (?:of|is|w)|role[- ]play|an hour|pays',
     ),
     phrases: ['Bring £2 for the trip', 'Parents need to buy the book'],
     assumes: 'every family can find the money',
@@ -93,7 +98,9 @@ export const MONEY: readonly Assumption[] = [
       says(
         `comes? (?:to school |in )?(?:dressed|in costume)|(?:wear|bring|buy|make)s? (?:a |(?:${OWN}) )?(?:own |\\w+ )?costumes?|costumes? from home|fancy dress|dress[- ]up day|best costume|(?:non|no)[- ]uniform|christmas jumper`,
       ),
-      says('dress up as|come (?:in )?as (?:your|their|an?)|provide an? (?:outfit|costume)'),
+      says(
+        'dress up as|come (?:in )?as (?:your|their|an? (?:\\w+ )?(?:character|evacuee|viking|roman|victorian))|provide an? (?:outfit|costume)',
+      ),
       says('dress as an?'),
     ),
     unless: says('provided|from the (?:box|cupboard)'),
@@ -137,6 +144,7 @@ export const MONEY: readonly Assumption[] = [
       says('(?:your|their) mobiles?|download the app'),
       says('(?:your|their) (?:own )?(?:smart ?)?phones?'),
     ),
+    unless: says('phone, watch|or (?:a )?(?:stop)?watch'),
     phrases: ['Use your phone to scan the code', 'Students take out their phones', 'Bring your own device'],
     assumes: 'every pupil has a suitable device of their own',
     leavesOut: 'pupils with no device, no data or an old model that they would rather not show',
@@ -158,6 +166,9 @@ export const MONEY: readonly Assumption[] = [
       says('(?:must have|need|needs) (?:your|their) own|(?:binder|calculator|laptop|device)s? (?:is |are )?required'),
       says(`forgets? (?:(?:${OWN}) )?(?:sneakers|trainers|kit)`),
       says('(?:pack|bring) wellies|(?:must have|need) (?:the )?(?:correct|proper|full|right) (?:\\w+ )?kit'),
+      says(
+        `(?:bring|need|needs|must have|remember) (?:${THEIRS} )?(?:\\w+(?:,| and| \\+) )?(?:togs|swimmers|skates|snow ?pants|gumboots|mouth ?guards?|gum ?shields?|hurleys?|bikes?|scooters?|runners|sleeping bags?|rashies?)`,
+      ),
     ),
     unless: says('provided|spares?|borrow'),
     phrases: ['You need your own calculator', 'Wear walking boots'],
@@ -177,9 +188,10 @@ export const MONEY: readonly Assumption[] = [
         `(?:${BRING}) (?:\\S+ ){0,7}from home|(?:${BRING}) (?:(?:${OWN}) )?(?:own|favou?rite)|(?:bring|brings) in \\w+|(?:${BRING}) (?:an?|some|the) (?:\\w+ )?(?:ingredients|toy|dish|snack|food|shoe ?box|object|item|book|poster board|gift|apron)|(?:ingredients|materials|supplies) from home`,
       ),
       says('each (?:child|pupil|student) needs an?|from (?:your|their) (?:house|kitchen|recycling)'),
+      says('(?:you|they) (?:brought|were asked to bring)|should have brought|no ingredients ?='),
     ),
     unless: says(
-      'bring in the|photo\\w*|baby|phone|device|ideas?|spares?|provided|teacher (?:\\w+ )?brings?|I (?:will )?bring',
+      'bring in the|you can bring|baby|phone|device|ideas?|spares?|provided|teacher (?:\\w+ )?brings?|I (?:will )?bring',
     ),
     phrases: ['Bring materials from home', 'Bring in a toy', 'Pupils bring their own ingredients'],
     assumes: 'every home has this to spare',
@@ -201,7 +213,7 @@ export const MONEY: readonly Assumption[] = [
         '(?:build|make|create) (?:\\w+ ){1,3}over (?:half[- ]term|the (?:holidays?|break|weekend))|in (?:your|their) kitchen',
       ),
     ),
-    unless: says('provided|list|sentence'),
+    unless: says('provided|list|sentence|hang\\w*|take (?:it )?home'),
     phrases: ['Build a model at home', 'For homework, make a poster'],
     assumes: 'every home has materials, space and someone to help',
     leavesOut: 'pupils who have none of those, and whose work is then compared with the rest',
@@ -237,7 +249,7 @@ export const MONEY: readonly Assumption[] = [
     risk: 'exposes',
     cue: anyOf(
       says(
-        `(?:${OWN}) (?:own )?(?:bedrooms?|gardens?|back ?yards?)|rooms (?:are there )?(?:in )?(?:${OWN}) (?:house|home)|how many (?:bed|bath)rooms|(?:${OWN}) own room`,
+        `(?:${OWN}) (?:own )?(?:bedrooms?|(?<!area in your )gardens?|back ?yards?)|rooms (?:are there )?(?:in )?(?:${OWN}) (?:house|home)|how many (?:bed|bath)rooms|(?:${OWN}) own room`,
       ),
       before(
         'draw|describe|measure|photograph|(?:floor )?plan of|tour of|photos? of',
@@ -250,7 +262,7 @@ export const MONEY: readonly Assumption[] = [
         `(?:find|locate|show|mark|plot)s? (?:${OWN}) (?:own )?(?:house|home|street)|(?:nice|rough|posh|bad) (?:area|neighbou?rhood)`,
       ),
     ),
-    unless: says('dream|ideal|imaginary|school'),
+    unless: says('dream|ideal|imaginary|school|who helps'),
     phrases: ['Draw a plan of your bedroom', 'Look in your garden', 'Describe your house'],
     assumes: 'every pupil has a settled home, with space that they are happy to show',
     leavesOut: 'pupils who share a room, have no outdoor space or live in temporary housing',
@@ -267,7 +279,7 @@ export const MONEY: readonly Assumption[] = [
       says(
         `(?:${OWN}) (?:${RELATIVE}|household)['’]?s?['’]? (?:\\w+ )?(?:earns?|income|salar\\w+|wages|budget|bills?|spends?|spending|rent|mortgage)|how (?:rich|poor|wealthy|well[- ]off) (?:\\w+ ){0,4}(?:family|are)|free school meals?|free (?:or reduced )?lunch|pupil premium (?:${KIDS}) (?:stand|sit|collect|put)|(?:household|electricity|energy|utility) bills? from home`,
       ),
-      says('pay ?slips?|bank statements?'),
+      near(`bring|parents?|from home`, 'pay ?(?:slips?|stubs?)|bank statements?'),
     ),
     phrases: ['Find out what your parents earn', 'Use your household income'],
     assumes: 'every pupil can reveal what their family has',
@@ -309,6 +321,7 @@ export const MONEY: readonly Assumption[] = [
       ),
       says('golf club|polo|ballet class\\w*|the opera'),
     ),
+    unless: says('had|told'),
     phrases: ['The family pay for a skiing holiday'],
     assumes: 'this kind of spending is familiar to everyone',
     leavesOut: 'pupils for whom it is another world, and who must work out the setting before the task',
@@ -326,6 +339,9 @@ export const MONEY: readonly Assumption[] = [
         'private (?:lessons|tuition|tutors?)|(?:who|that) (?:have|take|play for|go to|are in) (?:\\w+ )?(?:lessons|an? club|clubs?)|club players|(?:lessons|club|team) outside (?:of )?school|(?:your|their) instruments? if',
       ),
       says('already play an instrument|play for a (?:team|club)'),
+      says(
+        'private (?:\\w+ )?lessons|(?:who|that) (?:have|take|get|do) (?:\\w+ ){1,2}lessons|(?:rep|travel|select) (?:team|players)',
+      ),
     ),
     phrases: ['Pupils who have private lessons lead the groups'],
     assumes: 'experience that families have paid for is the same as talent',
@@ -355,8 +371,13 @@ export const MONEY: readonly Assumption[] = [
     weight: 2,
     udl: '8.4',
     risk: 'excludes',
-    cue: says(
-      'dress (?:up )?(?:professionally|smartly|formally|nicely)|(?:business|professional|formal) (?:attire|dress|clothes)|wear (?:a suit|smart clothes|something (?:red|yellow|green|spotty|smart))',
+    cue: anyOf(
+      says(
+        'dress (?:up )?(?:professionally|smartly|formally|nicely)|(?:business|professional|formal) (?:attire|dress|clothes)|wear (?:a suit|smart clothes|something (?:red|yellow|green|spotty|smart))',
+      ),
+      says(
+        `wear (?:something |all )?(?:green|red|orange|pink|yellow|blue|black|white)|wear (?:${THEIRS}|a) (?:\\w+ )?(?:jersey|team colou?rs|county colou?rs|football shirt|pyjamas|pajamas)|mufti|crazy (?:hair|sock) day`,
+      ),
     ),
     phrases: ['Dress professionally', 'Wear smart clothes'],
     assumes: 'every pupil owns the right clothes',

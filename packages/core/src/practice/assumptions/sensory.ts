@@ -19,7 +19,7 @@ export const SENSORY: readonly Assumption[] = [
       ),
       says('no fiddling|feet flat on the floor and hands|fidgets? (?:toys )?(?:away|go in)'),
     ),
-    unless: says(`positions?|e\\.g\\.|portrait|draws?|freeze|statue|${SAFETY_RULE}`),
+    unless: says(`positions?|e\\.g\\.|portrait|draws?|freeze|statue|${SAFETY_RULE}|poem|scene|until the music`),
     phrases: ['Stand completely still', 'Sit still and listen', 'No fidgeting'],
     assumes: 'a pupil who moves is not paying attention',
     leavesOut: 'pupils who need to move in order to listen, speak or concentrate',
@@ -68,7 +68,10 @@ export const SENSORY: readonly Assumption[] = [
       ),
       says('sirens?'),
     ),
-    unless: says(`circuits?|batter(?:y|ies)|warn\\w*|lifeguards?|${SAFETY_RULE}`),
+    unless: says(
+      `circuits?|batter(?:y|ies)|warn\\w*|lifeguards?|${SAFETY_RULE}|nobody collects|means come back|emergency`,
+    ),
+    metBy: says('swimming|poolside|deep end|javelins?|discus|shot put'),
     phrases: ['The teacher blows the whistle', 'Pop the balloon', 'When the buzzer sounds'],
     assumes: 'a sudden sound bothers nobody and reaches everybody',
     leavesOut: 'pupils for whom it is painful, and deaf pupils who may miss it',
@@ -84,7 +87,7 @@ export const SENSORY: readonly Assumption[] = [
     cue: anyOf(
       says('sound (?:turned )?(?:right )?up|(?:rehears|practis|practic)\\w+ in the same room'),
       says(
-        'as loud(?:ly)? as|loudest|round of applause|(?:everyone|the class) (?:cheers?|claps)|loud music|music (?:on |up |playing )?(?:loud|blasting|full)\\w*|full volume|volume up|(?:get|be|gets) (?:\\w+ )?(?:noisy|loud)|is (?:very |v )?(?:noisy|loud)(?=\\W?$)|blenders?|(?:all|everyone)(?: \\w+)? plays? (?:\\w+ ){0,3}(?:together|at once|at the same time)',
+        'as loud(?:ly)? as|loudest (?:team|table|group|wins)|round of applause|(?:everyone|the class) (?:cheers?|claps)|loud music|music (?:on |up |playing )?(?:loud|blasting|full)\\w*|full volume|volume up|(?:get|be|gets) (?:\\w+ )?(?:noisy|loud)|is (?:very |v )?(?:noisy|loud)(?=\\W?$)|blenders?|(?:all|everyone)(?: \\w+)? plays? (?:\\w+ ){0,3}(?:together|at once|at the same time)',
       ),
       does('shout|scream|yell|cheer'),
       says(
@@ -94,7 +97,7 @@ export const SENSORY: readonly Assumption[] = [
         '(?:belt )?sanders?|grinders|drills in use|power tools|machines (?:running|in use)|all (?:\\w+ ){1,2}play (?:\\w+ ){0,2}together',
       ),
     ),
-    unless: says("don['’]?t|no time|ear defenders"),
+    unless: says("don['’]?t|no time|ear defenders|shouts? \\W?(?:stop|house|bingo|out)|cheer on"),
     phrases: ['Shout the answer as loudly as you can', 'Everyone cheers', 'Play loud music'],
     assumes: 'everyone can cope with the noise',
     leavesOut: 'pupils who are sensitive to sound, and pupils who use hearing aids',
@@ -108,17 +111,18 @@ export const SENSORY: readonly Assumption[] = [
     udl: '4.2',
     risk: 'hurts',
     cue: anyOf(
-      says('knead\\w*'),
+      says('kneads?'),
       says(
-        `(?:paint|dip|cover) (?:(?:${OWN}) )?(?:hands|feet)|hands in(?:to)? (?:\\w+ ){0,2}(?:slime|paint|mud|dough|sand|jelly|soil|box(?:es)?)|(?:handle|touch|hold)s? (?:\\S+ ){0,2}(?:worms?|snails?|insects?|meat|slime|minibeasts?)|bare hands|no gloves|finger[- ]?paint\\w*|hand ?prints?|hands (?:dirty|messy|sticky)|feely (?:bag|box)|papier[- ]m[aâ]ch[eé]|oobleck|shaving (?:foam|cream)|owl pellets?`,
+        `(?:paint|dip|cover) (?:(?:${OWN}) )?(?:hands|feet)|hands in(?:to)? (?:\\w+ ){0,2}(?:slime|paint|mud|dough|sand|jelly|soil|box(?:es)?)|(?:handle|touch|hold)s? (?:\\S+ ){0,2}(?:worms?|snails?|insects?|meat|slime|minibeasts?)|bare hands|no gloves|finger[- ]?paint\\w*|hand ?prints?|hands (?:dirty|messy|sticky)|feely (?:bag|box)|papier[- ]m[aâ]ch[eé]|oobleck|shaving (?:foam|cream)|(?<=(?:dissect|apart) (?:\\w+ )?)owl pellets?`,
       ),
       near(
         'mix|knead|spread|squeeze|dig|scoop|mould|mold|squash|rub',
         `(?:with|using|use) (?:(?:${OWN}) )?(?:hands|fingers)|by hand`,
       ),
-      says('squish\\w*|reach into the (?:bag|box)'),
+      says('reach into the (?:bag|box)'),
     ),
     metBy: says('(?<!no )gloves'),
+    unless: says('used for|coins|shapes'),
     phrases: ['Put hands in the slime', 'Mix it with your hands', 'Finger painting'],
     assumes: 'everyone can bear the feel of it',
     leavesOut: 'pupils who find wet, sticky or unknown textures distressing',
@@ -155,7 +159,9 @@ export const SENSORY: readonly Assumption[] = [
       says('mouthful|sample (?:\\w+ )?foods|guess the flavou?r'),
       says('(?:make|cook|prepare) and eat|(?:try|eat) (?:some |the )?(?:spam|bread|fruit|cheese|food)'),
     ),
-    unless: says('do not taste|never (?:taste|required)|serves'),
+    unless: says(
+      'do not taste|never (?:taste|required)|serves|without tasting|except|they taste|to taste or|says|not (?:to )?be tasted',
+    ),
     phrases: ['Everyone tastes the fruit', 'Taste each food', 'All children try a bite'],
     assumes: 'everyone can eat this',
     leavesOut: 'pupils with allergies, strong food aversions or religious food rules, and anyone fasting',
@@ -214,7 +220,8 @@ export const SENSORY: readonly Assumption[] = [
     udl: '7.1',
     risk: 'hurts',
     cue: anyOf(
-      does('smell|sniff'),
+      does('smell|sniff', 'the|each|it|them|a'),
+      says('(?:to|and) smell(?=\\W*$)'),
       says('scent (?:pots|jars)|incense|scented \\w+|essential oils|air freshener|perfume|strong smell\\w*'),
       says('(?:guess|identify) the (?:scent|smell)|it (?:smells(?! like)|stinks)|smelly|fumes'),
     ),
@@ -232,7 +239,7 @@ export const SENSORY: readonly Assumption[] = [
     risk: 'hurts',
     cue: anyOf(
       says(
-        'parades?|crowds? a?round|squeeze (?:in|together)|(?:whole school|all (?:\\w+ )?classes|whole year) (?:\\w+ ){0,2}in the (?:hall|gym)|in the (?:hall|gym) with the whole|pep rally',
+        'parades?(?! float)|crowds? a?round|squeeze (?:in|together)|(?:whole school|all (?:\\w+ )?classes|whole year) (?:\\w+ ){0,2}in the (?:hall|gym)|in the (?:hall|gym) with the whole|pep rally',
       ),
       says('squeez\\w+ a?round|packed (?:room|hall)'),
     ),
@@ -249,7 +256,7 @@ export const SENSORY: readonly Assumption[] = [
     risk: 'hurts',
     cue: anyOf(
       says(
-        `surprise (?:\\w+ )?(?:test|quiz|starter|visitor|guest|activity)|pop quiz|without (?:any )?warning|(?:don['’]?t|do not) (?:warn (?:them|the (?:class|${KIDS}))|tell (?:them|the (?:class|${KIDS})) (?:in advance|beforehand|about|it|that|what(?= (?:is|['’]s) (?:coming|going))))|unannounced|plans may change|as a surprise`,
+        `surprise (?:\\w+ )?(?:test|quiz|starter|visitor|guest|activity)|pop quiz|without (?:any )?warning|(?:don['’]?t|do not) (?:warn (?:them|the (?:class|${KIDS}))|tell (?:them|the (?:class|${KIDS})) (?:in advance|beforehand|first|it is coming|what(?= (?:is|['’]s) (?:coming|going))))|unannounced|plans may change|as a surprise`,
       ),
       says('spring (?:a|it)|fake (?:emergency|fire)|bursts? in|without telling'),
     ),
@@ -272,7 +279,7 @@ export const SENSORY: readonly Assumption[] = [
       ),
       says('like it or not|not an option|all must take'),
     ),
-    unless: says(`${SAFETY_RULE}|goggles|safety glasses|helmets?`),
+    unless: says(`${SAFETY_RULE}|goggles|safety glasses|helmets?|disc|ball|before a (?:score|goal)`),
     phrases: ['Everyone must have a go', 'No opting out'],
     assumes: 'everyone can take part in the same way if they are made to',
     leavesOut: 'pupils for whom this is painful or frightening, and who are given no way to say so',
@@ -307,9 +314,59 @@ export const SENSORY: readonly Assumption[] = [
       '(?:fans?|extractors?) (?:is |are )?on(?! the| a\\b)|echoe?y|(?<=\\b(?:be|gets?|very|v|and) )(?:dusty|stuffy)|air ?con\\w* (?:is )?(?:still )?(?:out|broken)|(?:heating|heater) (?:is )?(?:still )?(?:off|out|broken)',
     ),
     phrases: ['The fans are on', 'The hall is echoey', 'It will be dusty', 'The heating is broken'],
-    assumes: 'everyone can tune out their surroundings (“{words}”)',
+    assumes: 'everyone can tune out their surroundings',
     leavesOut: 'pupils for whom steady noise, heat, cold or poor air is exhausting or brings on illness',
     rewrite:
       'Tell pupils beforehand what it will be like, and say: “You can move to the most comfortable spot, or take a short break.”',
+  },
+  {
+    id: 'frightening',
+    focus: ['sensory', 'culture'],
+    weight: 3,
+    udl: '7.4',
+    risk: 'hurts',
+    cue: anyOf(
+      near(
+        'artillery|gun ?(?:fire|shots?)|shelling|barrage|bomb(?:s|ing)|air[- ]raid|explosions?|battle|screams?|machine guns?',
+        'audio|sounds?|sound effects|SFX|soundscape|recording|sirens?|volume|noises?',
+      ),
+      says(
+        '(?:graphic|distressing|shocking|gory) (?:\\w+ )?(?:images?|photos?|footage|clips?|videos?|scenes?|pictures)|(?:footage|video|clip) of (?:the |a )?(?:\\w+ )?(?:floods?|(?:bush|wild)fires?|crash|earthquake|cyclone|attack)|jump ?scare',
+      ),
+    ),
+    unless: says('onomatopoeia|words?|poem'),
+    phrases: ['Play the sound of gunfire', 'Show graphic photos of injuries'],
+    assumes: 'sounds or scenes of danger are only dramatic, and frighten nobody',
+    leavesOut: 'pupils who have lived through war or disaster, and pupils who are easily overwhelmed',
+    rewrite:
+      'Use a written account or a calm picture instead. If you keep it, say exactly what is coming, keep it quiet and short, and let anyone step out.',
+  },
+  {
+    id: 'shared-space',
+    focus: ['sensory'],
+    weight: 2,
+    udl: '7.4',
+    risk: 'hurts',
+    cue: says(
+      '(?:sharing|shared|share) (?:the )?(?:gym|hall|pool|courts?|space|area)(?! of)|\\(sharing with|half (?:the )?(?:gym|hall)|divider is (?:broken|open)|(?:building|road) ?works? (?:outside|next door)|drilling (?:outside|next door)|all (?:groups )?in (?:the |one )?(?:same )?(?:class)?room',
+    ),
+    phrases: ['We are sharing the gym with Year 9'],
+    assumes: 'everyone can hear and think with other activity going on around them',
+    leavesOut: 'pupils who are sensitive to noise, and deaf pupils who cannot pick out your voice',
+    rewrite:
+      'Give instructions in a close huddle with a visible stop signal, and keep the quietest corner free for anyone who needs it.',
+  },
+  {
+    id: 'on-the-floor',
+    focus: ['body', 'sensory'],
+    weight: 1,
+    udl: '7.4',
+    risk: 'excludes',
+    cue: says('(?:lie|lies|lying|sit|sits|sitting|kneel\\w*) (?:down )?on (?:the )?(?:floor|ground|grass)'),
+    unless: says('or|can|why'),
+    phrases: ['Lie on the floor'],
+    assumes: 'everyone can get down to the floor and be comfortable there',
+    leavesOut: 'pupils who use a wheelchair, are in pain or feel unsafe at floor level',
+    rewrite: 'Put out a few chairs, and say: “Use the floor or a chair, whichever suits you.”',
   },
 ];

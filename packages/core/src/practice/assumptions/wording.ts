@@ -12,7 +12,7 @@ export const WORDING: readonly Assumption[] = [
     cue: anyOf(
       says('(?:retest|re-?sit|catch[- ]up|redo) (?:at|during|in) (?:lunch|break|recess|play)\\w*'),
       says(
-        '(?:stays? in|stay behind|kept in|(?:finish|complete|redo|do)\\w* (?:it |this |them |work )?) ?(?:at|during|over|for|through) (?:break|lunch|recess|play)\\w*|(?:miss|lose|loses|misses|losing|no|owes?) (?:\\w+ ){0,3}(?:break ?time|break(?!s)|playtime|recess|golden time)',
+        '(?:stays? in|stay behind|kept in|(?:finish|complete|redo|do)\\w* (?:it |this |them |work )?) ?(?:at|during|over(?= lunch| recess)|for|through) (?:break|lunch|recess|play)\\w*|(?:miss|lose|loses|misses|losing|no|owes?) (?:\\w+ ){0,3}(?:break ?time|break(?!s)|playtime|recess|golden time)',
       ),
       says('stays? behind until'),
     ),
@@ -23,7 +23,7 @@ export const WORDING: readonly Assumption[] = [
   },
   {
     id: 'penalty',
-    focus: ['wording', 'communication'],
+    focus: ['wording', 'communication', 'body'],
     weight: 3,
     udl: '6.5',
     risk: 'hurts',
@@ -34,7 +34,11 @@ export const WORDING: readonly Assumption[] = [
       ),
       says('(?:down|up) the (?:\\w+ )?chart|(?:thinking|naughty) (?:chair|step|spot)'),
       says('only those (?:with good behaviou?r|who (?:behave|have been good))'),
+      says(
+        '(?:takes?|=|means|is) an? (?:automatic )?zero|(?:sits?|stands?|waits?|work) (?:out )?in the (?:hall(?:way)?(?= and| if)|corridor)|(?:sent|send them|go) to the (?:office|principal|head)|(?:phone|call|note|text) home if|on the rain ?cloud|take (?:your|their) \\w+ away|owes? me',
+      ),
     ),
+    unless: says('unsafe|danger\\w*|knife|knives|blades?|tools?|sticks?|gradient|digit|place value'),
     phrases: ['Anyone who refuses gets a detention', 'Move their peg down'],
     assumes: 'a pupil who does not manage this is choosing not to',
     leavesOut: 'pupils who are stuck, anxious or overloaded, and are then shamed for it',
@@ -50,13 +54,13 @@ export const WORDING: readonly Assumption[] = [
     cue: anyOf(
       says("(?:they['’]re|they are|class is|group is) (?:\\w+ )?(?:weak|low|slow|thick|hopeless)(?! on| at)"),
       says(
-        `(?:slow(?:er|est)?|weak(?:er|est)?|low(?:er|est)?(?:[- ](?:ability|attaining|achieving|level))?|less[- ]able|bottom[- ]set|struggling|poor(?= readers|spellers)) (?:${KIDS}|readers?|writers?|spellers|groups?|table|ones)|low(?:er)?[- ](?:ability|attainers|achievers)|less[- ]able|bottom (?:group|table|set)|(?:the|my) (?:lows|strugglers)|LAP?s?(?= ?(?::|-|w/|with|chn|group|table|to ))`,
+        `(?:slow(?:er|est)?|weak(?:er|est)?|low(?:er|est)?(?:[- ](?:ability|attaining|achieving|level))?|less[- ]able|bottom[- ]set|struggling|poor(?= readers|spellers)) (?:${KIDS}|readers?|writers?|spellers|groups?|table|ones)|low(?:er)?[- ](?:ability|attainers|achievers)|less[- ]able|bottom (?:group|table|set)|(?:the|my) (?:lows|strugglers)`,
       ),
       says("(?:weak|low) set|don['’]t expect much"),
       says('low(?:er)? prior attain\\w+'),
     ),
     unless: says('laps? (?:with|to)|la table'),
-    phrases: ['Slower learners do the easy sheet', 'Lower ability group works with the assistant', 'LA with TA'],
+    phrases: ['Slower learners do the easy sheet', 'Lower ability group works with the assistant'],
     assumes: 'what a pupil can do is fixed, and known before they start',
     leavesOut: 'pupils who hear the label as a verdict, and miss the lesson’s real thinking',
     rewrite:
@@ -107,9 +111,7 @@ export const WORDING: readonly Assumption[] = [
     udl: '2.4',
     risk: 'labels',
     inContent: true,
-    cue: says(
-      `(?:normal|regular) (?:${KIDS}|people)|special[- ]needs (?:${KIDS})|(?:the )?SEND? (?:kids|table)|(?:high|low)[- ]functioning`,
-    ),
+    cue: says(`(?:normal|regular) (?:${KIDS}|people)|special[- ]needs (?:${KIDS})|(?:high|low)[- ]functioning`),
     phrases: ['Normal children do the main task', 'Special needs students'],
     assumes: 'there are ordinary pupils, and then the others',
     leavesOut: 'disabled and neurodivergent pupils, who are placed outside the class by the wording',
@@ -176,6 +178,7 @@ export const WORDING: readonly Assumption[] = [
       ),
       says('(?:display|show|put up|choose) (?:only )?the best|best (?:three|five|ones|work) (?:will )?(?:go|be)'),
       says('(?:who|that) (?:\\w+ ){1,4}gets? an? (?:sticker|sweet|prize|treat|point)'),
+      says('top (?:\\d|three|five) gets?|wins an? (?:\\w+ )?(?:card|voucher|prize|lolly|treat)|stickers? = \\w+'),
     ),
     phrases: ['The best one wins a prize', 'Top three get sweets'],
     assumes: 'every pupil has a fair chance at the reward',
@@ -194,9 +197,40 @@ export const WORDING: readonly Assumption[] = [
       ),
       says('baby (?:stuff|work)|should have learn\\w+|anyone can do this|(?:just|only) common sense'),
     ),
+    unless: says('even though|although'),
     phrases: ['This should be easy', 'Everyone knows this already'],
     assumes: 'everyone already knows this, or will find it easy',
     leavesOut: 'pupils who missed it or find it hard, and will now not ask',
     rewrite: 'Try: “This may be new or tricky. Here is a reminder for all of us.”',
+  },
+  {
+    id: 'fixed-groups',
+    focus: ['wording', 'communication'],
+    weight: 1,
+    udl: '7.4',
+    risk: 'labels',
+    cue: says('LAP?s?(?= ?(?::|-|w/|with|chn|group|to ))'),
+    unless: says('laps? (?:with|to)'),
+    phrases: ['LA - word bank with the TA'],
+    assumes: 'who needs this help is known before the lesson starts',
+    leavesOut: 'pupils who are always put in that group, and others who would use the same help',
+    rewrite:
+      'Keep the help and open it to all: “This is here for anyone who wants it. Start wherever suits you today.”',
+  },
+  {
+    id: 'marked-out',
+    focus: ['wording', 'communication', 'body'],
+    weight: 2,
+    udl: '7.4',
+    risk: 'exposes',
+    cue: before(
+      `(?:IEP|504|SEND?|EAL|ELLs?|ESOL|dyslexic|PP)(?: (?:${KIDS}|table))?`,
+      '(?:short|shorter|easy|easier|modified|simple) (?:version|sheet|one)|(?:blue|yellow|pink|green) (?:paper|sheets?)|in the (?:corridor|hall(?:way)?)',
+    ),
+    phrases: ['IEP students get the short version'],
+    assumes: 'pupils do not mind classmates seeing who gets different work',
+    leavesOut: 'the pupils it names, and others who would use the same help',
+    rewrite:
+      'Keep the support, and put it where anyone can choose it: “There are a few versions here. Take the one that helps you most.”',
   },
 ];

@@ -6,6 +6,10 @@ export const KIDS = 'students?|pupils?|children|child|chn|learners?|kids';
 export const EVERYONE = `everyone|everybody|(?:every|each|all(?: the)?) (?:${KIDS}|person|member)|the whole class`;
 export const PARENT = '(?:mum|mom|mam|mummy|mommy|mammy|mother|dad|daddy|father)s?';
 export const RELATIVE = `${PARENT}|parents?|grandparents?|family|families|relatives`;
+export const ELDER =
+  '(?:great[- ]){0,3}(?:grand(?:parent|mother|father|ma|pa|d?ad)s?|gran|grann(?:y|ies)|nann?as?|nan|abuel[ao]s?|koro|kuia|ancestors?)';
+/** Those whose lives a lesson asks about. */
+export const THEIRS = '(?:your|their)(?: own)?';
 export const BRING = 'brings?|bringing|sends? in|brought';
 export const AT_HOME = 'homework|HW|h/w|at home|home learning|tonight|over the weekend';
 export const FEAST = 'christmas|xmas|easter|thanksgiving|halloween';

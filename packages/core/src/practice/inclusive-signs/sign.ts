@@ -5,7 +5,5 @@ import type { UdlNumber } from '../udl';
 export interface Sign extends Trigger {
   id: string;
   udl: UdlNumber;
-  /** It lies in the activity itself, so it holds even where the wording has to change. */
-  outlastsChange?: boolean;
   text: string;
 }

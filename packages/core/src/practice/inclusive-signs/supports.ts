@@ -4,22 +4,16 @@ import type { Sign } from './sign';
 /** Help that the teacher has planned, most telling first. */
 export const SUPPORTS: readonly Sign[] = [
   {
-    id: 'choice',
-    udl: '7.1',
-    adult: true,
-    cue: says(
-      `(?:${PUPILS}|you) (?:can|may|could) (?:choose|decide|pick)|(?:choose|pick|decide on) (?:their|your) own (?!partners?|groups?|teams?)\\w+|of (?:their|your) (?:choice|choosing)|(?:a|the) choice of|free choice|choice board|you are free to|or (?:create|make up) (?:their|your) own|(?:pupils|students|children|chn|they|groups|pairs) (?:choose|pick|select) (?:\\S+ ){1,6}or|(?:let|allow) (?:${PUPILS}) (?:to )?(?:choose|pick|decide)|(?:pupils|students|children|chn|they) (?:choose|pick) (?:an?|one|which|how|from)(?! partner| side| card)`,
-    ),
-    unless: says('^you (?:can|may|could)|(?:teams|groups|partners?) of their'),
-    phrases: ['Pupils can choose how to do it', 'Choose your own topic', 'A task of their choice', 'Students pick one'],
-    text: 'Pupils have a real choice here, so they can start from what suits them.',
-  },
-  {
     id: 'formats',
     udl: '5.1',
     adult: true,
-    cue: says(
-      '(?:record|show|present|answer|respond)s? (?:\\w+ ){0,4}in (?:any|whichever) (?:way|form)|however they (?:like|want|choose)|drawings? or words|(?:draw|drawing|drawn|say|type|typed|record|spoken)s? or (?:write|writing|written|draw)|writ(?:e|es|ing|ten),? (?:\\w+,? )?or (?:draw|say|type|record|dictat|spoken|tell)\\w*|by (?:\\w+ing, )?\\w+ing or (?:talk|writ|draw|point)ing|orally or|in words or pictures|(?:symbols|pictures|drawings) or words|(?:poster|video|podcast|comic),? (?:an? )?(?:\\w+,? )?or (?:an? )?(?:poster|video|podcast|comic|essay|report|model|slides?)',
+    cue: anyOf(
+      says(
+        '(?:record|show|present|answer|respond)s? (?:\\w+ ){0,4}in (?:any|whichever) (?:way|form)|however they (?:like|want|choose)|drawings? or words|(?:draw|drawing|drawn|say|type|typed|record|spoken)s? or (?:write|writing|written|draw)|writ(?:e|es|ing|ten),? (?:\\w+,? )?or (?:draw|say|type|record|dictat|spoken|tell)\\w*|by (?:\\w+ing, )?\\w+ing or (?:talk|writ|draw|point)ing|orally or|in words or pictures|(?:symbols|pictures|drawings) or words|(?:poster|video|podcast|comic),? (?:an? )?(?:\\w+,? )?or (?:an? )?(?:poster|video|podcast|comic|essay|report|model|slides?)',
+      ),
+      says(
+        '(?:can|may|by|either) (?:writ(?:e|ing|ten)|draw(?:ing|n)?|sketch|jot|say|tell(?:ing)?|typ(?:e|ing|ed)|point(?:ing)?|record(?:ing)?|dictat\\w+|sign(?:ing)?)(?: \\S+){0,6} or (?:writ(?:e|ing|ten)|draw(?:ing|n)?|sketch|jot|say|tell(?:ing)?|typ(?:e|ing|ed)|point(?:ing)?|record(?:ing)?|dictat\\w+|sign(?:ing)?)|words (?:and/)?or (?:pictures|drawings)|jot or sketch|or (?:as )?an? (?:voice (?:note|memo|recording)|audio recording)|or (?:use )?(?:speech|voice)[- ]to[- ]text',
+      ),
     ),
     phrases: [
       'Record it in any way',
@@ -30,11 +24,84 @@ export const SUPPORTS: readonly Sign[] = [
     text: 'There is more than one way to respond, so a pupil can show what they know in the way that works for them.',
   },
   {
+    id: 'private-route',
+    udl: '7.4',
+    adult: true,
+    cue: anyOf(
+      says(
+        'anonymous(?:ly)?|question box|right to pass|(?:may|can) pass(?! the| it| to| through)|anyone who wants to|secret ballot|volunteers (?:can |may )?(?:share|read|perform|present|show|explain)|if they (?:wish|want to)|sharing is optional',
+      ),
+      says(
+        "(?:ok|okay|fine|free|allowed) to pass|passing is (?:ok|okay|fine|allowed)|(?:those|anyone) who wants? to|(?:won['’]t|do not|don['’]t|will not) have to (?:share|show|read|speak)|(?:nobody|no[- ]one) has to (?:share|speak|read|perform)|volunteers only|(?<=(?:slips?|notes?|tickets?),? )no names|opt[- ]in",
+      ),
+    ),
+    unless: says('ground rules|sticky note'),
+    phrases: ['An anonymous question box', 'Volunteers share their work', 'Pupils may pass'],
+    text: 'Nobody is put on show here, so a pupil can take part without being exposed.',
+  },
+  {
+    id: 'languages',
+    udl: '2.3',
+    adult: true,
+    cue: anyOf(
+      says('(?:in|use) (?:their |your |any )(?:home|first|own) languages?|bilingual (?:dictionar|glossar)\\w+'),
+      says(
+        '(?:in |, )any language|(?:home|first) languages? (?:is |are )?(?:welcome|fine|ok)|cognates|in english or \\w+',
+      ),
+    ),
+    phrases: ['Discuss it in their home language', 'Bilingual glossaries'],
+    text: 'Pupils can use all their languages, so their thinking is not limited to the English that they have so far.',
+  },
+  {
+    id: 'own-way',
+    udl: '7.1',
+    adult: true,
+    cue: says(
+      '(?:may|can|choose to|free to|welcome to) (?:also )?(?:work|sit|stand|read|write)(?: \\S+){0,6} or(?: \\S+){0,4} (?:alone|pairs?|partner|stand\\w*|sit\\w*|room|table|floor|desks?|outside|\\d)|(?:alone|solo|on their own) or (?:with|in)|(?:sitting|seated) or standing|(?:may|can) (?:step out|take a break|move about)|flexible seating|anywhere in the room',
+    ),
+    phrases: ['They can work alone or with a partner'],
+    text: 'Pupils have a say in where or with whom they work, so they can settle in the way that suits them.',
+  },
+  {
+    id: 'made-up-allowed',
+    udl: '7.1',
+    adult: true,
+    cue: says(
+      'real or (?:an? )?(?:made[- ]up|imagin\\w+|invented|fictional)|or (?:an? )?(?:made[- ]up|imaginary|invented|fictional) (?:one|family|person|place|character)',
+    ),
+    phrases: ['It can be real or made up'],
+    text: 'A made-up example is allowed, so no pupil has to show their own life to take part.',
+  },
+  {
+    id: 'own-level',
+    udl: '8.2',
+    adult: true,
+    cue: says(
+      '(?:choose|pick|set)s? (?:your |their )?(?:own )?(?:level|distance|challenge|target|pace|starting point)|mild,? (?:medium,? )?(?:or |/ )?(?:spicy|hot)|(?:walk|run|jog),? (?:\\w+,? )?or wheel|seated (?:version|option)',
+    ),
+    phrases: ['Pupils choose their own level'],
+    text: 'Pupils set their own level here, so everyone can take part without being sorted by someone else.',
+  },
+  {
+    id: 'choice',
+    udl: '7.1',
+    adult: true,
+    cue: says(
+      `(?:${PUPILS}|you) (?:can|may|could) (?:choose|decide|pick)|(?:choose|pick|decide on) (?:their|your) own (?!partners?|groups?|teams?)\\w+|of (?:their|your) (?:choice|choosing)|(?:a|the) choice of|free choice|choice board|you are free to|or (?:create|make up) (?:their|your) own|(?:pupils|students|children|chn|they|groups|pairs) (?:choose|pick|select) (?:\\S+ ){1,6}or|(?:let|allow) (?:${PUPILS}) (?:to )?(?:choose|pick|decide)|(?:pupils|students|children|chn|they) (?:choose|pick) (?:which|how|from|(?:a|one) (?:topic|thing|issue|favou?rite))`,
+    ),
+    unless: says('^you (?:can|may|could)|(?:teams|groups|partners?) of their'),
+    phrases: ['Pupils can choose how to do it', 'Choose your own topic', 'A task of their choice', 'Students pick one'],
+    text: 'Pupils have a real choice here, so they can start from what suits them.',
+  },
+  {
     id: 'aids',
     udl: '4.2',
     adult: true,
-    cue: says(
-      "(?:anyone|those) who(?:['’]d| would) rather not|(?:gloves|tongs|tools|ear defenders|headphones|fidgets?|wobble \\w+) (?:are )?(?:available|on offer|if wanted|if needed|for anyone|on (?:every|each) table)|quiet (?:corner|space|table|area)|calm corner",
+    cue: anyOf(
+      says(
+        "(?:anyone|those) who(?:['’]d| would) rather not|(?:gloves|tongs|tools|ear defenders|headphones|fidgets?|wobble \\w+) (?:are )?(?:available|on offer|if wanted|if needed|for anyone|on (?:every|each) table)|quiet (?:corner|space|table|area)|calm corner",
+      ),
+      says('quiet room|ear defenders|noise[- ]cancell?ing|fidgets (?:are )?(?:ok|fine|welcome|allowed)'),
     ),
     phrases: ['Gloves are available', 'Ear defenders on offer', 'A quiet corner'],
     text: 'Comfort is planned for, so a pupil can take part without having to struggle first.',
@@ -53,8 +120,11 @@ export const SUPPORTS: readonly Sign[] = [
     id: 'captions',
     udl: '1.2',
     adult: true,
-    cue: says(
-      '(?:captions|subtitles) (?:are )?on|with (?:captions|subtitles)|captioned|audio (?:version|book)|text[- ]to[- ]speech|large[- ]print',
+    cue: anyOf(
+      says(
+        '(?:captions|subtitles) (?:are )?on|with (?:captions|subtitles)|captioned|audio (?:version|book)|text[- ]to[- ]speech|large[- ]print',
+      ),
+      says('printed large|(?:also )?(?:as|on) audio|play (?:the )?audio[^.]{0,20}follow along'),
     ),
     phrases: ['Captions are on', 'An audio version is available'],
     text: 'The same words come in more than one form, which helps pupils who find listening or print hard.',
@@ -63,9 +133,13 @@ export const SUPPORTS: readonly Sign[] = [
     id: 'in-view',
     udl: '6.3',
     adult: true,
-    cue: says(
-      '(?:instructions|^words|steps|directions|criteria|schedule|agenda|timetable) (?:\\w+ ){0,3}(?:on (?:the|each|every|a) (?:board|screen|table|slide|desk|(?:picture )?card)|displayed|posted)|visual (?:timetable|schedule|timer|instructions)|now and next|success criteria',
+    cue: anyOf(
+      says(
+        '(?:instructions|^words|steps|directions|criteria|schedule|agenda|timetable) (?:\\w+ ){0,3}(?:on (?:the|each|every|a) (?:board|screen|table|slide|desk|(?:picture )?card)|displayed|posted)|visual (?:timetable|schedule|timer|instructions)|now and next|success criteria (?:on|displayed)',
+      ),
+      says('plan (?:for the \\w+ )?is on the board|(?:stays?|left|kept) (?:on (?:the board|display|show))'),
     ),
+    unless: says('write|^let'),
     phrases: ['The instructions stay on the board', 'A visual timetable', 'Share the success criteria'],
     text: 'Pupils can look up what is expected whenever they need to, and do not have to hold it in mind.',
   },
@@ -73,24 +147,27 @@ export const SUPPORTS: readonly Sign[] = [
     id: 'frames',
     udl: '5.3',
     adult: true,
-    cue: says(
-      'sentence (?:stems?|starters?|frames?|builders?)|formula (?:triangle|sheet)|knowledge organi[sz]er|writing mat|stem sentences?|word (?:banks?|mats?|walls?)|writing frames?|graphic organi[sz]ers?|(?<!with )checklists?|planning (?:frame|sheet|grid)|(?<!^)story ?(?:map|board)|vocab(?:ulary)? mats?',
+    cue: anyOf(
+      says(
+        'sentence (?:stems?|starters?|frames?|builders?)|formula (?:triangle|sheet)|writing mat|stem sentences?|word (?:banks?|mats?|walls?)|writing frames?|graphic organi[sz]ers?|(?:picture|step|editing) checklists?|script frames?|keyword sheet|planning (?:frame|sheet|grid)|vocab(?:ulary)? mats?',
+      ),
+      says('guided notes'),
     ),
-    unless: says('^(?:these|this|it) (?:is|are)'),
+    unless: says('^(?:these|this|it) (?:is|are)|HW|homework|LAPs?|LA ?[-:]'),
     phrases: [
       'Give sentence starters',
       'Build a word bank',
       'Use the writing frame or checklist',
       'Plan on a story map',
     ],
-    text: 'This gives pupils something to lean on, so their effort can go on ideas and not on holding everything in mind.',
+    text: 'Pupils have words or a structure to lean on, so their effort can go on ideas and not on holding everything in mind.',
   },
   {
     id: 'help-to-hand',
     udl: '4.2',
     adult: true,
     cue: says(
-      '(?:sheets?|templates?|dictionaries|glossar\\w+|stems|prompts|cards|mats?|lists?|examples?|scaffolds?|frames?|counters|cubes) (?:\\w+ ){0,2}(?:available|provided|given|on (?:the )?tables)|(?:provide|give out|hand out) (?:\\w+ ){0,2}(?:stems|templates?|prompts|scaffolds?|dictionaries)',
+      '(?:help sheets?|templates?|dictionaries|glossar\\w+|stems|prompts|(?:prompt|hint|help) cards|number lines|scaffolds?|frames?|counters|cubes) (?:\\w+ ){0,2}(?:available|provided|on (?:the )?tables)|(?:provide|give out|hand out) (?:\\w+ ){0,2}(?:stems|templates?|prompts|scaffolds?|dictionaries)',
     ),
     phrases: [
       'Dictionaries are available',
@@ -98,7 +175,7 @@ export const SUPPORTS: readonly Sign[] = [
       'I will provide prompts',
       'Templates are provided',
     ],
-    text: 'Help is there for anyone to pick up, so a pupil does not have to ask for it or manage from memory.',
+    text: 'There is something to work from, so a pupil does not have to ask for help or manage from memory.',
   },
   {
     id: 'thinking-time',
@@ -111,52 +188,44 @@ export const SUPPORTS: readonly Sign[] = [
     text: 'Time to think comes before talking, which lets in pupils who need longer to find their words.',
   },
   {
-    id: 'private-route',
-    udl: '7.4',
-    adult: true,
-    cue: says(
-      'anonymous(?:ly)?|question box|right to pass|(?:may|can) pass|anyone who wants to|secret ballot|volunteers (?:can |may )?(?:share|read|perform|present|show|explain)|if they (?:wish|want to)|sharing is optional',
-    ),
-    phrases: ['An anonymous question box', 'Volunteers share their work', 'Pupils may pass'],
-    text: 'Nobody is put on show here, so a pupil can take part without being exposed.',
-  },
-  {
     id: 'breaks',
     udl: '4.1',
     adult: true,
-    cue: says('(?:movement|brain|stretch|sensory) breaks?'),
+    cue: anyOf(says('(?:movement|brain|stretch|sensory) breaks?'), says('breaks (?:whenever|as|when) (?:needed|they)')),
+    unless: says('takes a'),
     phrases: ['Take a movement break'],
     text: 'A break is planned for everyone, so no pupil has to ask for one or earn it.',
-  },
-  {
-    id: 'languages',
-    udl: '2.3',
-    adult: true,
-    cue: says('(?:in|use) (?:their |your |any )(?:home|first|own) languages?|bilingual (?:dictionar|glossar)\\w+'),
-    phrases: ['Discuss it in their home language', 'Bilingual glossaries'],
-    text: 'Pupils can use all their languages, so their thinking is not limited to the English that they have so far.',
   },
   {
     id: 'all-answer',
     udl: '8.5',
     adult: true,
-    cue: says(
-      'mini[- ]?whiteboards?|MWBs?|whiteboard check|on (?:their |your )?whiteboards|hold up (?:their )?(?:fingers|cards)|thumbs up(?:/| or )',
+    cue: anyOf(
+      says(
+        'mini[- ]?whiteboards?|MWBs?|whiteboard check|on (?:their |your )?whiteboards|hold up (?:their )?(?:fingers|cards)|thumbs up(?:/| or )',
+      ),
+      says('on (?:mini )?(?:wbs|w/bs)'),
     ),
+    unless: says('healthiest|best|average|teacher|(?:the|a) whiteboard'),
     phrases: ['Answer on mini whiteboards', 'A quick whiteboard check', 'Everyone holds up a card'],
-    text: 'Everyone answers at once and without speaking, so you hear from pupils who would not put a hand up.',
+    text: 'Everyone can answer without speaking, so you hear from pupils who would not put a hand up.',
   },
   {
     id: 'modelled',
     udl: '5.3',
     adult: true,
     cue: anyOf(
-      /^(?:\w+: |then |now |first,? )?(?:the )?(?:teacher |T |CT |I )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|understanding|an understanding|knowledge|their|your)\b)/i,
+      /^(?:[\w ]{1,12}: |then |now |first,? )?(?:the )?(?:teacher |T |CT |I )?(?:to |will )?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|understanding|an understanding|knowledge|their|your)\b)/i,
       says(
         '(?:and|then) (?:model|demonstrate) (?:the|how|an?|one|two)|(?:model|demonstrate|show(?: \\w+){0,2}) how to|worked examples?|I do,? we do|teacher demo|shared writ(?:e|ing)|walk (?:\\w+ ){0,2}through an? (?:\\w+ )?(?:example|sample|problem)|watch me|WAGOLL|(?:give|show) (?:\\w+ ){0,3}examples?|copy my|model text',
       ),
+      says(
+        '(?:quick|my|live) (?:demo|model)|think[- ]aloud|my turn,? your turn|(?:annotate|do|write|work through) (?:\\S+ ){1,5}together',
+      ),
     ),
-    unless: says('(?:students|pupils|learners|they|groups) (?:\\w+ ){0,2}(?:demonstrate|model|give|show)'),
+    unless: says(
+      '(?:students|pupils|learners|they|groups) (?:\\w+ ){0,2}(?:demonstrate|model|give|show)|model (?:answer|of)|family|give (?:\\w+ )?examples? of|^give',
+    ),
     phrases: [
       'Model how to do it',
       'Demonstrate the method',
@@ -172,8 +241,11 @@ export const SUPPORTS: readonly Sign[] = [
     id: 'partner-first',
     udl: '8.3',
     adult: true,
-    cue: says(
-      'TTYP|talks? to partners|tell (?:a|your|their) partner|turn (?:and|&) talk|talk partners?|partner talk|(?:talk|discuss|share|compare|check|explain)\\w* (?:\\w+ ){0,4}(?:in pairs|(?:with|to) (?:a|your|their) (?:partner|neighbou?r))|(?:in )?pairs,? (?:\\w+ )?(?:discuss|talk|share|compare)',
+    cue: anyOf(
+      says(
+        'TTYP|talks? to partners|tell (?:a|your|their) partner|turn (?:and|&) talk|talk partners?|partner talk|(?:talk|discuss|share|compare|check|explain)\\w* (?:\\w+ ){0,4}(?:in pairs|(?:with|to) (?:a|your|their) (?:partner|neighbou?r))|(?:in )?pairs,? (?:\\w+ )?(?:discuss|talk|share|compare)',
+      ),
+      says('tell (?:an?|your|their) (?:\\w+ )?(?:partner|buddy)'),
     ),
     phrases: ['Talk to your partner', 'Discuss it in pairs', 'Share with a partner'],
     text: 'Pupils can try an idea out with one person, which is far less exposing than the whole class.',
@@ -191,71 +263,24 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '8.3',
     adult: true,
     cue: says(
-      '(?:assign|allocate|give|switch|swap|rotate|change|with) (?:\\w+ ){0,3}roles|roles (?:will )?rotate|role cards|(?:designated?|appoint\\w*) (?:\\w+ ){0,5}(?:leader|recorder|scribe|writing)',
+      '(?:assign|allocate|give|rotate) (?:\\w+ ){0,3}roles|roles (?:will )?rotate|(?:designated?|appoint\\w*) (?:\\w+ ){0,5}(?:leader|recorder|scribe|writing)',
     ),
     phrases: ['Assign roles in the group', 'The roles will rotate', 'Appoint a scribe'],
     text: 'Named roles tell each pupil what their part is, so joining in does not rest on reading the group.',
   },
   {
-    id: 'hands-on',
-    udl: '3.3',
-    adult: true,
-    cue: anyOf(
-      says(
-        '(?:use|uses|using|with|on) (?:\\w+ ){0,2}(?:glockenspiels|instruments|counters|cubes|dienes|numicon|manipulatives|tiles|base[- ]ten|fraction strips|(?:plastic|play|real) (?:coins|money))|card sort',
-      ),
-      does(
-        'sort|build|handle|measure|mix|construct|pour|weigh|roll|scatter|cut|tear|test',
-        'cards?|dice|die|pictures|objects|models?|materials|water|circuits?|soil|leaves|shapes|magnets|bridges?|towers?',
-      ),
-    ),
-    unless: says('equations?|extrapolate|prepare|assembled'),
-    phrases: [
-      'Use counters and cubes',
-      'Sort the cards',
-      'Build a model',
-      'Measure and mix the materials',
-      'Play the instruments',
-    ],
-    text: 'Pupils work with something they can handle, so understanding does not depend on listening or reading alone.',
-  },
-  {
     id: 'read-to',
     udl: '2.2',
     adult: true,
-    cue: says(
-      '(?:teacher|I|T) (?:will )?reads? (?:\\w+ ){0,4}(?:aloud|to the class)|read (?:\\w+ ){1,4}(?:to (?:the )?(?:class|children|students|pupils)|together|as a class)|shared read(?:ing)?',
+    cue: anyOf(
+      says(
+        '(?:teacher|I|T) (?:will )?reads? (?:\\w+ ){0,4}(?:aloud|to the class)|read (?:\\w+ ){1,4}(?:to (?:the )?(?:class|children|students|pupils)|together|as a class)|shared read(?:ing)?',
+      ),
+      says('^read[- ]aloud'),
     ),
     unless: says('each|turns?|volunteers?|their|your'),
     phrases: ['Read the story aloud to the class', 'Read the text together'],
     text: 'Pupils hear the text, so slow decoding does not keep anyone from the ideas.',
-  },
-  {
-    id: 'visual',
-    udl: '2.5',
-    adult: true,
-    cue: does(
-      'show|display|project|look|watch|use|study|play|screen',
-      'pics?|slides|engraving|cartoon|pictures?|photo(?:graph)?s?|images?|diagrams?|video|clip|episode|maps?|atlas(?:es)?|number line|bar model|still life|paintings?|fraction wall|animation|flash ?cards',
-    ),
-    unless: says('charity|appeal|warning'),
-    phrases: ['Show the picture', 'Watch the video', 'Look at the map or diagram'],
-    text: 'Pupils have something to look at here, which gives a second way in alongside the words.',
-  },
-  {
-    id: 'prior',
-    udl: '3.1',
-    adult: true,
-    questions: true,
-    cue: anyOf(
-      does('recap|revisit'),
-      says(
-        'already know|KWL|(?:review|remind|go(?:ing)? over|retrieval \\w+) (?:\\w+ ){0,4}(?:last (?:lesson|week)|yesterday|previous lesson)',
-      ),
-    ),
-    unless: says('revisits? (?:their|your)|should|^you'),
-    phrases: ['Recap last lesson', 'Ask what they already know', "Go over yesterday's work"],
-    text: 'The lesson links back to what pupils have met before, which gives everyone a familiar place to start.',
   },
   {
     id: 'words-taught',
@@ -268,6 +293,7 @@ export const SUPPORTS: readonly Sign[] = [
       ),
       says('key (?:words|vocab(?:ulary)?)(?::| (?:are |is )?(?:displayed|on the|with pictures))'),
     ),
+    unless: says('in terms of'),
     phrases: ['Introduce the key vocabulary', 'Explain the difficult words', 'Key words'],
     text: 'The lesson’s words are made explicit, so pupils are not left to pick them up by chance.',
   },
@@ -276,7 +302,7 @@ export const SUPPORTS: readonly Sign[] = [
     udl: '9.1',
     adult: true,
     cue: says(
-      "no (?:right or )?wrong answers?|mistakes are|no matter how silly|(?:that['’]s|that is|it['’]s|it is) (?:OK|okay|fine)(?= if| to|:)|rough (?:copy|draft)|practice (?:round|go)|own pace",
+      "no (?:right or )?wrong answers?|mistakes are (?:ok|okay|fine|welcome|expected)|no matter how silly|(?:that['’]s|that is|it['’]s|it is) (?:OK|okay|fine)(?= if| to|:)|practice (?:round|go)|own pace",
     ),
     phrases: [
       'There are no wrong answers',
@@ -286,5 +312,26 @@ export const SUPPORTS: readonly Sign[] = [
       'Work at your own pace',
     ],
     text: 'This takes away the pressure to be perfect, which makes it easier for an anxious pupil to begin.',
+  },
+  {
+    id: 'warned',
+    udl: '7.4',
+    adult: true,
+    cue: anyOf(
+      says('(?:\\w+[- ]minute|advance) (?:warning|notice)|warn (?:them|pupils|students|the class) before'),
+      says('\\d+ min\\w* (?:warning|heads[- ]up)|minute heads[- ]up|content warning'),
+    ),
+    phrases: ['A five minute warning before tidying up', 'Warn them before the noise'],
+    text: 'Pupils hear what is coming before it comes, which helps anyone who finds surprises or switching hard.',
+  },
+  {
+    id: 'set-partners',
+    udl: '8.3',
+    adult: true,
+    cue: says(
+      '(?:partners|pairs|groups|teams) (?:are )?(?:posted|pre-?(?:set|assigned|arranged)|assigned|on the (?:board|slide|seating plan))|(?:assigned|teacher[- ]chosen|pre-?set) (?:partners|pairs|groups|teams)',
+    ),
+    phrases: ['Partners are posted by the door'],
+    text: 'Who works with whom is settled beforehand, so nobody has to ask to join or wait to be picked.',
   },
 ];

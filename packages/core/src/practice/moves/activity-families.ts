@@ -1,5 +1,5 @@
 // Sorts of activity that turn up in every subject, where pupils are on their feet or busy with their hands.
-import { anyOf, does, says } from '../triggers/cues';
+import { anyOf, does, opens, says } from '../triggers/cues';
 import type { Family } from './family';
 import { DRAMA, KITCHEN } from './settings';
 
@@ -14,6 +14,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
       does('devise|rehearse|improvise|act|mime'),
       says('in (?:role|character)|(?:a|the|their|your) scenes? (?:for|in which|where)'),
     ),
+    instruction: opens('devise|rehearse|improvise|act|mime'),
     phrases: ['Devise and rehearse a scene', 'Improvise in character', 'A short scene for two actors'],
     moves: {
       sensory:
@@ -35,7 +36,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
   {
     id: 'playing',
     minor: ['literacy'],
-    situations: ['game', 'winning'],
+    situations: ['game'],
     adult: true,
     cue: anyOf(does('play|repeat', 'rounds?|game'), says('rules of the game|bingo|taboo|charades|dominoes')),
     unless: says('video|clip|song|music'),
@@ -63,13 +64,15 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
     situations: ['any-moving', 'stations'],
     adult: true,
     cue: anyOf(
-      does('mingle|line up'),
+      does('mingle'),
       says('get them (?:walking|moving)|(?:stand|jump) up if|continuum line|opinion line|museum walk'),
     ),
-    unless: says('digits|decimal|columns|numbers|ruler|edges?'),
+    unless: says(
+      'digits|decimal|columns|numbers|ruler|edges?|outside|at the door|bags|for (?:lunch|break|recess)|by how|in order of|boats?|at door|to line up',
+    ),
     phrases: [
       'Pupils mingle around the room',
-      'Have them line up',
+
       'Get them walking',
       'Stand up if you agree',
       'Stand on a continuum line',
@@ -88,7 +91,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
       literacy:
         'Say each prompt aloud and pair any sign with a picture or colour. Pupils can then keep up on their feet without having to read at a glance.',
       anxiety:
-        'Say how long pupils will be on their feet and where they will end up. Let anyone watch from the side first, or move with someone they trust.',
+        'Tell pupils what they will be asked to do before anyone gets up, and whether they will have to speak. Let anyone who is unsure go with someone they trust.',
     },
   },
   {
@@ -96,9 +99,10 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
     situations: [],
     setting: KITCHEN,
     cue: anyOf(
-      does('peel|chop|grate|slice|dice|knead|whisk|simmer|fry|bake|boil|rub in'),
+      does('peel|chop|grate|slice|dice|knead|whisk|simmer|fry|rub in'),
       says('add (?:the )?(?:stock|flour|eggs?|milk)'),
     ),
+    instruction: opens('peel|chop|grate|slice|dice|knead|whisk|fry|sieve|rub|mix|stir|weigh|beat|roll out'),
     phrases: ['Peel and chop the vegetables', 'Simmer it in the pan', 'Knead the dough and bake', 'Whisk in the eggs'],
     moves: {
       sensory:
@@ -122,12 +126,16 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
     minor: ['literacy', 'sensory', 'social', 'communication'],
     situations: ['drawing'],
     cue: does('storyboard|sketch|illustrate'),
+    instruction: opens('draw|sketch|illustrate'),
+    unless: says(
+      'draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|sticks|lines?|arrows?|up|inferences?|comparisons?|it\\W*$)|on the board|from (?:the|a) (?:bag|hat|jar|bucket|box|pile|deck)|illustrates|graphs?|triangles?|arrays?|\\dx\\d|equations?|in the air|draw over|a face that',
+    ),
     phrases: ['Storyboard the idea', 'Sketch a design', 'Illustrate your page'],
     moves: {
       sensory:
         'Put out a choice of soft pencils, crayons and unscented pens for this, with a pad to go under the paper. Scratching, squeaking and smells can stop a pupil drawing.',
       'executive function':
-        'Give a page with the drawing space marked out, and leave the task written beside it. Have pupils rough in the whole thing before adding detail.',
+        'List what this drawing must show, with a box to tick for each, and say which part to draw first. One detail then does not take all the time.',
       communication:
         'Let the picture stand as the pupil’s idea. Ask “Show me the most important part”, and offer words for it that they can accept or correct.',
       social:
@@ -135,7 +143,7 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
       'attention and movement':
         'Let pupils draw this standing, on a clipboard or on paper taped to a wall. Warn two minutes before the end, as it is hard to pull out of absorbing work.',
       literacy:
-        'List the words pupils may want beside their pictures, ready to copy or stick on. Let them tell you any longer wording while you write it.',
+        'List the words pupils may want beside their drawing, ready to copy or stick on. Let them tell you any longer wording while you write it.',
       anxiety:
         'Say who will see these drawings, and that a first try is all you want. Keep spare paper where anyone can take it.',
     },
@@ -143,10 +151,11 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
   {
     id: 'recording',
     minor: ['sensory', 'social', 'communication', 'attention and movement'],
-    situations: ['table', 'graph'],
-    cue: does('tally|plot|record', 'times?|totals?|scores?|numbers?|results?|how many|each'),
-    unless: says('sentence|voice|audio'),
-    phrases: ['Tally each time it happens', 'Record the scores', 'Plot the results'],
+    situations: ['table'],
+    cue: does('tally|record', 'times?|totals?|scores?|numbers?|results?|how many|each'),
+    unless: says('sentence|voice|audio|on the board|track|film|video|performance|piece|on board'),
+    instruction: opens('tally|record (?:the|their|your|each|how|what|results|it in)|keep a tally'),
+    phrases: ['Results in a table', 'Tally each time it happens', 'Record the scores', 'Plot the results'],
     moves: {
       sensory:
         'Offer a larger sheet with pale lines for this, and a strip of card to cover what is not in use. A tight black grid can swim in front of the eyes.',
@@ -174,6 +183,9 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
       says('jumbled|diamond (?:nine|9)'),
     ),
     unless: says('sort out|into (?:pairs|teams)'),
+    instruction: opens(
+      'sort|rank|sequence|classify|categori[sz]e|order (?:the|them|\\d+|\\w+s)|(?:put|arrange)(?: \\S+){1,8} in (?:\\w+ ){0,2}order',
+    ),
     phrases: [
       'Rank them from best to worst',
       'Sort them into sets',

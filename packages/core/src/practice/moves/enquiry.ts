@@ -5,8 +5,6 @@ import type { Situation } from './situation';
 export const ENQUIRY: readonly Situation[] = [
   {
     id: 'sources',
-    kind: 'long-reading',
-    part: 'source work',
     weight: 3,
     cue: does(
       'read|study|examine|analy[sz]e|annotate|compare',
@@ -28,8 +26,6 @@ export const ENQUIRY: readonly Situation[] = [
   },
   {
     id: 'testing-builds',
-    kind: 'performing',
-    part: 'testing',
     weight: 3,
     adult: true,
     cue: does(
@@ -52,8 +48,6 @@ export const ENQUIRY: readonly Situation[] = [
   },
   {
     id: 'jigsaw',
-    kind: 'groups',
-    part: 'expert groups',
     weight: 3,
     adult: true,
     cue: says(
@@ -80,7 +74,6 @@ export const ENQUIRY: readonly Situation[] = [
   },
   {
     id: 'voting',
-    kind: 'answering-aloud',
     weight: 2,
     adult: true,
     cue: anyOf(
@@ -103,8 +96,6 @@ export const ENQUIRY: readonly Situation[] = [
   },
   {
     id: 'showing-own-work',
-    kind: 'performing',
-    part: 'sharing',
     weight: 2,
     adult: true,
     cue: anyOf(
@@ -135,7 +126,6 @@ export const ENQUIRY: readonly Situation[] = [
   },
   {
     id: 'settling-on-one',
-    kind: 'groups',
     weight: 3,
     cue: says(
       '(?:settle|agree|decide) on (?:one|a single|a shared|a group)|(?:reach|come to) (?:an? )?(?:agreement|consensus|verdict)|must agree',

@@ -1,106 +1,14 @@
 import { anyOf, does, says } from '../triggers/cues';
 import type { Situation } from './situation';
 
-/** In a plan, “Read” and then a title is the teacher reading to the class. */
-export const BOOK_BY_TITLE = /^(?:Re-?r|R)ead ["“'‘*]?(?!Act |Chapter |Source |Page |Text |Section )[A-Z][a-z]/;
-
 export const EVERYDAY: readonly Situation[] = [
   {
-    id: 'any-writing',
-    kind: 'writing',
-    weight: 0,
-    part: 'writing',
-    cue: anyOf(
-      does('draft|free-?write|rewrite|respond'),
-      // A name, a number or a label is not writing that needs support.
-      does(
-        'write|jot|note down',
-        'about|why|what|how|which|whether|up|sentences?|lines|dialogue|definitions?|responses?|reflections?|justification|statement|message|email|ideas?|reasons?|thoughts|\\d+[- ]words?',
-      ),
-      says('quick[- ]?write|in (?:their |your )?journals?|(?:\\d+|six|four|twelve)[- ]mark(?:er| question)'),
-    ),
-    unless: says(
-      'the title|\\d marker(?! on)|scores?|the results? down|down what you get|(?:it|this) down|their names?|on the board|chart paper|flip ?chart|shared writ\\w+|program|respond(?! in writing| to the (?:prompt|question))',
-    ),
-    phrases: [
-      'Students write about it',
-      'Write your response',
-      'Respond to the prompt in their journals',
-      'Answer the six-mark question',
-    ],
-    moves: [
-      [
-        'literacy',
-        '5.2',
-        'Offer a keyboard or a scribe here as well as a pen, and put the words or symbols pupils will need in view. Respond to what they meant, not to how it looks on the page.',
-      ],
-      [
-        'executive function',
-        '5.3',
-        'Show a started example of what to put down, and say how much is enough. Go first to anyone whose page is still blank after a minute, and agree how to begin.',
-      ],
-      [
-        'anxiety',
-        '9.1',
-        'Say who will see what pupils put down, and that it need not be neat. Offer a whiteboard or scrap paper to test it on, for those who dread a mistake in ink.',
-      ],
-      [
-        'attention and movement',
-        '4.1',
-        'Have everyone stretch or shake out their hands just before this, and offer a clipboard or a standing place. Some pupils get more down when they are free to shift about.',
-      ],
-      [
-        'communication',
-        '5.1',
-        'Let pupils rehearse their idea first by saying it, sketching it or pointing to it. Finding what to say and getting it onto paper then become two smaller jobs.',
-      ],
-      [
-        'sensory',
-        '7.4',
-        'Keep the room quiet for this and hold back your own announcements until the end. Offer ear defenders or a seat with less to look at to anyone who wants one.',
-      ],
-    ],
-  },
-  {
-    id: 'any-reading',
-    kind: 'long-reading',
-    weight: 0,
-    part: 'reading',
-    cue: does('read|re-?read'),
-    unless: {
-      test: (text) =>
-        BOOK_BY_TITLE.test(text) ||
-        says(
-          'read (?:\\w+ ){0,2}(?:own|best|back|theirs|yours|out)|read (?:\\w+ ){0,3}to (?:\\w+ ){0,2}partner|as you read|and (?:have|ask) (?:students|pupils|them)|aloud|out loud|to the class|to a (?:small )?group|read (?:the |a )?(?:new )?(?:level|weight|mass|volume|scale|thermometer|clock|time|temperature|music|rhythm)|reads? (?:\\w+ ){0,2}off',
-        ).test(text),
-    },
-    phrases: ['Students read each scenario', 'Read the card', 'Groups read the information'],
-    moves: [
-      [
-        'literacy',
-        '2.2',
-        'Have this read aloud once, by you or a willing partner, before pupils work with it. Give it in large, well-spaced print with the hardest words explained.',
-      ],
-      [
-        'communication',
-        '2.1',
-        'Look through the wording beforehand for figures of speech or anything only implied, and give the plain meaning. Let pupils mark a puzzling part with a question mark instead of asking aloud.',
-      ],
-      [
-        'attention and movement',
-        '3.2',
-        'Give pupils one thing to underline or point to as they read. Something to look for helps many pupils to stay with a text.',
-      ],
-    ],
-  },
-  {
     id: 'any-question',
-    kind: 'answering-aloud',
     weight: 0,
     adult: true,
     questions: true,
     cue: /^(?:[\w ]{0,25}: )?\W?(?:what|why|how|which)\b[^?]{10,120}\?/i,
-    unless: says('you (?:will )?need|what is an? \\w+\\?'),
+    unless: says('you (?:will )?need|what is an? \\w+\\?|anyone|who has|at home|you feel|have you'),
     phrases: [
       'What do you think?',
       'What can you see?',
@@ -124,10 +32,8 @@ export const EVERYDAY: readonly Situation[] = [
   },
   {
     id: 'any-group',
-    kind: 'groups',
     weight: 0,
     adult: true,
-    part: 'group work',
     cue: anyOf(
       says(
         '(?<=^|[:,] |\\b(?:then|with|to|in|tell|give|have|ask|let) )(?:each|every|your|their) (?:group|team|table group)|count off',
@@ -135,7 +41,7 @@ export const EVERYDAY: readonly Situation[] = [
       /^(?:the )?(?:groups|teams) \w/i,
     ),
     unless: says(
-      'stay with|nominates?|groups of (?:2|two)|print|copies|prepare|need\\w*|called|(?:materials?|chosen) for|equal groups|groups of (?:people|animals)',
+      'stay with|nominates?|groups of (?:2|two)|print|copies|prepare|need\\w*|called|(?:materials?|chosen) for|equal groups|groups of (?:people|animals)|groups (?:rotate|move)|wash\\w*|are now',
     ),
     phrases: ['Each group does the task', 'Groups decide together', 'Tell your group', 'Each team has a turn'],
     moves: [
@@ -163,10 +69,8 @@ export const EVERYDAY: readonly Situation[] = [
   },
   {
     id: 'any-partner',
-    kind: 'groups',
     weight: 0,
     adult: true,
-    part: 'pair work',
     cue: says(
       '(?<!for )each pair|(?<!at )(?:a|your|their|shoulder|elbow) partner|partners? [AB12]|partners (?!are )(?:then |will )?\\w+',
     ),
@@ -187,12 +91,10 @@ export const EVERYDAY: readonly Situation[] = [
   },
   {
     id: 'any-making',
-    kind: 'open-choice',
     weight: 0,
-    part: 'creative task',
     cue: does('create|design|compose|invent|devise|produce|make up'),
     unless: says(
-      '^design (?:\\(|is|and technology)|anchor chart|on the board|groups of|creates? an? (?:safe|sense|atmosphere)',
+      '^design (?:\\(|is|and technology)|anchor chart|on the board|groups of|creates? an? (?:safe|sense|atmosphere)|together',
     ),
     phrases: ['Create a list of tips', 'Compose a short piece', 'Design your version', 'Students produce a guide'],
     moves: [
@@ -210,15 +112,13 @@ export const EVERYDAY: readonly Situation[] = [
   },
   {
     id: 'any-moving',
-    kind: 'movement',
     weight: 0,
-    part: 'moving about',
     cue: does(
-      'stand|step|walk|move|line up',
+      'stand|step|walk|move',
       'line|forward|tables|places|corners?|squares?|positions?|side of|seats|space|circle|a?round the (?:room|classroom)',
     ),
     unless: says(
-      'teacher|check|support|monitor|observe|listen|help|^walk a?round|decimal|number line|counter|piece|move on|\\bbot\\b|cursor',
+      'teacher|check|support|monitor|observe|listen|help|^walk a?round|decimal|number line|counter|piece|move on|\\bbot\\b|cursor|outside|at the door',
     ),
     phrases: [
       'Pupils stand on the line',
@@ -256,9 +156,7 @@ export const EVERYDAY: readonly Situation[] = [
   },
   {
     id: 'any-listening',
-    kind: 'waiting-listening',
     weight: 0,
-    part: 'listening',
     cue: does('listen'),
     unless: says('circulate|listen (?:for evidence|in)|each other'),
     phrases: ['Listen to the piece', 'Pupils listen carefully', 'Listen to the explanation'],
@@ -277,7 +175,6 @@ export const EVERYDAY: readonly Situation[] = [
   },
   {
     id: 'any-showing',
-    kind: 'waiting-listening',
     weight: 0,
     adult: true,
     cue: anyOf(
@@ -294,11 +191,7 @@ export const EVERYDAY: readonly Situation[] = [
         '1.1',
         'Show this on its own against a plain background, and check for glare from the back seats. Offer a desk copy to pupils who find a bright display tiring.',
       ],
-      [
-        'literacy',
-        '1.2',
-        'Read aloud any words or symbols in what you show, pointing as you go. Leave it in view afterwards, so nobody has to read at your speed.',
-      ],
+
       [
         'attention and movement',
         '3.2',
@@ -313,17 +206,17 @@ export const EVERYDAY: readonly Situation[] = [
   },
   {
     id: 'any-practice',
-    kind: 'several-steps',
     weight: 0,
     adult: true,
-    part: 'practice',
     cue: anyOf(
       says(
         'work(?:s|ing)? (?:through|on) (?:it|the|their|a)|(?:complete|finish|do|try)s? (?:the |this |their )?(?:task|activity|assignment|exercises?|page \\d+|challenge)|hand out the assignment',
       ),
       does('practi[sc]e(?! on\\W*$)'),
     ),
-    unless: says('with the class|together|at home|due|logs?'),
+    unless: says(
+      'with the class|together|at home|due|logs?|floor|can work|on the (?:board|carpet)|will practi[sc]e|breaths',
+    ),
     phrases: [
       'Let them work through the assignment',
       'Complete the task',
@@ -355,7 +248,6 @@ export const EVERYDAY: readonly Situation[] = [
   },
   {
     id: 'any-deciding',
-    kind: 'open-choice',
     weight: 0,
     questions: true,
     cue: does('decide|agree|vote', 'which|whether|what|who|how|on'),
@@ -375,9 +267,7 @@ export const EVERYDAY: readonly Situation[] = [
   },
   {
     id: 'any-telling',
-    kind: 'answering-aloud',
     weight: 0,
-    part: 'sharing',
     cue: anyOf(
       does('share|give', 'reasons|examples|opinions?|views?|work|ideas?|sentences|feedback'),
       says('show (?:their|your) work (?:to|under)'),
@@ -399,6 +289,27 @@ export const EVERYDAY: readonly Situation[] = [
         'social',
         '8.5',
         'Tell listeners exactly how to respond, such as naming one thing that they agree with or liked. Nobody then has to guess what is welcome.',
+      ],
+    ],
+  },
+  {
+    id: 'any-choosing',
+    weight: 0,
+    cue: does(
+      'choose|pick|select',
+      '(?:one|two|three|\\d) (?:things?|items?|places?|objects?|ideas?|examples?|of)|favou?rite|a side',
+    ),
+    phrases: ['Choose one thing', 'Pick two items', 'Pupils pick a favourite'],
+    moves: [
+      [
+        'executive function',
+        '6.3',
+        'Lay the choices out where pupils can see them, and offer to narrow them to two for anyone who is stuck. Choosing can otherwise use up the time for the task.',
+      ],
+      [
+        'anxiety',
+        '7.4',
+        'Say before pupils choose that any of the choices will work, and whether they may change their mind. Nobody is then stuck hunting for the right one.',
       ],
     ],
   },

@@ -1,7 +1,9 @@
 // Sorts of activity that turn up in every subject, where pupils take in or give out ideas.
-import { anyOf, does, says } from '../triggers/cues';
-import { BOOK_BY_TITLE } from './everyday';
+import { anyOf, does, opens, says } from '../triggers/cues';
 import type { Family } from './family';
+
+/** In a plan, “Read” and then a title is the teacher reading to the class. */
+const BOOK_BY_TITLE = /^(?:Re-?r|R)ead ["“'‘*]?(?!Act |Chapter |Source |Page |Text |Section )[A-Z][a-z]/;
 
 export const LANGUAGE_FAMILIES: readonly Family[] = [
   {
@@ -31,7 +33,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   {
     id: 'teacher-led',
     minor: ['sensory', 'social', 'anxiety'],
-    situations: ['modelling'],
+    situations: ['modelling', 'teacher-explains', 'think-aloud'],
     adult: true,
     cue: says(
       '(?:go|talk) through (?:the )?(?:slides|powerpoint|PPT)|I do,? we do|gather round|demo:|example[- ]problem pairs?',
@@ -66,6 +68,8 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
     situations: ['class-discussion', 'discuss', 'partner-talk', 'debate'],
     cue: says('(?:ask|share|say) (?:\\w+ ){0,4}(?:if|whether|what) they think'),
     phrases: [
+      'Table talk',
+      'A discussion circle',
       'Ask them what they think and why',
       'Share whether they think it is fair',
       'Say if they think it is true',
@@ -96,7 +100,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
       does('pitch', 'ideas?|designs?|products?'),
       says('author.s chair|show and tell|spotlight (?:a few|some|two|three)|(?:do|perform) theirs at the front'),
     ),
-    unless: says('cones?|ball|high|low|notes?'),
+    unless: says('cones?|ball|high|low|notes?|give out'),
     phrases: [
       'Each team gives a short pitch',
       'Give a talk to the class',
@@ -147,9 +151,9 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
       social:
         'Say whether pupils may comment while they look or should save it. Afterwards, have each tell one named neighbour a thing they noticed.',
       'attention and movement':
-        'Give pupils a sign to make each time they spot a detail you have named. Let anyone who looks better on their feet stand at the side.',
+        'Name one thing to look for before pupils see this, and a sign to make when they spot it. Let anyone who attends better on their feet stand at the side.',
       literacy:
-        'Read out any titles, labels or captions as they come up, and explain one or two key words first. Pupils can then give their effort to looking.',
+        'Put up two or three words that pupils will need for what they see here, and say each aloud as you point to an example. Read out any print in it.',
       anxiety:
         'Say what this shows and what you will ask afterwards, before pupils see it. Offer a private preview to anyone who dislikes surprises.',
     },
@@ -157,8 +161,14 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   {
     id: 'text',
     minor: ['social', 'sensory'],
-    situations: ['reading', 'annotate', 'find-in-text', 'sources'],
+    situations: ['reading', 'find-in-text', 'sources'],
     cue: does('star|mark|pick out|box', 'main ideas?|paragraphs?|key points?'),
+    instruction: opens(
+      '(?:read|re-?read|skim)(?: \\S+){0,4} (?:texts?|passages?|articles?|chapters?|extracts?|excerpts?|stor(?:y|ies)|poems?|paragraphs?|pages?|pp?|information|sources?|doc(?:ument)?s?|accounts?|statements|letters?|cards|scenarios?|fact sheet|case study|conversation|dialogue|following|about)',
+    ),
+    unless: says(
+      'read\\w* (?:\\w+ ){0,3}(?:own|best|favou?rite|back|theirs|yours?|their|my|out|aloud)|to (?:a|their|your) \\w+|as you read',
+    ),
     phrases: ['Mark the main idea of each paragraph', 'Pick out the key points', 'Star the important paragraph'],
     moves: {
       sensory:
@@ -179,12 +189,16 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   },
   {
     id: 'on-paper',
-    minor: ['sensory', 'social', 'attention and movement'],
-    situations: ['long-writing', 'short-writing', 'any-writing'],
+    minor: ['social'],
+    situations: ['long-writing'],
     cue: anyOf(
-      does('complete|finish|fill in', 'evaluation|reflection|log(?:book)?|journal|sentence'),
+      does('complete|finish|fill in', 'evaluation|reflection|log(?:book)?|journal'),
       says('(?<!first |second |last |the |each |this )paragraph (?:on|about)'),
     ),
+    instruction: opens(
+      'draft|redraft|free-?write|write (?:about|up|why)|write(?: \\S+){0,3} (?:sentences|dialogue|email|reflection|blurb|caption)s?',
+    ),
+    unless: says('number sentences?|on the board|slips'),
     phrases: [
       'A paragraph on the theme',
       'Complete the evaluation',
@@ -201,7 +215,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
       social:
         'Say who will read this writing and whether pupils may compare as they go. Offer the words “Can I see how you started?” and make “Not yet” a fine reply.',
       'attention and movement':
-        'Let pupils do this writing standing at a shelf or with a clipboard. Have them fetch what they will write on, so it begins with a short walk.',
+        'Put a short pause half-way through this writing for pupils to stretch and shake out their hands, and offer a place to do it standing. Let anyone in full flow carry on.',
       literacy:
         'Put the words pupils will need for this on a desk card, and let them type or dictate it. Respond to what they meant before how it is spelt.',
       anxiety:
@@ -211,22 +225,26 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
   {
     id: 'exercises',
     minor: ['sensory', 'social'],
-    situations: ['worksheet', 'gap-fill', 'matching', 'translate', 'answer-questions', 'map-work'],
+    situations: ['worksheet', 'gap-fill', 'matching', 'translate', 'answer-questions'],
     cue: says(
-      'ex(?:ercise)? ?\\d+[a-z]?|(?:Qs?|questions) ?\\d+ ?[-–] ?\\d+|(?:on|do|then|there is) (?:the )?(?:work)?sheet',
+      'ex(?:ercise)? ?\\d+[a-z]?|(?:Qs?|questions) ?\\d+ ?[-–] ?\\d+|(?:do|then|there is) (?:the )?(?:work)?sheet|\\d+ (?:retrieval|recall) (?:Qs|questions)',
     ),
-    phrases: ['Exercise 3, questions 1-6', 'Do the sheet', 'Record on the sheet'],
+    instruction: opens(
+      'label|fill (?:in|out)|complete (?:the |a |your |their )?(?:\\w+ )?(?:\\w*sheet|table|grid|chart|sentences|questions|exercises?|organi[sz]er|diagram)|match|unscramble|translate|answer (?:the |all |\\d+ )*questions|rewrite|link the|choose the (?:correct|right)|change these',
+    ),
+    unless: says('played|listen\\w*|family|mum|own home|luggage|label where|fill in the sentence\\b|anyone'),
+    phrases: ['Flashback 4', '5 Qs', 'Exercise 3, questions 1-6', 'Do the sheet', '5 retrieval questions'],
     moves: {
       sensory:
         'Offer this on a plain, well-spaced page, with a card to cover the parts not in use. Keep a seat away from the walkway for anyone who wants it.',
       'executive function':
-        'Do the first one together, and mark which of the rest matter most. Pupils tick each off and can see the end coming.',
+        'Do the first part of this together and leave it on show. Have pupils tick off each part as they finish it, so they can find their place and see the end coming.',
       communication:
         'Give everyone a card to turn over for “I am stuck” during this. When you come, ask them to point to the place, so they need not put the problem into words.',
       social:
         'Say whether pupils may compare answers during this, and name who each can turn to. Offer the words: “Can you show me how you started?”',
       'attention and movement':
-        'Have pupils do the first few, then walk over to check them against answers across the room. Let anyone who is deep in it carry on.',
+        'Have pupils do the first part of this, then walk over to show you before they go on. The check doubles as a stretch. Let anyone who is deep in it carry on.',
       literacy:
         'Read the wording of this task aloud before pupils start, and have them circle the word that says what to do. Keep a copy in larger type for anyone.',
       anxiety:
@@ -238,23 +256,23 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
     minor: ['literacy', 'executive function', 'attention and movement'],
     companyOnly: true,
     situations: ['group-work', 'pair-work', 'any-group', 'any-partner', 'jigsaw', 'settling-on-one'],
-    cue: /^(?:each |the )?(?:trios?|buddies|pairs|tables) (?!\w+ed )\w+ \w/i,
+    cue: /^(?:each |the )?(?:trios?|buddies|pairs) (?!\w+ed )\w+ \w/i,
     phrases: ['Each trio decides together', 'Pairs check the work', 'Buddies help each other'],
     moves: {
       sensory:
         'Spread pupils out for this and offer the quietest corner to those who want it. Agree a voice level first, as many conversations at once add up.',
       'executive function':
-        'Give those working together one card with the steps of this task, and a marker to move down it. Anyone who loses the thread can see where they have got to.',
+        'Give those working together one card that says what to do here and how they will know it is done. Anyone who loses the thread can look back at it.',
       communication:
         'Give pupils three lines to say or point to as they work together: “I have an idea”, “Your turn” and “Show me again.”',
       social:
         'Choose who works with whom for this, and name what each person does first. Nobody then has to ask to join or bargain for a part.',
       'attention and movement':
-        'Give everyone working together something to hold, fetch or keep count of, and let them stand. Swap those jobs half-way, so nobody only watches.',
+        'Make sure each pupil has something to do or check during this, so nobody only waits for the others. Let them work standing or side by side.',
       literacy:
-        'Give the steps of this shared task as sketches with a few words each, and say them aloud. Let pupils choose who does any reading or writing.',
+        'Put this shared task on a card in one large line with a picture, and read it aloud to everyone. Nobody then has to admit to a classmate that they cannot read it.',
       anxiety:
-        'Tell a worried pupil beforehand who they will be with and what their part is. Let them watch for a minute before joining in.',
+        'Tell a worried pupil beforehand who they will be with for this and what their part is. Agree a quiet signal that brings you over.',
     },
   },
 ];

@@ -3,14 +3,13 @@ import { isAffirming } from '../../safety/affirming';
 import { fill } from '../../text/template';
 import { ASSUMPTIONS } from '../assumptions';
 import { SITUATIONS } from '.';
-import { ANY_STEP_MOVES, MANNERS, STEP_LIMIT } from './any-step';
 import { BARRIERS } from './barriers';
 import { MOVES_BY_SUBJECT } from './by-subject';
 import { FAMILIES } from './families';
 import { NOTE_NAMES } from './note-names';
 import { MOVE_LIMIT } from './situation';
 import { WARNINGS } from './warnings';
-import { MOVES_BY_CHARACTER, WHOLE_LESSON_MOVES } from './whole-lesson';
+import { WHOLE_LESSON_MOVES } from './whole-lesson';
 
 const texts = [...new Set([...SITUATIONS, ...BARRIERS.values(), ...WARNINGS])].flatMap(({ moves }) =>
   moves.map(([, , text]) => text),
@@ -22,15 +21,11 @@ test('the library holds at least 150 different moves', () => {
 });
 
 test('every move is affirming and fits its space', () => {
-  const general = [...WHOLE_LESSON_MOVES, ...MOVES_BY_CHARACTER.flatMap(({ moves }) => moves)];
   const all = [
     ...texts.map((text) => fill(text, { thing: 'fraction strips' })),
     ...FAMILIES.flatMap(({ moves }) => Object.values(moves)),
-    ...[ANY_STEP_MOVES, ...MANNERS.map(({ moves }) => moves)]
-      .flatMap(Object.values)
-      .map((text) => fill(text, { step: `“${'a'.repeat(STEP_LIMIT)}”` })),
     ...Object.values(MOVES_BY_SUBJECT).flatMap((moves) => Object.values(moves).map((text) => `Whole lesson: ${text}`)),
-    ...general.map(([, , text]) => `Whole lesson: ${text}`),
+    ...WHOLE_LESSON_MOVES.map(([, , text]) => `Whole lesson: ${text}`),
   ];
   expect(all.filter((text) => !isAffirming(text) || text.length > MOVE_LIMIT)).toEqual([]);
 });
@@ -43,12 +38,11 @@ test('a situation that uses {thing} can find it, and each has three phrases', ()
   expect(faulty.map(({ id }) => id)).toEqual([]);
 });
 
-test('families, notes and whole-lesson moves name only situations that exist', () => {
+test('families and notes name only situations that exist', () => {
   const ids = SITUATIONS.map(({ id }) => id);
+  const named = Object.keys(NOTE_NAMES).filter((id) => !FAMILIES.some((family) => family.id === id));
   expect(
-    [...FAMILIES, ...MOVES_BY_CHARACTER, { situations: Object.keys(NOTE_NAMES) }]
-      .flatMap(({ situations }) => situations)
-      .filter((id) => !ids.includes(id)),
+    [...FAMILIES, { situations: named }].flatMap(({ situations }) => situations).filter((id) => !ids.includes(id)),
   ).toEqual([]);
 });
 

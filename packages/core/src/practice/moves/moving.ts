@@ -6,9 +6,7 @@ export const MOVING: readonly Situation[] = [
   {
     id: 'running',
     setting: SPORT,
-    kind: 'movement',
     weight: 2,
-    part: 'running',
     cue: anyOf(
       does('run|sprint|jog|chase|dodge'),
       says(
@@ -48,11 +46,10 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'contact',
-    kind: 'body-contact',
     weight: 3,
     adult: true,
     cue: says(
-      "(?:hold|join|holding|link|linking) (?:hands|arms)|hands (?:on|around) (?:the|each other['’]s|their partner['’]s|your partner['’]s) (?:waist|shoulders|back)|back[- ]to[- ]back|piggy-?back|high[- ]fives?|shake hands|tackl(?:e|ing) (?:a|the|their|your) (?:partner|opponent|player)|(?:partner|counter)[- ]?balances?",
+      "(?:hold|join|holding|link|linking) (?:hands|arms)|hands (?:on|around) (?:the|each other['’]s|their partner['’]s|your partner['’]s) (?:waist|shoulders|back)|piggy-?back|high[- ]fives?|shake hands|tackl(?:e|ing) (?:a|the|their|your) (?:partner|opponent|player)|(?:partner|counter)[- ]?balances?",
     ),
     phrases: ['Hold hands in a circle', 'Place hands on the waist of the person in front', 'Link arms with a partner'],
     moves: [
@@ -70,12 +67,12 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'whistle',
-    kind: 'noise',
     weight: 3,
     adult: true,
     cue: says(
       '(?:blows?|on|at|hear) (?:the|a|your) whistle|buzzer|sirens?|(?:ring|rings|sound|sounds) (?:the|a) bell|(?:pop|burst)s? (?:the|a) balloon|starting (?:gun|pistol)',
     ),
+    unless: says('means|emergency|nobody collects|lifeguard'),
     phrases: ['The teacher blows the whistle', 'Stop when you hear the buzzer', 'Ring the bell to start'],
     moves: [
       [
@@ -87,9 +84,7 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'ball-skills',
-    kind: 'movement',
     weight: 2,
-    part: 'ball work',
     setting: SPORT,
     cue: anyOf(
       does(
@@ -126,10 +121,8 @@ export const MOVING: readonly Situation[] = [
   {
     id: 'match',
     setting: SPORT,
-    kind: 'competition',
     weight: 2,
     adult: true,
-    part: 'match',
     cue: says('\\d ?(?:v|vs|on) ?\\d|\\w+-a-side|small[- ]sided|scrimmage|mini[- ](?:games?|match\\w*|tournament)'),
     phrases: ['Play a 4 v 4 game', 'Small-sided match', 'Finish with a mini tournament'],
     moves: [
@@ -152,9 +145,7 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'stretching',
-    kind: 'movement',
     weight: 2,
-    part: 'warm-up moves',
     setting: SPORT,
     cue: anyOf(
       does(
@@ -190,12 +181,10 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'gymnastics',
-    kind: 'movement',
     weight: 2,
-    part: 'gymnastics',
     setting: SPORT,
     cue: does(
-      'explore|practi[sc]e|try|hold|link|perform|show|make',
+      'explore|practi[sc]e|try|hold|link|perform|show',
       'balances|(?:a|forward|log|pencil) rolls?|jumps?|cartwheels?|apparatus|ways of (?:moving|travelling)',
     ),
     unless: says('number line|equation|dice|die|scales?'),
@@ -230,10 +219,8 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'breathing',
-    kind: 'movement',
     weight: 2,
     adult: true,
-    part: 'breathing',
     cue: anyOf(
       does('inhale|exhale|breathe (?:in|out|slowly|deeply)'),
       says('close (?:your|their) eyes|eyes closed|deep breaths?|lie (?:down|on the floor)'),
@@ -250,9 +237,7 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'dance',
-    kind: 'performing',
     weight: 2,
-    part: 'movement sequence',
     cue: does(
       'create|choreograph|combine|make up|compose|learn|practi[sc]e|put|develop|link|devise',
       'dance|routine|movements|motif|(?:movement|gymnastics?|short) sequence|balances',
@@ -278,10 +263,8 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'role-play',
-    kind: 'performing',
     weight: 3,
     adult: true,
-    part: 'role play',
     cue: anyOf(
       does('role[- ]?play|act out|re-?enact|dramati[sz]e'),
       does('improvise|mime', 'scene|dialogue|conversation|story|emotions?|characters?'),
@@ -315,10 +298,8 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'perform',
-    kind: 'performing',
     weight: 3,
     adult: true,
-    part: 'performance',
     cue: anyOf(
       does(
         'perform',
@@ -350,10 +331,8 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'instruments',
-    kind: 'noise',
     weight: 3,
     adult: true,
-    part: 'instrument work',
     setting: MUSIC,
     cue: anyOf(
       does(
@@ -384,10 +363,8 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'rhythm',
-    kind: 'noise',
     weight: 2,
     adult: true,
-    part: 'rhythm work',
     setting: MUSIC,
     cue: anyOf(
       does('clap|tap|stomp|stamp|echo|copy|play|imitate|keep', 'rhythms?|beat|pulse|along|ostinatos?|syllables'),
@@ -426,10 +403,8 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'singing',
-    kind: 'noise',
     weight: 2,
     adult: true,
-    part: 'singing',
     cue: anyOf(does('sing'), says('singing (?:the|a|in)')),
     phrases: ['Sing the song together', 'Have them sing along', 'Sing in a round'],
     moves: [
@@ -452,10 +427,8 @@ export const MOVING: readonly Situation[] = [
   },
   {
     id: 'listening-music',
-    kind: 'noise',
     weight: 2,
     adult: true,
-    part: 'listening',
     cue: anyOf(
       does('listen|play', 'music|song|recording|track|audio|podcast'),
       says('(?:done|move|moves|dance|dances|perform) to (?:the )?music|background music'),

@@ -1,21 +1,23 @@
 import { says } from '../triggers/cues';
 
-/** What a teacher's own notes call a situation, where there is no verb to go by. */
+/** What a teacher's own notes call a situation or a family, where there is no verb to go by. */
 export const NOTE_NAMES: Readonly<Record<string, RegExp>> = {
   video: says('video|clip|film|youtube|brainpop|bitesize|documentary'),
   singing: says('(?<!up )song'),
   rhythm: says('clapping'),
   debate: says('debate'),
   quiz: says('quiz|kahoot|blooket|plickers|spelling test'),
-  'long-writing': says('(?:PEEL?|TEEL|PETAL|CER|RACE) para\\w*|essay|diary entry|hot write|cold write|\\d+[- ]marker'),
+  'long-writing': says(
+    '(?:PEEL?|TEEL|PETAL|CER|RACE|analytical|one) para\\w*|essay|diary entry|hot write|cold write|\\d+[- ]marker',
+  ),
   copying: says('cornell notes|guided notes|note-?taking'),
   worksheet: says('worksheets?|w/s|textbook (?:p|ex|q)\\w*|workbook'),
   game: says('\\w+ game|bingo|splat'),
   sorting: says('card sort|sort'),
-  'partner-talk': says('TPS|pair share|talk task'),
+  'partner-talk': says('TPS|pair share|talk task|talking partners'),
   'class-discussion': says('discussion|Q ?& ?A'),
   tidy: says('tidy|pack away|clean ?up'),
-  modelling: says('demo|modelling|worked examples?|I do'),
+  modelling: says('demo|modelling|worked examples?|I do|my turn|live model'),
   experiment: says('prac|practical|experiment|lab(?! partners?| tables?)'),
   poster: says('(?<!(?:gets?|shows?|give|with|use|from|at|read) (?:\\S+ ){0,2})(?:poster|leaflet|storyboard)'),
   'role-play': says('role[- ]?plays?|skits?'),
@@ -26,7 +28,20 @@ export const NOTE_NAMES: Readonly<Record<string, RegExp>> = {
   'picture-study': says('(?:photos?|pics?|images?)(?= of|:)(?!.*\\bupload)'),
   reading: says('(?:ch|chapter|pp|pages) ?\\d+|article|extract'),
   'peer-feedback': says('peer \\w+'),
-  outside: says('playground|outside|field'),
+  outside: says('(?:on|to|in) (?:the )?(?:playground|field|yard|oval)|^outside'),
   'mini-whiteboards': says('whiteboards'),
   devices: says('chromebooks|ipads|laptops|desmos|seesaw'),
+  sport: says(
+    '\\d+ (?:lengths|widths|passes)|front crawl|back ?stroke|breast ?stroke|tread water|circuits|skill stations',
+  ),
+  music: says('sectionals|long tones|full run|scales? in|run[- ]through'),
+  exercises: says('\\d+ (?:Qs|questions)|Q ?\\d+ ?[-–] ?\\d+|flashback 4|5-a-day|retrieval grid'),
+  marking: says('explode (?:\\w+ ){0,2}quot\\w+'),
+  recording: says('results in (?:a )?table|tally chart'),
+  talk: says('table talk|yarning circle|knowledge building circle'),
+  'story-time': says('read[- ]aloud|class novel'),
+  'mental-maths': says('count in \\d+s'),
+  editing: says('purple polish|green pen'),
+  chorus: says('repetition|drill vocab\\w*'),
+  'group-work': says('(?:groups|grps|teams) of [3-7]'),
 };

@@ -4,9 +4,7 @@ import type { Situation } from './situation';
 export const NUMBER: readonly Situation[] = [
   {
     id: 'calculating',
-    kind: 'number-work',
     weight: 2,
-    part: 'number work',
     cue: anyOf(
       does(
         'solve|calculate|work out|simplify|factori[sz]e|convert|evaluate|multiply|divide|subtract|add(?! \\w+,)|find|work through|complete|practi[sc]e|try',
@@ -47,19 +45,12 @@ export const NUMBER: readonly Situation[] = [
         '2.1',
         'Read each problem aloud, symbols included, and keep a key to what the symbols mean on the desk. Squared paper helps pupils who swap or misalign digits.',
       ],
-      [
-        'sensory',
-        '1.1',
-        'Show only the problem in hand, with white space round it, or give a card to cover the rest. A dense page of figures is visually noisy and makes lines easy to skip.',
-      ],
     ],
   },
   {
     id: 'word-problems',
-    kind: 'number-work',
     weight: 3,
     adult: true,
-    part: 'word problems',
     cue: says('(?:word|worded|story|reasoning|real[- ](?:life|world)) problems?'),
     phrases: ['Solve the word problems', 'Work on story problems', 'Reasoning problems in context'],
     moves: [
@@ -82,16 +73,15 @@ export const NUMBER: readonly Situation[] = [
   },
   {
     id: 'manipulatives',
-    kind: 'number-work',
     weight: 2,
     adult: true,
-    part: 'hands-on maths',
     cue: says(
       '(?:use|uses|using|with|give|(?:hand|get|put) out|(?:tubs?|bags?|sets?) of) (?:\\w+ ){0,3}(?:counters|(?<!ice |sugar )cubes|base[- ](?:ten|10)(?: blocks)?|dienes|numicon|fraction (?:strips|tiles|walls?)|ten frames?|manipulatives|algebra tiles|pattern blocks|cuisenaire rods|bead strings?|coins)',
     ),
     thing: says(
       'counters|cubes|dienes|numicon|fraction (?:strips|tiles)|manipulatives|algebra tiles|pattern blocks|cuisenaire rods|coins',
     ),
+    unless: says('sinks?|load'),
     phrases: ['Use counters to show the number', 'Build it with cubes', 'Using fraction strips and base ten blocks'],
     moves: [
       [
@@ -118,9 +108,7 @@ export const NUMBER: readonly Situation[] = [
   },
   {
     id: 'graph',
-    kind: 'number-work',
     weight: 2,
-    part: 'graph',
     cue: anyOf(
       does(
         'draw|plot|sketch|make|create|construct|complete',
@@ -144,9 +132,7 @@ export const NUMBER: readonly Situation[] = [
   },
   {
     id: 'measure',
-    kind: 'number-work',
     weight: 2,
-    part: 'measuring',
     cue: anyOf(
       does('measure|weigh'),
       says(
@@ -163,18 +149,16 @@ export const NUMBER: readonly Situation[] = [
         'Show one measurement from start to finish, and leave up a picture of where to read it. Have pupils note or tick off each one before they take the next.',
       ],
       [
-        'attention and movement',
-        '4.1',
-        'Have pupils guess each measurement just before they take it, and give anyone waiting the job of checking it. Each reading then has a small result to stay for.',
+        'anxiety',
+        '7.4',
+        'Let pupils practise one measurement that does not count, with you beside them. They can then take the real ones without fear of spoiling the results.',
       ],
     ],
   },
   {
     id: 'dice',
-    kind: 'number-work',
     weight: 2,
     adult: true,
-    part: 'dice work',
     cue: does('roll|toss|flip|throw|spin', 'dice|die|coins?|spinners?|cubes?'),
     phrases: ['Roll the dice', 'Toss a coin twenty times', 'Spin the spinner'],
     moves: [
@@ -192,10 +176,8 @@ export const NUMBER: readonly Situation[] = [
   },
   {
     id: 'mental-maths',
-    kind: 'number-work',
     weight: 3,
     adult: true,
-    part: 'mental maths',
     cue: says(
       'mental (?:maths?|arithmetic|strateg\\w+)|in (?:your|their) heads?|mentally|times[- ]tables?|number talk|number bonds|math facts',
     ),
@@ -212,14 +194,17 @@ export const NUMBER: readonly Situation[] = [
         '7.4',
         'Have pupils signal privately when they have an answer, with a thumb at the chest. Nobody then has to think while watching other hands shoot up.',
       ],
+      [
+        'communication',
+        '5.1',
+        'Show the numbers as well as saying them, and let pupils answer on fingers or on paper. Some know the answer well before they can get it out.',
+      ],
     ],
   },
   {
     id: 'mini-whiteboards',
-    kind: 'answering-aloud',
     weight: 2,
     adult: true,
-    part: 'whiteboard work',
     cue: says(
       'mini[- ]?whiteboards?|whiteboard (?:check|questions)|MWBs?|show[- ]me boards?|on (?:their |your |individual )?whiteboards',
     ),
@@ -244,7 +229,6 @@ export const NUMBER: readonly Situation[] = [
   },
   {
     id: 'spot-mistake',
-    kind: 'number-work',
     weight: 2,
     questions: true,
     cue: anyOf(
@@ -268,10 +252,8 @@ export const NUMBER: readonly Situation[] = [
   },
   {
     id: 'struggle',
-    kind: 'number-work',
     weight: 2,
     adult: true,
-    part: 'problem solving',
     cue: says(
       'let (?:them|students|pupils) (?:struggle|wrestle|puzzle|grapple)|productive struggle|(?:will|may|might|who are|who get) (?:get )?stuck|figure (?:it|this|that) out',
     ),
@@ -296,7 +278,6 @@ export const NUMBER: readonly Situation[] = [
   },
   {
     id: 'notation',
-    kind: 'number-work',
     weight: 1,
     adult: true,
     cue: does(

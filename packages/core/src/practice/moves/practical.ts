@@ -5,9 +5,7 @@ import type { Situation } from './situation';
 export const PRACTICAL: readonly Situation[] = [
   {
     id: 'messy',
-    kind: 'touch-mess',
     weight: 3,
-    part: 'hands-on work',
     cue: anyOf(
       does('paint|knead|mould|sculpt|smear'),
       does('make', 'clay|dough|slime|papier[- ]m[aâ]ch[eé]'),
@@ -16,7 +14,7 @@ export const PRACTICAL: readonly Situation[] = [
       ),
     ),
     unless: says(
-      'plain water|stuck in the mud|paints? a picture (?:of|in|with)|with words|glue (?:it )?in(?:to)? (?:\\w+ )?books?',
+      'plain water|stuck in the mud|paints? a picture (?:of|in|with)|with words|glue (?:it )?in(?:to)? (?:\\w+ )?books?|paint\\W* words',
     ),
     thing: says(
       'paint|glue|clay|play ?dough|dough|plasticine|slime|soil|compost|sand|mud|charcoal|pastels|flour|cornflour|shaving foam|ink',
@@ -33,7 +31,7 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'sensory',
         '4.2',
-        'Check allergies, then put out gloves or a tool for anyone who would rather not touch the {thing}, and a damp cloth on each table. Let pupils wash their hands whenever they need to.',
+        'Check allergies, and put out gloves and a damp cloth for anyone who dislikes getting {thing} on their skin. Let pupils wash their hands whenever they need to.',
       ],
       [
         'sensory',
@@ -49,9 +47,7 @@ export const PRACTICAL: readonly Situation[] = [
   },
   {
     id: 'painting',
-    kind: 'touch-mess',
     weight: 2,
-    part: 'painting',
     setting: MAKING,
     cue: anyOf(
       does('paint|print', '\\w+'),
@@ -74,12 +70,10 @@ export const PRACTICAL: readonly Situation[] = [
   },
   {
     id: 'drawing',
-    kind: 'drawing-making',
     weight: 1,
-    part: 'drawing',
     cue: anyOf(does('draw|sketch|illustrate'), does('make', 'drawing|sketch')),
     unless: says(
-      'sticks|rectangles?|tri(?:angles?)?|box plots?|arrays?|graphs?|angles?|tables?|columns|grid|draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|(?:a|the) line|lines|up|inferences?|comparisons?|connections?|graphs?|chart|together|parallels)|on the board|from the (?:bag|hat|jar|bucket|box|pile|deck)|you can draw|illustrates|grid|arrows|number line|chalk',
+      'sticks|rectangles?|tri(?:angles?)?|box plots?|arrays?|graphs?|angles?|tables?|columns|grid|draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|(?:a|the) line|lines|up|inferences?|comparisons?|connections?|graphs?|chart|together|parallels)|on the board|from the (?:bag|hat|jar|bucket|box|pile|deck)|you can draw|illustrates|grid|arrows|number line|chalk|\\dx\\d|equations?|draw it\\W*$|can tell|or point|in the air|draw over|a face that',
     ),
     phrases: ['Draw a picture of it', 'Sketch what you see', 'Draw and label a diagram', 'Illustrate your work'],
     lookalikes: ['Draw a conclusion', 'Draw a card from the pile', 'This illustrates the point'],
@@ -108,9 +102,7 @@ export const PRACTICAL: readonly Situation[] = [
   },
   {
     id: 'cutting',
-    kind: 'drawing-making',
     weight: 2,
-    part: 'cutting and sticking',
     cue: anyOf(
       says(
         '(?:make|create)s? an? (?:\\w+ )?(?:collage|montage)|cut (?:out|and (?:stick|paste|glue))|(?:use|using|with) scissors',
@@ -132,20 +124,18 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'executive function',
         '6.3',
-        'Show one example at each stage, laid out in order, and give each pupil a tray for their pieces. Have them lay everything out before anything is fixed.',
+        'Lay out a real example of each stage of this, in order, where pupils can look at it as they work. They can then check each cut or fold before they make it.',
       ],
     ],
   },
   {
     id: 'building',
-    kind: 'drawing-making',
     weight: 2,
-    part: 'making',
     cue: does(
       'build|construct|assemble|make|design',
       'model|tower|bridge|circuits?|structure|prototype|boat|car|cart|vehicle|sculpture|mask|puppet|shelter|machine|instrument|rocket|parachute',
     ),
-    unless: says('equations?|extrapolate|mathematical|will have to|sentence structure|bar model|area model'),
+    unless: says('equations?|extrapolate|mathematical|will have to|sentence structure|bar model|area model|and ask'),
     phrases: ['Build a model', 'Construct a bridge from straws', 'Make a circuit', 'Design and make a vehicle'],
     moves: [
       [
@@ -167,9 +157,7 @@ export const PRACTICAL: readonly Situation[] = [
   },
   {
     id: 'experiment',
-    kind: 'several-steps',
     weight: 2,
-    part: 'practical',
     cue: anyOf(
       does(
         'carry out|conduct|do|perform|set up|run|plan|complete',
@@ -211,11 +199,10 @@ export const PRACTICAL: readonly Situation[] = [
   },
   {
     id: 'lab-kit',
-    kind: 'touch-mess',
     weight: 3,
     adult: true,
     cue: says('goggles|safety glasses|eye protection|lab coats?|aprons?|bunsen(?: burners?)?'),
-    unless: says('swim\\w*|pool|towel|mystery'),
+    unless: says('swim\\w*|pool|towel|mystery|own'),
     phrases: ['Wear safety goggles', 'Put on aprons', 'Light the Bunsen burner'],
     moves: [
       [
@@ -227,10 +214,8 @@ export const PRACTICAL: readonly Situation[] = [
   },
   {
     id: 'taste-smell',
-    kind: 'touch-mess',
     weight: 3,
     adult: true,
-    part: 'sensory activity',
     cue: anyOf(
       does('taste(?!(?<=to taste)\\W*$)|smell|sniff'),
       does('feel|touch|handle', 'objects?|materials?|textures?|samples?|fabrics?|rocks?|artefacts?'),
@@ -241,16 +226,14 @@ export const PRACTICAL: readonly Situation[] = [
       [
         'sensory',
         '7.1',
-        'Check allergies, say what each thing is beforehand, and let pupils choose how close to get. Looking, using a tool or noting what a partner finds all count, with no coaxing to try.',
+        'Check allergies, and let pupils choose how close to get, with no coaxing to try. Tell anyone who is wary privately what it is. Watching, or noting what a partner finds, counts too.',
       ],
     ],
   },
   {
     id: 'sorting',
-    kind: 'several-steps',
     weight: 2,
     adult: true,
-    part: 'sorting',
     cue: anyOf(
       does(
         'sort|classify|categori[sz]e|order|rank|sequence|group(?!s)|arrange',
@@ -291,9 +274,7 @@ export const PRACTICAL: readonly Situation[] = [
   },
   {
     id: 'observing',
-    kind: 'movement',
     weight: 2,
-    part: 'observation',
     cue: does(
       'hunt|search|look|observe|examine|collect|explore',
       'minibeasts|insects|bugs|leaves|plants|seeds|rocks|specimens?|microscopes?|magnif\\w+|habitats?|shadows|clouds',
@@ -315,7 +296,6 @@ export const PRACTICAL: readonly Situation[] = [
   },
   {
     id: 'collect',
-    kind: 'transitions',
     weight: 1,
     adult: true,
     cue: does(
@@ -339,9 +319,7 @@ export const PRACTICAL: readonly Situation[] = [
   {
     id: 'coding',
     setting: COMPUTING,
-    kind: 'screens',
     weight: 2,
-    part: 'programming',
     cue: anyOf(does('write|create|build|debug|test|fix', 'programs?|code|algorithms?'), says('debugs|debugging')),
     phrases: ['Write a program', 'Debug the code', 'Create an algorithm', 'Test the program'],
     moves: [
@@ -364,9 +342,7 @@ export const PRACTICAL: readonly Situation[] = [
   },
   {
     id: 'matching',
-    kind: 'several-steps',
     weight: 1,
-    part: 'matching',
     cue: does('match', 'pics?|pictures?|words?|definitions?|meanings?|columns?|names?'),
     unless: says('cards'),
     phrases: ['Match the words to the pictures', 'Match each term to its definition', 'Match the columns'],
@@ -385,9 +361,7 @@ export const PRACTICAL: readonly Situation[] = [
   },
   {
     id: 'microscope',
-    kind: 'several-steps',
     weight: 2,
-    part: 'microscope work',
     cue: anyOf(
       says('(?:under|through|using|use|focus) (?:the |a |their |your )?microscopes?'),
       does('focus', 'power|objective|lens'),
@@ -408,7 +382,6 @@ export const PRACTICAL: readonly Situation[] = [
   },
   {
     id: 'being-recorded',
-    kind: 'performing',
     weight: 3,
     adult: true,
     cue: does('record|film|video', 'performances?|each other|themselves|dances?|scenes?|speeches'),
@@ -418,6 +391,40 @@ export const PRACTICAL: readonly Situation[] = [
         'anxiety',
         '7.4',
         'Say at the start that this will be recorded, who will see or hear it and when it will be deleted. Let anyone take part out of shot.',
+      ],
+    ],
+  },
+  {
+    id: 'colouring',
+    weight: 1,
+    unless: says('face|chart|record|changes?'),
+    cue: does('colou?r|shade', 'red|blue|green|yellow|orange|pictures?|multiples|squares|sections|regions?|parts|key'),
+    phrases: [
+      'Colour the sea blue and the land green',
+      'Shade the squares',
+      'Color the pictures',
+      'Colour in the sections',
+    ],
+    moves: [
+      [
+        'sensory',
+        '7.4',
+        'Offer a choice of soft crayons, pencils or unscented pens for the colouring, and allow stripes or dots instead of solid colour. It is easier on hands and on colour-blind eyes.',
+      ],
+      [
+        'executive function',
+        '6.3',
+        'Put up a part-coloured example that shows which colour goes where, and have pupils finish one colour before taking the next.',
+      ],
+      [
+        'anxiety',
+        '7.4',
+        'Have pupils put a small dot of colour in each part and check before they fill it in. Say that going over a line does not matter.',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Say how long the colouring should take, and let pupils do it standing. Warn two minutes before the end, as it is hard to pull out of absorbing work.',
       ],
     ],
   },

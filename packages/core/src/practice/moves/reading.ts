@@ -4,14 +4,12 @@ import type { Situation } from './situation';
 export const READING: readonly Situation[] = [
   {
     id: 'read-aloud-pupils',
-    kind: 'performing',
     weight: 3,
     adult: true,
-    part: 'reading aloud',
     cue: says(
       `(?:${PUPILS}|volunteers?) (?:\\w+ ){0,3}reads? (?:\\w+ ){0,4}(?:aloud|out loud|out(?= ))|popcorn reading|round[- ]robin reading|take turns (?:to read|reading)|read (?:a)?round the (?:class|room)|be read (?:out|aloud)|read (?:your|their) \\w+ (?:aloud|out|to)`,
     ),
-    unless: says('volunteers?|partner|buddy|in pairs'),
+    unless: says('volunteers?|partner|buddy|in pairs|because|will be read'),
     phrases: [
       'Pupils take turns reading aloud',
       'Students read their work out loud',
@@ -37,10 +35,8 @@ export const READING: readonly Situation[] = [
   },
   {
     id: 'story-time',
-    kind: 'waiting-listening',
     weight: 2,
     adult: true,
-    part: 'reading',
     cue: anyOf(
       does('read', 'aloud|to the (?:class|children|students|pupils)|with the class|as a class'),
       does('listen', 'story|poem|passage'),
@@ -75,9 +71,7 @@ export const READING: readonly Situation[] = [
   },
   {
     id: 'reading',
-    kind: 'long-reading',
     weight: 2,
-    part: 'reading',
     cue: anyOf(
       does(
         'read|re-?read|skim|study',
@@ -127,9 +121,7 @@ export const READING: readonly Situation[] = [
   },
   {
     id: 'annotate',
-    kind: 'long-reading',
     weight: 2,
-    part: 'annotation',
     cue: does(
       'underline|highlight|annotate|circle',
       'words?|phrases?|text|evidence|sentences?|verbs|nouns|adjectives|examples?|features|quot\\w+|poem|key \\w+|extract',
@@ -143,17 +135,15 @@ export const READING: readonly Situation[] = [
         'Have pupils look for one kind of thing at a time, and say roughly how many to find. Mark the first together, or some will mark everything and some nothing.',
       ],
       [
-        'literacy',
-        '2.2',
-        'Read the text aloud once before any marking starts, and give a copy with wide line spacing. Pupils can then hunt for meaning rather than decode and judge at once.',
+        'attention and movement',
+        '4.1',
+        'Split the text into two or three parts for this marking, and have pupils hold up their page after each. A short search with a check at the end is easier to stay with.',
       ],
     ],
   },
   {
     id: 'answer-questions',
-    kind: 'writing',
     weight: 2,
-    part: 'written questions',
     cue: anyOf(
       does('answer|complete|do|attempt', '(?<!oral |verbal )questions|qs|questionnaire'),
       says('comprehension questions'),
@@ -179,10 +169,8 @@ export const READING: readonly Situation[] = [
   },
   {
     id: 'vocabulary',
-    kind: 'vocabulary',
     weight: 2,
     adult: true,
-    part: 'new words',
     cue: anyOf(
       does(
         'introduce|teach|pre-teach|discuss|explain|review|define|go over|display|learn',
@@ -211,10 +199,8 @@ export const READING: readonly Situation[] = [
   },
   {
     id: 'phonics',
-    kind: 'vocabulary',
     weight: 2,
     adult: true,
-    part: 'word work',
     cue: anyOf(
       says(
         'phonics?(?: words)?|graphemes?|phonemes?|digraphs?|spelling (?:words|list|patterns?)|sound (?:it |them )?out|sound buttons|(?:correct|the) \\W?\\w{1,3}\\W? (?:or \\w{1,3} )?sound(?<!same sound|new sound)',
@@ -249,9 +235,7 @@ export const READING: readonly Situation[] = [
   },
   {
     id: 'gap-fill',
-    kind: 'writing',
     weight: 2,
-    part: 'gap-fill',
     cue: anyOf(
       does('fill in|enter|complete', 'blanks|gaps|missing \\w+|sentences|names'),
       says('cloze|gap[- ]fill'),
@@ -274,9 +258,7 @@ export const READING: readonly Situation[] = [
   },
   {
     id: 'find-in-text',
-    kind: 'long-reading',
     weight: 2,
-    part: 'reading',
     cue: does(
       'find|identify|locate|look for|pick out|scan|search|retrieve|select|cite',
       'evidence|quotations?|quotes|clues|main ideas?|key (?:details|points|information)|in the (?:text|poem|story|passage|extract)|similes|metaphors|adjectives|verbs|nouns',
@@ -297,9 +279,7 @@ export const READING: readonly Situation[] = [
   },
   {
     id: 'translate',
-    kind: 'vocabulary',
     weight: 2,
-    part: 'translation',
     cue: does('translate', 'sentences?|phrases?|words|text|paragraph|passage|into'),
     unless: says('shape|triangle|vector|units'),
     phrases: ['Translate the sentences into French', 'Translate the phrases into English', 'Translate the paragraph'],
@@ -318,10 +298,8 @@ export const READING: readonly Situation[] = [
   },
   {
     id: 'picture-study',
-    kind: 'vocabulary',
     weight: 1,
     adult: true,
-    part: 'picture work',
     cue: does(
       'look|study|examine|show|display|project|observe|analy[sz]e',
       'pics?|pictures?|photo(?:graph)?s?|images?|maps?|diagrams?|paintings?|cartoon|illustrations?|still life|artwork',
@@ -331,7 +309,7 @@ export const READING: readonly Situation[] = [
       [
         'sensory',
         '1.1',
-        'Let pupils look close up, with a card window to see one part at a time. Clear the space around the display, as a busy view can swamp the detail that matters.',
+        'Offer a close-up copy of this, with a card window to see one part at a time. A busy or distant image can swamp the detail that matters.',
       ],
       [
         'communication',
@@ -347,13 +325,13 @@ export const READING: readonly Situation[] = [
   },
   {
     id: 'board',
-    kind: 'waiting-listening',
     weight: 0,
     adult: true,
     cue: does(
       'write|put|display|show|project|list|record|draw',
       'on the (?:white|black|chalk|smart)?board|on the (?:screen|IWB|slide)|on (?:chart|flipchart) paper|anchor chart',
     ),
+    unless: says('(?:groups?|pairs?|teams?|students|pupils|they) (?:\\w+ ){0,8}(?:write|put|record|draw)s?'),
     phrases: ['Write it on the board', 'Display the question on the screen', 'Record ideas on chart paper'],
     moves: [
       [
@@ -370,9 +348,7 @@ export const READING: readonly Situation[] = [
   },
   {
     id: 'listening-exercise',
-    kind: 'waiting-listening',
     weight: 3,
-    part: 'listening',
     cue: says(
       'listening (?:ex\\w*|task|activity|comprehension|practice)|dictation|listen (?:x ?2|twice|and (?:note|tick|fill|write))',
     ),
@@ -398,13 +374,16 @@ export const READING: readonly Situation[] = [
         '7.4',
         'Say before the first item that everyone will miss some, and that there will be one more hearing for anyone who wants it. One gap then does not cause a panic.',
       ],
+      [
+        'attention and movement',
+        '4.1',
+        'Give one thing to listen for on each hearing, and a moment to stretch between hearings. Pupils may doodle or hold something while they listen.',
+      ],
     ],
   },
   {
     id: 'map-work',
-    kind: 'several-steps',
     weight: 2,
-    part: 'map work',
     cue: does(
       'shade|colou?r|mark|plot|locate|find|trace|use|highlight|label',
       'maps?|atlas(?:es)?|grid ref\\w*|fig(?:ure)? ref\\w*',

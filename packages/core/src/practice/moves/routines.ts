@@ -4,15 +4,11 @@ import type { Situation } from './situation';
 export const ROUTINES: readonly Situation[] = [
   {
     id: 'starter',
-    kind: 'transitions',
     weight: 2,
     adult: true,
     questions: true,
-    part: 'starter',
-    cue: says(
-      'do now|bell ?(?:ringer|work)|entry (?:task|ticket)|starter(?=:| task| activity| -)|(?<!listen.{0,40})(?:as|when) (?:\\w+ ){1,2}(?:enter|arrive|come in)|on entry',
-    ),
-    unless: says('play\\w*|music|recording|clip|siren'),
+    cue: says('do now|bell ?(?:ringer|work)|entry (?:task|ticket)|starter(?=:| task| activity| -)|on entry'),
+    unless: says('play\\w*|music|recording|clip|siren|listen\\w*'),
     heading: says('do now|bell ?(?:ringer|work)|entry task'),
     phrases: ['Do Now', 'Starter task as pupils come in', 'Bell ringer', 'Entry task'],
     moves: [
@@ -35,18 +31,16 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'recall',
-    kind: 'answering-aloud',
     weight: 2,
     adult: true,
     questions: true,
-    part: 'recap',
     cue: anyOf(
       does('recap|recall|revisit(?!s? (?:their|your))'),
       says(
         'retrieval (?:practice|quiz|grid|questions)|what (?:\\w+ ){1,2}(?:already know|remember)|(?:review|remind|go(?:ing)? over) (?:\\w+ ){0,4}(?:last lesson|yesterday|previous lesson|the homework)',
       ),
     ),
-    unless: says('game|simon says|actions|rules'),
+    unless: says('game|simon says|actions|rules|connect them'),
     phrases: [
       'Recap last lesson',
       'Ask what they remember from yesterday',
@@ -64,17 +58,26 @@ export const ROUTINES: readonly Situation[] = [
         '9.1',
         'Say: “Forgetting is part of learning. This shows me what to go over.” Let pupils check their own answers privately, with no show of hands for who got it right.',
       ],
+      [
+        'communication',
+        '5.1',
+        'Put the recap question in writing and give half a minute before taking any answer. Accept one that is pointed to in earlier work.',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Have everyone jot or sketch one thing they remember and hold it up together. All are then busy from the first minute, instead of listening to one voice.',
+      ],
     ],
   },
   {
     id: 'timed',
-    kind: 'timed',
     weight: 3,
     adult: true,
     cue: says(
       'against the clock|quick[- ]?fire|rapid[- ]fire|beat the (?:clock|timer)|speed (?:test|round|drill)|timed (?:test|quiz|drill|challenge|task|essay|write)|as (?:fast|quickly) as (?:they|you|possible)|in (?:30|60|thirty|sixty) seconds',
     ),
-    unless: says('run|sprint'),
+    unless: says('run|sprint|tidy\\w*|clean\\w*|pack\\w*|catch'),
     phrases: ['Quick-fire questions against the clock', 'Answer as fast as you can', 'A timed drill'],
     moves: [
       [
@@ -87,16 +90,10 @@ export const ROUTINES: readonly Situation[] = [
         '5.4',
         'Give the prompts in writing too, and let pupils answer on paper at their own pace. Quick-fire rounds measure how fast words come, not what is understood.',
       ],
-      [
-        'executive function',
-        '5.3',
-        'Show only a few items at a time, and allow jottings or a reference card. Racing a clock uses up the working memory that pupils need for the answers.',
-      ],
     ],
   },
   {
     id: 'time-allowed',
-    kind: 'timed',
     weight: 2,
     adult: true,
     cue: says(
@@ -122,17 +119,15 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'quiz',
-    kind: 'timed',
     weight: 2,
     adult: true,
-    part: 'quiz',
     cue: anyOf(
       says(
         '(?:short|quick|mini|pop|spelling|class|end[- ]of[- ]unit|tables|low[- ]stakes) (?:quiz|test)|kahoot|blooket|quizizz|quiz(?= on|:)',
       ),
       does('take|complete|sit|do|give', 'quiz'),
     ),
-    unless: says('trade'),
+    unless: says('trade|each other|partner'),
     phrases: ['A short quiz on the topic', 'Spelling test', 'Students take a quiz'],
     lookalikes: ['Carry out a fair test', 'Test the circuit'],
     moves: [
@@ -150,11 +145,9 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'exit-ticket',
-    kind: 'writing',
     weight: 2,
     adult: true,
     questions: true,
-    part: 'exit ticket',
     cue: says('exit (?:ticket|slip|card|pass|question)s?|cool[- ]down question'),
     heading: says('exit (?:ticket|slip|card|pass|question)'),
     phrases: ['Exit ticket', 'Complete an exit slip before leaving', 'Exit question'],
@@ -178,10 +171,8 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'self-assess',
-    kind: 'open-choice',
     weight: 2,
     questions: true,
-    part: 'reflection',
     cue: anyOf(
       says(
         'self[- ](?:assess|evaluat|reflect)\\w*|check (?:their |your )?own (?:work|answers)|traffic[- ]light\\w*|fist to five|thumbs up',
@@ -215,15 +206,14 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'tidy',
-    kind: 'transitions',
     weight: 2,
     adult: true,
-    part: 'tidying up',
     cue: anyOf(
       does('tidy|pack|clean|clear', 'up|away'),
       does('put', '(?:equipment|materials|resources|things|everything) away'),
       says('tidy[- ]up|clean[- ]up|(?:tidy|pack|clear|clean)ing (?:up|away)|wash up'),
     ),
+    unless: says('before we|quickest|fastest'),
     phrases: ['Tidy up the equipment', 'Pack away', 'Clean up the tables', 'Put the things away'],
     moves: [
       [
@@ -245,10 +235,8 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'stations',
-    kind: 'transitions',
     weight: 3,
     adult: true,
-    part: 'moving round',
     cue: anyOf(
       says(
         'gallery walk|carousel|scavenger hunt|(?:at|to|between|through|around|each|visit) (?:\\w+ ){0,2}stations?(?<!at the station)',
@@ -279,10 +267,8 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'carpet',
-    kind: 'waiting-listening',
     weight: 2,
     adult: true,
-    part: 'carpet time',
     cue: says(
       '(?:on|to) (?:the )?(?:carpet|rug)|(?:on|to) the mat|meeting area|carpet time|(?:sit|sits|sitting|gather|stand) (?:\\w+ ){0,2}in a circle',
     ),
@@ -303,10 +289,8 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'outside',
-    kind: 'transitions',
     weight: 3,
     adult: true,
-    part: 'time outside',
     cue: anyOf(
       does(
         'go|take|head|move|walk|lead',
@@ -340,7 +324,6 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'homework',
-    kind: 'several-steps',
     weight: 2,
     adult: true,
     cue: says(
@@ -357,17 +340,15 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'independent',
-    kind: 'several-steps',
     weight: 1,
     adult: true,
-    part: 'independent work',
     cue: anyOf(
       says(
         'work\\w* (?:\\w+ )?(?:independently|individually|alone|in silence|silently|on (?:their|your) own)|independent (?:work|practice|task)|on (?:their|your) own(?=[.,]|$)',
       ),
       /^(?:independently|individually|on their own),/i,
     ),
-    unless: says('try them'),
+    unless: says('try them|or with|can work'),
     phrases: [
       'Pupils work independently',
       'Work on your own',
@@ -399,7 +380,6 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'circulating',
-    kind: 'several-steps',
     weight: 1,
     adult: true,
     cue: anyOf(
@@ -423,7 +403,6 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'early-finish',
-    kind: 'open-choice',
     weight: 1,
     adult: true,
     cue: says('finish(?:es|ed)? early|(?:early|fast) finishers?'),
@@ -438,9 +417,7 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'free-choice',
-    kind: 'open-choice',
     weight: 2,
-    part: 'own-choice task',
     cue: anyOf(
       does('choose|pick|select|decide on', 'topic|subject|project'),
       does('make up|invent|come up with|create|design|devise', '(?:your|their) own'),
@@ -467,7 +444,6 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'lights',
-    kind: 'noise',
     weight: 2,
     adult: true,
     cue: says(
@@ -489,11 +465,10 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'video',
-    kind: 'screens',
     weight: 2,
     adult: true,
-    part: 'video',
     cue: does('watch|show|play|view', 'video|clip|film|episode|animation|documentary|movie|trailer'),
+    unless: says('import|export'),
     phrases: ['Watch the video clip', 'Show a short film', 'Play the animation'],
     moves: [
       [
@@ -516,13 +491,16 @@ export const ROUTINES: readonly Situation[] = [
         '6.3',
         'Pause the video whenever pupils need to note something, rather than having them watch and write together. Give two or three headings to collect ideas under.',
       ],
+      [
+        'literacy',
+        '2.2',
+        'Put up two or three key words from the video, each with a picture, and say them before it plays. Pause to read out any print on screen.',
+      ],
     ],
   },
   {
     id: 'devices',
-    kind: 'screens',
     weight: 2,
-    part: 'computer work',
     cue: says(
       '(?:on|using|use|open|with) (?:the |their |your |a |an )?(?:laptops?|ipads?|tablets|chromebooks?|computers?|spreadsheet|scratch|desmos|geogebra|google \\w+|simulation)|log ?(?:in|on)(?:to)?',
     ),
@@ -559,9 +537,7 @@ export const ROUTINES: readonly Situation[] = [
   },
   {
     id: 'research',
-    kind: 'long-reading',
     weight: 2,
-    part: 'research',
     cue: anyOf(
       does('research'),
       does('find out|look up|search', 'about|online|internet|information'),

@@ -6,11 +6,11 @@ const SMELLY = says(
   'vinegar|onions?|garlic|yeast|spices|iodine|ammonia|acetone|ethanol|nail (?:polish|varnish)|permanent markers?|sharpies|compost|manure|incense|liver|raw fish',
 );
 const WET = says(
-  'cornstarch|cornflour|shaving (?:foam|cream)|jelly|gelatine?|syrup|(?:vegetable|cooking) oil|washing-up liquid|dish soap|ice cubes|wet (?:\\w+ )?(?:towels?|wool|sand|soil|paper)|marshmallows|eggs?(?= (?:white|yolk))|worms|woodlice|mealworms|soaked \\w+|chalk|(?<!in |permanent )ink(?! will| mark)|(?<=the |wallpaper |flour )paste|plaster',
+  'cornstarch|cornflour|shaving (?:foam|cream)|jelly|gelatine?|syrup|(?:vegetable|cooking) oil|washing-up liquid|dish soap|ice cubes|wet (?:\\w+ )?(?:towels?|wool|sand|soil|paper)|marshmallows|eggs?(?= (?:white|yolk))|worms|woodlice|mealworms|soaked \\w+|(?<=with |in |the |use )chalk|(?<!in |permanent )ink(?! will| mark)|(?<=the |wallpaper |flour )paste|plaster',
 );
-const BRIGHT = says('torch(?:es)?|flashlights?|ray box(?:es)?|lasers?');
+const BRIGHT = says('(?<!your )torch(?:es)?|flashlights?|ray box(?:es)?|lasers?');
 const SUDDEN = says(
-  'balloons?(?! debate)|(?:bottle|water|straw) rockets?|hair ?dryers?|blenders?|(?<!(?:visual|silent|sand) )timer (?:goes|rings|sounds)',
+  '(?<=(?:blow up|blows up|inflates?|pops?|rubs?) (?:\\w+ )?)balloons?|(?:bottle|water|straw) rockets?|hair ?dryers?|blenders?|(?<!(?:visual|silent|sand) )timer (?:goes|rings|sounds)',
 );
 const NOT_HANDLED = says(
   'story|poem|picture|photo\\w*|draw\\w*|imagine|overnight|makes them|word|write|writes|read|reads',
@@ -63,7 +63,6 @@ export const SENSES: readonly Situation[] = [
   {
     id: 'sudden-thing',
     ...met(SUDDEN),
-    kind: 'noise',
     weight: 2,
     phrases: [
       'Blow up the balloon',

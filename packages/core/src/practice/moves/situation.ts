@@ -1,4 +1,4 @@
-import type { ActivityKind, Lens } from '../tags';
+import type { Lens } from '../tags';
 import type { Trigger } from '../triggers/trigger';
 import type { UdlNumber } from '../udl';
 
@@ -17,8 +17,4 @@ export interface Advice {
 }
 
 /** A narrow kind of moment in a lesson, and how it is recognised. */
-export interface Situation extends Trigger, Advice {
-  kind: ActivityKind;
-  /** Its name in a running order, after "the". Left out when it is not a part of the lesson in itself. */
-  part?: string;
-}
+export type Situation = Trigger & Advice;

@@ -1,4 +1,4 @@
-import { anyOf, does, says } from '../triggers/cues';
+import { anyOf, does, opens, says } from '../triggers/cues';
 import type { Family } from './family';
 import { COMPUTING, MAKING, MATHS, MUSIC, PHONICS, SCIENCE, SPORT } from './settings';
 
@@ -9,10 +9,22 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
     situations: ['running', 'ball-skills', 'match', 'stretching', 'gymnastics', 'dance'],
     setting: SPORT,
     cue: says(
-      'tag(?:ged|gers?|ging)?|run(?:ners?|s)?|jumps?|(?:pass|kick|throw|catch|bounc|with)\\w* (?:the|a|their) ball|pass(?:es|ing)|drills?|race|skip|hop|laps?|throws?|dribbl\\w+|warm[- ]?up|cool[- ]?down',
+      'tag(?:ged|gers?|ging)|runners?|singles|doubles|rall(?:y|ies)|(?:pass|kick|throw|catch|bounc|with)\\w* (?:the|a|their) ball|pass(?:es|ing)|drills?|race|skip|hop|laps?|throws?|dribbl\\w+|warm[- ]?up|cool[- ]?down',
     ),
-    unless: says('throughout'),
-    phrases: ['Run across without being tagged', 'Pass the ball', 'Jump, hop and skip', 'Warm up and cool down'],
+    unless: says(
+      'throughout|number line|next (?:ten|pound|dollar|hundred)|count\\w*|program|code|lines|warm up with \\W',
+    ),
+    instruction: opens(
+      'run|jog|sprint|throw|catch|serve|dribble|lunge|stretch|balance|kick|shoot|jump|swim|skip|hop|bowl|bat|pivot|dodge|squat|march|rally|volley|(?:pass|hit|bounce|roll|push|strike) (?:the|a) (?:ball|puck|ring|shuttle|disc)|(?:lift|raise|bend|swing)(?: \\w+){0,2} (?:arms?|legs?|knees?|heels|body)',
+    ),
+    phrases: [
+      'Swim four lengths of front crawl',
+      'Circuits',
+      'Run across without being tagged',
+      'Pass the ball',
+      'Jump, hop and skip',
+      'Warm up and cool down',
+    ],
     moves: {
       sensory:
         'Mark a calm spot at the edge of the space, in your sight, before this starts. Heat, echo and fast bodies add up, so let pupils step out and back in without asking.',
@@ -41,7 +53,17 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
       ),
       /^(?:keyboards|ukuleles|glockenspiels|drums|guitars)\b/i,
     ),
-    phrases: ['Keyboards in pairs', 'Play the chords', 'Clap the pattern', 'Compose a four-bar tune'],
+    instruction: opens(
+      'clap|sing|tap|strum|rehearse|practi[sc]e|compose|improvise|play(?! (?:\\w+ ){0,3}(?:track|clip|video|recording|game|extract|music|song))',
+    ),
+    phrases: [
+      'Sectionals, then a full run',
+      'Scales and long tones',
+      'Keyboards in pairs',
+      'Play the chords',
+      'Clap the pattern',
+      'Compose a four-bar tune',
+    ],
     moves: {
       sensory:
         'Begin this at half volume and warn before everyone joins in. Put out ear defenders and keep a place free at the edge of the sound.',
@@ -70,12 +92,15 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
         'solve|calculate|work out|simplify|round|expand|substitute|multiply|subtract|skip count|count (?:on|back|in|by)',
       ),
       does(
-        'find|do|complete|try|answer|check|build|show|make|count|shade|draw|set',
+        'find|do|complete|try|answer|check|build|show|make|count|shade|set',
         'questions|answers?|numbers?|lengths?|sides?|arrays?|rectangles?|clocks?|amounts?|times|\\d+',
       ),
       says('fluency|questions \\d+ ?[-–] ?\\d+'),
     ),
-    unless: says('did you|would you|difficult\\w*'),
+    unless: says('did you|would you|difficult\\w*|answers (?:up|on)|self[- ]mark'),
+    instruction: opens(
+      'solve|calculate|work out|simplify|round|expand|substitute|multiply|divide(?! the (?:class|page|paper))|subtract|convert|square|factori[sz]e|add (?:up|them)|find (?:the )?(?:mean|median|range|total|difference|area|value|missing|how much)',
+    ),
     phrases: ['Work out the answers', 'Do questions 1 to 8', 'Find the missing number', 'Count in fives and tens'],
     moves: {
       sensory:
@@ -97,7 +122,7 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
   {
     id: 'practical',
     minor: ['sensory'],
-    situations: ['experiment', 'measure', 'observing', 'microscope'],
+    situations: ['experiment', 'observing', 'microscope'],
     setting: SCIENCE,
     cue: anyOf(
       does('pour|stir|heat|mix|connect|test|observe|investigate|shine|dip|load|weigh|time'),
@@ -107,6 +132,10 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
         'water|beakers?|cups?|trays?|bulbs?|torch|magnets?|readings|tubes?|flask|pan|bowl|jar',
       ),
     ),
+    instruction: opens(
+      'pour|stir|heat|mix|connect|test|observe|shine|dip|weigh|swirl|filter|add(?: \\S+){0,2} (?:drops?|ml|cm3|spatulas?|spoonfuls?)',
+    ),
+    unless: says('oats|flour|butter|bake|porridge'),
     phrases: ['Pour the water into the cup', 'Connect the bulb and test each object', 'Observe what happens'],
     moves: {
       sensory:
@@ -128,11 +157,13 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
   {
     id: 'craft',
     minor: ['literacy'],
-    situations: ['messy', 'painting', 'cutting', 'building'],
+    situations: ['messy', 'painting', 'cutting'],
     setting: MAKING,
     cue: does(
       'decorate|colou?r(?: in)?|stick(?!s(?:,|\\W*$))|fold|tape|attach|thread|sew|pin|stitch|weave|trace|dab|ink|carve|cut',
     ),
+    instruction: opens('paint|decorate|sew|stitch|weave|carve|sculpt|print with'),
+    unless: says('pin up|words|index card|in(?:to)? (?:\\w+ )?books?'),
     phrases: [
       'Thread the needle and sew',
       'Decorate it with crayons',
@@ -164,6 +195,9 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
     cue: does(
       'add|drag|build|open|change|run|save|make|program|code|type|use',
       'sprites?|blocks?|loops?|scratch|python|variables?|scripts?|programs?|code|files?|cells?|robots?|bee-?bots?',
+    ),
+    instruction: opens(
+      'program|code|debug|(?:add|change|use|make|create|build|write|run|fix|test|edit|put)(?: \\S+){0,4} (?:code|programs?|blocks?|loops?|variables?|sprites?|scripts?|bugs?|elif|functions?)',
     ),
     phrases: ['Add a loop to the program', 'Open the file on the computer', 'Build a game in Scratch'],
     moves: {

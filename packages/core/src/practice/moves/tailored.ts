@@ -3,9 +3,6 @@
 export const CHECKLIST_MOVE =
   'Split this into a tick list that stays in front of pupils: {steps}. They then need not hold the order in mind.';
 
-export const LONG_CHECKLIST_MOVE =
-  'Give the steps from here to “{end}” as a tick list, one action to a line, that stays in front of pupils. They can then find their place without holding the order in mind.';
-
 export const LISTED_WORDS_MOVE =
   'Before this, say {words} aloud and put each up with a picture or plain meaning. Nobody then has to decode or spell them alone.';
 

@@ -5,11 +5,9 @@ import type { Situation } from './situation';
 export const TALKING: readonly Situation[] = [
   {
     id: 'class-discussion',
-    kind: 'answering-aloud',
     weight: 2,
     adult: true,
     questions: true,
-    part: 'discussion',
     cue: anyOf(
       says(
         '(?:class|whole[- ]class|whole[- ]group) (?:discussion|conversation)|debrief|(?<=just )jump in|inner circle (?:discuss|talk)\\w*|(?:lead|hold|have|conduct|facilitate|start|begin|open|participate in) an? (?:\\w+ )?discussion|circle time',
@@ -54,13 +52,13 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'discuss',
-    kind: 'answering-aloud',
     weight: 1,
     adult: true,
     questions: true,
-    part: 'discussion',
     cue: does('discuss|talk about'),
-    unless: says('pairs?|partners?|groups?|vocabulary|words|the fact that'),
+    unless: says(
+      'pairs?|partners?|groups?|vocabulary|words|the fact that|^think|anyone|who has|at home|you feel|have you',
+    ),
     phrases: ['Discuss what they noticed', 'Talk about the differences', 'Discuss why it happened'],
     moves: [
       [
@@ -82,11 +80,9 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'partner-talk',
-    kind: 'answering-aloud',
     weight: 2,
     adult: true,
     questions: true,
-    part: 'partner talk',
     cue: anyOf(
       says(
         'TTYP|turn (?:and|&) talk|think[-, /]{1,2}pair[-, /]{1,2}share|talk partners?|(?:partner|pair|paired) (?:talk|discussion|share)|in pairs,? (?:\\w+ ){0,2}(?:discuss|talk)',
@@ -96,6 +92,7 @@ export const TALKING: readonly Situation[] = [
         '(?:to|with) (?:a|an|your|their|the) (?:\\w+ )?(?:partner|neighbou?r)|in pairs',
       ),
       does('tell', 'partner|neighbou?r|a friend'),
+      does('tell|say|explain|describe', '(?:a|your|their) (?:\\w+ )?buddy|the person (?:next to|beside) (?:you|them)'),
     ),
     phrases: ['Talk to your partner', 'Turn and talk with a neighbour', 'Discuss in pairs', 'Think, pair, share'],
     moves: [
@@ -128,7 +125,6 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'cold-call',
-    kind: 'answering-aloud',
     weight: 3,
     adult: true,
     questions: true,
@@ -155,14 +151,13 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'hands-up',
-    kind: 'answering-aloud',
     weight: 2,
     adult: true,
     questions: true,
     cue: says(
       '(?<!no )hands up|raise (?:your|their) hands?|take (?:some |a few )?(?:answers|responses|suggestions|ideas|feedback)|(?:call|shout) out (?:the |their )?answers?',
     ),
-    unless: says('above|stretch|arms?|if at|hands if'),
+    unless: says('above|stretch|arms?|if at|hands if|hands? (?:up )?for'),
     phrases: ['Hands up if you know', 'Take answers from the class', 'Pupils raise their hands to answer'],
     moves: [
       [
@@ -179,11 +174,10 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'open-question',
-    kind: 'answering-aloud',
     weight: 1,
     questions: true,
-    part: 'questioning',
     cue: /^(?:(?:then |now )?ask\b[^?]{0,30}?[:,] ?)?\W?(?:why (?:do|does|did|is|are|might|would)|how (?:do|does|did|could|might|would|can)|what (?:do you|would|might|could|happen))\b[^?]{12,100}\?/i,
+    unless: says('anyone|who has|at home|you feel|have you'),
     phrases: [
       'Why do you think that happened?',
       'How could we find out?',
@@ -205,12 +199,11 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'asking',
-    kind: 'answering-aloud',
     weight: 1,
     adult: true,
     questions: true,
-    part: 'questioning',
     cue: /^(?:then |now |next,? )?ask(?: (?:the )?(?:students|pupils|children|chn|class|learners|them))?(?:[:,] ?\W?| )(?:what|why|how|which|whether|if|who|where)\b/i,
+    unless: says('who (?:has|have|had|can|went|is|was|did|got)|families|family|at home'),
     phrases: ['Ask the class what they think', 'Ask students why it happened', 'Ask: how do you know?'],
     moves: [
       [
@@ -227,10 +220,8 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'share-back',
-    kind: 'answering-aloud',
     weight: 2,
     adult: true,
-    part: 'sharing',
     cue: anyOf(
       says(
         '(?:report|feed|share)s? (?:back|out(?! the| \\d))|each (?:team|group|pair) (?:to |then )?shares?|feedback to the class',
@@ -282,10 +273,8 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'present',
-    kind: 'performing',
     weight: 3,
     adult: true,
-    part: 'presentations',
     cue: anyOf(
       does(
         'present',
@@ -293,7 +282,7 @@ export const TALKING: readonly Situation[] = [
       ),
       does('give|deliver|make', '(?:presentation|speech)'),
     ),
-    unless: says('^(?:then )?present(?! your)|scene|dance'),
+    unless: says('^(?:then )?present(?! your)|scene|dance|give out'),
     phrases: ['Each group presents to the class', 'Give a short presentation', 'Students present their posters'],
     moves: [
       [
@@ -320,7 +309,6 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'volunteer',
-    kind: 'performing',
     weight: 2,
     adult: true,
     cue: says(
@@ -346,10 +334,8 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'brainstorm',
-    kind: 'open-choice',
     weight: 2,
     adult: true,
-    part: 'brainstorm',
     cue: anyOf(
       does('brainstorm|mind[- ]?map|thought[- ]shower'),
       says('as many (?:\\w+ ){1,2}as (?:they|you) can|(?:make|create|draw) a (?:mind ?map|spider diagram)'),
@@ -371,18 +357,26 @@ export const TALKING: readonly Situation[] = [
         '5.2',
         'Say that single words, sketches and any spelling count while ideas are being gathered. Offer to scribe for a pupil whose ideas come faster than their writing.',
       ],
+      [
+        'attention and movement',
+        '4.1',
+        'Have pupils put each idea on its own sticky note and walk it to a shared sheet. A short, active burst brings out more than a long sit.',
+      ],
+      [
+        'anxiety',
+        '7.4',
+        'Say before the brainstorm that every idea gets written down and none is judged yet. Let pupils hand theirs in with no name on.',
+      ],
     ],
   },
   {
     id: 'debate',
-    kind: 'answering-aloud',
     weight: 3,
     adult: true,
-    part: 'debate',
     cue: anyOf(
       does('debate'),
       says(
-        '(?:hold|have|run|class|stage) (?:a )?debate|argue (?:for|against)|for and against|socratic seminar|four corners|agree[/ -](?:or )?disagree',
+        '(?:hold|have|run|class|stage) (?:a )?debate|argue (?:for|against)|for and against|socratic seminar|(?<!the )four corners|agree[/ -](?:or )?disagree',
       ),
     ),
     unless: says('write|essay|list'),
@@ -412,10 +406,8 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'explain-reasoning',
-    kind: 'answering-aloud',
     weight: 2,
     questions: true,
-    part: 'explanation',
     cue: does(
       'explain|justify|defend',
       '(?:your|their) (?:\\w+ )?(?:thinking|reasoning|answers?|choices?|method|strategy|decision)|how (?:you|they) (?:know|knew|got|worked|found|solved)',
@@ -436,9 +428,7 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'interview',
-    kind: 'answering-aloud',
     weight: 2,
-    part: 'interviews',
     cue: anyOf(
       does('interview|survey', 'partner|classmates?|each other|someone|friends?|people|class'),
       does('ask', 'each other|one another|classmates|(?:\\d+|three|four|five) (?:other )?(?:people|others)'),
@@ -476,20 +466,19 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'teacher-explains',
-    kind: 'waiting-listening',
     weight: 0,
     adult: true,
-    part: 'explanation',
     cue: anyOf(
-      /^(?:then |now |next,? |first,? |finally,? )?(?:the )?(?:teacher |T |CT )?(?:explains? (?:that|to (?:the )?(?:class|students|pupils|children|chn))|tells? (?:the )?(?:class|students|pupils|children|chn|them) (?:that|about)|introduces? (?:the )?(?:idea|concept|topic)|(?:point out|emphasi[sz]e|stress|remind (?:them|students|pupils)) that)\b/i,
+      /^(?:then |now |next,? |first,? |finally,? )?(?:the )?(?:teacher |T |CT )?(?:explains? (?:that|to (?:the )?(?:class|students|pupils|children|chn))|tells? (?:the )?(?:class|students|pupils|children|chn|them) about|introduces? (?:the )?(?:idea|concept|topic))\b/i,
       says('lecture|teacher talk|teacher input|direct instruction'),
+      says('(?:teacher|T|CT) (?:explains|introduces|talks through)|exposition|mini[- ]?lesson|explicit teaching'),
     ),
     phrases: [
       'Explain that this is how it works',
       'Tell the students about the topic',
       'Introduce the idea to the class',
-      'Point out that this matters',
-      'Emphasise the key point',
+
+      'Teacher exposition or mini-lesson',
     ],
     moves: [
       [
@@ -506,17 +495,17 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'modelling',
-    kind: 'waiting-listening',
     weight: 2,
     adult: true,
-    part: 'demonstration',
     cue: anyOf(
       /^(?:then |now |next,? |first,? )?(?:the )?(?:teacher |T |CT |I )?(?:to |will |live[- ])?(?:models?|demonstrates?|demos?)\b(?! (?:is|are|of|that|shows?|(?:an? |their |your )?(?:understanding|knowledge))\b)/i,
       /[,;] (?:then )?(?:model|demonstrate) (?:that|the|how|an?)\b/i,
       says(
         'work(?:ing)? (?:\\w+ ){1,4}(?:problems?|examples?) on the board|(?:model|demonstrate|show (?:\\w+ ){0,2})\\s?how to|(?<!errors? in (?:the |a )?)worked examples?|walk (?:\\w+ ){0,2}through (?:a|an|the) (?:\\w+ )?(?:examples?|sample|problems?|steps|method)|watch me',
       ),
+      says('watch (?:him|her|\\w+) demonstrate|^I (?:show|model|demo)'),
     ),
+    unless: says('recitation|fake'),
     phrases: [
       'Work a problem on the board',
       'Model how to do it',
@@ -547,7 +536,6 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'instructions',
-    kind: 'several-steps',
     weight: 2,
     adult: true,
     cue: does('go over|go through|give|explain|review|read|read out', 'instructions|directions|rules'),
@@ -569,7 +557,6 @@ export const TALKING: readonly Situation[] = [
   },
   {
     id: 'chorus',
-    kind: 'noise',
     weight: 2,
     adult: true,
     cue: anyOf(
@@ -591,14 +578,27 @@ export const TALKING: readonly Situation[] = [
         '5.4',
         'Let pupils join in by tapping, signing or pointing along, as well as by voice. Show the words, so that keeping up does not rest on hearing alone.',
       ],
+      [
+        'literacy',
+        '2.2',
+        'Show the words in large print and point to each as the class says it, with a picture or action beside any new one. Pupils then link sound to print without reading alone.',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Give each phrase an action, and have pupils stand to do it as they say it. Moving with the words holds attention through the repeats.',
+      ],
+      [
+        'anxiety',
+        '7.4',
+        'Keep this to everyone together, and say that nobody will be picked to do it alone. Let a pupil listen for a round before joining in.',
+      ],
     ],
   },
   {
     id: 'think-aloud',
-    kind: 'waiting-listening',
     weight: 1,
     adult: true,
-    part: 'demonstration',
     cue: says('think[- ]alouds?'),
     unless: says('as you read'),
     phrases: ['Think aloud with the first paragraph', 'Do a think-aloud', 'Teacher thinks aloud'],

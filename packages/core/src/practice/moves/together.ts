@@ -1,13 +1,11 @@
-import { anyOf, does, says } from '../triggers/cues';
+import { anyOf, before, does, says } from '../triggers/cues';
 import type { Situation } from './situation';
 
 export const TOGETHER: readonly Situation[] = [
   {
     id: 'forming-groups',
-    kind: 'groups',
     weight: 3,
     adult: true,
-    part: 'group work',
     cue: anyOf(
       does('divide|split|break|put|organi[sz]e|arrange|get|place|sort', 'into (?:\\w+ ){0,2}(?:groups|teams|pairs)'),
       says(
@@ -44,17 +42,15 @@ export const TOGETHER: readonly Situation[] = [
   },
   {
     id: 'group-work',
-    kind: 'groups',
     weight: 2,
     adult: true,
-    part: 'group work',
     cue: anyOf(
       says(
         'in (?:small |their |your |table |mixed )?(?:groups|teams|threes|fours|trios)|as a team|(?<!one )group work|(?:with|in) (?:your|their) (?:group|team)',
       ),
       /^(?:each group|groups|each team|group members) (?:then |will |must )?(?:work|discuss|creat|mak|plan|decid|build|design|prepar|choos|writ)\w*/i,
     ),
-    unless: says('desks|stay with|in pairs|groups of two|module|counters|cubes|count in|equal groups'),
+    unless: says('desks|stay with|in pairs|groups of two|module|counters|cubes|count in|equal groups|sit on|leader'),
     phrases: ['Work in small groups', 'In groups of four, pupils do the task', 'Each group plans together'],
     lookalikes: ['Elements are arranged in groups', 'Wolves live in groups'],
     moves: [
@@ -82,10 +78,8 @@ export const TOGETHER: readonly Situation[] = [
   },
   {
     id: 'pair-work',
-    kind: 'groups',
     weight: 2,
     adult: true,
-    part: 'pair work',
     cue: says(
       'in groups of (?:2|two)|in pairs|with (?:a|your|their) partner|pairs (?:then )?(?:work|take|make|complete)|partner work',
     ),
@@ -106,7 +100,6 @@ export const TOGETHER: readonly Situation[] = [
   },
   {
     id: 'roles',
-    kind: 'groups',
     weight: 2,
     adult: true,
     cue: says(
@@ -128,7 +121,6 @@ export const TOGETHER: readonly Situation[] = [
   },
   {
     id: 'turns',
-    kind: 'waiting-listening',
     weight: 2,
     adult: true,
     cue: says(
@@ -156,20 +148,21 @@ export const TOGETHER: readonly Situation[] = [
   },
   {
     id: 'peer-feedback',
-    kind: 'groups',
     weight: 3,
     adult: true,
-    part: 'peer feedback',
     cue: anyOf(
       says(
         "peer[- ](?:assess|review|mark|edit|feedback|check)\\w*|two stars and a wish|each other['’]s (?:work|writing|stories|drafts?)|give (?:each other |\\w+ )?feedback to|give each other feedback",
       ),
       does('swap|exchange|trade', 'books|work|papers|drafts|answers'),
+      before('swap|trade|exchange', '(?:and|to|for) (?:check|mark)|checks?|stars and a wish'),
     ),
+    unless: says('peer tutors?'),
     phrases: [
       "Swap books and mark each other's work",
       'Peer assess with two stars and a wish',
       'Give feedback to a partner',
+      'Swap with a partner and check theirs',
     ],
     moves: [
       [
@@ -187,14 +180,22 @@ export const TOGETHER: readonly Situation[] = [
         '5.2',
         'Let authors read or describe their own work to the partner. Keep the feedback on ideas, so handwriting and spelling are not put on show.',
       ],
+      [
+        'communication',
+        '5.1',
+        'Put two openings on show for the feedback: “This part works because…” and “Have another look at…”. Pupils can say them, write them or point to the place.',
+      ],
+      [
+        'executive function',
+        '6.3',
+        'Give partners a card with the two things to check, and have them look for one at a time. “Check it” is too wide a search for anyone to run.',
+      ],
     ],
   },
   {
     id: 'winning',
-    kind: 'competition',
     weight: 3,
     adult: true,
-    part: 'game',
     cue: says(
       '(?:is|are) the winners?|wins(?! the (?:war|battle|election))|winning (?:team|group|pair)|(?:highest|most) (?:score|points)|(?:gets?|scores?|earns?|wins?) (?:a|one|two|\\d+) points?|points? (?:is|are) (?:awarded|scored|allocated)|leaderboard|first (?:\\w+ )?to (?:finish|get|reach)|(?:class|team) (?:competition|tournament)',
     ),
@@ -224,10 +225,8 @@ export const TOGETHER: readonly Situation[] = [
   },
   {
     id: 'elimination',
-    kind: 'competition',
     weight: 3,
     adult: true,
-    part: 'game',
     cue: says(
       "(?:is|are|you['’]re) (?:out(?=[.,;!]|$| of the game| if| when)|eliminated)|(?:has|have|must) (?:to )?sit (?:down|out)(?! (?:at|on|in a circle))|sits? out|last (?:\\w+ ){1,2}standing|last remaining|(?:been|is|are|gets?) (?:caught|tagged)",
     ),
@@ -252,10 +251,8 @@ export const TOGETHER: readonly Situation[] = [
   },
   {
     id: 'game',
-    kind: 'competition',
     weight: 1,
     adult: true,
-    part: 'game',
     cue: does('play', 'game|bingo|snap|dominoes|charades|loto|lotto|pairs'),
     phrases: ['Play a game in pairs', 'Play bingo with the class', 'Play the matching game'],
     moves: [
@@ -273,14 +270,13 @@ export const TOGETHER: readonly Situation[] = [
   },
   {
     id: 'personal',
-    kind: 'sensitive',
     weight: 3,
     questions: true,
-    part: 'sharing',
     cue: does(
       'share|describe|tell|write|say|talk|think|discuss|draw|recall|remember',
       '(?:a time|an occasion) (?:when|that|you|they)|(?:your|their) (?:own )?(?:feelings|family|families|worries|fears|memories)|personal experiences?|(?:made|makes?) (?:you|them|him/her) feel',
     ),
+    unless: says('tell me about'),
     phrases: ['Share a time when you felt sad', 'Write about your family', 'Say what made you feel happy or unhappy'],
     moves: [
       [
@@ -302,7 +298,6 @@ export const TOGETHER: readonly Situation[] = [
   },
   {
     id: 'hard-topic',
-    kind: 'sensitive',
     weight: 3,
     adult: true,
     cue: does(
@@ -320,7 +315,6 @@ export const TOGETHER: readonly Situation[] = [
   },
   {
     id: 'perspective',
-    kind: 'open-choice',
     weight: 2,
     questions: true,
     cue: says(
@@ -342,6 +336,42 @@ export const TOGETHER: readonly Situation[] = [
         'communication',
         '2.1',
         'Say plainly that this is a reasoned guess about someone else, not a fact to find. Offer the frame “They might think… because…” for pupils who dislike saying what may not be true.',
+      ],
+    ],
+  },
+  {
+    id: 'reading-own-work',
+    weight: 2,
+    cue: before(
+      'reads? (?:\\w+ )?(?:your|their|yours|theirs|best|favou?rite)',
+      'to (?:\\w+ ){0,2}(?:partner|buddy|neighbou?r|group|table|friend)',
+    ),
+    phrases: ['Read your best sentence to a partner', 'Pupils read their work to a buddy', 'Read yours to your group'],
+    moves: [
+      [
+        'anxiety',
+        '7.4',
+        'Tell pupils before they write that they will read it to someone, and let them choose which part. Keeping a private piece to themselves is fine.',
+      ],
+      [
+        'social',
+        '8.3',
+        'Say who reads first, and give listeners set words to reply with: “The part I noticed was…”. Nobody has to guess what is kind to say.',
+      ],
+      [
+        'communication',
+        '5.1',
+        'Let pupils choose to read their piece out, hand it over or say it in their own words. Tell listeners to wait without finishing their sentences.',
+      ],
+      [
+        'literacy',
+        '2.2',
+        'Give a quiet minute for pupils to read their own piece through first, and let them keep hold of the page. Their spelling and handwriting are then not on show.',
+      ],
+      [
+        'sensory',
+        '7.4',
+        'Have pupils read to each other in low voices, with some pairs spread to the edges of the room. One voice is hard to follow when all start at once.',
       ],
     ],
   },

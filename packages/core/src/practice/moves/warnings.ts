@@ -65,12 +65,12 @@ export const WARNINGS: readonly Warning[] = [
       [
         'sensory',
         '7.4',
-        'Warn pupils about this noise beforehand, and cut it down wherever it is safe to. Let anyone take the place where it is quietest.',
+        'Tell pupils about this sound beforehand, and keep one place as far from it as you can for anyone to use. Some cannot tune out a steady noise in order to think.',
       ],
       [
         'communication',
         '1.2',
-        'Give instructions away from this noise or from close by, and back each with a gesture. Some pupils cannot pick speech out of other sound.',
+        'Pause this noise or step away from it whenever you give an instruction, and back your words with a gesture. Some pupils cannot pick speech out of other sound.',
       ],
     ],
   },
@@ -148,7 +148,7 @@ export const WARNINGS: readonly Warning[] = [
   {
     id: 'long-talk',
     weight: 3,
-    cue: before('talks (?:about|to|on)|lecture', A_LONG_TIME),
+    cue: before('talks (?:about|to|on|for)|lecture', A_LONG_TIME),
     phrases: ['Our visitor talks about bees for 25 minutes'],
     moves: [
       [

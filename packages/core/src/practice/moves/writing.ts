@@ -4,9 +4,7 @@ import type { Situation } from './situation';
 export const WRITING: readonly Situation[] = [
   {
     id: 'long-writing',
-    kind: 'writing',
     weight: 3,
-    part: 'writing',
     cue: anyOf(
       does(
         'write|draft|compose|rewrite|redraft',
@@ -14,9 +12,8 @@ export const WRITING: readonly Situation[] = [
       ),
       says('(?:extended|independent|big) writ(?:e|ing)|(?:PEEL?|PETAL|CER) paragraphs?'),
     ),
-    unless: says('speech bubbles?|sentence together|on the board|the letter \\w\\b|capital letter|program|\\bbot\\b'),
-    thing: says(
-      'story|letter|essay|paragraph|report|diary|poem|description|recount|article|speech|narrative|review|script|summary|explanation|conclusion|postcard|leaflet|biography',
+    unless: says(
+      'speech bubbles?|sentence together|on the board|the letter \\w\\b|capital letter|program|\\bbot\\b|and report|write down|for homework|will discuss',
     ),
     phrases: [
       'Write a story',
@@ -35,13 +32,9 @@ export const WRITING: readonly Situation[] = [
       [
         'executive function',
         '6.3',
-        'Break the {thing} into three boxes to plan in, with a few words or a sketch in each. Offer a first line to borrow, as the blank page is often the hardest part.',
+        'Give three boxes to plan this writing in: how it opens, the main part and how it ends. Offer a first line to borrow, as the blank page is often the hardest part.',
       ],
-      [
-        'executive function',
-        '6.2',
-        'Have pupils say or sketch what they want to write first, then tackle one part at a time. Offer a first line to borrow, as the blank page is often the hardest part.',
-      ],
+
       [
         'literacy',
         '5.2',
@@ -52,11 +45,7 @@ export const WRITING: readonly Situation[] = [
         '8.1',
         'Show an example of about the length you expect, with a crossing-out left in. Say: “This is a first go. It does not have to be right yet.”',
       ],
-      [
-        'attention and movement',
-        '4.1',
-        'Put a stretch or hand shake-out half-way through this writing, and offer a place to do it standing. Let anyone who is in full flow keep going.',
-      ],
+
       [
         'sensory',
         '4.2',
@@ -66,9 +55,7 @@ export const WRITING: readonly Situation[] = [
   },
   {
     id: 'short-writing',
-    kind: 'writing',
     weight: 1,
-    part: 'writing',
     cue: anyOf(
       does(
         'write|jot|note|list',
@@ -95,10 +82,8 @@ export const WRITING: readonly Situation[] = [
   },
   {
     id: 'shared-writing',
-    kind: 'writing',
     weight: 2,
     adult: true,
-    part: 'shared writing',
     cue: says('(?:shared|modelled) writ(?:e|ing)|write (?:\\w+ ){1,3}(?:together )?as a class'),
     phrases: ['Shared writing', 'Modelled write on the board', 'Write a sentence together as a class'],
     moves: [
@@ -126,17 +111,16 @@ export const WRITING: readonly Situation[] = [
   },
   {
     id: 'copying',
-    kind: 'writing',
     weight: 2,
-    part: 'copying',
     cue: anyOf(
       does(
         'copy|copie',
-        'down|out|from the board|into (?:\\w+ ){0,2}books?|neatly|date|notes|table|grid|organi[sz]er|definitions?|sentences',
+        'down|out|from the board|into (?:\\w+ ){0,2}books?|neatly|date|notes|(?<!into )table|grid|organi[sz]er|definitions?|sentences',
       ),
       does('take|make', 'notes'),
+      does('copy|copie', 'words|diagram|glossary|key facts?|terms|examples?'),
     ),
-    unless: says('copy (?:/|or)|rhythm|movement'),
+    unless: says('copy (?:/|or)|rhythm|movement|the example'),
     phrases: ['Copy the notes from the board', 'Take notes', 'Copy it out neatly into your book'],
     moves: [
       [
@@ -149,13 +133,26 @@ export const WRITING: readonly Situation[] = [
         '6.3',
         'Give a part-filled page with the headings already in place, and time set aside just for writing. Looking, remembering and writing at once makes pupils lose their place.',
       ],
+      [
+        'attention and movement',
+        '4.1',
+        'Split the copying into short chunks, with a moment to shake out hands and say back one point after each. Attention drifts in a long stretch of it.',
+      ],
+      [
+        'sensory',
+        '7.4',
+        'Put a desk copy beside anyone who wants one, so they need not keep looking up at a bright board. Refocusing from far to near is tiring for some eyes.',
+      ],
+      [
+        'anxiety',
+        '7.4',
+        'Say that this will stay on show, or be handed out, for anyone who has not got it all down. Fear of it vanishing makes slower writers panic.',
+      ],
     ],
   },
   {
     id: 'editing',
-    kind: 'writing',
     weight: 2,
-    part: 'editing',
     cue: anyOf(
       does(
         'edit|proof-?read|revise|correct|improve|up-?level',
@@ -184,9 +181,7 @@ export const WRITING: readonly Situation[] = [
   },
   {
     id: 'table',
-    kind: 'writing',
     weight: 2,
-    part: 'recording',
     cue: does(
       'record|complete|fill in|fill out|enter|write|add|note|tally',
       'table|chart|grid|organi[sz]er|results|observations|data|findings|measurements|venn diagram',
@@ -218,14 +213,13 @@ export const WRITING: readonly Situation[] = [
   },
   {
     id: 'worksheet',
-    kind: 'writing',
     weight: 1,
     adult: true,
-    part: 'worksheet',
     cue: does(
       'complete|do|work through|hand out|distribute|give|finish|pass out|fill in',
       'worksheets?|(?<!(?:give|hand|pass|distribute).{0,40})handouts?|activity sheets?|workbooks?|packet|sheet(?! of)',
     ),
+    unless: says('sentence'),
     phrases: ['Complete the worksheet', 'Hand out the activity sheet', 'Work through the workbook'],
     moves: [
       [
@@ -247,10 +241,8 @@ export const WRITING: readonly Situation[] = [
   },
   {
     id: 'poster',
-    kind: 'drawing-making',
     weight: 2,
     adult: true,
-    part: 'poster',
     cue: does(
       'make|create|design|produce|prepare|put together',
       'posters?|leaflet|brochure|infographic|wall chart|comic strip|storyboard|fact ?file|timeline|slideshow|booklet',
@@ -299,9 +291,7 @@ export const WRITING: readonly Situation[] = [
   },
   {
     id: 'summarise',
-    kind: 'writing',
     weight: 2,
-    part: 'summary',
     cue: anyOf(does('summari[sz]e|retell|sum up|paraphrase'), says('in (?:your|their) own words')),
     phrases: ['Summarise the main points', 'Retell the story', 'Put it in your own words'],
     moves: [
@@ -319,9 +309,7 @@ export const WRITING: readonly Situation[] = [
   },
   {
     id: 'planning',
-    kind: 'several-steps',
     weight: 2,
-    part: 'planning',
     cue: does(
       'plan|outline|storyboard',
       'story|writing|essay|investigation|experiment|design|project|poster|presentation|answer|letter|route|own',
@@ -342,9 +330,7 @@ export const WRITING: readonly Situation[] = [
   },
   {
     id: 'explain-why',
-    kind: 'open-choice',
     weight: 1,
-    part: 'explanation',
     cue: anyOf(
       /^(?:then |now )?(?:explain|describe|suggest) (?:why|how|what)\b/i,
       /\b(?:pupils|students|children|them|they) (?:to |then |will )?(?:explain|describe) (?:why|how|what)\b/i,
@@ -366,11 +352,9 @@ export const WRITING: readonly Situation[] = [
   },
   {
     id: 'compare',
-    kind: 'several-steps',
     weight: 1,
-    part: 'comparison',
     cue: anyOf(does('compare|contrast'), says('similarities and differences')),
-    unless: says('how the class compares|partner|neighbou?r|answers|fractions|numbers?|totals|scores'),
+    unless: says('how the class compares|partner|neighbou?r|answers|fractions|numbers?|totals|scores|colou?r'),
     phrases: ['Compare the two examples', 'Find similarities and differences', 'Compare and contrast them'],
     moves: [
       [
@@ -387,16 +371,15 @@ export const WRITING: readonly Situation[] = [
   },
   {
     id: 'predict',
-    kind: 'open-choice',
     weight: 2,
     adult: true,
     questions: true,
-    part: 'prediction',
     cue: anyOf(
       does('predict|estimate|hypothesi[sz]e'),
       does('guess', 'how|what|which|answer'),
       says('(?:make|write|record)s? (?:a |an |their |your )?(?:predictions?|estimates?|hypothesis)'),
     ),
+    unless: says('use it to|mean|population'),
     phrases: ['Predict what will happen', 'Make an estimate first', 'Guess the answer'],
     moves: [
       [
@@ -408,6 +391,21 @@ export const WRITING: readonly Situation[] = [
         'communication',
         '5.3',
         'Offer two or three possible answers to point to, and the frame “I think… because…”. Choosing is an easier way in than producing a guess from nothing.',
+      ],
+      [
+        'social',
+        '8.3',
+        'Have each pupil make their own guess privately before hearing anyone else’s. Give words for comparing: “I thought something different. Why did you pick that?”',
+      ],
+      [
+        'attention and movement',
+        '4.1',
+        'Have everyone commit to their guess at once, by writing it and holding it up, and leave the guesses in view. Waiting to find out holds attention through what follows.',
+      ],
+      [
+        'executive function',
+        '6.3',
+        'Have pupils note their guess where they will later put the real answer, side by side. They can then compare the two without having to remember it.',
       ],
     ],
   },

@@ -14,6 +14,9 @@ export const says = (words: string): RegExp => new RegExp(`\\b(?:${words})(?!\\w
 export const does = (verbs: string, objects?: string): RegExp =>
   new RegExp(`\\b${BEFORE_A_VERB}(?:${verbs})(?:e?s)?${objects ? `${FEW_WORDS} (?:${objects})` : ''}(?![\\w-])`, 'i');
 
+/** Any of these words or phrases, whole, at the very start. */
+export const opens = (words: string): RegExp => new RegExp(`^(?:${words})(?![\\w-])`, 'i');
+
 export const anyOf = (...cues: RegExp[]): RegExp => new RegExp(cues.map((cue) => cue.source).join('|'), 'i');
 
 /** One of the first words, and one of the second later in the same sentence. */

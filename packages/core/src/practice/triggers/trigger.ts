@@ -34,8 +34,8 @@ export interface Hit<T> {
   /** The part of the moment that holds the cue. */
   quote: string;
   thing?: string;
-  /** Cosine to the trigger's nearest phrase. */
-  agreement: number;
+  /** The cue with the words around it, which must mean what the trigger's phrases do. */
+  sense: string;
   /** The cue opens one of the things that the moment asks for, and is not just mentioned along the way. */
   isMainAction: boolean;
   /** How many moments of the lesson hold the cue. */
@@ -43,19 +43,19 @@ export interface Hit<T> {
 }
 
 const LEAST_AGREEMENT = 0.2;
-// Embedding is the slow step, so a kind of moment that keeps recurring is only sampled.
-const MOST_PER_TRIGGER = { short: 3, long: 1 };
-const LONG_LESSON = 60;
-const LONGEST_JOTTING = 60;
+const MOST_PER_TRIGGER = 3;
+const LONGEST_JOTTING = 80;
 const LEAST_SETTING_WORDS = 2;
 const FEW_MOMENTS = 6;
 const DENIED = /(?:\b(?:no|not|never|without|avoid|instead of|rather than|resist)|n['’]t) (?:\S+ ){0,3}$/i;
 // What follows is something that the teacher says, and not something that happens.
 const TOLD =
   /\b(?:explains?|says?|points? out|(?:tells?|reminds?) (?:the )?\w+) that (?!(?:they|we|you|today|each|together)\b)/i;
+// In “After they measure it, gather the class”, the moment is the gathering.
+const ONLY_WHEN = /^(?:after|once|before|while) (?:the )?(?:students|pupils|children|learners|they|you|we)\b[^,]*$/i;
 const LATER = /^(?:[\w']+ ){1,3}(?:ne?xt (?:week|wk|lesson|time)|tomorrow)\b(?! we| you)/i;
 
-type Cued<T> = Omit<Hit<T>, 'agreement' | 'recurrences'> & { sense: string };
+type Cued<T> = Omit<Hit<T>, 'recurrences'>;
 
 const isQuestion = ({ text }: Moment) => /\?\W{0,3}$/.test(text);
 
@@ -72,15 +72,18 @@ const opensAnAction = (cue: string, { text, directives }: Moment) =>
 function cuedAt<T extends Trigger>(trigger: T, moments: readonly Moment[], index: number): Cued<T> | undefined {
   const moment = moments[index]!;
   const { text, heading = '' } = moment;
-  if (trigger.unless?.test(text)) return undefined;
-  if (trigger.heading?.test(heading) && moments[index - 1]?.heading !== heading) {
+  const isRuledOut = () => trigger.unless?.test(text) || trigger.unless?.test(moment.quote);
+  if (trigger.heading?.test(heading) && moments[index - 1]?.heading !== heading && !isRuledOut()) {
     return { trigger, moment, index, quote: excerpt(moment.quote), sense: heading, isMainAction: false };
   }
   const isJotting = moment.voice === 'notes' && moment.quote.length <= LONGEST_JOTTING;
   const inQuote = trigger.cue.exec(moment.quote) ?? (isJotting ? trigger.noteName?.exec(moment.quote) : undefined);
-  const match = trigger.cue.exec(asInstruction(text)) ?? inQuote;
-  if (!match || DENIED.test(match.input.slice(Math.max(0, match.index - 40), match.index))) return undefined;
-  if (TOLD.test(match.input.slice(0, match.index))) return undefined;
+  const plain = asInstruction(text);
+  const match = (plain === moment.quote ? undefined : trigger.cue.exec(plain)) ?? inQuote;
+  if (!match || isRuledOut()) return undefined;
+  if (DENIED.test(match.input.slice(Math.max(0, match.index - 40), match.index))) return undefined;
+  const leadUp = match.input.slice(0, match.index);
+  if (TOLD.test(leadUp) || (ONLY_WHEN.test(leadUp) && match.input.includes(','))) return undefined;
   if (LATER.test(match.input.slice(match.index))) return undefined;
   const quote = inQuote
     ? excerpt(moment.quote, inQuote.index, inQuote.index + inQuote[0].length)
@@ -119,31 +122,28 @@ export function settingTest(moments: readonly Moment[]): (trigger: Trigger) => b
   return ({ setting }) => !setting || new Set(wording.match(setting)).size >= least;
 }
 
-/** The moments that each trigger recognises. Only the best few that hold its cue are embedded. */
-export async function findHits<T extends Trigger>(
-  kit: Kit,
+/** The best few moments that hold each trigger's cue. None can be trusted until `agreementOf` has weighed it. */
+export function findHits<T extends Trigger>(
   triggers: readonly T[],
   moments: readonly Moment[],
   merit: (moment: Moment) => number = () => 0,
-): Promise<Hit<T>[]> {
-  const hits: Hit<T>[] = [];
-  const isInSetting = settingTest(moments);
+): Hit<T>[] {
   const actors = moments.map((moment) => actorIn(moment, moments.length));
+  const asked = moments.map(isQuestion);
   const admits = ({ adult, questions }: T, index: number) =>
-    (actors[index] === 'pupil' || (actors[index] === 'teacher' && adult)) &&
-    (questions || !isQuestion(moments[index]!));
-  const most = moments.length > LONG_LESSON ? MOST_PER_TRIGGER.long : MOST_PER_TRIGGER.short;
-  for (const trigger of triggers) {
-    if (!isInSetting(trigger)) continue;
+    (actors[index] === 'pupil' || (actors[index] === 'teacher' && adult)) && (questions || !asked[index]);
+  return triggers.filter(settingTest(moments)).flatMap((trigger) => {
     const cued = moments.flatMap((_, index) => (admits(trigger, index) && cuedAt(trigger, moments, index)) || []);
-    for (const { sense, ...hit } of best(cued, merit, most)) {
-      const vector = await kit.embed(sense);
-      const nearest = async (phrases: readonly string[]) =>
-        Math.max(0, ...(await kit.embedFixed(phrases)).map((phrase) => similarity(vector, phrase)));
-      const agreement = await nearest(trigger.phrases);
-      const rival = trigger.lookalikes ? await nearest(trigger.lookalikes) : 0;
-      if (agreement >= LEAST_AGREEMENT && agreement > rival) hits.push({ ...hit, agreement, recurrences: cued.length });
-    }
-  }
-  return hits;
+    return best(cued, merit, MOST_PER_TRIGGER).map((hit) => ({ ...hit, recurrences: cued.length }));
+  });
+}
+
+/** Cosine to the trigger's nearest phrase, or zero when the cue is used in another sense. This is the slow step. */
+export async function agreementOf(kit: Kit, { trigger, sense }: Hit<Trigger>): Promise<number> {
+  const vector = await kit.embed(sense);
+  const nearest = async (phrases: readonly string[]) =>
+    Math.max(0, ...(await kit.embedFixed(phrases)).map((phrase) => similarity(vector, phrase)));
+  const agreement = await nearest(trigger.phrases);
+  const rival = trigger.lookalikes ? await nearest(trigger.lookalikes) : 0;
+  return agreement >= LEAST_AGREEMENT && agreement > rival ? agreement : 0;
 }

@@ -1,16 +1,18 @@
 import type { Lesson } from '../../lesson/lesson';
+import type { Focus, Risk } from '../../practice/assumptions/assumption';
 import type { Finding } from '../../practice/assumptions/find';
+import { clauseOf } from './wording';
 
-export const MOST_FINDINGS = 5;
-const MOST_WITH_MILD_ONES = 3;
+const MOST_FINDINGS = 5;
+const MOST_MILD_ONES = 2;
+/** Orders findings of the same weight. */
+const GRAVITY: Record<Risk, number> = { hurts: 0.4, exposes: 0.3, excludes: 0.3, labels: 0.2, hides: 0 };
 
-const span = ({ from, to }: Finding) => to - from;
+const gravity = ({ assumption }: Finding) => assumption.weight + GRAVITY[assumption.risk];
 
-/** Two cues that mostly cover the same words have found the same thing. */
-function coincide(a: Finding, b: Finding): boolean {
-  const shared = Math.min(a.to, b.to) - Math.max(a.from, b.from);
-  return a.index === b.index && shared > 0.4 * Math.max(span(a), span(b));
-}
+/** Two cues in one clause have nearly always found the same thing. */
+const coincide = (a: Finding, b: Finding) =>
+  a.index === b.index && (clauseOf(a).includes(clauseOf(b)) || clauseOf(b).includes(clauseOf(a)));
 
 /** The place where a whistle is blown is a better quote than the list of equipment that names it. */
 export function inActivitiesFirst(findings: readonly Finding[], { moments }: Lesson): Finding[] {
@@ -18,25 +20,23 @@ export function inActivitiesFirst(findings: readonly Finding[], { moments }: Les
   return [...new Set([...inActivity, ...findings])];
 }
 
-/** One finding for each kind of assumption and each stretch of words, weightiest first. */
+/** One finding for each kind of assumption and each clause, gravest first. */
 export function distinct(findings: readonly Finding[]): Finding[] {
   const kept: Finding[] = [];
-  for (const finding of [...findings].sort((a, b) => b.assumption.weight - a.assumption.weight)) {
+  for (const finding of [...findings].sort((a, b) => gravity(b) - gravity(a))) {
     if (!kept.some((other) => other.assumption === finding.assumption || coincide(other, finding))) kept.push(finding);
   }
   return kept;
 }
 
 /**
- * The findings to show, weightiest first. A second one on a sentence counts for less. Everyday barriers only top up a
- * short list, and are not raised at all with a teacher who has plainly planned for access.
+ * The findings to show, gravest first, with room kept for each ticked focus. Everyday barriers are raised only when
+ * there is nothing else, and never with a teacher who has plainly planned for access.
  */
-export function toShow(findings: readonly Finding[], isWellSupported: boolean): Finding[] {
-  const isFirstOnSentence = (finding: Finding) => findings.find(({ index }) => index === finding.index) === finding;
-  const merit = (finding: Finding) => finding.assumption.weight + (isFirstOnSentence(finding) ? 0.9 : 0);
-  const marked = findings.filter(({ assumption }) => assumption.weight > 1).sort((a, b) => merit(b) - merit(a));
-  const mild = findings.filter(
-    (finding) => finding.assumption.weight === 1 && isFirstOnSentence(finding) && !isWellSupported,
-  );
-  return [...marked.slice(0, MOST_FINDINGS), ...mild.slice(0, Math.max(0, MOST_WITH_MILD_ONES - marked.length))];
+export function toShow(findings: readonly Finding[], ticked: readonly Focus[], isWellSupported: boolean): Finding[] {
+  const marked = findings.filter(({ assumption }) => assumption.weight > 1);
+  if (marked.length === 0) return isWellSupported ? [] : findings.slice(0, MOST_MILD_ONES);
+  const forEachFocus = ticked.flatMap((focus) => marked.find(({ assumption }) => assumption.focus[0] === focus) ?? []);
+  const shown = [...new Set([marked[0]!, ...forEachFocus, ...marked])].slice(0, MOST_FINDINGS);
+  return marked.filter((finding) => shown.includes(finding));
 }

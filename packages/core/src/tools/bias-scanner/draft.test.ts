@@ -3,6 +3,7 @@ import { buildRequest } from '../../generation/request';
 import { createStandIn } from '../../generation/stand-in';
 import { ASSUMPTIONS } from '../../practice/assumptions';
 import { BROAD } from '../../practice/assumptions/broad';
+import { LOOSE_CUES } from '../../practice/assumptions/loose-cues';
 import { isAffirming } from '../../safety/affirming';
 import { readDoc } from '../../shapes/read';
 import { biasScanner } from './form';
@@ -71,6 +72,10 @@ test.each([
   'Discuss the stereotype that girls will prefer sewing.',
   'Plot the normal distribution.',
   'The lamp stays still.',
+  'The loop runs until the player wins.',
+  'Put a sticky on the page.',
+  'Nobody leaves until all the knives are back.',
+  'Her payslip shows gross pay of $200.',
   'Don’t tell them what the answer is.',
   'Learn why Christians celebrate Easter.',
   'A pen costs £2. How much do three cost?',
@@ -103,4 +108,28 @@ test('a forfeit and a knock-out each get a rewrite of their own', async () => {
     expect.stringContaining('Nobody does extra'),
     expect.stringContaining('Keep everyone playing'),
   ]);
+});
+
+test('every loose cue belongs to an assumption', () => {
+  expect(Object.keys(LOOSE_CUES).filter((id) => !ASSUMPTIONS.some((each) => each.id === id))).toEqual([]);
+});
+
+test.each([
+  ['Most will have been on a ferry.', 'life outside the lesson'],
+  ['Write about a pet that died.', 'a death close to them'],
+  ['Ask whose grandmother served in the army.', 'share this history'],
+  ['Camp fees are due.', 'find the money'],
+])('finds what “%s” takes for granted', async (line, assumed) => {
+  expect((await scan(line)).findings.map(({ text }) => text)).toEqual([expect.stringContaining(assumed)]);
+});
+
+test('the gravest finding is the one to change first', async () => {
+  const { doc } = await scan('Ask Mum to check the spelling.\nPlay the sound of gunfire.');
+  expect(doc.sections[2].items[0].quote).toBe('Play the sound of gunfire.');
+});
+
+test('planned supports are praised, and ordinary activities only where there are none', async () => {
+  const praised = async (lesson) => (await scan(lesson)).doc.sections[0].items.map(({ quote }) => quote);
+  expect(await praised('Pupils sketch a leaf.\nOK to pass.')).toEqual(['OK to pass.']);
+  expect(await praised('Pupils sketch a leaf.')).toEqual(['Pupils sketch a leaf.']);
 });

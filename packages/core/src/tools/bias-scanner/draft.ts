@@ -2,13 +2,11 @@ import type { Drafter } from '../../compose/plan';
 import { readLesson } from '../../lesson/read';
 import type { Focus } from '../../practice/assumptions/assumption';
 import { everySentence, findAssumptions, type Finding } from '../../practice/assumptions/find';
-import { signsIn } from '../../practice/inclusive-signs/find';
-import { SUPPORTS } from '../../practice/inclusive-signs/supports';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { listOf } from '../../text/words';
-import { distinct, inActivitiesFirst, MOST_FINDINGS, toShow } from './choose';
+import { distinct, inActivitiesFirst, toShow } from './choose';
 import { HEADINGS, type biasScanner } from './form';
-import { placesForSigns, whatIncludes } from './includes';
+import { supportsOf, whatIncludes } from './includes';
 import { quoteOf, wordingFor } from './wording';
 
 const WELL_SUPPORTED = 3;
@@ -50,8 +48,8 @@ const scan: Drafter<typeof biasScanner> = async ({ lesson: source, focus }, kit)
   const isSought = ({ assumption }: Finding) =>
     focus.length === 0 || focus.some((each) => assumption.focus.includes(each));
   const sought = distinct(all.filter(isSought));
-  const supports = await signsIn(kit, placesForSigns(lesson, sentences), WELL_SUPPORTED, SUPPORTS);
-  const shown = toShow(sought, supports.length === WELL_SUPPORTED);
+  const supports = supportsOf(lesson, sentences);
+  const shown = toShow(sought, focus, supports.length >= WELL_SUPPORTED);
   const marked = all.filter(({ assumption }) => assumption.weight > 1);
   const outside = distinct(marked).filter(
     (finding) => !isSought(finding) && !shown.some(({ index }) => index === finding.index),
@@ -70,14 +68,14 @@ const scan: Drafter<typeof biasScanner> = async ({ lesson: source, focus }, kit)
   return {
     title: lesson.name || 'Assumptions in this lesson',
     notes: notesOn(
-      sought.filter(({ assumption }) => assumption.weight > 1).slice(MOST_FINDINGS),
+      sought.filter((finding) => finding.assumption.weight > 1 && !shown.includes(finding)),
       first ? outside : outside.slice(1),
     ),
     sections: [
       {
         heading: HEADINGS.includes,
         shape: 'moves',
-        slots: await whatIncludes(kit, lesson, sentences, [...marked, ...shown]),
+        slots: await whatIncludes(kit, lesson, sentences, supports, [...marked, ...shown]),
       },
       {
         heading: HEADINGS.assumptions,

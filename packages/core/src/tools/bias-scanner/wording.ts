@@ -14,12 +14,13 @@ const WHY_FIRST: Record<Risk, string> = {
   hides: 'it can hide what a pupil really knows',
 };
 
+const SHORTEST_CLAUSE = 18;
 const BETWEEN_CLAUSES = /[,;] (?:and |then )?| [–—-] /g;
 
 export const quoteOf = ({ sentence, from, to }: Finding): string => excerpt(sentence, from, to);
 
 /** Where a sentence holds several findings, each quotes only its own clause. */
-function clauseOf({ sentence, from, to }: Finding): string {
+export function clauseOf({ sentence, from, to }: Finding): string {
   const breaks = [...sentence.matchAll(BETWEEN_CLAUSES)];
   const start = Math.max(0, ...breaks.map((each) => each.index + each[0].length).filter((at) => at <= from));
   const end = Math.min(sentence.length, ...breaks.map((each) => each.index).filter((at) => at >= to));
@@ -43,7 +44,7 @@ export function wordingFor(shown: readonly Finding[], ticked: readonly Focus[]) 
     const isAlone = !shown.some((other) => other !== finding && other.index === finding.index);
     return rewrites(finding, isAlone).map((rewrite) => ({
       label: focus.find((each) => ticked.includes(each)) ?? focus[0],
-      quote: isAlone ? quoteOf(finding) : clauseOf(finding),
+      quote: isAlone || clauseOf(finding).length < SHORTEST_CLAUSE ? quoteOf(finding) : clauseOf(finding),
       text: fill(`${opening} ${rewrite}`, { words: finding.sentence.slice(finding.from, finding.to).trim() }),
     }));
   };

@@ -23,8 +23,9 @@ const ADMIN = /^[\w ]{0,20}\b(?:cost|group size|strand|time required|grade level
 const MARKUP = /\w="|https?:|<\/\w+>|\w\(["']|^[,;]|^\([^()]*\) \p{Ll}/u;
 const BESIDE_THE_LESSON = anyOf(
   /^(?:HWK?|homework|ext|LA|MA|HA|SEND?|EAL)\b|^you will need\b|^(?:our |the )?(?:goal|aim) is\b|\(TA\)$/,
-  /^(?:need|gear|kit|mods)\b|^(?:thanks|thank you|sorry|heads[- ]up|FYI)\b|^before the lesson\b|, register,|^\w+ (?:table|group|grp) (?:with|w\/) /,
+  /^(?:need|gear|kit|mods|materials?|equipment|resources)\b|\bmaterials? needed\b|^(?:thanks|thank you|sorry|heads[- ]up|FYI)\b|^before the lesson\b|, register,|^\w+ (?:table|group|grp) (?:with|w\/) /,
   says('if time|due|(?:quiz|test) (?:on )?(?:mon|tues?|wed|thurs?|fri)(?:day)?$'),
+  /^(?:the )?(?:learners|students|pupils) will (?:apply|practi[sc]e|describe|identify|learn)\b|^(?:they |chn |pupils |students )?(?:can|may) work\b|^line up (?:outside|at the door|for)/,
   /^(?:meet and greet|(?:take )?(?:the )?(?:register|attendance|roll$))[^.]{0,15}$/,
 );
 
@@ -35,13 +36,15 @@ export const isActivity = ({ quote, heading = '' }: Moment): boolean =>
   ) && !OVERVIEW.test(heading);
 
 const BETWEEN_STEPS = / ?(?:→|-?>(?= \p{L})) ?|, (?:then )?/u;
-const LEAST_RUN_ON_STEPS = 4;
+const RUN_ON_STEPS = { least: 4, most: 30 };
 const MOST_MOMENTS_WHEN_RUN_ON = 3;
 
 /** A lesson jotted on one line, as "cut it out, stick it in, label it, tidy up", is several activities. */
 function stepsOf(moment: Moment): Moment[] {
-  const steps = moment.quote.split(BETWEEN_STEPS).filter((piece) => piece.includes(' ') && isImperative(piece));
-  if (moment.role !== 'pupil' || steps.length < LEAST_RUN_ON_STEPS) return [moment];
+  const steps = moment.quote
+    .split(BETWEEN_STEPS, RUN_ON_STEPS.most)
+    .filter((piece) => piece.includes(' ') && isImperative(piece));
+  if (moment.role !== 'pupil' || steps.length < RUN_ON_STEPS.least) return [moment];
   return [moment, ...steps.map((quote) => ({ ...moment, quote, text: expandShorthand(quote) }))];
 }
 

@@ -1,15 +1,14 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { createComposer } from '../../compose/service';
 import { buildRequest } from '../../generation/request';
-import { createStandIn } from '../../generation/stand-in';
+import { createStandIn, standInModels } from '../../generation/stand-in';
 import { layOut } from '../../print/layout';
-import { ANY_STEP_MOVES } from '../../practice/moves/any-step';
 import { FAMILIES } from '../../practice/moves/families';
 import { MOVE_LIMIT } from '../../practice/moves/situation';
 import { LENSES } from '../../practice/tags';
 import { QUOTE_LIMIT } from '../../practice/triggers/excerpt';
 import { readDoc } from '../../shapes/read';
-import { fill } from '../../text/template';
 import { lessonCompanion } from './form';
 import { WHOLE_LESSON } from './whole-lesson';
 
@@ -56,7 +55,7 @@ test('a move uses the moment’s own material', async () => {
   const { matched } = await guide('Pots\nStudents shape the clay into a bowl.', ['sensory']);
   expect(matched[0]).toMatchObject({
     quote: 'Students shape the clay into a bowl.',
-    text: expect.stringContaining('touch the clay'),
+    text: expect.stringContaining('getting clay on'),
   });
 });
 
@@ -79,7 +78,7 @@ test('standards are never quoted', async () => {
   const lesson =
     'Poems\nStandards\n- Students write a poem and present to the class.\nProcedure\nStudents read the poem.';
   const { moves } = await guide(lesson, [...LENSES]);
-  expect(new Set(moves.map(({ quote }) => quote))).toEqual(new Set(['Poems', 'Students read the poem.']));
+  expect(new Set(moves.map(({ quote }) => quote))).toEqual(new Set(['Students read the poem.']));
 });
 
 test('a whole-lesson move uses the lesson’s key words', async () => {
@@ -118,14 +117,38 @@ test('moves about company give way to moves about the activity', async () => {
   expect(matched.map(familyOf)).not.toContain('with-others');
 });
 
-test.each(['run the simulation twice', 'draw a conclusion'])(
-  'an unknown instruction, “%s”, gets a move built round its own words',
+test.each([
+  ['marking', 'underline each kenning'],
+  ['ruling', 'draw two box plots'],
+  ['jotting', 'list four exports'],
+  ['constructing', 'build a raft'],
+])('an instruction with an unknown object goes to the “%s” family by its verb', async (id, words) => {
+  const { matched } = await guide(`A lesson\nStudents ${words}.`, ['sensory', 'social', 'anxiety']);
+  expect(matched.map(familyOf)).toEqual([id, id, id]);
+});
+
+test.each(['draw a conclusion', 'build an argument', 'drag desks into two circles'])(
+  'no move is guessed for “%s”',
   async (words) => {
-    const { matched } = await guide(`A lesson\nStudents ${words}.`, ['executive function']);
-    const step = `“${words[0].toUpperCase()}${words.slice(1)}”`;
-    expect(matched.map(({ text }) => text)).toEqual([fill(ANY_STEP_MOVES['executive function'], { step })]);
+    expect((await guide(`A lesson\nStudents ${words}.`, [...LENSES])).matched).toEqual([]);
   },
 );
+
+test('a question about pupils’ families is changed, and never put to everyone', async () => {
+  const { matched } = await guide('The Somme\nAsk who had a relative in the war.', [...LENSES]);
+  expect(matched.map(({ text }) => text)).toEqual([expect.stringContaining('instead of pupils’ own families')]);
+});
+
+test('ten times the lesson embeds less than three times as much', async () => {
+  const embedsFor = async (parts) => {
+    const embed = vi.fn(standInModels.embedder.embed);
+    const lines = Array.from({ length: parts }, (_, at) => STEPS.map((step) => step.replace(/\.$/, ` ${at}.`)));
+    const request = buildRequest(lessonCompanion, { lesson: lines.flat().join('\n'), lenses: [...LENSES] });
+    await createComposer({ ...standInModels, embedder: { ...standInModels.embedder, embed } }).generate(request);
+    return embed.mock.calls.length;
+  };
+  expect(await embedsFor(10)).toBeLessThan(3 * (await embedsFor(1)));
+});
 
 test('an activity that exposes pupils’ bodies is changed, and never helped along', async () => {
   const { matched } = await guide('Data\nPupils weigh themselves and record the results.', [...LENSES]);
@@ -197,13 +220,10 @@ test('a literacy move names the words that the lesson lists', async () => {
 const UNFAMILIAR =
   'Brooms\nPupils tie the twigs with string.\nPupils wrap the wire round the ends.\nPupils trim the tips.\nPupils write names on a tag.';
 
-test('an unfamiliar task gets moves built from its own steps, and a name on a tag is not writing', async () => {
-  const { moves, matched } = await guide(UNFAMILIAR, [...LENSES]);
-  expect(matched).toEqual(moves);
-  expect(moves.filter(({ text }) => !/twigs|wire|tips|tag/.test(text))).toEqual([]);
-  expect(moves.find(({ label }) => label === 'executive function').text).toMatch(
-    /\(1\) tie .*\(2\) wrap .*\(3\) trim .*\(4\) write /,
-  );
+test('an unfamiliar task gets moves for handwork on its own steps, and a name on a tag is not writing', async () => {
+  const { moves } = await guide(UNFAMILIAR, [...LENSES]);
+  expect(new Set(moves.map(familyOf))).toEqual(new Set(['handwork']));
+  expect(moves.filter(({ quote }) => !/twigs|wire|tips/.test(quote))).toEqual([]);
 });
 
 test('a snag that the teacher notes in passing gets a move', async () => {

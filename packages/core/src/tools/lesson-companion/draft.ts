@@ -1,21 +1,21 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import type { Moment } from '../../lesson/lesson';
 import { readLesson } from '../../lesson/read';
-import { plainestSign, signsIn } from '../../practice/inclusive-signs/find';
+import { NO_SIGN, openActivityIn, supportsIn } from '../../practice/inclusive-signs/find';
 import { SITUATIONS } from '../../practice/moves';
 import { FAMILIES } from '../../practice/moves/families';
 import type { Lens } from '../../practice/tags';
 import { findHits, settingTest } from '../../practice/triggers/trigger';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { activitiesIn } from './activities';
-import { barrierHits, beyondTheLenses, momentsToChange, withSideNotes } from './barriers';
-import { chooseMoves, familyOptions, leastPerLens, optionsFor, ranked, shortlist, type Option } from './choose';
+import { barrierOptions, barriersIn, beyondTheLenses, mayBeRepeated, momentsToChange, withSideNotes } from './barriers';
+import { chooseMoves, leastPerLens } from './choose';
 import { clarity, UNCLEAR } from './clarity';
 import { isAlreadyDone, isUnfounded } from './fit';
 import type { lessonCompanion } from './form';
 import { listedWords, quotedList } from './key-words';
 import { HEADINGS, oneThingText } from './one-thing';
-import { mayBeRepeated, stepOptions } from './steps';
+import { familyOptions, instructionOptions, shortlist, situationOptions, type Option } from './options';
 import { inMainFields, inSubject, whatIsTaught } from './subject';
 import { tailoredOptions } from './tailor';
 import { wholeLessonMoves } from './whole-lesson';
@@ -34,7 +34,7 @@ const NO_MOMENTS =
 
 const plainness = (moment: Moment) => clarity(moment, moment.quote);
 
-const asDraft = ({ lens, text, hit }: Option): Draft => ({ label: lens, text, quote: hit.quote });
+const asDraft = ({ lens, text, quote }: Option): Draft => ({ label: lens, text, quote });
 
 const urgency = ({ merit, weight = 1 }: Option) => merit + weight;
 
@@ -46,52 +46,36 @@ const oneThing = (move: Draft): Draft => ({
 
 const guide: Drafter<typeof lessonCompanion> = async ({ lesson: source, lenses }, kit) => {
   const read = readLesson(source);
-  const lesson = { ...read, moments: activitiesIn(withSideNotes(read.moments, source), source) };
-  const count = lesson.moments.length;
+  const moments = activitiesIn(withSideNotes(read.moments, source), source);
+  const lesson = { ...read, moments };
   const taught = await whatIsTaught(kit, source, lesson);
-  const families = inMainFields(FAMILIES, lesson.moments, taught).filter(settingTest(lesson.moments));
-  const barriers = barrierHits(lesson.moments);
-  const toChange = momentsToChange(lesson.moments, barriers);
-  const stands = ({ index }: { index: number }) => !toChange.has(index);
-  const hits = (await findHits(kit, inSubject(SITUATIONS, taught), lesson.moments, plainness)).filter(stands);
-  const looseHits = (await findHits(kit, families, lesson.moments, plainness)).filter(stands);
+  const families = inMainFields(FAMILIES, moments, taught).filter(settingTest(moments));
+  const barriers = barriersIn(moments);
+  const toChange = momentsToChange(moments, barriers);
+  const hits = findHits(inSubject(SITUATIONS, taught), moments, plainness);
   const listed = listedWords(source);
-  const fitting = [
-    ...optionsFor(hits, lenses, quotedList(listed)),
-    ...familyOptions([...hits, ...looseHits], families, lenses),
-    ...[...tailoredOptions(lesson, lenses, listed), ...stepOptions(lesson.moments, lenses)].filter(({ hit }) =>
-      stands(hit),
-    ),
-  ].filter(({ text, hit }) => !isUnfounded(text, lesson.moments, hit.index));
-  const needed = [...optionsFor(barriers, lenses), ...fitting].filter(
-    ({ text, hit }) => !isAlreadyDone(text, lesson.moments, hit.index),
-  );
-  const options = shortlist(needed, lenses);
-  const chosen = chooseMoves(options, lenses, count);
+  const helping = [
+    ...situationOptions(hits, quotedList(listed)),
+    ...familyOptions([...hits, ...findHits(families, moments, plainness)], families),
+    ...instructionOptions(moments, families),
+    ...tailoredOptions(lesson, listed),
+  ].filter(({ index }) => !toChange.has(index));
+  const fits = ({ text, index }: Option) => !isAlreadyDone(text, moments, index) && !isUnfounded(text, moments[index]!);
+  const options = await shortlist(kit, [...barrierOptions(barriers), ...helping], lenses, fits);
+  const slots = chooseMoves(options, lenses, moments.length);
+  const chosen = slots.map(([option]) => option!);
 
   const unserved = lenses.flatMap((lens) => {
     const missing = leastPerLens(lenses) - chosen.filter((option) => option.lens === lens).length;
     return Array.from({ length: Math.max(0, missing) }, () => lens);
   });
-  const general = unserved.length > 0 ? unserved.map(wholeLessonMoves(source, lesson, hits, taught)) : [];
-  const specific = chosen.map((option) => {
-    const rivals = options.filter((other) => other.lens === option.lens && other.text !== option.text);
-    const spares = ranked(
-      rivals,
-      chosen.filter((other) => other !== option),
-      count,
-    );
-    const distinct = spares.filter((spare, at) => spares.findIndex(({ text }) => text === spare.text) === at);
-    return [option, ...distinct].map(asDraft);
-  });
-  const sound = lesson.moments.filter(
-    (moment, index) => !barriers.some((hit) => hit.index === index) && mayBeRepeated(moment),
+  const general = unserved.length > 0 ? unserved.map(wholeLessonMoves(source, lesson, taught)) : [];
+  const specific = slots.map((slot) => slot.map(asDraft));
+  const sound = moments.filter(
+    (moment, index) =>
+      !barriers.some((barrier) => barrier.index === index) && plainness(moment) > UNCLEAR && mayBeRepeated(moment),
   );
-  const [working = plainestSign(sound)] = await signsIn(
-    kit,
-    sound.filter((moment) => plainness(moment) > UNCLEAR),
-    1,
-  );
+  const working = supportsIn(sound)[0] ?? (await openActivityIn(kit, sound)) ?? NO_SIGN;
   const byUrgency = [...chosen].sort((a, b) => urgency(b) - urgency(a)).map(asDraft);
 
   return {

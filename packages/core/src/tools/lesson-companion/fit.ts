@@ -1,5 +1,5 @@
-// Ways in which a move whose cue is there can still be no use: the lesson does it already, the move speaks of
-// something that the lesson does not have, or another move has said it.
+// Ways in which a move whose cue is there can still be no use: the lesson does it already, or the move speaks of
+// something that the lesson does not have.
 import type { Moment } from '../../lesson/lesson';
 import { says } from '../../practice/triggers/cues';
 
@@ -13,7 +13,7 @@ const SUPPORTS: readonly (readonly [advice: string, done: string])[] = [
   ['named job|who does what', 'roles|jobs'],
   [
     'who works with whom|(?:set|choose|pick) the (?:pairs|teams) yourself|who is in each group',
-    'assign\\w*|pre-?(?:set|planned|arranged)|mixed[- ]ability',
+    'assign\\w*|pre-?(?:set|planned|arranged)|seating plan|mixed[- ]ability',
   ],
   [
     'sentence opening|the frame|two frames|first few words|a starter|first line to borrow',
@@ -35,6 +35,10 @@ const SUPPORTS: readonly (readonly [advice: string, done: string])[] = [
   ['in a whisper', 'whisper'],
   ['ear defenders', 'ear defenders'],
   ['captions on', 'captions|subtitles'],
+  ['press play|captions on', 'sound off|no sound|muted'],
+  ['answers to point to', 'point to'],
+  ['scrap paper', 'scrap|whiteboards?|MWBs?'],
+  ['quiet(?:est)? (?:corner|spot|seat|place)', 'quiet (?:corner|table|room|space|area)'],
 ];
 const PATTERNS = SUPPORTS.map(([advice, done]) => [says(advice), says(done)] as const);
 
@@ -51,67 +55,38 @@ const GROUNDS = (
       'is out|be out|sitting out',
       'game|tag\\w*|players?|round|out|eliminat\\w+|knock\\w*|standing|dodge ?ball|sits? (?:down|out)|team|winner',
     ],
-    ['device sounds', 'scratch|python|sprites?|laptops?|computers?|screens?|tablets?|ipads?|files?|blocks?'],
+    ['device sounds', 'scratch|sprites?|sounds?|music|games?'],
     [
-      'point to as they read|by you or a willing partner',
-      'text|passage|article|chapter|story|book|pages?|extract|poem|sources?|information|letter|instructions|questions?|paragraphs?|whole',
+      'point to as they read|by you or a willing partner|stopping points?',
+      'text|passage|article|chapter|story|book|pages?|pp?|extract|excerpt|poem|sources?|information|letter|documents?|accounts?',
     ],
     ['hold it up together', 'answers?|who|what|which|suggestions|ideas|responses|if'],
-    ['the rules', 'rules?|play\\w*|game'],
-    ['stopping points?', 'text|passage|article|chapter|story|book|pages?|extract|excerpt|sources?|information|reading'],
-    ['order of turns|between turns|first turn', 'turns?|a?round the'],
     [
-      'Show one part that worked|give this judgement',
-      'own work|self\\W?\\w+|thumbs|traffic|fist|reflect\\w*|evaluat\\w+|assess\\w*',
+      'large enough to move|spread over a table|Keep everything movable|Can I move this one|finished arrangement',
+      'cards?|pictures?|pics|photos?|objects|strips|slips|diagrams|shapes|hoops|piles?|heaps|diamond|sorts? \\d+',
     ],
+    ['Print any headings', 'table|chart|grid|sheet|organi[sz]er|tally\\w*|results'],
+    ['the rules', 'rules?|play\\w*|game'],
+    ['order of turns|between turns|first turn', 'turns?|a?round the|queue|wait\\w*|solos?|individuals'],
     ['stretches of about ten minutes', 'work\\w*|practi[sc]e|task|questions|complete'],
     ['visual timer|is not finished in the', '(?:[5-9]|\\d\\d|five|ten|fifteen|twenty)(?:-\\d+)? min\\w*'],
-    [
-      'Rough lines|these drawings|each other’s pictures',
-      'sketch\\w*|pictures?|illustrat\\w+|design\\w*|portraits?|draws? (?:what|the|their|your)',
-    ],
-    ['Both…|Same” and', 'differen\\w+|similar\\w*|contrast|same|two|compar\\w+ (?!with|yours|their|it|them)\\w+'],
-    [
-      'shake out their hands|into three boxes',
-      'paragraphs?|stor(?:y|ies)|letter|essay|report|diary|poem|description|recount|article|speech|narrative|review|account|script|summary|instructions|explanation|reflection|journal|draft\\w*|page|response|argument|leaflet|biography',
-    ],
-    [
-      'type or dictate|write, type|their idea before writing|this writing|who will read',
-      '(?:writ\\w+|draft\\w*|note|jot|list|finish\\w*)(?! (?:down )?(?:the |an? )?(?:numbers?|equations?|max|\\w+ in (?:pencil|the)))|para\\w*|sentences?|journals?|essay|diary|quickwrite',
-    ],
-    ['not sure” (?:pile|place)', '(?:re-)?sort\\w*|classif\\w+|categori[sz]\\w+'],
+    ['beside their drawing', 'label\\w*|annotat\\w+|captions?|words?|writ\\w+|sentences?|title'],
+    ['Both…|Same” and', 'differen\\w+|similar\\w*|contrast|same|two|compar\\w+ (?!with|yours?|their|it|them|to)\\w+'],
     ['part-filled page', 'notes|note-?taking|table|grid|definitions'],
     ['stop for recording', 'results?|measur\\w+|data|observ\\w+|readings?|record\\w*|tally|trials?'],
-    ['Good game|how to play', 'games?|play\\w*|match|rounds?|bingo'],
     [
       'Read each problem aloud|one calculation at a time',
       'each|both|problems?|questions|equations?|sums|calculations|exercises',
     ],
     ['freeze signal before', 'mingle|a?round|walk\\w*|mov\\w+|hunt'],
     ['Starting from nothing', 'own|design\\w*|invent\\w*|compos\\w+|story|poem'],
+    [
+      'before any marking starts',
+      'words?|phrases?|sentences?|text|lines?|verbs?|nouns?|adjectives?|adverb\\w*|quot\\w+|evidence|details?|reasons?|poem|passage|facts?',
+    ],
   ] as const
 ).map(([advice, ground]) => [says(advice), says(ground)] as const);
 
 /** Whether the move speaks of something that its moment gives no sign of. */
-export const isUnfounded = (move: string, moments: readonly Moment[], index: number): boolean =>
-  GROUNDS.some(([advice, ground]) => advice.test(move) && !ground.test(moments[index]!.text));
-
-/** Pieces of advice that the library words in several ways. */
-const GISTS = [
-  'who works with whom|(?:pairs|teams|together) yourself|who is in each group|who (?:they )?will be (?:with|in their group)',
-  'Spread (?:pupils|the groups) out|gap between groups|(?:quietest|calmest) (?:corner|spot)|one calmer place',
-  '(?:this|writing|maths|draw|work|it) standing|standing (?:place|up)|sit or stand',
-  'type,? (?:or )?dictate|keyboard or a scribe',
-  'gloves',
-  'tick list|picture checklist',
-  'way back in|anyone who is out',
-  'desk card|bank of the words|decode or spell|each with a plain meaning',
-  'choose a name|names will be picked|picked without warning',
-  'before you choose anyone|before any name is picked',
-  'Make speed optional|Take the race out',
-  'before the light changes|it will be dark',
-  'Leave any marks|classmates’ marks',
-].map(says);
-
-export const isSameAdvice = (move: string, other: string): boolean =>
-  GISTS.some((gist) => gist.test(move) && gist.test(other));
+export const isUnfounded = (move: string, { text }: Moment): boolean =>
+  GROUNDS.some(([advice, ground]) => advice.test(move) && !ground.test(text));

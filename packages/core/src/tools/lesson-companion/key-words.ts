@@ -18,6 +18,7 @@ const TEACHING_WORDS = wordSet(`
   balance feedback criteria prediction evaluation worksheet whiteboard handout plenary educator organizer organiser
   brainstorm scaffold rubric facilitator classmate quickwrite storyboard checklist notebook clipboard template
   section portrait misconception stopwatch textbook homework classroom workbook beanbag newsprint cardboard toothpick sketchbook
+  triangle rectangle conflict volcano quotation
 `);
 const NOT_A_TERM = /(?:ing|ed|ly|i[sz]e|ate|er)$/;
 const [COMMON, FAMILIAR] = [new Set(COMMON_WORDS), new Set(FAMILIAR_WORDS)];

@@ -13,18 +13,19 @@ import {
 import type { Lens } from '../../practice/tags';
 import { QUOTE_LIMIT } from '../../practice/triggers/excerpt';
 import { fill } from '../../text/template';
-import { fold, listOf, withoutFullStop } from '../../text/words';
-import type { Option } from './choose';
+import { fold, listOf, uncapitalise, withoutFullStop } from '../../text/words';
+import { mayBeRepeated } from './barriers';
 import { clarity, UNCLEAR } from './clarity';
 import { hardWordTest, quotedList } from './key-words';
-import { mayBeRepeated, numbered } from './steps';
+import type { Option } from './options';
 
-const MERIT = { checklist: 3.1, words: 1.8, opening: 2.5 };
+const MERIT = { checklist: 2.2, words: 1, opening: 1.6 };
 const LEAST_STEPS = 3;
 const MOST_WORDS = 3;
 const BEFORE_THE_STEPS =
   /^.*?\b(?:students?|pupils?|children|chn|learners?|they|them|pairs|groups|teams|partners) (?:will |then |should |must |to )*/i;
 const SAID_TO_PUPILS = /\b(?:ask|explain|introduce|review|teach|define|tell|recap)/i;
+const USES_WORDS = /\b(?:writ|read|label|explain|describ)/i;
 const NOT_ONE_STEP = /^(?:have|let|come)\b|\bI\b| to \w+$/;
 const BETWEEN_STEPS = /,? (?:and then|then|and) |[,;] /;
 
@@ -38,7 +39,9 @@ const option = (
 ): Option => ({
   lens,
   text,
-  hit: { trigger: { id }, index, quote: moment.quote },
+  source: id,
+  index,
+  quote: moment.quote,
   merit: MERIT[id] + bonus + clarity(moment, moment.quote),
 });
 
@@ -66,7 +69,7 @@ function stepsIn({ quote }: Moment): string[] {
 function checklist(moment: Moment, index: number): Option[] {
   const steps = moment.role === 'pupil' ? stepsIn(moment) : [];
   if (steps.length === 0 || !mayBeRepeated(moment)) return [];
-  const text = fill(CHECKLIST_MOVE, { steps: numbered(steps) });
+  const text = fill(CHECKLIST_MOVE, { steps: steps.map((step, at) => `(${at + 1}) ${uncapitalise(step)}`).join(', ') });
   return [option('checklist', 'executive function', text, moment, index)];
 }
 
@@ -91,12 +94,10 @@ function hardWordMoves(lesson: Lesson): (moment: Moment, index: number) => Optio
 /** The teacher's own key words go where one of them first comes up, or else before the first thing that pupils do. */
 function listedWordMoves(moments: readonly Moment[], listed: readonly string[]): Option[] {
   const words = quotedList(listed);
-  const plain = moments.filter(
-    (each) => each.quote.length <= QUOTE_LIMIT && clarity(each, each.quote) > UNCLEAR && mayBeRepeated(each),
-  );
+  const plain = moments.filter((each) => each.quote.length <= QUOTE_LIMIT && clarity(each, each.quote) > UNCLEAR);
   const first =
     plain.find(({ text }) => listed.some((word) => fold(text).includes(fold(word)))) ??
-    plain.find(({ role }) => role === 'pupil');
+    plain.find(({ role, text }) => role === 'pupil' && USES_WORDS.test(text));
   return words && first
     ? [option('words', 'literacy', fill(LISTED_WORDS_MOVE, { words }), first, moments.indexOf(first), 1.3)]
     : [];
@@ -108,12 +109,10 @@ function opening(moment: Moment, index: number): Option[] {
   return found ? [option('opening', 'communication', fill(OPENING_MOVE, { opening: found[1] }), moment, index)] : [];
 }
 
-export function tailoredOptions(lesson: Lesson, lenses: readonly Lens[], listed: readonly string[]): Option[] {
+export function tailoredOptions(lesson: Lesson, listed: readonly string[]): Option[] {
   const { moments } = lesson;
   return [checklist, hardWordMoves(lesson), opening]
     .flatMap((tailor) => moments.flatMap(tailor))
     .concat(listed.length > 0 ? listedWordMoves(moments, listed) : [])
-    .filter(
-      ({ lens, text, hit }) => lenses.includes(lens) && text.length <= MOVE_LIMIT && hit.quote.length <= QUOTE_LIMIT,
-    );
+    .filter(({ text, quote }) => text.length <= MOVE_LIMIT && quote.length <= QUOTE_LIMIT);
 }
