@@ -2,9 +2,12 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 export interface Example {
   lesson: string;
-  /** The right cards. Any other card that is proposed counts as wrong. */
+  /** The right cards, by their `labelKey`. Any other card that is proposed counts as wrong. */
   cards: Map<string, 'central' | 'right'>;
 }
+
+/** A label holds for a card that differs only in its articles. */
+export const labelKey = (card: string): string => card.toLowerCase().replace(/\b(?:the|an?|your) /g, '');
 
 /**
  * The model-written, model-labelled lessons in `lessons/`. Each follows a line "%% lesson", and its right cards
@@ -22,6 +25,9 @@ export function examples(): Example[] {
     .map((example) => {
       const [lesson = '', cards = ''] = example.split(/^%% cards$/m);
       const marked = [...cards.matchAll(/^([*+]) (.+)/gm)];
-      return { lesson, cards: new Map(marked.map(([, mark, text]) => [text!, mark === '*' ? 'central' : 'right'])) };
+      return {
+        lesson,
+        cards: new Map(marked.map(([, mark, text]) => [labelKey(text!), mark === '*' ? 'central' : 'right'])),
+      };
     });
 }

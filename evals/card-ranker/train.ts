@@ -6,7 +6,7 @@ import { cuesFor } from '@inclusive/core/tools/step-cards/cues';
 import { proposalsOf } from '@inclusive/core/tools/step-cards/proposals';
 import { format, resolveConfig } from 'prettier';
 import { fit, type Row } from '../regression';
-import { examples } from './examples';
+import { examples, labelKey } from './examples';
 
 const TARGET = fileURLToPath(new URL('../../packages/core/src/tools/step-cards/card-weights.json', import.meta.url));
 const FEWEST_SIGHTINGS = 5;
@@ -20,8 +20,11 @@ let lost = 0;
 const labelled = examples().flatMap(({ lesson: text, cards }) => {
   const lesson = readLesson(text);
   const [proposals, cuesOf] = [proposalsOf(lesson.moments), cuesFor(lesson)];
-  lost += [...cards.keys()].filter((card) => !proposals.some(({ text }) => text === card)).length;
-  return proposals.map((proposal) => ({ cues: cuesOf(proposal), worth: WORTH[cards.get(proposal.text) ?? 'wrong'] }));
+  lost += [...cards.keys()].filter((card) => !proposals.some(({ text }) => labelKey(text) === card)).length;
+  return proposals.map((proposal) => ({
+    cues: cuesOf(proposal),
+    worth: WORTH[cards.get(labelKey(proposal.text)) ?? 'wrong'],
+  }));
 });
 
 const sightings = new Map<string, number>();

@@ -21,7 +21,7 @@ function withBaseVerbs(words: string): string {
     const isVerbHere =
       verb.endsWith(ending) &&
       isDoingVerb(baseVerb(verb) ?? '') &&
-      (isPaired || ending === 'ing' || OBJECT_FOLLOWS.test(rest));
+      (isPaired || ending === 'ing' || OBJECT_FOLLOWS.test(rest) || /^\w+ \w+ly\b/.test(rest));
     return isVerbHere ? inBaseForm(rest) : rest;
   });
 }
@@ -33,12 +33,11 @@ const PUPILS_OWN =
 /** Words about pupils, turned to face one pupil. */
 function toSecondPerson(words: string): string {
   return words
-    .replace(/\bme\b(?![^"“]*["”])/g, 'the teacher')
     .replace(/\bthey (?:were|are) (?=right|wrong|correct|done|finished|ready|happy|sure)/g, (phrase) =>
       phrase.replace('they', 'you'),
     )
     .replace(/\b(to|with|for|from|after|at|give|tell|show|ask) you\b/gi, '$1 the teacher')
-    .replace(/(?<!talk to )\byour\b/gi, 'the teacher’s')
+    .replace(/\byour\b(?! (?:partner|group|own|book)\b)(?<!(?::| [-–—] |["“]).{4,90})/gi, 'the teacher’s')
     .replace(PUPILS_OWN, 'your')
     .replace(/\b(?:themselves|(?:him|her)self)\b/gi, 'yourself')
     .replace(/\btheirs\b/gi, 'yours')
@@ -60,12 +59,13 @@ function toSecondPerson(words: string): string {
 
 function inPlainWords(words: string): string {
   return words
+    .replace(/\bme\b(?![^"“]*["”])/g, 'the teacher')
     .replace(/\b(?:working )?in pairs\b/gi, 'with a partner')
     .replace(/\b(?:working )?in (?:your )?(?:small |table )?(group|team)s\b(?! of)/gi, 'in your $1')
     .replace(/\bin (group|team)s of\b/gi, 'in a $1 of')
     .replace(/\b(?:independently|individually|working alone)\b/gi, 'on your own')
     .replace(
-      /\b(in|into|on) (?:your )?(book|notebook|journal|whiteboard|mini[- ]whiteboard|desk|sketchbook|worksheet)s\b/gi,
+      /\b(in|into|on) (?:your )?(book|notebook|journal|jotter|whiteboard|mini[- ]whiteboard|desk|sketchbook|worksheet)s\b/gi,
       '$1 your $2',
     )
     .replace(
@@ -73,7 +73,7 @@ function inPlainWords(words: string): string {
       (_, company: string, task: string) => withSetting(task, company),
     )
     .replace(
-      /^(?:begin|start|finish|alternate) (?:by )?(?=\w+ing (?:the|an?|your|up|to|on) )(.*)/i,
+      /^(?:begin|start|finish|alternate) (?:by (?=\w+ing )|(?=\w+ing (?:the|an?|your|up|to|on) ))(.*)/i,
       (_, task: string) => withBaseVerbs(task),
     )
     .replace(/^(?:kick off|begin|start|finish|end) with (?=an? (?:\w+ )?(?:quiz|game|warm|stretch|walk))/i, 'do ')
@@ -87,18 +87,21 @@ function inPlainWords(words: string): string {
     )
     .replace(/^talk to your partner: (?:wh|how|(?:is|are|do|does|can|should|would|was) )[^?]*$/i, '$&?')
     .replace(/^(talk to your partner): (?:about )?(?=[^?]+$)/i, '$1 about ')
-    .replace(/^(draw|write|make|find) (?:the teacher|me) (?=\d|an? )/i, '$1 ')
+    .replace(/^draw (?=(?:an?|one|two|\d) (?:(?!birthday|greeting|christmas|easter|trading)\w+ )?cards?\b)/i, 'pick ')
+    .replace(/^(draw|write|make|find) the teacher (?=\d|an? )/i, '$1 ')
     .replace(
       /\b(tell|ask|show|watch|with|to|\w+(?<!our|my|the|own|its|you|rather|would|\ba)(?= own)) (partner|own)\b/gi,
       '$1 your $2',
     )
-    .replace(/\b(your (?:\w+ )?(?:\w*book|journal|\w*board|ipad|laptop|tablet|desk|partner))s\b/gi, '$1');
+    .replace(/\b(your (?:\w+ )?(?:\w*book|journal|jotter|\w*board|ipad|laptop|tablet|partner))s\b/gi, '$1');
 }
 
 const withSetting = (words: string, setting?: string) =>
-  setting && !/[:?]/.test(words) ? `${withoutFullStop(words)} ${uncapitalise(setting)}` : words;
+  setting && !/[:?]/.test(words)
+    ? `${withoutFullStop(words)} ${uncapitalise(setting).replace(/^in a (group|team) of \w+$/, 'with your $1')}`
+    : words;
 
-const SLASHED = /(?<!\p{L})\p{L}+(?:(?: \/ (?:\p{L}+ (?=\p{L}+ \/))?|\/(?=\p{L}{3}))\p{L}+)+/gu;
+const SLASHED = /(?<!\p{L})\p{L}+(?:(?: \/ |\/(?=\p{L}{3}))(?:\p{L}+ (?=\p{L}+ ?\/))?\p{L}+)+/gu;
 
 const withoutAsides = (words: string) =>
   oneLine(

@@ -14,7 +14,7 @@ const pattern = (source: string) => new RegExp(source.replace(/\s*\n\s*/g, ''), 
 const PEOPLE =
   'students?|pupils?|learners?|children|child|kids?|scholars|class|(?:boys|lads) and girls|tamariki|ākonga';
 const COMPANY =
-  'groups?|pairs?|teams?|partners?|players?|members?|participants?|volunteers?|tables|trios?|triads?|buddies|audience';
+  'groups?|pairs?|teams?|partners?|players?|members?|participants?|volunteers?|tables|(?<=each )table|trios?|triads?|buddies|audience';
 export const PUPILS = `(?:(?:(?:all|both|each|every|the|your|a|of|few|some|several|small|whole|one|two|\\d|group|team|other|rest) ){0,4}
   (?:${PEOPLE}|${COMPANY})(?: (?:in|of|per|from) (?:the |each |their )?(?:pair|group|team|class|\\d+))?|everyone|everybody|\\{pupil\\})`;
 const ADVERBS = '(?:(?:then|now|next|first|also|each|all|both|again|just|finally|\\w{3,}[^p]ly),? )*';
@@ -34,7 +34,7 @@ const PUPILS_ACT = pattern(
   `^(${PUPILS}|they|each|(?:the )?rest|we)(?:,? (?:working )?in (?:pairs|groups(?: of \\w+)?),?)?(?:['’]ll)? ${ADVERBS}(${MODAL}{0,2})${ADVERBS}(be (?=\\w+ing))?`,
 );
 const READER_ACTS =
-  pattern(`^(?:let['’]?s |let us |(?:your (?:job|task|challenge|goal) is|be sure|make sure|remember|don['’]t forget|try) to (?=\\w)
+  pattern(`^(?:let['’]?s (?!say\\b)|let us |(?:your (?:job|task|challenge|goal) is|be sure|make sure|remember|don['’]t forget|try) to (?=\\w)
   |see if you can |(?:(?:the \\w+ of )?you|we|your (?:group|team))(?:['’]ll |['’]re going to | ${ADVERBS}${MODAL}{1,2}))${ADVERBS}`);
 const TEACHER_ACTS = /^(?:(?:the |your )?(?:teachers?|educators?|instructors?|TA)|i|you)(?:['’]\w+)? \w/i;
 const NAMED_ROLE = pattern(
@@ -52,7 +52,7 @@ const GROUPING =
 const TEACHERS_BUSINESS =
   pattern(`\\b(?:(?:the|your|each|a|to|for|all|some|any|per) (?:${PEOPLE}|groups?|pairs?|teams?)|students|pupils|learners|children
   |volunteers?|your classroom|the room|(?:on )?the (?:white|black|chalk|smart)?board|visuali[sz]er|aloud to|in advance|ahead of time|beforehand
-  |the (?:day|night|week) before|make sure|^take (?:a |the )?photos?$|^(?:figure|allow|budget) \\w+ minutes|for homework|collect (?:in )?books|rotation|(?:small|focus|guided) group|a warning|anchor chart|\\w+ group to|(?:a couple of|a few|\\w+) minutes (?:to|for)|suggestions|responses|register|cold call|slide \\d)\\b|^(?:ask|tell|give|show|help|teach|get|have|let|\\w+) them (?:an?|the|how|that|what|to|away|on their)\\b`);
+  |the (?:day|night|week) before|make sure|^take (?:a |the )?photos?$|^(?:figure|allow|budget) \\w+ minutes|for homework|collect (?:in )?books|rotation|(?:small|focus|guided) group|a warning|anchor chart|\\w+ group to|(?:a couple of|a few|\\w+) minutes (?:to|for)|suggestions|responses|register|attendance|flipchart|working wall|deliberate mistakes?|under (?:the )?(?:vis|doc cam)|^read aloud (?!to|with|your|their|in)\\w+|^take data|(?:pull|draw) (?:\\w+ )?names|cold call|slide \\d)\\b|^(?:ask|tell|give|show|help|teach|get|have|let|\\w+) them (?:an?|the|how|that|what|to|away|on their)\\b`);
 const PUPILS_IN_NOTES =
   /^(?:describe|define|highlight|check|collect|present|take|explain (?:why|your|to)|set up|observe|give (?:one|\d|a reason)|tell (?:a |your )?partner|show (?:a |your |the )?(?:partner|teacher)|show (?:all |your )?work|hold up|note)/i;
 
@@ -137,7 +137,7 @@ export function bareOrder(text: string, voice: Voice): Opening | undefined {
   if (voice === 'pupil') return mentionsPupils(text) && isTeachingVerb(verb) ? teacher : pupils(text, 0.9, false);
   if (voice === 'notes' && /^(?:perform|present|share|report|feed back)\b/i.test(text) && !mentionsPupils(text))
     return pupils(text, 0.8, true);
-  if (/\b(?:your|a) partner\b/i.test(text) && !mentionsPupils(text)) return pupils(text, 0.9, false);
+  if (/\b(?:your|a) (?:partner|buddy)\b/i.test(text) && !mentionsPupils(text)) return pupils(text, 0.9, false);
   const isTeachers =
     TEACHERS_BUSINESS.test(text) || (isTeachingVerb(verb) && !(voice === 'notes' && PUPILS_IN_NOTES.test(text)));
   const isStoryTime = /^read\b.*\b(?:story|picture book|big book)$/i.test(text);

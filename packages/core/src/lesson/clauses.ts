@@ -20,6 +20,8 @@ const CONDITION =
 // An overview says what the steps below will say again, and out of order.
 const OVERVIEW =
   /^(?:in|during|by the end of|throughout) (?:this|these|the) (?:lesson|activity|unit|module|notebook|project|session)/i;
+const SPEAKS_OF_PUPILS =
+  /^(?!.*\byour?\b).*\b(?:(?<!of )their|themselves|they (?:can|could\w*|find|found|see|saw|think|know|heard?|notice|need|want|like|used))\b/;
 const SUBJECT_AHEAD =
   / (?=(?:I|we|they|students|pupils|learners|children|everyone|each \w+|have (?:them|students)|ask) )/g;
 // After these, "and" continues a clause inside the order rather than starting a new one.
@@ -27,7 +29,7 @@ const INNER_CLAUSE =
   /\b(?:how|what|why|whether|if|when|where|which|who|that|so|because|until|to \w+ (?:the|an?|your|their))\b/i;
 export const OBJECT_FOLLOWS =
   /^\S+ (?:the|an?|your|their|his|her|each|one|two|three|\d+|it|them|both|up|down|out|back|to|in|into|on|at|with|what|how|which|why|who|where|whether|if|this|these|some|all|any|around|about)\b/i;
-export const POINTS_BACK =
+const POINTS_BACK =
   /\b(?:it|them|they|its)\b|\b(?:this|these|those|that|both|(?<!best |\best )one)(?:$| (?:in|on|to|down|up|with|into|for|as|out|again)\b)/i;
 
 /** Past this many characters, two linked actions are better apart. */
@@ -188,7 +190,7 @@ function directiveOf(clause: Opening, voice: Voice): Directive | undefined {
 
 export function readSentence(sentence: string, voice: Voice): { directives: Directive[]; isTeachers: boolean } {
   const { leads, clauses } = clausesOf(sentence, voice);
-  const setting = leads.find((lead) => SETTING.test(lead));
+  const setting = leads.find((lead) => SETTING.test(lead) && wordCount(lead) <= 8);
   const isShared = /pairs|groups|partner|\btheir\b/.test(setting ?? '');
   const discount = leads.some((lead) => CONDITION.test(lead))
     ? 0.35
@@ -201,6 +203,7 @@ export function readSentence(sentence: string, voice: Voice): { directives: Dire
       ...each,
       certainty: (isShared && !each.role ? Math.max(0.9, each.certainty) : each.certainty) * discount,
       ...(index === 0 && { setting }),
+      ...(voice !== 'pupil' && SPEAKS_OF_PUPILS.test(each.words) && { reported: true }),
     }));
   const opensWithVerb = voice !== 'pupil' && baseVerb(firstWord(sentence)) === firstWord(sentence).toLowerCase();
   return { directives, isTeachers: opensWithVerb || clauses[0]?.actor === 'teacher' };

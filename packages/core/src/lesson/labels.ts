@@ -21,7 +21,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   ['title', label('(?:lesson |caps )?(?:title|topic|name)|lesson(?: \\d+)?')],
   [
     'goal',
-    label(`l\\.?[oi]\\.?|[bl]q|obj|walt|swbat|ilo|big question|(?:lesson |learning )?(?:objectives?|intentions?|aims?|goals?|targets?)
+    label(`l\\.?[oi]\\.?|[bl]q|obj|walt|swbat|ilo|i can|can-do|big question|(?:lesson |learning |content |language )?(?:objectives?|intentions?|aims?|goals?|targets?)
       |(?:learning |lesson )?outcomes?|purpose|kq|eq|enquiry|big idea|teaching point|syllabus focus|(?:today['’]s|main) (?:goal|aim)
       |what (?:\\w+ )will learn|(?:by the end of .{4,30})?(?:pupils|students|children|learners) will(?: be able to)?(?<=able to)`),
   ],
@@ -39,7 +39,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   [
     'preparation',
     label(
-      '(?:\\w+ |materials and )?prep(?:aration|are)?|\\w+ beforehand|set(?:ting)?[- ]?up|get(?:ting)? ready|room layout|before (?:the |you )?(?:lesson|class|session|activity|teach|start|begin)',
+      '(?:\\w+ |materials(?: and | ?/ ?))?prep(?:aration|are)?|\\w+ beforehand|set(?:ting)?[- ]?up|get(?:ting)? ready|room layout|before (?:the |you )?(?:lesson|class|session|activity|teach|start|begin)',
     ),
   ],
   [
@@ -54,6 +54,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
       |a|background(?: \\w+)?|context|rationale|speaker notes?|adaptive teaching|teaching cues|cues|next (?:time|lesson)|more ideas|extend|safety \\w+
       |common (?:errors|bugs?|mistakes)|misconceptions .*|notes? (?:for|on) .*|a note on .*|activity scaling|behaviou?r|reflection notes|super challenge
       |working towards|expected|exceeding|greater depth|if (?:you have|there is|time).{0,30}|interaction|adult
+      |pacing(?: guide)?|remind(?:ers?)?|integration(?: of .*)?|risk assessment|look[- ]fors|sdi|iep(?: goals?)?|pp|laps?|mods|chilli challenge
       |other .{1,30} available|key points.*|essential questions?|key questions`),
   ],
   [
@@ -66,7 +67,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
     'phase',
     label(`(?:lesson |student |learning |learner |main |in[- ]class |class |group |paired? |whole[- ]class |independent |guided |partner |final |closing |opening |during the )?
       (?:starter(?: quiz)?|mental starter|br|dna|bell|w/up|lead[- ]in|attention grabber|main event|wrapping up|getting started|setting the scene|exploring|doing|reviewing
-      |game|skill ?\\d|work time|opener|minds on|action ?\\d?|anticipatory set|collaborative|modell?ed|connection|active engagement|share|sharing|debrief|exit (?:quiz|prompt|q(?:uestion)?)|your turn|finding out|sorting out|reflecting|with the students|wind down|synthesis|task statement|totd|revisit|(?:guiding|discussion|hinge) questions?|writing prompts?|do now|bell task|ml|mini[- ]lesson|tuning in|step by step|dn|exit|consol(?:idation)?|class ?work|indep|mini plen|plen|baseline|sequence|presentation|evaluate|explain|apply|process|close|concept development|explicit teaching|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
+      |game|skill ?\\d|work time(?: [a-c])?|(?:lear?ner|student|pupil) section|consolidate|activate|acquire|fluency|number talk|opener|minds on|action ?\\d?|anticipatory set|collaborative|modell?ed|connection|active engagement|share|sharing|debrief|exit (?:quiz|prompt|q(?:uestion)?)|your turn|finding out|sorting out|reflecting|with the students|wind down|synthesis|task statement|totd|revisit|(?:guiding|discussion|hinge) questions?|writing prompts?|do now|bell task|ml|mini[- ]lesson|tuning in|step by step|dn|exit|consol(?:idation)?|class ?work|indep|mini plen|plen|baseline|sequence|presentation|evaluate|explain|apply|process|close|concept development|explicit teaching|bell ?(?:work|ringer)|warm[- ]?up|hook|intro(?:duction)?|opening|launch|input|main|activit(?:y|ies)|tasks?|work
       |practice|practical|procedures?|method|instructions|directions|steps|what to do|discussion|assignment|questions|reflections?
       |plenary|mini[- ]plenary|recap|review|retrieval|closure|closing|conclusion|wrap[- ]?up|cool[- ]?down|exit (?:ticket|slip|card)
       |development|independent|guided|engage|explore|elaborate|we do|you do|finish|end|clean[- ]?up|tidy[- ]?up|(?:task|part|step|round) ?(?:\\d{1,2}|[a-f]|[ivx]{1,3}|one|two|three|four|five|six))`),
@@ -90,8 +91,8 @@ const TIMING =
 
 const bare = (text: string) =>
   text
-    .replace(TIMING, '')
     .replace(/\([^()]*\)|\[[^[\]]*\]/g, '')
+    .replace(TIMING, '')
     .replace(/^[\s\d.:–—-]+|[\s:–—-]+$/g, '');
 
 /** A heading with its minutes beside it is a stage of one lesson. */
@@ -107,6 +108,9 @@ export function labelKind(text: string): LabelKind | undefined {
 const LEAD_IN =
   /^(?:(.{1,50}?)(?:\s?:(?!\d\d)[*\s]*|(?<=^(?:Finished|Aiming).*)\?\s+|\s?[-–—]\s+|(?<=^\W*(?:Part|Task|Step) \w{1,4})[.)][*\s]+)|((?:WALT|WILF|SWBAT|L\.?[OI]\.?|H\/?[Ww]|[Hh]wk|NB|DN|Do [Nn]ow|Exit ticket|Classwork|[Pp]lenary(?= [a-z]))\s+))/;
 
+/** Any short name is a stage when its minutes follow it: "Summarize (9)". */
+const TIMED_STAGE = /^\p{Lu}[\p{L}-]+(?: [\p{L}-]+){0,2} \(\d{1,2}(?: ?m\w*)?\)$/u;
+
 export interface LeadIn {
   label: string;
   kind?: LabelKind;
@@ -119,5 +123,7 @@ export function splitLeadIn(raw: string): LeadIn | undefined {
   if (!match) return undefined;
   const text = (match[1] ?? match[2] ?? '').replace(/\*/g, '').trim();
   const kind = labelKind(text);
-  return kind || isTiming(text) ? { label: text, kind, rest: raw.slice(match[0].length) } : undefined;
+  return kind || isTiming(text) || TIMED_STAGE.test(text)
+    ? { label: text, kind, rest: raw.slice(match[0].length) }
+    : undefined;
 }

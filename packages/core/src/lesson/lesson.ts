@@ -16,6 +16,8 @@ export interface Moment {
   /** What it asks of pupils. Doubtful ones may be here even when the role is not `pupil`. */
   directives: Directive[];
   listed?: 'bullet' | 'number';
+  /** It is the first sentence of its line, cell or paragraph. */
+  opensPassage?: boolean;
   opensNumberedItem?: boolean;
   /** Who the sentence speaks to. */
   voice: Voice;

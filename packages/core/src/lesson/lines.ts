@@ -1,5 +1,6 @@
 // Turns a lesson as it was typed, pasted or exported into logical lines. Each keeps the input's exact words.
 import { capitalise, oneLine } from '../text/words';
+import { labelKind } from './labels';
 import { firstWord, isDoingVerb, isImperative } from './verbs';
 
 export interface Line {
@@ -20,7 +21,7 @@ const NUMBER =
   /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\s+|\d{1,2}(?:\.\d{1,2}){1,2}\.?\s+(?=[A-Z]\w+ )|\d{1,2}\.\)\s*|\d{1,2}[.)](?=\p{L})|Q\d{1,2}[.):]\s*|step \d{1,2}\s?[.):–-]\s*|\[\d{1,2}\]\s*)/iu;
 const BARE_NUMBER = /^\d{1,2} (?=\p{Lu}\p{Ll}.{15,}[.?!]$)/u;
 // A job sheet may set a word in capitals before each step: "DRILL Clamp the wood".
-const SHOUTED_TAG = /^\p{Lu}{3,9}(?: \p{Lu}{2,4})? (?=\p{Lu}\p{Ll})/u;
+const SHOUTED_TAG = /^\p{Lu}{3,11}(?: \p{Lu}{2,4})? (?=\p{Lu}\p{Ll})/u;
 const NOT_PROSE =
   /^(?:\{(?!pupil\}).*\}|!\[.*|<[^>]*>|[\W_]*|\d{1,3}|\W{0,9}(?:page|slide) \d+(?: of \d+)?\W*|(?:https?:|www\.)\S+)$/i;
 const COLUMN_HEAD =
@@ -39,6 +40,7 @@ export function withoutMarkup(raw: string): string {
       .replace(/[\u00ad\u200b-\u200f\ufeff]|\p{Cc}|\p{Co}/gu, '')
       .replace(/\p{Extended_Pictographic}\ufe0f?/gu, '')
       .replace(/\[([^[\]]*)\]\([^()]*\)/g, '$1')
+      .replace(/<sup>([23])<\/sup>/g, (_, power) => (power === '2' ? '²' : '³'))
       .replace(/\{(?!pupil\})[^{}]*\}|<\/?(?:b|i|u|em|strong|br|span|p)\b[^<>]*>/g, '')
       .replace(/\*\*|`|(?<![\w*])\*(?=\S)|(?<=[^\s*])\*(?![\w*])/g, ''),
   );
@@ -53,7 +55,10 @@ function toLine(text: string): Line {
   const unbulleted = text
     .replace(BULLET, '')
     .replace(SHOUTED_TAG, (tag, _, line: string) =>
-      isDoingVerb(firstWord(tag)) && isImperative(line.slice(tag.length)) ? '' : tag,
+      (isDoingVerb(firstWord(tag)) || (tag.length > 4 && (labelKind(tag) ?? 'phase') === 'phase')) &&
+      isImperative(line.slice(tag.length))
+        ? ''
+        : tag,
     );
   const raw = unbulleted.replace(NUMBER, '').replace(BARE_NUMBER, '');
   const listed = raw !== unbulleted ? 'number' : raw !== text ? 'bullet' : undefined;
@@ -63,7 +68,7 @@ function toLine(text: string): Line {
 const cellsOf = (text: string) =>
   text
     .replace(/^\s*\|/, '')
-    .split(/\t|(?<=\s)\|(?=\s|$)/)
+    .split(/^\s*\|.*\S.*\s\|\S/.test(text.slice(0, 80)) ? /\|/ : /\t|(?<=\s)\|(?=\s|$)/)
     .map(oneLine);
 
 /** Whether `next` only carries on a line that a PDF or an editor wrapped. */

@@ -32,9 +32,21 @@ function quotable(raw: string): string {
   return longest.split(' ').length >= 3 ? longest.replace(/^[-–—:\s]+/, '') : trimmed;
 }
 
+// A short quotation or bracket that opens inside a sentence, and is still open at a full stop.
+const LEFT_OPEN = /\S (?:["“][^"“”]{1,90}|\([^()]{1,60})$/;
+const CLOSES = /^[^"“”()]{1,60}\S["”)](?:$|[.,])/;
+
+function rejoined(sentences: readonly string[]): string[] {
+  return sentences.reduce<string[]>((all, sentence) => {
+    const isInside = LEFT_OPEN.test(all[all.length - 1] ?? '') && CLOSES.test(sentence);
+    all.push(isInside ? `${all.pop()} ${sentence}` : sentence);
+    return all;
+  }, []);
+}
+
 function sentencesIn({ raw }: Passage, voice: Voice): string[] {
   const pieces = raw.split(voice === 'notes' ? /\s*;\s*|\s[•●]\s|(?<=[!?]{2})\s/ : /\s[•●]\s/);
-  return pieces.flatMap(splitSentences);
+  return pieces.flatMap((piece) => rejoined(splitSentences(piece)));
 }
 
 function isSetQuestion(raw: string, passage: Passage, voice: Voice, previous?: Moment): boolean {
@@ -94,6 +106,7 @@ function momentOf(raw: string, passage: Passage, voice: Voice, inSpeech: boolean
     heading,
     directives,
     listed,
+    opensPassage: passage.raw.startsWith(raw),
     opensNumberedItem:
       passage.raw.startsWith(raw) &&
       (listed === 'number' || (passage.labelled === true && /^\w+ \d\b(?! ?min)/.test(heading ?? ''))),

@@ -36,7 +36,8 @@ const VERB_FOR_TASK: readonly [RegExp, string][] = [
     'do',
   ],
 ];
-const NOT_A_NAME = /\b(?:is|are|was|were|will|has|have|teacher|i|we|you|they|it|no|not|if)\b|[=/]/i;
+const NOT_A_NAME =
+  /\b(?:is|are|was|were|will|has|have|teacher|i|we|you|they|it|no|not|if)\b|[=/]|\b(?:list|instructions|notes) on (?:the )?(?:tables|desks|board|slide)|^(?:red|blue|green|yellow|orange|purple|top|back|front) table|^photos? for\b/i;
 const AFTER_THE_HEAD =
   / (?:on|about|of|in|from|with|to|for|using|that|at|back|(?:describ|explain|compar|show)ing) | ?[,:(]| [-–] | \d[\d–-]*(?: minutes)?$| \d+[-–]\d/;
 const COUNTED = /^(?:\d+(?:[-–]\d+)? |(?:an?|the|one|two|three|four|five|six|ten) |questions? \d)/i;
@@ -44,6 +45,8 @@ const SUM = /^[\d(][\d\s/.,+×x÷*()%=?-]*(?:of \d[\d., ]*)?$/;
 const order = (words: string): Directive => ({ form: 'order', words, certainty: 0.75, reported: true });
 
 function articleFor(verb: string, name: string, head: string): string {
+  if (/^\d+[- ](?:word|mark|line|sentence|minute|question) \w/.test(name))
+    return verb === 'write' && !/^(?:8|1[18]\b)/.test(name) ? 'a ' : 'the ';
   if (COUNTED.test(name) || /^(?:own|their|your) /i.test(name) || (verb === 'play' && !/game|match|relay/i.test(head)))
     return '';
   return /write|make|draw|give|take/.test(verb) && !/s$/.test(head) ? (/^[aeiou]/i.test(name) ? 'an ' : 'a ') : 'the ';
@@ -86,7 +89,12 @@ export function namedTask(text: string): Directive | undefined {
     ? name
     : name.split(AFTER_THE_HEAD)[0]!;
   const verb = head.split(' ').length <= 4 && VERB_FOR_TASK.find(([task]) => task.test(head))?.[1];
-  if (verb && !/ and |^start |^go | each /i.test(head))
+  if (
+    verb &&
+    !/ (?:and|each|an?|the) |^(?:start|go|upload|submit|tidy|finish|share|read|check|write|fill|show|play|model|don['’]t|everyone)\b(?!$)|^(?:write|fill|model)$/i.test(
+      head,
+    )
+  )
     return order(
       `${verb} ${articleFor(verb, name, head)}${verb !== 'watch' || !head.includes(' ') ? name.replace(/^(?!Venn)\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase()) : name}`,
     );

@@ -33,6 +33,9 @@ const TITLE_LENGTH = 80;
 /** Headings with no orders under them, so that a short order means the teaching has resumed. */
 const ONLY_FACTS = /^(?:context|(?:key )?(?:vocab\w*|words|terms)|glossary|learning \w+)$/i;
 const ONE_ORDER = 120;
+const PUPILS_PAGES = /^(?:lear?ner|student|pupil) section$/i;
+const ANSWER_KEY = /^(?:memorandum|answers?(?: key)?|mark scheme)$/i;
+const STAGE_COLUMN = /^(?:stage|phase|part|section|segment|episode)$/i;
 
 const isSetAside = (kind?: LabelKind) =>
   kind === 'goal' || kind === 'materials' || kind === 'assessment' || kind === 'aside';
@@ -55,6 +58,7 @@ class Outliner {
   private zone?: LabelKind;
   private linesInZone = 0;
   private heading?: string;
+  private readonly headings = new Set<string>();
   private rowKind?: LabelKind;
   private isStarted = false;
 
@@ -110,7 +114,8 @@ class Outliner {
   }
 
   private addCell(line: Line, text: string, kind?: LabelKind, lead?: LeadIn): void {
-    const columnKind = labelKind(line.column ?? '');
+    const columnKind = /^check$/i.test(line.column ?? '') ? 'aside' : labelKind(line.column ?? '');
+    if (!kind && STAGE_COLUMN.test(line.column ?? '') && line.leadsRow && text.split(' ').length <= 2) kind = 'phase';
     if (kind && !isSetAside(columnKind)) {
       this.rowKind = kind;
       if (kind === 'phase' || kind === 'activity') this.open(text, kind);
@@ -144,6 +149,11 @@ class Outliner {
 
   private open(text: string, kind?: LabelKind): void {
     const title = text.replace(/\s*:$/, '');
+    // An answer key repeats the lesson's own headings.
+    if (ANSWER_KEY.test(this.heading ?? '') && this.headings.has(title.toLowerCase())) return;
+    // In a workbook, all that comes before the pupil's own pages is for the teacher.
+    if (PUPILS_PAGES.test(title)) this.found.parts = [{ title: '', passages: [] }];
+    this.headings.add(title.toLowerCase());
     if (kind === 'activity' || (!kind && this.splitsAtAnyHeading)) this.found.parts.push({ title, passages: [] });
     this.zone = kind;
     this.linesInZone = 0;

@@ -39,7 +39,6 @@ const ABBREVIATIONS: Readonly<Record<string, string>> = {
   paras: 'paragraphs',
   grp: 'group',
   grps: 'groups',
-  prs: 'pairs',
   ptnr: 'partner',
   lp: 'partner',
   tp: 'partner',
@@ -71,7 +70,6 @@ const ABBREVIATIONS: Readonly<Record<string, string>> = {
   sq: 'square',
   tix: 'ticket',
   lobf: 'line of best fit',
-  id: 'identify',
   ppl: 'people',
   eqn: 'equation',
   eqns: 'equations',
@@ -138,6 +136,10 @@ const ABBREVIATIONS: Readonly<Record<string, string>> = {
   doesnt: 'doesn’t',
   cant: 'can’t',
   isnt: 'isn’t',
+  wd: 'would',
+  coords: 'coordinates',
+  conds: 'conditions',
+  choc: 'chocolate',
 };
 
 const PHRASES: readonly [RegExp, string][] = [
@@ -148,13 +150,19 @@ const PHRASES: readonly [RegExp, string][] = [
   [/ @ /g, ' at '],
   [/\b(colou?r) code\b/gi, '$1-code'],
   [/(?<=\d )fig\b/g, 'figure'],
-  [/(?<=\b(?:each|every|a|one) )calc\b/g, 'calculation'],
+  [/(?<=(?:\b(?:each|every|a|one)|do the) )calc\b/g, 'calculation'],
+  [/(?<!\b(?:the|an|your|their|with|from|of|on|use|using) )\bID(?= (?!chart|card|key|guide|sheet)\w)/gi, 'identify'],
+  [/\b(yes|true) ?\/ ?(no|false)\b/gi, '$1 or $2'],
+  [/\b(\d{1,2})[- ]marker\b/g, '$1-mark question'],
+  [/(?<=\b(?:the|an?) \d{1,2}) ?min\b/g, '-minute'],
   [/(?<=\w) eg\.? /g, ', such as '],
   [/\bno\. (?=line|bond|sentence|square)/g, 'number '],
   [/,? incl?\.? (?=\w)/g, ', including '],
   [/(?<=\b[2-9] )adj\b/g, 'adjectives'],
   [/\b[Cc]h\.(?= [a-z])/g, 'pupils'],
   [/\bb4\b/g, 'before'],
+  [/\bprs\b/gi, 'pairs'],
+  [/(?<=\b(?:g|grams|kg|km|m|miles|metres|meters))\/(?=(?:cm|m[Ll]|hour|second)[²³23]?(?![a-z]))/g, ' per '],
   [/(?<=\p{Ll}{3})bk(s?)\b/gu, 'book$1'],
   [/\bvenn\b(?! diagram)/gi, 'Venn diagram'],
   [/(?<=\b(?:on|the|your) )calc\b/g, 'calculator'],
@@ -185,12 +193,12 @@ const PHRASES: readonly [RegExp, string][] = [
   [/\bAct\.? (?=\d[\d.]* (?:p|no))/g, 'activity '],
   [/(?:\bnos?\.? |#)(?=\d+[-–]\d)/g, 'questions '],
   [/\bw\/ ?|(?<= )w (?=\w\w|[a\d] \w{3})/g, 'with '],
-  [/(?<=\p{L}{2}) [&+] (?=\p{L}{2}|\d \p{L}{2})/gu, ' and '],
+  [/(?<=\p{L}{2}) [&+] (?=\p{L}{2}|\d+(?:g|ml)? \p{L}{2})/gu, ' and '],
   [/\bQ ?(\d+ ?[-–] ?\d+)/gi, 'questions $1'],
   [/\bQ(?=\d)/g, 'question '],
   [/\bpp\. ?(?=\d)|\bpg?\.? ?(?=\d+ ?[-–] ?\d)/g, 'pages '],
   [/\bpg?\.? ?(?=\d{2})|\bp\.?(?=\d)/g, 'page '],
-  [/(\d) ?mins?\b|(?<= \d)(\d?)(?:(?<!(?:^| )'[^']{0,80})'|m$)/g, '$1$2 minutes'],
+  [/(\d) ?mins?\b|(?<= \d)(\d?)(?:(?<!(?:^| )'[^']{0,80})'(?!s)|m$)/g, '$1$2 minutes'],
   [
     /(?<!\b(?:count|counting|backwards|forwards)\b.{0,30}|(?:on|back|up) )\bin (?:([2-6])s|(three|four|five)s)\b/gi,
     'in groups of $1$2',
@@ -215,6 +223,8 @@ export function expandShorthand(text: string): string {
     const key = word.toLowerCase();
     const isSound =
       /^(?:ss|ea|qu)$/.test(word) && !/^(?:ss \w+ |ea(?:$| (?!as|in|sound|word)\w)|qu \d)/.test(phrased.slice(at));
-    return Object.hasOwn(ABBREVIATIONS, key) && !isSound && word !== 'SS' ? ABBREVIATIONS[key]! : word;
+    return Object.hasOwn(ABBREVIATIONS, key) && !isSound && !/^(?:SS|TR|SP|EA|EQ)$/.test(word)
+      ? ABBREVIATIONS[key]!
+      : word;
   });
 }

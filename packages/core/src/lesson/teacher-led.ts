@@ -14,7 +14,11 @@ const PUPILS_PART: readonly [RegExp, string, number][] = [
   ],
   [/^(?:tell|retell) (?:the )?(story .+)/i, 'listen to the $1', 0.49],
   [/^shared (write|read)(?:ing)? (?:of )?(.+)/i, 'help the class $1 $2', 0.55],
-  [/^read (?!through|over|the following)(.+)/i, 'listen to the teacher read $1', 0.49],
+  [
+    /^read (?!through|over|the following|(?:to|it|them|with|your|their|back|and|own|best)\b)(.+)/i,
+    'listen to the teacher read $1',
+    0.49,
+  ],
   [/^(?:model|demo|demonstrate|show) (how to .+)/i, 'watch $1', 0.45],
   [/^(?:model|demo|demonstrate) (?!first|again|with|on|\d+\W*$)(.+)/i, 'watch the teacher model $1', 0.45],
   [/^(?:show|display|project) (?!(?:all )?work|that|how|them|me\b|us\b|it\b)(.+)/i, 'look at $1', 0.42],

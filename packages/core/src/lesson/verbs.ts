@@ -33,7 +33,8 @@ const DOING = wordSet(`
   filter fit flatten hide hum ink jumble layer melt memorise memorize narrate paraphrase pencil poke punch recount
   redraw refine remix rename reorder reply restate reword sample sharpen shine sign skate smudge snip spray steer stuff
   swim synthesise synthesize tackle tighten tilt tip transfer trim tuck tune unscramble vary wind flag pivot
-  browse clamp mash preheat quiz redesign rule seal square tease
+  browse clamp mash preheat quiz redesign rule seal square tease crumble dampen encode flick indicate insulate moisten
+  prop redo release retest reweigh rewire scoop scrape scrunch squash squish stitch submerge thicken twirl unroll
 `);
 
 /** In a plan written for the teacher, an order that opens with one of these is the teacher's job. */
@@ -105,13 +106,16 @@ export function opensWithAction(text: string, isVerbExpected = false): boolean {
   return (
     (isVerbExpected ? /^\w{3,} / : /^\w{3,} (?:the|an?|your|their|each) |^[a-z]{5,} \d+ \w+s\b/).test(text) &&
     !NEVER_AN_ACTION.has(word) &&
-    !/(?:ing|ed|ly|[^s]s)$/.test(word)
+    !/(?:ing|ed|ly|[^s]s|\w{3}[^g]est)$/.test(word)
   );
 }
 
 // "Complete tribes died out": a past tense straight after what would be the object.
 const IS_NARRATIVE =
   /^\S+ (?!(?:the|an?|your|wh\w+|how|if|that|all|each|any)\b)(?:[\w-]+ ){0,2}\w+s (?:became|were|had|came|went|grew|began|died|lived)\b/;
+
+// "Stand A sells apples" and "Group B has six" name a thing by its letter.
+const IS_LETTERED = /^\w+ [A-D] \p{Ll}+s\b/u;
 
 // "Design in pottery will be studied" and "log_2 (x) = 3" only start like orders.
 const IS_STATEMENT =
@@ -123,5 +127,6 @@ export const isImperative = (text: string): boolean =>
     (!baseVerb(firstWord(text)) && opensWithAction(text))) &&
   !OPENS_WITH_NOUN.test(text) &&
   !IS_NARRATIVE.test(text) &&
+  !IS_LETTERED.test(text) &&
   !IS_STATEMENT.test(text.replace(/ \([a-z ]{9,}\)/gi, '')) &&
   !/^(?:do|have) (?:not\b|(?:you|they|we|all|any)\b.*\?)/i.test(text);

@@ -3,7 +3,7 @@ import type { Passage } from './outline';
 import { expandShorthand } from './shorthand';
 
 const ABOUT_PUPILS =
-  /\b(?:have|let|ask|tell|invite|encourage|remind|give|show|get|help) (?:the |each |your |a (?!class))?(?:students?|pupils?|learners?|children|class|them)\b|\b(?:students|pupils|learners)\b|\b(?:children|kids) (?:will|to|should|can|work)\b|\beach (?:child|pair|group)\b|\bthey(?:['’]ll| (?:should|need to|are to|will then))\b|\bI(?:['’]ll| will)\b|\btoday we\b/gi;
+  /\b(?:have|let|ask|tell|invite|encourage|remind|give|show|get|help) (?:the |each |your |a (?!class))?(?:students?|pupils?|learners?|children|class|them)\b|\b(?:students|pupils|learners|tamariki|their own)\b|ākonga|\b(?:children|kids) (?:will|to|should|can|work)\b|\beach (?:child|pair|group)\b|\bthey(?:['’]ll| (?:should|need to|are to|will then))\b|\bI(?:['’]ll| will)\b|\btoday we\b/gi;
 const TO_PUPIL = /\b(?:your|yourself)\b(?! (?:students|pupils|class|learners|children))/gi;
 const NOTES_LIMIT = 1500;
 

@@ -1,8 +1,10 @@
-// Which of a lesson's steps go on the cards. A child follows them in turn, so a run with no gap beats scattered good ones.
+// Which of a lesson's steps go on the cards. A child follows them in turn, so each must make sense after those before it.
 import { firstWord } from '../../lesson/verbs';
-import { overlap } from '../../text/words';
-import { holdsTwoJobs, joined, whole } from './join';
+import { contentStems, overlap } from '../../text/words';
+import { joined, whole } from './join';
+import { needsOf, type Need } from './needs';
 import { isSameStep, type Step } from './steps';
+import { asOneCard, valueOf } from './value';
 
 /** Below this a card is nearly always wrong, and a blank one serves better. */
 const FAINTEST = 0.18;
@@ -10,30 +12,33 @@ const FAINTEST_STATED = 0.04;
 const SURE = 0.4;
 const SAME_STEP = 0.7;
 /** The least that a step counts for when pupils surely do it, however unfamiliar its words are to the ranker. */
-const STATED = 0.45;
+const STATED = 0.35;
 const NUMBERED = 0.7;
 const WORTH_A_MENTION = 0.5;
 const ENDING_BONUS = 0.1;
 /** What it costs to leave a sure step out from between two cards. */
-const GAP = 0.07;
-/** What it costs to put two actions on one card. */
-const JOIN = 0.25;
-
-const BEFORE_THE_WORK =
-  /starter|warm|hook|intro|input|do now|\bdna?\b|bell|engage|opening|launch|i do|model|direct|mini.?lesson|anticipatory|retrieval|minds on/i;
-const BESIDE_THE_WORK =
-  /^(?:(?:Watch|Listen to) (?:the teacher|how)|Answer the question|Talk to your partner|Call out|Clear away|Rinse|Tidy|Throw away|Get changed|Move one|Stand (?:behind|round)|Switch|Swap (?:jobs|roles))|\bat \d+[.:]\d\d$/;
+const GAP = 0.04;
+const LONGEST_GAP = 3;
+/** How much of its worth the lesser of two actions adds to a card that they share. */
+const SECOND_ACTION = 0.25;
+/** A card that keeps less of its worth than this sets nothing up for the next. */
+const CLEAR = 0.5;
+const RUNS_KEPT = 40;
 
 const wording = (step: Step) => step.text.replace(/^Place /, 'Put ');
-const areAlike = (a: Step, b: Step) =>
-  firstWord(wording(a)) === firstWord(wording(b)) && overlap(wording(a), wording(b)) >= SAME_STEP;
+
+function areAlike(a: Step, b: Step): boolean {
+  if (firstWord(wording(a)) !== firstWord(wording(b))) return false;
+  const [short = [], long = []] = [a, b].map((step) => contentStems(wording(step))).sort((x, y) => x.length - y.length);
+  return (
+    (short.length >= 4 && short.every((stem) => long.includes(stem))) || overlap(wording(a), wording(b)) >= SAME_STEP
+  );
+}
 
 function leastWorth({ moment, first }: Step, steps: readonly Step[]): number {
   if (!steps.some((each) => each.isStated && each.moment === moment && each.first === first)) return 0;
   return moment.opensNumberedItem && first <= 1 ? NUMBERED : STATED;
 }
-
-const asOneCard = ({ worth, text }: Step) => (holdsTwoJobs(text) ? worth / 2 : worth);
 
 /** The best wording of each thing that pupils do, in lesson order. */
 function distinctSteps(steps: readonly Step[]): Step[] {
@@ -50,42 +55,73 @@ function distinctSteps(steps: readonly Step[]): Step[] {
   }));
 }
 
-const valueOf = ({ worth, text, moment }: Step) =>
-  worth * (BEFORE_THE_WORK.test(moment.heading ?? '') ? 0.65 : 1) * (BESIDE_THE_WORK.test(text) ? 0.65 : 1);
+/** A step, or two neighbouring steps that are one job, as it could go on a card. */
+interface Option {
+  card: Step;
+  places: number[];
+  value: number;
+  needs: Need[];
+}
 
 interface Run {
   cards: Step[];
+  /** The places of the steps that its cards make clear. */
+  clear: number[];
+  /** The place after its last step. */
+  end: number;
   value: number;
 }
 
-const best = (runs: readonly (Run | undefined)[]) =>
-  runs.reduce((a, b) => (b && (!a || b.value > a.value) ? b : a), undefined);
+function optionsAt(
+  place: number,
+  steps: readonly Step[],
+  values: readonly number[],
+  proposed: readonly Step[],
+): Option[] {
+  const [step, next] = [steps[place]!, steps[place + 1]];
+  const option = (card: Step, places: number[], value: number) => ({
+    card,
+    places,
+    value,
+    needs: needsOf(card, place, steps),
+  });
+  const pair = next && joined(step, next, proposed);
+  if (!pair) return [option(step, [place], values[place]!)];
+  const [less, more] = [values[place]!, values[place + 1]!].sort((a, b) => a - b);
+  return [option(step, [place], values[place]!), option(pair, [place, place + 1], more! + less! * SECOND_ACTION)];
+}
+
+function grown(run: Run, { card, places, value, needs }: Option, steps: readonly Step[]): Run {
+  const unmet = needs.filter(({ metBy }) => !metBy.some((place) => run.clear.includes(place)));
+  const clarity = unmet.reduce((share, { otherwise }) => share * otherwise, 1);
+  const passed = run.cards.length > 0 ? steps.slice(run.end, places[0]).filter(({ worth }) => worth >= SURE) : [];
+  return {
+    cards: [...run.cards, card],
+    clear: clarity >= CLEAR ? [...run.clear, ...places] : run.clear,
+    end: places[0]! + places.length,
+    value: run.value + value * clarity - GAP * Math.min(passed.length, LONGEST_GAP),
+  };
+}
 
 /** The `count` cards that hold most of the work, in lesson order, or fewer when the lesson has too few steps. */
 export function chooseSteps(proposed: readonly Step[], count: number): Step[] {
   const steps = distinctSteps(proposed);
-  const ending = steps.filter((step) => step.worth >= SURE).pop();
+  const ending = steps.filter((step) => valueOf(step) >= WORTH_A_MENTION).pop();
   const values = steps.map((step) => valueOf(step) + (step === ending ? ENDING_BONUS : 0));
   const wanted = Math.min(count, steps.length);
-  // runs[i][n] is the best run of n cards from the first i steps.
-  const runs: (Run | undefined)[][] = [[{ cards: [], value: 0 }]];
-  const grown = (run: Run | undefined, value: number, ...cards: Step[]) =>
-    run && { cards: [...run.cards, ...cards], value: run.value + value };
-
-  steps.forEach((step, i) => {
-    const before = steps[i - 1];
-    const pair = before && Math.min(before.worth, step.worth) >= SURE && joined(before, step, proposed);
-    runs.push(
-      Array.from({ length: wanted + 1 }, (_, n) =>
-        best([
-          grown(runs[i]![n], n > 0 && n < wanted && step.worth >= SURE ? -GAP : 0),
-          grown(runs[i]![n - 1], values[i]!, step),
-          pair ? grown(runs[i - 1]![n - 1], values[i - 1]! + values[i]! - JOIN, pair) : undefined,
-        ]),
-      ),
-    );
+  // runs[n] holds the best runs of n cards so far, among those that leave enough steps for the other cards.
+  const runs = Array.from({ length: wanted + 1 }, (): Run[] => []);
+  runs[0]!.push({ cards: [], clear: [], end: 0, value: 0 });
+  steps.forEach((_, place) => {
+    const options = optionsAt(place, steps, values, proposed);
+    for (let n = wanted; n > 0; n--) {
+      const longer = runs[n - 1]!.filter(({ end }) => end <= place)
+        .flatMap((run) => options.map((option) => grown(run, option, steps)))
+        .filter(({ end }) => steps.length - end >= wanted - n);
+      runs[n] = [...runs[n]!, ...longer].sort((a, b) => b.value - a.value).slice(0, RUNS_KEPT);
+    }
   });
-  return runs[steps.length]![wanted]!.cards;
+  return runs[wanted]![0]!.cards;
 }
 
 /** The steps that pupils surely do between the first card and the last, and that no card had room for. */

@@ -1,17 +1,31 @@
 // What the ranker sees of a proposed card: its own words, the words around it, and its place in the lesson.
 import type { Lesson, Moment } from '../../lesson/lesson';
-import { couldBeEithers, isDoingVerb, isTeachingVerb } from '../../lesson/verbs';
+import { baseVerb, couldBeEithers, isDoingVerb, isTeachingVerb } from '../../lesson/verbs';
 import { isRealWord } from '../../practice/pupil-words/dictionary';
 import { contentStems, wordsOf } from '../../text/words';
-import { dangles } from './faults';
+import { hasLooseTail, holdsTwoJobs } from './jobs';
+import { dangles, lacksItsObject, leansBack, pointsAway, saysNothing } from './leaning';
+import { opensAClause } from './phrases';
 import type { Proposal } from './proposals';
 import type { Word } from './tagged';
-import { lacksItsObject } from './things';
 
 const PUPILS =
   /^(?:students?|pupils?|learners?|child(?:ren)?|kids?|class|groups?|pairs?|partners?|teams?|every(?:one|body)|they|them)\b/;
 const ADULT = /^(?:i|i['’]\w+|me|my|teachers?|ta|mr|mrs|ms|miss|aide)$/;
 const INNER = /^(?:that|which|who|what|how|why|if|when|where|whether|because|so|until|unless|as|once|before|while)$/;
+
+/** A verb with an ending of its own, before any word that could open a clause for it. */
+function hasSecondSubject(words: readonly Word[]): boolean {
+  const at = words.findIndex(({ bare, tag }) => /Copula|Modal/.test(tag) || (tag === 'Verb' && bare.endsWith('s')));
+  return (
+    at > 0 &&
+    !words[at]!.isEnclosed &&
+    !words.slice(0, at).some(({ bare, tag }) => INNER.test(bare) || tag === 'Pronoun')
+  );
+}
+
+const OPENS_THE_WORK = /^(?:activity|method|procedure|experiment|what to do|directions|instructions|assignment)/i;
+const TEACHER_TALK = /\b(?:I|[Ww]e|our|us|[Ll]et['’]s)\b/;
 
 const band = (value: number, ...tops: number[]) => tops.filter((top) => value > top).length;
 
@@ -29,11 +43,20 @@ function wordingCues({ text, cutAt, thingFrom, isUnnamed, words, first, last }: 
   const [verb = '', second] = own;
   const tags = words.slice(first + 1, last + 1).map(({ tag }) => tag);
   const unknown = own.filter((word) => /^[a-z]+$/.test(word) && !isRealWord(word));
+  const isSupplied = baseVerb(words[first]?.bare ?? '') !== verb && words[first]?.bare !== verb;
   const marks: [string, unknown][] = [
     ['dangles', dangles(text)],
     ['no object', lacksItsObject(text)],
+    ['leans back', leansBack(text)],
+    ['points away', pointsAway(text)],
+    ['says nothing', saysNothing(text)],
+    ['two jobs', holdsTwoJobs(text)],
     ['unnamed', isUnnamed],
-    ['verb alone', first === last],
+    ['verb supplied', isSupplied],
+    [`supplied ${verb}`, isSupplied],
+    ['supplied later', isSupplied && first > 0],
+    ['loose tail', hasLooseTail(text)],
+    ['second subject', hasSecondSubject(words.slice(first + 1, last + 1))],
     ['odd verb', !isRealWord(verb)],
     ['abbreviation', unknown.some((word) => word.length <= 4)],
     ['acronym', /\b[A-Z]{2,}/.test(text)],
@@ -96,10 +119,26 @@ function surroundingCues({ words, first, last, moment, directive, origin }: Prop
     `inner ${band(inner, -1, 1, 3, 7)}`,
     `before ${stop} ${right}`,
     `before ${right} ${words[last + 2]?.tag}`,
+    `clause ${opensAClause(words, first)} ${whose} ${form}`,
+    `clause ${opensAClause(words, first)} ${stop !== '' || /^(?:none|then|mark)/.test(right)}`,
+    `${directive.form} ${moment.voice} ${moment.listed} ${moment.opensPassage}`,
+    `clause ${opensAClause(words, first)} after stated ${first > 0 && moment.directives.some(({ certainty }) => certainty > 0.9)} ${form}`,
     `rest ${band(words.length - last - 1, 0, 3, 8)}`,
     `sentence ${words[0]?.bare} ${first === 0}`,
     ...before.slice(-8).map(({ bare }) => `follows ${bare}`),
   ];
+}
+
+/** For each sentence, who was last seen acting in its paragraph. A bare order is usually theirs too. */
+function lastActorsIn(moments: readonly Moment[]): string[] {
+  let actor = 'nobody';
+  return moments.map(({ opensPassage, role, directives }) => {
+    if (opensPassage) actor = 'nobody';
+    const before = actor;
+    if (directives.some(({ reported, certainty }) => reported && certainty > 0.8)) actor = 'named pupils';
+    else if (actor === 'nobody' || (role !== 'content' && actor !== 'named pupils')) actor = role;
+    return before;
+  });
 }
 
 /** The cues of each proposal for one lesson. */
@@ -109,6 +148,13 @@ export function cuesFor(lesson: Lesson): (proposal: Proposal) => string[] {
   for (const stem of lesson.moments.flatMap(({ text }) => [...new Set(contentStems(text))]))
     counts.set(stem, (counts.get(stem) ?? 0) + 1);
   const places = new Map<Moment, number>(lesson.moments.map((moment, place) => [moment, place]));
+  const lastActors = lastActorsIn(lesson.moments);
+  const headings = [...new Set(lesson.moments.map(({ heading }) => heading))];
+  const size = band(
+    lesson.moments.reduce((sum, { text }) => sum + text.length, 0),
+    900,
+    1600,
+  );
 
   return (proposal) => {
     const { moment, text } = proposal;
@@ -117,6 +163,16 @@ export function cuesFor(lesson: Lesson): (proposal: Proposal) => string[] {
     const cues = [
       ...wordingCues(proposal),
       ...surroundingCues(proposal),
+      `carries on from ${lastActors[place]} ${opensAClause(proposal.words, proposal.first)}`,
+      `carries on from ${lastActors[place]} ${moment.role}`,
+      `size ${size} ${proposal.origin}`,
+      `size ${size} ${moment.role} ${opensAClause(proposal.words, proposal.first)} ${proposal.first === 0}`,
+      `size ${size} talk ${TEACHER_TALK.test(moment.text)}`,
+      `${moment.voice} board ${/\bon the board\b/.test(moment.text)}`,
+      `among ${lesson.moments.slice(Math.max(0, place - 3), place + 4).filter(({ role }) => role === 'pupil').length} ${size > 0}`,
+      `size ${size} ${moment.voice} ${moment.role}`,
+      `before the work ${OPENS_THE_WORK.test(headings[headings.indexOf(moment.heading) + 1] ?? '')} ${moment.voice}`,
+      `carries on from ${lastActors[place]} ${moment.voice}`,
       `label ${moment.label}`,
       `${moment.voice} listed ${moment.listed}`,
       `${moment.voice} length ${band(stems.length, 1, 2, 4)}`,

@@ -1,37 +1,21 @@
 // What can be wrong with a card's wording, whatever the lesson.
-import { POINTS_BACK } from '../../lesson/clauses';
 import { isAffirming } from '../../safety/affirming';
 import { namesDeclinedPractice } from '../../safety/declined';
 
 const NOTHING_TO_SEE =
-  /^(?:click here|track the (?:screen|board)|note that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b/i;
+  /^(?:click here|track the (?:screen|board)|note that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get it\b|start with|draw attention|pay attention|keep .* in mind|make use|find out for|work (?:on your own|alone|together)$|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b/i;
 // Shorthand that means something to the teacher and nothing to a child.
 const CRYPTIC =
-  /->|→| > \p{L}{3}|\p{Ll}{2}\. \p{Ll}|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV|[LMH]A)\b/u;
+  /->|→| > \p{L}{3}|\p{Ll}{2}\. \p{Ll}|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV|KWL|LQ|[LMH]A)\b/u;
 // What is left when a label or an aside has been cut from the middle.
 const BROKEN =
-  /\b(?:the|an?) (?:in|the|per|on|to|and)\b(?!-)|^(?:Talk about with|(?:Listen to|Look at) the \w+ the|Open with|(?!Think)\w+ of)\b|\b(?:answering|saying|asking|just)$/;
+  / (?:the|an?) (?:in|the|per|on|to|and|from|at|about)\b(?!-| [b-z]\b)|^\w+[’']|^(?:Talk about with|(?:Listen to|Look at) the \w+ the|Open with|(?!Think)\w+ of)\b|\b(?:answering|saying|asking|just)$|^[^"“'‘]*[a-z]{4}[.?!] [A-Z]/;
 // The name of a game, but a child may take it literally.
 const READS_AS_VIOLENCE =
   /^(?:beat|hit|kick|shoot|kill|punch|push|stab|cut|burn) (?:(?:the|your|a) (?:teacher|partner|friend|goalie|keeper)|yourself)\b/i;
 // Left in a card, these show that it still speaks about pupils, or to the teacher.
 const WRONG_VOICE =
-  /\b(?:(?<!(?:other|new|younger|older|for|of) )(?:students|pupils|learners|children)|(?:the|each|a) (?:student|pupil|learner|child)|I|we|my|^\w+ you)\b/;
-
-/** "Name them" means nothing on its own. "Fold the paper and cut it" does. */
-export function dangles(text: string): boolean {
-  const at = text.search(POINTS_BACK);
-  const hasAntecedent =
-    at >= 0 &&
-    /\b(?:the|an?|your|each|every|some|one|two|three|\d+) \w+|^\w+ .*\w{3}s\b/i.test(
-      text.slice(0, at).replace(/^Answer the question:|your (?:partner|group)|the teacher/, ''),
-    );
-  return (
-    (at >= 0 && !hasAntecedent) ||
-    /^(?:repeat|continue|do the same|alternate)\b(?! (?:the|your|with|steps?) )/i.test(text) ||
-    /\bsteps? \d|\bthat way\b|\bthe \w+ ones?$|^\w+ (?:one|two|three)(?:$| and )/i.test(text)
-  );
-}
+  /\b(?:(?<!(?:other|new|younger|older|for|of) )(?:students|pupils|learners|children)|(?:the|each|a) (?:student|pupil|learner|child)|I|we|my|me|^\w+ you)\b/;
 
 /** False for wording that is never shown, however well it ranks. */
 export const isForPupil = (text: string): boolean =>

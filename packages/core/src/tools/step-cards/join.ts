@@ -1,15 +1,11 @@
 // The ranker favours short cards. These give back the words that a short one would lose.
-import { isDoingVerb } from '../../lesson/verbs';
+import { holdsTwoJobs, laterActions } from './jobs';
 import { isSameStep, type Step } from './steps';
 
 // What says how the action is done, or finishes a list that it began.
 const SAYS_HOW =
   /^,? (?:each \w+ing|using|with|including|until|so (?:that|it|you)|to show|making sure|\w+ing with|explaining)\b/;
 const ENDS_A_LIST = /^(?:, (?:\S+ ){0,2}[^\s,]+)+,? (?:and|or) /;
-const ONE_JOB = /^(?:Look|Read|Reread|Listen|Watch|Observe|Follow)\b[^,]*$|^\w+ and |^[^,]* and \w+ (?:it|them)\b/;
-
-const actionsAfterTheFirst = (text: string) =>
-  [...text.matchAll(/(?:\band|\bthen|,) (?=(\w+) (?!of\b))/g)].filter(([, word]) => isDoingVerb(word!)).length;
 
 /** The step with the rest of its own instruction, where that fits on the card and is no other step. */
 export function whole(step: Step, proposed: readonly Step[], others: readonly Step[]): Step {
@@ -18,17 +14,11 @@ export function whole(step: Step, proposed: readonly Step[], others: readonly St
     const rest = each.text.slice(step.text.length);
     return (
       (SAYS_HOW.test(rest) || ENDS_A_LIST.test(rest)) &&
-      actionsAfterTheFirst(rest) === 0 &&
+      laterActions(rest).length === 0 &&
       !others.some((other) => other !== step && isSameStep(each, other))
     );
   });
   return longer.sort((a, b) => b.worth - a.worth)[0] ?? step;
-}
-
-/** Two actions are one to a child only when the first is looking, or both are done to one thing. */
-export function holdsTwoJobs(text: string): boolean {
-  const later = actionsAfterTheFirst(text);
-  return later > 1 || (later === 1 && !ONE_JOB.test(text));
 }
 
 /** The lesson's own wording of two neighbouring steps as one card, if they are one job. */

@@ -6,8 +6,8 @@ import type { Word } from './tagged';
 
 const AUXILIARY = /^(?:is|are|be|will|should|must|to|can|needs?|then|now|next|first|also|all|\w+ly)$/;
 const LONGEST_SUBJECT = 7;
-const ABOUT_PEOPLE =
-  /\b(?:students?|pupils?|learners?|child(?:ren)?|class|they|you|it|this|that|which|who|what|there|groups?|pairs?)\b/i;
+const NO_PLAIN_THING =
+  /\b(?:how|why|because|until|nobody|cannot|\w+ly|students?|pupils?|learners?|child(?:ren)?|class|they|you|it|this|that|which|who|what|there|groups?|pairs?)\b/i;
 
 function doneTo({ bare }: Word): string | undefined {
   const word = nlp(bare);
@@ -15,7 +15,7 @@ function doneTo({ bare }: Word): string | undefined {
   const [forms] = word.verbs().conjugate() as { Infinitive?: string }[];
   const verb = forms?.Infinitive;
   return verb &&
-    verb !== 'go' &&
+    !/^(?:go|call|name|find|form|use|base|locate|produce|design)$/.test(verb) &&
     isDoingVerb(verb) &&
     (verb !== bare || /^(?:put|cut|set|spread|read|split)$/.test(bare))
     ? verb
@@ -35,7 +35,7 @@ export function passivePhrases(words: readonly Word[]): Phrase[] {
     const [verb, subject] = [doneTo(words[participle]!), stretch(words, first, subjectEnd)];
     if (
       !verb ||
-      ABOUT_PEOPLE.test(subject) ||
+      NO_PLAIN_THING.test(subject) ||
       /\b(?:no|not|never)\b/i.test(subject) ||
       words[participle + 1]?.bare === 'by'
     )

@@ -1,9 +1,8 @@
 // Every stretch of a sentence that starts at a verb and could be a pupil's step. Most are not: the ranker decides.
-import { baseVerb, isDoingVerb } from '../../lesson/verbs';
+import { baseVerb, isDoingVerb, opensWithAction } from '../../lesson/verbs';
 import { isRealWord } from '../../practice/pupil-words/dictionary';
 import { wordSet } from '../../text/words';
 import type { Word } from './tagged';
-import { lacksItsObject as isBareVerb } from './things';
 
 export interface Phrase {
   /** Places in the sentence's words, both inside the phrase. */
@@ -32,7 +31,7 @@ const NOT_A_STEP = wordSet(`
   attack back die fight group happen hurt kill live murder page rubbish shoot stab steal time
 `);
 const PLAIN_AFTER_ALL =
-  /^(?:finish (?:the|their|your)|note (?:down|the|each|any)|think of|keep a|try (?:the|an?|\d)|feel the|include)/i;
+  /^(?:finish (?:the|their|your)|note (?!that|to\b|for\b|how\b)\w|think of|keep a|try (?:the|an?|\d)|feel the|include)/i;
 const OPENS_A_CLAUSE = wordSet(
   'after although and as because before but if once so then until using when whenever where which while whilst who making',
 );
@@ -50,6 +49,12 @@ function verbOf({ bare, tag }: Word): string | undefined {
 
 const endsAPiece = (word: Word) => word.tag === 'Mark' || /[,;:.!?)]["”'’]?$/.test(word.typed);
 
+/** The word comes first in its sentence, or straight after a joint or the people who act. */
+export const opensAClause = (words: readonly Word[], place: number): boolean =>
+  place === 0 ||
+  endsAPiece(words[place - 1]!) ||
+  (BEFORE_A_VERB.has(words[place - 1]!.bare) && !/^(?:to|by|each|one|other|all|both)$/.test(words[place - 1]!.bare));
+
 const standsAlone = (word: Word, after?: Word) => !after || (endsAPiece(word) && !word.typed.endsWith(','));
 
 function couldStart(words: readonly Word[], place: number, verb: string, isNotes: boolean): boolean {
@@ -61,7 +66,7 @@ function couldStart(words: readonly Word[], place: number, verb: string, isNotes
     (verb === 'ask' && /^(?:them|each|the class)/.test(stretch(words, place + 1, place + 2)))
   )
     return false;
-  if (standsAlone(word, after) && !isBareVerb(verb)) return false;
+  if (standsAlone(word, after)) return false;
   const isKnown = isDoingVerb(verb);
   if (!before || endsAPiece(before))
     return isKnown || (verb === word.bare && /Determiner|Possessive|Value/.test(after?.tag ?? ''));
@@ -84,7 +89,8 @@ function breakAfter(words: readonly Word[], place: number): number {
   const isVerb = (each?: Word) => each !== undefined && isDoingVerb(baseVerb(each.bare) ?? '');
   if (/[;:]$/.test(word.typed) || /^(?:[-–—>→]|->|=>)$/.test(next.typed)) return 2;
   if (next.bare === 'and')
-    return (isVerb(afterNext) && afterNext !== words[words.length - 1]) ||
+    return ((isVerb(afterNext) || opensWithAction(stretch(words, place + 2, place + 4))) &&
+      afterNext !== words[words.length - 1]) ||
       /^(?:then|they|the (?:other|teacher))$/.test(afterNext?.bare ?? '')
       ? 2
       : 0;
@@ -125,12 +131,10 @@ export function verbPhrases(words: readonly Word[], isNotes: boolean): Phrase[] 
     if (NEGATION.test(stretch(words, Math.max(0, first - 8), first - 1)) || words[first + 1]?.bare === 'not') return [];
     if (NOT_A_STEP.has(verb) && !PLAIN_AFTER_ALL.test(`${verb} ${stretch(words, first + 1, first + 2)}`)) return [];
     const opening = baseVerb(word.bare) ? word.typed.replace(/^\W+/, '') : verb;
-    const isBare = isBareVerb(verb) && (endsAPiece(word) || /^(?:and|then|)$/.test(words[first + 1]?.bare ?? ''));
-    const ends = standsAlone(word, words[first + 1]) ? [] : endsFrom(words, first);
-    return [...(isBare ? [first] : []), ...ends].map((last) => ({
+    return endsFrom(words, first).map((last) => ({
       first,
       last,
-      words: `${opening} ${stretch(words, first + 1, last)}`.trim(),
+      words: `${opening} ${stretch(words, first + 1, last)}`,
     }));
   });
 }

@@ -11,15 +11,16 @@ import { namesDeclinedPractice } from '../../safety/declined';
 import { withoutFullStop, wordsOf } from '../../text/words';
 import { withArticles } from './articles';
 import { isForPupil } from './faults';
+import { hasAnotherActor, isMisread } from './misreadings';
 import { passivePhrases } from './passives';
-import { stretch, verbPhrases, type Phrase } from './phrases';
-import { fitToCard } from './shorten';
+import { opensAClause, stretch, verbPhrases, type Phrase } from './phrases';
+import { fitToCard, type Fitted } from './shorten';
 import { taggedWords, type Word } from './tagged';
-import { lastThingIn, objectOf, withThing } from './things';
+import { objectOf, withOwnWork, withThing } from './things';
 
 interface Reading {
   /** `rule`: the lesson's reader found it. The others are guesses from the shape of the words. */
-  origin: 'rule' | 'verb' | 'lead' | 'passive' | 'name' | 'question';
+  origin: 'rule' | 'verb' | 'lead' | 'passive' | 'name' | 'question' | 'frame';
   directive: Directive;
   /** Places in the sentence's words. */
   first: number;
@@ -37,9 +38,12 @@ export interface Proposal extends Reading {
   isUnnamed?: boolean;
 }
 
-/** How many words back a thing is looked for. */
+/** How many proposals back the action before is looked for. */
 const REACH = 25;
 const ASKS = /^["“]?(?:wh(?:at|y|ich|o|ere|en(?= (?:do|did|is|was|would)\b))|how|is|are|was|does|did|would|should)\b/i;
+const FRAME = /^(?:[\w ]{1,30}: )?["“]?(\p{Lu}\p{Ll}*(?: [\p{L}’']+){1,9} _{2,}[^"”?]{0,60})["”]?$/u;
+const THINKS_ALOUD =
+  /^(?!.*\b(?:they|them|their|students?|pupils?|children|kids|learners|class|today|going to|will|ll)\b).*\b(?:we|let['’]s)\b/i;
 const LEAD =
   /^(?:when(?:ever)?|wherever|(?:each|every) time|(?:on|in|at|under|next to|beside|with) (?:the|an?|your|their|each))\b/i;
 
@@ -90,6 +94,16 @@ function questions(words: readonly Word[], isNotes: boolean): Reading[] {
   });
 }
 
+/** "I feel sad when ___" is there to be finished. */
+function frames({ text }: Moment, words: readonly Word[]): Reading[] {
+  const [, frame] = FRAME.exec(text) ?? [];
+  if (!frame) return [];
+  const order = `finish the sentence “${frame.replace(/ ?_{2,}/g, ' …').replace(/[ .]+$/, '')}”`;
+  return [
+    { origin: 'frame', directive: { form: 'order', words: order, certainty: 0 }, first: 0, last: words.length - 1 },
+  ];
+}
+
 /** "Wherever the mood changes, draw a star" needs its opening words on the card. */
 function withLead(readings: readonly Reading[], words: readonly Word[]): Reading[] {
   const comma = words.findIndex(({ typed }) => typed.endsWith(','));
@@ -107,6 +121,8 @@ function readingsOf(moment: Moment, words: readonly Word[]): Reading[] {
   // A piece of a sentence about masking or a sanction could carry it past the checks on wording.
   if (namesDeclinedPractice(moment.text)) return ruled.filter(({ first }) => first <= 3);
   if (isNarrative || FOR_SOME_PUPILS.test(moment.text) || moment.label === 'preparation') return ruled;
+  if (moment.voice === 'teacher' && THINKS_ALOUD.test(moment.text))
+    return ruled.filter(({ directive }) => directive.form === 'question');
   const clipped = moment.voice === 'notes';
   const guess =
     (origin: Reading['origin']) =>
@@ -135,7 +151,9 @@ function readingsOf(moment: Moment, words: readonly Word[]): Reading[] {
       : [];
     return [{ ...fragment, words: task.words }, ...detail];
   });
-  const verbs = verbPhrases(words, clipped).map(guess('verb'));
+  const verbs = verbPhrases(words, clipped)
+    .filter(({ first }) => clipped || moment.role === 'pupil' || !hasAnotherActor(words, first))
+    .map(guess('verb'));
   return [
     ...ruled,
     ...verbs,
@@ -143,27 +161,25 @@ function readingsOf(moment: Moment, words: readonly Word[]): Reading[] {
     ...passivePhrases(words).map(guess('passive')),
     ...names.map(guess('name')),
     ...questions(words, clipped),
+    ...(ruled.length === 0 ? frames(moment, words) : []),
   ].sort((a, b) => a.first - b.first);
 }
 
-/** The things that "it" or a missing object could be, and where each comes from. */
-function thingsBefore(reading: Reading, words: readonly Word[], earlier: readonly Proposal[], previous?: Moment) {
-  const isLikely = (each: Proposal) =>
-    each.words === words ? each.last < reading.first : each.directive.certainty >= LIKELY;
-  const action = earlier.filter(isLikely).pop();
-  const isNear = action && (action.words === words || action.moment === previous);
-  const inSentence = lastThingIn(
-    stretch(words, Math.max(0, reading.first - REACH), reading.first - 1).replace(/[,:;–-]+$/, ''),
-  );
-  return [
-    ...(isNear
-      ? objectOf(action.text).map((thing) => ({ thing, from: action.words === words ? 'action' : 'last action' }))
-      : []),
-    ...inSentence.map((thing) => ({ thing, from: 'sentence' })),
-    ...(inSentence.length === 0 && previous?.role !== 'teacher'
-      ? lastThingIn(previous?.text ?? '').map((thing) => ({ thing, from: 'last sentence' }))
-      : []),
-  ];
+/** The action straight before a reading: the one that ends where it starts, or else the last of the sentence before. */
+function actionBefore({ first }: Reading, words: readonly Word[], earlier: readonly Proposal[], previous?: Moment) {
+  const actions = earlier.filter((each) => each.directive.form === 'order' && opensAClause(each.words, each.first));
+  const own = actions.filter((each) => each.words === words && each.last < first);
+  return own.length > 0
+    ? own.filter(({ last }) => first - last <= 3).pop()
+    : actions.filter(({ moment }) => moment === previous && moment.role === 'pupil').pop();
+}
+
+/** A card that was shortened leaves the rest of its sentence free for other cards. */
+function lastKept({ first, last }: Reading, words: readonly Word[], { text, cutAt }: Fitted): number {
+  const kept = text.split(' ');
+  const [ending] = wordsOf(kept[kept.length - 1]!);
+  const at = words.findIndex(({ bare }, place) => place >= first + kept.length - 3 && wordsOf(bare)[0] === ending);
+  return cutAt && at > first ? Math.min(at, last) : last;
 }
 
 export function proposalsOf(moments: readonly Moment[]): Proposal[] {
@@ -174,16 +190,17 @@ export function proposalsOf(moments: readonly Moment[]): Proposal[] {
     for (const reading of readingsOf(moment, words)) {
       const order = orderFrom(reading.directive);
       if (!order || !firstWord(order)) continue;
-      const plain = reading.directive.clipped || isTerse(moment.text) ? withArticles(order) : order;
-      const named = thingsBefore(reading, words, all.slice(-REACH), moments[index - 1]).flatMap(({ thing, from }) => {
-        const text = (reading.last > reading.first || from.endsWith('action')) && withThing(plain, thing);
-        return text ? [{ text, thingFrom: from }] : [];
-      });
+      if (reading.directive.form === 'order' && isMisread(words, reading.first, reading.last)) continue;
+      const plain = withOwnWork(reading.directive.clipped || isTerse(moment.text) ? withArticles(order) : order);
+      const action = actionBefore(reading, words, all.slice(-REACH), moments[index - 1]);
+      const thing = action && objectOf(action.text);
+      const text = thing && withThing(plain, thing);
+      const named = text ? [{ text, thingFrom: action.words === words ? 'action' : 'last action' }] : [];
       for (const wording of [{ text: plain, isUnnamed: named.length > 0 }, ...named]) {
         const fitted = fitToCard(wording.text);
         if (!fitted || (fitted.cutAt && reading.origin !== 'rule') || !isForPupil(fitted.text)) continue;
         if (!all.slice(start).some(({ text }) => text === fitted.text))
-          all.push({ ...reading, ...wording, ...fitted, moment, words });
+          all.push({ ...reading, ...wording, ...fitted, last: lastKept(reading, words, fitted), moment, words });
       }
     }
   });

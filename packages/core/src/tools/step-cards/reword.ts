@@ -4,7 +4,8 @@ import { isImperative, opensWithAction } from '../../lesson/verbs';
 import { CARD_LIMIT } from '../../shapes/doc';
 import { withFullStop } from '../../text/sentences';
 import { capitalise, contentStems, shorten, withoutFullStop } from '../../text/words';
-import { dangles, isForPupil } from './faults';
+import { isForPupil } from './faults';
+import { dangles } from './leaning';
 import { fitToCard } from './shorten';
 
 const SENTENCE_LIMIT = 300;

@@ -10,10 +10,12 @@ const CLAUSE_BREAK =
   /[;:] | ?[–—] ?| - |,? (?:so that|so (?=you|it|they|the)|because|in order to|for example|for instance|e\.g\.|i\.e\.|such as|making sure|being careful|remembering|as long as|as shown|as follows|even if|but|while|whilst|until|before|after|when|if (?=possible|necessary|needed|you (?:can|need|have|wish))|or (?=\w+ (?:the|an?|your) ))|, (?=(?:which|who|where|as|with|and|or|then|like|including|\w+ing)\b)| and (?=\w+ (?:the|an?|your|it|them|up|down|what|how|that|if|whether)\b)| to (?=(?:indicate|see|find|show|make|help|get|check|determine|create|form|explore|ensure|keep|produce|understand|represent)\b)| (?:by|using) (?=\w+ing\b|the |an? |your )/g;
 const PHRASE_BREAK = / (?=(?:that|which|with|for|in|on|from|at|about|during|by) )/g;
 const LEFT_HANGING =
-  /\b(?:the|an?|of|to|and|or|in|on|for|with|your|is|are|be|that|what|how|which|whether|if|but|not|sure|each|both|either|between \w+(?: \w+)?|as (?:many|much)(?: \w+){0,2}|you|think|happens?|indicate|show|see|(?:is|are) \w+ing)$/i;
+  /\b(?:the|an?|of|to|and|or|in|on|for|with|your|is|are|be|that|what|how|which|whether|if|but|not|sure|such|as|who|to determine|each|both|either|between \w+(?: \w+)?|as (?:many|much)(?: \w+){0,2}|you|think|happens?|indicate|show|see|(?:is|are) \w+ing)$/i;
 const CAN_END_A_SENTENCE =
-  /\b(?:think|happens?|is|are|you|each|both|in|on|show|see|\w+ing|(?<=\bwh\w+ .{5,60})(?:for|of|with|to|be))$/;
+  /\b(?:A|between them|(?:or|and) (?:how|what)|think|happens?|is|are|you|each|both|in|on|show|see|\w+ing|(?<=\bwh\w+ .{5,60})(?:for|of|with|to|be))$/;
 const POINTS_AHEAD = /\b(?:the following|as follows|these steps)\b/i;
+const PLACE_ON_THE_PAGE =
+  /(?<=\bthe (?:\w+ ){0,2}\w{3,20})(?<!\b(?:line|row|one|number|box|space|square))(?: (?:listed|shown|given|provided))? (?:above|below|that follows?|on (?:this|the next) page)(?=$|[,:?]| (?:and|in|into|on|to|with|for|by|from|using)\b)/g;
 
 const isBalanced = (text: string) =>
   (text.match(/["“”]/g)?.length ?? 0) % 2 === 0 &&
@@ -25,15 +27,21 @@ function longestHead(text: string, breaks: RegExp, fewestWords: number): string 
   return heads
     .reverse()
     .find(
-      (head) => fits(head) && head.split(' ').length >= fewestWords && !LEFT_HANGING.test(head) && isBalanced(head),
+      (head) =>
+        fits(head) &&
+        head.split(' ').length >= fewestWords &&
+        !LEFT_HANGING.test(head) &&
+        !/, \w+ing$/.test(head) &&
+        isBalanced(head),
     );
 }
 
-/** A card has no list under it, so "the following" has to go. */
-function selfContained(order: string): string | undefined {
+/** A card has no list under it, so "the following" and "below" have to go. */
+function selfContained(typed: string): string | undefined {
+  const order = typed.replace(PLACE_ON_THE_PAGE, '');
   if (!POINTS_AHEAD.test(order)) return order.replace(/,? (?:which|that) (?:\w+ )?(?:includes?|ha(?:s|ve))$/, '');
   const trimmed = order
-    .replace(/,? (?:as follows|(?:that has|with|using|in|exploring|including) the following\b.*)$/i, '')
+    .replace(/,? (?:as follows|(?:that has|with|using|in|like|exploring|including) the following\b.*)$/i, '')
     .replace(/\bthe following (?=(?!and|in|on|as|with|to)\w)/i, 'the ');
   return POINTS_AHEAD.test(trimmed) ? undefined : trimmed;
 }

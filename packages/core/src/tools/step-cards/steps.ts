@@ -3,10 +3,12 @@ import type { Lesson, Moment } from '../../lesson/lesson';
 import { isImperative } from '../../lesson/verbs';
 import weights from './card-weights.json';
 import { cuesFor } from './cues';
-import { stretch } from './phrases';
+import { opensAClause, stretch } from './phrases';
 import { proposalsOf, type Proposal } from './proposals';
 
 export interface Step extends Pick<Proposal, 'text' | 'moment' | 'first' | 'last'> {
+  /** Its sentence's place in the lesson. */
+  sentence: number;
   /** Roughly the chance that it is a right card and a central one. */
   worth: number;
   /** The lesson's reader is sure that pupils do it, so only its wording is in doubt. */
@@ -20,6 +22,8 @@ export const isSameStep = (a: Step, b: Step): boolean =>
   a.moment === b.moment && a.first <= b.last && b.first <= a.last;
 
 const STATED = 0.7;
+// Only a verb can stand before these, and the ranker undervalues a card that leans on the one before.
+const ACTS_ON_IT = /^(?!(?:ask|tell|get|give|show|let|have|help|put them in)\b)\w+ (?:it|them)\b/i;
 const cueWeights = new Map<string, number>(Object.entries(weights.cues));
 
 /** In log-odds: where a lesson's best few cards usually score, and how far a lesson in an unfamiliar style is raised to it. */
@@ -39,8 +43,11 @@ export function stepsOf(lesson: Lesson, moments: readonly Moment[]): Step[] {
     moment,
     first,
     last,
+    sentence: moments.indexOf(moment),
     worth: 1 / (1 + Math.exp(-scores[place]! - (moment.role === 'pupil' ? raised : 0))),
-    isStated: origin === 'rule' && directive.certainty >= STATED,
+    isStated:
+      (origin === 'rule' && directive.certainty >= STATED) ||
+      (moment.role === 'pupil' && opensAClause(words, first) && ACTS_ON_IT.test(stretch(words, first, first + 2))),
     isLeadIn:
       (last < 3 || (first === 0 && !isImperative(moment.text))) &&
       /^\S*(?::| [-–—]) /.test(stretch(words, last, last + 2)),

@@ -1,0 +1,28 @@
+// A card holds one job, which may take two verbs.
+import { isDoingVerb } from '../../lesson/verbs';
+import { leansBack } from './leaning';
+
+const LEADS_INTO = /^(?:Look|Read|Reread|Listen|Watch|View|Observe|Follow|Pick|Choose)\b[^,]*$/;
+const WRITES_IT_DOWN = /^(?:record|tally|label|note|write down)\b/;
+// "Peel, core and slice the apples" is one action.
+const RUN_OF_VERBS = /^\w+(?:, \w+)*,? and \w+/;
+
+export const laterActions = (text: string) =>
+  [...text.matchAll(/(?:\band|\bthen|,) (?=(\w+) (?!of\b|and\b|or\b))/g)].filter(
+    ({ 1: word, index }) => isDoingVerb(word!) && index >= (RUN_OF_VERBS.exec(text)?.[0].length ?? 0),
+  );
+
+/** Two actions are one to a child only when the first leads into the second, or both are done to one thing. */
+export function holdsTwoJobs(text: string): boolean {
+  const [second, ...others] = laterActions(text);
+  if (!second) return false;
+  const rest = text.slice(second.index + second[0].length);
+  const isOneJob = LEADS_INTO.test(text.slice(0, second.index)) || WRITES_IT_DOWN.test(rest) || leansBack(rest);
+  return others.length > 0 || !second[0].startsWith('and') || !isOneJob;
+}
+
+const LOOSE_TAIL =
+  /^[^,:"“]*, (?!(?:and|or|then|so|with|each|such|in|on|at|to|for|from|until|\w+ing)\b)(?:(?! (?:and|or|in) )[^,])*$/;
+
+/** A separate note is tacked on with a comma, as in "Roll a die, odd number loses". */
+export const hasLooseTail = (text: string): boolean => LOOSE_TAIL.test(text);

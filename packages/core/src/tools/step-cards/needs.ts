@@ -1,0 +1,79 @@
+// What the cards before a step must have set up, for a child who sees only the cards to follow it.
+import { contentStems } from '../../text/words';
+import { dangles, leansBack, pointsAway, saysNothing } from './leaning';
+import type { Step } from './steps';
+import { isBeforeTheWork } from './value';
+
+export interface Need {
+  /** Places among the lesson's steps. Any one on a card meets the need, and with none it cannot be met. */
+  metBy: number[];
+  /** The share of its worth that the step keeps when the need is not met. */
+  otherwise: number;
+}
+
+/** How many steps back a thing can have been set up. */
+const REACH = 12;
+const MAKES =
+  /(?:^|\b(?:to|and) )(?:make|draw|sketch|write|draft|build|create|design|cut out|choose|pick|select|list|rule|plan|compose|invent|brainstorm|collect|mix|find|prepare|set up)\b/i;
+const TAKEN_AS_KNOWN =
+  /\b(the|your|each|both|this|these|those|(?<=\b(?:of|as|in|to|for|about|on|with|does|is|^\w+) )that) ((?:[\p{L}-]+ )?[\p{L}-]+)/giu;
+const ALWAYS_THERE = new Set(
+  contentStems(
+    'book partner group team class teacher name hand board own top bottom back end page sheet lesson question',
+  ),
+);
+/** Work that has nothing to go on until an earlier kind of work is done. */
+const FOLLOWS: readonly [later: RegExp, earlier: RegExp][] = [
+  [
+    /^(?:record|enter|tally|graph|plot|average|convert|(?:calculate|find|work out) the (?:mean|average|difference))\b|\b(?:results?|graph|conclusion|observations|data)\b/i,
+    /^(?:measure|weigh|count|time|test|ask|survey|interview|roll|observe|catch|drop|examine|explore)\b/i,
+  ],
+  [
+    /^(?:highlight|underline|annotate|answer|summari[sz]e|retell)\b/i,
+    /^(?:read|reread|watch (?!the teacher)|listen to|study)/i,
+  ],
+  [
+    /\b(?:did|have|could) you\b|\bwhat happened\b|\byou (?:\w+ed|got|made|found|saw)\b/i,
+    /^(?!Answer|Listen to the teacher)/,
+  ],
+  [
+    /\byour work\b|^(?:perform|rehearse|present|edit|swap)\b/i,
+    /^(?:write|draft|draw|make|create|design|build|compose|devise|solve|answer|complete)\b/i,
+  ],
+];
+
+const placesOf = (steps: readonly Step[], place: number, applies: (step: Step) => boolean) =>
+  steps.slice(0, place).flatMap((step, at) => (place - at <= REACH && applies(step) ? at : []));
+
+/** "Glue the treeline" needs the step that made one. */
+function thingsNeeded(text: string, place: number, steps: readonly Step[]): Need[] {
+  const carriesOnAPassage = place > 0 && !steps[place]!.moment.opensPassage;
+  return [...text.matchAll(TAKEN_AS_KNOWN)].flatMap(({ 1: determiner, 2: name, index }) => {
+    const own = contentStems(text.slice(0, index));
+    const stems = contentStems(name!).filter((stem) => !ALWAYS_THERE.has(stem));
+    if (stems.length === 0 || stems.some((stem) => own.includes(stem))) return [];
+    const metBy = placesOf(steps, place, (step) => contentStems(step.text).some((stem) => stems.includes(stem)));
+    if (/^th(?:is|at|[eo]se)$/i.test(determiner!))
+      return { metBy: metBy.length > 0 ? metBy : [place - 1], otherwise: 0.3 };
+    if (metBy.every((at) => isBeforeTheWork(steps[at]!)))
+      return /each|both/i.test(determiner!) && carriesOnAPassage ? { metBy: [place - 1], otherwise: 0.7 } : [];
+    return { metBy, otherwise: metBy.some((at) => MAKES.test(steps[at]!.text)) ? 0.55 : 0.8 };
+  });
+}
+
+/** The needs of `card`, which stands at `place` among the lesson's steps. */
+export function needsOf(card: Step, place: number, steps: readonly Step[]): Need[] {
+  const { text, moment, sentence } = card;
+  const before = steps[place - 1];
+  const stepBefore = before && sentence - before.sentence <= 2 ? [place - 1] : [];
+  const groundwork = FOLLOWS.filter(([later, earlier]) => later.test(text) && !earlier.test(text))
+    .map(([, earlier]) => ({ metBy: placesOf(steps, place, (step) => earlier.test(step.text)), otherwise: 0.6 }))
+    .filter(({ metBy }) => metBy.length > 0);
+  const onItsOwn = dangles(text) ? 0.25 : leansBack(text) ? 0.35 : before?.moment === moment ? 0.85 : 1;
+  return [
+    { metBy: [], otherwise: pointsAway(text) || saysNothing(text) ? 0.35 : 1 },
+    { metBy: stepBefore, otherwise: onItsOwn },
+    ...thingsNeeded(text, place, steps),
+    ...groundwork,
+  ].filter(({ otherwise }) => otherwise < 1);
+}
