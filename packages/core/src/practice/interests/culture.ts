@@ -188,7 +188,7 @@ export const CULTURE: readonly Interest[] = [
   },
   {
     id: 'art',
-    cue: says('art|drawing|painting|sketching|colou?ring|doodling|photography|fonts?|logos?'),
+    cue: says('art|drawing|painting|sketching|colou?ring|doodling'),
     world: {
       things: 'pictures',
       group: 'sketchbook',
@@ -240,7 +240,7 @@ export const CULTURE: readonly Interest[] = [
   },
   {
     id: 'slime',
-    cue: says('slime|squishies|fidgets?|play-?doh'),
+    cue: says('slime'),
     world: {
       things: 'pots of slime',
       group: 'batch',
@@ -318,7 +318,7 @@ export const CULTURE: readonly Interest[] = [
   },
   {
     id: 'fashion',
-    cue: says('fashion|clothes|sneakers|trainers|shoes|shopping|barbie|dolls'),
+    cue: says('fashion|clothes|shoes|shopping|barbie|dolls'),
     world: {
       things: 'outfits',
       group: 'collection',
@@ -344,7 +344,9 @@ export const CULTURE: readonly Interest[] = [
   },
   {
     id: 'anime',
-    cue: says('anime|manga|naruto|one piece|dragon ball\\w*|demon slayer|my hero academia|(?:studio )?ghibli'),
+    cue: says(
+      'anime|manga|naruto|one piece|dragon ball\\w*|demon slayer|sailor moon|haikyuu?|jujutsu kaisen|attack on titan|my hero academia|(?:studio )?ghibli',
+    ),
     world: {
       things: 'panels',
       group: 'manga page',
@@ -448,7 +450,7 @@ export const CULTURE: readonly Interest[] = [
   },
   {
     id: 'fantasy',
-    cue: says('fantasy|dragons?|lord of the rings|hobbit|wings of fire|warrior cats|monsters'),
+    cue: says('fantasy|dragons?|wings of fire'),
     world: {
       things: 'dragons',
       group: 'lair',
@@ -553,7 +555,7 @@ export const CULTURE: readonly Interest[] = [
   {
     id: 'screen',
     cue: says(
-      'films?|movies?|disney|pixar|frozen|tv|cartoons?|peppa(?: pig)?|spongebob|stranger things|simpsons|acting|drama|theat(?:re|er)|horror(?: films| movies)?',
+      'films?|movies?|disney|pixar|frozen|tv|cartoons?|peppa(?: pig)?|spongebob|godzilla|hollyoaks|eastenders|miraculous ladybug|lilo and stitch|moana|encanto|gravity falls|heartstopper|ninjago|transformers|hello kitty|sanrio|stranger things|simpsons|acting|drama|theat(?:re|er)|horror(?: films| movies)?',
     ),
     world: {
       things: 'scenes',
@@ -580,7 +582,7 @@ export const CULTURE: readonly Interest[] = [
   },
   {
     id: 'online-video',
-    cue: says('youtube\\w*|tik ?tok|making videos|vlog\\w*|streaming|social media|instagram|phones?|memes'),
+    cue: says('youtube\\w*|tik ?tok|making videos|vlog\\w*|streaming|social media'),
     world: {
       things: 'videos',
       group: 'playlist',
@@ -710,9 +712,7 @@ export const CULTURE: readonly Interest[] = [
   },
   {
     id: 'history',
-    cue: says(
-      'history|romans?|vikings?|egypt\\w*|castles?|knights?|tudors?|ww ?[12]|world war \\w+|kings and queens|presidents',
-    ),
+    cue: says('history|romans?|vikings?|egypt\\w*|castles?|knights?|tudors?|ww ?[12]|world war \\w+|kings and queens'),
     world: {
       things: 'artefacts',
       group: 'museum case',
@@ -738,7 +738,7 @@ export const CULTURE: readonly Interest[] = [
   },
   {
     id: 'maps',
-    cue: says('maps?|flags?|countries|geography|capitals?|capital cities|languages|travel'),
+    cue: says('maps?|flags?|countries|geography|capitals?|capital cities'),
     world: {
       things: 'flags',
       group: 'display',
@@ -760,6 +760,58 @@ export const CULTURE: readonly Interest[] = [
       format: 'an atlas entry',
       title: 'Map maker',
       question: 'Which country do you know most about?',
+    },
+  },
+  {
+    id: 'warrior-cats',
+    cue: says('warriors? cats'),
+    world: {
+      things: 'cats',
+      group: 'Clan',
+      kindA: 'warriors',
+      kindB: 'apprentices',
+      data: 'the number of cats in five Clans',
+      space: 'a Clan camp',
+      item: 'a Warriors book',
+      event: 'a Gathering of the Clans',
+      device: 'a Twoleg’s lamp',
+      object: 'a warrior’s den',
+      character: 'a Clan leader',
+      setting: 'a Clan camp',
+      process: 'training an apprentice',
+      debate: 'which Clan is the best',
+      words: 'Clan, apprentice, territory',
+      mover: 'a warrior cat pouncing',
+      display: 'a map of the Clans, with a territory',
+      format: 'a leader’s report to a Gathering',
+      title: 'Clan deputy',
+      question: 'Which Clan would you join, and why?',
+    },
+  },
+  {
+    id: 'sneakers',
+    cue: says('sneakers?(?: reselling)?|trainers|jordans'),
+    world: {
+      things: 'pairs of shoes',
+      group: 'collection',
+      kindA: 'new pairs',
+      kindB: 'worn pairs',
+      data: 'the prices of five pairs of shoes',
+      space: 'a shoe shop',
+      item: 'a rare pair of shoes',
+      event: 'a shoe launch',
+      device: 'a display light',
+      object: 'a favourite shoe',
+      character: 'a shoe designer',
+      setting: 'a shoe shop on launch day',
+      process: 'checking that a pair of shoes is genuine',
+      debate: 'which shoe is the best designed',
+      words: 'sole, colourway, resale',
+      mover: 'a shoe gripping a court',
+      display: 'a shoe wall, with a shelf',
+      format: 'a shoe review',
+      title: 'Quality checker',
+      question: 'What makes a pair worth having?',
     },
   },
 ];

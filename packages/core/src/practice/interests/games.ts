@@ -473,7 +473,7 @@ export const GAMES: readonly Interest[] = [
   {
     id: 'video-games',
     cue: says(
-      "video ?games?|computer games?|gaming|xbox|playstation|ps[45]|fnaf|five nights\\w*(?: at freddy['’]?s)?|among us|terraria|splatoon|undertale|geometry dash|genshin\\w*(?: impact)?|call of duty|rocket league",
+      "video ?games?|computer games?|gaming|xbox|playstation|ps[45]|fnaf|five nights\\w*(?: at freddy['’]?s)?|among us|terraria|splatoon|undertale|geometry dash|genshin\\w*(?: impact)?|call of duty|rocket league|valorant|overwatch|apex legends|skyrim|hollow knight|elden ring|brawl stars|clash (?:of clans|royale)|gorilla tag|poppy playtime|subnautica|cuphead",
     ),
     world: {
       things: 'players',

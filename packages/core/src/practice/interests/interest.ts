@@ -40,14 +40,22 @@ export interface Interest {
   world: World;
 }
 
-/** What can be said of any interest that the library does not know. Countable things can also stand in a sum. */
-export function openWorld(name: string): Partial<World> & Pick<World, 'title' | 'question'> {
-  const areThings = /^\S+(?: \S+)?[^sui]s$/.test(name) && !/ics$|^\p{Lu}\S* |ing /u.test(name);
-  return {
-    ...(areThings && { things: name, group: 'collection', kindA: `large ${name}`, kindB: `small ${name}` }),
-    data: `five figures to do with ${name}`,
-    debate: `what the best thing about ${name} is`,
-    title: 'Resident expert',
-    question: `What do you wish more people knew about ${name}?`,
-  };
-}
+/** What is true of any interest that the library does not know. The student supplies the particulars. */
+export const openWorld = (name: string): Partial<World> & Pick<World, 'title' | 'question'> => ({
+  data: `five figures to do with ${name}`,
+  space: `a space for fans of ${name}`,
+  item: `something that a fan of ${name} would buy`,
+  event: `a big day for fans of ${name}`,
+  device: `a gadget for fans of ${name}`,
+  object: `an object to do with ${name}`,
+  character: `someone who loves ${name}`,
+  setting: `a place to do with ${name}`,
+  process: `getting started with ${name}`,
+  debate: `what the best thing about ${name} is`,
+  words: 'names that only a fan would know',
+  mover: `a moving thing to do with ${name}`,
+  display: `a display on the theme of ${name}, with a panel`,
+  format: `a comic themed on ${name}`,
+  title: 'Resident expert',
+  question: `What do you wish more people knew about ${name}?`,
+});

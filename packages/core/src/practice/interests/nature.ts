@@ -3,6 +3,34 @@ import type { Interest } from './interest';
 
 export const NATURE: readonly Interest[] = [
   {
+    id: 'creatures',
+    cue: says(
+      'chickens|hens|ducks|owls|pigeons|snails|worms|spiders|bees|ants|sheep|goats|pigs|cows|rabbits|guinea pigs|hamsters|whales|orcas|dolphins|turtles|snakes|lions|tigers|elephants|pandas|foxes|otters|hedgehogs|bats|capybaras|sloths|koalas|crabs|eels',
+    ),
+    world: {
+      things: '{name}',
+      group: 'group',
+      kindA: 'adult {name}',
+      kindB: 'young {name}',
+      data: 'the likely weights of five {name}',
+      space: 'a safe area for {name}',
+      item: 'a book about {name}',
+      event: 'a day spent counting {name}',
+      device: 'a camera that watches {name}',
+      object: 'a shelter for {name}',
+      character: 'someone who looks after {name}',
+      setting: 'a place where {name} live',
+      process: 'checking that {name} are healthy',
+      debate: 'what is most remarkable about {name}',
+      words: 'habitat, diet, young',
+      mover: 'one of the {name} on the move',
+      display: 'a picture of {name}, with a label',
+      format: 'a documentary about {name}',
+      title: 'Field scientist',
+      question: 'What do people get wrong about {name}?',
+    },
+  },
+  {
     id: 'dinosaurs',
     cue: says('dinosaurs?|dinos?|fossils?|t[- ]?rex|prehistoric \\w+|jurassic \\w+|pal(?:a)?eontology'),
     world: {
@@ -83,7 +111,7 @@ export const NATURE: readonly Interest[] = [
   {
     id: 'sea-life',
     cue: says(
-      'whales?|dolphins?|fish|octopus\\w*|oceans?|sea (?:life|creatures|animals)|marine \\w+|orcas?|jellyfish|aquariums?|penguins?',
+      'whales?|dolphins?|fish|octopus\\w*|oceans?|sea (?:life|creatures|animals)|marine \\w+|orcas?|jellyfish|aquariums?',
     ),
     world: {
       things: 'sea creatures',
@@ -136,7 +164,7 @@ export const NATURE: readonly Interest[] = [
   },
   {
     id: 'dogs',
-    cue: says('dogs?|\\w*hounds?|labradors?|spaniels?|terriers?|huskies|pupp(?:y|ies)|wol(?:f|ves)'),
+    cue: says('dogs?|\\w*hounds?|labradors?|spaniels?|terriers?|huskies|pupp(?:y|ies)'),
     world: {
       things: 'dogs',
       group: 'kennel',
@@ -266,7 +294,7 @@ export const NATURE: readonly Interest[] = [
   },
   {
     id: 'minibeasts',
-    cue: says('insects?|bugs?|minibeasts?|spiders?|bees?|ants?|butterfl(?:y|ies)|beetles?|snails?|worms'),
+    cue: says('insects?|bugs?|minibeasts?|bees?|ants?|butterfl(?:y|ies)|beetles?'),
     world: {
       things: 'insects',
       group: 'bug hotel',
@@ -292,9 +320,7 @@ export const NATURE: readonly Interest[] = [
   },
   {
     id: 'reptiles',
-    cue: says(
-      'reptiles?|snakes?|lizards?|frogs?|turtles?|tortoises?|crocodiles?|axolotls?|geckos?|amphibians?|bearded dragons?',
-    ),
+    cue: says('reptiles?|snakes?|lizards?|turtles?|tortoises?|crocodiles?|geckos?|bearded dragons?'),
     world: {
       things: 'animals',
       group: 'reptile house',
@@ -374,7 +400,7 @@ export const NATURE: readonly Interest[] = [
   },
   {
     id: 'plants',
-    cue: says('plants?|gardening|flowers?|trees?|nature|mushrooms|fungi|cact(?:i|us)'),
+    cue: says('plants?|gardening|flowers?|trees?|nature|cact(?:i|us)'),
     world: {
       things: 'plants',
       group: 'bed',
@@ -426,9 +452,7 @@ export const NATURE: readonly Interest[] = [
   },
   {
     id: 'rocks',
-    cue: says(
-      'rocks?(?! (?:music|bands?|climbing))|crystals?|gems?\\w*|minerals?|geology|shells|volcano(?:e?s)?|earthquakes?|natural disasters',
-    ),
+    cue: says('rocks?(?! (?:music|bands?|climbing))|crystals?|gems?\\w*|minerals?|geology'),
     world: {
       things: 'rock samples',
       group: 'tray',
@@ -454,7 +478,7 @@ export const NATURE: readonly Interest[] = [
   },
   {
     id: 'livestock',
-    cue: says('sheep|lamb(?:s|ing)|cows|cattle|calv(?:es|ing)|goats|pigs|chickens?|hens|alpacas|livestock'),
+    cue: says('sheep|lamb(?:s|ing)|cows|cattle|calv(?:es|ing)|goats|pigs|alpacas|livestock'),
     world: {
       things: 'farm animals',
       group: 'field',
@@ -476,6 +500,110 @@ export const NATURE: readonly Interest[] = [
       format: 'a farm diary',
       title: 'Stock keeper',
       question: 'How can you tell when an animal is doing well?',
+    },
+  },
+  {
+    id: 'wolves',
+    cue: says('wol(?:f|ves)'),
+    world: {
+      things: 'wolves',
+      group: 'pack',
+      kindA: 'adult wolves',
+      kindB: 'pups',
+      data: 'the sizes of five wolf packs',
+      space: 'a wolf reserve',
+      item: 'a book about wolves',
+      event: 'a wolf-tracking trip',
+      device: 'a tracking collar',
+      object: 'a wolf’s paw print',
+      character: 'a wolf researcher',
+      setting: 'a forest where wolves live',
+      process: 'tracking a wolf pack',
+      debate: 'whether wolves should be brought back to more places',
+      words: 'pack, howl, territory',
+      mover: 'a wolf running through snow',
+      display: 'a territory map, with a den',
+      format: 'a wildlife documentary',
+      title: 'Lead tracker',
+      question: 'What do people get wrong about wolves?',
+    },
+  },
+  {
+    id: 'penguins',
+    cue: says('penguins?'),
+    world: {
+      things: 'penguins',
+      group: 'colony',
+      kindA: 'adult penguins',
+      kindB: 'chicks',
+      data: 'the heights of five kinds of penguin',
+      space: 'a penguin pool',
+      item: 'a toy penguin',
+      event: 'a penguin count',
+      device: 'a tracking tag',
+      object: 'a penguin’s egg',
+      character: 'a penguin scientist',
+      setting: 'a penguin colony',
+      process: 'raising a penguin chick',
+      debate: 'which penguin is the toughest',
+      words: 'colony, huddle, flipper',
+      mover: 'a penguin sliding on ice',
+      display: 'a colony map, with a nest',
+      format: 'a wildlife documentary',
+      title: 'Field scientist',
+      question: 'Which penguin do you know most about?',
+    },
+  },
+  {
+    id: 'frogs',
+    cue: says('frogs?|tree frogs|toads?|amphibians?|axolotls?|newts'),
+    world: {
+      things: '{name}',
+      group: 'pond',
+      kindA: 'adults',
+      kindB: 'young ones',
+      data: 'the lengths of five {name}',
+      space: 'a pond',
+      item: 'a tank for {name}',
+      event: 'a pond survey',
+      device: 'a tank filter',
+      object: 'a tank for {name}',
+      character: 'a scientist who studies {name}',
+      setting: 'a pond full of {name}',
+      process: 'setting up a tank for {name}',
+      debate: 'what is most remarkable about {name}',
+      words: 'gills, spawn, amphibian',
+      mover: 'one of the {name} swimming',
+      display: 'a pond, with a lily pad',
+      format: 'a care guide for {name}',
+      title: 'Field scientist',
+      question: 'What do you wish more people knew about {name}?',
+    },
+  },
+  {
+    id: 'volcanoes',
+    cue: says('volcano(?:e?s)?'),
+    world: {
+      things: 'volcanoes',
+      group: 'island chain',
+      kindA: 'active volcanoes',
+      kindB: 'dormant volcanoes',
+      data: 'the heights of five volcanoes',
+      space: 'a volcano observatory',
+      item: 'a model volcano',
+      event: 'a volcano expedition',
+      device: 'a tremor sensor',
+      object: 'a model volcano',
+      character: 'a volcano scientist',
+      setting: 'the rim of a crater',
+      process: 'monitoring a volcano',
+      debate: 'which volcano is the most impressive',
+      words: 'magma, crater, eruption',
+      mover: 'a rock thrown from a crater',
+      display: 'a volcano, with a vent',
+      format: 'a field report from a volcano',
+      title: 'Field scientist',
+      question: 'Which volcano do you know most about?',
     },
   },
 ];

@@ -3,6 +3,34 @@ import type { Interest } from './interest';
 
 export const SPORT: readonly Interest[] = [
   {
+    id: 'club',
+    cue: says(
+      '(?:bradford|birmingham|bristol|cardiff|coventry|hull|leeds|leicester|newcastle|norwich|sheffield|stoke|swansea|ipswich|west ham) (?:city|united|utd|town|wednesday)|west ham|aston villa|everton|sunderland|celtic(?! \\w)|collingwood|(?:dallas )?cowboys(?<=(?:dallas|the) cowboys)|oilers|(?:maple )?leafs|canucks|canadiens|lakers|celtics|knicks|yankees|dodgers|red sox|broncos|packers|steelers|49ers|matildas|rabbitohs|(?:detroit|chicago|philadelphia|miami|baltimore|buffalo|winnipeg|toronto|brisbane|sydney|penrith|geelong|richmond|leicester|kansas city|minnesota|cleveland) (?:lions|tigers|bears|bulls|cubs|eagles|dolphins|ravens|bills|jets|raptors|swans|panthers|cats|chiefs|vikings|browns)',
+    ),
+    world: {
+      things: 'players',
+      group: 'squad',
+      kindA: 'new players',
+      kindB: 'experienced players',
+      data: 'the scores from their team’s last five games',
+      space: 'their team’s training area',
+      item: 'their team’s shirt',
+      event: 'their team’s next big game',
+      device: 'a scoreboard',
+      object: 'their team’s badge',
+      character: 'their favourite {name} player',
+      setting: 'their team’s home ground',
+      process: 'preparing for a big game',
+      debate: 'who the best {name} player is',
+      words: 'score, defence, season',
+      mover: 'their favourite {name} player sprinting',
+      display: 'a team sheet, with a position',
+      format: 'a commentary on their team’s game',
+      title: 'Match analyst',
+      question: 'Which of your team’s games would you most like to see again?',
+    },
+  },
+  {
     id: 'football',
     cue: says(
       'football\\w*|soccer|fifa|arsenal|liverpool|chelsea|man(?:chester)? (?:utd|united|city)|spurs|tottenham|messi|ronaldo|premier league',
@@ -32,7 +60,7 @@ export const SPORT: readonly Interest[] = [
   },
   {
     id: 'basketball',
-    cue: says('basketball|nba|netball'),
+    cue: says('basketball|nba'),
     world: {
       things: 'shots',
       group: 'game',
@@ -84,7 +112,7 @@ export const SPORT: readonly Interest[] = [
   },
   {
     id: 'swimming',
-    cue: says('swim\\w*|diving|surfing'),
+    cue: says('swim\\w*'),
     world: {
       things: 'swimmers',
       group: 'lane',
@@ -110,9 +138,7 @@ export const SPORT: readonly Interest[] = [
   },
   {
     id: 'sport',
-    cue: says(
-      'AFL|NRL|GAA|footy|gaelic football|hurling|camogie|darts|sports?|rugby|cricket|tennis|baseball|(?:ice )?hockey|golf|athletics|running|volleyball|softball|lacrosse|nfl|american football|badminton|climbing|gym',
-    ),
+    cue: says('sports?|tennis|golf|athletics|running|badminton|climbing'),
     world: {
       things: 'athletes',
       group: 'squad',
@@ -138,7 +164,7 @@ export const SPORT: readonly Interest[] = [
   },
   {
     id: 'wheels',
-    cue: says('skateboard\\w*|scooters?|bmx|bikes?|cycling|skating'),
+    cue: says('skateboard\\w*|scooters?|bmx|bikes?|mountain biking|cycling|skating'),
     world: {
       things: 'tricks',
       group: 'run',
@@ -164,7 +190,7 @@ export const SPORT: readonly Interest[] = [
   },
   {
     id: 'dance',
-    cue: says('danc(?:e|ing)|ballet|gymnastics|cheer\\w*|trampolin\\w+'),
+    cue: says('danc(?:e|ing)|ballet|cheer\\w*'),
     world: {
       things: 'moves',
       group: 'routine',
@@ -186,6 +212,34 @@ export const SPORT: readonly Interest[] = [
       format: 'a coach’s routine notes',
       title: 'Choreographer',
       question: 'Which move are you proudest of?',
+    },
+  },
+  {
+    id: 'team-games',
+    cue: says(
+      'AFL|NRL|GAA|footy|gaelic football|hurling|camogie|rugby(?: league| union)?|all blacks|lacrosse|netball|volleyball|(?:ice )?hockey|NHL|nfl|american football|baseball|softball|cricket',
+    ),
+    world: {
+      things: 'players',
+      group: 'squad',
+      kindA: 'new players',
+      kindB: 'experienced players',
+      data: 'the scores from five {name} games',
+      space: 'a training area for {name}',
+      item: 'a team shirt',
+      event: 'a big {name} game',
+      device: 'a scoreboard',
+      object: 'a trophy for {name}',
+      character: 'a favourite {name} player',
+      setting: 'their favourite {name} venue',
+      process: 'preparing for a big {name} game',
+      debate: 'who the best {name} player is',
+      words: 'score, defence, final',
+      mover: 'a favourite {name} player sprinting',
+      display: 'a team sheet, with a position',
+      format: 'a live {name} commentary',
+      title: 'Match analyst',
+      question: 'Which team or player do you follow, and why?',
     },
   },
 ];

@@ -6,12 +6,12 @@ export const ANY_TOPIC: Omit<Topic, 'cue'> = {
   subjects: [],
   reach: 'general',
   name: 'the topic',
-  goal: 'explain or show one main idea in {topic}, with an example',
+  goal: 'explain or show its main points, with an example',
   snag: 'New words and new ideas arrive together, and one way of explaining will not reach everyone.',
   choice: 'Collect pupils’ own questions about {topic}, and let each choose one to follow.',
   show: 'Put the three main points about {topic} on cards, each with a photo or object and one plain sentence.',
   express: 'Let pupils show what they know by a labelled drawing, speech, writing or a demonstration.',
-  opener: 'Show a picture or object linked to {topic}. Pupils note what they know and wonder.',
+  opener: 'Show one photo or real object from today’s topic. Pupils note what they know and wonder.',
   model: 'Go through the main points one card at a time, linking each to something that pupils already know.',
   practice:
     'Pupils match new pictures or facts to the main points, then put each point in their own words or drawings.',
@@ -19,8 +19,8 @@ export const ANY_TOPIC: Omit<Topic, 'cue'> = {
   check: 'Cover the cards. Pupils say or show two things that they now know about {topic}, with an example of one.',
   job: 'collects the group’s best example of each idea',
   ways: [
-    'After your first example of {topic}, ask what in {interest} is most like it, and where the likeness stops.',
-    'Put the main ideas of {topic} on cards. The student finds an example or comparison from {interest} for each, and says which fits least well.',
+    'Ask which three questions the student would put to an expert on {interest}. They ask three like those about {topic}, and hunt for the answers in the lesson.',
+    'Give a blank four-panel comic. The student shows {character} finding out about {topic}, with one true point from the lesson in each panel.',
   ],
 };
 
@@ -30,16 +30,16 @@ export const ANY_SKILL: Omit<Topic, 'cue'> = {
   goal: 'carry out the steps of this skill, and say how they know that it is done well',
   snag: 'Someone who has the skill does it too fast for a learner to see the steps or the decisions.',
   choice: 'Let pupils choose whether to watch again, try with a partner or try alone first.',
-  show: 'Put the steps of {topic} on a numbered photo card, with a picture of what a good result looks like.',
+  show: 'Put the steps for {topic} on a numbered photo card, with a picture of what a good result looks like.',
   express: 'Let pupils show the skill by doing it, or by directing a partner through it.',
   opener: 'Show where this skill is used in real life, and what a good result looks like.',
-  model: 'Demonstrate it once at normal speed, then slowly, saying each decision and any safety rule.',
+  model: 'Demonstrate {topic} once at normal speed, then slowly, saying each decision and any safety rule.',
   practice: 'In pairs, one pupil tries it while the other follows the steps on the card, and then they swap.',
   stretch: 'Show two attempts. Pupils judge which is better, and say what they would change in the other.',
   check: 'Watch each pupil do it once more without prompts, and ask how they know that it is right.',
   job: 'follows the steps on the card, and says which comes next',
   ways: [
-    'Ask how someone gets good at {process}. The student breaks {topic} into steps in the same way, and tries the first.',
+    'Ask for the steps of something that the student does well in {interest}. They break {topic} into steps in the same way, and try the first.',
     'Set up the practice as a job for {character}. The student carries it out with the same steps as the class.',
   ],
 };
@@ -53,19 +53,30 @@ export const ANY_SUBJECT: Required<Omit<SubjectPractice, 'cue'>> = {
     udl: '6.3',
     text: 'Give a one-page organiser for {topic}, with the first part filled in, for pupils to add to as they go.',
   },
-  way: 'Have the student explain {topic} in the style of {format}, using {keyWords} correctly.',
+  way: 'Have the student sum up their work on {name} in the style of {format}, using {keyWords} correctly.',
 };
 
 /** For war, persecution and the like: the student's ways of thinking carry over, and the interest's props do not. */
 export const GRAVE_WAYS: readonly string[] = [
   'Ask how the student decides whether a claim about {interest} can be trusted. They put the same tests to one source on {topic}, and say what it shows.',
-  'Ask which small details they notice in {interest} that others miss. Give one source on {topic} to study as closely, marking three details and what each shows.',
-  'Ask what someone would miss about {interest} if they heard only one person’s account. The student then lists what one source on {topic} tells us, and what it leaves out.',
+  'Ask which small details they notice in {interest} that others miss. Give one of today’s photographs or accounts to study as closely, marking three details and what each shows.',
+  'Ask how they would set out facts about {interest} for a beginner: as a timeline, a map or a fact file. They use that layout for {topic}, with evidence for each point.',
 ];
 
-/** For an interest whose particulars only the student knows. */
+/** The same, where pupils are to write about it. */
+export const GRAVE_WRITING_WAYS: readonly string[] = [
+  'Ask for three sentences about {interest}, and mark the exact details that make them clear. The student looks for details as exact in the lesson’s sources, for {topic}.',
+  'Bring a short piece of today’s kind of writing about {interest}. The student labels how it is built, and uses only that structure for the class piece.',
+  'Ask what makes the student trust something written about {interest}. They check their own draft by those tests, finding the source for each fact.',
+];
+
+/** Takes the place of a third way that would repeat the second. */
+export const QUIZ_WAY =
+  'Have the student make a quiz on {name}, themed on {interest}, with five questions and answers that use {keyWords}. A partner tries it.';
+
+/** Stand in for a way that needs particulars of an interest that only the student knows. */
 export const OPEN_WAYS: readonly string[] = [
-  'Show your first example of {name}, then ask the student to rework it so that it is about {interest}. They supply the details, and you check that the idea still holds.',
-  'Bring three pictures linked to {interest}. The student picks one and builds an example or question on {name} round it, using {keyWords}.',
-  'Put each main idea of {name} on a card. The student matches each to a real example or comparison from {interest}, and explains one match to a partner.',
+  'Ask what the student would count, score or compare in {interest}. Retell today’s first example of {name} with those things, for them to work through and then make up the next.',
+  'Bring three pictures to do with {interest}. The student picks one, writes a question on {name} about it, and works out the answer for a partner to check.',
+  'The student teaches {name} to a partner, with an example of their own from {interest}.',
 ];

@@ -1,44 +1,111 @@
-// A wide topic says how to teach. The glossary supplies what is taught, where it has the concept.
-import { uncapitalise } from '../../text/words';
+// Designs a lesson for a teacher's goal. An entry's own examples are used only when it is that very lesson.
+import type { Kit } from '../../compose/kit';
+import { withFullStop } from '../../text/sentences';
+import { listOf, shorten } from '../../text/words';
 import type { Concept } from '../glossary/concept';
-import { keyWordsOf } from './particulars';
-import type { Placed } from './place';
+import { TOPICS } from '.';
+import { ANY_SUBJECT } from './any-topic';
+import { BACKDROPS } from './backdrops';
+import { bestFit } from './fit';
+import { kindOf } from './kinds';
+import { formOfWork, subjectOf, subjectsLabelled } from './subject-of';
+import { SUBJECTS } from './subjects';
+import { isAllOf, isCentral, termsIn } from './terms';
+import type { Design, Subject, SubjectPractice, Topic } from './topic';
+import { quoted, settingOf, shortNameOf } from './wording';
 
-type Lesson = Placed['topic'] & { teachWords: string };
+const MOST_KEY_WORDS = 3;
+const LONGEST_HEADING = 150;
+/** A place can show the subject, but the book that a lesson is taught through cannot. */
+const A_PLACE = /^ (?:in|at) /;
 
-const KEY_WORDS = 'Teach {keyWords} with a picture or action and an example for each, and keep them on show.';
-const CHOOSE_WORDS =
-  'Pick the three words that {topic} most depends on, teach each with a picture or action, and keep them on show.';
-/** Subjects whose general lesson explains an idea, so that the concept's own facts can stand in for it. */
-const EXPLAINED = ['maths', 'science', 'geography', 'society', 'computing'];
-
-function around(topic: Placed['topic'], concept: Concept): Lesson {
-  const { term, definition, watchOut, example, steps, question, answer } = concept;
-  const asked = `“${question}” Look for: ${answer.replace(/(?<![.!?”])$/, '.')}`;
-  const lesson = {
-    ...topic,
-    teachWords: `Keep “${term}” on show beside a picture, in plain words: ${uncapitalise(definition)}`,
-    snag: `${topic.snag} One point about “${term}” is easily missed. ${watchOut}`,
-  };
-  if (!topic.subjects.some((subject) => EXPLAINED.includes(subject))) return lesson;
-  const points = steps.map((step, at) => `(${at + 1}) ${step}`).join(' ');
-  return {
-    ...lesson,
-    goal: `explain “${term}” and apply it to a new example`,
-    show: `Put these points on a strip, with a sketch or object for each: ${points}`,
-    model: `Talk through this example, pointing to each part of the strip: ${example}`,
-    stretch: `Give this warning: “${watchOut}” Pupils create an example that shows why it matters, and judge a partner’s.`,
-    check: `Ask this, or one like it at your class’s level: ${asked}`,
-    ways: [
-      `Give this example of “${term}”: ${example} Ask the student for one like it that involves {interest}, and what is the same.`,
-      `Put these points on cards: ${points} The student sets them out as {display} for each, with an example.`,
-    ],
-  };
+export interface Lesson extends Omit<Design, 'scaffold'>, Required<Omit<SubjectPractice, 'cue'>> {
+  subject?: Subject;
+  /** The design is the library's lesson on exactly this goal. */
+  isExact: boolean;
+  /** An entry on most of the goal. What it says of that part holds, but its examples may not. */
+  near?: Topic;
+  /** The glossary's entries for terms in the goal. */
+  terms: readonly Concept[];
+  /** The teacher's book, theme or place, as typed. */
+  setting: string;
+  /** Must not be made into a game or a joke. */
+  isGrave: boolean;
+  /** What fills the slots in its texts. */
+  particulars: { topic: string; name: string; keyWords: string };
 }
 
-/** The topic's lesson, with its words to teach and whatever the glossary adds. */
-export function lessonFor(placed: Placed): Lesson {
-  const { topic, concept } = placed;
-  if (concept) return around(topic, concept);
-  return { ...topic, teachWords: keyWordsOf(placed).length > 0 ? KEY_WORDS : CHOOSE_WORDS };
+/** Whether a line holds without the worked example that it was written beside. */
+export const hasNoNumbers = (text: string): boolean => !/\d/.test(text);
+
+/** Glossary examples introduce the terms that are new or central. Their questions check a goal that is only terms. */
+function withTerms(design: Design, taught: string, terms: readonly Concept[]): Design {
+  const isOnlyTerms = isAllOf(taught, terms);
+  const central = terms.filter((each) => isCentral(taught, each));
+  // A term that names a whole topic, such as “fraction”, is the unit that the lesson belongs to.
+  const isNew = ({ term }: Concept) => !TOPICS.some(({ cue, covers }) => covers && cue.test(term));
+  const cases = terms
+    .filter(
+      (each) =>
+        isOnlyTerms || isNew(each) || (central.includes(each) && (central.length > 1 || each.term.includes(' '))),
+    )
+    .map(({ term, example }) => `Introduce “${term}” with this: ${withFullStop(example)}`);
+  const asked = isOnlyTerms
+    ? terms.map(({ question, answer }) => `Ask: ${question} Look for: ${withFullStop(answer)}`)
+    : [];
+  return { ...design, model: [...cases, design.model].join(' '), check: [...asked, design.check].join(' ') };
+}
+
+/** What an entry on part of the goal can lend, since it rests on none of that entry's examples. */
+const lentBy = ({ snag, express, stretch, job }: Topic): Partial<Design> => ({
+  snag,
+  express,
+  job,
+  ...(hasNoNumbers(stretch) && { stretch }),
+});
+
+const isGrave = (text: string, subject?: Subject) =>
+  subject !== 'maths' && subject !== 'science' && BACKDROPS.some(({ grave, cue }) => grave && cue.test(text));
+
+/** `statement` is the topic or goal alone, and `typed` all that came with it. */
+export async function designLesson(kit: Kit, statement: string, typed: string): Promise<Lesson> {
+  const labelled = subjectsLabelled(statement, typed);
+  const form = labelled.includes('languages') ? undefined : formOfWork(statement);
+  const named = form ? [form] : labelled;
+  const fit = bestFit(statement, named);
+  const setting = fit?.setting ?? settingOf(statement);
+  const taught = statement.replace(setting, '');
+  const [heading = '', body] = typed.trim().split(/\n+/, 2);
+  const subject = fit
+    ? (fit.entry.subjects.find((each) => named.includes(each)) ?? fit.entry.subjects[0])
+    : ((await subjectOf(kit, A_PLACE.test(setting) ? statement : taught, named)) ??
+      (body ? await subjectOf(kit, shorten(heading, LONGEST_HEADING), named) : undefined));
+
+  const exact = fit?.isExact ? fit.entry : undefined;
+  const near = exact ? undefined : fit?.entry;
+  const terms = subject && !exact ? await termsIn(kit, taught, subject) : [];
+  const kind = exact ?? kindOf(taught, subject);
+  const design = withTerms({ ...kind, ...(near && lentBy(near)) }, taught, terms);
+
+  const known = [...terms.map(({ term }) => term), ...(near?.words ?? design.words ?? [])];
+  const words = [...new Set(known)].slice(0, MOST_KEY_WORDS);
+  const shortName = shortNameOf(statement);
+  const topic = shortName ? quoted(shortName) : 'today’s goal';
+  return {
+    ...ANY_SUBJECT,
+    ...(subject && SUBJECTS[subject]),
+    ...design,
+    words,
+    subject,
+    isExact: !!exact,
+    near,
+    terms,
+    setting,
+    isGrave: isGrave(subject === 'history' ? typed : statement, subject),
+    particulars: {
+      topic,
+      name: exact?.name ?? topic,
+      keyWords: words.length > 1 ? listOf(words.map(quoted)) : 'the lesson’s key words',
+    },
+  };
 }

@@ -1,7 +1,7 @@
-// Places what a teacher typed among the library's topics. Only a cue can choose one: meaning breaks ties.
+// Finds the library's nearest topic, which is enough to tell a lesson's subject. Only a cue can choose one.
 import type { Kit } from '../../compose/kit';
 import { readGoal } from '../../task/goal';
-import { contentStems, fold } from '../../text/words';
+import { contentStems } from '../../text/words';
 import { GLOSSARY } from '../glossary';
 import type { Concept } from '../glossary/concept';
 import { lookUp } from '../glossary/look-up';
@@ -9,15 +9,10 @@ import { TOPICS } from '.';
 import { ANY_SKILL, ANY_TOPIC } from './any-topic';
 import { BACKDROPS } from './backdrops';
 import { SUBJECTS } from './subjects';
-import type { Backdrop, Subject, Topic } from './topic';
+import type { Subject, Topic } from './topic';
 
-export interface Placed {
+interface Placed {
   topic: Omit<Topic, 'cue'>;
-  backdrop?: Backdrop;
-  /** The glossary's entry, for a topic too wide to have facts of its own. */
-  concept?: Concept;
-  /** The glossary's terms for this subject, where the statement names several. */
-  terms?: readonly string[];
 }
 
 const MOST_READ = 600;
@@ -39,7 +34,7 @@ const A_DOING =
 const MUST_BE_NAMED: readonly Subject[] = ['history', 'languages'];
 /** Their general lessons suit nothing else, so a likeness of wording is not enough to choose one. */
 const NEVER_GUESSED: readonly Subject[] = [...MUST_BE_NAMED, 'sport', 'belief'];
-const TAUGHT_IN: Record<Concept['subject'], readonly Subject[]> = {
+export const TAUGHT_IN: Record<Concept['subject'], readonly Subject[]> = {
   maths: ['maths'],
   English: ['reading', 'writing'],
   science: ['science', 'geography'],
@@ -50,7 +45,10 @@ const TAUGHT_IN: Record<Concept['subject'], readonly Subject[]> = {
   'the arts': ['art', 'music', 'drama'],
 };
 
-const FINDABLE = TOPICS.map((topic) => ({ topic, phrases: [topic.name, topic.goal.replace('{topic}', topic.name)] }));
+export const FINDABLE = TOPICS.map((topic) => ({
+  topic,
+  phrases: [topic.name, topic.goal.replace('{topic}', topic.name)],
+}));
 export const generalFor = (subject: Subject): Topic =>
   TOPICS.find(({ reach, subjects }) => reach === 'general' && subjects[0] === subject) ??
   TOPICS.find(({ reach, subjects }) => reach === 'broad' && subjects[0] === subject)!;
@@ -62,7 +60,7 @@ const isTelling = (cue: RegExp, statement: string) =>
   (statement.match(new RegExp(cue, 'gi')) ?? []).join('').length >= Math.min(TELLING_CUE_LENGTH, statement.length / 2);
 
 /** The subjects that the opening words name, or a language named anywhere. */
-export function subjectsNamed(text: string): Subject[] {
+function subjectsNamed(text: string): Subject[] {
   const label = text
     .split(/[:,\n]| [–—-] /)[0]!
     .split(' ')
@@ -95,17 +93,6 @@ async function conceptIn(kit: Kit, statement: string, subjects: readonly Subject
   return best && (best.score >= RELEVANT_CONCEPT || concepts.includes(best.entry.concept))
     ? best.entry.concept
     : undefined;
-}
-
-function termsIn(statement: string, { subjects }: Topic): string[] {
-  const { concepts, mentioned } = lookUp(statement);
-  const terms = [...concepts, ...mentioned]
-    .filter(
-      ({ term, subject }) =>
-        fold(statement).includes(fold(term)) && TAUGHT_IN[subject].some((each) => subjects.includes(each)),
-    )
-    .map(({ term }) => term);
-  return terms.length > 1 ? terms : [];
 }
 
 /** `statement` is the topic or goal alone, and `typed` all that came with it. */
@@ -141,7 +128,7 @@ export async function placeTopic(kit: Kit, statement: string, typed: string): Pr
     .filter(({ entry, score }) => fits(entry.topic, score))
     .sort((a, b) => merit(b.entry.topic, b.score) - merit(a.entry.topic, a.score))
     .map(({ entry }) => entry.topic);
-  if (cued && !cued.reach) return { topic: cued, backdrop, terms: termsIn(statement, cued) };
+  if (cued && !cued.reach) return { topic: cued };
 
   const concept = await conceptIn(kit, statement, cued?.subjects ?? named);
   const possible = named.length > 0 ? named : concept && TAUGHT_IN[concept.subject];
@@ -151,5 +138,5 @@ export async function placeTopic(kit: Kit, statement: string, typed: string): Pr
       : score >= SAME_SUBJECT && !NEVER_GUESSED.includes(entry.topic.subjects[0]!),
   );
   const unknown = isADoing(statement) ? ANY_SKILL : ANY_TOPIC;
-  return { topic: cued ?? (nearest ? generalFor(nearest.entry.topic.subjects[0]!) : unknown), backdrop, concept };
+  return { topic: cued ?? (nearest ? generalFor(nearest.entry.topic.subjects[0]!) : unknown) };
 }

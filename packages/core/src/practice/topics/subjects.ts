@@ -3,7 +3,7 @@ import type { Subject, SubjectPractice } from './topic';
 
 export const SUBJECTS: Record<Subject, SubjectPractice> = {
   maths: {
-    cue: says('maths?|mathematics|numeracy|algebra|geometry'),
+    cue: says('maths?|mathematics|numeracy|algebra|geometry|statistics'),
     engage: {
       udl: '8.2',
       text: 'Offer each practice question half-worked, with a hint or with no help, and let pupils move between them.',
@@ -12,7 +12,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
       udl: '5.3',
       text: 'Leave the worked example on show with its steps numbered, and let pupils cover it when they are ready.',
     },
-    way: 'Have the student write two problems like today’s that are about {interest}, with worked answers, and swap them with a partner.',
+    way: 'Have the student write two problems on {name} that use real details from {interest}, with worked answers, and swap them with a partner.',
   },
   science: {
     cue: says('(?<!social |computer )sciences?|biology|bio|chemistry|chem|physics'),
@@ -21,7 +21,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
       udl: '5.3',
       text: 'Give the frame “I think … because …” and a part-labelled diagram, to drop when pupils no longer need them.',
     },
-    way: 'Have the student explain {name} in the style of {format}, using {keyWords} correctly.',
+    way: 'Have the student sum up their work on {name} in the style of {format}, using {keyWords} correctly.',
   },
   writing: {
     cue: says('english(?! (?:civil|channel))|literacy|ELA|language arts|SPaG'),
@@ -31,9 +31,9 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     },
     scaffold: {
       udl: '5.3',
-      text: 'Put the model and a few opening words on every table, for anyone to borrow from and then set aside.',
+      text: 'Put your worked model on every table, for anyone to borrow from and then set aside.',
     },
-    way: 'Have the student write {format} that uses {name} three times, and underline each one.',
+    way: 'Have the student write a few lines of their own about {interest} to practise {name}, and show a partner where they used it.',
   },
   reading: {
     cue: says(
@@ -79,22 +79,22 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     cue: says('geography|geog|social (?:studies|sciences?)|HASS|HSIE'),
     engage: {
       udl: '7.2',
-      text: 'Link {name} to a place that pupils know, and invite anyone to add a place of their own.',
+      text: 'Link the lesson to a place that pupils know, and invite anyone to add a place of their own.',
     },
     scaffold: {
       udl: '6.3',
       text: 'Give an organiser with three boxes, “where”, “what” and “why”, and the first one filled in.',
     },
-    way: 'Have the student explain {name} in the style of {format}, using {keyWords} correctly.',
+    way: 'Have the student sum up their work on {name} in the style of {format}, using {keyWords} correctly.',
   },
   society: {
     cue: says('business|economics|civics|citizenship|social (?:studies|sciences?)|HASS|government'),
-    engage: { udl: '7.2', text: 'Use a real, local example of {name}, and collect pupils’ questions about it.' },
+    engage: { udl: '7.2', text: 'Use a real, local example for {name}, and collect pupils’ questions about it.' },
     scaffold: {
       udl: '6.3',
       text: 'Give a part-filled organiser with three columns: the term, what it means and an example.',
     },
-    way: 'Have the student explain {name} in the style of {format}, using {keyWords} correctly.',
+    way: 'Have the student sum up their work on {name} in the style of {format}, using {keyWords} correctly.',
   },
   belief: {
     cue: says("(?<!['’])RE|RS|religious (?:education|studies)"),
@@ -108,10 +108,10 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     cue: says('PSHE|PSE|SPHE|SEL|RSE|health(?! (?:and|&) social)'),
     engage: { udl: '7.4', text: 'Say beforehand what the lesson covers, and agree a quiet way to step out or pass.' },
     scaffold: { udl: '5.3', text: 'Offer openings such as “They could …” and “Someone who can help is …”.' },
-    way: 'Have the student write three pieces of advice on {name} for a club for fans of {interest}, each with its reason.',
+    way: 'Have the student write three pieces of advice on {name} for a friend who also loves {interest}, each with its reason.',
   },
   art: {
-    cue: says('art'),
+    cue: says('art|visual arts'),
     engage: {
       udl: '9.1',
       text: 'Show your own rough trials beside the finished piece, and say that trials are part of the work.',
@@ -120,7 +120,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     way: 'Set a brief: a small piece for fans of {interest} that uses today’s technique. The student explains one choice.',
   },
   making: {
-    cue: says('DT|D&T|design (?:and )?tech\\w*|food tech\\w*|textiles'),
+    cue: says('DT|D&T|design (?:and )?tech\\w*|food tech\\w*|textiles|cookery|industrial tech\\w*'),
     engage: {
       udl: '8.2',
       text: 'Offer a simpler and a more ambitious version of the same product, and let pupils switch.',
@@ -153,7 +153,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
     way: 'Have the student give director’s notes on today’s scene in the style of {format}, naming two choices and their effect.',
   },
   sport: {
-    cue: says('PE|P\\.E\\.?|physical education'),
+    cue: says('PE|P\\.E\\.?|physical education|phys ed|HPE'),
     engage: {
       udl: '7.4',
       text: 'Set the pairs yourself, keep everyone taking part, and mark a calm spot for a breather.',

@@ -19,8 +19,8 @@ export type Subject =
   | 'computing';
 
 /**
- * Something that schools teach, with a lesson on it. Every text must hold for any lesson that the cue matches, and
- * needs only a board, paper and the topic's usual equipment. `{topic}` is the teacher's own wording.
+ * Something that schools teach, with a lesson on it. Its texts need only a board, paper and the topic's usual
+ * equipment. `{topic}` is the teacher's own wording.
  */
 export interface Topic {
   id: string;
@@ -32,6 +32,8 @@ export interface Topic {
   name: string;
   cue: RegExp;
   unless?: RegExp;
+  /** Words for what its lesson teaches, beyond those in its own texts. Left out where it is only a way of working. */
+  covers?: string;
   /** Follows "everyone can". */
   goal: string;
   /** What this learning itself puts in the way. */
@@ -63,14 +65,19 @@ export interface SubjectPractice {
   way?: string;
 }
 
-/** A period or a faith. It supplies the particulars, whatever kind of thinking the lesson asks for. */
+/** How a lesson is taught. */
+export type Design = Omit<Topic, 'subjects' | 'reach' | 'name' | 'cue' | 'unless' | 'covers'>;
+
+/** A kind of learning. It has no content of its own, so it holds whatever `{topic}` is. */
+export interface Kind extends Omit<Design, 'express'>, Pick<Topic, 'cue' | 'unless'> {
+  suits: readonly (Subject | 'unknown')[];
+  express?: string;
+}
+
+/** Periods or faiths, whose names show the subject. */
 export interface Backdrop {
-  id: string;
   subject: Subject;
   /** Must not be made into a game or a joke. */
   grave?: boolean;
   cue: RegExp;
-  /** Fills `{source}`. */
-  source: string;
-  words: readonly string[];
 }

@@ -6,6 +6,7 @@ import { fill } from '../../text/template';
 import { INTERESTS } from '../interests';
 import { TOPICS } from '.';
 import { ANY_SKILL, ANY_TOPIC, GRAVE_WAYS, OPEN_WAYS } from './any-topic';
+import { LESSONS } from './lessons';
 import { placeTopic } from './place';
 import { withoutLabels } from './statement';
 import { SUBJECTS } from './subjects';
@@ -14,12 +15,12 @@ const place = (typed) => placeTopic(createKit(standInModels), withoutLabels(type
 
 test('every topic has a task that asks for analysis, judgement or creation', () => {
   const higherOrder = /\b(?:judge|create|design|redesign|analyse|justify|prove)\b/;
-  expect(TOPICS.filter(({ stretch }) => !higherOrder.test(stretch)).map(({ id }) => id)).toEqual([]);
+  expect([...TOPICS, ...LESSONS].filter(({ stretch }) => !higherOrder.test(stretch)).map(({ id }) => id)).toEqual([]);
 });
 
 test('every interest fills every way in', () => {
   const templates = [
-    ...[...TOPICS, ANY_TOPIC, ANY_SKILL].flatMap(({ ways }) => ways),
+    ...[...TOPICS, ...LESSONS, ANY_TOPIC, ANY_SKILL].flatMap(({ ways }) => ways),
     ...Object.values(SUBJECTS).flatMap(({ way }) => way ?? []),
     ...GRAVE_WAYS,
     ...OPEN_WAYS,

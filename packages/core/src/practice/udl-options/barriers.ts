@@ -1,7 +1,10 @@
 import { says } from '../triggers/cues';
 import type { Barrier } from './option';
 
-/** What teachers expect to get in the way, restated as something in the design, with a way round it. Narrowest first. */
+/**
+ * What teachers expect to get in the way, restated as something in the design, with a way round it. Narrowest first.
+ * `{words}` are those that the cue found, and `{mention}` is all that the teacher said of it.
+ */
 export const BARRIERS: readonly Barrier[] = [
   {
     id: 'colour',
@@ -10,6 +13,148 @@ export const BARRIERS: readonly Barrier[] = [
     label: 'Colour',
     text: 'Anything shown by colour alone can be lost to a colour-blind pupil.',
     option: { udl: '1.2', text: 'Give everything that is coloured a letter, symbol or pattern as well.' },
+  },
+  {
+    id: 'flashing',
+    cue: says('photosensitiv\\w+|strob\\w+|flash\\w+ lights?'),
+    phrases: ['a photosensitive pupil'],
+    label: 'Flashing light',
+    text: 'Flickering or flashing light can be unsafe for someone in the class.',
+    option: {
+      udl: '7.4',
+      text: 'Follow the pupil’s health plan, keep every light steady, with no flicking on and off, and check any clip for flashes beforehand.',
+    },
+  },
+  {
+    id: 'frightening',
+    cue: says(
+      'nightmares?|eco[- ]?anxi\\w+|climate anxi\\w+|(?:anxious|upset|distressed|worried|worries) (?:at|by|about) (?:any )?(?:mention|talk|war|death|dying|disasters?|the news)|scares? easily',
+    ),
+    phrases: ['one gets nightmares'],
+    label: 'A frightening subject',
+    text: 'A subject that frightens a pupil can take over, in the lesson and after it.',
+    option: {
+      udl: '7.4',
+      text: 'Tell the pupil privately what is coming, keep pictures and details mild, offer everyone a gentler example, and agree a way to step out.',
+    },
+  },
+  {
+    id: 'money',
+    cue: says('food insecur\\w+|poverty|low[- ]income|can.?t afford|money is tight|hardship'),
+    phrases: ['money is tight at home'],
+    label: 'Money at home',
+    text: 'Examples that assume spare money can expose pupils whose families have little.',
+    option: {
+      udl: '8.4',
+      text: 'Use invented people and budgets, supply everything that is needed, and ask nobody what their family buys or has.',
+    },
+  },
+  {
+    id: 'drill',
+    cue: says('(?:fire|lockdown|evacuation|earthquake|tornado) (?:drill|practice)'),
+    phrases: ['a fire drill is due'],
+    label: 'An interruption',
+    text: 'A drill breaks the lesson, and its alarm can be distressing.',
+    option: {
+      udl: '7.4',
+      text: 'Say beforehand what the drill will involve, and follow it at once when it comes. Afterwards, allow two calm minutes and show where to pick up.',
+    },
+  },
+  {
+    id: 'special-day',
+    cue: says(
+      'hallowe.?en|nativity|rehearsals?|sports day|field day|picture day|photo day|pep rally|non-?uniform|mufti|carnival|(?:day|week) before (?:the )?(?:\\w+ )?(?:holidays?|break|christmas|half term)|last (?:day|week) of (?:term|school)',
+    ),
+    phrases: ['it is the last day of term'],
+    label: 'An unusual day',
+    text: 'On a day that is out of routine, excitement and uncertainty leave less attention for new learning.',
+    option: {
+      udl: '8.1',
+      text: 'Show where this lesson sits in the day, give a minute to talk about what is different, and name the one thing to finish.',
+    },
+  },
+  {
+    id: 'own-confidence',
+    cue: says(
+      'I.?(?:a?m not|don.t feel) (?:very |that )?(?:confident|a specialist|an expert|fluent)|not my subject|non-?specialist',
+    ),
+    phrases: ['I am not a specialist'],
+    label: 'New to you too',
+    text: 'Teaching something that is new to you leaves less attention for the class.',
+    option: {
+      udl: '9.1',
+      text: 'Use one trusted recording or worked example as the model, say that you are learning too, and keep a list of questions to look up together.',
+    },
+  },
+  {
+    id: 'remote',
+    cue: says('zoom|hybrid|remote\\w*|joining from home|dial\\w* in'),
+    phrases: ['two are joining from home'],
+    label: 'Joining from elsewhere',
+    text: 'Pupils on a screen miss what is pointed at, passed round or said to a partner.',
+    option: {
+      udl: '4.2',
+      text: 'Send the examples and steps beforehand, show your model to the camera, and give each remote pupil a partner and a way to answer by typing.',
+    },
+  },
+  {
+    id: 'singled-out',
+    cue: says(
+      'singled out|only \\w+ (?:student|pupil|child|kid|girl|boy)|one (?:black|aboriginal|indigenous|m[aā]ori|jewish|muslim|traveller) \\w+',
+    ),
+    phrases: ['I do not want anyone singled out'],
+    label: 'Being singled out',
+    text: 'A pupil can be made to feel watched, or asked to stand for a whole group.',
+    option: {
+      udl: '8.4',
+      text: 'Tell those concerned privately what is coming, ask nobody to speak for a group, and use sources in which the people concerned speak for themselves.',
+    },
+  },
+  {
+    id: 'heated',
+    cue: says('gets? heated|controversial|divisive|political'),
+    phrases: ['it gets heated'],
+    label: 'Strong views',
+    text: 'A topic that touches families’ views or livelihoods can turn into taking sides.',
+    option: {
+      udl: '9.4',
+      text: 'Agree to discuss evidence and not each other’s families, take first thoughts in writing, and have pupils state another view fairly before their own.',
+    },
+  },
+  {
+    id: 'room',
+    cue: says(
+      '(?:so|now|we.re|we are|moved to|stuck|taught) (?:\\S+ )?in (?:the|an?) (?:library|hall|gym|canteen|cafeteria|corridor|portable|prefab)|room change|(?:tiny|small|cramped) (?:class)?room|no (?:space|room to)',
+    ),
+    phrases: ['we are in a cramped room'],
+    label: 'The room',
+    text: 'A different or cramped space takes away the cues and the room that pupils rely on.',
+    option: {
+      udl: '4.2',
+      text: 'Show the layout before you start, mark where each pair works and one calm spot, and bring the examples and equipment in one box for each group.',
+    },
+  },
+  {
+    id: 'split-lesson',
+    cue: says('split by|interrupted|interruptions|cut short'),
+    phrases: ['the lesson is split by lunch'],
+    label: 'A broken lesson',
+    text: 'Pupils lose their place when the lesson stops part of the way through.',
+    option: {
+      udl: '6.4',
+      text: 'Before any break, have pupils mark their next step. Start again with one minute on the model.',
+    },
+  },
+  {
+    id: 'exam-time',
+    cue: says('(?:testing|exam|test|SATs|NAPLAN) (?:week|season|all morning|this morning)|deadlines?'),
+    phrases: ['it is exam week'],
+    label: 'Tests and deadlines',
+    text: 'With tests or deadlines near, one more task can feel like one more judgement.',
+    option: {
+      udl: '7.4',
+      text: 'Say that today’s work is not graded, name the one part that matters most, and keep each stretch short.',
+    },
   },
   {
     id: 'sight',
@@ -36,7 +181,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'wheelchair',
     cue: says(
-      'in a (?:cast|sling|boot)|injur\\w+|wheelchair|mobility|cerebral(?!.*\\b(?:hand|arm))|crutches|physical(?:ly)? disab\\w+|walker|broken (?:leg|arm)',
+      'hypermobil\\w+|walking frame|spina bifida|muscular dystrophy|in a (?:cast|sling|boot)|injur\\w+|wheelchair|mobility|cerebral(?!.*\\b(?:hand|arm))|crutches|physical(?:ly)? disab\\w+|walker|broken (?:leg|arm)',
     ),
     phrases: ['one wheelchair user'],
     label: 'Access',
@@ -71,7 +216,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'hands',
     cue: says(
-      'protractors?|rulers?|compasses|pencil control|motor|(?:one|left|right)[- ]hand\\w*|sore fingers|scissors|threading|fiddly|grip|cutting',
+      'broken (?:wrist|hand|finger)|protractors?|rulers?|compasses|pencil control|motor|(?:one|left|right)[- ]hand\\w*|sore fingers|scissors|threading|fiddly|grip|cutting',
     ),
     phrases: ['cannot hold a pencil properly', 'fine motor difficulties'],
     label: 'Handling',
@@ -84,7 +229,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'language',
     cue: says(
-      '(?:just|recently) (?:arrived|came) from|EAL|ELLs?|ELs|MLs|ESL|ESOL|new to english|english (?:language )?learners?|english as an?|(?:little|no|limited) english|multilingual|bilingual|newly arrived|newcomers?|new arrivals?|refugees?|speaks? (?:only )?(?:\\w+ at home|spanish|arabic|ukrainian|polish|urdu)',
+      'EAL/D|emergent bilinguals?|(?:ukrainian|syrian|polish) (?:children|pupils|students)|(?:just|recently) (?:arrived|came) from|EAL|ELLs?|ELs|MLs|ESL|ESOL|new to english|english (?:language )?learners?|english as an?|(?:little|no|limited) english|multilingual|bilingual|newly arrived|newcomers?|new arrivals?|speaks? (?:only )?(?:\\w+ at home|spanish|arabic|ukrainian|polish|urdu)',
     ),
     phrases: ['pupils new to English'],
     label: 'English',
@@ -185,7 +330,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'comments',
     cue: says(
-      '(?:make|makes|making|unkind|rude|sexist|racist|inappropriate) (?:comments|remarks|jokes)|banter|teas(?:e|ing)',
+      'racist|slurs?|strong (?:views|opinions)|(?:make|makes|making|unkind|rude|sexist|racist|inappropriate) (?:comments|remarks|jokes)|banter|teas(?:e|ing)',
     ),
     phrases: ['some will make comments'],
     label: 'Hurtful comments',
@@ -230,7 +375,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'belief',
-    cue: says('jehovah\\S*|religio\\w+|faiths?|beliefs?'),
+    cue: says('JW|jehovah\\S*|muslims?|christians?|sikhs?|hindus?|jewish|religio\\w+|faiths?|beliefs?'),
     phrases: ['one family has religious objections'],
     label: 'Faith and belief',
     text: 'Part of a lesson can ask for something that a pupil’s faith or family does not allow.',
@@ -241,7 +386,9 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'shortage',
-    cue: says('not enough (?!time)\\w+|to go a?round|log(?:ging)?[- ]?(?:in|on)s?|wi-?fi|passwords'),
+    cue: says(
+      'unreliable|only \\d+ (?:working )?(?!min)\\w+s|no (?:calculators|sink|devices|internet)|(?:not|never) charged|forg[eo]t (?:their )?(?:kit|equipment|pens?)|not enough (?!time)\\w+|to go a?round|log(?:ging)?[- ]?(?:in|on)s?|wi-?fi|passwords',
+    ),
     phrases: ['too few devices to go round', 'the laptops are unreliable'],
     label: 'Equipment',
     text: 'Pupils lose the thread while they wait for equipment that is shared or not working.',
@@ -372,9 +519,22 @@ export const BARRIERS: readonly Barrier[] = [
     },
   },
   {
+    id: 'slip',
+    cue: says(
+      '(?:they|some|most|kids) \\w+ (?:\\w+ ){0,4}instead of|(?:they|some|most|many|lots|half|kids|pupils|students) (?:just|always|keep|still|tend to) (?!think|believe|assume|talk|chat|shout|call|sit|get|want|need|leav|giv|copy|ask|do\\b|don|can\\b|won|struggl|hate|switch|zone|count on|rush|mess|argu)\\w+ \\w+|forg[eo]t\\w* (?:to|the) (?!bring|instr|steps)\\w+|wrong way round',
+    ),
+    phrases: ['they just add the tops and bottoms'],
+    label: 'A familiar slip',
+    text: 'You note: “{mention}”. A habit like that lasts until pupils see for themselves where it fails.',
+    option: {
+      udl: '3.2',
+      text: 'Put an example with that slip (“{mention}”) beside a correct one. Pupils find the difference, and write a one-line check to use on every answer.',
+    },
+  },
+  {
     id: 'memory',
     cue: says(
-      'recall|memory|forget\\w*(?! (?:their )?(?:kit|equipment|pens?))|(?<!hear )instructions|directions|multi[- ]?step|remember\\w*|retain\\w*|lose (?:track|their place)|sequencing|steps',
+      'recall|memory|forget\\w*(?! (?:to|the|their)\\b)|(?<!hear )instructions|directions|multi[- ]?step|remember\\w*|retain\\w*|lose (?:track|their place)|sequencing|steps',
     ),
     phrases: ['they forget instructions'],
     label: 'Holding steps in mind',
@@ -387,11 +547,11 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'misconception',
     cue: says(
-      'misconceptions?|(?:some|they|many|pupils|students|children) (?:still |often )?(?:think|believe|assume)(?! they| it.?s (?:boring|pointless))|think that(?! they)|stereotyp\\w+',
+      'misconceptions?|(?:some|they|many|most|lots|half|pupils|students|children) (?:still |often |all )?(?:think|believe|assume)(?! they|.{0,30}(?:boring|pointless|babyish|stupid|dumb))|think that(?! they)|stereotyp\\w+',
     ),
     phrases: ['a misconception about it'],
     label: 'An idea they already hold',
-    text: 'An idea that pupils already hold will outlast being told otherwise.',
+    text: 'You note: “{mention}”. An idea that pupils already hold will outlast being told otherwise.',
     option: {
       udl: '3.1',
       text: 'Have pupils predict first, then show a case that their idea cannot explain, and ask what they think now.',
@@ -411,7 +571,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'speaking',
     cue: says(
-      "non-?speaking|(?:non|pre|minimally)[- ]?verbal|AAC|PECS|communication (?:book|board|device|aid)|talker|makaton|mutism|mute|shy|stammer\\w*|stutter\\w*|speak(?:ing)?(?= (?:in front|up|aloud|out)|$)|(?:won['’]?t|not) (?:speak|talk|read (?:out|aloud))|quiet (?:ones|pupils|students|girls)|presenting",
+      "(?:doesn.?t|don.?t|never) (?:speak|talk|answer|volunteer)|whakam[aā]|hands? up|eye gaze|non-?speaking|(?:non|pre|minimally)[- ]?verbal|AAC|PECS|communication (?:book|board|device|aid)|talker|makaton|mutism|mute|shy|stammer\\w*|stutter\\w*|speak(?:ing)?(?= (?:in front|up|aloud|out)|$)|(?:won['’]?t|not) (?:speak|talk|read (?:out|aloud))|quiet (?:ones|pupils|students|girls)|presenting",
     ),
     phrases: ['some will not speak in front of the class'],
     label: 'Answering aloud',
@@ -424,7 +584,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'watched',
     cue: says(
-      "get(?:ting)? changed|laughed at|(?:won['’]?t|not) (?:take part|join in|participate)|perform\\w*|self[- ]conscious|embarrass\\w*|in front of|giggl\\w+|silly comments",
+      "too cool|body[- ]conscious|get(?:ting)? changed|laughed at|(?:won['’]?t|not) (?:take part|join in|participate)|perform\\w*|self[- ]conscious|embarrass\\w*|in front of|giggl\\w+|silly comments",
     ),
     phrases: ['some refuse to perform', 'embarrassment'],
     label: 'Being watched',
@@ -437,7 +597,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'painful',
     cue: says(
-      '(?:sad|difficult|distressing) (?:topics?|content|stor\\w+)|close to (?:home|the bone)|prison|divorc\\w+|passed away|lost (?:his|her|their|a) (?!place)\\w+|eating disorders?|adopted|foster\\w*|fled|trauma\\w*|bereave\\w+|(?:bad|difficult|personal) experiences?|sensitive (?:topic|subject|issue)s?|upsetting|triggers?|in care|looked[- ]after|died',
+      '^sensitive$|cancer|terminal\\w*|in hospital|suicide|self[- ]harm|funeral|tangi|sorry business|undocumented|deport\\w+|deployed|lost (?:their )?homes?|homeless|(?:is|are) sensitive|(?:family|families|relatives|grandparents|parents) (?:\\w+ ){0,2}(?:attended|affected|survivors|lived through)|(?:were|was) (?:flooded|evacuated)|young carers?|(?:sad|difficult|distressing) (?:topics?|content|stor\\w+)|close to (?:home|the bone)|prison|divorc\\w+|passed away|lost (?:his|her|their|a) (?!place)\\w+|eating disorders?|adopted|foster\\w*|fled|refugees?|trauma\\w*|bereave\\w+|(?:bad|difficult|personal) experiences?|sensitive (?:topic|subject|issue)s?|upsetting|triggers?|in care|looked[- ]after|died',
     ),
     phrases: [
       'the topic may be upsetting for one child',
@@ -448,7 +608,7 @@ export const BARRIERS: readonly Barrier[] = [
     text: 'A pupil with a painful experience may be reminded of it without warning.',
     option: {
       udl: '7.4',
-      text: 'Tell those concerned what is coming, use invented examples, agree a way to step out, and pass any disclosure to your safeguarding lead.',
+      text: 'Tell those concerned what is coming, ask nobody to share their own story, agree a way to step out, and pass any disclosure to your safeguarding lead.',
     },
   },
   {
@@ -464,7 +624,9 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'allergy',
-    cue: says('in(?:to)? (?:his|her|their) mouths?|pica|allerg\\w+|asthma|diabet\\w+|epilep\\w+|dietary|medical'),
+    cue: says(
+      'co?eliac|gluten|anaphyla\\w+|epi-?pen|heart condition|seizures?|eczema|in(?:to)? (?:his|her|their) mouths?|pica|allerg\\w+|asthma|diabet\\w+|epilep\\w+|dietary|medical',
+    ),
     phrases: ['allergies'],
     label: 'Health',
     text: 'Ordinary materials or activities may be unsafe for someone in the class.',
@@ -476,7 +638,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'fear',
     cue: says(
-      '(?:fear|afraid|scared|frightened|nervous) (?:of|about) (?:the )?(?:water|heat|heights?|knives|fire|flames?|balls?|animals|insects|bunsen\\w*)',
+      '(?:fear|afraid|scared|frightened|terrified|petrified|phobia) of (?!(?:getting|being|making|looking|fail|mistakes|speaking|reading|maths?))\\w+',
     ),
     phrases: ['fear of water'],
     label: 'Fear',
@@ -518,7 +680,9 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'noise',
-    cue: says('ear defenders|nois\\w+|(?<!out )loud|sensory|overwhelm\\w*|overload\\w*|overstimul\\w+|bright'),
+    cue: says(
+      'popping|bangs?|open[- ]plan|building work|sharing the (?:gym|hall)|ear defenders|nois\\w+|(?<!out )loud|sensory|overwhelm\\w*|overload\\w*|overstimul\\w+|bright',
+    ),
     phrases: ['sensitive to noise'],
     label: 'Noise',
     text: 'Noise and bustle can fill a pupil’s attention before the lesson does.',
@@ -530,7 +694,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'setbacks',
     cue: says(
-      'upset (?:when|if)|hides?|cries|tears|walks? out|storms? \\w+|perfection\\w*|gives? up|giving up|frustrat\\w+|meltdowns?|resilience|(?:hates?|fears?|upset by) errors|rip\\w* up|shuts? down',
+      'tears? up|flips? (?:out|tables)|melts? down|upset (?:when|if)|hides?|cries|tears|walks? out|storms? \\w+|perfection\\w*|gives? up|giving up|frustrat\\w+|meltdowns?|resilience|(?:hates?|fears?|upset by) errors|rip\\w* up|shuts? down',
     ),
     phrases: ['cries when the work is hard', 'they give up when it goes wrong'],
     label: 'When it goes wrong',
@@ -543,7 +707,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'worry',
     cue: says(
-      '(?:think|say|believe) they(?: are|.re)? (?:can.?t|cannot|bad|rubbish|no good)|copy (?:off )?each other|fixed mindset|anxi\\w+|phobia|panic\\w*|worr\\w+|confiden\\w+|(?:getting|be|being) (?:it |things )?wrong|mistakes?|fear\\w*|afraid|scared|nervous|self[- ]esteem',
+      '(?:decided|convinced) (?:that )?they|(?:think|say|believe) they(?: are|.re)? (?:can.?t|cannot|bad|rubbish|no good)|copy (?:off )?each other|fixed mindset|anxi\\w+|phobia|panic\\w*|worr\\w+|confiden\\w+|(?:getting|be|being) (?:it |things )?wrong|mistakes?|fear\\w*|afraid|scared|nervous|self[- ]esteem',
     ),
     phrases: ['they think they are no good at it', 'worry about getting it wrong', 'maths anxiety'],
     label: 'Fear of mistakes',
@@ -555,7 +719,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'losing',
-    cue: says('losing|competitive\\w*|winning|sore losers?'),
+    cue: says('when (?:s?he|they) loses?|losing|competitive\\w*|winning|sore losers?'),
     phrases: ['arguments about losing'],
     label: 'Winning and losing',
     text: 'When there are winners, the result can swamp the learning.',
@@ -566,7 +730,9 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'calling-out',
-    cue: says('chat(?:ter|ting)|call\\w* out|shout\\w* out|blurt\\w*|interrupt\\w*|chatty|talk\\w* over|impulsiv\\w+'),
+    cue: says(
+      'talk\\w* (?:constantly|non-?stop|a lot)|talkative|answers? everything|chat(?:ter|ting)|call\\w* out|shout\\w* out|blurt\\w*|interrupt\\w*|chatty|talk\\w* over|impulsiv\\w+',
+    ),
     phrases: ['lots of calling out'],
     label: 'Waiting to speak',
     text: 'One voice at a time means a long wait for pupils who are bursting with an idea.',
@@ -577,7 +743,9 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'waiting',
-    cue: says('wait\\w*|queu\\w+|(?:one|only) adult|no TA|large class|class of \\d+'),
+    cue: says(
+      '(?:no|without (?:an?|my)) (?:TA|EA|SNA|LSA|SLSO|aide|para\\w*|teacher aide|support|co-?teacher)|(?:TA|EA|SNA|LSA|aide|para|co-?teacher)(?:.s| is| only)? (?:off|out|away|absent|sick|only|shared|pulled|leaves|until)|on my own|[3-6]\\d (?:kids|students|pupils|children|in the)|wait\\w*|queu\\w+|(?:one|only) adult|no TA|large class|class of \\d+',
+    ),
     phrases: ['waiting for help'],
     label: 'Waiting for help',
     text: 'Pupils lose the thread while they wait for one adult.',
@@ -602,7 +770,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'movement',
     cue: says(
-      'fidget\\w*|restless|sit(?:ting)?|move(?:ment)?|energetic|high energy|lively|hyper\\w*|wriggl\\w+|out of (?:their )?seats?',
+      'climbing the walls|stuck in(?:side|doors)|cooped up|(?:wet|indoor) (?:play|break|lunch|recess)|bouncing|wiggl\\w+|antsy|squirrel+y|fidget\\w*|restless|sit(?:ting)?(?! (?:near|with|next|together|at the back))|move(?:ment)?|energetic|high energy|lively|hyper\\w*|wriggl\\w+|out of (?:their )?seats?',
     ),
     phrases: ['cannot stay in his seat', 'need to move a lot'],
     label: 'Keeping still',
@@ -615,7 +783,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'tired',
     cue: says(
-      'fri(?:day)? pm|end of (?:the )?(?:day|term|week)|double(?: lesson| period| on)|period [56]|tired\\w*|sleepy|first period|last (?:period|lesson)|friday afternoon|fatigue',
+      'work\\w* (?:nights|late|shifts)|up (?:all night|late)|asleep|exhausted|shattered|fried|drained|knackered|after school|P[56]|mocks|heat ?wave|(?:too|very|so) hot|^hot|no (?:air ?con\\w*|AC|shade)|fri(?:day)? pm|end of (?:the )?(?:day|term|week)|double(?: lesson| period| on)|period [56]|tired\\w*|sleepy|first period|last (?:period|lesson)|friday afternoon|fatigue',
     ),
     phrases: ['tired by the afternoon'],
     label: 'Low energy',
@@ -639,7 +807,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'change',
     cue: says(
-      'what(?: is|.s) (?:coming|next)|surprises|(?:supply|substitute) teacher|transitions?|routines?|changes?|unpredictab\\w+|uncertain\\w*|tidy\\w*|pack\\w* (?:up|away)|clean[- ]?up',
+      'subs?|reliever|relief teacher|cover teacher|(?:different|new) room|first time in|what(?: is|.s) (?:coming|next)|surprises|(?:supply|substitute) teacher|transitions?|routines?|changes?|unpredictab\\w+|uncertain\\w*|tidy\\w*|pack\\w* (?:up|away)|clean[- ]?up',
     ),
     phrases: ['transitions are hard', 'tidying up is chaos'],
     label: 'Changes',
@@ -671,7 +839,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'groups',
     cue: says(
-      'work with (?:any\\w+|others|each other)|work(?:ing)? (?:alone|together)|tak\\w+ turns|left out|takes? over|group ?work|groups|team ?work|social\\w*|partners?|friendships?|argu\\w+(?! about losing)|dominat\\w+|turn[- ]taking|sharing|fall\\w* out|group (?!of\\b)\\w+',
+      '(?:sit|work) (?:near|with|next to|beside) each other|can\\S* be (?:together|near)|cliques?|bicker\\w*|squabbl\\w+|feud\\w*|work with (?:any\\w+|others|each other)|work(?:ing)? (?:alone|together)|tak\\w+ turns|left out|takes? over|group ?work|groups|team ?work|social\\w*|partners?|friendships?|argu\\w+(?! about losing)|dominat\\w+|turn[- ]taking|sharing|fall\\w* out|group (?!of\\b)\\w+',
     ),
     phrases: ['does not get on with the others', 'group work falls apart'],
     label: 'Working with others',
@@ -684,14 +852,14 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'number',
     cue: says(
-      '(?<=their )tables|graph\\w*(?: skills)?|number (?:facts|sense|bonds)|times ?tables?|tables facts|numeracy|arithmetic|negative numbers|(?:skip )?count\\w*(?! on (?:their )?fingers)|maths?(?: skills| facts|(?= is weak))|place value',
+      '(?:basic |multiplication |(?<=their ))facts|negatives|tables(?= (?:are|not|aren))|(?<=their )tables|graph\\w*(?: skills)?|number (?:facts|sense|bonds)|times ?tables?|tables facts|numeracy|arithmetic|negative numbers|(?:skip )?count\\w*(?! on (?:their )?fingers)|maths?(?: skills| facts|(?= is weak))|place value',
     ),
     phrases: ['shaky times tables', 'weak negative numbers'],
     label: 'Number skills',
     text: 'Today’s idea can be blocked by an earlier skill that is not yet secure: “{words}”.',
     option: {
       udl: '5.3',
-      text: 'Go over “{words}” for two minutes before the task, and leave a worked example of it out for anyone.',
+      text: 'Spend two minutes on just the part of “{words}” that today needs, and leave a reference card out for anyone.',
     },
   },
   {
@@ -740,13 +908,15 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'late',
-    cue: says('reduced timetables?|late|pulled out|returning|school refus\\w+|EBSA|part[- ]time'),
+    cue: says(
+      '(?:at|out for|out at|off to) (?:\\w+ ){1,2}(?:practice|training|trip|tournament)|swimming before|(?:get|are|being) pulled|pull-?outs?|withdrawn for|leave early|going to an? \\w+(?: match)?|reduced timetables?|late|pulled out|returning|school refus\\w+|EBSA|part[- ]time',
+    ),
     phrases: ['some arrive late'],
     label: 'Arriving part-way',
-    text: 'A pupil who arrives late, or after time away, has missed the way in.',
+    text: 'A pupil who is away for part of the lesson, or back after time off, loses the thread.',
     option: {
       udl: '3.1',
-      text: 'Leave the goal and first step on a card at their place, and welcome them without questions.',
+      text: 'Leave the goal and steps on a card at their place, mark the one part that matters most, and welcome them without questions.',
     },
   },
   {
@@ -784,7 +954,9 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'background',
-    cue: says('background|prior knowledge|gaps|absen\\w+|attendance|missed|never (?:seen|been|done)|no experience'),
+    cue: says(
+      'new (?:student|pupil|child|kid|boy|girl|starter)s?|(?:were|been|was) (?:away|off|out)|(?:haven.?t|didn.?t|not) (?:read|done|do|come|covered|go on)|just (?:back|joined)|new to (?:the )?(?:school|class)|background|prior knowledge|gaps|absen\\w+|attendance|missed|never (?:seen|been|done)|no experience',
+    ),
     phrases: ['gaps from absence', 'limited background knowledge'],
     label: 'Missing background',
     text: 'The lesson may lean on things that some pupils have never met.',
@@ -806,7 +978,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'range',
     cue: says(
-      "(?:big|massive|broad) range|spread|working at|mixed|range of|(?:wide|huge|skill) range|experience|abilit\\w+|attain\\w+|behind|below|levels|IEPs?|SEND?|EHCPs?|504s?|learning (?:difficult|disabilit)\\w+|down['’]?s? syndrome",
+      "extension|(?:year|yr|grade) \\d level|(?:big|massive|broad) range|spread|working at|mixed|range of|(?:wide|huge|skill) range|experience|abilit\\w+|attain\\w+|behind|below|levels|IEPs?|SEND?|EHCPs?|504s?|learning (?:difficult|disabilit)\\w+|down['’]?s? syndrome",
     ),
     phrases: ['a wide range of attainment'],
     label: 'Different starting points',
@@ -819,7 +991,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'interest',
     cue: says(
-      "(?:they|class|most|boys|girls) (?:all )?(?:hates?|dislikes?)|pointless|why they (?:have|need) to|can.?t be bothered|bor(?:ed|ing)|\\w*motivat\\w+|\\w*engag\\w+|interest\\w*|the point|relevan\\w+|lazy|apath\\w+|cynic\\w+|don['’]?t care",
+      "is (?:stupid|dumb|babyish|for babies)|checked out|given up|senioritis|(?:they|class|most|boys|girls) (?:all )?(?:hates?|dislikes?)(?! me| each)|pointless|why they (?:have|need) to|can.?t be bothered|bor(?:ed|ing)|\\w*motivat\\w+|\\w*engag\\w+|interest\\w*|the point|relevan\\w+|lazy|apath\\w+|cynic\\w+|don['’]?t care",
     ),
     phrases: ['they do not like this subject', 'they find it boring'],
     label: 'Seeing the point',
@@ -832,7 +1004,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'unsettled',
     cue: says(
-      'behaviou?r\\w*|disrupt\\w+|SEMH|dysregulat\\w+|outbursts?|anger|angry|unsettled|high as (?:a )?kites?|giddy|wound up|after (?:lunch|break|recess)',
+      'ratty|rowdy|feral|on report|hyped|buzzing|after (?:PE|gym|swimming|assembly)|behaviou?r\\w*|disrupt\\w+|SEMH|dysregulat\\w+|outbursts?|anger|angry|unsettled|high as (?:a )?kites?|giddy|wound up|after (?:lunch|break|recess)',
     ),
     phrases: ['unsettled after lunch'],
     label: 'Feeling unsettled',
@@ -845,7 +1017,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'starting',
     cue: says(
-      'thinking of an? \\w+|(?:com(?:e|ing) up with|think of) ideas|what to write|start\\w*|where to begin|blank page|(?:no|out of|thinking of|generating) ideas|disorgani[sz]ed|executive|independen\\w+|rely on',
+      'thinking of an? \\w+|(?:com(?:e|ing) up with|think of) ideas|what to write|start(?:ing)?|(?:get|getting) started|where to begin|blank page|(?:no|out of|thinking of|generating) ideas|disorgani[sz]ed|executive|independen\\w+|rely on',
     ),
     phrases: ['trouble getting started'],
     label: 'Getting started',
@@ -857,17 +1029,17 @@ export const BARRIERS: readonly Barrier[] = [
   },
 ];
 
-/** For anything else that pupils cannot yet do. `{words}` is all that the teacher said of it. */
+/** For anything else that pupils cannot yet do. */
 export const EARLIER_STEP: Barrier = {
   id: 'earlier-step',
   cue: says(
-    "(?:can['’]?t|cannot|unable to|struggles? to|(?:not|n['’]t) know how to) (?!cope|stand|bear|stop|handle|manage|be\\b)\\w+ \\w+|(?:shaky|weak|not secure) (?:on|at|with)",
+    "(?:don.?t|doesn.?t|do not) (?:really )?(?:know|understand|get|have a (?:feel|sense)) \\w+|(?:struggles?|trouble|difficulty) with \\w+|not secure|is (?:weak|shaky|poor)|(?:can['’]?t|cannot|unable to|struggles? to|(?:not|n['’]t) know how to) (?!cope|stand|bear|stop|handle|manage|be\\b)\\w+ \\w+|(?:shaky|weak|not secure) (?:on|at|with)",
   ),
   phrases: [],
   label: 'A step on the way',
-  text: 'You note: “{words}”. That one step can stand between a pupil and the lesson’s real goal.',
+  text: 'You note: “{mention}”. That one step can stand between a pupil and the lesson’s real goal.',
   option: {
     udl: '5.3',
-    text: 'For the step that you noted (“{words}”), show it by itself first, leave a picture guide out, and offer anyone a version with it started.',
+    text: 'For the step that you noted (“{mention}”), show it by itself first, leave a picture guide out, and offer anyone a version with it started.',
   },
 };

@@ -4,7 +4,7 @@ import type { ResourceUse } from './option';
 /** `{resource}` is the teacher's own name for it. */
 export const RESOURCE_USES: readonly ResourceUse[] = [
   {
-    cue: says('(?<!interactive )white ?boards|mini[- ]?white ?board|MWBs?'),
+    cue: says('(?<!interactive )white ?boards|mini[- ]?white ?board|MWBs?|mini[- ]?wbs?'),
     option: { udl: '4.1', text: 'Use the {resource} for first tries, shown only to you and then wiped.' },
   },
   {
@@ -43,7 +43,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'fraction \\w+|cubes|counters|base[- ](?:ten|10)|dienes|numicon|cuisenaire|ten frames|number lines?|tiles|(?<!replica )coins|clocks|place value \\w+|manipulatives|lolly sticks|dice|spinners|magnetic letters',
+      'fraction \\w+|cubes|counters|tens frames|pattern blocks|base[- ](?:ten|10)|dienes|numicon|cuisenaire|ten frames|number lines?|tiles|(?<!replica )coins|clocks|place value \\w+|manipulatives|lolly sticks|dice|spinners|magnetic letters',
     ),
     option: {
       udl: '3.3',

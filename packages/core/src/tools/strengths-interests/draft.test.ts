@@ -3,9 +3,9 @@ import { buildRequest } from '../../generation/request';
 import { createStandIn } from '../../generation/stand-in';
 import { docText } from '../../shapes/doc';
 import { readDoc } from '../../shapes/read';
-import { NO_PREPARATION } from './draft';
 import { strengthsInterests } from './form';
 import { interestNames } from './interests';
+import { NO_PREPARATION } from './ways';
 
 const generate = (topic, interests, strengths = '') =>
   createStandIn().generate(buildRequest(strengthsInterests, { topic, interests, strengths }));
@@ -111,4 +111,15 @@ test.each([
 test('a word inside the name of an interest does not choose its world', async () => {
   const { doc } = await plan('Equivalent fractions', 'Sharks lineups');
   expect(doc.notes.join(' ')).toContain('no details on “Sharks lineups”');
+});
+
+test('a goal with a formula in it is quoted whole', async () => {
+  const { doc } = await plan('Geometric sequences, u = a(r)^n, finding a term', 'trains');
+  expect(doc.sections[0].items[0].text).toContain('“Geometric sequences, u = a(r)^n, finding a term”');
+});
+
+test('a team is not taken for its animal, nor a detail for a second interest', async () => {
+  const { ways } = await plan('Perimeter', 'Castleford Tigers. kits, grounds, old results');
+  expect(ways.map(({ label }) => label.split(',')[0])).toEqual(Array(3).fill('Castleford Tigers'));
+  expect(ways[0].text).toContain('fans of Castleford Tigers');
 });

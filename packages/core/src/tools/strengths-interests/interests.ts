@@ -14,7 +14,7 @@ const DISLIKE =
 const ALL_THE_TIME =
   /(?: and)?(?: \w+ (?:of|about))? (?:nothing|not much) else\b|\b(?:never|won['’]?t) stops? talking about\b/gi;
 const LEAD_IN =
-  /^.{0,40}?\b(?:loves?|likes?|enjoys?|into|obsessed with|interested in|fascinated by|fan of|mad (?:about|on)|knows (?:everything|all) about|anything (?:about|to do with)) /i;
+  /^.{0,40}?\b(?:loves|(?<=they |I )love|likes?|enjoys?|into|obsessed with|interested in|fascinated by|fan of|mad (?:about|on)|knows (?:everything|all) about|anything (?:about|to do with)) /i;
 const FILLER =
   /^(?:(?:also|maybe|mainly|mostly|especially|esp|particularly|really|just|and|watching|playing|collecting|all things|anything) )+/iu;
 const COMPANY =
@@ -24,9 +24,16 @@ const ABOUT_THE_STUDENT =
   /^(?:knows|can|will|has|is|talks|tells|reads|watches|plays|spends|wants|goes|brings|could|would|those|these|they|it|that|which|all|every\w*)\b/i;
 const ADDS_NO_SUBJECT =
   /^(?:$|\W*\d| (?:in|on|at|of|from|for|like|videos?|games?|books?|films?|movies|shows?|facts|cards|toys|sets|club|team|lessons|music|maps?|routes|timetables|spotting)\b)/i;
+const ADDS_NOTHING_BEFORE =
+  /^(?:(?:their|the|doing|drawing|old|vintage|model|toy|steam|diesel|electric|pet|baby|wild|ancient|\S+['’]s) )*$/i;
+const A_MAKE = /^(?:\p{Lu}\S* )+$/u;
 const ITS_DETAILS =
   /^ (?:stats|statistics|scores|results|breeds|species|names|types|models|sounds|stickers|kits|players|training|history)$/i;
-const BETWEEN = /[,;/\n()+!]|\.(?: |$)| but | [–—-] | (?=esp(?:ecially)?\b)/;
+/** “Dirt bikes and fixing them” is one interest. */
+const POINTS_BACK = /\b(?:them|it|only|ones)$/i;
+/** What follows the first sentence or dash, or is in brackets, usually says more about what came before. */
+const FURTHER_DETAIL = /\([^()]*\)|(?:[.!] | [–—-] |: )(?!also|and |(?:s?he |they )?(?:also )?(?:loves|likes))[^]*/gi;
+const BETWEEN = /[,;:/\n()+!]|\.(?: |$)| but | [–—-] | (?=esp(?:ecially)?\b)/;
 
 export interface NamedInterest {
   /** As the teacher wrote it. */
@@ -44,7 +51,7 @@ export function interestNames(text: string): string[] {
     .filter((piece) => !DISLIKE.test(piece) && !isRequest(piece))
     .map((piece) => piece.replace(LEAD_IN, '').trim().replace(FILLER, ''))
     .filter((piece) => !ABOUT_THE_STUDENT.test(piece))
-    .flatMap((piece) => piece.split(/(?<!dungeons|kings|\bd) (?:and|&) /i))
+    .flatMap((piece) => piece.split(/(?<!dungeons|kings|rick|lilo|arts|\bd) (?:and|&) /i))
     .map((piece) =>
       beforeRemark(
         withoutFullStop(piece.trim())
@@ -55,43 +62,44 @@ export function interestNames(text: string): string[] {
       ),
     )
     .filter(
-      (name) => /\p{L}/u.test(name) && !ABOUT_THE_STUDENT.test(name) && name.split(' ').length <= MOST_INTEREST_WORDS,
+      (name) =>
+        /\p{L}/u.test(name) &&
+        !ABOUT_THE_STUDENT.test(name) &&
+        !POINTS_BACK.test(name) &&
+        name.split(' ').length <= MOST_INTEREST_WORDS,
     );
   return [...new Set(names)];
 }
 
-/** “Ore boat horn signals” are signals, not boats. A title or brand is itself wherever it comes. */
+/** “Ore boat horn signals” are not boats, and the Leicester Tigers are not animals. A brand is itself wherever it comes. */
 function isTheInterest(name: string, cue: RegExp, { 0: words, index }: RegExpExecArray): boolean {
-  const after = name.slice(index + words.length);
-  // With a capital, “Sharks stats” are a team’s.
-  const isMoreOfTheSame = cue.test(after) || (ITS_DETAILS.test(after) && !/^\p{Lu}.*s$/u.test(words));
-  return (
-    isMoreOfTheSame ||
-    words.includes(' ') ||
-    !isRealWord(words.toLowerCase()) ||
-    words.endsWith('ing') ||
-    ADDS_NO_SUBJECT.test(after)
-  );
+  if (words.includes(' ') || !isRealWord(words.toLowerCase())) return true;
+  const [before, after] = [name.slice(0, index), name.slice(index + words.length)];
+  const isATitle = /^\p{Lu}/u.test(words) && (before !== '' || (words.endsWith('s') && /\p{L}/u.test(after)));
+  const isPlainBefore = ADDS_NOTHING_BEFORE.test(before) || cue.test(before) || A_MAKE.test(before);
+  return !isATitle && isPlainBefore && (cue.test(after) || ITS_DETAILS.test(after) || ADDS_NO_SUBJECT.test(after));
 }
 
 function recognise(name: string): NamedInterest {
   // The longest cue is the most telling: "true crime" over "podcasts", "American football" over "football".
   const [match] = INTERESTS.map((entry) => {
     const found = entry.cue.exec(name);
-    return { entry, length: found && isTheInterest(name, entry.cue, found) ? found[0].length : 0 };
+    return { entry, words: found && isTheInterest(name, entry.cue, found) ? found[0] : '' };
   })
-    .filter(({ length }) => length > 0)
-    .sort((a, b) => b.length - a.length);
+    .filter(({ words }) => words)
+    .sort((a, b) => b.words.length - a.words.length);
   const slots = Object.entries(match?.entry.world ?? openWorld(name));
-  const world = Object.fromEntries(slots.map(([slot, text]) => [slot, fill(text, { name })])) as World;
+  const world = Object.fromEntries(slots.map(([slot, text]) => [slot, fill(text, { name: match?.words })])) as World;
   return { name, world, id: match?.entry.id };
 }
 
-/** The interests to build on, those that the library knows first. An example in brackets adds no second world. */
+/** The interests to build on, in the teacher's order. A further detail counts only if the library knows it by itself. */
 export function readInterests(text: string): NamedInterest[] {
-  const asides = interestNames([...text.matchAll(/\(([^()]*)\)/g)].map(([, aside]) => aside).join(','));
+  const listed = interestNames(text.replace(FURTHER_DETAIL, ','));
   const all = interestNames(text).map(recognise);
-  const known = all.filter(({ id }, at) => id && all.findIndex((other) => other.id === id) === at);
-  const unknown = all.filter(({ id, name }) => !id && (known.length === 0 || !asides.includes(name)));
-  return [...known, ...unknown].slice(0, MOST_INTERESTS);
+  const isAside = (name: string) => text.includes(`(${name}`) || text.includes(`${name})`);
+  return all
+    .filter(({ id, name }, at) => at === 0 || listed.length === 0 || listed.includes(name) || (id && !isAside(name)))
+    .filter(({ id }, at, kept) => !id || kept.findIndex((other) => other.id === id) === at)
+    .slice(0, MOST_INTERESTS);
 }

@@ -5,9 +5,8 @@ import type { Barrier } from '../../practice/udl-options/option';
 import { isAffirming } from '../../safety/affirming';
 import { namesDeclinedPractice } from '../../safety/declined';
 import { fill } from '../../text/template';
-import { withoutFullStop } from '../../text/words';
 
-const MOST_BARRIERS = 6;
+const MOST_BARRIERS = 7;
 const SURE = 0.55;
 const MOST_MENTIONS = 10;
 const WHO_THEY_ARE = ['autistic', 'range'];
@@ -19,18 +18,22 @@ export interface Expected {
   others: string[];
 }
 
-const inOwnWords = (barrier: Barrier, words: string): Barrier => ({
+const inOwnWords = (barrier: Barrier, mention: string, words = mention): Barrier => ({
   ...barrier,
-  text: fill(barrier.text, { words }),
-  option: { ...barrier.option, text: fill(barrier.option.text, { words }) },
+  text: fill(barrier.text, { mention, words }),
+  option: { ...barrier.option, text: fill(barrier.option.text, { mention, words }) },
 });
+
+const canBeQuoted = (words: string) => isAffirming(words) && !namesDeclinedPractice(words);
 
 /** The narrowest barrier for each stretch of words that holds a cue. */
 function cuedIn(mention: string): Barrier[] {
   const found: Barrier[] = [];
   for (const part of mention.split(/ and (?!language)| or | so | who | with | because |(?= dislike)/)) {
-    const barrier = BARRIERS.find(({ cue }) => cue.test(part));
-    if (barrier) found.push(inOwnWords(barrier, barrier.cue.exec(part)![0]));
+    const barrier = BARRIERS.find(
+      ({ cue, text }) => cue.test(part) && (!text.includes('{mention}') || canBeQuoted(mention)),
+    );
+    if (barrier) found.push(inOwnWords(barrier, mention, barrier.cue.exec(part)![0]));
   }
   // “Autistic, so hates noise” names who and then what gets in the way, and only the second is the barrier.
   const described = found.filter(({ id }) => !WHO_THEY_ARE.includes(id));
@@ -41,20 +44,30 @@ function cuedIn(mention: string): Barrier[] {
 const atADesk = (barrier: Barrier) =>
   barrier.id === 'coordination' ? BARRIERS.find(({ id }) => id === 'writing')! : barrier;
 
+async function barriersIn(kit: Kit, mention: string): Promise<Barrier[]> {
+  const cued = cuedIn(mention);
+  if (cued.length > 0 || !canBeQuoted(mention)) return cued;
+  const [nearest] = await kit.rank(BARRIERS, mention);
+  if (nearest!.score >= SURE) return [inOwnWords(nearest!.entry, mention)];
+  return EARLIER_STEP.cue.test(mention) ? [inOwnWords(EARLIER_STEP, mention)] : [];
+}
+
 /** A barrier for each thing that the teacher mentions, in their order. */
 export async function readBarriers(kit: Kit, typed: string, isPhysical: boolean): Promise<Expected> {
   const barriers = new Map<string, Barrier>();
   const others: string[] = [];
-  const mentions = typed.split(/[.;,\n]/).map((each) => withoutFullStop(each.trim()));
-  for (const mention of mentions.filter((each) => !NOTHING.test(each)).slice(0, MOST_MENTIONS)) {
-    const cued = cuedIn(mention);
-    const [nearest] = cued.length === 0 && barriers.size < MOST_BARRIERS ? await kit.rank(BARRIERS, mention) : [];
-    const found = nearest && nearest.score >= SURE ? [inOwnWords(nearest.entry, mention)] : cued;
+  const remarks = typed.split(/[.;!\n]/).map((each) => each.trim());
+  let room = MOST_MENTIONS;
+  for (const remark of remarks.filter((each) => !NOTHING.test(each))) {
+    const mentions = remark
+      .split(/, ?/)
+      .filter((each) => !NOTHING.test(each))
+      .slice(0, room);
+    room -= mentions.length;
+    const found: Barrier[] = [];
+    for (const mention of mentions) found.push(...(await barriersIn(kit, mention)));
     for (const barrier of isPhysical ? found : found.map(atADesk)) barriers.set(barrier.id, barrier);
-    if (found.length > 0 || !isAffirming(mention) || namesDeclinedPractice(mention)) continue;
-    if (EARLIER_STEP.cue.test(mention) && !barriers.has(EARLIER_STEP.id))
-      barriers.set(EARLIER_STEP.id, inOwnWords(EARLIER_STEP, mention));
-    else if (withoutLabels(mention)) others.push(mention);
+    if (mentions.length > 0 && found.length === 0 && canBeQuoted(remark) && withoutLabels(remark)) others.push(remark);
   }
   return { barriers: [...barriers.values()].slice(0, MOST_BARRIERS), others };
 }

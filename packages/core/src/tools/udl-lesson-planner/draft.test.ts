@@ -88,10 +88,10 @@ it('teaches listening where the lesson asked for was how to look attentive', asy
   expect(body).not.toMatch(/legs crossed|prize/);
 });
 
-it('takes the goal from after the topic, and keeps the parts that were listed', async () => {
-  const { body, texts } = await plan('Rivers - explain how landforms are made (meander, oxbow, delta)');
-  expect(texts(HEADINGS.goal)[0]).toContain('everyone can explain how landforms are made');
-  expect(body).toContain('you listed: meander, oxbow, delta.');
+it('keeps a many-part goal whole, and checks the parts that were listed', async () => {
+  const { texts } = await plan('Rivers - explain how landforms are made (meander, oxbow, delta)');
+  expect(texts(HEADINGS.goal)[0]).toContain('“Rivers - explain how landforms are made (meander, oxbow, delta)”');
+  expect(texts(HEADINGS.check)[1]).toContain('(meander, oxbow, delta)');
 });
 
 it('answers an unknown thing that pupils cannot yet do as a step to teach', async () => {
@@ -122,10 +122,22 @@ it('designs round the verb when it lacks the content', async () => {
 
 it('models and checks each part that was named, and keeps what was added', async () => {
   const { texts } = await plan('Ratio: writing a ratio, then simplifying it. Ends with a paint chart');
-  expect(texts(HEADINGS.timeline).join(' ')).toMatch(/writing a ratio, simplifying it.*Ends with a paint chart/);
-  expect(texts(HEADINGS.check).join(' ')).toContain('simplifying it');
+  expect(texts(HEADINGS.timeline).join(' ')).toMatch(
+    /write ratios for pictures, simplify them.*Ends with a paint chart/,
+  );
+  expect(texts(HEADINGS.check).join(' ')).toContain('Give 12:20. Look for 3:5');
 });
 
 it('offers no food to tired pupils who are fasting', async () => {
   expect((await plan('Magnets', { barriers: 'tired and fasting' })).body).not.toContain('food');
+});
+
+it('answers a slip that the teacher has seen, in their words', async () => {
+  const { texts } = await plan('Area of a circle', { barriers: 'they always double the radius' });
+  expect(texts(HEADINGS.representation).join(' ')).toContain('(“they always double the radius”) beside a correct one');
+});
+
+it('leaves remarks out of the list of resources', async () => {
+  const { body } = await plan('Magnets', { resources: 'nails if I can find them, the wifi comes and goes' });
+  expect(body).toContain('To hand: nails.');
 });

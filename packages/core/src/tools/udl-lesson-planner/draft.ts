@@ -1,19 +1,19 @@
 import type { Draft, Drafter, SectionPlan } from '../../compose/plan';
-import { lessonFor } from '../../practice/topics/lesson';
-import { listedParts } from '../../practice/topics/own-aim';
-import { particularsOf, practiceFor } from '../../practice/topics/particulars';
-import { placeLesson } from '../../practice/topics/place-lesson';
+import { designLesson } from '../../practice/topics/lesson';
 import type { Subject } from '../../practice/topics/topic';
+import { activityIn, isAList, meansIn, quoted, shortNameOf } from '../../practice/topics/wording';
 import { UDL } from '../../practice/udl';
 import type { Barrier, UdlOption } from '../../practice/udl-options/option';
 import { ageNamedIn } from '../../task/age';
 import { leftOutNotes } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
+import { withFullStop } from '../../text/sentences';
 import { fill } from '../../text/template';
 import { capitalise, listOf, shorten } from '../../text/words';
 import { readBarriers } from './barriers';
+import { topicBarrier, waysToShow } from './content';
 import { HEADINGS, type udlLessonPlanner } from './form';
-import { aimOf, notesAfter, statementIn, teachable } from './goal';
+import { aimOf, readAsked, teachable } from './goal';
 import { readResources } from './resources';
 import { timeline } from './timeline';
 
@@ -24,7 +24,7 @@ const MOST_UNANSWERED = 2;
 const LONGEST_UNANSWERED = 80;
 
 const GENERAL_NOTE =
-  'The library has no lesson on exactly this, so the design is a general one and the subject facts stay with you.';
+  'The library has no lesson on exactly this, so the design is a general one for this kind of learning, and the examples are yours to choose.';
 const ONE_WAY = 'If there is only one way to do the task, some pupils cannot show what they have learnt.';
 const NEXT_STEP =
   'Accept any of the ways of answering above. Note who is ready to go on and who needs another example, and start the next lesson from there.';
@@ -32,30 +32,27 @@ const NEXT_STEP =
 const answered = ({ label, text, option }: Barrier): Draft => ({ label, text: `${text} See UDL ${option.udl} below.` });
 
 function unanswered(others: readonly string[]): Draft[] {
-  const quoted = others.slice(0, MOST_UNANSWERED).map((each) => `“${shorten(each, LONGEST_UNANSWERED)}”`);
-  const text = `You also mention ${listOf(quoted)}. This plan has no set answer for that, so watch for the point in the lesson where it starts, and ask the pupils concerned which option below would help.`;
-  return quoted.length > 0 ? [{ label: 'To find out', text }] : [];
+  const noted = others.slice(0, MOST_UNANSWERED).map((each) => quoted(shorten(each, LONGEST_UNANSWERED)));
+  const text = `${withFullStop(listOf(noted))} Before the lesson, mark the step in the timeline where this will matter, and pick the option below that you will offer there.`;
+  return noted.length > 0 ? [{ label: 'You also noted', text }] : [];
 }
 
 const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
   const text = teachable(inputs.topic);
-  const statement = statementIn(text);
-  const placed = await placeLesson(kit, statement, text);
-  const lesson = lessonFor(placed);
-  const { engage, scaffold } = practiceFor(placed);
-  const isPhysical = lesson.subjects.some((each) => WITH_THE_BODY.includes(each));
+  const { statement, notes } = readAsked(text);
+  const lesson = await designLesson(kit, statement, text);
+  const { engage, scaffold, subject, particulars } = lesson;
+  const isPhysical = !!subject && WITH_THE_BODY.includes(subject);
   const { barriers, others } = await readBarriers(kit, inputs.barriers, isPhysical);
   const answers = barriers.map(({ option }) => option);
   const resources = readResources(inputs.resources, answers);
-  const particulars = particularsOf(placed, statement);
   const about = (template: string) => fill(template, particulars);
 
   const expressAs = isPhysical ? '4.1' : '5.1';
   const oneWayToAnswer = { label: 'One way to take part', text: `${ONE_WAY} See UDL ${expressAs} below.` };
   const options: UdlOption[] = [
     { udl: '7.1', text: lesson.choice },
-    { udl: '2.5', text: lesson.show },
-    { udl: '2.1', text: lesson.teachWords },
+    ...waysToShow(lesson),
     { udl: expressAs, text: lesson.express },
     // The subject's own option would say much the same as an answer under its number.
     ...[engage, scaffold].filter(({ udl }) => !answers.some((answer) => answer.udl === udl)),
@@ -70,22 +67,28 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
       .map(({ udl, text }) => ({ label: `${capitalise(UDL[udl])} (UDL ${udl})`, text: about(text) })),
   });
   const isYoung = (ageNamedIn(text) ?? kit.context.age) === '5-7';
-  const listed = listedParts(statement);
-  const toCover = listed.length > 0 ? ` Then show one example of each part that you listed: ${listed.join(', ')}.` : '';
-  const toTry = listed.length > 0 ? ' Give everyone a turn at each of those parts.' : '';
-  const toCheck = listed.length > 0 ? [`Add one quick question on each part: ${listed.join(', ')}.`] : [];
-  const added = notesAfter(statement, text).map((note) => `“${note}”`);
-  const toInclude = added.length > 0 ? ` Build in what you noted: ${listOf(added)}.` : '';
-  const toHand = resources.equipment.length > 0 ? ` Have the ${listOf(resources.equipment)} ready.` : '';
-  const practice = lesson.practice + toTry + toInclude + toHand;
-  const parts = timeline({ ...lesson, model: lesson.model + toCover, practice }, inputs.minutes, isYoung);
+  const own = [lesson.setting || (lesson.isExact && meansIn(statement)), activityIn(statement), ...notes].flatMap(
+    (words) => (words ? quoted(words) : []),
+  );
+  const toInclude = own.length > 0 ? ` Build in what you noted: ${withFullStop(listOf(own))}` : '';
+  const toHand = resources.equipment.length > 0 ? ` To hand: ${listOf(resources.equipment)}.` : '';
+  const hasParts = !lesson.isExact && isAList(statement);
+  const isNamedInModel = about(lesson.model).includes(quoted(statement));
+  const toName =
+    lesson.isExact || hasParts || lesson.model.includes('{topic}')
+      ? ''
+      : `${withFullStop(`The focus is ${quoted(statement)}`)} `;
+  const toCover = hasParts ? ` Give each part ${isNamedInModel ? '' : `of ${quoted(statement)} `}its own example.` : '';
+  const toCheck = hasParts ? [`Add a quick question on any part of ${quoted(statement)} that this leaves out.`] : [];
+  const parts = timeline(
+    { ...lesson, model: toName + lesson.model + toCover, practice: lesson.practice + toInclude + toHand },
+    inputs.minutes,
+    isYoung,
+  );
 
   return {
-    title: capitalise(statement.length <= LONGEST_TITLE ? statement : particulars.name.replace(/[“”]/g, '')),
-    notes: [
-      ...leftOutNotes(`${inputs.topic}\n${inputs.barriers}`),
-      ...(lesson.subjects.length === 0 ? [GENERAL_NOTE] : []),
-    ],
+    title: capitalise(shorten(shortNameOf(statement) ?? statement, LONGEST_TITLE)),
+    notes: [...leftOutNotes(`${inputs.topic}\n${inputs.barriers}`), ...(subject ? [] : [GENERAL_NOTE])],
     sections: [
       {
         heading: HEADINGS.goal,
@@ -101,7 +104,7 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
         heading: HEADINGS.barriers,
         shape: 'list',
         slots: [
-          { label: 'In this topic', text: `${lesson.snag} See UDL 2.5 below.` },
+          topicBarrier(lesson, statement),
           ...(barriers.length > 0 ? barriers.map(answered) : [oneWayToAnswer]),
           ...unanswered(others),
         ],

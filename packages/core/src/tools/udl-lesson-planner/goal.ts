@@ -1,11 +1,12 @@
 import { assumptionCue } from '../../practice/assumptions';
+import type { Lesson } from '../../practice/topics/lesson';
 import { ownAim } from '../../practice/topics/own-aim';
 import { withoutLabels } from '../../practice/topics/statement';
-import type { Topic } from '../../practice/topics/topic';
+import { quoted } from '../../practice/topics/wording';
 import { isAffirming } from '../../safety/affirming';
 import { readGoal } from '../../task/goal';
 import { isLeftOut, withoutDeclined } from '../../task/left-out';
-import { sentencesOf } from '../../text/sentences';
+import { sentencesOf, withFullStop } from '../../text/sentences';
 import { fill } from '../../text/template';
 import { withoutFullStop } from '../../text/words';
 
@@ -14,7 +15,13 @@ const WISH =
 
 const LONGEST_NOTE = 110;
 const MOST_NOTES = 3;
-const AFTERTHOUGHT = /, (?:get|need|want|hoping|they|I|we) .*/;
+const AFTERTHOUGHT =
+  /(?:,| [–—-]) (?:get|need|want|hoping|they|I|we)(?:['’]\w+)? (?!(?:are |am )?learning|can |will ).*/;
+const ABOUT_THE_LESSON =
+  /^(?:(?:I |we )?(?:want|would like|hoping) to (?:use|include|finish|end)|(?:build|lead|work)\w* (?:up )?to|end\w* with|finish\w* with|(?:students|pupils|they) (?:should|will|then) (?!not|be ))/i;
+/** A sentence with one of these is about the class or the day, and adds nothing to the topic. */
+const A_REMARK =
+  /\b(?:I|we|they|s?he|it|there|my|is|are|was|were|has|have|will|needs?|wants?|please|kids?|students|pupils|class|lesson|week|today|tomorrow|\w+day|test|quiz|mock|exam|observ\w+|inspect\w+|ofsted|page|ch|thanks)\b|n['’]t\b/i;
 const OWN_WAY_TO_LISTEN = 'Find what helps them to listen, and show that they have understood';
 const MASKING = ['stillness', 'eye-contact'].map(assumptionCue);
 
@@ -26,28 +33,32 @@ export function teachable(typed: string): string {
   return isAboutLookingAttentive ? OWN_WAY_TO_LISTEN : withoutDeclined(typed);
 }
 
-/** The first sentence that says what is to be learned, without its labels. */
-export function statementIn(text: string): string {
-  const [first = text] = sentencesOf(text)
-    .map(withoutLabels)
+const linesOf = (text: string) =>
+  sentencesOf(text)
+    .map((sentence) => withoutFullStop(withoutLabels(sentence)))
     .filter((sentence) => /\p{L}/u.test(sentence));
-  return readGoal(withoutFullStop(first).replace(WISH, '').replace(AFTERTHOUGHT, '')).words;
+
+export interface Asked {
+  /** What is to be learned, in the teacher's words and without its labels. */
+  statement: string;
+  /** What the teacher added about the lesson, such as the piece of work that it leads to. */
+  notes: string[];
 }
 
-/** What the teacher added after the goal, such as the piece of work that it leads to. */
-export function notesAfter(statement: string, text: string): string[] {
-  const sentences = sentencesOf(text).map((sentence) => withoutFullStop(withoutLabels(sentence)));
-  return sentences
-    .slice(sentences.findIndex((sentence) => /\p{L}/u.test(sentence)) + 1)
-    .filter((note) => note.includes(' ') && note.length <= LONGEST_NOTE && !statement.includes(note))
-    .filter((note) => isAffirming(note) && !isLeftOut(note))
+export function readAsked(text: string): Asked {
+  const [first = text, ...later] = linesOf(text);
+  const opening = readGoal(first.replace(WISH, '').replace(AFTERTHOUGHT, '')).words;
+  const added = later
+    .filter((line) => line.length <= LONGEST_NOTE && isAffirming(line) && !isLeftOut(line))
     .slice(0, MOST_NOTES);
+  const notes = added.filter((line) => ABOUT_THE_LESSON.test(line));
+  const more = added.filter((line) => !notes.includes(line) && !A_REMARK.test(line));
+  return { statement: more.reduce((all, line) => `${withFullStop(all)} ${line}`, opening), notes };
 }
 
-export function aimOf(statement: string, { goal }: Pick<Topic, 'goal'>): string {
-  const { topic, aim } = ownAim(statement) ?? {
-    topic: readGoal(statement).words,
-    aim: `${fill(goal, { topic: 'this topic' })}.`,
-  };
-  return `${topic ? `The topic is “${topic}”. ` : ''}By the end, everyone can ${aim}`;
+export function aimOf(statement: string, { goal, isExact }: Lesson): string {
+  const aim = ownAim(statement);
+  const sign = fill(goal, { topic: 'this topic' });
+  if (!aim) return `The lesson is on ${withFullStop(quoted(statement))} By the end, everyone can ${sign}.`;
+  return `By the end, everyone can ${aim}.${isExact ? '' : ` To show it, pupils ${sign}.`}`;
 }

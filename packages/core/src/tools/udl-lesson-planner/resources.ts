@@ -8,13 +8,16 @@ const ALIKE = 0.1;
 const MOST_NAME_WORDS = 4;
 const LACKING = /\b(?:no|none|not|nothing|without|broken|banned|locked|unavailable|n\/a)\b|n['’]t\b/i;
 const AMOUNT =
-  /^(?:(?:we have|I have|just|only|an?|the|some|one|two|three|four|five|six|ten|\d+x?|(?:class )?sets? of|lots of|a few|access to|1:1) )+/i;
+  /^(?:(?:we have|I have|just|only|an?|the|some|one|two(?! colou?r)|three|four|five|six|ten|\d+x?|(?:class )?sets? of|lots of|a few|access to|1:1) )+/i;
 const PLACE =
   /\b(?:hall|gym|room|suite|lab|studio|space|grounds|playground|field|garden|kitchen|pool|library|outdoors?|area|yard|oval|court|carpet|rug|classroom)$/i;
 const HAZARD =
   /\b(?:acids?|HCl|iodine|chemicals|bunsens?|burners?|kni(?:fe|ves)|woks?|ovens?|hobs?|saws?|needles|glue guns?|kettles?|goggles|water baths?)\b/i;
 const REWARD = /\b(?:prizes?|rewards?|(?:clip|sticker|behaviou?r) charts?)\b/i;
-const STATIONERY = /^(?:pens?|pencils?|paper|exercise books|usual\b.*|basics?)$/i;
+/** A name ends where a remark on it starts, as in “the hall if it is free”. */
+const REMARK = / (?:if|when|that['’]?s|which|for|from|w\/|with|on|in|x ?\d+)(?!\w).*/i;
+const A_SENTENCE = /\b(?:is|are|was|has|have|comes|goes|works?|I|we|they|it|them)\b/i;
+const STATIONERY = /^(?:pens?|pencils?|paper|exercise books|whiteboard|usual\b.*|basics?)$/i;
 
 export interface Resources {
   options: UdlOption[];
@@ -27,7 +30,8 @@ function namesIn(typed: string): string[] {
     .replace(/\([^()]*\)/g, '')
     .split(/[,;\n]|\. | and | but /)
     .filter((piece) => !LACKING.test(piece))
-    .map((piece) => withoutFullStop(piece.trim()).replace(AMOUNT, ''))
+    .map((piece) => withoutFullStop(piece.trim()).replace(AMOUNT, '').replace(REMARK, ''))
+    .filter((name) => !A_SENTENCE.test(name))
     .filter((name) => /\p{L}/u.test(name) && name.split(' ').length <= MOST_NAME_WORDS)
     .filter((name) => !PLACE.test(name) && !STATIONERY.test(name) && !REWARD.test(name));
 }

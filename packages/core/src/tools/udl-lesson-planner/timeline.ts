@@ -1,5 +1,5 @@
 import type { Draft } from '../../compose/plan';
-import type { Topic } from '../../practice/topics/topic';
+import type { Design } from '../../practice/topics/topic';
 import { shareOut, sum } from '../../task/minutes';
 
 interface Part {
@@ -12,7 +12,7 @@ interface Part {
 
 const NEEDS_A_PAUSE = 30;
 const NEEDS_TWO_ROUNDS = 70;
-const PAUSE = 'Everyone can stretch, move, get a drink or sit quietly. Show what comes next.';
+const PAUSE = 'Everyone can stretch, move about or rest. Show what comes next.';
 const BREAK = 'Leave everything safe, and stop for a proper break. Say when and how you will start again.';
 const SECOND_LOOK = 'Show one thing that you saw working, and go over one sticking point in a different way.';
 const SECOND_ROUND = 'Pupils carry on with the task, using what you have just gone over.';
@@ -20,7 +20,7 @@ const CHECK = 'Run the check for learning below, then say what happens next.';
 
 /** The lesson's parts, in whole minutes that add up to exactly its length. Listening is kept short however long it is. */
 export function timeline(
-  design: Pick<Topic, 'opener' | 'model' | 'practice' | 'stretch'>,
+  design: Pick<Design, 'opener' | 'model' | 'practice' | 'stretch'>,
   minutes: number,
   isYoung: boolean,
 ): Draft[] {

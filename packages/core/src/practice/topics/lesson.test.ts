@@ -1,0 +1,56 @@
+import { expect, test } from 'vitest';
+import { faultsOf } from '../../compose/check';
+import { createKit } from '../../compose/kit';
+import { standInModels } from '../../generation/stand-in';
+import { designLesson } from './lesson';
+import { LESSONS } from './lessons';
+import { withoutLabels } from './statement';
+
+const design = (typed) => designLesson(createKit(standInModels), withoutLabels(typed), typed);
+
+test.each([
+  ['Pythagoras', 'Pythagoras in 3D'],
+  ['Kinetic energy', 'Calculating kinetic energy'],
+  ['Day and night', 'Day and night in the poems of Blake'],
+  ['Adding fractions', 'Adding algebraic fractions'],
+  ['Telling the time', 'German: telling the time'],
+  ['The water cycle', 'Write a poem about the water cycle'],
+])('the lesson on “%s” is not used for “%s”', async (plain, other) => {
+  const [own, neighbour] = [await design(plain), await design(other)];
+  expect(own.isExact).toBe(true);
+  expect(neighbour.isExact).toBe(false);
+  for (const part of ['opener', 'model', 'check']) expect(neighbour[part]).not.toContain(own[part]);
+});
+
+test.each([
+  ['Relative clauses, using Goodnight Mister Tom', 'relative-clauses'],
+  ['Equivalent fractions with paper strips', 'equivalent-fractions'],
+  ['Volcanoes in Iceland', 'volcanoes'],
+])('a book, materials or a place do not change the lesson: %s', async (typed, id) => {
+  expect(await design(typed)).toMatchObject({ id, isExact: true });
+});
+
+test.each([
+  ['Why did the Maya cities decline?', 'causes'],
+  ['Science: calculating magnification', 'calculating'],
+  ['Maths: constructing a perpendicular bisector', 'constructing'],
+  ['Residential schools: one survivor’s story', 'history'],
+])('“%s” is planned as its kind of learning', async (typed, id) => {
+  expect(await design(typed)).toMatchObject({ id, isExact: false });
+});
+
+test('every line of every lesson passes the checks on wording', () => {
+  const lines = LESSONS.flatMap(({ snag, choice, show, opener, model, practice, stretch, check }) => [
+    snag,
+    choice,
+    show,
+    opener,
+    model,
+    practice,
+    stretch,
+    check,
+  ]);
+  expect(lines.filter((text) => faultsOf({ text }, { mode: 'teacher', shape: 'list', source: '' }).length > 0)).toEqual(
+    [],
+  );
+});
