@@ -41,7 +41,7 @@ export const ask = (role: Ask['role'], text: string): Ask => ({ role, text: capi
 
 export const isOrder = ({ role }: Ask) => role === 'order';
 
-export const BEFORE_A_JOB = 'Do this part: ';
+const BEFORE_A_JOB = 'Do this part: ';
 
 /** In a list of jobs, a short item with no verb is still one of them. */
 export const asAJob = (each: Ask): Ask =>

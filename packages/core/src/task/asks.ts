@@ -11,7 +11,7 @@ import { asksUnderLabel } from './labelled';
 import { workNamedIn } from './naming';
 import { withNeighboursJoined } from './neighbours';
 import { isNumberedSheet, onNumberedSheet, withQuestionRuns } from './numbered';
-import { partsIn, thingsIn } from './parts';
+import { thingsIn } from './parts';
 import { asksIn, isListOfThings, OPENS_A_CHOICE, QUESTION } from './sentence';
 import { spelled } from './spelled';
 
@@ -184,16 +184,4 @@ export function readAsks(text: string): Ask[] {
     asks.filter(isOrder).length > FEWEST_STAGES;
   if (isHeaded) asks.splice(0, heading.length, ask('name', bare(lines[0]!)));
   return tidied(withQuestionRuns(withNeighboursJoined(name ? [ask('name', name), ...asks.slice(1)] : asks)));
-}
-
-/** What each order's work must contain: its own list, and the lists and rules after it. */
-export function partsOf(asks: readonly Ask[], isWork: (order: string) => boolean): Map<Ask, string[]> {
-  const parts = new Map<Ask, string[]>();
-  let owner = asks.find((each) => isOrder(each) && isWork(each.text));
-  for (const each of asks) {
-    if (isOrder(each) && isWork(each.text)) owner = each;
-    const found = each.role === 'part' ? [each.text] : each === owner || each.role === 'rule' ? partsIn(each.text) : [];
-    if (owner) parts.set(owner, [...(parts.get(owner) ?? []), ...found]);
-  }
-  return parts;
 }

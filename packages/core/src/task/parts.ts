@@ -5,13 +5,14 @@ const PARTS_FOLLOW =
   /(?:\bwith(?= (?:an?|\d+|at least|two|three|four|five|six) |[^,]{3,25}, )|\binclud(?:e|es|ing)|\bcontain(?:s|ing)?|\b(?:must|should) (?:have|cover|show|mention|use)|(?<=^|^(?:it|you|this) )needs?(?! to)|\bcovering|\bthat (?:has|covers)|^(?:mention|cover|use|add))\b:? (.+)/i;
 const FEATURES_FOLLOW =
   /(?:, |\busing )((?:at least )?(?:\d+ )?(?:(?:first|third) person|(?:past|present) tense|similes|metaphors|fronted adverbials|adjectives|speech marks|dialogue|freeze frames)(?:,| and) .+)/i;
-const IN_BRACKETS = /^(?:write|make|create|design|produce|complete)\b[^(]*\((?!e\.?g)([a-z][^(),]*,[^(),]+,[^()]+)\)/i;
+const IN_BRACKETS =
+  /^(?:write|make|create|design|produce|complete)\b(?:(?! with | including )[^(])*\((?!e\.?g)([a-z][^(),]*,[^(),]+,[^()]+)\)/i;
 const LIST_ENDS =
   /,? (?:and )?then | due | by (?=next|the end|\w+day|tomorrow|\d(?!\d* words))| \([^()]*\b(?:words|marks|minutes)\)$| but | to (?:support|show|back|help|make|explain)\b|\betc\b/i;
 const BETWEEN = /(?:, (?:and )?|; | and | plus | \+ )(?![^(]{0,60}\))/;
 const NOT_A_PART =
   /^pages? \d|^(?:your|the) (?:\w+ )?(?:notes|textbook|organi[sz]er)\b|^(?:an?|your|the|\w+)(?: \w+)? (?:partner|friend|group|adult|parent|classmates?|family|ruler|pencil|pen|buddy|class|calculator|dictionary|protractor|timer|mirror|grown-up)\b/i;
-export const NUMBERED_PART = /^((?:paragraph|slide|section|panel|verse)s? \d+(?: ?[-–] ?\d+)?)(?::| [-–=])? (?=\S)/i;
+const NUMBERED_PART = /^((?:paragraph|slide|section|panel|verse)s? \d+(?: ?[-–] ?\d+)?)(?::| [-–=])? (?=\S)/i;
 // Pairs that are one thing.
 const PAIRS =
   /\b(beginning, middle|black|before|pros|advantages|strengths|causes?|similarities|for|likes|food|flora|name|question|past|capital letters|beginning|middle) and (?=end|white|after|cons|disadvantages|weaknesses|effects?|differences|against|dislikes|drink|fauna|date|answer|present|full stops)/gi;

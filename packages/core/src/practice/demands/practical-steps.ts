@@ -23,7 +23,7 @@ export const IN_PRACTICAL_WORK = {
     also: ['sustained attention'],
     udl: '6.3',
     hidden: 'The running count has to be held in mind while hands and eyes are busy.',
-    support: 'Give a numbered grid with one box for each go, to mark before the next.',
+    support: 'Give a numbered strip to mark as each one is counted.',
   },
   calculate: {
     demand: 'working memory',
@@ -31,7 +31,7 @@ export const IN_PRACTICAL_WORK = {
     also: ['self-checking', 'persistence'],
     udl: '6.3',
     hidden: 'The method, the number facts and the part-answers all compete for the same mental space.',
-    support: 'Keep a worked example and a number-facts sheet on the desk, and have each part-answer written down.',
+    support: 'Keep a worked example in view, and have each part-answer written down before the next move.',
   },
   'place-value': {
     demand: 'organising',
@@ -105,8 +105,8 @@ export const IN_PRACTICAL_WORK = {
     weight: 2,
     also: ['sustained attention'],
     udl: '9.2',
-    hidden: 'Pupils have to go slowly and stop at exactly the right moment, and too much cannot be taken back.',
-    support: 'Show what the stopping point looks like, and allow a rough first go that does not count.',
+    hidden: 'Pupils have to go slowly and stop at the right amount, and too much cannot be taken back.',
+    support: 'Show or mark the stopping point, and allow a practice go with water.',
   },
   heat: {
     demand: 'sustained attention',
@@ -171,7 +171,7 @@ export const IN_PRACTICAL_WORK = {
     weight: 2,
     also: ['planning', 'time'],
     udl: '7.4',
-    hidden: 'A picture has no natural end, and may never match the one in the pupil’s head.',
+    hidden: 'Nothing says how much detail is enough, and the result may not match what the pupil has in mind.',
     support: 'Say how much detail is enough, show a simple example, and allow a rough try on scrap paper.',
   },
   'look-and-draw': {

@@ -233,7 +233,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.3',
     lenses: ['executive function'],
     at: ['hand-in', 'save', 'show'],
-    cue: /\b(?:(?:walks out|leaves|goes home) with it|nothing (?:is |gets )?(?:handed|turned) in|(?:never|not|\w+n't|to|without) (?:\w+ ){0,2}(?:hand\w* (?:\w+ )?in|turn\w* (?:\w+ )?in|submit\w*|upload\w*|sav(?:e|es|ed|ing))|(?:stays|still|left) in (?:\w+ )?(?:bag|backpack))\b/i,
+    cue: /\b(?:(?:walks out|leaves|goes home) with it|nothing (?:is |gets )?(?:handed|turned) in|(?:never|not|\w+n't|to|without) (?:\w+ ){0,2}(?:hand(?:ed|ing)? (?:\w+ )?in|hands (?:it|them|work|anything) in|turn\w* (?:\w+ )?in|submit\w*|upload\w*|sav(?:e|es|ed|ing))|(?:stays|still|left) in (?:\w+ )?(?:bag|backpack))\b/i,
     phrases: [
       'completed work shows as missing',
       'does not click turn in',
@@ -411,7 +411,8 @@ export const STALLS: readonly Stall[] = [
       'keeps changing their mind',
     ],
     hidden: 'Choosing means giving up every other option, with no rule for what is good enough.',
-    support: 'Show the options beforehand, narrow them to two, and agree a default for days when choosing is too much.',
+    support:
+      'Show the options beforehand, no more than two at a time, and agree a default for days when choosing is too much.',
   },
   {
     id: 'putting-off',
@@ -615,8 +616,8 @@ export const STALLS: readonly Stall[] = [
     demand: 'holding back a response',
     udl: '9.2',
     lenses: ['executive function'],
-    at: ['roles', 'team', 'turns', 'game', 'experiment', 'build', 'compose', 'measure', 'plan'],
-    cue: /\b(?:(?:won't|doesn't|will not) share(?! (?:ideas|answers|(?:his|her|their) (?:work|ideas)))|takes? all the|hogs?|argu(?:e|es|ing|ments?)|tak(?:es?|ing) over|squabbl\w+|fall\w* out|who (?:does|goes|gets)|(?:whose|a|their|taking) turns?|bicker\w*|left out|does (?:it |the work )?all|does (?:all the|everything)|lets? (?:\w+ ){1,2}do|boss\w*|dominat\w+|just watch\w*)\b/i,
+    at: ['roles', 'team', 'turns', 'game', 'experiment', 'build', 'compose', 'measure', 'plan', 'discuss'],
+    cue: /\b(?:(?:won't|doesn't|will not) share(?! (?:ideas|answers|(?:his|her|their) (?:work|ideas)))|takes? all the|hogs?|argu(?:es|ing) with (?:\w+ )?(?:partner|group|others)|tak(?:es?|ing) over|squabbl\w+|fall\w* out|who (?:does|goes|gets)|(?:whose|a|their|taking) turns?|bicker\w*|left out|does (?:it |the work )?all|does (?:all the|everything)|lets? (?:\w+ ){1,2}do|boss\w*|dominat\w+|just watch\w*)\b/i,
     phrases: [
       'does the whole thing alone and shuts the partner out',
       'is a passenger in the group',
@@ -640,7 +641,7 @@ export const STALLS: readonly Stall[] = [
     udl: '9.2',
     lenses: ['executive function'],
     at: ['wait', 'turns'],
-    cue: /\b(?:(?:while|when|whilst) (?:\w+ )?waiting|waiting (?:\S+ ){0,3}turn|(?:can'?t|won't|to) wait|push\w* (?:in|others|and)|in the (?:line|queue) (?!and can))\b/i,
+    cue: /\b(?:(?:while|when|whilst|the) (?:\w+ )?waiting|^waiting|waiting (?:\S+ ){0,3}turn|(?:can'?t|won't|to) wait|push\w* (?:in|others|and)|in the (?:line|queue) (?!and can))\b/i,
     phrases: [
       'hits or shoves whoever is next to them when lining up',
       'cuts to the front of the queue',
@@ -787,7 +788,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.4',
     lenses: ['executive function'],
     at: ['mark-own', 'check', 'correct', 'calculate', 'answer'],
-    cue: /\b(?:careless|silly (?:mistakes|errors)|errors|(?:never|not|\w+n't) (?:check|notice|proofread)\w*|(?:small|makes) slips|without checking|(?:no|forgets?|misses) (?:\w+ )?(?:capital|full stop|punctuation|units)\w*)\b/i,
+    cue: /\b(?:careless|silly (?:mistakes|errors)|full of errors|(?:never|not|\w+n't) (?:check|notice|proofread)\w*|(?:small|makes) slips|without checking|(?:no|forgets?|misses) (?:\w+ )?(?:capital|full stop|punctuation|units)\w*)\b/i,
     phrases: [
       'says it is checked when it is full of errors',
       'leaves out punctuation that they know how to use',
@@ -912,7 +913,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.2',
     lenses: ['executive function'],
     at: ['sort', 'observe', 'research', 'experiment', 'read', 'draw'],
-    cue: /\b(?:only wants? to|fixat\w+|hyper-?focus\w*|absorbed|fascinat\w+|gets? stuck on (?:one|the)|(?:one|same) (?:detail|thing|topic))\b/i,
+    cue: /\b(?:only wants? to|fixat\w+|hyper-?focus\w*|absorbed|fascinat\w+|gets? stuck on (?:one|the)|(?:one|same) (?:detail|topic))\b/i,
     phrases: [
       'goes deep into one part and ignores the rest',
       'talks only about their interest',
@@ -1123,7 +1124,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.2',
     lenses: ['executive function'],
     at: ['travel', 'go-on', 'stow', 'gather'],
-    cue: /\b(?:wound up|settl\w+|still (?:buzzing|hyper|arguing|talking)|calm\w* down|hyper)\b/i,
+    cue: /\b(?:wound up|wild after|settl\w+|still (?:buzzing|hyper|arguing|talking)|calm\w* down|hyper)\b/i,
     phrases: [
       'comes in hot and cross and cannot get going',
       'is too excited to start after playtime',
@@ -1230,7 +1231,7 @@ export const STALLS: readonly Stall[] = [
     udl: '7.4',
     lenses: ['executive function'],
     at: ['at-speed', 'read-aloud', 'mark-own', 'peer-check', 'game', 'answer'],
-    cue: /\b(?:scores?|marks? (?:is|are|goes)|full marks|(?:low|bad) (?:mark|grade)|compar\w+ (?:\w+ )?(?:to|with) (?:others|friends))\b/i,
+    cue: /\b(?:(?:low|bad|his|her|their) scores?|marks? (?:is|are|goes)|full marks|(?:low|bad) (?:mark|grade)|compar\w+ (?:\w+ )?(?:to|with) (?:others|friends))\b/i,
     phrases: ['cries if they do not get full marks', 'hides their test result', 'is upset by a low score'],
     hidden: 'The score is the only sign of progress, so an ordinary dip can feel like failing.',
     support:
@@ -1412,7 +1413,7 @@ export const STALLS: readonly Stall[] = [
     udl: '8.2',
     lenses: ['executive function'],
     at: ['handle', 'tool', 'dress', 'measure', 'set-up', 'cut'],
-    cue: /\b(?:slips|snaps|can't (?:thread|tie|open|fasten|do up|hold|cut)|can't (?:get|make) (?:it|the|them)|(?:doesn't|won't|not) work\w*|fiddly|buttons|laces|zips?)\b/i,
+    cue: /\b(?:slips|snaps|can't (?:thread|tie|open|fasten|do up|hold the (?:pen\w*|ruler|scissors)|cut (?:out|straight))|can't (?:get|make) (?:it|the|them)|(?:doesn't|won't|not) work\w*|fiddly|buttons|laces|zips?)\b/i,
     phrases: [
       'it keeps coming undone and needs an adult to redo it',
       'cannot manage the scissors, ruler or compass',

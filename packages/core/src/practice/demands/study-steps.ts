@@ -66,7 +66,7 @@ export const IN_STUDY = {
     also: ['sustained attention'],
     udl: '6.3',
     hidden: 'Each glance away means holding a little in mind and finding the place again.',
-    support: 'Give it ready printed, or put the original on the desk right beside the page.',
+    support: 'Give it ready printed, or put the original right beside the place it is copied to.',
   },
   example: {
     demand: 'working memory',
@@ -116,7 +116,8 @@ export const IN_STUDY = {
     weight: 2,
     also: ['sustained attention'],
     udl: '6.3',
-    hidden: 'Earlier sentences have to be held in mind while new ones are decoded, often without knowing what matters.',
+    hidden:
+      'What has been read has to be held in mind while reading on, often without knowing which parts will matter.',
     support: 'Say what to read for, mark the text into short sections, and offer audio.',
   },
   locate: {
@@ -190,8 +191,8 @@ export const IN_STUDY = {
     weight: 2,
     also: ['managing emotion'],
     udl: '6.2',
-    hidden: 'An open choice means weighing every option and giving up the rest, with no rule for what is good enough.',
-    support: 'Show two or three options in advance, with a default: “If you are not sure, take the first one.”',
+    hidden: 'Choosing means weighing the options and letting the others go, with no rule for which is best.',
+    support: 'Show the options in advance, and agree a default for when choosing is hard.',
   },
   ideas: {
     demand: 'starting',

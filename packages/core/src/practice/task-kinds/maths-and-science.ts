@@ -314,7 +314,7 @@ export const MATHS_AND_SCIENCE = [
     cue: /\b(?:speed test|mad minute|timed (?:\w+ ){0,2}(?:facts|tables)|(?:tables?|facts?|fluency) (?:test|quiz|check|drill))\b/i,
     phrases: ['times tables speed test', 'timed multiplication facts', 'maths fact fluency drill'],
     needs: ['the questions', 'a pencil'],
-    start: ['gather', 1, 'Get the sheet and a pencil ready.'],
+    start: ['gather', 1, 'Get ready to answer.'],
     prepare: [['go-on', 1, 'Start at the signal.']],
     make: [['at-speed', 5, 'Recall and write each answer against the clock.']],
     finish: ['go-on', 1, 'Stop when the time is up.'],

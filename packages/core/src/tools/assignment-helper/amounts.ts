@@ -1,7 +1,10 @@
 // The amounts and times that an assignment states.
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
-const COUNT = `(\\d{1,3}(?:,\\d{3})|\\d{1,5}|${NUMBER_WORDS.join('|')})`;
+export const COUNT = `(\\d{1,3}(?:,\\d{3})|\\d{1,5}|${NUMBER_WORDS.join('|')})`;
 const HALF_A_DAY = 720;
+/** Fewer words than this are a list to learn or use. */
+export const A_PIECE_OF_WRITING = 30;
+const WORDS_A_PAGE = 220;
 
 /** Numbered or counted things, so that a long run of them can be split by number. */
 export interface Run {
@@ -13,7 +16,8 @@ export interface Run {
   range?: string;
 }
 
-const toNumber = (count: string) => NUMBER_WORDS.indexOf(count.toLowerCase()) + 1 || Number(count.replace(',', ''));
+export const toNumber = (count: string) =>
+  NUMBER_WORDS.indexOf(count.toLowerCase()) + 1 || Number(count.replace(',', ''));
 export const sizeOf = ({ from, to }: Run): number => to - from + 1;
 
 /** The lower end of "500-800 words". */
@@ -35,6 +39,16 @@ export function runOf(text: string, unit: string): Run | undefined {
   return count && named ? { things: named.toLowerCase(), from: 1, to: count } : undefined;
 }
 
+/** The length asked for, in words. */
+export function wordsIn(text: string): number | undefined {
+  const pages = /\bhalf(?: an?)?[- ](?:page|side)/i.test(text)
+    ? 0.5
+    : /\b(?:least|write|about) an? (?:A4 )?(?:page|side)/i.test(text)
+      ? 1
+      : countOf(text, 'pages?|sides?(?! ?=)');
+  return countOf(text, 'words?') ?? (pages && pages * WORDS_A_PAGE);
+}
+
 /** "From 11:20 to 13:00". */
 function minutesBetween(text: string): number | undefined {
   const [, ...clock] = /\b(\d\d?):(\d\d) ?(?:[ap]m )?(?:to|until|-|–) ?(\d\d?):(\d\d)\b/.exec(text) ?? [];
@@ -45,7 +59,10 @@ function minutesBetween(text: string): number | undefined {
 
 export function statedMinutes(text: string): number | undefined {
   const [, count, unit] =
-    new RegExp(`(?:\\b(?:for|in|spend|do|complete) (?:at least |about )?|\\()${COUNT} ?(min|hour)`, 'i').exec(text) ??
+    new RegExp(
+      `(?:\\b(?:for|in|spend|do|complete|read|practi[sc]e(?: \\w+)?) (?:at least |about )?|\\(|“\\w+ )${COUNT} ?(min|hour)`,
+      'i',
+    ).exec(text) ??
     new RegExp(`\\b${COUNT} ?(min)\\w* (?:a|each|every|per|daily)\\b`, 'i').exec(text) ??
     [];
   return count ? toNumber(count) * (unit!.toLowerCase() === 'hour' ? 60 : 1) : minutesBetween(text);
@@ -64,11 +81,14 @@ export function paperLength(text: string): number | undefined {
 }
 
 export const DAILY =
-  /\b(?:(?:each|every|per|a) (?:day|night|evening|morning)|daily|nightly|(?:for|over) \w+ (?:days|nights)|(?:diary|log|journal|record)\b.*\b(?:for|over) \w+ weeks?|\w+ (?:times|nights|days) (?:this|a) week)\b/i;
+  /\b(?:(?:each|every|per|a) (?:day|night|evening|morning)|daily|nightly|(?:for|over) \w+ (?:days|nights)|(?:diary|log|journal|record)\b.*\b(?:for|over) \w+ weeks?|\w+ (?:times|nights|days) (?:this|a) week|(?:days|nights|mornings) in a row|x ?\d (?:days|nights)|Monday ?(?:-|–|to) ?(?:Thurs|Fri)day)\b/i;
 
 /** On how many days a thing is done, where the assignment says. */
 export function daysOf(text: string): number | undefined {
   if (/\bmon(?:day)? ?(?:-|–|to|through) ?fri|\b(?:weekday|school (?:day|night))/i.test(text)) return 5;
-  const weeks = countOf(text, 'weeks') ?? (/\b(?:for|over) (?:a|one|the) week\b/i.test(text) ? 1 : undefined);
-  return countOf(text, 'days|nights|evenings|times (?:this|a) week') ?? (weeks && weeks * 7);
+  if (/\bMonday ?(?:-|–|to) ?Thursday/.test(text)) return 4;
+  const weeks =
+    countOf(/\b(?:for|over) \w+ weeks/i.exec(text)?.[0] ?? '', 'weeks') ??
+    (/\b(?:for|over) (?:a|one|the) week\b/i.test(text) ? 1 : undefined);
+  return countOf(text, 'days|nights|mornings|evenings|times (?:this|a) week') ?? (weeks && weeks * 7);
 }

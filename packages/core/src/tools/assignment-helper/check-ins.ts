@@ -15,10 +15,7 @@ export function checkIns(blocks: readonly Block[]): Draft[] {
   const last = ends.at(-1)!;
   const worth = ends.filter(
     ({ step, at }) =>
-      (step.own || step.order) &&
-      (step.minutes > 3 || step.days) &&
-      at >= Math.min(SOONEST, last.at / 4) &&
-      at < last.at,
+      step.work && (step.minutes > 3 || step.days) && at >= Math.min(SOONEST, last.at / 4) && at < last.at,
   );
   const asks = worth
     .map((end) => ({ ...end, text: end.step.days ? DAILY_CHECK_IN : end.step.kind && STEP_CHECK_INS[end.step.kind] }))

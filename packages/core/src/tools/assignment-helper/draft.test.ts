@@ -44,7 +44,7 @@ it('keeps every deliverable and number, in a list or a bracket', async () => {
   );
   const done = texts(HEADINGS.done).join(' ');
   for (const words of ['leaflet', 'A5', 'bees', '7 facts', 'a map', '14 June']) expect(done).toContain(words);
-  expect(texts(HEADINGS.steps)).toEqual(expect.arrayContaining(['Write 7 facts.', 'Add a map.']));
+  expect(texts(HEADINGS.steps)).toEqual(expect.arrayContaining(['Write 7 facts.', 'Make a map.']));
 });
 
 it('says when the work cannot fit, and only then', async () => {
@@ -102,7 +102,7 @@ it('gives every part of a mixed homework its own step', async () => {
 it('does not let trimmings take the place of the main work', async () => {
   const { texts } = await plan('Make a presentation about owls. Include a title slide and sources.', 90, 90);
   expect(texts(HEADINGS.steps)).toEqual(
-    expect.arrayContaining([expect.stringMatching(/^Make your slides/), 'Add sources.']),
+    expect.arrayContaining([expect.stringMatching(/^Make your slides/), 'Add the sources.']),
   );
 });
 
@@ -127,7 +127,7 @@ it.each([
 
 it('gives each listed part of an unfamiliar task a step', async () => {
   const { texts } = await plan('Scrapbook spread: heading, 3 photos, 2 captions');
-  expect(texts(HEADINGS.steps).join(' ')).toMatch(/Add 3 photos[^]*Add 2 captions/);
+  expect(texts(HEADINGS.steps).join(' ')).toMatch(/Add 3 photos[^]*Write 2 captions/);
 });
 
 it('spreads daily work over its days, at the stated minutes', async () => {
@@ -181,7 +181,7 @@ it('does not start again on work that only needs finishing', async () => {
 
 it('reads a task sheet’s labels as facts about the work, and not as steps', async () => {
   const { texts } = await plan('Task 2\nType\tShort story\nLength\t300 words\nDraft\tWeek 2', 90, 45);
-  expect(texts(HEADINGS.done).join(' ')).toMatch(/short story.*300 words.*Week 2/);
+  expect(texts(HEADINGS.done).join(' ')).toMatch(/Short story.*300 words.*Week 2/);
   expect(texts(HEADINGS.steps).join(' ')).not.toMatch(/length|type|week/i);
 });
 
@@ -189,4 +189,30 @@ it('keeps the statement that is to be weighed up', async () => {
   const { texts } = await plan('“Zoos do more harm than good.” How far do you agree?');
   expect(texts(HEADINGS.done)[0]).toContain('Zoos do more harm than good');
   expect(texts(HEADINGS.steps).join(' ')).toContain('Write a conclusion');
+});
+
+it('gives a verb only to work that it knows, and quotes the rest', async () => {
+  const { texts } = await plan('Tonight: Zorbo book 4 ex C, 6 flashcards, bar chart');
+  expect(texts(HEADINGS.steps)).toEqual(
+    expect.arrayContaining(['Complete “Zorbo book 4 ex C”.', 'Make 6 flashcards.', 'Make the bar chart.']),
+  );
+});
+
+it('keeps parts that it does not know whole and together', async () => {
+  const { texts } = await plan('Owl fact file: wingspan, call, a map, 3 facts');
+  expect(texts(HEADINGS.steps)).toContain('Add to your fact file: wingspan, call.');
+});
+
+it('gives spare time to the big steps, and not to the chores', async () => {
+  const { section } = await plan('Find 4 recipes. Screenshot each. Write 300 words about the best.', 200, 90);
+  const minutesOf = (verb) => section(HEADINGS.steps).items.find(({ text }) => text.startsWith(verb)).minutes;
+  expect(minutesOf('Screenshot')).toBeLessThanOrEqual(5);
+  expect(minutesOf('Find')).toBeGreaterThan(minutesOf('Screenshot'));
+  expect(minutesOf('Write')).toBeGreaterThan(minutesOf('Find'));
+});
+
+it('plans one option of a choice, and not all of them', async () => {
+  const { texts } = await plan('Pupils should pick one:\n- Build a kite\n- Write a riddle\n- Paint a fox');
+  expect(texts(HEADINGS.done).join()).toMatch(/kite.*riddle.* or paint a fox/);
+  expect(texts(HEADINGS.steps).join()).not.toMatch(/kite|riddle/);
 });

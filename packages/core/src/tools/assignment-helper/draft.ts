@@ -1,56 +1,43 @@
 import { UnusableInput, type Draft, type Drafter } from '../../compose/plan';
+import { TASK_KINDS } from '../../practice/task-kinds/kinds';
 import { ageNamedIn } from '../../task/age';
-import { readBrief, type Brief } from '../../task/brief';
+import { readTask, type SetTask } from '../../task/items/read';
 import { inMinutes } from '../../task/minutes';
-import { withArticle } from '../../task/part-steps';
-import { breakDown, GENERAL_NOTE, generalSteps, isAncillary, type Step } from '../../task/steps';
-import { listOf, uncapitalise } from '../../text/words';
+import { shortName } from '../../task/naming';
+import { uncapitalise } from '../../text/words';
 import { checkIns } from './check-ins';
-import { estimate, type TimedStep } from './estimate';
+import { writingPace } from './estimate';
 import { HEADINGS, type assignmentHelper } from './form';
 import { ifShort } from './if-short';
 import { needsOf } from './needs';
 import { requirementsOf } from './requirements';
 import { minutesOf, schedule, type Schedule } from './schedule';
+import { about, exactly, isAncillary, type Step } from './step';
+import { stepsOf } from './steps';
 import { timeline } from './timeline';
+import { worksIn } from './works';
 
-const ENOUGH_OWN_STEPS = 6;
 const LONGEST_FIRST_STEP = 5;
 const LONGEST_PLAN = 3000;
-const LONGEST_CHECK = 15;
-const MOST_CHECKS = 3;
-const GET_READY: Step = { text: `Set out the things under “${HEADINGS.needs}”.`, kind: 'gather', minutes: 2 };
-const TICK_OFF: Step = { text: `Tick off each line under “${HEADINGS.done}”.`, kind: 'check', minutes: 2 };
+const MOST_ITEMS = 80;
+const ONLY_THE_START = 'This is too long to plan at once, so the steps and times cover only its first part.';
+const GENERAL_NOTE =
+  'This is not a kind of task that the library knows, so the steps are general ones. Type the task as a few instructions for a closer fit.';
+
+const brief = (text: string, kind: Step['kind'], minutes: number): Step => ({
+  ...exactly(text, kind, minutes),
+  least: 1,
+});
+const GET_READY = brief(`Set out the things under “${HEADINGS.needs}”.`, 'gather', 2);
+const TICK_OFF = brief(`Tick off each line under “${HEADINGS.done}”.`, 'check', 2);
 
 const fixed = (text: string): Draft => ({ text, fixed: true });
-const exactly = (step: Step): TimedStep => ({ ...step, least: 1, most: step.minutes });
 
-/** A lone step is the whole assignment, and one of an unknown sort is more likely long than short. */
-const withRoom = (steps: readonly Step[]): Step[] =>
-  steps.map((step) => ({
-    ...step,
-    minutes: Math.max(
-      step.minutes,
-      steps.length === 1
-        ? 20
-        : step.kind || !step.own
-          ? 0
-          : /^(?:make|create|produce|complete|finish)/i.test(step.text)
-            ? 20
-            : 8,
-    ),
-  }));
-
-function inShortLists(things: readonly string[]): string[] {
-  const fits = (some: readonly string[]) => listOf(some).split(' ').length <= LONGEST_CHECK;
-  const lists: string[][] = [];
-  for (const thing of things.filter((each) => fits([each]))) {
-    const last = lists.at(-1);
-    if (last && fits([...last, thing])) last.push(thing);
-    else lists.push([thing]);
-  }
-  return lists.slice(0, MOST_CHECKS).map((list) => listOf(list));
-}
+/** Steps that any task has, for one that gives none. */
+const generalSteps = (title: string): Step[] => [
+  about('Read or listen to the instructions, to find what comes first.', 'skim', 3),
+  about(`Work on “${shortName(title)}”.`, undefined, 20),
+];
 
 /** Bringing it in is for another day. What can be done now is to pack it. */
 const forToday = (step: Step): Step => ({
@@ -60,52 +47,41 @@ const forToday = (step: Step): Step => ({
       /^Bring (?:it )?(?:in|back|to school)\b(?= (?:on|by|for|first|next|after|tomorrow|\w+day)\b|\.)/,
       (words) => `Pack your work, ready to ${uncapitalise(words)}`,
     )
-    .replace(/^Bring (?:in )?(?=(?:an?|your|[£$€]?\d+) (?!.* (?:to|in|on|by)\b))/, 'Pack '),
+    .replace(/^Bring (?:in )?(?=(?:an?|your|[£$€]?\d+) (?!.* (?:to|in|on|by)\b))/, 'Pack ')
+    .replace(/^Be (?:ready|prepared) to /, 'Get ready to '),
 });
 
-/** The closing steps that the assignment implies: looking for what it must contain, ticking off and handing in. */
-function closing({ asks }: Brief, woven: readonly string[], steps: readonly Step[], lines: number): Step[] {
+/** The closing steps that the assignment implies: ticking off and handing in. */
+function closing({ items }: SetTask, steps: readonly Step[], lines: number): Step[] {
   const isDue =
-    asks.some(({ role }) => role === 'due') && !steps.some(({ kind }) => kind === 'hand-in' || kind === 'present');
+    items.some(({ role, text }) => role === 'due' && !/\b(?:test|quiz|exam|presenting)\b/i.test(text)) &&
+    !steps.some(({ kind }) => kind === 'hand-in' || kind === 'present');
   return [
-    ...(asks.some(({ role, text }) => role === 'rule' && /^Show .*\bwork/.test(text))
-      ? [{ text: 'Check that each answer shows your working.', kind: 'check', minutes: 2 } as const]
+    ...(items.some(({ role, text }) => role === 'rule' && /^show .*\bwork/i.test(text))
+      ? [brief('Check that each answer shows your working.', 'check', 2)]
       : []),
-    ...inShortLists(woven.map(withArticle)).map((list): Step => ({
-      text: `Check that you have included ${list}.`,
-      kind: 'check',
-      minutes: 3,
-    })),
     ...(lines > 1 || !steps.some(({ kind }) => kind === 'check') ? [TICK_OFF] : []),
-    ...(isDue
-      ? [
-          {
-            text: 'Put your work in your bag or send it, ready for the day it is due.',
-            kind: 'hand-in',
-            minutes: 1,
-          } as const,
-        ]
-      : []),
+    ...(isDue ? [brief('Put your work in your bag or send it, ready for the day it is due.', 'hand-in', 1)] : []),
   ];
 }
 
 /** Opens with something small, and closes before anything is handed in. */
-function framed(steps: readonly TimedStep[], start: Step, close: readonly Step[]): TimedStep[] {
-  const [first, ...rest] = steps as [TimedStep, ...TimedStep[]];
-  const isSmall = start === GET_READY && first.minutes <= LONGEST_FIRST_STEP && !first.days;
+function framed(steps: readonly Step[], close: readonly Step[]): Step[] {
+  const [first, ...rest] = steps as [Step, ...Step[]];
+  const isSmall = first.minutes <= LONGEST_FIRST_STEP && !first.days;
   const opened = isSmall
     ? [{ ...first, most: Math.min(first.most, LONGEST_FIRST_STEP) }, ...rest]
-    : [exactly(start), ...steps];
+    : [GET_READY, ...steps];
   let at = opened.length;
   while (at > 1 && ['hand-in', 'present'].includes(opened[at - 1]!.kind ?? '')) at--;
-  return [...opened.slice(0, at), ...close.map(exactly), ...opened.slice(at)];
+  return [...opened.slice(0, at), ...close, ...opened.slice(at)];
 }
 
 function noteOnFit({ blocks, over, tight }: Schedule, total: number): string[] {
   const timed = minutesOf(
     blocks.filter(
       (block) =>
-        block.type === 'again' || (block.type === 'work' && block.step.own && block.step.least === block.step.most),
+        block.type === 'again' || (block.type === 'work' && block.step.work && block.step.least === block.step.most),
     ),
   );
   if (over > 0 && timed <= total && timed > total * 0.9) {
@@ -124,35 +100,33 @@ function noteOnFit({ blocks, over, tight }: Schedule, total: number): string[] {
 }
 
 export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, totalMinutes, sessionMinutes }, kit) => {
-  const brief = readBrief(assignment);
-  const requirements = requirementsOf(brief);
+  const task = readTask(assignment);
+  const requirements = requirementsOf(task);
   if (requirements.length === 0)
     throw new UnusableInput('This does not say what pupils are to do or make. Type the task as you would set it.');
-  const breakdown = await breakDown(kit, brief, ENOUGH_OWN_STEPS);
-  const { kinds, steps: found, start, woven } = breakdown;
+  const items = task.items.filter(({ role }) => role !== 'aside');
+  const works = worksIn(items.slice(0, MOST_ITEMS));
+  const kinds = TASK_KINDS.filter(({ id }) => works.some(({ piece }) => piece?.entry.stages === id));
+  const pace = writingPace(ageNamedIn(assignment) ?? kit.context.age ?? '11-14', task.text);
+  const found = stepsOf(works, task.text, pace, totalMinutes).map(forToday);
   const isGeneral = found.every(isAncillary);
-  const age = ageNamedIn(assignment) ?? kit.context.age ?? '11-14';
-  const work = estimate(
-    isGeneral ? generalSteps(brief, found) : withRoom(found.map(forToday)),
-    brief,
-    age,
-    totalMinutes,
-  );
+  const work = isGeneral ? [...generalSteps(task.title), ...found] : found;
   if (work.some((step) => step.least * (step.days ?? 1) > LONGEST_PLAN)) {
     throw new UnusableInput(
       'One part of this would take more than 50 hours. Check its numbers, or plan one stage at a time.',
     );
   }
-  const steps = framed(work, start ?? GET_READY, closing(brief, woven, work, requirements.length));
+  const steps = framed(work, closing(task, work, requirements.length));
   const plan = schedule(steps, totalMinutes, sessionMinutes);
 
   return {
-    title: brief.title,
+    title: task.title,
     notes: [
-      ...brief.notes,
+      ...task.notes,
       ...noteOnFit(plan, totalMinutes),
+      ...(items.length > MOST_ITEMS ? [ONLY_THE_START] : []),
       ...(isGeneral ? [GENERAL_NOTE] : []),
-      ...(brief.activity ? [`This plans one activity in the lesson: “${brief.activity}”.`] : []),
+      ...(task.activity ? [`This plans one activity in the lesson: “${task.activity}”.`] : []),
     ],
     sections: [
       {
@@ -166,14 +140,14 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
             : []),
         ],
       },
-      { heading: HEADINGS.needs, shape: 'list', slots: needsOf(brief, breakdown) },
+      { heading: HEADINGS.needs, shape: 'list', slots: needsOf(task, kinds, work) },
       {
         heading: HEADINGS.steps,
         shape: 'timeline',
-        slots: timeline(plan.blocks, brief.asks.find(({ role }) => role === 'extra')?.text),
+        slots: timeline(plan.blocks, task.items.find(({ role }) => role === 'extra')?.text),
       },
       { heading: HEADINGS.checkIns, shape: 'list', slots: checkIns(plan.blocks) },
-      { heading: HEADINGS.short, shape: 'list', slots: ifShort(brief, breakdown, work, plan, totalMinutes).map(fixed) },
+      { heading: HEADINGS.short, shape: 'list', slots: ifShort(task, kinds, work, plan, totalMinutes).map(fixed) },
     ],
   };
 };

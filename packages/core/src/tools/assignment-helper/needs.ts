@@ -1,30 +1,33 @@
 import { NEEDS, PAPER_AND_PEN, PLATFORM } from '../../practice/task-kinds/needs';
-import type { Brief } from '../../task/brief';
-import type { Breakdown } from '../../task/steps';
+import type { TaskKind } from '../../practice/task-kinds/kind';
+import type { SetTask } from '../../task/items/read';
+import { FORBIDS } from '../../task/items/roles';
 import { fill } from '../../text/template';
 import { capitalise, listOf } from '../../text/words';
+import type { Step } from './step';
 
 const MOST_NEEDS = 7;
 const WRITES =
   /^(?:write|sentence|notes|summarise|reason|conclude|develop|question|answer|calculate|record|reflect|extended|organiser|label)$/;
 
 /** What the assignment's own words show to be needed. Each sort of thing is listed once, by its likeliest entry. */
-export function needsOf({ asks, materials }: Brief, { kinds, steps }: Breakdown): string[] {
-  const said = asks.filter(({ text }) => !/^(?:no|do not|don['’]t|never)\b/i.test(text)).map(({ text }) => text);
-  const lines = [...said, ...steps.filter(({ own }) => !own).map(({ text }) => text)];
+export function needsOf({ items, materials }: SetTask, kinds: readonly TaskKind[], steps: readonly Step[]): string[] {
+  const own = steps.flatMap(({ work, text, isPart }) => (isPart ? [text] : (work?.text ?? [])));
+  const said = [...new Set([...own, ...items.map(({ text }) => text).filter((text) => !FORBIDS.test(text))])];
+  const lines = [...said, ...steps.map(({ text }) => text)];
   const found = new Map<string, string>();
   for (const { sort, cue, need, unless, inAnyStep } of NEEDS) {
     const matches = (inAnyStep ? lines : said).flatMap(
       (line) => cue.exec(line)?.slice(1).find(Boolean) ?? (cue.test(line) ? [''] : []),
     );
-    const isRuledOut = unless && asks.some(({ text }) => unless.test(text));
+    const isRuledOut = unless && items.some(({ text }) => unless.test(text));
     if (matches.length === 0 || isRuledOut || found.has(sort)) continue;
     const named = cue === PLATFORM ? listOf([...new Set(matches)]) : matches[0];
     found.set(sort, fill(need, { it: named }));
   }
   if (!found.has('device') && steps.some(({ kind }) => WRITES.test(kind ?? ''))) found.set('writing', PAPER_AND_PEN);
   if (
-    steps.some(({ kind, own, text }) => own && kind === 'recall' && !/^\w+ (?:it|them)\b/.test(text)) &&
+    steps.some(({ kind, text }) => kind === 'recall' && !/^\w+ (?:it|them)\b/.test(text)) &&
     !found.has('words') &&
     !found.has('text')
   )

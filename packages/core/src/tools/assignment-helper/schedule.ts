@@ -1,18 +1,20 @@
 import { shareOut, sum } from '../../task/minutes';
 import { sizeOf } from './amounts';
-import type { TimedStep } from './estimate';
+import type { Step } from './step';
 
-export interface Work {
+export interface Sitting {
   type: 'work';
   minutes: number;
-  step: TimedStep;
+  step: Step;
   part: number;
   parts: number;
 }
 
 /** `again` is the same daily steps on each of the other days, so it is many short sittings and needs no break. */
 export type Block =
-  Work | { type: 'again'; minutes: number; days: number; steps: number } | { type: 'break' | 'spare'; minutes: number };
+  | Sitting
+  | { type: 'again'; minutes: number; days: number; steps: number }
+  | { type: 'break' | 'spare'; minutes: number };
 
 export interface Schedule {
   blocks: Block[];
@@ -23,6 +25,7 @@ export interface Schedule {
 }
 
 const FEW_MINUTES = 5;
+const WORTH_STRETCHING = 14;
 const SLACK = 0.07;
 const MOST_SPARE = 0.25;
 const TIGHT_PACE = 0.6;
@@ -41,11 +44,13 @@ export function endsOf(blocks: readonly Block[]): number[] {
 const breakLength = (session: number) => (session <= 10 ? 2 : session <= 20 ? 3 : 5);
 
 /** A step's minutes in each sitting. A few counted things are split between them, never in the middle of one. */
-function sittings(step: TimedStep, wanted: number, session: number, carried: number, maySplit: boolean): number[] {
+function sittings(step: Step, wanted: number, session: number, carried: number, maySplit: boolean): number[] {
   const needed = Math.ceil(
     Math.min(
       wanted,
-      maySplit ? wanted : Math.max(step.least, step.minutes * (step.run || step.words ? BRISK_PACE : 0.5)),
+      maySplit && step.minutes >= WORTH_STRETCHING
+        ? wanted
+        : Math.max(step.least, step.minutes * (step.run || step.words ? BRISK_PACE : 0.5)),
     ) / session,
   );
   const total = Math.min(wanted, needed * session);
@@ -63,7 +68,7 @@ function sittings(step: TimedStep, wanted: number, session: number, carried: num
 }
 
 /** Steps at one pace. A step longer than a session is split, and a break comes before work would run over one. */
-function layOut(steps: readonly TimedStep[], pace: number, session: number, maySplit: boolean): Block[] {
+function layOut(steps: readonly Step[], pace: number, session: number, maySplit: boolean): Block[] {
   const blocks: Block[] = [];
   let worked = 0;
   for (const [index, step] of steps.entries()) {
@@ -102,8 +107,29 @@ function endsInAStub(blocks: readonly Block[]): boolean {
   return last !== -1 && minutesOf(blocks.slice(last + 1)) < FEW_MINUTES;
 }
 
+/** A slightly slower pace can cost a whole extra break. The time that saves goes to steps whose sitting has room. */
+function toppedUp(blocks: readonly Block[], room: number, session: number): Block[] {
+  const topped = blocks.map((block) => ({ ...block }));
+  const sessions: Sitting[][] = [[]];
+  for (const block of topped) {
+    if (block.type === 'work') sessions.at(-1)!.push(block);
+    else sessions.push([]);
+  }
+  const paceOf = ({ minutes, parts, step }: Sitting) => (minutes * parts) / step.minutes;
+  for (let spare = room - minutesOf(blocks); spare > 0; spare--) {
+    const [neediest] = sessions
+      .filter((each) => minutesOf(each) < session)
+      .flat()
+      .filter(({ minutes, parts, step }) => !step.days && (minutes + 1) * parts <= step.most)
+      .sort((a, b) => paceOf(a) - paceOf(b));
+    if (!neediest) break;
+    neediest.minutes++;
+  }
+  return topped;
+}
+
 /** The most generous pace that leaves some slack, or failing that, a plan at a brisk pace and its overage. */
-export function schedule(steps: readonly TimedStep[], total: number, session: number): Schedule {
+export function schedule(steps: readonly Step[], total: number, session: number): Schedule {
   const room = total - Math.max(1, Math.round(total * SLACK));
   const canFit = sum(steps.map(({ least }) => least)) <= total;
   const fitted = (maySplit: boolean) => {
@@ -115,7 +141,7 @@ export function schedule(steps: readonly TimedStep[], total: number, session: nu
       return PACES.slice(first, first + NEARBY_PACES).find((each) => isTidy(at(each))) ?? PACES[first];
     };
     const pace = paceWithin(room) ?? paceWithin(total) ?? BRISK_PACE;
-    const blocks = at(pace);
+    const blocks = toppedUp(at(pace), room, session);
     return { pace, blocks, spare: total - minutesOf(blocks) };
   };
   // A step is stretched past one sitting only when much of the time would otherwise go unused.

@@ -7,7 +7,7 @@ import { sentencesOf } from '../../text/sentences';
 import { withoutFullStop } from '../../text/words';
 import { DAILY, sizeOf, statedMinutes, type Run } from './amounts';
 import { inShortSentences } from './plain';
-import type { Block, Work } from './schedule';
+import type { Block, Sitting } from './schedule';
 
 const BREAKS = [
   'Take a break: stand, stretch or move.',
@@ -28,7 +28,7 @@ function shareOf(run: Run, part: number, parts: number): string {
     : `${run.things} ${first} ${last === first + 1 ? 'and' : 'to'} ${last}`;
 }
 
-function workText({ step, part, parts, minutes }: Work): string {
+function workText({ step, part, parts, minutes }: Sitting): string {
   const { run, text } = step;
   const words = step.words && `about ${shareOut(step.words / 10, Array(parts).fill(1))[part]! * 10} words`;
   if (step.days)
@@ -36,7 +36,7 @@ function workText({ step, part, parts, minutes }: Work): string {
       ? `${inShortSentences(text)} Start with the first ${/night|evening/.test(text) ? 'night' : 'day'}.`
       : inShortSentences(text);
   if (parts === 1) return words ? `${withoutFullStop(text)} (${words}).` : inShortSentences(text);
-  if (run && sizeOf(run) >= parts && !/times|marks|people/.test(run.things)) {
+  if (run && sizeOf(run) >= parts && !/times|marks|people|students|pupils|classmates/.test(run.things)) {
     const share = shareOf(run, part, parts);
     if (run.range) return inShortSentences(text.replace(new RegExp(`${run.things} ${run.range}`, 'i'), share));
     return part === 0 ? `${inShortSentences(text)} Start with ${share}.` : `Go on to ${share}.`;
@@ -48,9 +48,12 @@ function workText({ step, part, parts, minutes }: Work): string {
   if (statedMinutes(text))
     return part === 0
       ? `${inShortSentences(text)} Do the first ${inMinutes(minutes)} now.`
-      : `Do the ${part < parts - 1 ? 'next' : 'last'} ${inMinutes(minutes)} of “${shortName(text)}”.`;
+      : `Carry on with that for the ${part < parts - 1 ? 'next' : 'last'} ${inMinutes(minutes)}.`;
   if (part === 0) return `${inShortSentences(text)} Do ${parts === 2 ? 'the first half' : `part 1 of ${parts}`} now.`;
   if (text.endsWith('?')) return `Write ${part < parts - 1 ? `part ${part + 1}` : 'the rest'} of your answer.`;
+  const quoted = /^Complete (“.+”)\.$/.exec(text.replace(/^Add to your [^:]+: (.+)\.$/, 'Complete “$1”.'))?.[1];
+  if (quoted)
+    return part === parts - 1 ? `Finish ${quoted}.` : `Carry on with ${quoted} (part ${part + 1} of ${parts}).`;
   const name = shortName(sentencesOf(text)[0]!);
   const rest = name
     .slice(firstWord(name).length)
@@ -81,5 +84,5 @@ export function timeline(blocks: readonly Block[], extra?: string): Draft[] {
 }
 
 /** A sitting's name, as the timeline shows it. */
-export const nameOf = (work: Work): string =>
+export const nameOf = (work: Sitting): string =>
   `“${shortName(work.step.run?.range && work.parts > 1 ? sentencesOf(workText(work))[0]! : sentencesOf(work.step.text)[0]!)}”`;

@@ -3,12 +3,13 @@ import type { Load } from '../../practice/demands/demand';
 import { IN_THE_SETTING, IN_THE_WORDING } from '../../practice/demands/pressures';
 import { MANY_STEPS } from '../../practice/demands/whole-task';
 import { isAffirming } from '../../safety/affirming';
-import type { Brief } from '../../task/brief';
+import { wordCount } from '../../task/items/item';
+import type { SetTask } from '../../task/items/read';
 import { isLeftOut } from '../../task/left-out';
-import type { Step } from '../../task/steps';
 import { fill } from '../../text/template';
 import { withoutFullStop } from '../../text/words';
 import { saysTheSame } from './loads';
+import type { Row } from './rows';
 
 /** A load, and where in the task it falls. */
 export interface Placed {
@@ -16,43 +17,31 @@ export interface Placed {
   where: string;
 }
 
-const MOST_AROUND = 2;
 const LONG_TASK = 5;
-const LONGEST_PHRASE = 8;
+const LONGEST_PHRASE = 12;
 
-/** `said` are the loads already placed on steps. */
-export function aroundTheSteps(
-  { asks }: Brief,
-  steps: readonly Step[],
-  setting: string,
-  said: readonly Load[],
-): Placed[] {
-  const unlisted = asks.filter((ask) => !steps.some(({ own, order }) => own && order === ask));
+/** The first thing around the steps that adds a demand. `said` are the loads already placed on them. */
+export function aroundTheSteps({ items }: SetTask, setting: string, said: readonly Load[]): Placed[] {
+  const conditions = items.filter(({ role }) => role === 'rule' || role === 'due').map(({ text }) => text);
   const sources = [
     { name: 'Setting', phrases: setting.split(/[,;.] /), loads: [...IN_THE_SETTING, ...IN_THE_WORDING] },
-    {
-      name: 'Whole task',
-      phrases: unlisted.map(({ text }) => text.replace(/^Keep to this[^:]*: /, '')),
-      loads: IN_THE_WORDING,
-    },
+    { name: 'Whole task', phrases: conditions, loads: IN_THE_WORDING },
   ];
-  const found: Placed[] = [];
-  for (const { name, phrases, loads } of sources) {
-    for (const phrase of phrases.filter((each) => isAffirming(each) && !isLeftOut(each))) {
-      const load = loads.find(({ cue }) => cue.test(phrase));
-      if (!load || found.some((each) => each.load.demand === load.demand)) continue;
-      const words = phrase.split(' ').length <= LONGEST_PHRASE ? `, “${withoutFullStop(phrase)}”` : '';
-      if (![...said, ...found.map((each) => each.load)].some((other) => saysTheSame(other, load)))
-        found.push({ load, where: name + words });
-    }
-  }
-  return found.slice(0, MOST_AROUND);
+  return sources
+    .flatMap(({ name, phrases, loads }) =>
+      loads.flatMap((load) => {
+        const phrase = phrases.find((each) => wordCount(each) <= LONGEST_PHRASE && load.cue.test(each));
+        const isNew =
+          phrase && isAffirming(phrase) && !isLeftOut(phrase) && !said.some((other) => saysTheSame(other, load));
+        return isNew ? [{ load, where: `${name}, “${withoutFullStop(phrase)}”` }] : [];
+      }),
+    )
+    .slice(0, 1);
 }
 
-/** The load of keeping a long run of the task's own steps in order. */
-export function fromItsLength(steps: readonly Step[], said: readonly Load[]): Placed[] {
-  if (steps.filter(({ own }) => own).length < LONG_TASK || said.some((other) => saysTheSame(other, MANY_STEPS)))
-    return [];
+/** The load of keeping a long run of steps in order. */
+export function fromItsLength(steps: readonly Row[], said: readonly Load[], isAllThereIs: boolean): Placed[] {
+  if (steps.length < (isAllThereIs ? 2 : LONG_TASK) || said.some((other) => saysTheSame(other, MANY_STEPS))) return [];
   const words = { count: steps.length };
   const load = { ...MANY_STEPS, hidden: fill(MANY_STEPS.hidden, words), support: fill(MANY_STEPS.support, words) };
   return [{ load, where: `Steps 1 to ${steps.length}` }];

@@ -1,139 +1,95 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import { SIGNS } from '../../practice/demands/demand';
-import { AT_THE_ALARM } from '../../practice/demands/whole-task';
-import { isAffirming } from '../../safety/affirming';
-import { readBrief } from '../../task/brief';
+import { AT_AN_ALARM } from '../../practice/demands/whole-task';
+import { wordCount } from '../../task/items/item';
+import { readTask } from '../../task/items/read';
 import { isLeftOut } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { shortName } from '../../task/naming';
-import { breakDown, GENERAL_NOTE, generalSteps } from '../../task/steps';
-import { sentencesOf } from '../../text/sentences';
-import { listOf, oneLine, overlap, withoutFullStop } from '../../text/words';
+import { sentencesOf, withFullStop } from '../../text/sentences';
+import { capitalise, oneLine } from '../../text/words';
 import { aroundTheSteps, fromItsLength, type Placed } from './around';
 import { HEADINGS, type taskAnalysis } from './form';
 import { grid } from './grid';
-import { highsIn, lighterIn, saysTheSame, type High } from './loads';
-import { inSmallerSteps, MOST_ROWS, rowsOf } from './rows';
+import { highsIn, rate, type High } from './loads';
+import { notesOn } from './notes';
+import { onOnePage, stepsIn, type Row } from './rows';
 import { findStickingPoints, type StickingPoint } from './sticking-point';
+import { asQuoted, isQuotable } from './told';
 
-const ENOUGH_OWN_STEPS = 3;
-const SAME_POINT = 0.35;
-const REHEARSAL_ONLY =
-  'These supports are for rehearsal on a calm day. In a real alarm, an adult stays with the pupil and they leave at once, following the pupil’s evacuation plan.';
+const LONGEST_READ = 3000;
+const LONGEST_NAME = 18;
 
-const GOES_WITHOUT = /\b(?:not|without|doesn['’]?t|never) eat(?:s|ing)?\b|\b(?:skips|misses) (?:lunch|dinner)/i;
-const MISSED_MEALS =
-  'A meal should not depend on getting through the steps. Keep something that the pupil will eat to hand, and tell the family when a meal is missed.';
+const nameOf = ({ text, action = text }: Row) =>
+  wordCount(text) <= LONGEST_NAME ? text.replace(/[“”"]/g, '') : capitalise(shortName(action));
 
-function onSteps({ load, steps }: High): Placed {
-  if (steps.length === 0) return { load, where: 'Whenever it happens' };
-  const numbers = listOf(steps.map(({ number }) => String(number)));
-  const where = steps.length > 1 ? `Steps ${numbers}` : `Step ${numbers}, “${shortName(steps[0]!.text)}”`;
-  return { load, where };
-}
+const onItsStep = ({ load, step, isAnywhere }: High & Pick<StickingPoint, 'isAnywhere'>): Placed => ({
+  load,
+  where: isAnywhere ? 'Whenever it happens' : `Step ${step.number}, “${nameOf(step)}”`,
+});
 
 const line = ({ load, where }: Placed, text: string): Draft => ({ label: `${where}: ${load.demand}`, text });
 
-function describe({ step, load, isPlaced, isAnywhere }: StickingPoint, seen: string): string {
-  const where = isAnywhere ? 'This is not tied to one listed step.' : `Step ${step.number}: ${step.text}`;
-  const saw = seen ? `You saw: “${withoutFullStop(seen)}”. ` : '';
-  if (load !== step.usual)
-    return `${where} ${saw}${seen ? 'That may point to' : 'The likeliest cause is'} a demand on ${load.demand}. ${load.hidden} Try the first support below, and ask the pupil what is hardest here.`;
-  const watch = `Watch for ${SIGNS[load.demand]}`;
-  if (!seen)
-    return `${where} This is a prediction from the task alone: it is where the demand on ${load.demand} is heaviest. ${watch}, and have the first support below ready.`;
-  const look = isPlaced ? 'That seems to begin at this step' : 'This is the heaviest step, so look here first';
-  return `${where} ${saw}${look}. It leans on ${listOf([load.demand, ...step.usual.also])}. Do it once beside the pupil, asking them to say or show each move, to find which of those gives way.`;
+/** Steps that any task has, around whatever this one says. */
+const withGeneralSteps = (rows: readonly Row[], title: string): Row[] => [
+  { text: 'Take in the instructions', kind: 'skim', own: false },
+  ...(rows.length > 0 ? rows : [{ text: `Work on “${shortName(title)}”`, own: true }]),
+  { text: 'Check that you have done what was asked', kind: 'check', own: false },
+];
+
+function describe({ step, load, words, isPlaced, isAnywhere, shows }: StickingPoint): string {
+  const where = isAnywhere
+    ? 'This is not tied to one listed step.'
+    : `Step ${step.number}: ${withFullStop(nameOf(step))}`;
+  if (!words)
+    return `${where} This is a prediction from the task alone: it is where the demand on ${load.demand} is heaviest. Watch for ${SIGNS[load.demand]}, and have the first support below ready.`;
+  const saw = isQuotable(words) ? `You saw: “${asQuoted(words)}”. That` : 'What you saw';
+  const look = isPlaced || isAnywhere ? '' : ' It may not be only at this step, but look here first.';
+  if (shows === 'way') return `${where} ${saw} is worth asking the pupil about. ${load.hidden}${look}`;
+  if (shows !== 'step') return `${where} ${saw} may point to a demand on ${load.demand}. ${load.hidden}${look}`;
+  return `${where} ${saw} ${isPlaced ? 'seems to begin' : 'may begin'} here, where the main demand is on ${load.demand}. ${load.hidden} Ask the pupil which part is hardest.`;
 }
 
-const describeSecond = ({ step, load, isAnywhere }: StickingPoint) =>
-  `What you saw may also point to a demand on ${load.demand}${isAnywhere ? '' : `, at step ${step.number}`}. ${load.hidden}`;
+const plan: Drafter<typeof taskAnalysis> = async ({ task: typed, setting, stalls }, kit) => {
+  const task = readTask(typed);
+  const found = await stepsIn(kit, task);
+  const { rows, isCut } = onOnePage(found.rows.length < 2 ? withGeneralSteps(found.rows, task.title) : found.rows);
+  const steps = rate(rows, task.text.slice(0, LONGEST_READ));
 
-/** What the teacher saw comes first, and says more about its demand than the step's usual advice does. */
-function withoutRepeats(points: readonly StickingPoint[], heaviest: readonly High[]): High[] {
-  const highs = points.map(
-    ({ load, step, isAnywhere }) =>
-      heaviest.find((high) => high.load === load) ?? { load, steps: isAnywhere ? [] : [step] },
-  );
-  for (const { load, steps } of heaviest) {
-    const isCovered = (high: High) =>
-      saysTheSame(high.load, load) ||
-      (high.load.demand === load.demand && steps.every((step) => high.steps.includes(step)));
-    if (!highs.some(isCovered)) highs.push({ load, steps });
-  }
-  return highs;
-}
-
-const plan: Drafter<typeof taskAnalysis> = async ({ task, setting, stalls }, kit) => {
-  const brief = inSmallerSteps(readBrief(task));
-  const { kinds, steps: found, start } = await breakDown(kit, brief, ENOUGH_OWN_STEPS);
-  const isGeneral = found.length < 2 && !start && found[0]?.kind !== 'listen';
-  const needsStart = start && found.length < 7;
-  const all = isGeneral ? generalSteps(brief, found) : [...(needsStart ? [start] : []), ...found];
-  const { rows: steps, isCut } = rowsOf(all);
-
-  const account =
+  const account = oneLine(
     sentencesOf(stalls)
       .filter((each) => !isLeftOut(each))
-      .join(' ') || stalls;
-  const isEvacuation = kinds.some(({ id }) => id === 'evacuating');
-  const points = isEvacuation
-    ? [{ step: steps[0]!, load: AT_THE_ALARM, isPlaced: true }]
-    : await findStickingPoints(kit, steps, account);
-  const [sticking, second] = points as [StickingPoint, StickingPoint?];
-  const heaviest = highsIn(steps, sticking.step);
-  const highs = withoutRepeats(points, heaviest);
-  const said = highs.map(({ load }) => load);
-  const explained = heaviest.filter(({ load, steps: where }) => said.includes(load) || where.includes(sticking.step));
-  const unsaid = explained.filter(
-    ({ load }) => load === sticking.load || overlap(load.hidden, sticking.load.hidden) < SAME_POINT,
+      .join(' ') || stalls,
   );
-  const inLength = fromItsLength(steps, said);
-  const light = unsaid.length === 0 ? lighterIn(steps, [...said, ...explained.map(({ load }) => load)]) : [];
-  const around = [...light.map(onSteps), ...inLength, ...aroundTheSteps(brief, all, setting, said)];
-  const hidden = [...(unsaid.length + light.length > 0 ? unsaid : highs).map(onSteps), ...around];
-  const seen = isAffirming(account) && !isLeftOut(account) ? oneLine(account) : '';
+  const alarm = AT_AN_ALARM.find(({ cue }) => cue.test(task.title));
+  const points: StickingPoint[] = alarm
+    ? [{ step: steps[0]!, load: alarm.first, words: account, isPlaced: true, shows: 'cause' }]
+    : await findStickingPoints(kit, steps, account);
+  const heavy = alarm ? [{ step: steps.at(-1)!, load: alarm.last }] : highsIn(steps, points);
+  const said = [...points, ...heavy].map(({ load }) => load);
+  const around = alarm
+    ? []
+    : [...fromItsLength(steps, said, heavy.length === 0), ...aroundTheSteps(task, setting, said)];
+  const others = [...heavy.map(onItsStep), ...around];
+  // A sticking point that the teacher saw is explained under its own heading.
+  const hidden = account && others.length > 0 ? others : [...points.map(onItsStep), ...others];
 
-  const notes = [
-    ...brief.notes,
-    ...(isEvacuation ? [REHEARSAL_ONLY] : []),
-    ...(GOES_WITHOUT.test(account) ? [MISSED_MEALS] : []),
-    ...(isGeneral ? [GENERAL_NOTE] : []),
-    ...(kinds.length > 0
-      ? [
-          `The task gives few steps, so it is filled out with the usual ones for ${listOf(kinds.map(({ name }) => name))}.`,
-        ]
-      : []),
-    ...(brief.activity ? [`This looks at one activity in the lesson: “${brief.activity}”.`] : []),
-    ...(all.length > MOST_ROWS
-      ? [
-          `The task has ${all.length} steps, so ${isCut ? 'the last are not shown' : 'some share a row'}. That many is a demand in itself, so consider setting it in parts.`,
-        ]
-      : []),
-  ];
   return {
-    title: brief.title,
-    notes,
+    title: task.title,
+    notes: notesOn({ ...found, task, setting, account, isAnAlarm: alarm !== undefined, isCut }),
     page: 'landscape',
     sections: [
-      grid(steps, highs),
-      {
-        heading: HEADINGS.hidden,
-        shape: 'list',
-        slots: hidden.map((each) => line(each, each.load.hidden)),
-      },
+      grid(steps, [...points.filter(({ isAnywhere }) => !isAnywhere), ...heavy]),
+      { heading: HEADINGS.hidden, shape: 'list', slots: hidden.map((each) => line(each, each.load.hidden)) },
       {
         heading: HEADINGS.stickingPoint,
         shape: 'paragraph',
-        slots: [describe(sticking, seen), ...(second ? [describeSecond(second)] : [])].map((text) => ({
-          text,
-          fixed: true,
-        })),
+        slots: points.map((point) => ({ text: describe(point), fixed: true })),
       },
       {
         heading: HEADINGS.supports,
         shape: 'list',
-        slots: [...highs.map(onSteps), ...around].map((each) => line(each, each.load.support)),
+        slots: [...points.map(onItsStep), ...others].map((each) => line(each, each.load.support)),
       },
     ],
   };

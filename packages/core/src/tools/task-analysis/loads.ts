@@ -1,90 +1,107 @@
 import { ANY_STEP, STEP_DEMANDS } from '../../practice/demands/by-step';
 import type { Demand, Load, StepDemand } from '../../practice/demands/demand';
 import { IN_THE_WORDING } from '../../practice/demands/pressures';
-import type { Step } from '../../task/steps';
+import type { Snag } from '../../practice/demands/snag';
+import { SNAGS } from '../../practice/demands/snags';
+import { AT_THE_END } from '../../practice/demands/whole-task';
 import { overlap } from '../../text/words';
+import { FOLLOW_THE_TEACHER, type Row } from './rows';
 
-export interface RatedStep extends Step {
+export interface RatedStep extends Row {
   number: number;
   /** What its sort of step usually asks. */
   usual: StepDemand;
-  /** What its own words add, such as a time limit. */
+  /** What the particular things in it ask. */
+  snags: Snag[];
+  /** What its wording adds, such as a time limit. */
   raised: Load[];
 }
 
-/** A high demand, and the steps where it falls. */
+/** A high demand, and the step where it falls. */
 export interface High {
   load: Load;
-  steps: RatedStep[];
+  step: RatedStep;
 }
 
-// A grid in which everything is high points at nothing.
-const USUAL_HIGH = 2;
-const MOST_HIGH = 3;
+const MOST_HIGH = 2;
+const HEAVY = 2;
 const SAME_SUPPORT = 0.3;
+const LONGEST_READ = 200;
+const FOR_A_SNAG = 3.5;
+const FOR_ITS_WORDING = 2.4;
 
-export function rate(step: Step, index: number): RatedStep {
-  const usual = step.kind ? STEP_DEMANDS[step.kind] : ANY_STEP;
-  const raised = IN_THE_WORDING.filter(
-    ({ cue, demand }) => step.own && cue.test(step.text) && !(usual.weight > 1 && usual.demand === demand),
-  );
-  return { ...step, number: index + 1, usual, raised };
+export function rate(rows: readonly Row[], task: string): RatedStep[] {
+  const possible = SNAGS.filter(({ within }) => within?.test(task) ?? true);
+  return rows.map((row, index) => {
+    const words = row.text.slice(0, LONGEST_READ).replace(/’/g, "'");
+    return {
+      ...row,
+      number: index + 1,
+      usual: row.kind ? STEP_DEMANDS[row.kind] : ANY_STEP,
+      snags: row.text.startsWith(FOLLOW_THE_TEACHER)
+        ? []
+        : possible.filter(({ at }) => at.test(words) || at.test(row.action?.slice(0, LONGEST_READ) ?? '')),
+      raised: [...IN_THE_WORDING, ...(index === rows.length - 1 && index > 1 ? [AT_THE_END] : [])].filter(
+        ({ cue }) => row.own && cue.test(words),
+      ),
+    };
+  });
 }
 
-export const demandsOf = ({ usual, raised }: RatedStep): Demand[] => [
-  usual.demand,
-  ...usual.also,
-  ...raised.map(({ demand }) => demand),
+export const usualSnags = ({ snags }: RatedStep): Snag[] => snags.filter(({ onlyIfSeen }) => !onlyIfSeen);
+
+export const demandsOf = (step: RatedStep): Demand[] => [
+  ...[...usualSnags(step), ...step.raised, step.usual].map(({ demand }) => demand),
+  ...step.usual.also,
 ];
 
-export const weightOf = ({ usual, raised, minutes, own, piece }: RatedStep): number =>
-  usual.weight + (own || piece ? 1.2 : 0) + raised.length / 2 + Math.min(minutes, 20) / 30;
-
-/** The heaviest demands in the task, in the order of their steps. The step where it stalls comes first in the choosing. */
-export function highsIn(steps: readonly RatedStep[], stalls: RatedStep): High[] {
-  // The library's small steps around the work are too unsure to single out.
-  const usual = [...steps]
-    .filter((step) => step.own || step.piece || step.usual.weight === 3 || /plan|choose|wait/.test(step.kind ?? ''))
-    .sort((a, b) => weightOf(b) - weightOf(a))
-    .map((step) => step.usual);
-  const heavy = new Set([
-    ...(stalls.usual.weight > 1 ? [stalls.usual] : []),
-    ...usual.filter(({ weight }) => weight === 3),
-    ...steps.flatMap(({ raised }) => raised),
-  ]);
-  return [...new Set([...heavy, ...usual.filter(({ weight }) => weight === 2)])]
-    .slice(0, steps.every(({ own }) => own) ? Math.min(MOST_HIGH, Math.max(heavy.size, USUAL_HIGH)) : USUAL_HIGH)
-    .map((load) => ({ load, steps: steps.filter((step) => step.usual === load || step.raised.includes(load)) }))
-    .sort((a, b) => a.steps[0]!.number - b.steps[0]!.number);
+/** The most that can be said of a step, and how much it matters. */
+export function loadOf(step: RatedStep): { load: Load; weight: number } {
+  const { usual, raised } = step;
+  const [snag] = usualSnags(step);
+  if (snag) return { load: snag, weight: FOR_A_SNAG + usual.weight / 10 + (snag.within ? 0.15 : 0) };
+  return raised[0] && usual.weight < FOR_ITS_WORDING
+    ? { load: raised[0], weight: FOR_ITS_WORDING }
+    : { load: usual, weight: usual.weight };
 }
+
+export const heaviestFirst = (steps: readonly RatedStep[]): RatedStep[] =>
+  [...steps].sort((a, b) => loadOf(b).weight - loadOf(a).weight);
 
 /** Supports that are worded apart but come to the same thing. */
 const SAME_IDEA = [
-  /\bjobs? on\b|named job|who does what/,
-  /ear defenders/,
-  /turn (?:order|list)|whose turn/,
-  /picture (?:list|strip)/,
-  /to slide along|to move along|strip to tick/,
+  /\bjobs? on\b|named (?:job|part)|who does what|one owner/,
+  /ear defenders|earplugs/,
+  /turn (?:order|list)|whose turn|spend on turns/,
+  /(?:picture|photo) (?:list|strip)/,
+  /to slide|to move along|strip to tick|checklist/,
   /Now and Next|comes next on a card/,
   /to borrow|Borrow one/,
-  /timer/,
-  /running order|how to take part|Rehearse in the same place/,
-  /untimed/,
-  /minutes (?:at the end|early)/,
+  /timer|untimed/,
+  /running order|fewer people watching|Rehearse in the same place/,
+  /minutes (?:at the end|early)|set time at the end/,
   /^Show a (?:finished|full) example/,
-  /first (?:small piece|step) in class/,
+  /first (?:small piece|step|one) in (?:class|school)/,
   /first move tiny|first sentence said aloud/,
+  /agree a default/i,
+  /scores private|results in private/,
 ];
 
 export const saysTheSame = (a: Load, b: Load): boolean =>
   overlap(a.support, b.support) >= SAME_SUPPORT ||
   SAME_IDEA.some((idea) => idea.test(a.support) && idea.test(b.support));
 
-/** One more step worth explaining, for a task with few heavy ones. It is not marked high. */
-export function lighterIn(steps: readonly RatedStep[], said: readonly Load[]): High[] {
-  return [...steps]
-    .filter(({ own, piece, kind, usual }) => (own || piece) && kind && !said.some((other) => saysTheSame(other, usual)))
-    .sort((a, b) => weightOf(b) - weightOf(a))
-    .slice(0, 1)
-    .map((step) => ({ load: step.usual, steps: [step] }));
+/** The heaviest demands that have not been `said`, in the order of their steps. A grid in which everything is high points at nothing. */
+export function highsIn(steps: readonly RatedStep[], said: readonly High[]): High[] {
+  const highs: High[] = [];
+  for (const step of heaviestFirst(steps)) {
+    const { load, weight } = loadOf(step);
+    const isSaid = [...said, ...highs].some(
+      (high) =>
+        saysTheSame(high.load, load) ||
+        (high.step === step && (high.load.demand === load.demand || load === step.usual)),
+    );
+    if (highs.length < MOST_HIGH && weight >= HEAVY && !isSaid) highs.push({ load, step });
+  }
+  return highs.sort((a, b) => a.step.number - b.step.number);
 }

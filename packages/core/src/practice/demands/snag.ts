@@ -1,0 +1,44 @@
+import type { Demand, Load } from './demand';
+
+/** A demand that comes with one particular thing in a step, such as a protractor or a locker. */
+export interface Snag extends Load {
+  /** Words in the step. */
+  at: RegExp;
+  /** Words that the whole task must have too, where those in the step have other meanings. */
+  within?: RegExp;
+  /** How a teacher tells of it. */
+  sign?: RegExp;
+  /** It is one particular slip, so it is raised only when the teacher has seen it. */
+  onlyIfSeen: boolean;
+}
+
+type Row = readonly [demand: Demand, at: string, sign: string, hidden: string, support: string, when?: 'if seen'];
+
+const UDL: Record<Demand, Load['udl']> = {
+  starting: '6.2',
+  'working memory': '6.3',
+  'holding back a response': '9.2',
+  'managing emotion': '7.4',
+  switching: '6.2',
+  'sustained attention': '7.4',
+  planning: '6.2',
+  organising: '6.3',
+  time: '6.4',
+  persistence: '8.2',
+  'self-checking': '6.4',
+};
+
+const words = (pattern: string) => (pattern ? new RegExp(`\\b(?:${pattern})(?!\\w)`, 'i') : undefined);
+
+/** Each argument that is a pattern matches whole words. An empty one is left out. */
+export const snags = (within: string, rows: readonly Row[]): Snag[] =>
+  rows.map(([demand, at, sign, hidden, support, when]) => ({
+    demand,
+    udl: UDL[demand],
+    at: words(at)!,
+    within: words(within),
+    sign: words(sign),
+    hidden,
+    support,
+    onlyIfSeen: when !== undefined,
+  }));

@@ -1,0 +1,298 @@
+// Groups an assignment's items into pieces of work, each with what it must contain, in the order they are done.
+import { firstWord } from '../../lesson/verbs';
+import { PLATFORM } from '../../practice/task-kinds/needs';
+import type { Piece } from '../../practice/task-kinds/pieces';
+import { isJob, wordCount, type Item } from '../../task/items/item';
+import { workNamedIn } from '../../task/naming';
+import { partsIn, withoutParts } from '../../task/parts';
+import { withFullStop } from '../../text/sentences';
+import { capitalise } from '../../text/words';
+import { wordsIn } from './amounts';
+import {
+  A_CLAUSE,
+  inASentence,
+  isFeature,
+  isPiece,
+  namedIn,
+  objectOf,
+  orderFor,
+  standingOf,
+  type Named,
+} from './named';
+
+export interface Work {
+  /** To the pupil, with no full stop. */
+  text: string;
+  /** The same, from its verb on. */
+  action: string;
+  piece?: Named<Piece>;
+  /** Only a heading or a deadline named it, so the other work may be all there is to it. */
+  isOnlyNamed?: boolean;
+  parts: string[];
+  features: string[];
+  /** How many words are asked for. */
+  words?: number;
+}
+
+const LONGEST_ADDITION = 14;
+export const PRODUCES =
+  /^(?:\w+(?:, \w+)* and )?(?:write|make|create|design|produce|prepare|build|construct|compose|draft|complete|do|devise|invent|put together|draw|code|give|deliver|record|film|type|publish|develop|present)\b/i;
+const LEADS_UP =
+  /^(?:plan|brainstorm|choose|pick|select|decide|research|find(?! the)|gather|collect|think|outline|ask (?!.* to )|read|watch|interview)\b| first$|^\w+ (?:it )?first\b/i;
+const WEIGHS_IT =
+  /^(?:evaluate|discuss|assess|explain|justify)(?: (?:this|the|your) (?:statement|view|claim|answer))?(?: ?[([].*)?$/i;
+const ONLY_A_SIZE = /^(?:at least |about )?\S+ (?:\w+ )?(?:paragraphs?|sentences?)$/i;
+const OWN_HOMEWORK = /\b(?:pages?|questions?|ex|exercises?|unit|chapter) \d|\d minutes\b| \d+\.\d\b/i;
+const SAYS_WHO_DOES =
+  /^(?:parents?|carers?|families|adult|each (?:person|pupil|student|member|group))\b|^(?:photos?|work|answers?) (?:to|on|via) \p{Lu}/iu;
+const IS_TIMED_PRACTICE = /^practi[sc]e\b.*\d minutes/i;
+const TWO_OBJECTS =
+  /^(read|watch|write|make|create|draw|do|complete) ((?:an?|the|\d+) .{3,80}?),? and ((?:an?|\d+) .{3,120})$/i;
+const TAKES_THE_WORK =
+  /^(?:annotate|edit|revise|proofread|publish|rehearse|practi[sc]e|present|perform|submit|upload|illustrate|colou?r|label|check|evaluate|print|plan|draft|decorate)$/i;
+const ASKS_FOR_AN_ESSAY =
+  /^(?:compare(?: and contrast)?|explain|explore|discuss|analy[sz]e|evaluate|assess) (?:how|why|the|whether)\b/i;
+const SAYS_WHERE_OR_WHEN = /^(?:in|on|at|by|for|via|to) (?!least|and against)\S/i;
+const MAKES_IT = /^(?:write|make|create|design|draw|build|produce|compose)\b/i;
+const NAMES_THE_OCCASION =
+  /^(?:task|activity|test|quiz|research|experiment|session|interview|survey|form|design|article|source|chapter|section|plan)$/;
+const SPENDS = /^spend (?:at least |about )?\d+ minutes(?: on (?:it|this))?$/i;
+const ADD_TO_IT = 'Add to your work: ';
+const AN_ANSWER: Named<Piece> = { ...(namedIn('essay') as Named<Piece>), noun: 'answer' };
+
+const work = (text: string, action = text): Work => ({ text: capitalise(text), action, parts: [], features: [] });
+const lastWord = (noun: string) => noun.split(' ').at(-1)!.replace(/s$/, '');
+const isSameNoun = (a?: Named<unknown>, b?: Named<unknown>) => !!a && !!b && lastWord(a.noun) === lastWord(b.noun);
+const madeBy = ({ action }: Work) =>
+  PRODUCES.test(action) || /^fill/i.test(action) ? namedIn(objectOf(action)) : undefined;
+
+function addTo(owner: Work, thing: string): void {
+  const pair = thing.split(' and ');
+  if (pair.length === 2 && pair.every((each) => wordCount(each) <= 3 && namedIn(each)) && pair[0]!.includes(' '))
+    return pair.forEach((each) => addTo(owner, each));
+  const isLoose =
+    owner.piece?.entry.form === 'prose' &&
+    !/^(?:essay|persuasion)$/.test(owner.piece.entry.stages ?? '') &&
+    !namedIn(thing) &&
+    !/^(?:wh|how)/i.test(thing);
+  (isFeature(thing) || isLoose ? owner.features : owner.parts).push(thing);
+}
+
+function fromJob({ text, action = text }: Item): Work {
+  const made = madeBy(work(text, action));
+  if (!isPiece(made) || made.isPlural || /^(?:present|record|type|publish|give|deliver) (?:your|the)\b/i.test(action))
+    return work(text, action);
+  const parts = partsIn(action);
+  const found: Work = {
+    ...work(parts.length >= 2 ? withoutParts(text) : text, action),
+    piece: made,
+    words: wordsIn(withoutParts(action)),
+  };
+  for (const part of parts.filter((each) => parts.length >= 2 || isFeature(each))) addTo(found, part);
+  return found;
+}
+
+/** "Read 1 book and 2 articles" and "Write a label and a 1 page explanation" are each two pieces of work. */
+function ordersIn(item: Item): Item[] {
+  const [, verb, ...objects] = TWO_OBJECTS.exec(item.text) ?? [];
+  const areNamed =
+    verb &&
+    objects.every(
+      (object) =>
+        /^(?:read|watch)$/i.test(verb) ||
+        (namedIn(object) && standingOf(namedIn(object)) !== 'trimming') ||
+        wordsIn(object),
+    );
+  return areNamed && !/ (?:with|including) /.test(objects[0]!)
+    ? objects.map((object) => ({ role: 'job', text: `${verb} ${object}` }))
+    : [item];
+}
+
+function addJob(works: Work[], item: Item) {
+  const [last, open] = [works.at(-1), works.filter(({ piece }) => piece).at(-1)];
+  const verb = /^(\w+)(?: it)?$/.exec(item.text)?.[1];
+  if (last?.piece && WEIGHS_IT.test(item.text)) return;
+  // A piece's own steps plan it and make it.
+  if (open?.piece!.entry.stages && /^(?:plan|draft|write|make|build)$/i.test(verb ?? '')) open.isOnlyNamed = false;
+  else if (last && SPENDS.test(item.text))
+    Object.assign(last, {
+      text: `${last.text}. ${capitalise(item.text)}`,
+      action: `${last.action}. ${item.text}`,
+      piece: undefined,
+    });
+  else if (verb && last && /^read/i.test(last.action) && /^(?:annotate|highlight|summari[sz]e)$/i.test(item.text))
+    works.push(work(`${verb} what you read`));
+  else if (verb === item.text && TAKES_THE_WORK.test(verb))
+    works.push(work(`${verb} your ${open?.piece!.noun ?? 'work'}`));
+  else works.push(...ordersIn(item).map(fromJob));
+}
+
+function addName(works: Work[], words: string) {
+  const pair = words.split(' and ');
+  if (pair.length === 2 && pair.every((each) => isPiece(namedIn(each))))
+    return void works.push(...pair.map((each) => work(orderFor(each))));
+  const names = words.split(/: | - /);
+  const name = names.find((each) => isPiece(namedIn(each))) ?? names.at(-1)!;
+  const named = namedIn(name);
+  if (!named || named.isPlural || works.some((each) => isSameNoun(each.piece ?? madeBy(each), named))) return;
+  if (isPiece(named))
+    works.push({ ...work(orderFor(name)), piece: named, isOnlyNamed: works.length === 0, words: wordsIn(words) });
+  else if (works.length === 0 && !NAMES_THE_OCCASION.test(named.noun))
+    works.push({ ...work(orderFor(name)), isOnlyNamed: true });
+}
+
+/** The piece that a thing listed now would be a part of. */
+function openPiece(works: readonly Work[], { text, isPart }: Item): Work | undefined {
+  const at = works.map(({ piece }) => piece !== undefined).lastIndexOf(true);
+  const isStillOpen =
+    isPart || isFeature(text) || works.slice(at + 1).every(({ action }) => /^(?:choose|pick|research)\b/i.test(action));
+  return isStillOpen ? works[at] : undefined;
+}
+
+/** Words that name nothing known are more homework in a list of homework, and otherwise go into what is being made. */
+function addUnknown(works: Work[], { text, isPart }: Item) {
+  const last = works.at(-1);
+  const isBeingMade =
+    isPart ||
+    works.some(
+      (each) =>
+        /^(?:write|make|create|design|draw|build|add)\b/i.test(each.action) && madeBy(each)?.entry.verb !== 'Do',
+    );
+  if (A_CLAUSE.test(text)) works.push(work(`Write about ${inASentence(text)}`, 'write 3 sentences'));
+  else if (!isBeingMade || last?.text.startsWith('Complete “')) works.push(work(orderFor(text)));
+  else if (last?.text.startsWith(ADD_TO_IT) && wordCount(`${last.text} ${text}`) <= LONGEST_ADDITION)
+    last.text += `, ${text}`;
+  else works.push(work(ADD_TO_IT + inASentence(text), `add ${text}`));
+}
+
+function addThing(works: Work[], item: Item, isSubtitle: boolean) {
+  const { text, isUsed, isAlone } = item;
+  const [last, open, named] = [works.at(-1), openPiece(works, item), namedIn(text)];
+  const isHomework = OWN_HOMEWORK.test(text) || PLATFORM.test(text);
+  const same = isPiece(named) && works.find(({ piece }) => isSameNoun(piece, named));
+  const topic = /^[\d–-]+ (?:minutes|words),? ((?:on|about) .+)/.exec(text)?.[1];
+  const isInside =
+    open?.piece!.entry.form === 'set' || standingOf(named) !== 'apart' || /^(?:source|question)/.test(named!.noun);
+  if (SAYS_WHO_DOES.test(text) || (!isHomework && ((isSubtitle && !named) || (last && SAYS_WHERE_OR_WHEN.test(text)))))
+    return;
+  // A whole sentence that names and counts nothing is a remark about the work.
+  if (
+    isAlone &&
+    !item.isPart &&
+    !named &&
+    !isHomework &&
+    !isFeature(text) &&
+    !A_CLAUSE.test(text) &&
+    !/\d/.test(text) &&
+    wordCount(text) > 3
+  )
+    return;
+  if (open && topic) open.text += ` ${topic}`;
+  else if (last && IS_TIMED_PRACTICE.test(last.action) && /\b(?:scales?|bars?|pieces?)\b/i.test(text))
+    last.text += `${last.text.includes(': ') ? ',' : ':'} ${text}`;
+  else if (same) same.words ??= wordsIn(text);
+  else if (last && isFeature(text)) (open ?? last).features.push(text);
+  else if (isUsed && !(named?.count && named.noun.startsWith('source'))) return;
+  else if (open && !isHomework && isInside) addTo(open, text);
+  else if (
+    last &&
+    ONLY_A_SIZE.test(text) &&
+    !madeBy(last) &&
+    /^(?:explain|describe|answer|compare|evaluate|write|summari)/i.test(last.action)
+  )
+    Object.assign(last, { text: `${withFullStop(last.text)} ${orderFor(text)}`, action: orderFor(text) });
+  else if (isPiece(named) && !named.isPlural) {
+    if (last && named.entry.stages === 'essay' && ASKS_FOR_AN_ESSAY.test(works[0]!.action)) works.shift();
+    works.push({
+      ...work(orderFor(text)),
+      piece: named,
+      words: wordsIn(text),
+      isOnlyNamed: !last && !isAlone && !text.includes(' '),
+    });
+  } else if (named || isHomework) works.push(work(orderFor(text)));
+  else addUnknown(works, item);
+}
+
+/** An opening question is what the work after it is about, and no separate job. */
+function addQuestion(works: Work[], { text }: Item, later: readonly Item[]) {
+  const jobs = later.filter(isJob);
+  if (
+    works.at(-1)?.piece ||
+    /^write\b/i.test(later[0]?.action ?? '') ||
+    (works.length === 0 && jobs.length > 1 && !WEIGHS_IT.test(jobs[0]!.text))
+  )
+    return;
+  const isSetOut = later.some((each) => !isJob(each) && (wordsIn(each.text) || /conclusion/.test(each.text)));
+  const isExtended = !text.endsWith('?') || isSetOut || /^(?:how far|to what extent)/i.test(text);
+  works.push({ ...work(`Answer: ${capitalise(text)}`), ...(isExtended && { piece: AN_ANSWER }) });
+}
+
+/** A heading, or an opening order, that only sums up the work after it. */
+function sumsUp(first: Work, rest: readonly Work[]): boolean {
+  if (first.parts.length > 0 || rest.length === 0) return false;
+  const noun = first.piece && lastWord(first.piece.noun);
+  const isRemade = ({ action }: Work) =>
+    /^(?:make|build|write|draft|create|carry) it\b/i.test(action) ||
+    (noun !== undefined &&
+      (/\b(?:first|rough) (?:draft|copy)/i.test(action) || (MAKES_IT.test(action) && action.includes(noun)))) ||
+    (first.piece?.entry.stages === 'recording' && /^(?:record|film)\b/i.test(action));
+  if (first.isOnlyNamed)
+    return (
+      rest.some(
+        (later) => isRemade(later) || (MAKES_IT.test(later.action) && standingOf(madeBy(later)) !== 'trimming'),
+      ) ||
+      (first.piece?.entry.form === 'set' && rest.length >= 3) ||
+      (!first.piece && rest.some(({ action }) => /^(?:answer|do (?:question|page)|complete)/i.test(action)))
+    );
+  const isRepeated = rest.some(
+    ({ action }) =>
+      firstWord(action).toLowerCase() === firstWord(first.action).toLowerCase() && !objectOf(action.split(' (')[0]!),
+  );
+  return (
+    rest.length >= 3 &&
+    (isRepeated ||
+      /^(?:prepare|get ready) for\b/i.test(first.action) ||
+      (PRODUCES.test(first.action) && rest.some(isRemade)))
+  );
+}
+
+/** In "Write a report. Choose a topic and research it", the first sentence names what the rest lead up to. */
+function inWorkingOrder([first, ...rest]: readonly Work[]): Work[] {
+  if (!first) return [];
+  if (sumsUp(first, rest)) {
+    const heir =
+      rest.find((each) => each.piece) ?? rest.find(({ action }) => /^(?:write|draft)/i.test(action)) ?? rest.at(-1)!;
+    heir.features.push(...first.features);
+    if (heir.piece || /draft/i.test(heir.action)) heir.words ??= first.words;
+    const name = workNamedIn(first.text);
+    if (name) rest[0]!.text = rest[0]!.text.replace(/(?<=^\w+ )it\b/, () => `your ${name}`);
+    return rest;
+  }
+  const leadsUp = ({ action }: Work) =>
+    first.piece || /^(?:write|make|create|design|build) (?:an?|your)\b/i.test(first.action)
+      ? LEADS_UP.test(action) && !OWN_HOMEWORK.test(action) && !/^read (?:it|your)/i.test(action)
+      : / first$/.test(action);
+  const end = rest.findIndex((each) => !leadsUp(each));
+  const before = end === -1 ? rest : rest.slice(0, end);
+  return [...before, first, ...rest.slice(before.length)];
+}
+
+export function worksIn(items: readonly Item[]): Work[] {
+  const works: Work[] = [];
+  for (const [at, item] of items.entries()) {
+    const { role, text } = item;
+    const later = items.slice(at + 1, at + 4);
+    if (role === 'job') addJob(works, item);
+    if (role === 'thing')
+      addThing(works, item, at === 1 && !item.opens && !!later[0]?.opens && later.length > 1 && !/\d/.test(text));
+    if (role === 'name') addName(works, text);
+    if (role === 'due' && / due\b/i.test(text)) addName(works, text.split(/ (?:is )?due\b/i)[0]!);
+    if (role === 'question') addQuestion(works, item, later);
+    const written = works.filter(({ piece, action }) => piece || /^(?:write|explain|describe|answer)/i.test(action));
+    const owner =
+      written.filter(({ piece }) => piece && piece.entry.form !== 'object').at(-1) ??
+      (works.length <= 3 ? written.at(-1) : undefined);
+    if (role === 'rule' && owner && !/\beach\b/.test(text)) owner.words ??= wordsIn(text);
+  }
+  return inWorkingOrder(works);
+}
