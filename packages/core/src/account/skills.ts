@@ -1,13 +1,13 @@
 import type { Kit } from '../compose/kit';
 import { firstWord } from '../lesson/verbs';
-import { SKILLS } from '../practice/skills';
+import { ALL_SKILLS, isSupervised } from '../practice/skills';
 import type { Skill } from '../practice/skills/skill';
 import { contentStems } from '../text/words';
 import { fromGerund } from './grammar';
 import { fitting } from './match';
 
 // Sounding alike is never enough alone, because a near neighbour's steps are simply wrong: a tie is not a shoelace.
-const BAR = { cued: 0.56, uncued: 0.66 };
+const BAR = { cued: 0.56, uncued: 0.74 };
 
 /** A wrong step here could injure someone, so none is guessed. */
 export const RISKY =
@@ -16,12 +16,12 @@ export const RISKY =
 const ANOTHER_METHOD =
   /\b(?:excel|spreadsheet|desmos|simultaneous|quadratic|algebraic|inequalit\w+|fractions?|decimals?|negative|mixed numbers?|improper|microwave)\b/i;
 
-const SUPERVISED = / with an? (?:\w+ )?(?:adult|instructor|teacher)$/;
 const WHEN = / (?:for|after|before|during) .*/i;
 
 /** A glue gun is not a glue stick: a hazard or a method that the skill says nothing of means that it is another skill. */
-function coversParticulars({ name, phrases, steps, adapt }: Skill, text: string): boolean {
-  const kinds = SUPERVISED.test(name) ? [ANOTHER_METHOD] : [RISKY, ANOTHER_METHOD];
+function coversParticulars(skill: Skill, text: string): boolean {
+  const { name, phrases, steps, adapt } = skill;
+  const kinds = isSupervised(skill) ? [ANOTHER_METHOD] : [RISKY, ANOTHER_METHOD];
   const particulars = kinds.flatMap((kind) => contentStems(kind.exec(text.replace(WHEN, ''))?.[0] ?? ''));
   const known = contentStems([name, ...phrases, ...steps.map(([step]) => step), adapt].join(' '));
   return particulars.every((word) => known.includes(word));
@@ -52,7 +52,7 @@ const isReverse = ({ name }: Skill, text: string) =>
 
 const ANY_ACTION = new Set(
   contentStems(
-    'use using make do doing having get put take go going come through off learn manage how school adult own again back',
+    'use using make do doing having get put take go going come through off learn manage how school adult own again straight back',
   ),
 );
 const GETS_IT_DONE =
@@ -86,8 +86,9 @@ export function shareCovered(skill: Skill, text: string): number {
 export function includesAction(skill: Skill, action: string): boolean {
   const known = wordsOfSkill(skill);
   const head = action.replace(WHERE_OR_WHEN, '');
-  const words = telling(head).length > 0 ? telling(head) : contentStems(head);
-  return known.has(words[0] ?? '') && words.filter((word) => known.has(word)).length * 2 >= words.length;
+  const words = telling(head);
+  if (words.length === 0) return contentStems(head).some((word) => known.has(word));
+  return known.has(words[0]!) && words.filter((word) => known.has(word)).length * 2 >= words.length;
 }
 
 /** In "mopping the floor in the café", the café is only where it happens. */
@@ -101,7 +102,7 @@ function isNamed(skill: Skill, text: string): boolean {
 }
 
 export async function findSkill(kit: Kit, text: string): Promise<Skill | undefined> {
-  return (await fitting(kit, SKILLS, text, BAR))
+  return (await fitting(kit, ALL_SKILLS, text, BAR))
     .filter(
       ({ entry }) =>
         isNamed(entry, text) &&

@@ -165,8 +165,13 @@ export const CLASSROOM: readonly Skill[] = [
   {
     ...ROUTINE,
     id: 'name',
-    phrases: ['writing own name', 'write first name on work', 'copying the letters of their name'],
-    cue: /\b(?:(?:writ|spell|copy)\w* (?:\w+ ){0,3}name|name[- ]writing)/i,
+    phrases: [
+      'printing her first name',
+      'writing own name',
+      'write first name on work',
+      'copying the letters of their name',
+    ],
+    cue: /\b(?:(?:writ|spell|copy)\w* (?:\w+ ){0,3}name|name[- ]writing)|\bprint\w* (?:\w+ ){0,3}name/i,
     name: 'Writing your name',
     steps: [
       ['Put the name card above the line.', 'Name card', 'label'],
@@ -202,7 +207,7 @@ export const CLASSROOM: readonly Skill[] = [
   {
     ...ROUTINE,
     id: 'paragraph',
-    phrases: ['writing a paragraph', 'point evidence explain paragraph', 'structuring a written answer'],
+    phrases: ['writing a paragraph', 'topic sentence, details and a closing sentence', 'structuring a written answer'],
     cue: /\b(?:paragraph)/i,
     name: 'Writing a paragraph',
     steps: [
@@ -234,7 +239,7 @@ export const CLASSROOM: readonly Skill[] = [
   {
     ...ROUTINE,
     id: 'email',
-    phrases: ['sending an email', 'email a teacher with an attachment', 'writing and sending a message'],
+    phrases: ['sending an email', 'emailing a teacher a question', 'writing and sending a message'],
     cue: /\b(?:e-?mail)/i,
     name: 'Sending an email',
     steps: [

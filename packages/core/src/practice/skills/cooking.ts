@@ -102,7 +102,7 @@ export const COOKING: readonly Skill[] = [
     ...ROUTINE,
     id: 'scones',
     phrases: ['making a quick dough and baking it', 'making scones or soda bread', 'making bannock or damper'],
-    cue: /\b(?:scones?\b|bannock|damper|soda bread|rubbing[- ]in)/i,
+    cue: /\b(?:scones?\b|bannock|damper|soda bread|rubbing[- ]in (?:method|butter))/i,
     name: 'Making a quick dough and baking it with an adult',
     steps: [
       ['Wash your hands.', 'Wash hands', 'wash-hands'],
@@ -253,7 +253,7 @@ export const COOKING: readonly Skill[] = [
     id: 'peeler',
     phrases: ['using a vegetable peeler', 'peeling a carrot', 'peeling potatoes or apples'],
     cue: /\b(?:peeler|peel\w* (?:\S+ ){0,3}(?:carrot|potato|spud|veg|apple|k[uū]mara|cucumber))/i,
-    name: 'Using a vegetable peeler',
+    name: 'Using a vegetable peeler with an adult',
     steps: [
       ['Wash your hands.', 'Wash hands', 'wash-hands'],
       ['Rinse the vegetable.', 'Rinse it', 'droplet'],
@@ -270,7 +270,7 @@ export const COOKING: readonly Skill[] = [
     id: 'grate',
     phrases: ['grating food', 'grating cheese', 'using a box grater for carrot'],
     cue: /\b(?:grat(?:e|er|ing)\b)/i,
-    name: 'Grating food',
+    name: 'Grating food with an adult',
     steps: [
       ['Stand the grater on a board.', 'Grater on board', 'open-hands'],
       ['Hold its handle firmly with one hand.', 'Hold the handle', 'open-hands'],
@@ -497,7 +497,7 @@ export const COOKING: readonly Skill[] = [
     ...ROUTINE,
     id: 'recipe',
     phrases: ['following a recipe', 'using a picture recipe', 'cooking from a recipe card'],
-    cue: /\b(?:(?:follow|read|us)\w* (?:\S+ ){0,3}recipe)/i,
+    cue: /\b(?:(?:follow|read|us)\w* (?:\S+ ){0,3}recipe)|\bfrom a recipe/i,
     name: 'Following a recipe',
     steps: [
       ['Wash your hands.', 'Wash hands', 'wash-hands'],
@@ -556,7 +556,7 @@ export const COOKING: readonly Skill[] = [
       'making a pot of coffee for the staff room',
     ],
     cue: /\b(?:(?:pot of|filter|drip|brew\w*) coffee|coffee (?:maker|pot))/i,
-    name: 'Making a pot of filter coffee',
+    name: 'Making a pot of filter coffee with an adult',
     steps: [
       ['Fill the jug with cold water to the mark.', 'Fill the jug', 'droplet'],
       ['Pour the water into the tank.', 'Water in tank', 'pouring-liquid'],
@@ -796,5 +796,26 @@ export const COOKING: readonly Skill[] = [
       ['Lift the food to your mouth.', 'Eat', 'mouth'],
     ],
     adapt: 'Start with joined training chopsticks and large, soft pieces. Keep a fork on the table too.',
+  },
+  {
+    ...ROUTINE,
+    id: 'quesadilla',
+    phrases: [
+      'making a quesadilla',
+      'making a cheese quesadilla in the microwave',
+      'folding and heating a filled tortilla',
+    ],
+    cue: /\b(?:quesadilla)/i,
+    name: 'Making a quesadilla with an adult',
+    steps: [
+      ['Wash your hands.', 'Wash hands', 'wash-hands'],
+      ['Lay the tortilla flat on a plate.', 'Lay it flat', 'fork-and-knife-with-plate'],
+      ['Sprinkle cheese and any ready-to-eat filling over one half.', 'Add filling', 'pinching-hand'],
+      ['Fold the other half over.', 'Fold it', 'open-hands'],
+      ['Heat it in the microwave or pan until the cheese melts, with the adult.', 'Heat it', 'timer-clock'],
+      ['Leave it to cool for one minute.', 'Let it cool', 'hourglass-not-done'],
+      ['Cut it into triangles.', 'Cut it', 'kitchen-knife'],
+    ],
+    adapt: 'Measure the filling into a pot beforehand, and mark the buttons or dial with stickers.',
   },
 ];

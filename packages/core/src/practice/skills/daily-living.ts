@@ -70,7 +70,7 @@ export const DAILY_LIVING: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'hot-drink',
     phrases: ['making a cup of tea', 'using the kettle', 'make a hot drink'],
-    cue: /\b(?:tea\b|kettle|hot drink|coffee)/i,
+    cue: /\b(?:tea\b|kettle|hot drink|coffee)|\bcuppa/i,
     name: 'Making a cup of tea',
     steps: [
       ['Fill the kettle to the mark.', 'Fill kettle', 'droplet'],
@@ -204,7 +204,7 @@ export const DAILY_LIVING: readonly Skill[] = [
     ...ROUTINE,
     id: 'laundry',
     phrases: ['using the washing machine', 'doing a load of laundry', 'washing clothes'],
-    cue: /\b(?:laundry|washing machine|wash\w* (?:\w+ )?clothes)/i,
+    cue: /\b(?:laundry|washing machine|wash\w* (?:\w+ )?clothes)|\bwash\w* (?:\w+ ){0,3}(?:towels|aprons|bibs|kit|uniforms|jerseys)/i,
     name: 'Doing a load of washing',
     steps: [
       ['Sort the clothes into lights and darks.', 'Sort', 'sort'],
@@ -264,7 +264,7 @@ export const DAILY_LIVING: readonly Skill[] = [
   {
     ...BODY_SKILL,
     id: 'seed',
-    phrases: ['planting a seed', 'sowing sunflower seeds in a pot', 'potting a bean'],
+    phrases: ['planting a seed', 'sowing sunflower seeds in a pot', 'sowing a bean in a pot'],
     cue: /\b(?:(?:plant|sow)\w* (?:\w+ ){0,2}(?:seed|bean|bulb))/i,
     name: 'Planting a seed',
     steps: [
@@ -327,7 +327,7 @@ export const DAILY_LIVING: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'bike',
     phrases: ['riding a bike', 'learning to pedal a bicycle', 'cycling without stabilisers'],
-    cue: /\b(?:(?:rid|pedal)\w* (?:\w+ ){0,2}(?:bike|bicycle|trike)|cycling)/i,
+    cue: /\b(?:(?:rid|pedal)\w* (?:\w+ ){0,2}(?:bike|bicycle|trike)|cycling)|\b(?:two[- ]wheeler|bikeability)/i,
     name: 'Riding a bike',
     steps: [
       ['Put on a helmet.', 'Helmet', 'billed-cap'],

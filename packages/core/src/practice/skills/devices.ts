@@ -1,4 +1,4 @@
-import { ROUTINE, type Skill } from './skill';
+import { ROUTINE, SPEAKING_UP, type Skill } from './skill';
 
 export const DEVICES: readonly Skill[] = [
   {
@@ -521,5 +521,25 @@ export const DEVICES: readonly Skill[] = [
       ['Let go when the item is in place.', 'Let go', 'open-hands'],
     ],
     adapt: 'Put a sticker on the button, slow the pointer down and make it larger.',
+  },
+  {
+    ...SPEAKING_UP,
+    id: 'message-teacher',
+    phrases: [
+      'sending a message to a teacher online',
+      'asking for help in a Teams chat',
+      'leaving a private comment on Google Classroom',
+    ],
+    cue: /\b(?:(?:teams|chat|canvas|classroom|private) (?:message|comment|chat)|messag\w* (?:an? |the |his |her )?teacher)/i,
+    name: 'Sending a message to a teacher online',
+    steps: [
+      ['Open the class site.', 'Open the site', 'laptop'],
+      ['Open the private message box.', 'Message box', 'speech-balloon'],
+      ['Check that it is going to your teacher.', 'Right person', 'teacher'],
+      ['Type which task it is about.', 'Which task', 'keyboard'],
+      ['Type what you need.', 'What I need', 'keyboard'],
+      ['Click Send.', 'Send', 'check-mark-button'],
+    ],
+    adapt: 'Keep three ready-made messages to copy, and say when a reply usually comes.',
   },
 ];

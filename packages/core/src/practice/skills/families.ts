@@ -23,13 +23,13 @@ export const FAMILIES: readonly Family[] = [
     adapt: 'Take a screenshot of each screen on the learner’s own device, and circle the one thing to press.',
   },
   {
-    cue: /\b(?:cook|bak(?:e|ing)\b|recipe|kitchen|food tech|home ec|hospitality|fillet|fry|curry|stew|stir-?fry|jam\b|dough|batter\b|whisk|snack|meal|h[aā]ng[iī]\b)/i,
+    cue: /\b(?:cook|bak(?:e|ing)\b|recipe|kitchen|food tech|home ec|hospitality|fillet|fry|curry|stew|stir-?fry|jam\b|dough|batter\b|whisk|microwave|meal|h[aā]ng[iī]\b)/i,
     before: ['Wash your hands', 'Put on an apron', 'Set out the food and equipment on a clean surface'],
     after: ['Take the used equipment to the sink', 'Wipe the work surface'],
     adapt: 'Set things out from left to right in the order of use, and offer food gloves. Check for allergies.',
   },
   {
-    cue: /\b(?:hives?|bees?|horses?|pony|sheep|lambs?|calf|calves|cattle|cows?|goats?|alpacas?|pigs?|hens|chickens|chooks|rabbits?|dogs?|livestock|animals?|salmon|trout|eels?|fish tank|aquarium)\b/i,
+    cue: /^(?!.*\b(?:dissect|snare|trap|skin|hunt|gutt)).*\b(?:hives?|bees?|horses?|pony|sheep|lambs?|calf|calves|cattle|cows?|goats?|alpacas?|pigs?|hens|chickens|chooks|rabbits?|dogs?|livestock|animals?|salmon|trout|eels?|fish tank|aquarium)\b/i,
     before: ['Put on the clothing that the adult says the job needs', 'Set out the equipment for the job'],
     after: ['Check with the adult that the animals are safe', 'Put the equipment away', 'Wash your hands with soap'],
     adapt: `${PHOTOGRAPH_IT} Offer gloves, and keep a wet cloth in reach.`,

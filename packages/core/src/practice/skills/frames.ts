@@ -50,7 +50,7 @@ export const FRAMES: readonly { cue: RegExp; steps: readonly string[] }[] = [
     ],
   },
   {
-    cue: /^(?:tak(?:e|ing)|deliver(?:ing)?|carry(?:ing)?) (.+?) to (?:the )?\w+/i,
+    cue: /^(?:tak(?:e|ing)|deliver(?:ing)?) (.+?) to (?:the )?(?:\w+ )?(?:office|reception|kitchen|library|staff ?room|class)/i,
     steps: [
       'Collect the {thing}',
       'Check where to go on the picture card',

@@ -126,7 +126,7 @@ export const HANDS_ON: readonly Skill[] = [
   {
     ...ROUTINE,
     id: 'weigh',
-    phrases: ['weighing ingredients', 'using kitchen scales', 'measure out flour'],
+    phrases: ['weighing ingredients', 'using kitchen scales', 'weighing out flour in grams'],
     cue: /\b(?:weigh(?:ing)?\b|scales)/i,
     name: 'Weighing',
     steps: [
@@ -292,7 +292,11 @@ export const HANDS_ON: readonly Skill[] = [
   {
     ...ROUTINE,
     id: 'stop-signal',
-    phrases: ['coming to the carpet', 'moving to the next activity', 'transitioning between activities'],
+    phrases: [
+      'stopping one activity and starting the next',
+      'moving to the next activity',
+      'transitioning between activities',
+    ],
     cue: /\b(?:transition|(?:com|go|mov)\w* to the (?:carpet|rug|next)|circle time)/i,
     name: 'Moving to the next activity',
     steps: [

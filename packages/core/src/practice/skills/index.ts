@@ -11,6 +11,7 @@ import { MAKING } from './making';
 import { NUMBER } from './number';
 import { OUT_AND_ABOUT } from './out-and-about';
 import { OUTDOORS } from './outdoors';
+import { SCHOOL_DAY } from './school-day';
 import { SCIENCE } from './science';
 import { SELF_CARE } from './self-care';
 import { SHAPE_AND_MAPS } from './shape-and-maps';
@@ -19,7 +20,7 @@ import { SPORT_AND_MUSIC } from './sport-and-music';
 import { IN_SUBJECTS } from './subjects';
 import { TOOLS_AND_METHODS } from './tools-and-methods';
 
-export const SKILLS = [
+export const ALL_SKILLS = [
   ...SELF_CARE,
   ...DAILY_LIVING,
   ...CLASSROOM,
@@ -36,19 +37,35 @@ export const SKILLS = [
   ...NUMBER,
   ...OUT_AND_ABOUT,
   ...OUTDOORS,
+  ...SCHOOL_DAY,
   ...SCIENCE,
   ...SHAPE_AND_MAPS,
   ...SPORT_AND_MUSIC,
 ];
 
+export const isSupervised = ({ name }: Skill): boolean => / with an? (?:\w+ )?(?:adult|instructor|teacher)$/.test(name);
+
+/** Those that a pupil may be given to follow alone. */
+export const SKILLS = ALL_SKILLS.filter((skill) => !isSupervised(skill));
+
 /** Real skills that masking is often added to. Each can be done without it. */
-const WITH_PEOPLE = ['serve', 'meet-employer', 'certificate', 'talk', 'order', 'ask-help', 'join-in', 'line-up'];
+const WITH_PEOPLE = [
+  'serve',
+  'meet-employer',
+  'certificate',
+  'talk',
+  'order',
+  'ask-help',
+  'join-in',
+  'turns',
+  'line-up',
+];
 
 /** What is taught when the request is for masking or compliance. */
 export function inPlaceOf(request: string): Skill {
-  const occasion = SKILLS.find(({ id, cue }) => WITH_PEOPLE.includes(id) && cue?.test(request));
+  const occasion = ALL_SKILLS.find(({ id, cue }) => WITH_PEOPLE.includes(id) && cue?.test(request));
   const isGreeting = /\b(?:greet\w*|hello|good morning|hug\w*|kiss\w*|smil\w+|handshakes?)\b/i.test(request);
   const isListening = /\b(?:eyes?|look\w*|listen\w*|carpet|track\w*)\b/i.test(request);
   const wanted = isGreeting ? 'greet' : isListening ? 'listening' : 'ask-break';
-  return occasion ?? SKILLS.find(({ id }) => id === wanted)!;
+  return occasion ?? ALL_SKILLS.find(({ id }) => id === wanted)!;
 }

@@ -5,7 +5,7 @@ export const LOOKING_AFTER_MYSELF: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'before-swim',
     phrases: ['changing for swimming', 'getting into a swimming costume', 'getting ready for the pool'],
-    cue: /\b(?:(?:chang\w+|ready|undress\w*) (?:for|before) (?:swim|the pool)|(?:into|on) (?:\w+ )?swim(?:ming )?(?:suit|wear|costume|trunks))/i,
+    cue: /\b(?:(?:chang\w+|ready|undress\w*) (?:for|before) (?:swim|the pool)|(?:into|on) (?:\w+ )?swim(?:ming )?(?:suit|wear|costume|trunks))|\b(?:togs|bathers|swimmers|swim ?suit)\b/i,
     name: 'Changing for swimming',
     steps: [
       ['Take your bag into the cubicle.', 'Into cubicle', 'door'],

@@ -192,7 +192,7 @@ export const IN_SUBJECTS: readonly Skill[] = [
   {
     ...ROUTINE,
     id: 'instrument',
-    phrases: ['setting up a clarinet', 'putting a flute together', 'getting a violin out of its case'],
+    phrases: ['setting up a trumpet', 'putting a flute together', 'getting a flute out of its case'],
     cue: /\b(?:(?:set|assembl|put|get|unpack)\w* (?:up |out |together )?(?:\w+ )?(?:clarinet|flute|saxophone|trumpet|trombone|violin|cello|oboe|instrument)(?! away))/i,
     name: 'Getting an instrument ready',
     steps: [
@@ -269,7 +269,7 @@ export const IN_SUBJECTS: readonly Skill[] = [
     ...ROUTINE,
     id: 'print',
     phrases: ['printing a document', 'sending work to the printer', 'printing a page from the computer'],
-    cue: /\b(?:print(?:ing)? (?:out )?(?:a|his|her|their|work|doc|from))/i,
+    cue: /\b(?:print(?:ing)? (?![^.]{0,20}\b(?:name|letters)\b)(?:out )?(?:a|his|her|their|work|doc|from))/i,
     name: 'Printing a document',
     steps: [
       ['Open the document.', 'Open it', 'page-facing-up'],
@@ -315,7 +315,12 @@ export const IN_SUBJECTS: readonly Skill[] = [
   {
     ...ROUTINE,
     id: 'hand-out',
-    phrases: ['handing out books to the class', 'giving out worksheets', 'being the equipment monitor'],
+    phrases: [
+      'giving out the fruit or milk at snack time',
+      'handing out books to the class',
+      'giving out worksheets',
+      'being the equipment monitor',
+    ],
     cue: /\b(?:(?:hand|giv|pass)\w* out)/i,
     name: 'Handing things out',
     steps: [

@@ -265,7 +265,7 @@ export const TOOLS_AND_METHODS: readonly Skill[] = [
   {
     ...ROUTINE,
     id: 'letter-post',
-    phrases: ['posting a letter', 'addressing an envelope', 'sending a card in the post'],
+    phrases: ['posting a letter', 'putting a stamp on and mailing a letter', 'sending a card in the post'],
     cue: /\b(?:post\w* (?:\w+ ){0,2}(?:letter|card)|envelope)/i,
     name: 'Posting a letter',
     steps: [

@@ -51,7 +51,14 @@ export const NAMED_ACTIVITIES: readonly (readonly [words: RegExp, picture: Pictu
 ];
 
 /** Other things that come up on cards, where a teacher's word has one plain picture. */
-export const NAMED_THINGS: typeof NAMED_ACTIVITIES = [
+const NAMED_THINGS: typeof NAMED_ACTIVITIES = [
+  [/^(?:line up|queue|stand)\b/i, 'person-standing'],
+  [/^wait\b/i, 'hourglass-not-done'],
+  [/^sweep\b/i, 'broom'],
+  [/^(?:wipe|clean) \w/i, 'sponge'],
+  [/^record (?:myself|it|on)\b/i, 'microphone'],
+  [/\b(?:back|return|get|go) to (?:next )?(?:class|lesson|school|form)\b/i, 'school'],
+  [/\b(?:SNA|EA|LSA|para|principal|adult|whaea|matua|elder)\b/i, 'teacher'],
   [/\b(?:m(?:rs?|s|iss|x)\b\.? \w+|teacher|sub(?:stitute)?|supply|TA|aide)\b/i, 'teacher'],
   [/\b(?:mum|mom|dad|gran\w*|nan\w*|aunt\w*|uncle|childminder|carer)\b/i, 'family'],
   [/\b(?:(?:a|movement|sensory|brain) break|need a break)\b/i, 'pause-button'],
@@ -114,4 +121,49 @@ export const NAMED_THINGS: typeof NAMED_ACTIVITIES = [
   [/\b(?:help)\b/i, 'person-raising-hand'],
   [/\b(?:morning$)\b/i, 'sunrise'],
   [/\b(?:home$)\b/i, 'house'],
+  [/\b(?:phone|mobile)\b/i, 'mobile-phone'],
+  [/\b(?:apron|smock|overalls|lab coat)\b/i, 'lab-coat'],
+  [/\b(?:coats?|jacket|zip(?:per)?|hi-?vis)\b/i, 'coat'],
+  [/\b(?:hat|cap|toque|beanie)\b/i, 'billed-cap'],
+  [/\b(?:mitts|mittens|gloves)\b/i, 'gloves'],
+  [/\b(?:(?:snow ?)?pants|trousers|shorts|leggings)\b/i, 'jeans'],
+  [/\b(?:top$|vest|hoodie|sweater|pyjama)/i, 't-shirt'],
+  [/\b(?:goggles|safety glasses)\b/i, 'goggles'],
+  [/\b(?:tray$|entr[eé]e|kai|food|burger|sausage|morning tea)\b/i, 'fork-and-knife-with-plate'],
+  [/^water$/i, 'cup-with-straw'],
+  [/\b(?:concert|anthem|hymns?|songs?|waiata|band|clarinet|recorder|instrument)\b/i, 'musical-notes'],
+  [/\b(?:party|disco|celebration)\b/i, 'party-popper'],
+  [/\b(?:danc\w+|kapa haka)\b/i, 'woman-dancing'],
+  [/\b(?:photos?|flash)\b/i, 'camera'],
+  [/\b(?:speeches|notices|announcements)\b/i, 'microphone'],
+  [/\b(?:certificates?|awards?|prizes?)\b/i, 'trophy'],
+  [/\b(?:nurse|meds|medicine|first aid|sick ?bay)\b/i, 'health-worker'],
+  [/\b(?:pool|swim|togs)\b/i, 'person-swimming'],
+  [/\b(?:coding|typing)\b/i, 'laptop'],
+  [/\b(?:handball|basketball|netball|four ?square)\b/i, 'person-bouncing-ball'],
+  [/\b(?:footy|rugby|hurling|cricket)\b/i, 'goal-net'],
+  [/\b(?:climbing frame|monkey bars|yard)\b/i, 'playground-slide'],
+  [/\b(?:athletics|races?|cross country|tag$)/i, 'person-running'],
+  [/\b(?:push[- ]?ups|heavy work)\b/i, 'flexed-biceps'],
+  [/\b(?:chooks|chickens|hens)\b/i, 'bird'],
+  [/\b(?:woodwork|workshop|tools?)\b/i, 'hammer'],
+  [/\b(?:silence)\b/i, 'muted-speaker'],
+  [/\b(?:lights)\b/i, 'light-bulb'],
+  [/\b(?:date|normal day|timetable|schedule)\b/i, 'spiral-calendar'],
+  [/\b(?:jotters?|copybooks?|notes)\b/i, 'notebook'],
+  [/\b(?:lessons?)$/i, 'pencil'],
+  [/\b(?:morning meeting|homeroom|form time|roll call)\b/i, 'busts-in-silhouette'],
+  [/\b(?:friends?|partner|buddy$)/i, 'people-holding-hands'],
+  [/\b(?:alone|on my own)\b/i, 'person'],
+  [/^start$/i, 'play-button'],
 ];
+
+const NAMED = [...NAMED_THINGS, ...NAMED_ACTIVITIES];
+const WHERE_OR_WHY =
+  /(?<!^(?:go|walk|back|report|get|return|come|sit|play|stay|work)(?: back| in| out)?) (?:in|on|at|to|for|from|with|outside|into) .*/i;
+
+/** The picture for what the words are about. In "phone in locker", the locker is only where it goes. */
+export function namedPicture(text: string): PictureId | undefined {
+  const head = text.replace(/^(?:put on|take off|take out|pack|get|add) the /i, '').replace(WHERE_OR_WHY, '');
+  return NAMED.find(([words]) => words.test(head))?.[1];
+}

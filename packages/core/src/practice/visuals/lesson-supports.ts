@@ -258,7 +258,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       'upset whenever the timetable is different',
       'we often do not know the plan until the day itself',
     ],
-    cue: /\b(?:short notice|unexpected|last[- ]minute|(?:plans?|timetable|schedule|routine|things) (?:\w+ )?chang|chang\w+ (?:to|in|of) (?:the )?(?:plan|timetable|schedule|routine))/i,
+    cue: /\b(?:short notice|unexpected|last[- ]minute|(?:plans?|timetable|schedule|routine|things) (?:\w+ )?chang|chang\w+ (?:to|in|of) (?:the )?(?:plan|timetable|schedule|routine))|\b(?:without|no) (?:warning|notice)/i,
     name: '“Change” cards',
     why: 'The change will be new each time, but the way of hearing about it can stay the same.',
     cards: [

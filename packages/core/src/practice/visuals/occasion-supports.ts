@@ -597,4 +597,42 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
     ],
     tip: 'Get the dates from the family, and mark only those that they are sure of.',
   },
+  {
+    ...ASKING,
+    id: 'called-on',
+    phrases: [
+      'dreads being asked to read aloud',
+      'panics when called on in class',
+      'needs to show when she is happy to answer',
+    ],
+    cue: /\b(?:read\w* (?:out|aloud)|call(?:ed|ing)? on\b|cold[- ]call|on the spot)/i,
+    name: '“Ask me or not” cards',
+    why: 'A card on the desk tells you privately whether the student is ready to speak, so that they can listen without dread.',
+    cards: [
+      ['Happy to be asked', 'thumbs-up'],
+      ['Not today, please', 'person-gesturing-no'],
+      ['Warn me first', 'hourglass-not-done'],
+      ['Only to you', 'speech-balloon'],
+    ],
+    tip: 'Glance at the card as each lesson starts, and keep to it every time without comment.',
+  },
+  {
+    ...SEQUENCE,
+    id: 'same-question',
+    phrases: [
+      'asks the same question over and over',
+      'keeps seeking reassurance about a worry',
+      'repeats a worried question all day',
+    ],
+    cue: /\b(?:same questions?|reassur\w+|over and over)/i,
+    name: 'Question-and-answer card',
+    why: 'A spoken answer fades while the worry stays. This keeps the answer and the plan where the student can check them.',
+    cards: [
+      ['My question', 'red-question-mark'],
+      ['What we know', 'light-bulb'],
+      ['My plan', 'clipboard'],
+      ['Who can help', 'teacher'],
+    ],
+    tip: 'Write the real question and a true answer on the cards together. Still answer kindly when asked, pointing as you do.',
+  },
 ];

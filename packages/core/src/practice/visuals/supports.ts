@@ -146,7 +146,7 @@ export const SUPPORTS: readonly Support[] = [
     ...ASKING,
     id: 'senses',
     phrases: ['the room is too loud', 'covers ears in noisy places', 'needs to tell us about sensory discomfort'],
-    cue: /\b(?:loud|nois[ey]|sensory|bright|ears|smell)/i,
+    cue: /\b(?:(?<!out )loud|nois[ey]|sensory|bright|ears|smell)/i,
     name: '“Too much” cards',
     why: 'Naming the sense that hurts lets an adult fix the right thing quickly.',
     cards: [
@@ -613,7 +613,7 @@ export const SUPPORTS: readonly Support[] = [
     ...CHANGE,
     id: 'adult-away',
     phrases: ['a supply teacher is coming', 'the usual assistant is away', 'different teacher today'],
-    cue: /\b(?:supply|substitute|cover teacher|(?:teacher|TA|assistant|aide|M(?:rs?|s|iss) \w+) (?:is|will be) (?:away|off|absent)|different (?:teacher|adult))/i,
+    cue: /\b(?:supply|substitute|cover teacher|(?:teacher|TA|assistant|aide|M(?:rs?|s|iss) \w+) (?:is|will be) (?:away|off|absent)|different (?:teacher|adult))|\b(?:cover (?:lessons?|teachers?)|not (?:his|her|their) (?:normal|usual|regular) teacher)/i,
     name: '“Who is here” change board',
     why: 'It shows the one thing that is different beside the things that are not.',
     cards: [
@@ -628,7 +628,7 @@ export const SUPPORTS: readonly Support[] = [
     ...CHANGE,
     id: 'room',
     phrases: ['lesson is in a different room', 'moving classroom for the day', 'room change'],
-    cue: /\b(?:(?:different|another|new) room|room change|(?:class)?room is being|(?:we['’]?re|we are|moving|moved) (?:in|into|to) the (?:hall|library))/i,
+    cue: /\b(?:(?:different|another|new) room|room change|(?:class)?room is being|(?:we['’]?re|we are|moving|moved) (?:in|into|to) the (?:hall|library))|\bswap\w* (?:class)?rooms/i,
     name: 'Room change board',
     why: 'It answers where, with whom and what stays the same.',
     cards: [

@@ -119,3 +119,28 @@ test('a threat beside a skill does not change which skill is taught', async () =
   expect(doc.title).toMatch(/^Washing hands/);
   expect(texts('The chain').join(' ')).not.toContain('break');
 });
+
+test('a list of things takes its verb from the skill, and an unknown word is never given one', async () => {
+  const chain = async (skill) => (await run(skillChaining, { skill })).texts('The chain');
+  expect(await chain('Dressing for rain: trousers, wellies, zipper, hat')).toEqual([
+    'Put on the trousers.',
+    'Put on the wellies.',
+    'Do up the zip.',
+    'Put on the hat.',
+  ]);
+  expect(await chain('Opening up: unlock the shed, karakia, get the rakes, count them')).toContain(
+    'Do the “karakia” step.',
+  );
+});
+
+test('two verbs with one object are both done to it, and who the learner is makes no step', async () => {
+  const steps = (await run(skillChaining, { skill: 'peeling and grating a carrot, Y5' })).texts('The chain').join(' ');
+  expect(steps).toMatch(/peeler[^]*grater/);
+  expect(steps).not.toMatch(/y5/i);
+});
+
+test('an outline keeps each action that the teacher names, between steps that suit its kind', async () => {
+  const { texts } = await run(skillChaining, { skill: 'Herding the alpacas and tagging them' });
+  expect(texts('The chain').slice(2, 4)).toEqual(['Herd the alpacas.', 'Tag them.']);
+  expect(texts('The chain').at(-1)).toBe('Wash your hands with soap.');
+});

@@ -5,24 +5,36 @@ import { findSkill, includesAction, shareCovered } from '../../account/skills';
 import type { Kit } from '../../compose/kit';
 import type { Skill } from '../../practice/skills/skill';
 import { capitalise } from '../../text/words';
-import { asAction, partsOf, withoutOccasion } from './named-parts';
+import { asAction, eachThingIn, partsOf, withoutOccasion } from './named-parts';
 import { isTeachable, stepsOf, withPictures, type Chain } from './steps';
 
 const MOST_PARTS = 4;
-const MOST_JOINED_STEPS = 20;
+const MOST_JOINED_STEPS = 17;
 
 const isSkill = (part: Skill | string): part is Skill => typeof part !== 'string';
 
 const skillFor = async (words: string, kit: Kit) =>
   (await findSkill(kit, words)) ?? (await findSkill(kit, inLibraryTerms(words)));
 
+/** One action done to two things is two skills, unless either skill already deals with both. */
+async function twoSkillsIn(named: string, kit: Kit): Promise<Skill[] | undefined> {
+  const things = eachThingIn(withoutOccasion(named));
+  const [first, second] = await Promise.all(things.map((thing) => skillFor(thing, kit)));
+  const isTwo =
+    first && second && [first, second].every((skill) => things.some((thing) => shareCovered(skill, thing) < 1));
+  return isTwo && first !== second ? [first, second] : undefined;
+}
+
 /** Each part in order, as a skill or as the teacher's own words for one action. Nothing comes twice. */
 async function piecesOf(named: string, kit: Kit): Promise<(Skill | string)[]> {
   const parts = partsOf(named).slice(0, MOST_PARTS);
   const whole = await skillFor(named, kit);
-  if (parts.length === 1) return whole ? [whole] : [];
   // The whole may name a skill that no part does alone, as in "ordering and paying".
   const naming = whole?.cue?.exec(named);
+  if (parts.length === 1) {
+    const pair = naming?.[0].includes(' and ') ? undefined : await twoSkillsIn(named, kit);
+    return pair ?? (whole ? [whole] : []);
+  }
   const isNaming = (part: string) =>
     naming && named.indexOf(part) < naming.index + naming[0].length && named.indexOf(part) + part.length > naming.index;
   const found = await Promise.all(parts.map((part) => (isNaming(part) ? whole : skillFor(part, kit))));

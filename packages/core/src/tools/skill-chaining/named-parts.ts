@@ -17,6 +17,7 @@ const MANNER =
 const OCCASION = / (?:for|at|after|before|during|when|in (?:our|life skills|food tech))\b.*/i;
 const BETWEEN_PARTS = /,? (?:and then|and|then|&|\+) |, /g;
 const ONLY_A_VERB = /^\w+(?: (?:up|out|on|off|in))?$/;
+const COMPLETE_ALONE = /^(?:log|sign|clock|com|go|lin|sit|stand|queu|arriv|wait|pay|walk|gett|warm)/i;
 const START_TO_END = /\bfrom (\w+ing\b[^.,]{0,50}?),? (?:right |all the way )?(?:through )?to (\w+ing\b[^.,]{0,70})/i;
 
 const ROUTINE_VERBS = wordSet(`
@@ -44,6 +45,8 @@ export function asAction(words: string): string | undefined {
   return action && toTheLearner(action);
 }
 
+const isGerund = (words: string) => /^\w{2,}ing\b/.test(words) && asAction(words) !== undefined;
+
 /** The first sentence, after any words that say only who the learner is. */
 export const openingOf = (text: string): string =>
   withoutFullStop(shorten(sentencesOf(text.slice(Math.max(0, text.indexOf(subjectOf(text)))))[0] ?? text, NAME_LIMIT));
@@ -61,9 +64,9 @@ export function withoutOccasion(words: string): string {
 
 /** Each action named, in order. In "peeling and chopping a carrot", both are done to the carrot. */
 export function partsOf(named: string): string[] {
-  const isInGerunds = fromGerund(named) !== undefined;
+  const isInGerunds = isGerund(named);
   const opensAnAction = (rest: string) =>
-    fromGerund(rest) !== undefined ||
+    isGerund(rest) ||
     (isAnOrder(firstWord(rest)) && (isInGerunds ? /^\w+ (?:an?|the|his|her|it|them|up)\b/ : /^\w+ \w/).test(rest));
   const joints = [...named.matchAll(BETWEEN_PARTS)].filter(({ 0: joint, index }) =>
     opensAnAction(named.slice(index + joint.length)),
@@ -72,9 +75,18 @@ export function partsOf(named: string): string[] {
   const parts = starts.map((start, at) => named.slice(start, joints[at]?.index));
   return parts.map((part, at) => {
     const next = parts.slice(at + 1).find((later) => !ONLY_A_VERB.test(later)) ?? '';
-    const shared = /^\w+(?: up| out| in| on)?( (?:an?|the|his|her|their) .*)/.exec(next)?.[1];
-    return shared && /^\w+(?: up| out)?$/.test(part) ? part + shared : part;
+    const [, object = ''] = /^\w+(?: up| out| in| on| off)?( .+)/.exec(next) ?? [];
+    const isShared = part.includes(' ')
+      ? /^ (?:an?|the|his|her|their) /.test(object)
+      : !/^ (?:at|to|for|with) /.test(object);
+    return isShared && ONLY_A_VERB.test(part) && !COMPLETE_ALONE.test(part) ? part + object : part;
   });
+}
+
+/** "Putting on a hat and goggles" as putting on each. Only the library can say whether they are two skills. */
+export function eachThingIn(named: string): string[] {
+  const [, action, first, second] = /^(\w+ing(?: on| off| up| away)?) ([^,]+?) and ([^,]+)$/i.exec(named) ?? [];
+  return action ? [`${action} ${first}`, `${action} ${second}`] : [];
 }
 
 /** The actions in "from getting the gear out to locking up". */

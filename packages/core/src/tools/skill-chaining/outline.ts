@@ -85,7 +85,7 @@ function familyOutline(name: string, text: string): { steps: string[]; adapt: st
   const own = [...first, ...partsOf(name), ...last]
     .map(withoutOccasion)
     .filter(isTeachable)
-    .map((part) => `${asAction(part) ?? `Practise ${quoted(part)}`}${company}`);
+    .map((part) => `${asAction(part) ?? `Practise ${quoted(part)}`}${/ with /.test(part) ? '' : company}`);
   return { steps: [...before.slice(0, first.length > 0 ? 1 : undefined), ...own, ...after], adapt };
 }
 

@@ -1,7 +1,7 @@
 // A teacher's list of steps often has only a word or two for each. A verb is added only where it is sure.
 import { quoted } from '../../account/clauses';
 import { asInstruction, isEverydayVerb, plainVerb } from '../../account/grammar';
-import { opensWithAction } from '../../lesson/verbs';
+import { firstWord, opensWithAction } from '../../lesson/verbs';
 import { ADDED, EQUIPMENT, SHORTHAND, WORN } from '../../practice/skills/shorthand';
 import type { Skill } from '../../practice/skills/skill';
 import { capitalise, contentStems, uncapitalise, wordsOf } from '../../text/words';
@@ -43,7 +43,8 @@ export function asStep(item: string): string | undefined {
 
 /** What is done to each thing in a list, when the skill's name says so. */
 function verbFor(thing: string, name: string): string | undefined {
-  if (/\bunpack/i.test(name)) return 'Take out';
+  if (/^(?:in|out)door shoes$/i.test(thing)) return 'Put on';
+  if (/\bunpack/i.test(name)) return WORN.test(thing) ? undefined : 'Take out';
   if (/\bpack/i.test(name) && !/^(?:coat|jacket|bag|backpack|chair)$/i.test(thing)) return 'Pack';
   if (/\b(?:undress|tak\w+ off)/i.test(name)) return WORN.test(thing) ? 'Take off' : undefined;
   if (/\b(?:arriv|morning|coming in|chang)/i.test(name)) return undefined;
@@ -56,7 +57,12 @@ function verbFor(thing: string, name: string): string | undefined {
 
 /** A word or two gives way to the library's step with the same words at the same point, or else gains its verb. */
 export function inFull(items: string[], name: string, skill?: Skill): string[] {
-  const known = skill?.steps.map(([text, label]) => ({ text, words: contentStems(`${text} ${label}`) })) ?? [];
+  const known =
+    skill?.steps.map(([text, label]) => ({
+      text,
+      words: contentStems(`${text} ${label}`),
+      verbs: contentStems([...text.split(' and '), label].map(firstWord).join(' ')),
+    })) ?? [];
   const typed = items.map(contentStems);
   const fits = (at: number, words: string[]) =>
     typed[at]!.length > 0 && typed[at]!.every((word) => words.includes(word));
@@ -70,9 +76,9 @@ export function inFull(items: string[], name: string, skill?: Skill): string[] {
     if (verb) return `${verb} ${inSentence(item).replace(/^(?:(?:an?|the|his|her) )?(?!\d)/, 'the ')}`;
     // A library step that would stand for two of the teacher's is no match for either.
     const match = known.findIndex(
-      ({ words }, index) =>
+      ({ words, verbs }, index) =>
         index > reached &&
-        fits(at, step ? words.slice(0, 1) : words) &&
+        fits(at, step ? verbs : words) &&
         !items.some((_, other) => other > at && fits(other, words)),
     );
     if (match >= 0 && length <= SHORTHAND_WORDS) {

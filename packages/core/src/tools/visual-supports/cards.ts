@@ -1,11 +1,10 @@
 import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import { PICTURE_IDS } from '../../pictures/catalogue';
-import { choosePicture, choosePictureByWords } from '../../pictures/choose';
+import { choosePicture } from '../../pictures/choose';
 import type { PicturedLine } from '../../practice/situations/situation';
-import { NAMED_ACTIVITIES, NAMED_THINGS } from '../../practice/visuals/activities';
+import { namedPicture } from '../../practice/visuals/activities';
 import type { Format, FormatId } from '../../practice/visuals/formats';
-import { wordsOf } from '../../text/words';
 
 export interface Board {
   format: FormatId;
@@ -23,13 +22,10 @@ export interface Board {
 export const fromLines = (lines: readonly PicturedLine[] = []): Draft[] =>
   lines.map(([text, picture]) => ({ text, picture }));
 
-const NAMED = [...NAMED_THINGS, ...NAMED_ACTIVITIES];
-
 export async function card(kit: Kit, text: string, label?: string): Promise<Draft> {
   // A picture of PE says “PE”, whatever the words beside it say.
   if (/^(?:no|not|never|don['’]t|do not) /i.test(text)) return { text, label, picture: 'cross-mark' };
-  const named = NAMED.find(([words]) => words.test(text))?.[1];
-  const itself = PICTURE_IDS.find((id) => wordsOf(text).includes(id));
-  const picture = named ?? itself ?? (await choosePicture(kit, text)) ?? choosePictureByWords(text);
+  const itself = PICTURE_IDS.find((id) => id === text.toLowerCase());
+  const picture = namedPicture(text) ?? itself ?? (await choosePicture(kit, text));
   return { text, label, picture };
 }

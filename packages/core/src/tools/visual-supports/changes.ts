@@ -1,4 +1,5 @@
 // What is changing and what is not, read clause by clause in the teacher's words.
+import { hasFiniteVerb } from '../../account/grammar';
 import type { Kit } from '../../compose/kit';
 import { sentencesOf } from '../../text/sentences';
 import { capitalise, uncapitalise, withoutFullStop } from '../../text/words';
@@ -16,6 +17,7 @@ export interface Fact {
 type Found = readonly (readonly [Role, string | undefined | false])[];
 
 const SENTENCES_READ = 10;
+const CLAUSES_READ = 12;
 const LONGEST_CLAUSE = 140;
 const MOST_FACTS = 7;
 const DAY = String.raw`(?:today|tomorrow|(?:mon|tues|wednes|thurs|fri)day|mon|tues?|weds?|thur?s?|fri)`;
@@ -34,7 +36,7 @@ const A_REASON =
   /(?<!swapped|changed|switched|covering| is| be|['’][ms]) (?:because of|due to|for (?:the|an?)|(?<=(?:off|out|away|closed) )(?:for|with)|on (?:an? )?(?:course|training))\b.*/i;
 const A_REACTION = /^(?:s?he|they|one \w+)(?: \w+s\b(?<! is| has)| (?:can['’]?t|won['’]?t|doesn['’]?t)|['’]s had)/i;
 const UP_TO_THE_THING =
-  /^.*\b(?:when|if|that|(?:s?he|we|they|it|there|I)(?:['’](?:re|s|ll|m)| are| is| will)?(?: be)?(?: (?:doing|having|have|has|do|getting|going to|going on))?|is|are|be|doing|having|going to) /i;
+  /^.*\b(?:when|if|that|(?:s?he|we|they|it|there|I)(?:['’](?:re|s|ll|m)| are| is| will)?(?: be)?(?: (?:doing|having|have|has|do|getting|go(?:es|ing)? to|going on))?|is|are|be|doing|having|going to) /i;
 const BE = String.raw`(?:['’]s| is| are| was| will be| has been| have been| has| is being| keeps getting| gets| got)`;
 const A_COVER = /\b(?:sub(?:stitute)?|supply|relie(?:f|ver)|cover|casual|guest)(?: teacher)?\b(?<!cover|casual|guest)/i;
 const AN_ADULT =
@@ -113,7 +115,7 @@ const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
   ],
   [
     rule(
-      String.raw`^(?:.*\b(?:swapping|replacing) (.+?)|(.+?)${BE}? (?:swapped|changed|changing|switched|replaced)) (?:for|to|with|by) (.+)`,
+      String.raw`^(?:.*\b(?:swapping(?!.* with )|replacing) (.+?)|(.+?)${BE}? (?:swapped|changed|changing|switched|replaced)) (?:for|to|with|by) (.+)`,
     ),
     (active, passive, now) => [
       ['usual', thing(active ?? passive)],
@@ -136,7 +138,7 @@ const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
   ],
   [
     rule(
-      String.raw`^(.+?)(?:${BE} (?:off|out|not on|not happening|closed|shut|broken|out of (?:action|order|bounds))$|(?:${BE}|(?<!\bthe \w+(?: \w+)?)) (?:cancell?ed|postponed|called off))|(?:^|\bmeans |\bbe |\bis |['’]s )no (?!notice|warning|idea|one|english|speech)(.+)`,
+      String.raw`^(.+?)(?:(?:${BE}|(?= closed)) (?:off|out|not on|not happening|closed|shut|broken|out of (?:action|order|bounds))$|(?:${BE}|(?<!\bthe \w+(?: \w+)?)) (?:cancell?ed|postponed|called off))|(?:^|\bmeans |\bbe |\bis |['’]s )no (?!notice|warning|idea|one|english|speech)(.+)`,
     ),
     (named, denied) => [
       [AN_ADULT.test(thing(named) ?? '') ? 'away' : 'off', thing(named ?? denied.split(/ (?:if|when) /)[0])],
@@ -180,6 +182,14 @@ const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
     /^(.+? (?:begins|starts|ends|finishes|closes|early|late|earlier|later))(?: at)? (\d[\d.:]*(?: ?[ap]m)?)$/i,
     (event, time) => [['new', joined(thing(event.replace(/ is /, ' ')), ':', time)]],
   ],
+  [
+    /^(.+?) (?:is|will be) ((?:\d+ min\w* )?(?:late|early|later|earlier))$/i,
+    (event, how) => [['new', thing(event) && joined(thing(event), '', how)]],
+  ],
+  [
+    /^(?:s?he|we|they)(?:['’](?:s|re|ll be)| is| are| will be) (?:going to|with) (.+)/i,
+    (where) => [['new', /^(?:the |\p{Lu})/u.test(where) && thing(where)]],
+  ],
   [A_COVER, () => [['new', 'Different teacher']]],
   [
     /(?:^|\b(?:an?|with|have|has|getting) )((?:different|new) (?!one\b|every|each|to\b).+)/i,
@@ -200,17 +210,23 @@ function factsOf(clause: string): Fact[] {
   return [];
 }
 
+function factsInSentence(sentence: string): Fact[] {
+  // "A new one, Aoife, is starting" is about Aoife.
+  const words = withoutFullStop(sentence).replace(/\ban? new \w+, ([^,]{2,20}), /, '$1 ');
+  const facts: Fact[] = [];
+  for (const clause of words.split(BETWEEN_CLAUSES, CLAUSES_READ).filter(({ length }) => length <= LONGEST_CLAUSE)) {
+    const stated = factsOf(clause);
+    // In "no phonics, no PE, concert in the hall", a bare name is what happens in their place.
+    const isInARun =
+      facts.some(({ role }) => role === 'off') && words.includes(`, ${clause}`) && !hasFiniteVerb(clause);
+    const named = stated.length === 0 && isInARun && nameLabel(clause);
+    facts.push(...(named ? [{ role: 'new' as const, text: named }] : stated));
+  }
+  return facts;
+}
+
 export function changesIn(text: string): Fact[] {
-  const facts = sentencesOf(text)
-    .slice(0, SENTENCES_READ)
-    // "A new one, Aoife, is starting" is about Aoife.
-    .flatMap((sentence) =>
-      withoutFullStop(sentence)
-        .replace(/\ban? new \w+, ([^,]{2,20}), /, '$1 ')
-        .split(BETWEEN_CLAUSES),
-    )
-    .filter(({ length }) => length <= LONGEST_CLAUSE)
-    .flatMap(factsOf);
+  const facts = sentencesOf(text).slice(0, SENTENCES_READ).flatMap(factsInSentence);
   const isNamed = facts.some(({ role, text: who }) => role === 'new' && /^M(?:rs?|s|iss)\b/.test(who));
   return facts.filter(
     (fact, at) =>

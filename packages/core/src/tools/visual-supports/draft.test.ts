@@ -136,3 +136,40 @@ test('an undecided plan shows both ways that it may go', async () => {
     'Not known yet',
   ]);
 });
+
+test.each([
+  [
+    'Snack line. plate, pick a fruit or a cracker, has to pour his milk, sit',
+    'sequence',
+    ['1 Plate', '2 Pick fruit or cracker', '3 Pour my milk', '4 Sit'],
+  ],
+  ['Asks how long until home. The afternoon is music, story, tidy up', 'time', ['Music', 'Story', 'Tidy up', 'Home']],
+  [
+    'The test is 40 minutes plus 25% extra time',
+    'time',
+    ['Now Test', '50 minutes left', '25 minutes left', '5 minutes left', 'Finished'],
+  ],
+  ['The fair is in 3 days and she asks how many sleeps', 'time', ['3 days to go', '2 days to go', 'Tomorrow', 'Fair']],
+  [
+    'Art is in the hall not the studio. Same teacher.',
+    'change',
+    ['Usually Art in studio', 'New Art in hall', 'Same Teacher', 'I have a question', 'I need a minute'],
+  ],
+  [
+    'Will not say when he needs a ruler, is cold or can’t see the board',
+    'asking',
+    ['I need a ruler', 'I am cold', 'I can’t see it', 'Something else'],
+  ],
+])('everything that the teacher states reaches a card: %s', async (situation, need, labels) => {
+  expect(await board(situation, need)).toEqual(labels);
+});
+
+test('an account of what goes wrong is not taken for a list of steps', async () => {
+  const labels = await board('Brushing teeth takes him ages, paste everywhere, forgets the back ones', 'sequence');
+  expect(labels.join()).not.toMatch(/ages|everywhere|forgets/i);
+});
+
+test('an alarm that is only feared does not replace the teacher’s steps', async () => {
+  const situation = 'Toast club. Wash hands, make toast, eat, wash up. He worries about the alarm';
+  expect(await board(situation, 'sequence')).toEqual(['1 Wash hands', '2 Make toast', '3 Eat', '4 Wash up']);
+});

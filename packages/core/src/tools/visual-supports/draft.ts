@@ -19,10 +19,13 @@ const ORIGIN_NOTES = {
 const IS_OLDER =
   /\b(?:1[1-8][- ]?(?:years?|y\.?o|yrs?)|aged? 1[1-8]|y(?:ear|r)? ?(?:[7-9]|1[0-3])\b|(?:[6-9]|1[0-2])th[- ]grade|grade (?:[6-9]|1[0-2])\b|teen|secondary|s[1-6]\b|freshman|sophomore|(?:1st|2nd|3rd|transition) year|(?:high|middle) school|gcse)/i;
 const WANTS_NO_PICTURES =
-  /\b(?:stand out|embarrass|babyish|childish|discreet|discrete|subtle|little kid|cutesy|look\w* (?:too )?(?:different|primary|young)|singled out|no (?:pictures|symbols|cartoons)|(?:words|text) only)/i;
+  /\b(?:stand out|embarrass|babyish|childish|discreet|discrete|subtle|little kid|cutesy|look\w* (?:too )?(?:different|primary|young)|singled out|no (?:pictures|symbols|cartoons)|(?<!\bread[^.]{0,20})(?:words|text) only)/i;
 const NEW_TO_ENGLISH = /\b(?:newcomer|(?:no|little|new to|limited) English|EAL|ELL|ESL|ESOL)\b/i;
 const PRIVATE_TIP = 'Show it in private, and let the student choose how small and plain it is and where it is kept.';
 const HOME_LANGUAGE_TIP = 'Ask the family or an interpreter to add each label in the student’s home language.';
+// Quoting these back would make the board look like what was asked for.
+const ABOUT_CONDUCT =
+  /\b(?:charts?|rewards?|earns?|los[et]s? (?:his |her )?(?:recess|break|play)|bad|naughty|consequences?)\b/i;
 const IN_ORDER: readonly FormatId[] = ['sequence', 'changed-day'];
 const LONGEST_QUOTE = 160;
 
@@ -31,7 +34,7 @@ function difficulty(situation: string): string | undefined {
   const pieces = sentencesOf(situation).flatMap((sentence) =>
     sentence.length <= LONGEST_QUOTE ? sentence : clausesOf(sentence),
   );
-  const fit = pieces.filter((piece) => isAffirming(piece));
+  const fit = pieces.filter((piece) => isAffirming(piece) && !ABOUT_CONDUCT.test(piece));
   return fit.find((piece) => wordsOf(piece).length > 5) ?? fit[0];
 }
 

@@ -1,6 +1,4 @@
 // Board labels taken from the teacher's own words.
-import { isEverydayVerb, plainVerb } from '../../account/grammar';
-import { firstWord } from '../../lesson/verbs';
 import { NAMED_ACTIVITIES } from '../../practice/visuals/activities';
 import { isAffirming } from '../../safety/affirming';
 import { isLeftOut } from '../../task/left-out';
@@ -60,9 +58,9 @@ export function asLabel(words: string): string | undefined {
 
 /** A step without whoever does it: "she'll walk over" is "walk over". */
 export function withoutDoer(piece: string): string {
-  const rest = piece.replace(WHO_DOES_IT, '');
-  const verb = plainVerb(firstWord(rest));
-  return /^s?he /i.test(piece) && (isEverydayVerb(verb) || verb === 'have') ? rest.replace(/^\S+/, verb) : rest;
+  // In the middle of a list, “she lights it” may be about someone else.
+  if (/^s?he (?!has to|needs to|is )\w+s\b/i.test(piece)) return piece;
+  return piece.replace(WHO_DOES_IT, '');
 }
 
 /** On the student's card, the teacher's "me" is the teacher, and touch is never a required step. */

@@ -23,7 +23,7 @@ const SUBJECT = String.raw`(?:s?he|they|we|everyone|(?:the )?(?:others|class|kid
 const LEADS: readonly (readonly [Kind | undefined, RegExp])[] = [
   [
     'choice',
-    /\b(?:(?:choos|pick|decid|select)\w* (?:\w+ ){0,2}(?:between|from|out of)|choice (?:of|between)|(?:options|choices)(?: \S+){0,5} (?:are|include)|on offer (?:is|are)|(?<=\w )(?:can|to|could) (?:choose|pick)(?! (?:an?|what|which|between|from|anything|up|how|one)\b)|likes|loves|enjoys|(?:helps?|works?) (?:are|is|include)|(?:we|I|can) offer|(?<!not |n['’]t )allowed(?: to)?|available (?:are|is)|either) /gi,
+    /\b(?:(?:choos|pick|decid|select)\w* (?:\w+ ){0,2}(?:between|from|out of)|choice (?:of|between)|(?:options|choices)(?: \S+){0,5} (?:are|include)|on offer (?:is|are)|(?<=\w )(?:can|to|could) (?:choose|pick)(?! (?:an?|what|which|between|from|anything|up|how|one)\b)|likes|loves|enjoys|(?:^usually|wants(?! to))|(?:helps?|works?) (?:are|is|include)|(?:we|I|can) offer|(?<!not |n['’]t )allowed(?: to)?|available (?:are|is)|either) /gi,
   ],
   [
     'reminder',
@@ -31,7 +31,7 @@ const LEADS: readonly (readonly [Kind | undefined, RegExp])[] = [
   ],
   [
     'sequence',
-    /\b(?:(?:needs?|has|have|supposed|meant|expected|remember|got) to(?: do is| be(?! able))?|(?:want|need|like) (?:him|her|them) to|I (?:want|need|expect)|(?:should|must)(?: be)?|(?:routine|order|steps|morning|afternoon|\w*day|timetable|schedule|plan|lesson|session|stations|rotation|process|it)s? (?:is|are|goes|runs|will be)) /gi,
+    /\b(?:(?:needs?|has|have|supposed|meant|expected|remember|got) to(?: do is| be(?! able))?|(?:want|need|like) (?:him|her|them) to|I (?:want|need|expect)(?! (?:him|her|them) to)|(?:should|must)(?: be)?|(?:routine|order|steps|morning|afternoon|\w*day|timetable|schedule|plan|lesson|session|stations|rotation|process|it)s? (?:is|are|goes|runs|will be)) /gi,
   ],
   [
     undefined,
@@ -113,6 +113,8 @@ function asSteps(piece: string): string[] {
   if (size(withoutDoer(piece).replace(/\b(?:the|an?|his|her) /g, '')) <= MOST_WORDS) return [piece];
   const [now = '', meanwhile] = piece.split(WHILE);
   if (meanwhile && size(meanwhile) > 2 && !/^\d/.test(meanwhile)) return [now, meanwhile.replace(/^they /, 'adults ')];
+  const [either, or] = piece.split(' or ');
+  if (either && or && isOrder(or)) return [either, `Or: ${or}`];
   const halves = piece.split(' and ');
   return halves.length === 2 && halves.every((half) => isOrder(half) && size(half) > 1) ? halves : [piece];
 }

@@ -23,7 +23,8 @@ const A_STATE =
   /^(?:too \w+|stuck|finished|done|fine|ok|ready|tired|hot|cold|wet|lost|worried|scared|sad|upset|angry|bored|hungry|thirsty|dizzy|shaky|sore|low|confused|overwhelmed)$/i;
 const SAID_OF_THEM =
   /^(?:is|has|needs?|wants?|feels?|would|can['’]?t|cannot|(?:does|did|do)(?:n['’]?t| not)|missed|forgot|lost) /i;
-const A_QUESTION = /^(?:can|could|may|what|where|when|how|who|is it) /i;
+const A_QUESTION =
+  /^(?:(?:can|could|may) (?:I|s?he|you|we)|(?:what|where|when|how|who)(?:['’]s| is| are| do| does| long| many)|is it)\b/i;
 const HAS_DONE =
   /^['’]s (?=(?:burnt|burned|cut|had|got|forgotten|made|missed|been|run|(?:hurt|lost|wet) (?:h|an?\b|the))\w*)/;
 
@@ -33,6 +34,7 @@ const ALL = [...MESSAGES_IN_A_LIST, ...MESSAGES];
 function inFirstPerson(piece: string): string | undefined {
   if (/^I\b/i.test(piece)) return piece;
   if (A_QUESTION.test(piece)) return `${piece.replace(/\?$/, '')}?`.replace(/\bs?he\b/, 'I');
+  if (/^s?he can /i.test(piece)) return `Can I ${piece.replace(/^\w+ can /i, '')}?`;
   if (A_STATE.test(piece)) return /^too /i.test(piece) ? piece : `I am ${piece}`;
   const rest = /^(?:s?he|they)\b(.+)/i.exec(piece)?.[1] ?? (SAID_OF_THEM.test(piece) ? ` ${piece}` : undefined);
   return (

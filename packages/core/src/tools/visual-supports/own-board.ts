@@ -6,6 +6,7 @@ import { card, type Board } from './cards';
 import { changeBoard, changesIn } from './changes';
 import { countdownBoard, weekBoard } from './days';
 import { firstAndThen, firstThenBoard } from './first-then';
+import { nameLabel } from './labels';
 import { listIn } from './lists';
 import { messagesIn } from './messages';
 import { tasksBoard, timeBoard } from './time-board';
@@ -37,7 +38,10 @@ const changedDayBoard: Maker = async (text, kit) => {
 };
 
 const askingBoard: Maker = async (text, kit) => {
-  const cards = await messagesIn(text, kit);
+  const said = await messagesIn(text, kit);
+  const { items = [], kind } = listIn(text, 'choice') ?? {};
+  const isOfThings = kind === 'choice' && said.length < 2 && items.every(({ label }) => nameLabel(label));
+  const cards = isOfThings ? await Promise.all(items.map(({ label }) => card(kit, label, 'I want'))) : said;
   return cards.length > 1 ? { format: 'asking', name: 'Asking cards', cards: [...cards, SOMETHING_ELSE] } : undefined;
 };
 

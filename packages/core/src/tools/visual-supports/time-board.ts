@@ -14,6 +14,7 @@ const ENDING =
 const ASKS_WHEN =
   /\b(?:when(?:['’]s| is| it['’]?s| it is| will it be|(?= (?:\w+ ){1,2}(?:is|starts)\b))|(?:is it|if it['’]?s)(?: nearly| time for)?|(?:how (?:much )?long(?:er)?|wait\w*) (?:until|till?|to|before|for)|what time is) ([^.,;]{2,24})/i;
 const HOME = /^(?:\w+ ){0,3}(?:home|mum|mom|mam|dad|pick ?up|dismissal)\b/i;
+const AN_END = /\b(?:home|back to class|finish\w*|done|(?:mum|mom|dad) \w+)$/i;
 const AWAITS_A_TURN = /\bwait\w* (?:\w+ ){0,2}turn\b/i;
 const ROUGHLY = /\b(?:about|around|nearly|roughly|almost|up to|approx\w*|over|~) ?$/i;
 const WHAT_LASTS =
@@ -51,7 +52,7 @@ async function pacingBoard(text: string, kit: Kit): Promise<Board | undefined> {
     .find(Boolean);
   const cards = shares?.flatMap(({ minutes, part }) => {
     const label = stepLabel(part);
-    return label ? card(kit, label, minutes) : [];
+    return label ? card(kit, label, `${minutes} min`) : [];
   });
   return cards?.length
     ? {
@@ -65,9 +66,12 @@ async function pacingBoard(text: string, kit: Kit): Promise<Board | undefined> {
 async function eventsBoard(text: string, kit: Kit): Promise<Board | undefined> {
   const { items, kind } = listIn(text) ?? {};
   if (!items || kind === 'choice') return undefined;
-  const cards = await Promise.all(items.map(({ label, time }) => card(kit, label, time)));
+  const each = /\b(\d{1,3}) ?min\w* each\b/i.exec(text)?.[1];
+  const cards = await Promise.all(items.map(({ label, time }) => card(kit, label, time ?? (each && `${each} min`))));
   const awaited = awaitedIn(text);
-  const isShown = cards.some(({ text: label }) => label.toLowerCase().includes((awaited ?? 'home').toLowerCase()));
+  const isShown =
+    AN_END.test(cards[cards.length - 1]!.text) ||
+    (awaited && cards.some(({ text: label }) => label.toLowerCase().includes(awaited.toLowerCase())));
   return { format: 'time-steps', cards: isShown ? cards : [...cards, awaited ? await card(kit, awaited) : FINISHED] };
 }
 

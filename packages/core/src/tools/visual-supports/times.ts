@@ -17,10 +17,12 @@ export const valueOf = (word: string): number =>
 
 const HOURS =
   /(?<!(?:after|every|takes|spends) )\b(?:(half an hour|half[- ]hour)|(an|one|two|[1-3])[- ]?(?:hours?|hrs?|h)\b(?: ?(?:and )?(\d\d\b|a half))?)/i;
-const A_SHARE = /^(?:(\d{1,3}) ?(?:min\w*)? (?:for |on |of |to )?(\D.*)|(\D.*?) \(?(?:for )?(\d{1,3}) ?min\w*\)?)$/i;
+const EXTRA_TIME =
+  /(?:\bplus|\+|\band (?:s?he )?(?:gets|has)|\b(?:s?he) (?:gets|has)) ?(\d{1,3}) ?(?:(%)|min\w*) extra/i;
+const A_SHARE =
+  /^(?:(\d{1,3}) ?(?:min\w*)? (?:for |on |of |to )?(\D.{0,30})|(\D.{0,24}?) \(?(?:for )?(\d{1,3})(?: ?min\w*)?\)?)$/i;
 
-/** How long the thing itself lasts, and where the text says so. */
-export function minutesIn(text: string): { total: number; at: number } | undefined {
+function statedMinutes(text: string): { total: number; at: number } | undefined {
   const [minutes, hours] = [SPENT.exec(text) ?? MINUTES.exec(text), HOURS.exec(text)];
   if (minutes && (!hours || minutes.index < hours.index)) return { total: valueOf(minutes[1]!), at: minutes.index };
   if (!hours) return undefined;
@@ -29,15 +31,24 @@ export function minutesIn(text: string): { total: number; at: number } | undefin
   return { total, at: hours.index };
 }
 
-/** A list in which the teacher gives every part its minutes. */
-export function statedShares(items: readonly string[]): { minutes: string; part: string }[] | undefined {
+/** How long the thing lasts for this student, with any extra time, and where the text says so. */
+export function minutesIn(text: string): { total: number; at: number } | undefined {
+  const extra = EXTRA_TIME.exec(text);
+  const stated = statedMinutes(extra ? text.replace(extra[0], ' '.repeat(extra[0].length)) : text);
+  if (!stated || !extra) return stated;
+  const added = extra[2] ? Math.floor((stated.total * Number(extra[1])) / 100) : Number(extra[1]);
+  return { ...stated, total: stated.total + added };
+}
+
+/** A list in which the teacher gives every part its minutes, without any item that gives their total. */
+export function statedShares(items: readonly string[]): { minutes: number; part: string }[] | undefined {
   const shares = items.flatMap((item) => {
     const [, before, first, second, after] = A_SHARE.exec(item) ?? [];
-    return (before ?? after) ? { minutes: `${before ?? after} min`, part: (first ?? second)! } : [];
+    return (before ?? after) ? { minutes: Number(before ?? after), part: (first ?? second)! } : [];
   });
-  return shares.length === items.length && items.length > 1 && items.some((item) => /\d ?min/.test(item))
-    ? shares
-    : undefined;
+  const sum = shares.reduce((total, { minutes }) => total + minutes, 0);
+  const isTimed = shares.length === items.length && items.length > 1 && items.some((item) => /\d ?min/.test(item));
+  return isTimed ? shares.filter(({ minutes }, at) => at > 0 || shares.length < 4 || minutes * 2 !== sum) : undefined;
 }
 
 /** The whole time, about half of it, and a last warning. */

@@ -8,7 +8,7 @@ import { listIn } from './lists';
 
 const A_WAIT = /\b(?:wait\w*|until|till|late|how (?:much )?long(?:er)?)\b/i;
 const NO_KNOWN_END =
-  /\b(?:(?:could|might|can) (?:be|take) \d+[^.]{0,20}?\b(?:(?:could|might|can) (?:be|take)|or|to) \d|any(?:thing|where) (?:from|between|up to)|\d+ ?(?:to|or|[-–]) ?\d+ ?min|sometimes \d+[^.]{0,20}sometimes|varies|unpredictable|no (?:set|fixed) (?:time|end)|(?:(?:we|I) (?:never|don['’]?t|can['’]?t) (?:know|say|tell)|nobody knows) (?:\w+ )?(?:how long|when))/i;
+  /\b(?:(?:could|might|can) (?:be|take) \d+[^.]{0,20}?\b(?:(?:could|might|can) (?:be|take)|or|to) \d|(?:any(?:thing|where| ?time)|some ?time) (?:from|between|up to)|\d+ ?(?:to|or|[-–]) ?\d+ ?min|sometimes \d+[^.]{0,20}sometimes|varies|unpredictable|no (?:set|fixed) (?:time|end)|(?:(?:we|I) (?:never|don['’]?t|can['’]?t) (?:know|say|tell)|nobody knows) (?:\w+ )?(?:how long|when))/i;
 const WHILE_WAITING = fromLines([['Choose something to do', 'puzzle-piece']]);
 const ALWAYS_OPEN = fromLines([
   ['Any news?', 'red-question-mark'],
@@ -36,8 +36,9 @@ const NOT_KNOWN = { text: 'Not known yet', picture: 'red-question-mark' };
 const UNDECIDED =
   /\b(?:(?:do|wo)n['’]?t (?:know|hear|find out) (?:\w+ )?(?:until|till)|only (?:know|hear|find out)|depend(?:s|ing) on|(?:might|may) or (?:might|may) not)\b|\b(?:might|may) be [^.]{1,40} or\b|\bif [^.]{1,80}\b(?:otherwise|if not)\b|\b(?:might|may) (?:be|get) (?:cancell?ed|called off|postponed|moved|off)\b|\bweather permitting/i;
 const NEWS_COMES = /\b(?:know|hear|find out) (?:\w+ )?(?:until|till|at|on|by) ([^.,;]{1,24}(?:\.\d\d)?)/i;
+const A_TIME = /^.*(?:\d|day|morning|lunch|break|recess|noon|night|tomorrow).*/i;
 const MAYBE_OR =
-  /\b(?:might|may|could|will either) be ([^.,]{1,40}?),? or (?:it )?(?:(?:might|may|could) be )?([^.,]{1,40}?)(?= depend|[.,]|$)/i;
+  /\b(?:(?:might|may|could|will either) be|might(?! or\b)) ([^.,]{1,60}?),? or (?:(?:it|we|s?he|they) )?(?:(?:might|may|could)(?: be)? )?([^.,]{1,40}?)(?= depend|[.,]|$)/i;
 const ONE_OR_OTHER = /\beither ([^.,]{1,50}?),? or ([^.,]{1,50}?)(?= and | depend|[.,]|$)/i;
 const IF_OTHERWISE =
   /\bif [^.]{1,40}? ((?:we|s?he|they|it['’]s) [^.,]{1,40}?)[.,]? (?:otherwise|if not),? ([^.,]{1,40})/i;
@@ -62,7 +63,9 @@ function plansIn(text: string): (string | undefined)[] {
 export async function eitherWayBoard(text: string, kit: Kit): Promise<Board | undefined> {
   if (!UNDECIDED.test(text)) return undefined;
   const [usual, other] = plansIn(text);
-  const when = nameLabel(NEWS_COMES.exec(text)?.[1]?.replace(/^the (?=day|morning)/, 'on the '));
+  const when = nameLabel(
+    A_TIME.exec(NEWS_COMES.exec(text)?.[1] ?? '')?.[0]?.replace(/^the (?=day|morning)/, 'on the '),
+  );
   if (!when && !(usual && other)) return undefined;
   const plan = (words: string | undefined, otherwise: string, label: string) =>
     words ? card(kit, words, label) : { label, text: otherwise, picture: 'spiral-calendar' };
