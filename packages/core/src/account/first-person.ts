@@ -7,9 +7,9 @@ import { isVerb, plainVerb } from './grammar';
 type Gender = 'he' | 'she';
 
 const THE_PUPIL =
-  /\b(?:the|my|a|our|this|one) (?:(?:autistic|year \d+|\d+[- ]year[- ]old) )*(?:pupil|student|learner|child|boy|girl)\b(['’]s)?/gi;
+  /(?:^(?:pupil|student)(?= \w+s | will | can )|\b(?:the|my|a|our|this|one) (?:(?:autistic|year \d+|\d+[- ]year[- ]old) )*(?:pupil|student|learner|child|boy|girl))\b(?! (?:teacher|council|ID)\b)(['’]s)?/gi;
 const OTHER_PERSON =
-  /^(?:(?:his|her|their|my|the|a|our) )?(?:(?:new|supply|class|usual|best|little|big) )?(?:(mrs|ms|miss|mum|mom|mother|nan|gran\w*ma|gran|aunt\w*|sister)|(mr|dad|father|grand?(?:pa|dad)|uncle|brother)|dr|teacher|nurse|doctor|dentist|driver|visitor|friend|baby|dog|cat|photographer|TA)\b/i;
+  /^(?:(?:his|her|their|my|the|a|our) )?(?:(?:new|supply|class|usual|best|little|big|police|\w+(?= m(?:rs?|s|iss)\b)(?<=er|or|coach)) )?(?:(mrs|ms|miss|mme|m[uoa]m|mother|nana?|gran\w*ma|gran(?:ny)?|aunt\w*|sister)|(mr|dad|father|grand?(?:pa|dad)|uncle|brother|santa)|dr|officer|teacher|nurse|doctor|dentist|driver|visitor|friend|baby|dog|cat|photographer|TA)\b/i;
 const NAMES_SOMEONE = /\b(?:is|be|called) (?:(mrs|ms|miss)|(mr)|dr)\b/i;
 const OPENS_WITH_A_NAME =
   /^(\p{Lu}\p{Ll}+)(?:['’]s last| (?:died|is (?:a|an|the|her|his|moving|leaving|coming)|was|will (?:be|come|meet|visit)))\b/u;
@@ -32,6 +32,8 @@ const ONLY_PEOPLE_DO =
   /^ (?:is (?:going(?! to be)|starting|having|getting|visiting|scared|worried|anxious)|will (?:go|be going|visit|have)|has (?:a|an|to)|needs|gets|finds|hates|loves|struggles|worries)\b/;
 const NAMED_LATER =
   /[.,] (\p{Lu}\p{Ll}+) (?:has(?: never| not|n['’]?t)|is (?:very |really )?(?:scared|worried|anxious|nervous|terrified|autistic)|hates|struggles|worries|finds|does(?: not|n['’]?t) (?:like|know|want))\b/u;
+const THEIR_OWN = /^ (?:own|job|office|baby|car|wedding|husband|wife|phone number)\b/;
+const LOOKED_BACK = 120;
 const ADVERB = String.raw`(?:(?:also|usually|often|sometimes|still|really|always|never|only|then) )?`;
 const VERB_AFTER_I = new RegExp(String.raw`\bI (${ADVERB})([\p{L}'’]+)`, 'gu');
 
@@ -73,13 +75,32 @@ function agree(text: string): string {
   );
 }
 
-/** Converts sentences in the order written, since a pronoun depends on the sentence before. `surely` is about the pupil alone. */
-export function firstPersonVoice(account: string, surely = ''): (sentence: string) => string {
-  const name = openingName(account) ?? laterName(surely);
-  const possessive =
-    /\b(he|his|him)\b|\b(?:she|her)\b/i.exec(surely) ??
-    /\b(his|him)\b(?! name)|(?<!touch |stroke |pet )\bher\b(?! name)/i.exec(account);
-  const pupil: Gender | undefined = possessive ? (possessive[1] ? 'he' : 'she') : undefined;
+const A_PRONOUN = /\b(?:(he|his|him(?:self)?)|she|(?<!touch |stroke |pet )her(?:self)?)\b(?! name)/gi;
+const SOMEONE: Record<Gender, RegExp> = {
+  he: /\b(?:mr|dad|father|grand?(?:pa|dad)|uncle|brother|santa|a boy|man)\b/i,
+  she: /\b(?:mrs|ms|miss|mme|m[uoa]m|mother|nana?|gran(?:ny|d?ma)?|aunt\w*|sister|a girl|lady)\b/i,
+};
+
+/** The first pronoun that nobody named before it could account for. */
+function unclaimedGender(text: string): Gender | undefined {
+  const named = { he: text.search(SOMEONE.he), she: text.search(SOMEONE.she) };
+  return [...text.matchAll(A_PRONOUN)]
+    .map(({ 1: he, index }) => ({ gender: he ? ('he' as const) : ('she' as const), index }))
+    .find(({ gender, index }) => named[gender] < 0 || index < named[gender])?.gender;
+}
+
+/** In "I can ask her", the one asked cannot be the one who asks. */
+const IS_OWN_ACTION = /\bI (?:(?!(?:if|when|and|so|who|that|will|adult|teacher|friend|someone)\b)[a-z'’]+ ){1,6}$/;
+
+/**
+ * Converts sentences in the order written, since a pronoun depends on the sentence before. `surely` is mainly about
+ * the pupil. In an account `aboutAnother`, a pronoun that could be either person's is left as it is.
+ */
+export function firstPersonVoice(account: string, surely = '', aboutAnother = false): (sentence: string) => string {
+  const name = (aboutAnother ? undefined : openingName(account)) ?? laterName(surely);
+  const sure = unclaimedGender(surely);
+  const possessive = /\b(his|him)\b(?! name| own)|(?<!touch |stroke |pet )\bher\b(?! name| own)/i.exec(account);
+  const pupil = sure ?? (possessive && !aboutAnother ? (possessive[1] ? 'he' : 'she') : undefined);
   // "They" is usually other people. It is the pupil only when no other pronoun is, and the pupil opens the account.
   const isThey =
     !/\b(?:he|she|him|his|her)\b/i.test(account) &&
@@ -107,6 +128,7 @@ export function firstPersonVoice(account: string, surely = ''): (sentence: strin
     }
     const meansOther = (gender: Gender, rest: string) => {
       const candidate = opensWithOther ?? earlier;
+      if (sure && gender !== sure) return true;
       if (gender !== pupil && (gender === introduced || (hasProfessional && DOES_THEIR_JOB.test(rest)))) return true;
       if (candidate !== gender && candidate !== 'either') return false;
       return (pupil !== undefined && pupil !== gender) || !PUPIL_ONLY.test(rest);
@@ -122,7 +144,7 @@ export function firstPersonVoice(account: string, surely = ''): (sentence: strin
         return whole;
       },
     );
-    other = opensWithOther ?? kept;
+    other = opensWithOther ?? kept ?? (aboutAnother ? earlier : undefined);
     if (isWe) text = text.replace(/^they/i, 'We');
     if (!/["“]|thank you|\bsay(?:s|ing)?\b/i.test(text))
       text = text
@@ -136,15 +158,26 @@ export function firstPersonVoice(account: string, surely = ''): (sentence: strin
       owns ? 'my' : at === 0 || /^ (?:is|has|will|can)\b/.test(all.slice(at + whole.length)) ? 'I' : 'me';
     text = text.replace(THE_PUPIL, asPupil);
     if (name) text = text.replace(new RegExp(String.raw`\b${name}\b(['’]s)?`, 'gu'), asPupil);
-    const owner = kept ?? (opensWithOther !== pupil && pupil ? opensWithOther : undefined);
-    const opening = (at: number) => at === 0;
-    if (owner !== 'he') text = text.replace(/\bhimself\b/g, 'myself').replace(/\bhim\b/g, 'me');
-    text = text
-      .replace(/\bhis\b/gi, (word, at: number) => (owner === 'he' && !opening(at) ? word : 'my'))
-      .replace(/\bher(self)?\b/gi, (word, self: string | undefined, at: number, all: string) => {
-        if (owner === 'she' && !opening(at)) return word;
-        return self ? 'myself' : AFTER_OBJECT.test(all.slice(at + word.length)) ? 'me' : 'my';
-      });
+    const isAnothers = (gender: Gender, isObject: boolean, before: string, after: string) => {
+      if (sure && gender !== sure) return true;
+      if (isObject && aboutAnother && /\b(?:give|send|for|see|visit|phone) $/.test(before) && !opensWithOther && !kept)
+        return true;
+      if (isObject)
+        return IS_OWN_ACTION.test(before) && !/\bwith $/.test(before.replace(/\b(?:sit|go|stay|play|talk) with $/, ''));
+      if (before === '' || /\bI\b/.test(before)) return false;
+      const couldBeTheirs = kept === gender || opensWithOther === gender;
+      return couldBeTheirs && (aboutAnother || gender !== pupil || THEIR_OWN.test(after));
+    };
+    text = text.replace(
+      /\b(him|his|her)(self)?\b/gi,
+      (word, base: string, self: string | undefined, at: number, all: string) => {
+        const [before, after] = [all.slice(0, at), all.slice(at + word.length)];
+        const gender = base.toLowerCase() === 'her' ? 'she' : 'he';
+        const isObject = !self && (gender === 'she' ? AFTER_OBJECT.test(after) : base.toLowerCase() === 'him');
+        if (isAnothers(gender, isObject, before.slice(-LOOKED_BACK), after)) return word;
+        return self ? 'myself' : isObject ? 'me' : 'my';
+      },
+    );
     if (isThey && !earlier) text = text.replace(/^they\b/i, 'I').replace(/\btheir\b/gi, 'my');
     return capitalise(
       agree(text)

@@ -23,6 +23,7 @@ export const CHANGES: readonly Situation[] = [
       ['I can ask what will stay the same.', 'red-question-mark'],
     ],
     adult: 'Adults who know me can tell the new adult what helps me.',
+    aboutAnother: true,
   },
   {
     ...CHANGE,
@@ -42,6 +43,7 @@ export const CHANGES: readonly Situation[] = [
       ['I can ask for help to plan my break times.', 'kite'],
     ],
     adult: 'An adult can listen, and help me find people to be with.',
+    aboutAnother: true,
   },
   {
     ...CHANGE,
@@ -50,8 +52,9 @@ export const CHANGES: readonly Situation[] = [
       'our class is moving to another room for a few weeks',
       'changing classroom while ours is painted',
       'moving to a temporary classroom',
+      'our classroom flooded so we are in the hall',
     ],
-    cue: /\b(?:(?:class|we|lessons?)\b[^.]{0,20}(?:mov\w+|relocat\w+) (?:in)?to (?:the |a |an )?(?:\w+ )?(?:library|hall|room|classroom|portable|portacabin|building|mobile)|(?:temporary|different|another|new) (?:class)?room|mov\w+ (?:class)?rooms)/i,
+    cue: /\b(?:(?:class|we|lessons?)\b[^.]{0,20}(?:mov\w+|relocat\w+) (?:in)?to (?:the |a |an )?(?:\w+ )?(?:library|hall|room|classroom|portable|portacabin|building|mobile)|(?:temporary|different|another|new) (?:class)?room|mov\w+ (?:class)?rooms|flooded class|classroom (?:\w+ ){0,2}(?:flooded|painted|closed))/i,
     title: 'Working in a different room',
     happens: [
       ['Sometimes a class works in a different room.', 'Different room', 'door'],
@@ -93,8 +96,14 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'not-working',
-    phrases: ['the internet is down so there is no computing', 'a power cut at school', 'the tablet is broken'],
-    cue: /\b(?:power (?:cut|outage)|(?:internet|wi-?fi|computers?|ipad|tablet|laptop|swing|lift|heating)\b[^.]{0,12}(?:down|broken|not working|stops? working))/i,
+    phrases: [
+      'the internet is down so there is no computing',
+      'a power cut at school',
+      'the tablet is broken',
+      'the wifi drops or the computer freezes',
+      'the lights went out in a power cut',
+    ],
+    cue: /\b(?:power (?:cut|outage)|(?:internet|wi-?fi|computers?|ipad|tablet|laptop|chromebook|swing|lift|heating)\b[^.]{0,12}(?:down|drops|freezes|crashes|broken|not working|stops? working))/i,
     title: 'When something stops working',
     happens: [
       ['Sometimes the power or a machine stops working.', 'Not working', 'electric-plug'],
@@ -200,7 +209,7 @@ export const CHANGES: readonly Situation[] = [
     ...EVENT,
     id: 'practical',
     phrases: ['first science practical with Bunsen burners', 'a dissection in biology', 'using tools in the workshop'],
-    cue: /\b(?:practical\b|bunsen|dissect|science (?:lab|experiment)|workshop|woodwork)/i,
+    cue: /\b(?:practical\b|bunsen|dissect|science (?:lab|experiment))/i,
     title: 'A practical lesson',
     happens: [
       ['The teacher shows us the steps and the safety rules.', 'Watch', 'teacher'],
@@ -281,8 +290,8 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'outdoors',
-    phrases: ['first forest school session', 'outdoor learning in the mud', 'a nature walk'],
-    cue: /\b(?:forest school|outdoor (?:learning|lesson|ed)|nature walk|pond dipping|gardening)/i,
+    phrases: ['first forest school session', 'outdoor learning in the mud', 'a nature walk', 'a day out on the land'],
+    cue: /\b(?:forest school|outdoor (?:learning|lesson|ed)|nature walk|pond dipping|gardening|on the land|land[- ]based|bush (?:walk|kinder|school)|hik(?:e|ing)\b)/i,
     title: 'Learning outside',
     happens: [
       ['We dress for the weather.', 'Outdoor clothes', 'coat'],
@@ -302,7 +311,7 @@ export const CHANGES: readonly Situation[] = [
     ...EVENT,
     id: 'ceremony',
     phrases: ['awards assembly where he may not get a prize', 'graduation ceremony', 'leavers’ assembly'],
-    cue: /\b(?:awards?\b|prize ?giving|graduat|leavers|certificate|star of the week)/i,
+    cue: /\b(?:awards?\b|prize ?giving|certificate|star of the week)/i,
     title: 'An awards day',
     happens: [
       ['People gather and sit down.', 'Sit down', 'chair'],
@@ -321,8 +330,13 @@ export const CHANGES: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'not-chosen',
-    phrases: ['did not get a part in the play', 'was not picked for the team', 'did not win the school council vote'],
-    cue: /\b(?:(?:n['’]?t|not) (?:get|got|make|been given) (?:the |a )?(?:\w+ )?(?:part|role|team|place|solo)|(?:picked|chosen|selected) (?:for|as|to be)|audition|try-?outs?|school council)/i,
+    phrases: [
+      'did not get a part in the play',
+      'was not picked for the team',
+      'did not win the school council vote',
+      'running in the student council election and may not win',
+    ],
+    cue: /\b(?:(?:n['’]?t|not) (?:get|got|make|been given) (?:the |a )?(?:\w+ )?(?:part|role|team|place|solo)|(?:picked|chosen|selected) (?:for|as|to be)|audition|try-?outs?|(?:school|student) council)/i,
     title: 'When I am not chosen',
     happens: [
       ['Sometimes many people want the same part or place.', 'Many want it', 'busts-in-silhouette'],
@@ -525,6 +539,7 @@ export const CHANGES: readonly Situation[] = [
       ['I can tell an adult if they have not noticed.', 'person-raising-hand'],
     ],
     adult: 'An adult can answer my questions afterwards. Some things may be private.',
+    aboutAnother: true,
   },
   {
     ...CHANGE,
@@ -581,7 +596,7 @@ export const CHANGES: readonly Situation[] = [
       'using a locker and busy corridors',
       'finding the way round a big school',
     ],
-    cue: /\b(?:between (?:lessons|classes)|corridors?|hallways?|passing period|lockers?\b(?! room)|chang\w+ (?:classes|classrooms))/i,
+    cue: /\b(?:between (?:lessons|classes)|corridors?|hallways?|passing period|chang\w+ (?:classes|classrooms))/i,
     title: 'Moving between lessons',
     happens: [
       ['When a lesson ends, people move to the next room.', 'Lesson ends', 'bell'],
@@ -620,7 +635,7 @@ export const CHANGES: readonly Situation[] = [
     ...CHANGE,
     id: 'parent-away',
     phrases: ['dad is being deployed for six months', 'mum is going away for work', 'a parent is in prison'],
-    cue: /\b(?:(?:mum|mom|dad|parent|father|mother)\b[^.]{0,20}(?:deploy|(?:going|working|is|be) (?:away|abroad)|prison|jail))/i,
+    cue: /\b(?:(?:mum|mom|dad|parent|father|mother)\b[^.]{0,20}(?:deploy|(?:going|working|is|be) (?:away|abroad)|fifo))/i,
     title: 'When someone at home is away',
     happens: [
       ['Sometimes a person in my family is away for a while.', 'Someone is away', 'waving-hand'],
@@ -634,6 +649,7 @@ export const CHANGES: readonly Situation[] = [
       ['I can keep a photo with me.', 'framed-picture'],
     ],
     adult: 'An adult at school can listen when I want to talk about it.',
+    aboutAnother: true,
   },
   {
     ...CHANGE,
@@ -649,7 +665,7 @@ export const CHANGES: readonly Situation[] = [
     why: 'The quiet is a way to remember people who have died.',
     feel: 'It might feel calm, sad or very long. My body might want to move.',
     can: [
-      ['I can hold something or move quietly.', 'yarn'],
+      ['I can hold something or move. A sound that I cannot help is OK.', 'yarn'],
       ['I can ask to spend the time somewhere else.', 'door'],
     ],
     adult: 'An adult can show me a timer, so I can see how long is left.',
@@ -777,16 +793,12 @@ export const CHANGES: readonly Situation[] = [
     ...EVENT,
     id: 'funeral',
     phrases: ['going to grandpa’s funeral', 'a memorial service', 'attending a cremation'],
-    cue: /\b(?:funeral|memorial|cremation)/i,
+    cue: /\b(?:funeral|memorial|cremation|tangi|wake\b(?! up))/i,
     title: 'Going to a funeral',
     happens: [
       ['People who knew the person meet together.', 'People meet', 'busts-in-silhouette'],
       ['There may be music, and talk about their life.', 'Remember', 'musical-notes'],
-      [
-        'There may be a closed box called a coffin. It holds their body, which cannot feel anything.',
-        'Coffin',
-        'fallen-leaf',
-      ],
+      ['There may be a box called a coffin. It holds their body, which cannot feel anything.', 'Coffin', 'fallen-leaf'],
       ['Afterwards, people may talk or eat together.', 'Afterwards', 'sandwich'],
     ],
     why: 'A funeral is a time to remember someone who has died, and to say goodbye.',
@@ -824,12 +836,12 @@ export const CHANGES: readonly Situation[] = [
     cue: /\b(?:snow day|school (?:is|will be) (?:closed|shut)|strike|inset|(?:training|pd|teacher work) ?day|no school)/i,
     title: 'When school is closed',
     happens: [
-      ['Sometimes school is closed on a day when it is usually open.', 'School closed', 'school'],
+      ['Sometimes school is closed to most or all pupils on a school day.', 'School closed', 'school'],
       ['My day has a different routine.', 'Different day', 'house'],
       ['Adults tell us when school opens again.', 'Back to school', 'spiral-calendar'],
     ],
     why: 'A school can only open when it is safe and the staff are there to teach. It is not because of me.',
-    feel: 'I might feel glad or unsettled. It might feel wrong to be away on a school day.',
+    feel: 'I might feel glad or unsettled. A school day without the usual lessons might feel wrong.',
     can: [
       ['I can ask for a plan of the day.', 'memo'],
       ['I can keep some things the same, like lunchtime.', 'repeat-button'],
@@ -919,6 +931,7 @@ export const CHANGES: readonly Situation[] = [
       ['I can choose not to touch it.', 'person-gesturing-no'],
     ],
     adult: 'An adult can answer my questions, and help me find a spot that feels OK.',
+    aboutAnother: true,
   },
   {
     ...PEOPLE,

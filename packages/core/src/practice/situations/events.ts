@@ -95,8 +95,13 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'performance',
-    phrases: ['the school play', 'Christmas concert on stage', 'nativity performance with an audience'],
-    cue: /\b(?:concert|nativity|(?:school|class|christmas) (?:play|show)|perform|on stage|talent show|recital|musical\b|class assembly)/i,
+    phrases: [
+      'the school play',
+      'Christmas concert on stage',
+      'nativity performance with an audience',
+      'on stage with the group at a festival',
+    ],
+    cue: /\b(?:concert|nativity|(?:school|class|christmas) (?:play|show)|perform|on stage|talent show|recital|kapa haka|eisteddfod|feis\b|dress rehearsal|musical\b|class assembly)/i,
     title: 'Being in a show',
     happens: [
       ['Before a show, people get ready and find their places.', 'Get ready', 'performing-arts'],
@@ -179,7 +184,7 @@ export const EVENTS: readonly Situation[] = [
       'celebration with music and balloons',
       'a school dance with a DJ',
     ],
-    cue: /\b(?:party|birthday|discos?\b|prom\b|(?:school|grade|homecoming|winter|spring) dance)/i,
+    cue: /\b(?:party|birthday)/i,
     title: 'Going to a party',
     happens: [
       ['People arrive at the party.', 'Arrive', 'party-popper'],
@@ -218,6 +223,7 @@ export const EVENTS: readonly Situation[] = [
       ['I can choose whether to talk to them.', 'speech-balloon'],
     ],
     adult: 'My teacher can tell me what the visitor is here to do.',
+    aboutAnother: true,
   },
   {
     ...EVENT,
@@ -269,7 +275,7 @@ export const EVENTS: readonly Situation[] = [
       'having an x-ray or a cast taken off',
       'a health check at school',
     ],
-    cue: /\b(?:doctor|(?:to|at) (?:the )?hospital|nurse|gp\b|x-?ray|scan\b|mri\b|(?:cast|stitches) (?:\w+ ){0,2}(?:off|out|removed)|head lice|health check|weighed|pa?ediatrician|orthodontist|audiolog)/i,
+    cue: /\b(?:doctor|(?:to|at) (?:the )?hospital|nurse|gp\b|(?:cast|stitches) (?:\w+ ){0,2}(?:off|out|removed)|health check|weighed|pa?ediatrician|orthodontist|audiolog)/i,
     title: 'A health appointment',
     happens: [
       ['There is often a wait first.', 'Wait', 'hourglass-not-done'],
@@ -349,7 +355,7 @@ export const EVENTS: readonly Situation[] = [
     ...EVENT,
     id: 'work-experience',
     phrases: ['work experience placement', 'first day at a job', 'going to an interview'],
-    cue: /\b(?:work experience|placement|interview|first job)/i,
+    cue: /\b(?:work experience|placement|internship|co-?op\b|volunteering|first job)/i,
     title: 'Going to a workplace',
     happens: [
       ['I arrive and tell someone my name.', 'Arrive', 'door'],
@@ -579,8 +585,13 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'someone-ill',
-    phrases: ['mum is in hospital', 'someone in my family is ill', 'grandad is having an operation'],
-    cue: /\b(?:in hospital|is (?:very |seriously )?(?:ill|poorly|unwell|sick)|cancer)/i,
+    phrases: [
+      'mum is in hospital',
+      'someone in my family is ill',
+      'grandad is having an operation',
+      'mum is having chemotherapy',
+    ],
+    cue: /\b(?:in hospital|is (?:very |seriously )?(?:ill|poorly|unwell|sick)|cancer|chemo|hospice|had a stroke)/i,
     title: 'When someone I know is ill',
     happens: [
       ['Sometimes a person I care about is ill.', 'Someone is ill', 'face-with-head-bandage'],
@@ -594,6 +605,7 @@ export const EVENTS: readonly Situation[] = [
       ['I can make a picture or a message.', 'envelope'],
     ],
     adult: 'An adult can tell me what they know, and who is looking after me.',
+    aboutAnother: true,
   },
   {
     ...CHANGE,
@@ -670,6 +682,7 @@ export const EVENTS: readonly Situation[] = [
       ['I can keep a photo or draw a memory.', 'framed-picture'],
     ],
     adult: 'An adult can sit with me and answer as well as they can.',
+    aboutAnother: true,
   },
   {
     ...CHANGE,
@@ -695,6 +708,7 @@ export const EVENTS: readonly Situation[] = [
       ['I can ask what will be different for me.', 'red-question-mark'],
     ],
     adult: 'An adult can tell me who I can go to now.',
+    aboutAnother: true,
   },
   {
     ...CHANGE,
@@ -737,5 +751,6 @@ export const EVENTS: readonly Situation[] = [
       ['I can choose not to touch the dog.', 'person-gesturing-no'],
     ],
     adult: 'An adult can ask for the dog to be kept away from me.',
+    aboutAnother: true,
   },
 ];

@@ -8,13 +8,10 @@ export const GENERAL_SITUATION: Situation = {
   phrases: [],
   title: 'Knowing what to expect',
   happens: [['Some parts may be new to me. Other parts may be things I already know.', 'Something new', 'sparkles']],
-  why: 'Knowing what to expect can make things easier. An adult can tell me the reason for this.',
+  why: 'New or different things give my brain more to work out. Knowing the facts first can make that easier.',
   feel: 'I might feel curious, unsure or worried. I might not know how I feel yet.',
-  can: [
-    ['I can ask what will happen first, and how long it takes.', 'red-question-mark'],
-    ['I can ask to watch first, or to see a picture.', 'eyes'],
-  ],
-  adult: 'An adult can go through it with me, one part at a time.',
+  can: [['I can say, write or draw my questions, and ask them more than once.', 'red-question-mark']],
+  adult: 'An adult can read this with me, answer my questions and tell me if anything changes.',
 };
 
 /** For a request that describes what a pupil does instead of an event: the need behind it, from their side. */

@@ -79,7 +79,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
     ...PEOPLE,
     id: 'falling-out',
     phrases: ['falling out with a friend', 'an argument with a classmate', 'saying sorry and making up'],
-    cue: /\b(?:fall\w* out|fell out|argu|disagree|sorry|apolog)/i,
+    cue: /\b(?:(?<!\bit |tooth |hair )(?:fall\w*|fell) out|argu|disagree|sorry|apolog)/i,
     title: 'When friends disagree',
     happens: [
       ['Sometimes people want different things.', 'We disagree', 'left-right-arrow'],
@@ -203,7 +203,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
     ...PEOPLE,
     id: 'listening',
     phrases: ['making eye contact', 'looking at people when they talk', 'showing that I am listening'],
-    cue: /\b(?:eye[- ]contact|look\w* at (?:me|people|adults|the teacher|teachers)|in the eye|listening)/i,
+    cue: /\b(?:eye[- ]contact|look\w* at (?:me|grown[- ]?ups|people|adults|the teacher|teachers)|in the eye|listening)/i,
     title: 'Listening my way',
     happens: [
       ['People listen in different ways.', 'Listening', 'ear'],
@@ -214,7 +214,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
     feel: 'Looking at eyes might feel too strong. I might think best when I look away.',
     can: [
       ['I can look wherever is comfortable.', 'eyes'],
-      ['I can show that I heard with a word or a thumbs-up.', 'thumbs-up'],
+      ['I can flap, rock or fiddle while I listen.', 'thumbs-up'],
     ],
     adult: 'An adult can explain to others how I listen.',
     broad: true,
@@ -349,8 +349,9 @@ export const WITH_PEOPLE: readonly Situation[] = [
       'a new teaching assistant is starting',
       'meeting someone new',
       'a different therapist is taking over',
+      'a new head teacher is starting',
     ],
-    cue: /\b(?:new (?:pupil|student|child|boy|girl|classmate|TA|teaching assistant|aide|helper|adult)|meeting new|(?:therapist|TA|aide|driver|helper|teacher|key ?worker) is changing|student teacher|trainee)/i,
+    cue: /\b(?:new (?:head|principal|pupil|student|child|boy|girl|classmate|TA|teaching assistant|aide|helper|adult)|meeting new|(?:therapist|TA|aide|driver|helper|teacher|key ?worker) is changing|student teacher|trainee)/i,
     title: 'Someone new',
     happens: [
       ['Sometimes a new person joins us.', 'Someone new', 'person'],
@@ -364,6 +365,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
       ['I can show them what I like when I am ready.', 'star'],
     ],
     adult: 'An adult I know can tell me what will stay the same.',
+    aboutAnother: true,
   },
   {
     ...CHANGE,

@@ -8,7 +8,11 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     cue: /\b(?:lock[- ]?down|intruder|shelter[- ]in[- ]place|active shooter|invacuation|hid\w+ [^.]{0,30}drill|security drill)/i,
     title: 'When school has a lockdown',
     happens: [
-      ['Sometimes there is a lockdown signal. It may be a practice.', 'Lockdown signal', 'bell'],
+      [
+        'A lockdown starts with a signal. A drill is a practice, and we do the same things each time.',
+        'Lockdown signal',
+        'bell',
+      ],
       ['I go straight to the safe place that the adult shows me.', 'Go with adult', 'teacher'],
       [
         'The door may be locked and the lights may go off. We keep as quiet as we can.',
@@ -31,7 +35,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ...EVENT,
     id: 'evacuation',
     phrases: ['fire drill', 'the fire alarm goes off', 'evacuating the building'],
-    cue: /\b(?:fire (?:drill|alarm|practice|bell|evac)|evacuat|smoke alarm|(?:is|there['’]?s|of) a fire\b|(?:the|an) alarm(?! clock| might| may\b| could)|leav\w+ the building[^.]{0,30}(?:emergency|fire|drill|siren|quickly)|practi[cs]\w+ leaving the building)/i,
+    cue: /\b(?:fire (?:drill|alarm|practice|bell|evac)|(?<!bus |tsunami )evacuat(?!ion cent)|smoke alarm|(?:is|there['’]?s|of) a fire\b|(?:the|an) alarm(?! clock| might| may\b| could)|leav\w+ the building[^.]{0,30}(?:emergency|fire|drill|siren|quickly)|practi[cs]\w+ leaving the building)/i,
     title: 'When the fire alarm rings',
     happens: [
       ['Sometimes the fire alarm rings. It is very loud.', 'Alarm rings', 'bell'],
@@ -50,10 +54,60 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     adult: 'An adult will show me the way out. If I am on my own, I go out of the nearest exit and find an adult.',
   },
   {
+    ...EVENT,
+    id: 'earthquake',
+    phrases: ['earthquake drill', 'drop, cover and hold', 'what to do if the ground shakes'],
+    cue: /\b(?:earthquake|shake ?out\b)/i,
+    title: 'An earthquake drill',
+    happens: [
+      ['A drill is a practice. It usually starts with a signal.', 'Signal', 'bell'],
+      [
+        'I get low, cover my head and hold on. I do the same if the ground ever shakes.',
+        'Drop, cover, hold',
+        'person-kneeling',
+      ],
+      ['We stay with the adult until they say it is over.', 'Wait for all-clear', 'hourglass-not-done'],
+    ],
+    why: 'In an earthquake, things can fall. Practising helps me protect my head, and does not make one happen.',
+    feel: 'I might feel scared or squashed. The signal might be loud.',
+    can: [
+      ['I can copy what the adult does.', 'eyes'],
+      ['I can hum or count while I stay in the safe position.', 'musical-notes'],
+    ],
+    pause: 'Once I am safe, I can point here to ask for a break.',
+    safetyFirst: 'I only use things that are already with me. Getting safe comes first.',
+    adult: 'An adult will show me what to do. They will tell me when it is over.',
+  },
+  {
+    ...EVENT,
+    id: 'tornado',
+    phrases: ['tornado drill', 'tornado siren', 'sheltering from a tornado in the hallway'],
+    cue: /\btornado/i,
+    title: 'A tornado drill',
+    happens: [
+      ['A drill is a practice. It starts with a signal, and we do the same for a real warning.', 'Signal', 'bell'],
+      [
+        'I go straight to the safe place, away from windows. I get low and cover my head.',
+        'Safe place',
+        'person-kneeling',
+      ],
+      ['We stay there until an adult says it is over.', 'Wait for all-clear', 'hourglass-not-done'],
+    ],
+    why: 'Very strong wind can break windows. Practising helps us get safe quickly, and does not make a tornado come.',
+    feel: 'I might feel scared or squashed. The signal might be loud.',
+    can: [
+      ['I can copy what the adult does.', 'eyes'],
+      ['I can hum or count while I stay in the safe position.', 'musical-notes'],
+    ],
+    pause: 'Once I am safe, I can point here to ask for a break.',
+    safetyFirst: 'I only use things that are already with me. Getting safe comes first.',
+    adult: 'An adult will show me what to do. They will tell me when it is over.',
+  },
+  {
     ...CHANGE,
     id: 'emergency-drill',
-    phrases: ['earthquake drill', 'tornado drill', 'severe weather emergency practice'],
-    cue: /\b(?:earthquake|tornado|hurricane|emergency (?:drill|practice)|safety drill)/i,
+    phrases: ['emergency drill', 'tsunami drill', 'severe weather emergency practice'],
+    cue: /\b(?:(?:hurricane|cyclone|tsunami|bushfire|weather) (?:\S+ )?(?:drill|practice|evacuation)|bus (?:evacuation|drill)|emergency (?:drill|practice)|safety drill)/i,
     title: 'When there is an emergency drill',
     happens: [
       ['Sometimes there is an emergency signal. It may be a practice.', 'Signal', 'bell'],
@@ -62,6 +116,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
     ],
     why: 'Different emergencies need different actions. Practising helps everyone know what to do.',
     feel: 'I might feel scared. The signal might be loud.',
+    inOrder: true,
     can: [
       ['I can copy what the adult does.', 'eyes'],
       ['I can ask my questions when it is over.', 'speech-balloon'],

@@ -111,6 +111,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
       ['I can show the new adult what helps me.', 'card-index'],
     ],
     adult: 'An adult who knows me can tell the new adult what I need.',
+    aboutAnother: true,
   },
   {
     ...CHANGE,
@@ -144,8 +145,9 @@ export const SCHOOL_DAY: readonly Situation[] = [
       'getting a new teacher in September',
       'moving up a year group',
       'first day of a new grade',
+      'moving from the infants to the juniors',
     ],
-    cue: /\b(?:new (?:class|teacher)\b|next year['’]?s|mov\w+ (?:up|to year|into year|to \w+ grade)|(?:first day (?:of|in)|start\w*) (?:year \d|\w+ grade|grade \d)|mov\w+ (?:up )?(?:in)?to y(?:r)? ?\d)/i,
+    cue: /\b(?:new (?:class|teacher)\b|next year['’]?s|mov\w+ (?:up|from y\w* ?\d|to (?:the )?juniors|to year|into year|to \w+ grade)|(?:first day (?:of|in)|start\w*) (?:year \d|\w+ grade|grade \d)|mov\w+ (?:up )?(?:in)?to y(?:r)? ?\d)/i,
     title: 'A new class or teacher',
     happens: [
       ['Classes and teachers sometimes change. This is going to happen for me.', 'Something new', 'teacher'],

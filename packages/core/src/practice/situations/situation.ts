@@ -14,6 +14,8 @@ export interface Situation extends Entry {
   adult: string;
   /** The steps come one after another, so their labels make a picture schedule. */
   inOrder?: boolean;
+  /** It is about someone else. A note such as "back on Monday" is then not about the pupil. */
+  aboutAnother?: boolean;
   /** Turns up inside many other situations, which then come first. */
   broad?: boolean;
 }

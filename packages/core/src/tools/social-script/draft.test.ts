@@ -150,3 +150,32 @@ test('a pupil named after the event still speaks as “I”', async () => {
   });
   expect(texts('What happens')).toContain('I walk with Mr Lee.');
 });
+
+test('what is said of another person stays theirs', async () => {
+  const { texts } = await run(socialScript, {
+    situation: 'Mum is in hospital',
+    facts: 'Mum has broken her hip. Back on Friday.',
+  });
+  expect(texts('What happens')).toContain('Mum will be back on Friday.');
+  expect(texts('What happens')).toContain('Mum has broken her hip.');
+});
+
+test('what staff say about the pupil stays out', async () => {
+  const { body } = await run(socialScript, { situation: 'Sports day', facts: 'Year 4. She is 9 and reads well.' });
+  expect(body).not.toMatch(/Year 4|am 9/);
+});
+
+test('a worry named after the event gets a feeling and a choice', async () => {
+  const { texts } = await run(socialScript, {
+    situation: 'School trip to the farm. She hates crowds',
+    facts: 'It is on Monday.',
+  });
+  expect(texts('What I might feel')[0]).toContain('crowd');
+  expect(texts('What I can do')[0]).toContain('at the edge');
+});
+
+test('a way to shelter is kept for an earthquake, and never for a fire', async () => {
+  const facts = 'We get under the table.';
+  expect((await run(socialScript, { situation: 'Earthquake drill', facts })).body).toContain(facts);
+  expect((await run(socialScript, { situation: 'Fire drill', facts })).body).not.toContain(facts);
+});

@@ -1,10 +1,10 @@
 // Puts the teacher's facts and the library's lines together, so that nothing is said twice or contradicted.
-import type { Draft } from '../../compose/plan';
 import type { Situation } from '../../practice/situations/situation';
 import { contentStems } from '../../text/words';
 
 const ENOUGH_FACTS = 3;
-const HEDGED = /\b(?:may|might|often|sometimes)\b/i;
+const MOST_ADDED = 2;
+const HEDGED = /\b(?:may|might|often|sometimes|usually)\b/i;
 const POINTS_BACK = /^(?:They|Then|It|This|Those|Some (?:may|people may)|Others)\b|^[^.]*\b(?:it|them)\b/;
 const ASKS_FOR_FACTS = /\bask (?:which|about|when|where|who|how long)\b/;
 const EVERYDAY = new Set(
@@ -24,27 +24,27 @@ function covers(own: readonly string[], line: string, topic = ''): boolean {
   return shared >= 2 || (shared === 1 && words.length <= 3);
 }
 
-/** With a full plan from the teacher, the usual start and finish could clash, so only the heart of an event stays. */
+/** Beside a full plan from the teacher, only what may happen is added, since anything surer could clash. */
 export function usualLines({ happens, inOrder, title }: Situation, own: readonly string[]): Situation['happens'] {
   if (inOrder) {
-    const isEdge = (index: number) => index === 0 || index === happens.length - 1;
-    const kept = happens.map(
-      ([text], index) =>
-        !covers(own, text, title) && (own.length < ENOUGH_FACTS || !isEdge(index) || HEDGED.test(text)),
-    );
-    return happens.filter(([text], index) => kept[index] && (kept[index - 1] || !POINTS_BACK.test(text)));
+    const kept = happens.map(([text]) => !covers(own, text, title) && (own.length < ENOUGH_FACTS || HEDGED.test(text)));
+    return happens
+      .filter(([text], index) => kept[index] && (kept[index - 1] || !POINTS_BACK.test(text)))
+      .slice(0, own.length > ENOUGH_FACTS ? MOST_ADDED : undefined);
   }
   const isNeeded = (index: number) => POINTS_BACK.test(happens[index + 1]?.[0] ?? '');
   const onlyIntroduces = (text: string) =>
     own.length > 0 && /^(?:Sometimes (?:an?|the|there|I see)|Classes and|I am|I have)\b/.test(text);
+  const couldClash = (text: string) => own.length >= ENOUGH_FACTS && /\bwill\b/.test(text);
   return happens.filter(
-    ([text], index) => isNeeded(index) || !(covers(own, text, title) || (index === 0 && onlyIntroduces(text))),
+    ([text], index) =>
+      !couldClash(text) && (isNeeded(index) || !(covers(own, text, title) || (index === 0 && onlyIntroduces(text)))),
   );
 }
 
 /** Nothing that the teacher has already offered, and no question that they have already answered. */
 export function usualOptions(
-  { can }: Situation,
+  can: Situation['can'],
   offered: readonly string[],
   told: readonly string[],
 ): Situation['can'] {
@@ -54,21 +54,25 @@ export function usualOptions(
 }
 
 export const isAnOption = (fact: string): boolean =>
-  /^I (?:can|may|am allowed|(?:don['’]t|do not) have to)\b|^Nobody has to\b/.test(fact);
+  /^I (?:can(?!['’])|am allowed|(?:don['’]t|do not) have to)\b|^Nobody has to\b/.test(fact);
 
-const saysWhen = ({ text }: Draft) => /^(?:This|It) (?:is|will)\b/.test(text);
-const comesBeforeADrill = (fact: Draft) =>
+interface Line {
+  text: string;
+}
+
+const saysWhen = ({ text }: Line) => /^(?:This|It) (?:is|will)\b/.test(text);
+const comesBeforeADrill = (fact: Line) =>
   saysWhen(fact) || /\b(?:alarm|siren|signal|bell|announc\w+|which day|drill|practice)\b/i.test(fact.text);
-const comesLast = ({ text }: Draft) => /^(?:Afterwards|At the end)\b|\b(?:be|are|am|come|get) back\b/.test(text);
+const comesLast = ({ text }: Line) => /^(?:Afterwards|At the end)\b|\b(?:be|are|am|come|get) back\b/.test(text);
 const SETS_THE_SCENE = /^(?:Sometimes|On some|Some people|Many|Most|Every|People|In class)\b/;
 
 /** The teacher's facts and the library's lines in an order that reads as one story. */
-export function inTellingOrder(
-  facts: Draft[],
-  usual: Draft[],
+export function inTellingOrder<T extends Line>(
+  facts: T[],
+  usual: T[],
   kind: { isSafety: boolean; isEvent?: boolean },
-): Draft[] {
-  const around = (isEarly: (fact: Draft) => boolean) => [
+): T[] {
+  const around = (isEarly: (fact: Line) => boolean) => [
     ...facts.filter(isEarly),
     ...usual,
     ...facts.filter((fact) => !isEarly(fact)),

@@ -10,6 +10,8 @@ const IN_THE_PUPILS_VOICE =
   /\b[Mm]y\b|\bI(?:['’](?:m|ll)| (?:am|can(?!['’])|will|might|may|feel|need|get|go|sit|have|stay|wear|walk|eat|do|don['’]t|like|bring|wait))\b/;
 const MIXES_I_AND_THE_PUPIL =
   /\bI\b[^.A-Z]{0,60}\b(?:him|her|s?he)\b|\b(?:[Ss]he|[Hh]e) (?:can|will|is|sits)\b[^.]{0,60}\b(?:with|to|by|near|ask|tell) me\b/;
+const STAFF_THINGS =
+  /\b(?:on|by|near|to) my desk\b|(?:^|, )me(?:,| and)|\b(?:with|tell|show|ask) me\b(?<!\b(?:be|comes?|stays?|sits?) with me)/;
 const AN_ADULT = /\b(?:Mrs?|Ms|Miss|Dr|teacher|nurse|dentist|doctor|driver|m[uo]m|dad|sister|brother|friend)\b/i;
 const AGREEING: Record<string, string> = {
   am: 'is',
@@ -29,6 +31,7 @@ function asNamedAdult(text: string): string {
   const agreeing = (verb: string) =>
     Object.hasOwn(AGREEING, verb) ? AGREEING[verb] : UNCHANGED.test(verb) ? verb : `${verb}s`;
   return text
+    .replace(/(?<=\bI\b[^.]{0,60})\bmy\b(?! (?:class|pupil|student))/g, 'their')
     .replace(/\bI[ '’]([a-z'’]+)/gi, (_, verb: string) => `${WRITER} ${agreeing(verb.replace('’', "'"))}`)
     .replace(/\bme\b/g, WRITER)
     .replace(/\bmy\b(?! (?:class|pupil|student))/gi, `${WRITER}’s`);
@@ -44,15 +47,18 @@ const tellsOfThePupil = (facts: string) => {
 export function withWriterNamed<T extends { situation: string; facts: string; helps: string }>(inputs: T): T {
   const { situation, facts, helps } = inputs;
   const isStaff = SPEAKS_AS_STAFF.test(situation);
+  const isOfAThirdPerson =
+    NAMES_THE_PUPIL.test(situation) && (tellsOfThePupil(situation) || !IN_THE_PUPILS_VOICE.test(situation));
   const named = (text: string, isWriter: boolean) => (isWriter && !/["“]/.test(text) ? asNamedAdult(text) : text);
   return {
     ...inputs,
-    situation: named(situation, isStaff),
+    situation: named(situation, isStaff || (isOfAThirdPerson && !/\b(?:I|my)\b/i.test(situation))),
     facts: named(
       facts,
       isStaff ||
         MIXES_I_AND_THE_PUPIL.test(facts) ||
-        (!IN_THE_PUPILS_VOICE.test(situation) && tellsOfThePupil(facts)) ||
+        (!IN_THE_PUPILS_VOICE.test(situation) && (tellsOfThePupil(facts) || STAFF_THINGS.test(facts))) ||
+        (isOfAThirdPerson && /\bI\b/.test(facts) && !/\bmy\b/i.test(facts)) ||
         (/\bI\b/.test(facts) && !IN_THE_PUPILS_VOICE.test(`${situation} ${facts}`)),
     ),
     helps: named(
