@@ -395,7 +395,7 @@ export const COMMON_CRITERIA: readonly (Criterion & Findable)[] = [
     levels: [
       'Chooses one image or idea that matters to them',
       'Includes an image or idea and says or shows what it stands for',
-      'Uses several that work together to carry one meaning',
+      'Uses several images or ideas that work together to carry one meaning',
       'Explains how someone else might read them differently',
     ],
   },

@@ -25,6 +25,16 @@ export type Field =
   | 'computing'
   | 'personal';
 
+/** A criterion under the names that teachers give it. Its levels hold for any task in its fields. */
+export interface NamedCriterion extends Criterion {
+  /** Matches a whole name, so that one shared word never picks it. */
+  called: RegExp;
+  /** Left out when the name means the same in every field. */
+  fields?: readonly Field[];
+  /** Words in a task that surely ask for it. */
+  inTask?: RegExp;
+}
+
 export interface Rubric {
   field?: Field;
   /** It judges a way of thinking or working, so it suits goals outside its own field. */

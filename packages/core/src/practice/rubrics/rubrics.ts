@@ -7,6 +7,7 @@ import { MATHS_AND_SCIENCE } from './maths-and-science';
 import { NUMBER } from './maths-number';
 import { MATHS_TOPICS } from './maths-topics';
 import { NARROW_SKILLS } from './narrow-skills';
+import { PROJECTS } from './projects';
 import type { Rubric, SkillRubric, TaskRubric } from './rubric';
 import { SINGLE_SKILLS } from './single-skills';
 import { STUDY } from './study';
@@ -17,6 +18,7 @@ export const RUBRICS: readonly TaskRubric[] = [...WRITING, ...STUDY, ...MATHS_AN
 
 /** The first whose cue matches, in a field that suits the goal, is used. */
 export const SKILL_RUBRICS: readonly SkillRubric[] = [
+  ...PROJECTS,
   ...EARLY_SKILLS,
   ...NARROW_SKILLS,
   ...EVERYDAY_GOALS,
@@ -68,21 +70,21 @@ export const UNDERSTANDING: Rubric = {
 export const ANY_SKILL: Rubric = {
   criteria: [
     {
-      name: 'Knowing why',
+      name: 'Explaining choices',
       levels: [
-        'Picks a good example from two',
-        'Says or shows what comes next',
-        'Explains what each step is for',
-        'Adapts the steps to a new situation, and says why',
+        'Points to a part of the work that they chose or did',
+        'Describes what they did, using a starter or photos',
+        'Gives a reason for each main choice or step, in speech, sign or writing',
+        'Compares own way with another, and says when each would be better',
       ],
     },
     {
-      name: 'Checking',
+      name: 'Checking and improving',
       levels: [
-        'Shows when they have finished',
+        'Ticks off one part on a checklist, with a partner',
         'Compares the result with an example',
-        'Notices a slip and puts it right',
-        'Predicts where slips happen and plans for them',
+        'Checks the result against each part of the task, and puts one thing right',
+        'Asks for feedback, makes a change and shows the difference',
       ],
     },
   ],

@@ -7,13 +7,12 @@ import { isOrder } from '../../task/ask';
 import { readAsks } from '../../task/asks';
 import type { Goal } from '../../task/goal';
 import { shortName } from '../../task/naming';
-import { fill } from '../../text/template';
-import { capitalise, contentStems, uncapitalise } from '../../text/words';
+import { capitalise, contentStems } from '../../text/words';
 
 const MOST_ACTIONS = 4;
 const LONGEST_NAME = 12;
-const LONGEST_ACTION = 18;
 const NOT_AS_TYPED = /^(?:Answer|Do this part|Write an extended answer): /;
+const MAKES_THE_WORK = /^(?:make|create|produce|build)\b/i;
 const BY_MEANS_OF = /^use .{2,60}? to (?!the |an? )/i;
 
 const ordersIn = (words: string): string[] =>
@@ -41,6 +40,8 @@ export function actionsIn({ words }: Goal): string[] {
 export const verbsIn = (goal: Goal): string[] =>
   actionsIn(goal).map((action) => firstWord(purposeOf(action)).toLowerCase());
 
+const hasKnownVerb = (action: string) => LEVELS_BY_VERB.some(({ cue }) => cue.test(purposeOf(action)));
+
 export function rowsFor(actions: readonly string[]): (Criterion & { support: string })[] {
   let others = 0;
   return actions.map((action) => {
@@ -48,18 +49,7 @@ export function rowsFor(actions: readonly string[]): (Criterion & { support: str
       LEVELS_BY_VERB.find(({ cue }) => cue.test(purposeOf(action))) ??
       LEVELS_FOR_ANY_VERB[others++ % LEVELS_FOR_ANY_VERB.length]!;
     const name = purposeOf(action).split(' ').length <= LONGEST_NAME ? purposeOf(action) : shortName(purposeOf(action));
-    const whole = action.split(' ').length <= LONGEST_ACTION ? action : name;
-    const [first, second, secure, last] = levels;
-    return {
-      name: capitalise(name),
-      levels: [
-        fill(first, { action: uncapitalise(name) }),
-        second,
-        fill(secure, { action: uncapitalise(whole) }),
-        last,
-      ],
-      support,
-    };
+    return { name: capitalise(name), levels, support };
   });
 }
 
@@ -68,7 +58,13 @@ export function rowsLeftOut(goal: Goal, { criteria }: Rubric): Criterion[] {
   const said = new Set(contentStems(criteria.flatMap(({ name, levels }) => [name, ...levels.slice(0, 3)]).join(' ')));
   const isLeftOut = (action: string) => {
     const words = contentStems(action.replace(/^Use /, ''));
-    return words.length >= 2 && !action.includes(',') && !words.some((word) => said.has(word));
+    return (
+      words.length >= 2 &&
+      !action.includes(',') &&
+      hasKnownVerb(action) &&
+      !MAKES_THE_WORK.test(action) &&
+      !words.some((word) => said.has(word))
+    );
   };
   return rowsFor(actionsIn(goal).slice(1).filter(isLeftOut).slice(0, 1));
 }

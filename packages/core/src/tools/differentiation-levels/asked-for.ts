@@ -3,17 +3,22 @@ import { anyFeature } from '../../practice/rubrics/any-criterion';
 import type { Criterion, Rubric } from '../../practice/rubrics/rubric';
 import { isAffirming } from '../../safety/affirming';
 import type { Brief } from '../../task/brief';
-import { opensAnOrder } from '../../task/clauses';
+import type { Goal } from '../../task/goal';
 import { isLeftOut } from '../../task/left-out';
 import { partsIn, thingsIn } from '../../task/parts';
 import { capitalise, listOf, overlap } from '../../text/words';
 import { levelsNamed, stemsOf } from './levels';
+import { criterionCalled } from './named';
 
 const LONGEST_PARTS = 130;
 const LONGEST_PART = 7;
 const LONGEST_FEATURE = 5;
 const MOST_FEATURES = 2;
+const HAS_TECHNIQUES: readonly Rubric['field'][] = ['writing', 'language', 'music', 'art', 'drama', 'computing'];
 const COUNTED = /^((?:at least )?(?:\d+|three|four|five|six|eight|ten)) ((?:\w+ ){0,2}\w+s)$/;
+const ASKS_FOR_LEVELS = /\b(?:versions?|levels|ability|kids?|rubric)\b/i;
+const A_SUPPORT =
+  /\b(?:(?:story|mind) map|(?:venn|carroll) diagram|frame|template|organi[sz]er|word (?:bank|mat)|planner|checklist|notes|plan)s?$/i;
 const TO_USE = /(?<=\w,? )using ([^.:;(]{3,90}?)(?= (?:to|for|in|on|so|when|that|which|where|as|\w+ly)\b| \(|$)/i;
 
 function forParts(parts: readonly string[], { criteria }: Rubric): Criterion[] {
@@ -46,6 +51,8 @@ function forParts(parts: readonly string[], { criteria }: Rubric): Criterion[] {
 
 function forFeature(feature: string, rubric: Rubric): Criterion[] {
   const name = capitalise(feature.replace(/^(?:an?|the|their) /, ''));
+  const exact = criterionCalled(name, rubric.field);
+  if (exact) return rubric.criteria.some((each) => overlap(each.name, exact.name) > 0) ? [] : [{ ...exact, name }];
   const known = levelsNamed(name, new Set(), rubric);
   // Outside writing, a feature's name is often a word with another sense, so the levels must speak of the very thing.
   const isExact =
@@ -55,18 +62,24 @@ function forFeature(feature: string, rubric: Rubric): Criterion[] {
     return rubric.criteria.some((each) => overlap(each.name, known.name) >= 0.5)
       ? []
       : [{ name, levels: known.levels }];
-  return [anyFeature(name, feature)];
+  // Elsewhere, what is used is usually equipment, which is a support and not something to grade.
+  return HAS_TECHNIQUES.includes(rubric.field) ? [anyFeature(name, feature)] : [];
 }
 
-export function askedFor({ asks }: Brief, rubric: Rubric): Criterion[] {
+export function askedFor({ asks }: Brief, goal: Goal, rubric: Rubric): Criterion[] {
   // A goal that opens with "Use" names a skill, and not a list of parts.
-  const parts = asks.flatMap(({ role, text }, at) =>
-    role === 'part' ? [text] : role === 'aside' || (at === 0 && role === 'rule') ? [] : partsIn(text),
-  );
+  const parts = asks
+    .flatMap(({ role, text }, at) =>
+      role === 'part' ? [text] : role === 'aside' || (at === 0 && role === 'rule') ? [] : partsIn(text),
+    )
+    .filter((part) => overlap(part, goal.words) > 0 || !ASKS_FOR_LEVELS.test(part));
   const features = asks
     .flatMap(({ text }) => thingsIn(TO_USE.exec(text)?.[1]?.replace(/\b(?:your|my)\b/g, 'their') ?? ''))
-    .filter((each) => each.split(' ').length <= LONGEST_FEATURE && isAffirming(each) && !isLeftOut(each))
-    .filter((each) => !(opensAnOrder(each) && /^\w+ (?:it|them|the|an?)\b/.test(each)));
+    .filter(
+      (each) =>
+        each.split(' ').length <= LONGEST_FEATURE && isAffirming(each) && !isLeftOut(each) && !A_SUPPORT.test(each),
+    )
+    .filter((each) => !/^\w+ (?:it|them|the|an?)\b/.test(each));
   if (features.length === 0 || features.length > MOST_FEATURES)
     return forParts(parts.length > 0 ? parts : features, rubric);
   return features.flatMap((feature) => forFeature(feature, rubric));

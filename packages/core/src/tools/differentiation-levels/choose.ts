@@ -3,13 +3,15 @@ import type { Kit } from '../../compose/kit';
 import { firstWord } from '../../lesson/verbs';
 import { FIELD_VERBS, STUDY_VERBS } from '../../practice/rubrics/field-verbs';
 import { FIELDS } from '../../practice/rubrics/fields';
-import type { Field, Rubric } from '../../practice/rubrics/rubric';
+import { PROJECTS } from '../../practice/rubrics/projects';
+import type { Criterion, Field, Rubric } from '../../practice/rubrics/rubric';
 import { ANY_SKILL, RUBRICS, SKILL_RUBRICS, UNDERSTANDING } from '../../practice/rubrics/rubrics';
 import { findTaskKind, kindOfOrder, MAKES, TASK_KINDS, type KnownTask } from '../../practice/task-kinds/kinds';
 import { ordersIn, type Brief } from '../../task/brief';
 import type { Goal } from '../../task/goal';
 import { capitalise, contentStems, cut, stem, wordsOf } from '../../text/words';
 import { actionsIn, rowsFor, verbsIn } from './actions';
+import { criteriaAskedBy } from './named';
 
 /** Work that is judged the same way whatever it is about: a poster on fractions is still a poster. */
 const ABOUT_ANYTHING =
@@ -59,9 +61,10 @@ async function fieldsOf(kit: Kit, text: string, goal: Goal) {
     /^(?:find|work out)\b/i.test(goal.words) ||
     verbs.some((verb) => FIELD_VERBS.maths!.has(verb) && !/^(?:measure|count|copy|model)$/.test(verb));
   const suits: Suits = (rubric) =>
-    !hasForeignVerb(rubric, verbs) &&
-    (rubric.field !== 'maths' || mayBeMaths) &&
-    (first.score < SURE_FIELD || !!rubric.isForAnySubject || closeness(rubric.field) >= first.score - LIKELY_FIELD);
+    (!!rubric.isForAnySubject && PROJECTS.some((project) => project === rubric)) ||
+    (!hasForeignVerb(rubric, verbs) &&
+      (rubric.field !== 'maths' || mayBeMaths) &&
+      (first.score < SURE_FIELD || !!rubric.isForAnySubject || closeness(rubric.field) >= first.score - LIKELY_FIELD));
   const isSure = first.score >= SURE_FIELD && first.score - second.score >= CLEAR_LEAD;
   const usual = RUBRICS.find((rubric) => isSure && rubric.kinds.includes(first.entry.usual!) && suits(rubric));
   return { suits, usual, isNear: ({ field }: Rubric) => closeness(field) >= NEAR_FIELD };
@@ -89,7 +92,7 @@ function forSkill({ words }: Goal, suits: Suits): Found | undefined {
 }
 
 /** With nothing in the library, each thing that the goal has pupils do is a row. */
-function fromItsOwnWords(goal: Goal): Found {
+function fromItsOwnWords(goal: Goal, field?: Field): Found {
   const actions = actionsIn(goal);
   const isToKnow = goal.isAction ? !goal.isSkill : wordsOf(actions[0] ?? '').length < SHORTEST_ACTION;
   if (
@@ -100,9 +103,23 @@ function fromItsOwnWords(goal: Goal): Found {
   )
     return { rubric: UNDERSTANDING, isGeneral: false };
   const own = rowsFor(actions);
-  const criteria = [...own, ...ANY_SKILL.criteria].slice(0, Math.max(FEWEST_ROWS, own.length));
+  const rows = [
+    ...new Set(
+      actions.flatMap((action, at): Criterion[] => {
+        const known = criteriaAskedBy(action, field);
+        return known.length > 0 && at > 0 ? known : [own[at]!, ...known];
+      }),
+    ),
+  ];
+  const criteria = [...rows, ...ANY_SKILL.criteria].slice(0, Math.max(FEWEST_ROWS, rows.length));
   const supports = [...new Set([...own.map(({ support }) => support), ...ANY_SKILL.supports])].slice(0, 2);
   return { rubric: { criteria, supports }, isGeneral: true };
+}
+
+/** For a goal whose rubric does not say which field it is in. */
+export async function likelyField(kit: Kit, { text }: Brief): Promise<Field | undefined> {
+  const [first] = await kit.rank(FIELDS, cut(text, LONGEST_READ));
+  return first && first.score >= NEAR_FIELD ? first.entry.field : undefined;
 }
 
 export async function findRubric(kit: Kit, brief: Brief, goal: Goal): Promise<Found> {
@@ -137,5 +154,5 @@ export async function findRubric(kit: Kit, brief: Brief, goal: Goal): Promise<Fo
       .map(rubricOf)
       .filter((rubric) => rubric && (rubric.field === 'writing' || (suits(rubric) && isNear(rubric)))),
   ].find(Boolean);
-  return known ? { rubric: known, isGeneral: false } : fromItsOwnWords(goal);
+  return known ? { rubric: known, isGeneral: false } : fromItsOwnWords(goal, await likelyField(kit, brief));
 }

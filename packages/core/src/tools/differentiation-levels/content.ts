@@ -10,6 +10,8 @@ export function withTheIdea(criteria: readonly Criterion[], topic?: string): Cri
   const [concept] = concepts;
   if (
     !concept ||
+    // Work on “an animal” is about the one chosen, and not about what the word means.
+    /^an? /.test(topic ?? '') ||
     (/ (?:on|in|of|for) /.test(topic ?? '') && !concept.term.includes(' of ')) ||
     concepts.length > 1 ||
     otherMeanings.length > 0 ||

@@ -6,6 +6,7 @@ import type { Brief } from '../../task/brief';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { capitalise, listOf, oneLine, overlap, uncapitalise, withoutFullStop } from '../../text/words';
 import { coversTheVerb, levelsLike, levelsNamed } from './levels';
+import { criterionCalled } from './named';
 
 const FEWEST = 3;
 const MOST = 4;
@@ -46,11 +47,12 @@ export async function chooseCriteria(
   const used = new Set<Criterion>();
   const [criteria, unknown]: [Criterion[], string[]] = [[], []];
   for (const name of names.slice(0, MOST)) {
+    const exact = criterionCalled(name, rubric.field);
     const nearest =
       levelsNamed(name.replace(ITS_MEANS, ''), used, rubric) ??
       levelsNamed(name, used, rubric) ??
       (await levelsLike(kit, name, used, rubric));
-    const found = nearest && coversTheVerb(nearest, name) ? nearest : undefined;
+    const found = exact && !used.has(exact) ? exact : nearest && coversTheVerb(nearest, name) ? nearest : undefined;
     if (found) used.add(found);
     else unknown.push(`“${name}”`);
     criteria.push({

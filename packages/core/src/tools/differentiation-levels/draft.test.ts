@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { COMMON_CRITERIA } from '../../practice/rubrics/common-criteria';
 import { CRITERIA_BY_FIELD } from '../../practice/rubrics/criteria-by-field';
+import { NAMED_CRITERIA } from '../../practice/rubrics/named';
 import { PLAIN_CRITERIA } from '../../practice/rubrics/plain-criteria';
 import { RUBRICS, SKILL_RUBRICS } from '../../practice/rubrics/rubrics';
 import { TASK_KINDS } from '../../practice/task-kinds/kinds';
@@ -20,6 +21,7 @@ it('writes levels that differ by more than a word, the first saying what is ther
     ...COMMON_CRITERIA,
     ...CRITERIA_BY_FIELD,
     ...PLAIN_CRITERIA,
+    ...NAMED_CRITERIA,
   ]) {
     expect(levels[0]).not.toMatch(/\b(?:cannot|unable|limited|lacks?|fails?|struggles?|little|poor)\b/i);
     for (const [index, level] of levels.slice(1).entries())
@@ -130,4 +132,20 @@ it('does not use a rubric whose field never does what the goal’s verb does', a
 it('keeps the verb of a criterion that says what a pupil does', async () => {
   const { section } = await rubric('Paint a seascape', { criteria: 'shares the materials' });
   expect(section(HEADINGS.rubric).items[0].cells[1]).toMatch(/^Shares the materials, /);
+});
+
+it('knows a criterion by its whole name, in the sense of the task’s field', async () => {
+  const row = async (task) => (await rubric(task, { criteria: 'good transitions' })).section(HEADINGS.rubric).items[0];
+  expect((await row('Write an essay about dams')).cells[1]).toContain('Links sentences');
+  expect((await row('Create a dance')).cells[1]).toContain('each move');
+});
+
+it('gives a row to a further demand that the task’s rubric does not judge', async () => {
+  expect((await rubric('Make a poster about otters, with a bibliography')).texts(HEADINGS.rubric)).toContain(
+    'Bibliography',
+  );
+});
+
+it('does not grade the use of equipment', async () => {
+  expect((await rubric('Partition numbers using straws')).texts(HEADINGS.rubric)).not.toContain('Straws');
 });

@@ -4,12 +4,10 @@ import { UNDERSTANDING } from '../../practice/rubrics/rubrics';
 import { ageNamedIn } from '../../task/age';
 import { readBrief } from '../../task/brief';
 import { ignoringMachineLines } from '../../task/machine-lines';
-import { fold } from '../../text/words';
-import { rowsLeftOut } from './actions';
-import { askedFor } from './asked-for';
-import { findRubric } from './choose';
+import { findRubric, likelyField } from './choose';
 import { withTheIdea } from './content';
 import { chooseCriteria } from './criteria';
+import { furtherRows } from './further-rows';
 import { HEADINGS, type differentiationLevels } from './form';
 import { goalOf } from './goal';
 import { particularsOf, withParticulars } from './particulars';
@@ -37,13 +35,10 @@ const plan: Drafter<typeof differentiationLevels> = async ({ task, levels, crite
   const { rubric: main, alongside, isGeneral } = await findRubric(kit, brief, goal);
   const rubric = {
     ...main,
+    field: main.field ?? (await likelyField(kit, brief)),
     criteria: [...main.criteria, ...(alongside?.criteria.slice(0, typed ? undefined : 1) ?? [])],
   };
-  // Rows built from the goal's actions already say what each is done with.
-  const asked = askedFor(brief, rubric).filter(
-    ({ name }) => !isGeneral || !main.criteria.some(({ levels }) => fold(levels[2]).includes(fold(name))),
-  );
-  const wanted = asked.length > 0 || isGeneral ? asked : rowsLeftOut(goal, rubric);
+  const wanted = furtherRows(brief, goal, rubric, isGeneral);
   const { criteria: chosen, notes } = await chooseCriteria(kit, typed, rubric, brief, wanted);
   const particulars = particularsOf(goal, main === UNDERSTANDING);
   const criteria = withTheIdea(chosen, particulars.topic);

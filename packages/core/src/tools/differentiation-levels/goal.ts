@@ -17,6 +17,7 @@ const isAboutTheWork = (sentence: string) =>
 export function goalOf(brief: Brief): Goal {
   const [opening = brief.text, ...rest] = sentencesOf(expandShorthand(brief.text.replace(A_STANDARD, '')));
   const first = opening
+    .replace(/^IEP (?:goal|target)\W+(?:(?:the )?(?:student|pupil) )?(?:will )?(?:independently )?/i, '')
     .replace(/\bcan I (.+)\?$/i, '$1')
     .replace(/^(?:students|pupils|children|learners) (?=(\w+))/i, (who, next) => (isTaskVerb(next) ? '' : who));
   // A class or a topic on its own is a heading, so whatever follows it is the goal.

@@ -41,7 +41,7 @@ export function levelsNamed(
 ): Criterion | undefined {
   const [words, mine] = [
     stemsOf(name),
-    criteria.filter((each) => !used.has(each) && !ANY_SKILL.criteria.includes(each)),
+    criteria.filter((each) => !used.has(each) && !ANY_SKILL.criteria.includes(each) && !('support' in each)),
   ];
   const among = (all: readonly (Criterion & { cue?: RegExp })[]) =>
     all.find((each) => !used.has(each) && isNamedBy(name, each.cue));

@@ -15,7 +15,8 @@ const ARTIST = new RegExp(`\\b(?:style of|inspired by) (${NAME})`, 'u');
 const ITS_SUBJECT =
   /\b(?:causes?|consequences|effects|impact|parts|stages|features) of ([^,.;]{3,50}?)(?= (?:using|and|with|in (?!the \w+$))\b|[,.;]|$)|^compare (how [^,.;]{3,70})|\bhow \w+ (?:\w+ )?presents? ([^,.;]{3,40}?)(?= in\b|[,.;?]|$)/i;
 const OF_SOMETHING = /^\w+ an? (?:[\w-]+ ){1,3}of (the [^,.;(]{3,50}|\p{Lu}[^,.;(]{2,40})/u;
-const HOW_IT_IS_DONE = / (?:using|with (?=an? |\d|at least)|in (?:groups|pairs|French|Spanish|German))\b.*/;
+const HOW_IT_IS_DONE =
+  / (?:using|with (?=an? |\d|at least)|(?:in|as) an? (?:flow ?chart|comic|poster|paragraph|diagram|table|video|letter|report)|and (?:compare|explain|say|give|suggest|link)|for (?:year|grade)|in (?:groups|pairs|French|Spanish|German))\b.*/i;
 
 export function particularsOf({ words: all, topic, isSkill }: Goal, isAboutKnowing: boolean): Particulars {
   // What the work is to draw on is not what it is about.
