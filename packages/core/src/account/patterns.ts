@@ -24,9 +24,10 @@ const WEIGHTS = {
 const STANDING = { reaction: -0.08, general: -0.02 };
 const LEAST = { named: 0.18, unnamed: 0.23, reaction: 0.05 };
 const GOES_WELL_THERE =
-  /\b(?:(?:fine|ok|okay|happy|great|brilliant|settled|never happens|doesn['’]t happen|loves|enjoys|good|well) (?:(?!but|until|except)\w+ ){0,5}|(?:never|not) (?:\w+ ){0,2})$/i;
+  /\b(?:(?:fine|ok|okay|happy|great|brilliant|settled|never happens|doesn['’]t happen|loves|enjoys|good|well) (?:(?!but|until|except)\w+ ){0,5}|(?:never|not|none|nothing|rarely|no (?:problems?|issues?|trouble|incidents?)) (?:\w+ ){0,2}(?:(?:or|and) )?)$/i;
 // Where a pupil will not go next says little about what is hard.
-const ONLY_HEADED_THERE = /\b(?:come|return|come back) to (?:the )?$/i;
+const ONLY_HEADED_THERE = /\b(?:(?:come|return|come back) to (?:the )?|miss(?:es|ing) )$/i;
+const IS_FINE = /^(?:\w+ ){1,3}(?:is|are) (?:fine|ok|okay|great|no problem)\b/i;
 const SPEECH = /["“][^"”]{0,300}["”]/g;
 const A_WISH =
   /^(?:(?:I|we) )?(?:want|need|would like)\b|^(?:I|we)['’]d like\b|^(?:can|could) you\b|\bplan (?:to|for)\b|^(?:how|what) (?:do|can|should)\b/i;
@@ -91,7 +92,9 @@ async function weighPatterns(kit: Kit, account: string, { around = '', pupilWord
       (place === 0 ? WEIGHTS.opening : isNamed ? WEIGHTS.named : isAround ? WEIGHTS.around : 0);
     return { entry, isNamed, isAround, isSuggested: suggested.includes(entry.id), likeness: likeTold(entry), weight };
   })
-    .filter(({ entry, isNamed, isAround }) => !entry.passOn && (isNamed || isAround || !entry.urgent))
+    .filter(
+      ({ entry, isNamed, isAround }) => !entry.passOn && (isNamed || isAround || !(entry.urgent || entry.onlyIfNamed)),
+    )
     .sort((a, b) => b.weight + standing(b.entry) - a.weight - standing(a.entry));
 }
 
@@ -119,7 +122,12 @@ export function findSettings(account: string, pattern?: Pattern): Setting[] {
     SETTINGS.flatMap((setting) => {
       const at = cueIn(setting.cue, sentence)?.index;
       const lead = sentence.slice(Math.max(0, (at ?? 0) - 40), at);
-      return at === undefined || GOES_WELL_THERE.test(lead) || ONLY_HEADED_THERE.test(lead) ? [] : [{ setting, at }];
+      return at === undefined ||
+        IS_FINE.test(sentence.slice(at, at + 40)) ||
+        GOES_WELL_THERE.test(lead) ||
+        ONLY_HEADED_THERE.test(lead)
+        ? []
+        : [{ setting, at }];
     }).sort((a, b) => a.at - b.at),
   );
   return [...new Set(found.map(({ setting }) => setting))]

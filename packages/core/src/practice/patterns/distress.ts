@@ -296,8 +296,8 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'Some students seek height and impact before they can judge the risk.',
     ],
     teach: 'Show a picture of a place where climbing or jumping is safe, and practise handing it over to ask.',
-    act: 'Stay close, clear the floor below and call a second adult if there is a risk of falling. Keep your voice low so that you do not startle them.',
-    say: 'Feet down here. Then we’ll find somewhere to jump.',
+    act: 'Stay close, clear the space below and call a second adult if there is a risk of falling. Keep your voice low so that you do not startle them.',
+    say: 'I’m here. Come down slowly, the way you went up.',
     staff:
       'Secure furniture and windows, update the risk assessment and timetable heavy movement before the usual times.',
     script: [

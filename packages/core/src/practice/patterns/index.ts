@@ -5,6 +5,7 @@ import { IN_LEARNING } from './learning';
 import { OF_THE_SENSES } from './senses';
 import { IN_THE_WORK } from './the-work';
 import { AT_TIMES_OF_DAY } from './times-of-day';
+import { WAYS_OF_COPING } from './ways-of-coping';
 import { WITH_OTHERS } from './with-others';
 
 export const PATTERNS = [
@@ -16,4 +17,5 @@ export const PATTERNS = [
   ...WHEN_JUDGED,
   ...CROSSED_WIRES,
   ...OF_THE_SENSES,
+  ...WAYS_OF_COPING,
 ];

@@ -298,7 +298,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'Judging time, finding the way and facing a full room can each take more than it shows.',
     ],
     teach:
-      'Walk the route together, ask what holds the student up, and agree a set time or place for dealing with that.',
+      'Walk the route together, and practise it at a quieter time or by a quieter way. Agree a card that tells staff what the student needs.',
     act: 'Welcome the student in without questions, and point to where the class has got to.',
     say: 'Glad you’re here. We’re on this bit.',
     staff: 'Offer a pass to move before or after the crowd, a seat near the door and the first task in writing.',
@@ -390,7 +390,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'leaves for the restroom during hard work',
     ],
     cue: /\b(?:(?:ask|go|goes|going|trips?)\w* (?:\w+ ){0,4}(?:toilet|bathroom|restroom|nurse|medical room)|(?:tummy|stomach|head) ?aches?|feel\w* sick|(?:minutes|ages|mins) in the (?:toilet|bathroom|restroom))/i,
-    reaction: 'If they ask to leave',
+    reaction: 'If they feel unwell or need to leave',
     title: 'Trips out of the room',
     framing: 'The need may be physical, or this may be the only permitted way to get a rest. Either way it is real.',
     messages: ['My body doesn’t feel right', 'I need a few minutes away'],

@@ -33,6 +33,8 @@ export interface Pattern extends Entry {
   harmless?: boolean;
   /** Often part of a more exact pattern, which then comes first. */
   general?: boolean;
+  /** Its advice names the very thing, so likeness alone never picks it. */
+  onlyIfNamed?: boolean;
   /** Someone could be hurt, so this comes before any other pattern. */
   urgent?: boolean;
   /** A matter for the safeguarding lead, which no other advice may water down. */

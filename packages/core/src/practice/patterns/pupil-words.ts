@@ -33,7 +33,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
     next: 'This describes real discomfort. Believe it, and try alternatives together.',
   },
   {
-    cue: /\b(?:(?:busy|loud|nois\w+|crowded|bright|smell\w*|stink\w*|too many (?:people|kids|children)|echo\w*|my ears)\b)/i,
+    cue: /\b(?:(?:busy|loud|nois\w+|crowded|bright|smell\w*|stink\w*|too many (?:people|kids|children)|echo\w*|my ears|buzzes)\b)/i,
     suggests: ['ears', 'crowds', 'light', 'textures'],
     next: 'This points to the senses. Believe it, ask which part is worst, and change that part first.',
   },
@@ -80,7 +80,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
     next: 'The student has named the problem: holding the thought. Give them somewhere to put it.',
   },
   {
-    cue: /\b(?:can['’]?t (?:help|stop)|didn['’]?t mean|don['’]?t notice|just (?:happens|comes out)|forg[eo]t|(?:don['’]?t|didn['’]?t) (?:know|notice|reali[sz]e) I\b)/i,
+    cue: /\b(?:can['’]?t (?:help|stop)|didn['’]?t mean|don['’]?t notice|just (?:happens|comes out)|(?<!s?he |they )forg[eo]t\b|(?:don['’]?t|didn['’]?t) (?:know|notice|reali[sz]e) I\b)/i,
     next: 'Take this as true: it is not a decision, so penalties cannot reach it. Say: “I believe you. We’ll work on it together.”',
   },
   {
@@ -94,11 +94,11 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
     next: 'This asks for some room and some say. Give both where you safely can, and ask later what would feel better.',
   },
   {
-    cue: /\b(?:what if|can['’]?t breathe|worried|scared|afraid|frightened)/i,
+    cue: /\b(?:what if|can['’]?t breathe|worried|scared|afraid|frightened|it might|have to be sure)/i,
     next: 'This sounds like fear. Ask what they picture happening, and agree a plan for it that they can keep in writing or pictures.',
   },
   {
-    cue: /\b(?:fizz|wriggl|need to (?:move|walk|run|stand|get up)|(?:legs|body) (?:\w+ )?(?:wants?|needs?|won['’]?t))/i,
+    cue: /\b(?:can['’]?t sit|fizz|wriggl|need to (?:move|walk|run|stand|get up)|(?:legs|body) (?:\w+ )?(?:wants?|needs?|won['’]?t))/i,
     suggests: ['moving'],
     next: 'The student is reading their own body well. Use their word for it as the signal to move.',
   },
@@ -127,7 +127,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
     next: 'Check it the quick way: offer the hardest questions first, and move the student on if they are right.',
   },
   {
-    cue: /\b(?:(?:feels?|it['’]s) (?:good|nice)|helps me)/i,
+    cue: /\b(?:(?:feels?|it['’]s) (?:good|nice|better|safer)|helps me|calms me)/i,
     next: 'The student is telling you that it meets a need. Keep what it gives them, and change only what is unsafe.',
   },
   {
@@ -139,6 +139,16 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
     cue: /\b(?:behind|catch up|too late)/i,
     suggests: ['keeping-up'],
     next: 'The gap may look too big to close. Show the student the few things that really have to be done, and drop the rest.',
+  },
+  {
+    cue: /\b(?:all (?:on|over|around) me|too close|squash|squish|in my space)/i,
+    suggests: ['crowds'],
+    next: 'This describes being crowded. Ask where there is enough room, and make that place theirs.',
+  },
+  {
+    cue: /\b(?:(?:just|only|I['’]?m) asking|(?:nobody|no one) (?:\w+ )?(?:answers|explains|tells me))/i,
+    suggests: ['reasons'],
+    next: 'Take the question as a real one. Answer it, or say when you will.',
   },
   {
     cue: /\bI (?:hate|don['’]?t like) (?!you|my ?self|me\b)/i,

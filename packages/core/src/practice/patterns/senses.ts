@@ -134,7 +134,7 @@ export const OF_THE_SENSES: readonly Pattern[] = [
       'repeats lines from films all day',
       'only answers as a cartoon character',
     ],
-    cue: /\b(?:pretend\w* to be|meow|miaow|bark(?:s|ed|ing)|in character|echolal|(?:repeat|quot|recit)\w* (?:\w+ )?(?:lines|phrases|scripts?|scenes|adverts)|scripting)/i,
+    cue: /\b(?:pretend\w* to be|(?:cat|dog|animal|dinosaur) noises|says s?he(?: is|['’]s) an? (?:cat|dog|dinosaur|robot)|meow|miaow|bark(?:s|ed|ing)|in character|echolal|(?:repeat|quot|recit)\w* (?:\w+ )?(?:lines|phrases|scripts?|scenes|adverts)|scripting)/i,
     title: 'Speaking through a character',
     framing:
       'A borrowed voice can be a joy, a comfort and a real way of communicating when one’s own words are hard to reach.',

@@ -270,7 +270,7 @@ export const SETTINGS: readonly Setting[] = [
     question: 'What could the student smell, see or feel that you had stopped noticing?',
     script: 'Some smells and lights can feel too strong.',
     message: 'Something in here is too strong for me',
-    within: ['textures', 'clothing', 'wearing-kit', 'eating'],
+    within: ['light', 'textures', 'clothing', 'wearing-kit', 'eating'],
   },
   {
     ...CONTEXT,

@@ -111,7 +111,7 @@ export const IN_THE_WORK: readonly Pattern[] = [
       'fiddles with things while I am talking',
       'was building with his pens during the input',
     ],
-    cue: /\b(?:doodl(?![^.]*never)|(?:draw|drew|sketch|fiddl|fold)\w* (?:\w+ ){0,5}(?:while|during|through|when I|instead of listen)|fiddl\w+ with)/i,
+    cue: /\b(?:doodl(?![^.]*never)|(?:draw|drew|sketch|fiddl|fold)\w* (?:\w+ ){0,9}(?:while|during|through|when I|instead of listen)|fiddl\w+ with)/i,
     title: 'Listening with busy hands',
     framing:
       'Busy hands can be what keeps the ears working. Looking occupied does not show whether the student is listening.',

@@ -19,15 +19,15 @@ export const TO_LET_GO: readonly Attempt[] = [
     next: 'Being held or shut in is frightening and raises the next alarm. Review each occasion with your safeguarding lead, and plan for space in its place.',
   },
   {
-    cue: /\b(?:(?:los|miss|tak|took|remov)\w* (?:\w+ ){0,3}(?:break|play|recess|lunch|golden)|ke(?:pt|ep\w*) (?:\w+ )?in\b|stay\w* in\b|(?:finish|complet|catch|work)\w* (?:\w+ ){0,2}(?:at|in|during|through) (?:break|play|recess|lunch))/i,
+    cue: /\b(?:(?:los|miss|tak|took|remov)\w* (?:[\w'’]+ ){0,3}(?:break|play|recess|lunch|golden)|ke(?:pt|ep\w*) (?:\w+ )?in\b|stay\w* in\b|(?:finish|complet|catch|work)\w* (?:\w+ ){0,2}(?:at|in|during|through) (?:break|play|recess|lunch))/i,
     next: 'Breaks are when the student recovers, so give them back in full, whatever has happened.',
   },
   {
-    cue: /\b(?:detention|sanction|consequence|punish|isolation|suspen|exclu|(?<!minute )warnings\b|zeros?\b|(?:to|at) (?:the )?back\b|report card|referral|write-?ups?|names? on (?:the )?board|ban(?:s|ned|ning)?\b|confiscat|(?:tak\w+|took) (?:\w+ ){0,3}away|took (?:the|his|her|their)\b|c[1-4]\b|clip\w* down|remov\w+ (?:\w+ )?(?:access|privileges?)|privileges|making \w+ (?:clean|tidy|redo|stay|finish|miss)|demerit|(?:rubbish|litter|yard|trash) (?:duty|pick)|community service|stand\w* (?:him|her|them) up|sit\w* (?:\w+ )?out|miss (?:the|out)|threat|(?:tardy|late) (?:slip|mark)|on report|(?:red|yellow) cards?|(?:writ\w+|giv\w+) lines|tell\w* (?:\w+ )?off)/i,
+    cue: /\b(?:detention|sanction|consequence|punish|isolation|suspen|exclu|(?<!minute )warnings\b|zeros?\b|(?:sen[dt]\w*|mov\w+) (?:\w+ )?to (?:the )?back of the (?:line|queue)|report card|(?:office|discipline|behaviou?r) referral|^referrals?\b|write-?ups?|names? on (?:the )?board|ban(?:s|ned|ning)?\b|confiscat|(?:tak\w+|took) (?:\w+ ){0,3}away|took (?:the|his|her|their)\b|c[1-4]\b|clip\w* down|remov\w+ (?:\w+ )?(?:access|privileges?)|privileges|making \w+ (?:clean|tidy|redo|stay|finish|miss)|demerit|(?:rubbish|litter|yard|trash) (?:duty|pick)|community service|stand\w* (?:him|her|them) up|sit\w* (?:\w+ )?out|miss (?:the|out)|threat|(?:tardy|late) (?:slip|mark)|on report|(?:red|yellow) cards?|(?:writ\w+|giv\w+) lines|(?:tell\w*|told) (?:\w+ )?off)/i,
     next: 'Penalties leave the difficulty where it was. Set them aside for this pattern, and solve one problem together afterwards.',
   },
   {
-    cue: /\b(?:sticker|reward|chart|token|points|dojo|prize|brib|incentive)/i,
+    cue: /\b(?:sticker|reward|chart|token|points|dojo|prize|brib|incentive|contract)/i,
     next: 'An incentive cannot supply a missing skill or quieten a room, and missing it adds shame. Put that effort into removing one barrier.',
   },
   {
@@ -61,17 +61,29 @@ export const TO_LET_GO: readonly Attempt[] = [
 /** How an attempt went, where that says more than what it was. */
 export const OUTCOMES: readonly Attempt[] = [
   {
-    cue: /\bworse\b/i,
+    cue: /\b(?:worse|disaster|backfired|escalat\w+)\b/i,
     next: 'Stop this. That it made things worse is a clue, so ask the student what it felt like.',
   },
   {
-    cue: /\b(?:(?:wo|does|did)n['’]?t|will not|never|refuses? to) (?:use|wear)/i,
+    cue: /\b(?:(?:wo|does|did)n['’]?t|will not|never|refuses? to) (?:use|wear|has$|does$)/i,
     next: 'Using it may feel too public, or be out of reach once stress is high. Keep it on offer, and design a quieter version together.',
   },
 ];
 
 /** What staff commonly try that can help, and how to build on it. */
 export const TO_BUILD_ON: readonly Attempt[] = [
+  {
+    cue: /\b(?:counsell?(?:or|ing)|elsa|mentor|social worker|psycholog|therap|check[- ]?ins?\b|key (?:adult|worker))/i,
+    next: 'Keep this going. With the student’s agreement, share this plan with that person, so that it changes lessons too.',
+  },
+  {
+    cue: /\b(?:pencil grip|slope|slant board|overlay|standing desk|chew(?:y|elry| toy| necklace)|putty|cushion)/i,
+    next: 'Equipment helps only if it meets the need behind this. Ask the student, and leave it on offer if they like it.',
+  },
+  {
+    cue: /\b(?:scrib(?:e|ing)|typing|speech[- ]to[- ]text|extra time|chunk\w*|(?:shorter|reduced|less) (?:tasks?|work\w*))\b/i,
+    next: 'Offer this from the start of the task, so that the student does not have to struggle first to get it.',
+  },
   {
     cue: /\b(?:calm|quiet|safe|sensory) (?:down )?(?:corner|space|area|room)|(?:break|exit|time[- ]?out) (?:card|pass)|(?:movement|sensory|brain) breaks?/i,
     next: 'Keep it, and offer it before the hard point. Asking for it mid-distress may be out of reach.',

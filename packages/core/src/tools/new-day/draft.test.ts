@@ -96,7 +96,7 @@ test('what helped is kept, and what did not is not built on', async () => {
 
 test('a general plan is built round the teacher’s words', async () => {
   const { all } = await run(newDay, { pattern: 'Folds his zorble when the quill arrives' });
-  expect(all).toContain('It happens “when the quill arrives”');
+  expect(all).toContain('You noticed: “Folds his zorble when the quill arrives”');
   expect(all).toContain('I’ve noticed that you fold your zorble');
 });
 
@@ -130,4 +130,20 @@ test('a limit on a need of the body is lifted, and an adverb is not an attempt',
   });
   expect(all).toContain('“Max 2 toilet passes”. Lift the limit');
   expect(all).not.toContain('“kindly”');
+});
+
+test('a detail that needs its own answer gets one, beside the main pattern', async () => {
+  const { texts } = await run(newDay, { pattern: 'He calls out all lesson. He is new to English.' });
+  expect(texts('Staff approach').join(' ')).toContain('strongest language');
+});
+
+test('a lesson where it never happens is not taken for the setting', async () => {
+  const { body } = await run(newDay, { pattern: 'She argues about every instruction. None in maths.' });
+  expect(body).not.toContain('Start maths with');
+});
+
+test('nothing is said of an attempt that is not known, and a referral for help is not a penalty', async () => {
+  const { body } = await run(newDay, { pattern: 'He calls out', tried: 'the blue folder, counsellor referral' });
+  expect(body).not.toMatch(/blue folder|Penalties/);
+  expect(body).toContain('“counsellor referral”. Keep this going');
 });

@@ -6,6 +6,7 @@ import type { Drafter, SectionPlan, Slot } from '../../compose/plan';
 import { AFTERMATHS } from '../../practice/patterns/aftermaths';
 import type { Pattern, Setting } from '../../practice/patterns/pattern';
 import { followUpsFor } from '../../practice/patterns/pupil-words';
+import { SIDE_SIGNS, type SideSign } from '../../practice/patterns/side-signs';
 import { isAffirming } from '../../safety/affirming';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
@@ -23,9 +24,9 @@ const AFTERWARDS =
   /^(?:after(?:wards?\b|[,:]| that| it| s?he)|then\b|later\b|eventually|gets? sent|s?he (?:gets|is) sent)/i;
 const BEGAN =
   /\b(?:start(?:ed)|beg[au]n|only been|been (?:like this|happening|worse)) (?:\w+ ){0,2}(?:after|since|when|in|around)\b|^(?:ever )?since\b/i;
-const TRIGGER = /\b(?:when(?:ever)?|every time|as soon as|if|during|before|after) (?!school\b)[^,.;]{3,70}(?=[,.;]|$)/i;
+const MOST_SIGNS = 3;
 const GOES_WELL =
-  /\b(?:(?:fine|ok|okay|great|brilliant|good|well|better|settled|calm|no (?:problems?|issues?))|(?:never|doesn['’]?t|does not) (?:happens?|do(?:es)? (?:it|this))) (?:in|with|when|during|if|for|once in)\b/i;
+  /\b(?:(?:fine|ok|okay|great|brilliant|good|well|better|settled|calm|none|no (?:problems?|issues?))|(?:never|doesn['’]?t|does not) (?:happens?|do(?:es)? (?:it|this))) (?:in|with|when|during|if|for|once in)\b/i;
 
 const list = (heading: string, slots: Slot[]): SectionPlan => ({ heading, shape: 'list', slots });
 const isFitToQuote = (words: string) => !isLeftOut(words) && !isWish(words) && isAffirming(words);
@@ -38,8 +39,7 @@ interface Reading {
   setting?: Setting;
   /** Something earlier in the day that leaves the pupil with less. */
   strain?: Setting;
-  /** The teacher's words for when it happens, where no setting in the library says more. */
-  trigger?: string;
+  signs: SideSign[];
 }
 
 function framing(account: string, { main }: Reading): Slot[] {
@@ -77,13 +77,14 @@ function communicating({ main, isExplained, setting }: Reading, pupilWords: stri
   ];
 }
 
-function contributing({ main, setting, strain }: Reading, account: string): Slot[] {
+function contributing({ main, setting, strain, signs }: Reading, account: string): Slot[] {
   const began = sentencesOf(account).find((sentence) => BEGAN.test(sentence));
   const [around, within] = main.causes;
   return [
     ...[setting, strain].flatMap((each) => (each ? { label: capitalise(each.when), text: each.cause } : [])),
     { label: 'In the setting', text: around! },
     { label: 'For the student', text: within! },
+    ...signs.map(({ label, cause }) => ({ label, text: cause })),
     ...(began && !main.passOn
       ? [
           {
@@ -110,19 +111,12 @@ function inTheMoment({ main, reaction }: Reading): Slot[] {
   ];
 }
 
-function staffApproach({ main, reaction, setting, trigger }: Reading, account: string, tried: string): Slot[] {
+function staffApproach({ main, reaction, setting, signs }: Reading, account: string, tried: string): Slot[] {
   const exception = main.explainsAll ? undefined : clausesOf(account).find((clause) => cueIn(GOES_WELL, clause));
   return [
     { label: 'Everyone', text: main.staff, fixed: main.urgent },
     ...(setting ? [{ label: capitalise(setting.when), text: setting.change }] : []),
-    ...(trigger
-      ? [
-          {
-            label: 'Get there first',
-            text: `You wrote ${quoted(trigger)}. Check in with the student just before that point, and offer the alternative then.`,
-          },
-        ]
-      : []),
+    ...signs.map(({ label, change }) => ({ label, text: change })),
     ...(reaction?.urgent ? [{ label: 'Keeping safe', text: reaction.staff, fixed: true }] : []),
     ...(exception
       ? [
@@ -156,12 +150,15 @@ const plan: Drafter<typeof newDay> = async ({ pattern, beforeAfter, tried, pupil
     ...around.filter(({ lingers }) => lingers || !isExplained),
   ];
   const strain = around.find((each) => each.lingers && each !== setting);
-  const trigger = setting || isExplained ? undefined : TRIGGER.exec(pattern)?.find(isFitToQuote);
-  const main = known ?? generalPattern(pupilClauses(pattern).find(isFitToQuote), trigger);
-  const reading = { main, isExplained, reaction: found.concern ? undefined : found.reaction, setting, strain, trigger };
+  const main = known ?? generalPattern(pupilClauses(pattern).find(isFitToQuote));
+  const covered = [main, setting, strain].map((each) => each?.id);
+  const signs = SIDE_SIGNS.filter(
+    ({ cue, within }) => !main.passOn && cueIn(cue, account) && !within.some((id) => covered.includes(id)),
+  ).slice(0, MOST_SIGNS);
+  const reading = { main, isExplained, reaction: found.concern ? undefined : found.reaction, setting, strain, signs };
   const ownThought = followUpsFor(pupilWords)[0]?.script;
   return {
-    title: setting ? `${main.title} (${setting.when})` : main.title,
+    title: setting && !setting.lingers ? `${main.title} (${setting.when})` : main.title,
     notes: [...leftOutNotes(sentencesOf(pattern).filter(isWish).join(' ')), ...(known ? [] : [GENERAL_NOTE])],
     sections: [
       { heading: 'Framing', shape: 'paragraph', slots: framing(pattern, reading) },

@@ -11,16 +11,15 @@ const A_PROMPT = /\b(?:remind|prompt|tell|ask|talk|explain|redirect|visual|cue|s
 const HELPED =
   /(?<!\b(?:not|never|nothing|neither|none|n['’]?t)(?: \w+){0,2} )\b(?:help(?:s|ed)\b|seems? to help|work(?:s|ed)\b|(?:is|was|bit) better|(?<=\()better)/i;
 const FAILED =
-  /\b(?:worse|(?:wo|did|does)nt|not|no (?:change|difference|effect)|refus|ignor|for (?:a|one|two|\d) (?:day|week)|at first|until)|n['’]t\b/i;
+  /\b(?:worse|(?:wo|did|does)nt|not(?! to)|no (?:change|difference|effect)|refus|ignor|for (?:a|one|two|\d) (?:day|week)|at first|until)|n['’]t\b/i;
 const NOTHING = /^(?:nothing|none|not much|n\/a|no\b|everything)/i;
 const AN_OUTCOME =
-  /^(?:which|but|it|this|that|didn|doesn|no (?:change|diff|effect)|made|makes|help(?:s|ed)\b|work(?:s|ed)\b|s?he\b|they|lots of it|a lot|twice|\w{3,}(?<!assemb|fami)ly$)/i;
+  /^(?:which|but|it|this|that|didn|doesn|no (?:change|diff|effect)|(?:made|makes) (?:it|things|no|(?:him|her) (?:worse|more|angr))|help(?:s|ed)\b|work(?:s|ed)\b|s?he\b|they|lots of it|a lot|twice|\w{3,}(?<!assemb|fami)ly$)/i;
 const BETWEEN_ATTEMPTS = /(?<=[,;]) (?![^(]{0,80}\))/;
 const BETWEEN_NAMED_ATTEMPTS = new RegExp(`${BETWEEN_ATTEMPTS.source}| and (?=\\w+ing (?:him|her|his|them|the)\\b)`);
 const HAS_OUTCOME = /\b(?:help|work)(?:s|ed)\b/i;
 const KEEP = 'This is your best lead. Make it a routine that every adult follows, ahead of the hard point.';
-const ASK =
-  'The pattern has carried on, so this may not reach its cause. End anything that works as a penalty or a limit, and ask the student whether the rest helps.';
+const DID_NOT_HELP = 'This may not reach its cause. Ask the student what it was like before trying it again.';
 const MOST_QUOTED = 3;
 
 /** Each attempt, with any words on how it went. */
@@ -56,7 +55,8 @@ export function reviewTried(tried: string, pattern: Pattern): string[] {
     const outcome = OUTCOMES.find(({ cue }) => cue.test(piece))?.next;
     if (outcome) return { piece, next: outcome, order: 1 };
     const how = TO_BUILD_ON.find(({ cue }) => cue.test(piece))?.next;
-    return how && !FAILED.test(piece) ? { piece, next: how, order: 2 } : { piece, next: ASK, order: 3 };
+    // An attempt that is not known could be a support or a penalty, so nothing is said of it.
+    return how ? { piece, next: FAILED.test(piece) ? DID_NOT_HELP : how, order: 2 } : [];
   });
   const advice = new Set(reviewed.sort((a, b) => a.order - b.order).map(({ next }) => next));
   return [...advice].map((next) => {
