@@ -273,7 +273,8 @@ export const BODY: readonly Assumption[] = [
     phrases: ['Shorts only for PE', 'No leggings or long sleeves', 'Everyone must wear shorts'],
     assumes: 'everyone can uncover or dress in the same way',
     leavesOut: 'pupils who cover up for faith, comfort or a skin condition, or cannot bear some textures',
-    rewrite: 'Try: “Wear anything that you can move in safely.”',
+    rewrite:
+      'Keep whatever safety needs, and say: “If you need to wear something else, see me and we will find a safe way.”',
   },
   {
     id: 'changing',
@@ -326,7 +327,7 @@ export const BODY: readonly Assumption[] = [
     udl: '1.1',
     risk: 'excludes',
     cue: says(
-      '(?:small|tiny) (?:print|font|text|type)|(?:size|font) [6-9]|[6-9][- ]?(?:pt|point) font|from the back of the (?:room|class)',
+      '(?<!read the )(?:small|tiny) (?:print|font|text|type)|(?:size|font) [6-9]|[6-9][- ]?(?:pt|point) font|from the back of the (?:room|class)',
     ),
     phrases: ['The sheet is in small print', 'Read it from the back of the room'],
     assumes: 'everyone can see small or distant detail',

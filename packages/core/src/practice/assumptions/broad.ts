@@ -109,7 +109,7 @@ export const BROAD: readonly Assumption[] = [
     cue: anyOf(
       /\b(?:copies|guides?|trip|visit|tickets?|kit|ingredients|workshop)\b[^.£$€]{0,30}[£$€] ?\d[\d.]*/,
       says(
-        `(?:^|(?<=(?:${KIDS}|parents|families) (?:\\w+ )?))(?:buy|purchase)|(?:an?|private) tutor|(?:join|attend) an? (?:\\w+ )?(?:club|gym)|subscription`,
+        `(?:^|(?<=(?:${KIDS}|parents|families) (?:to|must|should|will|can) ))(?:buy|purchase)|(?:an?|private) tutor|(?:join|attend) an? (?:\\w+ )?(?:club|gym)|subscription`,
       ),
     ),
     unless: says(
@@ -240,7 +240,9 @@ export const BROAD: readonly Assumption[] = [
     cue: says(
       '(?:everyone|(?:each|every) (?:pupil|student|child|learner|member|person|candidate|speaker)) (?:\\w+ )?(?:speaks|says|tells|presents|performs|answers)|(?<=(?:one at a time|one by one|alone|in turn) )in front of (?:the (?:whole )?(?:class|group|school)|everyone)|(?<!^|: |then )tell the (?:class|circle|group)(?! that)|oral(?:ly)? (?:test|quiz|exam)\\w*',
     ),
-    unless: says('volunteers?|partner|or (?:write|draw|record)|teacher|I (?:will )?(?:model|demonstrate)'),
+    unless: says(
+      'volunteers?|partner|or (?:write|draw|record)|teacher|I (?:will )?(?:model|demonstrate)|roll|register|tells? the group',
+    ),
     phrases: ['Each member speaks for one minute'],
     assumes: 'everyone can do this with others watching',
     leavesOut: 'anxious pupils, and pupils who cannot speak or move freely in front of an audience',

@@ -249,7 +249,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       says('at speed'),
     ),
     unless: says(
-      'run|sprint to|laps?|untimed|timer off|touch them|sharps|if time|catch it|tidy\\w*|clean\\w*|pack\\w*',
+      'run|sprint to|laps?|untimed|timer off|touch them|sharps|if time|catch it|tidy\\w*|clean\\w*|pack\\w*|^show',
     ),
     phrases: ['Quick-fire questions', 'The first to finish wins', 'A timed test', 'Answer as fast as you can'],
     assumes: 'being quick is the same as understanding',
@@ -345,7 +345,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
     ),
     unless: says(
-      'boats?|designs?|times tables?|question marks|speech marks|(?:\\d+|two|three|four|five|ten|few|several|many) times|soils?|liquids|cars|animals|materials',
+      'boats?|designs?|times tables?|question marks|speech marks|(?:\\d+|two|three|four|five|ten|few|several|many) times|soils?|liquids|cars|animals|materials|pooled|averag\\w+|without names',
     ),
     phrases: ['Read out their scores', 'Display the marks', 'Show the leaderboard'],
     assumes: 'being compared in public spurs everyone on',
@@ -500,7 +500,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     risk: 'hides',
     cue: anyOf(
       says(
-        `no (?:fingers|counting on fingers|jottings|number lines?|manipulatives|counters|dictionar\\w+|word banks?)|(?:solve|work|do)\\w* (?:\\w+ ){0,3}in (?:${OWN}) heads?|(?:don['’]t|do not|must not) use (?:(?:${OWN}) )?fingers|no (?:asking for )?help|no questions`,
+        `no (?:fingers|counting on fingers|jottings|number lines?|manipulatives|counters|dictionar\\w+|word banks?)|(?:solve|work|do)\\w* (?:\\w+ ){0,3}in (?:${OWN}) heads?|(?:don['’]t|do not|must not) use (?:(?:${OWN}) )?fingers|no (?:asking for )?help|(?<!/)no questions`,
       ),
       says('mental(?: methods)? only|no (?:equipment|calculators?)(?: or| allowed|!|\\.)'),
     ),

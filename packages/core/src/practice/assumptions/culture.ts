@@ -203,6 +203,7 @@ export const CULTURE: readonly Assumption[] = [
       ),
       says('each (?:boy|girl) (?:partners|with|next to|sits)'),
     ),
+    unless: says('key|classif\\w+'),
     phrases: ['Boys against girls', 'Girls on one side and boys on the other', 'Split into boys and girls'],
     assumes: 'every pupil is comfortable being sorted as a boy or a girl',
     leavesOut: 'trans and non-binary pupils, and anyone who does not fit what is expected of their group',

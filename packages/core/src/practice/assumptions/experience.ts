@@ -67,7 +67,7 @@ export const EXPERIENCE: readonly Assumption[] = [
         '(?:hydro|power|water|gas|phone|grocery|shopping) (?:bills?|receipts?) from home|bring (?:in )?(?:an?|the|your) (?:\\w+ )?(?:receipt|bill)',
       ),
     ),
-    unless: says('like something'),
+    unless: says('like something|methods|examples'),
     phrases: ['Count the appliances in your house', 'Read the water meter tonight', 'Bring in a shopping receipt'],
     assumes: 'every pupil has a home where they can find this out, and is happy for others to know it',
     leavesOut: 'pupils in shared or temporary housing, and those whose answer would show that they have less',

@@ -27,7 +27,7 @@ export const FAMILY: readonly Assumption[] = [
     cue: anyOf(
       says('(?:two|2) sets of grandparents|own family tree|back to (?:great[- ])?grandparents'),
       says(
-        `(?:${OWN}) (?:own )?(?:family (?:trees?|history|origins?|heritage|crest)|ancest\\w+)|(?:both sets of|all four) grandparents|(?:draw|make|create|complete|build|fill in)s? (?:an? |the )?family (?:tree|pedigree)(?! (?:of|for))|(?:three|3|four) generations|where (?:${OWN}) (?:family|grandparents|parents) (?:came|comes?|is|are|were) from|^family trees?`,
+        `(?:${OWN}) (?:own )?(?:family (?:trees?|history|origins?|heritage|crest)|ancest\\w+)|(?:both sets of|all four) grandparents|(?:draw|make|create|complete|build|fill in)s? (?:an? |the )?family (?:tree|pedigree)(?! (?:of|for))|(?:back|family|tree) (?:\\w+ ){0,2}(?:three|3|four) generations|where (?:${OWN}) (?:family|grandparents|parents) (?:came|comes?|is|are|were) from|^family trees?`,
       ),
       says('(?:your|their) (?:roots|surname(?= means?| comes?| and make))|family stor(?:y|ies)'),
     ),
@@ -72,7 +72,7 @@ export const FAMILY: readonly Assumption[] = [
       ),
       says('from (?:your|their) birth|(?:your|their|my) first (?:words?|steps)(?! of| in| to)|your childhood'),
     ),
-    unless: says('^include|suitcase'),
+    unless: says('^include|suitcase|my own'),
     phrases: ['Bring in a baby photo', 'Make a timeline of your life', 'Share a family photo'],
     assumes: 'every pupil has family pictures or stories that they can share',
     leavesOut: 'pupils who are adopted, in care or refugees, who may have none, or painful ones',

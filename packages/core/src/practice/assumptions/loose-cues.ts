@@ -20,6 +20,8 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
     ),
     near('(?<=[£$€])\\d+|\\d+p', 'contributions?|donations?|(?:not|already|yet) paid|overdue'),
     says('(?:told|asked) to buy'),
+    says('should have bought'),
+    near('(?<=[£$€])\\d+', "(?:uniform|school|book) ?shop|(?:don['’]t|do not) have one"),
   ),
   'bring-in': anyOf(
     near(`(?:${EVERYONE}|they|${KIDS}) (?:will |each )?needs? (?:an?|to bring)`, `${BY_A_DAY}`),
@@ -49,6 +51,7 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
       'watch\\w*|stream\\w*|iplayer|canvas|schoology|seesaw|teams|classroom app|mathletics|deltamath|IXL|education perfect|edpuzzle|duolingo|canva|submit\\w*',
     ),
     says('(?:must be )?typed and printed|printed in colou?r|due (?:at |by )?11:59'),
+    says('due (?:on|to|in|via) (?:turnitin|canvas|teams|schoology|google classroom)'),
   ),
   'own-phone': says('scan the QR code|own (?:laptop|chromebook|ipad)s?|laptops? (?:must be )?charged'),
   holiday: anyOf(
@@ -61,8 +64,11 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
       `(?:about|of|from) ${THEIRS} (?:summer|break|half[- ]term)(?! term)|best (?:thing|part|bit) (?:about|of) the (?:holidays|summer)`,
     ),
   ),
-  belongings: says(
-    `what (?:kind of |make of |type of )?(?:car|phone|house|console) (?:${YOU}|each family)|(?:${YOU}) (?:had|ate) for (?:\\w+ )(?:dinner|lunch|tea|breakfast)|who (?:had|ate) (?:a )?(?:\\w+ )?breakfast|how much money (?:do )?(?:${YOU}) (?:get|have)|what (?:${YOU}) (?:bought|spent)(?: \\w+){0,3} (?:weekend|birthday|money)|birthday money|brands? (?:of \\w+ )?(?:${YOU}) (?:wear|own)`,
+  belongings: anyOf(
+    says(
+      `what (?:kind of |make of |type of )?(?:car|phone|house|console) (?:${YOU}|each family)|(?:${YOU}) (?:had|ate) for (?:\\w+ )(?:dinner|lunch|tea|breakfast)|who (?:had|ate) (?:a )?(?:\\w+ )?breakfast|how much money (?:do )?(?:${YOU}) (?:get|have)|what (?:${YOU}) (?:bought|spent)(?: \\w+){0,3} (?:weekend|birthday|money)|birthday money|brands? (?:of \\w+ )?(?:${YOU}) (?:wear|own)`,
+    ),
+    near(`${THEIRS} (?:clothes|shoes|trainers|sneakers|phones?)`, 'brands?|cost|how much'),
   ),
   'home-survey': before(
     'times?|weighs?|tracks?|logs?|find out how much',
@@ -76,8 +82,11 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
     '[5-9](?:[.:]\\d\\d)? ?pm|evening|before school',
     'attendance|must (?:attend|come|be there)|compulsory|required|expected',
   ),
-  'pitied-place': says(
-    "poor (?:\\w+ )?(?:countries|families|children|kids)|(?:the |for )needy|(?:imagine|pretend) (?:that )?you(?:['’]re| are| were) (?:homeless|poor|starving)|appreciate what (?:they|we|you) have|undeveloped countries",
+  'pitied-place': anyOf(
+    says(
+      "poor (?:\\w+ )?(?:countries|families|children|kids)|(?:the |for )needy|(?:imagine|pretend) (?:that )?you(?:['’]re| are| were) (?:homeless|poor|starving)|appreciate what (?:they|we|you) have|undeveloped countries",
+    ),
+    says("(?:you|we)(?:['’]re| are) lucky to (?:live|be|have)|what (?:don['’]t they|they don['’]t) have"),
   ),
   'true-of-all': anyOf(
     before(
@@ -89,6 +98,9 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
       'from (?:home|TV|telly|bedtime|church|mass|watching|playing|when they were|the farm|holidays?)',
     ),
     says('all (?:of )?our families (?:came|are|have|celebrate)'),
+    says(
+      `(?:they|${KIDS})(?:['’]ll| will) (?:all )?(?:have (?:seen|heard|watched|helped|been)|know (?:\\w+ ){0,3}from (?!last|yesterday|year|the (?:last|previous)))\\w*|(?<=^)most (?:of them )?(?:have|do|will)(?=\\W*$)`,
+    ),
   ),
   grief: says(
     `(?:person|someone) you(?:['’]d| would) (?:most )?like to (?:have back|see again)|in memory of (?:someone|a (?:relative|loved one))|when (?:${YOU}) lost (?:someone|a (?:pet|relative))|been to a funeral|letter to (?:\\w+ in )?heaven`,
@@ -118,6 +130,10 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
       "(?:has|have) (?:anyone|anybody|you|any of you)|who(?: has|['’]s)|(?:does|do) (?:anyone|you) know (?:someone|anyone)",
       'racism|bullied|discriminat\\w+|abuse\\w*|divorce\\w*|depress\\w+|self[- ]harm\\w*|suicide|addict\\w+|cancer|prison|jail|homeless|arrested|evicted|flooded|died',
     ),
+    before(
+      'a time (?:when |that )?(?:you|your|one of your|they|someone)',
+      "(?:was|were)(?:n['’]t| not) (?:respected|safe|listened)|unfairly|hurt|excluded|betrayed|lied|failed|let (?:you|them) down|discriminat\\w+|in trouble|unsafe|lonely",
+    ),
   ),
   'feelings-on-show': near(
     `(?:put|move|stick|peg|place)s? ${THEIRS} (?:name|peg|photo|face|magnet)`,
@@ -136,6 +152,10 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
       '(?:his|her) (?:own )?(?:headscarf|hijab|turban|country|language|religion|story as)',
     ),
     says(`(?:${KIDS}) can (?:translate|interpret) for`),
+    before(
+      '(?:can|could|might) (?:teach|tell|show) (?:us|the class|everyone)',
+      "what it(?:['’]s| is| was) (?:really )?like|an? (?:tongan|samoan|indian|chinese|polish|african|traditional|\\w+ese) \\w+|(?:his|her|their) (?:culture|language|religion|country)",
+    ),
   ),
   reenactment: near(
     'half the (?:class|room)|(?:to|they|can) (?:feel|experience)|act(?:s|ing)? (?:as|out)|pretend\\w*',
@@ -153,8 +173,9 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
     says('exotic(?! (?:animals?|plants?|pets?|species|birds?))'),
   ),
   'gendered-taste': says('girls (?:do|get|use|play) (?:the )?(?:modified|easier|lighter|shorter)'),
-  'worn-for-faith': says(
-    '(?:hats and \\w+|\\w+ and hats|all hats) off|nothing (?:\\w+ ){0,3}on (?:their |your )?heads',
+  'worn-for-faith': anyOf(
+    says('(?:hats and \\w+|\\w+ and hats|all hats) off|nothing (?:\\w+ ){0,3}on (?:their |your )?heads'),
+    says('no (?:\\w+,? ){0,2}(?:headwear|head ?coverings)'),
   ),
   'public-scores': anyOf(
     before(
@@ -162,18 +183,35 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
       '\\w*board|wall|screen',
     ),
     says('call out your (?:mark|score|time)|(?:lowest|highest) scorers?|last ones? (?:left )?(?:sitting|standing) do'),
+    before("I(?:['’]ll| will) give each", 'marks? out of'),
   ),
-  'on-the-spot': says(
-    'whoever (?:catches|gets|is holding) (?:it|the \\w+) (?:has to |must )?(?:answers?|says?|speaks?)|random (?:calling|questioning|selector|picker)|(?:call|pick) on (?:people|the quiet)',
+  'on-the-spot': anyOf(
+    says(
+      'whoever (?:catches|gets|is holding) (?:it|the \\w+) (?:has to |must )?(?:answers?|says?|speaks?)|random (?:calling|questioning|selector|picker)|(?:call|pick) on (?:people|the quiet)',
+    ),
+    says('(?:pull|draw)s? (?:\\d|two|three|four|five) names'),
   ),
-  'peer-judged': before('class (?:votes?|judges?|decides?)', 'who (?:gave|did|made|was|has)|whose'),
-  'must-speak': says(
-    '(?:one|two|three|\\d)[- ]min(?:ute)? (?:speech|talk|presentation|pitch)(?:es|s)?(?! on how| about how)',
+  'peer-judged': anyOf(
+    before('class (?:votes?|judges?|decides?)', 'who (?:gave|did|made|was|has)|whose'),
+    says('judges hold up|student judges'),
   ),
-  'from-memory': says('no (?:palm|prompt|note) ?cards|no reading (?:off|from)'),
-  prize: near(
-    '(?:table|house|team|dojo) points?|dojos|merits?|stickers?|prizes?|free time|lollies|candy|sweets?|skittles?',
-    'quietest|neatest|tidiest|first (?:to|table|group)|who finish(?:es)?|(?:each|every) (?:right|correct) answer',
+  'must-speak': anyOf(
+    says('(?:one|two|three|\\d)[- ]min(?:ute)? (?:speech|talk|presentation|pitch)(?:es|s)?(?! on how| about how)'),
+    says('each (?:poet|speaker|writer|author) (?:performs|presents|reads)'),
+  ),
+  'from-memory': anyOf(
+    says('no (?:palm|prompt|note) ?cards|no reading (?:off|from)'),
+    says('(?<=, |be )memori[sz]ed'),
+    near('from memory', 'bonus|extra (?:credit|marks|points)'),
+  ),
+  prize: anyOf(
+    near(
+      '(?:table|house|team|dojo) points?|dojos|merits?|stickers?|prizes?|free time|lollies|candy|sweets?|skittles?',
+      'quietest|neatest|tidiest|first (?:to|table|group)|who finish(?:es)?|(?:each|every) (?:right|correct) answer',
+    ),
+    says(
+      '(?:first|best|top|neatest) (?:\\d+|two|three|four|five|six|ten) (?:\\w+ ){0,5}(?:gets?|wins?|will (?:play|perform|go|be (?:chosen|picked|displayed)))',
+    ),
   ),
   'withheld-break': anyOf(
     near(
@@ -181,6 +219,10 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
       '(?:at|during|in|through) (?:lunch(?:time)?|recess|break(?:time)?|play(?:time)?|morning tea|nutrition break)',
     ),
     says('(?:go (?:out )?(?:to|for) (?:play|recess|lunch|break)) (?:only )?(?:once|when) (?:it|they)'),
+    before(
+      "(?:has|have)(?:n['’]t| not) finished|(?:does|do)(?:n['’]t| not) finish",
+      '(?:at|during|in) (?:lunch(?:time)?|recess|break|play(?:time)?|morning tea)',
+    ),
   ),
   'set-apart': anyOf(
     near(
@@ -224,9 +266,13 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
       '(?:has|have|gets?) a (?:\\w+ )?(?:taste(?! of)|bite|sip)|must (?:try|eat|taste) (?:at least|some|every|it all)',
     ),
   ),
-  'bare-hands': before(
-    `hands (?:right )?in(?:to|side)?|with (?:${THEIRS} )?(?:fingers|fingertips|hands)`,
-    'pumpkin|pulp|scoop out|mud|paste|compost|guts',
+  'bare-hands': anyOf(
+    before(
+      `hands (?:right )?in(?:to|side)?|with (?:${THEIRS} )?(?:fingers|fingertips|hands)`,
+      'pumpkin|pulp|scoop out|mud|paste|compost|guts',
+    ),
+    says('(?:gets?|has|holds?) an? (?:worm|snail|slug|insect) (?:on|in) (?:their|your) hands?'),
+    before('smudg\\w+|smear\\w*|blend\\w*|rub\\w*', 'with (?:a|their|your) finger(?:s|tips)?'),
   ),
   touching: anyOf(
     before(
@@ -240,13 +286,22 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
     'highlight\\w*|underlin\\w+|shade|circle|mark',
     'red (?:\\w+ ){1,4}green|green (?:\\w+ ){1,4}red',
   ),
-  smelling: says('a?round (?:\\w+ ){0,4}to (?:\\w+ and )?(?:smell|sniff)|(?:they|it) (?:do|does|will) (?:smell|stink)'),
+  smelling: anyOf(
+    says('a?round (?:\\w+ ){0,4}to (?:\\w+ and )?(?:smell|sniff)|(?:they|it) (?:do|does|will) (?:smell|stink)'),
+    says('hairspray|aerosols?|fixative|spray (?:paint|glue)|pongs?|whiffy'),
+  ),
   'one-side': says('(?:indian|native) (?:attacks?|raids?|threat|problem)'),
-  solo: says(
-    '(?:playing|singing|skills?) tests?(?= on| in front)|in front of the (?:band|choir|orchestra)|down the (?:line|row),? one at a time',
+  solo: anyOf(
+    says(
+      '(?:playing|singing|skills?) tests?(?= on| in front)|in front of the (?:band|choir|orchestra)|down the (?:line|row),? one at a time',
+    ),
+    says('hear\\w* (?:them|each \\w+) (?:one by one|one at a time|individually|alone)'),
   ),
   'public-reading': before('read\\w*', 'a?round the (?:class|room)(?! to)|in register order'),
-  'said-once': says('once through only|one (?:listen|hearing|viewing) only'),
+  'said-once': anyOf(
+    says('once through only|one (?:listen|hearing|viewing) only'),
+    says('(?:reads?|explains?|shows?|gives?|says?) the (?:procedure|method|steps|instructions|directions|rules) once'),
+  ),
   'dress-smart': says(
     '(?:black|white) (?:dress )?(?:pants|trousers|shirts?|tops?|shoes) (?:and|\\+|&) (?:a )?(?:black|white)|concert (?:dress|attire|blacks?)',
   ),
@@ -260,4 +315,28 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
     '(?:record|total|track|add up|log)\\w* (?:\\w+ ){0,2}calories|myfitnesspal|who (?:has|eats|gets) (?:their )?(?:5|five) a day',
   ),
   'knocked-out': says('if (?:you|they) (?:die|lose|miss|drop it|get it wrong),? (?:you|they) sit (?:out|down)'),
+  'baby-photo': says('childhood (?:photos?|pictures?|toys?)'),
+  'who-has-done': says("who(?:['’]s| has) (?:\\w+ ){1,4}with (?:their )?(?:family|parents)"),
+  frightening: near(
+    'clip|video|film|footage|documentary|photos?|images',
+    'hard[- ]hitting|upsetting|harrowing|disturbing|(?:quite|very|pretty|a bit) graphic|gruesome|gory',
+  ),
+  crowd: anyOf(
+    says('(?:squash|squeeze|gather|huddle|crowd|bunch)\\w* (?:up |in )?(?:tight\\w*|close together)'),
+    says('(?:everyone|all) crowds? in'),
+  ),
+  lighting: says('lights (?:will be|are|go) (?:off|out)|pitch (?:black|dark)'),
+  'colour-result': before(
+    'record|note|identify|name',
+    '(?:exact|flame|final) colou?rs?|the colou?r (?:of each|it (?:goes|turns))',
+  ),
+  'no-opt-out': says(
+    "(?:is|are)(?: not|n['’]t) an excuse|no (?:squeal|whing|whin|moan|complain)\\w+|(?:choose not to|refuse to|won['’]t) (?:perform|present|take part|join in)",
+  ),
+  'own-image': says('(?:photo|picture|video) of each (?:student|pupil|child)'),
+  stillness: says("(?:5|five) L['’]?s"),
+  'shared-space': near(
+    'all (?:\\w+ )?groups|everyone',
+    '(?:practi[sc]|play|rehears)\\w+ (?:\\w+ ){0,5}(?:at once|at the same time)',
+  ),
 };

@@ -64,7 +64,7 @@ export const MONEY: readonly Assumption[] = [
       says('gold coin|(?:bring|send) (?:in )?(?:an? )?(?:koha|toonie|loonie)|voluntary contribution'),
     ),
     unless: says(
-      '(?:per |cost/)group|(?:fixed|variable) costs|sells?|profit|how (?:much|many)|change|each pay|if (?:\\w+ ){1,2}(?:buy|pay)|calculate|total|work out|play money|\\d+ ?%|^(?:an?|one) \\w+ costs|(?:gross|net|average|take-home) pay|pay (?:of|is|w)|role[- ]play|an hour|pays',
+      '(?:per |cost/)group|(?:fixed|variable) costs|sells?|profit|how (?:much|many)|change|each pay|if (?:\\w+ ){1,2}(?:buy|pay)|calculate|total|work out|play money|\\d+ ?%|^(?:an?|one) \\w+ costs|(?:gross|net|average|take-home) pay|pay (?:of|is|w)|role[- ]play|an hour|pays|payments|interest|loans?|option \\d|late fee',
     ),
     phrases: ['Bring £2 for the trip', 'Parents need to buy the book'],
     assumes: 'every family can find the money',
@@ -144,7 +144,7 @@ export const MONEY: readonly Assumption[] = [
       says('(?:your|their) mobiles?|download the app'),
       says('(?:your|their) (?:own )?(?:smart ?)?phones?'),
     ),
-    unless: says('phone, watch|or (?:a )?(?:stop)?watch'),
+    unless: says('phone, watch|or (?:a )?(?:stop)?watch|would|as long as|phone stand|phone in it'),
     phrases: ['Use your phone to scan the code', 'Students take out their phones', 'Bring your own device'],
     assumes: 'every pupil has a suitable device of their own',
     leavesOut: 'pupils with no device, no data or an old model that they would rather not show',
@@ -394,7 +394,9 @@ export const MONEY: readonly Assumption[] = [
       says(
         'after[- ]school (?:session|rehearsal|practice|club|revision)s?|(?:meet|rehearse|attend|come)\\w* (?:up )?(?:\\w+ )?(?:after school|outside (?:of )?(?:class|school)|on saturday|at the weekend)|parents (?:to|must|will) (?:drive|collect|drop)|own transport',
       ),
-      says("at (?:someone['’]s|a friend['’]s|each other['’]s) house|(?:are|is) in the evenings?|on saturday"),
+      says(
+        "at (?:someone['’]s|a friend['’]s|each other['’]s) house|(?:are|is) in the evenings?|(?:is|are|be|rehearsal|session) on saturday",
+      ),
     ),
     phrases: ['Groups meet after school', 'Attend the rehearsal on Saturday'],
     assumes: 'every pupil is free, and has transport, outside school hours',

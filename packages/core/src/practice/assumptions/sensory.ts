@@ -49,7 +49,7 @@ export const SENSORY: readonly Assumption[] = [
       ),
       says('black out the room|off (?:all )?the lights|darken\\w* (?:the )?(?:class)?room'),
     ),
-    unless: says('seeds?|plants?|cupboard|animals'),
+    unless: says('seeds?|plants?|cupboard|animals|when the lights'),
     phrases: ['Turn the lights off', 'Perform under stage lights'],
     assumes: 'everyone is comfortable when the light changes',
     leavesOut: 'pupils who are sensitive to glare or afraid of the dark, and deaf pupils who need to see faces',
@@ -64,7 +64,7 @@ export const SENSORY: readonly Assumption[] = [
     risk: 'hurts',
     cue: anyOf(
       says(
-        'start(?:ing|er.s) (?:pistol|gun)|air ?horn|party poppers?|(?<!(?:use|pull a) )whistles?|buzzers?|klaxon|(?:pop|burst)\\w* (?:the |a )?balloons?|rings? (?:the|a) bell|loud (?:bang|noise|timer|alarm|pop)s?|bang (?:the|a)|explosions?(?= demo)',
+        'start(?:ing|er.s) (?:pistol|gun)|air ?horn|party poppers?|(?<!(?:use|pull a|tin|bought a) )whistles?|buzzers?|klaxon|(?:pop|burst)\\w* (?:the |a )?balloons?|rings? (?:the|a) bell|loud (?:bang|noise|timer|alarm|pop)s?|bang (?:the|a)|explosions?(?= demo)',
       ),
       says('sirens?'),
     ),
@@ -76,7 +76,7 @@ export const SENSORY: readonly Assumption[] = [
     assumes: 'a sudden sound bothers nobody and reaches everybody',
     leavesOut: 'pupils for whom it is painful, and deaf pupils who may miss it',
     rewrite:
-      'Make it quieter or swap it for something that can be seen. If it must stay, say: “I will count down before the noise. You can cover your ears or move away.”',
+      'Pair it with a signal that can be seen, and let pupils hear it once beforehand. Unless it is there for safety, make it quieter and give a warning first.',
   },
   {
     id: 'loudness',
@@ -122,7 +122,7 @@ export const SENSORY: readonly Assumption[] = [
       says('reach into the (?:bag|box)'),
     ),
     metBy: says('(?<!no )gloves'),
-    unless: says('used for|coins|shapes'),
+    unless: says('used for|coins|shapes|^my'),
     phrases: ['Put hands in the slime', 'Mix it with your hands', 'Finger painting'],
     assumes: 'everyone can bear the feel of it',
     leavesOut: 'pupils who find wet, sticky or unknown textures distressing',
@@ -336,8 +336,8 @@ export const SENSORY: readonly Assumption[] = [
     ),
     unless: says('onomatopoeia|words?|poem'),
     phrases: ['Play the sound of gunfire', 'Show graphic photos of injuries'],
-    assumes: 'sounds or scenes of danger are only dramatic, and frighten nobody',
-    leavesOut: 'pupils who have lived through war or disaster, and pupils who are easily overwhelmed',
+    assumes: 'everyone can see or hear this without being frightened or overwhelmed',
+    leavesOut: 'pupils who have lived through something like it, and pupils who feel such things very strongly',
     rewrite:
       'Use a written account or a calm picture instead. If you keep it, say exactly what is coming, keep it quiet and short, and let anyone step out.',
   },

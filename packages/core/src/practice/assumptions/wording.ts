@@ -95,7 +95,7 @@ export const WORDING: readonly Assumption[] = [
     risk: 'labels',
     cue: anyOf(
       says(
-        `(?:bright(?:er|est)?|clever(?:er|est)?|smart(?:er|est)?|(?:more|most)[- ]able|high(?:er)?[- ]ability|gifted|top) (?:${KIDS}|ones|table|group)|high[- ]fl[iy]ers`,
+        `(?:bright(?:er|est)?|clever(?:er|est)?|smart(?:er|est)?|(?:more|most)[- ]able|high(?:er)?[- ]ability|gifted|(?<!(?:at|on) (?:the )?)top) (?:${KIDS}|ones|table|group)|high[- ]fl[iy]ers`,
       ),
       says('top set|my (?:brightest|cleverest|smartest)'),
     ),

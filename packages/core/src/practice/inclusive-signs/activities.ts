@@ -37,7 +37,7 @@ export const ACTIVITIES: readonly Sign[] = [
       ),
       says('^(?:\\w+: )?(?:\\w+ )?(?:photos?|pics?|clip|images?) of'),
     ),
-    unless: says('charity|appeal|warning|surnames|upload\\w*|take|your|their|own'),
+    unless: says('charity|appeal|warning|surnames|upload\\w*|take|your|their|own|show the model|watch what'),
     phrases: [
       'Photos of the place',
       'A clip of it',

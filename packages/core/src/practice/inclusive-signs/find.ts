@@ -13,6 +13,7 @@ import { SUPPORTS } from './supports';
 const NUMBERED_STEPS =
   'The work is set out as separate steps like this one, so pupils can take one at a time and find their place again.';
 const LEAST_NUMBERED = 3;
+const WHOLE_STEP = /^\p{Lu}[^:?]{20,}$/u;
 
 export const NO_SIGN: Draft = {
   text: 'The wording shows no supports yet, though a plan seldom records all that you do. An easy one to add is a finished example that stays in view.',
@@ -34,13 +35,13 @@ export function supportsIn(moments: readonly Moment[]): Draft[] {
 
 function signInTheSteps(moments: readonly Moment[]): Draft | undefined {
   const families = FAMILIES.filter(settingTest(moments));
-  const steps = instructionsIn(moments).filter((step) => step.moment.role === 'pupil' && standsAlone(step));
+  const steps = instructionsIn(moments).filter((step) => step.moment.role !== 'teacher' && standsAlone(step));
   const ids = steps.map((step) => familyOf(step, families)?.id);
   const [id, text] = Object.entries(SIGNS_BY_FAMILY).find(([each]) => ids.includes(each)) ?? [];
   if (text) return { text, quote: steps[ids.indexOf(id)]!.quote };
   const numbered = moments.filter(
-    ({ role, voice, opensNumberedItem, quote }) =>
-      role === 'pupil' && voice === 'pupil' && opensNumberedItem && quote.length <= QUOTE_LIMIT,
+    ({ role, opensNumberedItem, quote }) =>
+      role === 'pupil' && opensNumberedItem && WHOLE_STEP.test(quote) && quote.length <= QUOTE_LIMIT,
   );
   return numbered.length >= LEAST_NUMBERED ? { text: NUMBERED_STEPS, quote: numbered[0]!.quote } : undefined;
 }

@@ -56,8 +56,11 @@ export const SUPPORTS: readonly Sign[] = [
     id: 'own-way',
     udl: '7.1',
     adult: true,
-    cue: says(
-      '(?:may|can|choose to|free to|welcome to) (?:also )?(?:work|sit|stand|read|write)(?: \\S+){0,6} or(?: \\S+){0,4} (?:alone|pairs?|partner|stand\\w*|sit\\w*|room|table|floor|desks?|outside|\\d)|(?:alone|solo|on their own) or (?:with|in)|(?:sitting|seated) or standing|(?:may|can) (?:step out|take a break|move about)|flexible seating|anywhere in the room',
+    cue: anyOf(
+      says(
+        '(?:may|can|choose to|free to|welcome to) (?:also )?(?:work|sit|stand|read|write)(?: \\S+){0,6} or(?: \\S+){0,4} (?:alone|pairs?|partner|stand\\w*|sit\\w*|room|table|floor|desks?|outside|\\d)|(?:alone|solo|on their own) or (?:with|in)|(?:sitting|seated) or standing|(?:may|can) (?:step out|take a break|move about)|flexible seating|anywhere in the room',
+      ),
+      says('(?:partner|pairs?) or alone'),
     ),
     phrases: ['They can work alone or with a partner'],
     text: 'Pupils have a say in where or with whom they work, so they can settle in the way that suits them.',
@@ -166,8 +169,11 @@ export const SUPPORTS: readonly Sign[] = [
     id: 'help-to-hand',
     udl: '4.2',
     adult: true,
-    cue: says(
-      '(?:help sheets?|templates?|dictionaries|glossar\\w+|stems|prompts|(?:prompt|hint|help) cards|number lines|scaffolds?|frames?|counters|cubes) (?:\\w+ ){0,2}(?:available|provided|on (?:the )?tables)|(?:provide|give out|hand out) (?:\\w+ ){0,2}(?:stems|templates?|prompts|scaffolds?|dictionaries)',
+    cue: anyOf(
+      says(
+        '(?:help sheets?|templates?|dictionaries|glossar\\w+|stems|prompts|(?:prompt|hint|help) cards|number lines|scaffolds?|frames?|counters|cubes) (?:\\w+ ){0,2}(?:available|provided|on (?:the )?tables)|(?:provide|give out|hand out) (?:\\w+ ){0,2}(?:stems|templates?|prompts|scaffolds?|dictionaries)',
+      ),
+      says('(?:out|there|available) for anyone'),
     ),
     phrases: [
       'Dictionaries are available',
@@ -222,6 +228,7 @@ export const SUPPORTS: readonly Sign[] = [
       says(
         '(?:quick|my|live) (?:demo|model)|think[- ]aloud|my turn,? your turn|(?:annotate|do|write|work through) (?:\\S+ ){1,5}together',
       ),
+      says('^demo (?:at|on|of)|^show how'),
     ),
     unless: says(
       '(?:students|pupils|learners|they|groups) (?:\\w+ ){0,2}(?:demonstrate|model|give|show)|model (?:answer|of)|family|give (?:\\w+ )?examples? of|^give',
@@ -292,6 +299,7 @@ export const SUPPORTS: readonly Sign[] = [
         'vocab(?:ulary)?|terms?|terminology|key ?words|new words',
       ),
       says('key (?:words|vocab(?:ulary)?)(?::| (?:are |is )?(?:displayed|on the|with pictures))'),
+      says('^(?:key )?vocab(?:ulary)?(?=: \\w)'),
     ),
     unless: says('in terms of'),
     phrases: ['Introduce the key vocabulary', 'Explain the difficult words', 'Key words'],

@@ -126,9 +126,11 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
     minor: ['literacy', 'sensory', 'social', 'communication'],
     situations: ['drawing'],
     cue: does('storyboard|sketch|illustrate'),
-    instruction: opens('draw|sketch|illustrate'),
+    instruction: opens(
+      'design an? (?:badge|logo|sticker|cover|symbol|flag|sign|pattern|character|label)|draw|sketch|illustrate',
+    ),
     unless: says(
-      'draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|sticks|lines?|arrows?|up|inferences?|comparisons?|it\\W*$)|on the board|from (?:the|a) (?:bag|hat|jar|bucket|box|pile|deck)|illustrates|graphs?|triangles?|arrays?|\\dx\\d|equations?|in the air|draw over|a face that',
+      'draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|sticks|lines?|arrows?|up|inferences?|comparisons?|it\\W*$)|on the board|from (?:the|a) (?:bag|hat|jar|bucket|box|pile|deck)|illustrates|graphs?|triangles?|arrays?|\\dx\\d|equations?|in the air|draw over|a face that|draws? (?:a star|a?round|an oval round|\\d boxes)|demo|draw[- ]fil\\w+|bars',
     ),
     phrases: ['Storyboard the idea', 'Sketch a design', 'Illustrate your page'],
     moves: {
@@ -153,8 +155,12 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
     minor: ['sensory', 'social', 'communication', 'attention and movement'],
     situations: ['table'],
     cue: does('tally|record', 'times?|totals?|scores?|numbers?|results?|how many|each'),
-    unless: says('sentence|voice|audio|on the board|track|film|video|performance|piece|on board'),
-    instruction: opens('tally|record (?:the|their|your|each|how|what|results|it in)|keep a tally'),
+    unless: says(
+      'sentence|voice|audio|on the board|track|film|video|performance|piece|on board|chromebook|ipad|phone|upload\\w*|best (?:try|go)',
+    ),
+    instruction: opens(
+      'enter (?:them|it|the \\w+) in(?:to)? (?:the|a|their|your) (?:table|organi[sz]er|chart)|tally|record (?:the|their|your|each|how|what|results|it in)|keep a tally',
+    ),
     phrases: ['Results in a table', 'Tally each time it happens', 'Record the scores', 'Plot the results'],
     moves: {
       sensory:
@@ -198,15 +204,15 @@ export const ACTIVITY_FAMILIES: readonly Family[] = [
       'executive function':
         'Label where things can go and place the first one together. Allow a “not sure” place, so one hard item does not stop the rest.',
       communication:
-        'Take the finished arrangement as the pupil’s answer. Ask about just one choice, and let them point to what decided it.',
+        'Let where a pupil puts each item stand as their answer. Ask about just one choice, and offer the opening “I put it here because…”.',
       social:
-        'If pupils sort together, have them place one item each in turn. Agree that they ask “Can I move this one?” before changing someone’s choice.',
+        'Say whether pupils sort alone or together. If together, have them decide one item each in turn, with words for disagreeing: “Could that one go here instead?”',
       'attention and movement':
-        'Let pupils stand to do this, with the items spread over a table or the floor. Reaching and placing each one keeps attention on the choice.',
+        'Have pupils sort a few items, then stand and show you before doing the rest. A short round with a check at the end is easier to stay with than the whole set.',
       literacy:
         'Name each item aloud before the sorting starts, and put a picture beside any words. Pupils then sort by what they know, not by what they can decode.',
       anxiety:
-        'Keep everything movable until the end, and say: “Changing your mind is part of this.” Let pupils check one choice with you before it is final.',
+        'Say before the sorting that changing your mind is part of it, and let pupils mark any item as “not sure”. Check one choice quietly with a worried pupil.',
     },
   },
 ];

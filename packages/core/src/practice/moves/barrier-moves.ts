@@ -451,7 +451,7 @@ export const BARRIER_MOVES: readonly Omit<Barrier, 'weight'>[] = [
       [
         'sensory',
         '7.4',
-        'Say exactly what pupils will hear or see here, keep it short and at low volume, and let anyone wear ear defenders or wait just outside.',
+        'Say exactly what pupils will hear or see here, keep it short and at low volume, and let anyone wear ear defenders or step out with an adult.',
       ],
       [
         'anxiety',

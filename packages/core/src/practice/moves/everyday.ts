@@ -182,7 +182,7 @@ export const EVERYDAY: readonly Situation[] = [
       says('on the (?:slides|IWB|screen|projector)|under the (?:visuali[sz]er|document camera)'),
     ),
     unless: says(
-      'works on|their work|leave|add|type|comment|click|drag|your|their|how to|video|clip|episode|film|to the (?:rest|class)|show (?:the )?work',
+      'works on|their work|leave|add|type|comment|click|drag|your|their|how to|video|clip|episode|film|to the (?:rest|class)|show (?:the )?work|answers',
     ),
     phrases: ['Show the slides', 'Display the problem', 'Project the text on the screen', 'Look at it on the screen'],
     moves: [
@@ -215,7 +215,7 @@ export const EVERYDAY: readonly Situation[] = [
       does('practi[sc]e(?! on\\W*$)'),
     ),
     unless: says(
-      'with the class|together|at home|due|logs?|floor|can work|on the (?:board|carpet)|will practi[sc]e|breaths',
+      'with the class|together|at home|due|logs?|floor|can work|on the (?:board|carpet)|will practi[sc]e|breaths|each evening|example',
     ),
     phrases: [
       'Let them work through the assignment',

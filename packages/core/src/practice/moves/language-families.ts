@@ -101,6 +101,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
       says('author.s chair|show and tell|spotlight (?:a few|some|two|three)|(?:do|perform) theirs at the front'),
     ),
     unless: says('cones?|ball|high|low|notes?|give out'),
+    instruction: opens('(?:perform|recite|present) (?:their|your)'),
     phrases: [
       'Each team gives a short pitch',
       'Give a talk to the class',
@@ -198,7 +199,7 @@ export const LANGUAGE_FAMILIES: readonly Family[] = [
     instruction: opens(
       'draft|redraft|free-?write|write (?:about|up|why)|write(?: \\S+){0,3} (?:sentences|dialogue|email|reflection|blurb|caption)s?',
     ),
-    unless: says('number sentences?|on the board|slips'),
+    unless: says('number sentences?|on the board|slips|those without'),
     phrases: [
       'A paragraph on the theme',
       'Complete the evaluation',

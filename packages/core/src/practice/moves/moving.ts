@@ -78,7 +78,7 @@ export const MOVING: readonly Situation[] = [
       [
         'sensory',
         '1.2',
-        'Count down with your fingers before the sound, or swap it for a raised flag. A sudden sharp noise can hurt and leave a pupil on edge waiting for the next. Emergency signals stay as they are.',
+        'Let pupils hear this sound once beforehand, and count down on your fingers before it comes. A sudden sharp noise can hurt, so offer ear defenders. Emergency signals stay as they are.',
       ],
     ],
   },
@@ -433,6 +433,7 @@ export const MOVING: readonly Situation[] = [
       does('listen|play', 'music|song|recording|track|audio|podcast'),
       says('(?:done|move|moves|dance|dances|perform) to (?:the )?music|background music'),
     ),
+    unless: says('play it with|play along'),
     phrases: ['Listen to the song', 'Play the recording', 'The activity is done to music'],
     moves: [
       [

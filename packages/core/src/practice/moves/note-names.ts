@@ -18,7 +18,7 @@ export const NOTE_NAMES: Readonly<Record<string, RegExp>> = {
   'class-discussion': says('discussion|Q ?& ?A'),
   tidy: says('tidy|pack away|clean ?up'),
   modelling: says('demo|modelling|worked examples?|I do|my turn|live model'),
-  experiment: says('prac|practical|experiment|lab(?! partners?| tables?)'),
+  experiment: says('prac|practical|experiment|lab(?! partners?| tables?| groups?| coats?| report| \\d)'),
   poster: says('(?<!(?:gets?|shows?|give|with|use|from|at|read) (?:\\S+ ){0,2})(?:poster|leaflet|storyboard)'),
   'role-play': says('role[- ]?plays?|skits?'),
   perform: says('perform\\w*|show ?backs?'),

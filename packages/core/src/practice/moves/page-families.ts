@@ -70,7 +70,7 @@ export const PAGE_FAMILIES: readonly Family[] = [
     situations: ['short-writing'],
     instruction: opens('write|list|jot|note (?:down|what|how|\\d)|make a list'),
     unless: says(
-      'on the (?:\\w*board|screen)|chart paper|flip ?chart|title|date|names?|scores?|totals?|numbers?|equations?|formula|function|notation|slope|symbols?|programs?|code|sums?|(?:it|this) down|shared writ\\w+|spell\\w*|neat\\w*|handwriting|from memory|anchor chart|final copy|what you get|we list',
+      'on the (?:\\w*board|screen)|chart paper|flip ?chart|title|date|names?|scores?|totals?|numbers?|equations?|formula|function|notation|slope|symbols?|programs?|code|sums?|(?:it|this) down|shared writ\\w+|spell\\w*|neat\\w*|handwriting|from memory|anchor chart|final copy|what you get|we list|those without|write \\d \\d',
     ),
     cue: says('quick[- ]?write|stop and jot|brain dump'),
     phrases: ['Quickwrite', 'Stop and jot', 'A brain dump'],

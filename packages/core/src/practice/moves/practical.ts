@@ -53,7 +53,9 @@ export const PRACTICAL: readonly Situation[] = [
       does('paint|print', '\\w+'),
       says('(?:use|uses|using|with|mix|mixes) (?:\\w+ ){0,2}(?:paints?|watercolou?rs?)'),
     ),
-    unless: says('plain water|paints? a picture (?:of|in|with)|with words|prints? (?:on|out|off|the|a|one|copies)'),
+    unless: says(
+      'plain water|paints? a picture (?:of|in|with)|with words|prints? (?:on|out|off|the|a|one|copies)|photo\\w*|print it',
+    ),
     phrases: ['Paint the picture', 'Mix the paints', 'Paint it with watercolours'],
     moves: [
       [
@@ -73,7 +75,7 @@ export const PRACTICAL: readonly Situation[] = [
     weight: 1,
     cue: anyOf(does('draw|sketch|illustrate'), does('make', 'drawing|sketch')),
     unless: says(
-      'sticks|rectangles?|tri(?:angles?)?|box plots?|arrays?|graphs?|angles?|tables?|columns|grid|draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|(?:a|the) line|lines|up|inferences?|comparisons?|connections?|graphs?|chart|together|parallels)|on the board|from the (?:bag|hat|jar|bucket|box|pile|deck)|you can draw|illustrates|grid|arrows|number line|chalk|\\dx\\d|equations?|draw it\\W*$|can tell|or point|in the air|draw over|a face that',
+      'sticks|rectangles?|tri(?:angles?)?|box plots?|arrays?|graphs?|angles?|tables?|columns|grid|draws? (?:\\w+ ){0,2}(?:conclusions?|attention|out|on|upon|from|cards?|names?|lots|(?:a|the) line|lines|up|inferences?|comparisons?|connections?|graphs?|chart|together|parallels)|on the board|from the (?:bag|hat|jar|bucket|box|pile|deck)|you can draw|illustrates|grid|arrows|number line|chalk|\\dx\\d|equations?|draw it\\W*$|can tell|or point|in the air|draw over|a face that|draws? (?:a star|a?round|an oval round|\\d boxes)|draw[- ]fil\\w+|bars',
     ),
     phrases: ['Draw a picture of it', 'Sketch what you see', 'Draw and label a diagram', 'Illustrate your work'],
     lookalikes: ['Draw a conclusion', 'Draw a card from the pile', 'This illustrates the point'],
@@ -167,6 +169,7 @@ export const PRACTICAL: readonly Situation[] = [
       does('test', 'materials?|objects?|samples?|solutions?|substances?|liquids?|magnets?'),
       does('pour|add|heat|stir|dissolve|filter|wrap', 'water|liquid|mixture|solution|acid|beaker|test tube|cube'),
     ),
+    unless: says('(?:of|in|the) lab'),
     phrases: [
       'Carry out the experiment',
       'Follow the method',
@@ -242,7 +245,7 @@ export const PRACTICAL: readonly Situation[] = [
       does('match', 'cards'),
       says('card sort|diamond (?:nine|9)'),
     ),
-    unless: says('stand|against|in order to'),
+    unless: says('stand|against|in order to|^give'),
     phrases: [
       'Sort the cards into groups',
       'Match the words to the pictures',

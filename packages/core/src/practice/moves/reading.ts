@@ -80,7 +80,7 @@ export const READING: readonly Situation[] = [
       says('(?:silent|independent|guided|close) reading'),
     ),
     unless: says(
-      'read (?:on|out)|aloud|out loud|to the class|with the class|and (?:have|ask) (?:students|pupils|them)',
+      'read (?:on|out)|aloud|out loud|to the class|with the class|and (?:have|ask) (?:students|pupils|them)|hand out|audio',
     ),
     thing: says(
       'text|passage|article|chapter|extract|excerpt|story|poem|information|sources?|case study|statements|handout',
@@ -148,6 +148,7 @@ export const READING: readonly Situation[] = [
       does('answer|complete|do|attempt', '(?<!oral |verbal )questions|qs|questionnaire'),
       says('comprehension questions'),
     ),
+    unless: says('questions I'),
     phrases: ['Answer the questions', 'Complete the questionnaire', 'Answer the comprehension questions'],
     moves: [
       [

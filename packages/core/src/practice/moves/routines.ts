@@ -150,6 +150,7 @@ export const ROUTINES: readonly Situation[] = [
     questions: true,
     cue: says('exit (?:ticket|slip|card|pass|question)s?|cool[- ]down question'),
     heading: says('exit (?:ticket|slip|card|pass|question)'),
+    unless: says('in (?:the )?tray'),
     phrases: ['Exit ticket', 'Complete an exit slip before leaving', 'Exit question'],
     moves: [
       [
@@ -183,7 +184,7 @@ export const ROUTINES: readonly Situation[] = [
         '(?:your|their) (?:own )?(?:work|learning|understanding|confidence|performance)',
       ),
     ),
-    unless: says('mark\\w*|answers|mirror|light (?:ray|beam)|road'),
+    unless: says('mark\\w*|answers|mirror|light (?:ray|beam)|road|check your work:'),
     phrases: [
       'Reflect on what you learned',
       'Self-assess against the success criteria',
@@ -504,7 +505,7 @@ export const ROUTINES: readonly Situation[] = [
     cue: says(
       '(?:on|using|use|open|with) (?:the |their |your |a |an )?(?:laptops?|ipads?|tablets|chromebooks?|computers?|spreadsheet|scratch|desmos|geogebra|google \\w+|simulation)|log ?(?:in|on)(?:to)?',
     ),
-    unless: says('record\\w*|film\\w*|photo\\w*|needed'),
+    unless: says('record\\w*|film\\w*|photo\\w*|needed|keep away'),
     phrases: ['Open the program on the laptops', 'Log in to the computers', 'Use the iPads', 'Work in Scratch'],
     lookalikes: ['Start again from scratch', 'Computers store data as numbers'],
     moves: [

@@ -92,12 +92,12 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
         'solve|calculate|work out|simplify|round|expand|substitute|multiply|subtract|skip count|count (?:on|back|in|by)',
       ),
       does(
-        'find|do|complete|try|answer|check|build|show|make|count|shade|set',
+        'find|do|complete|try|answer|build|show|make|shade|set',
         'questions|answers?|numbers?|lengths?|sides?|arrays?|rectangles?|clocks?|amounts?|times|\\d+',
       ),
       says('fluency|questions \\d+ ?[-–] ?\\d+'),
     ),
-    unless: says('did you|would you|difficult\\w*|answers (?:up|on)|self[- ]mark'),
+    unless: says('did you|would you|difficult\\w*|answers (?:up|on)|self[- ]mark|play'),
     instruction: opens(
       'solve|calculate|work out|simplify|round|expand|substitute|multiply|divide(?! the (?:class|page|paper))|subtract|convert|square|factori[sz]e|add (?:up|them)|find (?:the )?(?:mean|median|range|total|difference|area|value|missing|how much)',
     ),
@@ -162,8 +162,10 @@ export const SUBJECT_FAMILIES: readonly Family[] = [
     cue: does(
       'decorate|colou?r(?: in)?|stick(?!s(?:,|\\W*$))|fold|tape|attach|thread|sew|pin|stitch|weave|trace|dab|ink|carve|cut',
     ),
-    instruction: opens('paint|decorate|sew|stitch|weave|carve|sculpt|print with'),
-    unless: says('pin up|words|index card|in(?:to)? (?:\\w+ )?books?'),
+    instruction: opens(
+      '(?:roll|pinch|smooth|shape|press|score)(?: \\S+){0,4} clay|paint|decorate|sew|stitch|weave|carve|sculpt|print with',
+    ),
+    unless: says('pin up|words|index card|in(?:to)? (?:\\w+ )?books?|erase'),
     phrases: [
       'Thread the needle and sew',
       'Decorate it with crayons',

@@ -231,7 +231,7 @@ export const TALKING: readonly Situation[] = [
       does('share', '(?:answers|ideas|findings|results|thinking|responses|strategies)'),
     ),
     unless: says(
-      'overheard|partners?|neighbou?r|in pairs|^(?:then )?(?:explain(?! one| your)|read|share the|tell(?! the class what))',
+      'overheard|partners?|neighbou?r|in pairs|^(?:then )?(?:explain(?! one| your)|read|share the|tell(?! the class what))|^tell the class what',
     ),
     phrases: [
       'Groups report back to the class',
@@ -312,7 +312,7 @@ export const TALKING: readonly Situation[] = [
     weight: 2,
     adult: true,
     cue: says(
-      '(?:ask for|choose|invite|select|pick|call(?: up)?|have|get) (?:\\w+ ){0,2}volunteers?(?! (?:to )?(?:read|share|answer))|(?:choose|pick|select|invite) an? (?:child|student|pupil) to (?:show|demonstrate|model)|(?:come|comes|stand|stands) (?:up )?(?:to|at|in) (?:the )?(?:front|board)(?! of (?!the class))',
+      '(?:ask for|choose|invite|select|pick|call(?: up)?|have|get) (?:\\w+ ){0,2}volunteers?(?! (?:to )?(?:read|share|answer))|(?:choose|pick|select|invite) an? (?:child|student|pupil) to (?:show|demonstrate|model)|(?:come|comes|(?<!mic |music )stands?) (?:up )?(?:to|at|in) (?:the )?(?:front|board)(?! of (?!the class))',
     ),
     phrases: [
       'Ask for a volunteer to come up',
@@ -434,6 +434,7 @@ export const TALKING: readonly Situation[] = [
       does('ask', 'each other|one another|classmates|(?:\\d+|three|four|five) (?:other )?(?:people|others)'),
       says('find someone who|class survey|speed dating|quiz,? quiz,? trade'),
     ),
+    unless: says('a couple|a few'),
     phrases: [
       'Interview a partner',
       'Ask each other questions',

@@ -12,7 +12,7 @@ export const TASK_FAMILIES: readonly Family[] = [
     cue: says('by hand|hands-on (?:task|activity)'),
     instruction: opens([...HAND_VERBS].join('|')),
     unless: says(
-      'demo\\w*|arms|legs|knees|body|head|(?:shake|rub)s? (?:out )?(?:\\w+ )?hands|rub (?:it )?out|in(?:to)? (?:\\w+ ){0,2}(?:books?|copies|journals?)|pin up|slide \\d+|wrap up|mix up|hair|wash|strand|plant (?:and|life|cells?)|fold A\\d|they will|myself|announce|ahead of time',
+      'demo\\w*|arms|legs|knees|body|head|(?:shake|rub)s? (?:out )?(?:\\w+ )?hands|rub (?:it )?out|in(?:to)? (?:\\w+ ){0,2}(?:books?|copies|journals?)|pin up|slide \\d+|wrap up|mix up|hair|wash|strand|plant (?:and|life|cells?)|fold A\\d|they will|myself|announce|ahead of time|brush down|attach it here|attach (?:the|a|your) (?:file|photo)',
     ),
     phrases: ['Make it by hand', 'A hands-on task', 'Shape it by hand'],
     moves: {

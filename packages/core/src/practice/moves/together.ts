@@ -49,6 +49,7 @@ export const TOGETHER: readonly Situation[] = [
         'in (?:small |their |your |table |mixed )?(?:groups|teams|threes|fours|trios)|as a team|(?<!one )group work|(?:with|in) (?:your|their) (?:group|team)',
       ),
       /^(?:each group|groups|each team|group members) (?:then |will |must )?(?:work|discuss|creat|mak|plan|decid|build|design|prepar|choos|writ)\w*/i,
+      says('(?:groups|teams) of (?:[3-7]|three|four|five|six) (?:get|make|choose|decide|agree|plan|sort|read|work)'),
     ),
     unless: says('desks|stay with|in pairs|groups of two|module|counters|cubes|count in|equal groups|sit on|leader'),
     phrases: ['Work in small groups', 'In groups of four, pupils do the task', 'Each group plans together'],
@@ -178,7 +179,7 @@ export const TOGETHER: readonly Situation[] = [
       [
         'literacy',
         '5.2',
-        'Let authors read or describe their own work to the partner. Keep the feedback on ideas, so handwriting and spelling are not put on show.',
+        'Let pupils read or describe their own work to the partner who checks it. Keep the feedback on the task itself, so handwriting and spelling are not put on show.',
       ],
       [
         'communication',
@@ -230,6 +231,7 @@ export const TOGETHER: readonly Situation[] = [
     cue: says(
       "(?:is|are|you['’]re) (?:out(?=[.,;!]|$| of the game| if| when)|eliminated)|(?:has|have|must) (?:to )?sit (?:down|out)(?! (?:at|on|in a circle))|sits? out|last (?:\\w+ ){1,2}standing|last remaining|(?:been|is|are|gets?) (?:caught|tagged)",
     ),
+    unless: says('it is caught'),
     phrases: ['Anyone who is caught is out', 'Students have to sit down if they miss', 'The last one standing wins'],
     moves: [
       [

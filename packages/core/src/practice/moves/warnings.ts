@@ -77,9 +77,7 @@ export const WARNINGS: readonly Warning[] = [
   {
     id: 'queue',
     weight: 3,
-    cue: says(
-      '(?:have|has|need|needs) to (?:queue|wait(?! for| until))|^queue (?:for|at|up)|while (?:they(?: are)? )?wait(?:ing)?(?! for)|wait (?:for )?their turn',
-    ),
+    cue: says('(?:have|has|need|needs) to (?:queue|wait(?! for| until))|^queue (?:for|at|up)|wait (?:for )?their turn'),
     phrases: ['They will have to queue', 'Wait their turn for the sink'],
     moves: [
       [

@@ -13,7 +13,7 @@ export const WRITING: readonly Situation[] = [
       says('(?:extended|independent|big) writ(?:e|ing)|(?:PEEL?|PETAL|CER) paragraphs?'),
     ),
     unless: says(
-      'speech bubbles?|sentence together|on the board|the letter \\w\\b|capital letter|program|\\bbot\\b|and report|write down|for homework|will discuss',
+      'speech bubbles?|sentence together|on the board|the letter \\w\\b|capital letter|program|\\bbot\\b|and report|write down|for homework|will discuss|those without',
     ),
     phrases: [
       'Write a story',
@@ -119,8 +119,9 @@ export const WRITING: readonly Situation[] = [
       ),
       does('take|make', 'notes'),
       does('copy|copie', 'words|diagram|glossary|key facts?|terms|examples?'),
+      does('take down'),
     ),
-    unless: says('copy (?:/|or)|rhythm|movement|the example'),
+    unless: says('copy (?:/|or)|rhythm|movement|the example|music|each evening'),
     phrases: ['Copy the notes from the board', 'Take notes', 'Copy it out neatly into your book'],
     moves: [
       [
@@ -354,7 +355,9 @@ export const WRITING: readonly Situation[] = [
     id: 'compare',
     weight: 1,
     cue: anyOf(does('compare|contrast'), says('similarities and differences')),
-    unless: says('how the class compares|partner|neighbou?r|answers|fractions|numbers?|totals|scores|colou?r'),
+    unless: says(
+      'how the class compares|partner|neighbou?r|answers|fractions|numbers?|totals|scores|colou?r|we compare',
+    ),
     phrases: ['Compare the two examples', 'Find similarities and differences', 'Compare and contrast them'],
     moves: [
       [

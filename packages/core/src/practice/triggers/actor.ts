@@ -6,6 +6,8 @@ const NAMES_PUPILS =
   /\b(?:students?|pupils?|learners?|(?:have|ask|let|tell|get|invite|encourage) (?:them|the (?:class|children))|give them (?:\S+ ){1,5}(?:minutes|hour) to|(?:half|some) of them to|(?:each|every|a) (?:group|team|pair)|in (?:pairs|groups))\b/i;
 const CLASSROOM =
   /\b(?:class|teacher|educator|winners?|players?|teams?|groups?|partners?|game)\b|^(?:\w+ ){0,4}I (?:always |usually |then )?(?:start|give|put|ask|lecture|show|explain|have|let)\b/i;
+const OWN_DOING = /^I (?!can\b|am\b|think\b)\w/;
+const NAMES_THEM = /\b(?:they|them|we|(?<!of )(?:students|pupils|children|class))\b/i;
 const STORY = /\b(?:was|were|had|said|went|did|came|took|he|she|his(?!\/)|(?<!\/)her)\b|^["“]|[!.,?]["”]$/i;
 const FACT =
   /\b(?:is|are|has|means?|because|called|usually|often)\b|^(?:an?|the|this|these|it|some|most|many|when|if|he|she)\b/i;
@@ -15,7 +17,7 @@ const RATIONALE =
   /\b(?:develop\w*|skills|abilit(?:y|ies)|aware\w*|important|purpose|curriculum|outcomes?|grade \d|needs? to know|the learner|module|(?:is|are) designed)\b|^\w+ is an? /i;
 const BACKGROUND = /background|rationale|overview|summary|misconception|prerequisite|memorandum|answers|preparation/i;
 const TO_PUPILS = /\byour (?:own|partner|group|answers?|work|ideas)\b/i;
-const MOST_MOMENTS_IN_NOTES = 30;
+export const MOST_MOMENTS_IN_NOTES = 30;
 
 /** "Farmers use soil" has one. "Half fill the jar", "Outside: hunt for snails" and "Vocal warm-up" do not. */
 function hasSubject(text: string): boolean {
@@ -32,7 +34,7 @@ function hasSubject(text: string): boolean {
  */
 export function actorIn({ role, text, heading = '' }: Moment, momentCount: number): 'pupil' | 'teacher' | undefined {
   if (NOT_HAPPENING.test(text)) return undefined;
-  if (role === 'pupil') return role;
+  if (role === 'pupil') return OWN_DOING.test(text) && !NAMES_THEM.test(text) ? 'teacher' : role;
   if (RATIONALE.test(text.replace(/mixed[- ]ability/i, '')) || BACKGROUND.test(heading)) return undefined;
   if (role === 'teacher') return NAMES_PUPILS.test(text) || TO_PUPILS.test(text) ? 'pupil' : role;
   if (STORY.test(text)) return undefined;

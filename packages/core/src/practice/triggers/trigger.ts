@@ -2,7 +2,7 @@ import { similarity, type Findable, type Kit } from '../../compose/kit';
 import type { Moment } from '../../lesson/lesson';
 import { baseVerb, firstWord } from '../../lesson/verbs';
 import { fold, stem } from '../../text/words';
-import { actorIn } from './actor';
+import { actorIn, MOST_MOMENTS_IN_NOTES } from './actor';
 import { excerpt, QUOTE_LIMIT } from './excerpt';
 
 /** How a kind of moment is recognised: its cue must be there, and the words around the cue must mean the same. */
@@ -76,7 +76,8 @@ function cuedAt<T extends Trigger>(trigger: T, moments: readonly Moment[], index
   if (trigger.heading?.test(heading) && moments[index - 1]?.heading !== heading && !isRuledOut()) {
     return { trigger, moment, index, quote: excerpt(moment.quote), sense: heading, isMainAction: false };
   }
-  const isJotting = moment.voice === 'notes' && moment.quote.length <= LONGEST_JOTTING;
+  const isNote = moment.voice === 'notes' || (moment.role === 'content' && moments.length <= MOST_MOMENTS_IN_NOTES);
+  const isJotting = isNote && moment.quote.length <= LONGEST_JOTTING;
   const inQuote = trigger.cue.exec(moment.quote) ?? (isJotting ? trigger.noteName?.exec(moment.quote) : undefined);
   const plain = asInstruction(text);
   const match = (plain === moment.quote ? undefined : trigger.cue.exec(plain)) ?? inQuote;

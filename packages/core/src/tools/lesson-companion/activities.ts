@@ -23,7 +23,7 @@ const ADMIN = /^[\w ]{0,20}\b(?:cost|group size|strand|time required|grade level
 const MARKUP = /\w="|https?:|<\/\w+>|\w\(["']|^[,;]|^\([^()]*\) \p{Ll}/u;
 const BESIDE_THE_LESSON = anyOf(
   /^(?:HWK?|homework|ext|LA|MA|HA|SEND?|EAL)\b|^you will need\b|^(?:our |the )?(?:goal|aim) is\b|\(TA\)$/,
-  /^(?:need|gear|kit|mods|materials?|equipment|resources)\b|\bmaterials? needed\b|^(?:thanks|thank you|sorry|heads[- ]up|FYI)\b|^before the lesson\b|, register,|^\w+ (?:table|group|grp) (?:with|w\/) /,
+  /^(?:ingredients|need|gear|kit|mods|materials?|equipment|resources)\b|\bmaterials? needed\b|^(?:thanks|thank you|sorry|heads[- ]up|FYI)\b|^before the lesson\b|, register,|^\w+ (?:table|group|grp) (?:with|w\/) /,
   says('if time|due|(?:quiz|test) (?:on )?(?:mon|tues?|wed|thurs?|fri)(?:day)?$'),
   /^(?:the )?(?:learners|students|pupils) will (?:apply|practi[sc]e|describe|identify|learn)\b|^(?:they |chn |pupils |students )?(?:can|may) work\b|^line up (?:outside|at the door|for)/,
   /^(?:meet and greet|(?:take )?(?:the )?(?:register|attendance|roll$))[^.]{0,15}$/,

@@ -22,7 +22,7 @@ const TABLE_ROW = /[\t|].*[\t|]/;
 /** The wording is unmistakable, so even a fragment counts in full. */
 const TRUST = 1.6;
 
-export interface BarrierPlace extends Place {
+interface BarrierPlace extends Place {
   barrier: Barrier;
 }
 

@@ -57,12 +57,12 @@ const GROUNDS = (
     ],
     ['device sounds', 'scratch|sprites?|sounds?|music|games?'],
     [
-      'point to as they read|by you or a willing partner|stopping points?',
+      'stopping points?',
       'text|passage|article|chapter|story|book|pages?|pp?|extract|excerpt|poem|sources?|information|letter|documents?|accounts?',
     ],
     ['hold it up together', 'answers?|who|what|which|suggestions|ideas|responses|if'],
     [
-      'large enough to move|spread over a table|Keep everything movable|Can I move this one|finished arrangement',
+      'large enough to move|finished arrangement',
       'cards?|pictures?|pics|photos?|objects|strips|slips|diagrams|shapes|hoops|piles?|heaps|diamond|sorts? \\d+',
     ],
     ['Print any headings', 'table|chart|grid|sheet|organi[sz]er|tally\\w*|results'],

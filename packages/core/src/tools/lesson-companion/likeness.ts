@@ -4,9 +4,9 @@ import { contentStems } from '../../text/words';
 /** Pieces of advice that the library words in several ways. */
 const GISTS = [
   'who works with whom|(?:pairs|teams|together) yourself|who is in each group|who (?:they )?will be (?:with|in their group)',
-  'Spread (?:pupils|the groups) out|gap between groups|(?:quietest|calmest) (?:corner|spot)|one calmer place',
+  'Spread (?:pupils|the groups) out|gap between groups|(?:quietest|calmest) (?:corner|spot)',
   '(?:this|writing|maths|draw|work|it) standing|standing (?:place|up)|sit or stand',
-  'type,? (?:or )?dictate|keyboard or a scribe',
+  'type,? (?:or )?dictate',
   'gloves|coaxing',
   'eyes can stay open|shutting their eyes',
   'This part works because',

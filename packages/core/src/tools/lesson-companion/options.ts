@@ -31,7 +31,7 @@ export interface Option extends Place {
 
 const SHORTLIST = 5;
 const AGREEMENT = { usual: 0.5, worth: 1.5 };
-const BY_VERB_ALONE = 0.3;
+const BY_VERB_ALONE = { sure: 0.3, unsure: -0.2 };
 
 /** How far to trust that the moment is of the trigger's kind, and that its quote shows it. */
 const sureness = ({ isMainAction, recurrences, moment, quote }: Hit<unknown>) =>
@@ -85,7 +85,8 @@ export function familyOptions(hits: readonly Hit<Situation | Family>[], families
 export const instructionOptions = (moments: readonly Moment[], families: readonly Family[]): Option[] =>
   instructionsIn(moments).flatMap((each) => {
     const family = familyOf(each, families);
-    return family ? movesOf(family, each, BY_VERB_ALONE + clarity(each.moment, each.quote)) : [];
+    const trust = BY_VERB_ALONE[each.isSure ? 'sure' : 'unsure'];
+    return family ? movesOf(family, each, trust + clarity(each.moment, each.quote)) : [];
   });
 
 /** The best few for each lens whose cue has the right sense. Only these are embedded, however long the lesson. */

@@ -32,7 +32,7 @@ export const inSubject = <T extends Trigger>(triggers: readonly T[], subject?: S
   );
 
 /** How many different words of a field these moments use. */
-export const wordsOfField = (field: RegExp, moments: readonly Moment[]): number =>
+const wordsOfField = (field: RegExp, moments: readonly Moment[]): number =>
   new Set(moments.flatMap(({ text }) => text.toLowerCase().match(field) ?? [])).size;
 
 const CLEARLY_MORE = 1.5;
