@@ -24,8 +24,7 @@ const COMMA = new RegExp(
   'i',
 );
 const CARRIES_ON = /\. (?=(?:then|after that|afterwards|finally|lastly|next,)[ ,])/gi;
-const LEAD_WORD =
-  /^(?:(?:and|then|first(?! aid| recess| break)|next(?! \w+$)|finally|lastly|after that|afterwards),? )+/i;
+const LEAD_WORD = /^(?:(?:and|then|next(?! \w+$)|finally|lastly|after that|afterwards),? )+/i;
 const ONE_THING =
   /\b(?:show and tell|hide and seek|arts? and crafts?|fish and chips|sand and water|mac and cheese|salt and pepper|snakes and ladders|cut and (?:stick|paste)|(?:back|up) and (?:forth|down))\b/i;
 
@@ -49,7 +48,7 @@ function lastItems(last: string): string[] {
 
 function itemsOf(words: string): string[] {
   if (words.split(ARROW).length > 2) return tidy(words.split(ARROW));
-  const items = tidy(words.split(COMMA));
+  const items = tidy(words.replace(/^first,? (?=.* then )/i, '').split(COMMA));
   const isClosed = /, (?:and|then) [^,]*$| then [^,]*$/.test(words);
   return items.length < 2 || isClosed ? items : [...items.slice(0, -1), ...lastItems(items[items.length - 1]!)];
 }

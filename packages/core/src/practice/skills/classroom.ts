@@ -256,7 +256,7 @@ export const CLASSROOM: readonly Skill[] = [
     ...ROUTINE,
     id: 'ruler',
     phrases: ['measuring with a ruler', 'measure a line in centimetres', 'using a ruler accurately'],
-    cue: /\b(?:measur\w+ [^.]{0,30}ruler|us\w+ (?:a |the )?ruler|measur\w+ (?:a )?(?:line|length))/i,
+    cue: /\b(?:measur\w+ [^.]{0,30}ruler|us\w+ (?:a |the )?ruler|measur\w+ (?:a )?(?:line|length))|\bread\w* (?:an? |the )?ruler/i,
     name: 'Measuring with a ruler',
     steps: [
       ['Lay the ruler along the thing to be measured.', 'Line it up', 'straight-ruler'],

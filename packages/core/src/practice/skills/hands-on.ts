@@ -203,7 +203,7 @@ export const HANDS_ON: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'ponytail',
     phrases: ['tying hair in a ponytail', 'putting hair up for PE', 'using a hair bobble'],
-    cue: /\b(?:ponytail|(?:ty|tie|put)\w* (?:\w+ )?hair (?:up|back)|bobble)/i,
+    cue: /\b(?:ponytail|(?:ty|tie|put)\w* (?:\w+ )?hair (?:up|back)|bobble)|\b(?:in|into) an? (?:bun|hair tie|scrunchie)/i,
     name: 'Tying hair back',
     steps: [
       ['Put the band round one wrist.', 'Band on wrist', 'hollow-red-circle'],
@@ -368,7 +368,7 @@ export const HANDS_ON: readonly Skill[] = [
       'underline the title',
       'writing the date and learning objective, underlined with a ruler',
     ],
-    cue: /\b(?:underlin|writ\w+ the date)/i,
+    cue: /\b(?:underlin|writ\w+ the date)|\bdate(?:,| and) (?:the )?(?:title|heading|walt|lo\b|learning)/i,
     name: 'Writing and underlining a heading',
     steps: [
       ['Copy the date or title onto the top line.', 'Copy it', 'writing-hand'],

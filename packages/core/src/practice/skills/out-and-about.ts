@@ -85,7 +85,7 @@ export const OUT_AND_ABOUT: readonly Skill[] = [
     ...ROUTINE,
     id: 'school-bus',
     phrases: [
-      'finding a seat and doing up the seatbelt on the bus',
+      'boarding the bus, finding a seat and using the seatbelt',
       'riding the school bus',
       'getting on the school bus and finding a seat',
       'getting into the school taxi or minibus',

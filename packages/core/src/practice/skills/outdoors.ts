@@ -49,7 +49,7 @@ export const OUTDOORS: readonly Skill[] = [
       'feeding the class guinea pig or rabbit',
       'giving the dog, goats or sheep food and water',
     ],
-    cue: /\b(?:feed\w* (?:\S+ ){0,3}(?:pets?|guinea|rabbit|bunny|hamster|dog|cat|tortoise|turtle|animals?|goats?|pigs?|sheep|gecko|lizard))/i,
+    cue: /\b(?:feed\w* (?:\S+ ){0,3}(?:pets?|guinea|rabbit|bunny|hamster|dog|cat|tortoise|turtle|animals?|goats?|pigs?|sheep|gecko|dragon|gerbil|budgie|axolotl|lizard))/i,
     name: 'Feeding an animal',
     steps: [
       ['Fetch the food and water containers.', 'Get the bowls', 'bowl-with-spoon'],

@@ -151,7 +151,7 @@ export const SCHOOL_DAY: readonly Skill[] = [
       'putting paper in the Perkins brailler',
       'brailling and writing her name',
     ],
-    cue: /\b(?:braill|perkins)/i,
+    cue: /\b(?:braill(?:er|ing)|perkins)/i,
     name: 'Loading paper and writing on a brailler',
     steps: [
       ['Pull the paper release levers towards you.', 'Levers forward', 'open-hands'],
@@ -447,5 +447,25 @@ export const SCHOOL_DAY: readonly Skill[] = [
     ],
     adapt:
       'Give each subject a colour, and do it at the same quiet time each week. The learner decides what is rubbish.',
+  },
+  {
+    ...ROUTINE,
+    id: 'thumbprint',
+    phrases: [
+      'paying for lunch with a fingerprint or card',
+      'using the cashless canteen',
+      'paying with his thumbprint at the till',
+    ],
+    cue: /\b(?:thumb ?print|finger ?print|cashless|biometric)/i,
+    name: 'Paying for lunch with a fingerprint or card',
+    steps: [
+      ['Put your tray down by the till.', 'Tray down', 'fork-and-knife-with-plate'],
+      ['Wait while the cashier enters your food.', 'Wait', 'hourglass-not-done'],
+      ['Hold your finger or card on the reader.', 'On the reader', 'index-pointing-up'],
+      ['Lift it when the reader beeps or lights up.', 'Lift it off', 'up-arrow'],
+      ['Read the balance on the screen.', 'Check balance', 'input-numbers'],
+      ['Pick up your tray with both hands.', 'Take my tray', 'open-hands'],
+    ],
+    adapt: 'Practise before the canteen opens, and agree what happens if the reader fails or the balance is low.',
   },
 ];

@@ -864,4 +864,25 @@ export const SPORT_AND_MUSIC: readonly Skill[] = [
     ],
     adapt: 'Begin with a beanbag or a large, soft ball on short grass.',
   },
+  {
+    ...BODY_SKILL,
+    id: 'bench',
+    phrases: [
+      'walking along a bench or low beam',
+      'balancing on a beam and dismounting',
+      'balancing along gym equipment',
+    ],
+    cue: /\b(?:balance beam|(?:balanc|walk)\w* (?:on|along) (?:\S+ ){0,3}(?:beam|bench|equipment|apparatus))/i,
+    name: 'Walking along a bench or low beam',
+    steps: [
+      ['Step up onto one end.', 'Step up', 'up-arrow'],
+      ['Hold your arms out to the sides.', 'Arms out', 'left-right-arrow'],
+      ['Look at the marker at the far end.', 'Look ahead', 'eyes'],
+      ['Walk along with one foot in front of the other.', 'Walk along', 'footprints'],
+      ['Stop at the end with both feet on it.', 'Stop', 'stop-sign'],
+      ['Step or jump onto the mat with your knees bent.', 'Land', 'leg'],
+    ],
+    adapt:
+      'Begin with a line on the floor, then a wide bench with mats beside it. Offer a hand, and let the learner decide.',
+  },
 ];

@@ -4,7 +4,7 @@ type Message = readonly [named: RegExp, text: string, picture: PictureId];
 
 /** Things that a pupil may need to tell an adult, each as its card says it. They count wherever they are named. */
 export const MESSAGES: readonly Message[] = [
-  [/\b(?:for help|needs? help|help(?=,| or| and|$)|stuck)/i, 'Help, please', 'person-raising-hand'],
+  [/\b(?:for help|needs? help(?! \w+ing| to)|help(?=,| or| and|$)|stuck)/i, 'Help, please', 'person-raising-hand'],
   [/\b(?:n['’]?t|not|\w+n['’]?t) understand|\bconfused/i, 'I don’t understand', 'confused-face'],
   [/\b(?:toilet|bathroom|restroom|washroom|loo|wets|wetting)\b/i, 'I need the toilet', 'toilet'],
   [/\b(?:(?:a|for|movement|sensory|or|and) break|break card|to leave)\b|, break\b/i, 'I need a break', 'pause-button'],
@@ -57,6 +57,7 @@ export const MESSAGES_IN_A_LIST: readonly Message[] = [
   [/\b(?:finished|all done)\b/i, 'I have finished', 'chequered-flag'],
   [/^stop\b/i, 'Stop, please', 'stop-sign'],
   [/\b(?:join in|to play|can (?:I|s?he) play)\b/i, 'Can I play?', 'people-holding-hands'],
+  [/\b(?:a|my|his|her) (?:turn|go)\b/i, 'My turn, please', 'index-pointing-up'],
   [/\bnurse\b/i, 'I need the nurse', 'health-worker'],
   [/\bcold\b/i, 'I am cold', 'cold-face'],
   [/\b(?:too|is|['’]s) hot\b|^hot$/i, 'I am too hot', 'hot-face'],

@@ -37,7 +37,10 @@ async function piecesOf(named: string, kit: Kit): Promise<(Skill | string)[]> {
   }
   const isNaming = (part: string) =>
     naming && named.indexOf(part) < naming.index + naming[0].length && named.indexOf(part) + part.length > naming.index;
-  const found = await Promise.all(parts.map((part) => (isNaming(part) ? whole : skillFor(part, kit))));
+  const alone = await Promise.all(parts.map((part) => skillFor(part, kit)));
+  const found = parts.map((part, at) =>
+    whole && isNaming(part) && (!alone[at] || includesAction(whole, part)) ? whole : alone[at],
+  );
   if (whole && !found.some(Boolean)) return [whole];
   const pieces: (Skill | string)[] = [];
   for (const [at, part] of parts.entries()) {

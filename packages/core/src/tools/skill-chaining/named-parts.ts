@@ -21,7 +21,7 @@ const COMPLETE_ALONE = /^(?:log|sign|clock|com|go|lin|sit|stand|queu|arriv|wait|
 const START_TO_END = /\bfrom (\w+ing\b[^.,]{0,50}?),? (?:right |all the way )?(?:through )?to (\w+ing\b[^.,]{0,70})/i;
 
 const ROUTINE_VERBS = wordSet(`
-  attach board buckle charge comb dial dump fasten lather lock mop pump rake refill sand saw scoop
+  attach board buckle charge comb dial dump exit fasten lather lock mop pump rake refill sand saw scoop
   scrape scrub send slot solder spit unbuckle undo undress unload unlock unwrap unzip wring
 `);
 
@@ -67,7 +67,8 @@ export function partsOf(named: string): string[] {
   const isInGerunds = isGerund(named);
   const opensAnAction = (rest: string) =>
     isGerund(rest) ||
-    (isAnOrder(firstWord(rest)) && (isInGerunds ? /^\w+ (?:an?|the|his|her|it|them|up)\b/ : /^\w+ \w/).test(rest));
+    (isAnOrder(firstWord(rest)) &&
+      (isInGerunds ? /^\w+ (?:an?|the|his|her|it|them|up)\b/ : /^\w+ (?!(?:\w+ )?of )\w/).test(rest));
   const joints = [...named.matchAll(BETWEEN_PARTS)].filter(({ 0: joint, index }) =>
     opensAnAction(named.slice(index + joint.length)),
   );
@@ -79,7 +80,9 @@ export function partsOf(named: string): string[] {
     const isShared = part.includes(' ')
       ? /^ (?:an?|the|his|her|their) /.test(object)
       : !/^ (?:at|to|for|with) /.test(object);
-    return isShared && ONLY_A_VERB.test(part) && !COMPLETE_ALONE.test(part) ? part + object : part;
+    return isShared && ONLY_A_VERB.test(part) && !COMPLETE_ALONE.test(part) && !/^do(?:ing)? an? /i.test(next)
+      ? part + object
+      : part;
   });
 }
 
@@ -87,6 +90,12 @@ export function partsOf(named: string): string[] {
 export function eachThingIn(named: string): string[] {
   const [, action, first, second] = /^(\w+ing(?: on| off| up| away)?) ([^,]+?) and ([^,]+)$/i.exec(named) ?? [];
   return action ? [`${action} ${first}`, `${action} ${second}`] : [];
+}
+
+/** The actions after the name in "Serving Mass: bringing the wine and ringing the bell". */
+export function actionsAfterName(text: string): string[] {
+  const parts = partsOf(/(?::| [-–]) (.+)/.exec(openingOf(text).replace(A_HEADING, ''))?.[1] ?? '');
+  return parts.length > 1 && parts.every(asAction) ? parts : [];
 }
 
 /** The actions in "from getting the gear out to locking up". */

@@ -10,7 +10,7 @@ import { FRAMES } from '../../practice/skills/frames';
 import { LOW_RISK_WORDS } from '../../practice/skills/low-risk';
 import { fill } from '../../text/template';
 import { capitalise, contentStems, listOf, overlap, wordsOf } from '../../text/words';
-import { asAction, endsOf, partsOf, withoutOccasion } from './named-parts';
+import { actionsAfterName, asAction, endsOf, partsOf, withoutOccasion } from './named-parts';
 import { isTeachable, RISK_ADVICE, withPictures, type Chain } from './steps';
 
 const TYPE_YOUR_OWN = 'Do it once yourself, then type what you did, one step a line, for an exact plan.';
@@ -81,8 +81,9 @@ function familyOutline(name: string, text: string): { steps: string[]; adapt: st
   const { before, after, adapt } =
     FAMILIES.find(({ cue }) => cue?.test(withoutOccasion(name))) ?? FAMILIES.find(({ cue }) => !cue || cue.test(name))!;
   const { first, last } = endsOf(text);
+  const spelledOut = actionsAfterName(text);
   const company = RISKY.test(text) ? ', with the adult' : '';
-  const own = [...first, ...partsOf(name), ...last]
+  const own = [...first, ...(spelledOut.length > 0 ? spelledOut : partsOf(name)), ...last]
     .map(withoutOccasion)
     .filter(isTeachable)
     .map((part) => `${asAction(part) ?? `Practise ${quoted(part)}`}${/ with /.test(part) ? '' : company}`);

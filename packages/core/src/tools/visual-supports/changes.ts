@@ -1,13 +1,11 @@
 // What is changing and what is not, read clause by clause in the teacher's words.
 import { hasFiniteVerb } from '../../account/grammar';
-import type { Kit } from '../../compose/kit';
 import { sentencesOf } from '../../text/sentences';
 import { capitalise, uncapitalise, withoutFullStop } from '../../text/words';
-import { card, fromLines, type Board } from './cards';
 import { MOST_WORDS, nameLabel, size } from './labels';
 
 /** `off` does not happen, and `usual` gives way to something `new`. */
-type Role = 'usual' | 'off' | 'away' | 'new' | 'same';
+export type Role = 'usual' | 'off' | 'away' | 'new' | 'same';
 
 export interface Fact {
   role: Role;
@@ -19,7 +17,6 @@ type Found = readonly (readonly [Role, string | undefined | false])[];
 const SENTENCES_READ = 10;
 const CLAUSES_READ = 12;
 const LONGEST_CLAUSE = 140;
-const MOST_FACTS = 7;
 const DAY = String.raw`(?:today|tomorrow|(?:mon|tues|wednes|thurs|fri)day|mon|tues?|weds?|thur?s?|fri)`;
 const WHEN = new RegExp(String.raw`\b(?:(?:from |next )?${DAY}|(?:this|next|all) (?:week|term))\b`, 'i');
 const MOVES_DAY = new RegExp(
@@ -36,11 +33,12 @@ const A_REASON =
   /(?<!swapped|changed|switched|covering| is| be|['’][ms]) (?:because of|due to|for (?:the|an?)|(?<=(?:off|out|away|closed) )(?:for|with)|on (?:an? )?(?:course|training))\b.*/i;
 const A_REACTION = /^(?:s?he|they|one \w+)(?: \w+s\b(?<! is| has)| (?:can['’]?t|won['’]?t|doesn['’]?t)|['’]s had)/i;
 const UP_TO_THE_THING =
-  /^.*\b(?:when|if|that|(?:s?he|we|they|it|there|I)(?:['’](?:re|s|ll|m)| are| is| will)?(?: be)?(?: (?:doing|having|have|has|do|getting|go(?:es|ing)? to|going on))?|is|are|be|doing|having|going to) /i;
+  /^.*\b(?:when|if|that|(?:s?he|we|they|it|there|I)(?:['’](?:re|s|ll|m)| are| is| will| can)?(?: be)?(?: (?:doing|having|have|has|do|getting|go(?:es|ing)? to|going on))?|is|are|be|doing|having|going to) /i;
 const BE = String.raw`(?:['’]s| is| are| was| will be| has been| have been| has| is being| keeps getting| gets| got)`;
 const A_COVER = /\b(?:sub(?:stitute)?|supply|relie(?:f|ver)|cover|casual|guest)(?: teacher)?\b(?<!cover|casual|guest)/i;
+const A_CHILD = /\b(?:friend|partner|buddy|mate|brother|sister)\b/i;
 const AN_ADULT =
-  /^(?:M(?:rs?|s|iss|x)|Dr|Mme|Whaea|Matua)\b|\b(?:teacher|TA|SNA|EA|LSA|aide|para|driver|escort|friend|mum|mom|dad)$/i;
+  /^(?:M(?:rs?|s|iss|x)|Dr|Mme|Whaea|Matua)\b|\b(?:teacher|TA|SNA|EA|LSA|aide|para|driver|escort|mum|mom|dad)$/i;
 
 const rule = (source: string) => new RegExp(source, 'i');
 const thing = (words = '') =>
@@ -48,6 +46,7 @@ const thing = (words = '') =>
     words
       .trim()
       .replace(UP_TO_THE_THING, '')
+      .replace(/^me$/, 'his teacher')
       .replace(/^(?:(?:the|his|her|our) )?(?:usual|regular|normal) (?=\S+ \S|teacher)/i, ''),
   );
 const inside = (label: string, typed: string) => (typed.includes(label) ? label : uncapitalise(label));
@@ -134,7 +133,7 @@ const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
     rule(
       String.raw`^(.+?)${BE} (?:away|absent|(?:off |out )?sick|leaving|left|retir(?:ing|ed)|(?:going )?on (?:\w+ )?(?:leave|holiday|vacation|jury|course)|in hospital)\b`,
     ),
-    (who) => [['away', thing(who)]],
+    (who) => [['away', !A_CHILD.test(who) && thing(who)]],
   ],
   [
     rule(
@@ -218,7 +217,10 @@ function factsInSentence(sentence: string): Fact[] {
     const stated = factsOf(clause);
     // In "no phonics, no PE, concert in the hall", a bare name is what happens in their place.
     const isInARun =
-      facts.some(({ role }) => role === 'off') && words.includes(`, ${clause}`) && !hasFiniteVerb(clause);
+      facts.some(({ role }) => role === 'off') &&
+      words.includes(`, ${clause}`) &&
+      !hasFiniteVerb(clause) &&
+      !WHEN.test(clause);
     const named = stated.length === 0 && isInARun && nameLabel(clause);
     facts.push(...(named ? [{ role: 'new' as const, text: named }] : stated));
   }
@@ -234,40 +236,8 @@ export function changesIn(text: string): Fact[] {
   );
 }
 
-const ORDER: readonly Role[] = ['usual', 'off', 'away', 'new', 'same'];
-const AFTER_A_CHANGE = fromLines([
-  ['I have a question', 'red-question-mark'],
-  ['I need a minute', 'pause-button'],
-]);
-const UNNAMED = {
-  adult: {
-    text: 'Different adult',
-    tip: 'Add the name and photo of whoever is covering, and give a return day only if you are sure of it.',
-  },
-  plan: { text: 'A different activity', tip: 'Write or draw the real replacement on its card before you show it.' },
-};
-
-export async function changeBoard(text: string, kit: Kit): Promise<Board | undefined> {
-  const found = changesIn(text).slice(0, MOST_FACTS);
-  const has = (role: Role) => found.some((fact) => fact.role === role);
-  const isVague = found.length === 1 && /^(?:Different|New) /.test(found[0]!.text);
-  if (isVague || found.every(({ role }) => role === 'same' || role === 'usual')) return undefined;
-  const unnamed = has('new') ? undefined : UNNAMED[has('away') ? 'adult' : 'plan'];
-  const facts: Fact[] = unnamed ? [...found, { role: 'new', text: unnamed.text }] : found;
+/** When the change happens, unless the day is the very thing that changes. */
+export function dayOfChange(text: string): string | undefined {
   const day = MOVES_DAY.test(text) ? undefined : WHEN.exec(text)?.[0];
-  const labels = {
-    usual: 'Usually',
-    off: 'Not on',
-    away: 'Not here',
-    new: day ? capitalise(day) : has('off') ? 'Instead' : 'New',
-    same: 'Same',
-  };
-  const ordered = ORDER.flatMap((role) => facts.filter((fact) => fact.role === role));
-  const cards = await Promise.all(ordered.map((fact) => card(kit, fact.text, labels[fact.role])));
-  return {
-    format: 'swap',
-    focus: facts.find(({ role }) => role === 'new')!.text,
-    tip: unnamed?.tip,
-    cards: [...cards, ...AFTER_A_CHANGE],
-  };
+  return day && capitalise(day);
 }

@@ -47,7 +47,10 @@ function weekIn(text: string): { day: string; label: string }[] {
 
 export async function weekBoard(text: string, kit: Kit): Promise<Board | undefined> {
   const week = [weekIn(text), oneDayIn(text)].find((days) => days.length > 0);
-  return week && { format: 'week', cards: await Promise.all(week.map(({ day, label }) => card(kit, label, day))) };
+  if (!week) return undefined;
+  const daily = nameLabel(/, every ?day:? ([^.,]{2,40})/i.exec(text)?.[1]);
+  const days = daily ? [...week, { day: 'Every day', label: daily }] : week;
+  return { format: 'week', cards: await Promise.all(days.map(({ day, label }) => card(kit, label, day))) };
 }
 
 const COUNTS_DAYS =

@@ -173,3 +173,14 @@ test('an alarm that is only feared does not replace the teacher’s steps', asyn
   const situation = 'Toast club. Wash hands, make toast, eat, wash up. He worries about the alarm';
   expect(await board(situation, 'sequence')).toEqual(['1 Wash hands', '2 Make toast', '3 Eat', '4 Wash up']);
 });
+
+test('a safety rule in a list keeps its place', async () => {
+  const situation = 'Baking: mix, get the tray out of the oven with an adult, never touch the shelf, wash up';
+  expect(await board(situation, 'sequence')).toEqual([
+    '1 Mix',
+    '2 Tray out of oven',
+    '3 With an adult',
+    '4 Never touch the shelf',
+    '5 Wash up',
+  ]);
+});

@@ -12,7 +12,8 @@ const SENTENCES_READ = 12;
 const LONGEST_SENTENCE = 400;
 const MOST_MESSAGES = 10;
 const TELLING =
-  /\b(?:(?:ask(?:s|ing)? (?:\w+ ){0,2}for|request(?:s|ing)?|cards? (?:for|saying|that says?)|meaning|that means)|(?:ask|say|signal|indicate|communicate|show|tell|tells|telling|says)(?: (?:us|me|staff|adults|anyone|someone|(?:an?|the) (?:teacher|adult|aide|driver|coach)))?|let (?:\w+ ){1,3}know)(?: (?:that|when|if|whether|things like))?(?:: | [-–] | )|^needs:? (?!to\b|a way|something)/gi;
+  /\b(?:(?:ask(?:s|ing)? (?:\w+ ){0,2}for|request(?:s|ing)?|cards? (?:for|saying|that says?)|meaning|that means)|(?:ask|say|signal|flag|indicate|communicate|show|tell|tells|telling|says)(?: (?:us|me|staff|adults|anyone|someone|(?:an?|the) (?:teacher|adult|aide|driver|coach)))?|let (?:\w+ ){1,3}know)(?: (?:that|when|if|whether|things like))?(?:: | [-–] | )|^needs:? (?!to\b|a way|something)/gi;
+const IN_QUOTES = /(?:^| )["“‘'](.{2,60}?)["”’'](?!\w)/g;
 const ANY_LEAD = /^|\b(?:are|includes?|needs?|for) /gi;
 const BETWEEN = /,? (?:or|and) (?!drink\b(?<=food and drink))|[,;] | ?\/ ?/;
 const AFTERWARDS =
@@ -27,6 +28,10 @@ const A_QUESTION =
   /^(?:(?:can|could|may) (?:I|s?he|you|we)|(?:what|where|when|how|who)(?:['’]s| is| are| do| does| long| many)|is it)\b/i;
 const HAS_DONE =
   /^['’]s (?=(?:burnt|burned|cut|had|got|forgotten|made|missed|been|run|(?:hurt|lost|wet) (?:h|an?\b|the))\w*)/;
+const DENIES = /\b(?:not|no|never)\b|n['’]t\b/i;
+const WANTS = /^I (?:need|want|would like|have to) (.+)/;
+const PARTICULAR_HELP = /^help (?:with|to|\w+ing) /i;
+const ONE_THING = /^(?:an?|the|his|her|to) \S+$/i;
 
 const ALL = [...MESSAGES_IN_A_LIST, ...MESSAGES];
 
@@ -46,32 +51,33 @@ function inFirstPerson(piece: string): string | undefined {
   );
 }
 
+/** The library's wording for the same message, unless the teacher's words deny it. */
+const usualFor = (piece: string) =>
+  ALL.find(([named]) => named.test(piece) && !DENIES.test(piece.slice(0, piece.search(named))));
+
+/** The teacher's own words where they fit on a card, then the library's, and last the teacher's cut short. */
+function wordingOf(piece: string, usual: string | undefined, isInAList: boolean): string | undefined {
+  const said = inFirstPerson(piece);
+  const wanted = said && WANTS.exec(said)?.[1];
+  if (said && size(said) <= MOST_WORDS && !(usual && /^\w+ing\b/.test(wanted ?? ''))) return asLabel(said);
+  if (usual && !PARTICULAR_HELP.test(wanted ?? piece)) return usual;
+  if (said) return nameLabel(wanted) ?? asLabel(said.replace(/^I (?:am )?/, ''));
+  if (ONE_THING.test(piece)) return asLabel(`I need ${piece}`);
+  return isInAList || usual || /^(?:an?|more) /.test(piece) ? asLabel(piece) : undefined;
+}
+
 async function messageCard(typed: string, isInAList: boolean, kit: Kit): Promise<Draft[]> {
   const piece = typed
     .replace(/["“”]|^['‘]|['’]$/g, '')
     .trim()
     .replace(RESTATED, '');
-  const [, usual, picture] = ALL.find(([named]) => named.test(piece)) ?? [];
-  const said = inFirstPerson(piece);
-  const needed = /^(?:an?|the|his|her) \S+$|^to \S+$/i.test(piece) ? `I need ${piece}` : undefined;
-  const whole = [usual && /^I (?:want|need) \w+ing\b/.test(said ?? '') ? usual : said, usual ? undefined : needed].find(
-    (words) => words && size(words) <= MOST_WORDS,
-  );
-  const thing = said
-    ? /^I (?:need|want|would like|have to) (.+)/.exec(said)?.[1]
-    : isInAList || /^(?:an?|the|more) /.test(piece)
-      ? piece
-      : undefined;
-  const isPlainUsual = usual && !(thing && /^help (?:with|to|\w+ing) /i.test(thing) && size(thing) <= MOST_WORDS + 1);
-  const text = whole
-    ? asLabel(whole)
-    : isPlainUsual
-      ? usual
-      : (nameLabel(thing) ?? ((said || isInAList) && asLabel((said ?? piece).replace(/^I (?:am )?/, ''))));
+  const [, usual, picture] = usualFor(piece) ?? [];
+  const text = wordingOf(piece, usual, isInAList);
   return text && size(text) <= MOST_WORDS ? [picture ? { text, picture } : await card(kit, text)] : [];
 }
 
 async function listedIn(sentence: string, kit: Kit): Promise<Draft[]> {
+  const inQuotes = [...sentence.matchAll(IN_QUOTES)].map(([, words]) => withoutFullStop(words!));
   const listsAfter = (leads: RegExp) =>
     [...sentence.matchAll(leads)].map(({ 0: lead, index }) =>
       withoutFullStop(sentence.slice(index + lead.length))
@@ -81,13 +87,13 @@ async function listedIn(sentence: string, kit: Kit): Promise<Draft[]> {
   const isOfMessages = (pieces: string[]) =>
     pieces.length > 2 && pieces.filter((piece) => ALL.some(([named]) => named.test(piece))).length > 1;
   const told = [...listsAfter(TELLING), ...listsAfter(/: | [-–] /g)];
-  const lists = told.length > 0 ? told : listsAfter(ANY_LEAD).filter(isOfMessages);
+  const lists = inQuotes.length > 1 ? [inQuotes] : told.length > 0 ? told : listsAfter(ANY_LEAD).filter(isOfMessages);
   // Of the leads before one list, the nearest leaves the shortest first item.
   const [pieces = []] = lists
     .filter(([first]) => !first!.match(TELLING))
     .sort((a, b) => b.length - a.length || a[0]!.length - b[0]!.length);
   const cards = await Promise.all(
-    pieces.slice(0, MOST_MESSAGES).map((piece) => messageCard(piece, pieces.length > 2, kit)),
+    pieces.slice(0, MOST_MESSAGES).map((piece) => messageCard(piece, pieces.length > 2 || pieces === inQuotes, kit)),
   );
   return cards.flat();
 }

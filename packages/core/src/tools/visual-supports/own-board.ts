@@ -3,7 +3,8 @@ import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import type { Need } from '../../practice/visuals/support';
 import { card, type Board } from './cards';
-import { changeBoard, changesIn } from './changes';
+import { changeBoard } from './change-board';
+import { changesIn } from './changes';
 import { countdownBoard, weekBoard } from './days';
 import { firstAndThen, firstThenBoard } from './first-then';
 import { nameLabel } from './labels';
@@ -32,7 +33,7 @@ const changedDayBoard: Maker = async (text, kit) => {
   const board = await listBoard()(text, kit);
   const count = board?.format === 'sequence' ? board.cards.length : 0;
   const changes = changesIn(text).length;
-  const isInOrder = /\bthen\b/i.test(text) || (board?.cards.filter(({ label }) => label).length ?? 0) > 1;
+  const isInOrder = /, (?:and )?then\b/i.test(text) || (board?.cards.filter(({ label }) => label).length ?? 0) > 1;
   if (!board || count === 0 || (!isInOrder && changes * EVENTS_TO_A_CHANGE > count)) return undefined;
   return { ...board, format: 'changed-day' };
 };

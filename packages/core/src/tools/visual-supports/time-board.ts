@@ -65,7 +65,8 @@ async function pacingBoard(text: string, kit: Kit): Promise<Board | undefined> {
 /** The teacher's list, ending at the thing that the student is waiting for. */
 async function eventsBoard(text: string, kit: Kit): Promise<Board | undefined> {
   const { items, kind } = listIn(text) ?? {};
-  if (!items || kind === 'choice') return undefined;
+  if (!items || kind === 'choice' || items.some(({ label }) => /^(?:about )?\d+ ?min\w*(?: each)?$/i.test(label)))
+    return undefined;
   const each = /\b(\d{1,3}) ?min\w* each\b/i.exec(text)?.[1];
   const cards = await Promise.all(items.map(({ label, time }) => card(kit, label, time ?? (each && `${each} min`))));
   const awaited = awaitedIn(text);

@@ -24,7 +24,8 @@ const A_SHARE =
 
 function statedMinutes(text: string): { total: number; at: number } | undefined {
   const [minutes, hours] = [SPENT.exec(text) ?? MINUTES.exec(text), HOURS.exec(text)];
-  if (minutes && (!hours || minutes.index < hours.index)) return { total: valueOf(minutes[1]!), at: minutes.index };
+  if (minutes && (!hours || text.search(MINUTES) < hours.index))
+    return { total: valueOf(minutes[1]!), at: minutes.index };
   if (!hours) return undefined;
   const [, half, count = '', extra] = hours;
   const total = half ? 30 : (/^an$/i.test(count) ? 1 : valueOf(count)) * 60 + (extra ? Number(extra) || 30 : 0);

@@ -1,0 +1,42 @@
+// A board that sets what usually happens beside what is new.
+import type { Kit } from '../../compose/kit';
+import { card, fromLines, type Board } from './cards';
+import { changesIn, dayOfChange, type Fact, type Role } from './changes';
+
+const MOST_FACTS = 7;
+const ORDER: readonly Role[] = ['usual', 'off', 'away', 'new', 'same'];
+const AFTER_A_CHANGE = fromLines([
+  ['I have a question', 'red-question-mark'],
+  ['I need a minute', 'pause-button'],
+]);
+const UNNAMED = {
+  adult: {
+    text: 'Different adult',
+    tip: 'Add the name and photo of whoever is covering, and give a return day only if you are sure of it.',
+  },
+  plan: { text: 'A different activity', tip: 'Write or draw the real replacement on its card before you show it.' },
+};
+
+export async function changeBoard(text: string, kit: Kit): Promise<Board | undefined> {
+  const found = changesIn(text).slice(0, MOST_FACTS);
+  const has = (role: Role) => found.some((fact) => fact.role === role);
+  const isVague = found.length === 1 && /^(?:Different|New) /.test(found[0]!.text);
+  if (isVague || found.every(({ role }) => role === 'same' || role === 'usual')) return undefined;
+  const unnamed = has('new') ? undefined : UNNAMED[has('away') ? 'adult' : 'plan'];
+  const facts: Fact[] = unnamed ? [...found, { role: 'new', text: unnamed.text }] : found;
+  const labels = {
+    usual: 'Usually',
+    off: 'Not on',
+    away: 'Not here',
+    new: dayOfChange(text) ?? (has('off') ? 'Instead' : 'New'),
+    same: 'Same',
+  };
+  const ordered = ORDER.flatMap((role) => facts.filter((fact) => fact.role === role));
+  const cards = await Promise.all(ordered.map((fact) => card(kit, fact.text, labels[fact.role])));
+  return {
+    format: 'swap',
+    focus: facts.find(({ role }) => role === 'new')!.text,
+    tip: unnamed?.tip,
+    cards: [...cards, ...AFTER_A_CHANGE],
+  };
+}
