@@ -712,7 +712,7 @@ export const CULTURE: readonly Interest[] = [
   },
   {
     id: 'history',
-    cue: says('history|romans?|vikings?|egypt\\w*|castles?|knights?|tudors?|ww ?[12]|world war \\w+|kings and queens'),
+    cue: says('history|romans?|vikings?|egypt\\w*|tudors?|ww ?[12]|world war \\w+|kings and queens'),
     world: {
       things: 'artefacts',
       group: 'museum case',

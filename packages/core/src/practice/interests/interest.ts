@@ -44,7 +44,7 @@ export interface Interest {
 export const openWorld = (name: string): Partial<World> & Pick<World, 'title' | 'question'> => ({
   data: `five figures to do with ${name}`,
   space: `a space for fans of ${name}`,
-  item: `something that a fan of ${name} would buy`,
+  item: `a gift for a fan of ${name}`,
   event: `a big day for fans of ${name}`,
   device: `a gadget for fans of ${name}`,
   object: `an object to do with ${name}`,

@@ -66,7 +66,7 @@ export const STRENGTHS: readonly Strength[] = [
     use: 'ask them to make sure that every idea gets the same test',
   },
   {
-    cue: says('maths?|numbers?|arithmetic|calculat\\w+|data|money|stat\\w*s'),
+    cue: says('maths?|numbers?|arithmetic|calculat\\w+|data|money|tables|count\\w+|stat\\w*s'),
     use: 'let them keep any counts, figures or times that the group needs',
   },
   {
@@ -93,11 +93,11 @@ export const STRENGTHS: readonly Strength[] = [
     use: 'ask them to bring one question of their own back to the class',
   },
   {
-    cue: says('organi[sz]\\w+|lists?|tidy|neat|methodical|routines?|order\\w*|sorting'),
+    cue: says('organi[sz]\\w+|lists?|tidy|neat\\w*|records|lin\\w+ things up|methodical|routines?|order\\w*|sorting'),
     use: 'let them make a checklist for the job and run it',
   },
   {
-    cue: says('leader\\w*|confident|sociable|team\\w*|popular'),
+    cue: says('leader\\w*|confident|sociable|social|team\\w*|popular'),
     use: 'let them decide how the group will go about it',
   },
   {

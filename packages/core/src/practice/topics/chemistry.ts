@@ -78,7 +78,7 @@ export const CHEMISTRY: readonly Topic[] = [
     subjects: ['science'],
     name: 'separating mixtures',
     cue: says('mixtures?|dissolv\\w+|filtration|chromatography|distillation|solubility'),
-    covers: 'sieve evaporate evaporation filtration separation technique',
+    covers: 'dirty muddy clean sieve evaporate evaporation filtration separation technique',
     goal: 'choose a way to separate a mixture and explain why it works',
     snag: 'A dissolved solid seems to have gone, and the methods are easily confused.',
     words: ['dissolve', 'filter', 'evaporate'],

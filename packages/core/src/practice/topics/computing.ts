@@ -31,7 +31,7 @@ export const COMPUTING: readonly Topic[] = [
     name: 'selection in programs',
     cue: says('if ?(?:/|-|and|,|then)? ?else|if statements?|selection|conditionals?'),
     unless: says('natural'),
-    covers: 'scratch python statement conditional elif',
+    covers: 'scratch python statement conditional elif input',
     goal: 'write a program that makes a decision, and predict which branch runs',
     snag: 'Only one branch runs, and a missing symbol stops everything.',
     words: ['condition', 'if', 'else'],

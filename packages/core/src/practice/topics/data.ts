@@ -93,7 +93,7 @@ export const DATA: readonly Topic[] = [
     check: 'Give one new problem. Pupils draw it and name the calculation before solving it.',
     job: 'retells each problem in plain words before anyone calculates',
     ways: [
-      'Keep the numbers in today’s first problem, and retell it about {things}. The student draws it and solves it.',
+      'Keep the numbers in today’s first problem, and retell it about {interest}. The student draws it and solves it.',
       'Give a bar model with no story. The student writes one about {character}, and solves it.',
     ],
   },

@@ -1,11 +1,12 @@
 // A cue only shows that an entry is mentioned. It is the lesson when it also accounts for every subject word.
+import { sentencesOf } from '../../text/sentences';
 import { TOPICS } from '.';
 import { LESSONS } from './lessons';
 import type { Subject, Topic } from './topic';
 import { piecesOf, settingOf, stemsOf, subjectWordsOf } from './wording';
 
 const HALF = 0.5;
-const LEAST_SHARE = 1 / 3;
+const LEAST_SHARE = 0.25;
 const LONG_WORD = 9;
 /** The same lesson whichever story, subject or habitat it is set in. */
 const takesAnySetting = ({ id, subjects }: Topic) =>
@@ -21,14 +22,31 @@ const TELLING_VERBS: Partial<Record<Subject, RegExp>> = {
 
 const WITH_CONTENT = [...LESSONS, ...TOPICS].filter(({ covers }) => covers !== undefined);
 
+const A_CAUTION = /^Say (?:never|that .*(?:never|away from|nothing is tasted))/;
+
 function vocabularyOf({ name, covers, goal, words = [], show, model, practice, check }: Topic): Set<string> {
-  return new Set(stemsOf([name, covers, goal, ...words, show, model, practice, check].join(' ')));
+  const taught = sentencesOf(model).filter((sentence) => !A_CAUTION.test(sentence));
+  return new Set(stemsOf([name, covers, goal, ...words, show, ...taught, practice, check].join(' ')));
+}
+
+/** “The radius from the area” has the words of “the area from the radius”, so an entry must expect the link itself. */
+function mayRunBackwards({ subjects, cue, covers }: Topic, statement: string): boolean {
+  const [link] = /\b(?:from(?! (?:a )?word)|given)\b/i.exec(statement) ?? [];
+  return subjects[0] === 'maths' && !!link && !`${cue.exec(statement)?.[0]} ${covers}`.includes(link);
+}
+
+/** The safety rules of any science that is mentioned, which hold whatever the lesson on it is. */
+export function cautionsFor(statement: string): string[] {
+  const [first = []] = WITH_CONTENT.filter(({ cue, unless }) => cue.test(statement) && !unless?.test(statement))
+    .map(({ model }) => sentencesOf(model).filter((sentence) => A_CAUTION.test(sentence)))
+    .filter((cautions) => cautions.length > 0);
+  return first;
 }
 
 export interface Fit {
   entry: Topic;
-  /** It accounts for every subject word. Otherwise it accounts for one whole part of the goal. */
-  isExact: boolean;
+  /** How much of the subject words it accounts for. Short of all, it still accounts for one whole part of the goal. */
+  share: number;
   setting: string;
 }
 
@@ -40,6 +58,7 @@ export function bestFit(statement: string, subjects: readonly Subject[]): Fit | 
       const found = settingOf(statement, takesAnySetting(entry));
       const setting = entry.cue.test(statement.replace(found, '')) ? found : '';
       const taught = statement.replace(setting, '');
+      if (mayRunBackwards(entry, taught)) return [];
       const vocabulary = vocabularyOf(entry);
       const shareOf = (text: string) => {
         const words = [...subjectWordsOf(text), ...stemsOf(TELLING_VERBS[entry.subjects[0]!]?.exec(text)?.[0] ?? '')];
@@ -54,6 +73,5 @@ export function bestFit(statement: string, subjects: readonly Subject[]): Fit | 
       );
       return share === 1 || (share >= LEAST_SHARE && hasAPart) ? [{ entry, share, setting }] : [];
     });
-  const [best] = fits.sort((a, b) => b.share - a.share);
-  return best && { entry: best.entry, isExact: best.share === 1, setting: best.setting };
+  return fits.sort((a, b) => b.share - a.share)[0];
 }

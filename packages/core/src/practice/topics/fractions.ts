@@ -32,7 +32,7 @@ export const FRACTIONS: readonly Topic[] = [
     subjects: ['maths'],
     name: 'fractions of an amount',
     cue: says('fractions? of (?:an? )?(?:amounts?|quantit\\w+|numbers?|sets?)|(?:half|halves|quarters?) of'),
-    covers: 'bar model quantity set number unit non half halves quarter third',
+    covers: 'bar model quantity set number unit non half halves quarter third fifth eighth tenth',
     goal: 'find a fraction of an amount and explain the steps',
     snag: 'There are two steps, and the rule “divide, then multiply” is easily reversed without a picture.',
     words: ['whole', 'equal parts', 'denominator'],
@@ -154,7 +154,7 @@ export const FRACTIONS: readonly Topic[] = [
     subjects: ['maths'],
     name: 'fractions, decimals and percentages',
     cue: says(
-      'fractions?,? (?:and |to |into )?decimals?|decimals? (?:and|to|into) (?:fractions|percent\\w*)|FDP|percent\\w* (?:and|to|into) (?:fractions|decimals)',
+      'fractions?,? (?:and |to |into )?decimals?|decimals? (?:and|to|into) (?:fractions|percent\\w*)|FDP|fractions? (?:and|to|into) percent\\w*|percent\\w* (?:and|to|into) (?:fractions|decimals)',
     ),
     covers: 'convert fdp percent equivalent equivalence conversion',
     goal: 'write one amount as a fraction and as a decimal or percentage',
@@ -164,10 +164,11 @@ export const FRACTIONS: readonly Topic[] = [
     show: 'Shade each amount on a hundred square, with its different names written underneath.',
     express: 'Let pupils match cards, shade squares or write the conversions.',
     opener: 'Show 1/2, 0.5 and 0.2, and ask which is the odd one out.',
-    model: 'Shade 1/4 of a hundred square, count 25 hundredths, and write 25/100 and 0.25.',
+    model:
+      'Shade 1/4 of a hundred square, count 25 hundredths, and write 25/100, 0.25 and, if you use percentages, 25%.',
     practice: 'Pupils match and complete sets of equal amounts, checking two on a hundred square.',
     stretch: 'Pupils judge the claim that 1/5 is 0.5, and create a picture that settles it.',
-    check: 'Ask: “Which is larger, 3/4 or 0.7? How do you know?” Look for 3/4, since it is 0.75.',
+    check: 'Ask for 3/4 and 0.4 in each of today’s forms. Look for 0.75 or 75%, and 2/5 or 40%.',
     job: 'checks each conversion on a hundred square',
     ways: [
       'Say: “Out of 100 {things}, 25 are {kindA}.” The student writes that amount in each of today’s forms, then picks a new number.',

@@ -127,7 +127,7 @@ export const HISTORY: readonly Topic[] = [
     cue: says(
       'history|historical|\\w+ era|political cartoons?|renaissance|ancient|empire|medieval|century|revolution|civili[sz]ations?|primary sources?|dynasty|wars?',
     ),
-    goal: 'say what happened and why it mattered, with evidence',
+    goal: 'give its main points and why they matter, with evidence',
     snag: 'The time is hard to picture, and names, dates and old wording arrive together.',
     words: ['source', 'evidence', 'timeline'],
     choice: 'Let pupils choose one person, moment or source to look at closely.',
@@ -135,13 +135,13 @@ export const HISTORY: readonly Topic[] = [
     express: 'Let pupils order and caption pictures, annotate a source, or explain aloud or in writing.',
     opener: 'Say what the lesson covers. Show one picture from the time, and ask what pupils notice and wonder.',
     model: 'Give a short account of {topic}, a picture at a time. Then show how one source backs up one point.',
-    practice: 'Pupils put the main points in order, and match a piece of evidence to each.',
+    practice: 'Pupils match evidence to each main point, and put what it shows into their own words or drawings.',
     stretch: 'Pupils judge which point mattered most, and whose voice is missing.',
     check: 'Ask for two things that pupils now know about {topic}. Look for the evidence for one, and why it mattered.',
     job: 'asks “How do we know?” and finds the source for each claim',
     ways: [
       'Ask how fans of {interest} settle an argument about what really happened. The student puts the same tests to one source on {topic}.',
-      'The student makes a short timeline of big moments in {interest}. Then give picture cards on {topic}, to be ordered in the same way, with the turning point marked.',
+      'Ask which three things the student would put in a museum of {interest}, and why. Then give today’s pictures and sources, for them to pick and label three exhibits.',
     ],
   },
 ];

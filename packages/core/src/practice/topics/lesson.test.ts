@@ -10,6 +10,8 @@ const design = (typed) => designLesson(createKit(standInModels), withoutLabels(t
 
 test.each([
   ['Pythagoras', 'Pythagoras in 3D'],
+  ['Area of a circle', 'Finding the radius from the area of a circle'],
+  ['Phases of the Moon', 'Lunar eclipse'],
   ['Kinetic energy', 'Calculating kinetic energy'],
   ['Day and night', 'Day and night in the poems of Blake'],
   ['Adding fractions', 'Adding algebraic fractions'],

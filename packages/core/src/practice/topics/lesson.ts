@@ -1,20 +1,21 @@
 // Designs a lesson for a teacher's goal. An entry's own examples are used only when it is that very lesson.
 import type { Kit } from '../../compose/kit';
 import { withFullStop } from '../../text/sentences';
-import { listOf, shorten } from '../../text/words';
+import { listOf, shorten, wordsOf } from '../../text/words';
 import type { Concept } from '../glossary/concept';
-import { TOPICS } from '.';
 import { ANY_SUBJECT } from './any-topic';
 import { BACKDROPS } from './backdrops';
-import { bestFit } from './fit';
+import { bestFit, cautionsFor } from './fit';
 import { kindOf } from './kinds';
 import { formOfWork, subjectOf, subjectsLabelled } from './subject-of';
 import { SUBJECTS } from './subjects';
-import { isAllOf, isCentral, termsIn } from './terms';
+import { isTaught, termsIn } from './terms';
 import type { Design, Subject, SubjectPractice, Topic } from './topic';
 import { quoted, settingOf, shortNameOf } from './wording';
 
 const MOST_KEY_WORDS = 3;
+/** A shorter example only names a thing, and teaches nothing about it. */
+const LEAST_EXAMPLE_WORDS = 8;
 const LONGEST_HEADING = 150;
 /** A place can show the subject, but the book that a lesson is taught through cannot. */
 const A_PLACE = /^ (?:in|at) /;
@@ -23,7 +24,7 @@ export interface Lesson extends Omit<Design, 'scaffold'>, Required<Omit<SubjectP
   subject?: Subject;
   /** The design is the library's lesson on exactly this goal. */
   isExact: boolean;
-  /** An entry on most of the goal. What it says of that part holds, but its examples may not. */
+  /** An entry on part of the goal. What it says of that part holds, but its examples may not. */
   near?: Topic;
   /** The glossary's entries for terms in the goal. */
   terms: readonly Concept[];
@@ -38,22 +39,12 @@ export interface Lesson extends Omit<Design, 'scaffold'>, Required<Omit<SubjectP
 /** Whether a line holds without the worked example that it was written beside. */
 export const hasNoNumbers = (text: string): boolean => !/\d/.test(text);
 
-/** Glossary examples introduce the terms that are new or central. Their questions check a goal that is only terms. */
+/** The glossary's example and question join the model and the check, for each term that the lesson is on. */
 function withTerms(design: Design, taught: string, terms: readonly Concept[]): Design {
-  const isOnlyTerms = isAllOf(taught, terms);
-  const central = terms.filter((each) => isCentral(taught, each));
-  // A term that names a whole topic, such as “fraction”, is the unit that the lesson belongs to.
-  const isNew = ({ term }: Concept) => !TOPICS.some(({ cue, covers }) => covers && cue.test(term));
-  const cases = terms
-    .filter(
-      (each) =>
-        isOnlyTerms || isNew(each) || (central.includes(each) && (central.length > 1 || each.term.includes(' '))),
-    )
-    .map(({ term, example }) => `Introduce “${term}” with this: ${withFullStop(example)}`);
-  const asked = isOnlyTerms
-    ? terms.map(({ question, answer }) => `Ask: ${question} Look for: ${withFullStop(answer)}`)
-    : [];
-  return { ...design, model: [...cases, design.model].join(' '), check: [...asked, design.check].join(' ') };
+  const own = terms.filter((each) => isTaught(taught, each) && wordsOf(each.example).length >= LEAST_EXAMPLE_WORDS);
+  const cases = own.map(({ term, example }) => `For “${term}”, give this example: ${withFullStop(example)}`);
+  const asked = own.map(({ question, answer }) => `Ask: ${question} Look for: ${withFullStop(answer)}`);
+  return { ...design, model: [design.model, ...cases].join(' '), check: [...asked, design.check].join(' ') };
 }
 
 /** What an entry on part of the goal can lend, since it rests on none of that entry's examples. */
@@ -63,6 +54,12 @@ const lentBy = ({ snag, express, stretch, job }: Topic): Partial<Design> => ({
   job,
   ...(hasNoNumbers(stretch) && { stretch }),
 });
+
+function byItsKind(taught: string, subject: Subject | undefined, terms: readonly Concept[], near?: Topic): Design {
+  const kind = kindOf(taught, subject);
+  const model = [kind.model, ...(subject === 'science' ? cautionsFor(taught) : [])].join(' ');
+  return withTerms({ ...kind, model, ...(near && lentBy(near)) }, taught, terms);
+}
 
 const isGrave = (text: string, subject?: Subject) =>
   subject !== 'maths' && subject !== 'science' && BACKDROPS.some(({ grave, cue }) => grave && cue.test(text));
@@ -81,11 +78,10 @@ export async function designLesson(kit: Kit, statement: string, typed: string): 
     : ((await subjectOf(kit, A_PLACE.test(setting) ? statement : taught, named)) ??
       (body ? await subjectOf(kit, shorten(heading, LONGEST_HEADING), named) : undefined));
 
-  const exact = fit?.isExact ? fit.entry : undefined;
+  const exact = fit?.share === 1 ? fit.entry : undefined;
   const near = exact ? undefined : fit?.entry;
   const terms = subject && !exact ? await termsIn(kit, taught, subject) : [];
-  const kind = exact ?? kindOf(taught, subject);
-  const design = withTerms({ ...kind, ...(near && lentBy(near)) }, taught, terms);
+  const design = exact ?? byItsKind(taught, subject, terms, near);
 
   const known = [...terms.map(({ term }) => term), ...(near?.words ?? design.words ?? [])];
   const words = [...new Set(known)].slice(0, MOST_KEY_WORDS);

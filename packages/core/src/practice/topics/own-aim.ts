@@ -12,10 +12,13 @@ const VERBS = [
 ];
 const verbOf = (word: string) => VERBS.find((verb) => [verb, `${verb.replace(/e$/, '')}ing`].includes(word));
 const ONE_ACTION = /^(\w+)(?: and (\w+))? (?!(?:and|of|in|by|using|with|vs) )([^,:;?.()]+)$/;
+const AN_EXPLANATION =
+  /^(?:how|why) (?!(?:\w+ )?(?:to|do|does|did|is|was|can|could|has|have|would|should) |are |were |\w+ful |far |many |much )[^,:;?.()–—-]+$/i;
 const A_SECOND_PART = / [–—-] |(?:and|then|&|\+) (?:\w+ing|how|why|what)\b/;
 
-/** Follows “can”. Left out for anything but one or two verbs and their object. */
+/** Follows “can”. Left out for anything but an explanation, or one or two verbs and their object. */
 export function ownAim(statement: string): string | undefined {
+  if (AN_EXPLANATION.test(statement)) return `explain ${uncapitalise(statement)}`;
   const [, first, second, object] = ONE_ACTION.exec(uncapitalise(statement)) ?? [];
   if (!first || !object || A_SECOND_PART.test(object)) return undefined;
   const verbs = (second ? [first, second] : [first]).map(verbOf);

@@ -76,6 +76,7 @@ export const READING: readonly Topic[] = [
     ways: [
       'Ask for a word that only fans of {interest} know, used in a sentence. Guess it aloud from the clues, then swap roles with a word from the text.',
       'Write three sentences about {character} that use today’s words. The student works out each from its clues.',
+      'Have the student teach today’s skill to a partner, with one example from {interest} and then one from the class text.',
     ],
   },
   {
@@ -123,6 +124,7 @@ export const READING: readonly Topic[] = [
     ways: [
       'Ask the student to tell you about {interest} for a minute, then sum it up in one sentence with two details. They do the same for today’s text.',
       'Bring a short paragraph about {interest}, cut into sentences. The student picks out the main idea, then repeats it with the class text.',
+      'Have the student teach today’s skill to a partner, with one example from {interest} and then one from the class text.',
     ],
   },
   {
@@ -146,6 +148,7 @@ export const READING: readonly Topic[] = [
     ways: [
       'Ask for three sentences about {interest}: one to inform, one to persuade and one to entertain. The student says what changes.',
       'Write an advert, a fact card and a joke about {item}. The student sorts them by purpose, then does the same with the class texts.',
+      'Have the student teach today’s skill to a partner, with one example from {interest} and then one from the class text.',
     ],
   },
   {
@@ -194,7 +197,7 @@ export const READING: readonly Topic[] = [
     check: 'Pupils give one likeness and one difference, each with words from both texts.',
     job: 'checks that every point has evidence from both texts',
     ways: [
-      'Ask the student to compare {kindA} with {kindB}, using “both” and “whereas”. They then make the same kind of sentence about the two texts.',
+      'Ask the student to compare two things from {interest}, using “both” and “whereas”. They then make the same kind of sentence about the two texts.',
       'Bring two short pieces that take different views of {interest}. The student marks the words that give each view away, then does so for today’s texts.',
     ],
   },

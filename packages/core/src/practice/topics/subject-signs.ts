@@ -31,10 +31,10 @@ export const SUBJECT_SIGNS: Record<Subject, RegExp> = {
     'fractions?|decimals?|percent\\w*|ratios?|algebra\\w*|theorems?|polygons?|[23]-?D shapes|quadratics?|polynomials?|integers?|\\d-digit|vectors?|surds?|logarithms?|matri(?:x|ces)|congruen\\w+|histograms?|box (?:and whisker )?plots?',
   ),
   science: says(
-    'experiments?|chemical|atoms?|molecul\\w+|organisms?|species|plants?|animals?|orbits?|stars|constellations?|enzymes?|reactions?|forces|electr\\w+|alk[ae]nes|hormones?|kidneys?|insects?|birds?|bees?|corals?|levers|pulleys|simple machines?',
+    'experiments?|chemical|atoms?|molecul\\w+|organisms?|species|plants?|animals?|orbits?|stars|constellations?|enzymes?|reactions?|forces|electr\\w+|alk[ae]nes|hormones?|kidneys?|insects?|birds?|bees?|stoichiometry|moles?|corals?|levers|pulleys|simple machines?',
   ),
   writing: says(
-    'grammar|punctuat\\w+|spellings?|adverb\\w*|adjectives?|nouns?|verbs?|pronouns?|determiners?|clauses?|commas?|apostrophes?|conjunctions?|sentences|paragraphs?|persuasive|narrative|editing|(?:give|deliver\\w*) (?:\\S+ ){1,3}speech|public speaking',
+    'grammar|punctuat\\w+|spellings?|adverb\\w*|adjectives?|nouns?|verbs?|pronouns?|determiners?|(?:past|present|future|perfect) tense|(?:direct|reported) speech|clauses?|commas?|apostrophes?|conjunctions?|sentences|paragraphs?|persuasive|narrative|editing|(?:give|deliver\\w*) (?:\\S+ ){1,3}speech|public speaking',
   ),
   reading: says(
     'macbeth|romeo|hamlet|othello|tempest|midsummer|inspector calls|christmas carol|scrooge|mice and men|steinbeck|dickens|priestley|jekyll|animal farm|mockingbird|outsiders|gatsby|lord of the flies|blood brothers|crucible|the giver|ozymandias|novel|poems?|poetry|poets?|stanzas?|staves?|act \\d|characters?|themes?|infer\\w*|comprehension|quot(?:es|ations?)|text(?:ual)? evidence|author|the writer|symbolism|foreshadowing|irony|syllables?|structure and language|language and structure|storm on the island|bayonet charge|last duchess|light brigade|dulce et|imagery|language paper|(?:analy[sz]ing|analysis of) language|phonics|digraphs?|context clues|synonyms?|retell\\w*|summari[sz]ing',
@@ -60,7 +60,7 @@ export const SUBJECT_SIGNS: Record<Subject, RegExp> = {
     'cooking|baking|(?:make|making) (?:\\w+ ){0,2}(?:salad|soup|bread|scones|pizzas?|sandwich\\w*|smoothies?)|knife skills|oven|bannock|damper|sewing|stitch\\w*|woodwork|soldering|prototypes?|cams?|(?:build|design)\\w* (?:\\w+ ){0,3}(?:bridges?|towers?)',
   ),
   music: says(
-    'ukuleles?|guitars?|recorders?|glockenspiels?|keyboards|crotchets?|quavers?|melod(?:y|ies)|singing|ostinatos?|rhythms?|drumming|orchestra|treble clef|pentatonic|bar blues',
+    'ukuleles?|guitars?|recorders?|glockenspiels?|keyboards|crotchets?|quavers?|melod(?:y|ies)|singing|ostinatos?|rhythms?|drumming|orchestra|treble clef|pentatonic|dynamics|tempo|bar blues',
   ),
   drama: says('drama|freeze[- ]?frames?|tableaux?|mime|hot[- ]?seating|physical theatre|devising'),
   sport: says(

@@ -5,6 +5,7 @@ import { GLOSSARY } from '../glossary';
 import type { Concept } from '../glossary/concept';
 import { lookUp } from '../glossary/look-up';
 import { namesOf } from '../glossary/names';
+import { TOPICS } from '.';
 import { TAUGHT_IN } from './place';
 import type { Subject } from './topic';
 import { partsOf, piecesOf, stemsOf, subjectWordsOf } from './wording';
@@ -43,5 +44,14 @@ export function isAllOf(text: string, concepts: readonly Concept[]): boolean {
 }
 
 /** Whether the term is a whole part of the goal, and not only mentioned along the way. */
-export const isCentral = (statement: string, concept: Concept): boolean =>
+const isCentral = (statement: string, concept: Concept): boolean =>
   piecesOf(statement).some((piece) => isAllOf(piece, [concept]));
+
+/** Whether the lesson is on this very term. One word that names a whole topic, such as “light”, is only its unit. */
+export function isTaught(statement: string, concept: Concept): boolean {
+  const { term } = concept;
+  const isAUnit = !term.includes(' ') && TOPICS.some(({ cue, covers }) => covers && cue.test(term));
+  return (
+    isAllOf(statement, [concept]) || (fold(statement).includes(fold(term)) && isCentral(statement, concept) && !isAUnit)
+  );
+}

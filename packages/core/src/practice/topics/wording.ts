@@ -1,8 +1,6 @@
 // Tells apart, in a teacher's goal, what is to be learned from how and where it is taught.
 import nlp from 'compromise';
 import { contentStems, wordsOf } from '../../text/words';
-import { GLOSSARY } from '../glossary';
-import { namesOf } from '../glossary/names';
 import { isRealWord } from '../pupil-words/dictionary';
 
 /** Numbers and contractions are left out, and spellings of one word are brought together. */
@@ -14,31 +12,31 @@ export const stemsOf = (text: string): string[] =>
 /** These say that something is taught, and nothing about what. */
 const OF_ANY_LESSON = new Set(
   stemsOf(`
-    intro introduction introduce lesson topic recap review revise revision reteach practice practise learn teach
-    understand know explore investigate identify recognise describe explain compare contrast name label sort group
-    order find work solve calculate use make draw write read build create show say tell give get keep look test measure
-    convert plan basic simple different difference between type kind part main key first new own more than vs versus
-    two three four step method skill problem question idea fact example thing way many much happen form apply evaluate
-    analyse discuss determine interpret represent including incl during correctly accurately strategy real given etc
-    context before after quiz assessment eoc sats mock intervention required consolidate extend challenge task activity
- sheet worksheet book unit their today begin start continue independently confidently efficiently answer
- decide whether relate able correct appropriate several variety made using used doing need higher foundation gcse exam focus word really
+    able accurately activity after analyse answer apply appropriate assessment basic before begin between book build
+    calculate challenge compare confidently consolidate context continue contrast convert correct correctly create
+    decide describe determine difference different discuss doing draw during efficiently eoc etc evaluate exam example
+    explain explore extend fact find first focus form foundation four gcse get give given group happen higher idea
+    identify incl including independently interpret intervention intro introduce introduction investigate keep key
+    kind know label learn lesson look made main make many measure method mock more much name need new order own part
+    plan prac practice practise problem question quiz read real really recap recognise relate represent required
+    reteach review revise revision sats say several sheet show simple skill solve sort start step strategy task teach
+    tell test than thing three topic two type understand unit use used using variety versus vs way whether word work
+    worksheet write
   `),
 );
 const MATERIALS = new Set(
   stemsOf(`
-    counter cube block base ten dienes numicon tile rod strip wall card dice coin manipulative concrete bar model number
-    line diagram picture photo video clip paper plate string straw stick balloon torch flashlight lamp ball globe ruler
-    calculator whiteboard ipad laptop chromebook desmos geogebra phet simulation lego playdough clay crayon chocolate
-    sweet candy skittles smarties oreo biscuit cookie pizza cake sugar pasta macaroni marshmallow jelly pipe cleaner bead
-    flyer catalogue menu recipe receipt game station pattern school class local garden bed playground yard field sport
-    football score data life world context temperature partner hand
+    ball balloon bar base bead bed biscuit block bottle box cake calculator candy card carton catalogue chalk
+    chocolate chromebook class clay cleaner clip coin concrete conker context cookie counter crayon cube cup data
+    desmos diagram dice dienes egg farm field flashlight flyer football game garden geogebra globe hand hoop ipad jar
+    jelly kai lamp laptop leaves lego life line local lollies macaroni manipulative map marshmallow menu model number
+    numicon oreo paper partner pasta pattern phet photo picture pipe pizza plate playdough playground receipt recipe
+    rod ruler school score simulation skittles smarties sneaker sport station stick straw string strip sugar sweet
+    tape temperature ten tile torch video wall whiteboard wool world yard yarn
   `),
 );
 
-const IN_A_TERM = new Set(stemsOf(GLOSSARY.flatMap(namesOf).join(' ')));
-
-const USING = / (using|with|through) ([^,:;()]+)/gi;
+const USING = / (?:using|with|through) ([^,:;()]+)/gi;
 /** The book or theme that a lesson is taught through. */
 const VEHICLE = /,? (?:using (?:the )?\p{Lu}\p{Ll}|(?:based on|link(?:ed|ing)? to|inspired by) )[^.:;()]*/u;
 const A_METHOD = /using (?:the )?(?:Pythag|Punnett|Newton|Ohm|Venn|Roman num|Scratch|Python)/;
@@ -49,11 +47,12 @@ const A_NAMED_PLACE = new RegExp(
 );
 /** Only for what is the same lesson wherever it is set, such as a point of grammar. */
 const ANY_SETTING =
-  / (?:about |on |in (?:an? |the |our |\p{Lu})|(?:of|from) \p{Lu}|to (?:describe|write)|for (?:an? |our ))[^,:;()]*?(?= with | \(|[,:;)]|$)(?: \([^()]*\))?/u;
+  / (?:about |on |in (?:an? |the |our |\p{Lu})|(?:of|from) \p{Lu}|to (?:describe|write|our )|for (?:an? |our ))[^,:;()]*?(?= with | \(|[,:;)]|$)(?: \([^()]*\))?/u;
 const BETWEEN_PARTS = /[;:] |(?<=\?) |\. |,? then | [–—-] |, (?!\d)/;
+const BETWEEN_PHRASES = / (?:using|with|by|to|for|where|across|of the) /;
 const ASIDE = / \([^()]*\)/g;
 const AN_ACTIVITY =
-  /\b(?:experiment|practical|lab|debate|game|hunt|fieldwork|role[- ]?play)\b|^(?:making|building|reading an?|designing) /i;
+  /\b(?:experiment|prac|practical|lab|debate|game|hunt|fieldwork|role[- ]?play)\b|^(?:making|building|reading an?|designing) /i;
 const MOST_NAME_WORDS = 12;
 
 export const partsOf = (statement: string): string[] =>
@@ -64,23 +63,18 @@ export const partsOf = (statement: string): string[] =>
 
 /** Its parts, and those parts split again where they join two things. */
 export const piecesOf = (statement: string): string[] =>
-  partsOf(statement).flatMap((part) => [
-    part,
-    ...part.split(/ (?:and|vs) /),
-    part.split(/ (?:using|with|by|to|for) /)[0]!,
-  ]);
+  partsOf(statement).flatMap((part) => [part, ...part.split(/ (?:and|vs) /), ...part.split(BETWEEN_PHRASES)]);
 
-/** The stems that say what is to be learned. What a lesson is taught “using” is a material, unless it is a term. */
+/** The stems that say what is to be learned. */
 export function subjectWordsOf(statement: string): string[] {
-  const materials = [...statement.matchAll(USING)].flatMap(([, link, words]) =>
-    stemsOf(words!).filter((each) => link !== 'using' || IN_A_TERM.has(each)),
-  );
+  const materials = [...statement.matchAll(USING)].flatMap(([, words]) => stemsOf(words!));
   const elsewhere = stemsOf(statement.replace(USING, ' '));
   const words = [...elsewhere, ...materials.filter((each) => !MATERIALS.has(each))];
   return [...new Set(words)].filter((each) => !OF_ANY_LESSON.has(each));
 }
 
-const isAName = (words: string) => !wordsOf(words).every(isRealWord) || nlp(words).has('#Place');
+const isAPlace = (name: string, phrase: string) =>
+  nlp(name).has('#Place') || (!phrase.includes(' vs ') && !wordsOf(name).every(isRealWord));
 
 /** The words, exactly as typed, that give the lesson's book, theme or place. Empty if there are none. */
 export function settingOf(statement: string, takesAny = false): string {
@@ -88,7 +82,7 @@ export function settingOf(statement: string, takesAny = false): string {
   if (vehicle && !A_METHOD.test(vehicle)) return vehicle;
   const [place, name] = A_NAMED_PLACE.exec(statement) ?? [];
   // In “Angles in Polygons”, the capital is only a heading's.
-  if (place && (!name || isAName(name))) return place;
+  if (place && (!name || isAPlace(name, place))) return place;
   return (takesAny && ANY_SETTING.exec(statement)?.[0]) || '';
 }
 
@@ -99,7 +93,8 @@ export const activityIn = (statement: string): string | undefined =>
     .find((part) => AN_ACTIVITY.test(part));
 
 /** What the teacher said that the lesson is taught with. */
-export const meansIn = (statement: string): string | undefined => / (using [^,:;().]+)/.exec(statement)?.[1];
+export const meansIn = (statement: string): string | undefined =>
+  / (using [^,:;().]+|word(?:ed)? problems)/.exec(statement)?.[1];
 
 /** Whether the goal names several things to be learned. */
 export const isAList = (statement: string): boolean =>

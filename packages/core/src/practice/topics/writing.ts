@@ -447,7 +447,7 @@ export const WRITING: readonly Topic[] = [
     reach: 'broad',
     name: 'grammar and punctuation',
     cue: says(
-      'grammar|punctuation|SPaG|adverbs?|adjectives?|nouns?|verbs?|pronouns?|prepositions?|clauses?|commas?|apostrophes?|tenses?|conjunctions?|sentences?|full stops?|capital letters?|semi-?colons?|passive voice|noun phrases?',
+      'grammar|dialogue|punctuation|SPaG|adverbs?|adjectives?|nouns?|verbs?|pronouns?|prepositions?|clauses?|commas?|apostrophes?|tenses?|conjunctions?|sentences?|full stops?|capital letters?|semi-?colons?|passive voice|noun phrases?',
     ),
     goal: 'use it correctly in a sentence of their own, and say what it does',
     snag: 'The labels are abstract, and copying whole sentences takes effort away from the one thing being learnt.',

@@ -157,6 +157,30 @@ export const BARRIERS: readonly Barrier[] = [
     },
   },
   {
+    id: 'mouthing',
+    cue: says('in(?:to)? (?:his|her|their) mouths?|mouth(?:s|ing)|pica|eats (?:everything|things)|swallow\\w*'),
+    phrases: ['one puts things in his mouth'],
+    label: 'Things in the mouth',
+    text: 'Small parts and substances are unsafe for a pupil who puts things in their mouth.',
+    option: {
+      udl: '4.2',
+      text: 'Use only large, non-toxic things, with no small magnets or button batteries. Count them out and back in, keep an adult beside the pupil, and offer something that is safe to chew.',
+    },
+  },
+  {
+    id: 'danger',
+    cue: says(
+      'no (?:fear|sense) of (?:anything|danger)|(?:no|little|poor) (?:danger|safety|risk) awareness|fearless|reckless',
+    ),
+    phrases: ['one has no sense of danger'],
+    label: 'Hidden risks',
+    text: 'A danger that is only talked about may not be noticed in the moment.',
+    option: {
+      udl: '4.2',
+      text: 'Show and rehearse each safety rule, hand out equipment a step at a time, and keep an adult beside anything that could hurt.',
+    },
+  },
+  {
     id: 'sight',
     cue: says('visual(?:ly)?[- ]impair\\w*|(?<!colou?r[- ]?)blind|low vision|sight\\w*|braille|VI'),
     phrases: ['a visually impaired pupil'],
@@ -285,7 +309,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'rushing',
-    cue: says('rush\\w*|careless|(?:don.?t|never|not) check\\w*|show (?:their )?working'),
+    cue: says('show (?:their )?work|rush\\w*|careless|(?:don.?t|never|not) check\\w*|show (?:their )?working'),
     phrases: ['they rush and make slips'],
     label: 'Checking as they go',
     text: 'If finishing looks like the goal, pupils have no reason to stop and check.',
@@ -330,7 +354,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'comments',
     cue: says(
-      'racist|slurs?|strong (?:views|opinions)|(?:make|makes|making|unkind|rude|sexist|racist|inappropriate) (?:comments|remarks|jokes)|banter|teas(?:e|ing)',
+      'n[- ]word|racist|slurs?|strong (?:views|opinions)|(?:make|makes|making|unkind|rude|sexist|racist|inappropriate) (?:comments|remarks|jokes)|banter|teas(?:e|ing)',
     ),
     phrases: ['some will make comments'],
     label: 'Hurtful comments',
@@ -410,7 +434,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'notation',
-    cue: says('notation|read(?:ing)? music|symbols'),
+    cue: says('notation|read(?:ing)? music|(?<!half )symbols'),
     phrases: ['cannot read notation'],
     label: 'Notation',
     text: 'Symbols that have not been taught stand between pupils and the task.',
@@ -443,7 +467,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'long-answers',
     cue: says(
-      'essays?|(?:long|extended) (?:\\w+ )?(?:answers?|writing)|planning|organi[sz]\\w+ (?:their )?(?:ideas|writing|thoughts)|structur\\w+',
+      '\\d{1,2}[- ]mark\\w*|essays?|(?:long|extended) (?:\\w+ )?(?:answers?|writing)|planning|organi[sz]\\w+ (?:their )?(?:ideas|writing|thoughts)|structur\\w+',
     ),
     phrases: ['long exam answers put them off'],
     label: 'Long answers',
@@ -455,7 +479,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'typing',
-    cue: says('typing|keyboard skills'),
+    cue: says('(?<!voice )typing|keyboard skills'),
     phrases: ['typing is slow'],
     label: 'Typing',
     text: 'Slow typing uses up the time meant for thinking.',
@@ -464,7 +488,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'writing',
     cue: says(
-      'only draws?|pen(?:cil)? to paper|copy (?:from|off) the board|letter formation|(?<!essay |extended )writ\\w+|copying|handwriting|dysgraphi\\w*|spelling|recording',
+      'voice typing|speech[- ]to[- ]text|scrib\\w+|only draws?|pen(?:cil)? to paper|copy (?:from|off) the board|letter formation|(?<!essay |extended )writ\\w+|copying|handwriting|dysgraphi\\w*|spelling|recording',
     ),
     phrases: ['will not put pen to paper', 'reluctant writers', 'handwriting is slow'],
     label: 'Writing',
@@ -532,6 +556,19 @@ export const BARRIERS: readonly Barrier[] = [
     },
   },
   {
+    id: 'retention',
+    cue: says(
+      '(?:remember|retain|recall|forg[eo]t)\\w* (?:\\w+ )?(?:quot\\w+|facts|dates|formula\\w*|anything|everything|it all|last (?:week|lesson|term|year))|retention|doesn.?t stick',
+    ),
+    phrases: ['they forget it all by next lesson'],
+    label: 'Remembering',
+    text: 'If the task depends on recalling earlier work, pupils who cannot are shut out of today’s thinking.',
+    option: {
+      udl: '3.4',
+      text: 'Start with three unmarked recall questions, show the answers, and leave the few facts or quotations that today needs on a card.',
+    },
+  },
+  {
     id: 'memory',
     cue: says(
       'recall|memory|forget\\w*(?! (?:to|the|their)\\b)|(?<!hear )instructions|directions|multi[- ]?step|remember\\w*|retain\\w*|lose (?:track|their place)|sequencing|steps',
@@ -571,7 +608,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'speaking',
     cue: says(
-      "(?:doesn.?t|don.?t|never) (?:speak|talk|answer|volunteer)|whakam[aā]|hands? up|eye gaze|non-?speaking|(?:non|pre|minimally)[- ]?verbal|AAC|PECS|communication (?:book|board|device|aid)|talker|makaton|mutism|mute|shy|stammer\\w*|stutter\\w*|speak(?:ing)?(?= (?:in front|up|aloud|out)|$)|(?:won['’]?t|not) (?:speak|talk|read (?:out|aloud))|quiet (?:ones|pupils|students|girls)|presenting",
+      "being (?:asked|called on|picked|put on the spot)|cold[- ]call\\w*|(?:doesn.?t|don.?t|never) (?:speak|talk|answer|volunteer)|whakam[aā]|hands? up|eye gaze|non-?speaking|(?:non|pre|minimally)[- ]?verbal|AAC|PECS|communication (?:book|board|device|aid)|talker|makaton|mutism|mute|shy|stammer\\w*|stutter\\w*|speak(?:ing)?(?= (?:in front|up|aloud|out)|$)|(?:won['’]?t|not) (?:speak|talk|read (?:out|aloud))|quiet (?:ones|pupils|students|girls)|presenting",
     ),
     phrases: ['some will not speak in front of the class'],
     label: 'Answering aloud',
@@ -597,7 +634,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'painful',
     cue: says(
-      '^sensitive$|cancer|terminal\\w*|in hospital|suicide|self[- ]harm|funeral|tangi|sorry business|undocumented|deport\\w+|deployed|lost (?:their )?homes?|homeless|(?:is|are) sensitive|(?:family|families|relatives|grandparents|parents) (?:\\w+ ){0,2}(?:attended|affected|survivors|lived through)|(?:were|was) (?:flooded|evacuated)|young carers?|(?:sad|difficult|distressing) (?:topics?|content|stor\\w+)|close to (?:home|the bone)|prison|divorc\\w+|passed away|lost (?:his|her|their|a) (?!place)\\w+|eating disorders?|adopted|foster\\w*|fled|refugees?|trauma\\w*|bereave\\w+|(?:bad|difficult|personal) experiences?|sensitive (?:topic|subject|issue)s?|upsetting|triggers?|in care|looked[- ]after|died',
+      'heart attack|had a stroke|(?:seriously|very) (?:ill|sick|unwell)|overdose|^sensitive$|cancer|terminal\\w*|in hospital|suicide|self[- ]harm|funeral|tangi|sorry business|undocumented|deport\\w+|deployed|lost (?:their )?homes?|homeless|(?:is|are) sensitive|(?:family|families|relatives|grandparents|parents) (?:\\w+ ){0,2}(?:attended|affected|survivors|lived through)|(?:were|was) (?:flooded|evacuated)|young carers?|(?:sad|difficult|distressing) (?:topics?|content|stor\\w+)|close to (?:home|the bone)|prison|divorc\\w+|passed away|lost (?:his|her|their|a) (?!place)\\w+|eating disorders?|adopted|foster\\w*|fled|refugees?|trauma\\w*|bereave\\w+|(?:bad|difficult|personal) experiences?|sensitive (?:topic|subject|issue)s?|upsetting|triggers?|in care|looked[- ]after|died',
     ),
     phrases: [
       'the topic may be upsetting for one child',
@@ -625,7 +662,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'allergy',
     cue: says(
-      'co?eliac|gluten|anaphyla\\w+|epi-?pen|heart condition|seizures?|eczema|in(?:to)? (?:his|her|their) mouths?|pica|allerg\\w+|asthma|diabet\\w+|epilep\\w+|dietary|medical',
+      'co?eliac|gluten|anaphyla\\w+|epi-?pen|heart condition|seizures?|eczema|allerg\\w+|asthma|diabet\\w+|epilep\\w+|dietary|medical',
     ),
     phrases: ['allergies'],
     label: 'Health',
@@ -694,7 +731,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'setbacks',
     cue: says(
-      'tears? up|flips? (?:out|tables)|melts? down|upset (?:when|if)|hides?|cries|tears|walks? out|storms? \\w+|perfection\\w*|gives? up|giving up|frustrat\\w+|meltdowns?|resilience|(?:hates?|fears?|upset by) errors|rip\\w* up|shuts? down',
+      'leaves (?:the room|when|class)|tears? up|flips? (?:out|tables)|melts? down|upset (?:when|if)|hides?|cries|tears|walks? out|storms? \\w+|perfection\\w*|gives? up|giving up|frustrat\\w+|meltdowns?|resilience|(?:hates?|fears?|upset by) errors|rip\\w* up|shuts? down',
     ),
     phrases: ['cries when the work is hard', 'they give up when it goes wrong'],
     label: 'When it goes wrong',
@@ -744,7 +781,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'waiting',
     cue: says(
-      '(?:no|without (?:an?|my)) (?:TA|EA|SNA|LSA|SLSO|aide|para\\w*|teacher aide|support|co-?teacher)|(?:TA|EA|SNA|LSA|aide|para|co-?teacher)(?:.s| is| only)? (?:off|out|away|absent|sick|only|shared|pulled|leaves|until)|on my own|[3-6]\\d (?:kids|students|pupils|children|in the)|wait\\w*|queu\\w+|(?:one|only) adult|no TA|large class|class of \\d+',
+      'one teacher|2\\d (?:kids|students|pupils|children)$|(?:no|without (?:an?|my)) (?:TA|EA|SNA|LSA|SLSO|aide|para\\w*|teacher aide|support|co-?teacher)|(?:TA|EA|SNA|LSA|aide|para|co-?teacher)(?:.s| is| only)? (?:off|out|away|absent|sick|only|shared|pulled|leaves|until)|on my own|[3-6]\\d (?:kids|students|pupils|children|in the)|wait\\w*|queu\\w+|(?:one|only) adult|no TA|large class|class of \\d+',
     ),
     phrases: ['waiting for help'],
     label: 'Waiting for help',
@@ -783,7 +820,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'tired',
     cue: says(
-      'work\\w* (?:nights|late|shifts)|up (?:all night|late)|asleep|exhausted|shattered|fried|drained|knackered|after school|P[56]|mocks|heat ?wave|(?:too|very|so) hot|^hot|no (?:air ?con\\w*|AC|shade)|fri(?:day)? pm|end of (?:the )?(?:day|term|week)|double(?: lesson| period| on)|period [56]|tired\\w*|sleepy|first period|last (?:period|lesson)|friday afternoon|fatigue',
+      '(?:AC|air ?con\\w*) (?:is )?(?:broken|out)|work\\w* (?:nights|late|shifts)|up (?:all night|late)|asleep|exhausted|shattered|fried|drained|knackered|after school|P[56]|mocks|heat ?wave|(?:too|very|so) hot|^hot|no (?:air ?con\\w*|AC|shade)|fri(?:day)? pm|end of (?:the )?(?:day|term|week)|double(?: lesson| period| on)|period [56]|tired\\w*|sleepy|first period|last (?:period|lesson)|friday afternoon|fatigue',
     ),
     phrases: ['tired by the afternoon'],
     label: 'Low energy',
@@ -921,7 +958,7 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'excited',
-    cue: says('(?:gets?|being) silly|excit\\w+|spills?|silly with|mess about|safety'),
+    cue: says('excitable|first prac\\w*|(?:gets?|being) silly|spills?|silly with|mess about|safety'),
     phrases: ['they get excitable with equipment'],
     label: 'Excitement and equipment',
     text: 'New equipment draws all the attention, so instructions given after it arrives are lost.',
@@ -1004,7 +1041,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'unsettled',
     cue: says(
-      'ratty|rowdy|feral|on report|hyped|buzzing|after (?:PE|gym|swimming|assembly)|behaviou?r\\w*|disrupt\\w+|SEMH|dysregulat\\w+|outbursts?|anger|angry|unsettled|high as (?:a )?kites?|giddy|wound up|after (?:lunch|break|recess)',
+      'excit\\w+|ratty|rowdy|feral|on report|hyped|buzzing|after (?:PE|gym|swimming|assembly)|behaviou?r\\w*(?! plan)|disrupt\\w+|SEMH|dysregulat\\w+|outbursts?|anger|angry|unsettled|high as (?:a )?kites?|giddy|wound up|after (?:lunch|break|recess)',
     ),
     phrases: ['unsettled after lunch'],
     label: 'Feeling unsettled',

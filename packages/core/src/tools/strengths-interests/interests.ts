@@ -7,7 +7,7 @@ import { withoutFullStop } from '../../text/words';
 import { beforeRemark, isRequest } from './remarks';
 
 const MOST_INTERESTS = 3;
-const MOST_INTEREST_WORDS = 6;
+const MOST_INTEREST_WORDS = 8;
 const DISLIKE =
   /\b(?:hates?|dislikes?|not|never|scared|afraid|upsets?|nothing|none|unsure|no idea|dunno)\b|n['’]t\b|\bdoesnt\b/i;
 /** “Talks of nothing else” is the opposite of a dislike. */
@@ -16,7 +16,7 @@ const ALL_THE_TIME =
 const LEAD_IN =
   /^.{0,40}?\b(?:loves|(?<=they |I )love|likes?|enjoys?|into|obsessed with|interested in|fascinated by|fan of|mad (?:about|on)|knows (?:everything|all) about|anything (?:about|to do with)) /i;
 const FILLER =
-  /^(?:(?:also|maybe|mainly|mostly|especially|esp|particularly|really|just|and|watching|playing|collecting|all things|anything) )+/iu;
+  /^(?:(?:also|maybe|mainly|mostly|especially|esp|particularly|really|just|and|watching|playing|collecting|all things|anything(?! with| that)) )+/iu;
 const COMPANY =
   / (?:with (?:his|her|their|my|grand\w+|mum|mom|dad|nan)\b.*|stuff|etc|a lot|at the (?:moment|minute))$/i;
 // “Buses - knows every route” says more about one interest, and names no second.

@@ -2,11 +2,13 @@ import type { Draft } from '../../compose/plan';
 import { GRAVE_WAYS, GRAVE_WRITING_WAYS, OPEN_WAYS, QUIZ_WAY } from '../../practice/topics/any-topic';
 import { hasNoNumbers, type Lesson } from '../../practice/topics/lesson';
 import { fill } from '../../text/template';
-import { capitalise } from '../../text/words';
+import { capitalise, wordsOf } from '../../text/words';
 import type { NamedInterest } from './interests';
 
 export const NO_PREPARATION = 'no preparation';
 const WAYS = 3;
+const MOST_REPEATED_WORDS = 7;
+const NAMES_THE_GOAL = /\{(?:topic|name)\}/;
 /** “A moment in chess” reads well, but “a moment in snails” does not. */
 const WITHIN_IT = /\b(in|from) \{interest\}/;
 const A_PLURAL = /^(?!\w+ing )(?:\S+ )*\p{Ll}+[^s]s$|^\p{Lu}\p{Ll}+s$/u;
@@ -33,14 +35,18 @@ const slotsIn = (template: string) => [...template.matchAll(/\{(\w+)\}/g)].map((
  */
 export function waysIn(lesson: Lesson, interests: readonly NamedInterest[]): Draft[][] {
   const templates = templatesFor(lesson);
+  const isLong = wordsOf(lesson.particulars.name).length > MOST_REPEATED_WORDS;
   const turns = [...interests, ...interests.filter(({ id }) => id)];
   const waiting = templates.map((_, at) => turns[at % turns.length]!);
   return templates.map((template, at) => {
     const needsParticulars = slotsIn(template).some((slot) => slot !== 'interest' && !(slot in lesson.particulars));
     const suited = waiting.findIndex(({ id }) => !!id === needsParticulars);
     const [first] = waiting.splice(Math.max(0, suited), 1);
+    // A long goal is quoted once, since it would clog every line.
+    const isSaid = isLong && templates.slice(0, at).some((each) => NAMES_THE_GOAL.test(each));
+    const particulars = { ...lesson.particulars, ...(isSaid && { topic: 'this topic', name: 'this topic' }) };
     return [...new Set([first!, ...interests])].map(({ name, world }) => {
-      const values = withCapitals({ ...world, ...lesson.particulars, interest: name });
+      const values = withCapitals({ ...world, ...particulars, interest: name });
       const way = slotsIn(template).every((slot) => slot in values) ? template : OPEN_WAYS[at]!;
       return {
         label: at === 0 ? `${capitalise(name)}, ${NO_PREPARATION}` : capitalise(name),

@@ -7,7 +7,7 @@ import { namesDeclinedPractice } from '../../safety/declined';
 import { fill } from '../../text/template';
 
 const MOST_BARRIERS = 7;
-const SURE = 0.55;
+const SURE = 0.65;
 const MOST_MENTIONS = 10;
 const WHO_THEY_ARE = ['autistic', 'range'];
 const NOTHING = /^(?:none|n\/?a|no|nothing|not sure|unsure|it['’]?s \w+|\W*)$/i;

@@ -1,7 +1,7 @@
 // What the plan says about the subject itself: its hard part and its words.
 import type { Draft } from '../../compose/plan';
 import { hasNoNumbers, type Lesson } from '../../practice/topics/lesson';
-import { isCentral } from '../../practice/topics/terms';
+import { isTaught } from '../../practice/topics/terms';
 import type { UdlOption } from '../../practice/udl-options/option';
 import { uncapitalise } from '../../text/words';
 
@@ -10,7 +10,7 @@ const CHOOSE_WORDS =
   'Before the main task, teach the three words that it most depends on, each with a picture and an example, and keep them on show.';
 
 export function topicBarrier({ snag, near, terms }: Lesson, statement: string): Draft {
-  const term = near ? undefined : terms.find((each) => isCentral(statement, each));
+  const term = near ? undefined : terms.find((each) => isTaught(statement, each));
   const missed = term ? ` One point about “${term.term}” is easily missed. ${term.watchOut}` : '';
   return { label: 'In this topic', text: `${snag}${missed} See UDL 2.5 below.` };
 }

@@ -1,7 +1,7 @@
 import type { Draft, Drafter, SectionPlan } from '../../compose/plan';
 import { designLesson } from '../../practice/topics/lesson';
 import type { Subject } from '../../practice/topics/topic';
-import { activityIn, isAList, meansIn, quoted, shortNameOf } from '../../practice/topics/wording';
+import { quoted, shortNameOf } from '../../practice/topics/wording';
 import { UDL } from '../../practice/udl';
 import type { Barrier, UdlOption } from '../../practice/udl-options/option';
 import { ageNamedIn } from '../../task/age';
@@ -14,6 +14,7 @@ import { readBarriers } from './barriers';
 import { topicBarrier, waysToShow } from './content';
 import { HEADINGS, type udlLessonPlanner } from './form';
 import { aimOf, readAsked, teachable } from './goal';
+import { inOwnWords } from './own-words';
 import { readResources } from './resources';
 import { timeline } from './timeline';
 
@@ -39,7 +40,8 @@ function unanswered(others: readonly string[]): Draft[] {
 
 const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
   const text = teachable(inputs.topic);
-  const { statement, notes } = readAsked(text);
+  const asked = readAsked(text);
+  const { statement } = asked;
   const lesson = await designLesson(kit, statement, text);
   const { engage, scaffold, subject, particulars } = lesson;
   const isPhysical = !!subject && WITH_THE_BODY.includes(subject);
@@ -67,24 +69,9 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
       .map(({ udl, text }) => ({ label: `${capitalise(UDL[udl])} (UDL ${udl})`, text: about(text) })),
   });
   const isYoung = (ageNamedIn(text) ?? kit.context.age) === '5-7';
-  const own = [lesson.setting || (lesson.isExact && meansIn(statement)), activityIn(statement), ...notes].flatMap(
-    (words) => (words ? quoted(words) : []),
-  );
-  const toInclude = own.length > 0 ? ` Build in what you noted: ${withFullStop(listOf(own))}` : '';
+  const { model, practice, checks } = inOwnWords(lesson, asked);
   const toHand = resources.equipment.length > 0 ? ` To hand: ${listOf(resources.equipment)}.` : '';
-  const hasParts = !lesson.isExact && isAList(statement);
-  const isNamedInModel = about(lesson.model).includes(quoted(statement));
-  const toName =
-    lesson.isExact || hasParts || lesson.model.includes('{topic}')
-      ? ''
-      : `${withFullStop(`The focus is ${quoted(statement)}`)} `;
-  const toCover = hasParts ? ` Give each part ${isNamedInModel ? '' : `of ${quoted(statement)} `}its own example.` : '';
-  const toCheck = hasParts ? [`Add a quick question on any part of ${quoted(statement)} that this leaves out.`] : [];
-  const parts = timeline(
-    { ...lesson, model: toName + lesson.model + toCover, practice: lesson.practice + toInclude + toHand },
-    inputs.minutes,
-    isYoung,
-  );
+  const parts = timeline({ ...lesson, model, practice: practice + toHand }, inputs.minutes, isYoung);
 
   return {
     title: capitalise(shorten(shortNameOf(statement) ?? statement, LONGEST_TITLE)),
@@ -117,7 +104,7 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
         shape: 'timeline',
         slots: parts.map((part) => ({ ...part, text: about(part.text) })),
       },
-      { heading: HEADINGS.check, shape: 'list', slots: [about(lesson.check), ...toCheck, NEXT_STEP] },
+      { heading: HEADINGS.check, shape: 'list', slots: [...checks.map(about), NEXT_STEP] },
     ],
   };
 };

@@ -22,6 +22,7 @@ const ABOUT_THE_LESSON =
 /** A sentence with one of these is about the class or the day, and adds nothing to the topic. */
 const A_REMARK =
   /\b(?:I|we|they|s?he|it|there|my|is|are|was|were|has|have|will|needs?|wants?|please|kids?|students|pupils|class|lesson|week|today|tomorrow|\w+day|test|quiz|mock|exam|observ\w+|inspect\w+|ofsted|page|ch|thanks)\b|n['’]t\b/i;
+const A_TOPIC_FIRST = /^.{3,60}?(?::| [–—-]) /;
 const OWN_WAY_TO_LISTEN = 'Find what helps them to listen, and show that they have understood';
 const MASKING = ['stillness', 'eye-contact'].map(assumptionCue);
 
@@ -59,6 +60,8 @@ export function readAsked(text: string): Asked {
 export function aimOf(statement: string, { goal, isExact }: Lesson): string {
   const aim = ownAim(statement);
   const sign = fill(goal, { topic: 'this topic' });
-  if (!aim) return `The lesson is on ${withFullStop(quoted(statement))} By the end, everyone can ${sign}.`;
+  const afterTopic = isExact ? undefined : ownAim(statement.replace(A_TOPIC_FIRST, ''));
+  if (!aim)
+    return `The lesson is on ${withFullStop(quoted(statement))} By the end, everyone can ${afterTopic ?? sign}.`;
   return `By the end, everyone can ${aim}.${isExact ? '' : ` To show it, pupils ${sign}.`}`;
 }

@@ -71,4 +71,25 @@ export const ENGLISH: readonly Kind[] = [
       'Put five short quotations on cards. The student turns them into a profile of the character in the style of {interest}, with one version for each point in the story.',
     ],
   },
+  {
+    id: 'word-reading',
+    suits: ['reading'],
+    cue: says('syllab\\w+|decod\\w+|fluen\\w+|multisyllabic|read\\w* (?:aloud|with expression)'),
+    goal: 'use today’s strategy to read something new',
+    snag: 'Reading aloud is public, and guessing from the first letter feels quicker than working a word out.',
+    choice: 'Let pupils choose which words or lines to practise, and who hears them.',
+    show: 'Enlarge a few words or lines for {topic}, and mark their parts as you say them.',
+    express: 'Let pupils mark or cut up the print, and read to one partner, to you or to a recorder.',
+    opener: 'Read one example in two ways, and ask which helped more.',
+    model: 'Use {topic} on two examples, a step at a time, then read them together.',
+    practice: 'Pupils mark up their own examples, and read each twice, with no timer.',
+    stretch: 'Pupils analyse one that the strategy does not solve, and say what else to try.',
+    check:
+      'Give one new example for {topic}, to each pupil quietly. Look for the strategy being used, more than for speed.',
+    job: 'marks up each example for the pair',
+    ways: [
+      'Ask for the longest words and best lines that the student knows from {interest}. Write them down, for them to mark up and read with today’s strategy.',
+      'Write a short piece about {interest} with today’s kind of words in it. The student marks it up and reads it, then does so with the class text.',
+    ],
+  },
 ];

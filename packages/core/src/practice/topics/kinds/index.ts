@@ -8,6 +8,7 @@ import { ARTS } from './arts';
 import { ENGLISH } from './english';
 import { KNOWING } from './knowing';
 import { MATHS } from './maths';
+import { STRANDS } from './strands';
 import { THINKING } from './thinking';
 
 /** A topic that is a way of working. Its own cue shows only its subject, so some are given a closer one. */
@@ -34,7 +35,7 @@ const CLOSER_CUES = {
   maps: 'locat\\w+|counties|provinces|states and|capitals?|continents|(?:countries|rivers|mountains|cities|regions) of|map (?:skills|symbols)|atlas\\w*',
   government: '(?:levels|branches|systems?) of government|parliament|bill becomes?|laws are made',
   trade: 'fair ?trade|supply chains?|silk roads?|trade routes?|food miles',
-  rights: "bill of rights|(?:human|children['’]s) rights|rights of the child|amendments?|charter of rights",
+  rights: "bill of rights|(?:human|children['’]s) rights|rights of the child|first amendment|charter of rights",
   friendship: 'friend\\w*|fall(?:ing)? out|conflict|relationships?|bullying|kindness',
   'word-problems': 'word(?:ed)? problems?|(?:multi|two)[- ]step problems?|problem solving',
   drawing: 'observational|still life|shading|perspective|sketching|tonal|self[- ]portraits?',
@@ -55,17 +56,16 @@ const KINDS: readonly Kind[] = [
   ...KNOWING,
   ...THINKING,
   ...MATHS,
+  ...STRANDS,
 ];
-/** They name a field and no kind of thinking, so they wait until nothing else is asked for. */
-const FIELDS = ['body', 'biomes', 'environment'];
-/** “How” and “why” open many goals that go on to ask for something more exact. */
-const LOOSE = ['explaining', 'designing'];
+/** These say less about a lesson than the rest, so each row waits until no kind before it is named. */
+const LOOSER = [['designing'], STRANDS.map(({ id }) => id), ['explaining'], ['body', 'biomes', 'environment']];
 const A_PRACTICAL_SKILL =
   /^(?:how to|learning to) |\bskills\b|^(?:mak|build|weav|ty|fold|plant|carv|us|tun|mend|wash)ing /i;
 
 /** The kind of learning that is named first, or else the subject's usual one. */
 export function kindOf(statement: string, subject: Subject | undefined): Design {
-  const standing = ({ id }: Kind) => (FIELDS.includes(id) ? 2 : LOOSE.includes(id) ? 1 : 0);
+  const standing = ({ id }: Kind) => LOOSER.findIndex((ids) => ids.includes(id));
   const [named] = KINDS.filter(({ suits }) => suits.includes(subject ?? 'unknown'))
     .filter(({ cue, unless }) => cue.test(statement) && !unless?.test(statement))
     .sort((a, b) => standing(a) - standing(b) || statement.search(a.cue) - statement.search(b.cue));

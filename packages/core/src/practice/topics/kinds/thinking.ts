@@ -28,7 +28,7 @@ export const THINKING: readonly Kind[] = [
   },
   {
     id: 'staying-safe',
-    suits: ['wellbeing', 'science', 'making', 'unknown'],
+    suits: ['wellbeing', 'science', 'unknown'],
     cue: says('safety|(?:stay|keep)\\w* safe|hazards|emergency'),
     goal: 'spot a danger, say the safe thing to do, and say who to get help from',
     snag: '“Be careful” does not say what to do, and frightening stories can crowd out the rule.',
@@ -172,7 +172,7 @@ export const THINKING: readonly Kind[] = [
   {
     id: 'investigating',
     suits: ['science', 'geography'],
-    cue: says('investigat\\w+|experiments?|practical|fieldwork|survey'),
+    cue: says('investigat\\w+|experiments?|prac|practical|lab|fair test|fieldwork|survey'),
     goal: 'collect results, and say what they show',
     snag: 'Following a method, handling things and recording all come at once, so the question gets lost.',
     words: ['prediction', 'result', 'conclusion'],

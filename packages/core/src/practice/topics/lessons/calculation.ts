@@ -191,7 +191,7 @@ export const CALCULATION = lessonsIn(SHARED, [
   {
     name: 'giving change',
     cue: says('(?:giv|mak|find|calculat|work)\\w* (?:out )?(?:the )?change|change from'),
-    covers: 'money coin note bill pound pence dollar cent euro shop total cost add subtract count',
+    covers: 'from money coin note bill pound pence dollar cent euro shop total cost add subtract count',
     goal: 'work out change by counting on from the price',
     snag: 'Change is a difference, and crossing a whole pound, euro or dollar takes two steps.',
     words: ['price', 'total', 'change'],

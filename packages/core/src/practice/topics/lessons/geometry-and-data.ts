@@ -468,7 +468,8 @@ export const GEOMETRY_AND_DATA = lessonsIn(SHARED, [
   {
     name: 'bar charts and pictograms',
     cue: says('(?:bar|column|picture) (?:charts?|graphs?)|pictogra\\w+|tally'),
-    covers: 'column picture graph pictograph scaled survey collect favourite favorite frequency display',
+    covers:
+      'symbol fruit pet colour column picture graph pictograph scaled survey collect favourite favorite frequency display',
     goal: 'show data in today’s kind of chart, and read it using its scale or key',
     snag: 'One square or picture can stand for more than one, and neat drawing competes with thinking.',
     words: ['scale', 'key', 'total'],

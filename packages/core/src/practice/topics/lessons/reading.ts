@@ -218,7 +218,7 @@ export const READING = lessonsIn(SHARED, [
     cue: says('ethos|rhetorical appeals'),
     covers: 'rhetorical rhetoric persuasive ad ads advert advertisement advertising commercial speech',
     goal: 'name an appeal, and explain how it works on an audience',
-    snag: 'The Greek terms hide simple ideas, and one advert often uses all three.',
+    snag: 'The Greek terms hide simple ideas, and one text often uses all three.',
     words: ['ethos', 'pathos', 'logos'],
     choice: 'Let pupils choose which advert or speech to study.',
     show: 'Pair each term with a symbol and a plain word: trust, feeling and reason.',

@@ -196,7 +196,7 @@ export const SHAPE = lessonsIn(SHARED, [
   {
     name: 'the 24-hour clock',
     cue: says('24[- ]?(?:hour|hr)|am and pm'),
-    covers: 'hr am pm digital analogue analog',
+    covers: 'from hr am pm digital analogue analog',
     goal: 'convert between 12-hour and 24-hour times',
     snag: 'The hours pass 12, so 15:00 gets read as 5 o’clock.',
     words: ['noon', 'midnight', '24-hour'],
@@ -231,6 +231,26 @@ export const SHAPE = lessonsIn(SHARED, [
     ways: [
       'Ask what {character} might need to weigh. The student draws a scale for it with some numbers missing, for you to read.',
       'Print scales that each hold something to do with {interest}. The student works out the steps, and reads them.',
+    ],
+  },
+  {
+    name: 'the volume of cones and spheres',
+    cue: says('volumes? of (?:\\S+ ){0,3}(?:cones?|spheres?)'),
+    covers: 'cylinder formula',
+    goal: 'use a formula to find the volume of a cone or a sphere',
+    snag: 'The formulae look alike, and the diameter or the slant gets used by mistake.',
+    words: ['radius', 'perpendicular height', 'volume'],
+    choice: 'Let pupils choose real cones and balls to work on.',
+    show: 'Pour three cones into a matching cylinder, beside labelled formula cards.',
+    opener: 'Ask how many full cones would fill a cylinder of the same width and height.',
+    model: 'With a radius of 3, a cone of height 4 is ⅓ × π × 3² × 4 = 12π. A sphere is 4/3 × π × 3³ = 36π.',
+    practice: 'Pupils mark the radius and any height, pick the formula and calculate.',
+    stretch: 'Pupils judge whether a melted scoop would fit in its cone.',
+    check: 'Give a radius of 6. Look for 60π for a cone of height 5, or 288π for a sphere.',
+    job: 'checks whether each question gives the radius or the diameter',
+    ways: [
+      'The student sketches a trophy for {interest} made of a cone and a sphere, picks the measurements and finds each volume.',
+      'Give cone-shaped and round snack holders for {event}. The student works out which holds more.',
     ],
   },
 ]);
