@@ -17,7 +17,9 @@ function withBaseVerbs(words: string): string {
   if (!ending || based.toLowerCase() === words.toLowerCase()) return based;
   return based.replace(/(?<=(?:\band|\bor|\bthen|,) )\w+\b.{0,10}/g, (rest, at: number) => {
     const verb = firstWord(rest);
-    const isPaired = /^\w+(?:, \w+)*,?(?: and| or)? $/.test(based.slice(0, at));
+    const isPaired = /^\w+(?:, \w+)*,?(?: and| or)? $|\b(?:along|up|down|out|back|it|them|\w+ly),? and $|, then $/.test(
+      based.slice(0, at),
+    );
     const isVerbHere =
       verb.endsWith(ending) &&
       isDoingVerb(baseVerb(verb) ?? '') &&
@@ -28,7 +30,11 @@ function withBaseVerbs(words: string): string {
 
 // In "match the words to their meanings", the meanings are not the pupil's.
 const PUPILS_OWN =
-  /\bhis(?: or |\/)her\b|\btheir\b(?!(?<=\w{3}[^s]s\b.{1,25}) (?:\w+ )?(?:names|meanings|definitions|labels|uses|functions|properties|values|habitats|sizes?|lengths?|features|effects|jobs|roles|translations|pictures|descriptions|symbols|equivalents|causes|needs|lives)\b)/gi;
+  /\bhis(?: or |\/)her\b|(?<!partner on(?:to)? )\btheir\b(?!(?<=\w{3}[^s]s\b.{1,25}) (?:\w+ )?(?:names|meanings|definitions|labels|uses|functions|properties|values|habitats|sizes?|lengths?|features|effects|jobs|roles|translations|pictures|descriptions|symbols|equivalents|causes|needs|lives)\b)/gi;
+
+// Teachers slip into "your" for a pupil's things too, so only what pupils copy or wait for is taken as theirs.
+const THE_TEACHERS =
+  /(?<=^(?:copy|follow|watch|echo|repeat|imitate|mirror|listen to) )your\b(?! (?:partner|own))|\byour(?= (?:signal|cue|lead|model|demonstration)\b)(?<=(?:on|at|from|against|like|follow) your)/gi;
 
 /** Words about pupils, turned to face one pupil. */
 function toSecondPerson(words: string): string {
@@ -37,7 +43,7 @@ function toSecondPerson(words: string): string {
       phrase.replace('they', 'you'),
     )
     .replace(/\b(to|with|for|from|after|at|give|tell|show|ask) you\b/gi, '$1 the teacher')
-    .replace(/\byour\b(?! (?:partner|group|own|book)\b)(?<!(?::| [-–—] |["“]).{4,90})/gi, 'the teacher’s')
+    .replace(THE_TEACHERS, 'the teacher’s')
     .replace(PUPILS_OWN, 'your')
     .replace(/\b(?:themselves|(?:him|her)self)\b/gi, 'yourself')
     .replace(/\btheirs\b/gi, 'yours')
@@ -60,6 +66,7 @@ function toSecondPerson(words: string): string {
 function inPlainWords(words: string): string {
   return words
     .replace(/\bme\b(?![^"“]*["”])/g, 'the teacher')
+    .replace(/^([^:"“?]{0,90} (?:what|that|how)) we\b/, '$1 you')
     .replace(/\b(?:working )?in pairs\b/gi, 'with a partner')
     .replace(/\b(?:working )?in (?:your )?(?:small |table )?(group|team)s\b(?! of)/gi, 'in your $1')
     .replace(/\bin (group|team)s of\b/gi, 'in a $1 of')
@@ -107,7 +114,7 @@ const withoutAsides = (words: string) =>
   oneLine(
     words
       .replace(/(?<=\s)[([][^()[\]]*\p{L}{3}[^()[\]]*[)\]]/gu, '')
-      .replace(/ \(\d+\)$| x\d\b| if nec\b\.?/g, '')
+      .replace(/ \(\d+\)$| x\d\b| if nec\b\.?|,? please\.?$/g, '')
       .replace(SLASHED, (all) =>
         listOf(
           all.split(/ ?\/ ?/),

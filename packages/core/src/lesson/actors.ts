@@ -48,7 +48,7 @@ const NOT_A_PLAYER =
 const GROUPING =
   pattern(`^(?:(?:divide|split|put|break|organi[sz]e|arrange|sort|place|group) (?:up )?(?:${PUPILS}|them) (?:up )?in(?:to)?
   |(?:${PUPILS}|you) (?:is|are|will(?: now)? be) (?:divided|split|put) into|(?:divide|split) into)
-  (?: \\w+){0,2}? (pair|group|team)s( of (?:about )?(?!the|equal|similar|mixed)\\w+(?: ?(?:-|–|to|or) ?\\d+)?)?`);
+  (?: \\w+){0,2}? (pair|group|team)s( of (?:about |around |approximately )?(?!the|equal|similar|mixed)\\w+(?: ?(?:-|–|to|or) ?\\d+)?)?`);
 const TEACHERS_BUSINESS =
   pattern(`\\b(?:(?:the|your|each|a|to|for|all|some|any|per) (?:${PEOPLE}|groups?|pairs?|teams?)|students|pupils|learners|children
   |volunteers?|your classroom|the room|(?:on )?the (?:white|black|chalk|smart)?board|visuali[sz]er|aloud to|in advance|ahead of time|beforehand
@@ -81,12 +81,16 @@ function grouping(text: string): Opening | undefined {
   const [, task] = /^ to (.+)/.exec(text.slice(whole.length)) ?? [];
   if (task) return pupils(task, 0.9, true);
   const words =
-    unit === 'pair' ? 'find a partner' : `get into ${size ? 'a' : 'your'} ${unit}${size.replace('about ', '')}`;
+    unit === 'pair'
+      ? 'find a partner'
+      : `get into ${size ? 'a' : 'your'} ${unit}${size.replace(/about |around |approximately /, '')}`;
   return { actor: 'pupils', words: words + (/^\W*$/.test(text.slice(whole.length)) ? '' : '.'), certainty: 0.72 };
 }
 
 function aboutPupils(text: string, voice: Voice): Opening | undefined {
   const delegated = DELEGATED.exec(text);
+  const [, helper] = /^(?:have|ask|tell|get) ((?:your|a) partner) /i.exec(delegated?.[0] ?? '') ?? [];
+  if (helper && voice === 'pupil') return pupils(`ask ${helper} to ${text.slice(delegated![0].length)}`, 0.9, false);
   if (delegated) {
     const isNudge = /encourage|remind|help|allow/i.test(delegated[1] ?? '') || /volunteer|few|some/i.test(delegated[0]);
     return pupils(

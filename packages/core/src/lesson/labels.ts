@@ -81,7 +81,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   [
     'pupils',
     label(
-      'chn|ss|(?:what )?(?:the )?(?:pupil|student|learner|children|learning)s?(?: (?:activit(?:y|ies)|actions?|do|will|tasks?))?',
+      'chn|ss|what you do|(?:what )?(?:the )?(?:pupil|student|learner|children|learning)s?(?: (?:activit(?:y|ies)|actions?|do|will|tasks?))?',
     ),
   ],
 ];

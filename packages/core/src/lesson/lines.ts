@@ -50,7 +50,7 @@ export const unshouted = (text: string): string =>
   /\p{Ll}/u.test(text) || !/\p{Lu}{4}/u.test(text) ? text : capitalise(text.toLowerCase());
 
 function toLine(text: string): Line {
-  const heading = /^#{1,6}\s+/.exec(text);
+  const heading = /^(?:#\s+|#{2,6}\s*)/.exec(text);
   if (heading) return { raw: text.slice(heading[0].length), marked: true };
   const unbulleted = text
     .replace(BULLET, '')
@@ -65,10 +65,13 @@ function toLine(text: string): Line {
   return { raw, listed, marked: /^\*\*[^*]{1,60}\*\*:?$/.test(raw) };
 }
 
+// A Markdown row with no space after its bars, which "|x| = 3" is not.
+const TIGHT_ROW = /^\|[*\p{L}]{3}/u;
+
 const cellsOf = (text: string) =>
   text
     .replace(/^\s*\|/, '')
-    .split(/^\s*\|.*\S.*\s\|\S/.test(text.slice(0, 80)) ? /\|/ : /\t|(?<=\s)\|(?=\s|$)/)
+    .split(TIGHT_ROW.test(text) ? /\|/ : /\t|(?<=\s)\|(?=\s|$)/)
     .map(oneLine);
 
 /** Whether `next` only carries on a line that a PDF or an editor wrapped. */

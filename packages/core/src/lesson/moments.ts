@@ -13,7 +13,7 @@ import { isImperative } from './verbs';
 // "Have pupils do this:", "Each group will:", "…as follows." hand the list below to the pupils.
 const HANDS_OVER = /(?::|as follows\.?|these steps\.?)$/i;
 export const FOR_SOME_PUPILS =
-  /^(?:Ext(?:ension)?(?=:)|Challenge(?=:)|LA|MA|HA|[LMH]APs?|SEND?|EAL|GDS?|WTS|(?:early|fast) finishers|your (?:speedy|faster|quicker)|Anyone (?:\w+ ){0,4}(?:finish\w+|done))\b|^(?:Don['’]t|Do not|Never)\b|^The (?:week|day|night) before|^[Hh]omework\b/;
+  /^(?:Ext(?:ension)?(?=:)|(?:(?:Hot|Spicy|Extra|Bonus|Gold) c|C)hallenge(?=:)|Bonus(?=:)|LA|MA|HA|[LMH]APs?|SEND?|EAL|GDS?|WTS|(?:early|fast) finishers|your (?:speedy|faster|quicker)|Anyone (?:\w+ ){0,4}(?:finish\w+|done))\b|^(?:Don['’]t|Do not|Never)\b|^The (?:week|day|night) before|^[Hh]omework\b/;
 const EQUATION = /^(?=.*\b[xyn]\b|.*\d[xyn]\b)(?!.*\p{L}{4})[^=]+=[^=]+$/u;
 const MUST_BE_DONE = /\b(?:must|should) (?:then |now )?be \w+(?:ed|en|wn)\b/;
 // "Pass Law" and "plot complications;" only look like orders.
@@ -36,6 +36,14 @@ function quotable(raw: string): string {
 const LEFT_OPEN = /\S (?:["“][^"“”]{1,90}|\([^()]{1,60})$/;
 const CLOSES = /^[^"“”()]{1,60}\S["”)](?:$|[.,])/;
 
+/** "Mark it with an X. Bring it outside" is two sentences, though "X." could be an initial. */
+function splitAfterLetter(sentence: string): string[] {
+  const gap = [...sentence.matchAll(/(?<= [A-Z]\.) (?=\p{Lu}\p{Ll}+ \p{Ll})/gu)].find(({ index }) =>
+    isImperative(sentence.slice(index + 1, index + 60)),
+  );
+  return gap ? [sentence.slice(0, gap.index), sentence.slice(gap.index + 1)] : [sentence];
+}
+
 function rejoined(sentences: readonly string[]): string[] {
   return sentences.reduce<string[]>((all, sentence) => {
     const isInside = LEFT_OPEN.test(all[all.length - 1] ?? '') && CLOSES.test(sentence);
@@ -46,7 +54,7 @@ function rejoined(sentences: readonly string[]): string[] {
 
 function sentencesIn({ raw }: Passage, voice: Voice): string[] {
   const pieces = raw.split(voice === 'notes' ? /\s*;\s*|\s[•●]\s|(?<=[!?]{2})\s/ : /\s[•●]\s/);
-  return pieces.flatMap((piece) => rejoined(splitSentences(piece)));
+  return pieces.flatMap((piece) => rejoined(splitSentences(piece).flatMap(splitAfterLetter)));
 }
 
 function isSetQuestion(raw: string, passage: Passage, voice: Voice, previous?: Moment): boolean {
@@ -61,7 +69,8 @@ function weighed(directive: Directive, passage: Passage, previous?: Moment): Dir
   const { certainty, reported } = directive;
   if (passage.kind === 'teacher') return reported ? [{ ...directive, certainty: Math.min(certainty, 0.7) }] : [];
   if (passage.kind === 'preparation') return certainty > 0.9 && reported ? [{ ...directive, certainty: 0.8 }] : [];
-  if (passage.kind === 'pupils') return [{ ...directive, reported: true, certainty: Math.max(certainty, 0.85) }];
+  if (passage.kind === 'pupils')
+    return [{ ...directive, reported: !/\byour\b/.test(directive.words), certainty: Math.max(certainty, 0.85) }];
   const followsPupils = passage.listed === 'number' || previous?.role === 'pupil';
   return [certainty === EITHER && followsPupils ? { ...directive, certainty: 0.45 } : directive];
 }

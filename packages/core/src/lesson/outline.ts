@@ -33,7 +33,6 @@ const TITLE_LENGTH = 80;
 /** Headings with no orders under them, so that a short order means the teaching has resumed. */
 const ONLY_FACTS = /^(?:context|(?:key )?(?:vocab\w*|words|terms)|glossary|learning \w+)$/i;
 const ONE_ORDER = 120;
-const PUPILS_PAGES = /^(?:lear?ner|student|pupil) section$/i;
 const ANSWER_KEY = /^(?:memorandum|answers?(?: key)?|mark scheme)$/i;
 const STAGE_COLUMN = /^(?:stage|phase|part|section|segment|episode)$/i;
 
@@ -74,7 +73,8 @@ class Outliner {
     const isTopic =
       !this.isStarted && !lead && !next?.listed && /^(?:time|materials|dates?|ages?|sources|links)$/i.test(text);
     const isLastStep = labelled === 'phase' && !next && isImperative(text);
-    const kind = isTopic || isLastStep ? undefined : labelled;
+    const isTaught = /^notes? on /i.test(text) && isTimed(text);
+    const kind = isTopic || isLastStep || isTaught ? undefined : labelled;
     if (line.column !== undefined) this.addCell(line, text, kind, lead);
     else if (kind && kind !== 'title') this.open(text, kind);
     else if (lead) this.addLabelled(line, text, lead);
@@ -151,8 +151,6 @@ class Outliner {
     const title = text.replace(/\s*:$/, '');
     // An answer key repeats the lesson's own headings.
     if (ANSWER_KEY.test(this.heading ?? '') && this.headings.has(title.toLowerCase())) return;
-    // In a workbook, all that comes before the pupil's own pages is for the teacher.
-    if (PUPILS_PAGES.test(title)) this.found.parts = [{ title: '', passages: [] }];
     this.headings.add(title.toLowerCase());
     if (kind === 'activity' || (!kind && this.splitsAtAnyHeading)) this.found.parts.push({ title, passages: [] });
     this.zone = kind;

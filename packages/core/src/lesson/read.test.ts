@@ -80,6 +80,24 @@ describe('reading a lesson', () => {
     ]);
   });
 
+  it('reads a stage’s label whatever is in its brackets', () => {
+    const { moments } = readLesson('Soil\nMain (pairs, 30m): chn sieve the soil.\nSummarize (9): chn draw the jar.');
+    expect(moments.flatMap(pupilActions)).toEqual(['Sieve the soil', 'Draw the jar']);
+    expect(moments.map(({ heading }) => heading)).toEqual(['Main (pairs, 30m)', 'Summarize (9)']);
+  });
+
+  it('sets aside an answer key that repeats the lesson’s headings', () => {
+    const sheet = '# Homes\n## Task 1\nDraw your house.\n## Answers\n## Task 1\nCount the windows.';
+    expect(actionsIn(sheet)).toEqual(['Draw your house']);
+  });
+
+  it('leaves “your” as the pupil’s unless they copy it', () => {
+    expect(actionsIn('Have students copy your diagram. Students write a line: was your plan fair?')).toEqual([
+      'Copy the teacher’s diagram',
+      'Write a line: was your plan fair?',
+    ]);
+  });
+
   it('keeps a time that the action depends on', () => {
     expect(actionsIn('After 5 minutes, pupils read the thermometer.')).toEqual([
       'Read the thermometer after 5 minutes',

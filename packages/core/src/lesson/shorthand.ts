@@ -161,6 +161,7 @@ const PHRASES: readonly [RegExp, string][] = [
   [/(?<=\b[2-9] )adj\b/g, 'adjectives'],
   [/\b[Cc]h\.(?= [a-z])/g, 'pupils'],
   [/\bb4\b/g, 'before'],
+  [/\b(half) fill\b/gi, '$1-fill'],
   [/\bprs\b/gi, 'pairs'],
   [/(?<=\b(?:g|grams|kg|km|m|miles|metres|meters))\/(?=(?:cm|m[Ll]|hour|second)[²³23]?(?![a-z]))/g, ' per '],
   [/(?<=\p{Ll}{3})bk(s?)\b/gu, 'book$1'],

@@ -35,6 +35,8 @@ const DOING = wordSet(`
   swim synthesise synthesize tackle tighten tilt tip transfer trim tuck tune unscramble vary wind flag pivot
   browse clamp mash preheat quiz redesign rule seal square tease crumble dampen encode flick indicate insulate moisten
   prop redo release retest reweigh rewire scoop scrape scrunch squash squish stitch submerge thicken twirl unroll
+  animate carve cite deduce drizzle engrave erase fasten gallop inflate infer negotiate nod resize rewind scroll shorten
+  sniff sow sway sweep unwrap
 `);
 
 /** In a plan written for the teacher, an order that opens with one of these is the teacher's job. */
@@ -115,7 +117,7 @@ const IS_NARRATIVE =
   /^\S+ (?!(?:the|an?|your|wh\w+|how|if|that|all|each|any)\b)(?:[\w-]+ ){0,2}\w+s (?:became|were|had|came|went|grew|began|died|lived)\b/;
 
 // "Stand A sells apples" and "Group B has six" name a thing by its letter.
-const IS_LETTERED = /^\w+ [A-D] \p{Ll}+s\b/u;
+export const IS_LETTERED = /^\w+ [A-D] \p{Ll}+s\b/u;
 
 // "Design in pottery will be studied" and "log_2 (x) = 3" only start like orders.
 const IS_STATEMENT =

@@ -1,59 +1,21 @@
 // Which of a lesson's steps go on the cards. A child follows them in turn, so each must make sense after those before it.
-import { firstWord } from '../../lesson/verbs';
-import { contentStems, overlap } from '../../text/words';
-import { joined, whole } from './join';
+import { distinctSteps } from './distinct';
+import { joined } from './join';
 import { needsOf, type Need } from './needs';
 import { isSameStep, type Step } from './steps';
-import { asOneCard, valueOf } from './value';
+import { valueOf } from './value';
 
-/** Below this a card is nearly always wrong, and a blank one serves better. */
-const FAINTEST = 0.18;
-const FAINTEST_STATED = 0.04;
 const SURE = 0.4;
-const SAME_STEP = 0.7;
-/** The least that a step counts for when pupils surely do it, however unfamiliar its words are to the ranker. */
-const STATED = 0.35;
-const NUMBERED = 0.7;
 const WORTH_A_MENTION = 0.5;
 const ENDING_BONUS = 0.1;
-/** What it costs to leave a sure step out from between two cards. */
+/** What it costs to pass over a sure step, between two cards or earlier in the first card's stage. */
 const GAP = 0.04;
 const LONGEST_GAP = 3;
 /** How much of its worth the lesser of two actions adds to a card that they share. */
 const SECOND_ACTION = 0.25;
 /** A card that keeps less of its worth than this sets nothing up for the next. */
 const CLEAR = 0.5;
-const RUNS_KEPT = 40;
-
-const wording = (step: Step) => step.text.replace(/^Place /, 'Put ');
-
-function areAlike(a: Step, b: Step): boolean {
-  if (firstWord(wording(a)) !== firstWord(wording(b))) return false;
-  const [short = [], long = []] = [a, b].map((step) => contentStems(wording(step))).sort((x, y) => x.length - y.length);
-  return (
-    (short.length >= 4 && short.every((stem) => long.includes(stem))) || overlap(wording(a), wording(b)) >= SAME_STEP
-  );
-}
-
-function leastWorth({ moment, first }: Step, steps: readonly Step[]): number {
-  if (!steps.some((each) => each.isStated && each.moment === moment && each.first === first)) return 0;
-  return moment.opensNumberedItem && first <= 1 ? NUMBERED : STATED;
-}
-
-/** The best wording of each thing that pupils do, in lesson order. */
-function distinctSteps(steps: readonly Step[]): Step[] {
-  const kept = new Set<Step>();
-  const open = steps.filter((step) => step.worth >= (step.isStated ? FAINTEST_STATED : FAINTEST));
-  for (const step of open.sort((a, b) => asOneCard(b) - asOneCard(a)))
-    if (![...kept].some((other) => isSameStep(step, other) || areAlike(step, other))) kept.add(step);
-  const distinct = steps
-    .filter((step) => kept.has(step))
-    .filter((step, place, all) => !step.isLeadIn || all[place + 1]?.moment !== step.moment);
-  return distinct.map((step) => ({
-    ...whole(step, steps, distinct),
-    worth: Math.max(step.worth, leastWorth(step, open)),
-  }));
-}
+const RUNS_KEPT = 20;
 
 /** A step, or two neighbouring steps that are one job, as it could go on a card. */
 interface Option {
@@ -94,7 +56,9 @@ function optionsAt(
 function grown(run: Run, { card, places, value, needs }: Option, steps: readonly Step[]): Run {
   const unmet = needs.filter(({ metBy }) => !metBy.some((place) => run.clear.includes(place)));
   const clarity = unmet.reduce((share, { otherwise }) => share * otherwise, 1);
-  const passed = run.cards.length > 0 ? steps.slice(run.end, places[0]).filter(({ worth }) => worth >= SURE) : [];
+  const passed = steps
+    .slice(Math.max(run.end, places[0]! - LONGEST_GAP * 2), places[0])
+    .filter(({ worth, moment }) => worth >= SURE && (run.cards.length > 0 || moment.heading === card.moment.heading));
   return {
     cards: [...run.cards, card],
     clear: clarity >= CLEAR ? [...run.clear, ...places] : run.clear,
@@ -102,6 +66,8 @@ function grown(run: Run, { card, places, value, needs }: Option, steps: readonly
     value: run.value + value * clarity - GAP * Math.min(passed.length, LONGEST_GAP),
   };
 }
+
+const best = (runs: readonly Run[]) => [...runs].sort((a, b) => b.value - a.value).slice(0, RUNS_KEPT);
 
 /** The `count` cards that hold most of the work, in lesson order, or fewer when the lesson has too few steps. */
 export function chooseSteps(proposed: readonly Step[], count: number): Step[] {
@@ -118,10 +84,11 @@ export function chooseSteps(proposed: readonly Step[], count: number): Step[] {
       const longer = runs[n - 1]!.filter(({ end }) => end <= place)
         .flatMap((run) => options.map((option) => grown(run, option, steps)))
         .filter(({ end }) => steps.length - end >= wanted - n);
-      runs[n] = [...runs[n]!, ...longer].sort((a, b) => b.value - a.value).slice(0, RUNS_KEPT);
+      // The newest are kept whatever their value, since the next step may need this one.
+      runs[n] = [...best(runs[n]!), ...best(longer)];
     }
   });
-  return runs[wanted]![0]!.cards;
+  return best(runs[wanted]!)[0]!.cards;
 }
 
 /** The steps that pupils surely do between the first card and the last, and that no card had room for. */

@@ -117,6 +117,38 @@ describe('step cards', () => {
     expect((await run({ lesson, stepCount: 3 })).texts[0]).toMatch(/each beginning with a different word/);
   });
 
+  it('gives a card that refers back only after the card it refers to', async () => {
+    const lesson =
+      'Draw a table in your book. Wet the paper. Cut out a stencil. Press it on the cloth. Dab again with red. Write a label for your bag. Write your name on the list.';
+    for (const stepCount of [3, 4, 5, 6]) {
+      const { texts } = await run({ lesson, stepCount });
+      const after = (later, earlier) => texts.every((text, at) => !later.test(text) || earlier.test(texts[at - 1]));
+      expect([after(/^Press/, /^Cut out/), after(/^Dab again/, /^Press/)]).toEqual([true, true]);
+    }
+    expect((await run({ lesson, stepCount: 7 })).texts).toContain('Dab again with red.');
+  });
+
+  it('keeps the action that finishes a job on its card', async () => {
+    const lesson = 'Pupils make a ramp. They roll the car five times and record the distance. They draw a bar chart.';
+    expect((await run({ lesson, stepCount: 3 })).texts[1]).toBe('Roll the car five times and record the distance.');
+  });
+
+  it('says “your work” where it would have to guess at a thing', async () => {
+    const { texts } = await run({ lesson: 'Draft a poem about a river. Edit in green pen.', stepCount: 3 });
+    expect(texts[1]).toBe('Edit your work in green pen.');
+  });
+
+  it('starts a worksheet with its text, and has a sentence with a gap finished', async () => {
+    const facts =
+      'Owls are birds of prey. They have very large eyes. Their feathers are soft. Most are awake at night. Mice are their usual food.';
+    const lesson = `Owls\n${facts}\nDraw an owl in your book.\nAn owl can hunt because ______________`;
+    expect((await run({ lesson, stepCount: 3 })).texts).toEqual([
+      'Read the text “Owls”.',
+      'Draw an owl in your book.',
+      'Finish the sentence “An owl can hunt because …”.',
+    ]);
+  });
+
   it('never puts masking on a card', async () => {
     const lesson = 'Pupils read the poem. Pupils make eye contact with the audience. Pupils perform the poem.';
     expect((await run({ lesson, stepCount: 3 })).texts).toEqual(['Read the poem.', 'Perform the poem.']);
@@ -148,6 +180,9 @@ describe('step cards', () => {
     ['Tell pupils not to taste the liquid.', /taste/i],
     ['Pupils must never run with the scissors.', /run/i],
     ['Anyone who talks will miss break and copy the rules.', /copy/i],
+    ['Plan B costs ten pounds a month.', /^Plan B/m],
+    ['Plant roots usually take water from the soil.', /^Plant/m],
+    ['They label the pots sun, shade and dark.', /sun$/m],
     ['The settlers were hungry and had to hunt the deer.', /hunt/i],
   ])('makes no order out of “%s”', (sentence, order) => {
     const proposed = proposalsOf(readLesson(`Pupils draw a table. ${sentence}`).moments).map(({ text }) => text);

@@ -4,7 +4,7 @@ import { contentStems, wordSet } from '../../text/words';
 
 const PARTICLE = 'up|out|down|off|back|away|over|together|apart|through|a?round|again|upside|upwards?|along|across';
 const PREPOSITION =
-  'in|into|on|onto|to|with|without|by|for|from|at|as|of|about|under|underneath|against|using|until|till|between|inside|beside|next';
+  'in|into|on|onto|to|with|without|by|for|from|at|as|of|about|under|underneath|against|using|until|till|between|inside|beside|next|along|across|through|a?round';
 const NOTHING_MORE = `(?=$|[,.:;?]| (?:${PARTICLE}|${PREPOSITION}|and|or|then|so|that|which|while|when|if|before|after|is|are|you|they|twice|first|well|\\w+ly)\\b)`;
 const NUMBER = '\\d{1,2}|one|two|three|four|five|six';
 
@@ -20,7 +20,7 @@ const PRONOUN = new RegExp(
   'i',
 );
 const UNCOUNTED = new RegExp(
-  `\\b(?:each(?: one)?|both|any|another|yours|the (?:rest|same|others|\\w+ ones?|(?:\\w+ )?(?:two|three|four)|(?:first|next|last|final|best|other) (?:${NUMBER}))|all (?:${NUMBER})|(?<=^\\w+ (?:(?:${PARTICLE}|only) )?)(?:${NUMBER}|half)(?: \\w+ one)?)(?! (?:of|or|to \\d)\\b)${NOTHING_MORE}`,
+  `\\b(?:each(?: one)?|both|any|another|yours|the (?:rest|same|others|\\w+ ones?|(?:\\w+ )?(?:two|three|four)|(?:first|next|last|final|best|other) (?:${NUMBER}))|all (?:${NUMBER})|(?<=^\\w+ (?:(?:${PARTICLE}|only|at) )?)(?:${NUMBER}|half)(?: \\w+ one)?)(?! (?:of|or|to \\d)\\b)${NOTHING_MORE}`,
   'i',
 );
 const NAMES_A_THING =
@@ -45,7 +45,7 @@ const NEEDS_NO_OBJECT = wordSet(`
   run search sing sit skip speak sprint stand start step stretch talk think tidy travel vote wait walk warm work zoom
 `);
 const STANDS_WITH_ITS_PARTICLE =
-  /^(?:(?:fill|type|hand|turn|colou?r|shade|put|switch|stick|pour|glue) (?:in|on) (?!to\b|order|(?:your|the) (?:\w*book|copy|jotter|drying|rack))\S|(?:wash|clean|clear|pack) (?:up|away)|(?:write|read) (?:about|.*\b(?:wh\w+|how)\b)|change into|draw a?round|(?:note|predict|explain|say|describe) .*\b(?:wh\w+|how)\b)/i;
+  /^(?:(?:fill|type|hand|turn|colou?r|shade|put|switch|stick|pour|glue) (?:in|on) (?!to\b|order|(?:your|the) (?:\w*book|copy|jotter|drying|rack))\S|(?:wash|clean|clear|pack) (?:up|away)|(?:write|read) (?:about|through|.*\b(?:wh\w+|how)\b)|change into|draw a?round|(?:note|predict|explain|say|describe) .*\b(?:wh\w+|how)\b)/i;
 const BARE_VERB = new RegExp(
   `^((?:[\\w-]+(?:,| and| or) )*[\\w-]+)(?: (?:${PARTICLE}|\\w+ly))*(?=$|[,.]| (?:${PREPOSITION}|and|then|so|while|when|twice|first|well|\\d+ (?:more )?(?:minutes?|seconds|times))\\b)`,
   'i',
@@ -61,7 +61,7 @@ export function lacksItsObject(card: string): boolean {
 }
 
 const CARRIES_ON =
-  /^(?:keep \w+ing|repeat|continue|carry on|redo|retest|reweigh|alternate|do the same|(?:swap|switch|change|rotate)(?: over| roles| jobs| places|$| at| after| when))\b|\b(?:again|(?:\d|one|two|three|some) (?:more|other)|the (?:other|remaining|second|third|next)|each time|that (?:way|many)|steps? \d|back to \d)\b/i;
+  /^(?:keep \w+ing|repeat|continue|carry on|redo|retest|reweigh|alternate|do the same|(?:swap|switch|change|rotate)(?: over| roles| jobs| places|$| at| after| when))\b|\b(?:again|(?:\d|one|two|three|some) (?:more|other)|the (?:other|remaining|second|third|next)|each time|that (?:way|many)|steps? \d|back to \d)\b|^\w+(?: down)? (?:the|your) (?:number|result|answer|total|score|time)$/i;
 
 /** It makes sense only straight after the step before it. */
 export const leansBack = (card: string): boolean =>

@@ -1,33 +1,37 @@
 // Stretches of a sentence that open like an order and are not one, or are only part of one.
-import { baseVerb, isDoingVerb } from '../../lesson/verbs';
-import { stretch } from './phrases';
+import { IS_LETTERED, isDoingVerb } from '../../lesson/verbs';
+import { stretch, takesEndings } from './phrases';
 import type { Word } from './tagged';
 
 const SMALL_WORD = /^(?:the|an?|of|and|in|on|to|for|with)$/;
+const TAKES_A_NAME = /^(?:open|watch|read|play|sing|visit|draw|find|label)$/;
+const LONGEST_HEADING = 8;
 
 /** "Bob the Fox" and "Pass Law" are headings. */
 function isHeading(words: readonly Word[]): boolean {
+  if (words.length > LONGEST_HEADING || TAKES_A_NAME.test(words[0]!.bare)) return false;
   const main = words.filter(({ bare, typed, isEnclosed }) => !SMALL_WORD.test(bare) && !isEnclosed && typed[0] !== '(');
   return main.length >= 2 && main.every(({ typed }) => /^\p{Lu}\p{Ll}+$/u.test(typed));
 }
+
+const OPENS_NO_ITEM = /^(?:then|and|or|so|with|each|no|not|they|in|on|at|for|but|\w{2,}ing|\w+ly|\w{3,}ed)$/i;
 
 /** "Label the bags sun" stops short of ", hand, shade". */
 function cutsAList(words: readonly Word[], last: number): boolean {
   const rest = stretch(words, last + 1, last + 9);
   if (rest.startsWith('/ ')) return !isDoingVerb(words[last + 2]?.bare ?? '');
   if (!words[last]?.typed.endsWith(',')) return false;
-  const [, ...items] = /^([^\s,]+)(?: [^\s,]+){0,2}(?:,| and| or|, and|, or) ([^\s,]+)/.exec(rest) ?? [];
-  const isNoItem = (word: string) =>
-    isDoingVerb(word) ||
-    /^(?:then|and|or|so|with|each|no|not|they|the[ny]|in|on|at|for|but|\w{2,}ing|\w+ly)$/i.test(word);
-  return items.length > 0 && !isNoItem(items[0]!) && (/^(?:and|or)$/.test(items[1]!) || !isNoItem(items[1]!));
+  const [, item, more, nextItem = ''] =
+    /^([^\s,]+)((?: [^\s,]+){0,2})(?:, and|, or|,| and| or) ([^\s,.]+)/.exec(rest) ?? [];
+  if (!item || OPENS_NO_ITEM.test(item) || OPENS_NO_ITEM.test(nextItem)) return false;
+  return !isDoingVerb(nextItem) && !(more && isDoingVerb(item));
 }
 
 /** A verb in capitals in the middle of a sentence is a name, as in "answers and SNAP programs". */
 const isName = (words: readonly Word[], first: number) =>
   first > 0 &&
   /^\p{Lu}/u.test(words[first]?.typed ?? '') &&
-  /^(?:and|or)$/.test(words[first - 1]!.typed) &&
+  words[first - 1]!.typed === 'and' &&
   !/Determiner|Possessive|QuestionWord|Pronoun/.test(words[first + 1]?.tag ?? '');
 
 const A_PUPIL =
@@ -37,26 +41,42 @@ const A_PUPIL =
 export function hasAnotherActor(words: readonly Word[], first: number): boolean {
   const link = words[first - 1];
   return (
-    (link?.bare === 'to' || link?.tag === 'Modal') &&
+    (link?.bare === 'to' ||
+      link?.tag === 'Modal' ||
+      (words[0]!.tag === 'Determiner' && /Noun|Plural/.test(link?.tag ?? ''))) &&
     !words.slice(Math.max(0, first - 5), first).some(({ bare }) => A_PUPIL.test(bare))
   );
 }
 
 // These are nouns, or a preposition, unless what follows shows them to be verbs.
 const NOUN_AFTER_ALL =
-  /^(?:log|line|sound|hand|light|star|sample|title|grade|stage) (?!(?:the|this|these|an?|your|their|each|every|one|two|\w+ (?:in|up)$|it|them|any|all|in|on|off|out|up|back|over|to|into|onto|wh\w+|how|\d+ \w+s)\b)|^round (?!.*(?:nearest|\d|decimal|answer|number|figure|place))/i;
+  /^(?:log|line|sound|hand|light|star|sample|title|grade|stage) (?!(?:the|this|these|an?|your|their|each|every|one|two|\w+ (?:in|up)$|it|them|any|all|in|on|off|out|up|back|over|to|into|onto|wh\w+|how|\d+ \w+s)\b)|^names? (?:and \w+ )?on\b|^round (?!.*(?:nearest|\d|decimal|answer|number|figure|place))/i;
+
+/** "Plant fossils provide proof of forests" has a subject and a verb of its own. */
+function isStatement(words: readonly Word[]): boolean {
+  const [opening, noun, ...rest] = words;
+  const verb = rest.find(({ tag }) => tag !== 'Adverb');
+  return (
+    words.length > 6 &&
+    !/^(?:watch|help|let|have|make|see|hear)$/.test(opening!.bare) &&
+    /^\p{Ll}{3,}[^s]s$/u.test(noun!.typed) &&
+    /Infinitive|Verb/.test(verb?.tag ?? '') &&
+    (isDoingVerb(verb!.bare) || takesEndings(verb!.bare)) &&
+    !A_PUPIL.test(noun!.bare)
+  );
+}
 
 export function isMisread(words: readonly Word[], first: number, last: number): boolean {
   const typed = stretch(words, first, last);
   const isAim = first === 1 && words[0]!.typed === 'To';
   const isOneChoice = words[first - 1]?.bare === 'or';
   const isInAQuestion = /\?\W*$/.test(typed) && !/[:"“'‘(–—,]| - |^talk to/i.test(typed);
-  const isLettered = /^\w+ [A-D] \p{Ll}+s\b/u.test(typed) && baseVerb(words[first]!.bare) !== undefined;
   return (
     isAim ||
+    (first === 0 && isStatement(words)) ||
     isOneChoice ||
     isInAQuestion ||
-    isLettered ||
+    IS_LETTERED.test(typed) ||
     NOUN_AFTER_ALL.test(typed) ||
     isHeading(words) ||
     isName(words, first) ||

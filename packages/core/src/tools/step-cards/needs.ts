@@ -37,8 +37,8 @@ const FOLLOWS: readonly [later: RegExp, earlier: RegExp][] = [
     /^(?!Answer|Listen to the teacher)/,
   ],
   [
-    /\byour work\b|^(?:perform|rehearse|present|edit|swap)\b/i,
-    /^(?:write|draft|draw|make|create|design|build|compose|devise|solve|answer|complete)\b/i,
+    /\byour work\b|^(?:perform|rehearse|present|edit|swap|add|adjust|label|stir|(?:drop|pour) (?:in|over))\b/i,
+    /^(?!look|listen|watch|get|read|find|talk|discuss|choose|pick)/i,
   ],
 ];
 
@@ -65,7 +65,10 @@ function thingsNeeded(text: string, place: number, steps: readonly Step[]): Need
 export function needsOf(card: Step, place: number, steps: readonly Step[]): Need[] {
   const { text, moment, sentence } = card;
   const before = steps[place - 1];
-  const stepBefore = before && sentence - before.sentence <= 2 ? [place - 1] : [];
+  const stepBefore =
+    before && sentence - before.sentence <= 2 && (before.moment.heading === moment.heading || moment.opensNumberedItem)
+      ? [place - 1]
+      : [];
   const groundwork = FOLLOWS.filter(([later, earlier]) => later.test(text) && !earlier.test(text))
     .map(([, earlier]) => ({ metBy: placesOf(steps, place, (step) => earlier.test(step.text)), otherwise: 0.6 }))
     .filter(({ metBy }) => metBy.length > 0);

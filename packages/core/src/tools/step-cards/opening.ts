@@ -1,25 +1,32 @@
 // A long lesson opens with a text to read or a talk to hear, and seldom says so.
 import type { Lesson, Moment } from '../../lesson/lesson';
-import { fitToCard } from './shorten';
 import type { Step } from './steps';
 
 const FEWEST_SENTENCES = 5;
+const LONGEST_TOPIC = 50;
 /** Below a plain order of the lesson's own, and above a doubtful one. */
 const WORTH = 0.5;
 
 const isProse = ({ role, text, voice }: Moment) =>
   role !== 'pupil' && voice !== 'notes' && /\w \w+ \w.*[.!?]["”)]?$/.test(text);
 
+function wordingFor({ voice }: Moment, { title, name }: Lesson): string | undefined {
+  const topic = title && name.length <= LONGEST_TOPIC && !/^To |\d/.test(name) ? `“${name}”` : undefined;
+  return voice === 'teacher'
+    ? topic && `Listen to the teacher introduce ${topic}`
+    : `Read the text ${topic ?? 'on your sheet'}`;
+}
+
 /** The steps, led by one for the prose that comes before them, unless the lesson has such a step of its own. */
 export function withOpening(lesson: Lesson, steps: readonly Step[]): readonly Step[] {
   const likely = steps.filter(({ worth }) => worth >= WORTH);
-  if (!lesson.title || !likely[0] || likely.some(({ text }) => /^(?:Read|Listen to)\b/.test(text))) return steps;
+  if (!likely[0] || likely.some(({ text }) => /^(?:Read|Listen to)\b/.test(text))) return steps;
   const start = lesson.moments.indexOf(likely[0].moment);
   const prose = lesson.moments.slice(Math.max(0, start - FEWEST_SENTENCES * 2), start).filter(isProse);
   if (prose.length < FEWEST_SENTENCES) return steps;
   const moment = prose[0]!;
-  const text = `${moment.voice === 'teacher' ? 'Listen to the teacher introduce' : 'Read the text'} “${lesson.name}”`;
-  if (fitToCard(text)?.text !== text) return steps;
+  const text = wordingFor(moment, lesson);
+  if (!text) return steps;
   const sentence = likely[0].sentence - (start - lesson.moments.indexOf(moment));
   const opening = { text, moment, sentence, first: -1, last: -1, worth: WORTH, isStated: false, isLeadIn: false };
   return [opening, ...steps.filter((step) => step.sentence >= sentence)];

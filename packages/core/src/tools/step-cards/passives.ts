@@ -5,6 +5,7 @@ import { endsFrom, stretch, type Phrase } from './phrases';
 import type { Word } from './tagged';
 
 const AUXILIARY = /^(?:is|are|be|will|should|must|to|can|needs?|then|now|next|first|also|all|\w+ly)$/;
+const SETS_A_STEP = /\b(?:be|then|now|next|first)\b/;
 const LONGEST_SUBJECT = 7;
 const NO_PLAIN_THING =
   /\b(?:how|why|because|until|nobody|cannot|\w+ly|students?|pupils?|learners?|child(?:ren)?|class|they|you|it|this|that|which|who|what|there|groups?|pairs?)\b/i;
@@ -22,13 +23,14 @@ function doneTo({ bare }: Word): string | undefined {
     : undefined;
 }
 
-/** "The apples are then sliced into the dish" is "slice the apples into the dish". */
-export function passivePhrases(words: readonly Word[]): Phrase[] {
+/** "The apples are then sliced into the dish" is "slice the apples into the dish", but "The feet are covered" is a fact. */
+export function passivePhrases(words: readonly Word[], followsAStep: boolean): Phrase[] {
   return words.flatMap((word, place) => {
     if (!/^(?:is|are|be)$/.test(word.bare) || word.isEnclosed) return [];
     let [subjectEnd, participle] = [place, place];
     while (subjectEnd >= 0 && AUXILIARY.test(words[subjectEnd]!.bare)) subjectEnd--;
     while (words[participle] && AUXILIARY.test(words[participle]!.bare)) participle++;
+    if (!followsAStep && !SETS_A_STEP.test(stretch(words, subjectEnd + 1, participle - 1))) return [];
     let first = subjectEnd;
     while (first > 0 && !/[,;:]$|^(?:and|then|while|before|once|after|when)$/i.test(words[first - 1]!.typed)) first--;
     if (first < 0 || subjectEnd - first >= LONGEST_SUBJECT || !words[participle]) return [];

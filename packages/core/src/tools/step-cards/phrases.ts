@@ -12,6 +12,12 @@ export interface Phrase {
   words: string;
 }
 
+interface Style {
+  isNotes: boolean;
+  /** Its place in the lesson shows that the sentence is an order, so any verb may open it. */
+  isAnOrder: boolean;
+}
+
 /** A little over a card, since rewording can shorten it. */
 const LONGEST = 95;
 const ENDS_TRIED = 2;
@@ -37,7 +43,7 @@ const OPENS_A_CLAUSE = wordSet(
 );
 
 /** The dictionary knows a regular verb by its endings. */
-const takesEndings = (verb: string) =>
+export const takesEndings = (verb: string) =>
   [verb.replace(/e$/, ''), verb + verb.slice(-1)].some((root) => isRealWord(`${root}ing`) && isRealWord(`${root}ed`));
 
 function verbOf({ bare, tag }: Word): string | undefined {
@@ -57,7 +63,7 @@ export const opensAClause = (words: readonly Word[], place: number): boolean =>
 
 const standsAlone = (word: Word, after?: Word) => !after || (endsAPiece(word) && !word.typed.endsWith(','));
 
-function couldStart(words: readonly Word[], place: number, verb: string, isNotes: boolean): boolean {
+function couldStart(words: readonly Word[], place: number, verb: string, { isNotes, isAnOrder }: Style): boolean {
   const [before, word, after] = [words[place - 1], words[place]!, words[place + 1]];
   if (/^(?:pair|partner|team)$/.test(verb) && after?.bare !== 'up') return false;
   if (
@@ -69,7 +75,12 @@ function couldStart(words: readonly Word[], place: number, verb: string, isNotes
   if (standsAlone(word, after)) return false;
   const isKnown = isDoingVerb(verb);
   if (!before || endsAPiece(before))
-    return isKnown || (verb === word.bare && /Determiner|Possessive|Value/.test(after?.tag ?? ''));
+    return (
+      isKnown ||
+      (verb === word.bare &&
+        (/Determiner|Possessive|Value/.test(after?.tag ?? '') ||
+          (!before && isAnOrder && after?.tag !== 'Verb' && !BEFORE_A_VERB.has(verb))))
+    );
   if (BEFORE_A_NOUN.has(before.bare) || (endsAPiece(word) && !BEFORE_A_VERB.has(before.bare))) return false;
   if (word.bare.endsWith('ing') && verb !== word.bare)
     return BEFORE_A_GERUND.test(`${words[place - 2]?.bare} ${before.bare}`);
@@ -77,7 +88,7 @@ function couldStart(words: readonly Word[], place: number, verb: string, isNotes
   const takesAThing = /^(?:the|an?|their|your|each|\d+|one|two|three)$/.test(after?.bare ?? '');
   if (isKnown && takesAThing && /Noun|Plural/.test(before.tag)) return true;
   return followsSubject
-    ? isKnown || /Infinitive|Verb/.test(word.tag)
+    ? isKnown || (/Infinitive|Verb/.test(word.tag) && (before.bare !== 'and' || after?.tag !== 'Plural'))
     : isKnown && (isNotes ? verb === word.bare : word.tag === 'Verb');
 }
 
@@ -124,10 +135,10 @@ export const stretch = (words: readonly Word[], first: number, last: number): st
     .map(({ typed }) => typed)
     .join(' ');
 
-export function verbPhrases(words: readonly Word[], isNotes: boolean): Phrase[] {
+export function verbPhrases(words: readonly Word[], style: Style): Phrase[] {
   return words.flatMap((word, first) => {
     const verb = verbOf(word);
-    if (!verb || word.isEnclosed || !couldStart(words, first, verb, isNotes)) return [];
+    if (!verb || word.isEnclosed || !couldStart(words, first, verb, style)) return [];
     if (NEGATION.test(stretch(words, Math.max(0, first - 8), first - 1)) || words[first + 1]?.bare === 'not') return [];
     if (NOT_A_STEP.has(verb) && !PLAIN_AFTER_ALL.test(`${verb} ${stretch(words, first + 1, first + 2)}`)) return [];
     const opening = baseVerb(word.bare) ? word.typed.replace(/^\W+/, '') : verb;

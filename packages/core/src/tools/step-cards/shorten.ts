@@ -38,7 +38,9 @@ function longestHead(text: string, breaks: RegExp, fewestWords: number): string 
 
 /** A card has no list under it, so "the following" and "below" have to go. */
 function selfContained(typed: string): string | undefined {
-  const order = typed.replace(PLACE_ON_THE_PAGE, '');
+  const order = typed
+    .replace(PLACE_ON_THE_PAGE, '')
+    .replace(/(?<=^Read (?:through )?)the (?:above|following)(?= \w+ly\b| and\b|$)/, 'the text');
   if (!POINTS_AHEAD.test(order)) return order.replace(/,? (?:which|that) (?:\w+ )?(?:includes?|ha(?:s|ve))$/, '');
   const trimmed = order
     .replace(/,? (?:as follows|(?:that has|with|using|in|like|exploring|including) the following\b.*)$/i, '')

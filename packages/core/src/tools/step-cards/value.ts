@@ -9,9 +9,11 @@ const BESIDE_THE_WORK =
 const MAIN_WORK =
   /^(?:Write|Draft|Build|Design|Create|Compose|Graph|Plot|Calculate|Solve|Perform|Make an?|Draw an?)\b(?: \S+){3}/;
 
-// It says in advance what later steps say in full.
-const OVERVIEW = /^(?:in|during|by the end of) (?:this|the) (?:lesson|activity|unit|module|project|session)/i;
-const ABOUT_HOME = /^Answer.*\b(?:your (?:m[uoa]m|dad|parents|family|house)|at home)\b/;
+// An overview says in advance what later steps say in full.
+const OVERVIEW_OR_ASIDE =
+  /^\(|^(?:in|during|by the end of) (?:this|the) (?:lesson|activity|unit|module|project|session)/i;
+const OUTSIDE_THE_LESSON =
+  /^Answer.*\b(?:your (?:m[uoa]m|dad|parents|family|house)|at home)\b|\b(?:next (?:week|lesson)|tomorrow|for homework)$/;
 
 export const isBeforeTheWork = ({ moment }: Step): boolean => BEFORE_THE_WORK.test(moment.heading ?? '');
 
@@ -21,5 +23,5 @@ export const asOneCard = ({ worth, text }: Step): number =>
 export const valueOf = (step: Step): number =>
   asOneCard(step) *
   (isBeforeTheWork(step) ? 0.7 : 1) *
-  (OVERVIEW.test(step.moment.text) || ABOUT_HOME.test(step.text) ? 0.5 : 1) *
+  (OVERVIEW_OR_ASIDE.test(step.moment.text) || OUTSIDE_THE_LESSON.test(step.text) ? 0.5 : 1) *
   (BESIDE_THE_WORK.test(step.text) ? 0.7 : MAIN_WORK.test(step.text) ? 1.15 : 1);

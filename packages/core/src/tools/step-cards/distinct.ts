@@ -1,0 +1,44 @@
+// A lesson gives many wordings of each step, and a step goes on one card at most.
+import { contentStems } from '../../text/words';
+import { whole } from './join';
+import { isSameStep, type Step } from './steps';
+import { asOneCard } from './value';
+
+/** Below this a card is nearly always wrong, and a blank one serves better. */
+const FAINTEST = 0.18;
+const FAINTEST_STATED = 0.04;
+const SAME_STEP = 0.7;
+/** The least that a step counts for when pupils surely do it, however unfamiliar its words are to the ranker. */
+const STATED = 0.35;
+const NUMBERED = 0.7;
+
+const stemsOf = ({ text }: Step) => [...new Set(contentStems(text.replace(/^Place /, 'Put ')))];
+
+function areAlike(a: readonly string[], b: readonly string[]): boolean {
+  if (a[0] !== b[0]) return false;
+  const [short = [], long = []] = [a, b].sort((x, y) => x.length - y.length);
+  const shared = short.filter((stem) => long.includes(stem)).length;
+  return (shared >= 4 && shared === short.length) || shared / (a.length + b.length - shared) >= SAME_STEP;
+}
+
+function leastWorth({ moment, first }: Step, steps: readonly Step[]): number {
+  if (!steps.some((each) => each.isStated && each.moment === moment && each.first === first)) return 0;
+  return moment.opensNumberedItem && first <= 1 ? NUMBERED : STATED;
+}
+
+/** The best wording of each thing that pupils do, in lesson order. */
+export function distinctSteps(steps: readonly Step[]): Step[] {
+  const kept = new Map<Step, string[]>();
+  const open = steps.filter((step) => step.worth >= (step.isStated ? FAINTEST_STATED : FAINTEST));
+  for (const step of open.sort((a, b) => asOneCard(b) - asOneCard(a))) {
+    const stems = stemsOf(step);
+    if (![...kept].some(([other, its]) => isSameStep(step, other) || areAlike(stems, its))) kept.set(step, stems);
+  }
+  const distinct = steps
+    .filter((step) => kept.has(step))
+    .filter((step, place, all) => !step.isLeadIn || all[place + 1]?.moment !== step.moment);
+  return distinct.map((step) => ({
+    ...whole(step, steps, distinct),
+    worth: Math.max(step.worth, leastWorth(step, open)),
+  }));
+}
