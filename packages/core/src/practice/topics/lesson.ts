@@ -58,7 +58,9 @@ const lentBy = ({ snag, express, stretch, job }: Topic): Partial<Design> => ({
 function byItsKind(taught: string, subject: Subject | undefined, terms: readonly Concept[], near?: Topic): Design {
   const kind = kindOf(taught, subject);
   const model = [kind.model, ...(subject === 'science' ? cautionsFor(taught) : [])].join(' ');
-  return withTerms({ ...kind, model, ...(near && lentBy(near)) }, taught, terms);
+  const design = { ...kind, model, ...(near && lentBy(near)) };
+  // A glossary example for reading comes from some other text.
+  return subject === 'reading' ? design : withTerms(design, taught, terms);
 }
 
 const isGrave = (text: string, subject?: Subject) =>

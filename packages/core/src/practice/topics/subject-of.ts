@@ -29,7 +29,7 @@ export function subjectsLabelled(statement: string, typed: string): Subject[] {
   const [before = '', after = ''] = fold(typed).split(fold(statement));
   const opening = before.length < typed.length ? before : before.split(/[:\n]| [–—-] /)[0]!;
   const label = `${opening.slice(0, MOST_LABEL)} ${after.split(/[.\n]/)[0]!.slice(0, MOST_AFTER)}`;
-  return ALL.filter((subject) => SUBJECTS[subject].cue.test(label));
+  return ALL.filter((subject) => SUBJECTS[subject].cue.test(label.replace(/\b(?:poetry|literature)\b/, 'english')));
 }
 
 export const formOfWork = (statement: string): Subject | undefined =>

@@ -31,13 +31,13 @@ export const SUBJECT_SIGNS: Record<Subject, RegExp> = {
     'fractions?|decimals?|percent\\w*|ratios?|algebra\\w*|theorems?|polygons?|[23]-?D shapes|quadratics?|polynomials?|integers?|\\d-digit|vectors?|surds?|logarithms?|matri(?:x|ces)|congruen\\w+|histograms?|box (?:and whisker )?plots?',
   ),
   science: says(
-    'experiments?|chemical|atoms?|molecul\\w+|organisms?|species|plants?|animals?|orbits?|stars|constellations?|enzymes?|reactions?|forces|electr\\w+|alk[ae]nes|hormones?|kidneys?|insects?|birds?|bees?|stoichiometry|moles?|corals?|levers|pulleys|simple machines?',
+    'experiments?|chemical|atoms?|molecul\\w+|organisms?|species|plants?|animals?|orbits?|stars|constellations?|enzymes?|reactions?|forces|electr\\w+|alk[ae]nes|hormones?|kidneys?|insects?|birds?|bees?|the (?:ear|eye|brain)|stoichiometry|moles?|corals?|levers|pulleys|simple machines?',
   ),
   writing: says(
     'grammar|punctuat\\w+|spellings?|adverb\\w*|adjectives?|nouns?|verbs?|pronouns?|determiners?|(?:past|present|future|perfect) tense|(?:direct|reported) speech|clauses?|commas?|apostrophes?|conjunctions?|sentences|paragraphs?|persuasive|narrative|editing|(?:give|deliver\\w*) (?:\\S+ ){1,3}speech|public speaking',
   ),
   reading: says(
-    'macbeth|romeo|hamlet|othello|tempest|midsummer|inspector calls|christmas carol|scrooge|mice and men|steinbeck|dickens|priestley|jekyll|animal farm|mockingbird|outsiders|gatsby|lord of the flies|blood brothers|crucible|the giver|ozymandias|novel|poems?|poetry|poets?|stanzas?|staves?|act \\d|characters?|themes?|infer\\w*|comprehension|quot(?:es|ations?)|text(?:ual)? evidence|author|the writer|symbolism|foreshadowing|irony|syllables?|structure and language|language and structure|storm on the island|bayonet charge|last duchess|light brigade|dulce et|imagery|language paper|(?:analy[sz]ing|analysis of) language|phonics|digraphs?|context clues|synonyms?|retell\\w*|summari[sz]ing',
+    'macbeth|romeo|hamlet|othello|tempest|midsummer|inspector calls|christmas carol|scrooge|mice and men|steinbeck|dickens|priestley|jekyll|animal farm|mockingbird|outsiders|gatsby|lord of the flies|blood brothers|crucible|the giver|ozymandias|novel|poems?|poetry|poets?|stanzas?|staves?|act \\d|characters?|themes?|infer\\w*|comprehension|quot(?:es|ations?)|text(?:ual)? evidence|author|the writer|symbolism|foreshadowing|irony|(?:is|are) presented|syllables?|structure and language|language and structure|storm on the island|bayonet charge|last duchess|light brigade|dulce et|imagery|language paper|(?:analy[sz]ing|analysis of) language|phonics|digraphs?|context clues|synonyms?|retell\\w*|summari[sz]ing',
   ),
   languages: says('conjugat\\w+|preterite|pass[eé] compos[eé]|pepeha|mihi|aimsir'),
   history: says(

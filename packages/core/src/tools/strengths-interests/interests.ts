@@ -18,7 +18,7 @@ const LEAD_IN =
 const FILLER =
   /^(?:(?:also|maybe|mainly|mostly|especially|esp|particularly|really|just|and|watching|playing|collecting|all things|anything(?! with| that)) )+/iu;
 const COMPANY =
-  / (?:with (?:his|her|their|my|grand\w+|mum|mom|dad|nan)\b.*|stuff|etc|a lot|at the (?:moment|minute))$/i;
+  / (?:with (?:his|her|their|my|grand\w+|mum|mom|mam|dad|nana?|koro|uncle|aunt\w*)\b.*|stuff|etc|a lot|at the (?:moment|minute))$/i;
 // “Buses - knows every route” says more about one interest, and names no second.
 const ABOUT_THE_STUDENT =
   /^(?:knows|can|will|has|is|talks|tells|reads|watches|plays|spends|wants|goes|brings|could|would|those|these|they|it|that|which|all|every\w*)\b/i;
@@ -33,7 +33,7 @@ const ITS_DETAILS =
 const POINTS_BACK = /\b(?:them|it|only|ones)$/i;
 /** What follows the first sentence or dash, or is in brackets, usually says more about what came before. */
 const FURTHER_DETAIL = /\([^()]*\)|(?:[.!] | [–—-] |: )(?!also|and |(?:s?he |they )?(?:also )?(?:loves|likes))[^]*/gi;
-const BETWEEN = /[,;:/\n()+!]|\.(?: |$)| but | [–—-] | (?=esp(?:ecially)?\b)/;
+const BETWEEN = /[,;/\n()+!]|: |\.(?: |$)| but | [–—-] | (?=esp(?:ecially)?\b)/;
 
 export interface NamedInterest {
   /** As the teacher wrote it. */

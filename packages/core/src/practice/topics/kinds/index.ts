@@ -26,7 +26,7 @@ const CLOSER_CUES = {
   stories: 'narratives?|stor(?:y|ies)|creative writing|fairy ?tales?|myths?|fables?|legends?',
   'comparing-texts': 'compar\\w+(?! (?:\\w+ ){0,3}(?:characters|settings))',
   analysing:
-    'analy[sz]\\w+|how (?:does|do|is) \\w+(?! change)|symbolism|foreshadowing|imagery|irony|techniques|devices',
+    'analy[sz]\\w+|how (?:does|do|is) \\w+(?! change)|(?:is|are) presented|symbolism|foreshadowing|imagery|irony|techniques|devices',
   causes: 'causes?|caused|why (?:did|were)|why (?!was|is|do|they)\\w+|led to|reasons (?:for|why)',
   'daily-life':
     '(?:daily|everyday|village|home) life|life (?:was )?(?:in|like|as|for|on|during)|how (?:did )?(?:\\w+ ){1,2}lived?|homes|childhood',
@@ -61,7 +61,7 @@ const KINDS: readonly Kind[] = [
 /** These say less about a lesson than the rest, so each row waits until no kind before it is named. */
 const LOOSER = [['designing'], STRANDS.map(({ id }) => id), ['explaining'], ['body', 'biomes', 'environment']];
 const A_PRACTICAL_SKILL =
-  /^(?:how to|learning to) |\bskills\b|^(?:mak|build|weav|ty|fold|plant|carv|us|tun|mend|wash)ing /i;
+  /^(?:how to|learning to) |\b(?:skills|knots?)\b|^(?:mak|build|weav|ty|fold|plant|carv|us|tun|mend|wash)ing /i;
 
 /** The kind of learning that is named first, or else the subject's usual one. */
 export function kindOf(statement: string, subject: Subject | undefined): Design {

@@ -171,7 +171,7 @@ export const THINKING: readonly Kind[] = [
   },
   {
     id: 'investigating',
-    suits: ['science', 'geography'],
+    suits: ['science', 'geography', 'unknown'],
     cue: says('investigat\\w+|experiments?|prac|practical|lab|fair test|fieldwork|survey'),
     goal: 'collect results, and say what they show',
     snag: 'Following a method, handling things and recording all come at once, so the question gets lost.',
