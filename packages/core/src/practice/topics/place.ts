@@ -54,7 +54,7 @@ export const generalFor = (subject: Subject): Topic =>
   TOPICS.find(({ reach, subjects }) => reach === 'broad' && subjects[0] === subject)!;
 const isGenre = ({ subjects, reach }: Topic) => subjects[0] === 'writing' && !reach;
 
-export const isADoing = (statement: string): boolean => readGoal(statement).isSkill || A_DOING.test(statement);
+const isADoing = (statement: string): boolean => readGoal(statement).isSkill || A_DOING.test(statement);
 
 const isTelling = (cue: RegExp, statement: string) =>
   (statement.match(new RegExp(cue, 'gi')) ?? []).join('').length >= Math.min(TELLING_CUE_LENGTH, statement.length / 2);
