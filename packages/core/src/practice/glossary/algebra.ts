@@ -186,7 +186,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
   {
     term: 'gradient',
     subject: 'maths',
-    otherNames: ['slope'],
+    otherNames: ['rise over run', 'slope'],
     definition: 'A number that shows how steep a line is.',
     example: 'A line goes up 6 as it goes 2 across. 6 ÷ 2 = 3.',
     steps: ['Pick two points on the line.', 'Divide the change up by the change across.'],
@@ -264,7 +264,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
   {
     term: 'rearranging',
     subject: 'maths',
-    otherNames: ['rearranging formulae', 'changing the subject'],
+    otherNames: ['literal equations', 'rearranging formulae', 'changing the subject'],
     definition: 'Rewriting a formula so that a different letter is on its own.',
     example: 'y = x + 3 becomes x = y − 3.',
     steps: ['See what is done to your letter.', 'Undo each step on both sides.'],
@@ -276,6 +276,7 @@ export const ALGEBRA_CONCEPTS: readonly Concept[] = [
   {
     term: 'function machine',
     subject: 'maths',
+    otherNames: ['input output table'],
     definition: 'A rule that turns each number you put in into one number that comes out.',
     example: 'The rule is “double, then add 1”. Put in 3, and out comes 7.',
     steps: ['Start with the number going in.', 'Do each step in order.'],

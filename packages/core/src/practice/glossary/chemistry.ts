@@ -141,7 +141,7 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
   {
     term: 'states of matter',
     subject: 'science',
-    otherNames: ['solids liquids and gases'],
+    otherNames: ['kinetic theory', 'solids liquids and gases'],
     definition: 'The forms stuff can take. Solids keep their shape, liquids flow, and gases spread out.',
     example: 'Water can be ice, a drink or steam.',
     steps: ['Ask if it keeps its shape.', 'If not, ask if it stays in an open cup or spreads out.'],
@@ -905,6 +905,7 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
   {
     term: 'mass number',
     subject: 'science',
+    otherNames: ['atomic mass'],
     definition: 'The count of protons and neutrons in one atom.',
     example: 'A carbon atom has 6 protons and 6 neutrons. 6 + 6 = 12.',
     steps: ['Count the protons.', 'Add the neutrons.'],

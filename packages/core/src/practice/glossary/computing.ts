@@ -338,7 +338,7 @@ export const COMPUTING_CONCEPTS: readonly Concept[] = [
   {
     term: 'list',
     subject: 'computing',
-    otherNames: ['lists in python'],
+    otherNames: ['array in computing', 'lists in python'],
     definition: 'A set of values kept in order under one name.',
     example: 'pets = ["cat", "dog"] holds two values. In Python, pets[0] is "cat".',
     withInterest: 'One could hold your top five facts about {likes}, in order.',

@@ -53,7 +53,7 @@ export const DATA_CONCEPTS: readonly Concept[] = [
   {
     term: 'probability',
     subject: 'maths',
-    otherNames: ['chance'],
+    otherNames: ['likelihood', 'chance'],
     definition: 'How likely something is, from 0 for impossible to 1 for certain.',
     example: 'A fair coin has 2 sides. The chance of heads is 1/2.',
     withInterest: '2 out of 5 {things} are {kindA}. Pick one without looking, and your chance of that kind is 2/5.',

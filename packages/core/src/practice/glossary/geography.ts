@@ -179,7 +179,7 @@ export const GEOGRAPHY_CONCEPTS: readonly Concept[] = [
   {
     term: 'compass points',
     subject: 'geography',
-    otherNames: ['compass directions'],
+    otherNames: ['cardinal directions', 'compass rose', 'compass directions'],
     definition: 'The directions north, east, south and west.',
     example: 'The Sun rises in the east and sets in the west, roughly.',
     steps: ['Find north.', 'Turn clockwise for east, south, then west.'],

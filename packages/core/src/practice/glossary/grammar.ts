@@ -178,6 +178,7 @@ export const GRAMMAR_CONCEPTS: readonly Concept[] = [
   {
     term: 'sentence',
     subject: 'English',
+    otherNames: ['complete sentence'],
     definition: 'A group of words with a verb that makes full sense on its own.',
     example: '“The dog barked.” is complete. “The big dog” is not.',
     steps: ['Check who or what it is about.', 'Check it has a verb.', 'Add a capital letter and an end mark.'],
@@ -262,6 +263,7 @@ export const GRAMMAR_CONCEPTS: readonly Concept[] = [
   {
     term: 'tense',
     subject: 'English',
+    otherNames: ['verb tense'],
     definition: 'The form of a verb that shows when something happens.',
     example: '“I walked” is past. “I walk” is present. “I will walk” is about the future.',
     steps: ['Find the verb.', 'Ask if it has happened, is happening, or is still to come.'],
@@ -516,6 +518,7 @@ export const GRAMMAR_CONCEPTS: readonly Concept[] = [
   {
     term: 'past tense',
     subject: 'English',
+    otherNames: ['simple past'],
     definition: 'The verb form for things that have already happened.',
     example: 'In “Yesterday I jumped”, the “ed” shows that it has already happened.',
     steps: ['Put “yesterday” before your sentence.', 'Change the verb to fit. Many add -ed.'],
@@ -572,6 +575,7 @@ export const GRAMMAR_CONCEPTS: readonly Concept[] = [
   {
     term: 'coordinating conjunction',
     subject: 'English',
+    otherNames: ['fanboys'],
     definition: 'A word that joins two equal words or ideas.',
     example: 'And, but, or and so. “I tried, but it was shut.”',
     steps: ['Find the joining word.', 'Check the two sides are of equal rank.'],
@@ -607,6 +611,7 @@ export const GRAMMAR_CONCEPTS: readonly Concept[] = [
   {
     term: 'root word',
     subject: 'English',
+    otherNames: ['Greek and Latin roots'],
     definition: 'The main part of a word, before anything is added to the start or end.',
     example: 'In “unhelpful”, it is “help”.',
     steps: ['Take off any prefix.', 'Take off any suffix.'],
@@ -743,6 +748,7 @@ export const GRAMMAR_CONCEPTS: readonly Concept[] = [
   {
     term: 'parenthesis',
     subject: 'English',
+    otherNames: ['parenthetical commas'],
     definition: 'Extra information put into a sentence, between brackets, dashes or commas.',
     example: '“My dog, a poodle, loves mud.” The extra part is “a poodle”.',
     steps: ['Find the extra detail.', 'Cover it, and check that the sentence still works.'],

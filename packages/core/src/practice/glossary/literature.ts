@@ -139,7 +139,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
   {
     term: 'imagery',
     subject: 'English',
-    otherNames: ['sensory language'],
+    otherNames: ['sensory details', 'sensory language'],
     definition: 'Words that help you see, hear, smell, taste or feel something in your mind.',
     example: '“Warm bread steamed on the rough wooden table.”',
     steps: ['Find words that use the senses, or compare things.', 'Say what they make you imagine.'],
@@ -152,6 +152,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
   {
     term: 'symbolism',
     subject: 'English',
+    otherNames: ['symbol in a story'],
     definition: 'Using a thing to stand for a bigger idea.',
     example: 'A white dove often stands for peace.',
     steps: ['Look for a thing that keeps coming back.', 'Ask what idea it is linked with.'],
@@ -373,6 +374,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
   {
     term: 'theme',
     subject: 'English',
+    otherNames: ['central message'],
     definition: 'A big idea that runs through a story.',
     example: 'The Tortoise and the Hare is about not giving up.',
     steps: ['Ask what the characters learn.', 'Look for an idea that keeps coming back.'],
@@ -483,6 +485,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
   {
     term: 'figurative language',
     subject: 'English',
+    otherNames: ['figurative'],
     definition: 'Words that mean something other than their plain meaning, to make a picture.',
     example: '“My legs turned to jelly” means they felt weak.',
     steps: ['Ask if it could really be true.', 'If not, ask what it is like.'],
@@ -527,6 +530,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
   {
     term: 'emotive language',
     subject: 'English',
+    otherNames: ['loaded language'],
     definition: 'Words chosen to stir up strong feelings.',
     example: '“A tiny, helpless puppy was dumped.”',
     steps: ['Find the strongest words.', 'Name the feeling they aim for.'],
@@ -538,7 +542,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
   {
     term: 'rule of three',
     subject: 'English',
-    otherNames: ['triplet', 'tricolon'],
+    otherNames: ['list of three', 'triplet', 'tricolon'],
     definition: 'Listing a trio of words or ideas to make a point stick.',
     example: '“It is fast, free and fun.”',
     steps: ['Pick your point.', 'Find three words or reasons for it.'],
@@ -688,7 +692,7 @@ export const LITERATURE_CONCEPTS: readonly Concept[] = [
   {
     term: 'quotation',
     subject: 'English',
-    otherNames: ['quote'],
+    otherNames: ['direct quote', 'quote'],
     definition: 'Someone’s exact words, copied into your own writing.',
     example: 'The giant is called “cruel” in line two.',
     steps: ['Pick a few strong words.', 'Copy them exactly, inside speech marks.'],

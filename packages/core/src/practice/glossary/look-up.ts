@@ -89,24 +89,25 @@ function read(typed: string) {
   return { asTyped, words, mentions, isInName, subject };
 }
 
-export interface OpeningName {
+export interface NameUsed {
   name: string[];
-  /** The words after it, respelt. */
-  rest: string[];
+  /** Nothing but the asking comes before it. */
+  opens: boolean;
+  /** The word after it, respelt. */
+  next?: string;
   /** Its meanings, in the subject that the pupil named if they named one. */
   meanings: Concept[];
 }
 
-/** The name that a question opens with, whatever follows: "natural selection" in "what is natural selection Darwin". */
-export function openingName(typed: string): OpeningName | undefined {
+/** Every name in a question, whatever is round it: "natural selection" in "what is natural selection Darwin". */
+export function namesUsed(typed: string): NameUsed[] {
   const { words, mentions, subject } = read(typed);
-  const [first] = mentions;
-  if (!first || !words.slice(0, first.from).every(isFiller)) return undefined;
-  return {
-    name: words.slice(first.from, first.to),
-    rest: words.slice(first.to),
-    meanings: first.meanings.filter((each) => !subject || each.subject === subject),
-  };
+  return mentions.map(({ from, to, meanings }) => ({
+    name: words.slice(from, to),
+    opens: words.slice(0, from).every(isFiller),
+    next: words[to],
+    meanings: meanings.filter((each) => !subject || each.subject === subject),
+  }));
 }
 
 /**

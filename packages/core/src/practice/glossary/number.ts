@@ -51,7 +51,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
   {
     term: 'long multiplication',
     subject: 'maths',
-    otherNames: ['column multiplication'],
+    otherNames: ['multiplying two digit numbers', 'column multiplication'],
     definition: 'A way to multiply big numbers by splitting one into tens and ones.',
     example: 'For 23 × 12, do 23 × 10 = 230 and 23 × 2 = 46. Then 230 + 46 = 276.',
     steps: ['Split one number into tens and ones.', 'Multiply the other number by each part.', 'Add the two answers.'],
@@ -317,7 +317,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
   {
     term: 'square number',
     subject: 'maths',
-    otherNames: ['squared', 'squaring'],
+    otherNames: ['perfect square', 'squared', 'squaring'],
     definition: 'The result of multiplying a whole number by itself.',
     example: '4 × 4 = 16. You can lay 16 tiles in 4 rows of 4.',
     steps: ['Pick a whole number.', 'Multiply it by itself.'],
@@ -682,6 +682,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
   {
     term: 'common denominator',
     subject: 'maths',
+    otherNames: ['lowest common denominator', 'least common denominator'],
     definition: 'A bottom number that two or more fractions share.',
     example: '1/2 and 1/3 can be written as 3/6 and 2/6.',
     steps: ['Find a number that both bottoms go into.', 'Change each fraction to have that bottom.'],
@@ -693,7 +694,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
   {
     term: 'decimal place',
     subject: 'maths',
-    otherNames: ['tenths', 'hundredths'],
+    otherNames: ['thousandths', 'tenths', 'hundredths'],
     definition: 'A position after the point in a number. The first is tenths, and the second is hundredths.',
     example: '3.47 has two. The 4 is tenths, and the 7 is hundredths.',
     steps: ['Find the point.', 'Count the digits after it.'],
@@ -705,7 +706,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
   {
     term: 'interest',
     subject: 'maths',
-    otherNames: ['simple interest'],
+    otherNames: ['interest rate', 'simple interest'],
     definition: 'Extra money paid for borrowing, or earned by saving.',
     example: 'You save 100 coins at 5% a year. After a year you get 5 more.',
     steps: [
@@ -830,7 +831,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
   {
     term: 'greater than and less than',
     subject: 'maths',
-    otherNames: ['greater than', 'less than', 'comparing numbers'],
+    otherNames: ['ordering numbers', 'greater than', 'less than', 'comparing numbers'],
     definition: 'The signs > and <, which show which of two amounts is bigger.',
     example: '8 > 5 says that 8 is more. 2 < 6 says that 2 is less.',
     steps: ['Find the bigger number.', 'Put the wide end of the sign next to it.'],
@@ -895,6 +896,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
   {
     term: 'bar model',
     subject: 'maths',
+    otherNames: ['tape diagram', 'strip diagram'],
     definition: 'A drawing of boxes that shows how parts make up a whole.',
     example: 'A long box is 10. Under it are two boxes, 6 and 4.',
     steps: [
@@ -910,6 +912,7 @@ export const NUMBER_CONCEPTS: readonly Concept[] = [
   {
     term: 'column method',
     subject: 'maths',
+    otherNames: ['standard algorithm'],
     definition: 'Setting out a sum with ones under ones and tens under tens.',
     example: 'Write 23 with 14 under it. Add the ones, then the tens. 23 + 14 = 37.',
     steps: ['Line up the ones.', 'Work out the ones first.', 'Move left to the tens.'],

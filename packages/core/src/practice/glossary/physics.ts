@@ -4,6 +4,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
   {
     term: 'force',
     subject: 'science',
+    otherNames: ['pushes and pulls'],
     definition: 'A push or a pull.',
     example: 'Your foot pushes a ball, and it starts to move.',
     steps: ['Draw an arrow for each push or pull.', 'See if they balance. If not, the speed or direction changes.'],
@@ -323,6 +324,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
   {
     term: 'convection',
     subject: 'science',
+    otherNames: ['convection current'],
     definition: 'Heat moving as warm liquid or gas rises and cooler parts sink.',
     example: 'Warm air rises from a heater and moves round the room.',
     steps: ['Show the warm part rising.', 'Show the cool part sinking to take its place.'],
@@ -730,7 +732,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
   {
     term: 'moment',
     subject: 'science',
-    otherNames: ['turning force'],
+    otherNames: ['torque', 'turning force'],
     definition: 'The turning effect of a push or pull.',
     example: 'Push with 10 newtons, 2 m from the pivot. 10 × 2 = 20 newton metres.',
     steps: ['Find the force, and its distance from the pivot.', 'Multiply them.'],
@@ -1005,6 +1007,7 @@ export const PHYSICS_CONCEPTS: readonly Concept[] = [
   {
     term: 'specific heat capacity',
     subject: 'science',
+    otherNames: ['specific heat'],
     definition: 'The energy needed to warm 1 kg of a substance by 1 degree Celsius.',
     example: 'Water needs about 4200 joules for each kg and each degree.',
     steps: ['Find the mass and the change in temperature.', 'Multiply both by the value for that substance.'],

@@ -297,7 +297,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
   {
     term: 'rotation',
     subject: 'maths',
-    otherNames: ['rotate'],
+    otherNames: ['rotating shapes', 'rotate'],
     definition: 'A turn of a shape around a fixed point.',
     example: 'A clock hand turns 90 degrees from 12 to 3.',
     steps: ['Trace the shape.', 'Hold your pencil on the centre point.', 'Turn the paper by the angle given.'],
@@ -309,7 +309,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
   {
     term: 'translation',
     subject: 'maths',
-    otherNames: ['translate'],
+    otherNames: ['translating shapes', 'translate'],
     definition: 'A slide of a shape, with no turn or flip.',
     example: 'Move a counter 3 squares right and 1 up.',
     steps: ['Move one corner as you are told.', 'Move every other corner the same way.'],
@@ -328,7 +328,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
     question: 'A side is 4 cm. The scale factor is 2. How long is it now?',
     answer: '8 cm',
     seeAlso: ['congruent'],
-    otherNames: ['dilation'],
+    otherNames: ['enlarging shapes', 'dilation'],
   },
   {
     term: 'congruent',
@@ -592,7 +592,7 @@ export const SHAPE_CONCEPTS: readonly Concept[] = [
   {
     term: 'similar shapes',
     subject: 'maths',
-    otherNames: ['similar', 'similar triangles'],
+    otherNames: ['similarity', 'similar', 'similar triangles'],
     definition: 'Figures with the same angles, and sides in the same ratio.',
     example: 'A photo and a bigger print of it.',
     steps: ['Match up the sides.', 'Check each was multiplied by the same number.'],

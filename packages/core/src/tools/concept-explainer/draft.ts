@@ -3,8 +3,9 @@ import { relatedTo } from '../../practice/glossary';
 import type { Concept } from '../../practice/glossary/concept';
 import { glossarySpelling, keyOf } from '../../practice/glossary/names';
 import { plainWords } from '../../practice/pupil-words/spelling';
+import { tidy } from '../../practice/pupil-words/tidy';
 import { findSaying } from '../../practice/sayings';
-import { capitalise, listOf } from '../../text/words';
+import { capitalise, listOf, overlap } from '../../text/words';
 import { findConcepts } from './find-concepts';
 import { HEADINGS, type conceptExplainer } from './form';
 import { asksForTheWork, ideaBehindComparison, ideaBehindSum } from './homework';
@@ -54,8 +55,9 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
   );
   const [main, second] = concepts;
   const saying = main ? undefined : findSaying(`what does ${nameAsked(typed)} mean`);
-  // "Why is the sea salty" holds a bit of slang, but does not ask about it.
-  if (saying?.heard && !/^(?:why|how)\b/i.test(typed)) return sayingExplained(saying);
+  // "Why is the sea salty" holds a bit of slang, and a name may sound like some, but neither asks about it.
+  if (saying?.heard && overlap(saying.heard, tidy(typed)) > 0 && !/^(?:why|how)\b/i.test(typed))
+    return sayingExplained(saying);
   if (!main) return unknownConcept(typed, mentioned, notes);
 
   const terms = listOf(concepts.map(({ term }) => term));

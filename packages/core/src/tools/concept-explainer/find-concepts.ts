@@ -2,14 +2,14 @@
 import { similarity, type Kit } from '../../compose/kit';
 import { GLOSSARY } from '../../practice/glossary';
 import type { Concept, Subject } from '../../practice/glossary/concept';
-import { lookUp, openingName, type LookUp } from '../../practice/glossary/look-up';
+import { lookUp, namesUsed, type LookUp, type NameUsed } from '../../practice/glossary/look-up';
 import { namesOf } from '../../practice/glossary/names';
 import { clausesOf } from '../../practice/pupil-words/clauses';
 import { FAMILIAR_WORDS, isRealWord } from '../../practice/pupil-words/dictionary';
 import { createGuesser, plainWords } from '../../practice/pupil-words/spelling';
 import { tidy } from '../../practice/pupil-words/tidy';
 import { contentStems, wordSet } from '../../text/words';
-import { QUESTION_FRAME } from './unknown';
+import { nameAsked, QUESTION_FRAME } from './unknown';
 
 export interface Found extends LookUp {
   /** The concepts are key words in the question, and may not be all that it asks. */
@@ -30,7 +30,6 @@ const CONTRASTS = /\b(?:and|or|vs|same as|isn’t it)\b/i;
 const AN_ASIDE = /[(,:]| [-–] /;
 const ENDS_A_NAME = wordSet('like not for and or vs why how which what when is isnt i my we it its from with');
 const EVERYDAY_WORDS = new Set(FAMILIAR_WORDS);
-const LONGEST_EVERYDAY_WORD = 9;
 const CIVIC_SUBJECTS: readonly Subject[] = ['history', 'society'];
 
 const isAllied = (one: Subject, other: Subject) =>
@@ -71,14 +70,22 @@ const likenessOf = async (kit: Kit, told: string, concepts: Concept[]) => {
   return scored.sort((a, b) => b.likeness - a.likeness);
 };
 
-/** The name that opens the question, unless an everyday word could be half of another: "pressure point". */
+/** An everyday word may be half of some other name, as in "pressure point". A technical one seldom is. */
+const isTechnical = ({ name }: NameUsed) => name.length > 1 || !EVERYDAY_WORDS.has(name[0]!);
+
 async function byOpeningName(kit: Kit, told: string): Promise<Concept | undefined> {
-  const opening = openingName(told);
-  if (!opening) return undefined;
-  const { name, rest, meanings } = opening;
-  const isTechnical = name.join(' ').length > LONGEST_EVERYDAY_WORD || name.length > 1 || !EVERYDAY_WORDS.has(name[0]!);
-  if (!isTechnical && !ENDS_A_NAME.has(rest[0]!)) return undefined;
+  const opening = namesUsed(told).find((each) => each.opens && (isTechnical(each) || ENDS_A_NAME.has(each.next!)));
+  const meanings = opening?.meanings ?? [];
   return meanings.length > 1 ? (await likenessOf(kit, told, meanings))[0]!.concept : meanings[0];
+}
+
+/** A technical name with something before it: "special right triangles". */
+async function byInnerName(kit: Kit, asked: string): Promise<Concept | undefined> {
+  const meanings = namesUsed(asked)
+    .filter(isTechnical)
+    .flatMap((each) => each.meanings);
+  const [best] = await likenessOf(kit, asked, meanings);
+  return best && best.likeness >= SAME_SUBJECT ? best.concept : undefined;
 }
 
 export async function findConcepts(kit: Kit, typed: string): Promise<Found> {
@@ -100,7 +107,8 @@ export async function findConcepts(kit: Kit, typed: string): Promise<Found> {
   if (bySound.concepts.length > 0) return { ...bySound, wasRespelt: true };
 
   // "Volume of a cone" is about volume, but "cell phone" is not about cells.
-  const named = whole.mentioned.filter((concept) => standsAlone(concept, told));
+  const inSubject = namesUsed(words).flatMap(({ meanings }) => meanings);
+  const named = whole.mentioned.filter((concept) => inSubject.includes(concept) && standsAlone(concept, told));
   const alike = (await likenessOf(kit, told, named)).filter(({ likeness }) => likeness >= SAME_SUBJECT);
   const near = named.filter((each) => alike.some(({ concept }) => concept === each));
   const opening = await byOpeningName(kit, words.replace(AN_ASIDE, ' like '));
@@ -110,7 +118,10 @@ export async function findConcepts(kit: Kit, typed: string): Promise<Found> {
     whole.mentioned.every(({ subject }) => isAllied(subject, inAClause.concepts[0]!.subject))
   )
     return inAClause;
-  const main = opening ?? (near.every(({ subject }) => subject === near[0]!.subject) ? near[0] : undefined);
+  const main =
+    opening ??
+    (near.every(({ subject }) => subject === near[0]!.subject) ? near[0] : undefined) ??
+    (await byInnerName(kit, nameAsked(words)));
   if (!main) return whole;
   const second = CONTRASTS.test(told) ? near.filter((each) => each !== main && each.subject === main.subject) : [];
   return { ...whole, concepts: [main, ...second.slice(0, 1)], isPartial: true };
