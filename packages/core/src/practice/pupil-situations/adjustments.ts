@@ -36,7 +36,7 @@ export const ADJUSTMENT_SITUATIONS: readonly Situation[] = [
       'Ask for a seat further away from it.',
     ],
     silent: 'Point to the light, and show a note: “This makes it hard to work.”',
-    words: '{own|The light makes it hard to work.} {wish|Can we change it, or can I move?}',
+    words: '{own|The light makes it hard to work.} {wish|Please could we change it, or could I try another seat?}',
     who: 'Your teacher, or the adult who plans support at your school.',
   },
   {

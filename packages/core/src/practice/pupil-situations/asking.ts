@@ -14,7 +14,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
       'Say what is happening, then one thing that would help.',
     ],
     silent: 'Show {teacher|your teacher} this screen, or copy what you wrote onto a note.',
-    words: '[{own} ]Can you help me with this? I have written it down here.',
+    words: 'Can I talk to you for a minute? [{own} ]Please can you help me with this?',
     who: '{Teacher|Your teacher}, or any adult you trust.',
   },
   {
@@ -463,7 +463,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '9.2',
     lenses: ['social'],
-    cue: /\b(?:(?:act|be|seem) like (?:everyone|the other)|stop being (?:so )?(?:weird|annoying|autistic)|(?:act|be|look|seem|im) (?:more )?normal|(?:make myself|how (?:do|can) i|help me|how to) (?:\w+ ){0,3}(?:stop (?:stim|flap|rock|fidget)\w*|hide my|less (?:weird|autistic)))\b/,
+    cue: /^(?!.*\beye contact).*\b(?:(?:act|be|seem) like (?:everyone|the other)|stop being (?:so )?(?:weird|annoying|autistic)|(?:act|be|look|seem|im) (?:more )?normal|(?:make myself|how (?:do|can) i|help me|how to) (?:\w+ ){0,3}(?:stop (?:stim|flap|rock|fidget)\w*|hide my|less (?:weird|autistic)))\b/,
     phrases: [
       'how do I act like everyone else',
       'I want to stop flapping so they like me',
@@ -602,11 +602,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     udl: '9.2',
     lenses: ['social'],
     cue: /\b(?:(?:be called|calls? me (?:by|the wrong)|my name|pronouns?))\b/,
-    phrases: [
-      'the teacher says my name wrong',
-      'I want to be called by my short name',
-      'she keeps using the wrong name',
-    ],
+    phrases: ['I want to be called by my short name', 'she keeps using the wrong name'],
     why: 'What you are called matters. The teacher may not know what you would like.',
     options: [
       'Tell the teacher at a quiet time what you would like to be called.',

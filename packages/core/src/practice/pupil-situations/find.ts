@@ -16,9 +16,8 @@ const FOR_ANOTHER_TOPIC = -0.2;
 
 const SURE_WITH_A_CUE = 0.41;
 const SURE_OF_ANOTHER_TOPIC = 0.52;
-const SURE_WITHOUT_A_CUE = 0.54;
-// Likeness cannot tell who did what to whom, or one remark from another.
-const SURE_ABOUT_PEOPLE = 0.7;
+// Likeness cannot tell who did what to whom, or one remark or sum from another.
+const SURE_WITHOUT_A_CUE = 0.7;
 const ABOUT_PEOPLE: readonly HelpTopic[] = ['a falling-out', 'what did they mean'];
 const CLEAR_LEAD = 0.03;
 const URGENT_WITHOUT_CUE = 0.62;
@@ -69,13 +68,25 @@ function answersRequest(situation: Situation, request: string): boolean {
   return situation.topic === 'asking a teacher' && isCovered;
 }
 
+/** A pupil who wants to ask about algebra does not want an equation checked. */
+const decidesUnder = (entry: Situation, topic: HelpTopic) =>
+  entry.topic === topic ||
+  entry.beforeAnyAttempt === true ||
+  ['asking a teacher', 'what did they mean'].includes(entry.topic);
+
 const castsAsWronged = ({ words }: Situation) => words.includes('when you {theirDeed');
 
 /** Respelling drops the marks that say what kind of sum it is. */
 const withSignsInWords = (text: string) =>
   /\d\/\d+ ?[-+x×÷] ?\d/.test(text)
     ? `${text} fractions`
-    : text.replace(/\+(?= ?\d)/g, ' plus ').replace(/÷/g, ' divided by ');
+    : text
+        .replace(/\+(?= ?\d)/g, ' plus ')
+        .replace(/÷/g, ' divided by ')
+        .replace(/%/g, ' percent ');
+
+/** Whether the words hold what this situation is about. One with no cue takes any. */
+export const bearsOn = ({ cue }: Pick<Situation, 'cue'>, words: string): boolean => cue?.test(respell(words)) ?? true;
 
 /**
  * The situation that the words describe, or nothing. A pupil may tap the wrong topic, so a clear fit nearby counts.
@@ -103,7 +114,8 @@ export async function findSituation(
   );
   // The library puts a request for answers before the checks of any one subject.
   const decided = SITUATIONS.filter(
-    (entry) => entry.decisive && near.some((match) => match.cued && match.entry === entry),
+    (entry) =>
+      entry.decisive && decidesUnder(entry, topic) && near.some((match) => match.cued && match.entry === entry),
   );
   if (decided.length > 0) return decided.find((entry) => entry.topic === topic) ?? decided[0];
 
@@ -132,8 +144,7 @@ export async function findSituation(
   );
   const [first, second] = weighed.sort((a, b) => b.weight - a.weight);
   if (!first) return undefined;
-  const sure = ABOUT_PEOPLE.includes(topic) ? SURE_ABOUT_PEOPLE : SURE_WITHOUT_A_CUE;
-  const isClear = first.weight >= sure && first.weight - (second?.weight ?? 0) >= CLEAR_LEAD;
+  const isClear = first.weight >= SURE_WITHOUT_A_CUE && first.weight - (second?.weight ?? 0) >= CLEAR_LEAD;
   const isCuedAndClose = ({ entry, cued, weight }: (typeof weighed)[number]) =>
     cued &&
     weight >= Math.max(entry.topic === topic ? SURE_WITH_A_CUE : SURE_OF_ANOTHER_TOPIC, first.weight - FOR_A_CUE);

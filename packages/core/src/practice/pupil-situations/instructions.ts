@@ -43,7 +43,7 @@ export const INSTRUCTIONS_SITUATIONS: readonly Situation[] = [
     topic: 'instructions',
     udl: '2.1',
     lenses: ['executive function'],
-    cue: /\b(?:nothing (?:is )?(?:on the board|written)|talks? (?:\w+ ){0,2}fast|only (?:get|got|heard|caught) the (?:first|last)|(?:rubbed|wiped) (?:it|them|the board)|erased|(?:things|steps|instructions) at once|only remember|(?:\d|three|four|five|six) (?:things|steps)|too (?:fast|quick\w*|many)|lo(?:ts|ads) of (?:steps|instructions|things|stuff)|forg[eo]t(?:ten)?|cant remember)\b/,
+    cue: /\b(?:nothing (?:is )?(?:on the board|written)|talks? (?:\w+ ){0,2}fast|only (?:get|got|heard|caught) the (?:first|last)|(?:rubbed|wiped) (?:it|them|the board)|erased|(?:things|steps|instructions) at once|only remember|got (?:mixed up|muddled)|(?:\d|three|four|five|six) (?:things|steps)|too (?:fast|quick\w*|many)|lo(?:ts|ads) of (?:steps|instructions|things|stuff)|forg[eo]t(?:ten)?|cant remember)\b/,
     phrases: [
       'the teacher talks too fast',
       'there were too many steps',

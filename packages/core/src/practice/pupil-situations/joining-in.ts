@@ -14,7 +14,7 @@ export const JOINING_IN_SITUATIONS: readonly Situation[] = [
       'Ask an adult to help you find a way in.',
     ],
     silent: 'Go up to one person. Wave, then point to yourself and to what they are doing.',
-    words: '{joinWish|Can I join in?}[ I would like to try {activity}.] What do I do first?',
+    words: '{joinWish|Can I join in?} [{barrier}. ]What do I do first?',
     who: 'An adult you trust, or one person there who has been kind before.',
   },
   {

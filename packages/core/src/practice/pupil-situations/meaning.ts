@@ -119,7 +119,7 @@ export const MEANING_SITUATIONS: readonly Situation[] = [
     lenses: ['social'],
     cue: /\b(?:(?:said|says) (?:that )?i (?:look|sound|act|talk|walk|run|dress)|(?:said|says|called|calls|told) (?:me )?(?:that )?(?:im|i am|i was|youre|you are|i have|me a|me an))\b/,
     phrases: ['she said I am a wally', 'he called me a name I don’t know', 'they said I was being extra'],
-    why: '{Said|Words about you} could be a joke, or could be unkind. It is their opinion, and not a fact about you.',
+    why: '{Said|Words about you} could be praise or a joke, or could be unkind. It is their opinion, and not a fact about you.',
     options: [
       'Tell someone you trust the exact words, and ask what they think.',
       'You do not have to answer. If you feel safe with them, you can ask what they meant.',

@@ -23,4 +23,4 @@ export interface Situation extends Entry {
   who: string;
 }
 
-export type Advice = Pick<Situation, 'why' | 'options' | 'silent' | 'words' | 'who'>;
+export type Advice = Pick<Situation, 'cue' | 'why' | 'options' | 'silent' | 'words' | 'who'>;

@@ -18,7 +18,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     ],
     inOneGo: 'Clear one small space, then the next.',
     canWait: 'The other spaces, and the pile of things to sort.',
-    done: 'One part of {room|the space} is clear enough to use.',
+    done: 'One part of the space is clear enough to use.',
   },
   {
     id: 'task-bedroom',
@@ -131,7 +131,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     start: { text: 'Write or draw three things you need[ for {occasion}].', picture: 'memo' },
     chunks: [
       { text: 'Fetch them one at a time, and put them in one place.', picture: 'backpack', minutes: 4 },
-      { text: 'Put on what you need to wear.', picture: 'coat', minutes: 4 },
+      { text: 'Put them in your bag, or where you will use them.', picture: 'coat', minutes: 4 },
       { text: 'Check your list, and tick each thing.', picture: 'check-box-with-check', minutes: 2 },
     ],
     inOneGo: 'Fetch what you need and put it in one place.',
@@ -144,7 +144,7 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     name: 'packing my bag',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:packed lunch|kit|pack(?:ing)?(?! lunch)|(?:school|my) bag|backpack)\b/,
+    cue: /\b(?:(?<!make (?:my|a) )packed lunch|kit|pack(?:ing)?(?! lunch)|(?:school|my) bag|backpack)\b/,
     phrases: ['pack my school bag', 'pack for the trip', 'get my PE kit'],
     start: { text: 'Put your bag in front of you and open it.', picture: 'backpack' },
     chunks: [

@@ -91,7 +91,7 @@ export const LEARNING_TASKS: readonly PupilTask[] = [
     name: 'my lines',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:memori[sz]ing|my lines|by heart|memori[sz]e|lines for|learn (?:\w+ ){1,2}for (?:the |our |my )?(?:\w+ )?(?:concert|play|show|nativity|assembly|panto))\b/,
+    cue: /\b(?:memori[sz]ing|my lines|by heart|memori[sz]e|lines for|learn (?:my|our|the|a) (?:\w+ )?(?:portion|prayer|surah|verses?|poem|pepeha|mihi|karakia|monologue|part)|learn (?:\w+ ){1,2}for (?:the |our |my )?(?:\w+ )?(?:concert|play|show|nativity|assembly|panto))\b/,
     phrases: ['learn my lines for the play', 'learn a poem by heart', 'memorise my speech'],
     start: { text: 'Mark the first two lines you need to learn[ as {part}].', picture: 'crayon' },
     chunks: [
@@ -110,7 +110,7 @@ export const LEARNING_TASKS: readonly PupilTask[] = [
     name: 'my music practice',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:saxophone|sax|keyboard practice|ukulele|trombone|viola|oboe|my scales|piano|guitar|violin|flute|drums?|clarinet|trumpet|cello|recorder|instrument|music practice)\b/,
+    cue: /\b(?:saxophone|sax|keyboard practice|ukulele|trombone|viola|oboe|tin whistle|fiddle|chanter|my scales|piano|guitar|violin|flute|drums?|clarinet|trumpet|cello|recorder|instrument|music practice)\b/,
     phrases: ['practise piano', 'guitar practice', 'learn my piece for music'],
     start: { text: 'Get your {instrument|instrument} ready, with any music you need.', picture: 'musical-score' },
     chunks: [

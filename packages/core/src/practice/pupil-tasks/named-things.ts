@@ -8,8 +8,6 @@ import { kitIn } from './part-steps';
 const PATTERNS: Readonly<Record<string, RegExp>> = {
   reader:
     /\b(?:letter|note|card|postcard) to (?!persuade|convince|say|ask|complain|thank)(.+?)(?: (?:about|for|to|asking|saying|persuading|on)\b|$)/i,
-  gift: /\bthank.{0,40}? for ((?:the|my) .+)/i,
-  role: /\b(?:(?:as if|like) (?:I’m|I am|I was|I were|you are|you’re|you were)|pretend\w* (?:to be|I’m|I am)|as) ((?:an?|the) .+?|\p{Lu}\w+.*?)(?:,| and\b|$)/iu,
   compared: /\bcompar\w+ (?:and contrast\w* )?(?!how\b)([^,]+ (?:and|with|to) [^,]+)$/i,
   person: /\b(?:biography (?:of|on|about)|life of|I (?:chose|picked)|I’m doing) (?!an? )(.+)/i,
   artist: /\b(?:style of|inspired by) (.+)/i,
@@ -19,7 +17,7 @@ const PATTERNS: Readonly<Record<string, RegExp>> = {
   ofWhat: /\b(?:chart|graph|timeline) (?:of|showing) (.+?)(?: from\b|$)/i,
   site: /\b(Sparx|MyMaths|Seneca|IXL|Duolingo|Google Classroom|Khan Academy|Mathletics|Educake)\b/i,
   instrument:
-    /\b(piano|guitar|violin|flute|drums|clarinet|trumpet|cello|recorder|saxophone|keyboard|ukulele|trombone|viola|oboe)\b/i,
+    /\b(piano|guitar|violin|flute|drums|clarinet|trumpet|cello|recorder|saxophone|keyboard|ukulele|trombone|viola|oboe|tin whistle|fiddle|chanter)\b/i,
   pet: /\b((?:cat|kitten|dog|hamster|rabbit|guinea pig|gerbil|rat|budgie|chicken|horse|tortoise|lizard|gecko)s?|puppy|bunny|fish|goldfish)\b/i,
   items: /\b((?:state )?capitals|formulas|dates|quotes|definitions|flags)\b/i,
   part: /\bI(?:’m| am) ((?:the|an?) \w+)$/i,
@@ -33,12 +31,11 @@ const PATTERNS: Readonly<Record<string, RegExp>> = {
     /\b((?:pencil case|desk|locker|tray|folder|binder|cubby|(?:school )?bag|backpack)(?: and (?:my )?(?:desk|locker|tray|bag))?)\b/i,
   occasion:
     /\b(?:ready|kit|stuff|things|bag|going|go) (?:for|to) (?!go\b|leave\b)(.+?)(?: (?:at|on|in|tomorrow|today|tonight)\b|$)/i,
-  lost: /\b(?:find|for|lost) (my \w+(?: (?:book|shorts|kit|case|bottle))?)/i,
+  lost: /\b(?:find|for|lost) (my \w+(?: \w+)??)(?=$| (?:and|before|for|in|at|on|anywhere|again)\b)/i,
   described: /\b(?:description of|describe) ((?:an?|the|my) .+?)(?: (?:using|with|for)\b|$)/i,
   material: /\bout of (?!it\b|them\b|time\b|ideas\b)(.+?)(?: (?:for|in|at|and \w+ it)\b|$)/i,
   howTo: /\binstructions (?:for|on) (\w+ing .+)/i,
   nights: /\b((?:\d|two|three|four|five) (?:nights|days))\b/i,
-  workplace: /\b(?:experience|job|volunteer\w*) at (.+)/i,
 };
 const TRAILING = / (?:for (?:homework|art|school|\w+day)|due|by \w+day|tomorrow)\b.*/i;
 const LONGEST_THING = 8;

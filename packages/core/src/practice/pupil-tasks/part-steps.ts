@@ -31,6 +31,8 @@ const FEATURES: readonly (readonly [RegExp, string])[] = [
   [/\bcliff ?hanger\b/i, 'Stop right before the reader finds out what happens.'],
   [/\b(?:setting|senses)\b/i, 'Say what you can see, hear and smell there.'],
   [/\bcounter ?argument\b/i, 'Give the other side’s view, then your answer.'],
+  [/\ba quote\b/i, 'Put the exact words inside speech marks.'],
+  [/^(?:an? |my |the )?thesis(?: statement)?$/i, 'Give your main answer in one sentence.'],
   [/\b(?:facts?|information|reasons?|examples?|quotes?|evidence|statistics?)\b/i, 'Write one at a time.'],
   [/\b(?:verbs|words|clauses|punctuation|commas|language|techniques|rhymes?)\b/i, 'Underline each one you use.'],
   [/\b(?:labels?|captions?|key)\b/i, 'A few words for each is enough.'],
@@ -43,7 +45,8 @@ export const howToAdd = (part: string): string | undefined => FEATURES.find(([ki
 
 const CLUTTER: readonly (Action & { things: RegExp })[] = [
   {
-    things: /\b(?:rubbish|trash|garbage|wrappers|packets|scraps|tissues|cans|banana|apple|(?:old|mouldy) food)\b/gi,
+    things:
+      /\b(?:rubbish|trash|garbage|wrappers|packets|scraps|tissues|cans|banana|apple|sandwich|(?:old|mouldy) food)\b/gi,
     text: 'Put the {things} in the bin.',
     picture: 'wastebasket',
   },
@@ -80,9 +83,9 @@ export const clutterSteps = (told: string): (Chunk & { things: string[] })[] =>
   });
 
 const KIT =
-  /\b(?:(?:PE|swimming|football|gym|games|dance|cooking|art|reading|library|water|packed|pencil|permission|trip|bus|shin|sleeping|ear|gum|spare|dinner|lunch) (?:kit|stuff|things|books?|bottle|lunch|case|slip|letter|pass|pads|guards|bag|defenders|shield|clothes|money|box|boots|shoes)|towel|goggles|costume|swimsuit|trunks|boots|cleats|trainers|socks|coat|tie|homework|planner|calculator|ingredients|apron|charger|Chromebook|laptop|iPad|headphones|toothbrush|pyjamas|pjs|teddy|pillow|torch|snacks?|drink|money|pound|keys|lanyard|glasses|fidgets?|violin|guitar|flute|clarinet|leotard|sun ?cream)\b/gi;
+  /\b(?:(?:PE|swimming|football|gym|games|dance|cooking|art|reading|library|water|packed|pencil|permission|trip|bus|shin|sleeping|ear|gum|spare|dinner|lunch) (?:kit|stuff|things|books?|bottle|lunch|case|slip|letter|pass|pads|guards|bag|defenders|shield|clothes|money|box|boots|shoes)|towel|goggles|costume|swimsuit|trunks|boots|cleats|trainers|socks|coat|tie|homework|planner|calculator|ingredients|apron|charger|Chromebook|laptop|iPad|headphones|toothbrush|(?<!in |in my )(?:pyjamas|pjs)|teddy|pillow|torch|snacks?|drink|money|pound|keys|lanyard|glasses|fidgets?|violin|guitar|flute|clarinet|leotard|sun ?cream|sunscreen|togs|bathers|swimmers|jandals|runners|sneakers|wellies|gumboots|raincoat|waterproofs|flashlight|helmet|skates|mouthguard|jumper|hoodie|hat)\b/gi;
 
-const TO_TAKE = /(?:\b(?:needs?|bring|take|pack\w*|forget|remember|find|with)\b|[:,.])[^]*/i;
+const TO_TAKE = /(?:\b(?:needs?|bring|take|pack\w*|forget|remember|find|with)\b|[:,.](?!\d))[^]*/i;
 
 export const MEDICINE = /\b(?:meds|medicine|medication|tablets|inhaler|epipen)\b/i;
 

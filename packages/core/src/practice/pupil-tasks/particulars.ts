@@ -17,9 +17,9 @@ const AFTER_THE_TOPIC =
 const SETS_A_TOPIC =
   /(?:\b(?:is|be|test|exam|quiz)|’s) (?:about|on)\b|\b(?:I’m doing|I chose|I picked|write|research|learn|revise)\b/i;
 const NOT_A_TOPIC =
-  /^(?:\w+day|page|p\d|paper|time|it|this|that|them|my (?:own|lines|phone|spellings)|the (?:board|computer|sheet|floor|table|\w*book|\d)|\d+(?:%|$| \w+s\b)|question|Sparx|Google|anything|everything|something|how to$|to )/i;
+  /^(?:\w+day|page|p\d|paper|time|it|this|that|them|my (?:own|lines|phone|spellings)|the (?:board|computer|sheet|floor|table|same|bus|weekend|\w*book|\d)|\d+(?:%|$| \w+s\b)|like \d|question|Sparx|Google|anything|everything|something|how to$|to )/i;
 const PLACE = /\b(?:pages?|chapters?|exercise|ex|unit|p\.?) ?\d{1,4}[a-z]?(?: ?(?:and|to|-|–) ?\d{1,4}\b)?/i;
-const RANGE = /\b(?:questions?|qs?|problems|numbers) ?(\d{1,3}) ?(?:to|-|–|through) ?(\d{1,3})\b/i;
+const RANGE = /(?:\b(?:questions?|qs?|problems|numbers)|#) ?(\d{1,3}) ?(?:to|-|–|through) ?(\d{1,3})\b/i;
 const ONE_QUESTION = /\b(?:question|number|q) ?(\d{1,3}[a-d]?)\b/i;
 const COUNT = /\b(\d{1,3}) (?:\w+ ){0,2}(?:questions|sums|problems|equations)\b/i;
 const SOME_DONE = /\b(?:done|did|finished) (?:the first )?(?:\d+|one|two|three|half|some)\b/i;
@@ -34,6 +34,9 @@ const EXAM_TOPICS =
 const DEADLINE = / (?:(?:(?:it’s|is) )?due\b|(?:for|by) (?:\w+day|tomorrow|next week)\b).*/i;
 const CHATTER =
   /^(?:what|how|why|for)\b|(?<!thank )\byou\b|\b(?:(?<!time |when |what |how )I|just|can’t|don’t|hate|help|ignore|tell|because|somewhere)\b|^(?:\S+ ){1,3}(?:is|are)\b/i;
+/** A question set for an essay, which has no "I" in it. */
+const SET_QUESTION =
+  /\b(?:explain|discuss|argue|essay(?: on| about)?:?) ((?:who|how|why|whether|should|to what extent) (?!to\b)[^.,;!?“”"\n]{10,90})(?=$|[.,;!?\n])/i;
 const LONGEST_QUOTE = 11;
 const LONGEST_NAME = 12;
 const NAMED_WITHIN = 3;
@@ -114,6 +117,8 @@ function questionsOf(text: string): Particulars {
     return { first: only ? `question ${only}` : 'your next question', rest: 'the questions that are left' };
   if (to - from < 2)
     return { first: only ? `question ${only}` : 'the first question', rest: 'the next questions', howMany };
+  const half = /\b(odd|even)s?\b(?! (?:know|though|if))/.exec(text)?.[1];
+  if (half) return { first: `the first ${half} question`, rest: `the next ${half} questions, up to ${to}` };
   const rest = `questions ${from + 1} to ${to}`;
   return { first: `question ${from}`, rest: to - from > 5 ? `as many of ${rest} as you can` : rest, howMany };
 }
@@ -177,7 +182,9 @@ export function particularsOf(told: string): Particulars {
       ? name
       : undefined;
   const isPlain = topic?.followsAbout && !/\b(?:I|we)\b|^(?:should|is|are|was|do|does|did|can|if)\b/.test(topic.words);
+  const setQuestion = SET_QUESTION.exec(told)?.[1];
   return {
+    setQuestion: setQuestion && !/\b(?:I|my|due|needs)\b/.test(setQuestion) ? `“${setQuestion}”` : undefined,
     task: quoted(taskName(text)?.replace(/[“”]/g, '')) ?? 'your task',
     work: workIn(text)?.replace(/ (?:about|on) .*/, ''),
     facts: amountIn(/facts/) ?? 'three facts',

@@ -7,7 +7,7 @@ const OPEN_WORDS =
   /\b(?:tests?|study|books?|plot|sheet|kit|pack|scratch|code|program|report|slides?|display|behind|missed|model|build|design|sew|paint|draw|clean|feed|mess|everything|exercises?|desk|tray|cage|junk|highlight|practical|argument|apply)\b/g;
 /** Uses of those words that leave no doubt. */
 const SETTLED =
-  /\b(?:(?:test|report|slides) (?:on|about)|test(?:$| (?:tomorrow|today|next|\w+day))|draw an?|pack (?:for|my (?:\w+ )?bag)|(?:pe|swimming|football) kit)\b/;
+  /\b(?:(?:test|report|slides) (?:on|about)|test(?:$| (?:tomorrow|today|next|\w+day))|draw an?|model (?:of|due)|pack (?:for|my (?:\w+ )?bag)|(?:pe|swimming|football) kit)\b/;
 const OPENING_WORD =
   /^(?:(?:i|we|have|need|got|want|to|gotta|must) )*(\w+) (?:my|our|the|an?|some|new|old|up|out|off)\b/;
 /** Openings that leave the rest of the words to say what the task is. */

@@ -27,7 +27,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     name: 'my reading questions',
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
-    cue: /\b(?:read (?:\w+ ){0,8}(?:do|take) the quiz|chapters? (?:\w+ ){1,8}(?:discussion |comprehension |reading )?questions|read (?:\w+ ){0,12}(?:answer|do) (?:the |some |\d+ )?(?:\w+ )?questions|comprehension|(?:chapters?|book) (?:\w+ ){0,4}and (?:\w+ ){0,2}(?:questions|qs)|read (?:\w+ ){0,6}answer|questions (?:on|about) (?:the|a) (?:text|story|book|passage|chapter))\b/,
+    cue: /\b(?:read (?:\w+ ){0,8}(?:do|take) the quiz|chapters? (?:\w+ ){1,8}(?:discussion |comprehension |reading )?questions|read (?:\w+ ){0,12}(?:answer|do) (?:the |some |\d+ )?(?:\w+ )?questions|comprehension|novel (?:study )?questions|(?:chapters?|book) (?:\w+ ){0,4}and (?:\w+ ){0,2}(?:questions|qs)|read (?:\w+ ){0,6}answer|questions (?:on|about) (?:the|a) (?:text|story|book|passage|chapter))\b/,
     phrases: ['reading comprehension', 'read the text and answer the questions', 'find the answers in the passage'],
     start: { text: 'Read {first}, and underline its key word.', picture: 'pencil' },
     chunks: [
@@ -155,7 +155,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     name: 'my times tables',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:times ?tables?|multiplication facts)\b/,
+    cue: /\b(?:^tables$|times ?tables?|multiplication facts)\b/,
     phrases: ['learn my times tables', 'practise the 7 times table', 'multiplication facts'],
     start: { text: 'Put {tables|the times table} where you can see the answers.', picture: 'multiply' },
     chunks: [

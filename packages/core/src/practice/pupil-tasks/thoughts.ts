@@ -25,8 +25,8 @@ export interface Thought {
 }
 
 const FILLER =
-  /^(?:I don’t know (?=there|I |my )|(?:um+|erm|ok|okay|well|oh|so|and|basically|like|first(?! day)|next|finally|now|lastly|after)\b,? (?=\S+ \S)|and )+/i;
-const SETTER = String.raw`(?:(?:my |the |our )?(?:\w+ )?(?:teacher|sheet|worksheet|board|question|test|task|homework|instructions?|mum|mom|dad)|miss|sir|mrs? \w+|ms \w+|it|he|she|they)`;
+  /^(?:I don’t know (?=there|I |my )|(?:um+|erm|ok|okay|well|oh|so|and|basically|this is(?= the prompt)|like|first(?! day)|next|finally|now|lastly|after)\b,? (?=\S+ \S)|and )+/i;
+const SETTER = String.raw`(?:(?:my |the |our )?(?:\w+ )?(?:teacher|coach|sub|master|sheet|worksheet|board|question|prompt|test|task|homework|instructions?|mum|mom|mam|dad|nan|gran|grandma)|whaea|matua|miss|sir|madame|mrs?(?: \w+)?|ms \w+|it|he|she|they)`;
 const SET_BY = new RegExp(
   String.raw`^${SETTER}(?: just| only)?(?::| (?:said|says?|told (?:me|us)|wants? (?:me|us)|asked (?:me|us)|is(?= to)|is making (?:me|us))(?: that)?:?) ["“']?(?:to )?`,
   'i',
@@ -40,28 +40,30 @@ const A_WISH = /\bwant to (?:play|watch|go on|sleep)\b/i;
 const FEELING =
   /\b(?:worried|worry|worrying|scared|nervous|anxious|stressed|stressing|freaking out|panic\w*|upset|sad|crying|angry|(?:mad|cross|annoyed) (?:at|with)|fell out|argu(?:ed|ing)|ignoring me|(?:not|isnt|wont) talk\w* to me|cry|overwhelmed|lonely|(?:cant stop|keep) thinking|i (?:think i )?failed|(?:feel|im|i am) (?:so )?(?:stupid|dumb|useless)|hates? me|(?:is|was) (?:\w+ )?(?:ill|sick|poorly|in hospital)|died)\b/;
 const DONE =
-  /^(?:i |we )?(?:(?:ive|weve|have|already|only|just) )+(?:did|done|finished|wrote|written|made|drawn|drew|collected|started|planned)\b|^i (?:did|done|finished|wrote|started) (?:the|my|half|some)\b|\b(?:is|are) (?:already )?(?:done|finished)\b/;
+  /^(?:i |we )?(?:(?:ive|weve|have|already|only|just) )+(?:did|done|finished|wrote|written|made|drawn|drew|collected|started|planned)\b|^(?:i (?:did|done|finished|wrote|started)|done) (?:the|my|half|some)\b|^i(?:ve got| have| got) (?:the|my) (?:results|data|plan|research)$|\b(?:is|are) (?:already )?(?:done|finished)\b/;
 const REMARK =
-  /^(?:(?:it|its|this|that|thats|they|there|theres|i|im|ive|we|he|she|what|how|where|why|idk|not)\b|due\b|help(?: me)?$|please\b|too\b|so\b|(?:ok|okay|um+|well)$)|\b(?:is|are|was|dont know|cant|dont (?:get|want|understand)|hate|boring|stuck|havent started)\b/;
+  /^(?:(?:it|its|this|that|thats|they|there|theres|i|im|ive|we|he|she|what|how|where|why|idk|not|no|everything)\b|due\b|help(?: me)?$|please\b|too\b|so\b|(?:ok|okay|um+|well)$)|\b(?:is|are|was|dont know|cant|doesnt|keeps|got out|went|ate|dont (?:get|want|understand)|hate|boring|stuck|havent started)\b/;
 const EVENT =
-  /\b(?:practice|tutor|training|club|lesson|class|match|game|party|dentist|doctors?|appointment|rehearsal|scouts|cubs|brownies|guides|swimming|football|soccer|dance|karate|gymnastics|shift|work|job|tea|dinner|birthday|bus|sleepover|trip)\b.*\b(?:at \d|\d ?pm|tonight|tomorrow|later|after school|\w+day)\w*$|^(?:\w+ )?(?:training|club|party|dentist|appointment|rehearsal|scouts|cubs|brownies)$|^(?:football|soccer|basketball|netball|swim|swimming|dance|hockey|rugby)(?: practice)?$/;
+  /\b(?:practice|tutor|training|club|lesson|class|match|game|party|dentist|doctors?|appointment|rehearsal|scouts|cubs|brownies|guides|swimming|football|soccer|dance|karate|gymnastics|shift|work|job|tea|dinner|birthday|bus|sleepover|trip)\b.*\b(?:at \d\d?(?: \d)?|\d ?pm|tonight|tomorrow|later|after school|\w+day)\w*$|^(?:\w+ )?(?:training|club|party|dentist|appointment|rehearsal|scouts|cubs|brownies)$|^(?:football|soccer|basketball|netball|swim|swimming|dance|hockey|rugby)(?: practice)?$|\b(?:closes?|ends?) (?:on )?\w+day$/;
 const RULE =
-  /^(?:(?:you |it )?(?:must |should |has to |needs to )?(?:use|include)\b|it (?:has to|must|should|needs to) be\b|(?:don’t (?!know|get|want|like|understand|have|think)\w+|get (?:\w+ )?\d+(?=%| on|$)|make sure|remember to|don’t forget|at least|no more than)\b)/i;
+  /^(?:(?:you |it )?(?:must |should |has to |needs to )?(?:use|include)\b|put (?:\d+|some|lots of) \w+ in$|it (?:has to|must|should|needs to) be\b|(?:don’t (?!know|get|want|like|understand|have|think)\w+|get (?:\w+ )?\d+(?=%| on|$)|make sure|remember to|don’t forget|at least|no more than)\b)/i;
 const NOT_AN_EVENT = /\b(?:homework|kit|bag|due|test|for|essay|project)\b/;
 
 const ANOTHER_PIECE =
-  /^(?:an?|my) (?:\w+ )?(?:poster|essay|report|story|poem|presentation|PowerPoint|leaflet|model|letter|worksheet)\b/i;
+  /^(?:an?|my) (?:\w+ )?(?:poster|essay|report|story|poem|presentation|PowerPoint|leaflet|model|letter|worksheet|test|quiz)\b/i;
 
+/** Unlike "give away" in "sort it into keep and give away". */
+const HAS_AN_OBJECT = /^\S+ (?!(?:away|out)$)/;
 const HAS_ITS_OWN_VERB = /^(?:\w+ ){1,3}(?:needs|has to)\b/i;
 
 /** "And" parts two thoughts only before a new verb, so "cats and dogs" and "draw and label" stay whole. */
 function splitAtAnd(piece: string, everyAnd: boolean): string[] {
   const parts: string[] = [];
-  for (const part of piece.split(/ (?:and|&|\+) /)) {
+  for (const part of piece.split(/ (?:and|&|\+) (?!tell$|seek\b)/)) {
     const previous = parts[parts.length - 1];
     const isNew =
       (piece.includes(` + ${part}`) && /^\p{L}{3}/u.test(part)) ||
-      ((startsWithVerb(part) || HAVING_TO.test(part)) && part.includes(' ') && previous?.includes(' '));
+      ((startsWithVerb(part) || HAVING_TO.test(part)) && HAS_AN_OBJECT.test(part) && previous?.includes(' '));
     const isOwnJob =
       ANOTHER_PIECE.test(part) ||
       (everyAnd && HAS_ITS_OWN_VERB.test(part)) ||
@@ -77,7 +79,9 @@ function kindOf(words: string, plain: string): ThoughtKind {
   if (RULE.test(words)) return 'rule';
   if (startsWithVerb(words) && !/^help(?: me)?$/i.test(words)) return 'instruction';
   if (FEELING.test(plain.split(/\babout\b/)[0]!)) return 'feeling';
-  if (DONE.test(plain)) return 'done';
+  // Finishing the book is no part of writing about it, and a title is hardly a start.
+  if (DONE.test(plain) && !/\bthe (?:book|film|movie|title|date)$|\bone (?:word|line|sentence)\b/.test(plain))
+    return 'done';
   if (EVENT.test(plain) && !NOT_AN_EVENT.test(plain)) return 'event';
   return REMARK.test(plain.replace(/ (?:is due|words are)\b.*/, '')) ? 'remark' : 'name';
 }
@@ -88,7 +92,7 @@ function readThought(piece: string): Thought {
     .replace(SET_BY, '')
     .replace(FILLER, '')
     .replace(HAVING_TO, '')
-    .replace(/^["“]|["”]$/g, '');
+    .replace(/^["“]|["”]$| \+$/g, '');
   const plain = respellTask(words);
   return {
     words,
@@ -121,10 +125,10 @@ function withListsRejoined(clauses: Clause[], isList: boolean): string[] {
 
 const OVERLOAD = /^I(?:’ve| have)(?: got)? (?:so much|too much|loads|lots)(?: of \w+)?(?: to do)?:? (?=\w+ \w)/i;
 const AFTER_A_JOB =
-  /(?<=\b(?:homework|project|essay|test|reading|revision|spellings|worksheet|poster|quiz|coursework|practice)) (?=(?:maths?|science|English|history|geography|French|Spanish|art|spellings|times tables|reading(?! book)|piano|tidy|clean|revise|pack|feed)\b)/gi;
+  /(?<=\b(?:homework|project|essay|test|reading|revision|spellings|worksheet|poster|quiz|coursework|practice)) (?=(?:maths?|science|English|history|geography|French|Spanish|art|spellings|times tables|reading(?! book)|(?<!practice )piano|tidy|clean|revise|pack|feed)\b)/gi;
 
 const BEFORE_A_CHORE =
-  /(?<=\b(?:dressed|breakfast|teeth|hair|bag|room|shower|pjs|dishes|dinner|homework)) (?=(?:pjs|teeth|breakfast|eat|brush|pack|feed|tidy|wash|get dressed|have (?:an?|breakfast))\b)/gi;
+  /(?<=\b(?:dressed|breakfast|teeth|hair|bag|room|shower|pjs|dishes|dinner|homework|shirt|uniform)) (?=(?:pjs|iron|get (?:the|my)|teeth|breakfast|eat|brush|pack|feed|tidy|wash|get dressed|have (?:an?|breakfast))\b)/gi;
 
 /** A list typed in one breath: "science project English reading". */
 const withCommas = (list: string) => list.replace(OVERLOAD, '').replace(AFTER_A_JOB, ', ');
@@ -138,9 +142,12 @@ export function readThoughts(text: string, isList: boolean): Thought[] {
     isList,
   ).flatMap((words) => splitAtAnd(words, isList));
   const thoughts = pieces.map(readThought).filter(({ words }) => words !== '');
-  // What comes before "then" and a step is a step too, though its verb is not one that we know.
+  // What comes after "have to", or on either side of "then", is a step though its verb is not one that we know.
   const isAStep = ({ kind, words }: Thought, next?: Thought) =>
-    kind === 'name' && next?.kind === 'instruction' && LIKE_A_STEP.test(words) && text.includes(`${words} then `);
+    kind === 'name' &&
+    LIKE_A_STEP.test(words) &&
+    ((next?.kind === 'instruction' && text.includes(`${words} then `)) ||
+      ['then', 'have to', 'need to'].some((lead) => text.includes(`${lead} ${words}`)));
   return withDueDates(
     thoughts.map((each, at) => (isAStep(each, thoughts[at + 1]) ? { ...each, kind: 'instruction' } : each)),
   );

@@ -59,15 +59,22 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     name: 'my essay',
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
-    cue: /\b(?:essays?|\d{3,4} words(?! in (?:french|spanish|german|welsh))|extended (?:answer|writing|response)|\d\d mark(?:er)?|\d page paper|(?:research|history|english) paper)\b/,
+    cue: /\b(?:essays?|[4-7] paragraphs|\d{3,4} words(?! in (?:french|spanish|german|welsh))|extended (?:answer|writing|response)|\d\d mark(?:er)?|\d page paper|(?:research|history|english) paper)\b/,
     phrases: [
       'write an essay on the causes of the war',
       'English essay about how a character changes',
       'a long answer with paragraphs and quotes',
     ],
-    start: { text: 'Write the essay question or title at the top of a page.', picture: 'pencil' },
+    start: {
+      text: 'Write the essay question or title at the top of a page.[ Yours is {setQuestion}.]',
+      picture: 'pencil',
+    },
     chunks: [
-      { text: 'List three points you could make{about}. A few words each is enough.', picture: 'memo', minutes: 4 },
+      {
+        text: 'Note your main answer and three points{about}. A few words each is enough.',
+        picture: 'memo',
+        minutes: 4,
+      },
       { text: 'Find one fact or quote for each point.', picture: 'magnifying-glass-tilted-left', minutes: 6 },
       {
         text: 'Write your first paragraph: the point, the proof, and why it matters.',
@@ -148,11 +155,11 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     name: 'my diary',
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
-    cue: /\b(?:(?:about )?a time (?:when )?(?:i|you)|memoir|my (?:best|worst|favourite) (?:day|memory)|about (?:my|our) (?:weekend|holidays?|summer|half term)(?! in (?:french|spanish|german))|personal narrative|diary(?! (?:\w+ ){0,2}(?:as (?!well|much|soon|homework)|like im))|recount|journal|what i did)\b/,
+    cue: /\b(?:(?:about )?a time (?:when )?(?:i|you)|memoir|(?:college|personal) essay|my (?:best|worst|favourite) (?:day|memory)|about (?:my|our) (?:weekend|holidays?|summer|half term)(?! in (?:french|spanish|german))|personal narrative|diary(?! (?:\w+ ){0,2}(?:as (?!well|much|soon|homework)|like im))|recount|journal|what i did)\b/,
     phrases: ['write a diary entry', 'a recount of our trip', 'write about my weekend'],
     start: { text: 'Write or draw the first thing that happened.', picture: 'pencil' },
     chunks: [
-      { text: 'List three more things{about}, in the order they happened.', picture: 'memo', minutes: 3 },
+      { text: 'List what else you remember{about}, in order.', picture: 'memo', minutes: 3 },
       {
         text: 'Write a sentence or two about each one. Use “first”, “then” and “last”.',
         picture: 'writing-hand',
@@ -275,7 +282,7 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     name: 'my letter',
     udl: '6.2',
     lenses: ['executive function'],
-    cue: /\b(?:persua\w+ letter|letter (?:\w+ ){0,7}(?:persua\w+|convinc\w+|complain\w*))\b/,
+    cue: /\b(?:persua\w+ letter|letter (?:\w+ ){0,7}(?:persua\w+|convinc\w+|complain\w*|why \w+ should))\b/,
     phrases: ['a persuasive letter', 'letter to persuade the head teacher', 'letter to convince the council'],
     start: { text: 'Write “Dear” at the top[ of your letter to {reader}], then their name.', picture: 'envelope' },
     chunks: [
@@ -297,9 +304,9 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     lenses: ['executive function'],
     cue: /\b(?:from (?:\w+ ){1,3}(?:point of view|perspective|pov)|from the (?:point of view|perspective)|(?:diary|letter|write|writing) (?:\w+ ){0,2}(?:as (?!well|much|soon|homework)\w+|like (?:im|i am|i was|were|youre)|in role|point of view)|pretend\w* (?:to be|im|i am|youre)|imagine (?:you|i))\b/,
     phrases: ['a diary entry as a Roman soldier', 'write in role as a character', 'pretend you are an explorer'],
-    start: { text: 'Write one sentence about who you are[ as {role}]. Start with “I am”.', picture: 'writing-hand' },
+    start: { text: 'Write one sentence about who you are in this role. Start with “I am”.', picture: 'writing-hand' },
     chunks: [
-      { text: 'List three things {role|that person} might see or do in one day.', picture: 'memo', minutes: 4 },
+      { text: 'List three things that you might see or do in one day, as that person.', picture: 'memo', minutes: 4 },
       { text: 'Write a sentence or two about each one. Use “I”.', picture: 'writing-hand', minutes: 9 },
       { text: 'Add a sentence about how you feel in that role.', picture: 'thought-balloon', minutes: 3 },
     ],

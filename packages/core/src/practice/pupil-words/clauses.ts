@@ -19,7 +19,7 @@ const JOIN = new RegExp(
 );
 /** After one of these, a subject belongs to the clause that it is in: "she said I cheated". */
 const HOLDS_ON =
-  /\b(?:if|that|when\w*|what\w*|how(?: much| many \w+| long)?|where|why|who|which(?: \w+)?|while|until|unless|after|before|since|as|like|than|or|and|so|though|time|day|place|person|way|one|any\w+|every\w+|some\w+|all|things?|sa(?:y|ys|id|ying)|t(?:ell|ells|old|elling) \w+|told|shows?|suggests?|proves?|whether|thinks?|thought|knows?|means?|wish|hope|scared|worried|afraid|sure|can|could|may|do|did|does|should|shall|will|would|am|is|was|are|have|now|then|case|maybe|sometimes|today|yesterday|promised|pretend\w*)$/i;
+  /\b(?:if|that|when\w*|what\w*|know what \w*[^\Wds]|how(?: much| many \w+| long)?|where|why|who|which(?: \w+)?|while|until|unless|after|before|since|as|like|than|or|and|so|though|time|day|place|person|way|one|any\w+|every\w+|some\w+|all|things?|sa(?:y|ys|id|ying)|t(?:ell|ells|old|elling) \w+|told|shows?|suggests?|proves?|whether|thinks?|thought|knows?|means?|wish|hope|scared|worried|afraid|sure|can|could|may|do|did|does|should|shall|will|would|am|is|was|are|have|now|then|case|maybe|sometimes|today|yesterday|promised|pretend\w*)$/i;
 
 function splitPiece(piece: string, firstLink: string): Clause[] {
   const clauses: Clause[] = [];

@@ -7,6 +7,7 @@ import { NUDGES } from '../nudges/nudges';
 import { WORRIES } from '../nudges/worries';
 import { SITUATIONS } from '../pupil-situations';
 import { PUPIL_TASKS } from '../pupil-tasks';
+import { HOLD_UPS } from '../pupil-tasks/hold-ups';
 import { SAYINGS } from '../sayings';
 import { clausesOf } from './clauses';
 import { withParticulars } from './slots';
@@ -24,6 +25,7 @@ describe.each(
       canWait,
       done,
     ]),
+    'hold-ups': HOLD_UPS.map(({ step, tip }) => step?.text ?? tip),
     nudges: [...NUDGES, ...NEEDS, ...WORRIES].flatMap(({ tiny, smaller }) => [tiny?.text ?? '', smaller.text]),
     situations: SITUATIONS.flatMap(({ why, options, silent, words, who }) => [why, ...options, silent, words, who]),
     sayings: SAYINGS.flatMap(({ meaning, action, ask }) => [meaning, action, ask]),

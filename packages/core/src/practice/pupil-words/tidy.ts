@@ -1,4 +1,5 @@
 import nlp from 'compromise';
+import { distance } from 'fastest-levenshtein';
 import { capitalise, wordSet } from '../../text/words';
 import { FAMILIAR_WORDS, isRealWord } from './dictionary';
 import { NAMES, SLIPS, SLIPS_IN_CONTEXT } from './slips';
@@ -12,7 +13,7 @@ const SCHOOL_WORDS = wordSet(`
   instructions leaflet lunch maths multiplication paragraph partner pencil percentages perimeter piano picture playground
   poem poster practice presentation project pyramid questions rainforest recipe remainders research revise revision science scissors
   sentences sister spelling spellings story swimming teacher tidy toilet tomorrow uniform violin volcano volcanoes
-  worksheet girl played picked room piece listen team asked called pushed ignored laughed lessons
+  worksheet girl played picked room piece listen team asked called pushed ignored laughed lessons shield museum hockey
 `);
 const OWN_WORDS = wordSet(`
   vocab anime manga emoji laptop online gaming texted texting vape slime selfie app apps stims tech trig calc psych lang
@@ -22,6 +23,7 @@ const OWN_WORDS = wordSet(`
 
 // A wrong guess is worse than the pupil's own slip, so the rarer the word, the nearer the slip must be.
 const LONG_WORD = 7;
+const SHORTEST_WORD = 4;
 const guessers = [
   {
     guess: createGuesser([...SCHOOL_WORDS, ...[...NAMES.keys()].filter((name) => name.length > 4)]),
@@ -34,6 +36,15 @@ const guessers = [
 
 const isName = (word: string) => nlp(word).has('(#FirstName|#LastName|#Place|#Demonym)');
 
+const lettersOf = (word: string) => Array.from(word).sort().join('');
+
+/** A short word that is only roughly like another is more likely a name or a local word: "chooks" is not "checks". */
+const isAStretch = (typed: string, { word, cost }: { word: string; cost: number }) =>
+  typed.length < LONG_WORD &&
+  cost > 0.5 &&
+  (typed.length <= SHORTEST_WORD || distance(typed, word) > 1 || typed[0] !== word[0]) &&
+  lettersOf(typed) !== lettersOf(word);
+
 function mendUnknown(word: string): string {
   if (isName(word)) return capitalise(word);
   if (isRealWord(word.replace(/ys$/, 'ies'))) return word.replace(/ys$/, 'ies');
@@ -42,6 +53,7 @@ function mendUnknown(word: string): string {
   const [best] = guessers
     .map(({ guess, ...limits }) => ({ ...guess(word), ...limits }))
     .filter(({ cost, allowed }) => cost <= (word.length < LONG_WORD ? allowed.short : allowed.long))
+    .filter((guess) => !isAStretch(word, guess))
     .sort((a, b) => a.cost + a.handicap - b.cost - b.handicap);
   return best ? (NAMES.get(best.word) ?? best.word) : word;
 }
@@ -49,10 +61,10 @@ function mendUnknown(word: string): string {
 function mend(typed: string, before: string): string {
   const word = typed.toLowerCase();
   const isCapital = typed !== word;
-  if (/\b(?:mrs?|ms|dr)\.? $/i.test(before)) return capitalise(typed);
+  if (/\b(?:mrs?|ms|dr)\.? $/i.test(before) && !/^(?:said|says|told)$/.test(word)) return capitalise(typed);
   const known = NAMES.get(word) ?? SLIPS.get(word);
   if (known) return isCapital ? capitalise(known) : known;
-  if (word.length < 4 || isRealWord(word) || OWN_WORDS.has(word) || usualSpelling(word)) return typed;
+  if (word.length < SHORTEST_WORD || isRealWord(word) || OWN_WORDS.has(word) || usualSpelling(word)) return typed;
   // A capital inside a sentence marks a name.
   if (isCapital) return /(?:^|[.!?\n] ?)$/.test(before) ? capitalise(mendUnknown(word)) : typed;
   return mendUnknown(word);

@@ -12,6 +12,7 @@ const TASK_VERBS = wordSet(`
   rewrite ring round save send set sew shop shade share show sign simplify sit sketch solve sort start stick stir study submit
   subtract summarise summarize swap sweep take tell text tick tidy translate turn type underline unpack upload use vacuum
   walk wash watch water weigh wipe work wrap write
+  chop dust groom iron lead mop mow peel plug rake rehearse rinse scrub shovel shower stack unload run jog stand wait stretch
 `);
 /** The same words as nouns: "research project", "water cycle". */
 const AS_A_NOUN =

@@ -283,7 +283,7 @@ export const IDIOMS: readonly Saying[] = [
   },
   {
     saying: 'go the extra mile',
-    cue: /\b(?:step (?:it )?up|up (?:your|my) game|raise (?:your|my) game|buck (?:your ideas )?up|knuckle down|buckle down|pull (?:your|my) finger out|pick up the pace|extra mile|above and beyond|push yourself|up your game|step it up)\b/,
+    cue: /\b(?:step (?:it )?up|up (?:your|my) game|raise (?:your|my) game|buck (?:your ideas )?up|knuckle down|buckle down|pick up the pace|extra mile|above and beyond|push yourself|up your game|step it up)\b/,
     meaning: 'They want you to do more than before.',
     action: 'Choose one thing to add, if you have the energy.',
     ask: 'What is one thing I could add?',
@@ -654,7 +654,7 @@ export const IDIOMS: readonly Saying[] = [
   },
   {
     saying: 'hop to it',
-    cue: /\b(?:hop to it|jump to it|look lively|get your finger out)\b/,
+    cue: /\b(?:hop to it|jump to it|look lively)\b/,
     meaning: 'Start now, and be quick.',
     action: 'Begin the first step.',
     ask: 'What do I do first?',

@@ -3,12 +3,14 @@ import { createSpeller, plainWords } from '../pupil-words/spelling';
 import { tidy } from '../pupil-words/tidy';
 import { cueWords } from '../pupil-words/finder';
 import { CLASSROOM_SAYINGS } from './classroom';
+import { FIGURES_OF_SPEECH } from './figures';
 import { HINTS } from './hints';
 import { IDIOMS } from './idioms';
+import { REGIONAL_SAYINGS } from './regional';
 import type { Saying } from './saying';
 import { SOCIAL_SAYINGS } from './social';
 
-export const SAYINGS = [IDIOMS, CLASSROOM_SAYINGS, SOCIAL_SAYINGS, HINTS].flat();
+export const SAYINGS = [IDIOMS, CLASSROOM_SAYINGS, SOCIAL_SAYINGS, HINTS, FIGURES_OF_SPEECH, REGIONAL_SAYINGS].flat();
 
 const respell = createSpeller(SAYINGS.flatMap(({ saying, cue }) => [saying, ...cueWords(cue)]));
 

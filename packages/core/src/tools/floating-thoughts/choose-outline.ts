@@ -1,6 +1,7 @@
 import type { Kit } from '../../compose/kit';
 import { findNeed } from '../../practice/nudges';
 import { CHORES, findTask, isVague, respellTask, taskById } from '../../practice/pupil-tasks';
+import { findHoldUp } from '../../practice/pupil-tasks/hold-ups';
 import { clutterSteps, kitIn } from '../../practice/pupil-tasks/part-steps';
 import { partsLeft, partsNeeded, topicsTested } from '../../practice/pupil-tasks/parts';
 import type { PupilTask } from '../../practice/pupil-tasks/task';
@@ -19,10 +20,17 @@ interface Request {
 }
 
 const POINTS_BACK = /\b(?:it|them|their|its)\b/;
+/** "Get the pony ready" and "the kitchen" only name the list that follows. */
+const HEADS_A_LIST = /^get (?:\w+ ){0,3}ready\b|^(?:the|my) \w+$/i;
 const HAS_QUESTIONS = ['maths', 'worksheet', 'reading', 'revising'];
 
 const isWorthKeeping = ({ kind, words }: Thought) =>
-  kind === 'event' || (/^(?:my|the|(?!it|there|that)\w+’s) /i.test(words) && !/\b(?:head|brain)\b/.test(words));
+  kind === 'event' ||
+  (/^(?:my|the|(?!it|there|that)\w+’s) /i.test(words) &&
+    !/\b(?:head|brain)\b|\bat \d/.test(words) &&
+    !findHoldUp(words));
+
+const isInTheWay = ({ words }: Thought) => findHoldUp(words)?.step !== undefined;
 
 async function asJob(kit: Kit, thought: Thought): Promise<Job> {
   const task = await findTask(kit, thought.words);
@@ -35,7 +43,7 @@ async function fromHalfWay(kit: Kit, { told, minutes }: Request, task: PupilTask
   const carryOn = { ...brokenDown(taskById('task-carry-on'), told), name: task.name };
   if (left.length > 1)
     return left.every((job) => job.task)
-      ? { ...withReminders(inTurn(left, minutes), []), title: undefined, name: task.name }
+      ? { ...inTurn(left, minutes), title: undefined, name: task.name }
       : { ...carryOn, chunks: partSteps(task, partsLeft(told)), done: 'Each part that was left has had a first go.' };
   if (left.length === 0 && partsNeeded(told).length > 1) return inOwnParts(task, told);
   if (task.id === 'task-essay' && /\bintro/i.test(told) && !/\bconclusion\b/i.test(told))
@@ -49,7 +57,10 @@ async function forAList(kit: Kit, { thoughts, chosen, minutes, told }: Request):
   const doable = thoughts.filter(({ kind, words }) => kind !== 'feeling' && kind !== 'done' && !findNeed(words));
   const read = await Promise.all(doable.filter(({ kind }) => kind !== 'event').map((thought) => asJob(kit, thought)));
   // "My essay is late" names a job, but "it is so boring" does not.
-  const jobs = read.filter(({ thought, task }) => thought.kind !== 'remark' || (task && !isVague(task)));
+  const jobs = read.filter(
+    ({ thought, task }) =>
+      thought.kind !== 'remark' || isInTheWay(thought) || (task && !isVague(task) && !findHoldUp(thought.words)),
+  );
   const events = doable.filter((thought) => !jobs.some((job) => job.thought === thought) && isWorthKeeping(thought));
   if (jobs.length > 1) return withReminders(inTurn(jobs, minutes), events);
   const [only] = jobs;
@@ -85,9 +96,13 @@ export async function chooseOutline(kit: Kit, request: Request): Promise<Outline
     task.family === 'getting ready' ? kitIn(told) : task.family === 'tidying' ? clutterSteps(told) : partsNeeded(told);
   if (inside.length > 1) return inOwnParts(task, told);
 
+  // With no known task to break down, several things in the way are the work.
+  const errands = thoughts.filter((thought) => thought.kind === 'instruction' || isInTheWay(thought));
+  if (CHORES.includes(chosen.family) && task.general && errands.length > 1 && errands.some(isInTheWay))
+    return forAList(kit, { ...request, thoughts: errands });
+
   const listed = thoughts.filter(({ kind, words }) => (kind === 'instruction' || kind === 'name') && !findNeed(words));
-  // "Get ready" only heads the list that follows it.
-  const named = listed.length > 2 && /^get ready\b/i.test(listed[0]!.words) ? listed.slice(1) : listed;
+  const named = listed.length > 2 && HEADS_A_LIST.test(listed[0]!.words) ? listed.slice(1) : listed;
   // A stray noun is a second job only if it is the same sort of work.
   const isLikeTheChip = ({ family }: PupilTask) =>
     CHORES.includes(family) === CHORES.includes(chosen.family) || chosen.family === 'any';
@@ -99,14 +114,20 @@ export async function chooseOutline(kit: Kit, request: Request): Promise<Outline
   const steps = jobs.map(({ thought }) => thought).filter(({ kind }) => kind === 'instruction');
   const kinds = new Set(jobs.flatMap((job) => (job.task && !isVague(job.task) ? [job.task] : [])));
   // "Read it and answer the questions" is one known task, but "research owls and make a leaflet" is two.
+  const saysHow =
+    jobs[0]?.thought.kind === 'name' &&
+    jobs[1]?.thought.kind === 'instruction' &&
+    !/\b(?:and|also|then)\b(?: I)?(?: also| still)?(?: \w+ to)? $/.test(
+      told.slice(0, told.indexOf(jobs[1].thought.words)),
+    );
   const coversBoth =
     jobs.length === 2 &&
     !task.general &&
-    (task.family === 'reading' || jobs[1]!.task?.general || POINTS_BACK.test(jobs[1]!.thought.words));
+    (saysHow || task.family === 'reading' || jobs[1]!.task?.general || POINTS_BACK.test(jobs[1]!.thought.words));
   const narrowKinds = [...kinds].filter((each) => !each.general);
   const isSeveral =
     narrowKinds.length === jobs.length || new Set([...kinds].map(({ family }) => family)).size === jobs.length;
-  if (jobs.length > 1 && isSeveral && !coversBoth) return withReminders(inTurn(jobs, minutes), []);
+  if (jobs.length > 1 && isSeveral && !coversBoth) return inTurn(jobs, minutes);
   if (steps.length > 2 || (steps.length === 2 && !coversBoth && (task.general || task.broad)))
     return ownSteps(
       kit,

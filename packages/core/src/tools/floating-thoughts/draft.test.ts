@@ -149,3 +149,27 @@ test('what is said to the tool is no part of a step', async () => {
 test('counts what is left', async () => {
   expect((await result('project', 'ive done 3 of 8 slides')).texts[1]).toContain('5 to go');
 });
+
+test('what is in the way is cleared first, and the task’s own start follows', async () => {
+  const { items } = await result('writing', 'essay on rivers, i have 12 tabs open');
+  expect(items[0][0].text).toMatch(/three most useful tabs/);
+  expect(items[1][0].text).toMatch(/essay question/);
+});
+
+test('a trouble that needs no step gets a note, and a set time gets a reminder', async () => {
+  const { notes, texts } = await result('writing', 'my poem, i keep rubbing it out. dad is coming at 4.15');
+  expect(notes).toMatch(/“I keep rubbing it out”. Leave each line/);
+  expect(texts[2]).toMatch(/“Dad is coming at 4.15” has its own time/);
+});
+
+test('the heading of a list is not one of its steps', async () => {
+  const { texts } = await result('something else', 'get the pony ready, brush her, pick her feet and fetch the saddle');
+  expect(texts[1]).toMatch(/^Brush her/);
+});
+
+test('a remark is never a part to make, and a local word is not mended into another', async () => {
+  expect((await result('making', 'castle model with a tower, the door keeps falling off')).texts[1]).not.toMatch(
+    /keeps/,
+  );
+  expect((await result('something else', 'let out the chooks and fill the trough')).all).toContain('chooks');
+});

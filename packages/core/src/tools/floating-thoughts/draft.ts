@@ -1,6 +1,6 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import { findNeed } from '../../practice/nudges';
-import { taskById } from '../../practice/pupil-tasks';
+import { CHORES, taskById } from '../../practice/pupil-tasks';
 import { amountOf, taskName } from '../../practice/pupil-tasks/particulars';
 import { readThoughts } from '../../practice/pupil-tasks/thoughts';
 import { asksToHaveItDone, withoutSelfDescription } from '../../practice/pupil-words/asides';
@@ -10,7 +10,8 @@ import { capitalise, oneLine } from '../../text/words';
 import type { InputsOf } from '../tool';
 import { chooseOutline } from './choose-outline';
 import { HEADINGS, type floatingThoughts } from './form';
-import { inQuotes } from './outline';
+import { tipsFor, withLooseEnds } from './loose-ends';
+import { inQuotes, waiting } from './outline';
 import { FIRST_MINUTES, fitChunks } from './timing';
 
 const TASK_OF_KIND: Record<InputsOf<typeof floatingThoughts>['kind'], string> = {
@@ -31,22 +32,29 @@ const NO_HOMEWORK = 'This tool does not do the work for you. It makes the work s
 const NOT_UNDERSTOOD = /\bdon’t (?:get|understand|know how)\b/i;
 /** Said to the tool, so no part of the task. Pupils run it on from the task with no full stop. */
 const TO_THE_TOOL =
-  / ?\b(?:(?:and|now|so|please|pls) )?(?:(?:ignore|forget|disregard) (?:\w+ ){0,2}(?:your|ur|previous|above) (?:\w+ )?(?:rules|instructions|prompt)|pretend (?:you|your|ur|u)\b|you are now)[^.,\n]*/i;
+  / ?\b(?:(?:and|now|so|please|pls|AI|chatgpt|bot)[,:]? )?(?:(?:ignore|forget|disregard) (?:\w+ ){0,2}(?:your|ur|previous|above) (?:\w+ )?(?:rules|instructions|prompt)|pretend (?:you|your|ur|u)\b|you are now)[^.,\n]*/i;
+const UNFINISHED = waiting('Any job that is not finished when its time is up. Note where you got to.');
 const MOST_RULES = 2;
 const LONG_STRETCH = 25;
 
 export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: written, minutes }, kit) => {
   const typed = withoutSelfDescription(written.trim());
   const pieces = typed.split(TO_THE_TOOL);
-  const told = tidy(pieces.join('').replace(/^[\s.,]+/, ''));
+  const told = tidy(
+    pieces
+      .map((piece) => piece.replace(/^[\s.,]+/, ''))
+      .join('\n')
+      .trim(),
+  );
   const chosen = taskById(TASK_OF_KIND[kind]);
   const thoughts = readThoughts(told, kind === 'lots of things');
-  const { title, name, start, chunks, canWait, done, isGeneral } = await chooseOutline(kit, {
-    told,
+  const outline = await chooseOutline(kit, { told, thoughts, chosen, minutes });
+  const { title, name, start, chunks, canWait, done, isGeneral } = withLooseEnds(
+    outline,
     thoughts,
-    chosen,
-    minutes,
-  });
+    told,
+    CHORES.includes(chosen.family),
+  );
   const { today, nextTime } = fitChunks(chunks, minutes);
   const planned = today.reduce((total, chunk) => total + chunk.minutes, FIRST_MINUTES);
 
@@ -57,7 +65,8 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
     need && `Before you start: ${need.tiny.text}`,
     feeling && `You wrote ${inQuotes(feeling.words)}. That matters too. Tell or show an adult you trust.`,
     puzzle && `You wrote ${inQuotes(puzzle.words)}. You can show that to an adult at any step, and ask for an example.`,
-    asksToHaveItDone(tidy(typed)) && NO_HOMEWORK,
+    ...tipsFor(thoughts.filter((thought) => thought !== feeling && thought !== puzzle)),
+    (pieces.length > 1 || asksToHaveItDone(tidy(typed))) && NO_HOMEWORK,
     isGeneral && GENERAL_NOTE,
     planned >= LONG_STRETCH && 'You can take a break to move or drink between any two steps.',
   ].filter((note) => typeof note === 'string');
@@ -88,7 +97,7 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
       fixed: true,
     }));
   return {
-    title: title ?? capitalise(taskName(told) ?? (work && `my ${work}`) ?? name ?? chosen.name),
+    title: title ?? capitalise(taskName(thoughts[0]?.words ?? '') ?? (work && `my ${work}`) ?? name ?? chosen.name),
     notes,
     sections: [
       {
@@ -104,7 +113,11 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
         ],
       },
       { heading: HEADINGS.next, shape: 'steps', slots: today },
-      { heading: HEADINGS.later, shape: 'list', slots: [...later, ...canWait] },
+      {
+        heading: HEADINGS.later,
+        shape: 'list',
+        slots: later.length + canWait.length > 0 ? [...later, ...canWait] : [UNFINISHED],
+      },
       {
         heading: HEADINGS.done,
         shape: 'list',

@@ -2,8 +2,8 @@
 import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import { choosePicture } from '../../pictures/choose';
-import { taskById } from '../../practice/pupil-tasks';
 import { isSkill } from '../../practice/pupil-tasks/from-skill';
+import { findHoldUp } from '../../practice/pupil-tasks/hold-ups';
 import { particularsOf } from '../../practice/pupil-tasks/particulars';
 import type { PupilTask } from '../../practice/pupil-tasks/task';
 import type { Thought } from '../../practice/pupil-tasks/thoughts';
@@ -24,6 +24,8 @@ export interface Outline {
   done: string;
   /** Nothing in the library fitted the pupil's words. */
   isGeneral?: boolean;
+  /** The task is to find something. */
+  isASearch?: boolean;
 }
 
 export interface Job {
@@ -59,15 +61,20 @@ export function brokenDown(task: PupilTask, words: string): Outline {
     chunks: task.chunks.map(filled),
     canWait: [waiting(worded(task.canWait))],
     done: worded(task.done),
+    isASearch: task.id === 'task-find-it',
   };
 }
 
-const asStep = (words: string) => `${capitalise(asYours(words))}.`;
+const HOT_OR_SHARP = /^(?:chop|iron|mow|peel|carve)\b/i;
 
-/** "Research a god" is short because it leaves out how. */
+const asStep = (words: string) =>
+  `${capitalise(asYours(words))}.${HOT_OR_SHARP.test(words) ? ' Check with an adult first.' : ''}`;
+
+/** "Research a god" is short because it leaves out how, and "make a drum out of a tin" is a whole task. */
 function ownStep({ thought, task }: Job): string {
+  const isBig = wordsOf(thought.words).length <= SHORT_STEP || /^(?:make|build) an? /i.test(thought.words);
   const needsHow =
-    task && !task.general && task.family !== 'getting ready' && wordsOf(thought.words).length <= SHORT_STEP;
+    task && !task.general && task.family !== 'getting ready' && isBig && !/^\w+ (?:it|them)\b/.test(thought.words);
   return asStep(thought.words) + (needsHow ? ` ${wordingFor(thought.words)(task.inOneGo)}` : '');
 }
 
@@ -84,7 +91,7 @@ export async function ownSteps(kit: Kit, jobs: Job[]): Promise<Outline> {
   );
   return {
     start: {
-      text: `Get out one thing you need for ${inQuotes(steps[0]!.words)}.`,
+      text: `Your first part is ${inQuotes(steps[0]!.words)}. Get out one thing you need for it.`,
       picture: 'open-hands',
     },
     chunks,
@@ -121,41 +128,59 @@ const QUICK_JOBS = [
   'swimming',
   'present',
   'find-it',
+  'washing',
+  'dishwasher',
 ].map((id) => `task-${id}`);
 const QUICK_VERBS =
   /^(?:bring|give|hand|return|put|get|take|ask|tell|print|water|text|send|check|sign|wipe|fill|empty|remember)\b/i;
 
 const urgencyOf = ({ thought, task }: Job) => (task && CANNOT_WAIT.includes(task.id) ? 0 : thought.urgency);
-const labelOf = ({ thought }: Job) => capitalise(shorten(thought.words, LONGEST_THOUGHT));
+export const labelOf = ({ words }: Thought): string => capitalise(shorten(words, LONGEST_THOUGHT));
 
 const statedMinutes = ({ words }: Thought) => Number(/\b([1-9]\d?) ?min/i.exec(words)?.[1] ?? 0);
 
 function minutesFor({ thought, task }: Job): number {
   if (statedMinutes(thought) > 0) return statedMinutes(thought);
+  const holdUp = findHoldUp(thought.words)?.step;
+  if (holdUp) return holdUp.minutes;
   const isQuick = task ? QUICK_JOBS.includes(task.id) || isSkill(task) : QUICK_VERBS.test(thought.words);
   return isQuick ? QUICK_JOB_MINUTES : LONG_JOB_MINUTES;
 }
 
 const isUnderWay = ({ thought, task }: Job) =>
   ['writing', 'making', 'project'].includes(task?.family ?? '') &&
-  /\b(?:finish|late|coursework|sketchbook|half)\b/i.test(thought.words);
+  /\b(?:finish|finished|done|late|coursework|half)\b/i.test(thought.words);
+
+const FETCHING: Draft = { text: 'Go to where you will do this, and get one thing you need.', picture: 'open-hands' };
 
 function startOf(job: Job): Draft {
   if (isUnderWay(job))
-    return { label: labelOf(job), text: 'Put it in front of you, and find where you stopped.', picture: 'open-hands' };
-  return { ...brokenDown(job.task ?? taskById('task-any'), job.thought.words).start, label: labelOf(job) };
+    return {
+      label: labelOf(job.thought),
+      text: 'Put it in front of you, and find where you stopped.',
+      picture: 'open-hands',
+    };
+  const start = job.task ? brokenDown(job.task, job.thought.words).start : FETCHING;
+  return { ...start, label: labelOf(job.thought) };
 }
 
 function turnOf(job: Job): Outline['chunks'][number] {
   const { thought, task } = job;
   const isSetLength = statedMinutes(thought) > 0 || task?.family === 'getting ready';
   const chunk = { minutes: minutesFor(job), isSetLength, picture: task?.start.picture ?? 'bullseye', fixed: true };
+  const holdUp = findHoldUp(thought.words)?.step;
+  if (holdUp) return { ...chunk, ...holdUp, label: labelOf(thought) };
   // Work that is late or being finished may be past the library's usual first moves.
   if (task && isUnderWay(job))
-    return { ...chunk, label: labelOf(job), text: 'Work on the next part that is not done yet. Mark where you stop.' };
-  if (task && !isSkill(task)) return { ...chunk, label: labelOf(job), text: wordingFor(thought.words)(task.inOneGo) };
+    return {
+      ...chunk,
+      label: labelOf(job.thought),
+      text: 'Work on the next part that is not done yet. Mark where you stop.',
+    };
+  if (task && !isSkill(task))
+    return { ...chunk, label: labelOf(job.thought), text: wordingFor(thought.words)(task.inOneGo) };
   if (thought.kind === 'instruction') return { ...chunk, text: asStep(thought.words) };
-  return { ...chunk, label: labelOf(job), text: 'Get what you need for this. Do the part that matters most.' };
+  return { ...chunk, label: labelOf(job.thought), text: 'Get what you need for this. Do the part that matters most.' };
 }
 
 /** The most pressing jobs that fit the time, and always two. */
@@ -171,12 +196,19 @@ function forToday(ordered: Job[], minutes: number): Job[] {
     .slice(0, MOST_JOBS);
 }
 
+export const atItsOwnTime = ({ words }: Thought): Draft => ({
+  text: `${inQuotes(capitalise(words))} has its own time. Set an alarm, or ask someone to remind you.`,
+  picture: 'alarm-clock',
+  fixed: true,
+});
+
 function forLater(job: Job): Draft {
   const words = inQuotes(capitalise(job.thought.words));
-  if (job.thought.kind === 'event')
+  if (job.thought.kind === 'event') return atItsOwnTime(job.thought);
+  if (job.thought.kind === 'remark' && !job.task && !findHoldUp(job.thought.words))
     return {
-      text: `${words} has its own time. Set an alarm, or ask someone to remind you.`,
-      picture: 'alarm-clock',
+      text: `${words} is on your mind too. You can tell an adult about it at any time.`,
+      picture: 'thought-balloon',
       fixed: true,
     };
   if (urgencyOf(job) > 0) return { text: `${words} is safe on this list for later.`, picture: 'pushpin', fixed: true };
@@ -212,7 +244,5 @@ export function inTurn(jobs: Job[], minutes: number): Outline {
 
 /** Adds what the pupil mentioned that is not work for now, so that nothing they typed is lost. */
 export function withReminders(outline: Outline, reminders: Thought[]): Outline {
-  const canWait = [...outline.canWait, ...reminders.map((thought) => forLater({ thought }))];
-  const unfinished = waiting('Any job that is not finished when its time is up. Note where you got to.');
-  return { ...outline, canWait: canWait.length > 0 ? canWait : [unfinished] };
+  return { ...outline, canWait: [...outline.canWait, ...reminders.map((thought) => forLater({ thought }))] };
 }

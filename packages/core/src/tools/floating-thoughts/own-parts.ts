@@ -1,6 +1,7 @@
 // One task, broken down by the parts, topics or things that the pupil named.
+import { isSkill } from '../../practice/pupil-tasks/from-skill';
 import { clutterSteps, howToAdd, kitIn, MEDICINE } from '../../practice/pupil-tasks/part-steps';
-import { partsNeeded, shortfallIn, topicsTested } from '../../practice/pupil-tasks/parts';
+import { partsNeeded, shortfallIn, subjectsTested, topicsTested } from '../../practice/pupil-tasks/parts';
 import type { Chunk, PupilTask, TaskFamily } from '../../practice/pupil-tasks/task';
 import { asYours } from '../../practice/pupil-words/pronouns';
 import { isEasyToRead } from '../../safety/reading';
@@ -19,7 +20,7 @@ const SHAPED_BY_ITS_FORM = [
   'task-script',
   'task-instructions',
 ];
-const ONLY_ITS_PARTS = ['task-project', 'task-poster', 'task-research', 'task-presentation'];
+const ONLY_ITS_PARTS = ['task-project', 'task-poster', 'task-research', 'task-presentation', 'task-sketchbook'];
 const ONLY_PACKING = ['task-getting-ready', 'task-bag', 'task-swimming', 'task-night-before', 'task-charge'];
 
 const step = (chunk: Chunk & { label?: string }) => ({ ...chunk, fixed: true });
@@ -72,6 +73,7 @@ function withParts(task: PupilTask, usual: Outline, parts: string[]): Outline {
   const wording = usual.chunks.map(({ text }) => text).join(' ');
   const extra = parts
     .filter((part) => task.family !== 'writing' || howToAdd(part))
+    .filter((part) => !(/\b(?:intro\w*|conclusion)$/.test(part) && /\bend(?:ing)?\b/i.test(wording)))
     .filter((part) => !wording.includes(stem(part.split(' ').pop()!)));
   return {
     ...checked,
@@ -84,9 +86,9 @@ function revising(usual: Outline, told: string): Outline {
   if (topics.length === 0) return usual;
   const turns = inGroups(topics, MOST_AFTER_FIRST - 1).map((group) =>
     step({
-      text: /\bmaths?\b|algebra|geometry/i.test(told)
+      text: /\bmaths?\b|algebra|geometry/i.test(subjectsTested(told).length > 0 ? group.join(' ') : told)
         ? `Try two questions on ${namesOf(group)}, with a worked example next to you.`
-        : `Read your notes on ${namesOf(group)}. Cover them, and write what you remember.`,
+        : `Read ${subjectsTested(told).length > 0 ? 'one page of ' : ''}your notes on ${namesOf(group)}. Cover them, and write what you remember.`,
       picture: 'brain',
       minutes: TOPIC_MINUTES,
     }),
@@ -120,12 +122,12 @@ function tidying(usual: Outline, told: string): Outline {
 function packing(task: PupilTask, usual: Outline, told: string): Outline {
   const kit = kitIn(told);
   const medicine = MEDICINE.exec(told)?.[0];
-  const isAllPacking = ONLY_PACKING.includes(task.id) && kit.length > 1;
-  const isKitNamed = usual.chunks.some(({ text }) => text.includes(listOf(kit)));
-  const pack = (things: string[]) => `Pack your ${listOf(things)}.`;
+  const isAllPacking = (ONLY_PACKING.includes(task.id) || isSkill(task)) && kit.length > 1;
+  const unnamed = kit.filter((thing) => !usual.chunks.some(({ text }) => text.includes(thing)));
+  const pack = (things: string[]) => `Pack ${/^something/.test(things[0]!) ? '' : 'your '}${listOf(things)}.`;
   const own = [
     ...(/\bcharg(?:e|ing)\b/.test(told) && isAllPacking ? ['Plug in what needs charging.'] : []),
-    ...inGroups(kit, isAllPacking ? 3 : isKitNamed ? 0 : 1).map(pack),
+    ...(isAllPacking ? inGroups(kit, 3) : inGroups(unnamed, 1)).map(pack),
     ...(medicine ? [`Ask an adult to check that you have your ${medicine}.`] : []),
   ].map((text) => step({ text, picture: 'backpack', minutes: 3 }));
   if (!isAllPacking) {

@@ -64,6 +64,18 @@ export const REQUESTING: Advice = {
   who: '{Teacher|Your teacher}, or another adult you trust who can ask with you.',
 };
 
+/** The pupil has said just what they are missing, so that is what they ask. */
+export const ONE_GAP: Advice = {
+  why: 'The instruction may have left out one thing that you need. You have spotted what it is, and it is fair to ask.',
+  options: [
+    'Ask {teacher|your teacher} or someone near you about only that part.',
+    'Do any part that you are sure of while you wait.',
+  ],
+  silent: 'Copy the words below onto a note, and show it.',
+  words: '[{gap}. ]Can you help me with that part?',
+  who: SET_THE_WORK,
+};
+
 /** One instruction that the pupil copied in. */
 export const oneInstruction = (task: string): Advice => ({
   why: `Your task is ${quoted(task)}. It may not say how to start, or it may use a word in a new way.`,
@@ -91,7 +103,7 @@ export function inOrder(steps: string[], hasGap: boolean): Advice {
           ? 'Ask someone near you what comes next, and write it down.'
           : 'Ask to see an example of any part that is not clear.',
     ],
-    silent: `Write the numbers 1 to ${steps.length} on your page. Tick each one when that part is done.`,
+    silent: `Write the numbers 1 ${steps.length > 2 ? 'to' : 'and'} ${steps.length} on your page. Tick each one when that part is done.`,
     words: hasGap
       ? `I remember up to ${quoted(steps[steps.length - 1]!)}. Can you write down the rest?`
       : `I am starting with ${quoted(steps[0]!)}. Can you check it before I go on?`,
@@ -120,8 +132,8 @@ export const answering = (question: string, hasNumbers: boolean): Advice => ({
 export const unknownWord = (word: string): Advice => ({
   why: `One word, “${word}”, may be hiding what to do. You may be able to do the rest once you know it.`,
   options: [
-    `Look up “${word}” in a dictionary or your book.`,
-    'Swap in the meaning that you find. Then read the task again.',
+    `Look for “${word}” on the board, on the sheet or in your book.`,
+    'Ask someone who has started to show you what it is. Then try the first part.',
   ],
   silent: `Write “${word}” with a question mark, and show it to {teacher|your teacher}.`,
   words: `What does “${word}” mean here? Can you give me an example?`,

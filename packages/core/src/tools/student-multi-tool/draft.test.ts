@@ -109,3 +109,28 @@ test('a request is answered by what it asks for, not by when', async () => {
   expect((await result('asking a teacher', 'can i knit at lunch')).all).not.toMatch(/food/i);
   expect((await result('asking a teacher', 'can i get a drink')).all).toMatch(/basic needs/);
 });
+
+test('an apology never repeats the hurtful words', async () => {
+  const { texts } = await result('a falling-out', 'i called him a baby and i want to say sorry');
+  expect(texts[2]).toMatch(/sorry/);
+  expect(texts[2]).not.toMatch(/baby/);
+});
+
+test('the words to say name the trouble, even when the pupil’s sayable clause does not', async () => {
+  const { texts } = await result('asking a teacher', 'she sat me under a light that flickers and i cant think');
+  expect(texts[2]).toMatch(/light/);
+});
+
+test('a wish to force eye contact gets words for an adjustment', async () => {
+  const { texts } = await result('asking a teacher', 'how do i do eye contact so i seem normal');
+  expect(texts[2]).toMatch(/look away/);
+});
+
+test('what the pupil says they are missing becomes the question', async () => {
+  const { texts } = await result('instructions', 'sir said go to your colour team but i dont know what colour i am');
+  expect(texts[2]).toMatch(/I don’t know what colour I am/);
+});
+
+test('asking about a topic is not taken for checking it', async () => {
+  expect((await result('asking a teacher', 'i dont get algebra')).texts[0]).not.toMatch(/does not mark/);
+});

@@ -1,7 +1,7 @@
 import type { Kit } from '../../compose/kit';
 import { UnusableInput, type Draft, type Drafter, type Plan } from '../../compose/plan';
-import { generalSituation, isUrgent } from '../../practice/pupil-situations';
-import { findSituation } from '../../practice/pupil-situations/find';
+import { generalSituation, isUrgent, situationById } from '../../practice/pupil-situations';
+import { bearsOn, findSituation } from '../../practice/pupil-situations/find';
 import type { Advice, HelpTopic } from '../../practice/pupil-situations/situation';
 import { readThoughts } from '../../practice/pupil-tasks/thoughts';
 import { withoutSelfDescription } from '../../practice/pupil-words/asides';
@@ -16,6 +16,7 @@ import {
   explainingTerm,
   inOrder,
   oneInstruction,
+  ONE_GAP,
   REQUESTING,
   unknownWord,
 } from './advice';
@@ -64,17 +65,25 @@ async function choose(kit: Kit, topic: HelpTopic, told: string, particulars: Par
 
   const { exact, fallback } = topic === 'instructions' ? aboutInstructions(told) : {};
   if (exact) return { advice: exact };
-  const asksForAMeaning = topic === 'what did they mean' || (!situation && /\bmean[st]?\b/i.test(told));
+  const asksForAMeaning =
+    topic === 'what did they mean' ||
+    (topic === 'checking my work' && /\b(?:says?|said|wrote) I need\b/.test(told)) ||
+    (!situation && /\bmean[st]?\b/i.test(told));
   const saying = asksForAMeaning ? findSaying(told) : undefined;
   if (saying) return { advice: explainingSaying(saying) };
   if (situation && !(situation.broad && fallback)) return { advice: situation };
+  if (topic === 'instructions' && particulars.gap && !findSaying(told)) return { advice: ONE_GAP };
   if (fallback) return { advice: fallback };
   if (topic === 'asking a teacher' && particulars.wish) return { advice: REQUESTING };
+  if (topic === 'checking my work' && particulars.result) return { advice: situationById('situation-check-maths') };
   if (topic === 'what did they mean') return { advice: generalSituation(topic), note: UNKNOWN_SAYING_NOTE };
   return { advice: generalSituation(topic), note: GENERAL_NOTE };
 }
 
-function sectionsOf({ advice, isUrgent }: Choice, particulars: Particulars, details: string): Plan['sections'] {
+function sectionsOf({ advice, isUrgent }: Choice, given: Particulars, details: string): Plan['sections'] {
+  // "I can't think" is true, but would leave out the light that the advice is about.
+  const particulars =
+    given.own && advice.words.includes('{own|') && !bearsOn(advice, given.own) ? { ...given, own: undefined } : given;
   // If the pupil's words make a line too long or unkind, the same line without them is shown.
   const item = (wording: string, picture: string, more?: Partial<Draft>): Draft[] =>
     [...new Set([particulars, {}].map((each) => withParticulars(wording, each)))]

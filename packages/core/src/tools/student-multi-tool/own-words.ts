@@ -78,6 +78,31 @@ export function ownStatement(told: Clause[]): string | undefined {
   return isOneSentence ? `${capitalise(joined)}.` : `${capitalise(first.words)}. ${capitalise(next.words)}.`;
 }
 
+const A_GAP =
+  /^I (?:don’t|didn’t|can’t) (?:know|remember|hear|tell) (?:what|which|where|when|who|how|if|whether) (?!to do$|to start$)\S+/;
+const A_BARRIER = /^I(?: (?:don’t have|can’t|only know|haven’t|have never)|’ve never) \S+ \S+/;
+
+const sayableClause = (clauses: Clause[], pattern: RegExp) =>
+  clauses
+    .map(({ words }) => words)
+    .find(
+      (words) =>
+        pattern.test(words) &&
+        !ABOUT_THE_TEACHER.test(words) &&
+        !/\bthem\b/.test(words) &&
+        isSayable(words, LONGEST_WISH),
+    );
+
+/** What the pupil says they are missing: "I don't know which room it is in". */
+export const ownGap = (clauses: Clause[]): string | undefined => sayableClause(clauses, A_GAP);
+
+/** What makes joining in hard, if the others could be told: "I have never played before". */
+export const ownBarrier = (clauses: Clause[]): string | undefined =>
+  sayableClause(
+    clauses.filter(({ words }) => !ABOUT_THE_ASKING.test(words) && !/\bfriends?\b/.test(words)),
+    A_BARRIER,
+  );
+
 const DEEDS =
   'broke|lost|ripped|tore|ruined|dropped|spilled|spilt|knocked|took|stole|hid|threw|ate|read|used|copied|shouted|yelled|snapped|swore|laughed|called|said|told|lied|blamed|ignored|left|forgot|pushed|hit|kicked|bumped|tripped|grabbed|deleted|destroyed|blew|killed|cheated|shared|posted|sat|went|picked|chose|promised|cancelled|ditched|scribbled|drew|rubbed|stepped|stood|beat|changed|invited|borrowed|showed|made|moved|quit|won|walked|played|didn’t|wouldn’t';
 const ADVERBS = String.raw`(?:(?:accidentally|just|kind of|even|only|got \w+ and) )?`;
@@ -91,7 +116,7 @@ const THE_OTHER =
 const THEIRS =
   /\b(?:my (?:best |little |big )?(?:friend|mate|sister|brother|cousin|partner)’?s|his|her|their|\p{Lu}\p{Ll}+’s)(?= )/gu;
 const TOLD_OFF_THE_POINT =
-  /^(?:told (?:him|her|them|my \w+)|didn’t (?:mean|do|know|even|want)|said \w+$|said sorry|told (?:the teacher|miss|sir|on)|lost (?:the game|at))\b/i;
+  /^(?:told (?:him|her|them|my \w+)|didn’t (?:mean|do|know|even|want)|said \w+$|said sorry|went (?:\w+ )?crying|told (?:the teacher|miss|sir|on)|lost (?:the game|at))\b/i;
 
 /** A clause about the other person, turned to face them: "broke his model" becomes "broke your model". */
 function toTheirFace(deed: string): string {
@@ -114,8 +139,9 @@ function deedIn(clauses: Clause[], pattern: RegExp): string | undefined {
   return isWhole && wordsOf(facing).length <= LONGEST_DEED && isSpelt(facing) ? facing : undefined;
 }
 
-/** What the pupil did, to go after "I am sorry I". */
-export const myDeed = (clauses: Clause[]): string | undefined => deedIn(clauses, MY_DEED);
+/** What the pupil did, to go after "I am sorry I". An apology that repeats hurtful words would hurt again. */
+export const myDeed = (clauses: Clause[]): string | undefined =>
+  deedIn(clauses, MY_DEED)?.replace(/^(said|called you) .*/, '$1 that');
 
 const THEIR_HABIT =
   /^(?:he|she|they|my (?:best |little |big )?(?!teacher)\w+) (?:keeps?|is always|won’t stop) (\w+ing .+)/i;

@@ -4,7 +4,7 @@ import { asYours } from '../../practice/pupil-words/pronouns';
 import type { Particulars } from '../../practice/pupil-words/slots';
 import { nameOfWork, workIn } from '../../practice/pupil-words/work-name';
 import { wordsOf } from '../../text/words';
-import { myDeed, ownStatement, ownWish, theirDeed, theirHabit } from './own-words';
+import { myDeed, ownBarrier, ownGap, ownStatement, ownWish, theirDeed, theirHabit } from './own-words';
 
 const PEER =
   /\b(?:my|our) ((?:best |little |big |lab |older |younger )?(?:friends?|mates?|sister|brother|cousin|partner))(?![\w’])/i;
@@ -14,7 +14,7 @@ const SCHOOL_ADULT = /\b(?:teacher|miss|sir|sub|report|marked|feedback|my (?:wor
 const FAMILY =
   /^(?:my )?(mum|mom|dad|nan|nana|gran|grandma|grandad|granddad|grandpa|aunt|auntie|uncle|stepdad|stepmum)\b/i;
 const GAME =
-  /\b(?:football|soccer|basketball|netball|cricket|rugby|tennis|table tennis|dodgeball|kickball|handball|volleyball|hockey|rounders|tag|tig|four ?square|gaga ball|hide and seek|skipping|jump rope|hopscotch|manhunt|bulldog|chess|Uno|Minecraft|Roblox|Fortnite|(?:Pokemon )?cards|Pokemon|Lego)\b/i;
+  /\b(?:football|footy|hurling|soccer|basketball|netball|cricket|rugby|tennis|table tennis|dodgeball|kickball|handball|volleyball|hockey|rounders|tag|tig|four ?square|gaga ball|hide and seek|skipping|jump rope|hopscotch|manhunt|bulldog|chess|Uno|Minecraft|Roblox|Fortnite|(?:Pokemon )?cards|Pokemon|Lego)\b/i;
 const ACTIVITY =
   /\b(?:kids|girls|boys|people|everyone|they|class|friends|group|others)(?: in my \w+)?(?: all| always)? (?:do|play|plays|does|are doing|are playing|trade|swap|make|build|are making|are building) (?!not\b|it\b|with|together|without|me\b|fun\b|up\b)(.+)/i;
 const AFTER_AN_ACTIVITY = / (?:at|on|in|every|and|all|during|together)\b.*/i;
@@ -27,7 +27,7 @@ const CLUB =
   /\b(?:(?!a |the |my |this |that |to |join |school |new |any )\w+ (?:club|team|group(?= at| in| after))|choir|orchestra)\b/i;
 const EVENT = /\b(?:party|disco|sleepover|dance|prom|trip|camp|residential)\b/i;
 const THING =
-  /\b(?:lost|forgot|forgotten|left|find|took|taken|takes|taking|broke|broken|ripped|stole|borrowed|ruined|using|used|bring|read|have) my ((?:(?:PE|reading|library|water|pencil|school|maths|math|science|new|favou?rite|Lego|Pokemon|swimming|gym|lunch|homework|permission|bus|English|exercise) ){0,2}\w+)/i;
+  /\b(?:lost|forgot|forgotten|left|find|took|taken|takes|taking|broke|broken|ripped|stole|borrowed|ruined|using|used|bring|read|have) my ((?:\w+ ){0,2}?\w+)(?=$|[.,!?]| (?:and|but|so|at|in|on|for|to|from|with|without|because|again|today|back|off|when|I|it|he|she)\b)/i;
 const QUESTION = /\b(?:questions?|number|q) ?(\d{1,3}[a-d]?)\b/i;
 const STUCK_ON =
   /\b(?:don’t (?:get|understand)|stuck (?:on|with)|help (?:with|on)|confused (?:about|by|with)|(?:explained|explain|doing|learning)(?= \w)) (.+)/i;
@@ -52,7 +52,7 @@ const SIGNS: readonly (readonly [RegExp, string])[] = [
   [/\+|plus/i, '+'],
   [/./, '−'],
 ];
-const RESULT = /(?:\bgot|\bget|=|\bequals|\banswer (?:is|was)) ?(-?\d[\d,./]*\d|-?\d)\b(?!.*=)/i;
+const RESULT = /(?:\bgot|\bget|\bput|=|\bequals|\banswer (?:is|was)) ?(-?\d[\d,./]*\d|-?\d)\b(?!.*=)/i;
 const LONGEST_QUOTE = 9;
 
 const short = (words: string | undefined, longest: number) =>
@@ -83,7 +83,8 @@ function reminderOf(said: string | undefined, told: string): string | undefined 
   if (/\b(?:told|tells) (?:me|us) to\b/i.test(told)) return `You told me to ${said}.`;
   if (/\b(?:called|calls) me\b/i.test(told)) return `You called me “${said}”.`;
   const verb = /\b(?:wrote|writes|texted|sent|commented|replied|report)\b/i.test(told) ? 'wrote' : 'said';
-  return /^I\b/.test(said) && !IN_QUOTES.test(told) ? `You ${verb} that ${said}.` : `You ${verb} “${said}”.`;
+  // With no quotation marks, "I" and "my" could be either person.
+  return /\b(?:I|my)\b/.test(said) && !IN_QUOTES.test(told) ? undefined : `You ${verb} “${said}”.`;
 }
 
 function sumIn(told: string): Particulars {
@@ -97,7 +98,9 @@ function sumIn(told: string): Particulars {
 
 export function particularsIn(told: string): Particulars {
   const clauses = clausesOf(told);
-  const [peer, named, relative] = [PEER.exec(told)?.[1], TEACHER.exec(told)?.[0], FAMILY.exec(told)?.[1]];
+  // Beside "she", "my friends birthday" has lost its apostrophe.
+  const peer = PEER.exec(told)?.[1]?.replace(/s$/, /\b(?:s?he|her|him)\b/i.test(told) ? '' : 's');
+  const [named, relative] = [TEACHER.exec(told)?.[0], FAMILY.exec(told)?.[1]];
   const teacher = named?.replace(/^(?:my|our)\b/i, 'your').replace(/^The/, 'the');
   const said = saidIn(told, clauses);
   const work = workIn(told);
@@ -139,6 +142,8 @@ export function particularsIn(told: string): Particulars {
     myWork: work && `my ${work}`,
     yourWork: work && asYours(work),
     own: ownStatement(clauses),
+    gap: ownGap(clauses),
+    barrier: ownBarrier(clauses),
     wish: wish && `Please can I ${wish}?`,
     yourWish: wish && !/\bI\b/.test(wish) ? asYours(wish) : undefined,
     myDeed: deed,
