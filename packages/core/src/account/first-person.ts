@@ -27,7 +27,7 @@ const PUPIL_ONLY =
 export const AFTER_OBJECT =
   /^(?:$|[,.;!?]| (?:up|to|a|an|the|in|at|on|off|out|and|from|for|with|if|when|after|before|back|home|there|what|where|how|about|some|calm|feel|go|choose|know|every|all|first$|by|s?he|that|it|I|again|twice|not|no|why|as|because|down|away|sit|stay|stand|read|finish|redo|say|apologi[sz]e|empty|wait|do|across|outside|inside|round|around|through|along|over|into|until|while|during|next to|safe|company|which|that|today|yesterday|tomorrow|later|anyway|afterwards|whether|who|\w{3,}(?<!fami|assemb|bel|jel)ly)\b)/i;
 const NOT_A_NAME =
-  /^(?:He|She|It|This|That|There|Nobody|Every\w+|Some\w+|School|Class|Pupil|Student|Child|April|May|June|\w+day|\w{3,}ing)$/;
+  /^(?:He|She|It|This|That|There|Nobody|Every\w+|Some\w+|School|Class|Pupil|Student|Child|Valentine|Santa|April|May|June|\w+day|\w{3,}ing)$/;
 const ONLY_PEOPLE_DO =
   /^ (?:is (?:going(?! to be)|starting|having|getting|visiting|scared|worried|anxious)|will (?:go|be going|visit|have)|has (?:a|an|to)|needs|gets|finds|hates|loves|struggles|worries)\b/;
 const NAMED_LATER =
@@ -50,7 +50,7 @@ function otherIn(sentence: string, pupilName?: string): Gender | 'either' | unde
 
 /** A first name that opens the account, which is how teachers name the pupil. */
 function openingName(account: string): string | undefined {
-  const name = /^(\p{Lu}\p{Ll}+)(?:['’]s)? /u.exec(account)?.[1];
+  const name = /^(\p{Lu}\p{Ll}+)(?:['’]s| (?!\p{Lu}\p{Ll}))/u.exec(account)?.[1];
   if (!name || OTHER_PERSON.test(name) || NOT_A_NAME.test(name) || isActivity(name)) return undefined;
   return nlp(name).has('#FirstName') || ONLY_PEOPLE_DO.test(account.slice(name.length)) ? name : undefined;
 }

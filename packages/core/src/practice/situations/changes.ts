@@ -111,7 +111,7 @@ export const CHANGES: readonly Situation[] = [
       ['Adults may not know yet how long it will take.', 'Wait', 'hourglass-not-done'],
     ],
     why: 'Machines and wires sometimes need fixing. It can happen without warning.',
-    feel: 'I might feel let down or cross. I may have been looking forward to it.',
+    feel: 'I might feel startled, let down or cross.',
     can: [
       ['I can ask, “What are we doing instead?”', 'red-question-mark'],
       ['I can ask to see the new plan.', 'memo'],
@@ -878,7 +878,7 @@ export const CHANGES: readonly Situation[] = [
       ['People who fast may spend lunchtime in a different way.', 'Different lunchtime', 'shuffle-tracks-button'],
       ['When the fast is over, the usual routine comes back.', 'Back to usual', 'spiral-calendar'],
     ],
-    why: 'Fasting is part of some people’s religion. Friends can still like each other when routines change.',
+    why: 'Fasting is part of some people’s religion. Families decide what is right for each child.',
     feel: 'I might feel curious or unsettled. I might miss the usual lunchtime.',
     can: [
       ['I can ask for a calendar that shows how long it lasts.', 'spiral-calendar'],

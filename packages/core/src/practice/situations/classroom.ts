@@ -134,7 +134,7 @@ export const CLASSROOM: readonly Situation[] = [
       ['Sometimes a player changes a rule or does not follow it.', 'Rules change', 'shuffle-tracks-button'],
       ['Players can agree the rules before they start.', 'Agree first', 'handshake'],
     ],
-    why: 'Playground rules are often not written down. People may have learned different ones.',
+    why: 'People may have learned different rules. Some may bend a rule because they want to win.',
     feel: 'I might feel cross or muddled. Fair rules might matter a lot to me.',
     can: [
       ['I can ask, “Which rules are we using?”', 'red-question-mark'],

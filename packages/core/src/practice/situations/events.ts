@@ -163,7 +163,7 @@ export const EVENTS: readonly Situation[] = [
     cue: /\b(?:fancy dress|dress\w*[- ]up|costume|book day|halloween|p[yi]jama day)/i,
     title: 'A dressing-up day',
     happens: [
-      ['On some days, people wear different clothes to school.', 'Different clothes', 't-shirt'],
+      ['People may look different from usual.', 'Different clothes', 't-shirt'],
       ['Some may wear masks or face paint. They are the same people underneath.', 'Same people', 'performing-arts'],
       ['Afterwards, clothes go back to usual.', 'Back to usual', 'school'],
     ],

@@ -24,6 +24,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
       ['I can step away until I feel ready.', 'person-walking'],
       ['I can choose to play again or do something else.', 'repeat-button'],
     ],
+    broad: true,
     adult: 'An adult can stay near me and listen if it felt unfair.',
   },
   {

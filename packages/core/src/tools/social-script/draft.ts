@@ -68,7 +68,10 @@ const plan: Drafter<typeof socialScript> = async (inputs, kit) => {
   // An entry answers its own subject, so only what is said after that can be a further worry.
   const further = found ? inputs.situation.replace(subjectOf(inputs.situation), '') : inputs.situation;
   const worries = worriesIn(safety ? '' : further)
-    .filter(({ cue }) => !cue.test(situation.feel) && (!found || !found.lenses.includes('social')))
+    .filter(
+      ({ cue, feel }) =>
+        !cue.test(situation.feel) && !situation.feel.includes(feel) && (!found || !found.lenses.includes('social')),
+    )
     .slice(0, MOST_WORRIES);
 
   // An account of getting on with people is usually about the pupil's behaviour, so it stays out of their script.

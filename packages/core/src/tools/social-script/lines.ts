@@ -34,7 +34,8 @@ export function usualLines({ happens, inOrder, title }: Situation, own: readonly
   }
   const isNeeded = (index: number) => POINTS_BACK.test(happens[index + 1]?.[0] ?? '');
   const onlyIntroduces = (text: string) =>
-    own.length > 0 && /^(?:Sometimes (?:an?|the|there|I see)|Classes and|I am|I have)\b/.test(text);
+    (own.length >= ENOUGH_FACTS && /^(?:Sometimes|On some)\b/.test(text)) ||
+    (own.length > 0 && /^(?:Sometimes (?:an?|the|there|I see)|Classes and|I am|I have)\b/.test(text));
   const couldClash = (text: string) => own.length >= ENOUGH_FACTS && /\bwill\b/.test(text);
   return happens.filter(
     ([text], index) =>

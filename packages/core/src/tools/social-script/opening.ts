@@ -31,7 +31,10 @@ export function openingOf(situation: string, voice: (sentence: string) => string
     .flatMap(keepable);
   const isFit = (words: string) => isFitForScript(words) && !FOR_THE_WRITER.test(words);
   const plan = (words: string) => {
-    const voiced = hasFiniteVerb(words) && isFit(words) && !lacksItsSubject(words) ? voice(words) : '';
+    const voiced =
+      hasFiniteVerb(words) && isFit(words) && !lacksItsSubject(words)
+        ? voice(words).replace(/(?<=(?:in|live|stay) with )them\b/, 'us')
+        : '';
     const sentence = asSentence(voiced);
     if (NAMES_A_TOPIC.test(words)) return [];
     const line = sentence?.isComplete ? sentence.words : voiced.split(', ')[0]!;

@@ -25,7 +25,7 @@ const CARRIES_ON = pattern(
   String.raw`^(?:${JOINT}|but|so|which|because|including|like|not|then|I|we|s?he|they|it|the)\b`,
 );
 const OPENS_WITH_NAME = pattern(
-  String.raw`^(?:(?!\w+ing |New |First |Class |School )[A-Z]\w+[ -][A-Z\d]|(?:M(?:rs?|s|iss)|Dr|M[uoa]m|Dad|Christmas|Easter|Diwali|Eid|Halloween|Lego|Minecraft|Google|English|French|Spanish|\w+day)\b)`,
+  String.raw`^(?:(?!\w+ing |New |First |Class |School )[A-Z]\w+[ -][A-Z\d]|(?:M(?:rs?|s|iss)|Dr|M[uoa]m|Dad|Christmas|Easter|Diwali|Eid|Halloween|Valentine|Lego|Minecraft|Google|English|French|Spanish|\w+day)\b)`,
   '',
 );
 
@@ -67,7 +67,9 @@ const SELF_CONTAINED: readonly Rule[] = [
   [/^not sure\b/i, (note) => `We are ${uncapitalise(note)}`],
   [/^same \w+(?: \w+| and \w+)?$/i, (note) => `I will have the ${uncapitalise(note)}`],
   [
-    pattern(String.raw`^${COUNTED} (?:${AUXILIARY}|(?!M(?:r?s|iss) )\w+(?<![su])s) (?!of\b)`),
+    pattern(
+      String.raw`^${COUNTED} (?:${AUXILIARY}|(?:leave|take|start|end|last|ring|sound|come|goe|get|stay|use|wear|know|open|close|visit|sit|walk|check|look|ask|help|meet|arrive|announce|tell|show|give|live)s) (?!of\b)`,
+    ),
     (note) => `The ${uncapitalise(note)}`,
   ],
 ];
@@ -84,7 +86,20 @@ const AT_THE_START: readonly Rule[] = [
   [/^(?:in|at) the (?:\w+ )?\w+(?:$| with M)/i, (note) => `It is ${uncapitalise(note)}`],
   [/^(?:M(?:rs?|s|iss)|Dr)\.? \w+$/, (note) => `${note} will be there`],
   [timed(`(?:from|starting) ${DATE}(?! to)`), (note) => note.replace(/^\w+/, 'It starts on')],
-  [/^packed lunch$/i, () => 'I will have a packed lunch'],
+  [
+    /^(?:very|quite|really|a bit) (?:loud|noisy|busy|crowded|dark|bright|hot|cold|echoey)$/i,
+    (note) => `It is ${uncapitalise(note)}`,
+  ],
+  [
+    pattern(`^(?:bus|coach|train|taxi|van) (?:at )?${CLOCK}$`),
+    (note) => uncapitalise(note).replace(/^(\w+) (?:at )?/, 'The $1 is at '),
+  ],
+  [
+    /^(?:new \w+|sub|date|time|teacher|venue|room) not (?:yet )?(?:\w+ed|chosen|known)(?: yet)?$/i,
+    (note) => `The ${uncapitalise(note).replace(' not ', /[^s]s not /.test(note) ? ' are not ' : ' is not ')}`,
+  ],
+  [/^(?:\w+ ){1,4}staying the same$/i, (note) => note.replace(/(?:is |are )?staying/, 'will stay')],
+  [/^packed lunch(?:$| (?:back|at|in|on) )/i, (note) => `I will have a ${uncapitalise(note)}`],
   [
     /^(?:M(?:rs?|s|iss)\.? \w+|m[uoa]m|dad) (?:still )?(?:in|on|at|t?here)\b/i,
     (note) => note.replace(/ (still )?(?=(?:in|on|at|t?here)\b)/, ' will $1be '),
@@ -119,7 +134,8 @@ export const standsAlone = (typed: string): boolean =>
 function withItsSubject(note: string, who: string): string | undefined {
   if (pattern(String.raw`^back (?:${JOINT}|home|${DATE}|${WHEN})\b`).test(note))
     return `${who} will be ${uncapitalise(note).replace(pattern(`^back (?=${DATE})`), 'back on ')}`;
-  if (lacksItsSubject(note)) return `${who} ${uncapitalise(who === 'I' ? note.replace(/^\S+/, plainVerb) : note)}`;
+  if (lacksItsSubject(note))
+    return `${who} ${uncapitalise(/^(?:I|They)$/.test(who) ? note.replace(/^\S+/, plainVerb) : note)}`;
   return A_PLAIN_ORDER.test(note) && !/^\w+ (?:\w+ )?(?:is|are|will)\b/.test(note)
     ? `I ${uncapitalise(note)}`
     : undefined;

@@ -71,7 +71,10 @@ export const spelledOut = (note: string): string =>
     )
     .replace(/\byr? ?(\d{1,2})\b/gi, 'Year $1')
     .replace(/\b(?:sats|gcses?|pe|ta|hpv)\b/gi, (short) => short.toUpperCase().replace(/(?<=SAT|GCSE)S/, 's'))
-    .replace(/(?<=seaside|beach|zoo|farm|museum|trip|visit|drill|party|test|teacher|them|\d) (?=[A-Z]\w+day$)/, ' on ')
+    .replace(
+      /(?<=seaside|beach|zoo|farm|museum|trip|visit|drill|rally|party|test|teacher|them|\d) (?=[A-Z]\w+day$)/,
+      ' on ',
+    )
     .replace(/\bwk(s?)\b/g, 'week$1')
     .replace(/\bincl\b\.?/g, 'including')
     .replace(/day\/(?=\w+day\/)/g, 'day, ')

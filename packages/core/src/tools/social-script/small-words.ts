@@ -7,6 +7,7 @@ import { sentencesOf, withFullStop } from '../../text/sentences';
 import { capitalise, stem, wordSet, wordsOf } from '../../text/words';
 import { isFitForScript } from './screen';
 import { hasItsVerb } from './sentences';
+import { MONTH, pattern } from './shorthand';
 
 const EXAMPLES = [
   ['Helpers in aprons, some wet paint', 'Helpers will be in aprons. There will be some wet paint.'],
@@ -34,23 +35,31 @@ const PUT_BACK: Job = {
 const GRAMMAR = wordSet('a an the and is are am be will has have it there');
 const MAY_BE_ADDED = wordSet(`
   i my we our they that in on at of for to with from then also get go take takes last lasts long people called name
-  been do does place made taken held leave leaves ring wear wearing need use
+  been do does place made taken held leave leaves arrive arrives ring wear wearing need use
 `);
 const IS_OVER = /\b(?:broke|burst|died|fell|went|was|were|had|got|ago|yesterday|last (?:week|year|time|night))\b/i;
-const ABOUT_ONESELF = /^(?:\w{3,}ing|in|with|own|then|no)\b|\b(?:I|my)\b|^(?:shoes|coats?|hats?|aprons?) (?:on|off)\b/i;
+const ABOUT_ONESELF =
+  /^(?:\w{3,}ing|in|with|own|then|no)\b|\b(?:I|my)\b|^(?:shoes|coats?|hats?|aprons?|goggles|helmets?)\b/i;
 
+const MONTH_THEN_DAY = pattern(String.raw`\b(${MONTH}) (\d{1,2})\b(?![.:]\d)`, 'gi');
 const NUMBERS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const SAME_WORD = new Map([...NUMBERS.map((word, at) => [word, String(at)] as const), ['okay', 'ok'], ['not', 'no']]);
 
 const plainWords = (text: string) =>
-  wordsOf(text.replace(/\b(?<=take |put )(off|on) my (\w+)/, 'my $2 $1')).map((word) => SAME_WORD.get(word) ?? word);
+  wordsOf(text.replace(/\b(?<=take |put )(off|on) my (\w+)/, 'my $2 $1').replace(MONTH_THEN_DAY, '$2 $1')).map(
+    (word) => SAME_WORD.get(word) ?? word,
+  );
+
+const SHORTENED = wordSet('jan feb mar apr aug sep sept oct nov dec');
+const isSameWord = (word: string, noted: string) =>
+  stem(word) === stem(noted) || (SHORTENED.has(noted) && word.startsWith(noted));
 
 /** Whether the answer is the note, word for word and in order, with only small words added. */
 export function keepsToNote(answer: string, note: string): boolean {
   const wanted = plainWords(note).filter((word) => !GRAMMAR.has(word));
   let at = 0;
   for (const word of plainWords(answer)) {
-    if (at < wanted.length && stem(word) === stem(wanted[at]!)) at++;
+    if (at < wanted.length && isSameWord(word, wanted[at]!)) at++;
     else if (!GRAMMAR.has(word) && !MAY_BE_ADDED.has(word)) return false;
   }
   return at === wanted.length && !(IS_OVER.test(note) && /\bwill\b/.test(answer) && !/\bwill\b/i.test(note));
