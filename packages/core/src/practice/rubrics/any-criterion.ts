@@ -39,13 +39,6 @@ export function anyLevels(name: string): Criterion['levels'] {
       'Also picks out an example of this in own work, and explains what difference it made',
     ];
   }
-  if (/^\w+(?:ing(?: up)?| (?:up|off|through))$/.test(name))
-    return [
-      `Has a go at the ${name}, copying or adapting a model`,
-      `Does part of the ${name}, with a cue card`,
-      `Does the whole ${name} as taught, with any supports they choose`,
-      `Changes one thing about the ${name}, and shows how it improves the result`,
-    ];
   return [
     `Points to where an example shows “${name}”, and tries it with help`,
     `Shows “${name}” in one part of own work, with that example alongside`,

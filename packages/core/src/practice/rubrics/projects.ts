@@ -368,4 +368,45 @@ export const PROJECTS: readonly SkillRubric[] = [
       'Warn that tests may break the model, and photograph it first.',
     ],
   },
+  {
+    field: 'writing',
+    isProduct: true,
+    isForAnySubject: true,
+    cue: /\b(?:(?:alternat\w+|new|different|own) ending|sequel|next chapter)/i,
+    criteria: rows('Matching the original', 'Order', 'Showing feelings'),
+    supports: [
+      'Give a story map of the original, with empty boxes for the new part.',
+      'Let pupils act out or draw their idea first, and type or dictate it.',
+    ],
+  },
+  {
+    field: 'maths',
+    isForAnySubject: true,
+    cue: /\b(?:(?:add|subtract)\w* (?:and \w+ )?decimals)/i,
+    criteria: rows('Lining up digits', 'Calculating', 'Estimating'),
+    supports: [
+      'Give squared paper with the decimal points already marked.',
+      'Keep place value counters and play money on every table.',
+    ],
+  },
+  {
+    field: 'maths',
+    isForAnySubject: true,
+    cue: /\b(?:lines? of symmetry|symmetrical (?:\w+ )?(?:patterns?|shapes?|figures?))/i,
+    criteria: rows('Lines of symmetry', 'Symmetry', 'Explaining thinking'),
+    supports: [
+      'Keep mirrors, tracing paper and shapes to fold on every table.',
+      'Give large grids, with the mirror line in a strong colour.',
+    ],
+  },
+  {
+    field: 'maths',
+    isForAnySubject: true,
+    cue: /\b(?:survey (?:the|our|their) (?:class|school|classmates)|(?:conduct|carry out) a (?:class )?survey)/i,
+    criteria: rows('Recording results', 'Showing data', 'Using data'),
+    supports: [
+      'Give a ready-drawn tally table, and squared paper with the axes marked.',
+      'Let answers be collected on slips of paper, so that nobody has to ask aloud.',
+    ],
+  },
 ];

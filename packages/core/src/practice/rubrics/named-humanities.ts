@@ -1,4 +1,4 @@
-import type { NamedCriterion } from '../rubric';
+import type { NamedCriterion } from './rubric';
 
 export const HUMANITIES_CRITERIA: readonly NamedCriterion[] = [
   {

@@ -1,4 +1,4 @@
-import type { NamedCriterion } from '../rubric';
+import type { NamedCriterion } from './rubric';
 
 export const WORKING_CRITERIA: readonly NamedCriterion[] = [
   {
@@ -177,6 +177,27 @@ export const WORKING_CRITERIA: readonly NamedCriterion[] = [
       'Does each step as it is called out',
       'Does the taught steps gently and in order, on a partner or a dummy',
       'Explains what each step is for, and what to keep checking',
+    ],
+  },
+  {
+    name: 'Acting on feedback',
+    called: /^(?:(?:respon\w+ to|acts? on|appl\w+) feedback)$/i,
+    levels: [
+      'Picks one of two suggested changes',
+      'Makes a change that was pointed out',
+      'Uses feedback to make changes, and shows where',
+      'Asks for feedback on one part, and explains which advice they took',
+    ],
+  },
+  {
+    name: 'The user’s need',
+    fields: ['making', 'computing', 'art'],
+    called: /^(?:(?:user|client|customer)['’]?s? needs?|defin\w+ (?:the )?problem)$/i,
+    levels: [
+      'Picks who the design is for',
+      'Names one thing that the user needs',
+      'States the user’s problem, and shows how the design answers it',
+      'Checks with a real user, and changes the design to suit',
     ],
   },
 ];

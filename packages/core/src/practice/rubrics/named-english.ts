@@ -1,4 +1,4 @@
-import type { NamedCriterion } from '../rubric';
+import type { NamedCriterion } from './rubric';
 
 export const ENGLISH_CRITERIA: readonly NamedCriterion[] = [
   {
@@ -933,6 +933,71 @@ export const ENGLISH_CRITERIA: readonly NamedCriterion[] = [
       'Joins two phrases, using a sentence builder',
       'Joins ideas with several different linking words',
       'Builds longer sentences with the right word order after each link',
+    ],
+  },
+  {
+    name: 'Sentence lengths',
+    called:
+      /^(?:(?:var\w+ (?:of )?)?sentence (?:lengths?|types|structures?|fluency)|short sentences(?: for effect)?)$/i,
+    levels: [
+      'Picks out a short sentence and a long one',
+      'Joins or splits sentences, following a model',
+      'Mixes short and longer sentences that each make sense',
+      'Changes a sentence’s length for an effect, and says why',
+    ],
+  },
+  {
+    name: 'Techniques',
+    fields: ['writing', 'reading'],
+    called: /^(?:(?:film|visual|cinematic|language|literary|poetic) (?:techniques|features|devices))$/i,
+    levels: [
+      'Matches a technique to a given example',
+      'Includes or names one technique, using a list',
+      'Includes or names several techniques, each with a clear purpose',
+      'Explains how two techniques work together',
+    ],
+  },
+  {
+    name: 'Matter',
+    fields: ['speaking'],
+    called: /^(?:matter)$/i,
+    levels: [
+      'Picks a point that helps their side',
+      'Makes a point with a reason',
+      'Makes relevant points, each backed by evidence',
+      'Shows why their points outweigh the other side’s',
+    ],
+  },
+  {
+    name: 'Manner',
+    fields: ['speaking'],
+    called: /^(?:manner)$/i,
+    levels: [
+      'Gets one point across, by voice, device or recording',
+      'Gets each point across from a script',
+      'Uses wording, pauses or emphasis to persuade, in their own style',
+      'Adjusts the wording in answer to the audience',
+    ],
+  },
+  {
+    name: 'Method',
+    fields: ['speaking'],
+    called: /^(?:method)$/i,
+    levels: [
+      'Puts an opening, a point and an ending in order',
+      'Follows a frame for their speaker’s role',
+      'Orders the speech clearly, and does the job of their role',
+      'Links own points to the rest of the team’s case',
+    ],
+  },
+  {
+    name: 'Matching the original',
+    called: /^(?:(?:fits|matches|consistent with) (?:the )?(?:original|story|author['’]?s style))$/i,
+    levels: [
+      'Picks a character or place from the original',
+      'Keeps the original’s characters and setting',
+      'Keeps characters and events consistent with what came before',
+      'Echoes the author’s style, and points to where',
     ],
   },
 ];

@@ -1,4 +1,4 @@
-import type { NamedCriterion } from '../rubric';
+import type { NamedCriterion } from './rubric';
 
 export const ARTS_AND_SPORT_CRITERIA: readonly NamedCriterion[] = [
   {
@@ -690,6 +690,50 @@ export const ARTS_AND_SPORT_CRITERIA: readonly NamedCriterion[] = [
       'Follows the play after a cue',
       'Moves to where a teammate can pass to them',
       'Times a move to draw a defender or make a gap',
+    ],
+  },
+  {
+    name: 'Even walls',
+    fields: ['art'],
+    called: /^(?:(?:even )?(?:walls?|coils?)(?: thickness)?|even thickness)$/i,
+    levels: [
+      'Rolls or pinches clay to match a sample',
+      'Builds part of the form to one thickness',
+      'Keeps the thickness even, so that the form holds its shape',
+      'Widens or narrows the form on purpose, with no sagging',
+    ],
+  },
+  {
+    name: 'Smoothing',
+    fields: ['art', 'making'],
+    called: /^(?:smooth\w*|sand(?:ing|ed))$/i,
+    levels: [
+      'Smooths one patch after seeing it done',
+      'Smooths the main surfaces',
+      'Leaves every surface and edge as smooth as the design needs',
+      'Checks by touch and light, and reworks any rough place',
+    ],
+  },
+  {
+    name: 'Body shape',
+    fields: ['pe'],
+    called: /^(?:(?:body )?tension|extension|(?:body )?shapes?|pointed toes)$/i,
+    levels: [
+      'Copies one shape from a picture',
+      'Holds a firm shape for a count of three',
+      'Keeps clear, firm shapes through each move, within own range',
+      'Watches a recording, and sharpens one shape',
+    ],
+  },
+  {
+    name: 'Start and finish',
+    fields: ['pe'],
+    called: /^(?:start(?:ing)? (?:and|&) (?:finish|end)\w*(?: positions?)?)$/i,
+    levels: [
+      'Copies a starting shape',
+      'Chooses a starting shape and a finishing shape',
+      'Begins and ends the sequence with a clear, held shape',
+      'Chooses shapes that flow into and out of the sequence',
     ],
   },
 ];

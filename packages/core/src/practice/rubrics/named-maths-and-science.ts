@@ -1,4 +1,4 @@
-import type { NamedCriterion } from '../rubric';
+import type { NamedCriterion } from './rubric';
 
 export const MATHS_AND_SCIENCE_CRITERIA: readonly NamedCriterion[] = [
   {
@@ -491,7 +491,7 @@ export const MATHS_AND_SCIENCE_CRITERIA: readonly NamedCriterion[] = [
   {
     name: 'Key words',
     called:
-      /^(?:terminology|(?:key|topic|subject|technical|academic|domain[- ]specific) (?:words|terms|terminology|vocab\w*|language)|keywords)$/i,
+      /^(?:terminology|metalanguage|(?:key|topic|subject|technical|academic|domain[- ]specific) (?:words|terms|terminology|vocab\w*|language)|keywords)$/i,
     levels: [
       'Matches a key word to its picture or meaning',
       'Uses some key words from a word bank',
@@ -549,6 +549,60 @@ export const MATHS_AND_SCIENCE_CRITERIA: readonly NamedCriterion[] = [
       'Draws the main shape while looking at the specimen',
       'Draws what is seen in clear lines, with the key features labelled',
       'Adds a scale, and a note on a telling detail',
+    ],
+  },
+  {
+    name: 'Rounding answers',
+    called: /^(?:rounding|(?:sig(?:nificant)? fig\w*|decimal places))$/i,
+    levels: [
+      'Picks the nearer of two rounded values',
+      'Rounds an answer, using a number line',
+      'Rounds each answer to the accuracy asked for',
+      'Keeps full values until the last step, and explains why',
+    ],
+  },
+  {
+    name: 'Processes',
+    fields: ['science', 'humanities'],
+    called: /^(?:(?:key |physical )?process(?:es)?)$/i,
+    levels: [
+      'Matches a process to its picture',
+      'Names the processes, using a word bank',
+      'Explains what each process does, using its proper name',
+      'Shows how the processes work together over time',
+    ],
+  },
+  {
+    name: 'Calculating',
+    fields: ['maths'],
+    called: /^(?:comput\w+|arithmetic)$/i,
+    levels: [
+      'Gets an answer with equipment, beside a partner',
+      'Gets answers by following a worked example',
+      'Gets each answer right, exchanging wherever it is needed',
+      'Finds and explains the slip in a wrong answer',
+    ],
+  },
+  {
+    name: 'Lines of symmetry',
+    called: /^(?:lines? of symmetry)$/i,
+    levels: [
+      'Folds a shape to see whether its halves match',
+      'Finds one line of symmetry with a mirror',
+      'Finds every line of symmetry in a shape or pattern',
+      'Explains why a line that looks right is not one',
+    ],
+  },
+  {
+    name: 'Changing one thing',
+    fields: ['science'],
+    called: /^(?:fair test(?:ing)?|control\w* variables)$/i,
+    inTask: /\b(?:investigate how .{3,60} affects?)/i,
+    levels: [
+      'Points to the one thing that is being changed',
+      'Says what is changed and what is measured',
+      'Changes one thing, measures the effect and keeps the rest the same',
+      'Explains how one uncontrolled thing could have altered the results',
     ],
   },
 ];
