@@ -9,6 +9,7 @@ import { likenessTo } from './likeness';
 import { cueIn } from './match';
 import { inLibraryTerms } from './school-terms';
 import { wordsSharedWith } from './shared-words';
+import { withoutNameIn } from './unnamed';
 
 /** Fitted to model-labelled accounts. A cue counts for little, since alone it can be an accident of wording. */
 const WEIGHTS = {
@@ -65,8 +66,9 @@ interface Context {
 
 /** Every field is weighed together, and the pupil's own words are held against what each pattern may mean. */
 async function weighPatterns(kit: Kit, account: string, { around = '', pupilWords = '' }: Context) {
-  const told = inLibraryTerms(withoutWishes(account));
-  const context = inLibraryTerms(`${around}\n${pupilWords}`);
+  const unnamed = withoutNameIn(account);
+  const told = inLibraryTerms(withoutWishes(unnamed(account)));
+  const context = inLibraryTerms(`${unnamed(around)}\n${pupilWords}`);
   const whole = `${told}\n${context}`.trim();
   const likeMessages = await likenessTo(kit, PATTERNS, ({ messages, script }) => [...messages, script[0]!]);
   const [likeTold, likeMeant, likeSaid] = await Promise.all([

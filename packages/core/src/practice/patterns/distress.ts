@@ -385,7 +385,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'locks himself in the toilets',
       'crawled under the table',
     ],
-    cue: /\b(?:hid(?:e|es|ing)?\b(?! (?:his|her|their|the|my|an?|it|them|things|work|books?)\b)|won['’]?t come out|(?<!(?:phone|read|reads|reading|book|texting) )under \w+ (?:tables?|desks?|coat)|under tables|in (?:the|a) (?:\w+ )?(?:cupboard|closet)|(?<!\b(?:it|them) )behind the|inside the (?:\w+ )?cupboard)/i,
+    cue: /\b(?:hid(?:e|es|ing)?\b(?! (?:his|her|their|the|my|an?|it|them|things|work|books?|sheets?|papers?)\b)|won['’]?t come out|(?<!(?:phone|read|reads|reading|book|novel|texting) )under \w+ (?:tables?|desks?|coat)|under tables|in (?:the|a) (?:\w+ )?(?:cupboard|closet)|(?<!\b(?:it|them) )behind the|inside the (?:\w+ )?cupboard)/i,
     title: 'Finding somewhere to hide',
     framing:
       'A small, enclosed space cuts out noise and eyes. The student may already have found something that helps them recover.',

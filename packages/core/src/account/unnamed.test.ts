@@ -1,0 +1,15 @@
+import { expect, test } from 'vitest';
+import { withoutNameIn } from './unnamed';
+
+const unnamed = (account) => withoutNameIn(account)(account);
+
+test.each(['Harry', 'Tamatea', 'Oisín'])('an account of %s reads like any other', (name) => {
+  expect(unnamed(`${name} hides. Then ${name} sleeps.`)).toBe('the student hides. Then the student sleeps.');
+});
+
+test.each(['Homework causes tears', 'Rips pages out', 'Noise makes him run', 'Mum says he cries', 'Lunch is hard'])(
+  '“%s” names nobody',
+  (account) => {
+    expect(unnamed(account)).toBe(account);
+  },
+);
