@@ -14,7 +14,7 @@ export const RISKY =
   /\b(?:kni(?:fe|ves)|chop\w*|slic\w+|grat(?:er|ing)|oven|grill\w*|toastie|(?:sandwich|panini) (?:press|maker)|hob|stove|hot|boil\w*|fry\w*|cook\w*|bak(?:e|ing)|iron\w*|(?:camp|bon)?fire|flames?|smok\w+|lighter|lighting|bees?|beehive|hives?|snakes?|livestock|axe|harness|kiln|fillet\w*|snares?|guillotine|weld\w*|matches|candles?|bunsen|saw|guns?|solder\w*|blades?|chisel|lathe|sewing machine|mower|ladder|horses?|pony|weights|trampolin\w+|drill|hammer|needle|medic\w+|tablets|pills?|inhaler|insulin|epi-?pen|inject\w*|catheter|first aid|shav\w+|razor|bleach|chemicals?|acid|(?<!\bon \w+ )roads?|traffic|driv\w+|swim(?:ming)?(?! (?:bag|kit|hat|cap|costume))|div(?:e|ing)|bath|tampon|electric\w*|plug\w*|climb\w*|roll|handstand|cartwheel|wheelchair|lens(?:es)? in|contact lens\w*)\b/i;
 
 const ANOTHER_METHOD =
-  /\b(?:excel|spreadsheet|desmos|simultaneous|quadratic|algebraic|inequalit\w+|fractions?|decimals?|negative|mixed numbers?|improper|microwave)\b/i;
+  /\b(?:excel|spreadsheet|desmos|simultaneous|quadratic|algebraic|inequalit\w+|fractions?|decimals?|negative|mixed numbers?|improper|microwave|graphing calculator)\b/i;
 
 const WHEN = / (?:for|after|before|during) .*/i;
 
@@ -52,7 +52,7 @@ const isReverse = ({ name }: Skill, text: string) =>
 
 const ANY_ACTION = new Set(
   contentStems(
-    'use using make do doing having get put take go going come through off learn manage how school adult own again straight back',
+    'use using make do doing having get put take go going come through off learn manage how school adult own again straight back step routine complete',
   ),
 );
 const GETS_IT_DONE =
@@ -61,7 +61,7 @@ const WHERE_OR_WHEN = /(?<=\S \S{1,30}) (?:for|at|after|before|during|when|in (?
 /** How much it counts that a skill has the request's own words, beside sounding like it. */
 const WORDS_WEIGHT = 0.6;
 
-const telling = (words: string) => contentStems(words).filter((word) => !ANY_ACTION.has(word));
+const telling = (words: string) => contentStems(words).filter((word) => !ANY_ACTION.has(word) && !/\d/.test(word));
 
 const wordsOfSkill = ({ name, phrases, steps }: Skill) =>
   new Set(contentStems([name, ...phrases, ...steps.flatMap(([step, label]) => [step, label])].join(' ')));
@@ -91,14 +91,20 @@ export function includesAction(skill: Skill, action: string): boolean {
   return known.has(words[0]!) && words.filter((word) => known.has(word)).length * 2 >= words.length;
 }
 
-/** In "mopping the floor in the café", the café is only where it happens. */
+/** In "mopping the floor in the café" the café is only where it happens, and a dressing gown is not dressing. */
 function isNamed(skill: Skill, text: string): boolean {
   const head = text.replace(WHERE_OR_WHEN, '');
-  const at = skill.cue?.exec(text)?.index;
-  if (at !== undefined && at < head.length) return true;
+  const words = telling(head);
   const known = wordsOfSkill(skill);
-  const unknown = telling(head).filter((word) => !known.has(word));
-  return unknown.length * (at === undefined ? 4 : 2) <= telling(head).length;
+  const unknown = words.filter((word) => !known.has(word));
+  const hit = skill.cue?.exec(text);
+  if (!hit) return unknown.length * 4 <= words.length;
+  const [next = ''] = telling(/^\w* ([a-z]+)/.exec(head.slice(hit.index + hit[0].length))?.[1] ?? '');
+  const isTheThing = hit.index === 0 || (hit.index < head.length && !unknown.includes(next));
+  const isTheAction = skill.phrases.some(
+    (phrase) => phrase.startsWith(firstWord(head).toLowerCase()) && contentStems(phrase)[0] === words[0],
+  );
+  return isTheThing || isTheAction || unknown.length * 2 <= words.length;
 }
 
 export async function findSkill(kit: Kit, text: string): Promise<Skill | undefined> {

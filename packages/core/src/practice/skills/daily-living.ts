@@ -40,7 +40,7 @@ export const DAILY_LIVING: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'cereal',
     phrases: ['making a bowl of cereal', 'getting own breakfast', 'pour cereal and milk'],
-    cue: /\b(?:cereal|breakfast)/i,
+    cue: /\b(?:cereal|weet-?a?bix|cornflakes|(?:mak|prepar)\w* (?:\w+ ){0,2}breakfast(?! club))/i,
     name: 'Making cereal',
     steps: [
       ['Get out a bowl, spoon, cereal and milk.', 'Get things', 'basket'],
@@ -87,7 +87,7 @@ export const DAILY_LIVING: readonly Skill[] = [
   {
     ...BODY_SKILL,
     id: 'microwave',
-    phrases: ['using a microwave', 'heating up a meal', 'warm soup in the microwave'],
+    phrases: ['heating up a frozen snack', 'using a microwave', 'heating up a meal', 'warm soup in the microwave'],
     cue: /\b(?:microwav|ready meal)/i,
     name: 'Using a microwave',
     steps: [

@@ -87,7 +87,7 @@ export const DEVICES: readonly Skill[] = [
       'creating a new Google Doc',
       'opening a blank Word document and giving it a title',
     ],
-    cue: /\b(?:(?:creat|start|open|mak|nam)\w* (?:\S+ ){0,3}(?:google doc|word doc|document|doc\b))/i,
+    cue: /\b(?:(?:creat|start|open(?=\w* an? (?:new|blank))|mak|nam)\w* (?:\S+ ){0,3}(?:google doc|word doc|document|doc\b))/i,
     name: 'Starting and naming a document',
     steps: [
       ['Open the writing program.', 'Open the program', 'laptop'],

@@ -51,7 +51,7 @@ export const FAMILIES: readonly Family[] = [
     adapt: `${PHOTOGRAPH_IT} Mark out one small place to work.`,
   },
   {
-    cue: /\b(?:weav|sew|stitch|bead|felt|clay|carv|craft|origami|paint|sculpt|glaz|print(?:ing)?\b|dye|batik|quilt|basket\b|bracelet|necklace|wreath|lantern|mask\b|model\b|art\b)/i,
+    cue: /\b(?:mak\w+ [^.]{1,40} (?:from|out of) |weav|sew|stitch|bead|felt|clay|carv|craft|origami|paint|sculpt|glaz|print(?:ing)?\b|dye|batik|quilt|basket\b|bracelet|necklace|wreath|lantern|mask\b|model\b|art\b)/i,
     before: [
       'Put a finished example where you can see it',
       'Lay out the materials in the order that you will use them',
@@ -60,7 +60,7 @@ export const FAMILIES: readonly Family[] = [
     adapt: 'Make a sample of each stage, and lay the samples out in order for the learner to handle and match.',
   },
   {
-    cue: /\b(?:calculat|solv|digit|equation|fraction|decimal|percent|algebra|graph|histogram|angles?\b|area|volume|probabilit|multipl|divi[ds]|subtract|inequalit|formula|maths?\b|vectors?|indices|surds)/i,
+    cue: /\b(?:calculat|solv|digits?\b|equation|fraction|decimal|percent|algebra|graph|histogram|angles?\b|area|volume|probabilit|multipl|divi[ds]|subtract|inequalit|formula|maths?\b|vectors?|indices|surds)/i,
     before: [
       'Put a worked example beside the question',
       'Underline what the question asks for',

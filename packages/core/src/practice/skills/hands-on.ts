@@ -126,8 +126,13 @@ export const HANDS_ON: readonly Skill[] = [
   {
     ...ROUTINE,
     id: 'weigh',
-    phrases: ['weighing ingredients', 'using kitchen scales', 'weighing out flour in grams'],
-    cue: /\b(?:weigh(?:ing)?\b|scales)/i,
+    phrases: [
+      'measuring mass on a digital balance',
+      'weighing ingredients',
+      'using kitchen scales',
+      'weighing out flour in grams',
+    ],
+    cue: /\b(?:weigh(?:ing)?\b|scales)|\b(?:measur\w+ (?:the )?mass|(?:digital|electronic|top[- ]pan) balance)/i,
     name: 'Weighing',
     steps: [
       ['Put the empty bowl on the scales.', 'Bowl on', 'balance-scale'],
@@ -142,7 +147,7 @@ export const HANDS_ON: readonly Skill[] = [
     ...ROUTINE,
     id: 'dishwasher',
     phrases: ['loading the dishwasher', 'put dirty plates in the dishwasher', 'running a dishwasher'],
-    cue: /\b(?:\bload\w* (?:\w+ )?dishwasher)|\b(?:fill|stack|pack|runn|us)ing (?:\w+ )?dishwasher/i,
+    cue: /\b(?:\bload\w* (?:\w+ )?dishwasher)|\b(?:fill|stack|pack|runn|us)ing (?:\w+ ){0,2}dishwasher/i,
     name: 'Loading the dishwasher',
     steps: [
       ['Scrape leftovers into the bin.', 'Scrape', 'wastebasket'],
@@ -383,7 +388,7 @@ export const HANDS_ON: readonly Skill[] = [
     ...ROUTINE,
     id: 'rule-line',
     phrases: ['drawing a straight line with a ruler', 'ruling a margin', 'joining two points with a ruler'],
-    cue: /\b(?:draw|rul)\w* (?:\w+ ){0,2}(?:line|margin)/i,
+    cue: /\b(?:draw|rul)\w* (?:\w+ ){0,2}(?:line(?! of | graph)|margin)/i,
     name: 'Ruling a straight line',
     steps: [
       ['Mark a dot at each end of where the line will go.', 'Two dots', 'pencil'],

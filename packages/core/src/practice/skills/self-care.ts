@@ -170,7 +170,7 @@ export const SELF_CARE: readonly Skill[] = [
     ...BODY_SKILL,
     id: 'dressing',
     phrases: ['getting dressed in the morning', 'putting clothes on in order', 'dress independently in uniform'],
-    cue: /\b(?:dress(?:ed|ing)\b(?! for)|dress (?:him|her|them|indep)|clothes on)/i,
+    cue: /\b(?:dress(?:ed|ing)\b(?! for| gown)|dress (?:him|her|them|indep)|clothes on)/i,
     name: 'Getting dressed',
     steps: [
       ['Lay the clothes out in order.', 'Clothes out', 'basket'],

@@ -412,11 +412,12 @@ export const TOOLS_AND_METHODS: readonly Skill[] = [
     ...ROUTINE,
     id: 'waterproofs',
     phrases: [
+      'putting on wellies and waterproof trousers',
       'putting on waterproofs and wellies',
       'getting dressed for forest school',
       'putting on wet-weather clothes',
     ],
-    cue: /\b(?:waterproofs|(?:dress|ready)\w* for forest school)/i,
+    cue: /\b(?:waterproofs|(?:dress|ready)\w* for forest school)|\b(?:waterproof|rain|splash) (?:trousers|pants|suit|gear)/i,
     name: 'Putting on waterproofs',
     steps: [
       ['Sit down and take off your shoes.', 'Shoes off', 'running-shoe'],

@@ -58,6 +58,7 @@ export const MESSAGES_IN_A_LIST: readonly Message[] = [
   [/^stop\b/i, 'Stop, please', 'stop-sign'],
   [/\b(?:join in|to play|can (?:I|s?he) play)\b/i, 'Can I play?', 'people-holding-hands'],
   [/\b(?:a|my|his|her) (?:turn|go)\b/i, 'My turn, please', 'index-pointing-up'],
+  [/\b(?:r[au]n |is |['’]s )out of\b/i, 'I have run out', 'package'],
   [/\bnurse\b/i, 'I need the nurse', 'health-worker'],
   [/\bcold\b/i, 'I am cold', 'cold-face'],
   [/\b(?:too|is|['’]s) hot\b|^hot$/i, 'I am too hot', 'hot-face'],

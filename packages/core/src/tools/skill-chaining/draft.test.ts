@@ -144,3 +144,9 @@ test('an outline keeps each action that the teacher names, between steps that su
   expect(texts('The chain').slice(2, 4)).toEqual(['Herd the alpacas.', 'Tag them.']);
   expect(texts('The chain').at(-1)).toBe('Wash your hands with soap.');
 });
+
+test('“it” takes the library’s steps only when they are for the same thing', async () => {
+  const chain = async (skill) => (await run(skillChaining, { skill })).texts('The chain').join(' ');
+  expect(await chain('Putting on a coat and zipping it')).toContain('slider');
+  expect(await chain('Filling a holdall and zipping it')).not.toContain('coat');
+});

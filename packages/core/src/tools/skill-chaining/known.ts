@@ -16,6 +16,13 @@ const isSkill = (part: Skill | string): part is Skill => typeof part !== 'string
 const skillFor = async (words: string, kit: Kit) =>
   (await findSkill(kit, words)) ?? (await findSkill(kit, inLibraryTerms(words)));
 
+/** "Zipping it" is the library's coat zip only if the part before it is about a coat. */
+async function skillOfPart(part: string, before: string | undefined, kit: Kit): Promise<Skill | undefined> {
+  const skill = await skillFor(part, kit);
+  const pointsBack = before && /^\w+ (?:it|them)(?: up| off| on)?$/i.test(withoutOccasion(part));
+  return skill && pointsBack && shareCovered(skill, before.replace(/^\w+/, '')) === 0 ? undefined : skill;
+}
+
 /** One action done to two things is two skills, unless either skill already deals with both. */
 async function twoSkillsIn(named: string, kit: Kit): Promise<Skill[] | undefined> {
   const things = eachThingIn(withoutOccasion(named));
@@ -33,15 +40,17 @@ async function piecesOf(named: string, kit: Kit): Promise<(Skill | string)[]> {
   const naming = whole?.cue?.exec(named);
   if (parts.length === 1) {
     const pair = naming?.[0].includes(' and ') ? undefined : await twoSkillsIn(named, kit);
-    return pair ?? (whole ? [whole] : []);
+    if (pair && (!whole?.cue?.test(withoutOccasion(named)) || pair.includes(whole))) return pair;
+    return whole ? [whole] : [];
   }
   const isNaming = (part: string) =>
     naming && named.indexOf(part) < naming.index + naming[0].length && named.indexOf(part) + part.length > naming.index;
-  const alone = await Promise.all(parts.map((part) => skillFor(part, kit)));
+  const namesTheMain = isNaming(parts[0]!) || parts.filter(isNaming).length > 1;
+  const alone = await Promise.all(parts.map((part, at) => skillOfPart(part, parts[at - 1], kit)));
   const found = parts.map((part, at) =>
-    whole && isNaming(part) && (!alone[at] || includesAction(whole, part)) ? whole : alone[at],
+    whole && namesTheMain && isNaming(part) && (!alone[at] || includesAction(whole, part)) ? whole : alone[at],
   );
-  if (whole && !found.some(Boolean)) return [whole];
+  if (whole && !found.some(Boolean) && shareCovered(whole, parts[0]!) > 0) return [whole];
   const pieces: (Skill | string)[] = [];
   for (const [at, part] of parts.entries()) {
     const skill = found[at];

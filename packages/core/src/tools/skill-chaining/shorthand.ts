@@ -72,7 +72,8 @@ export function inFull(items: string[], name: string, skill?: Skill): string[] {
     const { length } = wordsOf(item);
     if (step && length > 1) return step;
     const [short, meaning] = SHORTHAND.find(([words]) => words.test(item)) ?? [];
-    const verb = !step && !short && verbFor(item, name);
+    if (short && meaning) return inSentence(item).replace(short, meaning);
+    const verb = !step && verbFor(item, name);
     if (verb) return `${verb} ${inSentence(item).replace(/^(?:(?:an?|the|his|her) )?(?!\d)/, 'the ')}`;
     // A library step that would stand for two of the teacher's is no match for either.
     const match = known.findIndex(
@@ -85,6 +86,6 @@ export function inFull(items: string[], name: string, skill?: Skill): string[] {
       reached = match;
       return known[match]!.text;
     }
-    return short && meaning ? inSentence(item).replace(short, meaning) : (step ?? `Do the ${quoted(item)} step`);
+    return step ?? `Do the ${quoted(item)} step`;
   });
 }

@@ -15,6 +15,7 @@ import { apartFromPenalties, isLeftOut } from '../../task/left-out';
 import { card, fromLines, type Board } from './cards';
 import { namedActivities } from './labels';
 import { listIn } from './lists';
+import { messagesIn } from './messages';
 import { ownBoard } from './own-board';
 
 /** What to offer when the request is for a break to be earned, a way of sitting or a chart of conduct. */
@@ -150,7 +151,9 @@ async function starterBoard(text: string, need: Need | undefined, kit: Kit): Pro
   const cards = fromLines(FORMATS[format].starter);
   if (format === 'time' && awaited)
     return { format, origin: 'starter', cards: [...cards.slice(0, -1), await card(kit, awaited.label, 'Next')] };
-  return { format, origin: 'starter', cards };
+  const own = format === 'asking' ? await messagesIn(text, kit) : [];
+  const others = cards.filter(({ picture }) => !own.some((each) => each.picture === picture));
+  return { format, origin: 'starter', cards: [...own, ...others] };
 }
 
 /** The teacher's own steps for a drill are used, unless one of them would hold up getting safe. */

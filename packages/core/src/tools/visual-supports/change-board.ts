@@ -14,6 +14,10 @@ const UNNAMED = {
     text: 'Different adult',
     tip: 'Add the name and photo of whoever is covering, and give a return day only if you are sure of it.',
   },
+  day: {
+    text: 'A day off school',
+    tip: 'Ask the family where the student will be, and add that and the day that school starts again.',
+  },
   plan: { text: 'A different activity', tip: 'Write or draw the real replacement on its card before you show it.' },
 };
 
@@ -22,7 +26,8 @@ export async function changeBoard(text: string, kit: Kit): Promise<Board | undef
   const has = (role: Role) => found.some((fact) => fact.role === role);
   const isVague = found.length === 1 && /^(?:Different|New) /.test(found[0]!.text);
   if (isVague || found.every(({ role }) => role === 'same' || role === 'usual')) return undefined;
-  const unnamed = has('new') ? undefined : UNNAMED[has('away') ? 'adult' : 'plan'];
+  const isClosed = found.some((fact) => fact.role === 'off' && fact.text === 'School');
+  const unnamed = has('new') ? undefined : UNNAMED[has('away') ? 'adult' : isClosed ? 'day' : 'plan'];
   const facts: Fact[] = unnamed ? [...found, { role: 'new', text: unnamed.text }] : found;
   const labels = {
     usual: 'Usually',

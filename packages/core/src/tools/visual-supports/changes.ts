@@ -189,6 +189,11 @@ const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
     /^(?:s?he|we|they)(?:['’](?:s|re|ll be)| is| are| will be) (?:going to|with) (.+)/i,
     (where) => [['new', /^(?:the |\p{Lu})/u.test(where) && thing(where)]],
   ],
+  [
+    /\bwe ((?:eat|play|stay|work|meet) (?:in|at|inside|outside)\b.*?)(?: then .*)?$/i,
+    (plan) => [['new', nameLabel(plan)]],
+  ],
+  [/^we(?:['’]re| are) (?:closed|shut)$/i, () => [['off', 'School']]],
   [A_COVER, () => [['new', 'Different teacher']]],
   [
     /(?:^|\b(?:an?|with|have|has|getting) )((?:different|new) (?!one\b|every|each|to\b).+)/i,
@@ -199,7 +204,7 @@ const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
 function factsOf(clause: string): Fact[] {
   const undated = MOVES_DAY.test(clause)
     ? clause.slice(0, clause.search(MOVES_DAY)) + MOVES_DAY.exec(clause)![0]
-    : clause.replace(ANY_WHEN, '');
+    : clause.replace(/ is now (?!in |at |with )/, ' is moved to ').replace(ANY_WHEN, '');
   const words = undated.replace(/ {2,}/g, ' ').trim().replace(A_REASON, '');
   for (const [pattern, read] of A_REACTION.test(words) && !/\b(?:when|if|instead)\b/.test(words) ? [] : RULES) {
     const groups = pattern.exec(words)?.slice(1);

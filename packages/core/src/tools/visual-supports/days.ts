@@ -29,14 +29,14 @@ function weekIn(text: string): { day: string; label: string }[] {
       DAYS.findIndex((each) => each.startsWith(capitalise(day.toLowerCase().slice(0, 3)))),
     );
     const isRange =
-      days.length === 2 && /day ?(?:to|[-–]) ?\w|\b(?:mon|tue|wed)\w* ?[-–] ?(?:tue|wed|thu|fri)/i.test(piece);
+      days.length === 2 && /day ?(?:to|[-–]) ?\w|\b(?:mon|tue|wed)\w* ?(?:to|[-–]) ?(?:tue|wed|thu|fri)/i.test(piece);
     const words = piece
       .replace(DAY, ' ')
       .replace(
         /[:=/&–-]|\b(?:on|and|is|are|it['’]s|to|every|collects?|picks?(?: up)?)\b|\b(?:him|her)(?: up)?\s*$/gi,
         ' ',
       );
-    const label = days.length > 0 && nameLabel(words);
+    const label = days.length > 0 && nameLabel(words.replace(/^.*\bs?he(?:['’]s| goes| has)? /i, ''));
     if (!label) continue;
     for (const day of isRange ? DAYS.slice(days[0], days[1]! + 1) : days.map((at) => DAYS[at]!)) labels.set(day, label);
   }

@@ -70,7 +70,8 @@ export function stepLabel(piece: string): string | undefined {
     withoutDoer(piece)
       .replace(/\bme\b/, 'the teacher')
       .replace(/\bmy (?=desk|table)/, 'teacher’s ')
-      .replace(/^I(?: will|['’]ll)? /, 'teacher will '),
+      .replace(/^I(?: will|['’]ll)? (\w+[^shoy ])\b(?<!have|am|can|be)/, 'teacher $1s')
+      .replace(/^I(?: will|['’]ll)? (?!am|can)/, 'teacher will '),
   );
 }
 

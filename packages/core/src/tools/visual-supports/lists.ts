@@ -42,7 +42,8 @@ function asSteps(piece: string): string[] {
 const asOptions = (run: string[]) =>
   run
     .flatMap((piece) => piece.replace(AN_OCCASION, '').split(run.length > 1 || OR.test(piece) ? OR : / and |\//))
-    .filter(Boolean);
+    // “Pick from sand or cars and stay with it” ends with what to do next, which is no option.
+    .filter((piece, at, all) => piece && !(at === all.length - 1 && / \w+ it$/.test(piece) && !isOrder(all[0]!)));
 
 function looksLikeAList(pieces: string[], { items, isMarked }: TypedList): boolean {
   // What a pupil does now is a routine only if nothing in it goes wrong.

@@ -12,7 +12,7 @@ const SENTENCES_READ = 12;
 const LONGEST_SENTENCE = 400;
 const MOST_MESSAGES = 10;
 const TELLING =
-  /\b(?:(?:ask(?:s|ing)? (?:\w+ ){0,2}for|request(?:s|ing)?|cards? (?:for|saying|that says?)|meaning|that means)|(?:ask|say|signal|flag|indicate|communicate|show|tell|tells|telling|says)(?: (?:us|me|staff|adults|anyone|someone|(?:an?|the) (?:teacher|adult|aide|driver|coach)))?|let (?:\w+ ){1,3}know)(?: (?:that|when|if|whether|things like))?(?:: | [-–] | )|^needs:? (?!to\b|a way|something)/gi;
+  /\b(?:(?:ask(?:s|ing)? (?:\w+ ){0,2}for|request(?:s|ing)?|cards? (?:for|saying|that says?)|meaning|that means)|(?:ask|say|signal|flag|indicate|communicate|show|tell|tells|telling|says)(?: (?:us|me|staff|adults|anyone|someone|(?:an?|the|his|her) (?:\w+ )?(?:teachers?|adult|aide|driver|coach|supervisor|TA|EA|SNA|para)))?|let (?:\w+ ){1,3}know)(?: (?:that|when|if|whether|things like))?(?:: | [-–] | )|^needs:? (?!to\b|a way|something)/gi;
 const IN_QUOTES = /(?:^| )["“‘'](.{2,60}?)["”’'](?!\w)/g;
 const ANY_LEAD = /^|\b(?:are|includes?|needs?|for) /gi;
 const BETWEEN = /,? (?:or|and) (?!drink\b(?<=food and drink))|[,;] | ?\/ ?/;
@@ -92,8 +92,14 @@ async function listedIn(sentence: string, kit: Kit): Promise<Draft[]> {
   const [pieces = []] = lists
     .filter(([first]) => !first!.match(TELLING))
     .sort((a, b) => b.length - a.length || a[0]!.length - b[0]!.length);
+  const withHelp = (piece: string) =>
+    /^help with /i.test(pieces[0]!) && ONE_THING.test(piece) && !/^(?:an?|to) /.test(piece)
+      ? `help with ${piece}`
+      : piece;
   const cards = await Promise.all(
-    pieces.slice(0, MOST_MESSAGES).map((piece) => messageCard(piece, pieces.length > 2 || pieces === inQuotes, kit)),
+    pieces
+      .slice(0, MOST_MESSAGES)
+      .map((piece) => messageCard(withHelp(piece), pieces.length > 2 || pieces === inQuotes, kit)),
   );
   return cards.flat();
 }

@@ -12,7 +12,7 @@ const SUBJECT = String.raw`(?:s?he|they|we|everyone|(?:the )?(?:others|class|kid
 const LEADS: readonly (readonly [Kind | undefined, RegExp])[] = [
   [
     'choice',
-    /\b(?:(?:choos|pick|decid|select)\w* (?:\w+ ){0,2}(?:between|from|out of)|choice (?:of|between)|(?:options|choices)(?: \S+){0,5} (?:are|include)|on offer (?:is|are)|(?<=\w )(?:can|to|could) (?:choose|pick)(?! (?:an?|what|which|between|from|anything|up|how|one)\b)|likes|loves|enjoys|(?:^usually|wants(?! to))|(?:helps?|works?) (?:are|is|include)|(?:we|I|can) offer|(?<!not |n['’]t )allowed(?: to)?|available (?:are|is)|either) /gi,
+    /\b(?:(?:choos|pick|decid|select)\w* (?:\w+ ){0,2}(?:between|from|out of)|choice (?:of|between)|(?:options|choices)(?: \S+){0,5} (?:are|include)|on offer (?:is|are)|(?<=(?:can|to|could|they|kids|children|students) )(?:choose|pick)(?! (?:an?|what|which|between|from|anything|up|how|one)\b)|likes|loves|enjoys|(?:^usually|wants(?! to))|(?:helps?|works?) (?:are|is|include)|(?:we|I|can) offer|(?<!not |n['’]t )allowed(?: to)?|available (?:are|is)|either) /gi,
   ],
   [
     'reminder',
@@ -85,7 +85,8 @@ export function runIn({ items, isMarked }: TypedList): { pieces: string[]; kind?
   // Once a step has come, words such as "has to" are inside the list and do not start it.
   const at = all.slice(0, isMarked ? 1 : LATEST_START + 1).findIndex((piece, index) => {
     const item = opening(piece)?.item;
-    return item && !AN_ACCOUNT.test(item) && !all.slice(0, index).some(isStep);
+    const setsTheScene = item && isTold(item) && /^(?:s?he )?(?:can|could|should) /i.test(all[index + 1] ?? '');
+    return item && !setsTheScene && !AN_ACCOUNT.test(item) && !all.slice(0, index).some(isStep);
   });
   const first = at < 0 ? undefined : opening(all[at]!);
   const pieces = first

@@ -12,7 +12,7 @@ import { equalShares, minutesIn, minutesLeft, statedShares, tasksLeft } from './
 const ENDING =
   /\b(?:stop\w*|com\w+ off|get\w* off|put\w* (?:\w+ ){0,2}away|leav\w+|ends|(?:is|['’]s) up|pack\w* up)\b/i;
 const ASKS_WHEN =
-  /\b(?:when(?:['’]s| is| it['’]?s| it is| will it be|(?= (?:\w+ ){1,2}(?:is|starts)\b))|(?:is it|if it['’]?s)(?: nearly| time for)?|(?:how (?:much )?long(?:er)?|wait\w*) (?:until|till?|to|before|for)|what time is) ([^.,;]{2,24})/i;
+  /\b(?:when(?:['’]s| is| it['’]?s| it is| will it be|(?= (?:\w+ ){1,2}(?:is|starts)\b))|(?:is it|if it['’]?s)(?: nearly| time for)?|(?:how (?:much )?long(?:er)?|wait\w*) (?:until|till?|to|before|for)|what time is|(?:if|is)(?= (?:the )?\w+ (?:is )?(?:here|coming))) ([^.,;]{2,24})/i;
 const HOME = /^(?:\w+ ){0,3}(?:home|mum|mom|mam|dad|pick ?up|dismissal)\b/i;
 const AN_END = /\b(?:home|back to class|finish\w*|done|(?:mum|mom|dad) \w+)$/i;
 const AWAITS_A_TURN = /\bwait\w* (?:\w+ ){0,2}turn\b/i;
