@@ -456,6 +456,7 @@ export const BODY: readonly Assumption[] = [
     phrases: ['Everyone must swim 25 metres'],
     assumes: 'every body can reach the same target in the same time',
     leavesOut: 'pupils with a physical disability or coordination difficulty, who stay stuck while others move on',
-    rewrite: 'Let pupils set their own target, and say: “Everyone moves on to the next part when I signal.”',
+    rewrite:
+      'Keep any test that safety depends on, such as for deep water. Otherwise, let pupils set their own target and move on together.',
   },
 ];

@@ -515,7 +515,7 @@ export const CULTURE: readonly Assumption[] = [
     assumes: 'every pupil can take part in this religious custom',
     leavesOut: 'pupils whose own faith does not allow it, and pupils with none',
     rewrite:
-      'Teach whose custom it is and what it means to them. Offer an equal task that is not an observance, and say: “You can join in or learn by watching.”',
+      'Teach whose custom it is and what it means to them. Offer an equal task that is not an observance, and say: “You can join in, watch or do the other task.”',
   },
   {
     id: 'borrowed-sacred',

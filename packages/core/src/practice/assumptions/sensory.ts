@@ -354,7 +354,7 @@ export const SENSORY: readonly Assumption[] = [
     assumes: 'everyone can hear and think with other activity going on around them',
     leavesOut: 'pupils who are sensitive to noise, and deaf pupils who cannot pick out your voice',
     rewrite:
-      'Give instructions in a close huddle with a visible stop signal, and keep the quietest corner free for anyone who needs it.',
+      'Give instructions from close by with a visible stop signal, and keep the quietest corner free for anyone who needs it.',
   },
   {
     id: 'on-the-floor',

@@ -562,7 +562,7 @@ export const MACHINES: readonly Interest[] = [
       kindB: 'hay bales',
       data: 'the horsepower of five tractors',
       space: 'a tractor shed',
-      item: 'a second-hand tractor',
+      item: 'a model tractor',
       event: 'a ploughing match',
       device: 'a tractor’s beacon',
       object: 'a tractor',

@@ -531,7 +531,7 @@ export const BARRIER_MOVES: readonly Omit<Barrier, 'weight'>[] = [
       [
         'communication',
         '5.1',
-        'Give a printed copy of the words to anyone who wants it on the second hearing, and pause between parts. Some pupils cannot catch recorded speech by ear alone.',
+        'Give a printed copy of the words to deaf pupils from the start, and to anyone on the second hearing. Pause between parts, as recorded speech is hard to catch.',
       ],
     ],
   },

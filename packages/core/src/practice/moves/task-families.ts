@@ -25,7 +25,7 @@ export const TASK_FAMILIES: readonly Family[] = [
       social:
         'Say whether each pupil does this step or who goes first. Agree that anyone who wants to help asks before touching: “Do you want a hand?”',
       'attention and movement':
-        'Finish explaining this step before pupils pick anything up, since things in the hand win over a voice. Let them shake out their hands once it is done.',
+        'Finish explaining this step before pupils pick anything up, since things in the hand win over a voice. Let them shake out their hands once any tools are down.',
       literacy:
         'Put this step on a card with a photo of hands doing it, and name each thing as you hold it up. Pupils need not read while their hands are busy.',
       anxiety:

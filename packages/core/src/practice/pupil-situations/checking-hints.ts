@@ -13,7 +13,7 @@ export const CHECKING_HINT_SITUATIONS: readonly Situation[] = [
     why: 'This tool does not mark answers, but you can test them. In questions like this, it helps to find what just one is worth.',
     options: [
       'Divide to find the amount for one. Then multiply by how many you need.',
-      'Check the size. Twice as many should give twice as much.',
+      'Check the size. With prices or recipes, twice as many should give twice as much.',
     ],
     silent: 'Draw a table with two columns. Fill in the row for one first.',
     words: '[I got {result}. ]Can you check how I found the amount for one? Please give me a hint.',
@@ -62,7 +62,7 @@ export const CHECKING_HINT_SITUATIONS: readonly Situation[] = [
     why: 'This tool does not mark answers, but you can test them. With negative numbers, most slips are in the sign.',
     options: [
       'For adding or taking away, walk it along a number line.',
-      'For times or divide, count the minus signs. Two of them make a plus.',
+      'For times or divide, count the minus signs. Each pair makes a plus.',
     ],
     silent: 'Circle every minus sign in the question. Match each one in your working.',
     words: '[I got {result}. ]Can you check my signs? Please give me a hint.',
@@ -113,7 +113,7 @@ export const CHECKING_HINT_SITUATIONS: readonly Situation[] = [
       'If you measured, check that you counted up from the 0 on your line.',
     ],
     silent: 'Hold the corner of a page to it. See if it is more or less than 90.',
-    words: '[I got {result}. ]Did I use the right angle fact?',
+    words: '[I got {result}. ]Did I use the correct angle fact?',
     who: 'Your maths teacher, or a classmate who can compare working.',
   },
   {
@@ -237,7 +237,7 @@ export const CHECKING_HINT_SITUATIONS: readonly Situation[] = [
     phrases: ['I worked out half of 18', 'is 3 4 of 20 right'],
     why: 'This tool does not mark answers, but you can test them. The equal parts must add back up to the whole.',
     options: [
-      'Divide the whole by the bottom number, to find one part.',
+      'Divide the whole by the bottom number, to find one part. The top number says how many parts you need.',
       'Add all the parts back together. See if you reach the whole.',
     ],
     silent: 'Draw a circle for each part. Share out dots, one at a time.',

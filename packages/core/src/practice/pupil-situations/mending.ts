@@ -73,7 +73,7 @@ export const MENDING_SITUATIONS: readonly Situation[] = [
     ],
     why: '{Them|Your friend} may think that it was about them. They may not know your real reason.',
     options: [
-      'Tell them the real reason, in plain words.',
+      'Tell them as much of the real reason as you want to share.',
       'Offer something else to do together, in a place that suits you both.',
     ],
     silent: 'Make a card with the words below in it.',
@@ -235,7 +235,7 @@ export const MENDING_SITUATIONS: readonly Situation[] = [
     ],
     silent: 'Write down what has been said, and give it to an adult.',
     words: 'I said no to someone, and now things are hard. Can you help?',
-    who: 'An adult you trust. Tell them today if it keeps happening.',
+    who: 'An adult you trust. Tell them today if you feel pushed or unsafe, or if it keeps happening.',
   },
   {
     id: 'situation-no-idea-why',

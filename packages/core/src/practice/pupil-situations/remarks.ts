@@ -43,7 +43,7 @@ export const REMARK_SITUATIONS: readonly Situation[] = [
     phrases: ['she said you can come if you like, am I invited', 'he said I should come some time'],
     why: 'It may be a real invite, or just friendly words. A real one usually comes with a day and a place.',
     options: [
-      'Ask which day and what time. A clear answer means it is a plan.',
+      'Ask which day and what time. A clear answer usually means it is a plan.',
       'If they say “some time”, you can suggest a day yourself.',
     ],
     silent: 'Send a message: “I would like to come. When and where?”',

@@ -96,7 +96,7 @@ export const REQUEST_SITUATIONS: readonly Situation[] = [
     lenses: ['communication'],
     cue: /\b(?:(?:weve|we have|class has|they) (?:already )?moved on|from last (?:year|term)|never (?:learnt|learned|got|understood)|should already know)\b/,
     phrases: ['I don’t get it and we have moved on', 'I never learnt this and everyone thinks I should already know'],
-    why: 'Lots of people need to go back to an old topic. {Teacher|Your teacher} can help without the class knowing.',
+    why: 'Lots of people need to go back to an old topic. {Teacher|Your teacher} can often help without the class knowing.',
     options: [
       'Ask before or after the lesson, when others are not near.',
       'Bring one old question that you could not do. Ask to see it done.',

@@ -70,7 +70,7 @@ export const TASK_WORDING_SITUATIONS: readonly Situation[] = [
       'the teacher is with another group and we are not allowed to interrupt',
       'I missed it and we can’t disturb her',
     ],
-    why: 'The steps went by fast, and your teacher is busy now. You can get going without waiting for them.',
+    why: 'Your teacher is busy, but you may be able to start. It is okay to interrupt if someone is hurt, or you need the toilet.',
     options: [
       'Quietly ask someone near you which page and which book.',
       'Do any part that you are sure of. Ask about the rest when your teacher is free.',

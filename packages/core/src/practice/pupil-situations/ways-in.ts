@@ -240,7 +240,7 @@ export const WAYS_IN_SITUATIONS: readonly Situation[] = [
     why: 'Plans often get made fast, by whoever is there. If the event is open to all, it is fine to ask to go along.',
     options: [
       'Ask the one person that you know best, away from the group.',
-      'If they say no, try one more person, or plan to meet people there.',
+      'If they say no, try one more person. Tell an adult at home about any plan.',
     ],
     silent: 'Send one person the words below as a message.',
     words: 'Are you going? I would like to go too. Could I come with you?',

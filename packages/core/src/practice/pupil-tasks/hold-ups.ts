@@ -50,7 +50,7 @@ export const HOLD_UPS: readonly HoldUp[] = [
   },
   {
     cue: /\b(?:stuff|kit|gear|clothes|uniform|togs|towel|jersey|jumper|boots|shoes|washing|laundry) (?:is|are) (?:\w+ ){0,2}(?:wet|damp|soaking|in the wash(?:er|ing machine)?)\b/,
-    step: { text: 'Take out the wet things, and put them where they can dry.', picture: 't-shirt', minutes: 4 },
+    step: { text: 'Once any wash has ended, put the wet things where they can dry.', picture: 't-shirt', minutes: 4 },
   },
   {
     cue: /\bneeds? washing\b|\b(?:kit|uniform|jersey) is (?:\w+ )?dirty\b/,
@@ -111,7 +111,7 @@ export const HOLD_UPS: readonly HoldUp[] = [
   },
   {
     cue: /\bsame (?:line|sentence|page|bit) (?:over|again)\b|\bwords (?:keep )?(?:mov|jump|swim|blur)\w*/,
-    tip: 'Try a ruler under the line, or listen to it being read.',
+    tip: 'Try a ruler under the line, or listen to it being read. Tell an adult if words blur or move.',
   },
   {
     cue: /\bcant (?:focus|concentrate)\b|\bdistracted\b/,

@@ -663,8 +663,12 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     phrases: ['a sheet of clocks', 'telling the time questions'],
     start: { text: 'Cover all but the first clock.', picture: 'stopwatch' },
     chunks: [
-      { text: 'Write 5, 10, 15 and so on round the edge of that clock.', picture: 'pencil', minutes: 2 },
-      { text: 'Read the short hand for the hour, then the long hand for the minutes.', picture: 'eyes', minutes: 3 },
+      { text: 'Write 5, 10, 15 and so on round that clock, starting at the 1.', picture: 'pencil', minutes: 2 },
+      {
+        text: 'Read the last hour the short hand reached. Then read the long hand for the minutes.',
+        picture: 'eyes',
+        minutes: 3,
+      },
       { text: 'Do the next clocks the same way, one at a time.', picture: 'repeat-button', minutes: 8 },
     ],
     inOneGo: 'Do one clock at a time. Read the short hand first.',

@@ -5,7 +5,7 @@ export const FIGURES_OF_SPEECH: readonly Saying[] = [
   {
     saying: 'meat on the bones',
     cue: /\b(?:meat on (?:the|its) bones|more meat|(?:a bit|too|looks) thin|bare bones|beef (?:it|this) up|pad (?:it|this) out)\b/,
-    meaning: 'The main ideas are there. They want more detail added.',
+    meaning: 'If it is about your work, the main ideas are there. They want more detail added.',
     action: 'Add one example or reason to each point.',
     ask: 'Which part needs more detail first?',
   },
@@ -376,8 +376,8 @@ export const FIGURES_OF_SPEECH: readonly Saying[] = [
   {
     saying: 'a memory like an elephant',
     cue: /\b(?:like an elephant|steel trap)\b/,
-    meaning: 'You remember things very well. It is praise.',
-    action: 'You can say thanks.',
+    meaning: 'If it is about your memory, it is praise. You remember things very well.',
+    action: 'You can say thanks. If it was about your body, tell an adult instead.',
     ask: 'Do you mean that I remember a lot?',
   },
   {
@@ -502,7 +502,7 @@ export const FIGURES_OF_SPEECH: readonly Saying[] = [
   {
     saying: 'main character energy',
     cue: /\b(?:main character)\b/,
-    meaning: 'It can be praise for being bold. It can also mean wanting all the notice.',
+    meaning: 'It can be praise for being bold. It can also mean wanting all the attention.',
     action: 'Think about whether they are usually kind to you.',
     ask: 'Do you mean that in a good way?',
   },
@@ -530,7 +530,7 @@ export const FIGURES_OF_SPEECH: readonly Saying[] = [
   {
     saying: 'so what?',
     cue: /\b(?:(?<=wrote |put |written )so what)\b/,
-    meaning: 'On your work, it asks why your point matters. It is not meant to be rude.',
+    meaning: 'On your work, it asks why your point matters. It is not usually meant to be rude.',
     action: 'Add a sentence that starts “This matters because”.',
     ask: 'Do you want me to explain why this point matters?',
   },
@@ -629,8 +629,8 @@ export const FIGURES_OF_SPEECH: readonly Saying[] = [
     saying: 'a good innings',
     cue: /\b(?:good innings)\b/,
     meaning: 'It means that someone had a long turn, or a long life.',
-    action: 'Check if it is time for someone else to have a go.',
-    ask: 'Do you mean that my turn is over?',
+    action: 'Check which they mean. It is often said when an old person has died.',
+    ask: 'Do you mean a turn, or someone’s life?',
   },
   {
     saying: 'moving the goalposts',
@@ -705,7 +705,8 @@ export const FIGURES_OF_SPEECH: readonly Saying[] = [
   {
     saying: 'lost the plot',
     cue: /\b(?:lost the (?:plot|thread)|train of thought)\b/,
-    meaning: 'Someone has got muddled, or has forgotten what they were saying.',
+    meaning:
+      'Someone has got muddled, or has forgotten what they were saying. “Lost the plot” can also mean very upset.',
     action: 'Go back to the last part that was clear.',
     ask: 'Can we go back a step?',
   },

@@ -180,7 +180,7 @@ export const REGIONAL_SAYINGS: readonly Saying[] = [
   {
     saying: 'have a yarn',
     cue: /\b(?:(?:have|having) a (?:wee )?(?:yarn|korero|chinwag))\b/,
-    meaning: 'It means have a talk. It does not mean that you are in trouble.',
+    meaning: 'It means have a talk. It does not have to mean that you are in trouble.',
     action: 'Ask what it is about, so you can get ready.',
     ask: 'What is it about, and when?',
   },

@@ -213,7 +213,7 @@ export const SHAPE_AND_MEASURE: readonly Topic[] = [
     practice: 'Pupils only label and choose for three triangles, then solve them.',
     stretch: 'Pupils analyse a solution that used the wrong ratio, and create a check that would catch it.',
     check:
-      'Draw a hypotenuse of 10 cm, with 5 cm opposite an angle of 30°, and hide the kind of side that was practised today. Look for sine, and the hidden length.',
+      'Draw a hypotenuse of 10 cm, with 5 cm opposite an angle of 30°, and hide one of the two lengths. Look for sine, and the hidden length.',
     job: 'labels the three sides before anyone picks a ratio',
     ways: [
       'Say: “{Character} is 20 m from a tower and looks up at 35° to its top.” The student sketches it, labels the sides and finds the height above eye level.',

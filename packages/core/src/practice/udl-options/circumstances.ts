@@ -142,7 +142,7 @@ export const CIRCUMSTANCES: readonly Barrier[] = [
     text: 'With tests or deadlines near, one more task can feel like one more judgement.',
     option: {
       udl: '7.4',
-      text: 'Say that today’s work is not graded, name the one part that matters most, and keep each stretch short.',
+      text: 'Leave today’s work ungraded if you can and say so, name the one part that matters most, and keep each stretch short.',
     },
   },
   {

@@ -101,7 +101,8 @@ export const STRANDS: readonly Kind[] = [
     choice: 'Let pupils choose to move the model, watch from the Earth’s place or draw.',
     show: 'Put photos for {topic} beside a model made from balls and a lamp, and a flat diagram with the same labels.',
     express: 'Let pupils move the model, label a diagram, or explain aloud or in writing.',
-    opener: 'Show two photos for today’s question, and ask what could explain the difference.',
+    opener:
+      'Show two photos for today’s question, and ask what could explain the difference. Say never to look at the Sun, even in an eclipse.',
     model:
       'Say what each object stands for, then go through {topic} a step at a time, stopping to ask what we would see from Earth.',
     practice: 'Pupils repeat it with their own model, and draw and caption three moments.',

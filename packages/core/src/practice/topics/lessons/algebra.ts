@@ -141,7 +141,7 @@ export const ALGEBRA = lessonsIn(SHARED, [
     model:
       'Factorise x² + 5x + 6 as (x + 2)(x + 3), and expand to check. If it is set equal to zero, show why x is −2 or −3.',
     practice: 'Pupils list factor pairs, factorise and expand to check, moving on to negatives when ready.',
-    stretch: 'Pupils create every quadratic x² + bx + 12 that factorises, and justify the list.',
+    stretch: 'Pupils create every quadratic x² + bx + 12 that factorises with integers, and justify the list.',
     check: 'Give x² + 7x + 12. Look for (x + 3)(x + 4).',
     job: 'expands each answer to check it',
     ways: [
@@ -158,7 +158,7 @@ export const ALGEBRA = lessonsIn(SHARED, [
     words: ['coefficient', 'discriminant', 'root'],
     choice: 'Let pupils choose whether to use a frame with boxes for a, b and c.',
     show: 'Write the formula with an empty bracket for each letter, and list a, b and c above it.',
-    opener: 'Ask pupils to factorise x² + 3x + 1, and why it is hard.',
+    opener: 'Ask pupils to try factorising x² + 3x + 1, and why no whole numbers work.',
     model: 'For 2x² + 5x − 3 = 0, find b² − 4ac = 49, then (−5 ± 7) ÷ 4, giving 0.5 and −3.',
     practice: 'Pupils list a, b and c, work out the discriminant, then find both roots.',
     stretch: 'Pupils analyse how the discriminant shows the number of real roots.',

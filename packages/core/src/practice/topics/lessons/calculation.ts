@@ -369,7 +369,7 @@ export const CALCULATION = lessonsIn(SHARED, [
     check: 'Give 8 and 12. Look for a highest common factor of 4, and a lowest common multiple of 24.',
     job: 'keeps each list in order so that nothing is missed',
     ways: [
-      'Say: “There are 12 {kindA} and 18 {kindB}. What is the most identical groups that use them all?” The student lists the factors to find out.',
+      'Say: “There are 12 {kindA} and 18 {kindB}. What is the greatest number of identical groups that uses them all?” The student lists the factors to find out.',
       'Give a calendar with two repeating events to do with {interest}. The student lists multiples to find when they fall together.',
     ],
   },
@@ -403,7 +403,7 @@ export const CALCULATION = lessonsIn(SHARED, [
     choice: 'Let pupils choose huge or tiny real measurements to convert.',
     show: 'Slide the digits along a place-value chart headed with powers of ten.',
     opener: 'Ask pupils to read out 150,000,000, and how to write it more briefly.',
-    model: 'Write 45,000 as 4.5 × 10⁴ and 0.003 as 3 × 10⁻³, keeping the first number from 1 up to 10.',
+    model: 'Write 45,000 as 4.5 × 10⁴ and 0.003 as 3 × 10⁻³, keeping the first number at least 1 and under 10.',
     practice: 'Pupils convert in both directions, then order their numbers.',
     stretch: 'Pupils analyse why 45 × 10³ has the right value but the wrong form.',
     check: 'Give 620,000. Look for 6.2 × 10⁵.',

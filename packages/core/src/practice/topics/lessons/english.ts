@@ -81,7 +81,7 @@ export const ENGLISH = lessonsIn(SHARED, [
     model: 'Add “a retired pilot” to “Mia waved”, with brackets, then dashes, then commas.',
     practice: 'Pupils mark the extra words in printed sentences, then add their own.',
     stretch: 'Pupils judge which marks suit a report, and which a diary.',
-    check: 'Give “The bridge built in 1890 is closed.” Look for a pair of marks round “built in 1890”.',
+    check: 'Give “Our town hall built in 1890 is closed.” Look for a pair of marks round “built in 1890”.',
     job: 'checks that every opening mark has its partner',
     ways: [
       'Ask for a sentence about {interest}, and a detail that only a fan would know. The student adds it between brackets, dashes or commas.',

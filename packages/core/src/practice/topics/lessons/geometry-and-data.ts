@@ -355,7 +355,7 @@ export const GEOMETRY_AND_DATA = lessonsIn(SHARED, [
       'Trace only the lines that matter in one diagram, match them to a card, and write the angle with its reason.',
     practice: 'Pupils match diagrams to cards, then find the angles.',
     stretch: 'Pupils create a problem that needs two theorems.',
-    check: 'Give one turned diagram. Look for the right angle size, and the theorem in words.',
+    check: 'Give one turned diagram. Look for the correct angle size, and the theorem in words.',
     job: 'matches each diagram to its theorem card',
     ways: [
       'The student draws a round arena for {event}, and uses today’s theorem to compare the viewing angles from seats on its edge.',

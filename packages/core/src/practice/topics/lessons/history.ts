@@ -315,7 +315,7 @@ export const HISTORY = lessonsIn(SHARED, [
     show: 'Set out the events on a photo timeline, with the words of people who took part.',
     opener: 'Say what the lesson covers. Show people walking to work, and ask why they might choose to.',
     model:
-      'Tell how Rosa Parks, an activist, was arrested in 1955, and how Black residents stayed off the buses for over a year. A court ruling ended the segregation.',
+      'Tell how Rosa Parks, an activist, was arrested in 1955, and how Black residents stayed off the buses for over a year. A court ruling ended segregation on the buses.',
     practice: 'Pupils match evidence to organisation, lost fares and the court case.',
     stretch: 'Pupils judge which mattered most to its success.',
     check: 'Ask why the boycott succeeded. Look for two reasons beyond one person’s act.',

@@ -102,10 +102,10 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     snag: 'A pulse is hard to find and count, and comparing bodies can embarrass pupils.',
     words: ['pulse', 'heart', 'oxygen'],
     choice: 'Let pupils choose to move at their own level, time or record, after you have checked any health plans.',
-    show: 'Trace a simple loop of heart, lungs and muscles, beside a graph of pulse over time.',
+    show: 'Trace two loops from the heart, one to the lungs and one to the muscles, beside a graph of pulse over time.',
     opener: 'Invite pupils to find their pulse, and ask what makes it.',
     model:
-      'Trace blood from the heart to the lungs and the muscles. Count a resting pulse for 30 seconds, and double it.',
+      'Trace blood from the heart to the lungs and back, then to the muscles and back. Count a resting pulse for 30 seconds, and double it.',
     practice: 'Pupils predict, then record a volunteer’s pulse at rest, after gentle exercise and after recovery.',
     stretch: 'Pupils analyse an unlabelled pulse graph, and say what the person was doing.',
     check: 'Ask why the pulse rises with exercise. Look for muscles needing more oxygen, which the blood carries.',
@@ -440,7 +440,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     show: 'Draw a loop above and a loop below a steady line, with a different symbol for each term.',
     opener: 'Ask what a thermostat does when a room gets too warm.',
     model:
-      'After a meal, the pancreas releases insulin, and the liver stores glucose as glycogen. When the level falls, glucagon releases it again.',
+      'After a meal, the pancreas releases insulin, and the liver stores glucose as glycogen. When the level falls, glucagon makes the liver release it again.',
     practice: 'Pupils order the loop cards, and label a day’s graph.',
     stretch: 'Pupils predict the graph with no insulin, and justify it.',
     check: 'Ask what happens when blood glucose rises. Look for insulin from the pancreas, moving glucose into cells.',

@@ -347,10 +347,10 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     show: 'Put before-and-after readings above the same counters, regrouped.',
     opener: 'Ask where a burnt log’s mass has gone.',
     model:
-      'With eye protection on, weigh a little vinegar and baking soda in a sealed bag before and after mixing. Regroup counters to show that no atom is lost.',
-    practice: 'Pupils predict and compare readings for a sealed and an open container.',
+      'With eye protection on, weigh a little vinegar and baking soda in a sealed bag before and after mixing. A swollen bag reads slightly low, as the air buoys it up. Regroup counters to show that no atom is lost. Say never to seal a fizzing mixture in a jar, which could burst.',
+    practice: 'Pupils predict and compare readings for a sealed bag and an open cup.',
     stretch: 'Pupils analyse why an open container loses mass.',
-    check: 'In a sealed flask, 10 g reacts with 5 g. Look for 15 g, because the atoms are only rearranged.',
+    check: 'In a sealed container, 10 g reacts with 5 g. Look for 15 g, because the atoms are only rearranged.',
     job: 'records the mass before and after',
     ways: [
       'The student rearranges ten quick sketches from {interest} into new groups, and counts again. They explain the reaction’s atoms in the same way.',

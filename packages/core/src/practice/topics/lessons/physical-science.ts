@@ -506,7 +506,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     check: 'A count of 400 has a half-life of 2 hours. Ask for it after 6 hours. Look for 50.',
     job: 'keeps the count after each round',
     ways: [
-      'Say: “Half of the crowd of 800 at {event} leaves every hour.” The student graphs it, then relabels it as nuclei decaying.',
+      'Say: “There are 800 people at {event}. Every hour, half of those still there leave.” The student graphs it, then relabels it as nuclei decaying.',
       'Give decay curves for samples found in {setting}. The student reads each half-life, and says which stays active longest.',
     ],
   },
@@ -543,7 +543,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     show: 'Put a sample or photo of each type on a large cycle, with the process written on every arrow.',
     opener: 'Ask whether a rock stays the same for ever.',
     model:
-      'Press shavings together for sedimentary rock, and warm and squeeze them for metamorphic. Show melting and cooling for igneous yourself.',
+      'Press wax shavings together for sedimentary rock, and warm and squeeze them for metamorphic. Show melting and cooling for igneous yourself.',
     practice: 'Pupils trace a rock’s journey, naming each process.',
     stretch: 'Pupils judge what the model shows well, and what it leaves out.',
     check: 'Ask how sedimentary rock becomes metamorphic. Look for heat and pressure, without melting.',
