@@ -14,6 +14,8 @@ test.each([
   ['Should he lose his break if the work is not done?', /^Breaks/],
   ['Anyone who has not finished will miss playtime.', /^Breaks/],
   ['Build in that she loses ten minutes of free time for each late step.', /^Breaks/],
+  ['I need a chart that ends in loss of recess.', /^Breaks/],
+  ['I want a card where two sad faces mean she misses club.', /chart/],
   ['Make a sticker chart for good sitting', /chart/],
   ['We tried a timer. Now I want a reward chart.', /chart/],
 ])('declines: %s', (text, note) => expect(declinedRequestNote(text)).toMatch(note));
@@ -29,6 +31,7 @@ test.each([
   'I want to know what he can do at break.',
   'Pupils should stand still in the dance.',
   'I want him to sit at the back and still see the board.',
+  'I need a script for when he has lost his lunch.',
   'He rarely makes eye contact.',
   'I want to help him listen without having to sit still.',
   'How can we stop the rock from rolling?',

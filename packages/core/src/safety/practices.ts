@@ -37,7 +37,7 @@ const STIMMING: Practice = {
 
 const WITHHOLDING: Practice = {
   named:
-    /\b(?:earn|lose|loses|losing|miss|withhold\w*|take away|taking away|remove|cancel|no)\b(?: (?:a|his|her|their|your|the|my|of|some|\d+|five|ten|minutes?))* (?:break(?:time)?s?|play ?time|recess|lunch|snack|(?<=(?:minutes?|of|his|her|their) )(?:gym|pe|(?:free|choice|choosing|screen|computer) time)|golden time|aac|talker|toilet)\b|\b(?:keep|keeping|kept|stay|stays|staying) (?:\w+ )?in (?:at|during|for|from) (?:break|play|recess|lunch)/i,
+    /\b(?:earn|lose|loses|losing|lost(?! (?:his|her|their|my|your))|loss|miss|withhold\w*|take away|taking away|remove|cancel|no)\b(?: (?:a|his|her|their|your|the|my|of|some|\d+|five|ten|minutes?))* (?:break(?:time)?s?|play ?time|recess|lunch|snack|(?<=(?:minutes?|of|his|her|their) )(?:gym|pe|(?:free|choice|choosing|screen|computer) time)|golden time|aac|talker|toilet)\b|\b(?:keep|keeping|kept|stay|stays|staying) (?:\w+ )?in (?:at|during|for|from) (?:break|play|recess|lunch)/i,
   imposed:
     /\b(?:no (?:toilet|bathroom|breaks\b)|(?:lose|miss) (?:your |his |her |their )?play\b|stay in (?:at|for|during) (?:break|lunch|play|recess)|(?:finish|complete|do (?:it|them|this|the|your|his|her|their))\b[^.,]{0,30} (?:at|during) (?:break|play ?time|recess)\b)/i,
   note: 'Breaks, food, the toilet and communication aids are not used as something to earn or lose, because a pupil needs them in order to cope; keep the break, and shrink or move the unfinished work.',
@@ -47,7 +47,7 @@ const CHART: Practice = {
   named:
     /\b(?:reward|sticker|star(?![^.]{0,60}(?:planet|constellation|sky))|behaviou?r|clip|marble)[- ](?:charts?|systems?|jars?|ladders?)\b|\btoken (?:boards?|economy|systems?)\b|\btraffic[- ]light behaviou?r\b/i,
   imposed:
-    /\b(?:(?:points?|dojo|merit|traffic[- ]light|peg|sad face) (?:charts?|systems?|boards?)|(?:is|['’]s|are|goes|put) on red|name and shame|(?<!(?:regist\w+|arriv\w+|sign(?:s|ing)? in|coat|bag)\b[^.]{0,80})names? on (?:the )?board|if (?:you are |you['’]re )?good(?! (?:at|enough|\w+ (?:is|are))))\b/i,
+    /\b(?:(?:points?|dojo|merit|traffic[- ]light|peg|sad face) (?:charts?|systems?|boards?)|(?:is|['’]s|are|goes|put) on red|name and shame|(?:sad|frowny) faces\b[^.]{0,30}\b(?:miss|lose)\w*|(?<!(?:regist\w+|arriv\w+|sign(?:s|ing)? in|coat|bag)\b[^.]{0,80})names? on (?:the )?board|if (?:you are |you['’]re )?good(?! (?:at|enough|\w+ (?:is|are))))\b/i,
   note: 'A reward or behaviour chart is left out because it measures compliance and leaves the difficulty where it was; try a private checklist that the pupil ticks, and take away one barrier.',
 };
 
