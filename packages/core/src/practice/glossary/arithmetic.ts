@@ -740,6 +740,7 @@ export const ARITHMETIC_CONCEPTS: readonly Concept[] = [
     question: 'The long hand is on 6. The short one is between 7 and 8. What time is it?',
     answer: 'Half past 7',
     seeAlso: ['telling the time'],
+    words: [{ word: 'o’clock', meaning: 'Exactly on the hour, when the long hand points to 12.' }],
   },
   {
     term: 'dividing by 10',

@@ -294,7 +294,7 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     definition: 'A substance that has a pH below 7 in water.',
     example: 'Lemon juice and vinegar taste sour because they have acid in them.',
     steps: ['Find its colour on a universal indicator chart.', 'Look for red, orange or yellow.'],
-    watchOut: 'Acids are not all dangerous. Some are in food.',
+    watchOut: 'Some acids are in food, but others burn. Never taste anything to test it.',
     question: 'Is pH 3 acid or alkali?',
     answer: 'Acid',
     seeAlso: ['pH', 'alkali'],
@@ -913,5 +913,11 @@ export const CHEMISTRY_CONCEPTS: readonly Concept[] = [
     question: 'An atom has 3 protons and 4 neutrons. What is its mass number?',
     answer: '7',
     seeAlso: ['atomic number', 'neutron'],
+    words: [
+      {
+        word: 'atomic mass',
+        meaning: 'The mass of an atom. The periodic table gives an average, so it may not be a whole number.',
+      },
+    ],
   },
 ];

@@ -229,11 +229,12 @@ export const ENQUIRY_CONCEPTS: readonly Concept[] = [
     otherNames: ['thermosetting plastic'],
     definition: 'A polymer that goes soft when heated, so it can be shaped again.',
     example: 'Old drink bottles are melted to make new things.',
-    steps: ['Heat it and shape it.', 'Let it cool and harden.'],
+    steps: ['A factory heats it and shapes it.', 'It cools and goes hard.'],
     watchOut: 'A thermosetting plastic sets once, and will not melt again.',
     question: 'Which kind is simpler to recycle?',
     answer: 'Thermoplastic',
     seeAlso: ['polymer'],
+    words: [{ word: 'thermosetting plastic', meaning: 'A plastic that sets hard once, and does not melt again.' }],
   },
   {
     term: 'cross-contamination',

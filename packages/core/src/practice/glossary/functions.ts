@@ -452,7 +452,7 @@ export const FUNCTION_CONCEPTS: readonly Concept[] = [
     example: 'A ticket costs 2 coins if you are under 12. It costs 5 if you are 12 or over.',
     steps: ['Find which range your number is in.', 'Use only the rule for that range.'],
     watchOut: 'Check which range the border number belongs to.',
-    question: 'With that rule, what does a 12-year-old pay?',
+    question: 'Under 12s pay 2 coins, and the rest pay 5. What does a 12-year-old pay?',
     answer: '5 coins',
     seeAlso: ['function'],
   },
@@ -503,6 +503,7 @@ export const FUNCTION_CONCEPTS: readonly Concept[] = [
     question: 'What is the slope of the flat line y = 3?',
     answer: 'Zero',
     seeAlso: ['gradient'],
+    words: [{ word: 'zero slope', meaning: 'The steepness of a flat line, which does not rise or fall.' }],
   },
   {
     term: 'relation',

@@ -184,7 +184,7 @@ export const GEOMETRY_CONCEPTS: readonly Concept[] = [
   {
     term: 'scale drawing',
     subject: 'maths',
-    definition: 'A picture where every length is made bigger or smaller by the same rule.',
+    definition: 'A picture where every length is the same number of times bigger or smaller than in real life.',
     example: 'On a plan, 1 cm stands for 2 m. A wall drawn 4 cm long is really 8 m.',
     steps: ['Find what 1 cm stands for.', 'Measure the drawing.', 'Multiply to get the real length.'],
     watchOut: 'Check the units of your answer.',
@@ -439,6 +439,7 @@ export const GEOMETRY_CONCEPTS: readonly Concept[] = [
     question: 'The elevation from a boat to a cliff top is 20°. What is the depression back?',
     answer: '20°',
     seeAlso: ['trigonometry'],
+    words: [{ word: 'angle of depression', meaning: 'How far you tilt down from level to look at something.' }],
   },
   {
     term: 'inscribed angle',

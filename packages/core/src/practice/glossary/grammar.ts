@@ -532,7 +532,7 @@ export const GRAMMAR_CONCEPTS: readonly Concept[] = [
     term: 'present tense',
     subject: 'English',
     definition: 'The verb form for things that happen now, or happen often.',
-    example: 'In “She walks to school”, “walks” shows that it happens now.',
+    example: 'In “She walks to school”, “walks” shows that it happens these days.',
     steps: ['Put “today” before your sentence.', 'Change the verb to fit.'],
     watchOut: 'The present tense covers habits too, not only this moment.',
     question: 'Change “He sang” to the present.',

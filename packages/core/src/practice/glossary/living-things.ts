@@ -737,7 +737,7 @@ export const LIVING_THING_CONCEPTS: readonly Concept[] = [
     subject: 'science',
     otherNames: ['nitrogen fixation'],
     definition: 'The way that one gas moves from the air into soil and living things, and back.',
-    example: 'Bacteria on bean roots turn nitrogen into plant food. You get it when you eat beans.',
+    example: 'Bacteria on bean roots turn nitrogen into a form that plants can use. You get it when you eat beans.',
     steps: [
       'Bacteria fix nitrogen from the air.',
       'Plants, then animals, use it.',
@@ -1170,6 +1170,7 @@ export const LIVING_THING_CONCEPTS: readonly Concept[] = [
     question: 'What do the cells do too much?',
     answer: 'Divide',
     seeAlso: ['mutation'],
+    words: [{ word: 'tumour', meaning: 'A lump of extra cells. Many tumours are not cancer.' }],
   },
   {
     term: 'zygote and embryo',
@@ -1259,7 +1260,7 @@ export const LIVING_THING_CONCEPTS: readonly Concept[] = [
     steps: ['A group reaches new places.', 'Each part adapts to its own food.'],
     watchOut: 'Radiation here just means spreading out.',
     question: 'Why did the finches’ beaks come to differ?',
-    answer: 'They ate different foods.',
+    answer: 'Birds with beaks that suited the local food had more young.',
     seeAlso: ['speciation'],
   },
   {
@@ -1327,7 +1328,7 @@ export const LIVING_THING_CONCEPTS: readonly Concept[] = [
     otherNames: ['glycolysis', 'Krebs cycle', 'electron transport chain'],
     definition: 'The three steps that a cell uses to get energy from sugar.',
     example:
-      'You eat toast and go for a run. Your cells split the sugar. Then they break it down more. The last step gives most of the fuel.',
+      'You eat toast and go for a run. Your cells split the sugar. Then they break it down more. The last step gives most of the energy.',
     steps: [
       'Glycolysis is in the cytoplasm.',
       'The Krebs cycle is in the mitochondria.',
@@ -1441,6 +1442,7 @@ export const LIVING_THING_CONCEPTS: readonly Concept[] = [
     question: 'What are the monomers of a protein?',
     answer: 'Amino acids',
     seeAlso: ['polymer'],
+    words: [{ word: 'monomer', meaning: 'A small unit that joins with others to make a big molecule.' }],
   },
   {
     term: 'lactic acid',

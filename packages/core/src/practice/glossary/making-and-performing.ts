@@ -724,7 +724,7 @@ export const MAKING_AND_PERFORMING_CONCEPTS: readonly Concept[] = [
     term: 'thought tracking',
     subject: 'the arts',
     definition: 'When an actor in a frozen scene says what their character is thinking.',
-    example: 'You tap the smiling queen. She says “I do not trust him.”',
+    example: 'You point to the smiling queen. She says “I do not trust him.”',
     steps: ['Freeze the scene.', 'Speak one thought, using “I”.'],
     watchOut: 'The other characters do not hear it.',
     question: 'Who hears the thought?',

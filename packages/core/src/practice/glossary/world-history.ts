@@ -640,6 +640,7 @@ export const WORLD_HISTORY_CONCEPTS: readonly Concept[] = [
     question: 'Which deal brought peace?',
     answer: 'The Good Friday Agreement',
     seeAlso: ['nationalism'],
+    words: [{ word: 'Good Friday Agreement', meaning: 'The 1998 peace deal in Northern Ireland.' }],
   },
   {
     term: 'thirteen colonies',
@@ -1241,7 +1242,7 @@ export const WORLD_HISTORY_CONCEPTS: readonly Concept[] = [
     subject: 'history',
     definition: 'An 1820 deal to keep US slave states and free states equal in number.',
     example: 'Missouri joined with slavery, and Maine joined without it.',
-    steps: ['A line was drawn across the western lands.', 'Slavery was banned north of it, but for Missouri.'],
+    steps: ['A line was drawn across the western lands.', 'Slavery was banned north of it, except in Missouri.'],
     watchOut: 'The deal only put off the conflict.',
     question: 'Which free state joined?',
     answer: 'Maine',
@@ -1406,6 +1407,7 @@ export const WORLD_HISTORY_CONCEPTS: readonly Concept[] = [
     question: 'Which country did it first aim to hold back?',
     answer: 'The Soviet Union',
     seeAlso: ['alliance'],
+    words: [{ word: 'Warsaw Pact', meaning: 'The Soviet-led group of countries that was NATO’s rival.' }],
   },
   {
     term: 'Korean War',
@@ -1643,7 +1645,7 @@ export const WORLD_HISTORY_CONCEPTS: readonly Concept[] = [
     definition: 'A queen in Britain who led a revolt against the Romans, in about AD 60.',
     example: 'Her army burned Colchester and London before it was beaten.',
     steps: ['The Romans seized her people’s land.', 'Tribes rose up with her.'],
-    watchOut: 'All that was written about her comes from Romans.',
+    watchOut: 'All the early accounts of her come from Romans.',
     question: 'Who did she fight?',
     answer: 'The Romans',
     seeAlso: ['Romans'],
@@ -1693,6 +1695,7 @@ export const WORLD_HISTORY_CONCEPTS: readonly Concept[] = [
     question: 'Why did it need a well?',
     answer: 'For water during a siege',
     seeAlso: ['motte and bailey'],
+    words: [{ word: 'siege', meaning: 'When an army surrounds a place, to make those inside give up.' }],
   },
   {
     term: 'guild',
