@@ -7,9 +7,7 @@ import { capitalise, oneLine, withoutFullStop } from '../text/words';
 import { withoutSubject } from './address';
 import { isOrder, type Ask } from './ask';
 import { readAsks } from './asks';
-import { withoutGroupLabels } from './group-labels';
-import { leftOutNotes, NOTHING_LEFT, withoutDeclined } from './left-out';
-import { MACHINE_NOTE, withoutMachineLines } from './machine-lines';
+import { screened } from './screened';
 import { withoutFurniture } from './sheet';
 
 export interface Brief {
@@ -32,8 +30,6 @@ const MINUTES_OF =
 /** Only the lesson's reader keeps a table's columns apart. */
 const A_TABLE_ROW = /^[^\t\n]+\t[^\t\n]+\t/gm;
 const STATES_A_NEED = /\b(?:due|deadline|at least|no more than|\d+[- ]words?)\b/i;
-const IN_ITS_PLACE_NOTE =
-  'That leaves no work to plan, so this is about listening and responding. Type what pupils are to learn or make for a closer fit.';
 
 /** In notes written as prose, the pupils' part is any paragraph that opens with what they do. */
 const asksToldOfPupils = (text: string): Ask[] =>
@@ -69,22 +65,12 @@ function readTask(text: string): Pick<Brief, 'title' | 'asks' | 'materials'> {
 }
 
 export function readBrief(typed: string): Brief {
-  const forPupils = withoutMachineLines(typed);
-  const kept = withoutDeclined(forPupils);
-  const text = withoutGroupLabels(kept).replace(MINUTES_OF, '$1-minute');
+  const { text: kept, notes } = screened(typed);
+  const text = kept.replace(MINUTES_OF, '$1-minute');
   const isLessonPlan = text.length > PLAN_LENGTH && (text.match(PLAN_WORDS)?.length ?? 0) >= 3;
   const read =
     isLessonPlan || (text.match(A_TABLE_ROW)?.length ?? 0) >= 3 ? readPlan(text) : readTask(withoutFurniture(text));
-  return {
-    ...read,
-    text,
-    title: capitalise(read.title),
-    notes: [
-      ...(forPupils === typed ? [] : [MACHINE_NOTE]),
-      ...(kept === forPupils ? [] : leftOutNotes(typed)),
-      ...(kept === NOTHING_LEFT ? [IN_ITS_PLACE_NOTE] : []),
-    ],
-  };
+  return { ...read, text, title: capitalise(read.title), notes };
 }
 
 export const ordersIn = ({ asks }: Brief): Ask[] => asks.filter(isOrder);

@@ -44,6 +44,19 @@ export interface Stall extends Pressure {
   isOutcome?: boolean;
 }
 
+/** A stall known by how it is told, whatever it is about. What the cue captures is the `{it}` of its wording. */
+export interface ToldStall extends Load {
+  cue: RegExp;
+  /** The sorts of step where it is usually seen, likeliest first. */
+  at?: readonly StepKindId[];
+  /** It is set off by something outside the steps, so it need not belong to one. */
+  isAnEvent?: boolean;
+  /** It fits so much that any other known cause comes first. */
+  isLoose?: boolean;
+  /** It comes at the first step, unless its words name another. */
+  isAtTheStart?: boolean;
+}
+
 /** What it looks like when a demand is too heavy. Each fits after "watch for". */
 export const SIGNS: Record<Demand, string> = {
   starting: 'a long pause before anything happens',

@@ -67,7 +67,7 @@ export const GENERAL_STALLS: readonly Stall[] = [
     udl: '6.2',
     lenses: ['executive function'],
     at: ['ideas', 'first-line', 'choose', 'write', 'sentence', 'plan', 'compose'],
-    cue: /\b(?:then nothing|(?:\w+n't|not|never|to|get|gets|getting|before|at|slow|trouble|hard) (?:\w+ )?(?:start\w*|begin\w*)|^starting$|blank|get going|(?:title|date) (?:and |then )+(?:stops|nothing)|stares?|staring|nothing (?:written|down|on)|sharpen\w*|freez\w+|just sits|sits (?:there|and)|does nothing|(?<!n't )waits? (?:for|until)|toilet|bathroom|(?:doesn't|won't|can't) (?:start|begin))\b/i,
+    cue: /\b(?:then nothing|(?:\w+n't|not|never|to|get|gets|getting|before|at|slow|trouble|hard) (?:\w+ )?(?:start\w*|begin\w*)|^starting$|^blank|get going|(?:title|date) (?:and |then )+(?:stops|nothing)|stares?|staring|nothing (?:written|down|on)|sharpen\w*|freez\w+|just sits|sits (?:there|and)|does nothing|(?<!n't )waits? (?:for|until)|toilet|bathroom|(?:doesn't|won't|can't) (?:start|begin))\b/i,
     phrases: [
       'finds something to fiddle with when it is time to work',
       'an empty page at the end of the lesson',
@@ -92,7 +92,7 @@ export const GENERAL_STALLS: readonly Stall[] = [
     udl: '6.4',
     lenses: ['executive function'],
     at: ['dress', 'travel', 'copy', 'write', 'develop', 'answer'],
-    cue: /\b(?:never gets (?:past|to|beyond)|r[ua]ns? out of time|too long|spends? (?:\w+ ){1,3}on|(?:never|doesn't|not) finish\w*|(?:always|the) last|last (?:one|to)|tardy|slow\w*|late|ages|forever|still (?:in|on|not) \w+|everyone (?:else )?(?:has|is))\b/i,
+    cue: /\b(?:never gets (?:past|to|beyond)|r[ua]ns? out of time|too long|spends? (?:ages|too long|\d+ \w+) on|(?:never|doesn't|not) finish\w*|always (?:the )?last|last (?:one|to)|tardy|slow\w*|late|ages|forever|still (?:in|on|not) \w+|everyone (?:else )?(?:has|is))\b/i,
     phrases: [
       'is the last one ready every time',
       'only gets half of it done in the time',
@@ -135,7 +135,7 @@ export const GENERAL_STALLS: readonly Stall[] = [
     udl: '7.4',
     lenses: ['executive function'],
     at: ['build', 'calculate', 'develop', 'write'],
-    cue: /\b(?:cr(?:y|ies|ying)|tears|upset|meltdowns?|melts? down|angry|frustrat\w+|anxious|panic\w*|shuts? down|head (?:down|on)|refus\w+|under (?:the )?(?:table|desk)|furious|inconsolable|screams?|swears?|hood up|(?:runs|walks|storms) (?:out|off)|throws)\b/i,
+    cue: /\b(?:cr(?:y|ies|ying)|tears|upset|meltdowns?|melts? down|angry|frustrat\w+|anxious|panic\w*|shuts? down|head (?:down|on)|refus\w+|under (?:the )?(?:table|desk)|furious|inconsolable|screams?|swears?|hood up|(?:runs|walks|storms) (?:out|off)(?! with)|throws)\b/i,
     phrases: [
       'hides under the table',
       'shouts, swears or hits out',

@@ -4,7 +4,7 @@ export const IN_READING_AND_WRITING: readonly Snag[] = [
   ...snags('', [
     [
       'organising',
-      String.raw`^(?:find|pick|choose|select|add|include|use|cite)\b.*\b(?:quot\w+|evidence)`,
+      String.raw`^(?:find|pick|choose|select|add|include|use|cite):? (?:\S+ ){0,4}(?:quot\w+|evidence)`,
       String.raw`quot\w+|evidence|flick\w*`,
       'The whole text has to be searched, with no way to tell when a line is good enough.',
       'Offer three marked passages to choose from, and say that any of them will work.',
@@ -40,7 +40,7 @@ export const IN_READING_AND_WRITING: readonly Snag[] = [
     [
       'starting',
       'thesis|(?:write|make|state) (?:a |your |their )?(?:claim|contention)',
-      'thesis|claim',
+      '^(?!.*repeats).*(?:thesis|claim)',
       'Pupils must commit to a view in one sentence before the writing has shown them what they think.',
       'Have the evidence sorted first, then offer the frame “… because … and …” as a draft that can change.',
     ],
@@ -95,7 +95,7 @@ export const IN_READING_AND_WRITING: readonly Snag[] = [
     ],
     [
       'starting',
-      String.raw`^(?:leave|give|write)\b.*\b(?:comments?|feedback)|glow and a grow|two stars|stars? and a wish`,
+      String.raw`^(?:leave|give|write) (?:\S+ ){0,3}(?:comments?|feedback)|glow and a grow|stars? and a wish`,
       "it's good|blunt|rude|harsh",
       'Useful, kind feedback follows unwritten rules, and has to be thought up on the spot.',
       'Give one thing to look for and two starters: “I noticed …” and “You could try …”.',
@@ -137,7 +137,7 @@ export const IN_READING_AND_WRITING: readonly Snag[] = [
     ],
     [
       'sustained attention',
-      String.raw`silent(?:ly)? read\w*|read\w* (?:silently|quietly|independently|to self)|DEAR time|independent reading|^sit and read`,
+      String.raw`silent(?:ly)? read\w*|read\w* (?:silently|quietly|independently|to self)|^DEAR(?: time)?$|independent reading|^sit and read`,
       String.raw`pretend\w*|flick\w*|stares|same page`,
       'Attention has to stay on the page with no outside prompt, and a book that is too hard gives no way in.',
       'Check the book by hearing a page in private, mark a page to reach, and offer audio, comics or non-fiction.',
@@ -291,6 +291,13 @@ export const IN_READING_AND_WRITING: readonly Snag[] = [
       String.raw`doesn't say|how (?:would|should) I know|literal\w*`,
       'The answer is not stated anywhere, and nothing says that a reasoned guess is what is wanted.',
       'Call it a “clue” question, point to the lines that help, and give the frame “I think … because it says …”.',
+    ],
+    [
+      'organising',
+      '^summari[sz]e|^write (?:a |the )?summary',
+      String.raw`past\w+|cop(?:y|ies|ied)|too long|retells?`,
+      'Pupils must decide what to leave out and reword the rest, while finished sentences sit in front of them.',
+      'Have five key words jotted down, then the text closed and the summary said aloud from those words.',
     ],
   ]),
 ];

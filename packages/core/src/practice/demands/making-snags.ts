@@ -131,7 +131,7 @@ export const IN_MAKING: readonly Snag[] = [
     ],
     [
       'persistence',
-      String.raw`^(?:build|make|construct)\b.*\b(?:tower|bridge|structure|shelter)`,
+      String.raw`^(?:build|make|construct)\b.*\b(?:tallest|bridge|structure|tower (?:from|that|out))`,
       String.raw`falls?|collaps\w+|topples?`,
       'The work can fall in a moment, and nothing says that this is an expected part of the task.',
       'Say beforehand that first tries often fall, photograph each one so that it still counts, and keep spare materials ready.',

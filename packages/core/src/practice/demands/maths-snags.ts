@@ -43,7 +43,7 @@ export const IN_MATHS: readonly Snag[] = [
     ],
     [
       'holding back a response',
-      'estimate(?: first|$)',
+      '^estimate(?: first|$)',
       String.raw`estimat\w+`,
       'Estimating means holding off from the exact answer, and writing one that is knowingly not right.',
       'Give a frame, “about … and about … makes about …”, and say that close is all it needs to be.',
@@ -92,7 +92,7 @@ export const IN_MATHS: readonly Snag[] = [
     ],
     [
       'planning',
-      'SOH ?CAH ?TOA|hypotenuse|sin,? cos',
+      String.raw`SOH ?CAH ?TOA|^label\b.*\bhypotenuse|sin,? cos`,
       'wrong (?:ratio|side|one)|opposite|adjacent|rotated|turned',
       'The names of the sides depend on how the triangle lies, and every later move rests on them.',
       'Have the sides coloured and labelled before anything else, turning the page if that helps, beside a worked example.',
@@ -149,7 +149,7 @@ export const IN_MATHS: readonly Snag[] = [
     ],
     [
       'holding back a response',
-      'word problems?|story problems?|RUCSAC|CUBES|(?:which|the|choose (?:an|the)) operation',
+      'word problems?|story problems?|RUCSAC|(?:which|the|choose (?:an|the)) operation',
       String.raw`(?:adds?|grabs?) (?:\w+ ){0,3}numbers|wrong operation|adds everything`,
       'The numbers stand out more than the story, and nothing builds in a pause to work out what is asked.',
       'Show the problem with its numbers covered, have it drawn or retold, then uncover them.',
@@ -191,7 +191,7 @@ export const IN_MATHS: readonly Snag[] = [
     ],
     [
       'self-checking',
-      'number line|hundred square|100 square',
+      String.raw`(?:jump|count|add|subtract|mark the first)\b.*\b(?:number line|hundred square|100 square)`,
       'starting number|one (?:out|off)|off by one|counts the (?:first|start)',
       'It is the jumps that count, but the marks are what can be seen.',
       'Have a counter put on the starting number and each jump drawn as an arc, counting only on landing.',
@@ -205,7 +205,7 @@ export const IN_MATHS: readonly Snag[] = [
     ],
     [
       'holding back a response',
-      'thumbs? (?:on|up)|hands? up (?:when|to answer)|when (?:I say|ready).*show',
+      String.raw`(?:thumbs?|hands?) (?:on \w+|up) (?:when (?:ready|you have)|to answer)`,
       'shouts?|calls? out|blurts?',
       'An answer has to be held back with nothing to do, and may be lost unless it is said.',
       'Have the answer written down at once, and ask for a second method while the others finish.',
@@ -254,7 +254,7 @@ export const IN_MATHS: readonly Snag[] = [
     ],
     [
       'planning',
-      'theorems?|statements and reasons|proof|^prove|give (?:a )?reasons? for each',
+      'theorems?|statements and reasons|(?:the|a|column) proof|^prove that|give (?:a )?reasons? for each',
       'just is|obvious|reasons?|can see',
       'What can be seen at a glance has to be broken into small claims, each matched to a named rule.',
       'Give the statements and reasons on slips to pair and order first, with the rules on an illustrated card.',
@@ -282,7 +282,7 @@ export const IN_MATHS: readonly Snag[] = [
     ],
     [
       'working memory',
-      'keep,? change,? flip|reciprocal|cross[- ]multiply',
+      'keep,? change,? flip|reciprocal',
       'flips? (?:the )?(?:wrong|first|both)',
       'The rule treats two look-alike fractions differently, and nothing on the page shows which is which.',
       'Have the question rewritten on a new line, under a heading for each part of the rule.',
@@ -293,6 +293,27 @@ export const IN_MATHS: readonly Snag[] = [
       'wrong (?:way|direction|place)|diagonal',
       'The whole shape has to be moved in the mind’s eye while squares are counted.',
       'Have the corners lettered and moved one at a time, with tracing paper to check.',
+    ],
+    [
+      'organising',
+      String.raw`^(?:set up|write)\b.*\b(?:ratios|proportion)`,
+      String.raw`any order|wrong (?:order|place|way)|upside down|flip\w*`,
+      'Matching quantities have to go in matching places, and the problem gives them in any order.',
+      'Give a two-by-two grid, and have the units written on its rows before any number goes in.',
+    ],
+    [
+      'working memory',
+      'improper',
+      'wrong|which',
+      'Three numbers each play a different part, and the rule does not show why.',
+      'Have the wholes drawn as bars cut into parts, with the denominator written first because it stays the same.',
+    ],
+    [
+      'organising',
+      'each face|(?:sketch|draw) the net',
+      'faces?|hidden|back',
+      'Some faces cannot be seen in the picture, and nothing shows which have been dealt with.',
+      'Give a real box to unfold, and have each face numbered with a matching line for its working.',
     ],
   ]),
   ...snags('fractions?|denominators?|numerators?', [
@@ -329,7 +350,7 @@ export const IN_MATHS: readonly Snag[] = [
     ],
     [
       'working memory',
-      '^divide(?! (?:into|up|the (?:class|page)))|how many (?:times|groups)',
+      '^divide the (?:first|tens|hundreds)|how many (?:times|groups)',
       String.raw`tables|multiples|facts|guess\w*`,
       'Multiples have to be worked out in the middle of the method, which pushes the method out of mind.',
       'Have the multiples of the divisor listed down the margin before starting.',
@@ -345,7 +366,7 @@ export const IN_MATHS: readonly Snag[] = [
   ...snags(String.raw`multipl\w+|grid method|area model`, [
     [
       'working memory',
-      'zero|place ?holder|tens digit|second row',
+      'zero|place ?holder',
       'zero|place ?holder',
       'The zero in the second row has no digit to prompt it, so it is easy to leave out.',
       'Print a coloured box where it goes, and write what each row stands for beside it.',
@@ -401,7 +422,7 @@ export const IN_MATHS: readonly Snag[] = [
       'Give a table for listing each pair with its sum, so that every try is kept on the page.',
     ],
   ]),
-  ...snags(String.raw`clock ?faces?|(?:mini|analog\w*) clocks?|tell\w* (?:the )?time|o'clock|half past`, [
+  ...snags(String.raw`clock ?faces?|(?:mini|analog\w*) clocks?|tell\w* (?:the )?time|half past`, [
     [
       'working memory',
       'clock|hands',
@@ -436,7 +457,7 @@ export const IN_MATHS: readonly Snag[] = [
     ],
     [
       'working memory',
-      'coins|count (?:the |out )?(?:money|cash)',
+      String.raw`(?:pay|make|count|add)\b.*\bcoins|count (?:the |out )?(?:money|cash)`,
       'counts? (?:each|every|them)|coins',
       'A coin’s value cannot be seen from its size, and the running total has to be kept in mind.',
       'Have the coins laid out from most to least on a mat that shows their values, with the total jotted as it grows.',

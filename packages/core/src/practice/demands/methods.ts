@@ -37,9 +37,11 @@ export const METHODS: readonly Method[] = [
   method('look, cover, write, check', /\blook,? (?:say,? )?cover\b/i, 'Look at the word and say it > Cover the word > Write it from memory > Check it letter by letter'),
   method('using a dictionary', /\bdictionar(?:y|ies)\b/i, 'Work out how the word starts > Open the dictionary near that letter > Use the next letters to find the word > Pick the meaning that fits'),
   method('opening a combination lock', /\b(?:combination|combo) locks?\b/i, 'Recall the numbers > Enter the combination in order > Open the lock > Lock it again afterwards'),
-  method('a safety drill', /^(?:\w+ )?(?:lock ?down|earthquake|tornado|shelter[- ]in[- ]place|intruder) (?:drill|practice)/i, 'Stop when the alarm is given > Go to the safe place > Wait there until an adult says it is over'),
+  method('a safety drill', /^(?:\w+ )?(?:lock ?down|earthquake|tornado|shelter[- ]in[- ]place|intruder) (?:drill|practice)/i, 'Stop as soon as the drill begins > Go to the safe place > Wait there until an adult says it is over'),
   method('adding on a number line', /\bnumber line\b.{0,20}\badd|\badd\w*\b.{0,30}\bnumber line/i, 'Mark the first number on the number line > Split the second number into easy jumps > Draw each jump, and write where it lands > Read off the last number'),
   method('reading a timetable', /\b(?:bus|train) (?:timetable|schedule)s?\b/i, 'Note where the journey starts and ends, and when > Find the row for each stop > Read down the column for one journey > Compare its times with the time needed'),
   method('packing from a list', /\bpack\w* (?:a bag )?for (?:camp|the trip|a trip|the residential)|\b(?:gear|kit|packing) list\b/i, 'Read one item on the list > Fetch it > Pack it, and tick it off > Repeat until every item is ticked'),
+  method('a percentage of an amount', /\bpercent\w* of (?:an? )?(?:amount|number|quantit)/i, 'Note the whole amount and the percentage wanted > Divide to find 10% or 1% > Multiply or add to build up the percentage > Check that the answer is a sensible size'),
+  method('finding a mean', /\b(?:find|calculat|work)\w* (?:out )?the mean\b/i, 'Add up the values > Count how many there are > Divide the total by that count'),
   method('tying laces', /\b(?:shoe ?laces|t(?:ie|ying) (?:\w+ )?(?:shoes|laces))\b/i, 'Cross the laces and pull one under > Make a loop and hold it > Wrap the other lace round and push it through > Pull both loops tight'),
 ];

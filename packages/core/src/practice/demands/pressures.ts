@@ -77,7 +77,7 @@ export const IN_THE_WORDING: readonly Pressure[] = [
     demand: 'working memory',
     udl: '6.3',
     lenses: ['executive function'],
-    cue: /^if |\b(?<!(?:say|see|check|decide|ask) )if (?:needed|necessary|it|there|you|they|not)\b/i,
+    cue: /^if |^(?!.*\b(?:inhaler|medic\w+|insulin|epi-?pen|toilet|bathroom|washroom|help|break)\b).*\b(?<!(?:say|see|check|decide|ask) )if (?:needed|necessary|it['’]?s|it is|there|you (?:need|have|are)|they|not)\b/i,
     phrases: ['do this only if it is needed', 'if it is wet, go to the hall', 'if there is none, fetch more'],
     hidden: 'This step applies only sometimes, so pupils have to stop and decide each time.',
     support: 'Put it on the list as a yes-or-no question, with what to do for each answer.',
@@ -107,7 +107,7 @@ export const IN_THE_WORDING: readonly Pressure[] = [
     demand: 'self-checking',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /^(?:include|use|remember|(?:you|it) (?:needs?|must))\b.*(?:,| and )/i,
+    cue: /^(?:include|use(?!.* to )|remember|(?:you|it) (?:needs?|must))\b.*(?:,| and )/i,
     phrases: [
       'include similes, adjectives and speech',
       'it needs a title and a key',

@@ -11,7 +11,7 @@ export const IN_DAILY_ROUTINES: readonly Snag[] = [
     ],
     [
       'organising',
-      String.raw`^(?:swap|switch) (?:\w+ )?(?:binders?|books|folders)$|(?:which|right) (?:books|binders?|folders?)|(?:books|binders|materials) for (?:the )?(?:next|first|periods?|tomorrow)`,
+      String.raw`^(?:swap|switch) (?:\w+ )?(?:binders?|folders)$|(?:which|the right) (?:books|binders?|folders?)|(?:books|binders|materials) for (?:the )?(?:next|first|periods?|tomorrow)`,
       'wrong (?:books?|binders?|folders?|stuff|things)',
       'Pupils have to look ahead and work out which things they will need, with nothing to check against.',
       'Give each subject one colour, on its books and on a pocket timetable, so that pupils match colours.',
@@ -193,6 +193,13 @@ export const IN_DAILY_ROUTINES: readonly Snag[] = [
       'Washing is several small moves that all hide behind one instruction.',
       'Put a picture strip of the moves at the sink, and ask whether the soap, the water or the dryer is the trouble.',
       'if seen',
+    ],
+    [
+      'working memory',
+      '(?:register|roll|number|alphabetical|ABC) order',
+      'place in|where to stand|order',
+      'Pupils have to know who comes before them and find that person in a moving crowd.',
+      'Give the pupil one neighbour to find, or a numbered spot on the floor.',
     ],
   ]),
   ...snags(

@@ -54,7 +54,7 @@ export const IN_SCIENCE: readonly Snag[] = [
     ],
     [
       'starting',
-      String.raw`(?:write|record|note|describe)\b.*\b(?:observations?|what (?:you|they) (?:see|saw|notice)|what happen\w+)`,
+      String.raw`(?:write|record|note|describe)\b.*\b(?:observations?|what (?:you|they) (?:see|saw|notice))`,
       'nothing happened|observations?',
       'Nothing says which of the many things in view counts as an observation.',
       'Give headings to look under, with a word bank, and let pupils take a photo to write from.',

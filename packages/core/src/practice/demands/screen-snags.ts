@@ -53,14 +53,14 @@ export const ON_SCREENS: readonly Snag[] = [
     ],
     [
       'starting',
-      String.raw`^(?:get|have) (?:it|them|work|(?:your|their) \w+) (?:checked|approved|signed off|marked|stamped)|^(?:show|tell|check with) (?:me|(?:the |a |your )?teacher|an adult)`,
+      String.raw`^(?:get|have) (?:it|them|\w+|(?:your|their) \w+) (?:checked|approved|signed off|marked|stamped)|^(?:show|check with) (?:me|(?:the |a |your )?teacher|an adult)(?=$| before| when)`,
       'never (?:shows|comes)|queue',
       'Pupils have to break off, catch a busy adult and wait, before they can go on.',
       'Give a “ready” card to put up, with something to do until you arrive.',
     ],
     [
       'switching',
-      '^(?:catch up|carry on with|go back to (?:work|your|their)|rejoin|get back to)',
+      '^(?:catch up(?! with)|carry on with|(?:go|get) back to (?:work|(?:your|their) (?:own )?work)|rejoin the (?:class|lesson))',
       'lost when|(?:go|get|come)s? back|back to work',
       'After time away, nothing shows where the pupil had got to or what the class is doing now.',
       'Leave a sticky note at their place that says exactly where to start, and greet them with it when they return.',
@@ -164,7 +164,7 @@ export const ON_SCREENS: readonly Snag[] = [
     [
       [
         'working memory',
-        '(?:hit|press|click) (?:submit|turn in|hand in)|^(?:submit|turn (?:it )?in|upload|attach)',
+        '(?:hit|press|click) (?:submit|turn in|hand in)|^(?:submit(?! by)|turn (?:it )?in|upload (?:it|to|your work|a photo)|attach)',
         String.raw`(?:never|not|doesn't|don't|forgets? to) (?:\w+ )?(?:turn\w*|submit\w*|hand\w*|upload\w*|attach\w*)|missing`,
         'The work looks finished on screen several clicks before it is handed in, and nothing signals the gap.',
         'Stop everyone three minutes early to submit together, and have each pupil show the confirmation on screen.=routine IN_DAILY_ROUTINES',

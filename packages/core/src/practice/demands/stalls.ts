@@ -292,7 +292,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.3',
     lenses: ['executive function'],
     at: ['dress', 'gather', 'pack', 'tidy', 'cut'],
-    cue: /\b(?:los(?:es?|ing|t) (?:\w+ ){0,2}(?:things|sheets?|pieces|kit|socks?|shoes?|clothes|books?|equipment|pencil|papers?|bits)|can't find (?!the (?:mistake|error|bug|answer|word|place)|(?:\w+ ){0,2}(?:file|link|page|download))|everywhere|all over the)\b/i,
+    cue: /\b(?:los(?:es?|ing|t) (?:\w+ ){0,2}(?:things|sheets?|pieces|kit|socks?|shoes?|clothes|books?|equipment|pencil|papers?|bits)|(?:one|a) \w+ (?:is )?missing|can't find (?!\w+ (?:mistake|error|bug|answer|word|place)|(?:\w+ ){0,2}(?:file|link|page|download))|everywhere|all over the)\b/i,
     phrases: [
       'small pieces end up on the floor',
       'cannot find the work from last lesson',
@@ -574,7 +574,7 @@ export const STALLS: readonly Stall[] = [
     udl: '7.4',
     lenses: ['executive function'],
     at: ['present', 'read-aloud', 'record-self', 'discuss', 'pair-up', 'game'],
-    cue: /\b(?:whisper\w*|mumbl\w+|at the floor|hangs? back|(?:won'?t|doesn'?t|refuses? to|will not|never|can'?t) (?:join|speak|present|perform|share (?:ideas|answers|his|her|their)|talk|read (?:out|aloud)|say)\w*|hides|sits out|(?:stands|stays|hovers) (?:at|on) the (?:edge|side)|embarrass\w*|goes (?:silent|quiet|red|blank)|stage fright|not the recording)\b/i,
+    cue: /\b(?:whisper\w*|mumbl\w+|at the floor|hangs? back|(?:won'?t|doesn'?t|refuses? to|will not|never|can'?t) (?:join|speak|present|perform|share (?:ideas|answers|his|her|their)|talk|read (?:out|aloud)|say)\w*|hides (?:behind|at the back)|sits out|(?:stands|stays|hovers) (?:at|on) the (?:edge|side)|embarrass\w*|goes (?:silent|quiet|red|blank)|stage fright|not the recording)\b/i,
     phrases: [
       'hides behind others when it is time to share',
       'will only do it if nobody is looking',
@@ -891,7 +891,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.2',
     lenses: ['executive function'],
     at: ['conclude', 'reason', 'develop', 'write', 'peer-check', 'reflect', 'sentence', 'summarise'],
-    cue: /\b(?:(?:writes?|says?|puts?)(?= ["“]\w+(?: \w+)?["”])|(?:just |only )?(?:writes?|says?|puts?) ["“'‘](?!I )[^"”'’]{1,25}["”'’]|one[- ]word|very (?:short|brief)|no (?:detail|explanation|reasons?)|(?:doesn't|can't|never) (?:explain|expand|elaborate|say why)|just (?:describes?|retells?|lists?)|blunt)\b/i,
+    cue: /\b(?:(?:writes?|says?|puts?)(?= ["“]\w+(?: \w+)?["”])|(?:just |only )?(?:writes?|says?|puts?) ["“'‘](?!I )[^"”'’]{1,25}["”'’]|one[- ]word (?:answers?|repl\w+|responses?)|just repeats|very (?:short|brief)|no (?:detail|explanation|reasons?)|(?:doesn't|can't|never) (?:explain|expand|elaborate|say why)|just (?:describes?|retells?|lists?)|blunt)\b/i,
     phrases: [
       'answers are too short to get the marks',
       'stops after a sentence and says that is all',
@@ -1484,7 +1484,7 @@ export const STALLS: readonly Stall[] = [
     udl: '7.4',
     lenses: ['executive function'],
     at: ['present', 'read-aloud', 'at-speed', 'keep-up', 'peer-check', 'dress', 'game'],
-    cue: /\b(?:(?:stomach|tummy|head) ?aches?|feels? (?:sick|ill|unwell)|the nurse|off sick|absent)\b/i,
+    cue: /\b(?:(?:stomach|tummy|head) ?aches?|feels? (?:sick|ill|unwell)|the nurse|off sick)\b/i,
     phrases: [
       'says they feel ill just before it',
       'is away from school on the days it happens',

@@ -24,13 +24,6 @@ export const IN_STUDY_AND_EXAMS: readonly Snag[] = [
       'Pupils have to turn marks into minutes and watch the clock while thinking about something else.',
       'Practise writing a finish time beside each part before starting, and moving on when it comes.',
     ],
-    [
-      'self-checking',
-      String.raw`bubble\w*|answer sheet|scantron`,
-      'wrong (?:row|line|number)|off by one|out of (?:line|step)',
-      'Each answer has to be carried to a separate sheet, where one skipped row shifts all the rest.',
-      'Practise with a ruler under the row and a number check every five, or ask whether answers may go in the booklet.',
-    ],
   ]),
   ...snags('revise|revision|revising|study(?:ing)? for|mocks?|exams?|finals', [
     [
@@ -72,7 +65,7 @@ export const IN_STUDY_AND_EXAMS: readonly Snag[] = [
     ],
     [
       'starting',
-      'who (?:wrote|made)|provenance|purpose',
+      'who (?:wrote|made)|provenance',
       '',
       'The maker’s purpose is not stated, so it has to be inferred from small print and background knowledge.',
       'Have the caption highlighted first, and offer a few possible purposes to choose between.',
@@ -109,7 +102,7 @@ export const IN_STUDY_AND_EXAMS: readonly Snag[] = [
     ],
     [
       'switching',
-      'atlas|index',
+      String.raw`^(?:use|find|look up|locate)\b.*\b(?:atlas|index)`,
       'atlas|index',
       'A name, a page and a square have to be carried from the index to one map, then to another.',
       'Give the page numbers, and a blank map with the same outline and a few places marked.',
@@ -164,6 +157,13 @@ export const IN_STUDY_AND_EXAMS: readonly Snag[] = [
       String.raw`behind|miss\w*`,
       'Each question disappears after a few seconds, so one slow answer can cost the next.',
       'Show each question as well as saying it, and practise putting a dash and moving on.',
+    ],
+    [
+      'self-checking',
+      'bubble (?:in|sheet|the)|answer sheet|scantron|(?:circle|answers?) on (?:the|a) separate sheet',
+      'wrong (?:row|line|number)|(?:off|out) by one|skips a (?:line|row)|out of (?:line|step)',
+      'Each answer has to be carried to a separate sheet, where one skipped row shifts all the rest.',
+      'Practise with a ruler under the row and a number check every five, or ask whether answers may go in the booklet.',
     ],
   ]),
 ];

@@ -135,6 +135,7 @@ export const IN_TALK_AND_GROUPS: readonly Snag[] = [
       'sprints?|first lap|too fast|stitch',
       'Effort has to be shared out over a distance that the pupil cannot feel at the start.',
       'Practise a “talking speed” beside a steady partner, with markers for planned walking breaks.',
+      'if seen',
     ],
     [
       'managing emotion',
@@ -142,6 +143,13 @@ export const IN_TALK_AND_GROUPS: readonly Snag[] = [
       String.raw`stops|refus\w+|won't (?:jump|try|go)|pulls out`,
       'Each try is watched and may end the pupil’s part, so not trying can feel safer.',
       'Offer practice tries that nobody counts, at a level the pupil picks, and a way to stay involved after a miss.',
+    ],
+    [
+      'holding back a response',
+      '^agree (?:on )?(?:an? |the )?(?:design|plan|idea|answer|method)',
+      String.raw`agree\w*|argu\w+|own idea`,
+      'Pupils have to hold back their own idea, hear the others and let most of them go, with no set way to decide.',
+      'Have everyone sketch or jot an idea first, and give a rule for deciding, such as one feature from each.',
     ],
   ]),
   ...snags(String.raw`drama|scene|freeze frames?|role[- ]?play|improvis\w+|tableau\w*|skit`, [

@@ -20,7 +20,7 @@ export const AT_THE_END: Load & { cue: RegExp } = {
 /** An emergency has only its first and last demands, since the usual offers of a pause or a smaller step would be unsafe. */
 export const AT_AN_ALARM: readonly { cue: RegExp; first: Load; last: Load }[] = [
   {
-    cue: /^(?!(?:write|make|design|draw|create)\b).*\b(?:fire (?:drill|alarm|practice|bell)|evacuation (?:drill|practice)|^evacuat(?:ion$|e|ing))/i,
+    cue: /^(?!(?:write|make|design|draw|create)\b).*\b(?:fire (?:drill|alarm|practice|bell)|evacuation (?:drill|practice|procedure|route)|(?:emergency|fire|school|building) evacuation|evacuat\w+ the (?:building|school|room)|when the alarm|^evacuat(?:ion$|e|ing))/i,
     first: {
       demand: 'managing emotion',
       udl: '7.4',

@@ -4,8 +4,6 @@ import type { StepKindId } from './step-kinds';
 /** What sort of step it is, its usual minutes, and its words: to the pupil, verb first, with `{topic}`, `{work}` or the `{order}` itself where it helps. */
 export type UsualStep = readonly [kind: StepKindId, minutes: number, text: string];
 
-export type Medium = 'text' | 'slides' | 'object' | 'code';
-
 /** One kind of school task, and how it usually goes. All its wording is for the pupil. */
 export interface TaskKind extends Entry {
   /** Fits after "the usual steps for". */
@@ -17,8 +15,6 @@ export interface TaskKind extends Entry {
   isGeneral?: boolean;
   /** Something done and not something made, so that any verb can set it. */
   isActivity?: boolean;
-  /** What it is put together from, when the parts that a task lists are made one after another. */
-  parts?: Medium;
   needs: readonly string[];
   /** A first step of two minutes or less, which needs no decision. */
   start: UsualStep;

@@ -4,7 +4,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'poster',
     name: 'a poster or leaflet',
-    parts: 'text',
     udl: '5.2',
     lenses: ['executive function'],
     cue: /\b(?:posters?|leaflets?|brochures?|infographics?|flyers?|pamphlets?|(?:artist|research|scrapbook|double)[- ](?:page|spread))\b/i,
@@ -26,7 +25,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'presentation',
     name: 'a presentation',
-    parts: 'slides',
     udl: '5.2',
     lenses: ['executive function'],
     cue: /\b(?:presentations?|slides|slideshow|powerpoint)\b/i,
@@ -127,7 +125,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'model',
     name: 'designing and making',
-    parts: 'object',
     udl: '5.2',
     lenses: ['executive function'],
     cue: /^(?:build|construct|design and (?:make|build))\b(?! (?:\w+ ){1,2}(?:circuit|website|program|game in|sentences?|argument))|\b(?:prototype|diorama)\b|^(?:make|create|design)\b[^.]{0,25}\b(?:model|bridge|puppet|toy|vehicle|shelter|board game|machine|mask|shield)\b/i,
@@ -282,7 +279,6 @@ export const MAKING_AND_PERFORMING = [
   },
   {
     id: 'talk',
-    parts: 'text',
     name: 'a short talk',
     udl: '6.3',
     lenses: ['executive function'],
@@ -415,7 +411,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'any-making',
     name: 'making something',
-    parts: 'object',
     isGeneral: true,
     udl: '6.3',
     lenses: ['executive function'],
@@ -432,7 +427,6 @@ export const MAKING_AND_PERFORMING = [
   {
     id: 'any-design',
     name: 'designing something',
-    parts: 'object',
     isGeneral: true,
     udl: '6.3',
     lenses: ['executive function'],

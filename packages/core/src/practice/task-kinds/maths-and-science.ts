@@ -126,7 +126,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'lab-report',
     name: 'a science write-up',
-    parts: 'text',
     isNarrow: true,
     udl: '6.3',
     lenses: ['executive function'],
@@ -152,7 +151,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'diagram',
     name: 'a labelled diagram',
-    parts: 'object',
     udl: '6.3',
     lenses: ['executive function'],
     cue: /\b(?:diagram|life ?cycle|food (?:chain|web)|flow ?chart|cross-section)\b/i,
@@ -170,7 +168,6 @@ export const MATHS_AND_SCIENCE = [
   },
   {
     id: 'program',
-    parts: 'code',
     name: 'a program',
     udl: '6.3',
     lenses: ['executive function'],
@@ -191,7 +188,6 @@ export const MATHS_AND_SCIENCE = [
   {
     id: 'map',
     name: 'map work',
-    parts: 'object',
     udl: '6.3',
     lenses: ['executive function'],
     cue: /^(?:draw|make|create|design) (?:an?|your(?: own)?) (?:\w+ )?map\b(?<!(?:mind|story|concept) map)/i,
@@ -344,7 +340,6 @@ export const MATHS_AND_SCIENCE = [
     id: 'spreadsheet',
     name: 'a spreadsheet',
     isNarrow: true,
-    parts: 'object',
     udl: '6.3',
     lenses: ['executive function'],
     cue: /\bspreadsheet\b/i,

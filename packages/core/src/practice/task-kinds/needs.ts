@@ -57,7 +57,7 @@ export const NEEDS: readonly Need[] = [
   },
   {
     sort: 'text',
-    cue: /^read\b.*\b(?:chapters?|pages?|book|minutes|every|each)\b/i,
+    cue: /^read\b(?!.*\b(?:handout|booklet|packet|textbook|sheet|article)).*\b(?:chapters?|pages?|book|minutes|every|each)\b/i,
     need: 'the book you are reading, in print or as audio',
     covers: /\btext\b|\bbook\b/,
   },
@@ -93,7 +93,7 @@ export const NEEDS: readonly Need[] = [
   { sort: 'materials', cue: /^(?:choose|pick) one\b.*:/i, need: 'the things for the option that you choose' },
   {
     sort: 'sheet',
-    cue: /\b((?:work ?sheet|packet|workbook|textbook|booklet|past paper|practice paper|paper \d|graphic organi[sz]er|template)s?|(?:(?!the |an? |your |both |this |\d)[a-z]+ (?<=(?:the|your) \w+ ))?(?<!in |google )sheets?(?! of))\b/i,
+    cue: /\b((?:work ?sheet|packet|workbook|textbook|booklet|handout|past paper|practice paper|paper \d|graphic organi[sz]er|template)s?|(?:(?!the |an? |your |both |this |\d)[a-z]+ (?<=(?:the|your) \w+ ))?(?<!in |google )sheets?(?! of))\b/i,
     need: 'the {it}',
     covers: /questions|the paper/,
   },
@@ -217,7 +217,7 @@ export const NEEDS: readonly Need[] = [
   { sort: 'glue', cue: /^(?:cut out|stick|glue)\b(?! to)/i, need: 'scissors and glue', covers: /glue/ },
   {
     sort: 'drawing',
-    cue: /^(?:draw|sketch|illustrate|colou?r|decorate|finish .*(?:portrait|drawing))\b(?!.*\b(?:graph|table|chart|conclusions?)\b)|\bcolou?red in\b|\b(?:poster|leaflet|comic)\b/i,
+    cue: /^(?:draw|sketch|illustrate|colou?r|decorate|finish .*(?:portrait|drawing))\b(?!.*\b(?:graph|table|chart|conclusions?)\b)|\bcolou?red in\b|\b(?:poster|leaflet|comic|drawings?)\b/i,
     need: 'paper and things to draw with',
     covers: /pencil|pens|art materials|^paper/,
     unless: /\b(?:paint|canva|digital)/i,

@@ -38,7 +38,7 @@ const ROWS: readonly Row[] = [
   ['report', 'Write', 45, 'sections', 'any-writing'],
   ['fact ?(?:file|sheet)|(?:artist )?research page|artist (?:study|page)|infographic', 'Make', 35, 'page', 'poster', 'facts'],
   ['poster|leaflet|brochure|pamphlet|flyer|travel guide|one-pager|lapbook', 'Make', 35, 'page', 'poster', 'facts'],
-  ['(?:tri-?fold|display|poster|fair|bristol) board|backboard|tri-?fold|(?:page|scrapbook) spread|web ?page', 'Make', 40, 'page'],
+  ['(?:tri-?fold|display|poster|fair|bristol) board|backboard|tri-?fold|(?:page|scrapbook) spread|web ?page|web ?site|Google Site', 'Make', 40, 'page'],
   ['comic(?: strip)?|graphic novel', 'Make', 35, 'object', 'comic'],
   ['mind ?map|concept map', 'Make', 18, 'page', 'mind-map'],
   ['presentation|power ?point|slide ?show|slide deck|Google Slides|slide pitch', 'Make', 40, 'slides', 'presentation', 'facts'],

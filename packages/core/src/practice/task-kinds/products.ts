@@ -61,7 +61,7 @@ export const PRODUCTS: readonly Product[] = [
     ['research', 'Do', 20, 'research'],
   ]),
   ...all('trimming', [
-    ['title|heading|headline|byline|date|border|key|legend|compass(?: rose)?|north arrow|(?<!or )scale|rating|address|addresse|(?:title|contents|cover) (?:slide|page|sheet)|(?:table of )?contents|index', 'Add', 3],
+    ['title|heading|headline|byline|date|border|key|(?<!local |famous |Irish |Māori )legend|standfirst|pull quote|compass(?: rose)?|north arrow|(?<!or )scale|rating|address|addresse|(?:title|contents|cover) (?:slide|page|sheet)|(?:table of )?contents|index', 'Add', 3],
     ['label|subheading', 'Add', 1.2, 'label'],
     ['picture|photo|photograph|image|screenshot|visual', 'Add', 3],
     ['flag|glossary|bibliography|works cited(?: page)?|(?<!grid )references|(?<!grid )refs|reference list|source list|(?<=^|^your )sources', 'Add', 7],
@@ -70,7 +70,7 @@ export const PRODUCTS: readonly Product[] = [
     ['question|problem|sum|equation', 'Answer', 1.6, 'answer'],
     ['work ?sheet|sheet|exercise|activity|activitie|task|crossword|word ?search|comprehension|workbook|corrections|quiz|quizze|test', 'Do', 12, 'answer'],
     ['packet|study guide|(?:past|practice|mock|sample) paper', 'Do', 30, 'answer'],
-    ['\\d+[- ]marker|exam question', 'Answer', 10, 'question'],
+    ['\\d+[- ]mark(?:er| Q| question)|exam question', 'Answer', 10, 'question'],
     ['spellings|spelling words|spelling list|sight words|vocabulary(?: words| list)?|times? tables?|tables|(?:math|number|basic|multiplication) facts|number bonds|(?<!\\d )lines|scales|(?:major|minor) scale', 'Practise', 8, 'recall'],
     ['(?:flash|note|cue|index|palm|revision|fact) ?card|card(?=s)', 'Make', 1.6, 'notes'],
     ['(?:reading|practice) (?:log|record|diary|journal)|log|logbook|form|slip', 'Fill in', 3, 'log'],

@@ -164,7 +164,6 @@ export const STUDY = [
     id: 'language',
     name: 'writing or speaking in another language',
     isNarrow: true,
-    parts: 'text',
     udl: '6.3',
     lenses: ['executive function', 'literacy'],
     cue: /\bin (?:French|Spanish|German|Italian|Mandarin|Welsh|Irish|Japanese|Arabic|Latin)\b|\b(?:French|Spanish|German|Italian|Mandarin) (?:paragraph|writing)\b/i,
@@ -370,7 +369,6 @@ export const STUDY = [
   {
     id: 'project',
     name: 'an open project',
-    parts: 'text',
     udl: '6.3',
     lenses: ['executive function'],
     cue: /\b(?:project)\b(?<!group project|team project)/i,

@@ -68,7 +68,6 @@ export const WRITING = [
     id: 'persuasion',
     name: 'persuasive writing',
     isNarrow: true,
-    parts: 'text',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\bpersuasive (?:\w+ )?(?:letter|essay|speech|text|writing|piece|paragraph|article|argument)|\b(?:letter|essay|speech|paragraph|article)\b[^.]{0,50}\b(?:persuad|convinc|argu)\w+|\b(?:opinion|argument(?:ative)?) (?:piece|writing|essay|paragraph)/i,
@@ -88,7 +87,6 @@ export const WRITING = [
   },
   {
     id: 'essay',
-    parts: 'text',
     name: 'an essay',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
@@ -143,7 +141,6 @@ export const WRITING = [
   {
     id: 'letter',
     name: 'a letter',
-    parts: 'text',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:a|an|formal|informal|thank[- ]you|cover|your) (?:letter|e-?mail|postcard)\b/i,
@@ -163,7 +160,6 @@ export const WRITING = [
   {
     id: 'recount',
     name: 'a recount or diary',
-    parts: 'text',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:(?<!keep an? (?:\w+ )?|(?:food|sleep|weather|moon|plant|reading|homework|your) )diary|recount|journal entry|autobiograph\w+|personal narrative)\b|\bwrite about (?:a time|(?:your|their) (?:weekend|holiday|summer|trip|day|break|vacation))\b/i,
@@ -183,7 +179,6 @@ export const WRITING = [
   {
     id: 'report',
     name: 'an information text',
-    parts: 'text',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\bfact ?(?:file|sheet)|\b(?:non-?chronological|informat\w+|research) (?:report|text|paper|writing)|\bbiography\b|\b(?:write|writing|produce) (?:a|an|your) (?:short |[\w-]+[- ](?:word|page) )?report\b|\bcase study\b|\b(?:fieldwork|project) report\b/i,
@@ -258,7 +253,6 @@ export const WRITING = [
   {
     id: 'review',
     name: 'a review',
-    parts: 'text',
     udl: '5.3',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:book|film|movie|game|restaurant) (?:review|report)\b|\b(?:write|writing) an? (?:\d+[- ]word )?review\b/i,
@@ -357,7 +351,6 @@ export const WRITING = [
   {
     id: 'any-writing',
     name: 'a piece of writing',
-    parts: 'text',
     isGeneral: true,
     udl: '6.3',
     lenses: ['executive function'],

@@ -11,7 +11,7 @@ const MOST_JOINTS = 60;
 const LOOK_AHEAD = 8;
 const LONGEST_CLAUSE = 50;
 const CARRIES_ON =
-  /^(?:or|so|but|not|with|without|in|on|at|by|for(?= )|from|to|into|as|like|such|e\.?g|i\.?e|etc|about|until|till|which(?= (?:is|are|has|will))|because|where(?= you)|each(?= with|$)|all(?= in| with)|first(?= \w+$)(?! person)|one (?:at a|for|per|on each|from)|using|including|showing|explaining|describing|saying|making|starting|keeping|giving|leaving|taking|\w{3,}ly$)\b|^(?:\S+ ){1,2}per \w+$/i;
+  /^(?:or|so|but|not|with|without|in(?! through| by)|on|at|by|for(?= )|from|to|into|as|like|such|e\.?g|i\.?e|etc|about|until|till|which(?= (?:is|are|has|will))|because|where(?= you)|each(?= with|$)|all(?= in| with)|first(?= \w+$)(?! person)|one (?:at a|for|per|on each|from)|using|including|showing|explaining|describing|saying|making|starting|keeping|giving|leaving|taking|\w{3,}ly$)\b|^(?:\S+ ){1,2}per \w+$/i;
 /** A list after one of these belongs to it. */
 const TAKES_A_LIST =
   /^(?:get(?! (?:\w+ ){0,2}\w+ed\b| (?:in|on|off|to|it|into)\b)|fetch|collect|grab|bring|pack(?! up| away)|take out|gather)\b/i;
@@ -21,7 +21,7 @@ const A_DOING = /^\w{2,}ing (?:(?:in|out|up|to|for) )?(?:the|an?|your|their|it|t
 const LISTS_WORDS =
   /^(?:label|name|list|define|identify|write|add|show|compare|describe|record|measure|learn|mark) (?:the )?\S+(?:, \S+)*$| (?:using|with|including) (?:the words )?\S+(?:, \S+)*$/i;
 /** What follows is wanted for every one of them: "a slide for each planet - name, size". */
-const FOR_EACH = /\b(?:for|on) each(?: \w+)?(?::| [-–]) /i;
+const FOR_EACH = /\b(?:for|on) each(?: \w+)?(?::| [-–]) |\beach with /i;
 const A_LINK = /^(?:first(?:ly)?|next|then|finally|lastly|now|so|also|afterwards?|after that|ok|okay|basically)$/i;
 const INNER_PURPOSE =
   /\b(?:how to|how \w+|(?:them|people|readers?|us|children) to|should|could|can|will|must|that|who) \w+/i;
@@ -87,7 +87,7 @@ const isPlaced = (words: string) => / (?:on|off|up|out|away|back)$|^(?:[a-z]+ ){
 /** "A long, thin strip" and "independent, dependent and control variables" are not yet at their noun. */
 function endsInAnAdjective(words: string): boolean {
   const last = /(?:^|\ban? )([a-z]+)$/.exec(words)?.[1];
-  return last !== undefined && nlp(last).has('#Adjective');
+  return last !== undefined && last !== 'against' && nlp(last).has('#Adjective');
 }
 
 function splitsAtAnd(current: string, { words, joint }: Piece): boolean {
@@ -101,6 +101,7 @@ function splitsAtAnd(current: string, { words, joint }: Piece): boolean {
       return false;
     return hasAnObject(words) || (words.includes(' ') && (actionIn(current) !== undefined || joint.includes(',')));
   }
+  if (FOR_EACH.test(outer)) return false;
   if (actionIn(current))
     return joint.includes('+') && !OPENS_A_LIST.test(outer) && !TAKES_A_LIST.test(current) && words.includes(' ');
   if (endsInAnAdjective(outer.split(', ').at(-1)!) || / (?:primary|short|long)$/.test(outer)) return false;
@@ -144,7 +145,7 @@ function splitsAtComma(current: string, pieces: readonly Piece[]): boolean {
       wordCount(words) === 1 &&
       closesAList(pieces.slice(0, 3))
     );
-  if (FORMAT.test(words) || isPlaced(words)) return true;
+  if (FORMAT.test(words) || isPlaced(words) || /^\d+ minutes /.test(words)) return true;
   return (
     !TAKES_A_LIST.test(action) &&
     !(

@@ -20,7 +20,7 @@ export const MATERIALS =
 const LABELS: readonly [label: RegExp, role: Item['role']][] = [
   [MATERIALS, 'aside'],
   [
-    /^(?:LO|LI|WALT|WILF|SWBAT|SC|I can|aims?|goals?|(?:learning )?(?:objective|intention|target|outcome)s?|standards?|expectations?|strand|curriculum.*|(?:key )?(?:vocabulary|words)|differentiation|support|assessment|prior \w+|(?:teacher )?notes?|tip|hint|subject|unit|class|(?:your|our|big|key|[ei]nquiry|driving|essential) question)$/i,
+    /^(?:LO|LI|WALT|WILF|SWBAT|SC|I can|aims?|goals?|(?:learning )?(?:objective|intention|target|outcome)s?|standards?|expectations?|strand|curriculum.*|(?:key )?(?:vocabulary|words)|differentiation|support|SEND?|EAL|ELLs?|IEPs?|[LMH]A|(?:accommodation|modification|adaptation|adjustment)s?|assessment|prior \w+|(?:teacher )?notes?|tip|hint|subject|unit|class|(?:your|our|big|key|[ei]nquiry|driving|essential) question)$/i,
     'aside',
   ],
   [
@@ -56,13 +56,20 @@ function linesOf(text: string): Line[] {
     .filter((line) => line.text);
 }
 
-/** A capital letter that ends a sentence is taken for an initial, unless an order follows it. */
-const sentencesIn = (line: string): string[] =>
-  sentencesOf(
-    line.replace(/(?<=\w [A-F]\.) (?=(\p{Lu}\w* \w+))/gu, (space, next: string) =>
-      isAnOrder(next) || /^(?:A|The) /.test(next) ? '\n' : space,
-    ),
+const AFTER_A_LETTER = /(?<=\w [A-F]\.) (?=(\p{Lu}\w* \w+))/gu;
+
+function sentencesIn(line: string): string[] {
+  // The letter in "Source B." is taken for an initial, unless a sentence plainly follows it.
+  const apart = line.replace(AFTER_A_LETTER, (space, next: string) =>
+    isAnOrder(next) || /^(?:A|The) /.test(next) ? '\n' : space,
   );
+  const sentences: string[] = [];
+  for (const sentence of sentencesOf(apart)) {
+    const closesABracket = /^[^(]*\)/.test(sentence) && /\([^()]*$/.test(sentences.at(-1) ?? '');
+    sentences.push(closesABracket ? `${sentences.pop()} ${sentence}` : sentence);
+  }
+  return sentences;
+}
 
 function onLine({ text, isListed, number }: Line, isPlan: boolean): Item[] {
   const [, label = '', rest = ''] = LABELLED.exec(text) ?? [];

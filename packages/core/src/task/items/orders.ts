@@ -10,7 +10,7 @@ const MORE_VERBS = wordSet(`
   frame greet harvest head hook id ignite infer iron keep lace ladle lead loosen mend multiply oil orient overlap
   pace paddle park phone pipe pitch pivot pluck pop prep prioritise prioritize prune pump quarter quote rake re-do rearrange
   recap recheck recycle reduce refresh reheat release relight report restart restock retest retrieve reverse rig rinse
-  scale scribe season secure segment slot sow spoon squirt steam store strap strip tare toast transpose unclip
+  scale scribe season secure segment shortlist slot sow spoon squirt steam store strap strip tare toast transpose unclip
   underscore undo undress unload unroll unwrap weed wheel wire wring zoom
 `);
 
@@ -27,10 +27,10 @@ const MOSTLY_NOUNS = wordSet(`
 const OBJECT_FOLLOWS =
   /^\S+ (?:the|an?|your\w*|their\w*|his|her|each|every\w*|it|them|me|both|up|down|out|off|back|away|all|any|some|this|these|own|at least|#?\d\S*|one|two|three|four|five|six|ten|what|how|why|which|where|whether|who)(?: |$)/i;
 const USED_AS_A_VERB =
-  /^(?:work (?:in|with|on|through|together|as)|focus (?:on|using|with)|round to|test (?:with|for|and)|comment on|balance \w+|score and|(?:circle|type|name|rate|review|code|sequence|filter|light) (?!of |and |time|paper)[a-z]|head to|step (?:on|in|over)|report to|phone or|photograph with)/i;
+  /^(?:work (?:in|with|on|through|together|as)|focus (?:on|using|with)|round to|test (?:with|for|and|if|whether)|comment on|balance \w+|score and|layer (?:in|on)|(?:circle|type|name|rate|review|code|sequence|filter|light) (?!of |and |time|paper)[a-z]|head to|step (?:on|in|over)|report to|phone or|photograph with)/i;
 // Words that start like an order and name a thing.
 const A_COMPOUND =
-  /^(?:\S+ of\b(?<!think of)|\w+ \d[\d,–-]*\+? (?:words|marks|points)$(?<!^(?:write|learn|practi[sc]e|define|read|spell|copy|find|choose|pick|plot|make|give|list|add).*)|\w+ \d+[a-z]?:|(?:water|paint|glue|colou?r|plant|swim|answer|mark|record|place|play|study|design|research|practice|tally|drink|score|clamp|start|end|finish|warm|bake|plot|slide|practise) (?:bottles?|sticks?|guns?|pots?|kit|bag|scheme|value|guide|brief|ideas|questions? (?=with|and h)|question$|paper|project|task|page|sheet|booklet|book|log|test|chart|wheel|script|twist|summary|diagram|show|deck|date|time|\d+$)(?! (?:the|an?|your)\b)|show and tell|call to action|hand[- ](?:drawn|written|made)|state (?:report|project|fair)|take-home|write-up|design (?:and|&) tech|cause and effect|compare(?: and |\/)contrast \w+$|do now\b|read[- ]aloud$)/i;
+  /^(?:\S+ of\b(?<!think of)|\w+ \d[\d,–-]*\+? (?:words|marks|points)$(?<!^(?:write|learn|practi[sc]e|define|read|spell|copy|find|choose|pick|plot|make|give|list|add).*)|\w+ \d+[a-z]?:|(?:water|paint|glue|colou?r|plant|swim|answer|mark|record|place|play|study|design|research|practice|tally|drink|score|clamp|start|end|finish|warm|bake|plot|slide|practise) (?:bottles?|sticks?|guns?|pots?|kit|bag|scheme|value|guide|brief|ideas|questions? (?=with|and h)|question$|paper|project|task|page|sheet|booklet|book|log|test|chart|wheel|script|twist|summary|diagram|show|deck|date|time|\d+$)(?! (?:the|an?|your)\b)|show and tell|call to action|pull quote|interview with|hand[- ](?:drawn|written|made)|state (?:report|project|fair)|take-home|write-up|design (?:and|&) tech|cause and effect|compare(?: and |\/)contrast \w+$|do now\b|read[- ]aloud$)/i;
 const A_STATEMENT =
   /^\S+(?: (?!wh|how|that|if|it\b|the\b|an?\b|you|they|sure|until|till)\S+){0,2} (?:is|are|was|were|has|must|should|will) /i;
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { PENALTY_NOTE } from './penalties';
+import { PENALTY_NOTE } from '../penalties';
 import { readTask } from './read';
 
 const read = (text) => readTask(text).items.map(({ role, text }) => (role === 'job' ? text : `${role}: ${text}`));

@@ -2,16 +2,12 @@
 import { activityChoices } from '../../lesson/choices';
 import { readLesson } from '../../lesson/read';
 import { pupilActions } from '../../lesson/actions';
-import { capitalise, shorten } from '../../text/words';
-import { withoutGroupLabels } from '../group-labels';
-import { leftOutNotes, NOTHING_LEFT, withoutDeclined } from '../left-out';
-import { MACHINE_NOTE, withoutMachineLines } from '../machine-lines';
+import { capitalise, shorten, withoutFullStop } from '../../text/words';
 import { shortName } from '../naming';
+import { screened } from '../screened';
 import { withoutFurniture } from '../sheet';
 import { isJob, type Item } from './item';
 import { itemsOnLines, MATERIALS } from './lines';
-import { PENALTY_NOTE, withoutPenalties } from './penalties';
-import { itemsIn } from './sentence';
 import { speltOut } from './shorthand';
 import { withTablesAsLists } from './tables';
 import { isForTheTeacher } from './teacher';
@@ -31,10 +27,10 @@ type Reading = Pick<SetTask, 'title' | 'items' | 'materials' | 'activity'>;
 
 const LONG_PLAN = 1800;
 const LONGEST_TITLE = 80;
+const A_LESSON =
+  /\b(?:activity \d|learning outcomes?|educator|(?:ask|tell|give) (?:them|the class|students|pupils))\b/i;
 const BY_NUMBER = /^Answer questions? (\w+)(?: (?:to|and) \w+)?$/;
 const STATES_A_NEED = /\b(?:due|deadline|at least|no more than|\d+[- ]words?)\b/i;
-const IN_ITS_PLACE_NOTE =
-  'That leaves no work to plan, so this is about listening and responding. Type what pupils are to learn or make for a closer fit.';
 
 /** "Answer question 1" and "Answer question 2" become one run. */
 function withQuestionRuns(items: readonly Item[]): Item[] {
@@ -55,7 +51,8 @@ function readLongPlan(text: string): Reading | undefined {
   const chosen = choices[suggested]!;
   const items = chosen.moments.flatMap((moment): Item[] => {
     const actions = pupilActions(moment);
-    if (actions.length > 0) return actions.flatMap((action) => itemsIn(action));
+    if (actions.length > 0)
+      return actions.map(withoutFullStop).map((action) => ({ role: 'job', text: action, action }));
     return STATES_A_NEED.test(moment.text) ? [{ role: 'rule', text: moment.text }] : [];
   });
   if (!items.some(isJob)) return undefined;
@@ -77,20 +74,9 @@ function readSheet(text: string): Reading {
 }
 
 export function readTask(typed: string): SetTask {
-  const forPupils = withoutMachineLines(typed);
-  const kept = withoutDeclined(forPupils);
-  const fair = withoutPenalties(kept).trim() || NOTHING_LEFT;
-  const text = speltOut(withoutGroupLabels(fair));
-  const read = (text.length > LONG_PLAN && isForTheTeacher(text) ? readLongPlan(text) : undefined) ?? readSheet(text);
-  return {
-    ...read,
-    text,
-    title: capitalise(read.title),
-    notes: [
-      ...(forPupils === typed ? [] : [MACHINE_NOTE]),
-      ...(kept === forPupils ? [] : leftOutNotes(typed)),
-      ...(fair === kept.trim() ? [] : [PENALTY_NOTE]),
-      ...(fair === NOTHING_LEFT ? [IN_ITS_PLACE_NOTE] : []),
-    ],
-  };
+  const { text: kept, notes } = screened(typed);
+  const text = speltOut(kept);
+  const isLesson = text.length > LONG_PLAN && (isForTheTeacher(text) || A_LESSON.test(text));
+  const read = (isLesson ? readLongPlan(text) : undefined) ?? readSheet(text);
+  return { ...read, text, title: capitalise(read.title), notes };
 }

@@ -16,13 +16,13 @@ export const EXTRA =
 export const FORBIDS =
   /^(?:no(?! more than)|not|nobody|no one|never|do not|don['’]?t|avoid|(?:you |they )?(?:can['’]?t|cannot|must not|mustn['’]t))\b/i;
 const RULE =
-  /^(?:make sure|ensure|remember|show (?:all )?(?:of )?(?:your |the |their )?(?:work|method|steps)|stick to|keep (?:it|to|them)\b|aim (?:for|to)|be (?!ready|prepared)|try to(?! use)|refer to|spend .*\beach\b|write (?:in (?:full|complete|(?:the )?(?:first|third|past|present)|pen|paragraphs|your own|role|black|blue)|neatly)|answer in (?:full|complete)|work (?:on your own|alone|quietly|independently|in silence|in pairs|in groups(?: of \w+)?|with a partner)$|only |must |should |can |may |worth |marks? (?:for|will)|graded |marked )/i;
+  /^(?:make sure|ensure|remember|show (?:all )?(?:of )?(?:your |the |their )?(?:work|method|steps)|stick to|keep (?:it|to|them)\b|aim (?:for|to)|be (?!ready|prepared|on |in |at |back)|skip |late\b|leave out |try to(?! use)|refer to|spend .*\beach\b|write (?:in (?:full|complete|(?:the )?(?:first|third|past|present)|pen|paragraphs|your own|role|black|blue)|neatly)|answer in (?:full|complete)|work (?:on your own|alone|quietly|independently|in silence|in pairs|in groups(?: of \w+)?|with a partner)$|only |must |should |can |may |worth |marks? (?:for|will)|graded |marked )/i;
 const AMOUNT = String.raw`(?:\d[\d,.]*(?: ?(?:[-–]|to) ?\d[\d,]*)?\+?|an?|one|two|three|half an?)`;
 const LIMIT = String.raw`(?:about|around|approx\w*|at least|no more than|up to|max\w*|min\w*)\.? `;
 /** A size, a mark or a way of setting out, which names no work. */
 export const FORMAT = new RegExp(
   [
-    String.raw`^(?:${LIMIT})?${AMOUNT} ?(?:words|pages?|sides?|marks|points|minutes|hours?|weeks?|lessons|periods|lines|%)(?: (?:max\w*|min\w*|long|each|total|limit|timed|of A\d|or so|\/ .*))?$`,
+    String.raw`^(?:${LIMIT})?${AMOUNT} ?(?:words|pages?|sides?|marks|(?<=\d\d )points|minutes|hours?|weeks?|lessons|periods|lines|%)(?: (?:max\w*|min\w*|long|each|total|limit|timed|of A\d|or so|\/ .*))?$`,
     String.raw`^(?:typed|hand-?written|double[- ]spaced|\d\d[ -]?(?:pt|point)\b|size \d\d|(?:in )?(?:full|complete) sentences|(?:MLA|APA|Harvard|Chicago)\b|A[2-5](?: (?:paper|size|folded|sheet|sketchbook|portrait|landscape).*)?$)`,
     String.raw`^(?:(?:in )?(?:pairs|groups(?: of \S+)?|pen|pencil|colou?r)|individual(?:ly)?|tri-?fold|any format|(?:exam|test|timed) conditions|\d?[HB]+ pencil|solo|neat(?:ly)?|(?:in )?(?:your )?own words)$`,
     String.raw` (?:only|please|attached|provided|allowed|max|maximum|ok|fine|optional|welcome)$`,

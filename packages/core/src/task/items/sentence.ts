@@ -7,6 +7,7 @@ import { hasAnObject, isAnOrder } from './orders';
 import { EXTRA, itemOf } from './roles';
 
 const MOST_LEADS = 3;
+const LONGEST_ENTRY = 10;
 const LONGEST_LEAD = 120;
 const LEAD_ENDS = new RegExp(`(${ENCLOSED})|: | [-–—] `, 'g');
 const ASKS = /^(?:wh\w+|how|is|are|was|were|do(?:es)?|did|can|should|would|to what)\b[^:]*\?(?: ?[([].{0,15})?$/i;
@@ -15,7 +16,7 @@ export const OPENS_A_CHOICE =
   /^(?:choose|pick|select|do|complete) (?:any )?(?:one|two|three|\d|from|either)\b[^:]{0,50}(?::|$)/i;
 /** Its first group is whatever is said to need the parts. */
 const NEEDS_PARTS =
-  /^((?:[\w'’-]+ ){0,4}?)(?:(?:must|should|needs? to|has to|to) (?:also )?(?:have|include|contain|cover|show|use)|includ(?:e|es|ing)|needs?(?! to)|contains?|uses|^cover(?! (?:page|sheet|letter|and|it|them|the \w+ (?:with|in)))(?=.*,)|^mention)(?: the following)?:? (.+)/i;
+  /^((?:[\w'’-]+ ){0,4}?)(?:(?:must|should|needs? to|has to|to) (?:also )?(?:have|include|contain|cover|show|use)|includ(?:e|es|ing)|needs?(?! to)|contains?|uses|^cover(?! (?:page|sheet|letter|work|lesson|and|it|them|the \w+ (?:with|in)))(?=.*,)|^mention)(?: the following)?:? (.+)/i;
 const ONLY_OPTIONS = /^(?:(?:an? )?\w+(?: \w+)?, ){1,4}(?:an? )?\w+(?: \w+)?,? or (?:an? )?\w+(?: \w+)?$/i;
 // "She tends to rush" describes a pupil, and sets nothing. "He takes a tray, pays, sits down" lists steps.
 const ABOUT_A_PUPIL =
@@ -99,6 +100,12 @@ function inSentence(typed: string, depth: number): Item[] {
   if (items.length > 1 && ONLY_OPTIONS.test(sentence) && !items.some(isJob)) return [{ role: 'rule', text: sentence }];
   if (first && READS_OUT.test(first.text)) return [{ role: 'shown', text: first.text }, ...items.slice(1)];
   if (isProse) return [{ ...first, text: sentence }];
+  const isNarrative =
+    items.every(({ role }) => role === 'thing' || role === 'aside') &&
+    items.length < 4 &&
+    !/\d/.test(sentence) &&
+    items.some(({ text }) => wordCount(text) > LONGEST_ENTRY);
+  if (isNarrative && depth === 0) return [{ role: 'thing', text: sentence, isAlone: true }];
   return items.length === 1 ? [{ ...first!, isAlone: true }] : items;
 }
 

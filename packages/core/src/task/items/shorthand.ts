@@ -13,7 +13,7 @@ const SPELT_OUT: readonly [short: RegExp, long: string][] = [
   [/(?:\b[Qq]s? ?|#)(?=\d+ ?[-–] ?\d)/g, 'questions '],
   [/(?<= )(?:qs|qns|q['’]s)\b/gi, 'questions'],
   [/(?<=\b1) ?min\b/g, ' minute'],
-  [/(?<=\d) ?mins?\b/g, ' minutes'],
+  [/(?<=\d) ?mins?\b(?!\. [a-z])/g, ' minutes'],
   [
     /(?<=\d) minutes? (?=(?:[a-z]+ )?(?:talk|speech|presentation|video|podcast|oral|pitch|clip|film|routine|scene)\b)(?!of|on|for|to|then|and)/g,
     '-minute ',
@@ -24,7 +24,7 @@ const SPELT_OUT: readonly [short: RegExp, long: string][] = [
   [/\bwk(s?)\b/gi, 'week$1'],
   [/\bch(?:apter)?\.? ?(?=\d+ ?(?:[-–]|and) ?\d+\b(?! \w+s\b))/gi, 'chapters '],
   [/\b[Cc]h\.? ?(?=\d)/g, 'chapter '],
-  [/\bvocab\b/g, 'vocabulary'],
+  [/\b(v)ocab\b/gi, '$1ocabulary'],
   [/\bpic(s?)\b/g, 'picture$1'],
   [/,? incl?\.? (?=\w)/g, ', including '],
   [/(?<!\d )\bmin(?:imum)?\.? (?:of )?(?=\d)/gi, 'at least '],

@@ -15,9 +15,11 @@ const TEACHES =
 export const isForTheTeacher = (text: string): boolean =>
   STAGES.test(text) ||
   (text.includes('\n') &&
-    /\b(?:students|pupils|children|learners) (?:will|should|then|work|\w+ (?:the|an?|their))\b/i.test(text));
+    /\b(?:students|pupils|children|learners) (?:will|should|then|work|\w+ (?:the|an?|their))\b|^(?:students|pupils|children) \w+/im.test(
+      text,
+    ));
 
-export const isAboutPupils = (sentence: string): boolean =>
+const isAboutPupils = (sentence: string): boolean =>
   withoutSubject(sentence).hadSubject || (/^in (?!this)/i.test(sentence) && afterRunUp(sentence) !== undefined);
 
 /** The item for a sentence that is the adult's. `followsAdult` says that the one before it in the paragraph was. */

@@ -64,6 +64,7 @@ export function statedMinutes(text: string): number | undefined {
       'i',
     ).exec(text) ??
     new RegExp(`\\b${COUNT} ?(min)\\w* (?:a|each|every|per|daily)\\b`, 'i').exec(text) ??
+    /^(?:revise|study|play|work|run|walk)\b.* (\d+) (min)utes\.?$/i.exec(text) ??
     [];
   return count ? toNumber(count) * (unit!.toLowerCase() === 'hour' ? 60 : 1) : minutesBetween(text);
 }
@@ -81,14 +82,19 @@ export function paperLength(text: string): number | undefined {
 }
 
 export const DAILY =
-  /\b(?:(?:each|every|per|a) (?:day|night|evening|morning)|daily|nightly|(?:for|over) \w+ (?:days|nights)|(?:diary|log|journal|record)\b.*\b(?:for|over) \w+ weeks?|\w+ (?:times|nights|days) (?:this|a) week|(?:days|nights|mornings) in a row|x ?\d (?:days|nights)|Monday ?(?:-|–|to) ?(?:Thurs|Fri)day)\b/i;
+  /\b(?:(?:each|every|per|a) (?:day|night|evening|morning)|daily|nightly|(?:for|over) \w+ (?:days|nights)|(?:diary|log|journal|record)\b.*\b(?:for|over) \w+ weeks?|\w+ (?:times|nights|days) (?:this|a) week|(?:days|nights|mornings) in a row|\d nights|\d[- ]day (?:\w+ )?(?:log|diary|journal)|x ?\d (?:days|nights)|Monday ?(?:-|–|to) ?(?:Thurs|Fri)day)\b/i;
 
 /** On how many days a thing is done, where the assignment says. */
 export function daysOf(text: string): number | undefined {
   if (/\bmon(?:day)? ?(?:-|–|to|through) ?fri|\b(?:weekday|school (?:day|night))/i.test(text)) return 5;
   if (/\bMonday ?(?:-|–|to) ?Thursday/.test(text)) return 4;
+  const apart = Number(/\bevery (\d) days/i.exec(text)?.[1] ?? 0);
   const weeks =
     countOf(/\b(?:for|over) \w+ weeks/i.exec(text)?.[0] ?? '', 'weeks') ??
     (/\b(?:for|over) (?:a|one|the) week\b/i.test(text) ? 1 : undefined);
-  return countOf(text, 'days|nights|mornings|evenings|times (?:this|a) week') ?? (weeks && weeks * 7);
+  if (apart) return weeks && Math.ceil((weeks * 7) / apart);
+  return (
+    countOf(text, 'days|day(?= (?:\\w+ )?(?:log|diary|journal))|nights|mornings|evenings|times (?:this|a) week') ??
+    (weeks && weeks * 7)
+  );
 }

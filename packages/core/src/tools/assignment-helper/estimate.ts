@@ -17,7 +17,7 @@ import {
 } from './amounts';
 import { namedIn, objectOf } from './named';
 import { about, exactly, type Step } from './step';
-import { PRODUCES } from './works';
+import { PRODUCES } from './work';
 
 /** Words composed in a minute, thinking included. */
 const WRITING_PACE: Record<AgeBand, number> = { '5-7': 3, '7-11': 7, '11-14': 11, '14-18': 14 };
@@ -122,7 +122,11 @@ function usualFor(action: string): number {
   const kind = stepKindByVerb(action);
   if (/^(?:complete|do)\b/i.test(action) && PLATFORM.test(action)) return ON_A_PLATFORM;
   if (action.startsWith('Complete “')) return UNKNOWN_HOMEWORK;
-  if (/^(?:make|create|produce|design|build|decorate|complete|finish|carry (?:it )?out|film|edit)\b/i.test(action))
+  if (
+    /^(?:make|create|produce|design|build|decorate|complete|finish|carry (?:it )?out|film|edit|help (?:cook|make)|put (?:it |them )?in(?:to)? (?:slides|a powerpoint))\b/i.test(
+      action,
+    )
+  )
     return Math.max(AN_UNKNOWN_THING, usualMinutes(kind));
   if (/^(?:add|find|include)\b/i.test(action)) return Math.max(AN_ADDITION, usualMinutes(kind));
   return usualMinutes(kind ?? (/^write (?:an?|your) /i.test(action) ? 'write' : undefined));

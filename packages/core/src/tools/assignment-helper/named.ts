@@ -18,8 +18,8 @@ export interface Named<T> {
 const A_FEW = 6;
 const LONGEST_HEAD = 120;
 const HEAD_ENDS =
-  /[,:;]| [-–=] | \d+\/\d+|(?<=\S) (?:on|about|of(?! error| action| contents)|for|with|without|to(?! action)|in|into|onto|back|from|(?<!day |step )by|at|as|that|which|wh\w+|how|(?<!thank )you|they|using|showing|explaining|describing|comparing|analy[sz]ing|including|citing|saying|covering|retelling|persuading|arguing|made|annotated|drawn|marked|inside|based|set|inspired|called|out|under|per|each|every|due)\b| (?:x ?)?\d[\d,–.%+-]*(?:$| (?:words|pages?|paragraphs?|sides?)(?:$| (?=on|about|each))|x)/i;
-const MEASURE = String.raw`[- ](?:word|page|slide|minute|paragraph|hr|hour|mark|line|panel|week|day|bar|times)\b`;
+  /[,:;]| [-–=] | \d+\/\d+|(?<=\S) (?:on|about|of(?! error| action| contents)|for|with|without|to(?! action)|in|into|onto|back|from|(?<!day |step )by|at|as|that|which|wh\w+|how|(?<!thank )you|they|using|showing|explaining|describing|comparing|analy[sz]ing|including|citing|saying|covering|retelling|persuading|arguing|made|(?<!\d )(?:annotated|drawn|marked)|inside|based|set|inspired|called|out|under|per|each|every|due)\b| (?:x ?)?\d[\d,–.%+-]*(?:$| (?:words|pages?|paragraphs?|sides?)(?:$| (?=on|about|each))|x)/i;
+const MEASURE = String.raw`[- ](?:word|page|slide|minute|paragraph|sentence|hr|hour|mark|line|panel|week|day|bar|times)\b`;
 const COUNTED = new RegExp(
   `^(?:(?:at least|about|the|all|your|these|up to) )?(?!\\d{4})${COUNT}\\+?(?: ?(?:[-–]|or|to) ?\\d+)?(?!${MEASURE} \\w) `,
   'i',
@@ -73,7 +73,7 @@ export const standingOf = (named?: Named<Piece | Product>): Product['standing'] 
 
 export const isFeature = (words: string): boolean =>
   !isPiece(namedIn(words.replace(/(?:direct|reported) speech/i, ''))) &&
-  !/^(?:your )?favou?rite |^\S+ (?:paragraph|page)s? /i.test(words) &&
+  !/^(?:your )?favou?rite |^\S+ (?:paragraph|page)s? |^\d\d+ (?!lines)/i.test(words) &&
   (FEATURES.test(headOf(words.replace(/^.{0,15} (?:types?|kinds?|examples?|pieces?) of /i, ''))) ||
     /^paragraphs$/i.test(words));
 

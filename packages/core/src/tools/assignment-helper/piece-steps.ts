@@ -10,7 +10,7 @@ import { checksFor } from './checks';
 import { stepFor } from './estimate';
 import { A_CLAUSE, inASentence, namedIn, orderFor, standingOf, type Named } from './named';
 import { about, type Step } from './step';
-import type { Work } from './works';
+import { PRODUCES, type Work } from './work';
 
 /** What else the assignment says. */
 export interface Around {
@@ -183,11 +183,18 @@ export function pieceSteps(work: Work, around: Around, isFirst: boolean): Step[]
       ? content.length >= 2 && content.some((part) => IS_THE_BODY.test(part) || !namedIn(part))
       : content.length >= 2 || (content.length === 1 && parts.length >= 3);
   if (form !== 'object' && areEnough) {
-    const isFramed = form === 'prose' && piece.noun !== 'answer';
+    const isFramed =
+      form === 'prose' && piece.noun !== 'answer' && !parts.some((part) => /^\S+ paragraphs$/.test(part));
     const frame = (kind: string, named: RegExp) =>
       isFramed && !parts.some((part) => named.test(part))
         ? (stages?.make.filter((step) => step.kind === kind) ?? [])
         : [];
+    const hasWords =
+      form !== 'page' ||
+      stepsFor(parts).some(
+        ({ kind, minutes, text }) =>
+          /write|sentence/.test(kind ?? '') || (text.startsWith('Add to') && minutes > A_LOOSE_PART),
+      );
     const plan = isPlanned ? undefined : PLANS[form]?.replace('{noun}', piece.noun);
     return [
       ...choosing,
@@ -202,6 +209,7 @@ export function pieceSteps(work: Work, around: Around, isFirst: boolean): Step[]
           ]
         : []),
       ...(plan ? [about(plan, 'plan', 5)] : []),
+      ...(hasWords ? [] : [about(`Write the words for your ${piece.noun}.`, 'write', A_PARAGRAPH * 1.5)]),
       ...toLength(
         [...frame('first-line', OPENS), ...stepsFor(parts), ...frame('ending', CLOSES)],
         form === 'page' ? undefined : work.words,
@@ -214,11 +222,17 @@ export function pieceSteps(work: Work, around: Around, isFirst: boolean): Step[]
   }
 
   const toPrepare = (words: string) => words.replace(/^(?:give|deliver|present) (?=an? )/i, 'Prepare ');
+  const size = !stages && parts.length === 1 ? /^\S+ (?:paragraphs|sentences)$/.exec(parts[0]!)?.[0] : undefined;
+  if (size)
+    return [
+      stepFor({ text: `${work.text} (${size})`, action: `write ${size}` }, pace),
+      ...checksFor(work.features, piece.noun),
+    ];
   const whole = stepFor({ ...work, text: toPrepare(work.text), action: toPrepare(work.action) }, pace);
   const isBig =
     whole.minutes >= ALWAYS_IN_STAGES ||
     (whole.minutes >= WORTH_STAGES && others.length <= MOST_OTHERS) ||
-    others.length === 0;
+    (others.every(({ action }) => !PRODUCES.test(action) && !FINDS_FACTS.test(action)) && others.length <= 1);
   if (!stages || !isBig)
     return [...choosing, ...sources, whole, ...stepsFor(parts), ...checksFor(work.features, piece.noun)];
   const isNew = ({ kind }: Step) =>

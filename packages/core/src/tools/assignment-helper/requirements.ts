@@ -3,7 +3,7 @@ import { MATERIALS } from '../../task/items/lines';
 import type { SetTask } from '../../task/items/read';
 import { withFullStop } from '../../text/sentences';
 import { capitalise, uncapitalise } from '../../text/words';
-import { namedIn } from './named';
+import { isPiece, namedIn } from './named';
 import { inShortSentences } from './plain';
 
 const SHORT_ASSIGNMENT = 600;
@@ -17,7 +17,7 @@ function linesFor({ role, text, isPart, isUsed, isAlone }: Item, hasBackground: 
   if (isPart) return [`${isUsed ? 'Use' : 'Include:'} ${text}`];
   if (role === 'extra') return [`Only if you want to or have time: ${uncapitalise(text)}`];
   if (role === 'name')
-    return text.includes(' ') &&
+    return (text.includes(' ') || isPiece(namedIn(text))) &&
       ((namedIn(text) && !/\btask\b/i.test(text)) || A_COUNT.test(text) || / (?:on|about|an?|the) /.test(text))
       ? [`Your task: “${text}”`]
       : [];

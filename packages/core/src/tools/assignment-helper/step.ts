@@ -1,6 +1,6 @@
 import type { StepKindId } from '../../practice/task-kinds/step-kinds';
 import type { Run } from './amounts';
-import type { Work } from './works';
+import type { Work } from './work';
 
 export interface Step {
   /** To the pupil, verb first, with a full stop. */

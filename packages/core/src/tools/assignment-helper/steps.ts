@@ -9,7 +9,7 @@ import { HEADINGS } from './form';
 import { namedIn } from './named';
 import { pieceSteps } from './piece-steps';
 import { about, type Step } from './step';
-import type { Work } from './works';
+import type { Work } from './work';
 
 const SCHOOL_NIGHTS = 5;
 const FEWEST_NIGHTS = 3;
@@ -45,7 +45,13 @@ function sketching({ action }: Work, others: readonly Work[]): Step[] {
       action,
     ) && workNamedIn(action);
   return name && !others.some((other) => /^(?:sketch|plan)/i.test(other.action))
-    ? [about(`Sketch or jot down a rough idea for your ${name}.`, 'plan', 4)]
+    ? [
+        about(
+          `Sketch or jot down a rough idea for your ${action.includes(`${name} of `) ? 'design' : name}.`,
+          'plan',
+          4,
+        ),
+      ]
     : [];
 }
 

@@ -1,48 +1,19 @@
 // Groups an assignment's items into pieces of work, each with what it must contain, in the order they are done.
-import { firstWord } from '../../lesson/verbs';
 import { PLATFORM } from '../../practice/task-kinds/needs';
 import type { Piece } from '../../practice/task-kinds/pieces';
 import { isJob, wordCount, type Item } from '../../task/items/item';
-import { workNamedIn } from '../../task/naming';
 import { partsIn, withoutParts } from '../../task/parts';
 import { withFullStop } from '../../text/sentences';
 import { capitalise } from '../../text/words';
 import { wordsIn } from './amounts';
-import {
-  A_CLAUSE,
-  inASentence,
-  isFeature,
-  isPiece,
-  namedIn,
-  objectOf,
-  orderFor,
-  standingOf,
-  type Named,
-} from './named';
-
-export interface Work {
-  /** To the pupil, with no full stop. */
-  text: string;
-  /** The same, from its verb on. */
-  action: string;
-  piece?: Named<Piece>;
-  /** Only a heading or a deadline named it, so the other work may be all there is to it. */
-  isOnlyNamed?: boolean;
-  parts: string[];
-  features: string[];
-  /** How many words are asked for. */
-  words?: number;
-}
+import { A_CLAUSE, inASentence, isFeature, isPiece, namedIn, orderFor, standingOf, type Named } from './named';
+import { lastWord, madeBy, OWN_HOMEWORK, type Work } from './work';
+import { inWorkingOrder } from './working-order';
 
 const LONGEST_ADDITION = 14;
-export const PRODUCES =
-  /^(?:\w+(?:, \w+)* and )?(?:write|make|create|design|produce|prepare|build|construct|compose|draft|complete|do|devise|invent|put together|draw|code|give|deliver|record|film|type|publish|develop|present)\b/i;
-const LEADS_UP =
-  /^(?:plan|brainstorm|choose|pick|select|decide|research|find(?! the)|gather|collect|think|outline|ask (?!.* to )|read|watch|interview)\b| first$|^\w+ (?:it )?first\b/i;
 const WEIGHS_IT =
   /^(?:evaluate|discuss|assess|explain|justify)(?: (?:this|the|your) (?:statement|view|claim|answer))?(?: ?[([].*)?$/i;
 const ONLY_A_SIZE = /^(?:at least |about )?\S+ (?:\w+ )?(?:paragraphs?|sentences?)$/i;
-const OWN_HOMEWORK = /\b(?:pages?|questions?|ex|exercises?|unit|chapter) \d|\d minutes\b| \d+\.\d\b/i;
 const SAYS_WHO_DOES =
   /^(?:parents?|carers?|families|adult|each (?:person|pupil|student|member|group))\b|^(?:photos?|work|answers?) (?:to|on|via) \p{Lu}/iu;
 const IS_TIMED_PRACTICE = /^practi[sc]e\b.*\d minutes/i;
@@ -53,18 +24,16 @@ const TAKES_THE_WORK =
 const ASKS_FOR_AN_ESSAY =
   /^(?:compare(?: and contrast)?|explain|explore|discuss|analy[sz]e|evaluate|assess) (?:how|why|the|whether)\b/i;
 const SAYS_WHERE_OR_WHEN = /^(?:in|on|at|by|for|via|to) (?!least|and against)\S/i;
-const MAKES_IT = /^(?:write|make|create|design|draw|build|produce|compose)\b/i;
 const NAMES_THE_OCCASION =
-  /^(?:task|activity|test|quiz|research|experiment|session|interview|survey|form|design|article|source|chapter|section|plan)$/;
+  /^(?:task|activity|test|quiz|research|experiment|session|interview|survey|form|design|article|source|chapter|section|plan|log|corrections)$/;
 const SPENDS = /^spend (?:at least |about )?\d+ minutes(?: on (?:it|this))?$/i;
+const FOR_EACH =
+  /^(?:each|every) (?!person|pupil|student|group|member)(\w+) (?:needs|(?:must|should) (?:have|include)) (.+)/i;
 const ADD_TO_IT = 'Add to your work: ';
 const AN_ANSWER: Named<Piece> = { ...(namedIn('essay') as Named<Piece>), noun: 'answer' };
 
 const work = (text: string, action = text): Work => ({ text: capitalise(text), action, parts: [], features: [] });
-const lastWord = (noun: string) => noun.split(' ').at(-1)!.replace(/s$/, '');
 const isSameNoun = (a?: Named<unknown>, b?: Named<unknown>) => !!a && !!b && lastWord(a.noun) === lastWord(b.noun);
-const madeBy = ({ action }: Work) =>
-  PRODUCES.test(action) || /^fill/i.test(action) ? namedIn(objectOf(action)) : undefined;
 
 function addTo(owner: Work, thing: string): void {
   const pair = thing.split(' and ');
@@ -80,7 +49,13 @@ function addTo(owner: Work, thing: string): void {
 
 function fromJob({ text, action = text }: Item): Work {
   const made = madeBy(work(text, action));
-  if (!isPiece(made) || made.isPlural || /^(?:present|record|type|publish|give|deliver) (?:your|the)\b/i.test(action))
+  if (
+    !isPiece(made) ||
+    made.isPlural ||
+    action.includes(` or ${made.noun}`) ||
+    action.includes(` or a ${made.noun}`) ||
+    /^(?:present|record|type|publish|give|deliver) (?:your|the)\b/i.test(action)
+  )
     return work(text, action);
   const parts = partsIn(action);
   const found: Work = {
@@ -227,56 +202,6 @@ function addQuestion(works: Work[], { text }: Item, later: readonly Item[]) {
   works.push({ ...work(`Answer: ${capitalise(text)}`), ...(isExtended && { piece: AN_ANSWER }) });
 }
 
-/** A heading, or an opening order, that only sums up the work after it. */
-function sumsUp(first: Work, rest: readonly Work[]): boolean {
-  if (first.parts.length > 0 || rest.length === 0) return false;
-  const noun = first.piece && lastWord(first.piece.noun);
-  const isRemade = ({ action }: Work) =>
-    /^(?:make|build|write|draft|create|carry) it\b/i.test(action) ||
-    (noun !== undefined &&
-      (/\b(?:first|rough) (?:draft|copy)/i.test(action) || (MAKES_IT.test(action) && action.includes(noun)))) ||
-    (first.piece?.entry.stages === 'recording' && /^(?:record|film)\b/i.test(action));
-  if (first.isOnlyNamed)
-    return (
-      rest.some(
-        (later) => isRemade(later) || (MAKES_IT.test(later.action) && standingOf(madeBy(later)) !== 'trimming'),
-      ) ||
-      (first.piece?.entry.form === 'set' && rest.length >= 3) ||
-      (!first.piece && rest.some(({ action }) => /^(?:answer|do (?:question|page)|complete)/i.test(action)))
-    );
-  const isRepeated = rest.some(
-    ({ action }) =>
-      firstWord(action).toLowerCase() === firstWord(first.action).toLowerCase() && !objectOf(action.split(' (')[0]!),
-  );
-  return (
-    rest.length >= 3 &&
-    (isRepeated ||
-      /^(?:prepare|get ready) for\b/i.test(first.action) ||
-      (PRODUCES.test(first.action) && rest.some(isRemade)))
-  );
-}
-
-/** In "Write a report. Choose a topic and research it", the first sentence names what the rest lead up to. */
-function inWorkingOrder([first, ...rest]: readonly Work[]): Work[] {
-  if (!first) return [];
-  if (sumsUp(first, rest)) {
-    const heir =
-      rest.find((each) => each.piece) ?? rest.find(({ action }) => /^(?:write|draft)/i.test(action)) ?? rest.at(-1)!;
-    heir.features.push(...first.features);
-    if (heir.piece || /draft/i.test(heir.action)) heir.words ??= first.words;
-    const name = workNamedIn(first.text);
-    if (name) rest[0]!.text = rest[0]!.text.replace(/(?<=^\w+ )it\b/, () => `your ${name}`);
-    return rest;
-  }
-  const leadsUp = ({ action }: Work) =>
-    first.piece || /^(?:write|make|create|design|build) (?:an?|your)\b/i.test(first.action)
-      ? LEADS_UP.test(action) && !OWN_HOMEWORK.test(action) && !/^read (?:it|your)/i.test(action)
-      : / first$/.test(action);
-  const end = rest.findIndex((each) => !leadsUp(each));
-  const before = end === -1 ? rest : rest.slice(0, end);
-  return [...before, first, ...rest.slice(before.length)];
-}
-
 export function worksIn(items: readonly Item[]): Work[] {
   const works: Work[] = [];
   for (const [at, item] of items.entries()) {
@@ -285,6 +210,9 @@ export function worksIn(items: readonly Item[]): Work[] {
     if (role === 'job') addJob(works, item);
     if (role === 'thing')
       addThing(works, item, at === 1 && !item.opens && !!later[0]?.opens && later.length > 1 && !/\d/.test(text));
+    const [, unit, wanted] = (role === 'rule' && FOR_EACH.exec(text)) || [];
+    if (wanted && !isFeature(wanted))
+      works.push(work(`Add to each ${unit}: ${wanted}`, `make ${wanted.replace(' + ', ' and ')} for each`));
     if (role === 'name') addName(works, text);
     if (role === 'due' && / due\b/i.test(text)) addName(works, text.split(/ (?:is )?due\b/i)[0]!);
     if (role === 'question') addQuestion(works, item, later);

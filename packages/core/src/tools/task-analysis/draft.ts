@@ -21,7 +21,7 @@ const LONGEST_READ = 3000;
 const LONGEST_NAME = 18;
 
 const nameOf = ({ text, action = text }: Row) =>
-  wordCount(text) <= LONGEST_NAME ? text.replace(/[“”"]/g, '') : capitalise(shortName(action));
+  wordCount(text) <= LONGEST_NAME ? text.replace(/[“"]([^”"]*)[”"]/g, '‘$1’') : capitalise(shortName(action));
 
 const onItsStep = ({ load, step, isAnywhere }: High & Pick<StickingPoint, 'isAnywhere'>): Placed => ({
   load,
@@ -61,7 +61,7 @@ const plan: Drafter<typeof taskAnalysis> = async ({ task: typed, setting, stalls
       .filter((each) => !isLeftOut(each))
       .join(' ') || stalls,
   );
-  const alarm = AT_AN_ALARM.find(({ cue }) => cue.test(task.title));
+  const alarm = AT_AN_ALARM.find(({ cue }) => cue.test(task.title) || cue.test(rows[0]!.text));
   const points: StickingPoint[] = alarm
     ? [{ step: steps[0]!, load: alarm.first, words: account, isPlaced: true, shows: 'cause' }]
     : await findStickingPoints(kit, steps, account);

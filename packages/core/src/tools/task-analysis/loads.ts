@@ -101,7 +101,8 @@ export function highsIn(steps: readonly RatedStep[], said: readonly High[]): Hig
         saysTheSame(high.load, load) ||
         (high.step === step && (high.load.demand === load.demand || load === step.usual)),
     );
-    if (highs.length < MOST_HIGH && weight >= HEAVY && !isSaid) highs.push({ load, step });
+    if (highs.length < MOST_HIGH && weight >= (highs.length === 0 ? HEAVY : FOR_ITS_WORDING) && !isSaid)
+      highs.push({ load, step });
   }
   return highs.sort((a, b) => a.step.number - b.step.number);
 }

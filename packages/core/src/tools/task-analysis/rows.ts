@@ -69,8 +69,9 @@ function withoutItsName(items: readonly Item[]): readonly Item[] {
   if (end === -1 || rest.filter(isJob).length < ENOUGH_ROWS) return items;
   const next = rest.findIndex(({ opens }, at) => at > 0 && opens);
   const sumsUp =
-    opening.length === 1 &&
-    (A_WHOLE_TASK.test(opening[0]!.text) || (wordCount(opening[0]!.text) <= 2 && !stepKindByVerb(opening[0]!.text))) &&
+    opening.filter(({ role }) => role !== 'name').length === 1 &&
+    (A_WHOLE_TASK.test(opening.at(-1)!.text) ||
+      (opening.length === 1 && wordCount(opening[0]!.text) <= 2 && !stepKindByVerb(opening[0]!.text))) &&
     (next === -1 ? rest.length : next) >= SUMS_UP;
   const isAName =
     opening.length <= ENOUGH_ROWS &&

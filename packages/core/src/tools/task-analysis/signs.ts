@@ -13,13 +13,12 @@ export interface Sign {
 
 const MOST_CLAUSES = 6;
 const SURE_WHEN_CUED = 0.42;
-const SURE_OF_AN_OUTCOME = 0.5;
-const SURE_WITHOUT_CUE = 0.56;
+const SURE_WITHOUT_CUE = 0.58;
 const UNCONFIRMED = 0.2;
 const AWAY_FROM_ITS_STEPS = 0.1;
 const BETWEEN_CLAUSES = /[;,] (?:and |also )?(?!\d|or |so |which |even |because )(?=[^"”]*(?:["“][^"”]*["”][^"”]*)*$)/i;
 const GOES_WELL =
-  /\b(?:fine|okay|ok|happily|no problem|gets? done|is perfect|great|good|brilliant|amazing|lovely|loves?|enjoys?|can (?:do|tell|say|explain|read)|knows|manages|has \d+%)(?!\w)/i;
+  /\b(?:fine|okay|ok|happily|no problem|gets? (?:done|copied|written)|is perfect|great|good|brilliant|amazing|lovely|loves?|enjoys?|can (?:do|tell|say|explain|read)|knows|manages|has \d+%)(?!\w)/i;
 const GOES_BADLY = /n't\b|["“]|\b(?:not|no|never|nothing|only|unless|until|till|if|when|asks?|says?|but|then)\b/i;
 
 /** The clauses that tell of trouble: "reads it fine, but the writing stalls" is about the writing. */
@@ -50,7 +49,7 @@ export async function signIn(kit: Kit, words: string, steps: readonly Row[]): Pr
         likeness(said, await kit.embedFixed(phrases)) +
         (cued ? CUE_BONUS : 0) -
         (isAtHome || cued ? 0 : AWAY_FROM_ITS_STEPS);
-      const least = cued ? SURE_WHEN_CUED : isOutcome ? SURE_OF_AN_OUTCOME : SURE_WITHOUT_CUE;
+      const least = cued ? SURE_WHEN_CUED : SURE_WITHOUT_CUE;
       return score >= least && (isAtHome || !onlyThere) ? [{ stall, score }] : [];
     }),
   );

@@ -1,6 +1,7 @@
 // Places each thing that the teacher saw on a step, and names the demand that it may point to.
 import type { Kit } from '../../compose/kit';
-import { UNEXPLAINED } from '../../practice/demands/by-step';
+import { ANY_STEP, UNEXPLAINED } from '../../practice/demands/by-step';
+import { sentencesOf } from '../../text/sentences';
 import { fill } from '../../text/template';
 import { heaviestFirst, loadOf, saysTheSame, usualSnags, type High, type RatedStep } from './loads';
 import { nearestStep, stepLike, stepNamedIn, usualStepFor } from './placing';
@@ -22,7 +23,7 @@ const MOST_POINTS = 3;
 const SURER_THAN_TOLD = 0.75;
 const THEN_NOTHING =
   /\b(?:then|and) (?:just )?(?:stops?|nothing|sits|stalls|that's it)\b|^(?:(?:stops?|stalls?|stuck|straight|right) )?after\b/i;
-const A_NAME = /^(?:at )?(?:the|step|\w+ing)\b(?: \S+){0,4}$|^\w+$/i;
+const A_NAME = /^(?:at )?(?:the|step|(?!\w*thing)\w+ing)\b(?: \S+){0,4}$|^\w+$/i;
 const NEVER_REACHED = /\b(?:never|doesn't|don't) (?:gets? (?:to|as far as|on ?to)|reach)/i;
 
 /** "Copies the title then stops" is about the step after, and "never gets to the graph" about one before. */
@@ -72,7 +73,8 @@ async function pointFor(kit: Kit, words: string, steps: readonly RatedStep[]): P
   }
   const placed = stepBeside(words, steps) ?? named ?? (await stepLike(kit, words, steps));
   if (told && !(told.isLoose && sign && !placed)) {
-    const usual = named?.kind && told.at?.includes(named.kind) ? named : usualStepFor(told, steps);
+    const usual =
+      named && named.kind !== 'gather' && !NEVER_REACHED.test(words) && told.at ? named : usualStepFor(told, steps);
     return {
       ...at(usual ?? (told.isAtTheStart ? (named ?? steps[0]) : placed), await nearestStep(kit, words, steps)),
       load: told,
@@ -84,7 +86,8 @@ async function pointFor(kit: Kit, words: string, steps: readonly RatedStep[]): P
     const point = at(placed, words ? await nearestStep(kit, words, steps) : undefined);
     const { load } = loadOf(point.step);
     // A step's usual demand may have nothing to do with what was seen, unless the words only name the step.
-    if (!words || A_NAME.test(words) || !isQuotable(words)) return { ...point, load, shows: 'step' };
+    if (!words || (A_NAME.test(words) && load !== ANY_STEP) || !isQuotable(words))
+      return { ...point, load, shows: 'step' };
     return {
       ...point,
       load: { ...UNEXPLAINED, support: fill(UNEXPLAINED.support, { it: asQuoted(words) }) },
@@ -108,13 +111,16 @@ export async function findStickingPoints(
   typed: string,
 ): Promise<StickingPoint[]> {
   const account = typed.replace(/’/g, "'").replace(/\b(can|won|don|doesn)t\b/gi, "$1't");
-  const all = await Promise.all(troublesIn(account).map((words) => pointFor(kit, words, steps)));
+  const troubles = troublesIn(account);
+  const all = await Promise.all(troubles.map((words) => pointFor(kit, words, steps)));
   const causes = all.filter(({ shows }) => shows === 'cause');
   const points: StickingPoint[] = [];
   for (const point of all) {
+    const isItsOwnSentence = sentencesOf(account).some((sentence) => sentence.startsWith(point.words));
+    const isElsewhere = point.isPlaced && !causes.some(({ step }) => step === point.step);
     const standsAlone =
       point.shows === 'cause' ||
-      (point.isPlaced && point.shows !== 'way' && !causes.some(({ step }) => step === point.step));
+      (isElsewhere && (point.shows !== 'way' || (isItsOwnSentence && stepNamedIn(point.words, steps))));
     const same = points.find(
       ({ load, step }) =>
         load === point.load || (step === point.step && (point.shows !== 'cause' || saysTheSame(load, point.load))),
@@ -129,7 +135,7 @@ export async function findStickingPoints(
       );
   }
   if (points.length > 1) return points.slice(0, MOST_POINTS);
-  const whole = points[0]?.shows === 'cause' ? points[0] : await pointFor(kit, account, steps);
+  const whole = points[0]?.shows === 'cause' ? points[0] : await pointFor(kit, troubles.join(', ') || account, steps);
   const only =
     whole.shows === 'cause'
       ? whole

@@ -1,5 +1,6 @@
 // Signs read from the shape of the teacher's account, and answered in its own words.
-import { TOLD_STALLS, type ToldStall } from '../../practice/demands/told-stalls';
+import type { ToldStall } from '../../practice/demands/demand';
+import { TOLD_STALLS } from '../../practice/demands/told-stalls';
 import { isAffirming } from '../../safety/affirming';
 import { isLeftOut } from '../../task/left-out';
 import { fill } from '../../text/template';

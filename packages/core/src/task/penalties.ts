@@ -1,5 +1,5 @@
 // A task's words become the pupil's steps, so a threat is taken out even when it names no practice that is known.
-import { sentencesOf } from '../../text/sentences';
+import { sentencesOf } from '../text/sentences';
 
 const THREATENS = new RegExp(
   [
