@@ -95,7 +95,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
   },
   {
     cue: /\b(?:what if|can['’]?t breathe|worried|scared|afraid|frightened|it might|have to be sure)/i,
-    next: 'This sounds like fear. Ask what they picture happening, and agree a plan for it that they can keep in writing or pictures.',
+    next: 'This sounds like fear. Ask what they picture happening, and agree a plan for it that they can keep in writing or pictures. Any trouble breathing needs first aid first.',
   },
   {
     cue: /\b(?:can['’]?t sit|fizz|wriggl|need to (?:move|walk|run|stand|get up)|(?:legs|body) (?:\w+ )?(?:wants?|needs?|won['’]?t))/i,

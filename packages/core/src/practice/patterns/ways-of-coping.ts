@@ -186,7 +186,7 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
     teach:
       'Work out together when the urge comes, and practise asking for a short walk or a drink of water before that point.',
     act: 'Speak in private and without a lecture. Follow the school’s safety procedure, and get first aid if the student seems unwell.',
-    say: 'I can’t let you do that here. I do want to help with what makes you need it.',
+    say: 'I can’t let you do that. I do want to help with what makes you need it.',
     staff:
       'Tell the safeguarding lead, and offer the school nurse’s help with stopping. Plan a movement break before the usual time.',
     script: [
@@ -349,8 +349,7 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
       'Teach one quick way to say “come here” or “I’m waiting”, by picture, sign or button, and answer it at once.',
     act: 'Wipe it up without comment, and offer something for the hands or mouth.',
     say: 'You’re waiting. Here’s something to hold.',
-    staff:
-      'Shorten waits, keep the student’s way of communicating within reach, and offer water or gel play at other times.',
+    staff: 'Shorten waits, keep the student’s way of communicating within reach, and offer water play at other times.',
     script: [
       'Waiting can be hard for my body.',
       'I can show an adult that I need them.',
@@ -380,7 +379,7 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
     ],
     teach:
       'Practise a “not yet” card that brings a short rest somewhere comfortable, with a picture of what comes next.',
-    act: 'Keep the space around the student clear, and let one adult wait quietly. Nobody lifts or pulls.',
+    act: 'Check that the student is awake and unhurt, and get first aid if not. Keep the space clear, and let one adult wait quietly. Nobody lifts or pulls.',
     say: 'You can rest. I’ll wait here, and we’ll go when you’re ready.',
     staff: 'Offer a rest before the usual time, and allow extra minutes so that nobody has to hurry.',
     script: [

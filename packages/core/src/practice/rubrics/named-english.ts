@@ -846,7 +846,7 @@ export const ENGLISH_CRITERIA: readonly NamedCriterion[] = [
     levels: [
       'Picks a human action for an object',
       'Completes a frame that makes an object seem alive',
-      'Gives something human actions that suit the scene',
+      'Gives a non-human thing human actions that suit the scene',
       'Carries the idea through several lines to build a mood',
     ],
   },

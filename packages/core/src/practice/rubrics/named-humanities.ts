@@ -282,7 +282,7 @@ export const HUMANITIES_CRITERIA: readonly NamedCriterion[] = [
     called: /^(?:respect\w*(?: (?:language|disagreement|for others))?)$/i,
     levels: [
       'Picks the kinder of two ways to say something',
-      'Disagrees with a given starter',
+      'Uses a given starter to disagree',
       'Describes other views fairly, and questions ideas and not people',
       'Puts another view so well that its holder would agree',
     ],

@@ -423,7 +423,7 @@ export const MATHS_AND_SCIENCE_CRITERIA: readonly NamedCriterion[] = [
       'Says whether the points go up or down',
       'Picks the better of two drawn lines',
       'Draws one line that follows the trend, with points on both sides',
-      'Uses the line to estimate, and says where that is unsafe',
+      'Uses the line to estimate, and says where that is unreliable',
     ],
   },
   {

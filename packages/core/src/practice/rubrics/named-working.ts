@@ -175,7 +175,7 @@ export const WORKING_CRITERIA: readonly NamedCriterion[] = [
     levels: [
       'Puts pictures of the steps in order',
       'Does each step as it is called out',
-      'Does the taught steps gently and in order, on a partner or a dummy',
+      'Does the taught steps in order, using a dummy for any compressions, breaths or thrusts',
       'Explains what each step is for, and what to keep checking',
     ],
   },

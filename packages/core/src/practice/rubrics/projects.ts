@@ -344,7 +344,7 @@ export const PROJECTS: readonly SkillRubric[] = [
     criteria: rows('Checking for danger', 'First aid steps', 'Getting help'),
     supports: [
       'Give a photo card of the steps, and a script for the practice call.',
-      'Let anyone practise on a dummy, and ask before touching a partner.',
+      'Use only a dummy for CPR and choking practice. For other steps, ask before touching a partner.',
     ],
   },
   {

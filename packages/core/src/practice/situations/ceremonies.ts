@@ -14,7 +14,7 @@ export const CEREMONIES: readonly Situation[] = [
     happens: [
       ['There is usually a Mass, with prayers and singing.', 'Mass', 'musical-notes'],
       [
-        'Children usually go up in turn to receive the host. It is a thin, dry piece of bread.',
+        'Children usually go up in turn to receive the host. It looks and tastes like thin, dry bread.',
         'Receive the host',
         'bread',
       ],
@@ -37,7 +37,7 @@ export const CEREMONIES: readonly Situation[] = [
     happens: [
       ['There are usually prayers, readings and singing.', 'Prayers', 'musical-notes'],
       ['Each person usually goes up with their sponsor.', 'Go up', 'people-holding-hands'],
-      ['The bishop or priest usually puts a little oil on their forehead.', 'Oil', 'droplet'],
+      ['The bishop or priest usually puts a little oil on each person’s forehead.', 'Oil', 'droplet'],
     ],
     why: 'Confirmation is a step in belonging to the Church. The oil is a sign of blessing.',
     feel: 'I might feel proud or nervous. The oil might feel or smell strange.',

@@ -151,7 +151,7 @@ export const CLASSROOM: readonly Situation[] = [
     happens: [
       ['When people move fast or stand close, bodies can bump.', 'A bump', 'person-running'],
       ['Some bumps are accidents. They can still hurt.', 'It can hurt', 'adhesive-bandage'],
-      ['When anyone says “stop”, the game stops.', 'Stop', 'stop-sign'],
+      ['When anyone says “stop”, it is time to stop.', 'Stop', 'stop-sign'],
     ],
     why: 'It can be hard to tell how strong a touch is, or what someone meant.',
     feel: 'I might feel excited, then suddenly hurt or angry.',

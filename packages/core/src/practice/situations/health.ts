@@ -53,7 +53,7 @@ export const HEALTH: readonly Situation[] = [
     why: 'Baby teeth come out to make room for adult teeth.',
     feel: 'It might feel odd or sore. I might worry about when it will happen.',
     can: [
-      ['I can show an adult, and bite gently on a clean tissue.', 'teacher'],
+      ['If it comes out, I can show an adult and bite gently on a clean tissue.', 'teacher'],
       ['I can leave the tooth alone, and choose soft food.', 'bowl-with-spoon'],
     ],
     adult: 'An adult can help me rinse my mouth and keep the tooth safe.',
@@ -128,12 +128,15 @@ export const HEALTH: readonly Situation[] = [
     happens: [
       ['Some foods are not safe for my body.', 'Not for me', 'stop-sign'],
       ['Other people may eat things that I do not.', 'Different food', 'sandwich'],
-      ['An adult who knows my plan checks my food first.', 'Check first', 'teacher'],
+      ['An adult who knows my plan can check my food first.', 'Check first', 'teacher'],
     ],
     why: 'Bodies react to foods in different ways. Looking at a food does not show what is in it.',
     feel: 'I might feel left out or worried. It might seem unfair.',
     can: [
-      ['I can tell or show an adult straight away if I feel ill.', 'person-raising-hand'],
+      [
+        'I can tell or show an adult straight away if I feel ill, itchy, swollen or short of breath.',
+        'person-raising-hand',
+      ],
       ['I can say “no thanks” to food that has not been checked.', 'person-gesturing-no'],
     ],
     adult: 'An adult who knows my plan can help me, and find food that is safe for me.',

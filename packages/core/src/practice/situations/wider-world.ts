@@ -81,7 +81,7 @@ export const WIDER_WORLD: readonly Situation[] = [
     feel: 'I might feel let down if the plan changes. Layers might feel bulky.',
     can: [
       ['I can ask for a way to move indoors.', 'person-walking'],
-      ['I can show an adult if my clothes feel wrong.', 'coat'],
+      ['I can show an adult if my clothes feel wrong, or my skin hurts or goes numb.', 'coat'],
     ],
     adult: 'An adult can tell me as soon as they know the plan.',
   },
@@ -96,7 +96,7 @@ export const WIDER_WORLD: readonly Situation[] = [
       ['They may buzz or move quickly. Some can sting or bite.', 'It moves', 'butterfly'],
       ['They usually move on if they are left alone.', 'It goes', 'wind-face'],
     ],
-    why: 'They are usually looking for food or a way out. They are not looking for me.',
+    why: 'They are usually looking for food or a way out. Most are not looking for me.',
     feel: 'I might feel very scared, and want to get away fast.',
     can: [
       ['I can walk away to an adult.', 'person-walking'],
@@ -113,9 +113,9 @@ export const WIDER_WORLD: readonly Situation[] = [
     happens: [
       ['The sky may get darker and the air cooler for a while.', 'Darker', 'crescent-moon'],
       [
-        'Looking at the sun can hurt eyes. People may look only through eclipse glasses.',
+        'Looking at the sun can hurt eyes. People need eclipse glasses to look. Sunglasses are not enough.',
         'Eclipse glasses',
-        'sunglasses',
+        'warning',
       ],
       ['Then the light comes back.', 'Light again', 'sun'],
     ],
@@ -123,7 +123,7 @@ export const WIDER_WORLD: readonly Situation[] = [
     feel: 'I might feel amazed or uneasy.',
     can: [
       ['I can choose not to look at the sky at all.', 'eyes'],
-      ['I can ask an adult to check my eclipse glasses.', 'sunglasses'],
+      ['I can ask an adult to check my eclipse glasses.', 'teacher'],
     ],
     adult: 'An adult can show me how to keep my eyes safe.',
   },

@@ -41,6 +41,7 @@ export const CLOTHES_AND_CARE: readonly Skill[] = [
       ['Tie a bow at the top.', 'Tie a bow', 'running-shoe'],
       ['Put on the other skate in the same way.', 'Other skate', 'repeat-button'],
       ['Stand up holding the rail and check that your heels stay down.', 'Stand and check', 'person-standing'],
+      ['Take off the blade guards before you step on the ice.', 'Guards off', 'warning'],
     ],
     adapt:
       'Waxed laces stay tight between pulls, and a lace hook saves sore fingers. Practise away from the changing-room rush.',
@@ -456,30 +457,6 @@ export const CLOTHES_AND_CARE: readonly Skill[] = [
     ],
     adapt:
       'Use a mirror, and follow the audiologist’s advice where it differs. Listening breaks are the learner’s choice.',
-  },
-  {
-    ...BODY_SKILL,
-    id: 'spacer',
-    phrases: [
-      'using an inhaler and spacer with a trained adult',
-      'taking a puffer through a spacer',
-      'using an asthma pump with a spacer',
-    ],
-    cue: /\b(?:inhaler|puffer|spacer\b)/i,
-    name: 'Using an inhaler and spacer with a trained adult',
-    steps: [
-      ['Go to the adult who has your asthma plan.', 'Go to adult', 'health-worker'],
-      ['Check together that the inhaler has your name on it.', 'Check my name', 'label'],
-      ['Take off the caps.', 'Caps off', 'pinching-hand'],
-      ['Shake the inhaler.', 'Shake', 'open-hands'],
-      ['Push it into the end of the spacer.', 'Into the spacer', 'link'],
-      ['Close your lips round the mouthpiece.', 'Lips round it', 'mouth'],
-      ['Press and breathe as your own asthma plan says, with the adult counting.', 'Follow my plan', 'lungs'],
-      ['Put the caps back on.', 'Caps on', 'pinching-hand'],
-      ['Tell or show the adult how your breathing feels.', 'How I feel', 'speech-balloon'],
-    ],
-    adapt:
-      'The learner’s asthma plan sets the dose and method and overrides these steps. Teach when they are well: in an attack the adult takes over at once.',
   },
   {
     ...BODY_SKILL,

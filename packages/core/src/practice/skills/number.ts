@@ -99,7 +99,7 @@ export const NUMBER: readonly Skill[] = [
     name: 'Factorising into one bracket',
     steps: [
       ['Find the biggest number that divides into every term.', 'Biggest factor', 'divide'],
-      ['Find any letter that is in every term.', 'Shared letter', 'input-latin-letters'],
+      ['Find any letter that is in every term, and take its lowest power.', 'Shared letter', 'input-latin-letters'],
       ['Write these in front of an empty bracket.', 'Outside the bracket', 'writing-hand'],
       ['Divide each term by what is outside.', 'Divide each term', 'divide'],
       ['Write the results inside the bracket, with their signs.', 'Inside the bracket', 'writing-hand'],
@@ -156,7 +156,7 @@ export const NUMBER: readonly Skill[] = [
     name: 'Collecting like terms',
     steps: [
       [
-        'Circle every term with the first letter, including the sign before it.',
+        'Circle the first term and all with the same letters and powers, including their signs.',
         'Circle one kind',
         'hollow-red-circle',
       ],
@@ -179,7 +179,11 @@ export const NUMBER: readonly Skill[] = [
       ['Write a² + b² = c².', 'Write the rule', 'writing-hand'],
       ['Write it again with the two lengths that you know.', 'Put numbers in', 'input-numbers'],
       ['Square both lengths.', 'Square them', 'multiply'],
-      ['Add the squares to find c², or subtract them for a shorter side.', 'Add or subtract', 'plus'],
+      [
+        'Add the squares to find c², or take the smaller from the bigger for a shorter side.',
+        'Add or subtract',
+        'plus',
+      ],
       ['Take the square root of the result.', 'Square root', 'calculator'],
       ['Write the answer with its unit.', 'Answer', 'check-mark-button'],
     ],
@@ -429,7 +433,7 @@ export const NUMBER: readonly Skill[] = [
       ['Multiply the ones.', 'Ones', 'multiply'],
       ['Write the ones of the result, and carry any tens.', 'Write and carry', 'writing-hand'],
       ['Multiply the next digit and add what you carried.', 'Next digit', 'multiply'],
-      ['Write that result in the same way, until no digits are left.', 'Keep going', 'repeat-button'],
+      ['Write and carry in the same way, but write the last digit’s result in full.', 'Keep going', 'repeat-button'],
       ['Check the answer against an estimate.', 'Check', 'check-mark-button'],
     ],
     adapt: 'Give a times-table square, and a row of small boxes for the carried digits.',
@@ -732,7 +736,7 @@ export const NUMBER: readonly Skill[] = [
       ['Write × 10 after this new number.', 'Times ten', 'multiply'],
       ['Count the places between the old point and the new one.', 'Count the places', 'input-numbers'],
       ['Write that count as the power of ten.', 'Write the power', 'writing-hand'],
-      ['Make the power negative if the first number was less than one.', 'Check the sign', 'minus'],
+      ['Make the power negative if the number that you started with was less than one.', 'Check the sign', 'minus'],
     ],
     adapt: 'Use squared paper, and draw a hop for each place. Keep to large numbers at first.',
   },

@@ -101,6 +101,7 @@ export const OUT_AND_ABOUT: readonly Skill[] = [
       ['Click your seat belt shut, if there is one.', 'Belt on', 'link'],
       ['Stay in your seat until it stops at your place.', 'Ride', 'bus'],
       ['Get off with your bag, holding the rail.', 'Get off', 'person-walking'],
+      ['Step well away from it, and cross a road only when an adult signals.', 'Step well away', 'warning'],
     ],
     adapt:
       'Agree one seat that is always theirs, and practise while it is parked and empty. Offer headphones for the ride.',
@@ -213,7 +214,7 @@ export const OUT_AND_ABOUT: readonly Skill[] = [
       ['Read the price.', 'Read the price', 'label'],
       ['Point to the number before the dot.', 'Before the dot', 'backhand-index-pointing-right'],
       ['Count out that much in whole notes or coins.', 'Count it out', 'coin'],
-      ['Add one more if the number after the dot is not zero.', 'One more', 'plus'],
+      ['Add one more pound, dollar or euro if the number after the dot is not zero.', 'One more', 'plus'],
       ['Hand over the money.', 'Pay', 'open-hands'],
       ['Wait for your change and put it away.', 'Take change', 'check-mark-button'],
     ],
@@ -234,7 +235,7 @@ export const OUT_AND_ABOUT: readonly Skill[] = [
       ['Go out when the doors are fully open.', 'Go out', 'right-arrow'],
     ],
     adapt:
-      'Carry a card with the floor number, and show the alarm button on a calm day. Follow the evacuation plan in a fire.',
+      'Carry a card with the floor number, and show the alarm button on a calm day. Teach that the lift is not used in a fire, unless their evacuation plan says so.',
   },
   {
     ...SPEAKING_UP,

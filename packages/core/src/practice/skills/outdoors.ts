@@ -170,6 +170,7 @@ export const OUTDOORS: readonly Skill[] = [
       ['Press the compost down gently.', 'Press gently', 'open-hands'],
       ['Push in a label.', 'Label', 'label'],
       ['Water it.', 'Water', 'droplet'],
+      ['Wash your hands.', 'Wash hands', 'wash-hands'],
     ],
     adapt: 'Work in a tray at table height, with gloves and a scoop. Begin with sturdy plants, such as beans.',
   },

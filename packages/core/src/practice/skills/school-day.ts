@@ -250,8 +250,8 @@ export const SCHOOL_DAY: readonly Skill[] = [
     name: 'Leaving when the fire alarm rings',
     steps: [
       ['Stop and leave your things when the alarm rings.', 'Leave my things', 'bell'],
-      ['Go straight to the nearest adult, covering your ears if you like.', 'Go to adult', 'teacher'],
-      ['Walk out with them by the nearest safe exit.', 'Walk out now', 'emergency-exit'],
+      ['Walk straight to the nearest safe exit, covering your ears if you like.', 'Go to exit', 'door'],
+      ['Walk out with an adult, or by yourself if none is with you.', 'Walk out now', 'emergency-exit'],
       ['Walk to the meeting place.', 'Meeting place', 'person-walking'],
       ['Answer your name with a word, a sign or a card.', 'I am here', 'raised-hand'],
       ['Stay with your adult until they say that it is safe.', 'Wait outside', 'hourglass-not-done'],
@@ -298,7 +298,7 @@ export const SCHOOL_DAY: readonly Skill[] = [
       ['Kneel or sit to pray.', 'Kneel or sit', 'person-kneeling'],
     ],
     adapt:
-      'Check the steps with the parish and family. Rehearse in the quiet church with unconsecrated hosts, so that the taste is known.',
+      'Check the steps with the parish and family, and ask about allergies, since hosts contain wheat. Rehearse in the quiet church with unconsecrated hosts, so that the taste is known.',
   },
   {
     ...ROUTINE,

@@ -16,6 +16,7 @@ export const SCIENCE: readonly Skill[] = [
       ['Stand the cover slip on its edge beside the drop.', 'Cover slip', 'pinching-hand'],
       ['Lower it slowly over the sample.', 'Lower it', 'open-hands'],
       ['Blot the edges with the paper towel.', 'Blot', 'roll-of-paper'],
+      ['Wash your hands.', 'Wash hands', 'wash-hands'],
     ],
     adapt: 'Use plastic slides and cover slips on a dark mat. An adult deals with any broken glass or spilt stain.',
   },
@@ -29,7 +30,7 @@ export const SCIENCE: readonly Skill[] = [
       ['Put on your eye protection.', 'Goggles on', 'goggles'],
       ['Clamp the burette upright with its tap closed.', 'Clamp burette', 'test-tube'],
       ['Fill it through a funnel below eye level, with the adult.', 'Fill it', 'pouring-liquid'],
-      ['Take out the funnel and run a little through to fill the tip.', 'Fill the tip', 'droplet'],
+      ['Take out the funnel and run a little into a waste beaker to fill the tip.', 'Fill the tip', 'droplet'],
       ['Write the start reading, from the bottom of the curve at eye level.', 'Start reading', 'eyes'],
       ['Measure the other solution into the flask with a pipette and filler.', 'Fill the flask', 'alembic'],
       ['Add a few drops of indicator.', 'Indicator', 'droplet'],
@@ -110,7 +111,8 @@ export const SCIENCE: readonly Skill[] = [
       ['Hold the tip over the other container.', 'Move across', 'test-tube'],
       ['Squeeze gently and count the drops.', 'Count the drops', 'input-numbers'],
     ],
-    adapt: 'Practise with coloured water on a tray, with the two containers touching.',
+    adapt:
+      'Practise with coloured water on a tray, with the two containers touching. Chemicals need eye protection and an adult.',
   },
   {
     ...ROUTINE,

@@ -13,7 +13,7 @@ test('every skill has its own id, and 4 to 10 short, affirming steps', () => {
   expect([...lines, ...ALL_SKILLS.map(({ adapt }) => adapt)].filter((line) => !isAffirming(line))).toEqual([]);
 });
 
-test.each(['spacer', 'glucose', 'emergency-call', 'fire-steel', 'bunsen', 'pillar-drill', 'pool-entry'])(
+test.each(['glucose', 'emergency-call', 'fire-steel', 'bunsen', 'pillar-drill', 'pool-entry'])(
   'the skill “%s” is never given to a pupil to follow alone',
   (id) => {
     expect(ALL_SKILLS.map((skill) => skill.id)).toContain(id);

@@ -57,6 +57,7 @@ export const SPORT_AND_MUSIC: readonly Skill[] = [
     cue: /\b(?:over(?:arm|hand) throw|throw\w* (?:\S+ ){0,3}over(?:arm|hand)|javelin|vortex)/i,
     name: 'Throwing overarm',
     steps: [
+      ['Check that nobody is in the way.', 'Check around', 'eyes'],
       ['Stand side-on, with your throwing arm at the back.', 'Side-on', 'person-standing'],
       ['Point your other hand at the target.', 'Point', 'backhand-index-pointing-right'],
       ['Lift your throwing hand back behind your ear.', 'Arm back', 'flexed-biceps'],
@@ -268,8 +269,8 @@ export const SPORT_AND_MUSIC: readonly Skill[] = [
     cue: /\b(?:badminton|shuttlecock|birdie)/i,
     name: 'Serving in badminton',
     steps: [
-      ['Hold the racket as if shaking its handle.', 'Grip', 'open-hands'],
-      ['Stand with your other foot in front.', 'Feet ready', 'footprints'],
+      ['Hold the racket as if shaking hands with its handle.', 'Grip', 'open-hands'],
+      ['Stand with the foot opposite your racket hand in front.', 'Feet ready', 'footprints'],
       ['Pinch the shuttle by its feathers, below your waist.', 'Hold the shuttle', 'pinching-hand'],
       ['Draw the racket back low.', 'Racket back', 'tennis'],
       ['Let go of the shuttle and swing gently forwards.', 'Drop and hit', 'tennis'],
