@@ -11,7 +11,7 @@ const PHOTOGRAPH_IT = 'Photograph each stage as someone who knows the skill does
 /** The first whose cue fits is used, and the last fits anything. */
 export const FAMILIES: readonly Family[] = [
   {
-    cue: /\b(?:wheelchair|hoist|walker|standing frame|crutch|catheter|stoma|tube feed|peg feed|insulin|medic|pills?\b|epi-?pen|contact lens|eye drops|physio|prosthe|tampon)/i,
+    cue: /\b(?:wheelchair|hoist|walker|standing frame|crutch|catheter|stoma|tube feed|peg feed|inhaler|puffer(?! (?:jacket|coat))|asthma|insulin|medic|pills?\b|epi-?pen|contact lens|eye drops|physio|prosthe|tampon)/i,
     before: ['Go to the adult who is named in your care plan', 'Check together that everything in the plan is ready'],
     after: ['Tell or show the adult whether you are comfortable', 'Tick it off on your record, with the adult'],
     adapt: 'Ask the nurse or therapist who wrote the care plan for its exact steps, and type those in.',
