@@ -2,6 +2,7 @@ import { withoutFullStop } from './words';
 
 const ABBREVIATION =
   /(?:^|[\s(])(?:e\.g|i\.e|vs|approx|Mr|Mrs|Ms|Dr|Sra?|Mme|St|Fig|No|incl?|pp?|pg|ex|(?<!(?:ample|ource|agram|igure|[Pp]art|roup|able|ube|ask|[Bb]ox) )[A-Z])\.$/;
+const SHORT_MONTH = /\b(?:Jan|Feb|Mar|Apr|Aug|Sept?|Oct|Nov|Dec)\.$/;
 // Matching only from the first mark of a run keeps a line of dots linear.
 const SENTENCE_END = /(?<![.!?])[.!?]+["'”’)\]*]*(?=\s+[^\s\p{Ll}])|\.(?=\s)/gu;
 
@@ -14,7 +15,8 @@ export function splitSentences(line: string): string[] {
     const tail = line.slice(Math.max(start, end - 9), end);
     const isListNumber = end - start < 6 && /^\s*\d+\.$/.test(tail);
     const runsOn = /(?:\.\.|etc|mins?| no|\b[Cc]h)\.$/.test(tail) && /^\s\p{Ll}/u.test(line.slice(end, end + 2));
-    if (ABBREVIATION.test(tail) || isListNumber || runsOn) continue;
+    const isDate = SHORT_MONTH.test(tail) && /^\s\d/.test(line.slice(end, end + 2));
+    if (ABBREVIATION.test(tail) || isListNumber || runsOn || isDate) continue;
     sentences.push(line.slice(start, end).trim());
     start = end;
   }

@@ -4,20 +4,17 @@ import { plainWords, usualSpelling } from '../pupil-words/spelling';
 import { DAY_ACTIVITIES } from './activities';
 import type { DayActivity, Give } from './activity';
 
-export type ActivityAdvice = Pick<DayActivity, 'give' | 'lighter' | 'recharge' | 'isTimetabled'> & {
-  isGeneral?: boolean;
-};
+export type ActivityAdvice = Pick<DayActivity, 'give' | 'lighter' | 'recharge' | 'isTimetabled'>;
 
 const finder = createFinder(DAY_ACTIVITIES);
 const MAY_BE_A_NEED = 0.5;
 const SURE_WITHOUT_CUE = 0.62;
 const SHORT_WORD = 5;
 
-// Something unrecognised may be a need, so it is never put off.
+// Something unrecognised may be a need, so it is never put off or cut down.
 const ANY_ACTIVITY: ActivityAdvice = {
   give: 'shrink',
-  lighter: 'Tell an adult which part is hardest. Ask for help with that part, or for less of it.',
-  isGeneral: true,
+  lighter: 'Keep this in your day. Tell an adult which part is hardest, and ask for help with that part.',
   recharge: 'Take ten quiet minutes, or move in a way you like.',
 };
 
@@ -41,5 +38,5 @@ export async function adviceFor(kit: Kit, name: string): Promise<ActivityAdvice>
   const named = masking ?? giving('never') ?? giving('stop') ?? cued[0];
   if (named || !alike) return named?.entry ?? ANY_ACTIVITY;
   // Likeness alone does not show that something can be put off.
-  return alike.entry.give === 'move' ? { ...alike.entry, give: 'shrink', isGeneral: true } : alike.entry;
+  return alike.entry.give === 'move' ? { ...alike.entry, give: 'shrink' } : alike.entry;
 }

@@ -174,7 +174,7 @@ export const FORMATS: Record<FormatId, Format> = {
   },
   reminder: {
     name: 'Picture checklist',
-    why: 'The list does the remembering. All {count} things stay in view, and they can be done in any order.',
+    why: 'The list does the remembering. All {count} things stay in view until each is ticked.',
     introduce: [
       'Fix it where the things are needed, and check it together once: point to “{first}”, find it and tick it.',
       'After that, point to the list in place of naming what is missing, and let the student do the ticking.',

@@ -8,7 +8,7 @@ const row = (name, cost, must = false) => ({ name, cost, must });
 const plan = (spoons, activities) => resultOf(spoonTheoryPlanner, { spoons, activities });
 const sum = (numbers) => numbers.reduce((a, b) => a + b, 0);
 
-const NEEDS = ['Lunch', 'Take my meds', 'Toilet', 'Rest', 'Drink', 'Brekfast', 'Inhaler'];
+const NEEDS = ['Lunch', 'Take my meds', 'Toilet', 'Rest', 'Drink', 'Brekfast', 'Washroom', 'Inhaler'];
 const cost = fc.integer({ min: 0, max: 7 });
 
 test('flags 10 spoons against 8 as 2 over, and says where they run out', async () => {
@@ -68,9 +68,10 @@ test.each(['Keeping still', 'Not stimming', 'Eye contact'])('%s never has to sta
   expect(texts[2]).toMatch(/do not have to hide[^]*needs 1 spoon/);
 });
 
-test('offers to move an unknown, optional activity when the day still does not fit', async () => {
+test('an unknown activity may be a need, so it stays and gets help', async () => {
   const { items } = await plan(2, [row('Zorbing', 6), row('Lunch', 1)]);
-  expect(items[2].find((item) => /another day/.test(item.text)).label).toBe('Zorbing');
+  const advice = items[2].filter(({ label }) => label === 'Zorbing').map(({ text }) => text);
+  expect(advice).toEqual([expect.stringMatching(/^Keep this in your day/)]);
 });
 
 test('a timetabled lesson is swapped for rest, since it cannot be put off', async () => {

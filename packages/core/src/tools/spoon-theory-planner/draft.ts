@@ -54,15 +54,8 @@ function whenOver(day: Activity[], spoons: number): Draft[] {
   if (!ask) return fixed(lines);
 
   const hardest = costliest(day.filter((row) => isKept(row) && row.give !== 'never' && row.cost > 0));
-  // It may be a need that we do not know, so only the pupil can say whether it can wait.
-  const optional = costliest(day.filter((row) => row.isGeneral && !isKept(row) && row.cost > 0));
   return fixed([
     ...lines,
-    optional &&
-      line('If you do not need this today, ask if it can move to another day.', {
-        label: labelOf(optional),
-        picture: 'spiral-calendar',
-      }),
     hardest &&
       line(`This stays, but help could make it lighter. ${hardest.lighter}`, {
         label: labelOf(hardest),
@@ -105,8 +98,8 @@ function recharge(day: Activity[], spoons: number): Draft[] {
 export const draft: Drafter<typeof spoonTheoryPlanner> = async ({ spoons, activities }, kit) => {
   const day = await Promise.all(
     activities.map(async (row): Promise<Activity> => {
-      const { give, lighter, recharge, isGeneral, isTimetabled } = await adviceFor(kit, row.name);
-      return { ...row, give, lighter, recharge, isGeneral, isTimetabled };
+      const { give, lighter, recharge, isTimetabled } = await adviceFor(kit, row.name);
+      return { ...row, give, lighter, recharge, isTimetabled };
     }),
   );
   const used = totalCost(day);

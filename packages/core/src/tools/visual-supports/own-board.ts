@@ -24,7 +24,7 @@ const listBoard =
     const { items, kind = 'sequence' } = listIn(text, wanted) ?? {};
     if (!items) return undefined;
     const cards = await Promise.all(items.map(({ label, time }) => card(kit, label, time)));
-    const format = kind === 'reminder' && wanted !== 'choice' ? kind : (wanted ?? kind);
+    const format = wanted ?? kind;
     return { format, cards: format === 'choice' ? [...cards, SOMETHING_ELSE] : cards };
   };
 
