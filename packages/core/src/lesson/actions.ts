@@ -23,7 +23,10 @@ function withBaseVerbs(words: string): string {
     const isVerbHere =
       verb.endsWith(ending) &&
       isDoingVerb(baseVerb(verb) ?? '') &&
-      (isPaired || ending === 'ing' || OBJECT_FOLLOWS.test(rest) || /^\w+ \w+ly\b/.test(rest));
+      (isPaired ||
+        ending === 'ing' ||
+        OBJECT_FOLLOWS.test(rest) ||
+        /^\w+ (?:\w+ly|through|across|along|over|off|away)\b/.test(rest));
     return isVerbHere ? inBaseForm(rest) : rest;
   });
 }
@@ -51,12 +54,12 @@ function toSecondPerson(words: string): string {
     .replace(/ and to (?=\w+ (?:the|an?|how|what|your|it|them)\b)/, ' and ')
     .replace(/ and (?:must|should|will) /, ' and ')
     .replace(
-      /\b(next to|beside|opposite|in front of|around|bother\w*|surpris\w+|interest\w*|matter\w* (?:most )?to|important to|reminds?|makes? (?=them (?:feel|think))) ?them\b/g,
+      /\b(next to|beside|opposite|in front of|around|(?:that|which) (?:hits?|stress(?:es)?|worr(?:y|ies)|scares?|helps?|confuses?|inspires?)|bother\w*|surpris\w+|interest\w*|matter\w* (?:most )?to|important to|reminds?|makes? (?=them (?:feel|think))) ?them\b/g,
       (_, words: string) => `${words.trim()} you`,
     )
     .replace(/\bhim(?: or |\/)her\b/gi, 'you')
     .replace(
-      /\b(?:he(?: or |\/)she|they)\b(?= ?(?:['’](?:ve|d|ll)|have|had|can|could|would|will|might|think|thought|know|feel|felt|want|need|like|see|saw|hear|notice|learn|found|find|got|get|made|chose|did|do|agree|read|wrote|use|work|go|finish|observe|predict|remember|just|already|roll|play|collect|creat|infer|put|pick|wish|plan|chang|enjoy|discover|measur|record|come|meet|walk|listen|watch|believe|live|should|must|drew|built|are \w+ing))/gi,
+      /\b(?:he(?: or |\/)she|they)\b(?= ?(?:['’](?:ve|d|ll)|have|had|can|could|would|will|might|think|thought|know|feel|felt|want|need|like|see|saw|hear|notice|learn|found|find|got|get|made|chose|did|do|agree|read|wrote|use|work|go|finish|observe|predict|remember|just|already|roll|play|collect|creat|infer|put|pick|wish|plan|chang|enjoy|discover|measur|record|come|meet|walk|listen|watch|believe|live|should|must|drew|built|lost|spent|missed|are \w+ing))/gi,
       'you',
     )
     .replace(/^((?:(?!\w{3}[^s]s\b)[^])*?)\bthey\b(?! (?:are|were)\b)/i, '$1you')
@@ -114,7 +117,7 @@ const withoutAsides = (words: string) =>
   oneLine(
     words
       .replace(/(?<=\s)[([][^()[\]]*\p{L}{3}[^()[\]]*[)\]]/gu, '')
-      .replace(/ \(\d+\)$| x\d\b| if nec\b\.?|,? please\.?$/g, '')
+      .replace(/ \(\d+\)$| x\d\b| if nec\b\.?|,? please\.?$|,? etc\b\.?/g, '')
       .replace(SLASHED, (all) =>
         listOf(
           all.split(/ ?\/ ?/),

@@ -50,7 +50,7 @@ export const unshouted = (text: string): string =>
   /\p{Ll}/u.test(text) || !/\p{Lu}{4}/u.test(text) ? text : capitalise(text.toLowerCase());
 
 function toLine(text: string): Line {
-  const heading = /^(?:#\s+|#{2,6}\s*)/.exec(text);
+  const heading = /^#{1,6}(?:\s+|(?=[A-Z][a-z]))/.exec(text);
   if (heading) return { raw: text.slice(heading[0].length), marked: true };
   const unbulleted = text
     .replace(BULLET, '')

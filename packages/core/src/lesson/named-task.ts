@@ -69,7 +69,7 @@ export function namedTask(text: string): Directive | undefined {
   if (page) return order(`answer ${questions} on ${page}`);
   if (/^(?:page|activity|exercise) \d/i.test(name)) return order(`do ${name}`);
   if (/^questions? \d[\d ,–-]*(?:$|(?:in|on|from) )/i.test(name)) return order(`answer ${name}`);
-  if (/^(?:results|findings|data|observations|answers|ideas) (?:in|into|on) /i.test(name))
+  if (/^(?:results|findings|observations|answers|ideas) (?:in|into|on) (?!slide)/i.test(name))
     return order(`write their ${uncapitalise(name)}`);
   if (
     /^(?:\d|one|two|three) (?:\w+ )?(?:things?|ways?|reasons?|examples?|words?|adjectives|ideas?|targets?|differences?)\b/i.test(

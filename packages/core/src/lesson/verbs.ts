@@ -35,7 +35,7 @@ const DOING = wordSet(`
   swim synthesise synthesize tackle tighten tilt tip transfer trim tuck tune unscramble vary wind flag pivot
   browse clamp mash preheat quiz redesign rule seal square tease crumble dampen encode flick indicate insulate moisten
   prop redo release retest reweigh rewire scoop scrape scrunch squash squish stitch submerge thicken twirl unroll
-  animate carve cite deduce drizzle engrave erase fasten gallop inflate infer negotiate nod resize rewind scroll shorten
+  animate carve cite deduce drizzle engrave erase export fasten gallop inflate infer negotiate nod resize rewind scroll shorten
   sniff sow sway sweep unwrap
 `);
 

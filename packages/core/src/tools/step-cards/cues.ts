@@ -64,6 +64,7 @@ function wordingCues({ text, cutAt, thingFrom, isUnnamed, words, first, last }: 
     ['colon', text.includes(':')],
     ['quotation', /["“]/.test(text)],
     ['question', text.endsWith('?')],
+    ['someone’s', / \p{Lu}\p{Ll}+['’]s /u.test(text)],
     ['number', /\d/.test(text)],
     ['name', / \p{Lu}\p{Ll}/u.test(text)],
     ['no determiner', !/\b(?:the|an?|your|each|one|two|three|\d+|wh\w+|how)\b/i.test(text)],

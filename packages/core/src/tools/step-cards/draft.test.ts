@@ -183,6 +183,7 @@ describe('step cards', () => {
     ['Plan B costs ten pounds a month.', /^Plan B/m],
     ['Plant roots usually take water from the soil.', /^Plant/m],
     ['They label the pots sun, shade and dark.', /sun$/m],
+    ['Put the bean in a cup. Stand on windowsill.', /^Stand on/m],
     ['The settlers were hungry and had to hunt the deer.', /hunt/i],
   ])('makes no order out of “%s”', (sentence, order) => {
     const proposed = proposalsOf(readLesson(`Pupils draw a table. ${sentence}`).moments).map(({ text }) => text);

@@ -8,7 +8,7 @@ const WRITES_IT_DOWN = /^(?:record|tally|label|note|write down)\b/;
 const RUN_OF_VERBS = /^\w+(?:, \w+)*,? and \w+/;
 
 export const laterActions = (text: string) =>
-  [...text.matchAll(/(?:\band|\bthen|,) (?=(\w+) (?!of\b|and\b|or\b))/g)].filter(
+  [...text.matchAll(/(?:\band|\bthen|,) (?=(\w+)(?: (?!of\b|and\b|or\b)|(?<=, \w+)(?:$|, (?!.* and ))))/g)].filter(
     ({ 1: word, index }) => isDoingVerb(word!) && index >= (RUN_OF_VERBS.exec(text)?.[0].length ?? 0),
   );
 

@@ -61,7 +61,7 @@ export function lacksItsObject(card: string): boolean {
 }
 
 const CARRIES_ON =
-  /^(?:keep \w+ing|repeat|continue|carry on|redo|retest|reweigh|alternate|do the same|(?:swap|switch|change|rotate)(?: over| roles| jobs| places|$| at| after| when))\b|\b(?:again|(?:\d|one|two|three|some) (?:more|other)|the (?:other|remaining|second|third|next)|each time|that (?:way|many)|steps? \d|back to \d)\b|^\w+(?: down)? (?:the|your) (?:number|result|answer|total|score|time)$/i;
+  /^(?:keep \w+ing|repeat|continue|carry on|redo|retest|reweigh|alternate|do the same|(?:swap|switch|change|rotate)(?: over| roles| jobs| places|$| at| after| when))\b|\b(?:again|(?:\d|one|two|three|some) (?:more|other)|the (?:other|remaining|second|third|next)|each time|that (?:way|many)|steps? \d|back to \d)\b|^\w+(?: down)? (?:the|your) (?:number|result|answer|total|score|time)$|^write \S+ (?:full )?sentences?$/i;
 
 /** It makes sense only straight after the step before it. */
 export const leansBack = (card: string): boolean =>

@@ -58,6 +58,7 @@ function isStatement(words: readonly Word[]): boolean {
   const verb = rest.find(({ tag }) => tag !== 'Adverb');
   return (
     words.length > 6 &&
+    isDoingVerb(opening!.bare) &&
     !/^(?:watch|help|let|have|make|see|hear)$/.test(opening!.bare) &&
     /^\p{Ll}{3,}[^s]s$/u.test(noun!.typed) &&
     /Infinitive|Verb/.test(verb?.tag ?? '') &&
@@ -70,11 +71,13 @@ export function isMisread(words: readonly Word[], first: number, last: number): 
   const typed = stretch(words, first, last);
   const isAim = first === 1 && words[0]!.typed === 'To';
   const isOneChoice = words[first - 1]?.bare === 'or';
+  const isSubject = words[first + 2]?.tag === 'Copula' && /Noun|Plural/.test(words[first + 1]!.tag) && last > first + 1;
   const isInAQuestion = /\?\W*$/.test(typed) && !/[:"“'‘(–—,]| - |^talk to/i.test(typed);
   return (
     isAim ||
-    (first === 0 && isStatement(words)) ||
+    (first <= 3 && isStatement(words)) ||
     isOneChoice ||
+    isSubject ||
     isInAQuestion ||
     IS_LETTERED.test(typed) ||
     NOUN_AFTER_ALL.test(typed) ||

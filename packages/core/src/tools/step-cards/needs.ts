@@ -16,12 +16,15 @@ const REACH = 12;
 const MAKES =
   /(?:^|\b(?:to|and) )(?:make|draw|sketch|write|draft|build|create|design|cut out|choose|pick|select|list|rule|plan|compose|invent|brainstorm|collect|mix|find|prepare|set up)\b/i;
 const TAKEN_AS_KNOWN =
-  /\b(the|your|each|both|this|these|those|(?<=\b(?:of|as|in|to|for|about|on|with|does|is|^\w+) )that) ((?:[\p{L}-]+ )?[\p{L}-]+)/giu;
+  /\b(the|your|each|both|this|these|those|such(?! as)|(?<=\b(?:of|as|in|to|for|about|on|with|does|is|^\w+) )that) ((?:[\p{L}-]+ )?[\p{L}-]+)/giu;
 const ALWAYS_THERE = new Set(
   contentStems(
     'book partner group team class teacher name hand board own top bottom back end page sheet lesson question',
   ),
 );
+const QUESTION = /^Answer(?: the question)?:/;
+const OWN_WORK = /^(?!look|listen|watch|get|read|find|talk|discuss|choose|pick|answer(?: the question)?:)/i;
+const LOOKS_BACK = /\b(?:did|have|could) you (\w+)|\byou (?:have )?(\w{3,}ed|got|made|found|saw)\b|\bwhat happened\b/i;
 /** Work that has nothing to go on until an earlier kind of work is done. */
 const FOLLOWS: readonly [later: RegExp, earlier: RegExp][] = [
   [
@@ -33,12 +36,8 @@ const FOLLOWS: readonly [later: RegExp, earlier: RegExp][] = [
     /^(?:read|reread|watch (?!the teacher)|listen to|study)/i,
   ],
   [
-    /\b(?:did|have|could) you\b|\bwhat happened\b|\byou (?:\w+ed|got|made|found|saw)\b/i,
-    /^(?!Answer|Listen to the teacher)/,
-  ],
-  [
     /\byour work\b|^(?:perform|rehearse|present|edit|swap|add|adjust|label|stir|(?:drop|pour) (?:in|over))\b/i,
-    /^(?!look|listen|watch|get|read|find|talk|discuss|choose|pick)/i,
+    OWN_WORK,
   ],
 ];
 
@@ -53,7 +52,7 @@ function thingsNeeded(text: string, place: number, steps: readonly Step[]): Need
     const stems = contentStems(name!).filter((stem) => !ALWAYS_THERE.has(stem));
     if (stems.length === 0 || stems.some((stem) => own.includes(stem))) return [];
     const metBy = placesOf(steps, place, (step) => contentStems(step.text).some((stem) => stems.includes(stem)));
-    if (/^th(?:is|at|[eo]se)$/i.test(determiner!))
+    if (/^(?:this|that|these|those|such)$/i.test(determiner!))
       return { metBy: metBy.length > 0 ? metBy : [place - 1], otherwise: 0.3 };
     if (metBy.every((at) => isBeforeTheWork(steps[at]!)))
       return /each|both/i.test(determiner!) && carriesOnAPassage ? { metBy: [place - 1], otherwise: 0.7 } : [];
@@ -61,22 +60,39 @@ function thingsNeeded(text: string, place: number, steps: readonly Step[]): Need
   });
 }
 
+/** The step that a leaning card leans on. A question in between hands nothing on. */
+function stepBefore({ moment, sentence }: Step, place: number, steps: readonly Step[]): number[] {
+  const isNear = (step: Step) =>
+    sentence - step.sentence <= 3 && (step.moment.heading === moment.heading || moment.opensNumberedItem === true);
+  return placesOf(steps, place, (step) => !QUESTION.test(step.text))
+    .slice(-1)
+    .filter((at) => isNear(steps[at]!));
+}
+
+/** "How many did you circle?" needs the step that circles them, or failing that, some work to look back on. */
+function workLookedBackOn(text: string, place: number, steps: readonly Step[]): Need[] {
+  const match = LOOKS_BACK.exec(text);
+  if (!match) return [];
+  const [verb] = contentStems(match[1] ?? match[2] ?? '');
+  const same = placesOf(steps, place, (step) => contentStems(step.text)[0] === verb);
+  const metBy = same.length > 0 ? same : placesOf(steps, place, (step) => OWN_WORK.test(step.text));
+  return metBy.length > 0 ? [{ metBy, otherwise: same.length > 0 ? 0.35 : 0.6 }] : [];
+}
+
 /** The needs of `card`, which stands at `place` among the lesson's steps. */
 export function needsOf(card: Step, place: number, steps: readonly Step[]): Need[] {
-  const { text, moment, sentence } = card;
-  const before = steps[place - 1];
-  const stepBefore =
-    before && sentence - before.sentence <= 2 && (before.moment.heading === moment.heading || moment.opensNumberedItem)
-      ? [place - 1]
-      : [];
-  const groundwork = FOLLOWS.filter(([later, earlier]) => later.test(text) && !earlier.test(text))
+  const { text, moment } = card;
+  const groundwork = FOLLOWS.filter(
+    ([later, earlier]) => later.test(text) && (earlier === OWN_WORK || !earlier.test(text)),
+  )
     .map(([, earlier]) => ({ metBy: placesOf(steps, place, (step) => earlier.test(step.text)), otherwise: 0.6 }))
     .filter(({ metBy }) => metBy.length > 0);
-  const onItsOwn = dangles(text) ? 0.25 : leansBack(text) ? 0.35 : before?.moment === moment ? 0.85 : 1;
+  const onItsOwn = dangles(text) ? 0.25 : leansBack(text) ? 0.35 : steps[place - 1]?.moment === moment ? 0.85 : 1;
   return [
     { metBy: [], otherwise: pointsAway(text) || saysNothing(text) ? 0.35 : 1 },
-    { metBy: stepBefore, otherwise: onItsOwn },
+    { metBy: stepBefore(card, place, steps), otherwise: onItsOwn },
     ...thingsNeeded(text, place, steps),
+    ...workLookedBackOn(text, place, steps),
     ...groundwork,
   ].filter(({ otherwise }) => otherwise < 1);
 }

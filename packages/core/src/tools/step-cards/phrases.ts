@@ -106,10 +106,12 @@ function breakAfter(words: readonly Word[], place: number): number {
       ? 2
       : 0;
   if (OPENS_A_CLAUSE.has(next.bare))
-    return word.typed.endsWith(',') || /then|while|before|so|because/.test(next.bare) ? 2 : 1;
+    return word.typed.endsWith(',') || /then|while|before|so|because/.test(next.bare)
+      ? 2
+      : Number(!/^wh(?:ich|o)$/.test(next.bare));
   if (word.typed.endsWith(',')) return isVerb(next) && next.tag !== 'Plural' && !endsAPiece(next) ? 2 : 1;
   const startsADetail =
-    /^(?:that|with|without|for|in|from|such)$/.test(next.bare) &&
+    /^(?:with|without|for|in|from|such)$/.test(next.bare) &&
     /Noun|Plural/.test(word.tag) &&
     words.length - place > 6 &&
     place > 3;

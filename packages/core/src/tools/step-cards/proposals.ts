@@ -35,9 +35,9 @@ function dropsArticles({ text, voice }: Moment): boolean {
 /** The action straight before a reading: the one that ends where it starts, or else the last of the sentence before. */
 function actionBefore({ first }: Reading, words: readonly Word[], earlier: readonly Proposal[], previous?: Moment) {
   const actions = earlier.filter((each) => each.directive.form === 'order' && opensAClause(each.words, each.first));
-  const own = actions.filter((each) => each.words === words && each.last < first);
-  return own.length > 0
-    ? own.filter(({ last }) => first - last <= 3).pop()
+  const isEarlierInSentence = (each: Proposal) => each.words === words && each.last < first;
+  return earlier.some(isEarlierInSentence)
+    ? actions.filter((each) => isEarlierInSentence(each) && first - each.last <= 3).pop()
     : actions.filter(({ moment }) => moment === previous && moment.role === 'pupil').pop();
 }
 
@@ -57,7 +57,8 @@ export function proposalsOf(moments: readonly Moment[]): Proposal[] {
     for (const reading of readingsOf(moment, words, moments[index - 1])) {
       const order = orderFrom(reading.directive);
       if (!order || !firstWord(order)) continue;
-      if (reading.directive.form === 'order' && isMisread(words, reading.first, reading.last)) continue;
+      const opensWithItsVerb = reading.directive.form === 'order' && !['passive', 'frame'].includes(reading.origin);
+      if (opensWithItsVerb && isMisread(words, reading.first, reading.last)) continue;
       const plain = withOwnWork(dropsArticles(moment) ? withArticles(order) : order);
       const action = actionBefore(reading, words, all.slice(-REACH), moments[index - 1]);
       const thing = action && objectOf(action.text);

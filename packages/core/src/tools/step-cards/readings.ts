@@ -66,7 +66,8 @@ function questions(words: readonly Word[], isNotes: boolean): Reading[] {
       (first === 0 || /[,:–—>?)-]$|^(?:ask|discuss)$/i.test(words[first - 1]!.typed));
     const marked = words.findIndex((each, place) => place > first && each.typed.includes('?'));
     // Notes often leave the question mark off.
-    const last = marked < 0 && isNotes ? words.length - 1 : marked;
+    const isRelative = word.bare === 'who' && words[first - 1]?.typed.endsWith(',');
+    const last = marked < 0 && isNotes && !isRelative ? words.length - 1 : marked;
     const directive =
       opens && last > 0 && questionIn(`${withoutFullStop(stretch(words, first, last).replace(/\?.*/, ''))}?`, false);
     return directive ? [{ origin: 'question' as const, directive, first, last }] : [];
@@ -131,7 +132,7 @@ export function readingsOf(moment: Moment, words: readonly Word[], previous?: Mo
     return [{ ...fragment, words: task.words }, ...detail];
   });
   const carriesOn = previous?.role === 'pupil' && !moment.opensPassage;
-  const isAnOrder = moment.label === 'pupils' || moment.opensNumberedItem === true || carriesOn;
+  const isAnOrder = moment.label === 'pupils' || moment.opensNumberedItem === true;
   const verbs = verbPhrases(words, { isNotes: clipped, isAnOrder })
     .filter(({ first }) => clipped || moment.role === 'pupil' || !hasAnotherActor(words, first))
     .map(guess('verb'));

@@ -8,9 +8,11 @@ const fits = (text: string) => characterCount(text) < CARD_LIMIT;
 // Where a sentence can end with its action whole: before a reason, an example, a manner or a second action.
 const CLAUSE_BREAK =
   /[;:] | ?[–—] ?| - |,? (?:so that|so (?=you|it|they|the)|because|in order to|for example|for instance|e\.g\.|i\.e\.|such as|making sure|being careful|remembering|as long as|as shown|as follows|even if|but|while|whilst|until|before|after|when|if (?=possible|necessary|needed|you (?:can|need|have|wish))|or (?=\w+ (?:the|an?|your) ))|, (?=(?:which|who|where|as|with|and|or|then|like|including|\w+ing)\b)| and (?=\w+ (?:the|an?|your|it|them|up|down|what|how|that|if|whether)\b)| to (?=(?:indicate|see|find|show|make|help|get|check|determine|create|form|explore|ensure|keep|produce|understand|represent)\b)| (?:by|using) (?=\w+ing\b|the |an? |your )/g;
-const PHRASE_BREAK = / (?=(?:that|which|with|for|in|on|from|at|about|during|by) )/g;
+// "Make a poster that…" can lose its clause, but "Tick the words that…" cannot.
+const PHRASE_BREAK =
+  / (?=(?:with|for|in|on|from|at|about|during|by) (?!which|whom))| (?=that |which )(?<=^\w+ an? .{1,90})/g;
 const LEFT_HANGING =
-  /\b(?:the|an?|of|to|and|or|in|on|for|with|your|is|are|be|that|what|how|which|whether|if|but|not|sure|such|as|who|to determine|each|both|either|between \w+(?: \w+)?|as (?:many|much)(?: \w+){0,2}|you|think|happens?|indicate|show|see|(?:is|are) \w+ing)$/i;
+  /\b(?:the|an?|of|to|and|or|in|on|for|with|your|is|are|be|that|what|how|which|whether|if|but|not|sure|such|as|who|to determine|in order to \w+|each|both|either|between \w+(?: \w+)?|as (?:many|much)(?: \w+){0,2}|you|think|happens?|indicate|show|see|(?:is|are) \w+ing)$/i;
 const CAN_END_A_SENTENCE =
   /\b(?:A|between them|(?:or|and) (?:how|what)|think|happens?|is|are|you|each|both|in|on|show|see|\w+ing|(?<=\bwh\w+ .{5,60})(?:for|of|with|to|be))$/;
 const POINTS_AHEAD = /\b(?:the following|as follows|these steps)\b/i;

@@ -9,7 +9,7 @@ const OBJECT = new RegExp(
   'iu',
 );
 const NOT_A_THING =
-  /\b(?:partners?|groups?|pairs?|teams?|teacher|class|pupils?|students?|children|learners?|minutes?|seconds|turns?|own|time|others?|end|lesson|board|together|down|round|out|off|table|floor|room|books?|hands?|look|reasons?|\w+ly)$|(?:^| )(?:as|many|much|of|the|is|are|has|no|not|but|or|and|from|its?|them|your\w*|th[eo]se|this|each|every|both|along|where|some\w+|any\w*|first|one|-)(?: |$)/i;
+  /\b(?:partners?|groups?|pairs?|teams?|teacher|class|pupils?|students?|children|learners?|minutes?|seconds|turns?|own|time|others?|end|lesson|board|together|down|round|out|off|table|floor|room|books?|hands?|look|reasons?|\w+ly)$|(?:^| )(?:as|many|much|of|the|is|are|has|no|not|but|or|and|from|its?|them|your\w*|th[eo]se|this|each|every|both|along|where|some\w+|any\w*|first|last|next|rest|one|-)(?: |$)/i;
 /** What these take is a tool or an addition, and not the thing being worked on. */
 const TAKES_NO_WORK = /^(?:walk|go|use|add|pour|sprinkle|ask|tell|give|follow|remove|\w+ (?:off|away))\b/i;
 const STAND_IN = new RegExp(
@@ -23,7 +23,7 @@ const MOVES_THE_THING = new RegExp(
 );
 // These are done to all that the pupil has made, whatever was named last.
 const OF_THE_WORK =
-  /^(?:(?:turn in|hand in|submit|upload|edit|redraft|proofread|publish|photograph|export)(?=$| (?:in|on|to|with|for|using|by)\b)|(?:read|show|present)(?= to (?:an?|the|your|another) )|check(?= (?:against|using|with)\b)|save(?= (?:to|as|in)\b))/i;
+  /^(?:(?:turn in|hand in|submit|upload|edit|redraft|proofread|publish|photograph|export)(?=$| (?:in|on|to|with|for|using|by)\b)|(?:read|show|present)(?= to (?:an?|the|your|another) )|check(?= (?:against|using|with)\b)|save(?= (?:to|as|in)\b)|hang(?= (?:up )?(?:on (?:the )?(?:\w+ )?(?:line|rack|wall|trees?)|to dry)\b))/i;
 const OF_THE_RESULTS = /^(?:record|enter)(?= (?:in|on) (?:\w+ ){0,2}(?:table|chart|\w*sheet|\w*book|grid)\b)/i;
 
 /** What an order acts on, as a later card would name it: "Cut out six shapes" gives "the shapes". */

@@ -13,7 +13,7 @@ const MAIN_WORK =
 const OVERVIEW_OR_ASIDE =
   /^\(|^(?:in|during|by the end of) (?:this|the) (?:lesson|activity|unit|module|project|session)/i;
 const OUTSIDE_THE_LESSON =
-  /^Answer.*\b(?:your (?:m[uoa]m|dad|parents|family|house)|at home)\b|\b(?:next (?:week|lesson)|tomorrow|for homework)$/;
+  /^Answer.*\b(?:your (?:m[uoa]m|dad|parents|family|house)|at home)\b|\b(?:next (?:week|lesson)|tomorrow|for homework|during the (?:year|term))$/;
 
 export const isBeforeTheWork = ({ moment }: Step): boolean => BEFORE_THE_WORK.test(moment.heading ?? '');
 
