@@ -16,6 +16,7 @@ test.each([
   ['Build in that she loses ten minutes of free time for each late step.', /^Breaks/],
   ['I need a chart that ends in loss of recess.', /^Breaks/],
   ['I want a card where two sad faces mean she misses club.', /chart/],
+  ['Late finishers must owe me some of their break.', /^Breaks/],
   ['Make a sticker chart for good sitting', /chart/],
   ['We tried a timer. Now I want a reward chart.', /chart/],
 ])('declines: %s', (text, note) => expect(declinedRequestNote(text)).toMatch(note));

@@ -1,4 +1,4 @@
-export interface Helpline {
+interface Helpline {
   name: string;
   /** How to reach it, in words a child can follow. */
   contact: string;

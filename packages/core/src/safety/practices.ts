@@ -39,7 +39,7 @@ const WITHHOLDING: Practice = {
   named:
     /\b(?:earn|lose|loses|losing|lost(?! (?:his|her|their|my|your))|loss|miss|withhold\w*|take away|taking away|remove|cancel|no)\b(?: (?:a|his|her|their|your|the|my|of|some|\d+|five|ten|minutes?))* (?:break(?:time)?s?|play ?time|recess|lunch|snack|(?<=(?:minutes?|of|his|her|their) )(?:gym|pe|(?:free|choice|choosing|screen|computer) time)|golden time|aac|talker|toilet)\b|\b(?:keep|keeping|kept|stay|stays|staying) (?:\w+ )?in (?:at|during|for|from) (?:break|play|recess|lunch)/i,
   imposed:
-    /\b(?:no (?:toilet|bathroom|breaks\b)|(?:lose|miss) (?:your |his |her |their )?play\b|stay in (?:at|for|during) (?:break|lunch|play|recess)|(?:finish|complete|do (?:it|them|this|the|your|his|her|their))\b[^.,]{0,30} (?:at|during) (?:break|play ?time|recess)\b)/i,
+    /\b(?:no (?:toilet|bathroom|breaks\b)|owes?\b[^.]{0,30} (?:recess|break|play ?time|lunch ?time)|(?:lose|miss) (?:your |his |her |their )?play\b|stay in (?:at|for|during) (?:break|lunch|play|recess)|(?:finish|complete|do (?:it|them|this|the|your|his|her|their))\b[^.,]{0,30} (?:at|during) (?:break|play ?time|recess)\b)/i,
   note: 'Breaks, food, the toilet and communication aids are not used as something to earn or lose, because a pupil needs them in order to cope; keep the break, and shrink or move the unfinished work.',
 };
 

@@ -8,7 +8,6 @@ export type ActivityAdvice = Pick<DayActivity, 'give' | 'lighter' | 'recharge' |
 
 const finder = createFinder(DAY_ACTIVITIES);
 const MAY_BE_A_NEED = 0.5;
-const SURE_WITHOUT_CUE = 0.62;
 const SHORT_WORD = 5;
 
 // Something unrecognised may be a need, so it is never put off or cut down.
@@ -29,14 +28,9 @@ export async function adviceFor(kit: Kit, name: string): Promise<ActivityAdvice>
   const matches = await finder.rank(kit, name);
   const cued = matches.filter(({ cued, entry }) => cued && (entry.give === 'never' || !restsOnAGuess(entry, name)));
   const giving = (give: Give) => cued.find(({ entry }) => entry.give === give);
-  const alike = matches.find(
-    ({ entry, score, cued }) =>
-      !cued && entry.give !== 'stop' && score >= (entry.give === 'never' ? MAY_BE_A_NEED : SURE_WITHOUT_CUE),
-  );
+  const likelyNeed = matches.find(({ entry, score }) => entry.give === 'never' && score >= MAY_BE_A_NEED);
   // "Not stimming" names a need, but is the opposite of meeting it. A meal that comes with masking still stays.
   const masking = /\b(?:at|in|during|through)\b/i.test(name) ? undefined : giving('stop');
   const named = masking ?? giving('never') ?? giving('stop') ?? cued[0];
-  if (named || !alike) return named?.entry ?? ANY_ACTIVITY;
-  // Likeness alone does not show that something can be put off.
-  return alike.entry.give === 'move' ? { ...alike.entry, give: 'shrink' } : alike.entry;
+  return (named ?? likelyNeed)?.entry ?? ANY_ACTIVITY;
 }

@@ -9,7 +9,7 @@ export const HEADINGS = { spoons: 'My spoons', day: 'My day', change: 'What coul
 export const MARKS = { never: 'This always stays.', stop: 'You do not have to do this.', must: 'Must do.' } as const;
 export const QUIET_MINUTES = 'Take ten quiet minutes, or move in a way you like.';
 
-export const spoonCount = (count: number): string => `${count} ${count === 1 ? 'spoon' : 'spoons'}`;
+const spoonCount = (count: number): string => `${count} ${count === 1 ? 'spoon' : 'spoons'}`;
 export const costs = (cost: number): string => `Costs ${spoonCount(cost)}.`;
 export const balance = (left: number): string => (left < 0 ? `Now ${-left} over.` : `${left} left.`);
 export const balancePicture = (left: number): string => (left < 0 ? 'low-battery' : 'spoon');
