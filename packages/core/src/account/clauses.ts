@@ -5,7 +5,7 @@ import { oneLine, shorten, withoutFullStop } from '../text/words';
 const QUOTE_LIMIT = 160;
 const SUBJECT = String.raw`(?:I|he|she|they|we|it|(?:the|his|her|my) \w+ (?:was|were|had|is)|(?:a|one|another|the) (?:boy|girl|child|pupil|student|kid|class|others)(?= \w))\b`;
 const JOINT = new RegExp(
-  String.raw`; | [-–—] |,? (?:and then|and so|and|but|so|then) (?=${SUBJECT})|, (?:but|which) |, (?=(?:I|s?he) |(?:sent|gave|kept|told|took|made|moved) (?:him|her|them)\b)|,?(?<!said) because (?!of)`,
+  String.raw`; |(?<=\w I\.) | [-–—] |,? (?:and then|and so|and|but|so|then) (?=${SUBJECT})|, (?:but|which) |, (?=(?:I|s?he) |(?:sent|gave|kept|told|took|made|moved) (?:him|her|them)\b)|,?(?<!said) because (?!of)`,
   'i',
 );
 const BEFORE_A_NAME =

@@ -23,21 +23,27 @@ const WEIGHTS = {
   suggested: 0.08,
 };
 const STANDING = { reaction: -0.08, general: -0.02 };
-const LEAST = { named: 0.18, unnamed: 0.23, reaction: 0.05 };
+const LEAST = { leading: 0.15, named: 0.18, unnamed: 0.255, reaction: 0.05 };
+const TOO_CLOSE_TO_CALL = 0.03;
 const GOES_WELL_THERE =
   /\b(?:(?:fine|ok|okay|happy|great|brilliant|settled|never happens|doesn['’]t happen|loves|enjoys|good|well) (?:(?!but|until|except)\w+ ){0,5}|(?:never|not|none|nothing|rarely|no (?:problems?|issues?|trouble|incidents?)) (?:\w+ ){0,2}(?:(?:or|and) )?)$/i;
 // Where a pupil will not go next says little about what is hard.
-const ONLY_HEADED_THERE = /\b(?:(?:come|return|come back) to (?:the )?|miss(?:es|ing) )$/i;
+const ONLY_HEADED_THERE = /\b(?:(?:come|return|come back) to (?:the )?|miss(?:es|ing) |(?:till|until) )$/i;
 const IS_FINE = /^(?:\w+ ){1,3}(?:is|are) (?:fine|ok|okay|great|no problem)\b/i;
 const SPEECH = /["“][^"”]{0,300}["”]/g;
 const A_WISH =
   /^(?:(?:I|we) )?(?:want|need|would like)\b|^(?:I|we)['’]d like\b|^(?:can|could) you\b|\bplan (?:to|for)\b|^(?:how|what) (?:do|can|should)\b/i;
+const AFTERWARDS =
+  /^(?:after(?:wards?\b|[,:]| that| it| s?he)|then\b|later\b|eventually|gets? sent|s?he (?:gets|is) sent)/i;
 
+export const isAfterwards = (sentence: string): boolean => AFTERWARDS.test(sentence);
 export const isWish = (sentence: string): boolean => A_WISH.test(sentence);
 
 export interface Patterns {
   /** What the account is most about. */
   main?: Pattern;
+  /** The account names the main pattern outright, and reads like it as a whole. */
+  isSure?: boolean;
   /** How the distress shows, when that is not the main thing. */
   reaction?: Pattern;
   /** A matter for the safeguarding lead. */
@@ -84,15 +90,18 @@ async function weighPatterns(kit: Kit, account: string, { around = '', pupilWord
     // "The driver gets cross" is nobody's overload.
     const place = (entry.reaction ? theirs : sentences).findIndex((words) => cueIn(entry.cue, words));
     const isNamed = place >= 0;
-    const isAround = !entry.reaction && others.some((words) => cueIn(entry.cue, words));
+    // What happens afterwards can show a danger, but not a cause.
+    const isAround =
+      !entry.reaction && others.some((words) => cueIn(entry.cue, words) && (entry.urgent || !isAfterwards(words)));
+    const isSuggested = suggested.includes(entry.id);
     const weight =
       WEIGHTS.told * likeTold(entry) +
       WEIGHTS.meant * likeMeant(entry) +
       WEIGHTS.said * likeSaid(entry) +
       WEIGHTS.words * shared(entry) +
-      (suggested.includes(entry.id) ? WEIGHTS.suggested : 0) +
+      (isSuggested ? WEIGHTS.suggested : 0) +
       (place === 0 ? WEIGHTS.opening : isNamed ? WEIGHTS.named : isAround ? WEIGHTS.around : 0);
-    return { entry, isNamed, isAround, isSuggested: suggested.includes(entry.id), likeness: likeTold(entry), weight };
+    return { entry, isOpening: place === 0, isNamed, isAround, isSuggested, likeness: likeTold(entry), weight };
   })
     .filter(
       ({ entry, isNamed, isAround }) => !entry.passOn && (isNamed || isAround || !(entry.urgent || entry.onlyIfNamed)),
@@ -108,14 +117,25 @@ export async function findPatterns(kit: Kit, account: string, context: Context =
     .map(({ entry }) => entry)
     .sort((a, b) => Number(b.urgent ?? false) - Number(a.urgent ?? false));
   const likely = weighed.filter(
-    ({ weight, isNamed, isAround }) => weight >= (isNamed || isAround ? LEAST.named : LEAST.unnamed),
+    ({ weight, isOpening, isNamed, isAround }, at) =>
+      weight >= (isOpening && at === 0 ? LEAST.leading : isNamed || isAround ? LEAST.named : LEAST.unnamed),
   );
+  const [top] = likely;
   // When the account and the pupil's own words point the same way, that beats any likeness.
-  const best = (likely.find(({ entry, isNamed, isSuggested }) => isNamed && isSuggested && !entry.general) ?? likely[0])
-    ?.entry;
-  const main = danger ?? (best && (!best.reaction || reactions.includes(best)) ? best : (reactions[0] ?? best));
+  const best =
+    likely.find(({ entry, isNamed, isSuggested }) => isNamed && isSuggested && !entry.general) ??
+    likely.find(
+      ({ entry, isOpening, weight }) =>
+        !top!.isNamed && isOpening && !entry.reaction && top!.weight - weight < TOO_CLOSE_TO_CALL,
+    ) ??
+    top;
+  const main = danger ?? (best && !best.entry.reaction ? best.entry : (reactions[0] ?? best?.entry));
+  const isSure = weighed.some(
+    ({ entry, isNamed, isAround, weight }) =>
+      entry === main && (isNamed || isAround) && (entry.urgent || entry.reaction || weight >= LEAST.named),
+  );
   const reaction = reactions.find((pattern) => pattern !== main && !pattern.within?.includes(main!.id));
-  return { main, reaction, concern: findConcern([account, context.around, context.pupilWords].join('\n')) };
+  return { main, isSure, reaction, concern: findConcern([account, context.around, context.pupilWords].join('\n')) };
 }
 
 /** The times and places named, in the order written, leaving out those where things go well or that add nothing. */

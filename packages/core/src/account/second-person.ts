@@ -23,17 +23,17 @@ export function toThePupil(action: string): string | undefined {
     /^([^"“]*)(.*)$/.exec(action.replace(/ (?:because|as (?=I\b|s?he\b)|since|which|who)\b.*/, '')) ?? [];
   const words = spoken
     .replace(THE_PUPIL, (_, owns?: string) => (owns ? 'your' : 'you'))
+    .replace(/\bher\b/gi, (word, at: number, all: string) =>
+      AFTER_OBJECT.test(all.slice(at + word.length)) ? 'you' : 'your',
+    )
     .replace(/\bs?he(['’](?:d|ll)\b)/gi, 'you$1')
     .replace(/\bs?he['’]s\b/gi, 'you’re')
     .replace(/\bs?he ([\w'’]+)/gi, (_, verb: string) => `you ${agree(verb)}`)
     .replace(/\b(?:him|her)self\b/gi, 'yourself')
     .replace(/\bhim\b/gi, 'you')
     .replace(/\bhis\b/gi, 'your')
-    .replace(/\bher\b/gi, (word, at: number, all: string) =>
-      AFTER_OBJECT.test(all.slice(at + word.length)) ? 'you' : 'your',
-    )
     .replace(
-      /^(\w+ (?:at )?)\p{Lu}\p{Ll}+\b(['’]s)?/u,
+      /^(?!said )(\w+ (?:at )?)\p{Lu}\p{Ll}+\b(['’]s)?/u,
       (_, verb: string, owns?: string) => `${verb}${owns ? 'your' : 'you'}`,
     )
     .replace(/ w\/? /g, ' with ')

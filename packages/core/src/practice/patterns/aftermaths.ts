@@ -12,7 +12,7 @@ export const AFTERMATHS: readonly { cue: RegExp; meaning: string }[] = [
   {
     cue: /\b(?:sent (?:out|to|home)|gets? (?:sent|taken|removed|out of)|taken out|removed|goes home|(?:does|did)n['’]?t have to)/i,
     meaning:
-      'Being taken away ends the hard moment and teaches no other way to end it. The student needs an easier way to ask for a pause.',
+      'This deals with the moment and leaves the need behind it unmet, so the same thing is likely to happen again.',
   },
   {
     cue: /\b(?:(?<!(?:can|won)['’]?t |cannot )(?:calms?|settles?|recovers?)(?: down)? (?:\w+ )?(?:in|after|within|once|when|quickly)|by (?:him|her|them)sel)/i,

@@ -320,7 +320,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
       'protests about every decision',
       'said everyone was punished when he did nothing',
     ],
-    cue: /\b(?:(?:not|isn['’]?t|wasn['’]?t) fair|unfair|always me|injustice|(?:won['’]?t|wouldn['’]?t|can['’]?t) let (?:it|things) go)/i,
+    cue: /\b(?:(?:not|isn['’]?t|wasn['’]?t) fair|unfair|always me|injustice|(?:won['’]?t|wouldn['’]?t|can['’]?t) let (?:it|things) go|argu\w+ with (?:the )?(?:ref|umpire))/i,
     title: 'When it feels unfair',
     framing:
       'A strong sense of fairness can make it impossible to move on until the point has been heard. The student may also be right.',

@@ -169,7 +169,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'sprints out of the building when upset',
       'tries to leave the site',
     ],
-    cue: /\b(?:(?:run|ran|bolt)\w* (?:out(?! of (?:time|steam|energy|ideas))|off|away)|(?:walk|storm)\w* out(?! (?:to|for) (?:the |a |get )?(?:water|drink))|bolt(?:s|ed|ing)|abscond|elop|(?:leav\w+|left) (?:the )?(?:class(?:room)?|room|lesson|building|site)|escap\w+ (?:from )?the|r[ua]n\w* (?:to|into|across|towards?) the (?:car ?park|parking|gate|road|field|fence)|r[ua]ns? from)/i,
+    cue: /\b(?:(?:run|ran|bolt)\w* (?:out(?! of (?:time|steam|energy|ideas)|(?<=\b(?:we|they['’]d|they had|we['’]d|we had) r[ua]n out) of)|off|away)|(?:walk|storm)\w* out(?! (?:to|for) (?:the |a |get )?(?:water|drink))|bolt(?:s|ed|ing)|abscond|elop|(?:leav\w+|left) (?:the )?(?:class(?:room)?|room|lesson|building|site)|escap\w+ (?:from )?the|r[ua]n\w* (?:to|into|across|towards?) the (?:car ?park|parking|gate|road|field|fence)|r[ua]ns? from)/i,
     urgent: true,
     title: 'Needing to get out',
     framing:
@@ -212,12 +212,12 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'shoved past and kicked out at another child',
       'slaps or pinches whoever is nearest',
     ],
-    cue: /\b(?:hit(?:s|ting)?\b(?! (?:him|her|them)sel| (?:him|her(?! (?:friend|class|T|t|peer|sis|bro)))\b| (?:his|her|their) (?:own )?(?:head|legs?|face|chest)| the (?:\w+ )?(?:door|wall|table|desk))|(?:kick|punch)(?!\w* (?:off|(?:him|her|them)sel|(?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|ball|furniture)))|lash\w* out|(?:bit|bites|biting)\b (?:other|another|a |me\b|staff|child|peer|people|the T|adult|class)|biting\b(?=[.,]|$| (?:and|or|when|if)\b)|(?<!\b(?:if|when|being|gets|was|is) )push(?:es|ed|ing)?\b(?! (?:his|her|the|a) (?:desk|chair|table|book|work)| (?:\w+ ){1,3}(?:away|aside|off the|on the floor)| back| (?:to the front|in)\b)|shov(?:e|ing)(?!\w* (?:\w+ ){1,2}(?:in|into|away|off|desk|chair|table)\b)|slap|spit(?!e|\w* on (?:the|his|her) (?:floor|desk|table))|spat\b|pinch(?!\w* (?:him|her|them)sel)|aggress|(?<!want a |play[- ]?)fight|violen|hurt\w* (?:other|another|child|peer|staff)|scratch\w* (?:other|another|staff|m[ey]\b)|pull\w* (?:\w+['’]?s|other \w+) hair|bit(?:es)? (?:the|his|her) (?:friend|TA|teacher)|(?<!(?:two|three|few|more|\d) )bites\b(?=[.,]|$| (?:and|or|when|if)\b)|(?<!panic |anxiety |asthma )attack|threaten\w* (?:other|to (?:hit|hurt|kill))|bit (?:my|his|her|the \w+['’]s|a \w+['’]s) (?:arm|hand|leg|finger|shoulder)(?<!bit (?:his|her) \w+))/i,
+    cue: /\b(?:hit(?:s|ting)?\b(?! (?:him|her|them)sel| (?:him|her(?! (?:friend|class|T|t|peer|sis|bro)))\b| (?:his|her|their) (?:own )?(?:head|legs?|face|chest)| the (?:\w+ )?(?:door|wall|table|desk))|(?:kick|punch)(?!\w* (?:off|(?:him|her|them)sel|(?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|ball|furniture)))|lash\w* out|(?:bit|bites|biting)\b (?:other|another|a |me\b|staff|child|peer|people|the T|adult|class)|biting\b(?=[.,]|$| (?:and|or|when|if)\b)|(?<!\b(?:if|when|being|gets|was|is) )push(?:es|ed|ing)?\b(?! (?:his|her|the|a) (?:desk|chair|table|book|work)| (?:\w+ ){1,3}(?:away|aside|off the|on the floor)| back| (?:to the front|in)\b)|shov(?:e|ing)(?!\w* (?:the|an?|his|her|their|it|(?:\w+ ){1,2}(?:in|into|away|off|desk|chair|table))\b)|(?:push|shov)\w* (?:the|an?|another|his|her|their) (?:\w+ )?(?:boy|girl|child|kid|pupil|student|friend|peer|partner|classmate|teacher|TA|adult)s?\b(?!['’])|slap|spit(?!e|\w* on (?:the|his|her) (?:floor|desk|table))|spat\b|pinch(?!\w* (?:him|her|them)sel)|aggress|(?<!want a |play[- ]?)fight|violen|hurt\w* (?:other|another|child|peer|staff)|scratch\w* (?:other|another|staff|m[ey]\b)|pull\w* (?:\w+['’]?s|other \w+) hair|bit(?:es)? (?:the|his|her) (?:friend|TA|teacher)|(?<!(?:two|three|few|more|\d) )bites\b(?=[.,]|$| (?:and|or|when|if)\b)|(?<!panic |anxiety |asthma )attack|threaten\w* (?:other|to (?:hit|hurt|kill))|bit (?:my|his|her|the \w+['’]s|a \w+['’]s) (?:arm|hand|leg|finger|shoulder)(?<!bit (?:his|her) \w+))/i,
     urgent: true,
     title: 'When distress reaches other people',
     framing:
       'Lashing out usually comes at the end of a build-up, once other ways of coping have run out. Everyone has a right to be safe, and the best chance to help is earlier.',
-    messages: ['You are too close and I feel trapped', 'I couldn’t find words fast enough'],
+    messages: ['Something felt like a threat to me', 'I couldn’t find words fast enough'],
     causes: [
       'Crowding, an unexpected touch or a remark that adults did not hear may come just before.',
       'Once a student feels under threat, the body reacts faster than language.',
@@ -385,7 +385,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'locks himself in the toilets',
       'crawled under the table',
     ],
-    cue: /\b(?:hid(?:e|es|ing)?\b(?! (?:his|her|their|the|my|an?|it|them|things|work|books?|sheets?|papers?)\b)|won['’]?t come out|(?<!(?:phone|read|reads|reading|book|novel|texting) )under \w+ (?:tables?|desks?|coat)|under tables|in (?:the|a) (?:\w+ )?(?:cupboard|closet)|(?<!\b(?:it|them) )behind the|inside the (?:\w+ )?cupboard)/i,
+    cue: /\b(?:hid(?:e|es|ing)?\b(?! (?:his|her|their|the|my|an?|it|them|things|work|books?|sheets?|papers?)\b)|won['’]?t come out|(?<!(?:phone|read|reads|reading|book|novel|texting) )under \w+ (?:tables?|desks?|coats?|seats?|chairs?|bench|stag(?:e|ing))|under tables|in (?:the|a) (?:\w+ )?(?:cupboard|closet)|(?<!\b(?:it|them) )behind the|inside the (?:\w+ )?cupboard)/i,
     title: 'Finding somewhere to hide',
     framing:
       'A small, enclosed space cuts out noise and eyes. The student may already have found something that helps them recover.',
@@ -424,7 +424,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     title: 'Shutting down',
     framing:
       'Going still and silent can be as much distress as shouting. Speech and movement may really be out of reach for a while.',
-    messages: ['I can’t take in any more', 'I want to answer and I can’t'],
+    messages: ['I can’t take in any more', 'I have nothing left just now'],
     causes: [
       'Each well-meant question may add to the load.',
       'Some students respond to overload by switching off, and recover slowly.',
@@ -438,7 +438,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'I can rest, and point when I am ready.',
       'An adult will wait without asking lots of questions.',
     ],
-    question: 'What if the student could not answer just then: what would they have needed?',
+    question: 'If the student had nothing left to give just then, what might have used it up?',
     ask: 'When words stop, what would you like me to do?',
     next: 'Leave three cards on the desk, “time”, “help” and “somewhere else”, so that the student can answer without speaking.',
     reaction: 'If they go still or silent',
@@ -602,18 +602,18 @@ export const IN_DISTRESS: readonly Pattern[] = [
       'attendance is falling and mornings are a battle at home',
       'reaches reception and cannot get any further',
     ],
-    cue: /\b(?:school (?:refus|avoid)|(?:refus\w+|won['’]?t|wouldn['’]?t|will not|can['’]?t) (?:to )?(?:come|go|get) (?:(?:in)?to (?:school|the building)|in (?:\w+ ){0,2}mornings?|out of the car)|attendance|absen(?:t|ce)|ebsa|miss\w* (?:\w+ ){0,3}days? (?:a|of|each)|stopped (?:attending|coming))/i,
+    cue: /\b(?:school (?:refus|avoid)|(?:refus\w+|won['’]?t|wouldn['’]?t|will not|can['’]?t) (?:to )?(?:come|go|get) (?:(?:in)?to (?:school|the building)|in (?:\w+ ){0,2}mornings?|(?:out of|in from) the car|off the (?:school )?(?:bus|taxi))|attendance|(?<!(?:friend|partner|TA|teacher) (?:is|was) )absen(?:t|ce)|ebsa|miss\w* (?:\w+ ){0,3}days? (?:a|of|each)|stopped (?:attending|coming))/i,
     title: 'Getting through the door',
     framing:
       'Trouble coming in is usually “I can’t” more than “I won’t”. The distress is real even if it seems to lift later.',
     messages: ['Something in there feels unsafe', 'I don’t know how today will go'],
     causes: [
       'The entrance may be crowded, or one lesson or relationship may be dreaded. Ask about bullying.',
-      'Worry can cause real sickness and pain, and it grows with each day away.',
+      'Worry can cause real sickness and pain, and it is often stronger after time away.',
     ],
     teach:
       'Sort pictures of the school day into “fine”, “hard” and “too hard” together, and plan one small step that the student picks.',
-    act: 'Have one familiar adult meet the student at a quiet door, with something familiar to do first. Nobody is carried or pulled in.',
+    act: 'One familiar adult waits quietly with the student, wherever they have stopped, and everyone else steps back. Offer something familiar to do first. Nobody is carried or pulled in.',
     say: 'I’m glad to see you. We’ll only do the first bit.',
     staff:
       'Keep the same greeter and first ten minutes every day, make no remarks about lateness, and plan each step with the family.',

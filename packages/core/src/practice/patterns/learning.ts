@@ -579,6 +579,5 @@ export const IN_LEARNING: readonly Pattern[] = [
     question: 'How easy was it for the student to get to a toilet that feels safe?',
     ask: 'What would make it easier to go when you need to?',
     next: 'Agree a silent signal that lets the student go to the toilet at any time, without asking.',
-    amends: 'Tell the family today, privately, and make sure that no classmate makes anything of it.',
   },
 ];

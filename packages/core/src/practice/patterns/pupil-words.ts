@@ -43,7 +43,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
     next: 'The ending came too soon. Give notice, agree a natural stopping point, and show when they can come back to it.',
   },
   {
-    cue: /\b(?:I(?:['’]?m| am| feel| look) (?:\w+ )?(?:stupid|dumb|thick|rubbish|useless|idiot)|(?:going to|gonna|I['’]ll|always) fail|no good|bad at)/i,
+    cue: /\b(?:I(?:['’]?m| am| feel| look| sound) (?:\w+ )?(?:stupid|dumb|thick|rubbish|useless|idiot)|(?:going to|gonna|I['’]ll|always) fail|no good|bad at)/i,
     next: 'This is shame speaking. Acknowledge it before any reassurance, and tell the pastoral lead if you hear it often.',
   },
   {
@@ -141,7 +141,7 @@ export const FOLLOW_UPS: readonly FollowUp[] = [
     next: 'The gap may look too big to close. Show the student the few things that really have to be done, and drop the rest.',
   },
   {
-    cue: /\b(?:all (?:on|over|around) me|too close|squash|squish|in my space)/i,
+    cue: /\b(?:(?:all|breath\w+|lean\w*) (?:on|over|around) me|(?:till|until) it['’]?s empty|too close|squash|squish|in my space)/i,
     suggests: ['crowds'],
     next: 'This describes being crowded. Ask where there is enough room, and make that place theirs.',
   },

@@ -10,7 +10,7 @@ export const OF_THE_SENSES: readonly Pattern[] = [
       'will not wear an apron or a team bib',
       'pulled off the apron and said it itched',
     ],
-    cue: /\b(?:(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?(?:wear|put on) (?:\w+ ){0,2}(?:goggles|costume|apron|bib|helmet|gloves|glasses|mask|hat|lab coat|overall|vest|cap|tie|shoes)|(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?(?:wear\b|put (?:\w+ ){1,2}on\b))/i,
+    cue: /\b(?:(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?(?:wear|put on) (?:\w+ ){0,2}(?:goggles|costume|apron|bib|helmet|gloves|glasses|mask|hat|lab coat|overall|vest|cap|tie|shoes)|(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?(?:wear\b|put (?:\w+ ){1,2}on\b)|(?:n['’]?t|not|to) put (?:\w+ ){1,2}(?:apron|goggles|bib|costume) on)/i,
     title: 'When it feels wrong to wear',
     framing:
       'Straps, seams and shared clothing can hurt, itch or smell. The refusal may be about the item, with the student still wanting to take part.',

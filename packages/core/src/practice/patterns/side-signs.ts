@@ -88,4 +88,11 @@ export const SIDE_SIGNS: readonly SideSign[] = [
     cause: 'A penalty for what others did can feel deeply unjust.',
     change: 'End whole-class penalties, and deal with each matter privately.',
   },
+  {
+    label: 'Few spoken words',
+    cue: /\b(?:non-? ?(?:verbal|speaking)|minimally verbal|pre-?verbal|(?:has|uses) (?:very |only a )?few (?:spoken )?words|(?:little|limited) speech)/i,
+    within: ['aided-speech', 'not-speaking'],
+    cause: 'With little speech, this may be the clearest way that the student has of telling you something.',
+    change: 'Use fewer words, show the next step with a photo or object, and keep a “not yet” picture within reach.',
+  },
 ];

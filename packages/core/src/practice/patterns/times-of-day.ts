@@ -13,7 +13,7 @@ export const AT_TIMES_OF_DAY: readonly Pattern[] = [
       'has to be peeled off a parent at the classroom door',
       'asks for mummy and cries on arrival',
     ],
-    cue: /\b(?:cling\w* (?:on )?to|separat\w+ (?:from|anxiety)|drop[- ]?off|(?:mum|mom|dad|parent|nan|carer) (?:leaves|left|goes)\b)/i,
+    cue: /\b(?:cling\w* (?:on )?to(?! (?:the|a) )|separat\w+ (?:from|anxiety)|drop[- ]?off|(?:mum|mom|dad|parent|nan|carer) (?:leaves|left|goes)\b)/i,
     title: 'Saying goodbye',
     framing: 'Parting can be the hardest minute of the day. The distress is real, even when it lifts soon afterwards.',
     messages: ['I am not sure that you will come back', 'I have nobody to hold on to yet'],

@@ -109,7 +109,7 @@ export const TO_BUILD_ON: readonly Attempt[] = [
     next: 'Keep talking with the family: ask what helps at home, and share good moments too.',
   },
   {
-    cue: /\b(?:remind|nag|prompt|telling|told|asking|explain|reason|talk\w*|chats?|conversation|reassur|redirect|lesson\b|restorative)/i,
+    cue: /\b(?:remind|nag|prompt|telling|told|asking|explain|reason|talk(?:s|ed|ing)\b|talk(?= (?:to|with|about)|$)|chats?|conversation|reassur|redirect|lesson\b|restorative)/i,
     next: 'Words alone ask the student to do differently in the same conditions. Keep talks for hearing their view, and change the conditions first.',
   },
   {

@@ -77,7 +77,7 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
       'completes essays but never submits them',
       'will not let her work be shown to the class',
     ],
-    cue: /\b(?:delet\w+ (?:\w+ ){0,2}(?:work|essays?|files?)|(?:cover|hid)\w* (?:his|her|their) (?:work|page|book)|won['’]?t (?:show|let (?:me|anyone) (?:see|read))|(?:finish|complet|does)\w*[^.]{0,30}(?:never|doesn['’]?t|won['’]?t) (?:submit|hand|turn))/i,
+    cue: /\b(?:delet\w+ (?:\w+ ){0,2}(?:work|essays?|files?|doc)|(?:cover|hid)\w* (?:his|her|their) (?:finished )?(?:work|page|book)|won['’]?t (?:show|let (?:me|anyone) (?:see|read))|(?:finish|complet|does)\w*[^.]{0,60}(?:never|doesn['’]?t|won['’]?t) (?:\w+ )?(?:submit|hand|turn))/i,
     title: 'Keeping work out of sight',
     framing:
       'The work is getting done, so the hard part seems to be having it seen. Losing it may feel safer than being judged on it.',
@@ -112,7 +112,8 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
     ],
     cue: /\b(?:(?:anything|less than|under|below) (?:an? )?(?:A\b|9\d|100|full marks)|(?:check|refresh)\w* (?:\w+ ){0,2}grades|gpa\b|e-?mails? me|re-?(?:does|writes) (?:\w+ ){0,2}(?:essays?|homework|assignments?))/i,
     title: 'When every mark feels huge',
-    framing: 'High marks can hide a lot of fear. The student may feel that one result decides everything.',
+    framing:
+      'Caring this much about work can come with a lot of fear. The student may feel that one result decides everything.',
     messages: ['One slip will ruin everything', 'I can’t tell when it is good enough'],
     causes: [
       'Tasks may have no clear stopping point, and marks may be on view at all hours.',

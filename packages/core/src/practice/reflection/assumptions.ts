@@ -10,11 +10,11 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'This says that the student earned what happened. No action earns being hurt or frightened.',
   },
   {
-    cue: /\b(?:(?:just |only )?(?:for|wants?|wanted|seeking|after|to get) (?:\w+ )?attention|attention[- ]seek\w+|cent(?:re|er) of attention|show(?:ing|ed)? off|playing to the|class clown|enjoy\w* (?:having|the attention|it))/i,
+    cue: /\b(?:(?:just |only )?(?:for|wants?|wanted|seeking|after|to get) (?:\w+ )?attention|looking for notice|(?:loves?|likes?|want(?:s|ed)) an audience|attention[- ]seek\w+|cent(?:re|er) of attention|show(?:ing|ed)? off|playing to the|class clown|enjoy\w* (?:having|the attention|it))/i,
     otherwise: 'This names a motive. It could also have been a bid for help or for a place in the group.',
   },
   {
-    cue: /\b(?:(?:to |trying to )?(?:wind|winding|annoy|provoke|undermine|embarrass|spite|test|testing) (?:me|us|my \w+|(?:the )?boundaries)(?: up)?|push\w* my buttons|payback|get(?:ting)? (?:back )?at me|power (?:struggle|trip|play)|challeng\w+ my authority|personal(?:ly)?\b(?! space)|(?:hates|doesn['’]?t like|has it in for) me)/i,
+    cue: /\b(?:(?:to |trying to )?(?:wind|winding|annoy|provoke|undermine|embarrass|spite|test|testing) (?:me|us|my \w+|(?:the )?boundaries)(?: up)?|push\w* my buttons|show\w* me up|make me look|(?:get|for) a (?:rise|reaction)\b|payback|get(?:ting)? (?:back )?at me|power (?:struggle|trip|play)|challeng\w+ my authority|personal(?:ly)?\b(?! space)|(?:hates|doesn['’]?t like|has it in for) me)/i,
     otherwise: 'It landed on you, but it may not have been aimed at you. Stress often spills onto whoever is nearest.',
   },
   {
@@ -53,7 +53,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'No reason was visible from where you stood. There may have been a build-up that only the student felt.',
   },
   {
-    cue: /\b(?:over-?react\w*|hysterical|dramatic|(?:such a|all the|so much) drama\b|tantrum|a fuss|too sensitive|(?:tiny|trivial|such a (?:small|little)) thing|no big deal)/i,
+    cue: /\b(?:over-?react\w*|hysterical|dramatic|(?:such a|all the|so much) drama\b|tantrum|a fuss|too sensitive|(?:tiny|trivial|such a (?:small|little)) thing|no big deal|^it(?:['’]?s| is| was) only (?!when|after|then|later|\d))/i,
     otherwise:
       'This measures the event by how it felt to you. It may have been much bigger for the student, or the last of many.',
   },
@@ -72,7 +72,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
       'This is a verdict on you, drawn from one moment. What would you say to a colleague who told you the same story?',
   },
   {
-    cue: /\b(?:I (?:\w+ )?(?:thought|assumed|expected) (?:\w+(?:['’]d)? ){1,3}(?:be (?:pleased|proud|happy|fine|ok)|like|love|enjoy|cope|manage))/i,
+    cue: /\b(?:I (?:\w+ )?(?:thought|assumed|expected) (?:\w+(?:['’]d)? ){1,3}(?:(?<=(?:would|['’]d) )be (?:pleased|proud|happy|fine|ok|thrilled|delighted|chuffed|stoked|excited)|like|love|enjoy|cope|manage))/i,
     otherwise: 'This was a prediction, and a well-meant one. The same thing can feel quite different to someone else.',
   },
   {
@@ -84,11 +84,16 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'Quiet can look like coping. It can also be a student who is stuck and has no way to say so.',
   },
   {
+    cue: /^(?:s?he|(?:this|that|the) (?:kid|child|boy|girl))(?:(?: has|['’]s got| show(?:s|ed)) (?:\w+ly )?(?:zero\b|no (?:idea|sense|filter|manners|remorse|regard|shame|self|social|control|interest|motivation|consideration|work ethic|\w+(?:ence|pathy|ness)\b))| lacks\b|(?:['’]?s| is) (?:just an?|such an?|a (?:bit of|right|real|total|complete)|nothing but|(?:so|too) \w+$))/i,
+    otherwise:
+      'This sums up the whole student, which no single moment can show. What they felt may have been quite different from how they looked.',
+  },
+  {
     cue: /\b(?:always|takes? (?:so|too) long|never (?:listens|does|tries|stops)|every single|as usual|typical(?:ly)?|yet again|constantly)\b/i,
     otherwise: 'This joins one moment to many others. The times when it did not happen may hold the best clue.',
   },
   {
-    cue: /\b(?:I (?:just |honestly |really |don['’]t )?(?:assumed|thought|think|figured|presumed|reckon|suspect|was sure|bet)\b(?! (?:I|about|of)\b)|obviously|clearly (?:did|was|just|want|had)\w*|seem(?:ed|s)|must have(?! been (?:about )?\d)|probably(?! (?:about |only )?\d)|assumed|(?<!(?:if|whether) )(?:he|she|they) (?:just |only )?want(?:ed|s) to|(?:was|were) trying to (?:get|make|avoid))/i,
+    cue: /\b(?:I (?:just |honestly |really |don['’]t )?(?:assumed|thought|think|figured|presumed|reckon|suspect|was sure|bet)\b(?! (?:I|about|of)\b)|obviously|blatantly|clearly (?:did|was|just|want|had|th[io])\w*|(?:is|was|were) (?:clearly|just trying|only trying)|(?<!\bI )(?:does|did) (?:it|this|that) (?:to (?:get|make|see|show|be|avoid)|for (?:fun|a laugh|effect))\b|^s?he (?:\w+ )?(?:thinks|reckons|believes)\b|seem(?:ed|s)|must have(?! been (?:about )?\d)|probably(?! (?:about |only )?\d)|assumed|(?<!(?:if|whether) )(?:he|she|they) (?:just |only )?want(?:ed|s) to|(?:was|were) trying to (?:get|make|avoid))/i,
     otherwise: 'This is how it looked from where you stood. It is a reading, which only the other person can confirm.',
   },
 ];

@@ -9,11 +9,11 @@ export const LEAD_UPS: readonly { cue: RegExp; question: string }[] = [
     question: 'What does the familiar adult usually do for the student, and who was doing it that day?',
   },
   {
-    cue: /\b(?:(?:visitor|inspector|ofsted|observer|head|principal|SLT)\b[^.]{0,40}(?:in the room|watching|walked in|was in)|being observed|observed lesson|learning walk|walk-?through)/i,
+    cue: /\b(?:(?:visitor|inspector|ofsted|observer|head|principal|SLT)\b[^.]{0,40}(?:in the room|watching|walked in|was in)|(?:being|been) observed|observed lesson|learning walk|walk-?through)/i,
     question: 'How did being watched change what you, or anyone else, felt able to do?',
   },
   {
-    cue: /^(?:I(?:['’]d| had| was| have|['’]ve| hadn['’]?t| didn['’]?t)(?! (?:\w+ )?(?:gave|given|told|asked|explain|chang|mov|set|said|warn|promis|remind))|barely slept|double cover|no lunch|no sleep|my (?:own )?(?:\w+ )?(?:was|had))|\bI (?:hadn['’]?t had|had no) |\b(?:report cards|reports|marking|grades) (?:are |were )?due/i,
+    cue: /\bI(?:['’]\w+)? [^.]{0,30}\b(?:tired|exhausted|ill|unwell|headache|migraine|sle(?:ep|pt)|up (?:all night|late|since)|(?:no|n['’]?t had(?: a| any)?|missed|skipped|lost) (?:my )?(?:lunch|break|planning|prep|PPA)|on duty|cover(?:ed|ing)|on my own)\b|^(?:barely slept|double cover)|\b(?:report cards|reports|marking|grades) (?:are |were )?due/i,
     question: 'What did that leave you with when this moment came, and what would have taken some of the load?',
   },
   {
@@ -25,11 +25,11 @@ export const LEAD_UPS: readonly { cue: RegExp; question: string }[] = [
     question: 'What might the student’s body have needed in that temperature, and how easy was it to get?',
   },
   {
-    cue: /\b(?:speakers?|PA|microphone|drum\w*|whistles|recorders|instruments|hand ?dryers?|drilling|echo\w*|music|singing)\b/i,
+    cue: /\b(?:speakers?|PA|microphone|drum\w*|whistles|recorders|instruments|organ|band|hand ?dryers?|drilling|echo\w*|music|singing)\b/i,
     question: 'How loud was it where the student was, and what way did they have of getting further from the sound?',
   },
   {
-    cue: /\b(?:whisper|teas|snigger|giggl|laugh|pick)\w* (?:at |about |on )?(?:him|her|them)\b|\bf[ae]ll(?:en|ing)? out|\bargument/i,
+    cue: /\b(?:whisper|teas|snigger|giggl|laugh|pick)\w* (?:at |about |on )?(?:him|her|them)\b|\bcalling (?:him|her)\b|\bf[ae]ll(?:en|ing)? out|\bargument/i,
     question: 'What might the student still have been carrying from that, and who has heard their side?',
   },
   {
@@ -49,11 +49,11 @@ export const LEAD_UPS: readonly { cue: RegExp; question: string }[] = [
     question: 'How much of that could the student take in, and where could they have checked it afterwards?',
   },
   {
-    cue: /\b(?:chang(?:ed|e)\b|new (?:seat|room|timetable|schedule)|swapped|cancel|no warning|different (?:room|from)|moved)/i,
+    cue: /\b(?:chang(?:ed|e)\b|new (?:seat|room|timetable|schedule)|swapped|switched|cancel|no warning|(?:a|was) different|different (?:room|from)|moved (?!house|schools?|away)|rearranged|normally|unannounced|than usual)/i,
     question: 'What had the student been expecting, and how much time did they have to adjust?',
   },
   {
-    cue: /\b(?:wet (?:play|break)|indoor (?:recess|break|play)|no (?:break|recess|play)\b|(?:miss|lost)\w* (?:\w+ )?(?:break|recess)\b|inside all)/i,
+    cue: /\b(?:wet (?:play|break)\b|indoor (?:recess|break|play)|no (?:outdoor )?(?:break|recess|play)\b|(?:miss|lost)\w* (?:\w+ )?(?:break|recess)\b|inside all)/i,
     question: 'What chance had the student had to move or rest, and where else could one have been fitted in?',
   },
   {
@@ -65,7 +65,7 @@ export const LEAD_UPS: readonly { cue: RegExp; question: string }[] = [
     question: 'How much had that already taken out of each of you, and what could have been eased that day?',
   },
   {
-    cue: /\b(?:(?:second|third|fourth|fifth|\d\w\w) (?:\w+ ){0,2}(?:time|day|this)|again\b|keeps? happening|all (?:week|term)|have been)/i,
+    cue: /\b(?:(?:second|third|fourth|fifth|\d\w\w) (?:\w+ ){0,2}(?:time|day|this)|again\b|keeps? happening)/i,
     question: 'How did the earlier times shape what you expected of this one?',
   },
   {

@@ -28,7 +28,7 @@ export const OTHER_MOMENTS: readonly OtherMoment[] = [
     next: 'Write down the first sign that you saw and exactly what you did, and share those two lines with every adult who works with the student.',
   },
   {
-    cue: /^(?:\S+ ){0,8}(?:parents?|mum|mom|mother|dad|father|carer)\b(?!['’]s day) (?:\w+ ){0,5}(?:said|says|told|shouted|yelled|had a go|blamed|demand|question|complain|accus|email|rang|confront|cried|meeting|evening|conference|angry|furious|upset)|^(?:\S+ ){0,6}(?:meeting|call|conference|email|conversation)s? (?:with|from|to) (?:\w+['’]?s? ){0,3}(?:parents?|mum|mom|mother|dad|father|carer)|^(?:\S+ ){0,4}(?:IEP meeting|parents['’]? evening|annual review)|^(?:\S+ ){0,4}I (?:told|rang|phoned|called|emailed) (?:\w+['’]?s? ){1,3}(?:parents?|mum|mom|mother|dad|father)/i,
+    cue: /^(?!s?he )(?:\S+ ){0,8}(?:parents?|mum|mom|mother|dad|father|carer)\b(?!['’]s day) (?:\w+ ){0,5}(?:said|says|told|shouted|yelled|had a go|blamed|demand|question|complain|accus|email|rang|confront|cried|meeting|evening|conference|angry|furious|upset)|^(?:\S+ ){0,6}(?:meeting|call|conference|email|conversation)s? (?:with|from|to) (?:\w+['’]?s? ){0,3}(?:parents?|mum|mom|mother|dad|father|carer)|^(?:\S+ ){0,4}(?:IEP meeting|parents['’]? evening|annual review)|^(?:\S+ ){0,4}I (?:told|rang|phoned|called|emailed) (?:\w+['’]?s? ){1,3}(?:parents?|mum|mom|mother|dad|father)/i,
     title: 'A hard moment with a family',
     who: 'The family',
     reading:

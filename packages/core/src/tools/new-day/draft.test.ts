@@ -147,3 +147,12 @@ test('nothing is said of an attempt that is not known, and a referral for help i
   expect(body).not.toMatch(/blue folder|Penalties/);
   expect(body).toContain('“counsellor referral”. Keep this going');
 });
+
+test('beside a known cause, the teacher’s clue is used and the lesson is not guessed about', async () => {
+  const { body, texts } = await run(newDay, {
+    pattern: 'He cries when he loses a game in maths',
+    beforeAfter: 'Scores go on the board. Others have started sighing when he plays.',
+  });
+  expect(texts('Contributing')[0]).toContain('“Scores go on the board”');
+  expect(body).not.toMatch(/Start maths with|That timing is a clue/);
+});

@@ -1,7 +1,7 @@
 import { pupilClauses } from '../../account/actors';
 import { clausesOf, MOTIVE, quoted } from '../../account/clauses';
 import { cueIn } from '../../account/match';
-import { findPatterns, findSettings, isWish } from '../../account/patterns';
+import { findPatterns, findSettings, isAfterwards, isWish } from '../../account/patterns';
 import type { Drafter, SectionPlan, Slot } from '../../compose/plan';
 import { AFTERMATHS } from '../../practice/patterns/aftermaths';
 import type { Pattern, Setting } from '../../practice/patterns/pattern';
@@ -20,10 +20,12 @@ import { reviewTried } from './tried';
 const GENERAL_NOTE =
   'This is a general plan, because the pattern is not one that the library knows. Add what the student does, when and where, for a closer one.';
 const MOST_TRIED = 3;
-const AFTERWARDS =
-  /^(?:after(?:wards?\b|[,:]| that| it| s?he)|then\b|later\b|eventually|gets? sent|s?he (?:gets|is) sent)/i;
 const BEGAN =
-  /\b(?:start(?:ed)|beg[au]n|only been|been (?:like this|happening|worse)) (?:\w+ ){0,2}(?:after|since|when|in|around)\b|^(?:ever )?since\b/i;
+  /\b(?:start(?:ed)|beg[au]n|only been|been (?:like this|happening|worse)) (?:happening |(?!\w+ing )\w+ ){0,2}(?:after|since|when|in|around)\b|^(?:ever )?since\b/i;
+const SAYS_WHEN =
+  /\b(?:usually|mostly|mainly|worse|worst|more|always|only|especially) (?:\w+ )?(?:when|in|during|after|before|on|at|with|if)\b/i;
+const NOT_A_LEAD_UP =
+  /^(?:s?he|they|gets|is|comes|goes|says|cries)\b|\b(?:fine|nothing|no (?:\w+ )?(?:pattern|trigger|idea)|not sure|\w+n['’]?t (?:know|see|tell))\b/i;
 const MOST_SIGNS = 3;
 const GOES_WELL =
   /\b(?:(?:fine|ok|okay|great|brilliant|good|well|better|settled|calm|none|no (?:problems?|issues?))|(?:never|doesn['’]?t|does not) (?:happens?|do(?:es)? (?:it|this))) (?:in|with|when|during|if|for|once in)\b/i;
@@ -39,7 +41,18 @@ interface Reading {
   setting?: Setting;
   /** Something earlier in the day that leaves the pupil with less. */
   strain?: Setting;
+  /** What the teacher says comes before, as typed. */
+  leadUp?: string;
   signs: SideSign[];
+}
+
+function leadUpIn(before: string[]): string | undefined {
+  const fit = before.filter(
+    (each) => isFitToQuote(each) && !GOES_WELL.test(each) && !AFTERMATHS.some(({ cue }) => cue.test(each)),
+  );
+  return (
+    fit.find((each) => SAYS_WHEN.test(each)) ?? fit.find((each) => each === before[0] && !NOT_A_LEAD_UP.test(each))
+  );
 }
 
 function framing(account: string, { main }: Reading): Slot[] {
@@ -77,10 +90,18 @@ function communicating({ main, isExplained, setting }: Reading, pupilWords: stri
   ];
 }
 
-function contributing({ main, setting, strain, signs }: Reading, account: string): Slot[] {
+function contributing({ main, setting, strain, leadUp, signs }: Reading, account: string): Slot[] {
   const began = sentencesOf(account).find((sentence) => BEGAN.test(sentence));
   const [around, within] = main.causes;
   return [
+    ...(leadUp
+      ? [
+          {
+            label: 'Your clue',
+            text: `${quoted(leadUp)}. This may be part of it, so find out what difference it makes for the student.`,
+          },
+        ]
+      : []),
     ...[setting, strain].flatMap((each) => (each ? { label: capitalise(each.when), text: each.cause } : [])),
     { label: 'In the setting', text: around! },
     { label: 'For the student', text: within! },
@@ -143,19 +164,22 @@ const plan: Drafter<typeof newDay> = async ({ pattern, beforeAfter, tried, pupil
   const found = await findPatterns(kit, pattern, { around: beforeAfter, pupilWords });
   const known = found.concern ?? found.main;
   const isExplained = known !== undefined && !known.reaction;
-  const before = sentencesOf(beforeAfter).filter((sentence) => !AFTERWARDS.test(sentence) && !BEGAN.test(sentence));
+  const before = sentencesOf(beforeAfter).filter((sentence) => !isAfterwards(sentence) && !BEGAN.test(sentence));
   const around = findSettings(before.join('\n'), known);
-  const [setting] = [
-    ...findSettings(`${pattern}\n${pupilWords}`, known),
-    ...around.filter(({ lingers }) => lingers || !isExplained),
-  ];
+  // Beside a known cause, what is often hard about a lesson or place is only a second guess.
+  const setting = [...findSettings(`${pattern}\n${pupilWords}`, known), ...around].find(
+    ({ lingers }) => lingers || !isExplained || known.general,
+  );
   const strain = around.find((each) => each.lingers && each !== setting);
   const main = known ?? generalPattern(pupilClauses(pattern).find(isFitToQuote));
   const covered = [main, setting, strain].map((each) => each?.id);
   const signs = SIDE_SIGNS.filter(
     ({ cue, within }) => !main.passOn && cueIn(cue, account) && !within.some((id) => covered.includes(id)),
   ).slice(0, MOST_SIGNS);
-  const reading = { main, isExplained, reaction: found.concern ? undefined : found.reaction, setting, strain, signs };
+  const reaction = found.concern ? undefined : found.reaction;
+  const unanswered = before.filter((each) => !findSettings(each).some((one) => one === setting || one === strain));
+  const leadUp = (main.urgent && isExplained) || main.explainsAll ? undefined : leadUpIn(unanswered);
+  const reading = { main, isExplained, reaction, setting, strain, leadUp, signs };
   const ownThought = followUpsFor(pupilWords)[0]?.script;
   return {
     title: setting && !setting.lingers ? `${main.title} (${setting.when})` : main.title,

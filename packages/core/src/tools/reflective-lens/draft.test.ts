@@ -53,6 +53,8 @@ test('the reason behind what was said is not listed as seen', async () => {
 
 test.each([
   ['She was humming. I moved her desk to the back.', 'I’m sorry that I moved your desk to the back'],
+  ['She was slow. I told her she was last.', 'I told you you were last'],
+  ['He was slow. I said Friday was the last day.', 'I said Friday was the last day'],
   ['He was slow. I told him he wasn’t going to finish.', "I told you you weren't going to finish"],
 ])('the apology is in the teacher’s own words, turned to face the student: %s', async (happened, words) => {
   expect((await run(reflectiveLens, { happened })).texts('Repair')[0]).toContain(words);
@@ -97,4 +99,44 @@ test('each question about the setting quotes only what it asks about', async () 
     before: 'No breakfast. Drumming next door.',
   });
   expect(texts('Questions').join('\n')).toMatch(/“No breakfast”\. When had[^]*“Drumming next door”\. How loud/);
+});
+
+test.each(['He has no empathy', 'She was clearly trying to upset people', 'He does it for a laugh'])(
+  '“%s” is not something seen',
+  (verdict) => {
+    const { seen, assumed } = sortAccount(`She did this for ten minutes. He has no pen. ${verdict}.`);
+    expect(seen).toEqual(['She did this for ten minutes', 'He has no pen']);
+    expect(assumed.map(({ words }) => words)).toEqual([verdict]);
+  },
+);
+
+test.each([
+  ['He missed his lunch.', /missed meal/],
+  ['His dad has complained.', /Talk to the family today/],
+  ['He has not been in since.', /knows where the student is/],
+  ['What punishment would work?', /You asked about a penalty/],
+])('the repair ties up “%s”', async (ending, amends) => {
+  const { texts } = await run(reflectiveLens, { happened: `He kept talking. I shouted. ${ending}` });
+  expect(texts('Repair').join(' ')).toMatch(amends);
+});
+
+test('with a concern, the family is not contacted ahead of the safeguarding lead', async () => {
+  const { all } = await run(reflectiveLens, { happened: 'I noticed bruises and she is scared to go home. Dad rang.' });
+  expect(all).not.toContain('Talk to the family');
+});
+
+test('a threat is taken back', async () => {
+  const { texts } = await run(reflectiveLens, { happened: 'He was slow. I said hurry up or you will be left here.' });
+  expect(texts('Repair')[0]).toContain('I take it back');
+});
+
+test('only shoving a person means that someone may be hurt', async () => {
+  const repair = async (happened) => (await run(reflectiveLens, { happened })).texts('Repair').join(' ');
+  expect(await repair('He shoved the box.')).not.toContain('whoever was hurt');
+  expect(await repair('He shoved a boy off the step.')).toContain('whoever was hurt');
+});
+
+test('what came before is asked about even where only part of it is known', async () => {
+  const { texts } = await run(reflectiveLens, { happened: 'I shouted.', before: 'No breakfast. The hamster got out.' });
+  expect(texts('Questions').join('\n')).toContain('“The hamster got out”. How might that');
 });

@@ -1,4 +1,5 @@
 import { quoted } from '../../account/clauses';
+import { cueIn } from '../../account/match';
 import type { Drafter, Slot } from '../../compose/plan';
 import { GENERAL_PATTERN } from '../../practice/patterns/general';
 import { ignoringMachineLines } from '../../task/machine-lines';
@@ -11,6 +12,7 @@ import { questions, whatTheyDid } from './questions';
 const MOST_SEEN = 8;
 const MOST_ASSUMED = 4;
 const MOST_UNDONE = 2;
+const MOST_LOOSE_ENDS = 3;
 const GENERAL_NOTE =
   'Some of this is general, because the moment is not one that the library knows. Add what each person did and said for closer questions.';
 const NOTHING_SEEN =
@@ -21,10 +23,9 @@ const SORRY_THAT = 'I’m sorry that I {did}. I wish I had asked what was going 
 const SORRY_FOR_THE_EFFECT =
   'I’ve been thinking about when I {did}. I’m sorry that I didn’t see how that would be for you.';
 const SORRY_FOR_THE_WAY = 'I’m sorry for the way I handled that. I wish I had asked what was going on for you.';
-const COPIED =
-  /\b(?:others|kids|children|pupils|students|class(?:mates)?|they)\b[^.]{0,24}\b(?:call\w* (?:him|her)|chant|copy(?:ing)? (?:it|me)|repeat\w* it|teas|mimic)/i;
-const END_THE_COPYING =
-  'Ask the student how they want it handled, then tell those who joined in that it stops now. Alert other staff, and check in a few days that it has.';
+const EXPLAINED_LATER =
+  /\b(?:(?:later|afterwards),? s?he|s?he later) (?:told|said|explained)\b.*\b(?:because|could(?:n['’]?t| not)|did(?:n['’]?t| not)|thought)\b/i;
+const OPEN_QUESTION = 'What was that like for you, and what would have helped?';
 const RECONNECT = 'I’ve been thinking about what happened, and I’d like to understand it. You’re not in trouble.';
 
 function whatISaw({ account: { seen } }: Moment): Slot[] {
@@ -35,13 +36,13 @@ function whatISaw({ account: { seen } }: Moment): Slot[] {
 }
 
 function anotherReading(moment: Moment): string | undefined {
-  const messages = (moment.concern ?? moment.main)?.messages.map(quoted);
+  const { did, pattern } = whatTheyDid(moment);
+  const messages = pattern?.messages.map(quoted);
   if (messages)
     return `The ${moment.isClass ? 'class' : 'student'} may have been telling you ${listOf(messages, 'or')}.`;
-  const did = whatTheyDid(moment);
   return (
     did &&
-    `${quoted(did)}. You saw the action, and not the reason. It could have come from worry, confusion or discomfort as easily as from choice.`
+    `${quoted(did)}. You saw the action, and not the reason. From where the student stood, it may have made good sense, or been all that they could manage.`
   );
 }
 
@@ -73,19 +74,17 @@ function owning({ act, responses: [response] }: Moment): string[] {
 }
 
 function repair(moment: Moment): Slot[] {
-  const { other, main, reaction, concern, isClass, act, responses } = moment;
+  const { other, main, reaction, concern, isClass, act, responses, looseEnds } = moment;
   if (other) return [...other.repairs];
-  const pattern = concern ?? main ?? GENERAL_PATTERN;
   const say = concern && !act ? [] : owning(moment);
   const amends = [
     ...responses.flatMap(({ undo }) => undo ?? []).slice(0, MOST_UNDONE),
     main?.amends,
     reaction?.amends,
-    moment.account.seen.some((words) => COPIED.test(words)) ? END_THE_COPYING : undefined,
+    ...looseEnds.slice(0, MOST_LOOSE_ENDS).map((each) => each.amends),
   ];
-  // How it ended says nothing of why it began, so the question stays open.
-  const isUnexplained = pattern === GENERAL_PATTERN || (pattern.reaction !== undefined && !pattern.urgent);
-  const ask = isUnexplained ? 'What was that like for you, and what would have helped?' : pattern.ask;
+  // An open question cannot lead the student towards a wrong guess.
+  const ask = (concern ?? (isClass ? main : undefined))?.ask ?? OPEN_QUESTION;
   return [
     ...(concern ? [{ text: concern.framing, fixed: true }] : []),
     say.map(
@@ -101,13 +100,18 @@ function repair(moment: Moment): Slot[] {
 
 /** A change to what set it off does more than a better reaction, unless the reaction was the harm. */
 function oneThing(moment: Moment): string[] {
-  const { other, main, concern, setting, responses } = moment;
-  const did = whatTheyDid(moment);
+  const { other, main, concern, setting, responses, looseEnds, account } = moment;
+  const { did } = whatTheyDid(moment);
+  const learned = account.seen.find((words) => EXPLAINED_LATER.test(words) && !cueIn(main?.cue, words));
   return [
     other?.next,
     responses.find(({ decisive }) => decisive)?.next,
     concern?.next,
+    learned && !main?.urgent
+      ? `Start from what you learned: ${quoted(learned)}. Agree one change with the student that answers it, and try it for a week.`
+      : undefined,
     main?.reaction ? undefined : main?.next,
+    looseEnds.find(({ next }) => next)?.next,
     responses[0]?.next,
     main?.next,
     did &&
@@ -119,7 +123,7 @@ function oneThing(moment: Moment): string[] {
 
 const plan: Drafter<typeof reflectiveLens> = async ({ happened, felt, before }, kit) => {
   const moment = await readMoment(happened, before, kit);
-  const pattern = moment.concern ?? moment.main;
+  const { pattern } = whatTheyDid(moment);
   return {
     title:
       moment.other?.title ??

@@ -8,16 +8,18 @@ import { toThePupil } from '../../account/second-person';
 import type { Kit } from '../../compose/kit';
 import { PATTERNS } from '../../practice/patterns';
 import type { Setting } from '../../practice/patterns/pattern';
+import { LOOSE_ENDS, type LooseEnd } from '../../practice/reflection/loose-ends';
 import { OTHER_MOMENTS, type OtherMoment } from '../../practice/reflection/other-adults';
 import type { Response } from '../../practice/reflection/response';
 import { RESPONSES } from '../../practice/reflection/responses';
+import { sentencesOf } from '../../text/sentences';
 import { actionsIn, isAimedAtPupil, isFitToSayBack } from './actions';
 import { isAssumption, sortAccount, type SortedAccount } from './sort';
 
-const BEFORE_I = /^(?!I\b)(?:\S+ ){1,6}?(?=I\b)/i;
+const BEFORE_I = /^(?!(?:I|told|asked)\b)(?:\S+ ){1,6}?(?=I\b)/i;
 // With nobody else named yet, a note that opens this way is the writer speaking.
 const OPENS_WITH_SAID = /^(?:said|asked|told|shouted|snapped)\b/i;
-const LEARNED_LATER = /\b(?:said|says|told|asked|found out|turn(?:s|ed) out|later|afterwards|wet)\b/i;
+const LEARNED_LATER = /\b(?:said|says|told|asked|found out|turn(?:s|ed) out|later|afterwards)\b/i;
 const WHEN_I = /\b(?:when|after|while|until) (I .+)/;
 const VERDICT =
   /(?<=\bI (?:\w+ ){0,8})(?:told \w+|said) (?:that )?(?:if )?(?:s?he|they|you|nobody|no one) (?:was|were|are|is|would|will|can|needs?)\b.*/i;
@@ -35,6 +37,7 @@ export interface Moment extends Patterns {
   /** The clause in which the adult answered the pupil, and that one action as it could be said to them. */
   act?: { words: string; did?: string; isAimed?: boolean };
   setting?: Setting;
+  looseEnds: LooseEnd[];
   /** Exact pieces of the account: what the pupil did, and what the writer did. */
   theirs: string[];
   own: string[];
@@ -68,13 +71,19 @@ function findAct(own: string[], [response]: OwnResponse[]): Moment['act'] {
   };
 }
 
+/** One moment is thin evidence, so a pattern that it only resembles is left out. */
+async function surePatterns(kit: Kit, account: string, around?: string): Promise<Patterns> {
+  const { main, reaction, isSure } = await findPatterns(kit, account, { around });
+  return isSure ? { main, reaction } : { main: reaction };
+}
+
 /** What follows the adult's response is mostly a reaction to it, so the cause is looked for in what came first. */
-async function patternsOf(seen: string, [response]: OwnResponse[], kit: Kit): Promise<Patterns> {
-  const whole = await findPatterns(kit, seen);
+async function patternsOf(seen: string, before: string, [response]: OwnResponse[], kit: Kit): Promise<Patterns> {
+  const whole = await surePatterns(kit, seen, before);
   const at = response ? seen.indexOf(response.words) : -1;
   if (!response || at < 0) return whole;
   const lead = seen.slice(0, response.id === 'held' ? at : at + response.words.length);
-  const first = lead.trim() ? (await findPatterns(kit, lead)).main : undefined;
+  const first = lead.trim() ? (await surePatterns(kit, lead, before)).main : undefined;
   const learnedLater = LEARNED_LATER.test(seen.slice(at + response.words.length)) ? whole.main : undefined;
   const implied = PATTERNS.find(({ id }) => id === response.implies);
   const reaction = whole.main?.reaction ? whole.main : whole.reaction;
@@ -89,12 +98,6 @@ async function patternsOf(seen: string, [response]: OwnResponse[], kit: Kit): Pr
   return cause ? { main: cause, reaction } : { main: reaction ?? first };
 }
 
-/** What came before is mostly background, so it supplies the cause only when it names one outright. */
-async function namedBefore(happened: string, before: string, kit: Kit): Promise<Patterns['main']> {
-  const main = before ? (await findPatterns(kit, happened, { around: before })).main : undefined;
-  return main && !main.reaction && cueIn(main.cue, before) ? main : undefined;
-}
-
 export async function readMoment(happened: string, before: string, kit: Kit): Promise<Moment> {
   const account = sortAccount(happened);
   const own = clausesOf(happened)
@@ -107,12 +110,24 @@ export async function readMoment(happened: string, before: string, kit: Kit): Pr
   const theirs = evidence.flatMap(pupilClauses).filter((clause) => !own.includes(clause) && !isAssumption(clause));
   const concern = findConcern(`${happened}\n${before}`);
   const other = concern ? undefined : OTHER_MOMENTS.find(({ cue }) => cue.test(inLibraryTerms(happened)));
+  const told = { account, theirs, own };
   if (other)
-    return { account, other, isClass: false, responses: [], act: own[0] ? { words: own[0] } : undefined, theirs, own };
+    return {
+      ...told,
+      other,
+      isClass: false,
+      responses: [],
+      looseEnds: [],
+      act: own[0] ? { words: own[0] } : undefined,
+    };
   const responses = findResponses(own, happened);
-  const found = await patternsOf(evidence.join('\n') || happened, responses, kit);
-  const main = found.main ?? (AT_THE_CLASS.test(happened) ? WHOLE_CLASS : await namedBefore(happened, before, kit));
+  // The teacher's own bad night or missed lunch is no evidence about the pupil.
+  const leadUp = sentencesOf(before).filter((sentence) => !isAboutWriter(sentence));
+  const found = await patternsOf(evidence.join('\n') || happened, leadUp.join('\n'), responses, kit);
+  const main = found.main ?? (AT_THE_CLASS.test(happened) ? WHOLE_CLASS : undefined);
   const isClass = main === WHOLE_CLASS;
   const [setting] = isClass ? [] : findSettings(account.seen[0] ?? happened, main);
-  return { ...found, main, concern, account, isClass, responses, act: findAct(own, responses), setting, theirs, own };
+  // With a concern, the safeguarding lead decides who is told.
+  const looseEnds = concern ? [] : LOOSE_ENDS.filter(({ cue }) => cue.test(happened));
+  return { ...found, ...told, main, concern, isClass, responses, act: findAct(own, responses), setting, looseEnds };
 }

@@ -15,7 +15,7 @@ export interface SortedAccount {
 const FEELING =
   /^(?:now )?I(?:['’]m| am| was| felt| feel| still feel| keep)\b(?! (?!feeling|thinking|replaying)\w+ing\b| (?:on|in|at|about to|told|the|with|off|out)\b)|^(?:felt|feel(?:ing)?)\b/i;
 const WONDERING =
-  /\?$|^(?:how|what|why|should|can) (?:\w+ ){0,2}I\b|^I (?:just |really )?(?:don['’]?t (?:really )?(?:know|want)|wish|should|regret|want|need)\b|^(?:I['’]m |I am )?(?:thinking (?:of|about)|tempted to|planning to)\b|^(?:nothing (?:dramatic|major|big|much)|not sure|it went \w+)/i;
+  /\?$|^(?:how|what|why|should|can) (?:\w+ ){0,2}I\b|^I (?:just |really )?(?:don['’]?t (?:really )?(?:know|want|need)|wish|should|regret|want|need)\b|^(?:I['’]m |I am )?(?:thinking (?:of|about)|tempted to|planning to)\b|^(?:nothing (?:dramatic|major|big|much|went wrong)|not sure|it went \w+)/i;
 const REPORTED_SPEECH = /["“][^"”]{0,300}["”]|\b(?:said|says?|emailed|shouted|told \w+|called \w+|yelled|asked)\b.*/gi;
 const OWN_TONE =
   /\b(?:(?:said|I was|made|got|I was being) (?:something |a |a bit |quite |really )?(?:sarcastic|rude)|sarcastically)\b/gi;
