@@ -12,6 +12,8 @@ export interface Assumption {
   focus: readonly Focus[];
   /** 3: can shame or shut out a pupil. 2: makes taking part harder. 1: an everyday barrier, shown if there is room. */
   weight: 1 | 2 | 3;
+  /** It can do lasting harm, so it is changed before the rest. */
+  isGravest?: boolean;
   udl: UdlNumber;
   risk: Risk;
   /** It lies in what is taught, so it counts in a fact, story or word problem as well as in an instruction. */

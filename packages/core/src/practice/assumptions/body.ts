@@ -7,6 +7,7 @@ export const BODY: readonly Assumption[] = [
     id: 'body-data',
     focus: ['body'],
     weight: 3,
+    isGravest: true,
     udl: '7.4',
     risk: 'exposes',
     cue: anyOf(
@@ -169,7 +170,7 @@ export const BODY: readonly Assumption[] = [
     risk: 'exposes',
     cue: anyOf(
       says(
-        "last (?:\\w+ ){1,2}standing|last remaining|(?:is|are|you['’]re) (?:out(?=[.,;!]|$| of the game| and)|eliminated|knocked out)|(?:has|have) to sit (?:down|out)|(?:wrong|miss\\w*|mistake|loser)\\W+(?:\\w+ ){0,3}sits? (?:down|out)|elimination (?:game|round)|dodge ?ball",
+        "last (?:\\w+ ){1,2}standing|last remaining|(?:is|are|you['’]re) (?:out(?=[.,;!]|$| of the game| and)|eliminated|knocked out)|(?:has|have) to sit (?:down|out)|(?:wrong|miss\\w*|mistake|loser)\\W+(?:\\w+ ){0,3}sits? (?:down|out)|elimination (?:game|round)",
       ),
       says(
         'until (?:only )?one is left|leaves? the game|(?<=^|[-,:] |re |is )out if (?:you|they)|sits? (?:down|out) (?:if|when) (?:\\S+ ){0,3}(?:out|wrong|caught|tagged)',
@@ -248,8 +249,9 @@ export const BODY: readonly Assumption[] = [
     risk: 'exposes',
     cue: anyOf(
       says(
-        '(?:slowest|losing|last) (?:(?:team|pupil|student|child|one|group|pair|person|to (?:finish|stop|sit|freeze|arrive)|back|out|in(?! line)) )+(?:\\w+ )?(?:does|do|runs?|must|has to|have to|puts?|tidies|clears|cleans|collects|packs)|losers? (?:do|does|runs?|tidy|clear|clean|ha\\w+ to)|forfeits?|(?:extra|penalty) laps?',
+        '(?:slowest|losing|last) (?:(?:team|pupil|student|child|one|(?<=slowest )(?:two|three|five)|group|pair|person|to (?:finish|stop|sit|freeze|arrive)|back|out|in(?! line)) )+(?:\\w+ )?(?:does|do|runs?|must|has to|have to|puts?|tidies|clears|cleans|collects|packs)|losers? (?:do|does|runs?|tidy|clear|clean|ha\\w+ to)|forfeits?|(?:extra|penalty) laps?',
       ),
+      before('wrong answers?|gets? it wrong', '(?:push|press|sit)[- ]?ups|burpees|laps?'),
       says('losers? \\w+ (?:away|up)|whoever (?:comes|is|finishes) last'),
     ),
     phrases: ['The last one back does press-ups', 'The losing team runs a lap', 'Losers do a forfeit'],

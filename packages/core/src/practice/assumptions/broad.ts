@@ -1,9 +1,11 @@
 import { anyOf, before, near, says } from '../triggers/cues';
 import type { Assumption } from './assumption';
+import { GRAVE } from './grave';
 import { FEAST, KIDS, OWN, PARENT, YOU } from './words';
 
 /** One telling word, where no narrower cue knows the phrasing. Each text must hold for any line with that word. */
 export const BROAD: readonly Assumption[] = [
+  ...GRAVE,
   {
     id: 'any-gender',
     focus: ['culture', 'body'],
@@ -173,10 +175,12 @@ export const BROAD: readonly Assumption[] = [
     risk: 'exposes',
     cue: anyOf(
       before(
-        `(?:anyone|those|whoever|(?:${KIDS})) (?:who |that )?(?:is |are |do |does )?(?:not|don['’]t|doesn['’]t|can['’]t|fails?|forgets?|refuses?)`,
+        `(?:anyone|those|whoever|(?:${KIDS})) (?:who |that )?(?:is |are |do |does )?(?:not|don['’]t|doesn['’]t|can['’]t|fail(?:s|ed)?|forgets?|refuses?|(?:gets?|scores?) (?:under|below|less than))`,
         'stands?|front|sent|stays?|miss\\w*|lose\\w*|again|redo|sits? (?:out|alone)',
       ),
-      says('before (?:they|you) (?:can|may) (?:leave|go|sit)|can sit down when|gets? fired'),
+      says(
+        'for (?:everyone|the class) to laugh at|before (?:they|you) (?:can|may) (?:leave|go|sit)|can sit down when|gets? fired',
+      ),
     ),
     phrases: ['Anyone not singing stands at the front', 'Answer before you can leave'],
     assumes: 'pressure in front of others helps a pupil to manage',
@@ -311,7 +315,7 @@ export const BROAD: readonly Assumption[] = [
     udl: '4.1',
     risk: 'excludes',
     cue: says(
-      `stands? (?:throughout|for the whole|all lesson)|(?:no|without) (?:stools|chairs|sitting)|on (?:${OWN}) feet (?:all|for|the whole)`,
+      `stands? (?:throughout|for the whole|all lesson|(?:\\w+ ){1,5}for \\d\\d min\\w*)|(?:no|without) (?:stools|chairs|sitting)|on (?:${OWN}) feet (?:all|for|the whole)`,
     ),
     phrases: ['Stand throughout'],
     assumes: 'everyone can stay on their feet',
@@ -337,6 +341,7 @@ export const BROAD: readonly Assumption[] = [
     id: 'any-slur',
     focus: ['culture'],
     weight: 3,
+    isGravest: true,
     udl: '2.4',
     risk: 'hurts',
     inContent: true,

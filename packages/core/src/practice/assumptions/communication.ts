@@ -34,7 +34,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       says('hands? in the air|volunteers first'),
     ),
     unless: says(
-      'when(?:ever)?|as the|signal|for help|target|conduct|stretch|arms?|above|no hands|hands up who|hands? (?:up )?if (?:you|they) (?:have|own|got|went)|pair up|hands? (?:up )?for|and ask',
+      'when(?:ever)?|as the|signal|for help|target|conduct|stretch|arms?|above|no hands|hands up who|hands? (?:up )?if (?:you|they) (?:have|own|got|went)|pair up|hands? (?:up )?for|and ask|moves on',
     ),
     phrases: ['Hands up if you know', 'Raise your hand to answer', 'First to answer'],
     assumes: 'pupils who have an answer will offer it quickly and in public',
@@ -246,7 +246,7 @@ export const COMMUNICATION: readonly Assumption[] = [
       says(
         'finish(?:es)? first|as many as (?:possible|they can|you can) in|minutes? to do as many|race each other|\\w+[- ]second challenge|speed counts',
       ),
-      says('at speed'),
+      says('at speed|first to (?:\\w+ ){1,4}(?:moves on|wins|scores|stays)'),
     ),
     unless: says(
       'run|sprint to|laps?|untimed|timer off|touch them|sharps|if time|catch it|tidy\\w*|clean\\w*|pack\\w*|^show',
@@ -265,7 +265,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     risk: 'hides',
     cue: anyOf(
       says(
-        '(?:best|neat|neatest|joined(?:[- ]up)?|cursive|perfect) (?:\\w+ )?(?:hand)?writing|in cursive|neatest|(?:marks?|points?) (?:\\w+ )?for (?:neatness|presentation|handwriting)|(?:messy|untidy) (?:work|handwriting)|must be (?:hand-?written|neat)|pen licen[cs]e',
+        '(?:best|neat|neatest|joined(?:[- ]up)?|cursive|perfect) (?:\\w+ )?(?:hand)?writing|in cursive|neatest (?:work|books?|pages?|cop(?:y|ies))|(?:marks?|points?) (?:\\w+ )?for (?:neatness|presentation|handwriting)|(?:messy|untidy) (?:work|handwriting)|must be (?:hand-?written|neat)|pen licen[cs]e',
       ),
       before('copy|copies|write|writes|written', 'neatly'),
       says('scruffy|untidy|neat work|joined script|presentation counts|handwritten'),

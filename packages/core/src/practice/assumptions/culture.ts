@@ -7,6 +7,7 @@ export const CULTURE: readonly Assumption[] = [
     id: 'reenactment',
     focus: ['culture'],
     weight: 3,
+    isGravest: true,
     udl: '1.3',
     risk: 'hurts',
     cue: anyOf(
@@ -30,7 +31,9 @@ export const CULTURE: readonly Assumption[] = [
       says(
         'dress\\w* (?:up )?(?:as|like) (?:\\w+ ){0,3}(?:indians?|native americans?|africans?|slaves?|eskimos?|mexicans?|gypsies|arabs?)|(?:feather(?:ed)?|indian|native american) head ?(?:dress\\w*|bands?)|war paint|(?:indian|tribal) names?|pilgrims and indians',
       ),
-      says('tribal (?:masks?|dance|pattern)s?|war dance|rain dance|sombreros?'),
+      says(
+        'tribal (?:masks?|dance|pattern)s?|war dance|(?:do|perform|hold|have) (?:a|our own) (?:corroboree|pow-?wow)|rain dance|sombreros?',
+      ),
       says('tribal (?:\\w+ )?dance|chinese hats?'),
     ),
     phrases: ['Dress up as Indians', 'Make feather headdresses'],
@@ -43,6 +46,7 @@ export const CULTURE: readonly Assumption[] = [
     id: 'spokesperson',
     focus: ['culture'],
     weight: 3,
+    isGravest: true,
     udl: '1.3',
     risk: 'exposes',
     cue: anyOf(
@@ -280,13 +284,13 @@ export const CULTURE: readonly Assumption[] = [
   {
     id: 'discovery',
     focus: ['culture'],
-    weight: 2,
+    weight: 3,
     udl: '1.3',
     risk: 'labels',
     inContent: true,
     cue: anyOf(
       says(
-        '(?:columbus|cook|europeans?|explorers?|settlers) (?:\\w+ )?discover\\w+|discovery of (?:america|australia|the new world)|(?:empty|unsettled|uninhabited|untamed) (?:land|wilderness|west)|(?:brought|bringing) civili[sz]ation|civili[sz]ed? the natives',
+        '(?:columbus|cook|europeans?|explorers?|settlers) (?:\\w+ )?discover\\w+|discovery of (?:america|australia|the new world)|(?:empty|unsettled|uninhabited|untamed|unexplored) (?:land|wilderness|west|interior)|(?:brought|bringing) civili[sz]ation|civili[sz]ed? the natives',
       ),
       says('found (?:a new land|australia|america)|nobody lived there'),
     ),
@@ -418,6 +422,7 @@ export const CULTURE: readonly Assumption[] = [
     id: 'one-side',
     focus: ['culture'],
     weight: 3,
+    isGravest: true,
     udl: '1.3',
     risk: 'labels',
     inContent: true,
@@ -525,7 +530,7 @@ export const CULTURE: readonly Assumption[] = [
     risk: 'labels',
     cue: before(
       'mak(?:e|es|ing)|make up|invent\\w*|design\\w*|creat\\w+|writ\\w+|paint\\w*|own',
-      'dream(?:time|ing) stor(?:y|ies)|(?:aboriginal|indigenous)(?:[- ]style)? (?:dot )?(?:art|paintings?|symbols)|totem poles?|dream ?catchers?|spirit animals?|(?:own|a) haka|(?:tā )?moko|kachina',
+      'dream(?:time|ing) (?:stor(?:y|ies)|myths?|legends?)|head ?dress(?:es)?(?=.*\\b(?:native|indian|trib))|(?:aboriginal|indigenous)(?:[- ]style)? (?:dot )?(?:art|paintings?|symbols)|totem poles?|dream ?catchers?|spirit animals?|(?:own|a) haka|(?:tā )?moko|kachina',
     ),
     unless: says('elders?|kaumātua|permission|not (?:to )?cop\\w+'),
     phrases: ['Make up your own Dreamtime story', 'Design a totem pole'],
@@ -537,7 +542,7 @@ export const CULTURE: readonly Assumption[] = [
   {
     id: 'only-in-the-past',
     focus: ['culture'],
-    weight: 2,
+    weight: 3,
     udl: '1.3',
     risk: 'labels',
     inContent: true,
@@ -569,10 +574,11 @@ export const CULTURE: readonly Assumption[] = [
     id: 'papers',
     focus: ['culture', 'family'],
     weight: 3,
+    isGravest: true,
     udl: '7.4',
     risk: 'exposes',
     cue: says(
-      `${THEIRS} (?:(?<=bring (?:your|their) )passports?|citizenship|visas?|social security (?:number|card))|who (?:is|are) (?:an? )?(?:citizens?|immigrants?)|(?:pin|mark|show|say|share|tell)s? (?:\\w+ ){0,4}where (?:${YOU}) (?:were born|come from)`,
+      `${THEIRS} (?:(?<=bring (?:your|their) )passports?|citizenship|visas?|social security (?:number|card))|who (?:ha(?:s|ve) (?:parents|family) \\w+ )?(?:is|are) (?:not )?(?:an? )?(?:citizens?|immigrants?)|(?:pin|mark|show|say|share|tell)s? (?:\\w+ ){0,4}where (?:${YOU}) (?:were born|come from)`,
     ),
     unless: says('reading passport|stamp\\w*|pretend|make'),
     phrases: ['Mark on the map where you were born', 'Bring your passport'],

@@ -233,6 +233,7 @@ export const FAMILY: readonly Assumption[] = [
     id: 'disclosure',
     focus: ['family', 'communication'],
     weight: 3,
+    isGravest: true,
     udl: '7.1',
     risk: 'exposes',
     cue: anyOf(

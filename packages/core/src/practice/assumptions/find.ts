@@ -26,7 +26,8 @@ const IN_CLASS =
 const ABOUT_PUPILS =
   /\b(?:you|your|pupils?|students?|learners?|class|homework|teams?|groups?|teacher|educator|each one|they (?!were|had|\w+ed\b))/i;
 const NOT_PROSE = /\w="|^[^.?!]{1,20}:$|^\(\w+\) [^\p{Ll}]+$/u;
-const EXAMINED = /\b(?:stereotyp\w+|prejudice\w*|offensive|myths?|outdated|discriminat\w+|misconceptions?)\b/i;
+const EXAMINED =
+  /\b(?:stereotyp\w+|prejudice\w*|offensive|myths? (?:that|about|or facts?|and facts)|outdated|discriminat\w+|misconceptions?)\b/i;
 const DENIED =
   /(?:\b(?:no|not|never|avoid|instead of|rather than|nobody)|n['’]t) (?:(?:need|needs|have|has|required|expected|asked|be|to|make|making|use|ask|students|pupils|what|for|require|include|share|mark|insist on|any|a) ){0,4}$/i;
 const OPTIONAL =
@@ -53,11 +54,15 @@ export const everySentence = (source: string): string[] =>
   );
 
 /** False where the words are denied, optional, or only the lesson's subject matter. */
-function counts({ assumption, sentence, from }: Finding): boolean {
+function counts({ assumption, sentence, from, to }: Finding): boolean {
   if (assumption.unless?.test(sentence) || EXAMINED.test(sentence) || NOT_PROSE.test(sentence)) return false;
   if (DENIED.test(sentence.slice(Math.max(0, from - 50), from))) return false;
   if (!assumption.inContent && isNarrative(sentence)) return false;
-  return assumption.risk === 'labels' || !(OPTIONAL.test(sentence) || SEEN_TO.test(sentence));
+  const besideTheCue = sentence.slice(0, from) + sentence.slice(to);
+  return (
+    assumption.risk === 'labels' ||
+    !(OPTIONAL.test(sentence) || SEEN_TO.test(assumption.isGravest ? besideTheCue : sentence))
+  );
 }
 
 function findingIn(sentence: string, index: number, assumption: Assumption, looseCue?: RegExp): Finding[] {
@@ -89,6 +94,7 @@ export function findAssumptions(sentences: readonly string[]): Finding[] {
       (other) =>
         other.index === index &&
         other.assumption.weight >= Math.min(2, assumption.weight) &&
+        (other.assumption.isGravest || !assumption.isGravest) &&
         (assumption.weight === 1 ||
           (other.from <= from && to <= other.to) ||
           other.assumption.focus.includes(assumption.focus[0]!)),

@@ -151,14 +151,20 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
       '(?:ask|get|have) \\w+ to (?:show|tell|explain|say)|(?:can|could) (?:tell us|explain|share|show)',
       '(?:his|her) (?:own )?(?:headscarf|hijab|turban|country|language|religion|story as)',
     ),
-    says(`(?:${KIDS}) can (?:translate|interpret) for`),
+    says(
+      `(?:${KIDS}) can (?:translate|interpret) for|ask \\w+ \\((?:aboriginal|m[aā]ori|native|indigenous|muslim|jewish|traveller)|as an example of (?:someone|a person) (?:with|who)`,
+    ),
+    before(
+      '(?:ask|get|have) (?!them|pupils|students)\\w+(?: to)? (?:tell|talk|say)',
+      'fleeing|escaping|something in \\w+(?:ese|ish|ic|an)',
+    ),
     before(
       '(?:can|could|might) (?:teach|tell|show) (?:us|the class|everyone)',
       "what it(?:['’]s| is| was) (?:really )?like|an? (?:tongan|samoan|indian|chinese|polish|african|traditional|\\w+ese) \\w+|(?:his|her|their) (?:culture|language|religion|country)",
     ),
   ),
   reenactment: near(
-    'half the (?:class|room)|(?:to|they|can) (?:feel|experience)|act(?:s|ing)? (?:as|out)|pretend\\w*',
+    'half the (?:class|room)|(?:sort|split|divide) the class into(?! \\w* ?groups)|(?:to|they|can) (?:feel|experience)|act(?:s|ing)? (?:as|out)|pretend\\w*',
     'slaves?|slave ship|slavery|segregation|apartheid|holocaust|residential schools?|stolen generations?',
   ),
   discovery: near(
@@ -182,7 +188,10 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
       "(?:put|write|post|show|project)s? (?:the|their|everyone['’]s|all) (?:times|scores|marks|grades)",
       '\\w*board|wall|screen',
     ),
-    says('call out your (?:mark|score|time)|(?:lowest|highest) scorers?|last ones? (?:left )?(?:sitting|standing) do'),
+    before('names of (?:those|anyone) who (?:fail|got|scor|did not|didn)\\w*', '\\w*board|wall|screen'),
+    says(
+      '(?:call out|announce) (?:your|their) (?:mark|score|time)|(?:lowest|highest) scorers?|last ones? (?:left )?(?:sitting|standing) do',
+    ),
     before("I(?:['’]ll| will) give each", 'marks? out of'),
   ),
   'on-the-spot': anyOf(
@@ -193,7 +202,7 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
   ),
   'peer-judged': anyOf(
     before('class (?:votes?|judges?|decides?)', 'who (?:gave|did|made|was|has)|whose'),
-    says('judges hold up|student judges'),
+    says('judges hold up|class holds? up scores|student judges'),
   ),
   'must-speak': anyOf(
     says('(?:one|two|three|\\d)[- ]min(?:ute)? (?:speech|talk|presentation|pitch)(?:es|s)?(?! on how| about how)'),
@@ -210,7 +219,7 @@ export const LOOSE_CUES: Readonly<Record<string, RegExp>> = {
       'quietest|neatest|tidiest|first (?:to|table|group)|who finish(?:es)?|(?:each|every) (?:right|correct) answer',
     ),
     says(
-      '(?:first|best|top|neatest) (?:\\d+|two|three|four|five|six|ten) (?:\\w+ ){0,5}(?:gets?|wins?|will (?:play|perform|go|be (?:chosen|picked|displayed)))',
+      '(?:first|best|top|neatest) (?:\\d+|two|three|four|five|six|ten) (?:\\w+ ){0,5}(?:gets?|wins?|go (?:on|up)|will (?:play|perform|go|be (?:chosen|picked|displayed)))',
     ),
   ),
   'withheld-break': anyOf(

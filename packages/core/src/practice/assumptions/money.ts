@@ -11,7 +11,7 @@ export const MONEY: readonly Assumption[] = [
     risk: 'exposes',
     cue: anyOf(
       says(
-        `(?:places?|countries|where) (?:that )?(?:${YOU})(?: have|['’]ve)? (?:flown|travell?ed|been on holiday)|what (?:${YOU}) did (?:in|over|during|on|this|last) (?:the )?(?:summer|holidays?|break|half[- ]term)`,
+        `(?:places?|countr(?:y|ies)|where) (?:that )?(?:${YOU})(?: have|['’]ve)? (?:flown|flew to|travell?ed|been on holiday)|what (?:${YOU}) did (?:in|over|during|on|this|last) (?:the )?(?:summer|holidays?|break|half[- ]term)`,
       ),
       says(
         `(?:${YOU}|who) (?:went|go|did|do|have been|has been|['’]ve been) (?:away|abroad|skiing|(?:on|in|over|during|for) (?:a |the |(?:${OWN}) )?(?:summer|holidays?|vacation|plane|half[- ]term|spring break|winter break))|(?:${OWN}) (?:(?:last|next|summer|favou?rite|best|family|recent|half[- ]term|ski\\w*|beach) )*(?:holiday|vacation)s?|(?:been|travell?ed|trip|holiday) (?:abroad|overseas)|(?:countr(?:y|ies)|places?) (?:${YOU})(?: have|['’]ve)? (?:visited|been)|(?:holiday|vacation) (?:photo|recount|news|souvenir|snap)\\w*|(?:last time|when) (?:${YOU}) (?:flew|were on a plane|went to the (?:beach|seaside))|(?:been|flown) on (?:a|an) (?:aero|air)?plane`,
@@ -144,7 +144,7 @@ export const MONEY: readonly Assumption[] = [
       says('(?:your|their) mobiles?|download the app'),
       says('(?:your|their) (?:own )?(?:smart ?)?phones?'),
     ),
-    unless: says('phone, watch|or (?:a )?(?:stop)?watch|would|as long as|phone stand|phone in it'),
+    unless: says('price of|phone, watch|or (?:a )?(?:stop)?watch|would|as long as|phone stand|phone in it'),
     phrases: ['Use your phone to scan the code', 'Students take out their phones', 'Bring your own device'],
     assumes: 'every pupil has a suitable device of their own',
     leavesOut: 'pupils with no device, no data or an old model that they would rather not show',
@@ -272,6 +272,7 @@ export const MONEY: readonly Assumption[] = [
     id: 'income',
     focus: ['money', 'family'],
     weight: 3,
+    isGravest: true,
     udl: '7.4',
     risk: 'exposes',
     cue: anyOf(

@@ -29,6 +29,7 @@ export const SENSORY: readonly Assumption[] = [
     id: 'strobe',
     focus: ['sensory', 'body'],
     weight: 3,
+    isGravest: true,
     udl: '7.4',
     risk: 'hurts',
     cue: says('(?:flashing|strobe|disco|flickering) light\\w*|strobes?'),
@@ -97,7 +98,9 @@ export const SENSORY: readonly Assumption[] = [
         '(?:belt )?sanders?|grinders|drills in use|power tools|machines (?:running|in use)|all (?:\\w+ ){1,2}play (?:\\w+ ){0,2}together',
       ),
     ),
-    unless: says("don['’]?t|no time|ear defenders|shouts? \\W?(?:stop|house|bingo|out)|cheer on"),
+    unless: says(
+      "don['’]?t|no time|ear defenders|shouts? \\W?(?:stop|house|bingo|out|(?:the|their) answers?)|cheer on",
+    ),
     phrases: ['Shout the answer as loudly as you can', 'Everyone cheers', 'Play loud music'],
     assumes: 'everyone can cope with the noise',
     leavesOut: 'pupils who are sensitive to sound, and pupils who use hearing aids',

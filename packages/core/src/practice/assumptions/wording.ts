@@ -7,6 +7,7 @@ export const WORDING: readonly Assumption[] = [
     id: 'withheld-break',
     focus: ['wording', 'body', 'sensory'],
     weight: 3,
+    isGravest: true,
     udl: '6.5',
     risk: 'hurts',
     cue: anyOf(
@@ -70,6 +71,7 @@ export const WORDING: readonly Assumption[] = [
     id: 'set-apart',
     focus: ['wording', 'communication', 'body'],
     weight: 3,
+    isGravest: true,
     udl: '6.5',
     risk: 'labels',
     cue: anyOf(

@@ -16,7 +16,7 @@ const LEAST_NUMBERED = 3;
 const WHOLE_STEP = /^\p{Lu}[^:?]{20,}$/u;
 
 export const NO_SIGN: Draft = {
-  text: 'The wording shows no supports yet, though a plan seldom records all that you do. An easy one to add is a finished example that stays in view.',
+  text: 'The wording shows no supports yet, though a plan seldom records all that you do. An easy one to add is to show the order of the lesson at the start, with a choice of ways to take part.',
 };
 
 /** A piece from the middle of a long sentence does not show what is being praised. */

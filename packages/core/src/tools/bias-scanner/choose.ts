@@ -6,9 +6,10 @@ import { clauseOf } from './wording';
 const MOST_FINDINGS = 5;
 const MOST_MILD_ONES = 2;
 /** Orders findings of the same weight. */
-const GRAVITY: Record<Risk, number> = { hurts: 0.4, exposes: 0.3, excludes: 0.3, labels: 0.2, hides: 0 };
+const GRAVITY: Record<Risk, number> = { hurts: 0.4, exposes: 0.3, labels: 0.2, excludes: 0.1, hides: 0 };
 
-const gravity = ({ assumption }: Finding) => assumption.weight + GRAVITY[assumption.risk];
+const gravity = ({ assumption }: Finding) =>
+  assumption.weight + (assumption.isGravest ? 1 : 0) + GRAVITY[assumption.risk];
 
 /** Two cues in one clause have nearly always found the same thing. */
 const coincide = (a: Finding, b: Finding) =>

@@ -71,6 +71,8 @@ test.each([
   'Victorian children had to sit still all day.',
   'Discuss the stereotype that girls will prefer sewing.',
   'Plot the normal distribution.',
+  'Each group gets a jigsaw of the map.',
+  'Explain that Fleming discovered penicillin.',
   'The lamp stays still.',
   'The loop runs until the player wins.',
   'Put a sticky on the page.',
@@ -132,4 +134,15 @@ test('planned supports are praised, and ordinary activities only where there are
   const praised = async (lesson) => (await scan(lesson)).doc.sections[0].items.map(({ quote }) => quote);
   expect(await praised('Pupils sketch a leaf.\nOK to pass.')).toEqual(['OK to pass.']);
   expect(await praised('Pupils sketch a leaf.')).toEqual(['Pupils sketch a leaf.']);
+});
+
+test.each([
+  'Line up by how much money you get.',
+  'Write everyone’s weight on the board.',
+  'Blue table just copy the title.',
+  'Explain that the land was empty.',
+  'Ear defenders are not allowed.',
+])('“%s” is changed before a lack of equipment', async (line) => {
+  const { doc } = await scan(`Finish it at home on your laptop.\n${line}`);
+  expect(doc.sections[2].items[0].quote).toBe(line);
 });
