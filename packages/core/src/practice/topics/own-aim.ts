@@ -10,7 +10,12 @@ const VERBS = [
     subtract summarise summarize tell use write
   `),
 ];
-const verbOf = (word: string) => VERBS.find((verb) => [verb, `${verb.replace(/e$/, '')}ing`].includes(word));
+/** These are nouns too, unless an article follows. */
+const BEFORE_AN_ARTICLE = ['build', 'design', 'label', 'plan'];
+const verbOf = (word: string, object: string) =>
+  [...VERBS, ...(/^(?:an?|the) /.test(object) ? BEFORE_AN_ARTICLE : [])].find((verb) =>
+    [verb, `${verb.replace(/e$/, '')}ing`].includes(word),
+  );
 const ONE_ACTION = /^(\w+)(?: and (\w+))? (?!(?:and|of|in|by|using|with|vs) )([^,:;?.()]+)$/;
 const AN_EXPLANATION =
   /^(?:how|why) (?!(?:\w+ )?(?:to|do|does|did|is|was|can|could|has|have|would|should) |are |were |\w+ful |far |many |much )[^,:;?.()–—-]+$/i;
@@ -21,6 +26,6 @@ export function ownAim(statement: string): string | undefined {
   if (AN_EXPLANATION.test(statement)) return `explain ${uncapitalise(statement)}`;
   const [, first, second, object] = ONE_ACTION.exec(uncapitalise(statement)) ?? [];
   if (!first || !object || A_SECOND_PART.test(object)) return undefined;
-  const verbs = (second ? [first, second] : [first]).map(verbOf);
+  const verbs = (second ? [first, second] : [first]).map((word) => verbOf(word, object));
   return verbs.every(Boolean) ? `${verbs.join(' and ')} ${object}` : undefined;
 }

@@ -9,7 +9,7 @@ export const FORMS_OF_WORK: readonly (readonly [Subject, RegExp])[] = [
   [
     'languages',
     new RegExp(
-      String.raw`\bin ${LANGUAGE}(?! \w)|^(?:core )?${LANGUAGE}(?: ?[:,–—-]| \d| (?:\S+ ){0,2}(?:vocab|verb|phrase|greeting|number|tense|colou?r|preterite|pass[eé]|ser\b|adjective))`,
+      String.raw`\b(?:pepeha|mihi)\b|\bin ${LANGUAGE}(?! \w)|^(?:core )?${LANGUAGE}(?: ?[:,–—-]| \d| (?:\S+ ){0,2}(?:vocab|verb|phrase|greeting|number|tense|colou?r|preterite|pass[eé]|ser\b|adjective))`,
       'i',
     ),
   ],
@@ -39,7 +39,7 @@ export const SUBJECT_SIGNS: Record<Subject, RegExp> = {
   reading: says(
     'macbeth|romeo|hamlet|othello|tempest|midsummer|inspector calls|christmas carol|scrooge|mice and men|steinbeck|dickens|priestley|jekyll|animal farm|mockingbird|outsiders|gatsby|lord of the flies|blood brothers|crucible|the giver|ozymandias|novel|poems?|poetry|poets?|stanzas?|staves?|act \\d|characters?|themes?|infer\\w*|comprehension|quot(?:es|ations?)|text(?:ual)? evidence|author|the writer|symbolism|foreshadowing|irony|(?:is|are) presented|syllables?|structure and language|language and structure|storm on the island|bayonet charge|last duchess|light brigade|dulce et|imagery|language paper|(?:analy[sz]ing|analysis of) language|phonics|digraphs?|context clues|synonyms?|retell\\w*|summari[sz]ing',
   ),
-  languages: says('conjugat\\w+|preterite|pass[eé] compos[eé]|pepeha|mihi|aimsir'),
+  languages: says('conjugat\\w+|preterite|pass[eé] compos[eé]|aimsir'),
   history: says(
     'ancient|empire|medieval|centur(?:y|ies)|revolution(?!s)|civili[sz]ations?|primary sources?|dynasty|(?<!just |to )wars?|battle|kings?|queens?|treaty|rebellion|stonehenge|1[0-9]{3}s?(?<!000s?)',
   ),

@@ -107,7 +107,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
   wellbeing: {
     cue: says('PSHE|PSE|SPHE|SEL|RSE|health(?! (?:and|&) social)'),
     engage: { udl: '7.4', text: 'Say beforehand what the lesson covers, and agree a quiet way to step out or pass.' },
-    scaffold: { udl: '5.3', text: 'Offer openings such as “They could …” and “Someone who can help is …”.' },
+    scaffold: { udl: '5.3', text: 'Offer openings such as “They could …” and “One thing that helps is …”.' },
     way: 'Have the student write three pieces of advice on {name} for a friend who also loves {interest}, each with its reason.',
   },
   art: {

@@ -10,7 +10,7 @@ export const BARRIERS: readonly Barrier[] = [
   ...CIRCUMSTANCES,
   {
     id: 'colour',
-    cue: says('colou?r[- ]?(?:blind\\w*|vision)'),
+    cue: says('colou?r deficien\\w+|colou?r[- ]?(?:blind\\w*|vision)'),
     phrases: ['a colour-blind pupil'],
     label: 'Colour',
     text: 'Anything shown by colour alone can be lost to a colour-blind pupil.',
@@ -18,7 +18,9 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'sight',
-    cue: says('visual(?:ly)?[- ]impair\\w*|(?<!colou?r[- ]?)blind|low vision|sight\\w*|braille|VI'),
+    cue: says(
+      'albinism|nystagmus|CVI|large print|visual(?:ly)?[- ]impair\\w*|(?<!colou?r[- ]?)blind|low vision|sight\\w*|braille|VI',
+    ),
     phrases: ['a visually impaired pupil'],
     label: 'Seeing',
     text: 'Small print and silent demonstrations shut out a pupil with low vision.',
@@ -28,8 +30,19 @@ export const BARRIERS: readonly Barrier[] = [
     },
   },
   {
+    id: 'signing',
+    cue: says('BSL|ASL|ISL|NZSL|auslan|makaton|l[aá]mh|key word sign|sign language|signing|uses signs?'),
+    phrases: ['one uses sign language'],
+    label: 'Signing',
+    text: 'A lesson that runs on speech alone shuts out a pupil who signs.',
+    option: {
+      udl: '5.4',
+      text: 'Find out the signs for today’s key words in the pupil’s own system and use them with everyone. Allow time for signing, and count a signed answer the same as a spoken one.',
+    },
+  },
+  {
     id: 'hearing',
-    cue: says("deaf\\w*|hearing|cochlear|BSL|ASL|lip-?read\\w*|radio aid|can['’]?t hear|echo\\w*|acoustics"),
+    cue: says("deaf\\w*|hearing|cochlear|lip-?read\\w*|radio aid|can['’]?t hear|echo\\w*|acoustics"),
     phrases: ['a deaf pupil', 'the hall is echoey'],
     label: 'Hearing',
     text: 'Spoken information is lost when it is hard to hear.',
@@ -41,7 +54,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'wheelchair',
     cue: says(
-      'hypermobil\\w+|walking frame|spina bifida|muscular dystrophy|in a (?:cast|sling|boot)|injur\\w+|wheelchair|mobility|cerebral(?!.*\\b(?:hand|arm))|crutches|physical(?:ly)? disab\\w+|walker|broken (?:leg|arm)',
+      'standing frame|power ?chair|prosthetic leg|hypermobil\\w+|walking frame|spina bifida|muscular dystrophy|in a (?:cast|sling|boot)|injur\\w+|wheelchair|mobility|cerebral(?!.*\\b(?:hand|arm))|crutches|physical(?:ly)? disab\\w+|walker|broken (?:leg|arm)',
     ),
     phrases: ['one wheelchair user'],
     label: 'Access',
@@ -76,7 +89,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'hands',
     cue: says(
-      'broken (?:wrist|hand|finger)|protractors?|rulers?|compasses|pencil control|motor|(?:one|left|right)[- ]hand\\w*|sore fingers|scissors|threading|fiddly|grip|cutting',
+      'tremors?|arthritis|limb difference|hemiplegi\\w+|(?:shaky|weak|unsteady) hands?|broken (?:wrist|hand|finger)|protractors?|rulers?|compasses|pencil control|motor|(?:one|left|right)[- ]hand\\w*|sore fingers|scissors|threading|fiddly|grip|cutting',
     ),
     phrases: ['cannot hold a pencil properly', 'fine motor difficulties'],
     label: 'Handling',
@@ -145,7 +158,9 @@ export const BARRIERS: readonly Barrier[] = [
   },
   {
     id: 'rushing',
-    cue: says('show (?:their )?work|rush\\w*|careless|(?:don.?t|never|not) check\\w*|show (?:their )?working'),
+    cue: says(
+      'show (?:their )?work|races? (?:to finish|through)|rush\\w*|careless|(?:don.?t|never|not) check\\w*|show (?:their )?working',
+    ),
     phrases: ['they rush and make slips'],
     label: 'Checking as they go',
     text: 'If finishing looks like the goal, pupils have no reason to stop and check.',
@@ -190,7 +205,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'comments',
     cue: says(
-      'n[- ]word|racist|slurs?|strong (?:views|opinions)|(?:make|makes|making|unkind|rude|sexist|racist|inappropriate) (?:comments|remarks|jokes)|banter|teas(?:e|ing)',
+      'laugh at|make fun|mock each other|n[- ]word|racist|slurs?|strong (?:views|opinions)|(?:make|makes|making|unkind|rude|sexist|racist|inappropriate) (?:comments|remarks|jokes)|banter|teas(?:e|ing)',
     ),
     phrases: ['some will make comments'],
     label: 'Hurtful comments',
@@ -247,7 +262,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'shortage',
     cue: says(
-      'unreliable|only \\d+ (?:working )?(?!min)\\w+s|no (?:calculators|sink|devices|internet)|(?:not|never) charged|forg[eo]t (?:their )?(?:kit|equipment|pens?)|not enough (?!time)\\w+|to go a?round|log(?:ging)?[- ]?(?:in|on)s?|wi-?fi|passwords',
+      'only one (?:sink|set|tap|computer)|(?:projector|printer|\\w*board|internet) (?:is )?(?:dead|down|broken)|unreliable|only \\d+ (?:working )?(?!min)\\w+s|no (?:calculators|sink|devices|internet)|(?:not|never) charged|forg[eo]t (?:their )?(?:kit|equipment|pens?)|not enough (?!time)\\w+|to go a?round|log(?:ging)?[- ]?(?:in|on)s?|wi-?fi|passwords',
     ),
     phrases: ['too few devices to go round', 'the laptops are unreliable'],
     label: 'Equipment',
@@ -444,7 +459,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'speaking',
     cue: says(
-      "being (?:asked|called on|picked|put on the spot)|cold[- ]call\\w*|(?:doesn.?t|don.?t|never) (?:speak|talk|answer|volunteer)|whakam[aā]|hands? up|eye gaze|non-?speaking|(?:non|pre|minimally)[- ]?verbal|AAC|PECS|communication (?:book|board|device|aid)|talker|makaton|mutism|mute|shy|stammer\\w*|stutter\\w*|speak(?:ing)?(?= (?:in front|up|aloud|out)|$)|(?:won['’]?t|not) (?:speak|talk|read (?:out|aloud))|quiet (?:ones|pupils|students|girls)|presenting",
+      "being (?:asked|called on|picked|put on the spot)|cold[- ]call\\w*|(?:doesn.?t|don.?t|never) (?:speak|talk|answer|volunteer)|whakam[aā]|hands? up|eye gaze|uses? (?:a )?switch(?:es)?|speech (?:sound )?difficult\\w+|non-?speaking|(?:non|pre|minimally)[- ]?verbal|AAC|PECS|communication (?:book|board|device|aid)|talker|mutism|mute|shy|stammer\\w*|stutter\\w*|speak(?:ing)?(?= (?:in front|up|aloud|out)|$)|(?:won['’]?t|not) (?:speak|talk|read (?:out|aloud))|quiet (?:ones|pupils|students|girls)|presenting",
     ),
     phrases: ['some will not speak in front of the class'],
     label: 'Answering aloud',
@@ -457,7 +472,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'watched',
     cue: says(
-      "too cool|body[- ]conscious|get(?:ting)? changed|laughed at|(?:won['’]?t|not) (?:take part|join in|participate)|perform\\w*|self[- ]conscious|embarrass\\w*|in front of|giggl\\w+|silly comments",
+      "go first|too cool|body[- ]conscious|get(?:ting)? changed|laughed at|(?:won['’]?t|not) (?:take part|join in|participate)|perform\\w*|self[- ]conscious|embarrass\\w*|in front of|giggl\\w+|silly comments",
     ),
     phrases: ['some refuse to perform', 'embarrassment'],
     label: 'Being watched',
@@ -470,7 +485,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'painful',
     cue: says(
-      'heart attack|had a stroke|(?:seriously|very) (?:ill|sick|unwell)|overdose|^sensitive$|cancer|terminal\\w*|in hospital|suicide|self[- ]harm|funeral|tangi|sorry business|undocumented|deport\\w+|deployed|lost (?:their )?homes?|homeless|(?:is|are) sensitive|(?:family|families|relatives|grandparents|parents) (?:\\w+ ){0,2}(?:attended|affected|survivors|lived through)|(?:were|was) (?:flooded|evacuated)|young carers?|(?:sad|difficult|distressing) (?:topics?|content|stor\\w+)|close to (?:home|the bone)|prison|divorc\\w+|passed away|lost (?:his|her|their|a) (?!place)\\w+|eating disorders?|adopted|foster\\w*|fled|refugees?|trauma\\w*|bereave\\w+|(?:bad|difficult|personal) experiences?|sensitive (?:topic|subject|issue)s?|upsetting|triggers?|in care|looked[- ]after|died',
+      'was killed|(?:farm|car|road) (?:accident|crash)|burn(?:t|ed) down|drowned|heart attack|had a stroke|(?:seriously|very) (?:ill|sick|unwell)|overdose|^sensitive$|cancer|terminal\\w*|in hospital|suicide|self[- ]harm|funeral|tangi|sorry business|undocumented|deport\\w+|deployed|lost (?:their )?homes?|homeless|(?:is|are) sensitive|(?:family|families|relatives|grandparents|parents) (?:\\w+ ){0,2}(?:attended|affected|survivors|lived through)|(?:were|was) (?:flooded|evacuated)|young carers?|(?:sad|difficult|distressing) (?:topics?|content|stor\\w+)|close to (?:home|the bone)|prison|divorc\\w+|passed away|lost (?:his|her|their|a) (?!place)\\w+|eating disorders?|adopted|foster\\w*|fled|refugees?|trauma\\w*|bereave\\w+|(?:bad|difficult|personal) experiences?|sensitive (?:topic|subject|issue)s?|upsetting|triggers?|in care|looked[- ]after|died',
     ),
     phrases: [
       'the topic may be upsetting for one child',
@@ -498,7 +513,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'allergy',
     cue: says(
-      'co?eliac|gluten|anaphyla\\w+|epi-?pen|heart condition|seizures?|eczema|allerg\\w+|asthma|diabet\\w+|epilep\\w+|dietary|medical',
+      'stoma|feeding tube|concussion|migraines?|cystic fibrosis|sickle cell|catheter|co?eliac|gluten|anaphyla\\w+|epi-?pen|heart condition|seizures?|eczema|allerg\\w+|asthma|diabet\\w+|epilep\\w+|dietary|medical',
     ),
     phrases: ['allergies'],
     label: 'Health',
@@ -554,7 +569,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'noise',
     cue: says(
-      'popping|bangs?|open[- ]plan|building work|sharing the (?:gym|hall)|ear defenders|nois\\w+|(?<!out )loud|sensory|overwhelm\\w*|overload\\w*|overstimul\\w+|bright',
+      'compressors?|extractors?|\\w*mowers?|drilling|traffic(?! light)|planes overhead|clank\\w*|road ?works|construction (?:outside|next door)|hand dryers?|popping|bangs?|open[- ]plan|building work|sharing the (?:gym|hall)|ear defenders|nois\\w+|(?<!out )loud|sensory|overwhelmed|overload\\w*|overstimul\\w+|bright',
     ),
     phrases: ['sensitive to noise'],
     label: 'Noise',
@@ -567,7 +582,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'setbacks',
     cue: says(
-      'leaves (?:the room|when|class)|tears? up|flips? (?:out|tables)|melts? down|upset (?:when|if)|hides?|cries|tears|walks? out|storms? \\w+|perfection\\w*|gives? up|giving up|frustrat\\w+|meltdowns?|resilience|(?:hates?|fears?|upset by) errors|rip\\w* up|shuts? down',
+      'when (?:stuck|it gets hard)|leaves (?:the room|when|class)|tears? up|flips? (?:out|tables)|melts? down|upset (?:when|if)|hides?|cries|tears|walks? out|storms? \\w+|perfection\\w*|gives? up|giving up|frustrat\\w+|meltdowns?|resilience|(?:hates?|fears?|upset by) errors|rip\\w* up|shuts? down',
     ),
     phrases: ['cries when the work is hard', 'they give up when it goes wrong'],
     label: 'When it goes wrong',
@@ -580,7 +595,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'worry',
     cue: says(
-      '(?:decided|convinced) (?:that )?they|(?:think|say|believe) they(?: are|.re)? (?:can.?t|cannot|bad|rubbish|no good)|copy (?:off )?each other|fixed mindset|anxi\\w+|phobia|panic\\w*|worr\\w+|confiden\\w+|(?:getting|be|being) (?:it |things )?wrong|mistakes?|fear\\w*|afraid|scared|nervous|self[- ]esteem',
+      'looks? (?:too )?(?:hard|difficult)|freezes? (?:up|when|at)|(?:decided|convinced) (?:that )?they|(?:think|say|believe) they(?: are|.re)? (?:can.?t|cannot|bad|rubbish|no good)|copy (?:off )?each other|fixed mindset|anxi\\w+|phobia|panic\\w*|worr\\w+|confiden\\w+|(?:getting|be|being) (?:it |things )?wrong|mistakes?|fear\\w*|afraid|scared|nervous|self[- ]esteem',
     ),
     phrases: ['they think they are no good at it', 'worry about getting it wrong', 'maths anxiety'],
     label: 'Fear of mistakes',
@@ -656,7 +671,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'tired',
     cue: says(
-      '(?:AC|air ?con\\w*) (?:is )?(?:broken|out)|work\\w* (?:nights|late|shifts)|up (?:all night|late)|asleep|exhausted|shattered|fried|drained|knackered|after school|P[56]|mocks|heat ?wave|(?:too|very|so) hot|hot room|^hot|no (?:air ?con\\w*|AC|shade)|fri(?:day)? pm|end of (?:the )?(?:day|term|week)|double(?: lesson| period| on)|period [56]|tired\\w*|sleepy|first period|last (?:period|lesson)|friday afternoon|fatigue',
+      'stamina|tires|(?:AC|air ?con\\w*) (?:is )?(?:broken|out)|work\\w* (?:nights|late|shifts)|up (?:all night|late)|asleep|exhausted|shattered|fried|drained|knackered|after school|P[56]|mocks|heat ?wave|(?:too|very|so) hot|hot room|^hot|no (?:air ?con\\w*|AC|shade)|fri(?:day)? pm|end of (?:the )?(?:day|term|week)|double(?: lesson| period| on)|period [56]|tired\\w*|sleepy|first period|last (?:period|lesson)|friday afternoon|fatigue',
     ),
     phrases: ['tired by the afternoon'],
     label: 'Low energy',
@@ -712,7 +727,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'groups',
     cue: says(
-      '(?:sit|work) (?:near|with|next to|beside) each other|can\\S* be (?:together|near)|cliques?|bicker\\w*|squabbl\\w+|feud\\w*|work with (?:any\\w+|others|each other)|work(?:ing)? (?:alone|together)|tak\\w+ turns|left out|takes? over|group ?work|groups|team ?work|social\\w*|partners?|friendships?|argu\\w+(?! about losing)|dominat\\w+|turn[- ]taking|sharing|fall\\w* out|group (?!of\\b)\\w+',
+      'hogs?|wind each other up|(?:sit|work) (?:near|with|next to|beside) each other|can\\S* be (?:together|near)|cliques?|bicker\\w*|squabbl\\w+|feud\\w*|work with (?:any\\w+|others|each other)|work(?:ing)? (?:alone|together)|tak\\w+ turns|left out|takes? over|group ?work|groups|team ?work|social\\w*|partners?|friendships?|argu\\w+(?! about losing)|dominat\\w+|turn[- ]taking|sharing|fall\\w* out|group (?!of\\b)\\w+',
     ),
     phrases: ['does not get on with the others', 'group work falls apart'],
     label: 'Working with others',
@@ -782,7 +797,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'late',
     cue: says(
-      '(?:at|out for|out at|off to) (?:\\w+ ){1,2}(?:practice|training|trip|tournament)|swimming before|(?:get|are|being) pulled|pull-?outs?|withdrawn for|leave early|going to an? \\w+(?: match)?|reduced timetables?|late|pulled out|returning|school refus\\w+|EBSA|part[- ]time',
+      '(?:is|are) out (?:for|at)|(?:at|out for|out at|off to) (?:\\w+ ){1,2}(?:practice|training|trip|tournament)|swimming before|(?:get|are|being) pulled|pull-?outs?|withdrawn for|leave early|going to an? \\w+(?: match)?|reduced timetables?|late|pulled out|returning|school refus\\w+|EBSA|part[- ]time',
     ),
     phrases: ['some arrive late'],
     label: 'Arriving part-way',
@@ -828,7 +843,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'background',
     cue: says(
-      'new (?:student|pupil|child|kid|boy|girl|starter)s?|(?:were|been|was) (?:away|off|out)|(?:haven.?t|didn.?t|not) (?:read|done|do|come|covered|go on)|just (?:back|joined)|new to (?:the )?(?:school|class)|background|prior knowledge|gaps|absen\\w+|attendance|missed|never (?:seen|been|done)|no experience',
+      '(?:have|has) never \\w+|new (?:student|pupil|child|kid|boy|girl|starter)s?|(?:were|been|was) (?:away|off|out)|(?:haven.?t|didn.?t|not) (?:read|done|do|come|covered|go on)|just (?:back|joined)|new to (?:the )?(?:school|class)|background|prior knowledge|gaps|absen\\w+|attendance|missed|never (?:seen|been|done)|no experience',
     ),
     phrases: ['gaps from absence', 'limited background knowledge'],
     label: 'Missing background',
@@ -841,7 +856,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'finishers',
     cue: says(
-      'finish\\w* (?:\\w+ )?(?:early|quickly|fast|first)|(?:early|fast) finishers?|gifted|advanced|more able|(?<! to )greater depth|high attain\\w+',
+      'know (?:it|this) (?:all )?already|already know (?:it|this)|finish\\w* (?:\\w+ )?(?:early|quickly|fast|first)|(?:early|fast) finishers?|gifted|advanced|(?:way|well|far) ahead|more able|(?<! to )greater depth|high attain\\w+',
     ),
     phrases: ['some finish very quickly'],
     label: 'Ready for more',
@@ -851,7 +866,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'range',
     cue: says(
-      "extension|(?:year|yr|grade) \\d level|(?:big|massive|broad) range|spread|working at|mixed|range of|(?:wide|huge|skill) range|experience|abilit\\w+|attain\\w+|behind|below|levels|IEPs?|SEND?|EHCPs?|504s?|learning (?:difficult|disabilit)\\w+|down['’]?s? syndrome",
+      "fluent|(?:complete|total) beginners|native speakers|extension|(?:year|yr|grade) \\d level|(?:big|massive|broad) range|spread|working at|mixed|range of|(?:wide|huge|skill) range|experience|abilit\\w+|attain\\w+|behind|below|levels|IEPs?|SEND?|EHCPs?|504s?|learning (?:difficult|disabilit)\\w+|down['’]?s? syndrome",
     ),
     phrases: ['a wide range of attainment'],
     label: 'Different starting points',
@@ -890,7 +905,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'starting',
     cue: says(
-      'thinking of an? \\w+|(?:com(?:e|ing) up with|think of) ideas|what to write|start(?:ing)?|(?:get|getting) started|where to begin|blank page|(?:no|out of|thinking of|generating) ideas|disorgani[sz]ed|executive|independen\\w+|rely on',
+      'thinking of an? \\w+|(?:com(?:e|ing) up with|think of) ideas|what to write|start(?:ing)?|(?:get|getting) started|where to begin|blank pages?|(?:no|out of|thinking of|generating) ideas|disorgani[sz]ed|executive|independen\\w+|rely on',
     ),
     phrases: ['trouble getting started'],
     label: 'Getting started',

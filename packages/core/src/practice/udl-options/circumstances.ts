@@ -29,13 +29,39 @@ export const CIRCUMSTANCES: readonly Barrier[] = [
   },
   {
     id: 'money',
-    cue: says('food insecur\\w+|poverty|low[- ]income|can.?t afford|money is tight|hardship'),
+    cue: says(
+      'food insecur\\w+|food ?banks?|poverty|low[- ]income|can.?t afford|money is tight|hardship|no (?:internet|wi-?fi|devices?) at home|(?:lives?|living) in an? (?:motel|shelter|car)',
+    ),
     phrases: ['money is tight at home'],
     label: 'Money at home',
     text: 'Examples that assume spare money can expose pupils whose families have little.',
     option: {
       udl: '8.4',
       text: 'Use invented people and budgets, supply everything that is needed, and ask nobody what their family buys or has.',
+    },
+  },
+  {
+    id: 'family',
+    cue: says(
+      'do(?:es)?(?:n.?t| not) (?:know|have|see|live with) (?:an? |their |his |her )?(?:birth |own )?(?:famil(?:y|ies)|parents?|mum|mom|dad|mother|father|whakapapa|iwi|mob|heritage|ancest\\w+)',
+    ),
+    phrases: ['some do not know their family history'],
+    label: 'Family',
+    text: 'Anything that asks about family can expose a pupil who does not know, or would rather not say.',
+    option: {
+      udl: '8.4',
+      text: 'Talk privately with those pupils and their carers first. Let anyone use a person or place that matters to them in place of family details, or leave that part out.',
+    },
+  },
+  {
+    id: 'lighting',
+    cue: says('glare|flicker\\w*|fluorescent|(?:strip|bright) lights?'),
+    phrases: ['there is glare on the board'],
+    label: 'Harsh light',
+    text: 'Glare or flicker makes it tiring to look, and can hurt.',
+    option: {
+      udl: '1.1',
+      text: 'Switch off or shade the light that causes it, let anyone change seats, and put what is on the board on paper too.',
     },
   },
   {

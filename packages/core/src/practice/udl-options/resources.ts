@@ -16,7 +16,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'interactive whiteboard|IWB|smart ?board|projector|visuali[sz]er|doc(?:ument)? cam\\w*|slides|powerpoint|screen',
+      'interactive whiteboard|IWB|promethean|clevertouch|activ ?panel|TV|smart ?board|projector|visuali[sz]er|doc(?:ument)? cam\\w*|slides|powerpoint|screen',
     ),
     option: {
       udl: '1.1',
@@ -67,7 +67,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
     },
   },
   {
-    cue: says('TAs?|assistants?|LSA|SNA|SLSO|EA|technician|helpers?|aide|para\\w*|co-?teacher'),
+    cue: says('TAs?|assistants?|LSA|PSA|SNA|SLSO|EA|technician|helpers?|aide|para\\w*|co-?teacher'),
     option: {
       udl: '8.2',
       text: 'Have the {resource} run a drop-in spot that anyone can visit for a second demonstration.',
@@ -75,13 +75,31 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'photos?|photographs|pictures?(?! cards)|images?|artefacts?|artifacts?|maps?|timetables?|periodic tables?|atlas\\w*|globes?|models?|samples|specimens|diagrams?|cartoons?|replica \\w+|posters?',
+      'photos?|photographs|pictures?(?! cards)|images?|artefacts?|packets|packaging|artifacts?|maps?|timetables?|periodic tables?|atlas\\w*|globes?|models?|samples|specimens|diagrams?|cartoons?|replica \\w+|posters?(?! paper)',
     ),
     option: { udl: '3.3', text: 'Let pupils look closely at the {resource} before you explain, and again afterwards.' },
   },
   {
-    cue: says('(?:poster|sugar|chart|big) paper|flip ?chart'),
+    cue: says('(?:poster|sugar|chart|big|butcher\\S*) paper|flip ?chart'),
     option: { udl: '5.1', text: 'Offer the {resource} for showing ideas as a large, labelled diagram.' },
+  },
+  {
+    cue: /\b(?:Mrs?|Ms|Miss|Dr|Whaea|Matua|Aunty|Uncle|Elder|Señora?|Madame) \p{Lu}/u,
+    option: {
+      udl: '8.3',
+      text: 'Agree a part in the lesson with {resource} beforehand, such as giving the model or hearing first tries from anyone who wishes.',
+    },
+  },
+  {
+    cue: says('elders?|kaum[aā]tua|guest|visitors?|visiting'),
+    option: {
+      udl: '1.3',
+      text: 'Tell pupils beforehand who is visiting, and let them prepare questions to ask or hand in.',
+    },
+  },
+  {
+    cue: says('templates?|writing frames?|sentence (?:starters|stems)|organi[sz]ers?'),
+    option: { udl: '5.3', text: 'Offer the {resource} to everyone, to set aside when no longer needed.' },
   },
   {
     cue: says('highlighters'),

@@ -6,10 +6,12 @@ import { isAffirming } from '../../safety/affirming';
 import { namesDeclinedPractice } from '../../safety/declined';
 import { fill } from '../../text/template';
 
-const MOST_BARRIERS = 7;
 const SURE = 0.65;
 const MOST_MENTIONS = 10;
 const WHO_THEY_ARE = ['autistic', 'range'];
+const BETWEEN_MENTIONS = /, ?(?:and |but )?| (?:and|but) (?=(?:one|two|three|another|several|a few|others) )/;
+/** Beside a mention that has its answer, other words are a barrier of their own only if they have their own subject. */
+const OWN_SUBJECT = /^(?:\d+|one|two|three|four|another|several|a|some|many|most|half|lots|others|the) \S+ \S+/i;
 const NOTHING = /^(?:none|n\/?a|no|nothing|not sure|unsure|it['’]?s \w+|\W*)$/i;
 
 export interface Expected {
@@ -60,14 +62,19 @@ export async function readBarriers(kit: Kit, typed: string, isPhysical: boolean)
   let room = MOST_MENTIONS;
   for (const remark of remarks.filter((each) => !NOTHING.test(each))) {
     const mentions = remark
-      .split(/, ?/)
+      .split(BETWEEN_MENTIONS)
       .filter((each) => !NOTHING.test(each))
       .slice(0, room);
     room -= mentions.length;
-    const found: Barrier[] = [];
-    for (const mention of mentions) found.push(...(await barriersIn(kit, mention)));
-    for (const barrier of isPhysical ? found : found.map(atADesk)) barriers.set(barrier.id, barrier);
-    if (mentions.length > 0 && found.length === 0 && canBeQuoted(remark) && withoutLabels(remark)) others.push(remark);
+    const unanswered: string[] = [];
+    for (const mention of mentions) {
+      const found = await barriersIn(kit, mention);
+      if (found.length === 0) unanswered.push(mention);
+      for (const barrier of isPhysical ? found : found.map(atADesk)) barriers.set(barrier.id, barrier);
+    }
+    const isWhollyUnanswered = mentions.length > 0 && unanswered.length === mentions.length;
+    const left = isWhollyUnanswered ? [remark] : unanswered.filter((each) => OWN_SUBJECT.test(each));
+    others.push(...left.filter((each) => canBeQuoted(each) && withoutLabels(each)));
   }
-  return { barriers: [...barriers.values()].slice(0, MOST_BARRIERS), others };
+  return { barriers: [...barriers.values()].slice(0, MOST_MENTIONS), others };
 }

@@ -146,3 +146,23 @@ it('keeps a topic’s safety rule when the lesson is not the library’s own', a
   const { texts } = await plan('Science: magnets in maglev trains');
   expect(texts(HEADINGS.timeline)[1]).toContain('magnets stay away from mouths');
 });
+
+it('answers each barrier in a sentence, known or not', async () => {
+  const { section } = await plan('Magnets', { barriers: 'One is hard of hearing and one carries a teddy everywhere' });
+  expect(section(HEADINGS.barriers).items.slice(1)).toMatchObject([
+    { label: 'Hearing' },
+    { text: expect.stringContaining('“one carries a teddy everywhere”') },
+  ]);
+});
+
+it('hands round things, and not people or reward apps', async () => {
+  const { body } = await plan('Magnets', { resources: 'Nails, Mrs Okafor, ClassDojo' });
+  expect(body).toContain('To hand: nails.');
+  expect(body).toContain('with Mrs Okafor');
+  expect(body).not.toContain('Dojo');
+});
+
+it('has pupils do the teacher’s own task when the design is a general one', async () => {
+  const { texts } = await plan('Create a banner for the regatta');
+  expect(texts(HEADINGS.timeline)[2]).toContain('the goal itself: “create a banner for the regatta”');
+});

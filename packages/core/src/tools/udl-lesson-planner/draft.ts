@@ -21,21 +21,31 @@ import { timeline } from './timeline';
 const GUIDELINES = { engagement: /^[789]/, representation: /^[123]/, expression: /^[456]/ };
 const WITH_THE_BODY: readonly Subject[] = ['sport', 'art', 'making'];
 const LONGEST_TITLE = 75;
-const MOST_UNANSWERED = 2;
-const LONGEST_UNANSWERED = 80;
+const MOST_UNANSWERED = 4;
+const LONGEST_UNANSWERED = 120;
+const ABOUT_PUPILS =
+  /^(?:one|two|three|a few|several|some|many|most|half|lots|others|another)\b|\b(?:they|s?he|pupils?|students?|child(?:ren)?|chn|kids?|boys?|girls?)\b/i;
 
 const GENERAL_NOTE =
   'The library has no lesson on exactly this, so the design is a general one for this kind of learning, and the examples are yours to choose.';
 const ONE_WAY = 'If there is only one way to do the task, some pupils cannot show what they have learnt.';
+const ASK_THEM =
+  'Before the lesson, ask those concerned privately what would help, and offer it to everyone. Check in with them first when practice starts.';
+const PREPARE_THEM =
+  'Say at the start how this may affect the lesson, and agree what anyone can do if it gets in the way: pause, move or signal for help.';
 const NEXT_STEP =
   'Accept any of the ways of answering above. Note who is ready to go on and who needs another example, and start the next lesson from there.';
 
 const answered = ({ label, text, option }: Barrier): Draft => ({ label, text: `${text} See UDL ${option.udl} below.` });
 
+/** What the library has no entry for is answered by what holds for any pupil, or for any setting. */
 function unanswered(others: readonly string[]): Draft[] {
-  const noted = others.slice(0, MOST_UNANSWERED).map((each) => quoted(shorten(each, LONGEST_UNANSWERED)));
-  const text = `${withFullStop(listOf(noted))} Before the lesson, mark the step in the timeline where this will matter, and pick the option below that you will offer there.`;
-  return noted.length > 0 ? [{ label: 'You also noted', text }] : [];
+  const noted = others.slice(0, MOST_UNANSWERED).map((each) => shorten(each, LONGEST_UNANSWERED));
+  const adviceFor = (words: string) => (ABOUT_PUPILS.test(words) ? ASK_THEM : PREPARE_THEM);
+  return [...new Set(noted.map(adviceFor))].map((advice) => ({
+    label: 'You also noted',
+    text: `${withFullStop(listOf(noted.filter((each) => adviceFor(each) === advice).map(quoted)))} ${advice}`,
+  }));
 }
 
 const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
@@ -92,7 +102,7 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
         shape: 'list',
         slots: [
           topicBarrier(lesson, statement),
-          ...(barriers.length > 0 ? barriers.map(answered) : [oneWayToAnswer]),
+          ...(barriers.length + others.length > 0 ? barriers.map(answered) : [oneWayToAnswer]),
           ...unanswered(others),
         ],
       },

@@ -23,7 +23,7 @@ const ABOUT_THE_LESSON =
 const A_REMARK =
   /\b(?:I|we|they|s?he|it|there|my|is|are|was|were|has|have|will|needs?|wants?|please|kids?|students|pupils|class|lesson|week|today|tomorrow|\w+day|test|quiz|mock|exam|observ\w+|inspect\w+|ofsted|page|ch|thanks)\b|n['’]t\b/i;
 const A_TOPIC_FIRST = /^.{3,60}?(?::| [–—-]) /;
-const OWN_WAY_TO_LISTEN = 'Find what helps them to listen, and show that they have understood';
+const OWN_WAY_TO_LISTEN = 'Explore what helps them to listen';
 const MASKING = ['stillness', 'eye-contact'].map(assumptionCue);
 
 /** The topic without any demand to mask. Where looking attentive was the whole lesson, listening takes its place. */
@@ -57,10 +57,13 @@ export function readAsked(text: string): Asked {
   return { statement: more.reduce((all, line) => `${withFullStop(all)} ${line}`, opening), notes };
 }
 
+/** What pupils are to do, where the teacher's words say so after any name for the topic. */
+export const actionIn = (statement: string): string | undefined => ownAim(statement.replace(A_TOPIC_FIRST, ''));
+
 export function aimOf(statement: string, { goal, isExact }: Lesson): string {
   const aim = ownAim(statement);
   const sign = fill(goal, { topic: 'this topic' });
-  const afterTopic = isExact ? undefined : ownAim(statement.replace(A_TOPIC_FIRST, ''));
+  const afterTopic = isExact ? undefined : actionIn(statement);
   if (!aim)
     return `The lesson is on ${withFullStop(quoted(statement))} By the end, everyone can ${afterTopic ?? sign}.`;
   return `By the end, everyone can ${aim}.${isExact ? '' : ` To show it, pupils ${sign}.`}`;

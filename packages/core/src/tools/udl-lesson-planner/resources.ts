@@ -1,10 +1,11 @@
+import { isRealWord } from '../../practice/pupil-words/dictionary';
 import type { UdlOption } from '../../practice/udl-options/option';
 import { RESOURCE_USES } from '../../practice/udl-options/resources';
 import { fill } from '../../text/template';
-import { listOf, overlap, withoutFullStop } from '../../text/words';
+import { listOf, overlap, uncapitalise, withoutFullStop } from '../../text/words';
 
-const MOST_USES = 4;
-const ALIKE = 0.1;
+const MOST_USES = 6;
+const ALIKE = 0.3;
 const MOST_NAME_WORDS = 4;
 const LACKING = /\b(?:no|none|not|nothing|without|broken|banned|locked|unavailable|n\/a)\b|n['’]t\b/i;
 const AMOUNT =
@@ -12,8 +13,8 @@ const AMOUNT =
 const PLACE =
   /\b(?:hall|gym|room|suite|lab|studio|space|grounds|playground|field|garden|kitchen|pool|library|outdoors?|area|yard|oval|court|carpet|rug|classroom)$/i;
 const HAZARD =
-  /\b(?:acids?|HCl|iodine|chemicals|bunsens?|burners?|kni(?:fe|ves)|woks?|ovens?|hobs?|saws?|needles|glue guns?|kettles?|goggles|water baths?)\b/i;
-const REWARD = /\b(?:prizes?|rewards?|(?:clip|sticker|behaviou?r) charts?)\b/i;
+  /\b(?:acids?|HCl|iodine|chemicals|bunsens?|burners?|kni(?:fe|ves)|woks?|ovens?|hobs?|(?:hack)?saws?|needles|glue guns?|kettles?|goggles|water baths?)\b/i;
+const REWARD = /\b(?:prizes?|rewards?|\w*dojo|points|(?:clip|sticker|behaviou?r) charts?)\b/i;
 /** A name ends where a remark on it starts, as in “the hall if it is free”. */
 const REMARK = / (?:if|when|that['’]?s|which|for|from|w\/|with|on|in|x ?\d+)(?!\w).*/i;
 const A_SENTENCE = /\b(?:is|are|was|has|have|comes|goes|works?|I|we|they|it|them)\b/i;
@@ -25,6 +26,13 @@ export interface Resources {
   equipment: string[];
 }
 
+/** A person, a brand or a title, none of which is handed round. */
+const A_NAME = /\p{Lu}\p{Ll}|\p{Lu}$/u;
+
+/** An ordinary word has its capital only because it opens the list. */
+const inMidSentence = (name: string) =>
+  !A_NAME.test(name.slice(1)) && isRealWord(name.split(' ')[0]!.toLowerCase()) ? uncapitalise(name) : name;
+
 function namesIn(typed: string): string[] {
   return typed
     .replace(/\([^()]*\)/g, '')
@@ -33,7 +41,8 @@ function namesIn(typed: string): string[] {
     .map((piece) => withoutFullStop(piece.trim()).replace(AMOUNT, '').replace(REMARK, ''))
     .filter((name) => !A_SENTENCE.test(name))
     .filter((name) => /\p{L}/u.test(name) && name.split(' ').length <= MOST_NAME_WORDS)
-    .filter((name) => !PLACE.test(name) && !STATIONERY.test(name) && !REWARD.test(name));
+    .filter((name) => !PLACE.test(name) && !STATIONERY.test(name) && !REWARD.test(name))
+    .map(inMidSentence);
 }
 
 /** A use for each resource that the library knows, unless one of the options `taken` already says much the same. */
@@ -43,7 +52,7 @@ export function readResources(typed: string, taken: readonly UdlOption[]): Resou
   const uses = [...new Set(names.flatMap((name) => useOf(name) ?? []))]
     .filter(({ option }) => !taken.some(({ udl, text }) => udl === option.udl && overlap(text, option.text) > ALIKE))
     .slice(0, MOST_USES);
-  const equipment = names.filter((name) => !uses.some((use) => use === useOf(name)));
+  const equipment = names.filter((name) => !useOf(name) && !A_NAME.test(name));
   const options = uses.map((use) => ({
     ...use.option,
     text: fill(use.option.text, { resource: listOf(names.filter((name) => useOf(name) === use)) }),

@@ -61,7 +61,7 @@ const KINDS: readonly Kind[] = [
 /** These say less about a lesson than the rest, so each row waits until no kind before it is named. */
 const LOOSER = [['designing'], STRANDS.map(({ id }) => id), ['explaining'], ['body', 'biomes', 'environment']];
 const A_PRACTICAL_SKILL =
-  /^(?:how to|learning to) |\b(?:skills|knots?)\b|^(?:mak|build|weav|ty|fold|plant|carv|us|tun|mend|wash)ing /i;
+  /^(?:how to|learning to|demonstrate|operate|assemble|perform|practi[sc]e|set up|tie|fold|repair) |\b(?:skills|knots?)\b|^(?:mak|build|weav|ty|fold|plant|carv|us|tun|mend|wash)ing /i;
 
 /** The kind of learning that is named first, or else the subject's usual one. */
 export function kindOf(statement: string, subject: Subject | undefined): Design {

@@ -1,4 +1,4 @@
-import { anyOf, says } from '../../triggers/cues';
+import { anyOf, before, says } from '../../triggers/cues';
 import type { Kind } from '../topic';
 
 const STUDIES = ['science', 'geography', 'society', 'history', 'unknown'] as const;
@@ -87,21 +87,41 @@ export const THINKING: readonly Kind[] = [
     ],
   },
   {
+    id: 'adverts',
+    suits: ['reading', 'wellbeing', 'society', 'unknown'],
+    cue: before('^(?!design|creat|mak|writ)\\w+', 'ads|adverts?|advertis\\w+|commercials'),
+    goal: 'name a technique in an advert, and say how it works on its audience',
+    snag: 'Adverts are made to work without being noticed, so pupils say what they like and miss how it was done.',
+    words: ['audience', 'slogan', 'claim'],
+    choice: 'Let pupils choose which two adverts to study.',
+    show: 'Enlarge one advert and label its techniques, such as a slogan, bright colours, a famous face, a free gift or a claim.',
+    opener: 'Show an advert with its product hidden. Pupils guess what it sells, and to whom.',
+    model: 'Think aloud through one advert: who it is for, which technique it uses, and what it leaves out.',
+    practice: 'Pupils label the techniques in two adverts, and note how they are alike and different.',
+    stretch: 'Pupils judge which advert persuades more, and create a wholly honest version of it.',
+    check: 'Show a new advert. Look for one technique, its audience and what it is meant to make them feel.',
+    job: 'asks “What does this leave out?” of each advert',
+    ways: [
+      'Bring an advert for something to do with {interest}. The student labels its techniques, and checks its claims against what they know.',
+      'The student sketches an advert for {interest} with two of today’s techniques, for a partner to spot.',
+    ],
+  },
+  {
     id: 'judging',
     suits: [...STUDIES, 'belief', 'reading'],
     cue: says(
       'evaluat\\w+|judg\\w+|decid\\w+|justify\\w*|prioriti[sz]\\w+|whether|^(?:was|were|did) \\w+|deserves?|to blame|most responsible|should (?!be able)\\w+|to what extent|how (?:far|useful|successful)|for and against|pros and cons|work\\w* out if',
     ),
     goal: 'reach a judgement, and back it with evidence',
-    snag: 'The tests behind a good judgement usually go unsaid, so pupils guess or give a bare opinion.',
+    snag: 'How a judgement is reached usually goes unsaid, so pupils guess or give a bare opinion.',
     words: ['evidence', 'verdict', 'on balance'],
     choice: 'Let pupils choose which evidence to start from, and whether to share their verdict or hand it in.',
-    show: 'Put the two or three tests for {topic} in a grid, with a space for the evidence beside each.',
+    show: 'Put each point to be weighed on its own card, with a picture and one piece of evidence, to place on a line from weakest to strongest.',
     opener:
       'Show the question to be judged, with one picture. Pupils privately note a first verdict, and what else they would need to know.',
     model:
-      'Give the background to {topic}. Weigh one piece of evidence in the grid aloud, and show how “On balance … because …” ends a judgement.',
-    practice: 'Pupils place the rest of the evidence in the grid, and give a verdict.',
+      'Teach the background to {topic}, one card at a time. Place one card on the line, giving your reason aloud, and show how “On balance … because …” ends a judgement.',
+    practice: 'Pupils explain each of the other cards, rank them on the line and give a verdict.',
     stretch: 'Add one fact that points the other way. Pupils judge whether it changes their verdict.',
     check:
       'Pupils go back to their first verdict on {topic}. Look for a judgement, and the evidence that mattered most.',
