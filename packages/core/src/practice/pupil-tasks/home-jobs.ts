@@ -148,8 +148,9 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     smaller: { text: 'Pick up one thing you will wear.', picture: 'socks' },
     chunks: [
       { text: 'Get changed, or put the clothes in your bag.', picture: 'backpack', minutes: 5 },
+      { text: 'Fill a bottle with your drink.', picture: 'cup-with-straw', minutes: 2 },
       { text: 'Pack {kit|any shoes or gear you need}.', picture: 'running-shoe', minutes: 3 },
-      { text: 'Check that your drink is full, and put your bag by the door.', picture: 'cup-with-straw', minutes: 2 },
+      { text: 'Put your bag by the door.', picture: 'door', minutes: 1 },
     ],
     inOneGo: 'Get your kit and a water bottle, and put them by the door.',
     canWait: 'Screens, and other jobs.',

@@ -8,7 +8,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     general: true,
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
-    cue: /\b(?:read|reading|book|chapters?|novel)\b/,
+    cue: /\b(?:read|reading|my reader|book|chapters?|novel)\b/,
     phrases: ['read my book', 'read the next chapter', 'reading homework'],
     start: { text: 'Open {book|the text} {spot|where you will start}.', picture: 'bookmark' },
     chunks: [

@@ -1,7 +1,9 @@
 // Sorts the clauses of what a pupil typed: jobs to do, parts already done, feelings and remarks.
+import nlp from 'compromise';
 import { respellTask } from '.';
 import { clausesOf, type Clause } from '../pupil-words/clauses';
 import { startsWithVerb } from '../pupil-words/verbs';
+import { findHoldUp } from './hold-ups';
 
 export type ThoughtKind =
   /** Starts with a verb, so it reads as a step as it stands. */
@@ -38,19 +40,19 @@ const DUE = /^(?:it’s |it is |that’s |which is )?due\b/i;
 const LATER = /\b(?:next (?:week|month|term)|weekend|weeks|(?:in|after) the holidays?|no rush)\b/;
 const A_WISH = /\bwant to (?:play|watch|go on|sleep)\b/i;
 const FEELING =
-  /\b(?:worried|worry|worrying|scared|nervous|anxious|stressed|stressing|freaking out|panic\w*|upset|sad|crying|angry|(?:mad|cross|annoyed) (?:at|with)|fell out|argu(?:ed|ing)|ignoring me|(?:not|isnt|wont) talk\w* to me|cry|overwhelmed|lonely|(?:cant stop|keep) thinking|i (?:think i )?failed|(?:feel|im|i am) (?:so )?(?:stupid|dumb|useless)|hates? me|(?:is|was) (?:\w+ )?(?:ill|sick|poorly|in hospital)|died)\b/;
+  /\b(?:worried|worry|worrying|scared|nervous|anxious|stressed|stressing|freaking out|panic\w*|upset|sad|crying|angry|prob(?:ably)? (?:mad|cross|annoyed)|raging|fuming|go mad|better than me|(?:mad|cross|annoyed) (?:at|with)|fell out|argu(?:ed|ing)|ignoring me|(?:not|isnt|wont) talk\w* to me|cry|overwhelmed|lonely|(?:cant stop|keep) thinking|i (?:think i )?failed|(?:feel|im|i am) (?:so )?(?:stupid|dumb|useless)|hates? me|(?:is|was) (?:\w+ )?(?:ill|sick|poorly|in hospital)|died)\b/;
 const DONE =
-  /^(?:i |we )?(?:(?:ive|weve|have|already|only|just) )+(?:did|done|finished|wrote|written|made|drawn|drew|collected|started|planned)\b|^(?:i (?:did|done|finished|wrote|started)|done) (?:the|my|half|some)\b|^i(?:ve got| have| got) (?:the|my) (?:results|data|plan|research)$|\b(?:is|are) (?:already )?(?:done|finished)\b/;
+  /^(?:i |we )?(?:(?:ive|weve|have|already|only|just) )+(?:did|done|finished|wrote|written|made|drawn|drew|collected|started|planned)\b|^(?:i (?:did|done|finished|wrote|started|made)|done) (?:the|my|half|some)\b|^i(?:ve got| have| got) (?:the|my) (?:results|data|plan|research)$|\b(?:is|are) (?:already )?(?:done|finished)\b/;
 const REMARK =
-  /^(?:(?:it|its|this|that|thats|they|there|theres|i|im|ive|we|he|she|what|how|where|why|idk|not|no|everything)\b|due\b|help(?: me)?$|please\b|too\b|so\b|(?:ok|okay|um+|well)$)|\b(?:is|are|was|dont know|cant|doesnt|keeps|got out|went|ate|dont (?:get|want|understand)|hate|boring|stuck|havent started)\b/;
+  /^(?:(?:it|its|this|that|thats|they|there|theres|i|im|ive|we|s?hes?|theyre|what|how|where|why|idk|not|no|every(?:thing|one)s?)\b|due\b|help(?: me)?$|please\b|too\b|so\b|(?:ok|okay|um+|well)$)|\b(?:is|are|was|prob(?:ably)?|going to be|dont know|cant|doesnt|keeps|got out|went|ate|dont (?:get|want|understand)|hate|boring|stuck|havent started)\b/;
 const EVENT =
   /\b(?:practice|tutor|training|club|lesson|class|match|game|party|dentist|doctors?|appointment|rehearsal|scouts|cubs|brownies|guides|swimming|football|soccer|dance|karate|gymnastics|shift|work|job|tea|dinner|birthday|bus|sleepover|trip)\b.*\b(?:at \d\d?(?: \d)?|\d ?pm|tonight|tomorrow|later|after school|\w+day)\w*$|^(?:\w+ )?(?:training|club|party|dentist|appointment|rehearsal|scouts|cubs|brownies)$|^(?:football|soccer|basketball|netball|swim|swimming|dance|hockey|rugby)(?: practice)?$|\b(?:closes?|ends?) (?:on )?\w+day$/;
 const RULE =
-  /^(?:(?:you |it )?(?:must |should |has to |needs to )?(?:use|include)\b|put (?:\d+|some|lots of) \w+ in$|it (?:has to|must|should|needs to) be\b|(?:don’t (?!know|get|want|like|understand|have|think)\w+|get (?:\w+ )?\d+(?=%| on|$)|make sure|remember to|don’t forget|at least|no more than)\b)/i;
+  /^(?:(?:you |it )?(?:must |should |has to |needs to )?(?:use|include)\b|put (?:\d+|some|lots of) \w+ in$|it (?:has to|must|should|needs to) be\b|(?:don’t (?!know|get|want|like|understand|have|think|\w+ me\b)\w+|get (?:\w+ )?\d+(?=%| on|$)|make sure|remember to|don’t forget|at least|no more than)\b)/i;
 const NOT_AN_EVENT = /\b(?:homework|kit|bag|due|test|for|essay|project)\b/;
 
 const ANOTHER_PIECE =
-  /^(?:an?|my) (?:\w+ )?(?:poster|essay|report|story|poem|presentation|PowerPoint|leaflet|model|letter|worksheet|test|quiz)\b/i;
+  /^(?:an?|my) (?:\w+ )?(?:poster|essay|report|story|poem|presentation|PowerPoint|leaflet|model|letter|worksheet|test|quiz)\b|^my (?:\w+ ){0,2}(?:spellings|tables?|scales|vocab|reading|lines)(?<!my table)(?:$| for )/i;
 
 /** Unlike "give away" in "sort it into keep and give away". */
 const HAS_AN_OBJECT = /^\S+ (?!(?:away|out)$)/;
@@ -83,16 +85,29 @@ function kindOf(words: string, plain: string): ThoughtKind {
   if (DONE.test(plain) && !/\bthe (?:book|film|movie|title|date)$|\bone (?:word|line|sentence)\b/.test(plain))
     return 'done';
   if (EVENT.test(plain) && !NOT_AN_EVENT.test(plain)) return 'event';
-  return REMARK.test(plain.replace(/ (?:is due|words are)\b.*/, '')) ? 'remark' : 'name';
+  return REMARK.test(plain.replace(/ (?:(?:is|was) due|words are)\b.*/, '')) ? 'remark' : 'name';
 }
 
-function readThought(piece: string): Thought {
-  const words = piece
+const NOT_YET = /^(?:(?:I )?(?:still )?haven’t|(nothing)) (?!got|get|had|have)(\w+)( .+)?$/i;
+
+/** "Haven't fed the fish" is the job "feed the fish". */
+function asAnOrder(words: string): string {
+  const [, nothing, verb, rest = ''] = NOT_YET.exec(words) ?? [];
+  if (!verb || findHoldUp(words) || (!nothing && /^(?: (?:it|yet|any\w*|much)\b|$)/.test(rest))) return words;
+  const word = nlp(verb);
+  word.tag('Verb');
+  const order = `${word.verbs().toInfinitive().text()}${nothing ? ' it all' : ''}${rest}`;
+  return startsWithVerb(order) ? order.replace(/ yet$/, '') : words;
+}
+
+export function readThought(piece: string): Thought {
+  const bare = piece
     .replace(FILLER, '')
     .replace(SET_BY, '')
     .replace(FILLER, '')
     .replace(HAVING_TO, '')
     .replace(/^["“]|["”]$| \+$/g, '');
+  const words = asAnOrder(bare);
   const plain = respellTask(words);
   return {
     words,

@@ -49,6 +49,8 @@ test('text that is shown back has sure slips mended, and names and odd words lef
     /^I don’t know \w+ spelling Mr Okoro wants because it’s too hard$/,
   );
   expect(tidy('priya likes warhammer')).toMatch(/^priya likes warhammer$/i);
+  expect(tidy('the leeder')).not.toMatch(/dd|tt/);
+  expect(tidy('my reeder')).toBe('my reader');
 });
 
 test('a clause ends at a new subject, unless that subject is being reported', () => {

@@ -21,7 +21,7 @@ export const SLIPS: ReadonlyMap<string, string> = pairs(`
   gud=good nuthing=nothing enuf=enough larf=laugh larfed=laughed laffed=laughed laffing=laughing cryed=cried tryed=tried
   sor=saw thay=they thort=thought tork=talk anser=answer ansers=answers peple=people pepol=people evry=every
   techer=teacher teecher=teacher ticher=teacher owt=out nex=next tidey=tidy cloths=clothes lern=learn wensday=Wednesday wendsday=Wednesday wonted=wanted egipt=Egypt hom=home pak=pack lisen=listen mi=my
-  diry=diary gard=guard dum=dumb
+  diry=diary gard=guard dum=dumb infront=in_front aswell=as_well atleast=at_least everyones=everyone’s
   autum=autumn summery=summary thurs=Thursday tues=Tuesday fri=Friday im=I’m ive=I’ve il=I’ll dont=don’t dnt=don’t cant=can’t carnt=can’t wont=won’t didnt=didn’t dident=didn’t doesnt=doesn’t
   dosnt=doesn’t dosent=doesn’t isnt=isn’t wasnt=wasn’t arent=aren’t arnt=aren’t werent=weren’t hasnt=hasn’t havent=haven’t
   havnt=haven’t couldnt=couldn’t wouldnt=wouldn’t shouldnt=shouldn’t whats=what’s thats=that’s hes=he’s shes=she’s
@@ -62,6 +62,7 @@ export const SLIPS_IN_CONTEXT: readonly (readonly [RegExp, string])[] = [
   [/\b(in|on|up|of|do|done) there (?=(?:books?|work|hay|food|veg|water|cage|own|part|bit)\b)/gi, '$1 their '],
   [/\bthere (?=all \w+)/gi, 'they’re '],
   [/\b(I|only|never) herd\b/gi, '$1 heard'],
+  [/\bdairy (?=entr)/gi, 'diary '],
   [/\bgo toilet\b/gi, 'go to the toilet'],
   [/\b(a) (?=[aeio]\w{3}|eye|egg|art|old)(?!one|eu)/gi, '$1n '],
 ];

@@ -14,11 +14,12 @@ const SCHOOL_WORDS = wordSet(`
   poem poster practice presentation project pyramid questions rainforest recipe remainders research revise revision science scissors
   sentences sister spelling spellings story swimming teacher tidy toilet tomorrow uniform violin volcano volcanoes
   worksheet girl played picked room piece listen team asked called pushed ignored laughed lessons shield museum hockey
+  reader recorder whistle sketch sums phonics schedule timetable gumshield
 `);
 const OWN_WORDS = wordSet(`
   vocab anime manga emoji laptop online gaming texted texting vape slime selfie app apps stims tech trig calc psych lang
   vids decs meme memes spam spamming noob nana maths rubric webpage website sleepover playroom longship grandad granddad
-  meds epipen tshirt pjs legos plushies warhammer
+  meds epipen tshirt pjs legos plushies warhammer gumshield
 `);
 
 // A wrong guess is worse than the pupil's own slip, so the rarer the word, the nearer the slip must be.
@@ -45,6 +46,10 @@ const isAStretch = (typed: string, { word, cost }: { word: string; cost: number 
   (typed.length <= SHORTEST_WORD || distance(typed, word) > 1 || typed[0] !== word[0]) &&
   lettersOf(typed) !== lettersOf(word);
 
+/** A doubled vowel is long, and a doubled consonant makes it short: "reeder" is not "redder". */
+const shortensTheVowel = (typed: string, word: string) =>
+  /ee|oo/.test(typed) && !/[aeiou]{2}/.test(word) && /([^aeiou])\1/.test(word);
+
 function mendUnknown(word: string): string {
   if (isName(word)) return capitalise(word);
   if (isRealWord(word.replace(/ys$/, 'ies'))) return word.replace(/ys$/, 'ies');
@@ -53,7 +58,7 @@ function mendUnknown(word: string): string {
   const [best] = guessers
     .map(({ guess, ...limits }) => ({ ...guess(word), ...limits }))
     .filter(({ cost, allowed }) => cost <= (word.length < LONG_WORD ? allowed.short : allowed.long))
-    .filter((guess) => !isAStretch(word, guess))
+    .filter((guess) => !isAStretch(word, guess) && !shortensTheVowel(word, guess.word))
     .sort((a, b) => a.cost + a.handicap - b.cost - b.handicap);
   return best ? (NAMES.get(best.word) ?? best.word) : word;
 }

@@ -13,6 +13,7 @@ const TASK_VERBS = wordSet(`
   subtract summarise summarize swap sweep take tell text tick tidy translate turn type underline unpack upload use vacuum
   walk wash watch water weigh wipe work wrap write
   chop dust groom iron lead mop mow peel plug rake rehearse rinse scrub shovel shower stack unload run jog stand wait stretch
+  oil pump
 `);
 /** The same words as nouns: "research project", "water cycle". */
 const AS_A_NOUN =

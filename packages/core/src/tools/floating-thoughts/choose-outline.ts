@@ -5,7 +5,7 @@ import { findHoldUp } from '../../practice/pupil-tasks/hold-ups';
 import { clutterSteps, kitIn } from '../../practice/pupil-tasks/part-steps';
 import { partsLeft, partsNeeded, topicsTested } from '../../practice/pupil-tasks/parts';
 import type { PupilTask } from '../../practice/pupil-tasks/task';
-import type { Thought } from '../../practice/pupil-tasks/thoughts';
+import { readThought, type Thought } from '../../practice/pupil-tasks/thoughts';
 import { asksToHaveItDone } from '../../practice/pupil-words/asides';
 import { brokenDown, inTurn, ownSteps, withOwnSteps, withReminders, type Job, type Outline } from './outline';
 import { inOwnParts, partSteps, withShortfall } from './own-parts';
@@ -21,7 +21,8 @@ interface Request {
 
 const POINTS_BACK = /\b(?:it|them|their|its)\b/;
 /** "Get the pony ready" and "the kitchen" only name the list that follows. */
-const HEADS_A_LIST = /^get (?:\w+ ){0,3}ready\b|^(?:the|my) \w+$/i;
+const HEADS_A_LIST = /^get (?:\w+ ){0,3}ready\b|^sort out |^(?:the|my) \w+$/i;
+const NEEDS_SEEING_TO = /^(?:s?he|it|they)(?:(?:’s|’ve) got| ha(?:s|ve) to(?! be)| needs?) /i;
 const HAS_QUESTIONS = ['maths', 'worksheet', 'reading', 'revising'];
 
 const isWorthKeeping = ({ kind, words }: Thought) =>
@@ -39,10 +40,10 @@ async function asJob(kit: Kit, thought: Thought): Promise<Job> {
 
 /** Work that is partly done starts from what is left. */
 async function fromHalfWay(kit: Kit, { told, minutes }: Request, task: PupilTask): Promise<Outline | undefined> {
-  const left = await Promise.all(partsLeft(told).map((words) => asJob(kit, { words, kind: 'name', urgency: 1 })));
+  const left = await Promise.all(partsLeft(told).map((words) => asJob(kit, readThought(words))));
   const carryOn = { ...brokenDown(taskById('task-carry-on'), told), name: task.name };
   if (left.length > 1)
-    return left.every((job) => job.task)
+    return left.every((job) => job.task ?? job.thought.kind === 'instruction')
       ? { ...inTurn(left, minutes), title: undefined, name: task.name }
       : { ...carryOn, chunks: partSteps(task, partsLeft(told)), done: 'Each part that was left has had a first go.' };
   if (left.length === 0 && partsNeeded(told).length > 1) return inOwnParts(task, told);
@@ -100,6 +101,14 @@ export async function chooseOutline(kit: Kit, request: Request): Promise<Outline
   const errands = thoughts.filter((thought) => thought.kind === 'instruction' || isInTheWay(thought));
   if (CHORES.includes(chosen.family) && task.general && errands.length > 1 && errands.some(isInTheWay))
     return forAList(kit, { ...request, thoughts: errands });
+
+  // "Get my bike ready" is no task of its own, so the things said after it are the work.
+  const [heading, ...said] = thoughts;
+  const toSeeTo = said.filter(
+    ({ kind, words }) => kind === 'instruction' || kind === 'name' || NEEDS_SEEING_TO.test(words),
+  );
+  if (chosen.family === 'any' && toSeeTo.length > 1 && HEADS_A_LIST.test(heading!.words))
+    return { ...inTurn(await Promise.all(toSeeTo.map((thought) => asJob(kit, thought))), minutes), title: undefined };
 
   const listed = thoughts.filter(({ kind, words }) => (kind === 'instruction' || kind === 'name') && !findNeed(words));
   const named = listed.length > 2 && HEADS_A_LIST.test(listed[0]!.words) ? listed.slice(1) : listed;

@@ -173,3 +173,14 @@ test('a remark is never a part to make, and a local word is not mended into anot
   );
   expect((await result('something else', 'let out the chooks and fill the trough')).all).toContain('chooks');
 });
+
+test('what is not done yet is a job, and someone’s mood is not', async () => {
+  const { texts, doc } = await result('lots of things', 'havent fed the cat, maths was due today, hes probably fuming');
+  expect(texts[1]).toMatch(/Give your cat food/);
+  expect(doc.notes.join()).toContain('You wrote “he’s probably fuming”');
+});
+
+test('each part that the pupil does not have yet gets a step', async () => {
+  const { texts } = await result('project', 'i made the model but i havent got labels or a title');
+  expect(texts[1]).toMatch(/Add labels[^]*Add a title/);
+});

@@ -132,7 +132,7 @@ const QUICK_JOBS = [
   'dishwasher',
 ].map((id) => `task-${id}`);
 const QUICK_VERBS =
-  /^(?:bring|give|hand|return|put|get|take|ask|tell|print|water|text|send|check|sign|wipe|fill|empty|remember)\b/i;
+  /^(?:bring|give|hand|return|put|get|take|ask|tell|print|water|text|reply|send|check|sign|wipe|fill|empty|remember)\b/i;
 
 const urgencyOf = ({ thought, task }: Job) => (task && CANNOT_WAIT.includes(task.id) ? 0 : thought.urgency);
 export const labelOf = ({ words }: Thought): string => capitalise(shorten(words, LONGEST_THOUGHT));
@@ -180,7 +180,10 @@ function turnOf(job: Job): Outline['chunks'][number] {
   if (task && !isSkill(task))
     return { ...chunk, label: labelOf(job.thought), text: wordingFor(thought.words)(task.inOneGo) };
   if (thought.kind === 'instruction') return { ...chunk, text: asStep(thought.words) };
-  return { ...chunk, label: labelOf(job.thought), text: 'Get what you need for this. Do the part that matters most.' };
+  const move = /^(?:s?he|they) ha\w+ to /i.test(thought.words)
+    ? 'Practise this together a few times.'
+    : 'Work on only this.';
+  return { ...chunk, label: labelOf(job.thought), text: `${move} Ask an adult if you are not sure how.` };
 }
 
 /** The most pressing jobs that fit the time, and always two. */
