@@ -28,7 +28,7 @@ export const IN_MAKING: readonly Snag[] = [
       String.raw`solder\w*`,
       String.raw`iron|burn\w*`,
       'Both hands and eyes are on the joint, so where the hot iron goes next drops out of mind.',
-      'Put the stand on the pupil’s working side, clamp the board, and rehearse “joint, then stand” with a cold iron. Keep an adult close.',
+      'Put the stand on the pupil’s working side, clamp the board, and rehearse “joint, then stand” with a cold iron. Keep eye protection on and an adult close.',
     ],
     [
       'self-checking',
@@ -92,7 +92,7 @@ export const IN_MAKING: readonly Snag[] = [
       'score and slip|join (?:the )?(?:coils?|handle|pieces)',
       'falls? off|cracks?',
       'A join looks fine whether or not it was prepared, and fails only days later.',
-      'Put a three-picture card by the clay, “scratch, wet, press”, and have each join given a gentle tug.',
+      'Put a three-picture card by the clay, “scratch, wet, press”, and have the scratches shown to a partner before each join is pressed.',
     ],
     [
       'holding back a response',

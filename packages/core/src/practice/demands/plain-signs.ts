@@ -141,7 +141,7 @@ export const PLAIN_SIGNS: readonly ToldStall[] = [
     udl: '9.2',
     hidden: 'The pupil has noticed a rule being broken, and has no agreed way to deal with that.',
     support:
-      'Thank them for noticing, give a note pad for passing it to you, and say which things are yours to sort out.',
+      'Thank them for noticing, give a note pad for passing it to you, and say which things are yours to sort out. Anything unsafe is still told to you at once.',
   },
   {
     cue: /\b(?:can do it|does it|fine|knows (?:it|them)) (?:\w+ ){0,3}(?:1:1|one to one|with me|at home|in isolation|on (?:the )?(?:carpet|whiteboards?)),? but\b/i,
@@ -171,7 +171,8 @@ export const PLAIN_SIGNS: readonly ToldStall[] = [
     demand: 'holding back a response',
     udl: '9.2',
     hidden: 'The materials may meet a real need to chew or taste, and they are right at hand.',
-    support: 'Offer something safe to chew, check whether the pupil is hungry, and keep anything unsafe with an adult.',
+    support:
+      'Offer something safe to chew, check whether the pupil is hungry, and keep anything unsafe with an adult. Call a first aider if anything but food is swallowed.',
   },
   {
     cue: /\b(?:gets lost (?:on the way|between|in the (?:building|corridor))|wrong (?:room|classroom|building))\b/i,
@@ -192,7 +193,8 @@ export const PLAIN_SIGNS: readonly ToldStall[] = [
     cue: /\b(?:asks? (?:to go )?(?:to|for)|needs|hides in|goes to|disappears to|always in) the (?:toilets?|bathroom|washroom|restroom|loo)\b/i,
     demand: 'managing emotion',
     udl: '7.4',
-    hidden: 'Leaving may be the only way that the pupil has to get a pause from this step, or it may be a real need.',
+    hidden:
+      'Leaving may be the only way that the pupil has to get a pause from this step, or they may need the toilet.',
     support:
       'Keep the toilet freely available. Offer a break card as well, and have a small first move ready for their return.',
   },
@@ -223,7 +225,8 @@ export const PLAIN_SIGNS: readonly ToldStall[] = [
     demand: 'holding back a response',
     udl: '9.2',
     hidden: 'The phone offers a quick reward, and this step has no near finish line.',
-    support: 'Agree a place out of reach for it, a short stretch of work and a set time to check it.',
+    support:
+      'Unless it is needed for health or communication, agree a place out of reach for it, a short stretch of work and a set time to check it.',
   },
   {
     cue: /\b(?:re-?(?:does|writes|records|draws|starts|types)|(?:does|records|starts) it (?:again|over)) (?:\w+ ){0,3}(?:\d+ times|again and again|over and over)\b/i,
@@ -374,7 +377,7 @@ export const PLAIN_SIGNS: readonly ToldStall[] = [
     udl: '8.2',
     hidden: 'The effort may be much greater than it looks, and run out before the task does.',
     support:
-      'Plan a rest just before that point, with an easy way back in, and mark a shorter version that still counts as finished.',
+      'Check first that the pupil is well. Plan a rest just before that point, with an easy way back in, and mark a shorter version that still counts as finished.',
   },
   {
     cue: /\b(?:fingers? (?:don't|won't|can't|slip)|can't (?:grip|catch|balance|hold it steady)|presses too hard|needs? (?:\w+ )?(?:laces|zips?|buttons) (?:tied|done))\b/i,
@@ -709,8 +712,7 @@ export const PLAIN_SIGNS: readonly ToldStall[] = [
     demand: 'holding back a response',
     udl: '9.2',
     hidden: 'Nothing shows how fast or how hard is right until it has gone wrong.',
-    support:
-      'Show “too much” and “just right” side by side, have the pupil try both, and build in a stop after each small part.',
+    support: 'Show “just right”, have the pupil match it beside you, and build in a stop after each small part.',
   },
   {
     cue: /\bmiss(?:es|ed|ing) (?:the|his|her|their) (?:\w+ )?(?:cue|signal|turn|entrance|call)\b/i,

@@ -7,7 +7,7 @@ export const IN_SCIENCE: readonly Snag[] = [
       String.raw`^light\b.*\b(?:bunsen|burner|splint|flame|match)`,
       String.raw`scared|afraid|fright\w+|won't light|matches`,
       'Lighting it takes several moves in a fixed order, close to a flame that pupils have just been warned about.',
-      'Rehearse the moves with the gas off, from a picture card. Offer a long lighter, and let the pupil watch first, then try beside an adult.',
+      'Rehearse the moves with the gas off, from a picture card. Offer a long lighter, and let the pupil watch first, then try beside an adult, with eye protection on and hair tied back.',
     ],
     [
       'time',

@@ -27,7 +27,7 @@ export const ON_SCREENS: readonly Snag[] = [
       'managing emotion',
       'gradebook|missing (?:assignments|work)|PowerSchool|Infinite Campus',
       String.raw`zeros?|list|shuts|overwhelm\w*`,
-      'The whole backlog appears at once, as a list of failures with no place to start.',
+      'The whole backlog appears at once, and can look like a list of failures with no place to start.',
       'Look first yourself, and pass on one piece that can be finished today. Bring the next when that is in.',
     ],
     [
@@ -167,7 +167,7 @@ export const ON_SCREENS: readonly Snag[] = [
         '(?:hit|press|click) (?:submit|turn in|hand in)|^(?:submit(?! by)|turn (?:it )?in|upload (?:it|to|your work|a photo)|attach)',
         String.raw`(?:never|not|doesn't|don't|forgets? to) (?:\w+ )?(?:turn\w*|submit\w*|hand\w*|upload\w*|attach\w*)|missing`,
         'The work looks finished on screen several clicks before it is handed in, and nothing signals the gap.',
-        'Stop everyone three minutes early to submit together, and have each pupil show the confirmation on screen.=routine IN_DAILY_ROUTINES',
+        'Stop everyone three minutes early to submit together, and have each pupil show the confirmation on screen.',
       ],
     ],
   ),

@@ -78,7 +78,7 @@ export const TOLD_STALLS: readonly ToldStall[] = [
     udl: '7.4',
     hidden: 'Watching out for “{it}” may take the attention that the step needs.',
     support:
-      'Talk about “{it}” beforehand: what will happen and how it is kept safe. Let the pupil watch from a distance first, and choose when to join in.',
+      'Ask in private about “{it}”, and say what will happen and who will help. Where it is safe, let the pupil watch first and choose when to join in.',
   },
   {
     cue: told(

@@ -26,7 +26,7 @@ export const AT_AN_ALARM: readonly { cue: RegExp; first: Load; last: Load }[] = 
       udl: '7.4',
       hidden: 'The alarm is sudden and painfully loud, and everything has to stop with no warning.',
       support:
-        'Walk the route on a quiet day, and name an adult who goes straight to the pupil, with ear defenders, and leaves with them at once.',
+        'Walk the route on a quiet day, and name an adult who goes straight to the pupil and leaves with them at once. Keep ear defenders to hand, so that nobody stops to fetch them.',
     },
     last: {
       demand: 'holding back a response',
@@ -43,7 +43,7 @@ export const AT_AN_ALARM: readonly { cue: RegExp; first: Load; last: Load }[] = 
       udl: '7.4',
       hidden: 'The signal is sudden, everything has to stop, and it may not be clear whether the danger is real.',
       support:
-        'Rehearse on a quiet day with pictures, and name an adult who goes straight to the pupil and takes them to the safe place at once.',
+        'Rehearse on a quiet day with pictures, and name a nearby adult who helps the pupil to take cover at once, as the school’s plan says.',
     },
     last: {
       demand: 'holding back a response',
