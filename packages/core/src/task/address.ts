@@ -43,14 +43,16 @@ export function withPlainVerb(clause: string, endings: RegExp): string {
   return plain ? plain + clause.slice(word.length) : clause;
 }
 
+/** "Agitate 10 seconds" and "grid up your photo" open with a verb, known or not. */
+export const SHAPED_LIKE_AN_ORDER =
+  /^(?:[a-z]{3,}(?:ate|i[sz]e|ify) \d+ [a-z]|(?:exercise|rest) for |[a-z]{3,}(?<!s|ed|ing) (?:up|out|off) (?:your|the) )/i;
+
 export const opensWithVerb = (clause: string): boolean =>
   isTaskVerb(firstWord(clause)) ||
   /^peer (?:assess|check|mark|review|edit)\b/i.test(clause) ||
   isTaskVerb(firstWord(clause).replace(/^\w+-/, '')) ||
   (!plainForm(firstWord(clause)) && opensWithAction(uncapitalise(clause))) ||
-  /^(?:[a-z]{3,}(?:ate|i[sz]e|ify) \d+ [a-z]|(?:exercise|rest) for |[a-z]{3,}(?<!s|ed|ing) (?:up|out|off) (?:your|the) )/i.test(
-    clause,
-  );
+  SHAPED_LIKE_AN_ORDER.test(clause);
 
 export interface Addressed {
   words: string;
@@ -86,17 +88,3 @@ export function afterRunUp(clause: string): { runUp: string; rest: string } | un
   }
   return undefined;
 }
-
-/** For a clause written about the pupils. "They" is left alone unless it can only be them. */
-export const inSecondPerson = (clause: string): string =>
-  clause
-    .replace(
-      /\b(?:his or her|his\/her|their)\b(?! (?:\w+ )?(?:li(?:fe|ves)|childhood|achievements|habitats?|diets?|beliefs|uses|functions?|properties|meanings?|impact|features|adaptations|causes|effects|capitals?|motives|importance|definitions)\b)/gi,
-      'your',
-    )
-    .replace(/\bthemsel(?:f|ves)\b/gi, 'yourself')
-    .replace(/\b(until|once|when|before|after|if) they\b(?! (?:are|were) (?!done|finished|ready))/gi, '$1 you')
-    .replace(
-      /\bthey(?=(?:['’]ve| have| had)? (?:learn|found|find|think|thought|like|cho|want|did|saw|see|read|notice|enjoy|know|made|would|can\b|need))/gi,
-      'you',
-    );

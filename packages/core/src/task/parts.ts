@@ -1,5 +1,5 @@
 // The things that a piece of work must contain: "with a title, a key and 8 landmarks".
-import { uncapitalise, withoutFullStop } from '../text/words';
+import { withoutFullStop } from '../text/words';
 
 const PARTS_FOLLOW =
   /(?:\bwith(?= (?:an?|\d+|at least|two|three|four|five|six) |[^,]{3,25}, )|\binclud(?:e|es|ing)|\bcontain(?:s|ing)?|\b(?:must|should) (?:have|cover|show|mention|use)|(?<=^|^(?:it|you|this) )needs?(?! to)|\bcovering|\bthat (?:has|covers)|^(?:mention|cover|use|add))\b:? (.+)/i;
@@ -12,7 +12,6 @@ const LIST_ENDS =
 const BETWEEN = /(?:, (?:and )?|; | and | plus | \+ )(?![^(]{0,60}\))/;
 const NOT_A_PART =
   /^pages? \d|^(?:your|the) (?:\w+ )?(?:notes|textbook|organi[sz]er)\b|^(?:an?|your|the|\w+)(?: \w+)? (?:partner|friend|group|adult|parent|classmates?|family|ruler|pencil|pen|buddy|class|calculator|dictionary|protractor|timer|mirror|grown-up)\b/i;
-const NUMBERED_PART = /^((?:paragraph|slide|section|panel|verse)s? \d+(?: ?[-–] ?\d+)?)(?::| [-–=])? (?=\S)/i;
 // Pairs that are one thing.
 const PAIRS =
   /\b(beginning, middle|black|before|pros|advantages|strengths|causes?|similarities|for|likes|food|flora|name|question|past|capital letters|beginning|middle) and (?=end|white|after|cons|disadvantages|weaknesses|effects?|differences|against|dislikes|drink|fauna|date|answer|present|full stops)/gi;
@@ -44,14 +43,6 @@ export function thingsIn(list: string): string[] {
   )
     return [withoutFullStop(named)];
   return unit ? things.map((thing) => `a ${unit.toLowerCase()} on ${thing}`) : things;
-}
-
-/** "Paragraph 1 summary, paragraph 2 your opinion" as "paragraph 1: summary" and "paragraph 2: your opinion". */
-export function numberedParts(sentence: string): string[] {
-  if (!NUMBERED_PART.test(sentence)) return [];
-  return sentence
-    .split(/[,;] (?:and )?(?=(?:paragraph|slide|section|panel|verse) \d)/i)
-    .map((part) => uncapitalise(part.replace(NUMBERED_PART, '$1: ')));
 }
 
 export function partsIn(clause: string): string[] {

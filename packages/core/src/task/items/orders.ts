@@ -2,7 +2,7 @@
 import nlp from 'compromise';
 import { firstWord, opensWithAction } from '../../lesson/verbs';
 import { uncapitalise, wordSet } from '../../text/words';
-import { isTaskVerb } from '../address';
+import { isTaskVerb, SHAPED_LIKE_AN_ORDER } from '../address';
 
 const MORE_VERBS = wordSet(`
   access activate arrive bait bolt bookmark buckle calibrate charge chunk circulate coat compost core crochet cross-check
@@ -54,9 +54,9 @@ export function isAnOrder(words: string): boolean {
     nlp(verb).has('#Infinitive')
   )
     return true;
-  if (/^[A-Z]{3,} (?:it|them)$/.test(words)) return true;
+  if (/^[A-Z]{3,} (?:it|them)$/.test(words) || SHAPED_LIKE_AN_ORDER.test(words)) return true;
   // "Caulk the seam" shows what its first word is.
-  return !/(?:ing|s)$/.test(verb) && /^\S+ (?:the|your|their) /.test(words) && opensWithAction(uncapitalise(words));
+  return !/(?:ing|s)$/.test(verb) && /^\S+ (?:an?|the|your|their) /.test(words) && opensWithAction(uncapitalise(words));
 }
 
 export const hasAnObject = (words: string): boolean => OBJECT_FOLLOWS.test(words);

@@ -46,7 +46,8 @@ function inClauses(words: string): Item[] {
   for (const { words: clause, alongside } of clauses) {
     const [, owner, parts] = NEEDS_PARTS.exec(clause) ?? [];
     const used = USES.exec(clause)?.[1];
-    if (parts && !isAnOrder(owner!)) items.push(...clausesIn(parts).map((part) => asPart(itemOf(part.words))));
+    if (parts && !isAnOrder(owner!) && !/^(?:some|most)\b/i.test(owner!))
+      items.push(...clausesIn(parts).map((part) => asPart(itemOf(part.words))));
     else if (used) items.push({ role: 'thing', text: used, isPart: true, isUsed: true });
     else items.push(items.at(-1)?.isPart ? asPart(itemOf(clause)) : { ...itemOf(clause), alongside });
   }

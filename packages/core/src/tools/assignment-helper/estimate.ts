@@ -2,8 +2,6 @@
 import type { AgeBand } from '../../generation/wire';
 import { PLATFORM } from '../../practice/task-kinds/needs';
 import { stepKindByVerb, usualMinutes } from '../../practice/task-kinds/step-kinds';
-import { sum } from '../../task/minutes';
-import { withFullStop } from '../../text/sentences';
 import {
   A_PIECE_OF_WRITING,
   countOf,
@@ -14,8 +12,10 @@ import {
   statedMinutes,
   wordsIn,
   type Run,
-} from './amounts';
-import { namedIn, objectOf } from './named';
+} from '../../task/amounts';
+import { sum } from '../../task/minutes';
+import { namedIn, objectOf } from '../../task/named-work';
+import { withFullStop } from '../../text/sentences';
 import { about, exactly, type Step } from './step';
 import { PRODUCES } from './work';
 

@@ -1,12 +1,12 @@
 // What a pupil can do when the time will not stretch. Only the teacher can take away something that was asked for.
 import { STEP_SHORT_CUTS } from '../../practice/task-kinds/along-the-way';
 import type { TaskKind } from '../../practice/task-kinds/kind';
+import { countOf, sizeOf } from '../../task/amounts';
 import type { SetTask } from '../../task/items/read';
 import { inMinutes, sum } from '../../task/minutes';
 import { shortName } from '../../task/naming';
 import { sentencesOf } from '../../text/sentences';
 import { contentStems } from '../../text/words';
-import { countOf, sizeOf } from './amounts';
 import { endsOf, type Schedule } from './schedule';
 import { isAncillary, type Step } from './step';
 import { nameOf } from './timeline';

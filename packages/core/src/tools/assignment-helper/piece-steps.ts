@@ -1,14 +1,14 @@
 // Breaks a big piece of work into steps: the parts that were listed for it, or else its usual stages.
 import { TASK_KINDS } from '../../practice/task-kinds/kinds';
 import type { Piece } from '../../practice/task-kinds/pieces';
+import { countOf, wordsIn } from '../../task/amounts';
 import { wordCount } from '../../task/items/item';
 import { shareOut, sum } from '../../task/minutes';
+import { A_CLAUSE, inASentence, namedIn, orderFor, standingOf, type Named } from '../../task/named-work';
 import { usualStepsOf, withTopic } from '../../task/pieces';
 import { uncapitalise } from '../../text/words';
-import { countOf, wordsIn } from './amounts';
 import { checksFor } from './checks';
 import { stepFor } from './estimate';
-import { A_CLAUSE, inASentence, namedIn, orderFor, standingOf, type Named } from './named';
 import { about, type Step } from './step';
 import { PRODUCES, type Work } from './work';
 

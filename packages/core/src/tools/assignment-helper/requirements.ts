@@ -1,9 +1,9 @@
 import type { Item } from '../../task/items/item';
 import { MATERIALS } from '../../task/items/lines';
 import type { SetTask } from '../../task/items/read';
+import { isPiece, namedIn } from '../../task/named-work';
 import { withFullStop } from '../../text/sentences';
 import { capitalise, uncapitalise } from '../../text/words';
-import { isPiece, namedIn } from './named';
 import { inShortSentences } from './plain';
 
 const SHORT_ASSIGNMENT = 600;

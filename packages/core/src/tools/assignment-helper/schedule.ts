@@ -1,5 +1,5 @@
+import { sizeOf } from '../../task/amounts';
 import { shareOut, sum } from '../../task/minutes';
-import { sizeOf } from './amounts';
 import type { Step } from './step';
 
 export interface Sitting {

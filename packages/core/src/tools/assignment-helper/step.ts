@@ -1,5 +1,5 @@
 import type { StepKindId } from '../../practice/task-kinds/step-kinds';
-import type { Run } from './amounts';
+import type { Run } from '../../task/amounts';
 import type { Work } from './work';
 
 export interface Step {

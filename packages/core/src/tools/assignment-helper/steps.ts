@@ -1,12 +1,12 @@
 // The steps of an assignment: its own orders where it gives them, with big pieces of work broken down.
+import { countOf, DAILY, daysOf, statedMinutes } from '../../task/amounts';
 import { OPENS_A_CHOICE } from '../../task/items/sentence';
 import { sum } from '../../task/minutes';
+import { namedIn } from '../../task/named-work';
 import { workNamedIn } from '../../task/naming';
-import { countOf, DAILY, daysOf, statedMinutes } from './amounts';
 import { checksFor } from './checks';
 import { stepFor } from './estimate';
 import { HEADINGS } from './form';
-import { namedIn } from './named';
 import { pieceSteps } from './piece-steps';
 import { about, type Step } from './step';
 import type { Work } from './work';

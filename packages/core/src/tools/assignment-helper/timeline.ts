@@ -1,11 +1,11 @@
 import type { Draft } from '../../compose/plan';
 import { firstWord } from '../../lesson/verbs';
+import { DAILY, sizeOf, statedMinutes, type Run } from '../../task/amounts';
 import { gerund } from '../../task/goal';
 import { inMinutes, shareOut, sum } from '../../task/minutes';
 import { shortName } from '../../task/naming';
 import { sentencesOf } from '../../text/sentences';
 import { withoutFullStop } from '../../text/words';
-import { DAILY, sizeOf, statedMinutes, type Run } from './amounts';
 import { inShortSentences } from './plain';
 import type { Block, Sitting } from './schedule';
 

@@ -1,5 +1,5 @@
 import type { Piece } from '../../practice/task-kinds/pieces';
-import { namedIn, objectOf, type Named } from './named';
+import { namedIn, objectOf, type Named } from '../../task/named-work';
 
 export interface Work {
   /** To the pupil, with no full stop. */

@@ -1,7 +1,7 @@
 // An assignment is not always typed in the order that it is done.
 import { firstWord } from '../../lesson/verbs';
+import { objectOf, standingOf } from '../../task/named-work';
 import { workNamedIn } from '../../task/naming';
-import { objectOf, standingOf } from './named';
 import { lastWord, madeBy, OWN_HOMEWORK, PRODUCES, type Work } from './work';
 
 const LEADS_UP =

@@ -1,12 +1,21 @@
 // Groups an assignment's items into pieces of work, each with what it must contain, in the order they are done.
 import { PLATFORM } from '../../practice/task-kinds/needs';
 import type { Piece } from '../../practice/task-kinds/pieces';
+import { wordsIn } from '../../task/amounts';
 import { isJob, wordCount, type Item } from '../../task/items/item';
+import {
+  A_CLAUSE,
+  inASentence,
+  isFeature,
+  isPiece,
+  namedIn,
+  orderFor,
+  standingOf,
+  type Named,
+} from '../../task/named-work';
 import { partsIn, withoutParts } from '../../task/parts';
 import { withFullStop } from '../../text/sentences';
 import { capitalise } from '../../text/words';
-import { wordsIn } from './amounts';
-import { A_CLAUSE, inASentence, isFeature, isPiece, namedIn, orderFor, standingOf, type Named } from './named';
 import { lastWord, madeBy, OWN_HOMEWORK, type Work } from './work';
 import { inWorkingOrder } from './working-order';
 

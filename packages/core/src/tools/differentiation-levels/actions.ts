@@ -3,25 +3,20 @@ import nlp from 'compromise';
 import { firstWord } from '../../lesson/verbs';
 import { LEVELS_BY_VERB, LEVELS_FOR_ANY_VERB } from '../../practice/rubrics/by-verb';
 import type { Criterion, Rubric } from '../../practice/rubrics/rubric';
-import { isOrder } from '../../task/ask';
-import { readAsks } from '../../task/asks';
 import type { Goal } from '../../task/goal';
+import { itemsOnLines } from '../../task/items/lines';
 import { shortName } from '../../task/naming';
 import { capitalise, contentStems } from '../../text/words';
 
 const MOST_ACTIONS = 4;
 const LONGEST_NAME = 12;
-const NOT_AS_TYPED = /^(?:Answer|Do this part|Write an extended answer): /;
 const MAKES_THE_WORK = /^(?:make|create|produce|build)\b/i;
 const BY_MEANS_OF = /^use .{2,60}? to (?!the |an? )/i;
 
 const ordersIn = (words: string): string[] =>
-  readAsks(words)
-    .filter(
-      (each) =>
-        (isOrder(each) || /^(?:Use|Keep the) /.test(each.text)) && !each.implied && !NOT_AS_TYPED.test(each.text),
-    )
-    .map(({ text }) => text.replace(/\b(?:your|my)\b/g, 'their'))
+  itemsOnLines(words)
+    .flatMap(({ action, text, isUsed }) => action ?? (isUsed ? `use ${text}` : []))
+    .map((action) => capitalise(action).replace(/\b(?:your|my)\b/g, 'their'))
     .slice(0, MOST_ACTIONS);
 
 /** "Use a clinometer to estimate a height" is about estimating. */

@@ -2,9 +2,11 @@
 import { anyFeature } from '../../practice/rubrics/any-criterion';
 import type { Criterion, Rubric } from '../../practice/rubrics/rubric';
 import { isAffirming } from '../../safety/affirming';
-import type { Brief } from '../../task/brief';
 import type { Goal } from '../../task/goal';
+import type { Item } from '../../task/items/item';
+import type { SetTask } from '../../task/items/read';
 import { isLeftOut } from '../../task/left-out';
+import { inASentence, namedIn } from '../../task/named-work';
 import { partsIn, thingsIn } from '../../task/parts';
 import { capitalise, listOf, overlap } from '../../text/words';
 import { levelsNamed, stemsOf } from './levels';
@@ -17,6 +19,8 @@ const MOST_FEATURES = 2;
 const HAS_TECHNIQUES: readonly Rubric['field'][] = ['writing', 'language', 'music', 'art', 'drama', 'computing'];
 const COUNTED = /^((?:at least )?(?:\d+|three|four|five|six|eight|ten)) ((?:\w+ ){0,2}\w+s)$/;
 const ASKS_FOR_LEVELS = /\b(?:versions?|levels|ability|kids?|rubric)\b/i;
+// What the work is to draw on, and the end of "Need it for three groups".
+const NO_PART = /^(?:(?:evidence|information|knowledge) (?:about|of)|it|this) /;
 const A_SUPPORT =
   /\b(?:(?:story|mind) map|(?:venn|carroll) diagram|frame|template|organi[sz]er|word (?:bank|mat)|planner|checklist|notes|plan)s?$/i;
 const TO_USE = /(?<=\w,? )using ([^.:;(]{3,90}?)(?= (?:to|for|in|on|so|when|that|which|where|as|\w+ly)\b| \(|$)/i;
@@ -66,14 +70,21 @@ function forFeature(feature: string, rubric: Rubric): Criterion[] {
   return HAS_TECHNIQUES.includes(rubric.field) ? [anyFeature(name, feature)] : [];
 }
 
-export function askedFor({ asks }: Brief, goal: Goal, rubric: Rubric): Criterion[] {
+function partsOf({ text, isPart, isUsed }: Item, at: number, items: readonly Item[]): string[] {
+  if (isUsed) return partsIn(`Use ${text}`);
+  if (!isPart) return partsIn(text);
+  const [part, next] = [inASentence(text, namedIn(text)?.noun), items[at + 1]];
+  // Only the last "and" of a list parts its items.
+  return next?.isPart && !next.opens ? [part] : thingsIn(part);
+}
+
+export function askedFor({ items }: SetTask, goal: Goal, rubric: Rubric): Criterion[] {
   // A goal that opens with "Use" names a skill, and not a list of parts.
-  const parts = asks
-    .flatMap(({ role, text }, at) =>
-      role === 'part' ? [text] : role === 'aside' || (at === 0 && role === 'rule') ? [] : partsIn(text),
-    )
+  const parts = items
+    .filter(({ role, text, isUsed }, at) => role !== 'aside' && !(at === 0 && isUsed) && !NO_PART.test(text))
+    .flatMap(partsOf)
     .filter((part) => overlap(part, goal.words) > 0 || !ASKS_FOR_LEVELS.test(part));
-  const features = asks
+  const features = items
     .flatMap(({ text }) => thingsIn(TO_USE.exec(text)?.[1]?.replace(/\b(?:your|my)\b/g, 'their') ?? ''))
     .filter(
       (each) =>

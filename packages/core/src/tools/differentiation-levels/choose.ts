@@ -7,10 +7,11 @@ import { PROJECTS } from '../../practice/rubrics/projects';
 import type { Criterion, Field, Rubric } from '../../practice/rubrics/rubric';
 import { ANY_SKILL, RUBRICS, SKILL_RUBRICS, UNDERSTANDING } from '../../practice/rubrics/rubrics';
 import { findTaskKind, kindOfOrder, MAKES, TASK_KINDS, type KnownTask } from '../../practice/task-kinds/kinds';
-import { ordersIn, type Brief } from '../../task/brief';
 import type { Goal } from '../../task/goal';
+import type { SetTask } from '../../task/items/read';
 import { capitalise, contentStems, cut, stem, wordsOf } from '../../text/words';
 import { actionsIn, rowsFor, verbsIn } from './actions';
+import { ordersIn } from './brief';
 import { criteriaAskedBy } from './named';
 
 /** Work that is judged the same way whatever it is about: a poster on fractions is still a poster. */
@@ -74,7 +75,7 @@ const skillIn = (text: string, suits: Suits = () => true) =>
   SKILL_RUBRICS.find((rubric) => rubric.cue.test(text) && suits(rubric));
 
 /** A narrower rubric for the same product, such as one for animation, is closer than its family's. */
-function forProduct(made: KnownTask, brief: Brief, goal: Goal): Found {
+function forProduct(made: KnownTask, brief: SetTask, goal: Goal): Found {
   const narrower = skillIn(goal.words.split(/ (?:using|with|about|including) /)[0]!);
   const rubric = narrower?.isProduct ? narrower : rubricOf(made)!;
   const skill = skillIn(brief.text);
@@ -117,16 +118,13 @@ function fromItsOwnWords(goal: Goal, field?: Field): Found {
 }
 
 /** For a goal whose rubric does not say which field it is in. */
-export async function likelyField(kit: Kit, { text }: Brief): Promise<Field | undefined> {
+export async function likelyField(kit: Kit, { text }: SetTask): Promise<Field | undefined> {
   const [first] = await kit.rank(FIELDS, cut(text, LONGEST_READ));
   return first && first.score >= NEAR_FIELD ? first.entry.field : undefined;
 }
 
-export async function findRubric(kit: Kit, brief: Brief, goal: Goal): Promise<Found> {
-  const orders = [...(goal.isAction ? [capitalise(goal.words)] : []), ...ordersIn(brief).map(({ text }) => text)].slice(
-    0,
-    MOST_ORDERS,
-  );
+export async function findRubric(kit: Kit, brief: SetTask, goal: Goal): Promise<Found> {
+  const orders = [...(goal.isAction ? [capitalise(goal.words)] : []), ...ordersIn(brief)].slice(0, MOST_ORDERS);
   const kinds = await Promise.all(orders.map((order) => kindOfOrder(kit, order, true)));
   const made = kinds.find((kind, index) => kind && MAKES.test(orders[index]!) && ABOUT_ANYTHING.test(kind.id));
   if (made) return forProduct(made, brief, goal);

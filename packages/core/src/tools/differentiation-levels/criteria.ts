@@ -2,7 +2,7 @@ import type { Kit } from '../../compose/kit';
 import { anyLevels } from '../../practice/rubrics/any-criterion';
 import type { Criterion, Rubric } from '../../practice/rubrics/rubric';
 import { isAffirming } from '../../safety/affirming';
-import type { Brief } from '../../task/brief';
+import type { SetTask } from '../../task/items/read';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { capitalise, listOf, oneLine, overlap, uncapitalise, withoutFullStop } from '../../text/words';
 import { coversTheVerb, levelsLike, levelsNamed } from './levels';
@@ -39,7 +39,7 @@ export async function chooseCriteria(
   kit: Kit,
   typed: string,
   rubric: Rubric,
-  brief: Brief,
+  brief: SetTask,
   wanted: readonly Criterion[],
 ): Promise<Chosen> {
   const given = namesIn(typed);

@@ -65,6 +65,15 @@ it('adds a row for the parts that the task asks for', async () => {
   );
 });
 
+it.each(['Food chain poster: title, arrows, key', 'Make a food chain poster. Title, arrows, key'])(
+  'knows a piece of work and its parts where they have no verb: %s',
+  async (task) => {
+    const { body, texts } = await rubric(task);
+    expect(texts(HEADINGS.rubric)).toContain('Layout');
+    expect(body).toContain('Includes title, arrows and key');
+  },
+);
+
 it('tells a single skill from a piece of work about it', async () => {
   expect((await rubric('Tell the time to the hour')).texts(HEADINGS.rubric)).toContain('Reading a clock');
   expect((await rubric('Make a poster about clocks')).texts(HEADINGS.rubric)).toContain('Layout');

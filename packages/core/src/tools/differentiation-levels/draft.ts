@@ -2,13 +2,13 @@ import type { Drafter } from '../../compose/plan';
 import type { AgeBand } from '../../generation/wire';
 import { UNDERSTANDING } from '../../practice/rubrics/rubrics';
 import { ageNamedIn } from '../../task/age';
-import { readBrief } from '../../task/brief';
 import { ignoringMachineLines } from '../../task/machine-lines';
+import { readBrief } from './brief';
 import { findRubric, likelyField } from './choose';
 import { withTheIdea } from './content';
 import { chooseCriteria } from './criteria';
-import { furtherRows } from './further-rows';
 import { HEADINGS, type differentiationLevels } from './form';
+import { furtherRows } from './further-rows';
 import { goalOf } from './goal';
 import { particularsOf, withParticulars } from './particulars';
 

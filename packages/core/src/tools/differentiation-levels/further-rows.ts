@@ -1,7 +1,7 @@
 // Rows for whatever the task asks that its rubric does not judge.
 import type { Criterion, Rubric } from '../../practice/rubrics/rubric';
-import type { Brief } from '../../task/brief';
 import type { Goal } from '../../task/goal';
+import type { SetTask } from '../../task/items/read';
 import { overlap } from '../../text/words';
 import { rowsLeftOut } from './actions';
 import { askedFor } from './asked-for';
@@ -11,7 +11,7 @@ import { criteriaAskedBy } from './named';
 const MOST_FURTHER = 2;
 const SAME_LEVELS = 0.22;
 
-export function furtherRows(brief: Brief, goal: Goal, rubric: Rubric, isGeneral: boolean): Criterion[] {
+export function furtherRows(brief: SetTask, goal: Goal, rubric: Rubric, isGeneral: boolean): Criterion[] {
   const isNew = ({ name, levels }: Criterion) =>
     !rubric.criteria.some(
       (each) =>

@@ -1,11 +1,11 @@
 // Finds the work that some words name, by the noun at their head. A verb is supplied only for a noun that is known.
 import nlp from 'compromise';
-import { PLATFORM } from '../../practice/task-kinds/needs';
-import { PIECES, type Piece } from '../../practice/task-kinds/pieces';
-import { FEATURES, PRODUCTS, type Product } from '../../practice/task-kinds/products';
-import { withoutAsides } from '../../task/items/item';
-import { uncapitalise } from '../../text/words';
+import { PLATFORM } from '../practice/task-kinds/needs';
+import { PIECES, type Piece } from '../practice/task-kinds/pieces';
+import { FEATURES, PRODUCTS, type Product } from '../practice/task-kinds/products';
+import { uncapitalise } from '../text/words';
 import { A_PIECE_OF_WRITING, COUNT, countOf, toNumber } from './amounts';
+import { withoutAsides } from './items/item';
 
 export interface Named<T> {
   entry: T;
