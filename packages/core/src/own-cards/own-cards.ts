@@ -3,7 +3,7 @@ import { CARD_LIMIT, CARDS_HEADING, type Doc, type Item } from '../shapes/doc';
 import { capitalise, characterCount, oneLine } from '../text/words';
 import { ROUTINES } from './routines';
 
-export const MOST_CARDS = 10;
+const MOST_CARDS = 10;
 
 const LIST_MARK = /^(?:[-*•]|\d+[.)]|step \d+[:.]?) /i;
 const KNOWN = new Map(ROUTINES.flatMap(({ steps }) => steps));

@@ -10,26 +10,24 @@ export const LENSES = [
 export type Lens = (typeof LENSES)[number];
 
 /** The kinds of thing that pupils are asked to do. */
-export const ACTIVITY_KINDS = [
-  'answering-aloud',
-  'body-contact',
-  'competition',
-  'drawing-making',
-  'groups',
-  'long-reading',
-  'movement',
-  'noise',
-  'number-work',
-  'open-choice',
-  'performing',
-  'screens',
-  'sensitive',
-  'several-steps',
-  'timed',
-  'touch-mess',
-  'transitions',
-  'vocabulary',
-  'waiting-listening',
-  'writing',
-] as const;
-export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
+export type ActivityKind =
+  | 'answering-aloud'
+  | 'body-contact'
+  | 'competition'
+  | 'drawing-making'
+  | 'groups'
+  | 'long-reading'
+  | 'movement'
+  | 'noise'
+  | 'number-work'
+  | 'open-choice'
+  | 'performing'
+  | 'screens'
+  | 'sensitive'
+  | 'several-steps'
+  | 'timed'
+  | 'touch-mess'
+  | 'transitions'
+  | 'vocabulary'
+  | 'waiting-listening'
+  | 'writing';

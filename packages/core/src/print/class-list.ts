@@ -1,6 +1,6 @@
 import { characterCount, oneLine } from '../text/words';
 
-export const CLASS_LIMIT = 40;
+const CLASS_LIMIT = 40;
 const NAME_LIMIT = 40;
 
 /** Names typed or pasted one to a line, or with commas. Two children may share a name, so repeats stay. */

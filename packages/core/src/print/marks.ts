@@ -37,8 +37,8 @@ interface Area {
 
 export type BoxMark = { kind: 'box'; radius?: number; filled?: boolean } & Area & Stroke;
 /** Runs from (x, y) to (x + width, y + height). */
-export type LineMark = { kind: 'line' } & Area & Stroke;
-export type PictureMark = { kind: 'picture'; id: string } & Area;
+type LineMark = { kind: 'line' } & Area & Stroke;
+type PictureMark = { kind: 'picture'; id: string } & Area;
 export type Mark = TextMark | BoxMark | LineMark | PictureMark;
 
 /** Marks that move together. */

@@ -17,7 +17,7 @@ const UNPRINTABLE = /[\p{Cc}\p{Cs}\u00ad\u200b\u202a-\u202e\u2066-\u2069\ufffe\u
 // A line may end after a space or a hyphen, or between Chinese or Japanese characters.
 const WORD = /[\u3040-\u9fff]\p{M}*[\u3001\u3002\uff01-\uff1f]? ?|[^ \u3040-\u9fff-]+-* ?|-+ ?| /gu;
 
-export const printable = (text: string): string =>
+const printable = (text: string): string =>
   text.replace(/\s/g, ' ').replace(UNPRINTABLE, '').replace(/ {2,}/g, ' ').normalize('NFC');
 
 export const wordsIn = ({ text, bold }: Span): Span[] =>

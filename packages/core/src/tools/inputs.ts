@@ -5,9 +5,9 @@ import { lengthAsTyped } from '../safety/names';
 import { characterCount, thousands } from '../text/words';
 import { isTextField, textLimit, type FieldDef, type FieldValue, type Inputs, type ListRow } from './tool';
 
-export const ROW_NAME_LIMIT = 60;
+const ROW_NAME_LIMIT = 60;
 
-export function initialValue(field: FieldDef): FieldValue {
+function initialValue(field: FieldDef): FieldValue {
   switch (field.kind) {
     case 'number':
       return field.default;

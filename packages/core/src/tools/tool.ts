@@ -4,7 +4,7 @@ import type { Doc } from '../shapes/doc';
 export type Mode = 'teacher' | 'student';
 
 export const LONG_TEXT_LIMIT = 12_000;
-export const SHORT_TEXT_LIMIT = 200;
+const SHORT_TEXT_LIMIT = 200;
 
 export interface Option {
   /** Sent and stored, so it never changes. Shown with a capital letter unless there is a `label`. */
@@ -34,7 +34,7 @@ export interface TextField extends FieldBase {
   chips?: readonly Option[];
 }
 
-export interface NumberField extends FieldBase {
+interface NumberField extends FieldBase {
   kind: 'number';
   min: number;
   max: number;
@@ -49,7 +49,7 @@ export interface ChoiceField extends FieldBase {
   default?: string;
 }
 
-export interface ToggleField extends FieldBase {
+interface ToggleField extends FieldBase {
   kind: 'toggle';
   default?: boolean;
 }

@@ -1,4 +1,5 @@
 import type { SkillRubric } from './rubric';
+import { READING_A_TEXT } from './shared-criteria';
 
 export const ENGLISH_SKILLS: readonly SkillRubric[] = [
   {
@@ -300,35 +301,7 @@ export const ENGLISH_SKILLS: readonly SkillRubric[] = [
   {
     cue: /\b(?:fluen\w+|read\w* aloud)\b/i,
     field: 'reading',
-    criteria: [
-      {
-        name: 'Reading the words',
-        levels: [
-          'Joins in with words they know',
-          'Works out new words by their sounds or parts',
-          'Reads the text accurately and corrects own slips',
-          'Works out unfamiliar words from their roots and context',
-        ],
-      },
-      {
-        name: 'Phrasing',
-        levels: [
-          'Follows the text while listening',
-          'Reads in short phrases, stopping at full stops',
-          'Uses punctuation to group words so that the meaning is clear',
-          'Marks where to pause or stress for meaning, and says why',
-        ],
-      },
-      {
-        name: 'Understanding',
-        levels: [
-          'Names someone or something in the text',
-          'Retells the main points',
-          'Explains why something happened, using the text',
-          'Links a part to the whole text',
-        ],
-      },
-    ],
+    criteria: READING_A_TEXT,
     supports: [
       'Let pupils hear the passage first, and choose who listens to them read.',
       'Offer larger print and a line guide. A stammer or an accent is never counted as an error.',

@@ -1,4 +1,5 @@
 import type { SkillRubric } from './rubric';
+import { OWN_PART } from './shared-criteria';
 
 export const EVERYDAY_GOALS: readonly SkillRubric[] = [
   {
@@ -524,15 +525,7 @@ export const EVERYDAY_GOALS: readonly SkillRubric[] = [
     field: 'personal',
     isForAnySubject: true,
     criteria: [
-      {
-        name: 'Own part',
-        levels: [
-          'Chooses a job from a list',
-          'Does the job with a checklist',
-          'Finishes own part so that it fits the group’s plan',
-          'Adjusts own part when the plan changes',
-        ],
-      },
+      OWN_PART,
       {
         name: 'Sharing ideas',
         levels: [

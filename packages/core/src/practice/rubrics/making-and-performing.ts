@@ -1,4 +1,5 @@
 import type { TaskRubric } from './rubric';
+import { OWN_PART } from './shared-criteria';
 
 export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
   {
@@ -494,15 +495,7 @@ export const MAKING_AND_PERFORMING: readonly TaskRubric[] = [
     field: 'personal',
     isForAnySubject: true,
     criteria: [
-      {
-        name: 'Own part',
-        levels: [
-          'Chooses a job from a list',
-          'Does the job with a checklist',
-          'Finishes own part so that it fits the group’s plan',
-          'Adjusts own part when the plan changes',
-        ],
-      },
+      OWN_PART,
       {
         name: 'Sharing ideas',
         levels: [

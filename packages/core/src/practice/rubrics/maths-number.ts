@@ -1,4 +1,14 @@
-import type { SkillRubric } from './rubric';
+import type { Criterion, SkillRubric } from './rubric';
+
+const VALUE_OF_DIGITS: Criterion = {
+  name: 'Value of digits',
+  levels: [
+    'Builds a number with place value equipment',
+    'Reads each digit’s value from a chart',
+    'Gives the value of any digit, including zeros',
+    'Explains what happens to a digit’s value when it moves a column',
+  ],
+};
 
 export const NUMBER: readonly SkillRubric[] = [
   {
@@ -42,15 +52,7 @@ export const NUMBER: readonly SkillRubric[] = [
     cue: /\b(?:compar|order)\w*(?![^.]*\b(?:fractions|negative)).{0,25}\b(?:numbers|decimals)\b/i,
     field: 'maths',
     criteria: [
-      {
-        name: 'Value of digits',
-        levels: [
-          'Builds a number with place value equipment',
-          'Reads each digit’s value from a chart',
-          'Gives the value of any digit, including zeros',
-          'Explains what happens to a digit’s value when it moves a column',
-        ],
-      },
+      VALUE_OF_DIGITS,
       {
         name: 'Ordering',
         levels: [
@@ -301,15 +303,7 @@ export const NUMBER: readonly SkillRubric[] = [
     cue: /\b(?:place value|partition\w*)\b/i,
     field: 'maths',
     criteria: [
-      {
-        name: 'Value of digits',
-        levels: [
-          'Builds a number with place value equipment',
-          'Reads each digit’s value from a chart',
-          'Gives the value of any digit, including zeros',
-          'Explains what happens to a digit when it moves a column',
-        ],
-      },
+      VALUE_OF_DIGITS,
       {
         name: 'Partitioning',
         levels: [

@@ -1,4 +1,5 @@
 import type { TaskRubric } from './rubric';
+import { READING_A_TEXT } from './shared-criteria';
 
 export const STUDY: readonly TaskRubric[] = [
   {
@@ -77,35 +78,7 @@ export const STUDY: readonly TaskRubric[] = [
   {
     kinds: ['reading'],
     field: 'reading',
-    criteria: [
-      {
-        name: 'Reading the words',
-        levels: [
-          'Joins in with words or sounds they know',
-          'Works out new words by their sounds or parts',
-          'Reads the text accurately and corrects own slips',
-          'Works out unfamiliar words from their roots and context',
-        ],
-      },
-      {
-        name: 'Phrasing',
-        levels: [
-          'Follows the text while listening',
-          'Reads in short phrases, stopping at full stops',
-          'Uses punctuation to group words so that the meaning is clear',
-          'Marks where to pause or stress for meaning, and says why',
-        ],
-      },
-      {
-        name: 'Understanding',
-        levels: [
-          'Names someone or something in the text',
-          'Retells the main points',
-          'Explains why something happened, using the text',
-          'Links a part to the whole text or to another one',
-        ],
-      },
-    ],
+    criteria: READING_A_TEXT,
     supports: [
       'Let pupils hear the passage first, and choose who listens to them read.',
       'Offer larger print, a line guide and the audio version.',

@@ -38,7 +38,7 @@ export async function termsIn(kit: Kit, statement: string, subject: Subject): Pr
 }
 
 /** Whether the terms' own names account for every subject word. */
-export function isAllOf(text: string, concepts: readonly Concept[]): boolean {
+function isAllOf(text: string, concepts: readonly Concept[]): boolean {
   const [names, words] = [stemsOf(concepts.flatMap(namesOf).join(' ')), subjectWordsOf(text)];
   return words.length > 0 && words.every((word) => names.includes(word));
 }

@@ -71,7 +71,7 @@ const DEMANDS = [
 ];
 const TILES = ['open-book', 'artist-palette', 'headphone', 'soccer-ball', 'sandwich', undefined, 'brick', 'bus'];
 const LABELS = ['Read', 'Paint a picture', 'Music', 'Play outside', 'Lunch', 'Something else', 'Construction', 'Home'];
-export const tiles = (count: number): ItemContent[] => times(count, (i) => ({ text: LABELS[i]!, picture: TILES[i] }));
+const tiles = (count: number): ItemContent[] => times(count, (i) => ({ text: LABELS[i]!, picture: TILES[i] }));
 
 export const SAMPLES: Record<string, Doc> = {
   threeCards: cardSet(3),

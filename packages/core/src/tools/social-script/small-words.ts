@@ -55,7 +55,7 @@ const isSameWord = (word: string, noted: string) =>
   stem(word) === stem(noted) || (SHORTENED.has(noted) && word.startsWith(noted));
 
 /** Whether the answer is the note, word for word and in order, with only small words added. */
-export function keepsToNote(answer: string, note: string): boolean {
+function keepsToNote(answer: string, note: string): boolean {
   const wanted = plainWords(note).filter((word) => !GRAMMAR.has(word));
   let at = 0;
   for (const word of plainWords(answer)) {
