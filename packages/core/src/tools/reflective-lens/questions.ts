@@ -15,8 +15,7 @@ const ANY_LEAD_UP = 'How might that have changed what each of you could manage, 
 const THEY_SPOKE =
   /^(?:(?:later|afterwards|then|finally),? )?(?:s?he|they|the (?:student|pupil)) (?:\w+ ){0,3}(?:said|says|shouted|muttered|whispered|told (?:me|the \w+)) (?:that )?["“'‘]?(?:I|s?he|they|it|my|his|her|everyone|nobody|no one)\b/i;
 
-const OPENS_WITH_THEM =
-  /^(?:\S+ ){0,8}(?:s?he|student|pupil|boy|girl|child|kid|lad|\w+ grader)\b(?: \S+){3}/i;
+const OPENS_WITH_THEM = /^(?:\S+ ){0,8}(?:s?he|student|pupil|boy|girl|child|kid|lad|\w+ grader)\b(?: \S+){3}/i;
 const OPENS_WITH_A_NAME =
   /^(?!We|It|They|There|Nothing|Everyone)\p{Lu}\p{L}+ (?:\p{Ll}+ed|was|hid|kept|would\S*)(?: \S+){3}/u;
 
