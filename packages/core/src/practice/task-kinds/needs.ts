@@ -86,10 +86,12 @@ export const NEEDS: readonly Need[] = [
   },
   {
     sort: 'materials',
-    cue: /^(?:build|make|create|construct)\b.* (?:out of|(?:from|using) (?=recycled|materials|junk|card|paper|lego|straws|household))\s?([\w ,]{3,50}?)(?: (?:that|which|to)\b.*)?$/i,
+    cue: /^(?:build|make|create|construct)\b.* (?:out of|(?:from|using) (?=recycled|materials|junk|card|paper|lego|straws|household))\s?([\w ,]{3,50}?)(?: (?:(?:that|which|to)\b|\().*)?$/i,
     need: '{it}',
     covers: /materials/,
   },
+  { sort: 'materials', cue: /\bcereal box\b/i, need: 'an empty cereal box' },
+  { sort: 'materials', cue: /(?<!(?:than|of) a )\bshoe ?box\b/i, need: 'a shoebox' },
   { sort: 'materials', cue: /^(?:choose|pick) one\b.*:/i, need: 'the things for the option that you choose' },
   {
     sort: 'sheet',
@@ -214,7 +216,12 @@ export const NEEDS: readonly Need[] = [
     covers: /paint|art materials/,
   },
   { sort: 'highlighter', cue: /^highlight\b/i, need: 'a highlighter', covers: /highlighter/, inAnyStep: true },
-  { sort: 'glue', cue: /^(?:cut out|stick|glue)\b(?! to)/i, need: 'scissors and glue', covers: /glue/ },
+  {
+    sort: 'glue',
+    cue: /^(?:cut out|stick|glue)\b(?! to)|\b(?:junk(?! food)|cereal box)\b/i,
+    need: 'scissors and glue',
+    covers: /glue/,
+  },
   {
     sort: 'drawing',
     cue: /^(?:draw|sketch|illustrate|colou?r|decorate|finish .*(?:portrait|drawing))\b(?!.*\b(?:graph|table|chart|conclusions?)\b)|\bcolou?red in\b|\b(?:poster|leaflet|comic|drawings?)\b/i,

@@ -25,7 +25,7 @@ const ROWS: readonly Row[] = [
   ['essay|DBQ|extended (?:response|answer)|(?:research|term|position) paper', 'Write', 50, 'prose', 'essay'],
   ['story|narrative|myth|fable|fairy ?tale|legend of', 'Write', 40, 'prose', 'story'],
   ['letter|e-?mail', 'Write', 25, 'prose', 'letter'],
-  ['(?:diary|journal) entry|recount|memoir|personal narrative|eyewitness account', 'Write', 28, 'prose', 'recount'],
+  ['(?:diary|journal) entry|recount|memoir|personal narrative|(?:personal|reflective) essay|eyewitness account', 'Write', 28, 'prose', 'recount'],
   ['(?:news|newspaper) (?:article|report|story)|front page', 'Write', 35, 'prose', 'news'],
   ['(?:setting|character) description|descriptive (?:piece|writing)', 'Write', 12, 'prose'],
   ['poem|sonnet|ballad|rap|song', 'Write', 22, 'prose', 'poem'],

@@ -158,9 +158,20 @@ function splitsAtComma(current: string, pieces: readonly Piece[]): boolean {
   );
 }
 
+/** "Find the mean, median and range" and "Say who it is, what they did" are each one order. */
+function sharesTheVerb(current: string, pieces: readonly Piece[]): boolean {
+  const [action, { words, joint }] = [actionIn(current) ?? '', pieces[0]!];
+  if (/then|[;>→]/.test(joint) || actionIn(words) || FORMAT.test(words) || DUE.test(words)) return false;
+  if (/^\w+ (?:us |about )?(?:wh\w+|how) /i.test(action)) return /^(?:wh(?:at|y|ere|o)|how) /.test(words);
+  return (
+    /^(?:find the|calculate|work out) /i.test(action) && (joint === ', ' ? closesAList(pieces) : action.includes(', '))
+  );
+}
+
 function startsAClause(current: string, pieces: readonly Piece[]): boolean {
   const piece = pieces[0]!;
   if (piece.hadSubject && !(LEAD_IN.test(current) && !actionIn(current))) return true;
+  if (sharesTheVerb(current, pieces)) return false;
   if (isAnd(piece.joint)) return !FORBIDS.test(current) && splitsAtAnd(current, piece);
   if (piece.joint === ', ') return splitsAtComma(current, pieces);
   if (/[,;>→]/.test(piece.joint)) return true;

@@ -66,7 +66,9 @@ function sentencesIn(line: string): string[] {
   const sentences: string[] = [];
   for (const sentence of sentencesOf(apart)) {
     const closesABracket = /^[^(]*\)/.test(sentence) && /\([^()]*$/.test(sentences.at(-1) ?? '');
-    sentences.push(closesABracket ? `${sentences.pop()} ${sentence}` : sentence);
+    const isOnlyAMark = sentences.length > 0 && /^\(\d+ (?:points|marks)\)$/.test(sentence);
+    if (isOnlyAMark) sentences.push(`${sentences.pop()!.replace(/[.!]$/, '')} ${sentence}`);
+    else sentences.push(closesABracket ? `${sentences.pop()} ${sentence}` : sentence);
   }
   return sentences;
 }

@@ -22,6 +22,9 @@ const ONLY_OPTIONS = /^(?:(?:an? )?\w+(?: \w+)?, ){1,4}(?:an? )?\w+(?: \w+)?,? o
 const ABOUT_A_PUPIL =
   /^\(?(?:he|she)\b(?! (?:has to|needs to|must|should|is (?:meant|supposed|expected) to))(?!.*,.*,)/i;
 const READS_OUT = /^(?:I|(?:the )?teacher) (?:read|say|call|dictate|explain|show|model|demo)\w*\b/i;
+/** What goes on one face of the work. Its groups are the place and the things. */
+export const IN_A_PLACE =
+  /^((?:front|back|top|bottom|inside|outside|lid|left|right)(?: (?:side|cover|panel|flap))?|side \d): (.+)/i;
 const USES = /^(?:try to )?use (?!.*\bto (?!support|back)\w+ )(.+)/i;
 
 function cutAtLead(sentence: string): [lead: string, rest: string] | undefined {
@@ -82,6 +85,9 @@ function inSentence(typed: string, depth: number): Item[] {
   if (ABOUT_A_PUPIL.test(sentence)) return [{ role: 'aside', text: sentence }];
   if (QUOTED.test(sentence)) return [{ role: 'question', text: sentence }];
   if (EXTRA.exec(sentence)?.index === 0) return [itemOf(sentence)];
+  const placed = IN_A_PLACE.exec(sentence)?.[2];
+  if (placed && !isAnOrder(placed))
+    return sentence.split(/[,;] (?=\w+(?: \w+)?: )/).map((text) => ({ role: 'thing', text }));
   if (ASKS.test(sentence)) return [{ role: 'question', text: sentence }];
   const [, owner, parts] = NEEDS_PARTS.exec(withoutSubject(sentence).words) ?? [];
   if (parts && !isAnOrder(owner!)) {

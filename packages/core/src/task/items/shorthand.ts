@@ -29,6 +29,15 @@ const SPELT_OUT: readonly [short: RegExp, long: string][] = [
   [/,? incl?\.? (?=\w)/g, ', including '],
   [/(?<!\d )\bmin(?:imum)?\.? (?:of )?(?=\d)/gi, 'at least '],
   [/\b(\d+ (?:\w+ )?[a-z]+s) min(?:imum)?\b(?=[.,]|$)/gm, 'at least $1'],
+  [
+    /\bno more than ([\d,]{2,6}) words,? (?:and|but) at least (\d+(?:,\d{3})?)(?: words|(?=[.,]|$))/gim,
+    '$2 to $1 words',
+  ],
+  [
+    /\bat least ([\d,]{2,6}) words,? (?:and|but) no more than (\d+(?:,\d{3})?)(?: words|(?=[.,]|$))/gim,
+    '$1 to $2 words',
+  ],
+  [/\bBetween ([\d,]{1,6}) and (?=[\d,]{1,6} (?:words|minutes|pages))/g, '$1 to '],
   [/\b(?:times )?tables:? x ?(\d\d?)\b|\bx ?(\d\d?) tables?\b/gi, '$1$2 times table'],
 ];
 

@@ -216,3 +216,27 @@ it('plans one option of a choice, and not all of them', async () => {
   expect(texts(HEADINGS.done).join()).toMatch(/kite.*riddle.* or paint a fox/);
   expect(texts(HEADINGS.steps).join()).not.toMatch(/kite|riddle/);
 });
+
+it('does not squeeze a step to hide that the work cannot fit', async () => {
+  const { section, notes } = await plan('Visit a museum, upholster a stool and write 3 sentences.', 20, 90);
+  const minutesOf = (verb) => section(HEADINGS.steps).items.find(({ text }) => text.startsWith(verb)).minutes;
+  expect(minutesOf('Visit')).toBeGreaterThanOrEqual(45);
+  expect(minutesOf('Upholster')).toBeGreaterThanOrEqual(15);
+  expect(notes).toContain('does not fit');
+});
+
+it('makes what is to be handed in, and says when a wait takes it past one day', async () => {
+  const { texts, notes } = await plan('Soak 5 peas overnight. Hand in: your peas, a table and a conclusion.');
+  expect(texts(HEADINGS.steps).join(' ')).toMatch(/Soak.*Make a table.*Write a conclusion.*Hand in/);
+  expect(notes).toContain('cannot be done in one day');
+});
+
+it('keeps each part with its place, and each item of a list with its verb', async () => {
+  const steps = async (text) => (await plan(text, 60, 60)).texts(HEADINGS.steps);
+  expect(await steps('Owl leaflet. Front: a title, back: 3 facts')).toEqual(
+    expect.arrayContaining(['Add to the front: a title.', 'Add to the back: 3 facts.']),
+  );
+  expect(await steps('For each one find the mean, median, and range.')).toContain(
+    'For each one find the mean, median, and range.',
+  );
+});

@@ -6,7 +6,7 @@ import { inMinutes } from '../../task/minutes';
 import { shortName } from '../../task/naming';
 import { uncapitalise } from '../../text/words';
 import { checkIns } from './check-ins';
-import { writingPace } from './estimate';
+import { A_WAIT, writingPace } from './estimate';
 import { HEADINGS, type assignmentHelper } from './form';
 import { ifShort } from './if-short';
 import { needsOf } from './needs';
@@ -21,6 +21,7 @@ const LONGEST_FIRST_STEP = 5;
 const LONGEST_PLAN = 3000;
 const MOST_ITEMS = 80;
 const ONLY_THE_START = 'This is too long to plan at once, so the steps and times cover only its first part.';
+const NOT_IN_ONE_DAY = 'This cannot be done in one day. The minutes count the work, and not the waiting.';
 const GENERAL_NOTE =
   'This is not a kind of task that the library knows, so the steps are general ones. Type the task as a few instructions for a closer fit.';
 
@@ -48,7 +49,10 @@ const forToday = (step: Step): Step => ({
       (words) => `Pack your work, ready to ${uncapitalise(words)}`,
     )
     .replace(/^Bring (?:in )?(?=(?:an?|your|[£$€]?\d+) (?!.* (?:to|in|on|by)\b))/, 'Pack ')
-    .replace(/^Be (?:ready|prepared) to /, 'Get ready to '),
+    .replace(/^Be (?:ready|prepared) to /, 'Get ready to ')
+    .replace(/^(\w.+) (the (?:next|following) (?:morning|day))\.$/, (all, job: string, when: string) =>
+      A_WAIT.test(all) ? `Stop until ${when}. Then ${uncapitalise(job)}.` : all,
+    ),
 });
 
 /** The closing steps that the assignment implies: ticking off and handing in. */
@@ -91,7 +95,7 @@ function noteOnFit({ blocks, over, tight }: Schedule, total: number): string[] {
   }
   if (over > 0) {
     return [
-      `This does not fit. At a brisk pace it needs an estimated ${inMinutes(minutesOf(blocks))} with breaks, which is ${over} more than the ${total} allowed. Add time or ask for less.`,
+      `This does not fit. At a usual pace it needs an estimated ${inMinutes(minutesOf(blocks))} with breaks, which is ${over} more than the ${total} allowed. Add time or ask for less.`,
     ];
   }
   return tight
@@ -124,6 +128,7 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
     notes: [
       ...task.notes,
       ...noteOnFit(plan, totalMinutes),
+      ...(work.some(({ text }) => A_WAIT.test(text)) ? [NOT_IN_ONE_DAY] : []),
       ...(items.length > MOST_ITEMS ? [ONLY_THE_START] : []),
       ...(isGeneral ? [GENERAL_NOTE] : []),
       ...(task.activity ? [`This plans one activity in the lesson: “${task.activity}”.`] : []),

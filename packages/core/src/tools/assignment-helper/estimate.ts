@@ -35,6 +35,29 @@ const ON_A_PLATFORM = 15;
 const WRITES =
   /^(?:write|type|draft|evaluate|justify|explain|describe|summari[sz]e|reflect|answer|compare|analy[sz]e|discuss)\b/i;
 
+const A_SMALL_JOB =
+  /^(?:attach|staple|e-?mail|send|get|bring|put|take|print|sign|cite|link|number|date|name|ask|tell|say|leave|let|keep|use|give|state|screenshot|self|start|end|begin|open|set|wear|look)\b/i;
+export const A_WAIT =
+  /^(?:leave|let|soak|wait)\b.*\b(?:overnight|(?:an?|\d+|one|two|three) (?:days?|weeks?))\b|^(?:collect|check|measure|observe|weigh|look)\b.* the (?:next|following) (?:morning|day)\b/i;
+
+/** Work that takes this long however little the order says, and however short the time is. */
+const SLOW_WORK: readonly [order: RegExp, minutes: number][] = [
+  [
+    /^(?:conduct|carry out|do|complete|run) (?:\S+ ){0,2}(?:field ?(?:survey|work|study)|(?:traffic|pedestrian|litter) (?:count|survey))/i,
+    40,
+  ],
+  [
+    /^(?:visit|go to) (?:an?|the|your|\w+) (?:\w+ )?(?:librar|museum|galler|park|shop|supermarket|farm|beach)\w*\b(?! web)/i,
+    45,
+  ],
+  [/^(?:volunteer|attend|(?:organi[sz]e|host|hold) an?)\b/i, 60],
+  [/^watch (?:an?|the) (?:whole )?(?:film|movie)\b(?! (?:clip|trailer|extract))/i, 100],
+  [/^(?:watch (?:an?|the) (?:documentary|episode)|(?:sew|knit|crochet|weave|carve|bake|cook) an?)\b/i, 45],
+  [/^read (?:an?|the) (?:novel|whole (?:book|novel))\b(?!.*\d)/i, 180],
+  [/^(?:measure|sample|count|survey|observe|record)\b.* at \w+ (?:sites|locations)\b/i, 20],
+  [/^paint (?:an?|your) /i, 25],
+];
+
 /** Minutes for one of each counted thing, when it is what such a verb is done to. */
 const EACH: readonly [verbs: RegExp, things: string, minutes: number][] = [
   [/^(?:re-?)?read|^annotate/i, 'pages?', 2.5],
@@ -44,7 +67,7 @@ const EACH: readonly [verbs: RegExp, things: string, minutes: number][] = [
   [/^(?:learn|practi|memori|revise|study|copy|write)/i, 'spellings|words|terms', 0.9],
   [/^(?:look up|define|translate)/i, 'words|terms|sentences', 1.6],
   [/^(?:survey|ask)/i, 'people|classmates|pupils|students', 1],
-  [/^(?:write|ask|prepare|make|think)/i, 'questions', 2],
+  [/^(?:write|ask|interview|prepare|make|think)/i, 'questions', 2],
   [/^(?:answer|do|complete|solve|finish|work|try)/i, 'questions?|problems|sums|equations|calculations', 1.6],
   [/^(?:do|complete|finish)/i, 'pages?', 10],
   [/^(?:practi|rehearse|play|sing|say)/i, 'times(?! table)', 3],
@@ -129,7 +152,11 @@ function usualFor(action: string): number {
   )
     return Math.max(AN_UNKNOWN_THING, usualMinutes(kind));
   if (/^(?:add|find|include)\b/i.test(action)) return Math.max(AN_ADDITION, usualMinutes(kind));
-  return usualMinutes(kind ?? (/^write (?:an?|your) /i.test(action) ? 'write' : undefined));
+  if (/^write (?:an?|your) /i.test(action)) return usualMinutes(kind ?? 'write');
+  if (A_SMALL_JOB.test(action)) return usualMinutes(kind);
+  if (A_WAIT.test(action)) return AN_UNKNOWN_THING;
+  // Too much time for unknown work is only spare, but too little hides an overload.
+  return kind ? usualMinutes(kind) : /^\w+ an? /.test(action) ? AN_UNKNOWN_THING : AN_ADDITION;
 }
 
 interface Order {
@@ -141,10 +168,19 @@ interface Order {
 export function stepFor({ text, action, words }: Order, pace: number, earlier = ''): Step {
   const made = PRODUCES.test(action) ? namedIn(objectOf(action))?.entry : undefined;
   const kind = stepKindByVerb(action) ?? (made && 'kind' in made ? made.kind : undefined);
-  const line = withFullStop(text);
+  const how =
+    /^(?:learn|practi[sc]e) [^:(]*\bspellings?\b[^:(]*$/i.test(text) && !/cover|LSCWC/i.test(text)
+      ? ' Copy each word, then write it from memory.'
+      : '';
+  const line = withFullStop(text) + how;
   const isPlayed = kind === 'listen' || (kind === 'present' && !made) || /^(?:go|take)\b/i.test(action);
   const stated = statedMinutes(action) ?? paperLength(action) ?? (isPlayed ? lengthOf(action) : undefined);
   if (stated) return exactly(line, kind, stated);
+  const slow = SLOW_WORK.find(([order]) => order.test(action))?.[1];
+  if (slow) {
+    const least = slow * (countOf(action, 'sites|places|locations|streets|areas|neighbou?rhoods') ?? 1);
+    return { ...about(line, kind, least), least };
+  }
 
   const length = words ?? (WRITES.test(action) && !/spelling/i.test(action) ? wordsIn(action) : undefined);
   if (length && length >= A_PIECE_OF_WRITING)

@@ -34,6 +34,8 @@ const OPENS = /\b(?:intro|hook|opening|greeting|thesis|claim|orientation|beginni
 const CLOSES = /\b(?:conclu|ending|call to action|sign[- ]off|resolution|paragraph \d)/i;
 const IS_THE_BODY = /\b(?:paragraphs?|arguments|reasons|points|body|middle|complication|verses|stanzas)\b/i;
 const FINDS_FACTS = /^(?:research|read|find|watch|interview|look|survey|do the research)\b/i;
+const LEFT_TO_CHOOSE =
+  /\b(?:on|about|of|for) (an? (?:\S+ ){1,3}?)(?:of your (?:own )?choice|(you (?:care about|admire)|from home|that (?:\w+ ){1,3}you\b))/i;
 const PLANS: Record<Piece['form'], string | undefined> = {
   prose: 'Plan your {noun}: jot down a few words for each part.',
   sections: 'Plan your {noun}: jot down a few words for each part.',
@@ -163,9 +165,7 @@ export function pieceSteps(work: Work, around: Around, isFirst: boolean): Step[]
   const isPlanned = others.some(({ action }) =>
     /^(?:plan|outline|sketch|fill in)\b|\b(?:plan|outline|organi[sz]er)$/i.test(action),
   );
-  const choice = /\b(?:on|about|of|for) (an? (?:\S+ ){1,3}?)(?:of your (?:own )?choice|(you care about))/i.exec(
-    work.text,
-  );
+  const choice = LEFT_TO_CHOOSE.exec(work.text);
   const choosing =
     choice && !others.some(({ action }) => /^(?:choose|pick)/i.test(action))
       ? [about(`Choose ${(choice[1]! + (choice[2] ?? '')).trim()}.`, 'choose', 4)]

@@ -28,8 +28,8 @@ const FEW_MINUTES = 5;
 const WORTH_STRETCHING = 14;
 const SLACK = 0.07;
 const MOST_SPARE = 0.25;
-const TIGHT_PACE = 0.6;
 const BRISK_PACE = 0.75;
+const NEARLY_USUAL = 0.9;
 const NEARBY_PACES = 10;
 const PACES = Array.from({ length: 126 }, (_, index) => 2.5 - index * 0.02);
 
@@ -128,7 +128,13 @@ function toppedUp(blocks: readonly Block[], room: number, session: number): Bloc
   return topped;
 }
 
-/** The most generous pace that leaves some slack, or failing that, a plan at a brisk pace and its overage. */
+/** Squeezing work that cannot fit anyway would only hide how far over it is. */
+const unhurried = (step: Step): Step => ({
+  ...step,
+  least: Math.max(step.least, Math.round(step.minutes * NEARLY_USUAL)),
+});
+
+/** The most generous pace that leaves some slack, or failing that, a plan at the usual pace and its overage. */
 export function schedule(steps: readonly Step[], total: number, session: number): Schedule {
   const room = total - Math.max(1, Math.round(total * SLACK));
   const canFit = sum(steps.map(({ least }) => least)) <= total;
@@ -140,16 +146,17 @@ export function schedule(steps: readonly Step[], total: number, session: number)
       const isTidy = (blocks: Block[]) => minutesOf(blocks) <= minutes && !endsInAStub(blocks);
       return PACES.slice(first, first + NEARBY_PACES).find((each) => isTidy(at(each))) ?? PACES[first];
     };
-    const pace = paceWithin(room) ?? paceWithin(total) ?? BRISK_PACE;
-    const blocks = toppedUp(at(pace), room, session);
-    return { pace, blocks, spare: total - minutesOf(blocks) };
+    const pace = paceWithin(room) ?? paceWithin(total);
+    const blocks = pace ? toppedUp(at(pace), room, session) : layOut(steps.map(unhurried), 1, session, false);
+    return { blocks, spare: total - minutesOf(blocks) };
   };
   // A step is stretched past one sitting only when much of the time would otherwise go unused.
   const whole = fitted(false);
-  const { pace, blocks, spare } = whole.spare > total * MOST_SPARE ? fitted(true) : whole;
+  const { blocks, spare } = whole.spare > total * MOST_SPARE ? fitted(true) : whole;
+  const worked = minutesOf(blocks.filter(({ type }) => type === 'work'));
   return {
     blocks: spare > 0 ? [...blocks, { type: 'spare', minutes: spare }] : blocks,
     over: Math.max(0, -spare),
-    tight: spare >= 0 && pace < TIGHT_PACE,
+    tight: spare >= 0 && worked < sum(steps.map(({ minutes }) => minutes)) * BRISK_PACE,
   };
 }

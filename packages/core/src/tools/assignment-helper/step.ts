@@ -24,6 +24,7 @@ export interface Step {
 const QUICK_PACE = 0.6;
 const A_SHORT_STEP = 5;
 const A_LONG_STEP = 14;
+const CANNOT_BE_HURRIED: readonly (StepKindId | undefined)[] = ['cook', 'listen', 'experiment'];
 const CHORES: readonly (StepKindId | undefined)[] = [
   'tidy',
   'gather',
@@ -50,7 +51,8 @@ export function about(text: string, kind: StepKindId | undefined, usual: number)
   const minutes = Math.max(2, Math.round(usual));
   const stretch = minutes <= A_SHORT_STEP || kind === 'sentence' ? 1.5 : minutes < A_LONG_STEP ? 2 : 2.5;
   const most = CHORES.includes(kind) ? minutes + 1 : Math.round(minutes * stretch);
-  return { text, kind, minutes, least: Math.max(Math.min(2, minutes - 1), Math.round(minutes * QUICK_PACE)), most };
+  const quickest = Math.max(Math.min(2, minutes - 1), Math.round(minutes * QUICK_PACE));
+  return { text, kind, minutes, least: CANNOT_BE_HURRIED.includes(kind) ? minutes : quickest, most };
 }
 
 /** Steps on the way from the work, which are not the work itself. */

@@ -2,7 +2,8 @@
 import { PLATFORM } from '../../practice/task-kinds/needs';
 import type { Piece } from '../../practice/task-kinds/pieces';
 import { wordsIn } from '../../task/amounts';
-import { isJob, wordCount, type Item } from '../../task/items/item';
+import { isJob, withoutAsides, wordCount, type Item } from '../../task/items/item';
+import { IN_A_PLACE } from '../../task/items/sentence';
 import {
   A_CLAUSE,
   inASentence,
@@ -38,6 +39,10 @@ const NAMES_THE_OCCASION =
 const SPENDS = /^spend (?:at least |about )?\d+ minutes(?: on (?:it|this))?$/i;
 const FOR_EACH =
   /^(?:each|every) (?!person|pupil|student|group|member)(\w+) (?:needs|(?:must|should) (?:have|include)) (.+)/i;
+const HANDS_IN = /^(?:(?:hand|turn) in|submit|upload)\b(?:[^:]*? with|:)? (.+)/i;
+const TAKES_ITS_OWN_TIME = /\b(?:\d+ sources(?! of)|speaker notes)/g;
+const THOUSANDS_COMMA = /(?<=\d),(?=\d{3})/g;
+const SAYS_WHAT = /^(?:say|tell \w+|explain|talk about) ((?:wh\w+|how) .+)/i;
 const ADD_TO_IT = 'Add to your work: ';
 const AN_ANSWER: Named<Piece> = { ...(namedIn('essay') as Named<Piece>), noun: 'answer' };
 
@@ -56,8 +61,12 @@ function addTo(owner: Work, thing: string): void {
   (isFeature(thing) || isLoose ? owner.features : owner.parts).push(thing);
 }
 
-function fromJob({ text, action = text }: Item): Work {
-  const made = madeBy(work(text, action));
+const asPreparing = (order: string) => order.replace(/^get (an? (?:\S+ ){1,4}?)ready\b ?/i, 'Prepare $1').trim();
+
+function fromJob(item: Item): Work {
+  const [text, action] = [asPreparing(item.text), asPreparing(item.action ?? item.text).replace(THOUSANDS_COMMA, '')];
+  // "A model castle" is a model, though its last word says otherwise.
+  const made = madeBy(work(text, action.replace(/^(?:make|build) a model (?!of )/i, '$&of ')));
   if (
     !isPiece(made) ||
     made.isPlural ||
@@ -73,6 +82,7 @@ function fromJob({ text, action = text }: Item): Work {
     words: wordsIn(withoutParts(action)),
   };
   for (const part of parts.filter((each) => parts.length >= 2 || isFeature(each))) addTo(found, part);
+  if (parts.length < 2) found.parts.push(...(action.match(TAKES_ITS_OWN_TIME) ?? []));
   return found;
 }
 
@@ -92,12 +102,33 @@ function ordersIn(item: Item): Item[] {
     : [item];
 }
 
+/** What is to be handed in has to be made first, unless it is in hand already: "your cards". */
+function stillToMake(works: readonly Work[], { text }: Item): Work[] {
+  const isNew = (thing: string, named = namedIn(thing)) =>
+    named &&
+    /^(?:an? |\d)/.test(thing) &&
+    standingOf(named) !== 'trimming' &&
+    !works.some((each) => [each.text, ...each.parts].join(' ').toLowerCase().includes(lastWord(named.noun)));
+  return (HANDS_IN.exec(text)?.[1]?.split(/,? and (?=an? |\d|your )|, /) ?? [])
+    .filter((thing) => isNew(thing))
+    .map((thing) => work(orderFor(thing.replace(/^1 (?=[^aeiou\d])/, 'a '))));
+}
+
 function addJob(works: Work[], item: Item) {
   const [last, open] = [works.at(-1), works.filter(({ piece }) => piece).at(-1)];
   const verb = /^(\w+)(?: it)?$/.exec(item.text)?.[1];
   if (last?.piece && WEIGHS_IT.test(item.text)) return;
+  const topic = /^write (about .+)/i.exec(item.text)?.[1];
+  const points = last?.piece?.entry.form === 'spoken' && SAYS_WHAT.exec(item.text)?.[1];
+  if (points) last.parts.push(...points.split(/(?:,? and|,) (?=wh|how)/));
+  else if (topic && last?.isOnlyNamed && last.piece?.entry.form === 'prose')
+    Object.assign(last, {
+      text: `${withoutAsides(last.text)} ${topic}`,
+      isOnlyNamed: false,
+      words: last.words ?? wordsIn(topic),
+    });
   // A piece's own steps plan it and make it.
-  if (open?.piece!.entry.stages && /^(?:plan|draft|write|make|build)$/i.test(verb ?? '')) open.isOnlyNamed = false;
+  else if (open?.piece!.entry.stages && /^(?:plan|draft|write|make|build)$/i.test(verb ?? '')) open.isOnlyNamed = false;
   else if (last && SPENDS.test(item.text))
     Object.assign(last, {
       text: `${last.text}. ${capitalise(item.text)}`,
@@ -108,7 +139,7 @@ function addJob(works: Work[], item: Item) {
     works.push(work(`${verb} what you read`));
   else if (verb === item.text && TAKES_THE_WORK.test(verb))
     works.push(work(`${verb} your ${open?.piece!.noun ?? 'work'}`));
-  else works.push(...ordersIn(item).map(fromJob));
+  else works.push(...stillToMake(works, item), ...ordersIn(item).map(fromJob));
 }
 
 function addName(works: Work[], words: string) {
@@ -149,7 +180,7 @@ function addUnknown(works: Work[], { text, isPart }: Item) {
   else works.push(work(ADD_TO_IT + inASentence(text), `add ${text}`));
 }
 
-function addThing(works: Work[], item: Item, isSubtitle: boolean) {
+function addThing(works: Work[], item: Item, isSubtitle: boolean, isLastInSentence: boolean) {
   const { text, isUsed, isAlone } = item;
   const [last, open, named] = [works.at(-1), openPiece(works, item), namedIn(text)];
   const isHomework = OWN_HOMEWORK.test(text) || PLATFORM.test(text);
@@ -157,6 +188,24 @@ function addThing(works: Work[], item: Item, isSubtitle: boolean) {
   const topic = /^[\d–-]+ (?:minutes|words),? ((?:on|about) .+)/.exec(text)?.[1];
   const isInside =
     open?.piece!.entry.form === 'set' || standingOf(named) !== 'apart' || /^(?:source|question)/.test(named!.noun);
+  const [, place, placed] = IN_A_PLACE.exec(text) ?? [];
+  if (placed) {
+    const action = namedIn(placed) && !/[,+]| and /.test(placed) ? orderFor(placed) : 'make a section';
+    return void works.push(work(`Add to ${/\d/.test(place!) ? '' : 'the '}${place!.toLowerCase()}: ${placed}`, action));
+  }
+  // In "Folio: discursive essay", the first name only says what the piece counts towards.
+  if (
+    last?.isOnlyNamed &&
+    !item.opens &&
+    !item.isPart &&
+    isLastInSentence &&
+    last.piece?.entry.form === 'set' &&
+    last.parts.length === 0 &&
+    isPiece(named)
+  ) {
+    works.pop();
+    return addName(works, text);
+  }
   if (SAYS_WHO_DOES.test(text) || (!isHomework && ((isSubtitle && !named) || (last && SAYS_WHERE_OR_WHEN.test(text)))))
     return;
   // A whole sentence that names and counts nothing is a remark about the work.
@@ -174,6 +223,15 @@ function addThing(works: Work[], item: Item, isSubtitle: boolean) {
   if (open && topic) open.text += ` ${topic}`;
   else if (last && IS_TIMED_PRACTICE.test(last.action) && /\b(?:scales?|bars?|pieces?)\b/i.test(text))
     last.text += `${last.text.includes(': ') ? ',' : ':'} ${text}`;
+  else if (
+    last &&
+    !item.opens &&
+    !last.piece &&
+    madeBy(last)?.entry.verb === 'Write' &&
+    ONLY_A_SIZE.test(withoutAsides(text)) &&
+    !madeBy(last)!.count
+  )
+    last.text += `: ${text}`;
   else if (same) same.words ??= wordsIn(text);
   else if (last && isFeature(text)) (open ?? last).features.push(text);
   else if (isUsed && !(named?.count && named.noun.startsWith('source'))) return;
@@ -218,7 +276,12 @@ export function worksIn(items: readonly Item[]): Work[] {
     const later = items.slice(at + 1, at + 4);
     if (role === 'job') addJob(works, item);
     if (role === 'thing')
-      addThing(works, item, at === 1 && !item.opens && !!later[0]?.opens && later.length > 1 && !/\d/.test(text));
+      addThing(
+        works,
+        item,
+        at === 1 && !item.opens && !!later[0]?.opens && later.length > 1 && !/\d/.test(text),
+        later[0]?.opens !== false,
+      );
     const [, unit, wanted] = (role === 'rule' && FOR_EACH.exec(text)) || [];
     if (wanted && !isFeature(wanted))
       works.push(work(`Add to each ${unit}: ${wanted}`, `make ${wanted.replace(' + ', ' and ')} for each`));
