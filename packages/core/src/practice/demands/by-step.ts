@@ -22,12 +22,11 @@ export const ANY_STEP: StepDemand = {
   support: 'Show this step being done once, and leave a photo or example of the finished step in view.',
 };
 
-/** For a way of doing a step that the library does not know. `{it}` is the teacher's words for it. */
+/** For a sign that the library does not know. */
 export const UNEXPLAINED: Load = {
-  demand: 'self-checking',
-  udl: '6.4',
-  hidden:
-    'The step may rely on something that is never spelt out, so the pupil’s way makes sense to them and nothing shows otherwise.',
+  demand: 'working memory',
+  udl: '6.3',
+  hidden: 'The task may take something for granted here, such as how this part is done or what shows that it is over.',
   support:
-    'For “{it}”, ask the pupil to show you their way, then show yours beside it. Turn the difference into a one-line rule or a picture, and keep that in view at this step.',
+    'At a calm time, go through this part with the pupil and ask what gets in the way. Put what you agree on a card or photo kept right there, and start it together next time.',
 };

@@ -273,7 +273,7 @@ export const IN_READING_AND_WRITING: readonly Snag[] = [
     ],
     [
       'planning',
-      '(?:use|using) the (?:index|contents)|^(?:skim|scan)',
+      '(?:use|using) the (?:index|contents)|^skim|^scan (?:for|the (?:text|page|passage|article))',
       'page (?:1|one)|reads (?:the lot|it all|every)',
       'Pupils must think of the word to look for, and leave most of the text unread, which goes against how they were taught to read.',
       'Have one key word ringed in each question, and show on one example that skipping the rest is the method.',

@@ -35,6 +35,7 @@ export const METHODS: readonly Method[] = [
   method('taking notes', /\b(?:Cornell notes|lecture notes|notes (?:from|during) (?:an? |the )?(?:lecture|video|slides))\b/i, 'Set out the page > Listen for the main points > Write short notes while listening'),
   method('a spelling test', /\bspelling test\b/i, 'Number the lines > Listen to each word > Write it before the next is read > Go back to any gaps'),
   method('look, cover, write, check', /\blook,? (?:say,? )?cover\b/i, 'Look at the word and say it > Cover the word > Write it from memory > Check it letter by letter'),
+  method('an inquiry', /\b(?:an?|own|personal|independent|guided) (?:[ie]nquiry|(?:research|passion) project)\b|\bgenius hour\b/i, 'Choose one question to look into > Plan what to do in each session > Research the question > Make notes on what you find > Draw a conclusion'),
   method('using a dictionary', /\bdictionar(?:y|ies)\b/i, 'Work out how the word starts > Open the dictionary near that letter > Use the next letters to find the word > Pick the meaning that fits'),
   method('opening a combination lock', /\b(?:combination|combo) locks?\b/i, 'Recall the numbers > Enter the combination in order > Open the lock > Lock it again afterwards'),
   method('a safety drill', /^(?:\w+ )?(?:lock ?down|earthquake|tornado|shelter[- ]in[- ]place|intruder) (?:drill|practice)/i, 'Stop as soon as the drill begins > Take cover at once, in the way that was practised > Wait there until an adult says it is over'),

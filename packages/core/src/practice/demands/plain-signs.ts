@@ -270,9 +270,9 @@ export const PLAIN_SIGNS: readonly ToldStall[] = [
     cue: /\b(?:chats?|chatting|talks?|talking|socialis\w+|socializ\w+) (?:to|with|instead|the whole)|\bchatting\b/i,
     demand: 'sustained attention',
     udl: '7.4',
-    hidden: 'Talk is right there and rewarding, while this step shows little sign of progress.',
+    hidden: 'Talk is right there and rewarding, and nothing brings the job back to mind.',
     support:
-      'Mark a near finish line, say when there will be time to talk, and offer a place with fewer people passing.',
+      'Put the job on a card to keep in hand, with a box to fill for each part. Say when there will be time to talk, and offer a quieter place or time for it.',
   },
   {
     cue: /\b(?:lets? (?:\w+ ){1,2}do (?:it|all|every)|partner does (?:it|all|every)|just watch(?:es)?|stands back|does nothing in the group)\w*/i,
@@ -328,7 +328,7 @@ export const PLAIN_SIGNS: readonly ToldStall[] = [
       'Give notice of the change, mark a stopping point that counts as done, and say when anything left can be picked up.',
   },
   {
-    cue: /\b(?:chang|swap|switch)\w* (?:his|her|their|the) (?:question|topic|idea|mind|choice|design|project|plan)\b/i,
+    cue: /\b(?:chang|swap|switch)\w* (?:(?:his|her|their|the) )?(?:question|topic|idea|mind|choice|design|project|plan)s?\b/i,
     at: ['choose', 'ideas'],
     demand: 'starting',
     udl: '6.2',

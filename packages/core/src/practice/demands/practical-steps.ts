@@ -131,7 +131,7 @@ export const IN_PRACTICAL_WORK = {
     also: ['holding back a response', 'switching'],
     udl: '6.3',
     hidden: 'The method has to be followed in order while interesting equipment invites doing it all at once.',
-    support: 'Give a numbered picture method to tick, and hand out the equipment one stage at a time.',
+    support: 'Give a numbered picture method to tick, and set out the equipment one stage at a time.',
   },
   code: {
     demand: 'planning',

@@ -18,8 +18,8 @@ export const IN_DAILY_ROUTINES: readonly Snag[] = [
     ],
     [
       'working memory',
-      String.raw`^(?:copy|write|record|note|fill in) (?:down )?(?:the |your |their )?(?:homework|agenda|planner)|^(?:copy|write)\b.*\bin(?:to)? (?:\w+ )?(?:agenda|planner)`,
-      String.raw`(?:half|not|never|nothing)\b.*\b(?:written|writes?|down|copied)`,
+      String.raw`^(?:copy|write|record|note|fill in) (?:down )?(?:the |your |their )?(?:homework|agenda|planner)|^(?:copy|write)\b.*\bin(?:to)? (?:\w+ )?(?:agenda|planner)|(?:takes?|writes?|cop(?:y|ies)) down (?:the|your|their) homework`,
+      String.raw`(?:half|not|never|nothing)\b.*\b(?:written|writes?|down|copied|filled in)`,
       'The details have to be copied exactly, just when attention has moved to leaving.',
       'Give the homework on a slip to stick in, or have it copied earlier and checked by a partner.',
     ],
@@ -286,7 +286,7 @@ export const IN_DAILY_ROUTINES: readonly Snag[] = [
   ...snags(String.raw`swim\w*|PE|gym|kit|changed|changing`, [
     [
       'organising',
-      String.raw`^(?:put |fold )?(?:clothes|uniform)|^get (?:changed|dressed|dry)|^take off\b.*\b(?:clothes|uniform)`,
+      String.raw`^(?:put |fold )?(?:clothes|uniform)|^get (?:changed|dressed)|^take off\b.*\b(?:clothes|uniform)`,
       String.raw`los\w+|without|everywhere|someone else'?s|inside out|back to front`,
       'Each thing that comes off has to be kept together, and found again in the right order.',
       'Give one open bag or box, and have each thing go in as it comes off, so that the top one goes back on first.',

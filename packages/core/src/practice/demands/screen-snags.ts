@@ -4,9 +4,9 @@ export const ON_SCREENS: readonly Snag[] = [
   ...snags('', [
     [
       'working memory',
-      '^log ?(?:in|on)(?:to)?|password',
+      String.raw`^log ?(?:in|on)(?:to)?(?!.*\b(?:badge|card|QR|scan))|password`,
       String.raw`password|log\w* ?(?:in|on)|locked out`,
-      'The login is an exact memory test that has to be passed before the task can start.',
+      'The login details have to be found and entered exactly before the task can start.',
       'Keep a login card or scan-in code where only the pupil and staff can get it, and let them start logging in early.',
     ],
     [
@@ -164,10 +164,10 @@ export const ON_SCREENS: readonly Snag[] = [
     [
       [
         'working memory',
-        '(?:hit|press|click) (?:submit|turn in|hand in)|^(?:submit(?! by)|turn (?:it )?in|upload (?:it|to|your work|a photo)|attach)',
+        '(?:hit|press|click) (?:submit|turn in|hand in)|^(?:submit(?! by)|turn (?:it )?in(?! (?:\\w+ )?homework)|upload (?:it|to|your work|a photo)|attach)',
         String.raw`(?:never|not|doesn't|don't|forgets? to) (?:\w+ )?(?:turn\w*|submit\w*|hand\w*|upload\w*|attach\w*)|missing`,
         'The work looks finished on screen several clicks before it is handed in, and nothing signals the gap.',
-        'Stop everyone three minutes early to submit together, and have each pupil show the confirmation on screen.',
+        'Set aside three minutes in class to submit together, and have each pupil show the confirmation on screen.',
       ],
     ],
   ),

@@ -9,7 +9,7 @@ export const STALLS: readonly Stall[] = [
     udl: '7.4',
     lenses: ['executive function'],
     at: ['compose', 'rehearse', 'game', 'discuss', 'travel', 'wait', 'dress'],
-    cue: /\b(?:cover\w* (?:\w+ )?ears|hands over (?:\w+ )?ears|too (?:loud|noisy)|(?:the|with|of) noise|gets? (?:loud|noisy))\b/i,
+    cue: /\b(?:cover\w* (?:\w+ )?ears|hands over (?:\w+ )?ears|too (?:loud|noisy)|(?:the|with|of) noise|gets? (?:loud|noisy)|(?:jumps|flinches|startles) (?:at|when)\b.{0,20}\b(?:pops|bangs?|beeps?|bell|whistle|goes off))\b/i,
     phrases: [
       'gets distressed as the volume in the room rises',
       'hides when everyone is talking at once',
@@ -292,7 +292,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.3',
     lenses: ['executive function'],
     at: ['dress', 'gather', 'pack', 'tidy', 'cut'],
-    cue: /\b(?:los(?:es?|ing|t) (?:\w+ ){0,2}(?:things|sheets?|pieces|kit|socks?|shoes?|clothes|books?|equipment|pencil|papers?|bits)|(?:one|a) \w+ (?:is )?missing|can't find (?!\w+ (?:mistake|error|bug|answer|word|place)|(?:\w+ ){0,2}(?:file|link|page|download))|everywhere|all over the)\b/i,
+    cue: /\b(?:los(?:es?|ing|t) (?:\w+ ){0,2}(?:things|sheets?|pieces|kit|socks?|shoes?|clothes|books?|equipment|pencil|papers?|bits)|(?:one|a) \w+ (?:is )?missing|can't find (?!where|\w+ (?:mistake|error|bug|answer|word|place)|(?:\w+ ){0,2}(?:file|link|page|download))|everywhere|all over the)\b/i,
     phrases: [
       'small pieces end up on the floor',
       'cannot find the work from last lesson',
@@ -399,7 +399,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.2',
     lenses: ['executive function'],
     at: ['choose', 'ideas'],
-    cue: /\b(?:wanders (?:\w+ )?shelves|(?:can'?t|cannot|won't|to) (?:decide|choose|pick)|choosing|deciding|chang\w+ (?:his|her|their) (?:mind|topic|idea))\b/i,
+    cue: /\b(?:wanders (?:\w+ )?shelves|(?:can'?t|cannot|won't|to) (?:decide|choose|pick)|(?:hasn't|haven't|not) (?:decided|chosen|picked)|choosing|deciding|chang\w+ (?:his|her|their) (?:mind|topic|idea))\b/i,
     phrases: [
       'has swapped to a different choice several times',
       'spends the whole time choosing',
@@ -420,7 +420,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.2',
     lenses: ['executive function'],
     at: ['choose', 'research', 'plan', 'interview', 'message', 'recall', 'gather'],
-    cue: /\b(?:last (?:minute|day)|night before|procrastinat\w+|puts? (?:it )?off|putting (?:it )?off|never gets (?:arranged|started|done|round)|until (?:the )?(?:deadline|day before))\b/i,
+    cue: /\b(?:last (?:minute|day)|night before|procrastinat\w+|puts? (?:it )?off|putting (?:it )?off|never gets (?:arranged|started|round)|until (?:the )?(?:deadline|day before))\b/i,
     phrases: [
       'weeks go by with nothing done',
       'never gets round to revising',
@@ -574,7 +574,7 @@ export const STALLS: readonly Stall[] = [
     udl: '7.4',
     lenses: ['executive function'],
     at: ['present', 'read-aloud', 'record-self', 'discuss', 'pair-up', 'game'],
-    cue: /\b(?:whisper\w*|mumbl\w+|at the floor|hangs? back|(?:won'?t|doesn'?t|refuses? to|will not|never|can'?t) (?:join|speak|present|perform|share (?:ideas|answers|his|her|their)|talk|read (?:out|aloud)|say)\w*|hides (?:behind|at the back)|sits out|(?:stands|stays|hovers) (?:at|on) the (?:edge|side)|embarrass\w*|goes (?:silent|quiet|red|blank)|stage fright|not the recording)\b/i,
+    cue: /\b(?:whisper\w*|mumbl\w+|at the floor|hangs? back|(?:won'?t|doesn'?t|refuses? to|will not|never|can'?t) (?:join|speak|present|perform|share (?:ideas|answers|his|her|their)|talk|read (?:out|aloud)|say)\w*|hides (?:behind|at the back)|sits out|(?:stands|stays|hovers) (?:at|on) the (?:edge|side)|embarrass\w*|goes (?:silent|quiet|red|blank)|says nothing (?:in|during)|stage fright|not the recording)\b/i,
     phrases: [
       'hides behind others when it is time to share',
       'will only do it if nobody is looking',
@@ -735,7 +735,7 @@ export const STALLS: readonly Stall[] = [
     udl: '6.4',
     lenses: ['executive function'],
     at: [],
-    cue: /\b(?:is (?:this|it|that) (?:right|ok)|reassur\w+|check\w* (?:with me|every)|after (?:each|every) (?:question|step|line|word))\b/i,
+    cue: /\b(?:(?:is (?:this|it|that)|(?:if|whether) (?:it's|it is|this is|that's)) (?:right|ok|correct|good)|reassur\w+|check\w* (?:with me|every)|after (?:each|every) (?:question|step|line|word))\b/i,
     phrases: [
       'keeps coming up to ask whether it is okay',
       'brings every answer to be checked',
@@ -1231,7 +1231,7 @@ export const STALLS: readonly Stall[] = [
     udl: '7.4',
     lenses: ['executive function'],
     at: ['at-speed', 'read-aloud', 'mark-own', 'peer-check', 'game', 'answer'],
-    cue: /\b(?:(?:low|bad|his|her|their) scores?|marks? (?:is|are|goes)|full marks|(?:low|bad) (?:mark|grade)|compar\w+ (?:\w+ )?(?:to|with) (?:others|friends))\b/i,
+    cue: /\b(?:(?:low|bad|his|her|their) scores?|scores? (?:drops|goes down)|marks? (?:is|are|goes)|full marks|(?:low|bad) (?:mark|grade)|compar\w+ (?:\w+ )?(?:to|with) (?:others|friends))\b/i,
     phrases: ['cries if they do not get full marks', 'hides their test result', 'is upset by a low score'],
     hidden: 'The score is the only sign of progress, so an ordinary dip can feel like failing.',
     support:
@@ -1318,7 +1318,7 @@ export const STALLS: readonly Stall[] = [
     udl: '7.4',
     lenses: ['executive function'],
     at: ['travel', 'gather'],
-    cue: /\b(?:on the way|in the corridor|(?:doesn't|never) comes? (?:straight )?back)\b/i,
+    cue: /\b(?:on the way|in the corridor|(?:gone|away|disappears) for (?:\d+|ages|half)|(?:doesn't|never) comes? (?:straight )?back)\b/i,
     phrases: [
       'is sent to fetch something and does not return',
       'is found wandering the corridors',
@@ -1452,7 +1452,7 @@ export const STALLS: readonly Stall[] = [
     lenses: ['executive function'],
     at: ['calculate', 'answer', 'question'],
     onlyThere: true,
-    cue: /\b(?:(?:first|one) (?:step|part|calculation)\b.{0,30}\banswer|(?:forgets|misses|skips) the second (?:step|part))\b/i,
+    cue: /\b(?:(?:first|one) (?:step|part|calculation)\b.{0,30}\banswer|(?:forgets|misses|skips) the second (?:step|part)|(?:finds|works out|gets the (?:number|answer)) (?:\S+ ){0,3}(?:and|but|then) (?:stops|never|doesn't))\b/i,
     phrases: [
       'only does the first step of the problem',
       'gives a part-way result as the final answer',

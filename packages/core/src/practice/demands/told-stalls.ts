@@ -20,7 +20,7 @@ export const TOLD_STALLS: readonly ToldStall[] = [
   },
   {
     cue: told(
-      String.raw`\bspends (?:the |all )?(?:whole |entire )?(?:ages|forever|hour|lesson|time|period|session|\d+ min\w*) (?:on |at )?(${WORDS}{0,5})${ENDS}`,
+      String.raw`\bspends (?:all )?(?:the |his |her |their )?(?:whole |entire )?(?:ages|forever|hour|lesson|time|period|session|\d+ min\w*) (?:on |at )?(${WORDS}{0,5})${ENDS}`,
     ),
     demand: 'switching',
     udl: '6.4',
@@ -103,7 +103,7 @@ export const TOLD_STALLS: readonly ToldStall[] = [
   ...PLAIN_SIGNS,
   {
     cue: told(
-      String.raw`\b(?:(?<!(?:even|asks?|asking|know|checks?|sure|only|as) )if|when(?= (?:\S+ ){1,3}(?:jams|breaks|crashes|freezes|spills|runs out|goes wrong|doesn't work|won't))|(?:fine|ok|okay) (?:until|till|unless)) (?!(?:he|she|they|I|we|you|it comes)\b)(?=(?:\S+ ){1,6}(?:is|are|isn't|aren't|has|doesn't|won't|asks?|goes|gets|changes|runs|takes|breaks|moves|jams|crashes|freezes|spills)\b)(${WORDS}{1,9}?)(?:${ENDS}|(?<!what|that|where)(?= (?:he|she|they) ))`,
+      String.raw`\b(?:(?<!(?:even|asks?|asking|know|checks?|sure|only|as) )if|when(?= there | someone )|when(?= (?:\S+ ){1,3}(?:jams|breaks|crashes|freezes|spills|runs out|goes wrong|doesn't work|won't))|(?:fine|ok|okay) (?:until|till|unless)) (?!(?:he|she|they|I|we|you|it comes)\b)(?=(?:\S+ ){1,6}(?:is|are|isn't|aren't|has|doesn't|won't|asks?|goes|gets|changes|runs|takes|breaks|moves|jams|crashes|freezes|spills)\b)(${WORDS}{1,9}?)(?:${ENDS}|(?<!what|that|where)(?= (?:he|she|they) ))`,
     ),
     isAnEvent: true,
     demand: 'switching',

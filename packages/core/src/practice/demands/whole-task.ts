@@ -10,7 +10,7 @@ export const MANY_STEPS: Load = {
 
 /** A small closing job, when it is the last step. */
 export const AT_THE_END: Load & { cue: RegExp } = {
-  cue: /^(?:return|hand (?:it |them )?in|put .*\b(?:back|away)|wipe|sweep|sponge|log (?:off|out)|sign out|drop it|post|hang)\b|\b(?:key|books?|sheets?) (?:back|in \w+)$/i,
+  cue: /^(?:return|hand (?:it |them )?in|put .*\b(?:back|away)|log (?:off|out)|sign out|drop it|post|hang)\b|\b(?:key|books?|sheets?) (?:back|in \w+)$/i,
   demand: 'working memory',
   udl: '6.3',
   hidden: 'This comes when the task already feels finished and attention has moved to what is next.',

@@ -8,7 +8,7 @@ import type { SetTask } from '../../task/items/read';
 import { isLeftOut } from '../../task/left-out';
 import { fill } from '../../text/template';
 import { withoutFullStop } from '../../text/words';
-import { saysTheSame } from './loads';
+import { isOnTime, saysTheSame } from './loads';
 import type { Row } from './rows';
 
 /** A load, and where in the task it falls. */
@@ -17,10 +17,11 @@ export interface Placed {
   where: string;
 }
 
-const LONG_TASK = 5;
+const LONG_TASK = 4;
+const MOST_AROUND = 2;
 const LONGEST_PHRASE = 12;
 
-/** The first thing around the steps that adds a demand. `said` are the loads already placed on them. */
+/** What around the steps adds a demand, any time limit first. `said` are the loads already placed on them. */
 export function aroundTheSteps({ items }: SetTask, setting: string, said: readonly Load[]): Placed[] {
   const conditions = items.filter(({ role }) => role === 'rule' || role === 'due').map(({ text }) => text);
   const sources = [
@@ -36,12 +37,17 @@ export function aroundTheSteps({ items }: SetTask, setting: string, said: readon
         return isNew ? [{ load, where: `${name}, “${withoutFullStop(phrase)}”` }] : [];
       }),
     )
-    .slice(0, 1);
+    .sort((a, b) => Number(isOnTime(b.load)) - Number(isOnTime(a.load)))
+    .filter(
+      ({ load, where }, at, all) =>
+        !all.slice(0, at).some((other) => other.where === where || other.load.demand === load.demand),
+    )
+    .slice(0, MOST_AROUND);
 }
 
 /** The load of keeping a long run of steps in order. */
-export function fromItsLength(steps: readonly Row[], said: readonly Load[], isAllThereIs: boolean): Placed[] {
-  if (steps.length < (isAllThereIs ? 2 : LONG_TASK) || said.some((other) => saysTheSame(other, MANY_STEPS))) return [];
+export function fromItsLength(steps: readonly Row[], said: readonly Load[]): Placed[] {
+  if (steps.length < LONG_TASK || said.some((other) => saysTheSame(other, MANY_STEPS))) return [];
   const words = { count: steps.length };
   const load = { ...MANY_STEPS, hidden: fill(MANY_STEPS.hidden, words), support: fill(MANY_STEPS.support, words) };
   return [{ load, where: `Steps 1 to ${steps.length}` }];

@@ -13,7 +13,9 @@ import { HEADINGS, type taskAnalysis } from './form';
 import { grid } from './grid';
 import { highsIn, rate, type High } from './loads';
 import { notesOn } from './notes';
+import { stepNamedIn } from './placing';
 import { onOnePage, stepsIn, type Row } from './rows';
+import { successesIn } from './signs';
 import { findStickingPoints, type StickingPoint } from './sticking-point';
 import { asQuoted, isQuotable } from './told';
 
@@ -39,7 +41,7 @@ const withGeneralSteps = (rows: readonly Row[], title: string): Row[] => [
 
 function describe({ step, load, words, isPlaced, isAnywhere, shows }: StickingPoint): string {
   const where = isAnywhere
-    ? 'This is not tied to one listed step.'
+    ? 'This may not be tied to one step, so note where it begins.'
     : `Step ${step.number}: ${withFullStop(nameOf(step))}`;
   if (!words)
     return `${where} This is a prediction from the task alone: it is where the demand on ${load.demand} is heaviest. Watch for ${SIGNS[load.demand]}, and have the first support below ready.`;
@@ -65,18 +67,18 @@ const plan: Drafter<typeof taskAnalysis> = async ({ task: typed, setting, stalls
   const points: StickingPoint[] = alarm
     ? [{ step: steps[0]!, load: alarm.first, words: account, isPlaced: true, shows: 'cause' }]
     : await findStickingPoints(kit, steps, account);
-  const heavy = alarm ? [{ step: steps.at(-1)!, load: alarm.last }] : highsIn(steps, points);
+  const mastered = successesIn(account).map((clause) => stepNamedIn(clause, steps));
+  const open = steps.filter((step) => !mastered.includes(step));
+  const heavy = alarm ? [{ step: steps.at(-1)!, load: alarm.last }] : highsIn(open, points, account ? 1 : 2);
   const said = [...points, ...heavy].map(({ load }) => load);
-  const around = alarm
-    ? []
-    : [...fromItsLength(steps, said, heavy.length === 0), ...aroundTheSteps(task, setting, said)];
-  const others = [...heavy.map(onItsStep), ...around];
+  const stated = [...heavy.map(onItsStep), ...(alarm ? [] : aroundTheSteps(task, setting, said))];
+  const others = alarm || stated.length > 1 ? stated : [...stated, ...fromItsLength(steps, said)];
   // A sticking point that the teacher saw is explained under its own heading.
   const hidden = account && others.length > 0 ? others : [...points.map(onItsStep), ...others];
 
   return {
     title: task.title,
-    notes: notesOn({ ...found, task, setting, account, isAnAlarm: alarm !== undefined, isCut }),
+    notes: notesOn({ ...found, task, setting, stalls, isAnAlarm: alarm !== undefined, isCut }),
     page: 'landscape',
     sections: [
       grid(steps, [...points.filter(({ isAnywhere }) => !isAnywhere), ...heavy]),

@@ -1,6 +1,7 @@
 import { ANY_STEP, STEP_DEMANDS } from '../../practice/demands/by-step';
 import type { Demand, Load, StepDemand } from '../../practice/demands/demand';
 import { IN_THE_WORDING } from '../../practice/demands/pressures';
+import { IN_ROUTINES } from '../../practice/demands/routine-steps';
 import type { Snag } from '../../practice/demands/snag';
 import { SNAGS } from '../../practice/demands/snags';
 import { AT_THE_END } from '../../practice/demands/whole-task';
@@ -23,12 +24,11 @@ export interface High {
   step: RatedStep;
 }
 
-const MOST_HIGH = 2;
-const HEAVY = 2;
 const SAME_SUPPORT = 0.3;
 const LONGEST_READ = 200;
 const FOR_A_SNAG = 3.5;
-const FOR_ITS_WORDING = 2.4;
+/** Anything lighter rests on a step's verb alone, which reads a rain gauge as it would a book. */
+const SURE = 2.5;
 
 export function rate(rows: readonly Row[], task: string): RatedStep[] {
   const possible = SNAGS.filter(({ within }) => within?.test(task) ?? true);
@@ -57,12 +57,12 @@ export const demandsOf = (step: RatedStep): Demand[] => [
 
 /** The most that can be said of a step, and how much it matters. */
 export function loadOf(step: RatedStep): { load: Load; weight: number } {
-  const { usual, raised } = step;
+  const { usual, raised, kind = '' } = step;
   const [snag] = usualSnags(step);
-  if (snag) return { load: snag, weight: FOR_A_SNAG + usual.weight / 10 + (snag.within ? 0.15 : 0) };
-  return raised[0] && usual.weight < FOR_ITS_WORDING
-    ? { load: raised[0], weight: FOR_ITS_WORDING }
-    : { load: usual, weight: usual.weight };
+  // Logging in or clearing up matters less than the work that it surrounds.
+  const least = kind in IN_ROUTINES ? SURE : FOR_A_SNAG;
+  if (snag) return { load: snag, weight: least + usual.weight / 10 + (snag.within ? 0.15 : 0) };
+  return raised[0] && usual.weight < SURE ? { load: raised[0], weight: SURE } : { load: usual, weight: usual.weight };
 }
 
 export const heaviestFirst = (steps: readonly RatedStep[]): RatedStep[] =>
@@ -91,8 +91,10 @@ export const saysTheSame = (a: Load, b: Load): boolean =>
   overlap(a.support, b.support) >= SAME_SUPPORT ||
   SAME_IDEA.some((idea) => idea.test(a.support) && idea.test(b.support));
 
+export const isOnTime = ({ demand }: Load): boolean => demand === 'time';
+
 /** The heaviest demands that have not been `said`, in the order of their steps. A grid in which everything is high points at nothing. */
-export function highsIn(steps: readonly RatedStep[], said: readonly High[]): High[] {
+export function highsIn(steps: readonly RatedStep[], said: readonly High[], most: number): High[] {
   const highs: High[] = [];
   for (const step of heaviestFirst(steps)) {
     const { load, weight } = loadOf(step);
@@ -101,8 +103,11 @@ export function highsIn(steps: readonly RatedStep[], said: readonly High[]): Hig
         saysTheSame(high.load, load) ||
         (high.step === step && (high.load.demand === load.demand || load === step.usual)),
     );
-    if (highs.length < MOST_HIGH && weight >= (highs.length === 0 ? HEAVY : FOR_ITS_WORDING) && !isSaid)
-      highs.push({ load, step });
+    if (highs.length < most && weight >= SURE && !isSaid) highs.push({ load, step });
   }
+  // A time limit that the task states is always answered.
+  const [timed] = steps.flatMap((step) => step.raised.filter(isOnTime).map((load) => ({ load, step })));
+  if (timed && ![...said, ...highs].some(({ load }) => isOnTime(load) || saysTheSame(load, timed.load)))
+    highs.push(timed);
   return highs.sort((a, b) => a.step.number - b.step.number);
 }

@@ -9,31 +9,34 @@ const REHEARSAL_ONLY =
 const GOES_WITHOUT = /\b(?:not|without|doesn['’]?t|never) eat(?:s|ing)?\b|\b(?:skips|misses) (?:lunch|dinner)/i;
 const MISSED_MEALS =
   'A meal should not depend on getting through the steps. Keep something that the pupil will eat to hand, and tell the family when a meal is missed.';
+const A_SANCTION = /\b(?:consequence|sanction|punish\w*|detention)s?\b/i;
+const NO_SANCTION =
+  'No consequence is suggested, since taking something away leaves the task just as hard. The supports change the task instead.';
 const AN_EXAM = /\b(?:exams?|candidates|paper \d|NAPLAN|SATs(?! group)|STAAR|EQAO|state test\w*|no help allowed)\b/i;
 const IN_PRACTICE =
   'Use these supports in practice sessions. For the test itself, check which arrangements are allowed.';
 const FEW_STEPS =
   'The task gives few steps, so this is a general analysis. Type what pupils do, in order, for a closer fit.';
 const ABOUT_SAFETY =
-  /\b(?:safety|caution|warning|never|goggles|flames?|hot|sharp|blades?|kni(?:fe|ves)|workshop|lab|prac|supervis\w+|allerg\w+)\b/i;
+  /^(?:do not|don['’]t)\b|\b(?:safety(?! \w+ (?:say|state|require))|caution|warning|never|goggles|flames?|hot|sharp|blades?|kni(?:fe|ves)|workshop|lab|prac|supervis\w+|allerg\w+)\b/i;
 
 interface Reading extends Steps {
   task: SetTask;
   setting: string;
-  account: string;
+  stalls: string;
   isAnAlarm: boolean;
   isCut: boolean;
 }
 
-export function notesOn({ task, setting, account, rows, filledFrom, isAnAlarm, isCut }: Reading): string[] {
+export function notesOn({ task, setting, stalls, rows, filledFrom, isAnAlarm, isCut }: Reading): string[] {
   const safety = task.items
     .filter(({ role, text }) => role === 'rule' && ABOUT_SAFETY.test(text))
     .map(({ text }) => text);
   const notes = [
     isAnAlarm && REHEARSAL_ONLY,
-    safety.length > 0 &&
-      `Your safety rules apply to every step and support: “${shorten(safety.join('; '), LONGEST_RULES)}”.`,
-    GOES_WITHOUT.test(account) && MISSED_MEALS,
+    safety.length > 0 && `Your rules apply to every step and support: “${shorten(safety.join('; '), LONGEST_RULES)}”.`,
+    GOES_WITHOUT.test(stalls) && MISSED_MEALS,
+    A_SANCTION.test(stalls) && NO_SANCTION,
     AN_EXAM.test(`${task.text} ${setting}`) && !/\brevis|\bstudy/i.test(task.title) && IN_PRACTICE,
     rows.length < 2 && FEW_STEPS,
     filledFrom && `The task gives few steps, so it is filled out with the usual ones for ${filledFrom}.`,

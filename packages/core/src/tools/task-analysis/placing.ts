@@ -3,20 +3,24 @@ import { similarity, type Kit } from '../../compose/kit';
 import type { Stall } from '../../practice/demands/demand';
 import { sum } from '../../task/minutes';
 import { contentStems, wordSet } from '../../text/words';
-import { loadOf, type RatedStep } from './loads';
+import { heaviestFirst, type RatedStep } from './loads';
 
 const SURE_STEP = 0.36;
-const FOR_ITS_WEIGHT = 0.04;
+export const LIKELY_STEP = 0.27;
+/** Enough letters for "description" to meet "describe". */
+const ROOT_LENGTH = 6;
 const SAYS_LITTLE = wordSet(
   'get work tim start go mak put tak just first next last end day every whil thing say keep back off other own whol until after befor minut min sit lesson class over whil giv know wrong right anything everything some two word number',
 );
+
+const rootOf = (word: string) => word.slice(0, ROOT_LENGTH);
 
 /** A word counts for less the more steps have it, and a step's verb double. */
 function sharedWords(clause: string, steps: readonly RatedStep[]): number[] {
   const said = new Set(contentStems(clause).filter((word) => !SAYS_LITTLE.has(word) && !/\d/.test(word)));
   // A thing is often named for what is done with it: "the sharpener", "nothing drawn".
-  for (const word of [...said]) said.add(word.replace(/(?<=\w{4})er$|(?<=w)n$|(?<=writ)ten$/, ''));
-  const words = steps.map((step) => [...new Set(contentStems(step.text))]);
+  for (const word of [...said]) said.add(rootOf(word)).add(word.replace(/(?<=\w{4})er$|(?<=w)n$|(?<=writ)ten$/, ''));
+  const words = steps.map((step) => [...new Set(contentStems(step.text).map(rootOf))]);
   const worth = (word: string, place: number) =>
     said.has(word) ? (place === 0 ? 2 : 1) / words.filter((each) => each.includes(word)).length : 0;
   return words.map((each) => sum(each.map(worth)));
@@ -29,7 +33,8 @@ export function stepNamedIn(clause: string, steps: readonly RatedStep[]): RatedS
     ? (steps.find(({ listedAs }) => listedAs === number) ?? steps[Number(number) - 1])
     : undefined;
   const shared = sharedWords(clause, steps);
-  return numbered ?? (Math.max(...shared) >= 0.5 ? steps[shared.indexOf(Math.max(...shared))] : undefined);
+  const most = Math.max(0.5, ...shared);
+  return numbered ?? heaviestFirst(steps.filter((_, at) => shared[at] === most))[0];
 }
 
 /** The step of the sort where such a stall is most often seen. */
@@ -38,19 +43,14 @@ export const usualStepFor = (
   steps: readonly RatedStep[],
 ): RatedStep | undefined => at.map((kind) => steps.find((step) => step.kind === kind)).find(Boolean);
 
-async function byLikeness(kit: Kit, clause: string, steps: readonly RatedStep[]) {
+/** The step that the clause is about in other words, if one is at `least` that alike. */
+export async function stepLike(
+  kit: Kit,
+  clause: string,
+  steps: readonly RatedStep[],
+  least = SURE_STEP,
+): Promise<RatedStep | undefined> {
   const said = await kit.embed(clause);
-  return Promise.all(steps.map(async (step) => ({ step, score: similarity(said, await kit.embed(step.text)) })));
-}
-
-/** The step that the clause is plainly about, in other words. */
-export async function stepLike(kit: Kit, clause: string, steps: readonly RatedStep[]): Promise<RatedStep | undefined> {
-  const [best] = (await byLikeness(kit, clause, steps)).sort((a, b) => b.score - a.score);
-  return best!.score >= SURE_STEP ? best!.step : undefined;
-}
-
-/** The best place to look first, when nothing is plain. */
-export async function nearestStep(kit: Kit, clause: string, steps: readonly RatedStep[]): Promise<RatedStep> {
-  const worth = ({ step, score }: { step: RatedStep; score: number }) => score + loadOf(step).weight * FOR_ITS_WEIGHT;
-  return (await byLikeness(kit, clause, steps)).sort((a, b) => worth(b) - worth(a))[0]!.step;
+  const scores = await Promise.all(steps.map(async ({ text }) => similarity(said, await kit.embed(text))));
+  return Math.max(...scores) >= least ? steps[scores.indexOf(Math.max(...scores))] : undefined;
 }

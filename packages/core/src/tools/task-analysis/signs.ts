@@ -16,18 +16,25 @@ const SURE_WHEN_CUED = 0.42;
 const SURE_WITHOUT_CUE = 0.58;
 const UNCONFIRMED = 0.2;
 const AWAY_FROM_ITS_STEPS = 0.1;
-const BETWEEN_CLAUSES = /[;,] (?:and |also )?(?!\d|or |so |which |even |because )(?=[^"”]*(?:["“][^"”]*["”][^"”]*)*$)/i;
+const BETWEEN_CLAUSES =
+  /[;,] (?:and |also |(?<= \S{1,20}, )or (?=\S+ \S+ \S+ \S))?(?!\d|or |so |which |even |because )(?=[^"”]*(?:["“][^"”]*["”][^"”]*)*$)/i;
+// "The zip. He pulls until it jams" is one sign.
+const A_HEADING = /^((?:at )?(?:the|step) \w+(?: \w+ing)?)\. /i;
 const GOES_WELL =
-  /\b(?:fine|okay|ok|happily|no problem|gets? (?:done|copied|written)|is perfect|great|good|brilliant|amazing|lovely|loves?|enjoys?|can (?:do|tell|say|explain|read)|knows|manages|has \d+%)(?!\w)/i;
+  /\b(?:fine|okay|ok|happily|no problem|gets? (?:done|copied|written)|is perfect|perfectly|excellent|great|good|brilliant|amazing|lovely|loves?|enjoys?|can (?:do|tell|say|explain|read)|knows|manages|has \d+%)(?!\w)/i;
 const GOES_BADLY = /n't\b|["“]|\b(?:not|no|never|nothing|only|unless|until|till|if|when|asks?|says?|but|then)\b/i;
 
 /** The clauses that tell of trouble: "reads it fine, but the writing stalls" is about the writing. */
 export const troublesIn = (account: string): string[] =>
-  sentencesOf(account.replace(/\bno\. (?=\d)/gi, 'no.'))
+  sentencesOf(account.replace(/\bno\. (?=\d)/gi, 'no.').replace(A_HEADING, '$1: '))
     .flatMap((sentence) => (/^(?:if|when)\b/i.test(sentence) ? sentence : sentence.split(BETWEEN_CLAUSES)))
     .map((clause) => withoutFullStop(clause.trim()).replace(/^(?:also|and|but) /i, ''))
     .filter((clause) => contentStems(clause).length > 0 && (!GOES_WELL.test(clause) || GOES_BADLY.test(clause)))
     .slice(0, MOST_CLAUSES);
+
+/** The clauses that tell of what already works. */
+export const successesIn = (account: string): string[] =>
+  account.split(/[.,;] | but /).filter((clause) => GOES_WELL.test(clause) && !GOES_BADLY.test(clause));
 
 /** One shared word can bring a single example close, so the nearest two are averaged. */
 function likeness(said: Float32Array, examples: readonly Float32Array[]): number {

@@ -6,6 +6,9 @@ import { isLeftOut } from '../../task/left-out';
 import { fill } from '../../text/template';
 import { withoutFullStop } from '../../text/words';
 
+const END_OF_PHRASE =
+  /[^\w' -]| (?:-|(?:and|but|so|then|instead|because|first|(?:(?:when|if|until|unless|what|that) )?(?:he|she|they))\b)/i;
+
 /** A label or a sanction is never repeated. */
 export const isQuotable = (words: string): boolean => isAffirming(words) && !isLeftOut(words);
 
@@ -15,6 +18,8 @@ export const asQuoted = (words: string): string =>
 export function toldIn(words: string): ToldStall | undefined {
   const told = TOLD_STALLS.find(({ cue }) => cue.test(words));
   if (!told || !isQuotable(words)) return undefined;
-  const it = told.cue.exec(words)!.slice(1).find(Boolean);
+  const opening = told.cue.exec(words)!.slice(1).find(Boolean) ?? '';
+  // A cue takes only a few words, and a quotation must not stop in the middle of a phrase.
+  const it = opening + words.slice(words.indexOf(opening) + opening.length).split(END_OF_PHRASE)[0];
   return { ...told, hidden: fill(told.hidden, { it }), support: fill(told.support, { it }) };
 }
