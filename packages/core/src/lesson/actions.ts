@@ -62,7 +62,7 @@ function toSecondPerson(words: string): string {
       /\b(?:he(?: or |\/)she|they)\b(?= ?(?:['’](?:ve|d|ll)|have|had|can|could|would|will|might|think|thought|know|feel|felt|want|need|like|see|saw|hear|notice|learn|found|find|got|get|made|chose|did|do|agree|read|wrote|use|work|go|finish|observe|predict|remember|just|already|roll|play|collect|creat|infer|put|pick|wish|plan|chang|enjoy|discover|measur|record|come|meet|walk|listen|watch|believe|live|should|must|drew|built|lost|spent|missed|are \w+ing))/gi,
       'you',
     )
-    .replace(/^((?:(?!\w{3}[^s]s\b)[^])*?)\bthey\b(?! (?:are|were)\b)/i, '$1you')
+    .replace(/^((?:(?!\w{3}[^s]s\b)[^])*?)\bthey\b(?! (?:are|were)\b|['’]re (?:all|\w+ed))/i, '$1you')
     .replace(/\byou (?:has|is)\b/g, (phrase) => (phrase.endsWith('has') ? 'you have' : 'you are'));
 }
 
@@ -100,7 +100,7 @@ function inPlainWords(words: string): string {
     .replace(/^draw (?=(?:an?|one|two|\d) (?:(?!birthday|greeting|christmas|easter|trading)\w+ )?cards?\b)/i, 'pick ')
     .replace(/^(draw|write|make|find) the teacher (?=\d|an? )/i, '$1 ')
     .replace(
-      /\b(tell|ask|show|watch|with|to|\w+(?<!our|my|the|own|its|you|rather|would|\ba)(?= own)) (partner|own)\b/gi,
+      /\b(tell|ask|show|watch|with|to|\w+(?<!our|my|the|own|its|his|her|their|['’]s|you|rather|would|\ba)(?= own)) (partner|own)\b/gi,
       '$1 your $2',
     )
     .replace(/\b(your (?:\w+ )?(?:\w*book|journal|jotter|\w*board|ipad|laptop|tablet|partner))s\b/gi, '$1');

@@ -14,7 +14,7 @@ const pattern = (source: string) => new RegExp(source.replace(/\s*\n\s*/g, ''), 
 const PEOPLE =
   'students?|pupils?|learners?|children|child|kids?|scholars|class|(?:boys|lads) and girls|tamariki|ākonga';
 const COMPANY =
-  'groups?|pairs?|teams?|partners?|players?|members?|participants?|volunteers?|tables|(?<=each )table|trios?|triads?|buddies|audience';
+  'groups?|pairs?|teams?|partners?|players?|members?|participants?|volunteers?|tables|(?<=each )table|crews?|trios?|triads?|buddies|audience';
 export const PUPILS = `(?:(?:(?:all|both|each|every|the|your|a|of|few|some|several|small|whole|one|two|\\d|group|team|other|rest) ){0,4}
   (?:${PEOPLE}|${COMPANY})(?: (?:in|of|per|from) (?:the |each |their )?(?:pair|group|team|class|\\d+))?|everyone|everybody|\\{pupil\\})`;
 const ADVERBS = '(?:(?:then|now|next|first|also|each|all|both|again|just|finally|\\w{3,}[^p]ly),? )*';
@@ -112,7 +112,7 @@ function aboutPupils(text: string, voice: Voice): Opening | undefined {
     rest,
     isSome ? 0.55 : /^(?:they|we)$/i.test(who) ? 0.85 : 0.95,
     !/^(?:we$|your (?:partner|group|team))/i.test(who),
-    /^(?:students|pupils|learners)$/i.test(who),
+    /^(?:students|pupils|learners|tamariki|ākonga)$/i.test(who),
   );
 }
 

@@ -75,7 +75,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   [
     'teacher',
     label(
-      "(?:what )?i do|teach|model(?:l?ing)?|demo(?:nstration)?|direct instruction|t|ct|(?:what )?(?:the )?(?:teach(?:er|ing)|educator)(?:[’']s)?(?: (?:activit(?:y|ies)|actions?|does|will|input|role|script|says))?",
+      "(?:what )?i do|teach|model(?:l?ing)?|demo(?:nstration)?|direct instruction|t|ct|(?:what )?(?:the )?(?:teach(?:er|ing)|educator)(?:[’']s)?(?: (?:activit(?:y|ies)|actions?|moves|does|will|input|role|script|says))?",
     ),
   ],
   [

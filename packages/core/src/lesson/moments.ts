@@ -38,8 +38,9 @@ const CLOSES = /^[^"“”()]{1,60}\S["”)](?:$|[.,])/;
 
 /** "Mark it with an X. Bring it outside" is two sentences, though "X." could be an initial. */
 function splitAfterLetter(sentence: string): string[] {
-  const gap = [...sentence.matchAll(/(?<= [A-Z]\.) (?=\p{Lu}\p{Ll}+ \p{Ll})/gu)].find(({ index }) =>
-    isImperative(sentence.slice(index + 1, index + 60)),
+  const gap = [...sentence.matchAll(/(?<= [A-Z]\.) (?=\p{Lu}\p{Ll}+ \p{Ll})/gu)].find(
+    ({ index }) =>
+      isImperative(sentence.slice(index + 1, index + 60)) || mentionsPupils(sentence.slice(index, index + 10)),
   );
   return gap ? [sentence.slice(0, gap.index), sentence.slice(gap.index + 1)] : [sentence];
 }

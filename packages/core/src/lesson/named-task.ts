@@ -24,7 +24,7 @@ const VERB_FOR_TASK: readonly [RegExp, string][] = [
   [/\b(?:discussion|debate|vote|role-play|circle time|hot[- ]?seating)$/i, 'join in'],
   [/\blaps?$/i, 'run'],
   [
-    /\b(?:sentences?|paragraphs?|letter|diary|entry|poem|story|summary|essay|definition|conclusion|prediction|notes|statement|report|reflection|evaluation|description|explanation|caption|postcard|script|opening|speech|plan|list|recount|review|hypothesis|method|facts|instructions)$/i,
+    /\b(?:sentences?|paragraphs?|letter|diary|entry|poem|story|summary|essay|definition|conclusion|prediction|notes|statements?|report|reflection|evaluation|description|explanation|caption|postcard|script|opening|speech|plan|list|recount|review|hypothesis|method|facts|instructions)$/i,
     'write',
   ],
   [
@@ -56,7 +56,7 @@ function articleFor(verb: string, name: string, head: string): string {
 export function namedTask(text: string): Directive | undefined {
   const name = text
     .replace(/[.!]+$| \(?\d+ minutes\)?$/, '')
-    .replace(/^\d+ minutes? |^quick (?!write)/i, '')
+    .replace(/^\d+ minutes? |(?<=^\d )x (?=\D)|^quick (?!write)/i, '')
     .replace(/^(.*\w{3}s) x ?(\d+)$/, '$2 $1');
   if (SUM.test(name)) return /\d\D+\d/.test(name) && !/^\d+[-/]\d+$/.test(name) ? order(`work out ${name}`) : undefined;
   if (

@@ -31,7 +31,7 @@ export function readLesson(text: string): Lesson {
       };
     })
     .filter((activity) => activity.moments.length > 0);
-  const stated = goals.find((each) => !each.endsWith(':') && /\p{L}{2} /u.test(`${each} `));
+  const stated = goals.find((each) => !/(?::|\.\.|…)$/.test(each) && /\p{L}{2} /u.test(`${each} `));
   const goal = stated && capitalise(withoutFullStop(stated.replace(GOAL_OPENING, '')));
   return {
     title: tidyTitle(title),

@@ -144,6 +144,9 @@ const ABBREVIATIONS: Readonly<Record<string, string>> = {
 
 const PHRASES: readonly [RegExp, string][] = [
   [/(?<=^|, )T(?= [a-z])|\bCT\b/g, 'teacher'],
+  [/^SW(?= [a-z])/g, 'pupils will'],
+  [/^TW(?= [a-z])/g, 'the teacher will'],
+  [/\band\/or\b|\bor\/and\b/g, 'or'],
   [/^Ch\b(?!\.)|\bLs\b/g, 'pupils'],
   [/\bw\/b(s?)\b/g, 'whiteboard$1'],
   [/\bT&T\b/g, 'talk to your partner,'],

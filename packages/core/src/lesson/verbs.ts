@@ -36,7 +36,7 @@ const DOING = wordSet(`
   browse clamp mash preheat quiz redesign rule seal square tease crumble dampen encode flick indicate insulate moisten
   prop redo release retest reweigh rewire scoop scrape scrunch squash squish stitch submerge thicken twirl unroll
   animate carve cite deduce drizzle engrave erase export fasten gallop inflate infer negotiate nod resize rewind scroll shorten
-  sniff sow sway sweep unwrap
+  sniff sow sway sweep unwrap greet hollow rake shovel sift solder
 `);
 
 /** In a plan written for the teacher, an order that opens with one of these is the teacher's job. */

@@ -11,9 +11,12 @@ import type { stepCards } from './form';
 import { withImpliedSteps } from './implied';
 import { dangles } from './leaning';
 import { withOpening } from './opening';
+import { inOrderOfDoing } from './order';
 import { isAboutEyewear, precautionsIn, withAnAdult } from './precautions';
 import { reword } from './reword';
+import { spelledOut } from './spell-out';
 import { stepsOf, type Step } from './steps';
+import { titleFor } from './title';
 
 const NO_STEPS =
   'No pupil steps were found in this lesson. Add a line for each thing pupils do, such as “Pupils label the map”.';
@@ -28,17 +31,18 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   if (!activity) throw new UnusableInput('That activity is not in this lesson. Pick the activity again.');
   const picked = new Set(activity.moments);
   const elsewhere = new Set(lesson.moments.flatMap((moment) => (picked.has(moment) ? [] : moment.quote)));
-  const { first, warnings, isSupervised } = precautionsIn(source, elsewhere);
+  const { first, warnings, needsAnAdult } = precautionsIn(source, elsewhere);
   const room = first ? stepCount - 1 : stepCount;
-  const moments = activity.moments.filter(({ text }) => withoutMachineLines(text) !== '');
+  const moments = inOrderOfDoing(activity.moments.filter(({ text }) => withoutMachineLines(text) !== ''));
   const stated = stepsOf(lesson, moments).filter(({ text }) => !first || !isAboutEyewear(text));
   const steps = withOpening(lesson, stated);
   const chosen = chooseSteps(steps, room);
   if (chosen.length === 0) throw new UnusableInput(NO_STEPS);
   const unclear = chosen.filter(({ text }) => dangles(text) && !text.endsWith('?')).slice(0, MOST_REWORDINGS);
 
+  const madeSafe = (text: string) => (needsAnAdult(text) ? withAnAdult(text) : text);
   const card = async ({ text, moment }: Step): Promise<Draft> => ({
-    text: withFullStop(isSupervised ? withAnAdult(text) : text),
+    text: withFullStop(spelledOut(madeSafe(text))),
     quote: moment.quote,
     picture: await choosePicture(kit, text),
   });
@@ -59,13 +63,14 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   }
 
   const [leftOut] = stepsLeftOut(steps, chosen);
-  const names = [lesson.name, activity.title === WHOLE_LESSON ? '' : activity.title];
+  const unaided = chosen.filter(({ text }) => needsAnAdult(madeSafe(text)));
   return {
-    title: names.filter(Boolean).join(': ') || 'My steps',
+    title: titleFor(lesson, source, activity.title === WHOLE_LESSON ? '' : activity.title, chosen),
     notes: [
       ...(warnings.length > 0
         ? [`Go over the lesson’s safety points before pupils start, such as “${warnings.slice(0, 2).join('” and “')}”`]
         : []),
+      ...unaided.map(({ text }) => `An adult needs to help with “${text}”.`),
       ...(leftOut ? [`This lesson has more steps than cards. One that was left out is “${leftOut.text}”.`] : []),
     ],
     sections: [{ heading: CARDS_HEADING, shape: 'cards', slots: cards(), accepts: ({ text }) => isForPupil(text) }],

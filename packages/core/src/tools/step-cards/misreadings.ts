@@ -57,7 +57,7 @@ function isStatement(words: readonly Word[]): boolean {
   const [opening, noun, ...rest] = words;
   const verb = rest.find(({ tag }) => tag !== 'Adverb');
   return (
-    words.length > 6 &&
+    (words.length > 6 || /\w+ly$/.test(rest[1]?.bare ?? '')) &&
     isDoingVerb(opening!.bare) &&
     !/^(?:watch|help|let|have|make|see|hear)$/.test(opening!.bare) &&
     /^\p{Ll}{3,}[^s]s$/u.test(noun!.typed) &&
@@ -73,8 +73,12 @@ export function isMisread(words: readonly Word[], first: number, last: number): 
   const isOneChoice = words[first - 1]?.bare === 'or';
   const isSubject = words[first + 2]?.tag === 'Copula' && /Noun|Plural/.test(words[first + 1]!.tag) && last > first + 1;
   const isInAQuestion = /\?\W*$/.test(typed) && !/[:"“'‘(–—,]| - |^talk to/i.test(typed);
+  const lead = stretch(words, Math.max(0, first - 2), first - 1);
+  const isOnlyWhen = /^(?:when|until|if|unless) (?:they|you)$/i.test(lead);
   return (
     isAim ||
+    isOnlyWhen ||
+    (lead === 'I will' && isDoingVerb(words[first]!.bare)) ||
     (first <= 3 && isStatement(words)) ||
     isOneChoice ||
     isSubject ||

@@ -17,6 +17,7 @@ const MAKES =
   /(?:^|\b(?:to|and) )(?:make|draw|sketch|write|draft|build|create|design|cut out|choose|pick|select|list|rule|plan|compose|invent|brainstorm|collect|mix|find|prepare|set up)\b/i;
 const TAKEN_AS_KNOWN =
   /\b(the|your|each|both|this|these|those|such(?! as)|(?<=\b(?:of|as|in|to|for|about|on|with|does|is|^\w+) )that) ((?:[\p{L}-]+ )?[\p{L}-]+)/giu;
+const SAYS_WHICH = /^the \S+ (?:that )?you (?:can )?(?:see|hear|want|like|need|think)\b/;
 const ALWAYS_THERE = new Set(
   contentStems(
     'book partner group team class teacher name hand board own top bottom back end page sheet lesson question',
@@ -48,6 +49,7 @@ const placesOf = (steps: readonly Step[], place: number, applies: (step: Step) =
 function thingsNeeded(text: string, place: number, steps: readonly Step[]): Need[] {
   const carriesOnAPassage = place > 0 && !steps[place]!.moment.opensPassage;
   return [...text.matchAll(TAKEN_AS_KNOWN)].flatMap(({ 1: determiner, 2: name, index }) => {
+    if (SAYS_WHICH.test(text.slice(index))) return [];
     const own = contentStems(text.slice(0, index));
     const stems = contentStems(name!).filter((stem) => !ALWAYS_THERE.has(stem));
     if (stems.length === 0 || stems.some((stem) => own.includes(stem))) return [];

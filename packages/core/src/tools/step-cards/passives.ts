@@ -1,16 +1,17 @@
 import nlp from 'compromise';
-import { isDoingVerb } from '../../lesson/verbs';
+import { baseVerb, isDoingVerb } from '../../lesson/verbs';
 import { uncapitalise } from '../../text/words';
 import { endsFrom, stretch, type Phrase } from './phrases';
 import type { Word } from './tagged';
 
-const AUXILIARY = /^(?:is|are|be|will|should|must|to|can|needs?|then|now|next|first|also|all|\w+ly)$/;
+const AUXILIARY = /^(?:is|are|be|gets?|will|should|must|to|can|needs?|then|now|next|first|also|all|\w+ly)$/;
 const SETS_A_STEP = /\b(?:be|then|now|next|first)\b/;
 const LONGEST_SUBJECT = 7;
 const NO_PLAIN_THING =
-  /\b(?:how|why|because|until|nobody|cannot|\w+ly|students?|pupils?|learners?|child(?:ren)?|class|they|you|it|this|that|which|who|what|there|groups?|pairs?)\b/i;
+  /\b(?:how|why|because|until|nobody|cannot|may|might|[cw]ould|\w+ly|students?|pupils?|learners?|child(?:ren)?|class|they|you|it|this|that|which|who|what|there|groups?|pairs?)\b/i;
 
-function doneTo({ bare }: Word): string | undefined {
+function doneTo({ bare }: Word, auxiliary: Word): string | undefined {
+  if (auxiliary.bare.startsWith('need')) return bare.endsWith('ing') ? baseVerb(bare) : undefined;
   const word = nlp(bare);
   word.tag('PastTense');
   const [forms] = word.verbs().conjugate() as { Infinitive?: string }[];
@@ -26,7 +27,7 @@ function doneTo({ bare }: Word): string | undefined {
 /** "The apples are then sliced into the dish" is "slice the apples into the dish", but "The feet are covered" is a fact. */
 export function passivePhrases(words: readonly Word[], followsAStep: boolean): Phrase[] {
   return words.flatMap((word, place) => {
-    if (!/^(?:is|are|be)$/.test(word.bare) || word.isEnclosed) return [];
+    if (!/^(?:is|are|be|gets?|needs?)$/.test(word.bare) || word.isEnclosed) return [];
     let [subjectEnd, participle] = [place, place];
     while (subjectEnd >= 0 && AUXILIARY.test(words[subjectEnd]!.bare)) subjectEnd--;
     while (words[participle] && AUXILIARY.test(words[participle]!.bare)) participle++;
@@ -34,7 +35,7 @@ export function passivePhrases(words: readonly Word[], followsAStep: boolean): P
     let first = subjectEnd;
     while (first > 0 && !/[,;:]$|^(?:and|then|while|before|once|after|when)$/i.test(words[first - 1]!.typed)) first--;
     if (first < 0 || subjectEnd - first >= LONGEST_SUBJECT || !words[participle]) return [];
-    const [verb, subject] = [doneTo(words[participle]!), stretch(words, first, subjectEnd)];
+    const [verb, subject] = [doneTo(words[participle]!, word), stretch(words, first, subjectEnd)];
     if (
       !verb ||
       NO_PLAIN_THING.test(subject) ||

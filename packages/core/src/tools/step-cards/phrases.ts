@@ -37,7 +37,7 @@ const NOT_A_STEP = wordSet(`
   attack back die fight group happen hurt kill live murder page rubbish shoot stab steal time
 `);
 const PLAIN_AFTER_ALL =
-  /^(?:finish (?:the|their|your)|note (?!that|to\b|for\b|how\b)\w|think of|keep a|try (?:the|an?|\d)|feel the|include)/i;
+  /^(?:finish (?:the|their|your)|note (?!that|to\b|for\b|how\b)\w|think of|keep a|try (?:the|an?|\d)|feel the|time (?:the|how|each|your)|include)/i;
 const OPENS_A_CLAUSE = wordSet(
   'after although and as because before but if once so then until using when whenever where which while whilst who making',
 );
@@ -99,6 +99,7 @@ function breakAfter(words: readonly Word[], place: number): number {
   if (next.isEnclosed || word.tag === 'Mark') return 0;
   const isVerb = (each?: Word) => each !== undefined && isDoingVerb(baseVerb(each.bare) ?? '');
   if (/[;:]$/.test(word.typed) || /^(?:[-–—>→]|->|=>)$/.test(next.typed)) return 2;
+  if (next.bare === 'otherwise' || (next.bare === 'or' && /^(?:else|you|they)\b/.test(afterNext?.bare ?? ''))) return 2;
   if (next.bare === 'and')
     return ((isVerb(afterNext) || opensWithAction(stretch(words, place + 2, place + 4))) &&
       afterNext !== words[words.length - 1]) ||

@@ -15,13 +15,24 @@ const SUPERVISED =
   /\b(?:teacher|adult|staff) (?:\w+ ){0,2}(?:present|only|supervis\w+)|\bmust be with you|\b(?:under|with|close) supervision|\bsupervised\b/i;
 const HAZARD =
   /^(?:Heat|Boil|Bake|Fry|Melt|Light|Solder|Iron|Drill|Saw|Chop|Slice)\b|\b(?:knife|oven|hob|flame|heater|glue gun|acid)\b/;
+// These need an adult whether or not the lesson says so.
+const NEVER_ALONE =
+  /(?:^|, |\b(?:and|then) )(?:bake|boil|fry|simmer|roast|grill|preheat|solder|saw)\b|\b(?:(?<!solar )oven|hob|stove|microwave|kettle|saucepan|frying pan|hot ?plate|bunsen|boiling water|glue gun|hot glue|soldering iron|(?<!(?:plastic|butter|palette|table) )kni(?:fe|ves)|scalpel|(?:razor|sharp|craft) blade|chisel|(?:lino|box) cutter|(?:lino|carving|cutting) tool|(?:the |a |tenon |coping |hand ?|hack)saw)s?\b|^light (?:\w+ )?(?:candle|burner|splint|match|fire)|^(?:chew|swallow) .*\btablet|^drill .*\bholes?\b/i;
+const KITCHEN_OR_WORKSHOP_JOB = /(?:^|, |\b(?:and|then|\w+ly) )(?:chop|slice|dice|grate|carve|heat|melt|cook) /i;
+const KITCHEN_OR_WORKSHOP = /\b(?:ingredients|recipe|kni(?:fe|ves)|oven|hob|(?:sauce)?pan|chopping|bunsen|blades?)\b/i;
+const ON_PAPER =
+  /^(?:answer|draw|sketch|label|write|explain|describe|list|name|read|talk|discuss|say|watch|listen|look|circle|match|sort|calculate|work out|predict|finish the sentence|mime|pretend|act)\b/i;
+const ADULT = ', with an adult';
+/** A closing clause that can make way for the adult, as it holds no precaution. */
+const SPARE_ENDING =
+  /,? (?:until|till|so that|so) (?!.*\b(?:gloves?|goggles|away|not|never|cool|safe\w*|fingers?)\b).*/;
 const LONGEST = 160;
 
 export interface Precautions {
   /** The card that comes before all others, and the words that ask for it. */
   first?: { text: string; quote: string };
   warnings: string[];
-  isSupervised: boolean;
+  needsAnAdult: (card: string) => boolean;
 }
 
 /** `elsewhere` holds the sentences of activities that were not picked. */
@@ -33,19 +44,24 @@ export function precautionsIn(lesson: string, elsewhere: ReadonlySet<string>): P
   const quote = sentences.find((sentence) => WEARS_EYEWEAR.test(sentence));
   const eyewear = quote && WEARS_EYEWEAR.exec(quote)!.slice(1).find(Boolean)!.toLowerCase();
   const gloves = quote && /(?<!oven )\bgloves\b/i.test(quote) ? ' and gloves' : '';
+  const isSupervised = sentences.some((sentence) => SUPERVISED.test(sentence));
+  const hasTools = KITCHEN_OR_WORKSHOP.test(lesson);
   return {
     ...(quote && { first: { text: `Put on your ${eyewear}${gloves}`, quote } }),
     warnings: sentences.filter(
       (sentence) => sentence !== quote && (WARNING.test(sentence) || SUPERVISED.test(sentence)),
     ),
-    isSupervised: sentences.some((sentence) => SUPERVISED.test(sentence)),
+    needsAnAdult: (card) =>
+      !ON_PAPER.test(card) &&
+      !/\b(?:adult|teacher)\b/.test(card) &&
+      (NEVER_ALONE.test(card) ||
+        (hasTools && KITCHEN_OR_WORKSHOP_JOB.test(card)) ||
+        (isSupervised && HAZARD.test(card))),
   };
 }
 
 export const isAboutEyewear = (card: string): boolean => WEARS_EYEWEAR.test(card);
 
-/** For a lesson that asks for supervision: a hot or sharp step says so, if the card has room. */
-export function withAnAdult(card: string): string {
-  const supervised = `${card}, with an adult`;
-  return HAZARD.test(card) && !/\b(?:adult|teacher)\b/.test(card) && supervised.length < CARD_LIMIT ? supervised : card;
-}
+/** Unchanged when the card has no room to say so. */
+export const withAnAdult = (card: string): string =>
+  [card + ADULT, card.replace(SPARE_ENDING, '') + ADULT].find(({ length }) => length < CARD_LIMIT) ?? card;

@@ -6,6 +6,8 @@ import { wordsOf } from '../../text/words';
 import { withArticles } from './articles';
 import { isForPupil } from './faults';
 import { isMisread } from './misreadings';
+import { wordsAboutOthers } from './others';
+import { penaltyStart } from './penalties';
 import { opensAClause } from './phrases';
 import { readingsOf, type Reading } from './readings';
 import { fitToCard, type Fitted } from './shorten';
@@ -25,6 +27,7 @@ export interface Proposal extends Reading {
 
 /** How many proposals back the action before is looked for. */
 const REACH = 25;
+const WHILE_AN_ADULT_LEADS = /^(?:watch the teacher|listen to|finish the sentence)/;
 
 /** Full sentences have an article every few words. */
 function dropsArticles({ text, voice }: Moment): boolean {
@@ -54,7 +57,10 @@ export function proposalsOf(moments: readonly Moment[]): Proposal[] {
   moments.forEach((moment, index) => {
     const words = taggedWords(moment.text);
     const start = all.length;
+    const [others, penalty] = [wordsAboutOthers(moments, index, words), penaltyStart(moments, index)];
     for (const reading of readingsOf(moment, words, moments[index - 1])) {
+      const isTheirs = reading.first < others && !WHILE_AN_ADULT_LEADS.test(reading.directive.words);
+      if (isTheirs || (words[reading.last]?.from ?? 0) >= penalty) continue;
       const order = orderFrom(reading.directive);
       if (!order || !firstWord(order)) continue;
       const opensWithItsVerb = reading.directive.form === 'order' && !['passive', 'frame'].includes(reading.origin);

@@ -103,6 +103,8 @@ export function readingsOf(moment: Moment, words: readonly Word[], previous?: Mo
   if (isNarrative || FOR_SOME_PUPILS.test(moment.text) || moment.label === 'preparation') return ruled;
   if (moment.voice === 'teacher' && THINKS_ALOUD.test(moment.text))
     return ruled.filter(({ directive }) => directive.form === 'question');
+  const framed = /^(?:finish|complete) th\w+ sentence:/i.test(moment.text) ? frames(moment, words) : [];
+  if (framed.length > 0) return framed;
   const clipped = moment.voice === 'notes';
   const guess =
     (origin: Reading['origin']) =>

@@ -1,0 +1,19 @@
+// Shorthand that does not hinder the reading of a lesson, but would puzzle a child on a card.
+import { CARD_LIMIT } from '../../shapes/doc';
+
+const IN_FULL: readonly [RegExp, string][] = [
+  [/(?<=\p{L}{3}) x(\d\d)\b/gu, ' $1 times'],
+  [/\bgrid ref(s?)\b/g, 'grid reference$1'],
+  [/(?<=^(?:Record|Measure|Take|Compare|Graph|Plot) .*)\btemps\b/g, 'temperatures'],
+  [/(?<=\d\d|[2-9]) ?sec\b(?=$|,| (?:until|and|then|each|in|on|with)\b)/g, ' seconds'],
+  [/(?<=^(?:Graph|Plot|Play) .*) vs?\.? /g, ' against '],
+  [/ vs\.? /g, ' versus '],
+  [/\bCLs? and FS\b/g, 'capital letters and full stops'],
+  [/\bstickies\b/g, 'sticky notes'],
+];
+
+export const spelledOut = (card: string): string =>
+  IN_FULL.reduce((text, [short, long]) => {
+    const full = text.replace(short, long);
+    return full.length < CARD_LIMIT ? full : text;
+  }, card);
