@@ -1,5 +1,5 @@
 // Stretches of a sentence that open like an order and are not one, or are only part of one.
-import { IS_LETTERED, isDoingVerb } from '../../lesson/verbs';
+import { IS_LETTERED, isDoingVerb, isVerb } from '../../lesson/verbs';
 import { stretch, takesEndings } from './phrases';
 import type { Word } from './tagged';
 
@@ -62,7 +62,7 @@ function isStatement(words: readonly Word[]): boolean {
     !/^(?:watch|help|let|have|make|see|hear)$/.test(opening!.bare) &&
     /^\p{Ll}{3,}[^s]s$/u.test(noun!.typed) &&
     /Infinitive|Verb/.test(verb?.tag ?? '') &&
-    (isDoingVerb(verb!.bare) || takesEndings(verb!.bare)) &&
+    (isVerb(verb!.bare) || takesEndings(verb!.bare)) &&
     !A_PUPIL.test(noun!.bare)
   );
 }

@@ -17,7 +17,7 @@ const NAMES_THE_WORK = [
 ];
 const AIM_OPENING = /^(?:the child should be enabled to|we are learning(?: about)?) /i;
 const SECOND_HALF =
-  /,? (?:by \w+ing|using|so that|in order to|who|which|and (?:then )?\w+ (?:the|an?|how|why|it|\w+s from)\b)|; /;
+  /,? (?:by \w+ing|using|so that|in order to|who|which|and (?:then )?\w+ (?:the|an?|how|why|it|\w+s from)\b)|; /g;
 const SUBJECT_ALONE = /^(?:[SPY]|Year |Yr |Grade )\d+ [\p{L} &]+$/u;
 const SHOUTED_LINE = /^(?:.*\n){0,3}?[^\p{L}\d\n]*(\p{Lu}{3}[\p{Lu} '’&]{3,50}?)(?: \(.*\))?\n/u;
 const AFTER_THE_CLASS =
@@ -32,7 +32,8 @@ const fits = (title: string) => title.length <= TITLE_LIMIT;
 /** A long aim is cut where its first half is whole, or not used at all. */
 function wholeName(name: string): string {
   const aim = name.replace(AIM_OPENING, '');
-  return [aim, aim.split(SECOND_HALF)[0]!].find((each) => fits(each) && (each === aim || / .* /.test(each))) ?? '';
+  const halves = [...aim.matchAll(SECOND_HALF)].map(({ index }) => aim.slice(0, index));
+  return [aim, ...halves.filter((half) => / .* /.test(half))].find(fits) ?? '';
 }
 
 /** Of "6th PE volleyball forearm pass." or "Year 8 HPE⇥Netball passing", what follows the class. */

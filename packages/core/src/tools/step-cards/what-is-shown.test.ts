@@ -39,6 +39,7 @@ describe('what becomes a card', () => {
     'The visitor sorts the leaves and holds up the biggest one.',
     'I do: sort the leaves and count the points.',
     'Model: trace the outline, cut a line along it, ink the block.',
+    'Cover slips break easily.',
     'Walk round and stamp books.',
     'Bill the caretaker has the bags.',
     'TW circulate and check in with groups.',
