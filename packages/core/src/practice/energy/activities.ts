@@ -121,7 +121,7 @@ export const DAY_ACTIVITIES: readonly DayActivity[] = [
     give: 'move',
     isTimetabled: true,
     lighter: 'Ask to do fewer questions.',
-    recharge: 'Look out of a window and have a drink.',
+    recharge: 'Look out of a window and let your mind rest.',
   },
   {
     id: 'energy-writing',
@@ -152,7 +152,7 @@ export const DAY_ACTIVITIES: readonly DayActivity[] = [
     give: 'move',
     isTimetabled: true,
     lighter: 'Ask to do only the main task, with a break in the middle.',
-    recharge: 'Stretch and have a drink.',
+    recharge: 'Stretch, or take a short walk.',
   },
   {
     id: 'energy-practical',
@@ -206,7 +206,7 @@ export const DAY_ACTIVITIES: readonly DayActivity[] = [
     give: 'move',
     isTimetabled: true,
     lighter: 'Ask to join in for part of the time.',
-    recharge: 'Have a drink and a snack, and sit down.',
+    recharge: 'Sit down somewhere cool. Have a drink and a snack if you can.',
   },
   {
     id: 'energy-music',
