@@ -35,10 +35,21 @@ test.each([
 test.each([
   ['Why did the Maya cities decline?', 'causes'],
   ['Science: calculating magnification', 'calculating'],
+  ['Science: interpreting our results on woodlice', 'weighing-data'],
   ['Maths: constructing a perpendicular bisector', 'constructing'],
   ['Residential schools: one survivor’s story', 'history'],
 ])('“%s” is planned as its kind of learning', async (typed, id) => {
   expect(await design(typed)).toMatchObject({ id, isExact: false });
+});
+
+test.each([
+  ['Work out 20% and 75% of a quantity', 'maths'],
+  ['Answer problems involving timetables', 'maths'],
+  ['Build and fly a kite', 'making'],
+  ['What does light symbolise at Hanukkah?', 'belief'],
+  ['How-to texts about pets', 'writing'],
+])('“%s” is a lesson in %s', async (typed, subject) => {
+  expect(await design(typed)).toMatchObject({ subject });
 });
 
 test('every line of every lesson passes the checks on wording', () => {

@@ -220,7 +220,8 @@ export const MAKING: readonly Topic[] = [
     express: 'Let pupils plan by sketch, model or speech, and offer templates and clamps.',
     opener: 'Show an existing product, and ask who it is for and what works.',
     model: 'Demonstrate the hardest step slowly, with its safety point.',
-    practice: 'Pupils plan and make, ticking off each stage. An adult supervises any sharp or hot tool.',
+    practice:
+      'Pupils plan and make, ticking off each stage, then try it out. An adult supervises any sharp or hot tool, and keeps a wide space round anything that swings or flies.',
     stretch: 'Pupils test their work against the brief, and create one improvement.',
     check: 'Pupils point to one feature, and say how it meets the brief.',
     job: 'tests each design against the brief',

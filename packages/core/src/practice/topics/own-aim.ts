@@ -16,7 +16,9 @@ const verbOf = (word: string, object: string) =>
   [...VERBS, ...(/^(?:an?|the) /.test(object) ? BEFORE_AN_ARTICLE : [])].find((verb) =>
     [verb, `${verb.replace(/e$/, '')}ing`].includes(word),
   );
-const ONE_ACTION = /^(\w+)(?: and (\w+))? (?!(?:and|of|in|by|using|with|vs) )([^,:;?.()]+)$/;
+/** A comma is let in only within a list of single words, as in “pitch, pace and volume”. */
+const ONE_ACTION =
+  /^(\w+)(?: and (\w+))? (?!(?:and|of|in|by|using|with|vs) )((?:[^,:;?.()]|,(?= (?:[^\s,]+, ){0,4}[^\s,]+ (?:and|or) ))+)$/;
 const AN_EXPLANATION =
   /^(?:how|why) (?!(?:\w+ )?(?:to|do|does|did|is|was|can|could|has|have|would|should) |are |were |\w+ful |far |many |much )[^,:;?.()–—-]+$/i;
 const A_SECOND_PART = / [–—-] |(?:and|then|&|\+) (?:\w+ing|how|why|what)\b/;

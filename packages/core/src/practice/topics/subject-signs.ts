@@ -19,7 +19,7 @@ export const FORMS_OF_WORK: readonly (readonly [Subject, RegExp])[] = [
       /(?:^|: |[–—-] )(?:plan\w* and )?(?:write|writing|draft\w*) (?!.{0,40}(?:equation|expression|number|fraction|ratio\b|formula|program|code|algorithm|decimal|inequalit|hypothes|method|melod|song|name))/,
       /^(?:an? )?(?:instructions|diary|letter|newspaper|poem|narrative|recount|biography|balanced argument|book review) /,
       says(
-        'diary entry|haikus?|acrostics?|kennings?|limericks?|(?:persuasive|opinion|argumentative|procedural|descriptive|narrative|creative|explanation|information|informational|instruction|report|story|letter|recount|poetry|suspense) (?:writing|letter|speech|essay|text|piece|paragraph|report)s?|non-? ?chronological|(?:setting|character) descriptions?',
+        'diary entry|haikus?|acrostics?|kennings?|limericks?|(?:how[- ]to|persuasive|opinion|argumentative|procedural|descriptive|narrative|creative|explanation|information|informational|instruction|report|story|letter|recount|poetry|suspense) (?:writing|letter|speech|essay|text|piece|paragraph|report)s?|non-? ?chronological|(?:setting|character) descriptions?',
       ),
     ),
   ],
@@ -28,7 +28,7 @@ export const FORMS_OF_WORK: readonly (readonly [Subject, RegExp])[] = [
 /** Words that seldom belong to any other subject. */
 export const SUBJECT_SIGNS: Record<Subject, RegExp> = {
   maths: says(
-    'fractions?|decimals?|percent\\w*|ratios?|algebra\\w*|theorems?|polygons?|[23]-?D shapes|quadratics?|polynomials?|integers?|\\d-digit|vectors?|surds?|logarithms?|matri(?:x|ces)|congruen\\w+|histograms?|box (?:and whisker )?plots?',
+    'fractions?|decimals?|percent\\w*|ratios?|algebra\\w*|theorems?|polygons?|[23]-?D shapes|quadratics?|polynomials?|integers?|\\d-digit|vectors?|surds?|logarithms?|matri(?:x|ces)|congruen\\w+|histograms?|box (?:and whisker )?plots?|\\d{1,3} ?% (?:off|of [£$€]?\\d+)|units of time|(?:seconds|minutes|hours|days|weeks|months) (?:in|to) an? (?:minute|hour|day|week|month|year)|problems (?:using|with|involving) (?:an? )?(?:calendars?|timetables?|clocks?|money|time)|read\\w* (?:an? )?(?:calendars?|timetables?)',
   ),
   science: says(
     'experiments?|chemical|atoms?|molecul\\w+|organisms?|species|plants?|animals?|orbits?|stars|constellations?|enzymes?|reactions?|forces|electr\\w+|alk[ae]nes|hormones?|kidneys?|insects?|birds?|bees?|the (?:ear|eye|brain)|stoichiometry|moles?|corals?|levers|pulleys|simple machines?',
@@ -49,7 +49,9 @@ export const SUBJECT_SIGNS: Record<Subject, RegExp> = {
   society: says(
     'government|parliament|congress|elections?|voting|democracy|constitution\\w*|amendments?|bill becomes|federalism|rights|budget\\w*|payslips?|tax(?:es)?|marketing|business\\w*',
   ),
-  belief: says('religio\\w+|worship|pray\\w*|pilgrimage|god|bible|sacraments?|communion|just war|ethic\\w+|euthanasia'),
+  belief: says(
+    'religio\\w+|worship|pray\\w*|pilgrimage|god|bible|sacraments?|communion|just war|ethic\\w+|euthanasia|(?:important|special|matters?|means?|symboli[sz]es?|used|lit) (?:at|to|for|in|during) (?:diwali|hanukkah|easter|advent|eid|ramadan|passover|hindus|muslims|christians|sikhs|buddhists)',
+  ),
   wellbeing: says(
     'puberty|vaping|drugs|alcohol|smoking|consent|peer pressure|\\w*bullying|friendships?|(?:online|road|water|fire|sun|farm|internet|e)[- ]safety|safe online|digital footprint|mental health|emotions|feelings|zones of regulation|first aid|hygiene|careers?|healthy relationships|mindset|goal[- ]setting|helps them to listen|(?:active|good) listening|fake news|social media',
   ),
@@ -57,7 +59,7 @@ export const SUBJECT_SIGNS: Record<Subject, RegExp> = {
     'art|artists?|painting|watercolou?rs?|portraits?|still life|sculptures?|collage|clay|lino\\w*|print-?making|colou?r (?:mixing|wheel)|(?:perspective|observational) drawing|point perspective|shading|charcoal|mosaics?|van gogh|picasso|monet|kandinsky|matisse|hokusai',
   ),
   making: says(
-    'cooking|baking|(?:make|making) (?:\\w+ ){0,2}(?:salad|soup|bread|scones|pizzas?|sandwich\\w*|smoothies?)|knife skills|oven|bannock|damper|sewing|stitch\\w*|woodwork|soldering|prototypes?|cams?|(?:build|design)\\w* (?:\\w+ ){0,3}(?:bridges?|towers?)',
+    'cooking|baking|(?:make|making) (?:\\w+ ){0,2}(?:salad|soup|bread|scones|pizzas?|sandwich\\w*|smoothies?)|knife skills|oven|bannock|damper|sewing|stitch\\w*|woodwork|soldering|prototypes?|cams?|(?:build|design)\\w* (?:\\w+ ){0,3}(?:bridges?|towers?)|(?:mak|build)\\w* and (?:play|fly|launch|rac|sail|decorat)\\w*|design\\w* and (?:mak|build)\\w*|(?:mak|build)\\w* (?:\\w+ ){0,2}(?:kites?|puppets?|instruments?|bird ?(?:box|house|feeder)\\w*|toys?)',
   ),
   music: says(
     'ukuleles?|guitars?|recorders?|glockenspiels?|keyboards|crotchets?|quavers?|melod(?:y|ies)|singing|ostinatos?|rhythms?|drumming|orchestra|treble clef|pentatonic|dynamics|tempo|bar blues',

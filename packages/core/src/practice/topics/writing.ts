@@ -70,7 +70,7 @@ export const WRITING: readonly Topic[] = [
     check: 'Give a vague step. Pupils rewrite it with an exact verb and the missing detail.',
     job: 'tests instructions by miming them exactly',
     ways: [
-      'Ask the student to talk you through {process}, while you mime exactly what they say. The gaps show what their writing needs.',
+      'Ask the student to take you through {process}, while you mime exactly what they tell you. The gaps show what their writing needs.',
       'Write the steps for {process} on strips, with one missing. The student orders them, adds the missing step and marks the verbs.',
       'Have the student write today’s piece for {character} to follow, and test it on a partner who plays that reader.',
     ],

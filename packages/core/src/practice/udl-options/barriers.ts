@@ -89,7 +89,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'hands',
     cue: says(
-      'tremors?|arthritis|limb difference|hemiplegi\\w+|(?:shaky|weak|unsteady) hands?|broken (?:wrist|hand|finger)|protractors?|rulers?|compasses|pencil control|motor|(?:one|left|right)[- ]hand\\w*|sore fingers|scissors|threading|fiddly|grip|cutting',
+      'tremors?|arthritis|limb difference|hemiplegi\\w+|(?:shaky|weak|unsteady) hands?|broken (?:wrist|hand|finger)|protractors?|rulers?|compasses|pencil control|motor|(?:one|left|right)[- ]hand\\w*|sore fingers|scissors|threading|tying (?:knots|laces|string)|fiddly|grip|cutting',
     ),
     phrases: ['cannot hold a pencil properly', 'fine motor difficulties'],
     label: 'Handling',
@@ -177,7 +177,7 @@ export const BARRIERS: readonly Barrier[] = [
     text: 'Pupils who are fasting may have less energy, especially late in the day.',
     option: {
       udl: '7.4',
-      text: 'Put the hardest part early, offer everyone a seated or gentler way to take part, and keep tasting out of the lesson.',
+      text: 'Offer everyone a seated or gentler way to take part, and ask nobody to eat or drink.',
     },
   },
   {
@@ -569,7 +569,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'noise',
     cue: says(
-      'compressors?|extractors?|\\w*mowers?|drilling|traffic(?! light)|planes overhead|clank\\w*|road ?works|construction (?:outside|next door)|hand dryers?|popping|bangs?|open[- ]plan|building work|sharing the (?:gym|hall)|ear defenders|nois\\w+|(?<!out )loud|sensory|overwhelmed|overload\\w*|overstimul\\w+|bright',
+      'compressors?|extractors?|\\w*mowers?|drilling|traffic(?! light)|planes overhead|clank\\w*|whirr\\w*|screech\\w*|hammering|road ?works|construction (?:outside|next door)|hand dryers?|popping|bangs?|open[- ]plan|building work|sharing the (?:gym|hall)|ear defenders|nois\\w+|(?<!out )loud|sensory|overwhelmed|overload\\w*|overstimul\\w+|bright',
     ),
     phrases: ['sensitive to noise'],
     label: 'Noise',
@@ -671,7 +671,7 @@ export const BARRIERS: readonly Barrier[] = [
   {
     id: 'tired',
     cue: says(
-      'stamina|tires|(?:AC|air ?con\\w*) (?:is )?(?:broken|out)|work\\w* (?:nights|late|shifts)|up (?:all night|late)|asleep|exhausted|shattered|fried|drained|knackered|after school|P[56]|mocks|heat ?wave|(?:too|very|so) hot|hot room|^hot|no (?:air ?con\\w*|AC|shade)|fri(?:day)? pm|end of (?:the )?(?:day|term|week)|double(?: lesson| period| on)|period [56]|tired\\w*|sleepy|first period|last (?:period|lesson)|friday afternoon|fatigue',
+      'stamina|tires|(?:AC|air ?con\\w*) (?:is )?(?:broken|out)|work\\w* (?:nights|late|shifts)|up (?:all night|late)|asleep|exhausted|shattered|fried|drained|knackered|after school|P[56]|mocks|heat ?wave|(?:too|very|so) hot|hot room|^hot|no (?:air ?con\\w*|AC|shade)|fri(?:day)? pm|end of (?:the )?(?:day|term|week)|double(?: lesson| period| on)|period [56]|tired\\w*|sleepy|first period|(?<!missed |away |absent |from |since )last (?:period|lesson)|friday afternoon|fatigue',
     ),
     phrases: ['tired by the afternoon'],
     label: 'Low energy',

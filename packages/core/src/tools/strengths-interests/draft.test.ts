@@ -123,3 +123,8 @@ test('a team is not taken for its animal, nor a detail for a second interest', a
   expect(ways.map(({ label }) => label.split(',')[0])).toEqual(Array(3).fill('Castleford Tigers'));
   expect(ways[0].text).toContain('fans of Castleford Tigers');
 });
+
+test('takes the goal from the task that follows the class’s book', async () => {
+  const { doc } = await plan('We’re reading Holes. Pupils will compare two characters.', 'trains');
+  expect(docText(doc)).toContain('“compare two characters”');
+});

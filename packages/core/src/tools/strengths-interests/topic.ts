@@ -18,6 +18,9 @@ const FOR_WHOM = /(?:^| )for \p{Lu}\p{Ll}+$/u;
 const WHEN = / (?:(?:this|next) (?:week|term|half[- ]term)|tomorrow|today|at the moment|right now)$/i;
 const ABOUT_THE_CLASS = /^(?:we|I|they|it)(?:['’]\w+)? /i;
 const GOAL_LINE = /^(?:LO|LI|WALT|objective|SWBAT)\b/i;
+/** The book is only the setting when the next sentence says what pupils do with it. */
+const TASK_AFTER_A_BOOK =
+  /^we(?: are|['’]re| have been) reading [^.\n]{1,100}\.\s+(?:students|pupils|children) (?:will |need to |have to )?((?:track|trace|compare|analy[sz]e|explain|identify|describe|write|collect|summari[sz]e|predict) [^.\n]{1,150})/i;
 const TOPIC_LINE = /^(?:topic|focus|(?:[ei]nquiry|essential|key|big) question): (.+)/im;
 /** “Spr 2 L5” or “Lesson 1 of 5” only says where the lesson comes. */
 const PLACE_IN_THE_YEAR =
@@ -56,6 +59,7 @@ function statementsIn(text: string): string[] {
   const sentences = sentencesOf(text).filter((sentence) => !isRequest(sentence));
   const { title, goal, moments } = readLesson(sentences.length > 1 ? text : '');
   const stated = [
+    TASK_AFTER_A_BOOK.exec(text)?.[1],
     goal && goal.length <= LONGEST_GOAL ? goal : undefined,
     sentences.find((sentence) => GOAL_LINE.test(sentence)),
     TOPIC_LINE.exec(text)?.[1],

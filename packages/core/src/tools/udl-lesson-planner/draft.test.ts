@@ -166,3 +166,11 @@ it('has pupils do the teacher’s own task when the design is a general one', as
   const { texts } = await plan('Create a banner for the regatta');
   expect(texts(HEADINGS.timeline)[2]).toContain('the goal itself: “create a banner for the regatta”');
 });
+
+it.each(['Years 5 and 6 combined', 'P4/5 composite'])('does not teach the class note “%s”', async (note) => {
+  expect((await plan(`Coastal erosion. ${note}.`)).doc).toEqual((await plan('Coastal erosion.')).doc);
+});
+
+it('says why pupils are not grouped by learning style', async () => {
+  expect(JSON.stringify(await plan('Magnets. Group the kids by VAK.'))).toContain('not grouped by learning style');
+});

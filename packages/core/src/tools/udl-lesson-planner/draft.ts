@@ -28,6 +28,9 @@ const ABOUT_PUPILS =
 
 const GENERAL_NOTE =
   'The library has no lesson on exactly this, so the design is a general one for this kind of learning, and the examples are yours to choose.';
+const ASKS_FOR_STYLES = /\b(?:learning styles?|VAKT?|kina?esthetic (?:learners|groups))\b/i;
+const STYLES_NOTE =
+  'Pupils are not grouped by learning style, because matching teaching to a style has not been shown to help. Everyone is offered each way of taking part.';
 const ONE_WAY = 'If there is only one way to do the task, some pupils cannot show what they have learnt.';
 const ASK_THEM =
   'Before the lesson, ask those concerned privately what would help, and offer it to everyone. Check in with them first when practice starts.';
@@ -85,7 +88,11 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
 
   return {
     title: capitalise(shorten(shortNameOf(statement) ?? statement, LONGEST_TITLE)),
-    notes: [...leftOutNotes(`${inputs.topic}\n${inputs.barriers}`), ...(subject ? [] : [GENERAL_NOTE])],
+    notes: [
+      ...leftOutNotes(`${inputs.topic}\n${inputs.barriers}`),
+      ...(ASKS_FOR_STYLES.test(inputs.topic) ? [STYLES_NOTE] : []),
+      ...(subject ? [] : [GENERAL_NOTE]),
+    ],
     sections: [
       {
         heading: HEADINGS.goal,

@@ -22,6 +22,8 @@ const ABOUT_THE_LESSON =
 /** A sentence with one of these is about the class or the day, and adds nothing to the topic. */
 const A_REMARK =
   /\b(?:I|we|they|s?he|it|there|my|is|are|was|were|has|have|will|needs?|wants?|please|kids?|students|pupils|class|lesson|week|today|tomorrow|\w+day|test|quiz|mock|exam|observ\w+|inspect\w+|ofsted|page|ch|thanks)\b|n['’]t\b/i;
+const WHICH_CLASSES =
+  /^(?:\S*\d )?(?:composite|multi-?(?:grade|age)|mixed[- ]age|(?:both|two) year groups)(?: group| room)?$|^(?:\d(?:st|nd|rd|th)|(?:years?|grades?|[YP]) ?\d) ?(?:and|&|\/) ?\S+(?: together| combined)?$/i;
 const A_TOPIC_FIRST = /^.{3,60}?(?::| [–—-]) /;
 const OWN_WAY_TO_LISTEN = 'Explore what helps them to listen';
 const MASKING = ['stillness', 'eye-contact'].map(assumptionCue);
@@ -36,6 +38,7 @@ export function teachable(typed: string): string {
 
 const linesOf = (text: string) =>
   sentencesOf(text)
+    .filter((sentence, at) => at === 0 || !WHICH_CLASSES.test(withoutFullStop(sentence)))
     .map((sentence) => withoutFullStop(withoutLabels(sentence)))
     .filter((sentence) => /\p{L}/u.test(sentence));
 

@@ -18,7 +18,7 @@ function wayOfWorking(id: string, closerCue?: string): Kind {
 }
 
 const CLOSER_CUES = {
-  instructions: 'instructions?|instructional|procedur\\w+',
+  instructions: 'instructions?|instructional|procedur\\w+|how[- ]to (?:writing|texts?)',
   reports:
     'non-? ?chronological|information(?:al)? (?:texts?|writing|reports?)|fact files?|biograph\\w+|report writing',
   essays: 'paragraphs?|essays?|PEEL?|TEEL',

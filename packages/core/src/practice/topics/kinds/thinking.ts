@@ -92,7 +92,7 @@ export const THINKING: readonly Kind[] = [
     cue: before('^(?!design|creat|mak|writ)\\w+', 'ads|adverts?|advertis\\w+|commercials'),
     goal: 'name a technique in an advert, and say how it works on its audience',
     snag: 'Adverts are made to work without being noticed, so pupils say what they like and miss how it was done.',
-    words: ['audience', 'slogan', 'claim'],
+    words: ['audience', 'technique', 'effect'],
     choice: 'Let pupils choose which two adverts to study.',
     show: 'Enlarge one advert and label its techniques, such as a slogan, bright colours, a famous face, a free gift or a claim.',
     opener: 'Show an advert with its product hidden. Pupils guess what it sells, and to whom.',

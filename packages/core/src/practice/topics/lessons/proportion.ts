@@ -154,7 +154,7 @@ export const PROPORTION = lessonsIn(SHARED, [
   },
   {
     name: 'percentages of an amount',
-    cue: says('percent\\w* of (?:an? )?(?:amounts?|quantit\\w+|numbers?)'),
+    cue: says('(?:percent\\w*|\\d{1,2} ?%) of (?:an? )?(?:amounts?|quantit\\w+|numbers?)'),
     covers: 'percent quantity number non calculator mental',
     goal: 'find a percentage of an amount by building it from easy ones',
     snag: 'Dividing by 10 gives 10%, so pupils divide by 20 for 20%.',
