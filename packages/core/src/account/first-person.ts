@@ -23,6 +23,9 @@ const SEVERAL =
   /\b(?:\p{L}{2,}(?:ers|ors|ists|ians|ents)|people|children|staff|kids|boys|girls|friends|adults|pupils|nurses|dogs|animals)\b/iu;
 const PUPIL_ONLY =
   /^ (?:can|may|might|needs|will have to|(?:will|is going to) (?:sit|go|need|get|stay|meet|see|be (?:with|in|picked|collected))|(?:does|is|has)(?:n['’]t| not))\b/;
+/** Said of a mourner, though the one who died was named last. */
+const GOES_TO_MOURN =
+  /^(?: will| is)?(?: be)? (?:(?:go(?:es|ing)?|com(?:es?|ing)) to|attend(?:s|ing)?) (?:the|an?|his|her) (?:wake|funeral|tangi\w*|memorial|service|burial|cremation|shiva)\b/;
 /** What follows "her" when it means "me" and not "my". */
 export const AFTER_OBJECT =
   /^(?:$|[,.;!?]| (?:up|to|a|an|the|in|at|on|off|out|and|from|for|with|if|when|after|before|back|home|there|what|where|how|about|some|calm|feel|go|choose|know|every|all|first$|by|s?he|that|it|I|again|twice|not|no|why|as|because|down|away|sit|stay|stand|read|finish|redo|say|apologi[sz]e|empty|wait|do|across|outside|inside|round|around|through|along|over|into|until|while|during|next to|safe|company|which|that|today|yesterday|tomorrow|later|anyway|afterwards|whether|who|\w{3,}(?<!fami|assemb|bel|jel)ly)\b)/i;
@@ -109,10 +112,12 @@ export function firstPersonVoice(account: string, surely = '', aboutAnother = fa
   let introduced: Gender | undefined;
   const hasProfessional = A_PROFESSIONAL.test(account);
   let hasSeveral = false;
+  let hasDied = false;
 
   return (sentence) => {
     const earlier = other;
     const opensWithOther = otherIn(sentence, name);
+    if (opensWithOther) hasDied = /\b(?:died|passed away)\b/.test(sentence);
     // With only one other person about, "they" is that person and the pupil.
     const isWe =
       !isThey &&
@@ -129,6 +134,7 @@ export function firstPersonVoice(account: string, surely = '', aboutAnother = fa
     const meansOther = (gender: Gender, rest: string) => {
       const candidate = opensWithOther ?? earlier;
       if (sure && gender !== sure) return true;
+      if (hasDied && GOES_TO_MOURN.test(rest)) return false;
       if (gender !== pupil && (gender === introduced || (hasProfessional && DOES_THEIR_JOB.test(rest)))) return true;
       if (candidate !== gender && candidate !== 'either') return false;
       return (pupil !== undefined && pupil !== gender) || !PUPIL_ONLY.test(rest);

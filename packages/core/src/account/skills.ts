@@ -4,6 +4,7 @@ import { ALL_SKILLS, isSupervised } from '../practice/skills';
 import type { Skill } from '../practice/skills/skill';
 import { contentStems } from '../text/words';
 import { fromGerund } from './grammar';
+import { isForAnotherOfItsKind } from './kinds';
 import { fitting } from './match';
 
 // Sounding alike is never enough alone, because a near neighbour's steps are simply wrong: a tie is not a shoelace.
@@ -113,6 +114,7 @@ export async function findSkill(kit: Kit, text: string): Promise<Skill | undefin
       ({ entry }) =>
         isNamed(entry, text) &&
         coversParticulars(entry, text) &&
+        !isForAnotherOfItsKind(entry, text) &&
         !isReverse(entry, text) &&
         !isAnotherAction(entry, text),
     )

@@ -336,7 +336,7 @@ export const CHANGES: readonly Situation[] = [
       'did not win the school council vote',
       'running in the student council election and may not win',
     ],
-    cue: /\b(?:(?:n['’]?t|not) (?:get|got|make|been given) (?:the |a )?(?:\w+ )?(?:part|role|team|place|solo)|(?:picked|chosen|selected) (?:for|as|to be)|audition|try-?outs?|(?:school|student) council)/i,
+    cue: /\b(?:(?:n['’]?t|not) (?:get(?:ting)?|got|mak(?:e|ing)|be(?:en|ing)? given) (?:the |a )?(?:\w+ )?(?:part|role|team|place|solo)|(?:picked|chosen|selected) (?:for|as|to be)|(?:not|n['’]t) (?:being |be )?(?:picked(?! up)|chosen|selected)|(?:parts|roles|solos|captains?|cast|team)(?: list)? (?:\w+ ){1,2}(?:given out|announced|posted)|cast list|audition|try-?outs?|(?:school|student) council)/i,
     title: 'When I am not chosen',
     happens: [
       ['Sometimes many people want the same part or place.', 'Many want it', 'busts-in-silhouette'],
@@ -798,7 +798,7 @@ export const CHANGES: readonly Situation[] = [
     happens: [
       ['People who knew the person meet together.', 'People meet', 'busts-in-silhouette'],
       ['There may be music, and talk about their life.', 'Remember', 'musical-notes'],
-      ['There may be a box called a coffin. It holds their body, which cannot feel anything.', 'Coffin', 'fallen-leaf'],
+      ['Their body is usually in a box called a coffin. The body cannot feel anything.', 'Coffin', 'fallen-leaf'],
       ['Afterwards, people may talk or eat together.', 'Afterwards', 'sandwich'],
     ],
     why: 'A funeral is a time to remember someone who has died, and to say goodbye.',

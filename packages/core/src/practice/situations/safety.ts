@@ -55,6 +55,32 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   },
   {
     ...EVENT,
+    id: 'tsunami',
+    phrases: ['tsunami drill', 'walking to high ground after an earthquake', 'tsunami evacuation practice'],
+    cue: /\btsunami/i,
+    title: 'A tsunami drill',
+    happens: [
+      ['A drill is a practice. It usually starts with a signal.', 'Signal', 'bell'],
+      ['For an earthquake, I drop, cover my head and hold on.', 'Shaking: drop, cover, hold', 'person-kneeling'],
+      [
+        'For a tsunami, we go somewhere high or far from the sea. We go as soon as any shaking stops.',
+        'Go to high ground',
+        'person-walking',
+      ],
+      ['We stay in the safe place until an adult says it is over.', 'Wait for all-clear', 'hourglass-not-done'],
+    ],
+    why: 'An earthquake can cause very big waves, called a tsunami. Practising teaches us the way to go, and does not make one happen.',
+    feel: 'I might feel scared or tired. The signal might be loud.',
+    can: [
+      ['I can copy what the adult does.', 'eyes'],
+      ['I can stay close to an adult all the way.', 'teacher'],
+    ],
+    pause: 'Once I am safe, I can point here to ask for a break.',
+    safetyFirst: 'I only use things that are already with me. Getting safe comes first.',
+    adult: 'An adult will show me the way. They will tell me when it is over.',
+  },
+  {
+    ...EVENT,
     id: 'earthquake',
     phrases: ['earthquake drill', 'drop, cover and hold', 'what to do if the ground shakes'],
     cue: /\b(?:earthquake|shake ?out\b)/i,
@@ -106,8 +132,8 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...CHANGE,
     id: 'emergency-drill',
-    phrases: ['emergency drill', 'tsunami drill', 'severe weather emergency practice'],
-    cue: /\b(?:(?:hurricane|cyclone|tsunami|bushfire|weather) (?:\S+ )?(?:drill|practice|evacuation)|bus (?:evacuation|drill)|emergency (?:drill|practice)|safety drill)/i,
+    phrases: ['emergency drill', 'cyclone drill', 'severe weather emergency practice'],
+    cue: /\b(?:(?:hurricane|cyclone|bushfire|weather) (?:\S+ )?(?:drill|practice|evacuation)|bus (?:evacuation|drill)|emergency (?:drill|practice)|safety drill)/i,
     title: 'When there is an emergency drill',
     happens: [
       ['Sometimes there is an emergency signal. It may be a practice.', 'Signal', 'bell'],

@@ -693,7 +693,7 @@ export const SPORT_AND_MUSIC: readonly Skill[] = [
       'assembling a clarinet and fitting the reed',
       'putting the reed and ligature on',
     ],
-    cue: /\b(?:(?:assembl|put|set)\w* (?:\S+ ){0,3}clarinet(?! away)|reed\b)/i,
+    cue: /\b(?:(?:assembl|put|set)\w* (?:\S+ ){0,3}clarinet(?! away)|clarinet reed|reed (?:\S+ ){0,3}clarinet)/i,
     name: 'Putting a clarinet together',
     steps: [
       ['Open the case flat, with the label on top.', 'Open the case', 'package'],

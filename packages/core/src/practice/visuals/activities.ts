@@ -22,7 +22,7 @@ export const NAMED_ACTIVITIES: readonly (readonly [words: RegExp, picture: Pictu
     'playground-slide',
   ],
   [/\b(?:football|soccer|ball)\b/i, 'soccer-ball'],
-  [/\b(?:lego|blocks|bricks|construction)\b/i, 'brick'],
+  [/\b(?:lego|blocks|bricks|construction|marble run)\b/i, 'brick'],
   [/\b(?:ipad|tablet)\b/i, 'tablet'],
   [/\b(?:computers?|laptop|computing|chromebook)\b/i, 'laptop'],
   [/\b(?:minecraft|video games?)\b/i, 'video-game'],

@@ -1,5 +1,6 @@
 // A chain from the library. A request may name several skills in a row, such as putting on a coat and zipping it up.
 import { quoted } from '../../account/clauses';
+import { isForAnotherOfItsKind } from '../../account/kinds';
 import { inLibraryTerms } from '../../account/school-terms';
 import { findSkill, includesAction, shareCovered } from '../../account/skills';
 import type { Kit } from '../../compose/kit';
@@ -46,7 +47,8 @@ async function piecesOf(named: string, kit: Kit): Promise<(Skill | string)[]> {
   const isNaming = (part: string) =>
     naming && named.indexOf(part) < naming.index + naming[0].length && named.indexOf(part) + part.length > naming.index;
   const namesTheMain = isNaming(parts[0]!) || parts.filter(isNaming).length > 1;
-  const alone = await Promise.all(parts.map((part, at) => skillOfPart(part, parts[at - 1], kit)));
+  const nearest = await Promise.all(parts.map((part, at) => skillOfPart(part, parts[at - 1], kit)));
+  const alone = nearest.map((skill) => (skill && isForAnotherOfItsKind(skill, named) ? undefined : skill));
   const found = parts.map((part, at) =>
     whole && namesTheMain && isNaming(part) && (!alone[at] || includesAction(whole, part)) ? whole : alone[at],
   );

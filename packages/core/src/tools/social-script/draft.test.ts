@@ -179,3 +179,25 @@ test('a way to shelter is kept for an earthquake, and never for a fire', async (
   expect((await run(socialScript, { situation: 'Earthquake drill', facts })).body).toContain(facts);
   expect((await run(socialScript, { situation: 'Fire drill', facts })).body).not.toContain(facts);
 });
+
+test.each(['She is convinced she will be goalkeeper.', 'She thinks she will be goalkeeper.'])(
+  'a hope is never told as what happens: %s',
+  async (hope) => {
+    const { body } = await run(socialScript, { situation: `The squad is announced on Friday. ${hope}`, facts: hope });
+    expect(body).toMatch(/Friday/);
+    expect(body).not.toMatch(/goalkeeper/);
+  },
+);
+
+test('the way to the safe place stays in a drill, after taking cover', async () => {
+  const { body } = await run(socialScript, {
+    situation: 'Tsunami practice',
+    facts: 'Everyone climbs the track to higher ground.',
+  });
+  expect(body).toMatch(/hold on[^]*climbs the track to higher ground/);
+});
+
+test('the one who goes to a funeral is the pupil', async () => {
+  const { body } = await run(socialScript, { situation: 'Her aunt died and she will attend the funeral on Monday.' });
+  expect(body).toMatch(/My aunt died and I will attend the funeral/);
+});

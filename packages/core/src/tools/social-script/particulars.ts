@@ -65,7 +65,9 @@ export function readParticulars(
     if (!isShown) leftOut.push(words);
     return isShown;
   };
-  const opening = openingOf(inputs.situation, voice).filter(isEasyToRead);
+  const opening = openingOf(inputs.situation, voice)
+    .flatMap((line) => (isEasyToRead(line) ? line : line.split(/,? and (?=I )/)))
+    .filter(isEasyToRead);
   const who = aboutAnother ? (THE_OTHER_PERSON.exec(opening[0] ?? '')?.[0] ?? 'They') : 'I';
   const notes = notesIn(inputs.facts, (piece) =>
     onlyDescribesThePupil(piece) ? [] : keepable(piece).filter(isKept),

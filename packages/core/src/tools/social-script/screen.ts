@@ -16,11 +16,18 @@ const SEEN_IN_A_DRILL =
 /** Right when sheltering, and dangerous in a fire. */
 const A_WAY_TO_SHELTER =
   /\b(?:lights? off|doors? (?:is |gets |will be )?locked|blinds|drop\b|cover\b|hold(?: on)?$|under (?:the |our |his |her )?(?:desk|table)|kneel|crouch|hands (?:over|on))/i;
+const A_WAY_TO_SAFETY =
+  /\b(?:walk|go|move|head|climb|evacuate|leave)(?:e?s)?\b[^.]{0,40}\b(?:hill|high(?:er)? ground|inland|field|oval|courts?|playground|yard|car park|exit|gate|(?:assembly|muster|evacuation|safe) (?:point|area|zone|place))\b/i;
+const A_WAY_TO_ANOTHER_FLOOR =
+  /\b(?:walk|go|move|head|climb)(?:e?s)?\b[^.]{0,40}\b(?:(?:up|down)stairs|(?:top|upper) floor|basement|shelter)\b/i;
 const A_COMFORT =
   /\b(?:ear ?(?:defenders|plugs|muffs)|headphones|holding|fidget|teddy|toy|cards?|pass|warning|knowing|buddy|friend|M(?:rs?|s|iss)|adult|breath\w*|counting|chew\w*|pictures?|drawing|writing|squeez\w+|squishy|putty|next to|timer|hood up|end of the row)\b/i;
 // Kindly meant, but nobody can be sure of it, and a script that turns out false is not trusted again.
 const A_PROMISE =
   /\b(?:(?:won['’]?t|will not|doesn['’]?t|does not|not going to|never) (?:\w+ )?(?:hurt|feel|be (?:scary|loud|hard|sad)|happen again|leave|die|go away)|nothing (?:bad|to (?:worry|be|fear))|no need to (?:worry|be)|painless|promise\w*|(?:will|['’]ll|going to) (?:all )?(?:be (?:\w+ )?(?:fine|ok|okay|alright|fun|easy|great|better|safe|happy|kind|nice)|love|enjoy|like|have (?:\w+ )?fun|get better|make (?:\w+ ){0,3}friends|win|pass)|(?:gone|went) to sleep|just sleeping)\b/i;
+// Rehearsed in the first person, what a pupil hopes or believes becomes a promise too.
+const A_BELIEF =
+  /\b(?:(?<!(?:not|n['’]t|makes?|making) )(?:certain|sure|convinced|positive|confident|adamant)(?= (?:that|s?he|it|they|the|his|her|of|to (?:win|get|be))\b|$)|determined to|(?:set|counting) on (?:being|getting|winning)|(?:hoping|expecting) (?:to|for|that|s?he)|thinks|believes|reckons|assumes|expects (?:to|that|s?he)|hopes|insists|heart set|in (?:his|her) (?:mind|head),? (?:s?he|it)|s?he(?: has|['’]s)? (?:already )?decided|(?:tell(?:s|ing)|told) every\w+ (?:that )?s?he|s?he (?:just |already )?(?:says|knows) (?:that )?(?:s?he|it)(?:['’]ll| will|(?:['’]s| is) (?:going|getting))|definitely (?:be|get|win))\b/i;
 
 const WHO_THE_PUPIL_IS =
   /^(?:(?:y(?:ea)?r?|grade|gr|p|s|aged?) ?\d{1,2}|\d{1,2}(?:\w\w (?:grader?|class|year)| ?y\/?o| years? old)|non-? ?(?:verbal|speaking)|EAL|ELL|(?:limited|minimal) \w+)$|^(?:s?he(?:['’]s| is) (?:only |very |quite |a )*(?:\d{1,2}\b(?!\w| on| in line)|in (?:year|grade) \d+$|bright|literal|verbal|non-?\w+|\w+ reader)|(?:s?he )?(?:reads (?:at|well|fluently)|takes (?:\w+ )?literally))|\breading (?:age|level)\b|^(?:(?:mostly|mainly) (?!in |at |on |near )|worse\b|(?:all )?staff (?:all )?(?:know|aware)$|please|keep it|make it|don['’]t (?:say|mention|tell))\b/i;
@@ -34,14 +41,17 @@ const ABOUT_OTHERS =
 const isAboutBehaviour = (text: string) => ABOUT_BEHAVIOUR.test(text) && !ABOUT_OTHERS.test(text);
 
 export const isFitForScript = (text: string): boolean =>
-  !A_PROMISE.test(text) && !isAboutBehaviour(text) && !isLeftOut(text) && isAffirming(text);
+  !A_PROMISE.test(text) && !A_BELIEF.test(text) && !isAboutBehaviour(text) && !isLeftOut(text) && isAffirming(text);
 
 export const isFitForSafetyScript = (text: string, { id, inOrder }: Situation): boolean =>
   isFitForScript(text) &&
   !UNSAFE.test(text) &&
-  [WHEN_WHERE_WHO, A_COMFORT, inOrder && SEEN_IN_A_DRILL, inOrder && id !== 'evacuation' && A_WAY_TO_SHELTER].some(
-    (kind) => kind && kind.test(text),
-  );
+  [
+    WHEN_WHERE_WHO,
+    A_COMFORT,
+    ...(inOrder ? [SEEN_IN_A_DRILL, A_WAY_TO_SAFETY] : []),
+    ...(inOrder && id !== 'evacuation' ? [A_WAY_TO_SHELTER, A_WAY_TO_ANOTHER_FLOOR] : []),
+  ].some((kind) => kind.test(text));
 
 /** A sentence that is too long, or partly unfit, may still have a clause to keep. */
 export const keepable = (line: string): string[] =>

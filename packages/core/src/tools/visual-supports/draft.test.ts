@@ -184,3 +184,16 @@ test('a safety rule in a list keeps its place', async () => {
     '5 Wash up',
   ]);
 });
+
+test.each([
+  'He spent 40 minutes on the first three questions of a 60 minute history test',
+  'The exam is 60 minutes, with four questions and an essay',
+  'She left two sections blank in the one hour paper',
+])('a pacing strip covers the whole paper when only some parts are counted: %s', async (situation) => {
+  expect(await board(situation, 'time')).toEqual([
+    '3 min Look at every section',
+    '27 min First half of marks',
+    '27 min Second half of marks',
+    '3 min Go back and check',
+  ]);
+});

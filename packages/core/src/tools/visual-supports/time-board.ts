@@ -7,7 +7,7 @@ import { card, fromLines, type Board } from './cards';
 import { firstAndThen } from './first-then';
 import { namedActivities, nameLabel, stepLabel } from './labels';
 import { listIn } from './lists';
-import { equalShares, minutesIn, minutesLeft, statedShares, tasksLeft } from './times';
+import { equalShares, minutesIn, minutesLeft, sharesByMarks, statedShares, tasksLeft } from './times';
 
 const ENDING =
   /\b(?:stop\w*|com\w+ off|get\w* off|put\w* (?:\w+ ){0,2}away|leav\w+|ends|(?:is|['’]s) up|pack\w* up)\b/i;
@@ -21,6 +21,13 @@ const WHAT_LASTS =
   /(?:^|[.,] )([^.,]{2,40}?) (?:is|lasts|runs|goes(?: on)?)(?: for)?(?: about| around| nearly| only| usually)? $/i;
 const SPENT_ON = /^\S+ ?\w* (?:of|on|in|at|with|for) (?:the |his |her )?$|^\S+[- ]\w+ $/i;
 const WHAT_FOLLOWS = /\b(?:then|before|until|followed by) (?:\S+ ){0,3}$/i;
+const A_PAPER = /\b(?:exam|test|paper|mock|prelim|assessment|quiz)s?\b/i;
+const LOSES_PACE =
+  /\b(?:questions?|sections?|essay|Q\d|pac(?:e|ing)|out of time|too long on|(?:never|not) (?:finish|reach)\w*)\b/i;
+const WENT_WRONG = /^(?:took|spent|never|ran out|missed|left|did(?:n['’]t| not))\b/i;
+const SHORTEST_PAPER = 20;
+const MARKS_TIP =
+  'Write on each “half” card the questions that it covers, so that every section has its time. Or list each part with its minutes, to get a card for each.';
 const UNTIL_TIP =
   'Write the real activity on the first two cards each day, so that the wait is measured in things that happen.';
 const UNTIL = fromLines([
@@ -67,6 +74,7 @@ async function eventsBoard(text: string, kit: Kit): Promise<Board | undefined> {
   const { items, kind } = listIn(text) ?? {};
   if (!items || kind === 'choice' || items.some(({ label }) => /^(?:about )?\d+ ?min\w*(?: each)?$/i.test(label)))
     return undefined;
+  if (A_PAPER.test(text) && items.some(({ label }) => WENT_WRONG.test(label))) return undefined;
   const each = /\b(\d{1,3}) ?min\w* each\b/i.exec(text)?.[1];
   const cards = await Promise.all(items.map(({ label, time }) => card(kit, label, time ?? (each && `${each} min`))));
   const awaited = awaitedIn(text);
@@ -81,6 +89,8 @@ async function minutesBoard(text: string, kit: Kit): Promise<Board | undefined> 
   if (!total) return undefined;
   const paced = equalShares(text, total);
   if (paced) return { format: 'pacing', cards: paced };
+  if (total >= SHORTEST_PAPER && A_PAPER.test(text) && LOSES_PACE.test(text))
+    return { format: 'pacing', name: 'Pacing strip for the whole paper', tip: MARKS_TIP, cards: sharesByMarks(total) };
   const [before, after] = [text.slice(Math.max(0, at - 80), at), text.slice(at)];
   const isRough = ROUGHLY.test(before);
   const passing = minutesLeft(total).map((each) => (isRough ? { ...each, text: `About ${each.text}` } : each));
