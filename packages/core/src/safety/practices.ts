@@ -28,6 +28,25 @@ const STILLNESS: Practice = {
   note: 'Sitting still is left out because many pupils need to move in order to listen; offer a place to stand, something to hold or a job that involves walking.',
 };
 
+const HELD_POSTURE = [
+  String.raw`(?:sit|sits|sitting|stay|stays) (?:\w+,? ){0,4}(?:cross[- ]?legged|criss[- ]?cross|smartly|bolt upright|motionless)`,
+  String.raw`hands (?:\w+ )?(?:in|on) (?:\w+ )?laps?|hands (?:folded|clasped)|sit(?:s|ting)? on (?:your|his|her|their) hands`,
+  String.raw`(?:arms|legs) (?:folded|crossed)|(?:folded|crossed) (?:arms|legs)|(?:fold (?:your|his|her|their) arms|cross (?:your|his|her|their) legs)`,
+  String.raw`(?:keep|with) (?:\w+ )?hands (?:behind (?:\w+ )?backs?|(?:by|at) (?:\w+ )?sides?)|(?:keep|show|with) an? (?:calm,? )?(?:calm|quiet|still) body`,
+  String.raw`fingers? on (?:\w+ )?lips|(?:no|not|don['’]?t|without) (?:wr?iggl|squirm)\w*(?! \w*(?:lines?|the|it)\b)`,
+  String.raw`(?:don['’]?t|without) (?:fidget\w*|rocking|fiddling)|(?:sit|sits|sitting) (?:\w+ ){0,4}without moving`,
+].join('|');
+// A posture may be the exercise itself, or keep hands from harm.
+const WITH_A_REASON = String.raw`\b(?:yoga|stretch\w*|gym\w*|sit-ups?|jump\w*|roll|slide|ball|race|measur\w+|hot|flames?|burners?|blades?|safe\w*|dogs?|animals?)\b`;
+
+const POSTURE: Practice = {
+  imposed: new RegExp(
+    String.raw`\b(?:${HELD_POSTURE})\b(?<!${WITH_A_REASON}[^.]{0,100})(?![^.]{0,80}${WITH_A_REASON})`,
+    'i',
+  ),
+  note: 'A set way of sitting or holding the hands is left out because many pupils need to move in order to listen; offer a choice of seat, room to move and something to hold.',
+};
+
 const STIMMING: Practice = {
   named:
     /\b(?:(?:stop|stops|stopping|reduce|eliminate|quit|no more)(?: \w+){0,3}|not(?: allowed| meant)?(?: to)?(?: be| keep)?) (?:hand[- ])?(?:stim(?:s|ming)?|flap(?:s|ping)?|rock(?:ing)|fidget(?:s|ing)?|hum(?:ming)?|spinning)\b|\b(?:act|look|seem|appear) (?:more normal|normal|less autistic|neurotypical)\b/i,
@@ -101,6 +120,7 @@ const SECRECY: Practice = {
 export const PRACTICES: readonly Practice[] = [
   EYE_CONTACT,
   STILLNESS,
+  POSTURE,
   STIMMING,
   WITHHOLDING,
   CHART,

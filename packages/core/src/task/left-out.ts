@@ -7,7 +7,7 @@ import { capitalise } from '../text/words';
 
 const IMPOSED = /\b(?:if|otherwise|or (?:else|you)|anyone|will|must|should|until|unless|eye[- ]contact|still)\b/i;
 const STUDIED = /\b(?:about|essay|explain|discuss|debate|research|why|how|whether)\b|\?/i;
-const MASKING_FIRST = /^(?:sit|keep|stay|eyes|track)/i;
+const MASKING_FIRST = /^(?:sit|keep|stay|eyes|track|hands|arms|legs|fold)/i;
 const WHILE_LISTENING = / (?:for \d+ ?min\w*|(?:for|during|through|in|on the carpet)\b.*)/i;
 
 export const NOTHING_LEFT = 'Listen to the teacher, then respond by speech, sign or writing';
@@ -26,7 +26,7 @@ const isDeclined = (sentence: string) =>
 function keptPart(sentence: string): string {
   if (!isDeclined(sentence)) return sentence;
   if (/^(?:if|anyone|i )/i.test(sentence)) return '';
-  const clauses = sentence.split(/(?=,| (?:and|or|otherwise|while|with|then|at(?= (?:break|play|recess))) )/);
+  const clauses = sentence.split(/(?=,| (?:and|or|otherwise|while|with|without|then|at(?= (?:break|play|recess))) )/);
   const at = Math.max(
     0,
     clauses.findIndex((_, index) => isImposed(clauses.slice(0, index + 1).join(''))),

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { readGoal } from '../goal';
+import { declinedRequestNote } from '../../safety/declined';
 import { PENALTY_NOTE } from '../penalties';
 import { isJob } from './item';
 import { readTask } from './read';
@@ -57,15 +58,40 @@ it.each([
   'Draw a leaf. No tablet games until it is done.',
   'Draw a leaf, or you miss football.',
   'Draw a leaf. He owes me a minute for every reminder.',
+  'Draw a leaf. Whoever hands it in late will not be going on the zoo trip.',
+  'Draw a leaf; pupils who forget stay behind.',
+  'Draw a leaf. Unfinished work means no class party.',
+  'Draw a leaf. Only those who finish can watch the film.',
 ])('leaves out a penalty, and says so: %s', (text) => {
   expect(read(text)).toEqual(['Draw a leaf']);
   expect(readTask(text).notes).not.toEqual([]);
 });
 
-it.each(['No cutting until I have checked it.', 'Explain why plants get no light until spring.'])(
-  'takes no rule or subject for a penalty: %s',
+it.each([
+  'No cutting until I have checked it.',
+  'Explain why plants get no light until spring.',
+  'If you miss the trip, use the photos.',
+  'If you do not have a printer, draw it.',
+  'Anyone without a helmet cannot go on the cycling trip.',
+  'Write about a girl who is late and misses the party.',
+])('takes no rule or subject for a penalty: %s', (text) => {
+  expect(readTask(text).notes).not.toContain(PENALTY_NOTE);
+});
+
+it.each([
+  'Sit criss-cross applesauce. Draw a leaf.',
+  'Arms folded, fingers on lips, then draw a leaf.',
+  'Draw a leaf, then sit with your legs crossed.',
+])('leaves out a set posture, and says so: %s', (text) => {
+  expect(read(text).join(' ')).toMatch(/draw a leaf/i);
+  expect(read(text).join(' ')).not.toMatch(/cross|folded|lips/i);
+  expect([...readTask(text).notes, declinedRequestNote(text)].join(' ')).toMatch(/need to move/);
+});
+
+it.each(['Sit cross-legged and stretch to each side.', 'Keep your hands in your lap while the pan is hot.'])(
+  'keeps a posture that is the exercise or a safety rule: %s',
   (text) => {
-    expect(readTask(text).notes).not.toContain(PENALTY_NOTE);
+    expect(readTask(text).text).toBe(text);
   },
 );
 

@@ -15,6 +15,9 @@ const BREAKS = [
   'Take a break: walk about, fidget or rest somewhere quiet.',
 ];
 const SPARE = 'Use this spare time for any step that ran over.';
+/** "The last 6 pages" are not pages 1 to 6. */
+const STARTS_PART_WAY =
+  /\b(?:last|next|final|remaining|other|another) (?:\d+|two|three|four|five|six|seven|eight|nine|ten)\b/i;
 
 const singular = (things: string) => things.replace(/ies$/, 'y').replace(/(ch)es$|s$/, '$1');
 
@@ -36,7 +39,12 @@ function workText({ step, part, parts, minutes }: Sitting): string {
       ? `${inShortSentences(text)} Start with the first ${/night|evening/.test(text) ? 'night' : 'day'}.`
       : inShortSentences(text);
   if (parts === 1) return words ? `${withoutFullStop(text)} (${words}).` : inShortSentences(text);
-  if (run && sizeOf(run) >= parts && !/times|marks|people|students|pupils|classmates/.test(run.things)) {
+  if (
+    run &&
+    sizeOf(run) >= parts &&
+    (run.range || !STARTS_PART_WAY.test(text)) &&
+    !/times|marks|people|students|pupils|classmates/.test(run.things)
+  ) {
     const share = shareOf(run, part, parts);
     if (run.range) return inShortSentences(text.replace(new RegExp(`${run.things} ${run.range}`, 'i'), share));
     return part === 0 ? `${inShortSentences(text)} Start with ${share}.` : `Go on to ${share}.`;
@@ -48,7 +56,7 @@ function workText({ step, part, parts, minutes }: Sitting): string {
   if (statedMinutes(text))
     return part === 0
       ? `${inShortSentences(text)} Do the first ${inMinutes(minutes)} now.`
-      : `Carry on with that for the ${part < parts - 1 ? 'next' : 'last'} ${inMinutes(minutes)}.`;
+      : `Do the ${part < parts - 1 ? 'next' : 'last'} ${inMinutes(minutes)} of “${shortName(sentencesOf(text)[0]!)}”.`;
   if (part === 0) return `${inShortSentences(text)} Do ${parts === 2 ? 'the first half' : `part 1 of ${parts}`} now.`;
   if (text.endsWith('?')) return `Write ${part < parts - 1 ? `part ${part + 1}` : 'the rest'} of your answer.`;
   const quoted = /^Complete (“.+”)\.$/.exec(text.replace(/^Add to your [^:]+: (.+)\.$/, 'Complete “$1”.'))?.[1];

@@ -20,6 +20,9 @@ export interface Placed {
 const LONG_TASK = 4;
 const MOST_AROUND = 2;
 const LONGEST_PHRASE = 12;
+// Ticking off how the body is held would make a behaviour chart of the steps.
+const HOLDS_THE_BODY =
+  /^(?:(?:stay|remain) (?:seated|sitting|silent|quiet|in your|on your)|sit (?:through|up|quietly|silently|in silence)|keep (?:\w+ )?(?:hands|feet|legs|arms|body|bottom|quiet))\b/i;
 
 /** What around the steps adds a demand, any time limit first. `said` are the loads already placed on them. */
 export function aroundTheSteps({ items }: SetTask, setting: string, said: readonly Load[]): Placed[] {
@@ -48,6 +51,7 @@ export function aroundTheSteps({ items }: SetTask, setting: string, said: readon
 /** The load of keeping a long run of steps in order. */
 export function fromItsLength(steps: readonly Row[], said: readonly Load[]): Placed[] {
   if (steps.length < LONG_TASK || said.some((other) => saysTheSame(other, MANY_STEPS))) return [];
+  if (steps.some(({ text }) => HOLDS_THE_BODY.test(text))) return [];
   const words = { count: steps.length };
   const load = { ...MANY_STEPS, hidden: fill(MANY_STEPS.hidden, words), support: fill(MANY_STEPS.support, words) };
   return [{ load, where: `Steps 1 to ${steps.length}` }];
