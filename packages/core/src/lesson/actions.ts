@@ -97,7 +97,10 @@ function inPlainWords(words: string): string {
     )
     .replace(/^talk to your partner: (?:wh|how|(?:is|are|do|does|can|should|would|was) )[^?]*$/i, '$&?')
     .replace(/^(talk to your partner): (?:about )?(?=[^?]+$)/i, '$1 about ')
-    .replace(/^draw (?=(?:an?|one|two|\d) (?:(?!birthday|greeting|christmas|easter|trading)\w+ )?cards?\b)/i, 'pick ')
+    .replace(
+      /^draw (?=(?:an?|one|two|\d) (?:(?!birthday|greeting|christmas|easter|trading)\w+ )?(?:card|topic)s?\b)/i,
+      'pick ',
+    )
     .replace(/^(draw|write|make|find) the teacher (?=\d|an? )/i, '$1 ')
     .replace(
       /\b(tell|ask|show|watch|with|to|\w+(?<!our|my|the|own|its|his|her|their|['’]s|you|rather|would|\ba)(?= own)) (partner|own)\b/gi,

@@ -18,6 +18,7 @@ describe('choosePicture', () => {
     ['prefers the longer opening', 'Draw a conclusion from the table.', 'light-bulb'],
     ['lets the object sharpen the action', 'Measure the temperature.', 'thermometer'],
     ['ignores a thing that is only the topic', 'Draw a picture of a graph.', 'pencil'],
+    ['knows a bin for handing in', 'Hand it in at the red bin.', 'inbox-tray'],
     ['falls back on the thing named', 'Put your goggles on.', 'goggles'],
   ])('%s', async (_, text, picture) => {
     expect(await choose(text)).toBe(picture);

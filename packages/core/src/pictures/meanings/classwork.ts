@@ -90,7 +90,8 @@ export const CLASSWORK: readonly Meaning[] = [
   { picture: 'file-folder', words: 'folder, binder', phrases: ['Put your work in your folder', 'Get your folder'] },
   {
     picture: 'inbox-tray',
-    does: 'hand in, turn in, hand your, submit',
+    does: 'hand in, hand it in, hand them in, turn in, turn it in to the, turn them in to the, turn your work in, hand your, submit',
+    words: 'hand-in, turn-in, turn it in, finished work, homework bin',
     phrases: ['Hand in your work', 'Put your finished work in the tray', 'Give your sheet to the teacher'],
   },
   {

@@ -36,7 +36,13 @@ export const ROUTINES: readonly Meaning[] = [
     phrases: ['Tidy your table', 'Put the equipment away', 'Tidy-up time'],
   },
   { picture: 'sponge', does: 'wipe, scrub', words: 'sponge', phrases: ['Wipe the table', 'Wash up the dishes'] },
-  { picture: 'wastebasket', does: 'throw away', words: 'bin, rubbish, trash', phrases: ['Put the rubbish in the bin'] },
+  // A “bin” alone is no cue: in many classrooms it is where work is handed in.
+  {
+    picture: 'wastebasket',
+    does: 'throw away',
+    words: 'rubbish, trash, garbage, litter, wrapper, empty the bin, take out the bin',
+    phrases: ['Throw the rubbish away', 'Take out the trash'],
+  },
   { picture: 'recycling-symbol', does: 'recycle', words: 'recycling', phrases: ['Put the paper in the recycling'] },
   {
     picture: 'toolbox',

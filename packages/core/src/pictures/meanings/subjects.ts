@@ -266,7 +266,7 @@ export const SUBJECTS: readonly Meaning[] = [
     phrases: ['Play the notes on the keyboard', 'Play the chord on the piano'],
   },
   { picture: 'guitar', does: 'strum', words: 'guitar, ukulele', phrases: ['Play the guitar', 'Strum the ukulele'] },
-  { picture: 'clapping-hands', does: 'clap', phrases: ['Clap the pattern'] },
+  { picture: 'clapping-hands', does: 'clap, click your fingers, snap your fingers', phrases: ['Clap the pattern'] },
   {
     picture: 'microphone',
     does: 'record your voice',

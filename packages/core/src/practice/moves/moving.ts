@@ -265,6 +265,7 @@ export const MOVING: readonly Situation[] = [
     id: 'role-play',
     weight: 3,
     adult: true,
+    heading: /^role[- ]?play(?:s|ing)?$/i,
     cue: anyOf(
       does('role[- ]?play|act out|re-?enact|dramati[sz]e'),
       does('improvise|mime', 'scene|dialogue|conversation|story|emotions?|characters?'),

@@ -87,6 +87,18 @@ const GROUNDS = (
   ] as const
 ).map(([advice, ground]) => [says(advice), says(ground)] as const);
 
+/** A move, and the words that show its cue had another sense. */
+const OTHER_SENSES = (
+  [
+    [
+      'made-up set of figures|own measurements for number cards',
+      'weight\\b.{0,40}\\b(?:balanced?|feet|foot|legs?|toes|heels)|lines? up\\b.{0,40}\\b(?:walk|file|go)s?',
+    ],
+    ['neatest writing', 'decipher\\w*|decod\\w+'],
+  ] as const
+).map(([advice, sense]) => [says(advice), says(sense)] as const);
+
 /** Whether the move speaks of something that its moment gives no sign of. */
 export const isUnfounded = (move: string, { text }: Moment): boolean =>
-  GROUNDS.some(([advice, ground]) => advice.test(move) && !ground.test(text));
+  GROUNDS.some(([advice, ground]) => advice.test(move) && !ground.test(text)) ||
+  OTHER_SENSES.some(([advice, sense]) => advice.test(move) && sense.test(text));

@@ -1,6 +1,7 @@
 // What can be wrong with a card's wording, whatever the lesson.
 import { isAffirming } from '../../safety/affirming';
 import { namesDeclinedPractice } from '../../safety/declined';
+import { ordersWrongdoing } from './wrongdoing';
 
 const NOTHING_TO_SEE =
   /^(?:click here|track the (?:screen|board)|(?:note|notice|observe) that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get it\b|start with|draw attention|pay attention|keep .* in mind|make use|find out for|work (?:on your own|alone|together)$|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b/i;
@@ -32,5 +33,6 @@ export const isForPupil = (text: string): boolean =>
   !/: .*\b(?:students|pupils|learners)\b/.test(text) &&
   !READS_AS_VIOLENCE.test(text) &&
   !READS_AS_CLIMBING.test(text) &&
+  !ordersWrongdoing(text) &&
   isAffirming(text) &&
   !namesDeclinedPractice(text);

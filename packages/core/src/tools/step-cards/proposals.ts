@@ -6,6 +6,7 @@ import { wordsOf } from '../../text/words';
 import { withArticles } from './articles';
 import { isForPupil } from './faults';
 import { isMisread } from './misreadings';
+import { isNarration } from './narration';
 import { wordsAboutOthers } from './others';
 import { penaltyStart } from './penalties';
 import { opensAClause } from './phrases';
@@ -54,11 +55,14 @@ function lastKept({ first, last }: Reading, words: readonly Word[], { text, cutA
 
 export function proposalsOf(moments: readonly Moment[]): Proposal[] {
   const all: Proposal[] = [];
+  let isTold = false;
   moments.forEach((moment, index) => {
     const words = taggedWords(moment.text);
     const start = all.length;
+    isTold = isNarration(moment, words, isTold);
     const [others, penalty] = [wordsAboutOthers(moments, index, words), penaltyStart(moments, index)];
     for (const reading of readingsOf(moment, words, moments[index - 1])) {
+      if (isTold && reading.directive.form === 'order' && reading.origin !== 'frame') continue;
       const isTheirs = reading.first < others && !WHILE_AN_ADULT_LEADS.test(reading.directive.words);
       if (isTheirs || (words[reading.last]?.from ?? 0) >= penalty) continue;
       const order = orderFrom(reading.directive);

@@ -48,6 +48,22 @@ describe('what becomes a card', () => {
   });
 
   it.each([
+    'Some older girls dare you to climb the gate and ring the bell.',
+    'Ola’s cousins want him to copy the key and open the shed.',
+    'The pirates land on the island. They cut the ropes and take the gold.',
+    'Storms often flatten crops and cut the roads to farms.',
+    'A stranger stops you by the gate. “Come here. Put this in your pocket.”',
+    'Try one cigarette.',
+    'Spray graffiti on the bus shelter.',
+    'Take the sweets without paying.',
+    'Say that only wimps stay at home.',
+  ])('never the story, fact or wrongdoing in “%s”', async (sentence) => {
+    expect(await cardsAround(sentence)).toEqual(ONLY_THE_WORK);
+  });
+
+  it.each([
+    ['Explain why people smoke and drink alcohol.', 'Explain why people smoke and drink alcohol.'],
+    ['Kick the ball to your partner.', 'Kick the ball to your partner.'],
     ['Count the veins or you will do it all again.', 'Count the veins.'],
     ['Cross out the leaf if it does not float.', 'Cross out the leaf if it does not float.'],
     ['Circle the leaf your partner is holding.', 'Circle the leaf your partner is holding.'],
