@@ -40,7 +40,7 @@ function brokenWords(): string[] {
 }
 
 /** Checks the screen as it stands, in each colour scheme, and lets the test go on to the next. */
-export async function audit(page: Page, screen: string, schemes: ('dark' | 'light')[] = ['dark', 'light']) {
+export async function audit(page: Page, screen: string, schemes: readonly ('dark' | 'light')[] = ['dark', 'light']) {
   for (const colorScheme of schemes) {
     await page.emulateMedia({ colorScheme });
     await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))));
