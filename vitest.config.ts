@@ -1,5 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
+const globalSetup = 'scripts/before-tests.mjs';
+
 export default defineConfig({
   test: {
     testTimeout: 90_000,
@@ -9,13 +11,16 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'built server',
-          globalSetup: 'scripts/before-tests.mjs',
+          globalSetup,
           include: ['apps/server/test/*.test.ts'],
         },
       },
       // Core holds no state, and loading the library afresh for each file takes longer than the tests do.
       { extends: true, test: { name: 'core', include: ['packages/**/*.test.ts'], isolate: false } },
-      { extends: true, test: { name: 'server', include: ['apps/server/src/**/*.test.ts', 'evals/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'server', globalSetup, include: ['apps/server/src/**/*.test.ts', 'evals/**/*.test.ts'] },
+      },
     ],
   },
 });
