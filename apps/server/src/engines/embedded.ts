@@ -14,7 +14,7 @@ import { recentlyUsed } from './recently-used';
 const CONTEXT_TOKENS = 2048;
 /** The longest lesson with its draft. It takes memory, so it is made only when a revision first needs it. */
 const REVISING_TOKENS = 6144;
-/** Reading a job's instruction and examples is most of a call's time, so the tools' jobs stay read. Each costs memory and a second at the start. */
+/** Reading a job's instruction and examples is most of a call's time, so the latest jobs stay read. Each costs memory and a second at the start. */
 const JOBS_KEPT = 2;
 
 export interface EmbeddedEngine extends Engine {

@@ -1,4 +1,5 @@
 // Splits a sentence wherever the actor or the action changes, and keeps the clauses in which pupils act.
+import { wordCount } from '../text/words';
 import { bareOrder, isSubjectAlone, isTeachersOrder, namedActor, withoutRunUp, type Opening } from './actors';
 import type { Directive, Voice } from './directive';
 import { namedTask } from './named-task';
@@ -69,7 +70,6 @@ function piecesOf(sentence: string): Piece[] {
   return [...pieces, { joint, text: sentence.slice(start) }];
 }
 
-const wordCount = (text: string) => text.split(' ').length;
 const isBreak = (joint: string) => /then|[;>→/]/.test(joint);
 
 /** The same actor goes on to a new action, which makes sense on a card of its own. */

@@ -71,3 +71,5 @@ export function overlap(first: string, second: string): number {
 
 /** As 12,000. The first use of `toLocaleString` would cost a tap 30 ms. */
 export const thousands = (count: number): string => String(count).replace(/\B(?=(?:\d{3})+$)/g, ',');
+
+export const wordCount = (text: string): number => text.split(' ').length;

@@ -46,7 +46,7 @@ const OWN_WORDS =
   /^(?:stim(?:s|med|ming)?|adhd|aac|senco|camhs|rizz|sus|roblox|fortnite|minecraft|pokemon|tiktok|youtube|sparx|gcses?)$/;
 const LONGEST_WORD = 24;
 
-const sortedLetters = (word: string) => Array.from(word).sort().join('');
+export const sortedLetters = (word: string) => Array.from(word).sort().join('');
 
 /** Letters that children swap for the same sound, so that "fotosinthesis" is close to "photosynthesis". */
 const asItSounds = (word: string) =>

@@ -3,7 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import { capitalise, wordSet } from '../../text/words';
 import { FAMILIAR_WORDS, isRealWord } from './dictionary';
 import { NAMES, SLIPS, SLIPS_IN_CONTEXT } from './slips';
-import { createGuesser, guessCommonWord, usualSpelling } from './spelling';
+import { createGuesser, guessCommonWord, sortedLetters, usualSpelling } from './spelling';
 
 /** Words that are far commoner at school than in a dictionary's ranking. */
 const SCHOOL_WORDS = wordSet(`
@@ -37,14 +37,12 @@ const guessers = [
 
 const isName = (word: string) => nlp(word).has('(#FirstName|#LastName|#Place|#Demonym)');
 
-const lettersOf = (word: string) => Array.from(word).sort().join('');
-
 /** A short word that is only roughly like another is more likely a name or a local word: "chooks" is not "checks". */
 const isAStretch = (typed: string, { word, cost }: { word: string; cost: number }) =>
   typed.length < LONG_WORD &&
   cost > 0.5 &&
   (typed.length <= SHORTEST_WORD || distance(typed, word) > 1 || typed[0] !== word[0]) &&
-  lettersOf(typed) !== lettersOf(word);
+  sortedLetters(typed) !== sortedLetters(word);
 
 /** A doubled vowel is long, and a doubled consonant makes it short: "reeder" is not "redder". */
 const shortensTheVowel = (typed: string, word: string) =>

@@ -24,6 +24,4 @@ export interface Item {
 
 export const isJob = ({ role }: Item): boolean => role === 'job';
 
-export const wordCount = (text: string): number => text.split(' ').length;
-
 export const withoutAsides = (text: string): string => text.replace(/ ?(?:\([^()]*\)|\[[^[\]]*\])/g, '');

@@ -1,7 +1,8 @@
 // Splits a sentence at its commas and joining words. Every word ends up in one of the clauses.
 import nlp from 'compromise';
 import { withoutSubject, withPlainVerb } from '../address';
-import { withoutAsides, wordCount } from './item';
+import { wordCount } from '../../text/words';
+import { withoutAsides } from './item';
 import { hasAnObject, isAnOrder } from './orders';
 import { actionIn, DUE, EXTRA, FORBIDS, FORMAT, LEAD_IN } from './roles';
 

@@ -1,8 +1,8 @@
 // A sheet or a plan, line by line. A label such as "Length:" says what its line is, however the rest reads.
 import { sentencesOf } from '../../text/sentences';
-import { listOf, oneLine, uncapitalise, withoutFullStop } from '../../text/words';
+import { listOf, oneLine, uncapitalise, withoutFullStop, wordCount } from '../../text/words';
 import { withoutSubject } from '../address';
-import { isJob, wordCount, type Item } from './item';
+import { isJob, type Item } from './item';
 import { isAnOrder } from './orders';
 import { EXTRA } from './roles';
 import { asPart, itemsIn, OPENS_A_CHOICE } from './sentence';

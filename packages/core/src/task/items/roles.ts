@@ -1,7 +1,7 @@
 // What one clause of a task is, by its own words alone.
-import { withoutFullStop } from '../../text/words';
+import { withoutFullStop, wordCount } from '../../text/words';
 import { afterRunUp, withoutSubject } from '../address';
-import { withoutAsides, wordCount, type Item } from './item';
+import { withoutAsides, type Item } from './item';
 import { isAnOrder } from './orders';
 
 const LONGEST_RUN_UP = 5;

@@ -1,7 +1,7 @@
 // The items in one sentence, on both sides of a colon or a dash.
-import { withoutFullStop } from '../../text/words';
+import { withoutFullStop, wordCount } from '../../text/words';
 import { withoutSubject } from '../address';
-import { isJob, wordCount, type Item } from './item';
+import { isJob, type Item } from './item';
 import { clausesIn, ENCLOSED } from './joints';
 import { hasAnObject, isAnOrder } from './orders';
 import { EXTRA, itemOf } from './roles';

@@ -1,5 +1,6 @@
 // Only shorthand that has one meaning is spelt out. The rest stays as it was typed.
-const DAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
+import { weekdayIndex, WEEKDAYS } from '../../text/weekdays';
+
 const SHORT_DAY = /\b(?:mon|tues?|weds?|thu(?:rs?)?|fri)\b(?! (?!back|night|morning)[a-z]{4})/gi;
 
 const SPELT_OUT: readonly [short: RegExp, long: string][] = [
@@ -42,6 +43,7 @@ const SPELT_OUT: readonly [short: RegExp, long: string][] = [
 ];
 
 export const speltOut = (text: string): string =>
-  SPELT_OUT.reduce((spelt, [short, long]) => spelt.replace(short, long), text).replace(SHORT_DAY, (day) =>
-    DAYS.find((each) => each.toLowerCase().startsWith(day.slice(0, 3).toLowerCase()))!,
+  SPELT_OUT.reduce((spelt, [short, long]) => spelt.replace(short, long), text).replace(
+    SHORT_DAY,
+    (day) => WEEKDAYS[weekdayIndex(day)]!,
   );

@@ -1,7 +1,7 @@
 // In a plan written for the teacher, many orders are not the pupils' to follow.
-import { uncapitalise, withoutFullStop } from '../../text/words';
+import { uncapitalise, withoutFullStop, wordCount } from '../../text/words';
 import { afterRunUp, withoutSubject } from '../address';
-import { wordCount, type Item } from './item';
+import type { Item } from './item';
 
 const LONGEST_SHOWN = 14;
 const PUPILS = /\b(?:students|pupils|children|learners|kids|the (?:whole )?class)\b/i;

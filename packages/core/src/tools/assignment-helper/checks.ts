@@ -1,5 +1,5 @@
-import { wordCount } from '../../task/items/item';
 import { inASentence } from '../../task/named-work';
+import { wordCount } from '../../text/words';
 import { about, type Step } from './step';
 
 const LONGEST_LIST = 14;

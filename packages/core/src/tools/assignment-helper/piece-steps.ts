@@ -2,11 +2,10 @@
 import { TASK_KINDS } from '../../practice/task-kinds/kinds';
 import type { Piece } from '../../practice/task-kinds/pieces';
 import { countOf, wordsIn } from '../../task/amounts';
-import { wordCount } from '../../task/items/item';
 import { shareOut, sum } from '../../task/minutes';
 import { A_CLAUSE, inASentence, namedIn, orderFor, standingOf, type Named } from '../../task/named-work';
 import { usualStepsOf, withTopic } from '../../task/pieces';
-import { uncapitalise } from '../../text/words';
+import { uncapitalise, wordCount } from '../../text/words';
 import { checksFor } from './checks';
 import { stepFor } from './estimate';
 import { about, type Step } from './step';

@@ -2,7 +2,7 @@
 import { PLATFORM } from '../../practice/task-kinds/needs';
 import type { Piece } from '../../practice/task-kinds/pieces';
 import { wordsIn } from '../../task/amounts';
-import { isJob, withoutAsides, wordCount, type Item } from '../../task/items/item';
+import { isJob, withoutAsides, type Item } from '../../task/items/item';
 import { IN_A_PLACE } from '../../task/items/sentence';
 import {
   A_CLAUSE,
@@ -16,7 +16,7 @@ import {
 } from '../../task/named-work';
 import { partsIn, withoutParts } from '../../task/parts';
 import { withFullStop } from '../../text/sentences';
-import { capitalise } from '../../text/words';
+import { capitalise, wordCount } from '../../text/words';
 import { lastWord, madeBy, OWN_HOMEWORK, type Work } from './work';
 import { inWorkingOrder } from './working-order';
 

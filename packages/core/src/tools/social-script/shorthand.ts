@@ -1,12 +1,12 @@
 // Abbreviations written out, and the small words that notes drop put back.
 import { capitalise } from '../../text/words';
+import { weekdayIndex, WEEKDAYS } from '../../text/weekdays';
 
 export const DAY = String.raw`(?:(?:mon|tues|wednes|thurs|fri|satur|sun)days?)`;
 export const MONTH = String.raw`(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)`;
 export const DATE = String.raw`(?:${DAY}|\d{1,2}(?:st|nd|rd|th)? (?:of )?${MONTH}|${MONTH} \d{1,2}(?:st|nd|rd|th)?)\b`;
 export const CLOCK = String.raw`\d{1,2}(?:(?:[.:]\d\d)? ?[ap]m|[.:]\d\d)\b`;
 const SPAN = String.raw`(\d{1,2}(?:[.:]\d\d)?(?: ?[ap]m)?) ?[-–] ?(\d{1,2}(?:[.:]\d\d)?(?: ?[ap]m)?)(?= *$|,| (?:in|at|on) | ${DAY})`;
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 const KIND = String.raw`(?:(?:main|top|big|small|new|old|same|other|whole|school|sports|lunch|dinner|dining|picnic|quiet|calm|sensory|medical|changing|leisure|car|front|back|side|shallow|deep|red|blue|green|yellow|water|sun|swim(?:ming)?|spare|sleeping|reading|fire|book) ){0,2}`;
 const KNOWN_ONE = String.raw`(?:door|window|front(?! of (?!(?:the )?(?:coach|bus|line|queue)))|back|end|aisle|carpet|coach|bus|hall|gym|library|office|playground|yard|field|classroom|room(?! [\dA-Z]\d*\b| \d)|corner|area|cent(?:re|er)|entrance|gate|team|queue|row|table|canteen|cafeteria|corridor|intercom|menu|chalet|arena|exit|foyer|hallway|seaside|beach|zoo|farm|park|museum|castle|dentist|doctor|cinema|theatre|aquarium|pool)`;
 const ANY_ONE = String.raw`(?:hat|cap|coat|raincoat|towel|bottle|bag|tray|plate|apron|helmet|costume|badge|lanyard|snack|drink|book|toy|teddy|torch|ticket|sticker|plaster|cubicle|locker|seat ?belt|packed lunch|baby)`;
@@ -47,9 +47,7 @@ export const spelledOut = (note: string): string =>
     .replace(/\b(\d) ?hrs? ?(\d\d)\b(?! ?min)/g, '$1hr $2 minutes')
     .replace(/(\d|few) ?mins?\b/g, '$1 minutes')
     .replace(/(\d) ?hrs?\b/g, (_, digit: string) => `${digit} ${digit === '1' ? 'hour' : 'hours'}`)
-    .replace(/\b(?:mon|tues?|weds?|thur?s?|fri)\b/gi, (short) =>
-      WEEKDAYS.find((day) => day.startsWith(capitalise(short.toLowerCase().slice(0, 3))))!,
-    )
+    .replace(/\b(?:mon|tues?|weds?|thur?s?|fri)\b/gi, (short) => WEEKDAYS[weekdayIndex(short)]!)
     .replace(new RegExp(String.raw`\b${DAY}\b`, 'gi'), capitalise)
     .replace(/\b(?:sat|sun)(?= \d)/gi, (short) => (/a/i.test(short) ? 'Saturday' : 'Sunday'))
     .replace(/(day), (\w+day)$/, '$1 and $2')

@@ -3,11 +3,10 @@ import type { Load } from '../../practice/demands/demand';
 import { IN_THE_SETTING, IN_THE_WORDING } from '../../practice/demands/pressures';
 import { MANY_STEPS } from '../../practice/demands/whole-task';
 import { isAffirming } from '../../safety/affirming';
-import { wordCount } from '../../task/items/item';
 import type { SetTask } from '../../task/items/read';
 import { isLeftOut } from '../../task/left-out';
 import { fill } from '../../text/template';
-import { withoutFullStop } from '../../text/words';
+import { withoutFullStop, wordCount } from '../../text/words';
 import { isOnTime, saysTheSame } from './loads';
 import type { Row } from './rows';
 

@@ -1,13 +1,12 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import { SIGNS } from '../../practice/demands/demand';
 import { AT_AN_ALARM } from '../../practice/demands/whole-task';
-import { wordCount } from '../../task/items/item';
 import { readTask } from '../../task/items/read';
 import { isLeftOut } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { shortName } from '../../task/naming';
 import { sentencesOf, withFullStop } from '../../text/sentences';
-import { capitalise, oneLine } from '../../text/words';
+import { capitalise, oneLine, wordCount } from '../../text/words';
 import { aroundTheSteps, fromItsLength, type Placed } from './around';
 import { HEADINGS, type taskAnalysis } from './form';
 import { grid } from './grid';

@@ -5,10 +5,10 @@ import { METHODS } from '../../practice/demands/methods';
 import { findTaskKind, kindOfOrder } from '../../practice/task-kinds/kinds';
 import { stepKindByVerb, type StepKindId } from '../../practice/task-kinds/step-kinds';
 import { withPlainVerb } from '../../task/address';
-import { isJob, wordCount, type Item } from '../../task/items/item';
+import { isJob, type Item } from '../../task/items/item';
 import type { SetTask } from '../../task/items/read';
 import { usualStepsOf } from '../../task/pieces';
-import { capitalise, uncapitalise, withoutFullStop } from '../../text/words';
+import { capitalise, uncapitalise, withoutFullStop, wordCount } from '../../text/words';
 
 export interface Row {
   /** With no full stop. */

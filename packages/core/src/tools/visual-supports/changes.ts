@@ -1,8 +1,8 @@
 // What is changing and what is not, read clause by clause in the teacher's words.
 import { hasFiniteVerb } from '../../account/grammar';
 import { sentencesOf } from '../../text/sentences';
-import { capitalise, uncapitalise, withoutFullStop } from '../../text/words';
-import { MOST_WORDS, nameLabel, size } from './labels';
+import { capitalise, uncapitalise, withoutFullStop, wordCount } from '../../text/words';
+import { MOST_WORDS, nameLabel } from './labels';
 
 /** `off` does not happen, and `usual` gives way to something `new`. */
 export type Role = 'usual' | 'off' | 'away' | 'new' | 'same';
@@ -55,7 +55,7 @@ const inside = (label: string, typed: string) => (typed.includes(label) ? label 
 function joined(subject: string | undefined, joint: string, words = ''): string | undefined {
   const label = nameLabel(words);
   const both = subject && label && `${subject}${joint} ${inside(label, words)}`;
-  return both && size(both) <= MOST_WORDS ? both : label;
+  return both && wordCount(both) <= MOST_WORDS ? both : label;
 }
 
 const swapped = (subject: string, joint = '', now = '', usually = ''): Found => {
@@ -66,7 +66,7 @@ const swapped = (subject: string, joint = '', now = '', usually = ''): Found => 
   ];
 };
 
-const collector = (words?: string) => thing(words) && size(thing(words)!) <= 2 && `${thing(words)} collects me`;
+const collector = (words?: string) => thing(words) && wordCount(thing(words)!) <= 2 && `${thing(words)} collects me`;
 
 /** The first that fits a clause reads it. */
 const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [

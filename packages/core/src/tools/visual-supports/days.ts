@@ -1,11 +1,11 @@
 // Boards that span days: a week's pattern, or the days left until something.
 import type { Kit } from '../../compose/kit';
 import { capitalise } from '../../text/words';
+import { weekdayIndex, WEEKDAYS } from '../../text/weekdays';
 import { card, type Board } from './cards';
 import { nameLabel } from './labels';
 import { NUMBER, valueOf } from './times';
 
-const DAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 const DAY = /\b(?:mon(?:day)?|tue(?:s(?:day)?)?|wed(?:s|nesday)?|thu(?:rs?(?:day)?)?|fri(?:day)?)s?\b/gi;
 
 const ON_ONE_DAY =
@@ -17,7 +17,7 @@ function oneDayIn(text: string): { day: string; label: string }[] {
   const [, thing, on] = (ASKS_DAILY.test(text) && ON_ONE_DAY.exec(text)) || [];
   const label = nameLabel(thing?.replace(/^.*\b(?:has|have|goes to) /, ''));
   return label && on
-    ? DAYS.map((day) => ({ day, label: day === capitalise(on.toLowerCase()) ? label : 'Not today' }))
+    ? WEEKDAYS.map((day) => ({ day, label: day === capitalise(on.toLowerCase()) ? label : 'Not today' }))
     : [];
 }
 
@@ -25,9 +25,7 @@ function oneDayIn(text: string): { day: string; label: string }[] {
 function weekIn(text: string): { day: string; label: string }[] {
   const labels = new Map<string, string>();
   for (const piece of text.split(/[,;\n.]|: (?=[^,]*,)(?<!day: )/)) {
-    const days = (piece.match(DAY) ?? []).map((day) =>
-      DAYS.findIndex((each) => each.startsWith(capitalise(day.toLowerCase().slice(0, 3)))),
-    );
+    const days = (piece.match(DAY) ?? []).map((day) => weekdayIndex(day));
     const isRange =
       days.length === 2 && /day ?(?:to|[-–]) ?\w|\b(?:mon|tue|wed)\w* ?(?:to|[-–]) ?(?:tue|wed|thu|fri)/i.test(piece);
     const words = piece
@@ -38,11 +36,12 @@ function weekIn(text: string): { day: string; label: string }[] {
       );
     const label = days.length > 0 && nameLabel(words.replace(/^.*\bs?he(?:['’]s| goes| has)? /i, ''));
     if (!label) continue;
-    for (const day of isRange ? DAYS.slice(days[0], days[1]! + 1) : days.map((at) => DAYS[at]!)) labels.set(day, label);
+    for (const day of isRange ? WEEKDAYS.slice(days[0], days[1]! + 1) : days.map((at) => WEEKDAYS[at]!))
+      labels.set(day, label);
   }
   return new Set(labels.values()).size < 2 || labels.size < 3
     ? []
-    : DAYS.filter((day) => labels.has(day)).map((day) => ({ day, label: labels.get(day)! }));
+    : WEEKDAYS.filter((day) => labels.has(day)).map((day) => ({ day, label: labels.get(day)! }));
 }
 
 export async function weekBoard(text: string, kit: Kit): Promise<Board | undefined> {

@@ -2,7 +2,7 @@
 import { NAMED_ACTIVITIES } from '../../practice/visuals/activities';
 import { isAffirming } from '../../safety/affirming';
 import { isLeftOut } from '../../task/left-out';
-import { capitalise, oneLine, withoutFullStop } from '../../text/words';
+import { capitalise, oneLine, withoutFullStop, wordCount } from '../../text/words';
 
 export const MOST_WORDS = 4;
 const POSSESSIVE = /\b(?:his|her|their|your) (?!(?:up|to|an?|the|in|at|on|out|back|and|if|when)\b)(?=\w)/gi;
@@ -18,8 +18,6 @@ const NO_THING =
 const DANGLES = /\b(?:and|or|with|to|for|from|of|is|are|at|in|by)$/i;
 const WHO_DOES_IT =
   /^(?:(?:s?he|they|we|you|everyone|(?:the )?(?:class|kids|children|students|pupils))(?: all)?(?:['’](?:ll|re)| will| would| can| could| may| should| must)? |(?:will|should|must|can|could) )?(?:(?:needs?|has|have|is meant|is supposed|(?:are |is )?going) to (?=[a-z]+ |[a-z]+$)(?!the |an? ))?/i;
-
-export const size = (text: string): number => text.split(' ').length;
 
 /** Ways to say the same in fewer words, most faithful first. */
 function shorter(phrase: string): string[] {
@@ -52,7 +50,7 @@ export function asLabel(words: string): string | undefined {
   );
   if (!/\p{L}|\d/u.test(phrase) || !isAffirming(phrase) || isLeftOut(phrase)) return undefined;
   const forms = shorter(phrase);
-  const label = forms.find((form) => size(form) <= MOST_WORDS) ?? forms[1]!;
+  const label = forms.find((form) => wordCount(form) <= MOST_WORDS) ?? forms[1]!;
   return /^ipad/i.test(label) ? label.replace(/^ipad/i, 'iPad') : capitalise(label.replace(/\bpe\b/, 'PE'));
 }
 
@@ -90,7 +88,7 @@ const NOT_IN_A_NAME =
 export function nameLabel(words = ''): string | undefined {
   const label = asLabel(words.trim());
   return label &&
-    size(label) <= MOST_WORDS &&
+    wordCount(label) <= MOST_WORDS &&
     !NOT_IN_A_NAME.test(label) &&
     !NO_THING.test(label) &&
     !DANGLES.test(label)

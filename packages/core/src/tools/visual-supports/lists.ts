@@ -2,7 +2,8 @@
 import { isEverydayVerb, plainVerb } from '../../account/grammar';
 import { typedLists, type TypedList } from '../../account/listed';
 import { UnusableInput } from '../../compose/plan';
-import { MOST_WORDS, size, stepLabel, withoutDoer } from './labels';
+import { wordCount } from '../../text/words';
+import { MOST_WORDS, stepLabel, withoutDoer } from './labels';
 import { A_CLOCK_TIME, AN_ACCOUNT, isOrder, isPlain, isTold, runIn, type Kind } from './runs';
 
 interface Listed {
@@ -30,13 +31,14 @@ function kindBefore(lead: string): Kind | undefined {
 
 /** A step too long for one card may be two things that happen. */
 function asSteps(piece: string): string[] {
-  if (size(withoutDoer(piece).replace(/\b(?:the|an?|his|her) /g, '')) <= MOST_WORDS) return [piece];
+  if (wordCount(withoutDoer(piece).replace(/\b(?:the|an?|his|her) /g, '')) <= MOST_WORDS) return [piece];
   const [now = '', meanwhile] = piece.split(WHILE);
-  if (meanwhile && size(meanwhile) > 2 && !/^\d/.test(meanwhile)) return [now, meanwhile.replace(/^they /, 'adults ')];
+  if (meanwhile && wordCount(meanwhile) > 2 && !/^\d/.test(meanwhile))
+    return [now, meanwhile.replace(/^they /, 'adults ')];
   const [either, or] = piece.split(' or ');
   if (either && or && isOrder(or)) return [either, `Or: ${or}`];
   const halves = piece.split(' and ');
-  return halves.length === 2 && halves.every((half) => isOrder(half) && size(half) > 1) ? halves : [piece];
+  return halves.length === 2 && halves.every((half) => isOrder(half) && wordCount(half) > 1) ? halves : [piece];
 }
 
 const asOptions = (run: string[]) =>
@@ -50,7 +52,7 @@ function looksLikeAList(pieces: string[], { items, isMarked }: TypedList): boole
   const isAnAccount = AN_ACCOUNT.test(pieces.filter(isTold).length * 3 >= pieces.length ? items.join(' ') : pieces[0]!);
   return (
     !isAnAccount &&
-    pieces.every((piece) => size(piece) <= LONGEST_ITEM) &&
+    pieces.every((piece) => wordCount(piece) <= LONGEST_ITEM) &&
     pieces.filter(isPlain).length * 2 > pieces.length - Number(isMarked)
   );
 }
@@ -79,7 +81,7 @@ function listFrom(list: TypedList, wanted?: Kind): Listed | undefined {
   const items = itemsOf(cards);
   // What is left of a list built round masking is no board.
   if (items.length < Math.max(fewest, pieces.length * LEAST_KEPT)) return undefined;
-  const hasSteps = pieces.some((piece) => isOrder(piece) && size(piece) > 2);
+  const hasSteps = pieces.some((piece) => isOrder(piece) && wordCount(piece) > 2);
   return { items, kind: kind === 'reminder' && hasSteps ? 'sequence' : kind };
 }
 

@@ -4,9 +4,9 @@ import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import { MESSAGES, MESSAGES_IN_A_LIST } from '../../practice/visuals/messages';
 import { sentencesOf } from '../../text/sentences';
-import { withoutFullStop } from '../../text/words';
+import { withoutFullStop, wordCount } from '../../text/words';
 import { card } from './cards';
-import { asLabel, MOST_WORDS, nameLabel, size } from './labels';
+import { asLabel, MOST_WORDS, nameLabel } from './labels';
 
 const SENTENCES_READ = 12;
 const LONGEST_SENTENCE = 400;
@@ -59,7 +59,7 @@ const usualFor = (piece: string) =>
 function wordingOf(piece: string, usual: string | undefined, isInAList: boolean): string | undefined {
   const said = inFirstPerson(piece);
   const wanted = said && WANTS.exec(said)?.[1];
-  if (said && size(said) <= MOST_WORDS && !(usual && /^\w+ing\b/.test(wanted ?? ''))) return asLabel(said);
+  if (said && wordCount(said) <= MOST_WORDS && !(usual && /^\w+ing\b/.test(wanted ?? ''))) return asLabel(said);
   if (usual && !PARTICULAR_HELP.test(wanted ?? piece)) return usual;
   if (said) return nameLabel(wanted) ?? asLabel(said.replace(/^I (?:am )?/, ''));
   if (ONE_THING.test(piece)) return asLabel(`I need ${piece}`);
@@ -73,7 +73,7 @@ async function messageCard(typed: string, isInAList: boolean, kit: Kit): Promise
     .replace(RESTATED, '');
   const [, usual, picture] = usualFor(piece) ?? [];
   const text = wordingOf(piece, usual, isInAList);
-  return text && size(text) <= MOST_WORDS ? [picture ? { text, picture } : await card(kit, text)] : [];
+  return text && wordCount(text) <= MOST_WORDS ? [picture ? { text, picture } : await card(kit, text)] : [];
 }
 
 async function listedIn(sentence: string, kit: Kit): Promise<Draft[]> {

@@ -2,7 +2,8 @@
 import { isEverydayVerb, plainVerb } from '../../account/grammar';
 import type { TypedList } from '../../account/listed';
 import { firstWord } from '../../lesson/verbs';
-import { MOST_WORDS, size, withoutDoer } from './labels';
+import { wordCount } from '../../text/words';
+import { MOST_WORDS, withoutDoer } from './labels';
 
 export type Kind = 'sequence' | 'choice' | 'reminder';
 
@@ -57,17 +58,17 @@ export const isPlain = (piece: string) =>
   isTold(piece) ||
   /^\w{2,}ing\b/.test(piece) ||
   A_CLOCK_TIME.test(piece) ||
-  size(piece.replace(/\b(?:the|an?|his|her) | \(.*/g, '')) <= MOST_WORDS;
+  wordCount(piece.replace(/\b(?:the|an?|his|her) | \(.*/g, '')) <= MOST_WORDS;
 
 /** A safety rule at the end of a step gets its own card, so that shortening the step cannot lose it. */
 function withRuleApart(item: string): string[] {
-  const rule = size(item) > MOST_WORDS + 1 || /\(| but /.test(item) ? A_SAFETY_RULE.exec(item) : null;
+  const rule = wordCount(item) > MOST_WORDS + 1 || /\(| but /.test(item) ? A_SAFETY_RULE.exec(item) : null;
   return rule?.index ? [item.slice(0, rule.index), rule[1]!] : [item];
 }
 
 /** The first item without the words that lead up to it. */
 function opening(piece: string): { item: string; kind?: Kind } | undefined {
-  if (isEverydayVerb(firstWord(piece)) && size(piece) <= MOST_WORDS && !/ (?:is|are|goes) /.test(piece))
+  if (isEverydayVerb(firstWord(piece)) && wordCount(piece) <= MOST_WORDS && !/ (?:is|are|goes) /.test(piece))
     return undefined;
   const leads = LEADS.flatMap(([kind, lead]) =>
     [...piece.matchAll(lead)].map(({ 0: words, index }) => ({ kind, end: index + words.length })),
