@@ -1,4 +1,5 @@
 // A network with one hidden layer, fitted by stochastic gradient descent. A seed makes it repeatable.
+import { seededRandom, shuffled } from '../seeded-random';
 
 export interface Row {
   /** The features that are not 0, and their values in the same order. */
@@ -13,10 +14,6 @@ const UNITS = 10;
 const PASSES = 60;
 const FIRST_RATE = 0.01;
 const DECAY_PER_PASS = 0.07;
-
-function seededRandom(seed: number): () => number {
-  return () => (seed = (Math.imul(seed, 1664525) + 1013904223) >>> 0) / 2 ** 32;
-}
 
 /** `dropout` has each feature's chance of being hidden from a step, so that no verdict rests on one feature. */
 export function fitNetwork(rows: readonly Row[], dropout: readonly number[], seed: number) {
@@ -56,8 +53,7 @@ export function fitNetwork(rows: readonly Row[], dropout: readonly number[], see
   for (let pass = 0; pass < PASSES; pass++) {
     const left = 1 - pass / PASSES;
     for (const weights of inputs) weights.set(weights.map((weight) => weight * (1 - DECAY_PER_PASS * left)));
-    const shuffled = rows.map((row) => ({ row, place: random() })).sort((a, b) => a.place - b.place);
-    for (const { row } of shuffled) learn(row, FIRST_RATE * left);
+    for (const row of shuffled(rows, random)) learn(row, FIRST_RATE * left);
   }
   return { inputs, biases, output, bias };
 }
