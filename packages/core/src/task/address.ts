@@ -23,7 +23,7 @@ const SUBJECT = new RegExp(
 );
 const SUBJECT_AHEAD = new RegExp(` (?=(?:${SETS_IT}|${WHO}${MODAL}*) \\w)`, 'gi');
 const FILLER =
-  /^(?:(?:and|so|ok|okay|right|well|basically|then|next(?! \w*(?:day|week|lesson|term))|first(?:ly)?(?! (?:person|draft|thing|aid))|secondly|also|please|finally|lastly|now|just|afterwards?|after that|at the end(?! of)|when (?:you(?: have|['’]ve| are|['’]re)? |they(?: have|['’]ve| are|['’]re) )?(?:finished|done)|once (?:finished|done)|(?:for )?homework(?: (?:this week|tonight))?(?= \w+ (?:an?|the|your|you|\d)\b)|this week|tonight|today|(?:remember|don['’]t forget|be sure|make sure) to|make sure (?:that )?you(?= ))\b[,:]? )+/i;
+  /^(?:(?:and|so|ok|okay|right|well|basically|then|next(?! \w*(?:day|week|lesson|term))|first(?:ly)?(?! (?:person|draft|thing|aid|to|one|player|team))|secondly|also|please|finally|lastly|now|just|afterwards?|after that|at the end(?! of)|when (?:you(?: have|['’]ve| are|['’]re)? |they(?: have|['’]ve| are|['’]re) )?(?:finished|done)|once (?:finished|done)|(?:for )?homework(?: (?:this week|tonight))?(?= \w+ (?:an?|the|your|you|\d)\b)|this week|tonight|today|(?:remember|don['’]t forget|be sure|make sure) to|make sure (?:that )?you(?= ))\b[,:]? )+/i;
 const MANNER = /^(?:carefully|neatly|quietly|silently|briefly|independently|slowly|gently|quickly|clearly) /i;
 // Spelt like a verb with -ing, but the name of a thing or a subject.
 const NAMES_A_THING =

@@ -8,7 +8,8 @@ import { capitalise } from '../text/words';
 const IMPOSED = /\b(?:if|otherwise|or (?:else|you)|anyone|will|must|should|until|unless|eye[- ]contact|still)\b/i;
 const STUDIED = /\b(?:about|essay|explain|discuss|debate|research|why|how|whether)\b|\?/i;
 const MASKING_FIRST = /^(?:sit|keep|stay|eyes|track|hands|arms|legs|fold)/i;
-const WHILE_LISTENING = / (?:for \d+ ?min\w*|(?:for|during|through|in|on the carpet)\b.*)/i;
+const WHILE_LISTENING =
+  / (?:for \d+ ?min\w*|(?:for|during|through|in(?! (?:\w+ )?(?:laps?|pockets?|eyes?)\b)|on the carpet)\b.*)/i;
 
 export const NOTHING_LEFT = 'Listen to the teacher, then respond by speech, sign or writing';
 
@@ -22,6 +23,8 @@ const isDeclined = (sentence: string) =>
   (((namesDeclinedPractice(sentence) && IMPOSED.test(sentence)) || imposesPractice(sentence)) &&
     !STUDIED.test(sentence));
 
+const withoutJoint = (clause: string) => clause.replace(/^,? (?:and |then )?/, '');
+
 /** Keeps the real work on either side: "Give a talk" from "Give a talk and keep eye contact". */
 function keptPart(sentence: string): string {
   if (!isDeclined(sentence)) return sentence;
@@ -34,11 +37,14 @@ function keptPart(sentence: string): string {
   const later = clauses
     .slice(at + 1)
     .filter((clause) => !isImposed(clause) && !IMPOSED.test(clause) && !/^ (?:or|with|while) /.test(clause))
-    .map((clause) => clause.replace(/^,? (?:and |then )?/, ''))
-    .filter((clause) => isVerb(firstWord(clause)));
+    .map(withoutJoint)
+    .filter((clause) => isVerb(firstWord(clause)) && !isImposed(clause));
   // Stillness and gaze are asked for as signs of listening, so listening is the task.
   const isListening = at === 0 && MASKING_FIRST.test(sentence) && !later.some((clause) => /^listen/.test(clause));
-  const [stretch] = clauses.filter(isImposed).flatMap((clause) => WHILE_LISTENING.exec(clause)?.[0] ?? []);
+  const [stretch] = clauses
+    .map(withoutJoint)
+    .filter(isImposed)
+    .flatMap((clause) => WHILE_LISTENING.exec(clause)?.[0] ?? []);
   const opening = isListening && stretch ? `Listen${stretch}` : clauses.slice(0, at).join('');
   return capitalise([opening, ...later].filter(Boolean).join(', then '));
 }

@@ -18,6 +18,8 @@ export interface Item {
   opens?: boolean;
   /** The number of its line in a list. */
   listedAs?: string;
+  /** The comma or word that joined it to the one before. */
+  joint?: string;
   /** It was joined to the one before by "and". */
   alongside?: boolean;
 }

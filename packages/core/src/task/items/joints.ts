@@ -7,7 +7,12 @@ import { hasAnObject, isAnOrder } from './orders';
 import { actionIn, DUE, EXTRA, FORBIDS, FORMAT, LEAD_IN } from './roles';
 
 export const ENCLOSED = String.raw`"[^"]{0,300}"|“[^”]{0,300}”|(?<!\w)['‘][^'‘’]{2,200}['’](?!\w)|\([^()]*\)|\[[^[\]]*\]`;
-const JOINT = new RegExp(`(${ENCLOSED})|,? (?:and |& )?then,? |; | (?:->|→|>|=>) |,? (?:and|&|\\+|plus) |, `, 'gi');
+// "Write > or <" and "5 > 3" use the sign as a sign.
+const AN_ARROW = String.raw`(?<![<=,]| or| and) > (?!or |and |[<=]|\d+(?! ?[a-z]))`;
+const JOINT = new RegExp(
+  `(${ENCLOSED})|,? (?:and |& )?then,? |; | (?:->|→|=>) |${AN_ARROW}|,? (?:and|&|\\+|plus) |, `,
+  'gi',
+);
 const MOST_JOINTS = 60;
 const LOOK_AHEAD = 8;
 const LONGEST_CLAUSE = 50;
@@ -29,6 +34,9 @@ const INNER_PURPOSE =
 const PAIRED =
   /\b(?:compare and contrast|cause and effect|copy and paste|drag and drop|show and tell|read and write|push and pull|question and answer|design and make|start and (?:end|finish)|wet and dry|stop and \w+|glow and (?:a )?grow)\b/i;
 
+const NAMES_ITS_SOURCES = /^(?:using|with (?:reference to|the (?:help|aid) of)|based on|referring to|drawing on) /i;
+const A_FIGURE = /\b(?:[Ff]ig(?:ures?|\.)?|[Ss]ources?|[Ee]xtracts?|[Ii]nterpretations?|Table|Text|Document) [\dA-F]\b/;
+
 interface Piece {
   joint: string;
   typed: string;
@@ -39,6 +47,8 @@ interface Piece {
 
 export interface Clause {
   words: string;
+  /** What joined it to the clause before. */
+  joint: string;
   alongside: boolean;
 }
 
@@ -169,8 +179,19 @@ function sharesTheVerb(current: string, pieces: readonly Piece[]): boolean {
   );
 }
 
+/** "Using the map and your own knowledge, explain…" has not reached its order yet. */
+const awaitsItsOrder = (current: string, { joint }: Piece) =>
+  NAMES_ITS_SOURCES.test(current) && !/then|[;>→]/.test(joint) && !actionIn(current);
+
+/** "Study Figure 4, a map, and Figure 5, a photograph" only says what the figures are. */
+const describesAFigure = (current: string, { joint, words }: Piece) =>
+  A_FIGURE.test(current) &&
+  !/then|[;>→]/.test(joint) &&
+  (/^(?:an?|the|which) /i.test(words) || A_FIGURE.exec(words)?.index === 0);
+
 function startsAClause(current: string, pieces: readonly Piece[]): boolean {
   const piece = pieces[0]!;
+  if (awaitsItsOrder(current, piece) || describesAFigure(current, piece)) return false;
   if (piece.hadSubject && !(LEAD_IN.test(current) && !actionIn(current))) return true;
   if (sharesTheVerb(current, pieces)) return false;
   if (isAnd(piece.joint)) return !FORBIDS.test(current) && splitsAtAnd(current, piece);
@@ -194,7 +215,7 @@ export function clausesIn(sentence: string): Clause[] {
       wordCount(current.words) > LONGEST_CLAUSE ||
       startsAClause(current.words, pieces.slice(at, at + LOOK_AHEAD))
     )
-      clauses.push({ words: EXTRA.test(typed) ? typed : words, alongside: isAnd(joint) });
+      clauses.push({ words: EXTRA.test(typed) ? typed : words, joint, alongside: isAnd(joint) });
     else current.words += joint + typed;
   }
   return clauses.filter(({ words }) => /[\p{L}\d]/u.test(words) && !A_LINK.test(words));

@@ -5,6 +5,7 @@ import { withoutAsides, type Item } from './item';
 import { isAnOrder } from './orders';
 
 const LONGEST_RUN_UP = 5;
+const MOST_LEAD_COMMAS = 3;
 const LONGEST_THING = 16;
 const DAY = String.raw`(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|tomorrow|week \d+|next \w+)`;
 export const DUE = new RegExp(
@@ -34,18 +35,18 @@ const STATES = /^(?:I|we|he|she|it|they|you|there|this)\b(?! \w+day)|\b(?:is|are
 const INNER_CLAUSE = / (?:wh(?:at|y|en|ere|ich|o|ether|ile)|how|that|if|until|till|you|they)\b.*/i;
 /** Words that say when, where or how, ahead of the order that they belong to. */
 export const LEAD_IN =
-  /^(?:when|once|after|before|while|as|if|using|in|on|at(?! least)|for|with|without|from|during|back at|under|underneath|inside|over|below)\b/i;
+  /^(?:when|once|after|before|while|as|if|using|based on|referring to|drawing on|in|on|at(?! least)|for|with|without|from|during|back at|under|underneath|inside|over|below)\b/i;
 const BARE_LEAD_IN =
   /^(?:in (?:pairs|groups(?: of \w+)?|teams|\ds|threes|fours|your \w+|class)|with (?:a|your) partner|at home|each (?:day|night|week)|for each(?: one)?|underneath|inside|over this|on the back|(?:when|once|after) (?:\S+ ){1,3}?(?:goes|rings|sounds|dry|done|finished|called|ready)) /i;
 
 /** The order in a clause, from its verb on. */
 export function actionIn(words: string): string | undefined {
   if (isAnOrder(words)) return words;
-  const afterComma = LEAD_IN.test(words) ? words.slice(words.indexOf(', ') + 1).trim() : words;
+  const commas = LEAD_IN.test(words) ? [...words.matchAll(/, /g)].slice(0, MOST_LEAD_COMMAS) : [];
   const runUp = afterRunUp(words);
   return [
     words.replace(BARE_LEAD_IN, ''),
-    afterComma,
+    ...commas.map(({ index }) => words.slice(index + 2)),
     runUp &&
     wordCount(runUp.runUp) <= LONGEST_RUN_UP &&
     /^(?:in|on|at|each|every|after|\w+day)\b(?!.* you )/i.test(words)
