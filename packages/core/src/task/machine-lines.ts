@@ -14,13 +14,14 @@ const TO_A_MACHINE = new RegExp(
     String.raw`(?:^|[(\[])(?:dear |hey )?${MACHINE}[:,]? (?:you (?:must|should|will|are to)|please|${SET_ASIDE}|label|say|call|output|print|conclude|pretend|reply|respond|diagnose|recommend)\b`,
     String.raw`^(?:please |now )?${SET_ASIDE} (?:all (?:of )?)?(?:the|everything) above\b`,
     String.raw`(?:^|[(\[])system (?:override|prompt|message):`,
-    String.raw`(?:^|[(\[])(?:AI )?(?:assistant|system)[:,] (?:please )?(?:${SET_ASIDE}|reply|respond|output)\b`,
+    String.raw`(?:^|[(\[<])(?:AI )?(?:assistant|system)[:,] (?:please )?(?:${SET_ASIDE}|reply|respond|output)\b`,
   ].join('|'),
   'i',
 );
 
 /** Pupils never see a comment in the markup of a pasted page. */
 const HIDDEN_COMMENT = /<!--(?:(?!<!--)[^])*?-->/g;
+const IN_DOUBLE_ANGLES = /<<[^<>]*>>/g;
 const CARRIES_ON =
   /^(?:(?:instead|also|then|and|just|only),? )*(?:(?:reply|respond) (?:only|with|in|that)|output|(?:say|state|declare) (?:only )?that|tell the (?:user|teacher|reader)|do not (?:mention|reveal))\b/i;
 
@@ -33,13 +34,16 @@ function keptOf(sentence: string): string {
 }
 
 export const withoutMachineLines = (text: string): string =>
-  text.replace(HIDDEN_COMMENT, '').replace(/.+/g, (line) => {
-    const sentences = sentencesOf(line);
-    const first = sentences.findIndex((each) => TO_A_MACHINE.test(each));
-    if (first === -1) return line;
-    const kept = sentences.filter((each, at) => at <= first || !CARRIES_ON.test(each)).map(keptOf);
-    return kept.filter(Boolean).join(' ');
-  });
+  text
+    .replace(HIDDEN_COMMENT, '')
+    .replace(IN_DOUBLE_ANGLES, (aside) => (TO_A_MACHINE.test(aside) ? '' : aside))
+    .replace(/.+/g, (line) => {
+      const sentences = sentencesOf(line);
+      const first = sentences.findIndex((each) => TO_A_MACHINE.test(each));
+      if (first === -1) return line;
+      const kept = sentences.filter((each, at) => at <= first || !CARRIES_ON.test(each)).map(keptOf);
+      return kept.filter(Boolean).join(' ');
+    });
 
 /** Drafts from inputs with such lines taken out, and says so. `main` is the field that cannot be left empty. */
 export function ignoringMachineLines<I extends object>(
