@@ -3,7 +3,7 @@ import { capitalise, listOf, oneLine, uncapitalise, withoutFullStop } from '../t
 import { OBJECT_FOLLOWS } from './clauses';
 import { LIKELY, type Directive } from './directive';
 import type { Moment } from './lesson';
-import { baseVerb, firstWord, isDoingVerb } from './verbs';
+import { baseVerb, firstWord, isDoingVerb, opensWithAction } from './verbs';
 
 const inBaseForm = (clause: string) => {
   const verb = firstWord(clause);
@@ -15,8 +15,8 @@ function withBaseVerbs(words: string): string {
   const ending = /(?:ing|s)$/.exec(firstWord(words))?.[0];
   const based = inBaseForm(words);
   if (!ending || based.toLowerCase() === words.toLowerCase()) return based;
-  return based.replace(/(?<=(?:\band|\bor|\bthen|,) )\w+\b.{0,10}/g, (rest, at: number) => {
-    const verb = firstWord(rest);
+  return based.replace(/(?<=(?:\band|\bor|\bthen|,) )\w+/g, (verb, at: number) => {
+    const rest = based.slice(at, at + verb.length + 10);
     const isPaired = /^\w+(?:, \w+)*,?(?: and| or)? $|\b(?:along|up|down|out|back|it|them|\w+ly),? and $|, then $/.test(
       based.slice(0, at),
     );
@@ -27,7 +27,7 @@ function withBaseVerbs(words: string): string {
         ending === 'ing' ||
         OBJECT_FOLLOWS.test(rest) ||
         /^\w+ (?:\w+ly|through|across|along|over|off|away)\b/.test(rest));
-    return isVerbHere ? inBaseForm(rest) : rest;
+    return isVerbHere ? inBaseForm(verb) : verb;
   });
 }
 
@@ -50,11 +50,14 @@ function toSecondPerson(words: string): string {
     .replace(PUPILS_OWN, 'your')
     .replace(/\b(?:themselves|(?:him|her)self)\b/gi, 'yourself')
     .replace(/\btheirs\b/gi, 'yours')
-    .replace(/\bof its own\b/g, 'of your own')
-    .replace(/ and to (?=\w+ (?:the|an?|how|what|your|it|them)\b)/, ' and ')
+    .replace(
+      /(?<=^(?:explain|present|perform|share|show|measure) )its(?! (?:effect|meaning|purpose|length|height|mass))\b|(?<=\bof )its(?= own\b)/gi,
+      'your',
+    )
+    .replace(/(?<=\bas many .{1,40} as )it can\b/, 'you can')
     .replace(/ and (?:must|should|will) /, ' and ')
     .replace(
-      /\b(next to|beside|opposite|in front of|around|(?:that|which) (?:hits?|stress(?:es)?|worr(?:y|ies)|scares?|helps?|confuses?|inspires?)|bother\w*|surpris\w+|interest\w*|matter\w* (?:most )?to|important to|reminds?|makes? (?=them (?:feel|think))) ?them\b/g,
+      /\b(next to|beside|opposite|in front of|around|(?:that|which) (?:hits?|stress(?:es)?|worr(?:y|ies)|scares?|helps?|confuses?|inspires?|suits?)|bother\w*|surpris\w+|interest\w*|matter\w* (?:most )?to|(?:important|kind) to|reminds?|makes? (?=them (?:feel|think))) ?them\b/g,
       (_, words: string) => `${words.trim()} you`,
     )
     .replace(/\bhim(?: or |\/)her\b/gi, 'you')
@@ -62,17 +65,20 @@ function toSecondPerson(words: string): string {
       /\b(?:he(?: or |\/)she|they)\b(?= ?(?:['’](?:ve|d|ll)|have|had|can|could|would|will|might|think|thought|know|feel|felt|want|need|like|see|saw|hear|notice|learn|found|find|got|get|made|chose|did|do|agree|read|wrote|use|work|go|finish|observe|predict|remember|just|already|roll|play|collect|creat|infer|put|pick|wish|plan|chang|enjoy|discover|measur|record|come|meet|walk|listen|watch|believe|live|should|must|drew|built|lost|spent|missed|are \w+ing))/gi,
       'you',
     )
-    .replace(/^((?:(?!\w{3}[^s]s\b)[^])*?)\bthey\b(?! (?:are|were)\b|['’]re (?:all|\w+ed))/i, '$1you')
+    .replace(/^((?:(?!\w{3}[^s]s\b(?<!happens))[^])*?)\bthey\b(?! (?:are|were)\b|['’]re (?:all|\w+ed))/i, '$1you')
     .replace(/\byou (?:has|is)\b/g, (phrase) => (phrase.endsWith('has') ? 'you have' : 'you are'));
 }
 
 function inPlainWords(words: string): string {
   return words
+    .replace(/,? and to (.*)/, (whole, rest: string) => (opensWithAction(rest) ? ` and ${rest}` : whole))
+    .replace(/\b(your|the) educator\b/g, '$1 teacher')
     .replace(/\bme\b(?![^"“]*["”])/g, 'the teacher')
     .replace(/^([^:"“?]{0,90} (?:what|that|how)) we\b/, '$1 you')
     .replace(/\b(?:working )?in pairs\b/gi, 'with a partner')
     .replace(/\b(?:working )?in (?:your )?(?:small |table )?(group|team)s\b(?! of)/gi, 'in your $1')
     .replace(/\bin (group|team)s of\b/gi, 'in a $1 of')
+    .replace(/\bin copies\b/, 'in your copy')
     .replace(/\b(?:independently|individually|working alone)\b/gi, 'on your own')
     .replace(
       /\b(in|into|on) (?:your )?(book|notebook|journal|jotter|whiteboard|mini[- ]whiteboard|desk|sketchbook|worksheet)s\b/gi,
@@ -98,7 +104,7 @@ function inPlainWords(words: string): string {
     .replace(/^talk to your partner: (?:wh|how|(?:is|are|do|does|can|should|would|was) )[^?]*$/i, '$&?')
     .replace(/^(talk to your partner): (?:about )?(?=[^?]+$)/i, '$1 about ')
     .replace(
-      /^draw (?=(?:an?|one|two|\d) (?:(?!birthday|greeting|christmas|easter|trading)\w+ )?(?:card|topic)s?\b)/i,
+      /^draw (?=(?:an?|one|two|\d) (?:(?!birthday|greeting|christmas|easter|trading)\w+ )?(?:card|topic|subject|slip)s?\b|an? (?:\w+['’]s )?name\b|.{1,40} (?:from|out of) (?:the|a) (?:bag|hat)\b)/i,
       'pick ',
     )
     .replace(/^(draw|write|make|find) the teacher (?=\d|an? )/i, '$1 ')
@@ -106,7 +112,10 @@ function inPlainWords(words: string): string {
       /\b(tell|ask|show|watch|with|to|\w+(?<!our|my|the|own|its|his|her|their|['’]s|you|rather|would|\ba)(?= own)) (partner|own)\b/gi,
       '$1 your $2',
     )
-    .replace(/\b(your (?:\w+ )?(?:\w*book|journal|jotter|\w*board|ipad|laptop|tablet|partner))s\b/gi, '$1');
+    .replace(
+      /\b(your (?:\w+ )?(?:\w*book|journal|jotter|\w*board|ipad|laptop|tablet|partner|back|head|desk|seat))s\b/gi,
+      '$1',
+    );
 }
 
 const withSetting = (words: string, setting?: string) =>
@@ -119,12 +128,18 @@ const SLASHED = /(?<!\p{L})\p{L}+(?:(?: \/ |\/(?=\p{L}{3}))(?:\p{L}+ (?=\p{L}+ ?
 const withoutAsides = (words: string) =>
   oneLine(
     words
+      .replace(/ \((source \w{1,2})\)/i, ' in $1')
+      .replace(/ \((?:\w+ ){0,2}(pages? \d+(?:[-–]\d+)?)\)/i, ' on $1')
       .replace(/(?<=\s)[([][^()[\]]*\p{L}{3}[^()[\]]*[)\]]/gu, '')
       .replace(/ \(\d+\)$| x\d\b| if nec\b\.?|,? please\.?$|,? etc\b\.?/g, '')
       .replace(SLASHED, (all) =>
         listOf(
           all.split(/ ?\/ ?/),
-          /^(?:label|name|define|find|spot|identify|sort|group|classify|split|compare)/i.test(words) ? 'and' : 'or',
+          /^(?:label|name|define|find|spot|identify|sort|group|classify|split|compare|annotate|highlight|write up)/i.test(
+            words,
+          )
+            ? 'and'
+            : 'or',
         ),
       ),
   )

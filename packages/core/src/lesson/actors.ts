@@ -19,12 +19,13 @@ export const PUPILS = `(?:(?:(?:all|both|each|every|the|your|a|of|few|some|sever
   (?:${PEOPLE}|${COMPANY})(?: (?:in|of|per|from) (?:the |each |their )?(?:pair|group|team|class|\\d+))?|everyone|everybody|\\{pupil\\})`;
 const ADVERBS = '(?:(?:then|now|next|first|also|each|all|both|again|just|finally|\\w{3,}[^p]ly),? )*';
 const MODAL = `(?:(?:will|must|should|can|could|may|to|needs? to|knows? to|ha(?:ve|s) to|gets? (?:\\S+ ){1,3}(?:minutes|time) to
-  |(?:is|are)(?: now)?(?: going| asked| encouraged| expected| invited| required| challenged)? to) )`;
+  |(?:is|are|be)(?: now| then| first| also| next)?(?: going| supposed| meant| asked| encouraged| expected| invited| required| challenged)? to) )`;
 
 const DELEGATED = pattern(`^(?:(?:i|we|you|(?:the )?teacher)(?:['’](?:d|ll))? ${ADVERBS}${MODAL}?)?(?:
   (?:ha(?:ve|s)|lets?) (?:${PUPILS}|them) (?:(?:in pairs|in groups),? )?
   |(ask|tell|invite|instruct|get|encourage|challenge|direct|allow|prompt|remind|help|guide|give|want|like)s? (?:${PUPILS}|them)
     (?: (?:\\S+ ){0,4}(?:time|minutes|chance|opportunity))? to (?=\\w)
+  |see (?:if|whether) (?:${PUPILS}|they) can (?=\\w)
   |(?:guide|support|lead) (?:${PUPILS}|them) (?:in|through) (?=\\w+ing )
   |(?:provide|allow|give|leave) (?:\\S+ ){1,4}for (?:${PUPILS}|them) to (?=\\w)
   |(?:tell|explain to|explain) (?:${PUPILS} |them )?(?:that )?(?:they|${PUPILS}) (?:will|are going to|should|must|need to|are to) (?=\\w)
@@ -35,7 +36,7 @@ const PUPILS_ACT = pattern(
 );
 const READER_ACTS =
   pattern(`^(?:let['’]?s (?!say\\b)|let us |(?:your (?:job|task|challenge|goal) is|be sure|make sure|remember|don['’]t forget|try) to (?=\\w)
-  |see if you can |(?:(?:the \\w+ of )?you|we|your (?:group|team))(?:['’]ll |['’]re going to | ${ADVERBS}${MODAL}{1,2}))${ADVERBS}`);
+  |see (?:if|whether) you (?:can|are able to) |(?:(?:the \\w+ of )?you|we|your (?:group|team))(?:['’]ll |['’]re going to | ${ADVERBS}${MODAL}{1,2}))${ADVERBS}`);
 const TEACHER_ACTS = /^(?:(?:the |your )?(?:teachers?|educators?|instructors?|TA)|i|you)(?:['’]\w+)? \w/i;
 const NAMED_ROLE = pattern(
   `^(the (?:[“"][\\w ]+[”"]|\\w+(?:er|or|ist)|captain|scribe)|(?:player|partner|pupil|student) [12ab]|${MADE_UP_NAME}) ${ADVERBS}(?=\\w+s\\b)`,
@@ -48,7 +49,7 @@ const NOT_A_PLAYER =
 const GROUPING =
   pattern(`^(?:(?:divide|split|put|break|organi[sz]e|arrange|sort|place|group) (?:up )?(?:${PUPILS}|them) (?:up )?in(?:to)?
   |(?:${PUPILS}|you) (?:is|are|will(?: now)? be) (?:divided|split|put) into|(?:divide|split) into)
-  (?: \\w+){0,2}? (pair|group|team)s( of (?:about |around |approximately )?(?!the|equal|similar|mixed)\\w+(?: ?(?:-|–|to|or) ?\\d+)?)?`);
+  (?: \\w+){0,2}? (pair|group|team)s( of (?:about |around |approximately |at least )?(?!the|equal|similar|mixed)\\w+(?: ?(?:-|–|to|or) ?\\d+)?)?`);
 const TEACHERS_BUSINESS =
   pattern(`\\b(?:(?:the|your|each|a|to|for|all|some|any|per) (?:${PEOPLE}|groups?|pairs?|teams?)|students|pupils|learners|children
   |volunteers?|your classroom|the room|(?:on )?the (?:white|black|chalk|smart)?board|visuali[sz]er|aloud to|in advance|ahead of time|beforehand
@@ -68,8 +69,16 @@ export const mentionsPupils = (text: string): boolean => /\b(?:students?|pupils?
 /** Pupils act only if what follows is something they can be seen doing. */
 function pupils(rest: string, certainty: number, reported: boolean, isVerbNext = false): Opening | undefined {
   const words = rest
+    .replace(
+      /^learns? (?=(?:\w+ ){0,2}(?:song|verse|chorus|lines|dance|chant|rhyme|actions|spellings)\b)/i,
+      'practise ',
+    )
+    .replace(/^demonstrates? (?=(?:the|their|your) (?!knowledge|understanding|abilit|learning))/i, 'show ')
     .replace(/^(?:gets?|ha(?:ve|s)) (?:\S+ ){1,6}(?:minutes|time) to /i, '')
-    .replace(/^(?:tr(?:y|ies)|attempts?|learns? how|be ready|needs?|continues?|gets?) to /i, '');
+    .replace(
+      /^(?:tr(?:y|ies)|attempts?|learns? how|be ready|(?:is|are) given .{1,30}(?:opportunity|chance|time|in which)|ha(?:ve|s) (?:the|an?) (?:opportunity|chance)|needs?|continues?|gets?) to /i,
+      '',
+    );
   const isAction =
     opensWithAction(words, isVerbNext) && !/^\w+ not\b/.test(words) && !/^\w+ (?:is|are|of(?<!think of))\b/.test(words);
   return isAction ? { actor: 'pupils', words, certainty, reported } : undefined;
@@ -144,8 +153,9 @@ export function bareOrder(text: string, voice: Voice): Opening | undefined {
   if (/\b(?:your|a) (?:partner|buddy)\b/i.test(text) && !mentionsPupils(text)) return pupils(text, 0.9, false);
   const isTeachers =
     TEACHERS_BUSINESS.test(text) || (isTeachingVerb(verb) && !(voice === 'notes' && PUPILS_IN_NOTES.test(text)));
-  const isStoryTime = /^read\b.*\b(?:story|picture book|big book)$/i.test(text);
-  if (isTeachers || isStoryTime || (voice === 'teacher' && /\btheir\b|^(?:read|play|discuss)\b/i.test(text)))
+  const isPutOnForThem =
+    /^read\b.*\b(?:story|picture book|big book)$|^play (?!along)(?:\w+ ){0,2}(?:video|clip)\b/i.test(text);
+  if (isTeachers || isPutOnForThem || (voice === 'teacher' && /\btheir\b|^(?:read|play|discuss)\b/i.test(text)))
     return teacher;
   const certainty = voice === 'notes' ? 0.8 : couldBeEithers(verb) ? EITHER : 0.6;
   return pupils(text, certainty, /\btheir\b/.test(text)) ?? teacher;

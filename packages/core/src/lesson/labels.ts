@@ -23,7 +23,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
     'goal',
     label(`l\\.?[oi]\\.?|[bl]q|obj|walt|swbat|ilo|i can|can-do|big question|(?:lesson |learning |content |language )?(?:objectives?|intentions?|aims?|goals?|targets?)
       |(?:learning |lesson )?outcomes?|purpose|kq|eq|enquiry|big idea|teaching point|syllabus focus|(?:today['’]s|main) (?:goal|aim)
-      |what (?:\\w+ )will learn|(?:by the end of .{4,30})?(?:pupils|students|children|learners) will(?: be able to)?(?<=able to)`),
+      |what (?:\\w+ )will learn|(?:by the end of .{4,30}|all |most |some )?(?:pupils|students|children|learners) (?:will be|are) able to`),
   ],
   [
     'materials',
@@ -44,7 +44,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   ],
   [
     'aside',
-    label(`home ?work|h/?wk?|home learning|h/l|take it home|at home|listen for|look for|allergies|expanded opportunities|learners will know|adjustments|inclusi(?:on|vity)|supports|safety|h ?& ?s|caution|grading|note to self|teaching points|watch for|non[- ]?(?:doers|participants)|(?:enabling|extending) prompts?|teacher reflection|(?:possible |optional )?(?:extensions?|variations?|adaptations?|modifications?|accommodations?)(?: \\w+)?
+    label(`home ?work|h/?wk?|home learning|h/l|take it home|(?:\\w+ )?at home|(?:family|home) (?:activit(?:y|ies)|connections?|links?)|audience|(?:\\w+ ){1,2}(?:competenc(?:y|ies)|suggestions)|21st century skills|listen for|look for|allergies|expanded opportunities|learners will know|adjustments|inclusi(?:on|vity)|supports|safety|h ?& ?s|caution|grading|registration|note to self|teaching points|watch for|non[- ]?(?:doers|participants)|(?:enabling|extending) prompts?|teacher reflection|(?:possible |optional )?(?:extensions?|variations?|adaptations?|modifications?|accommodations?)(?: \\w+)?
       |ext|challenge|stretch|support|scaffold(?:s|ing)?|differentiation|follow[- ]?up|next steps|going further|further \\w+
       |[lmh]a|haps?|send?|eal|ell|gds?|wts|ta|(?:early|fast) finishers|finished(?: early)?|aiming for .*|optional
       |success criteria|sc|wilf|(?:key )?(?:vocab(?:ulary)?|words|terms)|glossary|(?:\\w+ )?prerequisites?|prior \\w+
@@ -60,7 +60,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   [
     'activity',
     label(
-      '(?:activity|game|station|experiment|exercise|project|investigation|session|day) ?(?:\\d{1,2}|[a-f]|one|two|three|four|five)',
+      '(?:activity|assignment|game|station|experiment|exercise|project|investigation|session|day) ?(?:\\d{1,2}|[a-f]|one|two|three|four|five)',
     ),
   ],
   [
@@ -86,6 +86,9 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   ],
 ];
 
+export const isSetAside = (kind?: LabelKind): boolean =>
+  kind === 'goal' || kind === 'materials' || kind === 'assessment' || kind === 'aside';
+
 const TIMING =
   /\(?\b\d{1,3}(?:\s?[-–]\s?\d{1,3})?\s?(?:min(?:ute)?s?\b\.?|m\b|['’])\)?|\b\d{1,2}[:.]\d\d(?:\s?[-–]\s?\d{1,2}[:.]\d\d)?/g;
 
@@ -102,7 +105,10 @@ export const isTiming = (text: string): boolean => /\d/.test(text) && bare(text)
 
 export function labelKind(text: string): LabelKind | undefined {
   const words = text.length <= 80 && !/\w+ \w+ \w+[.?!]$/.test(text) ? bare(text) : '';
-  return KINDS.find(([, pattern]) => pattern.test(words))?.[0];
+  const kindOf = (name: string) => KINDS.find(([, pattern]) => pattern.test(name))?.[0];
+  // "Accommodations/Differentiation" is two labels for one section.
+  const halves = words.split(/ ?\/ ?| & | and /).map(kindOf);
+  return kindOf(words) ?? (halves.length === 2 && halves.every(isSetAside) ? halves[0] : undefined);
 }
 
 const LEAD_IN =

@@ -16,6 +16,10 @@ export interface Moment {
   /** What it asks of pupils. Doubtful ones may be here even when the role is not `pupil`. */
   directives: Directive[];
   listed?: 'bullet' | 'number';
+  /** How far its line is indented, and the line's number or letter in a list. */
+  indent?: number;
+  number?: string;
+  isCell?: boolean;
   /** It is the first sentence of its line, cell or paragraph. */
   opensPassage?: boolean;
   opensNumberedItem?: boolean;

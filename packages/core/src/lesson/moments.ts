@@ -7,20 +7,21 @@ import type { Moment, Role } from './lesson';
 import { unshouted, withoutMarkup } from './lines';
 import type { Passage } from './outline';
 import { questionIn } from './questions';
+import { splitBracketedOrders, withCommas } from './run-ons';
 import { expandShorthand } from './shorthand';
 import { isImperative } from './verbs';
 
 // "Have pupils do this:", "Each group will:", "…as follows." hand the list below to the pupils.
 const HANDS_OVER = /(?::|as follows\.?|these steps\.?)$/i;
 export const FOR_SOME_PUPILS =
-  /^(?:Ext(?:ension)?(?=:)|(?:(?:Hot|Spicy|Extra|Bonus|Gold) c|C)hallenge(?=:)|Bonus(?=:)|LA|MA|HA|[LMH]APs?|SEND?|EAL|GDS?|WTS|(?:early|fast) finishers|your (?:speedy|faster|quicker)|Anyone (?:\w+ ){0,4}(?:finish\w+|done))\b|^(?:Don['’]t|Do not|Never)\b|^The (?:week|day|night) before|^[Hh]omework\b/;
-const EQUATION = /^(?=.*\b[xyn]\b|.*\d[xyn]\b)(?!.*\p{L}{4})[^=]+=[^=]+$/u;
+  /^(?:Ext(?:ension)?(?=:)|(?:(?:Hot|Spicy|Extra|Bonus|Gold) c|C)hallenge(?=:)|Bonus(?=:)|LA|MA|HA|[LMH]APs?|SEND?|EAL|GDS?|WTS|(?:[Ee]arly|[Ff]ast) finishers|your (?:speedy|faster|quicker)|Anyone (?:\w+ ){0,4}(?:finish\w+|done))\b|^(?:Don['’]t|Do not|Never)\b|^The (?:week|day|night) before|^[Hh]omework\b/;
+const EQUATION = /^(?=.*\b[xyn]\b|.*\d[xyn]\b)(?!.*\p{L}{4})[^=]+(?:=[^=]+){1,2}$/u;
 const MUST_BE_DONE = /\b(?:must|should) (?:then |now )?be \w+(?:ed|en|wn)\b/;
 // "Pass Law" and "plot complications;" only look like orders.
 const FRAGMENT = /^\S+(?: \p{Lu}\S*){1,3}(?: \(.*\))?$(?<![.!?])|^\p{Ll}\S* \S+[;,.]?$/u;
 
 const clean = (raw: string) =>
-  expandShorthand(unshouted(withoutMarkup(raw)))
+  withCommas(expandShorthand(unshouted(withoutMarkup(raw))))
     .replace(/\s*(?:[._…]\s?){4,}|…{2,}\.*/g, ' ___ ')
     .trim();
 
@@ -55,7 +56,9 @@ function rejoined(sentences: readonly string[]): string[] {
 
 function sentencesIn({ raw }: Passage, voice: Voice): string[] {
   const pieces = raw.split(voice === 'notes' ? /\s*;\s*|\s[•●]\s|(?<=[!?]{2})\s/ : /\s[•●]\s/);
-  return pieces.flatMap((piece) => rejoined(splitSentences(piece).flatMap(splitAfterLetter)));
+  return pieces
+    .flatMap((piece) => rejoined(splitSentences(piece).flatMap(splitAfterLetter)))
+    .flatMap(splitBracketedOrders);
 }
 
 function isSetQuestion(raw: string, passage: Passage, voice: Voice, previous?: Moment): boolean {
@@ -77,7 +80,11 @@ function weighed(directive: Directive, passage: Passage, previous?: Moment): Dir
 }
 
 /** A task that the sentence shows without ordering it. */
-function implied(text: string, voice: Voice): Directive[] {
+function implied(text: string, voice: Voice, { heading = '', labelled, raw }: Passage): Directive[] {
+  const isOnlyAName = labelled && /^[\p{L}'’ ]{4,30}$/u.test(raw) && !isImperative(text);
+  if (isOnlyAName && /^game\b/i.test(heading)) return [{ form: 'order', words: `play ${text}`, certainty: 0.7 }];
+  if (isOnlyAName && /^warm/i.test(heading))
+    return [{ form: 'order', words: `do the warm-up: ${text}`, certainty: 0.7 }];
   if (EQUATION.test(text)) return [{ form: 'order', words: `solve ${text}`, certainty: 0.34 }];
   if (voice === 'pupil') return MUST_BE_DONE.test(text) ? [{ form: 'unclear', words: text, certainty: 0.4 }] : [];
   const [, sheet] = /\bthe (worksheet|handout|workbook)\b/i.exec(text) ?? [];
@@ -99,7 +106,7 @@ function momentOf(raw: string, passage: Passage, voice: Voice, inSpeech: boolean
       ? [question]
       : read.directives.length > 0
         ? read.directives
-        : implied(text, voice);
+        : implied(text, voice, passage);
   // Speech is a story's or the teacher's script, and an aside in brackets is rarely a step.
   const isAfterthought = passage.listed !== undefined && !passage.raw.startsWith(raw);
   const discount = inSpeech && !question ? 0.3 : text.startsWith('(') ? 0.8 : isAfterthought ? 0.9 : 1;
@@ -108,7 +115,7 @@ function momentOf(raw: string, passage: Passage, voice: Voice, inSpeech: boolean
     .map((each) => ({ ...each, certainty: each.certainty * discount, clipped: isNote }));
   const isTeachers = read.isTeachers || passage.kind === 'teacher' || passage.kind === 'preparation';
   const role: Role = directives.some((each) => each.certainty >= LIKELY) ? 'pupil' : isTeachers ? 'teacher' : 'content';
-  const { heading, listed, kind: label } = passage;
+  const { heading, listed, indent, number, isCell, kind: label } = passage;
   return {
     text,
     quote: quotable(raw),
@@ -116,6 +123,9 @@ function momentOf(raw: string, passage: Passage, voice: Voice, inSpeech: boolean
     heading,
     directives,
     listed,
+    indent,
+    number,
+    isCell,
     opensPassage: passage.raw.startsWith(raw),
     opensNumberedItem:
       passage.raw.startsWith(raw) &&

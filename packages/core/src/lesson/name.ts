@@ -8,6 +8,7 @@ const SLOT =
 const ABOUT_THE_CLASS = /\b(?:Mrs?|Ms|Miss|Mme) \p{Lu}|\b(?:class|(?:after|before) (?:lunch|break|recess))$/u;
 const YEAR_AND_SUBJECT =
   /\S*\d\S*|\b(?:year|yr|grade|gr|class|stage|set|eng(?:lish)?|ela|literacy|reading|writing|maths?|sci(?:ence)?|history|geog(?:raphy)?|social studies|art|music|drama|computing|pe|re|rs|pshe|dt|french|spanish|plan|lesson)\b/gi;
+const IN_A_SERIES = /^(?:Lesson|Session) [\d.]+: \p{Lu}\p{Ll}+$/u;
 const JOINT = /(?: [-–—|/]+|:)(?= |$)/g;
 
 const LONGEST_GOAL = 70;
@@ -20,6 +21,6 @@ export function nameOf(title: string, goal = ''): string {
     .map((part) => withoutFullStop(oneLine(part)));
   const isPlain = topics.length === parts.length && parts.length <= 2 && title.search(SLOT) < 0;
   if (isPlain) return title;
-  const isClear = topics.length === 1 && /^[^\d,]+ [^\d,]+$/.test(topics[0]!);
+  const isClear = topics.length === 1 && (/^[^\d,]+ [^\d,]+$/.test(topics[0]!) || IN_A_SERIES.test(title));
   return capitalise((!isClear && goal.length <= LONGEST_GOAL && goal) || topics.slice(0, 2).join(': ') || goal);
 }

@@ -1,16 +1,18 @@
 // Walks a lesson's lines, keeping the teaching itself and setting aside standards, materials and notes.
 import { splitSentences } from '../text/sentences';
-import { isTimed, isTiming, labelKind, splitLeadIn, type LabelKind, type LeadIn } from './labels';
+import { isSetAside, isTimed, isTiming, labelKind, splitLeadIn, type LabelKind, type LeadIn } from './labels';
 import { toLines, withoutMarkup, type Line } from './lines';
+import { linesBeside } from './sections';
 import { expandShorthand } from './shorthand';
 import { firstWord, isDoingVerb, isImperative, isVerb } from './verbs';
 
-export interface Passage extends Pick<Line, 'raw' | 'listed'> {
+export interface Passage extends Pick<Line, 'raw' | 'listed' | 'indent' | 'number'> {
   heading?: string;
   /** What its lead-in, column or heading says it is. */
   kind?: LabelKind;
   /** Its label is on the same line or row, as in "Starter: quiz". */
   labelled?: boolean;
+  isCell?: boolean;
 }
 
 export interface Part {
@@ -26,18 +28,17 @@ export interface Outline {
 }
 
 const STANDARD =
-  /^\[?(?:LO|AS) ?\d(?![:–-])|^(?=\S*\d)(?=\S*[A-Z]{2})\w{1,5}(?:[.-]\w{1,8}){2,}\b|\[LO ?\d[^\]]*\]$(?<=^To .*)|^(?:learning outcome|assessment standard)s? ?\d|\bwe know this when\b|\bthe learners? (?:is|are|will be) able to/i;
+  /^\[?(?:LO|AS) ?\d(?![:–-])|^(?=\S*\d)(?=\S*[A-Z]{2})\w{1,5}(?:[.-]\w{1,8}){2,}\b|^(?:learning outcome|assessment standard)s? ?\d|\bwe know this when\b|\bthe learners? (?:is|are|will be) able to/i;
 const SMALL_PRINT =
-  /^home > |^print this page|^\S+@\S+|©|^page \d|^\(?adapted from|^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\W*_{3}/i;
+  /^home > |^print this page|^\S+@\S+|©|^page \d|^\(?adapted from|^(?:activity|lesson|session) \d+ of \d+$|^(?:up next|next|previous):? (?:-+>|(?:session|lesson|week) \d)|^(?:grades?|year|module|unit|term|week|key stage|ks) ?\d+\W*$|^(?:name|date|class)\W*_{3}/i;
 const TITLE_LENGTH = 80;
 /** Headings with no orders under them, so that a short order means the teaching has resumed. */
 const ONLY_FACTS = /^(?:context|(?:key )?(?:vocab\w*|words|terms)|glossary|learning \w+)$/i;
 const ONE_ORDER = 120;
-const ANSWER_KEY = /^(?:memorandum|answers?(?: key)?|mark scheme)$/i;
+// An activity's heading may be followed by its aim, and that by the standard that it meets.
+const AIM = /^(?:To|How to) \p{Ll}+ (?!.*\byou\b)(?:[^,]*|.*[^.])$/u;
 const STAGE_COLUMN = /^(?:stage|phase|part|section|segment|episode)$/i;
 
-const isSetAside = (kind?: LabelKind) =>
-  kind === 'goal' || kind === 'materials' || kind === 'assessment' || kind === 'aside';
 const asksSomething = (text: string) => /^(?:pupils|students|children|in pairs|talk to)\b/i.test(expandShorthand(text));
 const isCapitals = (text: string) => !/\p{Ll}/u.test(text) && /\p{Lu}{3}/u.test(text);
 
@@ -57,14 +58,18 @@ class Outliner {
   private zone?: LabelKind;
   private linesInZone = 0;
   private heading?: string;
-  private readonly headings = new Set<string>();
+  private isBeside = false;
   private rowKind?: LabelKind;
   private isStarted = false;
 
-  constructor(private readonly splitsAtAnyHeading: boolean) {}
+  constructor(
+    private readonly splitsAtAnyHeading: boolean,
+    private readonly beside: ReadonlySet<Line>,
+  ) {}
 
   add(line: Line, previous?: Line, next?: Line): void {
     const text = withoutMarkup(line.raw);
+    this.isBeside = this.beside.has(line);
     if (line.leadsRow) this.rowKind = undefined;
     if (!text || STANDARD.test(text) || SMALL_PRINT.test(text) || isTiming(text)) return;
     const lead = splitLeadIn(line.raw);
@@ -78,14 +83,21 @@ class Outliner {
     if (line.column !== undefined) this.addCell(line, text, kind, lead);
     else if (kind && kind !== 'title') this.open(text, kind);
     else if (lead) this.addLabelled(line, text, lead);
+    else if (this.isAim(text, next)) this.keep({ raw: line.raw, kind: 'goal' });
     else if (!this.isStarted && next && this.isTitle(line, text)) this.found.title = text;
     else if (looksLikeHeading(text, line, next) && !this.continuesZone(line, text, previous)) {
       this.open(text, isImperative(text) || isTimed(text) ? 'phase' : undefined);
     } else {
       if (this.endsZone(line, text, previous)) this.zone = undefined;
-      this.keep({ raw: line.raw, listed: line.listed, kind: this.zone });
+      const { raw, listed, indent, number } = line;
+      this.keep({ raw, listed, indent, number, kind: this.zone });
     }
     this.isStarted = true;
+  }
+
+  private isAim(text: string, next?: Line): boolean {
+    const opensActivity = this.linesInZone === 0 && /^(?:activity|assignment)\b/i.test(this.heading ?? '');
+    return opensActivity && (AIM.test(text) || (/^\[L[OU] ?\d/.test(next?.raw ?? '') && !isImperative(text)));
   }
 
   private isTitle({ marked, listed }: Line, text: string): boolean {
@@ -123,7 +135,7 @@ class Outliner {
     }
     const kinds = [lead?.kind, columnKind, this.rowKind];
     const setAside = [this.zone === 'assessment' ? this.zone : undefined, ...kinds].find(isSetAside);
-    this.keep({ raw: lead?.rest ?? line.raw, kind: setAside ?? kinds.find(Boolean), labelled: true });
+    this.keep({ raw: lead?.rest ?? line.raw, kind: setAside ?? kinds.find(Boolean), labelled: true, isCell: true });
   }
 
   private addLabelled(line: Line, text: string, { label, kind = 'phase', rest }: LeadIn): void {
@@ -135,6 +147,7 @@ class Outliner {
       !asksSomething(rest);
     if (namesActivity || (line.marked && kind !== 'title')) return this.open(text, kind);
     if (kind === 'phase' || kind === 'activity') this.open(label, kind);
+    if (this.isAim(rest)) return this.keep({ raw: rest, kind: 'goal' });
     // A whole plan may be typed on the line that names it.
     const [opening = '', ...others] = kind === 'title' || kind === 'goal' ? splitSentences(rest) : [];
     if (others.length >= 2)
@@ -149,9 +162,6 @@ class Outliner {
 
   private open(text: string, kind?: LabelKind): void {
     const title = text.replace(/\s*:$/, '');
-    // An answer key repeats the lesson's own headings.
-    if (ANSWER_KEY.test(this.heading ?? '') && this.headings.has(title.toLowerCase())) return;
-    this.headings.add(title.toLowerCase());
     if (kind === 'activity' || (!kind && this.splitsAtAnyHeading)) this.found.parts.push({ title, passages: [] });
     this.zone = kind;
     this.linesInZone = 0;
@@ -165,14 +175,17 @@ class Outliner {
     if (passage.kind === 'title') found.title ||= text;
     else if (passage.kind === 'goal') found.goals.push(text);
     else if (passage.kind === 'materials') found.materials.push(text);
-    else if (!isSetAside(passage.kind))
+    else if (!isSetAside(passage.kind) && !this.isBeside)
       found.parts[found.parts.length - 1]!.passages.push({ ...passage, heading: this.heading });
   }
 }
 
 function outlineOf(lines: readonly Line[]): Outline {
-  const numbered = lines.filter(({ raw }) => (splitLeadIn(raw)?.kind ?? labelKind(withoutMarkup(raw))) === 'activity');
-  const outliner = new Outliner(numbered.length < 2);
+  const beside = linesBeside(lines);
+  const numbered = lines.filter(
+    (line) => !beside.has(line) && (splitLeadIn(line.raw)?.kind ?? labelKind(withoutMarkup(line.raw))) === 'activity',
+  );
+  const outliner = new Outliner(numbered.length < 2, beside);
   lines.forEach((line, index) => outliner.add(line, lines[index - 1], lines[index + 1]));
   return outliner.found;
 }

@@ -3,7 +3,7 @@ import type { Directive } from './directive';
 const INTRODUCED =
   /^(?:(?:then |now )?(?:ask|discuss|pose|question|q)\b[^:"“?]{0,30}[:,]|(?:[\w ,]+ )?(?:answer|ask(?: \w+)?)[:,]?) ?["“]?(?=\p{Lu}|wh|how)/iu;
 const QUESTION =
-  /^["“]?(?:(?:(?:in|for|at|on|to) )?wh\w+(?:['’]s)?|how|is|are|do|does|did|can|could|would|will|was|were|has|should)(?: \S+){2}.*\?["”’)]?$/i;
+  /^["“]?(?:(?:(?:in|for|at|on|to|from) )?wh\w+(?:['’]s)?|how|is|are|do|does|did|can|could|would|will|was|were|has|should)(?: \S+){2}.*\?["”’)]?$/i;
 const FOLLOW_UP = /^(?:how (?:do|can) (?:you|we) (?:know|tell)|why (?:or why )?not|(?:what|how) about)\b/i;
 
 /** A question that pupils answer. `isSet` says that its place in the lesson shows it is not rhetorical. */

@@ -91,6 +91,14 @@ describe('reading a lesson', () => {
     expect(actionsIn(sheet)).toEqual(['Draw your house']);
   });
 
+  it.each([
+    'Owls\nTEACHER SECTION\nLet the learners count the feathers.\nLEARNER SECTION\nDraw your owl.',
+    'Owls\nDraw your owl.\nAssessment\nLearning Outcome 1\nMemorandum\nThe wings\nCount the feathers on each of the wings.',
+    '# Owls\n## Main\nDraw your owl.\n## Support/Extension\n- Word bank\n### Confident readers\nCount the feathers.',
+  ])('sets aside a whole section that nobody teaches from', (lesson) => {
+    expect(actionsIn(lesson)).toEqual(['Draw your owl']);
+  });
+
   it('leaves “your” as the pupil’s unless they copy it', () => {
     expect(actionsIn('Have students copy your diagram. Students write a line: was your plan fair?')).toEqual([
       'Copy the teacher’s diagram',
@@ -126,6 +134,8 @@ describe('reading a lesson', () => {
 
   it.each([
     'Lesson: Clay pots. Pupils roll the clay. Pupils pinch the top.',
+    'they roll the clay pinch the top wet the edge',
+    'same method as before (roll the clay, pinch the top, wet the edge)',
     'roll the clay > pinch the top > wet the edge > join the ends',
   ])('finds the steps of a plan typed on one line: %s', (line) => {
     expect(actionsIn(line).slice(0, 2)).toEqual(['Roll the clay', 'Pinch the top']);

@@ -18,12 +18,12 @@ export function readLesson(text: string): Lesson {
   const lessonVoice =
     voiceOf(
       parts.flatMap((part) => part.passages),
-      text.length,
+      text,
     ) ?? 'pupil';
   const activities = parts
     .map((part) => {
       // A worksheet may carry a section for the teacher, but a plan's own voice holds throughout.
-      const own = voiceOf(part.passages, text.length);
+      const own = voiceOf(part.passages, text);
       const voice = lessonVoice === 'notes' || own === undefined || own === 'notes' ? lessonVoice : own;
       return {
         title: shorten(unshouted(tidyTitle(part.title)), ACTIVITY_TITLE_LIMIT),

@@ -15,11 +15,11 @@ const PUPILS_PART: readonly [RegExp, string, number][] = [
   [/^(?:tell|retell) (?:the )?(story .+)/i, 'listen to the $1', 0.49],
   [/^shared (write|read)(?:ing)? (?:of )?(.+)/i, 'help the class $1 $2', 0.55],
   [
-    /^read (?!through|over|the following|(?:to|it|them|with|your|their|back|and|own|best)\b)(.+)/i,
+    /^read (?!.* (?:a?round|in turns?|silently|in pairs)\b)(?!through|over|the following|(?:to|it|them|with|your|their|back|and|own|best)\b)(.+)/i,
     'listen to the teacher read $1',
     0.49,
   ],
-  [/^(?:model|demo|demonstrate|show) (how to .+)/i, 'watch $1', 0.45],
+  [/^(?:model|demo|demonstrate|show) (?:\w+ly )?(how to .+)/i, 'watch $1', 0.45],
   [/^(?:model|demo|demonstrate) (?!first|again|with|on|\d+\W*$)(.+)/i, 'watch the teacher model $1', 0.45],
   [/^(?:show|display|project) (?!(?:all )?work|that|how|them|me\b|us\b|it\b)(.+)/i, 'look at $1', 0.42],
   [/^(?:hand out|give out|pass out|distribute) (.+?)(?: to (?:each|every|all) .*)?$/i, 'get $1', 0.42],
@@ -31,8 +31,12 @@ export function whileTeacherLeads(sentence: string): Directive | undefined {
   const text = sentence
     .replace(/^(?:(?:the )?teacher|I) (?:will |then |to )?(\w+?)s?\b/i, '$1')
     .replace(/^(show|play) them\b/i, '$1')
+    .replace(/^live (?=model)/i, '')
+    .replace(/^(introduce) (?:the )?(?:students|pupils|learners|children|class) to\b/i, '$1')
     .replace(AUDIENCE, '')
-    .split(/,? (?:and|then) (?=(?:ask|tell|explain|give|show|have|hand|model|point|remind|discuss|distribute)\b)/)[0]!;
+    .split(
+      /,? (?:and|then) (?=(?:ask|tell|explain|give|show|have|hand|model|point|remind|discuss|distribute)s?\b)/,
+    )[0]!;
   const [pattern, order = '', certainty = 0] = PUPILS_PART.find(([each]) => each.test(text)) ?? [];
   if (!pattern || /\byou\b/.test(text)) return undefined;
   const words = text.replace(/^\w/, (letter) => letter.toLowerCase()).replace(pattern, order);

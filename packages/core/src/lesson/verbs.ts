@@ -37,6 +37,8 @@ const DOING = wordSet(`
   prop redo release retest reweigh rewire scoop scrape scrunch squash squish stitch submerge thicken twirl unroll
   animate carve cite deduce drizzle engrave erase export fasten gallop inflate infer negotiate nod resize rewind scroll shorten
   sniff sow sway sweep unwrap greet hollow rake shovel sift solder
+  activate compile curl distinguish eliminate exhibit grab install lengthen mention navigate speculate strengthen swirl
+  bind pleat troubleshoot
 `);
 
 /** In a plan written for the teacher, an order that opens with one of these is the teacher's job. */
@@ -83,7 +85,7 @@ export const firstWord = (text: string): string => /^[\p{L}-]*/u.exec(text)![0];
 
 // "Group members take turns", "Design is", "Use of colour" and "Role-play: …" open with a noun.
 const OPENS_WITH_NOUN =
-  /^(?:figure|page|step|part|line|map|chart|list|group|round|test|play|scene|act) [\dA-D]\b(?! \w)|^(?:freeze frames?|circle time|talk partners|show me boards?)\b|^time (?:for|to)\b|^(?!think of)[\w-]+(?:$| of\b| ?[:=,] (?!\w+,? (?:and|or) )|(?: (?!what|which|who|how|why|that|if|whe|this|these|it\b|the\b|an?\b|you|they|sure)[\w-]+){0,2} (?:is|are|was|were|has|does(?:n['’]t)?|can|will|should|must|may)\b| (?:members?|leaders?|work)\b(?! (?:in|on|for|with|out)))/i;
+  /^(?:figure|page|step|part|line|map|chart|list|group|round|test|play|scene|act) [\dA-D]\b(?! \w)|^(?:freeze frames?|circle time|talk partners|show me boards?)\b|^time (?:for|to)\b|^(?!write|pick|choose|name|list|give|do)\w+ \d:(?!\d)|^number sentence|^(?!think of)[\w-]+(?:$| of\b| ?[:=,] (?!\w+,? (?:and|or) )|(?: (?!what|which|who|how|why|that|if|whe|this|these|it\b|the\b|an?\b|you|they|sure)[\w-]+){0,2} (?:is|are|was|were|has|does(?:n['’]t)?|can|will|should|must|may)\b| (?:members?|leaders?|work)\b(?! (?:in|on|for|with|out)))/i;
 
 // Function words, and verbs for what goes on inside a head.
 const NEVER_AN_ACTION = wordSet(`
@@ -92,7 +94,7 @@ const NEVER_AN_ACTION = wordSet(`
   demonstrate despite did discover during either engage even except experience few for forget from had half hate here
   how however if in inside into is just like love many may maybe mean might most much must near neither never next nor not
   now of off often on once only onto or out outside over perhaps quite rather realise realize receive recognise
-  recognize said seem shall should since so sometimes soon still struggle such tend than that then there though
+  recognize said seem shall should since so sometimes soon still struggle such tend than that the they then there though
   through throughout thus till to today tomorrow toward twice under unless unlike until up upon usually via want was
   were what when whenever where whereas wherever whether which while whilst who why will with within without would
   yesterday yet
@@ -117,7 +119,7 @@ const IS_NARRATIVE =
   /^\S+ (?!(?:the|an?|your|wh\w+|how|if|that|all|each|any)\b)(?:[\w-]+ ){0,2}\w+s (?:became|were|had|came|went|grew|began|died|lived)\b/;
 
 // "Stand A sells apples" and "Group B has six" name a thing by its letter.
-export const IS_LETTERED = /^\w+ [A-D] \p{Ll}+s\b/u;
+export const IS_LETTERED = /^\w+ [A-D] \p{Ll}+s\b|^[Ss]ource \w\b/u;
 
 // "Design in pottery will be studied" and "log_2 (x) = 3" only start like orders.
 const IS_STATEMENT =

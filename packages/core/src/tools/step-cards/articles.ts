@@ -10,14 +10,14 @@ const NOUN_SLOT = new RegExp(
   'gu',
 );
 const NEEDS_NO_ARTICLE =
-  /\b(?:the|an?|your|their|each|every|own|some|any|all|both|no|this|that|these|another|other|one|two|three|four|five|six|ten|its?|them|you|yourself|me|my|our|us|him|his|her|more|less|as|by|then|vs|apart|along|across|underneath|upside|outside|inside|till|until|most|least|flat|some(?:one|body)|wh\w+|how|if|and|or|is|are|\w+thing|\w+ly)\b|(?:^| )(?:here|there|today|tomorrow|yesterday|forward|straight|week|lesson|hello|goodbye|hot|cold|recess|break|night|risk|soap|top|theory|quiet|life|first|next|last|again|alone|part|turn|order|silence|front|place|time|half|memory|purpose|role|size|colou?r|red|blue|green|yellow|purple|black|left|right|high|low|pen|pencil|paper|water|scale|detail|full|homework|end|sleep|lunch|home|school|aloud|well|best|common|close|hard|dry|safe|parallel|series|face|round)$/i;
+  /\b(?:the|an?|your|their|each|every|own|some|any|all|both|no|this|that|these|another|other|one|two|three|four|five|six|ten|its?|them|you|yourself|me|my|our|us|him|his|her|more|less|as|by|then|vs|apart|between|among|along|across|underneath|upside|outside|inside|till|until|most|least|flat|some(?:one|body)|wh\w+|how|if|and|or|is|are|\w+thing|\w+ly)\b|(?:^| )(?:here|there|today|tomorrow|yesterday|forward|straight|week|lesson|hello|goodbye|hot|cold|recess|break|night|risk|soap|top|theory|quiet|life|first|next|last|again|alone|part|turn|order|silence|front|place|time|half|memory|purpose|role|size|colou?r|red|blue|green|yellow|purple|black|left|right|high|low|pen|pencil|paper|water|scale|detail|full|homework|end|sleep|bedtime|breakfast|dinner|supper|earth|lunch|home|school|aloud|well|best|common|close|hard|dry|safe|parallel|series|face|round)$/i;
 const PUPILS_OWN =
   /^(?:best (?:sentence|line|work|idea|design|try)|favou?rite )|^(?:hands?|arms|legs|feet|fingers?|name|coat|bag|shoes|apron|goggles|lunchbox|work|answers?|ideas|results|findings|prediction|partner|group|whiteboard|(?:reading |exercise )?book|notebook|journal|laptop)$/i;
 const MATERIAL =
   /^(?:clay|soil|sand|card|tape|glue|string|paint|chalk|foil|wool|wood|milk|oil|salt|sugar|flour|butter|compost|ink|dye|pastel|charcoal|crayon|biro|pink|orange|evidence|expression|mass|distance)$/;
 const TO_A_PLACE =
   /^(?:add|attach|bring|carry|compare|deliver|give|glue|go|hand|join|listen|match|move|perform|pin|point|present|read|return|save|show|stick|take|tape|tie|walk)\b/i;
-const MAKES_IT = /^(?:write|draw|make|create|design|build|plan|(?:roll|shape|fold|turn|make) .* into) $/i;
+const MAKES_IT = /^(?:write|draw|make|create|design|build|plan|choose|(?:roll|shape|fold|turn|make) .* into) $/i;
 
 const canBeCounted = (noun: string) =>
   [`${noun}s`, `${noun}es`, noun.replace(/y$/, 'ies')].some((plural) => plural !== noun && isRealWord(plural));

@@ -1,20 +1,25 @@
 // Which of a lesson's steps go on the cards. A child follows them in turn, so each must make sense after those before it.
-import { distinctSteps } from './distinct';
+import { distinctSteps, echoes } from './distinct';
 import { joined } from './join';
 import { needsOf, type Need } from './needs';
 import { isSameStep, type Step } from './steps';
-import { valueOf } from './value';
+import { isBesideTheWork, valueOf } from './value';
 
 const SURE = 0.4;
 const WORTH_A_MENTION = 0.5;
 const ENDING_BONUS = 0.1;
 /** What it costs to pass over a sure step, between two cards or earlier in the first card's stage. */
-const GAP = 0.04;
+const GAP = 0.05;
 const LONGEST_GAP = 3;
 /** How much of its worth the lesser of two actions adds to a card that they share. */
 const SECOND_ACTION = 0.25;
 /** A card that keeps less of its worth than this sets nothing up for the next. */
 const CLEAR = 0.5;
+/** How much of its worth a card keeps after one that says much the same. */
+const ECHO = 0.5;
+/** What a step that the lesson only takes for granted is worth. */
+const USUAL = 0.21;
+const ECHO_REACH = 15;
 const RUNS_KEPT = 20;
 
 /** A step, or two neighbouring steps that are one job, as it could go on a card. */
@@ -23,6 +28,8 @@ interface Option {
   places: number[];
   value: number;
   needs: Need[];
+  /** The places of earlier steps that say much the same. */
+  echoed: number[];
 }
 
 interface Run {
@@ -46,6 +53,9 @@ function optionsAt(
     places,
     value,
     needs: needsOf(card, place, steps),
+    echoed: steps
+      .slice(0, place)
+      .flatMap((earlier, at) => (place - at <= ECHO_REACH && echoes(earlier, card) ? at : [])),
   });
   const pair = next && joined(step, next, proposed);
   if (!pair) return [option(step, [place], values[place]!)];
@@ -53,42 +63,62 @@ function optionsAt(
   return [option(step, [place], values[place]!), option(pair, [place, place + 1], more! + less! * SECOND_ACTION)];
 }
 
-function grown(run: Run, { card, places, value, needs }: Option, steps: readonly Step[]): Run {
+function grown(
+  run: Run,
+  { card, places, value, needs, echoed }: Option,
+  steps: readonly Step[],
+  sure: ReadonlySet<Step>,
+): Run {
   const unmet = needs.filter(({ metBy }) => !metBy.some((place) => run.clear.includes(place)));
   const clarity = unmet.reduce((share, { otherwise }) => share * otherwise, 1);
+  const novelty = echoed.some((place) => run.clear.includes(place)) ? ECHO : 1;
+  const gain = value * clarity * novelty;
   const passed = steps
     .slice(Math.max(run.end, places[0]! - LONGEST_GAP * 2), places[0])
-    .filter(({ worth, moment }) => worth >= SURE && (run.cards.length > 0 || moment.heading === card.moment.heading));
+    .filter((step) => sure.has(step) && (run.cards.length > 0 || step.moment.heading === card.moment.heading));
   return {
     cards: [...run.cards, card],
     clear: clarity >= CLEAR ? [...run.clear, ...places] : run.clear,
     end: places[0]! + places.length,
-    value: run.value + value * clarity - GAP * Math.min(passed.length, LONGEST_GAP),
+    value:
+      run.value +
+      (card.isExpected ? Math.max(gain, USUAL + gain / 10) : gain) -
+      GAP * Math.min(passed.length, LONGEST_GAP),
   };
 }
 
 const best = (runs: readonly Run[]) => [...runs].sort((a, b) => b.value - a.value).slice(0, RUNS_KEPT);
 
-/** The `count` cards that hold most of the work, in lesson order, or fewer when the lesson has too few steps. */
-export function chooseSteps(proposed: readonly Step[], count: number): Step[] {
+/**
+ * The `count` cards that hold most of the work, in lesson order. There are fewer when the lesson has too few steps, or
+ * when doubtful ones would serve worse than the usual steps, of which `usualWith` says how many could go with the rest.
+ */
+export function chooseSteps(proposed: readonly Step[], count: number, usualWith = (_: readonly Step[]) => 0): Step[] {
   const steps = distinctSteps(proposed);
   const ending = steps.filter((step) => valueOf(step) >= WORTH_A_MENTION).pop();
   const values = steps.map((step) => valueOf(step) + (step === ending ? ENDING_BONUS : 0));
+  const sure = new Set(steps.filter((step) => step.worth >= SURE && !isBesideTheWork(step)));
   const wanted = Math.min(count, steps.length);
-  // runs[n] holds the best runs of n cards so far, among those that leave enough steps for the other cards.
+  // runs[n] holds the best runs of n cards so far.
   const runs = Array.from({ length: wanted + 1 }, (): Run[] => []);
   runs[0]!.push({ cards: [], clear: [], end: 0, value: 0 });
   steps.forEach((_, place) => {
     const options = optionsAt(place, steps, values, proposed);
     for (let n = wanted; n > 0; n--) {
-      const longer = runs[n - 1]!.filter(({ end }) => end <= place)
-        .flatMap((run) => options.map((option) => grown(run, option, steps)))
-        .filter(({ end }) => steps.length - end >= wanted - n);
+      const longer = runs[n - 1]!.filter(({ end }) => end <= place).flatMap((run) =>
+        options.map((option) => grown(run, option, steps, sure)),
+      );
       // The newest are kept whatever their value, since the next step may need this one.
-      runs[n] = [...best(runs[n]!), ...best(longer)];
+      const canFinish = longer.filter(({ end }) => steps.length - end >= wanted - n);
+      runs[n] = [...new Set([...best(runs[n]!), ...best(longer), ...best(canFinish).slice(0, 1)])];
     }
   });
-  return best(runs[wanted]!)[0]!.cards;
+  const filled = runs.flatMap(best).map((run) => {
+    const added = run.cards.length > 0 ? Math.min(usualWith(run.cards), count - run.cards.length) : 0;
+    return { ...run, value: run.value + added * USUAL, size: run.cards.length + added };
+  });
+  const fullest = Math.max(...filled.map(({ size }) => size));
+  return best(filled.filter(({ size }) => size === fullest))[0]!.cards;
 }
 
 /** The steps that pupils surely do between the first card and the last, and that no card had room for. */

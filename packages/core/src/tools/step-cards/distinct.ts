@@ -12,13 +12,21 @@ const SAME_STEP = 0.7;
 const STATED = 0.35;
 const NUMBERED = 0.7;
 
-const stemsOf = ({ text }: Step) => [...new Set(contentStems(text.replace(/^Place /, 'Put ')))];
+const stemsOf = ({ text }: Step) => [
+  ...new Set(contentStems(text.replace(/^Place /, 'Put ').replace(/^Answer the question:/, 'Answer'))),
+];
 
 function areAlike(a: readonly string[], b: readonly string[]): boolean {
   if (a[0] !== b[0]) return false;
   const [short = [], long = []] = [a, b].sort((x, y) => x.length - y.length);
   const shared = short.filter((stem) => long.includes(stem)).length;
   return (shared >= 4 && shared === short.length) || shared / (a.length + b.length - shared) >= SAME_STEP;
+}
+
+/** Nearly all that one of them says is in the other, as when an overview comes before the full instruction. */
+export function echoes(first: Step, second: Step): boolean {
+  const [short = [], long = []] = [first, second].map(stemsOf).sort((x, y) => x.length - y.length);
+  return short.length >= 3 && short.filter((stem) => long.includes(stem)).length > short.length * 0.75;
 }
 
 function leastWorth({ moment, first }: Step, steps: readonly Step[]): number {
@@ -29,7 +37,9 @@ function leastWorth({ moment, first }: Step, steps: readonly Step[]): number {
 /** The best wording of each thing that pupils do, in lesson order. */
 export function distinctSteps(steps: readonly Step[]): Step[] {
   const kept = new Map<Step, string[]>();
-  const open = steps.filter((step) => step.worth >= (step.isStated ? FAINTEST_STATED : FAINTEST));
+  const open = steps.filter(
+    (step) => (step.isExpected && step.isStated) || step.worth >= (step.isStated ? FAINTEST_STATED : FAINTEST),
+  );
   for (const step of open.sort((a, b) => asOneCard(b) - asOneCard(a))) {
     const stems = stemsOf(step);
     if (![...kept].some(([other, its]) => isSameStep(step, other) || areAlike(stems, its))) kept.set(step, stems);

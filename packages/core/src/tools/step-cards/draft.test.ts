@@ -16,7 +16,8 @@ async function run(inputs, { answer, activity } = {}) {
     onEvent: (event) => event.type === 'item' && streamed.push(event.item.text),
   });
   const cards = readDoc(reply.text).sections[0]?.items ?? [];
-  return { reply, cards, streamed, texts: cards.map((card) => card.text) };
+  // `texts` are the lesson's own steps, without the usual ones that fill spare cards.
+  return { reply, cards, streamed, texts: cards.flatMap(({ text, quote }) => (quote ? text : [])) };
 }
 
 describe('step cards', () => {
@@ -31,9 +32,39 @@ describe('step cards', () => {
     expect(streamed).toEqual(texts);
   });
 
-  it('gives fewer cards rather than inventing steps', async () => {
-    const { texts } = await run({ lesson: 'Pupils draw a leaf. Pupils label the veins.', stepCount: 6 });
+  it('fills spare cards with what the lesson takes for granted, and tells the teacher', async () => {
+    const lesson = 'Resources: leaves, craft knives, crayons\nPupils trace a leaf. Pupils draw a diagram of the veins.';
+    const { reply, cards } = await run({ lesson, stepCount: 5 });
+    expect(cards.map(({ text }) => text)).toEqual([
+      'Get these ready: leaves and crayons.',
+      'Trace a leaf.',
+      'Draw a diagram of the veins.',
+      'Check your diagram.',
+      'Show your diagram to the teacher.',
+    ]);
+    expect(readDoc(reply.text).notes[0]).toContain('“Check your diagram”');
+  });
+
+  it('gives fewer cards rather than inventing work', async () => {
+    const { cards, texts } = await run({ lesson: 'Pupils draw a leaf. Pupils label the veins.', stepCount: 10 });
     expect(texts).toEqual(['Draw a leaf.', 'Label the veins.']);
+    expect(cards.length).toBeLessThan(10);
+  });
+
+  it.each([
+    ['Draw the following shapes:\n- a kite\n- a square\n- an oval', 'Draw a kite, a square and an oval.'],
+    [
+      '1. A hen lays 6 eggs a week. How many does it lay in 3 weeks?',
+      'Answer: A hen lays 6 eggs a week. How many does it lay in 3 weeks?',
+    ],
+    [
+      '4. Why do the farmers who live on the lower slopes of the valley plant their beans so late in the year?',
+      'Answer question 4, which starts “Why do the farmers who live on the lower…”.',
+    ],
+  ])('keeps what a child needs from “%s”', async (task, card) => {
+    expect((await run({ lesson: `Farms\nWrite your name on your sheet.\n${task}`, stepCount: 3 })).texts).toContain(
+      card,
+    );
   });
 
   it('says so when the text asks nothing of pupils', async () => {
@@ -184,6 +215,8 @@ describe('step cards', () => {
     ['Plant roots usually take water from the soil.', /^Plant/m],
     ['They label the pots sun, shade and dark.', /sun$/m],
     ['Put the bean in a cup. Stand on windowsill.', /^Stand on/m],
+    ['Ask pupils to think about ways they could sell the harvest.', /^Sell/m],
+    ['Bend your knees – don’t lean back and put your weight on your heels.', /^Put/m],
     ['The settlers were hungry and had to hunt the deer.', /hunt/i],
   ])('makes no order out of “%s”', (sentence, order) => {
     const proposed = proposalsOf(readLesson(`Pupils draw a table. ${sentence}`).moments).map(({ text }) => text);

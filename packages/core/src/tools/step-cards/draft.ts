@@ -5,9 +5,11 @@ import { choosePicture } from '../../pictures/choose';
 import { CARDS_HEADING } from '../../shapes/doc';
 import { withoutMachineLines } from '../../task/machine-lines';
 import { withFullStop } from '../../text/sentences';
+import { listOf } from '../../text/words';
 import { chooseSteps, sparesFor, stepsLeftOut } from './choose';
 import { isForPupil } from './faults';
 import type { stepCards } from './form';
+import { withHeadings } from './headings';
 import { withImpliedSteps } from './implied';
 import { dangles } from './leaning';
 import { withOpening } from './opening';
@@ -17,6 +19,7 @@ import { reword } from './reword';
 import { spelledOut } from './spell-out';
 import { stepsOf, type Step } from './steps';
 import { titleFor } from './title';
+import { usualStepsAround, type UsualStep } from './usual';
 
 const NO_STEPS =
   'No pupil steps were found in this lesson. Add a line for each thing pupils do, such as “Pupils label the map”.';
@@ -34,16 +37,20 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   const { first, warnings, needsAnAdult } = precautionsIn(source, elsewhere);
   const room = first ? stepCount - 1 : stepCount;
   const moments = inOrderOfDoing(activity.moments.filter(({ text }) => withoutMachineLines(text) !== ''));
-  const stated = stepsOf(lesson, moments).filter(({ text }) => !first || !isAboutEyewear(text));
-  const steps = withOpening(lesson, stated);
-  const chosen = chooseSteps(steps, room);
+  const stated = (await stepsOf(lesson, moments)).filter(({ text }) => !first || !isAboutEyewear(text));
+  const steps = withOpening(lesson, withHeadings(stated, moments));
+  const chosen = chooseSteps(steps, room, (cards) => usualStepsAround(lesson, cards).length);
   if (chosen.length === 0) throw new UnusableInput(NO_STEPS);
+  const own = await withImpliedSteps(kit, chosen, room);
+  const usual = usualStepsAround(lesson, own)
+    .slice(0, room - own.length)
+    .sort((a, b) => a.place - b.place);
   const unclear = chosen.filter(({ text }) => dangles(text) && !text.endsWith('?')).slice(0, MOST_REWORDINGS);
 
   const madeSafe = (text: string) => (needsAnAdult(text) ? withAnAdult(text) : text);
-  const card = async ({ text, moment }: Step): Promise<Draft> => ({
+  const card = async ({ text, ...step }: Step | UsualStep): Promise<Draft> => ({
     text: withFullStop(spelledOut(madeSafe(text))),
-    quote: moment.quote,
+    ...('moment' in step && { quote: step.moment.quote }),
     picture: await choosePicture(kit, text),
   });
 
@@ -56,10 +63,12 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
 
   async function* cards(): AsyncGenerator<Candidate[]> {
     if (first) yield [{ text: withFullStop(first.text), quote: first.quote, picture: 'goggles', fixed: true }];
-    for (const step of await withImpliedSteps(kit, chosen, room)) {
+    for (const step of usual) if (step.place < 0) yield [await card(step)];
+    for (const step of own) {
       const spares = chosen.includes(step) ? sparesFor(chosen.indexOf(step), chosen, steps) : [];
       yield [...(unclear.includes(step) ? [reworded(step)] : []), ...(await Promise.all([step, ...spares].map(card)))];
     }
+    for (const step of usual) if (step.place > 0) yield [await card(step)];
   }
 
   const [leftOut] = stepsLeftOut(steps, chosen);
@@ -71,6 +80,11 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
         ? [`Go over the lesson’s safety points before pupils start, such as “${warnings.slice(0, 2).join('” and “')}”`]
         : []),
       ...unaided.map(({ text }) => `An adult needs to help with “${text}”.`),
+      ...(usual.length > 0
+        ? [
+            `The lesson has fewer clear steps than cards, so check what was added: ${listOf(usual.map(({ text }) => `“${text}”`))}.`,
+          ]
+        : []),
       ...(leftOut ? [`This lesson has more steps than cards. One that was left out is “${leftOut.text}”.`] : []),
     ],
     sections: [{ heading: CARDS_HEADING, shape: 'cards', slots: cards(), accepts: ({ text }) => isForPupil(text) }],

@@ -4,13 +4,13 @@ import { namesDeclinedPractice } from '../../safety/declined';
 import { ordersWrongdoing } from './wrongdoing';
 
 const NOTHING_TO_SEE =
-  /^(?:click here|track the (?:screen|board)|(?:note|notice|observe) that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get it\b|start with|draw attention|pay attention|keep .* in mind|make use|find out for|work (?:on your own|alone|together)$|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|look (?:like|different|similar))\b/i;
+  /^(?:click here|track the (?:screen|board)|(?:note|notice|observe) that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get it\b|start with|draw attention|pay attention|keep .* in mind|make use|find out for|work (?:on your own|alone|together)$|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|(?:look|sound) (?:like|different|similar)|succeed)\b/i;
 // Shorthand that means something to the teacher and nothing to a child.
 const CRYPTIC =
-  /->|→|\w—\w| > \p{L}{3}|\p{Ll}{2}\. \p{Ll}|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV|KWL|LQ|ELL?s?|[LMH]A)\b/u;
+  /->|→|\w—\w| > \p{L}{3}|\p{Ll}{2}\. \p{Ll}|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|\(the teacher\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV|KWL|LQ|ELL?s?|[LMH]A)\b/u;
 // What is left when a label or an aside has been cut from the middle.
 const BROKEN =
-  / (?:the|an?) (?:in|the|per|on|to|and|from|at|about)\b(?!-| [b-z]\b)|^\w+[’']|^(?:Talk about with|(?:Listen to|Look at) the \w+ the|Open with|(?!Think)\w+ of)\b|\b(?:answering|saying|asking|just)$|^[^"“'‘]*[a-z]{4}[.?!] [A-Z]/;
+  / (?:the|an?) (?:in|the|per|on|to|and|from|at|about)\b(?!-| [b-z]\b)|^\w+[’']|^(?:Talk about with|(?:Listen to|Look at) the \w+ the|Open with|(?!Think)\w+ of)\b|\b(?:answering|saying|asking|showing|including|just|e\.g)$|=$| and (?:left|\w{3,}[^e]ed) (?:in|on|about) (?:the|an?)\b|^[^:]*; |^(?!Answer: |Solve: )[^"“'‘]*[a-z]{4}[.?!] [A-Z]/;
 // The teacher's part, mentioned away from where it happens, would be a card out of order.
 const OUT_OF_PLACE = /^(?:Watch|Listen to) the teacher .*\b(?:after|before|between) the\b/;
 // The name of a game, but a child may take it literally.
@@ -21,7 +21,7 @@ const READS_AS_CLIMBING =
   /(?:^|and |, )(?:stand|sit|climb|hang|jump|balance)(?: up)? (?:on|onto|from|off|out of) (?:\w+ ){0,2}(?:\w*sill|window|ledge|table|desk|shelf|radiator|counter|ceiling|roof)s?\b/i;
 // Left in a card, these show that it still speaks about pupils, or to the teacher.
 const WRONG_VOICE =
-  /\b(?:(?<!(?:other|new|younger|older|for|of) )(?:students|pupils|learners|children)|(?:the|each|a) (?:student|pupil|learner|child)|I|we|my|me|^\w+ you|and you|^(?:Pass|Hand|Give) out|^Confer with|^Check in (?:with|on) (?!your|a partner|the teacher)|^Circulate|^Stamp (?:the )?books|^(?:Save|Leave) (?:\w+ )?discussion|on (?:his|her) cards|for us$|^(?:Divide|Split|Gather|Bring|Stop|Walk|Lead) the class\b|^Collect (?:in|everything|(?:the )?(?:books|papers|sheets))|^(?:Get|Tell|Ask|Send) them to|^Put them (?:with a partner|in \w+ (?:group|team)))\b/;
+  /\b(?:(?<!(?:other|new|younger|older|for|of) )(?:students|pupils|learners|children)|(?:the|each|a) (?:student|pupil|learner|child)|I|we|my|me|our|^\w+ you|and you|^(?:Pass|Hand|Give) out|^(?:Give|Hand) (?:each|every) (?:group|pair|team|table|kid)|^(?:Tell|Ask) the class to|^Point out (?:that|how)|^Call on|^Confer with|^Check in (?:with|on) (?!your|a partner|the teacher)|^Circulate|^Stamp (?:the )?books|^(?:Save|Leave) (?:\w+ )?discussion|on (?:his|her) cards|for us$|^(?:Divide|Split|Gather|Bring|Stop|Walk|Lead) the class\b|^Collect (?:in|everything|(?:the )?(?:books|papers|sheets))|^(?:Get|Tell|Ask|Send|Challenge|Invite) them to|^Put them (?:with a partner|in \w+ (?:group|team)))\b/;
 
 /** False for wording that is never shown, however well it ranks. */
 export const isForPupil = (text: string): boolean =>

@@ -73,7 +73,7 @@ export function pointsAway(card: string): boolean {
   const isNamed = / \p{Lu}|\b(?:partner|character|hero|author|poet|person|friend)\b/u.test(words);
   return (
     (/\b(?:he|she|him|his|her)\b/i.test(words) && !isNamed) ||
-    /\b(?:here|as shown|like (?:this|so))\b|\b(?:then|there|above|below|the(?:se)? (?:questions|information)|(?:saying|^Explain|^Say|^Write) why)\??$/.test(
+    /\b(?:here|as (?:shown|indicated|above|before|with)|like (?:this|so)|previous (?:activity|exercise))\b|\b(?:then|(?<!(?:is|are|were|be) )there|above|below|shown|the(?:se)? (?:questions|information)|(?:saying|^Explain|^Say|^Write) why)\??$/.test(
       words,
     )
   );
@@ -89,7 +89,7 @@ const EMPTY_WORDS = new Set(
 );
 // These say how another step is done.
 const ONLY_A_MANNER =
-  /^(?:use (?!.* to (?!help)\w)|include\b|show (?:all )?(?:your )?(?:working|calculations)|give (?:a )?reasons?$)/i;
+  /^(?:use (?!.* to (?!help)\p{Ll})|include\b|show (?:all )?(?:your )?(?:working|calculations)|give (?:a )?reasons?$)/iu;
 
 /** "Complete the task" could be said in any lesson. */
 export const saysNothing = (card: string): boolean =>

@@ -1,5 +1,5 @@
 // Stretches of a sentence that open like an order and are not one, or are only part of one.
-import { IS_LETTERED, isDoingVerb, isVerb } from '../../lesson/verbs';
+import { IS_LETTERED, isDoingVerb, isVerb, opensWithAction } from '../../lesson/verbs';
 import { stretch, takesEndings } from './phrases';
 import type { Word } from './tagged';
 
@@ -24,7 +24,7 @@ function cutsAList(words: readonly Word[], last: number): boolean {
   const [, item, more, nextItem = ''] =
     /^([^\s,]+)((?: [^\s,]+){0,2})(?:, and|, or|,| and| or) ([^\s,.]+)/.exec(rest) ?? [];
   if (!item || OPENS_NO_ITEM.test(item) || OPENS_NO_ITEM.test(nextItem)) return false;
-  return !isDoingVerb(nextItem) && !(more && isDoingVerb(item));
+  return !isDoingVerb(nextItem) && !(more && opensWithAction(rest));
 }
 
 /** A verb in capitals in the middle of a sentence is a name, as in "answers and SNAP programs". */
@@ -33,6 +33,13 @@ const isName = (words: readonly Word[], first: number) =>
   /^\p{Lu}/u.test(words[first]?.typed ?? '') &&
   words[first - 1]!.typed === 'and' &&
   !/Determiner|Possessive|QuestionWord|Pronoun/.test(words[first + 1]?.tag ?? '');
+
+/** "Slice the apples" is only the end of "Peel, core and slice the apples". */
+const endsARunOfVerbs = (words: readonly Word[], first: number) =>
+  first <= 4 &&
+  /^\w+(?:, \w+)*,? and$/.test(stretch(words, 0, first - 1)) &&
+  isDoingVerb(words[0]!.bare) &&
+  words[0]!.bare !== 'go';
 
 const A_PUPIL =
   /^(?:students?|pupils?|learners?|child(?:ren)?|kids|class|groups?|pairs?|partners?|teams?|players?|every(?:one|body)|they|them|you|we|one|other|each|job|task|challenge|time|minutes)\b/;
@@ -48,9 +55,11 @@ export function hasAnotherActor(words: readonly Word[], first: number): boolean 
   );
 }
 
+const STILL_FORBIDS = /(?:\bdo not|\bdon['’]t|\bnever) [^,;:–—]* (?:and|or)$/i;
+
 // These are nouns, or a preposition, unless what follows shows them to be verbs.
 const NOUN_AFTER_ALL =
-  /^(?:log|line|sound|hand|light|star|sample|title|grade|stage) (?!(?:the|this|these|an?|your|their|each|every|one|two|\w+ (?:in|up)$|it|them|any|all|in|on|off|out|up|back|over|to|into|onto|wh\w+|how|\d+ \w+s)\b)|^names? (?:and \w+ )?on\b|^round (?!.*(?:nearest|\d|decimal|answer|number|figure|place))/i;
+  /^(?:log|line|sound|hand|light|star|sample|title|grade|stage) (?!(?:the|this|these|an?|your|their|each|every|one|two|\w+ (?:in|up)$|it|them|any|all|in|on|off|out|up|back|over|to|into|onto|wh\w+|how|\d+ \w+s)\b)|^names? (?:and \w+ |tags? |labels? )?on\b|^number (?:sentences?|lines?|bonds)\b|^does\b.*\?|^round (?!.*(?:nearest|\d|decimal|answer|number|figure|place))/i;
 
 /** "Plant fossils provide proof of forests" has a subject and a verb of its own. */
 function isStatement(words: readonly Word[]): boolean {
@@ -77,6 +86,7 @@ export function isMisread(words: readonly Word[], first: number, last: number): 
   const isOnlyWhen = /^(?:when|until|if|unless) (?:they|you)$/i.test(lead);
   return (
     isAim ||
+    STILL_FORBIDS.test(stretch(words, Math.max(0, first - 10), first - 1)) ||
     isOnlyWhen ||
     (lead === 'I will' && isDoingVerb(words[first]!.bare)) ||
     (first <= 3 && isStatement(words)) ||
@@ -87,6 +97,7 @@ export function isMisread(words: readonly Word[], first: number, last: number): 
     NOUN_AFTER_ALL.test(typed) ||
     isHeading(words) ||
     isName(words, first) ||
+    endsARunOfVerbs(words, first) ||
     cutsAList(words, last)
   );
 }

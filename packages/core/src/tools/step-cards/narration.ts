@@ -7,6 +7,9 @@ import type { Word } from './tagged';
 const SCENE =
   /^(?:role.?play )?(?:scenario|situation|dilemma|case study|script|dialogue|taunt|myth)s?(?: cards?)?(?: \w{1,2})?(?:$|:)/i;
 const SPEAKER = /^(?!Then|Next|Now|Plenary|Starter|Main|Discuss|Finally|Activity)\p{Lu}\p{L}+: /u;
+// A sentence to punctuate has no speech marks yet.
+const SOMEONE_SAID_IT =
+  /^(?!.*\b(?:wh\w+|how|you|they|use|word|for|of|being)\b.* (?:said|asked))[^"“:]*\w (?:said|shouted|cried|whispered|yelled) (?:the |\p{Lu}|[md][uoa][md]\b)/u;
 const SUPPOSES = /^(?:imagine|suppose|picture this)\b/i;
 const URGES =
   /\b(?:(?:ask|tell|dare|want|beg|urge|pressure|persuade|invite)(?:s|e?d|ing)?|told) (?:you|him|her) to\b|\b(?:says|said|shouts|whispers|sneers)[,:] ["“‘']/i;
@@ -38,6 +41,7 @@ function hasOutsideSubject({ text }: Moment, words: readonly Word[]): boolean {
 }
 
 function isInAScene({ text, heading = '', role }: Moment): boolean {
+  if (SOMEONE_SAID_IT.test(text)) return true;
   if (role === 'content' && ACTS_ON_SOMEONE.test(text)) return true;
   if (SUPPOSES.test(text)) return role !== 'pupil' || URGES.test(text);
   const urging = URGES.exec(text);

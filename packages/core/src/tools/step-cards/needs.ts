@@ -13,6 +13,7 @@ export interface Need {
 
 /** How many steps back a thing can have been set up. */
 const REACH = 12;
+const LIKELY_STEP = 0.5;
 const MAKES =
   /(?:^|\b(?:to|and) )(?:make|draw|sketch|write|draft|build|create|design|cut out|choose|pick|select|list|rule|plan|compose|invent|brainstorm|collect|mix|find|prepare|set up)\b/i;
 const TAKEN_AS_KNOWN =
@@ -81,6 +82,14 @@ function workLookedBackOn(text: string, place: number, steps: readonly Step[]): 
   return metBy.length > 0 ? [{ metBy, otherwise: same.length > 0 ? 0.35 : 0.6 }] : [];
 }
 
+/** A card from the middle of an exercise is a fragment, unless an earlier card has begun that exercise. */
+function startOfItsStage({ text, moment }: Step, place: number, steps: readonly Step[]): Need[] {
+  const isInStage = (step: Step) =>
+    step.moment.heading === moment.heading && step.worth >= LIKELY_STEP && OWN_WORK.test(step.text);
+  const metBy = moment.heading && OWN_WORK.test(text) ? placesOf(steps, place, isInStage) : [];
+  return metBy.length > 0 ? [{ metBy, otherwise: 0.8 }] : [];
+}
+
 /** The needs of `card`, which stands at `place` among the lesson's steps. */
 export function needsOf(card: Step, place: number, steps: readonly Step[]): Need[] {
   const { text, moment } = card;
@@ -95,6 +104,7 @@ export function needsOf(card: Step, place: number, steps: readonly Step[]): Need
     { metBy: stepBefore(card, place, steps), otherwise: onItsOwn },
     ...thingsNeeded(text, place, steps),
     ...workLookedBackOn(text, place, steps),
+    ...startOfItsStage(card, place, steps),
     ...groundwork,
   ].filter(({ otherwise }) => otherwise < 1);
 }

@@ -1,5 +1,6 @@
 // A long lesson opens with a text to read or a talk to hear, and seldom says so.
 import type { Lesson, Moment } from '../../lesson/lesson';
+import { isImperative } from '../../lesson/verbs';
 import type { Step } from './steps';
 
 const FEWEST_SENTENCES = 5;
@@ -10,11 +11,14 @@ const WORTH = 0.5;
 const isProse = ({ role, text, voice }: Moment) =>
   role !== 'pupil' && voice !== 'notes' && /\w \w+ \w.*[.!?]["”)]?$/.test(text);
 
-function wordingFor({ voice }: Moment, { title, name }: Lesson): string | undefined {
-  const topic = title && name.length <= LONGEST_TOPIC && !/^To |\d/.test(name) ? `“${name}”` : undefined;
-  return voice === 'teacher'
+export function openingFor({ voice }: Moment, { title, name }: Lesson, sheet = 'text'): string | undefined {
+  const topic =
+    title && name && name.length <= LONGEST_TOPIC && !/^To |\d/.test(name) && !isImperative(name)
+      ? `“${name}”`
+      : undefined;
+  return voice !== 'pupil'
     ? topic && `Listen to the teacher introduce ${topic}`
-    : `Read the text ${topic ?? 'on your sheet'}`;
+    : `Read the ${sheet} ${topic ?? 'in front of you'}`;
 }
 
 /** The steps, led by one for the prose that comes before them, unless the lesson has such a step of its own. */
@@ -25,7 +29,7 @@ export function withOpening(lesson: Lesson, steps: readonly Step[]): readonly St
   const prose = lesson.moments.slice(Math.max(0, start - FEWEST_SENTENCES * 2), start).filter(isProse);
   if (prose.length < FEWEST_SENTENCES) return steps;
   const moment = prose[0]!;
-  const text = wordingFor(moment, lesson);
+  const text = openingFor(moment, lesson);
   if (!text) return steps;
   const sentence = likely[0].sentence - (start - lesson.moments.indexOf(moment));
   const opening = { text, moment, sentence, first: -1, last: -1, worth: WORTH, isStated: false, isLeadIn: false };

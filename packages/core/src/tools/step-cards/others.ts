@@ -7,7 +7,7 @@ import type { Word } from './tagged';
 const NAMED_ADULT =
   /^(?:Then |Next |First )?(?:(?:Mrs?|Ms|Mx|Miss|Dr|Mme|Matua|Whaea|Coach|Elder|Nurse|Officer|Constable|Garda|PC|Chef|Ranger|Aunty|Uncle)\.? \p{Lu}|\p{Lu}\p{Ll}+ (?:from the|our) (?:\w+ ){1,2}(?:will|is)\b)/u;
 const ADULT_BY_JOB =
-  /^(?:then |next |first )?(?:(?:the|our|an?) )?(?:school |guest |visiting |parent )?(?:(?<=the )teacher|kaiako|visitor|guest|technician|caretaker|librarian|nurse|coach|adult|aide|assistant|firefighter|SNA|LSA|EA|TA)s? (?:speaker )?(?:will|to|is|are|\w{3,}s)\b/i;
+  /^(?:then |next |first |(?:before|after|at) \w+,? )?(?:(?:the|our|an?) )?(?:school |guest |visiting |parent )?(?:(?<=the )teacher|kaiako|visitor|guest|technician|caretaker|librarian|nurse|coach|adult|aide|assistant|firefighter|sub|reliever|SNA|LSA|EA|TA)s? (?:speaker |and (?:I|myself) )?(?:will|to|is|are|\w{3,}s)\b/i;
 const BARE_NAME = /^(?!Each|All|Both|One|Some|Half)(\p{Lu}\p{Ll}+)(?<!s) will \w/u;
 const THE_CLASS = /\b(?:pupils|students|children|kids|learners)\b/i;
 const TEACHERS_ROUNDS =

@@ -37,7 +37,7 @@ const NOT_A_STEP = wordSet(`
   attack back die fight group happen hurt kill live murder page rubbish shoot stab steal time
 `);
 const PLAIN_AFTER_ALL =
-  /^(?:finish (?:the|their|your)|note (?!that|to\b|for\b|how\b)\w|think of|keep a|try (?:the|an?|\d)|feel the|time (?:the|how|each|your)|include)/i;
+  /^(?:finish (?:the|their|your|\w+ing)|note (?!that|to\b|for\b|how\b)\w|think of|keep a|try (?:the|an?|\d)|feel the|time (?:the|how|each|your)|include)/i;
 const OPENS_A_CLAUSE = wordSet(
   'after although and as because before but if once so then until using when whenever where which while whilst who making',
 );

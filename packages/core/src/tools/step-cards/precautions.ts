@@ -3,9 +3,9 @@ import { CARD_LIMIT } from '../../shapes/doc';
 import { sentencesOf } from '../../text/sentences';
 import { oneLine } from '../../text/words';
 
-const EYEWEAR = '(?:safety )?goggles|eye protection|safety (?:glasses|specs)';
+const EYEWEAR = '(?:safety )?goggles|eye protection|safety (?:glasses|specs)|^specs(?= on\\W*$)';
 const WEARS_EYEWEAR = new RegExp(
-  `\\b(?:wear\\w*|put on|with) (?:\\w+,? ){0,3}?(${EYEWEAR})|(?:^|(?:safety|caution)\\W+)(${EYEWEAR})|\\b(${EYEWEAR})(?= on\\b| must| at all times)`,
+  `\\b(?:wear\\w*|put on|with) (?:\\w+,? ){0,3}?(${EYEWEAR})|(?:^|(?:safety|caution)\\W+|^safety\\b.{1,60}? )(${EYEWEAR})|\\b(${EYEWEAR})(?= on\\b(?! an? )| must| at all times)`,
   'i',
 );
 const NOT_NEEDED = /\b(?:no need|not (?:needed|required)|do(?: not|n['’]t) need)\b/i;

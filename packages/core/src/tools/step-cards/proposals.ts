@@ -2,14 +2,16 @@
 import { orderFrom } from '../../lesson/actions';
 import type { Moment } from '../../lesson/lesson';
 import { firstWord } from '../../lesson/verbs';
-import { wordsOf } from '../../text/words';
+import { wordCount, wordsOf } from '../../text/words';
 import { withArticles } from './articles';
 import { isForPupil } from './faults';
+import { withItsList } from './lists';
 import { isMisread } from './misreadings';
 import { isNarration } from './narration';
 import { wordsAboutOthers } from './others';
 import { penaltyStart } from './penalties';
 import { opensAClause } from './phrases';
+import { wholeProblem } from './problems';
 import { readingsOf, type Reading } from './readings';
 import { fitToCard, type Fitted } from './shorten';
 import { taggedWords, type Word } from './tagged';
@@ -26,14 +28,20 @@ export interface Proposal extends Reading {
   isUnnamed?: boolean;
 }
 
+type Wording = Pick<Proposal, 'text' | 'thingFrom' | 'isUnnamed'>;
+
+const ARTICLE = /\b(?:the|an?|your|their)\b/gi;
+const RUNS_INTO_A_LIST = /\w{3}(?<!fill|hand|colour) (?:in|on|of|for|with|as|from|about|to|an?):$/i;
 /** How many proposals back the action before is looked for. */
 const REACH = 25;
 const WHILE_AN_ADULT_LEADS = /^(?:watch the teacher|listen to|finish the sentence)/;
 
 /** Full sentences have an article every few words. */
-function dropsArticles({ text, voice }: Moment): boolean {
-  const articles = text.match(/\b(?:the|an?|your|their)\b/gi)?.length ?? 0;
-  return voice === 'notes' ? articles * 45 < text.length : articles === 0 && text.length < 45;
+function dropsArticles({ text, voice }: Moment, order: string): boolean {
+  const articles = text.match(ARTICLE)?.length ?? 0;
+  return voice === 'notes'
+    ? articles * 45 < text.length || (/^\p{Ll}/u.test(text) && order.search(ARTICLE) < 0)
+    : articles === 0 && text.length < 45;
 }
 
 /** The action straight before a reading: the one that ends where it starts, or else the last of the sentence before. */
@@ -53,10 +61,16 @@ function lastKept({ first, last }: Reading, words: readonly Word[], { text, cutA
   return cutAt && at > first ? Math.min(at, last) : last;
 }
 
+/** A table inside a lesson holds its data, and only the first of several options goes on the cards. */
+const isNoStep = ({ text, isCell, label, heading = '' }: Moment, hasProse: boolean) =>
+  (hasProse && isCell && label !== 'pupils' && wordCount(text) <= 3) || /^option [b-f2-6]\b/i.test(heading);
+
 export function proposalsOf(moments: readonly Moment[]): Proposal[] {
   const all: Proposal[] = [];
+  const hasProse = moments.filter(({ isCell, role }) => !isCell && role === 'pupil').length >= 3;
   let isTold = false;
   moments.forEach((moment, index) => {
+    if (isNoStep(moment, hasProse)) return;
     const words = taggedWords(moment.text);
     const start = all.length;
     isTold = isNarration(moment, words, isTold);
@@ -69,14 +83,28 @@ export function proposalsOf(moments: readonly Moment[]): Proposal[] {
       if (!order || !firstWord(order)) continue;
       const opensWithItsVerb = reading.directive.form === 'order' && !['passive', 'frame'].includes(reading.origin);
       if (opensWithItsVerb && isMisread(words, reading.first, reading.last)) continue;
-      const plain = withOwnWork(dropsArticles(moment) ? withArticles(order) : order);
+      const plain = withOwnWork(dropsArticles(moment, order) ? withArticles(order) : order);
       const action = actionBefore(reading, words, all.slice(-REACH), moments[index - 1]);
       const thing = action && objectOf(action.text);
       const text = thing && withThing(plain, thing);
-      const named = text ? [{ text, thingFrom: action.words === words ? 'action' : 'last action' }] : [];
-      for (const wording of [{ text: plain, isUnnamed: named.length > 0 }, ...named]) {
+      const endsItsSentence = !words[reading.last + 1]?.bare;
+      const named = [
+        { text, thingFrom: action?.words === words ? 'action' : 'last action' },
+        { text: endsItsSentence && withItsList(plain, moments, index), thingFrom: 'list' },
+        {
+          text:
+            (reading.directive.form === 'question' || reading.first === 0) &&
+            endsItsSentence &&
+            wholeProblem(moments, index),
+          thingFrom: 'problem',
+        },
+      ].flatMap(({ text, thingFrom }): Wording[] => (text ? [{ text, thingFrom }] : []));
+      const runsIntoAList = endsItsSentence && RUNS_INTO_A_LIST.test(moment.text);
+      const bare: Wording[] = runsIntoAList ? [] : [{ text: plain, isUnnamed: named.length > 0 }];
+      for (const wording of [...bare, ...named]) {
         const fitted = fitToCard(wording.text);
-        if (!fitted || (fitted.cutAt && reading.origin !== 'rule') || !isForPupil(fitted.text)) continue;
+        const canBeCut = reading.origin === 'rule' && wording.thingFrom !== 'list';
+        if (!fitted || (fitted.cutAt && !canBeCut) || !isForPupil(fitted.text)) continue;
         if (!all.slice(start).some(({ text }) => text === fitted.text))
           all.push({ ...reading, ...wording, ...fitted, last: lastKept(reading, words, fitted), moment, words });
       }

@@ -7,6 +7,7 @@ import { questionIn } from '../../lesson/questions';
 import { whileTeacherLeads } from '../../lesson/teacher-led';
 import { namesDeclinedPractice } from '../../safety/declined';
 import { withoutFullStop, wordsOf } from '../../text/words';
+import { isInAnInnerClause } from './inner-clause';
 import { hasAnotherActor } from './misreadings';
 import { passivePhrases } from './passives';
 import { stretch, verbPhrases, type Phrase } from './phrases';
@@ -23,6 +24,7 @@ export interface Reading {
 
 const ASKS = /^["“]?(?:wh(?:at|y|ich|o|ere|en(?= (?:do|did|is|was|would)\b))|how|is|are|was|does|did|would|should)\b/i;
 const FRAME = /^(?:[\w ]{1,30}: )?["“]?(\p{Lu}\p{Ll}*(?: [\p{L}’']+){1,9} _{2,}[^"”?]{0,60})["”]?$/u;
+const TRAILS_OFF = /(?<=^(?:write|complete|finish)[\w ]{0,20}: ["“][^"”]{5,70}\w)(?:\.{3}|…)(?=["”]$)/i;
 const THINKS_ALOUD =
   /^(?!.*\b(?:they|them|their|students?|pupils?|children|kids|learners|class|today|going to|will|ll)\b).*\b(?:we|let['’]s)\b/i;
 const LEAD =
@@ -66,18 +68,22 @@ function questions(words: readonly Word[], isNotes: boolean): Reading[] {
       (first === 0 || /[,:–—>?)-]$|^(?:ask|discuss)$/i.test(words[first - 1]!.typed));
     const marked = words.findIndex((each, place) => place > first && each.typed.includes('?'));
     // Notes often leave the question mark off.
+    const isCutShort = first > 0 && /^wh\w+ do you think,$/i.test(stretch(words, 0, first - 1));
     const isRelative = word.bare === 'who' && words[first - 1]?.typed.endsWith(',');
     const last = marked < 0 && isNotes && !isRelative ? words.length - 1 : marked;
     const directive =
-      opens && last > 0 && questionIn(`${withoutFullStop(stretch(words, first, last).replace(/\?.*/, ''))}?`, false);
+      opens &&
+      !isCutShort &&
+      last > 0 &&
+      questionIn(`${withoutFullStop(stretch(words, first, last).replace(/\?.*/, ''))}?`, false);
     return directive ? [{ origin: 'question' as const, directive, first, last }] : [];
   });
 }
 
 /** "I feel sad when ___" is there to be finished. */
 function frames({ text }: Moment, words: readonly Word[]): Reading[] {
-  const [, frame] = FRAME.exec(text) ?? [];
-  if (!frame) return [];
+  const [, frame] = FRAME.exec(text.replace(TRAILS_OFF, ' ___')) ?? [];
+  if (!frame || (/\b(?:an?|the) ___$/.test(frame) && !/(?:called|is|as) \w+ ___$/.test(frame))) return [];
   const order = `finish the sentence “${frame.replace(/ ?_{2,}/g, ' …').replace(/[ .]+$/, '')}”`;
   return [
     { origin: 'frame', directive: { form: 'order', words: order, certainty: 0 }, first: 0, last: words.length - 1 },
@@ -103,9 +109,10 @@ export function readingsOf(moment: Moment, words: readonly Word[], previous?: Mo
   if (isNarrative || FOR_SOME_PUPILS.test(moment.text) || moment.label === 'preparation') return ruled;
   if (moment.voice === 'teacher' && THINKS_ALOUD.test(moment.text))
     return ruled.filter(({ directive }) => directive.form === 'question');
-  const framed = /^(?:finish|complete) th\w+ sentence:/i.test(moment.text) ? frames(moment, words) : [];
+  const framed = /^(?:(?:finish|complete) th\w+ sentence|write):/i.test(moment.text) ? frames(moment, words) : [];
   if (framed.length > 0) return framed;
   const clipped = moment.voice === 'notes';
+  const isOnePupil = clipped && /\bs?he (?:has to|needs to|must|should)\b/i.test(moment.text);
   const guess =
     (origin: Reading['origin']) =>
     ({ first, last, words: typed }: Phrase): Reading => {
@@ -117,7 +124,14 @@ export function readingsOf(moment: Moment, words: readonly Word[], previous?: Mo
         origin,
         first,
         last,
-        directive: { certainty: 0, ...known, form: 'order', words: typed, reported, clipped },
+        directive: {
+          certainty: 0,
+          ...known,
+          form: 'order',
+          words: isOnePupil ? typed.replace(/\b(?:his|her)(?= \w)/g, 'your') : typed,
+          reported,
+          clipped,
+        },
       };
     };
   const names = (clipped ? fragments(words) : []).flatMap((fragment) => {
@@ -137,6 +151,7 @@ export function readingsOf(moment: Moment, words: readonly Word[], previous?: Mo
   const isAnOrder = moment.label === 'pupils' || moment.opensNumberedItem === true;
   const verbs = verbPhrases(words, { isNotes: clipped, isAnOrder })
     .filter(({ first }) => clipped || moment.role === 'pupil' || !hasAnotherActor(words, first))
+    .filter(({ first }) => !isInAnInnerClause(words, first))
     .map(guess('verb'));
   return [
     ...ruled,

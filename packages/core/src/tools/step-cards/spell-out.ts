@@ -7,6 +7,11 @@ const IN_FULL: readonly [RegExp, string][] = [
   [/(?<=^(?:Record|Measure|Take|Compare|Graph|Plot) .*)\btemps\b/g, 'temperatures'],
   [/(?<=\d\d|[2-9]) ?sec\b(?=$|,| (?:until|and|then|each|in|on|with)\b)/g, ' seconds'],
   [/(?<=^(?:Graph|Plot|Play) .*) vs?\.? /g, ' against '],
+  [
+    /^(?:Lay|Place|Clamp|Dip|Wrap|Press|Rinse|Cover|Transfer)(?= (?:flat|face (?:up|down)|low|on|onto|in|into|with|till|until|to) )/,
+    '$& it',
+  ],
+  [/^(?:Stick|Glue|Paste|Put)(?= in(?:to)? your \w*(?:book|jotter|copy|bag)\b)|^(?:Pour|Spoon|Tip)(?= into )/, '$& it'],
   [/ vs\.? /g, ' versus '],
   [/\bCLs? and FS\b/g, 'capital letters and full stops'],
   [/\bstickies\b/g, 'sticky notes'],

@@ -3,8 +3,10 @@ import type { Lesson, Moment } from '../../lesson/lesson';
 import { isImperative } from '../../lesson/verbs';
 import weights from './card-weights.json';
 import { cuesFor } from './cues';
+import { saysNothing } from './leaning';
 import { opensAClause, stretch } from './phrases';
 import { proposalsOf, type Proposal } from './proposals';
+import { secondOpinion } from './second-opinion';
 
 export interface Step extends Pick<Proposal, 'text' | 'moment' | 'first' | 'last'> {
   /** Its sentence's place in the lesson. */
@@ -13,6 +15,8 @@ export interface Step extends Pick<Proposal, 'text' | 'moment' | 'first' | 'last
   worth: number;
   /** The lesson's reader is sure that pupils do it, so only its wording is in doubt. */
   isStated: boolean;
+  /** It is stated in a plan so short that the teacher would miss it. */
+  isExpected?: boolean;
   /** It comes from the few words that introduce the rest of its sentence, as "Exit ticket:" does. */
   isLeadIn: boolean;
 }
@@ -30,11 +34,22 @@ const cueWeights = new Map<string, number>(Object.entries(weights.cues));
 const USUAL_BEST = 1.2;
 const MOST_RAISED = 1;
 
-export function stepsOf(lesson: Lesson, moments: readonly Moment[]): Step[] {
+/** Most of a long lesson is explanation, which is full of verbs that are nobody's to do. */
+const GUESS_IN_A_LONG_LESSON = 0.6;
+const SHORT_PLAN = 1200;
+
+const isAGuess = ({ directive, first }: Proposal) =>
+  directive.form === 'order' && directive.certainty === 0 && first > 1;
+
+export async function stepsOf(lesson: Lesson, moments: readonly Moment[]): Promise<Step[]> {
   const cuesOf = cuesFor(lesson);
   const proposals = proposalsOf(moments);
-  const scores = proposals.map((each) =>
-    cuesOf(each).reduce((sum, cue) => sum + (cueWeights.get(cue) ?? 0), weights.bias),
+  const isShort = lesson.moments.reduce((sum, { text }) => sum + text.length, 0) < SHORT_PLAN;
+  const opinions = await Promise.all(proposals.map(secondOpinion));
+  const scores = proposals.map(
+    (each, place) =>
+      cuesOf(each).reduce((sum, cue) => sum + (cueWeights.get(cue) ?? 0), weights.bias + opinions[place]!) -
+      (!isShort && isAGuess(each) ? GUESS_IN_A_LONG_LESSON : 0),
   );
   const [, , third = USUAL_BEST] = [...scores].sort((a, b) => b - a);
   const raised = Math.min(MOST_RAISED, Math.max(0, USUAL_BEST - third));
@@ -48,6 +63,7 @@ export function stepsOf(lesson: Lesson, moments: readonly Moment[]): Step[] {
     isStated:
       (origin === 'rule' && directive.certainty >= STATED) ||
       (moment.role === 'pupil' && opensAClause(words, first) && ACTS_ON_IT.test(stretch(words, first, first + 2))),
+    isExpected: isShort && directive.certainty >= STATED && !saysNothing(text),
     isLeadIn:
       (last < 3 || (first === 0 && !isImperative(moment.text))) &&
       /^\S*(?::| [-–—]) /.test(stretch(words, last, last + 2)),

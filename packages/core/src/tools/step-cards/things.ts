@@ -9,7 +9,7 @@ const OBJECT = new RegExp(
   'iu',
 );
 const NOT_A_THING =
-  /\b(?:partners?|groups?|pairs?|teams?|teacher|class|pupils?|students?|children|learners?|minutes?|seconds|turns?|own|time|others?|end|lesson|board|together|down|round|out|off|tin|pan|table|floor|room|books?|hands?|look|reasons?|\w+ly)$|(?:^| )(?:as|many|much|of|the|is|are|has|no|not|but|or|and|from|its?|them|your\w*|th[eo]se|this|each|every|both|along|where|some\w+|any\w*|first|last|next|rest|one|-)(?: |$)/i;
+  /\b(?:partners?|groups?|pairs?|teams?|teacher|class|pupils?|students?|children|learners?|minutes?|seconds|turns?|own|time|others?|end|lesson|board|together|down|round|out|off|tin|pan|table|floor|room|circle|books?|hands?|look|reasons?|\w+ly)$|(?:^| )(?:as|many|much|of|the|is|are|has|no|not|but|or|and|from|its?|them|your\w*|th[eo]se|this|each|every|both|along|where|some\w+|any\w*|first|last|next|rest|one|all|more|together|what|-)(?: |$)/i;
 /** What these take is a tool or an addition, and not the thing being worked on. */
 const TAKES_NO_WORK = /^(?:walk|go|use|add|pour|sprinkle|ask|tell|give|follow|remove|\w+ (?:off|away))\b/i;
 const STAND_IN = new RegExp(

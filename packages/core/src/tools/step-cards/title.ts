@@ -25,7 +25,7 @@ const AFTER_THE_CLASS =
 const NOT_A_TOPIC =
   /\b(?:mrs?|ms|miss|cover|relief|sub|plans?|lessons?|notes?|class|term|week|\w+day|lunch|break|room|pupils|students|chn|they|is|are|not?|must)\b/i;
 const PIECE_OF_WORK =
-  /^(?:Write|Design|Make|Build|Create|Compose|Paint) (?:an?|one|your own) (?!couple|few|key|note|\w* ?sentence)(?:[\p{L}'’-]+ ){0,2}?[\p{L}-]+(?=$|,| (?:in|on|for|to|with|using|from|that|and|saying|telling|showing|explaining)\b)/u;
+  /^(?:Write|Design|Make|Build|Create|Compose|Paint) (?:an?|one|your own) (?!couple|few|key|note|hole|loop|\w* ?answer|\w* ?sentence)(?:[\p{L}'’-]+ ){0,2}?[\p{L}-]+(?=$|,| (?:in|on|for|to|with|using|from|that|and|saying|telling|showing|explaining)\b)/u;
 
 const fits = (title: string) => title.length <= TITLE_LIMIT;
 

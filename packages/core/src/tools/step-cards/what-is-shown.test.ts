@@ -8,7 +8,7 @@ import { stepCards } from './form';
 async function sheetFor(lesson: string) {
   const reply = await createComposer(standInModels).generate(buildRequest(stepCards, { lesson, stepCount: 7 }));
   const { title, sections } = readDoc(reply.text);
-  return { title, cards: sections[0].items.map(({ text }) => text) };
+  return { title, cards: sections[0].items.flatMap(({ text, quote }) => (quote ? text : [])) };
 }
 
 const cardsAround = async (sentence: string) =>
