@@ -5,7 +5,7 @@ const NOT_COUNTED = wordSet(`
   advice air applause art assembly attention bedtime breakfast cake children chocolate christmas clay company dinner
   dough drama easter eid encouragement equipment exercise experience feet food football fruit fun gum halloween help
   homework humor humour information juice lego lunch lunchtime math milk minecraft money movement mud music noise notice
-  paper pe people pizza play playdough playtime pokemon practice praise preparation pressure putty quiet rain
+  paper pasta pe people pizza play playdough playtime pokemon practice praise preparation pressure putty quiet rain
   reassurance recess roblox routine sand school science shade silence slime soccer space staff support tack teeth time toast
   transport warning water weather work yoga
 `);

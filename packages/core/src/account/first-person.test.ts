@@ -23,5 +23,6 @@ test.each([
     ['Painters are coming', 'They will use ladders'],
   ],
 ])('%j', (sentences, expected) => {
-  expect(sentences.map(firstPersonVoice(sentences.join('. ')))).toEqual(expected);
+  const voice = firstPersonVoice(sentences.join('. '));
+  expect(sentences.map((sentence) => voice(sentence))).toEqual(expected);
 });

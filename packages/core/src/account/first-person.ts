@@ -7,7 +7,7 @@ import { isVerb, plainVerb } from './grammar';
 type Gender = 'he' | 'she';
 
 const THE_PUPIL =
-  /(?:^(?:pupil|student)(?= \w+s | will | can )|\b(?:the|my|a|our|this|one) (?:(?:autistic|year \d+|\d+[- ]year[- ]old) )*(?:pupil|student|learner|child|boy|girl))\b(?! (?:teacher|council|ID)\b)(['’]s)?/gi;
+  /(?:^(?:pupil|student)(?= \w+s | will | can )|\b(?<!(?:['’]s|is|having) )(?:the|my|a|our|this|one) (?:(?:autistic|year \d+|\d+[- ]year[- ]old) )*(?:pupil|student|learner|child|boy|girl))\b(?! (?:teacher|council|ID|driver)\b)(['’]s)?/gi;
 const OTHER_PERSON =
   /^(?:(?:his|her|their|my|the|a|our) )?(?:(?:new|supply|class|usual|best|little|big|police|\w+(?= m(?:rs?|s|iss)\b)(?<=er|or|coach)) )?(?:(mrs|ms|miss|mme|m[uoa]m|mother|nana?|gran\w*ma|gran(?:ny)?|aunt\w*|sister)|(mr|dad|father|grand?(?:pa|dad)|uncle|brother|santa)|dr|officer|teacher|nurse|doctor|dentist|driver|visitor|friend|baby|dog|cat|photographer|TA)\b/i;
 const NAMES_SOMEONE = /\b(?:is|be|called) (?:(mrs|ms|miss)|(mr)|dr)\b/i;
@@ -78,7 +78,7 @@ function agree(text: string): string {
   );
 }
 
-const A_PRONOUN = /\b(?:(he|his|him(?:self)?)|she|(?<!touch |stroke |pet )her(?:self)?)\b(?! name)/gi;
+const A_PRONOUN = /\b(?:(he|his|him(?:self)?)|she|(?<!touch |stroke |pet |pat |fed |feeds? )her(?:self)?)\b(?! name)/gi;
 const SOMEONE: Record<Gender, RegExp> = {
   he: /\b(?:mr|dad|father|grand?(?:pa|dad)|uncle|brother|santa|a boy|man)\b/i,
   she: /\b(?:mrs|ms|miss|mme|m[uoa]m|mother|nana?|gran(?:ny|d?ma)?|aunt\w*|sister|a girl|lady)\b/i,
@@ -98,11 +98,17 @@ const IS_OWN_ACTION = /\bI (?:(?!(?:if|when|and|so|who|that|will|adult|teacher|f
 /**
  * Converts sentences in the order written, since a pronoun depends on the sentence before. `surely` is mainly about
  * the pupil. In an account `aboutAnother`, a pronoun that could be either person's is left as it is.
+ * `isOfAnother` is given where the sense of a sentence shows whose its "he" or "she" is.
  */
-export function firstPersonVoice(account: string, surely = '', aboutAnother = false): (sentence: string) => string {
+export function firstPersonVoice(
+  account: string,
+  surely = '',
+  aboutAnother = false,
+): (sentence: string, isOfAnother?: boolean) => string {
   const name = (aboutAnother ? undefined : openingName(account)) ?? laterName(surely);
   const sure = unclaimedGender(surely);
-  const possessive = /\b(his|him)\b(?! name| own)|(?<!touch |stroke |pet )\bher\b(?! name| own)/i.exec(account);
+  const possessive =
+    /\b(his|him)\b(?! name| own)|(?<!touch |stroke |pet |pat |fed |feeds? )\bher\b(?! name| own)/i.exec(account);
   const pupil = sure ?? (possessive && !aboutAnother ? (possessive[1] ? 'he' : 'she') : undefined);
   // "They" is usually other people. It is the pupil only when no other pronoun is, and the pupil opens the account.
   const isThey =
@@ -114,9 +120,12 @@ export function firstPersonVoice(account: string, surely = '', aboutAnother = fa
   let hasSeveral = false;
   let hasDied = false;
 
-  return (sentence) => {
+  let hasOther = aboutAnother;
+
+  return (sentence, isOfAnother) => {
     const earlier = other;
     const opensWithOther = otherIn(sentence, name);
+    hasOther ||= opensWithOther !== undefined;
     if (opensWithOther) hasDied = /\b(?:died|passed away)\b/.test(sentence);
     // With only one other person about, "they" is that person and the pupil.
     const isWe =
@@ -126,7 +135,7 @@ export function firstPersonVoice(account: string, surely = '', aboutAnother = fa
         sentence,
       );
     hasSeveral ||= SEVERAL.test(sentence);
-    if (/^(?:his|her) name is\b/i.test(sentence)) {
+    if (/^(?:his|her) name (?:is|was)\b/i.test(sentence)) {
       introduced = /^his/i.test(sentence) ? 'he' : 'she';
       other = introduced;
       return sentence;
@@ -135,6 +144,8 @@ export function firstPersonVoice(account: string, surely = '', aboutAnother = fa
       const candidate = opensWithOther ?? earlier;
       if (sure && gender !== sure) return true;
       if (hasDied && GOES_TO_MOURN.test(rest)) return false;
+      if (isOfAnother && hasOther) return true;
+      if (isOfAnother === false && gender === sure && !aboutAnother) return false;
       if (gender !== pupil && (gender === introduced || (hasProfessional && DOES_THEIR_JOB.test(rest)))) return true;
       if (candidate !== gender && candidate !== 'either') return false;
       return (pupil !== undefined && pupil !== gender) || !PUPIL_ONLY.test(rest);
@@ -158,7 +169,8 @@ export function firstPersonVoice(account: string, surely = '', aboutAnother = fa
         .replace(/\byour\b/gi, 'my')
         .replace(/\byou (?=(?:can|will|may|are|have|need|get|go|do|want|leave|arrive|finish|don['’]t)\b)/gi, 'I ');
     // Nobody is told that they need not touch the pupil.
-    if (earlier && earlier !== pupil && /\b(?:touch|stroke|pet|feed) (?:him|her)\b/.test(text)) return capitalise(text);
+    if ((aboutAnother || (earlier && earlier !== pupil)) && /\b(?:touch|stroke|pet|pat|feed) (?:him|her)\b/.test(text))
+      return capitalise(text);
 
     const asPupil = (whole: string, owns: string | undefined, at: number, all: string) =>
       owns ? 'my' : at === 0 || /^ (?:is|has|will|can)\b/.test(all.slice(at + whole.length)) ? 'I' : 'me';
@@ -181,7 +193,13 @@ export function firstPersonVoice(account: string, surely = '', aboutAnother = fa
         const gender = base.toLowerCase() === 'her' ? 'she' : 'he';
         const isObject = !self && (gender === 'she' ? AFTER_OBJECT.test(after) : base.toLowerCase() === 'him');
         if (isAnothers(gender, isObject, before.slice(-LOOKED_BACK), after)) return word;
-        return self ? 'myself' : isObject ? 'me' : 'my';
+        return self
+          ? 'myself'
+          : isObject
+            ? 'me'
+            : gender === 'he' && /^(?:$|[,.]| (?:so|and|in|on)\b)/.test(after)
+              ? 'mine'
+              : 'my';
       },
     );
     if (isThey && !earlier) text = text.replace(/^they\b/i, 'I').replace(/\btheir\b/gi, 'my');

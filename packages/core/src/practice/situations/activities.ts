@@ -4,8 +4,6 @@ export const ACTIVITIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'swimming-gala',
-    phrases: ['swimming carnival at the town pool', 'house swimming gala', 'school swimming sports'],
-    cue: /\b(?:swim\w* (?:carnival|gala|meet|sports))/i,
     title: 'A swimming carnival or gala',
     happens: [
       ['People usually sit in groups and wait for each race.', 'Wait', 'hourglass-not-done'],
@@ -23,8 +21,6 @@ export const ACTIVITIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'run',
-    phrases: ['cross country race', 'sponsored walk round the field', 'whole school fun run', 'the beep test in PE'],
-    cue: /\b(?:cross[- ]?country|(?:fun|colou?r|sponsored|charity|terry fox) (?:run|walk)|(?:walk|jog|lap)-?a-?thon|daily mile|mile run|(?:b[l]?eep|pacer|fitness) test)/i,
     title: 'A school run or walk',
     happens: [
       ['People usually start together, after a signal.', 'Start', 'triangular-flag'],
@@ -42,8 +38,6 @@ export const ACTIVITIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'snow-sport',
-    phrases: ['class ski day', 'ice skating at the arena', 'first time on skates'],
-    cue: /\b(?:(?:ice[- ])?skating|ski(?:ing|s)?\b|snowboard|snowshoe|toboggan|sledding|curling)/i,
     title: 'Skating or skiing',
     happens: [
       ['The boots or helmet may feel tight and heavy.', 'Get ready', 'gloves'],
@@ -61,8 +55,6 @@ export const ACTIVITIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'adventure',
-    phrases: ['high ropes course', 'climbing wall session', 'kayaking on the lake', 'horse riding lessons'],
-    cue: /\b(?:(?:rock|wall|indoor) climbing|climbing wall|abseil|high ropes|zip ?(?:line|wire)|canoe|kayak|sailing|surf|caving|trampolin|horse ?(?:back )?riding|riding for the disabled)/i,
     title: 'An adventure activity',
     happens: [
       ['An instructor usually explains the safety rules first.', 'Listen', 'teacher'],
@@ -80,13 +72,6 @@ export const ACTIVITIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'match',
-    phrases: [
-      'football tournament at another school',
-      'chess competition',
-      'playing in her first netball match',
-      'class bowling trip',
-    ],
-    cue: /\b(?:tournament|(?:away|first|football|netball|rugby|hurling) match|inter-?school|competition|spelling bee|blitz\b|gala day|bowling)/i,
     title: 'Playing in a match or contest',
     happens: [
       ['There may be people I do not know.', 'Arrive', 'busts-in-silhouette'],
@@ -104,12 +89,6 @@ export const ACTIVITIES: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'getting-out',
-    phrases: [
-      'losing and getting out at handball, then going to the back of the line',
-      'being caught in tag',
-      'will not accept being out in dodgeball',
-    ],
-    cue: /\b(?:four ?square|handball|dodgeball|gaga|tag\b|tig\b|tiggy|musical (?:chairs|statues)|(?:get(?:s|ting)?|being|is) (?:tagged|caught|out\b(?! of)))/i,
     title: 'When I am out in a game',
     happens: [
       ['In some games, a player is out when they miss or are caught.', 'Out', 'stop-sign'],
@@ -127,8 +106,6 @@ export const ACTIVITIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'music-lesson',
-    phrases: ['whole class recorder lessons', 'singing practice in the hall', 'African drumming workshop'],
-    cue: /\b(?:music (?:lessons?|class|room)|recorders?\b|(?:band|choir|orchestra|singing|hymn) (?:practice|rehearsal|class)|drumming|(?:piano|violin|guitar) lesson)/i,
     title: 'Making music',
     happens: [
       ['The teacher usually shows us what to play or sing.', 'Listen', 'teacher'],
@@ -146,8 +123,6 @@ export const ACTIVITIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'messy',
-    phrases: ['hates getting paint on his hands in art', 'clay lesson', 'glue and papier mache'],
-    cue: /\b(?:messy (?:play|art|activit)|paint(?:ing)? (?:on|lesson)|clay\b|papier|(?:dirty|sticky|messy) hands|hands (?:dirty|messy|sticky)|art (?:class|lesson))/i,
     title: 'When an activity is messy',
     happens: [
       ['Some materials may feel wet, cold or sticky.', 'Materials', 'artist-palette'],
@@ -165,12 +140,6 @@ export const ACTIVITIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'machines',
-    phrases: [
-      'first time using the machines in the DT workshop',
-      'woodwork room with saws and drills',
-      'using a sewing machine',
-    ],
-    cue: /\b(?:(?:workshop|dt|shop class|woodwork|metalwork|tech)\b[^.]{0,25}(?:machines?|tools)|pillar drill|power tools|sewing machine|woodwork|shop class)/i,
     title: 'Using tools and machines',
     happens: [
       ['The teacher usually shows each tool and its safety rules first.', 'Watch', 'teacher'],
@@ -188,8 +157,6 @@ export const ACTIVITIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'boat',
-    phrases: ['ferry crossing to the island', 'boat trip on the river', 'going on a ship'],
-    cue: /\b(?:ferry|boat\b|cruise)/i,
     title: 'Going on a boat',
     happens: [
       ['There is often a wait before getting on.', 'Wait', 'hourglass-not-done'],

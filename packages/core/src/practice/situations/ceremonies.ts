@@ -4,12 +4,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'communion',
-    phrases: [
-      'First Holy Communion in the church',
-      'making her communion in May',
-      'receiving the host for the first time',
-    ],
-    cue: /\b(?:(?:first|holy) communion|communion)/i,
     title: 'My First Communion',
     happens: [
       ['There is usually a Mass, with prayers and singing.', 'Mass', 'musical-notes'],
@@ -31,8 +25,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'confirmation',
-    phrases: ['Confirmation with the bishop', 'making his confirmation', 'going up with a sponsor to be anointed'],
-    cue: /\b(?:confirmation\b)/i,
     title: 'My Confirmation',
     happens: [
       ['There are usually prayers, readings and singing.', 'Prayers', 'musical-notes'],
@@ -50,8 +42,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'confession',
-    phrases: ['first confession', 'sacrament of reconciliation', 'telling the priest something she is sorry for'],
-    cue: /\b(?:confession|reconciliation(?! (?:week|day))|first penance)/i,
     title: 'My first confession',
     happens: [
       ['People usually wait for a turn with the priest.', 'Wait', 'hourglass-not-done'],
@@ -69,8 +59,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'service',
-    phrases: ['whole school Mass', 'carol service at the church', 'harvest festival service', 'chapel every Friday'],
-    cue: /\b(?:(?:school|class|opening|grad\w*) mass|(?:carol|harvest|church|easter|christmas|chapel|prayer) (?:service|festival)|liturgy|christingle|ash wednesday|going to mass)/i,
     title: 'A service or Mass',
     happens: [
       ['People usually sit together in rows.', 'Sit in rows', 'chair'],
@@ -88,8 +76,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'marae',
-    phrases: ['pōwhiri at the marae', 'class visit to the marae', 'mihi whakatau welcome with hongi'],
-    cue: /\b(?:p[oō]whiri|marae|mihi whakatau|hongi)/i,
     title: 'A pōwhiri',
     happens: [
       ['Visitors usually wait together until they are welcomed in.', 'Wait together', 'busts-in-silhouette'],
@@ -108,8 +94,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'graduation',
-    phrases: ['high school graduation ceremony', 'walking the stage in cap and gown', 'leavers’ assembly'],
-    cue: /\b(?:graduat|commencement|cap and gown|leavers['’]? (?:assembly|service|ceremony))/i,
     title: 'Graduation',
     happens: [
       ['There are usually speeches, and some waiting.', 'Speeches', 'microphone'],
@@ -127,13 +111,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'festival',
-    phrases: [
-      'celebrating Diwali at school',
-      'Eid party',
-      'Lunar New Year lion dance',
-      'Harmony Day with food from many countries',
-    ],
-    cue: /\b(?:diwali|eid\b|hanukk?ah|lunar new year|chinese new year|matariki|vaisakhi|holi\b|thanksgiving|(?:culture|harmony|international|heritage) (?:day|week)|naidoc|st\.? patrick)/i,
     title: 'A festival',
     happens: [
       ['At a festival, the usual routine may change.', 'A different day', 'spiral-calendar'],
@@ -151,12 +128,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'santa',
-    phrases: [
-      'Santa is visiting school',
-      'the team mascot comes to assembly',
-      'frightened of people in character costumes',
-    ],
-    cue: /\b(?:santa\b(?<!secret santa)|father christmas|mascot|easter bunny|clowns?\b)/i,
     title: 'When someone visits in costume',
     happens: [
       ['A visitor may wear special clothes that hide part of their face.', 'A visitor', 'performing-arts'],
@@ -174,8 +145,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'gifts',
-    phrases: ['Valentine card exchange in class', 'Secret Santa', 'getting a present he does not like'],
-    cue: /\b(?:valentine|secret santa|kris kindle|(?:gift|card) exchange|(?:getting|opening|receiving|giving) (?:a )?(?:presents?|gifts?)|christmas cards)/i,
     title: 'Cards and presents',
     happens: [
       ['Sometimes people give each other cards or presents.', 'Giving', 'wrapped-gift'],
@@ -193,12 +162,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'family-day',
-    phrases: [
-      'Grandparents Day and nobody can come for her',
-      'Father’s Day cards when he has no dad',
-      'parents are coming into class for an open morning',
-    ],
-    cue: /\b(?:(?:mother|father|grandparent|grandfriend)s?['’]?s? day|open (?:house|morning|afternoon)|stay and play|(?:parents|families) (?:are )?(?:coming|visiting|invited))/i,
     title: 'When families come to school',
     happens: [
       ['On some days, school does things that are about families.', 'A family day', 'family'],
@@ -220,12 +183,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'rally',
-    phrases: [
-      'pep rally in the gym',
-      'whole school cheering on the bleachers',
-      'going to watch the school football game',
-    ],
-    cue: /\b(?:pep (?:rally|assembly)|spirit (?:assembly|rally)|house (?:chants?|shout|singing)|(?:football|basketball|hockey|homecoming) game|watch\w* (?:a|the) match)/i,
     title: 'A loud school gathering',
     happens: [
       ['Lots of people usually sit or stand close together.', 'Find a place', 'busts-in-silhouette'],
@@ -243,8 +200,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'dance',
-    phrases: ['school disco in the hall', 'Year 11 prom', 'first homecoming dance', 'Year 10 formal'],
-    cue: /\b(?:discos?\b|prom\b|(?:school|grade|homecoming|winter|spring|halloween) (?:dance|formal|social|ball)|homecoming|debs\b|c[eé]il[ií]|semi-?formal)/i,
     title: 'A school dance',
     happens: [
       ['There is usually loud music. It may be dark, with flashing lights.', 'Music and lights', 'musical-notes'],
@@ -262,8 +217,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'parade',
-    phrases: ['walking in the town parade', 'Easter hat parade', 'marching with the school in a procession'],
-    cue: /\b(?:(?:street|town|christmas|day|hat|bonnet|lantern) parade|procession|marching in)/i,
     title: 'A parade or procession',
     happens: [
       ['People usually wait in a group before it starts.', 'Wait', 'hourglass-not-done'],
@@ -281,8 +234,6 @@ export const CEREMONIES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'buying',
-    phrases: ['book fair and not enough money', 'ordering at the canteen window', 'cake sale at break'],
-    cue: /\b(?:book fair|(?:bake|cake) sale|tuck ?shop|school store|ordering (?:at|from|lunch)|(?:summer|christmas|school) (?:fair|fete|fayre))/i,
     title: 'When things are for sale at school',
     happens: [
       ['There may be a queue, and many things to look at.', 'Look', 'eyes'],

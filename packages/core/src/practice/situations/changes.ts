@@ -4,13 +4,7 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'parental-leave',
-    phrases: [
-      'teacher is going on maternity leave',
-      'my TA is pregnant and will be away',
-      'teacher is taking paternity leave',
-    ],
-    cue: /\b(?:[mp]aternity|(?:teacher|TA|aide|M(?:rs|s|iss) \w+) is (?:pregnant|having a baby))/i,
-    title: 'When my teacher has a baby',
+    title: 'When an adult at school has a baby',
     happens: [
       ['Adults take time off work when they have a baby.', 'Time off', 'family'],
       ['A different adult does their job while they are away.', 'Different adult', 'teacher'],
@@ -28,8 +22,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'friend-moving',
-    phrases: ['best friend is moving to another school', 'a friend is moving away', 'my classmate is emigrating'],
-    cue: /\b(?:(?:friend|classmate)\b[^.]{0,30}(?:mov(?:ing|ed|es)|leav(?:ing|es)|left\b|changing school|emigrat))/i,
     title: 'When a friend moves away',
     happens: [
       ['Sometimes a friend moves to another school.', 'Friend moves', 'waving-hand'],
@@ -48,13 +40,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'room-move',
-    phrases: [
-      'our class is moving to another room for a few weeks',
-      'changing classroom while ours is painted',
-      'moving to a temporary classroom',
-      'our classroom flooded so we are in the hall',
-    ],
-    cue: /\b(?:(?:class|we|lessons?)\b[^.]{0,20}(?:mov\w+|relocat\w+) (?:in)?to (?:the |a |an )?(?:\w+ )?(?:library|hall|room|classroom|portable|portacabin|building|mobile)|(?:temporary|different|another|new) (?:class)?room|mov\w+ (?:class)?rooms|flooded class|classroom (?:\w+ ){0,2}(?:flooded|painted|closed))/i,
     title: 'Working in a different room',
     happens: [
       ['Sometimes a class works in a different room.', 'Different room', 'door'],
@@ -72,12 +57,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'building-work',
-    phrases: [
-      'building work at school',
-      'scaffolding and drilling outside the classroom',
-      'part of the playground is closed for repairs',
-    ],
-    cue: /\b(?:build(?:ing work|ers)|construction|scaffold|drilling|renovat|repairs)/i,
     title: 'When builders are at school',
     happens: [
       ['Sometimes workers come to build or fix part of the school.', 'Builders', 'hammer'],
@@ -91,19 +70,10 @@ export const CHANGES: readonly Situation[] = [
       ['I can ask which way to go.', 'world-map'],
     ],
     adult: 'An adult can tell me what they know about the noisy times.',
-    broad: true,
   },
   {
     ...CHANGE,
     id: 'not-working',
-    phrases: [
-      'the internet is down so there is no computing',
-      'a power cut at school',
-      'the tablet is broken',
-      'the wifi drops or the computer freezes',
-      'the lights went out in a power cut',
-    ],
-    cue: /\b(?:power (?:cut|outage)|(?:internet|wi-?fi|computers?|ipad|tablet|laptop|chromebook|swing|lift|heating)\b[^.]{0,12}(?:down|drops|freezes|crashes|broken|not working|stops? working))/i,
     title: 'When something stops working',
     happens: [
       ['Sometimes the power or a machine stops working.', 'Not working', 'electric-plug'],
@@ -121,13 +91,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'specialist',
-    phrases: [
-      'an educational psychologist is coming to see her',
-      'first speech therapy session',
-      'starting to see the school counsellor',
-      'an assessment with the occupational therapist',
-    ],
-    cue: /\b(?:psycholog|ed psych|(?:speech|occupational|play|art|physio) ?(?:and language )?therap|counsell?(?:or|ing)|\b(?:salt|camhs|elsa|ot)\b (?:session|appoint|assess|visit)|(?:autism|adhd|dyslexia) assessment)/i,
     title: 'Meeting someone who helps',
     happens: [
       ['The person usually tells me their name and their job.', 'Say hello', 'waving-hand'],
@@ -146,8 +109,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'family-meeting',
-    phrases: ['parents’ evening is tomorrow', 'parent teacher conference', 'going to my annual review or IEP meeting'],
-    cue: /\b(?:parents['’]? evening|parent[- ]teacher|(?:annual|ehcp) review|iep meeting|review meeting)/i,
     title: 'When my adults meet',
     happens: [
       ['Sometimes my family and my teachers meet.', 'Adults meet', 'busts-in-silhouette'],
@@ -165,12 +126,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'new-tool',
-    phrases: [
-      'starting to use a laptop for writing',
-      'wearing ear defenders in class for the first time',
-      'worried what others will say about his reading pen',
-    ],
-    cue: /\b(?:(?:us\w+|wear\w*|get\w*) (?:a |an |his |her |the |my )?(?:new )?(?:laptop|reading pen|overlay|ear defenders|scribe|aac|talker|wobble|wheelchair|speech[- ]to[- ]text)|assistive)/i,
     title: 'Using something that helps me',
     happens: [
       ['People use different tools to learn.', 'My tool', 'toolbox'],
@@ -188,8 +143,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'cooking',
-    phrases: ['cooking lesson making pizza', 'food technology practical', 'baking in class'],
-    cue: /\b(?:cook(?:ing|ery)|baking|food tech)/i,
     title: 'A cooking lesson',
     happens: [
       ['We usually wash our hands first.', 'Wash hands', 'wash-hands'],
@@ -208,8 +161,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'practical',
-    phrases: ['first science practical with Bunsen burners', 'a dissection in biology', 'using tools in the workshop'],
-    cue: /\b(?:practical\b|bunsen|dissect|science (?:lab|experiment))/i,
     title: 'A practical lesson',
     happens: [
       ['The teacher shows us the steps and the safety rules.', 'Watch', 'teacher'],
@@ -228,8 +179,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'vaccination',
-    phrases: ['having a vaccination at school', 'getting the HPV injection', 'flu jab from the school nurse'],
-    cue: /\b(?:vaccin|injection|jabs?\b|immuni[sz]|flu shot|booster|needle)/i,
     title: 'Having a vaccination',
     happens: [
       ['The nurse checks my name and explains what will happen.', 'Meet nurse', 'health-worker'],
@@ -240,7 +189,7 @@ export const CHANGES: readonly Situation[] = [
     why: 'A vaccine helps my body learn to fight an illness. This helps protect me later on.',
     feel: 'I might feel scared or dizzy. Lots of people do not like needles.',
     can: [
-      ['I can ask the nurse to wait, or to count first.', 'raised-hand'],
+      ['I can tell the nurse whether I want them to count first.', 'raised-hand'],
       ['I can look away or watch.', 'eyes'],
     ],
     adult: 'The nurse can help if I feel unwell or have a question.',
@@ -248,8 +197,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'nose-spray',
-    phrases: ['flu nasal spray at school', 'the nurse gives the flu vaccine up the nose', 'flu spray day'],
-    cue: /\b(?:(?:nasal|nose|flu) (?:\w+ )?(?:spray|mist))/i,
     title: 'Having the flu spray',
     happens: [
       ['The nurse checks my name.', 'Meet nurse', 'health-worker'],
@@ -267,12 +214,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'medicine',
-    phrases: [
-      'going to the office for medication at lunchtime',
-      'using an inhaler at school',
-      'checking blood sugar with the nurse',
-    ],
-    cue: /\b(?:medic(?:ine|ation)|inhaler|insulin|blood sugar)/i,
     title: 'Taking medicine at school',
     happens: [
       ['Some people need medicine or health checks during the school day.', 'Medicine time', 'pill'],
@@ -290,8 +231,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'outdoors',
-    phrases: ['first forest school session', 'outdoor learning in the mud', 'a nature walk', 'a day out on the land'],
-    cue: /\b(?:forest school|outdoor (?:learning|lesson|ed)|nature walk|pond dipping|gardening|on the land|land[- ]based|bush (?:walk|kinder|school)|hik(?:e|ing)\b)/i,
     title: 'Learning outside',
     happens: [
       ['We dress for the weather.', 'Outdoor clothes', 'coat'],
@@ -310,8 +249,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'ceremony',
-    phrases: ['awards assembly where he may not get a prize', 'graduation ceremony', 'leavers’ assembly'],
-    cue: /\b(?:awards?\b|prize ?giving|certificate|star of the week)/i,
     title: 'An awards day',
     happens: [
       ['People gather and sit down.', 'Sit down', 'chair'],
@@ -330,32 +267,23 @@ export const CHANGES: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'not-chosen',
-    phrases: [
-      'did not get a part in the play',
-      'was not picked for the team',
-      'did not win the school council vote',
-      'running in the student council election and may not win',
-    ],
-    cue: /\b(?:(?:n['’]?t|not) (?:get(?:ting)?|got|mak(?:e|ing)|be(?:en|ing)? given) (?:the |a )?(?:\w+ )?(?:part|role|team|place|solo)|(?:picked|chosen|selected) (?:for|as|to be)|(?:not|n['’]t) (?:being |be )?(?:picked(?! up)|chosen|selected)|(?:parts|roles|solos|captains?|cast|team)(?: list)? (?:\w+ ){1,2}(?:given out|announced|posted)|cast list|audition|try-?outs?|(?:school|student) council)/i,
     title: 'When I am not chosen',
     happens: [
-      ['Sometimes many people want the same part or place.', 'Many want it', 'busts-in-silhouette'],
+      ['Sometimes many people hope to be chosen for the same thing.', 'Many want it', 'busts-in-silhouette'],
       ['Only some can be chosen. Sometimes it is me, and sometimes it is not.', 'Some are chosen', 'clipboard'],
-      ['There may be other ways to take part.', 'Other ways', 'shuffle-tracks-button'],
+      ['There may be other chances on other days.', 'Other ways', 'shuffle-tracks-button'],
     ],
-    why: 'There are fewer places than people. One choice does not measure everything I can do.',
+    why: 'Not everyone can be chosen at once. One choice does not measure everything I can do.',
     feel: 'I might feel sad, jealous or cross. It might hurt for a while.',
     can: [
       ['I can take some time before I talk about it.', 'hourglass-not-done'],
-      ['I can ask what other parts or jobs there are.', 'red-question-mark'],
+      ['I can ask what other chances there are.', 'red-question-mark'],
     ],
     adult: 'An adult can listen, and explain how the choice was made.',
   },
   {
     ...PEOPLE,
     id: 'greeting',
-    phrases: ['saying good morning to the teacher at the gate', 'greeting adults', 'answering when someone says hello'],
-    cue: /\b(?:greet|say\w* (?:hello|hi|good morning)|answer\w* the register)/i,
     title: 'Saying hello my way',
     happens: [
       ['People often say hello when they see me.', 'Hello', 'waving-hand'],
@@ -373,8 +301,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'taking-a-break',
-    phrases: ['using a break card', 'going to the calm room', 'asking to leave the classroom when overwhelmed'],
-    cue: /\b(?:(?:break|exit|time[- ]?out) (?:card|pass)|(?:ask\w*|request\w*) (?:for )?a break|tak\w+ a break|(?:calm|sensory|quiet) (?:down )?(?:room|corner|space))/i,
     title: 'Taking a break',
     happens: [
       ['Sometimes class gets too loud, too hard or too much.', 'Too much', 'cyclone'],
@@ -392,12 +318,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'small-group',
-    phrases: [
-      'going out to a reading intervention group',
-      'moving to a different maths set',
-      'being pulled out for extra lessons',
-    ],
-    cue: /\b(?:intervention|pull(?:ed)?[- ]out|(?:small|reading|maths?|phonics|social skills|nurture) group|resource room|(?:different|new|lower|higher) (?:\w+ )?set\b|tutoring)/i,
     title: 'Working outside my class',
     happens: [
       ['Sometimes people learn in a different group or room.', 'My group', 'busts-in-silhouette'],
@@ -415,13 +335,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'running-late',
-    phrases: [
-      'arriving late to school',
-      'the taxi is late',
-      'walking into class after it has started',
-      'coming in late after an appointment',
-    ],
-    cue: /\b(?:(?:is|am|being|arriv\w+|running|comes? in) late)/i,
     title: 'When I am late',
     happens: [
       ['Sometimes a journey or a morning takes longer than planned.', 'Running late', 'three-oclock'],
@@ -439,8 +352,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'mislaid',
-    phrases: ['has lost his water bottle', 'forgot her PE kit', 'left something at home'],
-    cue: /\b(?:forg[eo]t\w* (?:\w+ ){1,2}(?:kit|book|bag|lunch|pen|pencil|bottle)|los[te]\w* (?:his|her|their|my) (?:\w+ )?(?:coat|bag|bottle|pencil|jumper|things|belongings)|lost property)/i,
     title: 'When I cannot find something',
     happens: [
       ['Sometimes a thing is lost or left at home.', 'Cannot find it', 'magnifying-glass-tilted-left'],
@@ -458,8 +369,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'results',
-    phrases: ['getting test results back', 'report cards are going home', 'results day'],
-    cue: /\b(?:results?\b|report cards?|(?:marks|grades?|scores?) back|(?:low|bad) (?:mark|grade|score))/i,
     title: 'Getting my marks',
     happens: [
       ['Sometimes I get a mark or a report about my work.', 'My mark', 'page-facing-up'],
@@ -477,8 +386,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'jokes',
-    phrases: ['does not understand sarcasm', 'takes jokes literally', 'April Fools’ Day pranks'],
-    cue: /\b(?:sarcas|jok(?:e|es|ing)\b|literal|idiom|banter|april fool|prank)/i,
     title: 'Jokes and sayings',
     happens: [
       ['Sometimes people say one thing and mean another.', 'A joke', 'speech-balloon'],
@@ -496,13 +403,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'honest-words',
-    phrases: [
-      'commenting on how people look',
-      'saying blunt things that hurt feelings',
-      'asking personal questions',
-      'tells people what he thinks of their bodies',
-    ],
-    cue: /\b(?:blunt|comment\w* (?:on|about)|personal (?:questions|comments|remarks)|hurt\w* (?:\w+['’]?s? ){0,2}feelings|no filter)/i,
     title: 'Thoughts about other people',
     happens: [
       ['I notice things about people. Noticing is OK.', 'I notice', 'eyes'],
@@ -520,12 +420,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'classmate-upset',
-    phrases: [
-      'a classmate has loud meltdowns',
-      'another pupil had a seizure in class',
-      'worried when other children cry',
-    ],
-    cue: /\b(?:(?:classmate|another (?:child|pupil|student)|other (?:children|kids|people)|someone else)\b[^.]{0,30}(?:cr(?:y|ies)|upset|meltdown|seizure|hurt|scream|told off))/i,
     title: 'When someone else is upset or unwell',
     happens: [
       ['Sometimes another person is upset or unwell.', 'Someone needs help', 'crying-face'],
@@ -544,13 +438,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'uniform',
-    phrases: [
-      'new school uniform with a blazer and tie',
-      'having to wear a coat in winter',
-      'changing to summer uniform',
-      'has to wear a sun hat outside',
-    ],
-    cue: /\b(?:(?<!non[- ]|no )uniform|blazer|wear\w* (?:a |his |her )?(?:winter )?(?:coat|sun ?hat)|sun ?(?:cream|screen))/i,
     title: 'Wearing different clothes',
     happens: [
       ['Sometimes there is something different to wear.', 'New clothes', 't-shirt'],
@@ -568,12 +455,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'phone-rule',
-    phrases: [
-      'handing in phones at the start of the day',
-      'new rule about locking phones in pouches',
-      'no phones in lessons',
-    ],
-    cue: /\b(?:phones?\b[^.]{0,30}(?:hand|pouch|ban|lock|away|rule)|(?:hand\w* in|no|lock\w*) (?:\w+ )?phones?|yondr)/i,
     title: 'My phone at school',
     happens: [
       ['Many schools have times when phones are put away.', 'Phone away', 'mobile-phone'],
@@ -591,12 +472,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'finding-rooms',
-    phrases: [
-      'changing classrooms for every lesson',
-      'using a locker and busy corridors',
-      'finding the way round a big school',
-    ],
-    cue: /\b(?:between (?:lessons|classes)|corridors?|hallways?|passing period|chang\w+ (?:classes|classrooms))/i,
     title: 'Moving between lessons',
     happens: [
       ['When a lesson ends, people move to the next room.', 'Lesson ends', 'bell'],
@@ -610,13 +485,10 @@ export const CHANGES: readonly Situation[] = [
       ['I can show my timetable to any member of staff.', 'person-raising-hand'],
     ],
     adult: 'An adult can walk the route with me when it is quiet.',
-    broad: true,
   },
   {
     ...CHANGE,
     id: 'new-carer',
-    phrases: ['moving to a foster placement', 'going to live with grandparents', 'a new foster carer'],
-    cue: /\b(?:foster|(?:live|living) with (?:\w+ )?(?:gran|nan|aunt|uncle|carer)|adopt|respite)/i,
     title: 'Living with a new carer',
     happens: [
       ['Sometimes a child stays with different adults.', 'New carer', 'house'],
@@ -634,8 +506,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'parent-away',
-    phrases: ['dad is being deployed for six months', 'mum is going away for work', 'a parent is in prison'],
-    cue: /\b(?:(?:mum|mom|dad|parent|father|mother)\b[^.]{0,20}(?:deploy|(?:going|working|is|be) (?:away|abroad)|fifo))/i,
     title: 'When someone at home is away',
     happens: [
       ['Sometimes a person in my family is away for a while.', 'Someone is away', 'waving-hand'],
@@ -654,8 +524,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'silence',
-    phrases: ['two minutes’ silence for Remembrance Day', 'a moment of silence', 'Veterans Day or Anzac Day service'],
-    cue: /\b(?:remembrance|minutes?['’]?s? (?:of )?silence|moment of silence|anzac|veterans day)/i,
     title: 'A time of quiet',
     happens: [
       ['There is usually a signal, and then people stop talking.', 'Quiet starts', 'bell'],
@@ -673,8 +541,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'body-lessons',
-    phrases: ['puberty lessons in PSHE', 'sex education next week', 'health class about body changes'],
-    cue: /\b(?:sex ed|rse\b|(?:puberty|growing up) (?:lessons?|talk|video|class)|lessons? (?:on|about) puberty)/i,
     title: 'Lessons about growing up',
     happens: [
       ['Some lessons are about bodies and growing up.', 'Body lesson', 'open-book'],
@@ -692,12 +558,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'my-brain',
-    phrases: [
-      'finding out that she is autistic',
-      'explaining his ADHD diagnosis to him',
-      'learning about being dyslexic',
-    ],
-    cue: /\b(?:(?:explain|tell|told|learn|find|found|understand)\w* (?:\w+ ){0,5}(?:diagnosis|(?:s?he|they)(?: is|['’]s| are| has) (?:autistic|adhd|dyslexi)))/i,
     title: 'How my brain works',
     happens: [
       ['Brains work in different ways. Some of those ways have names.', 'Different brains', 'brain'],
@@ -715,8 +575,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'special-day',
-    phrases: ['a charity fundraising day', 'the school fair', 'Diwali celebration day', 'spirit week'],
-    cue: /\b(?:fundrais|charity|(?:school|summer|christmas|book|science) (?:fair|fete|fayre)|spirit week|pep rally|(?:celebration|theme|activity|enrichment|open|wellbeing) (?:day|week|evening)|red nose|children in need|sponsored|(?:options|careers|information|family|literacy|maths?) (?:evening|night|fair))/i,
     title: 'A special event at school',
     happens: [
       ['At a special event, the school may look and sound different.', 'Different day', 'party-popper'],
@@ -734,8 +592,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'library-visit',
-    phrases: ['a visit to the public library', 'borrowing and returning library books', 'class library time'],
-    cue: /\b(?:(?:visit\w*|go\w*|trip|walk\w*) (?:to )?(?:the )?(?:\w+ )?library|library (?:visit|books?|time|trip))/i,
     title: 'Going to the library',
     happens: [
       ['A library has lots of books. It is often quiet.', 'Go in', 'door'],
@@ -753,8 +609,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'cycling',
-    phrases: ['Bikeability training on the playground', 'cycling proficiency', 'a bike day at school'],
-    cue: /\b(?:bikeability|cycl(?:e|ing) (?:training|proficiency|lesson)|bike (?:day|training|lesson|safety))/i,
     title: 'Learning to ride safely',
     happens: [
       ['An adult usually checks the bikes and helmets.', 'Helmet on', 'person-biking'],
@@ -772,8 +626,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'theatre',
-    phrases: ['going to the pantomime', 'a trip to the theatre', 'watching a play at the theater'],
-    cue: /\b(?:panto|theat(?:re|er)|(?:watch|see)\w* (?:a|the) (?:play|show|musical))/i,
     title: 'Watching a show',
     happens: [
       ['We find our seats.', 'Find seat', 'chair'],
@@ -792,8 +644,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'funeral',
-    phrases: ['going to grandpa’s funeral', 'a memorial service', 'attending a cremation'],
-    cue: /\b(?:funeral|memorial|cremation|tangi|wake\b(?! up))/i,
     title: 'Going to a funeral',
     happens: [
       ['People who knew the person meet together.', 'People meet', 'busts-in-silhouette'],
@@ -812,13 +662,15 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'operation',
-    phrases: ['going into hospital for an operation', 'having tonsils out', 'surgery under anaesthetic'],
-    cue: /\b(?:(?:having|have|has|for) (?:an operation|surgery)(?<!(?:TA|teacher|mum|mom|dad|gran\w*|nan)\b[^.]{0,50})|tonsils|grommets|ana?esthetic)/i,
     title: 'Having an operation',
     happens: [
       ['At the hospital, there is often a wait.', 'Wait', 'hourglass-not-done'],
       ['Doctors and nurses explain what they will do.', 'Meet the team', 'health-worker'],
-      ['They usually give medicine that makes people sleep during the operation.', 'Sleep medicine', 'person-in-bed'],
+      [
+        'They usually give medicine that makes people sleep during the operation, and wake up afterwards.',
+        'Sleep medicine',
+        'person-in-bed',
+      ],
       ['Afterwards, I may feel sleepy or sore.', 'Rest', 'bed'],
     ],
     why: 'An operation is a way for doctors to help part of my body.',
@@ -832,8 +684,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'school-closed',
-    phrases: ['school is closed for a snow day', 'no school because of a strike', 'a teacher training day'],
-    cue: /\b(?:snow day|school (?:is|will be) (?:closed|shut)|strike|inset|(?:training|pd|teacher work) ?day|no school)/i,
     title: 'When school is closed',
     happens: [
       ['Sometimes school is closed to most or all pupils on a school day.', 'School closed', 'school'],
@@ -851,8 +701,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'clocks',
-    phrases: ['the clocks go back this weekend', 'daylight saving time', 'it gets dark earlier in winter'],
-    cue: /\b(?:clocks? (?:go|change|going|will)|daylight sav|dark (?:at|by|earlier))/i,
     title: 'When the clocks change',
     happens: [
       ['Twice a year, many places move their clocks by one hour.', 'Clocks change', 'three-oclock'],
@@ -870,8 +718,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'fasting',
-    phrases: ['friends are fasting for Ramadan', 'classmates will not eat lunch during the fast', 'fasting at school'],
-    cue: /\b(?:ramadan|fasting)/i,
     title: 'When people are fasting',
     happens: [
       ['Fasting means not eating for a set time.', 'Fasting', 'crescent-moon'],
@@ -889,12 +735,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'own-journey',
-    phrases: [
-      'walking home alone for the first time',
-      'travel training to get to college',
-      'going to school without an adult',
-    ],
-    cue: /\b(?:(?:walk|travel|cycl|go)\w* (?:\w+ ){0,3}(?:alone|by (?:him|her|them|my)sel|on (?:his|her|their|my) own|independently)|travel training)/i,
     title: 'Making a journey by myself',
     happens: [
       ['I follow the route that my adults and I agreed.', 'My route', 'world-map'],
@@ -912,12 +752,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'animals',
-    phrases: [
-      'our class is getting a pet',
-      'animal handlers are bringing reptiles',
-      'chicks are hatching in the classroom',
-    ],
-    cue: /\b(?:class pet|pet (?:snake|hamster|rabbit|fish)(?![^.]*died)|reptile|chicks|animal (?:man|lady|handl|visit|encounter)|birds? of prey)/i,
     title: 'An animal at school',
     happens: [
       ['Sometimes there is an animal at school.', 'An animal', 'paw-prints'],
@@ -936,12 +770,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'private-habits',
-    phrases: [
-      'picks his nose in class',
-      'scratching or adjusting clothes in public',
-      'knowing what is public and what is private',
-    ],
-    cue: /\b(?:pick\w* (?:his|her|their|my) nose|nose[- ]pick|public (?:and|or|vs\.?) private|burp|pass\w* (?:gas|wind))/i,
     title: 'Things for private places',
     happens: [
       ['Every body gets itchy or uncomfortable sometimes.', 'Bodies', 'person'],
@@ -959,8 +787,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'braces',
-    phrases: ['getting braces fitted', 'going to the orthodontist', 'having braces tightened'],
-    cue: /\b(?:braces|orthodont)/i,
     title: 'Getting braces',
     happens: [
       ['I sit in a chair that tips back. There is a bright light.', 'Big chair', 'chair'],
@@ -978,8 +804,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'eye-test',
-    phrases: ['an eye test at school', 'going to the optician', 'vision screening'],
-    cue: /\b(?:optician|optometr|(?:eye|vision|sight) (?:test|check|screen|exam))/i,
     title: 'Having my eyes checked',
     happens: [
       ['There may be a short wait.', 'Wait', 'hourglass-not-done'],
@@ -998,8 +822,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'hearing-test',
-    phrases: ['a hearing test at school', 'going to the audiologist', 'hearing screening with headphones'],
-    cue: /\b(?:hearing (?:test|check|screen)|audiolog)/i,
     title: 'Having my hearing checked',
     happens: [
       ['There may be a short wait.', 'Wait', 'hourglass-not-done'],
@@ -1018,8 +840,6 @@ export const CHANGES: readonly Situation[] = [
   {
     ...EVENT,
     id: 'changing',
-    phrases: ['using the changing room for the first time', 'getting changed for PE', 'changing in the locker room'],
-    cue: /\b(?:(?:changing|locker) room|(?:get\w* changed|changing|dress\w* out) for)/i,
     title: 'Getting changed',
     happens: [
       ['I find a space for my things.', 'Find a space', 'backpack'],

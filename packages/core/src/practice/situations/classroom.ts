@@ -4,8 +4,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'own-sounds',
-    phrases: ['scripting and talking to herself in class', 'makes noises while he works', 'has vocal tics'],
-    cue: /\b(?:scripting|echolali|talk\w* to (?:him|her|them)sel|vocal stim|mak\w+ noises|tics?\b)/i,
     title: 'My words and sounds',
     happens: [
       ['Many people hum, repeat words or talk to themselves.', 'My sounds', 'musical-notes'],
@@ -23,8 +21,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'strong-words',
-    phrases: ['swearing in class', 'repeats rude words from videos', 'uses bad language without knowing what it means'],
-    cue: /\b(?:swear|curs(?:e|es|ing)\b|cuss|(?:rude|bad) (?:words|language))/i,
     title: 'Strong words',
     happens: [
       ['I hear many words, from people and from videos.', 'Words', 'ear'],
@@ -36,7 +32,7 @@ export const CLASSROOM: readonly Situation[] = [
       ['Different places have different rules about them.', 'Different places', 'school'],
     ],
     why: 'Some words have meanings that hurt people. The sound of a word does not show that.',
-    feel: 'A word might feel good to say. People’s reactions might confuse me.',
+    feel: 'A strong word might come out when I have a big feeling, or just feel good to say.',
     can: [
       ['I can ask an adult in private what a word means.', 'red-question-mark'],
       ['I can pick another word that feels good to say.', 'light-bulb'],
@@ -46,8 +42,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'belongings',
-    phrases: ['takes things from other children’s trays', 'pockets small toys from class', 'borrowing without asking'],
-    cue: /\b(?:steal|(?:tak|took|pocket)\w* (?:\w+ ){0,2}(?:things|toys|items|stuff)|other (?:\w+['’]s?|people['’]s) (?:things|trays|bags))/i,
     title: 'Things that belong to other people',
     happens: [
       ['Some things are mine. Some belong to school or to other people.', 'Whose is it', 'backpack'],
@@ -65,8 +59,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'my-things',
-    phrases: ['upset when others touch his things', 'someone moved her pencils', 'his Lego model was broken up'],
-    cue: /\b(?:(?:touch|mov|us|knock)\w* (?:over |down )?(?:his|her|their) (?:things|stuff|pencils?|lego|model|work|belongings|tower))/i,
     title: 'When someone touches my things',
     happens: [
       ['In a classroom, many people share one space.', 'Shared space', 'school'],
@@ -84,8 +76,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'from-home',
-    phrases: ['bringing toys from home', 'needs her teddy in class', 'Pokemon cards are banned'],
-    cue: /\b(?:(?:toys?|teddy|blanket|plush\w*|cards) (?:in )?from home|bring\w* (?:\w+ ){0,2}(?:toys?|teddy|pokemon)|comfort (?:object|item|toy))/i,
     title: 'Things from home',
     happens: [
       ['Some people like to have a thing from home with them.', 'From home', 'teddy-bear'],
@@ -103,8 +93,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'truth',
-    phrases: ['tells lies when he thinks he is in trouble', 'makes up stories about her weekend', 'owning up'],
-    cue: /\b(?:l(?:ying|ies)\b(?! (?:on|down|in))|tell\w* the truth|mak\w+ up stories|fibs?\b|owning up)/i,
     title: 'Saying what happened',
     happens: [
       ['Some things that people say really happened. Some are wishes or stories.', 'Real or story', 'open-book'],
@@ -122,12 +110,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'leading-play',
-    phrases: [
-      'games have to go by her rules',
-      'upset when others cheat or change the rules',
-      'wants to be in charge of play',
-    ],
-    cue: /\b(?:bossy|(?:his|her) (?:own )?(?:rules|way)\b|chang\w+ the rules|cheat|control\w* (?:the )?(?:game|play))/i,
     title: 'When people want to play differently',
     happens: [
       ['People may have different ideas about how a game goes.', 'Different ideas', 'game-die'],
@@ -145,8 +127,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'rough-play',
-    phrases: ['play fighting goes too far', 'thinks every bump is on purpose', 'too rough in chasing games'],
-    cue: /\b(?:rough|play[- ]?fight|wrestl|bump(?:s|ed|ing)|jostl|by accident|accidental)/i,
     title: 'When play gets rough',
     happens: [
       ['When people move fast or stand close, bodies can bump.', 'A bump', 'person-running'],
@@ -164,8 +144,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'picking-teams',
-    phrases: ['picked last for teams', 'nobody chooses her as a partner', 'not on the same team as his friend'],
-    cue: /\b(?:picked last|pick\w* (?:teams|partners)|(?:find|choos|get)\w* a partner|no partner)/i,
     title: 'Teams and partners',
     happens: [
       ['Some activities need teams or partners.', 'Teams', 'busts-in-silhouette'],
@@ -183,8 +161,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'starting-work',
-    phrases: ['finds it hard to start written work', 'refuses to write', 'doing work he does not like'],
-    cue: /\b(?:(?:start|begin)\w* (?:\w+ )?(?:work|writing|tasks?)\b(?! exp)|blank page|(?:refus\w+|won['’]t|hates?) (?:to )?(?:write|writing|do (?:\w+ )?work)|non-?preferred)/i,
     title: 'Getting started on work',
     happens: [
       ['Sometimes I am given work that feels big, dull or unclear.', 'Some work', 'page-facing-up'],
@@ -202,12 +178,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'being-corrected',
-    phrases: [
-      'thinks he is in trouble when the class is told off',
-      'upset when a teacher raises their voice',
-      'being corrected by an adult',
-    ],
-    cue: /\b(?:told off|tell\w* (?:\w+ ){1,2}off|rais\w+ (?:\w+ )?voice|teacher (?:shouts|yells)|strict teacher|whole class (?:is )?in trouble)/i,
     title: 'When an adult sounds cross',
     happens: [
       ['Sometimes an adult uses a loud or firm voice.', 'A firm voice', 'speaking-head'],
@@ -225,8 +195,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'bell',
-    phrases: ['the school bell makes him jump', 'new bell sound', 'announcements over the intercom'],
-    cue: /\b(?:(?:school|new|the) bells?\b|tannoy|intercom|loudspeaker|announcements)/i,
     title: 'The school bell',
     happens: [
       ['A bell or speaker may sound during the day.', 'The bell', 'bell'],
@@ -244,12 +212,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'spot-taken',
-    phrases: [
-      'someone else is sitting in his spot',
-      'another child took her usual seat at lunch',
-      'his place on the carpet is taken',
-    ],
-    cue: /\b(?:(?:in|takes?|took|on) (?:his|her|their|my) (?:usual |favou?rite )?(?:spot|place|seat|chair|space|swing))/i,
     title: 'When someone is in my usual place',
     happens: [
       ['I may have a place that I like best.', 'My usual place', 'chair'],
@@ -267,12 +229,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'food-smells',
-    phrases: [
-      'other children’s food smells make him feel sick',
-      'cannot stand the sound of chewing',
-      'comments on classmates’ lunches',
-    ],
-    cue: /\b(?:food smells?|smell of (?:\w+ ){0,2}(?:food|lunch)|chewing (?:sounds?|noises?)|(?:sound|noise) of (?:\w+ )?(?:eating|chewing)|misophon)/i,
     title: 'Other people’s food',
     happens: [
       ['People bring and eat different foods.', 'Different food', 'sandwich'],
@@ -290,12 +246,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'friend-away',
-    phrases: [
-      'her best friend is off school for weeks',
-      'lost when his only friend is absent',
-      'friend is away on holiday',
-    ],
-    cue: /\b(?:friend\b[^.]{0,15}(?:is|will be|being) (?:off|away|absent|sick|ill|on holiday))/i,
     title: 'When my friend is away',
     happens: [
       ['Sometimes a friend is not at school.', 'Friend is away', 'bust-in-silhouette'],
@@ -314,8 +264,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...EVENT,
     id: 'home-time',
-    phrases: ['worries that mum will be late at home time', 'dismissal is chaotic', 'packing up at the end of the day'],
-    cue: /\b(?:(?:at|end of day|before) home ?time|end of the (?:school )?day|dismissal|late (?:to )?(?:pick|collect)|(?:mum|mom|dad) (?:is|being) late)/i,
     title: 'Home time',
     happens: [
       ['We usually pack our things.', 'Pack', 'backpack'],
@@ -333,8 +281,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...EVENT,
     id: 'online-lesson',
-    phrases: ['remote learning day on Zoom', 'joining a video call with the class', 'online lessons from home'],
-    cue: /\b(?:(?:remote|online|distance|home) learning|zoom|google meet|video (?:call|lesson)|e-?learning)/i,
     title: 'Learning by video',
     happens: [
       ['I usually join from a computer or tablet.', 'Join', 'laptop'],
@@ -352,12 +298,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'part-time',
-    phrases: [
-      'phased return after months off with anxiety',
-      'part time timetable',
-      'first day back after a suspension',
-    ],
-    cue: /\b(?:(?:phased|gradual) return|(?:reduced|part[- ]time) (?:timetable|days?|hours)|school (?:refusal|avoidance)|ebsa|reintegrat|(?:after|from) (?:a |his |her )?(?:suspension|exclusion))/i,
     title: 'Coming back a little at a time',
     happens: [
       ['I have had some time away from school.', 'Time away', 'house'],
@@ -375,13 +315,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'ending',
-    phrases: [
-      'his favourite club is ending',
-      'the last of her weekly sessions',
-      'the class caterpillars are being released',
-      'the old climbing frame is being taken down',
-    ],
-    cue: /\b(?:(?<!(?:school|term|year|day|lesson|we|they|holidays) )(?:is|are) (?:(?:ending|finishing|closing|stopping)(?! early| at| for)|going back to the farm|being (?:ripped out|removed|taken (?:away|down|out)|knocked down|rehomed))|(?:placement|club|sessions?|group|lessons|project)\b[^.]{0,25}(?:ends|finishes|ending)(?! early| at| late)|(?:dog|horse|pony) is retiring|last session)/i,
     title: 'When something comes to an end',
     happens: [
       ['Some things are part of my life for a while, and then they end.', 'An ending', 'chequered-flag'],
@@ -399,12 +332,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'school-change',
-    phrases: [
-      'our school is merging with another',
-      'a new system is starting at school',
-      'the school is changing how we come in each morning',
-    ],
-    cue: /\b(?:amalgamat|merg(?:e|er|ing)\b|new (?:rules?|system|policy|entrance|building)|being (?:installed|replaced|introduced))/i,
     title: 'A change at my school',
     happens: [
       ['A new way may feel strange at first.', 'Something new', 'sparkles'],
@@ -422,12 +349,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'new-name',
-    phrases: [
-      'the teacher is getting married and changing her name',
-      'a classmate has a new name',
-      'learning to use someone’s new name',
-    ],
-    cue: /\b(?:chang\w+ (?:\S+ ){1,3}name|name (?:is )?chang\w+|(?:teacher|M(?:r|s|iss) \w+) is getting married)/i,
     title: 'When someone has a new name',
     happens: [
       ['Sometimes a person changes their name.', 'A new name', 'label'],
@@ -446,8 +367,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...EVENT,
     id: 'security',
-    phrases: ['metal detectors at the school entrance', 'having his bag searched', 'security screening on the way in'],
-    cue: /\b(?:metal detectors?|security (?:check|scan|screen)|bag (?:checks?|search)|weapons? detect)/i,
     title: 'Going through security',
     happens: [
       ['There may be a queue.', 'Queue', 'hourglass-not-done'],
@@ -465,8 +384,6 @@ export const CLASSROOM: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'getting-older',
-    phrases: ['does not want to turn ten', 'upset about becoming a teenager', 'worried about growing up'],
-    cue: /\b(?:turning \d+|(?:be|being|becoming) a teenager|(?:n['’]t|not) want to grow up|getting older)/i,
     title: 'Getting older',
     happens: [
       ['On my birthday, the number of my age goes up by one.', 'My birthday', 'birthday-cake'],

@@ -4,13 +4,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'trip',
-    phrases: [
-      'a school trip to the museum',
-      'class visit to the farm by coach',
-      'field trip to the zoo',
-      'we are going to the fire station',
-    ],
-    cue: /\b(?:trip\b|(?:class|school) visit|visit to|excursion|outing|museum|zoo\b|farm\b|aquarium|castle|(?:we(?:['’]re| are| will be)|class is) (?:going|walking) to (?:the|a) (?!hall|gym|library|next|new)\w+|fire station|seaside|beach)/i,
     title: 'Going on a trip',
     happens: [
       ['On a trip, we meet first and adults check who is here.', 'Meet my group', 'busts-in-silhouette'],
@@ -25,18 +18,10 @@ export const EVENTS: readonly Situation[] = [
       ['I can ask my group’s adult what is next.', 'red-question-mark'],
     ],
     adult: 'My group’s adult can help me find the toilet or a quieter spot.',
-    broad: true,
   },
   {
     ...EVENT,
     id: 'residential',
-    phrases: [
-      'residential trip staying overnight',
-      'school camp',
-      'sleeping away from home',
-      'two nights at an activity centre with the class',
-    ],
-    cue: /\b(?:residential|camp\b|overnight|sleepover|away from home)/i,
     title: 'Staying away overnight',
     happens: [
       ['I pack a bag and travel to the place.', 'Pack and travel', 'backpack'],
@@ -55,8 +40,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'swimming',
-    phrases: ['swimming lessons at the pool', 'first time going swimming with school', 'pool changing rooms'],
-    cue: /\b(?:swim|pool\b)/i,
     title: 'Going swimming',
     happens: [
       ['At the pool, I change into my swimming things.', 'Get changed', 't-shirt'],
@@ -75,8 +58,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'sports-day',
-    phrases: ['sports day races', 'field day', 'school athletics event with parents cheering'],
-    cue: /\b(?:sports?['’]?? day|field day)/i,
     title: 'Sports day',
     happens: [
       ['On sports day, the usual timetable changes.', 'Go outside', 'sun'],
@@ -95,13 +76,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'performance',
-    phrases: [
-      'the school play',
-      'Christmas concert on stage',
-      'nativity performance with an audience',
-      'on stage with the group at a festival',
-    ],
-    cue: /\b(?:concert|nativity|(?:school|class|christmas) (?:play|show)|perform|on stage|talent show|recital|kapa haka|eisteddfod|feis\b|dress rehearsal|musical\b|class assembly)/i,
     title: 'Being in a show',
     happens: [
       ['Before a show, people get ready and find their places.', 'Get ready', 'performing-arts'],
@@ -120,8 +94,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'photo',
-    phrases: ['school photo day', 'having my picture taken', 'the photographer’s flash'],
-    cue: /\b(?:photo(?:graph\w*)? day|school photo|picture (?:day|taken)|photographer|class photo)/i,
     title: 'Photo day',
     happens: [
       ['On photo day, we usually wait for a turn.', 'Wait', 'hourglass-not-done'],
@@ -140,15 +112,13 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'own-clothes',
-    phrases: ['non-uniform day', 'wearing own clothes to school', 'no school uniform on mufti day'],
-    cue: /\b(?:non?[- ]uniform|own clothes|mufti|dress[- ]down|jeans day)/i,
     title: 'An own-clothes day',
     happens: [
       ['On some days, the school changes its rule about clothes.', 'Different clothes', 't-shirt'],
       ['Many people wear clothes from home. Lessons usually stay the same.', 'Same lessons', 'books'],
       ['Afterwards, the usual rule about clothes comes back.', 'Back to usual', 'school'],
     ],
-    why: 'Days like this often raise money. The school has said it is allowed, so nobody is breaking a rule.',
+    why: 'Days like this are for fun or for a good cause. The school has said it is allowed, so nobody is breaking a rule.',
     feel: 'It might feel fun, strange or wrong. People may look different.',
     can: [
       ['I can choose clothes that feel comfortable.', 'socks'],
@@ -159,8 +129,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'dress-up',
-    phrases: ['fancy dress day', 'dressing up for World Book Day', 'Halloween costumes at school'],
-    cue: /\b(?:fancy dress|dress\w*[- ]up|costume|book day|halloween|p[yi]jama day)/i,
     title: 'A dressing-up day',
     happens: [
       ['People may look different from usual.', 'Different clothes', 't-shirt'],
@@ -178,13 +146,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'party',
-    phrases: [
-      'a birthday party',
-      'class party or school disco',
-      'celebration with music and balloons',
-      'a school dance with a DJ',
-    ],
-    cue: /\b(?:party|birthday)/i,
     title: 'Going to a party',
     happens: [
       ['People arrive at the party.', 'Arrive', 'party-popper'],
@@ -203,13 +164,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'visitor',
-    phrases: [
-      'a visitor is coming to class',
-      'inspectors watching lessons',
-      'a guest speaker',
-      'firefighters or police officers are coming in to talk to the class',
-    ],
-    cue: /\b(?:visitor|visit from|inspect|ofsted|guest|(?:is|are) visiting)/i,
     title: 'A visitor at school',
     happens: [
       ['Sometimes a visitor comes to school.', 'Visitor', 'person'],
@@ -228,8 +182,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'dentist',
-    phrases: ['going to the dentist', 'dental check-up', 'having teeth looked at'],
-    cue: /\b(?:dentist|dental)/i,
     title: 'Going to the dentist',
     happens: [
       ['I usually wait until my name is called.', 'Wait', 'hourglass-not-done'],
@@ -248,8 +200,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'injection',
-    phrases: ['a blood test with a needle', 'having blood taken', 'scared of needles'],
-    cue: /\b(?:blood (?:test|draw|taken))/i,
     title: 'Having a blood test',
     happens: [
       ['The nurse checks my name and explains what will happen.', 'Meet nurse', 'health-worker'],
@@ -268,14 +218,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'doctor',
-    phrases: [
-      'going to the doctor',
-      'a hospital appointment',
-      'a check-up with the nurse',
-      'having an x-ray or a cast taken off',
-      'a health check at school',
-    ],
-    cue: /\b(?:doctor|(?:to|at) (?:the )?hospital|nurse|gp\b|(?:cast|stitches) (?:\w+ ){0,2}(?:off|out|removed)|health check|weighed|pa?ediatrician|orthodontist|audiolog)/i,
     title: 'A health appointment',
     happens: [
       ['There is often a wait first.', 'Wait', 'hourglass-not-done'],
@@ -294,13 +236,11 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'haircut',
-    phrases: ['getting a haircut', 'going to the barber', 'hairdresser’s clippers'],
-    cue: /\b(?:hair ?cut|barber|hairdress|hair cut)/i,
     title: 'Having a haircut',
     happens: [
       ['I sit in a chair.', 'Sit down', 'chair'],
       ['My hair may be combed or sprayed with water.', 'Comb', 'droplet'],
-      ['Scissors snip, and clippers buzz.', 'Cut', 'scissors'],
+      ['The hairdresser cuts my hair. I may hear it close to my ears.', 'Cut', 'scissors'],
       ['Loose hair is brushed away at the end.', 'Finished', 'mirror'],
     ],
     why: 'Hair keeps growing. Cutting it can make it easier to look after.',
@@ -314,8 +254,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'transport',
-    phrases: ['riding the school bus', 'going to school by taxi', 'taking the train', 'a new taxi driver or escort'],
-    cue: /\b(?:bus\b|taxi|train\b|minibus)/i,
     title: 'My journey',
     happens: [
       ['I wait in a safe place for my ride.', 'Wait', 'round-pushpin'],
@@ -334,8 +272,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'flight',
-    phrases: ['going on an aeroplane', 'airport security', 'flying on holiday'],
-    cue: /\b(?:(?:aero|air)?plane\b|airport|flight|flying)/i,
     title: 'Going on a plane',
     happens: [
       ['At the airport, there are queues and bag checks.', 'Bag check', 'backpack'],
@@ -354,8 +290,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'work-experience',
-    phrases: ['work experience placement', 'first day at a job', 'going to an interview'],
-    cue: /\b(?:work experience|placement|internship|co-?op\b|volunteering|first job)/i,
     title: 'Going to a workplace',
     happens: [
       ['I arrive and tell someone my name.', 'Arrive', 'door'],
@@ -374,8 +308,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'wedding',
-    phrases: ['going to a wedding', 'a family celebration', 'being a bridesmaid or page boy'],
-    cue: /\b(?:wedding|bridesmaid|christening|mitzvah)/i,
     title: 'A family celebration',
     happens: [
       ['People gather, often in special clothes.', 'Arrive', 'family'],
@@ -394,13 +326,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'worship',
-    phrases: [
-      'visiting a church',
-      'a class visit to a mosque or temple',
-      'going to a place of worship',
-      'a class mass or communion service',
-    ],
-    cue: /\b(?:(?:to|at|visit\w*) (?:the |a )?(?:local )?(?:church|mosque|temple|synagogue|gurdwara|cathedral)|place of worship)/i,
     title: 'Visiting a place of worship',
     happens: [
       [
@@ -423,8 +348,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'cinema',
-    phrases: ['going to the cinema', 'watching a film at the movies', 'a class film afternoon'],
-    cue: /\b(?:cinema|movie|film\b)/i,
     title: 'Watching a film',
     happens: [
       ['We find our seats.', 'Find seat', 'chair'],
@@ -443,8 +366,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'shopping',
-    phrases: ['going to the supermarket', 'a visit to the shops', 'going shopping'],
-    cue: /\b(?:supermarket|shop(?:s|ping)?\b|grocery)/i,
     title: 'Going to the shops',
     happens: [
       ['Shops can have bright lights, beeps and lots of people.', 'Go in', 'door'],
@@ -463,8 +384,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'eating-out',
-    phrases: ['going to a cafe', 'eating in a restaurant', 'ordering food'],
-    cue: /\b(?:restaurant|caf[eé]\b|eating out)/i,
     title: 'Eating out',
     happens: [
       ['We find a place to sit.', 'Sit down', 'chair'],
@@ -483,8 +402,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'wearing',
-    phrases: ['having a plaster cast', 'wearing new glasses', 'starting to use hearing aids'],
-    cue: /\b(?:(?:new|wear\w*|get\w*) glasses|hearing aids?|plaster cast)/i,
     title: 'Something new to wear',
     happens: [
       ['Some people wear something that helps part of their body.', 'Something new', 'sparkles'],
@@ -502,8 +419,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'bangs',
-    phrases: ['fireworks night', 'scared of thunderstorms', 'thunder and lightning'],
-    cue: /\b(?:firework|bonfire|thunder|storm\b)/i,
     title: 'Bangs and flashes',
     happens: [
       ['Sometimes there are flashes and bangs in the sky.', 'Flash and bang', 'high-voltage'],
@@ -521,8 +436,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'pick-up',
-    phrases: ['someone different is collecting me', 'going to after-school club', 'grandma is picking up today'],
-    cue: /\b(?:pick\w* (?:\w+ )?up|collect(?:ed|ing)|after[- ]school club|childminder)/i,
     title: 'A different home time',
     happens: [
       ['Home time is often the same. Sometimes the plan is different.', 'Different plan', 'shuffle-tracks-button'],
@@ -540,8 +453,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...EVENT,
     id: 'club',
-    phrases: ['starting breakfast club', 'joining a lunchtime club', 'first time at a new club'],
-    cue: /\b(?:(?<!after[- ]school )club\b)/i,
     title: 'Going to a club',
     happens: [
       ['I arrive, and an adult checks who is here.', 'Arrive', 'door'],
@@ -560,13 +471,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'term-end',
-    phrases: [
-      'the summer holidays are coming',
-      'last week of term',
-      'winter break starts soon',
-      'the last days before summer are off timetable',
-    ],
-    cue: /\b(?:(?:end|last \w+) of (?:the )?(?:term|year)|holidays|vacation|half[- ]term|christmas)/i,
     title: 'Around the school holidays',
     happens: [
       ['Near a holiday, school days may be different from usual.', 'Different days', 'shuffle-tracks-button'],
@@ -580,18 +484,10 @@ export const EVENTS: readonly Situation[] = [
       ['I can keep some things the same each day.', 'repeat-button'],
     ],
     adult: 'An adult can show me when school starts again.',
-    broad: true,
   },
   {
     ...CHANGE,
     id: 'someone-ill',
-    phrases: [
-      'mum is in hospital',
-      'someone in my family is ill',
-      'grandad is having an operation',
-      'mum is having chemotherapy',
-    ],
-    cue: /\b(?:in hospital|is (?:very |seriously )?(?:ill|poorly|unwell|sick)|cancer|chemo|hospice|had a stroke)/i,
     title: 'When someone I know is ill',
     happens: [
       ['Sometimes a person I care about is ill.', 'Someone is ill', 'face-with-head-bandage'],
@@ -610,8 +506,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'baby',
-    phrases: ['a new baby in the family', 'mum is having a baby', 'getting a little brother or sister'],
-    cue: /\b(?:baby|pregnan)/i,
     title: 'A new baby',
     happens: [
       ['A new baby changes some things in a family.', 'New baby', 'family'],
@@ -629,8 +523,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'moving-house',
-    phrases: ['moving house', 'we are moving to a new home', 'packing boxes for a new flat'],
-    cue: /\b(?:mov\w+ (?:house|home)|new (?:house|home|flat|apartment))/i,
     title: 'Moving home',
     happens: [
       ['When people move, they pack their things.', 'Pack', 'package'],
@@ -648,8 +540,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'two-homes',
-    phrases: ['parents are separating', 'living in two homes after divorce', 'staying at dad’s at weekends'],
-    cue: /\b(?:divorc|parents (?:are |have )?(?:separat|split)|two (?:homes|houses))/i,
     title: 'When my family changes',
     happens: [
       ['Sometimes parents stop living together.', 'Family changes', 'family'],
@@ -667,8 +557,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'death',
-    phrases: ['grandma has died', 'the death of a pet', 'a teacher has passed away'],
-    cue: /\b(?:died|death|dying|passed away|bereave|put (?:down|to sleep))/i,
     title: 'When someone dies',
     happens: [
       ['When a person or animal dies, their body stops working.', 'Someone died', 'fallen-leaf'],
@@ -687,14 +575,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'leaving',
-    phrases: [
-      'my teacher is leaving',
-      'the teaching assistant has a new job',
-      'the head teacher is retiring',
-      'his TA is leaving at the end of term',
-      'I am leaving the school and another teacher will take the class',
-    ],
-    cue: /\b(?:(?:is|are|be|am|I['’]m) leaving|retir|last day|new job)/i,
     title: 'When someone leaves',
     happens: [
       ['Sometimes a person I know leaves our school.', 'Someone leaves', 'waving-hand'],
@@ -713,8 +593,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'period',
-    phrases: ['starting periods', 'changing a pad at school', 'menstruation and puberty'],
-    cue: /\b(?:(?:her|their|my|start\w*|first) periods?\b|menstru|sanitary|periods\b)/i,
     title: 'Having a period',
     happens: [
       ['A period is when some blood comes out of the vagina.', 'Period', 'droplet'],
@@ -732,8 +610,6 @@ export const EVENTS: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'dogs',
-    phrases: ['meeting a dog', 'scared of dogs', 'a therapy dog is coming to school'],
-    cue: /\b(?:dogs?\b|puppy)/i,
     title: 'When there is a dog',
     happens: [
       ['Sometimes I see a dog.', 'A dog', 'dog'],
@@ -744,7 +620,7 @@ export const EVENTS: readonly Situation[] = [
         'person',
       ],
     ],
-    why: 'Some dogs visit people to keep them company. Dogs learn about people by sniffing.',
+    why: 'Many people like to have a dog with them. Dogs sniff and bark because that is how they learn and communicate.',
     feel: 'I might feel happy or scared. A bark might make me jump.',
     can: [
       ['I can stay at a distance, beside an adult.', 'left-right-arrow'],

@@ -4,8 +4,6 @@ export const GROWING_UP: readonly Situation[] = [
   {
     ...EVENT,
     id: 'exam-hall',
-    phrases: ['first mock exam in the sports hall', 'GCSE exams with invigilators', 'sitting finals in the gym'],
-    cue: /\b(?:mocks?\b|exam hall|invigilator|proctor|prelims?\b|gcses?\b|finals\b|p?sat\b|ncea|exams? in the)/i,
     title: 'Sitting an exam',
     happens: [
       ['Desks are usually in rows, and people work without talking.', 'Find my desk', 'chair'],
@@ -23,8 +21,6 @@ export const GROWING_UP: readonly Situation[] = [
   {
     ...EVENT,
     id: 'oral-exam',
-    phrases: ['French speaking exam', 'Irish oral', 'recorded one to one speaking test'],
-    cue: /\b(?:(?:speaking|oral) (?:exam|test|assessment)|orals?\b(?! (?:pres|report|hyg)))/i,
     title: 'A speaking exam',
     happens: [
       ['The examiner usually asks questions, one at a time.', 'Questions', 'speech-balloon'],
@@ -42,12 +38,6 @@ export const GROWING_UP: readonly Situation[] = [
   {
     ...EVENT,
     id: 'customers',
-    phrases: [
-      'job shadowing at a grocery store',
-      'work experience in a cafe serving customers',
-      'Saturday job stacking shelves',
-    ],
-    cue: /\b(?:job shadow\w*|job coach|customers?|(?:work experience|placement|job|volunteering)\b[^.]{0,20}(?:shop|store|caf[eé]|supermarket))/i,
     title: 'Working where there are customers',
     happens: [
       ['Someone usually shows me each task first.', 'Learn the task', 'teacher'],
@@ -69,8 +59,6 @@ export const GROWING_UP: readonly Situation[] = [
   {
     ...EVENT,
     id: 'interview',
-    phrases: ['college interview', 'mock job interview with a visitor', 'interview for an apprenticeship'],
-    cue: /\b(?:interview)/i,
     title: 'An interview',
     happens: [
       ['There may be a short wait first.', 'Wait', 'hourglass-not-done'],
@@ -88,8 +76,6 @@ export const GROWING_UP: readonly Situation[] = [
   {
     ...EVENT,
     id: 'driving',
-    phrases: ['first driving lesson', 'driver’s ed behind the wheel', 'learning to drive with an instructor'],
-    cue: /\b(?:driver['’]?s ed|driving (?:lesson|test)|behind the wheel|learn\w* to drive)/i,
     title: 'A driving lesson',
     happens: [
       ['The instructor usually explains the controls before the car moves.', 'The controls', 'automobile'],
@@ -107,8 +93,6 @@ export const GROWING_UP: readonly Situation[] = [
   {
     ...EVENT,
     id: 'public-transport',
-    phrases: ['taking the public bus on her own', 'travel training on the train', 'catching the city bus to college'],
-    cue: /\b(?:(?:public|city|local) (?:bus|transport|transit)|(?:bus|train|tram|subway)\b[^.]{0,40}(?:alone|on (?:his|her|their) own|by (?:him|her)self|independent)|travel training)/i,
     title: 'Taking the bus or train',
     happens: [
       ['I wait at the stop, and check the number or sign.', 'Check the number', 'bus'],
@@ -126,8 +110,6 @@ export const GROWING_UP: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'leaving-school',
-    phrases: ['choosing GCSE options', 'leaving school at the end of the year', 'picking electives for next year'],
-    cue: /\b(?:(?:choos|pick)\w* (?:\w+ )?(?:options|subjects|electives)|(?:gcse|subject) (?:options|choices)|leaving school|after (?:high )?school ends|study leave|post-?16)/i,
     title: 'Choosing what comes next',
     happens: [
       ['At some points in school, there are choices about what comes next.', 'Choices', 'shuffle-tracks-button'],
@@ -145,8 +127,6 @@ export const GROWING_UP: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'crush',
-    phrases: ['has a crush on a classmate who said no', 'asking someone out', 'his girlfriend broke up with him'],
-    cue: /\b(?:crush\b|ask\w* (?:\w+ ){1,2}out\b|(?:girl|boy)friend|dating|break-? ?up|broke up|fanc(?:y|ies) (?!dress))/i,
     title: 'Liking someone',
     happens: [
       ['Sometimes one person likes another in a special way.', 'Liking someone', 'red-heart'],
@@ -164,12 +144,6 @@ export const GROWING_UP: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'messaging',
-    phrases: [
-      'sends a friend dozens of messages',
-      'upset when nobody replies to her text',
-      'keeps messaging classmates at night',
-    ],
-    cue: /\b(?:(?:keeps|constantly|too many) (?:texting|messag|calling)|(?:texts?|messages?) (?:\w+ ){0,3}(?:times|constantly)|left on read|(?:n['’]t|not) (?:reply|text back))/i,
     title: 'Sending messages',
     happens: [
       ['People reply to messages at different times.', 'Messages', 'mobile-phone'],
@@ -187,12 +161,6 @@ export const GROWING_UP: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'locker',
-    phrases: [
-      'cannot open his locker combination',
-      'using a locker for the first time',
-      'locker is stuck and the bell is about to go',
-    ],
-    cue: /\b(?:lockers?\b(?! room)|combination lock|padlock)/i,
     title: 'Using my locker',
     happens: [
       ['A lock may take a few tries to open.', 'Open the lock', 'locked'],

@@ -4,8 +4,6 @@ export const HEALTH: readonly Situation[] = [
   {
     ...EVENT,
     id: 'scan',
-    phrases: ['MRI scan at the hospital', 'having an X-ray', 'going for an EEG'],
-    cue: /\b(?:mri\b|ct scan|x-?ray|ultrasound|eeg\b|ecg\b|scan\b)/i,
     title: 'Having a scan',
     happens: [
       ['A health worker usually explains the machine first.', 'Listen', 'health-worker'],
@@ -23,8 +21,6 @@ export const HEALTH: readonly Situation[] = [
   {
     ...EVENT,
     id: 'lice',
-    phrases: ['head lice check at school', 'nits going round the class', 'having her hair combed for lice'],
-    cue: /\b(?:(?:head )?lice\b|nits\b)/i,
     title: 'Having my hair checked',
     happens: [
       ['An adult usually looks closely at my hair.', 'Look', 'magnifying-glass-tilted-left'],
@@ -42,8 +38,6 @@ export const HEALTH: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'loose-tooth',
-    phrases: ['wobbly tooth that might fall out at school', 'losing a first tooth', 'scared of a loose tooth'],
-    cue: /\b(?:(?:wobbly|loose|wiggly|los\w+ (?:a|his|her)(?: first)?) t(?:oo|ee)th|tooth (?:is |has |might )?(?:wobbl|loose|fall|fell|com))/i,
     title: 'A wobbly tooth',
     happens: [
       ['Baby teeth get wobbly and then come out.', 'Wobbly tooth', 'tooth'],
@@ -61,8 +55,6 @@ export const HEALTH: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'injury',
-    phrases: ['back at school on crutches with a broken leg', 'arm in a cast and cannot do PE', 'wearing a sling'],
-    cue: /\b(?:broken? (?:his |her |an? )?(?:arm|leg|wrist|ankle|foot|collar)|crutches|in (?:a )?(?:cast|plaster|sling|boot)|sprain|concussion)/i,
     title: 'While my body heals',
     happens: [
       ['Part of my body is hurt and is healing.', 'Healing', 'adhesive-bandage'],
@@ -80,12 +72,6 @@ export const HEALTH: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'first-aid',
-    phrases: [
-      'does not tell anyone when he is hurt or unwell',
-      'going to first aid after a fall',
-      'nosebleeds at school',
-    ],
-    cue: /\b(?:first aid|sick ?bay|graze|nose ?bleeds?|(?:tell|say)\w*[^.]{0,30}(?:hurt|in pain|unwell|feels? (?:ill|sick))|fall\w* over|band-?aid|plasters?\b(?! cast))/i,
     title: 'When I am hurt or feel ill',
     happens: [
       ['Sometimes a body gets hurt or feels ill.', 'Hurt or ill', 'face-with-head-bandage'],
@@ -103,8 +89,6 @@ export const HEALTH: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'germs',
-    phrases: ['worried about germs', 'scared of someone being sick in class', 'a stomach bug is going round'],
-    cue: /\b(?:germs?\b|vomit|being sick|throw\w* up|threw up|(?:tummy|stomach|sickness) bug|emetophob|covid)/i,
     title: 'Germs and being ill',
     happens: [
       ['Sometimes people get ill. They may cough or be sick.', 'Someone is ill', 'nauseated-face'],
@@ -122,8 +106,6 @@ export const HEALTH: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'allergy',
-    phrases: ['nut allergy and cannot share birthday cake', 'coeliac and has different food', 'carrying an EpiPen'],
-    cue: /\b(?:allerg(?:y|ies)|epi-?pen|co?eliac|gluten|anaphyla)/i,
     title: 'Food that is safe for me',
     happens: [
       ['Some foods are not safe for my body.', 'Not for me', 'stop-sign'],
@@ -144,12 +126,6 @@ export const HEALTH: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'seizure',
-    phrases: [
-      'a classmate has epilepsy',
-      'saw another child have a seizure',
-      'frightened after a friend had a fit in class',
-    ],
-    cue: /\b(?:(?:classmate|boy|girl|child|pupil|student|friend|someone)\b[^.]{0,30}(?:seizures?|epilep)|saw a seizure)/i,
     title: 'When someone has a seizure',
     happens: [
       ['In a seizure, a person may fall, shake or stare.', 'A seizure', 'person'],
@@ -168,12 +144,6 @@ export const HEALTH: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'accident',
-    phrases: [
-      'having toileting accidents at school',
-      'getting changed after wetting',
-      'wears pull-ups and needs changing',
-    ],
-    cue: /\b(?:(?:toilet\w*|wetting|soiling) accidents?|(?:has|having|had) (?:an )?accidents?|soil(?:s|ed|ing)\b|pull-?ups|napp(?:y|ies)|diapers?)/i,
     title: 'If my clothes get wet or dirty',
     happens: [
       ['Sometimes wee or poo comes before a person gets to the toilet.', 'It happens', 'droplet'],
@@ -191,8 +161,6 @@ export const HEALTH: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'puberty',
-    phrases: ['upset about body changes in puberty', 'starting to wear a bra', 'his voice is breaking'],
-    cue: /\b(?:puberty(?! (?:lesson|talk|video|class))|voice (?:is )?breaking|body hair|(?:wear\w*|first) (?:a )?bra\b|shav(?:e|ing)\b|acne)/i,
     title: 'My body is changing',
     happens: [
       ['Bodies change as children grow into adults. This is called puberty.', 'Growing', 'seedling'],

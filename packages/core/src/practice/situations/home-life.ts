@@ -4,12 +4,6 @@ export const HOME_LIFE: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'family-time',
-    phrases: [
-      'supervised contact visit with birth mum',
-      'family time at the contact centre',
-      'access visit with dad during the school day',
-    ],
-    cue: /\b(?:contact (?:visit|session|cent|day|with)|supervised (?:contact|visit|access)|family time|access visit|visitation|birth (?:mum|mom|dad|mother|family))/i,
     title: 'Seeing my family',
     happens: [
       ['Some children see family who they do not live with.', 'A visit', 'family'],
@@ -31,8 +25,6 @@ export const HOME_LIFE: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'social-worker',
-    phrases: ['new social worker is coming to see her in school', 'caseworker visit', 'looked after child review'],
-    cue: /\b(?:social worker|case ?worker|guardian ad litem|cafcass|(?:lac|pep|looked after) (?:review|meeting))/i,
     title: 'Talking with a social worker',
     happens: [
       ['A social worker may ask about home, school and how I feel.', 'Questions', 'speech-balloon'],
@@ -50,8 +42,6 @@ export const HOME_LIFE: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'prison',
-    phrases: ['dad has gone to prison', 'visiting mum in jail', 'a parent is in custody'],
-    cue: /\b(?:prison|jail|incarcerat|in custody)/i,
     title: 'When someone I love is in prison',
     happens: [
       ['A person in prison cannot come home for a time.', 'Away', 'house'],
@@ -70,8 +60,6 @@ export const HOME_LIFE: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'dementia',
-    phrases: ['grandma has dementia', 'grandad forgets her name', 'visiting Nana in the care home'],
-    cue: /\b(?:dementia|alzheimer|(?:care|nursing|rest) home)/i,
     title: 'When someone forgets things',
     happens: [
       ['Some illnesses make it hard for a person to remember.', 'Forgetting', 'brain'],
@@ -90,12 +78,6 @@ export const HOME_LIFE: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'household',
-    phrases: [
-      'mum’s new partner is moving in',
-      'big sister is leaving for university',
-      'sharing a room with a stepbrother',
-    ],
-    cue: /\b(?:mov\w+ in\b(?! (?:to|\w+ber|ju|jan|the))|step-?(?:dad|mum|mom|brother|sister|family)|new (?:partner|boyfriend|girlfriend)|(?:brother|sister)\b[^.]{0,25}(?:universit|uni\b|college|moving out|leaving home))/i,
     title: 'When who lives at home changes',
     happens: [
       ['Sometimes the people who live in a home change.', 'A change', 'house'],
@@ -114,12 +96,6 @@ export const HOME_LIFE: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'temporary-home',
-    phrases: [
-      'family is in emergency accommodation',
-      'living in a motel after being evicted',
-      'house flooded and they are staying with relatives',
-    ],
-    cue: /\b(?:evict|homeless|(?:temporary|emergency) (?:accommodation|housing)|(?:living|staying) in a (?:hotel|motel|hostel|shelter|refuge|caravan)|house (?:fire|flooded|burn))/i,
     title: 'Staying somewhere else for now',
     happens: [
       ['Sometimes a family stays in a different place for a while.', 'A different place', 'house'],
@@ -137,12 +113,6 @@ export const HOME_LIFE: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'long-trip',
-    phrases: [
-      'going on a family holiday in term time',
-      'visiting relatives abroad for a month',
-      'first vacation away from home',
-    ],
-    cue: /\b(?:(?:family|going on(?: a)?) (?:holiday|vacation)|(?:visit\w*|see) (?:family|relatives|grandparents) (?:in|abroad|overseas)|going (?:abroad|overseas))/i,
     title: 'Going away with my family',
     happens: [
       ['When people go away, they sleep in a different place.', 'Away', 'bed'],
@@ -160,8 +130,6 @@ export const HOME_LIFE: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'new-country',
-    phrases: ['family is emigrating', 'moving overseas in the summer', 'newly arrived from another country'],
-    cue: /\b(?:emigrat|mov\w+ (?:abroad|overseas|countr|(?:back )?to (?:another country|australia|canada|america|the us|new zealand|ireland|england|the uk|spain|india|poland))|new to the country|refugee)/i,
     title: 'Moving to another country',
     happens: [
       ['In a different country, home and school are in new places.', 'New places', 'globe-showing-europe-africa'],
@@ -179,8 +147,6 @@ export const HOME_LIFE: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'pet-ill',
-    phrases: ['her dog is very ill', 'the cat has gone missing', 'pet is at the vet'],
-    cue: /\b(?:(?:dog|cat|rabbit|pet|horse|hamster)\b[^.]{0,15}(?:is (?:very )?(?:ill|sick|poorly|missing)|has (?:gone missing|run away)|at the vet))/i,
     title: 'When a pet is ill or missing',
     happens: [
       ['Sometimes a pet is ill, hurt or missing.', 'My pet', 'paw-prints'],

@@ -4,14 +4,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'losing',
-    phrases: [
-      'losing a game',
-      'not winning or coming first',
-      'upset when his team loses',
-      'getting out in a playground game',
-      'says others cheated when he does not win',
-    ],
-    cue: /\b(?:los(?:e|es|ing)\b(?! (?:a|an|his|her|their|my|the) (?!\w* ?(?:game|race|match))| (?:things|teeth|belongings))|win(?:s|ning)?\b)/i,
     title: 'Winning and losing',
     happens: [
       ['Many games end with a winner.', 'A game', 'game-die'],
@@ -24,20 +16,11 @@ export const WITH_PEOPLE: readonly Situation[] = [
       ['I can step away until I feel ready.', 'person-walking'],
       ['I can choose to play again or do something else.', 'repeat-button'],
     ],
-    broad: true,
     adult: 'An adult can stay near me and listen if it felt unfair.',
   },
   {
     ...PEOPLE,
     id: 'sharing',
-    phrases: [
-      'sharing toys',
-      'taking turns with equipment',
-      'waiting for my turn',
-      'someone else is using the thing I want',
-      'grabs things from other children',
-    ],
-    cue: /\b(?:shar(?:e|es|ing)\b|turn[- ]taking|tak\w+ turns|(?:my|his|her|their) turn|snatch|borrow|someone else (?:is using|has|is on))/i,
     title: 'Taking turns',
     happens: [
       ['Sometimes two people want the same thing.', 'We both want it', 'busts-in-silhouette'],
@@ -55,13 +38,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'joining',
-    phrases: [
-      'joining in a game',
-      'making friends',
-      'wants to play but is left out',
-      'does not know how to ask to play',
-    ],
-    cue: /\b(?:join(?:s|ing)? (?:in|a game|games)|mak\w+ friends|left out|to play with|ask\w* (?:\w+ ){0,2}to play|lonely|no to play)/i,
     title: 'Joining in',
     happens: [
       ['Sometimes I see people doing something I like.', 'A game', 'soccer-ball'],
@@ -79,8 +55,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'falling-out',
-    phrases: ['falling out with a friend', 'an argument with a classmate', 'saying sorry and making up'],
-    cue: /\b(?:(?<!\bit |tooth |hair )(?:fall\w*|fell) out|argu|disagree|sorry|apolog)/i,
     title: 'When friends disagree',
     happens: [
       ['Sometimes people want different things.', 'We disagree', 'left-right-arrow'],
@@ -98,12 +72,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'friend-others',
-    phrases: [
-      'my friend wants to play with someone else',
-      'best friend has other friends',
-      'only wants one friend to herself',
-    ],
-    cue: /\b(?:(?:plays?|playing|sits?) with (?:someone else|other)|other friends|best friend(?![^.]*(?:mov|leav|left))|(?:doesn['’]?t|does not|don['’]?t) want to play)/i,
     title: 'When my friend is with someone else',
     happens: [
       ['Sometimes my friend and I spend time together.', 'Together', 'people-holding-hands'],
@@ -121,8 +89,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'group-work',
-    phrases: ['working in a group', 'partner work', 'others do not use my idea'],
-    cue: /\b(?:group(?: work| project|s\b)|in a group|partner|team ?work)/i,
     title: 'Working with other people',
     happens: [
       ['Sometimes we work in pairs or groups.', 'My group', 'busts-in-silhouette'],
@@ -140,8 +106,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'space',
-    phrases: ['personal space', 'hugging and touching other people', 'standing too close'],
-    cue: /\b(?:personal space|hug(?!e)|too close|touch\w* (?:other|people|peers)|kiss|hands to (?:him|her|them|my|your)sel)/i,
     title: 'Space and touch',
     happens: [
       ['Everyone has some space around their body.', 'My space', 'left-right-arrow'],
@@ -149,24 +113,16 @@ export const WITH_PEOPLE: readonly Situation[] = [
       ['Asking is the way to find out.', 'Ask first', 'speech-balloon'],
     ],
     why: 'Each person decides about their own body. That includes me.',
-    feel: 'I might want to be close, or want a squeeze. I might feel sad if someone says no.',
+    feel: 'I might want to be close to people I like. I might feel sad or confused if someone moves away.',
     can: [
-      ['I can ask first, and wait for a yes.', 'speech-balloon'],
-      ['I can wave, or squeeze a cushion.', 'waving-hand'],
+      ['Before a hug or a touch, I can ask and wait for a yes.', 'speech-balloon'],
+      ['I can be friendly from about one arm’s length away.', 'left-right-arrow'],
     ],
     adult: 'An adult can show me how much room someone wants.',
   },
   {
     ...PEOPLE,
     id: 'big-feelings',
-    phrases: [
-      'feeling angry or overwhelmed',
-      'hitting when frustrated',
-      'using the calm corner',
-      'throws things or lashes out when upset',
-    ],
-    cue: /\b(?:ang(?:ry|er)|frustrat|overwhelm|meltdown|calm (?:corner|down|space)|hit(?:s|ting)\b|bit(?:es|ing)\b|kick|big feelings|break card|kind hands|gentle hands)/i,
-    broad: true,
     title: 'When feelings get big',
     happens: [
       ['Sometimes a lot happens at once.', 'Too much', 'cyclone'],
@@ -184,8 +140,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'hearing-no',
-    phrases: ['being told no', 'when the answer is not now', 'cannot have what I want'],
-    cue: /\b(?:told ["“['’]?]?no|hear\w* ["“['’]?]?no|accept\w* ["“['’]?]?no|says? no\b)/i,
     title: 'When the answer is no',
     happens: [
       ['Sometimes I ask for something.', 'I ask', 'speech-balloon'],
@@ -203,8 +157,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'listening',
-    phrases: ['making eye contact', 'looking at people when they talk', 'showing that I am listening'],
-    cue: /\b(?:eye[- ]contact|look\w* at (?:me|grown[- ]?ups|people|adults|the teacher|teachers)|in the eye|listening)/i,
     title: 'Listening my way',
     happens: [
       ['People listen in different ways.', 'Listening', 'ear'],
@@ -218,13 +170,10 @@ export const WITH_PEOPLE: readonly Situation[] = [
       ['I can flap, rock or fiddle while I listen.', 'thumbs-up'],
     ],
     adult: 'An adult can explain to others how I listen.',
-    broad: true,
   },
   {
     ...PEOPLE,
     id: 'moving',
-    phrases: ['sitting still on the carpet', 'flapping and stimming in class', 'needs to move and fidget'],
-    cue: /\b(?:sit\w* (?:\w+ )?still|quiet hands|stim(?:s|ming)?\b|flap|fidget|rocking|carpet|humming)/i,
     title: 'Moving helps me',
     happens: [
       ['Some parts of the day have a lot of listening.', 'Listening time', 'ear'],
@@ -242,8 +191,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'conversation',
-    phrases: ['talking about my favourite topic', 'having a conversation', 'talks about one subject for a long time'],
-    cue: /\b(?:conversation|talk\w* (?:\w+ ){0,2}about|small talk|monolog)/i,
     title: 'Talking with people',
     happens: [
       ['People start with a word, a wave or a nod.', 'Hello', 'waving-hand'],
@@ -261,12 +208,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'busy-adult',
-    phrases: [
-      'interrupting when adults are talking',
-      'getting an adult’s attention',
-      'the teacher is busy with someone else',
-    ],
-    cue: /\b(?:interrupt|(?:adult|teacher)s? (?:is|are) (?:busy|talking)|get\w* (?:\w+ ){1,3}attention)/i,
     title: 'When an adult is busy',
     happens: [
       ['Sometimes I want to tell an adult something.', 'Something to say', 'speech-balloon'],
@@ -284,8 +225,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'rules',
-    phrases: ['when other people break the rules', 'telling on classmates', 'it does not seem fair'],
-    cue: /\b(?:(?:break|broke|follow)\w* (?:the |a )?rules?|tell\w* (?:tales|on)|tattl|(?:not |un)fair)/i,
     title: 'When other people break a rule',
     happens: [
       ['Rules tell people what to expect.', 'Rules', 'scroll'],
@@ -307,8 +246,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'voices',
-    phrases: ['using a quieter voice indoors', 'talking too loudly', 'voice volume in the library'],
-    cue: /\b(?:(?:indoor|inside|quiet|loud) voice|volume|(?:talk|speak)\w* (?:too |very )?loud)/i,
     title: 'Loud and quiet voices',
     happens: [
       ['Voices can be loud, quiet or in between.', 'Voices', 'speaking-head'],
@@ -326,8 +263,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'unfinished',
-    phrases: ['leaving work unfinished', 'running out of time to finish', 'has to complete it before moving on'],
-    cue: /\b(?:unfinished|not finished|(?:hasn['’]?t|has not|didn['’]?t|can['’]?t) finish|out of time)/i,
     title: 'When I have not finished',
     happens: [
       ['Sometimes a lesson ends before my work is done.', 'Time is up', 'timer-clock'],
@@ -345,14 +280,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'new-person',
-    phrases: [
-      'a new pupil is joining the class',
-      'a new teaching assistant is starting',
-      'meeting someone new',
-      'a different therapist is taking over',
-      'a new head teacher is starting',
-    ],
-    cue: /\b(?:new (?:head|principal|pupil|student|child|boy|girl|classmate|TA|teaching assistant|aide|helper|adult)|meeting new|(?:therapist|TA|aide|driver|helper|teacher|key ?worker) is changing|student teacher|trainee)/i,
     title: 'Someone new',
     happens: [
       ['Sometimes a new person joins us.', 'Someone new', 'person'],
@@ -371,8 +298,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'hygiene',
-    phrases: ['washing and using deodorant', 'body changes in puberty', 'why we wash our hands'],
-    cue: /\b(?:deodorant|hygiene|puberty|body odou?r|wash\w* (?:\w+ )?hands|shower)/i,
     title: 'Looking after my body',
     happens: [
       ['Skin picks up germs and sweat during the day.', 'Germs and sweat', 'droplet'],
@@ -390,8 +315,6 @@ export const WITH_PEOPLE: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'new-food',
-    phrases: ['trying new food', 'a tasting activity', 'different food on my plate'],
-    cue: /\b(?:new foods?|tast(?:e|ing)|try\w* (?:\w+ )?foods?)/i,
     title: 'When there is new food',
     happens: [
       ['Sometimes there is food I do not know.', 'New food', 'fork-and-knife-with-plate'],

@@ -4,7 +4,6 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...EVENT,
     id: 'lockdown',
-    phrases: ['lockdown drill', 'intruder practice', 'shelter in place'],
     cue: /\b(?:lock[- ]?down|intruder|shelter[- ]in[- ]place|active shooter|invacuation|hid\w+ [^.]{0,30}drill|security drill)/i,
     title: 'When school has a lockdown',
     happens: [
@@ -34,7 +33,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...EVENT,
     id: 'evacuation',
-    phrases: ['fire drill', 'the fire alarm goes off', 'evacuating the building'],
+    seated: 'I leave my things and follow my own plan for getting out, straight away.',
     cue: /\b(?:fire (?:drill|alarm|practice|bell|evac)|(?<!bus |tsunami )evacuat(?!ion cent)|smoke alarm|(?:is|there['’]?s|of) a fire\b|(?:the|an) alarm(?! clock| might| may\b| could)|leav\w+ the building[^.]{0,30}(?:emergency|fire|drill|siren|quickly)|practi[cs]\w+ leaving the building)/i,
     title: 'When the fire alarm rings',
     happens: [
@@ -56,7 +55,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...EVENT,
     id: 'tsunami',
-    phrases: ['tsunami drill', 'walking to high ground after an earthquake', 'tsunami evacuation practice'],
+    seated: 'For an earthquake, I lock my wheels, cover my head and hold on.',
     cue: /\btsunami/i,
     title: 'A tsunami drill',
     happens: [
@@ -82,7 +81,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...EVENT,
     id: 'earthquake',
-    phrases: ['earthquake drill', 'drop, cover and hold', 'what to do if the ground shakes'],
+    seated: 'I lock my wheels, cover my head and hold on. I do the same if the ground ever shakes.',
     cue: /\b(?:earthquake|shake ?out\b)/i,
     title: 'An earthquake drill',
     happens: [
@@ -107,7 +106,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...EVENT,
     id: 'tornado',
-    phrases: ['tornado drill', 'tornado siren', 'sheltering from a tornado in the hallway'],
+    seated: 'I go straight to the safe place, away from windows. I lock my wheels and cover my head.',
     cue: /\btornado/i,
     title: 'A tornado drill',
     happens: [
@@ -132,7 +131,6 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...CHANGE,
     id: 'emergency-drill',
-    phrases: ['emergency drill', 'cyclone drill', 'severe weather emergency practice'],
     cue: /\b(?:(?:hurricane|cyclone|bushfire|weather) (?:\S+ )?(?:drill|practice|evacuation)|bus (?:evacuation|drill)|emergency (?:drill|practice)|safety drill)/i,
     title: 'When there is an emergency drill',
     happens: [
@@ -154,7 +152,6 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...PEOPLE,
     id: 'not-safe',
-    phrases: ['someone at home is hurting me', 'does not feel safe at home', 'scared to go home'],
     cue: /\b(?:(?:at home|dad|mum|mom|father|mother|step\w+|uncle|carer|an adult) (?:\w+ ){0,2}(?:hit|hurt|beat|smack|threaten)\w* (?:him|her|them|me|mum|mom)|(?:unsafe|not (?:feel )?safe) at home|(?:scared|afraid|frightened) (?:to go|of going) home|domestic (?:abuse|violence))/i,
     title: 'If I do not feel safe',
     happens: [
@@ -174,7 +171,6 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...PEOPLE,
     id: 'bullying',
-    phrases: ['being bullied', 'other children call him names', 'teased and picked on at break'],
     cue: /\b(?:bull(?:y|ied|ies)|teas(?:e|ing)|pick(?:s|ed|ing)? on\b|name[- ]calling|call\w* (?:him|her|them|me) (?:names|weird|stupid)|mak\w+ fun of|laugh\w* at (?:him|her|them|me)|(?:mean|unkind|nasty) to (?:him|her|them|me)|(?:boys?|girls?|kids|children|pupils?|students?|someone|others) (?:\w+ ){0,2}(?:hit|push|kick|hurt|threaten)\w* (?:him|her|me)|(?:exclud|whisper)\w* (?:about )?(?:him|her|them)|rumou?rs|gang\w* up)/i,
     title: 'If someone is unkind or hurts me',
     happens: [
@@ -199,7 +195,6 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...PEOPLE,
     id: 'body-safety',
-    phrases: ['private parts and safe touch', 'someone asks me to keep a secret', 'body safety rules'],
     cue: /\b(?:private parts?|(?:un)?safe touch|body safety|secrets?\b(?! santa)|abus|touch\w* (?:him|her|me) inappropriately|touch\w* (?:him|her|me) (?:in|under|when))/i,
     title: 'My body belongs to me',
     happens: [
@@ -227,7 +222,6 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...PEOPLE,
     id: 'stranger',
-    phrases: ['stranger danger', 'someone I do not know asks me to go with them', 'talking to strangers'],
     cue: /\b(?:strangers?\b(?![^.]*online| (?:will|may|might) be (?:in|watching)| with (?:lanyards|badges))|(?:man|woman|someone|person|adult) [^.]{0,40}(?:(?:in|into) (?:his|her|their|a) (?:car|van)|go with (?:him|her|them)|offer\w* (?:\w+ ){0,2}(?:lift|sweets)))/i,
     title: 'If someone asks me to go with them',
     happens: [
@@ -251,12 +245,6 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...PEOPLE,
     id: 'online',
-    phrases: [
-      'staying safe online',
-      'someone online asks for photos',
-      'upsetting messages in a game chat',
-      'a player in a game wants to know where he lives',
-    ],
     cue: /\b(?:online (?:safety|friend|chat|gam)|safe\w* online|strangers? online|internet safety|social media|group chat|(?:someone|people) online|some(?:one|body) on (?:roblox|minecraft|fortnite|discord|snapchat|tiktok|instagram|whatsapp))/i,
     title: 'Staying safe online',
     happens: [
@@ -276,8 +264,6 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...CHANGE,
     id: 'lost',
-    oftenAnAside: true,
-    phrases: ['getting lost on a trip', 'separated from the group', 'cannot find my adult'],
     cue: /\b(?:(?:gets?|getting|is|am) lost|separated from)/i,
     title: 'If I cannot find my adult',
     happens: [
@@ -297,7 +283,6 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...CHANGE,
     id: 'road-safety',
-    phrases: ['running into the road', 'staying with the adult near traffic', 'running out of the school gate'],
     cue: /\b(?:road safety|(?:into|near|cross\w*) (?:the |a )?(?:road|street|traffic|car park)|in (?:the )?(?:road|traffic)|run\w* (?:off|away|out of (?:school|the gate))|bolt(?:s|ing)|abscond|elop|near (?:the |a )?(?:pond|river|water|canal|railway|lake)|water safety)/i,
     title: 'Staying safe with my adult',
     happens: [

@@ -4,8 +4,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...EVENT,
     id: 'assembly',
-    phrases: ['going to assembly', 'whole school gathering in the hall', 'singing assembly is loud'],
-    cue: /\b(?:assembl)/i,
     title: 'Going to assembly',
     happens: [
       ['My class usually walks to assembly together.', 'Walk to hall', 'person-walking'],
@@ -24,14 +22,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...EVENT,
     id: 'lunch',
-    phrases: [
-      'eating in the lunch hall',
-      'noisy cafeteria',
-      'school dinners and food smells',
-      'changing from packed lunch to hot dinners',
-      'queuing and choosing food in the canteen',
-    ],
-    cue: /\b(?:lunch ?(?:hall|room|time)|canteen|cafeteria|(?:dinner|dining) hall|school (?:dinner|lunch))/i,
     title: 'Lunchtime',
     happens: [
       ['At lunchtime, lots of people eat in the same room.', 'Go to lunch', 'person-walking'],
@@ -46,13 +36,10 @@ export const SCHOOL_DAY: readonly Situation[] = [
       ['I can eat the foods that feel OK to me.', 'red-apple'],
     ],
     adult: 'A lunchtime adult can help me find a seat or open things.',
-    broad: true,
   },
   {
     ...PEOPLE,
     id: 'playtime',
-    phrases: ['playtime on the playground', 'what to do at recess', 'break time is unstructured'],
-    cue: /\b(?:playtime|playground|recess|break ?time|at break\b)/i,
     title: 'Break time',
     happens: [
       ['At break, we usually go outside.', 'Go outside', 'playground-slide'],
@@ -66,13 +53,10 @@ export const SCHOOL_DAY: readonly Situation[] = [
       ['I can play with someone or by myself.', 'kite'],
     ],
     adult: 'The adult on duty can help me find a game or a quiet spot.',
-    broad: true,
   },
   {
     ...CHANGE,
     id: 'wet-play',
-    phrases: ['wet play indoors', 'indoor recess because of rain', 'cannot go outside at break'],
-    cue: /\b(?:wet (?:play|break)|indoor (?:play|recess|break)|rain(?:s|ing|y)?\b)/i,
     title: 'When break is indoors',
     happens: [
       ['Sometimes the weather is too wet or icy to go out.', 'Bad weather', 'cloud-with-rain'],
@@ -90,14 +74,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'supply',
-    phrases: [
-      'a supply teacher is covering',
-      'substitute teacher tomorrow',
-      'my teacher is away',
-      'I will be out for a few days and someone else will teach the class',
-      'his TA is off sick',
-    ],
-    cue: /\b(?:supply|substitute|(?:teacher|TA|assistant|aide)\b[^.]{0,30} is (?:away|off|absent)|cover (?:teacher|lesson)|(?:teacher|TA|assistant|aide|M(?:rs?|s|iss) \w+) (?:is|will be|being) (?:away|off|absent|ill|sick|out|on a course)|different teacher|(?:teacher|TA|assistant|aide|para)\b[^.]{0,20}(?:is|will be) (?:\w+ )?(?:off|away|out)\b|\bsub\b|I(?:['’]m| am| will be|['’]ll be) (?:away|off|out|absent|on a course)\b)/i,
     title: 'When a different adult is with us',
     happens: [
       ['Sometimes an adult I know is away from school.', 'Teacher away', 'house'],
@@ -116,13 +92,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'timetable-change',
-    phrases: [
-      'a change to the timetable',
-      'plans are cancelled unexpectedly',
-      'the routine is different today',
-      'a new rota with different times',
-    ],
-    cue: /\b(?:cancel|(?:timetable|schedule|routine|plans?) (?:\w+ )?chang|chang\w* (?:\w+ ){0,2}(?:timetable|schedule|routine|plans?)|unexpected|new (?:\w+ )?(?:rota|timetable|schedule|routine|time)|different time)/i,
     title: 'When the plan changes',
     happens: [
       ['Most days follow a plan.', 'The plan', 'spiral-calendar'],
@@ -140,14 +109,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'new-class',
-    phrases: [
-      'moving to a new class next year',
-      'getting a new teacher in September',
-      'moving up a year group',
-      'first day of a new grade',
-      'moving from the infants to the juniors',
-    ],
-    cue: /\b(?:new (?:class|teacher)\b|next year['’]?s|mov\w+ (?:up|from y\w* ?\d|to (?:the )?juniors|to year|into year|to \w+ grade)|(?:first day (?:of|in)|start\w*) (?:year \d|\w+ grade|grade \d)|mov\w+ (?:up )?(?:in)?to y(?:r)? ?\d)/i,
     title: 'A new class or teacher',
     happens: [
       ['Classes and teachers sometimes change. This is going to happen for me.', 'Something new', 'teacher'],
@@ -165,13 +126,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'new-school',
-    phrases: [
-      'starting secondary school',
-      'first day at a new school',
-      'transition to high school',
-      'moving up to middle school, with lockers and many teachers',
-    ],
-    cue: /\b(?:(?:new|secondary|high|middle|big) school|start\w* (?:school(?! (?:dinner|lunch))|college|secondary|reception|kindergarten|year 7)|(?:to|at) secondary|mov\w+ (?:up )?(?:in)?to (?:year 7|\w+ school|college)|transition (?:day|visit))/i,
     title: 'Going to a new school',
     happens: [
       ['I am going to a new school.', 'New school', 'school'],
@@ -189,13 +143,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...EVENT,
     id: 'drop-off',
-    phrases: [
-      'saying goodbye in the morning',
-      'separating from mum at the gate',
-      'coming into school',
-      'upset when a parent leaves at the classroom door',
-    ],
-    cue: /\b(?:drop[- ]?off|separation|say\w* goodbye (?:to (?:\w+ )?(?:mum|mom|dad|parent)|in the morning|at the)|com\w+ (?:in)?to school|leav\w+ (?:\w+ )?(?:mum|mom|dad))/i,
     title: 'Saying goodbye in the morning',
     happens: [
       ['In the morning, I come to school.', 'Arrive', 'school'],
@@ -214,12 +161,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'return',
-    phrases: [
-      'back to school after the holidays',
-      'returning after being off ill',
-      'first day back after a long absence',
-    ],
-    cue: /\b(?:back (?:to school|after)|return\w* (?:to school|after))/i,
     title: 'Coming back to school',
     happens: [
       ['I have had some time away from school.', 'Time away', 'house'],
@@ -237,15 +178,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'stopping',
-    phrases: [
-      'stopping a favourite activity',
-      'time to come off the tablet',
-      'transition from play to work',
-      'stopping play when the whistle goes',
-      'coming back inside when break ends',
-      'packing away at tidy-up time',
-    ],
-    cue: /\b(?:(?:stop|finish|end|leav|com)\w* (?:off )?(?:\w+ ){0,3}(?:ipad|tablet|computer|screen|activity|playing|lego)|tidy|transitions?\b)/i,
     title: 'When it is time to stop',
     happens: [
       ['Sometimes I am busy with something I like.', 'Busy', 'puzzle-piece'],
@@ -263,8 +195,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...EVENT,
     id: 'test',
-    phrases: ['taking a test', 'exams in the hall', 'SATs week', 'state testing next week'],
-    cue: /\b(?:test(?:s|ing)?\b|exams?\b|sats\b|gcse|mocks|assessment|quiz)/i,
     title: 'Taking a test',
     happens: [
       ['Before a test, an adult explains what to do.', 'Instructions', 'teacher'],
@@ -283,13 +213,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'mistakes',
-    phrases: [
-      'making a mistake in my work',
-      'getting an answer wrong',
-      'work has to be perfect',
-      'rips up work when something is wrong',
-    ],
-    cue: /\b(?:mistake|(?:get|got)\w* (?:\w+ ){0,2}wrong|perfect|correct(?:ed|ion))/i,
     title: 'When I make a mistake',
     happens: [
       ['Sometimes my work does not turn out how I wanted.', 'A mistake', 'pencil'],
@@ -307,8 +230,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'help',
-    phrases: ['asking for help in class', 'when the work is too hard', 'stuck and does not tell anyone'],
-    cue: /\b(?:for help|stuck|too hard|(?:doesn['’]?t|does not|don['’]?t) understand)/i,
     title: 'When I need help',
     happens: [
       ['Sometimes work is hard, or the instructions are not clear.', 'Stuck', 'confused-face'],
@@ -326,14 +247,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...PEOPLE,
     id: 'waiting',
-    phrases: [
-      'waiting in line',
-      'lining up and not being first',
-      'having to queue',
-      'has to be the line leader',
-      'pushes to the front of the line',
-    ],
-    cue: /\b(?:lin(?:e|ing) up|queu|in (?:the )?line|waiting(?! (?:\w+ ){0,2}turn)|be(?:ing)? first)/i,
     title: 'Waiting and lining up',
     happens: [
       ['Sometimes lots of people need the same thing.', 'Lots of people', 'busts-in-silhouette'],
@@ -347,18 +260,10 @@ export const SCHOOL_DAY: readonly Situation[] = [
       ['I can ask for a place with more room.', 'left-right-arrow'],
     ],
     adult: 'An adult can tell me what we are waiting for.',
-    broad: true,
   },
   {
     ...PEOPLE,
     id: 'calling-out',
-    phrases: [
-      'putting my hand up to speak',
-      'calling out answers',
-      'not being picked by the teacher',
-      'shouts out and is upset when not chosen to answer',
-    ],
-    cue: /\b(?:call\w* out|shout\w* out|blurt|interrupt\w* (?:\w+ ){0,2}(?:lesson|class|teacher)|hand up|rais\w+ (?:\w+ )?hand|(?:not|isn['’]?t) (?:being )?(?:picked|chosen)|(?:n['’]?t|not) (?:pick|choose|call on) (?:me|him|her)|hand is up)/i,
     title: 'Sharing my ideas',
     happens: [
       ['In class, many people have ideas at once.', 'Ideas', 'light-bulb'],
@@ -376,11 +281,9 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...EVENT,
     id: 'toilet',
-    phrases: ['using the school toilets', 'scared of the hand dryer', 'asking to go to the bathroom'],
-    cue: /\b(?:toilet|bathroom|restroom|hand ?dr[iy]er|loo\b)/i,
     title: 'Using the toilet at school',
     happens: [
-      ['When I need the toilet, I let an adult know and go.', 'Tell an adult', 'person-raising-hand'],
+      ['When I need the toilet, I can go.', 'Tell an adult', 'person-raising-hand'],
       ['I close the door and use the toilet.', 'Use toilet', 'toilet'],
       ['The flush or the dryer may be loud for a short time.', 'Flush', 'water-wave'],
       ['I wash my hands.', 'Wash hands', 'wash-hands'],
@@ -396,8 +299,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...EVENT,
     id: 'pe',
-    phrases: ['PE lesson in the hall', 'joining in with PE', 'gym class is noisy'],
-    cue: /\b(?:pe\b|p\.e\.|gym (?:class|lesson))/i,
     title: 'PE lessons',
     happens: [
       ['For PE, people usually wear different clothes.', 'PE clothes', 't-shirt'],
@@ -416,9 +317,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'noise',
-    phrases: ['the classroom is too noisy', 'loud sounds hurt my ears', 'the bell is too loud'],
-    cue: /\b(?:nois[ey]|loud)/i,
-    broad: true,
     title: 'When it is too loud',
     happens: [
       ['Some places get loud.', 'Loud', 'speaker-high-volume'],
@@ -436,8 +334,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'homework',
-    phrases: ['doing homework', 'school work at home in the evening', 'forgot my homework'],
-    cue: /\b(?:homework)/i,
     title: 'Homework',
     happens: [
       ['Sometimes teachers give work to do after school.', 'Homework', 'notebook'],
@@ -455,8 +351,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...EVENT,
     id: 'presenting',
-    phrases: ['giving a presentation to the class', 'reading aloud in front of everyone', 'show and tell'],
-    cue: /\b(?:presentation|presenting|show and tell|read\w* (?:aloud|out)|speech\b(?! (?:and|therap))|in front of the class)/i,
     title: 'Sharing with the class',
     happens: [
       ['First there is usually time to get ready.', 'Get ready', 'memo'],
@@ -475,13 +369,6 @@ export const SCHOOL_DAY: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'seat',
-    phrases: [
-      'a new seating plan',
-      'someone is sitting in my seat',
-      'the classroom has been rearranged',
-      'I am changing who sits at which table',
-    ],
-    cue: /\b(?:seating|(?:new|my|his|her|different) (?:seat|chair|desk)|rearrang|mov\w+ (?:seats|tables|desks))/i,
     title: 'When seats change',
     happens: [
       ['I often sit in the same place.', 'My seat', 'chair'],

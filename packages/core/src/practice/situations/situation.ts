@@ -1,13 +1,12 @@
 import type { PictureId } from '../../pictures/catalogue';
 import type { Entry } from '../entry';
-import type { PicturedStep } from '../skills/skill';
 
 export type PicturedLine = readonly [text: string, picture: PictureId];
 
 /** A situation from the pupil's side. Every line has to be true in any school, so most say "usually" or "may". */
-export interface Situation extends Entry {
+export interface Situation extends Pick<Entry, 'id' | 'udl' | 'lenses'> {
   title: string;
-  happens: readonly PicturedStep[];
+  happens: readonly (readonly [text: string, label: string, picture: PictureId])[];
   why: string;
   feel: string;
   can: readonly PicturedLine[];
@@ -16,17 +15,16 @@ export interface Situation extends Entry {
   inOrder?: boolean;
   /** It is about someone else. A note such as "back on Monday" is then not about the pupil. */
   aboutAnother?: boolean;
-  /** Turns up inside many other situations, which then come first. */
-  broad?: boolean;
 }
 
 /** Wording that is shown as it stands. */
 export interface SafetySituation extends Situation {
+  /** Its own words, which count even where the sorter misses them. */
   cue: RegExp;
   /** Replaces the usual offer of a break, which must never delay getting safe. */
   pause: string;
-  /** Often one worry among several about something else, so it counts only as the subject of a request. */
-  oftenAnAside?: boolean;
+  /** Takes the place of the first thing to do, for a pupil who uses a wheelchair. */
+  seated?: string;
   /** Said after the things that help. */
   safetyFirst?: string;
 }

@@ -4,12 +4,6 @@ export const WIDER_WORLD: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'big-storm',
-    phrases: [
-      'a cyclone is coming and the family may go to the shelter',
-      'hurricane warning',
-      'the river may flood the town',
-    ],
-    cue: /\b(?:cyclone|hurricane|typhoon|flood(?:s|ing| warning)|storm (?:warning|is coming|shelter)|blizzard|(?:red|orange) (?:weather )?warning|evacuation cent)/i,
     title: 'When a big storm may come',
     happens: [
       ['A big storm can bring strong wind and heavy rain or snow. The power may go off.', 'A storm', 'cloud-with-rain'],
@@ -27,8 +21,6 @@ export const WIDER_WORLD: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'smoke',
-    phrases: ['bushfire smoke keeps us indoors', 'wildfire season and an orange sky', 'bad air quality day'],
-    cue: /\b(?:(?:bush|wild|forest) ?fires?|smoke days?|smoky|air quality)/i,
     title: 'When the air is smoky',
     happens: [
       ['Smoke can travel a long way from a fire.', 'Smoke', 'fog'],
@@ -46,8 +38,6 @@ export const WIDER_WORLD: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'heat',
-    phrases: ['heatwave and the classroom is hot', 'no outdoor play on very hot days', 'hot weather rules'],
-    cue: /\b(?:heat ?wave|hot (?:weather|days?)|too hot|no hat,? no play|extreme heat)/i,
     title: 'When it is very hot',
     happens: [
       ['On some days the weather is very hot.', 'Hot day', 'sun'],
@@ -65,12 +55,6 @@ export const WIDER_WORLD: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'cold',
-    phrases: [
-      'indoor recess because of the wind chill',
-      'wearing snow pants and mitts',
-      'playground is closed for ice',
-    ],
-    cue: /\b(?:wind ?chill|too cold|cold (?:weather|days?)|snow ?(?:pants|suit)|winter (?:gear|clothes)|icy)/i,
     title: 'When it is very cold',
     happens: [
       ['On some days the weather is very cold.', 'Cold day', 'snowflake'],
@@ -88,8 +72,6 @@ export const WIDER_WORLD: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'insects',
-    phrases: ['scared of wasps on the playground', 'panics when a bee comes into class', 'a spider in the classroom'],
-    cue: /\b(?:wasps?\b|bees?\b(?<!spelling bee)|spiders?|insects?|bugs\b|flies\b|moths?\b)/i,
     title: 'When there are insects',
     happens: [
       ['Insects and spiders live outside. Sometimes they come near people.', 'An insect', 'lady-beetle'],
@@ -107,8 +89,6 @@ export const WIDER_WORLD: readonly Situation[] = [
   {
     ...EVENT,
     id: 'eclipse',
-    phrases: ['watching the solar eclipse', 'it will go dark in the daytime', 'eclipse glasses'],
-    cue: /\b(?:eclipse)/i,
     title: 'An eclipse',
     happens: [
       ['The sky may get darker and the air cooler for a while.', 'Darker', 'crescent-moon'],
@@ -130,12 +110,6 @@ export const WIDER_WORLD: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'bad-news',
-    phrases: [
-      'worried about the war on the news',
-      'anxious about climate change',
-      'heard about something frightening that happened',
-    ],
-    cue: /\b(?:(?:on|in) the news|the news\b|\bwar\b|climate change|terror|shooting(?! drill))/i,
     title: 'When the news is upsetting',
     happens: [
       ['Sometimes I hear about sad or frightening things.', 'The news', 'newspaper'],
@@ -153,12 +127,6 @@ export const WIDER_WORLD: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'emergency-visit',
-    phrases: [
-      'police officer visiting the class',
-      'firefighters are bringing the fire engine to school',
-      'a paramedic is giving a talk',
-    ],
-    cue: /\b(?:police|garda|fire ?(?:fighters?|engine|truck|brigade|men|service)|paramedic|ambulance)/i,
     title: 'A visit from emergency workers',
     happens: [
       ['The visitors usually wear a uniform. They may carry a radio and other kit.', 'Uniform', 'bust-in-silhouette'],
@@ -177,8 +145,6 @@ export const WIDER_WORLD: readonly Situation[] = [
   {
     ...CHANGE,
     id: 'inspection',
-    phrases: ['Ofsted are in tomorrow', 'inspectors visiting classrooms', 'someone is observing the lesson'],
-    cue: /\b(?:ofsted|inspect(?:ors?|ion)|estyn|ero\b|cigire|being observed|lesson observation)/i,
     title: 'When inspectors visit',
     happens: [
       ['Visitors may come into class, watch and write notes.', 'Visitors', 'clipboard'],

@@ -5,12 +5,13 @@ type Alternative = readonly [name: string, text: string];
 
 /** What holds for every board of one kind. `{first}`, `{second}`, `{last}` and `{focus}` are the board's own labels. */
 export interface Format {
+  need: Need;
   name: string;
   why: string;
   introduce: readonly string[];
   alternatives: readonly [Alternative, Alternative];
-  /** Takes the first alternative's place for a student who is older or hates to stand out. */
-  discreet?: Alternative;
+  /** In place of the alternatives, from the first on, for a student who is older or hates to stand out. */
+  discreet?: readonly Alternative[];
   /** The labels to start from when neither the teacher nor the library has any. */
   starter?: readonly PicturedLine[];
 }
@@ -26,6 +27,9 @@ export type FormatId =
   | 'calendar'
   | 'changed-day'
   | 'swap'
+  | 'swap-today'
+  | 'drill'
+  | 'progress'
   | 'which-today'
   | 'time-steps'
   | 'either-way'
@@ -33,11 +37,12 @@ export type FormatId =
 
 export const FORMATS: Record<FormatId, Format> = {
   sequence: {
+    need: 'sequence',
     name: 'Picture schedule',
-    why: 'Spoken steps vanish. These {count} cards stay in view, in order, and show that “{last}” is the end.',
+    why: 'Spoken steps vanish. These {count} cards stay in view, in order, from “{first}” to “{last}”.',
     introduce: [
       'At a calm time, go through it together once, from “{first}” to “{last}”. Let the student choose where it is kept.',
-      'In use, point to “{first}” and wait, in place of a spoken reminder. The student ticks or turns over each card, then looks at the next.',
+      'In use, point to the card for now in place of a spoken reminder. The student ticks or covers it when that part is over, then looks at the next.',
     ],
     alternatives: [
       [
@@ -50,8 +55,14 @@ export const FORMATS: Record<FormatId, Format> = {
       ],
     ],
     discreet: [
-      'Pocket checklist',
-      'Write the same {count} lines, words only, on a bookmark or inside a planner, with a box to tick after “{last}”.',
+      [
+        'Pocket checklist',
+        'Write the same {count} lines, words only, on a bookmark or inside a planner, with a box to tick beside each.',
+      ],
+      [
+        'Labels where it happens',
+        'Put each line on its own small numbered label at the place where it is needed, starting with “{first}”.',
+      ],
     ],
     starter: [
       ['Get what I need', 'basket'],
@@ -61,8 +72,9 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   'first-then': {
+    need: 'sequence',
     name: 'First/Then board',
-    why: 'Two pictures show that “{first}” is now and “{second}” is next, with nothing else to take in.',
+    why: 'Two cards show that “{first}” is now and “{second}” is next, with nothing else to take in.',
     introduce: [
       'Show it a few minutes ahead. Point to “{first}”, then “{second}”, and agree exactly where the first part ends.',
       'Let the student turn over “{first}” when it ends. The board shows order and is never a bargain: “{second}” comes however the first part went.',
@@ -79,11 +91,12 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   time: {
+    need: 'time',
     name: 'Time strip',
     why: 'Time is invisible. This strip shows it passing, from “{first}” to “{last}”, so the student can check without asking.',
     introduce: [
-      'Show the whole strip before you begin. Clip a peg on “{first}”, and let the student move it along as each point comes.',
-      'Keep to it, so that “{last}” comes when the strip says, and tell the student at once if that changes. If watching time pass worries the student, count things to do in place of minutes.',
+      'Show the whole strip before you begin. Put a marker on “{first}”. Keep the time yourself, and give a quiet signal for the student to move the marker on.',
+      'Keep to it, so that “{last}” comes when the strip says, and tell the student at once if that changes.',
     ],
     alternatives: [
       [
@@ -96,8 +109,11 @@ export const FORMATS: Record<FormatId, Format> = {
       ],
     ],
     discreet: [
-      'Times in the margin',
-      'Write the start and finish times on a sticky note, ending with “{last}”, to check against a clock or watch.',
+      ['Times in the margin', 'Write the start and finish times on a sticky note, to check against a digital clock.'],
+      [
+        'Vibrating timer',
+        'Let the student set a watch or timer that buzzes silently at halfway, and again just before “{last}”.',
+      ],
     ],
     starter: [
       ['Starting now', 'play-button'],
@@ -107,6 +123,7 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   pacing: {
+    need: 'time',
     name: 'Pacing strip',
     why: 'It shares out the time beforehand, so that moving on is already decided. Change the minutes to match the marks or the work in each part.',
     introduce: [
@@ -116,12 +133,13 @@ export const FORMATS: Record<FormatId, Format> = {
     alternatives: [
       ['Times on the paper', 'Teach the student to write a “move on at” time beside each part before starting.'],
       [
-        'Marked clock',
-        'In practice, colour a paper clock face with one wedge for each part, beginning with “{first}”.',
+        'A timer for each part',
+        'In practice, set a silent timer for one part at a time, beginning with “{first}”, so that the student learns how long each feels.',
       ],
     ],
   },
   tasks: {
+    need: 'time',
     name: '“How much is left” strip',
     why: 'Each piece of work has its own card, so what is done and what is left can be seen at a glance.',
     introduce: [
@@ -137,6 +155,7 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   countdown: {
+    need: 'time',
     name: 'Countdown calendar',
     why: 'It turns “soon” into days that can be counted, with “{last}” in view at the end.',
     introduce: [
@@ -149,6 +168,7 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   week: {
+    need: 'sequence',
     name: 'Week board',
     why: 'The plan differs from day to day, and this shows each day’s answer before the student has to wonder.',
     introduce: [
@@ -161,6 +181,7 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   calendar: {
+    need: 'time',
     name: 'Picture calendar',
     why: 'It shows a pattern that is too long to hold in mind.',
     introduce: [
@@ -173,6 +194,7 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   reminder: {
+    need: 'sequence',
     name: 'Picture checklist',
     why: 'The list does the remembering. All {count} things stay in view until each is ticked.',
     introduce: [
@@ -185,11 +207,12 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   choice: {
+    need: 'choice',
     name: 'Choice board',
-    why: 'The options stay in view for as long as deciding takes, and a point is a whole answer.',
+    why: 'Options such as “{first}” and “{second}” stay in view for as long as deciding takes, and a point is a whole answer.',
     introduce: [
-      'Offer it before it is needed, and begin with two cards, “{first}” and “{second}”. Name each one, then wait ten seconds in silence.',
-      'Accept a point, a look or a word, and act on it straight away. Add the other cards once two feel easy, showing only what is really available.',
+      'Go through it at a calm time, showing what “{first}” and each other card means. When you offer it, wait at least ten seconds in silence.',
+      'Accept a point, a look or a word, and act on it straight away. Cover any card that is not really available.',
     ],
     alternatives: [
       [
@@ -202,8 +225,14 @@ export const FORMATS: Record<FormatId, Format> = {
       ],
     ],
     discreet: [
-      'Written menu',
-      'List the options, such as “{first}” and “{second}”, in words only, inside a planner or on a device.',
+      [
+        'Written menu',
+        'List the options, such as “{first}” and “{second}”, in words only, inside a planner or on a device.',
+      ],
+      [
+        'Two at a time',
+        'Ask only “{first}” or “{second}”, then set the winner against the next option until one is left.',
+      ],
     ],
     starter: [
       ['This one', 'backhand-index-pointing-right'],
@@ -213,6 +242,7 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   'time-steps': {
+    need: 'time',
     name: '“How much longer” strip',
     why: 'It measures the wait in things that happen. The student can see how many are left before “{last}” without having to ask.',
     introduce: [
@@ -230,21 +260,24 @@ export const FORMATS: Record<FormatId, Format> = {
       ],
     ],
     discreet: [
-      'List to cross off',
-      'Write the same {count} lines on a sticky note, for the student to cross off on the way to “{last}”.',
+      [
+        'List to cross off',
+        'Write the same {count} lines on a sticky note, for the student to cross off on the way to “{last}”.',
+      ],
     ],
   },
   swap: {
+    need: 'change',
     name: 'Change board',
-    why: 'It shows what will be different, with “{focus}” in plain view, so that the student can check it again without having to ask.',
+    why: 'It puts what is new, “{focus}”, in plain view, so that the student can take the change in and check it again without having to ask.',
     introduce: [
-      'Show it privately, as soon as you know. Go through the cards in order, stop at “{focus}” and give the reason in one sentence.',
-      'Say how long the change lasts, if you know, and name one thing that stays the same. Leave the board with the student, and go over it again just beforehand.',
+      'Show it privately, as soon as you know. Go through the cards in order, stop at “{focus}” and say why in one sentence.',
+      'Point out something that stays the same. Leave the board with the student, and go over it again just beforehand.',
     ],
     alternatives: [
       [
         'Mark the calendar',
-        'On the student’s own timetable or calendar, write “{focus}” on each day that it applies, and leave the usual plan readable.',
+        'On the student’s own timetable or calendar, add “{focus}” where it applies, and leave the usual plan readable.',
       ],
       [
         'A note to take home',
@@ -252,7 +285,50 @@ export const FORMATS: Record<FormatId, Format> = {
       ],
     ],
   },
+  'swap-today': {
+    need: 'change',
+    name: 'Change board',
+    why: 'It puts what is new, “{focus}”, in plain view, so that the student can check it again right up to the time.',
+    introduce: [
+      'Show it privately, as soon as you can. Go through the cards in order, stop at “{focus}” and say why in one sentence.',
+      'Point out something that stays the same. Leave the board with the student, and allow a quiet minute for questions.',
+    ],
+    alternatives: [
+      [
+        'Swap it on the timetable',
+        'Let the student stick “{focus}” over that part of their own timetable, with the usual plan still there underneath.',
+      ],
+      ['Pocket note', 'Write or draw “{focus}” on a slip, for the student to carry and show to any adult.'],
+    ],
+  },
+  progress: {
+    need: 'sequence',
+    name: 'Progress card',
+    why: 'It compares each pupil only with their own starting point.',
+    introduce: [
+      'Fill it in one to one, starting at “{first}”, with a real piece of the pupil’s work beside each card.',
+      'Keep it inside the pupil’s own book, and update it together every few weeks.',
+    ],
+    alternatives: [
+      ['Then and now', 'Keep an early piece of work beside a recent one, and let the pupil mark what has changed.'],
+      ['One class total', 'Add everyone’s efforts to a single shared count, with no names on it.'],
+    ],
+  },
+  drill: {
+    need: 'sequence',
+    name: 'Emergency strip',
+    why: 'An alarm makes speech hard to take in. These {count} cards show the same steps every time, from “{first}” to “{last}”.',
+    introduce: [
+      'On a calm day, with no alarm sounding, walk through it together from “{first}” to “{last}”.',
+      'Have an adult carry a copy. In a drill, show the card for now without stopping, and use as few words as you can.',
+    ],
+    alternatives: [
+      ['Photo book', 'Photograph the real route and safe place, one page for each step, to look through on calm days.'],
+      ['One card', 'If the strip is too much in the moment, rehearse a single card that means “Come with me”.'],
+    ],
+  },
   'which-today': {
+    need: 'change',
     name: '“Which is it today?” board',
     why: 'The plan keeps changing, so this gives the student one place to check. It shows each way that it can go, and a peg marks today’s.',
     introduce: [
@@ -271,6 +347,7 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   change: {
+    need: 'change',
     name: 'Change board',
     why: 'It shows that something is different and what stays the same, so that the student can check it again without having to ask.',
     introduce: [
@@ -295,6 +372,7 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   'changed-day': {
+    need: 'change',
     name: 'Different-day timetable',
     why: 'Several things change at once, so this shows the whole day in order, through to “{last}”, to check as often as needed.',
     introduce: [
@@ -307,6 +385,7 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   'either-way': {
+    need: 'change',
     name: 'Plan A or Plan B board',
     why: 'Nobody knows yet which it will be. This shows both plans, so that neither is a surprise, and promises neither.',
     introduce: [
@@ -325,6 +404,7 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   'open-wait': {
+    need: 'time',
     name: 'Waiting board',
     why: 'Nobody knows how long this wait will be, so a countdown would mislead. This shows what the student can do until it ends.',
     introduce: [
@@ -343,8 +423,9 @@ export const FORMATS: Record<FormatId, Format> = {
     ],
   },
   asking: {
+    need: 'asking',
     name: 'Asking cards',
-    why: 'A card works when speech is hard, and any adult can understand it.',
+    why: 'Each message, such as “{first}”, is ready to point to or hand over, and any adult can understand it.',
     introduce: [
       'At a calm time, use the cards yourself: point to “{first}” and show what happens next. Then add “{second}”.',
       'Keep them within the student’s reach. Answer every use straight away, and never ask the student to say it aloud as well.',
@@ -354,14 +435,15 @@ export const FORMATS: Record<FormatId, Format> = {
       ['Private signal', 'Agree a hand sign, or an object moved on the desk, that means “{first}”.'],
     ],
     discreet: [
-      'Planner page',
-      'Print the same messages small, in words only, inside a planner. Leaving it open at that page calls you over quietly.',
+      [
+        'Planner page',
+        'Print the same messages small, in words only, inside a planner. Leaving it open at that page calls you over quietly.',
+      ],
     ],
     starter: [
       ['Help, please', 'person-raising-hand'],
       ['I need a break', 'pause-button'],
-      ['Yes', 'thumbs-up'],
-      ['No', 'person-gesturing-no'],
+      ['I am fine', 'thumbs-up'],
     ],
   },
 };

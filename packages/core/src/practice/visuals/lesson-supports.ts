@@ -4,13 +4,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'busy-teacher',
-    phrases: [
-      'interrupts when I am working with another group',
-      'needs a way to show she needs me',
-      'keeps getting up to find the teacher',
-      'interrupts while I am teaching another group',
-    ],
-    cue: /\b(?:(?:another|other|small|guided) group|needs? me\b|(?:get|gain)\w* (?:my|an adult['’]?s?|the teacher['’]?s?) attention|when I(?:['’]m| am) (?:busy|working|teaching|helping))/i,
     name: '“I need you” cards',
     why: 'A card on the desk keeps asking on the student’s behalf, and tells you how soon to come.',
     cards: [
@@ -24,12 +17,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'toilet',
-    phrases: [
-      'needs a way to ask for the toilet',
-      'has accidents because he will not ask to go',
-      'too embarrassed to ask for the bathroom',
-    ],
-    cue: /\b(?:(?:ask|tell|say|request|signal)\w* [^.,]{0,25}(?:toilet|bathroom|restroom|loo\b)(?![^.]*(?:drink|water|help|hungry)))/i,
+    tipSuitsAnyCards: true,
     name: 'Toilet cards',
     why: 'Asking aloud can be the barrier. A card left on the desk lets the student go without a word.',
     cards: [
@@ -42,12 +30,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'processing',
-    phrases: [
-      'cannot follow spoken instructions',
-      'needs instructions repeated or written down',
-      'needs more thinking time',
-    ],
-    cue: /\b(?:(?:verbal|spoken|multi-?step) (?:instructions|directions)|(?:repeat|slow down)|(?:thinking|processing) time)/i,
     name: '“Say it differently” cards',
     why: 'The student can show what would make the words usable, without having to explain it.',
     cards: [
@@ -61,8 +43,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'space',
-    phrases: ['needs to tell others to back off', 'pushes when people come too close', 'wants to be left alone'],
-    cue: /\b(?:too close|back off|left alone|(?:needs?|wants?|ask\w* for) (?:some |more )?space)|\b(?:no to hugs?|move back|too close)/i,
     name: 'Space cards',
     why: 'A card can ask for room before the body has to.',
     cards: [
@@ -76,12 +56,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'greetings',
-    phrases: [
-      'hugs everyone without asking',
-      'choosing how to say hello at the door',
-      'does not know about personal space',
-    ],
-    cue: /\b(?:greet|hug(?!e)|personal space|say\w* hello)/i,
     name: 'Greeting choice board',
     why: 'Both people can point to what they are happy with, so nobody has to guess.',
     cards: [
@@ -96,12 +70,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'energy',
-    phrases: [
-      'runs out of energy by the afternoon',
-      'needs to show how tired she is',
-      'does not notice that he is getting overloaded',
-    ],
-    cue: /\b(?:energy|tired|exhaust|fatigue|battery)/i,
     name: 'Energy check cards',
     why: 'Showing a level is quicker than explaining it, and it lets you adjust before the student runs out.',
     cards: [
@@ -115,12 +83,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'stuck',
-    phrases: [
-      'does not know what to do when stuck',
-      'gives up as soon as the work is hard',
-      'waits for an adult before trying anything',
-    ],
-    cue: /\b(?:what to do (?:when|if) (?:\w+['’]?s? ){0,2}stuck|gives? up)/i,
     name: '“When I am stuck” strip',
     why: 'It gives the student a next move at the point where there seems to be none.',
     cards: [
@@ -130,17 +92,10 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       ['Show my help card', 'person-raising-hand'],
     ],
     tip: 'The student may skip to the last card at any time.',
-    broad: true,
   },
   {
     ...SEQUENCE,
     id: 'group-task',
-    phrases: [
-      'does not know what to do in group work',
-      'gets lost when working with a partner',
-      'unclear roles in a group project',
-    ],
-    cue: /\b(?:group (?:work|task|project)|partner work|in (?:a )?groups?\b)/i,
     name: 'Group-work strip',
     why: 'It makes the unspoken order of group work visible, including the student’s own part.',
     cards: [
@@ -155,12 +110,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'between-lessons',
-    phrases: [
-      'gets lost between lessons',
-      'turns up to the wrong room with the wrong books',
-      'late when changing classes',
-    ],
-    cue: /\b(?:between (?:lessons|classes)|gets? lost (?:between|on the way|around|in the)|wrong (?:room|class)|chang\w+ classes|passing period)|\b(?:rotary|different (?:teachers and )?rooms|gets lost (?:between|around)|wrong (?:room|binder))/i,
+    tipSuitsAnyCards: true,
     name: 'Next-lesson strip',
     why: 'It turns a busy changeover into the same few checks every time.',
     cards: [
@@ -175,12 +125,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'transition',
-    phrases: [
-      'struggles with transitions between activities',
-      'finds it hard to move from one task to the next',
-      'upset at every changeover',
-    ],
-    cue: /\b(?:transitions?\b|between (?:activities|tasks)|one (?:activity|task|thing) to (?:the next|another))/i,
     name: 'Changeover strip',
     why: 'The same small steps at every changeover make it predictable, whatever comes next.',
     cards: [
@@ -190,17 +134,10 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       ['Go there', 'person-walking'],
     ],
     tip: 'Show the first card to the student before you tell the class.',
-    broad: true,
   },
   {
     ...TIME,
     id: 'sitting-through',
-    phrases: [
-      'asks when assembly will end',
-      'finds carpet time endless',
-      'does not know how long the journey or service lasts',
-    ],
-    cue: /\b(?:assembl|carpet|circle time|church|mass\b|journey)/i,
     name: '“How much is left” strip',
     why: 'A long sit is easier when its end can be seen coming.',
     cards: [
@@ -214,12 +151,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'lunch',
-    phrases: [
-      'panics when choosing lunch at the hatch',
-      'cannot decide in the cafeteria line',
-      'choosing school dinner',
-    ],
-    cue: /\b(?:(?:choos|pick|decid|order)\w* [^.]{0,20}(?:lunch|dinner|meal)|(?:lunch|dinner) (?:choice|menu|hatch|line|queue)|canteen|cafeteria)/i,
+    tipSuitsAnyCards: true,
     name: 'Lunch choice board',
     why: 'The choice can be made early and somewhere quiet, then handed over without speaking.',
     cards: [
@@ -233,12 +165,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'workplace',
-    phrases: [
-      'choosing where to sit to work',
-      'cannot concentrate at his table',
-      'needs options for working alone or with others',
-    ],
-    cue: /\b(?:where to (?:sit|work)|seating (?:options|choice)|(?:alone|independently) or with)/i,
     name: '“Where I work” choice board',
     why: 'It lets the student match the place to the day, without having to explain why.',
     cards: [
@@ -252,13 +178,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'surprises',
-    phrases: [
-      'plans often change at short notice',
-      'cannot cope with unexpected changes',
-      'upset whenever the timetable is different',
-      'we often do not know the plan until the day itself',
-    ],
-    cue: /\b(?:short notice|unexpected|last[- ]minute|(?:plans?|timetable|schedule|routine|things) (?:\w+ )?chang|chang\w+ (?:to|in|of) (?:the )?(?:plan|timetable|schedule|routine))|\b(?:without|no) (?:warning|notice)/i,
     name: '“Change” cards',
     why: 'The change will be new each time, but the way of hearing about it can stay the same.',
     cards: [
@@ -268,13 +187,10 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       ['I need a minute', 'pause-button'],
     ],
     tip: 'Laminate it, and write the details under “New plan” and “Still the same” each time. Start with changes that the student will like.',
-    broad: true,
   },
   {
     ...CHANGE,
     id: 'seat',
-    phrases: ['a new seating plan next week', 'the tables are being rearranged', 'has to move seat'],
-    cue: /\b(?:seating|(?:new|different|mov\w+|chang\w+) (?:seats?|tables?|desks?)|rearrang)/i,
     name: 'Seat change board',
     why: 'It shows where the student is going, and that their things go too.',
     cards: [
@@ -288,8 +204,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'next-year',
-    phrases: ['moving to a new class next year', 'transition to secondary school', 'moving up a year in September'],
-    cue: /\b(?:next (?:school )?year|new (?:class|school)\b|(?:secondary|middle|high) school (?:in|next)|mov\w+ up)/i,
     name: 'Moving-on board',
     why: 'It lets the student look at what is coming, as often as they like, before it arrives.',
     cards: [
@@ -304,12 +218,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'collection',
-    phrases: [
-      'someone different is collecting today',
-      'going to after-school club instead of home',
-      'the taxi driver has changed',
-    ],
-    cue: /\b(?:collect(?:s|ed|ing)\b|pick\w* (?:\w+ )?up\b|after[- ]school club|taxi)/i,
     name: 'Home-time change board',
     why: 'It answers “who is coming for me?” for the whole day.',
     cards: [
@@ -323,12 +231,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'after-upset',
-    phrases: [
-      'needs steps to follow when he gets angry',
-      'what to do when feeling overwhelmed',
-      'a routine for using the calm corner',
-    ],
-    cue: /\b(?:calm(?:ing)?[- ](?:down|corner|routine)|(?:when|if) (?:\w+['’]?s? ){0,3}(?:angry|upset|overwhelmed|frustrated|anxious))/i,
     name: '“When it is too much” strip',
     why: 'Thinking is hard in a big feeling, so the way out is decided beforehand and kept in view.',
     cards: [
@@ -342,12 +244,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...TIME,
     id: 'two-homes',
-    phrases: [
-      'does not know which weekend is with dad',
-      'lives in two homes and gets confused',
-      'unsure who she is staying with tonight',
-    ],
-    cue: /\b(?:every other week|two (?:homes|houses)|(?:dad|mum|mom)['’]?s (?:weekend|house)|which (?:house|parent)|respite)/i,
     name: '“Where I am staying” calendar',
     why: 'A pattern that runs over weeks is too long to hold in mind. Cards on a calendar let the student see it and count the days.',
     cards: [
@@ -362,8 +258,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...TIME,
     id: 'mealtime',
-    phrases: ['takes too long to eat lunch', 'does not notice that lunchtime is ending', 'runs out of time to eat'],
-    cue: /\b(?:to eat|eat\w* (?:very )?slow|finish\w* (?:his |her )?lunch)/i,
+    tipSuitsAnyCards: true,
     name: 'Lunchtime strip',
     why: 'It shows how much of the meal time is left, with nobody having to hurry the student.',
     cards: [
@@ -377,12 +272,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'answering',
-    phrases: [
-      'cannot answer the register aloud',
-      'has selective mutism and needs to respond in class',
-      'needs a way to answer without speaking',
-    ],
-    cue: /\b(?:mutism|register|roll call|answer\w* without)/i,
+    tipSuitsAnyCards: true,
     name: 'Answer cards',
     why: 'Each card is a complete answer, so taking part never depends on speech.',
     cards: [
@@ -397,12 +287,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'essay',
-    phrases: [
-      'cannot start essays',
-      'stares at the blank page in extended writing',
-      'does not know how to begin a written answer',
-    ],
-    cue: /\b(?:essays?|blank page|extended writing|(?:start|begin)\w* (?:\w+ )?(?:writing|written))/i,
     name: 'Getting-started card',
     why: 'It replaces “write it” with small moves, and the first takes under a minute.',
     cards: [
@@ -418,12 +302,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'things',
-    phrases: [
-      'keeps touching other people’s things',
-      'hits when he wants something back',
-      'takes equipment without asking',
-    ],
-    cue: /\b(?:(?:other (?:people|children|kids|pupils|students)['’]?s?|others['’]) (?:things|stuff|belongings|equipment)|(?:give|get|want)\w* (?:\w+ ){1,2}back|someone to move|without asking)|\b(?:take|takes|touch\w*|snatch\w*|grab\w*) (?:his|her|their|other)\b/i,
     name: '“Mine and yours” cards',
     why: 'A ready message can get there before a hand does.',
     cards: [
@@ -437,8 +315,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'transport',
-    phrases: ['the bus is sometimes a different one', 'a new taxi driver', 'will not get on a different vehicle'],
-    cue: /\b(?:bus\b|taxi|driver|minibus)/i,
     name: 'Journey change board',
     why: 'It shows that the vehicle or driver can differ while the destination stays the same.',
     cards: [
@@ -452,12 +328,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'new-teacher',
-    phrases: [
-      'a new teacher is starting after half term',
-      'the teacher is leaving and someone else takes over',
-      'getting a different teaching assistant',
-    ],
-    cue: /\b(?:new (?:teacher|TA|aide|assistant)|(?:teacher|TA|aide) is leaving|maternity)/i,
     name: 'New-teacher board',
     why: 'It shows who is going and who is coming, so that the student can get used to a face before meeting it.',
     cards: [
@@ -471,12 +341,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'special-day',
-    phrases: [
-      'a school trip means no normal timetable',
-      'sports day replaces the usual lessons',
-      'an off-timetable day',
-    ],
-    cue: /\b(?:trip\b|sports day|field day|no (?:normal|usual|regular) (?:timetable|schedule|lessons)|off[- ]timetable|special (?:day|event))/i,
     name: 'Different-day board',
     why: 'It replaces the missing timetable, and shows that the day still has lunch and an end.',
     cards: [
@@ -491,12 +355,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'narrowing',
-    phrases: [
-      'takes the whole session to pick a library book',
-      'overwhelmed by too many options',
-      'cannot choose a topic',
-    ],
-    cue: /\b(?:(?:pick|choos)\w* (?:a |an )?(?:\w+ )?(?:book|topic|colou?r|partner)|too many (?:options|choices))/i,
     name: '“Pick from two” board',
     why: 'It shrinks an open choice to two real things, with a way out if neither is right.',
     cards: [
@@ -506,17 +364,10 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       ['You pick for me', 'teacher'],
     ],
     tip: 'Lay one real option on each of the first two cards, and say that the choice can be swapped later.',
-    broad: true,
   },
   {
     ...SEQUENCE,
     id: 'who-collects',
-    phrases: [
-      'wants to know who is picking him up each day',
-      'different people collect her on different days',
-      'asks who is coming at home time',
-    ],
-    cue: /\b(?:who(?:['’]s| is| will be) (?:picking|collecting|coming|getting))/i,
     name: '“Who is collecting me” calendar',
     why: 'The answer differs from day to day, and this keeps today’s in view.',
     cards: [
@@ -531,12 +382,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'practical',
-    phrases: [
-      'overwhelmed by multi-step practicals',
-      'loses track in food tech or science experiments',
-      'does not know the next step in the workshop',
-    ],
-    cue: /\b(?:practicals?\b|experiments?\b|food tech|workshop)/i,
     name: 'Practical-lesson strip',
     why: 'The method changes every lesson, but the way of working through it can stay the same.',
     cards: [
@@ -552,8 +397,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'lining-up',
-    phrases: ['pushes to the front of the line', 'finds lining up hard', 'does not know where to stand in the queue'],
-    cue: /\b(?:lin(?:e|ing) up|front of the (?:line|queue)|in (?:the )?line\b)/i,
     name: 'Lining-up strip',
     why: 'A place that is already decided does not have to be raced for.',
     cards: [
@@ -567,12 +410,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'art-clear-up',
-    phrases: [
-      'forgets the order for clearing up in art',
-      'tidying up after painting',
-      'does not know how to clean up paints',
-    ],
-    cue: /\b(?:(?:clear|clean|tidy)\w*[- ]?(?:up|away)[^.]{0,15}(?:art|paint))/i,
+    tipSuitsAnyCards: true,
     name: 'Art clear-up strip',
     why: '“Clear up” is several jobs. The strip names each one and shows where they end.',
     cards: [
@@ -587,12 +425,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'settling',
-    phrases: [
-      'forgets what to do when he comes in from lunch',
-      'does not settle after recess',
-      'needs a routine for coming back into the room',
-    ],
-    cue: /\b(?:com\w+ (?:back )?in (?:from|after) (?:lunch|break|recess|play))/i,
     name: 'Back-in-class strip',
     why: 'The same few steps after every break give the student something to do while the room is still busy.',
     cards: [
@@ -607,12 +439,6 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'starting',
-    phrases: [
-      'does not start independent work without a prompt',
-      'sits and waits for an adult before beginning',
-      'cannot get going on a task',
-    ],
-    cue: /\b(?:(?:n['’]?t|not|never|to) (?:start|begin|get started)|getting started|(?:adult|verbal) prompt|waits? for (?:an adult|me|help))/i,
     name: 'Starting strip',
     why: 'It does the job of the adult’s prompt, and its first step is too small to put off.',
     cards: [
@@ -623,6 +449,5 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       ['Tick, or ask', 'check-box-with-check'],
     ],
     tip: 'Put it on the desk with the work, so that it is there before the student needs you.',
-    broad: true,
   },
 ];

@@ -5,12 +5,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'alarm-test',
-    phrases: [
-      'the fire alarm is being tested',
-      'weekly alarm test and we stay inside',
-      'engineers are testing the bells',
-    ],
-    cue: /\balarms? (?:\w+ ){0,3}test/i,
     name: 'Alarm test strip',
     why: 'It says that the sound is coming, and leaves it to an adult to say whether it is only a test.',
     cards: [
@@ -25,12 +19,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'indoors',
-    phrases: [
-      'too hot to play outside so we stay in',
-      'indoor recess because of cold or smoke',
-      'poor air quality keeps the class inside',
-    ],
-    cue: /\b(?:hot weather|heat|too (?:hot|cold)|smoke|air quality|wind ?chill|indoor (?:recess|break|play))/i,
     name: 'Indoor break board',
     why: 'It shows that break still happens and only the place has changed.',
     cards: [
@@ -45,12 +33,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'two-weeks',
-    phrases: [
-      'mixes up week A and week B',
-      'two-week timetable confuses him',
-      'rotating day schedule and goes to the wrong class',
-    ],
-    cue: /\b(?:week [ab12]\b|[ab] (?:day|week)s?\b(?<!a day|a week)|two-week|fortnightly timetable|rotating (?:day|schedule|timetable)|day cycle)/i,
     name: '“Which week is it?” card',
     why: 'It turns a timetable that alternates into one thing to check each morning.',
     cards: [
@@ -65,8 +47,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'short-day',
-    phrases: ['early dismissal throws him', 'half day and home at lunchtime', 'school closes early today'],
-    cue: /\b(?:early (?:dismissal|release|finish|closure)|half[- ]day|(?:clos|finish)\w* early|minimum day)/i,
     name: 'Short-day board',
     why: 'It shows where the day ends, so that leaving early is part of the plan.',
     cards: [
@@ -80,8 +60,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'friend-away',
-    phrases: ['her best friend is off sick', 'cannot cope when his partner is absent', 'her only friend is away'],
-    cue: /\b(?:friend|buddy|partner)\b[^.]{0,20}\b(?:away|absent|off|sick|moved|moving|leaving|left)\b/i,
     name: '“My friend is away” board',
     why: 'It answers the questions that a missing friend leaves: who to sit with, and what to do at break.',
     cards: [
@@ -95,8 +73,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'menu-change',
-    phrases: ['the lunch menu has changed', 'his usual food has run out', 'they did not have pizza today'],
-    cue: /\b(?:menu|r[au]n out of|usual (?:food|lunch|dinner))/i,
     name: 'Menu change board',
     why: 'It gives the news before the queue, with a food that the student can rely on.',
     cards: [
@@ -110,12 +86,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'not-working',
-    phrases: [
-      'the swing is broken and out of use',
-      'the iPad is not working today',
-      'his favourite thing is not available',
-    ],
-    cue: /\b(?:broken|not working|out of (?:order|action|use)|not available|unavailable)/i,
     name: '“Not working” board',
     why: 'It shows that the thing cannot be used by anyone, and what the student can do about it.',
     cards: [
@@ -129,12 +99,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'visitor',
-    phrases: [
-      'a visitor is coming into class',
-      'inspectors will be watching lessons',
-      'a student teacher is joining us',
-    ],
-    cue: /\b(?:visitors?|inspect\w+|ofsted|student teacher|observ(?:er|ing|ation)|guest speaker)/i,
     name: 'Visitor board',
     why: 'It says who the extra person is, and that the student’s own place has not changed.',
     cards: [
@@ -149,8 +113,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'back-again',
-    phrases: ['coming back after the holidays', 'returning after a long absence', 'first day back after being ill'],
-    cue: /\b(?:(?:back|return\w*) (?:to school )?(?:after|from) (?:the |a |an |being )?(?:\w+ )?(?:holiday|break|absence|illness|hospital|vacation|half)|phased return)/i,
     name: 'Back-to-school board',
     why: 'It shows the first day back in a few sure steps, with its end in view.',
     cards: [
@@ -166,12 +128,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'device',
-    phrases: [
-      'gets upset when the laptop freezes',
-      'cannot tell me the wifi has dropped',
-      'stuck when the computer will not log in',
-    ],
-    cue: /\b(?:(?:laptop|chromebook|computer|ipad|tablet|screen)\b[^.]{0,20}\b(?:freez|crash|dies|lag|won['’]t|glitch)|wi-?fi|password)/i,
     name: 'Device help cards',
     why: 'One card reports the fault without any words, at the moment when words are hardest.',
     cards: [
@@ -186,12 +142,7 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'supplies',
-    phrases: [
-      'sits without a pencil and does not ask',
-      'will not say when he has no book',
-      'does not ask for missing equipment',
-    ],
-    cue: /\b(?:(?:no|without an?|ask for an?|needs an?|broken) (?:pen|pencil|ruler|paper|book|sheet)|ask\w* for (?:equipment|supplies|materials))/i,
+    tipSuitsAnyCards: true,
     name: '“I need something” cards',
     why: 'Pointing to a card gets the missing thing without speaking in front of the class.',
     cards: [
@@ -205,12 +156,7 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'in-pe',
-    phrases: [
-      'cannot tell the coach he needs to stop',
-      'needs a way to ask in PE',
-      'cannot ask the swimming teacher for help',
-    ],
-    cue: /\b(?:in (?:pe|gym|games|the pool|swimming)\b|at swimming|pe (?:teacher|lessons?)|coach)/i,
+    tipSuitsAnyCards: true,
     name: 'PE and swimming cards',
     why: 'Halls and pools swallow speech, and a card or sign can be understood from a distance.',
     cards: [
@@ -226,12 +172,7 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'at-lunch',
-    phrases: [
-      'cannot ask the lunch staff to open things',
-      'goes hungry because she will not ask at lunch',
-      'needs to ask for more or say finished at snack',
-    ],
-    cue: /\b(?:(?:at|during) (?:lunch|snack|dinner|meal)|lunch ?box|lunch (?:staff|supervisors?)|dinner lad)/i,
+    tipSuitsAnyCards: true,
     name: 'Lunchtime cards',
     why: 'Lunch staff can understand a card at once, even in a noisy hall.',
     cards: [
@@ -246,12 +187,7 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'in-a-group',
-    phrases: [
-      'cannot get a word in during group work',
-      'goes silent in groups',
-      'needs a way to speak up with partners',
-    ],
-    cue: /\b(?:group ?work|in (?:a |her |his )?groups?\b|partner work|lab partners?)/i,
+    tipSuitsAnyCards: true,
     name: 'Group-work cards',
     why: 'A card on the table claims a turn without having to break into fast talk.',
     cards: [
@@ -266,12 +202,7 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'in-a-test',
-    phrases: [
-      'cannot ask the invigilator for a rest break',
-      'needs to signal during an exam',
-      'will not put her hand up in a test',
-    ],
-    cue: /\b(?:invigilat|proctor|(?:in|during) (?:an? |the |his |her )?(?:exam|test|mock))/i,
+    tipSuitsAnyCards: true,
     name: 'Test cards',
     why: 'A card lets the student use their arrangements in silence, with an adult who may not know them.',
     cards: [
@@ -286,12 +217,7 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'period',
-    phrases: [
-      'cannot tell staff she has her period',
-      'needs to ask for a pad discreetly',
-      'too embarrassed to ask to change',
-    ],
-    cue: /\b(?:(?:her|their) period|periods\b|sanitary|menstru|a pad\b)/i,
+    tipSuitsAnyCards: true,
     name: 'Private needs cards',
     why: 'A small card says it once, in private, to an adult who already knows what it means.',
     cards: [
@@ -306,12 +232,7 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'on-the-bus',
-    phrases: [
-      'cannot tell the bus driver what he needs',
-      'needs to communicate with the taxi escort',
-      'no way to ask for things on school transport',
-    ],
-    cue: /\b(?:(?:bus|taxi) (?:driver|escort|aide|monitor)|(?:on|in) the (?:bus|taxi|minibus))/i,
+    tipSuitsAnyCards: true,
     name: 'Journey cards',
     why: 'Transport staff can understand a card without knowing the student’s own signs.',
     cards: [
@@ -327,8 +248,7 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'angry',
-    phrases: ['hits out when he is angry', 'throws things when frustrated', 'needs something to do with big feelings'],
-    cue: /\b(?:angry|anger|hit(?:s|ting)\b|kick(?:s|ing)\b|lash\w* out|swear\w*|rage)/i,
+    tipSuitsAnyCards: true,
     name: '“When I am angry” choice board',
     why: 'It keeps safe things to do in view for the moment when thinking of one is hardest.',
     cards: [
@@ -343,12 +263,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'book',
-    phrases: [
-      'cannot choose a library book',
-      'spends all of library time wandering',
-      'overwhelmed by the book shelves',
-    ],
-    cue: /\b(?:(?:choos|pick)\w* (?:an? |his |her )?(?:\w+ )?books?|library time)/i,
     name: 'Book choice board',
     why: 'It narrows a whole library to one kind of book, and then to one shelf.',
     cards: [
@@ -363,8 +277,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'topic',
-    phrases: ['cannot think what to write about', 'freezes at free writing', 'never picks a topic for her journal'],
-    cue: /\b(?:what to write|free writ|(?:choos|pick)\w* (?:an? )?topic|journal)/i,
     name: 'Writing ideas board',
     why: 'It swaps an empty page for a few starting points that the student already knows about.',
     cards: [
@@ -379,12 +291,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'joining-in',
-    phrases: [
-      'will not join in with PE games',
-      'stands at the side in drama or music',
-      'finds whole-class activities too much',
-    ],
-    cue: /\b(?:(?:won['’]t|not|refus\w+ to) (?:join|take part|participate)|sits? out|stands? at the (?:side|edge))/i,
     name: '“How I take part” choice board',
     why: 'It shows that there are several real ways to take part, so that it is never all or nothing.',
     cards: [
@@ -399,12 +305,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'group-job',
-    phrases: [
-      'does not know what role to take in a group',
-      'cannot pick a job in group work',
-      'needs to choose a part in the project',
-    ],
-    cue: /\b(?:roles?\b|(?:choos|pick)\w* (?:an? )?(?:\w+ )?job)/i,
     name: 'Group job choice board',
     why: 'A named job makes it plain what to do, and choosing first avoids the scramble.',
     cards: [
@@ -419,12 +319,7 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'sensory',
-    phrases: [
-      'choosing a sensory break activity',
-      'needs to pick a movement break',
-      'does not know what to do in the sensory room',
-    ],
-    cue: /\b(?:(?:sensory|movement|brain) (?:break|room|circuit|diet))/i,
+    tipSuitsAnyCards: true,
     name: 'Sensory break choice board',
     why: 'It shows what a break can be, so that the student can pick what their body needs.',
     cards: [
@@ -439,8 +334,7 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...TIME,
     id: 'journey',
-    phrases: ['keeps asking are we there yet', 'long coach ride on the trip', 'finds the bus journey endless'],
-    cue: /\b(?:there yet|(?:bus|coach|car|taxi) (?:ride|journey|trip)|long (?:drive|journey))/i,
+    format: 'time-steps',
     name: 'Journey strip',
     why: 'It measures the journey in places passed, which stay true even when traffic is slow.',
     cards: [
@@ -455,8 +349,7 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...TIME,
     id: 'test-time',
-    phrases: ['loses track of time in tests', 'runs out of time in exams', 'spends too long on the first question'],
-    cue: /\b(?:r[au]ns? out of time|track of time|too long on|never (?:finishes|gets to))/i,
+    format: 'pacing',
     name: 'Test time strip',
     why: 'It marks the points at which to move on, so that the student does not have to judge time while working.',
     cards: [
@@ -472,8 +365,7 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'drop-off',
-    phrases: ['clings to mum at drop-off', 'cannot separate at the gate in the morning', 'cries when dad leaves'],
-    cue: /\b(?:drop[- ]?off|clings?|separat\w+|at the gate|when (?:mum|mom|dad) leaves)/i,
+    tipSuitsAnyCards: true,
     name: 'Goodbye strip',
     why: 'The same short goodbye every day, with home time in view, makes parting easier to predict.',
     cards: [
@@ -488,12 +380,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'mistake',
-    phrases: [
-      'rips up work after one mistake',
-      'rubs out until the paper tears',
-      'cannot go on after getting something wrong',
-    ],
-    cue: /\b(?:mistakes?|rips? up|perfection|gets? (?:it|one|something) wrong)/i,
     name: '“When I make a mistake” strip',
     why: 'It gives a mistake a short, known ending, so that the rest of the work can survive it.',
     cards: [
@@ -508,8 +394,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'game-over',
-    phrases: ['cannot cope with losing a game', 'upset when he is out', 'storms off when her team loses'],
-    cue: /\b(?:los(?:es|ing) (?:an? |the |at )?(?:\w+ )?games?|when (?:s?he|(?:his|her) team) (?:loses|is out)|sore loser)/i,
     name: 'End-of-game strip',
     why: 'It shows what comes after the result, which is the hardest moment to think of it.',
     cards: [
@@ -523,12 +407,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'assembly',
-    phrases: [
-      'finds assembly unpredictable',
-      'does not know what happens in assembly or Mass',
-      'leaves the hall during whole-school gatherings',
-    ],
-    cue: /\b(?:assembly|assemblies|liturgy|chapel)/i,
     name: 'Assembly strip',
     why: 'It shows the shape of the gathering, with the way back to class in view.',
     cards: [
@@ -543,12 +421,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'lesson',
-    phrases: [
-      'loses track of where we are in the lesson',
-      'does not know what is coming next in class',
-      'needs the parts of each lesson shown',
-    ],
-    cue: /\b(?:(?:parts?|stages?|structure|shape) of (?:the|a|each) lesson|in the lesson)/i,
     name: 'Lesson strip',
     why: 'It shows the parts of one lesson, so that each changeover can be seen coming.',
     cards: [
@@ -563,12 +435,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'trip',
-    phrases: [
-      'school trip next week and he needs to know the plan',
-      'going on a field trip',
-      'anxious about the excursion',
-    ],
-    cue: /\b(?:(?:school|field|class) trip|on (?:a|the) trip)/i,
     name: 'Trip strip',
     why: 'It shows the whole outing, and that it ends back at school.',
     cards: [
@@ -585,8 +451,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
     ...TIME,
     id: 'parent-away',
     format: 'calendar',
-    phrases: ['dad works away and she never knows when he is home', 'mum is deployed', 'a parent is away on shifts'],
-    cue: /\b(?:fifo|deploy\w+|works? away|offshore|(?:mum|mom|dad)(?:['’]s| is) away)/i,
     name: '“Home or away” calendar',
     why: 'It shows which days someone is away and when they are due back, so that the student can count them.',
     cards: [
@@ -600,12 +464,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'called-on',
-    phrases: [
-      'dreads being asked to read aloud',
-      'panics when called on in class',
-      'needs to show when she is happy to answer',
-    ],
-    cue: /\b(?:read\w* (?:out|aloud)|call(?:ed|ing)? on\b|cold[- ]call|on the spot)/i,
     name: '“Ask me or not” cards',
     why: 'A card on the desk tells you privately whether the student is ready to speak, so that they can listen without dread.',
     cards: [
@@ -619,12 +477,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'same-question',
-    phrases: [
-      'asks the same question over and over',
-      'keeps seeking reassurance about a worry',
-      'repeats a worried question all day',
-    ],
-    cue: /\b(?:same questions?|reassur\w+|over and over)/i,
     name: 'Question-and-answer card',
     why: 'A spoken answer fades while the worry stays. This keeps the answer and the plan where the student can check them.',
     cards: [
@@ -638,12 +490,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'moving-time',
-    phrases: [
-      'his lesson is at a different time each week',
-      'the therapist comes some days and not others',
-      'pull-out session moves and she misses it',
-    ],
-    cue: /\b(?:different times?|times? (?:changes|varies|moves)|some \w+days but|pull(?:s|ed)?[- ](?:him |her )?out|but on \w+days)/i,
     name: '“When is it today?” card',
     why: 'It gives one place to check whether and when the session happens today, and shows the way back.',
     cards: [
@@ -658,12 +504,7 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...TIME,
     id: 'breaks-today',
-    phrases: [
-      'wants all her movement breaks straight away',
-      'keeps asking when his next break is',
-      'needs to see when breaks are coming',
-    ],
-    cue: /\b(?:(?:movement|sensory|brain|next) breaks?)/i,
+    format: 'time-steps',
     name: '“My breaks today” strip',
     why: 'It shows that the next break is really coming, and what comes before it.',
     cards: [
@@ -671,15 +512,12 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
       ['Planned break', 'pause-button'],
       ['Next lesson', 'pencil'],
       ['Next planned break', 'pause-button'],
-      ['I need one now', 'person-raising-hand'],
     ],
     tip: 'Write the real times on the cards. A break is always there for the asking, and frequent asking means that more should be planned.',
   },
   {
     ...SEQUENCE,
     id: 'now-and-later',
-    phrases: ['eats all his lunch at snack time', 'does not know which food is for break', 'nothing left by lunchtime'],
-    cue: /\b(?:eats (?:all|everything|(?:his|her) (?:whole )?lunch)|for (?:now|later))/i,
     name: '“Now and later” food board',
     why: 'It shows which food is for which break, and that there is more to come.',
     cards: [
@@ -692,12 +530,6 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'rotation',
-    phrases: [
-      'never knows which station to go to',
-      'gets lost in the reading carousel',
-      'cannot follow the centre rotation',
-    ],
-    cue: /\b(?:carousel|rotations?\b|stations\b|which (?:group|table|cent(?:er|re)))/i,
     name: '“Where is my group?” strip',
     why: 'It shows this student’s own place in the rotation, without the rest of the class chart.',
     cards: [

@@ -1,20 +1,24 @@
 import type { Entry } from '../entry';
 import type { PicturedLine } from '../situations/situation';
-import type { Format } from './formats';
+import type { Format, FormatId } from './formats';
 
 export type Need = 'sequence' | 'time' | 'choice' | 'change' | 'asking';
 
 /** A ready-made board. Each card's label is four words or fewer. */
-export interface Support extends Entry {
+export interface Support extends Pick<Entry, 'id' | 'udl' | 'lenses'> {
   need: Need;
   /** When it is drawn and used differently from others that meet its need. */
-  format?: 'reminder' | 'calendar';
-  /** Suits many situations, so it may be offered for one that only sounds alike. */
-  broad?: boolean;
+  format?: FormatId;
   name: string;
   why: string;
   cards: readonly PicturedLine[];
+  /** For a board that is offered in place of what was asked for: why. */
+  declines?: string;
+  /** The place of the card that stands for whichever activity the teacher names. */
+  activityCard?: number;
   tip: string;
+  /** The tip holds for the teacher's own labels too. */
+  tipSuitsAnyCards?: boolean;
   /** In place of its format's. */
   alternatives?: Format['alternatives'];
 }

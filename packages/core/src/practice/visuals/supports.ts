@@ -1,22 +1,15 @@
 import { LESSON_SUPPORTS } from './lesson-supports';
 import { OCCASION_SUPPORTS } from './occasion-supports';
+import { ROUTINE_SUPPORTS } from './routine-supports';
 import { ASKING, CHANGE, CHOICE, SEQUENCE, TIME, type Support } from './support';
 
 export const SUPPORTS: readonly Support[] = [
   ...LESSON_SUPPORTS,
   ...OCCASION_SUPPORTS,
+  ...ROUTINE_SUPPORTS,
   {
     ...ASKING,
     id: 'help',
-    phrases: [
-      'does not ask for help when stuck',
-      'sits silently when the work is too hard',
-      'needs a way to say I don’t understand',
-      'shouts across the room when he does not get it',
-      'freezes in independent work and waits without asking',
-      'will not put a hand up when stuck',
-    ],
-    cue: /\b(?:for help|needs? help|stuck|(?:doesn['’]?t|don['’]?t|not) understand|too hard|don['’]?t get it|instead of asking)/i,
     name: 'Help cards',
     why: 'Pointing to a card is easier than finding words while stuck, and it tells you what kind of help to bring.',
     cards: [
@@ -37,18 +30,11 @@ export const SUPPORTS: readonly Support[] = [
         'Agree something that nobody else would notice, such as a ruler laid across the page, and come over as if by chance.',
       ],
     ],
-    broad: true,
   },
   {
     ...ASKING,
     id: 'break',
-    phrases: [
-      'needs to ask for a break',
-      'runs out when overwhelmed',
-      'cannot tell us when it is too much',
-      'walks out or hides when it all gets too much',
-    ],
-    cue: /\b(?:(?:a|for) break\b|break card|overwhelm|overload|too much|runs? (?:out|off)|leave the (?:room|class)|walks? out|(?:able|way|needs?) to leave)/i,
+    tipSuitsAnyCards: true,
     name: 'Break cards',
     why: 'Speech is often the first thing to go under stress, and a card gives a safe way out without it.',
     cards: [
@@ -66,19 +52,10 @@ export const SUPPORTS: readonly Support[] = [
         'If asking is out of reach in the moment, draw fixed breaks onto the day’s timetable as well.',
       ],
     ],
-    broad: true,
   },
   {
     ...ASKING,
     id: 'needs',
-    phrases: [
-      'non-speaking pupil needs to ask for the toilet or a drink',
-      'cannot tell us what he wants',
-      'new to English and needs basic requests',
-      'has just arrived and speaks no English',
-      'has no words yet and screams for what he wants',
-    ],
-    cue: /\b(?:non-?(?:verbal|speaking)|basic needs|(?:ask|tell|request|say)\w* [^.]{0,25}(?:toilet|drink|water|hungry|wants?)|no english|new to english|eal\b|mutism|(?:doesn['’]?t|does not) (?:speak|talk))/i,
     name: 'Everyday needs cards',
     why: 'The most urgent messages need to work with one point, for any adult.',
     cards: [
@@ -90,13 +67,10 @@ export const SUPPORTS: readonly Support[] = [
       ['Stop', 'stop-sign'],
     ],
     tip: 'Keep a copy wherever the student goes. It adds to their own words, signs or device, and never replaces them.',
-    broad: true,
   },
   {
     ...ASKING,
     id: 'pain',
-    phrases: ['cannot say where it hurts', 'does not tell us when unwell', 'needs to show pain or sickness'],
-    cue: /\b(?:hurts?\b(?! other)|pain\b|unwell|sick\b|\bill\b|poorly)/i,
     name: '“It hurts” cards',
     why: 'Pain can be hard to locate and describe, and pictures narrow it down.',
     cards: [
@@ -116,12 +90,6 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'feelings',
-    phrases: [
-      'cannot say how she is feeling',
-      'morning emotional check-in',
-      'needs to show when he is worried or angry',
-    ],
-    cue: /\b(?:feel(?:s|ing|ings)\b|emotion|check-?in|mood)/i,
     name: 'Feelings check-in',
     why: 'Choosing from a few pictures is easier than answering “How are you?”, and no answer is the wrong one.',
     cards: [
@@ -140,13 +108,10 @@ export const SUPPORTS: readonly Support[] = [
       ],
       ['Energy battery', 'Ask for a level in place of a feeling: the student colours how full their battery is.'],
     ],
-    broad: true,
   },
   {
     ...ASKING,
     id: 'senses',
-    phrases: ['the room is too loud', 'covers ears in noisy places', 'needs to tell us about sensory discomfort'],
-    cue: /\b(?:(?<!out )loud|nois[ey]|sensory|bright|ears|smell)/i,
     name: '“Too much” cards',
     why: 'Naming the sense that hurts lets an adult fix the right thing quickly.',
     cards: [
@@ -161,12 +126,7 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'play',
-    phrases: [
-      'wants to join in games but cannot ask',
-      'needs words for playing with others',
-      'grabs toys instead of asking',
-    ],
-    cue: /\b(?:join\w* in|to play|grab|snatch|friends|wants? (?:a|the|their|another \w+['’]?s) toy)/i,
+    tipSuitsAnyCards: true,
     name: 'Play cards',
     why: 'Play moves fast, and a ready phrase gets there before a hand does.',
     cards: [
@@ -177,13 +137,10 @@ export const SUPPORTS: readonly Support[] = [
       ['Help us, please', 'teacher'],
     ],
     tip: 'Show classmates what the cards mean, and stay close enough to see that they are answered.',
-    broad: true,
   },
   {
     ...ASKING,
     id: 'saying-no',
-    phrases: ['has no way to say no or stop', 'needs to refuse without pushing things away', 'answering yes and no'],
-    cue: /\b(?:say ["“['’]?]?(?:no|stop)|yes (?:and|or) no|yes.no\b|to refuse)/i,
     name: 'Yes, no and stop cards',
     why: 'A student who can refuse with a card does not have to do it with their whole body.',
     cards: [
@@ -198,13 +155,6 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'equipment',
-    phrases: [
-      'forgets equipment for lessons',
-      'does not know what to bring',
-      'loses belongings',
-      'arrives at lessons without the right things',
-    ],
-    cue: /\b(?:equipment|what to bring|belongings|forgets? (?:\w+ )?(?:things|books|pen|stuff)|wrong books)/i,
     name: '“What I need” checklist',
     why: 'A list at the place of packing does the remembering.',
     cards: [
@@ -220,12 +170,7 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...TIME,
     id: 'how-many',
-    phrases: [
-      'needs to see how many questions are left',
-      'does not know when the work is finished',
-      'counting down tasks',
-    ],
-    cue: /\b(?:how many|when (?:\w+ ){1,2}(?:is|will be) (?:finished|done))/i,
+    format: 'time-steps',
     name: '“How many left” strip',
     why: 'Counting things to do gives an end that can be seen, with no clock.',
     cards: [
@@ -239,8 +184,6 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'voice',
-    phrases: ['talks too loudly indoors', 'needs to know what voice level to use', 'shouts in the classroom'],
-    cue: /\b(?:voice|volume|too loud(?:ly)|shouts\b(?! out))/i,
     name: 'Voice-size board',
     why: 'It shows what “quieter” means, and that every size of voice has a place.',
     cards: [
@@ -254,8 +197,7 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'telling',
-    phrases: ['needs a way to report being teased', 'cannot tell us when someone is unkind', 'is being bullied'],
-    cue: /\b(?:bull(?:y|ied)|teas(?:e|ing)|unkind|pick\w* on|unsafe)/i,
+    tipSuitsAnyCards: true,
     name: 'Telling cards',
     why: 'It can be hard to begin telling, and a card starts the conversation privately.',
     cards: [
@@ -270,13 +212,6 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'ideas',
-    phrases: [
-      'calls out in lessons',
-      'interrupts with ideas',
-      'needs a way to take part without shouting',
-      'shouts out answers on the carpet',
-    ],
-    cue: /\b(?:(?:call|shout)\w* out|interrupt|blurt|hand up)/i,
     name: 'Taking-part cards',
     why: 'A card lets the student be noticed at once, so the thought does not have to be held in silence.',
     cards: [
@@ -286,18 +221,11 @@ export const SUPPORTS: readonly Support[] = [
       ['Write it down', 'memo'],
     ],
     tip: 'Nod as soon as a card goes up, and come back to it within a minute. Answer “It is urgent” at once.',
-    broad: true,
   },
   {
     ...CHOICE,
     id: 'calming',
-    phrases: [
-      'choosing a way to calm down',
-      'what to do in the calm corner',
-      'gets angry and needs regulation options',
-      'does not know what to do with big feelings',
-    ],
-    cue: /\b(?:calm|regulat|angry|anger|meltdown|frustrat|hits?\b)/i,
+    tipSuitsAnyCards: true,
     name: '“What helps me” choice board',
     why: 'A few familiar options are easier to use than an open question when feelings are big.',
     cards: [
@@ -315,13 +243,10 @@ export const SUPPORTS: readonly Support[] = [
         'If any choice is too much at the time, have the student pick one card beforehand, and show only that.',
       ],
     ],
-    broad: true,
   },
   {
     ...CHOICE,
     id: 'movement',
-    phrases: ['needs to move during lessons', 'cannot sit still on the carpet', 'fidgets and leaves his seat'],
-    cue: /\b(?:fidget|sit\w* still|movement|out of (?:\w+ )?seat|wander|wriggl|restless|stim|flap|quiet hands|good sitting)/i,
     name: 'Ways-to-move choice board',
     why: 'It makes room for the movement that helps the student listen.',
     cards: [
@@ -339,13 +264,10 @@ export const SUPPORTS: readonly Support[] = [
       ],
       ['Movement on the timetable', 'Draw a movement job onto the timetable before each long listening time.'],
     ],
-    broad: true,
   },
   {
     ...CHOICE,
     id: 'listening',
-    phrases: ['does not make eye contact', 'showing that she is listening', 'looks away when I talk'],
-    cue: /\b(?:eye[- ]contact|look at me|good listening|whole[- ]body|eyes on|quiet hands)/i,
     name: '“How I listen” choice board',
     why: 'It lets the student show how they listen best, so that adults do not have to guess from their eyes.',
     cards: [
@@ -363,13 +285,6 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'free-time',
-    phrases: [
-      'cannot choose at free play',
-      'wanders during choosing time',
-      'golden time is overwhelming',
-      'cannot decide what to play with',
-    ],
-    cue: /\b(?:free (?:play|time|choice)|choosing time|golden time|wet play|indoor (?:play|recess)|continuous provision|what to play)/i,
     name: 'Free-time choice board',
     why: 'A whole room of options is hard to scan, and four pictures are not.',
     cards: [
@@ -379,13 +294,11 @@ export const SUPPORTS: readonly Support[] = [
       ['Puzzle', 'puzzle-piece'],
     ],
     tip: 'Swap in the student’s favourites. Choosing the same thing every day is a real choice.',
-    broad: true,
   },
   {
     ...CHOICE,
     id: 'playground',
-    phrases: ['does not know what to do at playtime', 'recess is unstructured', 'stands alone at break'],
-    cue: /\b(?:playtime|playground|recess|break ?time|at break)/i,
+    tipSuitsAnyCards: true,
     name: 'Break-time choice board',
     why: 'Choosing before going out gives an open stretch of time a plan.',
     cards: [
@@ -400,8 +313,7 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'recording',
-    phrases: ['refuses to write', 'choosing how to show learning', 'needs other ways to record work'],
-    cue: /\b(?:(?:refus\w+|won['’]?t|hates?|avoids?) (?:to )?writ|record\w* (?:\w+ )?(?:work|ideas)|show (?:\w+ )?learning|show (?:what|their|his|her) (?:\w+ )?(?:learn|know))/i,
+    tipSuitsAnyCards: true,
     name: '“Show what I know” choice board',
     why: 'It keeps the learning the same while the student picks a way round the hardest part.',
     cards: [
@@ -415,8 +327,7 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'snack',
-    phrases: ['choosing a snack', 'picking what to eat', 'cannot decide at snack time'],
-    cue: /\b(?:snack|what to eat)/i,
+    tipSuitsAnyCards: true,
     name: 'Snack choice board',
     why: 'Seeing the options gives time to decide, and a clear way to say no.',
     cards: [
@@ -431,8 +342,7 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...CHOICE,
     id: 'finished-early',
-    phrases: ['does not know what to do when finished', 'early finisher distracts others', 'waiting for the next task'],
-    cue: /\b(?:finish\w* (?:\w+ )?early|early finish|when (?:\w+ ){0,2}finished)/i,
+    tipSuitsAnyCards: true,
     name: '“When I finish” choice board',
     why: 'It fills the gap after a task without the student having to wait or ask.',
     cards: [
@@ -446,8 +356,6 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...TIME,
     id: 'waiting',
-    phrases: ['finds waiting hard', 'has to wait in a queue', 'cannot wait for the teacher'],
-    cue: /\b(?:wait(?!\w* (?:\w+ ){0,2}turn)|queu)/i,
     name: 'Waiting strip',
     why: 'It gives a wait a visible end and something to do meanwhile.',
     cards: [
@@ -457,13 +365,10 @@ export const SUPPORTS: readonly Support[] = [
       ['Waiting is over', 'check-mark-button'],
     ],
     tip: 'Move a peg along as the wait passes, starting with waits of under a minute.',
-    broad: true,
   },
   {
     ...TIME,
     id: 'turns',
-    phrases: ['taking turns with a toy', 'cannot wait for her turn', 'sharing the computer'],
-    cue: /\b(?:turns?\b|turn-taking|shar(?:e|ing))/i,
     name: 'Turn strip',
     why: 'It shows that a turn which ends will come round again.',
     cards: [
@@ -481,22 +386,14 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...TIME,
     id: 'ending',
-    phrases: [
-      'upset when an activity ends',
-      'will not come off the tablet',
-      'needs a warning before stopping',
-      'gets upset when a favourite activity has to finish',
-    ],
-    cue: /\b(?:com\w+ off|(?:time|has|have|asked|refus\w+|won['’]?t) (?:to )?(?:stop|finish|end)|stopping|warning|\bends\b|is over|timer goes|(?:the )?end of (?!the day))/i,
     name: 'Ending strip',
     why: 'It turns a sudden ending into small steps that can be seen coming.',
     cards: [
       ['Five more minutes', 'timer-clock'],
       ['One last bit', 'index-pointing-up'],
-      ['Save it', 'bookmark'],
       ['Finished for now', 'chequered-flag'],
     ],
-    tip: 'Let the student move the peg and do the putting away, and show when the activity comes back.',
+    tip: 'Agree the last bit together, and show when the activity comes back.',
     alternatives: [
       [
         'Disc timer',
@@ -507,18 +404,11 @@ export const SUPPORTS: readonly Support[] = [
         'Mark a shelf or card where the activity waits, with a picture of when it comes back.',
       ],
     ],
-    broad: true,
   },
   {
     ...TIME,
     id: 'home-time',
-    phrases: [
-      'keeps asking when it is home time',
-      'asks when mum is coming',
-      'does not know how long the day is',
-      'keeps asking when mum is coming',
-    ],
-    cue: /\b(?:when (?:\w+ ){0,3}(?:home|coming|pick)|how long until|miss\w* (?:mum|mom|dad)|(?:mum|mom|dad|pick[- ]?up) is late|(?:going|goes) to the window|(?:waits?|waiting) for (?:mum|mom|dad)|home ?time)|\b(?:pick(?:ed)?[- ]?up|(?:mum|mom|mam|dad) (?:is )?coming)/i,
+    format: 'time-steps',
     name: '“How long until home” strip',
     why: 'The answer stays in view, measured in events instead of clock time.',
     cards: [
@@ -528,18 +418,11 @@ export const SUPPORTS: readonly Support[] = [
       ['Afternoon lessons', 'pencil'],
       ['Home', 'house'],
     ],
-    tip: 'Let the student turn over each part as it ends, and point to the strip warmly when they ask.',
+    tip: 'Change the cards to match the real day, and put a photo of who or what takes the student home on the last one.',
   },
   {
     ...TIME,
     id: 'work-time',
-    phrases: [
-      'does not know how long to work for',
-      'loses track of time in a task',
-      'asks how much more work',
-      'does not know how long she has to stay at the table',
-    ],
-    cue: /\b(?:how (?:long|much)[^.]{0,20}work|track of time|time blind|on task|focus|concentrat|finish\w* (?:\w+ )?work|(?:stay|sit) (?:at|in) (?:the|his|her))/i,
     name: 'Work-and-rest strip',
     why: 'A visible end makes it easier to begin and to keep going.',
     cards: [
@@ -550,18 +433,10 @@ export const SUPPORTS: readonly Support[] = [
       ['Finished', 'chequered-flag'],
     ],
     tip: 'Pair it with a silent timer set to a length that the student already manages. The rest comes however much is done.',
-    broad: true,
   },
   {
     ...SEQUENCE,
     id: 'day',
-    phrases: [
-      'needs a visual timetable for the day',
-      'anxious about what is happening next',
-      'keeps asking what’s next',
-      'anxious about what is happening today',
-    ],
-    cue: /\b(?:timetable|daily schedule|(?:whole|school) day|what(?:['’]?s| is| comes| happens) (?:happening )?next)/i,
     name: 'Day timetable',
     why: 'It holds the order of the day, so that the student does not have to.',
     cards: [
@@ -574,13 +449,11 @@ export const SUPPORTS: readonly Support[] = [
       ['Home', 'house'],
     ],
     tip: 'Write the real subjects on the cards, and go through them together on arrival.',
-    broad: true,
   },
   {
     ...SEQUENCE,
     id: 'bedtime',
-    phrases: ['bedtime routine at home', 'getting ready for bed', 'evening routine'],
-    cue: /\b(?:bed ?time|for bed|evening routine)/i,
+    tipSuitsAnyCards: true,
     name: 'Bedtime schedule',
     why: 'The same steps in the same order help a body wind down.',
     cards: [
@@ -596,8 +469,6 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'homework',
-    phrases: ['getting homework done', 'homework routine after school', 'cannot get started on homework'],
-    cue: /\b(?:homework)/i,
     name: 'Homework schedule',
     why: 'It puts rest first and gives the work a clear end.',
     cards: [
@@ -612,8 +483,6 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'adult-away',
-    phrases: ['a supply teacher is coming', 'the usual assistant is away', 'different teacher today'],
-    cue: /\b(?:supply|substitute|cover teacher|(?:teacher|TA|assistant|aide|M(?:rs?|s|iss) \w+) (?:is|will be) (?:away|off|absent)|different (?:teacher|adult))|\b(?:cover (?:lessons?|teachers?)|not (?:his|her|their) (?:normal|usual|regular) teacher)/i,
     name: '“Who is here” change board',
     why: 'It shows the one thing that is different beside the things that are not.',
     cards: [
@@ -627,8 +496,6 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'room',
-    phrases: ['lesson is in a different room', 'moving classroom for the day', 'room change'],
-    cue: /\b(?:(?:different|another|new) room|room change|(?:class)?room is being|(?:we['’]?re|we are|moving|moved) (?:in|into|to) the (?:hall|library))|\bswap\w* (?:class)?rooms/i,
     name: 'Room change board',
     why: 'It answers where, with whom and what stays the same.',
     cards: [
@@ -642,8 +509,6 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...CHANGE,
     id: 'weather',
-    phrases: ['break is indoors because of rain', 'wet play upsets him', 'cannot go outside today'],
-    cue: /\b(?:rain(?:s|ing|y)?\b|wet (?:play|break)|weather)/i,
     name: 'Weather change board',
     why: 'It shows the reason for the change and what takes its place.',
     cards: [
@@ -657,12 +522,6 @@ export const SUPPORTS: readonly Support[] = [
   {
     ...SEQUENCE,
     id: 'coming-in',
-    phrases: [
-      'upset coming in from the playground',
-      'hard to go from break to class',
-      'will not come inside after play',
-    ],
-    cue: /\b(?:(?<!lining up )(?:from|after|end of) (?:the )?(?:playground|play ?time|play|break|recess|outside)|com\w+ (?:back )?in(?:side)?\b(?! from lunch| after))/i,
     name: 'Coming-in strip',
     why: 'It turns one abrupt change into small steps, with a soft landing before any work.',
     cards: [

@@ -3,7 +3,9 @@ import { withArticle } from '../../account/articles';
 import { hasFiniteVerb } from '../../account/grammar';
 import { isEasyToRead } from '../../safety/reading';
 import { capitalise, listOf, uncapitalise } from '../../text/words';
-import { asNote } from './sentences';
+import { inSentence } from './clause';
+import { spelledOut } from './shorthand';
+import { withArticles } from './small-words';
 
 const AN_ORDER =
   /^(?:(?:sit|stand|go|leave|bring|wear|hold|take|use|arrive|stay|have|keep) (?:near|by|next|at|in|on|with|to|an?|the|his|her|my|first|last|early|breaks)|(?:text|call|ring) (?:m[uoa]m|dad|home))\b/i;
@@ -11,7 +13,9 @@ const SAYS_IT_ALL = /^(?:he|she|they|I|it|we|can)\b|\bhelps?\b/i;
 const SOMEONE_ACTS =
   /^(?:(?:M(?:rs?|s|iss|x)\.? )?\p{Lu}\p{L}+|m[uoa]m|dad|(?:an? |the )?(?:adult|teacher|aide)) \w+s /u;
 const ONE_THING =
-  /^(?:[\w-]+(?<![^s]s) ){0,2}?[\w-]+(?<!first|down|up|off|out|early|only|open)(?:$| (?:in|at|on|with|by|for|of|to|from|near) )/;
+  /^(?:[\w-]+(?<![^s]s) ){0,2}?[\w-]+(?<!\b(?:first|down|up|off|out|early|only|open))(?:$| (?:in|at|on|with|by|for|of|to|from|near|over|under) )/;
+
+const asNote = (words: string) => inSentence(withArticles(spelledOut(words)));
 
 function listed(things: string[], isFirst = true): string[] {
   if (things.length === 0) return [];

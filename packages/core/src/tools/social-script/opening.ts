@@ -1,55 +1,116 @@
 // What the situation itself says will happen, apart from what it says about the pupil.
 import { lacksArticle } from '../../account/articles';
-import { hasFiniteVerb } from '../../account/grammar';
-import { sentencesOf } from '../../text/sentences';
-import { oneLine, withoutFullStop, wordsOf } from '../../text/words';
-import { isFitForScript, keepable } from './screen';
-import { asNote, asSentence, lacksItsSubject } from './sentences';
-import { withApostrophes } from './shorthand';
+import type { Kit } from '../../compose/kit';
+import type { Situation } from '../../practice/situations/situation';
+import { isLeftOut } from '../../task/left-out';
+import { wordCount } from '../../text/words';
+import { inSentence, isClause, isOrder, lacksItsSubject } from './clause';
+import { typedSentences } from './notes';
+import { factLead, isAboutOthers, withRole, type Said } from './roles';
+import { isFitForScript } from './screen';
+import { asSentence, isThing } from './sentences';
+import { DAY, MONTH, pattern, spelledOut } from './shorthand';
+import { withArticles } from './small-words';
 
-const LATER_READ = 5;
-const LONGEST_TOPIC = 12;
-const A_PLAN =
-  /\b(?:will(?! only)|won['’]t be|m(?:ay|ight) have to|now|died|(?:is|are|am|be|we['’]re|they['’]re) (?:\w+ing|in$|off|away|on|due|cancell?ed|closed|in hospital)|(?:has|have) (?:a|an|been|moved|left)|next (?:week|term|month|year)|tomorrow|(?:on|this|next) \w+day|in (?:january|february|march|april|may|june|july|september|october|november|december))\b/i;
-const WHAT_IT_IS_LIKE =
-  /^(?:It (?:goes|gets|smells|echoes|can (?:be|get)|is (?:very |quite )?(?:dark|loud|noisy|busy|crowded|cold|hot))|There (?:might|may|are|is)|People|Our (?:school|class)|The (?!\w+ (?:has|had|is|was)\b)\w+ \w+s)\b(?!.*\b(?:I|me|my)\b)/;
-const NAMES_A_TOPIC = /^\w{3,}ing\b(?!.{0,30} (?:is|are|will)\b)/;
-const AN_OPINION = /,? which (?:makes|s?he|is (?:hard|confusing))\b.*/i;
-const FOR_THE_WRITER =
-  /\b(?:(?<!in )needs?|wants?|finds?|should|must|(?:how|what) to|teach|thinks?|asks|sorry(?! for)|(?:we|I) (?:don['’]t|do not) know|(?:has|have) never|(?:will|won['’]t) (?:not )?(?:do|go|stop|let|listen|try|join|wear|use|take|eat\b|sit|come)(?<=not \w+|n['’]t \w+)|keeps|tends)\b|^I\b/i;
+const SENTENCES_READ = 8;
+const CLAUSES_READ = 4;
+const SURE_FACT = 0.3;
+const SURE_REQUEST = 0.5;
+const LONGEST_TOPIC = 15;
+const WHO_THE_PUPIL_IS =
+  / (?:for|with) (?:an? |my )?(?:autistic|y(?:ear ?)?\d+|\d+[- ]?(?:year|yo|th))\b.*|\s?\([^)]{0,40}\)| aged \d+| for an? (?:\w+ ){1,4}who\b.*|, (?:y(?:r|ear)? ?|aged? )\d+(?=,|$)/i;
+const NEW_CLAUSE =
+  /(,? (?:and|but|so|because|which|(?<!know |yet |sure |decided )who(?! s?he)) (?=(?:s?he|they|we|I|it|there|one of|last (?:time|year)|what|is|has|gets|keeps|makes|does|won|can|will|finds|hates|wants|needs|thinks|worr\w+|scared|(?:\w+ )?\w+ (?:has|have|is|needs|gets|finds|wants|keeps|asked))\b)|, (?=\S+ \S|\w+(?:ed|ic|ous)\b)| [-–] |: )/;
+const TO_THE_WRITER =
+  /\b(?:script|story|(?:has|have|m[aou]m|dad|parents?) asked (?:if|for one|me|us|could)|(?:needs?|want) it to)\b/i;
+const WHAT_IS_PLANNED =
+  /^s?he(?:['’]ll| will| may| might| starts| leaves| moves| goes| has (?:an?|to|been|his|her)|(?:['’]s| is) (?:\w+ing|an?|on|in|with|due|back|off))\b/i;
+const WANTS_TO_KNOW = /\bneeds? to (?:know|understand)\b/i;
+export const STILL_TO_COME = pattern(
+  String.raw`\b(?:next|tomorrow|soon|first time|${DAY}|in ${MONTH}|after (?:the )?(?:half|easter|christmas|summer|holidays|break)|in (?:a few|\w+) (?:days|weeks))\b`,
+);
 const SOMETHING_I_DO =
-  /^(?:going|moving|starting|visiting|returning|having(?! to)|giving|taking|staying|joining|coming) (?:up |back )?(?:to|a|an|the|my|part|secondary|high|middle|year)\b/i;
-const ABOUT_THE_PUPIL =
-  /\b(?:for|with) (?:an? |my )?(?:autistic|y(?:ear ?)?\d+|\d+[- ]?(?:year|yo|th))\b.*|\s?\((?:age|y|\d)[^)]{0,30}\)|(?<! to| into| in| of| starting),? y(?:r|ear)? ?\d+(?=,|$)/i;
+  /^(?:going|moving|starting|visiting|returning|having(?! to)|giving|taking|staying|joining|coming|making|sitting|meeting|getting|buying|doing|attending|riding|walking|flying|performing|singing|changing|leaving|catching|seeing) /i;
 
-export function openingOf(situation: string, voice: (sentence: string) => string): string[] {
-  const [first = '', ...later] = sentencesOf(withApostrophes(situation))
-    .slice(0, LATER_READ)
-    .flatMap((sentence) =>
-      withoutFullStop(oneLine(sentence).replace(ABOUT_THE_PUPIL, '').replace(AN_OPINION, '')).split(/; | [-–/] /),
-    )
-    .flatMap(keepable);
-  const isFit = (words: string) => isFitForScript(words) && !FOR_THE_WRITER.test(words);
-  const plan = (words: string) => {
-    const voiced =
-      hasFiniteVerb(words) && isFit(words) && !lacksItsSubject(words)
-        ? voice(words).replace(/(?<=(?:in|live|stay) with )them\b/, 'us')
-        : '';
-    const sentence = asSentence(voiced);
-    if (NAMES_A_TOPIC.test(words)) return [];
-    const line = sentence?.isComplete ? sentence.words : voiced.split(', ')[0]!;
-    return hasFiniteVerb(line) && (A_PLAN.test(line) || WHAT_IT_IS_LIKE.test(line)) ? [line] : [];
-  };
-  const [topic = '', ...asides] = first.split(/,(?: and)? (?![^(]{0,80}\))/);
-  const isTopic =
-    !hasFiniteVerb(topic) ||
-    (/^\w{3,}ing (?:to|a|an|the|his|her|in|on|up|with|for)\b/i.test(topic) && !/\b(?:is|are|was)\b/.test(topic));
-  if (!isTopic) return [isFit(first) ? first : topic, ...later.slice(0, LATER_READ)].flatMap(plan);
-  const phrase = asNote(voice(topic));
-  const line = SOMETHING_I_DO.test(phrase)
-    ? `I will be ${phrase}`
-    : `This is about ${lacksArticle(phrase.replace(/ \w+ing$/, '')) ? 'the ' : ''}${phrase}`;
-  const { length } = wordsOf(topic);
-  const namesIt = isFit(topic) && length > 1 && length <= LONGEST_TOPIC && !/^I /.test(asSentence(topic)?.words ?? '');
-  return [...(namesIt ? [line] : []), ...[...asides, ...later].slice(0, LATER_READ).flatMap(plan)];
+export interface Account {
+  /** What is going to happen, in the order typed. */
+  plans: Said[];
+  /** Everything else. */
+  asides: Said[];
+}
+
+interface Clause extends Said {
+  /** The words that joined it to the clause before. */
+  joint: string;
+}
+
+function clausesIn(kit: Kit, sentence: string): Promise<Clause[]> {
+  const parts = sentence.replace(WHO_THE_PUPIL_IS, '').split(NEW_CLAUSE);
+  const read = [...parts.slice(0, 2 * CLAUSES_READ), parts.slice(2 * CLAUSES_READ).join('')];
+  const clauses = read.flatMap((words, at) => (at % 2 === 0 && words ? { words, joint: read[at - 1] ?? '' } : []));
+  return Promise.all(clauses.map(async ({ words, joint }) => ({ ...(await withRole(kit, words)), joint })));
+}
+
+/** The opening words are nearly always the subject, so less is asked of them. */
+function isAPlan(clause: Clause, isOpening: boolean): boolean {
+  const least = isOpening ? (isClause(clause.words) ? 0 : -SURE_FACT) : SURE_FACT;
+  const isFact = factLead(clause) >= least || (isAboutOthers(clause) && /\bwill\b/.test(clause.words));
+  // What a pupil does or gets as a rule is background. Only what is going to happen to them is a plan.
+  const isBackground =
+    /^s?he\b/i.test(clause.words) && !WHAT_IS_PLANNED.test(clause.words) && clause.chance('theirs') < SURE_REQUEST;
+  return isFact && !isBackground && isFitForScript(clause.words) && !TO_THE_WRITER.test(clause.words);
+}
+
+const asksForWording = ({ words, chance }: Said) =>
+  isLeftOut(words) || (chance('request') >= SURE_REQUEST && !WANTS_TO_KNOW.test(words));
+
+/** A sentence is a plan as far as its first clause that is not one, since what follows may lean on that clause. */
+export async function readAccount(kit: Kit, situation: string): Promise<Account> {
+  const account: Account = { plans: [], asides: [] };
+  for (const [index, sentence] of typedSentences(situation).slice(0, SENTENCES_READ).entries()) {
+    const clauses = await clausesIn(kit, sentence);
+    const end = [...clauses, undefined].findIndex((clause, at) => !clause || !isAPlan(clause, index + at === 0));
+    for (const clause of clauses.slice(0, end)) {
+      const leansBack =
+        /because|which|who/.test(clause.joint) || (/and|but/.test(clause.joint) && lacksItsSubject(clause.words));
+      const before = leansBack ? account.plans.pop() : undefined;
+      account.plans.push(before ? { ...before, words: before.words + clause.joint + clause.words } : clause);
+    }
+    // In "the lights go off, which scares her", the plan is the worry too.
+    const asides = clauses.slice(end > 0 && clauses[end]?.joint.includes('which') ? end - 1 : end);
+    account.asides.push(
+      ...asides.map((aside, at) => ({ ...aside, isAskedFor: asides.slice(0, at + 1).some(asksForWording) })),
+    );
+  }
+  return account;
+}
+
+/** The words that name the subject, such as "trip to the zoo", as the script's first line. */
+function asTopic(topic: string, { inOrder, aboutAnother }: Situation): string | undefined {
+  const phrase = inSentence(topic);
+  const isAhead = inOrder || STILL_TO_COME.test(topic);
+  if (wordCount(topic) > LONGEST_TOPIC || /^(?:when|what|how|why|if)\b|\be\.g\b/i.test(topic)) return undefined;
+  if (SOMETHING_I_DO.test(topic)) return `${isAhead && !aboutAnother ? 'I will be' : 'This is about'} ${phrase}`;
+  if (/^first (?:time|day|ever)\b/i.test(topic)) return `It will be my ${phrase}`;
+  if (/^\w{2,}ing (?:the|an?|his|her|to|for|with)\b/i.test(topic) && !/^(?:meeting|training|outing)/i.test(topic))
+    return `This is about ${phrase}`;
+  if (isOrder(topic) || lacksItsSubject(topic)) return undefined;
+  const dated =
+    STILL_TO_COME.test(topic) || /\w (?:coming|visiting|starting|leaving|moving|due)\b/.test(topic)
+      ? asSentence(topic)
+      : undefined;
+  if (dated && !/^I will be/.test(dated)) return dated;
+  if (!isThing(topic)) return undefined;
+  const article = /^first /i.test(phrase) ? 'my ' : lacksArticle(phrase.replace(/ \w+ing$/, '')) ? 'the ' : '';
+  return `${inOrder ? 'I am getting ready for' : 'This is about'} ${article}${phrase}`;
+}
+
+/** After the first plan, less than a sentence is told only if it says where, when or how. */
+export function asOpening({ words }: Said, isFirst: boolean, situation: Situation): string | undefined {
+  const note = withArticles(spelledOut(words.replace(/^(?:and|but|so) /i, '')));
+  if (isClause(note) && !/^(?:when|what|how|why|if|which)\b/i.test(note) && !SOMETHING_I_DO.test(note))
+    return asSentence(note);
+  if (isFirst) return asTopic(note, situation);
+  const saysHow = situation.inOrder && /^(?:on|in|at|by|with|going|travelling|next|\w+ (?:nights?|days))\b/i.test(note);
+  return saysHow || /^(?:don['’]t know|not sure)/i.test(note) ? asSentence(note) : undefined;
 }

@@ -1,167 +1,328 @@
-// Notes as sentences, where only one sentence can be meant. Any other note is left for the model, or shown as a note.
-import { hasFiniteVerb, isEverydayVerb, isNounPhrase, plainVerb } from '../../account/grammar';
-import { capitalise, uncapitalise } from '../../text/words';
-import { CLOCK, DATE, DAY, MONTH, pattern, spelledOut } from './shorthand';
+// One note as a whole sentence, where only one sentence can be meant.
+import nlp from 'compromise';
+import { withArticle } from '../../account/articles';
+import { isEverydayVerb, plainVerb } from '../../account/grammar';
+import { capitalise, uncapitalise, wordCount, wordSet } from '../../text/words';
+import { asSubject, inSentence, isClause, isOrder, isPerson, lacksItsSubject, verbPlace } from './clause';
+import { articleOf, FAMILY_NAME, isName, isNoun, isPlural, PLACES, takesNoArticle } from './nouns';
+import { CLOCK, DATE, DAY, MONTH, pattern } from './shorthand';
+import { AUXILIARIES, DETERMINERS, keyOf, PREPOSITIONS, PRONOUNS } from './small-words';
 
-const WHEN = String.raw`(?:tomorrow|today|sometime|next (?!to|door)\w+|this (?:week|term|morning|afternoon|${DAY})|every (?:other )?(?:${DAY}|day|week|morning|afternoon))`;
-const JOINT = String.raw`(?:in|at|on|with|by|for|after|before|during|outside|inside|from|until|near|next to|to|and|or|about|around|all day)`;
-/** Things and people that take "the", as the subject of a note. */
-const COUNTED = String.raw`(?:(?:first|last|new|fire|whole|school|main|head|supply|cover|swimming|quiet|lunch|class|form|usual|bus|changing) ){0,2}(?:alarm|bell|visit|visitor|class|coach|bus|van|minibus|taxi|train|trip|journey|pool|hall|gym|room|test|exam|teacher|tutor|nurse|dentist|doctor|lesson|party|appointment|photographer|invigilator|secretary|chair|machine|camera|timer|priest|needle|injection|flight|funeral|drill|classroom|house|garden|performance|instructor|driver|audience|baby|session|meeting|cage|dog|timetable|office|library|door|gate|music|water|guide|leader|principal|sub|disco|concert|club|ceremony|film|TA|aide|siren|costume|gown)`;
-const SUBJECT = String.raw`(?:I|we|you|s?he|they|it|there|this|that|every(?:one|body)|no(?:body| one)|some(?:one|body)|not every\w+|the|an?|his|her|my|our|their|M(?:rs?|s|iss|x|me)|Dr|m[uoa]m|dad|gran\w*|nana?|aunt\w*|uncle|(?:\w+ ){1,2}M(?:rs?|s))`;
-const AUXILIARY = String.raw`(?:is|are|was|were|will|has|have|can|may|might|would|do|does)(?:n['’]t)?`;
+const WHEN = String.raw`(?:tomorrow|today|tonight|some ?time\b|next (?:week|term|month|year|${DAY})|this (?:week|term|morning|afternoon|${DAY})|(?:every|each) (?:other |second )?(?:${DAY}|day|week|morning|afternoon|term|month|year)|(?:once|twice|\w+ times) an? (?:day|week|term|month|year)|first thing|all (?:day|week|morning|afternoon))`;
+const AMOUNT = String.raw`(?:(?:about|around|up to|under|over|roughly|only|less than) )?(?:\d[\d.]*(?: to \d+)?|an?|a few|a couple of|one|two|three|four|five|six|ten|twenty|half an) (?:whole |full |school )?(?:second|minute|hour|day|night|week|month|term)s?(?: and a half| \d+ (?:minutes|nights?))?`;
 const DURATION = pattern(
-  String.raw`^(usually )?((?:about |around |up to )?(?:\d[\d.]*|an?|one|two|three|four|five|half an) ?(?:minute|hour|day|night|week|month)s?(?: \d+ (?:minutes|nights?))?)(?: long)?$`,
+  String.raw`^(usually )?(?:for )?(${AMOUNT})(?: long| max| in total| or so|ish)?( each(?: way| time)?)?$`,
 );
+const A_TIME = pattern(String.raw`(?:(?:on|at|from|in|by) )?(?:${DATE}|${CLOCK}|${WHEN}|(?<=in )${MONTH}\b|period \d)`);
+const OPENS_WITH_TIME = pattern(String.raw`^(?:usually |probably |only )?${A_TIME.source}`);
+const ENDS_WITH_TIME = pattern(String.raw`^(.{2,60}?) (${A_TIME.source}.*)`);
+const ENDS_WITH_LENGTH = pattern(String.raw`^(\w+(?: (?!for|in|after|every|about|around)\w+)?) (${AMOUNT})$`);
+const STATES = wordSet(`
+  tied recorded filmed due compulsory optional allowed provided available required needed welcome open closed shut locked free full empty fine ok
+  okay loud noisy quiet quieter busy crowded dark dim bright hot cold warm wet muddy slippery echoey heavy tight deep
+  shallow big small long short quick slow different unchanged unknown untimed timed confirmed decided chosen known
+  appointed hired announced unannounced cancelled canceled covered banned supervised included collected handed kept
+  stored served called picked marked seated broken ready likely possible private present away absent nearby online
+  indoors outdoors outside inside upstairs downstairs early late far safe booked mixed shared dimmed checked taken given
+`);
+const DEGREE = /^(?:not|still|also|all|very|quite|really|a|bit|usually|often|sometimes|always|yet|too|pretty|fully)$/;
 const A_CHOICE =
-  /^(?:can(?! (?:be|get (?:a bit |quite |very )?\w+$|take \d|hurt|sting)\b)|(?:do|does)(?:n['’]t| not) (?:have|need) to|ha(?:s|ve) to|needs? to) /i;
+  /^(?:can(?:not|['’]t)?(?! (?:be|get (?:a bit |quite |very )?\w+$|take \d|hurt|sting)\b)|(?:do|does)(?:n['’]t| not) (?:have|need) to|ha(?:s|ve) to|needs? to|must|should|may (?:use|bring|wear|sit|leave|take|have to)|might have to) /i;
 const SAID_OF_AN_EVENT =
-  /^(?:takes (?:about|place|around|half|an? (?:hour|few|minute|while)|\d+)|lasts|starts|begins|ends|finishes|happens|costs|(?:goes|gets|can (?:be|get)) (?:a bit |very |quite )?(?:dark|dim|loud|noisy|busy|crowded|bumpy|muddy|hot|cold)|(?:might|may|could) (?:not )?(?:happen|rain|tickle|sting|bleed|change$))\b/i;
-const A_PLAIN_ORDER =
-  /^(?:bring|wear|choose|sit|put|wait|tell|ask|go|meet|line up|say|eat|stay|arrive|follow|listen|hand in|(?:use|get|take|press)(?= (?:an?|the|his|her|my) )) \w/i;
-const OPENS_WITH_A_SUBJECT = pattern(
-  String.raw`^(?:(?:then|first|sometimes|usually|afterwards),? )?${SUBJECT}\b|^(?:\w+ ){0,2}(?:\w+[^s\W]s|people|children|staff|lunch|dinner|break|recess) (?:${AUXILIARY}|stay|get|go|come|walk|sit|wear|watch|help)\b|^(?:if|when|after|before|on|at|in|below)\b.* (?:I|we|s?he|they|it|there) `,
-);
-const CARRIES_ON = pattern(
-  String.raw`^(?:${JOINT}|but|so|which|because|including|like|not|then|I|we|s?he|they|it|the)\b`,
-);
-const OPENS_WITH_NAME = pattern(
-  String.raw`^(?:(?!\w+ing |New |First |Class |School )[A-Z]\w+[ -][A-Z\d]|(?:M(?:rs?|s|iss)|Dr|M[uoa]m|Dad|Christmas|Easter|Diwali|Eid|Halloween|Valentine|Lego|Minecraft|Google|English|French|Spanish|\w+day)\b)`,
-  '',
-);
-
-export const asNote = (typed: string): string => {
-  const note = spelledOut(typed);
-  return OPENS_WITH_NAME.test(note) ? note : uncapitalise(note);
-};
-
-/** "Leaves on Monday" has a verb, but does not say whose. */
-export function lacksItsSubject(note: string): boolean {
-  const word = note.split(' ')[0]!;
-  return (
-    /^(?:has|gets|needs|keeps|knows|goes|comes|sits|stays|brings|wears|meets|eats|leaves|arrives|chooses|waits|takes|uses|lives|will|won['’]t|doesn['’]t|does not) (?!(?:are|will)\b)/i.test(
-      note,
-    ) ||
-    (plainVerb(word) !== word && isEverydayVerb(plainVerb(word)) && /^\w+ (?:an?|the|his|her|my|it|them)\b/i.test(note))
-  );
-}
+  /^(?:usually |only |sometimes )?(?:takes (?:about|place|around|half|up to|an? (?:hour|few|minute|while)|\d+)|lasts|starts|begins|ends|finishes|happens|costs|runs (?:for|from|until)|depends|involves|includes|stings|sounds|smells|echoes|(?:goes|gets|can (?:be|get)) (?:a bit |very |quite )?(?:dark|dim|loud|noisy|busy|crowded|bumpy|muddy|hot|cold|quiet)\b|(?:might|may|could|can) (?:not )?(?:happen|rain|tickle|sting|hurt|bleed|change|take|last|run|be(?! (?:an?|some|lots)\b| \w+s$)))/i;
+const A_SCHOOL = /^\p{Lu}.* (?:Academy|School|College|High|Middle|Intermediate|Primary|Elementary|Grammar|Secondary)$/u;
+const LONGEST_NAME = 5;
 
 type Rule = readonly [test: RegExp, write: (note: string) => string];
 
-const timed = (time: string) =>
-  pattern(
-    String.raw`^${time}(?: (?:mornings?|afternoons?|evening|night|${DATE}))?(?:$| (?!at ${CLOCK} (?!${JOINT}))${JOINT}\b)`,
-  );
+const withItsPreposition = (time: string) =>
+  time
+    .replace(pattern(`^(?=(?:${DATE}|\\d{1,2}\\w\\w) to )`), 'from ')
+    .replace(pattern(`^(usually |probably |only )?(?=${DATE})`), '$1on ')
+    .replace(pattern(`^(?=${CLOCK})`), 'at ')
+    .replace(/^(?=period \d)/i, 'in ');
 
-/** For notes that say when, how long or what is allowed. They mean the same wherever they stand. */
-const SELF_CONTAINED: readonly Rule[] = [
+/** For notes with no subject, whose first words say what kind they are. */
+const SET_FORMS: readonly Rule[] = [
   [
     DURATION,
     (note) =>
       uncapitalise(note)
-        .replace(DURATION, `It $1${/minute|hour/.test(note) ? 'takes' : 'lasts'} $2`)
+        .replace(DURATION, `It $1${/second|minute|hour/.test(note) ? 'takes' : 'lasts'} $2$3`)
         .replace(/(?<=days|hours?) (?=\d)/, ' and '),
   ],
+  [pattern(`^${AMOUNT} (?:on|by|in|each way)\\b`), (note) => `It is ${uncapitalise(note)}`],
   [A_CHOICE, (note) => `I ${uncapitalise(note.replace(/^\S+/, plainVerb))}`],
-  [/^allowed to /i, (note) => `I am ${uncapitalise(note)}`],
-  [/^(?:don['’]t|do not) know\b/i, (note) => `We ${uncapitalise(note)}`],
-  [/^not sure\b/i, (note) => `We are ${uncapitalise(note)}`],
-  [/^same \w+(?: \w+| and \w+)?$/i, (note) => `I will have the ${uncapitalise(note)}`],
+  [/^(?:not )?allowed /i, (note) => `I am ${uncapitalise(note)}`],
+  [/^(?:don['’]t|do not|won['’]t) (?:yet )?know\b/i, (note) => `We ${uncapitalise(note)}`],
+  [/^(?:not sure|unsure|not told)\b/i, (note) => `We are ${uncapitalise(note)}`],
   [
-    pattern(
-      String.raw`^${COUNTED} (?:${AUXILIARY}|(?:leave|take|start|end|last|ring|sound|come|goe|get|stay|use|wear|know|open|close|visit|sit|walk|check|look|ask|help|meet|arrive|announce|tell|show|give|live)s) (?!of\b)`,
-    ),
-    (note) => `The ${uncapitalise(note)}`,
+    /^no (?:need|idea)\b/i,
+    (note) => note.replace(/^no need/i, 'There is no need').replace(/^no idea/i, 'We do not know'),
   ],
-];
-
-/** After a comma, these could be about whatever came before. */
-const AT_THE_START: readonly Rule[] = [
-  [SAID_OF_AN_EVENT, (note) => `It ${uncapitalise(note).replace(pattern(`^\\w+ (?=${DATE})`), '$&on ')}`],
-  [/^(?:might|may|will|could) be (?:an? |some |lots |\w+s$)/i, (note) => `There ${uncapitalise(note)}`],
-  [pattern(`^${DAY} to `), (note) => `It is from ${note}`],
-  [timed(DATE), (note) => `It is on ${note}`],
-  [timed(CLOCK), (note) => `It is at ${note}`],
-  [pattern(`^${MONTH}$`), (note) => `It is in ${capitalise(note)}`],
-  [timed(`(?:sometime )?${WHEN}`), (note) => `It is ${uncapitalise(note)}`],
-  [/^(?:in|at) the (?:\w+ )?\w+(?:$| with M)/i, (note) => `It is ${uncapitalise(note)}`],
-  [/^(?:M(?:rs?|s|iss)|Dr)\.? \w+$/, (note) => `${note} will be there`],
-  [timed(`(?:from|starting) ${DATE}(?! to)`), (note) => note.replace(/^\w+/, 'It starts on')],
+  [/^same (?:as|every|each)\b/i, (note) => `It is the ${uncapitalise(note)}`],
+  [/^(?:same|own) /i, (note) => `I will have ${/^own/i.test(note) ? 'my' : 'the'} ${uncapitalise(note)}`],
+  [SAID_OF_AN_EVENT, (note) => `It ${uncapitalise(note).replace(/(?<=^\w+ ).*/, withItsPreposition)}`],
   [
-    /^(?:very|quite|really|a bit) (?:loud|noisy|busy|crowded|dark|bright|hot|cold|echoey)$/i,
+    pattern(`^(?:start|starting|finish|finishing|end|ending|from(?! .* to )) (?:${A_TIME.source}|after |at \\d)`),
+    (note) =>
+      note.replace(
+        /^(\w+) (.*)/,
+        (_, verb: string, time: string) => `It ${/^s|^fr/i.test(verb) ? 'starts' : 'ends'} ${withItsPreposition(time)}`,
+      ),
+  ],
+  [/^(?:might|may|will|could) be /i, (note) => `There ${uncapitalise(note)}`],
+  [/^(?:mornings?|afternoons?|half days?) only\b/i, (note) => `It will be ${uncapitalise(note)}`],
+  [pattern(`^${MONTH}$`), (note) => `It is in ${capitalise(note)}`],
+  [/^(?:straight |just )?(?:after|before|during|from \d|until)\b/i, (note) => `It is ${uncapitalise(note)}`],
+  [/^packed lunch(?:$| (?:back|at|in|on) )/i, (note) => `I will have a ${uncapitalise(note)}`],
+  [/^not (?:his|her|their|my|anyone['’]s) fault$|^not an? |^not for /i, (note) => `It is ${uncapitalise(note)}`],
+  [/^(?:about )?\d+ (?:in|to|per) (?!\d)/i, (note) => `There are ${uncapitalise(note).replace(/\d+/, '$& people')}`],
+  [
+    /^(?:seat|lane|locker|peg|table|bus|group|cabin) (?:number )?[A-Z]?\d+$/i,
+    (note) => `My ${uncapitalise(note).replace(/ (?=\S+$)/, ' is ')}`,
+  ],
+  [
+    /^(?:back|front|end of (?:the |a )?) ?row\b/i,
+    (note) => `I will be ${/^end/i.test(note) ? 'at' : 'in'} the ${uncapitalise(note)}`,
+  ],
+  [/^[£$€]\d[\d.]*(?: each| entry| (?:on|at) the door)?$/, (note) => `It costs ${note}`],
+  [/^(?:about )?\d[\d.]* ?(?:km|m|miles?|metres|meters)$/i, (note) => `It is ${uncapitalise(note)}`],
+  [
+    /^(?:announced|held|done|given out|run|led|chosen|picked|decided) (?:in|on|at|by|every) /i,
     (note) => `It is ${uncapitalise(note)}`,
   ],
   [
-    pattern(`^(?:bus|coach|train|taxi|van) (?:at )?${CLOCK}$`),
-    (note) => uncapitalise(note).replace(/^(\w+) (?:at )?/, 'The $1 is at '),
+    /^no (?:\w+ ){1,3}(?:allowed|needed|required|given)\b/i,
+    (note) => note.replace(/(\w+) (?=allowed|needed|required|given)/, (_, noun: string) => `${noun} ${be([noun])} `),
+  ],
+  [/^(?:ground|first|second|third|top) floor$/i, (note) => `It is on the ${uncapitalise(note)}`],
+  [
+    /^(?:in )?(?:pairs|(?:small )?groups(?: of \w+)?)$/i,
+    (note) => `We will be in ${uncapitalise(note).replace(/^in /, '')}`,
+  ],
+  [/^then (?:out|back|in|on|over|up|down) /i, (note) => note.replace(/^then/i, 'Then we go')],
+  [/^(?:top|bottom|middle|end) (?:locker|bunk|peg)$/i, (note) => `I will have ${asThing(note)}`],
+  [/^\d+ minute \w+ each$/i, (note) => `We have a ${note}`],
+  [/^room [A-Z]?\d+$/i, (note) => `It is in ${note}`],
+  [
+    /^(?:(?:own|home|old|normal|warm) clothes|(?:full |school |normal )?uniform|PE kit)$/i,
+    (note) => `We wear ${uncapitalise(note).replace(/^own/, 'our own')}`,
+  ],
+  [/^(?:need|needs) (?!(?:to|it|them)\b)/i, (note) => `I need ${asThing(note.replace(/^\w+ /, ''))}`],
+  [
+    /^(?!no |bring |wear |use|show|has |get|take|scan|swipe)(?:[\w%-]+ ){1,2}(?:pass|pencil case|bottle|extra time|rest breaks)$/i,
+    (note) => `I will have ${asThing(note)}`,
   ],
   [
-    /^(?:new \w+|sub|date|time|teacher|venue|room) not (?:yet )?(?:\w+ed|chosen|known)(?: yet)?$/i,
-    (note) => `The ${uncapitalise(note).replace(' not ', /[^s]s not /.test(note) ? ' are not ' : ' is not ')}`,
+    /^(?:with|on stage|in (?:M\w+\.? \w+['’]s|an?|the \w+) (?:group|team))\b/i,
+    (note) => `I will be ${uncapitalise(note)}`,
   ],
-  [/^(?:\w+ ){1,4}staying the same$/i, (note) => note.replace(/(?:is |are )?staying/, 'will stay')],
-  [/^packed lunch(?:$| (?:back|at|in|on) )/i, (note) => `I will have a ${uncapitalise(note)}`],
   [
-    /^(?:M(?:rs?|s|iss)\.? \w+|m[uoa]m|dad) (?:still )?(?:in|on|at|t?here)\b/i,
-    (note) => note.replace(/ (still )?(?=(?:in|on|at|t?here)\b)/, ' will $1be '),
+    /^(?:going )?by (?:coach|bus|minibus|train|taxi|car|ferry)\b/i,
+    (note) => `We go ${uncapitalise(note).replace(/^going /, '')}`,
   ],
-  [/^not (?:his|her|their|my) fault$/i, (note) => `It is ${uncapitalise(note)}`],
-  [/^(?:no|lots of) (?!need|idea|one)\w+(?: \w+(?<!ed))?$/i, (note) => `There will be ${uncapitalise(note)}`],
 ];
 
-const applied = (rules: readonly Rule[], note: string) => rules.find(([test]) => test.test(note))?.[1](note);
+const isState = (words: readonly string[]) => {
+  const [state, next] = words.map(keyOf).filter((word) => !DEGREE.test(word));
+  return (
+    STATES.has(state ?? '') &&
+    (!next || PREPOSITIONS.has(next) || /^(?:and|but|if|when|back|the|week|\d.*)$/.test(next))
+  );
+};
 
-const SURELY_A_CLAUSE =
-  /\b(?:would|(?:I|we|they|s?he) \w+)\b|^(?:M(?:rs?|s|iss)\.? \w+|(?:not )?every(?:one|body)) [a-z]+[^s'’]s\b/i;
+const be = (subject: readonly string[]) => {
+  const end = subject.findIndex((word) => PREPOSITIONS.has(word));
+  return subject.includes('and') || isPlural(subject.at(end < 0 ? -1 : end - 1)!) ? 'are' : 'is';
+};
 
-export function hasItsVerb(note: string): boolean {
-  const [first = ''] = note.split(', ');
-  return SURELY_A_CLAUSE.test(first) || hasFiniteVerb(first);
-}
-
-/** Only plurals, since a lone noun may be a name or want any article. */
-export function namesThings(note: string): boolean {
-  const things = note.split(pattern(` (?:${JOINT}|every)\\b`))[0]!.replace(/^\d+ /, '');
-  return !note.includes(',') && /^(?!\w+ing )[a-z ]+[^su]s$/i.test(things) && isNounPhrase(things);
-}
-
-const isWhole = (note: string) =>
-  (OPENS_WITH_A_SUBJECT.test(note) && (SURELY_A_CLAUSE.test(note) || hasFiniteVerb(note))) ||
-  /^\p{Lu}\p{Ll}+ (?:died|was)\b/u.test(note);
-
-export const standsAlone = (typed: string): boolean =>
-  isWhole(typed) || applied(SELF_CONTAINED, spelledOut(typed)) !== undefined;
-
-function withItsSubject(note: string, who: string): string | undefined {
-  if (pattern(String.raw`^back (?:${JOINT}|home|${DATE}|${WHEN})\b`).test(note))
-    return `${who} will be ${uncapitalise(note).replace(pattern(`^back (?=${DATE})`), 'back on ')}`;
-  if (lacksItsSubject(note))
-    return `${who} ${uncapitalise(/^(?:I|They)$/.test(who) ? note.replace(/^\S+/, plainVerb) : note)}`;
-  return A_PLAIN_ORDER.test(note) && !/^\w+ (?:\w+ )?(?:is|are|will)\b/.test(note)
-    ? `I ${uncapitalise(note)}`
+/** The verb that a note such as "hats compulsory" or "lights off" leaves out at this place. */
+function verbBefore(subject: readonly string[], rest: readonly string[]): string | undefined {
+  const [head, said] = [keyOf(subject.at(-1)), rest.join(' ')];
+  if (DETERMINERS.has(head) || PREPOSITIONS.has(head) || DEGREE.test(head) || /^(?:and|or|then|\d+)$/.test(head))
+    return undefined;
+  const isTooFar = subject.some((word) => PREPOSITIONS.has(word));
+  if (
+    /^(?:off|on|out|down|up|away|under)(?:$| (?:at|in|by|for|before|after|during|and|\d))/.test(said) &&
+    !isTooFar &&
+    !isPerson(subject)
+  ) {
+    const verb = /^off/.test(said) && !/^(?:lights?|music|phones?|power)$/.test(head) ? 'come' : 'go';
+    return be(subject) === 'are' ? verb : `${verb}${verb === 'go' ? 'es' : 's'}`;
+  }
+  if (/^(?:still |all )?(?:the )?same(?: as .*)?$/.test(said))
+    return `${be(subject)}${/^same/.test(said) ? ' the' : ''}`;
+  if (/^(?:as (?:normal|usual)$|to be (?:confirmed|decided)|not (?:yet )?\w+ed\b)/.test(said)) return be(subject);
+  if (/^(?:still|now) \p{Lu}/u.test(said) || (isPerson(subject) && /^M(?:rs?|s|iss)\.? \S+$/.test(said)))
+    return be(subject);
+  if (isState(rest) && !isTooFar && !/^called/.test(said) && !STATES.has(head)) return be(subject);
+  const isSomeone =
+    (isPerson(subject) || FAMILY_NAME.test(subject[0]!)) &&
+    !isTooFar &&
+    !/['’]s$/.test(subject[0]!) &&
+    !/^(?:class|school|dog|baby)$/.test(head) &&
+    !/^(?:no|lots|\d+)$/i.test(subject[0]!);
+  return isSomeone && /^(?:still |not |also )?(?:\w{2,}ing\b|(?:in|on|at|with|t?here)\b)/.test(said)
+    ? 'will be'
     : undefined;
 }
 
-export interface Sentence {
-  /** Without its full stop. */
-  words: string;
-  /** False when more notes trail after a comma. */
-  isComplete: boolean;
+function withItsVerb(note: string): string | undefined {
+  const words = note.split(' ');
+  if (/^no /i.test(note) || words.some((word) => AUXILIARIES.has(keyOf(word)) && word !== 'be' && word !== 'May'))
+    return undefined;
+  for (let at = 1; at < Math.min(words.length, LONGEST_NAME + 1); at++) {
+    const [subject, rest] = [words.slice(0, at), words.slice(at)];
+    const verb = verbBefore(subject, rest);
+    if (verb)
+      return `${asSubject(subject.join(' '))} ${verb} ${rest.join(' ')}`
+        .replace(/will be (still|not|also)/, 'will $1 be')
+        .replace(pattern(`(?<= out| off) (?=${CLOCK}|\\d+$)`), ' at ');
+  }
+  const [, lasting, length] = ENDS_WITH_LENGTH.exec(note) ?? [];
+  if (lasting && isThing(lasting)) return `${asSubject(lasting)} ${be(lasting.split(' '))} ${length} long`;
+  const [, thing = '', time = ''] = ENDS_WITH_TIME.exec(note) ?? [];
+  const subject = thing.split(' ');
+  if (
+    !thing ||
+    !isThing(thing) ||
+    /^(?:every|each|once|twice|all)/.test(time) ||
+    /^(?:\d+|one|two|three|four) /i.test(thing)
+  )
+    return undefined;
+  if (/\b(?:teacher|sub|substitute|reliever|visitor)$/i.test(thing))
+    return `There will be ${asThing(thing)} ${withItsPreposition(time)}`;
+  if (subject.length === 1 && FAMILY_NAME.test(thing))
+    return `I will be ${/['’]s$/.test(thing) ? 'at' : 'with'} ${capitalise(thing)} ${withItsPreposition(time)}`;
+  return `${asSubject(thing)} ${be(subject)} ${withItsPreposition(time)}`;
 }
 
-/** `who` does whatever a note gives no subject for. */
-export function asSentence(typed: string, who = 'I'): Sentence | undefined {
-  const note = spelledOut(typed);
-  const [first = '', ...rest] = note.split(', ');
-  const opening =
-    applied(SELF_CONTAINED, first) ??
-    (isWhole(first) || (/^(?:if|when|after|before|on|at|in)\b/i.test(note) && isWhole(note)) ? first : undefined) ??
-    applied(AT_THE_START, first) ??
-    withItsSubject(first, who);
-  const isList = / (?:and|or) /.test(rest.at(-1) ?? '');
-  return opening === undefined
-    ? undefined
-    : {
-        words: capitalise([opening, ...rest].join(', ')),
-        isComplete: isList || rest.every((piece) => CARRIES_ON.test(piece)),
-      };
+const NOT_IN_A_NAME =
+  /^(?:still|now|then|each|off|all|but|so|maybe|mostly|mainly|usually|sometimes|often|just|very|only|as|e\.g|please)$/;
+
+/** In "lock turns left" and "library open", the name has ended and something is being said of it. */
+const saysSomething = (word: string, at: number, name: readonly string[]) =>
+  at > 0 &&
+  !DETERMINERS.has(name[at - 1]!) &&
+  !/^(?:and|or|\d+)$/.test(name[at - 1]!) &&
+  ((STATES.has(word) && !STATES.has(name[at - 1]!)) ||
+    (at < name.length - 1 &&
+      word !== plainVerb(word) &&
+      isEverydayVerb(plainVerb(word)) &&
+      !/^(?:and|or)$/.test(name[at + 1]!)));
+
+/** Names something, perhaps with where or when it is. Its last word before those has to be known as a noun. */
+export function isThing(note: string): boolean {
+  const words = note.replace(/ \(.*| (?:only|afterwards|after|sometimes|every \w+|an? (?:day|week))$/, '').split(' ');
+  const end = words.findIndex(
+    (word) => PREPOSITIONS.has(word) || /^(?:called|once|while|unless|that|which|who|where|not)$/.test(word),
+  );
+  const name = end < 0 ? words : words.slice(0, end);
+  const [keys, head = ''] = [name.map(keyOf), name.at(-1)];
+  const isNamed = /^\p{Lu}/u.test(head) && (name.length > 1 || /^\p{Lu}+s?$/u.test(head));
+  return (
+    (isNamed || isNoun(head) || /^\w{3,}ing$|^\w+-\w+$/.test(head)) &&
+    keys.filter((word) => !DETERMINERS.has(word) && !/^(?:and|or)$/.test(word)).length <= LONGEST_NAME &&
+    !keys.some(
+      (word, at) =>
+        PRONOUNS.has(word) ||
+        AUXILIARIES.has(word) ||
+        NOT_IN_A_NAME.test(word) ||
+        (at > 0 && /^(?:no|an?|the|if|when)$/.test(word) && !/^(?:and|or)$/.test(keys[at - 1]!)),
+    ) &&
+    !/^(?:announced|held|done|given|taken|run|led|chosen|picked|decided|kept|made)$|^\d+[a-z]{1,2}$(?<!st|nd|rd|th)/.test(
+      keys[0]!,
+    ) &&
+    !(name.length === 1 && !articleOf(head) && nlp(keys[0]!).has('#Adjective')) &&
+    !keys.some(saysSomething) &&
+    !/ (?:on|off|up|down|under|in|out)$/.test(note) &&
+    !/[:=?]/.test(note.replace(/\d:\d/g, ''))
+  );
 }
+
+export function asThing(note: string): string {
+  const [, name = '', rest = ''] =
+    /^(.*?)( (?:afterwards|called|if|when|every|each|until|only|not|once|sometimes)\b.*)?$/.exec(inSentence(note))!;
+  const head = name.split(' ').find((_, at, words) => !words[at + 1] || PREPOSITIONS.has(words[at + 1]!))!;
+  const isCounted = /^(?:about|around|several|many|four|five|six|ten|extra|other)\b/i.test(name);
+  return (
+    (isCounted || (takesNoArticle(head) && !/packed/.test(name)) ? name : withArticle(name)) +
+    rest.replace(/^ not /, ', not ')
+  );
+}
+
+function asPlace(note: string): string | undefined {
+  const words = note.split(' ');
+  if (A_SCHOOL.test(note)) return `The school is ${note}`;
+  const isNamed = words.length > 1 && words.every((word) => /^\p{Lu}/u.test(word));
+  if (/^St\.? \p{Lu}/u.test(note) || (isNamed && PLACES.has(keyOf(words.at(-1))))) return `It is at ${note}`;
+  if (/^\w+['’]s(?: house)?$/.test(note) && FAMILY_NAME.test(words[0]!)) return `I will be at ${note}`;
+  if (/^(?:hospital|clinic|leisure cent(?:re|er))$/i.test(note)) return `It is at the ${note.toLowerCase()}`;
+  const isVenue =
+    /^(?:the )?(?:medical|music|art|meeting|staff) room$|^(?:the )?(?:(?:main|school|sports|big|town|village|parish|local|leisure) )?(?:hall|gym|library|church|cafeteria|auditorium|cent(?:re|er))$/i;
+  return isVenue.test(note) ? `It is in the ${note.toLowerCase().replace(/^the /, '')}` : undefined;
+}
+
+function asWholeClause(note: string): string {
+  const words = note.split(' ');
+  const at = verbPlace(note);
+  const subject = words.slice(0, at).join(' ');
+  return `${/^(?:partner|buddy|carers?|(?:key|social) worker|peg|locker|seat|desk|kit|group)$/i.test(subject) ? `My ${subject.toLowerCase()}` : asSubject(subject)} ${words.slice(at).join(' ')}`;
+}
+
+function withItsSubject(note: string, who: string): string | undefined {
+  if (
+    pattern(String.raw`^(?:back|home) (?:in|at|on|by|for|after|before|to|about|around|home|${A_TIME.source})`).test(
+      note,
+    )
+  )
+    return `${who} will be ${uncapitalise(note).replace(/(?<=^\w+ ).*/, withItsPreposition)}`;
+  if (lacksItsSubject(note))
+    return `${who} ${uncapitalise(/^(?:I|They)$/.test(who) ? note.replace(/^((?:just|only|also|usually|still|sometimes) )?(\S+)/i, (_, adverb = '', verb: string) => adverb + plainVerb(verb)) : note)}`;
+  if (isOrder(note)) return uncapitalise(note).replace(/^(then )?/, '$1I ');
+  const isDoing =
+    /^(?:mostly |mainly )?\w{2,}ing (?:(?:an?|the|his|her|my|to|with|at|in|on|up|out|there|back|home)\b|(?<!(?:flash|chang|swimm|runn|danc|sleep|climb|boxing|hear)ing )(?!rooms|lessons|bags|times|shoes|sessions)\w+s\b)/i;
+  return isDoing.test(note) && !/^(?:morning|evening|nothing|something|everything|building|meeting)/i.test(note)
+    ? `${who} will be ${uncapitalise(note)}`
+    : undefined;
+}
+
+/** Undefined for a note that only names something, or that cannot be read. `who` does whatever has no subject. */
+export function asSentence(note: string, who = 'I'): string | undefined {
+  const words = note.split(' ');
+  const set =
+    isClause(note) && !A_CHOICE.test(note) && !/^(?:don|not sure|might|may |could)/i.test(note)
+      ? undefined
+      : SET_FORMS.find(([test]) => test.test(note));
+  if (set) return set[1](note);
+  if (isClause(note) && !isOrder(note) && !lacksItsSubject(note)) return asWholeClause(note);
+  const [, term, meaning] = /^([^=]{2,40}) ?= ?(.+)/.exec(note) ?? [];
+  if (term) return `${asSubject(term.trim())} means ${meaning}`;
+  const afterTime = note
+    .replace(pattern(`(?:${A_TIME.source}|mornings?|afternoons?|evening|night|and|,)`, 'gi'), '')
+    .trim();
+  const isOnlyTime =
+    !afterTime ||
+    PREPOSITIONS.has(keyOf(afterTime.split(' ')[0])) ||
+    /^(?:\d|only|usually|probably|the \d)/i.test(afterTime);
+  if ((OPENS_WITH_TIME.test(note) || /^\d\d?\w\w to /.test(note)) && isOnlyTime)
+    return `It is ${withItsPreposition(inSentence(note)).replace(/(?<= to \w+day) from/, ', from')}`;
+  const timeFirst = OPENS_WITH_TIME.test(note) && note.endsWith(afterTime) && !/^(?:in|by) /i.test(note);
+  const time = withItsPreposition(note.slice(0, -afterTime.length).trim());
+  const where = timeFirst
+    ? (asPlace(afterTime) ?? (/^(?:break|lunch|recess|assembly)(?:time)?$/.test(afterTime) && `It is at ${afterTime}`))
+    : undefined;
+  if (where) return where.replace(/^It is /, `It is ${time}, `);
+  if (timeFirst && wordCount(afterTime) <= 2 && isThing(afterTime))
+    return `${asSubject(afterTime)} ${be(afterTime.split(' '))} ${time}`;
+  if (/^(?:in|at|on|outside|inside|near|next to|by|for|to raise)\b/i.test(note) || isState(words))
+    return `It is ${uncapitalise(note)}`;
+  const isOnlySomeone = wordCount(note) <= 2 && /^(?:M(?:rs?|s|iss|x|me)|Dr|Whaea|Matua)\b/.test(note);
+  if (isOnlySomeone) return `${note} will be there`;
+  return withItsSubject(note, who) ?? asPlace(note) ?? withItsVerb(note);
+}
+
+/** A lone name could be a person, a pet or a place. */
+export const isOnlyAName = (note: string): boolean =>
+  wordCount(note) <= 2 && isName(note.split(' ')[0]!) && !articleOf(note.split(' ').at(-1)!);

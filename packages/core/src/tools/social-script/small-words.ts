@@ -1,75 +1,80 @@
-// The model's one job here: to put back the small words that a note leaves out. It may add nothing else.
-import { isEverydayVerb } from '../../account/grammar';
-import type { Job } from '../../compose/job';
-import type { Kit } from '../../compose/kit';
-import { isEasyToRead } from '../../safety/reading';
-import { sentencesOf, withFullStop } from '../../text/sentences';
-import { capitalise, stem, wordSet, wordsOf } from '../../text/words';
-import { isFitForScript } from './screen';
-import { hasItsVerb } from './sentences';
-import { MONTH, pattern } from './shorthand';
+// The articles that a note leaves out. Only listed nouns get one, since a wrong article reads worse than a missing one.
+import { isEverydayVerb, plainVerb } from '../../account/grammar';
+import { fold, wordSet } from '../../text/words';
+import { articleOf } from './nouns';
 
-const EXAMPLES = [
-  ['Helpers in aprons, some wet paint', 'Helpers will be in aprons. There will be some wet paint.'],
-  ['Quiz, puppet show, snack in library', 'There will be a quiz, a puppet show and a snack in the library.'],
-  ['Floor is slippery, ramp steep', 'The floor is slippery. The ramp is steep.'],
-  ['Sunday at 4pm, village hall', 'It is on Sunday at 4pm, in the village hall.'],
-  ['Benches only, no cushions', 'There will be benches only. There will be no cushions.'],
-  ['Watering plants, sweeping', 'I will be watering plants and sweeping.'],
-  ['Boiler broke', 'The boiler broke.'],
-  ['Hang coat up, peg 14', 'I hang my coat up. My peg is 14.'],
-  ['Not far, sometimes chilly', 'It is not far. It is sometimes chilly.'],
-  ['Balloons, juice after', 'There will be balloons. There will be juice after.'],
-] as const;
-
-const PUT_BACK: Job = {
-  instruction:
-    'Turn the note into whole sentences for a child to read. Keep every word of the note, in order. Add only small words, such as the, a, there, will and be.',
-  examples: EXAMPLES.map(([input, answer]) => ({ input, answer: [answer] })),
-  minLines: 1,
-  maxLines: 1,
-  maxLength: 170,
-};
-
-/** These may come or go without changing what is said. */
-const GRAMMAR = wordSet('a an the and is are am be will has have it there');
-const MAY_BE_ADDED = wordSet(`
-  i my we our they that in on at of for to with from then also get go take takes last lasts long people called name
-  been do does place made taken held leave leaves arrive arrives ring wear wearing need use
+export const DETERMINERS = wordSet(`
+  a an the my his her their our your its this that these those some any no each every another both all either one two
+  three four five six seven eight nine ten lots most many few several which what whose next last more
 `);
-const IS_OVER = /\b(?:broke|burst|died|fell|went|was|were|had|got|ago|yesterday|last (?:week|year|time|night))\b/i;
-const ABOUT_ONESELF =
-  /^(?:\w{3,}ing|in|with|own|then|no)\b|\b(?:I|my)\b|^(?:shoes|coats?|hats?|aprons?|goggles|helmets?)\b/i;
+export const PREPOSITIONS = wordSet(`
+  in at on to into onto from of by near beside behind under with without for after before during outside inside until
+  till across down up through around round past over opposite along about per between
+`);
+const JOINERS = wordSet('and or but so then if when because while as than first again too afterwards');
+export const AUXILIARIES = wordSet(`
+  is are was were am be been will won't has have had can can't cannot could may might must should would do does did
+  isn't aren't wasn't doesn't don't didn't hasn't haven't
+`);
+export const PRONOUNS = wordSet('i we you he she they it there me us him them who not');
+const DESCRIBERS = wordSet(`
+  main top big small little new old same other whole school sports lunch dinner dining picnic quiet calm sensory medical
+  changing leisure car front back side shallow deep red blue green yellow orange purple black white water sun swim
+  swimming spare sleeping reading fire book clear pencil tennis netball basketball staff music science art resource
+  waiting far upper left right bright loud short long usual normal different separate accessible disabled assembly exam
+  group break toilet help class bus town village parish community hi-vis name seat life lift rest junior senior infant support
+`);
+const HAS_ONE = /^(?:bring|wear|get|need|ha(?:s|ve|ving)|carr|choos|pick|mak|buy|do(?:es)?$|sing|giv|pack|with$|as$)/;
+const OPENING_VERB =
+  /^(?:bring|wear|get|need|has|have|carry|choose|pick|take|use|put|wash|scan|show|hold|find|follow|leave|open|raise|join|collect|scrape|cover|wipe|tell|ask|keep|give|grab)(?:s|ing)?$/;
+const SET_PHRASE =
+  /^(?:by (?:bus|coach|train|taxi|van|minibus|ferry|phone|hand|name|number)|in (?:line|front|bed|case|pen|pencil|turn|hospital)|on (?:stage|top|time|board)|to (?:bed|church|start|end|park|line|queue|back|head|phone|talk|film|race|dress|drink|pass|test|register|hand|face|name|book|exit|shop|tour|comb|spray|guide|tie)|(?:go|goes|get|gets|come|comes|walk|walks|be|bring|brings|put|puts) back|at church|\w+ (?:start|end)(?<!(?:at|from|until|near) \w+))$/;
+const MOST_DESCRIBERS = 2;
 
-const MONTH_THEN_DAY = pattern(String.raw`\b(${MONTH}) (\d{1,2})\b(?![.:]\d)`, 'gi');
-const NUMBERS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(' ');
-const SAME_WORD = new Map([...NUMBERS.map((word, at) => [word, String(at)] as const), ['okay', 'ok'], ['not', 'no']]);
+export const keyOf = (word = ''): string =>
+  fold(word)
+    .replace('’', "'")
+    .replace(/^\W+|[^\w']+$/g, '');
 
-const plainWords = (text: string) =>
-  wordsOf(text.replace(/\b(?<=take |put )(off|on) my (\w+)/, 'my $2 $1').replace(MONTH_THEN_DAY, '$2 $1')).map(
-    (word) => SAME_WORD.get(word) ?? word,
-  );
+const endsThePhrase = (word: string, next?: string) =>
+  next === undefined ||
+  /[,)]$/.test(word) ||
+  /^[(\d]|day$|^(?:next|every|each)$/.test(next) ||
+  PREPOSITIONS.has(keyOf(next)) ||
+  JOINERS.has(keyOf(next));
 
-const SHORTENED = wordSet('jan feb mar apr aug sep sept oct nov dec');
-const isSameWord = (word: string, noted: string) =>
-  stem(word) === stem(noted) || (SHORTENED.has(noted) && word.startsWith(noted));
-
-/** Whether the answer is the note, word for word and in order, with only small words added. */
-function keepsToNote(answer: string, note: string): boolean {
-  const wanted = plainWords(note).filter((word) => !GRAMMAR.has(word));
-  let at = 0;
-  for (const word of plainWords(answer)) {
-    if (at < wanted.length && isSameWord(word, wanted[at]!)) at++;
-    else if (!GRAMMAR.has(word) && !MAY_BE_ADDED.has(word)) return false;
-  }
-  return at === wanted.length && !(IS_OVER.test(note) && /\bwill\b/.test(answer) && !/\bwill\b/i.test(note));
+/** The article for the phrase that ends at `end`, and where it goes. */
+function missingAt(words: readonly string[], end: number): { at: number; article: string } | undefined {
+  const [noun, next] = [words[end]!, words[end + 1]];
+  const kind = articleOf(keyOf(noun));
+  const isNumbered =
+    /^(?:room|row|seat|table|group|bus|number|lesson|block|gate)$/.test(noun) && /^[A-Z]?\d+$/.test(next ?? '');
+  if (!kind || /^\p{Lu}\p{Ll}/u.test(noun) || isNumbered || !endsThePhrase(noun, next)) return undefined;
+  let at = end;
+  while (at > 1 && end - at < MOST_DESCRIBERS && DESCRIBERS.has(words[at - 1]!)) at--;
+  const before = words[at - 1]?.toLowerCase() ?? '';
+  // "Sign in" and "swim hat" open with a word that could be a verb.
+  const isVerbHere =
+    at === 1
+      ? OPENING_VERB.test(before)
+      : before !== plainVerb(before) || /^(?:I|we|to|can|will|they|and|then)$/i.test(words[at - 2] ?? '');
+  const followsVerb =
+    isVerbHere &&
+    !DESCRIBERS.has(before) &&
+    (isEverydayVerb(plainVerb(before)) || /^(?:ha(?:s|ve)|locks?|rattles?)$/.test(before));
+  if (!(PREPOSITIONS.has(before) && before !== 'per') && !followsVerb) return undefined;
+  const isSet = at === end && SET_PHRASE.test(`${before} ${keyOf(noun)}`) && !(noun === 'end' && next === 'of');
+  if (isSet || (before === 'of' && kind === 'a')) return undefined;
+  const article = kind === 'the' && followsVerb && HAS_ONE.test(before) ? 'a' : kind;
+  const isOnlyOne = /^(?:same|other|whole|usual|normal|main)$/.test(words[at]!);
+  return { at, article: isOnlyOne ? 'the' : article === 'a' && /^[aeio]/i.test(words[at]!) ? 'an' : article };
 }
 
-/** `isOwn` is false where a note with no subject may be about someone else. */
-export async function withSmallWordsBack(kit: Kit, note: string, isOwn: boolean): Promise<string | undefined> {
-  const [answer] = await kit.ask(PUT_BACK, capitalise(note));
-  if (!answer || !keepsToNote(answer, note) || !isFitForScript(answer) || !isEasyToRead(answer)) return undefined;
-  const maySayI = /\bI\b/.test(note) || (isOwn && (ABOUT_ONESELF.test(note) || isEverydayVerb(note.split(' ')[0]!)));
-  const isWhole = sentencesOf(answer).every(hasItsVerb);
-  return isWhole && (maySayI || !/\bI\b/.test(answer)) ? withFullStop(answer) : undefined;
+/** "Wait at main gate" as "Wait at the main gate". */
+export function withArticles(note: string): string {
+  const words = note.split(' ');
+  const missing = new Map(
+    words.flatMap((_, end) => missingAt(words, end) ?? []).map(({ at, article }) => [at, article]),
+  );
+  return words.map((word, at) => (missing.has(at) ? `${missing.get(at)} ${word}` : word)).join(' ');
 }

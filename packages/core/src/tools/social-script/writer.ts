@@ -4,14 +4,14 @@ import { capitalise } from '../../text/words';
 /** Stands for the writer while the notes are reworded, because the rules already leave a named adult alone. */
 const WRITER = 'Mx Writer';
 const SPEAKS_AS_STAFF =
-  /\bI(?:['’]m| am| will be|['’]ll be) (?:\w+ )?(?:out|off|away|absent|leaving|retiring|pregnant|married|changing|on (?:a course|leave|maternity|jury))\b|\bmy (?:pupil|student)/i;
+  /\bI(?:['’]m| am| will be|['’]ll be) (?:\w+ )?(?:going on \w+ leave|not allowed to (?:help|explain|read)|having (?:a baby|an operation|surgery)|moving to (?:a new|another)|out|off|away|absent|leaving|retiring|pregnant|married|changing|on (?:a course|leave|maternity|jury))\b|\bmy (?:pupil|student)|\bone of my\b/i;
 const NAMES_THE_PUPIL = /\b(?:s?he|him|his|her)\b/i;
 const IN_THE_PUPILS_VOICE =
   /\b[Mm]y\b|\bI(?:['’](?:m|ll)| (?:am|can(?!['’])|will|might|may|feel|need|get|go|sit|have|stay|wear|walk|eat|do|don['’]t|like|bring|wait))\b/;
 const MIXES_I_AND_THE_PUPIL =
   /\bI\b[^.A-Z]{0,60}\b(?:him|her|s?he)\b|\b(?:[Ss]he|[Hh]e) (?:can|will|is|sits)\b[^.]{0,60}\b(?:with|to|by|near|ask|tell) me\b/;
 const STAFF_THINGS =
-  /\b(?:on|by|near|to) my desk\b|(?:^|, )me(?:,| and)|\b(?:with|tell|show|ask) me\b(?<!\b(?:be|comes?|stays?|sits?) with me)/;
+  /\b(?:on|by|near|to) my desk\b|\bnot me\b|\bI(?:['’]m|['’]ll be| am| will be) (?:back|away|off|out)\b(?! (?:at|by|for|in time|home))|(?:^|, )me(?:,| and)|\b(?:with|tell|show|ask) me\b(?<!\b(?:be|comes?|stays?|sits?) with me)/;
 const AN_ADULT = /\b(?:Mrs?|Ms|Miss|Dr|teacher|nurse|dentist|doctor|driver|m[uo]m|dad|sister|brother|friend)\b/i;
 const AGREEING: Record<string, string> = {
   am: 'is',
@@ -25,14 +25,18 @@ const AGREEING: Record<string, string> = {
   teach: 'teaches',
   "don't": 'does not',
 };
-const UNCHANGED = /^(?:will|won't|can|can't|cannot|could|may|might|would|was|had|did|\w+ed|\w+ly|also|always|still)$/;
+const UNCHANGED = /^(?:will|won't|can|can't|cannot|could|may|might|would|was|had|did|\w+[^e]ed)$/;
 
 function asNamedAdult(text: string): string {
   const agreeing = (verb: string) =>
     Object.hasOwn(AGREEING, verb) ? AGREEING[verb] : UNCHANGED.test(verb) ? verb : `${verb}s`;
   return text
     .replace(/(?<=\bI\b[^.]{0,60})\bmy\b(?! (?:class|pupil|student))/g, 'their')
-    .replace(/\bI[ '’]([a-z'’]+)/gi, (_, verb: string) => `${WRITER} ${agreeing(verb.replace('’', "'"))}`)
+    .replace(/\b(?:like|as) I (?:normally|usually) (?:do|would)\b/g, 'in the usual way')
+    .replace(
+      /\bI((?: (?:\w+ly|also|always|still|often|sometimes|never|just))?)[ '’]([a-z'’]+)/gi,
+      (_, adverb: string, verb: string) => `${WRITER}${adverb} ${agreeing(verb.replace('’', "'"))}`,
+    )
     .replace(/\bme\b/g, WRITER)
     .replace(/\bmy\b(?! (?:class|pupil|student))/gi, `${WRITER}’s`);
 }
@@ -72,4 +76,13 @@ export function withWriterNamed<T extends { situation: string; facts: string; he
 
 export const withMyTeacher = (line: string): string => line.replaceAll(WRITER, 'my teacher');
 
-export const asScriptLine = (line: string): string => capitalise(withMyTeacher(line));
+/** The "we" that does something for the pupil is the staff. */
+const withStaffNamed = (line: string) =>
+  /^We(?:['’]re|['’]ll| are| will| can) (?:\w+ ){1,2}me\b/.test(line)
+    ? line
+        .replace(/^We['’]re/, 'We are')
+        .replace(/^We['’]ll/, 'We will')
+        .replace(/^We/, 'Adults at school')
+    : line.replace(/(?<=\b(?:home|in|live|stay) with )them\b/, 'us');
+
+export const asScriptLine = (line: string): string => capitalise(withMyTeacher(withStaffNamed(line)));

@@ -12,6 +12,8 @@ export interface Board {
   name?: string;
   why?: string;
   tip?: string;
+  /** Why this is not what was asked for. */
+  declines?: string;
   /** The card that the advice is about, when that is not the first. */
   focus?: string;
   alternatives?: Format['alternatives'];

@@ -1,5 +1,7 @@
 // A board that sets what usually happens beside what is new.
 import type { Kit } from '../../compose/kit';
+import type { Draft } from '../../compose/plan';
+import { capitalise } from '../../text/words';
 import { card, fromLines, type Board } from './cards';
 import { changesIn, dayOfChange, type Fact, type Role } from './changes';
 
@@ -21,6 +23,25 @@ const UNNAMED = {
   plan: { text: 'A different activity', tip: 'Write or draw the real replacement on its card before you show it.' },
 };
 
+const AT_SHORT_NOTICE =
+  /\b(?:today|this (?:morning|afternoon)|last[- ]minute|(?:short|no) notice|minutes before|on the day)\b/i;
+const BACK_ON =
+  /\b(?:back|returns?|normal again|back to normal) (?:on |in )?((?:next )?(?:mon|tues|wednes|thurs|fri)day|tomorrow|next (?:week|term)|after \w+(?:[- ]term)?)\b/i;
+const LASTS =
+  /\b(?:for (?:the next )?(?=(?:about )?(?:an?|\d+|two|three|four|five|six) (?:day|week|month|term|fortnight))((?:about )?\w+ \w+)|(until (?:\w+day|half[- ]term|easter|christmas|the holidays)|all (?:next )?week|(?:just|only) (?:for )?(?:today|one day|this week)))/i;
+
+/** When things go back to usual, if the teacher says. */
+function endOfChange(text: string): Draft[] {
+  const back = /\b(?:should|might|may|hopefully|probably) (?:be )?back\b/i.test(text)
+    ? undefined
+    : BACK_ON.exec(text)?.[1];
+  const [, length, until] = LASTS.exec(text) ?? [];
+  const words = back ?? length ?? until;
+  return words
+    ? [{ label: back ? 'Back to usual' : 'How long', text: capitalise(words), picture: 'spiral-calendar' }]
+    : [];
+}
+
 export async function changeBoard(text: string, kit: Kit): Promise<Board | undefined> {
   const found = changesIn(text).slice(0, MOST_FACTS);
   const has = (role: Role) => found.some((fact) => fact.role === role);
@@ -39,9 +60,11 @@ export async function changeBoard(text: string, kit: Kit): Promise<Board | undef
   const ordered = ORDER.flatMap((role) => facts.filter((fact) => fact.role === role));
   const cards = await Promise.all(ordered.map((fact) => card(kit, fact.text, labels[fact.role])));
   return {
-    format: 'swap',
-    focus: facts.find(({ role }) => role === 'new')!.text,
+    format: AT_SHORT_NOTICE.test(text) ? 'swap-today' : 'swap',
+    focus: facts
+      .filter(({ role }) => role === 'new')
+      .sort((a, b) => Number(b.text.includes(' ')) - Number(a.text.includes(' ')))[0]!.text,
     tip: unnamed?.tip,
-    cards: [...cards, ...AFTER_A_CHANGE],
+    cards: [...cards, ...endOfChange(text), ...AFTER_A_CHANGE],
   };
 }

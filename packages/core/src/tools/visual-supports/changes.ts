@@ -18,9 +18,12 @@ const SENTENCES_READ = 10;
 const CLAUSES_READ = 12;
 const LONGEST_CLAUSE = 140;
 const DAY = String.raw`(?:today|tomorrow|(?:mon|tues|wednes|thurs|fri)day|mon|tues?|weds?|thur?s?|fri)`;
-const WHEN = new RegExp(String.raw`\b(?:(?:from |next )?${DAY}|(?:this|next|all) (?:week|term))\b`, 'i');
+const WHEN = new RegExp(
+  String.raw`\b(?:(?:from |next )?${DAY}(?: (?:and|to) ${DAY})?|(?:this|next|all) (?:week|term))\b`,
+  'i',
+);
 const MOVES_DAY = new RegExp(
-  String.raw`\b(?:from ${DAY} to|${DAY},? (?:instead of|not)|(?:moved|postponed) to(?: next)?) ${DAY}\b`,
+  String.raw`\b(?:from ${DAY} to|${DAY}(?: this week)?,? (?:instead of|not)|(?:moved|postponed) to(?: next)?) ${DAY}\b`,
   'i',
 );
 const ANY_WHEN = new RegExp(
@@ -30,7 +33,7 @@ const ANY_WHEN = new RegExp(
 const BETWEEN_CLAUSES =
   /[,;:] (?!not )| [-–] |,? (?:but|so|because(?! of)|while|as(?= the | I| we| it)|and(?= (?:\S+ ){1,4}(?:is|are|will|has|have|instead)\b| (?:s?he|we|they|I|it|no|same|different|an?|new)\b)) /i;
 const A_REASON =
-  /(?<!swapped|changed|switched|covering| is| be|['’][ms]) (?:because of|due to|for (?:the|an?)|(?<=(?:off|out|away|closed) )(?:for|with)|on (?:an? )?(?:course|training))\b.*/i;
+  /(?<!swapped|changed|switched|covering| is| be|['’][ms]) (?:because of|due to|for (?:the|an?)|(?<=(?:off|out|away|closed|shut) )(?:for|with)|on (?:an? )?(?:course|training))\b.*/i;
 const A_REACTION = /^(?:s?he|they|one \w+)(?: \w+s\b(?<! is| has)| (?:can['’]?t|won['’]?t|doesn['’]?t)|['’]s had)/i;
 const UP_TO_THE_THING =
   /^.*\b(?:when|if|that|(?:s?he|we|they|it|there|I)(?:['’](?:re|s|ll|m)| are| is| will| can)?(?: be)?(?: (?:doing|having|have|has|do|getting|go(?:es|ing)? to|going on))?|is|are|be|doing|having|going to) /i;
@@ -47,6 +50,8 @@ const thing = (words = '') =>
       .trim()
       .replace(UP_TO_THE_THING, '')
       .replace(/^me$/, 'his teacher')
+      .replace(/^going out(?:side)?$/, 'outside')
+      .replace(/^(?:y|year |grade )\d+ (?=\w)/i, '')
       .replace(/^(?:(?:the|his|her|our) )?(?:usual|regular|normal) (?=\S+ \S|teacher)/i, ''),
   );
 const inside = (label: string, typed: string) => (typed.includes(label) ? label : uncapitalise(label));
@@ -54,8 +59,9 @@ const inside = (label: string, typed: string) => (typed.includes(label) ? label 
 /** Both together where they fit on one card, and otherwise the part that changes. */
 function joined(subject: string | undefined, joint: string, words = ''): string | undefined {
   const label = nameLabel(words);
-  const both = subject && label && `${subject}${joint} ${inside(label, words)}`;
-  return both && wordCount(both) <= MOST_WORDS ? both : label;
+  const subjects = subject && label ? [subject, capitalise(subject.split(' ').at(-1)!)] : [];
+  const both = subjects.map((each) => `${each}${joint} ${inside(label!, words)}`);
+  return both.find((each) => wordCount(each) <= MOST_WORDS) ?? label;
 }
 
 const swapped = (subject: string, joint = '', now = '', usually = ''): Found => {
@@ -66,16 +72,20 @@ const swapped = (subject: string, joint = '', now = '', usually = ''): Found => 
   ];
 };
 
-const collector = (words?: string) => thing(words) && wordCount(thing(words)!) <= 2 && `${thing(words)} collects me`;
+function collector(words?: string): string | false | undefined {
+  const who = thing(words);
+  if (who && /^(?:school )?(?:bus|taxi|van|minibus)$/i.test(who)) return `${who} home`;
+  return who && wordCount(who) <= 2 && `${who} collects me`;
+}
 
 /** The first that fits a clause reads it. */
 const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
   [/^same (.+)/i, (same) => same.split(/,? (?:and )?same | and /i).map((each) => ['same', thing(each)])],
   [
     rule(
-      String.raw`^(.+?)${BE}? (?:staying$|(?:stays?|staying) the same|the same|unchanged|still on|as (?:normal|usual)|at (?:the )?(?:usual|normal|same) time)`,
+      String.raw`^(.+?)${BE}? (?:staying$|(?:stays?|staying) the same|the same|unchanged|still on|as (?:normal|usual)|at (?:the )?(?:usual|normal|regular|same) time)`,
     ),
-    (same) => [['same', thing(same)]],
+    (same) => [['same', /^(?:everything else|the rest|all else)/i.test(same) ? 'Everything else' : thing(same)]],
   ],
   [
     rule(String.raw`^(.+?)${BE}? (?:collect(?:ing|s)|pick(?:ing|s) (?:\w+ )?up)(?:.{0,20}? (?:not|instead of) (.+))?`),
@@ -145,7 +155,7 @@ const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
   ],
   [
     rule(
-      String.raw`^(.+?)${BE}? (?:covering|teaching|taking (?:us|them|over|the class|(?:his|her|my) \w+)|filling in|stepping in|starting$|coming in$)`,
+      String.raw`^(.+?)${BE}? (?:covering|relieving|subbing|teaching|taking (?:us|them|over|the class|(?:his|her|my) \w+)|filling in|stepping in|starting$|coming in$)`,
     ),
     (who) => [['new', A_COVER.test(who) && !/\p{Lu}\w+$/u.test(who.slice(1)) ? 'Different teacher' : thing(who)]],
   ],
@@ -182,7 +192,7 @@ const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
     (event, time) => [['new', joined(thing(event.replace(/ is /, ' ')), ':', time)]],
   ],
   [
-    /^(.+?) (?:is|will be) ((?:\d+ min\w* )?(?:late|early|later|earlier))$/i,
+    /^(.+?) (?:is|will be|starts|finishes) ((?:\d+ (?:min|h(?:ou)?r)\w* )?(?:late|early|later|earlier))$/i,
     (event, how) => [['new', thing(event) && joined(thing(event), '', how)]],
   ],
   [
@@ -193,6 +203,19 @@ const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
     /\bwe ((?:eat|play|stay|work|meet) (?:in|at|inside|outside)\b.*?)(?: then .*)?$/i,
     (plan) => [['new', nameLabel(plan)]],
   ],
+  [
+    /\b(?:called|named) (\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)?)$|^it(?:['’]s| is| will be) ((?:M\w+\.? )?\p{Lu}\p{Ll}+)$/u,
+    (called, name) => [['new', called ?? name]],
+  ],
+  [
+    /^(?:s?he|we|they)(?:['’]ll(?: be)?|['’]re| are| will(?: be)?)(?: (?:us(?:e|ing)|hav(?:e|ing)|do(?:ing)?|go(?:ing)? to)) (?!to )(.+)/i,
+    (now) => [['new', A_COVER.test(now) ? 'Different teacher' : thing(now)]],
+  ],
+  [
+    /^(?:we|school) (finish|start|leave|close)\w* at (\d[\d.:]*(?: ?[ap]m)?|noon)/i,
+    (verb, time) => [['new', `${capitalise(verb)} at ${time}`]],
+  ],
+  [/\b(?:an?) ((?:half|short|minimum) day)$/i, (day) => [['new', capitalise(day)]]],
   [/^we(?:['’]re| are) (?:closed|shut)$/i, () => [['off', 'School']]],
   [A_COVER, () => [['new', 'Different teacher']]],
   [
@@ -203,7 +226,7 @@ const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
 
 function factsOf(clause: string): Fact[] {
   const undated = MOVES_DAY.test(clause)
-    ? clause.slice(0, clause.search(MOVES_DAY)) + MOVES_DAY.exec(clause)![0]
+    ? clause.slice(0, clause.search(MOVES_DAY)) + MOVES_DAY.exec(clause)![0].replace(' this week', '')
     : clause.replace(/ is now (?!in |at |with )/, ' is moved to ').replace(ANY_WHEN, '');
   const words = undated.replace(/ {2,}/g, ' ').trim().replace(A_REASON, '');
   for (const [pattern, read] of A_REACTION.test(words) && !/\b(?:when|if|instead)\b/.test(words) ? [] : RULES) {
@@ -219,7 +242,9 @@ function factsInSentence(sentence: string): Fact[] {
   const words = withoutFullStop(sentence).replace(/\ban? new \w+, ([^,]{2,20}), /, '$1 ');
   const facts: Fact[] = [];
   for (const clause of words.split(BETWEEN_CLAUSES, CLAUSES_READ).filter(({ length }) => length <= LONGEST_CLAUSE)) {
-    const stated = factsOf(clause);
+    // In "no swimming as the pool is closed", the pool is only the reason.
+    const isAReason = facts.length > 0 && / (?:as|because) $/.test(words.slice(0, words.indexOf(clause)));
+    const stated = isAReason ? [] : factsOf(clause);
     // In "no phonics, no PE, concert in the hall", a bare name is what happens in their place.
     const isInARun =
       facts.some(({ role }) => role === 'off') &&

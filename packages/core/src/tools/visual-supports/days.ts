@@ -64,6 +64,12 @@ const A_BIG_DAY = /\b(?:trip|camp|excursion|holidays?|birthday|party|christmas|v
 const DAYS_LEFT = new RegExp(String.raw`\b${NUMBER} (?:more |school )?(days|sleeps|weeks)\b`, 'i');
 const MOST_DAYS = 15;
 const USUAL_DAYS = 5;
+const SCHOOL_DAYS = [
+  { text: '1 school day left', picture: 'spiral-calendar' },
+  { label: 'Weekends', text: 'No school today', picture: 'house' },
+];
+const WEEKEND_TIP =
+  'Copy “No school today” into its place for each weekend day, and send the same calendar home to check at bedtime.';
 
 export async function countdownBoard(text: string, kit: Kit): Promise<Board | undefined> {
   const [, count, unit] = DAYS_LEFT.exec(text) ?? [];
@@ -80,15 +86,23 @@ export async function countdownBoard(text: string, kit: Kit): Promise<Board | un
   const isWeeks = unit?.toLowerCase() === 'weeks';
   const total = count ? valueOf(count) * (isWeeks ? 7 : 1) : USUAL_DAYS;
   const down = (from: number, name: string) =>
-    Array.from({ length: Math.min(from, MOST_DAYS) - 1 }, (_, at) => `${Math.min(from, MOST_DAYS) - at} ${name} to go`);
-  const left = total <= MOST_DAYS ? down(total, 'days') : [...down(Math.floor(total / 7), 'weeks'), ...down(7, 'days')];
+    Array.from(
+      { length: Math.min(from, MOST_DAYS) - 1 },
+      (_, at) => `${Math.min(from, MOST_DAYS) - at} ${name} ${name.includes(' ') ? 'left' : 'to go'}`,
+    );
+  const isSchoolDays = /\bschool days\b/i.test(text);
+  const left =
+    total <= MOST_DAYS
+      ? down(total, isSchoolDays ? 'school days' : 'days')
+      : [...down(Math.floor(total / 7), 'weeks'), ...down(7, 'days')];
   const { text: last, picture = 'star' } = await card(kit, event ?? 'The day is here');
   return {
     format: 'countdown',
+    tip: isSchoolDays ? WEEKEND_TIP : undefined,
     name: event && `Countdown: ${event}`,
     cards: [
       ...left.map((words) => ({ text: words, picture: 'spiral-calendar' })),
-      { text: 'Tomorrow', picture: 'sunrise' },
+      ...(isSchoolDays ? SCHOOL_DAYS : [{ text: 'Tomorrow', picture: 'sunrise' }]),
       { text: last, picture },
     ],
   };

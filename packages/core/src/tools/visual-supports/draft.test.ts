@@ -37,9 +37,9 @@ test('an evacuation board is fixed, and masking never reaches a card', async () 
 });
 
 test('too long a list is refused with the cure', async () => {
-  const situation = `Day: ${Array(17).fill('maths').join(', ')}`;
+  const situation = `Day: ${Array(25).fill('maths').join(', ')}`;
   const reply = await createStandIn().generate(buildRequest(visualSupports, { situation, need: '' }));
-  expect(reply.message).toMatch(/17 cards\. Split it/);
+  expect(reply.message).toMatch(/25 cards\. Split it/);
 });
 
 test('a public chart is declined with a reason, and never echoed', async () => {
@@ -196,4 +196,32 @@ test.each([
     '27 min Second half of marks',
     '3 min Go back and check',
   ]);
+});
+
+test('a safety rule outside the list gets its own card', async () => {
+  const labels = await board('Soldering: clamp, heat, add solder, cool. Goggles must stay on.', 'sequence');
+  expect(labels.at(-1)).toBe('Safety Goggles must stay on');
+});
+
+test('what is said about the student changes the advice and the pictures', async () => {
+  const steps = 'Steps: sign in, get a tray, sit down.';
+  const newcomer = await run(visualSupports, { situation: `${steps} She has no English yet.` });
+  expect(newcomer.texts('How to introduce it').join(' ')).toMatch(/home language/);
+  const discreet = await run(visualSupports, { situation: `${steps} It must not look babyish.` });
+  expect(discreet.section('Words and pictures').items.filter(({ picture }) => picture)).toEqual([]);
+});
+
+test('one message in two wordings gets one card', async () => {
+  const labels = await board('Needs to tell me he needs help, a drink or a pen. He never asks for help.', 'asking');
+  expect(labels.filter((label) => /help/i.test(label))).toHaveLength(1);
+});
+
+test('a change board says when things go back to usual', async () => {
+  expect(await board('Mr Ode is covering. Back on Tuesday.', 'change')).toContain('Back to usual Tuesday');
+});
+
+test('no part of a list that asks for masking reaches a card', async () => {
+  expect((await board('Card that says eyes on me, quiet hands, lips zipped, feet still')).join()).not.toMatch(
+    /lips|feet/i,
+  );
 });

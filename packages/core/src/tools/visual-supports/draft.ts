@@ -1,15 +1,18 @@
-import { clausesOf, quoted } from '../../account/clauses';
+import { quoted } from '../../account/clauses';
 import { inLibraryTerms } from '../../account/school-terms';
-import type { Drafter } from '../../compose/plan';
-import { FORMATS, type FormatId } from '../../practice/visuals/formats';
-import { isAffirming } from '../../safety/affirming';
-import { isLeftOut, leftOutNotes } from '../../task/left-out';
+import type { Draft, Drafter } from '../../compose/plan';
+import type { Adjustment } from '../../practice/visuals/adjustment';
+import { FORMATS, type Format, type FormatId } from '../../practice/visuals/formats';
+import { leftOutNotes } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
-import { sentencesOf } from '../../text/sentences';
 import { fill } from '../../text/template';
-import { listOf, wordsOf } from '../../text/words';
+import { capitalise, fold, listOf, wordCount } from '../../text/words';
 import { chooseBoard } from './board';
+import type { Board } from './cards';
+import { detailsIn } from './details';
 import type { visualSupports } from './form';
+import { MOST_WORDS } from './labels';
+import { furtherMessagesIn } from './messages';
 
 const ORIGIN_NOTES = {
   starter:
@@ -17,53 +20,85 @@ const ORIGIN_NOTES = {
   library: 'These are the usual labels for this. Change any that differ in your room, or list your own after a colon.',
 };
 const IS_OLDER =
-  /\b(?:1[1-8][- ]?(?:years?|y\.?o|yrs?)|aged? 1[1-8]|y(?:ear|r)? ?(?:[7-9]|1[0-3])\b|(?:[6-9]|1[0-2])th[- ]grade|grade (?:[6-9]|1[0-2])\b|teen|secondary|s[1-6]\b|freshman|sophomore|(?:1st|2nd|3rd|transition) year|(?:high|middle) school|gcse)/i;
-const WANTS_NO_PICTURES =
-  /\b(?:stand out|embarrass|babyish|childish|discreet|discrete|subtle|little kid|cutesy|look\w* (?:too )?(?:different|primary|young)|singled out|no (?:pictures|symbols|cartoons)|(?<!\bread[^.]{0,20})(?:words|text) only)/i;
-const NEW_TO_ENGLISH = /\b(?:newcomer|(?:no|little|new to|limited) English|EAL|ELL|ESL|ESOL)\b/i;
-const PRIVATE_TIP = 'Show it in private, and let the student choose how small and plain it is and where it is kept.';
-const HOME_LANGUAGE_TIP = 'Ask the family or an interpreter to add each label in the student’s home language.';
-// Quoting these back would make the board look like what was asked for.
-const ABOUT_CONDUCT =
-  /\b(?:charts?|rewards?|earns?|los[et]s? (?:his |her )?(?:recess|break|play)|bad|naughty|consequences?)\b/i;
-const IN_ORDER: readonly FormatId[] = ['sequence', 'changed-day'];
-const LONGEST_QUOTE = 160;
+  /\b(?:1[1-8][- ]?(?:years?|y\.?o|yrs?)|(?:ages?d?|s?he['’]s|s?he is) 1[1-8]|y(?:ear|r)? ?(?:[7-9]|1[0-3])\b|(?:[6-9]|1[0-2])th[- ]grade|grade (?:[6-9]|1[0-2])\b|teen|secondary|s[1-6]\b|freshman|sophomore|(?:1st|2nd|3rd|transition) year|(?:high|middle) school|gcse)/i;
+/** On a short day, "no lunch" is news and not a penalty. */
+const SIMPLY_NOT_ON =
+  /\bno (?:lunch|break|recess|play ?time|snack|golden time)\b(?![^.]{0,40}\b(?:if|unless|until) s?he)/gi;
+const IN_ORDER: readonly FormatId[] = ['sequence', 'changed-day', 'drill'];
+const MOST_REASONS = 2;
+const MOST_TIPS = 3;
+const MOST_IN_VIEW = 12;
+const MOST_NAMED = 3;
 
-/** The first words that say what is hard, rather than only who it is hard for. */
-function difficulty(situation: string): string | undefined {
-  const pieces = sentencesOf(situation).flatMap((sentence) =>
-    sentence.length <= LONGEST_QUOTE ? sentence : clausesOf(sentence),
-  );
-  const fit = pieces.filter((piece) => isAffirming(piece) && !ABOUT_CONDUCT.test(piece));
-  return fit.find((piece) => wordsOf(piece).length > 5) ?? fit[0];
+function pictureTip(cards: readonly Draft[]): string[] {
+  const bare = [...new Set(cards.filter(({ picture }) => !picture).map(({ text }) => quoted(text)))];
+  const which = bare.length > MOST_NAMED ? 'each card that has no picture' : listOf(bare);
+  return bare.length > 0 ? [`Add a photo or a quick drawing for ${which}.`] : [];
+}
+
+function splitTip(cards: readonly Draft[]): string[] {
+  const middle = Math.ceil(cards.length / 2);
+  return cards.length > MOST_IN_VIEW
+    ? [`${cards.length} cards are a lot to take in. Fold or cut it after card ${middle}, and show one half at a time.`]
+    : [];
+}
+
+function alternativesFor(board: Board, format: Format, adjustments: readonly Adjustment[], isDiscreet: boolean) {
+  if (board.alternatives) return board.alternatives;
+  const [usual, other] = format.alternatives;
+  const needed = adjustments.find(({ alternative }) => alternative)?.alternative;
+  const discreet = isDiscreet ? format.discreet : undefined;
+  return [needed ?? discreet?.[0] ?? usual, discreet?.[1] ?? other];
 }
 
 const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) => {
   const board = await chooseBoard(situation, need, kit);
-  const isNewToEnglish = NEW_TO_ENGLISH.test(situation);
-  const isPrivate = WANTS_NO_PICTURES.test(situation);
-  const isPlain = isPrivate && !isNewToEnglish;
-  const isDiscreet = isPrivate || IS_OLDER.test(situation);
-  const cards = isPlain ? board.cards.map((card) => ({ ...card, picture: undefined })) : board.cards;
   const format = FORMATS[board.format];
-  const labels = {
-    first: cards[0]?.text,
-    second: cards[1]?.text,
-    last: cards[cards.length - 1]?.text,
-    focus: board.focus ?? cards[0]?.text,
-    count: cards.length,
-  };
-  const account = inLibraryTerms(situation);
-  const opening = isLeftOut(account) ? undefined : difficulty(situation);
+  const declined = leftOutNotes(
+    inLibraryTerms(format.need === 'change' ? situation.replace(SIMPLY_NOT_ON, '') : situation),
+  );
+  const details = await detailsIn(situation, kit);
+  const adjustments = details.adjustments.filter(({ needs }) => !needs || needs.includes(format.need));
+  const has = (...ids: string[]) => adjustments.some(({ id }) => ids.includes(id));
+  const needsPictures = has('non-reader', 'new-to-english', 'non-speaking', 'needs-objects', 'grown-up');
+  const isPlain = has('discreet', 'words-only') && !needsPictures;
+  const isDiscreet = (isPlain || IS_OLDER.test(situation)) && !needsPictures;
+
+  // A safety rule is never dropped: a short one gets a card, and a longer one is quoted to go beside the cards.
+  const rules = details.rules.filter((rule) => !board.cards.some(({ text }) => fold(text) === fold(rule)));
+  const isShort = (rule: string) => wordCount(rule) <= MOST_WORDS;
+  const cards: Draft[] = [
+    ...board.cards.map((card, index) =>
+      IN_ORDER.includes(board.format)
+        ? { ...card, label: card.label ? `${index + 1} (${card.label})` : String(index + 1) }
+        : card,
+    ),
+    ...(details.reminder && !board.cards.some(({ text }) => fold(text).includes(fold(details.reminder!)))
+      ? [{ label: 'Remember', text: details.reminder, picture: 'backpack' }]
+      : []),
+    ...(format.need === 'asking' ? [] : await furtherMessagesIn(situation, kit)),
+    ...rules.filter(isShort).map((rule) => ({ label: 'Safety', text: capitalise(rule), picture: 'warning' })),
+  ];
+
+  const texts = board.cards.map(({ text }) => text);
+  const filled = (line: string) =>
+    fill(line, {
+      first: texts[0],
+      second: texts[1],
+      last: texts.at(-1),
+      focus: board.focus ?? texts[0],
+      count: texts.length,
+    });
   const kind = (board.why && board.name) || (isPlain ? format.name.replace('Picture', 'Written') : format.name);
-  const why = board.why ?? fill(format.why, labels);
-  const [usual, other] = board.alternatives ?? format.alternatives;
-  const alternatives = [(isDiscreet && format.discreet) || usual, other];
-  const unpictured = cards.filter(({ picture }) => !picture).map(({ text }) => quoted(text));
+  const reasons = adjustments
+    .flatMap(({ fit, needs }) => (fit && !(board.why && needs) ? fit : []))
+    .slice(0, MOST_REASONS);
+  const tips = adjustments.flatMap(({ tip, needs }) => (tip && !(board.why && needs) ? tip : []));
   return {
-    title: board.name ?? `${kind}: ${[...new Set(cards.map(({ text }) => text))].slice(0, 2).join(', ')}`,
+    title: board.name ?? `${kind}: ${board.focus ?? [...new Set(texts)].slice(0, 2).join(', ')}`,
     notes: [
-      ...leftOutNotes(account),
+      ...declined,
+      ...(board.declines ? [board.declines] : []),
       ...(board.origin === 'starter' || (board.origin && board.format !== 'asking')
         ? [ORIGIN_NOTES[board.origin]]
         : []),
@@ -72,43 +107,35 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
       {
         heading: 'Best fit',
         shape: 'paragraph',
-        slots: [
-          [
-            ...(opening ? [{ label: kind, text: `${why} It is for what you described: ${quoted(opening)}.` }] : []),
-            { label: kind, text: why },
-          ],
-        ],
+        slots: [{ label: kind, text: [board.why ?? filled(format.why), ...reasons].join(' ') }],
       },
       {
         heading: 'Words and pictures',
         shape: 'board',
         ownPage: true,
         // Fixed, because a card may rightly come twice in a day.
-        slots: cards.map((card, index) => ({
-          ...card,
-          ...(IN_ORDER.includes(board.format) && {
-            label: card.label ? `${index + 1} (${card.label})` : String(index + 1),
-          }),
-          fixed: true,
-        })),
+        slots: cards.map((card) => ({ ...card, ...(isPlain && { picture: undefined }), fixed: true })),
       },
       {
         heading: 'How to introduce it',
         shape: 'list',
         slots: [
-          ...(unpictured.length > 0 && !isDiscreet
-            ? [`Add a photo or a quick drawing for ${listOf(unpictured)}.`]
-            : []),
-          ...(isPrivate ? [PRIVATE_TIP] : []),
-          ...format.introduce.map((line) => fill(line, labels)),
-          ...(board.tip ? [board.tip] : []),
-          ...(isNewToEnglish ? [HOME_LANGUAGE_TIP] : []),
+          ...(isDiscreet ? [] : pictureTip(cards)),
+          ...(IN_ORDER.includes(board.format) ? splitTip(cards) : []),
+          ...format.introduce.map(filled),
+          ...[...(board.tip ? [board.tip] : []), ...tips].slice(0, MOST_TIPS),
+          ...rules
+            .filter((rule) => !isShort(rule))
+            .map((rule) => `Go over your safety point first, and keep it in view beside the cards: ${quoted(rule)}.`),
         ],
       },
       {
         heading: 'Two alternatives',
         shape: 'list',
-        slots: alternatives.map(([label, text]) => ({ label, text: fill(text, labels) })),
+        slots: alternativesFor(board, format, adjustments, isDiscreet).map(([label, text]) => ({
+          label,
+          text: filled(text),
+        })),
       },
     ],
   };

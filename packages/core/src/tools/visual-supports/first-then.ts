@@ -1,10 +1,12 @@
 // Two things in the order that they happen, where the teacher's words settle that order.
 import type { Kit } from '../../compose/kit';
 import { card, type Board } from './cards';
-import { namedActivities, stepLabel } from './labels';
+import { namedActivities, nameLabel, stepLabel } from './labels';
 
 const FIRST_THEN =
   /\bfirst:? (?!then\b|and\b|thing\b|time\b|day\b|grade)([^.,;]{2,60}?)[,;]? (?:and )?then:? ([^.,;]{2,60})/i;
+const COMES_BEFORE =
+  /(?:^|[.,] |\b(?:that|know|see) (?!that))((?:(?!that |know )\w+ )?\w+) (?:comes|is|happens) (before|after) ([\w ]{2,30})(?:$|[.,])/i;
 const LEAVING =
   /\b(?:from|stop(?:ping)?|leav(?:e|ing)|(?:com|gett?)(?:e|ing)? off|finish(?:ing)?|put(?:ting)? away)(?: \w+){0,2} $/i;
 const GOING_TO = /\b(?:then|before|until|followed by|to|for)(?: \w+){0,3} $/i;
@@ -16,6 +18,9 @@ const FURTHEST_APART = 60;
 export function firstAndThen(text: string): string[] {
   const stated = FIRST_THEN.exec(text)?.slice(1).map(stepLabel);
   if (stated?.[0] && stated[1]) return [stated[0], stated[1]];
+  const [, one, relation, other] = COMES_BEFORE.exec(text) ?? [];
+  const pair = [nameLabel(one), nameLabel(other)].flatMap((label) => label ?? []);
+  if (pair.length === 2) return relation === 'before' ? pair : pair.reverse();
   const [a, b] = namedActivities(text);
   if (!a) return [];
   const before = text.slice(0, a.at);

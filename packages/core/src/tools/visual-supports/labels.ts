@@ -1,4 +1,5 @@
 // Board labels taken from the teacher's own words.
+import { plainVerb } from '../../account/grammar';
 import { NAMED_ACTIVITIES } from '../../practice/visuals/activities';
 import { isAffirming } from '../../safety/affirming';
 import { isLeftOut } from '../../task/left-out';
@@ -15,6 +16,8 @@ const TAIL =
   / (?:and|or|with|in|on|at|to|for|from|by|of|into|onto|about|before|after|when|while|because|but|so|as|which|that|until|till|without|during|instead|if|using|under|over|outside|inside|beside|behind|along|around|through|near|next to)\b/gi;
 const NO_THING =
   /^(?:(?:go|put|sit|come|get|line|listen|wait|look|walk|take|back|turn|hand|log|fill|pick|ask|talk|return|be|have|do|no|not|want|need|able|lots?|bit|piece|one|end|start|front|rest)(?:ing)?\b ?|\b(?:in|out|up|down|on|off|over|away|it|them|to)\b ?)+$/i;
+const HOLDS_THE_BODY =
+  /\b(?:(?:still|quiet|calm) (?:feet|body|legs|mouth)|(?:feet|body|legs) (?:still|quiet)|(?:mouth|lips) (?:closed|shut|zipped|quiet)|eyes (?:looking|watching|front|forward)|no (?:crying|noises?))\b/i;
 const DANGLES = /\b(?:and|or|with|to|for|from|of|is|are|at|in|by)$/i;
 const WHO_DOES_IT =
   /^(?:(?:s?he|they|we|you|everyone|(?:the )?(?:class|kids|children|students|pupils))(?: all)?(?:['’](?:ll|re)| will| would| can| could| may| should| must)? |(?:will|should|must|can|could) )?(?:(?:needs?|has|have|is meant|is supposed|(?:are |is )?going) to (?=[a-z]+ |[a-z]+$)(?!the |an? ))?/i;
@@ -34,6 +37,7 @@ function shorter(phrase: string): string[] {
     bare,
     bare.replace(LIGHT_VERB, ''),
     bare.replace(/^(fill|write|tidy|clean|wipe|wash|pack|check) (?:in|out|up|down) /i, '$1 '),
+    bare.replace(/^((?:\S+ ){1,2}(?:in|on|into|from)) [a-z]+ ([a-z]+)$/, '$1 $2'),
     bare.replace(' and ', ', '),
     ...[...heads, ...(isPlainOrder ? tails : [])].filter((part) => part && !NO_THING.test(part) && !DANGLES.test(part)),
   ];
@@ -48,7 +52,8 @@ export function asLabel(words: string): string | undefined {
       .replace(/\b(?:him|her)\b/g, 'me')
       .replace(LEAD, ''),
   );
-  if (!/\p{L}|\d/u.test(phrase) || !isAffirming(phrase) || isLeftOut(phrase)) return undefined;
+  if (!/\p{L}|\d/u.test(phrase) || !isAffirming(phrase) || isLeftOut(phrase) || HOLDS_THE_BODY.test(phrase))
+    return undefined;
   const forms = shorter(phrase);
   const label = forms.find((form) => wordCount(form) <= MOST_WORDS) ?? forms[1]!;
   return /^ipad/i.test(label) ? label.replace(/^ipad/i, 'iPad') : capitalise(label.replace(/\bpe\b/, 'PE'));
@@ -66,6 +71,8 @@ export function stepLabel(piece: string): string | undefined {
   if (/\b(?:handshake|shake (?:\w+ )?hands?)\b(?! dry)/i.test(piece)) return 'Greet my own way';
   return asLabel(
     withoutDoer(piece)
+      .replace(/^(?:goes|stays|waits|comes|walks)(?= (?:to|at|in|with|home|back)\b)/i, plainVerb)
+      .replace(/^(show|give|tell) (M\w+\.? \w+) (?:the|his|her) \w+$/i, '$1 $2')
       .replace(/\bme\b/, 'the teacher')
       .replace(/\bmy (?=desk|table)/, 'teacher’s ')
       .replace(/^I(?: will|['’]ll)? (\w+[^shoy ])\b(?<!have|am|can|be)/, 'teacher $1s')

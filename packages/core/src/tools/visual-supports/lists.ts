@@ -13,20 +13,21 @@ interface Listed {
   kind?: Kind;
 }
 
-const MOST_CARDS = 16;
+const MOST_CARDS = 24;
 const LISTS_READ = 8;
 const LONGEST_ITEM = 14;
 const LEAST_KEPT = 0.6;
 const AN_OCCASION =
-  / (?:at|during|for|in) (?:the )?(?:\w+ )?(?:time|register|break|recess|snack|lunch|play|morning)$| when .*/i;
+  / (?:at|during|for|in) (?:the )?(?:\w+ )?(?:time|register|break|recess|snack|lunch|play|morning)$| (?:when|while) .*/i;
 const WHILE = /,? (?:while|until|till|til) /i;
+const TWO_THINGS = /^(?!(?:fish|arts?|hide|snakes|mac|show|sand) )\w+ and \w+$/;
 const OR = /(?:^| )or /;
 
 function kindBefore(lead: string): Kind | undefined {
   const words = lead.slice(-70);
   if (/\b(?:routine|steps|order|sequence)\b/i.test(words)) return 'sequence';
   if (/\b(?:options?|choices?|choos\w+|pick|on offer|available)\b(?! up)/i.test(words)) return 'choice';
-  return /\b(?:forget\w*|bring|remember|equipment)\b/i.test(words) ? 'reminder' : undefined;
+  return /\b(?:forget\w*|bring|remember|equipment|rules)\b/i.test(words) ? 'reminder' : undefined;
 }
 
 /** A step too long for one card may be two things that happen. */
@@ -43,9 +44,14 @@ function asSteps(piece: string): string[] {
 
 const asOptions = (run: string[]) =>
   run
+    .flatMap((piece, at) => (at > 1 && at === run.length - 1 && TWO_THINGS.test(piece) ? piece.split(' and ') : piece))
     .flatMap((piece) => piece.replace(AN_OCCASION, '').split(run.length > 1 || OR.test(piece) ? OR : / and |\//))
     // “Pick from sand or cars and stay with it” ends with what to do next, which is no option.
     .filter((piece, at, all) => piece && !(at === all.length - 1 && / \w+ it$/.test(piece) && !isOrder(all[0]!)));
+
+/** In a list of things to remember, a last "and" always joins two of them. */
+const asThings = (run: string[]) =>
+  run.flatMap((piece, at) => (at < run.length - 1 ? piece : piece.replace(/ (?:every|each) \w+$/, '').split(' and ')));
 
 function looksLikeAList(pieces: string[], { items, isMarked }: TypedList): boolean {
   // What a pupil does now is a routine only if nothing in it goes wrong.
@@ -71,7 +77,7 @@ function listFrom(list: TypedList, wanted?: Kind): Listed | undefined {
   const stated = led ?? kindBefore(list.lead);
   const kind = stated !== 'sequence' && wanted !== 'sequence' && OR.test(run[run.length - 1] ?? '') ? 'choice' : stated;
   const isChoice = (wanted ?? kind) === 'choice';
-  const pieces = isChoice ? asOptions(run) : run;
+  const pieces = isChoice ? asOptions(run) : kind === 'reminder' ? asThings(run) : run;
   const isIntroduced = list.isMarked || isLed || list.lead !== '';
   const fewest = kind === 'choice' && (led || wanted) ? 2 : isIntroduced || pieces.every(isPlain) ? 3 : 4;
   if (pieces.length < fewest || !looksLikeAList(pieces, list)) return undefined;

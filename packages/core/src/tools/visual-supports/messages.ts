@@ -12,18 +12,19 @@ const SENTENCES_READ = 12;
 const LONGEST_SENTENCE = 400;
 const MOST_MESSAGES = 10;
 const TELLING =
-  /\b(?:(?:ask(?:s|ing)? (?:\w+ ){0,2}for|request(?:s|ing)?|cards? (?:for|saying|that says?)|meaning|that means)|(?:ask|say|signal|flag|indicate|communicate|show|tell|tells|telling|says)(?: (?:us|me|staff|adults|anyone|someone|(?:an?|the|his|her) (?:\w+ )?(?:teachers?|adult|aide|driver|coach|supervisor|TA|EA|SNA|para)))?|let (?:\w+ ){1,3}know)(?: (?:that|when|if|whether|things like))?(?:: | [-–] | )|^needs:? (?!to\b|a way|something)/gi;
+  /\b(?:(?:ask(?:s|ing)? (?:\w+ ){0,2}for|request(?:s|ing)?|cards? (?:for|saying|that says?)|meaning|that means)|(?:ask|say|signal|flag|indicate|communicate|show|showing|tell|tells|telling|says)(?: (?:us|me|staff|adults|anyone|someone|(?:an?|the|his|her) (?:\w+ )?(?:teachers?|adult|aide|driver|coach|supervisor|TA|EA|SNA|para)))?|let (?:\w+ ){1,3}know)(?:(?: (?:in|at) (?:the )?\w+)? (?:that|when|if|whether|things like))?(?:: | [-–] | )|^needs:? (?!to\b|a way|something)/gi;
+const ALSO_TO_SAY = /\b(?:also|as well|plus)\b.{0,40}\b(?:able to|way (?:to|of)) (?:tell|say|ask|show|signal|let)/i;
 const IN_QUOTES = /(?:^| )["“‘'](.{2,60}?)["”’'](?!\w)/g;
 const ANY_LEAD = /^|\b(?:are|includes?|needs?|for) /gi;
 const BETWEEN = /,? (?:or|and) (?!drink\b(?<=food and drink))|[,;] | ?\/ ?/;
 const AFTERWARDS =
-  /,? (?:but|because|so|without|instead|rather|during|and (?:then|ends)|(?:and )?just(?= \w+s\b))\b.*| [-–] .*/i;
+  /,? (?:but|because|so|as(?= (?:we|I|s?he|it)\b)|without|instead|rather|during|and (?:then|ends)|(?:and )?just(?= \w+s\b))\b.*| [-–] .*/i;
 const RESTATED =
-  /^(?:(?:or|and|also|even|just|to (?:say|ask|tell \w+|show)|say|ask(?: for)?|for|that|when|if|whether) )+/i;
+  /^(?:(?:or|and|also|even|just|sometimes|often|usually|it['’]s(?= that)|to (?:say|ask|tell \w+|show)|say|ask(?: for)?|for|that|when|if|whether) )+/i;
 const A_STATE =
   /^(?:too \w+|stuck|finished|done|fine|ok|ready|tired|hot|cold|wet|lost|worried|scared|sad|upset|angry|bored|hungry|thirsty|dizzy|shaky|sore|low|confused|overwhelmed)$/i;
 const SAID_OF_THEM =
-  /^(?:is|has|needs?|wants?|feels?|would|can['’]?t|cannot|(?:does|did|do)(?:n['’]?t| not)|missed|forgot|lost) /i;
+  /^(?:is|has|needs?|wants?|feels?|would|can['’]?t|cannot|(?:does|did|do)(?:n['’]?t| not)(?! (?:touch|talk|shout|look|ask|follow me))|missed|forgot|lost) /i;
 const A_QUESTION =
   /^(?:(?:can|could|may) (?:I|s?he|you|we)|(?:what|where|when|how|who)(?:['’]s| is| are| do| does| long| many)|is it)\b/i;
 const HAS_DONE =
@@ -61,6 +62,7 @@ function wordingOf(piece: string, usual: string | undefined, isInAList: boolean)
   const wanted = said && WANTS.exec(said)?.[1];
   if (said && wordCount(said) <= MOST_WORDS && !(usual && /^\w+ing\b/.test(wanted ?? ''))) return asLabel(said);
   if (usual && !PARTICULAR_HELP.test(wanted ?? piece)) return usual;
+  if (wanted?.startsWith('me to ')) return asLabel(`please ${wanted.slice('me to '.length)}`);
   if (said) return nameLabel(wanted) ?? asLabel(said.replace(/^I (?:am )?/, ''));
   if (ONE_THING.test(piece)) return asLabel(`I need ${piece}`);
   return isInAList || usual || /^(?:an?|more) /.test(piece) ? asLabel(piece) : undefined;
@@ -104,6 +106,10 @@ async function listedIn(sentence: string, kit: Kit): Promise<Draft[]> {
   return cards.flat();
 }
 
+/** "Help, please" and "I need help" are one message. */
+const gistOf = ({ text }: Draft) =>
+  text.toLowerCase().replace(/^i (?:need|want|am|feel) (?:an? |the )?|,? please$/g, '');
+
 /** Those that the teacher lists, in order, and then any that are named elsewhere in the account. */
 export async function messagesIn(text: string, kit: Kit): Promise<Draft[]> {
   const sentences = sentencesOf(text.replace(/:\s*\n\s*(?:[-*•] )?/, ': ').replace(/\n(?:[-*•] )?/g, ', '))
@@ -114,6 +120,17 @@ export async function messagesIn(text: string, kit: Kit): Promise<Draft[]> {
     ([words, , picture]) => words.test(text) && !listed.some((each) => each.picture === picture),
   );
   return [...listed, ...named.map(([, words, picture]) => ({ text: words, picture }))]
-    .filter((each, at, all) => all.findIndex((other) => other.text === each.text) === at)
+    .filter((each, at, all) => all.findIndex((other) => gistOf(other) === gistOf(each)) === at)
     .slice(0, MOST_MESSAGES);
+}
+
+/** What the student has to be able to say as well, beside a board that is for something else. */
+export async function furtherMessagesIn(text: string, kit: Kit): Promise<Draft[]> {
+  const sentence = sentencesOf(text)
+    .slice(0, SENTENCES_READ)
+    .find((each) => ALSO_TO_SAY.test(each));
+  if (!sentence) return [];
+  const [inQuotes] = [...sentence.matchAll(IN_QUOTES)].map(([, words]) => withoutFullStop(words!));
+  const cards = inQuotes ? await messageCard(inQuotes, true, kit) : await messagesIn(sentence, kit);
+  return cards.map((each) => ({ ...each, label: 'Any time' }));
 }

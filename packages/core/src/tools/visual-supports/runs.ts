@@ -21,7 +21,7 @@ const LEADS: readonly (readonly [Kind | undefined, RegExp])[] = [
   ],
   [
     'sequence',
-    /\b(?:(?:needs?|has|have|supposed|meant|expected|remember|got) to(?: do is| be(?! able))?|(?:want|need|like) (?:him|her|them) to|I (?:want|need|expect)(?! (?:him|her|them) to)|(?:should|must)(?: be)?|(?:routine|order|steps|morning|afternoon|\w*day|timetable|schedule|plan|lesson|session|stations|rotation|process|it)s? (?:is|are|goes|runs|will be)) /gi,
+    /\b(?:(?:needs?|has|have|supposed|meant|expected|remember|got) to(?: do is| be(?! able))?|(?:want|need|like) (?:him|her|them) to|I (?:want|need|expect)(?! (?:him|her|them) to)|(?:should|must)(?: be)?|(?:routine|order|steps|morning|afternoon|\w*day|timetable|schedule|plan|lesson|session|stations|rotation|process|it)s? (?:always |usually )?(?:is|are|goes|runs|will be)) /gi,
   ],
   [
     undefined,
@@ -32,10 +32,10 @@ const LEADS: readonly (readonly [Kind | undefined, RegExp])[] = [
   ],
 ];
 const ONLY_WHO =
-  /^(?:(?:an?|one|my|autistic|adhd|asd|eal|non[- ]?(?:verbal|speaking)|[yps](?:ear|r)? ?\d+s?|\d+(?:th|st|nd|rd|yo)?|grader?|class|years?|old|aged?|boy|girl|lad|pupil|student|child|kid|reception|kindergarten)\b[- ]?){1,6}$/i;
+  /^(?:(?:an?|one|my|autistic|adhd|asd|eal|non[- ]?(?:verbal|speaking)|[yps](?:ear|r)? ?\d+s?|\d+(?:th|st|nd|rd|yo)?|grader?|class|years?|old|age[ds]?|(?:life skills|special|autism) (?:class|unit|group)|boy|girl|lad|pupil|student|child|kid|reception|kindergarten)\b[- ]?){1,6}$/i;
 /** Words of an account of what goes wrong, which no step or choice has. */
 export const AN_ACCOUNT =
-  /\b(?:can['’]?t|cannot|won['’]?t|doesn['’]?t|isn['’]?t|(?<=. )(?:never|always)|(?:never|always) \w+s|often|usually|especially|refus\w+|cries|(?<!be )crying|scream\w*|shouts|hits|kicks|bites|bolts|throws|grabs|snatches|dumps|wanders|freezes|panics|hates|struggl\w+|forgets|keeps|loses|lost|melts|meltdowns?|shuts down|hides|upset|anxious|distressed|overwhelm\w+|distracted|frustrated|wrong|everywhere|chaos|nightmare|ends up|takes (?:him|her|ages|forever|\d+)|too (?:loud|much|many|hard|noisy)|no (?:speech|words|English|language|idea)|autistic|dyslexic|(?:reads?|reader) (?:fine|ok|well)|non-\w+|just \w+s|is hard)\b/i;
+  /\b(?:can['’]?t|cannot|won['’]?t|doesn['’]?t|isn['’]?t|(?<=. )(?:never|always(?! goes))|(?:never|always) (?!goes)\w+s|often|usually|especially|refus\w+|cries|(?<!be )crying|scream\w*|shouts|hits|eats (?:the|paper)|chews|kicks|bites|bolts|throws|grabs|snatches|dumps|wanders|freezes|panics|hates|struggl\w+|forgets|keeps|loses|lost|melts|meltdowns?|shuts down|hides|upset|anxious|distressed|overwhelm\w+|distracted|frustrated|wrong|everywhere|chaos|nightmare|ends up|takes (?:him|her|ages|forever|\d+ ?min\w*)|too (?:loud|much|many|hard|noisy)|no (?:speech|words|English|language|idea)|autistic|dyslexic|(?:reads?|reader) (?:fine|ok|well)|non-\w+|just \w+s|is hard)\b/i;
 const A_TURN =
   /(?:^| )(?:but|because|so(?= (?:s?he|they|we|I|it|that)\b)|which|otherwise|although|depending|and(?= (?:s?he|it|I|everyone|nobody)\b(?! can\b| will\b)))(?!\w)/i;
 const AN_ASIDE = / ?\((?!\d{1,2}[.:]\d\d\))[^()]*\)/g;
@@ -76,6 +76,17 @@ function opening(piece: string): { item: string; kind?: Kind } | undefined {
   return leads[0] && { item: piece.slice(leads[0].end), kind: leads.find(({ kind }) => kind)?.kind };
 }
 
+/** In "show it as a poster, model or film", the others are things, so the first is the thing at its end. */
+function likeTheRest(first: string, rest: string[]): string {
+  const areThings = rest.length > 1 && rest.every((piece) => piece.split(' or ').every((part) => wordCount(part) <= 2));
+  return (
+    (areThings &&
+      wordCount(first) > MOST_WORDS &&
+      / (?:as|by|through|using) ((?:an? )?\w+(?: \w+)?)$/.exec(first)?.[1]) ||
+    first
+  );
+}
+
 /** From the first item to the last, without what the sentence says before and after them. */
 export function runIn({ items, isMarked }: TypedList): { pieces: string[]; kind?: Kind; isLed: boolean } {
   const all = items
@@ -91,7 +102,7 @@ export function runIn({ items, isMarked }: TypedList): { pieces: string[]; kind?
   });
   const first = at < 0 ? undefined : opening(all[at]!);
   const pieces = first
-    ? [first.item, ...all.slice(at + 1)]
+    ? [likeTheRest(first.item, all.slice(at + 1)), ...all.slice(at + 1)]
     : all.slice(isMarked ? 0 : Math.max(0, all.findIndex(isPlain)));
   const end = pieces.findIndex((piece, index) => index > 0 && (A_TURN.test(piece) || AN_ACCOUNT.test(piece)));
   const last = end < 0 ? [] : [pieces[end]!.split(A_TURN)[0]!].filter((piece) => piece && !AN_ACCOUNT.test(piece));

@@ -3,6 +3,7 @@ import { typedLists } from '../../account/listed';
 import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import { isLeftOut } from '../../task/left-out';
+import { capitalise } from '../../text/words';
 import { card, fromLines, type Board } from './cards';
 import { firstAndThen } from './first-then';
 import { namedActivities, nameLabel, stepLabel } from './labels';
@@ -15,12 +16,15 @@ const ASKS_WHEN =
   /\b(?:when(?:['’]s| is| it['’]?s| it is| will it be|(?= (?:\w+ ){1,2}(?:is|starts)\b))|(?:is it|if it['’]?s)(?: nearly| time for)?|(?:how (?:much )?long(?:er)?|wait\w*) (?:until|till?|to|before|for)|what time is|(?:if|is)(?= (?:the )?\w+ (?:is )?(?:here|coming))) ([^.,;]{2,24})/i;
 const HOME = /^(?:\w+ ){0,3}(?:home|mum|mom|mam|dad|pick ?up|dismissal)\b/i;
 const AN_END = /\b(?:home|back to class|finish\w*|done|(?:mum|mom|dad) \w+)$/i;
-const AWAITS_A_TURN = /\bwait\w* (?:\w+ ){0,2}turn\b/i;
+const AWAITS_A_TURN = /\bwait\w* (?:\w+ ){0,2}turn\b|\b(?:shar(?:e|ing)|turns)\b.{0,60}\beach\b/i;
 const ROUGHLY = /\b(?:about|around|nearly|roughly|almost|up to|approx\w*|over|~) ?$/i;
 const WHAT_LASTS =
-  /(?:^|[.,] )([^.,]{2,40}?) (?:is|lasts|runs|goes(?: on)?)(?: for)?(?: about| around| nearly| only| usually)? $/i;
+  /(?:^|[.,] )([^.,]{2,40}?) (?:is|are|lasts?|runs|goes(?: on)?)(?: for)?(?: about| around| nearly| only| usually)? $/i;
+const WHAT_IS_LEFT =
+  /\b(?:leav(?:e|ing)|(?:com(?:e|ing)|get(?:ting)?) (?:off|out of)) the (\w+(?: room| corner| area| tent| pit)?)/i;
+const WORK_AGAIN = /^[^.]{0,80}?\b((?:movement |sensory |short )?break)\b[^.]{0,20}?\bthen (?:another )?(\d{1,2})\b/i;
 const SPENT_ON = /^\S+ ?\w* (?:of|on|in|at|with|for) (?:the |his |her )?$|^\S+[- ]\w+ $/i;
-const WHAT_FOLLOWS = /\b(?:then|before|until|followed by) (?:\S+ ){0,3}$/i;
+const WHAT_FOLLOWS = /\b(?:then|before|until|followed by) (?:s?he (?:can|gets to) )?(?:\S+ ){0,3}$/i;
 const A_PAPER = /\b(?:exam|test|paper|mock|prelim|assessment|quiz)s?\b/i;
 const LOSES_PACE =
   /\b(?:questions?|sections?|essay|Q\d|pac(?:e|ing)|out of time|too long on|(?:never|not) (?:finish|reach)\w*)\b/i;
@@ -96,9 +100,16 @@ async function minutesBoard(text: string, kit: Kit): Promise<Board | undefined> 
   const passing = minutesLeft(total).map((each) => (isRough ? { ...each, text: `About ${each.text}` } : each));
   if (AWAITS_A_TURN.test(text)) return { format: 'time', cards: [THEIR_TURN, ...passing, MY_TURN] };
   const now =
-    nameLabel(WHAT_LASTS.exec(before)?.[1]) ??
+    nameLabel(WHAT_LASTS.exec(before)?.[1]?.replace(/^(?:the |each |his |her )?(?:sessions?|slots?|turns?)$/i, '')) ??
+    nameLabel(WHAT_IS_LEFT.exec(text)?.[1]) ??
     namedActivities(after).find((named) => SPENT_ON.test(after.slice(0, named.at)))?.label ??
     namedActivities(before).find(({ end }) => /^(?: time)? for (?:about )?$/.test(before.slice(end)))?.label;
+  const [, rest, more] = WORK_AGAIN.exec(after) ?? [];
+  if (rest && more) {
+    const work = now ?? namedActivities(text)[0]?.label ?? 'Work';
+    const cards = [card(kit, work, `${total} min`), card(kit, capitalise(rest)), card(kit, work, `${more} min`)];
+    return { format: 'time-steps', cards: [...(await Promise.all(cards)), FINISHED] };
+  }
   const next = [nextIn(after), awaitedIn(text)].find((label) => label && label !== now);
   return {
     format: 'time',

@@ -6,11 +6,15 @@ const NUMBERS = 'one two three four five six seven eight nine ten'.split(' ');
 export const NUMBER = String.raw`(\d{1,3}|${NUMBERS.join('|')}|fifteen|twenty|thirty)`;
 const USES_UP = String.raw`(?:takes|took)(?: him| her)?|spen(?:ds?|t|ding)|use[sd](?: up)?|waste[sd]`;
 const MINUTES = new RegExp(
-  String.raw`(?<!(?:after|every|within|only|${USES_UP}|first|last|manages)(?: about| over| nearly)? |[\d-])\b${NUMBER}(?: more)?[- ]?min(?:ute)?s?\b(?! (?:warning|late|early|in\b(?! the)|before))`,
+  String.raw`(?<!(?:after|every|within|only|${USES_UP}|first|last|manages)(?: about| over| nearly)? |[\d-]|\d (?:to|or) )\b${NUMBER}(?: more)?[- ]?min(?:ute)?s?\b(?! (?:warning|late|early|in\b(?! the)|before))`,
   'i',
 );
 const SPENT = new RegExp(`${MINUTES.source}(?= (?:of|on|each|to) )`, 'i');
-const PARTS = new RegExp(String.raw`\b${NUMBER} (section|question|part|task|station|paragraph|job)s\b`, 'i');
+const WHOLE_PAPER = new RegExp(`${MINUTES.source}(?= (?:\\w+ )?(?:exam|test|paper|mock|quiz))`, 'i');
+const PARTS = new RegExp(
+  String.raw`\b${NUMBER} (section|question|part|task|station|paragraph|job|worksheet|page|sum|problem|sentence)s\b`,
+  'i',
+);
 const ONLY_SOME =
   /\b(?:first|last|final|opening|other|only|just|on|after|through|did|does|answer(?:s|ed)|attempt(?:s|ed)|finishe[sd]|complete[sd]|manage[sd]|wr(?:ote|ites)|misse[sd]|skip(?:s|ped)|le(?:ft|aves))(?: out| about| the)? $/i;
 const GIVES_THE_WHOLE =
@@ -33,7 +37,7 @@ const A_SHARE =
   /^(?:(\d{1,3}) ?(?:min\w*)? (?:for |on |of |to )?(\D.{0,30})|(\D.{0,24}?) \(?(?:for )?(\d{1,3})(?: ?min\w*)?\)?)$/i;
 
 function statedMinutes(text: string): { total: number; at: number } | undefined {
-  const [minutes, hours] = [SPENT.exec(text) ?? MINUTES.exec(text), HOURS.exec(text)];
+  const [minutes, hours] = [WHOLE_PAPER.exec(text) ?? SPENT.exec(text) ?? MINUTES.exec(text), HOURS.exec(text)];
   if (minutes && (!hours || text.search(MINUTES) < hours.index))
     return { total: valueOf(minutes[1]!), at: minutes.index };
   if (!hours) return undefined;
@@ -54,7 +58,7 @@ export function minutesIn(text: string): { total: number; at: number } | undefin
 /** A list in which the teacher gives every part its minutes, without any item that gives their total. */
 export function statedShares(items: readonly string[]): { minutes: number; part: string }[] | undefined {
   const shares = items.flatMap((item) => {
-    const [, before, first, second, after] = A_SHARE.exec(item) ?? [];
+    const [, before, first, second, after] = A_SHARE.exec(item.replace(/\b(?:about|around|roughly) /i, '')) ?? [];
     return (before ?? after) ? { minutes: Number(before ?? after), part: (first ?? second)! } : [];
   });
   const sum = shares.reduce((total, { minutes }) => total + minutes, 0);

@@ -39,6 +39,8 @@ const NEWS_COMES = /\b(?:know|hear|find out) (?:\w+ )?(?:until|till|at|on|by) ([
 const A_TIME = /^.*(?:\d|day|morning|lunch|break|recess|noon|night|tomorrow).*/i;
 const MAYBE_OR =
   /\b(?:(?:might|may|could|will either) be|might(?! or\b)) ([^.,]{1,60}?),? or (?:(?:it|we|s?he|they) )?(?:(?:might|may|could)(?: be)? )?([^.,]{1,40}?)(?= depend|[.,]|$)/i;
+const MAYBE_OTHERWISE =
+  /\b(?:might|may|will|['’]ll|hope to) ([^.,]{1,40}?)(?: on \w+day| tomorrow)?,? (?:but )?(?:only )?if [^.]{1,40}?[.,]? (?:otherwise|if not),? ([^.,]{1,40})/i;
 const ONE_OR_OTHER = /\beither ([^.,]{1,50}?),? or ([^.,]{1,50}?)(?= and | depend|[.,]|$)/i;
 const IF_OTHERWISE =
   /\bif [^.]{1,40}? ((?:we|s?he|they|it['’]s) [^.,]{1,40}?)[.,]? (?:otherwise|if not),? ([^.,]{1,40})/i;
@@ -51,7 +53,8 @@ const planLabel = (words?: string) => words && stepLabel(words.replace(WHO, '').
 /** The usual plan and the other one, as far as the teacher names them. */
 function plansIn(text: string): (string | undefined)[] {
   const stated =
-    (MAYBE_OR.exec(text) ?? ONE_OR_OTHER.exec(text))?.slice(1) ?? IF_OTHERWISE.exec(text)?.slice(1).reverse();
+    (MAYBE_OTHERWISE.exec(text) ?? MAYBE_OR.exec(text) ?? ONE_OR_OTHER.exec(text))?.slice(1) ??
+    IF_OTHERWISE.exec(text)?.slice(1).reverse();
   if (stated) return stated.map(planLabel);
   const facts = changesIn(
     text.replace(/\b(?:might|may|could) (?:be|get)\b/gi, 'is').replace(/\bif [^.,]{1,60} (?=the )/gi, ''),
@@ -66,7 +69,12 @@ export async function eitherWayBoard(text: string, kit: Kit): Promise<Board | un
   const when = nameLabel(
     A_TIME.exec(NEWS_COMES.exec(text)?.[1] ?? '')?.[0]?.replace(/^the (?=day|morning)/, 'on the '),
   );
-  if (!when && !(usual && other)) return undefined;
+  // Late news of a change that is always the same is no choice between two plans.
+  if (
+    (!when && !(usual && other)) ||
+    (!/\b(?:if|might|may|either|which|whether)\b/i.test(text) && changesIn(text).length > 1)
+  )
+    return undefined;
   const plan = (words: string | undefined, otherwise: string, label: string) =>
     words ? card(kit, words, label) : { label, text: otherwise, picture: 'spiral-calendar' };
   return {

@@ -1,0 +1,175 @@
+import { PEOPLE, type Situation } from './situation';
+
+export const FRIENDSHIPS: readonly Situation[] = [
+  {
+    ...PEOPLE,
+    id: 'not-invited',
+    title: 'When I am not invited',
+    happens: [
+      ['Sometimes people plan a party or a get-together.', 'A party', 'party-popper'],
+      ['They usually invite some people, and not everyone.', 'Only some people', 'envelope'],
+      ['I may hear people talk about something that I am not going to.', 'Hearing about it', 'ear'],
+    ],
+    why: 'There is often only room for a few people. One invitation does not show what I am worth.',
+    feel: 'I might feel hurt, jealous or confused. Being left out can hurt for a while.',
+    can: [
+      ['I can move away from talk about it.', 'person-walking'],
+      ['I can plan something I enjoy for that day.', 'kite'],
+    ],
+    adult: 'An adult can listen. They want to know if I am often left out.',
+  },
+  {
+    ...PEOPLE,
+    id: 'others-day',
+    title: 'When it is someone else’s special day',
+    happens: [
+      ['Sometimes one person is celebrated, such as on their birthday.', 'Their day', 'birthday-cake'],
+      ['People may sing or clap for them. Any candles or presents are for that person.', 'For them', 'wrapped-gift'],
+      ['On a different day, it is a different person’s turn.', 'Turns', 'repeat-button'],
+    ],
+    why: 'Each person has their own special days. I still matter when the day is for someone else.',
+    feel: 'I might feel happy for them, or wish that it was my turn.',
+    can: [
+      ['I can join in or watch.', 'eyes'],
+      ['I can find my own special day on a calendar.', 'spiral-calendar'],
+    ],
+    adult: 'An adult can tell me beforehand what will happen.',
+  },
+  {
+    ...PEOPLE,
+    id: 'making-up',
+    title: 'Putting things right',
+    happens: [
+      ['Sometimes one person is hurt or upset by what another does.', 'Someone is upset', 'pensive-face'],
+      ['This can happen even by accident.', 'Accidents count', 'person-shrugging'],
+      ['People show that they care in different ways. Saying sorry is one of them.', 'Showing care', 'red-heart'],
+    ],
+    why: 'Putting things right helps the other person feel cared about. It does not mean that I am a bad person.',
+    feel: 'I might feel hot, stuck or misunderstood. I might need time first.',
+    can: [
+      ['When I am ready, I can ask, “Are you OK?”', 'speech-balloon'],
+      ['I can write, draw or help fix something in place of talking.', 'memo'],
+    ],
+    adult: 'An adult can listen to my side too, and help me choose what to do.',
+  },
+  {
+    ...PEOPLE,
+    id: 'pressure',
+    title: 'When someone pushes me to do something',
+    happens: [
+      ['Sometimes a person asks or dares someone to do something.', 'Someone asks', 'speech-balloon'],
+      ['They may say that a friend would do it, or that everyone does.', 'They keep asking', 'repeat-button'],
+      ['A real friend accepts no as an answer.', 'No is OK', 'person-gesturing-no'],
+    ],
+    why: 'Some people ask for things that are good for them and bad for me. Friendship is not something I have to pay for.',
+    feel: 'I might want to be liked. I might feel unsure if it is a joke.',
+    can: [
+      ['I can say or show, “No thanks,” and walk away.', 'person-gesturing-no'],
+      ['I can check with an adult before I decide.', 'teacher'],
+    ],
+    adult: 'I can tell an adult even if I already said yes. They want to know.',
+  },
+  {
+    ...PEOPLE,
+    id: 'differences',
+    title: 'People need different things',
+    happens: [
+      ['People move, talk and learn in different ways.', 'Different ways', 'busts-in-silhouette'],
+      ['Some people use equipment, breaks or extra help.', 'Different help', 'open-hands'],
+      ['Everyone in our class belongs here.', 'Everyone belongs', 'people-holding-hands'],
+    ],
+    why: 'Bodies and brains are all different. Fair means that each person gets what they need.',
+    feel: 'I might feel curious or unsure. It might seem unfair at first.',
+    can: [
+      ['I can ask an adult my questions in private.', 'red-question-mark'],
+      ['I can tell an adult what I need too.', 'speech-balloon'],
+    ],
+    adult: 'An adult can explain what they are able to. Some things about other people are private.',
+    aboutAnother: true,
+  },
+  {
+    ...PEOPLE,
+    id: 'correcting',
+    title: 'When I notice someone’s mistake',
+    happens: [
+      ['Sometimes a person says something that I know is wrong.', 'A mistake', 'thinking-face'],
+      ['Some mistakes matter a lot. Others make little difference.', 'Big or small', 'balance-scale'],
+      ['Many people prefer to hear about a mistake in private.', 'In private', 'speech-balloon'],
+    ],
+    why: 'Noticing details is useful. People can feel embarrassed when they are corrected in front of others.',
+    feel: 'A wrong fact might bother me until it is put right.',
+    can: [
+      ['I can write it down, and share it afterwards.', 'memo'],
+      ['If it is about safety, I can say it straight away.', 'warning'],
+    ],
+    adult: 'An adult can agree a time to hear what I noticed.',
+  },
+  {
+    ...PEOPLE,
+    id: 'small-talk',
+    title: 'Getting to know people',
+    happens: [
+      ['People often start talking with a hello or a short question.', 'Starting', 'waving-hand'],
+      ['Some talks are short. Some go on for longer.', 'Short or long', 'speech-balloon'],
+      ['Friendships usually grow slowly, often from a shared interest.', 'Growing slowly', 'seedling'],
+    ],
+    why: 'Short talks help people find out what they have in common. Many people are unsure how to begin.',
+    feel: 'I might feel hopeful or nervous. Talking might be tiring.',
+    can: [
+      ['I can say or show, “Is it OK if I join you?”', 'speech-balloon'],
+      ['I can look for people who like what I like. Time alone is fine too.', 'people-holding-hands'],
+    ],
+    adult: 'An adult can help me find a club or a person who shares my interests.',
+  },
+  {
+    ...PEOPLE,
+    id: 'speaking-up',
+    title: 'Telling people what I need',
+    happens: [
+      ['Some adults know what helps me. Others may not know, or may forget.', 'Not everyone knows', 'teacher'],
+      ['People can be told in words, in writing or with a card.', 'Ways to tell', 'card-index'],
+      ['They may need a moment to check.', 'They may check', 'hourglass-not-done'],
+    ],
+    why: 'Other people cannot see what I need. Asking for it is fair, and it is not rude.',
+    feel: 'I might feel awkward, or worry about making a fuss.',
+    can: [
+      ['I can say or show, “This is something that helps me learn.”', 'speech-balloon'],
+      ['I can ask in private, before or after the lesson.', 'door'],
+    ],
+    adult: 'If someone says no, an adult who knows me can talk to them.',
+  },
+  {
+    ...PEOPLE,
+    id: 'not-speaking',
+    title: 'When words do not come out',
+    happens: [
+      ['Talking is easier in some places than in others.', 'Different places', 'speech-balloon'],
+      ['People also answer by pointing, writing, signing or using a device.', 'Other ways', 'memo'],
+      ['All of these are real ways to communicate.', 'They all count', 'thumbs-up'],
+    ],
+    why: 'Words can get stuck, even when I know what I want to say. It is not my fault.',
+    feel: 'My throat might feel tight. I might feel frozen when people wait for me.',
+    can: [
+      ['I can nod, point or show a card.', 'backhand-index-pointing-right'],
+      ['I can take my time. I do not have to speak.', 'hourglass-not-done'],
+    ],
+    adult: 'An adult can tell other people how I like to answer.',
+  },
+  {
+    ...PEOPLE,
+    id: 'praise',
+    title: 'When someone praises me',
+    happens: [
+      ['Sometimes a person says that they like what I did.', 'Kind words', 'speech-balloon'],
+      ['Other people may look or clap.', 'People notice', 'eyes'],
+      ['It is usually over quickly.', 'Soon over', 'stopwatch'],
+    ],
+    why: 'People give praise to show that they noticed. They may not know how it feels to me.',
+    feel: 'I might feel pleased, or I might want to hide.',
+    can: [
+      ['I can nod, say thanks or say nothing.', 'thumbs-up'],
+      ['I can ask for praise to be private or written down.', 'memo'],
+    ],
+    adult: 'An adult can tell other adults what I prefer.',
+  },
+];
