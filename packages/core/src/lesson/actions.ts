@@ -51,7 +51,7 @@ function toSecondPerson(words: string): string {
     .replace(/\b(?:themselves|(?:him|her)self)\b/gi, 'yourself')
     .replace(/\btheirs\b/gi, 'yours')
     .replace(
-      /(?<=^(?:explain|present|perform|share|show|measure) )its(?! (?:effect|meaning|purpose|length|height|mass))\b|(?<=\bof )its(?= own\b)/gi,
+      /(?<=^(?:explain|present|perform|share|show) )its(?! (?:effect|meaning|purpose))\b|(?<=\bof )its(?= own\b)/gi,
       'your',
     )
     .replace(/(?<=\bas many .{1,40} as )it can\b/, 'you can')

@@ -22,7 +22,7 @@ const CONDITION =
 const OVERVIEW =
   /^(?:in|during|by the end of|throughout) (?:this|these|the) (?:lesson|activity|unit|module|notebook|project|session)/i;
 const SPEAKS_OF_PUPILS =
-  /^(?!.*\byour?\b).*\b(?:(?<!of )their|themselves|they (?:can|could\w*|find|found|see|saw|think|know|heard?|notice|need|want|like|used))\b/;
+  /^(?!.*\byour?\b).*\b(?:(?<!of )their|themselves|(?:him|her)self|they (?:can|could\w*|find|found|see|saw|think|know|heard?|notice|need|want|like|used))\b/;
 const SUBJECT_AHEAD =
   / (?=(?:I|we|they|students|pupils|learners|children|everyone|each \w+|have (?:them|students)|ask) )/g;
 // After these, "and" continues a clause inside the order rather than starting a new one.

@@ -81,7 +81,7 @@ const KINDS: readonly [LabelKind, RegExp][] = [
   [
     'pupils',
     label(
-      'chn|ss|what you do|(?:what )?(?:the )?(?:pupil|student|learner|children|learning)s?(?: (?:activit(?:y|ies)|actions?|do|will|tasks?))?',
+      'chn|ss|lab|what you do|(?:what )?(?:the )?(?:pupil|student|learner|children|learning)s?(?: (?:activit(?:y|ies)|actions?|do|will|tasks?))?',
     ),
   ],
 ];
@@ -107,8 +107,9 @@ export function labelKind(text: string): LabelKind | undefined {
   const words = text.length <= 80 && !/\w+ \w+ \w+[.?!]$/.test(text) ? bare(text) : '';
   const kindOf = (name: string) => KINDS.find(([, pattern]) => pattern.test(name))?.[0];
   // "Accommodations/Differentiation" is two labels for one section.
-  const halves = words.split(/ ?\/ ?| & | and /).map(kindOf);
-  return kindOf(words) ?? (halves.length === 2 && halves.every(isSetAside) ? halves[0] : undefined);
+  const halves = words.split(/ ?\/ ?| & | and /);
+  const isTwoAsides = halves.length === 2 && halves.every((half) => isSetAside(kindOf(half)));
+  return words ? (kindOf(words) ?? (isTwoAsides ? kindOf(halves[0]!) : undefined)) : undefined;
 }
 
 const LEAD_IN =

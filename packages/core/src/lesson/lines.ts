@@ -23,7 +23,7 @@ export interface Line {
 const BULLET =
   /^(?:_{2,5} (?=\d)|[-*+–—>]\s+(?:\[[ x]\] )?|o\s+(?=\p{Lu})|\p{Extended_Pictographic}\ufe0f?\s*|[•●○◦▪■□☐·★☆→►▶➢➤✓\uf0b7\uf0a7]\s*)+/u;
 const NUMBER =
-  /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\s+|\d{1,2}(?:\.\d{1,2}){1,2}\.?\s+(?=[A-Z]\w+ )|\d{1,2}\.\)\s*|\d{1,2}[.)](?=\p{L})|Q\d{1,2}[.):]\s*|(?:step|slide) \d{1,2}\s?[.):–-]\s*|\(?[a-h]\)(?=\p{L}{3})|\[\d{1,2}\]\s*)/iu;
+  /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\s+|\d{1,2}(?:\.\d{1,2}){1,2}\.?\s+(?=[A-Z]\w+ |a )|\d{1,2}\.\)\s*|\d{1,2}[.)](?=\p{L})|Q\d{1,2}[.):]\s*|(?:step|slide) \d{1,2}\s?[.):–-]\s*|\(?[a-h]\)(?=\p{L}{3})|\[\d{1,2}\]\s*)/iu;
 const BARE_NUMBER = /^\d{1,2} (?=\p{Lu}\p{Ll}.{15,}[.?!]$)/u;
 // A job sheet may set a word in capitals before each step: "DRILL Clamp the wood".
 const SHOUTED_TAG = /^\p{Lu}{3,11}(?: \p{Lu}{2,4})? (?=\p{Lu}\p{Ll})/u;

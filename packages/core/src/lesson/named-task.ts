@@ -41,7 +41,7 @@ const VERB_FOR_TASK: readonly [RegExp, string][] = [
   ],
 ];
 const NOT_A_NAME =
-  /\b(?:is|are|was|were|will|has|have|teacher|i|we|you|they|it|no|not|if|pen vs)\b|=|(?<!\w{3})\/|\b(?:list|instructions|notes) on (?:the )?(?:tables|desks|board|slide)|^(?:red|blue|green|yellow|orange|purple|top|back|front) table|^photos? for\b|^full sentences/i;
+  /\b(?:is|are|was|were|will|has|have|teacher|i|we|you|they|it|no|not|if|pen vs)\b|=|(?<!\w{3})\/|\b(?:list|instructions|notes) on (?:the )?(?:tables|desks|board|slide)|^(?:red|blue|green|yellow|orange|purple|top|back|front) table|^photos? for\b|^full sentences|^same\b|^sentences$/i;
 const AFTER_THE_HEAD =
   / (?:on|about|of|in(?! (?:the )?(?:middle|mud)\b)|from|with|to|for|using|that|at|as|back|home|silently|(?:describ|explain|compar|show)ing) | ?[,:(]| ["“]| [-–] | \d[\d–-]*(?: minutes)?$| \d+[-–]\d| \d+ minutes\b/;
 const COUNTED = /^(?:\d+(?:[-–]\d+)? |(?:an?|the|one|two|three|four|five|six|ten) |questions? \d)/i;

@@ -38,7 +38,8 @@ const DOING = wordSet(`
   animate carve cite deduce drizzle engrave erase export fasten gallop inflate infer negotiate nod resize rewind scroll shorten
   sniff sow sway sweep unwrap greet hollow rake shovel sift solder
   activate compile curl distinguish eliminate exhibit grab install lengthen mention navigate speculate strengthen swirl
-  bind pleat troubleshoot
+  bind pleat troubleshoot approach braille deseed dilute disinfect unclip unhook unpick untie unzip uncover
+  detach loosen pluck reattach refill retrace retype sanitise sanitize splay stencil unload
 `);
 
 /** In a plan written for the teacher, an order that opens with one of these is the teacher's job. */

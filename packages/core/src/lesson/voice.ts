@@ -48,7 +48,10 @@ export function voiceOf(passages: readonly Passage[], lesson: string): Voice | u
   const isRunOn = raw.length < NOTES_LIMIT && count(raw, /(?:^|[.?!] )\p{Ll}/gmu) > count(raw, /(?:^|[.?!] )\p{Lu}/gmu);
   const hasFragments = lessonLength < BRIEF && !/_{3}|^\d[.)] /m.test(lesson) && fragmentCount(raw) >= 2;
   if ((isBrief || isRunOn || hasFragments) && toPupil < 2) return 'notes';
-  if (/\b(?:chn|ttyp|m?wbs?|ss|ln?rs)\b/i.test(raw) || (raw.length < NOTES_LIMIT && toPupil < 2 && isJotted))
+  if (
+    /\b(?:chn|ttyp|m?wbs?|ss|ln?rs)\b/i.test(raw) ||
+    (raw.length < NOTES_LIMIT && toPupil < 2 && isJotted && count(lesson, ON_A_WORKSHEET) < 4)
+  )
     return 'notes';
   if (lessonLength > PUBLISHED) {
     // A long worksheet may mention learners or "each group" in passing.

@@ -6,7 +6,7 @@ const PARTICLE = 'up|out|down|back|off|over|away|together';
 const PREPOSITION = 'at|of|using|with|on|in|from|into|onto|to|for|under|a?round|after|through|against';
 // The verb or a preposition, then the words up to the next one.
 const NOUN_SLOT = new RegExp(
-  `(?<=(?:^[\\w-]+|teacher (?:model|read|explain|introduce)|how to \\w+) (?:(?:${PARTICLE}) )?|(?<![\\w-])(?:${PREPOSITION}) )(?!(?:${PARTICLE}|${PREPOSITION})\\b)\\p{L}[\\p{L}-]*(?: \\p{L}[\\p{L}-]*){0,2}?(?=$|[,.:]| (?:[-–]|\\d+ (?:times|minutes)|(?:${PARTICLE}|${PREPOSITION}|and|about|as|by|aloud|again|\\w+ly|explaining|describing|showing)\\b))`,
+  `(?<=(?:^[\\w-]+|teacher (?:model|read|explain|introduce)|how to \\w+) (?:(?:${PARTICLE}) )?|(?<![\\w-])(?:${PREPOSITION}) )(?!(?:${PARTICLE}|${PREPOSITION})\\b)\\p{L}[\\p{L}-]*(?: \\p{L}[\\p{L}-]*){0,2}?(?=$|[,.:]| (?:[-–]|\\d+ (?:times|minutes)|(?:${PARTICLE}|${PREPOSITION}|and|about|as|by|aloud|again|either|\\w+ly|explaining|describing|showing)\\b))`,
   'gu',
 );
 const NEEDS_NO_ARTICLE =

@@ -8,7 +8,7 @@ import { isBesideTheWork, valueOf } from './value';
 const SURE = 0.4;
 const WORTH_A_MENTION = 0.5;
 const ENDING_BONUS = 0.1;
-/** What it costs to pass over a sure step, between two cards or earlier in the first card's stage. */
+/** What it costs to pass over a sure step, between two cards or earlier in the first card's stage or a short plan. */
 const GAP = 0.05;
 const LONGEST_GAP = 3;
 /** How much of its worth the lesser of two actions adds to a card that they share. */
@@ -75,7 +75,12 @@ function grown(
   const gain = value * clarity * novelty;
   const passed = steps
     .slice(Math.max(run.end, places[0]! - LONGEST_GAP * 2), places[0])
-    .filter((step) => sure.has(step) && (run.cards.length > 0 || step.moment.heading === card.moment.heading));
+    .filter(
+      (step) =>
+        sure.has(step) &&
+        (run.cards.length > 0 ||
+          (!step.isBeforeTheWork && (step.isExpected || step.moment.heading === card.moment.heading))),
+    );
   return {
     cards: [...run.cards, card],
     clear: clarity >= CLEAR ? [...run.clear, ...places] : run.clear,

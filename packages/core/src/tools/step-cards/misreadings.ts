@@ -16,11 +16,16 @@ function isHeading(words: readonly Word[]): boolean {
 
 const OPENS_NO_ITEM = /^(?:then|and|or|so|with|each|no|not|they|in|on|at|for|but|\w{2,}ing|\w+ly|\w{3,}ed)$/i;
 
+// "Colour seas in blue, land in green" is one order.
+const PARALLEL_ITEM =
+  /^\w+ in (?!the|your|their|pairs|books)\w+, (?!\w+ing |(?:glue|stick|record|write|put|draw|dip|wrap) )\w+ in (?!pairs|books|table)\w+(?:$|[,.])/;
+
 /** "Label the bags sun" stops short of ", hand, shade". */
-function cutsAList(words: readonly Word[], last: number): boolean {
+function cutsAList(words: readonly Word[], first: number, last: number): boolean {
   const rest = stretch(words, last + 1, last + 9);
   if (rest.startsWith('/ ')) return !isDoingVerb(words[last + 2]?.bare ?? '');
   if (!words[last]?.typed.endsWith(',')) return false;
+  if (PARALLEL_ITEM.test(`${stretch(words, Math.max(first + 1, last - 2), last)} ${rest}`)) return true;
   const [, item, more, nextItem = ''] =
     /^([^\s,]+)((?: [^\s,]+){0,2})(?:, and|, or|,| and| or) ([^\s,.]+)/.exec(rest) ?? [];
   if (!item || OPENS_NO_ITEM.test(item) || OPENS_NO_ITEM.test(nextItem)) return false;
@@ -81,13 +86,14 @@ export function isMisread(words: readonly Word[], first: number, last: number): 
   const isAim = first === 1 && words[0]!.typed === 'To';
   const isOneChoice = words[first - 1]?.bare === 'or';
   const isSubject = words[first + 2]?.tag === 'Copula' && /Noun|Plural/.test(words[first + 1]!.tag) && last > first + 1;
-  const isInAQuestion = /\?\W*$/.test(typed) && !/[:"“'‘(–—,]| - |^talk to/i.test(typed);
+  const isInAQuestion = /\?\W*$/.test(typed) && !/[:"“'‘(–—]|, | - |^talk to/i.test(typed);
   const lead = stretch(words, Math.max(0, first - 2), first - 1);
   const isOnlyWhen = /^(?:when|until|if|unless) (?:they|you)$/i.test(lead);
   return (
     isAim ||
     STILL_FORBIDS.test(stretch(words, Math.max(0, first - 10), first - 1)) ||
     isOnlyWhen ||
+    /^(?:we|they|you) (?:usually|often|sometimes|normally)$/i.test(lead) ||
     (lead === 'I will' && isDoingVerb(words[first]!.bare)) ||
     (first <= 3 && isStatement(words)) ||
     isOneChoice ||
@@ -98,6 +104,6 @@ export function isMisread(words: readonly Word[], first: number, last: number): 
     isHeading(words) ||
     isName(words, first) ||
     endsARunOfVerbs(words, first) ||
-    cutsAList(words, last)
+    cutsAList(words, first, last)
   );
 }

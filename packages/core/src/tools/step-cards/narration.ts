@@ -24,6 +24,7 @@ const OF_THE_CLASS = new RegExp(
 const PLANS_WORK = /\b(?:minutes|seconds)\b|:/;
 const IN_A_SUBJECT = /Determiner|Possessive|Value|Adjective|Noun|Plural|Adverb|Gerund/;
 const CARRIES_ON = /^(?:(?:then|later|next|but|and|so),? )?(?:they|he|she)\b|^["“]|^[^"“]*["”]$/i;
+const LONGEST_SPEECH = 120;
 const SHORTEST_PROSE = 6;
 
 /** A whole sentence in which people or things from outside the classroom act, as in "Floods also wash away roads." */
@@ -41,7 +42,7 @@ function hasOutsideSubject({ text }: Moment, words: readonly Word[]): boolean {
 }
 
 function isInAScene({ text, heading = '', role }: Moment): boolean {
-  if (SOMEONE_SAID_IT.test(text)) return true;
+  if (SOMEONE_SAID_IT.test(text.slice(0, LONGEST_SPEECH))) return true;
   if (role === 'content' && ACTS_ON_SOMEONE.test(text)) return true;
   if (SUPPOSES.test(text)) return role !== 'pupil' || URGES.test(text);
   const urging = URGES.exec(text);

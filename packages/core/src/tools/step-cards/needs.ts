@@ -2,7 +2,6 @@
 import { contentStems } from '../../text/words';
 import { dangles, leansBack, pointsAway, saysNothing } from './leaning';
 import type { Step } from './steps';
-import { isBeforeTheWork } from './value';
 
 export interface Need {
   /** Places among the lesson's steps. Any one on a card meets the need, and with none it cannot be met. */
@@ -57,7 +56,7 @@ function thingsNeeded(text: string, place: number, steps: readonly Step[]): Need
     const metBy = placesOf(steps, place, (step) => contentStems(step.text).some((stem) => stems.includes(stem)));
     if (/^(?:this|that|these|those|such)$/i.test(determiner!))
       return { metBy: metBy.length > 0 ? metBy : [place - 1], otherwise: 0.3 };
-    if (metBy.every((at) => isBeforeTheWork(steps[at]!)))
+    if (metBy.every((at) => steps[at]!.isBeforeTheWork))
       return /each|both/i.test(determiner!) && carriesOnAPassage ? { metBy: [place - 1], otherwise: 0.7 } : [];
     return { metBy, otherwise: metBy.some((at) => MAKES.test(steps[at]!.text)) ? 0.55 : 0.8 };
   });
@@ -83,10 +82,14 @@ function workLookedBackOn(text: string, place: number, steps: readonly Step[]): 
 }
 
 /** A card from the middle of an exercise is a fragment, unless an earlier card has begun that exercise. */
-function startOfItsStage({ text, moment }: Step, place: number, steps: readonly Step[]): Need[] {
+function startOfItsStage(card: Step, place: number, steps: readonly Step[]): Need[] {
+  const { text, moment } = card;
   const isInStage = (step: Step) =>
-    step.moment.heading === moment.heading && step.worth >= LIKELY_STEP && OWN_WORK.test(step.text);
-  const metBy = moment.heading && OWN_WORK.test(text) ? placesOf(steps, place, isInStage) : [];
+    step.moment.heading === moment.heading &&
+    step.worth >= LIKELY_STEP &&
+    !step.isBeforeTheWork &&
+    OWN_WORK.test(step.text);
+  const metBy = moment.heading && !card.isBeforeTheWork && OWN_WORK.test(text) ? placesOf(steps, place, isInStage) : [];
   return metBy.length > 0 ? [{ metBy, otherwise: 0.8 }] : [];
 }
 

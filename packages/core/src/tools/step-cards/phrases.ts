@@ -79,6 +79,7 @@ function couldStart(words: readonly Word[], place: number, verb: string, { isNot
       isKnown ||
       (verb === word.bare &&
         (/Determiner|Possessive|Value/.test(after?.tag ?? '') ||
+          (isNotes && /^(?:out|off|apart|away)$/.test(after?.bare ?? '') && !endsAPiece(after!)) ||
           (!before && isAnOrder && after?.tag !== 'Verb' && !BEFORE_A_VERB.has(verb))))
     );
   if (BEFORE_A_NOUN.has(before.bare) || (endsAPiece(word) && !BEFORE_A_VERB.has(before.bare))) return false;

@@ -41,7 +41,7 @@ function dropsArticles({ text, voice }: Moment, order: string): boolean {
   const articles = text.match(ARTICLE)?.length ?? 0;
   return voice === 'notes'
     ? articles * 45 < text.length || (/^\p{Ll}/u.test(text) && order.search(ARTICLE) < 0)
-    : articles === 0 && text.length < 45;
+    : articles === 0 && text.length < 45 && (voice === 'pupil' || !text.endsWith('.'));
 }
 
 /** The action straight before a reading: the one that ends where it starts, or else the last of the sentence before. */
@@ -61,13 +61,19 @@ function lastKept({ first, last }: Reading, words: readonly Word[], { text, cutA
   return cutAt && at > first ? Math.min(at, last) : last;
 }
 
-/** A table inside a lesson holds its data, and only the first of several options goes on the cards. */
-const isNoStep = ({ text, isCell, label, heading = '' }: Moment, hasProse: boolean) =>
-  (hasProse && isCell && label !== 'pupils' && wordCount(text) <= 3) || /^option [b-f2-6]\b/i.test(heading);
+/** A table or an unpunctuated line among full sentences is material to work on, and only the first of several options goes on the cards. */
+const isNoStep = (
+  { text, quote, voice, listed, opensPassage, isCell, label, heading = '' }: Moment,
+  hasProse: boolean,
+) =>
+  (hasProse && isCell && label !== 'pupils' && wordCount(text) <= 3) ||
+  (hasProse && voice === 'pupil' && opensPassage && !listed && !label && /^\p{Ll}/u.test(quote)) ||
+  /^option [b-f2-6]\b/i.test(heading);
 
 export function proposalsOf(moments: readonly Moment[]): Proposal[] {
   const all: Proposal[] = [];
-  const hasProse = moments.filter(({ isCell, role }) => !isCell && role === 'pupil').length >= 3;
+  const hasProse =
+    moments.filter(({ isCell, role, quote }) => !isCell && role === 'pupil' && /^\p{Lu}/u.test(quote)).length >= 3;
   let isTold = false;
   moments.forEach((moment, index) => {
     if (isNoStep(moment, hasProse)) return;

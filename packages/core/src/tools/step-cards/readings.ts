@@ -25,6 +25,7 @@ export interface Reading {
 const ASKS = /^["“]?(?:wh(?:at|y|ich|o|ere|en(?= (?:do|did|is|was|would)\b))|how|is|are|was|does|did|would|should)\b/i;
 const FRAME = /^(?:[\w ]{1,30}: )?["“]?(\p{Lu}\p{Ll}*(?: [\p{L}’']+){1,9} _{2,}[^"”?]{0,60})["”]?$/u;
 const TRAILS_OFF = /(?<=^(?:write|complete|finish)[\w ]{0,20}: ["“][^"”]{5,70}\w)(?:\.{3}|…)(?=["”]$)/i;
+const ONE_PUPIL = /\bs?he (?:has to|needs to|must|should)\b|^s?he \w+s [^,]{1,80}, \w+s [^,]{1,80}, /i;
 const THINKS_ALOUD =
   /^(?!.*\b(?:they|them|their|students?|pupils?|children|kids|learners|class|today|going to|will|ll)\b).*\b(?:we|let['’]s)\b/i;
 const LEAD =
@@ -112,7 +113,7 @@ export function readingsOf(moment: Moment, words: readonly Word[], previous?: Mo
   const framed = /^(?:(?:finish|complete) th\w+ sentence|write):/i.test(moment.text) ? frames(moment, words) : [];
   if (framed.length > 0) return framed;
   const clipped = moment.voice === 'notes';
-  const isOnePupil = clipped && /\bs?he (?:has to|needs to|must|should)\b/i.test(moment.text);
+  const isOnePupil = clipped && ONE_PUPIL.test(moment.text);
   const guess =
     (origin: Reading['origin']) =>
     ({ first, last, words: typed }: Phrase): Reading => {
@@ -138,7 +139,13 @@ export function readingsOf(moment: Moment, words: readonly Word[], previous?: Mo
     const isOrder = ruled.some(
       ({ first, directive }) => first === fragment.first && directive.words.startsWith(fragment.words.slice(0, 8)),
     );
-    const task = isOrder ? undefined : (namedTask(fragment.words) ?? whileTeacherLeads(fragment.words));
+    const isStillTheirs =
+      stretch(words, fragment.first - 2, fragment.first - 1) === 'and then' &&
+      !/^(?:I|(?:the )?teacher)\b/i.test(fragment.words) &&
+      ruled.some(({ first, directive }) => first < fragment.first && directive.certainty > 0.9);
+    const task = isOrder
+      ? undefined
+      : (namedTask(fragment.words) ?? (isStillTheirs ? undefined : whileTeacherLeads(fragment.words)));
     if (task?.form !== 'order') return [];
     // "Venn diagram: cats / dogs" says what the task is about after its name.
     const last = words.length - 1;

@@ -8,6 +8,7 @@ const [sortCard, sortSentence] = [sorterFrom(cardWeights), sorterFrom(sentenceWe
 /** A lesson gives hundreds of proposals, and their vectors add next to nothing to what their words show. */
 const BY_WORDS_ALONE = { embed: async () => new Float32Array() };
 const SAY = { sentence: 0.15, card: 0.25 };
+const LONGEST_SENTENCE = 300;
 const SUREST = 0.98;
 const WHILE_THE_TEACHER_LEADS = /^(?:Listen to|Watch|Look at|Get|Talk about) /;
 
@@ -18,7 +19,7 @@ function logOdds(chance: number): number {
 
 /** What to add to the ranker's log-odds, by whether the sentence sets a task and the card is clear by itself. */
 export async function secondOpinion({ text, moment }: Pick<Proposal, 'text' | 'moment'>): Promise<number> {
-  const sentence = await sortSentence(BY_WORDS_ALONE, moment.text);
+  const sentence = await sortSentence(BY_WORDS_ALONE, moment.text.slice(0, LONGEST_SENTENCE));
   const isLed = moment.role === 'teacher' && WHILE_THE_TEACHER_LEADS.test(text);
   const task = chanceOf(sentence, 'task') + (isLed ? chanceOf(sentence, 'teacher') : 0);
   return SAY.sentence * logOdds(task) + SAY.card * logOdds(chanceOf(await sortCard(BY_WORDS_ALONE, text), 'clear'));

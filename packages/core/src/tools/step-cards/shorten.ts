@@ -34,13 +34,13 @@ const BRIEFER: readonly [RegExp, string][] = [
   [/\b(all|inside|outside) of the\b/g, '$1 the'],
 ];
 const ONLY_LEADS_IN =
-  /,? (?:as follows|(?:that has|with|using|in|like|exploring|including|according to) the following(?: (?:ways?|manner|order|format|steps|guidelines|headings|questions|features|information|points))?(?::.*)?)$/i;
+  /,? (?:as follows|(?:(?:that|which) \w+|with|using|in|like|exploring|including|according to) the following(?: (?:ways?|manner|order|format|steps|guidelines|headings|questions|features|information|points))?(?::.*)?)$/i;
 const ENDS_IN_A_LEAD_IN = /,? (?:(?:which|that) (?:\w+ )?(?:includes?|ha(?:s|ve)|shows?)|showing|including)$/;
 const THE_TEACHERS_REASON =
   / to (?:reinforce|consolidate|assess|demonstrate (?:\w+ )?understanding)\b.*| using your [\w-]+ (?:procedures?|routines?)$/;
 const POINTS_AHEAD = /\b(?:the following|as follows|these steps)\b/i;
 const PLACE_ON_THE_PAGE =
-  /(?<=\bthe (?:\w+ ){0,2}\w{3,20})(?<!\b(?:line|row|one|number|box|space|square))(?: (?:listed|shown|given|provided))? (?:above|below|that follows?|on (?:this|the next) page)(?=$|[,:?]| (?:and|in|into|on|to|with|for|by|from|using|that|which)\b)/g;
+  /(?<=\bthe (?:\w+ ){0,2}\w{3,20})(?<!\b(?:line|row|one|number|box|space|square))(?: (?:listed|shown|given|provided|printed))? (?:above|below|that follows?|on (?:this|the next) page)(?=$|[,:?]| (?:and|in|into|on|to|with|for|by|from|using|that|which)\b)/g;
 
 const isBalanced = (text: string) =>
   (text.match(/["“”]/g)?.length ?? 0) % 2 === 0 &&
@@ -72,6 +72,7 @@ function selfContained(typed: string): string | undefined {
   if (!POINTS_AHEAD.test(order)) return order.replace(ENDS_IN_A_LEAD_IN, '');
   const trimmed = order
     .replace(ONLY_LEADS_IN, '')
+    .replace(/\bthe following (?=code\b|program\b)/, 'the example ')
     .replace(/\bthe following (?=(?!(?:and|in|on|as|with|to)\b)[\w‘“])/i, 'the ');
   return POINTS_AHEAD.test(trimmed) ? undefined : trimmed;
 }

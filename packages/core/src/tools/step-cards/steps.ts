@@ -7,6 +7,7 @@ import { saysNothing } from './leaning';
 import { opensAClause, stretch } from './phrases';
 import { proposalsOf, type Proposal } from './proposals';
 import { secondOpinion } from './second-opinion';
+import { beforeTheWork } from './starter';
 
 export interface Step extends Pick<Proposal, 'text' | 'moment' | 'first' | 'last'> {
   /** Its sentence's place in the lesson. */
@@ -17,6 +18,7 @@ export interface Step extends Pick<Proposal, 'text' | 'moment' | 'first' | 'last
   isStated: boolean;
   /** It is stated in a plan so short that the teacher would miss it. */
   isExpected?: boolean;
+  isBeforeTheWork?: boolean;
   /** It comes from the few words that introduce the rest of its sentence, as "Exit ticket:" does. */
   isLeadIn: boolean;
 }
@@ -53,6 +55,7 @@ export async function stepsOf(lesson: Lesson, moments: readonly Moment[]): Promi
   );
   const [, , third = USUAL_BEST] = [...scores].sort((a, b) => b - a);
   const raised = Math.min(MOST_RAISED, Math.max(0, USUAL_BEST - third));
+  const leadUp = beforeTheWork(lesson.moments);
   return proposals.map(({ text, moment, first, last, origin, directive, words }, place) => ({
     text,
     moment,
@@ -64,6 +67,7 @@ export async function stepsOf(lesson: Lesson, moments: readonly Moment[]): Promi
       (origin === 'rule' && directive.certainty >= STATED) ||
       (moment.role === 'pupil' && opensAClause(words, first) && ACTS_ON_IT.test(stretch(words, first, first + 2))),
     isExpected: isShort && directive.certainty >= STATED && !saysNothing(text),
+    isBeforeTheWork: leadUp.has(moment),
     isLeadIn:
       (last < 3 || (first === 0 && !isImperative(moment.text))) &&
       /^\S*(?::| [-–—]) /.test(stretch(words, last, last + 2)),

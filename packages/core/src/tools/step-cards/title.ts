@@ -13,7 +13,7 @@ const NAMES_THE_WORK = [
   /\b(?:LI|LO|WALT|Topic|Téama|Strand unit|Essential [Qq]uestion|(?:Session|Lesson) \d+)(?:: |(?<=Topic)\t)(?:[Ww]e are learning to |I can |[Tt]o )?([^.|\t\n]{5,70})(?=[.|\t\n])/,
   /\b[Tt]itle(?: is|:)? ["“]?(\p{Lu}[^."”\n]{3,60}?)(?=[."”\n]| and (?:the )?date)/u,
   /^(?!Cover|Relief|Hi|Hello)(\p{L}{4,}(?: \p{L}{4,})?),? (?:Y|Yr |Year |Grade )\d+\. /u,
-  /\b[Ww]e(?:['’]re| are) (?:doing |(?=making ))([^.,(\n]{5,50}?)(?= (?:on|with|today|this|for|in)\b|[.,\n]| \()/,
+  /\b[Ww]e(?:['’]re| are) (?:doing |(?=making ))([^.,:!(\n]{5,50}?)(?= (?:on|with|today|this|for|in)\b|[.,\n]| \()/,
 ];
 const AIM_OPENING = /^(?:the child should be enabled to|we are learning(?: about)?) /i;
 const SECOND_HALF =

@@ -2,10 +2,8 @@
 import { hasLooseTail, holdsTwoJobs } from './jobs';
 import type { Step } from './steps';
 
-const BEFORE_THE_WORK =
-  /starter|warm|hook|intro|input|do now|\bdna?\b|bell|engage|opening|launch|i do|model|direct|mini.?lesson|anticipatory|retrieval|minds on/i;
 const BESIDE_THE_WORK =
-  /^(?:(?:Watch|Listen to) (?:the teacher|how|from)|Talk to your partner|Call out|Put the \w+s (?:and \w+ )?(?:back )?(?:in|on) (?:the|your) (?:box|tray|bin|bag|tub|beaker|counter)|Wash (?:your )?hands|Clear away|Rinse|Tidy|Wipe|Throw away|Get|Find (?:a|your)(?: \w+)? (?:partner|spot|space)|Move one|Take an? (?:piece|sheet) of paper$|Ask (?:your|the) (?:teacher|educator)|Stand (?:behind|round|up)|Line up for|Trim the sheet|Sweep|Clean up|Switch|Swap (?:jobs|roles))|\b(?:at \d+[.:]\d\d|if time)$/;
+  /^(?:(?:Watch|Listen to) (?:the teacher|how|from)|Talk to your partner|Call out|Put the \w+s (?:and \w+ )?(?:back )?(?:in|on) (?:the|your) (?:box|tray|bin|bag|tub|beaker|counter)|Clear away|Rinse|Tidy|Wipe|Throw away|Get|Find (?:a|your)(?: \w+)? (?:partner|spot|space)|Move one|Take an? (?:piece|sheet) of paper$|Ask (?:your|the) (?:teacher|educator)|Stand (?:behind|round|up)|Line up for|Trim the sheet|Sweep|Clean up|Switch|Swap (?:jobs|roles))|\b(?:at \d+[.:]\d\d|if time)$/;
 const QUESTION = /^Answer(?: the question)?:/;
 const ONE_OF_MANY = /^Answer(?: the question)?:|^Finish the sentence “| starts “/;
 const MAIN_WORK =
@@ -13,13 +11,11 @@ const MAIN_WORK =
 
 // An overview says in advance what later steps say in full.
 const OVERVIEW_OR_ASIDE =
-  /^\(|(?:^|\. )the (?:goal|aim|purpose) |^today,? we|^(?:in|during|by the end of) (?:this|the) (?:lesson|activity|unit|module|project|session)/i;
+  /^\(|(?:^|\. )the (?:goal|aim|purpose) |^today,? we|^(?:in|during|by the end of) (?:this|the|the next) (?:lesson|activity|unit|module|project|session)/i;
 const OPTIONAL =
   /^(?:if|bonus|optional|alternative\w*|for (?:example|instance))\b|\bif (?:desired|time|possible|necessary|needed|available)\b|^(?:you|they|students|pupils) (?:may|might|could|can also)\b/i;
 const OUTSIDE_THE_LESSON =
   /^Answer.*\b(?:your (?:m[uoa]m|dad|parents|family|house)|at home)\b|\b(?:next (?:week|lesson)|tomorrow|for homework|during the (?:year|term))$|^(?:Bring in|Practi[sc]e at home|Take .* home)\b|\b(?:each night|over the weekend|daily|weekly)\b(?! \w+$)|\bfor (?:several|a few|\d) weeks\b/;
-
-export const isBeforeTheWork = ({ moment }: Step): boolean => BEFORE_THE_WORK.test(moment.heading ?? '');
 
 /** A question on a worksheet is the work itself, but one that the teacher asks aloud is not. */
 export const isBesideTheWork = ({ text, moment }: Step): boolean =>
@@ -30,7 +26,7 @@ export const asOneCard = ({ worth, text }: Step): number =>
 
 export const valueOf = (step: Step): number =>
   asOneCard(step) *
-  (isBeforeTheWork(step) ? 0.7 : 1) *
+  (step.isBeforeTheWork ? 0.7 : 1) *
   (OVERVIEW_OR_ASIDE.test(step.moment.text) ? 0.5 : 1) *
   (OPTIONAL.test(step.moment.text) ? 0.7 : 1) *
   (OUTSIDE_THE_LESSON.test(step.text) ? 0.25 : 1) *
