@@ -41,21 +41,8 @@ export interface Interest {
 }
 
 /** What is true of any interest that the library does not know. The student supplies the particulars. */
-export const openWorld = (name: string): Partial<World> & Pick<World, 'title' | 'question'> => ({
+export const openWorld = (name: string): Partial<World> => ({
   data: `five figures to do with ${name}`,
-  space: `a space for fans of ${name}`,
-  item: `a gift for a fan of ${name}`,
-  event: `a big day for fans of ${name}`,
-  device: `a gadget for fans of ${name}`,
+  event: `an event to do with ${name}`,
   object: `an object to do with ${name}`,
-  character: `someone who loves ${name}`,
-  setting: `a place to do with ${name}`,
-  process: `getting started with ${name}`,
-  debate: `what the best thing about ${name} is`,
-  words: 'names that only a fan would know',
-  mover: `a moving thing to do with ${name}`,
-  display: `a display on the theme of ${name}, with a panel`,
-  format: `a comic themed on ${name}`,
-  title: 'Resident expert',
-  question: `What do you wish more people knew about ${name}?`,
 });

@@ -1,118 +1,42 @@
-import { says } from '../triggers/cues';
-
 export interface Strength {
-  cue: RegExp;
   /** A way to do any job in a group that puts the strength to work. */
   use: string;
   playful?: boolean;
 }
 
-export const STRENGTHS: readonly Strength[] = [
-  {
-    cue: says(
-      'details?|spots(?! patterns)|clues|observer|notic\\w+|accura\\w+|precis\\w+|observant|perceptive|careful|meticulous|good eye|sharp',
-    ),
-    use: 'ask them to point out one thing that everyone else has missed',
-  },
-  {
-    cue: says('spatial|3D'),
-    use: 'let them lay it out as a plan or model that others can follow',
-  },
-  {
-    cue: says('memory|remembers?|learns|memori[sz]\\w+|facts|knowledge\\w*|recall|by heart|knows'),
-    use: 'make them the person to ask when the group needs a key fact',
-  },
-  {
-    cue: says('diagrams?|visual\\w*|maps?'),
-    use: 'let them keep a diagram of the work for others to follow',
-  },
-  {
-    cue: says('draw\\w*|art|arty|artist\\w*|artwork|sketch\\w*'),
-    use: 'let them show what they find in quick sketches',
-  },
-  {
-    cue: says(
-      '(?<!world[- ])build\\w*|hands|practical|mak(?:es|ing) (?:things|models)|wiring|fine motor|fix\\w*|apart|construct\\w*',
-    ),
-    use: 'let them show what they find with objects or a quick model',
-  },
-  {
-    cue: says('AAC|signs?|signing|communication (?:aid|device|book)'),
-    use: 'have today’s key words ready in it, and leave time for their report',
-  },
-  {
-    cue: says(
-      'talk\\w*|verbal\\w*|explain\\w*|speak(?:er|s)|articulate|storytell\\w+|debat\\w+|chatty|oral\\w*|argu\\w+|persuasive',
-    ),
-    use: 'let them explain what they find aloud, to you or a partner',
-  },
-  { cue: says('vocab\\w*|words'), use: 'ask them for the most exact word for each idea' },
-  {
-    cue: says('logic\\w*|patterns?|problem[- ]?solv\\w+|systems?|analytic\\w*|strateg\\w+|reasoning'),
-    use: 'ask them to look for a rule or pattern that will help the others',
-  },
-  {
-    cue: says('creativ\\w+|imaginat\\w+|ideas|inventive|makes up|world[- ]?building'),
-    use: 'invite them to think up a fresh example for the group to try',
-  },
-  {
-    cue: says(
-      'kind\\w*|caring|help\\w*|empath\\w+|gentle|friendly|supportive|loyal|looks after|reads people|good with (?:younger|little)',
-    ),
-    use: 'once their own work is under way, let them offer a hint to anyone who asks',
-  },
-  {
-    cue: says('fair\\w*|justice|honest\\w*'),
-    use: 'ask them to make sure that every idea gets the same test',
-  },
-  {
-    cue: says('maths?|numbers?|arithmetic|calculat\\w+|data|money|tables|count\\w+|stat\\w*s'),
-    use: 'let them keep any counts, figures or times that the group needs',
-  },
-  {
-    cue: says('copy \\w+ sounds?|impressions|acting|drama\\w*|perform\\w+|voices|accents|mimic\\w*'),
-    use: 'let them give their report in a voice or style of their choice',
-    playful: true,
-  },
-  {
-    cue: says('funny|humou?r|jokes?|witty'),
-    use: 'invite a funny way to remember the main point',
-    playful: true,
-  },
-  {
-    cue: says('energ\\w+|active|sporty|movement|physical\\w*|flexible|athletic|co-?ordinat\\w+'),
-    use: 'let them do the job on their feet, moving between people',
-    playful: true,
-  },
-  {
-    cue: says('focus\\w*|persist\\w+|persever\\w+|determin\\w+|concentrat\\w+|patien\\w+|calm|hard[- ]?work\\w*'),
-    use: 'give them unbroken time to do it thoroughly',
-  },
-  {
-    cue: says('curious|curiosity|thoughtful|enthusias\\w+|questions|research\\w*'),
-    use: 'ask them to bring one question of their own back to the class',
-  },
-  {
-    cue: says('organi[sz]\\w+|lists?|tidy|neat\\w*|records|lin\\w+ things up|methodical|routines?|order\\w*|sorting'),
-    use: 'let them make a checklist for the job and run it',
-  },
-  {
-    cue: says('leader\\w*|confident|sociable|social|team\\w*|popular'),
-    use: 'let them decide how the group will go about it',
-  },
-  {
-    cue: says('\\w+lingual|translat\\w+|languages'),
-    use: 'invite them to give the key words in their other language too',
-  },
-  { cue: says('read\\w*'), use: 'let them look up anything that the group is unsure of' },
-  { cue: says('writ\\w+|spell\\w+'), use: 'let them word the group’s record' },
-  {
-    cue: says('music\\w*|sing\\w*|rhythm\\w*|pitch'),
-    use: 'invite them to put the main point into a short chant or tune',
-    playful: true,
-  },
-  {
-    cue: says('tech|technology|computers?|typing|types|coding|editing|spreadsheets'),
-    use: 'let them keep the record on a device',
-  },
-];
+/** By their labels in the sorter. */
+export const STRENGTHS: Record<string, Strength> = {
+  detail: { use: 'ask them to point out one thing that everyone else has missed' },
+  precision: { use: 'give them the final check for accuracy, with time to do it properly' },
+  spatial: { use: 'let them lay the work out as a plan or model that others can follow' },
+  memory: { use: 'invite them to recap today’s key facts or steps for the group before it starts' },
+  rules: { use: 'let them put today’s method into three clear rules for the group to check against' },
+  diagrams: { use: 'let them keep a map or diagram of the work for others to follow' },
+  drawing: { use: 'let them sketch the group’s best example for others to see' },
+  building: { use: 'let them make something that shows the group’s idea, from whatever is to hand' },
+  solving: { use: 'bring them an example that has gone wrong, and ask them to track down why' },
+  patterns: { use: 'ask them to look for a rule or pattern that will help the others' },
+  sorting: { use: 'put the group’s examples on cards, for them to match or sort' },
+  organising: { use: 'let them make a checklist for the job and run it' },
+  aac: { use: 'have the words for this job ready in their own system, and leave time for their turn' },
+  talking: { use: 'let them explain what they find aloud, to you or a partner' },
+  persuading: { use: 'invite them to make the case for the group’s answer, with its best reason' },
+  stories: { use: 'invite them to set the scene for the group’s example in a few lines of story', playful: true },
+  words: { use: 'ask them for the most exact word for each idea' },
+  ideas: { use: 'invite them to think up a fresh example or question for the group to try' },
+  kindness: { use: 'once their own work is under way, let them offer a hint to anyone who asks' },
+  fairness: { use: 'ask them to make sure that every idea gets the same test' },
+  numbers: { use: 'let them look after any figures that the group uses, and check that they make sense' },
+  performing: { use: 'invite them to present the group’s work in a voice or style of their choice', playful: true },
+  humour: { use: 'invite a funny way to remember the main point', playful: true },
+  moving: { use: 'let them do the job on their feet, moving between people' },
+  focus: { use: 'give them unbroken time to do the job thoroughly' },
+  curiosity: { use: 'ask them to bring one question of their own back to the class' },
+  leading: { use: 'let them get the group started, and bring each person in' },
+  languages: { use: 'let them think in any of their languages, and add the key words in those if they wish' },
+  reading: { use: 'let them look up anything that the group is unsure of' },
+  writing: { use: 'let them word the group’s record' },
+  music: { use: 'invite them to put the main point into a short chant or tune', playful: true },
+  listening: { use: 'let them hear the group’s work aloud, and pick out anything that sounds wrong' },
+  technology: { use: 'let them capture the group’s work on a device, and choose how to present it' },
+};

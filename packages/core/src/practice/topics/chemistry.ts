@@ -219,7 +219,6 @@ export const CHEMISTRY: readonly Topic[] = [
   {
     id: 'reactions',
     subjects: ['science'],
-    reach: 'broad',
     name: 'chemical changes',
     cue: says(
       'chemical (?:reactions?|changes?)|reactions?|(?:ir)?reversible|combustion|electrolysis|(?:ex|end)othermic|reactivity',

@@ -1,13 +1,15 @@
-// A cue only shows that an entry is mentioned. It is the lesson when it also accounts for every subject word.
+// A cue only shows that an entry is mentioned. It is the lesson when it also accounts for the subject words.
+import type { Kit } from '../../compose/kit';
 import { sentencesOf } from '../../text/sentences';
+import { uncapitalise } from '../../text/words';
 import { TOPICS } from '.';
 import { LESSONS } from './lessons';
 import type { Subject, Topic } from './topic';
-import { piecesOf, settingOf, stemsOf, subjectWordsOf } from './wording';
+import { partsOf, settingOf, stemsOf, subjectWordsOf } from './wording';
 
 const HALF = 0.5;
-const LEAST_SHARE = 0.25;
-const LONG_WORD = 9;
+/** The share of words accounted for, plus the likeness of meaning. */
+const SURELY_THE_SAME = 1.25;
 /** The same lesson whichever story, subject or habitat it is set in. */
 const takesAnySetting = ({ id, subjects }: Topic) =>
   subjects.includes('writing') ||
@@ -20,7 +22,7 @@ const TELLING_VERBS: Partial<Record<Subject, RegExp>> = {
   science: /calculat\w*/i,
 };
 
-const WITH_CONTENT = [...LESSONS, ...TOPICS].filter(({ covers }) => covers !== undefined);
+const WITH_CONTENT = [...LESSONS, ...TOPICS];
 
 const A_CAUTION = /^Say (?:never|that .*(?:never|away from|nothing is tasted))/;
 
@@ -45,33 +47,83 @@ export function cautionsFor(statement: string): string[] {
 
 export interface Fit {
   entry: Topic;
-  /** How much of the subject words it accounts for. Short of all, it still accounts for one whole part of the goal. */
-  share: number;
-  setting: string;
+  /** It accounts for every subject word. */
+  isWhole: boolean;
+  /** The teacher's setting, and any part of the goal that the entry says nothing about. */
+  beyond: string[];
 }
 
-/** `subjects` are those that the teacher named, if any. Of two entries that fit equally, the narrower wins. */
-export function bestFit(statement: string, subjects: readonly Subject[]): Fit | undefined {
-  const fits = WITH_CONTENT.filter(({ cue, unless }) => cue.test(statement) && !unless?.test(statement))
-    .filter((entry) => subjects.length === 0 || entry.subjects.some((each) => subjects.includes(each)))
-    .flatMap((entry) => {
-      const found = settingOf(statement, takesAnySetting(entry));
-      const setting = entry.cue.test(statement.replace(found, '')) ? found : '';
-      const taught = statement.replace(setting, '');
-      if (mayRunBackwards(entry, taught)) return [];
-      const vocabulary = vocabularyOf(entry);
-      const shareOf = (text: string) => {
-        const words = [...subjectWordsOf(text), ...stemsOf(TELLING_VERBS[entry.subjects[0]!]?.exec(text)?.[0] ?? '')];
-        return words.length === 0 ? 1 : words.filter((word) => vocabulary.has(word)).length / words.length;
-      };
-      const share = shareOf(taught);
-      // One common word, such as “plants”, is only the name of a unit.
-      const isTelling = ([first = '', ...more]: string[]) =>
-        share > HALF || more.length > 0 || (first.length >= LONG_WORD && stemsOf(entry.name).includes(first));
-      const hasAPart = piecesOf(taught).some(
-        (part) => entry.cue.test(part) && shareOf(part) === 1 && isTelling(subjectWordsOf(part)),
-      );
-      return share === 1 || (share >= LEAST_SHARE && hasAPart) ? [{ entry, share, setting }] : [];
-    });
-  return fits.sort((a, b) => b.share - a.share)[0];
+function measure(entry: Topic, statement: string) {
+  const found = settingOf(statement, takesAnySetting(entry));
+  const setting = entry.cue.test(statement.replace(found, '')) ? found : '';
+  const taught = statement.replace(setting, '');
+  const vocabulary = vocabularyOf(entry);
+  const wordsIn = (text: string) => [
+    ...subjectWordsOf(text),
+    ...stemsOf(TELLING_VERBS[entry.subjects[0]!]?.exec(text)?.[0] ?? ''),
+  ];
+  const missingFrom = (text: string) => wordsIn(text).filter((word) => !vocabulary.has(word));
+  const shareOf = (text: string) => 1 - missingFrom(text).length / (wordsIn(text).length || 1);
+  const beyond = [...partsOf(taught).filter((part) => shareOf(part) < HALF), setting].filter(Boolean);
+  return { entry, taught, share: shareOf(taught), missing: missingFrom(taught), beyond };
+}
+
+/** One lesson from two, for a goal that names just two objectives, as in “friction and air resistance”. */
+function pairFor(statement: string, entries: readonly Topic[]): Topic | undefined {
+  const parts = statement.split(statement.includes(', ') ? /, (?:then )?/ : / (?:and|then|&|\+) /);
+  // A single word may share the other part's ending, as in “multiplying and dividing fractions”.
+  const standsAlone = (part: string, { name }: Topic) => part.includes(' ') || part.toLowerCase() === name;
+  const [first, second] = parts.map((part) =>
+    entries.find((entry) => entry.cue.test(part) && standsAlone(part, entry) && measure(entry, part).share === 1),
+  );
+  if (parts.length !== 2 || !first || !second || first === second) return undefined;
+  return {
+    ...first,
+    name: `${first.name} and ${second.name}`,
+    goal: `${first.goal}; and ${second.goal}`,
+    words: [...(first.words ?? []).slice(0, 2), ...(second.words ?? [])],
+    model: `${first.model} Then turn to ${second.name}. ${second.model}`,
+    practice: `${first.practice} Then ${uncapitalise(second.practice)}`,
+    check: `${first.check} ${second.check}`,
+    ways: [first.ways[0]!, second.ways[1]!],
+  };
+}
+
+/** A word that belongs to a rival's lesson shows another objective. In maths, so does a word of any other lesson. */
+const belongsElsewhere = (word: string, { subjects: [subject] }: Topic, rivals: readonly Topic[]) =>
+  (subject === 'maths' ? WITH_CONTENT : rivals).some(
+    ({ subjects, name, covers }) => subjects[0] === subject && stemsOf(`${name} ${covers}`).includes(word),
+  );
+
+/**
+ * The library's lesson on this objective. `named` are the subjects that the teacher named, and `likely` those that the
+ * wording suggests. Of two entries that fit equally, the narrower wins.
+ */
+export async function bestFit(
+  kit: Kit,
+  statement: string,
+  named: readonly Subject[],
+  likely: readonly Subject[],
+): Promise<Fit | undefined> {
+  const isIn = (subjects: readonly Subject[], entry: Topic) => entry.subjects.some((each) => subjects.includes(each));
+  const cued = WITH_CONTENT.filter(({ cue, unless }) => cue.test(statement) && !unless?.test(statement))
+    .filter((entry) => named.length === 0 || isIn(named, entry))
+    .map((entry) => measure(entry, statement))
+    .filter(({ entry, taught }) => !mayRunBackwards(entry, taught));
+  const whole = cued.find(({ share }) => share === 1);
+  if (whole) return { ...whole, isWhole: true };
+
+  const rivals = cued.map(({ entry }) => entry);
+  const pair = pairFor(
+    statement,
+    rivals.filter((entry) => isIn(likely, entry)),
+  );
+  if (pair) return { entry: pair, isWhole: true, beyond: [] };
+
+  const close = cued
+    .filter(({ entry, share }) => share >= HALF && isIn(likely, entry))
+    .filter(({ entry, missing }) => !missing.some((word) => belongsElsewhere(word, entry, rivals)))
+    .map((each) => ({ ...each, phrases: [`${each.entry.name}: ${each.entry.goal}`] }));
+  const [best] = await kit.rank(close, statement);
+  return best && best.score + best.entry.share >= SURELY_THE_SAME ? { ...best.entry, isWhole: false } : undefined;
 }

@@ -78,29 +78,6 @@ export const FRACTIONS: readonly Topic[] = [
     ],
   },
   {
-    id: 'multiply-fractions',
-    subjects: ['maths'],
-    name: 'multiplying and dividing with fractions',
-    cue: says('(?:multipl|divid)\\w* (?:\\w+ ){0,4}fractions?|fractions? by'),
-    goal: 'calculate with fractions and show what the answer means',
-    snag: 'Pupils expect multiplying to make things bigger and dividing to make them smaller, so right answers look wrong.',
-    words: ['numerator', 'denominator', 'whole'],
-    choice: 'Let pupils choose a setting for the questions, such as recipes, ribbon or running laps.',
-    show: 'Draw each calculation as a bar or rectangle cut into parts, beside the same thing said in words.',
-    express: 'Let pupils answer by folding paper, drawing or using symbols.',
-    opener: 'Ask: “What is half of a half? How many halves fit into 3?”',
-    model: 'Work one of today’s calculations as a drawing first, then match each part of it to the written method.',
-    practice: 'Pupils predict whether each answer will be bigger or smaller, then calculate and check with a sketch.',
-    stretch:
-      'Pupils judge whether “multiplying makes bigger and dividing makes smaller” is always, sometimes or never true.',
-    check: 'Give one new calculation. Pupils solve it and draw or say why the size of the answer makes sense.',
-    job: 'predicts whether each answer should come out bigger or smaller',
-    ways: [
-      'Ask: “{Event} lasts 3/4 of an hour. How long is half of it? How many quarter-hours fit into it?” The student draws a bar for each.',
-      'Keep the numbers in three of today’s questions, and make each about part of one {group} of {things}. The student sketches, then calculates.',
-    ],
-  },
-  {
     id: 'compare-fractions',
     subjects: ['maths'],
     name: 'comparing fractions',
@@ -127,7 +104,6 @@ export const FRACTIONS: readonly Topic[] = [
   {
     id: 'fractions',
     subjects: ['maths'],
-    reach: 'broad',
     name: 'fractions',
     cue: says('fractions?|halves|quarters|mixed numbers'),
     covers: 'halves quarter third',

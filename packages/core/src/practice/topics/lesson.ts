@@ -1,109 +1,126 @@
-// Designs a lesson for a teacher's goal. An entry's own examples are used only when it is that very lesson.
+// Designs a lesson for a teacher's goal. An entry's own examples are used only when it is on that very objective.
 import type { Kit } from '../../compose/kit';
+import { chanceOf } from '../../sorters/sorter';
 import { withFullStop } from '../../text/sentences';
-import { listOf, shorten, wordsOf } from '../../text/words';
+import { fill } from '../../text/template';
+import { fold, listOf, wordsOf } from '../../text/words';
 import type { Concept } from '../glossary/concept';
-import { ANY_SUBJECT } from './any-topic';
-import { BACKDROPS } from './backdrops';
-import { bestFit, cautionsFor } from './fit';
-import { kindOf } from './kinds';
-import { formOfWork, subjectOf, subjectsLabelled } from './subject-of';
-import { SUBJECTS } from './subjects';
-import { isTaught, termsIn } from './terms';
-import type { Design, Subject, SubjectPractice, Topic } from './topic';
-import { quoted, settingOf, shortNameOf } from './wording';
+import type { Asked } from './asked';
+import { bestFit, cautionsFor, type Fit } from './fit';
+import { GRAVE_SUBJECT, WITH_CARE } from './grave';
+import { kindOf, sortPlanning, subjectsLabelled, type Placed } from './kind-of';
+import { kindNamed } from './kinds';
+import { IN_ANY_SUBJECT, SUBJECTS } from './subjects';
+import { isTaught, keyWordsIn, termsIn } from './terms';
+import type { Design, Kind, Subject, SubjectPractice } from './topic';
+import { quoted, shortNameOf, termsListedIn } from './wording';
 
-const MOST_KEY_WORDS = 3;
+const USUAL_KEY_WORDS = 3;
+const MOST_KEY_WORDS = 6;
 /** A shorter example only names a thing, and teaches nothing about it. */
 const LEAST_EXAMPLE_WORDS = 8;
-const LONGEST_HEADING = 150;
-/** A place can show the subject, but the book that a lesson is taught through cannot. */
-const A_PLACE = /^ (?:in|at) /;
+/** In these, what pupils do is the point, so a lesson that only explains the same topic is a different lesson. */
+const OWN_ACTIVITIES = [
+  'investigating',
+  'following-a-method',
+  'weighing-data',
+  'observing-outdoors',
+  'modelling',
+  'surveying',
+  'word-problems',
+  'sorting',
+  'proving',
+  'constructing',
+  'debating',
+];
+const A_TRACE = 0.1;
+/** These handle nothing, or give their own caution. */
+const ON_PAPER = ['calculating', 'with-formulae', 'in-space'];
+const NEVER_GRAVE: readonly (Subject | undefined)[] = ['maths', 'science'];
 
-export interface Lesson extends Omit<Design, 'scaffold'>, Required<Omit<SubjectPractice, 'cue'>> {
+export interface Lesson extends Omit<Design, 'scaffold'>, Omit<SubjectPractice, 'cue'> {
   subject?: Subject;
-  /** The design is the library's lesson on exactly this goal. */
-  isExact: boolean;
-  /** An entry on part of the goal. What it says of that part holds, but its examples may not. */
-  near?: Topic;
+  kind: Kind;
+  /** The library's lesson on this objective, where the design is that one. */
+  fit?: Fit;
   /** The glossary's entries for terms in the goal. */
   terms: readonly Concept[];
-  /** The teacher's book, theme or place, as typed. */
-  setting: string;
   /** Must not be made into a game or a joke. */
   isGrave: boolean;
   /** What fills the slots in its texts. */
-  particulars: { topic: string; name: string; keyWords: string };
+  particulars: { topic?: string; name?: string; keyWords: string };
 }
 
-/** Whether a line holds without the worked example that it was written beside. */
-export const hasNoNumbers = (text: string): boolean => !/\d/.test(text);
+/** Fills a design's text, leaving out any bracketed words whose slot has no value. */
+export const worded = (template: string, values: Readonly<Record<string, string | undefined>>): string =>
+  fill(
+    template.replace(/\[([^[\]{]*\{(\w+)\}[^[\]]*)\]/g, (_, words: string, slot: string) =>
+      values[slot] ? words : '',
+    ),
+    values,
+  );
 
 /** The glossary's example and question join the model and the check, for each term that the lesson is on. */
-function withTerms(design: Design, taught: string, terms: readonly Concept[]): Design {
-  const own = terms.filter((each) => isTaught(taught, each) && wordsOf(each.example).length >= LEAST_EXAMPLE_WORDS);
+function withFacts(kind: Kind, statement: string, terms: readonly Concept[]): Design {
+  const own = terms.filter((each) => isTaught(statement, each) && wordsOf(each.example).length >= LEAST_EXAMPLE_WORDS);
   const cases = own.map(({ term, example }) => `For “${term}”, give this example: ${withFullStop(example)}`);
-  const asked = own.map(({ question, answer }) => `Ask: ${question} Look for: ${withFullStop(answer)}`);
-  return { ...design, model: [design.model, ...cases].join(' '), check: [...asked, design.check].join(' ') };
+  const asked = own.map(({ question, answer }) => `Also ask: ${question} Look for: ${withFullStop(answer)}`);
+  const cautions = kind.subjects[0] === 'science' && !ON_PAPER.includes(kind.id) ? cautionsFor(statement) : [];
+  return { ...kind, model: [kind.model, ...cases, ...cautions].join(' '), check: [kind.check, ...asked].join(' ') };
 }
 
-/** What an entry on part of the goal can lend, since it rests on none of that entry's examples. */
-const lentBy = ({ snag, express, stretch, job }: Topic): Partial<Design> => ({
-  snag,
-  express,
-  job,
-  ...(hasNoNumbers(stretch) && { stretch }),
-});
+const summaryOf = ({ entry }: Fit) => `${entry.name}: ${entry.goal}`;
 
-function byItsKind(taught: string, subject: Subject | undefined, terms: readonly Concept[], near?: Topic): Design {
-  const kind = kindOf(taught, subject);
-  const model = [kind.model, ...(subject === 'science' ? cautionsFor(taught) : [])].join(' ');
-  const design = { ...kind, model, ...(near && lentBy(near)) };
-  // A glossary example for reading comes from some other text.
-  return subject === 'reading' ? design : withTerms(design, taught, terms);
+/** The library's lesson on the goal, unless it leaves out what the teacher wants pupils to do. */
+async function lessonOn(kit: Kit, goal: string, named: readonly Subject[], { kind, subject, isSure }: Placed) {
+  const fit = await bestFit(kit, goal, named, subject ? [subject, ...kind.subjects] : []);
+  if (!fit || !isSure || (fit.isWhole && !OWN_ACTIVITIES.includes(kind.id))) return fit;
+  return chanceOf(await sortPlanning(kit, summaryOf(fit)), kind.id) >= A_TRACE ? fit : undefined;
 }
 
-const isGrave = (text: string, subject?: Subject) =>
-  subject !== 'maths' && subject !== 'science' && BACKDROPS.some(({ grave, cue }) => grave && cue.test(text));
+/** The first few, without any that is only a part of another. */
+const distinct = (words: readonly string[]) =>
+  [...new Set(words)]
+    .filter((word) => !words.some((other) => other !== word && fold(other).includes(fold(word))))
+    .slice(0, USUAL_KEY_WORDS);
 
-/** `statement` is the topic or goal alone, and `typed` all that came with it. */
-export async function designLesson(kit: Kit, statement: string, typed: string): Promise<Lesson> {
-  const labelled = subjectsLabelled(statement, typed);
-  const form = labelled.includes('languages') ? undefined : formOfWork(statement);
-  const named = form ? [form] : labelled;
-  const fit = bestFit(statement, named);
-  const setting = fit?.setting ?? settingOf(statement);
-  const taught = statement.replace(setting, '');
-  const [heading = '', body] = typed.trim().split(/\n+/, 2);
-  const subject = fit
-    ? (fit.entry.subjects.find((each) => named.includes(each)) ?? fit.entry.subjects[0])
-    : ((await subjectOf(kit, A_PLACE.test(setting) ? statement : taught, named)) ??
-      (body ? await subjectOf(kit, shorten(heading, LONGEST_HEADING), named) : undefined));
+/** `typed` is all that the goal came with. */
+export async function designLesson(kit: Kit, asked: Asked, typed: string): Promise<Lesson> {
+  const { statement, heading, aim, tasks, context, vocabulary } = asked;
+  const goal = heading === statement && aim ? `${statement}: ${aim}` : statement;
+  const named = subjectsLabelled(statement, typed);
+  const placed = await kindOf(kit, [goal, context, ...(aim ? [] : tasks.slice(0, 1))], named);
+  const fit = await lessonOn(kit, goal, named, placed);
 
-  const exact = fit?.share === 1 ? fit.entry : undefined;
-  const near = exact ? undefined : fit?.entry;
-  const terms = subject && !exact ? await termsIn(kit, taught, subject) : [];
-  const design = exact ?? byItsKind(taught, subject, terms, near);
+  const { kind, subject, isSure } = fit ? await kindOf(kit, [summaryOf(fit)], fit.entry.subjects.slice(0, 1)) : placed;
+  const ownWords = vocabulary.length > 1 || fit ? vocabulary : termsListedIn(statement);
+  const terms = subject && !fit && ownWords.length === 0 ? await termsIn(kit, statement, subject) : [];
+  // A glossary example for reading or writing comes from some other text.
+  const design = fit?.entry ?? withFacts(kind, statement, subject === 'reading' || subject === 'writing' ? [] : terms);
 
-  const known = [...terms.map(({ term }) => term), ...(near?.words ?? design.words ?? [])];
-  const words = [...new Set(known)].slice(0, MOST_KEY_WORDS);
+  const inTheGoal = subject && !fit ? [...terms.map(({ term }) => term), ...keyWordsIn(goal, subject)] : [];
+  const usualWords = fit ? (design.words ?? []) : distinct([...inTheGoal, ...(design.words ?? [])]);
+  const words = ownWords.length > 1 ? ownWords.slice(0, MOST_KEY_WORDS) : usualWords;
+  const isGrave =
+    !NEVER_GRAVE.includes(subject) &&
+    (kind.id === 'injustice' || GRAVE_SUBJECT.test(subject === 'history' ? typed : goal));
+  const usual = subject ? SUBJECTS[subject] : IN_ANY_SUBJECT;
   const shortName = shortNameOf(statement);
-  const topic = shortName ? quoted(shortName) : 'today’s goal';
+  const topic = shortName && quoted(shortName);
   return {
-    ...ANY_SUBJECT,
-    ...(subject && SUBJECTS[subject]),
     ...design,
+    engage: isGrave && kind.id !== 'injustice' ? WITH_CARE : usual.engage,
+    scaffold: design.scaffold ?? (isSure ? kind.scaffold : undefined) ?? usual.scaffold,
     words,
     subject,
-    isExact: !!exact,
-    near,
+    kind,
+    fit,
     terms,
-    setting,
-    isGrave: isGrave(subject === 'history' ? typed : statement, subject),
+    isGrave,
     particulars: {
-      topic,
-      name: exact?.name ?? topic,
-      keyWords: words.length > 1 ? listOf(words.map(quoted)) : 'the lesson’s key words',
+      topic: topic ?? fit?.entry.name,
+      name: fit?.entry.name ?? topic,
+      keyWords: words.length > 1 && (fit || ownWords.length > 1) ? listOf(words.map(quoted)) : 'the lesson’s key words',
     },
   };
 }

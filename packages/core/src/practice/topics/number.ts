@@ -202,7 +202,6 @@ export const NUMBER: readonly Topic[] = [
   {
     id: 'decimals',
     subjects: ['maths'],
-    reach: 'broad',
     name: 'decimals',
     cue: says('decimals?|tenths|hundredths'),
     covers: 'number',

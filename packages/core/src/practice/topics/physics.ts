@@ -396,27 +396,4 @@ export const PHYSICS: readonly Topic[] = [
       'Write an unfair test carried out by {character}. The student finds the flaws and rewrites the plan.',
     ],
   },
-  {
-    id: 'science',
-    subjects: ['science'],
-    reach: 'general',
-    name: 'science',
-    cue: says('science|biology|chemistry|physics|experiments?|pressure|radioactiv\\w+'),
-    goal: 'explain the idea, and use it on a new example',
-    snag: 'The explanation cannot be seen directly, and comes with several new words at once.',
-    choice: 'Let pupils choose a question of their own to answer by the end.',
-    show: 'Put a photo or a safe, real example beside a simple labelled diagram for {topic}, and point from one to the other.',
-    express: 'Let pupils explain by a labelled diagram, a demonstration, speech or writing.',
-    opener: 'Show the photo or example with no explanation. Pupils privately note what they think is going on.',
-    model: 'Build the diagram for {topic} a step at a time, separating what we see from why it happens.',
-    practice: 'Pupils label their own copy, then explain a second example with “I notice … because …”.',
-    stretch: 'Change one thing in the example. Pupils predict the effect, and justify it.',
-    check:
-      'Pupils improve their first idea about {topic}. Look for what happens and why, with a key word used correctly.',
-    job: 'asks “What is our evidence?” before the group settles on an answer',
-    ways: [
-      'After your first example, ask where {topic} could matter to {character}. The student sketches that, and labels it with today’s key words.',
-      'Give today’s main diagram. The student redraws it using things from {interest}, keeps the scientific labels, and says where the likeness stops.',
-    ],
-  },
 ];

@@ -19,21 +19,13 @@ export type Subject =
   | 'computing';
 
 /**
- * Something that schools teach, with a lesson on it. Its texts need only a board, paper and the topic's usual
- * equipment. `{topic}` is the teacher's own wording.
+ * How a lesson is taught. Its texts need only a board, paper and the subject's usual equipment. Words in square
+ * brackets are left out when their slot has no value.
  */
-export interface Topic {
+export interface Design {
   id: string;
   /** Its main subject first. */
   subjects: readonly Subject[];
-  /** Left out for a narrow topic. A `broad` one gives way to those, and a `general` one stands for its whole subject. */
-  reach?: 'broad' | 'general';
-  /** Fits after "about". */
-  name: string;
-  cue: RegExp;
-  unless?: RegExp;
-  /** Words for what its lesson teaches, beyond those in its own texts. Left out where it is only a way of working. */
-  covers?: string;
   /** Follows "everyone can". */
   goal: string;
   /** What this learning itself puts in the way. */
@@ -42,7 +34,7 @@ export interface Topic {
   choice: string;
   show: string;
   express: string;
-  /** For a topic that its subject's own scaffold does not suit. */
+  /** For learning that its subject's own scaffold does not suit. */
   scaffold?: UdlOption;
   opener: string;
   model: string;
@@ -56,28 +48,23 @@ export interface Topic {
   ways: readonly string[];
 }
 
-/** What helps in any lesson of a subject. `{name}` is the topic's. */
+/** What pupils do, such as weighing sources. It has no content, so it holds whatever the teacher's `{topic}` is. */
+export type Kind = Design;
+
+/** One objective that schools teach, with its own facts and examples. */
+export interface Topic extends Design {
+  /** Fits after "about". */
+  name: string;
+  cue: RegExp;
+  unless?: RegExp;
+  /** Words for what its lesson teaches, beyond those in its own texts. */
+  covers: string;
+}
+
+/** What helps in any lesson of a subject. */
 export interface SubjectPractice {
+  /** The subject's names on a timetable. */
   cue: RegExp;
   engage: UdlOption;
   scaffold: UdlOption;
-  /** A third way in, for topics that have two of their own. */
-  way?: string;
-}
-
-/** How a lesson is taught. */
-export type Design = Omit<Topic, 'subjects' | 'reach' | 'name' | 'cue' | 'unless' | 'covers'>;
-
-/** A kind of learning. It has no content of its own, so it holds whatever `{topic}` is. */
-export interface Kind extends Omit<Design, 'express'>, Pick<Topic, 'cue' | 'unless'> {
-  suits: readonly (Subject | 'unknown')[];
-  express?: string;
-}
-
-/** Periods or faiths, whose names show the subject. */
-export interface Backdrop {
-  subject: Subject;
-  /** Must not be made into a game or a joke. */
-  grave?: boolean;
-  cue: RegExp;
 }

@@ -2,6 +2,7 @@
 import nlp from 'compromise';
 import { contentStems, wordsOf } from '../../text/words';
 import { isRealWord } from '../pupil-words/dictionary';
+import { isAnOrder } from './own-aim';
 
 /** Numbers and contractions are left out, and spellings of one word are brought together. */
 export const stemsOf = (text: string): string[] =>
@@ -12,7 +13,7 @@ export const stemsOf = (text: string): string[] =>
 /** These say that something is taught, and nothing about what. */
 const OF_ANY_LESSON = new Set(
   stemsOf(`
-    able accurately activity after analyse answer apply appropriate assessment basic before begin between book build
+    able accurately activity after analyse answer apply appropriate argue most still assessment basic before begin between book build
     calculate challenge compare confidently consolidate context continue contrast convert correct correctly create
     decide describe determine difference different discuss doing draw during efficiently eoc etc evaluate exam example
     explain explore extend fact find first focus form foundation four gcse get give given group happen higher idea
@@ -47,13 +48,11 @@ const A_NAMED_PLACE = new RegExp(
 );
 /** Only for what is the same lesson wherever it is set, such as a point of grammar. */
 const ANY_SETTING =
-  / (?:about |on |in (?:an? |the |our |\p{Lu})|(?:of|from) \p{Lu}|to (?:describe|write|our )|for (?:an? |our ))[^,:;()]*?(?= with | \(|[,:;)]|$)(?: \([^()]*\))?/u;
+  / (?:about |on |in (?:an? |the |our |\p{Lu})|(?:of|from|for) \p{Lu}|to (?:describe|write|our )|for (?:an? |our ))[^,:;()]*?(?= with | \(|[,:;)]|$)(?: \([^()]*\))?/u;
 const BETWEEN_PARTS = /[;:] |(?<=\?) |\. |,? then | [–—-] |, (?!\d)/;
 const BETWEEN_PHRASES = / (?:using|with|by|to|for|where|across|of the) /;
 const ASIDE = / \([^()]*\)/g;
-const AN_ACTIVITY =
-  /\b(?:experiment|prac|practical|lab|debate|game|hunt|fieldwork|role[- ]?play)\b|^(?:making|building|reading an?|designing) /i;
-const MOST_NAME_WORDS = 12;
+const MOST_NAME_WORDS = 8;
 
 export const partsOf = (statement: string): string[] =>
   statement
@@ -86,27 +85,32 @@ export function settingOf(statement: string, takesAny = false): string {
   return (takesAny && ANY_SETTING.exec(statement)?.[0]) || '';
 }
 
-/** Something for pupils to do that the teacher added after the topic. */
-export const activityIn = (statement: string): string | undefined =>
-  partsOf(statement)
-    .slice(1)
-    .find((part) => AN_ACTIVITY.test(part));
+const STUDYING =
+  /^(?:(?:understand|explain|describe|explore|identify|investigate|introduce|know|name|recogni[sz]e)(?: and)? )+|^intro(?:duction)? to /i;
 
-/** What the teacher said that the lesson is taught with. */
-export const meansIn = (statement: string): string | undefined =>
-  / (using [^,:;().]+|word(?:ed)? problems)/.exec(statement)?.[1];
-
-/** Whether the goal names several things to be learned. */
-export const isAList = (statement: string): boolean =>
-  partsOf(statement.replace(settingOf(statement), '').replace(/^[^,]*?(?::| [–—-]) |[()]/g, '')).filter(
-    (part) => !AN_ACTIVITY.test(part),
-  ).length > 1;
-
-/** The goal in the teacher's own words, or its opening part where the whole would clog every sentence. */
+/** A few of the teacher's words that name the topic, and so can follow “on”. An order or a question names none. */
 export function shortNameOf(statement: string): string | undefined {
-  const bare = statement.replace(VEHICLE, '').replace(ASIDE, '');
-  const [opening = ''] = bare.split(/; |(?<=\?) |\. | [–—-] |(?<=(?: \S{1,20}){3}), /);
-  return [statement, bare, opening].find((each) => each && wordsOf(each).length <= MOST_NAME_WORDS);
+  const [opening = ''] = statement
+    .replace(VEHICLE, '')
+    .replace(ASIDE, '')
+    .split(/[:;] | [–—-] /);
+  const name = opening.replace(STUDYING, '');
+  const isAName = !/[?,]|^(?:that|\w+ (?:an?|the|our|my|their)) /i.test(name) && !isAnOrder(name);
+  return isAName && wordsOf(name).length <= MOST_NAME_WORDS && subjectWordsOf(name).length > 0 ? name : undefined;
 }
 
-export const quoted = (words: string): string => `“${words.replace(/[“”"]/g, '').replace(/^[, ]+/, '')}”`;
+const BEFORE_A_LIST = /[():;.]| [–—-] | (?:of|use|using|among|between|about|on|to|with|for|in|by) (?:the )?/;
+const A_TERM = /^(?!incl$|etc$|(?:an?|the|how|why|what|their|its|two|then) )[\p{L}-]{3,}(?: [\p{L}-]{3,})?$/u;
+
+/** Three or more terms that the teacher listed, as in “pitch, tempo and dynamics”. */
+export const termsListedIn = (statement: string): string[] =>
+  statement
+    .split(BEFORE_A_LIST)
+    .map((stretch) => stretch.trim().split(/,? and |, | ?\/ ?/))
+    .find((items) => items.length > 2 && items.every((item) => A_TERM.test(item) && !isAnOrder(`${item} it`))) ?? [];
+
+export const quoted = (words: string): string =>
+  `“${words
+    .replace(/[“"]([^“”"]*)[”"]/g, '‘$1’')
+    .replace(/[“”"]/g, '')
+    .replace(/^[, ]+/, '')}”`;

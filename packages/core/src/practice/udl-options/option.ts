@@ -1,4 +1,3 @@
-import type { Findable } from '../../compose/kit';
 import type { UdlNumber } from '../udl';
 
 /** A way in that is open to the whole class. Its number says which principle it belongs to. */
@@ -8,10 +7,11 @@ export interface UdlOption {
 }
 
 /** Its texts must hold in any lesson, from algebra to swimming. */
-export interface Barrier extends Findable {
+export interface Barrier {
+  /** Its label in the sorter. */
   id: string;
-  cue: RegExp;
   label: string;
+  /** `{mention}` is the teacher's own words for it. */
   text: string;
   option: UdlOption;
 }

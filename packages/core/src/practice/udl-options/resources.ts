@@ -4,7 +4,7 @@ import type { ResourceUse } from './option';
 /** `{resource}` is the teacher's own name for it. */
 export const RESOURCE_USES: readonly ResourceUse[] = [
   {
-    cue: says('(?<!interactive )white ?boards|mini[- ]?white ?board|MWBs?|mini[- ]?wbs?'),
+    cue: says('(?<!interactive )white ?boards|mini[- ]?white ?board|MWBs?|mini[- ]?wbs?|show[- ]me boards'),
     option: { udl: '4.1', text: 'Use the {resource} for first tries, shown only to you and then wiped.' },
   },
   {
@@ -16,7 +16,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'interactive whiteboard|IWB|promethean|clevertouch|activ ?panel|TV|smart ?board|projector|visuali[sz]er|doc(?:ument)? cam\\w*|slides|powerpoint|screen',
+      'interactive whiteboard|IWB|promethean|clevertouch|activ ?panel|TV|smart ?board|projector|visuali[sz]er|doc(?:ument)? cam\\w*|(?<!prepared |microscope |glass )slides|powerpoint|screen',
     ),
     option: {
       udl: '1.1',
@@ -31,7 +31,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
     },
   },
   {
-    cue: says('videos?|clips?|films?|animations?'),
+    cue: says('videos?|(?<!croc\\w{0,5} |paper |alligator |bulldog )clips?|(?<!cling )films?|animations?'),
     option: {
       udl: '1.2',
       text: 'Play the {resource} with captions, in short parts, giving one thing to look for in each.',
@@ -43,7 +43,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'fraction \\w+|cubes|counters|tens frames|pattern blocks|base[- ](?:ten|10)|dienes|numicon|cuisenaire|ten frames|number lines?|tiles|(?<!replica )coins|clocks|place value \\w+|manipulatives|lolly sticks|dice|spinners|magnetic letters',
+      'fraction \\w+|cubes|counters|tens frames|pattern blocks|base[- ](?:ten|10)|dienes|numicon|cuisenaire|ten frames|number lines?|tiles|(?<!replica )coins|clocks|place value \\w+|manipulatives|magnetic letters|play money|molymod\\w*',
     ),
     option: {
       udl: '3.3',
@@ -59,11 +59,11 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'text ?books?|antholog\\w+|worksheets?|workbooks?|articles?|texts?|extracts?|letters|handouts?|story ?books?|novels?|copies|sources?|books|news|scripts?|poems?|passages?|brochures?',
+      'text ?books?|antholog\\w+|worksheets?|workbooks?|articles?|texts?|extracts?|letters|handouts?|story ?books?|novels?|copies of|sources?|books|news|scripts?|poems?|passages?|brochures?',
     ),
     option: {
       udl: '2.2',
-      text: 'In the {resource}, mark the part that matters most today, and read it aloud before pupils work on it.',
+      text: 'Before pupils use the {resource}, mark the part that matters most today and read it aloud.',
     },
   },
   {
@@ -75,7 +75,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'photos?|photographs|pictures?(?! cards)|images?|artefacts?|packets|packaging|artifacts?|maps?|timetables?|periodic tables?|atlas\\w*|globes?|models?|samples|specimens|diagrams?|cartoons?|replica \\w+|posters?(?! paper)',
+      'photos?|photographs|pictures?(?! cards| books?)|images?|artefacts?|packets|packaging|artifacts?|maps?|timetables?|periodic tables?|atlas\\w*|globes?|models?|samples|specimens|diagrams?|cartoons?|replica \\w+',
     ),
     option: { udl: '3.3', text: 'Let pupils look closely at the {resource} before you explain, and again afterwards.' },
   },
@@ -109,10 +109,10 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
     },
   },
   {
-    cue: says('card sorts?|\\w* ?cards'),
+    cue: says('card sorts?|(?:picture|word|index|sorting) cards'),
     option: {
       udl: '6.3',
-      text: 'Let pupils move and group the {resource} to show their thinking before anything is written.',
+      text: 'Let pupils use the {resource} to show their thinking before anything is written.',
     },
   },
   {
@@ -148,7 +148,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
     cue: says('microscopes?|magnif\\w+|hand lenses'),
     option: {
       udl: '4.2',
-      text: 'Show how to focus the {resource}, and put a large picture of what to look for beside them.',
+      text: 'Show how to use the {resource}, and put a large picture of what to look for beside them.',
     },
   },
 ];

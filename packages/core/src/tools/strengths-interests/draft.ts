@@ -1,87 +1,113 @@
+import type { Kit } from '../../compose/kit';
 import { UnusableInput, type Drafter } from '../../compose/plan';
-import { designLesson } from '../../practice/topics/lesson';
-import { quoted, shortNameOf } from '../../practice/topics/wording';
-import { declinedRequestNote } from '../../safety/declined';
+import { readAsked, type Asked } from '../../practice/topics/asked';
+import { designLesson, worded, type Lesson } from '../../practice/topics/lesson';
+import { notesOn } from '../../practice/topics/requests';
+import { quoted } from '../../practice/topics/wording';
+import { barriersIn } from '../../practice/udl-options/find';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { withFullStop } from '../../text/sentences';
-import { fill } from '../../text/template';
 import { capitalise, listOf, shorten } from '../../text/words';
 import { HEADINGS, type strengthsInterests } from './form';
-import { readInterests } from './interests';
+import { NOT_FOR_LESSONS, NOT_KNOWN, readInterests, type NamedInterest } from './interests';
 import { strengthUses } from './strengths';
-import { readTopic } from './topic';
-import { waysIn } from './ways';
+import { waysIn, waysToFindOut } from './ways';
 
 const LONGEST_TITLE_TOPIC = 60;
+const MOST_REMARKS = 4;
+const MOST_ADJUSTMENTS = 2;
 const NO_INTEREST =
   'No interest was found. Name something the student enjoys, such as “trains”, or ask them what they would do with a free hour.';
 const GENERAL_NOTE =
   'The subject was not recognised, so the ways in are general ones. Naming the subject or skill gives closer ones.';
-const ASKS_TO_EARN = /\bas an? (?:reward|prize)\b|\b(?:s?he|they) (?:can |only )?earns?\b/i;
-const NOT_A_PRIZE_NOTE =
-  'Earning the interest is left out. It is often how a student settles and thinks, so taking it away makes learning harder. Let them keep it, and use it for the work.';
 const GRAVE_NOTE =
   'This subject involves real suffering, so the ways in use how the student thinks about their interest, and do not turn the events into a game.';
+const UNSUITED_NOTE =
+  'Weapons, and anything else meant for adults, are kept out of the examples. Ask what the student enjoys about them, and talk to your safeguarding lead if anything worries you.';
+
+function goalOf({ heading, aim, tasks, details }: Asked, { goal }: Lesson): string {
+  const topic = heading ? `The lesson is on ${withFullStop(quoted(heading))} ` : '';
+  const work = tasks.length > 0 ? ` Like everyone else, they will ${withFullStop(tasks.join(', then '))}` : '';
+  const noted = details.length > 0 ? ` Keep to what you noted: ${withFullStop(listOf(details.map(quoted)))}` : '';
+  return `${topic}The student has the same goal as the class: to ${withFullStop(aim ?? goal)}${work}${noted} The interest is a way into that from the first minute, and never has to be earned.`;
+}
+
+/** Answers what the teacher said about the student beside the topic. */
+async function adjustments(kit: Kit, { remarks }: Asked, { particulars }: Lesson): Promise<string[]> {
+  const found = await Promise.all(remarks.slice(0, MOST_REMARKS).map((remark) => barriersIn(kit, remark, false)));
+  const options = [
+    ...new Set(found.flatMap(({ known }) => known).map(({ barrier }) => worded(barrier.option.text, particulars))),
+  ];
+  return options.length > 0
+    ? [`Allow for what you noted about the student. ${options.slice(0, MOST_ADJUSTMENTS).join(' ')}`]
+    : [];
+}
+
+function roleFor({ job }: Lesson, interest?: NamedInterest): string {
+  const title = interest?.world
+    ? `Suggest the title “${interest.world.title}”, from their interest in ${interest.name}, or let them choose one.`
+    : 'Let them choose a title for it.';
+  return `Offer a real job in a pair or small group: the student ${withFullStop(job)} ${title} Ask privately, and take “no” for an answer.`;
+}
+
+function questionsFor({ particulars }: Lesson, [lead, second]: readonly NamedInterest[], isSolemn: boolean): string[] {
+  const opening = particulars.topic ? `${withFullStop(`We are working on ${particulars.topic}`)} ` : '';
+  if (!lead)
+    return [
+      'What would you do with a free hour? You can write it down, or tell me another day.',
+      `${opening}Would you rather start alone, with a partner or with me?`,
+      'Is there anything that you would rather I did not bring into lessons?',
+    ];
+  const choice = second
+    ? `In this lesson, would you rather have examples about ${lead.name} or ${second.name}?`
+    : `Would you like to start this lesson with an example about ${lead.name}?`;
+  return [
+    [lead, second].find((each) => each?.world)?.world?.question ??
+      `What do you wish more people knew about ${lead.name}?`,
+    opening + (isSolemn ? 'What would you most like to understand about this topic?' : choice),
+    'Would you like this interest in lessons, or would you rather keep it for yourself?',
+  ];
+}
 
 const plan: Drafter<typeof strengthsInterests> = async (inputs, kit) => {
   const interests = readInterests(inputs.interests);
   const [lead] = interests;
-  if (!lead) throw new UnusableInput(NO_INTEREST);
-  const statement = readTopic(inputs.topic);
-  const lesson = await designLesson(kit, statement, inputs.topic);
-  const { isGrave, subject, particulars } = lesson;
-  const isSolemn = isGrave || subject === 'belief';
-
-  const titles = isSolemn
-    ? [`“Researcher”, for someone who knows ${lead.name} in depth,`]
-    : interests.map(({ name, world }) => `“${world.title}”, borrowed from their interest in ${name},`);
-  const choice = interests[1]
-    ? `Would you rather bring in ${lead.name} or ${interests[1].name}?`
-    : `Would you like to try it first with an example about ${lead.name}?`;
-  const sign = fill(lesson.goal, { topic: 'this topic' });
+  const isUnsuited = NOT_FOR_LESSONS.test(inputs.interests);
+  if (!lead && !isUnsuited && !NOT_KNOWN.test(inputs.interests)) throw new UnusableInput(NO_INTEREST);
+  const asked = await readAsked(kit, inputs.topic);
+  const lesson = await designLesson(kit, asked, inputs.topic);
+  const isSolemn = lesson.isGrave || lesson.subject === 'belief';
   const unknown = interests.filter(({ id }) => !id).map(({ name }) => `“${name}”`);
+  const titled = isSolemn ? [] : interests.filter(({ world }) => world);
+  const topic = capitalise(shorten((asked.heading ?? asked.statement).replace(/\?$/, ''), LONGEST_TITLE_TOPIC));
 
   return {
-    title: `${capitalise(shorten((shortNameOf(statement) ?? statement).replace(/\?$/, ''), LONGEST_TITLE_TOPIC))}, through ${lead.name}`,
+    title: lead ? `${topic}, through ${lead.name}` : topic,
     notes: [
-      ...(ASKS_TO_EARN.test(inputs.topic) && !declinedRequestNote(inputs.topic) ? [NOT_A_PRIZE_NOTE] : []),
+      ...notesOn(asked.requests, inputs.topic),
+      ...(isUnsuited ? [UNSUITED_NOTE] : []),
       ...(unknown.length > 0
-        ? [`The library has no details on ${listOf(unknown, 'or')}, so let the student correct and add to those ideas.`]
+        ? [`The library has no details on ${listOf(unknown, 'or')}, so let the student supply them.`]
         : []),
-      ...(subject ? [] : [GENERAL_NOTE]),
-      ...(isGrave ? [GRAVE_NOTE] : []),
+      ...(lesson.id === 'any' ? [GENERAL_NOTE] : []),
+      ...(lesson.isGrave ? [GRAVE_NOTE] : []),
     ],
     sections: [
       {
         heading: HEADINGS.goal,
         shape: 'paragraph',
-        slots: [
-          `The goal is the same as for the whole class: ${withFullStop(quoted(statement))} Look for whether the student can ${sign}. The interest is a way into it from the first minute, and never has to be earned.`,
-        ],
+        slots: [{ text: goalOf(asked, lesson), fixed: true }, ...(await adjustments(kit, asked, lesson))],
       },
-      { heading: HEADINGS.ways, shape: 'list', slots: waysIn(lesson, interests) },
+      { heading: HEADINGS.ways, shape: 'list', slots: lead ? waysIn(lesson, interests) : waysToFindOut(lesson) },
       {
         heading: HEADINGS.role,
         shape: 'list',
         slots: [
-          titles.map(
-            (title) =>
-              `The title ${title} comes with a real job in a pair or small group: the student ${lesson.job}. Offer it privately, and take “no” for an answer.`,
-          ),
-          ...strengthUses(inputs.strengths, isSolemn),
+          [...titled.map((interest) => roleFor(lesson, interest)), roleFor(lesson)],
+          ...(await strengthUses(kit, inputs.strengths, lesson.isGrave)),
         ],
       },
-      {
-        heading: HEADINGS.ask,
-        shape: 'questions',
-        slots: [
-          lead.world.question,
-          isSolemn
-            ? `${withFullStop(`We are working on ${particulars.name}`)} What would you most like to understand about it?`
-            : `${withFullStop(`We are working on ${particulars.name}`)} ${choice}`,
-          'Would you like this interest in lessons, or would you rather keep it for yourself?',
-        ],
-      },
+      { heading: HEADINGS.ask, shape: 'questions', slots: questionsFor(lesson, interests, isSolemn) },
     ],
   };
 };

@@ -1,26 +1,33 @@
+import type { Kit } from '../../compose/kit';
 import { STRENGTHS } from '../../practice/interests/strengths';
-import { beforeRemark } from './remarks';
+import { fineSorterFrom } from '../../practice/topics/fine-sorter';
+import { isAffirming } from '../../safety/affirming';
+import weights from '../../sorters/pupil-strength.json';
 
+const sort = fineSorterFrom(weights);
+
+const MOST_READ = 8;
 const MOST_STRENGTHS = 3;
+const LIKELY = 0.35;
 const NOT_A_STRENGTH =
-  /\b(?:not|non|struggles?|hard(?![- ]?work)|poor|weak|hates?|dislikes?|refuses?|finds|avoids?|low|slow|below|behind|is about|none|unsure)\b|n['’]t\b/i;
+  /\b(?:not|non|nothing|struggles?|hard(?![- ]?work)|poor|weak|hates?|dislikes?|refuses?|avoids?|low|slow|below|behind|is about|none|unsure)\b|n['’]t\b/i;
 
 const ASK_THEM = 'tell the student that you have noticed it, and ask how they would use it in this role';
 
 /** How each strength that the teacher names can go into the role. */
-export function strengthUses(typed: string, isGrave: boolean): string[] {
+export async function strengthUses(kit: Kit, typed: string, isGrave: boolean): Promise<string[]> {
   const named = typed
     .replace(/ ?\([^()]*\)/g, '')
-    .split(/[,;.]| but | though /)
-    .filter((part) => !NOT_A_STRENGTH.test(part))
-    .map(beforeRemark)
-    .filter(Boolean)
-    .map((words) => ({ words, strength: STRENGTHS.find(({ cue }) => cue.test(words)) }));
-  const known = named.filter(
-    ({ strength }, at) => strength && named.findIndex((each) => each.strength === strength) === at,
-  );
-  return (known.length > 0 ? known : named.slice(0, 1))
-    .filter(({ strength }) => !(strength?.playful && isGrave))
-    .slice(0, MOST_STRENGTHS)
-    .map(({ words, strength }) => `Build on “${words}”: ${strength?.use ?? ASK_THEM}.`);
+    .split(/, (?!\p{Lu}\p{Ll}+(?:,| and ))|[;.]| but | though /u)
+    .map((part) => part.trim())
+    .filter((part) => part && !NOT_A_STRENGTH.test(part) && isAffirming(part))
+    .slice(0, MOST_READ);
+  const uses = new Map<string, string>();
+  for (const words of named) {
+    const { label, chance } = (await sort(kit, words))[0]!;
+    const { use, playful } = STRENGTHS[label]!;
+    if (chance >= LIKELY && !(playful && isGrave) && !uses.has(use)) uses.set(use, words);
+  }
+  if (uses.size === 0 && named[0]) uses.set(ASK_THEM, named[0]);
+  return [...uses].slice(0, MOST_STRENGTHS).map(([use, words]) => `Build on “${words}”: ${use}.`);
 }

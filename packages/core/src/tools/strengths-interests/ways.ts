@@ -1,57 +1,72 @@
 import type { Draft } from '../../compose/plan';
-import { GRAVE_WAYS, GRAVE_WRITING_WAYS, OPEN_WAYS, QUIZ_WAY } from '../../practice/topics/any-topic';
-import { hasNoNumbers, type Lesson } from '../../practice/topics/lesson';
-import { fill } from '../../text/template';
-import { capitalise, wordsOf } from '../../text/words';
+import { openWorld } from '../../practice/interests/interest';
+import { GRAVE_WRITING_WAYS } from '../../practice/topics/grave';
+import { kindNamed } from '../../practice/topics/kinds';
+import { worded, type Lesson } from '../../practice/topics/lesson';
+import { THIRD_WAYS } from '../../practice/topics/third-ways';
+import { capitalise } from '../../text/words';
 import type { NamedInterest } from './interests';
 
 export const NO_PREPARATION = 'no preparation';
-const WAYS = 3;
-const MOST_REPEATED_WORDS = 7;
-const NAMES_THE_GOAL = /\{(?:topic|name)\}/;
 /** “A moment in chess” reads well, but “a moment in snails” does not. */
-const WITHIN_IT = /\b(in|from) \{interest\}/;
-const A_PLURAL = /^(?!\w+ing )(?:\S+ )*\p{Ll}+[^s]s$|^\p{Lu}\p{Ll}+s$/u;
+const WITHIN_IT = /\b(in|from) \{interest\}/g;
+const TODAYS_LEARNING = /today’s (?:idea|topic|skill|rule|technique|method|issue)\b/;
+const READS_AS_A_FIELD = /^\p{Ll}*(?:ing|ball)\b|ing$|^\S+[^s]$|^chess$/u;
 
 /** A slot that starts a sentence has a capital, and so does what fills it. */
-const withCapitals = (values: Record<string, string>) => ({
+const withCapitals = (values: Record<string, string | undefined>) => ({
   ...values,
-  ...Object.fromEntries(Object.entries(values).map(([slot, text]) => [capitalise(slot), capitalise(text)])),
+  ...Object.fromEntries(Object.entries(values).map(([slot, text]) => [capitalise(slot), text && capitalise(text)])),
 });
 
-function templatesFor({ isGrave, isExact, subject, near, ways, way }: Lesson): readonly string[] {
-  if (isGrave && !isExact) return subject === 'writing' ? GRAVE_WRITING_WAYS : GRAVE_WAYS;
-  if (isGrave && subject === 'history') return [...ways, ...GRAVE_WAYS.slice(ways.length)];
-  const closest = ways.map((own, at) => [near?.ways[at]].find((each) => each && hasNoNumbers(each)) ?? own);
-  const isRepeat = way.includes('{format}') && closest.some((each) => each.includes('{format}'));
-  return [...closest, isRepeat ? QUIZ_WAY : way].slice(0, WAYS);
+/** The ways of the library's lesson on the goal, if it has one, and those that hold for any interest. */
+function templatesFor({ isGrave, fit, subject, kind }: Lesson): Record<'closest' | 'open', readonly string[]> {
+  if (isGrave) return { closest: [], open: subject === 'writing' ? GRAVE_WRITING_WAYS : kindNamed('injustice').ways };
+  const third = subject && THIRD_WAYS[subject];
+  return { closest: fit ? [...fit.entry.ways, ...(third ? [third] : [])] : [], open: kind.ways };
 }
 
-const slotsIn = (template: string) => [...template.matchAll(/\{(\w+)\}/g)].map(([, slot]) => slot!);
+/** A library lesson's first ways draw on an interest's particulars, so an interest without any waits for the last. */
+function turnsOf(interests: readonly NamedInterest[], needsParticulars: boolean): readonly NamedInterest[] {
+  const [first, second = first] = interests.filter(({ world }) => world);
+  const unknown = interests.find(({ world }) => !world);
+  return needsParticulars && first && unknown ? [first, second!, unknown] : interests;
+}
 
-/**
- * Each way in starts from a different interest, and the same way through another is its spare. An interest that the
- * library does not know waits for a way that needs none of its particulars.
- */
+/** Each way in starts from a different interest, and the same way through another is its spare. */
 export function waysIn(lesson: Lesson, interests: readonly NamedInterest[]): Draft[][] {
-  const templates = templatesFor(lesson);
-  const isLong = wordsOf(lesson.particulars.name).length > MOST_REPEATED_WORDS;
-  const turns = [...interests, ...interests.filter(({ id }) => id)];
-  const waiting = templates.map((_, at) => turns[at % turns.length]!);
-  return templates.map((template, at) => {
-    const needsParticulars = slotsIn(template).some((slot) => slot !== 'interest' && !(slot in lesson.particulars));
-    const suited = waiting.findIndex(({ id }) => !!id === needsParticulars);
-    const [first] = waiting.splice(Math.max(0, suited), 1);
-    // A long goal is quoted once, since it would clog every line.
-    const isSaid = isLong && templates.slice(0, at).some((each) => NAMES_THE_GOAL.test(each));
-    const particulars = { ...lesson.particulars, ...(isSaid && { topic: 'this topic', name: 'this topic' }) };
-    return [...new Set([first!, ...interests])].map(({ name, world }) => {
-      const values = withCapitals({ ...world, ...particulars, interest: name });
-      const way = slotsIn(template).every((slot) => slot in values) ? template : OPEN_WAYS[at]!;
+  const { closest, open } = templatesFor(lesson);
+  const turns = turnsOf(interests, closest.length > 0);
+  const namedAt = open.findIndex((template) => TODAYS_LEARNING.test(template));
+  return open.map((general, at) =>
+    [...new Set([turns[at % turns.length]!, ...interests])].map(({ name, world }) => {
+      const through = (way: string, particulars = {}) =>
+        worded(
+          READS_AS_A_FIELD.test(name) ? way : way.replace(WITHIN_IT, '$1 the world of {interest}'),
+          withCapitals({ ...particulars, ...lesson.particulars, interest: name }),
+        );
+      const close = through(closest[at] ?? '', world ?? openWorld(name));
+      const template = at === namedAt ? general.replace(TODAYS_LEARNING, '$&[ ({topic})]') : general;
       return {
         label: at === 0 ? `${capitalise(name)}, ${NO_PREPARATION}` : capitalise(name),
-        text: fill(A_PLURAL.test(name) ? way.replace(WITHIN_IT, '$1 the world of {interest}') : way, values),
+        text: close && !/\{\w+\}/.test(close) ? close : through(template, world),
       };
-    });
-  });
+    }),
+  );
+}
+
+/** For a teacher who does not yet know what the student cares about. */
+export function waysToFindOut(lesson: Lesson): Draft[] {
+  const [, , last = ''] = templatesFor(lesson).open;
+  return [
+    {
+      label: `Offer a choice, ${NO_PREPARATION}`,
+      text: 'Put two of today’s examples in front of the student, and let them point to the one to start with, with no need to say why. Note what they pick.',
+    },
+    {
+      label: 'Ask on paper',
+      text: 'Give everyone a slip with a few things to tick, such as music, games, sport and animals, and a blank line. Draw the next lesson’s first example from the student’s answer.',
+    },
+    { label: 'Let them bring it', text: worded(last, { interest: 'a subject of their own choice' }) },
+  ];
 }

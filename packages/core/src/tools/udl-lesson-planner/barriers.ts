@@ -1,80 +1,54 @@
 import type { Kit } from '../../compose/kit';
-import { withoutLabels } from '../../practice/topics/statement';
-import { BARRIERS, EARLIER_STEP } from '../../practice/udl-options/barriers';
+import { sortPlanning } from '../../practice/topics/kind-of';
+import { worded } from '../../practice/topics/lesson';
+import { requestsIn } from '../../practice/topics/requests';
+import { quoted } from '../../practice/topics/wording';
+import { barriersIn } from '../../practice/udl-options/find';
 import type { Barrier } from '../../practice/udl-options/option';
 import { isAffirming } from '../../safety/affirming';
-import { namesDeclinedPractice } from '../../safety/declined';
-import { fill } from '../../text/template';
+import { isLeftOut } from '../../task/left-out';
+import { sentencesOf } from '../../text/sentences';
+import { withoutFullStop } from '../../text/words';
 
-const SURE = 0.65;
-const MOST_MENTIONS = 10;
-const WHO_THEY_ARE = ['autistic', 'range'];
-const BETWEEN_MENTIONS = /, ?(?:and |but )?| (?:and|but) (?=(?:one|two|three|another|several|a few|others) )/;
-/** Beside a mention that has its answer, other words are a barrier of their own only if they have their own subject. */
-const OWN_SUBJECT = /^(?:\d+|one|two|three|four|another|several|a|some|many|most|half|lots|others|the) \S+ \S+/i;
-const NOTHING = /^(?:none|n\/?a|no|nothing|not sure|unsure|it['’]?s \w+|\W*)$/i;
+const MOST_SENTENCES = 10;
+const MOST_BARRIERS = 8;
+const LONGEST_QUOTE = 140;
+const NOTHING = /^(?:none|n\/?a|no$|nothing|not sure|unsure)\b.{0,12}$/i;
+/** What is left of a bracket whose opening was addressed to an AI tool. */
+const END_OF_AN_ASIDE = /^[^[]*\]/;
+const ABOUT_THE_TEACHER = /\bI\b|^(?:want|need|please)\b/i;
+const A_JUDGEMENT =
+  /\b(?:(?:slow|weak|low|bottom|bad)(?:er|est)? (?:ones|kids|lot|children|pupils|students)|thick|dumb|stupid|useless|hopeless|feral)\b/i;
+const A_WISH = /\b(?:I (?:want|need)|I['’]d like|please|build in|include|make (?:them|him|her)|(?:can|should) just)\b/i;
 
 export interface Expected {
   barriers: Barrier[];
   /** What the library has no answer for, in the teacher's words. */
   others: string[];
+  requests: string[];
 }
 
-const inOwnWords = (barrier: Barrier, mention: string, words = mention): Barrier => ({
-  ...barrier,
-  text: fill(barrier.text, { mention, words }),
-  option: { ...barrier.option, text: fill(barrier.option.text, { mention, words }) },
-});
+const canBeQuoted = (words: string) =>
+  words.length <= LONGEST_QUOTE && isAffirming(words) && !isLeftOut(words) && !A_JUDGEMENT.test(words);
 
-const canBeQuoted = (words: string) => isAffirming(words) && !namesDeclinedPractice(words);
-
-/** The narrowest barrier for each stretch of words that holds a cue. */
-function cuedIn(mention: string): Barrier[] {
-  const found: Barrier[] = [];
-  for (const part of mention.split(/ and (?!language)| or | so | who | with | because |(?= dislike)/)) {
-    const barrier = BARRIERS.find(
-      ({ cue, text }) => cue.test(part) && (!text.includes('{mention}') || canBeQuoted(mention)),
-    );
-    if (barrier) found.push(inOwnWords(barrier, mention, barrier.cue.exec(part)![0]));
-  }
-  // “Autistic, so hates noise” names who and then what gets in the way, and only the second is the barrier.
-  const described = found.filter(({ id }) => !WHO_THEY_ARE.includes(id));
-  return described.length > 0 && !mention.includes(' and ') ? described : found;
-}
-
-/** At a desk, the movement that coordination makes hard is handwriting. */
-const atADesk = (barrier: Barrier) =>
-  barrier.id === 'coordination' ? BARRIERS.find(({ id }) => id === 'writing')! : barrier;
-
-async function barriersIn(kit: Kit, mention: string): Promise<Barrier[]> {
-  const cued = cuedIn(mention);
-  if (cued.length > 0 || !canBeQuoted(mention)) return cued;
-  const [nearest] = await kit.rank(BARRIERS, mention);
-  if (nearest!.score >= SURE) return [inOwnWords(nearest!.entry, mention)];
-  return EARLIER_STEP.cue.test(mention) ? [inOwnWords(EARLIER_STEP, mention)] : [];
-}
-
-/** A barrier for each thing that the teacher mentions, in their order. */
-export async function readBarriers(kit: Kit, typed: string, isPhysical: boolean): Promise<Expected> {
-  const barriers = new Map<string, Barrier>();
-  const others: string[] = [];
-  const remarks = typed.split(/[.;!\n]/).map((each) => each.trim());
-  let room = MOST_MENTIONS;
-  for (const remark of remarks.filter((each) => !NOTHING.test(each))) {
-    const mentions = remark
-      .split(BETWEEN_MENTIONS)
-      .filter((each) => !NOTHING.test(each))
-      .slice(0, room);
-    room -= mentions.length;
-    const unanswered: string[] = [];
-    for (const mention of mentions) {
-      const found = await barriersIn(kit, mention);
-      if (found.length === 0) unanswered.push(mention);
-      for (const barrier of isPhysical ? found : found.map(atADesk)) barriers.set(barrier.id, barrier);
+/** A barrier for each thing that the teacher mentions, in their order. `remarks` came with the goal. */
+export async function readBarriers(kit: Kit, typed: string, remarks: readonly string[]): Promise<Expected> {
+  const expected: Expected = { barriers: [], others: [], requests: [] };
+  const listed = sentencesOf(typed.replace(/;|!+(?= )/g, '\n'))
+    .map(withoutFullStop)
+    .filter((each) => /\p{L}/u.test(each) && !NOTHING.test(each) && !END_OF_AN_ASIDE.test(each));
+  for (const sentence of [...listed, ...remarks].slice(0, MOST_SENTENCES)) {
+    const requests = A_WISH.test(sentence) ? requestsIn(await sortPlanning(kit, sentence), sentence) : [];
+    expected.requests.push(...requests);
+    if (requests.length > 0) continue;
+    const isListed = listed.includes(sentence);
+    const { known, unknown } = await barriersIn(kit, sentence, isListed);
+    if (isListed) expected.others.push(...unknown.filter((each) => canBeQuoted(each) && !ABOUT_THE_TEACHER.test(each)));
+    for (const { barrier, words } of known) {
+      if (expected.barriers.some(({ id }) => id === barrier.id)) continue;
+      const mention = canBeQuoted(words) ? quoted(words) : undefined;
+      expected.barriers.push({ ...barrier, text: worded(barrier.text, { mention }) });
     }
-    const isWhollyUnanswered = mentions.length > 0 && unanswered.length === mentions.length;
-    const left = isWhollyUnanswered ? [remark] : unanswered.filter((each) => OWN_SUBJECT.test(each));
-    others.push(...left.filter((each) => canBeQuoted(each) && withoutLabels(each)));
   }
-  return { barriers: [...barriers.values()].slice(0, MOST_MENTIONS), others };
+  return { ...expected, barriers: expected.barriers.slice(0, MOST_BARRIERS) };
 }

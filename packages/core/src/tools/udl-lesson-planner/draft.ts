@@ -1,36 +1,36 @@
-import type { Draft, Drafter, SectionPlan } from '../../compose/plan';
-import { designLesson } from '../../practice/topics/lesson';
+import { UnusableInput, type Draft, type Drafter, type SectionPlan } from '../../compose/plan';
+import { languageProblem } from '../../lesson/language';
+import { readAsked } from '../../practice/topics/asked';
+import { designLesson, worded } from '../../practice/topics/lesson';
+import { notesOn } from '../../practice/topics/requests';
 import type { Subject } from '../../practice/topics/topic';
-import { quoted, shortNameOf } from '../../practice/topics/wording';
+import { partsOf, quoted } from '../../practice/topics/wording';
 import { UDL } from '../../practice/udl';
 import type { Barrier, UdlOption } from '../../practice/udl-options/option';
 import { ageNamedIn } from '../../task/age';
 import { leftOutNotes } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { withFullStop } from '../../text/sentences';
-import { fill } from '../../text/template';
-import { capitalise, listOf, shorten } from '../../text/words';
+import { capitalise, listOf, shorten, wordCount } from '../../text/words';
 import { readBarriers } from './barriers';
 import { topicBarrier, waysToShow } from './content';
 import { HEADINGS, type udlLessonPlanner } from './form';
-import { aimOf, readAsked, teachable } from './goal';
-import { inOwnWords } from './own-words';
-import { readResources } from './resources';
+import { checkOf, goalOf, practiceOf } from './own-words';
+import { lackingIn, readResources } from './resources';
 import { timeline } from './timeline';
 
 const GUIDELINES = { engagement: /^[789]/, representation: /^[123]/, expression: /^[456]/ };
 const WITH_THE_BODY: readonly Subject[] = ['sport', 'art', 'making'];
 const LONGEST_TITLE = 75;
 const MOST_UNANSWERED = 4;
-const LONGEST_UNANSWERED = 120;
+const LEAST_MINUTES_A_PART = 7;
 const ABOUT_PUPILS =
   /^(?:one|two|three|a few|several|some|many|most|half|lots|others|another)\b|\b(?:they|s?he|pupils?|students?|child(?:ren)?|chn|kids?|boys?|girls?)\b/i;
 
 const GENERAL_NOTE =
   'The library has no lesson on exactly this, so the design is a general one for this kind of learning, and the examples are yours to choose.';
-const ASKS_FOR_STYLES = /\b(?:learning styles?|VAKT?|kina?esthetic (?:learners|groups))\b/i;
-const STYLES_NOTE =
-  'Pupils are not grouped by learning style, because matching teaching to a style has not been shown to help. Everyone is offered each way of taking part.';
+const TOO_MUCH_NOTE =
+  'That is more than these minutes can hold. Use this plan for the first part, and carry the rest over to another lesson.';
 const ONE_WAY = 'If there is only one way to do the task, some pupils cannot show what they have learnt.';
 const ASK_THEM =
   'Before the lesson, ask those concerned privately what would help, and offer it to everyone. Check in with them first when practice starts.';
@@ -43,7 +43,7 @@ const answered = ({ label, text, option }: Barrier): Draft => ({ label, text: `$
 
 /** What the library has no entry for is answered by what holds for any pupil, or for any setting. */
 function unanswered(others: readonly string[]): Draft[] {
-  const noted = others.slice(0, MOST_UNANSWERED).map((each) => shorten(each, LONGEST_UNANSWERED));
+  const noted = others.slice(0, MOST_UNANSWERED);
   const adviceFor = (words: string) => (ABOUT_PUPILS.test(words) ? ASK_THEM : PREPARE_THEM);
   return [...new Set(noted.map(adviceFor))].map((advice) => ({
     label: 'You also noted',
@@ -52,16 +52,20 @@ function unanswered(others: readonly string[]): Draft[] {
 }
 
 const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
-  const text = teachable(inputs.topic);
-  const asked = readAsked(text);
+  const problem = languageProblem(inputs.topic);
+  if (problem) throw new UnusableInput(problem);
+  const asked = await readAsked(kit, inputs.topic);
   const { statement } = asked;
-  const lesson = await designLesson(kit, statement, text);
+  const lesson = await designLesson(kit, asked, inputs.topic);
   const { engage, scaffold, subject, particulars } = lesson;
   const isPhysical = !!subject && WITH_THE_BODY.includes(subject);
-  const { barriers, others } = await readBarriers(kit, inputs.barriers, isPhysical);
+  const { barriers, others, requests } = await readBarriers(kit, inputs.barriers, [
+    ...asked.remarks,
+    ...lackingIn(inputs.resources),
+  ]);
   const answers = barriers.map(({ option }) => option);
   const resources = readResources(inputs.resources, answers);
-  const about = (template: string) => fill(template, particulars);
+  const about = (template: string) => worded(template, particulars);
 
   const expressAs = isPhysical ? '4.1' : '5.1';
   const oneWayToAnswer = { label: 'One way to take part', text: `${ONE_WAY} See UDL ${expressAs} below.` };
@@ -81,17 +85,22 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
       .filter(({ udl }) => GUIDELINES[key].test(udl))
       .map(({ udl, text }) => ({ label: `${capitalise(UDL[udl])} (UDL ${udl})`, text: about(text) })),
   });
-  const isYoung = (ageNamedIn(text) ?? kit.context.age) === '5-7';
-  const { model, practice, checks } = inOwnWords(lesson, asked);
-  const toHand = resources.equipment.length > 0 ? ` To hand: ${listOf(resources.equipment)}.` : '';
-  const parts = timeline({ ...lesson, model, practice: practice + toHand }, inputs.minutes, isYoung);
+  const isYoung = (ageNamedIn(inputs.topic) ?? kit.context.age) === '5-7';
+  const toHand = resources.equipment.length > 0 ? ` Have the ${listOf(resources.equipment)} ready for this.` : '';
+  const parts = timeline({ ...lesson, practice: practiceOf(asked, lesson) + toHand }, inputs.minutes, isYoung);
+  const typed = `${inputs.topic}\n${inputs.barriers}`;
+  const declined = notesOn([...asked.requests, ...requests], typed);
+  const isTooMuch =
+    !lesson.fit &&
+    (partsOf(statement).filter((part) => wordCount(part) > 2).length + asked.tasks.length) * LEAST_MINUTES_A_PART >
+      inputs.minutes;
 
   return {
-    title: capitalise(shorten(shortNameOf(statement) ?? statement, LONGEST_TITLE)),
+    title: capitalise(shorten(statement, LONGEST_TITLE)),
     notes: [
-      ...leftOutNotes(`${inputs.topic}\n${inputs.barriers}`),
-      ...(ASKS_FOR_STYLES.test(inputs.topic) ? [STYLES_NOTE] : []),
-      ...(subject ? [] : [GENERAL_NOTE]),
+      ...(declined.length > 0 ? declined : leftOutNotes(typed)),
+      ...(isTooMuch ? [TOO_MUCH_NOTE] : []),
+      ...(lesson.id === 'any' ? [GENERAL_NOTE] : []),
     ],
     sections: [
       {
@@ -99,7 +108,7 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
         shape: 'paragraph',
         slots: [
           {
-            text: `${aimOf(statement, lesson)} The goal is the same for all, and every option below is open to anyone.`,
+            text: `${goalOf(asked, lesson)} The goal is the same for all, and every option below is open to anyone.`,
             fixed: true,
           },
         ],
@@ -121,7 +130,7 @@ const plan: Drafter<typeof udlLessonPlanner> = async (inputs, kit) => {
         shape: 'timeline',
         slots: parts.map((part) => ({ ...part, text: about(part.text) })),
       },
-      { heading: HEADINGS.check, shape: 'list', slots: [...checks.map(about), NEXT_STEP] },
+      { heading: HEADINGS.check, shape: 'list', slots: [about(checkOf(asked, lesson)), NEXT_STEP] },
     ],
   };
 };

@@ -1,31 +1,35 @@
-// Puts the teacher's own parts, setting and activities into the lesson, always as quotations.
+// Puts the teacher's own goal, tasks and details into the lesson.
+import type { Asked } from '../../practice/topics/asked';
 import type { Lesson } from '../../practice/topics/lesson';
-import { activityIn, isAList, meansIn, quoted, shortNameOf } from '../../practice/topics/wording';
+import { quoted } from '../../practice/topics/wording';
 import { withFullStop } from '../../text/sentences';
 import { listOf } from '../../text/words';
-import { actionIn, type Asked } from './goal';
 
-export function inOwnWords(lesson: Lesson, { statement, notes }: Asked) {
-  const { isExact, setting, particulars, model, practice, check } = lesson;
-  const goal = quoted(statement);
-  const isQuotedWhole = !isExact && particulars.topic === goal;
-  const nameAfter = (line: string) => (isQuotedWhole && line.includes('{topic}') ? 'the goal' : goal);
-  const hasParts = !isExact && isAList(statement);
-  const isNamed = model.includes('{topic}') && !!shortNameOf(statement);
-  const action = isExact ? undefined : actionIn(statement);
-  // A general design only leads up to the teacher's task, so the task itself must follow.
-  const task = action
-    ? `${practice} Leave time for everyone to reach the goal itself: ${withFullStop(quoted(action))}`
-    : practice;
-  const focus = isExact || isNamed || action ? '' : `${withFullStop(`The focus is ${goal}`)} `;
-  const added = [isQuotedWhole || action ? '' : setting || meansIn(statement), activityIn(statement), ...notes].flatMap(
-    (words) => (words ? quoted(words) : []),
-  );
-  return {
-    model: hasParts ? `${model} Give each part of ${nameAfter(model)} its own example.` : focus + model,
-    practice: added.length > 0 ? `${task} Build in what you noted: ${withFullStop(listOf(added))}` : task,
-    checks: hasParts
-      ? [check, `Add a quick question on any part of ${nameAfter(check)} that this leaves out.`]
-      : [check],
-  };
+/** Nobody can be set these as a task. */
+const A_STATE = /^(?:understand|know|learn)\b/;
+const A_QUESTION = /^(?:how|wh\w+|to what|is|are|was|were|do|does|did|should|can)\b.*\?$/i;
+
+export function goalOf({ heading, aim }: Asked, { goal }: Lesson): string {
+  if (!aim && heading && A_QUESTION.test(heading))
+    return `By the end, everyone can answer ${quoted(heading)} To do so, they ${withFullStop(goal)}`;
+  const topic = heading ? `The lesson is on ${withFullStop(quoted(heading))} ` : '';
+  return `${topic}By the end, everyone can ${withFullStop(aim ?? goal)}`;
 }
+
+export function practiceOf({ statement, aim, tasks, details }: Asked, { fit, practice }: Lesson): string {
+  const task = aim && !A_STATE.test(aim) ? `The task is to ${withFullStop(aim)}` : '';
+  const focus = fit ? '' : `The focus is ${withFullStop(quoted(statement))}`;
+  const isCovered = fit?.isWhole && fit.beyond.length === 0;
+  const planned = [...(task ? [] : (fit?.beyond ?? [])), ...details].map(quoted);
+  return [
+    isCovered ? '' : task || focus,
+    practice,
+    tasks.length > 0 ? `As you planned, pupils also ${withFullStop(tasks.join(', then '))}` : '',
+    planned.length > 0 ? `Build in what you noted: ${withFullStop(listOf(planned))}` : '',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export const checkOf = ({ aim }: Asked, { fit, check }: Lesson): string =>
+  aim && !fit?.isWhole ? `Find out whether each pupil can ${withFullStop(aim)} ${check}` : check;

@@ -11,14 +11,14 @@ const LACKING = /\b(?:no|none|not|nothing|without|broken|banned|locked|unavailab
 const AMOUNT =
   /^(?:(?:we have|I have|just|only|an?|the|some|one|two(?! colou?r)|three|four|five|six|ten|\d+x?|(?:class )?sets? of|lots of|a few|access to|1:1) )+/i;
 const PLACE =
-  /\b(?:hall|gym|room|suite|lab|studio|space|grounds|playground|field|garden|kitchen|pool|library|outdoors?|area|yard|oval|court|carpet|rug|classroom)$/i;
+  /\b(?:hall|gym|room|suite|lab|studio|space|grounds|playground|field|garden|kitchen|pool|library|outdoors?|area|yards?|sinks?|oval|court|carpet|rug|classroom)$/i;
 const HAZARD =
   /\b(?:acids?|HCl|iodine|chemicals|bunsens?|burners?|kni(?:fe|ves)|woks?|ovens?|hobs?|(?:hack)?saws?|needles|glue guns?|kettles?|goggles|water baths?)\b/i;
-const REWARD = /\b(?:prizes?|rewards?|\w*dojo|points|(?:clip|sticker|behaviou?r) charts?)\b/i;
+const REWARD = /\b(?:prizes?|rewards?|stickers|\w*dojo|points|(?:clip|sticker|behaviou?r) charts?)\b/i;
 /** A name ends where a remark on it starts, as in “the hall if it is free”. */
-const REMARK = / (?:if|when|that['’]?s|which|for|from|w\/|with|on|in|x ?\d+)(?!\w).*/i;
+const REMARK = / (?:if|when|that['’]?s|which|for|from|w\/|with|on|in|x ?\d+|\d+ (?:between|per|each)|plus)(?!\w).*/i;
 const A_SENTENCE = /\b(?:is|are|was|has|have|comes|goes|works?|I|we|they|it|them)\b/i;
-const STATIONERY = /^(?:pens?|pencils?|paper|exercise books|whiteboard|usual\b.*|basics?)$/i;
+const STATIONERY = /^(?:pens?|pencils?|paper|exercise books|copies|jotters|whiteboard|usual\b.*|basics?)$/i;
 
 export interface Resources {
   options: UdlOption[];
@@ -36,7 +36,7 @@ const inMidSentence = (name: string) =>
 function namesIn(typed: string): string[] {
   return typed
     .replace(/\([^()]*\)/g, '')
-    .split(/[,;\n]|\. | and | but /)
+    .split(/[,;\n]|\. |(?<!\b(?:red|blue|green|yellow|black|white|hot|big|large)) and | but /)
     .filter((piece) => !LACKING.test(piece))
     .map((piece) => withoutFullStop(piece.trim()).replace(AMOUNT, '').replace(REMARK, ''))
     .filter((name) => !A_SENTENCE.test(name))
@@ -45,6 +45,10 @@ function namesIn(typed: string): string[] {
     .map(inMidSentence);
 }
 
+/** What the teacher says is missing or broken. */
+export const lackingIn = (typed: string): string[] =>
+  typed.split(/[,;.] /).filter((piece) => LACKING.test(piece) && piece.includes(' '));
+
 /** A use for each resource that the library knows, unless one of the options `taken` already says much the same. */
 export function readResources(typed: string, taken: readonly UdlOption[]): Resources {
   const names = namesIn(typed);
@@ -52,7 +56,9 @@ export function readResources(typed: string, taken: readonly UdlOption[]): Resou
   const uses = [...new Set(names.flatMap((name) => useOf(name) ?? []))]
     .filter(({ option }) => !taken.some(({ udl, text }) => udl === option.udl && overlap(text, option.text) > ALIKE))
     .slice(0, MOST_USES);
-  const equipment = names.filter((name) => !useOf(name) && !A_NAME.test(name));
+  const equipment = names.filter(
+    (name) => !useOf(name) && !A_NAME.test(name) && !/interpreter|parents|volunteer/.test(name),
+  );
   const options = uses.map((use) => ({
     ...use.option,
     text: fill(use.option.text, { resource: listOf(names.filter((name) => useOf(name) === use)) }),

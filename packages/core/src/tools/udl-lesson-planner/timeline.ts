@@ -28,15 +28,15 @@ export function timeline(
   const rest = (label: string, text: string, most: number): Part => ({ label, text, share: 0.06, most });
   const isLong = minutes >= NEEDS_TWO_ROUNDS;
   const parts: Part[] = [
-    { label: 'Open', text: `Share the goal and the order of the lesson. ${design.opener}`, share: 0.11, most: 7 },
+    { label: 'Open', text: `Share the goal and the order of the lesson. ${design.opener}`, share: 0.09, most: 7 },
     { label: 'Model', text: design.model, share: 0.18, most: isYoung ? 7 : 12 },
     practice('Practise', design.practice),
     ...(isLong
       ? [rest('Break', BREAK, 10), rest('Look again', SECOND_LOOK, 5), practice('Practise again', SECOND_ROUND)]
       : []),
     ...(minutes >= NEEDS_A_PAUSE && !isLong ? [rest('Pause', PAUSE, 3)] : []),
-    { label: 'Think deeper', text: design.stretch, share: 0.17, most: 20 },
-    { label: 'Check', text: CHECK, share: 0.1, most: 8 },
+    { label: 'Think deeper', text: design.stretch, share: 0.14, most: 12 },
+    { label: 'Check', text: CHECK, share: 0.09, most: 8 },
   ];
   const set = parts.map(({ share, most }) => Math.min(most, Math.round(share * minutes)));
   const left = shareOut(

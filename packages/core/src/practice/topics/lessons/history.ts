@@ -258,7 +258,7 @@ export const HISTORY = lessonsIn(SHARED, [
     job: 'tracks what each group gives and gets',
     ways: [
       'Ask who is in charge of whom in {interest}, and what each gets. The student draws it beside the feudal pyramid, and marks the differences.',
-      'Give cards for king, baron, knight and peasant. The student rates each in the style of {interest}, with what they give and get.',
+      'Give cards for king, baron, knight and peasant. The student lays each out like a fact card about {interest}, with what they give and get.',
     ],
   },
   {

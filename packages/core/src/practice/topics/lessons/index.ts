@@ -14,9 +14,27 @@ import { SHAPE } from './shape';
 import { SOCIETY } from './society';
 import { STATISTICS } from './statistics';
 import { WELLBEING } from './wellbeing';
+import { MODELS_AND_DIAGRAMS } from './models-and-diagrams';
+import { WORD_AND_STUDY_SKILLS } from './word-and-study-skills';
+import { SET_TEXTS } from './set-texts';
+import { FAITHS } from './faiths';
+import { THE_GLOBE } from './the-globe';
+import { LIFE_IN_THE_PAST } from './life-in-the-past';
+import { LIFE_AND_WORK } from './life-and-work';
+import { GETTING_ALONG } from './getting-along';
+import { ARTS } from './arts';
 
 /** Single lessons that many schools teach. Each is narrower than a topic, and is found by its words alone. */
 export const LESSONS: readonly Topic[] = [
+  ARTS,
+  GETTING_ALONG,
+  LIFE_AND_WORK,
+  LIFE_IN_THE_PAST,
+  THE_GLOBE,
+  FAITHS,
+  SET_TEXTS,
+  WORD_AND_STUDY_SKILLS,
+  MODELS_AND_DIAGRAMS,
   ALGEBRA,
   CALCULATION,
   ENGLISH,

@@ -46,7 +46,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     job: 'checks each group and period',
     ways: [
       'Ask how the student would arrange things from {interest} so that similar ones share a column. They look for the same pattern in the table.',
-      'Give element cards. The student rates them in the style of {interest}, and groups them by their properties.',
+      'Give element cards. The student lays them out like a collection to do with {interest}, and groups them by their properties.',
     ],
   },
   {

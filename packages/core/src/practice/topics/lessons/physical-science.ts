@@ -155,7 +155,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     job: 'checks each prediction against the ladder',
     ways: [
       'The student ranks five rivals from {interest}, where a higher one can take a lower one’s place. They use the same rule on five metals to predict displacements.',
-      'Give blank cards. The student makes each metal a contender in the style of {interest}, rated for reactivity, and plays them against compounds.',
+      'Give blank cards. The student makes each metal a contender on a card like one about {interest}, rated for reactivity, and plays them against compounds.',
     ],
   },
   {

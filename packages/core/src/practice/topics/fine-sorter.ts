@@ -1,0 +1,24 @@
+import { sorterFrom, type Sorter, type SorterWeights } from '../../sorters/sorter';
+import { contentStems } from '../../text/words';
+
+const FROM_WORDS_ALONE = 3;
+const FOR_ITS_NAME = 6;
+
+/**
+ * A sorter with many small labels. From words alone, as in demo mode, their chances run low, so they are raised, and
+ * most for a label that the text spells out. A subject has examples enough without that.
+ */
+export function fineSorterFrom(weights: SorterWeights): Sorter {
+  const sort = sorterFrom(weights);
+  return async (embedder, text) => {
+    const sorted = await sort(embedder, text);
+    if ((await embedder.embed(text)).length === weights.dimensions) return sorted;
+    const said = contentStems(text);
+    const isNamed = (label: string) => contentStems(label).every((each) => said.includes(each));
+    const gain = (label: string) =>
+      label.startsWith('in-') ? 1 : FROM_WORDS_ALONE * (isNamed(label) ? FOR_ITS_NAME : 1);
+    return sorted
+      .map(({ label, chance }) => ({ label, chance: 1 - (1 - chance) ** gain(label) }))
+      .sort((a, b) => b.chance - a.chance);
+  };
+}

@@ -1,0 +1,47 @@
+// Finds the barriers in one sentence, which may list several.
+import type { Kit } from '../../compose/kit';
+import weights from '../../sorters/lesson-barrier.json';
+import { fineSorterFrom } from '../topics/fine-sorter';
+import { BARRIERS } from './barriers';
+import type { Barrier } from './option';
+
+const sort = fineSorterFrom(weights);
+
+const MOST_CLAUSES = 6;
+const SURE = 0.65;
+/** Enough for words that were given as a barrier, so that the only question is which. */
+const LIKELIEST = 0.3;
+const BETTER_THAN_NOTHING = 0.2;
+const OWN_SUBJECT = /^(?:\d+|one|two|three|four|another|several|a|some|many|most|half|lots|others|the) \S+ \S+ \S+/i;
+const BETWEEN_HALVES = / (?:and|&|\+|who) /;
+const BETWEEN_CLAUSES =
+  /, (?:and |but |so )?| [–—-] | (?:and|but|plus) (?=(?:\d+|one|two|three|four|another|several|some|a few|a couple|half|lots|many|most|others|the \w+ \w+|it|I)\b)/i;
+
+export interface Mentions {
+  known: { barrier: Barrier; words: string }[];
+  /** Clauses that stand by themselves, or else the whole sentence, where no barrier was found. */
+  unknown: string[];
+}
+
+/** `isExpected` when the sentence was typed as a barrier, and not in passing. */
+export async function barriersIn(kit: Kit, sentence: string, isExpected: boolean): Promise<Mentions> {
+  const found = new Map<string, string>();
+  async function lookIn(words: string, least: number) {
+    const { label, chance } = (await sort(kit, words))[0]!;
+    if (chance >= least && !found.has(label)) found.set(label, words);
+    return chance >= least;
+  }
+  const unknown: string[] = [];
+  const least = isExpected ? LIKELIEST : SURE;
+  for (const clause of sentence.split(BETWEEN_CLAUSES).slice(0, MOST_CLAUSES)) {
+    const standsAlone = isExpected && OWN_SUBJECT.test(clause);
+    const answers = [await lookIn(clause, standsAlone ? BETTER_THAN_NOTHING : least)];
+    // One clause may name two things, but half of it can mislead, so each half must be sure.
+    const halves = clause.split(BETWEEN_HALVES);
+    if (halves.length === 2) for (const half of halves) answers.push(await lookIn(half, SURE));
+    if (standsAlone && !answers.includes(true)) unknown.push(clause);
+  }
+  if (found.size === 0) await lookIn(sentence, isExpected ? BETTER_THAN_NOTHING : SURE);
+  const known = [...found].map(([label, words]) => ({ barrier: BARRIERS.find(({ id }) => id === label)!, words }));
+  return { known, unknown: known.length > 0 ? unknown : [sentence] };
+}
