@@ -1,6 +1,6 @@
 // Finds the work that some words name, by the noun at their head. A verb is supplied only for a noun that is known.
 import nlp from 'compromise';
-import { PLATFORM } from '../practice/task-kinds/needs';
+import { PLATFORM } from '../practice/task-kinds/platforms';
 import { PIECES, type Piece } from '../practice/task-kinds/pieces';
 import { FEATURES, PRODUCTS, type Product } from '../practice/task-kinds/products';
 import { uncapitalise } from '../text/words';

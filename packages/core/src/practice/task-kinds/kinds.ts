@@ -9,13 +9,10 @@ import { WRITING } from './writing';
 
 const KINDS = [...WRITING, ...STUDY, ...MATHS_AND_SCIENCE, ...MAKING_AND_PERFORMING, ...ROUTINES];
 
-export type TaskKindId = (typeof KINDS)[number]['id'];
+type TaskKindId = (typeof KINDS)[number]['id'];
 export type KnownTask = TaskKind & { id: TaskKindId };
-export const TASK_KINDS: readonly KnownTask[] = KINDS;
+const TASK_KINDS: readonly KnownTask[] = KINDS;
 
-const SURE_WITHOUT_CUE = 0.62;
-const BEFORE_TOPIC_BONUS = 0.35;
-const FIRST_BONUS = 0.1;
 // These words also describe a step on the way to something else, or the sheet that it is printed on.
 const BROAD: readonly TaskKindId[] = [
   'research',
@@ -28,8 +25,6 @@ const BROAD: readonly TaskKindId[] = [
   'paragraph',
   'project',
 ];
-const BROAD_PENALTY = 0.3;
-const TOPIC_STARTS = /\b(?:about|on|showing|explaining|that|which|with|using|including)\b|[.\n]|$/i;
 
 // A word in the task may name only the subject of what is made: "a guide to baking", "design a football shirt".
 const ABOUT_A_SUBJECT =
@@ -50,34 +45,8 @@ function namesOnlyTheSubject({ entry, score }: Match<KnownTask>, text: string): 
   return Boolean(describesNext) && score - CUE_BONUS < SURE_OF_A_SUBJECT;
 }
 
-/** The kind of task, or nothing when unsure. What is made counts above what it is about: a poster on fractions is a poster. */
-export async function findTaskKind(kit: Kit, text: string): Promise<KnownTask | undefined> {
-  const matches = await kit.rank(
-    TASK_KINDS.filter(({ isGeneral }) => !isGeneral),
-    text,
-  );
-  if (!matches.some(({ cued }) => cued))
-    return matches[0]!.score >= SURE_WITHOUT_CUE && !ABOUT_A_SUBJECT.test(text) ? matches[0]!.entry : undefined;
-  const cued = matches
-    .filter((match) => match.cued && !namesOnlyTheSubject(match, text))
-    .map((match) => ({ ...match, at: text.search(match.entry.cue) }));
-  if (cued.length === 0) return undefined;
-  const first = Math.min(...cued.map(({ at }) => at));
-  const isBeforeTopic = (at: number) => {
-    const sentenceStart = Math.max(text.lastIndexOf('. ', at) + 1, text.lastIndexOf('\n', at) + 1);
-    return at <= sentenceStart + text.slice(sentenceStart).search(TOPIC_STARTS);
-  };
-  const weight = ({ entry, score, at }: (typeof cued)[number]) =>
-    score +
-    (isBeforeTopic(at) ? BEFORE_TOPIC_BONUS : 0) +
-    (at === first ? FIRST_BONUS : 0) +
-    (entry.isNarrow ? BROAD_PENALTY : 0) -
-    (BROAD.includes(entry.id) ? BROAD_PENALTY : 0);
-  return cued.sort((a, b) => weight(b) - weight(a))[0]!.entry;
-}
-
 /** Opens an instruction to produce something. */
-export const MAKES =
+const MAKES =
   /^(?:write|make|create|design|produce|prepare|build|construct|paint|draw|compose|record|film|give|deliver|draft|complete|do|finish|plan|devise|invent|choreograph|sew|code|program|carry out|conduct|solve|answer|keep)\b/i;
 const ITS_TOPIC =
   /\b(?:about|on|showing|explaining|describing|comparing|evaluating|that|which|with|using|including|to|for|from|as|where|of)\b|[:(]|$/i;
@@ -86,17 +55,13 @@ const ITS_TOPIC =
  * The kind of work that one instruction sets, from its own words alone. They must name it as the thing made, or open
  * with its verb: "Watch the presentation" and "Write a letter about football" set no presentation and no sport.
  */
-export async function kindOfOrder(kit: Kit, order: string, isWholeTask: boolean): Promise<KnownTask | undefined> {
+export async function kindOfOrder(kit: Kit, order: string): Promise<KnownTask | undefined> {
   const topicAt = order.search(ITS_TOPIC);
   const named = (await kit.rank(TASK_KINDS, order)).filter((match) => {
     const at = order.search(match.entry.cue);
     if (at === -1 || (!match.entry.isGeneral && namesOnlyTheSubject(match, order))) return false;
     if (at === 0 || match.entry.id === 'language') return at === 0 || /^(?:write|describe|prepare)/i.test(order);
-    return MAKES.test(order)
-      ? at < topicAt
-      : isWholeTask &&
-          match.entry.isActivity &&
-          !/^(?:watch|listen|read|copy|discuss|talk|research|explain|describe)/i.test(order);
+    return MAKES.test(order) && at < topicAt;
   });
   const weight = ({ entry, score }: Match<KnownTask>) =>
     score + (entry.isNarrow ? 1 : 0) - (BROAD.includes(entry.id) ? 1 : 0) - (entry.isGeneral ? 2 : 0);

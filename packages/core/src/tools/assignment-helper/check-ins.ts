@@ -1,5 +1,5 @@
 import type { Draft } from '../../compose/plan';
-import { STEP_CHECK_INS } from '../../practice/task-kinds/along-the-way';
+import { effortOf } from '../../practice/assignments/efforts';
 import { inMinutes } from '../../task/minutes';
 import { endsOf, type Block } from './schedule';
 import { nameOf } from './timeline';
@@ -14,11 +14,10 @@ export function checkIns(blocks: readonly Block[]): Draft[] {
   const ends = blocks.flatMap((block, index) => (block.type === 'work' ? [{ ...block, at: times[index]! }] : []));
   const last = ends.at(-1)!;
   const worth = ends.filter(
-    ({ step, at }) =>
-      step.work && (step.minutes > 3 || step.days) && at >= Math.min(SOONEST, last.at / 4) && at < last.at,
+    ({ step, at }) => step.part && step.effort !== 'brief' && at >= Math.min(SOONEST, last.at / 4) && at < last.at,
   );
   const asks = worth
-    .map((end) => ({ ...end, text: end.step.days ? DAILY_CHECK_IN : end.step.kind && STEP_CHECK_INS[end.step.kind] }))
+    .map((end) => ({ ...end, text: end.step.days ? DAILY_CHECK_IN : effortOf(end.step.effort).checkIn }))
     .filter(({ text }) => text);
   const early =
     asks[0] && asks[0].at <= last.at * 0.7

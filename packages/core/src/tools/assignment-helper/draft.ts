@@ -1,92 +1,93 @@
 import { UnusableInput, type Draft, type Drafter } from '../../compose/plan';
-import { TASK_KINDS } from '../../practice/task-kinds/kinds';
 import { ageNamedIn } from '../../task/age';
-import { readTask, type SetTask } from '../../task/items/read';
+import { readTask } from '../../task/items/read';
+import { withTablesAsLists } from '../../task/items/tables';
+import { isForTheTeacher } from '../../task/items/teacher';
 import { inMinutes } from '../../task/minutes';
 import { shortName } from '../../task/naming';
-import { uncapitalise } from '../../text/words';
+import { withoutFurniture } from '../../task/sheet';
+import { capitalise, shorten, wordCount } from '../../text/words';
+import { withoutLongBackground } from './background';
 import { checkIns } from './check-ins';
-import { A_WAIT, writingPace } from './estimate';
+import { checksFor } from './checks';
+import { overTheDays } from './days';
+import { writingPace } from './estimate';
 import { HEADINGS, type assignmentHelper } from './form';
 import { ifShort } from './if-short';
 import { needsOf } from './needs';
+import { isOneOf, isWork, type Part } from './part';
+import { piecesIn } from './pieces';
+import { readParts } from './read';
 import { requirementsOf } from './requirements';
 import { minutesOf, schedule, type Schedule } from './schedule';
-import { about, exactly, isAncillary, type Step } from './step';
+import { createSort } from './sort';
+import { about, brief, type Step } from './step';
 import { stepsOf } from './steps';
 import { timeline } from './timeline';
-import { worksIn } from './works';
+import { quoted } from './wording';
 
 const LONGEST_FIRST_STEP = 5;
 const LONGEST_PLAN = 3000;
-const MOST_ITEMS = 80;
+const LONGEST_TITLE = 80;
+const A_WHOLE_LESSON = 900;
+const MOST_PARTS = 80;
 const ONLY_THE_START = 'This is too long to plan at once, so the steps and times cover only its first part.';
 const NOT_IN_ONE_DAY = 'This cannot be done in one day. The minutes count the work, and not the waiting.';
 const GENERAL_NOTE =
   'This is not a kind of task that the library knows, so the steps are general ones. Type the task as a few instructions for a closer fit.';
+const PRESSURE_NOTE =
+  'A penalty, restriction or reward is left out, because pressure makes work harder to start. Breaks in this plan are never earned.';
+const NOT_WRITTEN_NOTE =
+  'This tool does not write the work, since it has to be the pupil’s own. Speaking it to a scribe may help.';
+const A_REWARD = /\b(?:(?:sticker|star|reward) chart|earns? (?:his|her|their|a))\b/i;
+const FOR_THE_PUPIL = /\bwrite (?:it|the \w+(?: \w+)?) (?:for (?:him|her|them)|like|so)\b/i;
 
-const brief = (text: string, kind: Step['kind'], minutes: number): Step => ({
-  ...exactly(text, kind, minutes),
-  least: 1,
-});
-const GET_READY = brief(`Set out the things under “${HEADINGS.needs}”.`, 'gather', 2);
-const TICK_OFF = brief(`Tick off each line under “${HEADINGS.done}”.`, 'check', 2);
+const GET_READY = brief(`Set out the things under “${HEADINGS.needs}”.`, 2);
+const TICK_OFF = brief(`Tick off each line under “${HEADINGS.done}”.`, 2);
+const PACK = brief('Put your work somewhere safe, ready for the day it is due.', 1);
 
 const fixed = (text: string): Draft => ({ text, fixed: true });
 
+/** A pasted rubric has a column of marks, which are no part of the words beside them. */
+const withMarksInBrackets = (text: string) =>
+  text.replace(/^criteri\w+\t.*$/gim, 'Include:').replace(/^([^\t\n]+)\t\/?(\d+)$/gm, '- $1 ($2 marks)');
+
 /** Steps that any task has, for one that gives none. */
-const generalSteps = (title: string): Step[] => [
-  about('Read or listen to the instructions, to find what comes first.', 'skim', 3),
-  about(`Work on “${shortName(title)}”.`, undefined, 20),
-];
-
-/** Bringing it in is for another day. What can be done now is to pack it. */
-const forToday = (step: Step): Step => ({
-  ...step,
-  text: step.text
-    .replace(
-      /^Bring (?:it )?(?:in|back|to school)\b(?= (?:on|by|for|first|next|after|tomorrow|\w+day)\b|\.)/,
-      (words) => `Pack your work, ready to ${uncapitalise(words)}`,
-    )
-    .replace(/^Bring (?:in )?(?=(?:an?|your|[£$€]?\d+) (?!.* (?:to|in|on|by)\b))/, 'Pack ')
-    .replace(/^Be (?:ready|prepared) to /, 'Get ready to ')
-    .replace(/^(\w.+) (the (?:next|following) (?:morning|day))\.$/, (all, job: string, when: string) =>
-      A_WAIT.test(all) ? `Stop until ${when}. Then ${uncapitalise(job)}.` : all,
+const generalSteps = (part: Part): Step[] =>
+  [
+    about(
+      `List what you have to do for ${quoted(shortName(part.words))}. Ask your teacher if you are not sure.`,
+      'planning',
+      4,
     ),
-});
-
-/** The closing steps that the assignment implies: ticking off and handing in. */
-function closing({ items }: SetTask, steps: readonly Step[], lines: number): Step[] {
-  const isDue =
-    items.some(({ role, text }) => role === 'due' && !/\b(?:test|quiz|exam|presenting)\b/i.test(text)) &&
-    !steps.some(({ kind }) => kind === 'hand-in' || kind === 'present');
-  return [
-    ...(items.some(({ role, text }) => role === 'rule' && /^show .*\bwork/i.test(text))
-      ? [brief('Check that each answer shows your working.', 'check', 2)]
-      : []),
-    ...(lines > 1 || !steps.some(({ kind }) => kind === 'check') ? [TICK_OFF] : []),
-    ...(isDue ? [brief('Put your work in your bag or send it, ready for the day it is due.', 'hand-in', 1)] : []),
-  ];
-}
+    about('Do the first thing on your list.', 'other', 10),
+    about('Do the other things on your list, one at a time.', 'other', 15),
+  ].map((step) => ({ ...step, part }));
 
 /** Opens with something small, and closes before anything is handed in. */
-function framed(steps: readonly Step[], close: readonly Step[]): Step[] {
+function framed(steps: readonly Step[], parts: readonly Part[]): Step[] {
   const [first, ...rest] = steps as [Step, ...Step[]];
   const isSmall = first.minutes <= LONGEST_FIRST_STEP && !first.days;
   const opened = isSmall
     ? [{ ...first, most: Math.min(first.most, LONGEST_FIRST_STEP) }, ...rest]
     : [GET_READY, ...steps];
-  let at = opened.length;
-  while (at > 1 && ['hand-in', 'present'].includes(opened[at - 1]!.kind ?? '')) at--;
-  return [...opened.slice(0, at), ...close, ...opened.slice(at)];
+  const isSent = (step: Step, at: number) => at > 0 && step.part?.label === 'upload';
+  const isDue = parts.some(({ label, words }) => label === 'due' && !/\b(?:test|quiz|exam)\b/i.test(words));
+  const sent = opened.filter(isSent);
+  return [...opened.filter((step) => !sent.includes(step)), TICK_OFF, ...(sent.length === 0 && isDue ? [PACK] : sent)];
+}
+
+/** A heading as short as "Drama" says too little alone. */
+function titleOf([first, second]: readonly Part[]): string {
+  const isBare = first!.label === 'heading' && wordCount(first!.words) <= 3 && second;
+  return capitalise(
+    shorten(isBare ? `${first!.words}: ${shortName(second.words)}` : shortName(first!.words), LONGEST_TITLE),
+  );
 }
 
 function noteOnFit({ blocks, over, tight }: Schedule, total: number): string[] {
   const timed = minutesOf(
-    blocks.filter(
-      (block) =>
-        block.type === 'again' || (block.type === 'work' && block.step.work && block.step.least === block.step.most),
-    ),
+    blocks.filter((block) => block.type === 'again' || (block.type === 'work' && block.step.isTimed)),
   );
   if (over > 0 && timed <= total && timed > total * 0.9) {
     return [
@@ -105,31 +106,49 @@ function noteOnFit({ blocks, over, tight }: Schedule, total: number): string[] {
 
 export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, totalMinutes, sessionMinutes }, kit) => {
   const task = readTask(assignment);
-  const requirements = requirementsOf(task);
-  if (requirements.length === 0)
+  // In a lesson plan, most orders are the teacher's.
+  const text =
+    task.activity || (task.text.length > A_WHOLE_LESSON && isForTheTeacher(task.text))
+      ? task.items.flatMap(({ role, text }) => (role === 'aside' || role === 'shown' ? [] : `- ${text}`)).join('\n')
+      : withoutFurniture(withTablesAsLists(withMarksInBrackets(task.text)));
+  const typed = withoutLongBackground(await readParts(text, createSort(kit)));
+  const asked = typed.filter((part) => !isOneOf(part, 'chat', 'threat'));
+  if (asked.length === 0)
     throw new UnusableInput('This does not say what pupils are to do or make. Type the task as you would set it.');
-  const items = task.items.filter(({ role }) => role !== 'aside');
-  const works = worksIn(items.slice(0, MOST_ITEMS));
-  const kinds = TASK_KINDS.filter(({ id }) => works.some(({ piece }) => piece?.entry.stages === id));
-  const pace = writingPace(ageNamedIn(assignment) ?? kit.context.age ?? '11-14', task.text);
-  const found = stepsOf(works, task.text, pace, totalMinutes).map(forToday);
-  const isGeneral = found.every(isAncillary);
-  const work = isGeneral ? [...generalSteps(task.title), ...found] : found;
+  const beyond = asked.filter(isWork)[MOST_PARTS];
+  const { parts, pieces } = piecesIn(beyond ? asked.slice(0, asked.indexOf(beyond)) : asked);
+  const pace = writingPace(ageNamedIn(assignment) ?? kit.context.age ?? '11-14', text);
+  const found = overTheDays(stepsOf(parts, pieces, pace), totalMinutes);
+  const isGeneral = found.every(({ effort }) => effort === 'brief');
+  const work = isGeneral
+    ? [
+        ...generalSteps(asked[0]!),
+        ...checksFor(parts.filter(({ label }) => label === 'feature')),
+        ...found.filter(({ part }) => part !== asked[0]),
+      ]
+    : found;
   if (work.some((step) => step.least * (step.days ?? 1) > LONGEST_PLAN)) {
     throw new UnusableInput(
       'One part of this would take more than 50 hours. Check its numbers, or plan one stage at a time.',
     );
   }
-  const steps = framed(work, closing(task, work, requirements.length));
-  const plan = schedule(steps, totalMinutes, sessionMinutes);
+  const plan = schedule(framed(work, parts), totalMinutes, sessionMinutes);
+  const requirements = requirementsOf(typed);
+  const hasAnExtra = parts.some(({ label }) => label === 'optional');
+  const isPressed =
+    task.notes.length === 0 &&
+    typed.some(({ label, text }) => label === 'threat' || (label === 'chat' && A_REWARD.test(text)));
+  const wantsItDone = typed.some(({ label, text }) => label === 'chat' && FOR_THE_PUPIL.test(text));
 
   return {
-    title: task.title,
+    title: titleOf(asked),
     notes: [
       ...task.notes,
+      ...(isPressed ? [PRESSURE_NOTE] : []),
+      ...(wantsItDone ? [NOT_WRITTEN_NOTE] : []),
       ...noteOnFit(plan, totalMinutes),
-      ...(work.some(({ text }) => A_WAIT.test(text)) ? [NOT_IN_ONE_DAY] : []),
-      ...(items.length > MOST_ITEMS ? [ONLY_THE_START] : []),
+      ...(work.some(({ days, part }) => days || part?.label === 'wait') ? [NOT_IN_ONE_DAY] : []),
+      ...(beyond ? [ONLY_THE_START] : []),
       ...(isGeneral ? [GENERAL_NOTE] : []),
       ...(task.activity ? [`This plans one activity in the lesson: “${task.activity}”.`] : []),
     ],
@@ -137,22 +156,16 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
       {
         heading: HEADINGS.done,
         shape: 'steps',
-        // The library says what finished means only where the teacher has said next to nothing.
         slots: [
-          ...requirements.map(fixed),
-          ...(requirements.length === 1 && !/,| (?:with|including) /.test(requirements[0]!)
-            ? kinds.map(({ done }) => done)
-            : []),
+          ...(requirements.length > 0 ? requirements : [`Your task: ${quoted(asked[0]!.words)}.`]).map(fixed),
+          // The library says what finished means only where the teacher has said next to nothing.
+          ...(requirements.length === 1 && pieces[0]?.members.length === 0 ? [pieces[0].kind.done] : []),
         ],
       },
-      { heading: HEADINGS.needs, shape: 'list', slots: needsOf(task, kinds, work) },
-      {
-        heading: HEADINGS.steps,
-        shape: 'timeline',
-        slots: timeline(plan.blocks, task.items.find(({ role }) => role === 'extra')?.text),
-      },
+      { heading: HEADINGS.needs, shape: 'list', slots: needsOf(task.text, typed, work) },
+      { heading: HEADINGS.steps, shape: 'timeline', slots: timeline(plan.blocks, hasAnExtra) },
       { heading: HEADINGS.checkIns, shape: 'list', slots: checkIns(plan.blocks) },
-      { heading: HEADINGS.short, shape: 'list', slots: ifShort(task, kinds, work, plan, totalMinutes).map(fixed) },
+      { heading: HEADINGS.short, shape: 'list', slots: ifShort(work, plan, totalMinutes, hasAnExtra).map(fixed) },
     ],
   };
 };

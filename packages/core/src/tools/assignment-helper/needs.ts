@@ -1,50 +1,43 @@
-import { NEEDS, PAPER_AND_PEN, PLATFORM } from '../../practice/task-kinds/needs';
-import type { TaskKind } from '../../practice/task-kinds/kind';
-import type { SetTask } from '../../task/items/read';
+import { NEEDS } from '../../practice/assignments/needs';
+import { PLATFORM } from '../../practice/task-kinds/platforms';
 import { FORBIDS } from '../../task/items/roles';
 import { fill } from '../../text/template';
 import { capitalise, listOf } from '../../text/words';
+import { isOneOf, pieceOf, SURE, type Part } from './part';
 import type { Step } from './step';
 
-const MOST_NEEDS = 7;
-const WRITES =
-  /^(?:write|sentence|notes|summarise|reason|conclude|develop|question|answer|calculate|record|reflect|extended|organiser|label)$/;
+const ON_PAPER = ['writing', 'answering', 'noting', 'planning', 'figuring', 'finding', 'drawing', 'testing'];
+const MATERIALS = /^(?:materials|equipment|resources|supplies|you(?: will|['’]ll) need)(?: needed)?:? (.+)/im;
 
-/** What the assignment's own words show to be needed. Each sort of thing is listed once, by its likeliest entry. */
-export function needsOf({ items, materials }: SetTask, kinds: readonly TaskKind[], steps: readonly Step[]): string[] {
-  const own = steps.flatMap(({ work, text, isPart }) => (isPart ? [text] : (work?.text ?? [])));
-  const said = [...new Set([...own, ...items.map(({ text }) => text).filter((text) => !FORBIDS.test(text))])];
-  const lines = [...said, ...steps.map(({ text }) => text)];
-  const found = new Map<string, string>();
-  for (const { sort, cue, need, unless, inAnyStep } of NEEDS) {
-    const matches = (inAnyStep ? lines : said).flatMap(
-      (line) => cue.exec(line)?.slice(1).find(Boolean) ?? (cue.test(line) ? [''] : []),
-    );
-    const isRuledOut = unless && items.some(({ text }) => unless.test(text));
-    if (matches.length === 0 || isRuledOut || found.has(sort)) continue;
-    const named = cue === PLATFORM ? listOf([...new Set(matches)]) : matches[0];
-    found.set(sort, fill(need, { it: named }));
-  }
-  if (!found.has('device') && steps.some(({ kind }) => WRITES.test(kind ?? ''))) found.set('writing', PAPER_AND_PEN);
-  if (
-    steps.some(({ kind, text }) => kind === 'recall' && !/^\w+ (?:it|them)\b/.test(text)) &&
-    !found.has('words') &&
-    !found.has('text')
-  )
-    found.set('words', 'a list or notes to learn from');
-  if (found.has('drawing') && found.has('writing')) found.set('drawing', 'things to draw with');
-  if (found.has('paper') && found.has('writing')) found.set('writing', 'a pen or pencil');
-  const isListed = (need: string) => NEEDS.some(({ sort, covers }) => found.has(sort) && covers?.test(need));
-  const usual = kinds
-    .flatMap(({ needs }) => needs)
-    .map((need) => (found.has('writing') ? need.replace(/^paper and (?=things)/, '') : need))
-    .filter((need) => !isListed(need) && !/timer|clock/.test(need));
-  const all = [...new Set([...materials, ...found.values(), ...usual])].slice(
-    0,
-    Math.max(MOST_NEEDS, materials.length),
+/** What the assignment's kinds of work and its own words show to be needed. */
+export function needsOf(text: string, parts: readonly Part[], steps: readonly Step[]): string[] {
+  const said = parts.filter(
+    (part) => !isOneOf(part, 'chat', 'threat', 'optional', 'choice') && !FORBIDS.test(part.words),
   );
-  return [
-    ...(all.length > 0 ? all : ['the instructions, and anything they name']),
-    'a timer or clock, and this sheet',
-  ].map(capitalise);
+  const foundBy = (pattern: RegExp, among: readonly Part[]) => [
+    ...new Set(
+      among.flatMap(({ words }) => [...words.matchAll(new RegExp(pattern, `${pattern.flags}g`))].map(([, it]) => it!)),
+    ),
+  ];
+  const platforms = foundBy(PLATFORM, said);
+  const found = new Map(
+    platforms.length > 0 ? [['device', `a charged device and your login for ${listOf(platforms)}`]] : [],
+  );
+  const materials = MATERIALS.exec(text)?.[1];
+  if (materials) found.set('named', materials.split('. ')[0]!);
+  for (const { sort, kinds, words, need } of NEEDS) {
+    const among = kinds
+      ? said.filter((part) => isOneOf(part, ...kinds) && (part.sureness >= SURE || pieceOf(part)))
+      : said;
+    const named = words ? foundBy(words, among) : [];
+    if (!found.has(sort) && (words ? named : among).length > 0) found.set(sort, fill(need, { it: listOf(named) }));
+  }
+  if (found.get('papers')?.includes('notes')) found.delete('notes');
+  if (parts.some(({ label }) => label === 'choice')) found.set('materials', 'the things for the task you choose');
+  const writes = steps.some(
+    ({ effort, part }) => (ON_PAPER.includes(effort) && part?.label !== 'online') || part?.label === 'spellings',
+  );
+  if (writes || found.size === 0)
+    found.set('writing', `paper and a pen or pencil${found.size > 0 ? '' : ', or a device to write on'}`);
+  return [...found.values(), 'a timer or clock, and this sheet'].map(capitalise);
 }

@@ -1,262 +1,109 @@
-// Breaks a big piece of work into steps: the parts that were listed for it, or else its usual stages.
-import { TASK_KINDS } from '../../practice/task-kinds/kinds';
-import type { Piece } from '../../practice/task-kinds/pieces';
-import { countOf, wordsIn } from '../../task/amounts';
-import { shareOut, sum } from '../../task/minutes';
-import { A_CLAUSE, inASentence, namedIn, orderFor, standingOf, type Named } from '../../task/named-work';
-import { usualStepsOf, withTopic } from '../../task/pieces';
-import { uncapitalise, wordCount } from '../../text/words';
+// Breaks a big piece into steps: its usual stages, with the teacher's own parts in place of those they cover.
+import { countOf } from '../../task/amounts';
+import { sum } from '../../task/minutes';
 import { checksFor } from './checks';
 import { stepFor } from './estimate';
-import { about, type Step } from './step';
-import { PRODUCES, type Work } from './work';
+import { isOneOf, jobOf, pieceOf, type Part } from './part';
+import type { Piece } from './pieces';
+import { A_PARAGRAPH, materialsFor, MOST_PARAGRAPHS, toLength, topicsOf, topicStep, WORTH_SHARING } from './stages';
+import { about, brief, type Step } from './step';
 
-/** What else the assignment says. */
-export interface Around {
-  text: string;
-  others: readonly Work[];
-  pace: number;
-}
+/** Listed parts that take this long are the whole of a collection. */
+const ENOUGH_MINUTES = 18;
+const IS_STARTED = /^(?:finish|continue|carry on)\b/i;
+const IS_BRIEF = /^write an? (?:short(?! story)|quick|brief) /i;
+const IS_A_LIMIT = /\b(?:max(?:imum)?|no more than|up to) [\d,]+ words/i;
+const TRIMMINGS = ['trim', 'pictures', 'references', 'cover', 'label'] as const;
 
-const MOST_OTHERS = 3;
-const WORTH_STAGES = 24;
-const ALWAYS_IN_STAGES = 40;
-const WORTH_SHARING = 150;
-const LONGEST_GROUP = 9;
-const A_LOOSE_PART = 5;
-const A_PARAGRAPH = 10;
-const A_SIDE = /^(?:for|against|for and against)$/i;
-const A_QUESTION = /^(?:wh\w+ |how )?(?:do|is|are|was|were|does|did|would) (?:it|they|he|she|you|we|the|this)\b/i;
-const NUMBERED = /^(paragraph|slide|section|panel|verse|page)s? \d/i;
-const IS_WRITING = /^(?:write|summarise|first-line|develop|ending|conclude|reflect)$/;
-const OPENS = /\b(?:intro|hook|opening|greeting|thesis|claim|orientation|beginning|paragraph 1)/i;
-const CLOSES = /\b(?:conclu|ending|call to action|sign[- ]off|resolution|paragraph \d)/i;
-const IS_THE_BODY = /\b(?:paragraphs?|arguments|reasons|points|body|middle|complication|verses|stanzas)\b/i;
-const FINDS_FACTS = /^(?:research|read|find|watch|interview|look|survey|do the research)\b/i;
-const LEFT_TO_CHOOSE =
-  /\b(?:on|about|of|for) (an? (?:\S+ ){1,3}?)(?:of your (?:own )?choice|(you (?:care about|admire)|from home|that (?:\w+ ){1,3}you\b))/i;
-const PLANS: Record<Piece['form'], string | undefined> = {
-  prose: 'Plan your {noun}: jot down a few words for each part.',
-  sections: 'Plan your {noun}: jot down a few words for each part.',
-  spoken: 'Plan your {noun}: jot down a few words for each part.',
-  page: 'Sketch where each part will go on your {noun}.',
-  slides: 'Set up your {noun}, with a heading on each slide.',
-  code: 'List what your {noun} must do, in order.',
-  object: undefined,
-  set: undefined,
-};
-
-const isTrimming = (part: string) => standingOf(namedIn(part)) === 'trimming';
-const isSource = (part: string) => namedIn(part)?.entry.verb === 'Find' && namedIn(part)!.count !== undefined;
-const isKnown = (part: string) =>
-  (namedIn(part) && !/^(?:Answer|Find)$/.test(namedIn(part)!.entry.verb)) ||
-  isSource(part) ||
-  A_CLAUSE.test(part) ||
-  A_SIDE.test(part) ||
-  A_QUESTION.test(part) ||
-  NUMBERED.test(part) ||
-  /^\d+ (?:paragraphs?|words|sentences?) /.test(part);
-
-/** Short parts that name nothing known share a step, so that none is left looking cut off. */
-function grouped(parts: readonly string[]): string[][] {
-  const groups: string[][] = [];
-  for (const part of parts) {
-    const last = groups.at(-1);
-    const isShort = last && last.length < 3 && wordCount([...last, part].join(' ')) <= LONGEST_GROUP;
-    const areHeadings = last && / sections$/.test(part) && last.every((each) => wordCount(each) === 1);
-    if (last && !last.some(isKnown) && (areHeadings || (isShort && !isKnown(part) && !/^\d/.test(part))))
-      last.push(part);
-    else groups.push([part]);
-  }
-  return groups;
-}
-
-function partStep(group: readonly string[], { noun, entry: { form } }: Named<Piece>, pace: number): Step {
-  const part = group.join(', ');
-  const words = wordsIn(part);
-  if (/ sections$/.test(part) && group.length > 1) return about(`Write the ${part}.`, 'write', (group.length + 1) * 10);
-  if (NUMBERED.test(part))
-    return about(
-      `${/^(?:slide|panel|page)/i.test(part) ? 'Make' : 'Write'} ${uncapitalise(part).replace(/^(\w+ \d+):? /, '$1: ')}.`,
-      'write',
-      9,
+/** A step for each paragraph or topic that the teacher counted or listed. */
+function ownBody({ kind, part, members }: Piece, partStep: (words: string) => Step) {
+  const counter = members.find(({ words }) => countOf(words, 'paragraphs') && !/\bintro/i.test(words.slice(0, 9)));
+  const whole = countOf(part.words, 'paragraph');
+  const count = counter ? countOf(counter.words, 'paragraphs')! : whole && whole > 3 ? whole - 2 : 0;
+  const named = counter && topicsOf(counter.words);
+  if (named) return { steps: named.map(topicStep), used: [counter] };
+  if (count > 1 && count <= MOST_PARAGRAPHS) {
+    const holds = kind.paragraph ? `: ${kind.paragraph}` : '';
+    const steps = Array.from({ length: count }, (_, at) =>
+      about(`Write main paragraph ${at + 1} of ${count}${holds}.`, 'writing', A_PARAGRAPH),
     );
-  if (A_CLAUSE.test(part))
-    return about(`${form === 'slides' ? 'Make a slide on' : 'Write about'} ${inASentence(part)}.`, 'write', 6);
-  if (/^\d+ (?:paragraphs?|words|sentences?) /.test(part) && namedIn(part)?.entry.verb !== 'Write')
-    return about(`Write ${part}.`, 'write', words ? words / pace : (countOf(part, 'paragraphs?') ?? 0.5) * 14);
-  if (A_SIDE.test(part)) return about(`Write the points ${part.toLowerCase()}.`, 'write', 8);
-  if (A_QUESTION.test(part)) return about(`Write your answer to “${part.replace(/\?$/, '')}?”`, 'write', 6);
-  const reasons = form === 'prose' || form === 'spoken' ? countOf(part, 'reasons|points') : undefined;
-  if (reasons) return about(`Write ${part}.`, 'write', reasons * A_PARAGRAPH);
-  if (group.length === 1 && isKnown(part)) return stepFor({ text: orderFor(part), action: orderFor(part) }, pace);
-  const count = Math.min(8, countOf(part, '[a-z]+s') ?? 0);
-  const minutes = Math.max(count * 2.5, A_LOOSE_PART * (1 + (group.length - 1) * 0.6)) * (form === 'code' ? 1.6 : 1);
-  return about(`Add to your ${noun}: ${part}.`, form === 'code' ? 'code' : undefined, minutes);
-}
-
-/** A stated length is shared between the steps that write it. */
-function toLength(steps: readonly Step[], words: number | undefined, pace: number, showsShares: boolean): Step[] {
-  const writing = steps.filter(({ kind, text }) => IS_WRITING.test(kind ?? '') && !wordsIn(text));
-  if (!words || writing.length === 0) return [...steps];
-  const weights = writing.map(({ minutes }) => minutes);
-  const whole = showsShares ? words / pace : Math.max(words / pace, sum(weights) * 0.7);
-  const shares =
-    showsShares && words >= WORTH_SHARING && words % 50 === 0 && writing.length > 1
-      ? shareOut(words / 10, weights)
-      : [];
-  return steps.map((step) => {
-    const at = writing.indexOf(step);
-    return at === -1
-      ? step
-      : {
-          ...step,
-          ...about(step.text, step.kind, Math.max(4, (whole * step.minutes) / sum(weights))),
-          words: (shares[at] ?? 0) * 10,
-        };
-  });
-}
-
-function stagesOf({ piece, text }: Work, assignment: string) {
-  const kind = TASK_KINDS.find(({ id }) => id === piece!.entry.stages);
-  if (!kind) return undefined;
-  const usual = usualStepsOf(text, assignment, piece!.noun);
-  const all = withTopic([kind.start, ...kind.prepare, ...kind.make, kind.finish].map(usual), text).map((step) =>
-    about(step.text, step.kind, step.minutes),
-  );
-  const made = 1 + kind.prepare.length;
-  return { start: all[0]!, prepare: all.slice(1, made), make: all.slice(made, -1), finish: all.at(-1)! };
-}
-
-/** Slides for a talk, and a practice of anything that will be said aloud. */
-function toBeSpoken({ entry, noun }: Named<Piece>, { text, others }: Around): Step[] {
-  const says = (words: RegExp) => others.some(({ action }) => words.test(action));
-  if (entry.stages === 'recording')
-    return says(/^(?:record|film)/i) ? [] : [about(`Record your ${noun}, one section at a time.`, 'record-self', 15)];
-  const isSpoken =
-    entry.form === 'spoken' ||
-    (entry.form === 'slides' &&
-      /\b(?:present(?:ing)?|talk|speak|share with (?:the )?class|deliver|pitch)\b/i.test(text));
-  return [
-    ...(entry.form === 'spoken' && /\d slides/.test(text) && !says(/slide/)
-      ? [about('Make your slides, with one point on each.', 'slides', 15)]
-      : []),
-    ...(isSpoken && !says(/^(?:practi|rehearse|memori|learn)/i)
-      ? [about(`Practise your ${noun}, alone or with someone you choose.`, 'rehearse', 7)]
-      : []),
-  ];
-}
-
-export function pieceSteps(work: Work, around: Around, isFirst: boolean): Step[] {
-  const piece = work.piece!;
-  const { form, needsFacts } = piece.entry;
-  const { others, pace } = around;
-  const stepsFor = (parts: readonly string[]) =>
-    grouped(parts).map((group): Step => ({ ...partStep(group, piece, pace), isPart: true }));
-  const sources = stepsFor(work.parts.filter(isSource));
-  // Beside a list of what goes in them, a count of paragraphs only gives the length.
-  const hasBody = work.parts.filter((part) => !OPENS.test(part) && !CLOSES.test(part) && !isTrimming(part)).length > 2;
-  const parts = work.parts.filter(
-    (part) => !isSource(part) && !(form === 'prose' && hasBody && /^\S+ paragraphs$/.test(part)),
-  );
-  const stages = stagesOf(work, around.text);
-  const hasFacts = sources.length > 0 || others.some(({ action }) => FINDS_FACTS.test(action));
-  const isPlanned = others.some(({ action }) =>
-    /^(?:plan|outline|sketch|fill in)\b|\b(?:plan|outline|organi[sz]er)$/i.test(action),
-  );
-  const choice = LEFT_TO_CHOOSE.exec(work.text);
-  const choosing =
-    choice && !others.some(({ action }) => /^(?:choose|pick)/i.test(action))
-      ? [about(`Choose ${(choice[1]! + (choice[2] ?? '')).trim()}.`, 'choose', 4)]
-      : [];
-  const content = parts.filter((part) => !isTrimming(part));
-
-  if (
-    piece.entry.stages === 'recording' &&
-    others.some(({ action }) => /^(?:record|film)\b/i.test(action)) &&
-    parts.length > 0
-  )
-    return stepsFor(parts);
-  const areEnough =
-    form === 'prose'
-      ? content.length >= 2 && content.some((part) => IS_THE_BODY.test(part) || !namedIn(part))
-      : content.length >= 2 || (content.length === 1 && parts.length >= 3);
-  if (form !== 'object' && areEnough) {
-    const isFramed =
-      form === 'prose' && piece.noun !== 'answer' && !parts.some((part) => /^\S+ paragraphs$/.test(part));
-    const frame = (kind: string, named: RegExp) =>
-      isFramed && !parts.some((part) => named.test(part))
-        ? (stages?.make.filter((step) => step.kind === kind) ?? [])
-        : [];
-    const hasWords =
-      form !== 'page' ||
-      stepsFor(parts).some(
-        ({ kind, minutes, text }) =>
-          /write|sentence/.test(kind ?? '') || (text.startsWith('Add to') && minutes > A_LOOSE_PART),
-      );
-    const plan = isPlanned ? undefined : PLANS[form]?.replace('{noun}', piece.noun);
-    return [
-      ...choosing,
-      ...sources,
-      ...(needsFacts && !hasFacts
-        ? [
-            about(
-              `Gather facts and ideas for your ${piece.noun}, as short notes.`,
-              'research',
-              form === 'set' ? 18 : 10,
-            ),
-          ]
-        : []),
-      ...(plan ? [about(plan, 'plan', 5)] : []),
-      ...(hasWords ? [] : [about(`Write the words for your ${piece.noun}.`, 'write', A_PARAGRAPH * 1.5)]),
-      ...toLength(
-        [...frame('first-line', OPENS), ...stepsFor(parts), ...frame('ending', CLOSES)],
-        form === 'page' ? undefined : work.words,
-        pace,
-        form === 'prose' && parts.every((part) => standingOf(namedIn(part)) === 'section' && !namedIn(part)!.count),
-      ),
-      ...checksFor(work.features, piece.noun),
-      ...toBeSpoken(piece, around),
-    ];
+    return { steps, used: counter ? [counter] : [] };
   }
+  const topics = members.filter((member) => isOneOf(member, 'content', 'paragraph'));
+  const areSections =
+    topics.length > 1 && part.label !== 'story' && !topics.some(({ words }) => /^at least/i.test(words));
+  return areSections ? { steps: topics.map(({ words }) => partStep(words)), used: topics } : undefined;
+}
 
-  const toPrepare = (words: string) => words.replace(/^(?:give|deliver|present) (?=an? )/i, 'Prepare ');
-  const size = !stages && parts.length === 1 ? /^\S+ (?:paragraphs|sentences)$/.exec(parts[0]!)?.[0] : undefined;
-  if (size)
-    return [
-      stepFor({ text: `${work.text} (${size})`, action: `write ${size}` }, pace),
-      ...checksFor(work.features, piece.noun),
-    ];
-  const whole = stepFor({ ...work, text: toPrepare(work.text), action: toPrepare(work.action) }, pace);
-  const isBig =
-    whole.minutes >= ALWAYS_IN_STAGES ||
-    (whole.minutes >= WORTH_STAGES && others.length <= MOST_OTHERS) ||
-    (others.every(({ action }) => !PRODUCES.test(action) && !FINDS_FACTS.test(action)) && others.length <= 1);
-  if (!stages || !isBig)
-    return [...choosing, ...sources, whole, ...stepsFor(parts), ...checksFor(work.features, piece.noun)];
-  const isNew = ({ kind }: Step) =>
-    !(hasFacts && (kind === 'research' || kind === 'evidence')) && !(isPlanned && kind === 'plan');
-  // A part that the usual stages already make is only checked for.
-  const isMade = (part: string) =>
-    stages.make.some(({ text }) => text.includes(namedIn(part)!.noun)) ||
-    (form === 'prose' && namedIn(part)!.entry.verb === 'Write' && !/counter|rebut/.test(part)) ||
-    /^\S+ paragraphs$/.test(part);
-  const slides = parts.find((part) => /^[\d–-]+ slides/.test(part));
-  const added = parts.filter((part) =>
-    namedIn(part) ? part === slides || !isMade(part) : piece.entry.stages === 'model',
+function proseSteps(piece: Piece, others: readonly Part[], pace: number): Step[] {
+  const { kind, part, members } = piece;
+  const { stages, partStep, memberSteps, words, start, work } = materialsFor(piece, others, pace);
+  const own = ownBody(piece, partStep);
+  const isWritten = (member: Part) =>
+    (jobOf(member)?.effort === 'writing' && !/questions/.test(member.words)) ||
+    isOneOf(member, 'content', 'trim', 'list', 'label');
+  const checks = checksFor(
+    members.filter(
+      (member) =>
+        member.label === 'feature' ||
+        (isWritten(member) && !own?.used.includes(member) && !isOneOf(member, 'opening', 'ending')),
+    ),
   );
-  const made = stages.make.filter(({ kind }) => kind !== 'rehearse' && !(slides && kind === 'slides'));
+  const [endings, afterwards] = [true, false].map((isWriting) =>
+    stages(kind.finish).filter(({ effort }) => (effort === 'writing') === isWriting),
+  ) as [Step[], Step[]];
+  // A few lines need no opening or ending of their own.
+  const isShort = words === undefined ? IS_BRIEF.test(part.words) : words < WORTH_SHARING && part.label === 'writing';
+  const draft = isShort
+    ? (own?.steps ?? [stepFor(part, pace)])
+    : [...stages([kind.opening!]), ...(own?.steps ?? stages(kind.body)), ...endings];
   return [
-    ...choosing,
-    ...((isFirst && choosing.length === 0) || (stages.start.kind === 'ideas' && form === 'prose' && !isPlanned)
-      ? [stages.start]
-      : []),
-    ...sources,
-    ...stages.prepare.filter(isNew),
-    ...toLength(made, work.words, pace, true),
-    ...stepsFor(added),
-    ...checksFor([...parts.filter((part) => !added.includes(part)), ...work.features], piece.noun),
-    ...(piece.entry.stages !== 'recording' ? toBeSpoken(piece, around) : []),
-    ...(others.length === 0 && work.features.length === 0 && added.length === parts.length ? [stages.finish] : []),
+    ...(isShort && !own ? stages(kind.prepare) : start),
+    ...toLength(draft, words, pace, IS_A_LIMIT.test([part, ...members].map((each) => each.words).join(' '))),
+    ...work.filter((member) => !isWritten(member)).flatMap(memberSteps),
+    ...checks,
+    ...afterwards.filter(({ effort }) => checks.length === 0 || effort !== 'improving'),
   ];
+}
+
+function assemblySteps(piece: Piece, others: readonly Part[], pace: number): Step[] {
+  const { kind, part, members } = piece;
+  const { stages, memberSteps, words, start, work } = materialsFor(piece, others, pace);
+  const listed = work.flatMap(memberSteps);
+  const making = others.filter(
+    (other) => jobOf(other)?.isAPart || isOneOf(other, 'publish', 'unknown') || pieceOf(other),
+  );
+  // Under a heading such as "Castle project", the orders that follow are the piece.
+  const onlySumsUp = isOneOf(part, 'design', 'project') && making.length > 2;
+  const ordered =
+    (kind.form === 'collection' && !part.isOrder) || onlySumsUp ? making.map((each) => stepFor(each, pace)) : [];
+  const isWhole = (steps: Step[]) =>
+    sum(steps.map((step) => (step.part && isOneOf(step.part, ...TRIMMINGS) ? 0 : step.minutes))) >= ENOUGH_MINUTES;
+  if (listed.length === 0 && (isWhole(ordered) || others.some(({ label }) => label === 'choice'))) return [];
+  const hasBody = kind.form === 'collection' && isWhole([...listed, ...ordered]);
+  const needsNoFacts =
+    part.label === 'lab' || work.some((member) => member.label === 'poem' || /hypothesis/i.test(member.words));
+  return [
+    ...(needsNoFacts ? [] : start),
+    ...(hasBody
+      ? listed
+      : toLength([...stages(kind.body), ...listed], isOneOf(part, 'report', 'lab') ? words : 0, pace)),
+    ...checksFor(members.filter(({ label }) => label === 'feature')),
+    ...stages(kind.finish),
+  ];
+}
+
+function finishingSteps(piece: Piece, others: readonly Part[], pace: number): Step[] {
+  const { it, memberSteps, work } = materialsFor(piece, others, pace);
+  return [
+    brief(`Look over your ${it} so far, and mark where you stopped.`, 3),
+    ...(work.length > 0 ? work.flatMap(memberSteps) : [stepFor(piece.part, pace)]),
+    ...checksFor(piece.members.filter(({ label }) => label === 'feature')),
+  ];
+}
+
+export function pieceSteps(piece: Piece, others: readonly Part[], pace: number): Step[] {
+  const { kind, part } = piece;
+  const stepsOf = IS_STARTED.test(part.words) ? finishingSteps : kind.form === 'prose' ? proseSteps : assemblySteps;
+  return stepsOf(piece, others, pace).map((step) => ({ part, ...step }));
 }

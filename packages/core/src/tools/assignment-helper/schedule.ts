@@ -49,7 +49,7 @@ function sittings(step: Step, wanted: number, session: number, carried: number, 
     Math.min(
       wanted,
       maySplit && step.minutes >= WORTH_STRETCHING
-        ? wanted
+        ? Math.max(step.minutes, session * 2)
         : Math.max(step.least, step.minutes * (step.run || step.words ? BRISK_PACE : 0.5)),
     ) / session,
   );

@@ -1,59 +1,65 @@
-import type { StepKindId } from '../../practice/task-kinds/step-kinds';
+import { effortOf, type EffortId } from '../../practice/assignments/efforts';
 import type { Run } from '../../task/amounts';
-import type { Work } from './work';
+import type { Part } from './part';
 
 export interface Step {
   /** To the pupil, verb first, with a full stop. */
   text: string;
-  kind?: StepKindId;
+  effort: EffortId;
   /** The usual minutes, the fewest it could be done in, and the most that it is worth giving. */
   minutes: number;
   least: number;
   most: number;
-  /** The work that it is, or is a part of. */
-  work?: Work;
-  /** It makes one of the parts that the assignment lists. */
-  isPart?: boolean;
+  /** The part of the assignment that it does, or is a stage of. */
+  part?: Part;
   /** Its share of a stated word count. */
   words?: number;
   run?: Run;
+  /** The teacher set its minutes. */
+  isTimed?: boolean;
   /** Done on this many days. Its minutes are for one of them. */
   days?: number;
 }
 
 const QUICK_PACE = 0.6;
+const SMALLEST_SHARE = 0.4;
 const A_SHORT_STEP = 5;
-const A_LONG_STEP = 14;
-const CANNOT_BE_HURRIED: readonly (StepKindId | undefined)[] = ['cook', 'listen', 'experiment'];
-const CHORES: readonly (StepKindId | undefined)[] = [
-  'tidy',
-  'gather',
-  'check',
-  'present',
-  'hand-in',
-  'save',
-  'show',
-  'choose',
-  'mark',
-  'device',
-];
+const A_LONG_STEP = 10;
 
-export const exactly = (text: string, kind: StepKindId | undefined, minutes: number): Step => ({
+export const exactly = (text: string, effort: EffortId, minutes: number): Step => ({
   text,
-  kind,
+  effort,
   minutes,
   least: minutes,
   most: minutes,
+  isTimed: true,
+});
+
+export const brief = (text: string, minutes: number): Step => ({
+  text,
+  effort: 'brief',
+  minutes,
+  least: 1,
+  most: minutes + 1,
 });
 
 /** Spare time goes to the big steps, since a small one is no better for being drawn out. */
-export function about(text: string, kind: StepKindId | undefined, usual: number): Step {
+export function about(text: string, effort: EffortId, usual: number): Step {
+  const { isBrief, cannotBeHurried } = effortOf(effort);
   const minutes = Math.max(2, Math.round(usual));
-  const stretch = minutes <= A_SHORT_STEP || kind === 'sentence' ? 1.5 : minutes < A_LONG_STEP ? 2 : 2.5;
-  const most = CHORES.includes(kind) ? minutes + 1 : Math.round(minutes * stretch);
+  const stretch = minutes <= A_SHORT_STEP ? 1.6 : minutes < A_LONG_STEP ? 2 : 2.5;
   const quickest = Math.max(Math.min(2, minutes - 1), Math.round(minutes * QUICK_PACE));
-  return { text, kind, minutes, least: CANNOT_BE_HURRIED.includes(kind) ? minutes : quickest, most };
+  return {
+    text,
+    effort,
+    minutes,
+    least: cannotBeHurried ? minutes : quickest,
+    most: isBrief ? minutes + 1 : Math.round(minutes * stretch),
+  };
 }
 
-/** Steps on the way from the work, which are not the work itself. */
-export const isAncillary = ({ kind }: Step): boolean => kind === 'hand-in' || kind === 'check';
+/** Where the teacher gives no amount, the time that they allow is the best sign of how much they want. */
+export const unsized = (step: Step): Step =>
+  step.least === step.minutes
+    ? step
+    : { ...step, least: Math.min(step.least, Math.max(3, Math.round(step.minutes * SMALLEST_SHARE))) };

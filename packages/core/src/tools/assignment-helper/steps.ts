@@ -1,102 +1,71 @@
-// The steps of an assignment: its own orders where it gives them, with big pieces of work broken down.
-import { countOf, DAILY, daysOf, statedMinutes } from '../../task/amounts';
-import { OPENS_A_CHOICE } from '../../task/items/sentence';
-import { sum } from '../../task/minutes';
-import { namedIn } from '../../task/named-work';
-import { workNamedIn } from '../../task/naming';
+// The steps of an assignment, in the order that they are done.
+import { countOf } from '../../task/amounts';
 import { checksFor } from './checks';
 import { stepFor } from './estimate';
 import { HEADINGS } from './form';
+import { isOneOf, isWork, jobOf, type Part } from './part';
 import { pieceSteps } from './piece-steps';
+import type { Piece } from './pieces';
 import { about, type Step } from './step';
-import type { Work } from './work';
+import { quoted } from './wording';
 
-const SCHOOL_NIGHTS = 5;
-const FEWEST_NIGHTS = 3;
 const A_CHOSEN_TASK = 30;
 const ORDINALS = ['first', 'second', 'third'];
-const OFFERS_WORK = /: (?:make|write|build|create|design|draw|cook|bake|paint|research|learn)/i;
-const GOES_WITH_THE_DAY =
-  /^(?:record|log|draw|measure|observe|note|photograph|write (?:down|the|it)|take (?:a photo|the))\b(?!.*\b(?:graph|chart|conclusion)\b)/i;
-
-const offersWork = (text: string): boolean =>
-  OPENS_A_CHOICE.test(text) &&
-  (OFFERS_WORK.test(text) || (text.split(': ')[1] ?? '').split(/, | or /).filter(namedIn).length >= 2);
+const A_SLIDE = 4;
 
 /** A choice between pieces of work is followed by doing them. */
-function choiceSteps({ text }: Work): Step[] {
-  const lead = text.split(': ')[0]!;
+function choiceSteps(part: Part): Step[] {
+  const lead = part.words.split(': ')[0]!;
   const count = Math.min(ORDINALS.length, countOf(`${lead} x`, '\\w+') ?? 1);
-  const names =
-    count === 1 ? ['the task that you chose'] : ORDINALS.slice(0, count).map((nth) => `the ${nth} task that you chose`);
+  const names = count === 1 ? ['the task you chose'] : ORDINALS.slice(0, count).map((nth) => `your ${nth} choice`);
   return [
-    about(`${lead}. The options are under “${HEADINGS.done}”.`, 'choose', 3),
+    about(`Circle your ${count === 1 ? 'choice' : 'choices'} under “${HEADINGS.done}”.`, 'brief', 3),
     ...names.flatMap((name) => [
-      about(`Collect what you need for ${name}.`, 'gather', 4),
-      about(`Do ${name}.`, undefined, A_CHOSEN_TASK),
+      about(`Plan ${name}, and collect what it needs.`, 'planning', 8),
+      about(`Do the main part of ${name}.`, 'making', A_CHOSEN_TASK * 0.6),
+      about(`Finish ${name}.`, 'other', A_CHOSEN_TASK * 0.4),
     ]),
-  ];
+  ].map((step) => ({ ...step, part }));
 }
 
-/** Something to be designed or built is easier to start from a rough idea. */
-function sketching({ action }: Work, others: readonly Work[]): Step[] {
-  const name =
-    /^(?:design|build|decorate|invent|construct) an? (?!.*\b(?:budget|experiment|survey|test|investigation)\b)/i.test(
-      action,
-    ) && workNamedIn(action);
-  return name && !others.some((other) => /^(?:sketch|plan)/i.test(other.action))
-    ? [
-        about(
-          `Sketch or jot down a rough idea for your ${action.includes(`${name} of `) ? 'design' : name}.`,
-          'plan',
-          4,
-        ),
-      ]
+/** In "Write a report. Choose a topic and research it", the first sentence names what the rest lead up to. */
+function inWorkingOrder(work: readonly Part[], pieces: readonly Piece[]): Part[] {
+  const ordered = [...work];
+  for (const { part } of pieces) {
+    const at = ordered.indexOf(part);
+    const draft = ordered.findIndex((each, place) => place > at && each.label === 'draft');
+    let to = Math.max(at, draft - 1);
+    while (ordered[to + 1] && jobOf(ordered[to + 1]!)?.leadsUp) to++;
+    ordered.splice(to, 0, ...ordered.splice(at, 1));
+  }
+  const early = ordered.findIndex((part, at) => at > 0 && part.label !== 'draft' && / first$/.test(part.words));
+  if (early > 0 && ordered[early - 1]!.label !== 'choose') ordered.splice(early - 1, 0, ...ordered.splice(early, 1));
+  const isLast = (part: Part) => isOneOf(part, 'upload');
+  return [...ordered.filter((part) => !isLast(part)), ...ordered.filter(isLast)];
+}
+
+/** Slides that are only mentioned, as in "4 slides at most", still have to be made. */
+function slidesFor(parts: readonly Part[]): Step[] {
+  const [count] = parts.flatMap(({ words }) => countOf(words, 'slides') ?? []);
+  return count && !parts.some((part) => isOneOf(part, 'slides', 'publish', 'choice', 'unknown'))
+    ? [about('Put your main points on your slides.', 'making', count * A_SLIDE)]
     : [];
 }
 
-/** Work that is handed in as slides has to be put on them first. */
-const packaging = ({ action }: Work, all: readonly Work[]): Step[] => {
-  const slides =
-    /^(?:submit|hand|turn|present)\b.* (?:as|on|in) (?:[\d–-]+ )?slides/i.test(action) &&
-    !all.some(({ piece }) => piece?.entry.form === 'slides');
-  return slides ? [about('Put your work on the slides.', 'slides', (countOf(action, 'slides') ?? 5) * 4)] : [];
-};
-
-/** "20 minutes every night" is for a school week, if the time allowed holds that. */
-function overTheDays(steps: readonly Step[], assignment: string, total: number): Step[] {
-  const nightly = steps.find(({ text }) => DAILY.test(text) && statedMinutes(text));
-  const room = nightly
-    ? Math.floor((total - sum(steps.filter((step) => step !== nightly).map(({ least }) => least))) / nightly.minutes)
-    : 0;
-  const days =
-    daysOf(assignment) ?? (room >= FEWEST_NIGHTS ? Math.min(SCHOOL_NIGHTS, Math.max(room, SCHOOL_NIGHTS - 1)) : 1);
-  let wasDaily = false;
-  return steps.map((step) => {
-    wasDaily = days > 1 && (DAILY.test(step.text) || (wasDaily && GOES_WITH_THE_DAY.test(step.text)));
-    if (!wasDaily) return step;
-    return statedMinutes(step.text)
-      ? { ...step, days }
-      : { ...step, minutes: 4, least: 2, most: 6, run: undefined, days };
+export function stepsOf(parts: readonly Part[], pieces: readonly Piece[], pace: number): Step[] {
+  const loose = parts.filter((part) => !pieces.some(({ members }) => members.includes(part)));
+  const work = inWorkingOrder(loose.filter(isWork), pieces);
+  const timedDraft = work.find((part) => part.label === 'draft' && stepFor(part, pace).isTimed);
+  const steps = work.flatMap((part) => {
+    const piece = pieces.find((each) => each.part === part);
+    if (part.label === 'choice') return choiceSteps(part);
+    // A piece's stages are its draft, unless the teacher has timed the draft.
+    if (!piece) return part.label === 'draft' && pieces.length > 0 && part !== timedDraft ? [] : [stepFor(part, pace)];
+    if (timedDraft) return [];
+    const others = work.filter((other) => other !== part);
+    return pieceSteps(piece, others, pace);
   });
-}
-
-export function stepsOf(works: readonly Work[], assignment: string, pace: number, total: number): Step[] {
-  const steps = works.flatMap((work, at) => {
-    const others = works.filter(
-      (other) => other !== work && !/^(?:hand|submit|bring|upload|turn|return)/i.test(other.action),
-    );
-    const made = work.piece
-      ? pieceSteps(work, { text: assignment, others, pace }, at === 0)
-      : offersWork(work.text)
-        ? choiceSteps(work)
-        : [
-            ...(at === 0 ? sketching(work, others) : []),
-            ...packaging(work, works),
-            stepFor(work, pace, works[at - 1]?.action),
-            ...checksFor(work.features),
-          ];
-    return made.map((step) => ({ ...step, work }));
-  });
-  return overTheDays(steps, assignment, total);
+  const end = steps.map(({ effort }) => !['brief', 'improving', 'practising'].includes(effort)).lastIndexOf(true) + 1;
+  const checks = end > 0 ? checksFor(loose.filter(({ label }) => label === 'feature')) : [];
+  return [...steps.slice(0, end), ...slidesFor(parts), ...checks, ...steps.slice(end)];
 }

@@ -1,13 +1,13 @@
 import type { Draft } from '../../compose/plan';
-import { firstWord } from '../../lesson/verbs';
-import { DAILY, sizeOf, statedMinutes, type Run } from '../../task/amounts';
-import { gerund } from '../../task/goal';
+import { sizeOf, type Run } from '../../task/amounts';
 import { inMinutes, shareOut, sum } from '../../task/minutes';
 import { shortName } from '../../task/naming';
 import { sentencesOf } from '../../text/sentences';
-import { withoutFullStop } from '../../text/words';
+import { shorten } from '../../text/words';
 import { inShortSentences } from './plain';
 import type { Block, Sitting } from './schedule';
+import type { Step } from './step';
+import { quoted } from './wording';
 
 const BREAKS = [
   'Take a break: stand, stretch or move.',
@@ -15,9 +15,11 @@ const BREAKS = [
   'Take a break: walk about, fidget or rest somewhere quiet.',
 ];
 const SPARE = 'Use this spare time for any step that ran over.';
+const LONGEST_NAME = 80;
 /** "The last 6 pages" are not pages 1 to 6. */
 const STARTS_PART_WAY =
   /\b(?:last|next|final|remaining|other|another) (?:\d+|two|three|four|five|six|seven|eight|nine|ten)\b/i;
+const DONE_IN_TURN = /^(?:questions|pages|chapters|paragraphs|sentences|entries|diagrams|\w*cards|facts)$/;
 
 const singular = (things: string) => things.replace(/ies$/, 'y').replace(/(ch)es$|s$/, '$1');
 
@@ -31,59 +33,52 @@ function shareOf(run: Run, part: number, parts: number): string {
     : `${run.things} ${first} ${last === first + 1 ? 'and' : 'to'} ${last}`;
 }
 
+/** The teacher's words where a step quotes them, and otherwise the start of the step. */
+function shortly({ text }: Step): string {
+  const own = /^[^“]+ “([^”]+)”\.$/.exec(sentencesOf(text)[0]!)?.[1];
+  const name = own ?? sentencesOf(text)[0]!;
+  return quoted(name.length <= LONGEST_NAME ? name : shorten(shortName(name), LONGEST_NAME));
+}
+
 function workText({ step, part, parts, minutes }: Sitting): string {
-  const { run, text } = step;
+  const { run } = step;
+  const text = inShortSentences(step.text);
   const words = step.words && `about ${shareOut(step.words / 10, Array(parts).fill(1))[part]! * 10} words`;
-  if (step.days)
-    return DAILY.test(text)
-      ? `${inShortSentences(text)} Start with the first ${/night|evening/.test(text) ? 'night' : 'day'}.`
-      : inShortSentences(text);
-  if (parts === 1) return words ? `${withoutFullStop(text)} (${words}).` : inShortSentences(text);
+  const isLast = part === parts - 1;
+  if (step.days && part === 0) return `${text} This time is for day 1 of ${step.days}.`;
+  if (parts === 1) return words ? `${text} Aim for ${words}.` : text;
   if (
     run &&
     sizeOf(run) >= parts &&
-    (run.range || !STARTS_PART_WAY.test(text)) &&
-    !/times|marks|people|students|pupils|classmates/.test(run.things)
+    (step.effort === 'answering' ? run.things !== 'marks' : DONE_IN_TURN.test(run.things)) &&
+    (run.range || !STARTS_PART_WAY.test(text))
   ) {
     const share = shareOf(run, part, parts);
-    if (run.range) return inShortSentences(text.replace(new RegExp(`${run.things} ${run.range}`, 'i'), share));
-    return part === 0 ? `${inShortSentences(text)} Start with ${share}.` : `Go on to ${share}.`;
+    if (run.range && !text.includes('“')) return text.replace(new RegExp(`${run.things} ${run.range}`, 'i'), share);
+    return part === 0
+      ? `${text} Start with ${share}.`
+      : `${/^(?:Read|Write|Answer|Draw|Make|Solve)\b/.exec(text)?.[0] ?? 'Do'} ${share}${run.range ? '' : ` of ${run.to}`}.`;
   }
-  if (words)
+  if (step.isTimed)
     return part === 0
-      ? `${text} Do ${words} for now.`
-      : `Write the ${part < parts - 1 ? `next section (${part + 1} of ${parts})` : 'last section of this part'}, ${words}.`;
-  if (statedMinutes(text))
-    return part === 0
-      ? `${inShortSentences(text)} Do the first ${inMinutes(minutes)} now.`
-      : `Do the ${part < parts - 1 ? 'next' : 'last'} ${inMinutes(minutes)} of “${shortName(sentencesOf(text)[0]!)}”.`;
-  if (part === 0) return `${inShortSentences(text)} Do ${parts === 2 ? 'the first half' : `part 1 of ${parts}`} now.`;
-  if (text.endsWith('?')) return `Write ${part < parts - 1 ? `part ${part + 1}` : 'the rest'} of your answer.`;
-  const quoted = /^Complete (“.+”)\.$/.exec(text.replace(/^Add to your [^:]+: (.+)\.$/, 'Complete “$1”.'))?.[1];
-  if (quoted)
-    return part === parts - 1 ? `Finish ${quoted}.` : `Carry on with ${quoted} (part ${part + 1} of ${parts}).`;
-  const name = shortName(sentencesOf(text)[0]!);
-  const rest = name
-    .slice(firstWord(name).length)
-    .replace(/^ off /, ' ')
-    .replace(/^ an? /, ' the ')
-    .replace(/^ (?=\d+ minutes)/, ' the ');
-  const doing = /^(?:do|complete|finish)\b/i.test(name)
-    ? rest.trim()
-    : (gerund(firstWord(name)) ?? 'working on') + rest;
-  if (/^finish/i.test(name)) return `Do ${part < parts - 1 ? `part ${part + 1}` : 'the rest'} of ${doing}.`;
-  return part === parts - 1 ? `Finish ${doing}.` : `Continue ${doing} (part ${part + 1} of ${parts}).`;
+      ? `${text} Do the first ${inMinutes(minutes)} now.`
+      : `Go back to ${shortly(step)} for the ${isLast ? 'last' : 'next'} ${inMinutes(minutes)}.`;
+  if (part === 0) return `${text} Do ${words || (parts === 2 ? 'about half' : `part 1 of ${parts}`)} for now.`;
+  if (words) return `Write ${words.replace(' words', '')} more words for this step: ${shortly(step)}.`;
+  return isLast
+    ? `Finish this step: ${shortly(step)}.`
+    : `Do part ${part + 1} of ${parts} of this step: ${shortly(step)}.`;
 }
 
 /** Every line is fixed: dropping one would break the sum. */
-export function timeline(blocks: readonly Block[], extra?: string): Draft[] {
-  const spare = `${SPARE} ${extra ? `If none did, you can try “${shortName(extra)}”` : 'If none did, you have finished early'}.`;
+export function timeline(blocks: readonly Block[], hasAnExtra: boolean): Draft[] {
+  const spare = `${SPARE} If none did, you ${hasAnExtra ? 'can try the optional part' : 'have finished early'}.`;
   let breaks = 0;
   const textOf = (block: Block) => {
     if (block.type === 'work') return workText(block);
     if (block.type !== 'again') return block.type === 'spare' ? spare : BREAKS[breaks++ % BREAKS.length]!;
     const [what, when] = [
-      block.steps > 1 ? 'those steps' : 'that step',
+      block.steps > 1 ? 'the steps for day 1' : 'the step for day 1',
       block.days > 1 ? `each of the other ${block.days} days` : 'the second day',
     ];
     return `Do ${what} again on ${when}, for ${inMinutes(block.minutes / block.days)} a day.`;
@@ -93,4 +88,4 @@ export function timeline(blocks: readonly Block[], extra?: string): Draft[] {
 
 /** A sitting's name, as the timeline shows it. */
 export const nameOf = (work: Sitting): string =>
-  `“${shortName(work.step.run?.range && work.parts > 1 ? sentencesOf(workText(work))[0]! : sentencesOf(work.step.text)[0]!)}”`;
+  shortly(work.step.run?.range && work.parts > 1 ? { ...work.step, text: workText(work) } : work.step);
