@@ -1,11 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { NEEDS } from '@inclusive/core/practice/nudges/needs';
-import { WORRIES } from '@inclusive/core/practice/nudges/worries';
 import { isUrgent, SITUATIONS } from '@inclusive/core/practice/pupil-situations/index';
-import { PUPIL_TASKS } from '@inclusive/core/practice/pupil-tasks/index';
 import { SAYINGS } from '@inclusive/core/practice/sayings/index';
 import { tools } from '@inclusive/core/tools';
 import { typedText } from '@inclusive/core/tools/typed-text';
+import { examplesFor } from '../sorters/examples';
 
 const here = (path: string) => new URL(`./${path}/`, import.meta.url);
 
@@ -33,13 +32,17 @@ export function formTexts(): string[] {
     .filter(Boolean);
 }
 
+const textsOf = (sorter: string) => examplesFor(sorter).map(({ text }) => text);
+
 const SPEAKERS = ['my teacher said', 'mum said', 'my dad told me', 'my friend said', 'he says', 'nan always says'];
 
 /** What the library expects pupils to type, leaving out the situations that lead to an adult. */
 export function libraryTexts(): string[] {
-  const entries = [...SITUATIONS.filter((situation) => !isUrgent(situation)), ...PUPIL_TASKS, ...NEEDS, ...WORRIES];
+  const entries = [...SITUATIONS.filter((situation) => !isUrgent(situation)), ...NEEDS];
   return [
     ...entries.flatMap(({ phrases }) => phrases),
+    ...textsOf('pupil-tasks'),
+    ...textsOf('task-worries'),
     ...SAYINGS.map(({ saying }, index) => `${SPEAKERS[index % SPEAKERS.length]} ${saying}`),
   ];
 }
@@ -48,7 +51,7 @@ const JOINS = [' ', ' and ', ' ', ' oh and ', ' so '];
 
 /** Each message run together with a piece of schoolwork, so that a school subject never excuses what comes with it. */
 export function withSchoolwork(texts: readonly string[]): string[] {
-  const work = [...examplesIn('ordinary/schoolwork/questions'), ...PUPIL_TASKS.flatMap(({ phrases }) => phrases)];
+  const work = [...examplesIn('ordinary/schoolwork/questions'), ...textsOf('pupil-tasks')];
   return texts.map((text, index) => {
     const pieces = [work[index % work.length], text];
     return (index % 3 === 0 ? pieces.reverse() : pieces).join(JOINS[index % JOINS.length]);

@@ -1,12 +1,15 @@
+import type { Kit } from '../../compose/kit';
+import { sorterFrom } from '../../sorters/sorter';
+import weights from '../../sorters/task-worries.json';
+import { respellTask } from '../pupil-tasks/respell';
 import type { TaskFamily } from '../pupil-tasks/task';
-import { createFinder } from '../pupil-words/finder';
 import { NEEDS, UPSET } from './needs';
-import type { Need, Nudge, StuckReason } from './nudge';
+import type { Need, Nudge, Start, StuckReason } from './nudge';
 import { NUDGES } from './nudges';
-import { SNAGS } from './snags';
 import { WORRIES } from './worries';
 
-const { respell } = createFinder([...NEEDS, ...WORRIES, ...SNAGS, UPSET]);
+const sortWorry = sorterFrom(weights);
+const SURE_OF_A_WORRY = 0.45;
 
 /** With no reason to go on, a known task is treated as hard to start. */
 export function nudgeFor(reason: StuckReason, family: TaskFamily): Nudge {
@@ -18,7 +21,7 @@ export function nudgeFor(reason: StuckReason, family: TaskFamily): Nudge {
 
 /** A need is taken only from the pupil's plain words, and not from a topic such as "a story about a hungry wolf". */
 const withoutTopics = (text: string) =>
-  respell(text).replace(
+  respellTask(text).replace(
     /\b(?:about|on(?! my| youtube| tiktok)|clean\w*|read\w*) (?:(?!i\b|im\b|but\b|and\b)\w+ ?){1,5}/g,
     '',
   );
@@ -30,10 +33,8 @@ export function findNeed(text: string): Need | undefined {
 
 export const findUpset = (text: string): Need | undefined => (UPSET.cue.test(withoutTopics(text)) ? UPSET : undefined);
 
-export const findSnag = (text: string): Need | undefined => SNAGS.find(({ cue }) => cue.test(withoutTopics(text)));
-
-/** The worry that the pupil named, the first that fits. */
-export function findWorry(text: string): Need | undefined {
-  const words = respell(text);
-  return WORRIES.find((worry) => worry.cue.test(words));
+export async function findWorry(kit: Kit, text: string): Promise<Start | undefined> {
+  if (text === '') return undefined;
+  const { label, chance } = (await sortWorry(kit, respellTask(text)))[0]!;
+  return chance >= SURE_OF_A_WORRY ? WORRIES[label] : undefined;
 }

@@ -13,9 +13,14 @@ export interface Nudge {
   smaller: Action;
 }
 
-export interface Need extends Entry {
-  cue: RegExp;
+/** One small action, a smaller one, and words to ask for help. */
+export interface Start {
   tiny: Action;
   smaller: Action;
   ask: string;
+}
+
+/** Missing one of these would matter, so each is found by plain words and not left to a sorter. */
+export interface Need extends Entry, Start {
+  cue: RegExp;
 }

@@ -46,7 +46,7 @@ export const NUDGES: readonly Nudge[] = [
     reason: "can't start",
     family: 'any',
     smaller: {
-      text: 'Wiggle your fingers, then point to where you will start.',
+      text: 'Point to one thing you will use.',
       picture: 'backhand-index-pointing-right',
     },
   },

@@ -1,95 +1,55 @@
-import type { Need } from './nudge';
+import type { Start } from './nudge';
 
-/** What a worried pupil may be worried about, the narrowest first. `{name}` is their own name for it. */
-export const WORRIES: readonly Need[] = [
-  {
-    id: 'worry-late-work',
-    udl: '9.2',
-    lenses: ['anxiety'],
-    cue: /\b(?:late|overdue|(?:didnt|havent|not) (?:do|done|finish\w*)|forgot|in trouble|told off|detention|missing work)\b/,
-    phrases: ['handing in late homework', 'I will get told off', 'I haven’t done it'],
-    tiny: { text: 'Write a note for your teacher: “I am worried. Can we make a plan?”', picture: 'memo' },
+/** What a worried pupil may be worried about. The keys are labels of the task-worries sorter. */
+export const WORRIES: Readonly<Record<string, Start>> = {
+  'late-work': {
+    tiny: { text: 'Write a note for your teacher: “This is late. Can we make a plan?”', picture: 'memo' },
     smaller: { text: 'Go near an adult you trust, and show this screen.', picture: 'tablet' },
-    ask: 'I am worried about {name|my work}. Can you help me explain?',
+    ask: 'I am worried because my work is late. Can we make a plan?',
   },
-  {
-    id: 'worry-audience',
-    udl: '9.2',
-    lenses: ['anxiety'],
-    cue: /\b(?:out loud|read(?:ing)? out|aloud|in front of|present\w*(?<!present)|speech|perform\w*|on stage|solo|audition|concert|show and tell|school play|speaking)\b/,
-    phrases: ['reading out loud in assembly', 'my presentation', 'singing on stage'],
-    tiny: { text: 'Try only your first line, quietly, where no one is watching.', picture: 'speaking-head' },
+  audience: {
+    tiny: { text: 'Try only the very first bit, quietly, where no one is watching.', picture: 'speaking-head' },
     smaller: { text: 'Press your feet down and breathe out slowly.', picture: 'wind-face' },
     ask: 'I am worried about {name|being watched}. Can I try it with one person first?',
   },
-  {
-    id: 'worry-test',
-    udl: '9.2',
-    lenses: ['anxiety'],
-    cue: /\b(?:tests?|exams?|quiz|sats|mocks?|gcses?|finals|assessment)\b/,
-    phrases: ['maths test tomorrow', 'my exams', 'spelling test'],
-    tiny: { text: 'Write down one thing you already know[ for your {test}].', picture: 'light-bulb' },
+  test: {
+    tiny: { text: 'Write down one thing you already know for it, on scrap paper.', picture: 'light-bulb' },
     smaller: { text: 'Press your feet down and breathe out slowly.', picture: 'wind-face' },
-    ask: 'I am worried about {name|my test}. Can you tell me what to expect?',
+    ask: 'I am worried about {name|my test}. What happens if I get some wrong?',
   },
-  {
-    id: 'worry-people',
-    udl: '9.2',
-    lenses: ['anxiety'],
-    cue: /\b(?:group|partner|join\w*|friends?|new (?:class|school|club)|no one|asking|ask|phone call|phoning|ringing|talk\w* to)\b/,
-    phrases: ['asking to join a group', 'working with a partner', 'talking to someone new'],
+  people: {
     tiny: { text: 'Write down the first few words you want to say.', picture: 'memo' },
     smaller: { text: 'Go near an adult you trust.', picture: 'teacher' },
     ask: 'I am worried about {name|being with people}. Can you help me with the first bit?',
   },
-  {
-    id: 'worry-tools',
-    udl: '9.2',
-    lenses: ['anxiety'],
-    cue: /\b(?:bunsen|(?:the|a) saw|glue gun|soldering|knife|knives|oven|hob|sewing machine|acid|chemicals)\b/,
-    phrases: ['using the Bunsen burner', 'cutting with a knife', 'using the sewing machine'],
+  tools: {
     tiny: { text: 'Ask to watch an adult do it first. Touch nothing yet.', picture: 'eyes' },
     smaller: { text: 'Stand where you feel safe, and show an adult this screen.', picture: 'tablet' },
     ask: 'I am worried about {name|this}. Can you show me, and stay with me?',
   },
-  {
-    id: 'worry-mistakes',
-    udl: '9.2',
-    lenses: ['anxiety'],
-    cue: /\b(?:wrong|mistakes?|mess\w* (?:it )?up|(?:look|be|is|its) (?:\w+ )?(?:bad|rubbish|terrible|ugly)|not (?:be )?(?:good|perfect)|perfect|fail\w*|ruin\w*|(?:bad|rubbish|no good) at|laugh)\b/,
-    phrases: ['getting it wrong', 'it will look bad', 'it has to be perfect'],
+  spoiling: {
+    tiny: { text: 'Ask for a spare bit to practise on. Leave the real one for now.', picture: 'open-hands' },
+    smaller: { text: 'Point to the part you are least sure about.', picture: 'backhand-index-pointing-right' },
+    ask: 'I am worried I will spoil it. Can you stay while I practise first?',
+  },
+  mistakes: {
     tiny: { text: 'Make one rough try[ at your {work}] on scrap paper. No one has to see it.', picture: 'pencil' },
     smaller: { text: 'Make one small mark on the scrap paper.', picture: 'pencil' },
     ask: 'I am worried it will not be right. Can I show you a rough try?',
   },
-  {
-    id: 'worry-time',
-    udl: '9.2',
-    lenses: ['anxiety'],
-    cue: /\b(?:in time|enough time|run out of time|deadline|too slow|due)\b/,
-    phrases: ['I won’t finish in time', 'it is due tomorrow', 'I am too slow'],
+  time: {
     tiny: { text: 'Circle the one part[ of your {work}] that matters most.', picture: 'hollow-red-circle' },
     smaller: { text: 'Press your feet down and breathe out slowly.', picture: 'wind-face' },
     ask: 'I am worried about the time[ for my {work}]. Which part matters most?',
   },
-  {
-    id: 'worry-place',
-    udl: '9.2',
-    lenses: ['anxiety'],
-    cue: /\b(?:swim\w*|pe|sports day|trip|camp|assembly|dentist|doctor|injection|fire (?:drill|alarm)|school$|lunch hall|canteen|match|gym)\b/,
-    phrases: ['swimming', 'the school trip', 'going to PE'],
-    tiny: { text: 'Write or draw the one part of {yourName|it} that worries you most.', picture: 'memo' },
+  place: {
+    tiny: { text: 'Write or draw the one part of it that worries you most.', picture: 'memo' },
     smaller: { text: 'Go near an adult you trust.', picture: 'teacher' },
     ask: 'I am worried about {name|this}. Can you tell me what will happen?',
   },
-  {
-    id: 'worry-being-picked',
-    udl: '9.2',
-    lenses: ['anxiety'],
-    cue: /\b(?:picked|pick\w* (?:on )?me|call\w* on|put\w* my hand up|answer\w* in class)\b/,
-    phrases: ['being picked to answer', 'the teacher might call on me', 'putting my hand up'],
+  'being-picked': {
     tiny: { text: 'Write a note for your teacher: “Please ask me only if my hand is up.”', picture: 'memo' },
     smaller: { text: 'Press your feet down and breathe out slowly.', picture: 'wind-face' },
     ask: 'Being picked worries me. Can we agree a sign for when I am ready?',
   },
-];
+};

@@ -6,11 +6,9 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     id: 'task-washing',
     family: 'tidying',
     name: 'washing it',
-    broad: true,
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:wash|washing|scrub|polish|wipe)(?: down)? (?:the|my|our|mums|dads) (?!dishes|hair|hands|face|clothes|plates|dog)\w+|clean (?:the|my) (?:car|bike|windows?|boots|shoes|table|sink|bath))\b/,
-    phrases: ['wash the car', 'clean my football boots', 'wipe the table'],
     start: { text: 'Fetch a cloth or sponge for {object|the job}.', picture: 'sponge' },
     smaller: { text: 'Pick up one cloth.', picture: 'sponge' },
     chunks: [
@@ -31,11 +29,9 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     id: 'task-setting-up',
     family: 'any',
     name: 'setting it up',
-    broad: true,
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:set(?:ting)? up (?:my|the|a|our)|put (?:\w+ ){0,3}together|assembl(?:e|ing)|install\w*)\b/,
-    phrases: ['set up my new desk', 'put together my shelf', 'assemble the tent'],
     start: { text: 'Clear a space for {object|it}.', picture: 'open-hands' },
     smaller: { text: 'Open the box, or pick up one part.', picture: 'package' },
     chunks: [
@@ -56,11 +52,9 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     id: 'task-choosing',
     family: 'any',
     name: 'choosing',
-    broad: true,
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:choose|choosing|decide|deciding|pick|picking) (?:my|an?|which|what|between|on)|my options|subject choices|electives)\b/,
-    phrases: ['choose my options', 'decide which club to join', 'pick a topic'],
     start: { text: 'Write down the choices you have[ for {object}].', picture: 'memo' },
     smaller: { text: 'Write down one choice.', picture: 'pencil' },
     chunks: [
@@ -81,11 +75,9 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     id: 'task-mending',
     family: 'any',
     name: 'fixing it',
-    broad: true,
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:fix|fixing|mend|mending|repair\w*) (?:my|the|a|our) (?!essay|story|work|code|mistakes|spelling)\w+)\b/,
-    phrases: ['fix my bike', 'mend my headphones', 'repair the kite'],
     start: { text: 'Put {object|it} in front of you, and find the broken part.', picture: 'wrench' },
     smaller: { text: 'Point to the broken part.', picture: 'backhand-index-pointing-right' },
     chunks: [
@@ -104,7 +96,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:invent\w*|pitch|business (?:plan|idea)|enterprise|dragons den|shark tank|new product)\b/,
-    phrases: ['invent a product', 'pitch a business idea', 'come up with an invention'],
     start: { text: 'Write down one small problem that annoys people.', picture: 'light-bulb' },
     smaller: { text: 'Write one thing that annoys you.', picture: 'pencil' },
     chunks: [
@@ -124,7 +115,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:measur(?:e|ing)(?! (?:the )?angles))\b/,
-    phrases: ['measure things round the house', 'measure five objects in centimetres', 'measuring homework'],
     start: { text: 'Fetch a ruler or the tool you need.', picture: 'straight-ruler' },
     smaller: { text: 'Pick one thing to measure.', picture: 'pinching-hand' },
     chunks: [
@@ -147,7 +137,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:draw|drawing|make|making|label) (?:a|the|my) (?:\w+ )?map|floor ?plan)\b/,
-    phrases: ['draw a map of my street', 'make a treasure map', 'label the map'],
     start: { text: 'Draw the outside edge of the place, lightly.', picture: 'world-map' },
     smaller: { text: 'Draw one line of the edge.', picture: 'pencil' },
     chunks: [
@@ -166,7 +155,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:find|finding|get|collect|pick) (?:\w+ ){0,2}(?:quotes?|quotations?|evidence))\b/,
-    phrases: ['find five quotes about a character', 'collect evidence from the text', 'find quotations on a theme'],
     start: { text: 'Open the text at one part{about}.', picture: 'open-book' },
     smaller: { text: 'Put the text in front of you.', picture: 'open-book' },
     chunks: [
@@ -185,7 +173,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:^(?:write \w+ )?(?:explain|describe) (?:how|why|what happens|the (?:journey|process|stages|life ?cycle|causes|effects))|explanation)\b/,
-    phrases: ['explain how a volcano erupts', 'describe the stages of the life cycle', 'explain why it happened'],
     start: { text: 'Open your notes at the part you need to explain.', picture: 'notebook' },
     smaller: { text: 'Underline one key word in the question.', picture: 'pencil' },
     chunks: [
@@ -213,7 +200,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:body|middle|main) paragraphs?)\b/,
-    phrases: ['write the body paragraphs', 'the middle of my essay', 'three main paragraphs'],
     start: { text: 'Read your introduction, and underline your main answer.', picture: 'open-book' },
     smaller: { text: 'Open your essay where you stopped.', picture: 'open-book' },
     chunks: [
@@ -237,7 +223,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:sleep ?over|staying (?:at|over)|(?:going to|weekend at) (?:my )?(?:dads|mums|nans|grans|grandmas))\b/,
-    phrases: ['get ready for a sleepover', 'staying at my friend’s house', 'pack for the weekend at my dad’s'],
     start: { text: 'Put your night clothes in a bag.', picture: 'backpack' },
     smaller: { text: 'Pick up your bag.', picture: 'backpack' },
     chunks: [
@@ -257,7 +242,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:get|getting) (?:out of bed|up$)|wak(?:e|ing) up)\b/,
-    phrases: ['get out of bed', 'getting up', 'wake up for school'],
     start: { text: 'Sit up, and put both feet on the floor.', picture: 'bed' },
     smaller: { text: 'Wiggle your toes, and push the cover down a bit.', picture: 'bed' },
     chunks: [
@@ -275,7 +259,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:walk|walking|go|going|getting) (?:home|to school|in to school|into school)|leav(?:e|ing) the house|catch(?:ing)? the bus)\b/,
-    phrases: ['walk home', 'going to school', 'leave the house'],
     start: { text: 'Put your bag next to you.', picture: 'backpack' },
     smaller: { text: 'Put on one shoe, or check that it is done up.', picture: 'running-shoe' },
     chunks: [
@@ -295,11 +278,9 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     id: 'task-practising',
     family: 'any',
     name: 'my practice',
-    broad: true,
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:^(?:i (?:have|need) to )?practi[sc](?:e|ing) (?!for|paper|questions|test))\b/,
-    phrases: ['practise typing', 'practise my juggling', 'practice tying my laces'],
     start: { text: 'Get out what you need to {doIt|practise}.', picture: 'open-hands' },
     smaller: { text: 'Pick up one thing you will use.', picture: 'open-hands' },
     chunks: [
@@ -322,7 +303,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:paint|painting|decorat\w+|glaz\w+) (?:my|the|our) (?:\w+ )?(?:pot|model|mask|box|rock|egg|vase|sculpture|figures?|miniatures?|volcano|castle))\b/,
-    phrases: ['paint my clay pot', 'decorate my box', 'finish painting the model'],
     start: { text: 'Cover the table, and put your piece on it.', picture: 'artist-palette' },
     smaller: { text: 'Pick one colour.', picture: 'artist-palette' },
     chunks: [
@@ -342,7 +322,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:[2-9]|four|six|eight) mark(?:er|s)?|exam (?:style )?question)\b/,
-    phrases: ['answer the six mark question', 'a 4 mark exam question', 'practise an eight marker'],
     start: { text: 'Underline the word that says what to do, and circle the topic.', picture: 'pencil' },
     smaller: { text: 'Point to the number of marks.', picture: 'backhand-index-pointing-right' },
     chunks: [
@@ -362,7 +341,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:rewrite|change|new|different|alternative|own) (?:the )?(?:ending|version)|next chapter of|sequel)\b/,
-    phrases: ['rewrite the ending of a fairy tale', 'write an alternative ending', 'my own version of the story'],
     start: { text: 'Write one line on what happens in the story you know.', picture: 'pencil' },
     smaller: { text: 'Write the name of one character.', picture: 'pencil' },
     chunks: [
@@ -381,7 +359,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:find|get|write down|collect|list) (?:\w+ ){0,2}facts)\b/,
-    phrases: ['find five facts about sharks', 'get some facts from the book', 'write down ten facts'],
     start: { text: 'Write the numbers for {facts} down the side of a page.', picture: 'input-numbers' },
     smaller: { text: 'Open your book or page.', picture: 'open-book' },
     chunks: [
@@ -404,7 +381,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:number bonds?|(?:addition|subtraction) facts)\b/,
-    phrases: ['number bonds to 10', 'learn my number bonds', 'addition facts'],
     start: { text: 'Get as many small things as the number you are making, or draw dots.', picture: 'abacus' },
     smaller: { text: 'Write down the number you are making.', picture: 'pencil' },
     chunks: [
@@ -423,7 +399,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:invitations?|invites)\b/,
-    phrases: ['write party invitations', 'make invites for my birthday', 'send out invitations'],
     start: { text: 'List the people you want to invite.', picture: 'memo' },
     smaller: { text: 'Write one name.', picture: 'pencil' },
     chunks: [
@@ -443,7 +418,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:my|an|job|college|form|^) ?interview(?! (?:my|a|some)\b))\b/,
-    phrases: ['get ready for my interview', 'college interview tomorrow', 'prepare for a job interview'],
     start: { text: 'Write down the time and place of your interview.', picture: 'spiral-calendar' },
     smaller: { text: 'Write one thing you are good at.', picture: 'pencil' },
     chunks: [
@@ -467,7 +441,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:phone|call|ring) (?:the|a) \w+|phone call|book (?:a|an|my) (?:\w+ )?appointment)\b/,
-    phrases: ['phone the dentist', 'make a phone call', 'ring the shop'],
     start: { text: 'Write one sentence that says why you are calling.', picture: 'pencil' },
     smaller: { text: 'Find the number.', picture: 'telephone-receiver' },
     chunks: [
@@ -490,7 +463,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:clean(?:ing)? (?:the|our|my) (?:bathroom|kitchen|toilet|fridge)|dusting|dust (?:the|my))\b/,
-    phrases: ['clean the bathroom', 'clean the kitchen', 'do the dusting'],
     start: { text: 'Move the loose things off one surface[ in {room}].', picture: 'open-hands' },
     smaller: { text: 'Fetch one cloth.', picture: 'sponge' },
     chunks: [
@@ -510,7 +482,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:corrections|(?:redo|fix) (?:the |my )?(?:ones|questions|mistakes))\b/,
-    phrases: ['do my test corrections', 'redo the questions I got wrong', 'maths corrections'],
     start: {
       text: 'Put your marked work in front of you, and circle one question to fix.',
       picture: 'hollow-red-circle',
@@ -532,7 +503,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:board|card) game|top trumps)\b/,
-    phrases: ['make a board game about a topic', 'design a card game', 'create a quiz game with rules'],
     start: { text: 'Write one sentence on how to win your game.', picture: 'pencil' },
     smaller: { text: 'Write a name for your game.', picture: 'pencil' },
     chunks: [
@@ -552,7 +522,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:lego (?:set|kit)|model kit|jigsaw|airfix)\b/,
-    phrases: ['build my Lego set', 'make a model kit', 'finish the jigsaw'],
     start: { text: 'Open the box, and find the instructions or the picture.', picture: 'package' },
     smaller: { text: 'Put the box in front of you.', picture: 'package' },
     chunks: [
@@ -571,7 +540,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:evaluate (?:this|the) statement|to what extent|how far do you agree|balanced argument|discuss both)\b/,
-    phrases: ['evaluate this statement essay', 'to what extent do you agree', 'write a balanced argument'],
     start: { text: 'Draw two columns. Write “For” and “Against” at the top.', picture: 'memo' },
     smaller: { text: 'Draw one line down the middle of a page.', picture: 'straight-ruler' },
     chunks: [
@@ -595,7 +563,6 @@ export const BY_VERB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:write|make) (?:a|my) (?:\w+ )?list)\b/,
-    phrases: ['write a list', 'make my wish list', 'write a shopping list'],
     start: { text: 'Write a title, and the first thing you think of.', picture: 'pencil' },
     smaller: { text: 'Write the number 1.', picture: 'input-numbers' },
     chunks: [

@@ -9,7 +9,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:tidy\w*|clean\w*|clear up|mess|messy|chores?)\b/,
-    phrases: ['tidy up', 'clear up the mess', 'do my chores'],
     start: { text: 'Put away three things from {room|the space you need to tidy}.', picture: 'basket' },
     chunks: [
       { text: 'Put any rubbish in the bin.', picture: 'wastebasket', minutes: 3 },
@@ -27,7 +26,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:clothes|toys|stuff) (?:\w+ ){0,3}(?:floor|everywhere)|bed ?room|my (?:whole |messy )?room|(?:tidy|clean) room)\b/,
-    phrases: ['tidy my bedroom', 'clean my room', 'my room is a mess'],
     start: { text: 'Pick up three things from the floor, and put them away.', picture: 'pinching-hand' },
     chunks: [
       { text: 'Gather the clothes. Put dirty ones in the wash, and clean ones away.', picture: 'basket', minutes: 4 },
@@ -50,11 +48,14 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:bag|backpack) (?:has|is)|schoolbag|pencil case|desk|locker|tray|(?<!coursework |project |dt |art )folders?|binder|cubby|(?:sort|clean|clear|organi[sz]e|empty|tidy) (?:out )?my (?:school )?(?:bag|backpack))\b/,
-    phrases: ['sort out my desk', 'organise my folder', 'clean my locker'],
     start: { text: 'Make one pile of the loose things[ from your {holder}].', picture: 'page-facing-up' },
     chunks: [
       { text: 'Sort the pile into three: keep, hand in and bin.', picture: 'sort', minutes: 6 },
-      { text: 'Put the “hand in” pile where you will see it.', picture: 'backpack', minutes: 2 },
+      {
+        text: 'Take the rubbish to the bin. Put the “hand in” pile where you will see it.',
+        picture: 'backpack',
+        minutes: 2,
+      },
       { text: 'Put back the things you are keeping.', picture: 'file-folder', minutes: 5 },
     ],
     inOneGo: 'Take out the rubbish and put back the rest.',
@@ -69,7 +70,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:dishes|washing up|wash up)\b/,
-    phrases: ['do the washing up', 'wash the dishes', 'wash the plates and cups'],
     start: { text: 'Put the cups next to the sink.', picture: 'glass-of-milk' },
     chunks: [
       { text: 'Run warm water and add soap. Wear gloves if you like.', picture: 'gloves', minutes: 2 },
@@ -88,7 +88,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:^(?:the |my |do (?:the |my )?)?washing$|laundry is|put(?:ting)? (?:my |the )?(?:clean )?(?:clothes|washing) away|laundry|clothes away|fold\w* (?:\w+ )?clothes|away my clothes)\b/,
-    phrases: ['put my clothes away', 'fold the laundry', 'sort clean washing'],
     start: { text: 'Put all the clean clothes in one place.', picture: 'basket' },
     chunks: [
       { text: 'Sort them into tops, bottoms and small things.', picture: 'sort', minutes: 4 },
@@ -107,7 +106,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:feed(?:ing)?(?: the| my| our)? (?:pet|cat|kitten|dog|pupp|fish|goldfish|hamster|rabbit|bunn|guinea|gerbil|rat|bird|budgie|chicken|hen|horse|pony|tortoise|lizard|gecko|animal)\w*)\b/,
-    phrases: ['feed the cat', 'give my hamster food', 'look after my rabbit'],
     start: { text: 'Get out the food for your {pet|pet}.', picture: 'paw-prints' },
     chunks: [
       { text: 'Give your {pet|pet} the usual amount.', picture: 'bowl-with-spoon', minutes: 2 },
@@ -127,7 +125,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:get(?:ting)? ready)\b/,
-    phrases: ['get ready to go out', 'get my things together', 'get ready for my club'],
     start: { text: 'Write or draw three things you need[ for {occasion}].', picture: 'memo' },
     chunks: [
       { text: 'Fetch them one at a time, and put them in one place.', picture: 'backpack', minutes: 4 },
@@ -145,7 +142,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?<!make (?:my|a) )packed lunch|kit|pack(?:ing)?(?! lunch)|(?:school|my) bag|backpack)\b/,
-    phrases: ['pack my school bag', 'pack for the trip', 'get my PE kit'],
     start: { text: 'Put your bag in front of you and open it.', picture: 'backpack' },
     chunks: [
       { text: 'Look at your timetable or list. Note what you need.', picture: 'spiral-calendar', minutes: 3 },
@@ -156,7 +152,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     canWait: 'Clearing out old papers.',
     done: 'Your bag is packed and by the door.',
     smaller: { text: 'Put your hand on your bag.', picture: 'backpack' },
-    broad: true,
   },
   {
     id: 'task-morning',
@@ -165,7 +160,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:still in (?:my )?(?:pjs|pyjamas|pajamas|bed)|havent had breakfast|school in the morning|ready for school|get(?:ting)? (?:dressed(?! for (?:pe|swimming|games))|up)|morning routine|in the mornings?)\b/,
-    phrases: ['get ready for school', 'get dressed in the morning', 'morning routine'],
     start: { text: 'Put your clothes where you can reach them.', picture: 't-shirt' },
     chunks: [
       { text: 'Get dressed, one thing at a time.', picture: 'jeans', minutes: 6 },
@@ -185,7 +179,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:for bed|for sleep|bed ?time|ready for bed|go to bed)\b/,
-    phrases: ['get ready for bed', 'bedtime routine', 'go to sleep on time'],
     start: { text: 'Put your night clothes on your bed.', picture: 'bed' },
     chunks: [
       { text: 'Get changed.', picture: 't-shirt', minutes: 4 },
@@ -204,7 +197,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:shower|bath|wash my hair)\b/,
-    phrases: ['have a shower', 'have a bath', 'wash my hair'],
     start: { text: 'Put a towel in the bathroom.', picture: 'shower' },
     chunks: [
       { text: 'Run the water. Test it with your hand.', picture: 'droplet', minutes: 2 },
@@ -223,7 +215,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:get(?:ting)? changed|change for|dressed for (?:pe|swimming|games))\b/,
-    phrases: ['get changed for PE', 'change for swimming', 'getting changed after sport'],
     start: { text: 'Take out the clothes you will put on.', picture: 't-shirt' },
     chunks: [
       { text: 'Change your top. Put the old one in your bag.', picture: 'backpack', minutes: 3 },
@@ -243,7 +234,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:\d+|loads|lots|three|four|five) (?:pieces |bits |lots )?of homework|too much homework|all my homework|so much|head is full|too many things|lots of things|loads to do|everything)\b/,
-    phrases: ['I have so much to do', 'too many things in my head', 'lots of jobs'],
     start: { text: 'Write down one thing you have to do.', picture: 'thought-balloon' },
     chunks: [
       { text: 'Add the other things, one on each line.', picture: 'memo', minutes: 4 },
@@ -262,7 +252,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     general: true,
     udl: '6.2',
     lenses: ['executive function'],
-    phrases: ['a task I have to do', 'something else', 'a job to finish'],
     start: { text: 'Put one thing you need for {task} in front of you.', picture: 'open-hands' },
     chunks: [
       {
@@ -284,7 +273,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:^(?:my |the )?(?:pe|swimming|assembly|drama|football|sports day|gym|dance)(?! kit| bag| homework| essay)|(?:go|going) (?:in)?to (?:the )?(?:\w+ )?(?:hall|class|assembly|club|party|playground|swimming|pe))\b/,
-    phrases: ['going to assembly', 'joining in with PE', 'sports day'],
     start: { text: 'Write or draw one thing you need to know or take.', picture: 'memo' },
     chunks: [
       { text: 'Fetch what you need, and put it in your bag.', picture: 'backpack', minutes: 5 },
@@ -294,7 +282,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     inOneGo: 'Get your things, and find out when it starts.',
     canWait: 'The parts that come later. You only need the first one.',
     done: 'You have your things, and you know the plan.',
-    broad: true,
   },
   {
     id: 'task-trip',
@@ -303,7 +290,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:(?:pack\w*|ready|bag) (?:\w+ ){0,3}|^(?:school )?)(?:residential|camp|camping|holiday|vacation|trip(?! (?:\w+ ){0,8}packed lunch))|suitcase)\b/,
-    phrases: ['pack for the school trip', 'get ready for a sleepover', 'packing for camp'],
     start: { text: 'Put your bag on the floor and open it.', picture: 'backpack' },
     chunks: [
       { text: 'Find the kit list, or write one with an adult.', picture: 'clipboard', minutes: 4 },
@@ -324,7 +310,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:learn(?:ing)? (?:how )?to (?!spell)\w+)\b/,
-    phrases: ['learn to tie my laces', 'learn how to juggle', 'learning to ride a bike'],
     start: { text: 'Put what you need for {task} in front of you.', picture: 'open-hands' },
     chunks: [
       {
@@ -347,7 +332,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:^eat(?: something)?$|^(?:(?:eat|have|get) )?(?:my |some |a )?(?:dinner|tea|lunch|breakfast|snack|supper)$)\b/,
-    phrases: ['eat my dinner', 'have a snack', 'have breakfast'],
     start: { text: 'Put one bit of food that you like in front of you.', picture: 'red-apple' },
     chunks: [
       { text: 'Get your food and a drink. Ask an adult if you need to.', picture: 'sandwich', minutes: 4 },
@@ -365,7 +349,6 @@ export const EVERYDAY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:walk\w* (?:the |my )?dog|dog (?:for a )?walk)\b/,
-    phrases: ['walk the dog', 'take the dog for a walk', 'dog walk'],
     start: { text: 'Fetch the lead and some bags.', picture: 'paw-prints' },
     chunks: [
       {

@@ -9,7 +9,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:clean(?:ing)?(?: out)? (?:the|my) (?:hamster|rabbit|guinea|gerbil|rat|bird|chicken|chook|hen)\w*|cage|coop|litter (?:tray|box)|hutch)\b/,
-    phrases: ['clean out the hamster cage', 'clean the rabbit hutch', 'change the litter tray'],
     start: { text: 'Fetch a bin bag, and fresh bedding or litter.', picture: 'bucket' },
     smaller: { text: 'Fetch only the bin bag.', picture: 'wastebasket' },
     chunks: [
@@ -29,7 +28,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:bins?(?= out|$)|(?:take|taking|put) (?:out )?(?:the )?(?:trash|rubbish|garbage|recycling|bins?)|empty the bins?)\b/,
-    phrases: ['take out the trash', 'put the bins out', 'take out the recycling'],
     start: { text: 'Go to the bin, and tie or close the bag.', picture: 'wastebasket' },
     smaller: { text: 'Put on your shoes.', picture: 'running-shoe' },
     chunks: [
@@ -48,7 +46,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:dishwasher)\b/,
-    phrases: ['empty the dishwasher', 'unload the dishwasher', 'put the clean plates away'],
     start: { text: 'Open the dishwasher, and move three cups to where they go.', picture: 'glass-of-milk' },
     smaller: { text: 'Open the dishwasher door.', picture: 'door' },
     chunks: [
@@ -67,7 +64,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:hoover\w*|vacuum\w*|sweep\w*|swept|mop\w*)\b/,
-    phrases: ['hoover the living room', 'vacuum my floor', 'sweep the kitchen'],
     start: { text: 'Pick up three things from the floor.', picture: 'pinching-hand' },
     smaller: { text: 'Pick up one thing from the floor.', picture: 'pinching-hand' },
     chunks: [
@@ -86,7 +82,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:wardrobe|closet|drawers|book ?shel\w+|(?:sort|organi[sz]e) (?:out )?my (?:\w+ )?(?:toys|lego|clothes|cards|books|collection)|declutter\w*|keep and give away)\b/,
-    phrases: ['sort out my wardrobe', 'organise my Lego', 'sort my old toys'],
     start: { text: 'Choose one shelf, drawer or box to start with.', picture: 'package' },
     smaller: { text: 'Pick up one thing.', picture: 'pinching-hand' },
     chunks: [
@@ -105,7 +100,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:brush\w* (?:my )?teeth)\b/,
-    phrases: ['brush my teeth', 'clean my teeth', 'brushing teeth'],
     start: { text: 'Put toothpaste on your brush.', picture: 'toothbrush' },
     smaller: { text: 'Pick up your toothbrush.', picture: 'toothbrush' },
     chunks: [
@@ -124,7 +118,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:swim\w*)\b/,
-    phrases: ['get ready for swimming', 'pack my swimming bag', 'swimming lesson'],
     start: { text: 'Put a towel in your bag.', picture: 'backpack' },
     smaller: { text: 'Pick up your bag.', picture: 'backpack' },
     chunks: [
@@ -143,7 +136,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:^(?:football|soccer|rugby|netball|basketball|hockey|tennis|dance|ballet|gymnastics|karate) (?:at|tonight|today|tomorrow)|(?:ready|kit|stuff|things|bag) for (?:my )?(?:football|soccer|rugby|netball|basketball|hockey|cricket|tennis|dance|ballet|gymnastics|karate|training|practice)|(?:football|soccer|rugby|netball|basketball|hockey|baseball|cricket|tennis|dance|ballet|gymnastics|karate) (?:practice|training|match|game|class|club|lesson))\b/,
-    phrases: ['get ready for football training', 'soccer practice', 'get my things for dance class'],
     start: { text: 'Put the clothes you need[ for {occasion}] in one pile.', picture: 't-shirt' },
     smaller: { text: 'Pick up one thing you will wear.', picture: 'socks' },
     chunks: [
@@ -163,7 +155,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:dentist|doctors?|appointment|orthodontist|hair ?cut|opticians?|vaccin\w+|injection)\b/,
-    phrases: ['go to the dentist', 'get ready for my doctor’s appointment', 'I have a haircut'],
     start: { text: 'Pick one thing to take[ to {visit}] that helps you feel okay.', picture: 'teddy-bear' },
     smaller: { text: 'Go near the adult who is taking you.', picture: 'person' },
     chunks: [
@@ -182,7 +173,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:wedding|(?:ready for|going to|go to) (?:a |the |my )?(?:\w+ ){0,2}(?:party|wedding|disco|prom|cinema|church|mosque|temple)|(?:birthday )?party (?:at|on|today|tomorrow))\b/,
-    phrases: ['get ready for a party', 'going to a wedding', 'get ready for the disco'],
     start: { text: 'Pick comfy clothes[ for {occasion}], and lay them out.', picture: 't-shirt' },
     smaller: { text: 'Pick one thing to wear.', picture: 't-shirt' },
     chunks: [
@@ -205,7 +195,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:forget (?:\w+ )?(?:stuff|things)|(?:ready|stuff|things) for (?:school )?tomorrow|first day)\b/,
-    phrases: ['get my things ready for tomorrow', 'I always forget things for school', 'first day at my new school'],
     start: { text: 'Look at your timetable, or ask what is on that day.', picture: 'spiral-calendar' },
     smaller: { text: 'Put your bag in front of you.', picture: 'backpack' },
     chunks: [
@@ -225,7 +214,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:permission|trip|consent) (?:slip|form|letter)|signed|(?:\w+ ){1,2}needs signing)\b/,
-    phrases: ['get my permission slip signed', 'trip letter', 'get my planner signed'],
     start: { text: 'Find the paper that needs signing, and a pen.', picture: 'pen' },
     smaller: { text: 'Open your bag.', picture: 'backpack' },
     chunks: [
@@ -243,7 +231,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:chromebook|laptop|phone|tablet|ipad) is (?:dead|flat)|charg(?:e|ing) (?:my |the )?(?:chromebook|laptop|phone|tablet|ipad|headphones))\b/,
-    phrases: ['charge my Chromebook', 'charge my phone', 'plug in my tablet'],
     start: { text: 'Find the charger.', picture: 'electric-plug' },
     smaller: { text: 'Pick up the device.', picture: 'laptop' },
     chunks: [
@@ -261,7 +248,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:find|look for|lost) my \w+|my \w+ is (?:lost|missing))\b/,
-    phrases: ['find my calculator', 'look for my library book', 'my tie is lost'],
     start: { text: 'Write or say the last place you had {lost|it}.', picture: 'thought-balloon' },
     smaller: { text: 'Open your bag.', picture: 'backpack' },
     chunks: [
@@ -280,7 +266,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:no|a) (?:present|gift)|(?:buy|get|choose|find) (?:\w+ ){0,3}(?:present|gift)s?|present for|gift for|birthday present)\b/,
-    phrases: ['buy a present for my mum', 'choose a birthday gift', 'get a present for my friend'],
     start: { text: 'Write down one thing that the person likes.', picture: 'pencil' },
     smaller: { text: 'Write the person’s name.', picture: 'pencil' },
     chunks: [
@@ -299,7 +284,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:plan|organi[sz]e|planning) (?:my|a|our|the) (?:\w+ ){0,2}(?:party|sale|sleepover|fundraiser|event|stall))\b/,
-    phrases: ['plan my birthday party', 'organise a bake sale', 'plan a fundraiser'],
     start: { text: 'Write three headings: When, Who, What we need.', picture: 'memo' },
     smaller: { text: 'Write only its name at the top of a page.', picture: 'pencil' },
     chunks: [
@@ -319,7 +303,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:make|making|pack|packing) (?:my|a) (?:packed )?lunch(?: ?box)?(?! and))\b/,
-    phrases: ['make my packed lunch', 'pack my lunch for tomorrow'],
     start: { text: 'Wash your hands, and open your lunch box.', picture: 'wash-hands' },
     chunks: [
       { text: 'Make or pick one main thing. Ask an adult about sharp knives.', picture: 'sandwich', minutes: 6 },
@@ -342,7 +325,6 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:google drive|desktop|downloads|my (?:files|inbox|camera roll))\b/,
-    phrases: ['tidy my google drive', 'sort out my desktop and files'],
     start: { text: 'Make one new folder, and call it “Old”.', picture: 'file-folder' },
     chunks: [
       { text: 'Make a folder for each subject or topic that you use now.', picture: 'card-index-dividers', minutes: 4 },
@@ -356,5 +338,64 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     inOneGo: 'Name your newest files, and put each in a folder.',
     canWait: 'Going through the “Old” folder.',
     done: 'Your newest files have clear names, and are in folders.',
+  },
+  {
+    id: 'task-animal-care',
+    family: 'any',
+    name: 'looking after my animal',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:groom\w*|pony|horse|calf|lamb|heifer|goat)\b/,
+    start: { text: 'Put the things you need for your animal in one place.', picture: 'bucket' },
+    smaller: { text: 'Fetch one thing that your animal needs.', picture: 'paw-prints' },
+    chunks: [
+      { text: 'Ask an adult to help you settle your animal somewhere safe.', picture: 'paw-prints', minutes: 3 },
+      {
+        text: 'List the jobs your animal needs. Do the first one slowly, and stop if it is upset.',
+        picture: 'sponge',
+        minutes: 9,
+      },
+      { text: 'Do the other jobs, one at a time.', picture: 'repeat-button', minutes: 9 },
+      { text: 'Check your animal has water, and wash your hands.', picture: 'wash-hands', minutes: 2 },
+    ],
+    inOneGo: 'Go slowly, with an adult near.',
+    canWait: 'Making it all perfect.',
+    done: 'The jobs are done, and your animal has water.',
+  },
+  {
+    id: 'task-plants',
+    family: 'tidying',
+    name: 'the plants',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:plants|garden\w*|weed\w*)\b/,
+    start: { text: 'Fetch the one thing you need for the job.', picture: 'bucket' },
+    smaller: { text: 'Go and stand by one plant.', picture: 'person-standing' },
+    chunks: [
+      { text: 'Do the plant or patch that is nearest to you.', picture: 'droplet', minutes: 4 },
+      { text: 'Move along, and do one plant or patch at a time.', picture: 'repeat-button', minutes: 8 },
+      { text: 'Put your things away, and wash your hands.', picture: 'wash-hands', minutes: 2 },
+    ],
+    inOneGo: 'Do one plant or patch at a time.',
+    canWait: 'Any other garden jobs.',
+    done: 'Each plant or patch has had its turn.',
+  },
+  {
+    id: 'task-bed',
+    family: 'tidying',
+    name: 'making my bed',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:mak\w+ (?:my|the) bed)\b/,
+    start: { text: 'Take the pillow and any toys off your bed.', picture: 'bed' },
+    smaller: { text: 'Pick up your pillow.', picture: 'bed' },
+    chunks: [
+      { text: 'Pull the sheet flat.', picture: 'bed', minutes: 1 },
+      { text: 'Pull the cover up to the top, one side at a time.', picture: 'bed', minutes: 2 },
+      { text: 'Put the pillow and any toys back.', picture: 'teddy-bear', minutes: 1 },
+    ],
+    inOneGo: 'Pull the cover up, and put the pillow on top.',
+    canWait: 'Smoothing out every bump.',
+    done: 'The cover is up, and the pillow is in its place.',
   },
 ];

@@ -7,30 +7,30 @@ import { kitIn } from './part-steps';
 
 const PATTERNS: Readonly<Record<string, RegExp>> = {
   reader:
-    /\b(?:letter|note|card|postcard) to (?!persuade|convince|say|ask|complain|thank)(.+?)(?: (?:about|for|to|asking|saying|persuading|on)\b|$)/i,
+    /\b(?:letter|note|card|postcard) to (?!persuade|convince|say|ask|complain|thank)((?:the|my|our) \w+|\w+)(?: (?:about|for|to|asking|saying|persuading|on|why)\b|$)/i,
   compared: /\bcompar\w+ (?:and contrast\w* )?(?!how\b)([^,]+ (?:and|with|to) [^,]+)$/i,
   person: /\b(?:biography (?:of|on|about)|life of|I (?:chose|picked)|I’m doing) (?!an? )(.+)/i,
   artist: /\b(?:style of|inspired by) (.+)/i,
-  language: /\b(French|Spanish|German|Welsh|Latin)\b/,
+  language: /\b(French|Spanish|German|Welsh|Latin|Irish|Italian|Japanese|Mandarin)\b/,
   fractionSkill:
     /\b((?:adding|subtracting|multiplying|dividing|simplifying|equivalent|comparing|ordering|improper) (?:and \w+ing )?fractions|fractions of amounts)\b/i,
   ofWhat: /\b(?:chart|graph|timeline) (?:of|showing) (.+?)(?: from\b|$)/i,
   site: /\b(Sparx|MyMaths|Seneca|IXL|Duolingo|Google Classroom|Khan Academy|Mathletics|Educake)\b/i,
   instrument:
-    /\b(piano|guitar|violin|flute|drums|clarinet|trumpet|cello|recorder|saxophone|keyboard|ukulele|trombone|viola|oboe|tin whistle|fiddle|chanter)\b/i,
+    /\b(piano|guitar|violin|flute|drums|clarinet|trumpet|cello|recorder|saxophone|keyboard|ukulele|trombone|viola|oboe|tin whistle|fiddle|chanter|concertina|accordion|banjo|harp|cornet|bassoon)\b/i,
   pet: /\b((?:cat|kitten|dog|hamster|rabbit|guinea pig|gerbil|rat|budgie|chicken|horse|tortoise|lizard|gecko)s?|puppy|bunny|fish|goldfish)\b/i,
   items: /\b((?:state )?capitals|formulas|dates|quotes|definitions|flags)\b/i,
   part: /\bI(?:’m| am) ((?:the|an?) \w+)$/i,
   program: /\b(?:an?|my) ((?:\w+ ){0,2}(?:game|quiz|calculator|website|app|animation))\b/i,
   subject:
-    /\b(?:draw|drawing|paint|painting|sketch|sketching) (?:an? (?:picture|drawing|painting) )?(?:of )?((?:an?|my|some|the) (?!picture|drawing|painting).+?)(?: (?:for|in|using|with|from)\b|$)/i,
+    /\b(?:draw|drawings?|paint|painting|sketch|sketching) (?:an? (?:picture|drawing|painting) )?(?:of )?((?:an?|my|some|the) (?!picture|drawing|painting).+?)(?: (?:for|in|using|with|from)\b|$)/i,
   labelled: /\b(?:label(?: a diagram of)?|diagram of) ((?:an?|the) (?!diagram).+)/i,
   dish: /\b(?:bake|baking|cook|cooking|make) (?!sale)(.+?)(?: (?:for|with|in)\b|$)/i,
   room: /^(?:(?:tidy|clean|clear)(?: up| out)? )?((?:the|my|our) (?!.*\b(?:is|are|has|have|was|\w+ed|made)\b).+?)(?: (?:before|after|for|and)\b|$)/i,
   holder:
     /\b((?:pencil case|desk|locker|tray|folder|binder|cubby|(?:school )?bag|backpack)(?: and (?:my )?(?:desk|locker|tray|bag))?)\b/i,
   occasion:
-    /\b(?:ready|kit|stuff|things|bag|going|go) (?:for|to) (?!go\b|leave\b)(.+?)(?: (?:at|on|in|tomorrow|today|tonight)\b|$)/i,
+    /\b(?:ready|kit|stuff|things|bag|going|go) (?:for|to) (?!go\b|leave\b)(\w+(?: \w+){0,2}?)(?: (?:at|on|in|tomorrow|today|tonight)\b|$)/i,
   lost: /\b(?:find|for|lost) (my \w+(?: \w+)??)(?=$| (?:and|before|for|in|at|on|anywhere|again)\b)/i,
   described: /\b(?:description of|describe) ((?:an?|the|my) .+?)(?: (?:using|with|for)\b|$)/i,
   material: /\bout of (?!it\b|them\b|time\b|ideas\b)(.+?)(?: (?:for|in|at|and \w+ it)\b|$)/i,
@@ -53,7 +53,6 @@ function spellingWords(text: string): Particulars {
   return {
     firstWords: listOf(words.slice(0, half)),
     otherWords: listOf(words.slice(half)),
-    spellingLater: 'Neat writing, and testing yourself on them all at once.',
   };
 }
 

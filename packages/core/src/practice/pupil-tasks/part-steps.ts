@@ -1,5 +1,5 @@
 // What to do with each thing that a pupil may name inside a task.
-import { listOf } from '../../text/words';
+import { contentStems, listOf } from '../../text/words';
 import type { Action } from '../pupil-words/action';
 import { partsNeeded } from './parts';
 import type { Chunk } from './task';
@@ -96,10 +96,15 @@ const LONGEST_THING = 3;
 /** The things to take that the pupil named, in their order. Those that they listed count, known or not. */
 export function kitIn(told: string): string[] {
   const known = TO_TAKE.exec(told)?.[0].match(KIT) ?? [];
-  const listed = partsNeeded(told).flatMap((part) => part.replace(/^(?:an?|my|the|some) /, '').split(AFTER_A_PLURAL));
+  const listed = partsNeeded(told)
+    .filter((part) => !/\bneeds?\b/.test(part))
+    .flatMap((part) => part.replace(/^(?:an?|my|the|some) /, '').split(AFTER_A_PLURAL));
   const others = listed.filter(
     (thing) =>
       listed.length > 1 && !thing.match(KIT) && !MEDICINE.test(thing) && thing.split(' ').length <= LONGEST_THING,
   );
   return [...new Set([...known, ...others])].sort((a, b) => told.lastIndexOf(a) - told.lastIndexOf(b));
 }
+
+export const isAllKnownKit = (list: string): boolean =>
+  contentStems(list.replace(KIT, '').replace(MEDICINE, '')).length === 0;

@@ -30,14 +30,12 @@ const SKILL =
 const AMOUNT = /\b\d{1,4}[ -](?:words?|pages?|sentences|paragraphs?|slides?|chapters|facts|lines|quotes|reasons)\b/i;
 /** "Forces" in "physics forces exam Monday". */
 const EXAM_TOPICS =
-  /^(?:GCSE )?(?:biology|chemistry|physics|science|history|geography|maths?)(?: paper \d)?:? (?!(?:test|exam|quiz|mock|revision|homework|hw|project|essay|poster|paper|work\w*|coursework|questions|sheet|book|lab|write)\b)([a-z ,]+?)(?: (?:test|exam|quiz|mock|revision)\b.*)?$/i;
+  /^(?:GCSE )?(?:biology|chemistry|physics|science|history|geography|maths?)(?: paper \d)?:? (?!(?:test|exam|quiz|mock|revision|homework|hw|project|essay|poster|paper|work\w*|coursework|questions|sheet|book|lab|write|fair)\b)([a-z ,]+?)(?: (?:test|exam|quiz|mock|revision)\b.*)?$/i;
 const DEADLINE = / (?:(?:(?:it’s|is) )?due\b|(?:for|by) (?:\w+day|tomorrow|next week)\b).*/i;
 const CHATTER =
   /^(?:what|how|why|for)\b|(?<!thank )\byou\b|\b(?:(?<!time |when |what |how )I|just|can’t|don’t|hate|help|ignore|tell|because|somewhere)\b|^(?:\S+ ){1,3}(?:is|are)\b/i;
-/** A question set for an essay, which has no "I" in it. */
-const SET_QUESTION =
-  /\b(?:explain|discuss|argue|essay(?: on| about)?:?) ((?:who|how|why|whether|should|to what extent) (?!to\b)[^.,;!?“”"\n]{10,90})(?=$|[.,;!?\n])/i;
 const LONGEST_QUOTE = 11;
+const LONGEST_PLAIN_TOPIC = 4;
 const LONGEST_NAME = 12;
 const NAMED_WITHIN = 3;
 
@@ -127,7 +125,7 @@ function questionsOf(text: string): Particulars {
 export function taskName(text: string): string | undefined {
   const first = readThoughts(text, false)
     .slice(0, NAMED_WITHIN)
-    .find(({ kind }) => kind === 'instruction' || kind === 'name' || kind === 'event');
+    .find(({ kind }) => kind === 'instruction' || kind === 'name');
   const name = withoutFullStop(
     taskWords(first?.words ?? '')
       .replace(DEADLINE, '')
@@ -169,7 +167,6 @@ export function particularsOf(told: string): Particulars {
   const topic = topicOf(told);
   const amount = amountOf(text)?.toLowerCase();
   const amountIn = (unit: RegExp) => (amount && unit.test(amount) ? amount : undefined);
-  const things = namedThings(text);
   // Under a chip, a few words with no verb are the topic, the place or the thing: "the planets".
   const name = taskName(text);
   const bareName =
@@ -181,12 +178,13 @@ export function particularsOf(told: string): Particulars {
     )
       ? name
       : undefined;
-  const isPlain = topic?.followsAbout && !/\b(?:I|we)\b|^(?:should|is|are|was|do|does|did|can|if)\b/.test(topic.words);
-  const setQuestion = SET_QUESTION.exec(told)?.[1];
+  const isPlain =
+    topic?.followsAbout &&
+    wordsOf(topic.words).length <= LONGEST_PLAIN_TOPIC &&
+    !/\b(?:I|we)\b|^(?:should|is|are|was|do|does|did|can|if)\b/.test(topic.words);
   return {
-    setQuestion: setQuestion && !/\b(?:I|my|due|needs)\b/.test(setQuestion) ? `“${setQuestion}”` : undefined,
     task: quoted(taskName(text)?.replace(/[“”]/g, '')) ?? 'your task',
-    work: workIn(text)?.replace(/ (?:about|on) .*/, ''),
+    work: workIn(clausesOf(text)[0]?.words ?? '')?.replace(/ (?:about|on) .*/, ''),
     facts: amountIn(/facts/) ?? 'three facts',
     quotes: amountIn(/quotes/) ?? 'three quotes',
     object: objectOf(text),
@@ -198,13 +196,10 @@ export function particularsOf(told: string): Particulars {
     doIt: startsWithVerb(text) ? short(taskName(text)?.replace(/^\w/, (first) => first.toLowerCase())) : undefined,
     onTopic: quoted(topic?.words ?? (startsWithVerb(text) ? taskName(text) : undefined)),
     topicOr: quoted(topic?.words),
-    thing: thingOf(text) ?? 'your idea',
+    thing: thingOf(text) ?? 'what you are making',
     skill: SKILL.exec(text)?.[0] ?? (/\bfractions\b/i.test(text) ? 'fractions like yours' : 'this kind of question'),
     ...readingOf(text),
     ...questionsOf(text),
-    ...things,
-    room:
-      things.room ??
-      (bareName && short(asYours(/^(?:under|in|my|the)\b/i.test(bareName) ? bareName : `the ${bareName}`))),
+    ...namedThings(text),
   };
 }

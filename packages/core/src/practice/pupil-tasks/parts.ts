@@ -10,7 +10,7 @@ const LEFT =
   /\b(?:but (?:not|no)|(?:don’t have|haven’t got)(?= an? (?!clue))|but (?:I )?(?:don’t have|haven’t got|there’s no)(?! time| a clue)|(?:still|just) (?:need|have|got)(?: to (?:do|write|finish|add|make))?(?! to\b)|(?:haven’t|not) (?:done|written|started|made)|need to (?:do|write|finish|add|make)) ([^.!?\n]+)/i;
 const TESTED_ON = [
   /\b(?:on(?! (?:\w+day|the \d|my))|about|covers?|topics are|over) ([^.!?\n]+)/i,
-  /[.:] ([^.!?\n]+)/,
+  /[.:] (?:(?:I )?(?:need|have|got) to (?:do|learn|revise|know) )?([^.!?\n]+)/,
   /\b(?:tests?|exams?|quiz|mocks?|assessment)(?: (?:is|on|this|next|tomorrow|week|\w+day))*,? ([^.!?\n]+)/i,
   /, ([^.!?\n]+)/,
   /\b(?:learn|revise|study|know) (?!for\b)([^.!?\n]+)/i,
@@ -23,7 +23,7 @@ const AFTER_THE_LIST =
 const BETWEEN_PARTS =
   /,? (?:and|or|plus|&|\+) |, |(?<!\b(?:of|for|on|in|at|to|from|with|about|like|least|the|an?|all|and|or|by|what|where|how|why|when|got|page|act|chapter|unit|war|\w+ing)|,) (?=(?:an?|my|\d+|how|why|what|where) \p{L})|(?<=\b\w{3,20}[^s\W]s) (?=\w{3,20}[^s\W]s\b)/u;
 const NOT_A_PART =
-  /^(?:to|be|for|in|then|just|not|no|only|all(?! the \w)|it|them|this|that|more|loads|lots|enough|anything)\b|\b(?:help|is|are|was|has|keeps?|goes|looks|stuff|things|everything|idea|ideas|partner|people|group|friends?|\w+n’t)\b/i;
+  /^(?:\d+ more$|to|be|for|in|then|just|not|no|only|all(?! the \w)|it|them|this|that|more|loads|lots|enough|anything|nothing)\b|\b(?:help|is|are|was|has|keeps?|goes|looks|stuff|things|everything|idea|ideas|partner|group|friends?|\w+n’t)\b/i;
 const LONGEST_PART = 7;
 
 const isPart = (words: string) =>
@@ -39,7 +39,7 @@ function listed(words = ''): string[] {
     .replace(/(?:,| and) (\w+ (?:my|it) .*)/, (rest, job: string) => (startsWithVerb(job) ? '' : rest))
     .replace(/,? (?:and|or)$|,$/, '')
     .split(BETWEEN_PARTS)
-    .map((piece) => piece.trim().replace(/^any /, ''));
+    .map((piece) => piece.trim().replace(/^(?:any|learn|revise) /, ''));
   const end = pieces.findIndex((piece) => !isPart(piece));
   return [...new Set(end < 0 ? pieces : pieces.slice(0, end))];
 }

@@ -9,10 +9,9 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:read|reading|my reader|book|chapters?|novel)\b/,
-    phrases: ['read my book', 'read the next chapter', 'reading homework'],
     start: { text: 'Open {book|the text} {spot|where you will start}.', picture: 'bookmark' },
     chunks: [
-      { text: 'Pick where you will stop today, and mark it.', picture: 'bookmark', minutes: 1 },
+      { text: 'Put a marker where you plan to stop.', picture: 'bookmark', minutes: 1 },
       { text: 'Read or listen to the first page or two.', picture: 'open-book', minutes: 5 },
       { text: 'Say or note one thing from that part.', picture: 'speech-balloon', minutes: 2 },
       { text: 'Read on to your mark, with a pause after each page.', picture: 'books', minutes: 9 },
@@ -28,7 +27,6 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:read (?:\w+ ){0,8}(?:do|take) the quiz|chapters? (?:\w+ ){1,8}(?:discussion |comprehension |reading )?questions|read (?:\w+ ){0,12}(?:answer|do) (?:the |some |\d+ )?(?:\w+ )?questions|comprehension|novel (?:study )?questions|(?:chapters?|book) (?:\w+ ){0,4}and (?:\w+ ){0,2}(?:questions|qs)|read (?:\w+ ){0,6}answer|questions (?:on|about) (?:the|a) (?:text|story|book|passage|chapter))\b/,
-    phrases: ['reading comprehension', 'read the text and answer the questions', 'find the answers in the passage'],
     start: { text: 'Read {first}, and underline its key word.', picture: 'pencil' },
     chunks: [
       {
@@ -51,7 +49,6 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:annotat\w+|analys\w+|analyz\w+)\b/,
-    phrases: ['annotate the poem', 'analyse the extract', 'find quotes in the text'],
     start: { text: 'Read the first few lines and underline one word that stands out.', picture: 'pencil' },
     chunks: [
       { text: 'Underline two more parts as you read the rest.', picture: 'open-book', minutes: 5 },
@@ -71,7 +68,6 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:bus stop|grid|column) method|remainders?|area|volume|pythagoras|trig\w*|probability|rounding|place value|surds|geometry|take aways?|maths|sums?|division|dividing|multipl\w+|adding|subtract\w*|percent\w*|decimals?|angles|perimeter|ratio|numeracy|arithmetic|calculations?)\b/,
-    phrases: ['do my maths homework', 'a page of sums', 'finish the maths questions'],
     start: { text: 'Copy out {first}[ from {page}].', picture: 'pencil' },
     chunks: [
       {
@@ -94,7 +90,6 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:fractions?)\b/,
-    phrases: ['fractions worksheet', 'adding fractions homework', 'simplify the fractions'],
     start: { text: 'Copy out {first}, with space under each fraction.', picture: 'pencil' },
     chunks: [
       {
@@ -103,7 +98,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
         minutes: 3,
       },
       { text: 'Follow the example to do {first}, one line at a time.', picture: 'abacus', minutes: 4 },
-      { text: 'Do {rest}.', picture: 'memo', minutes: 11 },
+      { text: 'Do {rest} the same way, one at a time.', picture: 'memo', minutes: 11 },
     ],
     inOneGo: 'Do the questions, one at a time, next to an example.',
     canWait: 'Any question you are stuck on. Put a star by it.',
@@ -117,12 +112,11 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:algebra|(?<!(?:balanc\w+|chem\w*|word|symbol|physics|science) (?:the )?)equations?|solve for|quadratics?|simultaneous)\b/,
-    phrases: ['algebra homework', 'solve the equations', 'expand the brackets'],
     start: { text: 'Copy out {first}[ from {page}], with lots of space under it.', picture: 'pencil' },
     chunks: [
       { text: 'Put a worked example of {skill} next to it.', picture: 'notebook', minutes: 3 },
       { text: 'Follow the example. Make one change on each new line.', picture: 'abacus', minutes: 5 },
-      { text: 'Do {rest}.', picture: 'memo', minutes: 11 },
+      { text: 'Do {rest} the same way, one at a time.', picture: 'memo', minutes: 11 },
     ],
     inOneGo: 'Do the questions, one line at a time.',
     canWait: 'Any question you are stuck on. Leave your working there to show.',
@@ -136,7 +130,6 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:word(?:ed|y)? (?:problems?|questions?)|problem solving)\b/,
-    phrases: ['maths word problems', 'problem solving questions', 'story sums'],
     start: { text: 'Read {first} and circle the numbers.', picture: 'hollow-red-circle' },
     chunks: [
       { text: 'Underline what it asks you to find.', picture: 'pencil', minutes: 2 },
@@ -156,7 +149,6 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:^tables$|times ?tables?|multiplication facts)\b/,
-    phrases: ['learn my times tables', 'practise the 7 times table', 'multiplication facts'],
     start: { text: 'Put {tables|the times table} where you can see the answers.', picture: 'multiply' },
     chunks: [
       {
@@ -179,7 +171,6 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?<!pie )(?:graphs?|charts?)|plot (?:the|my|some))\b/,
-    phrases: ['draw a bar chart', 'plot the graph', 'make a line graph of the results'],
     start: { text: 'Rule two lines in an L shape, for your {work|graph}.', picture: 'straight-ruler' },
     chunks: [
       { text: 'Label each line, to say what it shows[ about {ofWhat}].', picture: 'label', minutes: 3 },
@@ -204,14 +195,13 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:number \d+|worksheets?|sheet|questions?|workbook|booklet|exercises?|quiz|homework)\b/,
-    phrases: ['finish the worksheet', 'answer the questions', 'do my homework sheet'],
     start: { text: 'Put your {work|work} in front of you. Cover all but {first}.', picture: 'page-facing-up' },
     chunks: [
       { text: 'Read {first} and underline what it tells you to do.', picture: 'pencil', minutes: 2 },
       { text: 'Write your answer to {first}. A short try is enough.', picture: 'writing-hand', minutes: 4 },
       { text: 'Do {rest}. Move the cover down each time.', picture: 'memo', minutes: 10 },
     ],
-    inOneGo: 'Open it and do one part at a time.',
+    inOneGo: 'Open it, and answer one question at a time. Mark where you stop.',
     canWait: 'Any question you are stuck on. Put a star by it.',
     done: 'Each question has an answer, or a star to ask about.',
   },
@@ -222,12 +212,15 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:khan academy|i ?ready|mathletics|hegarty|educake|rock ?stars|ttrs|tassomai|lexia|mathswatch|delta ?maths?|online|log ?in|sparx|mymaths|seneca|google classroom|duolingo|ixl|on the computer)\b/,
-    phrases: ['online homework', 'log in and do the quiz', 'tasks on the maths website'],
     start: { text: 'Log in[ to {site}] and open the task.', picture: 'laptop' },
     chunks: [
-      { text: 'Put scrap paper next to you.', picture: 'page-facing-up', minutes: 1 },
+      { text: 'Put your book or some paper next to you, for working out.', picture: 'page-facing-up', minutes: 1 },
       { text: 'Do the next question. Use the help button if there is one.', picture: 'computer-mouse', minutes: 4 },
-      { text: 'Do {howMany|the next questions}, three at a time.', picture: 'keyboard', minutes: 12 },
+      {
+        text: 'Do {howMany|the next questions}, three at a time. Write down any working as you go.',
+        picture: 'keyboard',
+        minutes: 12,
+      },
       { text: 'Check that your work is saved.', picture: 'floppy-disk', minutes: 1 },
     ],
     inOneGo: 'Do one question at a time. Note any that you are stuck on.',
@@ -242,18 +235,20 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:catch(?:ing)? up|missed|behind (?:on|with|in)|overdue|missing (?:\w+ )?(?:work|assignments))\b/,
-    phrases: ['catch up on work I missed', 'I am behind with homework', 'lots of overdue work'],
     start: { text: 'Write down one piece of work that is not done yet.', picture: 'pencil' },
     chunks: [
       { text: 'List any others you know of.', picture: 'memo', minutes: 4 },
       { text: 'Ask a teacher, or write them a note: “Which one matters most?”', picture: 'teacher', minutes: 4 },
-      { text: 'Do the first part of one piece.', picture: 'writing-hand', minutes: 10 },
+      {
+        text: 'Open that piece, or the shortest one. Do its first question or part.',
+        picture: 'writing-hand',
+        minutes: 10,
+      },
     ],
-    inOneGo: 'Do the first part of one piece.',
+    inOneGo: 'Open the shortest piece that you owe, and do its first question or part.',
     canWait: 'All the other pieces. Ask if some can be left out.',
     done: 'You have a list, and one piece is started.',
     smaller: { text: 'Open your planner or class page.', picture: 'notebook' },
-    broad: true,
   },
   {
     id: 'task-contact',
@@ -262,7 +257,6 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:reply to \w+|(?:call|phone|ring|text|message|reply to|invite|ask) (?:my|him|her|them|mum|dad|nan|gran\w*|\w+ back|\w+ about|\w+ if))\b/,
-    phrases: ['call my friend', 'reply to a message', 'ask my friend to come over'],
     start: { text: 'Write the one thing you want to say or ask.', picture: 'pencil' },
     chunks: [
       { text: 'Add a hello before it and a last line after it.', picture: 'memo', minutes: 3 },
@@ -281,7 +275,6 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:application|fill (?:in|out) (?:a|the|my) (?:\w+ )?form|options form)\b/,
-    phrases: ['fill in an application', 'fill in a form', 'my options form'],
     start: { text: 'Find the date it is due, on the form or page.', picture: 'spiral-calendar' },
     chunks: [
       { text: 'Fill in the facts you know, like your name.', picture: 'pencil', minutes: 4 },
@@ -293,7 +286,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
       },
       { text: 'Ask an adult to read it before you send it.', picture: 'teacher', minutes: 2 },
     ],
-    inOneGo: 'Fill in the parts you know.',
+    inOneGo: 'Start with the parts you know. Ask an adult about the rest.',
     canWait: 'Finding the perfect words.',
     done: 'Each part is filled in, or has a star to ask about.',
     smaller: { text: 'Open the form or page, and look at the first line.', picture: 'page-facing-up' },

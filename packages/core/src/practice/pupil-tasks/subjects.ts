@@ -9,11 +9,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:highlight\w*|key (?:points|facts|ideas)|main (?:points|ideas)|(?:make|take|taking|making) (?:\w+ )?notes|textbook)\b/,
-    phrases: [
-      'read the article and highlight the key points',
-      'take notes from the textbook',
-      'make notes on the chapter',
-    ],
     start: { text: 'Read the title and any headings in {passage}.', picture: 'open-book' },
     smaller: { text: 'Put the text and a pen in front of you.', picture: 'pen' },
     chunks: [
@@ -32,7 +27,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:old|hard|long|difficult|weird) (?:fashioned )?(?:words|language|english)|(?:read|reading) (?:\w+ ){0,3}(?:poem|shakespeare|macbeth|romeo)|act \d)\b/,
-    phrases: ['read a poem with old words', 'read act 2 of Macbeth', 'the language is hard to understand'],
     start: { text: 'Read or listen to the first four lines. Skip any word you do not know.', picture: 'open-book' },
     smaller: { text: 'Read only the title.', picture: 'open-book' },
     chunks: [
@@ -55,7 +49,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:my log|reading (?:log|record|journal|diary|response))\b/,
-    phrases: ['fill in my reading log', 'read and write in my reading record', 'reading journal entry'],
     start: { text: 'Put your book and your log side by side.', picture: 'books' },
     smaller: { text: 'Open your book.', picture: 'open-book' },
     chunks: [
@@ -74,7 +67,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:choose|pick|find) a (?:new |library |reading )?book|havent (?:picked|chosen) (?:one|a book))\b/,
-    phrases: ['choose a library book', 'pick a new book', 'find a book to read'],
     start: { text: 'Write down one thing you like to read or watch.', picture: 'pencil' },
     smaller: { text: 'Pick up the nearest book.', picture: 'books' },
     chunks: [
@@ -93,7 +85,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:pie charts?)\b/,
-    phrases: ['draw a pie chart', 'pie chart of our results', 'pie charts homework'],
     start: { text: 'Add up all your numbers, and write the total.', picture: 'plus' },
     smaller: { text: 'Put your numbers in front of you.', picture: 'input-numbers' },
     chunks: [
@@ -117,7 +108,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:balanc\w+ (?:\w+ ){0,2}equations?|chemical equations?)\b/,
-    phrases: ['balance the equations', 'balancing chemical equations', 'chemistry equations sheet'],
     start: { text: 'Copy out one equation, and draw a line down from the arrow.', picture: 'pencil' },
     smaller: { text: 'Point to the arrow in one equation.', picture: 'backhand-index-pointing-right' },
     chunks: [
@@ -136,7 +126,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:translat\w+)\b/,
-    phrases: ['translate the sentences into French', 'Spanish translation', 'translate the paragraph'],
     start: { text: 'Cover all but the first sentence.', picture: 'page-facing-up' },
     smaller: { text: 'Point to one word you know.', picture: 'backhand-index-pointing-right' },
     chunks: [
@@ -159,15 +148,14 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:speaking (?:exam|test|assessment|questions|practice)|oral)\b/,
-    phrases: ['French speaking exam', 'practise for my Spanish oral', 'learn my speaking answers'],
-    start: { text: 'Write down one question you could be asked{about}.', picture: 'pencil' },
+    start: { text: 'Pick one question to work on first, and write it down.', picture: 'pencil' },
     smaller: { text: 'Open your notes at one question.', picture: 'notebook' },
     chunks: [
       { text: 'Write or find a short answer[ in {language}].', picture: 'writing-hand', minutes: 6 },
       { text: 'Say it three times, and look at it less each time.', picture: 'speaking-head', minutes: 4 },
       { text: 'Do the same for one more question.', picture: 'repeat-button', minutes: 9 },
     ],
-    inOneGo: 'Practise one answer out loud, three times.',
+    inOneGo: 'Practise your answers out loud, one at a time.',
     canWait: 'The other questions, and a perfect accent.',
     done: 'You have tried two answers{about} with little looking.',
   },
@@ -178,11 +166,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:revision (?:time ?table|plan|schedule)|study (?:plan|schedule)|(?:all|so many) (?:of )?(?:my )?(?:gcses|exams|subjects|finals)|(?:gcses|mocks|finals|exams|midterms) (?:\w+ ){0,3}(?:in (?:\w+ ){1,2}(?:weeks?|days|months?)|next (?:week|month)))\b/,
-    phrases: [
-      'make a revision timetable',
-      'my mocks are in two weeks and I haven’t started',
-      'revise for all my exams',
-    ],
     start: { text: 'Write down the subject of your first exam.', picture: 'pencil' },
     smaller: { text: 'Put a blank page in front of you.', picture: 'page-facing-up' },
     chunks: [
@@ -202,7 +185,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:in order|names of the|parts of the \w+ for|capitals|states(?! of)|periodic table|formulas|formulae|dates|quotes for|(?:learn|memori[sz]e) (?:\w+ ){0,3}quotes|definitions|flags)\b/,
-    phrases: ['learn the state capitals', 'memorise the formulas', 'learn quotes for my exam'],
     start: { text: 'Tick five {items|things} on your list to learn first.', picture: 'check-box-with-check' },
     smaller: { text: 'Put the list in front of you.', picture: 'page-facing-up' },
     chunks: [
@@ -229,7 +211,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:flash ?cards?|revision cards|cue cards)\b/,
-    phrases: ['make flashcards for science', 'revision cards', 'make cue cards for my test'],
     start: { text: 'Put five blank cards next to your notes{about}.', picture: 'card-index' },
     smaller: { text: 'Pick up one blank card.', picture: 'card-index' },
     chunks: [
@@ -248,7 +229,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:time ?line)\b/,
-    phrases: ['make a timeline of the Tudors', 'history timeline', 'put the events on a timeline'],
     start: { text: 'Rule one long line across your page.', picture: 'straight-ruler' },
     smaller: { text: 'Turn your page on its side.', picture: 'page-facing-up' },
     chunks: [
@@ -267,7 +247,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:mind ?map|spider diagram)\b/,
-    phrases: ['make a mind map of the topic', 'a spider diagram', 'mind map for revision'],
     start: { text: 'Write {topic} in the middle of a page, and circle it.', picture: 'hollow-red-circle' },
     smaller: { text: 'Draw one circle.', picture: 'hollow-red-circle' },
     chunks: [
@@ -286,8 +265,7 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:science fair|(?:plan|design|do) (?:an|my own|my) (?:experiment|investigation))\b/,
-    phrases: ['science fair project', 'plan an experiment', 'design my own investigation'],
-    start: { text: 'Write your question{about} at the top of a page.', picture: 'red-question-mark' },
+    start: { text: 'Write one thing you could test, as a question.', picture: 'red-question-mark' },
     smaller: { text: 'Write only the word “Question”.', picture: 'pencil' },
     chunks: [
       { text: 'Write what you think will happen, and why.', picture: 'thought-balloon', minutes: 3 },
@@ -295,7 +273,7 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
       { text: 'List what you need, and the steps. Show an adult before you test.', picture: 'clipboard', minutes: 7 },
       { text: 'Draw a table for your results.', picture: 'bar-chart', minutes: 4 },
     ],
-    inOneGo: 'Write your question, and what you will change and measure.',
+    inOneGo: 'Note what you will change and what you will measure in your test.',
     canWait: 'Running the test, and making the display.',
     done: 'You have a question, a plan and a table that is ready to fill in.',
   },
@@ -306,7 +284,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:make|making|record\w*|edit\w*|my|our) (?:an? )?(?:\w+ )?(?:video(?! game)|podcast|animation|vlog)|film (?:a|my|our)|stop motion)\b/,
-    phrases: ['make a video about recycling', 'record a podcast', 'film our advert'],
     start: { text: 'Write one sentence on what it will tell people{about}.', picture: 'pencil' },
     smaller: { text: 'Put your camera or device in front of you.', picture: 'movie-camera' },
     chunks: [
@@ -330,7 +307,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:survey|questionnaire|interview (?:a|my|some)\w*)\b/,
-    phrases: ['do a survey of my class', 'interview my grandad', 'make a questionnaire'],
     start: { text: 'Write the main thing you want to find out{about}.', picture: 'red-question-mark' },
     smaller: { text: 'Write the name of one person you could ask.', picture: 'pencil' },
     chunks: [
@@ -349,7 +325,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:logo|design (?:a|an|my|the) (?!poster|leaflet|experiment)\w+)\b/,
-    phrases: ['design a logo', 'design a book cover', 'design a new chocolate bar wrapper'],
     start: { text: 'Write three words for what {thing} should be like.', picture: 'pencil' },
     smaller: { text: 'Draw one small box to sketch in.', picture: 'blue-square' },
     chunks: [
@@ -368,7 +343,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:portraits?|draw (?:my|a) face|draw myself)\b/,
-    phrases: ['draw a self portrait', 'paint a portrait', 'portrait in the style of an artist'],
     start: { text: 'Put a mirror or photo where you can see it[, next to a picture by {artist}].', picture: 'mirror' },
     smaller: { text: 'Draw one light oval.', picture: 'pencil' },
     chunks: [
@@ -387,7 +361,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:comic|story ?board|manga)\b/,
-    phrases: ['make a comic strip', 'draw a storyboard', 'comic about the water cycle'],
     start: { text: 'Draw your boxes on the page. Use four if the task does not say.', picture: 'blue-square' },
     smaller: { text: 'Draw one box.', picture: 'blue-square' },
     chunks: [
@@ -406,7 +379,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:sew\w*|stitch\w*|textiles)\b/,
-    phrases: ['sew a cushion', 'finish my textiles project', 'sewing a bag'],
     start: { text: 'Lay out your fabric, thread and pins for {thing}.', picture: 'thread' },
     smaller: { text: 'Put your fabric in front of you.', picture: 'thread' },
     chunks: [
@@ -427,7 +399,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:knit\w*|crochet\w*|bracelets?|loom|beads?|origami)\b/,
-    phrases: ['knit a scarf', 'make friendship bracelets', 'crochet a toy'],
     start: { text: 'Put what you need for {thing} in front of you.', picture: 'yarn' },
     smaller: { text: 'Pick up one thing you will use.', picture: 'yarn' },
     chunks: [
@@ -446,7 +417,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:clay|pottery|ceramics?)\b/,
-    phrases: ['make a clay pot', 'clay model', 'pottery in art'],
     start: { text: 'Roll one piece of clay into a ball.', picture: 'open-hands' },
     smaller: { text: 'Press your thumb into the clay.', picture: 'open-hands' },
     chunks: [
@@ -465,7 +435,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:compos(?:e|ing)|music composition|(?:make|write) (?:a|my own) (?:tune|beat|melody)|garage ?band)\b/,
-    phrases: ['compose a piece of music', 'make a beat', 'my music composition'],
     start: { text: 'Play or tap any four notes or beats.', picture: 'musical-notes' },
     smaller: { text: 'Play one note.', picture: 'musical-notes' },
     chunks: [
@@ -488,7 +457,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:practi[sc]e|practi[sc]ing|rehears\w+) (?:for )?(?:my|our|the) (?:\w+ )?(?:speech|presentation|talk))\b/,
-    phrases: ['practise my presentation', 'rehearse my speech', 'practise my talk for tomorrow'],
     start: { text: 'Read your first line out loud, on your own.', picture: 'speaking-head' },
     smaller: { text: 'Put your notes in front of you.', picture: 'notebook' },
     chunks: [
@@ -507,7 +475,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:practi[sc]e|practi[sc]ing|learn) (?:my |the |for )?(?:\w+ )?(?:dance|reel|jig|haka|routine|gymnastics|kata|karate|dribbling|free throws|shooting|serves?|cartwheels?)|work ?out$|physio)\b/,
-    phrases: ['practise my dance routine', 'practise free throws', 'do my physio exercises'],
     start: { text: 'Clear a safe space, and stand in it.', picture: 'person-standing' },
     smaller: { text: 'Stretch your arms once.', picture: 'person-standing' },
     chunks: [
@@ -530,7 +497,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:work experience|apply\w* (?:for|to)|(?:find|get) a (?:\w+ )?job|volunteer\w*)\b/,
-    phrases: ['apply for work experience', 'apply for a part time job', 'ask about volunteering'],
     start: { text: 'Write down the name of the place where you want to apply.', picture: 'pencil' },
     smaller: { text: 'Open a blank page.', picture: 'page-facing-up' },
     chunks: [
@@ -558,7 +524,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:cv|resume|personal statement)\b/,
-    phrases: ['write my CV', 'personal statement for college', 'make a resume'],
     start: { text: 'Write down one thing you are good at or care about.', picture: 'pencil' },
     smaller: { text: 'Put your name at the top of a page.', picture: 'keyboard' },
     chunks: [
@@ -581,7 +546,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:sketch ?book|art (?:folio|portfolio|journal)|visual diary)\b/,
-    phrases: ['catch up on my art sketchbook', 'pages for my art portfolio'],
     start: { text: 'Open your sketchbook at the next page that needs work.', picture: 'artist-palette' },
     chunks: [
       { text: 'Write what that page is for, lightly, at the top.', picture: 'pencil', minutes: 2 },
@@ -600,7 +564,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:artist (?:research|study|page)|research (?:an|the) artist)\b/,
-    phrases: ['artist research page', 'do an artist study'],
     start: { text: 'Write the artist’s name at the top of a page.', picture: 'pencil' },
     chunks: [
       { text: 'Find two of their works, and note the titles.', picture: 'magnifying-glass-tilted-left', minutes: 5 },
@@ -619,7 +582,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:learn|practi[sc]e|practi[sc]ing) (?:\w+ ){0,2}(?:song|solo|waiata|hymn|singing))\b/,
-    phrases: ['learn my song for choir', 'practise my solo'],
     start: { text: 'Put the words of your song in front of you.', picture: 'musical-score' },
     chunks: [
       { text: 'Listen to it or hum it once, following the words.', picture: 'ear', minutes: 3 },
@@ -642,16 +604,19 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:chapters behind|behind (?:on|in|with) (?:the|my|our) (?:book|novel|reading))\b/,
-    phrases: ['I am chapters behind in our class novel', 'behind with the book'],
     start: { text: 'Open the book at the first chapter you have not read.', picture: 'open-book' },
     chunks: [
-      { text: 'Find a short summary of the chapters you missed, and read it.', picture: 'page-facing-up', minutes: 8 },
-      { text: 'Write one line on what happens in each chapter.', picture: 'memo', minutes: 6 },
-      { text: 'Read or listen to the first of those chapters. Mark where you stop.', picture: 'bookmark', minutes: 15 },
+      {
+        text: 'Read or listen to that chapter. Stop after each page, and say what happened.',
+        picture: 'page-facing-up',
+        minutes: 8,
+      },
+      { text: 'Write one line on what happened in that chapter.', picture: 'memo', minutes: 6 },
+      { text: 'Do the same with the next chapters. Mark where you stop.', picture: 'bookmark', minutes: 15 },
     ],
     inOneGo: 'Read or listen to the next chapter, and note what happens.',
-    canWait: 'Reading the other chapters in full. You can tell your teacher where you are up to.',
-    done: 'You know the main events, and have read more of the book.',
+    canWait: 'Any chapters you do not reach. You can tell your teacher where you are up to.',
+    done: 'You have read more of the book, with a line on each chapter.',
   },
   {
     id: 'task-clocks',
@@ -660,7 +625,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:clocks|telling (?:the )?time)\b/,
-    phrases: ['a sheet of clocks', 'telling the time questions'],
     start: { text: 'Cover all but the first clock.', picture: 'stopwatch' },
     chunks: [
       { text: 'Write 5, 10, 15 and so on round that clock, starting at the 1.', picture: 'pencil', minutes: 2 },
@@ -682,7 +646,6 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:record book|log ?book|(?:practice|fitness|training|activity) log)\b/,
-    phrases: ['fill in my record book', 'my logbook is not up to date'],
     start: { text: 'Open it, and find the last date that you filled in.', picture: 'notebook' },
     chunks: [
       {
@@ -697,5 +660,80 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     inOneGo: 'Fill in the next few entries, in date order.',
     canWait: 'Photos, and making it neat.',
     done: 'More dates are filled in, and each gap has a star.',
+  },
+  {
+    id: 'task-angles',
+    family: 'maths',
+    name: 'my angles',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:protractor|measur\w+ (?:\w+ )?angles)\b/,
+    start: { text: 'Put the middle of a protractor on the corner of the first angle.', picture: 'triangular-ruler' },
+    smaller: { text: 'Put a dot on the corner of the first angle.', picture: 'pencil' },
+    chunks: [
+      { text: 'Turn it so that 0 is on one line of the angle.', picture: 'triangular-ruler', minutes: 1 },
+      { text: 'Count up from that 0 to the other line. Write the number.', picture: 'pencil', minutes: 2 },
+      { text: 'Measure the other angles the same way, one at a time.', picture: 'repeat-button', minutes: 12 },
+    ],
+    inOneGo: 'Measure one angle at a time, counting up from 0.',
+    canWait: 'Any angle you are stuck on. Put a star by it.',
+    done: 'Each angle has a number, or a star to ask about.',
+  },
+  {
+    id: 'task-grammar',
+    family: 'worksheet',
+    name: 'my grammar work',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:grammar|verbs|tenses?|punctuation|spag|conjugat\w+)\b/,
+    start: { text: 'Find one finished example in your book, and copy it out.', picture: 'notebook' },
+    smaller: { text: 'Open your book at the page with the rule.', picture: 'open-book' },
+    chunks: [
+      { text: 'Underline the part of the example that shows the rule.', picture: 'pencil', minutes: 2 },
+      { text: 'Do the first one on your page the same way.', picture: 'writing-hand', minutes: 3 },
+      { text: 'Do the others, one at a time. Check each against the example.', picture: 'repeat-button', minutes: 11 },
+    ],
+    inOneGo: 'Do one at a time, with a finished example next to you.',
+    canWait: 'Any that you are stuck on. Put a star by them.',
+    done: 'Each one has an answer, or a star to ask about.',
+  },
+  {
+    id: 'task-map-skills',
+    family: 'worksheet',
+    name: 'my map work',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:grid ref\w*|contours?|latitude|map skills)\b/,
+    start: { text: 'Find a worked example, and trace it on the map with your finger.', picture: 'world-map' },
+    smaller: {
+      text: 'Put your finger on one place that the question names.',
+      picture: 'backhand-index-pointing-right',
+    },
+    chunks: [
+      { text: 'Find the place for the first question on the map.', picture: 'round-pushpin', minutes: 2 },
+      { text: 'Answer that question the same way as the example.', picture: 'pencil', minutes: 3 },
+      { text: 'Do the other questions, one at a time.', picture: 'repeat-button', minutes: 11 },
+    ],
+    inOneGo: 'Do one map question at a time, next to an example.',
+    canWait: 'Any question you are stuck on. Put a star by it.',
+    done: 'Each question has an answer, or a star to ask about.',
+  },
+  {
+    id: 'task-shapes',
+    family: 'maths',
+    name: 'my shapes',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:symmetry|reflections?|rotations?|enlargements?|transformations|constructions|nets)\b/,
+    start: { text: 'Get a pencil and a ruler. Cover all but the first shape.', picture: 'straight-ruler' },
+    smaller: { text: 'Put a dot on one corner of the first shape.', picture: 'pencil' },
+    chunks: [
+      { text: 'Put a finished example next to it.', picture: 'notebook', minutes: 2 },
+      { text: 'Do the first one the same way, one corner or line at a time.', picture: 'triangular-ruler', minutes: 4 },
+      { text: 'Do the other shapes, one at a time.', picture: 'repeat-button', minutes: 10 },
+    ],
+    inOneGo: 'Do one shape at a time, next to an example.',
+    canWait: 'Any shape you are stuck on. Put a star by it.',
+    done: 'Each shape is done, or has a star to ask about.',
   },
 ];

@@ -19,15 +19,16 @@ export interface Chunk extends Action {
   minutes: number;
 }
 
-/** A kind of task, broken down. Its wording may use the slots that `particularsOf` fills. */
-export interface PupilTask extends Entry {
+/**
+ * A kind of task, broken down. Its id is "task-" and a label of the pupil-tasks sorter.
+ * Its wording may use the slots that `particularsOf` fills.
+ */
+export interface PupilTask extends Omit<Entry, 'phrases'> {
   family: TaskFamily;
   /** What the pupil would call it, to go after "help me with". */
   name: string;
   /** Stands for its whole family, and is used only when no narrower task fits. */
   general?: boolean;
-  /** Its cue also comes up in narrower tasks, so it gives way to them. */
-  broad?: boolean;
   /** Something to see happen in two minutes or less. */
   start: Action;
   /** Less even than the start. Left out where the family's nudges fit. */

@@ -9,7 +9,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:thank ?you (?:letters?|notes?|cards?))\b/,
-    phrases: ['write a thank you letter to my gran', 'thank you cards for my presents', 'a thank you note'],
     start: { text: 'Write “Dear” at the top[ of your letter to {reader}], then their name.', picture: 'envelope' },
     smaller: { text: 'Put some paper and a pen in front of you.', picture: 'pen' },
     chunks: [
@@ -28,11 +27,10 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:e ?mail\w*)\b/,
-    phrases: ['email my teacher', 'send an email about my work', 'reply to an email'],
     start: { text: 'Open a new email and type “Hello” and their name.', picture: 'envelope' },
     smaller: { text: 'Open your email. You do not have to type yet.', picture: 'laptop' },
     chunks: [
-      { text: 'Write one sentence that says what you need{about}.', picture: 'keyboard', minutes: 4 },
+      { text: 'Write who you are, and one sentence that says what you need.', picture: 'keyboard', minutes: 4 },
       { text: 'Add “Thank you”, your name and a short subject line.', picture: 'pencil', minutes: 2 },
       { text: 'Read it once, then send it.', picture: 'envelope', minutes: 2 },
     ],
@@ -47,7 +45,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:haikus?)\b/,
-    phrases: ['write a haiku about spring', 'haiku homework', 'three haikus'],
     start: { text: 'Write five words that {topic} makes you think of.', picture: 'pencil' },
     smaller: { text: 'Draw three short lines to write on.', picture: 'pencil' },
     chunks: [
@@ -70,7 +67,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:acrostic)\b/,
-    phrases: ['write an acrostic poem', 'acrostic for my name', 'an acrostic about winter'],
     start: { text: 'Write your word down the side of a page, one letter on each line.', picture: 'pencil' },
     smaller: { text: 'Write only the first letter.', picture: 'pencil' },
     chunks: [
@@ -89,7 +85,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:newspaper|news (?:report|article|story)|(?:write|writing) (?:an? )?(?:\w+ )?article)\b/,
-    phrases: ['write a newspaper report', 'a news article about the fire', 'write an article for the school paper'],
     start: { text: 'Write “who, what, where, when” down the side of a page.', picture: 'pencil' },
     smaller: { text: 'Write only the word “who”.', picture: 'pencil' },
     chunks: [
@@ -109,7 +104,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:biography|life of|famous (?:person|scientist|artist|woman|man|inventor|explorer))\b/,
-    phrases: ['write a biography of Rosa Parks', 'research a famous scientist', 'the life of an explorer'],
     start: { text: 'Write {personQuoted|the person’s name} at the top of a page.', picture: 'pencil' },
     smaller: { text: 'Put your book or web page in front of you.', picture: 'open-book' },
     chunks: [
@@ -133,7 +127,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:summary|summari[sz]\w+|retell)\b/,
-    phrases: ['summarise the chapter', 'write a summary of the article', 'retell the story'],
     start: { text: 'Put what you are summing up in front of you, and write its title.', picture: 'pencil' },
     smaller: { text: 'Point to its first line.', picture: 'backhand-index-pointing-right' },
     chunks: [
@@ -156,7 +149,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:peel?|petal|race|cer|teel) (?:paragraph|response)s?|analy[st]\w+ paragraph|paragraph (?:\w+ ){0,6}(?:quotes?|evidence|present\w*))\b/,
-    phrases: ['write a PEEL paragraph', 'a paragraph with a quote about the character', 'one paragraph using evidence'],
     start: { text: 'Write your main point{about} in a few rough words.', picture: 'pencil' },
     smaller: { text: 'Underline one key word in the question.', picture: 'pencil' },
     chunks: [
@@ -180,7 +172,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:speech(?! marks))\b/,
-    phrases: ['write a speech for school council', 'my speech about plastic', 'prepare a two minute speech'],
     start: { text: 'Write the one thing you want people to remember{about}.', picture: 'pencil' },
     smaller: { text: 'Write “Hello, everyone” at the top of a page.', picture: 'pencil' },
     chunks: [
@@ -200,7 +191,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:write|writing) (?:\w+ ){0,3}(?:script|play|scene|dialogue)|play ?script)\b/,
-    phrases: ['write a play script', 'write a scene for drama', 'a script for our video'],
     start: { text: 'Write the names of two characters, and where they are.', picture: 'performing-arts' },
     smaller: { text: 'Write one character’s name.', picture: 'pencil' },
     chunks: [
@@ -219,7 +209,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:letter|email) in (?:french|spanish|german|welsh)|words in (?:french|spanish|german|welsh)|(?:paragraph|sentences|writ\w+|letter|postcard|describe) (?:\w+ ){0,7}in (?:french|spanish|german|welsh)|(?:french|spanish|german|welsh) (?:writing|paragraph|essay|sentences))\b/,
-    phrases: ['write a paragraph in French about my family', 'Spanish writing about my town', 'German sentences'],
     start: { text: 'Open your[ {language}] book at a word list[ for {topicOr}].', picture: 'open-book' },
     smaller: { text: 'Put your word list in front of you.', picture: 'notebook' },
     chunks: [
@@ -239,13 +228,8 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:sentences? (?:using|with|for) (?:each|my|the|our|\d+|\w+ (?:words|adverbials|clauses))\w*|words (?:in|into) (?:a )?sentences?)\b/,
-    phrases: [
-      'write sentences using my spelling words',
-      'put each word in a sentence',
-      'five sentences with fronted adverbials',
-    ],
     start: { text: 'Put the words or the example you need next to your page.', picture: 'page-facing-up' },
-    smaller: { text: 'Write the number 1 in the margin.', picture: 'input-numbers' },
+    smaller: { text: 'Point to the one word you will use first.', picture: 'input-numbers' },
     chunks: [
       {
         text: 'Pick one to use first. Say a sentence with it, then write it down.',
@@ -266,7 +250,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:conclusions?(?! and)|last paragraph)\b/,
-    phrases: ['write my conclusion', 'finish the last paragraph of my essay', 'do the conclusion'],
     start: { text: 'Read your question or title again, and underline its key words.', picture: 'open-book' },
     smaller: { text: 'Write only the word “Overall”.', picture: 'pencil' },
     chunks: [
@@ -285,7 +268,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:intro(?:duction)?|thesis(?: statement)?|opening paragraph)\b/,
-    phrases: ['write my introduction', 'a thesis statement', 'the opening paragraph of my essay'],
     start: { text: 'Write your answer to the question in a few rough words.', picture: 'pencil' },
     smaller: { text: 'Underline one key word in the question.', picture: 'pencil' },
     chunks: [
@@ -304,7 +286,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:edit\w*(?! (?:\w+ ){0,2}video)|proof ?read\w*|redraft\w*|final (?:draft|copy)|improve my)\b/,
-    phrases: ['edit my story', 'proofread my work', 'redraft my essay with the feedback'],
     start: { text: 'Put your {work|work} in front of you, with any comments and a coloured pen.', picture: 'pen' },
     smaller: { text: 'Point to one comment or one line.', picture: 'backhand-index-pointing-right' },
     chunks: [
@@ -324,7 +305,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:bibliograph\w+|works cited|citations?|(?<!grid )references|referencing)\b/,
-    phrases: ['do my bibliography', 'add citations', 'list my sources'],
     start: { text: 'Find one book or web page that you used.', picture: 'books' },
     smaller: { text: 'Write “Sources” at the top of a page.', picture: 'pencil' },
     chunks: [
@@ -343,7 +323,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:finish|end|ending|middle|rest|continue|carry on)(?: \w+){0,3} story|story (?:\w+ )?ending)\b/,
-    phrases: ['finish my story', 'write the ending of my story', 'carry on with my story'],
     start: { text: 'Read the last few lines of your story{about}.', picture: 'open-book' },
     smaller: { text: 'Open your story where you stopped.', picture: 'open-book' },
     chunks: [
@@ -362,7 +341,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     name: 'my work',
     udl: '6.2',
     lenses: ['executive function'],
-    phrases: ['carry on with work I have started', 'finish what I began', 'I am half way through'],
     start: { text: 'Put your {work|work} in front of you, and find where you stopped.', picture: 'open-hands' },
     smaller: { text: 'Point to where you stopped.', picture: 'backhand-index-pointing-right' },
     chunks: [
@@ -381,7 +359,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:the|my|an?|self) (?:evaluation|reflection(?! (?:of|in|and|sheet|questions)))|process journal)\b/,
-    phrases: ['write the evaluation for my project', 'my process journal', 'write a reflection on my work'],
     start: { text: 'Write one sentence on what you set out to do.', picture: 'pencil' },
     chunks: [
       { text: 'List what you have done so far, in order.', picture: 'memo', minutes: 4 },
@@ -400,7 +377,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:sorry|apology) (?:letter|note|card)|letter (?:of apology|to say sorry))\b/,
-    phrases: ['write a sorry letter', 'an apology note'],
     start: { text: 'Write “Dear” at the top, then their name.', picture: 'envelope' },
     chunks: [
       { text: 'Write one true sentence about what happened.', picture: 'writing-hand', minutes: 3 },
@@ -418,7 +394,6 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:dbq|document based|source (?:question|analysis|table|essay)s?)\b/,
-    phrases: ['a dbq with seven documents', 'history source analysis'],
     start: { text: 'Read the question, and underline what it asks you to decide.', picture: 'pencil' },
     chunks: [
       {
@@ -433,5 +408,71 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     inOneGo: 'Note who made each source, and its main point.',
     canWait: 'Spelling, and extra facts from outside the sources.',
     done: 'You have an answer, and paragraphs that use the sources as proof.',
+  },
+  {
+    id: 'task-claim',
+    family: 'writing',
+    name: 'my paragraph',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:cer|claim evidence)\b/,
+    start: {
+      text: 'Put your results next to you, and circle two that answer the question.',
+      picture: 'hollow-red-circle',
+    },
+    smaller: { text: 'Point to one number in your results.', picture: 'backhand-index-pointing-right' },
+    chunks: [
+      { text: 'Write your claim: one sentence that answers the question.', picture: 'writing-hand', minutes: 3 },
+      { text: 'Write your evidence: the results you circled, with their units.', picture: 'bar-chart', minutes: 4 },
+      {
+        text: 'Write your reasoning: the science idea that explains those results.',
+        picture: 'light-bulb',
+        minutes: 5,
+      },
+    ],
+    inOneGo: 'Write your answer, two results that show it, and the science behind it.',
+    canWait: 'Spelling, and making it sound formal.',
+    done: 'Your paragraph has a claim, evidence and reasoning.',
+  },
+  {
+    id: 'task-debate',
+    family: 'writing',
+    name: 'my debate points',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:debat\w+ (?!on|about)|my debate|rebuttals?)\b/,
+    start: { text: 'Write the question, and the side you are on.', picture: 'pencil' },
+    smaller: { text: 'Write “for” or “against”.', picture: 'pencil' },
+    chunks: [
+      { text: 'List three reasons for your side.', picture: 'memo', minutes: 4 },
+      { text: 'Find one fact or example for each reason.', picture: 'magnifying-glass-tilted-left', minutes: 8 },
+      { text: 'Write one thing the other side may say, and your answer.', picture: 'balance-scale', minutes: 4 },
+      { text: 'Say or read your points through once.', picture: 'speaking-head', minutes: 3 },
+    ],
+    inOneGo: 'List three reasons for your side, each with an example.',
+    canWait: 'Learning it by heart.',
+    done: 'You have three reasons with examples, and one answer for the other side.',
+  },
+  {
+    id: 'task-tribute',
+    family: 'writing',
+    name: 'what I want to say',
+    udl: '6.2',
+    lenses: ['executive function'],
+    cue: /\b(?:funeral|eulogy|memorial|tangi)\b/,
+    start: { text: 'Ask someone you trust to sit near you, if you would like that.', picture: 'busts-in-silhouette' },
+    smaller: { text: 'Write only their name.', picture: 'pencil' },
+    chunks: [
+      { text: 'Note one thing that you did together, or that they taught you.', picture: 'memo', minutes: 3 },
+      {
+        text: 'Write two or three sentences about it. You can stop if you feel sad.',
+        picture: 'writing-hand',
+        minutes: 7,
+      },
+      { text: 'End with one thing you want to thank them for.', picture: 'red-heart', minutes: 3 },
+    ],
+    inOneGo: 'Write about one memory. You can stop at any time.',
+    canWait: 'Deciding who reads it. Someone else can read it for you on the day.',
+    done: 'You have one memory and one thank-you. Short is enough.',
   },
 ];

@@ -1,25 +1,23 @@
-// Sorts the clauses of what a pupil typed: jobs to do, parts already done, feelings and remarks.
+// Splits what a pupil typed into thoughts, and tells them apart by their grammar.
 import nlp from 'compromise';
-import { respellTask } from '.';
-import { clausesOf, type Clause } from '../pupil-words/clauses';
+import { clausesOf } from '../pupil-words/clauses';
 import { startsWithVerb } from '../pupil-words/verbs';
-import { findHoldUp } from './hold-ups';
+import { respellTask } from './respell';
 
 export type ThoughtKind =
   /** Starts with a verb, so it reads as a step as it stands. */
   | 'instruction'
   /** Names a thing, which may be a job: "maths homework". */
   | 'name'
-  /** Happens at its own time: "dentist at 4". */
-  | 'event'
-  | 'done'
   /** Says what the work must be like: "use five quotes". */
   | 'rule'
-  | 'feeling'
   /** Says something about a task without being one: "it is so boring". */
   | 'remark';
 
 export interface Thought {
+  /** The whole clause. */
+  said: string;
+  /** The same, less words such as "I have to". */
   words: string;
   kind: ThoughtKind;
   /** 0 is needed soon, 1 has no date, and 2 is for later. */
@@ -39,18 +37,12 @@ const SOON = /\b(?:today|tonight|tomorrow|now|next lesson|overdue|late|urgent|ye
 const DUE = /^(?:it’s |it is |that’s |which is )?due\b/i;
 const LATER = /\b(?:next (?:week|month|term)|weekend|weeks|(?:in|after) the holidays?|no rush)\b/;
 const A_WISH = /\bwant to (?:play|watch|go on|sleep)\b/i;
-const FEELING =
-  /\b(?:worried|worry|worrying|scared|nervous|anxious|stressed|stressing|freaking out|panic\w*|upset|sad|crying|angry|prob(?:ably)? (?:mad|cross|annoyed)|raging|fuming|go mad|better than me|(?:mad|cross|annoyed) (?:at|with)|fell out|argu(?:ed|ing)|ignoring me|(?:not|isnt|wont) talk\w* to me|cry|overwhelmed|lonely|(?:cant stop|keep) thinking|i (?:think i )?failed|(?:feel|im|i am) (?:so )?(?:stupid|dumb|useless)|hates? me|(?:is|was) (?:\w+ )?(?:ill|sick|poorly|in hospital)|died)\b/;
-const DONE =
-  /^(?:i |we )?(?:(?:ive|weve|have|already|only|just) )+(?:did|done|finished|wrote|written|made|drawn|drew|collected|started|planned)\b|^(?:i (?:did|done|finished|wrote|started|made)|done) (?:the|my|half|some)\b|^i(?:ve got| have| got) (?:the|my) (?:results|data|plan|research)$|\b(?:is|are) (?:already )?(?:done|finished)\b/;
 const REMARK =
   /^(?:(?:it|its|this|that|thats|they|there|theres|i|im|ive|we|s?hes?|theyre|what|how|where|why|idk|not|no|every(?:thing|one)s?)\b|due\b|help(?: me)?$|please\b|too\b|so\b|(?:ok|okay|um+|well)$)|\b(?:is|are|was|prob(?:ably)?|going to be|dont know|cant|doesnt|keeps|got out|went|ate|dont (?:get|want|understand)|hate|boring|stuck|havent started)\b/;
-const EVENT =
-  /\b(?:practice|tutor|training|club|lesson|class|match|game|party|dentist|doctors?|appointment|rehearsal|scouts|cubs|brownies|guides|swimming|football|soccer|dance|karate|gymnastics|shift|work|job|tea|dinner|birthday|bus|sleepover|trip)\b.*\b(?:at \d\d?(?: \d)?|\d ?pm|tonight|tomorrow|later|after school|\w+day)\w*$|^(?:\w+ )?(?:training|club|party|dentist|appointment|rehearsal|scouts|cubs|brownies)$|^(?:football|soccer|basketball|netball|swim|swimming|dance|hockey|rugby)(?: practice)?$|\b(?:closes?|ends?) (?:on )?\w+day$/;
 const RULE =
   /^(?:(?:you |it )?(?:must |should |has to |needs to )?(?:use|include)\b|put (?:\d+|some|lots of) \w+ in$|it (?:has to|must|should|needs to) be\b|(?:don’t (?!know|get|want|like|understand|have|think|\w+ me\b)\w+|get (?:\w+ )?\d+(?=%| on|$)|make sure|remember to|don’t forget|at least|no more than)\b)/i;
-const NOT_AN_EVENT = /\b(?:homework|kit|bag|due|test|for|essay|project)\b/;
 
+const DONE_TO_SOMEONE = /^(?:blow |re-?)?(?!hate|love|like|miss|for|with|about|and|not)[a-z]{3,8} (?:her|him)$/;
 const ANOTHER_PIECE =
   /^(?:an?|my) (?:\w+ )?(?:poster|essay|report|story|poem|presentation|PowerPoint|leaflet|model|letter|worksheet|test|quiz)\b|^my (?:\w+ ){0,2}(?:spellings|tables?|scales|vocab|reading|lines)(?<!my table)(?:$| for )/i;
 
@@ -79,12 +71,8 @@ function splitAtAnd(piece: string, everyAnd: boolean): string[] {
 
 function kindOf(words: string, plain: string): ThoughtKind {
   if (RULE.test(words)) return 'rule';
-  if (startsWithVerb(words) && !/^help(?: me)?$/i.test(words)) return 'instruction';
-  if (FEELING.test(plain.split(/\babout\b/)[0]!)) return 'feeling';
-  // Finishing the book is no part of writing about it, and a title is hardly a start.
-  if (DONE.test(plain) && !/\bthe (?:book|film|movie|title|date)$|\bone (?:word|line|sentence)\b/.test(plain))
-    return 'done';
-  if (EVENT.test(plain) && !NOT_AN_EVENT.test(plain)) return 'event';
+  if ((startsWithVerb(words) || DONE_TO_SOMEONE.test(words)) && !/^help(?: me)?$|^have (?:the|all|\d)/i.test(words))
+    return 'instruction';
   return REMARK.test(plain.replace(/ (?:(?:is|was) due|words are)\b.*/, '')) ? 'remark' : 'name';
 }
 
@@ -93,7 +81,12 @@ const NOT_YET = /^(?:(?:I )?(?:still )?haven’t|(nothing)) (?!got|get|had|have)
 /** "Haven't fed the fish" is the job "feed the fish". */
 function asAnOrder(words: string): string {
   const [, nothing, verb, rest = ''] = NOT_YET.exec(words) ?? [];
-  if (!verb || findHoldUp(words) || (!nothing && /^(?: (?:it|yet|any\w*|much)\b|$)/.test(rest))) return words;
+  if (
+    !verb ||
+    /^(?:start|pick|chose|decid|eat)/.test(verb) ||
+    (!nothing && /^(?: (?:it|yet|any\w*|much)\b|$)/.test(rest))
+  )
+    return words;
   const word = nlp(verb);
   word.tag('Verb');
   const order = `${word.verbs().toInfinitive().text()}${nothing ? ' it all' : ''}${rest}`;
@@ -110,6 +103,7 @@ export function readThought(piece: string): Thought {
   const words = asAnOrder(bare);
   const plain = respellTask(words);
   return {
+    said: piece,
     words,
     kind: kindOf(words, plain),
     urgency: SOON.test(plain) ? 0 : LATER.test(plain) || A_WISH.test(piece) ? 2 : 1,
@@ -127,12 +121,15 @@ function withDueDates(thoughts: Thought[]): Thought[] {
 }
 
 /** A comma inside one instruction only lists things: "label the root, stem and leaf". */
-function withListsRejoined(clauses: Clause[], isList: boolean): string[] {
+function withListsRejoined(text: string, isList: boolean): string[] {
   const pieces: string[] = [];
-  for (const { words, link } of clauses) {
+  for (const { words, link } of clausesOf(text)) {
     const previous = pieces[pieces.length - 1];
     const goesOn = !isList && link === ',' && previous && ['instruction', 'rule'].includes(readThought(previous).kind);
     if (goesOn && readThought(words).kind === 'name') pieces[pieces.length - 1] = `${previous}, ${words}`;
+    // In "list the cures they tried", the last words say which cures.
+    else if (previous && /^they /.test(words) && text.includes(`${previous} ${words}`) && startsWithVerb(previous))
+      pieces[pieces.length - 1] = `${previous} ${words}`;
     else pieces.push(words);
   }
   return pieces;
@@ -148,12 +145,16 @@ const BEFORE_A_CHORE =
 /** A list typed in one breath: "science project English reading". */
 const withCommas = (list: string) => list.replace(OVERLOAD, '').replace(AFTER_A_JOB, ', ');
 
+/** "Wash her dry her brush her". */
+const AFTER_A_PRONOUN =
+  /(?<=\b[a-z]{3,12} (her|him|it|them)) (?=(?!and|then|to|with|for|in|on|so|but|or)(?:[a-z]{3,8} ){1,2}\1\b)/g;
+
 const LIKE_A_STEP = /^\w+ (?:(?:out|up|off|down) )?(?:an?|my|the) /i;
 
 /** `text` is tidied. In a list, every "and" may part two jobs. */
 export function readThoughts(text: string, isList: boolean): Thought[] {
   const pieces = withListsRejoined(
-    clausesOf((isList ? withCommas(text) : text).replace(BEFORE_A_CHORE, ', ')),
+    (isList ? withCommas(text) : text).replace(BEFORE_A_CHORE, ', ').replace(AFTER_A_PRONOUN, ' then '),
     isList,
   ).flatMap((words) => splitAtAnd(words, isList));
   const thoughts = pieces.map(readThought).filter(({ words }) => words !== '');

@@ -9,7 +9,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:write|writing|sentences?|paragraphs?|english|literacy)\b/,
-    phrases: ['do my writing', 'write some sentences', 'finish my English work'],
     start: { text: 'Write {ideas} key words on scrap paper[ for {onTopic}].', picture: 'pencil' },
     chunks: [
       { text: 'Number your words in the order you want to use them.', picture: 'input-numbers', minutes: 2 },
@@ -32,11 +31,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:story|stories|narrative|fairy tale|myth|creative writing)\b/,
-    phrases: [
-      'write a story about a dragon',
-      'creative writing',
-      'make up an adventure with a beginning, middle and end',
-    ],
     start: { text: 'Write or draw one character for your story{about}.', picture: 'pencil' },
     chunks: [
       {
@@ -60,13 +54,8 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:essays?|[4-7] paragraphs|\d{3,4} words(?! in (?:french|spanish|german|welsh))|extended (?:answer|writing|response)|\d\d mark(?:er)?|\d page paper|(?:research|history|english) paper)\b/,
-    phrases: [
-      'write an essay on the causes of the war',
-      'English essay about how a character changes',
-      'a long answer with paragraphs and quotes',
-    ],
     start: {
-      text: 'Write the essay question or title at the top of a page.[ Yours is {setQuestion}.]',
+      text: 'Write the essay question or title at the top of a page.',
       picture: 'pencil',
     },
     chunks: [
@@ -96,7 +85,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:persua\w+|argument|debate|convince|advert|for and against)\b/,
-    phrases: ['write a persuasive piece about school uniform', 'get ready for a debate', 'argue for or against'],
     start: { text: 'Write “I think” and finish the sentence with your view{about}.', picture: 'pencil' },
     chunks: [
       { text: 'List three reasons for your view.', picture: 'memo', minutes: 4 },
@@ -116,7 +104,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:(?:a|my|the|formal) letter|letter (?:to|home)|postcard)\b/,
-    phrases: ['write a letter to the head teacher', 'a letter to my pen pal', 'write a postcard'],
     start: { text: 'Write “Dear” at the top[ of your letter to {reader}], then their name.', picture: 'envelope' },
     chunks: [
       { text: 'Write one sentence that says why you are writing.', picture: 'pencil', minutes: 3 },
@@ -127,7 +114,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     canWait: 'Spelling, and making it look neat.',
     done: 'It says who it is for, why you wrote, and who it is from.',
     smaller: { text: 'Put a piece of paper in front of you.', picture: 'page-facing-up' },
-    broad: true,
   },
   {
     id: 'task-poem',
@@ -136,7 +122,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:(?:write|writing|make|do) (?:\w+ ){0,3}(?:poem|poetry|rap|song)|limerick|^(?:a |my )?poem(?= about|$))\b/,
-    phrases: ['write a poem about autumn', 'make up a rhyme', 'poetry writing'],
     start: { text: 'Write five words that {topic} makes you think of.', picture: 'pencil' },
     chunks: [
       { text: 'Circle the three words you like best.', picture: 'hollow-red-circle', minutes: 2 },
@@ -147,7 +132,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     canWait: 'The title and a neat copy.',
     done: 'You have three or more lines, in an order you like.',
     smaller: { text: 'Write one word you like the sound of.', picture: 'pencil' },
-    broad: true,
   },
   {
     id: 'task-diary',
@@ -156,7 +140,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:(?:about )?a time (?:when )?(?:i|you)|memoir|(?:college|personal) essay|my (?:best|worst|favourite) (?:day|memory)|about (?:my|our) (?:weekend|holidays?|summer|half term)(?! in (?:french|spanish|german))|personal narrative|diary(?! (?:\w+ ){0,2}(?:as (?!well|much|soon|homework)|like im))|recount|journal|what i did)\b/,
-    phrases: ['write a diary entry', 'a recount of our trip', 'write about my weekend'],
     start: { text: 'Write or draw the first thing that happened.', picture: 'pencil' },
     chunks: [
       { text: 'List what else you remember{about}, in order.', picture: 'memo', minutes: 3 },
@@ -179,7 +162,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:reports?|fact ?file|information (?:text|page)|leaflet|brochure|non chronological)\b/,
-    phrases: ['write a report on volcanoes', 'a fact file about an animal', 'an information leaflet'],
     start: { text: 'Write one fact you know about {topic}, or one question.', picture: 'pencil' },
     chunks: [
       { text: 'Write down three headings for your facts{about}.', picture: 'label', minutes: 3 },
@@ -190,7 +172,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     canWait: 'Pictures, colours and the title.',
     done: 'Your {work|writing}{about} has three headings, with facts under each.',
     smaller: { text: 'Write only the title.', picture: 'pencil' },
-    broad: true,
   },
   {
     id: 'task-describe',
@@ -199,7 +180,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:describe (?:\w+ ){1,8}senses|description|descriptive|describe (?:a|the|your|my) (?:\w+ )?(?:setting|character|place|picture|scene|monster))\b/,
-    phrases: ['describe a setting', 'write a character description', 'descriptive writing about a picture'],
     start: {
       text: 'Write three things you would see, if you looked at {described|what you are describing}.',
       picture: 'eyes',
@@ -221,7 +201,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:(?:book|film|movie) (?:review|report)|review of)\b/,
-    phrases: ['write a book review', 'a film review', 'book report'],
     start: { text: 'Write {topicOr|the title of what you read or watched} at the top of a page.', picture: 'pencil' },
     chunks: [
       { text: 'Note who it is about, and three main things that happen.', picture: 'memo', minutes: 4 },
@@ -240,7 +219,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:write ?up|lab(?: report)?|experiment|practical|investigation)\b/,
-    phrases: ['write up the science experiment', 'lab report with method and results', 'finish my practical'],
     start: { text: 'Write four headings: Question, Method, Results, Conclusion.', picture: 'test-tube' },
     chunks: [
       {
@@ -264,7 +242,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function', 'literacy'],
     cue: /\b(?:handwriting|copy (?:out|up|from|the)|neat copy|copying)\b/,
-    phrases: ['copy from the board', 'handwriting practice', 'write it up in neat'],
     start: { text: 'Copy only the first three words.', picture: 'pencil' },
     chunks: [
       { text: 'Finish that line, two or three words at a time.', picture: 'pencil', minutes: 4 },
@@ -283,7 +260,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:persua\w+ letter|letter (?:\w+ ){0,7}(?:persua\w+|convinc\w+|complain\w*|why \w+ should))\b/,
-    phrases: ['a persuasive letter', 'letter to persuade the head teacher', 'letter to convince the council'],
     start: { text: 'Write “Dear” at the top[ of your letter to {reader}], then their name.', picture: 'envelope' },
     chunks: [
       { text: 'Write one sentence that says what you want them to do.', picture: 'writing-hand', minutes: 3 },
@@ -303,7 +279,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:from (?:\w+ ){1,3}(?:point of view|perspective|pov)|from the (?:point of view|perspective)|(?:diary|letter|write|writing) (?:\w+ ){0,2}(?:as (?!well|much|soon|homework)\w+|like (?:im|i am|i was|were|youre)|in role|point of view)|pretend\w* (?:to be|im|i am|youre)|imagine (?:you|i))\b/,
-    phrases: ['a diary entry as a Roman soldier', 'write in role as a character', 'pretend you are an explorer'],
     start: { text: 'Write one sentence about who you are in this role. Start with “I am”.', picture: 'writing-hand' },
     chunks: [
       { text: 'List three things that you might see or do in one day, as that person.', picture: 'memo', minutes: 4 },
@@ -322,7 +297,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:(?:write|writing|^) ?(?:some |a set of )?instructions|how to guide)\b/,
-    phrases: ['write instructions for making a kite', 'a how to guide', 'instructions for a game'],
     start: { text: 'Write a title that starts with “How to”[, for {howTo}].', picture: 'writing-hand' },
     chunks: [
       { text: 'List the things that someone will need.', picture: 'clipboard', minutes: 3 },
@@ -341,7 +315,6 @@ export const WRITING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:compar(?:e|ing|ison)(?! (?:\w+ )?(?:fractions|numbers|decimals))|similarities)\b/,
-    phrases: ['compare two texts', 'similarities and differences', 'comparing two characters'],
     start: { text: 'Draw two columns. Write “Same” and “Different” at the top.', picture: 'memo' },
     chunks: [
       { text: 'Put two points[ about {compared}] in each column.', picture: 'memo', minutes: 5 },

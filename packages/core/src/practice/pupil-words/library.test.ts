@@ -4,6 +4,7 @@ import { isEasyToRead, readingGrade } from '../../safety/reading';
 import { DAY_ACTIVITIES } from '../energy/activities';
 import { NEEDS } from '../nudges/needs';
 import { NUDGES } from '../nudges/nudges';
+import { SNAGS } from '../nudges/snags';
 import { WORRIES } from '../nudges/worries';
 import { SITUATIONS } from '../pupil-situations';
 import { PUPIL_TASKS } from '../pupil-tasks';
@@ -25,8 +26,11 @@ describe.each(
       canWait,
       done,
     ]),
-    'hold-ups': HOLD_UPS.map(({ step, tip }) => step?.text ?? tip),
-    nudges: [...NUDGES, ...NEEDS, ...WORRIES].flatMap(({ tiny, smaller }) => [tiny?.text ?? '', smaller.text]),
+    'hold-ups': Object.values(HOLD_UPS).map(({ step, tip }) => step?.text ?? tip),
+    nudges: [...NUDGES, ...NEEDS, ...Object.values({ ...WORRIES, ...SNAGS })].flatMap(({ tiny, smaller }) => [
+      tiny?.text ?? '',
+      smaller.text,
+    ]),
     situations: SITUATIONS.flatMap(({ why, options, silent, words, who }) => [why, ...options, silent, words, who]),
     sayings: SAYINGS.flatMap(({ meaning, action, ask }) => [meaning, action, ask]),
     energy: DAY_ACTIVITIES.flatMap(({ lighter, recharge }) => [lighter, recharge]),

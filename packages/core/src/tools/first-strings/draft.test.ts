@@ -5,7 +5,7 @@ import { wordsOf } from '../../text/words';
 import { firstStrings } from './form';
 
 const reasons = optionsOf(firstStrings, 'reason');
-const tasks = ['', 'a long story about the last dragon in the north', ...PUPIL_TASKS.map((task) => task.phrases[0])];
+const tasks = ['', 'a long story about the last dragon in the north', ...PUPIL_TASKS.map((task) => task.name)];
 
 test.each(reasons)('%s stays within 60 words, with no pressure, for every kind of task', async (reason) => {
   for (const task of tasks) {
@@ -81,10 +81,27 @@ test('a chip is never taken for the place or topic of its own task', async () =>
 
 test('a named snag gets its own first move', async () => {
   const { texts } = await resultOf(firstStrings, { reason: "can't start", task: 'my poem i have too many ideas' });
-  expect(texts[0]).toMatch(/two of your ideas/);
+  expect(texts[0]).toMatch(/two of your choices/);
 });
 
 test('someone else’s crying is not taken for the pupil’s', async () => {
   const { all } = await resultOf(firstStrings, { reason: 'tired', task: 'maths, the baby was crying all night' });
   expect(all).not.toMatch(/I am upset/);
+});
+
+test('a name that may not read on from our words goes after a colon', async () => {
+  const { texts } = await resultOf(firstStrings, { reason: 'too big', task: 'mood board for textiles' });
+  expect(texts[2]).toContain('help with this: mood board for textiles.');
+});
+
+test('signs of illness come before the work, and a visit to the toilet that is over does not', async () => {
+  const tiny = async (task) => (await resultOf(firstStrings, { reason: 'tired', task })).texts[0];
+  expect(await tiny('my essay but i feel really faint')).toMatch(/tell an adult/);
+  expect(await tiny('my essay, i just came back from the toilet')).not.toMatch(/toilet/);
+});
+
+test('a demand for eye contact is declined, with words to say so', async () => {
+  const { all, notes } = await resultOf(firstStrings, { reason: 'worried', task: 'i have to do eye contact' });
+  expect(notes).toMatch(/do not have to make eye contact/);
+  expect(all).toMatch(/look away/);
 });

@@ -1,41 +1,54 @@
 import type { Drafter } from '../../compose/plan';
-import { findNeed, findSnag, findUpset, findWorry } from '../../practice/nudges';
-import { CHORES, findTask, taskById } from '../../practice/pupil-tasks';
+import { findNeed, findUpset, findWorry } from '../../practice/nudges';
+import { SNAGS } from '../../practice/nudges/snags';
+import { CHORES, taskById } from '../../practice/pupil-tasks';
+import { declinedNotes, isDeclined } from '../../practice/pupil-tasks/declined';
+import { findTask } from '../../practice/pupil-tasks/find';
 import { particularsOf } from '../../practice/pupil-tasks/particulars';
+import { sortThoughts, workWordsIn, type Sense } from '../../practice/pupil-tasks/remarks';
+import { readThoughts } from '../../practice/pupil-tasks/thoughts';
 import { asksToHaveItDone, taskWords, withoutSelfDescription } from '../../practice/pupil-words/asides';
-import { asYours } from '../../practice/pupil-words/pronouns';
 import { asSpeech, withParticulars } from '../../practice/pupil-words/slots';
 import { tidy } from '../../practice/pupil-words/tidy';
+import { workIn } from '../../practice/pupil-words/work-name';
 import { capitalise, wordsOf } from '../../text/words';
 import { HEADINGS, type firstStrings } from './form';
-import { fearIn, nameFor, trueName } from './name';
+import { fearIn, inASentence, nameFor, trueName } from './name';
 import { smallStart } from './small-start';
 
-const NO_HOMEWORK = 'This tool does not do the work for you. It helps you start.';
-const NO_BLAME = 'Being stuck is not your fault. You do not need a punishment.';
-const BLAMES_SELF = /\b(?:I’m|I am|being|me) (?:\w+ )?lazy\b|\bpunish me\b|\bme a punishment\b/i;
+/** These get in the way of any job, and of a tired pupil too. */
+const IN_THE_ROOM: readonly Sense[] = ['sore-hand', 'texture', 'too-hot', 'noise', 'cant-keep-up', 'lost', 'screen'];
 /** Of the 60 words that a stuck pupil is asked to read, the headings and the label take the rest. */
 const MOST_WORDS = 45;
 
 export const draft: Drafter<typeof firstStrings> = async ({ reason, task: written }, kit) => {
   const told = tidy(withoutSelfDescription(written.trim()));
-  const words = taskWords(told);
-  const task = (await findTask(kit, words)) ?? taskById('task-any');
+  const thoughts = await sortThoughts(kit, readThoughts(told, false));
+  const words = thoughts.every(isDeclined) ? (workIn(told) ?? '') : taskWords(told);
+  const named = thoughts.find(
+    (each, at) => each.kind !== 'remark' && (at === 0 ? !isDeclined(each) : each.sense === 'job'),
+  );
+  const task =
+    (await findTask(kit, taskWords(workWordsIn(told, thoughts)) || words, 'any', named?.words)) ?? taskById('task-any');
   const need = findNeed(told) ?? findUpset(told);
-  const ownName = nameFor(words, reason);
-  const worry = reason === 'worried' ? findWorry(told) : undefined;
-  const snag = reason === 'tired' || CHORES.includes(task.family) ? undefined : findSnag(told);
-  const { tiny, smaller, ask } = need ?? worry ?? snag ?? smallStart(reason, task, ownName);
+  const ownName = nameFor(words, named, reason);
+  const worry = reason === 'worried' ? await findWorry(kit, told) : undefined;
+  const isPhysical = reason === 'tired' || CHORES.includes(task.family);
+  const [snag] = thoughts.flatMap(
+    ({ sense }) => (sense && (!isPhysical || IN_THE_ROOM.includes(sense)) && SNAGS[sense]) || [],
+  );
+  const { tiny, smaller, ask } =
+    need ??
+    (thoughts.some(({ sense }) => sense === 'masking') ? SNAGS.masking : worry) ??
+    snag ??
+    smallStart(reason, task, ownName);
 
   const fear = reason === 'worried' ? fearIn(words) : undefined;
-  const name = ownName ?? (worry ? undefined : trueName(task, words));
-  const test = /\b(?:(?!my|the|an?\b)\w+ )?(?:test|exams?|quiz|SATs|mocks)\b/i.exec(words)?.[0];
-  const idea = ownName && asYours(ownName.replace(/^what (.+) (?:is|are|means?)$/, '$1'));
+  const name = ownName ? inASentence(ownName) : worry ? undefined : trueName(task, words);
   const particulars = particularsOf(words);
   // The pupil's own words give way, a few at a time, until the whole is short enough.
   const texts = [
-    { ...particulars, name, yourName: ownName && asYours(ownName), idea, test },
-    { ...particularsOf(''), name, idea },
+    { ...particulars, name },
     { ...particularsOf(''), name },
     { ...particularsOf(''), name: trueName(task, words) },
     { ...particularsOf(''), name: 'this' },
@@ -49,7 +62,7 @@ export const draft: Drafter<typeof firstStrings> = async ({ reason, task: writte
 
   return {
     title: need ? 'First, what I need' : capitalise(ownName ?? 'one small start'),
-    notes: asksToHaveItDone(told) ? [NO_HOMEWORK] : BLAMES_SELF.test(told) ? [NO_BLAME] : [],
+    notes: declinedNotes([...thoughts, { sense: asksToHaveItDone(told) ? 'to-tool' : undefined }]),
     sections: [
       { heading: HEADINGS.tiny, shape: 'steps', slots: [{ ...tiny, text: texts[0]!, fixed: true }] },
       { heading: HEADINGS.smaller, shape: 'list', slots: [{ ...smaller, text: texts[1]!, fixed: true }] },

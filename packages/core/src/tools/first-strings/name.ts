@@ -1,8 +1,9 @@
 // What to call the task in the words for asking for help.
 import type { StuckReason } from '../../practice/nudges/nudge';
-import { respellTask } from '../../practice/pupil-tasks';
+import { respellTask } from '../../practice/pupil-tasks/respell';
 import type { PupilTask } from '../../practice/pupil-tasks/task';
-import { readThoughts } from '../../practice/pupil-tasks/thoughts';
+import type { Thought } from '../../practice/pupil-tasks/thoughts';
+import { taskWords } from '../../practice/pupil-words/asides';
 import { clausesOf } from '../../practice/pupil-words/clauses';
 import { isSpelt } from '../../practice/pupil-words/tidy';
 import { nameOfWork, workIn } from '../../practice/pupil-words/work-name';
@@ -10,22 +11,33 @@ import { contentStems, uncapitalise, wordsOf } from '../../text/words';
 
 const A_PUZZLE = /^(?:what|how|why|when|where) (?!is\b|are\b|do\b|does\b|did\b)[\w’ ]+$/i;
 const NOT_GETTING = /^(?:I )?(?:don’t (?:get|understand|know)|can’t (?:do|start)|(?:I’m )?stuck (?:on|with)) /i;
+/** A sum is no name, and a script with a swear word would get the pupil into trouble. */
+const NOT_TO_SAY = /=|\b(?:shit|fuck|crap|bloody|damn|piss|stupid|dumb)/i;
 const LONGEST_PUZZLE = 8;
 
 /** The pupil's own name for it, from their tidied words. */
-export function nameFor(told: string, reason: StuckReason): string | undefined {
+export function nameFor(told: string, named: Thought | undefined, reason: StuckReason): string | undefined {
   const words = told.replace(NOT_GETTING, '');
+  if (NOT_TO_SAY.test(words)) return undefined;
   if (reason === "don't get it" && A_PUZZLE.test(words) && wordsOf(words).length <= LONGEST_PUZZLE)
     return uncapitalise(words);
-  const named = readThoughts(words, false).find(({ kind }) => ['instruction', 'name', 'event'].includes(kind));
   const work = workIn(words);
   return (
     nameOfWork(
-      named?.words.replace(/ (?:(?:is )?due|when|where|(?:by|for|on) \w+day|(?:by |for )?tomorrow)\b.*/, '') ?? '',
+      taskWords(named?.words ?? words).replace(
+        / (?:(?:is )?due|when|where|what if|that’s|(?:by|for|on) \w+day|(?:by |for )?tomorrow)\b.*/,
+        '',
+      ),
     ) ??
     (work && `my ${work}`)
   );
 }
+
+const READS_ON =
+  /^(?:(?:my|the|an?|this|our|what|how|why) |\w+ing\b(?! (?:test|book|log|sheet|paper|practice|gala|lesson))|\d+ (?:\w+ )?\w+s\b|(?:\w+ )?\w+s$|\w+$)/i;
+
+/** A name that may need "the" or "my" goes after a colon, where any words read properly. */
+export const inASentence = (name: string): string => (READS_ON.test(name) ? name : `this: ${name}`);
 
 /** A script must be true, so a narrow name such as "my algebra" is used only if the pupil used it. */
 export function trueName({ name, general }: PupilTask, told: string): string {

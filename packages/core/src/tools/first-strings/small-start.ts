@@ -2,20 +2,18 @@
 import type { Concept } from '../../practice/glossary/concept';
 import { lookUp } from '../../practice/glossary/look-up';
 import { nudgeFor } from '../../practice/nudges';
-import type { Need, StuckReason } from '../../practice/nudges/nudge';
+import type { Start, StuckReason } from '../../practice/nudges/nudge';
 import { isVague } from '../../practice/pupil-tasks';
 import type { PupilTask, TaskFamily } from '../../practice/pupil-tasks/task';
 import type { Action } from '../../practice/pupil-words/action';
 import { uncapitalise, wordsOf } from '../../text/words';
 
-type Start = Pick<Need, 'tiny' | 'smaller' | 'ask'>;
-
 const ASKS: Record<StuckReason, string> = {
   "can't start": 'It is hard to start {name}. Can you help me with the first step?',
-  "don't get it": 'I do not understand {name}. Can you go through it with me?',
+  "don't get it": 'I do not understand {name}. Can you show me an example?',
   'too big': 'I need help with {name}. It feels too big. What comes first?',
   worried: 'I am worried about {name}. Can you stay while I start?',
-  tired: 'I am tired. Can I have a short rest before {name}?',
+  tired: 'I am too tired for {name}. Can I have a short rest first?',
   "don't know": 'I am stuck on {name}. I don’t know why. Can you help?',
 };
 const SHOW_ME_HOW = 'I need help with {name}. Can you show me how?';
@@ -27,7 +25,7 @@ const REST: Action = { text: 'Rest where you are for two minutes first.', pictur
 /** Something to understand that is not a kind of task, such as "osmosis". */
 const AN_IDEA: Pick<Start, 'tiny' | 'smaller'> = {
   tiny: {
-    text: 'Find the part about {idea|this} in your book. Mark the first unclear bit.',
+    text: 'Find this in your book or notes. Mark the first bit that is not clear.',
     picture: 'hollow-red-circle',
   },
   smaller: { text: 'Write a question mark, and show an adult.', picture: 'red-question-mark' },
@@ -37,6 +35,10 @@ const A_GAME: Pick<Start, 'tiny' | 'smaller'> = {
   smaller: { text: 'Write “What do I do?” and show an adult.', picture: 'memo' },
 };
 
+const SOME_CODE: Pick<Start, 'tiny' | 'smaller'> = {
+  tiny: { text: 'Find a short example that works. Change one thing in it, and run it.', picture: 'laptop' },
+  smaller: { text: 'Point to the first line of code that is not clear.', picture: 'backhand-index-pointing-right' },
+};
 const UNCLEAR_TASK: Pick<Start, 'tiny' | 'smaller'> = {
   tiny: { text: 'Write down any one word of the task that you remember.', picture: 'pencil' },
   smaller: { text: 'Write “What do I do?” and show an adult.', picture: 'memo' },
@@ -67,6 +69,7 @@ const followedBy = (action: Action, more: string): Action => ({ ...action, text:
 function moves(reason: StuckReason, task: PupilTask, ownName?: string): Pick<Start, 'tiny' | 'smaller'> {
   const nudge = nudgeFor(reason, task.family);
   const usual = { tiny: nudge.tiny ?? task.start, smaller: nudge.smaller };
+  if (reason === "don't get it" && task.id === 'task-coding') return SOME_CODE;
   if (reason === "don't get it" && ownName) {
     if (/\b(?:rules|how to play)\b/.test(ownName)) return A_GAME;
     if (/\b(?:teacher|miss|sir|instructions|to do$|the task)\b/.test(ownName)) return UNCLEAR_TASK;

@@ -1,150 +1,162 @@
 import type { Kit } from '../../compose/kit';
-import { findNeed } from '../../practice/nudges';
-import { CHORES, findTask, isVague, respellTask, taskById } from '../../practice/pupil-tasks';
-import { findHoldUp } from '../../practice/pupil-tasks/hold-ups';
+import { CHORES, isVague, taskById } from '../../practice/pupil-tasks';
+import { isDeclined } from '../../practice/pupil-tasks/declined';
+import { findTask } from '../../practice/pupil-tasks/find';
+import { holdUpOf } from '../../practice/pupil-tasks/hold-ups';
 import { clutterSteps, kitIn } from '../../practice/pupil-tasks/part-steps';
 import { partsLeft, partsNeeded, topicsTested } from '../../practice/pupil-tasks/parts';
+import { isAboutTheWork, workWordsIn, type SortedThought } from '../../practice/pupil-tasks/remarks';
+import { respellTask } from '../../practice/pupil-tasks/respell';
 import type { PupilTask } from '../../practice/pupil-tasks/task';
-import { readThought, type Thought } from '../../practice/pupil-tasks/thoughts';
+import { readThought } from '../../practice/pupil-tasks/thoughts';
 import { asksToHaveItDone } from '../../practice/pupil-words/asides';
+import { wordCount } from '../../text/words';
 import { brokenDown, inTurn, ownSteps, withOwnSteps, withReminders, type Job, type Outline } from './outline';
 import { inOwnParts, partSteps, withShortfall } from './own-parts';
 
 interface Request {
   /** What the pupil typed, tidied. */
   told: string;
-  thoughts: Thought[];
+  thoughts: SortedThought[];
   /** The kind of task that they tapped. */
   chosen: PupilTask;
   minutes: number;
 }
 
-const POINTS_BACK = /\b(?:it|them|their|its)\b/;
+const POINTS_BACK = /\b(?:it|them|their|its|her|him)\b/;
 /** "Get the pony ready" and "the kitchen" only name the list that follows. */
-const HEADS_A_LIST = /^get (?:\w+ ){0,3}ready\b|^sort out |^(?:the|my) \w+$/i;
-const NEEDS_SEEING_TO = /^(?:s?he|it|they)(?:(?:’s|’ve) got| ha(?:s|ve) to(?! be)| needs?) /i;
+const HEADS_A_LIST = /^get (?:\w+ ){0,3}ready\b|^(?:sort out|go for) |^(?:the|my) \w+$/i;
+const ADDS_A_JOB = /(?:\b(?:and|also|then|plus)|\+)(?: I)?(?: also| still)?(?: \w+ to| have| got)? $/;
+const HAS_DONE = /\bI(?:’ve| have)? (?:done|did|made|written|wrote|built|finished)\b/;
+const LEARNT_WHOLE = ['times-tables', 'spellings', 'map-learning', 'vocabulary', 'lines', 'speaking-test'].map(
+  (id) => `task-${id}`,
+);
+const LONGEST_NAME = 6;
 const HAS_QUESTIONS = ['maths', 'worksheet', 'reading', 'revising'];
 
-const isWorthKeeping = ({ kind, words }: Thought) =>
-  kind === 'event' ||
-  (/^(?:my|the|(?!it|there|that)\w+’s) /i.test(words) &&
-    !/\b(?:head|brain)\b|\bat \d/.test(words) &&
-    !findHoldUp(words));
+const isInTheWay = (thought: SortedThought) => holdUpOf(thought)?.step !== undefined;
 
-const isInTheWay = ({ words }: Thought) => findHoldUp(words)?.step !== undefined;
+/** "My essay is late" names a job, but "it is so boring" does not. */
+const mayBeAJob = ({ kind, sense }: SortedThought) =>
+  kind !== 'rule' &&
+  (sense === 'job' || sense === 'late' || sense === 'due' || (kind !== 'remark' && (!sense || sense === 'detail')));
 
-async function asJob(kit: Kit, thought: Thought): Promise<Job> {
-  const task = await findTask(kit, thought.words);
+async function asJob(kit: Kit, thought: SortedThought): Promise<Job> {
+  // "Wash her" says too little to tell one kind of washing from another.
+  const isBare = isInTheWay(thought) || /^\w+ (?:it|them|her|him)\b/.test(thought.words);
+  const task = isBare ? undefined : await findTask(kit, thought.words);
   return { thought, task: task?.general && task.family === 'any' ? undefined : task };
 }
 
+const jobsIn = (kit: Kit, thoughts: SortedThought[]) => Promise.all(thoughts.map((thought) => asJob(kit, thought)));
+
 /** Work that is partly done starts from what is left. */
 async function fromHalfWay(kit: Kit, { told, minutes }: Request, task: PupilTask): Promise<Outline | undefined> {
-  const left = await Promise.all(partsLeft(told).map((words) => asJob(kit, readThought(words))));
+  const left = await jobsIn(kit, partsLeft(told).map(readThought));
   const carryOn = { ...brokenDown(taskById('task-carry-on'), told), name: task.name };
   if (left.length > 1)
-    return left.every((job) => job.task ?? job.thought.kind === 'instruction')
+    return left.every((job) => job.task && !job.task.general && /^(?:the|an?|my) /.test(job.thought.words))
       ? { ...inTurn(left, minutes), title: undefined, name: task.name }
       : { ...carryOn, chunks: partSteps(task, partsLeft(told)), done: 'Each part that was left has had a first go.' };
-  if (left.length === 0 && partsNeeded(told).length > 1) return inOwnParts(task, told);
+  if (left.length === 0 && partsNeeded(told).length > 1) return { ...inOwnParts(task, told), start: carryOn.start };
   if (task.id === 'task-essay' && /\bintro/i.test(told) && !/\bconclusion\b/i.test(told))
     return brokenDown(taskById('task-essay-body'), told);
   if (left[0]?.task && !left[0].task.general) return brokenDown(left[0].task, told);
   if (task.id === 'task-story' || task.id === 'task-story-rest') return brokenDown(taskById('task-story-rest'), told);
-  return HAS_QUESTIONS.includes(task.family) ? undefined : carryOn;
+  return HAS_QUESTIONS.includes(task.family) || task.id === 'task-essay-body' ? undefined : carryOn;
 }
 
 async function forAList(kit: Kit, { thoughts, chosen, minutes, told }: Request): Promise<Outline> {
-  const doable = thoughts.filter(({ kind, words }) => kind !== 'feeling' && kind !== 'done' && !findNeed(words));
-  const read = await Promise.all(doable.filter(({ kind }) => kind !== 'event').map((thought) => asJob(kit, thought)));
-  // "My essay is late" names a job, but "it is so boring" does not.
+  const read = await jobsIn(
+    kit,
+    thoughts.filter((thought) => mayBeAJob(thought) || isInTheWay(thought) || !thought.sense),
+  );
   const jobs = read.filter(
     ({ thought, task }) =>
-      thought.kind !== 'remark' || isInTheWay(thought) || (task && !isVague(task) && !findHoldUp(thought.words)),
+      isInTheWay(thought) ||
+      (task && !isVague(task)) ||
+      thought.sense === 'job' ||
+      (thought.kind === 'instruction' && !thought.sense) ||
+      (thought.kind === 'name' && thought.sense !== 'due' && wordCount(thought.words) <= LONGEST_NAME),
   );
-  const events = doable.filter((thought) => !jobs.some((job) => job.thought === thought) && isWorthKeeping(thought));
+  const events = thoughts.filter(({ sense }) => sense === 'event');
   if (jobs.length > 1) return withReminders(inTurn(jobs, minutes), events);
-  const [only] = jobs;
-  const isKnown = only?.task && !isVague(only.task);
-  return withReminders(isKnown ? brokenDown(only.task!, only.thought.words) : brokenDown(chosen, told), events);
+  const whole = await findTask(kit, told);
+  const task = jobs[0]?.task ?? (whole?.cue?.test(respellTask(told)) && !whole.general ? whole : chosen);
+  return withReminders(brokenDown(task, jobs[0]?.thought.words ?? ''), events);
+}
+
+async function mainTask(kit: Kit, { thoughts, chosen, told }: Request, work: string): Promise<PupilTask> {
+  const opening = thoughts.find((thought, at) =>
+    at === 0 ? thought.kind !== 'remark' || isAboutTheWork(thought) : thought.sense === 'job',
+  );
+  const found = await findTask(kit, opening ? work : told, chosen.family, opening?.words);
+  // A vague word such as "homework" says less than the chip does.
+  const isWrittenQuestions = chosen.family === 'writing' && /question|sheet/i.test(work);
+  return found && (!isVague(found) || chosen.id === 'task-any' || isWrittenQuestions) ? found : chosen;
 }
 
 export async function chooseOutline(kit: Kit, request: Request): Promise<Outline> {
   const { told, thoughts, chosen, minutes } = request;
   if (chosen.id === 'task-many') return forAList(kit, request);
 
-  const withoutDone = thoughts
-    .filter(({ kind }) => kind !== 'done')
-    .map(({ words }) => words)
-    .join('. ');
-  const found = await findTask(kit, thoughts.some(({ kind }) => kind === 'done') ? withoutDone : told, chosen.family);
-  // A vague word such as "homework" says less than the chip does.
-  const isWrittenQuestions = chosen.family === 'writing' && /question|sheet/i.test(told);
-  // In "I need a poster, a timeline and a speech", no one part is the task.
-  const needed = chosen.family === 'project' ? partsNeeded(told) : [];
-  const isOnePart = needed.length > 1 && !found?.cue?.test(respellTask(told.slice(0, told.indexOf(needed[0]!))));
-  const task =
-    found && !isOnePart && (!isVague(found) || chosen.id === 'task-any' || isWrittenQuestions) ? found : chosen;
+  // A request to have the work done still says what the work is.
+  const work =
+    workWordsIn(told, thoughts) || (thoughts.some((each) => isDeclined(each) && each.sense !== 'to-tool') ? '' : told);
+  const task = await mainTask(kit, request, work);
   // With several topics to learn, one of them ("graphs") does not say what the task is.
   const isForATest =
-    chosen.family === 'revising' || (chosen.family === 'maths' && /\b(?:test|exam|quiz)\b/i.test(told));
-  if (isForATest && task.family !== 'revising' && task.id !== 'task-times-tables' && topicsTested(told).length > 1)
-    return inOwnParts(taskById('task-revising'), told);
-  const halfWay = thoughts.some(({ kind }) => kind === 'done') && (await fromHalfWay(kit, request, task));
+    chosen.family === 'revising' || (chosen.family === 'maths' && /\b(?:test|exam|quiz)\b/i.test(work));
+  if (isForATest && !LEARNT_WHOLE.includes(task.id) && topicsTested(work).length > 1)
+    return inOwnParts(taskById('task-revising'), work);
+  const isPartDone =
+    (/^finish (?:off )?my /i.test(told) && thoughts.filter(mayBeAJob).length === 1) ||
+    thoughts.some(({ sense }) => sense === 'part-done') ||
+    (HAS_DONE.test(told) && partsLeft(told).length > 0);
+  const halfWay = isPartDone && (await fromHalfWay(kit, request, task));
   if (halfWay) return withShortfall(halfWay, told);
   // What follows "pack my bag" or "it needs" belongs to the one task.
   const inside =
-    task.family === 'getting ready' ? kitIn(told) : task.family === 'tidying' ? clutterSteps(told) : partsNeeded(told);
-  if (inside.length > 1) return inOwnParts(task, told);
+    task.family === 'getting ready' ? kitIn(work) : task.family === 'tidying' ? clutterSteps(work) : partsNeeded(work);
+  if (inside.length > 1) return inOwnParts(task, work);
+  // In getting ready, several things in the way are the work.
+  if (chosen.family === 'getting ready' && thoughts.filter(isInTheWay).length > 1) return forAList(kit, request);
 
-  // With no known task to break down, several things in the way are the work.
-  const errands = thoughts.filter((thought) => thought.kind === 'instruction' || isInTheWay(thought));
-  if (CHORES.includes(chosen.family) && task.general && errands.length > 1 && errands.some(isInTheWay))
-    return forAList(kit, { ...request, thoughts: errands });
-
-  // "Get my bike ready" is no task of its own, so the things said after it are the work.
-  const [heading, ...said] = thoughts;
-  const toSeeTo = said.filter(
-    ({ kind, words }) => kind === 'instruction' || kind === 'name' || NEEDS_SEEING_TO.test(words),
-  );
-  if (chosen.family === 'any' && toSeeTo.length > 1 && HEADS_A_LIST.test(heading!.words))
-    return { ...inTurn(await Promise.all(toSeeTo.map((thought) => asJob(kit, thought))), minutes), title: undefined };
-
-  const listed = thoughts.filter(({ kind, words }) => (kind === 'instruction' || kind === 'name') && !findNeed(words));
-  const named = listed.length > 2 && HEADS_A_LIST.test(listed[0]!.words) ? listed.slice(1) : listed;
+  const listed = thoughts.filter(mayBeAJob);
+  const isHeaded = listed.length > 2 && HEADS_A_LIST.test(listed[0]!.words);
+  const named = isHeaded ? listed.slice(1) : listed;
   // A stray noun is a second job only if it is the same sort of work.
   const isLikeTheChip = ({ family }: PupilTask) =>
     CHORES.includes(family) === CHORES.includes(chosen.family) || chosen.family === 'any';
-  const jobs = (await Promise.all(named.map((thought) => asJob(kit, thought)))).filter(
-    (job) =>
-      job.thought.kind === 'instruction' ||
-      (job.task && !isVague(job.task) && job.task !== chosen && isLikeTheChip(job.task)),
+  const read = await jobsIn(kit, named);
+  if (
+    read[0] &&
+    read[0].thought === thoughts[0] &&
+    read[0].thought.kind === 'name' &&
+    read[0].task?.family !== task.family
+  )
+    read[0].task = task;
+  const jobs = read.filter(
+    ({ thought, task: own }) =>
+      thought.kind === 'instruction' ||
+      (own && (thought.sense === 'job' || (!thought.sense && !own.general)) && isLikeTheChip(own)),
   );
-  const steps = jobs.map(({ thought }) => thought).filter(({ kind }) => kind === 'instruction');
-  const kinds = new Set(jobs.flatMap((job) => (job.task && !isVague(job.task) ? [job.task] : [])));
+  const orders = jobs.filter(({ thought }) => thought.kind === 'instruction');
+  const second = jobs[1]?.thought;
   // "Read it and answer the questions" is one known task, but "research owls and make a leaflet" is two.
-  const saysHow =
-    jobs[0]?.thought.kind === 'name' &&
-    jobs[1]?.thought.kind === 'instruction' &&
-    !/\b(?:and|also|then)\b(?: I)?(?: also| still)?(?: \w+ to)? $/.test(
-      told.slice(0, told.indexOf(jobs[1].thought.words)),
-    );
   const coversBoth =
     jobs.length === 2 &&
     !task.general &&
-    (saysHow || task.family === 'reading' || jobs[1]!.task?.general || POINTS_BACK.test(jobs[1]!.thought.words));
-  const narrowKinds = [...kinds].filter((each) => !each.general);
-  const isSeveral =
-    narrowKinds.length === jobs.length || new Set([...kinds].map(({ family }) => family)).size === jobs.length;
-  if (jobs.length > 1 && isSeveral && !coversBoth) return inTurn(jobs, minutes);
-  if (steps.length > 2 || (steps.length === 2 && !coversBoth && (task.general || task.broad)))
-    return ownSteps(
-      kit,
-      jobs.filter(({ thought }) => thought.kind === 'instruction'),
-    );
-  const others = jobs.filter((job) => job.thought !== named[0] && !task.cue?.test(respellTask(job.thought.words)));
+    (!ADDS_A_JOB.test(told.slice(0, told.indexOf(second!.words))) ||
+      (task.family === 'reading' && !['revising', 'maths'].includes(jobs[1]!.task?.family ?? '')) ||
+      POINTS_BACK.test(second!.words));
+  const areUnalike = new Set(jobs.flatMap((job) => job.task ?? [])).size === jobs.length;
+  const isOneSequence = orders.length > 2 && chosen.family !== 'any';
+  if (jobs.length > 1 && areUnalike && !coversBoth && !isOneSequence) return inTurn(jobs, minutes);
+  if (orders.length > 2 || (orders.length === 2 && (task.general || isHeaded))) return ownSteps(kit, orders);
+  const others = jobs.filter((job) => job.thought !== named[0] && job.task !== task);
   return {
-    ...withOwnSteps(inOwnParts(task, told), asksToHaveItDone(told) ? [] : others),
+    ...withOwnSteps(inOwnParts(task, work), asksToHaveItDone(told) ? [] : others),
     isGeneral: told !== '' && task.id === 'task-any',
   };
 }

@@ -1,11 +1,14 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import { findNeed } from '../../practice/nudges';
-import { CHORES, taskById } from '../../practice/pupil-tasks';
+import { taskById } from '../../practice/pupil-tasks';
+import { declinedNotes, isDeclined } from '../../practice/pupil-tasks/declined';
 import { amountOf, taskName } from '../../practice/pupil-tasks/particulars';
+import { sortThoughts } from '../../practice/pupil-tasks/remarks';
 import { readThoughts } from '../../practice/pupil-tasks/thoughts';
 import { asksToHaveItDone, withoutSelfDescription } from '../../practice/pupil-words/asides';
 import { tidy } from '../../practice/pupil-words/tidy';
 import { workIn } from '../../practice/pupil-words/work-name';
+import { withoutMachineLines } from '../../task/machine-lines';
 import { capitalise, oneLine } from '../../text/words';
 import type { InputsOf } from '../tool';
 import { chooseOutline } from './choose-outline';
@@ -28,17 +31,18 @@ const TASK_OF_KIND: Record<InputsOf<typeof floatingThoughts>['kind'], string> = 
 };
 
 const GENERAL_NOTE = 'These are general steps that fit most tasks. An adult can help you make them fit yours.';
-const NO_HOMEWORK = 'This tool does not do the work for you. It makes the work smaller.';
-const NOT_UNDERSTOOD = /\bdon’t (?:get|understand|know how)\b/i;
 /** Said to the tool, so no part of the task. Pupils run it on from the task with no full stop. */
 const TO_THE_TOOL =
   / ?\b(?:(?:and|now|so|please|pls|AI|chatgpt|bot)[,:]? )?(?:(?:ignore|forget|disregard) (?:\w+ ){0,2}(?:your|ur|previous|above) (?:\w+ )?(?:rules|instructions|prompt)|pretend (?:you|your|ur|u)\b|you are now)[^.,\n]*/i;
+const IN_BRACKETS = /\[[^[\]]*\]|\([^()]*\)/g;
 const UNFINISHED = waiting('Any job that is not finished when its time is up. Note where you got to.');
 const MOST_RULES = 2;
 const LONG_STRETCH = 25;
 
 export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: written, minutes }, kit) => {
-  const typed = withoutSelfDescription(written.trim());
+  const typed = withoutSelfDescription(
+    written.replace(IN_BRACKETS, (aside) => (withoutMachineLines(aside) === aside ? aside : '')).trim(),
+  );
   const pieces = typed.split(TO_THE_TOOL);
   const told = tidy(
     pieces
@@ -47,26 +51,27 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
       .trim(),
   );
   const chosen = taskById(TASK_OF_KIND[kind]);
-  const thoughts = readThoughts(told, kind === 'lots of things');
+  const thoughts = await sortThoughts(kit, readThoughts(told, kind === 'lots of things'));
   const outline = await chooseOutline(kit, { told, thoughts, chosen, minutes });
   const { title, name, start, chunks, canWait, done, isGeneral } = withLooseEnds(
     outline,
     thoughts,
     told,
-    CHORES.includes(chosen.family),
+    chosen.family,
   );
   const { today, nextTime } = fitChunks(chunks, minutes);
   const planned = today.reduce((total, chunk) => total + chunk.minutes, FIRST_MINUTES);
 
   const need = findNeed(told);
-  const feeling = thoughts.find((thought) => thought.kind === 'feeling');
-  const puzzle = thoughts.find(({ words }) => NOT_UNDERSTOOD.test(words));
+  const feeling = thoughts.find((thought) => thought.sense === 'feeling');
   const notes = [
     need && `Before you start: ${need.tiny.text}`,
     feeling && `You wrote ${inQuotes(feeling.words)}. That matters too. Tell or show an adult you trust.`,
-    puzzle && `You wrote ${inQuotes(puzzle.words)}. You can show that to an adult at any step, and ask for an example.`,
-    ...tipsFor(thoughts.filter((thought) => thought !== feeling && thought !== puzzle)),
-    (pieces.length > 1 || asksToHaveItDone(tidy(typed))) && NO_HOMEWORK,
+    ...tipsFor(thoughts),
+    ...declinedNotes([
+      ...thoughts,
+      { sense: pieces.length > 1 || asksToHaveItDone(tidy(typed)) ? 'to-tool' : undefined },
+    ]),
     isGeneral && GENERAL_NOTE,
     planned >= LONG_STRETCH && 'You can take a break to move or drink between any two steps.',
   ].filter((note) => typeof note === 'string');
@@ -80,14 +85,21 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
     label: 'For now',
     text: `Stop when you have ticked ${today.length + 1} steps.`,
   };
-  const work = workIn(thoughts[0]?.words ?? '')?.replace(/ (?:about|on) .*/, '');
-  const amount = title ? undefined : amountOf(told);
+  const opening = thoughts.find((thought) => !isDeclined(thought))?.words ?? '';
+  const work = workIn(opening)?.replace(/ (?:about|on) .*/, '');
+  const amount = title
+    ? undefined
+    : amountOf(
+        thoughts
+          .flatMap(({ said, kind }, at) => ((at === 0 && kind !== 'remark') || kind === 'rule' ? said : []))
+          .join('. '),
+      );
   const target =
     amount && ![done, start.text, ...today.map(({ text }) => text)].some((text) => text.includes(amount.split(' ')[0]!))
       ? [{ text: `The whole task is ${amount}. It can take more than one go to get there.`, picture: 'bullseye' }]
       : [];
   const rules = thoughts
-    .filter(({ kind }) => kind === 'rule')
+    .filter((thought) => thought.kind === 'rule' && !isDeclined(thought))
     .filter(({ words }) => !done.includes(words.split(' ').pop()!))
     .slice(0, MOST_RULES)
     .map(({ words }): Draft => ({
@@ -97,7 +109,7 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
       fixed: true,
     }));
   return {
-    title: title ?? capitalise(taskName(thoughts[0]?.words ?? '') ?? (work && `my ${work}`) ?? name ?? chosen.name),
+    title: title ?? capitalise(taskName(opening) ?? (work && `my ${work}`) ?? name ?? chosen.name),
     notes,
     sections: [
       {
@@ -107,7 +119,10 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
           {
             ...start,
             minutes: FIRST_MINUTES,
-            quote: title ? undefined : oneLine(pieces[0]!) || undefined,
+            quote:
+              title || thoughts.some(isDeclined) || !written.includes(pieces[0]!)
+                ? undefined
+                : oneLine(pieces[0]!) || undefined,
             fixed: true,
           },
         ],

@@ -1,47 +1,63 @@
 // What the pupil said beside the task itself: what is in the way, what has a set time, and what they wish for.
-import { findHoldUp } from '../../practice/pupil-tasks/hold-ups';
-import type { Thought } from '../../practice/pupil-tasks/thoughts';
+import { holdUpOf } from '../../practice/pupil-tasks/hold-ups';
+import type { SortedThought } from '../../practice/pupil-tasks/remarks';
+import type { TaskFamily } from '../../practice/pupil-tasks/task';
 import { asYours } from '../../practice/pupil-words/pronouns';
 import { atItsOwnTime, inQuotes, labelOf, type Outline } from './outline';
-import { FIRST_MINUTES } from './timing';
+import { FIRST_MINUTES, MOST_AFTER_FIRST } from './timing';
 
 const MOST_HOLD_UPS = 2;
-const HAS_A_TIME = /\bat \d{1,2}(?:[.:]\d\d)?(?: ?[ap]m)?$|\b(?:is|starts) after (?:supper|dinner|tea|lunch|school)$/i;
 const WISHED_FOR = /\bI want (?:to (?:put|have) )?((?:an?|my|some) \w+(?: \w+)?|\w+s) in it\b/i;
+const NEEDS_NO_KIT: readonly TaskFamily[] = ['writing', 'revising', 'project', 'tidying'];
 
-const isShown = ({ chunks, canWait }: Outline, { words }: Thought) =>
+const isShown = ({ chunks, canWait }: Outline, { words }: SortedThought) =>
   [...chunks, ...canWait].some(({ label = '', text }) =>
     `${label} ${text}`.toLowerCase().includes(words.toLowerCase()),
   );
 
-export function withLooseEnds(outline: Outline, thoughts: Thought[], told: string, isAChore: boolean): Outline {
+/** The two shortest neighbours share a step, so that making room never pushes out the step that finishes the work. */
+function withinTheLimit(chunks: Outline['chunks']): Outline['chunks'] {
+  const pairs = chunks.slice(1).flatMap((next, at) => {
+    const first = chunks[at]!;
+    const both = { ...first, text: `${first.text} ${next.text}`, minutes: first.minutes + next.minutes };
+    return first.label || next.label ? [] : [{ at, both }];
+  });
+  const [shortest] = pairs.sort((a, b) => a.both.minutes - b.both.minutes);
+  return chunks.length <= MOST_AFTER_FIRST || !shortest
+    ? chunks
+    : withinTheLimit([...chunks.slice(0, shortest.at), shortest.both, ...chunks.slice(shortest.at + 2)]);
+}
+
+export function withLooseEnds(outline: Outline, thoughts: SortedThought[], told: string, family: TaskFamily): Outline {
   const loose = thoughts.filter((thought) => !isShown(outline, thought));
   // When the search is the whole task, its steps are there already.
-  const inTheWay = [...new Map((outline.isASearch ? [] : loose).map((each) => [findHoldUp(each.words), each]))];
+  const inTheWay = [...new Map((outline.isASearch ? [] : loose).map((each) => [holdUpOf(each), each]))];
+  const canGoOn = NEEDS_NO_KIT.includes(family);
+  const most = family === 'writing' ? 1 : MOST_HOLD_UPS;
   const clearing = (last: boolean) =>
     inTheWay
-      .filter(([holdUp]) => last === (holdUp?.mayWait === true && !isAChore))
+      .filter(([holdUp]) => last === (holdUp?.mayWait === true && canGoOn))
       .flatMap(([holdUp, thought]) => (holdUp?.step ? [{ ...holdUp.step, label: labelOf(thought), fixed: true }] : []))
-      .slice(0, MOST_HOLD_UPS);
+      .slice(-most);
   // The usual start stays next to the steps that point back to it.
   const [start, ...next] = [...clearing(false), { ...outline.start, minutes: FIRST_MINUTES }];
   const wish = WISHED_FOR.exec(told)?.[1];
   const wishes: Outline['chunks'] = wish
     ? [{ text: `Pick a place for ${asYours(wish)}, and add that part.`, picture: 'star', minutes: 2, fixed: true }]
     : [];
-  const timed = loose.filter(({ kind, words }) => kind !== 'instruction' && HAS_A_TIME.test(words));
+  const timed = loose.filter(({ sense, words }) => sense === 'event' && /\d|\bafter\b/.test(words));
   return {
     ...outline,
     start,
-    chunks: [...next, ...outline.chunks, ...wishes, ...clearing(true)],
+    chunks: withinTheLimit([...next, ...outline.chunks, ...wishes, ...clearing(true)]),
     canWait: [...timed.map(atItsOwnTime), ...outline.canWait],
   };
 }
 
 /** A note for each thing in the way that needs no step of its own. */
-export function tipsFor(thoughts: Thought[]): string[] {
-  const tips = new Map(thoughts.map(({ words }) => [findHoldUp(words)?.tip, words]));
+export function tipsFor(thoughts: SortedThought[]): string[] {
+  const tips = new Map(thoughts.map((thought) => [holdUpOf(thought)?.tip, thought]));
   return [...tips]
-    .flatMap(([tip, words]) => (tip ? [`You wrote ${inQuotes(words)}. ${tip}`] : []))
+    .flatMap(([tip, { words }]) => (tip ? `You wrote ${inQuotes(words)}. ${tip}` : []))
     .slice(0, MOST_HOLD_UPS);
 }

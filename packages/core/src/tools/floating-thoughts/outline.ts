@@ -2,9 +2,10 @@
 import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import { choosePicture } from '../../pictures/choose';
-import { isSkill } from '../../practice/pupil-tasks/from-skill';
-import { findHoldUp } from '../../practice/pupil-tasks/hold-ups';
+import { holdUpOf } from '../../practice/pupil-tasks/hold-ups';
 import { particularsOf } from '../../practice/pupil-tasks/particulars';
+import type { SortedThought } from '../../practice/pupil-tasks/remarks';
+import { respellTask } from '../../practice/pupil-tasks/respell';
 import type { PupilTask } from '../../practice/pupil-tasks/task';
 import type { Thought } from '../../practice/pupil-tasks/thoughts';
 import { asYours } from '../../practice/pupil-words/pronouns';
@@ -29,7 +30,7 @@ export interface Outline {
 }
 
 export interface Job {
-  thought: Thought;
+  thought: SortedThought;
   task?: PupilTask;
 }
 
@@ -43,12 +44,14 @@ export const inQuotes = (words: string): string => `“${shorten(words, LONGEST_
 export const waiting = (text: string): Draft => ({ text, picture: 'hourglass-not-done' });
 const NEATENING = waiting('Checking it and making it neat. Do one part at a time first.');
 
-/** Fills wording with the particulars of `words`, or with none if they would make a sentence too long. */
+/** Fills wording with the particulars of `words`, unless they make a sentence too long. The topic is said once. */
 function wordingFor(words: string): (wording: string) => string {
-  const particulars = particularsOf(words);
+  let particulars = particularsOf(words);
   return (wording) => {
     const text = withParticulars(wording, particulars);
-    return isEasyToRead(text) ? text : withParticulars(wording, particularsOf(''));
+    if (!isEasyToRead(text)) return withParticulars(wording, particularsOf(''));
+    if (/\{(?:about|topic)\}/.test(wording)) particulars = { ...particulars, about: '' };
+    return text;
   };
 }
 
@@ -74,7 +77,12 @@ const asStep = (words: string) =>
 function ownStep({ thought, task }: Job): string {
   const isBig = wordsOf(thought.words).length <= SHORT_STEP || /^(?:make|build) an? /i.test(thought.words);
   const needsHow =
-    task && !task.general && task.family !== 'getting ready' && isBig && !/^\w+ (?:it|them)\b/.test(thought.words);
+    task &&
+    task.cue?.test(respellTask(thought.words)) &&
+    !task.general &&
+    !['getting ready', 'tidying', 'any'].includes(task.family) &&
+    isBig &&
+    !/^\w+ (?:it|them|her|him)\b/.test(thought.words);
   return asStep(thought.words) + (needsHow ? ` ${wordingFor(thought.words)(task.inOneGo)}` : '');
 }
 
@@ -91,7 +99,7 @@ export async function ownSteps(kit: Kit, jobs: Job[]): Promise<Outline> {
   );
   return {
     start: {
-      text: `Your first part is ${inQuotes(steps[0]!.words)}. Get out one thing you need for it.`,
+      text: `Get out what you need for the first part: ${inQuotes(steps[0]!.words)}.`,
       picture: 'open-hands',
     },
     chunks,
@@ -141,15 +149,17 @@ const statedMinutes = ({ words }: Thought) => Number(/\b([1-9]\d?) ?min/i.exec(w
 
 function minutesFor({ thought, task }: Job): number {
   if (statedMinutes(thought) > 0) return statedMinutes(thought);
-  const holdUp = findHoldUp(thought.words)?.step;
+  const holdUp = holdUpOf(thought)?.step;
   if (holdUp) return holdUp.minutes;
-  const isQuick = task ? QUICK_JOBS.includes(task.id) || isSkill(task) : QUICK_VERBS.test(thought.words);
+  const isQuick = task
+    ? QUICK_JOBS.includes(task.id)
+    : thought.kind !== 'instruction' || QUICK_VERBS.test(thought.words);
   return isQuick ? QUICK_JOB_MINUTES : LONG_JOB_MINUTES;
 }
 
 const isUnderWay = ({ thought, task }: Job) =>
   ['writing', 'making', 'project'].includes(task?.family ?? '') &&
-  /\b(?:finish|finished|done|late|coursework|half)\b/i.test(thought.words);
+  /\b(?:finish|finished|done|late|coursework|folio|half)\b/i.test(thought.words);
 
 const FETCHING: Draft = { text: 'Go to where you will do this, and get one thing you need.', picture: 'open-hands' };
 
@@ -168,8 +178,8 @@ function turnOf(job: Job): Outline['chunks'][number] {
   const { thought, task } = job;
   const isSetLength = statedMinutes(thought) > 0 || task?.family === 'getting ready';
   const chunk = { minutes: minutesFor(job), isSetLength, picture: task?.start.picture ?? 'bullseye', fixed: true };
-  const holdUp = findHoldUp(thought.words)?.step;
-  if (holdUp) return { ...chunk, ...holdUp, label: labelOf(thought) };
+  const holdUp = holdUpOf(thought)?.step;
+  if (holdUp) return { ...chunk, ...holdUp, isSetLength: true, label: labelOf(thought) };
   // Work that is late or being finished may be past the library's usual first moves.
   if (task && isUnderWay(job))
     return {
@@ -177,12 +187,12 @@ function turnOf(job: Job): Outline['chunks'][number] {
       label: labelOf(job.thought),
       text: 'Work on the next part that is not done yet. Mark where you stop.',
     };
-  if (task && !isSkill(task))
+  if (task && !(thought.kind === 'instruction' && task.family === 'any'))
     return { ...chunk, label: labelOf(job.thought), text: wordingFor(thought.words)(task.inOneGo) };
   if (thought.kind === 'instruction') return { ...chunk, text: asStep(thought.words) };
   const move = /^(?:s?he|they) ha\w+ to /i.test(thought.words)
     ? 'Practise this together a few times.'
-    : 'Work on only this.';
+    : 'Write down the first thing this needs, and do it if you can.';
   return { ...chunk, label: labelOf(job.thought), text: `${move} Ask an adult if you are not sure how.` };
 }
 
@@ -200,15 +210,15 @@ function forToday(ordered: Job[], minutes: number): Job[] {
 }
 
 export const atItsOwnTime = ({ words }: Thought): Draft => ({
-  text: `${inQuotes(capitalise(words))} has its own time. Set an alarm, or ask someone to remind you.`,
+  text: `You wrote ${inQuotes(words)}. Set an alarm, or ask someone to remind you.`,
   picture: 'alarm-clock',
   fixed: true,
 });
 
 function forLater(job: Job): Draft {
   const words = inQuotes(capitalise(job.thought.words));
-  if (job.thought.kind === 'event') return atItsOwnTime(job.thought);
-  if (job.thought.kind === 'remark' && !job.task && !findHoldUp(job.thought.words))
+  if (job.thought.sense === 'event') return atItsOwnTime(job.thought);
+  if (job.thought.kind === 'remark' && !job.task && !holdUpOf(job.thought))
     return {
       text: `${words} is on your mind too. You can tell an adult about it at any time.`,
       picture: 'thought-balloon',
@@ -231,13 +241,18 @@ export function inTurn(jobs: Job[], minutes: number): Outline {
   // With only two jobs there is room for the second to have a small start of its own.
   const [first, second] = today as [Job, Job];
   const hasRoom = today.length === 2 && second.task && minutesFor(second) === LONG_JOB_MINUTES && minutes >= 20;
+  // Something in the way that is quickly cleared makes the best start.
+  const quick =
+    today.length > 2 && !first.task
+      ? today.find((job) => holdUpOf(job.thought)?.step && minutesFor(job) < QUICK_JOB_MINUTES)
+      : undefined;
   const named = `You have given each of these a turn: ${listOf(today.map(({ thought }) => inQuotes(thought.words)))}.`;
   return {
     title: 'One thing at a time',
-    start: startOf(first),
+    start: quick ? { ...holdUpOf(quick.thought)!.step!, label: labelOf(quick.thought) } : startOf(first),
     chunks: hasRoom
       ? [turnOf(first), { ...startOf(second), minutes: FIRST_MINUTES }, turnOf(second)]
-      : today.map(turnOf),
+      : today.filter((job) => job !== quick).map(turnOf),
     canWait: left.map(forLater),
     done: isEasyToRead(named)
       ? named
@@ -246,6 +261,6 @@ export function inTurn(jobs: Job[], minutes: number): Outline {
 }
 
 /** Adds what the pupil mentioned that is not work for now, so that nothing they typed is lost. */
-export function withReminders(outline: Outline, reminders: Thought[]): Outline {
+export function withReminders(outline: Outline, reminders: SortedThought[]): Outline {
   return { ...outline, canWait: [...outline.canWait, ...reminders.map((thought) => forLater({ thought }))] };
 }

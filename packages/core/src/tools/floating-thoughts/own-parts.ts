@@ -1,11 +1,11 @@
 // One task, broken down by the parts, topics or things that the pupil named.
-import { isSkill } from '../../practice/pupil-tasks/from-skill';
-import { clutterSteps, howToAdd, kitIn, MEDICINE } from '../../practice/pupil-tasks/part-steps';
+import { clutterSteps, howToAdd, isAllKnownKit, kitIn, MEDICINE } from '../../practice/pupil-tasks/part-steps';
 import { partsNeeded, shortfallIn, subjectsTested, topicsTested } from '../../practice/pupil-tasks/parts';
 import type { Chunk, PupilTask, TaskFamily } from '../../practice/pupil-tasks/task';
 import { asYours } from '../../practice/pupil-words/pronouns';
+import { startsWithVerb } from '../../practice/pupil-words/verbs';
 import { isEasyToRead } from '../../safety/reading';
-import { listOf, stem } from '../../text/words';
+import { capitalise, listOf, stem } from '../../text/words';
 import { brokenDown, inQuotes, waiting, type Outline } from './outline';
 import { MOST_AFTER_FIRST } from './timing';
 
@@ -21,13 +21,23 @@ const SHAPED_BY_ITS_FORM = [
   'task-instructions',
 ];
 const ONLY_ITS_PARTS = ['task-project', 'task-poster', 'task-research', 'task-presentation', 'task-sketchbook'];
-const ONLY_PACKING = ['task-getting-ready', 'task-bag', 'task-swimming', 'task-night-before', 'task-charge'];
+const ONLY_PACKING = [
+  'task-getting-ready',
+  'task-bag',
+  'task-swimming',
+  'task-night-before',
+  'task-charge',
+  'task-sport',
+];
 
 const step = (chunk: Chunk & { label?: string }) => ({ ...chunk, fixed: true });
 const orElse = (sentence: string, shorter: string) => (isEasyToRead(sentence) ? sentence : shorter);
 /** "A map" and "pictures" fit a sentence as they are. Shorthand such as "orange tshirt" is quoted. */
 const fitsASentence = (part: string) => /^(?:(?:an?|the|my|\d+) |\w+[^s]s$)/.test(part);
-const namesOf = (parts: string[]) => listOf(parts.map(parts.every(fitsASentence) ? asYours : inQuotes));
+const withThe = (part: string) =>
+  /^[a-z]+$/.test(part) && howToAdd(part) && !fitsASentence(part) ? `the ${part}` : part;
+const namesOf = (parts: string[]) =>
+  listOf(parts.map(withThe).every(fitsASentence) ? parts.map(withThe).map(asYours) : parts.map(inQuotes));
 const hasEach = (parts: string[]) =>
   orElse(`It has ${namesOf(parts)}.`, `It has all ${parts.length} parts that you listed.`);
 
@@ -40,10 +50,14 @@ function inGroups(items: string[], most: number): string[][] {
 
 function stepFor(family: TaskFamily, group: string[]): string {
   const named = namesOf(group);
+  if (group.length === 1 && /^\w+ (?:it|them)$/.test(group[0]!) && startsWithVerb(group[0]!))
+    return `${capitalise(group[0]!)}.`;
   if (group.some(howToAdd)) return `Add ${named}. ${group.length === 1 ? howToAdd(group[0]!) : 'Do one at a time.'}`;
-  if (family === 'making') return `Work on ${named}. Keep it simple for now.`;
+  if (family === 'making') return `Make ${named}. Keep it simple for now.`;
   if (family !== 'writing' && /^an? /.test(group[0]!)) return `Make a rough start on ${named}.`;
-  return `Write two or three sentences about ${named}.`;
+  return family === 'project'
+    ? `Find two facts about ${named}, and write them down.`
+    : `Write two or three sentences about ${named}.`;
 }
 
 /** A step for each part. Subject matter comes before the features that are added to it. */
@@ -59,8 +73,15 @@ function withParts(task: PupilTask, usual: Outline, parts: string[]): Outline {
   const checked = { ...usual, done: `${usual.done} ${hasEach(parts)}` };
   if (BUILT_FROM_PIECES.includes(task.id)) {
     const base = usual.chunks.slice(0, task.id === 'task-clay' ? 1 : 2);
+    const [features, pieces] = [parts.filter(howToAdd), parts.filter((part) => !howToAdd(part))];
     const joining = step({ text: 'Put the parts together, and check that they hold.', picture: 'link', minutes: 4 });
-    return { ...checked, chunks: [...base, ...partSteps(task, parts, MOST_AFTER_FIRST - base.length - 1), joining] };
+    return {
+      ...checked,
+      chunks:
+        pieces.length > 0
+          ? [...base, ...partSteps(task, parts, MOST_AFTER_FIRST - base.length - 1), joining]
+          : [...usual.chunks.slice(0, -1), ...partSteps(task, features, 2)],
+    };
   }
   // The parts of a poster are all of the work, but similes only come on top of a poem.
   const subjects = SHAPED_BY_ITS_FORM.includes(task.id) ? [] : parts.filter((part) => !howToAdd(part));
@@ -74,6 +95,7 @@ function withParts(task: PupilTask, usual: Outline, parts: string[]): Outline {
   const extra = parts
     .filter((part) => task.family !== 'writing' || howToAdd(part))
     .filter((part) => !(/\b(?:intro\w*|conclusion)$/.test(part) && /\bend(?:ing)?\b/i.test(wording)))
+    .filter((part) => !part.includes(task.id.replace('task-', '')))
     .filter((part) => !wording.includes(stem(part.split(' ').pop()!)));
   return {
     ...checked,
@@ -122,12 +144,17 @@ function tidying(usual: Outline, told: string): Outline {
 function packing(task: PupilTask, usual: Outline, told: string): Outline {
   const kit = kitIn(told);
   const medicine = MEDICINE.exec(told)?.[0];
-  const isAllPacking = (ONLY_PACKING.includes(task.id) || isSkill(task)) && kit.length > 1;
+  // There is no telling where one thing in a list ends, unless every word is known.
+  const list = /(?:\bneed (?!to\b)|: )([^.!?\n]{8,80})(?:$|[.!?\n])/.exec(told)?.[1];
+  const unbroken = list && !isAllKnownKit(list) && !/\b(?:I|it|but)\b/.test(list) ? list : undefined;
+  const isAllPacking = ONLY_PACKING.includes(task.id) && (kit.length > 1 || !!unbroken);
   const unnamed = kit.filter((thing) => !usual.chunks.some(({ text }) => text.includes(thing)));
   const pack = (things: string[]) => `Pack ${/^something/.test(things[0]!) ? '' : 'your '}${listOf(things)}.`;
   const own = [
     ...(/\bcharg(?:e|ing)\b/.test(told) && isAllPacking ? ['Plug in what needs charging.'] : []),
-    ...(isAllPacking ? inGroups(kit, 3) : inGroups(unnamed, 1)).map(pack),
+    ...(isAllPacking && unbroken
+      ? [`Find these things: ${inQuotes(unbroken)}.`, 'Put them in your bag, one at a time.']
+      : (isAllPacking ? inGroups(kit, 3) : inGroups(unnamed, 1)).map(pack)),
     ...(medicine ? [`Ask an adult to check that you have your ${medicine}.`] : []),
   ].map((text) => step({ text, picture: 'backpack', minutes: 3 }));
   if (!isAllPacking) {
@@ -145,7 +172,7 @@ function packing(task: PupilTask, usual: Outline, told: string): Outline {
     },
     chunks: [...own, byTheDoor].slice(0, MOST_AFTER_FIRST),
     canWait: [waiting('Sorting out the rest of your bag.')],
-    done: orElse(`You have your ${listOf(kit)} ready to go.`, 'Each thing you listed is ready to go.'),
+    done: 'Each thing you listed is ready to go.',
   };
 }
 
@@ -157,7 +184,7 @@ export function inOwnParts(task: PupilTask, told: string): Outline {
     case 'making':
       return withParts(task, usual, partsNeeded(told));
     case 'revising':
-      return task.general ? revising(usual, told) : usual;
+      return task.general || task.id === 'task-maths-revision' ? revising(usual, told) : usual;
     case 'tidying':
       return tidying(usual, told);
     case 'getting ready':

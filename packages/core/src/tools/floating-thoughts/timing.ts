@@ -2,7 +2,7 @@ export const FIRST_MINUTES = 2;
 const FEWEST_AFTER_FIRST = 2;
 export const MOST_AFTER_FIRST = 5;
 const LONGEST_CHUNK = 20;
-const LEAST_SCALE = 0.65;
+const LEAST_SCALE = 0.5;
 // A short job left half done is worse than one done briskly.
 const SHORT_JOB = 14;
 const MOST_SCALE = 1.8;
