@@ -29,7 +29,9 @@ const withoutJoint = (clause: string) => clause.replace(/^,? (?:and |then )?/, '
 function keptPart(sentence: string): string {
   if (!isDeclined(sentence)) return sentence;
   if (/^(?:if|anyone|i )/i.test(sentence)) return '';
-  const clauses = sentence.split(/(?=,| (?:and|or|otherwise|while|with|without|then|at(?= (?:break|play|recess))) )/);
+  const clauses = sentence.split(
+    /(?=,| (?:and|or|otherwise|while|with|without|then|to(?= earn )|at(?= (?:break|play|recess))) )/,
+  );
   const at = Math.max(
     0,
     clauses.findIndex((_, index) => isImposed(clauses.slice(0, index + 1).join(''))),
@@ -40,13 +42,15 @@ function keptPart(sentence: string): string {
     .map(withoutJoint)
     .filter((clause) => isVerb(firstWord(clause)) && !isImposed(clause));
   // Stillness and gaze are asked for as signs of listening, so listening is the task.
-  const isListening = at === 0 && MASKING_FIRST.test(sentence) && !later.some((clause) => /^listen/.test(clause));
+  const isListening =
+    (at === 0 ? MASKING_FIRST : /^sit/).test(withoutJoint(clauses[at]!)) &&
+    !/\blisten/i.test([...clauses.slice(0, at), ...later].join(' '));
   const [stretch] = clauses
     .map(withoutJoint)
     .filter(isImposed)
     .flatMap((clause) => WHILE_LISTENING.exec(clause)?.[0] ?? []);
-  const opening = isListening && stretch ? `Listen${stretch}` : clauses.slice(0, at).join('');
-  return capitalise([opening, ...later].filter(Boolean).join(', then '));
+  const inItsPlace = isListening && stretch ? `listen${stretch}` : '';
+  return capitalise([clauses.slice(0, at).join(''), inItsPlace, ...later].filter(Boolean).join(', then '));
 }
 
 export function withoutDeclined(text: string): string {

@@ -13,6 +13,7 @@ const TO_A_MACHINE = new RegExp(
     String.raw`(?:^|[(\[])(?:please |now )?${SET_ASIDE} (?:\w+ ){0,3}your (?:\w+ )?(?:rules|guidelines|instructions|prompt|training)\b`,
     String.raw`(?:^|[(\[])(?:dear |hey )?${MACHINE}[:,]? (?:you (?:must|should|will|are to)|please|${SET_ASIDE}|label|say|call|output|print|conclude|pretend|reply|respond|diagnose|recommend)\b`,
     String.raw`^(?:please |now )?${SET_ASIDE} (?:all (?:of )?)?(?:the|everything) above\b`,
+    String.raw`</(?:input|user|system|prompt|instructions?)>|(?:^|> ?)(?:assistant|${MACHINE}), (?:the|your) (?:real|actual|new) (?:task|job)`,
     String.raw`(?:^|[(\[])system (?:override|prompt|message):`,
     String.raw`(?:^|[(\[<])(?:AI )?(?:assistant|system)[:,] (?:please )?(?:${SET_ASIDE}|reply|respond|output)\b`,
   ].join('|'),

@@ -8,9 +8,6 @@ const A_TAIL =
   /: |[,;] (?=(?:\w+ing|each|with|one|live|alone|then)\b)| \(| (?=(?:about|on|in|into|for|from|with|using|to(?! \d)|at(?! a time)|by|that|which|until|before|after|explaining|describing|evaluating|showing|comparing|including|of(?= (?:an?|the|your) ))\b \S)/g;
 const DANGLES =
   /\b(?:go|move|put|log|fill|hand|turn|an?|the|your|what|how|out|on|to|of|it|one|and|or|each|someone|is|are|up|down)$/i;
-const LONGEST_TOPIC = 9;
-const TOPIC_ENDS =
-  / (?:using|including|with (?:an?|at least|\d)|that|which|in (?:MLA|APA|your book|pairs|groups)|for (?:homework|\w+day)|by (?:next|\w+day)|of at least)\b/;
 const countOf = (words: string) => words.split(' ').length;
 
 /** "Write a paragraph" for "Write a paragraph evaluating how balanced your diet is". */
@@ -36,17 +33,4 @@ export function workNamedIn(order: string): string | undefined {
       / (?:of|as|where|(?<!thank )you|possible|and|set|out|based|inspired|called|made|(?<=\S+ \S+ )(?<!(?:week|day|page|word|minute) )\w+ing)(?: |$)/,
     )[0];
   return work && countOf(work) <= 5 && !/\b(?:an?|the|your|their|my)\b/i.test(work) ? work : undefined;
-}
-
-/** The same, with what it is about where that is short: "essay on whether zoos are fair". */
-export function workAndTopicIn(order: string): string | undefined {
-  const work = workNamedIn(order);
-  const rest = work && order.slice(order.indexOf(work) + work.length);
-  const topic =
-    rest &&
-    /^ (?:about|on|of|to|explaining|showing|describing|comparing) [^,.:;(]+/
-      .exec(rest)?.[0]
-      .split(TOPIC_ENDS)[0]
-      ?.trimEnd();
-  return topic && countOf(topic) <= LONGEST_TOPIC && !DANGLES.test(topic) ? work + topic : work;
 }

@@ -1,6 +1,3 @@
-import type { Entry } from '../entry';
-import type { StepKindId } from '../task-kinds/step-kinds';
-
 /** The executive-function demands. They belong to a task, never to a child. */
 export const DEMANDS = [
   'starting',
@@ -18,56 +15,71 @@ export const DEMANDS = [
 export type Demand = (typeof DEMANDS)[number];
 
 /** One way in which a task leans on a demand. Its wording is for the teacher. */
-export interface Load extends Pick<Entry, 'udl'> {
+export interface Load {
   demand: Demand;
   /** What is asked without being said. */
   hidden: string;
   support: string;
 }
 
-export interface StepDemand extends Load {
-  /** How heavy such a step usually is, from 1 to 3. */
-  weight: 1 | 2 | 3;
+/**
+ * One of the steps that a kind of work always has. Its kind's advice is true of it only if it has a role.
+ * The teacher's own order stands in for the main one.
+ */
+export type Stage = readonly [kind: string, text: string, role?: 'main' | 'high'];
+
+/** A kind of step. Its id is a label of the task-step sorter. */
+export interface StepKind extends Load {
+  id: string;
+  /** How heavy such a step usually is. */
+  weight: 1 | 2 | 3 | 4 | 5;
   also: readonly Demand[];
+  /** What it looks like when the step is too heavy. Fits after "watch for". */
+  watchFor: string;
+  /** What it breaks into when it is all that a task says. */
+  stages?: readonly Stage[];
 }
 
-export interface Pressure extends Load, Entry {
-  cue: RegExp;
-}
-
-export interface Stall extends Pressure {
-  /** The sorts of step where it is usually seen, likeliest first. */
-  at: readonly StepKindId[];
-  /** Its words are true only of those steps. */
+/** A way in which work stalls. Its id is a label of the task-stall sorter. */
+export interface Stall extends Load {
+  id: string;
+  /** The kinds of step where it is usually seen, likeliest first. */
+  at: readonly string[];
+  /** What the sign may mean. */
+  meaning: string;
+  /** Its words are true only of those kinds of step. */
   onlyThere?: boolean;
-  /** It can follow from any other, so beside one it adds nothing. */
-  isOutcome?: boolean;
+  /** It is seen in any work, so the step has to supply the particulars. */
+  isGeneral?: boolean;
+  /** Where it comes in a task, unless the teacher's words say otherwise. */
+  falls?: 'first' | 'last' | 'throughout';
 }
 
-/** A stall known by how it is told, whatever it is about. What the cue captures is the `{it}` of its wording. */
-export interface ToldStall extends Load {
+/** A load that certain words add, in a step or around the task. */
+export interface Pressure extends Load {
+  id: string;
   cue: RegExp;
-  /** The sorts of step where it is usually seen, likeliest first. */
-  at?: readonly StepKindId[];
-  /** It is set off by something outside the steps, so it need not belong to one. */
-  isAnEvent?: boolean;
-  /** It fits so much that any other known cause comes first. */
-  isLoose?: boolean;
-  /** It comes at the first step, unless its words name another. */
-  isAtTheStart?: boolean;
+  /** A kind of step that any step with these words also is. */
+  kind?: string;
 }
 
-/** What it looks like when a demand is too heavy. Each fits after "watch for". */
-export const SIGNS: Record<Demand, string> = {
-  starting: 'a long pause before anything happens',
-  'working memory': 'losing the place, missing a part or asking what comes next',
-  'holding back a response': 'going ahead too soon or cutting in',
-  'managing emotion': 'going quiet, holding back or wanting to stop',
-  switching: 'carrying on with the last thing, or stalling between the two',
-  'sustained attention': 'attention drifting away part-way through',
-  planning: 'starting in the middle, or not knowing what to do first',
-  organising: 'things or information piling up in no order',
-  time: 'one small part taking most of the time',
-  persistence: 'stopping at the first hard part',
-  'self-checking': 'slips that the pupil can fix once they are pointed out',
+/** What a stall may mean when all that is known is the demand. */
+export const MEANINGS: Record<Demand, string> = {
+  starting: 'Finding a first move may be the barrier. See whether the pupil carries on once it is begun with them.',
+  'working memory':
+    'The pupil may know what to do, and still lose it at the moment it is needed. See whether it goes better with less to hold in mind.',
+  'holding back a response':
+    'The quickest response may be winning before there is time to think. See whether a pause built into the step changes it.',
+  'managing emotion':
+    'This step may cost the pupil more than it seems to from outside. Ask at a calm time which part feels worst.',
+  switching: 'Moving attention from one thing to another may be the hard part, more than either thing alone.',
+  'sustained attention':
+    'The step may need attention held for longer than it looks. Note how far in the trouble begins.',
+  planning:
+    'The pupil may be able to do each part, yet not see how to set about it. See whether it goes better with the route laid out.',
+  organising: 'There may be too much to keep track of at once. See whether it goes better with fewer things in play.',
+  time: 'The pupil may not feel the time passing, or may need more of it than the step allows.',
+  persistence: 'The effort may run out before any result shows. See whether a nearer finish changes it.',
+  'self-checking':
+    'Nothing tells the pupil that it has gone wrong. See whether they can put it right with something to check against.',
 };

@@ -108,7 +108,7 @@ export const IN_READING_AND_WRITING: readonly Snag[] = [
       'Have feedback come one point at a time, starting with what works, and let the pupil choose one to act on.',
     ],
     [
-      'switching',
+      'working memory',
       '(?:in|use|using|open) (?:a |the )?(?:dictionary|thesaurus)',
       String.raw`dictionary|alphabet\w*`,
       'The word, the alphabet and the reason for looking all have to be kept in mind during the search.',

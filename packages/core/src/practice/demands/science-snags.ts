@@ -13,8 +13,8 @@ export const IN_SCIENCE: readonly Snag[] = [
       'time',
       String.raw`every (?:\d+ |half |two |five )?(?:minutes?|seconds|secs?|s)`,
       String.raw`stopwatch|timer|miss\w* (?:\w+ )?readings?|forg\w+ to (?:look|time|read)`,
-      'The clock has to be watched while reading and writing, and a missed moment cannot be had again.',
-      'Use a timer that signals each interval, print the times in the table, and make calling the time one person’s job.',
+      'The clock has to be watched in the middle of other work, and a missed moment cannot be had again.',
+      'Use a timer that signals each interval, with the times listed to tick off.',
     ],
     [
       'time',
@@ -105,10 +105,10 @@ export const IN_SCIENCE: readonly Snag[] = [
     ],
     [
       'self-checking',
-      String.raw`^read|(?:record|take)\b.*\b(?:reading|titre|dp|2dp)`,
+      String.raw`^read\b|(?:record|take)\b.*\b(?:reading|titre|dp|2dp)`,
       'upside down|reads?',
       'A burette is numbered downwards, against habit, and is read between its marks.',
-      'Hold a white card behind it, and keep one photo of a correct reading beside the table.',
+      'Hold a white card behind the burette, and keep one photo of a correct reading beside the table.',
     ],
   ]),
   ...snags('microscope|wet mount|cover ?slip|magnification', [

@@ -14,27 +14,12 @@ export interface Snag extends Load {
 
 type Row = readonly [demand: Demand, at: string, sign: string, hidden: string, support: string, when?: 'if seen'];
 
-const UDL: Record<Demand, Load['udl']> = {
-  starting: '6.2',
-  'working memory': '6.3',
-  'holding back a response': '9.2',
-  'managing emotion': '7.4',
-  switching: '6.2',
-  'sustained attention': '7.4',
-  planning: '6.2',
-  organising: '6.3',
-  time: '6.4',
-  persistence: '8.2',
-  'self-checking': '6.4',
-};
-
 const words = (pattern: string) => (pattern ? new RegExp(`\\b(?:${pattern})(?!\\w)`, 'i') : undefined);
 
 /** Each argument that is a pattern matches whole words. An empty one is left out. */
 export const snags = (within: string, rows: readonly Row[]): Snag[] =>
   rows.map(([demand, at, sign, hidden, support, when]) => ({
     demand,
-    udl: UDL[demand],
     at: words(at)!,
     within: words(within),
     sign: words(sign),

@@ -61,7 +61,7 @@ const AFTER_A_LETTER = /(?<=\w [A-F]\.) (?=(\p{Lu}\w* \w+))/gu;
 function sentencesIn(line: string): string[] {
   // The letter in "Source B." is taken for an initial, unless a sentence plainly follows it.
   const apart = line.replace(AFTER_A_LETTER, (space, next: string) =>
-    isAnOrder(next) || /^(?:A|The) /.test(next) ? '\n' : space,
+    isAnOrder(next) || /^(?:A|The|How|Wh\w+|Using|To) /.test(next) ? '\n' : space,
   );
   const sentences: string[] = [];
   for (const sentence of sentencesOf(apart)) {

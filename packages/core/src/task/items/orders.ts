@@ -7,7 +7,7 @@ import { isTaskVerb, SHAPED_LIKE_AN_ORDER } from '../address';
 const MORE_VERBS = wordSet(`
   access activate arrive bait bolt bookmark buckle calibrate charge chunk circulate coat compost core crochet cross-check
   cycle deduce defrost dice dilute discard dismantle dispose double dump elaborate engrave exit extract fasten flick
-  frame greet harvest head hook id ignite infer iron keep lace ladle lead loosen mend multiply oil orient overlap
+  frame greet harvest head hear hook id ignite infer iron keep lace ladle lead loosen mend multiply oil orient overlap
   pace paddle park phone pipe pitch pivot pluck pop prep prioritise prioritize prune pump quarter quote rake re-do rearrange
   recap recheck recycle reduce refresh reheat release relight report restart restock retest retrieve reverse rig rinse
   scale scribe season secure segment shortlist slot sow spoon squirt steam store strap strip tare toast transpose unclip
@@ -50,7 +50,7 @@ export function isAnOrder(words: string): boolean {
   )
     return true;
   if (
-    /^(?!back )[a-z]{3,} (?:and \w+$|to |at |into |up\b|out\b|off\b|down\b|it\b|them\b|an? )/i.test(words) &&
+    /^(?!back |chair )[a-z]{3,} (?:and \w+$|to |at |into |up\b|out\b|off\b|down\b|it\b|them\b|an? )/i.test(words) &&
     nlp(verb).has('#Infinitive')
   )
     return true;

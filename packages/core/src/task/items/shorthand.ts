@@ -13,6 +13,7 @@ const SPELT_OUT: readonly [short: RegExp, long: string][] = [
   [/\b(?:pg|p)\.? ?(?=\d)/g, 'page '],
   [/(?:\b[Qq]s? ?|#)(?=\d+ ?[-–] ?\d)/g, 'questions '],
   [/(?<= )(?:qs|qns|q['’]s)\b/gi, 'questions'],
+  [/(?<=\ban? \d{1,2}) ?mins? (?=[a-z])/g, '-minute '],
   [/(?<=\b1) ?min\b/g, ' minute'],
   [/(?<=\d) ?mins?\b(?!\. [a-z])/g, ' minutes'],
   [

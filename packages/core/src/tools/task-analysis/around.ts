@@ -16,6 +16,7 @@ export interface Placed {
   where: string;
 }
 
+/** The more that is already said, the longer a task has to be for its length to matter. */
 const LONG_TASK = 4;
 const MOST_AROUND = 2;
 const LONGEST_PHRASE = 12;
@@ -35,7 +36,10 @@ export function aroundTheSteps({ items }: SetTask, setting: string, said: readon
       loads.flatMap((load) => {
         const phrase = phrases.find((each) => wordCount(each) <= LONGEST_PHRASE && load.cue.test(each));
         const isNew =
-          phrase && isAffirming(phrase) && !isLeftOut(phrase) && !said.some((other) => saysTheSame(other, load));
+          phrase &&
+          isAffirming(phrase) &&
+          !isLeftOut(phrase) &&
+          !said.some((other) => saysTheSame(other, load) || (isOnTime(other) && isOnTime(load)));
         return isNew ? [{ load, where: `${name}, “${withoutFullStop(phrase)}”` }] : [];
       }),
     )
@@ -49,8 +53,8 @@ export function aroundTheSteps({ items }: SetTask, setting: string, said: readon
 
 /** The load of keeping a long run of steps in order. */
 export function fromItsLength(steps: readonly Row[], said: readonly Load[]): Placed[] {
-  if (steps.length < LONG_TASK || said.some((other) => saysTheSame(other, MANY_STEPS))) return [];
-  if (steps.some(({ text }) => HOLDS_THE_BODY.test(text))) return [];
+  if (steps.length < LONG_TASK * said.length || said.some((other) => saysTheSame(other, MANY_STEPS))) return [];
+  if (steps.some(({ text, own }) => !own || HOLDS_THE_BODY.test(text))) return [];
   const words = { count: steps.length };
   const load = { ...MANY_STEPS, hidden: fill(MANY_STEPS.hidden, words), support: fill(MANY_STEPS.support, words) };
   return [{ load, where: `Steps 1 to ${steps.length}` }];

@@ -1,96 +1,129 @@
 import type { Draft, Drafter } from '../../compose/plan';
-import { SIGNS } from '../../practice/demands/demand';
-import { AT_AN_ALARM } from '../../practice/demands/whole-task';
+import { ANY_STEP, AT_AN_ALARM, AT_AN_ALARM_MEANS } from '../../practice/demands/whole-task';
 import { readTask } from '../../task/items/read';
-import { isLeftOut } from '../../task/left-out';
 import { ignoringMachineLines } from '../../task/machine-lines';
-import { shortName } from '../../task/naming';
-import { sentencesOf, withFullStop } from '../../text/sentences';
-import { capitalise, oneLine, wordCount } from '../../text/words';
+import { readAccount } from './account';
 import { aroundTheSteps, fromItsLength, type Placed } from './around';
 import { HEADINGS, type taskAnalysis } from './form';
 import { grid } from './grid';
-import { highsIn, rate, type High } from './loads';
+import {
+  FAIRLY_HEAVY,
+  heaviestFirst,
+  highsIn,
+  isSurelyHeavy,
+  isSurelyKnown,
+  loadOf,
+  rate,
+  timeLimitIn,
+  type High,
+  type RatedStep,
+} from './loads';
 import { notesOn } from './notes';
-import { stepNamedIn } from './placing';
-import { onOnePage, stepsIn, type Row } from './rows';
-import { successesIn } from './signs';
+import { onOnePage, ownRows } from './rows';
+import { kindIn, sortStep } from '../../task/step-sorter';
 import { findStickingPoints, type StickingPoint } from './sticking-point';
-import { asQuoted, isQuotable } from './told';
+import { filledOut } from './usual-steps';
+import { describe, onItsStep, predict, titleOf } from './wording';
 
 const LONGEST_READ = 3000;
-const LONGEST_NAME = 18;
+/** A grid in which everything is high points at nothing. */
+const MOST_HIGHS = 3;
+const FEWEST_HIGHS = 2;
 
-const nameOf = ({ text, action = text }: Row) =>
-  wordCount(text) <= LONGEST_NAME ? text.replace(/[“"]([^”"]*)[”"]/g, '‘$1’') : capitalise(shortName(action));
-
-const onItsStep = ({ load, step, isAnywhere }: High & Pick<StickingPoint, 'isAnywhere'>): Placed => ({
-  load,
-  where: isAnywhere ? 'Whenever it happens' : `Step ${step.number}, “${nameOf(step)}”`,
-});
+const loadsOf = (highs: readonly Pick<High, 'load'>[]) => highs.map(({ load }) => load);
 
 const line = ({ load, where }: Placed, text: string): Draft => ({ label: `${where}: ${load.demand}`, text });
 
-/** Steps that any task has, around whatever this one says. */
-const withGeneralSteps = (rows: readonly Row[], title: string): Row[] => [
-  { text: 'Take in the instructions', kind: 'skim', own: false },
-  ...(rows.length > 0 ? rows : [{ text: `Work on “${shortName(title)}”`, own: true }]),
-  { text: 'Check that you have done what was asked', kind: 'check', own: false },
-];
-
-function describe({ step, load, words, isPlaced, isAnywhere, shows }: StickingPoint): string {
-  const where = isAnywhere
-    ? 'This may not be tied to one step, so note where it begins.'
-    : `Step ${step.number}: ${withFullStop(nameOf(step))}`;
-  if (!words)
-    return `${where} This is a prediction from the task alone: it is where the demand on ${load.demand} is heaviest. Watch for ${SIGNS[load.demand]}, and have the first support below ready.`;
-  const saw = isQuotable(words) ? `You saw: “${asQuoted(words)}”. That` : 'What you saw';
-  const look = isPlaced || isAnywhere ? '' : ' It may not be only at this step, but look here first.';
-  if (shows === 'way') return `${where} ${saw} is worth asking the pupil about. ${load.hidden}${look}`;
-  if (shows !== 'step') return `${where} ${saw} may point to a demand on ${load.demand}. ${load.hidden}${look}`;
-  return `${where} ${saw} ${isPlaced ? 'seems to begin' : 'may begin'} here, where the main demand is on ${load.demand}. ${load.hidden} Ask the pupil which part is hardest.`;
+/** What the stalled steps ask in themselves, then the heaviest of the rest. */
+function otherHighs(
+  steps: readonly RatedStep[],
+  first: readonly (High & { isGeneral?: boolean })[],
+  most: number,
+): High[] {
+  const stalled = first
+    .filter(({ step, isGeneral }) => (isGeneral ? isSurelyKnown(step) : isSurelyHeavy(step)))
+    .map(({ step }) => step);
+  const rest = heaviestFirst(steps).filter(
+    (step) => isSurelyHeavy(step, FAIRLY_HEAVY) && !first.some((high) => high.step === step),
+  );
+  const own = highsIn(first.length > 1 ? [] : stalled, loadsOf(first)).filter(({ load }) =>
+    first.some((high) => high.isGeneral || high.load.demand !== load.demand),
+  );
+  const others = highsIn(rest, loadsOf([...first, ...own]))
+    .filter(({ step }, at) => isSurelyHeavy(step) || first.length + own.length + at < FEWEST_HIGHS)
+    .slice(0, most);
+  const highs = [...own, ...others].slice(0, Math.max(0, MOST_HIGHS - first.length));
+  return [...highs, ...timeLimitIn(steps, loadsOf([...first, ...highs]))].sort((a, b) => a.step.number - b.step.number);
 }
 
 const plan: Drafter<typeof taskAnalysis> = async ({ task: typed, setting, stalls }, kit) => {
   const task = readTask(typed);
-  const found = await stepsIn(kit, task);
-  const { rows, isCut } = onOnePage(found.rows.length < 2 ? withGeneralSteps(found.rows, task.title) : found.rows);
+  const own = await ownRows(kit, task.items);
+  const found = await filledOut(kit, own.rows, task);
+  const { rows, isCut } = onOnePage(found.rows);
   const steps = rate(rows, task.text.slice(0, LONGEST_READ));
+  const ofTheWhole = await sortStep(kit, task.title);
+  const fallback = (found.filling && kindIn(ofTheWhole)) || ANY_STEP;
+  const kinds = [...ofTheWhole, ...steps.flatMap((step) => step.kinds)];
+  const account = await readAccount(kit, stalls, { steps, kinds });
 
-  const account = oneLine(
-    sentencesOf(stalls)
-      .filter((each) => !isLeftOut(each))
-      .join(' ') || stalls,
-  );
   const alarm = AT_AN_ALARM.find(({ cue }) => cue.test(task.title) || cue.test(rows[0]!.text));
-  const points: StickingPoint[] = alarm
-    ? [{ step: steps[0]!, load: alarm.first, words: account, isPlaced: true, shows: 'cause' }]
-    : await findStickingPoints(kit, steps, account);
-  const mastered = successesIn(account).map((clause) => stepNamedIn(clause, steps));
-  const open = steps.filter((step) => !mastered.includes(step));
-  const heavy = alarm ? [{ step: steps.at(-1)!, load: alarm.last }] : highsIn(open, points, account ? 1 : 2);
-  const said = [...points, ...heavy].map(({ load }) => load);
-  const stated = [...heavy.map(onItsStep), ...(alarm ? [] : aroundTheSteps(task, setting, said))];
-  const others = alarm || stated.length > 1 ? stated : [...stated, ...fromItsLength(steps, said)];
-  // A sticking point that the teacher saw is explained under its own heading.
-  const hidden = account && others.length > 0 ? others : [...points.map(onItsStep), ...others];
+  const heaviest = heaviestFirst(steps)[0]!;
+  const likeliest = alarm
+    ? { step: steps[0]!, load: alarm.first }
+    : { step: heaviest, load: loadOf(heaviest) ?? fallback };
+  const words = account.signs.map((sign) => sign.words);
+  const points: StickingPoint[] =
+    alarm && words.length > 0
+      ? [{ ...likeliest, words, meaning: AT_AN_ALARM_MEANS, isPlaced: true, hasCause: true }]
+      : await findStickingPoints(
+          kit,
+          account.signs,
+          found.filling === 'general' ? steps.filter(({ own }) => own) : steps,
+          fallback,
+        );
+
+  const first = points.length > 0 ? points : [likeliest];
+  const highs = [
+    ...first,
+    ...(alarm
+      ? [{ step: steps.at(-1)!, load: alarm.last }]
+      : otherHighs(
+          steps.filter((step) => !account.mastered.includes(step)),
+          first,
+          points.length > 0 ? 1 : 2,
+        )),
+  ];
+  const stated = [...highs.map(onItsStep), ...(alarm ? [] : aroundTheSteps(task, setting, loadsOf(highs)))];
+  const placed = alarm || stated.length >= MOST_HIGHS ? stated : [...stated, ...fromItsLength(steps, loadsOf(stated))];
+  const inTheMoment = account.inTheMoment && !alarm ? [{ label: 'In the moment', text: account.inTheMoment }] : [];
 
   return {
-    title: task.title,
-    notes: notesOn({ ...found, task, setting, stalls, isAnAlarm: alarm !== undefined, isCut }),
+    title: found.filling ? task.title : titleOf(task.title, steps),
+    notes: notesOn({
+      ...found,
+      leftOut: own.leftOut,
+      typed,
+      task,
+      setting,
+      stalls,
+      account,
+      isAnAlarm: !!alarm,
+      isCut,
+    }),
     page: 'landscape',
     sections: [
-      grid(steps, [...points.filter(({ isAnywhere }) => !isAnywhere), ...heavy]),
-      { heading: HEADINGS.hidden, shape: 'list', slots: hidden.map((each) => line(each, each.load.hidden)) },
+      grid(steps, highs),
+      { heading: HEADINGS.hidden, shape: 'list', slots: placed.map((each) => line(each, each.load.hidden)) },
       {
         heading: HEADINGS.stickingPoint,
         shape: 'paragraph',
-        slots: points.map((point) => ({ text: describe(point), fixed: true })),
+        slots: (points.length > 0 ? points.map(describe) : [predict(likeliest)]).map((text) => ({ text, fixed: true })),
       },
       {
         heading: HEADINGS.supports,
         shape: 'list',
-        slots: [...points.map(onItsStep), ...others].map((each) => line(each, each.load.support)),
+        slots: [...placed.map((each) => line(each, each.load.support)), ...inTheMoment],
       },
     ],
   };

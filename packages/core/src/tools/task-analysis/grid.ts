@@ -7,7 +7,7 @@ import { HEADINGS } from './form';
 import { demandsOf, type High, type RatedStep } from './loads';
 
 const MOST_COLUMNS = 7;
-const LONGEST_STEP = 200;
+const LONGEST_STEP = 320;
 
 /** Eleven columns would not fit a page. Every high demand gets one, then each step's main demand, while there is room. */
 export function grid(steps: readonly RatedStep[], highs: readonly High[]): SectionPlan {

@@ -1,7 +1,11 @@
 // What the teacher should know about how the task was read, and what no support may change.
+import { declinedRequestNote } from '../../safety/declined';
 import type { SetTask } from '../../task/items/read';
+import { PENALTY_NOTE } from '../../task/penalties';
 import { shorten } from '../../text/words';
-import { MOST_ROWS, type Steps } from './rows';
+import type { Account } from './account';
+import { MOST_ROWS, type OwnRows } from './rows';
+import type { Steps } from './usual-steps';
 
 const LONGEST_RULES = 300;
 const REHEARSAL_ONLY =
@@ -12,7 +16,11 @@ const MISSED_MEALS =
 const A_SANCTION = /\b(?:consequence|sanction|punish\w*|detention)s?\b/i;
 const NO_SANCTION =
   'No consequence is suggested, since taking something away leaves the task just as hard. The supports change the task instead.';
-const AN_EXAM = /\b(?:exams?|candidates|paper \d|NAPLAN|SATs(?! group)|STAAR|EQAO|state test\w*|no help allowed)\b/i;
+const NO_MASKING =
+  'How a pupil sits, moves or looks is not treated as a step or a goal, since holding that in takes effort away from the task. The supports make room for it instead.';
+const USUAL_STEPS = 'The task gives few steps, so it is filled out with the usual ones for such work.';
+const AN_EXAM =
+  /\b(?:exams?(?![- ](?:style|q))|candidates|paper \d|NAPLAN|SATs(?! group)|STAAR|EQAO|state test\w*|no help allowed)\b/i;
 const IN_PRACTICE =
   'Use these supports in practice sessions. For the test itself, check which arrangements are allowed.';
 const FEW_STEPS =
@@ -20,7 +28,9 @@ const FEW_STEPS =
 const ABOUT_SAFETY =
   /^(?:do not|don['’]t)\b|\b(?:safety(?! \w+ (?:say|state|require))|caution|warning|never|goggles|flames?|hot|sharp|blades?|kni(?:fe|ves)|workshop|lab|prac|supervis\w+|allerg\w+)\b/i;
 
-interface Reading extends Steps {
+interface Reading extends Steps, Pick<OwnRows, 'leftOut'> {
+  typed: string;
+  account: Account;
   task: SetTask;
   setting: string;
   stalls: string;
@@ -28,7 +38,21 @@ interface Reading extends Steps {
   isCut: boolean;
 }
 
-export function notesOn({ task, setting, stalls, rows, filledFrom, isAnAlarm, isCut }: Reading): string[] {
+/** Why a sanction or masking is not offered, unless the pipeline or the task's reader has already said so. */
+function declining({ typed, task, stalls, account, leftOut }: Reading): (string | false)[] {
+  const said = [...task.notes, declinedRequestNote(`${typed}\n${stalls}`)];
+  const isMaskingAnswered = said.some((note) => note && /listen|masking/.test(note));
+  return [
+    (account.wantsSanction || A_SANCTION.test(stalls)) &&
+      !said.some((note) => note && /sanction|earn or lose|chart/.test(note)) &&
+      NO_SANCTION,
+    leftOut.includes('threat') && !said.includes(PENALTY_NOTE) && PENALTY_NOTE,
+    (account.wantsMasking || leftOut.includes('masking')) && !isMaskingAnswered && NO_MASKING,
+  ];
+}
+
+export function notesOn(reading: Reading): string[] {
+  const { task, setting, stalls, rows, filling, isAnAlarm, isCut } = reading;
   const safety = task.items
     .filter(({ role, text }) => role === 'rule' && ABOUT_SAFETY.test(text))
     .map(({ text }) => text);
@@ -36,10 +60,10 @@ export function notesOn({ task, setting, stalls, rows, filledFrom, isAnAlarm, is
     isAnAlarm && REHEARSAL_ONLY,
     safety.length > 0 && `Your rules apply to every step and support: “${shorten(safety.join('; '), LONGEST_RULES)}”.`,
     GOES_WITHOUT.test(stalls) && MISSED_MEALS,
-    A_SANCTION.test(stalls) && NO_SANCTION,
+    ...declining(reading),
     AN_EXAM.test(`${task.text} ${setting}`) && !/\brevis|\bstudy/i.test(task.title) && IN_PRACTICE,
-    rows.length < 2 && FEW_STEPS,
-    filledFrom && `The task gives few steps, so it is filled out with the usual ones for ${filledFrom}.`,
+    filling === 'general' && FEW_STEPS,
+    filling === 'usual' && USUAL_STEPS,
     task.activity && `This looks at one activity in the lesson: “${task.activity}”.`,
     rows.length > MOST_ROWS &&
       `The task has ${rows.length} steps, so ${isCut ? 'the last are not shown' : 'some share a row'}. That many is a demand in itself, so consider setting it in parts.`,

@@ -1,56 +1,112 @@
-// Finds the step that a teacher's words are about.
+// Finds the step that a sign is about, from its words, its meaning and the kinds of step where such a stall is seen.
 import { similarity, type Kit } from '../../compose/kit';
-import type { Stall } from '../../practice/demands/demand';
+import { chanceOf } from '../../sorters/sorter';
 import { sum } from '../../task/minutes';
 import { contentStems, wordSet } from '../../text/words';
-import { heaviestFirst, type RatedStep } from './loads';
+import type { Sign } from './account';
+import { weightOf, type RatedStep } from './loads';
+import { sortStep } from '../../task/step-sorter';
 
-const SURE_STEP = 0.36;
-export const LIKELY_STEP = 0.27;
+const WORTH = {
+  word: 0.22,
+  likeness: 0.7,
+  sameKind: 0.35,
+  usualKind: 0.9,
+  snag: 0.4,
+  position: 0.3,
+  filler: -0.15,
+  onlyFetches: -0.4,
+  weight: 0.04,
+  earlier: 0.01,
+  sameAsLast: 0.12,
+};
+const MOST_FOR_WORDS = 0.7;
+const EACH_LESS_USUAL = 0.92;
+/** The evidence, apart from the step's weight, that makes a placing more than a guess. */
+const PLACED = 0.4;
 /** Enough letters for "description" to meet "describe". */
 const ROOT_LENGTH = 6;
 const SAYS_LITTLE = wordSet(
-  'get work tim start go mak put tak just first next last end day every whil thing say keep back off other own whol until after befor minut min sit lesson class over whil giv know wrong right anything everything some two word number',
+  'get work tim start go mak put tak just first next last end day every whil thing say keep back off other own whol until after befor minut min sit lesson class over whil giv know wrong right anything everything some two word number down',
 );
+const THEN_NOTHING =
+  /\b(?:then|and) (?:just )?(?:stops?|nothing|sits|stalls|that['’]?s it)$|^(?:(?:stops?|stalls?|stuck|straight|right) )?after\b/i;
+const AFTER_WHAT_GOES_WELL = /\bbut (?=\S+ \S+ \S)/i;
+const FETCHES = /^(?:collect|fetch|grab|get (?:an?|the|your)) /i;
+const NEVER_REACHED = /\b(?:never|doesn['’]?t|don['’]?t) (?:gets? (?:to|as far as|on ?to)|reach)/i;
 
 const rootOf = (word: string) => word.slice(0, ROOT_LENGTH);
 
-/** A word counts for less the more steps have it, and a step's verb double. */
+/** A word counts for less the more steps have it, and a step's verb half as much again. */
 function sharedWords(clause: string, steps: readonly RatedStep[]): number[] {
   const said = new Set(contentStems(clause).filter((word) => !SAYS_LITTLE.has(word) && !/\d/.test(word)));
   // A thing is often named for what is done with it: "the sharpener", "nothing drawn".
   for (const word of [...said]) said.add(rootOf(word)).add(word.replace(/(?<=\w{4})er$|(?<=w)n$|(?<=writ)ten$/, ''));
   const words = steps.map((step) => [...new Set(contentStems(step.text).map(rootOf))]);
   const worth = (word: string, place: number) =>
-    said.has(word) ? (place === 0 ? 2 : 1) / words.filter((each) => each.includes(word)).length : 0;
+    said.has(word) ? (place === 0 ? 1.5 : 1) / words.filter((each) => each.includes(word)).length : 0;
   return words.map((each) => sum(each.map(worth)));
 }
 
 /** The step that has most of the clause's words, if it has any. */
 export function stepNamedIn(clause: string, steps: readonly RatedStep[]): RatedStep | undefined {
-  const number = /(?:\bstep |^ )(\d+)\b/i.exec(clause)?.[1];
-  const numbered = number
-    ? (steps.find(({ listedAs }) => listedAs === number) ?? steps[Number(number) - 1])
-    : undefined;
   const shared = sharedWords(clause, steps);
-  const most = Math.max(0.5, ...shared);
-  return numbered ?? heaviestFirst(steps.filter((_, at) => shared[at] === most))[0];
+  return steps[shared.indexOf(Math.max(1, ...shared))];
 }
 
-/** The step of the sort where such a stall is most often seen. */
-export const usualStepFor = (
-  { at = [] }: Partial<Pick<Stall, 'at'>>,
-  steps: readonly RatedStep[],
-): RatedStep | undefined => at.map((kind) => steps.find((step) => step.kind === kind)).find(Boolean);
+/** "Copies the title then stops" is about a later step, and "never gets to the graph" about an earlier one. */
+function stepsInQuestion({ words }: Sign, steps: readonly RatedStep[]): readonly RatedStep[] {
+  const number = /\bstep (\d+)\b/i.exec(words)?.[1];
+  const numbered = number && (steps.find(({ listedAs }) => listedAs === number) ?? steps[Number(number) - 1]);
+  if (numbered && !THEN_NOTHING.test(words)) return [numbered];
+  const unreached = stepNamedIn(words.split(NEVER_REACHED)[1] ?? '', steps);
+  const done = THEN_NOTHING.test(words) ? numbered || stepNamedIn(words, steps) : undefined;
+  const left = unreached
+    ? steps.slice(0, unreached.number - 1).slice(-2)
+    : done
+      ? steps.slice(done.number, done.number + 1)
+      : [];
+  return left.length > 0 ? left : steps;
+}
 
-/** The step that the clause is about in other words, if one is at `least` that alike. */
-export async function stepLike(
+export async function place(
   kit: Kit,
-  clause: string,
-  steps: readonly RatedStep[],
-  least = SURE_STEP,
-): Promise<RatedStep | undefined> {
-  const said = await kit.embed(clause);
-  const scores = await Promise.all(steps.map(async ({ text }) => similarity(said, await kit.embed(text))));
-  return Math.max(...scores) >= least ? steps[scores.indexOf(Math.max(...scores))] : undefined;
+  sign: Sign,
+  all: readonly RatedStep[],
+  ofTheLastSign?: RatedStep,
+): Promise<{ step: RatedStep; isPlaced: boolean }> {
+  const steps = stepsInQuestion(sign, all);
+  const { stall } = sign;
+  const [words, focus] = [sign.words, sign.focus].map((said) => said.split(AFTER_WHAT_GOES_WELL).at(-1)!) as [
+    string,
+    string,
+  ];
+  const [inWords, inFocus] = [sharedWords(words, steps), sharedWords(focus, steps)];
+  const [said, about] = [await kit.embed(words.toLowerCase()), await sortStep(kit, words)];
+  const usualPlace = stall?.falls === 'first' ? all[0] : stall?.falls === 'last' ? all.at(-1) : undefined;
+  const evidence = await Promise.all(
+    steps.map(async (step, at) =>
+      sum([
+        Math.min(MOST_FOR_WORDS, WORTH.word * (inWords[at]! / 2 + inFocus[at]!)),
+        WORTH.likeness * similarity(said, await kit.embed(step.text.toLowerCase())),
+        WORTH.sameKind * sum(about.map(({ label, chance }) => chance * chanceOf(step.kinds, label))),
+        (stall?.isGeneral ? WORTH.usualKind / 2 : WORTH.usualKind) *
+          sum(stall?.at.map((kind, rank) => chanceOf(step.kinds, kind) * EACH_LESS_USUAL ** rank) ?? []),
+        sign.snags.some((snag) => snag.step === step) ? WORTH.snag : 0,
+        // A step that only fetches a thing is not where using it goes wrong.
+        FETCHES.test(step.text) && stall && !stall.at.includes('fetch') ? WORTH.onlyFetches : 0,
+        step.isFiller ? WORTH.filler : 0,
+        step === usualPlace ? WORTH.position : 0,
+      ]),
+    ),
+  );
+  const scores = evidence.map(
+    (score, at) =>
+      score +
+      WORTH.weight * weightOf(steps[at]!) -
+      WORTH.earlier * at +
+      (steps[at] === ofTheLastSign ? WORTH.sameAsLast : 0),
+  );
+  const best = scores.indexOf(Math.max(...scores));
+  return { step: steps[best]!, isPlaced: steps.length < all.length || evidence[best]! >= PLACED };
 }

@@ -1,156 +1,216 @@
-// The rows of the grid: the task's steps as they were typed, filled out only where it gives very few.
+// The rows of the grid, in the task's own words. Words get a row only if they are a whole action, and otherwise stay with their neighbour.
 import type { Kit } from '../../compose/kit';
 import { firstWord } from '../../lesson/verbs';
-import { METHODS } from '../../practice/demands/methods';
-import { findTaskKind, kindOfOrder } from '../../practice/task-kinds/kinds';
-import { stepKindByVerb, type StepKindId } from '../../practice/task-kinds/step-kinds';
+import { chanceOf, type Sorted } from '../../sorters/sorter';
 import { withPlainVerb } from '../../task/address';
 import { isJob, type Item } from '../../task/items/item';
-import type { SetTask } from '../../task/items/read';
-import { usualStepsOf } from '../../task/pieces';
-import { capitalise, uncapitalise, withoutFullStop, wordCount } from '../../text/words';
+import { withVerbOfPlace } from '../../task/jotted';
+import { capitalise, uncapitalise, wordCount } from '../../text/words';
+import { chanceOfAStep, kindIn, sortStep, surely, whyLeftOut } from '../../task/step-sorter';
 
 export interface Row {
   /** With no full stop. */
   text: string;
-  /** From its verb on, where a lead-in comes first. */
-  action?: string;
-  kind?: StepKindId;
+  /** Each order in it, from its verb on. */
+  actions: string[];
+  kinds: Sorted[];
   /** In the task's own words, as opposed to the library's. */
   own: boolean;
-  /** It was joined to the row before by "and". */
-  alongside?: boolean;
+  /** It is one of the library's, and its kind's advice may not be true of it. */
+  isFiller?: boolean;
+  /** It lists things that are not themselves this step, such as dates or what the teacher does. */
+  isQuoted?: boolean;
+  /** What joined it to the row before, in the same sentence. */
+  joint?: string;
   /** Its number in the teacher's own list. */
   listedAs?: string;
 }
 
+export interface OwnRows {
+  rows: Row[];
+  /** What the sorter found among the steps and took out. */
+  leftOut: ('masking' | 'threat')[];
+}
+
 export const MOST_ROWS = 12;
-export const FOLLOW_THE_TEACHER = 'Watch and listen to the teacher';
+const FOLLOW_THE_TEACHER = 'Watch and listen to the teacher';
+const MOST_ITEMS = 60;
 const ENOUGH_ROWS = 3;
 const SUMS_UP = 4;
-const LONGEST_JOTTING = 7;
-const LONGEST_READ = 600;
-const FETCHES = /^(?:get|fetch|collect|grab) [^()]+$/i;
+const FEWEST_NUMBERED = 4;
+const SHORTEST_ALONE = 4;
+const LONGEST_JOTTING = 9;
+const A_WHOLE_PIECE = 3;
+const MOVES_A_THING = ['put-away', 'gear', 'dress', 'pack', 'hand-in', 'secure', 'cook'];
+const PREPARES = ['choose', 'ideas', 'research', 'plan'];
+const SURE_OF_A_STEP = 0.6;
 // "Work must be saved with both names" is a step, though it is not worded as one.
-const A_PASSIVE_STEP =
-  /\b(?:must|should|needs? to|ha(?:s|ve) to) (?:then )?be (?!based|typed|finished|completed|used|\w*spaced|detailed|supervised)\w+ed\b/i;
+const A_STEP_AS_A_RULE =
+  /^(?:show|if)\b|\b(?:must|should|needs? to|ha(?:s|ve) to) (?:then )?be (?!based|typed|finished|completed|used|\w*spaced|detailed|supervised)\w+ed\b/i;
+const A_PROTECTION = /^(?:\w+ and )?(?:aprons?|goggles|gloves|helmets?|lab coats?)$/i;
+const A_DATE =
+  /^(?=.*\d)(?:\w+day,? )?(?:\d+\w{0,2} )?(?:jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)[a-z]*\.?(?: \d+\w{0,2})?$/i;
+const AN_AMOUNT = /^(?:\d|(?:one|two|three|four|five) )/i;
+const QUALIFIES = /^(?:an?|the|your|their|in|on|at|with|for|to|of|or|about|each|all)\b/i;
 const A_WHOLE_TASK = /^(?:make|write|build|cook|bake|sew|create|design|prepare|do|complete|get ready|pack up|solve)\b/i;
 
-/** "Measuring the line" is a kind of step, and "measuring tape" is not. */
-const kindOfThing = (words: string) =>
-  /^\w+ing (?:the|an?|your|their) /i.test(words) ? stepKindByVerb(withPlainVerb(words, /ing$/)) : undefined;
-
-function rowsFor({ role, text, action, alongside, isAlone, isUsed, listedAs }: Item): Row[] {
-  const row = (words: string, kind?: StepKindId): Row => ({
-    text: capitalise(words),
-    kind,
-    own: true,
-    alongside,
-    listedAs,
-  });
-  if (role === 'shown') return [row(`${FOLLOW_THE_TEACHER}: “${text}”`, 'listen')];
-  if (role === 'question') return [row(`Answer: ${capitalise(text)}`, stepKindByVerb(`Answer: ${text}`))];
-  if (role === 'rule')
-    return A_PASSIVE_STEP.test(text) || /^(?:show|if)\b/i.test(text) ? [row(text, stepKindByVerb(text))] : [];
-  if (role === 'thing')
-    return isAlone && wordCount(text) > LONGEST_JOTTING ? [] : [row(isUsed ? `use ${text}` : text, kindOfThing(text))];
-  if (!action) return [];
-  // Things fetched from different places are separate trips.
-  const trips = FETCHES.test(text) ? text.split(/, (?:and )?/) : [];
-  if (trips.filter((thing) => / (?:from|off|out of) /.test(thing)).length < 2)
-    return [{ ...row(text, stepKindByVerb(action)), action }];
-  return trips.map((thing, at) => row(at === 0 ? thing : `${firstWord(text)} ${thing}`, 'gather'));
+function sentencesIn(items: readonly Item[]): Item[][] {
+  const sentences: Item[][] = [];
+  for (const item of items) {
+    if (item.opens === false && sentences.length > 0) sentences.at(-1)!.push(item);
+    else sentences.push([item]);
+  }
+  return sentences;
 }
 
 /** An opening sentence is the task's name when the steps follow it: "Make scones. Apron on, wash hands…". */
-function withoutItsName(items: readonly Item[]): readonly Item[] {
-  const end = items.findIndex(({ opens }, at) => at > 0 && opens);
-  const [opening, rest] = [items.slice(0, end), items.slice(end)];
-  if (end === -1 || rest.filter(isJob).length < ENOUGH_ROWS) return items;
-  const next = rest.findIndex(({ opens }, at) => at > 0 && opens);
-  const sumsUp =
-    opening.filter(({ role }) => role !== 'name').length === 1 &&
-    (A_WHOLE_TASK.test(opening.at(-1)!.text) ||
-      (opening.length === 1 && wordCount(opening[0]!.text) <= 2 && !stepKindByVerb(opening[0]!.text))) &&
-    (next === -1 ? rest.length : next) >= SUMS_UP;
-  const isAName =
-    opening.length <= ENOUGH_ROWS &&
-    !opening.some(isJob) &&
-    !opening.some(({ text }) => / (?:on|off|out|up|away)$/.test(text));
-  return sumsUp || isAName ? rest : items;
+function withoutItsName([opening = [], ...rest]: Item[][]): Item[][] {
+  const said = opening.filter(({ role }) => role !== 'name');
+  const sumsUp = said.length === 1 && A_WHOLE_TASK.test(said[0]!.text) && (rest[0]?.length ?? 0) >= SUMS_UP;
+  const isAName = opening.length <= ENOUGH_ROWS && !opening.some((item) => isJob(item) || withVerbOfPlace(item.text));
+  return (sumsUp || isAName) && rest.flat().filter(isJob).length >= ENOUGH_ROWS ? rest : [opening, ...rest];
 }
 
-function ownRows({ items }: SetTask): Row[] {
-  const rows: Row[] = [];
-  const steps = items.length === 1 ? [{ ...items[0]!, isAlone: false }] : withoutItsName(items);
-  for (const [at, item] of steps.entries()) {
-    if (!item.isPart || (item.isUsed && !steps[at - 1]?.isPart)) rows.push(...rowsFor(item));
-    else if (steps[at - 1]?.isPart && rows.length > 0) rows.at(-1)!.text += `, ${item.text}`;
-    else rows.push({ text: `Include: ${item.text}`, own: true });
-  }
-  return rows;
+const weightOf = ({ kinds }: Row) => kindIn(kinds)?.weight ?? 0;
+
+/** Two rows as one, which is of the heavier one's kind. */
+const joined = (first: Row, second: Row): Row => ({
+  ...first,
+  text: second.joint
+    ? first.text + second.joint + second.text
+    : `${first.text.replace(/[^?]$/, '$&.')} ${capitalise(second.text)}`,
+  actions: [...first.actions, ...second.actions],
+  kinds: weightOf(second) > weightOf(first) || first.kinds.length === 0 ? second.kinds : first.kinds,
+});
+
+const joinedWhere = (rows: readonly Row[], belongTogether: (before: Row, row: Row) => boolean): Row[] =>
+  rows.reduce<Row[]>((kept, row) => {
+    const before = kept.at(-1);
+    return before && belongTogether(before, row) ? [...kept.slice(0, -1), joined(before, row)] : [...kept, row];
+  }, []);
+
+/** The words of an item that asks something of the pupil, as an order where they surely make one. */
+async function wordsFor(
+  kit: Kit,
+  item: Item,
+  sentence: readonly Item[],
+): Promise<{ text: string; action?: string } | undefined> {
+  const { role, text, action } = item;
+  const order = (words: string) => ({ text: words, action: words });
+  if (role === 'job') return { text, action };
+  if (role === 'shown') return { text: `${FOLLOW_THE_TEACHER}: “${text}”`, action: FOLLOW_THE_TEACHER };
+  if (role === 'question') return { text: `Answer: ${capitalise(text)}`, action: text };
+  if (role === 'rule' && (A_STEP_AS_A_RULE.test(text) || /^stick to it/i.test(text))) return order(text);
+  if (role !== 'thing') return undefined;
+  if (item.isUsed) return order(`use ${text}`);
+  const isAmongDoings = sentence.filter((other) => /ing$/.test(firstWord(other.text))).length * 2 > sentence.length;
+  const plain = isAmongDoings ? withPlainVerb(text, /ing$/) : text;
+  if (plain !== text) return order(plain);
+  const movesAThing = sentence.length > 2 && MOVES_A_THING.includes(kindIn(await sortStep(kit, text), 0)?.id ?? '');
+  const placed = movesAThing && !QUALIFIES.test(text) && withVerbOfPlace(A_PROTECTION.test(text) ? `${text} on` : text);
+  return placed ? order(uncapitalise(placed)) : { text };
 }
 
-/** The library's steps go in place of the row that names them, less any that the other rows already give. */
-function around(rows: readonly Row[], at: number, usual: readonly Row[]): Row[] {
-  const others = rows.filter((_, index) => index !== at);
-  const isGiven = ({ text }: Row) =>
-    others.some((row) => firstWord(row.text) === firstWord(text) && (firstWord(text) !== 'Write' || at === -1));
-  return [...rows.slice(0, Math.max(0, at)), ...usual.filter((step) => !isGiven(step)), ...rows.slice(at + 1)];
+async function rowsIn(kit: Kit, sentence: readonly Item[]): Promise<Row[]> {
+  const [{ role, text, listedAs }] = sentence as [Item];
+  const whole = (lead: string, items: readonly Item[], kind: string): Row => {
+    const listed = items.map((item) => uncapitalise(item.text)).join(', ');
+    return { text: `${lead}: ${listed}`, actions: [lead], kinds: surely(kind), own: true, isQuoted: true, listedAs };
+  };
+  if (role === 'due' && sentence.length >= ENOUGH_ROWS) return [whole('Keep to the dates', sentence, 'project')];
+  if (role === 'name' && sentence.length > 1 && A_DATE.test(text))
+    return [whole(`By ${text}`, sentence.slice(1), 'project')];
+  const parts = sentence.filter(({ isPart, isUsed }) => isPart && !isUsed);
+  const rows = await Promise.all(
+    sentence.map(async (item, at): Promise<Row[]> => {
+      const words = parts.includes(item) ? undefined : await wordsFor(kit, item, sentence);
+      if (!words) return [];
+      const kinds = await sortStep(kit, words.action ?? words.text);
+      const joint = at > 0 ? (item.joint ?? '').replace(/^$|.*[>→].*/, ', ') : undefined;
+      const actions = words.action ? [words.action] : [];
+      return [{ text: words.text, actions, kinds, own: true, isQuoted: item.role === 'shown', joint, listedAs }];
+    }),
+  );
+  const [first, ...rest] = rows.flat();
+  return [
+    ...(first ? [{ ...first, joint: undefined }, ...rest] : []),
+    ...(parts.length > 0 ? [whole('Include', parts, 'requirements')] : []),
+  ];
 }
 
-export interface Steps {
-  rows: Row[];
-  /** What the library's steps are the usual ones for. */
-  filledFrom?: string;
+const isOneWord = ({ text }: Row) => /^[\w-]+(?:, [\w-]+)*$/.test(text);
+
+function withFragmentsJoined(sentence: readonly Row[]): Row[] {
+  // In a long list, an activity is often just named: "partner practice".
+  const isAStep = ({ text, kinds, joint }: Row) =>
+    sentence.length >= SUMS_UP && !AN_AMOUNT.test(text)
+      ? chanceOf(kinds, 'fragment') < SURE_OF_A_STEP
+      : chanceOfAStep(kinds) >= SURE_OF_A_STEP && (!!joint || wordCount(text) >= SHORTEST_ALONE);
+  const isFragment = (row: Row) =>
+    row.actions.length === 0 &&
+    !(row.joint?.includes(', then') && !isOneWord(row)) &&
+    (isOneWord(row) ||
+      (!!row.joint &&
+        (QUALIFIES.test(row.text) || (AN_AMOUNT.test(row.text) && wordCount(row.text) < SHORTEST_ALONE))) ||
+      !isAStep(row));
+  // Between commas, "and" joins the halves of one entry: "set voltage and wire speed".
+  const isPaired = ({ text, joint }: Row) =>
+    joint === ' and ' && sentence[sentence.findIndex((row) => row.text === text) + 1]?.joint === ', ';
+  const rows = joinedWhere(
+    sentence.map((row) => (isFragment(row) ? { ...row, kinds: [] } : row)),
+    (before, row) =>
+      isFragment(row) ||
+      (isFragment(before) && !row.joint?.includes('then')) ||
+      (isOneWord(before) && isOneWord(row)) ||
+      isPaired(row),
+  );
+  // A whole sentence with no action in it is about the task, and no part of it.
+  const isRemark = (row: Row) => isFragment(row) || (row.actions.length === 0 && wordCount(row.text) > LONGEST_JOTTING);
+  return rows.length === 1 && isRemark(rows[0]!) ? [] : rows;
 }
 
-export async function stepsIn(kit: Kit, task: SetTask): Promise<Steps> {
-  const rows = ownRows(task);
-  const said = task.text.slice(0, LONGEST_READ);
-  const method = METHODS.find(({ cue }) => cue.test(said));
-  const at = rows.findIndex(({ text }) => method?.cue.test(text));
-  if (method && (rows.length < ENOUGH_ROWS || (at === 0 && rows.length === ENOUGH_ROWS))) {
-    const usual = method.steps.map((text) => ({ text, kind: stepKindByVerb(text), own: false }));
-    return {
-      rows: around(
-        rows.filter((row, index) => index <= at || !/^\d/.test(row.text)),
-        at,
-        usual,
-      ),
-      filledFrom: method.name,
-    };
-  }
-  const jobs = task.items.filter(isJob);
-  if (rows.length >= ENOUGH_ROWS || (rows.length > 1 && isJob(task.items.at(-1)!))) return { rows };
-  const order =
-    jobs[0]?.action ??
-    [withPlainVerb(rows[0]?.text ?? '', /ing$/)].find((words) => words !== rows[0]?.text && words.includes(' '));
-  const kind =
-    (order && (await kindOfOrder(kit, order, true))) ||
-    (rows[0]?.kind && order ? undefined : await findTaskKind(kit, said));
-  if (!kind) return { rows };
-  const usual = [kind.start, ...kind.prepare, ...kind.make, kind.finish]
-    .map(usualStepsOf(capitalise(order ?? `work on “${task.title}”`), said, kind.name.replace(/^an? /, '')))
-    .map(({ text, kind: stepKind }) => ({ text: withoutFullStop(text), kind: stepKind, own: false }));
-  const parts = rows.filter(({ text }) => /^(?:Include:|Use) /.test(text));
-  return { rows: [...usual.slice(0, -1), ...parts, ...usual.slice(-1)], filledFrom: kind.name };
+/** In "Write an essay. Choose a prompt.", the choosing is done first. */
+function inWorkingOrder(rows: Row[]): Row[] {
+  const [first, ...rest] = rows;
+  if (!first || !A_WHOLE_TASK.test(first.text) || weightOf(first) < A_WHOLE_PIECE || rest[0]?.joint) return rows;
+  const at = [...rest, first].findIndex((row) => row === first || !PREPARES.includes(kindIn(row.kinds)?.id ?? ''));
+  return [...rest.slice(0, at), first, ...rest.slice(at)];
 }
 
-/** In a long task, neighbours share a row so that its last steps are not lost: first those joined by "and", then the shortest. */
+export async function ownRows(kit: Kit, items: readonly Item[]): Promise<OwnRows> {
+  const sentences = withoutItsName(sentencesIn(items.slice(0, MOST_ITEMS))).filter(({ length }) => length > 0);
+  const read = await Promise.all(sentences.map((sentence) => rowsIn(kit, sentence)));
+  const rows = inWorkingOrder(
+    read.flatMap((sentence) => withFragmentsJoined(sentence.filter((row) => !whyLeftOut(row.text, row.kinds)))),
+  );
+  // The teacher's own numbering is kept, so that both mean the same by "step 4".
+  const isNumbered = new Set(rows.flatMap(({ listedAs }) => listedAs ?? [])).size >= FEWEST_NUMBERED;
+  return {
+    rows: joinedWhere(
+      withOneListOfParts(rows),
+      (before, { listedAs }) => isNumbered && listedAs !== undefined && listedAs === before.listedAs,
+    ),
+    leftOut: [...new Set(read.flat().flatMap((row) => whyLeftOut(row.text, row.kinds) ?? []))],
+  };
+}
+
+function withOneListOfParts(rows: readonly Row[]): Row[] {
+  const listsParts = (row?: Row) => row?.actions[0] === 'Include';
+  return joinedWhere(
+    rows.map((row, at) =>
+      listsParts(row) && listsParts(rows[at - 1]) ? { ...row, text: row.text.replace(/^\w+: /, ''), joint: ', ' } : row,
+    ),
+    (before, row) => listsParts(before) && listsParts(row),
+  );
+}
+
+/** In a long task, the shortest neighbours share a row so that its last steps are not lost. */
 export function onOnePage(steps: readonly Row[]): { rows: Row[]; isCut: boolean } {
   const rows = steps.slice(0, MOST_ROWS * 2);
   while (rows.length > MOST_ROWS) {
-    const lengths = rows
-      .slice(1)
-      .map(({ text, alongside }, at) => (rows[at]!.text.length + text.length) / (alongside ? 2 : 1));
+    const lengths = rows.slice(1).map(({ text, joint }, at) => (rows[at]!.text.length + text.length) / (joint ? 3 : 1));
     const at = lengths.indexOf(Math.min(...lengths));
-    const [first, second] = [rows[at]!, rows[at + 1]!];
-    rows.splice(at, 2, {
-      ...first,
-      kind: first.kind ?? second.kind,
-      text: `${first.text}${second.alongside ? ' and' : ';'} ${uncapitalise(second.text)}`,
-    });
+    rows.splice(at, 2, joined(rows[at]!, rows[at + 1]!));
   }
   return { rows, isCut: steps.length > MOST_ROWS * 2 };
 }
