@@ -621,7 +621,7 @@ export const COOKING: readonly Skill[] = [
       ['Put two spoonfuls of powder in the cup.', 'Two spoonfuls', 'spoon'],
       ['Pour in milk up to the mark.', 'Add milk', 'glass-of-milk'],
       ['Stir until it is mixed.', 'Stir', 'spoon'],
-      ['Put the lid on and the milk back in the fridge.', 'Put things away', 'check-mark-button'],
+      ['Put the milk back in the fridge.', 'Milk away', 'check-mark-button'],
     ],
     adapt: 'Decant the milk into a small jug and mark the cup. For a hot drink, an adult does the heating at first.',
   },

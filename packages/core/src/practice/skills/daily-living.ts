@@ -29,9 +29,10 @@ export const DAILY_LIVING: readonly Skill[] = [
       ['Get out a plate, table knife, bread and spread.', 'Get things', 'basket'],
       ['Put a slice of bread in the toaster.', 'Bread in', 'bread'],
       ['Push the lever down.', 'Lever down', 'backhand-index-pointing-right'],
-      ['Wait for the pop, then count to ten.', 'Wait', 'hourglass-not-done'],
+      ['Wait until ten seconds after the pop.', 'Wait', 'hourglass-not-done'],
       ['Lift the toast onto the plate with wooden tongs.', 'Toast out', 'pinching-hand'],
-      ['Spread it to the edges.', 'Spread', 'kitchen-knife'],
+      ['Scoop a little butter or spread onto the knife.', 'Load the knife', 'kitchen-knife'],
+      ['Spread it across the toast.', 'Spread', 'bread'],
     ],
     adapt:
       'An adult stays beside the toaster at every stage, and nothing metal goes in it. Warn about the pop and check allergies.',

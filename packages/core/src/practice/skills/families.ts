@@ -70,7 +70,7 @@ export const FAMILIES: readonly Family[] = [
     adapt: 'Write a worked example with one numbered line for each move, and a matching frame to fill in.',
   },
   {
-    cue: /\b(?:ball|jump|vault|hurdle|discus|cartwheel|handstand|gymnastic|danc|haka|jig|reel|yoga|swim|stroke|athletics|cricket|tennis|golf|lacrosse|archery|curling|skat|ski(?:ing)?\b|surf|pe\b)/i,
+    cue: /\b(?:ball|jump|vault|hurdle|discus|cartwheel|handstand|gymnastic|danc|haka|jig|reel|yoga|swim|stroke|athletics|cricket|tennis|golf|lacrosse|archery|curling|skat|ski(?:ing)?\b|surf|in pe\b)/i,
     before: ['Go to your marked space', 'Watch the movement done slowly', 'Copy the starting position'],
     after: ['Go back to your mark, ready for another go'],
     adapt: 'Film the movement from behind, so that nothing is mirrored, and let the learner pause and replay it.',

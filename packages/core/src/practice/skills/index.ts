@@ -1,3 +1,4 @@
+import { ASKING_AND_MANAGING } from './asking-and-managing';
 import { CLASSROOM } from './classroom';
 import { CLOTHES_AND_CARE } from './clothes-and-care';
 import { COOKING } from './cooking';
@@ -41,6 +42,7 @@ export const ALL_SKILLS = [
   ...SCIENCE,
   ...SHAPE_AND_MAPS,
   ...SPORT_AND_MUSIC,
+  ...ASKING_AND_MANAGING,
 ];
 
 export const isSupervised = ({ name }: Skill): boolean => / with an? (?:\w+ )?(?:adult|instructor|teacher)$/.test(name);

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { isAffirming } from '../../safety/affirming';
+import everyday from '../../sorters/everyday-skill.json';
 import { ALL_SKILLS, SKILLS } from '.';
 import { FAMILIES } from './families';
 
@@ -13,7 +14,11 @@ test('every skill has its own id, and 4 to 10 short, affirming steps', () => {
   expect([...lines, ...ALL_SKILLS.map(({ adapt }) => adapt)].filter((line) => !isAffirming(line))).toEqual([]);
 });
 
-test.each(['glucose', 'emergency-call', 'fire-steel', 'bunsen', 'pillar-drill', 'pool-entry'])(
+test('every skill that the sorter knows is in the library', () => {
+  expect(ALL_SKILLS.map(({ id }) => id)).toEqual(expect.arrayContaining(everyday.labels.map(({ label }) => label)));
+});
+
+test.each(['glucose', 'care-plan-medicine', 'emergency-call', 'fire-steel', 'bunsen', 'pillar-drill', 'pool-entry'])(
   'the skill “%s” is never given to a pupil to follow alone',
   (id) => {
     expect(ALL_SKILLS.map((skill) => skill.id)).toContain(id);

@@ -150,3 +150,21 @@ test('“it” takes the library’s steps only when they are for the same thing
   expect(await chain('Putting on a coat and zipping it')).toContain('slider');
   expect(await chain('Filling a holdall and zipping it')).not.toContain('coat');
 });
+
+test('a list built round masking is not taught, whatever its steps say', async () => {
+  const skill = 'Quiet hands: notice it, stop, fold hands, keep them on the table';
+  expect((await run(skillChaining, { skill })).texts('The chain').join(' ')).toContain('stim or rest');
+});
+
+test('the learner is never left to give a dose', async () => {
+  const { texts, notes } = await run(skillChaining, { skill: 'Washing hands and giving his own insulin' });
+  expect(texts('The chain').join(' ')).not.toContain('insulin');
+  expect(notes).toContain('medical team');
+});
+
+test('a difficulty mentioned in passing is answered, and an ability is not taken for one', async () => {
+  const help = async (canDo) =>
+    (await run(skillChaining, { skill: 'Making toast', canDo })).texts('Fading help').join();
+  expect(await help('gets the bread, but is scared of the toaster')).toContain('from a distance');
+  expect(await help('does the buttons')).not.toContain('easier version');
+});

@@ -2,6 +2,7 @@ import { clausesOf, quoted } from '../../account/clauses';
 import type { Draft, Drafter, Slot } from '../../compose/plan';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { contentStems } from '../../text/words';
+import { forBarriers } from './barriers';
 import { findChain } from './chain';
 import type { skillChaining } from './form';
 import { firstStage, HEADINGS, LABELS, looksLike, moveOn, numbered, partLabel, partsNotes, stageRows } from './lines';
@@ -48,10 +49,11 @@ function startingPoint(canDo: string, chain: Chain): Draft {
   return { label: LABELS.start, text: `You wrote ${quoted(canDo)}. ${use} ${OWN_WAY}` };
 }
 
-function fadingHelp(chain: Chain, direction: Direction, canDo: string): Slot[] {
+function fadingHelp(chain: Chain, direction: Direction, canDo: string, barriers: Draft[]): Slot[] {
   return [
     ...(canDo ? [startingPoint(canDo, chain)] : []),
     ...(chain.adapt ? [{ label: 'Set it up', text: chain.adapt }] : []),
+    ...barriers,
     { label: LABELS.firstStage, text: firstStage(chain.steps, direction) },
     {
       label: 'Less each time',
@@ -93,7 +95,11 @@ const plan: Drafter<typeof skillChaining> = async ({ skill, direction, canDo }, 
         columns: ['Stage', 'New step', 'Learner does', 'Adult helps with'],
         slots: stageRows(chain.steps, direction).map((row) => ({ ...row, fixed: true })),
       },
-      { heading: HEADINGS.fading, shape: 'list', slots: fadingHelp(chain, direction, canDo) },
+      {
+        heading: HEADINGS.fading,
+        shape: 'list',
+        slots: fadingHelp(chain, direction, canDo, await forBarriers(kit, skill, canDo)),
+      },
       { heading: HEADINGS.movingOn, shape: 'list', slots: movingOn(chain, direction) },
       {
         heading: HEADINGS.record,

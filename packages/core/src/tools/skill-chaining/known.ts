@@ -2,13 +2,16 @@
 import { quoted } from '../../account/clauses';
 import { isForAnotherOfItsKind } from '../../account/kinds';
 import { inLibraryTerms } from '../../account/school-terms';
-import { findSkill, includesAction, shareCovered } from '../../account/skills';
-import type { Kit } from '../../compose/kit';
+import { findSkill, includesAction, RISKY, shareCovered } from '../../account/skills';
+import { similarity, type Kit } from '../../compose/kit';
 import type { Skill } from '../../practice/skills/skill';
-import { capitalise } from '../../text/words';
+import { capitalise, contentStems } from '../../text/words';
+import { everydaySkill } from './everyday';
 import { asAction, eachThingIn, partsOf, withoutOccasion } from './named-parts';
 import { isTeachable, stepsOf, withPictures, type Chain } from './steps';
 
+const MOSTLY = 0.7;
+const SAME_STEP = 0.55;
 const MOST_PARTS = 4;
 const MOST_JOINED_STEPS = 17;
 
@@ -19,6 +22,8 @@ const skillFor = async (words: string, kit: Kit) =>
 
 /** "Zipping it" is the library's coat zip only if the part before it is about a coat. */
 async function skillOfPart(part: string, before: string | undefined, kit: Kit): Promise<Skill | undefined> {
+  // Clearing up after another skill is one step, and not the routine for tidying a classroom.
+  if (before && /^(?:tidy|clean|clear)\w* up$/i.test(part.replace(/ after\w*$/, ''))) return undefined;
   const skill = await skillFor(part, kit);
   const pointsBack = before && /^\w+ (?:it|them)(?: up| off| on)?$/i.test(withoutOccasion(part));
   return skill && pointsBack && shareCovered(skill, before.replace(/^\w+/, '')) === 0 ? undefined : skill;
@@ -33,14 +38,29 @@ async function twoSkillsIn(named: string, kit: Kit): Promise<Skill[] | undefined
   return isTwo && first !== second ? [first, second] : undefined;
 }
 
+/** "Tapping on with a travel card" is one of the steps of catching a bus, in other words. */
+async function isAmongTheSteps(kit: Kit, part: string, skills: readonly Skill[]): Promise<boolean> {
+  const said = await kit.embed(part);
+  const [verb] = contentStems(part);
+  const steps = skills.flatMap(stepsOf).map(({ text }) => text);
+  const vectors = await Promise.all(steps.map((step) => kit.embed(step)));
+  return steps.some((step, at) => contentStems(step).includes(verb!) || similarity(said, vectors[at]!) >= SAME_STEP);
+}
+
+const withAnAdultIfRisky = (step: string) => (RISKY.test(step) ? `${step}, with the adult` : step);
+
 /** Each part in order, as a skill or as the teacher's own words for one action. Nothing comes twice. */
 async function piecesOf(named: string, kit: Kit): Promise<(Skill | string)[]> {
   const parts = partsOf(named).slice(0, MOST_PARTS);
-  const whole = await skillFor(named, kit);
+  const everyday = await everydaySkill(kit, named);
+  const whole = (await skillFor(named, kit)) ?? everyday;
   // The whole may name a skill that no part does alone, as in "ordering and paying".
   const naming = whole?.cue?.exec(named);
   if (parts.length === 1) {
-    const pair = naming?.[0].includes(' and ') ? undefined : await twoSkillsIn(named, kit);
+    const pair =
+      naming?.[0].includes(' and ') || (whole && whole === everyday && shareCovered(whole, named) >= MOSTLY)
+        ? undefined
+        : await twoSkillsIn(named, kit);
     if (pair && (!whole?.cue?.test(withoutOccasion(named)) || pair.includes(whole))) return pair;
     return whole ? [whole] : [];
   }
@@ -52,16 +72,19 @@ async function piecesOf(named: string, kit: Kit): Promise<(Skill | string)[]> {
   const found = parts.map((part, at) =>
     whole && namesTheMain && isNaming(part) && (!alone[at] || includesAction(whole, part)) ? whole : alone[at],
   );
-  if (whole && !found.some(Boolean) && shareCovered(whole, parts[0]!) > 0) return [whole];
+  if (everyday && parts.every((part) => includesAction(everyday, part))) return [everyday];
+  if (whole && !found.some(Boolean) && (whole === everyday || shareCovered(whole, parts[0]!) > 0)) return [whole];
   const pieces: (Skill | string)[] = [];
   for (const [at, part] of parts.entries()) {
     const skill = found[at];
     const earlier = pieces.filter(isSkill);
     const others = skill ? earlier : found.filter((each) => each !== undefined);
     if (others.some((other) => other === skill || includesAction(other, part))) continue;
+    if (!skill && (await isAmongTheSteps(kit, part, others))) continue;
     const hasRoom = skill && [...earlier, skill].flatMap(stepsOf).length <= MOST_JOINED_STEPS;
     const piece = hasRoom ? skill : asAction(withoutOccasion(part));
-    if (piece && (isSkill(piece) || isTeachable(piece))) pieces.push(piece);
+    if (piece && (isSkill(piece) || isTeachable(piece)))
+      pieces.push(isSkill(piece) ? piece : withAnAdultIfRisky(piece));
   }
   return pieces;
 }

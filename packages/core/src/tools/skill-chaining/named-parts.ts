@@ -16,7 +16,7 @@ const MANNER =
   / (?:independently|properly|safely|correctly|by (?:him|her|them)sel\w+|on (?:his|her|their) own)\b| ?\([^()]*\)/gi;
 const OCCASION = / (?:for|at|after|before|during|when|in (?:our|life skills|food tech))\b.*/i;
 const BETWEEN_PARTS = /,? (?:and then|and|then|&|\+) |, /g;
-const ONLY_A_VERB = /^\w+(?: (?:up|out|on|off|in))?$/;
+const ONLY_A_VERB = /^\w+(?: (?:up|out|on|off|in|together))?$/;
 const COMPLETE_ALONE = /^(?:log|sign|clock|com|go|lin|sit|stand|queu|arriv|wait|pay|walk|gett|warm)/i;
 const START_TO_END = /\bfrom (\w+ing\b[^.,]{0,50}?),? (?:right |all the way )?(?:through )?to (\w+ing\b[^.,]{0,70})/i;
 
@@ -76,7 +76,7 @@ export function partsOf(named: string): string[] {
   const parts = starts.map((start, at) => named.slice(start, joints[at]?.index));
   return parts.map((part, at) => {
     const next = parts.slice(at + 1).find((later) => !ONLY_A_VERB.test(later)) ?? '';
-    const [, object = ''] = /^\w+(?: up| out| in| on| off)?( .+)/.exec(next) ?? [];
+    const [, object = ''] = /^\w+(?: up| out| in| on| off| away)?( .+)/.exec(next) ?? [];
     const isShared = part.includes(' ')
       ? /^ (?:an?|the|his|her|their) /.test(object)
       : !/^ (?:at|to|for|with) /.test(object);

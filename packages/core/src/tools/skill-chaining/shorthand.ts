@@ -2,33 +2,19 @@
 import { quoted } from '../../account/clauses';
 import { asInstruction, isEverydayVerb, plainVerb } from '../../account/grammar';
 import { firstWord, opensWithAction } from '../../lesson/verbs';
-import { ADDED, EQUIPMENT, SHORTHAND, WORN } from '../../practice/skills/shorthand';
+import { ADDED, EQUIPMENT, SERVED, SHORTHAND, WORN } from '../../practice/skills/shorthand';
 import type { Skill } from '../../practice/skills/skill';
-import { capitalise, contentStems, uncapitalise, wordsOf } from '../../text/words';
+import { inSentence, withVerbOfPlace } from '../../task/jotted';
+import { capitalise, contentStems, wordsOf } from '../../text/words';
 import { asAction, toTheLearner } from './named-parts';
 
 const SHORTHAND_WORDS = 2;
-const THING_THEN_PLACE =
-  /^([\w-]+(?: [\w-]+){0,2}?) (?:back )?(?:(on|off|away|out|up|down|in|back)$|(?:in|on|into|onto|under) \w)/;
 const OPENS_WITH_A_THING =
   /^(?:\w+ (?:case|bottle|bag|kit|box|book|folder|log|record|diary)|name|water|paste|brush|glue|tie|tap|light|pencil)s?(?: (?:in|on|away|off|out|from)\b(?! (?:the )?(?:icon|app|reader|button))|$(?<= \w+))/i;
 const A_PLAIN_VERB =
   /^(?:put|take|get|hang|place|pack|open|close|fill|find|check|zip|unpack|choose|scan|return|empty)\b/i;
-const SWITCHED = /\b(?:taps?|water|gas|lights?|power|oven|hob|kettle|machine|computer|screen|shower|heat|timer)$/i;
-const PULLED = /\b(?:trousers|pants|shorts|tights|socks?|sleeves?|zip|hood|underwear)$/i;
 const A_TOUCH = /\b(?:handshake|shak\w+ (?:\w+ )?hands?|hug)\b(?! dry| off)/i;
 const ANY_GREETING = 'Greet them your own way, such as a word, a nod or a wave';
-
-const inSentence = (item: string) => (/ \p{Lu}/u.test(item) ? item : uncapitalise(item));
-
-/** "Coat on peg" and "shoes off" are steps whose verb goes without saying. */
-function withVerbOfPlace(item: string): string | undefined {
-  const [isPlaced, thing = '', way = 'in'] = THING_THEN_PLACE.exec(item) ?? [];
-  if (!isPlaced) return undefined;
-  if (way === 'up' || way === 'down') return `${PULLED.test(thing) ? 'Pull' : 'Put'} ${inSentence(item)}`;
-  if ((way === 'on' || way === 'off') && SWITCHED.test(thing)) return `Turn ${inSentence(item)}`;
-  return `${way === 'off' || way === 'out' ? 'Take' : 'Put'} ${inSentence(item)}`;
-}
 
 /** The item as an order, when it says what to do without help from the rest of the list. */
 export function asStep(item: string): string | undefined {
@@ -49,6 +35,7 @@ function verbFor(thing: string, name: string): string | undefined {
   if (/\b(?:undress|tak\w+ off)/i.test(name)) return WORN.test(thing) ? 'Take off' : undefined;
   if (/\b(?:arriv|morning|coming in|chang)/i.test(name)) return undefined;
   if (WORN.test(thing)) return 'Put on';
+  if (/\b(?:cafeteria|canteen|(?:lunch|dinner) (?:line|queue|hall))\b/i.test(name) && SERVED.test(thing)) return 'Take';
   if (EQUIPMENT.test(thing)) return 'Get';
   if (/^(?:mak|cook|bak|prepar)/i.test(name) && ADDED.test(thing)) return 'Add';
   if (/\b(?:(?:sett?|lay)\w* (?:out|the table))/i.test(name)) return 'Set out';
@@ -67,7 +54,9 @@ export function inFull(items: string[], name: string, skill?: Skill): string[] {
   const fits = (at: number, words: string[]) =>
     typed[at]!.length > 0 && typed[at]!.every((word) => words.includes(word));
   let reached = -1;
-  return items.map((item, at) => {
+  return items.map((whole, at) => {
+    // A place in the list says "first" or "last" already.
+    const item = asStep(whole) ? whole : whole.replace(/ (?:go(?:es)? (?:on )?)?(?:first|next|last)$/i, '');
     const step = asStep(item);
     const { length } = wordsOf(item);
     if (step && length > 1) return step;

@@ -5,7 +5,11 @@ import { typedLists, type TypedList } from '../../account/listed';
 import { findSkill, RISKY } from '../../account/skills';
 import type { Kit } from '../../compose/kit';
 import { UnusableInput } from '../../compose/plan';
+import { namesDeclinedPractice } from '../../safety/declined';
+import { sortStep, whyLeftOut } from '../../task/step-sorter';
+import { sentencesOf } from '../../text/sentences';
 import { capitalise, wordsOf } from '../../text/words';
+import { everydaySkill } from './everyday';
 import { skillNamed } from './named-parts';
 import { asStep, inFull } from './shorthand';
 import { isTeachable, RISK_ADVICE, withPictures, type Chain } from './steps';
@@ -37,11 +41,15 @@ export async function typedChain(text: string, kit: Kit): Promise<Chain | undefi
   const { length } = list.items;
   if (length > MOST_TYPED_STEPS)
     throw new UnusableInput(`This has ${length} steps. Split it into skills of ${MOST_TYPED_STEPS} steps or fewer.`);
-  const items = list.items.filter((item) => isTeachable(asStep(item) ?? item));
-  // What is left of a short list built round masking is no skill.
-  if (items.length < Math.min(length, FEWEST_STEPS)) return undefined;
+  const isKept = await Promise.all(
+    list.items.map(async (item) => isTeachable(asStep(item) ?? item) && !whyLeftOut(item, await sortStep(kit, item))),
+  );
+  const items = list.items.filter((_, at) => isKept[at]);
+  // What is left of a list built round masking is no skill.
+  if (items.length < Math.min(length, FEWEST_STEPS) || namesDeclinedPractice(sentencesOf(list.name)[0] ?? ''))
+    return undefined;
   const name = list.name && skillNamed(list.name);
-  const skill = name ? await findSkill(kit, name) : undefined;
+  const skill = name ? ((await findSkill(kit, name)) ?? (await everydaySkill(kit, name))) : undefined;
   const steps = inFull(items, name, skill);
   return {
     name: name && isTeachable(name) ? capitalise(name) : `From ${quoted(steps[0]!)}`,
