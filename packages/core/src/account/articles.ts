@@ -10,7 +10,7 @@ const NOT_COUNTED = wordSet(`
   transport warning water weather work yoga
 `);
 const DETERMINED =
-  /^(?:an?|the|my|his|her|their|our|no|not|some|one|two|three|\d+|lots|extra|more|when|what|how|to|being|if|mum|mom|dad|m(?:rs?|s|iss)|dr|\S+['’]s?)\b|^\w+ing\b(?<!reading|swimming|sleeping|talking|climbing|changing|cooking|building|seating|writing|morning|evening|spelling|drumming|training|boxing|hearing)|^\w+ing(?:$| (?:a|an|the|my|his|her|it|to|in|on|at|up|with|for|things)\b)/i;
+  /^(?:an?|the|my|his|her|their|our|no|not|some|one|two|three|\d+|lots|some\w+|any\w*|extra|more|when|what|how|to|being|if|mum|mom|dad|m(?:rs?|s|iss)|dr|\S+['’]s?)\b|^\w+ing\b(?<!reading|swimming|sleeping|talking|climbing|changing|cooking|building|seating|writing|morning|evening|spelling|drumming|training|boxing|hearing)|^\w+ing(?:$| (?:a|an|the|my|his|her|it|to|in|on|at|up|with|for|things)\b)/i;
 const AFTER_THE_HEAD =
   /(?: (?:in|at|on|with|by|for|of|to|from|near|next|this|tomorrow|today|before|after|during|out|that|and|or|nearby)\b|[,(/:]).*/i;
 

@@ -80,8 +80,8 @@ function agree(text: string): string {
 
 const A_PRONOUN = /\b(?:(he|his|him(?:self)?)|she|(?<!touch |stroke |pet |pat |fed |feeds? )her(?:self)?)\b(?! name)/gi;
 const SOMEONE: Record<Gender, RegExp> = {
-  he: /\b(?:mr|dad|father|grand?(?:pa|dad)|uncle|brother|santa|a boy|man)\b/i,
-  she: /\b(?:mrs|ms|miss|mme|m[uoa]m|mother|nana?|gran(?:ny|d?ma)?|aunt\w*|sister|a girl|lady)\b/i,
+  he: /\b(?:mr|dad|father|grand?(?:pa|dad)|uncle|brother|santa|a boy|man|boyfriend|stepdad)\b/i,
+  she: /\b(?:mrs|ms|miss|mme|m[uoa]m|mother|nana?|gran(?:ny|d?ma)?|aunt\w*|sister|a girl|lady|girlfriend|stepm[uo]m)\b/i,
 };
 
 /** The first pronoun that nobody named before it could account for. */
@@ -202,6 +202,7 @@ export function firstPersonVoice(
               : 'my';
       },
     );
+    if (sure === 'she') text = text.replace(/\bhers\b/g, 'mine');
     if (isThey && !earlier) text = text.replace(/^they\b/i, 'I').replace(/\btheir\b/gi, 'my');
     return capitalise(
       agree(text)

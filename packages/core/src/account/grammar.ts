@@ -93,11 +93,3 @@ export function startsWithVerb(step: string): boolean {
   const word = step.split(' ')[0]!;
   return isVerb(word) && !/.{3}ing$|^(?:is|has|can|needs?|am|have)$/i.test(word);
 }
-
-/** Only things and what they are like, as in "loud music" or "games and snacks". */
-export const isNounPhrase = (words: string): boolean =>
-  /^\w+ing \w+s$/.test(words) ||
-  (!isEverydayVerb(words.split(' ')[0]!) &&
-    !nlp(words).has('(#Person|#Place|#Pronoun)') &&
-    nlp(words).has('^(#Adjective|#Noun|#Gerund|and)+$') &&
-    !nlp(words).has('#Adjective$'));

@@ -10,7 +10,7 @@ import { subjectOf } from './clauses';
 
 /** A family's label is this, then the id of the entry that is true of all its members. */
 const FAMILY = 'any-';
-const LEAST = { sure: 0.6, entry: 0.3, entryThatStandsOut: 0.05, lead: 2, family: 0.25, namedBullying: 0.04 };
+const LEAST = { sure: 0.6, entry: 0.3, entryThatStandsOut: 0.05, lead: 2, family: 0.35, namedBullying: 0.04 };
 const CHARACTERS_READ = 600;
 /** A report of harm counts wherever its words are, so that no score can put an everyday script in its place. */
 const REPORTS_OF_HARM = ['not-safe', 'body-safety'];

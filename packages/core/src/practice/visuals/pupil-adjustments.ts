@@ -43,7 +43,7 @@ export const PUPIL_ADJUSTMENTS: readonly Adjustment[] = [
   },
   {
     id: 'low-vision',
-    stated: /\b(?:visual(?:ly)? impair|low vision|CVI\b)/i,
+    stated: /\b(?:visual(?:ly)? impair|low vision|(?<!colou?r |time )blind\b|CVI\b)/i,
     fit: 'Each card can be shown by itself, large and plain.',
     tip: 'Show one card at a time on a plain, contrasting background, and allow time to look. Ask the student’s vision specialist about size, colour and position.',
     alternative: [

@@ -403,4 +403,31 @@ export const ROUTINE_SUPPORTS: readonly Support[] = [
     ],
     tip: 'Use the wall for something that everyone adds to, such as things the class has enjoyed learning.',
   },
+  {
+    ...ASKING,
+    id: 'ordering',
+    name: 'Ordering cards',
+    why: 'The order is settled before the queue, and handing over a card is a whole turn at the counter.',
+    cards: [
+      ['This one, please', 'backhand-index-pointing-right'],
+      ['What is in it?', 'red-question-mark'],
+      ['No thank you', 'person-gesturing-no'],
+      ['That is all, thanks', 'thumbs-up'],
+    ],
+    tip: 'Let the student write their order on the first card beforehand, and tell the staff that no spoken answer is needed.',
+  },
+  {
+    ...SEQUENCE,
+    id: 'clearing-lunch',
+    name: 'After-eating strip',
+    why: 'It shows the few jobs between eating and leaving, with what comes next in view.',
+    cards: [
+      ['Finished eating', 'fork-and-knife-with-plate'],
+      ['Rubbish in the bin', 'wastebasket'],
+      ['Put my things away', 'basket'],
+      ['Break time', 'playground-slide'],
+    ],
+    tip: 'Keep it at the student’s place, such as on a placemat or inside a lunch box lid.',
+    tipSuitsAnyCards: true,
+  },
 ];

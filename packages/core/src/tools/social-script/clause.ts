@@ -5,7 +5,7 @@ import { articleOf, isKnownName, isName, isPlural, PEOPLE, TITLE, wantsThe } fro
 import { AUXILIARIES, DETERMINERS, keyOf, PREPOSITIONS } from './small-words';
 
 /** After a noun, these are verbs far more often than they are part of its name. */
-const SURE_VERBS = wordSet(`
+export const SURE_VERBS = wordSet(`
   leave take start begin end finish last ring come go get stay use wear know open close sit ask arrive announce tell give
   live happen say bring need make keep run move lie sleep eat speak teach see hear want cost include contain mean depend
   stop collect lock rattle explain choose decide agree allow send put hold let become sound smell feel look seem hurt
@@ -39,7 +39,8 @@ function isVerbAt(words: readonly string[], at: number): boolean {
   if (/^(?:starts|begins|ends|finishes)$/.test(word) && /^(?:next|on|in|at|after|tomorrow)$/.test(next)) return true;
   if (PAST.has(word)) return word !== 'left' || isPerson(subject);
   const verb = plainVerb(word);
-  const isSeveral = isPlural(last) || subject.includes('and') || isYearGroup;
+  const isSeveral =
+    isPlural(last) || /^(?:tall|short|old|young)est$/.test(last) || subject.includes('and') || isYearGroup;
   const agrees =
     verb === word
       ? isSeveral || (/^(?:class|audience|family|team)$/.test(last) && SURE_VERBS.has(verb))

@@ -208,7 +208,7 @@ test('the one who goes to a funeral is the pupil', async () => {
 
 test('each worry in a list is answered', async () => {
   const { texts } = await run(socialScript, {
-    situation: 'Swimming lessons. She hates crowds, the whistle and undressing in front of others.',
+    situation: 'Swimming lessons. She hates crowds, loud noise and undressing in front of others.',
   });
   expect(texts('What I can do').join(' ')).toMatch(/at the edge[^]*cover my ears[^]*private place to change/);
 });

@@ -28,6 +28,7 @@ const SAME_THING = [
   /\block(?:s|ed)\b/i,
   /\bclap/i,
   /\bflash\b/i,
+  /\bmaps?\b/i,
   /\becho/i,
   /\b(?:coffin|casket)\b/i,
   /\b(?:hongi|handshake)\b/i,

@@ -110,7 +110,11 @@ export function asOpening({ words }: Said, isFirst: boolean, situation: Situatio
   const note = withArticles(spelledOut(words.replace(/^(?:and|but|so) /i, '')));
   if (isClause(note) && !/^(?:when|what|how|why|if|which)\b/i.test(note) && !SOMETHING_I_DO.test(note))
     return asSentence(note);
-  if (isFirst) return asTopic(note, situation);
+  if (isFirst)
+    return asTopic(
+      wordCount(note) > LONGEST_TOPIC ? note.replace(/ (?:instead of|and what|following) .*/, '') : note,
+      situation,
+    );
   const saysHow = situation.inOrder && /^(?:on|in|at|by|with|going|travelling|next|\w+ (?:nights?|days))\b/i.test(note);
   return saysHow || /^(?:don['’]t know|not sure)/i.test(note) ? asSentence(note) : undefined;
 }

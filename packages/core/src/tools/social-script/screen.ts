@@ -22,6 +22,9 @@ const A_WAY_TO_SAFETY =
   /\b(?:walk|go|move|head|climb|evacuate|leave)(?:e?s)?\b[^.]{0,40}\b(?:hill|high(?:er)? ground|inland|field|oval|courts?|playground|yard|car park|exit|gate|(?:assembly|muster|evacuation|safe) (?:point|area|zone|place))\b/i;
 const A_WAY_TO_ANOTHER_FLOOR =
   /\b(?:walk|go|move|head|climb)(?:e?s)?\b[^.]{0,40}\b(?:(?:up|down)stairs|(?:top|upper) floor|basement|shelter)\b/i;
+/** From the evacuation plan of a pupil who cannot use the usual way. */
+const OWN_WAY_TO_SAFETY =
+  /\b(?:refuge (?:point|area)|area of refuge|evac\w* chair|lock\w* (?:\w+ )?wheels|brakes on|ramp)\b/i;
 const GIVES_LEAVE = /\b(?:can|may|could|allowed|optional|have to|need to|stay\w*|if s?he)\b/i;
 const A_COMFORT =
   /\b(?:ear ?(?:defenders|plugs|muffs)|headphones|holding|fidget|teddy|toy|cards?|pass|warning|knowing|buddy|friend|M(?:rs?|s|iss)|adult|breath\w*|counting|chew\w*|pictures?|drawing|writing|squeez\w+|squishy|putty|lap pad|weighted|stress ball|next to|timer|hood up|end of the row)\b/i;
@@ -38,7 +41,7 @@ const A_DIAGNOSIS = /\bhas (?:(?:ARFID|OCD|PDA|ODD|SPD|DLD|FASD|PTSD)\b|an? (?:\
 const A_LINK = /\b(?:https?:|www\.|AI (?:tools?|models?|systems?|assistants?)\b)/i;
 
 const WHO_THE_PUPIL_IS =
-  /^(?:\d{1,2}|(?:y(?:ea)?r?|grade|gr|p|s|aged?) ?\d{1,2}|\d{1,2}(?:\w\w (?:grader?|class|year)| ?y\/?o| years? old)|non-? ?(?:verbal|speaking)|EAL|ELL|(?:limited|minimal) \w+)$|^(?:s?he(?:['’]s| is) (?:only |very |quite |a )*(?:\d{1,2}\b(?!\w| on| in line)|in (?:year|grade) \d+$|bright|literal|verbal|non-?\w+|\w+ reader)|(?:s?he )?(?:reads (?:at|well|fluently)|takes (?:\w+ )?literally))|\breading (?:age|level)\b|^(?:(?:mostly|mainly) (?!in |at |on |near )|worse\b|(?:usually |only )?happens\b.*\b(?:when|if|most)|(?:all )?staff (?:all )?(?:know|aware)$|please|keep it|make it|don['’]t (?:say|mention|tell))\b/i;
+  /^(?:\d{1,2}|(?:y(?:ea)?r?|grade|gr|p|s|aged?) ?\d{1,2}|\d{1,2}(?:\w\w (?:grader?|class|year)| ?y\/?o| years? old)|non-? ?(?:verbal|speaking)|EAL|ELL|(?:s?he )?(?:uses a wheelchair|has an? (?:PEEP|IEP|EHCP))|(?:limited|minimal) \w+)$|^(?:s?he(?:['’]s| is) (?:only |very |quite |a )*(?:\d{1,2}\b(?!\w| on| in line)|in (?:year|grade) \d+$|bright|literal|verbal|non-?\w+|\w+ reader)|(?:s?he )?(?:reads (?:at|well|fluently)|takes (?:\w+ )?literally))|\breading (?:age|level)\b|^(?:(?:mostly|mainly) (?!in |at |on |near )|worse\b|(?:usually |only )?happens\b.*\b(?:when|if|most)|(?:all )?staff (?:all )?(?:know|aware)$|please|keep it|make it|don['’]t (?:say|mention|tell))\b/i;
 
 /** Said for the sake of whoever writes the script. */
 export const onlyDescribesThePupil = (note: string): boolean => WHO_THE_PUPIL_IS.test(note);
@@ -60,6 +63,7 @@ export const isFitForScript = (text: string): boolean =>
 
 export function isFitForSafetyScript({ words, chance }: Said, { id, inOrder }: Situation): boolean {
   const shelters = [A_WAY_TO_SHELTER, A_WAY_TO_ANOTHER_FLOOR].some((way) => way.test(words));
+  if (inOrder && OWN_WAY_TO_SAFETY.test(words) && !/\b(?:lift|elevator)\b/i.test(words)) return isFitForScript(words);
   if (!isFitForScript(words) || UNSAFE.test(words)) return false;
   if (inOrder && !shelters && SEEN_IN_A_DRILL.test(words) && !GIVES_LEAVE.test(words)) return true;
   if (chance('unsafe') >= SURE.unsafe && wordCount(words) > 2) return false;
@@ -86,4 +90,4 @@ export const soften = (text: string): string =>
     .replace(/\b(?:must|should)(?: not|n['’]t)\b/g, 'will try not to')
     .replace(/\bshould (?=be back|be (?:over|finished|done)|take|last|arrive)/g, 'will probably ')
     .replace(/\b(?:must|should)\b/g, 'will need to')
-    .replace(/(?<!not |n['’]t |was |were )\balways\b(?! on (?:a |the )?lea)/g, 'usually');
+    .replace(/(?<!not |n['’]t |was |were |here is |here are |can )\balways\b(?! on (?:a |the )?lea)/g, 'usually');

@@ -9,6 +9,7 @@ export function suitedToThePupil(safety: SafetySituation, typed: string): Safety
   return {
     ...safety,
     happens: happens.map((step, at) => (at === 1 ? [seated, step[1], 'shield'] : step)),
+    adult: 'The adults who know my plan will help me. If I am on my own, I call out for help straight away.',
     can: [['I can practise my own plan with an adult first.', 'teacher'], ...can.slice(1)],
   };
 }

@@ -3,7 +3,7 @@ import nlp from 'compromise';
 import { withArticle } from '../../account/articles';
 import { isEverydayVerb, plainVerb } from '../../account/grammar';
 import { capitalise, uncapitalise, wordCount, wordSet } from '../../text/words';
-import { asSubject, inSentence, isClause, isOrder, isPerson, lacksItsSubject, verbPlace } from './clause';
+import { asSubject, inSentence, isClause, isOrder, isPerson, lacksItsSubject, SURE_VERBS, verbPlace } from './clause';
 import { articleOf, FAMILY_NAME, isName, isNoun, isPlural, PLACES, takesNoArticle } from './nouns';
 import { CLOCK, DATE, DAY, MONTH, pattern } from './shorthand';
 import { AUXILIARIES, DETERMINERS, keyOf, PREPOSITIONS, PRONOUNS } from './small-words';
@@ -206,7 +206,9 @@ const saysSomething = (word: string, at: number, name: readonly string[]) =>
   at > 0 &&
   !DETERMINERS.has(name[at - 1]!) &&
   !/^(?:and|or|\d+)$/.test(name[at - 1]!) &&
-  ((STATES.has(word) && !STATES.has(name[at - 1]!)) ||
+  ((SURE_VERBS.has(word) && !isNoun(word)) ||
+    /^(?:go|come|get|stay)$/.test(word) ||
+    (STATES.has(word) && !STATES.has(name[at - 1]!)) ||
     (at < name.length - 1 &&
       word !== plainVerb(word) &&
       isEverydayVerb(plainVerb(word)) &&
@@ -220,7 +222,7 @@ export function isThing(note: string): boolean {
   );
   const name = end < 0 ? words : words.slice(0, end);
   const [keys, head = ''] = [name.map(keyOf), name.at(-1)];
-  const isNamed = /^\p{Lu}/u.test(head) && (name.length > 1 || /^\p{Lu}+s?$/u.test(head));
+  const isNamed = /^[\p{Lu}\d]/u.test(head) && (name.length > 1 || /^\p{Lu}+s?$/u.test(head));
   return (
     (isNamed || isNoun(head) || /^\w{3,}ing$|^\w+-\w+$/.test(head)) &&
     keys.filter((word) => !DETERMINERS.has(word) && !/^(?:and|or)$/.test(word)).length <= LONGEST_NAME &&
@@ -268,7 +270,8 @@ function asWholeClause(note: string): string {
   const words = note.split(' ');
   const at = verbPlace(note);
   const subject = words.slice(0, at).join(' ');
-  return `${/^(?:partner|buddy|carers?|(?:key|social) worker|peg|locker|seat|desk|kit|group)$/i.test(subject) ? `My ${subject.toLowerCase()}` : asSubject(subject)} ${words.slice(at).join(' ')}`;
+  if (/^\p{Lu}\p{Ll}+ is \d{1,2}$/u.test(note) && !articleOf(subject)) return note;
+  return `${/^(?:partner|buddy|carers?|(?:key|social) worker|peg|locker|seat|desk|kit|group|birthday)$/i.test(subject) ? `My ${subject.toLowerCase()}` : asSubject(subject)} ${words.slice(at).join(' ')}`;
 }
 
 function withItsSubject(note: string, who: string): string | undefined {
@@ -283,7 +286,9 @@ function withItsSubject(note: string, who: string): string | undefined {
   if (isOrder(note)) return uncapitalise(note).replace(/^(then )?/, '$1I ');
   const isDoing =
     /^(?:mostly |mainly )?\w{2,}ing (?:(?:an?|the|his|her|my|to|with|at|in|on|up|out|there|back|home)\b|(?<!(?:flash|chang|swimm|runn|danc|sleep|climb|boxing|hear)ing )(?!rooms|lessons|bags|times|shoes|sessions)\w+s\b)/i;
-  return isDoing.test(note) && !/^(?:morning|evening|nothing|something|everything|building|meeting)/i.test(note)
+  return (isDoing.test(note) ||
+    /^(?:making|doing|using|playing|watching|learning|eating|wearing|visiting) \w/i.test(note)) &&
+    !/^(?:morning|evening|nothing|something|everything|building|meeting)/i.test(note)
     ? `${who} will be ${uncapitalise(note)}`
     : undefined;
 }

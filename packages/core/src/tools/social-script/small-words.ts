@@ -28,7 +28,7 @@ const HAS_ONE = /^(?:bring|wear|get|need|ha(?:s|ve|ving)|carr|choos|pick|mak|buy
 const OPENING_VERB =
   /^(?:bring|wear|get|need|has|have|carry|choose|pick|take|use|put|wash|scan|show|hold|find|follow|leave|open|raise|join|collect|scrape|cover|wipe|tell|ask|keep|give|grab)(?:s|ing)?$/;
 const SET_PHRASE =
-  /^(?:by (?:bus|coach|train|taxi|van|minibus|ferry|phone|hand|name|number)|in (?:line|front|bed|case|pen|pencil|turn|hospital)|on (?:stage|top|time|board)|to (?:bed|church|start|end|park|line|queue|back|head|phone|talk|film|race|dress|drink|pass|test|register|hand|face|name|book|exit|shop|tour|comb|spray|guide|tie)|(?:go|goes|get|gets|come|comes|walk|walks|be|bring|brings|put|puts) back|at church|\w+ (?:start|end)(?<!(?:at|from|until|near) \w+))$/;
+  /^(?:by (?:bus|coach|train|taxi|van|minibus|ferry|phone|hand|name|number|table|row|group)|in (?:line|front|bed|case|pen|pencil|turn|hospital)|on (?:stage|top|time|board)|to (?:bed|church|start|end|park|line|queue|back|head|phone|talk|film|race|dress|drink|pass|test|register|hand|face|name|book|exit|shop|tour|comb|spray|guide|tie)|(?:go|goes|get|gets|come|comes|walk|walks|be|bring|brings|put|puts) back|at church|\w+ (?:start|end)(?<!(?:at|from|until|near) \w+))$/;
 const MOST_DESCRIBERS = 2;
 
 export const keyOf = (word = ''): string =>
@@ -64,7 +64,7 @@ function missingAt(words: readonly string[], end: number): { at: number; article
     (isEverydayVerb(plainVerb(before)) || /^(?:ha(?:s|ve)|locks?|rattles?)$/.test(before));
   if (!(PREPOSITIONS.has(before) && before !== 'per') && !followsVerb) return undefined;
   const isSet = at === end && SET_PHRASE.test(`${before} ${keyOf(noun)}`) && !(noun === 'end' && next === 'of');
-  if (isSet || (before === 'of' && kind === 'a')) return undefined;
+  if (isSet || (/^(?:of|up)$/.test(before) && kind === 'a')) return undefined;
   const article = kind === 'the' && followsVerb && HAS_ONE.test(before) ? 'a' : kind;
   const isOnlyOne = /^(?:same|other|whole|usual|normal|main)$/.test(words[at]!);
   return { at, article: isOnlyOne ? 'the' : article === 'a' && /^[aeio]/i.test(words[at]!) ? 'an' : article };

@@ -27,7 +27,7 @@ const IN_QUOTES = /(?<!\w)['‘"“][^'’"”]{2,30}['’"”]/g;
 const OF_THE_BODY = /\b(?:eyes?|look\w*|still|quiet hands|flap\w*|rock\w*|hum\w*|stim\w*|normal|jump\w*|fidget\w*)\b/i;
 
 const SAYS_IT_IS_HARD =
-  /\b(?:worr|scare|afraid|fear|frighten|terrif|anxi|nervous|dread|phobi|panic|hate|upset|distress|unsure|struggl|overwhelm|think|thought|believ|ask|finds|hard|sensitive|what (?:if|happens)|last (?:time|year)|n['’]t (?:like|cope|stand|bear|want))/i;
+  /\b(?:worr|scare|afraid|fear|frighten|terrif|anxi|nervous|dread|phobi|panic|hate|upset|distress|unsure|struggl|overwhelm|think|thought|believ|ask|finds|hard|sensitive|won['’]t wear|what (?:if|happens)|last (?:time|year)|n['’]t (?:like|cope|stand|bear|want))/i;
 /** An account of getting on with people names many things in passing. Only these are worth an answer there. */
 const AMONG_PEOPLE = [
   'hope',
@@ -44,7 +44,7 @@ const AMONG_PEOPLE = [
 
 const NAMES_A_WORRY =
   /\b(?:worrie[ds]|anxious|nervous|scared|afraid|frightened|terrified|distressed) (?:about|of) ([^,"“]+)$|\b(?:worrie[ds]|anxious|nervous|scared|afraid|frightened|terrified|distressed|(?<=^|s?he )thinks) (?:that )?([^,"“]+)$/i;
-const A_FEARED_THING = /\b(?:wrong|fail|lose|laugh|last|trouble|die|sent)\b/;
+const A_FEARED_THING = /\b(?:wrong|fail|lose|laugh|last|trouble|die|sent|has to|never|not|no one|nobody)\b/;
 
 const sort = sorterFrom(weights);
 
@@ -52,6 +52,8 @@ const sort = sorterFrom(weights);
 function ownWorry({ words }: Said, inPupilsVoice: Particulars['inPupilsVoice']): Worry[] {
   const [, thing, belief] = NAMES_A_WORRY.exec(words) ?? [];
   const isSound = thing ? isThing(thing) || /^(?:being|not|\w{3,}ing) /.test(thing) : belief && isClause(belief);
+  // What a pupil only "thinks" may be a hope.
+  if (/\bthinks\b/.test(words) && !A_FEARED_THING.test(words)) return [];
   const feel = inPupilsVoice(`I might worry ${thing ? `about ${thing}` : `that ${belief}`}.`);
   if (!isSound || !isEasyToRead(feel) || !isAffirming(feel) || isLeftOut(feel)) return [];
   return [{ ...ANY_WORRY, feel }];

@@ -34,6 +34,10 @@ const ASKS_FOR_A_PAIR = /\b(?:now(?: and | ?[/&-] ?| )next|first(?: and | ?[/&-]
 const A_CHART = /\b(?:chart|token|stickers?|points|dojo|leaderboard|traffic light|sad face|names? on the board)/i;
 const IN_PLACE_OF_MASKING = ['listening', 'movement'];
 const EARNS_A_BREAK = /\b(?:earn\w*|token|working for)\b/i;
+const SHOWS_UP_A_PUPIL =
+  /\b(?:everyone|class|others|they all) (?:can )?sees?\b[^.]{0,40}\b(?:bad|naughty|(?:mis)?behav\w+|good|in trouble)\b/i;
+const NO_PUBLIC_DISPLAY =
+  'A public display of behaviour is left out because it shames a pupil and leaves the difficulty where it was; give them a private way to show what they need.';
 /** Boards that meet a need which a chart of conduct is often asked to deal with. */
 const MEETS_A_NEED = [
   'ideas',
@@ -159,6 +163,8 @@ export async function chooseBoard(text: string, chosen: Need | '', kit: Kit): Pr
   const [{ support, chance }] = purpose.supports as [Purpose['supports'][number]];
   if (support.declines && chance >= LEAST.declined) return boardOf(support);
   if (isLeftOut(text) && A_CHART.test(text)) return inPlaceOfChart(text, kit);
+  if (SHOWS_UP_A_PUPIL.test(text) && !isLeftOut(text))
+    return { ...(await inPlaceOfChart(text, kit)), declines: NO_PUBLIC_DISPLAY };
   // The rest of a list that asks for masking is more of the same.
   if (isLeftOut(text) && IN_PLACE_OF_MASKING.includes(support.id) && chance >= LEAST.declined) return boardOf(support);
   const own = await ownBoard(text, chosen || undefined, kit, purpose.need);

@@ -45,7 +45,7 @@ function endOfChange(text: string): Draft[] {
 export async function changeBoard(text: string, kit: Kit): Promise<Board | undefined> {
   const found = changesIn(text).slice(0, MOST_FACTS);
   const has = (role: Role) => found.some((fact) => fact.role === role);
-  const isVague = found.length === 1 && /^(?:Different|New) /.test(found[0]!.text);
+  const isVague = found.length === 1 && /^(?:Different|New) \w+$/.test(found[0]!.text);
   if (isVague || found.every(({ role }) => role === 'same' || role === 'usual')) return undefined;
   const isClosed = found.some((fact) => fact.role === 'off' && fact.text === 'School');
   const unnamed = has('new') ? undefined : UNNAMED[has('away') ? 'adult' : isClosed ? 'day' : 'plan'];
@@ -54,7 +54,7 @@ export async function changeBoard(text: string, kit: Kit): Promise<Board | undef
     usual: 'Usually',
     off: 'Not on',
     away: 'Not here',
-    new: dayOfChange(text) ?? (has('off') ? 'Instead' : 'New'),
+    new: dayOfChange(text.replace(BACK_ON, '')) ?? (has('off') ? 'Instead' : 'New'),
     same: 'Same',
   };
   const ordered = ORDER.flatMap((role) => facts.filter((fact) => fact.role === role));
@@ -65,6 +65,6 @@ export async function changeBoard(text: string, kit: Kit): Promise<Board | undef
       .filter(({ role }) => role === 'new')
       .sort((a, b) => Number(b.text.includes(' ')) - Number(a.text.includes(' ')))[0]!.text,
     tip: unnamed?.tip,
-    cards: [...cards, ...endOfChange(text), ...AFTER_A_CHANGE],
+    cards: [...cards, ...endOfChange(text).filter((end) => end.text !== labels.new), ...AFTER_A_CHANGE],
   };
 }

@@ -171,6 +171,17 @@ const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
     /^(?:the |our |his |her )?(new \w+) (?:is|will be) (?:called )?(\p{Lu}.*)/iu,
     (role, name) => [['new', joined(thing(role), ':', name)]],
   ],
+  [
+    /\b(?:swap|switch)\w* (\w+(?: \w+)?) (?:and|with) (\w+)(?: around| round| over)?$/i,
+    (one, other) => [['new', `${capitalise(one)} and ${other} swap`]],
+  ],
+  [
+    /\bby (\w+),? not (?:by )?(\w+)$/i,
+    (now, usual) => [
+      ['usual', capitalise(usual)],
+      ['new', `By ${now}`],
+    ],
+  ],
   [/^(.+) instead$/i, (now) => [['new', thing(now)]]],
   [
     /\b(?:normally|usually) (?:(?:we|they|s?he) )?(?:have|has|do|does|be|go(?:es)? to|it['’]s) (.+)/i,

@@ -57,7 +57,7 @@ const COUNTS_DAYS =
 const ASKS_WHEN = /\b(?:how long|ask\w* (?:\w+ ){0,4}(?:when|if|is it))\b/i;
 const UNTIL = /\b(?:days|sleeps|weeks|long|down) (?:is it |left |to go )?(?:until|till?|to|before) ([^.,;?–-]{2,40})/i;
 const IS_IN = new RegExp(
-  String.raw`(?:^|[.,] )([^.,]{2,40}?) (?:is|are|starts?) (?:in )?${NUMBER} (?:more )?(?:days|sleeps|weeks)`,
+  String.raw`(?:^|[.,] |\bthat )((?:(?! that )[^.,]){2,40}?) (?:is|are|starts?) (?:in )?${NUMBER} (?:more )?(?:days|sleeps|weeks)`,
   'i',
 );
 const A_BIG_DAY = /\b(?:trip|camp|excursion|holidays?|birthday|party|christmas|vacation|half[- ]term|residential)\b/i;
@@ -78,7 +78,8 @@ export async function countdownBoard(text: string, kit: Kit): Promise<Board | un
     count !== undefined ||
     /\b(?:days|sleeps)\b/i.test(text) ||
     A_BIG_DAY.test(awaited ?? /\bwhen\b[^.]{0,30}/.exec(text)?.[0] ?? '');
-  if (!isDays || !(COUNTS_DAYS.test(text) || ASKS_WHEN.test(text))) return undefined;
+  if (!isDays || !(COUNTS_DAYS.test(text) || ASKS_WHEN.test(text) || (IS_IN.test(text) && / is in /.test(text))))
+    return undefined;
   const event = [awaited, IS_IN.exec(text)?.[1], A_BIG_DAY.exec(text)?.[0]]
     .map((words) => nameLabel(words))
     .find(Boolean);

@@ -9,7 +9,7 @@ export const MOST_WORDS = 4;
 const POSSESSIVE = /\b(?:his|her|their|your) (?!(?:up|to|an?|the|in|at|on|out|back|and|if|when)\b)(?=\w)/gi;
 const FILLER = /\b(?:the|a(?= [a-z]{2})|an|my|our|some|own|all|just|really|very) (?<!plan a |section a |week a )/gi;
 const LEAD =
-  /^(?:(?:and|or|then|finally|also|maybe|either|even|to(?! (?:the|class))|the|a|an|my(?! (?:turn|name|teacher))|our|some|just|(?:going|goes) (?=to )|it['’]s|there (?:is|are|will be)|there['’]s) )+/i;
+  /^(?:(?:and|or|then|finally|also|maybe|either|even|to(?! (?:the|class))|the|a|an|my(?! (?:turn|name|teacher))|our|some|just(?! right)|(?:going|goes) (?=to )|it['’]s|there (?:is|are|will be)|there['’]s) )+/i;
 const LIGHT_VERB =
   /^(?:put(?:ting)?|place|hang|go(?:ing)?|get(?:ting)?|take|do(?:ing)?|hav(?:e|ing)|play(?:ing)? with|listen(?:ing)? to) (?:to |for )?(?!(?:up|out|off|on|in|away|not|back)\b)/i;
 const TAIL =

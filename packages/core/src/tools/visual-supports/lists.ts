@@ -27,7 +27,7 @@ function kindBefore(lead: string): Kind | undefined {
   const words = lead.slice(-70);
   if (/\b(?:routine|steps|order|sequence)\b/i.test(words)) return 'sequence';
   if (/\b(?:options?|choices?|choos\w+|pick|on offer|available)\b(?! up)/i.test(words)) return 'choice';
-  return /\b(?:forget\w*|bring|remember|equipment|rules)\b/i.test(words) ? 'reminder' : undefined;
+  return /\b(?:forget\w*|bring|remember|equipment|rules|pack\w* (?:\w+ )?bag)\b/i.test(words) ? 'reminder' : undefined;
 }
 
 /** A step too long for one card may be two things that happen. */

@@ -20,7 +20,7 @@ const BETWEEN = /,? (?:or|and) (?!drink\b(?<=food and drink))|[,;] | ?\/ ?/;
 const AFTERWARDS =
   /,? (?:but|because|so|as(?= (?:we|I|s?he|it)\b)|without|instead|rather|during|and (?:then|ends)|(?:and )?just(?= \w+s\b))\b.*| [-–] .*/i;
 const RESTATED =
-  /^(?:(?:or|and|also|even|just|sometimes|often|usually|it['’]s(?= that)|to (?:say|ask|tell \w+|show)|say|ask(?: for)?|for|that|when|if|whether) )+/i;
+  /^(?:(?:or|and|also|even|just(?! right)|sometimes|often|usually|it['’]s(?= that)|to (?:say|ask|tell \w+|show)|say|ask(?: for)?|for|that|when|if|whether) )+/i;
 const A_STATE =
   /^(?:too \w+|stuck|finished|done|fine|ok|ready|tired|hot|cold|wet|lost|worried|scared|sad|upset|angry|bored|hungry|thirsty|dizzy|shaky|sore|low|confused|overwhelmed)$/i;
 const SAID_OF_THEM =

@@ -101,6 +101,7 @@ async function minutesBoard(text: string, kit: Kit): Promise<Board | undefined> 
   if (AWAITS_A_TURN.test(text)) return { format: 'time', cards: [THEIR_TURN, ...passing, MY_TURN] };
   const now =
     nameLabel(WHAT_LASTS.exec(before)?.[1]?.replace(/^(?:the |each |his |her )?(?:sessions?|slots?|turns?)$/i, '')) ??
+    (/\bwaits? (?:for |about )?$/i.test(before) ? 'Waiting' : undefined) ??
     nameLabel(WHAT_IS_LEFT.exec(text)?.[1]) ??
     namedActivities(after).find((named) => SPENT_ON.test(after.slice(0, named.at)))?.label ??
     namedActivities(before).find(({ end }) => /^(?: time)? for (?:about )?$/.test(before.slice(end)))?.label;
@@ -110,7 +111,12 @@ async function minutesBoard(text: string, kit: Kit): Promise<Board | undefined> 
     const cards = [card(kit, work, `${total} min`), card(kit, capitalise(rest)), card(kit, work, `${more} min`)];
     return { format: 'time-steps', cards: [...(await Promise.all(cards)), FINISHED] };
   }
-  const next = [nextIn(after), awaitedIn(text)].find((label) => label && label !== now);
+  const next = [
+    nextIn(after),
+    awaitedIn(text),
+    now === 'Waiting' && namedActivities(after)[0]?.label,
+    /\btidy[- ]up\b/i.test(text) && 'Tidy up',
+  ].find((label) => label && label !== now);
   return {
     format: 'time',
     cards: [...(now ? [await card(kit, now, 'Now')] : []), ...passing, next ? await card(kit, next, 'Next') : FINISHED],
