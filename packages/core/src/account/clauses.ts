@@ -3,6 +3,7 @@ import { sentencesOf } from '../text/sentences';
 import { oneLine, shorten, withoutFullStop } from '../text/words';
 
 const QUOTE_LIMIT = 160;
+const LONG_QUOTE_LIMIT = 360;
 const SUBJECT = String.raw`(?:I|he|she|they|we|it|(?:the|his|her|my) \w+ (?:was|were|had|is)|(?:a|one|another|the) (?:boy|girl|child|pupil|student|kid|class|others)(?= \w))\b`;
 const JOINT = new RegExp(
   String.raw`; |(?<=\w I\.) | [-–—] |,? (?:and then|and so|and|but|so|then) (?=${SUBJECT})|, (?:but|which) |, (?=(?:I|s?he) |(?:sent|gave|kept|told|took|made|moved) (?:him|her|them)\b)|,?(?<!said) because (?!of)`,
@@ -25,11 +26,16 @@ export const clausesOf = (text: string): string[] =>
     .filter((clause) => /\p{L}/u.test(clause));
 
 /** The words in quotation marks. The mark of a cut stays outside, so that what is inside is exact. */
-export function quoted(words: string): string {
+function quotedUpTo(limit: number, words: string): string {
   const whole = withoutFullStop(oneLine(words).replace(/^["“‘']([^"“”]*)["”’']\.?$/, '$1'));
-  const short = shorten(whole, QUOTE_LIMIT);
+  const short = shorten(whole, limit);
   return short === whole ? `“${whole}”` : `“${short.slice(0, -1)}”…`;
 }
+
+export const quoted = (words: string): string => quotedUpTo(QUOTE_LIMIT, words);
+
+/** For a sentence whose ending may be its point. */
+export const quotedAtLength = (words: string): string => quotedUpTo(LONG_QUOTE_LIMIT, words);
 
 const ONLY_WHO =
   /^(?:(?:an?|my|autistic|adhd|y(?:ear|r)? ?\d+|\d+\w*|grade|grader|class|years?|old|age|boy|girl|pupil|student|child|reception|nursery|kindergarten|post)\b[- ]?){1,6}$/i;

@@ -1,5 +1,5 @@
 // Every account of a classroom sounds much like every other, so what all the entries share is taken out first.
-import { similarity, type Findable, type Kit } from '../compose/kit';
+import { similarity, type Kit } from '../compose/kit';
 import { sentencesOf } from '../text/sentences';
 
 const SENTENCES_READ = 10;
@@ -41,11 +41,7 @@ function centred(raw: readonly Float32Array[][]): Centred {
 }
 
 /** Prepares the entries once, then scores them for any text by its whole and by its nearest sentence. */
-export async function likenessTo<T extends Findable>(
-  kit: Kit,
-  entries: readonly T[],
-  wording: (entry: T) => readonly string[] = ({ phrases }) => phrases,
-) {
+export async function likenessTo<T>(kit: Kit, entries: readonly T[], wording: (entry: T) => readonly string[]) {
   const raw = await Promise.all(entries.map((entry) => kit.embedFixed(wording(entry))));
   const { shared, known } = centred(raw);
   async function scores(text: string) {

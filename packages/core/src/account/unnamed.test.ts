@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { withoutNameIn } from './unnamed';
+import { withoutNames } from './unnamed';
 
-const unnamed = (account) => withoutNameIn(account)(account);
+const unnamed = (account) => withoutNames(account)(account);
 
 test.each(['Harry', 'Tamatea', 'Oisín'])('an account of %s reads like any other', (name) => {
   expect(unnamed(`${name} hides. Then ${name} sleeps.`)).toBe('the student hides. Then the student sleeps.');

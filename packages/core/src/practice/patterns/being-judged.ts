@@ -4,21 +4,14 @@ export const WHEN_JUDGED: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'reading-aloud',
-    phrases: [
-      'acts up when it is his turn to read aloud',
-      'refuses to read out loud in class',
-      'goes to the toilet before partner reading',
-      'stumbled over the passage and the class laughed',
-      'hides when we read round the class',
-    ],
-    cue: /\b(?:(?:asked|asks?|turn|has|had|told|picked|chose|called on|refus\w+|won['’]?t|wouldn['’]?t|got) (?:\w+ ){0,3}(?:to )?read (?:aloud|out|in front|to the class|the next|a paragraph)|turn to read|(?:popcorn|round[- ]robin|partner|paired) reading|reading (?:round|around) the class|before (?:\w+ ){0,2}read\w* aloud|made (?:\w+ ){1,3}read (?:aloud|out))/i,
+    needs: /\b(?:read)/i,
     title: 'Reading with an audience',
     framing:
-      'Reading aloud puts a private difficulty on public show. Almost anything can feel safer than stumbling in front of classmates.',
+      'Reading aloud puts a student on public show. Almost anything can feel safer than stumbling in front of classmates.',
     messages: ['I don’t want them to hear me struggle', 'I need to see the words first'],
     causes: [
-      'Turns may come without warning, on text that the student has not seen.',
-      'Decoding may take far more effort than it shows. Ask your inclusion lead for a private reading check.',
+      'Turns may be compulsory, on text that the student has not seen, with dread building as theirs gets nearer.',
+      'Reading aloud may take far more effort than it shows. Ask your inclusion lead for a private reading check.',
     ],
     teach: 'Agree a private “pass” signal, and let the student rehearse one short passage to read only if they choose.',
     act: 'Take over the reading yourself without remark, and check in privately afterwards.',
@@ -36,18 +29,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'on-the-spot',
-    phrases: [
-      'froze when I cold-called her',
-      'refuses to give a presentation',
-      'panics when asked a question in front of the class',
-      'stood at the front and said nothing',
-      'I called on him and he did not know the answer',
-      'refuses to speak when picked',
-      'would not go on stage',
-      'goes red and silent when picked to answer',
-      'stays away on days with speaking tasks',
-    ],
-    cue: /\b(?:cold[- ]?call|(?:I|when|if|being) (?:\w+ )?call(?:ed)? on\b|on the spot|(?:presentation|speech|show and tell|to present)\b[^.]{0,60}(?:fr[oe]+ze|refus|panic|cr[iy]|sick|could)|(?:refus\w+|won['’]?t|wouldn['’]?t|couldn['’]?t) (?:to )?(?:present|(?:do|give) (?:his|her|their|a|the) (?:\w+ )?(?:presentation|speech))|(?:asked|picked|chose) (?:\w+ ){1,3}to (?:answer|share|come (?:up )?to the (?:board|front))|(?:supposed|meant|due|had) to present|(?:go|get|come|went) on stage)/i,
+    needs: /\b(?:called on|call|question|pick|speak|answer|hand up|board)/i,
     title: 'Speaking with everyone watching',
     framing:
       'Knowing something and saying it with everyone watching are different tasks. Sudden attention can make words vanish.',
@@ -73,28 +55,20 @@ export const WHEN_JUDGED: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'test-fear',
-    phrases: [
-      'scribbles over every quiz and says he does not care',
-      'panics and goes blank in exams',
-      'refuses to sit the spelling test',
-      'feels sick before every assessment',
-      'ripped up the test paper',
-      'feels sick before the weekly spelling or tables test',
-      'knows it in class but leaves the paper empty',
-    ],
-    cue: /\b(?:(?:whenever|before|during|in|every|any|on) (?:\w+ ){0,3}(?:tests?|quiz(?:zes)?|exams?|assessments?)\b(?![^.]*(?:hum|cheat|cop[iy]))|test anxiety|(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?(?:do|sit|take|start) (?:the |a |any )?(?:\w+ )?(?:test|quiz|exam)|graded|assessed)/i,
+    needs: /\b(?:test|exam|quiz|mock|assessment|timed|sprint)/i,
     title: 'When it counts as a test',
     framing:
-      'A test can feel like a verdict on the person. Not attempting it, or seeming not to care, may hurt less than trying and failing.',
-    messages: ['I’m sure that I will fail', 'I can’t think under this pressure'],
+      'A test can feel like a verdict on the person. Fear of it can take over the body and block what the student knows.',
+    messages: ['I’m afraid of how this will go', 'I can’t think under this pressure'],
     causes: [
-      'Tests may be timed, silent and compared, with the usual supports taken away.',
+      'Tests may be timed, with everyone able to see how others are doing.',
       'Fear can block recall of things that the student knows well.',
     ],
     teach: 'Rehearse a test routine on an unmarked paper: find one question you can do, do it, then choose another.',
     act: 'Cover all but one question, take away the clock and offer a quieter place.',
-    say: 'This only shows me what to teach next. Pick any one to start with.',
-    staff: 'Show the format beforehand, keep marks private and let the student show the same learning untimed.',
+    say: 'This is a lot of pressure. There’s no race. We can go somewhere quieter and start with any one question.',
+    staff:
+      'Show the format beforehand, keep marks private and let the student show the same learning untimed, away from the others.',
     script: [
       'Tests can make me feel under pressure.',
       'I can start with any one question, or ask for a quieter place.',
@@ -103,23 +77,11 @@ export const WHEN_JUDGED: readonly Pattern[] = [
     question: 'What did the student think was at stake?',
     ask: 'What goes through your mind when you hear that there is a test?',
     next: 'Show the student the format a day ahead, and offer the next test untimed, one question at a time.',
-    general: true,
   },
   {
     ...LEARNING,
     id: 'writing-block',
-    phrases: [
-      'does nothing whenever there is extended writing',
-      'refuses to write but talks well',
-      'rips the page when writing starts',
-      'says he cannot think of anything to write',
-      'stares at the blank page in English',
-      'finds anything else to do when it is time to write',
-      'full of ideas out loud but nothing on paper',
-      'sharpens pencils and wanders to put off English work',
-      'stares at an empty essay document',
-    ],
-    cue: /\b(?:(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?(?:write(?! anything else| in (?:pen|pencil))|(?:start|do) (?:any |the |his |her )?writ)|(?:whenever|when|during|any|avoid\w*|refus\w+) (?:\S+ ){0,2}(?:writing|written (?:work|task))|(?:asked|has|time) to write)/i,
+    needs: /\b(?:writ|essay|journal|english)/i,
     title: 'When writing will not come',
     framing:
       'Writing asks for ideas, order, spelling and hand control all at once. A student can have plenty to say and no way to get it onto the page.',
@@ -145,17 +107,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'correction',
-    phrases: [
-      'falls apart when he gets a question wrong',
-      'cannot take any feedback',
-      'upset by marks and corrections on her work',
-      'put his head down when he saw the red marks',
-      'screwed up the test when I gave it back',
-      'shuts her book when I point out an error',
-      'argues over every mark on returned work',
-      'was asked to redo it and tore it out',
-    ],
-    cue: /\b(?:(?:is|was|being|when|if|gets?) (?:\w+ )?corrected|(?:gets?|got|getting) (?:\w+ ){1,2}wrong|feedback|criticis|red (?:pen|corrections|ink)|corrections|(?:low|bad|poor) (?:mark|grade|score)|(?:handed|gave|got) (?:\w+ ){0,2}back (?:\w+ ){0,2}(?:tests?|essays?|papers?|work)|mark\w* (?:\w+ ){1,2}wrong)/i,
+    needs: /\b(?:correct|feedback|mark|critic|wrong|fix)/i,
     title: 'When a correction stings',
     framing: 'A small correction can land as a verdict on the whole person, above all after real effort.',
     messages: ['I tried so hard, and it still wasn’t right', 'I think you are disappointed in me'],
@@ -180,18 +132,10 @@ export const WHEN_JUDGED: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'praise',
-    phrases: [
-      'tore up her work after I praised it',
-      'hates being praised in front of the class',
-      'ruins things straight after getting an award',
-      'will not let his work go on display',
-      'spoils things straight after I say well done',
-      'hides when given a certificate',
-    ],
-    cue: /\b(?:(?:I|after|being|(?:when|if) (?:s?he|I)) (?:\w+ ){0,2}prais(?!\w* (?:someone|another|other))|(?:after|when|gave \w+) (?:\w+ ){0,3}(?:award|certificate|compliment)|star of the week|as (?:a good|an) example|(?:says?|said|tell \w+) (?:it['’]?s|it is|it was) (?:good|great|lovely|brilliant))/i,
+    needs: /\b(?:prais|certificate|compliment|award|star of|well done|brilliant)/i,
     title: 'When praise feels exposing',
     framing: 'Praise is attention, and it can feel like exposure or like a standard to be kept up.',
-    messages: ['Please don’t make everyone look at me', 'Now I’ll have to be that good every time'],
+    messages: ['Being praised feels exposing, or untrue', 'Now I’ll have to be that good every time'],
     causes: [
       'Success may be made public without the student being asked.',
       'Praise that does not match how they see themselves can feel false or unsafe.',
@@ -212,16 +156,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'homework',
-    phrases: [
-      'never hands in homework',
-      'finished sheets are crumpled in his backpack',
-      'has missing assignments in every class',
-      'has handed in nothing for weeks',
-      'did not do the homework again',
-      'has a long list of missing assignments',
-      'homework causes tears at home every night',
-    ],
-    cue: /\b(?:(?:never|doesn['’]?t|not|didn['’]?t|hadn['’]?t|hasn['’]?t|no|without|missing|forg[eo]t\w*|stopped|where) (?:\w+ ){0,3}homework|homework (?:\w+ ){0,2}(?:not|never|missing|late)|handing in nothing|(?:missing|late|miss(?:es|ed)) (?:assignments|deadlines|coursework)|(?:never|n['’]?t|not) turn\w* (?:\w+ )?in\b|(?:hasn['’]?t|not|never) hand(?:ed|s) in)/i,
+    needs: /\b(?:homework|home learning|assignments|reading log)/i,
     title: 'When homework does not arrive',
     framing:
       'Homework is a chain: noting it, taking it home, starting, finishing and handing it in. One weak link looks the same as not caring.',
@@ -248,18 +183,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'waits-for-adult',
-    phrases: [
-      'will not start until an adult sits with him',
-      'checks every answer with the teacher',
-      'hand goes up before she has tried',
-      'keeps asking if her work is good',
-      'will do nothing without one-to-one help',
-      'stops working as soon as the TA moves away',
-      'calls me over after every line',
-      'can do it all if I sit beside her',
-      'keeps bringing work to show me and ask if it is good',
-    ],
-    cue: /\b(?:(?:unless|until) (?:an adult|I\b|someone|the TA|a teacher|the aide)|is (?:this|it|that) right|dependent on|check\w* (?:every|each) (?:\w+ )?(?:answer|step|question|sentence|word)|learned helpless|if it['’]?s (?:right|correct|ok)|after (?:every|each) (?:\w+ )?(?:question|sentence|step))/i,
+    needs: /\b(?:unless|until|waits|check|right|prompt|TA\b|aide|adult|is it good)/i,
     title: 'Waiting for an adult',
     framing:
       'The student may be able to do the work and still need to feel sure before beginning. An adult’s presence may be supplying the start.',
@@ -284,13 +208,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'deciding',
-    phrases: [
-      'freezes when given a choice',
-      'cannot pick a topic for an open-ended task',
-      'stands and does nothing at free choice',
-      'takes ages to pick a book',
-    ],
-    cue: /\b(?:(?:can['’]?t|cannot|unable to|won['’]?t|couldn['’]?t|ages to) (?:choose|decide|pick (?:a|an|what|one))|(?:given|offered|there is) (?:a |any |free )?choices?)/i,
+    needs: /\b(?:choos|choice|pick|decid)/i,
     title: 'When choosing is too much',
     framing: 'An open choice can feel like a test with no way to find the right answer.',
     messages: ['There are too many possibilities', 'I might pick the wrong one'],
@@ -314,13 +232,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'unfairness',
-    phrases: [
-      'argues that it is not fair and will not let it go',
-      'says it is always me who gets blamed',
-      'protests about every decision',
-      'said everyone was punished when he did nothing',
-    ],
-    cue: /\b(?:(?:not|isn['’]?t|wasn['’]?t) fair|unfair|always me|injustice|(?:won['’]?t|wouldn['’]?t|can['’]?t) let (?:it|things) go|argu\w+ with (?:the )?(?:ref|umpire))/i,
+    needs: /\b(?:fair|always me|unjust|only me)/i,
     title: 'When it feels unfair',
     framing:
       'A strong sense of fairness can make it impossible to move on until the point has been heard. The student may also be right.',
@@ -341,19 +253,11 @@ export const WHEN_JUDGED: readonly Pattern[] = [
     question: 'What seemed unfair from where the student stood, and how far were they right?',
     ask: 'What seemed unfair to you?',
     next: 'When the student next says that something is unfair, write it down and name a time that day to hear it.',
-    general: true,
   },
   {
     ...CONNECTION,
     id: 'comparing',
-    phrases: [
-      'spoils other children’s work when they are praised',
-      'gets upset when someone finishes first',
-      'jealous when a classmate gets an award',
-      'scribbles on a classmate’s work when they get an award',
-      'sulks when someone else is chosen',
-    ],
-    cue: /\b(?:(?:when|if) (?:they|others?|someone(?: else)?|another \w+|a classmate|other \w+) (?:\w+ ){0,2}(?:prais|finish|gets? (?:a |an )?(?:award|sticker|higher|better|chosen|picked))|always last|jealous|compar\w+ (?:him|her|them)sel|someone else is (?:chosen|picked))/i,
+    needs: /\b(?:another|others|better|score|jealous|twin)/i,
     title: 'When others seem to do better',
     framing:
       'Someone else’s success can sting when the student rarely feels their own. Classmates need protecting, and this student needs a way to count.',
@@ -379,24 +283,20 @@ export const WHEN_JUDGED: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'own-method',
-    phrases: [
-      'counts on her fingers under the table',
-      'will not show his working',
-      'solved it a different way from the one I taught',
-    ],
-    cue: /\b(?:count\w* on (?:his|her|their) fingers|show (?:his|her|their|any) work(?:ing)?|(?:own|different) (?:method|strategy|way of)|in (?:his|her) head)/i,
+    needs: /\b(?:working|work shown|show\w* (?:his|her) work|method|in his head|in her head|own way|fingers)/i,
     title: 'Using a method that works for them',
     framing:
-      'A method that looks unusual or young may be what makes the work possible. Hiding it costs the student twice.',
-    messages: ['This is how I can get there', 'I’m afraid that my way is not allowed'],
+      'The student’s own way of getting there may be what makes the work possible. Being asked to do it another way can feel like being told that a right answer is wrong.',
+    messages: ['This is how I can get there', 'Your way doesn’t make sense to me yet'],
     causes: [
-      'One method may be treated as the mark of understanding.',
-      'Facts and steps that others hold in mind may need to be seen or worked out each time.',
+      'One method may be treated as the mark of understanding, with no reason given.',
+      'Putting their thinking into someone else’s steps can be harder than the problem.',
     ],
     teach: 'Ask the student to teach you their method, then offer one other beside it as a choice.',
     act: 'Let the method stand, and ask how it works.',
     say: 'That’s a real strategy. Show me how you did it.',
-    staff: 'Everyone accepts any sound method, and keeps aids on every table.',
+    staff:
+      'Everyone accepts any sound method. Where a set one is needed, explain why and ask for it on one or two questions only.',
     script: [
       'People work things out in different ways.',
       'I can use the way that works for me.',
@@ -410,13 +310,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'keeping-up',
-    phrases: [
-      'says everyone else is quicker',
-      'has given up because he is so far behind',
-      'panics when work is timed or the class moves on',
-      'is failing several classes and sees no way to catch up',
-    ],
-    cue: /\b(?:(?:far|so|fallen|falling) behind|(?:can['’]?t|cannot|never) (?:keep|catch) up|(?:faster|quicker) than (?:me|him|her)|against the clock)/i,
+    needs: /\b(?:behind|catch up|ahead|last\b|faster|slowest|fail)/i,
     title: 'Feeling left behind',
     framing:
       'When the class seems out of reach, each lesson proves it again. Staying away from the work can hurt less than coming last.',
@@ -443,14 +337,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'reprimand',
-    phrases: [
-      'escalates when told off in front of friends',
-      'a small reminder about uniform turns into a confrontation',
-      'answers back and walks out once given a warning',
-      'says that staff have it in for him',
-      'talks back over small things until he is removed',
-    ],
-    cue: /\b(?:(?:when(?:ever)?|if|after|being) (?:\w+ ){0,2}(?:challenged|warned|told off|reprimanded|redirected|given a warning)|(?:pick|pull)\w* (?:him|her|them) up (?:on|for|about)|(?:it in for|always on at|picking on) me)/i,
+    needs: /\b(?:told off|remind|correct|challeng|argu|back\b|warn|pick|in for me|on at me|trouble)/i,
     title: 'When a reminder becomes a stand-off',
     framing:
       'Being corrected with others watching can feel like a threat. Once it does, backing down may seem to cost more than any penalty.',
@@ -462,7 +349,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
     teach:
       'Agree a private signal for reminders, and a reply that buys time, such as “Give me a minute”. Rehearse both.',
     act: 'Speak once, quietly and from the side, then walk away. Let muttering go, and return to anything that matters later, in private.',
-    say: 'I’m glad you’re here. I’ll give you a minute, and come back.',
+    say: 'I’ll give you a minute. We can talk later, just us.',
     staff:
       'Greet the student before asking for anything, give every reminder in private, and have one adult chat daily about something that they enjoy.',
     script: [

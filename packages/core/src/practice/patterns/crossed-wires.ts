@@ -4,23 +4,13 @@ export const CROSSED_WIRES: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'taking-charge',
-    phrases: [
-      'takes over group work and tells everyone what to do',
-      'redid the others’ work because it was wrong',
-      'has to control the game',
-      'bosses everyone in group projects',
-      'does it all himself in pair work',
-    ],
-    cue: /\b(?:boss|control\w* (?:the |every )?(?:game|play|group)|(?:tak\w+|took) over\b|tell\w* (?:everyone|others|them) (?:what|how) to|(?:his|her|their) (?:own )?(?:way|rules|idea)s? (?:or|isn|is not|aren)|does (?:it all|everything) (?:him|her)self|won['’]?t let (?:his|her|the) (?:partner|group|others))/i,
+    needs: /\b(?:boss|takes? over|charge|control|his rules|her rules|dictat|my way)/i,
     title: 'Taking charge of the group',
     framing:
       'Taking charge can be a way to make other people predictable, and often shows how much the result matters to the student.',
-    messages: [
-      'I can see how it should go, and it is slipping away',
-      'I don’t know what my part is unless I decide it',
-    ],
+    messages: ['If I don’t control it, it will go wrong', 'The result matters so much to me'],
     causes: [
-      'Roles may be unspoken, with no agreed way to settle a disagreement.',
+      'The result may depend on other people, with no agreed way to share out decisions.',
       'Letting go of a clear plan can feel like watching it go wrong.',
     ],
     teach: 'Practise “your part, my part”: list who decides what, and offer one idea as a question.',
@@ -40,33 +30,23 @@ export const CROSSED_WIRES: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'accuracy',
-    phrases: [
-      'corrects teachers in front of the class',
-      'reports every rule that others break',
-      'pointed out my mistake twice',
-      'corrected my spelling on the board',
-      'corrected me on a date in front of the class',
-      'tells on everyone',
-      'acts as the class police',
-      'cannot leave it when a time or fact is slightly wrong',
-    ],
-    cue: /\b(?:correct(?:s|ed|ing) (?:other|me\b|my\b|the t|every|teach|staff|class|adult|peer|people)|tell\w* (?:tales|on)\b|tattl|snitch|report\w* (?:\w+ ){0,3}(?:rule|other|class)|polic(?:es|ing) |point\w* out (?:\w+ ){0,2}(?:mistake|error)|told me (?:I was|it was|that I was) wrong|tells me (?:every time|whenever)|that['’]?s (?:wrong|not right|incorrect))/i,
+    needs: /\b(?:correct|mistake|error|wrong|accura|pedant|lying|technically)/i,
     title: 'Needing things to be right',
     framing:
-      'Caring about accuracy and rules is a strength. Pointing out an error is often meant as help, with no thought of rank.',
+      'Caring about accuracy is a strength. Pointing out an error is often meant as help, with no thought of rank.',
     messages: ['That is wrong, and it bothers me until it is fixed', 'I thought that you would want to know'],
     causes: [
-      'There may be no welcome way to raise an error, and rules may be stated firmly and then applied loosely.',
+      'There may be no welcome way to raise an error, and simplified facts may not be flagged as such.',
       'An uncorrected mistake can be very hard to set aside.',
     ],
     teach:
-      'Sort examples together into “tell now” (someone could be hurt) and “write it down”, with a notebook that you really read.',
+      'Agree which errors need raising at once and which can go on a note, and practise an opening such as “Can I check something?”',
     act: 'Thank the student briefly, take the matter off their hands and move on.',
-    say: 'Thanks, I’ve got that now. Put any more in the notebook, and I’ll read it today.',
-    staff: 'Everyone answers without sarcasm, explains exceptions to rules and stops any name-calling from classmates.',
+    say: 'Thanks for spotting that. Jot down any more, and I’ll read them today.',
+    staff: 'Everyone answers without sarcasm, says so when the student is right and reads their notes the same day.',
     script: [
       'I notice when things are not right, and it matters to me.',
-      'I can write it down, or tell straight away if someone may get hurt.',
+      'I can write it down, or ask, “Can I check something?”',
       'An adult will read what I write.',
     ],
     question: 'If the student meant only to get it right, how does the moment look?',
@@ -76,47 +56,34 @@ export const CROSSED_WIRES: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'bluntness',
-    phrases: [
-      'makes blunt comments about how people look',
-      'told a classmate her drawing was bad',
-      'says whatever he thinks and hurts feelings',
-      'comments loudly on people’s weight',
-    ],
-    cue: /\b(?:blunt|no filter|tactless|(?:personal|inappropriate|hurtful|rude) (?:comments?|remarks?|questions?)|comments? (?:on|about) (?:\w+['’]?s? ){0,2}(?:appearance|weight|looks|bodies|smell)|t(?:old|ells) (?:\w+ ){1,3}(?:that )?(?:s?he|they|her \w+|his \w+|their \w+) (?:was|is|are|were|smell\w*) ?(?:fat|ugly|bad|rubbish|boring)|personal questions)/i,
+    needs: /\b(?:tells?\b|told|comment|honest|true|filter|blunt)/i,
     title: 'Saying it straight',
     framing:
       'Words can hurt without being meant to. The student may be reporting what they notice, in a setting where the rules about that are unspoken.',
     messages: ['I was only saying what is true', 'I don’t understand why they are upset'],
     causes: [
-      'Which subjects are private may never have been explained in plain words.',
+      'Which true things can hurt may never have been explained in plain words.',
       'A thought can be spoken before its effect can be guessed.',
     ],
     teach:
-      'Make a short list together of subjects that people prefer kept private, with the reasons, and name an adult who is happy to be asked about them.',
+      'Go through real remarks together: which can hurt even when true, and why. Practise a kinder wording, and name an adult to check with first.',
     act: 'Look after the other person first. Then tell the student privately and plainly what the effect was.',
-    say: 'I don’t think you meant to hurt. That subject is private, so bring it to me.',
+    say: 'I don’t think you meant to hurt. That one did, and I’ll explain why.',
     staff: 'Everyone gives literal, private feedback with a reason, and supports anyone who was hurt.',
     script: [
       'I notice things and I like to be honest.',
-      'I can ask an adult if a subject is private.',
+      'I can ask an adult if something might hurt to hear.',
       'An adult will explain in clear words.',
     ],
     question: 'What might the student have meant, and how would they have known the effect?',
     ask: 'What did you mean when you said it?',
-    next: 'Explain privately, in plain words, which subjects people like kept private and why.',
+    next: 'Explain privately, in plain words, why a true remark can hurt, and find a kinder wording together.',
     amends: 'Check in separately with the person who heard the remark.',
   },
   {
     ...CONNECTION,
     id: 'literal',
-    phrases: [
-      'took a figure of speech literally',
-      'did exactly what I said and everyone laughed',
-      'did not realise that I was joking',
-      'I said pull your socks up and he did',
-      'misunderstood a sarcastic comment',
-    ],
-    cue: /\b(?:literal|(?:actually|really) (?:\w+ ){0,3}did (?:it|that|so)|did exactly what|figure of speech|idiom|(?:n['’]?t|not) (?:get|realise|realize|understand) (?:\w+ ){0,3}(?:jok|sarcas))/i,
+    needs: /\b(?:literal|exactly|sarcas|you said|confused|baffled|idiom|said (?:ok|yes|thank))/i,
     title: 'Taking words as they were said',
     framing:
       'A student who follows the words exactly is trying to get it right. The gap is between what was said and what was meant.',
@@ -141,15 +108,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'nervous-laugh',
-    phrases: [
-      'laughs when being told off',
-      'smirks when someone is hurt',
-      'giggles at serious moments',
-      'grinned while I was reprimanding him',
-      'laughed at sad news while others cried',
-      'grins and looks at the floor in a serious talk',
-    ],
-    cue: /\b(?:(?:laugh|smirk|giggl|grin|smil)\w* (?:when|while|whenever|if|at serious|in my face)|(?:s?he|they) (?:just )?(?:started |began )?(?:laugh(?:ed|ing)|smirk\w+|giggl\w+|grinn\w+)(?! (?:with|along)))/i,
+    needs: /\b(?:laugh|smirk|grin|giggl|smil)/i,
     title: 'When the face does not match',
     framing:
       'Laughing or smiling can be how a body lets out alarm. It is a poor guide to what the student feels or how much they care.',
@@ -171,19 +130,11 @@ export const CROSSED_WIRES: readonly Pattern[] = [
     question: 'What else might that laugh or smile have been?',
     ask: 'What were you feeling inside just then?',
     next: 'Have the next serious talk side by side and in private, and let the student’s face do what it does.',
-    general: true,
   },
   {
     ...CONNECTION,
     id: 'looking-away',
-    phrases: [
-      'will not look at me when I talk to him',
-      'avoids eye contact with adults',
-      'looked at the floor while I was speaking',
-      'stared at the floor when I spoke to her',
-      'stared at the floor while I told him off',
-    ],
-    cue: /\b(?:(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?(?:even )?(?:look at (?:me|us|adults|people|staff)|make eye)|(?:no|avoids?|poor) eye contact|look\w* (?:at the floor|away) (?:when|while))/i,
+    needs: /\b(?:eye|look)/i,
     title: 'Listening while looking away',
     framing: 'Looking away often makes listening possible. For many people, eyes and words together are too much.',
     messages: ['I can hear you better like this', 'Your face is too intense right now'],
@@ -192,7 +143,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
       'Meeting someone’s eyes can be uncomfortable enough to crowd out their words.',
     ],
     teach: 'Agree a sign of listening that the student likes, such as a thumbs-up or saying the first step back.',
-    act: 'Move alongside, look at the work together and carry on.',
+    act: 'Move alongside, so that neither of you has to face the other, and carry on in a few calm words.',
     say: 'Look wherever is comfortable. Give me a thumbs-up if that made sense.',
     staff: 'No adult asks the student to look at them. Check understanding by what they say or do.',
     script: [
@@ -208,13 +159,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'keeping',
-    phrases: [
-      'takes small things from other people’s trays',
-      'put items in her pocket and denied it',
-      'steals pens and rubbers',
-      'classmates’ belongings turn up in his bag',
-    ],
-    cue: /\b(?:steal|stole|theft|(?:tak\w+|took) (?:\w+ ){0,2}(?:things|items|objects|belongings|money)|pocket(?:s|ed|ing) |go(?:ne|ing)? missing|in (?:his|her) (?:bag|tray)(?<=(?:find|found)[^.]{0,80}))/i,
+    needs: /\b(?:tak|took|steal|stole|pocket|missing)/i,
     title: 'Keeping other people’s things',
     framing:
       'Taking things can be about how they feel, wanting something of one’s own or a hand that is faster than thought. Others need their things back, and that can happen without shame.',
@@ -239,11 +184,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'hungry',
-    phrases: [
-      'takes food from other children’s lunchboxes',
-      'hoards snacks in his tray',
-      'always hungry and asking for food',
-    ],
+    needs: /\b(?:food|snack|hungr|starv|lunchbox|breakfast|fruit)/i,
     cue: /\b(?:(?:tak|took|steal|stole|hoard|hid|sneak)\w* (?:\w+ ){0,2}(?:food|snacks?|fruit)|from (?:\w+['’]?s? ){0,3}lunch ?box|(?:always|constantly) hungry|hadn['’]?t (?:eaten|had (?:anything|breakfast)))/i,
     title: 'Looking for food',
     framing:
@@ -266,19 +207,11 @@ export const CROSSED_WIRES: readonly Pattern[] = [
     question: 'What do you know about when the student last ate?',
     ask: 'Are you hungry at school?',
     next: 'Check allergies, offer a snack each morning with no questions, and tell your safeguarding lead today.',
-    explainsAll: true,
   },
   {
     ...CONNECTION,
     id: 'left-out',
-    phrases: [
-      'was picked last for teams',
-      'nobody would be her partner',
-      'the others will not let him play',
-      'the group said they did not need him',
-      'was the only one without a partner',
-    ],
-    cue: /\b(?:(?:picked|chosen) last|last to be (?:picked|chosen)|(?:nobody|no one) (?:\w+ )?(?:want|pick|chose|would)\w* (?:to (?:work|play|sit|be) |be )?(?:with )?(?:him|her|them|me|his)|(?:is|was|being|gets|got) (?:left out|excluded (?:by|from (?:the )?(?:game|group)))|without a (?:partner|group)|(?:won['’]?t|wouldn['’]?t) let (?:him|her|them) (?:play|join)|(?:didn['’]?t|don['’]?t) (?:need|want) (?:him|her)|(?:nobody|no one) likes (?:him|her|me)|(?:was|were) left over)/i,
+    needs: /\b(?:pick|partner|team|chosen|group)/i,
     title: 'Being left out',
     framing:
       'Being unchosen in public hurts, and it is rarely the first time. The way that groups are made is the thing to change.',
@@ -301,23 +234,15 @@ export const CROSSED_WIRES: readonly Pattern[] = [
     question: 'What did the way that groups were made tell the student about their place in the class?',
     ask: 'Who do you feel comfortable being with?',
     next: 'Choose teams and partners yourself before the next lesson, and place this student with someone kind.',
-    explainsAll: true,
   },
   {
     ...CONNECTION,
     id: 'one-friend',
-    phrases: [
-      'gets upset when her best friend plays with someone else',
-      'follows one classmate everywhere',
-      'is possessive of a friend',
-      'copies everything her friend does and panics when she is away',
-      'will not let his friend play with anyone else',
-    ],
-    cue: /\b(?:possessive|(?:friend|classmate)\b[^.]{0,30}(?:plays?|sits?|works?|talks?) (?:with|to) (?:any|some|an)?(?:one else|other)|follows? (?:one|a|another|the same) (?:\w+ )?(?:girl|boy|child|classmate|friend|pupil|student|peer)|friend is (?:away|off|absent)|cop\w+ everything (?:his|her) friend)/i,
+    needs: /\b(?:best friend|one friend|my friend|jealous|possessive|(?:some|any)one else|trio|three girls)/i,
     title: 'Holding on to one friend',
     framing:
       'One friend may be the student’s whole map of the social day. The friend needs freedom too, and both needs can be planned for.',
-    messages: ['I don’t know what to do without them', 'I’m afraid that I have lost them'],
+    messages: ['I don’t know what to do without them', 'I’m afraid of losing them'],
     causes: [
       'Who is with whom may change from minute to minute, with nothing else arranged.',
       'Time apart can feel like the end of the friendship.',
@@ -338,13 +263,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'unkind-words',
-    phrases: [
-      'calls other children names',
-      'used a racist or homophobic word',
-      'keeps teasing one classmate',
-      'makes fun of a classmate',
-    ],
-    cue: /\b(?:name[- ]calling|call(?:s|ed|ing) (?:other|another|a |class|peer|child|people)(?:\w* ){1,3}(?:names|stupid|fat|gay|ugly|an? )|racis|homophob|slur\b|(?:teas(?:es|ing)|bull(?:ies|ying)|mocks|picks on) (?:other|another|a |one|younger|class|the same)|(?:unkind|mean|nasty) (?:things|comments|to (?:other|class|peer))|call\w* (?:one|a|another) \w+ (?:fat|names|stupid|ugly|gay)|(?:is|so|that['’]s) gay|retard|n-word)/i,
+    needs: /\b(?:names|slur|racis|homophob|nasty|mean\b|picks on|bull|mock|rumour)/i,
     title: 'Words that hurt a classmate',
     framing:
       'The person on the receiving end needs protecting first. Hurtful words may be copied, defensive or a bid for status, and finding out which shows what to teach.',
@@ -373,13 +292,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'aided-speech',
-    phrases: [
-      'pushed his AAC device away',
-      'I finished her sentence while she was typing',
-      'will not use his communication book',
-      'throws or ignores her talker and leads adults by the hand',
-    ],
-    cue: /\b(?:aac\b|(?:his|her|their|the) talker\b|communication (?:device|book|aid|board)|pecs\b|speech device)/i,
+    needs: /\b(?:talker|AAC|PECS|device|communication)/i,
     title: 'Being heard through a device',
     framing:
       'A message on a device or board takes far longer than speech. If people do not wait for it, using it can stop seeming worthwhile.',
@@ -401,17 +314,11 @@ export const CROSSED_WIRES: readonly Pattern[] = [
     question: 'What might the student have been about to say, and how long would it have needed?',
     ask: 'What did you want to say? I’ll wait.',
     next: 'Give the student the question a few minutes before their turn, then wait in silence until they show that they have finished.',
-    general: true,
   },
   {
     ...CONNECTION,
     id: 'tall-stories',
-    phrases: [
-      'tells tall stories that are not true',
-      'boasts about things he does not have',
-      'makes things up to impress classmates',
-    ],
-    cue: /\b(?:tall (?:stor|tale)|mak\w+ (?:up stor|things up|stuff up)|exaggerat|boast|brag)/i,
+    needs: /\b(?:stor(?:y|ies)|lies|liar|true|makes? up|claims|exaggerat|invent)/i,
     title: 'Stories that are bigger than life',
     framing:
       'A tall story is often a bid to be interesting, or a wish said out loud. Any account of being harmed is different: take it seriously and pass it on.',
@@ -436,13 +343,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'group-work',
-    phrases: [
-      'will not work with a partner or in a group',
-      'sits apart and says nothing during group tasks',
-      'asks to do every project alone',
-      'refuses to join his table for shared work',
-    ],
-    cue: /\b(?:(?:refus\w+|won['’]?t|wouldn['’]?t|will not|doesn['’]?t|can['’]?t) (?:to )?(?:work (?:with (?:any|other|a partner|peers|class)|in (?:a )?(?:group|pair))|join (?:his|her|their|a|the) (?:group|table|partner))|(?:hates?|avoids?|refuses?) (?:group|partner|pair) ?work)/i,
+    needs: /\b(?:group|partner|team|pair)/i,
     title: 'When working with others is the hard part',
     framing:
       'Group work sets two tasks at once: the work, and reading other people. A student who stays out of it may be well able to do the first.',
@@ -469,13 +370,7 @@ export const CROSSED_WIRES: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'apologising',
-    phrases: [
-      'refuses to say sorry',
-      'says it was an accident so he will not apologise',
-      'seems to show no remorse afterwards',
-    ],
-    cue: /\b(?:(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|never) (?:to )?(?:says? sorry|apologi)|no remorse)/i,
-    general: true,
+    needs: /\b(?:sorry|apolog|remorse)/i,
     title: 'When sorry will not come',
     framing:
       'To some students, sorry means “I did it on purpose”, so saying it would be untrue. Others cannot speak while they feel ashamed. Either may still care.',

@@ -4,7 +4,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'despair',
-    phrases: ['says he wants to die', 'talks about killing herself', 'wishes they were not here any more'],
     cue: /\b(?:(?:wants?|wanted) to die|(?:kill|end)\w* (?:him|her|them|my)sel|suicid|wish\w* (?:\w+ ){2}(?:dead|never born|not (?:here|alive))|(?:doesn['’]?t|don['’]?t|didn['’]?t) want to (?:live|be (?:here|alive))|better off without|end it all|overdos|(?:no one|nobody) would (?:notice|care|miss)|(?:wants?|wish\w* \w+ could) (?:to )?disappear|no point (?:in )?(?:living|being)|rather (?:die|be dead))/i,
     urgent: true,
     passOn: true,
@@ -34,11 +33,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'disclosure',
-    phrases: [
-      'told me that someone at home hurts her',
-      'comes in with bruises and is scared to go home',
-      'flinches when adults come near',
-    ],
     cue: /\b(?:bruis|flinch(?![^.]*(?:nois|loud|bell|sound|bang))|(?:scared|afraid|frightened|terrified) (?:to go|of going) home|(?:dad|mum|mom|father|mother|step\w+|uncle|boyfriend|grandad|someone at home) (?:\w+ )?(?:hit|hurt|touch|beat|lock|smack)\w* (?:him|her|them|me)|disclos(?!\w* (?:\w+ ){0,2}(?:diagnos|autis|adhd))|neglect(?!ed (?:him|her|the|to|my))|unwashed|no food at home|(?:don['’]?t|doesn['’]?t|didn['’]?t|not) want to go home|(?:he|she|dad|mum|mom)(?:['’]ll| will) (?:hit|kill|beat|hurt) me|left (?:home )?alone (?:at night|overnight))/i,
     urgent: true,
     passOn: true,
@@ -68,7 +62,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'dangerous-item',
-    phrases: ['brings a knife to school', 'sets fire to things', 'has drugs or alcohol in their bag'],
     cue: /\b(?:(?:br(?:ing|ought)|carr[yi]|ha[sd]|show|threat|hid)\w* (?:\w+ ){0,4}(?:kni[fv]e|blade|weapon|(?<!glue |toy |water )gun\b|lighter(?=[.,]|$| (?:to|in|and)\b)|drugs|cannabis|alcohol|vodka)|(?:set|start|light|lit)\w* (?:\w+ ){0,2}(?:fires?\b(?! alarm| drill)|alight)|arson)/i,
     title: 'A danger that needs passing on',
     framing:
@@ -98,7 +91,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'health',
-    phrases: ['blank spells with fluttering eyelids', 'faints or feels dizzy', 'always thirsty and losing weight'],
     cue: /\b(?:eyelids? flutter|flutter\w* (?:\w+ )?eye|eyes roll\w* (?:back|up)|blank spells?|star\w+ blank\w*[^.]{0,60}(?:seconds|remember|respond)|seizure|faint(?:s|ed|ing)|black\w* out|dizz|los\w+ weight|(?:always|very|constantly) thirsty|wheez|breathless|chest pain|blood in|vomit)/i,
     title: 'Check health first',
     framing:
@@ -126,7 +118,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'self-injury',
-    phrases: ['bangs his head on the table', 'bites her own hand when upset', 'hits himself and scratches his arms'],
     cue: /\b(?:head[- ]?bang|bang\w* (?:\w+ ){1,2}head|(?:hit|bit|scratch|hurt|slap|punch|pinch|cut|harm)\w* (?:him|her|them)sel(?![^.]{0,20}(?:accident|by mistake))|self[- ](?:harm|injur)|(?:bit|scratch|slap|hit|cut|burn|punch)\w* (?:his|her|their) (?:own )?(?:hand|arm|face|head|wrist|leg)|pull\w* (?:out )?(?:his|her|their) (?:own )?(?:hair|eyelash))/i,
     urgent: true,
     passOn: true,
@@ -156,19 +147,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'running',
-    phrases: [
-      'runs out of the classroom',
-      'bolts across the playground and climbs the fence',
-      'walks out of lessons without permission',
-      'she ran out of the room in tears',
-      'turned round and walked out',
-      'bolts from the room when overwhelmed',
-      'left the lesson without permission',
-      'ran across the field towards the gate',
-      'bolts across the playground towards the car park',
-      'sprints out of the building when upset',
-      'tries to leave the site',
-    ],
     cue: /\b(?:(?:run|ran|bolt)\w* (?:out(?! of (?:time|steam|energy|ideas)|(?<=\b(?:we|they['’]d|they had|we['’]d|we had) r[ua]n out) of)|off|away)|(?:walk|storm)\w* out(?! (?:to|for) (?:the |a |get )?(?:water|drink))|bolt(?:s|ed|ing)|abscond|elop|(?:leav\w+|left) (?:the )?(?:class(?:room)?|room|lesson|building|site)|escap\w+ (?:from )?the|r[ua]n\w* (?:to|into|across|towards?) the (?:car ?park|parking|gate|road|field|fence)|r[ua]ns? from)/i,
     urgent: true,
     title: 'Needing to get out',
@@ -193,26 +171,12 @@ export const IN_DISTRESS: readonly Pattern[] = [
     question: 'What might the student have been getting away from, and where did they go to feel safer?',
     ask: 'What did you need to get away from?',
     next: 'Agree one safe place and an exit card with the student, and walk there together before the next lesson.',
-    reaction: 'If they run',
+    reaction: 'If they run off, or you do not know where they are going',
   },
   {
     ...DISTRESS,
     id: 'hitting',
-    phrases: [
-      'hits and kicks other children',
-      'lashes out at staff when upset',
-      'pushes, bites or spits at a classmate',
-      'he shoved another boy',
-      'it ends in a fight',
-      'hit my arm',
-      'punched a classmate',
-      'kicks and scratches adults',
-      'bit someone',
-      'hits staff when told no',
-      'shoved past and kicked out at another child',
-      'slaps or pinches whoever is nearest',
-    ],
-    cue: /\b(?:hit(?:s|ting)?\b(?! (?:him|her|them)sel| (?:him|her(?! (?:friend|class|T|t|peer|sis|bro)))\b| (?:his|her|their) (?:own )?(?:head|legs?|face|chest)| the (?:\w+ )?(?:door|wall|table|desk))|(?:kick|punch)(?!\w* (?:off|(?:him|her|them)sel|(?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|ball|furniture)))|lash\w* out|(?:bit|bites|biting)\b (?:other|another|a |me\b|staff|child|peer|people|the T|adult|class)|biting\b(?=[.,]|$| (?:and|or|when|if)\b)|(?<!\b(?:if|when|being|gets|was|is) )push(?:es|ed|ing)?\b(?! (?:his|her|the|a) (?:desk|chair|table|book|work)| (?:\w+ ){1,3}(?:away|aside|off the|on the floor)| back| (?:to the front|in)\b)|shov(?:e|ing)(?!\w* (?:the|an?|his|her|their|it|(?:\w+ ){1,2}(?:in|into|away|off|desk|chair|table))\b)|(?:push|shov)\w* (?:the|an?|another|his|her|their) (?:\w+ )?(?:boy|girl|child|kid|pupil|student|friend|peer|partner|classmate|teacher|TA|adult)s?\b(?!['’])|slap|spit(?!e|\w* on (?:the|his|her) (?:floor|desk|table))|spat\b|pinch(?!\w* (?:him|her|them)sel)|aggress|(?<!want a |play[- ]?)fight|violen|hurt\w* (?:other|another|child|peer|staff)|scratch\w* (?:other|another|staff|m[ey]\b)|pull\w* (?:\w+['’]?s|other \w+) hair|bit(?:es)? (?:the|his|her) (?:friend|TA|teacher)|(?<!(?:two|three|few|more|\d) )bites\b(?=[.,]|$| (?:and|or|when|if)\b)|(?<!panic |anxiety |asthma )attack|threaten\w* (?:other|to (?:hit|hurt|kill))|bit (?:my|his|her|the \w+['’]s|a \w+['’]s) (?:arm|hand|leg|finger|shoulder)(?<!bit (?:his|her) \w+))/i,
+    cue: /\b(?:hit(?:s|ting)?\b(?! (?:him|her|them)sel| (?:him|her(?! (?:friend|class|T|t|peer|sis|bro)))\b| (?:his|her|their) (?:own )?(?:head|legs?|face|chest)| the (?:\w+ )?(?:door|wall|table|desk))|(?:kick|punch)(?!\w* (?:off|(?:him|her|them)sel|(?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|\w*ball|footy|furniture)))|(?:has|have) bitten\b(?! (?:his|her|through))|lash\w* out|(?:bit|bites|biting)\b (?:other|another|a |me\b|staff|child|peer|people|the T|adult|class)|biting\b(?=[.,]|$| (?:and|or|when|if)\b)|(?<!\b(?:if|when|being|gets|was|is) )push(?:es|ed|ing)?\b(?! (?:his|her|the|a) (?:desk|chair|table|book|work)| (?:\w+ ){1,3}(?:away|aside|off the|on the floor)| back| (?:to the front|in)\b)|shov(?:e|ing)(?!\w* (?:the|an?|his|her|their|it|(?:\w+ ){1,2}(?:in|into|away|off|desk|chair|table))\b)|(?:push|shov)\w* (?:the|an?|another|his|her|their) (?:\w+ )?(?:boy|girl|child|kid|pupil|student|friend|peer|partner|classmate|teacher|TA|adult)s?\b(?!['’])|slap|spit(?!e|\w* on (?:the|his|her) (?:floor|desk|table))|spat\b|pinch(?!\w* (?:him|her|them)sel)|aggress|(?<!want a |play[- ]?)fight|violen|hurt\w* (?:other|another|child|peer|staff)|scratch\w* (?:other|another|staff|m[ey]\b)|pull\w* (?:\w+['’]?s|other \w+) hair|bit(?:es)? (?:the|his|her) (?:friend|TA|teacher)|(?<!(?:two|three|few|more|\d) )bites\b(?=[.,]|$| (?:and|or|when|if)\b)|(?<!panic |anxiety |asthma )attack|threaten\w* (?:other|to (?:hit|hurt|kill))|bit (?:my|his|her|the \w+['’]s|a \w+['’]s) (?:arm|hand|leg|finger|shoulder)(?<!bit (?:his|her) \w+))/i,
     urgent: true,
     title: 'When distress reaches other people',
     framing:
@@ -243,17 +207,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'throwing',
-    phrases: [
-      'throws chairs and equipment',
-      'tips over the table',
-      'sweeps everything off the desk',
-      'threw a laptop across the room',
-      'kicked the wall and slammed the door',
-      'knocked the chair over',
-      'swept everything onto the floor',
-      'threw his water bottle across the room',
-      'flips desks when frustrated',
-    ],
     cue: /\b(?:thr(?:ow|ew)(?!\w* (?:up|a (?:tantrum|fit|strop)|\w+self))|chuck|(?:tip|flip|knock)\w* (?!water)(?:(?:\w+ )?(?:things|everything|\w*chairs?|tables?|desks?|furniture|bins?|trays?|pots?|it) over|over (?:the|a|his|her|things|chairs|tables|furniture))|flip\w* (?:\w+ )?(?:table|desk|chair)|(?:kick|punch|hit)\w* (?:the |a )?(?:\w+ )?(?:door|wall|table|desk|chair|bin|furniture)|(?:break|broke|snap)\w* (?:\w+ )?(?:things|pencils?|rulers?|equipment)|smash|trash|swe(?:ep|pt)\w* [^.]{0,20}(?:off|on(?:to)? the floor)|slam|(?:rip|pull|tear|tore)\w* (?:\w+ ){0,2}(?:off|down) the wall|(?:rip|pull|tear)\w* (?:down )?(?:\w+ )?displays?|damag|vandal|destroy\w* (?:\w+ )?(?:room|class|other)|(?:tipped|dumped) (?:\w+ ){0,2}(?:out|on)|shov\w+ (?:the |a |his |her )(?:table|desk|chair))/i,
     urgent: true,
     title: 'When it comes out on objects',
@@ -278,12 +231,11 @@ export const IN_DISTRESS: readonly Pattern[] = [
     question: 'What smaller signs came first, and what happened when the student showed them?',
     ask: 'What had become too much just then?',
     next: 'Put a “stop” card on the student’s desk, and pause the demand at the first push-away or groan.',
-    reaction: 'If things are thrown or kicked',
+    reaction: 'If throwing or kicking could hurt someone',
   },
   {
     ...BODY,
     id: 'climbing',
-    phrases: ['climbs on furniture and window ledges', 'jumps off tables', 'climbs up high in the playground'],
     cue: /\b(?:climb(?!\w* (?:under|frame|wall|in\b|into))\w* (?:on|onto|up|over|out|the|furniture|things|everything|trees?|fences?|shelves)|climb(?:s|ing)(?=[.,]|$)|jump\w* (?:off|from) |stand\w* on (?:\w+ )?(?:table|chair|desk))/i,
     urgent: true,
     reaction: 'If they climb',
@@ -312,7 +264,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...BODY,
     id: 'mouthing',
-    phrases: ['eats things that are not food', 'puts small objects in her mouth', 'swallows paper, stones or glue'],
     cue: /\b(?:pica\b|swallow\w* (?:\w+ )?(?:things|objects|beads|paper|stones?|coins?|small)|(?:eat|eats|eating|ate)\b (?:\w+ )?(?:paper|stones?|glue|sand\b|soil|dirt|play-?dough|rubbers?|erasers?|non-food|things (?:off|that)|blu\b|crayons?)|(?:objects|things|everything|lego|beads) in (?:his|her|their) mouth|lick(?:s|ing)\b)/i,
     urgent: true,
     title: 'Putting things in the mouth',
@@ -339,18 +290,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'overload',
-    phrases: [
-      'has a meltdown, screaming on the floor',
-      'explodes out of nowhere',
-      'screams and cannot be calmed',
-      'goes from zero to a hundred',
-      'huge reaction to a small thing',
-      'screaming and inconsolable',
-      'had a huge outburst',
-      'lay on the floor screaming',
-      'meltdowns several times a week',
-    ],
-    cue: /\b(?:melt ?down|tantrum|scream|explod|outburst|kick\w* off|(?:drop|lie|lay|lying|throws \w+self)\w* (?:down )?(?:on|to) the floor|los\w+ (?:it|control|(?:his|her|their) temper)|gets? (?:very |really |so )?angry|furious|rage|fl(?:ies|ew) off|gets? (?:very |really |so )?(?:upset|distressed|dysregulated|cross)|dysregulat|blows? up|wail|melt(?:s|ed|ing) down|lost it\b|(?:shouts|shouted|shouting) and|shriek|bang\w* (?:on )?the (?:desk|table))/i,
     title: 'Overload',
     framing: 'This sounds like overload, which is not a choice. What looks sudden has often been filling up for hours.',
     messages: ['Everything is too much', 'I have been coping for as long as I can'],
@@ -376,16 +315,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'hiding',
-    phrases: [
-      'hides under the table',
-      'crawls behind the coats and won’t come out',
-      'locks herself in a cubicle',
-      'was found in a cupboard in the dark',
-      'gets under the desk and stays there',
-      'locks himself in the toilets',
-      'crawled under the table',
-    ],
-    cue: /\b(?:hid(?:e|es|ing)?\b(?! (?:his|her|their|the|my|an?|it|them|things|work|books?|sheets?|papers?)\b)|won['’]?t come out|(?<!(?:phone|read|reads|reading|book|novel|texting) )under \w+ (?:tables?|desks?|coats?|seats?|chairs?|bench|stag(?:e|ing))|under tables|in (?:the|a) (?:\w+ )?(?:cupboard|closet)|(?<!\b(?:it|them) )behind the|inside the (?:\w+ )?cupboard)/i,
     title: 'Finding somewhere to hide',
     framing:
       'A small, enclosed space cuts out noise and eyes. The student may already have found something that helps them recover.',
@@ -412,15 +341,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'shutdown',
-    phrases: [
-      'puts his head on the desk and stops responding',
-      'shuts down and goes silent',
-      'freezes with her hood up',
-      'sat with head down and said nothing',
-      'stares blankly and will not respond',
-      'hood up, head down, will not speak',
-    ],
-    cue: /\b(?:shut(?:s|ting)? ?down|head (?:down|on (?:the|his|her|their) (?:desk|table))|fr(?:eez|oze)|go\w* (?:\w+ )?(?:silent|blank|quiet)|went (?:silent|quiet)|unresponsive|withdraw|(?:stops?|not|won['’]?t) respond|head on desk|over (?:his|her|their) head)/i,
     title: 'Shutting down',
     framing:
       'Going still and silent can be as much distress as shouting. Speech and movement may really be out of reach for a while.',
@@ -447,16 +367,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'crying',
-    phrases: [
-      'bursts into tears over small things',
-      'cries most days',
-      'gets tearful and panicky',
-      'burst into tears',
-      'sobbing and shaking',
-      'was crying at the start of the lesson',
-      'tearful most afternoons',
-    ],
-    cue: /\b(?:cr(?:y|ies|ied)\b|crying|tearful|(?:in|into) tears|sob(?:s|bed|bing)|panic|anxious|worrie[sd]|gets? (?:very )?nervous|tears up (?:when|if|at)|eyes (?:filled|welled))/i,
     title: 'Tears and worry',
     framing:
       'Tears show that something matters or has become too much. The visible trigger may only be the last of many.',
@@ -484,33 +394,19 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...BODY,
     id: 'ears',
-    phrases: [
-      'covers his ears when the room is loud',
-      'distressed by noise and the bell',
-      'runs out when the singing starts',
-      'screams at the hand dryer or fire alarm',
-      'hides with hands over ears in music',
-      'went under the table with his hands over his ears',
-      'shouts at classmates to be quiet',
-      'cannot bear the music lesson',
-      'dropped to the ground when the whistle blew',
-      'bolts from the hall when it gets noisy',
-      'shouts at the class to be quiet',
-      'wears headphones or earbuds to block out sound',
-    ],
-    cue: /\b(?:(?:cover|hold|block)\w* (?:\w+ )?ears|(?:hands?|fingers) (?:over|in|on) (?:\w+ )?ears|too (?:loud|noisy)|sensory overload|(?:remove|take off|wears?|keeps?) (?:\w+ )?(?:headphones|ear defenders)|(?:when|whenever|if|as soon as|at) (?:\w+ ){0,3}(?:singing|clapping|hand ?dr[iy]ers?|(?:fire )?alarm|(?:is|gets|got) (?:loud|noisy))|so loud|holding (?:his|her) head)/i,
+    needs: /\b(?:nois|loud|ears?\b|sound|quiet|echo|music|sing|band\b|drum|volume|voices|bell\b|bang|tune)/i,
     title: 'When sound hurts',
     framing: 'A sound that others barely notice can be painful. Believe the reaction, and start with the room.',
     messages: ['This hurts', 'I can’t think with all this going on'],
     causes: [
-      'Echo, scraping chairs, bells and overlapping voices may be adding up.',
+      'Echo and several sounds at once may be adding up, with no way to get further from them.',
       'Sensitivity often rises with tiredness, so the same place can be bearable one day and too much the next.',
     ],
     teach: 'Let the student try ear defenders and a quieter spot, and practise getting either without having to ask.',
-    act: 'Turn down the source or walk with the student to somewhere quieter. Let them keep their ears covered. If it is a fire alarm, leave together at once.',
+    act: 'Turn down the source or walk with the student to somewhere quieter. Let them cover their ears. If it is a fire alarm, leave together at once.',
     say: 'It’s too much in here. Let’s find somewhere quieter.',
     staff:
-      'Warn before planned noise, keep ear defenders within reach in every room and never ask the student to get used to it.',
+      'Agree a quieter, supervised place that the student can use. Warn before planned noise, keep ear defenders within reach and never ask the student to get used to it.',
     script: [
       'Some sounds feel too strong for me.',
       'I can cover my ears or move somewhere quieter.',
@@ -523,14 +419,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'swearing',
-    phrases: [
-      'swears at staff',
-      'shouts insults and says shut up',
-      'is rude and tells me he hates me',
-      'told me to f off',
-      'called me a name',
-    ],
-    cue: /\b(?:sw(?:ear|ore)|f[- ]?(?:word|off)|f\*|fuck|shut up|insult|curs(?:e|ing)|(?:shout|yell)\w* at (?:me|staff|adults|the t|us)|hates? (?:me|you)|call\w* (?:me|staff|her TA|the TA) (?:a|an|names)|rude to (?:me|staff|adults|teachers)|cuss|call\w* me a)/i,
     title: 'Strong words',
     framing:
       'Strong language is often the last speech left when a student feels cornered. It can hurt, and it is rarely the whole message.',
@@ -559,15 +447,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'masking',
-    phrases: [
-      'fine at school but falls apart at home',
-      'parents report meltdowns after school',
-      'holds it together all day then collapses',
-      'model pupil who explodes as soon as she gets home',
-      'we see nothing in class but the family is at breaking point',
-    ],
-    cue: /\b(?:(?:fine|perfect|quiet|angel|model \w+|no problems?) (?:at|in) (?:school|class)|mask(?:s|ing)\b|holds? it (?:together|in)|(?:melt ?downs?|explod\w+|falls? apart) (?:\w+ ){0,2}(?:at home|after school|gets? home)|as soon as (?:s?he|they) (?:gets? (?:home|in the car))|we (?:don['’]?t|do not|never) see (?:any|it|this)|(?:melt ?downs?|explod\w+)[^.]{0,20}(?:every (?:night|evening)|in the evening))/i,
-    explainsAll: true,
+    needs: /\b(?:home|after school|evening|car\b|gate|pick.?up|m[uoa]m says|dad says|parents)/i,
     title: 'Holding it in all day',
     framing:
       'Seeming fine at school and falling apart afterwards are often the same story. The effort of coping is being paid for later.',
@@ -594,29 +474,21 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'attendance',
-    phrases: [
-      'won’t come into school in the morning',
-      'will not get out of the car at school',
-      'often absent with tummy aches',
-      'attendance has dropped and she stays at home',
-      'attendance is falling and mornings are a battle at home',
-      'reaches reception and cannot get any further',
-    ],
-    cue: /\b(?:school (?:refus|avoid)|(?:refus\w+|won['’]?t|wouldn['’]?t|will not|can['’]?t) (?:to )?(?:come|go|get) (?:(?:in)?to (?:school|the building)|in (?:\w+ ){0,2}mornings?|(?:out of|in from) the car|off the (?:school )?(?:bus|taxi))|attendance|(?<!(?:friend|partner|TA|teacher) (?:is|was) )absen(?:t|ce)|ebsa|miss\w* (?:\w+ ){0,3}days? (?:a|of|each)|stopped (?:attending|coming))/i,
+    needs: /\b(?:attend|absen|car\b|miss|morning|refus|days|come in|monday)/i,
     title: 'Getting through the door',
     framing:
       'Trouble coming in is usually “I can’t” more than “I won’t”. The distress is real even if it seems to lift later.',
-    messages: ['Something in there feels unsafe', 'I don’t know how today will go'],
+    messages: ['I can’t face what is waiting for me in there', 'I don’t know how today will go'],
     causes: [
       'The entrance may be crowded, or one lesson or relationship may be dreaded. Ask about bullying.',
       'Worry can cause real sickness and pain, and it is often stronger after time away.',
     ],
     teach:
-      'Sort pictures of the school day into “fine”, “hard” and “too hard” together, and plan one small step that the student picks.',
+      'Sort the parts of the school day into “fine”, “hard” and “too hard” together. Plan one small step that the student picks, and a short answer for anyone who asks questions.',
     act: 'One familiar adult waits quietly with the student, wherever they have stopped, and everyone else steps back. Offer something familiar to do first. Nobody is carried or pulled in.',
     say: 'I’m glad to see you. We’ll only do the first bit.',
     staff:
-      'Keep the same greeter and first ten minutes every day, make no remarks about lateness, and plan each step with the family.',
+      'Keep the same greeter and first ten minutes every day. Nobody asks where the student has been or hands over a backlog, and each step is planned with the student and family.',
     script: [
       'Coming into school can feel very hard.',
       'I can start with one small, quiet thing.',
@@ -629,8 +501,6 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'self-criticism',
-    phrases: ['says I’m stupid and can’t do anything', 'calls herself useless', 'puts himself down all the time'],
-    cue: /\b(?:(?:i['’]?m|i am|he['’]?s|she['’]?s|he is|she is|they['’]?re|self) (?:so |just )?(?:stupid|dumb|thick|rubbish|useless|an idiot|worthless)|hates? (?:my|him|her)self|puts? \w+self down|self[- ]esteem|calls? (?:him|her|them)sel)/i,
     title: 'Hard on themselves',
     framing:
       'Harsh words about themselves often follow years of finding things harder than others seem to. Take them seriously.',

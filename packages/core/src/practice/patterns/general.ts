@@ -4,7 +4,6 @@ import { DISTRESS, type Pattern } from './pattern';
 export const GENERAL_PATTERN: Pattern = {
   ...DISTRESS,
   id: 'general',
-  phrases: [],
   title: 'A pattern to understand',
   framing:
     'Something this regular is usually doing a job for the student, such as getting relief, certainty or company. It is unlikely to change until that job is done another way.',

@@ -1,7 +1,11 @@
 import type { Entry } from '../entry';
 
 /** Something a pupil keeps doing, and what may lie behind it. Worded to hold wherever it happens. */
-export interface Pattern extends Entry {
+export interface Pattern extends Omit<Entry, 'phrases'> {
+  /** For a cause: some word of this kind has to be there for the sorter to be believed. It proves nothing by itself. */
+  needs?: RegExp;
+  /** Only where safety is at stake: words that count whatever the sorter says. */
+  cue?: RegExp;
   title: string;
   framing: string;
   /** Things the pupil might say if they could, in the first person. */
@@ -27,39 +31,18 @@ export interface Pattern extends Entry {
   reaction?: string;
   /** Patterns whose advice already covers this reaction. */
   within?: readonly string[];
+  /** A reaction that needs its own part in the plan, beside any cause. */
+  standsBeside?: boolean;
   /** Who else needs seeing to afterwards. */
   amends?: string;
   /** Needs no changing, so any prompt to stop it is a prompt to mask. */
   harmless?: boolean;
   /** Often part of a more exact pattern, which then comes first. */
   general?: boolean;
-  /** Its advice names the very thing, so likeness alone never picks it. */
-  onlyIfNamed?: boolean;
   /** Someone could be hurt, so this comes before any other pattern. */
   urgent?: boolean;
   /** A matter for the safeguarding lead, which no other advice may water down. */
   passOn?: boolean;
-  /** Whatever else the account describes is part of this one. */
-  explainsAll?: boolean;
-}
-
-/** A time, place or demand that the account names. */
-export interface Setting extends Entry {
-  cue: RegExp;
-  /** Such as "during writing". */
-  when: string;
-  /** Wears the pupil down for whatever comes next, so it matters whatever the pattern. */
-  lingers?: boolean;
-  /** Says less than the others, so it comes after them. */
-  broad?: boolean;
-  /** What the pupil might say about it, in the first person. */
-  message: string;
-  /** Patterns that already say all that this would. */
-  within?: readonly string[];
-  cause: string;
-  change: string;
-  question: string;
-  script: string;
 }
 
 export const DISTRESS = { udl: '9.2', lenses: ['anxiety', 'sensory'] } as const;

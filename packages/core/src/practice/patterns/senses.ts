@@ -4,13 +4,7 @@ export const OF_THE_SENSES: readonly Pattern[] = [
   {
     ...BODY,
     id: 'wearing-kit',
-    phrases: [
-      'would not put on safety goggles',
-      'refused to wear the costume and kept scratching',
-      'will not wear an apron or a team bib',
-      'pulled off the apron and said it itched',
-    ],
-    cue: /\b(?:(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?(?:wear|put on) (?:\w+ ){0,2}(?:goggles|costume|apron|bib|helmet|gloves|glasses|mask|hat|lab coat|overall|vest|cap|tie|shoes)|(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?(?:wear\b|put (?:\w+ ){1,2}on\b)|(?:n['’]?t|not|to) put (?:\w+ ){1,2}(?:apron|goggles|bib|costume) on)/i,
+    needs: /\b(?:goggle|apron|bib|lab coat|glove|helmet|hat\b|cap\b|hairnet|safety glasses|PPE)/i,
     title: 'When it feels wrong to wear',
     framing:
       'Straps, seams and shared clothing can hurt, itch or smell. The refusal may be about the item, with the student still wanting to take part.',
@@ -35,18 +29,11 @@ export const OF_THE_SENSES: readonly Pattern[] = [
   {
     ...BODY,
     id: 'textures',
-    phrases: [
-      'will not touch anything wet or sticky',
-      'gags at the smell in the room',
-      'distressed by paint, glue or clay on her hands',
-      'said that the place smelled too bad',
-      'refused to hold hands or be touched',
-    ],
-    cue: /\b(?:(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?touch|sticky|slimy|(?:hands|fingers) (?:get |are )?(?:dirty|messy|wet)|messy play|smell(?:s|ed|t)? (?:too |so |really )?(?:bad|horrible|disgusting|strong|awful)|the smell|hold hands)/i,
-    title: 'When touch or smell is too much',
+    needs: /\b(?:touch|stick|messy|glue|clay|paint|slim|dough|textur|feels?\b)/i,
+    title: 'When a texture is too much',
     framing:
-      'A texture or smell that others hardly notice can be sickening. Keeping away from it is a sensible answer to a real sensation.',
-    messages: ['This is unbearable to my senses', 'I need to know that I can get away from it'],
+      'A texture that others hardly notice can be unbearable. Keeping away from it is a sensible answer to a real sensation.',
+    messages: ['I can’t bear how this feels', 'I need to know that I can get it off me'],
     causes: [
       'Taking part may mean direct contact, with no warning and no quick way to get clear.',
       'The sensation can linger long after the contact ends.',
@@ -54,22 +41,22 @@ export const OF_THE_SENSES: readonly Pattern[] = [
     teach:
       'Find the worst part together. Try something between it and the skin, more distance or a way to wash it off sooner, and practise asking for what works.',
     act: 'Let the student step away from it, and offer a way to join in without the contact.',
-    say: 'You don’t have to be near it. Would you like a different job?',
-    staff: 'Say beforehand what there will be to touch or smell, and never insist on contact.',
+    say: 'You don’t have to touch it. Would a tool, gloves or a different job help?',
+    staff:
+      'Say beforehand what there will be to touch, keep tools and a way to wash close by and never insist on contact.',
     script: [
-      'Some things feel or smell too strong for me.',
-      'I can ask for more distance, or a different job.',
+      'Some things feel horrible to touch.',
+      'I can ask for a tool, gloves or a different job.',
       'An adult will try to tell me what to expect.',
     ],
-    question: 'What could the student smell or feel that you had stopped noticing?',
-    ask: 'Which part is worst to touch or smell?',
-    next: 'Tell the student beforehand what there will be to touch or smell, and agree a way to take part from a distance.',
+    question: 'What might that have felt like on the student’s skin?',
+    ask: 'Which things are worst to touch, and which are OK?',
+    next: 'Tell the student beforehand what there will be to touch, and agree a way to take part without contact.',
   },
   {
     ...DISTRESS,
     id: 'rituals',
-    phrases: ['washes hands over and over', 'has to check and recheck', 'taps the door a set number of times'],
-    cue: /\b(?:wash\w* (?:\w+ )?hands (?:over|again|repeated|constantly|until|\w+ times)|hand[- ]?washing|germs|contaminat|ritual|compuls|ocd\b|(?:set|certain|even) number of times|check\w* and re-?check)/i,
+    needs: /\b(?:wash|clean|germ|times\b|check|count|tap|feels? right|contaminat)/i,
     title: 'Having to do it again',
     framing:
       'Repeating something until it feels right can be a way to hold off fear. It is tiring for the student, and it needs advice from the school nurse or counsellor as well as kindness in class.',
@@ -91,18 +78,11 @@ export const OF_THE_SENSES: readonly Pattern[] = [
     question: 'What might the student fear would happen if they did not do it?',
     ask: 'What does the worry say will happen?',
     next: 'Note when it happens and for how long, and share that with the school nurse or counsellor this week.',
-    general: true,
   },
   {
     ...BODY,
     id: 'tics',
-    phrases: [
-      'has vocal tics',
-      'blinks, jerks and shouts words involuntarily',
-      'swore during a Tourette’s tic',
-      'clears his throat, sniffs or twitches repeatedly',
-    ],
-    cue: /\b(?:tics?\b|ticc?ing|tourette|involuntar)/i,
+    needs: /\b(?:tics?\b|tourette)/i,
     title: 'Sounds and movements that are not chosen',
     framing:
       'Tics are not chosen, whatever they sound like. Attention and effort to hold them in usually make them stronger.',
@@ -114,7 +94,8 @@ export const OF_THE_SENSES: readonly Pattern[] = [
     teach: 'Let the student decide what classmates are told, and practise using a pass to a private space.',
     act: 'Carry on as if nothing had happened, and deal quietly with anyone who copies or comments.',
     say: 'No need to say sorry. Step out any time that you want to.',
-    staff: 'No adult comments on a tic or records it as behaviour. Offer a separate room for tests.',
+    staff:
+      'No adult comments on a tic, asks for it to be held in or records it as behaviour, and any such record is withdrawn. Offer a separate room for tests.',
     script: [
       'My body sometimes moves or makes sounds by itself.',
       'I can let it happen, or go somewhere private if I want.',
@@ -123,18 +104,12 @@ export const OF_THE_SENSES: readonly Pattern[] = [
     question: 'What did the student most need from the room just then?',
     ask: 'What would you like me to do when it happens?',
     next: 'Ask the student privately how they want tics handled, and pass that to every adult who teaches them.',
-    explainsAll: true,
     harmless: true,
   },
   {
     ...BODY,
     id: 'in-character',
-    phrases: [
-      'pretends to be a cat and meows',
-      'repeats lines from films all day',
-      'only answers as a cartoon character',
-    ],
-    cue: /\b(?:pretend\w* to be|(?:cat|dog|animal|dinosaur) noises|says s?he(?: is|['’]s) an? (?:cat|dog|dinosaur|robot)|meow|miaow|bark(?:s|ed|ing)|in character|echolal|(?:repeat|quot|recit)\w* (?:\w+ )?(?:lines|phrases|scripts?|scenes|adverts)|scripting)/i,
+    needs: /\b(?:cat\b|dog\b|bark|meow|lines from|voice|character|echo|script|quot|pretend)/i,
     title: 'Speaking through a character',
     framing:
       'A borrowed voice can be a joy, a comfort and a real way of communicating when one’s own words are hard to reach.',
@@ -159,13 +134,7 @@ export const OF_THE_SENSES: readonly Pattern[] = [
   {
     ...BODY,
     id: 'crashing',
-    phrases: [
-      'crashes into walls and people',
-      'plays too rough and squeezes too hard',
-      'runs full speed and throws himself on the floor',
-      'barges and bumps without noticing',
-    ],
-    cue: /\b(?:crash|barg(?:e|ing)|bump\w* into|too (?:rough|hard\b(?<=(?:squeez|hug|grab|tag)[^.]{0,30}))|rough(?:ly| play|house)|wrestl|play[- ]?fight|full speed)/i,
+    needs: /\b(?:crash|barg|bump|div(?:e|es|ing)|slam|squash|wrestl)/i,
     title: 'Seeking strong movement',
     framing:
       'Some bodies need strong pressure and impact to know where they are. The need is real, and other people need to be safe from it.',
@@ -191,12 +160,7 @@ export const OF_THE_SENSES: readonly Pattern[] = [
   {
     ...BODY,
     id: 'light',
-    phrases: [
-      'wears sunglasses or a cap because of the lights',
-      'gets migraines from the classroom lighting',
-      'turns the lights off and squints at the board',
-    ],
-    cue: /\b(?:sunglasses|migraine|(?:the|bright|fluorescent|strip) lights?\b(?! (?:went|go|were off))|too bright|the glare|squint)/i,
+    needs: /\b(?:bright|buzz|glar|flicker|sunglasses|fluorescent|lights? [^.]{0,20}(?:hurt|eyes)|squint|headache)/i,
     title: 'When light hurts',
     framing:
       'Glare and flicker that others barely notice can be painful. Shading the eyes may be what lets the student stay in the room.',
@@ -222,16 +186,7 @@ export const OF_THE_SENSES: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'crowds',
-    phrases: [
-      'leaves early to avoid the busy hallway',
-      'will not walk down the corridor at changeover',
-      'panics in crowds',
-      'waits until everyone has gone',
-      'will not go into the packed hall',
-      'shoves when squashed in a line, doorway or cloakroom',
-      'waits until the corridors have emptied',
-    ],
-    cue: /\b(?:crowds?\b|too many people|(?:like|hates?|avoids?|miss(?:es)?) the (?:\w+ )?(?:hallway|corridor|halls|rush|crush)|before the bell)/i,
+    needs: /\b(?:corridor|hall|stair|crowd|crush|empty|busy|changeover|passing|squash|rush)/i,
     title: 'When it is too crowded',
     framing:
       'A crowd means noise, unexpected touch and no clear way out. Avoiding it may be a sensible solution that the student has found alone.',
@@ -256,17 +211,10 @@ export const OF_THE_SENSES: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'fear',
-    phrases: [
-      'will not go outside because of wasps',
-      'terrified of the fire alarm going off',
-      'was frightened by the lockdown drill',
-      'scared of dogs, storms or being sick',
-      'keeps asking if there will be a fire drill',
-    ],
-    cue: /\b(?:(?:scared|terrified|afraid|frightened|phobi\w+|fear) (?:of|that|about|by)|wasps?|bees\b|spiders?|thunder|lockdown|(?:fire|tornado|earthquake) drill|since the (?:\w+ ){0,2}(?:alarm|drill))/i,
+    needs: /\b(?:scar|terrif|afraid|fright|fear|phobi|panic|what if|since|hit (?:him|her))/i,
     title: 'A fear that takes over',
     framing:
-      'A fear does not have to be likely to be real. Avoiding or asking about it is how the student is trying to stay safe.',
+      'The fear is real to the student, and may rest on something that has happened. What you see is how they are trying to stay safe.',
     messages: ['I really think that something bad will happen', 'I need to know what to do if it does'],
     causes: [
       'The student may have to face it without warning, facts or a way out.',
@@ -289,16 +237,7 @@ export const OF_THE_SENSES: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'belongings',
-    phrases: [
-      'screamed when his model got broken',
-      'distraught because her special pencil snapped',
-      'someone moved his things',
-      'cannot be without a particular object',
-      'will only use the same pen',
-      'I threw away something she had been keeping',
-      'will only use one special pen',
-    ],
-    cue: /\b(?:(?:model|creation|tower|pencil|toy|drawing|picture|things|stuff|collection)\b[^.]{0,70}(?:broke|snapped|knocked|(?:was|been|got|were) (?:moved|taken|lost|thrown|ruined))|(?:moved|broke|knocked over|tidied|threw away) (?:his|her|their|a \w+['’]s) (?:\w+ )?(?:model|creation|tower|things|stuff|toy|collection)|(?:the same|one particular|a specific) (?:\w+ )?(?:pen|pencil|cup|chair|ruler|object|toy))/i,
+    needs: /\b(?:los[et]|broke|special|missing|knocked)/i,
     title: 'When a particular thing matters',
     framing:
       'An object can hold hours of effort, or be the one steady thing in the day. Its loss is as big as it feels to the student.',
@@ -308,12 +247,12 @@ export const OF_THE_SENSES: readonly Pattern[] = [
       'One small loss can be the last of many strains that day.',
     ],
     teach: 'Make a plan together for precious things: a safe shelf, a photo or a spare, and who to tell.',
-    act: 'Acknowledge the loss first, keep the pieces and offer to mend it when the student is ready.',
-    say: 'That was important to you. I’ll keep it safe until you’re ready.',
+    act: 'Acknowledge how much it matters first. When the student is ready, help to find it, mend it or put it back.',
+    say: 'That is important to you. We’ll work out what to do together.',
     staff: 'Everyone asks before moving the student’s things, and nobody calls the loss small.',
     script: [
-      'It can hurt a lot when something of mine is spoiled.',
-      'I can show an adult, and take time before we fix it.',
+      'It can hurt a lot when something of mine is lost, moved or spoiled.',
+      'I can show an adult what has happened.',
       'An adult will try to keep my things safe.',
     ],
     question: 'What might that object have meant to the student?',
@@ -323,13 +262,7 @@ export const OF_THE_SENSES: readonly Pattern[] = [
   {
     ...BODY,
     id: 'revved-up',
-    phrases: [
-      'gets giddy and wild and cannot stop',
-      'becomes over-excited, shrieking and racing about',
-      'is more and more hyper as the afternoon goes on',
-      'laughs uncontrollably and cannot come back down',
-    ],
-    cue: /\b(?:giddy|over-?excited|manic|(?:gets?|goes|and) wild|bouncing off|gets? (?:very |really |so )?hyper)/i,
+    needs: /\b(?:gidd|hyper|silly|wild|excit|giggl|fast|manic)/i,
     title: 'Too revved up to stop',
     framing:
       'Giddiness can look like fun, and be a sign of tiredness or too much input. By the time that it shows, slowing down on request may be out of reach.',
@@ -356,12 +289,7 @@ export const OF_THE_SENSES: readonly Pattern[] = [
   {
     ...BODY,
     id: 'thirst',
-    phrases: [
-      'keeps getting up for a drink of water',
-      'went out to the water fountain again and again',
-      'asks to refill his bottle in a hot classroom',
-    ],
-    cue: /\b(?:thirst|(?:water|drinking) fountain|for (?:a drink|water)|(?:re)?fill\w* (?:\w+ ){0,2}bottle)/i,
+    needs: /\b(?:water|drink|thirst|bubbler)/i,
     title: 'Needing water',
     framing:
       'Going for water may be just what it seems. It can also be a way to cool down or move, which are real needs too.',
@@ -383,5 +311,6 @@ export const OF_THE_SENSES: readonly Pattern[] = [
     question: 'If the student really was thirsty or too hot, what else could they have done?',
     ask: 'Was it thirst, the heat, needing to move or something else?',
     next: 'Let everyone keep water on their desk, and agree a silent signal for going to refill it.',
+    general: true,
   },
 ];

@@ -1,32 +1,29 @@
+import type { Strain } from './circumstances';
+
 /** A detail that needs an answer of its own, whatever the main pattern is. */
-export interface SideSign {
-  label: string;
+export interface SideSign extends Strain {
   cue: RegExp;
-  /** Patterns and settings that already answer it. */
-  within: readonly string[];
-  cause: string;
-  change: string;
 }
 
 export const SIDE_SIGNS: readonly SideSign[] = [
   {
     label: 'Eating',
-    cue: /\b(?:lunch (?:comes|goes) home|uneaten|(?:does(?:n['’]?t| not)|won['’]?t|barely|hardly) eats?\b|not eating|skips lunch)/i,
-    within: ['eating', 'hungry'],
+    cue: /\b(?:lunch (?:comes|goes) home|uneaten|(?:does(?:n['’]?t| not)|won['’]?t|barely|hardly) eats?\b|(?:barely|hardly) touches (?:\w+ )?lunch|not eating|skips lunch)/i,
+    within: ['eating', 'hungry', 'dining-room'],
     cause: 'Going through the day on little food leaves less for coping, and may be a sign of strain itself.',
     change: 'Offer a quieter place to eat, with no comment on how much. Tell the family and school nurse what you see.',
   },
   {
     label: 'The toilet',
     cue: /\b(?:(?:n['’]?t|not|never|avoids?) (?:\w+ ){0,3}us(?:e|es|ing) the (?:school )?(?:toilet|bathroom|washroom|restroom|loo)|holds? (?:it|on) all day)/i,
-    within: ['accidents'],
+    within: ['accidents', 'toilets'],
     cause: 'Holding on all day is uncomfortable, and can cause stomach pain.',
     change: 'Offer a quiet toilet that can be used without asking, and let the family and school nurse know.',
   },
   {
     label: 'Aches and pains',
     cue: /\b(?:(?:stomach|tummy|head|belly) ?aches?|migraines?|sore (?:tummy|stomach|head))/i,
-    within: ['health', 'escape-trips'],
+    within: ['health', 'aches'],
     cause: 'Repeated pain is real, whether it comes from worry or from illness.',
     change: 'Ask the family to have the pain checked by a doctor, and share when it happens.',
   },
@@ -54,30 +51,23 @@ export const SIDE_SIGNS: readonly SideSign[] = [
   },
   {
     label: 'Other students',
-    cue: /\b(?:(?:others|other (?:kids|children|boys|girls|students)|classmates|peers|(?:some|the|two) (?:boys|girls|lads))\b[^.]{0,50}(?:for (?:a laugh|fun|the craic)|on purpose|to (?:get a|see (?:him|her)) react|wind|egg\w* (?:him|her) on|teas|mock|mimic|imitat|snigger|snicker|film))/i,
-    within: ['targeted', 'peers'],
+    cue: /\b(?:(?:others|other (?:kids|children|boys|girls|students)|classmates|peers|(?:some|the|two|of) (?:boys|girls|lads))\b[^.]{0,50}(?:for (?:a laugh|fun|the craic)|on purpose|to (?:get a|see (?:him|her)) react|wind(?:s|ing)?\b|egg\w* (?:him|her) on|teas|mock|mimic|repeat it|imitat|snigger|snicker|film))/i,
+    within: ['targeted'],
     cause: 'Other students may be adding to it, and that is not this student’s fault.',
     change:
       'Speak privately to those involved and stop it, under the anti-bullying policy. Give the student a private way to report it.',
   },
   {
-    label: 'Crowding',
-    cue: /\b(?:(?:kids|children|students|everyone|classes)\b[^.]{0,25}(?:at once|at the same time)|crush\b(?! on)|crowd|jostl|squashed)/i,
-    within: ['crowds', 'lining-up'],
-    cause: 'Many people moving together brings noise and unexpected touch.',
-    change: 'Let the student move before or after everyone else, to a place at the edge.',
-  },
-  {
     label: 'Language',
     cue: /\b(?:EAL\b|ELL\b|ESL\b|new to English|little English|newcomer)/i,
-    within: [],
+    within: ['new-language'],
     cause: 'Working in a new language all day is tiring, and makes it harder to explain what is wrong.',
     change: 'Ask for the student’s view in their strongest language, and back instructions with pictures.',
   },
   {
     label: 'Sight and hearing',
     cue: /\b(?:squint|(?:lost|broken?|without|won['’]?t wear) (?:his |her )?glasses|glue ear|ear infections?|grommets)/i,
-    within: ['health'],
+    within: ['health', 'missing-it', 'light', 'unused-aid'],
     cause: 'The student may not be seeing or hearing everything.',
     change: 'Ask the family about a recent sight or hearing check, and offer a seat close to the teaching.',
   },

@@ -4,16 +4,7 @@ export const IN_THE_WORK: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'too-much-work',
-    phrases: [
-      'pushes away a worksheet with lots of questions',
-      'manages questions one at a time but not a full page',
-      'overwhelmed by long tasks and projects',
-      'takes one look at the amount and gives up',
-      'shuts down when given a long assignment',
-      'is overwhelmed by a long assignment',
-      'throws the sheet when he sees how many there are',
-    ],
-    cue: /\b(?:(?:a lot|lots|too much|too many) (?:of \w+ )?on (?:the|a|one) (?:page|sheet)|(?:long|full|busy|big|dense) (?:worksheet|page|task|assignment|project|text)|too many (?:questions|problems|words)|one at a time|(?:push|shov)\w* (?:the |his |her )?(?:work|worksheet|sheet|book|paper|it) (?:away|off))/i,
+    needs: /\b(?:too (?:much|many|long)|lots? of|sheet|page|packet|booklet|overwhelm)/i,
     title: 'When the task looks too big',
     framing:
       'The size of a task can be a barrier before its content is. The student may be able to do every part and still be stopped by the sight of the whole.',
@@ -38,17 +29,7 @@ export const IN_THE_WORK: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'instructions',
-    phrases: [
-      'does only the first part of an instruction',
-      'just sat there after I gave three instructions',
-      'has no idea what to do straight after I explain',
-      'asks what we are doing when I have just said it',
-      'did not follow the directions',
-      'was still sitting there when everyone else had started',
-      'watches the others to work out what to do',
-      'asks what to do straight after I explain',
-    ],
-    cue: /\b(?:(?:two|three|four|several|\d|multi-?step|string of|verbal) (?:\w+ )?(?:instructions|directions)|(?:refus\w+|won['’]?t|wouldn['’]?t|will not|would not|doesn['’]?t|does not|didn['’]?t|never|can['’]?t) (?:to )?follow (?:\w+ ){0,2}(?:instructions|directions)|forg[eo]t\w* (?:\w+ ){0,2}(?:instructions|directions|what to do)|(?:just|already) (?:explained|told (?:them|the class))|what (?:are we|do we|we['’]re) (?:doing|do|supposed)|no idea what to do)/i,
+    needs: /\b(?:instruction|direction|steps?\b|what to do)/i,
     title: 'When instructions do not stay',
     framing:
       'Spoken instructions are gone as soon as they are said. A student who has not acted may have caught only part, or may still be working on the first.',
@@ -73,13 +54,7 @@ export const IN_THE_WORK: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'reasons',
-    phrases: [
-      'keeps asking why we have to do this',
-      'questions every rule and finds loopholes',
-      'will not do it unless it makes sense to him',
-      'debates the exact wording of instructions',
-    ],
-    cue: /\b(?:why (?:do|should|does|did|must) (?:we|I|s?he|they)|why (?:we|s?he|they) (?:ha(?:ve|d|s)|need)|(?:ask|asks|asking|asked) why|what['’]?s the point of|loophole|question\w* (?:every|the|my) (?:rule|instruction|decision|thing)|not a reason)/i,
+    needs: /\b(?:why|point|argu|question|debat|reason)/i,
     title: 'Needing a reason',
     framing:
       'For some students, understanding why is what makes a request possible. The question can be sincere even when it sounds like a challenge.',
@@ -105,13 +80,7 @@ export const IN_THE_WORK: readonly Pattern[] = [
   {
     ...BODY,
     id: 'doodling',
-    phrases: [
-      'draws all through my explanation but knows the answers',
-      'doodles instead of looking at the board',
-      'fiddles with things while I am talking',
-      'was building with his pens during the input',
-    ],
-    cue: /\b(?:doodl(?![^.]*never)|(?:draw|drew|sketch|fiddl|fold)\w* (?:\w+ ){0,9}(?:while|during|through|when I|instead of listen)|fiddl\w+ with)/i,
+    needs: /\b(?:doodl|draw|sketch|fiddl|origami)/i,
     title: 'Listening with busy hands',
     framing:
       'Busy hands can be what keeps the ears working. Looking occupied does not show whether the student is listening.',
@@ -123,7 +92,8 @@ export const IN_THE_WORK: readonly Pattern[] = [
     teach: 'Help the student test when it helps and when it takes over, by saying back the main point afterwards.',
     act: 'Leave it be, and check understanding quietly once the talk is over.',
     say: 'Keep going if it helps. What’s your first step?',
-    staff: 'Everyone allows scrap paper or a quiet fidget, and judges listening by what the student can tell or show.',
+    staff:
+      'Nobody takes it away. Everyone allows drawing or a quiet fidget, and judges listening by what the student can tell or show.',
     script: [
       'Busy hands can help me listen.',
       'I can draw or fiddle, and check the steps afterwards.',
@@ -137,27 +107,20 @@ export const IN_THE_WORK: readonly Pattern[] = [
   {
     ...BODY,
     id: 'handwriting',
-    phrases: [
-      'says her hand hurts when she writes',
-      'copies only two lines from the board',
-      'handwriting is slow and illegible',
-      'I made him rewrite it neatly',
-      'says his writing is slow and looks messy',
-      'is fine once an adult scribes',
-    ],
-    cue: /\b(?:hands? (?:hurts?|aches?)|handwriting|illegible|cop(?:y|ying|ied) (?:\w+ ){0,3}(?:from|off) the board|(?:messy|untidy|scruffy) (?:work|writing)|pencil grip|dyspraxi|dysgraph)/i,
+    needs: /\b(?:hand\b|hands\b|handwrit|legib|scrib|cursive|copying|grip|wrist)/i,
     title: 'When handwriting costs too much',
     framing:
       'Handwriting can be slow, tiring and painful while the thinking is fine. The amount on the page may say little about effort.',
     messages: ['This really is as much as my hand can do', 'I know more than I can write down'],
     causes: [
-      'Copying and neatness may be asked for where they are not the point of the lesson.',
+      'Handwriting may be the only way offered to show ideas, even where it is not the point of the lesson.',
       'Forming letters can use up all of the student’s attention. Ask your inclusion lead about an occupational therapist’s advice.',
     ],
     teach: 'Try a keyboard, dictation and two different pens together, and practise asking for the one that works.',
-    act: 'Stop the writing, hand over a printed copy or scribe the rest, and keep the student’s break.',
-    say: 'You’ve worked hard on that. Rest your hand, and tell me the next bit.',
-    staff: 'Everyone gives printed notes in place of copying, and marks the ideas apart from the handwriting.',
+    act: 'Take the handwriting out of the task for now, and offer a keyboard, a scribe or a printed copy.',
+    say: 'I want your ideas, and they don’t have to be handwritten. Tell me or type it?',
+    staff:
+      'Everyone offers typing or dictation from the start of longer writing, gives printed notes in place of copying and marks the ideas apart from the handwriting.',
     script: [
       'Writing by hand can be slow and tiring.',
       'I can rest my hand, or ask to type or say it.',
@@ -165,19 +128,12 @@ export const IN_THE_WORK: readonly Pattern[] = [
     ],
     question: 'What was the writing costing the student, and how much of it did the learning need?',
     ask: 'How does your hand feel when you write, and what would be easier?',
-    next: 'Give the student a printed copy of anything that the class copies, and ask them to highlight the key words.',
+    next: 'Offer typing or dictation at the start of the next piece of writing, and comment on the ideas first.',
   },
   {
     ...LEARNING,
     id: 'new-work',
-    phrases: [
-      'says he can’t do it before I have explained',
-      'cries as soon as she sees something unfamiliar',
-      'gives up at the first difficult question',
-      'will only do work that she already knows',
-      'refuses as soon as it gets difficult',
-    ],
-    cue: /\b(?:anything new|(?:new|unfamiliar) (?:topic|work|task|concept|skill|method)|(?:says?|said|saying) (?:\S+ ){0,2}can['’]?t do|gives? up|gave up|too hard|(?:gets?|got|is|looks) (?:hard|difficult|tricky))/i,
+    needs: /\b(?:new|hard|difficult|challeng|gives? up|can['’]?t do|unfamiliar|quit)/i,
     title: 'When the work is new or hard',
     framing: 'Not knowing yet can feel the same as failing. Stopping early protects the student from finding out.',
     messages: ['If I can’t do it straight away, I never will', 'Please don’t let me get it wrong in front of people'],
@@ -204,16 +160,7 @@ export const IN_THE_WORK: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'looking-different',
-    phrases: [
-      'refuses help from the TA and tells her to go away',
-      'will not use his laptop or overlay in front of others',
-      'said it was a baby book and would not take it',
-      'angry at being given easier work than her friends',
-      'hates being taken out for intervention',
-      'will not use her exit pass because people would notice',
-      'hates being given a different sheet',
-    ],
-    cue: /\b(?:(?:rejects?|refus\w+|won['’]?t (?:accept|have|take|use)) (?:\w+ ){0,2}(?:help|support|TA\b|aide|overlay|laptop|accommodations?|extra time|reading pen)|baby(?:ish)? (?:book|work)|babyish|(?:lower|easier|different|bottom) (?:\w+ )?(?:band|level|work|sheet|worksheet|set|group)\b|looks? (?:thick|dumb|different|stupid)|when (?:s?he|they|the TA|I|anyone|an adult) (?:tr\w+ to )?helps?|do it (?:by )?myself)/i,
+    needs: /\b(?:help|support|TA\b|aide|different|intervention|special|group)/i,
     title: 'When help feels exposing',
     framing:
       'Support that everyone can see can cost more than it gives. The student may be protecting their standing, and still want to learn.',
@@ -239,13 +186,7 @@ export const IN_THE_WORK: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'approval',
-    phrases: [
-      'apologises constantly',
-      'keeps asking if I am cross with her',
-      'thinks he is in trouble whenever anyone is told off',
-      'worries that the teacher does not like her',
-    ],
-    cue: /\b(?:(?:constantly|keeps|always) (?:apologi|say\w* sorry)|apologi[sz]es (?:constantly|for|all)|(?:cross|mad|angry|upset) (?:with|at) (?:me|him|her)\b(?<=(?:if|whether|are|am)[^.]{0,30})|(?:if|whether|thinks?) (?:s?he|they)(?:['’]s| is| are) in trouble)/i,
+    needs: /\b(?:cross|mad at|angry with|in trouble|apologi|sorry|like me)/i,
     title: 'Checking that all is well between you',
     framing:
       'The student may be unable to tell from a face or a tone whether things are all right, and so has to ask. If the fear seems out of proportion or new, tell your safeguarding lead.',
@@ -270,13 +211,7 @@ export const IN_THE_WORK: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'hard-to-read',
-    phrases: [
-      'avoids phonics and reading but joins in everything else',
-      'acts up in lessons with a lot of text',
-      'has a reading age years below the class',
-      'pretends to read or keeps changing his book',
-    ],
-    cue: /\b(?:reading age|(?:struggling|weak|reluctant) reader|(?:when(?:ever)?|during|avoids?|refuses|in) (?:\S+ )?phonics|(?:avoids?|refuses|lots of) reading)/i,
+    needs: /\b(?:read|phonics|dyslex|text)/i,
     title: 'When the reading is the barrier',
     framing:
       'A student who finds print hard meets it all day, in front of people who seem to find it easy. Avoiding it can feel safer than being seen to struggle.',

@@ -4,13 +4,7 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
   {
     ...BODY,
     id: 'picking',
-    phrases: [
-      'pulls out her eyelashes during quiet work',
-      'picks the skin on his fingers until it bleeds',
-      'twirls and pulls hair and has a bald patch',
-      'bites nails down without noticing',
-    ],
-    cue: /\b(?:pull\w* (?:out )?(?:his |her |their |own )(?:own )?(?:hair|eyelashes|eyebrows)(?= out| in| during| when|,|$)|pull\w* out (?:hair|eyelashes|eyebrows)|pick\w* (?:at )?(?:his |her |their |the )?(?:skin|scabs|lips|fingers|cuticles)|bald patch|bit\w+ (?:his |her |their )?nails)/i,
+    needs: /\b(?:pick|nail|scab|eyebrow|skin|hair)/i,
     title: 'Picking and pulling',
     framing:
       'Picking and pulling often happen without the student noticing, when they are tense or have little to do. Shame tends to add to it.',
@@ -33,18 +27,11 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
     question: 'What was the student being asked to sit through just then?',
     ask: 'When do your hands feel busiest?',
     next: 'Before the next quiet stretch, offer two things to pick at, and let the student keep one.',
-    onlyIfNamed: true,
   },
   {
     ...DISTRESS,
     id: 'keeping-watch',
-    phrases: [
-      'goes to the window again and again to check on something outside',
-      'keeps checking the weather radar and cannot work if clouds come',
-      'has to make sure that something is still working',
-      'somebody has to keep an eye on it',
-    ],
-    cue: /\b(?:(?:go\w*|gets? up|run\w*) to the window|check\w* (?:on )?the (?:window|weather|sky|radar|forecast|car park|parking lot|clouds)|keep\w* an eye on|monitor\w* the)/i,
+    needs: /\b(?:check|watch|window|eye on|monitor|need to see)/i,
     title: 'Keeping watch',
     framing:
       'The student may feel responsible for something that they cannot control. Each check brings relief that soon wears off.',
@@ -71,13 +58,7 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'work-unseen',
-    phrases: [
-      'deletes her finished work before anyone can see it',
-      'covers his page when an adult comes near',
-      'completes essays but never submits them',
-      'will not let her work be shown to the class',
-    ],
-    cue: /\b(?:delet\w+ (?:\w+ ){0,2}(?:work|essays?|files?|doc)|(?:cover|hid)\w* (?:his|her|their) (?:finished )?(?:work|page|book)|won['’]?t (?:show|let (?:me|anyone) (?:see|read))|(?:finish|complet|does)\w*[^.]{0,60}(?:never|doesn['’]?t|won['’]?t) (?:\w+ )?(?:submit|hand|turn))/i,
+    needs: /\b(?:cover|look|see\b|hid|private|show|display)/i,
     title: 'Keeping work out of sight',
     framing:
       'The work is getting done, so the hard part seems to be having it seen. Losing it may feel safer than being judged on it.',
@@ -104,13 +85,7 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'grade-worry',
-    phrases: [
-      'emails the teacher every night to ask if her essay is good enough',
-      'devastated by anything less than top marks',
-      'checks his grades constantly and begs for retakes',
-      'stays up very late redoing assignments',
-    ],
-    cue: /\b(?:(?:anything|less than|under|below) (?:an? )?(?:A\b|9\d|100|full marks)|(?:check|refresh)\w* (?:\w+ ){0,2}grades|gpa\b|e-?mails? me|re-?(?:does|writes) (?:\w+ ){0,2}(?:essays?|homework|assignments?))/i,
+    needs: /\b(?:grades|graded|gradebook|marks?\b|\d\d\b|an? [AB]\b|retake|universit|college)/i,
     title: 'When every mark feels huge',
     framing:
       'Caring this much about work can come with a lot of fear. The student may feel that one result decides everything.',
@@ -137,12 +112,7 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'being-used',
-    phrases: [
-      'gives away his money to older children who say they are his friends',
-      'does whatever the others dare her to do',
-      'is set up by classmates and takes the blame',
-      'they let me play if I give them things',
-    ],
+    needs: /\b(?:dare|gives|buys|money|tell him to|told me to|blame)/i,
     cue: /\b(?:giv\w+ (?:away )?(?:his|her|their) (?:\w+ )?(?:money|toys|snacks|things|cards)|(?:does|do) (?:anything|whatever) (?:\w+ ){1,3}(?:tell|say|ask)|dar(?:e|es|ed) (?:him|her)|put (?:him|her) up to)/i,
     title: 'Paying to belong',
     framing:
@@ -170,11 +140,7 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
   {
     ...BODY,
     id: 'vaping',
-    phrases: [
-      'vapes in the toilets during lessons',
-      'leaves class to smoke and says it calms him',
-      'caught with a vape again',
-    ],
+    needs: /\b(?:vap|smok|nicotine)/i,
     cue: /\b(?:vap(?:e|es|ing)\b|smok(?:es|ing)\b|nicotine)/i,
     title: 'Vaping or smoking',
     framing:
@@ -198,17 +164,11 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
     question: 'What does the student get from those minutes away?',
     ask: 'What is going on for you just before you go?',
     next: 'Offer a five-minute walk just before the usual time, and ask whether it helped.',
-    onlyIfNamed: true,
   },
   {
     ...BODY,
     id: 'wet-clothes',
-    phrases: [
-      'takes her clothes off if they get a drop of water on them',
-      'distressed by a wet sleeve',
-      'has to change at once if his top gets dirty',
-    ],
-    cue: /\b(?:(?:clothes|sleeves?|socks|top|shirt)\b[^.]{0,25}(?:wet|damp|water|dirty)|wet (?:clothes|sleeves?|socks))/i,
+    needs: /\b(?:wet|damp|sogg|mudd|splash)/i,
     title: 'When clothes get wet or dirty',
     framing:
       'A damp patch can feel unbearable on the skin. Getting it off may be the only quick relief that the student knows.',
@@ -230,17 +190,11 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
     question: 'How long did the student have to wait for relief?',
     ask: 'Which feels worst: the cold, the wet or the sticking?',
     next: 'Put a set of dry clothes where the student can reach them.',
-    onlyIfNamed: true,
   },
   {
     ...CONNECTION,
     id: 'others-upset',
-    phrases: [
-      'laughs or runs off when another child is hurt',
-      'gets distressed when someone else cries',
-      'panics when a classmate is told off',
-    ],
-    cue: /\b(?:when (?:any|some)(?:one|body)(?: else)? (?:is |gets )?(?:hurt|cr(?:y|ies|ying)|upset|told off)|when (?:another|other) (?:\w+ ){1,2}(?:cr(?:y|ies|ying)|hurt|upset|told off))/i,
+    needs: /\b(?:cr(?:y|ies|ying)|upset|hurt|meltdown)/i,
     title: 'When someone else is upset',
     framing:
       'Another person’s distress can be overwhelming. What shows on the outside may be alarm, and says little about how much the student cares.',
@@ -267,12 +221,7 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
   {
     ...LEARNING,
     id: 'presenting',
-    phrases: [
-      'walks out whenever there is a presentation',
-      'absent on every day that speeches are due',
-      'would rather fail than present to the class',
-    ],
-    cue: /\b(?:presentations?\b|present(?:ing)? (?:to|in front)|speeches|oral (?:report|assessment))/i,
+    needs: /\b(?:present|speech|oral|perform|show and tell)/i,
     title: 'When there is a presentation',
     framing:
       'Avoiding a presentation, even at a cost, shows how frightening it is. The student may know the material well.',
@@ -295,17 +244,11 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
     question: 'Was the talk itself what needed assessing?',
     ask: 'Which part is worst: the waiting, being looked at or the speaking?',
     next: 'Offer a recorded version before the next talk is set.',
-    onlyIfNamed: true,
   },
   {
     ...LEARNING,
     id: 'off-task-screen',
-    phrases: [
-      'plays games on his Chromebook instead of working',
-      'switches tabs when the teacher comes near',
-      'watches videos on the school laptop all lesson',
-    ],
-    cue: /\b(?:(?:games?|youtube|videos)\b[^.]{0,12}(?:chromebook|laptop|computer)|switch\w* tabs|other tabs)/i,
+    needs: /\b(?:games?\b|tabs?\b|youtube|playing)/i,
     title: 'Pulled away by the screen',
     framing:
       'A game gives quick, certain success, one click away from the work. The task may be too easy, too hard or too open to compete.',
@@ -332,12 +275,7 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
   {
     ...BODY,
     id: 'spitting',
-    phrases: [
-      'spits on the table and smears it',
-      'plays with saliva while waiting',
-      'spits on the floor when the adult turns away',
-    ],
-    cue: /\b(?:spit(?:s|ting)?\b(?! (?:at|on (?:staff|other|people|adults|me|peers)))|saliva)/i,
+    needs: /\b(?:spit)/i,
     title: 'Spitting',
     framing:
       'Spitting may bring a sensation, fill a wait or bring an adult back quickly. It may be the fastest message that the student has.',
@@ -359,17 +297,10 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
     question: 'What other way did the student have to get the same result?',
     ask: 'Do you want something to do, something to chew or someone with you?',
     next: 'Give the student something to handle before the next wait begins.',
-    onlyIfNamed: true,
   },
   {
     ...DISTRESS,
     id: 'dropping',
-    phrases: [
-      'drops to the floor and will not get up',
-      'lies on the floor in the corridor',
-      'flops down when it is time to move',
-    ],
-    cue: /\b(?:(?:drop|flop)\w* (?:down )?(?:to|on) (?:the )?(?:floor|ground)|(?:lies|lays|lying) (?:down )?on the (?:floor|ground)|won['’]?t get up)/i,
     title: 'Down on the floor',
     framing:
       'Going to the floor can be a way to stop everything when the student has nothing left. It may also feel steady and restful.',
@@ -391,7 +322,6 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
     question: 'What had the day already taken out of the student?',
     ask: 'Is your body tired or sore, or is the next thing hard?',
     next: 'Offer a place to lie down ten minutes before the usual time.',
-    general: true,
-    onlyIfNamed: true,
+    reaction: 'If they go to the floor',
   },
 ];

@@ -1,5 +1,13 @@
+export const A_READING =
+  'This is how it looked from where you stood. It is a reading, which only the other person can confirm.';
+
 /** Wording that reads a mind or sums up a person, with another reading to hold beside it. */
-export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
+export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string; isOneWord?: boolean }[] = [
+  {
+    cue: /\bsmirk\w*/i,
+    isOneWord: true,
+    otherwise: 'This word reads a meaning into a face. Nerves and embarrassment can look just the same.',
+  },
   {
     cue: /\b(?:needs? (?:to be )?(?:medicat\w+|meds|ritalin|diagnos\w+)|(?:clearly|I (?:just )?(?:knew|could tell|took it (?:as|to)|read it as|felt (?:like |that |sure )?(?=s?he|they))|(?:it )?felt like|obviously|definitely|probably|must (?:be|have)) (?:\w+ )?(?:adhd|autis\w+|odd|pda|on the spectrum))/i,
     otherwise:
@@ -15,14 +23,14 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
   },
   {
     cue: /\b(?:(?:to |trying to )?(?:wind|winding|annoy|provoke|undermine|embarrass|spite|test|testing) (?:me|us|my \w+|(?:the )?boundaries)(?: up)?|push\w* my buttons|show\w* me up|make me look|(?:get|for) a (?:rise|reaction)\b|payback|get(?:ting)? (?:back )?at me|power (?:struggle|trip|play)|challeng\w+ my authority|personal(?:ly)?\b(?! space)|(?:hates|doesn['’]?t like|has it in for) me)/i,
-    otherwise: 'It landed on you, but it may not have been aimed at you. Stress often spills onto whoever is nearest.',
+    otherwise: 'It landed on you, but it may not have been aimed at you at all.',
   },
   {
     cue: /\b(?:manipulat\w+|(?:to )?get(?:ting)? (?:out of (?!the (?:door|room|way|class|car)|(?:his|her) (?:seat|chair))|(?:his|her|their) own way)|fak(?:e|ed|ing)|putting it on|crocodile tears|(?:making|an?|just) excuses?|pretend\w*|trying it on|(?:was|is) lying(?! (?:on|down|under))|lied\b|stalling|(?:was|is) (?:just )?avoiding|making it up)/i,
     otherwise: 'This assumes a plan. The difficulty may have been real, even if it came at a convenient time.',
   },
   {
-    cue: /\b(?:let (?:\w+ ){1,2}down|(?:ruined|spoil[te]d?) it for|(?:his|her|their|your) (?:own )?fault)\b/i,
+    cue: /\b(?:let (?:\w+ ){1,2}down|(?:ruin\w+|spoil\w+) it for|(?:his|her|their|your) (?:own )?fault)\b/i,
     otherwise: 'This places blame. The student may have been doing all that they could at that moment.',
   },
   {
@@ -30,13 +38,13 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'Intent cannot be seen. Knowing what to do and being able to do it under stress are different things.',
   },
   {
-    cue: /\b(?:lazy|laziness|unmotivated|(?:can|could)(?:n?['’]?t| not) be bothered|(?:does|did)(?:n['’]?t| not) (?:even )?(?:care|try|want to)|(?:not|\w+n['’]?t) (?:even )?trying|no effort|wasting (?:my|our|everyone['’]?s) time|not interested|couldn['’]?t care)/i,
+    cue: /\b(?:lazy|laziness|unmotivated|(?:can|could)(?:n?['’]?t| not) be bothered|(?<!\bI )(?:does|did)(?:n['’]?t| not) (?:even )?(?:care|try)|(?:not|\w+n['’]?t) (?:even )?trying|no effort|wasting (?:my|our|everyone['’]?s) time|not interested|couldn['’]?t care)/i,
     otherwise: 'Effort and caring are hidden. Being stuck, tired or afraid of failing can look just the same.',
   },
   {
-    cue: /\b(?:rude(?:ly|ness)?|disrespect\w*|cheeky|insolent|attitude|no respect|smirk\w*|thought it was funny|sarcastic(?:ally)?|mocking)/i,
+    cue: /\b(?:rude(?:ly|ness)?|disrespect\w*|cheeky|insolent|attitude|no respect|thought it was funny|sarcastic(?:ally)?|mocking)/i,
     otherwise:
-      'This is a reading of tone or face. Nerves, embarrassment and plain speaking can all come across this way.',
+      'This is a reading of how the student came across. Distress, nerves and plain speaking can all look this way.',
   },
   {
     cue: /\b(?:ignor(?:ed|ing|es) (?:me|us|my|the)|(?:was|is)(?:n['’]?t| not) (?:listening|paying attention)|not listening|listens to a word|never listens)/i,
@@ -44,7 +52,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
       'What could be seen was no response. The words may not have got through yet, or may have needed more time.',
   },
   {
-    cue: /\b(?:defian\w+|stubborn|naughty|arrogant|know[- ]it[- ]all|smart[- ]?(?:alec|arse)k?|oppositional|non-?compliant|(?:being|so|just) (?:difficult|awkward|silly|disruptive)|spoil[te]d?\b|selfish|sore loser|drama queen|brat\b|bossy|unkind|nasty|spiteful|a bully|aggressive(?:ly)?|immature|badly behaved|playing up)/i,
+    cue: /\b(?:defian\w+|stubborn|naughty|arrogant|know[- ]it[- ]all|smart[- ]?(?:alec|arse)k?|oppositional|non-?compliant|(?:being|so|just) (?:difficult|awkward|silly|disruptive)|spoil[te]d?\b|selfish|ungrateful|sore loser|drama queen|brat\b|bossy|unkind|nasty|spiteful|cruel|vile|a bully|aggressive(?:ly)?|immature|badly behaved|playing up)/i,
     otherwise:
       'This is a label for the student, where a camera would show only actions. “Could not, just then” may fit the same facts.',
   },
@@ -93,7 +101,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string }[] = [
     otherwise: 'This joins one moment to many others. The times when it did not happen may hold the best clue.',
   },
   {
-    cue: /\b(?:I (?:just |honestly |really |don['’]t )?(?:assumed|thought|think|figured|presumed|reckon|suspect|was sure|bet)\b(?! (?:I|about|of)\b)|obviously|blatantly|clearly (?:did|was|just|want|had|th[io])\w*|(?:is|was|were) (?:clearly|just trying|only trying)|(?<!\bI )(?:does|did) (?:it|this|that) (?:to (?:get|make|see|show|be|avoid)|for (?:fun|a laugh|effect))\b|^s?he (?:\w+ )?(?:thinks|reckons|believes)\b|seem(?:ed|s)|must have(?! been (?:about )?\d)|probably(?! (?:about |only )?\d)|assumed|(?<!(?:if|whether) )(?:he|she|they) (?:just |only )?want(?:ed|s) to|(?:was|were) trying to (?:get|make|avoid))/i,
-    otherwise: 'This is how it looked from where you stood. It is a reading, which only the other person can confirm.',
+    cue: /\b(?:(?<!what )I (?:just |honestly |really |don['’]t )?(?:assumed|thought|think|figured|presumed|reckon|suspect|was sure|bet)\b(?! (?:I|about|of)\b)|obviously|blatantly|clearly (?:did|was|just|want|had|th[io])\w*|(?:is|was|were) (?:clearly|just trying|only trying)|(?<!\bI )(?:does|did) (?:it|this|that) (?:to (?:get|make|see|show|be|avoid)|for (?:fun|a laugh|effect))\b|^s?he (?:\w+ )?(?:thinks|reckons|believes)\b|seem(?:ed|s)|must have(?! been (?:about )?\d)|probably(?! (?:about |only )?\d)|assumed|(?<!(?:if|whether) )(?:he|she|they) (?:just |only )?want(?:ed|s) to|(?:was|were) trying to (?:get|make|avoid))/i,
+    otherwise: A_READING,
   },
 ];

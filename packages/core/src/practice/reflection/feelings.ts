@@ -9,11 +9,11 @@ export const FEELINGS: readonly { cue: RegExp; question: string }[] = [
     question: 'What did you fear would happen, and who can you talk that through with today?',
   },
   {
-    cue: /\b(?:angry|furious|cross\b|annoy|irritat|frustrat|exasperat|fed up|mad\b)/i,
+    cue: /\b(?:angry|furious|raging|livid|out of control|cross\b|annoy|irritat|impatien|wound up|frustrat|exasperat|fed up|mad\b)/i,
     question: 'What was the first sign of that in your body, and what could you do at that point next time?',
   },
   {
-    cue: /\b(?:guilt|ashamed|mortif|heartless|petty|cruel|coward|awful|terrible|bad\b|regret|mean\b|horri|sick)/i,
+    cue: /\b(?:guilt|ashamed|mortif|sorry|gutted|heartless|petty|cruel|coward|awful|dreadful|responsible|terrible|bad\b|regret|mean\b|horri|sick)/i,
     question: 'What does that feeling show you care about, and what would be a fair amount to take on yourself?',
   },
   {
@@ -21,11 +21,11 @@ export const FEELINGS: readonly { cue: RegExp; question: string }[] = [
     question: 'What were you expecting yourself to fix alone, and who could share it?',
   },
   {
-    cue: /\b(?:tired|exhaust|drained|worn|overwhelm|stress|burn|flustered|rushed)/i,
+    cue: /\b(?:tired|exhaust|drained|worn|overwhelm|stress|burn|flustered|frazzled|rushed)/i,
     question: 'What had already drained you, and what could be taken off you at that time of day?',
   },
   {
-    cue: /\b(?:hurt|insulted|disappoint|disrespected|rejected|upset|sad\b|tearful|attacked|defensive)/i,
+    cue: /\b(?:hurt|stung|offended|insulted|disappoint|disrespected|rejected|upset|sad\b|tearful|attacked|defensive)/i,
     question: 'Which part stung most, and what do you need before you next meet?',
   },
   {

@@ -1,6 +1,7 @@
 /** Moments that are not a clash with a pupil. */
 export interface OtherMoment {
-  cue: RegExp;
+  id: string;
+  needs: RegExp;
   title: string;
   who: string;
   /** What may have been taken for granted, and another way to see it. */
@@ -14,21 +15,23 @@ export interface OtherMoment {
 
 export const OTHER_MOMENTS: readonly OtherMoment[] = [
   {
-    cue: /^(?:\S+ ){0,8}(?:went (?:really |surprisingly )?well|a (?:good|positive) (?:moment|one|day)|a success)|\bwhy it worked/i,
+    id: 'went-well',
+    needs: /\b(?:well|worked|good|best|win\b|success|brilliant|first time|managed|stayed|calmed|pleased)/i,
     title: 'Looking back at what worked',
     who: 'The student',
     reading:
       'It is easy to put a good moment down to luck or mood. Something that you did, or held back from doing, may have made it possible.',
     question: 'What did the student get at that moment that they do not always get?',
-    setting: 'What about the place and the timing made it possible?',
-    own: 'What did you notice that told you what to do?',
+    setting: 'What was different about the room and the day, and which part could you arrange on purpose?',
+    own: 'What did you do differently, or hold back from doing?',
     repairs: [
       'Nothing needs mending. Tell the student quietly: “That seemed to work. Which part helped, and shall we do it that way again?”',
     ],
-    next: 'Write down the first sign that you saw and exactly what you did, and share those two lines with every adult who works with the student.',
+    next: 'List what was different that day, and repeat one of those things on purpose next time. If it helps again, share it with every adult who works with the student.',
   },
   {
-    cue: /^(?!s?he )(?:\S+ ){0,8}(?:parents?|mum|mom|mother|dad|father|carer)\b(?!['’]s day) (?:\w+ ){0,5}(?:said|says|told|shouted|yelled|had a go|blamed|demand|question|complain|accus|email|rang|confront|cried|meeting|evening|conference|angry|furious|upset)|^(?:\S+ ){0,6}(?:meeting|call|conference|email|conversation)s? (?:with|from|to) (?:\w+['’]?s? ){0,3}(?:parents?|mum|mom|mother|dad|father|carer)|^(?:\S+ ){0,4}(?:IEP meeting|parents['’]? evening|annual review)|^(?:\S+ ){0,4}I (?:told|rang|phoned|called|emailed) (?:\w+['’]?s? ){1,3}(?:parents?|mum|mom|mother|dad|father)/i,
+    id: 'with-family',
+    needs: /\b(?:parent|m[uoa]m|mother|dad|father|gran|carer|family)/i,
     title: 'A hard moment with a family',
     who: 'The family',
     reading:
@@ -38,12 +41,13 @@ export const OTHER_MOMENTS: readonly OtherMoment[] = [
     own: 'What did you most want them to understand, and what might they have taken from that?',
     repairs: [
       'Get in touch within a day or two, and say: “I’ve been thinking about our conversation, and there are things I wish I had said differently. We both want this to go well for your child, and I’d like to hear what you are seeing.” Bring a colleague if you felt unsafe.',
-      'If the student heard any of it, tell them: “That was not fair for you to hear. It’s not your fault, and I’m glad you’re in my class.”',
+      'Follow up on any support for the student that was raised, and tell the family when it is in place.',
     ],
     next: 'Open the next conversation by summing up their worry in their words, then agree one small thing that each of you will do.',
   },
   {
-    cue: /^(?:\S+ ){0,6}(?:colleague|TA|teaching assistant|aide|para\w*|co-teacher|head ?teacher|head of \w+|deputy|principal|mentor|another teacher|supervisor|senco|line manager|observer)\b(?:\.? \w+){0,3} (?:(?:said|told me|says) (?:that )?(?:I|my|me)\b|told me|had a go|I (?:disagree|argu|f[ae]ll out|had (?:a row|words))|undermin|critici|contradict|disagree|overrul|corrected me|snapped at me)|^(?:\S+ ){0,4}I (?:snapped at|argued with|disagreed with|corrected|contradicted|undermined|told off|overruled) (?:my|a|the|our) (?:\w+ )?(?:colleague|TA|teaching assistant|aide|para\w*|co-teacher|senco)|^(?:my|the|our|a) (?:colleague|TA|teaching assistant|aide|co-teacher)\b[^]{0,200}\bI (?:overruled|contradicted|undermined|disagreed)/i,
+    id: 'with-colleague',
+    needs: /\b(?:TA\b|aide|para|assistant|colleague|teacher|head|senco|mentor|manager|principal|SNA|EA\b)/i,
     title: 'A hard moment with a colleague',
     who: 'Your colleague',
     reading:

@@ -1,21 +1,28 @@
-import type { Entry } from '../entry';
-
-/** Something an adult did in a hard moment. */
-export interface Response extends Entry {
-  cue: RegExp;
+/** Something an adult did in a hard moment. Worded to hold whatever the pupil had done. */
+export interface Response {
+  id: string;
+  /** Some word of this kind has to be there for the sorter to be believed. It proves nothing by itself. */
+  needs: RegExp;
+  /** A sentence about someone else can show it, as "It wasn’t him" does. */
+  shownByOthers?: boolean;
+  /** Only where safety or a basic need is at stake: words that count whatever the sorter says. */
+  cue?: RegExp;
+  /** Follows "I’m sorry that I". */
+  did: string;
+  /** The rest of the apology. */
+  adding: string;
   /** A belief that the response may have rested on. Follows "taking it for granted". */
   assumes: string;
+  /** Another way to see the moment. */
+  reading: string;
+  /** A question about the pupil, then one about the adult. */
+  theirSide: string;
   question: string;
-  /** Words that own it. `{did}` is the teacher's own account of it, or else `did`. */
-  say: string;
-  did?: string;
   /** What to put right besides. */
   undo?: string;
   next: string;
-  /** The pattern that it suggests, when what the pupil did suggests none. */
-  implies?: string;
-  /** Changing this matters more than anything that the pupil did. */
+  /** Patterns that it often answers, which then need less evidence. */
+  goesWith?: readonly string[];
+  /** It explains the moment, so it comes before a response that could follow anything. */
   decisive?: boolean;
 }
-
-export const REPAIR = { udl: '9.4', lenses: ['social', 'anxiety'] } as const;

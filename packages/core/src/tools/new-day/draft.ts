@@ -1,197 +1,144 @@
-import { pupilClauses } from '../../account/actors';
-import { clausesOf, MOTIVE, quoted } from '../../account/clauses';
-import { cueIn } from '../../account/match';
-import { findPatterns, findSettings, isAfterwards, isWish } from '../../account/patterns';
+import { MOTIVE, quoted, quotedAtLength } from '../../account/clauses';
+import { readRemarks, type Remarks } from '../../account/remarks';
 import type { Drafter, SectionPlan, Slot } from '../../compose/plan';
-import { AFTERMATHS } from '../../practice/patterns/aftermaths';
-import type { Pattern, Setting } from '../../practice/patterns/pattern';
-import { followUpsFor } from '../../practice/patterns/pupil-words';
-import { SIDE_SIGNS, type SideSign } from '../../practice/patterns/side-signs';
-import { isAffirming } from '../../safety/affirming';
-import { isLeftOut, leftOutNotes } from '../../task/left-out';
+import type { Strain } from '../../practice/patterns/circumstances';
+import { GENERAL_PATTERN } from '../../practice/patterns/general';
+import type { Pattern } from '../../practice/patterns/pattern';
+import { FOLLOW_UPS } from '../../practice/patterns/pupil-words';
 import { ignoringMachineLines } from '../../task/machine-lines';
-import { sentencesOf } from '../../text/sentences';
-import { capitalise, listOf, uncapitalise } from '../../text/words';
+import { listOf, wordsOf } from '../../text/words';
+import { isFitToQuote, readClues, type Clues } from './clues';
 import type { newDay } from './form';
-import { generalPattern } from './general';
+import { readPattern, type Reading } from './reading';
 import { script } from './script';
 import { reviewTried } from './tried';
 
 const GENERAL_NOTE =
   'This is a general plan, because the pattern is not one that the library knows. Add what the student does, when and where, for a closer one.';
-const MOST_TRIED = 3;
-const BEGAN =
-  /\b(?:start(?:ed)|beg[au]n|only been|been (?:like this|happening|worse)) (?:happening |(?!\w+ing )\w+ ){0,2}(?:after|since|when|in|around)\b|^(?:ever )?since\b/i;
-const SAYS_WHEN =
-  /\b(?:usually|mostly|mainly|worse|worst|more|always|only|especially) (?:\w+ )?(?:when|in|during|after|before|on|at|with|if)\b/i;
-const NOT_A_LEAD_UP =
-  /^(?:s?he|they|gets|is|comes|goes|says|cries)\b|\b(?:fine|nothing|no (?:\w+ )?(?:pattern|trigger|idea)|not sure|\w+n['’]?t (?:know|see|tell))\b/i;
-const MOST_SIGNS = 3;
-const GOES_WELL =
-  /\b(?:(?:fine|ok|okay|great|brilliant|good|well|better|settled|calm|none|no (?:problems?|issues?))|(?:never|doesn['’]?t|does not) (?:happens?|do(?:es)? (?:it|this))) (?:in|with|when|during|if|for|once in)\b/i;
+/** A shorter opening, such as "Year 9 English", may only set the scene. */
+const FULL_SENTENCE = 12;
+const MOST_LEAD_UPS = 2;
 
 const list = (heading: string, slots: Slot[]): SectionPlan => ({ heading, shape: 'list', slots });
-const isFitToQuote = (words: string) => !isLeftOut(words) && !isWish(words) && isAffirming(words);
+const onWords = (label: string, words: string | undefined, comment: string): Slot[] =>
+  words ? [{ label, text: `${quotedAtLength(words)}. ${comment}` }] : [];
+const isNewTo =
+  ({ main, also, reactions }: Reading) =>
+  ({ within }: Strain) =>
+    !main.passOn && ![main, also, ...reactions].some((each) => each && within.includes(each.id));
 
-interface Reading {
-  main: Pattern;
-  /** The main pattern says why it happens, and not only how it looks. */
-  isExplained: boolean;
-  reaction?: Pattern;
-  setting?: Setting;
-  /** Something earlier in the day that leaves the pupil with less. */
-  strain?: Setting;
-  /** What the teacher says comes before, as typed. */
-  leadUp?: string;
-  signs: SideSign[];
-}
-
-function leadUpIn(before: string[]): string | undefined {
-  const fit = before.filter(
-    (each) => isFitToQuote(each) && !GOES_WELL.test(each) && !AFTERMATHS.some(({ cue }) => cue.test(each)),
-  );
-  return (
-    fit.find((each) => SAYS_WHEN.test(each)) ?? fit.find((each) => each === before[0] && !NOT_A_LEAD_UP.test(each))
-  );
-}
-
-function framing(account: string, { main }: Reading): Slot[] {
-  const pieces = [...sentencesOf(account).filter((each) => each.length <= 160), ...clausesOf(account)]
-    .map((piece) => piece.split(MOTIVE)[0]!)
-    .filter((piece) => piece && isFitToQuote(piece));
-  const described = pieces.find((piece) => cueIn(main.cue, piece)) ?? pieces[0];
+function framing(typed: string, { told, judgements }: Remarks, { main }: Reading): Slot[] {
+  const [first, second] = told
+    .filter((each) => !judgements.includes(each) && !each.endsWith(':'))
+    .map((each) => each.split(MOTIVE)[0]!)
+    .filter((each) => each && isFitToQuote(each));
+  const both = `${first} ${second}`;
+  const described = second && wordsOf(first!).length < FULL_SENTENCE && typed.includes(both) ? both : first;
   const close = main.passOn
     ? 'What follows supports that, and never replaces it.'
     : 'What follows are possibilities to check with the student. Tomorrow starts fresh for both of you.';
-  return [`${described ? `You noticed: ${quoted(described)}. ` : ''}${main.framing} ${close}`];
+  const frame = `${main.framing} ${close}`;
+  return [[...(described ? [`You noticed: ${quotedAtLength(described)}. ${frame}`] : []), frame]];
 }
 
-function communicating({ main, isExplained, setting }: Reading, pupilWords: string, beforeAfter: string): Slot[] {
-  const messages = [...(setting && !isExplained ? [setting.message] : []), ...main.messages];
-  const followUp = main.passOn
-    ? 'Pass on these exact words.'
-    : followUpsFor(pupilWords)
-        .map(({ next }, at) => (at === 0 ? next : `As for the rest, ${uncapitalise(next)}`))
-        .join(' ');
-  const listen =
-    followUp ||
-    'These words are better evidence than any guess below. At a calm time, say them back and add: “Tell me or show me more.”';
-  const [after] = sentencesOf(beforeAfter).flatMap((sentence) => {
-    const meaning = AFTERMATHS.find(({ cue }) => cueIn(cue, sentence))?.meaning;
-    return meaning ? { label: 'Afterwards', text: `${quoted(sentence)}. ${meaning}` } : [];
-  });
+function communicating({ main, also }: Reading, { aftermath }: Clues, pupilWords: string): Slot[] {
+  const messages = [...main.messages, ...(also ? also.messages.slice(0, 1) : [])];
+  const meanings = { label: 'It may mean', text: `${listOf(messages.map(quoted), 'or')}.` };
+  if (main.passOn) return [...onWords('In their words', pupilWords, 'Pass on these exact words.'), meanings];
+  const followUp = FOLLOW_UPS.find(({ cue }) => cue.test(pupilWords))?.next;
   return [
-    ...(pupilWords ? [{ label: 'In their words', text: `${quoted(pupilWords)}. ${listen}` }] : []),
-    { label: 'It may mean', text: `${listOf(messages.map(quoted), 'or')}.` },
-    ...(after && !main.passOn ? [after] : []),
-    ...(pupilWords || main.passOn
-      ? []
-      : [{ label: 'To find out', text: `At a calm time, ask: “${main.ask}” Accept talking, writing or pointing.` }]),
+    ...onWords(
+      'In their words',
+      pupilWords,
+      followUp ?? 'Start from this, and let the student know that you heard it.',
+    ),
+    meanings,
+    ...(aftermath ? onWords('Afterwards', aftermath.words, aftermath.meaning) : []),
+    { label: 'To find out', text: `At a calm time, ask: “${main.ask}” Accept talking, writing or pointing.` },
   ];
 }
 
-function contributing({ main, setting, strain, leadUp, signs }: Reading, account: string): Slot[] {
-  const began = sentencesOf(account).find((sentence) => BEGAN.test(sentence));
-  const [around, within] = main.causes;
+function contributing(reading: Reading, { leadUps, began, strains, signs }: Clues): Slot[] {
+  const { main, also } = reading;
+  const causes = [
+    { label: 'In the setting', text: main.causes[0]! },
+    { label: 'For the student', text: main.causes[1]! },
+    ...(also ? [{ label: 'Also possible', text: also.framing }] : []),
+  ];
+  if (main.passOn) return causes;
+  const clue = listOf(leadUps.slice(0, MOST_LEAD_UPS).map(quotedAtLength));
   return [
-    ...(leadUp
-      ? [
-          {
-            label: 'Your clue',
-            text: `${quoted(leadUp)}. This may be part of it, so find out what difference it makes for the student.`,
-          },
-        ]
+    ...(clue
+      ? [{ label: 'Your clue', text: `${clue}. Start here when you check these possibilities with the student.` }]
       : []),
-    ...[setting, strain].flatMap((each) => (each ? { label: capitalise(each.when), text: each.cause } : [])),
-    { label: 'In the setting', text: around! },
-    { label: 'For the student', text: within! },
-    ...signs.map(({ label, cause }) => ({ label, text: cause })),
-    ...(began && !main.passOn
-      ? [
-          {
-            label: 'When it began',
-            text: `${quoted(began)}. That timing is a clue. Ask what has felt different since then.`,
-          },
-        ]
-      : []),
+    ...strains.flatMap(({ label, words, cause }) => onWords(label, words, cause)),
+    ...causes,
+    ...signs.filter(isNewTo(reading)).map(({ label, cause }) => ({ label, text: cause })),
+    ...onWords('What changed', began, 'That timing may be a clue. Ask what has felt different since then.'),
   ];
 }
 
-function inTheMoment({ main, reaction }: Reading): Slot[] {
+function inTheMoment({ main, reactions }: Reading): Slot[] {
   const both = ({ act, say, urgent }: Pattern, label?: string) => ({
     label,
     text: `${act} Say: “${say}”`,
     fixed: urgent,
   });
+  const dangers = reactions.filter(({ urgent }) => urgent);
+  const others = reactions.filter(({ urgent }) => !urgent).map(({ reaction, act }) => ({ label: reaction, text: act }));
   // Safety is read first, and the gentler words are for before it gets that far.
-  if (reaction?.urgent) return [both(reaction, reaction.reaction), both(main, 'At the first signs')];
+  if (dangers.length > 0)
+    return [...dangers.map((each) => both(each, each.reaction)), both(main, 'Otherwise'), ...others];
   return [
     { label: 'Do', text: main.act, fixed: main.urgent },
     { label: 'Say', text: `“${main.say}”`, fixed: main.urgent },
-    ...(reaction ? [both(reaction, reaction.reaction)] : []),
+    ...others.slice(0, 1),
   ];
 }
 
-function staffApproach({ main, reaction, setting, signs }: Reading, account: string, tried: string): Slot[] {
-  const exception = main.explainsAll ? undefined : clausesOf(account).find((clause) => cueIn(GOES_WELL, clause));
+function staffApproach(reading: Reading, clues: Clues, { requests }: Remarks, tried: string[]): Slot[] {
+  const { main, also, reactions } = reading;
+  const danger = reactions.find(({ urgent }) => urgent);
   return [
     { label: 'Everyone', text: main.staff, fixed: main.urgent },
-    ...(setting ? [{ label: capitalise(setting.when), text: setting.change }] : []),
-    ...signs.map(({ label, change }) => ({ label, text: change })),
-    ...(reaction?.urgent ? [{ label: 'Keeping safe', text: reaction.staff, fixed: true }] : []),
-    ...(exception
-      ? [
-          {
-            label: 'What works',
-            text: `${quoted(exception)}. Find what is different then, and bring one piece of it to the hard times.`,
-          },
-        ]
-      : []),
-    ...reviewTried(tried, main)
-      .slice(0, MOST_TRIED)
-      .map((text) => ({ label: 'Already tried', text })),
+    ...(also && !main.passOn ? [{ label: 'Also', text: also.staff }] : []),
+    ...[...clues.strains, ...clues.signs]
+      .filter(isNewTo(reading))
+      .map(({ label, change }) => ({ label, text: change })),
+    ...(danger ? [{ label: 'Keeping safe', text: danger.staff, fixed: true }] : []),
+    ...requests.map(({ answer }) => ({ label: 'What you asked for', text: answer })),
+    ...onWords(
+      'What works',
+      clues.goesWell,
+      'Find what is different then, and bring one piece of it to the hard times.',
+    ),
+    ...tried.map((text) => ({ label: 'Already tried', text })),
     {
       label: 'Review',
       text: main.passOn
         ? 'Your safeguarding lead decides what happens next. Tell them at once about anything new.'
-        : 'For two weeks, note what came just before, on good days too. Then ask the student what helped, and keep that.',
+        : 'After two weeks, ask the student which changes have helped, and keep those.',
     },
   ];
 }
 
-const plan: Drafter<typeof newDay> = async ({ pattern, beforeAfter, tried, pupilWords, includeScript }, kit) => {
-  const account = `${pattern}\n${beforeAfter}`;
-  const found = await findPatterns(kit, pattern, { around: beforeAfter, pupilWords });
-  const known = found.concern ?? found.main;
-  const isExplained = known !== undefined && !known.reaction;
-  const before = sentencesOf(beforeAfter).filter((sentence) => !isAfterwards(sentence) && !BEGAN.test(sentence));
-  const around = findSettings(before.join('\n'), known);
-  // Beside a known cause, what is often hard about a lesson or place is only a second guess.
-  const setting = [...findSettings(`${pattern}\n${pupilWords}`, known), ...around].find(
-    ({ lingers }) => lingers || !isExplained || known.general,
-  );
-  const strain = around.find((each) => each.lingers && each !== setting);
-  const main = known ?? generalPattern(pupilClauses(pattern).find(isFitToQuote));
-  const covered = [main, setting, strain].map((each) => each?.id);
-  const signs = SIDE_SIGNS.filter(
-    ({ cue, within }) => !main.passOn && cueIn(cue, account) && !within.some((id) => covered.includes(id)),
-  ).slice(0, MOST_SIGNS);
-  const reaction = found.concern ? undefined : found.reaction;
-  const unanswered = before.filter((each) => !findSettings(each).some((one) => one === setting || one === strain));
-  const leadUp = (main.urgent && isExplained) || main.explainsAll ? undefined : leadUpIn(unanswered);
-  const reading = { main, isExplained, reaction, setting, strain, leadUp, signs };
-  const ownThought = followUpsFor(pupilWords)[0]?.script;
+const plan: Drafter<typeof newDay> = async (inputs, kit) => {
+  const { pattern, beforeAfter, tried, pupilWords, includeScript } = inputs;
+  const remarks = await readRemarks(kit, pattern);
+  const reading = await readPattern(kit, inputs);
+  const clues = await readClues(kit, pattern, beforeAfter);
+  const { main } = reading;
   return {
-    title: setting && !setting.lingers ? `${main.title} (${setting.when})` : main.title,
-    notes: [...leftOutNotes(sentencesOf(pattern).filter(isWish).join(' ')), ...(known ? [] : [GENERAL_NOTE])],
+    title: main.title,
+    notes: main === GENERAL_PATTERN ? [GENERAL_NOTE] : [],
     sections: [
-      { heading: 'Framing', shape: 'paragraph', slots: framing(pattern, reading) },
-      list('Communicating', communicating(reading, pupilWords, beforeAfter)),
-      list('Contributing', contributing(reading, account)),
+      { heading: 'Framing', shape: 'paragraph', slots: framing(pattern, remarks, reading) },
+      list('Communicating', communicating(reading, clues, pupilWords)),
+      list('Contributing', contributing(reading, clues)),
       list('Teach next', [main.teach]),
       list('In the moment', inTheMoment(reading)),
-      list('Staff approach', staffApproach(reading, account, tried)),
-      ...(includeScript ? [script(main, setting, ownThought)] : []),
+      list('Staff approach', staffApproach(reading, clues, remarks, await reviewTried(kit, tried, main))),
+      ...(includeScript ? [script(main, reading.also)] : []),
     ],
   };
 };

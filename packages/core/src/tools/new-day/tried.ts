@@ -1,13 +1,16 @@
 // What to say about each thing that staff have tried. Masking and sanctions end: they are never improved.
 import { quoted } from '../../account/clauses';
 import { inLibraryTerms } from '../../account/school-terms';
+import type { Kit } from '../../compose/kit';
 import type { Pattern } from '../../practice/patterns/pattern';
 import { COERCION_NEXT, MASKING, OUTCOMES, TO_BUILD_ON, TO_LET_GO } from '../../practice/patterns/tried';
+import { chanceOf, sorterFrom } from '../../sorters/sorter';
+import weights from '../../sorters/staff-attempt.json';
 import { isLeftOut } from '../../task/left-out';
 import { sentencesOf } from '../../text/sentences';
 import { listOf, withoutFullStop } from '../../text/words';
 
-const A_PROMPT = /\b(?:remind|prompt|tell|ask|talk|explain|redirect|visual|cue|signal|checklist|prais|encourag)/i;
+const A_PROMPT = /\b(?:remind|prompt|tell|ask|redirect|visual|cue|signal)/i;
 const HELPED =
   /(?<!\b(?:not|never|nothing|neither|none|n['’]?t)(?: \w+){0,2} )\b(?:help(?:s|ed)\b|seems? to help|work(?:s|ed)\b|(?:is|was|bit) better|(?<=\()better)/i;
 const FAILED =
@@ -19,8 +22,12 @@ const BETWEEN_ATTEMPTS = /(?<=[,;]) (?![^(]{0,80}\))/;
 const BETWEEN_NAMED_ATTEMPTS = new RegExp(`${BETWEEN_ATTEMPTS.source}| and (?=\\w+ing (?:him|her|his|them|the)\\b)`);
 const HAS_OUTCOME = /\b(?:help|work)(?:s|ed)\b/i;
 const KEEP = 'This is your best lead. Make it a routine that every adult follows, ahead of the hard point.';
-const DID_NOT_HELP = 'This may not reach its cause. Ask the student what it was like before trying it again.';
-const MOST_QUOTED = 3;
+const MOST = { read: 12, quoted: 3, lines: 4 };
+const LEAST_CHANCE = 0.1;
+const ATTEMPTS = [...TO_LET_GO, ...TO_BUILD_ON];
+const ORDER = { named: 0, helped: 1, letGo: 2, other: 3 };
+
+const sortAttempt = sorterFrom(weights);
 
 /** Each attempt, with any words on how it went. */
 const attemptsIn = (tried: string) =>
@@ -39,28 +46,37 @@ const attemptsIn = (tried: string) =>
     .map((piece) => withoutFullStop(piece.replace(/^(?:and|also|then|[-*•]) /i, '')))
     .filter((piece) => piece && !NOTHING.test(piece) && !AN_OUTCOME.test(piece));
 
-const whyLetGo = (piece: string) =>
-  TO_LET_GO.find(({ cue }) => cue.test(piece))?.next ?? (isLeftOut(inLibraryTerms(piece)) ? COERCION_NEXT : undefined);
+async function adviceOn(kit: Kit, piece: string, pattern: Pattern) {
+  const sorted = await sortAttempt(kit, piece);
+  const [known] = ATTEMPTS.filter(({ id, needs }) => needs.test(piece) && chanceOf(sorted, id) >= LEAST_CHANCE).sort(
+    (a, b) => chanceOf(sorted, b.id) - chanceOf(sorted, a.id),
+  );
+  const toLetGo = known && TO_LET_GO.includes(known) ? known.next : undefined;
+  if (toLetGo || isLeftOut(inLibraryTerms(piece))) return { next: toLetGo ?? COERCION_NEXT, order: ORDER.letGo };
+  const outcome = OUTCOMES.find(({ cue }) => cue.test(piece));
+  if (outcome) return { next: outcome.next, order: ORDER.letGo };
+  if (pattern.harmless && A_PROMPT.test(piece)) return { next: MASKING.next, order: ORDER.letGo };
+  // An attempt that could be a support or a penalty is never recommended.
+  const isDoubtful = TO_LET_GO.some(({ id }) => chanceOf(sorted, id) >= 2 * LEAST_CHANCE);
+  // With a concern, the safeguarding lead decides who talks to the family.
+  if (known?.id === 'family' && pattern.passOn) return undefined;
+  if (HELPED.test(piece) && !FAILED.test(piece) && !isDoubtful) return { next: KEEP, order: ORDER.helped };
+  return known && { next: known.next, order: ORDER.other };
+}
 
-/** One line for each piece of advice: what helped, then what to let go, then the rest. */
-export function reviewTried(tried: string, pattern: Pattern): string[] {
-  // A bare "reminders" serves whatever stands beside it, so it is not built on where that is masking.
-  const mayMask = MASKING.cue.test(tried);
-  const isMasking = (piece: string) => pattern.harmless && A_PROMPT.test(piece);
-  const reviewed = attemptsIn(tried).flatMap((piece) => {
-    const why = whyLetGo(piece) ?? (isMasking(piece) ? MASKING.next : undefined);
-    if (why) return { piece, next: why, order: 1 };
-    if (mayMask && A_PROMPT.test(piece)) return [];
-    if (HELPED.test(piece) && !FAILED.test(piece)) return { piece, next: KEEP, order: 0 };
-    const outcome = OUTCOMES.find(({ cue }) => cue.test(piece))?.next;
-    if (outcome) return { piece, next: outcome, order: 1 };
-    const how = TO_BUILD_ON.find(({ cue }) => cue.test(piece))?.next;
-    // An attempt that is not known could be a support or a penalty, so nothing is said of it.
-    return how ? { piece, next: FAILED.test(piece) ? DID_NOT_HELP : how, order: 2 } : [];
-  });
+/** One line for each piece of advice: any force or masking, what helped, what to let go, then the rest. */
+export async function reviewTried(kit: Kit, tried: string, pattern: Pattern): Promise<string[]> {
+  const reviewed: { piece: string; next: string; order: number }[] = [];
+  for (const [at, piece] of attemptsIn(tried).entries()) {
+    const named = TO_LET_GO.find(({ cue }) => cue?.test(piece));
+    const advice = named
+      ? { next: named.next, order: ORDER.named }
+      : at < MOST.read && (await adviceOn(kit, piece, pattern));
+    if (advice) reviewed.push({ piece, ...advice });
+  }
   const advice = new Set(reviewed.sort((a, b) => a.order - b.order).map(({ next }) => next));
-  return [...advice].map((next) => {
-    const pieces = reviewed.filter((each) => each.next === next).slice(0, MOST_QUOTED);
+  return [...advice].slice(0, MOST.lines).map((next) => {
+    const pieces = reviewed.filter((each) => each.next === next).slice(0, MOST.quoted);
     return `${listOf(pieces.map(({ piece }) => quoted(piece)))}. ${next}`;
   });
 }

@@ -2,8 +2,8 @@
 import { isAboutWriter } from '../../account/actors';
 import { clausesOf, MOTIVE } from '../../account/clauses';
 import { cueIn } from '../../account/match';
-import { ASSUMPTIONS } from '../../practice/reflection/assumptions';
-import { sentencesOf } from '../../text/sentences';
+import type { Remarks } from '../../account/remarks';
+import { A_READING, ASSUMPTIONS } from '../../practice/reflection/assumptions';
 import { oneLine, withoutFullStop, wordsOf } from '../../text/words';
 
 export interface SortedAccount {
@@ -13,16 +13,16 @@ export interface SortedAccount {
 }
 
 const FEELING =
-  /^(?:now )?I(?:['’]m| am| was| felt| feel| still feel| keep)\b(?! (?!feeling|thinking|replaying)\w+ing\b| (?:on|in|at|about to|told|the|with|off|out)\b)|^(?:felt|feel(?:ing)?)\b/i;
+  /^(?:now )?I(?:['’]m| am| was| felt| feel| still feel| keep)\b(?! (?!feeling|thinking|replaying)\w+ing\b| (?:an?|his|her|their|on|in|at|about to|told|the|with|off|out)\b)|^(?:felt|feel(?:ing)?)\b/i;
 const WONDERING =
-  /\?$|^(?:how|what|why|should|can) (?:\w+ ){0,2}I\b|^I (?:just |really )?(?:don['’]?t (?:really )?(?:know|want|need)|wish|should|regret|want|need)\b|^(?:I['’]m |I am )?(?:thinking (?:of|about)|tempted to|planning to)\b|^(?:nothing (?:dramatic|major|big|much|went wrong)|not sure|it went \w+)/i;
+  /^(?:how|what|why|should|can) (?:\w+ ){0,2}I\b|^I (?:just |really )?(?:don['’]?t (?:really )?(?:know|want|need)|wish|should|regret|want|need)\b|^(?:I['’]m |I am )?(?:thinking (?:of|about)|tempted to|planning to)\b|^(?:nothing (?:dramatic|major|big|much|went wrong)|not sure|it went \w+)/i;
 const REPORTED_SPEECH = /["“][^"”]{0,300}["”]|\b(?:said|says?|emailed|shouted|told \w+|called \w+|yelled|asked)\b.*/gi;
 const OWN_TONE =
-  /\b(?:(?:said|I was|made|got|I was being) (?:something |a |a bit |quite |really )?(?:sarcastic|rude)|sarcastically)\b/gi;
+  /\b(?:(?:said|I was|made|got|I was being) (?:something |a |a bit |quite |really )?(?:sarcastic|rude|unkind|nasty)|sarcastically)\b/gi;
 const SPEECH_VERB = /\b(?:said|told|snapped|shouted|called|asked|yelled|saying|telling)\b/i;
 const LEFT_HANGING =
   /^I (?:know|knew|felt|feel)\b|\b(?:trying|being|just|only|was|is|wanted|(?:did|doing|does) (?:it|this|that))$/i;
-const LONGEST_SENTENCE = 160;
+const LONGEST_JOINT = ', because '.length;
 const SCENE_SETTING = 5;
 
 function assumptionIn(clause: string) {
@@ -33,7 +33,7 @@ function assumptionIn(clause: string) {
   return ASSUMPTIONS.find(({ cue }) => cueIn(cue, own));
 }
 
-export const isAssumption = (clause: string): boolean => assumptionIn(clause) !== undefined;
+const isAssumption = (clause: string): boolean => assumptionIn(clause) !== undefined;
 
 const isObservation = (piece: string) =>
   wordsOf(piece).length >= 3 && !isAssumption(piece) && !LEFT_HANGING.test(piece);
@@ -46,6 +46,8 @@ function seenIn(clause: string, cue: RegExp): string[] {
     const [said, reason] = clause.split(/ (?:as|since) (?=(?:he|she|they|I)\b)/i);
     return [reason && isObservation(said!) ? said! : clause];
   }
+  const [done, offence] = clause.split(/ for (?=being |\w+$)/);
+  if (isAboutWriter(clause) && offence && isObservation(done!)) return [done!];
   if (MOTIVE.test(clause))
     return clause
       .split(MOTIVE)
@@ -59,25 +61,54 @@ function seenIn(clause: string, cue: RegExp): string[] {
     .filter((piece, index) => isObservation(piece) && (index === 0 || /^(?:I|s?he|they)\b|^\w+ed\b/i.test(piece)));
 }
 
-export function sortAccount(account: string): SortedAccount {
+/** Pieces that stood next to each other, joined again by their own words. */
+function rejoined(pieces: string[], sentence: string): string[] {
+  const spans: [start: number, end: number][] = [];
+  for (const piece of pieces) {
+    const last = spans[spans.length - 1];
+    const start = sentence.indexOf(piece, last?.[1]);
+    if (last && start - last[1] <= LONGEST_JOINT) last[1] = start + piece.length;
+    else spans.push([start, start + piece.length]);
+  }
+  return spans.map((span) => sentence.slice(...span));
+}
+
+/** A view of the pupil that the writer gave as a feeling. */
+export const assumedIn = (felt: string): SortedAccount['assumed'] =>
+  clausesOf(felt).flatMap((words) => {
+    const otherwise = /^s?he\b/i.test(words) && assumptionIn(words)?.otherwise;
+    return otherwise ? { words, otherwise } : [];
+  });
+
+export function sortAccount({ told, judgements }: Remarks): SortedAccount {
   const sorted: SortedAccount = { seen: [], assumed: [], felt: [] };
-  for (const sentence of sentencesOf(account).map(oneLine)) {
+  for (const sentence of told) {
     const clauses = clausesOf(sentence);
+    if (
+      judgements.includes(sentence) &&
+      clauses.length === 1 &&
+      !isAssumption(sentence) &&
+      !SPEECH_VERB.test(sentence)
+    ) {
+      sorted.assumed.push({ words: sentence, otherwise: A_READING });
+      continue;
+    }
     const seen = clauses.flatMap((clause) => {
       if (WONDERING.test(clause)) return [];
       const assumption = assumptionIn(clause);
-      if (assumption) sorted.assumed.push({ words: clause, otherwise: assumption.otherwise });
+      const word = assumption?.isOneWord ? assumption.cue.exec(clause)?.[0] : undefined;
+      if (assumption) sorted.assumed.push({ words: word ?? clause, otherwise: assumption.otherwise });
       else if (FEELING.test(clause)) sorted.felt.push(clause);
       else return clause;
-      return assumption ? seenIn(clause, assumption.cue) : [];
+      return word ? clause : assumption ? seenIn(clause, assumption.cue) : [];
     });
-    const isWhole = seen.length > 0 && seen.join() === clauses.join() && sentence.length <= LONGEST_SENTENCE;
-    sorted.seen.push(...(isWhole ? [withoutFullStop(sentence)] : seen));
+    const isWhole = seen.length > 0 && seen.join() === clauses.join();
+    sorted.seen.push(...(isWhole ? [withoutFullStop(oneLine(sentence))] : rejoined(seen, oneLine(sentence))));
   }
   // "Year 8 French" sets the scene for the sentence after it.
   const [scene = '', opening] = sorted.seen;
   const both = `${scene}. ${opening}`;
-  if (wordsOf(scene).length <= SCENE_SETTING && both.length <= LONGEST_SENTENCE && oneLine(account).startsWith(both))
+  if (wordsOf(scene).length <= SCENE_SETTING && oneLine(told.join(' ')).startsWith(both))
     sorted.seen.splice(0, 2, both);
   return sorted;
 }
