@@ -38,5 +38,7 @@ export const STRENGTHS: Record<string, Strength> = {
   writing: { use: 'let them word the group’s record' },
   music: { use: 'invite them to put the main point into a short chant or tune', playful: true },
   listening: { use: 'let them hear the group’s work aloud, and pick out anything that sounds wrong' },
+  competing: { use: 'let them set a target for the group, and track it against its own first try' },
+  questioning: { use: 'ask them to test the group’s strongest claim, and say what evidence it still needs' },
   technology: { use: 'let them capture the group’s work on a device, and choose how to present it' },
 };

@@ -21,6 +21,7 @@ const ARRANGEMENTS =
   /^(?:(?:time|duration|materials|resources|equipment|standards|expectations|outcomes|name|where|homework):|gear \d)/i;
 const WHICH_CLASSES =
   /^(?:\d(?:st|nd|rd|th)|(?:years?|grades?|[YP]) ?\d) ?(?:and|&|\/) ?\S+ (?:together|combined|composite)$/i;
+const ABOUT_ONE_PUPIL = /^s?he(?:['’]s| \w+(?:s|ed|n['’]?t)) /i;
 const A_REMARK =
   /^(?:I|we|they|s?he|it|there(?= (?:is|are)|['’]s)|this|his|her|please|how (?:do|can) I|can you)[ '’](?!s (?:vs|and|or) )/i;
 
@@ -44,7 +45,7 @@ async function readClause(kit: Kit, typed: string): Promise<Clause> {
     if (requests.length > 0 || withoutDeclined(typed) !== typed) return 'declined';
     if (!/\p{L}{2}/u.test(lead.words) || ARRANGEMENTS.test(typed)) return 'label';
     if (lead.role === 'goal') return 'content';
-    if (WHICH_CLASSES.test(typed)) return 'remark';
+    if (WHICH_CLASSES.test(typed) || ABOUT_ONE_PUPIL.test(typed)) return 'remark';
     if (note > Math.max(LIKELY, own) || (own < SURE && (A_REMARK.test(lead.words) || !isAffirming(typed))))
       return 'remark';
     if (lead.role || ((own >= LIKELY || isAnOrder(lead.words)) && Math.max(note, admin) < A_HINT)) return 'content';

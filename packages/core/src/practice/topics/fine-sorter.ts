@@ -1,8 +1,14 @@
-import { sorterFrom, type Sorter, type SorterWeights } from '../../sorters/sorter';
+import { sorterFrom, type Sorted, type Sorter, type SorterWeights } from '../../sorters/sorter';
 import { contentStems } from '../../text/words';
 
 const FROM_WORDS_ALONE = 3;
-const FOR_ITS_NAME = 6;
+const FOR_ITS_NAME = 12;
+const POSSIBLE = 0.12;
+const CLEAR_LEAD = 4;
+
+/** A few words give no label much of a chance, but may still put one far ahead of the rest. */
+export const hasClearLead = ([first, second]: readonly Sorted[]): boolean =>
+  first!.chance >= Math.max(POSSIBLE, CLEAR_LEAD * second!.chance);
 
 /**
  * A sorter with many small labels. From words alone, as in demo mode, their chances run low, so they are raised, and

@@ -26,10 +26,14 @@ const UNSUPPORTED = 0.1;
 const OF_NO_SUBJECT = 0.4;
 /** A subject's general kind says less, so it gives way to a narrower one that is nearly as likely. */
 const GENERAL = 0.5;
-/** A goal's verb says more about what pupils do than its many subject words. */
-const CALLED_FOR = 4;
-const TELLING_VERBS: Record<string, RegExp> = {
+/** Each of these says more about what pupils do than a goal's many subject words. */
+const CALLED_FOR = 0.9;
+const TELLING_WORDS: Record<string, RegExp> = {
   proving: /\bprov(?:e|ing)\b/i,
+  investigating: /\b(?:lab|experiment|fair test)\b/i,
+  'following-a-method': /\b(?:lab|prac|practical|dissection)\b/i,
+  'acting-a-script': /\bperform(?:ing)? (?:\w+ ){0,2}(?:poems?|poetry|scene|script)\b/i,
+  making: /^(?:build|make) and (?:fly|test|launch|race|float) /i,
   inference: /\binfer/i,
   judging: /\b(?:evaluate|assess) whether\b/i,
 };
@@ -79,8 +83,9 @@ export async function kindOf(kit: Kit, wordings: readonly string[], named: reado
   const strongest = (subjects: readonly Subject[]) => [...subjects].sort((a, b) => support(b) - support(a))[0];
   const merits = KINDS.map((kind) => {
     const subject = strongest(kind.subjects);
-    const closeness = kind.id === subject ? GENERAL : TELLING_VERBS[kind.id]?.test(wordings[0]!) ? CALLED_FOR : 1;
-    return { kind, merit: closeness * chance(kind.id) * (subject ? UNSUPPORTED + support(subject) : OF_NO_SUBJECT) };
+    const isCalledFor = TELLING_WORDS[kind.id]?.test(wordings[0]!);
+    const own = isCalledFor ? CALLED_FOR + chance(kind.id) : chance(kind.id) * (kind.id === subject ? GENERAL : 1);
+    return { kind, merit: own * (subject ? UNSUPPORTED + support(subject) : OF_NO_SUBJECT) };
   });
   const [best, next] = merits.sort((a, b) => b.merit - a.merit) as [Merit, Merit];
   const likely = [strongest(ALL)!].find((subject) => support(subject) >= LIKELY_SUBJECT) ?? subjectByName(wordings[0]!);

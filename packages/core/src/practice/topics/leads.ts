@@ -19,7 +19,7 @@ const LEADS = {
     String.raw`(?:topic|focus|(?:the (?:one )?)?big idea): |we(?: are|['’]re) learning (?=how |what |why |that )|an? lesson (?:on|about) `,
   ),
   detail: leading(
-    String.raw`(?=(?:build|lead|work)\w* (?:up )?to(?:wards)? an? |(?:end|finish)\w* with an? |outcome: )`,
+    String.raw`(?=(?:build|lead|work)\w* (?:up )?to(?:wards)? an? |(?:end|finish)\w* with an? |outcome: |we(?: will|['’]ll) be \w+ing )`,
   ),
   task: leading(
     String.raw`${WANT} (?:${PUPILS} )?to `,

@@ -13,7 +13,7 @@ import { kindNamed } from './kinds';
 import { IN_ANY_SUBJECT, SUBJECTS } from './subjects';
 import { isTaught, keyWordsIn, termsIn } from './terms';
 import type { Design, Kind, Subject, SubjectPractice } from './topic';
-import { quoted, shortNameOf, termsListedIn } from './wording';
+import { quoted, shortNameOf, termsListedIn, withoutUnit } from './wording';
 
 const USUAL_KEY_WORDS = 3;
 const MOST_KEY_WORDS = 6;
@@ -73,7 +73,9 @@ const summaryOf = ({ entry }: Fit) => `${entry.name}: ${entry.goal}`;
 
 /** The library's lesson on the goal, unless it leaves out what the teacher wants pupils to do. */
 async function lessonOn(kit: Kit, goal: string, named: readonly Subject[], { kind, subject, isSure }: Placed) {
-  const fit = await bestFit(kit, goal, named, subject ? [subject, ...kind.subjects] : []);
+  const likely = subject ? [subject, ...kind.subjects] : [];
+  const narrowed = isSure && likely.length > 0 ? await bestFit(kit, withoutUnit(goal), likely, []) : undefined;
+  const fit = (await bestFit(kit, goal, named, likely)) ?? (narrowed && { ...narrowed, isWhole: false });
   if (!fit || !isSure || (fit.isWhole && !OWN_ACTIVITIES.includes(kind.id))) return fit;
   return chanceOf(await sortPlanning(kit, summaryOf(fit)), kind.id) >= A_TRACE ? fit : undefined;
 }

@@ -1,4 +1,5 @@
 // What the teacher's own words say that pupils will do, where they are surely an action.
+import { isDoingVerb } from '../../lesson/verbs';
 import { uncapitalise, wordSet } from '../../text/words';
 
 /** Verbs that open a goal, and never a topic's name. */
@@ -22,12 +23,19 @@ const NO_OBJECT = /^(?:and|of|vs|or|is|are|[–—-]) /;
 /** “Reading comprehension” and “cooking skills” are names, and not things to do. */
 const A_HEADING =
   /^(?:skills|techniques|comprehension|fluency|workshop|unit|practi[cs]\w+|lesson|strateg\w+|assessment|stamina|project|materials|conditions|scientifically|styles|revision|intervention|club|task|test|activit\w+|games|challenge|methods|basics)\b|^\(/;
+const NAMES_A_TOPIC = /^(?:place value|(?:line|bar|pie) (?:graph|chart)|number |time |light |sound |water |plant )/;
 const AN_EXPLANATION =
   /^(?:how|why) (?!(?:\w+ )?(?:to|do|does|did|is|was|can|could|has|have|would|should) |are |were |\w+ful |far |many |much )[^,:;?.()–—]+$/i;
 /** Any of these would break the sentence that the aim is put into. */
 const BREAKS_OFF = /[:;?]| [–—-] |\b(?:you|your|I|me)\b/;
 const ANOTHER_DOING = /(?:,| and| then| &| \+) \w+ing\b|,(?![^,]*\b(?:and|or) )/;
-const THEIRS: Record<string, string> = { my: 'their', our: 'their', myself: 'themselves', ourselves: 'themselves' };
+const THEIRS: Record<string, string> = {
+  we: 'they',
+  my: 'their',
+  our: 'their',
+  myself: 'themselves',
+  ourselves: 'themselves',
+};
 
 const formOf = (verbs: ReadonlySet<string>, word: string) =>
   [
@@ -41,9 +49,16 @@ const verbOf = (word: string) => formOf(VERBS, word) ?? formOf(ALSO_NOUNS, word)
 export function ownAim(statement: string, isVerbExpected = false): string | undefined {
   if (BREAKS_OFF.test(statement)) return undefined;
   if (AN_EXPLANATION.test(statement)) return `explain ${uncapitalise(statement)}`;
-  const words = uncapitalise(statement).replace(/\b(?:my|our)(?:self|selves)?\b/g, (word) => THEIRS[word] ?? word);
+  const words = uncapitalise(statement).replace(
+    /\b(?:(?:my|our)(?:self|selves)?|we)\b/g,
+    (word) => THEIRS[word] ?? word,
+  );
   const [, first = '', second, object = ''] = OPENING.exec(words) ?? [];
-  const [verb, other] = [verbOf(first), second && verbOf(second)];
+  const [verb, other] = [
+    verbOf(first) ??
+      (isVerbExpected && isDoingVerb(first) && object.includes(' ') && !NAMES_A_TOPIC.test(words) ? first : undefined),
+    second && verbOf(second),
+  ];
   const isSure =
     isVerbExpected || verb !== first || AN_OBJECT.test(object) || [verb, other].some((each) => each && VERBS.has(each));
   if (!verb || !isSure || (NO_OBJECT.test(object) && !second) || A_HEADING.test(object)) return undefined;

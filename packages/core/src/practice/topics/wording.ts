@@ -52,6 +52,7 @@ const ANY_SETTING =
 const BETWEEN_PARTS = /[;:] |(?<=\?) |\. |,? then | [–—-] |, (?!\d)/;
 const BETWEEN_PHRASES = / (?:using|with|by|to|for|where|across|of the) /;
 const ASIDE = / \([^()]*\)/g;
+const MOST_UNIT_WORDS = 3;
 const MOST_NAME_WORDS = 8;
 
 export const partsOf = (statement: string): string[] =>
@@ -85,15 +86,20 @@ export function settingOf(statement: string, takesAny = false): string {
   return (takesAny && ANY_SETTING.exec(statement)?.[0]) || '';
 }
 
+/** A goal without the name of its unit, as in “Earth and space: why we have seasons”. */
+export const withoutUnit = (goal: string): string => goal.replace(/^(?:\S+ ){0,2}\S+(?::| [–—-]) (?=\S+ \S+ \S)/, '');
+
 const STUDYING =
   /^(?:(?:understand|explain|describe|explore|identify|investigate|introduce|know|name|recogni[sz]e)(?: and)? )+|^intro(?:duction)? to /i;
 
 /** A few of the teacher's words that name the topic, and so can follow “on”. An order or a question names none. */
 export function shortNameOf(statement: string): string | undefined {
-  const [opening = ''] = statement
+  const [first = '', second] = statement
     .replace(VEHICLE, '')
     .replace(ASIDE, '')
     .split(/[:;] | [–—-] /);
+  // A few words before a colon or dash name only the unit.
+  const opening = second && wordsOf(first).length <= MOST_UNIT_WORDS ? `${first}: ${second}` : first;
   const name = opening.replace(STUDYING, '');
   const isAName = !/[?,]|^(?:that|\w+ (?:an?|the|our|my|their)) /i.test(name) && !isAnOrder(name);
   return isAName && wordsOf(name).length <= MOST_NAME_WORDS && subjectWordsOf(name).length > 0 ? name : undefined;

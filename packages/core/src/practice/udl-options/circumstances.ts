@@ -172,4 +172,13 @@ export const CIRCUMSTANCES: readonly Barrier[] = [
       text: 'Ask beforehand for the seating plan and any support or health plans, and start with one private question that shows what pupils already know.',
     },
   },
+  {
+    id: 'protection',
+    label: 'Safety equipment',
+    text: 'Without protection for everyone, the activity is not safe for the whole class at once.',
+    option: {
+      udl: '4.2',
+      text: 'Let only pupils who have the right protection near the activity. Run it in turns while the others work at a safe distance, or show it on video.',
+    },
+  },
 ];

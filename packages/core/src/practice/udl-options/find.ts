@@ -1,7 +1,7 @@
 // Finds the barriers in one sentence, which may list several.
 import type { Kit } from '../../compose/kit';
 import weights from '../../sorters/lesson-barrier.json';
-import { fineSorterFrom } from '../topics/fine-sorter';
+import { fineSorterFrom, hasClearLead } from '../topics/fine-sorter';
 import { BARRIERS } from './barriers';
 import type { Barrier } from './option';
 
@@ -13,6 +13,8 @@ const SURE = 0.65;
 const LIKELIEST = 0.3;
 const BETTER_THAN_NOTHING = 0.2;
 const OWN_SUBJECT = /^(?:\d+|one|two|three|four|another|several|a|some|many|most|half|lots|others|the) \S+ \S+ \S+/i;
+/** Whichever of these is meant, it can be answered as a hard part of the work. */
+const IN_THE_WORK = ['hard-part', 'slip', 'misconception', 'mix-ups', 'earlier-step', 'choosing'];
 const BETWEEN_HALVES = / (?:and|&|\+|who) /;
 const BETWEEN_CLAUSES =
   /, (?:and |but |so )?| [–—-] | (?:and|but|plus) (?=(?:\d+|one|two|three|four|another|several|some|a few|a couple|half|lots|many|most|others|the \w+ \w+|it|I)\b)/i;
@@ -27,9 +29,11 @@ export interface Mentions {
 export async function barriersIn(kit: Kit, sentence: string, isExpected: boolean): Promise<Mentions> {
   const found = new Map<string, string>();
   async function lookIn(words: string, least: number) {
-    const { label, chance } = (await sort(kit, words))[0]!;
-    if (chance >= least && !found.has(label)) found.set(label, words);
-    return chance >= least;
+    const sorted = await sort(kit, words);
+    const { label, chance } = sorted[0]!;
+    const isMeant = chance >= least || (least < SURE && hasClearLead(sorted));
+    if (isMeant && !found.has(label)) found.set(label, words);
+    return isMeant;
   }
   const unknown: string[] = [];
   const least = isExpected ? LIKELIEST : SURE;
@@ -42,6 +46,11 @@ export async function barriersIn(kit: Kit, sentence: string, isExpected: boolean
     if (standsAlone && !answers.includes(true)) unknown.push(clause);
   }
   if (found.size === 0) await lookIn(sentence, isExpected ? BETTER_THAN_NOTHING : SURE);
+  if (found.size === 0 && isExpected) {
+    const aboutTheWork = (await sort(kit, sentence)).filter(({ label }) => IN_THE_WORK.includes(label));
+    if (aboutTheWork.reduce((sum, { chance }) => sum + chance, 0) >= BETTER_THAN_NOTHING)
+      found.set('hard-part', sentence);
+  }
   const known = [...found].map(([label, words]) => ({ barrier: BARRIERS.find(({ id }) => id === label)!, words }));
   return { known, unknown: known.length > 0 ? unknown : [sentence] };
 }

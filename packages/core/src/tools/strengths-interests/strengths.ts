@@ -1,6 +1,6 @@
 import type { Kit } from '../../compose/kit';
 import { STRENGTHS } from '../../practice/interests/strengths';
-import { fineSorterFrom } from '../../practice/topics/fine-sorter';
+import { fineSorterFrom, hasClearLead } from '../../practice/topics/fine-sorter';
 import { isAffirming } from '../../safety/affirming';
 import weights from '../../sorters/pupil-strength.json';
 
@@ -24,9 +24,10 @@ export async function strengthUses(kit: Kit, typed: string, isGrave: boolean): P
     .slice(0, MOST_READ);
   const uses = new Map<string, string>();
   for (const words of named) {
-    const { label, chance } = (await sort(kit, words))[0]!;
+    const sorted = await sort(kit, words);
+    const { label, chance } = sorted[0]!;
     const { use, playful } = STRENGTHS[label]!;
-    if (chance >= LIKELY && !(playful && isGrave) && !uses.has(use)) uses.set(use, words);
+    if ((chance >= LIKELY || hasClearLead(sorted)) && !(playful && isGrave) && !uses.has(use)) uses.set(use, words);
   }
   if (uses.size === 0 && named[0]) uses.set(ASK_THEM, named[0]);
   return [...uses].slice(0, MOST_STRENGTHS).map(([use, words]) => `Build on “${words}”: ${use}.`);

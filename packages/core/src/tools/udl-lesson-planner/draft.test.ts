@@ -86,7 +86,7 @@ it('names every resource, known or not', async () => {
 });
 
 it('says which barrier it has no answer for', async () => {
-  expect((await plan('Magnets', { barriers: 'noise; the boiler judders' })).body).toContain('“the boiler judders”');
+  expect((await plan('Magnets', { barriers: 'noise; the hamster escaped' })).body).toContain('“the hamster escaped”');
 });
 
 it('teaches listening where the lesson asked for was how to look attentive', async () => {

@@ -1,7 +1,7 @@
 // Puts the teacher's own goal, tasks and details into the lesson.
 import type { Asked } from '../../practice/topics/asked';
 import type { Lesson } from '../../practice/topics/lesson';
-import { quoted } from '../../practice/topics/wording';
+import { quoted, withoutUnit } from '../../practice/topics/wording';
 import { withFullStop } from '../../text/sentences';
 import { listOf } from '../../text/words';
 
@@ -10,7 +10,7 @@ const A_STATE = /^(?:understand|know|learn)\b/;
 const A_QUESTION = /^(?:how|wh\w+|to what|is|are|was|were|do|does|did|should|can)\b.*\?$/i;
 
 export function goalOf({ heading, aim }: Asked, { goal }: Lesson): string {
-  if (!aim && heading && A_QUESTION.test(heading))
+  if (!aim && heading && A_QUESTION.test(withoutUnit(heading)))
     return `By the end, everyone can answer ${quoted(heading)} To do so, they ${withFullStop(goal)}`;
   const topic = heading ? `The lesson is on ${withFullStop(quoted(heading))} ` : '';
   return `${topic}By the end, everyone can ${withFullStop(aim ?? goal)}`;

@@ -187,7 +187,7 @@ export const HISTORY: readonly Kind[] = [
   {
     id: 'history',
     subjects: ['history'],
-    goal: 'give three accurate facts about it, say how we know one of them, and explain why it mattered',
+    goal: 'give an accurate account of this, back one point with a source, and explain why it mattered',
     snag: 'The time is hard to picture, and names, dates and old wording arrive together.',
     words: ['source', 'evidence', 'timeline'],
     choice: 'Let pupils choose one person, moment or source to look at closely.',

@@ -223,7 +223,7 @@ export const SHAPE_AND_DATA: readonly Kind[] = [
     model:
       'Turn a vague question into one that says who and what is measured. Then show today’s stages with the class’s vote.',
     practice:
-      'Pairs write their own question, try it on a few classmates, and carry it through today’s stages, noting what they find.',
+      'Pairs word their question exactly, collect and tally the answers, and carry them through today’s stages, noting what they find.',
     stretch: 'Pupils judge whether asking a different group would change the answer, and why.',
     check:
       'Pupils show their question and their work so far. Look for a question that data can answer, and statements that match their data.',

@@ -441,7 +441,7 @@ export const WRITING: readonly Kind[] = [
     ways: [
       'Ask what people disagree about in {interest}[, such as {debate}]. The student gives a point, evidence and a reply, then builds the same three for the class’s question.',
       'Write three weak arguments about {interest}. The student finds the flaw in each, then looks for the same flaws in the other side’s case.',
-      'Have the student chair a two-minute warm-up debate about {interest}, with the same turns and rules as the class’s.',
+      'Have the student try a short debate about {interest} with one partner, aloud or on cards, using the class’s turns and rules.',
     ],
   },
   {
