@@ -1,452 +1,268 @@
 import { anyOf, does, says } from '../triggers/cues';
-import { MUSIC, SPORT } from './settings';
-import type { Situation } from './situation';
+import {
+  anxiety,
+  attention,
+  communication,
+  executive,
+  literacy,
+  sensory,
+  social,
+  type Family,
+  type Kind,
+} from './kind';
+import { DANCE, SPORT } from './settings';
 
-export const MOVING: readonly Situation[] = [
-  {
-    id: 'running',
-    setting: SPORT,
-    weight: 2,
-    cue: anyOf(
-      does('run|sprint|jog|chase|dodge'),
-      says(
-        'relay(?: races?)?|(?:game of|play) (?:tag|tig)|pulse[- ]raiser|stuck in the mud|tr(?:y|ies) to (?:catch|tag) (?:some|the others?|them|as many)',
+const PHYSICAL = 'The learning is physical, so pupils can show real skill without reading or writing.';
+
+export const MOVING: Family = {
+  id: 'moving',
+  moves: [
+    communication(
+      2,
+      'Show each movement as you name it, with one short cue that stays the same. Agree a hand sign for “Show me again”, as speech is hard to follow on the move.',
+    ),
+    executive(
+      2,
+      'Teach this one movement at a time, and leave the order on show as simple pictures. Pupils then need not remember a sequence while they control their bodies.',
+    ),
+    anxiety(
+      2,
+      'Show an easier and a harder way to do this, and have everyone move at the same time. Pupils can then pick their level without being watched.',
+    ),
+    sensory(
+      2,
+      'Give each pupil plenty of space for this, with a place at the edge for anyone who wants it. Agree a spot where they can pause and rejoin without asking.',
+    ),
+    attention(
+      1,
+      'Get pupils moving within a minute, and add coaching points one at a time between goes. Standing to listen is where attention is lost.',
+    ),
+    social(
+      1,
+      'Give each pupil a set place for this, and agree that nobody comments on how another person moves. They then need not find a spot or fear being compared.',
+    ),
+    literacy(
+      1,
+      'Say the name of each movement as you do it, and put a stick figure beside it on any card or list. Joining in then does not depend on reading.',
+    ),
+  ],
+  kinds: [
+    {
+      id: 'exercising',
+      names: anyOf(
+        does('jog|sprint'),
+        says(
+          'laps|star jumps|jumping jacks|(?:push|sit|press)[- ]ups|burpees|(?:beep|bleep|pacer) test|shuttle runs?|relays|relay races?|stretches|cool(?:ing)?[- ]down|warm(?:ing)?[- ]up exercises|pulse raiser',
+        ),
       ),
-    ),
-    unless: says(
-      'run.through|speed run|runs? (?:\\w+ ){0,2}(?:program|code|simulation|experiment|test|trial|activity|lesson|session|through|out|over|finger|quiz|debate|model|script|game|it)|relay (?:the|a message)',
-    ),
-    phrases: [
-      'Run around the space',
-      'Jog and dodge the other players',
-      'Sprint to the cone',
-      'A relay race',
-      'Try to catch the others',
-      'Pulse raiser',
-      'Warm up with stuck in the mud',
-    ],
-    lookalikes: ['Run the program', 'Run the activity again', 'The river runs to the sea'],
-    moves: [
-      [
-        'sensory',
-        '7.4',
-        'Mark a calmer lane at the edge where pupils can do the same moves with more room. Fast bodies coming from all sides can be overwhelming, and anyone may step into it.',
-      ],
-      [
-        'attention and movement',
-        '9.2',
-        'Follow the running with a minute of slow, heavy movement, such as pushing palms together, before you give instructions. Some pupils cannot go from full speed to listening at once.',
-      ],
-      [
-        'executive function',
-        '6.2',
-        'Mark where to start, where to go and where to stop with cones or lines, and walk it through once. Spoken rules are hard to recall at speed.',
-      ],
-    ],
-  },
-  {
-    id: 'contact',
-    weight: 3,
-    adult: true,
-    cue: says(
-      "(?:hold|join|holding|link|linking) (?:hands|arms)|hands (?:on|around) (?:the|each other['’]s|their partner['’]s|your partner['’]s) (?:waist|shoulders|back)|piggy-?back|high[- ]fives?|shake hands|tackl(?:e|ing) (?:a|the|their|your) (?:partner|opponent|player)|(?:partner|counter)[- ]?balances?",
-    ),
-    phrases: ['Hold hands in a circle', 'Place hands on the waist of the person in front', 'Link arms with a partner'],
-    moves: [
-      [
-        'sensory',
-        '7.1',
-        'Offer a no-touch way to join in, such as a gesture or leaving a gap. Show both ways as equally good, since touch can be painful for some pupils.',
-      ],
-      [
-        'social',
-        '9.2',
-        'Teach pupils to ask first, “Is this OK?”, and to take no for an answer. Show exactly where and how firmly to touch, so nobody has to guess.',
-      ],
-    ],
-  },
-  {
-    id: 'whistle',
-    weight: 3,
-    adult: true,
-    cue: says(
-      '(?:blows?|on|at|hear) (?:the|a|your) whistle|buzzer|sirens?|(?:ring|rings|sound|sounds) (?:the|a) bell|(?:pop|burst)s? (?:the|a) balloon|starting (?:gun|pistol)',
-    ),
-    unless: says('means|emergency|nobody collects|lifeguard'),
-    phrases: ['The teacher blows the whistle', 'Stop when you hear the buzzer', 'Ring the bell to start'],
-    moves: [
-      [
-        'sensory',
-        '1.2',
-        'Let pupils hear this sound once beforehand, and count down on your fingers before it comes. A sudden sharp noise can hurt, so offer ear defenders. Emergency signals stay as they are.',
-      ],
-    ],
-  },
-  {
-    id: 'ball-skills',
-    weight: 2,
-    setting: SPORT,
-    cue: anyOf(
-      does(
-        'throw|catch|kick|dribble|pass|bounce|roll(?! \\w+ \\w+ in )|bat|hit|shoot|serve|strike',
-        'balls?|bean ?bags?|shuttle\\w*|frisbee|quoits?',
+      hints: says(
+        'run|running|jog\\w*|jump\\w*|hop|skip\\w*|stretch\\w*|fitness|exercises|bend|arms|legs|hurdles|walk|feet|knees|reach|spine|shoulders',
       ),
-      says('(?:chest|bounce|overhead) pass\\w*|(?:throwing and catching|dribbling|passing drill)'),
-    ),
-    unless: says('into (?:a |small )?balls?|ramp|clay|dough|plasticine'),
-    phrases: ['Throw and catch the ball', 'Dribble the ball through the cones', 'Practise the chest pass'],
-    moves: [
-      [
-        'sensory',
-        '4.2',
-        'Offer softer, slower or larger equipment to anyone, and have the sender signal before each go. Something flying at you without warning is alarming when distance is hard to judge.',
+      setting: SPORT,
+      size: 2,
+      strength: PHYSICAL,
+      moves: [
+        sensory(
+          2,
+          'Say that this exercise may bring heat, a fast heart or pulling muscles, and let pupils ease off or drink at any time. Some feel these very strongly, and others miss them.',
+        ),
+        anxiety(
+          2,
+          'Let pupils set their own pace in this exercise, and arrange it so that nobody is seen to finish last. Compare them only with their own earlier go.',
+        ),
+        attention(
+          2,
+          'Run this exercise in short bursts, counting down aloud so that pupils can tell when each will end. Let them choose between two movements now and then.',
+        ),
       ],
-      [
-        'executive function',
-        '5.3',
-        'Teach the action as three short cues, such as “look, step, send”, and add one at a time. Floor spots show where to stand, leaving one less thing to remember.',
-      ],
-      [
-        'anxiety',
-        '7.1',
-        'Let pupils choose their own distance and have everyone practise at once. A miss then goes unnoticed, which makes it safer to keep trying.',
-      ],
-      [
-        'attention and movement',
-        '4.1',
-        'Put out enough equipment that nobody queues for more than one turn. When you need to talk, have it placed on the floor and keep to one point.',
-      ],
-    ],
-  },
-  {
-    id: 'match',
-    setting: SPORT,
-    weight: 2,
-    adult: true,
-    cue: says('\\d ?(?:v|vs|on) ?\\d|\\w+-a-side|small[- ]sided|scrimmage|mini[- ](?:games?|match\\w*|tournament)'),
-    phrases: ['Play a 4 v 4 game', 'Small-sided match', 'Finish with a mini tournament'],
-    moves: [
-      [
-        'social',
-        '8.4',
-        'Pick the teams yourself and mark them clearly with colours. Give each player a zone or job, so joining in does not depend on reading what teammates expect.',
-      ],
-      [
-        'communication',
-        '5.4',
-        'Agree hand signals for “pass to me” and “stop”, and show each rule as well as saying it. Shouted words are easily lost in play.',
-      ],
-      [
-        'anxiety',
-        '7.1',
-        'Offer a practice game with no score alongside the match, and let pupils move between them. Say how long play will last.',
-      ],
-    ],
-  },
-  {
-    id: 'stretching',
-    weight: 2,
-    setting: SPORT,
-    cue: anyOf(
-      does(
-        'stretch|bend|lunge|raise|lift|swing|march|balance|jump|hop|twist|shake|circle',
-        'arms?|legs?|knees?|body|toes|heels|shoulders?|side to side|spot|foot|feet|hips',
+    },
+    {
+      id: 'ball-skills',
+      names: says(
+        'dribbl\\w+|(?:chest|bounce|push|shoulder) pass\\w*|lay[- ]?ups?|(?:passing|shooting|batting|serving) (?:drills?|practice)|throw\\w* (?:and|&) catch\\w*|forehand|backhand',
       ),
-      says('star jumps|jumping jacks|dynamic stretch\\w*'),
-    ),
-    unless: says('LEDs?|wires?|paper ?clips?|words?|pictures?|diagram|body parts'),
-    phrases: ['Stretch your arms above your head', 'Bend your knees', 'March on the spot', 'Balance on one leg'],
-    moves: [
-      [
-        'communication',
-        '2.5',
-        'Do each movement alongside pupils, facing the same way, and name it in two or three words. Point to a wall rather than saying left or right.',
+      hints: says('balls?|bean ?bags?|pass(?:es|ing)|serve|rally|shuttle|bowl\\w*|javelin|drills?|target'),
+      setting: SPORT,
+      size: 2,
+      strength: PHYSICAL,
+      moves: [
+        sensory(
+          2,
+          'Offer softer, slower equipment for this practice, and a space at the edge where nothing comes from behind. Fast objects and echoing thuds make some pupils flinch.',
+        ),
+        anxiety(
+          2,
+          'Let pupils choose their distance and equipment for this practice, and have everyone go at once. A miss is then nobody else’s business.',
+        ),
+        attention(
+          2,
+          'Set up enough equipment for this practice that nobody queues for more than a turn or two. Give a small target to beat, and change it often.',
+        ),
+        executive(
+          2,
+          'Give one cue at a time for this skill, and mark on the floor where to stand and where to go next. Pupils can then attend to the movement itself.',
+        ),
       ],
-      [
-        'executive function',
-        '6.3',
-        'Put the movements on picture cards in order, and do any counting aloud yourself. Pupils can then attend to their bodies instead of remembering what comes next.',
+    },
+    {
+      id: 'team-game',
+      names: says(
+        '\\d ?v ?\\d|\\d-a-side|dodge ?ball|rounders|bench ?ball|kick ?ball|scrimmage|capture the flag|stuck in the mud|small[- ]sided|(?:game of|play|freeze|octopus) tag|tag game',
+      ),
+      hints: says('games?|match\\w*|tag|tournament|chases?|goals|tries to|opponents'),
+      setting: SPORT,
+      size: 2,
+      overrules: ['game', 'group-work'],
+      strength: PHYSICAL,
+      moves: [
+        social(
+          3,
+          'Keep sides small for this game, give each pupil a clear job or zone, and say how disputes are settled. Being included then does not depend on friends or shouting.',
+        ),
+        sensory(
+          3,
+          'Mark a calmer zone in this game where nobody is chased or challenged, and let pupils step into it at will. Shouting and sudden contact overwhelm some.',
+        ),
+        executive(
+          2,
+          'Walk through this game slowly once, with sides and boundaries clearly marked, and add rules one at a time. They are hard to recall at full speed.',
+        ),
+        anxiety(
+          2,
+          'Offer a version of this game with no score alongside, and let pupils choose or watch a round first. Fear of letting others down keeps some from joining.',
+        ),
+        communication(
+          2,
+          'Agree hand signals for this game, such as “Stop” and “I need a break”, and use them yourself. Calls are hard to make and to catch in the middle of play.',
+        ),
       ],
-      [
-        'sensory',
-        '9.2',
-        'Offer a seated or wall-supported version, and say: “Go only as far as feels comfortable.” Some pupils get dizzy easily, or do not notice strain until it hurts.',
+    },
+    {
+      id: 'gymnastics',
+      names: says(
+        '(?:forward|backward|log|teddy bear) rolls?|cartwheels?|handstands?|vault\\w*|wall bars|yoga|gymnastics? (?:movements|sequence|routine)',
+      ),
+      hints: says('balanc\\w+|rolls?|bench|beam|apparatus|climb|mats?'),
+      setting: SPORT,
+      size: 2,
+      strength: PHYSICAL,
+      moves: [
+        sensory(
+          3,
+          'Offer a low, upright version of each movement, and let pupils stop when they feel dizzy or unsteady. Height, tipping and turning feel far stronger to some.',
+        ),
+        anxiety(
+          2,
+          'Let pupils choose their level for each movement and watch before they try, and ask before you support anyone by touch. Fear of falling is not overcome by urging.',
+        ),
       ],
-      [
-        'attention and movement',
-        '4.1',
-        'Show a big, energetic version and a small, slow one, and let pupils pick. Some need strong movement to get focused, while others need less to stay steady.',
+    },
+    {
+      id: 'dancing',
+      names: anyOf(
+        does('dance|choreograph'),
+        says(
+          '(?:learn|create|practi[sc]e|rehearse|teach)s? (?:\\S+ ){0,4}(?:dance|routine|choreography)|motif|haka|poi',
+        ),
+      ),
+      hints: says('danc\\w+|steps?|movements|moves?|counts|position|routine|actions|c[eé]il[ií]|with the music'),
+      setting: DANCE,
+      size: 2,
+      strength: PHYSICAL,
+      moves: [
+        executive(
+          3,
+          'Build the dance two or three moves at a time, each with a short name, and keep the order on show as pictures. Pupils can then dance without straining to remember.',
+        ),
+        anxiety(
+          2,
+          'Have everyone try the moves at once, and let pupils take a place at the back or keep them small. Feeling watched is what stops many from dancing.',
+        ),
+        sensory(
+          2,
+          'Keep any music at a level that you can talk over, and give dancers an arm’s length of space. Keep a place away from the speaker for whoever wants it.',
+        ),
+        communication(
+          2,
+          'Show each move facing the same way as pupils, with one cue word for it. “Left” and “right” in a stream of speech are hard to turn into movement.',
+        ),
       ],
-    ],
-  },
+    },
+  ],
+};
+
+export const BODY_AND_BREATH: readonly Kind[] = [
   {
-    id: 'gymnastics',
-    weight: 2,
+    id: 'swimming',
+    names: says('front crawl|backstroke|breaststroke|tread\\w* water|(?:deep|shallow) end'),
+    hints: says('swim\\w*|pool|float\\w*|widths|lengths|dive|glide'),
     setting: SPORT,
-    cue: does(
-      'explore|practi[sc]e|try|hold|link|perform|show',
-      'balances|(?:a|forward|log|pencil) rolls?|jumps?|cartwheels?|apparatus|ways of (?:moving|travelling)',
-    ),
-    unless: says('number line|equation|dice|die|scales?'),
-    phrases: [
-      'Explore balances on the mats',
-      'Practise a forward roll',
-      'Link a roll and a jump',
-      'Try ways of travelling',
-    ],
+    size: 2,
+    overrules: ['exercising'],
+    strength: PHYSICAL,
     moves: [
-      [
-        'sensory',
-        '4.1',
-        'Offer a low, upright version of each move, with a wall or bench to hold. Tipping, turning or leaving the ground can be frightening for pupils who are sensitive to movement.',
-      ],
-      [
-        'communication',
-        '2.5',
-        'Show each move yourself or on a picture card, and name it in two or three words. Let pupils show you their idea rather than describe it.',
-      ],
-      [
-        'anxiety',
-        '7.1',
-        'Teach three levels of each move and let pupils pick, with everyone working at once in their own clear space. Say that wobbling and stepping out are part of learning it.',
-      ],
-      [
-        'executive function',
-        '6.3',
-        'Have pupils lay out a picture card for each move, in order, where they can see it. They can then attend to their bodies instead of remembering what comes next.',
-      ],
-    ],
-  },
-  {
-    id: 'breathing',
-    weight: 2,
-    adult: true,
-    cue: anyOf(
-      does('inhale|exhale|breathe (?:in|out|slowly|deeply)'),
-      says('close (?:your|their) eyes|eyes closed|deep breaths?|lie (?:down|on the floor)'),
-    ),
-    phrases: ['Breathe in slowly through your nose', 'Close your eyes and relax', 'Take deep breaths'],
-    lookalikes: ['Fish breathe through gills'],
-    moves: [
-      [
-        'anxiety',
-        '7.1',
-        'Say that eyes can stay open and that pupils can breathe at their own pace. Turning attention inward makes some more anxious, so offer something to watch or hold instead.',
-      ],
-    ],
-  },
-  {
-    id: 'dance',
-    weight: 2,
-    cue: does(
-      'create|choreograph|combine|make up|compose|learn|practi[sc]e|put|develop|link|devise',
-      'dance|routine|movements|motif|(?:movement|gymnastics?|short) sequence|balances',
-    ),
-    phrases: ['Create a dance sequence', 'Combine the movements into a routine', 'Practise the routine'],
-    moves: [
-      [
-        'executive function',
-        '6.3',
-        'Build the sequence two moves at a time, with a sketch or word card for each laid out in order. Pupils can rearrange the cards instead of holding it all in mind.',
-      ],
-      [
-        'anxiety',
-        '7.4',
-        'Have everyone work at the same time, facing the same way, and say now whether anyone will watch later. Offer a few ready-made moves to borrow.',
-      ],
-      [
-        'sensory',
-        '7.4',
-        'Give each pupil or group a marked space with a clear gap around it. Keep one spot at the edge, away from any speakers, for whoever wants it.',
-      ],
-    ],
-  },
-  {
-    id: 'role-play',
-    weight: 3,
-    adult: true,
-    heading: /^role[- ]?play(?:s|ing)?$/i,
-    cue: anyOf(
-      does('role[- ]?play|act out|re-?enact|dramati[sz]e'),
-      does('improvise|mime', 'scene|dialogue|conversation|story|emotions?|characters?'),
-      says('hot[- ]?seat\\w*|freeze[- ]frames?|tableaux?|conscience alley'),
-      does('re-?create|work out|rehearse|devise|prepare', 'scene|skit|that moment'),
-    ),
-    phrases: [
-      'Role-play the situation',
-      'Act out the scene',
-      'Make a freeze frame',
-      'Rehearse a short skit',
-      'Hot seat a character',
-    ],
-    moves: [
-      [
-        'social',
-        '8.3',
-        'Settle who plays whom and how it ends before the acting starts, and mark clearly when pretending begins and stops. Some pupils take words said in role to heart.',
-      ],
-      [
-        'anxiety',
-        '7.1',
-        'Offer parts off stage, such as director or narrator, and let pupils watch a go first. Nobody should have to make something up on the spot while being watched.',
-      ],
-      [
-        'communication',
-        '5.4',
-        'Let pupils use a written line, a gesture or a prop in place of improvised speech. A silent part can carry as much meaning as a spoken one.',
-      ],
-    ],
-  },
-  {
-    id: 'perform',
-    weight: 3,
-    adult: true,
-    cue: anyOf(
-      does(
-        'perform',
-        'class|audience|each other|group|dance|piece|poem|song|scene|routine|sequence|composition|rhythms?',
+      sensory(
+        3,
+        'Let pupils get used to the water at their own pace, in goggles if they like, at the end with least splashing. Echo, cold and water on the face can overwhelm.',
       ),
-      does('present|show', '(?:scene|dance|skit|routine|sequence) to'),
-      says('(?:have|give|final|class|group) (?:a )?\\W?performances?'),
-      /(?:^|\b(?:then|groups|pupils|students|pairs|half) )perform(?= and|[.,]|$)/i,
-    ),
-    phrases: ['Perform to the class', 'Groups perform their piece', 'Present the scene to the rest of the class'],
-    lookalikes: ['Perform the calculation', 'Perform the experiment'],
-    moves: [
-      [
-        'anxiety',
-        '7.1',
-        'Let pupils choose their audience: the class, one other group, or only you. Show the order in advance, and say that stopping and starting again is fine.',
-      ],
-      [
-        'social',
-        '8.5',
-        'Tell the audience exactly what to do: watch, then name one thing that worked. Performers then know what response is coming, and nobody has to guess what is kind to say.',
-      ],
-      [
-        'sensory',
-        '7.4',
-        'Use silent applause, with waving hands, and let pupils choose how near they sit. Bursts of clapping and cheering are painful for some.',
-      ],
-    ],
-  },
-  {
-    id: 'instruments',
-    weight: 3,
-    adult: true,
-    setting: MUSIC,
-    cue: anyOf(
-      does(
-        'play|use|provide|give|choose|explore|add|hand out',
-        '(?:percussion|instruments?|drums?|glockenspiels?|xylophones?|recorders|ukuleles?|keyboards|shakers|boomwhackers|tambourines?|chime bars)',
+      anxiety(
+        3,
+        'Say exactly what comes next in the water and how deep it is, and let pupils keep a float or stay where they can stand. Never spring going under on anyone.',
       ),
-      says('on (?:\\w+ ){0,2}(?:instruments?|drums?|glockenspiels?|xylophones?)'),
-    ),
-    unless: says('I will|rice|measur|scientific'),
-    phrases: ['Play the percussion instruments', 'Give each student a drum', 'Play it on the glockenspiel'],
-    moves: [
-      [
-        'sensory',
-        '7.4',
-        'Bring the sound in a few players at a time, with ear defenders out and a seat far from the loudest. Agree a hand signal for stop, and warn before everyone plays together.',
-      ],
-      [
-        'attention and movement',
-        '7.3',
-        'Allow half a minute of free playing first, then teach a rest position. While they wait, pupils can tap their part silently on their knees.',
-      ],
-      [
-        'communication',
-        '1.2',
-        'Use clear hand signs for start, stop, louder and softer, and practise them first. Spoken directions disappear once the playing begins.',
-      ],
+      communication(
+        2,
+        'Show each swimming task from the side, and agree hand signals for “Stop” and “Help” first. Speech is mostly lost in a pool.',
+      ),
+      executive(
+        2,
+        'Give one swimming instruction at a time, with a picture card at the poolside. A string of them is gone by the far end.',
+      ),
+      attention(
+        2,
+        'Send swimmers off in quick waves, and give those waiting something to practise at the wall, in your sight. Cold waiting is when attention goes.',
+      ),
     ],
   },
   {
-    id: 'rhythm',
-    weight: 2,
-    adult: true,
-    setting: MUSIC,
-    cue: anyOf(
-      does('clap|tap|stomp|stamp|echo|copy|play|imitate|keep', 'rhythms?|beat|pulse|along|ostinatos?|syllables'),
-      says('body percussion'),
-    ),
-    unless: says('attention'),
-    phrases: [
-      'Clap the rhythm back',
-      'Keep a steady beat',
-      'Clap along to the music',
-      'Copy the rhythm',
-      'Body percussion',
-    ],
+    id: 'calming',
+    names: says('mindful(?:ness| breath\\w*)|meditat\\w+|body scan|breathing exercises?|(?:deep|belly|box) breath\\w*'),
+    hints: says('breath\\w*|relax\\w*|calm|silent|visuali[sz]\\w+'),
+    size: 1,
+    strength: 'A calm moment is planned for everyone, so no pupil has to ask for one.',
     moves: [
-      [
-        'executive function',
-        '2.5',
-        'Show the pattern as large dots and dashes, or give it words to say, and keep it short at first. Pupils then have something to follow besides their memory of the sound.',
-      ],
-      [
-        'sensory',
-        '7.1',
-        'Offer two-finger taps or knee pats as a quieter way to join in. A whole class sounding together is sharp and loud, so let pupils sit at the edge.',
-      ],
-      [
-        'anxiety',
-        '7.4',
-        'Have everyone try it together several times before anyone is heard alone. Say that dropping out and joining back in is what musicians do.',
-      ],
-      [
-        'attention and movement',
-        '4.1',
-        'Let pupils stand and step or sway the beat as well. Feeling it through the whole body helps many keep their place.',
-      ],
+      anxiety(
+        2,
+        'Say how long this quiet time lasts, and that eyes can stay open. Offer something to look at or hold, as turning inwards makes some pupils more anxious.',
+      ),
+      sensory(
+        2,
+        'Let pupils choose their position for this quiet time, and breathe at their own pace. Attending to the body is uncomfortable for some, so offer an object to focus on.',
+      ),
+      attention(
+        3,
+        'Keep this quiet time short, and offer a moving way to do it, such as tracing a hand or rocking. Stillness is hard work for some pupils, and not restful.',
+      ),
     ],
   },
   {
-    id: 'singing',
-    weight: 2,
-    adult: true,
-    cue: anyOf(does('sing'), says('singing (?:the|a|in)')),
-    phrases: ['Sing the song together', 'Have them sing along', 'Sing in a round'],
+    id: 'changing',
+    names: says('get changed|changing rooms?|mins? to change'),
+    hints: says('chang(?:e|ed|ing)(?! the| it| over| partners| places| roles)|dress out'),
+    setting: SPORT,
+    size: 0,
     moves: [
-      [
-        'sensory',
-        '7.4',
-        'Start softly, and let pupils choose a place at the end of a row or wear ear defenders. Being in the middle of many voices can be too much.',
-      ],
-      [
-        'communication',
-        '5.4',
-        'Count humming, signing or doing actions as taking part. Teach one line at a time, with the words and a picture on show.',
-      ],
-      [
-        'literacy',
-        '1.2',
-        'Teach any words by echo, a line at a time, before showing them in large print. Nobody then has to read at the speed of the music.',
-      ],
-    ],
-  },
-  {
-    id: 'listening-music',
-    weight: 2,
-    adult: true,
-    cue: anyOf(
-      does('listen|play', 'music|song|recording|track|audio|podcast'),
-      says('(?:done|move|moves|dance|dances|perform) to (?:the )?music|background music'),
-    ),
-    unless: says('play it with|play along'),
-    phrases: ['Listen to the song', 'Play the recording', 'The activity is done to music'],
-    moves: [
-      [
-        'sensory',
-        '1.1',
-        'Start the sound low and raise it slowly, after saying how long it will play. Let pupils pick a spot away from the speaker or wear ear defenders.',
-      ],
-      [
-        'attention and movement',
-        '3.2',
-        'Give one thing to listen for, and a movement or mark to make each time it comes. Swaying, tapping and doodling can all be part of listening.',
-      ],
+      anxiety(
+        2,
+        'Offer a private place to change and a head start to anyone who wants them, and make nothing of who is last. Changing can be the most dreaded part of the lesson.',
+      ),
+      sensory(
+        2,
+        'Let pupils change a little early or somewhere quieter, and ask for no sprays. The noise, smell and crush can overload a pupil before the lesson starts.',
+      ),
+      executive(
+        2,
+        'Put up a picture list of the order for changing, and give each pupil one spot for their things. Let anyone who needs longer start first.',
+      ),
     ],
   },
 ];

@@ -1,303 +1,322 @@
 import { anyOf, does, says } from '../triggers/cues';
-import type { Situation } from './situation';
+import { COMPANY_SETTLED, SEVERAL_QUESTIONS } from './grounds';
+import {
+  anxiety,
+  attention,
+  communication,
+  executive,
+  literacy,
+  sensory,
+  social,
+  type Family,
+  type Kind,
+} from './kind';
+import { MATHS } from './settings';
 
-export const NUMBER: readonly Situation[] = [
-  {
-    id: 'calculating',
-    weight: 2,
-    cue: anyOf(
-      does(
-        'solve|calculate|work out|simplify|factori[sz]e|convert|evaluate|multiply|divide|subtract|add(?! \\w+,)|find|work through|complete|practi[sc]e|try',
-        'problems?|equations?|calculations?|sums|expressions?|fractions?|decimals?|percentages?|area|perimeter|mean|total|value|prices|amounts|missing (?:numbers?|angles?)|volume|gradient|slope|probability|exercises \\d+',
-      ),
-      does('calculate'),
-      /\bsolves? [\d(]{0,4}[a-z]? ?[-+×÷=]/i,
-      says('column (?:addition|subtraction|method)|long (?:division|multiplication)|bus stop method'),
+export const NUMBER: Family = {
+  id: 'number-work',
+  moves: [
+    executive(
+      2,
+      'Keep a similar worked example in view for this, and have pupils jot each step as they go. They then need not hold the numbers and the method in mind together.',
     ),
-    unless: says('word problems?|conflict|scene|social'),
-    phrases: [
-      'Solve the equations',
-      'Calculate the area',
-      'Work through the maths problems',
-      'Add the fractions',
-      'Find the value',
-      'Solve 3x + 1 = 7',
-    ],
-    lookalikes: ['Solve the problem of litter in our town', 'Find an area of the room'],
-    moves: [
-      [
-        'executive function',
-        '5.3',
-        'Keep one worked example beside pupils, with its steps numbered, and have them jot down each in-between result. Working memory then goes on the maths, not on keeping their place.',
+    anxiety(
+      2,
+      'Let pupils try this on a wipeable board or scrap paper, and say that the thinking matters more than speed. Fear of a wrong answer can blank out maths that they know.',
+      { unless: says('whiteboards?|MWBs?') },
+    ),
+    communication(
+      2,
+      'Let pupils show how they worked this out by pointing to their jottings or a diagram, while you supply the words. Many can do the maths before they can explain it.',
+    ),
+    literacy(
+      2,
+      'Read this out, saying any symbols as words, and keep the maths terms on show with an example of each. Misreading then does not pass for not understanding.',
+    ),
+    attention(
+      1,
+      'Let pupils work this out standing at a board or wall, where they can write large. Being on their feet helps many to stay with a problem.',
+    ),
+    social(
+      1,
+      'Have pupils try this alone, then compare methods with a neighbour you name, asking “How did you start?” That keeps the talk off who finished first.',
+      { done: COMPANY_SETTLED },
+    ),
+    sensory(
+      1,
+      'Keep a quiet spell for this maths, with ear defenders to hand and a blank card to cover the rest of the page. Noise and crowded figures both make pupils lose their place.',
+    ),
+  ],
+  kinds: [
+    {
+      id: 'calculating',
+      names: anyOf(
+        does('calculate|compute|solve|simplify|factori[sz]e|multiply|subtract'),
+        says(
+          '\\d+ (?:\\w+ ){0,2}(?:problems|sums|calculations|equations)|arithmetic|mental maths?|show all (?:\\w+ )?(?:calculations|working)',
+        ),
+      ),
+      hints: says(
+        'calculat\\w+|work out|problems|sums|questions|qs|find|add\\w*|convert|round|halve|double|divi\\w+|equations?|practi[cs]e|evaluate|missing numbers?|fractions?|determine',
+      ),
+      size: 2,
+      overrules: ['written-questions', 'worksheet', 'gap-fill', 'set-question'],
+      inQuestions: true,
+      moves: [
+        executive(
+          3,
+          'Keep one worked calculation in view with its steps numbered, and have pupils write down each step of their own. They then need not hold the numbers and the method in mind together.',
+        ),
+        attention(
+          2,
+          'Set these calculations three or four at a time, with answers across the room to walk to and check. The trip is a movement break that leads back to the work.',
+          { only: SEVERAL_QUESTIONS },
+        ),
       ],
-      [
-        'attention and movement',
-        '4.1',
-        'Have pupils do this one calculation at a time, ticking each off, and offer a place to work standing. A near finish line is easier to stay with.',
+    },
+    {
+      id: 'word-problems',
+      names: says(
+        'word(?:ed)? (?:problems?|questions)|story problems?|^how (?:many|much)\\b.{0,80}\\b(?:altogether|left|in all|change|cost|each)',
+      ),
+      hints: says('problems|how (?:many|much|long|far)|equally|cost'),
+      setting: MATHS,
+      unless: says('did you'),
+      size: 2,
+      overrules: ['written-questions', 'set-question', 'calculating'],
+      inQuestions: true,
+      moves: [
+        literacy(
+          3,
+          'Read the problem aloud, and have pupils sketch what is happening before they calculate. The reading then does not hide the maths that they can do.',
+        ),
+        executive(
+          3,
+          'Give three prompts to fill in for a problem like this: what I know, what I need to find, my first step. Pupils then need not hold the story and the numbers in mind at once.',
+        ),
       ],
-      [
-        'anxiety',
-        '9.1',
-        'Offer a whiteboard for first tries at this, and a hint to turn over. Say: “Show me how far you get. A part-finished try is useful too.”',
+    },
+    {
+      id: 'puzzling',
+      names: says('nrich|all the possible|how many different|general(?:i[sz]ation| rule)|conjecture'),
+      hints: says('investigat\\w+|puzzle|rule|pattern|prove|figure out|ways|formula|problem'),
+      setting: MATHS,
+      size: 2,
+      strength: 'There is more than one way into this problem, so pupils can use the method that makes sense to them.',
+      inQuestions: true,
+      moves: [
+        anxiety(
+          3,
+          'Say that getting stuck is part of this problem, and put out hint cards that anyone may take. Not knowing the method at once can feel like failing.',
+        ),
+        executive(
+          3,
+          'Suggest one simple case to try first, and a place to list each attempt. Pupils then have a way into the problem, and can see what they have already tried.',
+        ),
       ],
-      [
-        'literacy',
-        '2.1',
-        'Read each problem aloud, symbols included, and keep a key to what the symbols mean on the desk. Squared paper helps pupils who swap or misalign digits.',
-      ],
-    ],
-  },
-  {
-    id: 'word-problems',
-    weight: 3,
-    adult: true,
-    cue: says('(?:word|worded|story|reasoning|real[- ](?:life|world)) problems?'),
-    phrases: ['Solve the word problems', 'Work on story problems', 'Reasoning problems in context'],
-    moves: [
-      [
-        'literacy',
-        '2.2',
-        'Read each problem aloud, and set it out with one sentence to a line. Have pupils draw what is happening before they touch the numbers.',
-      ],
-      [
-        'executive function',
-        '6.3',
-        'Give three boxes for each problem: “I know”, “I need to find” and “My first step”. Let pupils cross out details that do not matter.',
-      ],
-      [
-        'communication',
-        '2.1',
-        'Check the wording for terms with two meanings, such as “difference” or “left”, and say which is meant. Tell pupils that the story is only there to carry the maths.',
-      ],
-    ],
-  },
+    },
+  ],
+};
+
+export const SHAPE_AND_DATA: readonly Kind[] = [
   {
     id: 'manipulatives',
-    weight: 2,
-    adult: true,
-    cue: says(
-      '(?:use|uses|using|with|give|(?:hand|get|put) out|(?:tubs?|bags?|sets?) of) (?:\\w+ ){0,3}(?:counters|(?<!ice |sugar )cubes|base[- ](?:ten|10)(?: blocks)?|dienes|numicon|fraction (?:strips|tiles|walls?)|ten frames?|manipulatives|algebra tiles|pattern blocks|cuisenaire rods|bead strings?|coins)',
+    names: says(
+      '(?:use|using|with) (?:\\S+ ){0,2}(?:counters|cubes|base[- ](?:ten|10)|(?:fraction|algebra) (?:tiles|strips)|pattern blocks|coins)|numicon|dienes|cuisenaire|geoboards?|manipulatives',
     ),
-    thing: says(
-      'counters|cubes|dienes|numicon|fraction (?:strips|tiles)|manipulatives|algebra tiles|pattern blocks|cuisenaire rods|coins',
-    ),
-    unless: says('sinks?|load'),
-    phrases: ['Use counters to show the number', 'Build it with cubes', 'Using fraction strips and base ten blocks'],
+    hints: says('counters|cubes|blocks|tiles|coins|rods|frames?|strips|beans|bead\\w*|clocks?'),
+    setting: MATHS,
+    size: 2,
+    strength: 'Pupils can handle the idea, so understanding does not rest on symbols and talk alone.',
     moves: [
-      [
-        'attention and movement',
-        '7.3',
-        'Give one minute to handle the {thing} freely before the task starts. Have a spot to park them while you talk, and let pupils keep one in hand.',
-      ],
-      [
-        'sensory',
-        '4.2',
-        'Put the {thing} on a felt mat or in a lined tray. It cuts the clatter and marks out each pupil’s own space.',
-      ],
-      [
-        'communication',
-        '5.4',
-        'Treat what a pupil builds as their answer: ask “Show me” before “Tell me”. Put it into words for them and let them confirm or correct you.',
-      ],
-      [
-        'executive function',
-        '3.3',
-        'Have pupils build one, then draw or write it straight away, before building the next. The link between the objects and the numbers is easily lost if recording waits.',
-      ],
+      executive(
+        2,
+        'Give out only the pieces that this needs, on a mat, and have pupils note each result before they start the next. The link between the objects and the maths then stays in view.',
+      ),
+      attention(
+        2,
+        'Allow a minute of free handling before the equipment is used for maths, and have it parked while you talk. Pupils then need not fight the urge to explore it.',
+      ),
+      communication(
+        2,
+        'Accept what pupils show with the equipment as their answer, and put it into words for them. Many can show the maths before they can say it.',
+      ),
+      sensory(
+        2,
+        'Put a cloth or felt mat under the equipment. It stops the clatter of a whole class handling pieces, which some pupils cannot tune out.',
+      ),
+      social(
+        1,
+        'Give each pupil their own pieces, or say who handles them first and when to swap. Sharing then needs no negotiating.',
+      ),
+      anxiety(
+        1,
+        'Keep the equipment out for everyone, and use it yourself. Pupils who still need it later then do not feel marked out.',
+      ),
     ],
   },
   {
-    id: 'graph',
-    weight: 2,
-    cue: anyOf(
+    id: 'graphing',
+    names: anyOf(
       does(
-        'draw|plot|sketch|make|create|construct|complete',
-        'graphs?|bar chart|pie chart|pictogram|histogram|coordinates|scatter ?plot|points on|dot plot',
+        'draw|make|plot|construct|create|sketch|complete',
+        'graphs?|(?:bar|pie) charts?|pictograms?|pictographs?|histograms?',
       ),
-      does('graph(?! paper)'),
+      says('(?<=^|then |and |, |to |students |they )(?:plot|graph) (?:the|their|your|results|points|data|it)'),
     ),
-    phrases: ['Draw a bar chart', 'Plot the points on a graph', 'Graph the function'],
+    hints: says('graph\\w*|plot\\w*|charts?'),
+    size: 2,
+    strength: 'The information is set out where pupils can see it, so less has to be held in mind.',
     moves: [
-      [
-        'executive function',
-        '6.3',
-        'Offer a ready-drawn frame with the scale and labels in place, and have pupils tick off each value as they add it. Setting up the page is a separate task from showing the data.',
-      ],
-      [
-        'literacy',
-        '2.1',
-        'Put a labelled example beside pupils that shows what each part of the graph is called. Read the labels and any symbols aloud before they start.',
-      ],
-    ],
-  },
-  {
-    id: 'measure',
-    weight: 2,
-    cue: anyOf(
-      does('measure|weigh'),
-      says(
-        '(?:use|uses|using) (?:a |the |their |your )?(?:rulers?|protractors?|thermometers?|scales|measuring \\w+|stopwatch|newton ?meters?)',
+      executive(
+        3,
+        'Have the frame of the graph ready for anyone who wants it, and put in the first value together. Setting it up can use all of a pupil’s effort before the real thinking starts.',
       ),
-    ),
-    unless: says('fingers|eyes|(?:will|they) weigh the same|will weigh|make sure'),
-    phrases: ['Measure the length with a ruler', 'Weigh each object', 'Measure the temperature'],
-    lookalikes: ['Write down measures to protect the town', 'Four beats in a measure'],
-    moves: [
-      [
-        'executive function',
-        '6.3',
-        'Show one measurement from start to finish, and leave up a picture of where to read it. Have pupils note or tick off each one before they take the next.',
-      ],
-      [
-        'anxiety',
-        '7.4',
-        'Let pupils practise one measurement that does not count, with you beside them. They can then take the real ones without fear of spoiling the results.',
-      ],
+      sensory(
+        1,
+        'Offer a larger, paler grid for the graph, and a ruler or card to follow each line. Fine, close lines blur or shimmer for some pupils.',
+      ),
+      anxiety(
+        2,
+        'Check each pupil’s scale quietly before they go on with the graph, and have spare sheets out. Finding a slip only at the end can be crushing.',
+      ),
+      literacy(
+        1,
+        'Put up the words and labels that the graph needs, and read them out. Pupils can copy them, and keep their effort for the values.',
+      ),
+      communication(
+        1,
+        'Let pupils trace or point to what their graph shows before they describe it. Offer words such as “higher”, “lower” and “the same” to build from.',
+      ),
+      attention(
+        1,
+        'Start a large version of the graph on the board, and have pupils come up to add a part each. It gives a reason to move, and a model to check against.',
+      ),
     ],
   },
   {
-    id: 'dice',
-    weight: 2,
-    adult: true,
-    cue: does('roll|toss|flip|throw|spin', 'dice|die|coins?|spinners?|cubes?'),
-    phrases: ['Roll the dice', 'Toss a coin twenty times', 'Spin the spinner'],
+    id: 'reading-data',
+    names: does(
+      'study|interpret|read|analy[sz]e|look at|examine',
+      'graphs?|data|(?:bar|pie) charts?|box ?plots?|timetable|statistics',
+    ),
+    hints: says('graphs?|data|charts?|table|trend|plots?'),
+    size: 1,
     moves: [
-      [
-        'sensory',
-        '4.2',
-        'Give out felt mats or lined trays to work on. A roomful of small things hitting desks is loud, and a tray also stops them skidding away.',
-      ],
-      [
-        'executive function',
-        '6.4',
-        'Give a numbered grid with one box for each go, filled in before the next. Pupils then need not keep count and remember results at the same time.',
-      ],
+      executive(
+        2,
+        'Go through the data in a fixed order: title, labels, one value, then the pattern. Pupils then know where to look first, and are not swamped by it all.',
+      ),
+      literacy(
+        2,
+        'Read out the title, labels and units before pupils use the data, and offer an enlarged copy. Small print and short forms are easily misread.',
+      ),
+      communication(
+        2,
+        'Let pupils point to or ring what they see in the data, then offer “The highest is…” and “It changes when…”. Spotting a pattern comes before wording it.',
+      ),
+      sensory(
+        1,
+        'Show this data large and by itself, with a ruler to follow each line. Close figures and lines swim for some pupils.',
+      ),
     ],
   },
   {
-    id: 'mental-maths',
-    weight: 3,
-    adult: true,
-    cue: says(
-      'mental (?:maths?|arithmetic|strateg\\w+)|in (?:your|their) heads?|mentally|times[- ]tables?|number talk|number bonds|math facts',
-    ),
-    unless: says('read\\w*|follow'),
-    phrases: ['Work it out in your head', 'Mental maths practice', 'Practise times tables', 'Number talk'],
+    id: 'measuring',
+    names: does('measure|weigh(?! up| themselves)'),
+    hints: says('measur\\w+|weigh\\w*|mass|temperature|capacity|stopwatch|ruler|protractor|pulse'),
+    size: 2,
+    strength: 'Pupils take real measurements, so the numbers stand for something that they have seen for themselves.',
     moves: [
-      [
-        'executive function',
-        '5.3',
-        'Leave the numbers on show and allow jottings, fingers or a number grid. Holding the question in mind is a different skill from solving it.',
-      ],
-      [
-        'anxiety',
-        '7.4',
-        'Have pupils signal privately when they have an answer, with a thumb at the chest. Nobody then has to think while watching other hands shoot up.',
-      ],
-      [
-        'communication',
-        '5.1',
-        'Show the numbers as well as saying them, and let pupils answer on fingers or on paper. Some know the answer well before they can get it out.',
-      ],
+      executive(
+        3,
+        'Take the first measurement together, and give a place to write each one with the unit already there. Have pupils note it at once, before it slips from mind.',
+      ),
+      social(
+        2,
+        'Where pupils measure together, name who measures and who records, and say when to swap. The equipment then does not stay with whoever reached it first.',
+      ),
+      anxiety(
+        1,
+        'Say how close a measurement needs to be, and that two careful people often differ a little. Pupils who need it exact can then move on.',
+      ),
+      attention(
+        1,
+        'Let pupils do the measuring on their feet, and guess each result first. A guess to test keeps their mind on the reading.',
+      ),
+      communication(
+        1,
+        'Let pupils point to the mark or write the figure when they give a measurement. Numbers and units are easily muddled in speech.',
+      ),
+      literacy(
+        1,
+        'Put up the unit for this measuring in full beside its short form, and say it aloud. Pupils then need write only figures.',
+      ),
     ],
   },
   {
-    id: 'mini-whiteboards',
-    weight: 2,
-    adult: true,
-    cue: says(
-      'mini[- ]?whiteboards?|whiteboard (?:check|questions)|MWBs?|show[- ]me boards?|on (?:their |your |individual )?whiteboards',
-    ),
-    phrases: ['Show answers on mini whiteboards', 'Pupils write on their whiteboards', 'Hold up show-me boards'],
+    id: 'constructing',
+    names: says('isometric|scale drawing|pair of compasses|circuit diagram|(?:draw|design) (?:the|a) net|bisect\\w*'),
+    hints: says('draw\\w*|construct|reflect|enlarge|(?:grid|graph|squared) paper'),
+    size: 2,
+    overrules: ['drawing'],
     moves: [
-      [
-        'anxiety',
-        '7.4',
-        'Have boards face only you, and allow a question mark as an answer. Talk about a common slip without saying whose board it was on.',
-      ],
-      [
-        'communication',
-        '5.4',
-        'Give a fixed, silent thinking time before boards go up, with the question left on show. Drawings and single words count as answers.',
-      ],
-      [
-        'sensory',
-        '4.2',
-        'Use low-odour pens, and offer pencil and paper instead. The smell and squeak of markers is hard for some pupils to work through.',
-      ],
+      executive(
+        3,
+        'Show this drawing as a strip of stages, with each new line in colour. Pupils can match their page to one stage at a time, and find their place again.',
+      ),
+      anxiety(
+        2,
+        'Say how accurate the drawing needs to be, and have spare paper out. A slipped line is then not a reason to give up.',
+      ),
+      sensory(
+        2,
+        'Offer a non-slip ruler and a larger sheet, and tape the paper down. Holding everything steady while drawing exactly is a strain for some hands.',
+      ),
+      literacy(
+        1,
+        'Read out the instructions for this drawing, and put a small sketch beside each shape word. Pupils then need not decode the terms to know what to draw.',
+      ),
+      communication(
+        1,
+        'Show each step of this drawing as you name it, and let pupils answer by pointing to their own. Position words alone are easy to mishear.',
+      ),
+      attention(
+        1,
+        'Let pupils stand over the desk for this drawing, and shake out their hands between stages. Exact work is hard to keep up without a pause.',
+      ),
     ],
   },
   {
-    id: 'spot-mistake',
-    weight: 2,
-    questions: true,
-    cue: anyOf(
-      does('spot|find|identify|explain', 'mistakes?|errors?|odd one out'),
-      says("which one doesn['’]t belong|true or false|always,? sometimes,? (?:or )?never"),
+    id: 'survey',
+    names: anyOf(
+      does('survey'),
+      says('(?:class|conduct a|carry out a|do a) survey|find out from (?:your )?(?:classmates|friends)'),
     ),
-    unless: says('sources? of|percent\\w*'),
-    phrases: ['Spot the mistake', 'Find the odd one out', 'True or false', "Which one doesn't belong?"],
+    hints: says('survey\\w*|questionnaires?|ask\\w*|poll'),
+    size: 2,
+    overrules: ['interview'],
     moves: [
-      [
-        'executive function',
-        '3.2',
-        'Reveal this one piece at a time, and let pupils mark each piece as they judge it. Checking everything at once overloads working memory.',
-      ],
-      [
-        'communication',
-        '5.4',
-        'Let everyone point to, circle or vote for their choice before anyone explains. Pupils often see it well before they can put it into words.',
-      ],
-    ],
-  },
-  {
-    id: 'struggle',
-    weight: 2,
-    adult: true,
-    cue: says(
-      'let (?:them|students|pupils) (?:struggle|wrestle|puzzle|grapple)|productive struggle|(?:will|may|might|who are|who get) (?:get )?stuck|figure (?:it|this|that) out',
-    ),
-    phrases: [
-      'Let them struggle for a few minutes',
-      'They will get stuck here',
-      'Help students who are stuck',
-      'Let them figure it out',
-    ],
-    moves: [
-      [
-        'anxiety',
-        '8.2',
-        'Tell pupils that getting stuck here is expected, and that they can ask for help at any time. Leave a hint face down on each table for anyone to turn over.',
-      ],
-      [
-        'executive function',
-        '6.2',
-        'Put up three things to try when stuck: an easier case, a drawing, a look at the last example. A pupil with no next step tends to stop rather than ask.',
-      ],
-    ],
-  },
-  {
-    id: 'notation',
-    weight: 1,
-    adult: true,
-    cue: does(
-      'write|label|define|express|represent',
-      'variables?|equations?|functions?|formula|expressions?|inequalit(?:y|ies)|number sentences?',
-    ),
-    unless: says('variable (?:expenses|costs)'),
-    phrases: ['Write the equation', 'Label the variables', 'Express it as a formula'],
-    lookalikes: ['Write about the function of the heart', 'Draw a facial expression'],
-    moves: [
-      [
-        'literacy',
-        '2.1',
-        'Have pupils say it in ordinary words first, then put each symbol under the word it stands for. Keep a key to the symbols on show, in matching colours.',
-      ],
-      [
-        'executive function',
-        '5.3',
-        'Give a frame with a blank for each part, next to one finished example. Take the frame away when a pupil says they no longer need it.',
-      ],
+      social(
+        3,
+        'Give the exact words for asking and thanking in this survey, and say whom to ask first. Let pupils go round in twos, with one asking and one recording.',
+      ),
+      communication(
+        3,
+        'Put the survey question and its choices on a card that can be shown and pointed to. Pupils can then collect and give answers without speaking.',
+      ),
+      executive(
+        2,
+        'Give a ready-made tally sheet for the survey, with a way to tick off who has been asked. Pupils then do not lose count or ask twice.',
+      ),
+      sensory(
+        2,
+        'Have a few pupils at a time collect their survey answers, or pass the sheet round. Everyone asking at once gets loud and crowded.',
+      ),
+      anxiety(
+        2,
+        'Say how many answers are enough for the survey, and let pupils ask only people they know. Going up to others is the hardest part for some.',
+      ),
     ],
   },
 ];

@@ -1,417 +1,368 @@
-import { anyOf, does, PUPILS, says } from '../triggers/cues';
-import type { Situation } from './situation';
+import { anyOf, does, says } from '../triggers/cues';
+import { COMPANY_SETTLED } from './grounds';
+import {
+  anxiety,
+  attention,
+  communication,
+  executive,
+  literacy,
+  sensory,
+  social,
+  type Family,
+  type Kind,
+} from './kind';
+import { PHONICS } from './settings';
 
-export const READING: readonly Situation[] = [
-  {
-    id: 'read-aloud-pupils',
-    weight: 3,
-    adult: true,
-    cue: says(
-      `(?:${PUPILS}|volunteers?) (?:\\w+ ){0,3}reads? (?:\\w+ ){0,4}(?:aloud|out loud|out(?= ))|popcorn reading|round[- ]robin reading|take turns (?:to read|reading)|read (?:a)?round the (?:class|room)|be read (?:out|aloud)|read (?:your|their) \\w+ (?:aloud|out|to)`,
+export const READING: Family = {
+  id: 'text',
+  moves: [
+    literacy(
+      2,
+      'Let pupils hear this text as they follow it, and offer a copy in larger, well-spaced print. Slow decoding then does not keep anyone from the ideas.',
     ),
-    unless: says('volunteers?|partner|buddy|in pairs|because|will be read'),
-    phrases: [
-      'Pupils take turns reading aloud',
-      'Students read their work out loud',
-      'Popcorn reading round the class',
-    ],
-    moves: [
-      [
-        'anxiety',
-        '7.4',
-        'Make reading aloud something pupils opt into, and let them see their part first. A pupil who is dreading their turn hears nothing that comes before it.',
-      ],
-      [
-        'literacy',
-        '2.2',
-        'Give time to rehearse the lines with a partner before anyone reads aloud. Supply a hard word straight away, without making the pupil sound it out in public.',
-      ],
-      [
-        'communication',
-        '5.4',
-        'Let pupils read their part with a partner, or follow along and point while someone else voices it. Wait without finishing anyone’s words.',
-      ],
-    ],
-  },
-  {
-    id: 'story-time',
-    weight: 2,
-    adult: true,
-    cue: anyOf(
-      does('read', 'aloud|to the (?:class|children|students|pupils)|with the class|as a class'),
-      does('listen', 'story|poem|passage'),
-      /^(?:then )?(?:read|share) the (?:picture )?book\b/i,
-      says('shared reading|story ?time|^(?:then )?tell the story'),
-      /^(?:the )?(?:teacher|T) reads\b/i,
+    attention(
+      1,
+      'Let pupils work on this text standing or in a spot of their choice, with a card to keep their place. A pause to stretch then does not mean starting again.',
     ),
-    unless: says(`each (?:group|pair)|to read aloud|(?:${PUPILS}) (?:\\w+ ){0,2}read|your|their|partner|volunteer`),
-    phrases: [
-      'Read the story aloud to the class',
-      'Listen to the poem',
-      'Shared reading with the class',
-      'Tell the story',
-    ],
-    moves: [
-      [
-        'attention and movement',
-        '4.1',
-        'Let pupils draw what they hear or hold something while they listen. Give one thing to listen for, and stop at a natural break to collect it.',
-      ],
-      [
-        'literacy',
-        '1.2',
-        'Show and explain two or three hard words, with pictures, before pupils hear them. Make following any printed text a choice, since some understand more by only listening.',
-      ],
-      [
-        'communication',
-        '3.1',
-        'Say in a sentence or two what it is about before you begin. Stop at any figure of speech and give its plain meaning.',
-      ],
-    ],
-  },
-  {
-    id: 'reading',
-    weight: 2,
-    cue: anyOf(
-      does(
-        'read|re-?read|skim|study',
-        'text|passage|article|chapter|extract|excerpt|story|poem|paragraphs?|pages?|information|sources?|book|case study|sentences|statements|scene|letter|handout',
+    sensory(
+      1,
+      'Offer this text on off-white paper in well-spaced print, with a blank card to cover the rest of the page. Glare and crowded lines make reading tiring for some pupils.',
+    ),
+    anxiety(
+      1,
+      'Say before pupils start on this text that nobody will be made to read aloud, and that they need not know every word. They can then attend to the meaning.',
+      { unless: says('aloud|out loud') },
+    ),
+    communication(
+      1,
+      'Let pupils put a question mark beside any part of the text that puzzles them, and go to those marks. They then get help without having to explain what is wrong.',
+    ),
+    social(
+      1,
+      'Offer the choice of working on this text alone or with a partner you name, and say how partners share it. Nobody has to ask for company or show how fast they read.',
+      { done: COMPANY_SETTLED },
+    ),
+    executive(
+      1,
+      'Write up the one thing that pupils are looking for in this text before they start. They can check back whenever they lose the purpose.',
+    ),
+  ],
+  kinds: [
+    {
+      id: 'reading',
+      names: anyOf(
+        does(
+          'read|reread|re-read|study',
+          'passages?|text|articles?|extracts?|excerpts?|chapters?|ch|story|poem|pages?|pp?|report|letter|handout|information|case study|sheet|paragraphs?|scene|leaflet|textbook',
+        ),
+        says('(?:silent|independent|guided|shared|close) read\\w*'),
       ),
-      says('(?:silent|independent|guided|close) reading'),
+      hints: says('(?:re-?)?read\\w*|textbook|skim|article'),
+      size: 2,
+      moves: [
+        literacy(
+          3,
+          'Explain two or three of the hardest words before this reading, and let anyone listen to it as they follow the text. Slow decoding then does not keep them from the ideas.',
+        ),
+        executive(
+          2,
+          'Say what to look for before the reading starts, and have pupils jot a word or two after each part. They then need not hold it all in mind to use it afterwards.',
+        ),
+        attention(
+          2,
+          'Break this reading into short parts, with a moment to move after each. Let pupils read standing or with a fidget, and use a card to keep their place.',
+        ),
+      ],
+    },
+    {
+      id: 'annotating',
+      names: says(
+        'annotat(?:e|es|ing)(?! (?:the |a |their |your )?(?:diagram|sketch|map|drawing|design))|text[- ]mark\\w*|(?:highlight|underline|circle|find)s? (?:\\S+ ){0,4}(?:words|phrases|verbs|nouns|adjectives|adverbs|quot\\w+|evidence|techniques|features)',
+      ),
+      hints: says('highlight\\w*|underlin\\w+|circle|find|pick out|scan|identify the|mark|look for'),
+      size: 2,
+      strength: 'Pupils can answer by finding and marking, so they need not write at length to show what they notice.',
+      moves: [
+        literacy(
+          3,
+          'Read the text aloud once before pupils search it, and offer a copy with larger print and wide spacing. They can then hunt for what is asked without decoding from cold.',
+        ),
+        executive(
+          2,
+          'Find and mark the first example together, then have pupils look for one kind of thing at a time. Searching for everything at once is how they lose their place.',
+        ),
+        attention(
+          2,
+          'Have pupils search a few lines at a time, sliding a card down the page, and stand to compare finds half-way. A short hunt with an end in sight holds attention.',
+        ),
+        anxiety(
+          1,
+          'Say roughly how many finds are enough, and let pupils mark lightly in pencil first. Those who fear missing one, or marking the wrong thing, can then begin.',
+        ),
+      ],
+    },
+    {
+      id: 'sources',
+      names: says(
+        '(?:primary|secondary) sources?|sources? [A-F1-6]|(?:study|analy[sz]e|examine|read|discuss) (?:\\w+ ){0,3}sources|source (?:analysis|work|pack)|DBQ',
+      ),
+      hints: says('sources|documents?|evidence|original|accounts|census'),
+      size: 2,
+      moves: [
+        literacy(
+          3,
+          'Read any wording in the sources aloud, and put a plain version of the hard phrases beside it. Pupils can then weigh the evidence without first having to decode it.',
+        ),
+        executive(
+          2,
+          'Take one source or section at a time, with the same prompts for each: who made it, what it shows, what that tells us. Pupils note answers as they go, so less is held in mind.',
+        ),
+        communication(
+          2,
+          'Let pupils point to or underline the part of a source that backs their view, then offer “This shows…”. Say outright where a source does not mean just what it says.',
+        ),
+        attention(
+          2,
+          'Put enlarged copies of the source material on the walls, and let pupils walk up to study it with one thing to find. It turns a long sit into short, active looks.',
+        ),
+      ],
+    },
+  ],
+};
+
+export const WORD_WORK: readonly Kind[] = [
+  {
+    id: 'reading-aloud',
+    names: says(
+      'popcorn\\w*(?= read| the| ch)|round[- ]robin read\\w*|read(?:s|ing)? (?:\\S+ ){0,3}a?round the (?:class|room|group|table)|turns? (?:to )?read\\w*',
     ),
-    unless: says(
-      'read (?:on|out)|aloud|out loud|to the class|with the class|and (?:have|ask) (?:students|pupils|them)|hand out|audio',
-    ),
-    thing: says(
-      'text|passage|article|chapter|extract|excerpt|story|poem|information|sources?|case study|statements|handout',
-    ),
-    phrases: ['Read the passage', 'Students read the article', 'Study the sources', 'Read chapter three'],
+    hints: says('read\\w*\\b.{0,80}\\b(?:aloud|out|each|parts|turn)|each\\b.{0,80}\\bread\\w*|fluency'),
+    size: 2,
+    overrules: ['reading', 'round-the-circle', 'one-at-a-time', 'story-time'],
     moves: [
-      [
-        'literacy',
-        '2.1',
-        'Before this reading, show and say {words}, each with a plain meaning. Offer the text read aloud or in larger, well-spaced type to anyone.',
-      ],
-      [
-        'literacy',
-        '2.2',
-        'Offer the {thing} read aloud, by a partner or as audio, and explain the three hardest words first. Pupils then get to the same ideas without decoding in the way.',
-      ],
-      [
-        'literacy',
-        '1.1',
-        'Offer a copy in larger type with wide spacing, and the choice of hearing it read. Explain the three hardest words before pupils meet them.',
-      ],
-      [
-        'attention and movement',
-        '3.2',
-        'Mark two or three stopping points in the reading, with one thing to underline or sketch at each. Let pupils read standing up or in a different spot.',
-      ],
-      [
-        'executive function',
-        '8.1',
-        'Tell pupils what they will do with this reading before they start, and give one question to read for. They then know what to hold on to and what to let go.',
-      ],
-      [
-        'sensory',
-        '1.1',
-        'Offer the reading on off-white paper or a dimmed screen, with a plain card to cover the lines below. Glare and crowded print are tiring for some eyes.',
-      ],
+      anxiety(
+        3,
+        'Make reading aloud a choice, and give readers their part early enough to look it over. Pupils who are dreading a turn take in none of the text.',
+      ),
+      literacy(
+        3,
+        'Give out the parts before anyone reads aloud, so that pupils can rehearse or read along with someone. Supply a hard word at once, without making them struggle in public.',
+      ),
+      communication(
+        2,
+        'Let pupils read aloud in unison with a partner, or follow along silently, and never hurry or finish a line. A pupil who stammers can then take part on their own terms.',
+      ),
+      attention(
+        2,
+        'Give listeners something to do while another pupil reads aloud, such as tracking with a card and tapping a chosen word. Waiting for a turn is when they lose the place.',
+      ),
+      social(
+        1,
+        'Agree before anyone reads aloud that listeners help with a word only when the reader asks. Nobody is then corrected in front of the others.',
+      ),
     ],
   },
   {
-    id: 'annotate',
-    weight: 2,
-    cue: does(
-      'underline|highlight|annotate|circle',
-      'words?|phrases?|text|evidence|sentences?|verbs|nouns|adjectives|examples?|features|quot\\w+|poem|key \\w+|extract',
+    id: 'research',
+    names: anyOf(
+      does('research'),
+      says(
+        'do (?:some )?research|find out (?:more )?about|(?:collect|gather|find)s? (?:\\w+ )?information|webquest|minutes researching',
+      ),
     ),
-    unless: says('sketch|features(?! of)|on the board|^highlight (?:that|the (?:fact|importance))'),
-    phrases: ['Underline the key words in the text', 'Highlight the evidence', 'Annotate the poem'],
+    hints: says('research\\w*|find out|look up|search|information|consult|internet|online|facts'),
+    size: 2,
+    overrules: ['devices'],
     moves: [
-      [
-        'executive function',
-        '6.3',
-        'Have pupils look for one kind of thing at a time, and say roughly how many to find. Mark the first together, or some will mark everything and some nothing.',
-      ],
-      [
-        'attention and movement',
-        '4.1',
-        'Split the text into two or three parts for this marking, and have pupils hold up their page after each. A short search with a check at the end is easier to stay with.',
-      ],
-    ],
-  },
-  {
-    id: 'answer-questions',
-    weight: 2,
-    cue: anyOf(
-      does('answer|complete|do|attempt', '(?<!oral |verbal )questions|qs|questionnaire'),
-      says('comprehension questions'),
-    ),
-    unless: says('questions I'),
-    phrases: ['Answer the questions', 'Complete the questionnaire', 'Answer the comprehension questions'],
-    moves: [
-      [
-        'literacy',
-        '5.1',
-        'Read the questions aloud first, and accept answers as key words, highlighting or speech. Keep full written sentences for one answer, so writing does not hide what is understood.',
-      ],
-      [
-        'executive function',
-        '6.4',
-        'Show one question at a time, by folding the page or covering the rest, and star the ones that matter most. Pupils tick each off and can see the end coming.',
-      ],
-      [
-        'communication',
-        '2.1',
-        'Go through what each question is asking for: a fact, a reason or an opinion. Show one answer of the right length, since that expectation is rarely written down.',
-      ],
+      executive(
+        3,
+        'Turn this research into two or three written questions with a space for each answer, and name a source to start from. An open search has no clear start or end.',
+      ),
+      literacy(
+        3,
+        'Have a short, plainly written source ready for this research, and one to watch or listen to. Let pupils note key words, so finding out does not rest on heavy reading.',
+      ),
+      attention(
+        2,
+        'Have pupils keep their research question on a note in front of them, and get up to report one find every ten minutes. Give a place to park interesting side tracks.',
+      ),
+      anxiety(
+        1,
+        'Say how much is enough for this research, and what to do if nothing turns up. Some pupils cannot stop, or start, without knowing.',
+      ),
+      communication(
+        1,
+        'Let pupils show what their research turned up by pointing to a picture or a marked passage. Putting it in their own words can come afterwards.',
+      ),
+      social(
+        1,
+        'If pupils share this research, give each their own question and a set time to swap finds. Each then has something that the others need.',
+      ),
+      sensory(
+        1,
+        'Offer a quiet place for this research, and printed pages or a reader view in place of busy websites. Adverts and moving images overload some pupils.',
+      ),
     ],
   },
   {
     id: 'vocabulary',
-    weight: 2,
-    adult: true,
-    cue: anyOf(
-      does(
-        'introduce|teach|pre-teach|discuss|explain|review|define|go over|display|learn',
-        'vocab(?:ulary)?|terms?|terminology|key ?words|(?:new|difficult|tricky|(?<=(?:introduce|teach) )the) words|definitions?|notation',
-      ),
-      says('key (?:words|vocab(?:ulary)?|terms):|the word [“"\']\\w+|define [“"\']\\w+'),
+    names: says(
+      "pre-?teach|key (?:words|vocab\\w*|terms)|vocab(?:ulary)?(?=:)|(?:introduce|define|teach) (?:the )?(?:following |new )?(?:words?|terms?|vocab\\w*|['‘]\\w+)|frayer",
     ),
-    phrases: ['Introduce the key vocabulary', 'Discuss the difficult words', 'Define the new term', 'Key words'],
+    hints: says('words?|terms?|vocab\\w*|meanings?|glossary|flashcards'),
+    unless: says('^match'),
+    size: 1,
+    byAdult: true,
+    strength: 'The lesson’s words are made explicit, so pupils are not left to pick them up by chance.',
     moves: [
-      [
-        'literacy',
-        '2.1',
-        'Put {words} on a desk card, each with a picture and a meaning in everyday words. Say each in parts, so nobody has to decode or spell it unaided.',
-      ],
-      [
-        'literacy',
-        '2.1',
-        'Show each new term with a picture or example and a meaning in everyday words. Say it slowly, and leave it on a desk card so nobody has to remember or spell it unaided.',
-      ],
-      [
-        'communication',
-        '2.1',
-        'Check whether a term also has an everyday meaning, and say so outright: “In this lesson it means…”. Let pupils show they understand by pointing to an example.',
-      ],
+      literacy(
+        3,
+        'Say each word in parts, and put it up with a picture or example that stays in view. Pupils can then use it without having to decode or spell it alone.',
+      ),
+      communication(
+        2,
+        'Let pupils show what a word means with an example, a sketch or a gesture before they try to define it. Point out any everyday meaning that differs from today’s.',
+      ),
+      executive(
+        1,
+        'Take one word at a time, and have pupils keep them on a single card that stays on the desk. They can then look a meaning up instead of holding it in mind.',
+      ),
+      attention(
+        1,
+        'Give each word a gesture, and have pupils stand and make it as they say the word. The movement holds attention and helps the meaning to stick.',
+      ),
+    ],
+  },
+  {
+    id: 'dictionary',
+    names: says('(?:in|use|using|consult) (?:an?|the|your) (?:dictionary|thesaurus)'),
+    hints: says('dictionar\\w+|thesaurus|glossary'),
+    size: 1,
+    overrules: ['vocabulary', 'research', 'phonics'],
+    moves: [
+      literacy(
+        3,
+        'Put an alphabet strip beside the dictionary, and allow one that speaks or takes a spoken word. Looking a word up is hardest for the pupils who cannot yet spell it.',
+      ),
+      executive(
+        2,
+        'Have pupils write the word on a slip and keep it beside the page as they look it up. It is easily forgotten part-way through the search.',
+      ),
     ],
   },
   {
     id: 'phonics',
-    weight: 2,
-    adult: true,
-    cue: anyOf(
-      says(
-        'phonics?(?: words)?|graphemes?|phonemes?|digraphs?|spelling (?:words|list|patterns?)|sound (?:it |them )?out|sound buttons|(?:correct|the) \\W?\\w{1,3}\\W? (?:or \\w{1,3} )?sound(?<!same sound|new sound)',
+    names: says(
+      'phonics|graphemes?|digraphs?|speed sounds|sound (?:out|buttons)|fred talk|(?:alien|nonsense|tricky) words|spelling (?:pattern|rule)',
+    ),
+    hints: says('sounds?|blend\\w*|segment\\w*|spell\\w*|syllables?|suffix\\w*|prefix\\w*|letters?'),
+    setting: PHONICS,
+    size: 2,
+    moves: [
+      literacy(
+        3,
+        'Pick out the letters that matter in colour, and let pupils tap out each word’s sounds or build it from tiles. Keep a card of the pattern in view, so it need not come from memory.',
       ),
-      does('blend|segment|spell', 'words?|sounds'),
-    ),
-    unless: says('pronunciation'),
-    phrases: [
-      'Blend the sounds to read the words',
-      'Practise the spelling words',
-      'Introduce the new phoneme',
-      'Phonics work',
-    ],
-    lookalikes: ['Sound travels as a wave', 'Make a loud sound on the drum'],
-    moves: [
-      [
-        'literacy',
-        '1.2',
-        'Let pupils build each word with letter tiles, saying the sounds, before they read or write it. Work on a few words well, with the target letters in one colour.',
-      ],
-      [
-        'sensory',
-        '1.2',
-        'Do the sound work in the quietest part of the room, facing pupils so they can see your mouth. Similar sounds blur together against background noise.',
-      ],
-      [
-        'attention and movement',
-        '4.1',
-        'Give each sound an action, or have pupils write it large in the air or on a wall board. Short, active bursts hold attention better than one long list.',
-      ],
+      attention(
+        2,
+        'Keep this word work to bursts of two or three minutes, with pupils standing to trace the letters large or step out the sounds. Movement keeps the repeats from going stale.',
+      ),
+      communication(
+        2,
+        'Let pupils show a sound or word by pointing to it as well as by saying it, and allow a few seconds. A speech difference is then not mistaken for not knowing.',
+      ),
+      anxiety(
+        2,
+        'Do each word all together before anyone tries it alone, and answer a slip by simply giving it again. Pupils who expect to fail at words then get it right first.',
+      ),
+      sensory(
+        2,
+        'Do this word work in the quietest place that you have, where pupils can see your mouth. Small differences between sounds vanish in background noise.',
+      ),
+      executive(
+        1,
+        'Use the same short routine for every word, and show it as pictures: say it, sound it, check it. Uncover one word at a time.',
+      ),
     ],
   },
   {
-    id: 'gap-fill',
-    weight: 2,
-    cue: anyOf(
-      does('fill in|enter|complete', 'blanks|gaps|missing \\w+|sentences|names'),
-      says('cloze|gap[- ]fill'),
-      does('label', 'diagram|pictures?|pics?|map|parts?|drawing|copy'),
-    ),
-    unless: says('missing numbers?|variables|axes'),
-    phrases: ['Fill in the missing words', 'Label the diagram', 'Complete the sentences'],
+    id: 'dictation',
+    names: says('dictat\\w+|(?:spelling|vocab) (?:test|quiz)'),
+    hints: says('spell\\w*|write'),
+    size: 1,
+    overrules: ['test', 'quiz', 'phonics'],
     moves: [
-      [
-        'literacy',
-        '5.2',
-        'Supply the words on a list or as labels to place, and read them aloud once. Pupils show what goes where without spelling getting in the way.',
-      ],
-      [
-        'executive function',
-        '6.4',
-        'Do the first one together, then say: “Do the ones you know, and come back to the rest.” One hard blank can otherwise stop a pupil for the whole task.',
-      ],
+      literacy(
+        3,
+        'Dictate in short pieces, saying each twice, and give credit for every part of a word that is right. Offer fewer words on the same pattern to anyone who wants that.',
+      ),
+      anxiety(
+        3,
+        'Say before you dictate that you will repeat anything at the end, and that only you will see the result. Missing one word then does not spoil the rest.',
+      ),
+      executive(
+        2,
+        'Give numbered lines for the dictation, and have pupils whisper each item back before they write. It keeps the words in mind long enough to get them down.',
+      ),
     ],
   },
   {
-    id: 'find-in-text',
-    weight: 2,
-    cue: does(
-      'find|identify|locate|look for|pick out|scan|search|retrieve|select|cite',
-      'evidence|quotations?|quotes|clues|main ideas?|key (?:details|points|information)|in the (?:text|poem|story|passage|extract)|similes|metaphors|adjectives|verbs|nouns',
-    ),
-    phrases: ['Find evidence in the text', 'Identify the main idea', 'Pick out the adjectives', 'Select a quotation'],
+    id: 'translating',
+    names: does('translate|decipher|decode'),
+    hints: says('translat\\w+|code|into|cipher'),
+    size: 2,
     moves: [
-      [
-        'literacy',
-        '2.2',
-        'Read the section aloud first, and tell pupils which few lines to search. Let them highlight or point to what they find instead of copying it.',
-      ],
-      [
-        'executive function',
-        '6.3',
-        'Put one example of what pupils are looking for at the top of the page, and say how many to find. A search needs a clear target and a clear end.',
-      ],
-    ],
-  },
-  {
-    id: 'translate',
-    weight: 2,
-    cue: does('translate', 'sentences?|phrases?|words|text|paragraph|passage|into'),
-    unless: says('shape|triangle|vector|units'),
-    phrases: ['Translate the sentences into French', 'Translate the phrases into English', 'Translate the paragraph'],
-    moves: [
-      [
-        'literacy',
-        '2.3',
-        'Give a word list set out in the order it is needed, and say each line aloud first. Colour matching parts in both languages, so word order can be seen.',
-      ],
-      [
-        'executive function',
-        '6.3',
-        'Have pupils split each line into chunks and take one at a time, with a finished example beside them. Words, endings and order are too much to juggle at once.',
-      ],
-    ],
-  },
-  {
-    id: 'picture-study',
-    weight: 1,
-    adult: true,
-    cue: does(
-      'look|study|examine|show|display|project|observe|analy[sz]e',
-      'pics?|pictures?|photo(?:graph)?s?|images?|maps?|diagrams?|paintings?|cartoon|illustrations?|still life|artwork',
-    ),
-    phrases: ['Look at the picture', 'Show the photographs', 'Study the map', 'Examine the diagram'],
-    moves: [
-      [
-        'sensory',
-        '1.1',
-        'Offer a close-up copy of this, with a card window to see one part at a time. A busy or distant image can swamp the detail that matters.',
-      ],
-      [
-        'communication',
-        '5.4',
-        'Let pupils point to or circle what they notice before they put it into words. Start with “What can you see?” and only then ask what it might mean.',
-      ],
-      [
-        'attention and movement',
-        '3.2',
-        'Set a hunt before pupils look: “Find three details that someone else might miss.” A target keeps attention there longer than being asked to look.',
-      ],
-    ],
-  },
-  {
-    id: 'board',
-    weight: 0,
-    adult: true,
-    cue: does(
-      'write|put|display|show|project|list|record|draw',
-      'on the (?:white|black|chalk|smart)?board|on the (?:screen|IWB|slide)|on (?:chart|flipchart) paper|anchor chart',
-    ),
-    unless: says('(?:groups?|pairs?|teams?|students|pupils|they) (?:\\w+ ){0,8}(?:write|put|record|draw)s?'),
-    phrases: ['Write it on the board', 'Display the question on the screen', 'Record ideas on chart paper'],
-    moves: [
-      [
-        'literacy',
-        '1.2',
-        'Read aloud whatever goes up, and keep it in large, clear print. Offer a desk copy or a photo to pupils who lose their place looking up and down.',
-      ],
-      [
-        'sensory',
-        '7.4',
-        'Clear everything else from that space first, and check for glare from the back seats. One thing on a plain background is much easier to take in.',
-      ],
-    ],
-  },
-  {
-    id: 'listening-exercise',
-    weight: 3,
-    cue: says(
-      'listening (?:ex\\w*|task|activity|comprehension|practice)|dictation|listen (?:x ?2|twice|and (?:note|tick|fill|write))',
-    ),
-    phrases: ['Listening exercise 2', 'Listen twice and fill in the grid', 'Dictation of two sentences'],
-    moves: [
-      [
-        'executive function',
-        '6.3',
-        'Give a ready-made place for each answer, and pause after each item for pupils to fill it in. Listening and writing at once overloads working memory.',
-      ],
-      [
-        'literacy',
-        '4.2',
-        'Offer a printed answer sheet with the likely words on it, and read them aloud first. Copying and spelling then do not hide what a pupil heard.',
-      ],
-      [
-        'sensory',
-        '7.4',
-        'Close the door for this listening, and let pupils choose a seat near the sound. Some cannot pick speech out of background noise.',
-      ],
-      [
-        'anxiety',
-        '7.4',
-        'Say before the first item that everyone will miss some, and that there will be one more hearing for anyone who wants it. One gap then does not cause a panic.',
-      ],
-      [
-        'attention and movement',
-        '4.1',
-        'Give one thing to listen for on each hearing, and a moment to stretch between hearings. Pupils may doodle or hold something while they listen.',
-      ],
+      literacy(
+        3,
+        'Set the text out large, with a blank line under each line and the key or word list right beside it. Pupils can then work out each piece without losing their place.',
+      ),
+      executive(
+        2,
+        'Work out the first line together, and leave the routine up: mark what you know, look up the rest, then check that it makes sense. Have pupils note each piece as they get it.',
+      ),
+      anxiety(
+        1,
+        'Say that gaps and guesses are expected in a first go at working this out. One unknown word then does not bring a pupil to a stop.',
+      ),
+      attention(
+        1,
+        'Give the text out a line or two at a time, for pupils to fetch as they work each out. The short trips keep a slow task moving.',
+      ),
     ],
   },
   {
     id: 'map-work',
-    weight: 2,
-    cue: does(
-      'shade|colou?r|mark|plot|locate|find|trace|use|highlight|label',
-      'maps?|atlas(?:es)?|grid ref\\w*|fig(?:ure)? ref\\w*',
+    names: anyOf(
+      does('label|mark|locate|draw|colou?r|shade|plot|study|complete|use|find|trace', 'maps?|atlas\\w*'),
+      says('grid ref\\w*|map ?work|map skills'),
     ),
-    unless: says('(?:mind|story|concept) maps?'),
-    phrases: [
-      'Shade the countries on the map',
-      'Find the places in an atlas',
-      'Plot the route on a map',
-      'Find the grid references',
-    ],
+    hints: says('maps?|atlas\\w*|globe|google earth|contours?'),
+    size: 2,
     moves: [
-      [
-        'executive function',
-        '6.3',
-        'Do the first place together on a large copy of the map, then give the rest as a list to tick. Pupils can find one at a time without losing their place.',
-      ],
-      [
-        'sensory',
-        '1.1',
-        'Offer an enlarged, uncluttered map and a card window for looking at one part. Let pupils use patterns or letters as well as colours.',
-      ],
-      [
-        'literacy',
-        '2.2',
-        'Say each name aloud while you point to it on the map, and give the names as a printed list. Unfamiliar place names are very hard to decode.',
-      ],
+      executive(
+        2,
+        'Do the first part of the map work together, and list the rest to tick off one at a time. Looking between the map and the task is where pupils lose their place.',
+      ),
+      literacy(
+        2,
+        'Say the names and terms for this map aloud, and list them in clear print for pupils to match or copy. Map words are unfamiliar and hard to sound out.',
+      ),
+      sensory(
+        2,
+        'Offer a larger sheet for the map work, and plain paper to cover the parts not in use. Crowded lines and colours are hard for some pupils to look at.',
+      ),
+      communication(
+        1,
+        'Let pupils answer by pointing or tracing on the map before they put it into words. Keep position words on show, with arrows.',
+      ),
+      attention(
+        1,
+        'Put a large map on the wall for pupils to walk up to and check their own work against. It gives a reason to move that leads back to the task.',
+      ),
+      anxiety(
+        1,
+        'Let pupils try the map work lightly in pencil, and say how exact it needs to be. Fear of putting something in the wrong place can stop them starting.',
+      ),
     ],
   },
 ];

@@ -1,562 +1,270 @@
-import { anyOf, does, says } from '../triggers/cues';
-import type { Situation } from './situation';
+import { says } from '../triggers/cues';
+import { HAS_ROLES, SAFETY_DRILL } from './grounds';
+import { anxiety, attention, communication, executive, literacy, sensory, social, type Kind } from './kind';
 
-export const ROUTINES: readonly Situation[] = [
-  {
-    id: 'starter',
-    weight: 2,
-    adult: true,
-    questions: true,
-    cue: says('do now|bell ?(?:ringer|work)|entry (?:task|ticket)|starter(?=:| task| activity| -)|on entry'),
-    unless: says('play\\w*|music|recording|clip|siren|listen\\w*'),
-    heading: says('do now|bell ?(?:ringer|work)|entry task'),
-    phrases: ['Do Now', 'Starter task as pupils come in', 'Bell ringer', 'Entry task'],
-    moves: [
-      [
-        'executive function',
-        '6.2',
-        'Have this on the board, with anything it needs already out, before pupils arrive. Make the first step one that everyone can do without help.',
-      ],
-      [
-        'anxiety',
-        '7.4',
-        'Say that this opening task is a warm-up and will not be marked. Show what comes after it, so a pupil who arrives unsettled can see the shape of the lesson.',
-      ],
-      [
-        'sensory',
-        '7.4',
-        'Keep the room quiet and the lights soft for this opening task. Give a pupil coming in from a loud corridor a minute to settle before they begin.',
-      ],
-    ],
-  },
-  {
-    id: 'recall',
-    weight: 2,
-    adult: true,
-    questions: true,
-    cue: anyOf(
-      does('recap|recall|revisit(?!s? (?:their|your))'),
-      says(
-        'retrieval (?:practice|quiz|grid|questions)|what (?:\\w+ ){1,2}(?:already know|remember)|(?:review|remind|go(?:ing)? over) (?:\\w+ ){0,4}(?:last lesson|yesterday|previous lesson|the homework)',
-      ),
-    ),
-    unless: says('game|simon says|actions|rules|connect them'),
-    phrases: [
-      'Recap last lesson',
-      'Ask what they remember from yesterday',
-      'Review what they already know',
-      'Go over the homework',
-    ],
-    moves: [
-      [
-        'executive function',
-        '3.1',
-        'Show one picture or example from the earlier learning before asking about it, and let pupils look back at their work. A cue brings back what a bare question does not.',
-      ],
-      [
-        'anxiety',
-        '9.1',
-        'Say: “Forgetting is part of learning. This shows me what to go over.” Let pupils check their own answers privately, with no show of hands for who got it right.',
-      ],
-      [
-        'communication',
-        '5.1',
-        'Put the recap question in writing and give half a minute before taking any answer. Accept one that is pointed to in earlier work.',
-      ],
-      [
-        'attention and movement',
-        '4.1',
-        'Have everyone jot or sketch one thing they remember and hold it up together. All are then busy from the first minute, instead of listening to one voice.',
-      ],
-    ],
-  },
-  {
-    id: 'timed',
-    weight: 3,
-    adult: true,
-    cue: says(
-      'against the clock|quick[- ]?fire|rapid[- ]fire|beat the (?:clock|timer)|speed (?:test|round|drill)|timed (?:test|quiz|drill|challenge|task|essay|write)|as (?:fast|quickly) as (?:they|you|possible)|in (?:30|60|thirty|sixty) seconds',
-    ),
-    unless: says('run|sprint|tidy\\w*|clean\\w*|pack\\w*|catch'),
-    phrases: ['Quick-fire questions against the clock', 'Answer as fast as you can', 'A timed drill'],
-    moves: [
-      [
-        'anxiety',
-        '7.4',
-        'Make speed optional here: “Do as many as you can do well.” Keep totals private, since a countdown can blank out things a pupil knows.',
-      ],
-      [
-        'communication',
-        '5.4',
-        'Give the prompts in writing too, and let pupils answer on paper at their own pace. Quick-fire rounds measure how fast words come, not what is understood.',
-      ],
-    ],
-  },
-  {
-    id: 'time-allowed',
-    weight: 2,
-    adult: true,
-    cue: says(
-      '(?:have|has|get|give (?:\\w+ ){1,2}|allow (?:\\w+ )?|spend) ?(?:about |around )?(?:\\d+|two|three|five|ten|fifteen|twenty)(?:-\\d+)? min(?:ute)?s',
-    ),
-    thing: says('(?:\\d+|two|three|five|ten|fifteen|twenty)(?:-\\d+)? min(?:ute)?s'),
-    unless: says(
-      '(?:when|if) you have|min\\w* (?:left|to spare)|you (?:can|could|may|might) spend|on the board|spend (?:\\S+ ){1,3}(?:explain|modell|review|going|introduc|discuss|talk)\\w*',
-    ),
-    phrases: ['Give pupils ten minutes to finish', 'Groups have 15 minutes to prepare', 'Allow five minutes for this'],
-    moves: [
-      [
-        'executive function',
-        '6.4',
-        'Show the {thing} on a silent visual timer, and say what should be done by half-way. Time is hard to feel from the inside, so give a warning before the end.',
-      ],
-      [
-        'anxiety',
-        '8.1',
-        'Say what happens if the work is not finished in the {thing}: “Stop where you are. That is fine.” Let a pupil sit where they cannot see a countdown.',
-      ],
-    ],
-  },
+export const ROUTINES: readonly Kind[] = [
   {
     id: 'quiz',
-    weight: 2,
-    adult: true,
-    cue: anyOf(
-      says(
-        '(?:short|quick|mini|pop|spelling|class|end[- ]of[- ]unit|tables|low[- ]stakes) (?:quiz|test)|kahoot|blooket|quizizz|quiz(?= on|:)',
+    names: says('quiz(?!,? quiz|,? trade)|kahoot|blooket|quizizz|gimkit|(?:quick|rapid)[- ]?fire'),
+    hints: says('quiz\\w*|plickers'),
+    size: 1,
+    byAdult: true,
+    overrules: ['game', 'recap', 'devices'],
+    moves: [
+      anxiety(
+        3,
+        'Say how many questions there are and what the result is for, and keep each pupil’s score private. Allow time to think, as hurry blanks out what they know.',
       ),
-      does('take|complete|sit|do|give', 'quiz'),
-    ),
-    unless: says('trade|each other|partner'),
-    phrases: ['A short quiz on the topic', 'Spelling test', 'Students take a quiz'],
-    lookalikes: ['Carry out a fair test', 'Test the circuit'],
-    moves: [
-      [
-        'anxiety',
-        '7.4',
-        'Say how many questions there are and who will see the results before you start. Open with one that everyone can do, and keep scores private.',
-      ],
-      [
-        'literacy',
-        '1.2',
-        'Read each question aloud as well as showing it, and leave it up until everyone has answered. Reading speed then does not hide what a pupil knows.',
-      ],
-    ],
-  },
-  {
-    id: 'exit-ticket',
-    weight: 2,
-    adult: true,
-    questions: true,
-    cue: says('exit (?:ticket|slip|card|pass|question)s?|cool[- ]down question'),
-    heading: says('exit (?:ticket|slip|card|pass|question)'),
-    unless: says('in (?:the )?tray'),
-    phrases: ['Exit ticket', 'Complete an exit slip before leaving', 'Exit question'],
-    moves: [
-      [
-        'anxiety',
-        '7.4',
-        'Show the exit task early in the lesson, and say that “I am not sure yet” is a useful answer. Nobody’s leaving should depend on finishing it.',
-      ],
-      [
-        'literacy',
-        '5.1',
-        'Read the exit task aloud and accept a sketch, a few key words or an answer told to you. You want to see the understanding, and writing is hardest at the end of a lesson.',
-      ],
-      [
-        'executive function',
-        '6.2',
-        'Start the exit task five minutes before the end, ahead of any packing up, with one marked place to hand it in. It then does not compete with bags and the bell.',
-      ],
-    ],
-  },
-  {
-    id: 'self-assess',
-    weight: 2,
-    questions: true,
-    cue: anyOf(
-      says(
-        'self[- ](?:assess|evaluat|reflect)\\w*|check (?:their |your )?own (?:work|answers)|traffic[- ]light\\w*|fist to five|thumbs up',
+      literacy(
+        2,
+        'Read each quiz question aloud before anyone may answer. The result then shows what pupils know, and not how fast they read.',
       ),
-      does('reflect on'),
-      does(
-        'evaluate|assess|rate|check',
-        '(?:your|their) (?:own )?(?:work|learning|understanding|confidence|performance)',
+      communication(
+        2,
+        'Show each quiz question as well as saying it, and have everyone answer together after a pause. Pupils who take longer over words then get to answer too.',
       ),
-    ),
-    unless: says('mark\\w*|answers|mirror|light (?:ray|beam)|road|check your work:'),
-    phrases: [
-      'Reflect on what you learned',
-      'Self-assess against the success criteria',
-      'Evaluate their own work',
-      'Thumbs up if you understand',
-      'Check own work',
-    ],
-    moves: [
-      [
-        'executive function',
-        '9.3',
-        'Swap the open judgement for two concrete prompts: “Show one part that worked” and “Show one part to try again.” Keep the work in front of pupils while they decide.',
-      ],
-      [
-        'anxiety',
-        '9.3',
-        'Let pupils give this judgement privately, on paper or close to their chest. Ask for what went well first, since some will only see the mistakes.',
-      ],
-    ],
-  },
-  {
-    id: 'tidy',
-    weight: 2,
-    adult: true,
-    cue: anyOf(
-      does('tidy|pack|clean|clear', 'up|away'),
-      does('put', '(?:equipment|materials|resources|things|everything) away'),
-      says('tidy[- ]up|clean[- ]up|(?:tidy|pack|clear|clean)ing (?:up|away)|wash up'),
-    ),
-    unless: says('before we|quickest|fastest'),
-    phrases: ['Tidy up the equipment', 'Pack away', 'Clean up the tables', 'Put the things away'],
-    moves: [
-      [
-        'executive function',
-        '6.2',
-        'Give a two-minute warning, then one named job each: “Put these in that tray.” A photo of the finished space says more than “tidy up”.',
-      ],
-      [
-        'sensory',
-        '7.4',
-        'Clear away one table at a time, since this is a burst of clatter and bumping. Offer a pupil who finds it hard a job at the edge of the room, or a head start.',
-      ],
-      [
-        'attention and movement',
-        '4.1',
-        'Give the carrying and collecting jobs to pupils who need to move, except for anything sharp, hot or chemical. Finish with a clear signal and a place to be, so the movement has an end.',
-      ],
-    ],
-  },
-  {
-    id: 'stations',
-    weight: 3,
-    adult: true,
-    cue: anyOf(
-      says(
-        'gallery walk|carousel|scavenger hunt|(?:at|to|between|through|around|each|visit) (?:\\w+ ){0,2}stations?(?<!at the station)',
+      executive(
+        1,
+        'Show one quiz question at a time, and leave it up until everyone has answered. Offer a cue or two choices to anyone who draws a blank.',
       ),
-      does('rotate', 'a?round the (?:room|classroom|tables)'),
-    ),
-    unless: says(
-      '(?<!each |next |every |the )station(?!s)|gather|an? \\w+ station|teacher|check|support|monitor|observe|listen|help|(?:train|fire|police|space|power|weather|bus) station|^(?:circulate|walk)',
-    ),
-    phrases: ['Groups rotate around the stations', 'Gallery walk around the room', 'Pupils move around the classroom'],
-    moves: [
-      [
-        'executive function',
-        '6.3',
-        'Number the stops and give each pupil a route card to tick. Put a one-line instruction at each stop, so nothing has to be remembered on the way.',
-      ],
-      [
-        'sensory',
-        '7.4',
-        'Send everyone the same way round, with only a few at each stop. Keep one stop in a quiet corner, and let a pupil stay there and have things brought over.',
-      ],
-      [
-        'anxiety',
-        '7.4',
-        'Give a one-minute warning before each move, and say that it is fine to leave something unfinished. Let a pupil who dislikes switching visit fewer stops.',
-      ],
-    ],
-  },
-  {
-    id: 'carpet',
-    weight: 2,
-    adult: true,
-    cue: says(
-      '(?:on|to) (?:the )?(?:carpet|rug)|(?:on|to) the mat|meeting area|carpet time|(?:sit|sits|sitting|gather|stand) (?:\\w+ ){0,2}in a circle',
-    ),
-    unless: says('roll|balance|gym'),
-    phrases: ['Gather the children on the carpet', 'Sit in a circle', 'Come to the rug'],
-    moves: [
-      [
-        'sensory',
-        '4.2',
-        'Offer a marked spot at the edge, with room on each side, or a chair. Being brushed and bumped by neighbours can take up all of a pupil’s attention.',
-      ],
-      [
-        'attention and movement',
-        '4.1',
-        'Say that kneeling, changing position or holding a fidget all count as listening here. Add a whole-group action or stretch every few minutes.',
-      ],
-    ],
-  },
-  {
-    id: 'outside',
-    weight: 3,
-    adult: true,
-    cue: anyOf(
-      does(
-        'go|take|head|move|walk|lead',
-        'outside(?! (?:foot|leg|hand|edge|lane))|outdoors|to the (?:school )?(?:hall|gym|library|playground|field)',
+      sensory(
+        2,
+        'Turn off the quiz’s music and sound effects, and agree a silent way to celebrate. The noise and countdown together overload some pupils.',
+        { only: says('kahoot|blooket|quizizz|gimkit|quizlet') },
       ),
-      says(
-        '(?:done|played|held) (?:outside|outdoors|out of doors)|(?:in|on|around) the (?:school grounds|playground|playing field|school hall)|field trip|nature walk',
-      ),
-    ),
-    unless: says(
-      '(?:inside|indoors|hall|classroom) or|or (?:inside|indoors|in the classroom)|outside (?:of )?the|imagine|write|draw|medication|inhalers?',
-    ),
-    phrases: ['Take the class outside', 'Go to the school hall', 'This is done outdoors on the field'],
-    moves: [
-      [
-        'sensory',
-        '7.4',
-        'Say beforehand what the space will be like: how bright, how loud, how warm. Let pupils bring a hat, coat or ear defenders, and point out a calm spot in your sight when you arrive.',
-      ],
-      [
-        'anxiety',
-        '7.4',
-        'Tell pupils where they are going, what will happen there and when they will be back. Show the boundaries and where you will stand.',
-      ],
-      [
-        'executive function',
-        '6.2',
-        'Give the instructions again once everyone has arrived, and agree one signal for coming back to you. A new space pushes out what was said indoors.',
-      ],
     ],
   },
   {
-    id: 'homework',
-    weight: 2,
-    adult: true,
-    cue: says(
-      'for homework|as homework|homework:|home learning|(?:set|assign) (?:the )?homework|(?:finish|complete) (?:\\w+ ){0,2}at home',
+    id: 'test',
+    names: says(
+      '(?:exam|test|timed) conditions|(?:unit|topic|chapter|class|end of \\w+) (?:test|assessment)|sit the (?:\\w+ )?(?:paper|test|exam)',
     ),
-    phrases: ['For homework, finish the questions', 'Set the homework', 'Practise at home'],
+    hints: says('exam|assessment|(?:past|practice) paper|(?:the|a|reading|maths?|summative) test'),
+    size: 2,
+    byAdult: true,
+    overrules: ['written-questions', 'worksheet', 'independent', 'speed'],
     moves: [
-      [
-        'executive function',
-        '6.3',
-        'Hand this out in writing, with the first step, how long to spend and when it is due. Start it together for two minutes, since beginning alone at home is the hardest part.',
-      ],
+      anxiety(
+        3,
+        'Say beforehand how long this lasts, who will see it and what to do if stuck. Give pupils their usual extra time, and keep any countdown out of their line of sight.',
+      ),
+      executive(
+        3,
+        'Show how to share out the time for this, and say quietly when to move on and when to check. Time is hard to judge while concentrating.',
+      ),
+      literacy(
+        2,
+        'Have pupils’ usual reader, laptop or enlarged paper ready before this starts. It then measures what they know, and not how fast they read and write.',
+      ),
+      sensory(
+        2,
+        'Offer ear defenders and a seat away from the door and clock for this. In a silent room, every small sound stands out.',
+      ),
+      attention(
+        2,
+        'Allow a silent fidget and a short rest break with the clock stopped. Holding still for the whole time takes effort that the questions need.',
+      ),
+    ],
+  },
+  {
+    id: 'results',
+    names: says(
+      '(?:hand|give|pass|get)\\w* (?:\\w+ ){0,2}back (?:\\w+ ){0,2}(?:papers?|tests?|essays?|exams?|mocks?|assessments?)|return (?:\\w+ )?(?:tests|papers|essays|mocks)',
+    ),
+    hints: says('back|return|results|grades?'),
+    size: 1,
+    byAdult: true,
+    overrules: ['test'],
+    moves: [
+      anxiety(
+        3,
+        'Hand work back face down, with the mark inside, and let pupils choose when to look. Give each one thing that went well and one next step, and check in with anyone who goes quiet.',
+      ),
+      social(
+        3,
+        'Say before you hand work back that marks are private, and give the words “I’m keeping mine to myself.” Pupils then have a way out of “What did you get?”',
+      ),
+      executive(
+        1,
+        'Point each pupil to one thing to work on first when they get their work back. A page of corrections gives no place to start.',
+      ),
     ],
   },
   {
     id: 'independent',
-    weight: 1,
-    adult: true,
-    cue: anyOf(
-      says(
-        'work\\w* (?:\\w+ )?(?:independently|individually|alone|in silence|silently|on (?:their|your) own)|independent (?:work|practice|task)|on (?:their|your) own(?=[.,]|$)',
+    names: says('independent (?:work|practice)|self[- ]paced|work (?:independently|in silence|silently|alone)'),
+    hints: says('independent\\w*|on their own|own (?:pace|speed)|alone|individually|work time|continue|carry on'),
+    size: 1,
+    moves: [
+      executive(
+        2,
+        'Put up what to do first, what finished looks like and what to do if stuck before pupils work alone. Go straight to anyone who finds starting hard.',
       ),
-      /^(?:independently|individually|on their own),/i,
+      attention(
+        3,
+        'Split this working time into short stretches, each with a small goal and a chance to move. Offer a place to stand, and let anyone in full flow carry on.',
+      ),
+      communication(
+        2,
+        'Give pupils a card to turn over for help while they work alone. Some will sit stuck for the whole time sooner than speak up.',
+      ),
+      anxiety(
+        1,
+        'Say that working alone still allows asking for help, and check quietly with a worried pupil in the first two minutes. Knowing that they are on track frees them to go on.',
+      ),
+      sensory(
+        1,
+        'Offer ear defenders and a seat facing away from the room while pupils work alone. Small sounds and movements stand out more when it is quiet.',
+      ),
+    ],
+  },
+  {
+    id: 'show-me',
+    names: says('mini[- ]?whiteboards?|MWBs?|show[- ]me boards?|on (?:their )?whiteboards'),
+    hints: says('whiteboards|they (?:hold|show)|hold (?:it|them) up|fingers|fans|thumbs|hold up \\w+,'),
+    size: 1,
+    byAdult: true,
+    strength: 'Everyone can answer without speaking, so you hear from pupils who would not put a hand up.',
+    moves: [
+      anxiety(
+        2,
+        'Have answers shown towards you only, allow one that means “not sure”, and discuss slips without names. Showing an answer is then not a public test.',
+      ),
+      communication(
+        2,
+        'Leave each question in view, and count a slow ten before anyone shows an answer. Pupils who take longer over speech then answer for themselves.',
+      ),
+      attention(
+        2,
+        'Keep a steady rhythm of think, then show, and have pupils stand for some of the rounds. A short run with a known number of questions holds attention best.',
+      ),
+    ],
+  },
+  {
+    id: 'carpet',
+    names: says(
+      '(?:on|to) (?:the )?(?:carpet|rug)|carpet(?=:| time| session)|(?:sit|children|chn|class|kids) on the mat',
     ),
-    unless: says('try them|or with|can work'),
-    phrases: [
-      'Pupils work independently',
-      'Work on your own',
-      'Independent practice in silence',
-      'Solve it on their own',
-    ],
+    hints: says('carpet|mat|rug|on the floor'),
+    size: 0,
+    byAdult: true,
     moves: [
-      [
-        'executive function',
-        '6.2',
-        'Go first to pupils who find starting hard and agree only the first small step. Say when you will be back, and come back.',
-      ],
-      [
-        'attention and movement',
-        '4.1',
-        'Split this into stretches of about ten minutes, with a reason to get up in between. Offer a standing place to work.',
-      ],
-      [
-        'communication',
-        '5.4',
-        'Give everyone a silent way to ask for help, such as a card to turn over. A stuck pupil may not put a hand up or know what to ask.',
-      ],
-      [
-        'sensory',
-        '7.4',
-        'Offer a seat away from the door and the walkway, and ear defenders for anyone who wants them. In a quiet room, small sounds and passing bodies stand out.',
-      ],
+      attention(
+        3,
+        'Break the time on the floor every five minutes with something to stand and do. Let pupils kneel, use a chair or hold a fidget, as holding one position uses up their attention.',
+      ),
+      sensory(
+        2,
+        'Offer a cushion, a chair or a place at the edge while the class is on the floor. Being pressed against others on a hard surface can block out everything else.',
+      ),
     ],
   },
   {
-    id: 'circulating',
-    weight: 1,
-    adult: true,
-    cue: anyOf(
-      /^(?:then )?(?:the )?(?:teacher )?(?:circulates?|wander around|walk around|monitor (?:the )?(?:students|pupils|groups))\b/i,
-      says('circle around|as (?:students|pupils|they) work'),
+    id: 'tidying',
+    names: says('tidy|(?:clean|clear|pack|wash)[- ]?(?:up|away)'),
+    hints: says('clean|wash|wipe|sweep|away|back'),
+    unless: says('wash hands'),
+    size: 0,
+    moves: [
+      executive(
+        2,
+        'Give two minutes’ warning before clearing up, then one named job each, shown on the board. “Tidy up” is too many decisions at once for some pupils.',
+        { done: HAS_ROLES },
+      ),
+      sensory(
+        2,
+        'Have a few pupils clear up at a time, since it brings a burst of clatter and bumping. Offer anyone who finds that hard a job at the edge, or a head start.',
+      ),
+      attention(
+        1,
+        'Give the carrying and collecting jobs at clear-up to pupils who need to move. Say where to go when each is done.',
+      ),
+    ],
+  },
+  {
+    id: 'outdoors',
+    names: says(
+      '(?:go|head|take (?:\\w+ ){1,2}|walk) ?(?:outside|outdoors|out to)|(?:nature|local) walk|in the (?:stream|river|woods)|^outside|out to the (?:yard|field|playground|oval|garden)',
     ),
-    unless: says('circulates? (?:some|the|a)|walk around and (?:let|hand|give|collect)'),
-    phrases: ['Circulate and support', 'Walk around the room as students work', 'Monitor the groups'],
+    hints: says('outside|outdoors?|out|walk|field|garden|grounds'),
+    unless: says('calls|says|shouts'),
+    size: 1,
+    byAdult: true,
+    strength: 'Pupils learn outside the classroom here, with room to move and real things to notice.',
     moves: [
-      [
-        'anxiety',
-        '7.4',
-        'Come alongside from the front, and ask “Shall I look now or come back?” Being watched from behind can freeze a pupil who was managing.',
-      ],
-      [
-        'communication',
-        '5.4',
-        'Leave any prompt you give as a few words on a sticky note, then step away. The pupil can take it in at their own speed and need not answer on the spot.',
-      ],
+      sensory(
+        3,
+        'Tell pupils what it will be like outside, and let them wear a hat, hood or gloves as they need. Agree a sheltered spot in your sight for anyone who has had enough.',
+      ),
+      anxiety(
+        2,
+        'Say before you go out where you are going, for how long and how to reach an adult or a toilet. A change of place unsettles pupils who rely on routine.',
+      ),
+      executive(
+        2,
+        'Give the task again once you are outside, on a card that pupils carry. Instructions given indoors are often lost on the way.',
+      ),
+      attention(
+        2,
+        'Show the boundaries and the signal to come back, then allow a minute to move and look about before the task. A new place pulls at attention until it has been explored.',
+      ),
+      communication(
+        1,
+        'Gather pupils close before you speak outside, and agree a signal that they can see. Voices are hard to follow in the open.',
+      ),
     ],
   },
   {
-    id: 'early-finish',
-    weight: 1,
-    adult: true,
-    cue: says('finish(?:es|ed)? early|(?:early|fast) finishers?'),
-    phrases: ['If a group finishes early', 'Early finishers try the challenge', 'Fast finishers do more'],
+    id: 'safety-drill',
+    cue: SAFETY_DRILL,
+    size: 2,
+    byAdult: true,
     moves: [
-      [
-        'executive function',
-        '6.4',
-        'Put what “finished” means and this next task on the board from the start. Pupils can then move on without waiting for you or drifting.',
-      ],
+      anxiety(
+        3,
+        'Tell pupils beforehand that this is a practice, what they will hear and see, and how it ends. Name an adult to stay beside anyone who may panic, and allow quiet time afterwards.',
+      ),
+      sensory(
+        3,
+        'Have ear defenders and a silent fidget already in reach before the drill, so that nothing delays the procedure. Check individual plans for anyone affected by alarms or flashing lights.',
+      ),
+      communication(
+        3,
+        'Teach a gesture or picture for each instruction in the drill, and a silent sign for “I need you”. Speech is hard to take in or produce under stress.',
+      ),
+      executive(
+        3,
+        'Show the drill as three or four pictures, and walk through it calmly beforehand. Pupils can then follow it without having to think it out under stress.',
+      ),
+      attention(
+        2,
+        'Teach a silent movement for any waiting in the drill, such as pressing palms together. Pupils who need to move can then do so within the safety rules.',
+      ),
     ],
   },
   {
-    id: 'free-choice',
-    weight: 2,
-    cue: anyOf(
-      does('choose|pick|select|decide on', 'topic|subject|project'),
-      does('make up|invent|come up with|create|design|devise', '(?:your|their) own'),
-      says('making up their own'),
-    ),
-    phrases: ['Make up your own example', 'Choose a topic of your choice', 'Students create their own version'],
+    id: 'trip',
+    names: says('field trip|excursion|(?:coach|bus|minibus) (?:leaves|at|to|\\d+)|trip to'),
+    hints: says('trip|visit|coach|bus|outing|tour'),
+    size: 1,
+    byAdult: true,
     moves: [
-      [
-        'executive function',
-        '7.1',
-        'Offer three starting points for anyone who wants one, including changing one thing in an example. A wide-open choice can use up all the time before any work begins.',
-      ],
-      [
-        'anxiety',
-        '8.1',
-        'Say what the result has to include and what is truly free. Add “Your first idea is good enough to start with”, so nobody is stuck hunting for the right one.',
-      ],
-      [
-        'attention and movement',
-        '7.2',
-        'Invite pupils to base this on something they love, however specialised. Interest holds attention better than reminders, so give a warning before they have to stop.',
-      ],
-    ],
-  },
-  {
-    id: 'lights',
-    weight: 2,
-    adult: true,
-    cue: says(
-      'lights (?:off|out|down)|(?:turn|switch) off the lights|dim the lights|darken(?:ed)? (?:the )?(?:class)?room',
-    ),
-    phrases: ['Turn off the lights', 'Lights off', 'Darken the room'],
-    moves: [
-      [
-        'sensory',
-        '7.4',
-        'Count down before the light changes, both going dark and coming back, and leave one lamp or blind as it is. Let pupils choose a seat near that light.',
-      ],
-      [
-        'anxiety',
-        '7.4',
-        'Tell pupils beforehand that it will be dark, why, and for how long. Let anyone who is uneasy sit by you or be the one who works the switch.',
-      ],
-    ],
-  },
-  {
-    id: 'video',
-    weight: 2,
-    adult: true,
-    cue: does('watch|show|play|view', 'video|clip|film|episode|animation|documentary|movie|trailer'),
-    unless: says('import|export'),
-    phrases: ['Watch the video clip', 'Show a short film', 'Play the animation'],
-    moves: [
-      [
-        'sensory',
-        '1.1',
-        'Check the volume before you press play, warn about any sudden sound and skip any flashing. Say before you change the lights, and let pupils move away from the speakers.',
-      ],
-      [
-        'attention and movement',
-        '3.2',
-        'Give one thing to watch for before it starts, and pause every few minutes to collect it. Pupils may stand at the back or doodle while they watch.',
-      ],
-      [
-        'communication',
-        '1.2',
-        'Turn captions on and say in one sentence what it is about before it starts. Offer a second viewing, since fast speech over pictures is easy to lose.',
-      ],
-      [
-        'executive function',
-        '6.3',
-        'Pause the video whenever pupils need to note something, rather than having them watch and write together. Give two or three headings to collect ideas under.',
-      ],
-      [
-        'literacy',
-        '2.2',
-        'Put up two or three key words from the video, each with a picture, and say them before it plays. Pause to read out any print on screen.',
-      ],
-    ],
-  },
-  {
-    id: 'devices',
-    weight: 2,
-    cue: says(
-      '(?:on|using|use|open|with) (?:the |their |your |a |an )?(?:laptops?|ipads?|tablets|chromebooks?|computers?|spreadsheet|scratch|desmos|geogebra|google \\w+|simulation)|log ?(?:in|on)(?:to)?',
-    ),
-    unless: says('record\\w*|film\\w*|photo\\w*|needed|keep away'),
-    phrases: ['Open the program on the laptops', 'Log in to the computers', 'Use the iPads', 'Work in Scratch'],
-    lookalikes: ['Start again from scratch', 'Computers store data as numbers'],
-    moves: [
-      [
-        'executive function',
-        '6.3',
-        'Give a small card with a screenshot for each step, from opening up to saving. Warn two minutes before screens close, so pupils can reach a stopping point.',
-      ],
-      [
-        'sensory',
-        '1.1',
-        'Let pupils set their own brightness, zoom and volume before they start. Keep device sounds muted or on headphones.',
-      ],
-      [
-        'literacy',
-        '4.2',
-        'Show everyone how to turn on read-aloud and make the text larger. Used by the whole class, these tools single nobody out.',
-      ],
-      [
-        'attention and movement',
-        '4.1',
-        'Have pupils turn away from their screens whenever you need to speak, and give a two-minute warning first. Any screen that a pupil uses to communicate stays with them.',
-      ],
-      [
-        'anxiety',
-        '7.4',
-        'Say what to do if a device will not work, and that lost time will not count against anyone. Keep a spare or a paper version ready.',
-      ],
-    ],
-  },
-  {
-    id: 'research',
-    weight: 2,
-    cue: anyOf(
-      does('research'),
-      does('find out|look up|search', 'about|online|internet|information'),
-      says('(?:do|conduct|carry out) (?:\\w+ )?research|consult your own sources'),
-    ),
-    unless: says('research (?:shows|suggests|has|is)|you will find out|^while it'),
-    phrases: ['Research the topic online', 'Find out about it using books', 'Look up information'],
-    moves: [
-      [
-        'executive function',
-        '6.3',
-        'Narrow the search to three questions and two sources, with a box for each answer. Say how much is enough, as research has no natural end.',
-      ],
-      [
-        'literacy',
-        '2.5',
-        'Have ready one short, illustrated source and one that can be listened to. Let pupils highlight or record what they find instead of copying it out.',
-      ],
+      anxiety(
+        3,
+        'Give out a timetable for the trip beforehand, with photos, who sits with whom, and when there is food and a toilet. Name one adult that each pupil can go to.',
+      ),
+      sensory(
+        2,
+        'Let pupils bring ear defenders and choose a calmer place for the journey, and plan a quiet few minutes on arrival. Travel can use up their reserves before the visit begins.',
+      ),
+      social(
+        2,
+        'Settle who travels with whom before the day, and ask pupils privately for a preference. Nobody is then left looking for a partner.',
+      ),
+      executive(
+        2,
+        'Send home a picture list of what to bring and when to arrive, and carry spares. A forgotten item then does not cost a pupil the trip.',
+      ),
     ],
   },
 ];

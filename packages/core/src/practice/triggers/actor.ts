@@ -17,7 +17,7 @@ const RATIONALE =
   /\b(?:develop\w*|skills|abilit(?:y|ies)|aware\w*|important|purpose|curriculum|outcomes?|grade \d|needs? to know|the learner|module|(?:is|are) designed)\b|^\w+ is an? /i;
 const BACKGROUND = /background|rationale|overview|summary|misconception|prerequisite|memorandum|answers|preparation/i;
 const TO_PUPILS = /\byour (?:own|partner|group|answers?|work|ideas)\b/i;
-export const MOST_MOMENTS_IN_NOTES = 30;
+const MOST_MOMENTS_IN_NOTES = 30;
 
 /** "Farmers use soil" has one. "Half fill the jar", "Outside: hunt for snails" and "Vocal warm-up" do not. */
 function hasSubject(text: string): boolean {

@@ -4,8 +4,9 @@ import { createComposer } from '../../compose/service';
 import { buildRequest } from '../../generation/request';
 import { createStandIn, standInModels } from '../../generation/stand-in';
 import { layOut } from '../../print/layout';
-import { FAMILIES } from '../../practice/moves/families';
-import { MOVE_LIMIT } from '../../practice/moves/situation';
+import { MOVE_LIMIT } from '../../practice/moves/kind';
+import { FAMILIES, KINDS } from '../../practice/moves';
+import { ANY_TASK } from '../../practice/moves/any-task';
 import { LENSES } from '../../practice/tags';
 import { QUOTE_LIMIT } from '../../practice/triggers/excerpt';
 import { readDoc } from '../../shapes/read';
@@ -51,11 +52,11 @@ test('any lesson and lenses give one page that covers exactly those lenses, in o
   );
 });
 
-test('a move uses the moment’s own material', async () => {
+test('the plain sensory barrier gets the sensory move', async () => {
   const { matched } = await guide('Pots\nStudents shape the clay into a bowl.', ['sensory']);
   expect(matched[0]).toMatchObject({
     quote: 'Students shape the clay into a bowl.',
-    text: expect.stringContaining('getting clay on'),
+    text: expect.stringContaining('gloves'),
   });
 });
 
@@ -71,7 +72,7 @@ test.each([
 
 test('“If you do one thing” keeps the words to say whole', async () => {
   const { oneThing } = await guide('Rivers\nRecap last lesson.', ['anxiety']);
-  expect(oneThing[0].text).toMatch(/^Say: “[^”]+\. [^”]+” Start here because/);
+  expect(oneThing[0].text).toMatch(/^Say before the recap: “[^”]+\. [^”]+” Start here because/);
 });
 
 test('standards are never quoted', async () => {
@@ -93,53 +94,59 @@ test('“Already working” quotes the lesson, or says that it shows none', asyn
   expect((await guide('Fractions', ['social'])).working[0].text).toMatch(/^The wording shows no supports/);
 });
 
-const familyOf = ({ text }) => FAMILIES.find(({ moves }) => Object.values(moves).includes(text))?.id;
+const kindOf = ({ text }) =>
+  [...KINDS, ...FAMILIES, ANY_TASK].find(({ moves }) => moves.some((move) => move.text === text))?.id;
+
+const kindsIn = async (lesson, lenses = [...LENSES]) =>
+  (await guide(`A lesson\n${lesson}`, lenses)).matched.map(kindOf);
 
 test.each([
-  ['kitchen', 'Put on aprons and read the recipe.', 'Pupils peel and chop the vegetables.'],
-  ['drama', 'The audience sits on the floor.', 'Pupils improvise in character.'],
-  ['playing', 'Fractions are parts of a whole.', 'Students play ten rounds.'],
-  ['story', 'Hens lay eggs.', 'Read The Little Red Hen.'],
-  ['sport', 'The cones are by the hoops.', 'Pupils jump, hop and skip.'],
-])('the broad activity “%s” gives a move where no narrow one does', async (id, context, line) => {
-  const { matched } = await guide(`A lesson\n${context}\n${line}`, ['literacy']);
-  expect(matched.filter(({ quote }) => quote === line).map(familyOf)).toEqual([id]);
+  ['cooking', 'Put on aprons.\nPupils peel and chop the vegetables.'],
+  ['role-play', 'Pupils act out the scene.'],
+  ['game', 'Students play bingo.'],
+  ['graphing', 'Students draw a bar graph.'],
+  ['annotating', 'Students underline the verbs.'],
+])('an activity gets the moves for “%s”', async (id, lesson) => {
+  expect(await kindsIn(lesson, ['literacy'])).toEqual([id]);
 });
 
-test('a subject’s broad activity needs that subject’s words in the lesson', async () => {
-  const { matched } = await guide('Habitats\nPupils hop and skip.', [...LENSES]);
-  expect(matched.map(familyOf)).not.toContain('sport');
+test('a family has the lenses that its kind lacks', async () => {
+  expect(await kindsIn('Students write a letter to the mayor.', ['sensory'])).toEqual(['on-paper']);
 });
 
-test('moves about company give way to moves about the activity', async () => {
-  const { matched } = await guide('A lesson\nStudents write a letter with a partner.', [...LENSES]);
-  expect(matched).not.toEqual([]);
-  expect(matched.map(familyOf)).not.toContain('with-others');
+test('a field’s word has that sense only in a lesson of that field', async () => {
+  expect(await kindsIn('Fluency: sprint A and B')).not.toContain('exercising');
+  expect(await kindsIn('Set out the cones.\nPupils jog, then sprint to the line.')).toContain('exercising');
 });
 
 test.each([
-  ['marking', 'underline each kenning'],
-  ['ruling', 'draw two box plots'],
-  ['jotting', 'list four exports'],
-  ['constructing', 'build a raft'],
-])('an instruction with an unknown object goes to the “%s” family by its verb', async (id, words) => {
-  const { matched } = await guide(`A lesson\nStudents ${words}.`, ['sensory', 'social', 'anxiety']);
-  expect(matched.map(familyOf)).toEqual([id, id, id]);
+  ['drawing', 'draw a card from the hat'],
+  ['drawing', 'draw a conclusion'],
+  ['building', 'build an argument'],
+  ['body-data', 'keep their weight on the back foot'],
+])('“%s” is not guessed for “%s”', async (id, words) => {
+  expect(await kindsIn(`Students ${words}.`)).not.toContain(id);
 });
 
-test.each(['draw a conclusion', 'build an argument', 'drag desks into two circles'])(
-  'no move is guessed for “%s”',
-  async (words) => {
-    expect((await guide(`A lesson\nStudents ${words}.`, [...LENSES])).matched).toEqual([]);
-  },
-);
+test('pupils who have a partner are not given a neighbour to check with', async () => {
+  expect(await kindsIn('Students write a letter with a partner.', ['social'])).toEqual(['pair-work']);
+});
+
+test('a lesson jotted on one line has a move on each activity', async () => {
+  const lesson = 'read the poem twice, underline all the verbs, draw the scene, write a paragraph about it';
+  expect((await guide(lesson, ['literacy'])).matched.map(({ quote }) => quote)).toEqual([
+    'read the poem twice',
+    'underline all the verbs',
+    'write a paragraph about it',
+  ]);
+});
 
 test('a question about pupils’ families is changed, and never put to everyone', async () => {
   const { matched } = await guide('The Somme\nAsk who had a relative in the war.', [...LENSES]);
-  expect(matched.map(({ text }) => text)).toEqual([expect.stringContaining('instead of pupils’ own families')]);
+  expect(matched.map(kindOf)).toEqual(['home-life']);
 });
 
-test('ten times the lesson embeds less than three times as much', async () => {
+test('a long lesson embeds no more than 70 texts', async () => {
   const embedsFor = async (parts) => {
     const embed = vi.fn(standInModels.embedder.embed);
     const lines = Array.from({ length: parts }, (_, at) => STEPS.map((step) => step.replace(/\.$/, ` ${at}.`)));
@@ -147,7 +154,7 @@ test('ten times the lesson embeds less than three times as much', async () => {
     await createComposer({ ...standInModels, embedder: { ...standInModels.embedder, embed } }).generate(request);
     return embed.mock.calls.length;
   };
-  expect(await embedsFor(10)).toBeLessThan(3 * (await embedsFor(1)));
+  expect(await embedsFor(30)).toBeLessThanOrEqual(70);
 });
 
 test('an activity that exposes pupils’ bodies is changed, and never helped along', async () => {
@@ -217,12 +224,13 @@ test('a literacy move names the words that the lesson lists', async () => {
   expect(matched[0].text).toContain('“arid” and “dune”');
 });
 
+const HANDWORK = ['handwork', 'building', 'cutting'];
 const UNFAMILIAR =
   'Brooms\nPupils tie the twigs with string.\nPupils wrap the wire round the ends.\nPupils trim the tips.\nPupils write names on a tag.';
 
 test('an unfamiliar task gets moves for handwork on its own steps, and a name on a tag is not writing', async () => {
   const { moves } = await guide(UNFAMILIAR, [...LENSES]);
-  expect(new Set(moves.map(familyOf))).toEqual(new Set(['handwork']));
+  expect(moves.filter((move) => !HANDWORK.includes(kindOf(move)))).toEqual([]);
   expect(moves.filter(({ quote }) => !/twigs|wire|tips/.test(quote))).toEqual([]);
 });
 
@@ -253,5 +261,15 @@ test('a lesson written under “Teacher notes” is still read', async () => {
 test('a harmful moment outside the ticked lenses is pointed out, and not helped along', async () => {
   const { doc, matched } = await guide('Data\nPupils weigh themselves.', ['literacy']);
   expect(matched).toEqual([]);
-  expect(doc.notes.join(' ')).toContain('“Pupils weigh themselves.” (tick anxiety');
+  expect(doc.notes.join(' ')).toContain('“Pupils weigh themselves.” Use a made-up set');
+});
+
+test('no move loosens the rules of a safety drill', async () => {
+  const lesson = 'Lockdown drill at ten.\nLights off.\nChildren must sit still in the corner.';
+  expect(await kindsIn(lesson)).toEqual(Array(5).fill('safety-drill'));
+});
+
+test('advice is dropped where the lesson already follows it', async () => {
+  expect(await kindsIn('Show the video.', ['communication'])).toEqual(['video']);
+  expect(await kindsIn('Show the video with subtitles.', ['communication'])).toEqual([]);
 });

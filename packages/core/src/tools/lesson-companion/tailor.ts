@@ -1,8 +1,8 @@
 // Finds what the tailored moves need in a lesson: a string of steps, hard words or a question.
-import type { Lesson, Moment } from '../../lesson/lesson';
+import type { Lesson } from '../../lesson/lesson';
 import { baseVerb, firstWord, isDoingVerb, isTeachingVerb, isVerb } from '../../lesson/verbs';
 import { keyOf } from '../../practice/glossary/names';
-import { MOVE_LIMIT } from '../../practice/moves/situation';
+import { MOVE_LIMIT } from '../../practice/moves/kind';
 import {
   CHECKLIST_MOVE,
   HARD_WORD_MOVES,
@@ -14,12 +14,12 @@ import type { Lens } from '../../practice/tags';
 import { QUOTE_LIMIT } from '../../practice/triggers/excerpt';
 import { fill } from '../../text/template';
 import { fold, listOf, uncapitalise, withoutFullStop } from '../../text/words';
-import { mayBeRepeated } from './barriers';
-import { clarity, UNCLEAR } from './clarity';
+import { doubtAbout } from './doubt';
 import { hardWordTest, quotedList } from './key-words';
 import type { Option } from './options';
+import type { Sentence } from './sentences';
 
-const MERIT = { checklist: 2.2, words: 1, opening: 1.6 };
+const MERIT = { checklist: 4.7, listedWords: 5.6, hardWords: 3.7, opening: 4.3 };
 const LEAST_STEPS = 3;
 const MOST_WORDS = 3;
 const BEFORE_THE_STEPS =
@@ -29,24 +29,20 @@ const USES_WORDS = /\b(?:writ|read|label|explain|describ)/i;
 const NOT_ONE_STEP = /^(?:have|let|come)\b|\bI\b| to \w+$/;
 const BETWEEN_STEPS = /,? (?:and then|then|and) |[,;] /;
 
-const option = (
-  id: keyof typeof MERIT,
-  lens: Lens,
-  text: string,
-  moment: Moment,
-  index: number,
-  bonus = 0,
-): Option => ({
+const option = (id: keyof typeof MERIT, lens: Lens, text: string, sentence: Sentence): Option => ({
   lens,
   text,
-  source: id,
-  index,
-  quote: moment.quote,
-  merit: MERIT[id] + bonus + clarity(moment, moment.quote),
+  source: 'tailored',
+  index: sentence.index,
+  from: 0,
+  quote: sentence.quote,
+  clause: sentence.quote,
+  need: 2,
+  merit: MERIT[id] - doubtAbout(sentence),
 });
 
 /** The sentence's actions in its own words, when it strings several together. */
-function stepsIn({ quote }: Moment): string[] {
+function stepsIn({ quote }: Sentence): string[] {
   const listed = withoutFullStop(quote)
     .replace(/^[^:]{1,20}: /, '')
     .replace(BEFORE_THE_STEPS, '');
@@ -66,53 +62,51 @@ function stepsIn({ quote }: Moment): string[] {
   return steps.length >= LEAST_STEPS && steps.some((step) => isDoingVerb(firstWord(step))) ? steps : [];
 }
 
-function checklist(moment: Moment, index: number): Option[] {
-  const steps = moment.role === 'pupil' ? stepsIn(moment) : [];
-  if (steps.length === 0 || !mayBeRepeated(moment)) return [];
+function checklist(sentence: Sentence): Option[] {
+  const steps = sentence.role === 'pupil' ? stepsIn(sentence) : [];
+  if (steps.length === 0) return [];
   const text = fill(CHECKLIST_MOVE, { steps: steps.map((step, at) => `(${at + 1}) ${uncapitalise(step)}`).join(', ') });
-  return [option('checklist', 'executive function', text, moment, index)];
+  return [option('checklist', 'executive function', text, sentence)];
 }
 
-function hardWordMoves(lesson: Lesson): (moment: Moment, index: number) => Option[] {
+function hardWordMoves(lesson: Lesson): (sentence: Sentence) => Option[] {
   const isHard = hardWordTest(lesson);
   const met = new Set<string>();
-  return (moment, index) => {
-    const isMet = moment.role === 'pupil' || (moment.role === 'teacher' && SAID_TO_PUPILS.test(moment.text));
-    if (!isMet || moment.quote.length > QUOTE_LIMIT || clarity(moment, moment.quote) < UNCLEAR) return [];
-    const fresh = (moment.quote.match(/(?<![\p{L}-])\p{Ll}+(?![\p{L}-])/gu) ?? []).filter(
+  return (sentence) => {
+    const { role, text, quote } = sentence;
+    if (role !== 'pupil' && !(role === 'teacher' && SAID_TO_PUPILS.test(text))) return [];
+    const fresh = (quote.match(/(?<![\p{L}-])\p{Ll}+(?![\p{L}-])/gu) ?? []).filter(
       (word) => isHard(word) && !met.has(keyOf(word)),
     );
     const words = [...new Map(fresh.map((word) => [keyOf(word), word])).values()].slice(0, MOST_WORDS);
     if (words.length === 0) return [];
     words.forEach((word) => met.add(keyOf(word)));
     const template = words.length > 1 ? HARD_WORD_MOVES.several : HARD_WORD_MOVES.one;
-    const text = fill(template, { words: listOf(words.map((word) => `“${word}”`)) });
-    return [option('words', 'literacy', text, moment, index, 0.4 * words.length)];
+    return [
+      option('hardWords', 'literacy', fill(template, { words: listOf(words.map((word) => `“${word}”`)) }), sentence),
+    ];
   };
 }
 
-/** The teacher's own key words go where one of them first comes up, or else before the first thing that pupils do. */
-function listedWordMoves(moments: readonly Moment[], listed: readonly string[]): Option[] {
+/** The teacher's own key words go where one of them first comes up, or else before pupils first read or write. */
+function listedWordMoves(sentences: readonly Sentence[], listed: readonly string[]): Option[] {
   const words = quotedList(listed);
-  const plain = moments.filter((each) => each.quote.length <= QUOTE_LIMIT && clarity(each, each.quote) > UNCLEAR);
   const first =
-    plain.find(({ text }) => listed.some((word) => fold(text).includes(fold(word)))) ??
-    plain.find(({ role, text }) => role === 'pupil' && USES_WORDS.test(text));
-  return words && first
-    ? [option('words', 'literacy', fill(LISTED_WORDS_MOVE, { words }), first, moments.indexOf(first), 1.3)]
-    : [];
+    sentences.find(({ text }) => listed.some((word) => fold(text).includes(fold(word)))) ??
+    sentences.find(({ role, text }) => role === 'pupil' && USES_WORDS.test(text));
+  return words && first ? [option('listedWords', 'literacy', fill(LISTED_WORDS_MOVE, { words }), first)] : [];
 }
 
-function opening(moment: Moment, index: number): Option[] {
-  const isAsked = moment.role === 'pupil' || /^ask\b/i.test(moment.text);
-  const found = isAsked && /\?|^ask\b/i.test(moment.text) && OPENINGS.find(([question]) => question.test(moment.text));
-  return found ? [option('opening', 'communication', fill(OPENING_MOVE, { opening: found[1] }), moment, index)] : [];
+function opening(sentence: Sentence): Option[] {
+  const found = /\?|^ask\b/i.test(sentence.text) && OPENINGS.find(([question]) => question.test(sentence.text));
+  return found ? [option('opening', 'communication', fill(OPENING_MOVE, { opening: found[1] }), sentence)] : [];
 }
 
-export function tailoredOptions(lesson: Lesson, listed: readonly string[]): Option[] {
-  const { moments } = lesson;
+/** `activities` are the sentences in which something surely happens. */
+export function tailoredOptions(lesson: Lesson, activities: readonly Sentence[], listed: readonly string[]): Option[] {
+  const quotable = activities.filter(({ quote }) => quote.length <= QUOTE_LIMIT);
   return [checklist, hardWordMoves(lesson), opening]
-    .flatMap((tailor) => moments.flatMap(tailor))
-    .concat(listed.length > 0 ? listedWordMoves(moments, listed) : [])
-    .filter(({ text, quote }) => text.length <= MOVE_LIMIT && quote.length <= QUOTE_LIMIT);
+    .flatMap((tailor) => quotable.flatMap(tailor))
+    .concat(listedWordMoves(quotable, listed))
+    .filter(({ text }) => text.length <= MOVE_LIMIT);
 }

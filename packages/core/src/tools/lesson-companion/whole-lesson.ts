@@ -1,15 +1,15 @@
 import type { Draft } from '../../compose/plan';
 import type { Lesson } from '../../lesson/lesson';
 import { MOVES_BY_SUBJECT } from '../../practice/moves/by-subject';
-import { MOVE_LIMIT } from '../../practice/moves/situation';
+import { MOVE_LIMIT } from '../../practice/moves/kind';
 import { WHOLE_LESSON_MOVES } from '../../practice/moves/whole-lesson';
 import type { Lens } from '../../practice/tags';
-import type { Subject } from '../../practice/topics/topic';
 import { excerpt } from '../../practice/triggers/excerpt';
 import { sentencesOf } from '../../text/sentences';
 import { fill } from '../../text/template';
 import { listOf, oneLine, uncapitalise } from '../../text/words';
 import { keyWords, quotedList } from './key-words';
+import { subjectNamedIn } from './subject';
 
 export const WHOLE_LESSON = 'Whole lesson: ';
 
@@ -24,7 +24,8 @@ function particulars(source: string, lesson: Lesson) {
 }
 
 /** Gives a lens's whole-lesson moves that this lesson can fill, best first. They are for no moment, so they quote its title or opening. */
-export function wholeLessonMoves(source: string, lesson: Lesson, subject?: Subject) {
+export function wholeLessonMoves(source: string, lesson: Lesson) {
+  const subject = subjectNamedIn(source);
   const values = particulars(source, lesson);
   const opening = sentencesOf(source.replace(/\t/g, '\n')).find((words) => /\p{L}{3}/u.test(words)) ?? source;
   const quote = lesson.title && oneLine(source).includes(lesson.title) ? lesson.title : excerpt(oneLine(opening));
@@ -32,7 +33,7 @@ export function wholeLessonMoves(source: string, lesson: Lesson, subject?: Subje
     const forSubject = subject && MOVES_BY_SUBJECT[subject]?.[lens];
     return [
       ...(forSubject ? [forSubject] : []),
-      ...WHOLE_LESSON_MOVES.flatMap(([own, , text]) => (own === lens ? text : [])),
+      ...WHOLE_LESSON_MOVES.flatMap(([own, text]) => (own === lens ? text : [])),
     ]
       .map((template) => ({ label: lens, text: WHOLE_LESSON + uncapitalise(fill(template, values)), quote }))
       .filter(({ text }) => !/\{\w+\}/.test(text) && text.length <= MOVE_LIMIT);

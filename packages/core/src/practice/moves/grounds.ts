@@ -1,0 +1,37 @@
+// Wordings that several moves depend on.
+import { anyOf, says } from '../triggers/cues';
+
+export const IN_PAIRS = says(
+  'in (?:\\w+ )?(?:pairs|twos|2s|partners)|(?:with|w/) (?:\\w+ ){0,2}(?:partner|buddy)|each pair(?! of)|(?<=^|[:,;>] |then |the )(?:pairs|partners)(?! of)|pair(?:ed)? (?:work|practice)',
+);
+export const IN_GROUPS = says(
+  '(?:in|as an?|within|with your|with their) (?:(?:small|your|their|table|mixed|lab|home|expert) )?(?:groups?|teams?)|in (?:threes|fours|fives|sixes|[3-6]s|trios|triads)|(?:each|every) (?:group|team)|(?<=^|[:,;>] |then |lab |table |small )(?:groups|teams)',
+);
+export const IN_COMPANY = anyOf(IN_PAIRS, IN_GROUPS, says('partners?|pairs?|groups?|teams?|together|as a class'));
+export const ALONE = says('alone|silen\\w+|independent\\w*|individual\\w*|on (?:your|their) own|test|no talking');
+/** The lesson has already said who pupils work with. */
+export const COMPANY_SETTLED = anyOf(IN_COMPANY, ALONE);
+
+export const A_LONG_TIME = says(
+  '(?:1[5-9]|[2-9]\\d|fifteen|twenty|thirty|forty)[- ]?min\\w*|an hour|(?:whole|entire|rest of the) (?:period|lesson|afternoon|morning|block)|all (?:afternoon|morning|lesson)',
+);
+export const SEVERAL_QUESTIONS = says(
+  'questions|problems|sums|calculations|equations|exercises?|qs|q\\d+ ?(?:-|–|to) ?q?\\d+|worksheet|sheet|workbook|textbook|page|pg|booklet|packet|handout|assignment|lab',
+);
+export const LOOSE_PIECES = says('cards?|strips|slips|tiles|dominoes|sticky notes|post-its|cut');
+
+export const HAS_FRAMES = says('sentence (?:stems?|starters?|frames?|builders?)|stems|writing frames?');
+export const HAS_WORD_BANK = says('word (?:banks?|mats?|walls?|box|list)|sentence builders?|list provided');
+export const HAS_ROLES = says('roles?|jobs?');
+export const HAS_THINKING_TIME = says('(?:think(?:ing)?|wait) time|time to think|think\\W{1,2}pair|TPS');
+
+/** A move never loosens a rule that keeps pupils safe. */
+export const FOR_SAFETY = says(
+  '(?:un)?safe\\w*|goggles|blades?|flames?|burners?|hot|machines?|boat|canoe|road|animals?',
+);
+export const SAFETY_DRILL = says(
+  'lock[- ]?down (?:drill|procedure|practice)s?|(?:fire|earthquake|tornado|evacuation|shooter|intruder) (?:drill|practice)s?',
+);
+
+/** No move helps along a question about a pupil's home. */
+export const ABOUT_HOME = says('your (?:dad|mum|mom|father|mother|parents?|family|house)|who has .{0,30}at home');
