@@ -2,7 +2,9 @@ import type { Kit } from '../../compose/kit';
 import weights from '../../sorters/pupil-tasks.json';
 import { chanceOf, sorterFrom } from '../../sorters/sorter';
 import { sum } from '../../task/minutes';
+import { wordsOf } from '../../text/words';
 import { isRealWord } from '../pupil-words/dictionary';
+import { startsWithVerb } from '../pupil-words/verbs';
 import { PUPIL_TASKS } from '.';
 import { respellTask } from './respell';
 import type { PupilTask, TaskFamily } from './task';
@@ -35,6 +37,7 @@ const RELATED: Partial<Record<TaskFamily, readonly TaskFamily[]>> = {
 const ITS_TOPIC = /(?<=\w{4}) (?:about|on|showing|explaining|needs?|with) .*/;
 /** Pupils tap "reading" for writing about a book too. */
 const IS_WRITTEN = /\b(?:write|review|report|summar\w+|essay)\b/i;
+const MADE: readonly TaskFamily[] = ['writing', 'project'];
 
 function weightOf({ family }: PupilTask, chip: TaskFamily): number {
   const related = RELATED[chip];
@@ -52,7 +55,7 @@ export async function findTask(
   opening = text,
 ): Promise<PupilTask | undefined> {
   const views = [respellTask(text), respellTask(opening).replace(ITS_TOPIC, '')].filter(Boolean);
-  const words = views[0]?.split(' ') ?? [];
+  const words = wordsOf(text);
   if (
     !words.some((word) => /\d/.test(word) || isRealWord(word)) &&
     !PUPIL_TASKS.some(({ cue }) => cue?.test(views[0] ?? ''))
@@ -61,10 +64,14 @@ export async function findTask(
   const votes = await Promise.all(views.map((view) => sort(kit, view)));
   const head = views.at(-1)!;
   const name = head.replace(/^(?:my|an?|the) /, '');
+  // "Deliver a letter" names a piece of work, but is not the making of one.
+  const doneToIt = chip === 'any' && !startsWithVerb(head) && /^(\w+)(?<!ing) (?:an?|the|my) /.exec(head)?.[1];
   const meant = chip === 'reading' && IS_WRITTEN.test(opening) ? 'any' : chip;
   const scores = PUPIL_TASKS.map((task) => {
     const chance = sum(votes.map((vote) => chanceOf(vote, task.id.replace('task-', '')))) / votes.length;
     const cued = task.cue?.exec(head)?.[0];
+    if (cued && doneToIt && !cued.startsWith(doneToIt) && MADE.includes(task.family))
+      return { task, isCued: false, score: 0 };
     const isBorneOut = cued && (cued === name || (task.family === chip && chip !== 'any' && !task.general));
     const evidence =
       Math.max(chance < NOISE ? 0 : chance, isBorneOut ? CUE_BORNE_OUT : 0) *

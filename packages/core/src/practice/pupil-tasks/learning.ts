@@ -106,7 +106,7 @@ export const LEARNING_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:saxophone|sax|keyboard practice|ukulele|trombone|viola|oboe|tin whistle|fiddle|chanter|my scales|piano|guitar|violin|flute|drums?|clarinet|trumpet|cello|recorder|instrument|music practice)\b/,
-    start: { text: 'Get your {instrument|instrument} ready, with any music you need.', picture: 'musical-score' },
+    start: { text: 'Go to your {instrument|instrument}, and open any music you need.', picture: 'musical-score' },
     chunks: [
       { text: 'Play something you like.', picture: 'musical-notes', minutes: 3 },
       { text: 'Play one short, tricky part slowly, a few times.', picture: 'turtle', minutes: 7 },

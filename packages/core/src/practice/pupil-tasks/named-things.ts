@@ -33,7 +33,8 @@ const PATTERNS: Readonly<Record<string, RegExp>> = {
     /\b(?:ready|kit|stuff|things|bag|going|go) (?:for|to) (?!go\b|leave\b)(\w+(?: \w+){0,2}?)(?: (?:at|on|in|tomorrow|today|tonight)\b|$)/i,
   lost: /\b(?:find|for|lost) (my \w+(?: \w+)??)(?=$| (?:and|before|for|in|at|on|anywhere|again)\b)/i,
   described: /\b(?:description of|describe) ((?:an?|the|my) .+?)(?: (?:using|with|for)\b|$)/i,
-  material: /\bout of (?!it\b|them\b|time\b|ideas\b)(.+?)(?: (?:for|in|at|and \w+ it)\b|$)/i,
+  material:
+    /\b(?:out of|from(?= (?:card|paper|clay|wood|junk|felt|recycl))) (?!it\b|them\b|time\b|ideas\b)(.+?)(?: (?:for|in|at|and \w+ it)\b|$)/i,
   howTo: /\binstructions (?:for|on) (\w+ing .+)/i,
   nights: /\b((?:\d|two|three|four|five) (?:nights|days))\b/i,
 };

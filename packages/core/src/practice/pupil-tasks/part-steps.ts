@@ -95,7 +95,7 @@ const LONGEST_THING = 3;
 
 /** The things to take that the pupil named, in their order. Those that they listed count, known or not. */
 export function kitIn(told: string): string[] {
-  const known = TO_TAKE.exec(told)?.[0].match(KIT) ?? [];
+  const known = (TO_TAKE.exec(told)?.[0] ?? told).match(KIT) ?? [];
   const listed = partsNeeded(told)
     .filter((part) => !/\bneeds?\b/.test(part))
     .flatMap((part) => part.replace(/^(?:an?|my|the|some) /, '').split(AFTER_A_PLURAL));

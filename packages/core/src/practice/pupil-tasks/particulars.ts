@@ -81,7 +81,7 @@ function thingOf(text: string): string | undefined {
   const model = /\b(?:model|diorama) of (?:an? |the )?[\w ]+?(?= (?:with|for|out|from|due)\b|$)/i.exec(text)?.[0];
   const named = short(model ?? NAMED_MODEL.exec(text)?.[1]);
   if (named) return `your ${named}`;
-  const lone = /^(?:make |my |an? )*(\w+(?: \w+)??) (?:for|in|out of|with)\b/i.exec(text)?.[1];
+  const lone = /^(?:make |my |an? )*(\w+(?: \w+)??) (?:for|in|from|out of|with)\b/i.exec(text)?.[1];
   if (lone && !/\b(?:art|homework|something|project|finish|do)\b/i.test(lone))
     return `your ${kind ? `${kind} ` : ''}${lone.toLowerCase()}`;
   if (!MAKING.test(text) && wordsOf(text).length > 4) return undefined;

@@ -3,7 +3,7 @@ import { wordsOf } from '../../text/words';
 import { startsWithVerb } from '../pupil-words/verbs';
 
 const NEEDED =
-  /\b(?:(?<!n’t )needs?(?: to (?:have|include|use|bring|take|pack|get(?= my(?!(?: \w+){1,2} (?:ready|done|signed)))))?(?! to\b)|(?:must|(?<!\b(?:we|they|\w+s|children) )should|ha(?:s|ve) to) (?:have|include|use|bring|take)|includes?|including|using|forget):? ([^.!?\n]+)/i;
+  /\b(?:(?<!n’t )needs?(?: to (?:have|include|use|bring|take|pack|get(?= my(?!(?: \w+){1,2} (?:ready|done|signed)))))?(?! to\b)|(?:must|(?<!\b(?:we|they|\w+s|children) )should|ha(?:s|ve) to) (?:have|include|use|bring|take|(?<=. (?:we|you) have to )(?:do|put)(?= an? \w+(?:,| and)))|includes?|including|using|forget):? ([^.!?\n]+)/i;
 const WITH_PARTS =
   /^[^.!?,]{0,80}?(?<!help|stuck|start|along|up|on|do) with (?!my\b|our\b|(?:\w+ )?(?:sticks|paper|card|cardboard|clay|paint|glue|wool|straws|Lego)\b)([^.!?\n]+)/i;
 const LEFT =

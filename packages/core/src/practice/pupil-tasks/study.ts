@@ -275,7 +275,7 @@ export const STUDY_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:application|fill (?:in|out) (?:a|the|my) (?:\w+ )?form|options form)\b/,
-    start: { text: 'Find the date it is due, on the form or page.', picture: 'spiral-calendar' },
+    start: { text: 'Read only the first question on the form.', picture: 'spiral-calendar' },
     chunks: [
       { text: 'Fill in the facts you know, like your name.', picture: 'pencil', minutes: 4 },
       { text: 'Put a star by each part you need to ask about.', picture: 'star', minutes: 3 },

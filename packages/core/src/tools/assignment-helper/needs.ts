@@ -1,5 +1,5 @@
 import { NEEDS } from '../../practice/assignments/needs';
-import { PLATFORM } from '../../practice/task-kinds/platforms';
+import { PLATFORM } from '../../practice/assignments/platforms';
 import { FORBIDS } from '../../task/items/roles';
 import { fill } from '../../text/template';
 import { capitalise, listOf } from '../../text/words';

@@ -1,6 +1,6 @@
 // Finds an assignment's big pieces, and which of its other parts go into each.
 import type { PieceKind } from '../../practice/assignments/pieces';
-import { A_PIECE_OF_WRITING, countOf, wordsIn } from '../../task/amounts';
+import { A_PIECE_OF_WRITING, countOf } from '../../task/amounts';
 import { isOneOf, isWork, jobOf, pieceOf, standsAlone, type Part } from './part';
 
 export interface Piece {

@@ -7,7 +7,6 @@ import { isOneOf, isWork, jobOf, type Part } from './part';
 import { pieceSteps } from './piece-steps';
 import type { Piece } from './pieces';
 import { about, type Step } from './step';
-import { quoted } from './wording';
 
 const A_CHOSEN_TASK = 30;
 const ORDINALS = ['first', 'second', 'third'];

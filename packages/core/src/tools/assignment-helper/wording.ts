@@ -1,5 +1,4 @@
 // The teacher's words inside ours, in forms that read properly whatever was typed.
-import { namedIn } from '../../task/named-work';
 import { withFullStop } from '../../text/sentences';
 import { capitalise, uncapitalise, withoutFullStop } from '../../text/words';
 
@@ -7,7 +6,8 @@ const HAS_AN_OPENER = /^(?:an?|the|your|\d+(?:[-–]\d+)?\+?|one|two|three|four|
 /** "100 word abstract" is one thing, though it opens with a number. */
 const SIZED = /^\d+ (?:word|page|slide|line|mark|question) \w/;
 const A_REFERENCE = /\b(?:pages?|questions?|unit|section|ex|exercises?|chapters?|paper|week) [\dA-Z]/i;
-const PLAIN_NAME = /^\p{L}\p{Ll}+(?:[- ]\p{Ll}+){0,2}(?:$| \(| (?:with|of|on|for|about|showing) )/u;
+const PLAIN_NAME =
+  /^(?!(?:own|any|each|every|all|his|her|their|my|no|wh\w+|how)\b)\p{L}\p{Ll}+(?:[- ]\p{Ll}+){0,2}(?:$| \(| (?:with|of|on|for|about|showing) )/u;
 
 export const quoted = (words: string): string => `“${withoutFullStop(words).replace(/[“"]([^”"]*)[”"]/g, '‘$1’')}”`;
 
@@ -19,7 +19,7 @@ export function withVerb(usual: string, words: string, opensASentence: boolean):
   if (/^\d+ times table/.test(words)) return asASentence(`${verb} the ${words}`);
   if (/^(?:Do|Read)$/.test(verb) && A_REFERENCE.test(words) && /\d/.test(words)) return asASentence(`${verb} ${words}`);
   if (HAS_AN_OPENER.test(words) && !SIZED.test(words)) return asASentence(`${verb} ${uncapitalise(words)}`);
-  if (PLAIN_NAME.test(words) && namedIn(words))
+  if (PLAIN_NAME.test(words) && /^(?:Write|Make|Draw|Add|Complete)$/.test(usual))
     return asASentence(`${verb} the ${opensASentence ? uncapitalise(words) : words}`);
   return `${verb} this part: ${quoted(words)}.`;
 }

@@ -150,6 +150,8 @@ export async function chooseOutline(kit: Kit, request: Request): Promise<Outline
     (!ADDS_A_JOB.test(told.slice(0, told.indexOf(second!.words))) ||
       (task.family === 'reading' && !['revising', 'maths'].includes(jobs[1]!.task?.family ?? '')) ||
       POINTS_BACK.test(second!.words));
+  if (jobs.length === 2 && task.family === 'reading' && /\bquestions\b/.test(second!.words))
+    return brokenDown(taskById('task-comprehension'), work);
   const areUnalike = new Set(jobs.flatMap((job) => job.task ?? [])).size === jobs.length;
   const isOneSequence = orders.length > 2 && chosen.family !== 'any';
   if (jobs.length > 1 && areUnalike && !coversBoth && !isOneSequence) return inTurn(jobs, minutes);

@@ -186,7 +186,7 @@ export function inOwnParts(task: PupilTask, told: string): Outline {
     case 'revising':
       return task.general || task.id === 'task-maths-revision' ? revising(usual, told) : usual;
     case 'tidying':
-      return tidying(usual, told);
+      return task.id === 'task-desk' ? usual : tidying(usual, told);
     case 'getting ready':
       return packing(task, usual, told);
     default:
