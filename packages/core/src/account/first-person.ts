@@ -28,7 +28,7 @@ const GOES_TO_MOURN =
   /^(?: will| is)?(?: be)? (?:(?:go(?:es|ing)?|com(?:es?|ing)) to|attend(?:s|ing)?) (?:the|an?|his|her) (?:wake|funeral|tangi\w*|memorial|service|burial|cremation|shiva)\b/;
 /** What follows "her" when it means "me" and not "my". */
 export const AFTER_OBJECT =
-  /^(?:$|[,.;!?]| (?:up|to|a|an|the|in|at|on|off|out|and|from|for|with|if|when|after|before|back|home|there|what|where|how|about|some|calm|feel|go|choose|know|every|all|first$|by|s?he|that|it|I|again|twice|not|no|why|as|because|down|away|sit|stay|stand|read|finish|redo|say|apologi[sz]e|empty|wait|do|across|outside|inside|round|around|through|along|over|into|until|while|during|next to|safe|company|which|that|today|yesterday|tomorrow|later|anyway|afterwards|whether|who|\w{3,}(?<!fami|assemb|bel|jel)ly)\b)/i;
+  /^(?:$|[,.;!?]| (?:up|to|a|an|the|in|at|on|off|out|and|from|for|with|if|when|after|before|back|home|there|what|where|how|about|some|calm|feel|go|choose|know|every|all|first$|by|s?he|that|it|I|again|twice|not|no|why|as|because|down|away|sit|stay|stand|read|finish|redo|say|apologi[sz]e|empty|wait|do|across|outside|inside|round|around|through|along|over|into|until|while|during|next to|safe(?! (?:foods?|space|place|person|adult))|company|which|that|today|yesterday|tomorrow|later|anyway|afterwards|whether|who|\w{3,}(?<!fami|assemb|bel|jel)ly)\b)/i;
 const NOT_A_NAME =
   /^(?:He|She|It|This|That|There|Nobody|Every\w+|Some\w+|School|Class|Pupil|Student|Child|Valentine|Santa|April|May|June|\w+day|\w{3,}ing)$/;
 const ONLY_PEOPLE_DO =

@@ -139,7 +139,7 @@ export function asSubject(words: string): string {
     phrase.some((word) => DETERMINERS.has(keyOf(word)) && !/^(?:last|next)$/i.test(word)) ||
     [PREPOSITIONS, ADVERBS, OPENS_ANOTHER_CLAUSE].some((kind) => kind.has(first)) ||
     A_PRONOUN.test(keyOf(phrase.at(-1))) ||
-    /^(?:\d(?!\d?(?:st|nd|rd|th))|not$|afterwards)|'s$/.test(first) ||
+    /^(?:\d(?!\d?(?:st|nd|rd|th))|not$|afterwards|(?:some|every|no)(?:one|body|thing))|'s$/.test(first) ||
     /^.+\p{Lu}\p{Ll}/u.test(all[0]!) ||
     (inSentence(words) === words && /^\p{Lu}\p{Ll}/u.test(words));
   if (phrase.length === 1 && articleOf(first) === 'my') return `My ${uncapitalise(words)}`;

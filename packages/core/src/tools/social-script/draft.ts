@@ -63,10 +63,10 @@ function whatHappens({ situation, safety, opening, facts }: Script): PicturedLin
   );
   if (safety?.inOrder) return inDrillOrder(own, safety);
   const isOnlyATopic = (line: string) => line.startsWith('This is about');
-  const said = safety ? [] : own.map(([text]) => text).filter((line) => !isOnlyATopic(line));
-  const usual = situation === GENERAL_SITUATION && said.length > 1 ? [] : usualLines(situation, said);
-  // With no plan to open on, the library's explanation comes before the details.
+  // With no plan to open on, the library's whole explanation comes before the details.
   const opensOnAPlan = situation.inOrder || /^It\b/.test(facts[0] ?? '') || !start.every(isOnlyATopic);
+  const said = safety || !opensOnAPlan ? [] : own.map(([text]) => text).filter((line) => !isOnlyATopic(line));
+  const usual = situation === GENERAL_SITUATION && own.length > 1 ? [] : usualLines(situation, said);
   return opensOnAPlan
     ? inTellingOrder(own, usual)
     : [...own.slice(0, start.length), ...usual, ...own.slice(start.length)];

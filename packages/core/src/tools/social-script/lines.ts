@@ -82,7 +82,8 @@ export function usualLines({ happens, inOrder, title }: Situation, own: readonly
   }
   const isNeeded = (index: number) => POINTS_BACK.test(lines[index + 1]?.[0] ?? '');
   const couldClash = (text: string) => own.length >= ENOUGH_FACTS && /\bwill\b/.test(text);
-  const isSaid = (text: string) => own.length > 0 && (ONLY_INTRODUCES.test(text) || covers(own, text, title));
+  const isSaid = (text: string) =>
+    own.length > 0 && ((text === lines[0]![0] && ONLY_INTRODUCES.test(text)) || covers(own, text, title));
   return lines.filter(
     ([text], index) => !couldClash(text) && (!isSaid(text) || (isNeeded(index) && !isSaid(lines[index + 1]![0]))),
   );

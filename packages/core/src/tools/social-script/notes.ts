@@ -1,6 +1,6 @@
 // A teacher's notes, cut into separate facts and written as whole sentences.
 import { sentencesOf } from '../../text/sentences';
-import { capitalise, listOf, oneLine, withoutFullStop, wordCount } from '../../text/words';
+import { capitalise, cut, listOf, oneLine, withoutFullStop, wordCount } from '../../text/words';
 import { isClause, isOrder, isPerson, verbPlace } from './clause';
 import { articleOf, isPlural } from './nouns';
 import { asSentence, asThing, isOnlyAName, isThing } from './sentences';
@@ -8,6 +8,7 @@ import { CLOCK, pattern, spelledOut, withApostrophes } from './shorthand';
 import { withArticles } from './small-words';
 
 const MOST_SENTENCES = 24;
+const CHARACTERS_READ = 400;
 const MOST_PIECES = 12;
 const LONGEST_SENTENCE = 20;
 const SETS_THE_SCENE =
@@ -21,6 +22,7 @@ const ONLY_TIMES = pattern(`^${CLOCK}(?: (?:and|or) ${CLOCK})?$`);
 export const typedSentences = (text: string): string[] =>
   sentencesOf(withApostrophes(text).replace(/(\d) ?mins?\./g, '$1 minutes.'))
     .slice(0, MOST_SENTENCES)
+    .map((sentence) => cut(sentence, CHARACTERS_READ))
     .flatMap((sentence) =>
       withoutFullStop(
         oneLine(sentence).replace(
@@ -171,7 +173,7 @@ export function noteWriter(setting: Setting): (pieces: readonly string[]) => Wri
         who: isPupilsOwn ? 'I' : (lastNamed ?? (isOfAThing ? 'It' : setting.who)),
       });
       written.push({ ...sentence, words: capitalise(sentence.words) });
-      lastNamed = personIn(sentence.words);
+      if (!lastNamed || !sentence.words.startsWith(lastNamed)) lastNamed = personIn(sentence.words);
       at += used;
     }
     return written;

@@ -82,7 +82,7 @@ export function isKnownName(word: string): boolean {
 /** A word that no dictionary has keeps its capital letter too. */
 export const isName = (word: string): boolean =>
   isKnownName(word) ||
-  (/^\p{Lu}\p{Ll}+(?<!ed|ing|s)(?:['’]s)?$/u.test(word) &&
+  (/^\p{Lu}\p{Ll}+(?<!ed|ing|s|down|time|over)(?:['’]s)?$/u.test(word) &&
     !NO_ARTICLE.has(fold(word)) &&
     !isRealWord(word.toLowerCase().replace(/['’]s$/, '')));
 

@@ -61,8 +61,12 @@ function isAPlan(clause: Clause, isOpening: boolean): boolean {
   return isFact && !isBackground && isFitForScript(clause.words) && !TO_THE_WRITER.test(clause.words);
 }
 
-const asksForWording = ({ words, chance }: Said) =>
-  isLeftOut(words) || (chance('request') >= SURE_REQUEST && !WANTS_TO_KNOW.test(words));
+/** In a list of the pupil's worries, "getting a detention" is one more worry. */
+function asksForWording({ words, chance }: Said, at: number, asides: readonly Said[]): boolean {
+  if (at > 0 && asides[0]!.chance('pupil') >= SURE_REQUEST)
+    return (['masking', 'promise'] as const).some((role) => chance(role) >= SURE_REQUEST);
+  return isLeftOut(words) || (chance('request') >= SURE_REQUEST && !WANTS_TO_KNOW.test(words));
+}
 
 /** A sentence is a plan as far as its first clause that is not one, since what follows may lean on that clause. */
 export async function readAccount(kit: Kit, situation: string): Promise<Account> {

@@ -38,7 +38,7 @@ export async function withRole(kit: Kit, words: string): Promise<Said> {
 export const factLead = ({ chance }: Said): number => chance('fact') - Math.max(...NOT_FOR_THE_PUPIL.map(chance));
 
 const OTHER_PEOPLE =
-  /^(?:we|there|(?:(?:lots of|some|the|other|all) )?(?:people|everyone|house|hall|room|audience|crowd|adults|visitors|guests)|they (?:don['’]t|do not|won['’]t) tell us)\b/i;
+  /^(?:we|there|someone|(?:(?:lots of|some|the|other|all) )?(?:people|everyone|house|hall|room|audience|crowd|adults|visitors|guests)|they (?:don['’]t|do not|won['’]t) tell us)\b/i;
 
 /** "People will shake hands" is what happens, however much it sounds like a demand or a worry. */
 export const isAboutOthers = ({ words, chance }: Said): boolean =>

@@ -23,8 +23,7 @@ const A_WAY_TO_SAFETY =
 const A_WAY_TO_ANOTHER_FLOOR =
   /\b(?:walk|go|move|head|climb)(?:e?s)?\b[^.]{0,40}\b(?:(?:up|down)stairs|(?:top|upper) floor|basement|shelter)\b/i;
 /** From the evacuation plan of a pupil who cannot use the usual way. */
-const OWN_WAY_TO_SAFETY =
-  /\b(?:refuge (?:point|area)|area of refuge|evac\w* chair|lock\w* (?:\w+ )?wheels|brakes on|ramp)\b/i;
+const OWN_WAY_TO_SAFETY = /\b(?:refuge (?:point|area)|area of refuge|evac\w* chair|ramp)\b/i;
 const GIVES_LEAVE = /\b(?:can|may|could|allowed|optional|have to|need to|stay\w*|if s?he)\b/i;
 const A_COMFORT =
   /\b(?:ear ?(?:defenders|plugs|muffs)|headphones|holding|fidget|teddy|toy|cards?|pass|warning|knowing|buddy|friend|M(?:rs?|s|iss)|adult|breath\w*|counting|chew\w*|pictures?|drawing|writing|squeez\w+|squishy|putty|lap pad|weighted|stress ball|next to|timer|hood up|end of the row)\b/i;

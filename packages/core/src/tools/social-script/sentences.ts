@@ -186,7 +186,7 @@ function withItsVerb(note: string): string | undefined {
   const subject = thing.split(' ');
   if (
     !thing ||
-    !isThing(thing) ||
+    !(isThing(thing) || FAMILY_NAME.test(thing)) ||
     /^(?:every|each|once|twice|all)/.test(time) ||
     /^(?:\d+|one|two|three|four) /i.test(thing)
   )
@@ -216,7 +216,9 @@ const saysSomething = (word: string, at: number, name: readonly string[]) =>
 
 /** Names something, perhaps with where or when it is. Its last word before those has to be known as a noun. */
 export function isThing(note: string): boolean {
-  const words = note.replace(/ \(.*| (?:only|afterwards|after|sometimes|every \w+|an? (?:day|week))$/, '').split(' ');
+  const words = note
+    .replace(/ a (?:day|week)(?= )| \(.*| (?:only|afterwards|after|sometimes|every \w+|an? (?:day|week))$/, '')
+    .split(' ');
   const end = words.findIndex(
     (word) => PREPOSITIONS.has(word) || /^(?:called|once|while|unless|that|which|who|where|not)$/.test(word),
   );
@@ -224,7 +226,7 @@ export function isThing(note: string): boolean {
   const [keys, head = ''] = [name.map(keyOf), name.at(-1)];
   const isNamed = /^[\p{Lu}\d]/u.test(head) && (name.length > 1 || /^\p{Lu}+s?$/u.test(head));
   return (
-    (isNamed || isNoun(head) || /^\w{3,}ing$|^\w+-\w+$/.test(head)) &&
+    (isNamed || words[end] === 'called' || isNoun(head) || /^\w{3,}ing$|^\w+-\w+$/.test(head)) &&
     keys.filter((word) => !DETERMINERS.has(word) && !/^(?:and|or)$/.test(word)).length <= LONGEST_NAME &&
     !keys.some(
       (word, at) =>

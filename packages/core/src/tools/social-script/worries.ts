@@ -79,7 +79,7 @@ export async function worriesIn(
       .replace(IN_QUOTES, '')
       .replace(/\bnothing about .*/, '')
       .split(/,? (?:and|or) |, /, PIECES_READ)
-      .map((piece) => piece.replace(/^(?:mainly|mostly|especially|also)(?: of| about)? /i, ''))
+      .map((piece) => piece.replace(/^(?:mainly|mostly|especially|also|what (?:happens )?if)(?: of| about)? /i, ''))
       .filter((piece) => /\w/.test(piece));
     return (await Promise.all(pieces.map((piece) => sort(kit, piece)))).flatMap(([best, next]) => {
       const standsOut = isHard && best!.chance >= Math.max(LEAST.withNoRival, CLEAR_LEAD * next!.chance);
