@@ -1,10 +1,16 @@
-import type { TaskKindId } from '../task-kinds/kinds';
+/** What can be seen in the work, from a first foothold to beyond the goal. Each says what is there, never what is missing. */
+export type Levels = readonly [string, string, string, string];
 
 export interface Criterion {
   name: string;
-  /** What can be seen in the work, from a first foothold to beyond the goal. Each says what is there, never what is missing.
-   * Words in square brackets are shown only when the task fills their slot. */
-  levels: readonly [string, string, string, string];
+  /** Other names that teachers give it in this kind of work, separated by commas. */
+  called?: string;
+  /** Names that also ask for it when they appear in a task. */
+  askedBy?: string;
+  /** It is true of only some tasks of its kind, so it is shown only when it is named. */
+  isExtra?: boolean;
+  /** Words in square brackets are shown only when the task fills their slot. */
+  levels: Levels;
 }
 
 /** The field of work, which settles what a teacher's criterion means. */
@@ -19,40 +25,26 @@ export type Field =
   | 'art'
   | 'music'
   | 'drama'
+  | 'dance'
   | 'pe'
   | 'making'
   | 'cooking'
   | 'computing'
-  | 'personal';
+  | 'personal'
+  | 'any';
 
-/** A criterion under the names that teachers give it. Its levels hold for any task in its fields. */
-export interface NamedCriterion extends Criterion {
-  /** Matches a whole name, so that one shared word never picks it. */
-  called: RegExp;
-  /** Left out when the name means the same in every field. */
-  fields?: readonly Field[];
-  /** Words in a task that surely ask for it. */
-  inTask?: RegExp;
-}
-
+/** For one kind of work. The rubric whose id is its field serves any work in that field. */
 export interface Rubric {
-  field?: Field;
-  /** It judges a way of thinking or working, so it suits goals outside its own field. */
-  isForAnySubject?: boolean;
+  /** Its label in the sorter `kinds-of-work`. */
+  id: string;
+  field: Field;
+  /** The one that matters most comes first, extras aside. */
   criteria: readonly Criterion[];
   supports: readonly string[];
 }
 
-/** For one family of task. It is found through the kinds of task that it serves. */
-export interface TaskRubric extends Rubric {
-  kinds: readonly TaskKindId[];
-  /** Words that show the family where no one kind is named. */
-  cue?: RegExp;
-}
-
-/** For a goal that is narrower than any kind of task. It is found by its own words. */
-export interface SkillRubric extends Rubric {
-  /** It is for a thing made, so it stands in for that kind's rubric. */
-  isProduct?: boolean;
-  cue: RegExp;
+/** Criteria whose levels hold for any work in these fields, or in every field. */
+export interface SharedCriteria {
+  fields?: readonly Field[];
+  criteria: readonly Criterion[];
 }

@@ -1,42 +1,15 @@
-// Rows that a kind of task and a skill both have.
-import type { Criterion } from './rubric';
+import { ANY_SUBJECT } from './criteria/any-subject';
+import { ARTS_AND_SPORT } from './criteria/arts-and-sport';
+import { ENGLISH } from './criteria/english';
+import { MATHS_AND_SCIENCE } from './criteria/maths-and-science';
+import type { Criterion, Field } from './rubric';
 
-export const READING_A_TEXT: readonly Criterion[] = [
-  {
-    name: 'Reading the words',
-    levels: [
-      'Joins in with words or sounds they know',
-      'Works out new words by their sounds or parts',
-      'Reads the text accurately and corrects own slips',
-      'Works out unfamiliar words from their roots and context',
-    ],
-  },
-  {
-    name: 'Phrasing',
-    levels: [
-      'Follows the text while listening',
-      'Reads in short phrases, stopping at full stops',
-      'Uses punctuation to group words so that the meaning is clear',
-      'Marks where to pause or stress for meaning, and says why',
-    ],
-  },
-  {
-    name: 'Understanding',
-    levels: [
-      'Names someone or something in the text',
-      'Retells the main points',
-      'Explains why something happened, using the text',
-      'Links a part to the whole text or to another one',
-    ],
-  },
-];
+const BY_FIELD = [...ENGLISH, ...MATHS_AND_SCIENCE, ...ARTS_AND_SPORT].sort(
+  (a, b) => a.fields!.length - b.fields!.length,
+);
 
-export const OWN_PART: Criterion = {
-  name: 'Own part',
-  levels: [
-    'Chooses a job from a list',
-    'Does the job with a checklist',
-    'Finishes own part so that it fits the group’s plan',
-    'Adjusts own part when the plan changes',
-  ],
-};
+export const SHARED_CRITERIA = [...BY_FIELD, ...ANY_SUBJECT];
+
+/** Those most particular to the field come first. */
+export const criteriaSharedIn = (field: Field): Criterion[] =>
+  SHARED_CRITERIA.filter(({ fields }) => !fields || fields.includes(field)).flatMap(({ criteria }) => criteria);

@@ -1,50 +1,55 @@
-// A goal often names its work and the parts of it with no verb: "Book talk. Hook, summary, theme".
-import { isJob, type Item } from '../../task/items/item';
-import { readTask, type SetTask } from '../../task/items/read';
-import { isPiece, namedIn, objectOf, orderFor, standingOf } from '../../task/named-work';
-import { capitalise } from '../../text/words';
+// The work that a task sets, apart from what its teacher says about the class or asks of this tool.
+import { expandShorthand } from '../../lesson/shorthand';
+import { isAffirming } from '../../safety/affirming';
+import { readGoal } from '../../task/goal';
+import { isLeftOut } from '../../task/left-out';
+import { screened } from '../../task/screened';
+import { sentencesOf } from '../../text/sentences';
+import { withoutFullStop } from '../../text/words';
+import { REQUESTS } from './declined';
 
-/** A "project" says nothing of what is made. */
-function namesAPiece(words: string): boolean {
-  const named = namedIn(words);
-  return isPiece(named) && named.entry.form !== 'set';
+export interface Brief {
+  title: string;
+  goal: string;
+  /** What there is to know or work out. It fits after "about". */
+  subject?: string;
+  /** The sentences that set the work. */
+  sentences: string[];
 }
 
-function namesSmallerWork(words: string): boolean {
-  const named = namedIn(words);
-  return named !== undefined && !isPiece(named) && standingOf(named) !== 'trimming';
-}
+const ABOUT_THE_CLASS =
+  /^(?:some|most|several|a few|a couple|half|lots|many|one|two|three) (?:of (?:my|them|the (?:class|kids|children|students))|(?:\w+ )?(?:pupils?|students?|child(?:ren)?|kids?|boys?|girls?)|can|are|will|have|still|struggle|barely)\b|^(?:I|we)(?:['’]ve| have| had| did| just)\b(?! to)|^(?:he|she) (?:is|has|finds|can|struggles)|^(?:my|the|this) (?:class|group) (?:is|are|has|have|ranges?)\b|\b(?:ability|abilities|wide range|EAL|ELLs?|SEND?|IEPs|dyslexi\w+|dyspraxi\w+|autis\w+|ADHD|ASD|stutters?|stammers?|last year|wheelchair|PMLD|special school|reading ages?)\b/i;
+const TO_THE_TOOL =
+  /\b(?:please|thanks|rubric|can you|mild,? spicy|(?:\d|two|three|four|five|the|bottom|top|lowest|first) (?:levels?|tiers?)\b(?! of| and)|(?:kid|child|student)[- ]friendly)/i;
+const ADMIN = /^(?:due|late|graded|marked|worth|submit|hand in)\b|^\W*\d+ (?:marks|points)\W*$/i;
+const A_CLASS = /^(?:\w+ (?:class|grade|year)|(?:year|yr|y|grade|gr|[ps])\.? ?[\d/-]{1,5})(?: \w+)?\W*$/i;
+const A_STANDARD =
+  /\(?\b(?:CCSS\S{0,30} )?(?=\S{0,20}\d)(?=\S{0,20}[A-Z])[A-Z\d]{1,4}(?:[.-][A-Z\d][A-Za-z\d]{0,3}){2,4}\b\)?:? ?/g;
+const A_TARGET = /^IEP (?:goal|target)\W+(?:(?:the )?(?:student|pupil) )?(?:will )?/i;
+const ASKS_FOR_A_RUBRIC = /^[\w ,'’-]{0,40}?\b(?:rubric|levels|success criteria) (?:for|on) /i;
+const BULLET = /\n[ \t]*(?:[-•*]|\d[.)]) +/g;
+const MOST_SENTENCES = 12;
 
-const makesAPiece = ({ action }: Item) => action !== undefined && namesAPiece(objectOf(action));
+const isAside = (words: string) =>
+  [ABOUT_THE_CLASS, TO_THE_TOOL, ADMIN, A_CLASS, ...REQUESTS.map(({ cue }) => cue)].some((cue) => cue.test(words)) ||
+  isLeftOut(words) ||
+  !isAffirming(words);
 
-/** The work that is named ahead of the first order, unless an order sets the piece itself. */
-function onlyNamed(items: readonly Item[]): string | undefined {
-  if (items.some(makesAPiece)) return undefined;
-  const firstJob = items.findIndex(isJob);
-  const names = (firstJob === -1 ? items : items.slice(0, firstJob))
-    .filter(({ role, isPart }) => (role === 'name' || role === 'thing') && !isPart)
-    .map(({ text }) => text.replace(/^task: /i, ''));
-  return names.find(namesAPiece) ?? names.find(namesSmallerWork);
-}
+/** A list reads as the end of the sentence that leads into it. */
+const withListsInline = (text: string) =>
+  text.replace(BULLET, (_, at: number) => (/[:.]/.test(text[at - 1] ?? '.') ? ' ' : '; '));
 
-function withItsOrder({ text, items }: SetTask): Item[] {
-  const work = onlyNamed(items);
-  if (!work) return items;
-  const order = orderFor(work);
-  // With its verb in place, a list after the work is read as belonging to it.
-  return readTask(text.replace(work, () => order)).items.map((item) =>
-    item.role === 'name' && item.text.endsWith(order) ? { role: 'job', text: order, action: order } : item,
+export function readBrief(typed: string): Brief {
+  const text = expandShorthand(withListsInline(screened(typed).text).replace(A_STANDARD, '').replace(A_TARGET, ''));
+  const all = sentencesOf(text).map((sentence) => sentence.replace(ASKS_FOR_A_RUBRIC, ''));
+  const whole = all.filter((sentence) => !isAside(sentence));
+  const clauses = all
+    .flatMap((sentence) => sentence.split(/[,:;] | - | (?=for (?:my|an?|the) )/))
+    .filter((clause) => !isAside(clause));
+  const sentences = (whole.length > 0 ? whole : [clauses.map(withoutFullStop).join(', ') || 'The task']).slice(
+    0,
+    MOST_SENTENCES,
   );
+  const { title, words, topic } = readGoal(sentences.join('\n'));
+  return { title, goal: words, subject: topic, sentences };
 }
-
-export function readBrief(typed: string): SetTask {
-  const task = readTask(typed);
-  let followsAPiece = false;
-  const items = withItsOrder(task).map((item) => {
-    if (isJob(item)) followsAPiece = makesAPiece(item);
-    return followsAPiece && item.role === 'thing' && !item.isAlone ? { ...item, isPart: true } : item;
-  });
-  return { ...task, items };
-}
-
-export const ordersIn = ({ items }: SetTask): string[] => items.filter(isJob).map(({ action }) => capitalise(action!));
