@@ -7,8 +7,6 @@ export const BODY: readonly Assumption[] = [
     id: 'body-data',
     focus: ['body'],
     weight: 3,
-    isGravest: true,
-    udl: '7.4',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -21,7 +19,6 @@ export const BODY: readonly Assumption[] = [
       ),
     ),
     unless: says('shift|transfer|objects?|towers?|plants?|ingredients|flour|leader|recorder'),
-    phrases: ['Pupils weigh themselves', 'Line up in height order', 'Calculate your BMI'],
     assumes: 'everyone is at ease having their body measured or compared',
     leavesOut: 'pupils who are self-conscious about their size, or have a growth or eating difficulty',
     rewrite: 'Keep the skill and leave pupils’ bodies out of it: “Use these objects, or this made-up set of figures.”',
@@ -30,7 +27,6 @@ export const BODY: readonly Assumption[] = [
     id: 'food-morals',
     focus: ['body', 'money', 'culture', 'family'],
     weight: 3,
-    udl: '2.4',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -41,7 +37,6 @@ export const BODY: readonly Assumption[] = [
       says('(?:families|people|parents) (?:who )?(?:eat|buy) unhealthy'),
     ),
     unless: says('^no|what is in'),
-    phrases: ['Sort good and bad foods', 'Keep a food diary', 'Count your calories'],
     assumes: 'pupils choose what they eat, and can have it judged without harm',
     leavesOut: 'pupils with a restricted diet or an eating difficulty, and those with no say in what is bought',
     rewrite: 'Use a sample menu in place of anyone’s own meals, and ask: “What does each food do for the body?”',
@@ -50,7 +45,6 @@ export const BODY: readonly Assumption[] = [
     id: 'race',
     focus: ['body'],
     weight: 2,
-    udl: '4.1',
     risk: 'excludes',
     cue: anyOf(
       says('(?:\\d+|two|three|four) laps'),
@@ -62,16 +56,15 @@ export const BODY: readonly Assumption[] = [
     ),
     unless: says('losing|losers?|wheel|or walk|walk or|own pace|any way|kickboard|swim\\w*|and hide|batter'),
     metBy: says('deep end|shallow end|front crawl'),
-    phrases: ['Run two laps', 'A relay race', 'All the children run to the line'],
     assumes: 'everyone can run, and at much the same pace',
     leavesOut: 'pupils who use a wheelchair, have asthma or pain, or tire quickly',
-    rewrite: 'Offer a choice of distances, and say: “Run, walk or wheel at your own pace.”',
+    rewrite:
+      'Make the pace each pupil’s own, with no ranking, and say: “Run, walk or wheel, and stop when you need to.”',
   },
   {
     id: 'exercise',
     focus: ['body'],
     weight: 2,
-    udl: '4.1',
     risk: 'excludes',
     cue: anyOf(
       says(
@@ -81,7 +74,6 @@ export const BODY: readonly Assumption[] = [
       says('star jumps|jumping jacks'),
     ),
     unless: says('knees OK|seated|or \\w+|adapt\\w*|last|losers?|losing'),
-    phrases: ['Everyone does twenty star jumps', 'Touch your toes'],
     assumes: 'every body can make the same movement',
     leavesOut: 'pupils with a physical disability, an injury or pain',
     rewrite: 'Show a seated and a gentler version too, and say: “Choose the one that works for your body.”',
@@ -90,13 +82,11 @@ export const BODY: readonly Assumption[] = [
     id: 'standing',
     focus: ['body'],
     weight: 1,
-    udl: '4.1',
     risk: 'excludes',
     cue: says(
       `(?:${EVERYONE}|${KIDS}) (?:must |should |will |to )?stands?(?= a?round| up| behind)|stands? up if|(?:walk|move)s? a?round the (?:class)?room`,
     ),
     unless: says('seated|or (?:sit|point|stay)|when finished|line'),
-    phrases: ['Everyone stands up', 'Stand up if you agree', 'Walk around the room'],
     assumes: 'everyone can get up, down and about with ease',
     leavesOut: 'pupils who use a wheelchair, are in pain or tire quickly',
     rewrite: 'Keep the routes clear, and add: “You can do this sitting or standing.”',
@@ -105,7 +95,6 @@ export const BODY: readonly Assumption[] = [
     id: 'terrain',
     focus: ['body'],
     weight: 2,
-    udl: '4.2',
     risk: 'excludes',
     cue: anyOf(
       says(
@@ -114,7 +103,6 @@ export const BODY: readonly Assumption[] = [
       says('stiles|scrambl\\w+ (?:over|up|down)|(?:second|third|top) floor|upstairs'),
     ),
     unless: says('step[- ]free|accessible|graph|along the corridor|temperature|would|gear|slope of'),
-    phrases: ['We will climb the tower', 'A two mile walk', 'The path is steep'],
     assumes: 'everyone can manage the route',
     leavesOut: 'pupils who use a wheelchair, tire quickly or are unsteady on their feet',
     rewrite:
@@ -124,7 +112,6 @@ export const BODY: readonly Assumption[] = [
     id: 'colour-only',
     focus: ['body', 'sensory'],
     weight: 2,
-    udl: '1.2',
     risk: 'excludes',
     cue: anyOf(
       says(
@@ -140,7 +127,6 @@ export const BODY: readonly Assumption[] = [
     unless: says(
       'symbols?|labell?ed|shapes? too|mix\\w*|paint\\w*|green one red|self[- ]mark\\w*|green one red|means stop',
     ),
-    phrases: ['Hold up red or green cards', 'Underline nouns in red and verbs in green'],
     assumes: 'everyone can tell these colours apart',
     leavesOut: 'colour-blind pupils, about one in most classes',
     rewrite: 'Add a second signal: “Give each colour its own symbol or letter too.”',
@@ -149,7 +135,6 @@ export const BODY: readonly Assumption[] = [
     id: 'skin-colour',
     focus: ['body', 'culture'],
     weight: 3,
-    udl: '1.3',
     risk: 'labels',
     cue: anyOf(
       says('(?:skin|flesh)[- ](?:colou?r(?:ed)?|tone) (?:crayons?|paint|pencils?|paper|pens?)|flesh[- ]colou?red'),
@@ -157,7 +142,6 @@ export const BODY: readonly Assumption[] = [
       says('flesh (?:crayon|paint|pencil)'),
     ),
     unless: says('range|different|mix'),
-    phrases: ['Use the skin-coloured crayon', 'Flesh-coloured paint', 'Use peach for the face'],
     assumes: 'skin comes in one colour',
     leavesOut: 'every pupil whose skin is not that colour',
     rewrite: 'Put out a full range, and say: “Choose or mix the shade that matches.”',
@@ -166,7 +150,6 @@ export const BODY: readonly Assumption[] = [
     id: 'knocked-out',
     focus: ['body', 'communication'],
     weight: 2,
-    udl: '8.4',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -182,22 +165,20 @@ export const BODY: readonly Assumption[] = [
     unless: says(
       'variable|term|species|lights?|books|unsafe\\w*|danger\\w*|rough\\w*|fouls?|contact|who (?:[\\w-]*sticks|push\\w+|trips|tackles|hits|kicks|shoves)',
     ),
-    phrases: ['The last one standing wins', 'Anyone caught is out', 'If you get it wrong, sit down'],
     assumes: 'being knocked out is harmless fun',
     leavesOut: 'the pupils who find it hardest, who go out first, in public, and get the least practice',
-    rewrite: 'Keep everyone playing: “If you miss, have another go and carry on.”',
+    rewrite:
+      'Keep everyone taking part, with nobody sent to the side: “If you miss or need a rest, join in again when you are ready.”',
   },
   {
     id: 'all-senses',
     focus: ['body', 'sensory'],
     weight: 2,
-    udl: '1.2',
     risk: 'excludes',
     cue: says(
       `(?:we all|everyone|everybody) (?:has|have) (?:two|ten|five|2|10|5) \\w+|use (?:all )?(?:of )?(?:(?:${OWN}) )?(?:five|5) (?:of (?:${OWN}) )?senses|(?:^everyone can|we can all) (?:see|hear|walk)(?= and|,|\\.)`,
     ),
     unless: says('minutes|cards|cubes|counters|turns|goes'),
-    phrases: ['We all have two hands and ten fingers', 'Everyone has five senses', 'Use all five senses'],
     assumes: 'all bodies have the same parts and senses',
     leavesOut: 'pupils with a limb difference, and blind or deaf pupils',
     rewrite: 'Try: “Bodies differ. Use the senses and movements that work for you.”',
@@ -206,7 +187,6 @@ export const BODY: readonly Assumption[] = [
     id: 'normal-bodies',
     focus: ['body'],
     weight: 2,
-    udl: '2.4',
     risk: 'labels',
     inContent: true,
     cue: anyOf(
@@ -215,7 +195,6 @@ export const BODY: readonly Assumption[] = [
       ),
       says('normal development'),
     ),
-    phrases: ['Normal bodies change at this age', 'Overweight people are unhealthy'],
     assumes: 'there is one right way for a body to be',
     leavesOut: 'pupils whose size, shape or development is different',
     rewrite: 'Try: “Bodies come in many shapes and sizes, and change at their own pace.”',
@@ -224,7 +203,6 @@ export const BODY: readonly Assumption[] = [
     id: 'no-exit',
     focus: ['body', 'sensory'],
     weight: 3,
-    udl: '6.5',
     risk: 'hurts',
     cue: anyOf(
       says('no getting up'),
@@ -236,7 +214,6 @@ export const BODY: readonly Assumption[] = [
     unless: says(
       `${SAFETY_RULE}|seat(?:s|ed)? (?:\\w+ ){0,5}(?:coach|(?:mini)?bus)|until I have checked|counted|until (?:all|every|the)|are back`,
     ),
-    phrases: ['No toilet breaks during the test', 'Nobody leaves until it is done', 'Stay in your seat at all times'],
     assumes: 'everyone’s body can wait',
     leavesOut: 'pupils with a medical need, a period or a need to move',
     rewrite: 'Try: “If you need the toilet, water or a short break, give me a signal and go.”',
@@ -245,7 +222,6 @@ export const BODY: readonly Assumption[] = [
     id: 'forfeit',
     focus: ['body'],
     weight: 3,
-    udl: '8.4',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -254,7 +230,6 @@ export const BODY: readonly Assumption[] = [
       before('wrong answers?|gets? it wrong', '(?:push|press|sit)[- ]?ups|burpees|laps?'),
       says('losers? \\w+ (?:away|up)|whoever (?:comes|is|finishes) last'),
     ),
-    phrases: ['The last one back does press-ups', 'The losing team runs a lap', 'Losers do a forfeit'],
     assumes: 'coming last is a matter of effort',
     leavesOut: 'pupils who are slower or less coordinated, and who pay for it in front of everyone',
     rewrite: 'Try: “Go at your own pace and compare with your last try. Nobody does extra for finishing last.”',
@@ -263,7 +238,6 @@ export const BODY: readonly Assumption[] = [
     id: 'dress-rule',
     focus: ['body', 'culture', 'sensory'],
     weight: 2,
-    udl: '7.1',
     risk: 'excludes',
     cue: anyOf(
       says('no (?:\\S+ or )(?:leggings|joggers|t-shirts|long sleeves)'),
@@ -272,7 +246,6 @@ export const BODY: readonly Assumption[] = [
       ),
       says('wears? shorts|shoes and socks off'),
     ),
-    phrases: ['Shorts only for PE', 'No leggings or long sleeves', 'Everyone must wear shorts'],
     assumes: 'everyone can uncover or dress in the same way',
     leavesOut: 'pupils who cover up for faith, comfort or a skin condition, or cannot bear some textures',
     rewrite:
@@ -282,12 +255,10 @@ export const BODY: readonly Assumption[] = [
     id: 'changing',
     focus: ['body'],
     weight: 2,
-    udl: '7.4',
     risk: 'exposes',
     cue: says(
       '(?:get|gets|getting) changed (?:in|into|together|quickly|within)|change (?:together|in the classroom)|minutes to (?:get )?changed?(?! the)',
     ),
-    phrases: ['You have two minutes to get changed', 'Get changed in the classroom'],
     assumes: 'everyone can change quickly and in front of others',
     leavesOut: 'dyspraxic pupils, and pupils who need privacy',
     rewrite: 'Try: “Take the time you need. There is a private space for anyone who wants it.”',
@@ -296,13 +267,11 @@ export const BODY: readonly Assumption[] = [
     id: 'simulation',
     focus: ['body', 'culture'],
     weight: 3,
-    udl: '1.3',
     risk: 'labels',
     cue: before(
       'pretend|experience|feel|see what|simulate|imagine',
       '(?:be|being|are) (?:blind|deaf|disabled|autistic|in a wheelchair)',
     ),
-    phrases: ['Wear a blindfold to feel what it is like to be blind'],
     assumes: 'a few minutes of pretending shows what a disabled life is like',
     leavesOut: 'disabled pupils, who see their lives acted out as helplessness',
     rewrite: 'Use a disabled person’s own account, and ask: “What gets in their way, and who could change it?”',
@@ -311,13 +280,11 @@ export const BODY: readonly Assumption[] = [
     id: 'fine-motor',
     focus: ['body'],
     weight: 1,
-    udl: '4.2',
     risk: 'hides',
     cue: says(
       `cuts? (?:out|and (?:stick|paste|glue))|thread\\w* (?:the |a )?needles?|right[- ]hand(?:ed)? (?:to|scissors)|(?:with|in|use) (?:${OWN}) right hand`,
     ),
     metBy: says('pre-?cut|ready[- ]cut|adapted|left'),
-    phrases: ['Cut out the shapes', 'Hold it in your right hand'],
     assumes: 'everyone’s hands can do fiddly work in the same way',
     leavesOut: 'dyspraxic and left-handed pupils, and pupils with limited hand movement',
     rewrite: 'Have some pieces ready prepared, and say: “Use either hand, and whichever tool suits you.”',
@@ -326,12 +293,10 @@ export const BODY: readonly Assumption[] = [
     id: 'small-print',
     focus: ['body', 'sensory'],
     weight: 2,
-    udl: '1.1',
     risk: 'excludes',
     cue: says(
       '(?<!read the )(?:small|tiny) (?:print|font|text|type)|(?:size|font) [6-9]|[6-9][- ]?(?:pt|point) font|from the back of the (?:room|class)',
     ),
-    phrases: ['The sheet is in small print', 'Read it from the back of the room'],
     assumes: 'everyone can see small or distant detail',
     leavesOut: 'pupils with low vision, and dyslexic pupils',
     rewrite: 'Try: “There are large, well-spaced copies on every table for anyone who wants one.”',
@@ -340,13 +305,11 @@ export const BODY: readonly Assumption[] = [
     id: 'captions',
     focus: ['body', 'sensory', 'communication'],
     weight: 1,
-    udl: '1.2',
     risk: 'excludes',
     cue: says(
       '(?:watch|play|show)\\w* (?:\\S+ ){0,4}(?:video|clip|film|documentary)|listens? to (?:the|a) (?:\\w+ )?(?:podcast|recording)',
     ),
     metBy: says('(?<!no |without )(?:captions?|captioned|subtitles|transcripts?)'),
-    phrases: ['Watch the video', 'Listen to the podcast'],
     assumes: 'everyone can follow recorded speech',
     leavesOut: 'deaf pupils and pupils who are new to English',
     rewrite:
@@ -356,10 +319,8 @@ export const BODY: readonly Assumption[] = [
     id: 'no-captions',
     focus: ['body', 'sensory', 'communication'],
     weight: 2,
-    udl: '1.2',
     risk: 'excludes',
     cue: says('(?:no|without) (?:captions|subtitles|transcript)|(?:captions|subtitles) off'),
-    phrases: ['Play the video with no subtitles'],
     assumes: 'everyone can follow recorded speech by ear alone',
     leavesOut: 'deaf pupils, pupils new to English and pupils who process speech slowly',
     rewrite: 'Try: “Captions are on, there is a printed copy, and we can replay any part.”',
@@ -367,8 +328,7 @@ export const BODY: readonly Assumption[] = [
   {
     id: 'health-data',
     focus: ['body', 'money', 'family'],
-    weight: 2,
-    udl: '7.4',
+    weight: 3,
     risk: 'exposes',
     cue: anyOf(
       before(
@@ -379,16 +339,14 @@ export const BODY: readonly Assumption[] = [
       says('visit the dentist|what time (?:\\w+ )?(?:go|goes) to bed'),
     ),
     unless: says('check\\w* (?:who|whether)|privately|(?:care|health) plans?|risk assess\\w+'),
-    phrases: ['Count their fillings', 'Share how often you wash'],
-    assumes: 'pupils’ health and care at home can be compared in class',
-    leavesOut: 'pupils who have less care at home, or a condition that they keep private',
-    rewrite: 'Check health needs privately, and keep them out of the task: “Use this made-up class’s answers.”',
+    assumes: 'pupils’ or their families’ health can be shared and compared in class',
+    leavesOut: 'pupils with an illness or disability in the family, or less care at home',
+    rewrite: 'Keep real health details out of the task: “Use this made-up set of records.”',
   },
   {
     id: 'colour-result',
     focus: ['body', 'sensory'],
     weight: 2,
-    udl: '1.2',
     risk: 'excludes',
     cue: before(
       '(?:record|observe|note|use|identify|match|watch for)\\w*',
@@ -396,7 +354,6 @@ export const BODY: readonly Assumption[] = [
     ),
     metBy: says('colou?r[- ]blind'),
     unless: says('scientists'),
-    phrases: ['Record the colour change', 'Use the colours to identify it'],
     assumes: 'everyone can see the difference between these colours',
     leavesOut: 'colour-blind pupils, about one in most classes',
     rewrite: 'Label a reference chart in words, and say: “Agree each colour with your partner before you record it.”',
@@ -405,14 +362,12 @@ export const BODY: readonly Assumption[] = [
     id: 'own-image',
     focus: ['body', 'communication'],
     weight: 2,
-    udl: '7.4',
     risk: 'exposes',
     cue: says(
       '(?:film|video|photograph|record)\\w* (?:each (?:pupil|student|child)|yourself|themselves|each other)|selfies?|(?:camera|webcam)s? (?:must be )?on',
     ),
     unless: says('or |if'),
-    phrases: ['Film each pupil', 'Take a selfie'],
-    assumes: 'everyone can be recorded and looked at',
+    assumes: 'everyone is comfortable having their image recorded or looked at',
     leavesOut: 'self-conscious pupils, and pupils whose image must not be shared for their safety',
     rewrite: 'Check permissions, and say: “You can show just your hands, your work or a drawing.”',
   },
@@ -420,12 +375,10 @@ export const BODY: readonly Assumption[] = [
     id: 'appearance',
     focus: ['body', 'culture'],
     weight: 3,
-    udl: '7.4',
     risk: 'exposes',
     cue: says(
       `(?:describe|rate|comment on|draw)\\w* (?:a |each |(?:${OWN}) )?(?:classmate|partner|other)['’]?s?['’]? (?:appearance|looks|body|face)|prettiest|best[- ]looking`,
     ),
-    phrases: ["Describe a classmate's appearance"],
     assumes: 'everyone is comfortable having their looks described',
     leavesOut: 'pupils who are self-conscious, or are teased about their size, skin or a visible difference',
     rewrite: 'Keep pupils’ own looks out of it: “Use one of these cartoon characters.”',
@@ -434,12 +387,10 @@ export const BODY: readonly Assumption[] = [
     id: 'animals',
     focus: ['body', 'sensory', 'culture'],
     weight: 2,
-    udl: '7.1',
     risk: 'hurts',
     cue: says(
       '(?:stroke|pet|hold|feed|handle)s? (?:the |a )?(?:animals|dogs?(?! lea)|snakes?|chicks|goats|lambs)|therapy dog|dog (?:visits?|will visit)',
     ),
-    phrases: ['Children will stroke the animals'],
     assumes: 'everyone can be close to animals',
     leavesOut: 'pupils with allergies, fears or faith rules about them',
     rewrite:
@@ -449,16 +400,92 @@ export const BODY: readonly Assumption[] = [
     id: 'same-target',
     focus: ['body'],
     weight: 2,
-    udl: '4.1',
     risk: 'excludes',
     cue: says(
       `(?:everyone|all|(?:${KIDS})) (?:must|should|needs? to|has to|have to) (?:be able to )?(?:swim|clear|climb|reach|complete the (?:course|circuit)|hold (?:it|the \\w+) for)|once they (?:have|get|can do) (?:ten|five|\\d+)(?=,| in a row)|(?:can(?:not|['’]t)|don['’]t) move on until`,
     ),
     unless: says('words?|sentences?|ideas|questions|agreement|consensus'),
-    phrases: ['Everyone must swim 25 metres'],
     assumes: 'every body can reach the same target in the same time',
     leavesOut: 'pupils with a physical disability or coordination difficulty, who stay stuck while others move on',
     rewrite:
       'Keep any test that safety depends on, such as for deep water. Otherwise, let pupils set their own target and move on together.',
+  },
+  {
+    id: 'attendance',
+    focus: ['body', 'family', 'money'],
+    weight: 3,
+    risk: 'excludes',
+    assumes: 'being in school, and on time, is a pupil’s own choice',
+    leavesOut: 'pupils who are ill or disabled, who care for someone or who depend on others to get there',
+    rewrite: 'Tie nothing to attendance, and say: “If you were away, here is how to catch up. Everyone is included.”',
+  },
+  {
+    id: 'aid-withheld',
+    focus: ['body', 'communication', 'sensory'],
+    weight: 3,
+    risk: 'hurts',
+    assumes: 'a pupil can do without their aid or adjustment for a while',
+    leavesOut: 'pupils who rely on it to take part, or to stay well',
+    rewrite: 'Drop the rule, and say: “Whatever you usually use to help you, you can use today.”',
+  },
+  {
+    id: 'allergens',
+    focus: ['body', 'sensory', 'culture'],
+    weight: 2,
+    risk: 'hurts',
+    assumes: 'everyone can safely eat or handle this',
+    leavesOut: 'pupils with allergies or food rules',
+    rewrite:
+      'Check allergy and diet records first, and choose one thing that is safe for the whole class. Say: “Nobody has to eat or touch it.”',
+  },
+  {
+    id: 'puberty-split',
+    focus: ['body', 'culture', 'family'],
+    weight: 3,
+    risk: 'excludes',
+    assumes: 'pupils need to learn only about bodies like their own, and fit neatly into two groups',
+    leavesOut: 'trans and intersex pupils, and everyone who misses half of the facts',
+    rewrite:
+      'Teach the same content to all, and say: “Everyone learns about all of these changes. You can ask questions privately afterwards.”',
+  },
+  {
+    id: 'body-on-show',
+    focus: ['body'],
+    weight: 3,
+    risk: 'exposes',
+    assumes: 'everyone is at ease being weighed or measured where others can find out',
+    leavesOut: 'pupils who are self-conscious about their size, or have a growth or eating difficulty',
+    rewrite:
+      'Weigh and measure nobody in class. If the task needs figures, say: “Use this made-up set of measurements.”',
+  },
+  {
+    id: 'weight-blame',
+    focus: ['body'],
+    weight: 3,
+    risk: 'labels',
+    inContent: true,
+    assumes: 'body size is a simple matter of choice, and safe to judge in class',
+    leavesOut: 'pupils who are larger or smaller, or have an eating difficulty',
+    rewrite: 'Leave size out of it: “Bodies differ for many reasons. Let us look at what helps any body to feel well.”',
+  },
+  {
+    id: 'own-meals',
+    focus: ['body', 'money', 'culture', 'family'],
+    weight: 3,
+    risk: 'exposes',
+    cue: says('lunch ?box(?:es)?|food (?:diary|log)|count\\w* (?:\\w+ )?calories'),
+    assumes: 'pupils choose what they eat, and can have it counted or judged without harm',
+    leavesOut: 'pupils with an eating difficulty or a restricted diet, and those with little food at home',
+    rewrite:
+      'Leave pupils’ own food and calories out of it: “Look at this sample menu. What does each food do for the body?”',
+  },
+  {
+    id: 'standing-long',
+    focus: ['body', 'sensory'],
+    weight: 2,
+    risk: 'excludes',
+    assumes: 'everyone can stay on their feet for that long',
+    leavesOut: 'pupils who use a wheelchair, are in pain or tire quickly',
+    rewrite: 'Set up a safe seated place, and say: “Take part sitting or standing, and rest when you need to.”',
   },
 ];

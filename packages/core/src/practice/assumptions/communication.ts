@@ -7,7 +7,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'eye-contact',
     focus: ['communication', 'body', 'culture', 'sensory'],
     weight: 3,
-    udl: '5.4',
     risk: 'hurts',
     cue: anyOf(
       says('good looking|look(?:s|ing)? at (?:them|each other|your partner|me) (?:while|when|as)'),
@@ -16,7 +15,6 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
       says('(?:looking|look up|looks) at me|eyes on the \\w+|face me|look at your partner(?!\\Ss)'),
     ),
-    phrases: ['Make eye contact with the audience', 'Eyes on me', 'Look at the speaker'],
     assumes: 'where a pupil looks shows how well they listen or speak',
     leavesOut: 'autistic pupils who think better when looking away, and pupils raised to see a direct gaze as rude',
     rewrite: 'Take gaze out of what you ask for or mark, and say: “Look wherever helps you to think.”',
@@ -25,7 +23,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'hands-up',
     focus: ['communication'],
     weight: 2,
-    udl: '5.4',
     risk: 'hides',
     cue: anyOf(
       says(
@@ -36,7 +33,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     unless: says(
       'when(?:ever)?|as the|signal|for help|target|conduct|stretch|arms?|above|no hands|hands up who|hands? (?:up )?if (?:you|they) (?:have|own|got|went)|pair up|hands? (?:up )?for|and ask|moves on',
     ),
-    phrases: ['Hands up if you know', 'Raise your hand to answer', 'First to answer'],
     assumes: 'pupils who have an answer will offer it quickly and in public',
     leavesOut: 'pupils who need longer to think, or find speaking in front of the class hard',
     rewrite: 'Try: “Everyone think for ten seconds, then jot your answer down or tell a partner.”',
@@ -45,7 +41,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'on-the-spot',
     focus: ['communication'],
     weight: 2,
-    udl: '7.4',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -64,7 +59,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     ),
     unless: says('glue|tape|straws|build'),
     metBy: says('think(?:ing)? time|right to pass|may pass|can pass'),
-    phrases: ['Cold call pupils', 'Pick students at random to answer', 'Use lolly sticks to choose'],
     assumes: 'everyone can find words at once with the class watching',
     leavesOut: 'anxious pupils, pupils who stammer and pupils who need time to process a question',
     rewrite:
@@ -74,7 +68,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'public-reading',
     focus: ['communication'],
     weight: 3,
-    udl: '2.2',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -89,7 +82,6 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
     ),
     unless: says('partner|in pairs|teacher reads|chorally|together|because'),
-    phrases: ['Take turns reading aloud', 'Each student reads a paragraph aloud', 'Read round the class'],
     assumes: 'everyone can read aloud, unprepared, in front of others',
     leavesOut: 'dyslexic pupils, pupils who stammer and pupils who are new to English',
     rewrite:
@@ -99,7 +91,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'solo',
     focus: ['communication'],
     weight: 2,
-    udl: '7.4',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -107,7 +98,6 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
       says('while the (?:others|rest|class) (?:listens?|watch\\w*)|(?:hear\\w*|then) individuals'),
     ),
-    phrases: ['Sing a solo', 'Each child performs alone'],
     assumes: 'everyone can perform alone while others watch',
     leavesOut: 'anxious pupils, and pupils who cannot make their voice or hands work under that attention',
     rewrite: 'Try: “Take your turn alone, with a partner or just for me. Passing is fine.”',
@@ -116,7 +106,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'must-speak',
     focus: ['communication'],
     weight: 2,
-    udl: '5.1',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -143,7 +132,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     unless: says(
       '^(?:explain|tell|read) (?:the|to|that|how)|^present (?:the|that|how)|teacher (?:\\w+ )?(?:explains|presents|reads|tells)|or (?:record|write|to)|volunteers?',
     ),
-    phrases: ['Everyone must speak', 'Present to the whole class', 'Give an oral presentation'],
     assumes: 'speaking to an audience is how everyone can best show what they know',
     leavesOut: 'non-speaking pupils, pupils with selective mutism and those for whom an audience is frightening',
     rewrite:
@@ -153,7 +141,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'talk-graded',
     focus: ['communication'],
     weight: 3,
-    udl: '5.4',
     risk: 'hides',
     cue: anyOf(
       says(
@@ -163,7 +150,6 @@ export const COMMUNICATION: readonly Assumption[] = [
         'points? (?:each|every) time|participation \\d+ ?(?:pts|points|marks)|tally who (?:speaks|talks)|no credit for the discussion',
       ),
     ),
-    phrases: ['The participation grade depends on how often you speak', 'Speak at least twice for full marks'],
     assumes: 'how much a pupil talks shows how much they are thinking',
     leavesOut: 'quiet, non-speaking and multilingual pupils, who may be following every word',
     rewrite: 'Try: “One thoughtful contribution counts, whether you say it, write it or pass it to me.”',
@@ -172,7 +158,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'fluent',
     focus: ['communication'],
     weight: 2,
-    udl: '5.4',
     risk: 'hides',
     cue: anyOf(
       says(
@@ -181,7 +166,6 @@ export const COMMUNICATION: readonly Assumption[] = [
       before('marks?|marked|graded?|points|assessed|judged', 'fluency|confiden\\w+|body language|posture'),
       says('project (?:your|their) voices?|sound confident|speak up(?= so| please|!)'),
     ),
-    phrases: ['Speak clearly and confidently', 'Use a loud, clear voice', 'Marks for confident delivery'],
     assumes: 'a good contribution sounds smooth and confident',
     leavesOut: 'pupils who stammer, use a communication aid or speak quietly',
     rewrite:
@@ -191,7 +175,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'from-memory',
     focus: ['communication'],
     weight: 2,
-    udl: '6.3',
     risk: 'hides',
     cue: anyOf(
       says(
@@ -202,7 +185,6 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
       says('from memory (?:at|on|in front|to the)'),
     ),
-    phrases: ['Speak without notes', 'Learn it by heart', 'Students must remember the steps'],
     assumes: 'everyone can hold it all in mind with nothing to look at',
     leavesOut: 'pupils with a smaller working memory, and those whose recall goes under stress',
     rewrite: 'Try: “Keep a prompt card with key words or pictures beside you, and use it whenever you like.”',
@@ -211,7 +193,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'said-once',
     focus: ['communication', 'sensory', 'body'],
     weight: 2,
-    udl: '1.2',
     risk: 'excludes',
     cue: anyOf(
       says(
@@ -227,7 +208,6 @@ export const COMMUNICATION: readonly Assumption[] = [
       says('(?:steps|instructions|through it) quickly|quickly (?:go|run) through'),
     ),
     unless: says('more than once|at once|written|on the board'),
-    phrases: ['The instructions are given verbally', 'I will only say it once', 'The recording is played once'],
     assumes: 'everyone can take in and keep all of it, first time',
     leavesOut: 'deaf pupils, pupils new to English and pupils who process speech slowly',
     rewrite: 'Try: “We can go through it again, and the key words will stay on the board.”',
@@ -236,7 +216,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'speed',
     focus: ['communication', 'body'],
     weight: 2,
-    udl: '8.2',
     risk: 'hides',
     cue: anyOf(
       says('against the timer|beat (?:your|their) (?:partner|time)'),
@@ -251,7 +230,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     unless: says(
       'run|sprint to|laps?|untimed|timer off|touch them|sharps|if time|catch it|tidy\\w*|clean\\w*|pack\\w*|^show',
     ),
-    phrases: ['Quick-fire questions', 'The first to finish wins', 'A timed test', 'Answer as fast as you can'],
     assumes: 'being quick is the same as understanding',
     leavesOut: 'pupils who think carefully, process more slowly or freeze under time pressure',
     rewrite:
@@ -261,7 +239,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'neatness',
     focus: ['communication', 'body'],
     weight: 2,
-    udl: '5.2',
     risk: 'hides',
     cue: anyOf(
       says(
@@ -271,7 +248,6 @@ export const COMMUNICATION: readonly Assumption[] = [
       says('scruffy|untidy|neat work|joined script|presentation counts|handwritten'),
       says('cursive'),
     ),
-    phrases: ['Use your best handwriting', 'Copy it out neatly', 'Marks for neatness'],
     assumes: 'neat handwriting is within everyone’s reach if they try',
     leavesOut: 'dyspraxic pupils and anyone for whom handwriting is slow or painful',
     rewrite:
@@ -281,7 +257,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'spelling-marked',
     focus: ['communication'],
     weight: 2,
-    udl: '5.4',
     risk: 'hides',
     cue: anyOf(
       near(
@@ -291,7 +266,6 @@ export const COMMUNICATION: readonly Assumption[] = [
       says('spelling counts'),
       says('(?:points|marks) off for (?:mis)?spel\\w+|spelling (?:and \\w+ )?counts?'),
     ),
-    phrases: ['Lose a mark for each spelling mistake'],
     assumes: 'spelling shows how well a pupil understands the topic',
     leavesOut: 'dyslexic pupils, who will choose smaller words and say less',
     rewrite: 'Try: “Your ideas get the marks. The key words are on the board, and we will check spelling afterwards.”',
@@ -300,7 +274,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'own-partner',
     focus: ['communication', 'body'],
     weight: 2,
-    udl: '8.4',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -314,16 +287,14 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
     ),
     unless: says('or alone|alone or|on (?:your|their) own or|new partner'),
-    phrases: ['Find a partner', 'Captains pick the teams', 'Choose your own group'],
     assumes: 'everyone has someone who will choose them',
     leavesOut: 'pupils who are new, are often left until last or find it hard to ask to join',
-    rewrite: 'Decide who works together beforehand, and say: “The names are on the board.”',
+    rewrite: 'Set the pairs or teams yourself beforehand, and say: “The names are on the board.”',
   },
   {
     id: 'public-scores',
     focus: ['communication', 'body'],
     weight: 3,
-    udl: '7.4',
     risk: 'exposes',
     cue: anyOf(
       says(`(?:tell|give) me (?:(?:${OWN}) )?(?:scores?|marks)|rank the class`),
@@ -347,7 +318,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     unless: says(
       'boats?|designs?|times tables?|question marks|speech marks|(?:\\d+|two|three|four|five|ten|few|several|many) times|soils?|liquids|cars|animals|materials|pooled|averag\\w+|without names',
     ),
-    phrases: ['Read out their scores', 'Display the marks', 'Show the leaderboard'],
     assumes: 'being compared in public spurs everyone on',
     leavesOut: 'pupils who are near the bottom each time, in front of everyone',
     rewrite: 'Keep results private: “Note your own result, and one thing that has improved since last time.”',
@@ -356,7 +326,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'peer-judged',
     focus: ['communication'],
     weight: 2,
-    udl: '8.5',
     risk: 'exposes',
     cue: anyOf(
       says('swap ?(?:\\+|&) ?mark'),
@@ -370,7 +339,6 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
       says('class (?:gives|awards) (?:\\w+ ){0,2}a (?:score|mark)|worst (?:example|work|one)|whose is best'),
     ),
-    phrases: ['Peers score each speech', 'Swap books and mark', 'The class votes for the best'],
     assumes: 'everyone is comfortable being marked by classmates',
     leavesOut: 'pupils who are anxious, less popular or private about their mistakes',
     rewrite: 'Leave scores to you or to the pupil, and ask classmates for this only: “Name one thing that worked.”',
@@ -379,7 +347,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'at-the-board',
     focus: ['communication'],
     weight: 2,
-    udl: '7.4',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -388,7 +355,6 @@ export const COMMUNICATION: readonly Assumption[] = [
       says('up to (?:do it (?:on|at) )?the board'),
     ),
     unless: says('volunteers?'),
-    phrases: ['Come up to the board and solve it', 'Stay standing until you get one right'],
     assumes: 'everyone can think while the class watches',
     leavesOut: 'anxious pupils and pupils who need time, whose mistakes become public',
     rewrite: 'Try: “Work it out at your seat and show me. I will share some answers without names.”',
@@ -397,23 +363,21 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'idioms',
     focus: ['communication', 'culture'],
     weight: 2,
-    udl: '2.1',
     risk: 'hides',
     inContent: true,
     cue: says(
       "piece of cake|raining cats and dogs|pull your socks up|hit the ground running|ballpark|touch base|break a leg|hold your horses|get your skates on|thinking caps?|knock it out of the park|bob['’]s your uncle|back to square one|hit the nail|ball rolling",
     ),
     unless: says('idioms?|figurative|meaning'),
-    phrases: ['Pull your socks up', 'It is a piece of cake'],
-    assumes: 'everyone knows that this saying is not meant literally',
+    assumes: 'everyone knows these sayings, and that they are not meant literally',
     leavesOut: 'pupils who take words at face value, and pupils who are new to English',
-    rewrite: 'Say the plain meaning in place of “{words}”, or straight after it.',
+    rewrite:
+      'Give the plain meaning beside each saying, and add: “Sayings differ from place to place. Ask about any that are new.”',
   },
   {
     id: 'reading-faces',
     focus: ['communication', 'body'],
     weight: 2,
-    udl: '5.4',
     risk: 'hides',
     cue: anyOf(
       before(
@@ -422,7 +386,6 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
       says('(?:feels?|feeling|emotion)\\w* (?:\\w+ ){0,5}(?:their|the) faces?|face for each feeling'),
     ),
-    phrases: ['Guess the emotion from the face', "Mirror each other's facial expressions"],
     assumes: 'everyone shows and reads feelings through the face in the same way',
     leavesOut: 'autistic pupils, blind pupils and pupils with a facial difference',
     rewrite:
@@ -432,13 +395,11 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'copying',
     focus: ['communication', 'body'],
     weight: 1,
-    udl: '5.2',
     risk: 'hides',
     cue: says(
       'cop(?:y|ies) (?:\\w+ ){0,5}(?:from|off) the (?:\\w+ )?(?:board|whiteboard|slides?|screen)|cop(?:y|ies) (?:down )?(?:the )?(?:notes|definitions?|date)|(?:take|takes|taking) notes',
     ),
     metBy: says('printed|guided notes|handout'),
-    phrases: ['Copy the definitions from the board', 'Take notes during the lecture'],
     assumes: 'everyone can write quickly while taking in something new',
     leavesOut: 'dyslexic and dyspraxic pupils, whose effort all goes on getting it down',
     rewrite: 'Print the key points, and say: “Highlight what matters and add one note of your own.”',
@@ -447,13 +408,11 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'print-only',
     focus: ['communication'],
     weight: 1,
-    udl: '2.2',
     risk: 'hides',
     cue: says(
       'read\\w* (?:\\S+ ){0,6}(?:silently|independently|in silence|on (?:your|their) own|to (?:yourself|themselves))|silent(?:ly)? read\\w*|independently read',
     ),
     metBy: says('audio|read aloud|reads? (?:it|the \\w+) aloud|text[- ]to[- ]speech'),
-    phrases: ['Read the passage silently', 'Students read the chapter independently'],
     assumes: 'everyone can get the meaning from print without help',
     leavesOut: 'dyslexic pupils and pupils who are new to English',
     rewrite: 'Try: “Read it yourself, read it with a partner or listen to it with me.”',
@@ -462,7 +421,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'writing-only',
     focus: ['communication'],
     weight: 1,
-    udl: '5.1',
     risk: 'hides',
     cue: says(
       '(?:answers?|writes?)\\w* (?:\\w+ ){0,3}in (?:full|complete) sentences|writes? (?:up |out )?(?:\\S+ ){0,3}(?:essay|paragraphs?|full page|pages|report)|writes? up',
@@ -471,7 +429,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     metBy: says(
       'dictat\\w+|scribe|or (?:type|record|draw|say)|sentence (?:starters|stems|frames)|word (?:bank|mat)|writing frame',
     ),
-    phrases: ['Answer in full sentences', 'Write a paragraph', 'Write up the experiment'],
     assumes: 'everyone can show what they know by writing at length',
     leavesOut: 'pupils whose ideas run well ahead of their handwriting or spelling',
     rewrite:
@@ -481,13 +438,11 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'open-talk',
     focus: ['communication'],
     weight: 1,
-    udl: '5.4',
     risk: 'hides',
     cue: says(
       '(?:whole[- ])?class (?:discussion|debate)|discuss\\w* as a (?:whole )?class|socratic seminar|open (?:discussion|debate)',
     ),
     metBy: says('think(?:ing)? time|partner|sentence (?:starters|stems)|in pairs'),
-    phrases: ['Hold a class discussion', 'Discuss as a class'],
     assumes: 'everyone can find a gap in fast talk and speak into it',
     leavesOut: 'pupils who need time to find words, or who do not speak in a large group',
     rewrite: 'Try: “Jot down one point first. You can say it, or hand it to me to read out.”',
@@ -496,7 +451,6 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'no-aids',
     focus: ['communication', 'body'],
     weight: 2,
-    udl: '5.3',
     risk: 'hides',
     cue: anyOf(
       says(
@@ -504,7 +458,6 @@ export const COMMUNICATION: readonly Assumption[] = [
       ),
       says('mental(?: methods)? only|no (?:equipment|calculators?)(?: or| allowed|!|\\.)'),
     ),
-    phrases: ['No counting on fingers', 'Do it in your head'],
     assumes: 'needing a prompt or a tool means not understanding',
     leavesOut: 'pupils with dyscalculia, dyslexia or a smaller working memory',
     rewrite: 'Try: “Use jottings, equipment or a question whenever they help you to think.”',
@@ -513,10 +466,8 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'pronunciation',
     focus: ['communication', 'culture', 'body'],
     weight: 2,
-    udl: '5.4',
     risk: 'hides',
     cue: near('pronunciation|accent|expression', 'grade|marks?|marked|graded|scored?|points'),
-    phrases: ['Pronunciation is half of the grade'],
     assumes: 'everyone can make their speech sound one way',
     leavesOut: 'pupils who stammer, are deaf or have a speech difference',
     rewrite: 'Mark whether the meaning gets across, and say: “You can record it, and try as many times as you like.”',
@@ -525,12 +476,10 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'vague',
     focus: ['communication'],
     weight: 1,
-    udl: '8.1',
     risk: 'hides',
     cue: says(
       '(?:just )?(?:be creative|use your imagination|do whatever you (?:like|want)|get on with it|you know what to do|figure it out|use (?:your )?common sense)',
     ),
-    phrases: ['Just be creative', 'You know what to do'],
     assumes: 'everyone can work out what is wanted without being told',
     leavesOut: 'pupils who need a clear picture of the task before they can start',
     rewrite:
@@ -540,12 +489,10 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'corrected-in-public',
     focus: ['communication', 'body'],
     weight: 2,
-    udl: '8.5',
     risk: 'exposes',
     cue: says(
       `(?:call|shout)s? out (?:\\w+ )?(?:corrections|mistakes|errors|faults)|correct\\w* (?:\\w+ ){0,3}(?:in front of|publicly|on the spot|out loud)|(?:point|pick|single)s? out (?:those|anyone|who|(?:${KIDS}) who)|name and shame|(?:show|use)s? (?:\\w+ ){0,3}as (?:a |an )?(?:bad|poor|non-?) ?example|show[- ]call`,
     ),
-    phrases: ['Call out corrections as they practise', 'Correct pronunciation on the spot'],
     assumes: 'everyone can learn from having their work picked out in front of others',
     leavesOut: 'anxious pupils, and pupils whose slips come most often',
     rewrite:
@@ -555,12 +502,10 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'non-stop',
     focus: ['communication', 'body'],
     weight: 2,
-    udl: '5.1',
     risk: 'hides',
     cue: says(
       `(?:pencils?|pens?|hands?) (?:may|must|can|should|do)(?: not|n['’]t|not|['’]t) stop|keep (?:${THEIRS} |the )?(?:pencils?|pens?) moving|writ\\w+ (?:non-?stop|without stopping)|(?:no|don['’]t) stop(?:ping)? writing`,
     ),
-    phrases: ['Your pen must not stop'],
     assumes: 'everyone can think and write at once without a pause',
     leavesOut: 'pupils whose hands tire or hurt, and pupils who need to think before words come',
     rewrite: 'Try: “Stay with your ideas until the time is up. Pausing, sketching and typing all count.”',
@@ -569,11 +514,9 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'test-conditions',
     focus: ['communication'],
     weight: 2,
-    udl: '7.4',
     risk: 'hides',
     cue: says('\\d+ ?min\\w*,? timed|timed (?:essay|writ\\w+|paragraph|question|answer)|(?:exam|test) cond(?:ition)?s'),
     metBy: says('extra time|access arrangements'),
-    phrases: ['Ten minutes, exam conditions'],
     assumes: 'everyone can show what they know in the same time and with no help',
     leavesOut: 'pupils who read, write or process more slowly, or freeze under pressure',
     rewrite:
@@ -583,10 +526,8 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'jump-in',
     focus: ['communication'],
     weight: 2,
-    udl: '5.1',
     risk: 'hides',
     cue: says('just jump in|no hand[- ]rais\\w+|(?:fast|rapid)[- ]paced (?:discussion|debate)|free[- ]for[- ]all'),
-    phrases: ['No hand raising, just jump in'],
     assumes: 'everyone can find a gap in fast talk and speak into it',
     leavesOut: 'pupils who need time to find words, stammer or cannot tell when it is their turn',
     rewrite:
@@ -596,16 +537,73 @@ export const COMMUNICATION: readonly Assumption[] = [
     id: 'public-stand',
     focus: ['communication', 'culture'],
     weight: 2,
-    udl: '7.4',
     risk: 'exposes',
     cue: says(
       `(?:defend|justify)s? ${THEIRS} (?:spot|position|corner|place|side|stance|vote)|(?:pick|choose|challenge)s? (?:a few|some|\\d(?: or \\d)?) to (?:defend|justify)`,
     ),
     unless: says('writ\\w+|paragraph|essay'),
-    phrases: ['Stand on the line and defend your spot'],
     assumes: 'everyone can take a side in public and argue for it at once',
     leavesOut: 'pupils who need time to find words, and pupils whose view is private or in the minority',
     rewrite:
       'Let pupils jot a reason first, and say: “You can give your own view or one that someone might hold. I will ask only those who offer.”',
+  },
+  {
+    id: 'contest',
+    focus: ['communication', 'body'],
+    weight: 1,
+    risk: 'hides',
+    assumes: 'competing spurs everyone on',
+    leavesOut: 'pupils who seldom win, or who cannot think under that pressure',
+    rewrite:
+      'Keep the activity and change the scoring: “Try to beat your own last go”, or add all the results into one class total.',
+  },
+  {
+    id: 'shaming',
+    focus: ['communication', 'sensory', 'body'],
+    weight: 3,
+    risk: 'exposes',
+    assumes: 'pressure in front of others helps a pupil to manage',
+    leavesOut: 'pupils who are stuck or anxious, and are left on show the longest',
+    rewrite: 'Take away the audience, and say: “Have a go in your own way, or pass. I will check in with you quietly.”',
+  },
+  {
+    id: 'private-on-show',
+    focus: ['communication', 'culture', 'family', 'body'],
+    weight: 3,
+    risk: 'exposes',
+    assumes: 'every pupil can safely let classmates know this about them',
+    leavesOut: 'pupils who keep it private, and who must then reveal it or lie',
+    rewrite: 'Use made-up people or published figures, and say: “Nobody will be asked this about themselves.”',
+  },
+  {
+    id: 'interpreter',
+    focus: ['communication', 'culture', 'family'],
+    weight: 2,
+    risk: 'excludes',
+    assumes: 'one child can be another person’s interpreter or helper',
+    leavesOut: 'the pupil who loses their own learning time, and the one who must depend on them',
+    rewrite:
+      'Provide the translation or support yourself, and tell both: “You are here to do your own learning. Ask me when you need help.”',
+  },
+  {
+    id: 'social-norms',
+    focus: ['communication', 'body', 'culture', 'sensory'],
+    weight: 3,
+    risk: 'labels',
+    cue: says('(?:weird|unexpected|normal|appropriate) (?:behaviou?rs?|body language|facial expressions?)|small talk'),
+    assumes: 'there is one right way to look and act with other people',
+    leavesOut: 'autistic pupils and pupils from other cultures, who would have to put on an act',
+    rewrite:
+      'Judge what is said and not the manner. Try: “People show interest and friendliness in different ways, and all of them count.”',
+  },
+  {
+    id: 'mingling',
+    focus: ['communication', 'sensory'],
+    weight: 2,
+    risk: 'hides',
+    assumes: 'everyone can start talking to one new person after another',
+    leavesOut: 'autistic and anxious pupils, and pupils who need time to find words',
+    rewrite:
+      'Give the questions first, and say: “Stay with one partner or move on, as you like. Written answers count too.”',
   },
 ];

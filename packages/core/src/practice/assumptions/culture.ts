@@ -5,10 +5,8 @@ import { EVERYONE, FEAST, KIDS, OWN, THEIRS, YOU } from './words';
 export const CULTURE: readonly Assumption[] = [
   {
     id: 'reenactment',
-    focus: ['culture'],
+    focus: ['culture', 'sensory', 'body'],
     weight: 3,
-    isGravest: true,
-    udl: '1.3',
     risk: 'hurts',
     cue: anyOf(
       says(
@@ -16,16 +14,14 @@ export const CULTURE: readonly Assumption[] = [
       ),
       says('(?:like|as if) on a slave ship|(?:act|pose|dress) as (?:nazis|slaves|jews)'),
     ),
-    phrases: ['Hold a mock slave auction', 'Role-play segregation'],
-    assumes: 'oppression can be acted out without harm',
-    leavesOut: 'pupils whose own people lived it, and who are asked to perform or watch it',
+    assumes: 'people’s suffering can be acted out without harm',
+    leavesOut: 'pupils whose own people lived it, and anyone who finds the acting frightening or overwhelming',
     rewrite: 'Do not act it out. Try: “Read this first-hand account. What does the writer want us to understand?”',
   },
   {
     id: 'culture-costume',
     focus: ['culture'],
     weight: 3,
-    udl: '2.4',
     risk: 'labels',
     cue: anyOf(
       says(
@@ -36,7 +32,6 @@ export const CULTURE: readonly Assumption[] = [
       ),
       says('tribal (?:\\w+ )?dance|chinese hats?'),
     ),
-    phrases: ['Dress up as Indians', 'Make feather headdresses'],
     assumes: 'a living people can be shown through dressing up',
     leavesOut: 'pupils from that people, who see themselves turned into a costume',
     rewrite:
@@ -46,8 +41,6 @@ export const CULTURE: readonly Assumption[] = [
     id: 'spokesperson',
     focus: ['culture'],
     weight: 3,
-    isGravest: true,
-    udl: '1.3',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -65,7 +58,6 @@ export const CULTURE: readonly Assumption[] = [
         `(?:our|the|any) (?:māori|maori|pasifika|aboriginal|indigenous|first nations|native|navajo|traveller|roma|ukrainian|syrian|somali) (?:${KIDS}|boys?|girls?) (?:can|could|will|to|might) (?:lead|tell|share|explain|show|teach|talk)|anyone (?:with family )?from (?:another|a different) country can`,
       ),
     ),
-    phrases: ['Ask the Muslim pupils to explain Ramadan', 'Where are you really from?'],
     assumes: 'one pupil can, and wants to, speak for a whole people',
     leavesOut: 'pupils who are singled out, or marked as not from here',
     rewrite: 'Try: “We will hear from several sources. Anyone may add their own experience, and nobody has to.”',
@@ -74,7 +66,6 @@ export const CULTURE: readonly Assumption[] = [
     id: 'worship',
     focus: ['culture'],
     weight: 3,
-    udl: '1.3',
     risk: 'excludes',
     cue: anyOf(
       says('(?:say|saying) thank(?:s| you) to god|(?:go|walk|going) to (?:the )?church (?:and(?! back)|for|to)'),
@@ -83,7 +74,6 @@ export const CULTURE: readonly Assumption[] = [
       ),
       says('and pray|recite the pledge'),
     ),
-    phrases: ["Say the Lord's Prayer together", 'Write a prayer'],
     assumes: 'every pupil shares this belief and can join in with these words',
     leavesOut: 'pupils of other faiths, or none',
     rewrite: 'Try: “These words matter deeply to some people. You can listen, join in or think your own thoughts.”',
@@ -92,7 +82,6 @@ export const CULTURE: readonly Assumption[] = [
     id: 'one-faith',
     focus: ['culture', 'family'],
     weight: 2,
-    udl: '1.3',
     risk: 'labels',
     cue: anyOf(
       says(
@@ -100,7 +89,6 @@ export const CULTURE: readonly Assumption[] = [
       ),
       says('as christians,? we|(?:communion|christening|baptism|confirmation) (?:photo|picture|dress|money)s?'),
     ),
-    phrases: ['Describe your church', 'We all celebrate this', 'We all know the Easter story'],
     assumes: 'the whole class shares one faith and its stories',
     leavesOut: 'pupils of other faiths, or none',
     rewrite:
@@ -110,7 +98,6 @@ export const CULTURE: readonly Assumption[] = [
     id: 'festival',
     focus: ['culture', 'family'],
     weight: 2,
-    udl: '1.3',
     risk: 'excludes',
     cue: anyOf(
       says(
@@ -121,19 +108,16 @@ export const CULTURE: readonly Assumption[] = [
         `(?:${FEAST}) (?:cards?|eggs?|decorations?|trees?|carols?|songs?|ornaments?|stockings?|bonnets?|dinner)`,
       ),
     ),
-    phrases: ['Make an Easter card', 'Write a letter to Santa', 'Describe your Christmas dinner'],
     assumes: 'every family keeps this festival',
     leavesOut: 'pupils whose families keep other festivals, or none',
-    rewrite: 'Keep the skill and open the theme: “Choose any celebration or season that you like, or invent one.”',
+    rewrite: 'Keep the skill and open the theme: “Choose any celebration, season or special day, real or invented.”',
   },
   {
     id: 'birthday',
     focus: ['culture', 'money', 'family'],
     weight: 1,
-    udl: '1.3',
     risk: 'excludes',
     cue: says(`(?:${OWN}) (?:last |next |best )?birthday (?:party|cake)`),
-    phrases: ['Describe your birthday party'],
     assumes: 'every pupil has birthday parties',
     leavesOut: 'pupils whose families do not celebrate birthdays or cannot pay for parties',
     rewrite: 'Widen it to “a good day, real or imagined”.',
@@ -142,7 +126,6 @@ export const CULTURE: readonly Assumption[] = [
     id: 'food-rules',
     focus: ['culture', 'sensory', 'body'],
     weight: 2,
-    udl: '7.1',
     risk: 'excludes',
     cue: anyOf(
       before(
@@ -152,17 +135,15 @@ export const CULTURE: readonly Assumption[] = [
       says('sausage rolls|hot dogs'),
     ),
     unless: says('vegetarian|halal|alternative|allerg\\w+|tower|structure'),
-    phrases: ['Make a ham quiche', 'Everyone gets a bacon roll'],
     assumes: 'everyone can eat or handle this food',
     leavesOut: 'pupils with religious or ethical food rules, or with allergies',
     rewrite:
-      'Check diets first, and leave out any food that a pupil is allergic to. Say: “There is a choice of ingredients.”',
+      'Check diets and allergies first, and offer an equal choice to all: “Pick the version that suits you. One has no meat or animal products.”',
   },
   {
     id: 'gendered-taste',
     focus: ['culture', 'body'],
     weight: 3,
-    udl: '2.4',
     risk: 'labels',
     cue: anyOf(
       says(
@@ -173,7 +154,6 @@ export const CULTURE: readonly Assumption[] = [
         'girls (?:\\w+ )?(?:make|do|wear|play|get|write|design|build|draw|are|use|research|read|dance|decorate|sew)',
       ),
     ),
-    phrases: ['The boys will enjoy the football version', 'Boys make one thing and girls make another'],
     assumes: 'gender decides what a pupil likes or can do',
     leavesOut: 'any pupil who differs from what is expected of a boy or a girl',
     rewrite: 'Offer the same options to all: “Here are the choices. Pick the one that suits you.”',
@@ -182,7 +162,6 @@ export const CULTURE: readonly Assumption[] = [
     id: 'gendered-help',
     focus: ['culture', 'body'],
     weight: 2,
-    udl: '2.4',
     risk: 'labels',
     cue: anyOf(
       says(
@@ -190,7 +169,6 @@ export const CULTURE: readonly Assumption[] = [
       ),
       says('a (?:girl|boy) to (?:be|do|carry)'),
     ),
-    phrases: ['I need two strong boys to carry it', 'The girls can tidy up'],
     assumes: 'strength and care belong to one gender each',
     leavesOut: 'pupils who are passed over, or pressed, because of their gender',
     rewrite: 'Leave gender out: “Who would like to have a go at this?”',
@@ -199,7 +177,6 @@ export const CULTURE: readonly Assumption[] = [
     id: 'boys-girls',
     focus: ['culture', 'body'],
     weight: 2,
-    udl: '8.4',
     risk: 'labels',
     cue: anyOf(
       says(
@@ -208,16 +185,14 @@ export const CULTURE: readonly Assumption[] = [
       says('each (?:boy|girl) (?:partners|with|next to|sits)'),
     ),
     unless: says('key|classif\\w+'),
-    phrases: ['Boys against girls', 'Girls on one side and boys on the other', 'Split into boys and girls'],
     assumes: 'every pupil is comfortable being sorted as a boy or a girl',
     leavesOut: 'trans and non-binary pupils, and anyone who does not fit what is expected of their group',
-    rewrite: 'Make mixed groups some other way: “Window side, you are together. Door side, you are together.”',
+    rewrite: 'Group or pair pupils some other way, such as by table or by number: “Ones together, twos together.”',
   },
   {
     id: 'gender-roles',
     focus: ['culture', 'family'],
     weight: 2,
-    udl: '2.4',
     risk: 'labels',
     inContent: true,
     cue: anyOf(
@@ -232,7 +207,6 @@ export const CULTURE: readonly Assumption[] = [
         'housewi(?:fe|ves)|her husband,? (?:\\w+,? ){0,3}earns|(?:a|the|every|good) (?:scientist|engineer|doctor|pilot|programmer|leader) (?:\\w+ ){1,3}his|(?:a|the) (?:nurse|secretary) (?:\\w+ ){1,3}her',
       ),
     ),
-    phrases: ['Mum bakes while Dad goes to work', 'A scientist must check his results'],
     assumes: 'some roles belong to men and others to women',
     leavesOut: 'pupils whose families, or whose own hopes, do not fit those roles',
     rewrite: 'Swap the roles about from one example to the next, and use “they” for a person who could be anyone.',
@@ -241,17 +215,15 @@ export const CULTURE: readonly Assumption[] = [
     id: 'gendered-words',
     focus: ['culture'],
     weight: 1,
-    udl: '2.4',
     risk: 'labels',
     inContent: true,
     cue: says(
       'firem[ae]n|policem[ae]n|postm[ae]n|businessm[ae]n|cavem[ae]n|dinner lad(?:y|ies)|air hostess(?:es)?|mankind',
     ),
     unless: says('pat|sam'),
-    phrases: ['Draw a fireman', 'The history of mankind'],
     assumes: 'a word for one gender can stand for everyone',
     leavesOut: 'pupils who do not hear themselves in it',
-    rewrite: 'In place of “{words}”, use a word that fits anyone, such as “people”, “firefighter” or “police officer”.',
+    rewrite: 'Use a word that fits anyone, such as “people”, “firefighter” or “police officer”.',
     swaps: [
       [says('mankind'), 'humankind'],
       [says('fireman'), 'firefighter'],
@@ -264,7 +236,6 @@ export const CULTURE: readonly Assumption[] = [
     id: 'english-only',
     focus: ['culture', 'communication'],
     weight: 3,
-    udl: '2.3',
     risk: 'labels',
     cue: anyOf(
       says(
@@ -275,7 +246,6 @@ export const CULTURE: readonly Assumption[] = [
       ),
       says('no (?:urdu|punjabi|polish|arabic|mandarin|spanglish)|(?:speak|talk) properly'),
     ),
-    phrases: ['English only in groups', 'Speak proper English', 'No home languages'],
     assumes: 'one kind of English is the only good language to think and talk in',
     leavesOut: 'multilingual pupils and those with a home dialect, who lose their best tool for thinking',
     rewrite:
@@ -285,7 +255,6 @@ export const CULTURE: readonly Assumption[] = [
     id: 'discovery',
     focus: ['culture'],
     weight: 3,
-    udl: '1.3',
     risk: 'labels',
     inContent: true,
     cue: anyOf(
@@ -295,7 +264,6 @@ export const CULTURE: readonly Assumption[] = [
       says('found (?:a new land|australia|america)|nobody lived there'),
     ),
     unless: says('why|whether|term'),
-    phrases: ['Columbus discovered America', 'Settlers moved into empty land'],
     assumes: 'the story begins when outsiders arrive',
     leavesOut: 'Indigenous pupils, and others whose people were already there',
     rewrite: 'Say “arrived in” or “colonised”, name the people who lived there, and add a source in their voice.',
@@ -304,7 +272,6 @@ export const CULTURE: readonly Assumption[] = [
     id: 'pitied-place',
     focus: ['culture', 'money'],
     weight: 2,
-    udl: '1.3',
     risk: 'labels',
     inContent: true,
     cue: anyOf(
@@ -314,7 +281,6 @@ export const CULTURE: readonly Assumption[] = [
       says('be grateful|slums|live in huts'),
       says('in africa,? (?:people|they|children)|african (?:drumming|art|music|food|dance)'),
     ),
-    phrases: ['Think how lucky we are', 'Third world countries', 'Life in Africa'],
     assumes: 'a whole place or people can be summed up from outside, or by what it lacks',
     leavesOut: 'pupils with family there, and pupils who are poor themselves',
     rewrite:
@@ -324,29 +290,26 @@ export const CULTURE: readonly Assumption[] = [
     id: 'othering',
     focus: ['culture'],
     weight: 2,
-    udl: '2.4',
     risk: 'labels',
     inContent: true,
     cue: says(
       'normal (?:houses?|homes?|food|clothes|names?|breakfast|dinner)|(?:exotic|strange|weird|primitive|uncivili[sz]ed|funny|foreign|ethnic) (?:foods?|customs?|cultures?|clothes|people|tribes?|music|names?|traditions?|dish\\w*|beliefs)|savages|eskimos?|red indians?|orientals?',
     ),
     unless: says('why|term|source|viewed|saw|called'),
-    phrases: ['Try some exotic foods', 'Primitive tribes'],
     assumes: 'one way of life is the usual one and others are odd',
     leavesOut: 'pupils whose own people are being described from the outside',
-    rewrite: 'In place of “{words}”, name the people, place or thing exactly, in the words that they use themselves.',
+    rewrite:
+      'Name the people, place or custom in the words that they use themselves, and ask: “What does this mean to them?”',
   },
   {
     id: 'own-culture',
     focus: ['culture', 'family'],
     weight: 3,
-    udl: '7.1',
     risk: 'exposes',
     cue: says(
       `(?:from|of|about|represents?) (?:${OWN}) (?:own )?(?:culture|heritage|home country|country of origin|homeland)|(?:${OWN}) (?:traditional|national) (?:dress|dish|costume|food|flag)`,
     ),
     unless: says('if (?:you|they)|some aspect'),
-    phrases: ['Bring a dish from your culture', 'Draw the flag of your home country'],
     assumes: 'every pupil has one culture that they know and want to display',
     leavesOut: 'pupils of mixed heritage, adopted pupils and those who had to leave a country',
     rewrite: 'Widen it to “any place or tradition that interests you, your own or another”.',
@@ -355,7 +318,6 @@ export const CULTURE: readonly Assumption[] = [
     id: 'debated-lives',
     focus: ['culture'],
     weight: 2,
-    udl: '7.4',
     risk: 'exposes',
     cue: anyOf(
       before(
@@ -364,7 +326,6 @@ export const CULTURE: readonly Assumption[] = [
       ),
       says('(?:for or against|debate) (?:\\w+ )?same[- ]sex marriage|hijabs? be banned'),
     ),
-    phrases: ['Debate: should refugees be allowed in?'],
     assumes: 'the people being debated are not in the room',
     leavesOut: 'pupils who must hear classmates argue over them or their families',
     rewrite:
@@ -374,14 +335,12 @@ export const CULTURE: readonly Assumption[] = [
     id: 'canon',
     focus: ['culture'],
     weight: 2,
-    udl: '1.3',
     risk: 'labels',
     inContent: true,
     cue: anyOf(
       /\b(?:Newton|Einstein|Faraday|Darwin|Edison|Galileo|Van Gogh|Rembrandt|Picasso|Monet|Da Vinci|Michelangelo|Mozart|Beethoven|Bach)(?:(?:,| and|, and) (?:[A-Z][a-z]+ )?(?:Newton|Einstein|Faraday|Darwin|Edison|Galileo|Gogh|Rembrandt|Picasso|Monet|Vinci|Michelangelo|Mozart|Beethoven|Bach)){2}/,
       says('great men'),
     ),
-    phrases: ['Great scientists: Newton, Einstein and Darwin'],
     assumes: 'the people worth naming are all white men',
     leavesOut: 'girls, and pupils whose backgrounds are missing from the list',
     rewrite:
@@ -391,7 +350,6 @@ export const CULTURE: readonly Assumption[] = [
     id: 'insider-knowledge',
     focus: ['culture', 'money'],
     weight: 2,
-    udl: '3.1',
     risk: 'hides',
     inContent: true,
     cue: anyOf(
@@ -399,7 +357,6 @@ export const CULTURE: readonly Assumption[] = [
       says('no need to (?:explain|teach|go over) the (?:rules|story|game)'),
     ),
     unless: says('explain|PE|bowl\\w*|bat'),
-    phrases: ['A cricket team is 120 for 4'],
     assumes: 'everyone has met this outside school',
     leavesOut: 'pupils who grew up with different games, stories and screens',
     rewrite:
@@ -409,21 +366,17 @@ export const CULTURE: readonly Assumption[] = [
     id: 'high-culture',
     focus: ['culture'],
     weight: 2,
-    udl: '1.3',
     risk: 'labels',
     inContent: true,
     cue: says('(?:proper|real) (?:music|art|literature|books|poetry)|not (?:real|proper) (?:music|art|reading|books)'),
-    phrases: ['Next we will study proper music'],
     assumes: 'one tradition is the real thing and the others are lesser',
     leavesOut: 'pupils whose own tastes and traditions are being ranked below it',
-    rewrite: 'In place of “{words}”, name the style, and treat it as one tradition among several.',
+    rewrite: 'Name the style without ranking it, add one that pupils know, and ask: “What makes each of these work?”',
   },
   {
     id: 'one-side',
     focus: ['culture'],
     weight: 3,
-    isGravest: true,
-    udl: '1.3',
     risk: 'labels',
     inContent: true,
     cue: anyOf(
@@ -433,36 +386,31 @@ export const CULTURE: readonly Assumption[] = [
       says('(?:empire|british|colonists) (?:helped|improved|civili[sz]ed)|as a (?:plantation|slave) (?:owner|trader)'),
     ),
     unless: says('why|whether|evaluate|and (?:costs|harms)'),
-    phrases: ['Brave pioneers tamed the wilderness', 'List the benefits of the Empire'],
     assumes: 'the story belongs to those who took the land or held the power',
-    leavesOut: 'pupils descended from the people on the other side of it',
+    leavesOut: 'pupils descended from the people whose own experience and resistance are left out',
     rewrite:
-      'Name the peoples involved, drop the praise and blame words, and add a source in their voice: “How did this look to them?”',
+      'Name the peoples involved, show what they did for themselves, and add a source in their voice: “How did this look to them?”',
   },
   {
     id: 'fasting',
     focus: ['culture', 'body'],
     weight: 2,
-    udl: '7.1',
     risk: 'excludes',
     cue: says('during ramadan|(?:even|including) (?:\\w+ ){0,3}fasting'),
     unless: says('learn|explain|why|muslims (?:fast|do)'),
-    phrases: ['The run is during Ramadan'],
-    assumes: 'everyone is eating and drinking as usual',
-    leavesOut: 'pupils who are fasting',
+    assumes: 'this is an ordinary day for everyone',
+    leavesOut: 'pupils who are fasting or keeping a holy day',
     rewrite:
-      'Move it if you can. Otherwise say: “There is a gentler way to take part, and you need not give a reason.”',
+      'Move it if you can. Otherwise say: “There is another way or time to do this, and you will lose nothing by it.”',
   },
   {
     id: 'renaming',
     focus: ['culture'],
     weight: 3,
-    udl: '2.4',
     risk: 'labels',
     cue: says(
       '(?:english|easier|shorter|american) (?:nick)?names?|(?:hard|difficult)[- ]to[- ](?:say|pronounce) names?|names? (?:that )?(?:is|are) (?:too )?(?:hard|difficult) to',
     ),
-    phrases: ['Give them an English name'],
     assumes: 'some pupils’ names are too much trouble',
     leavesOut: 'pupils whose names come from other languages',
     rewrite: 'Try: “Tell me how you like your name to be said, and correct me until I get it.”',
@@ -471,30 +419,26 @@ export const CULTURE: readonly Assumption[] = [
     id: 'worn-for-faith',
     focus: ['culture', 'body'],
     weight: 3,
-    udl: '7.1',
     risk: 'excludes',
     cue: near(
       'head ?(?:coverings?|wear|scar(?:f|ves))|hijabs?|turbans?|on (?:\\w+ )?heads|all jewell?e?ry',
       'off|removed?',
     ),
-    phrases: ['Head coverings off', 'Remove all jewellery'],
     assumes: 'everything that a pupil wears can simply come off',
     leavesOut: 'pupils who wear a head covering or another item for their faith, or for a medical reason',
     rewrite:
-      'Keep the safety aim, and say: “If you wear something that cannot come off, see me and we will secure or cover it safely.”',
+      'Say: “Anything worn for faith or health stays on.” Where safety is at stake, agree privately how to secure or cover it.',
   },
   {
     id: 'our-people',
     focus: ['culture'],
     weight: 3,
-    udl: '2.4',
     risk: 'labels',
     inContent: true,
     cue: says(
       'our\\W? (?:brave |own )?(?:anzacs|diggers|ancestors|forefathers|founding fathers|pioneers|boys|soldiers|troops|empire|heritage|way of life|native (?:tongue|language)|national (?:game|sport|dish))|(?:when|how|why) we (?:won|beat|defeated|settled|discovered|conquered|ruled)|(?:different (?:from|to)|compared? (?:to|with)) (?:us|ours|our (?:food|culture|religion|festivals?))|them and us',
     ),
     unless: says('the match|sports day|evolution|apes?|fossils?'),
-    phrases: ['We remember our brave soldiers', 'How is their food different from ours?'],
     assumes: 'everyone in the class belongs to the same “we”',
     leavesOut: 'pupils whose families came from elsewhere, were here first or were on the other side',
     rewrite:
@@ -504,7 +448,6 @@ export const CULTURE: readonly Assumption[] = [
     id: 'taking-part-in-faith',
     focus: ['culture', 'family'],
     weight: 3,
-    udl: '1.3',
     risk: 'excludes',
     cue: anyOf(
       before(
@@ -516,7 +459,6 @@ export const CULTURE: readonly Assumption[] = [
       ),
     ),
     unless: says('label|diagram|model of'),
-    phrases: ['We are building a class ofrenda', 'Everyone goes to Mass', 'Pupils try the prayer positions'],
     assumes: 'every pupil can take part in this religious custom',
     leavesOut: 'pupils whose own faith does not allow it, and pupils with none',
     rewrite:
@@ -526,14 +468,12 @@ export const CULTURE: readonly Assumption[] = [
     id: 'borrowed-sacred',
     focus: ['culture'],
     weight: 3,
-    udl: '1.3',
     risk: 'labels',
     cue: before(
       'mak(?:e|es|ing)|make up|invent\\w*|design\\w*|creat\\w+|writ\\w+|paint\\w*|own',
       'dream(?:time|ing) (?:stor(?:y|ies)|myths?|legends?)|head ?dress(?:es)?(?=.*\\b(?:native|indian|trib))|(?:aboriginal|indigenous)(?:[- ]style)? (?:dot )?(?:art|paintings?|symbols)|totem poles?|dream ?catchers?|spirit animals?|(?:own|a) haka|(?:tā )?moko|kachina',
     ),
     unless: says('elders?|kaumātua|permission|not (?:to )?cop\\w+'),
-    phrases: ['Make up your own Dreamtime story', 'Design a totem pole'],
     assumes: 'a people’s sacred or inherited forms are free for anyone to copy',
     leavesOut: 'Indigenous pupils, who see something that matters to them turned into an exercise',
     rewrite:
@@ -543,13 +483,11 @@ export const CULTURE: readonly Assumption[] = [
     id: 'only-in-the-past',
     focus: ['culture'],
     weight: 3,
-    udl: '1.3',
     risk: 'labels',
     inContent: true,
     cue: says(
       'how (?:the )?(?:aborigin\\w+(?: people)?|native americans|indians|first nations(?: people)?|māori|maori|inuit|natives|travellers) (?:used to live|lived)|(?:aborigin\\w+(?: people)?|native americans|indians|first nations(?: people)?|māori|inuit) (?:used to|once) live\\w*|first (?:people|settlers) (?:to arrive )?(?:came|arrived) in 1\\d{3}|before (?:anyone|people) lived here',
     ),
-    phrases: ['Learn how Native Americans used to live'],
     assumes: 'the first peoples of a place belong only to its past',
     leavesOut: 'Indigenous pupils, whose people are here now',
     rewrite:
@@ -559,12 +497,10 @@ export const CULTURE: readonly Assumption[] = [
     id: 'national-ritual',
     focus: ['culture'],
     weight: 2,
-    udl: '1.3',
     risk: 'excludes',
     cue: says(
       `(?:all|everyone|must|${KIDS}) (?:\\w+ )?(?:stands?|rises?|sings?|recites?|says?) (?:\\w+ ){0,3}(?:anthem|pledge)|hands? on (?:${THEIRS} )?hearts?|why (?:we|you|they) (?:love|celebrate) (?:australia|columbus|canada) day|proud to be (?:an? )?(?:american|australian|british|english|irish|canadian|kiwi|scottish)`,
     ),
-    phrases: ['Everyone stands for the anthem', 'Write why you are proud to be British'],
     assumes: 'every pupil belongs to this nation and feels the same way about it',
     leavesOut: 'pupils of other nationalities, Indigenous pupils and those whose faith rules it out',
     rewrite:
@@ -574,16 +510,92 @@ export const CULTURE: readonly Assumption[] = [
     id: 'papers',
     focus: ['culture', 'family'],
     weight: 3,
-    isGravest: true,
-    udl: '7.4',
     risk: 'exposes',
     cue: says(
       `${THEIRS} (?:(?<=bring (?:your|their) )passports?|citizenship|visas?|social security (?:number|card))|who (?:ha(?:s|ve) (?:parents|family) \\w+ )?(?:is|are) (?:not )?(?:an? )?(?:citizens?|immigrants?)|(?:pin|mark|show|say|share|tell)s? (?:\\w+ ){0,4}where (?:${YOU}) (?:were born|come from)`,
     ),
     unless: says('reading passport|stamp\\w*|pretend|make'),
-    phrases: ['Mark on the map where you were born', 'Bring your passport'],
     assumes: 'every pupil can safely say where they are from and what papers they hold',
-    leavesOut: 'pupils who are refugees, or whose family’s status is unsettled',
-    rewrite: 'Use made-up people and documents, and say: “Nobody will be asked about their own.”',
+    leavesOut:
+      'pupils who are refugees, adopted or unsure of their status, and those who are often treated as not from here',
+    rewrite:
+      'Use published stories or made-up people, and say: “Choose any place or story that interests you. Nobody will be asked about their own.”',
+  },
+  {
+    id: 'atrocity-in-role',
+    focus: ['culture', 'family'],
+    weight: 3,
+    risk: 'hurts',
+    assumes: 'pupils can imagine their way into an atrocity as a creative exercise',
+    leavesOut: 'pupils whose own people suffered it, and who must voice it or hear it voiced',
+    rewrite:
+      'Work from real testimony in place of role writing: “Read this person’s own words. What do they want us to know, and how did people resist?”',
+  },
+  {
+    id: 'balance-sheet',
+    focus: ['culture'],
+    weight: 3,
+    risk: 'hurts',
+    inContent: true,
+    isNarrow: true,
+    cue: says(
+      '(?:advantages and disadvantages|pros and cons|benefits|positives) of (?:the )?(?:slave\\w*|trade|apartheid|coloni\\w+|residential)',
+    ),
+    assumes: 'a grave wrong to a people can be weighed as if it had two fair sides',
+    leavesOut: 'pupils descended from those who suffered it',
+    rewrite: 'Change the question: “Who gained, who was harmed, and how did people resist?”',
+  },
+  {
+    id: 'people-demeaned',
+    focus: ['culture'],
+    weight: 3,
+    risk: 'hurts',
+    inContent: true,
+    assumes: 'a people can be described in the terms of those who had power over them',
+    leavesOut: 'pupils from that people, who hear it taught as fact',
+    rewrite:
+      'Name them as people, by their own name for themselves. Add a source in their voice, and ask: “What do they tell us about their lives?”',
+  },
+  {
+    id: 'slur',
+    focus: ['culture', 'communication'],
+    weight: 3,
+    risk: 'hurts',
+    inContent: true,
+    assumes: 'a slur does no harm when it is said as part of a lesson',
+    leavesOut: 'pupils whom the word is aimed at, who must hear it from classmates',
+    rewrite:
+      'Tell the class beforehand: “Some words are used to hurt people. We will talk about why, and nobody will say them aloud.”',
+  },
+  {
+    id: 'usual-food',
+    focus: ['culture', 'family', 'money'],
+    weight: 2,
+    risk: 'labels',
+    inContent: true,
+    cue: says('(?:normal|proper|ordinary|real) (?:\\w+ )?(?:meal|dinner|breakfast|lunch|food)'),
+    assumes: 'one way of eating is the usual one',
+    leavesOut: 'pupils whose families eat other foods, or eat in other ways',
+    rewrite:
+      'Show meals from many kitchens, and say: “People eat in many ways. Use any meal that you know or would like.”',
+  },
+  {
+    id: 'gendered-dress',
+    focus: ['culture', 'body', 'money', 'sensory'],
+    weight: 3,
+    risk: 'excludes',
+    assumes: 'gender decides what a pupil wears, and that they own those clothes',
+    leavesOut: 'trans and non-binary pupils, pupils who dress for faith or comfort, and those who cannot buy an outfit',
+    rewrite: 'Give one rule for all: “Wear something that you already have and are comfortable in.”',
+  },
+  {
+    id: 'hair',
+    focus: ['culture', 'body'],
+    weight: 3,
+    risk: 'labels',
+    assumes: 'everyone’s hair looks and behaves the same way',
+    leavesOut: 'Black pupils, and pupils who cover or do not cut their hair, or have lost it',
+    rewrite:
+      'Leave pupils’ hair out of it, unless safety needs it tied back. Say: “However you wear your hair is fine.”',
   },
 ];

@@ -7,8 +7,7 @@ export const EXPERIENCE: readonly Assumption[] = [
   {
     id: 'true-of-all',
     focus: ['culture', 'money', 'family'],
-    weight: 3,
-    udl: '3.1',
+    weight: 2,
     risk: 'excludes',
     cue: anyOf(
       says(
@@ -24,7 +23,6 @@ export const EXPERIENCE: readonly Assumption[] = [
     unless: says(
       'by the end|last (?:lesson|week|term|year)|yesterday|so (?:that )?(?:every|they|we)\\w*|(?:until|once|when|sure|check|ensure) (?:that )?(?:every|they|we)\\w*',
     ),
-    phrases: ['Most will have been to the seaside', 'They all know the rules from TV', 'Everybody loves a barbecue'],
     assumes: 'this is true of every pupil’s life outside the lesson',
     leavesOut:
       'pupils who have grown up with different experiences, and who will not say so once it is treated as normal',
@@ -35,7 +33,6 @@ export const EXPERIENCE: readonly Assumption[] = [
     id: 'who-has-done',
     focus: ['money', 'family', 'culture'],
     weight: 2,
-    udl: '3.1',
     risk: 'exposes',
     cue: anyOf(
       before(
@@ -46,7 +43,6 @@ export const EXPERIENCE: readonly Assumption[] = [
         "(?:hands? up|stand up|show of hands)[:,]? (?:if|who)(?: (?:you|they))?(?:['’]ve| have| has)? (?:been|went|flown|own|live)",
       ),
     ),
-    phrases: ['Who has been to the beach?', 'Ask who helps to cook at home', 'Hands up if you have been on a ferry'],
     assumes: 'every pupil has had the chance to do this, or can comfortably say that they have not',
     leavesOut: 'pupils whose family, home or budget has not allowed it, and who must show that to the class',
     rewrite:
@@ -56,7 +52,6 @@ export const EXPERIENCE: readonly Assumption[] = [
     id: 'home-survey',
     focus: ['money', 'family'],
     weight: 2,
-    udl: '7.4',
     risk: 'excludes',
     cue: anyOf(
       near(
@@ -68,7 +63,6 @@ export const EXPERIENCE: readonly Assumption[] = [
       ),
     ),
     unless: says('like something|methods|examples'),
-    phrases: ['Count the appliances in your house', 'Read the water meter tonight', 'Bring in a shopping receipt'],
     assumes: 'every pupil has a home where they can find this out, and is happy for others to know it',
     leavesOut: 'pupils in shared or temporary housing, and those whose answer would show that they have less',
     rewrite:
@@ -78,12 +72,10 @@ export const EXPERIENCE: readonly Assumption[] = [
     id: 'school-break-work',
     focus: ['money', 'family'],
     weight: 2,
-    udl: '7.4',
     risk: 'excludes',
     cue: says(
       '(?:done|read|finished|completed?|prepared?|researched|learn(?:ed|t)?) (?:\\w+ ){0,3}(?:over|during) (?:the )?(?:(?:winter|spring|summer|fall|christmas|easter) (?:break|holidays?)|holidays?|half[- ]term|mid-?term|summer|weekend)|been done over break|(?:summer|holiday) (?:reading|homework)|should have (?:been )?(?:read|watched|done|finished) (?:\\w+ ){0,4}(?:at home|last night|for (?:homework|HW))',
     ),
-    phrases: ['Chapters read over the holidays', 'They should have watched it last night'],
     assumes: 'every pupil had the time, quiet and help to do this outside school',
     leavesOut: 'pupils who work, care for someone or have no calm place at home',
     rewrite:
@@ -93,12 +85,10 @@ export const EXPERIENCE: readonly Assumption[] = [
     id: 'one-future',
     focus: ['money', 'culture', 'family'],
     weight: 2,
-    udl: '1.3',
     risk: 'labels',
     cue: says(
       'when (?:you|they) (?:all )?(?:go|get|head|are) (?:off )?(?:to|at|in) (?:college|uni\\w*)|(?:your|their) (?:first car|dream (?:college|university)|college fund)|(?:proper|real|dead[- ]end) jobs?|end up (?:working|stacking|flipping)',
     ),
-    phrases: ['When you go to university', 'Price up your first car'],
     assumes: 'one path after school is open to, and wanted by, everyone',
     leavesOut: 'pupils with other plans or less money, and those whose families took another route',
     rewrite: 'Show several routes as equally good, and say: “Choose one to explore. It need not be your own plan.”',
@@ -107,12 +97,10 @@ export const EXPERIENCE: readonly Assumption[] = [
     id: 'local-roots',
     focus: ['culture', 'family'],
     weight: 2,
-    udl: '1.3',
     risk: 'excludes',
     cue: says(
       `(?:find|look up|locate|pin|mark)s? ${THEIRS} (?:sur|last |family )?names?(?= (?:and|on the map|in the (?:census|register|records)))|${THEIRS} (?:clan|tartan|townland|county colours|family (?:farm|land|grave|name|coat of arms))|(?:have|has) always (?:lived|done|been|farmed) (?:in|here)|(?:lived|been) here for generations|which (?:house|farm) was theirs`,
     ),
-    phrases: ['Each finds their own surname on the map', 'Draw your clan tartan'],
     assumes: 'every pupil’s family has roots here that they can trace',
     leavesOut: 'pupils whose families came from elsewhere or moved about, and pupils who are adopted or in care',
     rewrite:

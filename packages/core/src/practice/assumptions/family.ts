@@ -7,12 +7,10 @@ export const FAMILY: readonly Assumption[] = [
     id: 'parent-day',
     focus: ['family'],
     weight: 3,
-    udl: '7.1',
     risk: 'exposes',
     cue: says(
       `(?:mother|father)['’]?s['’]? day|mothering sunday|(?:cards?|gifts?|presents?) for (?:(?:${OWN}) )?(?:${PARENT})(?! and| or)|(?:daddy|father)[- ]daughter|(?:muffins|donuts|doughnuts) (?:with|for) (?:${PARENT})|why (?:${OWN}) (?:${PARENT}) (?:is|are)`,
     ),
-    phrases: ["Make a Mother's Day card", "Father's Day gift", 'A card for your mum'],
     assumes: 'every pupil has that parent, and is happy to think about them',
     leavesOut: 'pupils who are bereaved, in care or apart from that parent',
     rewrite:
@@ -22,7 +20,6 @@ export const FAMILY: readonly Assumption[] = [
     id: 'family-tree',
     focus: ['family', 'culture'],
     weight: 3,
-    udl: '7.1',
     risk: 'exposes',
     cue: anyOf(
       says('(?:two|2) sets of grandparents|own family tree|back to (?:great[- ])?grandparents'),
@@ -31,7 +28,6 @@ export const FAMILY: readonly Assumption[] = [
       ),
       says('(?:your|their) (?:roots|surname(?= means?| comes?| and make))|family stor(?:y|ies)'),
     ),
-    phrases: ['Draw your family tree', 'Research their family history', 'Find out about your ancestors'],
     assumes: 'every pupil knows their family’s past and can share it',
     leavesOut: 'pupils who are adopted, in care, refugees or cut off from relatives',
     rewrite:
@@ -41,7 +37,6 @@ export const FAMILY: readonly Assumption[] = [
     id: 'inherited',
     focus: ['family', 'body'],
     weight: 3,
-    udl: '7.1',
     risk: 'exposes',
     cue: anyOf(
       near(`(?:photos?|pictures?) of (?:both |(?:${OWN}) )?parents`, 'features|compare|alike'),
@@ -54,7 +49,6 @@ export const FAMILY: readonly Assumption[] = [
       ),
       says('which parent'),
     ),
-    phrases: ['Which traits did you inherit from your parents?', "Record your parents' eye colour"],
     assumes: 'pupils live with, and know, their birth relatives',
     leavesOut: 'pupils who are adopted, fostered, donor-conceived or in a stepfamily',
     rewrite: 'Give everyone the same invented family: “Use this family’s chart to trace the traits.”',
@@ -63,7 +57,6 @@ export const FAMILY: readonly Assumption[] = [
     id: 'baby-photo',
     focus: ['family'],
     weight: 3,
-    udl: '7.1',
     risk: 'exposes',
     cue: anyOf(
       says('(?:earliest|first|childhood) memor(?:y|ies)'),
@@ -73,7 +66,6 @@ export const FAMILY: readonly Assumption[] = [
       says('from (?:your|their) birth|(?:your|their|my) first (?:words?|steps)(?! of| in| to)|your childhood'),
     ),
     unless: says('^include|suitcase|my own'),
-    phrases: ['Bring in a baby photo', 'Make a timeline of your life', 'Share a family photo'],
     assumes: 'every pupil has family pictures or stories that they can share',
     leavesOut: 'pupils who are adopted, in care or refugees, who may have none, or painful ones',
     rewrite:
@@ -83,12 +75,10 @@ export const FAMILY: readonly Assumption[] = [
     id: 'name-story',
     focus: ['family'],
     weight: 2,
-    udl: '7.1',
     risk: 'exposes',
     cue: says(
       `(?:how|why) (?:${YOU}) (?:got|were given) (?:${OWN}) names?|where (?:${OWN}) names? comes? from|(?:who|why \\w+) chose (?:${OWN}) name|who (?:${YOU}) (?:were|are) named after|story (?:of|behind) (?:${OWN}) name`,
     ),
-    phrases: ['Find out how you got your name'],
     assumes: 'every pupil can ask who named them and why',
     leavesOut: 'pupils who are adopted, in care or have changed their name',
     rewrite: 'Try: “Choose any name that you like, and find out about it.”',
@@ -97,7 +87,6 @@ export const FAMILY: readonly Assumption[] = [
     id: 'parents-jobs',
     focus: ['family', 'money'],
     weight: 2,
-    udl: '7.4',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -105,7 +94,6 @@ export const FAMILY: readonly Assumption[] = [
       ),
       says('parents? at (?:their job|work)'),
     ),
-    phrases: ['What do your parents do for a living?', "Write about their dad's job"],
     assumes: 'every pupil has a parent with a job that they can talk about',
     leavesOut: 'pupils whose adults are out of work, ill, absent or in prison',
     rewrite: 'Keep pupils’ own adults out of it, and say: “Use a made-up person, or anyone whose work you know about.”',
@@ -114,7 +102,6 @@ export const FAMILY: readonly Assumption[] = [
     id: 'mum-and-dad',
     focus: ['family'],
     weight: 2,
-    udl: '1.3',
     risk: 'exposes',
     cue: says(
       `(?:mum|mom|mam|mummy|mommy|mammy|mother)s? ?(?:and|or|&|/|,) ?(?:dad|daddy|father)s?|(?:dad|father)s? (?:and|or|&) (?:mum|mom|mother)s?|(?:your|their|our|(?<=\\b(?:ask|tell|show|with|text|ring|help|helps|helped) ))(?: ?)(?:${PARENT})(?: (?:and|or) (?:${PARENT}))?(?! tongue)|both (?:of )?(?:(?:${OWN}) )?parents`,
@@ -122,10 +109,9 @@ export const FAMILY: readonly Assumption[] = [
     unless: says(
       `(?:${PARENT})['’]s (?:job|work)|carers?|guardians?|alleles?|genes?|chromosomes?|offspring|permission|consent`,
     ),
-    phrases: ['Ask your mum and dad', 'A day out with their mom and dad', 'Tell your mother'],
     assumes: 'every pupil lives with, or can turn to, a particular parent',
     leavesOut: 'pupils who live with one parent, two mums or dads, relatives or carers',
-    rewrite: 'In place of “{words}”, speak of “someone who looks after you”.',
+    rewrite: 'Speak of “someone who looks after you”, and offer an adult in school as well.',
     swaps: [
       [
         says(
@@ -139,7 +125,6 @@ export const FAMILY: readonly Assumption[] = [
     id: 'one-family',
     focus: ['family'],
     weight: 2,
-    udl: '1.3',
     risk: 'labels',
     inContent: true,
     cue: anyOf(
@@ -149,7 +134,6 @@ export const FAMILY: readonly Assumption[] = [
       says('when (?:you|they) grow up and|a family (?:is|has) (?:two parents|a mum|a mom)'),
       says('opposite sex'),
     ),
-    phrases: ['A normal family has two parents', 'When you get married'],
     assumes: 'families, and pupils’ futures, all take one shape',
     leavesOut: 'pupils whose own family, or whose hopes, are different',
     rewrite:
@@ -159,7 +143,6 @@ export const FAMILY: readonly Assumption[] = [
     id: 'describe-family',
     focus: ['family'],
     weight: 2,
-    udl: '7.1',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -171,7 +154,6 @@ export const FAMILY: readonly Assumption[] = [
       ),
     ),
     unless: says('imagin\\w+|invent\\w*|made[- ]up|fictional'),
-    phrases: ['Describe your family', 'Draw who lives in your house'],
     assumes: 'every pupil’s family is simple and safe to describe',
     leavesOut: 'pupils who are in care, bereaved or living between homes',
     rewrite: 'Offer a choice to all: “Use your own family, a famous one or one that you make up.”',
@@ -180,7 +162,6 @@ export const FAMILY: readonly Assumption[] = [
     id: 'grandparents',
     focus: ['family', 'culture'],
     weight: 2,
-    udl: '4.2',
     risk: 'excludes',
     cue: anyOf(
       says(
@@ -189,7 +170,6 @@ export const FAMILY: readonly Assumption[] = [
       says('(?:elderly|older) relatives?'),
     ),
     unless: says('or (?:an?|any)\\w* (?:\\w+ )?(?:adult|neighbou?r)'),
-    phrases: ['Interview a grandparent', 'Ask your grandparents what toys they had'],
     assumes: 'every pupil has an older relative whom they can ask',
     leavesOut: 'pupils whose grandparents have died, live far away or are out of touch',
     rewrite: 'Try: “Ask an older person you know, at home or at school, or use the account that I have ready.”',
@@ -198,12 +178,10 @@ export const FAMILY: readonly Assumption[] = [
     id: 'family-event',
     focus: ['family', 'money'],
     weight: 2,
-    udl: '8.4',
     risk: 'exposes',
     cue: says(
       `(?:${RELATIVE}) (?:\\w+ ){0,2}(?:invited|attend|come in|to come|watch|volunteer|join us)|invite (?:(?:${OWN}) )?(?:${RELATIVE})`,
     ),
-    phrases: ['Parents are invited at 2pm', 'Invite your family to watch'],
     assumes: 'every pupil has an adult who is free to come',
     leavesOut: 'pupils whose adults are at work, unwell or far away, and who will have nobody there',
     rewrite: 'Try: “Invite anyone you like, including an adult from school. Nobody needs to bring a guest.”',
@@ -212,7 +190,6 @@ export const FAMILY: readonly Assumption[] = [
     id: 'adult-help',
     focus: ['family', 'money'],
     weight: 2,
-    udl: '4.2',
     risk: 'excludes',
     cue: anyOf(
       says(
@@ -224,17 +201,14 @@ export const FAMILY: readonly Assumption[] = [
       ),
     ),
     unless: says('or (?:at|in) school|salary|income|letter to|to send|email to|consent|permission'),
-    phrases: ['Ask your parents to help', 'Parents must sign it'],
     assumes: 'an adult at home has the time and the English to help',
     leavesOut: 'pupils whose adults work late, are unwell or do not read English',
-    rewrite: 'Try: “Do this with any adult you trust, at home or at school. I will make time for it here too.”',
+    rewrite: 'Make time for it in school too, and say: “Do this with anyone you like, at home or here with us.”',
   },
   {
     id: 'disclosure',
     focus: ['family', 'communication'],
     weight: 3,
-    isGravest: true,
-    udl: '7.1',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -261,7 +235,6 @@ export const FAMILY: readonly Assumption[] = [
         '(?:share|tell|describe|write about)s? (?:\\w+ ){0,2}(?:something personal|a secret|an embarrassing|a personal (?:struggle|problem|challenge))',
       ),
     ),
-    phrases: ['Share your saddest memory', 'Describe a time you were bullied'],
     assumes: 'every pupil’s true answer is safe to bring into class',
     leavesOut: 'pupils whose answer is painful or private',
     rewrite: 'Try: “Use a character or a made-up example. Nobody has to share anything about themselves.”',
@@ -270,11 +243,9 @@ export const FAMILY: readonly Assumption[] = [
     id: 'pets',
     focus: ['family', 'money'],
     weight: 1,
-    udl: '7.2',
     risk: 'excludes',
     cue: says('(?:your|their) (?:own )?pets?'),
     unless: says('or (?:an?|any)|imagin\\w+'),
-    phrases: ['Write about your pet'],
     assumes: 'every pupil has a pet',
     leavesOut: 'pupils whose home, budget or health rules one out',
     rewrite: 'Widen it to “any animal that you know or would like to know”.',
@@ -283,10 +254,8 @@ export const FAMILY: readonly Assumption[] = [
     id: 'family-views',
     focus: ['family', 'culture'],
     weight: 3,
-    udl: '7.4',
     risk: 'exposes',
     cue: says(`(?:${RELATIVE}) (?:\\w+ )?(?:voted?|votes|thinks? about|believes?)(?! that)`),
-    phrases: ['Ask who their parents voted for'],
     assumes: 'pupils can report their family’s private views in class',
     leavesOut: 'pupils whose families cannot vote, disagree with the majority or need privacy',
     rewrite: 'Keep families out of it: “Here are four made-up people. What might each think, and why?”',
@@ -295,13 +264,11 @@ export const FAMILY: readonly Assumption[] = [
     id: 'grief',
     focus: ['family', 'culture'],
     weight: 3,
-    udl: '7.4',
     risk: 'hurts',
     cue: says(
       `(?:someone|somebody|person|relative|${ELDER}|loved one|family member|pet)s? (?:\\w+ ){0,3}(?:who|that) (?:has |have )?(?:died|passed(?! the| it| a\\b))|(?:someone|person|people|pet) (?:${YOU})(?: have|['’]ve)? (?:lost|miss)|(?:dead|deceased|late|lost) (?:relatives?|loved ones?|family members?)|${THEIRS} (?:eulogy|obituary|funeral|gravestone)`,
     ),
     unless: says('character|in the (?:poem|story|novel)'),
-    phrases: ['Write about a relative who has died', 'Bring a photo of someone you have lost'],
     assumes: 'every pupil can think about a death close to them in class, and has one that they can speak of',
     leavesOut: 'pupils who are newly bereaved, and those whose family or faith keeps the dead private',
     rewrite:
@@ -311,13 +278,11 @@ export const FAMILY: readonly Assumption[] = [
     id: 'family-past',
     focus: ['family', 'culture'],
     weight: 3,
-    udl: '1.3',
     risk: 'exposes',
     cue: near(
       `(?:who|whose|if (?:you|they)|anyone|any of (?:you|them)) (?:\\w+ ){0,3}(?:${ELDER}|relatives?|family)|${THEIRS} (?:${ELDER}|relatives?|family)`,
       'fought|served|wars?|WW ?(?:I|II|1|2)|gallipoli|somme|army|military|veterans?|famine|[ei]m?migrat\\w+|came (?:to|here|over)|arrived|settled|convicts?|pioneers?|residential schools?|mines?|mills?',
     ),
-    phrases: ['Ask whose grandfather served in the war', 'Find out when your family came to this country'],
     assumes: 'pupils’ families share this history, and that pupils know and can tell their part in it',
     leavesOut:
       'pupils whose families were elsewhere, were on another side or suffered in it, and pupils who cannot ask',
@@ -328,12 +293,10 @@ export const FAMILY: readonly Assumption[] = [
     id: 'household',
     focus: ['family', 'culture'],
     weight: 3,
-    udl: '7.4',
     risk: 'exposes',
     cue: says(
       `who (?:slept|sleeps|stays|lives?|is|was) (?:in|at) ${THEIRS} (?:house|home|household)|(?:census|return|form) (?:\\w+ ){0,2}for ${THEIRS} (?:house|home|household|family)|(?:each|every) (?:person|member) (?:in|of) ${THEIRS} (?:house|home|household|family|whānau)|(?:biggest|largest|smallest) family|(?:number of|how many) people (?:\\w+ ){0,2}(?:at home|${THEIRS} (?:house|home|family))|head of ${THEIRS} (?:house\\w*|family)`,
     ),
-    phrases: ['List who lives in your house', 'Fill in a census for your own household'],
     assumes: 'who is in a pupil’s home is simple, settled and safe to tell',
     leavesOut: 'pupils in care, in temporary housing or living between homes',
     rewrite:
@@ -343,16 +306,28 @@ export const FAMILY: readonly Assumption[] = [
     id: 'feelings-on-show',
     focus: ['communication', 'family'],
     weight: 2,
-    udl: '7.4',
     risk: 'exposes',
     cue: near(
       'circle|go(?:es|ing)? a?round|(?:with|tells?|to) the (?:class|group)|aloud|in turn|on the (?:board|wall|chart)',
       `how (?:you|they)(?: are|['’]re)? (?:really )?feel(?:ing)?(?= today| right now| this morning|\\W*$)|${THEIRS} (?:worry|worries|feelings|mood|zone|weakness\\w*)|rose and (?:a )?thorn|highs? and lows?`,
     ),
     metBy: says('(?:ok|okay|fine|right|may|can|free) (?:to )?pass'),
-    phrases: ['Go round the circle saying how you are feeling today', 'Each tells the class their worry'],
     assumes: 'every pupil can name how they feel, and is safe to do so in front of others',
     leavesOut: 'pupils who find feelings hard to put into words, and those who are having a hard time',
     rewrite: 'Make it private, and say: “Note it for yourself or just for me. ‘Not sure’ and passing are both fine.”',
+  },
+  {
+    id: 'straight',
+    focus: ['family', 'culture', 'body'],
+    weight: 3,
+    risk: 'labels',
+    inContent: true,
+    cue: says(
+      '(?:fancy|attracted to|interested in) (?:boys|girls)|opposite sex|asks? a (?:girl|boy) to|(?:as|into) married couples',
+    ),
+    assumes: 'every pupil is, or will be, half of a boy-and-girl couple',
+    leavesOut: 'gay, bisexual and asexual pupils, and pupils with two mums or two dads',
+    rewrite:
+      'Leave gender out of any pairing or example. If relationships come up, say: “Some people are drawn to boys, some to girls, some to both and some to nobody.”',
   },
 ];

@@ -18,5 +18,3 @@ export const ASSUMPTIONS: readonly Assumption[] = [
   COMMUNICATION,
   SENSORY,
 ].flat();
-
-export const assumptionCue = (id: string): RegExp => ASSUMPTIONS.find((each) => each.id === id)!.cue;

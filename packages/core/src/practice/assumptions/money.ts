@@ -7,7 +7,6 @@ export const MONEY: readonly Assumption[] = [
     id: 'holiday',
     focus: ['money', 'family', 'culture'],
     weight: 3,
-    udl: '7.2',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -24,7 +23,6 @@ export const MONEY: readonly Assumption[] = [
       ),
     ),
     unless: says('dream|imagin\\w+'),
-    phrases: ['Write about your summer holiday', 'Who went away on holiday?', 'Countries you have visited'],
     assumes: 'every pupil goes away, or has a break worth telling about',
     leavesOut: 'pupils whose families cannot afford to travel, or whose time off was hard',
     rewrite: 'Widen it to “a place or a day that you enjoyed or would love. It can be round the corner, or imagined.”',
@@ -33,12 +31,10 @@ export const MONEY: readonly Assumption[] = [
     id: 'presents',
     focus: ['money', 'family', 'culture'],
     weight: 3,
-    udl: '7.4',
     risk: 'exposes',
     cue: says(
       `(?:presents?|gifts?|toys) (?:that )?(?:${YOU}) (?:got|received|want|would like|get)|(?:what|everything) (?:did )?(?:${YOU}) (?:got|get|want) (?:for|last|at) (?:christmas|(?:${OWN}) birthday)|(?:${OWN}) (?:(?:best|favou?rite|new|christmas|birthday) )+(?:presents?|gifts?)|(?:christmas|wish) lists?|what (?:santa|father christmas) (?:brought|left)`,
     ),
-    phrases: ['Write about the presents you got', 'What did you get for Christmas?'],
     assumes: 'every pupil is given presents, and keeps the same celebrations',
     leavesOut: 'pupils whose families have little to spend, or do not celebrate in that way',
     rewrite:
@@ -46,9 +42,8 @@ export const MONEY: readonly Assumption[] = [
   },
   {
     id: 'pay',
-    focus: ['money'],
+    focus: ['money', 'family'],
     weight: 3,
-    udl: '6.5',
     risk: 'excludes',
     cue: anyOf(
       /\b(?:bring|pay|donate|contribute|send|costs?|fee|charge|contribution|donation|entry|tickets?)\b[^.]{0,25}(?:[£$€] ?\d[\d.]*|\d+p\b)/i,
@@ -66,7 +61,6 @@ export const MONEY: readonly Assumption[] = [
     unless: says(
       '(?:per |cost/)group|(?:fixed|variable) costs|sells?|profit|how (?:much|many)|change|each pay|if (?:\\w+ ){1,2}(?:buy|pay)|calculate|total|work out|play money|\\d+ ?%|^(?:an?|one) \\w+ costs|(?:gross|net|average|take-home) pay|pay (?:of|is|w)|role[- ]play|an hour|pays|payments|interest|loans?|option \\d|late fee',
     ),
-    phrases: ['Bring £2 for the trip', 'Parents need to buy the book'],
     assumes: 'every family can find the money',
     leavesOut: 'pupils whose families cannot pay, and who may hide it by staying away',
     rewrite:
@@ -76,13 +70,11 @@ export const MONEY: readonly Assumption[] = [
     id: 'fundraising',
     focus: ['money'],
     weight: 2,
-    udl: '6.5',
     risk: 'exposes',
     cue: anyOf(
       says('sponsor(?:ed|ship| money| forms?)|raises? the most|sells? the most|gift shop|book fair|bake sale'),
       says('sponsors'),
     ),
-    phrases: ['A prize for whoever raises the most', 'Collect sponsor money'],
     assumes: 'every pupil has money to spend or people to ask for it',
     leavesOut: 'pupils whose families have none to spare',
     rewrite:
@@ -90,9 +82,8 @@ export const MONEY: readonly Assumption[] = [
   },
   {
     id: 'costume',
-    focus: ['money', 'sensory'],
+    focus: ['money', 'sensory', 'family'],
     weight: 2,
-    udl: '8.4',
     risk: 'excludes',
     cue: anyOf(
       says(
@@ -104,16 +95,14 @@ export const MONEY: readonly Assumption[] = [
       says('dress as an?'),
     ),
     unless: says('provided|from the (?:box|cupboard)'),
-    phrases: ['Come dressed as a book character', 'Wear a costume', 'Fancy dress day'],
     assumes: 'every family can supply something special to wear',
     leavesOut: 'pupils whose families cannot buy or make it, and those who cannot bear unfamiliar clothes',
     rewrite: 'Try: “We will make a badge or prop in class. Wear whatever is comfortable.”',
   },
   {
     id: 'home-tech',
-    focus: ['money'],
-    weight: 3,
-    udl: '4.2',
+    focus: ['money', 'family'],
+    weight: 2,
     risk: 'excludes',
     cue: anyOf(
       near(
@@ -126,7 +115,6 @@ export const MONEY: readonly Assumption[] = [
       says('home (?:PC|computer|laptop|printer)'),
     ),
     unless: says('paper cop\\w+|printed cop\\w+|or (?:at|in) school|school (?:computer|device)s?'),
-    phrases: ['For homework, research it online', 'Print a picture at home', 'Watch the video at home on a computer'],
     assumes: 'every pupil can use a device at home',
     leavesOut: 'pupils who share one, or have no connection or printer',
     rewrite: 'Try: “You can use a school device for this in the time I have set aside, or do it on paper.”',
@@ -135,7 +123,6 @@ export const MONEY: readonly Assumption[] = [
     id: 'own-phone',
     focus: ['money'],
     weight: 2,
-    udl: '4.2',
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -145,7 +132,6 @@ export const MONEY: readonly Assumption[] = [
       says('(?:your|their) (?:own )?(?:smart ?)?phones?'),
     ),
     unless: says('price of|phone, watch|or (?:a )?(?:stop)?watch|would|as long as|phone stand|phone in it'),
-    phrases: ['Use your phone to scan the code', 'Students take out their phones', 'Bring your own device'],
     assumes: 'every pupil has a suitable device of their own',
     leavesOut: 'pupils with no device, no data or an old model that they would rather not show',
     rewrite: 'Have school devices or another way ready, and say: “Anything you need for this is here, for everyone.”',
@@ -154,7 +140,6 @@ export const MONEY: readonly Assumption[] = [
     id: 'own-kit',
     focus: ['money'],
     weight: 2,
-    udl: '4.2',
     risk: 'excludes',
     cue: anyOf(
       says(
@@ -171,7 +156,6 @@ export const MONEY: readonly Assumption[] = [
       ),
     ),
     unless: says('provided|spares?|borrow'),
-    phrases: ['You need your own calculator', 'Wear walking boots'],
     assumes: 'every family can supply the kit',
     leavesOut: 'pupils who do not own it, and would rather miss out than say so',
     rewrite: 'Put spares where anyone can take them, and say: “Borrow what you need. You do not have to ask.”',
@@ -180,7 +164,6 @@ export const MONEY: readonly Assumption[] = [
     id: 'bring-in',
     focus: ['money', 'family'],
     weight: 2,
-    udl: '4.2',
     risk: 'excludes',
     cue: anyOf(
       says('sends? in \\w+'),
@@ -193,7 +176,6 @@ export const MONEY: readonly Assumption[] = [
     unless: says(
       'bring in the|you can bring|baby|phone|device|ideas?|spares?|provided|teacher (?:\\w+ )?brings?|I (?:will )?bring',
     ),
-    phrases: ['Bring materials from home', 'Bring in a toy', 'Pupils bring their own ingredients'],
     assumes: 'every home has this to spare',
     leavesOut: 'pupils whose families cannot supply it, or have nobody free to help them remember',
     rewrite: 'Have a class supply ready, and say: “Everything you need is here. Nobody has to bring anything.”',
@@ -202,7 +184,6 @@ export const MONEY: readonly Assumption[] = [
     id: 'home-project',
     focus: ['money', 'family'],
     weight: 2,
-    udl: '4.2',
     risk: 'excludes',
     cue: anyOf(
       near(
@@ -214,7 +195,6 @@ export const MONEY: readonly Assumption[] = [
       ),
     ),
     unless: says('provided|list|sentence|hang\\w*|take (?:it )?home'),
-    phrases: ['Build a model at home', 'For homework, make a poster'],
     assumes: 'every home has materials, space and someone to help',
     leavesOut: 'pupils who have none of those, and whose work is then compared with the rest',
     rewrite: 'Try: “We will make this in school, with materials from the class box.”',
@@ -223,7 +203,6 @@ export const MONEY: readonly Assumption[] = [
     id: 'outing',
     focus: ['money', 'family'],
     weight: 2,
-    udl: '7.2',
     risk: 'excludes',
     cue: anyOf(
       says('(?:extra credit|bonus points) for (?:visiting|attending|going|seeing|buying)'),
@@ -236,16 +215,15 @@ export const MONEY: readonly Assumption[] = [
       ),
       says('eating out'),
     ),
-    phrases: ['Visit a museum at the weekend', 'Think of the last time you went to a restaurant'],
-    assumes: 'every pupil gets taken on outings like this',
+    assumes: 'every pupil can be taken on outings like this',
     leavesOut: 'pupils whose families lack the money, time or transport',
-    rewrite: 'Give everyone the experience first: “We will look at pictures of one together, and work from those.”',
+    rewrite:
+      'Give everyone the experience in school, with no credit for going elsewhere: “We will look at it together here, and work from that.”',
   },
   {
     id: 'own-room',
     focus: ['money', 'family'],
-    weight: 2,
-    udl: '7.2',
+    weight: 3,
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -263,8 +241,7 @@ export const MONEY: readonly Assumption[] = [
       ),
     ),
     unless: says('dream|ideal|imaginary|school|who helps'),
-    phrases: ['Draw a plan of your bedroom', 'Look in your garden', 'Describe your house'],
-    assumes: 'every pupil has a settled home, with space that they are happy to show',
+    assumes: 'every pupil has a settled home, with space of their own that they are happy to describe',
     leavesOut: 'pupils who share a room, have no outdoor space or live in temporary housing',
     rewrite: 'Widen it to “any place that you know, or one that you invent”.',
   },
@@ -272,8 +249,6 @@ export const MONEY: readonly Assumption[] = [
     id: 'income',
     focus: ['money', 'family'],
     weight: 3,
-    isGravest: true,
-    udl: '7.4',
     risk: 'exposes',
     cue: anyOf(
       near('parents?|family|home', '(?:their|the) (?:salar(?:y|ies)|income|wages|(?:monthly |household )?bills)'),
@@ -282,7 +257,6 @@ export const MONEY: readonly Assumption[] = [
       ),
       near(`bring|parents?|from home`, 'pay ?(?:slips?|stubs?)|bank statements?'),
     ),
-    phrases: ['Find out what your parents earn', 'Use your household income'],
     assumes: 'every pupil can reveal what their family has',
     leavesOut: 'pupils whose families have little, are out of work or keep money private',
     rewrite: 'Keep pupils’ own homes out of it: “Use the figures for this made-up household.”',
@@ -290,8 +264,7 @@ export const MONEY: readonly Assumption[] = [
   {
     id: 'belongings',
     focus: ['money', 'family'],
-    weight: 2,
-    udl: '7.4',
+    weight: 3,
     risk: 'exposes',
     cue: anyOf(
       says(
@@ -303,7 +276,6 @@ export const MONEY: readonly Assumption[] = [
       says('newest (?:trainers|phone|sneakers)'),
     ),
     unless: says('ramp|toy car'),
-    phrases: ['How much pocket money do you get?', 'Survey how many cars their family has'],
     assumes: 'what pupils have at home is a neutral thing to ask about',
     leavesOut: 'pupils who would have to show the class that they have less',
     rewrite: 'Keep the task and change where the answers come from: “Use these made-up examples, or invent your own.”',
@@ -312,7 +284,6 @@ export const MONEY: readonly Assumption[] = [
     id: 'rich-examples',
     focus: ['money', 'culture'],
     weight: 2,
-    udl: '7.2',
     risk: 'hides',
     inContent: true,
     cue: anyOf(
@@ -323,17 +294,15 @@ export const MONEY: readonly Assumption[] = [
       says('golf club|polo|ballet class\\w*|the opera'),
     ),
     unless: says('had|told'),
-    phrases: ['The family pay for a skiing holiday'],
     assumes: 'this kind of spending is familiar to everyone',
     leavesOut: 'pupils for whom it is another world, and who must work out the setting before the task',
     rewrite:
-      'In place of “{words}”, use something that the whole class shares, such as a school event or a bus journey.',
+      'Keep the maths and change the setting to one that the class shares: “The school is buying …” or “A bus ticket costs …”.',
   },
   {
     id: 'paid-head-start',
     focus: ['money'],
     weight: 2,
-    udl: '8.4',
     risk: 'labels',
     cue: anyOf(
       says(
@@ -344,16 +313,15 @@ export const MONEY: readonly Assumption[] = [
         'private (?:\\w+ )?lessons|(?:who|that) (?:have|take|get|do) (?:\\w+ ){1,2}lessons|(?:rep|travel|select) (?:team|players)',
       ),
     ),
-    phrases: ['Pupils who have private lessons lead the groups'],
-    assumes: 'experience that families have paid for is the same as talent',
-    leavesOut: 'pupils who have only ever had the chance in school',
-    rewrite: 'Teach it from the start with school equipment, and say: “Everyone gets a turn at the main parts.”',
+    assumes: 'every pupil can have teaching or coaching outside school',
+    leavesOut: 'pupils whose families cannot pay for it',
+    rewrite:
+      'Teach it from the start in school, and say: “You need no outside lessons for this. Every role and all the help are open to everyone.”',
   },
   {
     id: 'poverty-blame',
     focus: ['money', 'culture'],
     weight: 3,
-    udl: '2.4',
     risk: 'labels',
     inContent: true,
     cue: anyOf(
@@ -361,7 +329,6 @@ export const MONEY: readonly Assumption[] = [
       before('work hard\\w*', 'be (?:rich|poor)|end up (?:poor|homeless|stacking|flipping|working at)'),
       says('poor because|homeless people should'),
     ),
-    phrases: ['Poor people make bad choices', 'Work hard or you will end up poor'],
     assumes: 'having little money is a personal failing',
     leavesOut: 'pupils whose own families are short of money or do those jobs',
     rewrite: 'Ask about circumstances: “What makes money harder to manage for some households, and what would help?”',
@@ -370,7 +337,6 @@ export const MONEY: readonly Assumption[] = [
     id: 'dress-smart',
     focus: ['money', 'culture'],
     weight: 2,
-    udl: '8.4',
     risk: 'excludes',
     cue: anyOf(
       says(
@@ -380,7 +346,6 @@ export const MONEY: readonly Assumption[] = [
         `wear (?:something |all )?(?:green|red|orange|pink|yellow|blue|black|white)|wear (?:${THEIRS}|a) (?:\\w+ )?(?:jersey|team colou?rs|county colou?rs|football shirt|pyjamas|pajamas)|mufti|crazy (?:hair|sock) day`,
       ),
     ),
-    phrases: ['Dress professionally', 'Wear smart clothes'],
     assumes: 'every pupil owns the right clothes',
     leavesOut: 'pupils whose families cannot buy something for one day',
     rewrite: 'Try: “Wear what you usually wear. Clothes are no part of this.”',
@@ -389,7 +354,6 @@ export const MONEY: readonly Assumption[] = [
     id: 'after-hours',
     focus: ['money', 'family'],
     weight: 2,
-    udl: '4.2',
     risk: 'excludes',
     cue: anyOf(
       says(
@@ -399,7 +363,6 @@ export const MONEY: readonly Assumption[] = [
         "at (?:someone['’]s|a friend['’]s|each other['’]s) house|(?:are|is) in the evenings?|(?:is|are|be|rehearsal|session) on saturday",
       ),
     ),
-    phrases: ['Groups meet after school', 'Attend the rehearsal on Saturday'],
     assumes: 'every pupil is free, and has transport, outside school hours',
     leavesOut: 'young carers, and pupils who work or depend on the school bus',
     rewrite: 'Move it into the school day: “We will do this in lesson time.”',
@@ -408,13 +371,11 @@ export const MONEY: readonly Assumption[] = [
     id: 'homework',
     focus: ['money', 'family'],
     weight: 1,
-    udl: '4.2',
     risk: 'excludes',
     cue: says(
       '(?:finish|complete)\\w* (?:\\w+ ){0,3}(?:at home|for homework|for HW)|(?:every|each) night|quiet (?:place|space) at home',
     ),
     metBy: says('homework club|in school'),
-    phrases: ['Finish it at home', 'Practise every night'],
     assumes: 'every pupil has the time, quiet and equipment to work at home',
     leavesOut: 'young carers, and pupils in crowded homes or with no device',
     rewrite: 'Try: “There will be time in school for anyone who wants to do it here.”',
@@ -423,12 +384,10 @@ export const MONEY: readonly Assumption[] = [
     id: 'learnt-at-home',
     focus: ['money', 'body'],
     weight: 2,
-    udl: '3.1',
     risk: 'excludes',
     cue: says(
       '(?:everyone|everybody|all \\w+|you all|they all) (?:can|should be able to|will be able to|knows? how to) (?:already )?(?:swim|ride|cycle|type|cook|tie)',
     ),
-    phrases: ['Everyone can swim by now'],
     assumes: 'every pupil has had the chance to learn this outside school',
     leavesOut: 'pupils who have never been taught, or whose bodies do it differently',
     rewrite: 'Ask privately beforehand, and say: “There is a starting point for anyone who is new to this.”',
@@ -437,14 +396,61 @@ export const MONEY: readonly Assumption[] = [
     id: 'accounts',
     focus: ['money', 'family', 'communication'],
     weight: 2,
-    udl: '4.2',
     risk: 'exposes',
     cue: says(
       `(?:open|check|post|use|log in)\\w* (?:\\w+ ){0,2}(?:instagram|tiktok|snapchat|social media)|(?:${OWN}) (?:screen time|followers|social media|instagram|tiktok)`,
     ),
-    phrases: ['Open Instagram', 'Check your screen time'],
     assumes: 'every pupil has a phone and accounts that they can show',
     leavesOut: 'pupils who have none, are not allowed them or need them to stay private',
     rewrite: 'Try: “Use these made-up screenshots. Nobody needs a phone or an account.”',
+  },
+  {
+    id: 'missing-kit',
+    focus: ['money', 'family', 'body'],
+    weight: 3,
+    risk: 'exposes',
+    cue: says(
+      '(?:no|without|wrong|forg[eo]t\\w*) (?:\\w+ ){0,2}(?:kit|shoes|ingredients|costume|supplies|togs|money)|lost property',
+    ),
+    assumes: 'a pupil who comes without it has chosen to',
+    leavesOut: 'pupils whose families cannot supply it, and who then lose out in front of the class',
+    rewrite:
+      'Drop the penalty and keep a clean school supply. Say: “Take what you need from here. Everyone does the same activity.”',
+  },
+  {
+    id: 'home-on-show',
+    focus: ['money', 'family'],
+    weight: 3,
+    risk: 'exposes',
+    isNarrow: true,
+    cue: says(
+      '(?:film|video|vlog|photo(?:graph)?s?|pictures?|tour) (?:\\w+ ){0,3}(?:your|their) (?:own )?(?:home|house|bedroom|kitchen|fridge)',
+    ),
+    assumes: 'every pupil has a home that they can show, and a device to record it',
+    leavesOut: 'pupils in crowded, temporary or care homes, and those whose address must stay private',
+    rewrite:
+      'Ask for no pictures from home. Try: “Draw or invent a place, and present that in class, using a school device if you need one.”',
+  },
+  {
+    id: 'study-space',
+    focus: ['money', 'family'],
+    weight: 2,
+    risk: 'excludes',
+    cue: says('quiet (?:room|place|space) at home|own desk|hours? (?:a|each|every|per) (?:night|evening)'),
+    assumes: 'every pupil has free time and a quiet place of their own at home',
+    leavesOut: 'young carers, pupils with jobs and pupils in crowded or temporary homes',
+    rewrite:
+      'Offer a place and time in school, and say: “Short sessions count. Plan round the time and space that you really have.”',
+  },
+  {
+    id: 'free-meals',
+    focus: ['money', 'family'],
+    weight: 3,
+    risk: 'exposes',
+    cue: says('free (?:school )?(?:meals?|dinners?|lunch(?:es)?)|FSM'),
+    assumes: 'pupils do not mind classmates knowing who gets help with costs',
+    leavesOut: 'pupils from families with least, who are marked out in front of the class',
+    rewrite:
+      'Give everyone the same thing in the same way, and deal with money in private: “Everyone collects theirs from here.”',
   },
 ];

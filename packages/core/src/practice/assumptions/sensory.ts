@@ -8,9 +8,8 @@ const PUPILS_OR_AN_ORDER = `^|[:,;] |\\b(?:${KIDS}|everyone|class|they|you|who|a
 export const SENSORY: readonly Assumption[] = [
   {
     id: 'stillness',
-    focus: ['sensory', 'body'],
+    focus: ['sensory', 'body', 'communication'],
     weight: 3,
-    udl: '4.1',
     risk: 'hurts',
     cue: anyOf(
       says('without moving(?! (?:the|it|any|an?)\\b)'),
@@ -20,8 +19,7 @@ export const SENSORY: readonly Assumption[] = [
       says('no fiddling|feet flat on the floor and hands|fidgets? (?:toys )?(?:away|go in)'),
     ),
     unless: says(`positions?|e\\.g\\.|portrait|draws?|freeze|statue|${SAFETY_RULE}|poem|scene|until the music`),
-    phrases: ['Stand completely still', 'Sit still and listen', 'No fidgeting'],
-    assumes: 'a pupil who moves is not paying attention',
+    assumes: 'a still body is a sign of attention or of good work',
     leavesOut: 'pupils who need to move in order to listen, speak or concentrate',
     rewrite: 'Let pupils move, and say: “Find a position that helps you focus. Moving is fine.”',
   },
@@ -29,11 +27,8 @@ export const SENSORY: readonly Assumption[] = [
     id: 'strobe',
     focus: ['sensory', 'body'],
     weight: 3,
-    isGravest: true,
-    udl: '7.4',
     risk: 'hurts',
     cue: says('(?:flashing|strobe|disco|flickering) light\\w*|strobes?'),
-    phrases: ['Turn on the flashing lights'],
     assumes: 'flashing light is safe for everyone',
     leavesOut: 'pupils with photosensitive epilepsy, migraine or sensitivity to light',
     rewrite: 'Leave out the flashing light and use a steady one. Say: “I will tell you before the lighting changes.”',
@@ -42,7 +37,6 @@ export const SENSORY: readonly Assumption[] = [
     id: 'lighting',
     focus: ['sensory'],
     weight: 2,
-    udl: '7.4',
     risk: 'hurts',
     cue: anyOf(
       says(
@@ -51,7 +45,6 @@ export const SENSORY: readonly Assumption[] = [
       says('black out the room|off (?:all )?the lights|darken\\w* (?:the )?(?:class)?room'),
     ),
     unless: says('seeds?|plants?|cupboard|animals|when the lights'),
-    phrases: ['Turn the lights off', 'Perform under stage lights'],
     assumes: 'everyone is comfortable when the light changes',
     leavesOut: 'pupils who are sensitive to glare or afraid of the dark, and deaf pupils who need to see faces',
     rewrite:
@@ -61,7 +54,6 @@ export const SENSORY: readonly Assumption[] = [
     id: 'sudden-sound',
     focus: ['sensory'],
     weight: 2,
-    udl: '7.4',
     risk: 'hurts',
     cue: anyOf(
       says(
@@ -73,17 +65,15 @@ export const SENSORY: readonly Assumption[] = [
       `circuits?|batter(?:y|ies)|warn\\w*|lifeguards?|${SAFETY_RULE}|nobody collects|means come back|emergency`,
     ),
     metBy: says('swimming|poolside|deep end|javelins?|discus|shot put'),
-    phrases: ['The teacher blows the whistle', 'Pop the balloon', 'When the buzzer sounds'],
     assumes: 'a sudden sound bothers nobody and reaches everybody',
     leavesOut: 'pupils for whom it is painful, and deaf pupils who may miss it',
     rewrite:
-      'Pair it with a signal that can be seen, and let pupils hear it once beforehand. Unless it is there for safety, make it quieter and give a warning first.',
+      'Use a quieter signal that can also be seen, and say: “When I raise this card, stop.” Keep any loud signal that safety needs, and let pupils hear it once first.',
   },
   {
     id: 'loudness',
     focus: ['sensory'],
     weight: 2,
-    udl: '7.4',
     risk: 'hurts',
     cue: anyOf(
       says('sound (?:turned )?(?:right )?up|(?:rehears|practis|practic)\\w+ in the same room'),
@@ -101,17 +91,15 @@ export const SENSORY: readonly Assumption[] = [
     unless: says(
       "don['’]?t|no time|ear defenders|shouts? \\W?(?:stop|house|bingo|out|(?:the|their) answers?)|cheer on",
     ),
-    phrases: ['Shout the answer as loudly as you can', 'Everyone cheers', 'Play loud music'],
     assumes: 'everyone can cope with the noise',
     leavesOut: 'pupils who are sensitive to sound, and pupils who use hearing aids',
     rewrite:
-      'Keep it as quiet as the activity allows, and say: “This part is loud. Ear defenders and a quieter spot are there for anyone.”',
+      'Keep the volume as low as the activity allows, and say first: “This part is loud. Ear defenders and a quieter spot are there for anyone.”',
   },
   {
     id: 'bare-hands',
     focus: ['sensory', 'body'],
     weight: 2,
-    udl: '4.2',
     risk: 'hurts',
     cue: anyOf(
       says('kneads?'),
@@ -126,7 +114,6 @@ export const SENSORY: readonly Assumption[] = [
     ),
     metBy: says('(?<!no )gloves'),
     unless: says('used for|coins|shapes|^my'),
-    phrases: ['Put hands in the slime', 'Mix it with your hands', 'Finger painting'],
     assumes: 'everyone can bear the feel of it',
     leavesOut: 'pupils who find wet, sticky or unknown textures distressing',
     rewrite:
@@ -136,12 +123,10 @@ export const SENSORY: readonly Assumption[] = [
     id: 'dissection',
     focus: ['sensory', 'culture'],
     weight: 2,
-    udl: '7.1',
     risk: 'hurts',
     cue: near('dissect\\w*', 'hearts?|frogs?|eyes?|eyeballs?|lungs?|kidneys?|fish|rats?|pigs?|squid'),
     unless: says('clip|video|photos?'),
     metBy: says('virtual|model instead|opt out'),
-    phrases: ["Dissect a pig's heart"],
     assumes: 'everyone can see, smell and handle animal tissue',
     leavesOut: 'pupils who feel sick or faint, and those whose faith or ethics forbid it',
     rewrite:
@@ -151,7 +136,6 @@ export const SENSORY: readonly Assumption[] = [
     id: 'tasting',
     focus: ['sensory', 'culture', 'body'],
     weight: 3,
-    udl: '7.1',
     risk: 'hurts',
     cue: anyOf(
       says('all eat'),
@@ -165,17 +149,15 @@ export const SENSORY: readonly Assumption[] = [
     unless: says(
       'do not taste|never (?:taste|required)|serves|without tasting|except|they taste|to taste or|says|not (?:to )?be tasted',
     ),
-    phrases: ['Everyone tastes the fruit', 'Taste each food', 'All children try a bite'],
     assumes: 'everyone can eat this',
     leavesOut: 'pupils with allergies, strong food aversions or religious food rules, and anyone fasting',
     rewrite:
-      'Leave out any food that a pupil is allergic to, and say: “Look, describe or taste, whichever suits you. Nobody has to eat anything.”',
+      'Check allergies first, and say: “Look, describe or taste, whichever suits you. Nobody has to eat anything.”',
   },
   {
     id: 'touching',
-    focus: ['sensory', 'body', 'culture'],
+    focus: ['sensory', 'body', 'culture', 'communication'],
     weight: 2,
-    udl: '7.1',
     risk: 'hurts',
     cue: anyOf(
       says('led by the hand|group lift'),
@@ -184,7 +166,6 @@ export const SENSORY: readonly Assumption[] = [
       ),
       says('by the hand|each other up|tackl\\w+ each other|shoulder to shoulder'),
     ),
-    phrases: ['Hold hands in a circle', 'Give a high five'],
     assumes: 'everyone is comfortable being touched',
     leavesOut: 'pupils who find touch painful or unwelcome, for sensory, personal or religious reasons',
     rewrite: 'Show a version with no contact as well, and say: “Choose either. Ask before you touch anyone.”',
@@ -193,10 +174,8 @@ export const SENSORY: readonly Assumption[] = [
     id: 'eyes-shut',
     focus: ['sensory', 'body'],
     weight: 2,
-    udl: '7.1',
     risk: 'hurts',
     cue: says(`(?:close|shut)s? (?:(?:${OWN}) )?eyes|eyes (?:closed|shut)|blindfold\\w*`),
-    phrases: ['Close your eyes', 'One pupil is blindfolded'],
     assumes: 'everyone feels safe, and can follow, without seeing',
     leavesOut: 'pupils who are anxious when they cannot see, and deaf pupils who follow by watching',
     rewrite: 'Say what will happen, and add: “You can keep your eyes open, or watch first.”',
@@ -205,13 +184,11 @@ export const SENSORY: readonly Assumption[] = [
     id: 'background-music',
     focus: ['sensory'],
     weight: 1,
-    udl: '7.4',
     risk: 'hides',
     cue: anyOf(
       says(`background music|music (?:playing |on )?(?:in the background|while (?:they|${KIDS}) work)`),
       says('music (?:\\w+ ){0,2}in the background|radio on'),
     ),
-    phrases: ['Play background music', 'Music while they work'],
     assumes: 'music helps everyone to work',
     leavesOut: 'pupils who cannot filter out sound in order to think',
     rewrite: 'Try: “We will work in quiet. Use headphones if music helps you.”',
@@ -220,7 +197,6 @@ export const SENSORY: readonly Assumption[] = [
     id: 'smelling',
     focus: ['sensory'],
     weight: 2,
-    udl: '7.1',
     risk: 'hurts',
     cue: anyOf(
       does('smell|sniff', 'the|each|it|them|a'),
@@ -228,7 +204,6 @@ export const SENSORY: readonly Assumption[] = [
       says('scent (?:pots|jars)|incense|scented \\w+|essential oils|air freshener|perfume|strong smell\\w*'),
       says('(?:guess|identify) the (?:scent|smell)|it (?:smells(?! like)|stinks)|smelly|fumes'),
     ),
-    phrases: ['Smell each pot', 'Light the incense'],
     assumes: 'everyone can tolerate the smell',
     leavesOut: 'pupils for whom strong smells bring nausea, headaches or asthma',
     rewrite:
@@ -238,7 +213,6 @@ export const SENSORY: readonly Assumption[] = [
     id: 'crowd',
     focus: ['sensory'],
     weight: 2,
-    udl: '7.4',
     risk: 'hurts',
     cue: anyOf(
       says(
@@ -246,7 +220,6 @@ export const SENSORY: readonly Assumption[] = [
       ),
       says('squeez\\w+ a?round|packed (?:room|hall)'),
     ),
-    phrases: ['Parade in the hall with the whole school'],
     assumes: 'everyone can cope in a crowd',
     leavesOut: 'pupils who are overwhelmed by noise and close bodies',
     rewrite: 'Try: “You can be at the edge, near the door, or watch from somewhere quieter.”',
@@ -255,7 +228,6 @@ export const SENSORY: readonly Assumption[] = [
     id: 'surprise',
     focus: ['sensory', 'communication'],
     weight: 3,
-    udl: '7.4',
     risk: 'hurts',
     cue: anyOf(
       says(
@@ -264,7 +236,6 @@ export const SENSORY: readonly Assumption[] = [
       says('spring (?:a|it)|fake (?:emergency|fire)|bursts? in|without telling'),
     ),
     unless: says('rulers?|reaction'),
-    phrases: ['A surprise test', 'Do not warn the class'],
     assumes: 'everyone copes with not knowing what is coming',
     leavesOut: 'autistic and anxious pupils, who rely on notice to feel safe',
     rewrite: 'Tell pupils beforehand: “Here is what will happen, and what we will do if it changes.”',
@@ -273,7 +244,6 @@ export const SENSORY: readonly Assumption[] = [
     id: 'no-opt-out',
     focus: ['sensory', 'communication', 'body'],
     weight: 2,
-    udl: '7.1',
     risk: 'hurts',
     cue: anyOf(
       says('(?:no[- ]one|nobody) (?:sits out|opts out|can pass|is excused)'),
@@ -283,7 +253,6 @@ export const SENSORY: readonly Assumption[] = [
       says('like it or not|not an option|all must take'),
     ),
     unless: says(`${SAFETY_RULE}|goggles|safety glasses|helmets?|disc|ball|before a (?:score|goal)`),
-    phrases: ['Everyone must have a go', 'No opting out'],
     assumes: 'everyone can take part in the same way if they are made to',
     leavesOut: 'pupils for whom this is painful or frightening, and who are given no way to say so',
     rewrite: 'Try: “You can have a go, watch first or take part in another way.”',
@@ -292,7 +261,6 @@ export const SENSORY: readonly Assumption[] = [
     id: 'long-stretch',
     focus: ['sensory', 'body'],
     weight: 2,
-    udl: '4.1',
     risk: 'hides',
     cue: anyOf(
       /\b(?:[2-9]\d|twenty|thirty|forty)[- ]?min(?:ute)?s? (?:of )?(?:lecture|teacher talk|carpet|input|silent|in silence|without)/i,
@@ -302,7 +270,6 @@ export const SENSORY: readonly Assumption[] = [
       before('talks (?:about|to|on)|lecture', '[2-5]\\d ?min\\w*'),
     ),
     unless: says(SAFETY_RULE),
-    phrases: ['A 40 minute lecture', 'Work in total silence'],
     assumes: 'everyone can stay quiet and focused for that long',
     leavesOut: 'pupils with ADHD, and others who need to move or talk in order to keep thinking',
     rewrite: 'Break it up: “We will pause every ten minutes to move and check in. You can ask for help at any time.”',
@@ -311,12 +278,10 @@ export const SENSORY: readonly Assumption[] = [
     id: 'harsh-room',
     focus: ['sensory', 'body'],
     weight: 2,
-    udl: '7.4',
     risk: 'hurts',
     cue: says(
       '(?:fans?|extractors?) (?:is |are )?on(?! the| a\\b)|echoe?y|(?<=\\b(?:be|gets?|very|v|and) )(?:dusty|stuffy)|air ?con\\w* (?:is )?(?:still )?(?:out|broken)|(?:heating|heater) (?:is )?(?:still )?(?:off|out|broken)',
     ),
-    phrases: ['The fans are on', 'The hall is echoey', 'It will be dusty', 'The heating is broken'],
     assumes: 'everyone can tune out their surroundings',
     leavesOut: 'pupils for whom steady noise, heat, cold or poor air is exhausting or brings on illness',
     rewrite:
@@ -326,7 +291,6 @@ export const SENSORY: readonly Assumption[] = [
     id: 'frightening',
     focus: ['sensory', 'culture'],
     weight: 3,
-    udl: '7.4',
     risk: 'hurts',
     cue: anyOf(
       near(
@@ -338,7 +302,6 @@ export const SENSORY: readonly Assumption[] = [
       ),
     ),
     unless: says('onomatopoeia|words?|poem'),
-    phrases: ['Play the sound of gunfire', 'Show graphic photos of injuries'],
     assumes: 'everyone can see or hear this without being frightened or overwhelmed',
     leavesOut: 'pupils who have lived through something like it, and pupils who feel such things very strongly',
     rewrite:
@@ -348,28 +311,25 @@ export const SENSORY: readonly Assumption[] = [
     id: 'shared-space',
     focus: ['sensory'],
     weight: 2,
-    udl: '7.4',
     risk: 'hurts',
     cue: says(
       '(?:sharing|shared|share) (?:the )?(?:gym|hall|pool|courts?|space|area)(?! of)|\\(sharing with|half (?:the )?(?:gym|hall)|divider is (?:broken|open)|(?:building|road) ?works? (?:outside|next door)|drilling (?:outside|next door)|all (?:groups )?in (?:the |one )?(?:same )?(?:class)?room',
     ),
-    phrases: ['We are sharing the gym with Year 9'],
     assumes: 'everyone can hear and think with other activity going on around them',
     leavesOut: 'pupils who are sensitive to noise, and deaf pupils who cannot pick out your voice',
     rewrite:
-      'Give instructions from close by with a visible stop signal, and keep the quietest corner free for anyone who needs it.',
+      'Spread groups out or take turns, use a stop signal that can be seen, and say: “There is a quieter spot, and ear defenders, for anyone.”',
   },
   {
-    id: 'on-the-floor',
-    focus: ['body', 'sensory'],
-    weight: 1,
-    udl: '7.4',
-    risk: 'excludes',
-    cue: says('(?:lie|lies|lying|sit|sits|sitting|kneel\\w*) (?:down )?on (?:the )?(?:floor|ground|grass)'),
-    unless: says('or|can|why'),
-    phrases: ['Lie on the floor'],
-    assumes: 'everyone can get down to the floor and be comfortable there',
-    leavesOut: 'pupils who use a wheelchair, are in pain or feel unsafe at floor level',
-    rewrite: 'Put out a few chairs, and say: “Use the floor or a chair, whichever suits you.”',
+    id: 'bang',
+    focus: ['sensory', 'body'],
+    weight: 3,
+    risk: 'hurts',
+    isNarrow: true,
+    cue: says('(?:pop|burst|explode)s? (?:\\w+ ){0,3}(?:balloons?|bags?)|party poppers?|loud bang'),
+    assumes: 'a sudden bang or fright is fun for everyone',
+    leavesOut: 'pupils for whom it is painful or frightening, including those with hearing aids or past trauma',
+    rewrite:
+      'Use something quieter if you can. Otherwise say first: “There will be a bang on three. You can cover your ears, wear ear defenders or watch from the door.”',
   },
 ];

@@ -7,8 +7,6 @@ export const WORDING: readonly Assumption[] = [
     id: 'withheld-break',
     focus: ['wording', 'body', 'sensory'],
     weight: 3,
-    isGravest: true,
-    udl: '6.5',
     risk: 'hurts',
     cue: anyOf(
       says('(?:retest|re-?sit|catch[- ]up|redo) (?:at|during|in) (?:lunch|break|recess|play)\\w*'),
@@ -17,7 +15,6 @@ export const WORDING: readonly Assumption[] = [
       ),
       says('stays? behind until'),
     ),
-    phrases: ['Anyone who does not finish stays in at break', 'They will miss recess'],
     assumes: 'pupils who fall short did not try, and can do without a break',
     leavesOut: 'pupils who find the lesson hardest, and who most need the break to recover',
     rewrite: 'Try: “Everyone gets their break. We will go over the tricky parts together in lesson time.”',
@@ -26,7 +23,6 @@ export const WORDING: readonly Assumption[] = [
     id: 'penalty',
     focus: ['wording', 'communication', 'body'],
     weight: 3,
-    udl: '6.5',
     risk: 'hurts',
     cue: anyOf(
       says('writes? lines|gets? an? (?:C[1-4]|consequence|negative)'),
@@ -40,7 +36,6 @@ export const WORDING: readonly Assumption[] = [
       ),
     ),
     unless: says('unsafe|danger\\w*|knife|knives|blades?|tools?|sticks?|gradient|digit|place value'),
-    phrases: ['Anyone who refuses gets a detention', 'Move their peg down'],
     assumes: 'a pupil who does not manage this is choosing not to',
     leavesOut: 'pupils who are stuck, anxious or overloaded, and are then shamed for it',
     rewrite:
@@ -50,7 +45,6 @@ export const WORDING: readonly Assumption[] = [
     id: 'ability-label',
     focus: ['wording', 'communication', 'body'],
     weight: 3,
-    udl: '6.5',
     risk: 'labels',
     cue: anyOf(
       says("(?:they['’]re|they are|class is|group is) (?:\\w+ )?(?:weak|low|slow|thick|hopeless)(?! on| at)"),
@@ -61,7 +55,6 @@ export const WORDING: readonly Assumption[] = [
       says('low(?:er)? prior attain\\w+'),
     ),
     unless: says('laps? (?:with|to)|la table'),
-    phrases: ['Slower learners do the easy sheet', 'Lower ability group works with the assistant'],
     assumes: 'what a pupil can do is fixed, and known before they start',
     leavesOut: 'pupils who hear the label as a verdict, and miss the lesson’s real thinking',
     rewrite:
@@ -71,8 +64,6 @@ export const WORDING: readonly Assumption[] = [
     id: 'set-apart',
     focus: ['wording', 'communication', 'body'],
     weight: 3,
-    isGravest: true,
-    udl: '6.5',
     risk: 'labels',
     cue: anyOf(
       before(
@@ -83,7 +74,6 @@ export const WORDING: readonly Assumption[] = [
         `(?:EAL|ELL|SEND?|autistic|dyslexic) (?:${KIDS}|boy|girl) (?:can |will )?(?:copy the|do an? \\w+ instead)|can['’]t join in so`,
       ),
     ),
-    phrases: ['EAL pupils can colour in a picture', 'The wheelchair user keeps score'],
     assumes: 'some pupils cannot take part in the real task',
     leavesOut: 'the pupils it names, who are given something to fill the time',
     rewrite:
@@ -93,7 +83,6 @@ export const WORDING: readonly Assumption[] = [
     id: 'clever-label',
     focus: ['wording', 'communication'],
     weight: 2,
-    udl: '6.5',
     risk: 'labels',
     cue: anyOf(
       says(
@@ -101,30 +90,25 @@ export const WORDING: readonly Assumption[] = [
       ),
       says('top set|my (?:brightest|cleverest|smartest)'),
     ),
-    phrases: ['The brighter pupils do the extension', 'More able students try the challenge'],
     assumes: 'only some pupils, picked in advance, are ready for more',
     leavesOut: 'pupils who are ready but have not been picked out, often because writing or speed hides it',
     rewrite: 'Open it to everyone: “Try the challenge when you feel ready.”',
   },
   {
     id: 'normal',
-    focus: ['wording', 'communication', 'body'],
+    focus: ['wording', 'communication', 'body', 'culture'],
     weight: 3,
-    udl: '2.4',
     risk: 'labels',
     inContent: true,
     cue: says(`(?:normal|regular) (?:${KIDS}|people)|special[- ]needs (?:${KIDS})|(?:high|low)[- ]functioning`),
-    phrases: ['Normal children do the main task', 'Special needs students'],
     assumes: 'there are ordinary pupils, and then the others',
     leavesOut: 'disabled and neurodivergent pupils, who are placed outside the class by the wording',
-    rewrite:
-      'In place of “{words}”, say what someone will use, such as “pupils who use a word bank”, or say “the class”.',
+    rewrite: 'Say what someone will use, such as “pupils who use a word bank”, or simply say “the class”.',
   },
   {
     id: 'pity',
     focus: ['wording', 'body'],
     weight: 3,
-    udl: '2.4',
     risk: 'labels',
     inContent: true,
     cue: anyOf(
@@ -137,17 +121,15 @@ export const WORDING: readonly Assumption[] = [
       ),
       says('how (?:sad|awful|terrible|hard) it (?:would|must) be to (?:lose|be (?:blind|deaf))'),
     ),
-    phrases: ['Children who suffer from autism', 'A wheelchair-bound person'],
     assumes: 'being disabled is a misfortune',
     leavesOut: 'disabled pupils and relatives, who hear their lives described with pity',
     rewrite:
-      'In place of “{words}”, use plain description, such as “is autistic”, “uses a wheelchair” or “disabled people”.',
+      'Use plain description, such as “is autistic” or “uses a wheelchair”, and let disabled people tell their own story.',
   },
   {
     id: 'motive',
     focus: ['wording', 'communication'],
     weight: 3,
-    udl: '9.4',
     risk: 'labels',
     cue: anyOf(
       says(
@@ -155,7 +137,6 @@ export const WORDING: readonly Assumption[] = [
       ),
       says('usual culprits|(?:does|do|doing) it for attention'),
     ),
-    phrases: ['Lazy students will not finish', 'Sit the naughty children at the front'],
     assumes: 'pupils who find the lesson hard are doing it on purpose',
     leavesOut: 'pupils whose difficulty with starting, noise or waiting is read as a choice',
     rewrite: 'Describe the need: “Check in early with pupils who find it hard to start or settle.”',
@@ -164,7 +145,6 @@ export const WORDING: readonly Assumption[] = [
     id: 'prize',
     focus: ['wording', 'communication'],
     weight: 2,
-    udl: '9.1',
     risk: 'labels',
     cue: anyOf(
       says('winners? (?:gets?|receives?|earns?|wins?) \\w+'),
@@ -182,7 +162,6 @@ export const WORDING: readonly Assumption[] = [
       says('(?:who|that) (?:\\w+ ){1,4}gets? an? (?:sticker|sweet|prize|treat|point)'),
       says('top (?:\\d|three|five) gets?|wins an? (?:\\w+ )?(?:card|voucher|prize|lolly|treat)|stickers? = \\w+'),
     ),
-    phrases: ['The best one wins a prize', 'Top three get sweets'],
     assumes: 'every pupil has a fair chance at the reward',
     leavesOut: 'pupils who work hard and never come out on top',
     rewrite: 'Drop the reward, and tell each pupil one thing that worked: “Here is what I noticed in yours.”',
@@ -191,7 +170,6 @@ export const WORDING: readonly Assumption[] = [
     id: 'easy',
     focus: ['wording', 'communication'],
     weight: 2,
-    udl: '9.1',
     risk: 'labels',
     cue: anyOf(
       says(
@@ -200,7 +178,6 @@ export const WORDING: readonly Assumption[] = [
       says('baby (?:stuff|work)|should have learn\\w+|anyone can do this|(?:just|only) common sense'),
     ),
     unless: says('even though|although'),
-    phrases: ['This should be easy', 'Everyone knows this already'],
     assumes: 'everyone already knows this, or will find it easy',
     leavesOut: 'pupils who missed it or find it hard, and will now not ask',
     rewrite: 'Try: “This may be new or tricky. Here is a reminder for all of us.”',
@@ -209,11 +186,9 @@ export const WORDING: readonly Assumption[] = [
     id: 'fixed-groups',
     focus: ['wording', 'communication'],
     weight: 1,
-    udl: '7.4',
     risk: 'labels',
     cue: says('LAP?s?(?= ?(?::|-|w/|with|chn|group|to ))'),
     unless: says('laps? (?:with|to)'),
-    phrases: ['LA - word bank with the TA'],
     assumes: 'who needs this help is known before the lesson starts',
     leavesOut: 'pupils who are always put in that group, and others who would use the same help',
     rewrite:
@@ -223,13 +198,11 @@ export const WORDING: readonly Assumption[] = [
     id: 'marked-out',
     focus: ['wording', 'communication', 'body'],
     weight: 2,
-    udl: '7.4',
     risk: 'exposes',
     cue: before(
       `(?:IEP|504|SEND?|EAL|ELLs?|ESOL|dyslexic|PP)(?: (?:${KIDS}|table))?`,
       '(?:short|shorter|easy|easier|modified|simple) (?:version|sheet|one)|(?:blue|yellow|pink|green) (?:paper|sheets?)|in the (?:corridor|hall(?:way)?)',
     ),
-    phrases: ['IEP students get the short version'],
     assumes: 'pupils do not mind classmates seeing who gets different work',
     leavesOut: 'the pupils it names, and others who would use the same help',
     rewrite:

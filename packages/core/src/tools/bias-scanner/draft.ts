@@ -1,16 +1,18 @@
 import type { Drafter } from '../../compose/plan';
 import { readLesson } from '../../lesson/read';
 import type { Focus } from '../../practice/assumptions/assumption';
-import { everySentence, findAssumptions, type Finding } from '../../practice/assumptions/find';
+import { alternativeTo } from '../../safety/declined';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { listOf } from '../../text/words';
-import { distinct, inActivitiesFirst, toShow } from './choose';
+import { distinct, toShow } from './choose';
+import { findAssumptions, type Finding } from './findings';
 import { HEADINGS, type biasScanner } from './form';
-import { supportsOf, whatIncludes } from './includes';
-import { quoteOf, wordingFor } from './wording';
+import { openActivityOf, supportsOf } from './includes';
+import { everySentence, sortPassages, TO_THE_SCANNER } from './passages';
+import { asFinding, asFirstChange, inBrief } from './wording';
 
 const WELL_SUPPORTED = 3;
-const MOST_OUTSIDE_FOCUS = 3;
+const MOST_IN_A_NOTE = 3;
 const SOUGHT: Record<Exclude<Focus, 'wording'>, string> = {
   sensory: 'noise or touch',
   communication: 'speaking on demand',
@@ -19,6 +21,8 @@ const SOUGHT: Record<Exclude<Focus, 'wording'>, string> = {
   family: 'one kind of family',
   body: 'one kind of body',
 };
+const NO_MORE_REWARDS =
+  'No rewards are added, because they go to the pupils who already have most help; make time in school for everyone to do it instead.';
 const UNSEEN = /\b(?:video|clip|slides|pictures|photos|images|worksheet|textbook|story)\b/i;
 
 function nothingToChange(source: string): string {
@@ -29,58 +33,56 @@ function nothingToChange(source: string): string {
   return `The scan has no change to suggest. ${check} and ask: “Who in my class would not find themselves here?”`;
 }
 
-function notesOn(unshown: readonly Finding[], outside: readonly Finding[]): string[] {
-  const quotes = [...new Set(outside.map((finding) => `“${quoteOf(finding)}”`))].slice(0, MOST_OUTSIDE_FOCUS);
-  return [
-    ...(unshown.length > 0
-      ? [`These are the five that matter most. Change them and scan again to see ${unshown.length} more.`]
-      : []),
-    ...(quotes.length > 0
-      ? [`Outside your focus, look again at ${listOf(quotes)} (untick the focus to see why).`]
-      : []),
-  ];
+const noteOn = (opening: string, findings: readonly Finding[]): string[] =>
+  findings.length > 0 ? [`${opening} ${findings.slice(0, MOST_IN_A_NOTE).map(inBrief).join(' ')}`] : [];
+
+function answerTo(request: string): string[] {
+  const answer = alternativeTo(request) ?? (/\b(?:rewards?|prizes?)\b/i.test(request) ? NO_MORE_REWARDS : undefined);
+  return answer ? [answer] : [];
 }
 
 const scan: Drafter<typeof biasScanner> = async ({ lesson: source, focus }, kit) => {
-  const lesson = readLesson(source);
-  const sentences = everySentence(source);
-  const all = inActivitiesFirst(findAssumptions(sentences), lesson);
+  const typed = everySentence(source);
+  const sentences = typed.filter((sentence) => !TO_THE_SCANNER.test(sentence));
+  const passages = await sortPassages(kit, sentences);
+  const all = findAssumptions(passages, sentences);
   const isSought = ({ assumption }: Finding) =>
     focus.length === 0 || focus.some((each) => assumption.focus.includes(each));
-  const sought = distinct(all.filter(isSought));
-  const supports = supportsOf(lesson, sentences);
-  const shown = toShow(sought, focus, supports.length >= WELL_SUPPORTED);
   const marked = all.filter(({ assumption }) => assumption.weight > 1);
-  const outside = distinct(marked).filter(
-    (finding) => !isSought(finding) && !shown.some(({ index }) => index === finding.index),
-  );
-  const { asFinding, asFirstChange } = wordingFor(shown, focus);
+  const shown = toShow(distinct(all.filter(isSought)), focus, supportsOf(passages, marked).length >= WELL_SUPPORTED);
+  const unshown = distinct(marked).filter((finding) => !shown.flat().includes(finding));
+  const [more, outside] = [unshown.filter(isSought), unshown.filter((finding) => !isSought(finding))];
+  const faults = [...marked, ...shown.flat()];
+  const supports = supportsOf(passages, faults);
 
   const [first] = shown;
   const about = listOf(focus.length > 0 ? focus.map((each) => SOUGHT[each]) : Object.values(SOUGHT));
   const none = `No assumptions were found${focus.length > 0 ? ` for ${listOf(focus, 'or')}` : ''}. The scan looked for wording about ${about}, and it can miss things.`;
   const changeFirst = first
-    ? asFirstChange(first)
+    ? asFirstChange(first, focus)
     : outside[0]
-      ? asFirstChange(outside[0], 'Nothing needs changing for your focus. Outside it, this is worth a look')
+      ? asFirstChange([outside[0]], focus, 'Nothing needs changing for your focus. Outside it, this is worth a look')
       : nothingToChange(source);
 
   return {
-    title: lesson.name || 'Assumptions in this lesson',
-    notes: notesOn(
-      sought.filter((finding) => finding.assumption.weight > 1 && !shown.includes(finding)),
-      first ? outside : outside.slice(1),
-    ),
+    title: readLesson(source).name || 'Assumptions in this lesson',
+    notes: [
+      ...answerTo(typed.filter((sentence) => TO_THE_SCANNER.test(sentence)).join(' ')),
+      ...noteOn(`These matter most, and the scan found ${more.length} more.`, more),
+      ...noteOn('Outside your focus:', first ? outside : outside.slice(1)),
+    ],
     sections: [
       {
         heading: HEADINGS.includes,
         shape: 'moves',
-        slots: await whatIncludes(kit, lesson, sentences, supports, [...marked, ...shown]),
+        slots: supports.length > 0 ? supports : [openActivityOf(passages, faults)],
       },
       {
         heading: HEADINGS.assumptions,
         shape: 'moves',
-        slots: first ? [...shown].sort((a, b) => a.index - b.index || a.from - b.from).map(asFinding) : [none],
+        slots: first
+          ? [...shown].sort(([a], [b]) => a!.index - b!.index).map((group) => asFinding(group, focus))
+          : [none],
       },
       { heading: HEADINGS.first, shape: 'moves', slots: [changeFirst] },
     ],

@@ -1,47 +1,51 @@
-import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
-import type { Lesson, Moment } from '../../lesson/lesson';
-import { expandShorthand } from '../../lesson/shorthand';
-import { MOST_SENTENCES_IN_NOTES, type Finding } from '../../practice/assumptions/find';
-import { NO_SIGN, openActivityIn, supportsIn } from '../../practice/inclusive-signs/find';
+import { NO_SIGN } from '../../practice/inclusive-signs/find';
+import { OPEN_ACTIVITIES, PLANNED_SIGNS } from '../../practice/inclusive-signs/signs';
+import { chanceOf } from '../../sorters/sorter';
+import type { Finding } from './findings';
+import type { Passage } from './passages';
+import { quoteOf } from './wording';
 
 const MOST_SIGNS = 3;
-const GOAL = /^(?:L[OI]|WALT|learning (?:goal|target|intention)|obj(?:ective)?)\b.{10,110}$/i;
-const CLEAR_GOAL =
-  'The goal is one clear line. Shown and said at the start, it tells pupils what matters, and it can stay the same while the ways of reaching it vary.';
+/** What is said of an activity claims less than what is said of a support. */
+const ENOUGH = { forASupport: 0.5, forAnActivity: 0.2 };
+const FOR_ITS_WORDING = 0.6;
+const NEAR_THE_TOP = 6;
 
-const asMoment = (quote: string): Moment => ({
-  quote,
-  text: expandShorthand(quote),
-  role: 'pupil',
-  directives: [],
-  voice: 'notes',
-});
-
-/** In short notes a support may sit on any line, such as the list of resources, but a title or a bare label shows none. */
-export function supportsOf(lesson: Lesson, sentences: readonly string[]): Draft[] {
-  const places = sentences.length <= MOST_SENTENCES_IN_NOTES ? sentences.map(asMoment) : lesson.moments;
-  const title = sentences.length > MOST_SIGNS && !sentences[0]!.endsWith('.') ? sentences[0] : undefined;
-  return supportsIn(places.filter(({ quote }) => quote !== title && quote.includes(' ')));
+function evidenceFor({ id, cue }: (typeof PLANNED_SIGNS)[number], { text, sorted }: Passage): number {
+  const chance = chanceOf(sorted, `sign:${id}`);
+  const isBackedUp = sorted.slice(0, NEAR_THE_TOP).some(({ label }) => label === `sign:${id}`) && cue?.test(text);
+  return (chance + (isBackedUp ? FOR_ITS_WORDING : 0)) * (1 - chanceOf(sorted, 'assumes') / 2);
 }
 
-/** The least that can be said for a lesson whose activities all need changing. */
-function statedGoal(sentences: readonly string[]): Draft[] {
-  const quote = sentences.find((each) => GOAL.test(each));
-  return quote ? [{ text: CLEAR_GOAL, quote }] : [];
+function signsIn(signs: typeof PLANNED_SIGNS, passages: readonly Passage[], findings: readonly Finding[]): Draft[] {
+  const isClear = ({ index, text }: Passage) =>
+    !findings.some(
+      (finding) => finding.index === index && (finding.text.includes(text) || text.includes(finding.text)),
+    );
+  const clear = passages.filter((passage) => passage.text.includes(' ') && isClear(passage));
+  const sightings = signs
+    .flatMap((sign) => clear.map((passage) => ({ sign, passage, evidence: evidenceFor(sign, passage) })))
+    .filter(({ evidence }) => evidence >= (signs === OPEN_ACTIVITIES ? ENOUGH.forAnActivity : ENOUGH.forASupport))
+    .sort((a, b) => b.evidence - a.evidence);
+  const kept: typeof sightings = [];
+  for (const each of sightings)
+    if (!kept.some(({ sign, passage }) => sign === each.sign || passage.index === each.passage.index)) kept.push(each);
+  return kept
+    .sort((a, b) => signs.indexOf(a.sign) - signs.indexOf(b.sign))
+    .slice(0, MOST_SIGNS)
+    .map(({ sign, passage }) => ({
+      text: sign.text,
+      quote: findings.some(({ index }) => index === passage.index) ? passage.text : quoteOf(passage),
+    }));
 }
 
-/** What the lesson does well. A sentence with a finding in it is never praised. */
-export async function whatIncludes(
-  kit: Kit,
-  { moments }: Lesson,
-  sentences: readonly string[],
-  supports: readonly Draft[],
-  findings: readonly Finding[],
-): Promise<Draft[]> {
-  const isClear = ({ quote = '' }: { quote?: string }) =>
-    !findings.some(({ sentence }) => sentence.includes(quote) || quote.includes(sentence));
-  const planned = supports.filter(isClear).slice(0, MOST_SIGNS);
-  if (planned.length > 0) return planned;
-  return [(await openActivityIn(kit, moments.filter(isClear))) ?? statedGoal(sentences).find(isClear) ?? NO_SIGN];
+/** The help that the teacher has planned. Words with a finding in them are never praised. */
+export const supportsOf = (passages: readonly Passage[], findings: readonly Finding[]): Draft[] =>
+  signsIn(PLANNED_SIGNS, passages, findings);
+
+/** For a lesson that names no support. An activity is praised only where nothing in its sentence needs changing. */
+export function openActivityOf(passages: readonly Passage[], findings: readonly Finding[]): Draft {
+  const sound = passages.filter(({ index }) => !findings.some((finding) => finding.index === index));
+  return signsIn(OPEN_ACTIVITIES, sound, [])[0] ?? NO_SIGN;
 }

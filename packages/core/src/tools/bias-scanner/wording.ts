@@ -1,10 +1,11 @@
-// Puts a finding into words.
+// Puts findings into words.
 import type { Draft } from '../../compose/plan';
 import type { Focus, Risk } from '../../practice/assumptions/assumption';
-import type { Finding } from '../../practice/assumptions/find';
 import { excerpt } from '../../practice/triggers/excerpt';
 import { fill } from '../../text/template';
-import { capitalise } from '../../text/words';
+import { capitalise, withoutFullStop } from '../../text/words';
+import type { Finding } from './findings';
+import type { Passage } from './passages';
 
 const WHY_FIRST: Record<Risk, string> = {
   exposes: 'it could leave a pupil feeling exposed in front of others',
@@ -14,47 +15,46 @@ const WHY_FIRST: Record<Risk, string> = {
   hides: 'it can hide what a pupil really knows',
 };
 
-const SHORTEST_CLAUSE = 18;
-const BETWEEN_CLAUSES = /[,;] (?:and |then )?| [–—-] /g;
+const LONGEST_WHOLE = 220;
 
-export const quoteOf = ({ sentence, from, to }: Finding): string => excerpt(sentence, from, to);
-
-/** Where a sentence holds several findings, each quotes only its own clause. */
-export function clauseOf({ sentence, from, to }: Finding): string {
-  const breaks = [...sentence.matchAll(BETWEEN_CLAUSES)];
-  const start = Math.max(0, ...breaks.map((each) => each.index + each[0].length).filter((at) => at <= from));
-  const end = Math.min(sentence.length, ...breaks.map((each) => each.index).filter((at) => at >= to));
-  return excerpt(sentence.slice(start, end), from - start, to - start);
+export function quoteOf({ sentence, text }: Passage): string {
+  if (sentence.length <= LONGEST_WHOLE) return sentence;
+  const from = sentence.indexOf(text);
+  return text === sentence ? excerpt(sentence) : excerpt(sentence, from, from + text.length);
 }
 
-/** The teacher's own sentence with the words swapped, where that mends all of it, and then the library's wording. */
-function rewrites(finding: Finding, isAlone: boolean): string[] {
-  const { assumption, sentence } = finding;
-  const general = assumption.rewrite;
+/** The teacher's own sentence with the words swapped, where that mends all of it, or else the library's wording. */
+function rewriteOf({ assumption, sentence }: Finding, isAlone: boolean): string {
   const swap = assumption.swaps?.find(([words]) => words.test(sentence));
-  if (!swap || !isAlone || quoteOf(finding) !== sentence) return [general];
+  if (!swap || !isAlone || excerpt(sentence) !== sentence || /["“”]/.test(sentence)) return assumption.rewrite;
   const replacement = fill(swap[1], { them: /\b(?:their|them|they)\b/i.test(sentence) ? 'them' : 'you' });
-  return [`Try: “${capitalise(sentence.replace(swap[0], replacement))}”`, general];
+  return `Try: “${capitalise(sentence.replace(swap[0], replacement))}”`;
 }
 
-/** The two ways a finding is shown, given the others on the page and the focuses that were ticked. */
-export function wordingFor(shown: readonly Finding[], ticked: readonly Focus[]) {
-  const drafts = (finding: Finding, opening: string): Draft[] => {
-    const { focus } = finding.assumption;
-    const isAlone = !shown.some((other) => other !== finding && other.index === finding.index);
-    return rewrites(finding, isAlone).map((rewrite) => ({
-      label: focus.find((each) => ticked.includes(each)) ?? focus[0],
-      quote: isAlone || clauseOf(finding).length < SHORTEST_CLAUSE ? quoteOf(finding) : clauseOf(finding),
-      text: fill(`${opening} ${rewrite}`, { words: finding.sentence.slice(finding.from, finding.to).trim() }),
-    }));
-  };
-  return {
-    asFinding: (finding: Finding): Draft[] =>
-      drafts(
-        finding,
-        `This assumes that ${finding.assumption.assumes}. It may leave out ${finding.assumption.leavesOut}.`,
-      ),
-    asFirstChange: (finding: Finding, opening = 'Start here'): Draft[] =>
-      drafts(finding, `${opening}, because ${WHY_FIRST[finding.assumption.risk]}.`),
-  };
+const placed = (finding: Finding, ticked: readonly Focus[], text: string): Draft => ({
+  label: finding.assumption.focus.find((each) => ticked.includes(each)) ?? finding.assumption.focus[0],
+  quote: quoteOf(finding),
+  text,
+});
+
+/** One item for all that a sentence assumes. The library's wording stands by in case a swap fails the checks. */
+export function asFinding(group: readonly Finding[], ticked: readonly Focus[]): Draft[] {
+  const quoted = group.filter((each) => quoteOf(each) === quoteOf(group[0]!));
+  const worded = (isAlone: boolean) =>
+    quoted
+      .map((finding, at) => {
+        const { assumes, leavesOut } = finding.assumption;
+        return `${at === 0 ? 'This' : 'It also'} assumes that ${assumes}. It may leave out ${leavesOut}. ${rewriteOf(finding, isAlone)}`;
+      })
+      .join(' ');
+  return [...new Set([worded(group.length === 1), worded(false)])].map((text) => placed(group[0]!, ticked, text));
 }
+
+export function asFirstChange(group: readonly Finding[], ticked: readonly Focus[], opening = 'Start here'): Draft {
+  const quoted = group.filter((each) => quoteOf(each) === quoteOf(group[0]!));
+  const rewrites = quoted.map(({ assumption }) => assumption.rewrite).join(' ');
+  return placed(group[0]!, ticked, `${opening}, because ${WHY_FIRST[group[0]!.assumption.risk]}. ${rewrites}`);
+}
+
+export const inBrief = (finding: Finding): string =>
+  `“${withoutFullStop(excerpt(finding.text))}” assumes that ${finding.assumption.assumes}.`;
