@@ -5,7 +5,7 @@ export const IN_PAIRS = says(
   'in (?:\\w+ )?(?:pairs|twos|2s|partners)|(?:with|w/) (?:\\w+ ){0,2}(?:partner|buddy)|each pair(?! of)|(?<=^|[:,;>] |then |the )(?:pairs|partners)(?! of)|pair(?:ed)? (?:work|practice)',
 );
 export const IN_GROUPS = says(
-  '(?:in|as an?|within|with your|with their) (?:(?:small|your|their|table|mixed|lab|home|expert) )?(?:groups?|teams?)|in (?:threes|fours|fives|sixes|[3-6]s|trios|triads)|(?:each|every) (?:group|team)|(?<=^|[:,;>] |then |lab |table |small )(?:groups|teams)',
+  '(?:in|as an?|within|with your|with their) (?:(?:small|your|their|table|mixed|lab|home|expert) )?(?:groups?|teams?)|in (?:threes|fours|fives|sixes|[3-6]s|trios|triads)|(?<!what |how )(?:each|every) (?:group|team)|(?<=^|[:,;>] |then |lab |table |small )(?:groups|teams)',
 );
 export const IN_COMPANY = anyOf(IN_PAIRS, IN_GROUPS, says('partners?|pairs?|groups?|teams?|together|as a class'));
 export const ALONE = says('alone|silen\\w+|independent\\w*|individual\\w*|on (?:your|their) own|test|no talking');
@@ -34,4 +34,6 @@ export const SAFETY_DRILL = says(
 );
 
 /** No move helps along a question about a pupil's home. */
-export const ABOUT_HOME = says('your (?:dad|mum|mom|father|mother|parents?|family|house)|who has .{0,30}at home');
+export const ABOUT_HOME = says(
+  'your (?:dad|mum|mom|father|mother|parents?|family|house)|who has .{0,30}at home|(?:their|your) (?:\\w+ )?money|pocket money',
+);

@@ -148,6 +148,7 @@ export const HANDS_ON: readonly Kind[] = [
       ),
     ),
     hints: says('order\\w*|sequenc\\w+|(?:re)?arrange|time ?line|unjumble'),
+    unless: says('order (?:an?|one|food|drinks?)|(?:work|in) order to|the work order'),
     size: 2,
     strength: 'Pupils show their thinking by where they put things, which asks for little writing or speech.',
     overrules: ['sentence-work'],

@@ -185,6 +185,7 @@ export const HANDWORK: Family = {
       names: anyOf(does('chop|peel|knead|bake|fry|simmer|whisk|grate|cook|dice'), says('follow(?:ing)? the recipe')),
       hints: says('recipe|cook\\w*|flour|dough|pan|oven|salad|sandwich|ingredients|pastry|slice|grill|make'),
       setting: KITCHEN,
+      notIn: says('microscopes?|forceps|test tubes?'),
       size: 2,
       overrules: ['experiment', 'cutting'],
       strength: BY_HAND,

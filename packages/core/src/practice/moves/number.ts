@@ -160,11 +160,12 @@ export const SHAPE_AND_DATA: readonly Kind[] = [
     names: anyOf(
       does(
         'draw|make|plot|construct|create|sketch|complete',
-        'graphs?|(?:bar|pie) charts?|pictograms?|pictographs?|histograms?',
+        'graphs?|(?:bar|pie) charts?|pictograms?|pictographs?|histograms?|(?:box|dot|scatter) ?plots?',
       ),
       says('(?<=^|then |and |, |to |students |they )(?:plot|graph) (?:the|their|your|results|points|data|it)'),
     ),
     hints: says('graph\\w*|plot\\w*|charts?'),
+    overrules: ['drawing'],
     size: 2,
     strength: 'The information is set out where pupils can see it, so less has to be held in mind.',
     moves: [

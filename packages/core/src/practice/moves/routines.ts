@@ -7,6 +7,7 @@ export const ROUTINES: readonly Kind[] = [
     id: 'quiz',
     names: says('quiz(?!,? quiz|,? trade)|kahoot|blooket|quizizz|gimkit|(?:quick|rapid)[- ]?fire'),
     hints: says('quiz\\w*|plickers'),
+    unless: says('quiz (?:their|your|each|a)'),
     size: 1,
     byAdult: true,
     overrules: ['game', 'recap', 'devices'],
@@ -246,6 +247,7 @@ export const ROUTINES: readonly Kind[] = [
     id: 'trip',
     names: says('field trip|excursion|(?:coach|bus|minibus) (?:leaves|at|to|\\d+)|trip to'),
     hints: says('trip|visit|coach|bus|outing|tour'),
+    unless: says('I(?:.m| am) (?:on|at|away)'),
     size: 1,
     byAdult: true,
     moves: [

@@ -215,11 +215,11 @@ export const WATCHING_AND_LISTENING: readonly Kind[] = [
   {
     id: 'listening-task',
     names: says(
-      'listening(?=:| (?:exercise|task|comprehension|activity|paper|test|practice))|listen to (?:\\w+ ){0,2}(?:dialogues?|conversations?|podcast|speakers|audio)',
+      'listening(?=:| (?:ex|exercise|task|comprehension|activity|paper|test|practice))|listen to (?:\\w+ ){0,2}(?:dialogues?|conversations?|podcast|speakers|audio)',
     ),
     hints: says('listen\\w*|audio|hear|track'),
     size: 2,
-    overrules: ['gap-fill', 'written-questions', 'table'],
+    overrules: ['worksheet', 'gap-fill', 'written-questions', 'table'],
     moves: [
       communication(
         3,

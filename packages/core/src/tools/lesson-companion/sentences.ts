@@ -20,6 +20,8 @@ const BESIDE_THE_STEPS =
   /overview|rationale|background|objectives?|outcomes?|goals|able to|prerequisite|preparation|differentiat|accommodat|checklist|advanced|at home|homework|prayer|scripture|pacing/i;
 const NOT_FOR_ALL_TODAY =
   /^(?:HWK?|homework|ext(?:ension)?|LA|MA|HA|SEND?|EAL|support|(?:early|fast) finishers)\b|\bif time\b|^(?:\w+ ){1,3}(?:tomorrow|next (?:week|lesson))\W?$/i;
+const REMARK =
+  /^(?:before the lesson|thanks|thank you|sorry|(?:each|every) \w+ (?:will )?needs? (?!to)|some(?:one|body) will)|^today,? (?:you|we)(?:['’]ll| will) (?:use|learn|be)\b/i;
 const EQUIPMENT = /^\W{0,3}(?:materials?|res(?:ources)?|equipment|kit|gear|(?:you (?:will )?)?need)\W{0,3}[:\t|].*/gim;
 const ANY_PHASE = /^(?:summari[sz]e|discuss|explain|evaluate|demonstrate|review|share|reflect|connect|apply)\b/i;
 const MARKUP = /\w="|https?:|<\/\w+>|\w\(["']|^[,;]|\*\*|^\[/;
@@ -41,7 +43,10 @@ export function sentencesIn(moments: readonly Moment[], source: string): Sentenc
   const equipment = oneLine(source.match(EQUIPMENT)?.join(' ') ?? '');
   const steps = moments
     .slice(0, MOST_SENTENCES)
-    .filter(({ heading = '', quote }) => !BESIDE_THE_STEPS.test(heading) && !NOT_FOR_ALL_TODAY.test(quote))
+    .filter(
+      ({ heading = '', quote }) =>
+        !BESIDE_THE_STEPS.test(heading) && !NOT_FOR_ALL_TODAY.test(quote) && !REMARK.test(quote),
+    )
     .filter(({ role, quote }) => role === 'pupil' || !equipment.includes(quote))
     .map((moment) => (isJotted ? withLeadIn(moment, whole) : moment));
   const asides = (isJotted ? everySentence(source) : [])

@@ -31,6 +31,7 @@ const MOST_EMBEDDED = 70;
 const RUN_ON = 3;
 const LEAST_QUOTED_WORDS = 3;
 const LEAST_SETTING_WORDS = 2;
+const LEADS_ON = /^(?::| \/ )/;
 const WORKING = /\b(?:work(?:s|ing)?(?! out)|project|task|lab)\b/i;
 const DENIED = /^\W?(?:no|never|avoid|don['’]t|do not|nobody|no[- ]one)\b|\b(?:do|does|will|need) not\b|\bwon['’]t\b/i;
 const SEEN_TO =
@@ -79,7 +80,7 @@ async function likeliest(sentences: readonly Sentence[]): Promise<Sentence[]> {
 /** A clause stands for its sentence only where that strings several activities together, or is too long to quote. */
 function quoteFor({ quote, isJotted }: Sentence, clause: Clause, clauses: readonly Clause[]): string {
   const { words, from, standsAlone } = clause;
-  const steps = clauses.filter((each) => quote[each.from + each.words.length] !== ':');
+  const steps = clauses.filter((each) => !LEADS_ON.test(quote.slice(each.from + each.words.length)));
   const isOneOfMany = isJotted && steps.includes(clause) && (steps.length >= RUN_ON || quote.length > QUOTE_LIMIT);
   if (isOneOfMany && standsAlone && wordCount(words) >= LEAST_QUOTED_WORDS) return excerpt(words);
   return excerpt(quote, from, from + Math.min(words.length, QUOTE_LIMIT / 2));
