@@ -167,6 +167,7 @@ const PHRASES: readonly [RegExp, string][] = [
   [/(?<=\b[2-9] )adj\b/g, 'adjectives'],
   [/\b[Cc]h\.(?= [a-z])/g, 'pupils'],
   [/\bb4\b/g, 'before'],
+  [/(?<=\b(?:both|the|digit|odd|even) )nos\b/g, 'numbers'],
   [/^DNA? (?=\d|retrieval|quiz)/g, ''],
   [/(?<=\bwith )there(?= \w)|\bthere(?= (?:own|books?|names?|partners?|work)\b)/g, 'their'],
   [/\brise\/run\b/g, 'rise over run'],

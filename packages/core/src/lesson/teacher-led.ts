@@ -24,7 +24,7 @@ const PUPILS_PART: readonly [RegExp, string, number][] = [
   [/^(?:show|display|project) (?!(?:all )?work|that|how|them|me\b|us\b|it\b)(.+)/i, 'look at $1', 0.42],
   [/^(?:hand out|give out|pass out|distribute) (.+?)(?: to (?:each|every|all) .*)?$/i, 'get $1', 0.42],
   [/^give (?:each|every) \w+ ((?:an?|one|two|three|some|\d+) (?!chance|turn|minute).+)/i, 'get $1', 0.45],
-  [/^(explain|introduce) (?!that)(.+)/i, 'listen to the teacher $1 $2', 0.35],
+  [/^(explain|introduce) (?!that|\w+ partner)(.+)/i, 'listen to the teacher $1 $2', 0.35],
 ];
 
 export function whileTeacherLeads(sentence: string): Directive | undefined {

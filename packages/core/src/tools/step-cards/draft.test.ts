@@ -217,6 +217,7 @@ describe('step cards', () => {
     ['Put the bean in a cup. Stand on windowsill.', /^Stand on/m],
     ['Ask pupils to think about ways they could sell the harvest.', /^Sell/m],
     ['Bend your knees – don’t lean back and put your weight on your heels.', /^Put/m],
+    ['Common mistake: adding the denominators together.', /^Add/m],
     ['The settlers were hungry and had to hunt the deer.', /hunt/i],
   ])('makes no order out of “%s”', (sentence, order) => {
     const proposed = proposalsOf(readLesson(`Pupils draw a table. ${sentence}`).moments).map(({ text }) => text);

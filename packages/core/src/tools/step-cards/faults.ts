@@ -10,7 +10,7 @@ const CRYPTIC =
   /->|→|\w—\w| > \p{L}{3}|\p{Ll}{2}\. \p{Ll}|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|\(the teacher\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV|KWL|LQ|ELL?s?|[LMH]A)\b/u;
 // What is left when a label or an aside has been cut from the middle.
 const BROKEN =
-  / (?:the|an?) (?:in|the|per|on|to|and|from|at|about)\b(?!-| [b-z]\b)|^\w+[’']|^(?:Talk about with|(?:Listen to|Look at) the \w+ the|Open with|(?!Think)\w+ of)\b|\b(?:answering|saying|asking|showing|including|just|e\.g)$|=$|^\w{4,}ing | and (?:left|\w{3,}[^e]ed) (?:in|on|about) (?:the|an?)\b|^[^:]*; |^(?!Answer: |Solve: )[^"“'‘]*[a-z]{4}[.?!] [A-Z]/;
+  / (?:the|an?) (?:in|the|per|on|to|and|from|at|about)\b(?!-| [b-z]\b)|^\w+[’']|^(?:Talk about with|(?:Listen to|Look at) the \w+ the|Open with|(?!Think)\w+ of)\b|\b(?:answering|saying|asking|showing|including|just|e\.g)$|=$| ! |^\w+ and (?:up|down|out)$|^\w{4,}ing | and (?:left|\w{3,}[^e]ed) (?:in|on|about) (?:the|an?)\b|^[^:]*; |^(?!Answer: |Solve: )[^"“'‘]*[a-z]{4}[.?!] [A-Z]/;
 // The teacher's part, mentioned away from where it happens, would be a card out of order.
 const OUT_OF_PLACE = /^(?:Watch|Listen to) the teacher .*\b(?:after|before|between) the\b/;
 // The name of a game, but a child may take it literally.

@@ -26,6 +26,8 @@ const ASKS = /^["“]?(?:wh(?:at|y|ich|o|ere|en(?= (?:do|did|is|was|would)\b))|h
 const FRAME = /^(?:[\w ]{1,30}: )?["“]?(\p{Lu}\p{Ll}*(?: [\p{L}’']+){1,9} _{2,}[^"”?]{0,60})["”]?$/u;
 const TRAILS_OFF = /(?<=^(?:write|complete|finish)[\w ]{0,20}: ["“][^"”]{5,70}\w)(?:\.{3}|…)(?=["”]$)/i;
 const ONE_PUPIL = /\bs?he (?:has to|needs to|must|should)\b|^s?he \w+s [^,]{1,80}, \w+s [^,]{1,80}, /i;
+const WHAT_NOT_TO_DO =
+  /^(?:(?:common|typical|likely|usual) )?(?:error|mistake|misconception|pitfall)s?(?::| [-–=] | is )/i;
 const THINKS_ALOUD =
   /^(?!.*\b(?:they|them|their|students?|pupils?|children|kids|learners|class|today|going to|will|ll)\b).*\b(?:we|let['’]s)\b/i;
 const LEAD =
@@ -103,6 +105,7 @@ function withLead(readings: readonly Reading[], words: readonly Word[]): Reading
 }
 
 export function readingsOf(moment: Moment, words: readonly Word[], previous?: Moment): Reading[] {
+  if (WHAT_NOT_TO_DO.test(moment.text)) return [];
   const ruled = moment.directives.map((directive) => placed(directive, moment.text, words));
   const isNarrative = moment.role === 'content' && /^\p{Lu}.*\b(?:was|were|had)\b.*\.$/u.test(moment.text);
   // A piece of a sentence about masking or a sanction could carry it past the checks on wording.
@@ -139,13 +142,7 @@ export function readingsOf(moment: Moment, words: readonly Word[], previous?: Mo
     const isOrder = ruled.some(
       ({ first, directive }) => first === fragment.first && directive.words.startsWith(fragment.words.slice(0, 8)),
     );
-    const isStillTheirs =
-      stretch(words, fragment.first - 2, fragment.first - 1) === 'and then' &&
-      !/^(?:I|(?:the )?teacher)\b/i.test(fragment.words) &&
-      ruled.some(({ first, directive }) => first < fragment.first && directive.certainty > 0.9);
-    const task = isOrder
-      ? undefined
-      : (namedTask(fragment.words) ?? (isStillTheirs ? undefined : whileTeacherLeads(fragment.words)));
+    const task = isOrder ? undefined : (namedTask(fragment.words) ?? whileTeacherLeads(fragment.words));
     if (task?.form !== 'order') return [];
     // "Venn diagram: cats / dogs" says what the task is about after its name.
     const last = words.length - 1;

@@ -40,8 +40,8 @@ const MOST_RAISED = 1;
 const GUESS_IN_A_LONG_LESSON = 0.6;
 const SHORT_PLAN = 1200;
 
-const isAGuess = ({ directive, first }: Proposal) =>
-  directive.form === 'order' && directive.certainty === 0 && first > 1;
+const isAGuess = ({ origin, directive, first, moment }: Proposal) =>
+  /verb|passive/.test(origin) && directive.certainty === 0 && (first > 1 || moment.role !== 'pupil');
 
 export async function stepsOf(lesson: Lesson, moments: readonly Moment[]): Promise<Step[]> {
   const cuesOf = cuesFor(lesson);

@@ -22,8 +22,7 @@ const ANSWERS = /^(?:Answer|Calculate|Solve|Work out|Finish the sentence)\b/;
 const LEAVES_WORK =
   /^(?:Write|Rewrite|Draft|Draw|Sketch|Paint|Colou?r|Make|Build|Design|Create|Complete|Fill in|Work (?:on|through)|Label|Record|Sort|Stick|Glue|Plot|Graph|List|Copy|Underline|Highlight|Circle|Match|Type|Do .*(?:sheet|questions?|page))\b/;
 
-const MAKES_A_MESS =
-  /^(?:Cut|Glue|Stick|Paint|Build|Pour|Mix|Fold|Sort|Roll|Measure|Weigh|Plant|Get(?! into)|Fill an?)\b/;
+const MAKES_A_MESS = /^(?:Cut|Glue|Stick|Paint|Build|Pour|Mix|Fold|Sort|Roll|Measure|Weigh|Plant|Fill an?)\b/;
 
 function workMadeIn(steps: readonly Step[]): string | undefined {
   const cards = steps.flatMap((step) => (isBesideTheWork(step) ? [] : step.text));
@@ -44,7 +43,7 @@ export function usualStepsAround(lesson: Lesson, steps: readonly Step[]): UsualS
   const lacks = (verbs: RegExp) => !cards.some((card) => verbs.test(card));
   const isStillOut = lacks(/^(?:Hand in|Turn .*\bin\b|Submit|Upload|Publish|Log off)/);
   const work = isStillOut && workMadeIn(steps);
-  const isTaught = lesson.moments.some(({ role, voice }) => role === 'teacher' || voice === 'pupil');
+  const isTaught = lesson.moments.some(({ role, voice }) => role === 'teacher' || (voice === 'pupil' && lesson.title));
   const needsAnOpening = lacks(/^(?:Listen to|Watch) the teacher/) && !/^(?:Read|Listen|Watch)\b/.test(cards[0] ?? '');
   const opening = needsAnOpening && isTaught && steps[0] && openingFor(steps[0].moment, lesson, 'sheet');
   const needsThings = lacks(/^(?:Get|Collect|Pick up) (?!into)/);

@@ -5,7 +5,7 @@ import type { Step } from './steps';
 const BESIDE_THE_WORK =
   /^(?:(?:Watch|Listen to) (?:the teacher|how|from)|Talk to your partner|Call out|Put the \w+s (?:and \w+ )?(?:back )?(?:in|on) (?:the|your) (?:box|tray|bin|bag|tub|beaker|counter)|Clear away|Rinse|Tidy|Wipe|Throw away|Get|Find (?:a|your)(?: \w+)? (?:partner|spot|space)|Move one|Take an? (?:piece|sheet) of paper$|Ask (?:your|the) (?:teacher|educator)|Stand (?:behind|round|up)|Line up for|Trim the sheet|Sweep|Clean up|Switch|Swap (?:jobs|roles))|\b(?:at \d+[.:]\d\d|if time)$/;
 const QUESTION = /^Answer(?: the question)?:/;
-const ONE_OF_MANY = /^Answer(?: the question)?:|^Finish the sentence “| starts “/;
+const ONE_OF_MANY = /^Finish the sentence “| starts “/;
 const MAIN_WORK =
   /^(?:Write|Draft|Build|Design|Create|Compose|Graph|Plot|Calculate|Solve|Perform|Make an?|Draw an?)\b(?: \S+){3}/;
 
