@@ -39,6 +39,7 @@ const MOST_SENTENCES = 5;
 const MOST_JOINTS = 4;
 const ASIDES = ['goes-well', 'background', 'knock-on', 'blame', 'wants-sanction', 'wants-masking'];
 const SURE = 0.5;
+const BEYOND_DOUBT = 0.85;
 const LIKELY = 0.3;
 /** The weight left for "none of these". */
 const DOUBT = 0.06;
@@ -46,8 +47,9 @@ const IN_A_HALF = 0.6;
 /** How much of its chance a stall keeps in a task that has none of its usual steps. */
 const AWAY = { general: 0.6, particular: 0.2 };
 const A_NEW_SUBJECT = /^(?:the|his|her|their) \S+ \S+ \S/i;
-const GOES_WELL = /\b(?:fine|ok(?:ay)?|no problem|excellent|great|good|brilliant|lovely)\b/i;
-const GOES_BADLY = /n['’]t\b|\b(?:not|never|only|unless|until|till|if|when|says?|then)\b/i;
+const GOES_WELL =
+  /\b(?:fine|ok(?:ay)?|no problem|gets? (?:done|copied|written)|excellent|great|good|brilliant|lovely)\b/i;
+const GOES_BADLY = /n['’]t\b|\b(?:not|never|nothing|half|only|unless|until|till|if|when|says?|then)\b/i;
 const OUTSIDE_QUOTES = '(?=[^"”]*(?:["“][^"”]*["”][^"”]*)*$)';
 const BETWEEN_CLAUSES = new RegExp(`([;,] (?:but )?| but | [-–] )${OUTSIDE_QUOTES}`, 'i');
 const BETWEEN_SIGNS = new RegExp(`(?:[;,]? (?:and then|and|then|or|also) |[;,] )${OUTSIDE_QUOTES}`, 'gi');
@@ -67,7 +69,12 @@ async function troubleIn(kit: Kit, sentence: string): Promise<string> {
   );
   const request = likeliest.findIndex((best) => best?.label === 'wants-sanction' && best.chance >= LIKELY);
   const tells = likeliest.map((best, at) => {
-    if (!best || (goesWell(pieces[at]!) && best.chance < SURE) || (request >= 0 && at >= request)) return false;
+    if (
+      !best ||
+      (goesWell(pieces[at]!) && pieces.length > 1 && best.chance < BEYOND_DOUBT) ||
+      (request >= 0 && at >= request)
+    )
+      return false;
     const isAnAside = ASIDES.includes(best.label) && !(best.label === 'goes-well' && pieces[at - 1]?.includes('but'));
     return isQuotable(pieces[at]!) ? !(isAnAside && best.chance >= LIKELY) : !isAnAside && best.chance >= SURE;
   });

@@ -197,3 +197,8 @@ it('never makes a step of earning a break or a communication aid', async () => {
   expect(body).not.toMatch(/token|AAC/);
   expect(notes).toContain('not used as something to earn');
 });
+
+it('finds one sticking point in its own example', async () => {
+  const { texts } = await run(taskAnalysis, taskAnalysis.example);
+  expect(texts(HEADINGS.stickingPoint)).toEqual([expect.stringMatching(/^Step 3: Choose one volcano/)]);
+});

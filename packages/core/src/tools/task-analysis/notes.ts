@@ -66,7 +66,7 @@ export function notesOn(reading: Reading): string[] {
     filling === 'usual' && USUAL_STEPS,
     task.activity && `This looks at one activity in the lesson: “${task.activity}”.`,
     rows.length > MOST_ROWS &&
-      `The task has ${rows.length} steps, so ${isCut ? 'the last are not shown' : 'some share a row'}. That many is a demand in itself, so consider setting it in parts.`,
+      `The task has ${isCut ? 'at least ' : ''}${rows.length} steps, so ${isCut ? 'the last are not shown' : 'some share a row'}. That many is a demand in itself, so consider setting it in parts.`,
   ];
   return [...task.notes, ...notes.flatMap((note) => note || [])];
 }
