@@ -59,7 +59,7 @@ function safest({ label, sureness }: Verdict, words: string, isOrder: boolean): 
     (countOf(words, 'words?') ?? 0) >= NEEDS_STAGES && isOneOf({ label }, 'paragraph', 'paper', 'content', 'writing');
   if (isLong && !words.includes('('))
     return (['essay', 'report'] as const).find((id) => PIECE_KINDS[id].nouns.test(words)) ?? 'writing';
-  const unplaced = isOrder ? 'unknown' : 'content';
+  const unplaced = isOrder ? 'unknown' : /\b(?:page|unit|ex|exercise) \d/i.test(words) ? 'questions' : 'content';
   const piece = pieceOf({ label });
   if (piece) {
     if (isOrder && !MAKES.test(words)) return unplaced;

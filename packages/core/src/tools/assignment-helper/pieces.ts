@@ -1,5 +1,5 @@
 // Finds an assignment's big pieces, and which of its other parts go into each.
-import type { PieceKind } from '../../practice/assignments/pieces';
+import { PIECE_KINDS, type PieceKind } from '../../practice/assignments/pieces';
 import { A_PIECE_OF_WRITING, countOf } from '../../task/amounts';
 import { isOneOf, isWork, jobOf, pieceOf, standsAlone, type Part } from './part';
 
@@ -12,6 +12,7 @@ export interface Piece {
 }
 
 const A_SIZE = /\d|\b(?:an?|one|two|three|four|five|half a) (?:\w+ )?(?:paragraph|sentence|page|question|fact)/i;
+const NAMED_IN_HEADINGS = ['essay', 'story', 'letter', 'talk', 'report', 'poster', 'project'] as const;
 const SEVERAL = 'entries|letters|stories|reviews|articles|posters|models';
 const ASKS_FOR_AN_ESSAY = /\b(?:how far|to what extent|do you agree|discuss|evaluate)\b/i;
 
@@ -19,6 +20,15 @@ const isProse = (part: Part) => pieceOf(part)?.form === 'prose';
 const isWriting = (part: Part) => jobOf(part)?.effort === 'writing' || isProse(part);
 
 const isALength = ({ label, words }: Part) => label === 'rule' && (countOf(words, 'words') ?? 0) >= A_PIECE_OF_WRITING;
+
+/** Parts with no piece to go into belong to the one that the heading names. */
+function withHeadingAsPiece(parts: readonly Part[]): readonly Part[] {
+  const [first, ...rest] = parts;
+  const areLoose = !parts.some(pieceOf) && rest.filter((part) => !part.isOrder && jobOf(part)?.isAPart).length > 1;
+  const label =
+    areLoose && first?.label === 'heading' && NAMED_IN_HEADINGS.find((id) => PIECE_KINDS[id].nouns.test(first.words));
+  return label ? [{ ...first!, label }, ...rest] : parts;
+}
 
 /** A question or a length, with nothing set to meet it, is the work itself. */
 function withQuestionsAsWork(parts: readonly Part[]): Part[] {
@@ -61,7 +71,7 @@ function goesInto({ kind, members }: Piece, part: Part, between: readonly Part[]
 
 /** The parts as they are to be planned, and the pieces among them. */
 export function piecesIn(typed: readonly Part[]): { parts: Part[]; pieces: Piece[] } {
-  const parts = withQuestionsAsWork(typed);
+  const parts = withQuestionsAsWork(withHeadingAsPiece(typed));
   const pieces: Piece[] = [];
   const repeated = new Set<Part>();
   for (const [at, part] of parts.entries()) {

@@ -22,10 +22,11 @@ function belongsTo(last: Part, part: Part, isLineOfAList: boolean): boolean {
     return false;
   if (part.joint !== ': ' && QUALIFIES.test(part.text)) return !pieceOf(last) || !part.isIncluded;
   if (part.isIncluded && !isLineOfAList) return false;
-  const isOwnWork = standsAlone(part) && part.sureness > LIKELY;
+  const isOwnWork = standsAlone(part) && (part.sureness > LIKELY || part.label === 'questions');
   if (pieceOf(last))
     return (
-      (isOneOf(part, 'prompt', 'heading', 'chat') && part.sureness > LIKELY) || (part.joint === ' and ' && !isOwnWork)
+      (isOneOf(part, 'prompt', 'heading', 'chat') && part.sureness > LIKELY) ||
+      (part.joint === ' and ' && (!isOwnWork || !part.text.includes(' ')))
     );
   if (last.label === 'heading') return !isOwnWork && part.sentence === 0 && !/\d/.test(part.text);
   if (part.joint === ' with ') return true;

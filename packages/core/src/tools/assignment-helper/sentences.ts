@@ -103,7 +103,9 @@ export function fragmentsOf(sentence: string): Fragment[] {
           isAnOrder(right) ||
           (isInAList && joint !== ': ') ||
           /^includ/i.test(left);
-    if (!isApart || !left) continue;
+    const isOneName =
+      next === ' with ' ? !left.includes(' ') : next === ' and ' && /\d$/.test(left) && /^\d/.test(right);
+    if (!isApart || isOneName || !left) continue;
     fragments.push({ text: left, joint });
     [from, joint] = [index + next.length, next];
     // What follows the colon is one question, however many commas it has.

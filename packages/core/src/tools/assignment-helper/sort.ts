@@ -4,7 +4,7 @@ import { NOUNS, VERBS } from '../../practice/assignments/names';
 import weights from '../../sorters/assignment-parts.json';
 import { chanceOf, sorterFrom } from '../../sorters/sorter';
 import { sum } from '../../task/minutes';
-import { stem, wordsOf } from '../../text/words';
+import { wordsOf } from '../../text/words';
 import { isWork, pieceOf, type Label, type Part } from './part';
 
 export type Verdict = Pick<Part, 'label' | 'sureness'>;
@@ -23,7 +23,7 @@ const TOPIC =
 
 function isNamedBy(head: string, label: Label, opens?: Opening): boolean {
   const words = wordsOf(head.split(/ of (?!contents)/)[0]!);
-  const has = (list = '', word = '') => list.split(' ').map(stem).includes(stem(word));
+  const has = (list = '', word = '') => list.split(' ').some((each) => word === each || word === `${each}s`);
   if (!opens || words.length === 0) return false;
   if (opens === 'doing') return has(VERBS[label as JobId], words[0]);
   const piece = pieceOf({ label });

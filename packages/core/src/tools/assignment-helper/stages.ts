@@ -8,7 +8,7 @@ import { withFullStop } from '../../text/sentences';
 import { fill } from '../../text/template';
 import { wordCount } from '../../text/words';
 import { stepFor } from './estimate';
-import { isOneOf, isWork, type Part } from './part';
+import { isOneOf, isWork, SURE, type Part } from './part';
 import type { Piece } from './pieces';
 import { about, brief, unsized, type Step } from './step';
 import { quoted } from './wording';
@@ -79,7 +79,9 @@ export function materialsFor(piece: Piece, others: readonly Part[], pace: number
   };
   const memberSteps = (member: Part) =>
     topicsOf(member.words)?.map(topicStep) ??
-    (member.label === 'content' && !member.isOrder ? partStep(member.words) : stepFor(member, pace));
+    ((member.label === 'content' || (kind.form === 'build' && member.sureness < SURE)) && !member.isOrder
+      ? partStep(member.words)
+      : stepFor(member, pace));
   const words = [part, ...members.filter((each) => !isWork(each)), ...others.filter(({ label }) => label === 'draft')]
     .flatMap((each) =>
       /\b(?:per|each|on a) slide/.test(each.words) ? [] : (wordsIn(each.words.replace(HALVES, '')) ?? []),
