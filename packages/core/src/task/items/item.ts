@@ -20,8 +20,6 @@ export interface Item {
   listedAs?: string;
   /** The comma or word that joined it to the one before. */
   joint?: string;
-  /** It was joined to the one before by "and". */
-  alongside?: boolean;
 }
 
 export const isJob = ({ role }: Item): boolean => role === 'job';

@@ -49,7 +49,6 @@ export interface Clause {
   words: string;
   /** What joined it to the clause before. */
   joint: string;
-  alongside: boolean;
 }
 
 function piecesOf(sentence: string): Piece[] {
@@ -215,7 +214,7 @@ export function clausesIn(sentence: string): Clause[] {
       wordCount(current.words) > LONGEST_CLAUSE ||
       startsAClause(current.words, pieces.slice(at, at + LOOK_AHEAD))
     )
-      clauses.push({ words: EXTRA.test(typed) ? typed : words, joint, alongside: isAnd(joint) });
+      clauses.push({ words: EXTRA.test(typed) ? typed : words, joint });
     else current.words += joint + typed;
   }
   return clauses.filter(({ words }) => /[\p{L}\d]/u.test(words) && !A_LINK.test(words));

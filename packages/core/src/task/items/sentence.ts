@@ -46,13 +46,13 @@ export const asPart = (item: Item): Item =>
 function inClauses(words: string): Item[] {
   const clauses = clausesIn(words);
   const items: Item[] = [];
-  for (const { words: clause, joint, alongside } of clauses) {
+  for (const { words: clause, joint } of clauses) {
     const [, owner, parts] = NEEDS_PARTS.exec(clause) ?? [];
     const used = USES.exec(clause)?.[1];
     if (parts && !isAnOrder(owner!) && !/^(?:some|most)\b/i.test(owner!))
       items.push(...clausesIn(parts).map((part) => asPart(itemOf(part.words))));
     else if (used) items.push({ role: 'thing', text: used, isPart: true, isUsed: true });
-    else items.push(items.at(-1)?.isPart ? asPart(itemOf(clause)) : { ...itemOf(clause), joint, alongside });
+    else items.push(items.at(-1)?.isPart ? asPart(itemOf(clause)) : { ...itemOf(clause), joint });
   }
   const areThings = items.filter(({ role }) => role === 'thing').length >= Math.max(3, items.length * 0.7);
   return areThings ? items.map((item) => (isJob(item) && wordCount(item.text) === 1 ? asPart(item) : item)) : items;
