@@ -62,7 +62,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'dangerous-item',
-    cue: /\b(?:(?:br(?:ing|ought)|carr[yi]|ha[sd]|show|threat|hid)\w* (?:\w+ ){0,4}(?:kni[fv]e|blade|weapon|(?<!glue |toy |water )gun\b|lighter(?=[.,]|$| (?:to|in|and)\b)|drugs|cannabis|alcohol|vodka)|(?:set|start|light|lit)\w* (?:\w+ ){0,2}(?:fires?\b(?! alarm| drill)|alight)|arson)/i,
+    cue: /\b(?:(?:br(?:ing|ought)|carr[yi]|ha[sd]|show|threat|hid)\w* (?:\w+ ){0,4}(?:kni[fv]e|blade|weapon|(?<!glue |toy |water )gun\b|lighter(?=[.,]|$| (?:to|in|and)\b)|drugs|cannabis|alcohol|vodka)|(?:set|start|light|lit)\w* (?:\w+ ){0,2}(?:(?<!quick |rapid )fires?\b(?! alarm| drill)|alight)|arson)/i,
     title: 'A danger that needs passing on',
     framing:
       'Someone could be seriously hurt, and this can also be a sign that the student is frightened or being used. Tell your safeguarding lead and a senior leader now.',
@@ -91,7 +91,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'health',
-    cue: /\b(?:eyelids? flutter|flutter\w* (?:\w+ )?eye|eyes roll\w* (?:back|up)|blank spells?|star\w+ blank\w*[^.]{0,60}(?:seconds|remember|respond)|seizure|faint(?:s|ed|ing)|black\w* out|dizz|los\w+ weight|(?:always|very|constantly) thirsty|wheez|breathless|chest pain|blood in|vomit)/i,
+    cue: /\b(?:eyelids? flutter|flutter\w* (?:\w+ )?eye|eyes roll\w* (?:back|up)|blank spells?|star\w+ blank\w*[^.]{0,60}(?:seconds|remember|respond)|seizure|faint(?:s|ed|ing| and)|(?:feels?|felt) faint|black\w* out|dizz|los\w+ weight|(?:always|very|constantly) thirsty|wheez|breathless|chest pain|blood in|vomit)/i,
     title: 'Check health first',
     framing:
       'This could have a physical cause, which only a health professional can judge. Tell the family and the school nurse or first aider today, before treating it as behaviour.',

@@ -160,7 +160,8 @@ export const OF_THE_SENSES: readonly Pattern[] = [
   {
     ...BODY,
     id: 'light',
-    needs: /\b(?:bright|buzz|glar|flicker|sunglasses|fluorescent|lights? [^.]{0,20}(?:hurt|eyes)|squint|headache)/i,
+    needs:
+      /\b(?:bright|projector|my eyes|buzz|glar|flicker|sunglasses|fluorescent|lights? [^.]{0,20}(?:hurt|eyes)|squint|headache)/i,
     title: 'When light hurts',
     framing:
       'Glare and flicker that others barely notice can be painful. Shading the eyes may be what lets the student stay in the room.',

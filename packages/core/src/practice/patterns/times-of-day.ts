@@ -316,7 +316,8 @@ export const AT_TIMES_OF_DAY: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'life-change',
-    needs: /\b(?:died|split|divorc|separat|foster|evict|prison|baby|moved|shelter|hotel|motel|left|deploy)/i,
+    needs:
+      /\b(?:died|passed|funeral|bereave|split|divorc|separat|foster|evict|prison|baby|moved|shelter|hotel|motel|left|deploy)/i,
     title: 'When something big has happened at home',
     framing:
       'A loss or a big change at home leaves little in reserve for school. What you are seeing may have more to do with that than with the lesson.',
@@ -341,7 +342,7 @@ export const AT_TIMES_OF_DAY: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'clock-watching',
-    needs: /\b(?:clock|time|late|early|miss\w* the bus|\d[:.]\d\d|minutes?\b)/i,
+    needs: /\b(?:clock|the time|on time|late\b|early|overr[ua]n|miss\w* the bus)/i,
     title: 'Worry about time',
     framing: 'The timetable may be a promise that the student relies on. Getting ready early is how they keep it.',
     messages: ['I’m scared of being late', 'I need to know that this will end when it should'],

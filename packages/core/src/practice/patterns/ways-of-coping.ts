@@ -4,7 +4,7 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
   {
     ...BODY,
     id: 'picking',
-    needs: /\b(?:pick|nail|scab|eyebrow|skin|hair)/i,
+    needs: /\b(?:(?:un)?pick|thread|nail|scab|eyebrow|skin|hair)/i,
     title: 'Picking and pulling',
     framing:
       'Picking and pulling often happen without the student noticing, when they are tense or have little to do. Shame tends to add to it.',

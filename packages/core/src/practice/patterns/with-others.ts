@@ -30,7 +30,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'chatting',
-    needs: /\b(?:chat|talk|whisper|natter)/i,
+    needs: /\b(?:chatt|chats (?:through|all|to|with)|talk|whisper|natter)/i,
     title: 'Talking through the lesson',
     framing: 'Some students think by talking, stay alert by talking or talk to find out what they missed.',
     messages: ['I need to say it to understand it', 'I’m not sure what we’re doing'],
@@ -56,7 +56,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
     ...BODY,
     id: 'moving',
     needs:
-      /\b(?:seat|sit\b|sitting|walk|wander|pac(?:e|es|ing)|gets? up|getting up|restless|fidget|mov|chair|roam|up and down)/i,
+      /\b(?:(?:out of|leaves|in) (?:\w+ )?seat|seated|sit (?:still|for|down)|sitting|walk|wander|pac(?:e|es|ing)|gets? up|getting up|restless|fidget|mov|chair|roam|up and down)/i,
     title: 'Needing to move',
     framing:
       'Movement may be how this student stays alert enough to learn. The aim is movement that works for the whole room.',
@@ -569,7 +569,8 @@ export const WITH_OTHERS: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'attachment',
-    needs: /\b(?:follow|cling|glued|attention|leave|jealous|come back|coming back)/i,
+    needs:
+      /\b(?:follow|(?:another|other) (?:child|group)|forgot\w* me|cling|glued|attention|leave|jealous|come back|coming back)/i,
     title: 'Staying close to one adult',
     framing:
       'Keeping one adult close can be how a student feels safe enough to be in the room. Security usually comes before independence.',

@@ -150,7 +150,7 @@ export const OVER_BODY_AND_NEEDS: readonly Response[] = [
   {
     id: 'forced-speech',
     needs:
-      /\b(?:words|speak up|say (?:it|good|here|thank|please|hello)|louder|out loud|mut[ei]|whisper|talk\b|english|pointing)/i,
+      /\b(?:words|speak up|say (?:it|good|here|thank|please|hello)|louder|out loud|mut[ei]|whispered|talk\b|pointing)/i,
     did: 'put pressure on you about speaking',
     adding: 'You can tell me things in any way that works for you.',
     assumes: 'that the student could speak that way if they chose to',

@@ -1,7 +1,7 @@
 import { OVER_BODY_AND_NEEDS } from './body-and-needs';
-import { EXPOSURE } from './exposure';
+import { IN_PUBLIC } from './in-public';
 import { OVERSIGHTS } from './oversights';
 import { PENALTIES } from './penalties';
 import { IN_WORDS } from './words-said';
 
-export const RESPONSES = [...OVER_BODY_AND_NEEDS, ...IN_WORDS, ...PENALTIES, ...EXPOSURE, ...OVERSIGHTS];
+export const RESPONSES = [...OVER_BODY_AND_NEEDS, ...IN_WORDS, ...PENALTIES, ...IN_PUBLIC, ...OVERSIGHTS];

@@ -11,20 +11,21 @@ import type { Pattern } from '../../practice/patterns/pattern';
 import { sentencesOf } from '../../text/sentences';
 
 /** Chosen on model-labelled accounts. */
-const SHARES = { account: 0.15, sentence: 0.15, around: 0.15, pupilWords: 0.25, everything: 0.3 };
+const SHARES = { account: 0.13, sentence: 0.13, around: 0.15, pupilWords: 0.35, everything: 0.3 };
 const LEAST = {
-  cause: 0.2,
-  sure: 0.45,
+  cause: 0.25,
+  sure: 0.5,
+  welfare: 0.45,
   lead: 0.02,
-  unnamed: 0.7,
+  unnamed: 0.85,
   lastResort: 0.2,
   second: 0.55,
   named: 0.25,
   reaction: 0.36,
-  danger: 0.55,
+  danger: 0.5,
   concern: 0.6,
 };
-const LIKENESS = { everything: 0.34, pupilWords: 0.09 };
+const LIKENESS = { everything: 0.5, pupilWords: 0.2 };
 const CAUSES = PATTERNS.filter(isCause);
 const MOST_READ = { account: 20, around: 10 };
 const MOST_REACTIONS = 2;
@@ -43,7 +44,8 @@ const familyOf = (a: Pattern, b: Pattern) =>
 /** The likeliest cause that the words allow, or what the likeliest two have in common if neither stands out. */
 function causeAmong(causes: Weighed[], words: string): Pattern | undefined {
   const allowed = causes.filter(
-    ({ pattern, support }) => support >= (pattern.needs?.test(words) ? LEAST.cause : LEAST.unnamed),
+    ({ pattern, support }) =>
+      support >= (pattern.needs?.test(words) || pattern.cue?.test(words) ? LEAST.cause : LEAST.unnamed),
   );
   const [first, second] = allowed.length > 0 ? allowed : causes;
   const isClose =
@@ -84,7 +86,10 @@ export async function readPattern(
     ({ urgent, reaction, passOn }) => urgent && !reaction && !passOn,
   );
   const cause = causeAmong(causes, everything);
-  const welfare = above(LEAST.named).filter((each) => named.includes(each));
+  const welfare = [
+    ...above(LEAST.named).filter((each) => named.includes(each)),
+    ...above(LEAST.welfare).filter(({ cue }) => cue),
+  ];
   const sorted = [...above(LEAST.danger), ...above(LEAST.reaction).filter(({ urgent }) => !urgent)];
   const reactions = [...new Set([...named, ...sorted])].filter(({ reaction }) => reaction);
   const main =

@@ -56,6 +56,8 @@ function amends({ cause, reactions, responses, looseEnds }: Moment): string[] {
   return [
     ...responses.flatMap(({ undo }) => undo ?? []).slice(0, MOST.undone),
     ...forOthers,
+    // A welfare step is kept even when the adult's own part is the thing to try.
+    ...(cause?.cue && !cause.amends && responses[0]?.decisive ? [cause.next] : []),
     ...looseEnds.slice(0, MOST.looseEnds).map((each) => each.amends),
   ].filter((line) => !isHeardAlready || line !== SEE_TO_THE_OTHER_CHILD);
 }

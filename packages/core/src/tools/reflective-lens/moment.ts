@@ -60,7 +60,7 @@ export async function readMoment(kit: Kit, happened: string, before: string): Pr
   const cause = other
     ? undefined
     : [...above(LEAST.expected).filter(isExpected), ...above(LEAST.cause).filter(({ general }) => !general)].find(
-        isCause,
+        (each) => isCause(each) && (named.includes(each) || each.needs?.test(happened)),
       );
   const isTheirs = (words: string) => OPENS_WITH_THE_PUPIL.test(words) || OPENS_WITH_A_NAME.test(words);
   const whole = account.seen.flatMap((words) => (clausesOf(words).some(isAboutWriter) ? clausesOf(words) : words));

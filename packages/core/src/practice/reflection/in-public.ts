@@ -1,6 +1,6 @@
 import type { Response } from './response';
 
-export const EXPOSURE: readonly Response[] = [
+export const IN_PUBLIC: readonly Response[] = [
   {
     id: 'public-fault',
     needs: /\b(?:show|held up|visuali[sz]er|example|read|project|point|used)/i,
