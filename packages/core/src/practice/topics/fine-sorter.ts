@@ -16,13 +16,14 @@ export const hasClearLead = ([first, second]: readonly Sorted[]): boolean =>
  */
 export function fineSorterFrom(weights: SorterWeights): Sorter {
   const sort = sorterFrom(weights);
+  const labels = new Set(weights.labels.map(({ label }) => label));
+  const isASubject = (label: string) => label.startsWith('in-') || labels.has(`in-${label}`);
   return async (embedder, text) => {
     const sorted = await sort(embedder, text);
     if ((await embedder.embed(text)).length === weights.dimensions) return sorted;
     const said = contentStems(text);
     const isNamed = (label: string) => contentStems(label).every((each) => said.includes(each));
-    const gain = (label: string) =>
-      label.startsWith('in-') ? 1 : FROM_WORDS_ALONE * (isNamed(label) ? FOR_ITS_NAME : 1);
+    const gain = (label: string) => (isASubject(label) ? 1 : FROM_WORDS_ALONE * (isNamed(label) ? FOR_ITS_NAME : 1));
     return sorted
       .map(({ label, chance }) => ({ label, chance: 1 - (1 - chance) ** gain(label) }))
       .sort((a, b) => b.chance - a.chance);

@@ -73,8 +73,9 @@ function pairFor(statement: string, entries: readonly Topic[]): Topic | undefine
   const parts = statement.split(statement.includes(', ') ? /, (?:then )?/ : / (?:and|then|&|\+) /);
   // A single word may share the other part's ending, as in “multiplying and dividing fractions”.
   const standsAlone = (part: string, { name }: Topic) => part.includes(' ') || part.toLowerCase() === name;
+  const isAllOf = ({ share, beyond }: ReturnType<typeof measure>) => share === 1 && beyond.length === 0;
   const [first, second] = parts.map((part) =>
-    entries.find((entry) => entry.cue.test(part) && standsAlone(part, entry) && measure(entry, part).share === 1),
+    entries.find((entry) => entry.cue.test(part) && standsAlone(part, entry) && isAllOf(measure(entry, part))),
   );
   if (parts.length !== 2 || !first || !second || first === second) return undefined;
   return {

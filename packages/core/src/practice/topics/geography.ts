@@ -1,4 +1,4 @@
-import { before, says } from '../triggers/cues';
+import { says } from '../triggers/cues';
 import type { Topic } from './topic';
 
 export const GEOGRAPHY: readonly Topic[] = [

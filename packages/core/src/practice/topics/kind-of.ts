@@ -30,7 +30,7 @@ const GENERAL = 0.5;
 const CALLED_FOR = 0.9;
 const TELLING_WORDS: Record<string, RegExp> = {
   proving: /\bprov(?:e|ing)\b/i,
-  investigating: /\b(?:lab|experiment|fair test)\b/i,
+  investigating: /\b(?:lab|experiment|fair test|investigate (?:what|whether|which))\b/i,
   'following-a-method': /\b(?:lab|prac|practical|dissection)\b/i,
   'acting-a-script': /\bperform(?:ing)? (?:\w+ ){0,2}(?:poems?|poetry|scene|script)\b/i,
   making: /^(?:build|make) and (?:fly|test|launch|race|float) /i,

@@ -9,7 +9,6 @@ import type { Asked } from './asked';
 import { bestFit, cautionsFor, type Fit } from './fit';
 import { GRAVE_SUBJECT, WITH_CARE } from './grave';
 import { kindOf, sortPlanning, subjectsLabelled, type Placed } from './kind-of';
-import { kindNamed } from './kinds';
 import { IN_ANY_SUBJECT, SUBJECTS } from './subjects';
 import { isTaught, keyWordsIn, termsIn } from './terms';
 import type { Design, Kind, Subject, SubjectPractice } from './topic';

@@ -8,7 +8,7 @@ const VERBS = wordSet(`
   conjugate construct convert create decide defend define demonstrate describe determine develop discuss distinguish divide
   draw edit estimate evaluate examine expand explain explore factorise find follow give identify improve infer interpret
   introduce investigate justify know locate make measure multiply observe perform persuade predict prepare prove punctuate
-  read recognise recognize relate represent retell rewrite say sew simplify sing solve subtract summarise summarize tell
+  read recognise recognize reflect relate rotate represent retell rewrite say sew simplify sing solve subtract summarise summarize tell
   translate understand use write
 `);
 /** These are nouns too, unless an article follows or the teacher's lead-in calls for a verb. */

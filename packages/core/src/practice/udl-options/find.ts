@@ -1,6 +1,7 @@
 // Finds the barriers in one sentence, which may list several.
 import type { Kit } from '../../compose/kit';
 import weights from '../../sorters/lesson-barrier.json';
+import { wordCount } from '../../text/words';
 import { fineSorterFrom, hasClearLead } from '../topics/fine-sorter';
 import { BARRIERS } from './barriers';
 import type { Barrier } from './option';
@@ -8,11 +9,12 @@ import type { Barrier } from './option';
 const sort = fineSorterFrom(weights);
 
 const MOST_CLAUSES = 6;
+const LEAST_TO_QUOTE = 4;
 const SURE = 0.65;
 /** Enough for words that were given as a barrier, so that the only question is which. */
 const LIKELIEST = 0.3;
 const BETTER_THAN_NOTHING = 0.2;
-const OWN_SUBJECT = /^(?:\d+|one|two|three|four|another|several|a|some|many|most|half|lots|others|the) \S+ \S+ \S+/i;
+const OWN_SUBJECT = /^(?:\d+|one|two|three|four|another|several|a|some|many|most|half|lots|others|the|they) \S+ \S+/i;
 /** Whichever of these is meant, it can be answered as a hard part of the work. */
 const IN_THE_WORK = ['hard-part', 'slip', 'misconception', 'mix-ups', 'earlier-step', 'choosing'];
 const BETWEEN_HALVES = / (?:and|&|\+|who) /;
@@ -43,7 +45,7 @@ export async function barriersIn(kit: Kit, sentence: string, isExpected: boolean
     // One clause may name two things, but half of it can mislead, so each half must be sure.
     const halves = clause.split(BETWEEN_HALVES);
     if (halves.length === 2) for (const half of halves) answers.push(await lookIn(half, SURE));
-    if (standsAlone && !answers.includes(true)) unknown.push(clause);
+    if (standsAlone && wordCount(clause) >= LEAST_TO_QUOTE && !answers.includes(true)) unknown.push(clause);
   }
   if (found.size === 0) await lookIn(sentence, isExpected ? BETTER_THAN_NOTHING : SURE);
   if (found.size === 0 && isExpected) {

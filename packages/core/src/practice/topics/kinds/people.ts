@@ -206,7 +206,7 @@ export const PEOPLE: readonly Kind[] = [
     check: 'Give one new case. Look for one of today’s key terms used correctly to explain it.',
     job: 'asks for a real example of each idea',
     ways: [
-      'Ask how today’s idea shows up among people who share an interest in {interest}. The student gives one example, using a key term.',
+      'Ask how today’s idea shows up among people who enjoy {interest}. The student gives one example, using a key term.',
       'Write a short case about a club for {interest} that turns on today’s idea. The student explains it with the key terms, and advises.',
       'Have the student explain today’s idea to a partner with two examples: one to do with {interest}, and one from the lesson.',
     ],

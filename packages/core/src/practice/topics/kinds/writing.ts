@@ -20,7 +20,7 @@ export const WRITING: readonly Kind[] = [
     ways: [
       'Ask for a strong opinion about {interest}[, such as {debate}], then take the other side. Jot down the student’s reasons and evidence, and use that shape as their plan.',
       'Write a short, weak argument for a school club about {interest}. The student strengthens it with today’s techniques, then uses the best one in their own piece.',
-      'Have the student write a paragraph that persuades a doubter to take an interest in {interest}, to the class’s success criteria.',
+      'Have the student write a paragraph that wins over someone who does not see the point of {interest}, to the class’s success criteria.',
     ],
   },
   {

@@ -102,7 +102,7 @@ export const MODELS_AND_DIAGRAMS = lessonsIn(SHARED, [
     name: 'finding slope from graphs, tables and points',
     cue: says('slope|rate of change'),
     unless: says('intercept'),
-    covers: 'find line graph table point rise run linear formula coordinate',
+    covers: 'find from line graph table point rise run linear formula coordinate',
     goal: 'find the slope of a line from a graph, a table or two points',
     snag: 'The changes are easily divided the wrong way round, or subtracted in different orders.',
     words: ['slope', 'rise', 'run'],
