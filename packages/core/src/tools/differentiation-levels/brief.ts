@@ -51,5 +51,10 @@ export function readBrief(typed: string): Brief {
     MOST_SENTENCES,
   );
   const { title, words, topic } = readGoal(sentences.join('\n'));
-  return { title, goal: words, subject: topic, sentences };
+  return {
+    title,
+    goal: words,
+    subject: topic?.startsWith('“') ? topic : topic?.split(/,? (?:with|using) an? /)[0],
+    sentences,
+  };
 }

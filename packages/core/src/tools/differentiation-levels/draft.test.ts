@@ -56,9 +56,9 @@ it.each([2, 3, 4])('fills every cell at %i levels', async (levels) => {
 });
 
 it('puts the teacher’s criteria first, and says which have only general levels', async () => {
-  const { texts, notes } = await rubric('Write a story about a badger', { criteria: 'spelling, comic twists' });
-  expect(texts(HEADINGS.rubric)).toEqual(['Spelling', 'Comic twists', 'Plot']);
-  expect(notes).toMatch(/“Comic twists” are general/);
+  const { texts, notes } = await rubric('Write a story about a badger', { criteria: 'spelling, cliffhangers' });
+  expect(texts(HEADINGS.rubric)).toEqual(['Spelling', 'Cliffhangers', 'Plot']);
+  expect(notes).toMatch(/“Cliffhangers” are general/);
 });
 
 it('names the criteria that it has no room for', async () => {
@@ -119,7 +119,7 @@ it('reads a criterion in the sense of its task', async () => {
   expect(await firstRow('Pass a hockey ball', 'accuracy')).toContain('target');
   expect(await firstRow('Solve equations', 'accuracy')).toContain('solution');
   expect(await firstRow('Write an essay about dams', 'good transitions')).toContain('linking words');
-  expect(await firstRow('Create a dance', 'good transitions')).toMatch(/move/i);
+  expect(await firstRow('Create a dance', 'good transitions')).toContain('pathway');
 });
 
 it('names a plain topic in the cells, and never a choice still to be made', async () => {

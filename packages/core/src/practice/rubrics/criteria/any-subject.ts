@@ -14,9 +14,48 @@ export const ANY_SUBJECT: readonly SharedCriteria[] = [
         ],
       },
       {
+        name: 'Capital letters',
+        called: 'capitals, capitalisation',
+        levels: [
+          'Points to where a capital goes',
+          'Adds the missing capitals, with a checklist',
+          'Starts every sentence with a capital',
+          'Uses capitals for names, places and “I” as well',
+        ],
+      },
+      {
+        name: 'End marks',
+        called: 'full stops, periods, end punctuation',
+        levels: [
+          'Puts a full stop at the end of the writing',
+          'Adds missing marks after hearing the work read back',
+          'Ends every sentence with a mark in the right place',
+          'Chooses between a full stop, question mark and exclamation mark',
+        ],
+      },
+      {
+        name: 'Spaces between words',
+        called: 'finger spaces, spacing, spaces',
+        levels: [
+          'Leaves one gap, using a spacer',
+          'Separates the words on some lines',
+          'Leaves a clear space after every word',
+          'Checks the gaps when reading back, and mends any',
+        ],
+      },
+      {
+        name: 'Sharing the work',
+        called: 'confidence, self confidence, having a go',
+        levels: [
+          'Shares one part with a chosen person',
+          'Tries the whole task with a partner or a recorder',
+          'Does the whole task for an audience that they choose',
+          'Tries a part that they had not rehearsed',
+        ],
+      },
+      {
         name: 'Punctuation',
-        called:
-          'capital letters, full stops, capitals, commas, capitalisation, end marks, cl and fs, capital letters and full stops',
+        called: 'commas, cl and fs, capital letters and full stops',
         levels: [
           'Marks the start or end of a sentence',
           'Uses capitals and end marks in most sentences',

@@ -733,7 +733,8 @@ export const ALGEBRA_SHAPE_AND_DATA: readonly Rubric[] = [
       },
       {
         name: 'Interpreting',
-        called: 'interpretation, analysis, conclusion, conclusions, statements, reading the graph, findings',
+        called:
+          'interpretation, analysis, conclusion, conclusions, statements, reading the graph, findings, description, describe, trend',
         levels: [
           'Points to the most or the least',
           'Reads values from the display',

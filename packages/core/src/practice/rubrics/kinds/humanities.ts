@@ -12,7 +12,7 @@ export const HUMANITIES: readonly Rubric[] = [
         levels: [
           'Gives one true fact',
           'Describes several facts, using notes or pictures',
-          'Gives the main facts[ about {topic}] accurately, with specific examples',
+          'Gives accurate facts and specific examples[ about {topic}]',
           'Shows how things differed between people, places or times',
         ],
       },

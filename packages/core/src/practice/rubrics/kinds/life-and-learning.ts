@@ -11,7 +11,7 @@ export const LIFE_AND_LEARNING: readonly Rubric[] = [
         levels: [
           'Picks out one true fact',
           'Describes the main facts, with notes or pictures',
-          'Gives the main ideas[ about {topic}] accurately, with their own examples',
+          'Gives accurate main ideas and examples[ about {topic}]',
           'Applies the ideas to a case not met in class',
         ],
       },

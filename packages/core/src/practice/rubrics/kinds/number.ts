@@ -11,7 +11,7 @@ export const NUMBER: readonly Rubric[] = [
         levels: [
           'Completes the missing step in a worked example',
           'Follows a worked example to answer a similar question',
-          'Chooses and carries out a method[ for {topic}], reaching correct answers',
+          'Reaches correct answers with a suitable method[ for {topic}]',
           'Adapts the method to a question set in a new way, or works it backwards',
         ],
       },

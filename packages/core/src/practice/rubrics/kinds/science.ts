@@ -12,7 +12,7 @@ export const SCIENCE: readonly Rubric[] = [
         levels: [
           'Picks out one true fact',
           'Describes the main points, with a diagram or notes',
-          'Gives the key ideas[ about {topic}] accurately, with an example',
+          'Gives accurate key ideas and an example[ about {topic}]',
           'Applies the ideas to an example not met in class',
         ],
       },
@@ -110,7 +110,7 @@ export const SCIENCE: readonly Rubric[] = [
       },
       {
         name: 'Recording',
-        called: 'results, data, observations, table, results table, measuring, data collection, recording results',
+        called: 'results, data, observations, table, results table, data collection, recording results',
         levels: [
           'Shows one result, with a mark, word or photo',
           'Fills in a ready-made table',

@@ -88,7 +88,8 @@ export const SPORT: readonly Rubric[] = [
     criteria: [
       {
         name: 'Technique',
-        called: 'form, skill, skills, execution, key points, body position, cues',
+        called:
+          'form, skill, skills, passing, dribbling, shooting, kicking, execution, key points, body position, cues',
         levels: [
           'Tries the action from one spot, with a ball that they choose',
           'Shows some of the key points, at a slow pace',
