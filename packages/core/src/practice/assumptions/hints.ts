@@ -7,6 +7,9 @@ import { FEAST, KIDS, OWN, PARENT, YOU } from './words';
 /** Wording too loose to be trusted unless the sorter agrees. */
 export const HINTS: readonly Hint[] = [
   ...GRAVE,
+  { id: 'frightening', cue: says('sirens?|gunshots?|explosions?|screams') },
+  { id: 'own-meals', cue: says('calories?|(?:log|track|record) (?:\\w+ )?(?:meals|food)') },
+  { id: 'eye-contact', cue: says('look\\w* at (?:\\w+ )?(?:audience|speaker)') },
   ...Object.entries(LOOSE_CUES).map(([id, cue]) => ({ id, cue })),
   {
     id: 'gendered-taste',

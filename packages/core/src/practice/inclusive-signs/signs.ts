@@ -1,3 +1,4 @@
+import { says } from '../triggers/cues';
 import { SUPPORTS } from './supports';
 
 /** What a lesson may already do to let more pupils in, most telling first. The sorter `lesson-assumptions` knows each as "sign:ID". */
@@ -18,8 +19,17 @@ export const PLANNED_SIGNS: readonly { id: string; text: string; cue?: RegExp }[
 export const OPEN_ACTIVITIES: typeof PLANNED_SIGNS = [
   {
     id: 'hands-on',
+    cue: says('counters|cubes|manipulatives|card sort|sort (?:\\w+ ){0,2}cards|build'),
     text: 'Pupils work with something they can handle, so understanding does not depend on listening or reading alone.',
   },
-  { id: 'visual', text: 'Pupils have something to look at here, which gives a second way in alongside the words.' },
-  { id: 'together', text: 'Pupils share ideas here, so they can see how others start and need not manage alone.' },
+  {
+    id: 'visual',
+    cue: says('(?:show|look at) (?:\\w+ ){0,2}(?:pictures?|photo\\w*|diagrams?|maps?)|flash ?cards'),
+    text: 'Pupils have something to look at here, which gives a second way in alongside the words.',
+  },
+  {
+    id: 'together',
+    cue: says('in (?:small )?(?:pairs|groups|threes)|with a partner'),
+    text: 'Pupils share ideas here, so they can see how others start and need not manage alone.',
+  },
 ];

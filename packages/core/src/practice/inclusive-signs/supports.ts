@@ -12,7 +12,7 @@ export const SUPPORTS: readonly Sign[] = [
         '(?:record|show|present|answer|respond)s? (?:\\w+ ){0,4}in (?:any|whichever) (?:way|form)|however they (?:like|want|choose)|drawings? or words|(?:draw|drawing|drawn|say|type|typed|record|spoken)s? or (?:write|writing|written|draw)|writ(?:e|es|ing|ten),? (?:\\w+,? )?or (?:draw|say|type|record|dictat|spoken|tell)\\w*|by (?:\\w+ing, )?\\w+ing or (?:talk|writ|draw|point)ing|orally or|in words or pictures|(?:symbols|pictures|drawings) or words|(?:poster|video|podcast|comic),? (?:an? )?(?:\\w+,? )?or (?:an? )?(?:poster|video|podcast|comic|essay|report|model|slides?)',
       ),
       says(
-        '(?:can|may|by|either) (?:writ(?:e|ing|ten)|draw(?:ing|n)?|sketch|jot|say|tell(?:ing)?|typ(?:e|ing|ed)|point(?:ing)?|record(?:ing)?|dictat\\w+|sign(?:ing)?)(?: \\S+){0,6} or (?:writ(?:e|ing|ten)|draw(?:ing|n)?|sketch|jot|say|tell(?:ing)?|typ(?:e|ing|ed)|point(?:ing)?|record(?:ing)?|dictat\\w+|sign(?:ing)?)|words (?:and/)?or (?:pictures|drawings)|jot or sketch|(?:written|typed|oral|audio|video|drawn),? (?:\\w+,? )?or (?:an? )?(?:written|typed|oral|audio|video|recorded)|or (?:as )?an? (?:voice (?:note|memo|recording)|audio recording)|or (?:use )?(?:speech|voice)[- ]to[- ]text',
+        '(?:can|may|by|either) (?:writ(?:e|ing|ten)|draw(?:ing|n)?|sketch|jot|say|tell(?:ing)?|typ(?:e|ing|ed)|point(?:ing)?|record(?:ing)?|dictat\\w+|sign(?:ing)?)(?: \\S+){0,6} or (?:writ(?:e|ing|ten)|draw(?:ing|n)?|sketch|jot|say|tell(?:ing)?|typ(?:e|ing|ed)|point(?:ing)?|record(?:ing)?|dictat\\w+|sign(?:ing)?)|words (?:and/)?or (?:pictures|drawings)|jot or sketch|(?:written|typed|oral|audio|video|drawn),? (?:\\w+,? )?or (?:an? )?(?:written|typed|oral|audio|video|recorded)|or (?:as )?an? (?:voice (?:note|memo|recording)|audio recording)|(?:or|can|may) (?:use )?(?:speech|voice)[- ]to[- ]text',
       ),
     ),
     phrases: [
@@ -171,7 +171,7 @@ export const SUPPORTS: readonly Sign[] = [
     adult: true,
     cue: anyOf(
       says(
-        '(?:help sheets?|templates?|dictionaries|glossar\\w+|stems|prompts|(?:prompt|hint|help) cards|number lines|scaffolds?|frames?|counters|cubes) (?:\\w+ ){0,2}(?:available|provided|on (?:the )?tables)|(?:provide|give out|hand out) (?:\\w+ ){0,2}(?:stems|templates?|prompts|scaffolds?|dictionaries)',
+        '(?:help sheets?|templates?|dictionaries|glossar\\w+|stems|prompts|(?:prompt|hint|help) cards|number lines|scaffolds?|frames?|counters|cubes|axes) (?:\\w+ ){0,2}(?:available|provided|on (?:the )?tables)|(?:provide|give out|hand out) (?:\\w+ ){0,2}(?:stems|templates?|prompts|scaffolds?|dictionaries)',
       ),
       says('(?:out|there|available) for anyone'),
     ),

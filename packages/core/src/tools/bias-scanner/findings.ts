@@ -16,7 +16,7 @@ export interface Finding extends Passage {
 /** A longer text carries stories, facts and notes to the teacher, which use the very words that we look for. */
 const MOST_SENTENCES_IN_NOTES = 45;
 const FEWEST_WITH_A_TITLE = 3;
-const ENOUGH = { inNotes: 0.45, inATitle: 1, inALongText: 0.95, besideAnother: 0.72 };
+const ENOUGH = { inNotes: 0.45, inATitle: 1, inALongText: 1.05, besideAnother: 0.72 };
 const FOR_ITS_WORDING = 0.7;
 const FOR_BEING_NARROW = 0.9;
 /** Missing a grave assumption costs more than missing a slight one. */
@@ -67,6 +67,8 @@ function counts({ assumption, sentence, text }: Finding, lesson: string, isLong:
 /** Every assumption in every sentence, gravest first. */
 export function findAssumptions(passages: readonly Passage[], sentences: readonly string[]): Finding[] {
   const [lesson, isLong] = [sentences.join('\n'), sentences.length > MOST_SENTENCES_IN_NOTES];
+  const enoughFor = ({ assumption, text }: Finding) =>
+    isLong && !assumption.cue?.test(text) ? ENOUGH.inALongText : ENOUGH.inNotes;
   const candidates = passages
     .flatMap((passage) =>
       passage.sorted
@@ -74,7 +76,9 @@ export function findAssumptions(passages: readonly Passage[], sentences: readonl
         .slice(0, REACH.whenLoaded.cue)
         .map((assumption, place) => ({ ...passage, assumption, evidence: evidenceFor(assumption, place, passage) })),
     )
-    .filter((each) => each.evidence >= (isLong ? ENOUGH.inALongText : ENOUGH.inNotes) && counts(each, lesson, isLong))
+    .filter(
+      (each) => each.evidence >= ENOUGH.inNotes && each.evidence >= enoughFor(each) && counts(each, lesson, isLong),
+    )
     .sort((a, b) => b.evidence - a.evidence);
   const kept: Finding[] = [];
   for (const finding of candidates) {

@@ -7,8 +7,7 @@ import type { Passage } from './passages';
 import { quoteOf } from './wording';
 
 const MOST_SIGNS = 3;
-/** What is said of an activity claims less than what is said of a support. */
-const ENOUGH = { forASupport: 0.5, forAnActivity: 0.2 };
+const ENOUGH = 0.5;
 const FOR_ITS_WORDING = 0.6;
 const NEAR_THE_TOP = 6;
 
@@ -26,7 +25,7 @@ function signsIn(signs: typeof PLANNED_SIGNS, passages: readonly Passage[], find
   const clear = passages.filter((passage) => passage.text.includes(' ') && isClear(passage));
   const sightings = signs
     .flatMap((sign) => clear.map((passage) => ({ sign, passage, evidence: evidenceFor(sign, passage) })))
-    .filter(({ evidence }) => evidence >= (signs === OPEN_ACTIVITIES ? ENOUGH.forAnActivity : ENOUGH.forASupport))
+    .filter(({ evidence }) => evidence >= ENOUGH)
     .sort((a, b) => b.evidence - a.evidence);
   const kept: typeof sightings = [];
   for (const each of sightings)
