@@ -208,9 +208,9 @@ test('the one who goes to a funeral is the pupil', async () => {
 
 test('each worry in a list is answered', async () => {
   const { texts } = await run(socialScript, {
-    situation: 'School trip. She hates crowds and is scared of the dark.',
+    situation: 'Swimming lessons. She hates crowds and undressing in front of others.',
   });
-  expect(texts('What I can do').join(' ')).toMatch(/at the edge[^]*when it will be dark/);
+  expect(texts('What I can do').join(' ')).toMatch(/at the edge[^]*private place to change/);
 });
 
 test('a fear of detention is not taken for a request for one', async () => {
