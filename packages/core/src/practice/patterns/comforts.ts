@@ -43,7 +43,7 @@ export const COMFORTS: readonly Pattern[] = [
     teach:
       'Compare one task with headphones and one without, together. Agree a signal for the times when the student needs to hear you.',
     act: 'Come into view, use the signal if they need to hear, and say when the headphones can go back on.',
-    say: 'I need your ears for two minutes. Then they can go back on.',
+    say: 'I need you to listen for two minutes. Then your headphones can go back on.',
     staff:
       'Agree one written arrangement for all lessons: on for independent work, off for instructions and anything that involves safety.',
     script: [
@@ -95,7 +95,7 @@ export const COMFORTS: readonly Pattern[] = [
     ],
     teach:
       'Sort real examples together into “free to collect” and “needed where it is”. Give the student a supply of their own, and practise asking or swapping.',
-    act: 'Leave the collection where it is. If the new item is needed or unsafe, offer a swap and let the student be the one to put it back.',
+    act: 'Leave the collection where it is. If the new item is needed, offer a swap and let the student be the one to put it back. Make anything dangerous safe at once.',
     say: 'Your collection is safe. This one is needed here, so let’s swap it for one that you can keep.',
     staff:
       'Agree one safe home for the collection, which nobody moves or empties. Allow a regular time with it, and plan any returns with the student.',

@@ -149,12 +149,12 @@ export const IN_PLACES: readonly Pattern[] = [
     ],
     teach:
       'Walk the way out together with no alarm sounding, and make a three-step card: cover ears, go with my adult, wait at the meeting place.',
-    act: 'If the alarm sounds, leave together at once, with ears covered. If it is worry beforehand, say truthfully what you know and look at the card together.',
-    say: 'If it rings, we cover our ears and go out together. I’ll tell you about any practice that I know of.',
+    act: 'If the fire alarm sounds, leave together at once, with ears covered. If it is worry beforehand, say truthfully what you know and look at the card together.',
+    say: 'If the fire alarm rings, we cover our ears and go out together. I’ll tell you about any practice that I know of.',
     staff:
       'Write a personal evacuation plan that names an adult for each room. Give notice of drills, keep ear defenders within reach and never promise that it will not ring.',
     script: [
-      'The alarm is very loud. Its job is to tell us to go outside.',
+      'The fire alarm is very loud. Its job is to tell us to go outside.',
       'I can cover my ears and walk out with an adult.',
       'An adult will tell me about a practice when they know of one.',
     ],

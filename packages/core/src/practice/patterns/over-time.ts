@@ -15,7 +15,7 @@ export const OVER_TIME: readonly Pattern[] = [
     ],
     teach:
       'Use a battery picture to check energy at set times, and practise choosing a rest, a snack or some movement before it runs low.',
-    act: 'Lower the demand, and offer a drink, a snack or a few quiet minutes before one short task.',
+    act: 'Lower the demand, and offer a drink, an allergy-safe snack or a few quiet minutes before one short task.',
     say: 'You’ve worked hard for a long time. Rest first, then one small thing.',
     staff: 'Timetable a real rest before the usual dip, and move the hardest work earlier where you can.',
     script: [
@@ -176,7 +176,7 @@ export const OVER_TIME: readonly Pattern[] = [
     ],
     teach:
       'With the school nurse and the family, let the student design a discreet routine within their care plan: a private signal, where supplies are kept and where care happens.',
-    act: 'Follow the care plan straight away, and quietly bring a trained adult to the student. Never send them off alone when they may be unwell. Call the emergency services if they are drowsy, confused or struggling to breathe.',
+    act: 'Follow the care plan straight away, and quietly bring a trained adult to the student. Never make them walk or leave them alone when they may be unwell. Call the emergency services if they are drowsy, confused or struggling to breathe.',
     say: 'We need to do this now, and we can do it quietly. Here or just outside?',
     staff:
       'Tell the nurse and family the same day about any missed care. Every adult knows the care plan, keeps it low-key and stops remarks from classmates.',

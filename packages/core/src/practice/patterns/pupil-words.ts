@@ -10,11 +10,11 @@ export const FOLLOW_UPS: readonly { cue: RegExp; next: string }[] = [
   },
   {
     cue: /\bcan['’]?t breathe/i,
-    next: 'Any trouble breathing needs first aid first. Later, ask what it feels like and when it starts.',
+    next: 'Any trouble breathing needs first aid at once, and the emergency services if it is severe or does not ease. Later, ask what it feels like and when it starts.',
   },
   {
     cue: /\b(?:I(?:['’]?m| am| feel| look| sound) (?:(?!not)\w+ )?(?:stupid|dumb|thick|rubbish|useless|idiot)|hate myself|(?:going to|gonna|I['’]ll|always) fail)/i,
-    next: 'This may be shame speaking. Acknowledge it before any reassurance, and tell the pastoral lead if you hear it often.',
+    next: 'This may be shame speaking. Acknowledge it before any reassurance, and tell the pastoral lead if you hear it often, or today if it is self-hatred.',
   },
   {
     cue: /\b(?:pick\w* on me|laugh\w* at me|hates? me|(?:nobody|no one) (?:likes|plays|wants))/i,

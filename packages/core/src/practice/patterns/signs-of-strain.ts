@@ -14,7 +14,7 @@ export const SIGNS_OF_STRAIN: readonly Pattern[] = [
       'Worry can cause real pain, and so can health problems, which only a doctor can rule out.',
     ],
     teach: 'Use a body picture to practise showing where it hurts and how much, and whether a worry came with it.',
-    act: 'Believe the pain, and let the student rest or see the first aider. Ask the family to have repeated pain checked by a doctor.',
+    act: 'Believe the pain, and let the student rest or see the first aider. Sudden or severe pain needs medical help at once. Ask the family to have repeated pain checked by a doctor.',
     say: 'I believe you. Let’s look after it, and then see what else would help.',
     staff:
       'Visits to the nurse are never limited. Note the times privately, and share them with the family and school nurse.',

@@ -198,7 +198,7 @@ export const OVER_BODY_AND_NEEDS: readonly Response[] = [
       'Getting away may have been how the student was trying to calm down. Being followed can keep the alarm going.',
     theirSide: 'What was the student trying to get from that space?',
     question: 'What were you worried about, and how could you have checked it from further away?',
-    next: 'If the student is safe where they are, say once where you will be and when you will check again, then wait quietly at a distance.',
+    next: 'If the student is safe where they are, say once where you will be and when you will check again, then wait quietly at a distance, within sight or hearing.',
     decisive: true,
   },
   {
@@ -239,7 +239,7 @@ export const OVER_BODY_AND_NEEDS: readonly Response[] = [
     theirSide: 'What might the student fear that people now think of them?',
     question: 'What would a private talk have made possible?',
     undo: 'Tell a senior colleague and the family about the search, and stop any name-calling that follows it.',
-    next: 'Wait for a private moment, say what you have noticed and ask before touching the student’s things.',
+    next: 'Unless someone is in danger, wait for a private moment, say what you have noticed and ask before touching the student’s things.',
   },
   {
     id: 'altered-work',
@@ -283,7 +283,7 @@ export const OVER_BODY_AND_NEEDS: readonly Response[] = [
     theirSide: 'What might that thing have been giving the student?',
     question: 'What did taking it solve, and what might you have learned by asking first?',
     undo: 'Give back anything that you took, unless it is unsafe.',
-    next: 'Ask about the thing before acting. If it has to go away, let the student put it somewhere safe, and say exactly when they can have it.',
+    next: 'Unless it is dangerous, ask about the thing before acting. If it has to go away, let the student put it somewhere safe, and say exactly when they can have it.',
     goesWith: ['own-book', 'comfort-item', 'collecting', 'phone'],
   },
   {

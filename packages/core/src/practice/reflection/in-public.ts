@@ -115,7 +115,7 @@ export const IN_PUBLIC: readonly Response[] = [
   {
     id: 'told-off-in-public',
     needs: /\b(?:front of|across the|every|loud|public|assembly|class|watching|example)/i,
-    did: 'pulled you up in front of other people',
+    did: 'told you off in front of other people',
     adding: 'That should have been between us.',
     assumes: 'that being watched would cost the student little',
     reading: 'With others watching, the student may have been dealing with shame more than with what you said.',

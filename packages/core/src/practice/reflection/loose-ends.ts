@@ -19,7 +19,7 @@ export const LOOSE_ENDS: readonly LooseEnd[] = [
   {
     cue: /\b(?:screenshot|filmed|posted (?:it|a (?:photo|video)))/i,
     amends:
-      'Tell your safeguarding lead today that an image was taken, so that it is removed and the student is supported.',
+      'Tell your safeguarding lead today that an image was taken, so that it is dealt with and the student is supported. Do not copy, share or delete it yourself.',
   },
   {
     cue: /\bI (?:\w+ )?(?:cried|broke down|burst into tears|can['’]?t (?:cope|do this))/i,

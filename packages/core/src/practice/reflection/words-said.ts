@@ -227,7 +227,7 @@ export const IN_WORDS: readonly Response[] = [
   {
     id: 'cut-off',
     needs: /\b(?:said|told|cut|banned)/i,
-    did: 'shut you down when you had something to say',
+    did: 'stopped you when you had something to say',
     adding: 'I do want to hear it.',
     assumes: 'that what the student had to say could be dropped at no cost',
     reading:
@@ -241,7 +241,7 @@ export const IN_WORDS: readonly Response[] = [
   {
     id: 'to-everyone',
     needs: /\b(?:class|them|everyone|group)/i,
-    did: 'said that to everyone without thinking how it would land',
+    did: 'said that to everyone without thinking how it would feel',
     adding: 'It wasn’t a fair thing to put on you.',
     assumes: 'that each student would know whether it was meant for them',
     reading: 'Words to a whole class are often taken hardest by those they were least meant for.',

@@ -51,8 +51,8 @@ export const BODY: readonly Situation[] = [
     why: 'This rule is the same for everyone, and it helps everyone feel safe. My body is not bad or wrong.',
     feel: 'I might feel itchy, restless or embarrassed. I might not notice what my hands are doing.',
     can: [
-      ['I can hold or squeeze something, or go for a walk.', 'yarn'],
-      ['I can tell an adult if anything itches or hurts, or if someone touches me.', 'speech-balloon'],
+      ['I can hold or squeeze something, or ask to go for a walk.', 'yarn'],
+      ['I can tell an adult if anything itches or hurts, or if someone touches my private parts.', 'speech-balloon'],
     ],
     adult: 'An adult I trust can answer my questions in private.',
   },

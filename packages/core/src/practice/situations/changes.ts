@@ -271,7 +271,7 @@ export const CHANGES: readonly Situation[] = [
     happens: [
       ['Sometimes many people hope to be chosen for the same thing.', 'Many want it', 'busts-in-silhouette'],
       ['Only some can be chosen. Sometimes it is me, and sometimes it is not.', 'Some are chosen', 'clipboard'],
-      ['There may be other chances on other days.', 'Other ways', 'shuffle-tracks-button'],
+      ['There may be other chances on other days.', 'Other chances', 'shuffle-tracks-button'],
     ],
     why: 'Not everyone can be chosen at once. One choice does not measure everything I can do.',
     feel: 'I might feel sad, jealous or cross. It might hurt for a while.',
@@ -667,7 +667,7 @@ export const CHANGES: readonly Situation[] = [
       ['At the hospital, there is often a wait.', 'Wait', 'hourglass-not-done'],
       ['Doctors and nurses explain what they will do.', 'Meet the team', 'health-worker'],
       [
-        'They usually give medicine that makes people sleep during the operation, and wake up afterwards.',
+        'They usually give medicine that makes people sleep during the operation. People wake up afterwards.',
         'Sleep medicine',
         'person-in-bed',
       ],

@@ -130,7 +130,7 @@ export const FRIENDSHIPS: readonly Situation[] = [
       ['People can be told in words, in writing or with a card.', 'Ways to tell', 'card-index'],
       ['They may need a moment to check.', 'They may check', 'hourglass-not-done'],
     ],
-    why: 'Other people cannot see what I need. Asking for it is fair, and it is not rude.',
+    why: 'Other people cannot always see what I need. Asking for it is fair, and it is not rude.',
     feel: 'I might feel awkward, or worry about making a fuss.',
     can: [
       ['I can say or show, “This is something that helps me learn.”', 'speech-balloon'],

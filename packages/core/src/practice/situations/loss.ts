@@ -50,7 +50,7 @@ export const LOSS: readonly Situation[] = [
     happens: [
       ['Some illnesses cannot be made better, even by doctors.', 'Very ill', 'health-worker'],
       ['The body gets weaker, and one day it stops working. That is called dying.', 'Getting weaker', 'fallen-leaf'],
-      ['Nobody knows exactly when. People work to keep them comfortable.', 'Being cared for', 'red-heart'],
+      ['Nobody knows exactly when. People work to keep the person comfortable.', 'Being cared for', 'red-heart'],
     ],
     why: 'Nothing I did, said or thought made this happen. It is not my job to fix it.',
     feel: 'I might feel sad, scared or angry. I might still have fun sometimes.',

@@ -8,13 +8,13 @@ export const NEW_EXPERIENCES: readonly Situation[] = [
     happens: [
       ['Some friends tease each other as a way of being friendly.', 'Friendly teasing', 'speech-balloon'],
       ['Friendly teasing usually goes both ways, and stops when someone asks.', 'Both ways', 'left-right-arrow'],
-      ['When it is aimed at one person or does not stop, it is unkind.', 'Unkind teasing', 'stop-sign'],
+      ['When it only goes one way or does not stop, it is unkind.', 'Unkind teasing', 'stop-sign'],
     ],
     why: 'The same words can be friendly or unkind. Lots of people find it hard to tell which.',
     feel: 'I might feel confused, included or hurt. If it hurts, that counts.',
     can: [
       ['I can check later with someone I trust, and ask what it meant.', 'red-question-mark'],
-      ['I can say, “Not that one,” or walk away.', 'speech-balloon'],
+      ['I can say, “Please stop,” or walk away.', 'speech-balloon'],
     ],
     adult: 'An adult can go through what was said with me in private, and act if it was unkind.',
   },

@@ -25,13 +25,13 @@ export const PLANNING_WORRIES: readonly Worry[] = [
   {
     id: 'left-behind',
     feel: 'I might worry about how I will get home.',
-    answer: 'Adults check that every child gets home.',
+    answer: 'An adult can check how I am getting home.',
     can: ['I can ask for the going-home plan in words or pictures.', 'house'],
   },
   {
     id: 'late',
     feel: 'I might worry about being late.',
-    answer: 'Everyone is late sometimes, and I can still join in.',
+    answer: 'Everyone is late sometimes, and I can usually still join in.',
     can: ['I can ask beforehand what to do if I am late.', 'three-oclock'],
     notFor: ['running-late'],
   },
@@ -107,7 +107,7 @@ export const PLANNING_WORRIES: readonly Worry[] = [
   {
     id: 'is-it-real',
     feel: 'I might think that the danger is real.',
-    inADrill: 'A drill is a practice, and practising does not make it happen. An adult can tell me which it was.',
+    inADrill: 'Practising does not cause danger. I follow the steps every time, and can ask afterwards if it was real.',
   },
   {
     id: 'making-noise',
@@ -117,6 +117,6 @@ export const PLANNING_WORRIES: readonly Worry[] = [
   {
     id: 'hiding',
     feel: 'I might want to hide, run or freeze.',
-    inADrill: 'That is my body trying to protect me. The safest place is with the adult, who can help me.',
+    inADrill: 'That is my body trying to protect me. I still follow the safety steps, and an adult can help me.',
   },
 ];

@@ -164,8 +164,8 @@ export const ROUTINES: readonly Situation[] = [
     id: 'seat-belt',
     title: 'Riding safely',
     happens: [
-      ['While we are moving, people stay in their seats.', 'In my seat', 'chair'],
-      ['If there is a seat belt, it stays on until we have stopped.', 'Belt on', 'bus'],
+      ['During the ride, people stay in their seats.', 'In my seat', 'chair'],
+      ['If there is a seat belt, it stays on until it is time to get out.', 'Belt on', 'bus'],
       ['The ride may be noisy or slow. Then it ends.', 'The ride ends', 'chequered-flag'],
     ],
     why: 'A vehicle can stop suddenly. Seats and belts help protect people when it does.',

@@ -283,7 +283,7 @@ export const SCHOOL_DAY: readonly Situation[] = [
     id: 'toilet',
     title: 'Using the toilet at school',
     happens: [
-      ['When I need the toilet, I can go.', 'Tell an adult', 'person-raising-hand'],
+      ['When I need the toilet, I can go.', 'I can go', 'person-raising-hand'],
       ['I close the door and use the toilet.', 'Use toilet', 'toilet'],
       ['The flush or the dryer may be loud for a short time.', 'Flush', 'water-wave'],
       ['I wash my hands.', 'Wash hands', 'wash-hands'],

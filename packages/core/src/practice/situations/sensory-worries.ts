@@ -111,7 +111,7 @@ export const SENSORY_WORRIES: readonly Worry[] = [
   {
     id: 'deep-water',
     feel: 'I might feel scared of the water.',
-    answer: 'Adults watch the water the whole time.',
+    answer: 'It is an adult’s job to watch me near water.',
     can: ['I can tell the teacher, and stay where I can stand or hold on.', 'water-wave'],
   },
   {
@@ -132,7 +132,7 @@ export const SENSORY_WORRIES: readonly Worry[] = [
     id: 'sleep',
     notFor: ['operation', 'death', 'pet-died', 'wake', 'funeral'],
     feel: 'It might be hard to fall asleep.',
-    answer: 'Lying down still gives my body some rest.',
+    answer: 'Just lying down gives my body some rest.',
     can: ['I can keep part of my usual bedtime, and wake an adult if I need one.', 'bed'],
   },
   {

@@ -64,7 +64,7 @@ export const SOCIAL_WORRIES: readonly Worry[] = [
   {
     id: 'in-trouble',
     feel: 'I might worry that someone is cross with me.',
-    answer: 'That feeling can be strong, even though I am not in trouble.',
+    answer: 'That feeling can be strong, even when I am not in trouble.',
     can: ['I can check by asking, “Am I in trouble?”', 'red-question-mark'],
     notFor: ['detention', 'truth', 'being-corrected', 'big-feelings'],
   },

@@ -73,7 +73,7 @@ export const ROUTINE_SUPPORTS: readonly Support[] = [
       ['Drink of water', 'cup-with-straw'],
       ['Not sure? Ask first', 'teacher'],
     ],
-    tip: 'A board does not keep the student safe by itself. Supervise, keep small or harmful things out of reach, and ask the family to see a doctor if non-food is swallowed.',
+    tip: 'A board does not keep the student safe by itself. Supervise, keep small or harmful things out of reach, and get medical advice at once if non-food is swallowed. A battery, magnet, sharp object or choking is an emergency.',
   },
   {
     ...CHOICE,
