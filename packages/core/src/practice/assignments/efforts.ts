@@ -67,7 +67,7 @@ export const EFFORTS = {
     shortCut: 'Save a version that runs, and list what is still to add.',
   },
   recording: { shortCut: 'Keep your first clear take, even if it has small slips.' },
-  improving: { checkIn: 'Show someone one change you made. Ask: “Is it right now?”' },
+  improving: { checkIn: 'Show someone one change you made. Ask: “Is this better?”' },
   other: {},
   brief: { isBrief: true },
 } satisfies Record<string, Effort>;

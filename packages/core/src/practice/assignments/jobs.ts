@@ -72,7 +72,13 @@ export const JOB_KINDS = {
   },
   survey: { verb: 'Do', effort: 'finding', minutes: 15, per: { 'people|classmates': 1 }, leadsUp: true },
   observe: { verb: 'Do', effort: 'testing', minutes: 9, leadsUp: true },
-  experiment: { verb: 'Do', effort: 'testing', minutes: 12, per: { 'trials|repeats': 10 } },
+  experiment: {
+    verb: 'Do',
+    effort: 'testing',
+    minutes: 12,
+    per: { 'trials|repeats': 10 },
+    how: 'Ask an adult to check that it is safe before you start.',
+  },
   outing: { verb: 'Do', effort: 'noticing', minutes: 50, leadsUp: true },
   discuss: { verb: 'Have', effort: 'other', minutes: 7 },
   spellings: {

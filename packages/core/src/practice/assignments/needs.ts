@@ -61,7 +61,7 @@ export const NEEDS: readonly Need[] = [
     need: 'books or websites to look things up in',
   },
   { sort: 'instrument', kinds: ['instrument'], need: 'your instrument and music' },
-  { sort: 'person', kinds: ['survey'], need: 'people who are happy to be asked' },
+  { sort: 'person', kinds: ['survey'], need: 'people you know who are happy to be asked' },
   { sort: 'food', kinds: ['cook', 'kitchen'], need: 'the ingredients and kitchen things, checked for allergies' },
   { sort: 'adult', kinds: ['cook', 'heat', 'outing'], need: 'an adult to be with you' },
   { sort: 'pieces', kinds: ['sort'], need: 'the cards or pieces for the task' },

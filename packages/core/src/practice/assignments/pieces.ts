@@ -118,7 +118,9 @@ export const PIECE_KINDS = {
   review: {
     form: 'prose',
     nouns: /\b(?:review|report)\b/i,
-    prepare: [['planning', 6, 'Note the main things about it, and what you thought of them.', 'plan']],
+    prepare: [
+      ['planning', 6, 'Note the main things about what you are reviewing, and what you thought of them.', 'plan'],
+    ],
     opening: ['writing', 5, 'Write an opening that names what your {it} is about.'],
     body: [
       ['writing', 13, 'Write a short summary for someone who does not know it.'],

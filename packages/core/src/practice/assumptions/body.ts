@@ -340,7 +340,7 @@ export const BODY: readonly Assumption[] = [
     ),
     unless: says('check\\w* (?:who|whether)|privately|(?:care|health) plans?|risk assess\\w+'),
     assumes: 'pupils’ or their families’ health can be shared and compared in class',
-    leavesOut: 'pupils with an illness or disability in the family, or less care at home',
+    leavesOut: 'pupils who are ill or disabled, have a relative who is, or have less access to health care',
     rewrite: 'Keep real health details out of the task: “Use this made-up set of records.”',
   },
   {

@@ -203,7 +203,7 @@ export const FAMILY: readonly Assumption[] = [
     unless: says('or (?:at|in) school|salary|income|letter to|to send|email to|consent|permission'),
     assumes: 'an adult at home has the time and the English to help',
     leavesOut: 'pupils whose adults work late, are unwell or do not read English',
-    rewrite: 'Make time for it in school too, and say: “Do this with anyone you like, at home or here with us.”',
+    rewrite: 'Make time for it in school too, and say: “Do this with someone you trust, at home or here with us.”',
   },
   {
     id: 'disclosure',

@@ -427,7 +427,7 @@ export const MONEY: readonly Assumption[] = [
       '(?:film|video|vlog|photo(?:graph)?s?|pictures?|tour) (?:\\w+ ){0,3}(?:your|their) (?:own )?(?:home|house|bedroom|kitchen|fridge)',
     ),
     assumes: 'every pupil has a home that they can show, and a device to record it',
-    leavesOut: 'pupils in crowded, temporary or care homes, and those whose address must stay private',
+    leavesOut: 'pupils in care or in crowded or temporary homes, and those whose address must stay private',
     rewrite:
       'Ask for no pictures from home. Try: “Draw or invent a place, and present that in class, using a school device if you need one.”',
   },

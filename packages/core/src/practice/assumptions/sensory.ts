@@ -68,7 +68,7 @@ export const SENSORY: readonly Assumption[] = [
     assumes: 'a sudden sound bothers nobody and reaches everybody',
     leavesOut: 'pupils for whom it is painful, and deaf pupils who may miss it',
     rewrite:
-      'Use a quieter signal that can also be seen, and say: “When I raise this card, stop.” Keep any loud signal that safety needs, and let pupils hear it once first.',
+      'Use a quieter signal that can also be seen, and say: “When I raise this card, stop.” Keep any loud signal that safety needs, and let pupils hear it once first, with a warning.',
   },
   {
     id: 'loudness',

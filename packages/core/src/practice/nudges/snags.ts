@@ -97,7 +97,7 @@ export const SNAGS: Partial<Record<Sense, Start>> = {
     ask: 'There is a lot to read here. Can you read the first bit with me?',
   },
   lost: {
-    tiny: { text: 'Look in the last place you had it.', picture: 'magnifying-glass-tilted-left' },
+    tiny: { text: 'Look in the last place you had it, if that is nearby.', picture: 'magnifying-glass-tilted-left' },
     smaller: { text: 'Write down what is missing, and show an adult.', picture: 'memo' },
     ask: 'I have lost something I need. Can you help me find it, or get another?',
   },
@@ -137,7 +137,7 @@ export const SNAGS: Partial<Record<Sense, Start>> = {
     ask: 'I am late with {name}. Can we agree a new day?',
   },
   screen: {
-    tiny: { text: 'Put that game or app out of reach. Put your work in its place.', picture: 'mobile-phone' },
+    tiny: { text: 'Close that game or app. Put your work in its place.', picture: 'mobile-phone' },
     smaller: { text: 'Pause it, or turn the screen face down.', picture: 'pause-button' },
     ask: 'My screen keeps pulling me away from {name}. Can you sit near me?',
   },

@@ -369,7 +369,7 @@ export const HOME_JOB_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:plants|garden\w*|weed\w*)\b/,
-    start: { text: 'Fetch the one thing you need for the job.', picture: 'bucket' },
+    start: { text: 'Fetch one thing you need. Ask an adult before you use sharp tools or sprays.', picture: 'bucket' },
     smaller: { text: 'Go and stand by one plant.', picture: 'person-standing' },
     chunks: [
       { text: 'Do the plant or patch that is nearest to you.', picture: 'droplet', minutes: 4 },

@@ -668,7 +668,10 @@ export const SUBJECT_TASKS: readonly PupilTask[] = [
     udl: '6.2',
     lenses: ['executive function'],
     cue: /\b(?:protractor|measur\w+ (?:\w+ )?angles)\b/,
-    start: { text: 'Put the middle of a protractor on the corner of the first angle.', picture: 'triangular-ruler' },
+    start: {
+      text: 'Put the centre mark of a protractor on the corner of the first angle.',
+      picture: 'triangular-ruler',
+    },
     smaller: { text: 'Put a dot on the corner of the first angle.', picture: 'pencil' },
     chunks: [
       { text: 'Turn it so that 0 is on one line of the angle.', picture: 'triangular-ruler', minutes: 1 },

@@ -423,7 +423,7 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     smaller: { text: 'Point to one number in your results.', picture: 'backhand-index-pointing-right' },
     chunks: [
       { text: 'Write your claim: one sentence that answers the question.', picture: 'writing-hand', minutes: 3 },
-      { text: 'Write your evidence: the results you circled, with their units.', picture: 'bar-chart', minutes: 4 },
+      { text: 'Write your evidence: the results you circled, with any units.', picture: 'bar-chart', minutes: 4 },
       {
         text: 'Write your reasoning: the science idea that explains those results.',
         picture: 'light-bulb',
@@ -461,17 +461,17 @@ export const TEXT_TYPE_TASKS: readonly PupilTask[] = [
     lenses: ['executive function'],
     cue: /\b(?:funeral|eulogy|memorial|tangi)\b/,
     start: { text: 'Ask someone you trust to sit near you, if you would like that.', picture: 'busts-in-silhouette' },
-    smaller: { text: 'Write only their name.', picture: 'pencil' },
+    smaller: { text: 'Write only the name of who you are remembering.', picture: 'pencil' },
     chunks: [
       { text: 'Note one thing that you did together, or that they taught you.', picture: 'memo', minutes: 3 },
       {
-        text: 'Write two or three sentences about it. You can stop if you feel sad.',
+        text: 'Write two or three sentences about it. If you feel sad, you can stop and tell an adult.',
         picture: 'writing-hand',
         minutes: 7,
       },
       { text: 'End with one thing you want to thank them for.', picture: 'red-heart', minutes: 3 },
     ],
-    inOneGo: 'Write about one memory. You can stop at any time.',
+    inOneGo: 'Write about one memory. You can stop and talk to an adult at any time.',
     canWait: 'Deciding who reads it. Someone else can read it for you on the day.',
     done: 'You have one memory and one thank-you. Short is enough.',
   },

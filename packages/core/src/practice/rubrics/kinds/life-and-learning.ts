@@ -480,7 +480,7 @@ export const LIFE_AND_LEARNING: readonly Rubric[] = [
       },
     ],
     supports: [
-      'Practise on a manikin or a toy, and make any contact with a partner optional.',
+      'Practise compressions, breaths, back blows and thrusts only on a manikin or a toy. Make other contact optional.',
       'Give a picture card of the steps, and say beforehand what will be shown.',
     ],
   },

@@ -223,7 +223,7 @@ export const MAKING_AND_COMPUTING: readonly Rubric[] = [
     ],
     supports: [
       'Offer jigs, clamps and templates, with a photo of each stage at the bench.',
-      'Say before machines start, and have ear defenders for anyone.',
+      'Supervise all tool use, with eye protection. Say before machines start, and have ear defenders for anyone.',
     ],
   },
   {
@@ -304,7 +304,7 @@ export const MAKING_AND_COMPUTING: readonly Rubric[] = [
       },
     ],
     supports: [
-      'Give a picture recipe, with ingredients supplied and set out in order.',
+      'Give a picture recipe, with ingredients supplied and set out in order. Supervise knives and heat.',
       'Check allergies and diets first, offer gloves and easy-grip tools, and keep tasting optional.',
     ],
   },

@@ -496,7 +496,7 @@ export const SCIENCE: readonly Rubric[] = [
       },
     ],
     supports: [
-      'Offer large clip or snap-together parts, and a bulb in place of a buzzer.',
+      'Use low-voltage batteries only. Offer large clip or snap-together parts, and a bulb in place of a buzzer.',
       'Keep a card with each part’s photo, name and symbol on every table.',
     ],
   },

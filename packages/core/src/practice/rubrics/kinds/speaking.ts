@@ -243,7 +243,7 @@ export const SPEAKING: readonly Rubric[] = [
       },
     ],
     supports: [
-      'Offer question starters, and a person in school for anyone who wants one.',
+      'Offer question starters, and a person in school to interview for anyone who wants one.',
       'Let questions be asked aloud, in writing or by device.',
     ],
   },

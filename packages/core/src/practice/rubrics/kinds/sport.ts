@@ -291,7 +291,7 @@ export const SPORT: readonly Rubric[] = [
       },
     ],
     supports: [
-      'Give picture cards of actions to choose and order, each with a lower or supported version.',
+      'Give picture cards of actions to choose and order, each with a lower or supported version. Use mats, and supervise.',
       'Let pupils show it to a partner or on video, and make any contact optional.',
     ],
   },
