@@ -3,7 +3,7 @@ export const REACTIONS: readonly { id: string; support: string }[] = [
   {
     id: 'hurts-self',
     support:
-      'Stop the task at once, stay close and say little. Record what happened, and tell your safeguarding lead the same day.',
+      'Stop the task at once, stay close and say little. Get first aid for any injury, record what happened, and tell your safeguarding lead the same day.',
   },
   {
     id: 'leaves',

@@ -134,7 +134,7 @@ export const METHODS: readonly Method[] = [
     stages: [
       ['read-question', 'Note the product and the sum that are needed'],
       ['calculate', 'List the factor pairs', 'high'],
-      ['algebra', 'Write the pair that works into the brackets'],
+      ['algebra', 'Use the pair that works to find the brackets'],
       ['check', 'Expand the brackets to check'],
     ],
   },

@@ -52,7 +52,7 @@ export const HANDS_ON: readonly Kind[] = [
     moves: [
       executive(
         3,
-        'Put up two or three things that pupils’ creation must have, and offer a simple starting version to adapt. A wide-open task gives some no place to begin or stop.',
+        'Put up two or three things that each creation must have, and offer a simple starting version to adapt. A wide-open task gives some no place to begin or stop.',
       ),
       anxiety(
         2,
@@ -220,7 +220,7 @@ export const HANDS_ON: readonly Kind[] = [
     moves: [
       sensory(
         3,
-        'Offer one sensation at a time, from a distance first, and let each pupil come to it. Stop at any sign of dislike, and check allergies beforehand.',
+        'Check allergies, then offer one sensation at a time, from a distance first, and let each pupil come to it. Stop at any sign of dislike.',
       ),
       communication(
         3,

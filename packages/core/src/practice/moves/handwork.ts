@@ -192,7 +192,7 @@ export const HANDWORK: Family = {
       moves: [
         sensory(
           3,
-          'Say which smells, textures and noises this food work brings, and offer gloves or a utensil and a place near fresh air. Check allergies, and keep tasting optional.',
+          'Check allergies, say which smells, textures and noises this food work brings, and offer gloves or a utensil and a place near fresh air. Keep tasting optional.',
         ),
         executive(
           3,
@@ -248,7 +248,7 @@ export const HANDWORK: Family = {
         ),
         attention(
           2,
-          'Get pupils started on the practical quickly, on their feet, with something for each to watch or time. Have equipment put down before you speak to the class.',
+          'Start the practical straight after the safety points, with pupils standing and something for each to watch or time. Have equipment put down before you speak to the class.',
         ),
       ],
     },

@@ -31,11 +31,11 @@ export const MOVING: Family = {
     ),
     sensory(
       2,
-      'Give each pupil plenty of space for this, with a place at the edge for anyone who wants it. Agree a spot where they can pause and rejoin without asking.',
+      'Give each pupil plenty of space for this, with a place at the edge for anyone who wants it. Agree a spot in your sight where they can pause and rejoin without asking.',
     ),
     attention(
       1,
-      'Get pupils moving within a minute, and add coaching points one at a time between goes. Standing to listen is where attention is lost.',
+      'Get pupils moving straight after the safety points, and add coaching points one at a time between goes. Standing to listen is where attention is lost.',
     ),
     social(
       1,
@@ -64,7 +64,7 @@ export const MOVING: Family = {
       moves: [
         sensory(
           2,
-          'Say that this exercise may bring heat, a fast heart or pulling muscles, and let pupils ease off or drink at any time. Some feel these very strongly, and others miss them.',
+          'Say that this exercise may bring heat, a fast heartbeat or tired muscles, and let pupils ease off or drink at any time. Some feel these very strongly, and others miss them.',
         ),
         anxiety(
           2,
@@ -207,7 +207,7 @@ export const BODY_AND_BREATH: readonly Kind[] = [
       ),
       anxiety(
         3,
-        'Say exactly what comes next in the water and how deep it is, and let pupils keep a float or stay where they can stand. Never spring going under on anyone.',
+        'Say exactly what comes next in the water and how deep it is, and let pupils keep a float or stay where they can stand. Never make anyone go under.',
       ),
       communication(
         2,

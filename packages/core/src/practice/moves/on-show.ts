@@ -293,7 +293,7 @@ export const ON_SHOW: readonly Kind[] = [
     moves: [
       anxiety(
         3,
-        'Tell pupils beforehand what this covers, and speak privately to anyone it may touch closely. Agree a quiet way to step out, and name an adult to talk to afterwards.',
+        'Tell pupils beforehand what this covers, and speak privately to anyone it may touch closely. Agree a quiet way to step out to an adult, and say who they can talk to afterwards.',
       ),
     ],
   },

@@ -298,7 +298,7 @@ export const WORD_WORK: readonly Kind[] = [
       ),
       anxiety(
         3,
-        'Say before you dictate that you will repeat anything at the end, and that only you will see the result. Missing one word then does not spoil the rest.',
+        'Say before you dictate that you will repeat anything at the end, and that classmates will not see the result. Missing one word then does not spoil the rest.',
       ),
       executive(
         2,

@@ -20,7 +20,7 @@ export const SURROUNDINGS: readonly Kind[] = [
       ),
       anxiety(
         2,
-        'Say when it will get loud and for how long, and agree a sign for stepping out. Noise is easier to bear when a pupil knows that they can leave it.',
+        'Say when it will get loud and for how long, and agree a sign for stepping out to a safe place. Noise is easier to bear when a pupil knows that they can leave it.',
       ),
       communication(
         1,
@@ -172,7 +172,7 @@ export const NOTED_SNAGS: readonly Kind[] = [
     moves: [
       sensory(
         3,
-        'Warn pupils about the smell, keep its source covered until it is needed and let fresh air in. Anyone who feels sick can step back without asking.',
+        'Warn pupils about the smell, keep its source covered until it is needed and let fresh air in. Let anyone who feels sick step back without asking, and check on them.',
       ),
     ],
   },

@@ -314,7 +314,7 @@ export const WATCHING_AND_LISTENING: readonly Kind[] = [
       ),
       anxiety(
         1,
-        'Begin the looking with “What can you see?”, which everyone can answer, before you ask what anything means. An unsure pupil then starts with something right.',
+        'Begin the looking with “What can you see?”, which has many right answers, before you ask what anything means. An unsure pupil then starts with something right.',
       ),
       social(
         1,

@@ -75,7 +75,8 @@ export const ASKING_AND_MANAGING: readonly Skill[] = [
       ['Tell or show the adult how you feel.', 'How I feel', 'thumbs-up'],
       ['Watch the adult write it in the record.', 'Record it', 'memo'],
     ],
-    adapt: 'Ask the nurse who wrote the care plan for its exact steps. The adult’s checks are never faded.',
+    adapt:
+      'Use these steps for planned doses only: in an emergency, help comes to the learner at once. Ask the nurse for the care plan’s exact steps, and never fade the adult’s checks.',
   },
   {
     ...BODY_SKILL,
@@ -106,8 +107,8 @@ export const ASKING_AND_MANAGING: readonly Skill[] = [
     steps: [
       ['Read the price.', 'Read the price', 'label'],
       ['Lay out your coins from most to least value.', 'Sort the coins', 'left-right-arrow'],
-      ['Take the biggest coin that is not more than the price.', 'Biggest coin', 'pinching-hand'],
-      ['Add the next coin that does not go over the price.', 'Add a coin', 'plus'],
+      ['Take the highest-value coin that is not more than the price.', 'Highest value', 'pinching-hand'],
+      ['Add the next coin that does not take the total over the price.', 'Add a coin', 'plus'],
       ['Say or write the total so far.', 'Total so far', 'input-numbers'],
       ['Repeat until the total matches the price.', 'Keep going', 'repeat-button'],
     ],
@@ -130,7 +131,8 @@ export const ASKING_AND_MANAGING: readonly Skill[] = [
       ['Set it down to match the photo.', 'Put it away', 'eyes'],
       ['Repeat until they are all away.', 'Keep going', 'repeat-button'],
     ],
-    adapt: 'Fix a photo where each kind of thing belongs, and start once the others have stopped moving about.',
+    adapt:
+      'Fix a photo where each kind of thing belongs, and start once the others have stopped moving about. An adult supervises any lifting.',
   },
   {
     ...BODY_SKILL,

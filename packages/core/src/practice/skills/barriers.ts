@@ -2,7 +2,7 @@
 export const FOR_A_BARRIER: Readonly<Record<string, string>> = {
   fear: 'Let the learner watch the frightening part from a distance that they choose, with a warning just before it. An adult does that part until they ask to try.',
   noise:
-    'Give a warning before the loud part, and let the learner step away or cover their ears. An adult can do that part, or it can be swapped for something quiet.',
+    'Give a warning before the loud part, and let the learner cover their ears or step away where that is safe. Unless it is a safety alarm, an adult can do that part or swap it for something quiet.',
   touch: 'Offer gloves or a tool so that the learner need not touch it, and keep a cloth in reach.',
   'smell-or-light':
     'Change the taste, smell or light that bothers the learner before you teach any step, and let them choose the replacement.',
@@ -14,7 +14,7 @@ export const FOR_A_BARRIER: Readonly<Record<string, string>> = {
     'Mark the two that get mixed up with different colours or arrows, and use those marks in place of the words.',
   'needs-prompts': 'Point to the picture of the next step in place of saying it, so that the pictures become the cue.',
   playing:
-    'Give a set time to enjoy the materials before or after, shown on a timer, so that the job is not the only chance.',
+    'Give a set time to enjoy any safe materials before or after, shown on a timer, so that the job is not the only chance.',
   'unsafe-handling':
     'Keep an adult within arm’s reach at every stage, ready to step in. Knowing the steps is not a reason to fade that.',
   'reading-barrier': 'Use a photo for each step, and mark anything that has to be found with a colour.',

@@ -81,7 +81,7 @@ export const OF_FEELINGS_AND_SENSES: readonly Stall[] = [
     hidden: 'The steps do not say what to do when it does not work.',
     meaning: 'With no next move to hand, a hitch may feel like the end of the whole attempt.',
     support:
-      'Say beforehand that this often happens. On a practice run where nothing is at stake, rehearse what to do: stop, leave things as they are, try one known fix, then signal for help.',
+      'Say beforehand that this often happens. On a practice run where nothing is at stake, rehearse what to do: stop, try one known fix if it is safe, then signal for help.',
   },
   {
     id: 'disagreeing',
@@ -178,7 +178,8 @@ export const OF_FEELINGS_AND_SENSES: readonly Stall[] = [
     at: ['eat', 'get-food', 'cook', 'experiment', 'self-care', 'tidy'],
     hidden: 'Strong smells or sights come with this step, and pupils are expected to work through them.',
     meaning: 'What reaches the senses here may be overwhelming, and that discomfort is real.',
-    support: 'Ask what is worst, and move the pupil’s place away from it. Let them step out for air without asking.',
+    support:
+      'Ask what is worst, and move the pupil’s place away from it. Agree a place in an adult’s sight where they can go for air without asking.',
   },
   {
     id: 'discomfort',
@@ -197,7 +198,7 @@ export const OF_FEELINGS_AND_SENSES: readonly Stall[] = [
     hidden: 'The step has to be done where others can see or hear.',
     meaning: 'Feeling exposed may be the barrier, more than the step itself.',
     support:
-      'Offer a private space or a different time as a matter of course, and ask gently, one to one, whether anything has happened there.',
+      'Offer a private space or a different time as a matter of course, and ask gently, one to one, whether anything has happened there. Pass any concern to your safeguarding lead the same day.',
   },
   {
     id: 'not-eating',
@@ -207,7 +208,7 @@ export const OF_FEELINGS_AND_SENSES: readonly Stall[] = [
     hidden: 'Eating comes only after several other demands, in a busy room and a set time.',
     meaning: 'By the time the food is there, the pupil may have too little calm or time left to eat.',
     support:
-      'Let the pupil go early to a quieter place, with familiar food and as long as they need. Put no pressure on eating.',
+      'Let the pupil go early to a quieter place, with familiar food and as long as they need. Put no pressure on eating, and tell their family if meals are missed.',
   },
   {
     id: 'looking-away',

@@ -9,7 +9,7 @@ export const OF_HOLDING_BACK: readonly Stall[] = [
     hidden: 'Being finished is easier to see than doing it well, and nothing builds in a pause.',
     meaning: 'Speed may be a way to get an uncomfortable job over, or may seem to be what is wanted.',
     support:
-      'Ask for less, hand it over a small part at a time, and look at the first part together. Make sure that finishing early gains nothing.',
+      'Ask for less, hand it over a small part at a time, and look at the first part together. Give credit for care rather than speed.',
   },
   {
     id: 'jumping-in',
@@ -35,7 +35,7 @@ export const OF_HOLDING_BACK: readonly Stall[] = [
     hidden: 'The equipment invites exploring, and has to be used in only one way.',
     meaning: 'The things themselves may be more interesting, or more soothing, than the job they are for.',
     support:
-      'Allow a short, safe time to explore first, then put out only what this step needs. Offer something else for busy hands.',
+      'Allow a short time to explore anything harmless first, then put out only what this step needs. Offer something else for busy hands.',
   },
   {
     id: 'waiting',

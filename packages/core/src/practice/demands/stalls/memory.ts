@@ -118,7 +118,7 @@ export const OF_MEMORY: readonly Stall[] = [
     at: ['count', 'repeat', 'pour', 'measure'],
     hidden: 'A running count has to be kept in mind while hands and eyes are busy.',
     meaning: 'One small interruption may be enough to wipe the count.',
-    support: 'Keep the count outside the head, with a tally, counters to move or a timer that shows it.',
+    support: 'Keep the count in view, with a tally, counters to move or a timer that shows it.',
   },
   {
     id: 'small-slips',
@@ -164,7 +164,7 @@ export const OF_MEMORY: readonly Stall[] = [
     hidden: 'Two jobs run at the same time, and the one out of sight gives no reminder.',
     meaning: 'Whichever job is in front of the pupil may be taking all their attention.',
     support:
-      'Arrange for one job at a time where you can. Otherwise set a timer or a partner to call the pupil back to the other.',
+      'Arrange for one job at a time where you can. Otherwise set a timer or a partner to call the pupil back to the other, and have an adult watch anything hot.',
   },
   {
     id: 'left-open',
