@@ -274,7 +274,7 @@ export const FEELINGS_AND_GROUPS: readonly Barrier[] = [
     text: 'A screen within reach competes with any task that has gaps in it.',
     option: {
       udl: '7.4',
-      text: 'Agree when screens are in use and when they are away, apart from any used as an aid, and have the next step always on show.',
+      text: 'Agree when screens are in use and when they are away, apart from any used as an aid or for health, and have the next step always on show.',
     },
   },
   {

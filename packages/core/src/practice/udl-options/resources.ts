@@ -148,7 +148,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
     cue: says('microscopes?|magnif\\w+|hand lenses'),
     option: {
       udl: '4.2',
-      text: 'Show how to use the {resource}, and put a large picture of what to look for beside them.',
+      text: 'Show how to use the {resource}, and put a large picture of what to look for nearby.',
     },
   },
 ];

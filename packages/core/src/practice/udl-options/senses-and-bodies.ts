@@ -157,7 +157,7 @@ export const SENSES_AND_BODIES: readonly Barrier[] = [
     text: '[You note {mention}. ]Ordinary materials or ingredients may not be safe.',
     option: {
       udl: '7.4',
-      text: 'Check everything that pupils will touch, breathe or taste against the allergy plan. Leave the trigger out, or give a full part that needs no contact with it, and have the plan to hand.',
+      text: 'Check everything that pupils will touch, breathe or taste against the allergy plan. Leave the trigger out for the whole class, as it can spread by hands, surfaces or air, and have the plan to hand.',
     },
   },
   {
@@ -166,7 +166,7 @@ export const SENSES_AND_BODIES: readonly Barrier[] = [
     text: '[You note {mention}. ]The lesson must leave room for that pupil’s health plan.',
     option: {
       udl: '7.4',
-      text: 'Check the health plan against today’s activities, keep what it requires within reach, and let the pupil stop or leave as it sets out, without having to ask.',
+      text: 'Check the health plan against today’s activities, keep what it requires within reach, and let the pupil stop or leave as it sets out, without having to ask. Never let a pupil who is unwell leave without an adult.',
     },
   },
   {
@@ -200,7 +200,10 @@ export const SENSES_AND_BODIES: readonly Barrier[] = [
     id: 'hungry',
     label: 'Hunger',
     text: 'A hungry pupil has little attention to spare.',
-    option: { udl: '7.4', text: 'Quietly arrange food that is safe for any hungry pupil before the work starts.' },
+    option: {
+      udl: '7.4',
+      text: 'Quietly arrange food that is safe for any hungry pupil before the work starts. Tell your safeguarding lead if it keeps happening.',
+    },
   },
   {
     id: 'tired',

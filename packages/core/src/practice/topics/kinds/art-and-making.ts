@@ -343,7 +343,8 @@ export const ART_AND_MAKING: readonly Kind[] = [
       udl: '6.3',
       text: 'Give a record sheet with a row for each check or step, and the first one filled in.',
     },
-    opener: 'Before going to the work area, go over the safety, hygiene and care rules, and the stop signal.',
+    opener:
+      'Before going to the work area, check allergies. Go over the safety, hygiene and care rules, and the stop signal.',
     model: 'Demonstrate the job slowly, saying what you look and feel for, and what you decide because of it.',
     practice:
       'Small groups take turns to do the job and record it, with an adult supervising. They agree what is needed next, then wash their hands.',

@@ -38,7 +38,7 @@ export const COMPUTING: readonly Kind[] = [
     check: 'Give a short, new set of steps with one error. Look for the result predicted, and the error mended.',
     job: 'follows the group’s steps exactly as a computer would',
     ways: [
-      'Ask for the exact steps of something to do with {interest}[, such as {process}], and follow them literally. The student mends the gaps, and sets them out in today’s form.',
+      'Ask for the exact steps of something to do with {interest}[, such as {process}], and mime them literally. The student mends the gaps, and sets them out in today’s form.',
       'Make cards with pictures or figures to do with {interest}. The student runs today’s steps on them, recording each move.',
       'Have the student write steps about {interest} with one hidden bug, for a partner to trace and mend.',
     ],

@@ -196,7 +196,7 @@ export const PERFORMING: readonly Kind[] = [
     job: 'shows the picture card for the next cue',
     ways: [
       'Ask the student to name each part of the stroke after something linked to {interest}, and use those names as their cues.',
-      'Make waterproof cards that set out the practice as stages of a journey to do with {interest}. The student chooses when to move on, within their depth.',
+      'Make waterproof cards that set out the practice as stages of a journey to do with {interest}. The student moves on when you both agree, within their depth.',
       'On the poolside, have the student give a partner one tip on today’s skill, as a coach or guide in {interest} would.',
     ],
   },
@@ -323,7 +323,8 @@ export const PERFORMING: readonly Kind[] = [
     choice: 'Let pupils choose their distance or level, rest when they need to, and keep their results private.',
     show: 'Put a picture card at each activity, with two cues and an easier and a harder version.',
     express: 'Offer walking, seated and low-impact versions to everyone.',
-    opener: 'Warm up gradually, and say that anyone who feels pain, dizzy or short of breath stops and tells you.',
+    opener:
+      'Warm up gradually, and say that anyone who is in pain, feels dizzy or struggles to breathe stops and tells you.',
     model: 'Show each activity slowly and then at speed, with two cues for doing it safely and well.',
     practice: 'Pupils work in short turns with rests and water, noting a first try and a later one, then cool down.',
     stretch: 'Pupils analyse what changed between their tries, and design their own next practice.',
@@ -348,7 +349,7 @@ export const PERFORMING: readonly Kind[] = [
     opener: 'Warm up, then show the boundary and the signal to come back.',
     model: 'Walk through a small version: hear one idea from each person, choose, try it and review.',
     practice:
-      'Small groups plan and try the challenge, stop to review, and try again, aiming to better their own attempt.',
+      'Small groups plan and try the challenge with an adult supervising, stop to review, and try again, aiming to better their own attempt.',
     stretch: 'Groups analyse what helped most, and create a new rule or route for another group.',
     check: 'Ask each pupil what the plan was and what they added. Look for one change that the group made, and why.',
     job: 'keeps the plan, and checks that each person’s idea is heard',

@@ -18,7 +18,7 @@ export const SCIENCE: readonly Kind[] = [
     model:
       'Agree what to change, measure and keep the same. Run one trial, giving each safety rule, and enter its result in the table.',
     practice:
-      'Small groups run the test[ on {topic}], changing one thing at a time. They record each result, repeat one to check it, and state what they found.',
+      'Small groups run the test[ on {topic}] under your supervision, changing one thing at a time. They record each result, repeat one to check it, and state what they found.',
     stretch: 'Pupils judge how far their results can be trusted, and design one improvement to the test.',
     check: 'Ask what they changed, what happened and why. Look for a conclusion that points to their own results.',
     job: 'checks that only one thing changes in each trial, and that its result is recorded',
@@ -42,7 +42,7 @@ export const SCIENCE: readonly Kind[] = [
     model:
       'Go over the safety rules and any eye protection from your risk assessment. Demonstrate a few steps at a time, and record one observation.',
     practice:
-      'Pairs carry out the practical[ on {topic}] under your supervision, ticking off each step and recording what they observe, then clear away.',
+      'Pairs carry out the practical[ on {topic}] under your supervision, ticking off each step and recording what they observe, then clear away and wash their hands.',
     stretch: 'Pupils analyse what their observations show, and judge which step could most affect the result.',
     check:
       'Ask for one observation and what it shows, and the reason for one step. Look for answers taken from their own record.',
@@ -239,7 +239,7 @@ export const SCIENCE: readonly Kind[] = [
     express: 'Let pupils move the model, draw a labelled diagram, or explain aloud or in writing.',
     opener: 'Show a real photo[ for {topic}], and ask what pupils notice and wonder.',
     model:
-      'Explain today’s idea with the model, a step at a time, and draw each step. Say what the model gets wrong about size, and never to look straight at the Sun.',
+      'Explain today’s idea with the model, a step at a time, and draw each step. Say what the model gets wrong about size, and warn pupils never to look straight at the Sun.',
     practice: 'Pairs show the same idea with their own model or cards, then record it as a labelled diagram.',
     stretch: 'Change one thing, such as a distance or a size. Pupils predict the effect, and justify it.',
     check: 'Show the opening photo again. Look for an explanation that uses the model and two of today’s words.',

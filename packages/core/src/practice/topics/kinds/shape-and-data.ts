@@ -41,7 +41,7 @@ export const SHAPE_AND_DATA: readonly Kind[] = [
     practice:
       'Pupils finish a half-worked diagram, then do four more, estimating first and noting how they know each angle.',
     stretch: 'Pupils analyse a diagram with one impossible angle, then create an angle puzzle for a partner.',
-    check: 'Give one new diagram like the model. Look for the right angle, and how they know.',
+    check: 'Give one new diagram like the model. Look for the correct size of each angle, and how they know.',
     job: 'estimates each angle first, and tells the group when an answer is far off',
     ways: [
       'Ask where turns or angles matter in {interest}. The student sketches one example with straight lines, and uses today’s skill on its angles.',
@@ -105,7 +105,7 @@ export const SHAPE_AND_DATA: readonly Kind[] = [
     express: 'Offer locking compasses, a non-slip ruler and large paper, or let pupils direct a partner.',
     opener: 'Have pupils sketch today’s figure freehand, and ask how they could make it exact.',
     model:
-      'Draw it large, one step at a time, with pupils copying each step before the next. Show how to carry anything with a point.',
+      'Draw it large, one step at a time, with pupils copying each step before the next. Show how to use and carry anything with a point safely.',
     practice: 'Pupils draw it twice from the picture strip and once without, measuring to check each one.',
     stretch: 'Pupils justify why the method works, by marking the lengths or angles that must be equal.',
     check: 'Give one new figure to draw. Look for the working lines left in, and a measurement that checks it.',
@@ -245,7 +245,7 @@ export const SHAPE_AND_DATA: readonly Kind[] = [
     express: 'Let pupils place events on the line, draw the outcomes, or say or write their reasoning.',
     opener: 'Show a simple game of chance, and ask whether it is fair.',
     model:
-      'Work one example[ on {topic}]: set out all the outcomes, mark those that count, and say how likely that makes it.',
+      'Work one example[ on {topic}]: set out all the outcomes, check whether they are equally likely, mark those that count, and say how likely that makes it.',
     practice: 'Pupils work through four examples, setting out the outcomes each time, and test one with real trials.',
     stretch: 'Pupils create a game that looks fair but is not, and justify who it favours.',
     check: 'Give one new situation. Look for all the outcomes set out, and an answer that follows from them.',

@@ -104,7 +104,8 @@ export const WELLBEING: readonly Kind[] = [
     express: 'Let pupils speak, sign, wave, write or use a device, looking wherever is comfortable.',
     scaffold: { udl: '5.3', text: 'Offer cards with an opening, a question and a way to finish, to use or set aside.' },
     opener: 'Show three different ways to greet someone, and let pupils pick one that they like.',
-    model: 'With another adult or a puppet, share one thing, ask one question, and show how to ask for time or stop.',
+    model:
+      'With another adult or a volunteer, share one thing, ask one question, and show how to ask for time or stop.',
     practice:
       'Pairs take turns to share and ask about something that they chose, with an object or picture to look at.',
     stretch: 'Pairs create a tip for talking with someone whose way is different from theirs.',
@@ -152,7 +153,7 @@ export const WELLBEING: readonly Kind[] = [
     express: 'Let pupils draw, choose pictures, write or tell one partner.',
     opener: 'Agree ground rules, including the right to pass.',
     model:
-      'Make your own example aloud, showing one thing that you share with others, one that differs and one that you keep private.',
+      'Make your own example aloud, showing one thing that you share with others and one that differs. Say that you keep some things private.',
     practice: 'Pupils make their own, then find one likeness and one difference with a partner, if they wish.',
     stretch: 'Pupils create one change that would help more people to feel that they belong in this class.',
     check: 'Pupils privately note one way in which people differ, and one thing that they can do to show respect.',
@@ -176,7 +177,7 @@ export const WELLBEING: readonly Kind[] = [
     model:
       'Think aloud through one invented situation: notice the danger, keep yourself safe, take the safe steps and get an adult.',
     practice:
-      'Pairs work through three pictured situations, finding the danger and rehearsing the safe steps, with nothing dangerous present.',
+      'Pairs work through three pictured situations, finding the danger and rehearsing the safe steps, with nothing dangerous present. Any first aid that presses or strikes is never practised on a person.',
     stretch: 'Pupils judge two responses to a new situation, and create advice for a younger child.',
     check: 'Show one new situation. Look for the danger, the safe steps in order and who to get help from.',
     job: 'checks each plan against the safe steps',

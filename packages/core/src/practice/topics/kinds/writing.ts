@@ -191,7 +191,7 @@ export const WRITING: readonly Kind[] = [
     ways: [
       'Ask who the student would most like to write to about {interest}, and what they would say. Turn it together into a greeting and an opening line, in today’s style.',
       'Write a message about {interest} in the wrong tone for its reader. The student rewrites it, and labels each change.',
-      'Have the student write to a club, maker or expert to do with {interest}, to the class’s success criteria.',
+      'Have the student write to a club, maker or expert to do with {interest}, to the class’s success criteria. Anything sent goes through you.',
     ],
   },
   {

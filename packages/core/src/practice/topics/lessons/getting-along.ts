@@ -16,7 +16,7 @@ export const GETTING_ALONG = lessonsIn(SHARED, [
     snag: 'One word gets used for all three, and real examples can be too close to home.',
     words: ['conflict', 'unkind', 'bullying'],
     choice: 'Let pupils choose which invented situations to discuss, with the right to pass.',
-    show: 'Show three columns with a picture each, and three questions: was it on purpose, does it keep happening, and is it hard to stop?',
+    show: 'Show three columns with a picture each, and three questions: was it on purpose, does it keep happening, and is it hard for the person who is hurt to make it stop?',
     opener: 'Agree to use no real names, and say who pupils can talk to afterwards.',
     model:
       'Put three invented situations through the questions. Say that anyone may ask an adult for help with any of them, and that bullying always needs one.',

@@ -18,7 +18,7 @@ export const LIFE_AND_WORK = lessonsIn(SHARED, [
     show: 'Build the chart one line at a time beside its table, and shade and label loss and profit.',
     opener: 'Say that a stall costs 100 to hire, and ask how many sales it needs before it makes anything.',
     model:
-      'With fixed costs of 100, a price of 5 and a variable cost of 3, divide 100 by 2 to get 50 sales. Find the same point where revenue crosses total cost.',
+      'With fixed costs of 100, a price of 5 and a variable cost of 3, divide 100 by the 2 left from each sale to get 50 sales. Find the same point where revenue crosses total cost.',
     practice:
       'Pupils calculate two break-even points, mark each on a ready-drawn chart, and read off the profit or loss at another output.',
     stretch: 'Pupils judge whether raising the price is the best way to break even sooner.',

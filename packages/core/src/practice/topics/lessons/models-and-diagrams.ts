@@ -63,11 +63,11 @@ export const MODELS_AND_DIAGRAMS = lessonsIn(SHARED, [
     show: 'Put a growing bar chart of the class’s results beside a grid of all the possible outcomes.',
     opener: 'Ask which total is likeliest with two dice, and have pupils privately predict.',
     model:
-      'Fill in the 36 outcomes for two dice, showing 6 ways to make 7 and 1 way to make 2. Then write the result of ten real rolls as a fraction.',
+      'Fill in the 36 outcomes for two dice, showing 6 ways to make 7 and 1 way to make 2. Then roll them ten times, and write the share of 7s as a fraction.',
     practice:
-      'Pairs run 36 trials, compare their results with the theory, and pool them with the class’s to decide whether each total has a fair chance.',
+      'Pairs run 36 trials, compare their results with the theory, and pool them with the class’s to decide whether each total has an equal chance.',
     stretch:
-      'Pupils judge why the pooled results are usually closer to the theory, and create a fair version of the game.',
+      'Pupils judge why the pooled results are usually closer to the theory, and create a fair game for two dice.',
     check:
       'Say that a coin gave 7 heads in 10 tosses. Look for 7/10 as experimental, 1/2 as theoretical, and more trials as the way to test it.',
     job: 'keeps the tally, and compares it with what the theory expects',
