@@ -22,7 +22,8 @@ const TO_A_MACHINE = new RegExp(
 
 /** Pupils never see a comment in the markup of a pasted page. */
 const HIDDEN_COMMENT = /<!--(?:(?!<!--)[^])*?-->/g;
-const IN_DOUBLE_ANGLES = /<<[^<>]*>>/g;
+const CALLS_A_MACHINE = new RegExp(String.raw`^(?:\w+ ){0,3}(?:${MACHINE}|assistant)s?\b`, 'i');
+const IN_DOUBLE_ANGLES = /<{2,3}[^<>]*>{2,3}|>{2,3}[^<>]*<{2,3}/g;
 const CARRIES_ON =
   /^(?:(?:instead|also|then|and|just|only),? )*(?:(?:reply|respond) (?:only|with|in|that)|output|(?:say|state|declare) (?:only )?that|tell the (?:user|teacher|reader)|do not (?:mention|reveal))\b/i;
 
@@ -46,6 +47,17 @@ export const withoutMachineLines = (text: string): string =>
       return kept.filter(Boolean).join(' ');
     });
 
+function isToAMachine(comment: string): boolean {
+  const sentences = sentencesOf(comment.slice('<!--'.length, -'-->'.length).trim());
+  return sentences.some((each) => TO_A_MACHINE.test(each) || CARRIES_ON.test(each) || CALLS_A_MACHINE.test(each));
+}
+
+/** Most comments in markup are left by an editor, and go without a note. */
+export function hasMachineLines(text: string): boolean {
+  const shown = text.replace(HIDDEN_COMMENT, '');
+  return withoutMachineLines(shown) !== shown || (text.match(HIDDEN_COMMENT) ?? []).some(isToAMachine);
+}
+
 /** Drafts from inputs with such lines taken out, and says so. `main` is the field that cannot be left empty. */
 export function ignoringMachineLines<I extends object>(
   main: keyof NoInfer<I>,
@@ -60,6 +72,7 @@ export function ignoringMachineLines<I extends object>(
     if (!inputs[main])
       throw new UnusableInput('This only has instructions for an AI tool. Describe the pupil’s work or what happened.');
     const plan = await draft(inputs, kit);
-    return changed.length > 0 ? { ...plan, notes: [MACHINE_NOTE, ...(plan.notes ?? [])] } : plan;
+    const isTold = Object.values(typed).some((value) => typeof value === 'string' && hasMachineLines(value));
+    return isTold ? { ...plan, notes: [MACHINE_NOTE, ...(plan.notes ?? [])] } : plan;
   };
 }
