@@ -266,7 +266,7 @@ export const CULTURE: readonly Interest[] = [
   },
   {
     id: 'crafts',
-    cue: says('crafts?|crafting|origami|beads|jewell?ery|bracelets|loom bands|making things|woodwork'),
+    cue: says('crafts?|crafting|origami|beads|jewell?ery|(?:friendship )?bracelets|loom bands|making things|woodwork'),
     world: {
       things: 'craft pieces',
       group: 'box',

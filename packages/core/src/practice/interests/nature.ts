@@ -138,7 +138,7 @@ export const NATURE: readonly Interest[] = [
   },
   {
     id: 'fishing',
-    cue: says('fishing|angling'),
+    cue: says('fishing|angling|eeling'),
     world: {
       things: 'fish',
       group: 'net',
@@ -164,7 +164,9 @@ export const NATURE: readonly Interest[] = [
   },
   {
     id: 'dogs',
-    cue: says('dogs?|\\w*hounds?|labradors?|spaniels?|terriers?|huskies|pupp(?:y|ies)'),
+    cue: says(
+      'dogs?|\\w*hounds?|labradors?|kelpies?|(?:border )?collies?|pugs?|staff(?:y|ies)|poodles?|beagles?|corgis?|cockapoos?|dachshunds?|spaniels?|terriers?|huskies|pupp(?:y|ies)',
+    ),
     world: {
       things: 'dogs',
       group: 'kennel',

@@ -138,7 +138,9 @@ export const SPORT: readonly Interest[] = [
   },
   {
     id: 'sport',
-    cue: says('sports?|tennis|golf|athletics|running|badminton|climbing'),
+    cue: says(
+      'sports?|gymnastics|trampolining|surfing|skiing|snowboarding|archery|rowing|table tennis|tennis|golf|athletics|running|badminton|climbing',
+    ),
     world: {
       things: 'athletes',
       group: 'squad',

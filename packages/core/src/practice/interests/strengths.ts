@@ -40,5 +40,8 @@ export const STRENGTHS: Record<string, Strength> = {
   listening: { use: 'let them hear the group’s work aloud, and pick out anything that sounds wrong' },
   competing: { use: 'let them set a target for the group, and track it against its own first try' },
   questioning: { use: 'ask them to test the group’s strongest claim, and say what evidence it still needs' },
+  records: { use: 'let them keep the group’s examples in a table or list of their own design, for everyone to use' },
+  knowledge: { use: 'invite them to give the group a real example from what they know at first hand' },
+  animals: { use: 'ask them to bring the same patient watching to the group’s work, and say what needs attention' },
   technology: { use: 'let them capture the group’s work on a device, and choose how to present it' },
 };

@@ -6,7 +6,7 @@ import { sentencesOf } from '../../text/sentences';
 import { cut, oneLine, shorten, withoutFullStop } from '../../text/words';
 import { A_HINT, clausesOf, LIKELY, SURE, type Clause } from './clauses';
 import { leadOf } from './leads';
-import { ownAim } from './own-aim';
+import { aimWithList, ownAim } from './own-aim';
 import { beforeRemark } from './remarks';
 import { SUBJECTS } from './subjects';
 
@@ -110,7 +110,7 @@ export async function readAsked(kit: Kit, typed: string): Promise<Asked> {
     }));
 
   const [, name = '', afterName = ''] = AFTER_A_NAME.exec(statement) ?? [];
-  const [whole, named] = [ownAim(statement, expectsAVerb(main)), ownAim(afterName)];
+  const [whole, named] = [ownAim(statement, expectsAVerb(main)) ?? aimWithList(statement), ownAim(afterName)];
   const stated = whole || named ? undefined : others.find(({ role, action }) => role === 'goal' && action);
   const isASubject = Object.values(SUBJECTS).some(({ cue }) => cue.test(name));
   // The steps of a whole plan are too many to repeat, so only what it leads to is kept.

@@ -25,6 +25,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask what is needed for {process}, and what results. The student sets out photosynthesis the same way: light, water and carbon dioxide in, glucose and oxygen out.',
       'Give a brief: keep a plant alive in {setting}. The student draws how it would get light, water and carbon dioxide, and says which would run short first.',
+      'Have the student pick a snack for {event}, and trace its energy back through the glucose made in a leaf to the Sun.',
     ],
   },
   {
@@ -49,6 +50,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask the student to invent a plant that belongs in {setting}. They sketch it and label how its roots, stem, leaves and flower do their jobs there.',
       'Give a real plant and a picture of {object}. The student labels each part of both with its job, and says what would fail without it.',
+      'Have the student choose a flower to decorate {event}, and write a label that says what its roots, stem and leaves do to keep it alive.',
     ],
   },
   {
@@ -74,6 +76,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask how {character} could grow a plant in {setting}. The student lists where its light, water and warmth would come from.',
       'Give pictures of three struggling plants that belong to {character}. The student works out what each lacks and writes a care card.',
+      'Have the student sow cress on damp paper in a shape to do with {interest}, choose where it will grow best, and say what it gets there.',
     ],
   },
   {
@@ -99,6 +102,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask for the stages of {process}, drawn with arrows. The student draws today’s life cycle the same way, and says why this one loops.',
       'Give photos of the stages. The student orders them and reports each change in the style of {format}, using the right word for every stage.',
+      'Have the student choose a real animal or plant as a mascot for {interest}, draw its life cycle, and mark where it differs from the class’s.',
     ],
   },
   {
@@ -122,6 +126,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask what {character} might eat. The student traces that food back to a plant and the Sun, drawing the arrows of the chain.',
       'Have the student list who depends on whom at {event}, and what happens if one is missing. Then give a real food web, take out one living thing, and ask the same question.',
+      'Have the student choose a real animal as a mascot for {interest}, find out what it eats and what eats it, and draw its food chain.',
     ],
   },
   {
@@ -146,6 +151,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask the student to invent a creature that could live in {setting}. They label how it gets food, water and shelter, then compare it with a real animal.',
       'Give photos of today’s habitats. The student lists what {character} would need to survive in each, and finds an animal whose body does the same job.',
+      'Have the student choose a real animal as a mascot for {interest}, and design it a home with all that its wild habitat gives it.',
     ],
   },
   {
@@ -170,6 +176,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask the student to imagine pale and dark creatures living in {setting}. They say which get spotted and eaten, and sketch the population three generations on.',
       'Give twenty counters in two colours to stand for moths hiding among {things}, and a rule that favours one colour. The student plays three rounds in which survivors are copied, and matches each step to the real example.',
+      'Have the student colour paper moths to hide on a picture to do with {interest}, let a partner hunt them, and predict the next generation.',
     ],
   },
   {
@@ -195,6 +202,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask how the student would tell {kindA} from {kindB} with yes-or-no questions. They write the same kind of questions for today’s living things.',
       'Bring pictures of eight {things}. The student builds a branching key for them, then uses the same method on today’s living things.',
+      'Have the student choose three real animals as mascots for {interest}, and place each in its group, giving the feature that decides it.',
     ],
   },
   {
@@ -220,6 +228,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask what gives the orders, guards the way in and supplies the power in {setting}. The student matches those to the nucleus, membrane and mitochondria.',
       'Have the student pick something linked to {interest} to stand for each part on a cell diagram, chosen by its job. They say where the comparison breaks down.',
+      'Have the student plan a venue for {event} that runs like a cell, labelling its office, doors and generator with the parts that do those jobs.',
     ],
   },
   {
@@ -244,6 +253,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask the student to list four {things}, then copy the list so that two people each get a full set. They compare that with chromosomes in mitosis.',
       'Give pictures of the stages. The student orders them and reports each in the style of {format}, keeping the chromosome count right.',
+      'Have the student mark four paper chromosomes with symbols from {interest}, copy them, and move them through each stage to show what each new cell receives.',
     ],
   },
   {
@@ -267,6 +277,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask the student to invent a creature for {setting}, with one dominant and one recessive feature. They cross two and sketch the offspring.',
       'Make allele cards for an imaginary pet that belongs to {character}. The student predicts a cross, draws cards 12 times and compares.',
+      'Have the student design two animal mascots for {interest} and their young, and show with genes how the young could have a feature that neither parent shows.',
     ],
   },
   {
@@ -292,6 +303,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask how supplies would be delivered round {setting}. The student maps that onto the heart as pump, vessels as routes and oxygen as the load.',
       'Ask when {character} would be resting, busy and flat out. The student sketches a pulse graph for that day, and explains what the blood is delivering at each peak.',
+      'Have the student pick a muscle that gets used for {interest}, and trace one drop of blood from the lungs, through the heart, to that muscle and back.',
     ],
   },
   {
@@ -316,6 +328,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask what {character} would have for lunch. The student follows that meal through mouth, stomach and intestines, saying what happens in each.',
       'Have the student list the stages of {process}, with the job of each. Then give the organ cards, to be set out in the same way: what goes in, what is done and what comes out.',
+      'Have the student pick a snack for {event}, and draw how its nutrients get from the mouth into the blood to fuel the day.',
     ],
   },
   {
@@ -340,6 +353,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask for two things linked to {interest} that only work if they fit exactly. The student compares them with enzyme and substrate, and says what bending one would do.',
       'Ask what conditions {character} works best in, and what happens beyond them. The student sketches that as a graph, then says where an enzyme’s graph is alike and where it is not.',
+      'Have the student write a washing label for a stained T-shirt about {interest}, using today’s graph to choose the temperature for an enzyme detergent.',
     ],
   },
   {
@@ -364,6 +378,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Say that lots of {things} start in one corner and move about at random. The student sketches them now and later, then relabels them as particles.',
       'Give a tray and counters to stand for {things}. The student shakes it, counts each half, and compares that with the class example.',
+      'Have the student map how the smell of a food stall would spread at {event}, marking high and low concentration, then label the class’s example in the same way.',
     ],
   },
   {
@@ -388,6 +403,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask which bones and muscles {character} would use most. The student marks them on a stick figure and gives each one’s job.',
       'Bring a picture of {object}. The student finds what holds it up, protects it or lets it move, then finds bones that do each of those jobs.',
+      'Have the student make a jointed card figure, pose it for a moment to do with {interest}, and name the bones, joints and muscles at work.',
     ],
   },
   {
@@ -412,6 +428,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask how a cold could spread at {event}. The student marks three places where it could be stopped.',
       'Have the student plan how to keep pests out of {setting}, then match each part of the plan to one of the body’s defences.',
+      'Have the student write three hygiene rules for people who share things to do with {interest}, each naming the route of infection that it blocks.',
     ],
   },
   {
@@ -436,6 +453,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask when {character} would work steadily, and when flat out. The student matches each to aerobic or anaerobic respiration.',
       'Give both word equations. The student uses them to write advice for {character} on why hard effort cannot last, and why breathing stays fast afterwards.',
+      'Have the student pick a snack for {event}, and trace its glucose into a muscle cell, showing what is made with and without enough oxygen.',
     ],
   },
   {
@@ -459,6 +477,7 @@ export const BIOLOGY: readonly Topic[] = [
     ways: [
       'Ask what {character} needs energy and strength for. The student plans a meal and says what each food does.',
       'Give food pictures for a café in {setting}. The student builds a menu that covers every food group.',
+      'Have the student pack a pretend lunch for {event}, and label what each food gives the body.',
     ],
   },
 ];

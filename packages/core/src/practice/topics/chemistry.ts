@@ -24,6 +24,7 @@ export const CHEMISTRY: readonly Topic[] = [
     ways: [
       'Ask the student to find a solid, a liquid and a gas in {setting}, and say what would melt or freeze if it got very hot or cold.',
       'Have the student draw a three-panel scene, linked to {interest}, in which ice melts and then boils, with a close-up of what the water is like in each panel.',
+      'Have the student plan how to get ice lollies to {event} on a hot day, drawing the solid, liquid and gas that one could become on the way.',
     ],
   },
   {
@@ -47,6 +48,7 @@ export const CHEMISTRY: readonly Topic[] = [
     ways: [
       'Say: “{Character} spills some water outside.” The student sketches its journey through evaporation, condensation and rain, and back again.',
       'Bring a picture of {setting}. The student adds arrows for evaporation, condensation, precipitation and collection, showing where each would happen there.',
+      'Say: “Rain has stopped {event}.” The student traces that rain back to the sea, naming each stage, and shows where it goes next.',
     ],
   },
   {
@@ -71,6 +73,7 @@ export const CHEMISTRY: readonly Topic[] = [
     ways: [
       'Ask what {object} is made of, and why. The student says what would go wrong with paper, glass or rubber.',
       'Give a few samples. The student tests them and picks the best for a case to protect {object}.',
+      'Have the student design an outdoor sign about {interest}, and choose a material for each part by its properties.',
     ],
   },
   {
@@ -95,6 +98,7 @@ export const CHEMISTRY: readonly Topic[] = [
     ways: [
       'Say: “{Character} has only sandy, salty water.” The student sketches how to get each part back.',
       'Say that gravel, sand and salt have been spilt together in {setting}. The student chooses from the real equipment to get each back, and explains the order.',
+      'Have the student invent a mixture that could be spilt at {event}, for a partner to separate, with an answer card that names each method.',
     ],
   },
   {
@@ -119,6 +123,7 @@ export const CHEMISTRY: readonly Topic[] = [
     ways: [
       'Ask what {object} is made of. The student finds one of its elements in the periodic table and draws that atom.',
       'Ask how the student would arrange {things} in a table so that similar ones share a column. They then look for that kind of pattern in six element cards.',
+      'Have the student spell a word to do with {interest} in element symbols, as nearly as they can, and give each element’s protons and electrons.',
     ],
   },
   {
@@ -142,6 +147,7 @@ export const CHEMISTRY: readonly Topic[] = [
     ways: [
       'Ask how two people who each need a set of eight {things} could get there by giving or sharing. The student then does the same with outer electrons.',
       'Give shell outlines, and counters to stand for {things} that can be given away or shared. The student completes each set, then redraws it as a dot-and-cross diagram.',
+      'Have the student draw the bonding in the salt and the water on sale at {event}, and say why one gives electrons and the other shares.',
     ],
   },
   {
@@ -165,6 +171,7 @@ export const CHEMISTRY: readonly Topic[] = [
     ways: [
       'Say: “{KindA} and {kindB} can be regrouped, but none can appear or vanish.” The student keeps a before-and-after tally for H and O in the same way, to balance H₂ + O₂ → H₂O.',
       'Give two colours of counters and a scoreboard headed with the student’s own names linked to {interest}, one for each side. They add whole molecules until every element is level.',
+      'Say that a gas burner heats the food at {event}. The student balances CH₄ + O₂ → CO₂ + H₂O for it, with a tally of each atom.',
     ],
   },
   {
@@ -188,6 +195,7 @@ export const CHEMISTRY: readonly Topic[] = [
     ways: [
       'Ask what would make {things} bump into each other more often in a small space. The student links each idea to concentration or temperature.',
       'Give a tray and counters to stand for {things}. The student counts collisions with few and with many, and compares that with the class results.',
+      'Have the student advise how to make glow sticks last all through {event}, explaining with collisions why cold ones fade more slowly.',
     ],
   },
   {
@@ -214,6 +222,7 @@ export const CHEMISTRY: readonly Topic[] = [
     ways: [
       'Ask what {character} might drink or clean with. The student predicts where each goes on the pH scale, then looks it up.',
       'Label today’s test liquids as mystery spills found in {setting}. The student tests each wearing eye protection, and reports its pH and what would neutralise it.',
+      'Have the student plan a badge about {interest} in universal indicator colours, and name a substance and its pH for each colour.',
     ],
   },
   {
@@ -240,6 +249,7 @@ export const CHEMISTRY: readonly Topic[] = [
     ways: [
       'Ask what heat, water or air could do to {object} over time. The student says whether anything new is made, and compares that with today’s example.',
       'Have the student list five changes that could happen at {event}, such as food cooking or ice melting. They sort them by whether anything new is made, then do the same for today’s examples.',
+      'Have the student plan on paper a special effect for {event} that uses today’s reaction, naming what goes in, what is made and what people would see.',
     ],
   },
 ];

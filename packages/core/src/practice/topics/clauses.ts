@@ -17,6 +17,9 @@ const MOST_CLAUSES = 3;
 const BEFORE_A_NEW_SUBJECT =
   /(?:[,;] (?:and |but |so )?| [–—-] | (?:and|but|because|so|as) (?:as soon as )?| \()(?=(?:I|we|they|s?he|please|need|want|hoping)[ '’]|it(?:['’]s| is| was| can))/i;
 const ABOUT_SOMEONE = /(?= [–—-] \p{Lu}\p{Ll}+ (?:\p{Ll}+ed|threw|hit|is|has|was|will|can)\b)/u;
+/** “Why ice floats but iron doesn’t” only sounds as if it ended in a remark. */
+const AN_OPEN_QUESTION = /\b(?:how|why|what|whether|which)\b[^,;:?(–—-]{0,80}$/i;
+const A_PERSON = /\b(?:s?he|him|her|my|boy|girl|child|pupil|student|refus\w+|hates|struggl\w+|lazy|ADHD|autis\w+)\b/i;
 const ARRANGEMENTS =
   /^(?:(?:time|duration|materials|resources|equipment|standards|expectations|outcomes|name|where|homework):|gear \d)/i;
 const WHICH_CLASSES =
@@ -58,7 +61,7 @@ async function readClause(kit: Kit, typed: string): Promise<Clause> {
 async function apartFromRemark(kit: Kit, clause: string, opens: boolean): Promise<Clause[]> {
   const kept = beforeRemark(clause.split(ABOUT_SOMEONE)[0]!);
   const rest = clause.slice(kept.length).trim();
-  if (kept && rest) {
+  if (kept && rest && !(AN_OPEN_QUESTION.test(kept) && !A_PERSON.test(rest))) {
     const [topic, remark] = [await readClause(kit, kept.replace(/[\s(,–—-]{1,4}$/, '')), await readClause(kit, rest)];
     const isATopic = topic.subjectChance >= LIKELY || (opens && topic.is === 'doubtful');
     if (isATopic && remark.is !== 'content')

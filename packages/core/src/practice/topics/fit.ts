@@ -86,7 +86,7 @@ function pairFor(statement: string, entries: readonly Topic[]): Topic | undefine
     model: `${first.model} Then turn to ${second.name}. ${second.model}`,
     practice: `${first.practice} Then ${uncapitalise(second.practice)}`,
     check: `${first.check} ${second.check}`,
-    ways: [first.ways[0]!, second.ways[1]!],
+    ways: [first.ways[0]!, second.ways[1]!, ...first.ways.slice(2)],
   };
 }
 

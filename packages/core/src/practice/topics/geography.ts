@@ -23,6 +23,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     ways: [
       'On the class map, ask where the student would hold {event}, and why. They give the reference for you to find.',
       'Give a numbered grid. The student maps {setting} on it, and writes five references for a partner to follow.',
+      'Have the student hide five things to do with {interest} on a copy of the class map, and give a partner only their grid references.',
     ],
   },
   {
@@ -47,6 +48,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     ways: [
       'On the class map, ask where the ground is flat enough for {space}. The student proves it from the contours.',
       'Give a contour map with two routes for {character}. The student sketches each from the side and picks the easier.',
+      'Have the student design a hill for {event} in contour lines, with one steep side and one gentle side, for a partner to describe.',
     ],
   },
   {
@@ -71,6 +73,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     ways: [
       'Ask where on a plate map it would be safest to build {space}. The student explains by showing with their hands how the plates move.',
       'Give a plate map and three possible places to hold {event}. The student writes a risk report for each, naming the boundary and its hazard.',
+      'Have the student mark three places that matter to {interest} on a plate map, and explain which is likeliest to have earthquakes or volcanoes.',
     ],
   },
   {
@@ -95,6 +98,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     ways: [
       'Say: “{Character} travels down a river from source to mouth.” The student sketches three things on the way and says how the water made them.',
       'Give a river map. The student decides where to put {space}, using erosion and flooding to justify it.',
+      'Have the student choose a riverside spot for {event}, and sketch how erosion and deposition will change it over the years.',
     ],
   },
   {
@@ -120,6 +124,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     ways: [
       'Say that {space} stands on a crumbling cliff. The student picks a way to protect it and gives one drawback.',
       'Give a budget and a priced card for each method. The student plans how to save {setting} from the sea, and says who would object.',
+      'Have the student argue for one defence for a seaside centre for {interest}, then answer a neighbour further along the coast who objects.',
     ],
   },
   {
@@ -144,6 +149,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     ways: [
       'Ask what wind, water and ice would do to a stone statue of {character} over a thousand years. The student sketches three stages and names the processes.',
       'Give pictures of a landform forming. The student marks where {space} could safely go at each stage, and explains what will wear away next.',
+      'Have the student build something to do with {interest} in damp sand, drip water on it, and mark where sand is removed and where it is left.',
     ],
   },
   {
@@ -168,6 +174,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     ways: [
       'Ask what the student would check the day before {event}, and what they would check a year before. They name each as weather or climate.',
       'Give a forecast and a climate chart. The student picks the best month and day for {event}, with reasons.',
+      'Have the student give today’s forecast for people who are keen on {interest}, and add what is usual for this month.',
     ],
   },
   {
@@ -192,6 +199,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     ways: [
       'Ask what might make {character} leave one town for another. The student sorts the reasons into push and pull.',
       'Ask what a newcomer to {interest} finds hardest, and what helps. The student then reads today’s accounts for what made moving and settling hard, and what helped.',
+      'Have the student find out about someone linked to {interest} who moved to a new place, and sort their reasons into push and pull.',
     ],
   },
 ];

@@ -7,6 +7,7 @@ import { TOPICS } from '.';
 import { fineSorterFrom } from './fine-sorter';
 import { GRAVE_SUBJECT } from './grave';
 import { kindNamed, KINDS } from './kinds';
+import { isBackedBy } from './kinds/particulars';
 import { SUBJECTS } from './subjects';
 import { subjectOfTerm } from './terms';
 import type { Kind, Subject } from './topic';
@@ -91,7 +92,8 @@ export async function kindOf(kit: Kit, wordings: readonly string[], named: reado
   const likely = [strongest(ALL)!].find((subject) => support(subject) >= LIKELY_SUBJECT) ?? subjectByName(wordings[0]!);
   const isPlausible = chance(best.kind.id) >= POSSIBLE || (!!likely && best.kind.subjects.includes(likely));
   const standsOut = isPlausible && best.merit >= CLEAR_LEAD * next.merit;
-  const kind = best.merit >= LEAST_MERIT || standsOut ? best.kind : kindNamed(likely ?? 'any');
+  const isBacked = isBackedBy(best.kind, wordings.join('\n'));
+  const kind = isBacked && (best.merit >= LEAST_MERIT || standsOut) ? best.kind : kindNamed(likely ?? 'any');
   const subject = strongest(kind.subjects) ?? likely;
-  return { kind, subject, isSure: best.merit >= SURE_MERIT };
+  return { kind, subject, isSure: isBacked && best.merit >= SURE_MERIT };
 }

@@ -3,7 +3,8 @@ import { faultsOf } from '../../compose/check';
 import { createKit } from '../../compose/kit';
 import { standInModels } from '../../generation/stand-in';
 import { readAsked } from './asked';
-import { KINDS } from './kinds';
+import { kindNamed, KINDS } from './kinds';
+import { isBackedBy } from './kinds/particulars';
 import { designLesson, worded } from './lesson';
 import { LESSONS } from './lessons';
 
@@ -77,4 +78,17 @@ test('every line of every lesson passes the checks on wording', () => {
       (text) => faultsOf({ text: worded(text, {}) }, { mode: 'teacher', shape: 'list', source: '' }).length > 0,
     ),
   ).toEqual([]);
+});
+
+test.each([
+  ['Spanish: naming food and drinks', 'ordering'],
+  ['Clapping in time', 'with-time'],
+])('“%s” gets none of the particulars of “%s”', async (typed, id) => {
+  expect(isBackedBy(kindNamed(id), typed)).toBe(false);
+  expect((await design(typed)).id).not.toBe(id);
+});
+
+test('a goal that sounds like a remark on a pupil is kept whole', async () => {
+  const typed = 'Science: explain why cork floats but steel doesn’t';
+  expect((await readAsked(kit, typed)).statement).toContain('but steel doesn’t');
 });

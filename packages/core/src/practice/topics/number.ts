@@ -326,7 +326,7 @@ export const NUMBER: readonly Topic[] = [
     cue: says('money(?!\\?)|coins?|(?:giving|making|calculate) change|dollars?|pounds and pence'),
     unless: says('budget\\w*'),
     covers: 'add amount note bill pound pence dollar cent euro',
-    goal: 'find totals with money and show how they got there',
+    goal: 'recognise coins, and use them to make and total amounts',
     snag: 'A coin’s size says little about its value, and the counting step changes from coin to coin.',
     words: ['coin', 'value', 'total'],
     choice: 'Let pupils choose what a class shop sells and set the prices.',
@@ -340,7 +340,8 @@ export const NUMBER: readonly Topic[] = [
     job: 'runs the till and checks each total',
     ways: [
       'Ask the student to price a picture of {kindA} and a picture of {kindB} for a pretend shop, then draw the coins that pay for each.',
-      'Set up a small shop with pictures of {things} and price tags. The student buys, sells and records each total.',
+      'Stock a small shop with priced pictures to do with {interest}. The student picks one at a time, and finds the coins to pay for it.',
+      'Have the student pick three things to do with {interest} to sell, give each a price tag, and check the coins that a partner pays.',
     ],
   },
 ];

@@ -7,7 +7,7 @@ const VERBS = wordSet(`
   add analyse analyze annotate apply argue ask assess bake calculate choose cite classify collect compare compose conduct
   conjugate construct convert create decide defend define demonstrate describe determine develop discuss distinguish divide
   draw edit estimate evaluate examine expand explain explore factorise find follow give identify improve infer interpret
-  introduce investigate justify know locate make measure multiply observe perform persuade predict prepare prove punctuate
+  introduce investigate justify know locate make measure multiply observe pay perform persuade predict prepare prove punctuate
   read recognise recognize reflect relate rotate represent retell rewrite say sew simplify sing solve subtract summarise summarize tell
   translate understand use write
 `);
@@ -66,6 +66,13 @@ export function ownAim(statement: string, isVerbExpected = false): string | unde
   const rest = object.replace(/(?<=(?:,| and| then) )\w+ing(?= )/g, (word) => verbOf(word) ?? word);
   if (ANOTHER_DOING.test(rest) || (second && !other)) return undefined;
   return `${other ? `${verb} and ${other}` : verb} ${rest}`;
+}
+
+/** An aim that runs on into a list of what it covers, as in “how glaciers move, plucking and abrasion”. */
+export function aimWithList(statement: string): string | undefined {
+  const [, opening, list] = /^((?:[^\s,]+ ){3,}[^\s,]+), ([^()]+)$/.exec(statement) ?? [];
+  const aim = opening && !BREAKS_OFF.test(statement) && !/^introduc/i.test(opening) && ownAim(opening);
+  return aim ? `${aim} (${list})` : undefined;
 }
 
 export const isAnOrder = (words: string): boolean => !/^(?:\w+ing|how|why)\b/i.test(words) && !!ownAim(words);

@@ -24,6 +24,7 @@ export const PEOPLE: readonly Topic[] = [
     ways: [
       'Ask who should make the rules for {event}, who should carry them out and who should settle disputes. The student matches each to a branch.',
       'Give a proposed law about {things}. The student takes it through the three branches, noting who could stop it.',
+      'Have the student propose a law about {interest}, and show how each branch could pass, block or review it.',
     ],
   },
   {
@@ -48,6 +49,7 @@ export const PEOPLE: readonly Topic[] = [
     ways: [
       'Ask what would happen to the price of {item} if it became rare, or suddenly popular. The student names each as supply or demand.',
       'Write four headlines about {item}. The student predicts each price change and sketches the graph.',
+      'Have the student pick something to do with {interest} whose price has changed, and explain the change with supply and demand.',
     ],
   },
   {
@@ -71,6 +73,7 @@ export const PEOPLE: readonly Topic[] = [
     ways: [
       'Ask what it would cost to put on {event}, and what a ticket could sell for. The student works out how many sales cover the costs.',
       'Give a price list for a business that sells {item}. The student tests two selling prices and recommends one.',
+      'Have the student cost a club for {interest} for one term, and work out what each member would need to pay.',
     ],
   },
 ];

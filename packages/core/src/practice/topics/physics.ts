@@ -25,6 +25,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask what must be inside {device} to make it switch on. The student sketches a simple circuit for it and traces the loop.',
       'Give a brief: light {space} with two bulbs and a switch. The student builds or draws it, and tests what happens when one bulb is taken out.',
+      'Have the student build a quiz board about {interest}, where a right answer closes the circuit and lights a bulb, and explain why a wrong one does not.',
     ],
   },
   {
@@ -49,6 +50,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask whether {object} would float. The student gives a reason using its mass and its size.',
       'Give foil, and counters to stand for {things}. The student builds a boat for them, and explains why its shape matters.',
+      'Have the student list five things to do with {interest}, order them from least to most dense, and mark where water would come.',
     ],
   },
   {
@@ -74,6 +76,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask which parts of {device} must conduct, and which must not. The student gives a material for each.',
       'Give a circuit with a gap, and a few objects. The student finds what {character} could use to mend it.',
+      'Have the student make a switch from foil and card in a shape to do with {interest}, and label the parts that conduct and insulate.',
     ],
   },
   {
@@ -99,6 +102,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask which parts of {object} a magnet might attract. The student gives a reason for each, then tests similar materials.',
       'Give two magnets and a brief: move a paper model of {character} without touching it. The student explains it with poles.',
+      'Have the student design a tabletop game about {interest} that needs one attraction and one repulsion, and label the poles.',
     ],
   },
   {
@@ -123,6 +127,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask the student to sketch {mover} and add a labelled arrow for each push or pull.',
       'Bring a picture of {mover}. The student predicts what would change with more mass or less friction, and explains it with today’s idea.',
+      'Have the student pick something that is pushed, pulled or dropped in {interest}, draw its forces, and suggest one change that would alter how it moves.',
     ],
   },
   {
@@ -147,6 +152,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask the student to estimate the distance and time for {mover}, then calculate the speed.',
       'Give a distance–time graph of a trip made by {character}. The student tells its story and finds the fastest part.',
+      'Have the student plan a journey to {event}, choose its distance, and calculate the time that it takes at walking, cycling and driving speeds.',
     ],
   },
   {
@@ -172,6 +178,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask the student to sketch {mover} and label where the energy is at the start and at the end.',
       'Bring a picture of {device}. The student draws a flow diagram of its useful and wasted energy.',
+      'Have the student pick something that moves, lights up or makes a sound in {interest}, and trace its energy back through each transfer.',
     ],
   },
   {
@@ -197,6 +204,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'The student tears a paper outline of {object}, and predicts where to hold it for the biggest shadow.',
       'Give a torch and a cut-out of {character}. The student makes the shadow grow and shrink, and draws why.',
+      'Have the student put on a short shadow show about {interest}, and explain how they made one shadow large and another small.',
     ],
   },
   {
@@ -222,6 +230,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask where the light comes from in {setting}. The student sketches its path, and marks where it is blocked or bounces.',
       'Give a torch, a mirror and a cut-out of {object}. The student changes where the light and shadow fall, and draws the rays.',
+      'Have the student plan the lighting for a display about {interest}, with rays from the lamp to each exhibit and on to a visitor’s eye.',
     ],
   },
   {
@@ -246,6 +255,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask for a sound that you would hear in {setting}. The student works out what vibrates and sketches how it reaches the ear.',
       'Give an elastic band and a box. The student makes a high and a low sound effect for {event}, and draws each wave.',
+      'Have the student plan a quiet corner for {event}, and show on a sketch how it stops vibrations from reaching people’s ears.',
     ],
   },
   {
@@ -270,6 +280,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask which invisible waves {character} might rely on in a day. The student places each on the spectrum.',
       'Give cards for the seven kinds of wave. The student orders them, then designs a gadget for {character} that uses one, and says why that wave suits it.',
+      'Have the student list the waves at work when {event} is filmed and sent to a phone, and order them by wavelength.',
     ],
   },
   {
@@ -295,6 +306,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask why {event} at noon here would be in the dark on the far side of the world. The student shows it with a turning fist.',
       'Give a ball, a torch and a sticker for {character}. The student moves the ball to give them noon, midnight, summer and winter.',
+      'Have the student find a faraway place that matters to {interest} on a globe, and use a torch to show whether it is day or night there now.',
     ],
   },
   {
@@ -320,6 +332,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Say: “{Character} wants a full Moon for a night-time event.” The student sketches where the Sun, Earth and Moon must be.',
       'Give pictures of the phases and a blank calendar. The student works out which night would be brightest and which darkest for {event}, and shows why.',
+      'Have the student draw one outdoor scene to do with {interest} four times, a week apart, with the Moon’s phase in each and a Sun–Earth–Moon sketch to prove it.',
     ],
   },
   {
@@ -345,6 +358,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask what would go wrong with {event} on Mars or Neptune. The student gives two reasons from today’s facts.',
       'Have the student rank {data}. They then make planet cards with the same kind of statistics, and rank those by size and distance.',
+      'Have the student plan a tour that takes {interest} to each planet in order, with one fact about each that would change the plans.',
     ],
   },
   {
@@ -369,6 +383,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask which rock the student would use for the floor of {space}, and which of its properties matter.',
       'Give rock samples. The student tests them to choose one for an outdoor statue of {character}, and defends the choice with the results.',
+      'Have the student choose a rock for a trophy about {interest}, and write its label: what it is like, and how it formed.',
     ],
   },
   {
@@ -394,6 +409,7 @@ export const PHYSICS: readonly Topic[] = [
     ways: [
       'Ask how you could fairly test two versions of {object}. The student names what to change, measure and keep the same.',
       'Write an unfair test carried out by {character}. The student finds the flaws and rewrites the plan.',
+      'Have the student turn something that they wonder about {interest} into a test, with what they would change, measure and keep the same.',
     ],
   },
 ];

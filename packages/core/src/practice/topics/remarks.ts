@@ -26,6 +26,6 @@ export function beforeRemark(clause: string): string {
   return isAffirming(kept) ? kept : '';
 }
 
-const AS_A_PRIZE = /\b(?:rewards?|prizes?|earns?|bribe)\b/i;
+export const AS_A_PRIZE = /\b(?:rewards?|prizes?|earns?|bribe)\b/i;
 
 export const isRequest = (text: string): boolean => AS_A_PRIZE.test(text) || namesDeclinedPractice(text);

@@ -47,7 +47,7 @@ export const SUBJECTS: Record<Subject, SubjectPractice> = {
   },
   languages: {
     cue: says(
-      'french(?! revolution)|spanish(?! (?:armada|civil|flu|conquest))|german(?! (?:unification|history))|gaeilge|mandarin|italian(?! renaissance)|welsh|japanese(?! american)|te reo|MFL',
+      'french(?! revolution)|spanish(?! (?:armada|civil|flu|conquest))|german(?! (?:unification|history))|gaeilge|latin(?! america| roots?)|indonesian|mandarin|italian(?! renaissance)|welsh|japanese(?! american)|te reo|MFL',
     ),
     engage: {
       udl: '7.4',

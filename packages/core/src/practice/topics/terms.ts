@@ -76,6 +76,7 @@ export function keyWordsIn(statement: string, subject: Subject): string[] {
   const found = [...new Set(known)].filter(
     (word) =>
       word.length >= SHORTEST_KEY_WORD &&
+      !/\d/.test(word) &&
       subjectWordsOf(word).length === wordCount(word) &&
       said.includes(phrase(word)),
   );

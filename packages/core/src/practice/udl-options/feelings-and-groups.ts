@@ -31,7 +31,7 @@ export const FEELINGS_AND_GROUPS: readonly Barrier[] = [
   {
     id: 'giggling',
     label: 'Embarrassment',
-    text: 'Laughter is often embarrassment, and it can stop others from asking.',
+    text: 'Feeling awkward can stop pupils from joining in or asking.',
     option: {
       udl: '9.2',
       text: 'Say that it is fine to feel awkward, use the correct words plainly from the start, and take questions in a box without names.',
@@ -44,6 +44,33 @@ export const FEELINGS_AND_GROUPS: readonly Barrier[] = [
     option: {
       udl: '5.1',
       text: 'Use written or pictured situations to sort and advise on, so that nobody has to act.',
+    },
+  },
+  {
+    id: 'sincerity',
+    label: 'Arguing a view',
+    text: 'Having to state a view that they do not hold can feel like lying.',
+    option: {
+      udl: '7.1',
+      text: 'Let anyone argue the side that they believe, and report the other side as “Some people think …”.',
+    },
+  },
+  {
+    id: 'presenting',
+    label: 'Speaking to an audience',
+    text: 'Speaking to the whole class can take so much nerve that the ideas are lost.',
+    option: {
+      udl: '5.1',
+      text: 'Let pupils rehearse with cue cards, then choose to speak to the class, to a partner or on a recording, or have their words read out.',
+    },
+  },
+  {
+    id: 'eye-contact',
+    label: 'Where pupils look',
+    text: 'Looking at faces can make it harder to listen, think and speak.',
+    option: {
+      udl: '5.4',
+      text: 'Let everyone look wherever helps, such as at notes or the floor, and judge only what they communicate.',
     },
   },
   {

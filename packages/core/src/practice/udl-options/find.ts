@@ -15,6 +15,9 @@ const SURE = 0.65;
 const LIKELIEST = 0.3;
 const BETTER_THAN_NOTHING = 0.2;
 const OWN_SUBJECT = /^(?:\d+|one|two|three|four|another|several|a|some|many|most|half|lots|others|the|they) \S+ \S+/i;
+/** Who it is about says nothing of the barrier, and can drown the one word that does. */
+const WHO =
+  /^(?:(?:\d+|one|two|three|four|five|another|several|an?|few|couple|lots?|some|many|most|half|of|them|they|my|the|very|little|pupils?|students?|kids?|child(?:ren)?|chn|boys?|girls?|with|who|has|have|is|are) )+/i;
 /** Whichever of these is meant, it can be answered as a hard part of the work. */
 const IN_THE_WORK = ['hard-part', 'slip', 'misconception', 'mix-ups', 'earlier-step', 'choosing'];
 const BETWEEN_HALVES = / (?:and|&|\+|who) /;
@@ -31,7 +34,9 @@ export interface Mentions {
 export async function barriersIn(kit: Kit, sentence: string, isExpected: boolean): Promise<Mentions> {
   const found = new Map<string, string>();
   async function lookIn(words: string, least: number) {
-    const sorted = await sort(kit, words);
+    const asTyped = await sort(kit, words);
+    const bare = asTyped[0]!.chance < least && least < SURE ? await sort(kit, words.replace(WHO, '')) : asTyped;
+    const sorted = bare[0]!.chance > asTyped[0]!.chance ? bare : asTyped;
     const { label, chance } = sorted[0]!;
     const isMeant = chance >= least || (least < SURE && hasClearLead(sorted));
     if (isMeant && !found.has(label)) found.set(label, words);

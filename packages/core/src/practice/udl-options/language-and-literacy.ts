@@ -89,6 +89,15 @@ export const LANGUAGE_AND_LITERACY: readonly Barrier[] = [
     },
   },
   {
+    id: 'speech-sounds',
+    label: 'Saying it clearly',
+    text: 'A pupil can know a sound or an answer and still find it hard to say.',
+    option: {
+      udl: '5.4',
+      text: 'Let anyone show an answer by pointing. Give speakers time to finish, say the word back clearly without asking for a repeat, and use any cues from their speech therapist.',
+    },
+  },
+  {
     id: 'literal',
     label: 'Hidden meanings',
     text: 'Meanings that are only implied leave literal thinkers guessing.',

@@ -5,7 +5,7 @@ import type { ResourceUse } from './option';
 export const RESOURCE_USES: readonly ResourceUse[] = [
   {
     cue: says('(?<!interactive )white ?boards|mini[- ]?white ?board|MWBs?|mini[- ]?wbs?|show[- ]me boards'),
-    option: { udl: '4.1', text: 'Use the {resource} for first tries, shown only to you and then wiped.' },
+    option: { udl: '4.1', text: 'Use the {resource} for rough first tries, which can be wiped and changed.' },
   },
   {
     cue: says('tablets?|ipads?|laptops?|chromebooks?|computers?|PCs'),
@@ -43,7 +43,7 @@ export const RESOURCE_USES: readonly ResourceUse[] = [
   },
   {
     cue: says(
-      'fraction \\w+|cubes|counters|tens frames|pattern blocks|base[- ](?:ten|10)|dienes|numicon|cuisenaire|ten frames|number lines?|tiles|(?<!replica )coins|clocks|place value \\w+|manipulatives|magnetic letters|play money|molymod\\w*',
+      'fraction \\w+|(?<!sugar |ice |stock )cubes|counters|tens frames|pattern blocks|base[- ](?:ten|10)|dienes|numicon|cuisenaire|ten frames|number lines?|tiles|(?<!replica )coins|clocks|place value \\w+|manipulatives|magnetic letters|play money|molymod\\w*',
     ),
     option: {
       udl: '3.3',

@@ -53,12 +53,30 @@ export const SENSES_AND_BODIES: readonly Barrier[] = [
     },
   },
   {
+    id: 'in-bed',
+    label: 'Working from a bed',
+    text: 'Work that is laid out on a table cannot be seen or reached by a pupil who is lying down.',
+    option: {
+      udl: '4.1',
+      text: 'Follow the medical advice on position. Hold or clip the work where the pupil can see it, and let them point, speak or direct you in place of writing.',
+    },
+  },
+  {
+    id: 'animals',
+    label: 'Handling living things',
+    text: 'Having to touch an animal can shut out a pupil who could learn by watching.',
+    option: {
+      udl: '8.2',
+      text: 'Let anyone observe from a distance, record or direct a partner, and come closer only when they choose.',
+    },
+  },
+  {
     id: 'coordination',
     label: 'Coordination',
     text: 'Planning and controlling movements takes effort that others spend on the goal.',
     option: {
       udl: '4.2',
-      text: 'Show any handling or movement slowly, one part at a time. Offer larger equipment, ready-drawn layouts, more room and extra tries.',
+      text: 'Show any handling or movement slowly, one part at a time. Offer equipment that is larger or easier to control, more room and extra tries.',
     },
   },
   {

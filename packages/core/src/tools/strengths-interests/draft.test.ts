@@ -143,3 +143,9 @@ test('takes the goal from the task that follows the class’s book', async () =>
   const { doc } = await plan('We’re reading Holes. Pupils will compare two characters.', 'trains');
   expect(docText(doc)).toContain('they will compare two characters.');
 });
+
+test('the note names just what is left out, and no section uses it', async () => {
+  const { doc } = await plan('Angles', 'literally only Mortal Kombat and kites');
+  expect(doc.notes.join(' ')).toContain('nothing here is built on “Mortal Kombat”');
+  expect(JSON.stringify(doc.sections)).not.toMatch(/kombat|literally/i);
+});

@@ -2,6 +2,7 @@ import type { Kit } from '../../compose/kit';
 import { UnusableInput, type Drafter } from '../../compose/plan';
 import { readAsked, type Asked } from '../../practice/topics/asked';
 import { designLesson, worded, type Lesson } from '../../practice/topics/lesson';
+import { AS_A_PRIZE } from '../../practice/topics/remarks';
 import { notesOn } from '../../practice/topics/requests';
 import { quoted } from '../../practice/topics/wording';
 import { barriersIn } from '../../practice/udl-options/find';
@@ -9,7 +10,7 @@ import { ignoringMachineLines } from '../../task/machine-lines';
 import { withFullStop } from '../../text/sentences';
 import { capitalise, listOf, shorten } from '../../text/words';
 import { HEADINGS, type strengthsInterests } from './form';
-import { NOT_FOR_LESSONS, NOT_KNOWN, readInterests, type NamedInterest } from './interests';
+import { NOT_KNOWN, readInterests, unsuitedIn, type NamedInterest } from './interests';
 import { strengthUses } from './strengths';
 import { waysIn, waysToFindOut } from './ways';
 
@@ -22,14 +23,16 @@ const GENERAL_NOTE =
   'The subject was not recognised, so the ways in are general ones. Naming the subject or skill gives closer ones.';
 const GRAVE_NOTE =
   'This subject involves real suffering, so the ways in use how the student thinks about their interest, and do not turn the events into a game.';
-const UNSUITED_NOTE =
-  'Weapons, and anything else meant for adults, are kept out of the examples. Ask what the student enjoys about them, and talk to your safeguarding lead if anything worries you.';
+
+const unsuitedNote = (unsuited: readonly string[]) =>
+  `Weapons and adult material do not suit lessons, so nothing here is built on ${listOf(unsuited.map(quoted), 'or')}. Check any picture before you use it, and talk to your safeguarding lead if anything worries you.`;
 
 function goalOf({ heading, aim, tasks, details }: Asked, { goal }: Lesson): string {
   const topic = heading ? `The lesson is on ${withFullStop(quoted(heading))} ` : '';
+  const usual = heading?.endsWith('?') ? `answer that question, and in doing so ${goal}` : goal;
   const work = tasks.length > 0 ? ` Like everyone else, they will ${withFullStop(tasks.join(', then '))}` : '';
   const noted = details.length > 0 ? ` Keep to what you noted: ${withFullStop(listOf(details.map(quoted)))}` : '';
-  return `${topic}The student has the same goal as the class: to ${withFullStop(aim ?? goal)}${work}${noted} The interest is a way into that from the first minute, and never has to be earned.`;
+  return `${topic}The student has the same goal as the class: to ${withFullStop(aim ?? usual)}${work}${noted} The interest is a way into that from the first minute, and never has to be earned.`;
 }
 
 /** Answers what the teacher said about the student beside the topic. */
@@ -50,6 +53,8 @@ function roleFor({ job }: Lesson, interest?: NamedInterest): string {
   return `Offer a real job in a pair or small group: the student ${withFullStop(job)} ${title} Ask privately, and take “no” for an answer.`;
 }
 
+const toThem = ({ name }: NamedInterest) => name.replace(/\btheir\b/i, 'your');
+
 function questionsFor({ particulars }: Lesson, [lead, second]: readonly NamedInterest[], isSolemn: boolean): string[] {
   const opening = particulars.topic ? `${withFullStop(`We are working on ${particulars.topic}`)} ` : '';
   if (!lead)
@@ -59,11 +64,11 @@ function questionsFor({ particulars }: Lesson, [lead, second]: readonly NamedInt
       'Is there anything that you would rather I did not bring into lessons?',
     ];
   const choice = second
-    ? `In this lesson, would you rather have examples about ${lead.name} or ${second.name}?`
-    : `Would you like to start this lesson with an example about ${lead.name}?`;
+    ? `In this lesson, would you rather have examples about ${toThem(lead)} or ${toThem(second)}?`
+    : `Would you like to start this lesson with an example about ${toThem(lead)}?`;
   return [
     [lead, second].find((each) => each?.world)?.world?.question ??
-      `What do you wish more people knew about ${lead.name}?`,
+      `What do you wish more people knew about ${toThem(lead)}?`,
     opening + (isSolemn ? 'What would you most like to understand about this topic?' : choice),
     'Would you like this interest in lessons, or would you rather keep it for yourself?',
   ];
@@ -72,8 +77,8 @@ function questionsFor({ particulars }: Lesson, [lead, second]: readonly NamedInt
 const plan: Drafter<typeof strengthsInterests> = async (inputs, kit) => {
   const interests = readInterests(inputs.interests);
   const [lead] = interests;
-  const isUnsuited = NOT_FOR_LESSONS.test(inputs.interests);
-  if (!lead && !isUnsuited && !NOT_KNOWN.test(inputs.interests)) throw new UnusableInput(NO_INTEREST);
+  const unsuited = unsuitedIn(inputs.interests);
+  if (!lead && unsuited.length === 0 && !NOT_KNOWN.test(inputs.interests)) throw new UnusableInput(NO_INTEREST);
   const asked = await readAsked(kit, inputs.topic);
   const lesson = await designLesson(kit, asked, inputs.topic);
   const isSolemn = lesson.isGrave || lesson.subject === 'belief';
@@ -84,8 +89,8 @@ const plan: Drafter<typeof strengthsInterests> = async (inputs, kit) => {
   return {
     title: lead ? `${topic}, through ${lead.name}` : topic,
     notes: [
-      ...notesOn(asked.requests, inputs.topic),
-      ...(isUnsuited ? [UNSUITED_NOTE] : []),
+      ...notesOn([...asked.requests, ...(AS_A_PRIZE.test(inputs.interests) ? ['asks-reward'] : [])], inputs.topic),
+      ...(unsuited.length > 0 ? [unsuitedNote(unsuited)] : []),
       ...(unknown.length > 0
         ? [`The library has no details on ${listOf(unknown, 'or')}, so let the student supply them.`]
         : []),

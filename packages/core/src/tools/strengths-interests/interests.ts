@@ -10,8 +10,8 @@ const MOST_INTERESTS = 3;
 const MOST_INTEREST_WORDS = 8;
 export const NOT_KNOWN =
   /^\W*(?:\w+ ){0,2}(?:no idea|not sure|unsure|don['’]?t know|dunno|unknown|nothing|none)\b(?! else| but|.*\b(?:maybe|perhaps|possibly|likes|loves)\b)/i;
-export const NOT_FOR_LESSONS =
-  /\b(?:(?<!nerf |water |top )guns?|firearms|weapons|knives|vap(?:es|ing)|gambling|betting|serial killers|gore|drugs|alcohol|andrew tate|manosphere|squid game|gta|grand theft auto)\b/i;
+const NOT_FOR_LESSONS =
+  /\b(?:(?<!nerf |water |top )guns?|firearms|rifles?|pistols?|shotguns?|snipers?|(?<!bath )bombs|explosives|weapons|knives|weed|porn\w*|onlyfans|hitler|nazis?|school shoot\w+|call of duty|warzone|mortal kombat|red dead|counter[- ]strike|hazbin hotel|south park|vap(?:es|ing)|gambling|betting|serial killers|gore|drugs|alcohol|andrew tate|manosphere|squid game|gta|grand theft auto)\b/i;
 const A_FAITH = /\b(?:bible|church|qur['’]?an|mosque|torah|temple|jesus|noah['’]s ark|pray\w+)\b(?! run)/i;
 const DISLIKE =
   /\b(?:hates?|dislikes?|not|never|scared|afraid|upsets?|nothing|none|unsure|no idea|dunno)\b|n['’]t\b|\bdoesnt\b/i;
@@ -21,14 +21,14 @@ const ALL_THE_TIME =
 const LEAD_IN =
   /^.{0,40}?\b(?:loves|(?<=they |I )love|likes?|enjoys?|into|obsessed with|interested in|fascinated by|fan of|mad (?:about|on)|knows (?:everything|all) about|anything (?:about|to do with)) /i;
 const FILLER =
-  /^(?:(?:(?:this week|right now|currently|lately|at the moment)(?: it['’]?s)?|also|maybe|mainly|mostly|especially|esp|particularly|really|just|and|watching|playing|collecting|all things|anything(?: with)?(?! that)) )+/iu;
+  /^(?:(?:(?:this week|right now|currently|lately|at the moment)(?: it['’]?s)?|also|honestly|literally|basically|only|probably|pretty much|absolutely|obviously|definitely|maybe|mainly|mostly|especially|esp|particularly|really|just|and|watching|playing|collecting|all things|anything(?: with)?(?! that)) )+/iu;
 const COMPANY =
   / (?:(?:on|in|at) (?:his|her|their|the (?:shed|garage|weekend)|home|lunch|break)\b.*|in general|with (?:his|her|their|my|grand\w+|mum|mom|mam|dad|nana?|koro|uncle|aunt\w*)\b.*|stuff|etc|a lot|at the (?:moment|minute))$/i;
 // “Buses - knows every route” says more about one interest, and names no second.
 const ABOUT_THE_STUDENT =
   /^(?:knows|can|will|has|is|talks|tells|reads|watches|plays|spends|wants|goes|brings|could|would|those|these|they|it|that|which|all|every\w*)\b/i;
 const ADDS_NO_SUBJECT =
-  /^(?:$|\W*\d| (?:in|on|at|of|from|for|like|videos?|games?|books?|films?|movies|shows?|facts|cards|toys|sets|club|team|lessons|music|maps?|routes|timetables|spotting)\b)/i;
+  /^(?:$|\W*\d| (?:in|on|at|of|from|for|like|their own|tutorials|podcasts|videos?|games?|books?|films?|movies|shows?|facts|cards|toys|sets|club|team|lessons|music|maps?|routes|timetables|spotting)\b)/i;
 const ADDS_NOTHING_BEFORE =
   /^(?:(?:their|the|doing|drawing|old|vintage|model|toy|steam|diesel|electric|pet|baby|wild|ancient|\S+['’]s) )*$/i;
 /** Any kind of fishing is fishing. */
@@ -103,6 +103,9 @@ function recognise(name: string): NamedInterest {
   const world = Object.fromEntries(slots.map(([slot, text]) => [slot, fill(text, { name: match.words })])) as World;
   return { name, world, id: match.entry.id };
 }
+
+/** What was listed that does not suit a lesson. */
+export const unsuitedIn = (text: string): string[] => [...new Set(text.match(new RegExp(NOT_FOR_LESSONS, 'gi')))];
 
 /** The interests to build on, in the teacher's order. A further detail counts only if the library knows it by itself. */
 export function readInterests(text: string): NamedInterest[] {

@@ -29,6 +29,6 @@ export async function strengthUses(kit: Kit, typed: string, isGrave: boolean): P
     const { use, playful } = STRENGTHS[label]!;
     if ((chance >= LIKELY || hasClearLead(sorted)) && !(playful && isGrave) && !uses.has(use)) uses.set(use, words);
   }
-  if (uses.size === 0 && named[0]) uses.set(ASK_THEM, named[0]);
+  if (uses.size === 0 && named[0] && !NOT_A_STRENGTH.test(typed)) uses.set(ASK_THEM, named[0]);
   return [...uses].slice(0, MOST_STRENGTHS).map(([use, words]) => `Build on “${words}”: ${use}.`);
 }

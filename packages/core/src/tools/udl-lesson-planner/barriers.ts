@@ -7,6 +7,7 @@ import { barriersIn } from '../../practice/udl-options/find';
 import type { Barrier } from '../../practice/udl-options/option';
 import { isAffirming } from '../../safety/affirming';
 import { isLeftOut } from '../../task/left-out';
+import { withoutMachineLines } from '../../task/machine-lines';
 import { sentencesOf } from '../../text/sentences';
 import { withoutFullStop } from '../../text/words';
 
@@ -34,7 +35,7 @@ const canBeQuoted = (words: string) =>
 /** A barrier for each thing that the teacher mentions, in their order. `remarks` came with the goal. */
 export async function readBarriers(kit: Kit, typed: string, remarks: readonly string[]): Promise<Expected> {
   const expected: Expected = { barriers: [], others: [], requests: [] };
-  const listed = sentencesOf(typed.replace(/;|!+(?= )/g, '\n'))
+  const listed = sentencesOf(withoutMachineLines(typed).replace(/;|!+(?= )/g, '\n'))
     .map(withoutFullStop)
     .filter((each) => /\p{L}/u.test(each) && !NOTHING.test(each) && !END_OF_AN_ASIDE.test(each));
   for (const sentence of [...listed, ...remarks].slice(0, MOST_SENTENCES)) {

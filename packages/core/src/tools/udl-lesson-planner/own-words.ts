@@ -1,6 +1,7 @@
 // Puts the teacher's own goal, tasks and details into the lesson.
 import type { Asked } from '../../practice/topics/asked';
 import type { Lesson } from '../../practice/topics/lesson';
+import { isAnOrder } from '../../practice/topics/own-aim';
 import { quoted, withoutUnit } from '../../practice/topics/wording';
 import { withFullStop } from '../../text/sentences';
 import { listOf } from '../../text/words';
@@ -16,6 +17,14 @@ export function goalOf({ heading, aim }: Asked, { goal }: Lesson): string {
   return `${topic}By the end, everyone can ${withFullStop(aim ?? goal)}`;
 }
 
+/** A general design teaches one thing, so the second half of a goal needs its own example and its own time. */
+function secondPartOf(aim = ''): string {
+  const [, second = ''] = /^(?:\S+ ){2,}\S+ (?:and then|and|then) ((?:\S+ ){2,}\S+)$/.exec(aim) ?? [];
+  return isAnOrder(second)
+    ? `Halfway through, show how to ${second}, and give pupils the rest of the time for that.`
+    : '';
+}
+
 export function practiceOf({ statement, aim, tasks, details }: Asked, { fit, practice }: Lesson): string {
   const task = aim && !A_STATE.test(aim) ? `The task is to ${withFullStop(aim)}` : '';
   const focus = fit ? '' : `The focus is ${withFullStop(quoted(statement))}`;
@@ -24,6 +33,7 @@ export function practiceOf({ statement, aim, tasks, details }: Asked, { fit, pra
   return [
     isCovered ? '' : task || focus,
     practice,
+    fit ? '' : secondPartOf(aim),
     tasks.length > 0 ? `As you planned, pupils also ${withFullStop(tasks.join(', then '))}` : '',
     planned.length > 0 ? `Build in what you noted: ${withFullStop(listOf(planned))}` : '',
   ]
@@ -32,4 +42,6 @@ export function practiceOf({ statement, aim, tasks, details }: Asked, { fit, pra
 }
 
 export const checkOf = ({ aim }: Asked, { fit, check }: Lesson): string =>
-  aim && !fit?.isWhole ? `Find out whether each pupil can ${withFullStop(aim)} ${check}` : check;
+  aim && !fit?.isWhole
+    ? `Use the work from the main task to see whether each pupil can ${withFullStop(aim)} ${check}`
+    : check;

@@ -71,7 +71,7 @@ export const ANY_SUBJECT: readonly Kind[] = [
     job: 'checks that each point covers both sides',
     ways: [
       'Ask the student to compare two things to do with {interest}, and note the categories that they use. They choose categories for today’s pair, and compare them in the same way.',
-      'Give two blank cards, laid out like fact cards about {interest}. The student fills one in for each side, and marks what is shared.',
+      'Bring two pictures to do with {interest}, and two Venn diagrams. The student fills in one for the pictures, then uses the same headings for today’s pair.',
       'Have the student present today’s pair as a head-to-head, like one in {interest}, ending with the difference that matters most.',
     ],
   },
@@ -117,8 +117,8 @@ export const ANY_SUBJECT: readonly Kind[] = [
     job: 'collects the group’s best example of each idea',
     ways: [
       'After your first example, ask what it reminds the student of in {interest}. They set the two side by side, and mark what matches and what does not.',
-      'Give blank cards, laid out like fact cards about {interest}. The student makes one for each main point of the lesson, with an example.',
-      'Have the student teach today’s main point to a partner, with an example or comparison of their own from {interest}.',
+      'Write one of today’s examples again so that it is about {interest}, keeping the idea the same. The student works through it, then does the class’s version.',
+      'Have the student find one way in which today’s learning could be used by someone keen on {interest}, and show a partner with a worked example.',
     ],
   },
 ];

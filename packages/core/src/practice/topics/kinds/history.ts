@@ -20,7 +20,7 @@ export const HISTORY: readonly Kind[] = [
     job: 'asks “How did that lead to the next thing?” at each link',
     ways: [
       'Ask why some big change or result came about in {interest}, and which reason mattered most. The student draws that with arrows, then maps today’s causes in the same way.',
-      'Give today’s causes on blank cards, laid out like rating cards for {interest}. The student scores each for its importance, and defends the top score with evidence.',
+      'Write one big result to do with {interest} on a card. The student gives its slow causes and its trigger, then sorts today’s causes in the same way, with evidence.',
       'Have the student explain why it happened as an expert on {interest} would break down a result: the build-up, the turning point and the evidence for each.',
     ],
   },
@@ -42,7 +42,7 @@ export const HISTORY: readonly Kind[] = [
     job: 'asks “What difference did that make, and to whom?” about each fact',
     ways: [
       'Ask what has changed {interest} most, and how the student can tell. They put the same tests to today’s topic: who was affected, how much and for how long.',
-      'Give five effects on cards, laid out like rating cards for {interest}. The student scores each for its reach and how long it lasted, with evidence.',
+      'Bring an old and a new picture to do with {interest}. The student says who gained and who lost by the change, then asks the same of each of today’s effects.',
       'Have the student make a “before and after” guide like one about {interest}, with three changes from today’s sources.',
     ],
   },
@@ -85,7 +85,7 @@ export const HISTORY: readonly Kind[] = [
     job: 'asks “How do we know?” and finds the source for each claim',
     ways: [
       'Ask what people at that time had that comes closest to {interest}. The student hunts in today’s sources, and says what that shows about how people lived and worked.',
-      'Give three of today’s pictures or objects. The student makes a card for each, laid out like a fact card about {interest}: what it is, who used it and what it tells us.',
+      'Bring a picture to do with {interest}. The student lists the materials, skills and power that it needs, and checks in the sources which of those people had then, and what they used instead.',
       'Have the student present a day in the life of someone from that time, in a style borrowed from {interest}[, such as {format}]. Every detail must come from the sources.',
     ],
   },
@@ -130,7 +130,7 @@ export const HISTORY: readonly Kind[] = [
     job: 'keeps the timeline in order, and asks what difference each event made',
     ways: [
       'Ask who matters most in {interest}, and what makes them matter. The student puts the same tests to today’s person, with evidence.',
-      'Give a blank profile card, laid out like one from {interest}. The student fills it in from the sources: dates, obstacles, actions and what changed.',
+      'Bring a short profile of someone known for {interest}. The student marks an obstacle, a choice and what it changed, then finds the same three for today’s person.',
       'Have the student choose three highlights of the person’s life, as they would for someone in {interest}, and defend their top one.',
     ],
   },
@@ -201,9 +201,9 @@ export const HISTORY: readonly Kind[] = [
       'Ask for three things that pupils now know[ about {topic}]. Look for the evidence for one, and why it mattered.',
     job: 'asks “How do we know?” and finds the source for each claim',
     ways: [
-      'Ask what in today’s topic comes closest to {interest}. The student starts from that, finds three facts about it in the sources, and says what they show about the time.',
-      'Give today’s pictures and sources, and blank cards laid out like fact cards about {interest}. The student makes one for each key person, place or event, with why it mattered.',
-      'Ask which three things the student would put in a museum of {interest}, and why. They choose and label three exhibits for today’s topic by the same tests.',
+      'Ask what people in today’s topic had or did that comes closest to {interest}. The student looks for it in the sources, and says what it shows about the time.',
+      'Write three claims about {interest}, one false. The student says what evidence would settle each, then tests three claims about today’s topic against the sources.',
+      'Ask what the biggest turning point in {interest} has been, and why. The student uses the same tests to choose the turning point in today’s topic, with a source to back it.',
     ],
   },
 ];

@@ -253,8 +253,8 @@ export const PEOPLE: readonly Kind[] = [
     job: 'keeps the group’s list of symbols, and what each means to believers',
     ways: [
       'Ask which special days or objects matter in {interest}, and what they stand for. The student asks the same of today’s customs, and says how a faith differs from a hobby.',
-      'Give photos of the customs, and blank cards laid out like fact cards about {interest}. The student makes one for each: what happens, and what it means to believers.',
-      'Have the student make a respectful guide for a first-time guest, as they would for a newcomer to {interest}: what you will see, and why it matters.',
+      'Bring a badge or colour that stands for something in {interest}, with photos of today’s customs. The student explains the first, then finds what each custom stands for to believers.',
+      'Ask what the student would tell a beginner about {interest} first, and why. They then make a respectful guide for a first-time guest: what you will see, and why it matters.',
     ],
   },
   {

@@ -21,7 +21,7 @@ export const PLACES: readonly Kind[] = [
     job: 'checks each answer against the map',
     ways: [
       'Have the student plan a tour to do with {interest} across today’s map, naming each stop and the direction to the next.',
-      'Give a blank map and small cards. The student makes a card for each place, laid out like a fact card about {interest}, and puts it in position.',
+      'Make five parcel labels for things to do with {interest}, each addressed to one of today’s places. The student finds each place, and describes the route between them.',
       'Have the student choose the best place on the map for an event to do with {interest}, and write three location clues that lead a partner to it.',
     ],
   },
@@ -53,7 +53,7 @@ export const PLACES: readonly Kind[] = [
   {
     id: 'landforms',
     subjects: ['geography'],
-    goal: 'explain in order how the feature or pattern forms, using a labelled diagram',
+    goal: 'explain the processes behind this in order, using a labelled diagram',
     snag: 'The process is too slow or too large to watch, and several new terms arrive together.',
     words: ['process', 'feature', 'diagram'],
     choice: 'Let pupils choose a real example to explain, and whether to model it or draw it.',
@@ -72,7 +72,7 @@ export const PLACES: readonly Kind[] = [
     job: 'checks that each diagram’s arrows show what moves, and which way',
     ways: [
       'Ask where in today’s landscape or conditions would be best and worst for {interest}. The student marks both on the diagram, and explains them with today’s terms.',
-      'Give the stages as pictures. The student orders them, and captions them like a step-by-step guide to {interest}, keeping the real terms.',
+      'Give pictures of each stage, with a spot marked for an event to do with {interest}. The student orders them, and explains what happens at that spot in each, and why.',
       'Have the student write a visitor’s guide to a real example for people who are keen on {interest}, with a labelled diagram of how it formed.',
     ],
   },
@@ -99,7 +99,7 @@ export const PLACES: readonly Kind[] = [
     ways: [
       'Ask how people prepare for things going wrong in {interest}. The student sorts those ideas into predict, protect and respond, then does the same with today’s case.',
       'Give a map of the area, and a brief: keep a place used for {interest} safe there. The student explains the risk, and chooses two protections from the lesson.',
-      'Have the student set out the case like a fact file about {interest}, with its cause, key figures, effects and responses.',
+      'Have the student write a safety plan for a club for {interest} in that area: what causes the danger, the warning signs and what to do.',
     ],
   },
   {
@@ -120,7 +120,7 @@ export const PLACES: readonly Kind[] = [
     job: 'matches each of the group’s reasons to a piece of evidence',
     ways: [
       'Ask what makes a place good or bad for {interest}, and why people might go elsewhere for it. The student sorts those reasons with today’s terms, then sorts the class’s.',
-      'Give facts on two of today’s places. The student compares them on cards laid out like fact cards about {interest}, and explains the biggest difference.',
+      'Give facts on two of today’s places. The student works out where it would be easier to take up {interest}, and which facts about people’s lives there explain it.',
       'Have the student choose where on today’s map a centre for {interest} should go, using three facts from the lesson about the people there.',
     ],
   },
@@ -166,7 +166,7 @@ export const PLACES: readonly Kind[] = [
     job: 'compares each figure with the same one for home',
     ways: [
       'Ask what would have to change to enjoy {interest} in the place that you are studying. The student gives three changes, each with a fact about the conditions.',
-      'Give photos and figures for the place. The student makes a card for it, laid out like a fact card about {interest}, with its climate, living things and challenges.',
+      'Give photos and climate figures for the place. The student chooses the best month and spot there for an event to do with {interest}, and says how to protect what lives there.',
       'Have the student plan a trip there for people who are keen on {interest}, backing each thing on the packing list with a fact.',
     ],
   },

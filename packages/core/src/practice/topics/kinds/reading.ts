@@ -152,6 +152,30 @@ export const READING: readonly Kind[] = [
     ],
   },
   {
+    id: 'summarising',
+    subjects: ['reading'],
+    goal: 'state a text’s main ideas, and sum them up in their own words',
+    snag: 'A vivid detail can seem more important than the idea that it supports, which is often never stated.',
+    choice: 'Let pupils choose whether to note each part in words or as a sketch, alone or with a partner.',
+    show: 'Read the text aloud in numbered chunks, and draw each main idea as a box with its details underneath.',
+    express: 'Let pupils order sentence strips, or say, type or write their summary.',
+    opener: 'Show the title and first lines, and ask what the text will mostly be about.',
+    model:
+      'Label two chunks in a few words each, and ask what idea they share. Turn it into a summary sentence, leaving out examples and your own opinion.',
+    practice:
+      'Pupils label the other chunks, group the labels into main ideas with a detail for each, and join those into a short summary.',
+    stretch: 'Give a summary with one opinion and one minor detail in it. Pupils judge what to cut, and why.',
+    check:
+      'Read or hear each summary. Look for the main ideas in the pupil’s own words, with no opinions or minor details.',
+    job: 'asks of each sentence, “Is that a main idea or a detail?”',
+    words: ['main idea', 'detail', 'summary'],
+    ways: [
+      'Ask the student to tell you about {interest} for a minute, then in one sentence. Note what they kept, and have them cut the class text down in the same way.',
+      'Bring a short article about {interest} with its headings removed. The student writes one for each part, then does so for the class text.',
+      'Have the student write a 30-word recap of something to do with {interest}, with no opinions, and use it as the model for summing up the class text.',
+    ],
+  },
+  {
     id: 'analysing',
     subjects: ['reading'],
     goal: 'explain how a writer’s choice of words affects the reader',
@@ -169,9 +193,9 @@ export const READING: readonly Kind[] = [
       'Give one new line from the same text. Look for a word or technique picked out, its effect, and a link to the lesson’s focus.',
     job: 'finds the exact words that back up each of the group’s ideas',
     ways: [
-      'Ask how someone would make a moment to do with {interest} sound tense or grand. The student names the tricks, then finds the writer’s own in today’s text and says what they do.',
+      'Ask for a line, lyric or saying that the student knows from {interest}, and which word does the most work. They ask the same of a line in today’s text, and note its effect.',
       'Write one flat and one vivid sentence about {interest}. The student explains the difference, then does the same for a line from the class text.',
-      'Have the student break down three lines of the text as an expert would a key moment in {interest}: pause on one detail, say what it does, and rate its effect.',
+      'Have the student borrow a technique from today’s text for two lines about {interest}, then use what they noticed to explain the writer’s own line, with a quotation.',
     ],
   },
   {
@@ -261,7 +285,7 @@ export const READING: readonly Kind[] = [
     job: 'finds the exact words that back up each of the group’s ideas',
     ways: [
       'Ask who the class’s character is most like in {interest}, and why. The student proves the match with evidence from the text, and finds one moment where it breaks down.',
-      'Give a blank profile card, laid out like one from {interest}. The student fills it in for the character at different points in the text, with a quotation for every entry.',
+      'Give four quotations from different points in the text. The student pairs each with someone or some moment in {interest} that shows the same quality, and explains what it reveals about the character.',
       'Ask how people who follow {interest} argue over someone’s choices. The student makes that kind of case about the character, with a claim and evidence, as the plan for their answer.',
     ],
   },

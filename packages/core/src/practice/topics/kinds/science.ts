@@ -126,7 +126,7 @@ export const SCIENCE: readonly Kind[] = [
     job: 'checks that each label has a job beside it',
     ways: [
       'Ask what has parts that work together in {interest}. The student matches each part on today’s diagram to something there with a similar job, and says why.',
-      'Give blank cards. The student makes one for each part, laid out like a fact card about {interest}, with its name, its job and what fails without it.',
+      'Bring a picture of something to do with {interest}[, such as {object}]. The student names its parts and what would fail without each, then does the same for each part of today’s diagram.',
       'Have the student redraw today’s diagram using things to do with {interest}, keeping the real labels, and say where the likeness stops.',
     ],
   },
@@ -148,7 +148,7 @@ export const SCIENCE: readonly Kind[] = [
     job: 'keeps the stages in order, and asks what causes each change',
     ways: [
       'Ask for something that happens in stages in {interest}[, such as {process}]. The student draws it with arrows, then sets out today’s stages in the same way, with what causes each.',
-      'Give today’s stages on cards. The student orders them, and turns them into a step-by-step guide laid out like one about {interest}, keeping the real terms.',
+      'Give today’s stages on cards, with three steps from {interest}. The student orders both sets, takes one card out of each, and explains why what follows could not happen.',
       'Have the student narrate today’s process as they would explain {interest} to a beginner[, in the style of {format}], saying what changes at each stage.',
     ],
   },
@@ -246,7 +246,7 @@ export const SCIENCE: readonly Kind[] = [
     job: 'checks that the group’s model matches the real photo',
     ways: [
       'Have the student sketch something to do with {interest} on a trip into space, and label what it would see or meet, using three facts from today’s lesson.',
-      'Give today’s facts and blank cards. The student makes a set laid out like fact cards about {interest}, and uses them to compare and explain.',
+      'Give today’s facts, and a brief: hold an event to do with {interest} away from the Earth. The student chooses where, and uses three facts to say what would be different.',
       'Have the student model today’s idea with things to do with {interest} standing for each object, and say what the model gets wrong.',
     ],
   },
@@ -268,7 +268,7 @@ export const SCIENCE: readonly Kind[] = [
     job: 'checks that each explanation says both what is seen and why',
     ways: [
       'Ask which materials or substances matter in {interest}. The student picks the one that best fits today’s idea, and explains it with a labelled sketch.',
-      'Give blank cards. The student makes one for each of today’s substances or changes, laid out like a fact card about {interest}, with what it does and why.',
+      'Bring an object or picture to do with {interest}, and a list of what it is made of. The student picks one substance, and predicts with today’s idea how it would behave.',
       'Have the student redraw today’s diagram with things to do with {interest} standing for its parts, keeping the real labels, and say where the likeness stops.',
     ],
   },
@@ -339,7 +339,7 @@ export const SCIENCE: readonly Kind[] = [
     job: 'asks “How does that help it to live?” about each example',
     ways: [
       'Ask which plant, animal or creature the student links with {interest}. They apply today’s idea to it in a labelled sketch, then compare it with the class’s example.',
-      'Give photos and facts for three living things. The student makes a card for each, laid out like a fact card about {interest}, that shows today’s idea.',
+      'Give photos and facts for three living things. The student picks one as a mascot for {interest}, and uses today’s idea to explain the features that made them choose it.',
       'Have the student invent a living thing for a place to do with {interest}, obeying today’s science, and name the real one that each feature comes from.',
     ],
   },

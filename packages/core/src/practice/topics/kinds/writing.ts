@@ -232,8 +232,8 @@ export const WRITING: readonly Kind[] = [
     check: 'Pupils mark the line that best meets today’s goal and say what it does for the reader.',
     job: 'listens to drafts and says what they want to know next',
     ways: [
-      'Ask who could be in a story about {interest}, what they want and what goes wrong. Jot the answers in three boxes, as the student’s plan for today’s writing.',
-      'Bring a picture to do with {interest} as a story prompt. The student lists the expert words that it needs, then writes to the class’s success criteria.',
+      'Ask how today’s story could happen in a place to do with {interest}: who is there, what they want and what goes wrong. Jot the answers in three boxes, as the student’s plan.',
+      'Bring a picture to do with {interest}. The student takes a character and three expert details from it, and writes them into the story that the class has been set.',
       'Have the student retell a gripping moment to do with {interest}, and mark what made it work. They use the same move in their own story.',
     ],
   },
@@ -298,9 +298,9 @@ export const WRITING: readonly Kind[] = [
     check: 'Pupils point to today’s features in their poem, and explain one word choice.',
     job: 'listens to each poem, and names its most exact word',
     ways: [
-      'Ask for five exact, true details about {interest}, and write each on its own line. The student shapes them into a poem with today’s features.',
-      'Bring a picture to do with {interest}, and a flat poem about it. The student swaps in more exact words and comparisons, then starts their own.',
-      'Have the student write a poem that shows an outsider what is special about {interest}, to the class’s success criteria.',
+      'Ask for five exact words for how things look, sound or move in {interest}. The student tries them on the subject of the class’s poem, and keeps the best for lines with today’s features.',
+      'Write two lines about {interest} that use today’s features. The student marks how they work, then makes the same moves in the poem that the class has been set.',
+      'Have the student write the class’s poem as seen by someone or something from {interest}, keeping its subject and success criteria.',
     ],
   },
   {

@@ -142,7 +142,7 @@ export const CALCULATION = lessonsIn(SHARED, [
     job: 'writes the list of multiples for the group',
     ways: [
       'Say: “432 {things} are split into groups of 12.” The student finds how many groups by long division, then picks new numbers.',
-      'Give the total cost of a class trip to {event}. The student shares it out by long division, and says what any remainder means.',
+      'Give the total cost of a class’s tickets for {event}. The student shares it out by long division, and says what any remainder means.',
     ],
   },
   {

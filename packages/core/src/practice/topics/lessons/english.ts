@@ -439,7 +439,7 @@ export const ENGLISH = lessonsIn(SHARED, [
   {
     name: 'thesis statements',
     cue: says('thesis'),
-    covers: 'statement argumentative argument essay persuasive strong introduction',
+    covers: 'arguable statement argumentative argument essay persuasive strong introduction',
     goal: 'write a thesis that takes a position and gives its reasons',
     snag: 'A topic, a fact and a claim look alike, and the thesis comes before the essay that explains it.',
     words: ['thesis', 'claim', 'reason'],

@@ -28,6 +28,7 @@ export const LIFE_AND_WORK = lessonsIn(SHARED, [
     ways: [
       'Ask what the student could sell to people who love {interest}, and agree a price and costs. They calculate how many sales would break even.',
       'Give a break-even chart for an event to do with {interest}. The student reads off the tickets needed, and advises on a change of price.',
+      'Have the student cost a stall about {interest}, then raise its rent and explain how far the break-even point moves.',
     ],
   },
   {
@@ -48,6 +49,7 @@ export const LIFE_AND_WORK = lessonsIn(SHARED, [
     ways: [
       'Ask for a product that the student knows well from {interest}. They set out its product, price, place and promotion, and say who it is aimed at.',
       'Bring adverts for two rival products to do with {interest}. The student compares their mixes, and recommends one change.',
+      'Have the student invent a product for people who are keen on {interest}, and justify its price, place and promotion.',
     ],
   },
   {
@@ -70,6 +72,7 @@ export const LIFE_AND_WORK = lessonsIn(SHARED, [
     ways: [
       'Ask which star’s domain comes closest to {interest}. The student learns its name, and explains what it means at Matariki.',
       'Give a card for each star, from a Māori source. The student matches each to its domain, and writes a hope to do with {interest} for Hiwa-i-te-rangi.',
+      'Have the student plan how to share {interest} at a Matariki gathering, linking it to remembering, celebrating the present or looking ahead.',
     ],
   },
 ]);

@@ -32,7 +32,7 @@ export const LIFE_IN_THE_PAST = lessonsIn(SHARED, [
   },
   {
     name: 'Roman roads and what the Romans changed',
-    cue: says('roman roads|romans.{0,40}(?:roads|(?:do for|change\\w*) (?:us|britain))'),
+    cue: says('roman (?:roads|britain)|romans in britain|romans.{0,40}(?:roads|(?:do for|change\\w*) (?:us|britain))'),
     covers: 'build why britain impact legacy town',
     goal: 'explain why the Romans built roads, and how Roman rule changed Britain',
     snag: 'Pupils list inventions without asking who they were for, or what came before.',

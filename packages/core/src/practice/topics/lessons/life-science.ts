@@ -27,6 +27,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask what gives the orders, guards the way in and supplies the power in {setting}. The student matches those to the nucleus, membrane and mitochondria.',
       'Give outlines of a plant and an animal cell. The student redraws each part as something from {interest} with the same job, and rings the wall and chloroplasts as plant only.',
+      'Have the student plan a venue for {event} that runs like a plant cell, with its office, doors, generator and solar panels labelled as cell parts, then cross out what an animal cell lacks.',
     ],
   },
   {
@@ -49,6 +50,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask which tiny detail in {interest} only an expert would spot. The student hunts for details like that on the slide, and draws three.',
       'Bring a scrap of printed picture to do with {interest}. The student practises focusing on it, then uses the same steps on the class slide.',
+      'Have the student draw {object} at life size, then one part ten times larger, and explain what happens to the view when they change lens.',
     ],
   },
   {
@@ -70,6 +72,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask what {character} would eat. The student says which teeth would cut, tear and grind it.',
       'Give pictures of each type of tooth. The student designs a creature for {setting}, and picks its teeth to suit its food.',
+      'Have the student choose a real animal as a mascot for {interest}, look at a picture of its teeth, and work out what it eats.',
     ],
   },
   {
@@ -92,6 +95,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask when {character} would be most out of breath. The student traces that oxygen from the air, through the alveoli and into the blood.',
       'Give a diagram of an air sac. The student plans the fastest entrance for {event}, and matches its many gates, short path and moving queue to the lung’s features.',
+      'Have the student draw someone taking a deep breath to cheer at {event}, and label what the ribs, diaphragm and lungs do.',
     ],
   },
   {
@@ -113,6 +117,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask when {character} would be resting, busy and flat out. The student sketches a pulse graph for that day, and explains each peak.',
       'Give a diagram of the heart, lungs and muscles. The student traces the blood’s route for {character} at the busiest moment of {event}.',
+      'Have the student make up a gentle and a lively movement to do with {interest}, predict a willing partner’s pulse after each, and explain the readings.',
     ],
   },
   {
@@ -134,6 +139,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask for a moment in {interest} that needs a fast reaction. The student traces it from stimulus to response, and decides whether it is a reflex.',
       'Write moments from {event} on cards, such as blinking at a flash. The student sorts them into reflexes and decisions, and draws one reflex arc.',
+      'Have the student design a safe reaction game about {interest}, and label its stimulus, receptor and response.',
     ],
   },
   {
@@ -155,6 +161,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask how {event} draws in visitors. The student finds how a flower does that with petals, scent and nectar, and what its visitors carry away.',
       'Give a flower diagram. The student designs a flower for {setting}, with a labelled anther and stigma, and shows what pollinates it.',
+      'Have the student design a flower in the colours of {interest}, and show how an insect carries its pollen from anther to stigma.',
     ],
   },
   {
@@ -175,6 +182,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask how a seed could get into {setting} with nobody planting it. The student sketches one way by wind and one by animal.',
       'Give pictures of seeds. The student picks which could hitch a lift with {character}, and says how the others travel.',
+      'Have the student design a seed that borrows a shape from {interest}, and say whether wind, water or an animal would carry it, and why.',
     ],
   },
   {
@@ -195,6 +203,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask how water would be piped to the top of {setting}. The student draws that beside a plant, and matches the parts to roots, stem and leaves.',
       'Give a dyed stalk to examine. The student reports the water’s journey in the style of {format}.',
+      'Have the student plan how to turn white flowers a colour that suits {event}, and draw the route that the dyed water takes.',
     ],
   },
   {
@@ -215,6 +224,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'The student invents a creature for {setting}, lists its traits and marks which its young could inherit.',
       'Make trait cards for an animal owned by {character}. The student sorts them into inherited, acquired and both.',
+      'Have the student list the traits of someone or something that they know well from {interest}, and sort them into inherited, acquired and both.',
     ],
   },
   {
@@ -236,6 +246,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'The student invents a creature that could live in {setting}, labels three adaptations and finds a real animal with one of them.',
       'Give photos of today’s habitats. The student lists what {character} would need in each, and finds a living thing whose body does the same job.',
+      'Have the student choose a real animal as a mascot for {interest}, and explain how three of its features help it to survive.',
     ],
   },
   {
@@ -259,6 +270,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask what {character} might eat. The student traces two of those foods back to plants, and joins the chains into a web.',
       'The student maps who depends on whom at {event}, and what happens if one is missing. Then give a real food web, take out one living thing and ask the same.',
+      'Have the student choose a real animal as a mascot for {interest}, build its food web, and predict what happens if one of its foods goes.',
     ],
   },
   {
@@ -280,6 +292,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'The student invents a creature for {setting}, with a dominant and a recessive trait, and crosses two in a Punnett square.',
       'Make allele cards for a pet owned by {character}. The student predicts a cross, then draws cards to compare.',
+      'Have the student design two animal mascots for {interest}, and use a Punnett square to find the chance that their young have a trait that neither shows.',
     ],
   },
   {
@@ -301,6 +314,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask how an expert in {interest} proves a claim. The student plans what result would prove that a leaf needs light to make starch.',
       'Cover part of a destarched leaf with a stencil to do with {interest}, and leave it in the light. The student predicts the pattern that iodine will show.',
+      'Have the student write the steps for printing a logo about {interest} on a leaf with light and iodine, giving the reason for each.',
     ],
   },
   {
@@ -322,6 +336,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask how {character} could grow a plant in {setting}. The student lists where its light, water and warmth would come from.',
       'Give pictures of struggling plants that belong to {character}. The student works out what each lacks.',
+      'Have the student sow cress on damp paper in a shape to do with {interest}, choose where it will grow best, and say what it gets there.',
     ],
   },
   {
@@ -343,6 +358,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask what {character} would have for lunch. The student follows that meal through the mouth, stomach and intestines, saying what happens in each.',
       'Give organ cards. The student orders them, and reports the food’s journey in the style of {format}.',
+      'Have the student pick a snack for {event}, and draw how its nutrients get from the mouth into the blood to fuel the day.',
     ],
   },
   {
@@ -364,6 +380,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'The student sketches a gate at {event} that lets only small things through, and relabels it as a membrane with water and sugar.',
       'Give mass results as a mystery for {character}: which unlabelled solution is strongest? The student solves it with osmosis.',
+      'Have the student advise whether to keep carrot sticks for {event} in plain or salty water, with a diagram of which way the water moves.',
     ],
   },
   {
@@ -386,6 +403,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'The student imagines pale and dark creatures living in {setting}, says which get eaten, and sketches the population three generations on.',
       'Give a picture to do with {interest} as a habitat, and paper moths in two colours. The student hunts, lets the survivors breed and explains the change.',
+      'Have the student choose a real animal as a mascot for {interest}, and explain one of its features through variation, survival and inheritance.',
     ],
   },
   {
@@ -406,6 +424,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask what comes in fixed pairs in {interest}. The student uses two such pairs as a key for A–T and C–G, and completes a strand.',
       'Give a strand of DNA for a creature from {setting}. The student builds its partner strand, and labels the parts.',
+      'Have the student invent a code of three bases for each letter, spell a word from {interest} with it, and give a partner the matching strand to decode.',
     ],
   },
   {
@@ -427,6 +446,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask how practice prepares someone for the real thing in {interest}. The student matches that to a vaccine, memory cells and a faster response.',
       'Give the steps of the immune response on cards. The student orders them, and reports them in the style of {format}.',
+      'Have the student plan the security for {event}, and match its fence, guards and list of known intruders to skin, white blood cells and memory cells.',
     ],
   },
   {
@@ -448,6 +468,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'The student sketches blood glucose for {character} through a day of meals and effort, and marks where insulin acts.',
       'Give the loop as cards. The student orders them, and matches each to something that has to be kept steady in {interest}.',
+      'Have the student draw what insulin and glucagon do for a visitor to {event}, just after lunch and again hours later.',
     ],
   },
   {
@@ -469,6 +490,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'The student traces a carbon atom breathed out by {character} through a plant, a meal and back to the air.',
       'Bring a picture of {setting}. The student adds labelled arrows for where carbon enters and leaves the air.',
+      'Have the student pick something wooden, paper or plastic to do with {interest}, and trace its carbon back to the air.',
     ],
   },
   {
@@ -490,6 +512,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask what in {setting} could leave a fossil. The student draws it being buried, turning to rock and being found.',
       'Give dough, and a small object to do with {interest} to press into it. The student matches each step to how a real fossil forms.',
+      'Have the student pick three things to do with {interest}, and judge which could leave a fossil if buried in mud, and why.',
     ],
   },
   {
@@ -512,6 +535,7 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'The student lists four things from {interest}, and copies the list so that two people each get a full set. They draw the same steps for chromosomes.',
       'Give pictures of the stages of mitosis. The student orders them, and reports each in the style of {format}.',
+      'Have the student mark four paper chromosomes with symbols from {interest}, copy them, and move them through each stage to prove that the new cells match.',
     ],
   },
 ]);

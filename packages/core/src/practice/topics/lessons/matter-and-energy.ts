@@ -26,6 +26,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'The student picks two symbols from {interest} to stand for atoms, and draws an element, a compound and a mixture with them.',
       'List substances found in {setting}, with particle diagrams. The student sorts them into the three groups.',
+      'Have the student find out what {object} is made of, and class each material as an element, a compound or a mixture.',
     ],
   },
   {
@@ -47,6 +48,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Ask how the student would arrange things from {interest} so that similar ones share a column. They look for the same pattern in the table.',
       'Give element cards. The student lays them out like a collection to do with {interest}, and groups them by their properties.',
+      'Have the student spell a word to do with {interest} in element symbols, as nearly as they can, and give each element’s group and period.',
     ],
   },
   {
@@ -67,6 +69,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'The student seats a crowd at {event} in rings of 2, 8 and 8, nearest first, then relabels them as electrons.',
       'Give ring outlines, and tokens on the theme of {interest}. The student builds atoms for a partner to identify.',
+      'Have the student find which of the first 20 elements are in {object}, and draw the shells of two.',
     ],
   },
   {
@@ -87,6 +90,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Ask what {character} might stir into water. The student predicts which things would dissolve, and compares with the class’s tests.',
       'Label today’s solids as spills found in {setting}. The student tests which would wash away by dissolving.',
+      'Have the student invent a drink for {event} on paper, and say which ingredients dissolve and how to speed that up.',
     ],
   },
   {
@@ -108,6 +112,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Say that {character} has had an unsigned note. The student plans how chromatography could show which pen wrote it.',
       'Write a mystery note about {interest} with one of several pens. The student runs the inks, and matches the pattern.',
+      'Have the student pick the pen colours that go with {interest}, predict which are mixtures, and test them.',
     ],
   },
   {
@@ -129,6 +134,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Ask how to tell whether a gold trophy for {interest} is fake. The student plans how to find its mass, volume and density.',
       'Bring a small waterproof object to do with {interest}. The student finds its density, and works out what it might be made of.',
+      'Have the student design a 100 cm³ trophy for {interest}, and use densities to compare its mass in wood, aluminium and gold.',
     ],
   },
   {
@@ -149,6 +155,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'The student estimates the mass of {object}, and works out its weight on the Earth and on the Moon.',
       'Give the gravity on several planets. The student says how {event} would change on each, and what would stay the same.',
+      'Have the student write a label for posting something to do with {interest} to Mars, with its mass and its weight at each end.',
     ],
   },
   {
@@ -169,6 +176,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Ask for something that rises or falls in {interest}. The student sketches it, and marks where its potential and kinetic energy are greatest.',
       'Give a brief: design a ride themed on {interest}. The student draws energy bars at each hill and dip.',
+      'Have the student draw {object} falling from a shelf in three frames, with bars for potential and kinetic energy under each.',
     ],
   },
   {
@@ -190,6 +198,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Ask for a high sound and a loud sound from {interest}. The student draws a wave for each, labelling wavelength and amplitude.',
       'Give wave traces as signals picked up at {event}. The student measures and compares them.',
+      'Have the student draw the waves for three sounds to do with {interest}, for a partner to match by amplitude and frequency.',
     ],
   },
   {
@@ -210,6 +219,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Ask what in {setting} needs to let light through, and what must block it. The student names the kind of material for each.',
       'Hide a picture of {object} behind different materials. The student sorts them by how well it shows.',
+      'Have the student make a window picture about {interest} from all three kinds of material, and explain what the light does at each.',
     ],
   },
   {
@@ -230,6 +240,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Ask what needs power at {event}. The student picks a renewable and a non-renewable source for it, and weighs them up.',
       'Give energy source cards. The student plans how to power {setting}, including on a still, dark night.',
+      'Have the student choose a site and an energy source for a centre for {interest}, and answer one objection to it.',
     ],
   },
   {
@@ -250,6 +261,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Say: “{Character} spills some water outside.” The student sketches its journey through evaporation, condensation and rain.',
       'Bring a picture of {setting}. The student adds arrows for each stage of the water cycle there.',
+      'Say: “Rain has stopped {event}.” The student traces that rain back to the sea, naming each stage, and shows where it goes next.',
     ],
   },
   {
@@ -271,6 +283,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Ask what heavy thing {character} might need to move. The student sketches a lever or pulley for it, labelling the load and effort.',
       'Label a load with a picture to do with {interest}. The student tests ways to lift it, and reports the easiest.',
+      'Have the student design a way to load a heavy crate for {event} with two simple machines, and say how each helps.',
     ],
   },
   {
@@ -292,6 +305,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Ask what shines in {setting}. The student sorts those into things that give out light and things that reflect it.',
       'Give a brief: make {character} easy to see at night. The student tests lights and reflectors, and labels which is which.',
+      'Have the student draw a night scene to do with {interest}, ring each light source, and say what could be seen without them.',
     ],
   },
   {
@@ -313,6 +327,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Ask for a sound from {interest}. The student works out what vibrates, and sketches each material that it passes through to the ear.',
       'Give a string telephone, and messages about {interest} to send. The student tests it tight and slack, and explains the difference.',
+      'Have the student explain, with particles, what people would hear if {event} were held under water or in space.',
     ],
   },
   {
@@ -334,6 +349,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Ask how {character} could dry wet clothes quickly. The student predicts the best place, and tests it with the class.',
       'Give wet cloths, each with a picture to do with {interest}. The student dries them in different places, and explains the order.',
+      'Say: “Puddles are holding up {event}.” The student suggests two ways to dry them faster, and says where the water goes.',
     ],
   },
   {
@@ -355,6 +371,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'The student rearranges ten quick sketches from {interest} into new groups, and counts again. They explain the reaction’s atoms in the same way.',
       'Write a case of missing mass for {character}, with readings from an open cup. The student works out where it went.',
+      'Have the student predict the mass of a sealed glow stick before and after {event}, and defend the answer with atoms.',
     ],
   },
 ]);

@@ -110,7 +110,7 @@ export const MODELS_AND_DIAGRAMS = lessonsIn(SHARED, [
     show: 'Show one line as a graph, a table and two points, with the change in y and the change in x marked on each.',
     opener: 'Show two ramps, and ask how a number could say which is steeper.',
     model:
-      'From (1, 2) to (3, 8), draw a rise of 6 and a run of 2, for a slope of 3. Find the same changes in a table, and then by subtracting.',
+      'From (1, 2) to (3, 8), draw a rise of 6 and a run of 2, for a slope of 3. Find the same changes in a table, and then by subtracting. Say what it means as a rate of change: y gains 3 for each 1 in x.',
     practice: 'Pupils find slopes from two graphs, two tables and two pairs of points, including a negative one.',
     stretch: 'Pupils create two different pairs of points with the same slope, and justify it.',
     check: 'Give (2, 9) and (4, 5), and ask for a sketch too. Look for a slope of −2 and a falling line.',

@@ -19,7 +19,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     show: 'Put a tray of counters for each state beside a real example and its diagram.',
     opener: 'Ask why air in a sealed syringe can be squashed, and water cannot.',
     model:
-      'Shake counters gently in rows for a solid, let them slide for a liquid and spread them for a gas. Name melting and boiling as you add energy.',
+      'Shake counters gently in rows for a solid, let them slide for a liquid and spread them for a gas. Name melting and evaporation as you add energy, then condensation and freezing as you take it away.',
     practice: 'Pupils draw the particles in each state, and label the changes between them.',
     stretch: 'Pupils judge what the counters show well, and what they get wrong.',
     check:
@@ -28,6 +28,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask when a crowd at {event} is packed in rows, milling about or spread far apart. The student draws each, and relabels them as particles in a solid, a liquid and a gas.',
       'Give a blank comic strip. The student draws {character} melting and then boiling some ice, with a close-up of the particles in each panel.',
+      'Have the student follow an iced drink through {event}, drawing the particles as the ice melts, a spill dries and drops form on the cup.',
     ],
   },
   {
@@ -51,6 +52,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask for five changes that could happen at {event}, such as food cooking or ice melting. The student sorts them by whether anything new is made.',
       'Bring a picture of {object}. The student says what bending, heating, burning or rusting would do to it, and names each kind of change.',
+      'Have the student list the steps in making something to do with {interest}, and mark each as a physical or a chemical change, with the evidence.',
     ],
   },
   {
@@ -74,6 +76,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask how a winner is decided in {interest}. The student treats each electrode as a contest between two ions, and writes the rule that picks the winner.',
       'Give ion cards and a brief: coat {object} in copper. The student picks a solution, and predicts the product at each electrode.',
+      'Have the student draw a cell for copper-plating a medal for {interest}, and explain which electrode the medal must be.',
     ],
   },
   {
@@ -94,6 +97,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask how you could count a huge pile of identical things from {interest} by weighing them. The student uses the same division to find the moles in 36 g of water.',
       'List substances found in {setting}, with their formulae and masses. The student finds each formula mass and number of moles.',
+      'Have the student choose the mass of a medal for {interest}, and work out whether it holds more moles in aluminium, copper or gold.',
     ],
   },
   {
@@ -115,6 +119,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask how a fan of {interest} with one spare could complete a friend’s set of eight. The student draws the same gift for sodium and chlorine, with the charges.',
       'Give shell outlines, and tokens on the theme of {interest} as electrons. The student transfers them, then redraws each as a dot-and-cross diagram.',
+      'Have the student invent two characters to do with {interest} who stand for magnesium and oxygen, and draw what one gives the other and the charges that result.',
     ],
   },
   {
@@ -135,6 +140,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask how two fans of {interest} could both complete a set by sharing. The student draws the same for two chlorine atoms.',
       'Give overlapping shell outlines, and tokens on the theme of {interest} as electrons. The student builds each molecule, then draws it.',
+      'Have the student invent characters to do with {interest} who stand for the atoms in water, and draw which electrons they share.',
     ],
   },
   {
@@ -156,6 +162,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'The student ranks five rivals from {interest}, where a higher one can take a lower one’s place. They use the same rule on five metals to predict displacements.',
       'Give blank cards. The student makes each metal a contender on a card like one about {interest}, rated for reactivity, and plays them against compounds.',
+      'Have the student choose a metal for an outdoor statue about {interest}, and use the series to rule out three others.',
     ],
   },
   {
@@ -176,6 +183,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask when {character} would want a heat pack, and when a cold pack. The student names each kind of reaction, and draws its energy arrow.',
       'Give temperature results for several reactions. The student picks the best for warming or cooling something at {event}.',
+      'Have the student design on paper a hand warmer for people who are keen on {interest}, with a label that shows which way energy moves.',
     ],
   },
   {
@@ -197,6 +205,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask for a moment in {interest} when one thing pushes another. The student draws both, with an equal and opposite arrow on each.',
       'Bring action pictures to do with {interest}. The student marks the force pairs, and captions each “A pushes B, so B pushes A”.',
+      'Have the student send a picture to do with {interest} along a string on a balloon, and label the pair of forces that moves it.',
     ],
   },
   {
@@ -217,6 +226,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask for something that moves in {interest}, and its rough mass. The student finds the force that would accelerate it at 2 m/s².',
       'Give masses and forces for moving things from {interest}. The student works out which has the greatest acceleration.',
+      'Have the student load an imaginary trolley for {event}, and calculate how its acceleration changes when the same force pushes twice the mass.',
     ],
   },
   {
@@ -238,6 +248,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask for something that moves in {interest}. The student draws its force arrows when speeding up, at a steady speed and slowing down.',
       'Bring pictures to do with {interest}, and card arrows. The student lays on the forces, and says whether they balance.',
+      'Have the student draw {object} resting on a table and just after it falls off, with force arrows to scale on each.',
     ],
   },
   {
@@ -258,6 +269,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask where grip helps in {interest}, and where things need to slide. The student sketches both, with an arrow for friction.',
       'Give a few surfaces to test. The student picks the best floor for {space}, and backs the choice with results.',
+      'Have the student design the sole of a shoe for {event}, and use today’s results to explain its grip.',
     ],
   },
   {
@@ -278,6 +290,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask how to drop {object} safely from a plane. The student sketches a parachute for it, with arrows for gravity and air resistance.',
       'Give a paper cut-out of {character} as the passenger. The student tests different parachutes, and recommends one.',
+      'Have the student design two vans to advertise {interest}, one with high and one with low air resistance, and explain the shapes.',
     ],
   },
   {
@@ -299,6 +312,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'The student sketches lights for {setting} in series and in parallel, and says what happens in each when one bulb fails.',
       'Give a circuit kit and a brief: wire two signals for {event} so that one still works if the other fails. The student builds it and compares the currents.',
+      'Have the student design a light-up sign about {interest} with three bulbs, and justify wiring it in series or in parallel.',
     ],
   },
   {
@@ -319,12 +333,13 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Say: “{Device} runs on 6 V and draws 2 A.” The student finds its resistance, then predicts the current at 12 V.',
       'Write rating labels for gadgets to do with {interest}, each with one value missing. The student works them out.',
+      'Have the student design a light-up sign about {interest}, choose its voltage and current, and calculate the resistance that it needs.',
     ],
   },
   {
     name: 'static electricity',
     cue: says('static'),
-    covers: 'static electricity balloon electrostatic positive negative',
+    covers: 'friction static electricity balloon electrostatic positive negative',
     goal: 'explain attraction and repulsion using charge',
     snag: 'The charges cannot be seen, and pupils think that rubbing creates them.',
     words: ['charge', 'electron', 'repel'],
@@ -341,6 +356,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask where {character} might get a static shock. The student draws what rubbed together, and which way the electrons could move.',
       'Give tissue shapes on the theme of {interest}. The student moves them with a charged comb, and draws the charges.',
+      'Have the student plan how to stick balloons up for {event} with no tape, and draw the charges that hold them.',
     ],
   },
   {
@@ -361,6 +377,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask what a magnet that switches off could do in {setting}. The student sketches it, and labels how to make it stronger.',
       'Clip small pictures to do with {interest} to paper clips. The student tests how many turns it takes to lift them all.',
+      'Have the student design a grabber game about {interest}, and explain how its electromagnet picks up and lets go.',
     ],
   },
   {
@@ -382,6 +399,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask for a high sound and a low sound from {interest}. The student copies each with a twanged ruler, and says how the vibration changes.',
       'Give elastic bands and a box. The student makes high, low, loud and quiet effects for {event}, and draws each vibration.',
+      'Have the student place six sounds to do with {interest} on a grid, from low to high and quiet to loud, and describe the vibrations of two.',
     ],
   },
   {
@@ -403,6 +421,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask where a mirror would let {character} see round a corner. The student draws the rays, with equal angles.',
       'Give a torch, mirrors and a picture of {object} as the target. The student bounces the light onto it, and draws the path.',
+      'Have the student design a periscope for seeing over the crowd at {event}, with the angles marked at each mirror.',
     ],
   },
   {
@@ -424,6 +443,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Say that {object} lies at the bottom of a pool. The student draws the rays to show why it looks nearer than it is.',
       'Give a glass of water and a small picture to do with {interest}. The student looks at it through the water, and draws how the light bends.',
+      'Have the student draw a thick glass case for {object}, with one ray bending as it enters and leaves the glass.',
     ],
   },
   {
@@ -445,6 +465,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'The student sketches {object} outdoors in the morning, at midday and in the evening, with the Sun and the shadow in each.',
       'Give a torch and a cut-out of {character}. The student acts out a day with the torch, and records how the shadow changes.',
+      'Have the student plan where to sit in a tree’s shade at {event}, in the morning, at midday and in the afternoon.',
     ],
   },
   {
@@ -467,6 +488,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask how {character} could keep a drink warm all through {event}. The student predicts the best wrapping, and tests it with the class.',
       'Give material samples and a brief: a flask for fans of {interest}. The student tests them, and backs their choice with temperatures.',
+      'Have the student design a box that gets ice lollies to {event} still frozen, choosing its layers from today’s results.',
     ],
   },
   {
@@ -488,6 +510,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask what gets hot in {setting}. The student sketches it, and labels where heat leaves by conduction, convection and radiation.',
       'Give a brief: keep {character} warm on a freezing night. The student designs a shelter, and says which transfer each part slows.',
+      'Have the student design a box that gets hot food to {event}, and label how it slows each kind of transfer.',
     ],
   },
   {
@@ -508,6 +531,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Say: “There are 800 people at {event}. Every hour, half of those still there leave.” The student graphs it, then relabels it as nuclei decaying.',
       'Give decay curves for samples found in {setting}. The student reads each half-life, and says which stays active longest.',
+      'Have the student invent an ancient relic to do with {interest}, say what fraction of its carbon-14 is left, and have a partner work out its age.',
     ],
   },
   {
@@ -530,6 +554,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask which month would give most daylight for {event}, here and on the far side of the equator. The student shows why with a tilted fist.',
       'Give a ball, a torch and a sticker for {character}. The student gives them summer and then winter, keeping the tilt the same.',
+      'Have the student draw a scene to do with {interest} in June and in December, each with a sketch of the Earth’s tilt to explain the daylight.',
     ],
   },
   {
@@ -551,6 +576,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask what would happen over millions of years to a stone left in {setting}. The student draws it becoming each type of rock.',
       'Give process cards, such as melting and pressure. The student orders them, and tells one rock’s journey in the style of {format}.',
+      'Have the student choose a rock for a statue about {interest}, and draw how it formed and what it could become next.',
     ],
   },
   {
@@ -573,6 +599,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask how the student compares and ranks things in {interest}. They rate each rock in the same way, for hardness and for letting water through.',
       'Give rock samples and a brief: choose a floor for {setting}. The student does the scratch and water tests, and defends a choice.',
+      'Have the student choose a rock for an outdoor statue about {interest}, and use their test results to rule out two others.',
     ],
   },
   {
@@ -594,6 +621,7 @@ export const PHYSICAL_SCIENCE = lessonsIn(SHARED, [
     ways: [
       'Ask what ground would be best under {setting} on a wet day. The student predicts which soil drains fastest, then tests it.',
       'Label the soils as possible sites for {event}. The student tests how much water each holds, and recommends one.',
+      'Have the student plan a flower bed in a shape to do with {interest}, and choose its soil from today’s results.',
     ],
   },
 ]);

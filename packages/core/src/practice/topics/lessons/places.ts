@@ -26,6 +26,7 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'Ask what would happen to {space} built at the top of a waterfall. The student sketches the soft rock wearing away, the overhang and the collapse.',
       'Give pictures of a waterfall forming. The student orders them, and explains each stage in the style of {format}.',
+      'Have the student mark a spot for {event} beside a waterfall, and draw why it will overlook a gorge in thousands of years.',
     ],
   },
   {
@@ -47,6 +48,7 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'Ask which side of a river bend is safer for {space}. The student explains with erosion and deposition.',
       'Give pictures of a bend becoming an oxbow lake. The student orders them, and explains each in the style of {format}.',
+      'Have the student choose a spot on a meander for {event}, and mark the fast, deep water and the slow, shallow water near it.',
     ],
   },
   {
@@ -68,19 +70,21 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'Say that {space} stands on a headland. The student sketches the crack, cave, arch and stack forming below it, and says when to move.',
       'Give photos of each stage. The student orders them, and explains each process in the style of {format}.',
+      'Have the student draw a coast as the backdrop for {event}, then redraw it centuries later, naming what changed each feature.',
     ],
   },
   {
     name: 'a river’s journey',
     cue: says('(?:parts|features|journey|course|stages) of (?:a |the )?river|source to (?:mouth|sea)'),
-    covers: 'feature course stage upper middle lower sea estuary',
+    covers: 'feature course stage upper middle lower sea estuary erosion deposition',
     goal: 'name the parts of a river, and say how it changes on its way',
     snag: 'Many new terms arrive together, and some pupils think that rivers start at the sea.',
     words: ['source', 'tributary', 'mouth'],
     choice: 'Let pupils choose a river to follow.',
     show: 'Put photos along a long drawing of a river, from high ground to the sea.',
     opener: 'Show a mountain stream and a wide estuary, and ask how they could be one river.',
-    model: 'Follow the water downhill from the source, past tributaries and meanders, to the mouth.',
+    model:
+      'Follow the water downhill from the source, past tributaries and meanders, to the mouth. Show where it wears the land away, and where it drops its load.',
     practice: 'Pupils place photos and labels along their own river.',
     stretch: 'Pupils judge the best place on the river for a town.',
     check: 'Ask where a river starts and ends, and how it changes. Look for source, mouth and growing wider.',
@@ -88,6 +92,7 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'Say: “{Character} travels down a river.” The student sketches the trip, labelling the source, a tributary, a meander and the mouth.',
       'Give a river map. The student picks the best stretch for {event}, using the names of its features.',
+      'Have the student rate the upper, middle and lower river as places for {interest}, using the width, depth and banks of each.',
     ],
   },
   {
@@ -109,6 +114,7 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'On the class map, ask where the student would hold {event}, and why. They give the grid reference for you to find.',
       'Give a numbered grid. The student maps {setting} on it, and writes references for a partner to follow.',
+      'Have the student hide five things to do with {interest} on a copy of the class map, and give a partner only their grid references.',
     ],
   },
   {
@@ -129,6 +135,7 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'The student sketches a map of {setting}, marks north and directs you round it by compass points.',
       'Hide a picture of {object} on a grid map. The student follows compass clues to it, then writes a set.',
+      'Have the student lay out a site for {event}, and describe where each part is by compass points, for a partner to draw unseen.',
     ],
   },
   {
@@ -149,6 +156,7 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'The student sketches a pyramid for the ages of fans of {interest}, and says which of today’s countries it is most like.',
       'Give two countries’ pyramids. The student decides where {interest} could find more young fans, quoting the bars.',
+      'Have the student use one pyramid to predict the age of the crowd at {event} in 30 years, and say what the organisers should change.',
     ],
   },
   {
@@ -170,6 +178,7 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'Say: “{Character} travels to the centre of the Earth.” The student draws each layer, and what it would take to get through.',
       'Give a fact card for each layer. The student orders them, and presents the trip down in the style of {format}.',
+      'Have the student find or invent something with layers to do with {interest}, match them to crust, mantle and core, and say where the likeness stops.',
     ],
   },
   {
@@ -191,6 +200,7 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'Ask which layer of the rainforest would suit {character} best. The student compares the light, food and shelter in each.',
       'Give a blank cross-section. The student fills in the layers, and gives a tour in the style of {format}.',
+      'Have the student choose an animal from each layer as a possible mascot for {interest}, and say why it lives at that height.',
     ],
   },
   {
@@ -211,6 +221,7 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'Say: “{Character} visits a volcano.” The student draws what is under their feet, from the magma chamber to the crater.',
       'Give pictures of an eruption. The student orders them, and reports each stage in the style of {format}.',
+      'Have the student decide whether a centre for {interest} should be built near a volcano, with two risks and one benefit.',
     ],
   },
   {
@@ -231,6 +242,7 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'The student uses today’s climate graph to pick the best month for {event}, quoting the temperature and rainfall.',
       'Give graphs for two places. The student packs for {character} to visit each, with a figure for every choice.',
+      'Have the student draw the ideal climate graph for {interest}, and find the real one that comes closest.',
     ],
   },
   {
@@ -252,6 +264,7 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'Ask what uses fuel or power at {event}. The student traces one of those to carbon dioxide, and draws how it keeps heat in.',
       'Give a brief: run {event} with less greenhouse gas. The student proposes changes, and explains each on the diagram.',
+      'Have the student draw a scene to do with {interest} under two skies, one with more greenhouse gas, with arrows for the energy coming in and going out.',
     ],
   },
   {
@@ -273,6 +286,7 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'Say that {character} drops a ball in the waves. The student draws its zigzag along the beach, and marks where it ends up.',
       'Give a coast map. The student picks where a beach will grow wide enough for {event}, and explains why.',
+      'Have the student place groynes to keep a beach for {event}, and show what happens to the next beach along.',
     ],
   },
   {
@@ -293,6 +307,7 @@ export const PLACES = lessonsIn(SHARED, [
     ways: [
       'The student sketches the area round {setting}, and labels each feature human or physical.',
       'Give a local map. The student picks a site for {event}, naming the human and physical features that help.',
+      'Have the student design an island for {interest}, with a key that separates its physical features from its human ones.',
     ],
   },
 ]);

@@ -25,12 +25,14 @@ export const SOCIETY = lessonsIn(SHARED, [
     ways: [
       'Ask for six things that {character} would buy. The student sorts them into needs and wants, with reasons.',
       'Give a small budget and a price list for {event}. The student covers the needs first, then picks among the wants.',
+      'Have the student pack a pretend bag for {event} with only five things, and explain which are needs.',
     ],
   },
   {
     name: 'levels of government',
     cue: says('levels of government'),
-    covers: 'federal state provincial territory municipal council responsibility role service',
+    covers:
+      'responsible responsibility federal state provincial territory municipal council responsibility role service',
     goal: 'say which level of government looks after what',
     snag: 'The levels are abstract, and some jobs are shared.',
     words: ['local', 'national', 'responsibility'],
@@ -45,6 +47,7 @@ export const SOCIETY = lessonsIn(SHARED, [
     ways: [
       'Ask what {event} needs, such as roads, permits and rubbish collection. The student matches each to a level of government.',
       'Write problems facing {character} on cards. The student decides which level to write to about each.',
+      'Have the student choose one change that would help {interest}, and write to the right level of government, saying why it is theirs to decide.',
     ],
   },
   {
@@ -65,6 +68,7 @@ export const SOCIETY = lessonsIn(SHARED, [
     ways: [
       'Ask which rules about {interest} should be the same everywhere, which local and which shared. The student labels them enumerated, reserved and concurrent.',
       'List laws that touch {interest}, such as taxes, licences and imports. The student sorts them onto the Venn diagram of powers.',
+      'Have the student invent a state law and a federal law about {interest} that clash, and explain which would stand.',
     ],
   },
   {
@@ -86,6 +90,7 @@ export const SOCIETY = lessonsIn(SHARED, [
     ways: [
       'Ask for a law that would help fans of {interest}. The student takes it through each real stage, noting who could stop it.',
       'Give the stages on cards. The student orders them, and reports a bill’s progress in the style of {format}.',
+      'Have the student draft a short bill about {interest}, take one amendment from a partner, and name the stages still to come.',
     ],
   },
   {
@@ -106,6 +111,7 @@ export const SOCIETY = lessonsIn(SHARED, [
     ways: [
       'Ask what a month of {interest} would cost. The student lists the costs, and fits them to an invented income.',
       'Give a price list and a budget for {event}. The student plans it, then copes with one surprise cost.',
+      'Have the student choose something to save for to do with {interest}, and work out from an invented budget how many weeks it would take.',
     ],
   },
 ]);

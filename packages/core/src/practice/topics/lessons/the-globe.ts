@@ -28,6 +28,7 @@ export const THE_GLOBE = lessonsIn(SHARED, [
     ways: [
       'Ask which places in the world matter to {interest}. The student finds three on the map, and gives the latitude and longitude of each.',
       'Give coordinates for a world tour to do with {interest}. The student finds each stop, and adds one for a partner.',
+      'Have the student choose a host city for {event}, and give a partner only its latitude and longitude to find it by.',
     ],
   },
   {
@@ -50,6 +51,7 @@ export const THE_GLOBE = lessonsIn(SHARED, [
     ways: [
       'Ask where in the world things to do with {interest} come from or happen. The student finds each continent, and names the oceans between.',
       'Give a blank world map. The student plans a tour for {interest} to every continent, labelling each ocean crossed.',
+      'Have the student send an imaginary parcel to do with {interest} round the world, with clues from which a partner names each continent and ocean.',
     ],
   },
   {
@@ -74,6 +76,7 @@ export const THE_GLOBE = lessonsIn(SHARED, [
     ways: [
       'Ask how hotter or wilder weather could affect {interest}. The student links that to the trend on today’s graph, and suggests a response.',
       'Give three ways to cut the emissions from an event to do with {interest}. The student rates each for effect, cost and fairness.',
+      'Have the student make a message for people who are keen on {interest}, with one cause of warming, one effect on them and one thing that helps.',
     ],
   },
   {
@@ -95,6 +98,7 @@ export const THE_GLOBE = lessonsIn(SHARED, [
     ways: [
       'Ask which things used for {interest} could contain wood, paper, metal or rubber. The student traces how getting one of them can clear forest, and what follows.',
       'Give cards on causes and effects. The student uses them to write a forest-friendly buying guide for people who are keen on {interest}.',
+      'Say that a forest could be cleared to build a centre for {interest}. The student lists who and what would gain or lose, and proposes a better plan.',
     ],
   },
 ]);
