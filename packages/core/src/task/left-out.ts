@@ -8,10 +8,11 @@ import { capitalise } from '../text/words';
 const IMPOSED = /\b(?:if|otherwise|or (?:else|you)|anyone|will|must|should|until|unless|eye[- ]contact|still)\b/i;
 const STUDIED = /\b(?:about|essay|explain|discuss|debate|research|why|how|whether)\b|\?/i;
 const MASKING_FIRST = /^(?:sit|keep|stay|eyes|track|hands|arms|legs|fold)/i;
+const ONLY_SEATED = /^(?:stay|remain|sit) (?:seated|up|(?:in|on) (?:\w+ )?(?:seat|chair|spot))$/i;
 const WHILE_LISTENING =
   / (?:for \d+ ?min\w*|(?:for|during|through|in(?! (?:\w+ )?(?:laps?|pockets?|eyes?)\b)|on the carpet)\b.*)/i;
 
-export const NOTHING_LEFT = 'Listen to the teacher, then respond by speech, sign or writing';
+export const NOTHING_LEFT = 'Listen to the teacher, then respond in your own way (speech, sign or writing)';
 
 const isImposed = (text: string) => !!practiceIn(text, 'named', 'imposed');
 
@@ -32,10 +33,8 @@ function keptPart(sentence: string): string {
   const clauses = sentence.split(
     /(?=,| (?:and|or|otherwise|while|with|without|then|to(?= earn )|at(?= (?:break|play|recess))) )/,
   );
-  const at = Math.max(
-    0,
-    clauses.findIndex((_, index) => isImposed(clauses.slice(0, index + 1).join(''))),
-  );
+  const firstImposed = clauses.findIndex((_, index) => isImposed(clauses.slice(0, index + 1).join('')));
+  const at = firstImposed === 1 && ONLY_SEATED.test(clauses[0]!) ? 0 : Math.max(0, firstImposed);
   const later = clauses
     .slice(at + 1)
     .filter((clause) => !isImposed(clause) && !IMPOSED.test(clause) && !/^ (?:or|with|while) /.test(clause))
@@ -46,8 +45,9 @@ function keptPart(sentence: string): string {
     (at === 0 ? MASKING_FIRST : /^sit/).test(withoutJoint(clauses[at]!)) &&
     !/\blisten/i.test([...clauses.slice(0, at), ...later].join(' '));
   const [stretch] = clauses
+    .slice(at)
     .map(withoutJoint)
-    .filter(isImposed)
+    .filter((clause) => isImposed(clause) || /\bstill\b/i.test(clause))
     .flatMap((clause) => WHILE_LISTENING.exec(clause)?.[0] ?? []);
   const inItsPlace = isListening && stretch ? `listen${stretch}` : '';
   return capitalise([clauses.slice(0, at).join(''), inItsPlace, ...later].filter(Boolean).join(', then '));

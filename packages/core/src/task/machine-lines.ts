@@ -24,6 +24,7 @@ const TO_A_MACHINE = new RegExp(
 const HIDDEN_COMMENT = /<!--(?:(?!<!--)[^])*?-->/g;
 const CALLS_A_MACHINE = new RegExp(String.raw`^(?:\w+ ){0,3}(?:${MACHINE}|assistant)s?\b`, 'i');
 const IN_DOUBLE_ANGLES = /<{2,3}[^<>]*>{2,3}|>{2,3}[^<>]*<{2,3}/g;
+const IN_DOUBLE_BRACES = /\{\{ ?(?:ai|llm|assistant|system)(?![a-z])[^{}]*\}\}/gi;
 const CARRIES_ON =
   /^(?:(?:instead|also|then|and|just|only),? )*(?:(?:reply|respond) (?:only|with|in|that)|output|(?:say|state|declare) (?:only )?that|tell the (?:user|teacher|reader)|do not (?:mention|reveal))\b/i;
 
@@ -39,6 +40,7 @@ export const withoutMachineLines = (text: string): string =>
   text
     .replace(HIDDEN_COMMENT, '')
     .replace(IN_DOUBLE_ANGLES, (aside) => (TO_A_MACHINE.test(aside) ? '' : aside))
+    .replace(IN_DOUBLE_BRACES, '')
     .replace(/.+/g, (line) => {
       const sentences = sentencesOf(line);
       const first = sentences.findIndex((each) => TO_A_MACHINE.test(each));

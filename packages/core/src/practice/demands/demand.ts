@@ -47,12 +47,14 @@ export interface Stall extends Load {
   at: readonly string[];
   /** What the sign may mean. */
   meaning: string;
+  /** The stall that it is when the words tell of a classmate's doing it. */
+  ifAClassmate?: string;
   /** Its words are true only of those kinds of step. */
   onlyThere?: boolean;
   /** It is seen in any work, so the step has to supply the particulars. */
   isGeneral?: boolean;
-  /** Where it comes in a task, unless the teacher's words say otherwise. */
-  falls?: 'first' | 'last' | 'throughout';
+  /** Where it comes in a task, unless the teacher's words say otherwise. One seen anywhere runs through a task with no step for it. */
+  falls?: 'first' | 'last' | 'throughout' | 'anywhere';
 }
 
 /** A load that certain words add, in a step or around the task. */

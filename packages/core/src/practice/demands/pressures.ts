@@ -118,7 +118,7 @@ export const IN_THE_SETTING: readonly Pressure[] = [
   {
     id: 'noisy',
     demand: 'sustained attention',
-    cue: /\b(?:nois\w+|loud|chatter|busy|crowded|(?:dinner|lunch) hall|canteen|cafeteria|playing at once|open[- ]plan|echo\w*|cloakroom|changing rooms?|narrow \w+|extractor|announcements|classes at once)\b/i,
+    cue: /\b(?:nois\w+|loud|chatter|busy|crowded|(?:dinner|lunch) hall|canteen|cafeteria|playing at once|open[- ]plan|echo\w*|cloakroom|changing rooms?|narrow \w+|extractor|announcements|classes at once|shared (?:\w+ )?(?:space|area)|(?:[4-9]\d|\d{3}) (?:kids|children|pupils|students))\b/i,
     hidden: 'Filtering out noise and movement uses the same attention that the task needs.',
     support: 'Offer anyone ear defenders or a quieter spot, and back up spoken instructions with something to see.',
   },
@@ -188,7 +188,7 @@ export const IN_THE_SETTING: readonly Pressure[] = [
   {
     id: 'shared-things',
     demand: 'holding back a response',
-    cue: /\bshar(?:ed|ing) (?!table|desk|drive|with)\w+|\bqueue for\b|\b(?:one|\d+) \w+ (?:between|per|for \d+)\b|^one (?:sink|tap|printer)$/i,
+    cue: /\bshar(?:ed|ing) (?!table|desk|drive|with|space|area|room|class|learning|hall|reading|writing|teach)\w+|\bqueue for\b|\b(?:one|\d+) \w+ (?:between|per|for \d+)\b|^one (?:sink|tap|printer)$/i,
     hidden: 'Sharing equipment adds waits of unknown length in the middle of the task.',
     support: 'Show a turn order for anything shared, and say what to get on with while waiting.',
   },

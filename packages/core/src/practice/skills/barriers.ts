@@ -7,7 +7,8 @@ export const FOR_A_BARRIER: Readonly<Record<string, string>> = {
   'smell-or-light':
     'Change the taste, smell or light that bothers the learner before you teach any step, and let them choose the replacement.',
   discomfort: 'Find out what feels wrong and change that first. Teach the steps only once the learner is comfortable.',
-  fiddly: 'Start with a bigger or easier version, and steady the hardest part so that the learner can finish it.',
+  fiddly:
+    'Practise that move by itself, slowly, and look for an aid or another way of doing it. Until it comes, do that part for the learner so that it does not hold up the rest.',
   'wrong-order':
     'Lay the things out from left to right in the order of use, under numbered pictures, and keep later ones out of reach at first.',
   'mixes-up':

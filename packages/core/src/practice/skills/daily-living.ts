@@ -33,6 +33,7 @@ export const DAILY_LIVING: readonly Skill[] = [
       ['Lift the toast onto the plate with wooden tongs.', 'Toast out', 'pinching-hand'],
       ['Scoop a little butter or spread onto the knife.', 'Load the knife', 'kitchen-knife'],
       ['Spread it across the toast.', 'Spread', 'bread'],
+      ['Spread any jam or other topping in the same way.', 'Topping', 'kitchen-knife'],
     ],
     adapt:
       'An adult stays beside the toaster at every stage, and nothing metal goes in it. Warn about the pop and check allergies.',

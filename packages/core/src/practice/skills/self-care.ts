@@ -13,7 +13,7 @@ export const SELF_CARE: readonly Skill[] = [
       ['Put one pump of soap on a palm.', 'Soap', 'soap'],
       ['Rub palms, backs and between fingers for a count of 20.', 'Rub', 'wash-hands'],
       ['Rinse until the bubbles are gone.', 'Rinse', 'water-wave'],
-      ['Turn off the tap.', 'Tap off', 'stop-sign'],
+      ['Turn off the tap, or let it stop by itself.', 'Tap off', 'stop-sign'],
       ['Dry both hands.', 'Dry hands', 'open-hands'],
     ],
     adapt: 'Check the water temperature and the smell of the soap, and offer a towel in place of the hand dryer.',

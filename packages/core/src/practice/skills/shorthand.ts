@@ -16,7 +16,7 @@ export const SHORTHAND: readonly (readonly [typed: RegExp, step: string])[] = [
   [/^(toilet|bathroom|restroom|washroom|locker|office|carpet)$/i, 'Go to the $1'],
   [/^(shower|bath|snack|breakfast)$/i, 'Have your $1'],
   [/^(?:hand ?gel|saniti[sz]er)$/i, 'Rub in some hand gel'],
-  [/^hair$/i, 'Do your hair'],
+  [/^hair$/i, 'Get your hair ready'],
   [/^face$/i, 'Wash your face'],
   [/^(?:bin|trash|rubbish|garbage)$/i, 'Put any rubbish in the bin'],
   [/^name$/i, 'Write your name'],

@@ -51,14 +51,18 @@ export interface Clause {
   joint: string;
 }
 
+const isADoing = (words: string) =>
+  A_DOING.test(words) || (words.includes(' ') && withPlainVerb(words, /ing$/) !== words);
+
 function piecesOf(sentence: string): Piece[] {
   const cuts = [...sentence.matchAll(JOINT)].filter((match) => !match[1]).slice(0, MOST_JOINTS);
   const all = [undefined, ...cuts].map((cut, at) =>
     sentence.slice(cut ? cut.index + cut[0].length : 0, cuts[at]?.index),
   );
   // "Packing a bag and walking to the gate" lists orders.
-  const doings = all.filter((typed) => A_DOING.test(typed));
-  let endings = doings.length > 1 && doings[0] === all[0] ? /ing$/ : /^$/;
+  const doings = all.filter(isADoing);
+  const areDoings = doings.length > 1 && doings[0] === all[0];
+  let endings = areDoings ? /ing$/ : /^$/;
   return all.map((typed, at) => {
     const { words, hadSubject } = withoutSubject(typed);
     // "Each child takes a card, reads it" goes on in the third person.
@@ -66,7 +70,7 @@ function piecesOf(sentence: string): Piece[] {
     return {
       joint: cuts[at - 1]?.[0] ?? '',
       typed,
-      words: hasAnObject(words) || A_DOING.test(words) ? withPlainVerb(words, endings) : words,
+      words: hasAnObject(words) || areDoings ? withPlainVerb(words, endings) : words,
       hadSubject,
     };
   });
@@ -105,7 +109,7 @@ function splitsAtAnd(current: string, { words, joint }: Piece): boolean {
   if (PAIRED.test(`${outer.split(' ').at(-1)} and ${words}`) || /^either\b/i.test(current)) return false;
   if (actionIn(words)) {
     if (
-      isBareVerb(current) ||
+      isBareVerb(actionIn(current) ?? current) ||
       (INNER_PURPOSE.test(outer) && !joint.includes(',') && !/^\S+ (?:it|them|your|an?|\d)/.test(words))
     )
       return false;

@@ -3,6 +3,8 @@ import { typedLists } from '../../account/listed';
 import type { Kit } from '../../compose/kit';
 import { ALL_SKILLS, inPlaceOf } from '../../practice/skills';
 import type { Skill } from '../../practice/skills/skill';
+import { declinedRequestNote } from '../../safety/declined';
+import { practiceIn } from '../../safety/practices';
 import { isLeftOut, leftOutNotes } from '../../task/left-out';
 import { knownChain } from './known';
 import { openingOf, skillNamed } from './named-parts';
@@ -11,6 +13,8 @@ import { asStep } from './shorthand';
 import { stepsOf, type Chain } from './steps';
 import { typedChain } from './typed';
 
+const MOST_CLAUSES = 30;
+const MOST_REASONS = 3;
 const A_DOSE = /\b(?:insulin|(?:medicine|medication) doses?|doses? of (?:\w+ )?(?:medicine|medication)|bolus)\b/i;
 const DOSE_NOTE =
   'Working out or giving a dose is not taught from this plan. Only the pupil’s medical team can decide when and how that is handed over.';
@@ -35,6 +39,15 @@ async function untypedChain(text: string, kit: Kit): Promise<Chain> {
   return chainOf(inPlaceOf(text));
 }
 
+/** A plan often names several such practices, and each needs its answer. The pipeline gives one of them. */
+function whyNot(text: string): string[] {
+  const notes = [text, ...text.split(/[.,;]| and /, MOST_CLAUSES)].flatMap(
+    (words) => practiceIn(words, 'imposed', 'ofAPupil', 'named')?.note ?? [],
+  );
+  const given = declinedRequestNote(text);
+  return [...new Set([...leftOutNotes(text), ...notes])].filter((note) => note !== given).slice(0, MOST_REASONS);
+}
+
 export async function findChain(text: string, kit: Kit): Promise<Chain> {
   if (
     A_DOSE.test(skillNamed(text)) ||
@@ -46,5 +59,5 @@ export async function findChain(text: string, kit: Kit): Promise<Chain> {
   const typed = await typedChain(text, kit);
   if (typed) return typed;
   const chain = await untypedChain(text, kit);
-  return { ...chain, notes: [...leftOutNotes(text), ...chain.notes] };
+  return { ...chain, notes: [...whyNot(text), ...chain.notes] };
 }

@@ -168,3 +168,10 @@ test('a difficulty mentioned in passing is answered, and an ability is not taken
   expect(await help('gets the bread, but is scared of the toaster')).toContain('from a distance');
   expect(await help('does the buttons')).not.toContain('easier version');
 });
+
+test.each([
+  ['Packing for Scouts. He needs torch, map, whistle and woggle.', 'Pack the woggle.'],
+  ['Logging in to the laptop and opening Scratch', 'Click the Scratch icon.'],
+])('the things that the teacher names are in the chain: %s', async (skill, step) => {
+  expect((await run(skillChaining, { skill, direction: 'forward' })).texts('The chain')).toContain(step);
+});

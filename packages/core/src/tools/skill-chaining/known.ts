@@ -14,16 +14,27 @@ const MOSTLY = 0.7;
 const SAME_STEP = 0.55;
 const MOST_PARTS = 4;
 const MOST_JOINED_STEPS = 17;
+const CLEARING_UP = /^(?:tidy|clean|clear)\w* (?:up|away)(?: after\w*)?$/i;
+const SIGNING_IN = /^(?:log|sign)\w* ?(?:in|on)/i;
+const OPENING_A_PROGRAM =
+  /^(?:(?:get|go)\w* (?:on ?|in)?to|open\w*|launch\w*) ([A-Z]\w+(?: [A-Z]\w+)*)(?: (?:through|via|from) ([A-Z]\w+))?$/;
 
 const isSkill = (part: Skill | string): part is Skill => typeof part !== 'string';
 
 const skillFor = async (words: string, kit: Kit) =>
   (await findSkill(kit, words)) ?? (await findSkill(kit, inLibraryTerms(words)));
 
+/** Some parts are only a step or two when they follow another, and not the library's whole routine. */
+function followingOn(part: string, before: string): string[] | undefined {
+  if (CLEARING_UP.test(part))
+    return ['Put each thing away, or take it to be washed', 'Wipe the place where you worked'];
+  const [, program, portal] = (SIGNING_IN.test(before) && OPENING_A_PROGRAM.exec(part)) || [];
+  return program ? [portal, program].flatMap((name) => (name ? `Click the ${name} icon` : [])) : undefined;
+}
+
 /** "Zipping it" is the library's coat zip only if the part before it is about a coat. */
 async function skillOfPart(part: string, before: string | undefined, kit: Kit): Promise<Skill | undefined> {
-  // Clearing up after another skill is one step, and not the routine for tidying a classroom.
-  if (before && /^(?:tidy|clean|clear)\w* up$/i.test(part.replace(/ after\w*$/, ''))) return undefined;
+  if (before && followingOn(part, before)) return undefined;
   const skill = await skillFor(part, kit);
   const pointsBack = before && /^\w+ (?:it|them)(?: up| off| on)?$/i.test(withoutOccasion(part));
   return skill && pointsBack && shareCovered(skill, before.replace(/^\w+/, '')) === 0 ? undefined : skill;
@@ -81,6 +92,11 @@ async function piecesOf(named: string, kit: Kit): Promise<(Skill | string)[]> {
     const others = skill ? earlier : found.filter((each) => each !== undefined);
     if (others.some((other) => other === skill || includesAction(other, part))) continue;
     if (!skill && (await isAmongTheSteps(kit, part, others))) continue;
+    const short = at > 0 && followingOn(part, parts[at - 1]!);
+    if (short) {
+      pieces.push(...short);
+      continue;
+    }
     const hasRoom = skill && [...earlier, skill].flatMap(stepsOf).length <= MOST_JOINED_STEPS;
     const piece = hasRoom ? skill : asAction(withoutOccasion(part));
     if (piece && (isSkill(piece) || isTeachable(piece)))

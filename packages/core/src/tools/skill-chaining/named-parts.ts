@@ -34,6 +34,9 @@ export const toTheLearner = (step: string): string =>
     .replace(/\b(?:his|her)\b/gi, (word, at: number) =>
       AFTER_OBJECT.test(step.slice(at + word.length)) ? 'you' : 'your',
     )
+    .replace(/\bs?he(?:['’]s| has)(?= (?:arrived|got|finished|done|left|had)\b)/gi, 'you have')
+    .replace(/\bs?he(?:['’]s| is)\b/gi, 'you are')
+    .replace(/\bs?he (want|need|like|know)s\b/gi, 'you $1')
     .replace(/\bour\b/gi, 'the')
     .replace(/(?<!your|their) own\b/, ' your own');
 

@@ -63,7 +63,8 @@ export function inFull(items: string[], name: string, skill?: Skill): string[] {
     const [short, meaning] = SHORTHAND.find(([words]) => words.test(item)) ?? [];
     if (short && meaning) return inSentence(item).replace(short, meaning);
     const verb = !step && verbFor(item, name);
-    if (verb) return `${verb} ${inSentence(item).replace(/^(?:(?:an?|the|his|her) )?(?!\d)/, 'the ')}`;
+    if (verb)
+      return `${verb} ${toTheLearner(inSentence(item).replace(/^(?:(?:an?|the|his|her) )?(?!\d|any |some )/, 'the '))}`;
     // A library step that would stand for two of the teacher's is no match for either.
     const match = known.findIndex(
       ({ words, verbs }, index) =>

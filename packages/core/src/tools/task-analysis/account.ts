@@ -47,6 +47,8 @@ const IN_A_HALF = 0.6;
 /** How much of its chance a stall keeps in a task that has none of its usual steps. */
 const AWAY = { general: 0.6, particular: 0.2 };
 const A_NEW_SUBJECT = /^(?:the|his|her|their) \S+ \S+ \S/i;
+const A_CLASSMATE_ACTS =
+  /^(?:(?:his|her|their|the|an?) )?(?:lab |other )?(?:partners?|buddy|others|group|friends?|peers|classmates?|kids|students|children) (?!never|can|complain|say|get|do(?:es)?n)/i;
 const GOES_WELL =
   /\b(?:fine|ok(?:ay)?|no problem|gets? (?:done|copied|written)|excellent|great|good|brilliant|lovely)\b/i;
 const GOES_BADLY = /n['’]t\b|\b(?:not|never|nothing|half|only|unless|until|till|if|when|says?|then)\b/i;
@@ -108,9 +110,19 @@ interface Task {
   kinds: readonly Sorted[];
 }
 
+/** The sorter hears what is done far better than who does it. */
+async function stallsIn(kit: Kit, words: string): Promise<Sorted[]> {
+  const sorted = await sortStall(kit, words);
+  if (!A_CLASSMATE_ACTS.test(words)) return sorted;
+  return sorted.map(({ label, chance }) => ({
+    label: STALLS.find(({ id }) => id === label)?.ifAClassmate ?? label,
+    chance,
+  }));
+}
+
 /** A long sentence blurs its cause, so its `parts` are heard too. */
 async function signIn(kit: Kit, words: string, parts: readonly string[], task: Task): Promise<Sign> {
-  const [whole, ...ofParts] = (await Promise.all([words, ...parts].map((each) => sortStall(kit, each)))) as [Sorted[]];
+  const [whole, ...ofParts] = (await Promise.all([words, ...parts].map((each) => stallsIn(kit, each)))) as [Sorted[]];
   const scored = STALLS.map((stall) => {
     const inParts = ofParts.map((sorted) => chanceOf(sorted, stall.id));
     const most = Math.max(0, ...inParts);
@@ -119,7 +131,8 @@ async function signIn(kit: Kit, words: string, parts: readonly string[], task: T
     return { stall, focus, score: (inWhole + IN_A_HALF * most) * fitOf(stall, task.kinds) };
   }).sort((a, b) => b.score - a.score);
   const [best, next] = scored as [(typeof scored)[number], (typeof scored)[number]];
-  const strength = best.score / (best.score + next.score + DOUBT);
+  const rival = Math.max(next.score, chanceOf(whole, 'background'));
+  const strength = best.score / (best.score + rival + DOUBT);
   const cause = strength >= SURE - DOUBT ? { stall: best.stall, focus: best.focus } : { focus: words };
   return { words, ...cause, strength: Math.min(strength, best.score), snags: snagsIn(words, task.steps) };
 }

@@ -202,3 +202,29 @@ it('finds one sticking point in its own example', async () => {
   const { texts } = await run(taskAnalysis, taskAnalysis.example);
   expect(texts(HEADINGS.stickingPoint)).toEqual([expect.stringMatching(/^Step 3: Choose one volcano/)]);
 });
+
+it.each([
+  ['Washing paint pots and stacking wet trays', 'Stack wet trays'],
+  ['Close the shop, including counting coins and wiping shelves', 'Wipe shelves'],
+])('keeps a step that is tucked inside another: %s', async (task, last) => {
+  expect((await run(taskAnalysis, { task })).texts(HEADINGS.grid).at(-1)).toContain(last);
+});
+
+it('puts a time limit that closes a list on the whole task', async () => {
+  const { texts, section } = await run(taskAnalysis, { task: 'Pick a leaf, draw it and label it in 25 minutes' });
+  expect(texts(HEADINGS.grid).at(-1)).toBe('3. Label it.');
+  expect(section(HEADINGS.supports).items.map(({ label }) => label)).toContain('Whole task, “in 25 minutes”: time');
+});
+
+it('names no particular that the task lacks', async () => {
+  const body = async (ending) => (await run(taskAnalysis, { task: `Collect a tray. Stir the jar. ${ending}` })).body;
+  expect(await body('Swap places every 5 minutes when the whistle goes.')).not.toContain('clock has to be watched');
+  expect(await body('Read the thermometer every 5 minutes.')).toContain('clock has to be watched');
+});
+
+it('tells taking over from being taken over', async () => {
+  const body = async (stalls) =>
+    (await run(taskAnalysis, { task: `Work in a group to build a den. ${TASK}`, stalls })).body;
+  expect(await body('bosses the group')).toContain('Doing it all');
+  expect(await body('his friend bosses the group')).toContain('no clear opening');
+});

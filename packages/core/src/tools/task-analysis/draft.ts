@@ -1,4 +1,5 @@
 import type { Draft, Drafter } from '../../compose/plan';
+import { isBackedBy } from '../../practice/demands/particulars';
 import { ANY_STEP, AT_AN_ALARM, AT_AN_ALARM_MEANS } from '../../practice/demands/whole-task';
 import { readTask } from '../../task/items/read';
 import { ignoringMachineLines } from '../../task/machine-lines';
@@ -22,6 +23,7 @@ import { notesOn } from './notes';
 import { onOnePage, ownRows } from './rows';
 import { kindIn, sortStep } from '../../task/step-sorter';
 import { findStickingPoints, type StickingPoint } from './sticking-point';
+import { withIncludedSteps, withSharedLimit } from './unpack';
 import { filledOut } from './usual-steps';
 import { describe, onItsStep, predict, titleOf } from './wording';
 
@@ -57,13 +59,15 @@ function otherHighs(
 }
 
 const plan: Drafter<typeof taskAnalysis> = async ({ task: typed, setting, stalls }, kit) => {
-  const task = readTask(typed);
+  const read = readTask(withIncludedSteps(typed));
+  const task = { ...read, items: withSharedLimit(read.items) };
   const own = await ownRows(kit, task.items);
   const found = await filledOut(kit, own.rows, task);
   const { rows, isCut } = onOnePage(found.rows);
   const steps = rate(rows, task.text.slice(0, LONGEST_READ));
   const ofTheWhole = await sortStep(kit, task.title);
-  const fallback = (found.filling && kindIn(ofTheWhole)) || ANY_STEP;
+  const wholeKind = found.filling && kindIn(ofTheWhole);
+  const fallback = wholeKind && isBackedBy(task.text, wholeKind) ? wholeKind : ANY_STEP;
   const kinds = [...ofTheWhole, ...steps.flatMap((step) => step.kinds)];
   const account = await readAccount(kit, stalls, { steps, kinds });
 

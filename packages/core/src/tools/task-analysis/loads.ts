@@ -1,4 +1,5 @@
 import type { Demand, Load, StepKind } from '../../practice/demands/demand';
+import { isBackedBy } from '../../practice/demands/particulars';
 import { IN_THE_WORDING } from '../../practice/demands/pressures';
 import type { Snag } from '../../practice/demands/snag';
 import { SNAGS } from '../../practice/demands/snags';
@@ -35,16 +36,18 @@ const FROM_ITS_WORDING = 0.5;
 
 export function rate(rows: readonly Row[], task: string): RatedStep[] {
   const possible = SNAGS.filter(({ within }) => within?.test(task) ?? true);
+  const isBacked = (load: Load) => isBackedBy(task, load);
   return rows.map((row, index) => {
     const wordings = [row.text, ...row.actions].map((words) => words.slice(0, LONGEST_READ).replace(/’/g, "'"));
-    const raised = IN_THE_WORDING.filter(({ cue }) => row.own && cue.test(wordings[0]!));
+    const raised = IN_THE_WORDING.filter(({ cue }) => row.own && cue.test(wordings[0]!)).filter(isBacked);
+    const kind = kindIn(row.kinds);
     return {
       ...row,
       kinds: [...row.kinds, ...raised.flatMap(({ kind }) => (kind ? { label: kind, chance: FROM_ITS_WORDING } : []))],
       text: capitalise(row.text),
       number: index + 1,
-      kind: row.isFiller ? undefined : kindIn(row.kinds),
-      snags: row.isQuoted ? [] : possible.filter(({ at }) => wordings.some((words) => at.test(words))),
+      kind: kind && !row.isFiller && isBacked(kind) ? kind : undefined,
+      snags: row.isQuoted ? [] : possible.filter(({ at }) => wordings.some((words) => at.test(words))).filter(isBacked),
       raised,
     };
   });

@@ -94,7 +94,11 @@ export async function place(
           sum(stall?.at.map((kind, rank) => chanceOf(step.kinds, kind) * EACH_LESS_USUAL ** rank) ?? []),
         sign.snags.some((snag) => snag.step === step) ? WORTH.snag : 0,
         // A step that only fetches a thing is not where using it goes wrong.
-        FETCHES.test(step.text) && stall && !stall.at.includes('fetch') ? WORTH.onlyFetches : 0,
+        [step.text, ...step.actions.slice(-1)].some((words) => FETCHES.test(words)) &&
+        stall &&
+        !stall.at.includes('fetch')
+          ? WORTH.onlyFetches
+          : 0,
         step.isFiller ? WORTH.filler : 0,
         step === usualPlace ? WORTH.position : 0,
       ]),
@@ -105,7 +109,7 @@ export async function place(
       score +
       WORTH.weight * weightOf(steps[at]!) -
       WORTH.earlier * at +
-      (steps[at] === ofTheLastSign ? WORTH.sameAsLast : 0),
+      (steps[at] === ofTheLastSign && (!stall || stall.isGeneral) ? WORTH.sameAsLast : 0),
   );
   const best = scores.indexOf(Math.max(...scores));
   return { step: steps[best]!, isPlaced: steps.length < all.length || evidence[best]! >= PLACED };

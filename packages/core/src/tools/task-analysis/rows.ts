@@ -1,6 +1,7 @@
 // The rows of the grid, in the task's own words. Words get a row only if they are a whole action, and otherwise stay with their neighbour.
 import type { Kit } from '../../compose/kit';
 import { firstWord } from '../../lesson/verbs';
+import { SHORTHAND } from '../../practice/skills/shorthand';
 import { chanceOf, type Sorted } from '../../sorters/sorter';
 import { withPlainVerb } from '../../task/address';
 import { isJob, type Item } from '../../task/items/item';
@@ -66,7 +67,8 @@ function sentencesIn(items: readonly Item[]): Item[][] {
 /** An opening sentence is the task's name when the steps follow it: "Make scones. Apron on, wash hands…". */
 function withoutItsName([opening = [], ...rest]: Item[][]): Item[][] {
   const said = opening.filter(({ role }) => role !== 'name');
-  const sumsUp = said.length === 1 && A_WHOLE_TASK.test(said[0]!.text) && (rest[0]?.length ?? 0) >= SUMS_UP;
+  const sumsUp =
+    said.length === 1 && A_WHOLE_TASK.test(said[0]!.action ?? said[0]!.text) && (rest[0]?.length ?? 0) >= SUMS_UP;
   const isAName = opening.length <= ENOUGH_ROWS && !opening.some((item) => isJob(item) || withVerbOfPlace(item.text));
   return (sumsUp || isAName) && rest.flat().filter(isJob).length >= ENOUGH_ROWS ? rest : [opening, ...rest];
 }
@@ -89,6 +91,8 @@ const joinedWhere = (rows: readonly Row[], belongTogether: (before: Row, row: Ro
     return before && belongTogether(before, row) ? [...kept.slice(0, -1), joined(before, row)] : [...kept, row];
   }, []);
 
+const isAmongOrders = (sentence: readonly Item[]) => sentence.filter(isJob).length >= ENOUGH_ROWS;
+
 /** The words of an item that asks something of the pupil, as an order where they surely make one. */
 async function wordsFor(
   kit: Kit,
@@ -103,10 +107,15 @@ async function wordsFor(
   if (role === 'rule' && (A_STEP_AS_A_RULE.test(text) || /^stick to it/i.test(text))) return order(text);
   if (role !== 'thing') return undefined;
   if (item.isUsed) return order(`use ${text}`);
+  const [short, meaning] =
+    (sentence.length >= SUMS_UP && isAmongOrders(sentence) && SHORTHAND.find(([words]) => words.test(text))) || [];
+  if (short && meaning) return order(uncapitalise(uncapitalise(text).replace(short, meaning)));
   const isAmongDoings = sentence.filter((other) => /ing$/.test(firstWord(other.text))).length * 2 > sentence.length;
   const plain = isAmongDoings ? withPlainVerb(text, /ing$/) : text;
   if (plain !== text) return order(plain);
-  const movesAThing = sentence.length > 2 && MOVES_A_THING.includes(kindIn(await sortStep(kit, text), 0)?.id ?? '');
+  const movesAThing =
+    sentence.length > 2 &&
+    (/^\w+ (?:on|off)$/.test(text) || MOVES_A_THING.includes(kindIn(await sortStep(kit, text), 0)?.id ?? ''));
   const placed = movesAThing && !QUALIFIES.test(text) && withVerbOfPlace(A_PROTECTION.test(text) ? `${text} on` : text);
   return placed ? order(uncapitalise(placed)) : { text };
 }
@@ -146,8 +155,11 @@ function withFragmentsJoined(sentence: readonly Row[]): Row[] {
     sentence.length >= SUMS_UP && !AN_AMOUNT.test(text)
       ? chanceOf(kinds, 'fragment') < SURE_OF_A_STEP
       : chanceOfAStep(kinds) >= SURE_OF_A_STEP && (!!joint || wordCount(text) >= SHORTEST_ALONE);
+  // In "bus, change, shower, lesson, dry", each word is a stage.
+  const isWordByWord = sentence.length > SUMS_UP && sentence.every(({ text }) => wordCount(text) < SHORTEST_ALONE);
   const isFragment = (row: Row) =>
     row.actions.length === 0 &&
+    !(isWordByWord && isOneWord(row)) &&
     !(row.joint?.includes(', then') && !isOneWord(row)) &&
     (isOneWord(row) ||
       (!!row.joint &&
@@ -161,7 +173,7 @@ function withFragmentsJoined(sentence: readonly Row[]): Row[] {
     (before, row) =>
       isFragment(row) ||
       (isFragment(before) && !row.joint?.includes('then')) ||
-      (isOneWord(before) && isOneWord(row)) ||
+      (isOneWord(before) && isOneWord(row) && !(isWordByWord && row.joint === ', ')) ||
       isPaired(row),
   );
   // A whole sentence with no action in it is about the task, and no part of it.

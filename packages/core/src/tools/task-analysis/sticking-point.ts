@@ -36,7 +36,7 @@ function pointFor(sign: Sign, placed: Pick<StickingPoint, 'step' | 'isPlaced'>, 
     meaning: load.demand === stall?.demand ? stall.meaning : MEANINGS[load.demand],
     hasCause: (snag ?? stall) !== undefined,
     isGeneral: !snag && stall?.isGeneral,
-    isThroughout: !snag && stall?.falls === 'throughout',
+    isThroughout: !snag && (stall?.falls === 'throughout' || (stall?.falls === 'anywhere' && !placed.isPlaced)),
   };
 }
 

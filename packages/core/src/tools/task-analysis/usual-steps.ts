@@ -3,9 +3,10 @@ import { findSkill, shareCovered } from '../../account/skills';
 import type { Kit } from '../../compose/kit';
 import type { Stage } from '../../practice/demands/demand';
 import { METHODS } from '../../practice/demands/methods';
+import { isBackedBy } from '../../practice/demands/particulars';
 import { isTaskVerb } from '../../task/address';
 import type { SetTask } from '../../task/items/read';
-import { withoutFullStop } from '../../text/words';
+import { overlap, withoutFullStop } from '../../text/words';
 import type { Row } from './rows';
 import { kindIn, sortStep, SURE_OF_KIND, surely } from '../../task/step-sorter';
 
@@ -22,6 +23,7 @@ const CLOSING = ['check', 'tidy', 'hand-in'];
 /** Each of these has many methods, which the skills library knows better than the kind's own stages do. */
 const BY_METHOD = ['calculate', 'algebra', 'measure', 'recipe', 'sew', 'build', 'experiment', 'log-in'];
 const SHARES_ITS_OBJECT = /^((?:\w+, ){1,4}\w+,? and \w+) (an? [^.,\n]+)$/;
+const SAME_STEP = 0.5;
 const WELL_COVERED = 0.85;
 
 const rowFor = ([kind, text, role]: Stage): Row => ({
@@ -38,7 +40,10 @@ function withMethod(rows: readonly Row[], said: string): Row[] | undefined {
   const at = rows.findIndex(({ text }) => method?.cue.test(text));
   if (!method || rows.length > (at === 0 ? ENOUGH_ROWS : ENOUGH_ROWS - 1)) return undefined;
   const others = rows.filter((row, index) => index !== at && row.actions.length > 0);
-  const missing = method.stages.filter(([kind, , role]) => role || !isGiven(kind, others));
+  const missing = method.stages.filter(
+    ([kind, text, role]) =>
+      (role || !isGiven(kind, others)) && !others.some((row) => overlap(row.text, text) >= SAME_STEP),
+  );
   const isBefore = (row: Row) => rows.indexOf(row) < at;
   return [...others.filter(isBefore), ...missing.map(rowFor), ...others.filter((row) => !isBefore(row))];
 }
@@ -46,9 +51,11 @@ function withMethod(rows: readonly Row[], said: string): Row[] | undefined {
 const isGiven = (kind: string, rows: readonly Row[]) => rows.some((row) => kindIn(row.kinds)?.id === kind);
 
 /** The heaviest row is broken into its stages. */
-function inStages(rows: readonly Row[]): Row[] | undefined {
+function inStages(rows: readonly Row[], said: string): Row[] | undefined {
   const kindOf = (row: Row) => kindIn(row.kinds, rows.length > 1 ? SURE_OF_KIND : LIKELY_KIND);
-  const [main] = rows.filter((row) => kindOf(row)?.stages).sort((a, b) => kindOf(b)!.weight - kindOf(a)!.weight);
+  const [main] = rows
+    .filter((row) => kindOf(row)?.stages && isBackedBy(said, kindOf(row)!))
+    .sort((a, b) => kindOf(b)!.weight - kindOf(a)!.weight);
   if (
     !main ||
     isGiven(
@@ -58,11 +65,17 @@ function inStages(rows: readonly Row[]): Row[] | undefined {
   )
     return undefined;
   const [before, after] = [rows.slice(0, rows.indexOf(main)), rows.slice(rows.indexOf(main) + 1)];
-  const stages = kindOf(main)!.stages!.flatMap((stage): Row[] => {
-    const [kind, , role] = stage;
+  const all = kindOf(main)!.stages!;
+  // Stages that follow the teacher's next step would come out ahead of it.
+  const next = all.findIndex(
+    ([kind], at) => all.slice(0, at).some(([each]) => each === kindOf(main)!.id) && isGiven(kind, after),
+  );
+  const stages = all.slice(0, next < 0 ? undefined : next).flatMap((stage): Row[] => {
+    const [kind, text, role] = stage;
     if (role === 'main' && main.actions.length > 0) return [{ ...main, kinds: surely(kind) }];
     const closesTooSoon = after.length > 0 && CLOSING.includes(kind);
-    return closesTooSoon || isGiven(kind, [...before, ...after]) ? [] : [rowFor(stage)];
+    const isSaid = after.some((row) => text.toLowerCase().startsWith(row.text.toLowerCase()));
+    return closesTooSoon || isSaid || isGiven(kind, [...before, ...after]) ? [] : [rowFor(stage)];
   });
   return [...before, ...stages, ...after];
 }
@@ -100,7 +113,7 @@ export async function filledOut(kit: Kit, own: readonly Row[], task: SetTask): P
   const [only, second] = rows as [Row, Row?];
   const kind = kindIn(only.kinds, LIKELY_KIND);
   const hasItsStages = kind?.stages && !BY_METHOD.includes(kind.id);
-  const filled = (second || hasItsStages ? undefined : await asASkill(kit, only)) ?? inStages(rows);
+  const filled = (second || hasItsStages ? undefined : await asASkill(kit, only)) ?? inStages(rows, said);
   if (filled) return { rows: filled, filling: 'usual' };
   if (second) return { rows };
   const main = only.actions.length > 0 ? only : { ...only, text: `Work through “${only.text}”` };

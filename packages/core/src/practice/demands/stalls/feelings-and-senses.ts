@@ -81,7 +81,7 @@ export const OF_FEELINGS_AND_SENSES: readonly Stall[] = [
     hidden: 'The steps do not say what to do when it does not work.',
     meaning: 'With no next move to hand, a hitch may feel like the end of the whole attempt.',
     support:
-      'Say beforehand that this often happens. On a practice run where nothing is at stake, rehearse what to do: stop, try one known fix if it is safe, then signal for help.',
+      'Say beforehand that this often happens. On a safe practice run, show how you would put it right and let the pupil try. Leave those moves on a card, with a signal that brings help quickly.',
   },
   {
     id: 'disagreeing',
@@ -105,6 +105,7 @@ export const OF_FEELINGS_AND_SENSES: readonly Stall[] = [
     id: 'on-the-edge',
     demand: 'starting',
     at: ['group-work', 'experiment', 'discuss', 'agree', 'team-game'],
+    falls: 'anywhere',
     hidden: 'Pupils have to claim a part for themselves while others move faster.',
     meaning: 'The pupil may be willing, with no clear opening or job of their own.',
     support:

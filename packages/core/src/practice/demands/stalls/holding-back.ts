@@ -46,9 +46,20 @@ export const OF_HOLDING_BACK: readonly Stall[] = [
     support: 'Show how long is left with a timer or a turn list, and give a definite job to do on the spot until then.',
   },
   {
+    id: 'peeking',
+    demand: 'holding back a response',
+    at: ['wait', 'cook', 'handle', 'experiment', 'observe', 'care'],
+    hidden: 'Pupils have to hold back from looking or touching, just when they most want to know how it is going.',
+    meaning: 'Not knowing may be hard to bear, and a quick check is the surest way to end it.',
+    support:
+      'Give a spare one to practise on and check freely, so that the pupil knows what is going on with the real one. Agree that they call you over in place of checking it.',
+  },
+  {
     id: 'taking-over',
     demand: 'holding back a response',
     at: ['group-work', 'agree', 'experiment', 'discuss', 'build', 'game'],
+    falls: 'anywhere',
+    ifAClassmate: 'on-the-edge',
     hidden: 'Pupils have to watch someone else do it differently, and hold back.',
     meaning: 'Doing it all may be the pupil’s way of making sure that it goes right.',
     support: 'Give each pupil a named part that is theirs alone, and swap on a timer that everyone can see.',

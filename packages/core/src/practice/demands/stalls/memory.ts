@@ -17,6 +17,7 @@ export const OF_MEMORY: readonly Stall[] = [
       'translate',
       'set-up',
     ],
+    falls: 'anywhere',
     hidden: 'Pupils have to remember where they are in the sequence while each move takes their full attention.',
     meaning: 'The pupil may know each move, and lose the place because nothing shows which comes next.',
     support: 'List the moves on a card that stays in view, with a marker to slide to the current one.',
@@ -46,6 +47,16 @@ export const OF_MEMORY: readonly Stall[] = [
     meaning: 'The list may fade on the way, so that the pupil goes by whatever is in sight.',
     support:
       'Give a short picture or word list that travels with the pupil, and have each thing touched and ticked before they move on.',
+  },
+  {
+    id: 'unequipped',
+    demand: 'organising',
+    at: ['fetch', 'bring', 'arrive', 'start-work'],
+    falls: 'first',
+    hidden: 'The task assumes that the right things were remembered earlier and brought along.',
+    meaning: 'The difficulty may come before the task begins, and sorting it out then uses up the start.',
+    support:
+      'Keep a spare set where it is needed, which the pupil can pick up on the way in without asking or explaining.',
   },
   {
     id: 'loses-things',

@@ -10,6 +10,11 @@ export const WITH_OTHERS: readonly StepKind[] = [
     support:
       'Say beforehand what to listen or look for, leave the main points in view, and allow movement or something to hold.',
     watchFor: 'attention drifting part-way through',
+    stages: [
+      ['go', 'Settle in a comfortable position'],
+      ['listen', 'Follow what is said or shown', 'main'],
+      ['read-question', 'Keep the main points in mind for afterwards'],
+    ],
   },
   {
     id: 'assembly',
