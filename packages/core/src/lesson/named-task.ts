@@ -114,7 +114,7 @@ export function namedTask(text: string): Directive | undefined {
   const verb = head.split(' ').length <= 4 && VERB_FOR_TASK.find(([task]) => task.test(head))?.[1];
   if (
     verb &&
-    !/ (?:and|each|an?|the) (?!middle$|mud$)|^(?:start|go|put|add|make|draw|cut|get|take|use|do|live|upload|submit|tidy|finish|share|read|check|write|fill|show|play|model|don['’]t|everyone)\b(?!$)|^(?:write|fill|model)$/i.test(
+    !/ (?:and|each|an?|the) (?!middle$|mud$)|^(?:start|go|put|add|make|draw|cut|get|take|use|do|live|upload|submit|tidy|finish|share|read|check|write|fill|show|play|watch|model|don['’]t|everyone)\b(?!$)|^(?:write|fill|model)$/i.test(
       head,
     )
   )

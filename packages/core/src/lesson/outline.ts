@@ -195,5 +195,10 @@ export function outline(source: string): Outline {
   const found = outlineOf(lines);
   if (found.parts.some(({ passages }) => passages.length > 0)) return found;
   // A whole lesson may be written under a heading such as "Teacher notes".
-  return { ...found, parts: outlineOf(lines.filter(({ raw }) => labelKind(withoutMarkup(raw)) !== 'aside')).parts };
+  const lead = lines.length === 1 ? splitLeadIn(lines[0]!.raw) : undefined;
+  const rest =
+    lead?.kind === 'aside'
+      ? [{ raw: lead.rest }]
+      : lines.filter(({ raw }) => labelKind(withoutMarkup(raw)) !== 'aside');
+  return { ...found, parts: outlineOf(rest).parts };
 }

@@ -178,6 +178,18 @@ describe('the language of a lesson', () => {
     expect(languageProblem('学生们两人一组阅读课文，然后画一张地图。')).toMatch(/English/);
   });
 
+  it.each([
+    'Gearrann na páistí cruthanna amach agus greamaíonn siad sa leabhar iad.',
+    'Bydd y plant yn darllen y stori ac yna yn tynnu llun mewn llyfr.',
+    'Ka pānui ngā tamariki i te pukapuka, ā, ka tuhi i ngā kupu hou.',
+  ])('names “%s” as not English', (lesson) => {
+    expect(languageProblem(lesson)).toMatch(/English/);
+  });
+
+  it('lets through a terse plan with words of te reo in it', () => {
+    expect(languageProblem('Te reo: ākonga read ngā kupu, draw maunga, label awa, sing waiata')).toBeUndefined();
+  });
+
   it('lets through an English plan for a French lesson', () => {
     expect(
       languageProblem('Pupils match le chat, la vache, les poules and le chien to the pictures in their books.'),

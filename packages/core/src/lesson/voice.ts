@@ -47,7 +47,12 @@ export function voiceOf(passages: readonly Passage[], lesson: string): Voice | u
   const isBrief = lessonLength < BRIEF && (aboutPupils > 0 || /\bkids\b/i.test(raw) || !/[.?!:_]\W*$/.test(raw));
   const isRunOn = raw.length < NOTES_LIMIT && count(raw, /(?:^|[.?!] )\p{Ll}/gmu) > count(raw, /(?:^|[.?!] )\p{Lu}/gmu);
   const hasFragments = lessonLength < BRIEF && !/_{3}|^\d[.)] /m.test(lesson) && fragmentCount(raw) >= 2;
-  if ((isBrief || isRunOn || hasFragments) && toPupil < 2) return 'notes';
+  const isDashedOff =
+    lessonLength < BRIEF &&
+    toPupil === 0 &&
+    passages.length === 1 &&
+    count(raw, /[,:] /g) > Math.max(1, count(raw, /\b(?:the|an?)\b/gi) - 1);
+  if ((isBrief || isDashedOff || isRunOn || hasFragments) && toPupil < 2) return 'notes';
   if (
     /\b(?:chn|ttyp|m?wbs?|ss|ln?rs)\b/i.test(raw) ||
     (raw.length < NOTES_LIMIT && toPupil < 2 && isJotted && count(lesson, ON_A_WORKSHEET) < 4)

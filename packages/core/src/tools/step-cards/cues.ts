@@ -167,6 +167,9 @@ export function cuesFor(lesson: Lesson): (proposal: Proposal) => string[] {
       `carries on from ${lastActors[place]} ${opensAClause(proposal.words, proposal.first)}`,
       `carries on from ${lastActors[place]} ${moment.role}`,
       `size ${size} ${proposal.origin}`,
+      ...(proposal.isOneAction
+        ? ['one action', `one action ${proposal.origin}`, `one action ${moment.role} ${moment.voice}`]
+        : []),
       `size ${size} ${moment.role} ${opensAClause(proposal.words, proposal.first)} ${proposal.first === 0}`,
       `size ${size} talk ${TEACHER_TALK.test(moment.text)}`,
       `${moment.voice} board ${/\bon the board\b/.test(moment.text)}`,

@@ -11,6 +11,10 @@ const SAME_STEP = 0.7;
 /** The least that a step counts for when pupils surely do it, however unfamiliar its words are to the ranker. */
 const STATED = 0.35;
 const NUMBERED = 0.7;
+/** In a short plan, a wording with exactly one action beats any but a much better one. */
+const ONE_ACTION = 0.35;
+
+const asAWording = (step: Step) => asOneCard(step) + (step.isOneAction ? ONE_ACTION : 0);
 
 const stemsOf = ({ text }: Step) => [
   ...new Set(contentStems(text.replace(/^Place /, 'Put ').replace(/^Answer the question:/, 'Answer'))),
@@ -29,6 +33,9 @@ export function echoes(first: Step, second: Step): boolean {
   return short.length >= 3 && short.filter((stem) => long.includes(stem)).length > short.length * 0.75;
 }
 
+/** "Log in" and "Log out" share all their main words. */
+const areSeparate = (a: Step, b: Step) => a.isOneAction && b.isOneAction && a.text !== b.text && stemsOf(a).length <= 2;
+
 function leastWorth({ moment, first }: Step, steps: readonly Step[]): number {
   if (!steps.some((each) => each.isStated && each.moment === moment && each.first === first)) return 0;
   return moment.opensNumberedItem && first <= 1 ? NUMBERED : STATED;
@@ -37,12 +44,23 @@ function leastWorth({ moment, first }: Step, steps: readonly Step[]): number {
 /** The best wording of each thing that pupils do, in lesson order. */
 export function distinctSteps(steps: readonly Step[]): Step[] {
   const kept = new Map<Step, string[]>();
-  const open = steps.filter(
-    (step) => (step.isExpected && step.isStated) || step.worth >= (step.isStated ? FAINTEST_STATED : FAINTEST),
-  );
-  for (const step of open.sort((a, b) => asOneCard(b) - asOneCard(a))) {
+  const actions = steps.filter(({ isOneAction }) => isOneAction);
+  const holdsSeveral = (step: Step) =>
+    new Set(actions.filter((each) => isSameStep(step, each)).map(({ last }) => last)).size > 1;
+  const open = steps
+    .filter((step) => step.isOneAction || !holdsSeveral(step))
+    .filter(
+      (step) =>
+        step.isOneAction ||
+        (step.isExpected && step.isStated) ||
+        step.worth >= (step.isStated ? FAINTEST_STATED : FAINTEST),
+    );
+  for (const step of open.sort((a, b) => asAWording(b) - asAWording(a))) {
     const stems = stemsOf(step);
-    if (![...kept].some(([other, its]) => isSameStep(step, other) || areAlike(stems, its))) kept.set(step, stems);
+    if (
+      ![...kept].some(([other, its]) => isSameStep(step, other) || (areAlike(stems, its) && !areSeparate(step, other)))
+    )
+      kept.set(step, stems);
   }
   const distinct = steps
     .filter((step) => kept.has(step))

@@ -13,13 +13,13 @@ import { withHeadings } from './headings';
 import { withImpliedSteps } from './implied';
 import { dangles } from './leaning';
 import { withOpening } from './opening';
-import { inOrderOfDoing } from './order';
+import { inOrderOfDoing, withoutTheWholeTask, withThePageFirst } from './order';
 import { isAboutEyewear, precautionsIn, withAnAdult } from './precautions';
 import { reword } from './reword';
 import { spelledOut } from './spell-out';
 import { stepsOf, type Step } from './steps';
 import { titleFor } from './title';
-import { usualStepsAround, type UsualStep } from './usual';
+import { usualStepsBefore } from './usual';
 
 const NO_STEPS =
   'No pupil steps were found in this lesson. Add a line for each thing pupils do, such as “Pupils label the map”.';
@@ -38,19 +38,19 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   const room = first ? stepCount - 1 : stepCount;
   const moments = inOrderOfDoing(activity.moments.filter(({ text }) => withoutMachineLines(text) !== ''));
   const stated = (await stepsOf(lesson, moments)).filter(({ text }) => !first || !isAboutEyewear(text));
-  const steps = withOpening(lesson, withHeadings(stated, moments));
-  const chosen = chooseSteps(steps, room, (cards) => usualStepsAround(lesson, cards).length);
+  const steps = withOpening(lesson, withHeadings(withoutTheWholeTask(stated), moments));
+  const chosen = chooseSteps(steps, room, (cards) => usualStepsBefore(lesson, cards).length);
   if (chosen.length === 0) throw new UnusableInput(NO_STEPS);
-  const own = await withImpliedSteps(kit, chosen, room);
-  const usual = usualStepsAround(lesson, own)
+  const own = await withImpliedSteps(kit, withThePageFirst(chosen), room);
+  const usual = usualStepsBefore(lesson, own)
     .slice(0, room - own.length)
-    .sort((a, b) => a.place - b.place);
+    .reverse();
   const unclear = chosen.filter(({ text }) => dangles(text) && !text.endsWith('?')).slice(0, MOST_REWORDINGS);
 
   const madeSafe = (text: string) => (needsAnAdult(text) ? withAnAdult(text) : text);
-  const card = async ({ text, ...step }: Step | UsualStep): Promise<Draft> => ({
+  const card = async ({ text, moment }: Pick<Step, 'text'> & Partial<Step>): Promise<Draft> => ({
     text: withFullStop(spelledOut(madeSafe(text))),
-    ...('moment' in step && { quote: step.moment.quote }),
+    ...(moment && { quote: moment.quote }),
     picture: await choosePicture(kit, text),
   });
 
@@ -63,12 +63,11 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
 
   async function* cards(): AsyncGenerator<Candidate[]> {
     if (first) yield [{ text: withFullStop(first.text), quote: first.quote, picture: 'goggles', fixed: true }];
-    for (const step of usual) if (step.place < 0) yield [await card(step)];
+    for (const text of usual) yield [await card({ text })];
     for (const step of own) {
       const spares = chosen.includes(step) ? sparesFor(chosen.indexOf(step), chosen, steps) : [];
       yield [...(unclear.includes(step) ? [reworded(step)] : []), ...(await Promise.all([step, ...spares].map(card)))];
     }
-    for (const step of usual) if (step.place > 0) yield [await card(step)];
   }
 
   const [leftOut] = stepsLeftOut(steps, chosen);
@@ -82,7 +81,7 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
       ...unaided.map(({ text }) => `An adult needs to help with “${text}”.`),
       ...(usual.length > 0
         ? [
-            `The lesson has fewer clear steps than cards, so check what was added: ${listOf(usual.map(({ text }) => `“${text}”`))}.`,
+            `The lesson has fewer clear steps than cards, so check what was added: ${listOf(usual.map((text) => `“${text}”`))}.`,
           ]
         : []),
       ...(leftOut ? [`This lesson has more steps than cards. One that was left out is “${leftOut.text}”.`] : []),

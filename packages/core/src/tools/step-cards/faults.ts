@@ -4,10 +4,10 @@ import { namesDeclinedPractice } from '../../safety/declined';
 import { ordersWrongdoing } from './wrongdoing';
 
 const NOTHING_TO_SEE =
-  /^(?:click here|explain that|place (?:\w+ )?emphasis|find it (?:difficult|hard|easy)|\w+ (?:on )?(?:\w+day|tomorrow)$|track the (?:screen|board)|(?:note|notice|observe) that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get it\b|start with|draw attention|pay attention|keep .* in mind|make use|find out for|work (?:on your own|alone|together)$|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|(?:look|sound) (?:like|different|similar)|succeed)\b/i;
+  /^(?:click here|explain that|place (?:\w+ )?emphasis|find it (?:difficult|hard|easy)|\w+ (?:on )?(?:\w+day|tomorrow)$|track the (?:screen|board)|(?:note|notice|observe) that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get it\b(?! (?:checked|marked|signed))|start with|draw attention|pay attention|keep .* in mind|make use|find out for|work (?:on your own|alone|together)$|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|(?:look|sound) (?:like|different|similar)|succeed)\b/i;
 // Shorthand that means something to the teacher and nothing to a child.
 const CRYPTIC =
-  /->|→|\w—\w| > \p{L}{3}|\p{Ll}{2}\. \p{Ll}|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|\(the teacher\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV|KWL|LQ|ELL?s?|[LMH]A)\b/u;
+  /->|→|\w—\w| > \p{L}{3}|\p{Ll}{2}\. \p{Ll}|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|\(the teacher\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV|LQ|ELL?s?|[LMH]A)\b/u;
 // What is left when a label or an aside has been cut from the middle.
 const BROKEN =
   / (?:the|an?) (?:in|the|per|on|to|and|from|at|about)\b(?!-| [b-z]\b)|^\w+[’']|^(?:Talk about with|(?:Listen to|Look at) the \w+ the|Open with|(?!Think)\w+ of)\b|\b(?:answering|saying|asking|showing|including|just|e\.g)$|=$| ! |^\w+ and (?:up|down|out)$|^\w{4,}ing | and (?:left|\w{3,}[^e]ed) (?:in|on|about) (?:the|an?)\b|^[^:]*; |^(?!Answer: |Solve: )[^"“'‘]*[a-z]{4}[.?!] [A-Z]/;
@@ -15,7 +15,7 @@ const BROKEN =
 const OUT_OF_PLACE = /^(?:Watch|Listen to) the teacher .*\b(?:after|before|between) the\b/;
 // The name of a game, but a child may take it literally.
 const READS_AS_VIOLENCE =
-  /^(?:beat|hit|kick|shoot|kill|punch|push|stab|cut|burn) (?:(?:the|your|a) (?:teacher|partner|friend|goalie|keeper)|yourself)\b/i;
+  /^(?:beat|hit|kick|shoot|kill|punch|push|stab|cut|burn) (?:(?:the|your|a) (?:teacher|partner|friend|goalie|keeper)|yourself)\b|\b(?:cut|snip|trim|chop|slice|burn|heat|solder|staple|pierce|drill|saw|glue|sew)(?: off)? your (?:legs?|arms?|hands?|fingers?|thumbs?|feet|head|ears?|eyes?)\b(?! ?(?:print|shape|outline|puppet))/i;
 // Shorthand for where a thing goes, which a child may take as where they go.
 const READS_AS_CLIMBING =
   /(?:^|and |, )(?:stand|sit|climb|hang|jump|balance)(?: up)? (?:on|onto|from|off|out of) (?:\w+ ){0,2}(?:\w*sill|window|ledge|table|desk|shelf|radiator|counter|ceiling|roof)s?\b/i;

@@ -64,7 +64,7 @@ const STILL_FORBIDS = /(?:\bdo not|\bdon['’]t|\bnever) [^,;:–—]* (?:and|or
 
 // These are nouns, or a preposition, unless what follows shows them to be verbs.
 const NOUN_AFTER_ALL =
-  /^(?:log|line|sound|hand|light|star|sample|title|grade|stage) (?!(?:the|this|these|an?|your|their|each|every|one|two|\w+ (?:in|up)$|it|them|any|all|in|on|off|out|up|back|over|to|into|onto|wh\w+|how|\d+ \w+s)\b)|^names? (?:and \w+ |tags? |labels? )?on\b|^number (?:sentences?|lines?|bonds)\b|^does\b.*\?|^round (?!.*(?:nearest|\d|decimal|answer|number|figure|place))/i;
+  /^(?:log|line(?! up)|sound|hand|light|star|sample|title|grade|stage) (?!(?:the|this|these|an?|your|their|each|every|one|two|\w+ (?:in|up)$|it|them|any|all|in|on|off|out|up|back|over|to|into|onto|wh\w+|how|\d+ \w+s)\b)|^names? (?:and \w+ |tags? |labels? )?on\b|^number (?:sentences?|lines?|bonds)\b|^does\b.*\?|^round (?!.*(?:nearest|\d|decimal|answer|number|figure|place))/i;
 
 /** "Plant fossils provide proof of forests" has a subject and a verb of its own. */
 function isStatement(words: readonly Word[]): boolean {
@@ -81,7 +81,7 @@ function isStatement(words: readonly Word[]): boolean {
   );
 }
 
-export function isMisread(words: readonly Word[], first: number, last: number): boolean {
+export function isMisread(words: readonly Word[], first: number, last: number, isOneAction = false): boolean {
   const typed = stretch(words, first, last);
   const isAim = first === 1 && words[0]!.typed === 'To';
   const isOneChoice = words[first - 1]?.bare === 'or';
@@ -104,6 +104,6 @@ export function isMisread(words: readonly Word[], first: number, last: number): 
     isHeading(words) ||
     isName(words, first) ||
     endsARunOfVerbs(words, first) ||
-    cutsAList(words, first, last)
+    (!isOneAction && cutsAList(words, first, last))
   );
 }

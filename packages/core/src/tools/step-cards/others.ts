@@ -1,6 +1,7 @@
 // A sentence may open with someone or something other than the pupils. What follows is not their step.
 import type { Moment } from '../../lesson/lesson';
 import { baseVerb, isDoingVerb, opensWithAction } from '../../lesson/verbs';
+import { wordCount } from '../../text/words';
 import { stretch } from './phrases';
 import type { Word } from './tagged';
 
@@ -80,4 +81,22 @@ export function wordsAboutOthers(moments: readonly Moment[], index: number, word
   if (!isModelled(moments, index) && !isAnAdults(moments, index) && !onlyOpensLikeAnOrder(words)) return 0;
   const turn = words.findIndex(({ bare, typed }) => HANDS_BACK.test(bare) || /^[-–—>→]$|;$/.test(typed));
   return turn < 0 ? words.length : turn;
+}
+
+const NAMES_THE_CLASS = /\b(?:(?:Y|Yr ?|Year |Gr\.? ?|Grade )\d+|\d+(?:st|nd|rd|th) (?:grade|class|year))\b/i;
+const TOPIC_THEN_STEPS = /^(?:[^\s,]+ ){0,4}?[^\s,]+(?=(?::| [-–—]) [^,]+,[^,]+,)/;
+const SETS_A_TASK =
+  /\b(?:the|an?|your|their|pupils|students|children|kids|they|page|stations|rotations|cent(?:re|er)s|circuit)\b|[:–—] | - /i;
+
+/** How many of a short plan's opening words only say what it is about, as "Pinch pots with Year 2" does. */
+export function wordsOfTheTopic([opening, next]: readonly Moment[]): number {
+  const { text } = opening!;
+  const topic =
+    TOPIC_THEN_STEPS.exec(text)?.[0] ??
+    (next &&
+    text.length < 50 &&
+    (NAMES_THE_CLASS.test(text) || (!opening!.heading && /^\w{3,}ing /.test(text) && !/^s[tp]ring/i.test(text)))
+      ? text
+      : '');
+  return topic && !SETS_A_TASK.test(topic) ? wordCount(topic) : 0;
 }

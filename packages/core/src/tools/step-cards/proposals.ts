@@ -8,7 +8,7 @@ import { isForPupil } from './faults';
 import { withItsList } from './lists';
 import { isMisread } from './misreadings';
 import { isNarration } from './narration';
-import { wordsAboutOthers } from './others';
+import { wordsAboutOthers, wordsOfTheTopic } from './others';
 import { penaltyStart } from './penalties';
 import { opensAClause } from './phrases';
 import { wholeProblem } from './problems';
@@ -70,7 +70,13 @@ const isNoStep = (
   (hasProse && voice === 'pupil' && opensPassage && !listed && !label && /^\p{Ll}/u.test(quote)) ||
   /^option [b-f2-6]\b/i.test(heading);
 
-export function proposalsOf(moments: readonly Moment[]): Proposal[] {
+const SHORT_PLAN = 800;
+
+/** A plan this short holds little but what is done in the lesson. */
+export const isShortPlan = (moments: readonly Moment[]): boolean =>
+  moments.reduce((sum, { text }) => sum + text.length, 0) < SHORT_PLAN;
+
+export function proposalsOf(moments: readonly Moment[], isShort = isShortPlan(moments)): Proposal[] {
   const all: Proposal[] = [];
   const hasProse =
     moments.filter(({ isCell, role, quote }) => !isCell && role === 'pupil' && /^\p{Lu}/u.test(quote)).length >= 3;
@@ -80,18 +86,25 @@ export function proposalsOf(moments: readonly Moment[]): Proposal[] {
     const words = taggedWords(moment.text);
     const start = all.length;
     isTold = isNarration(moment, words, isTold);
-    const [others, penalty] = [wordsAboutOthers(moments, index, words), penaltyStart(moments, index)];
-    for (const reading of readingsOf(moment, words, moments[index - 1])) {
+    const others = Math.max(
+      wordsAboutOthers(moments, index, words),
+      isShort && index === 0 ? wordsOfTheTopic(moments) : 0,
+    );
+    const penalty = penaltyStart(moments, index);
+    for (const reading of readingsOf(moment, words, isShort, moments[index - 1])) {
       if (isTold && reading.directive.form === 'order' && reading.origin !== 'frame') continue;
       const isTheirs = reading.first < others && !WHILE_AN_ADULT_LEADS.test(reading.directive.words);
       if (isTheirs || (words[reading.last]?.from ?? 0) >= penalty) continue;
       const order = orderFrom(reading.directive);
       if (!order || !firstWord(order)) continue;
       const opensWithItsVerb = reading.directive.form === 'order' && !['passive', 'frame'].includes(reading.origin);
-      if (opensWithItsVerb && isMisread(words, reading.first, reading.last)) continue;
+      const isReworded = reading.isOneAction && !moment.text.includes(reading.directive.words);
+      if (opensWithItsVerb && !isReworded && isMisread(words, reading.first, reading.last, reading.isOneAction))
+        continue;
       const plain = withOwnWork(dropsArticles(moment, order) ? withArticles(order) : order);
       const action = actionBefore(reading, words, all.slice(-REACH), moments[index - 1]);
-      const thing = action && objectOf(action.text);
+      // An "it" that was supplied here stands for the work so far, and not for the last thing named.
+      const thing = action && !isReworded && objectOf(action.text);
       const text = thing && withThing(plain, thing);
       const endsItsSentence = !words[reading.last + 1]?.bare;
       const named = [
@@ -111,7 +124,10 @@ export function proposalsOf(moments: readonly Moment[]): Proposal[] {
         const fitted = fitToCard(wording.text);
         const canBeCut = reading.origin === 'rule' && wording.thingFrom !== 'list';
         if (!fitted || (fitted.cutAt && !canBeCut) || !isForPupil(fitted.text)) continue;
-        if (!all.slice(start).some(({ text }) => text === fitted.text))
+        const same = all.slice(start).find(({ text }) => text === fitted.text);
+        if (same && reading.isOneAction)
+          Object.assign(same, { isOneAction: true, first: reading.first, last: reading.last });
+        if (!same)
           all.push({ ...reading, ...wording, ...fitted, last: lastKept(reading, words, fitted), moment, words });
       }
     }

@@ -11,11 +11,14 @@ import { isInAnInnerClause } from './inner-clause';
 import { hasAnotherActor } from './misreadings';
 import { passivePhrases } from './passives';
 import { stretch, verbPhrases, type Phrase } from './phrases';
+import { singleActions } from './single-actions';
 import type { Word } from './tagged';
 
 export interface Reading {
   /** `rule`: the lesson's reader found it. The others are guesses from the shape of the words. */
-  origin: 'rule' | 'verb' | 'lead' | 'passive' | 'name' | 'question' | 'frame';
+  origin: 'rule' | 'verb' | 'lead' | 'passive' | 'name' | 'question' | 'frame' | 'clause';
+  /** It is exactly one of the actions that a short plan lists. */
+  isOneAction?: boolean;
   directive: Directive;
   /** Places in the sentence's words. */
   first: number;
@@ -32,6 +35,12 @@ const THINKS_ALOUD =
   /^(?!.*\b(?:they|them|their|students?|pupils?|children|kids|learners|class|today|going to|will|ll)\b).*\b(?:we|let['’]s)\b/i;
 const LEAD =
   /^(?:when(?:ever)?|wherever|(?:each|every) time|(?:on|in|at|under|next to|beside|with) (?:the|an?|your|their|each))\b/i;
+const STATIONS =
+  /^([^:]{0,30}\b(?:stations|circuit|rotations?|rotate a?round|cent(?:re|er)s|carousel)\b[^:]{0,30}?)(?::| [-–]) ((?:[\p{L}\d -]{3,25}, ){2,6}[\p{L}\d -]{3,40})\.?$/iu;
+// Passives that tell a method, and seldom a fact.
+const HANDLED =
+  /\b(?:is|are|gets?) (?:\w+ly )?(?:measured|recorded|collected|placed|poured|added|folded|cut|glued|labell?ed|counted|weighed|underlined|circled|read|written|chosen|numbered|sorted|rinsed|timed|drawn|stirred|built as|set up)\b/;
+const SURE = 0.7;
 
 /** A directive with its place: where its words stand, or for one that was reworded, the longest run of them. */
 function placed(directive: Directive, text: string, words: readonly Word[]): Reading {
@@ -72,7 +81,7 @@ function questions(words: readonly Word[], isNotes: boolean): Reading[] {
     const marked = words.findIndex((each, place) => place > first && each.typed.includes('?'));
     // Notes often leave the question mark off.
     const isCutShort = first > 0 && /^wh\w+ do you think,$/i.test(stretch(words, 0, first - 1));
-    const isRelative = word.bare === 'who' && words[first - 1]?.typed.endsWith(',');
+    const isRelative = words[first - 1]?.typed.endsWith(word.bare === 'who' ? ',' : ')');
     const last = marked < 0 && isNotes && !isRelative ? words.length - 1 : marked;
     const directive =
       opens &&
@@ -104,10 +113,21 @@ function withLead(readings: readonly Reading[], words: readonly Word[]): Reading
     .map((reading) => ({ ...reading, origin: 'lead', directive: { ...reading.directive, setting } }));
 }
 
-export function readingsOf(moment: Moment, words: readonly Word[], previous?: Moment): Reading[] {
+/** A sentence that lists stations is one step, which is broken down if there are cards to spare. */
+function stationsIn({ text, heading = '', opensPassage }: Moment): string | undefined {
+  const [, lead, stations] = STATIONS.exec(text) ?? STATIONS.exec(opensPassage ? `${heading}: ${text}` : '') ?? [];
+  const [, time, unit] = /(\d+) ?(s|m)(?:ec|in|\b)/.exec(lead ?? '') ?? [];
+  if (!stations || /\b(?:the|an?|your)\b/.test(stations)) return undefined;
+  return `do each station${time ? ` for ${time} ${unit === 's' ? 'second' : 'minute'}${time === '1' ? '' : 's'}` : ''}: ${stations}`;
+}
+
+export function readingsOf(moment: Moment, words: readonly Word[], isShort: boolean, previous?: Moment): Reading[] {
   if (WHAT_NOT_TO_DO.test(moment.text)) return [];
   const ruled = moment.directives.map((directive) => placed(directive, moment.text, words));
-  const isNarrative = moment.role === 'content' && /^\p{Lu}.*\b(?:was|were|had)\b.*\.$/u.test(moment.text);
+  const isNarrative =
+    moment.role === 'content' &&
+    !/^\w+ paragraph /.test(moment.text) &&
+    /^\p{Lu}.*\b(?:was|were|had)\b.*\.$/u.test(moment.text);
   // A piece of a sentence about masking or a sanction could carry it past the checks on wording.
   if (namesDeclinedPractice(moment.text)) return ruled.filter(({ first }) => first <= 3);
   if (isNarrative || FOR_SOME_PUPILS.test(moment.text) || moment.label === 'preparation') return ruled;
@@ -157,15 +177,33 @@ export function readingsOf(moment: Moment, words: readonly Word[], previous?: Mo
     .filter(({ first }) => clipped || moment.role === 'pupil' || !hasAnotherActor(words, first))
     .filter(({ first }) => !isInAnInnerClause(words, first))
     .map(guess('verb'));
+  const followsAStep =
+    carriesOn ||
+    (moment.voice !== 'pupil' && previous?.role !== 'content') ||
+    (isShort && (HANDLED.test(moment.text) || /^(?:procedure|method)/i.test(moment.heading ?? '')));
+  const sureStarts = ruled.flatMap(({ first, directive }) => (directive.certainty >= SURE ? first : []));
+  const whole = isShort && stationsIn(moment);
+  const end = whole
+    ? Math.max(
+        0,
+        words.findIndex(({ bare }) => bare === 'then'),
+      )
+    : words.length;
+  const actions = isShort ? singleActions(words.slice(0, end), { sureStarts, followsAStep, isOnePupil }) : [];
+  if (whole) actions.push({ first: end, last: words.length - 1, words: whole });
+  const clauses = actions.map((action) => ({
+    ...guess('clause')({ ...action, words: action.words.replace(/(?<=^[^"“'‘]{1,90}) our /, ' the ') }),
+    isOneAction: true,
+  }));
+  if (whole) return clauses;
   return [
     ...ruled,
     ...verbs,
     ...withLead(verbs, words),
-    ...passivePhrases(words, carriesOn || (moment.voice !== 'pupil' && previous?.role !== 'content')).map(
-      guess('passive'),
-    ),
+    ...passivePhrases(words, followsAStep).map(guess('passive')),
     ...names.map(guess('name')),
     ...questions(words, clipped),
     ...(ruled.length === 0 ? frames(moment, words) : []),
+    ...clauses,
   ].sort((a, b) => a.first - b.first);
 }

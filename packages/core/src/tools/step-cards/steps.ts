@@ -5,11 +5,11 @@ import weights from './card-weights.json';
 import { cuesFor } from './cues';
 import { saysNothing } from './leaning';
 import { opensAClause, stretch } from './phrases';
-import { proposalsOf, type Proposal } from './proposals';
+import { isShortPlan, proposalsOf, type Proposal } from './proposals';
 import { secondOpinion } from './second-opinion';
 import { beforeTheWork } from './starter';
 
-export interface Step extends Pick<Proposal, 'text' | 'moment' | 'first' | 'last'> {
+export interface Step extends Pick<Proposal, 'text' | 'moment' | 'first' | 'last' | 'isOneAction'> {
   /** Its sentence's place in the lesson. */
   sentence: number;
   /** Roughly the chance that it is a right card and a central one. */
@@ -38,15 +38,15 @@ const MOST_RAISED = 1;
 
 /** Most of a long lesson is explanation, which is full of verbs that are nobody's to do. */
 const GUESS_IN_A_LONG_LESSON = 0.6;
-const SHORT_PLAN = 1200;
+const LONG_LESSON = 1200;
 
 const isAGuess = ({ origin, directive, first, moment }: Proposal) =>
   /verb|passive/.test(origin) && directive.certainty === 0 && (first > 1 || moment.role !== 'pupil');
 
 export async function stepsOf(lesson: Lesson, moments: readonly Moment[]): Promise<Step[]> {
   const cuesOf = cuesFor(lesson);
-  const proposals = proposalsOf(moments);
-  const isShort = lesson.moments.reduce((sum, { text }) => sum + text.length, 0) < SHORT_PLAN;
+  const proposals = proposalsOf(moments, isShortPlan(lesson.moments));
+  const isShort = lesson.moments.reduce((sum, { text }) => sum + text.length, 0) < LONG_LESSON;
   const opinions = await Promise.all(proposals.map(secondOpinion));
   const scores = proposals.map(
     (each, place) =>
@@ -56,7 +56,8 @@ export async function stepsOf(lesson: Lesson, moments: readonly Moment[]): Promi
   const [, , third = USUAL_BEST] = [...scores].sort((a, b) => b - a);
   const raised = Math.min(MOST_RAISED, Math.max(0, USUAL_BEST - third));
   const leadUp = beforeTheWork(lesson.moments);
-  return proposals.map(({ text, moment, first, last, origin, directive, words }, place) => ({
+  return proposals.map(({ text, moment, first, last, origin, directive, words, isOneAction }, place) => ({
+    isOneAction,
     text,
     moment,
     first,

@@ -9,7 +9,7 @@ const OBJECT = new RegExp(
   'iu',
 );
 const NOT_A_THING =
-  /\b(?:partners?|groups?|pairs?|teams?|teacher|class|pupils?|students?|children|learners?|minutes?|seconds|turns?|own|time|others?|end|lesson|board|together|down|round|out|off|tin|pan|table|floor|room|circle|books?|hands?|look|reasons?|\w+ly)$|(?:^| )(?:as|many|much|of|the|is|are|has|no|not|but|or|and|from|its?|them|your\w*|th[eo]se|this|each|every|both|along|where|some\w+|any\w*|first|last|next|rest|one|all|more|together|what|-)(?: |$)/i;
+  /\b(?:partners?|groups?|pairs?|teams?|teacher|class|pupils?|students?|children|learners?|minutes?|seconds|turns?|own|time|others?|end|lesson|board|together|down|round|out|off|tin|pan|table|floor|room|circle|books?|hands?|look|reasons?|things?|again|\w+ly)$|(?:^| )(?:as|many|much|of|the|is|are|has|no|not|but|or|and|from|its?|them|your\w*|th[eo]se|this|each|every|both|along|where|some\w+|any\w*|first|last|next|rest|one|all|more|together|what|-)(?: |$)/i;
 /** What these take is a tool or an addition, and not the thing being worked on. */
 const TAKES_NO_WORK = /^(?:walk|go|use|add|pour|sprinkle|ask|tell|give|follow|remove|\w+ (?:off|away))\b/i;
 const STAND_IN = new RegExp(
@@ -18,7 +18,7 @@ const STAND_IN = new RegExp(
 const IN_A_PLACE =
   'in(?: (?:order|half|(?:the |your )?(?:\\w+ )?(?:\\w*books?|cop(?:y|ies)|jotters?|journals?|table|chart|grid)))?(?=$| and| under|,)';
 const MOVES_THE_THING = new RegExp(
-  `^(?:(?:tape|stick|glue|paste|pin|copy|transfer|dip|fold|sort|convert|roll|cut)(?= (?:(?:into|onto|on|to|under)\\b|${IN_A_PLACE}))|(?:put|place|order|rank|sort)(?= (?:in order|from|by)\\b))`,
+  `^(?:(?:tape|stick|glue|paste|pin|copy|transfer|dip|fold|sort|convert|roll|cut)(?= (?:(?:into|onto|on|to|under)\\b|${IN_A_PLACE}))|(?:put|place|order|rank|sort)(?= (?:in order|from(?! an? | the | your )|by)\\b))`,
   'i',
 );
 // These are done to all that the pupil has made, whatever was named last.

@@ -4,6 +4,8 @@ import type { Step } from './steps';
 
 const BESIDE_THE_WORK =
   /^(?:(?:Watch|Listen to) (?:the teacher|how|from)|Talk to your partner|Call out|Put the \w+s (?:and \w+ )?(?:back )?(?:in|on) (?:the|your) (?:box|tray|bin|bag|tub|beaker|counter)|Clear away|Rinse|Tidy|Wipe|Throw away|Get|Find (?:a|your)(?: \w+)? (?:partner|spot|space)|Move one|Take an? (?:piece|sheet) of paper$|Ask (?:your|the) (?:teacher|educator)|Stand (?:behind|round|up)|Line up for|Trim the sheet|Sweep|Clean up|Switch|Swap (?:jobs|roles))|\b(?:at \d+[.:]\d\d|if time)$/;
+// It may be what keeps the next step safe.
+const ADULTS_CHECK = /^(?:Get|Have) .{2,30} checked\b|^(?:Show|Ask|Check .{0,20}with) the teacher\b.* before /i;
 const QUESTION = /^Answer(?: the question)?:/;
 const ONE_OF_MANY = /^Finish the sentence “| starts “/;
 const MAIN_WORK =
@@ -25,7 +27,8 @@ export const asOneCard = ({ worth, text }: Step): number =>
   worth * (holdsTwoJobs(text) ? 0.4 : hasLooseTail(text) ? 0.6 : 1);
 
 export const valueOf = (step: Step): number =>
-  asOneCard(step) *
+  (ADULTS_CHECK.test(step.text) ? 1.5 : asOneCard(step)) *
+  (step.moment.voice === 'notes' && step.text.startsWith('Watch the teacher') ? 0.6 : 1) *
   (step.isBeforeTheWork ? 0.7 : 1) *
   (OVERVIEW_OR_ASIDE.test(step.moment.text) ? 0.5 : 1) *
   (OPTIONAL.test(step.moment.text) ? 0.7 : 1) *
