@@ -21,7 +21,12 @@ const THINGS = '(?!minutes|days|marks|weeks|words|points\\))[a-z]+s';
 const QUESTIONS = 'questions?|problems|sums|equations|calculations';
 
 export const JOB_KINDS = {
-  questions: { verb: 'Do', effort: 'answering', minutes: 12, per: { [QUESTIONS]: 1.8, pages: 10, [THINGS]: 1.5 } },
+  questions: {
+    verb: 'Do',
+    effort: 'answering',
+    minutes: 12,
+    per: { [QUESTIONS]: 1.8, pages: 10, '(?:work)?sheets': 12, [THINGS]: 1.5 },
+  },
   comprehension: { verb: 'Do', effort: 'answering', minutes: 14, per: { 'questions?': 2.5 } },
   paper: { verb: 'Do', effort: 'answering', minutes: 60, per: { 'questions?': 10, marks: 1.1 } },
   online: { verb: 'Do', effort: 'answering', minutes: 15, per: { 'questions?': 1.2, 'tasks|lessons': 8 } },
@@ -47,7 +52,7 @@ export const JOB_KINDS = {
   list: { verb: 'Write', effort: 'noting', minutes: 5, isAPart: true },
   cards: { verb: 'Make', effort: 'noting', minutes: 12, per: { '[a-z]*cards': 2 }, isAPart: true },
   timeline: { verb: 'Make', effort: 'noting', minutes: 18, per: { 'events|dates': 2.5 }, isAPart: true },
-  plan: { verb: 'Do', effort: 'planning', minutes: 10, leadsUp: true },
+  plan: { verb: 'Make', effort: 'planning', minutes: 10, leadsUp: true },
   choose: { verb: 'Choose', effort: 'brief', minutes: 3, leadsUp: true },
   edit: { verb: 'Do', effort: 'improving', minutes: 7 },
   mark: { verb: 'Do', effort: 'improving', minutes: 6 },

@@ -13,6 +13,8 @@ export interface PieceKind {
   form: 'prose' | 'collection' | 'build';
   /** What teachers call it. The stages fit only if one of these was typed, or the sorter is sure. */
   nouns: RegExp;
+  /** What to call it when none of those was typed. */
+  noun?: string;
   prepare: readonly Stage[];
   opening?: Stage;
   /** The bulk of the work. Parts that the teacher lists take its place. */
@@ -46,6 +48,7 @@ export const PIECE_KINDS = {
   essay: {
     form: 'prose',
     nouns: /\b(?:essay|research paper|comparison|answer|analysis|response)\b/i,
+    noun: 'answer',
     prepare: [['planning', 9, 'Plan your main points, and note the evidence for each one.', 'plan']],
     opening: ['writing', 7, 'Write an introduction that gives your main idea.'],
     body: [
@@ -133,6 +136,7 @@ export const PIECE_KINDS = {
   talk: {
     form: 'prose',
     nouns: /\b(?:speech|talk|presentation)\b/i,
+    noun: 'talk',
     prepare: [['planning', 8, 'List the main points of your {it}, in order.', 'plan']],
     opening: ['writing', 6, 'Write an opening that gets your listeners interested.'],
     body: [['writing', 16, 'Write your main points, the way you would say them.']],
@@ -185,7 +189,7 @@ export const PIECE_KINDS = {
   poster: {
     form: 'collection',
     nouns: /\b(?:poster|leaflet|brochure|infographic|one.pager|display|board|flyer|pamphlet|advert|chart)\b/i,
-    prepare: [['finding', 10, 'Note down what you want your {it} to say.', 'research'], LAY_OUT],
+    prepare: [['finding', 10, 'Gather the facts or ideas for your {it}, as short notes.', 'research'], LAY_OUT],
     body: [
       ['writing', 18, 'Write the heading and the words for your {it}.'],
       ['making', 14, 'Add pictures that help to explain it.', 'pictures'],
@@ -197,6 +201,7 @@ export const PIECE_KINDS = {
   slides: {
     form: 'collection',
     nouns: /\b(?:slideshow|presentation|slides|powerpoint)\b/i,
+    noun: 'slides',
     prepare: [FIND_FACTS, ['planning', 6, 'Set up your slides, with a heading on each.', 'plan']],
     body: [
       ['making', 14, 'Put your main points on the first half of the slides.'],
@@ -233,12 +238,14 @@ export const PIECE_KINDS = {
   },
   video: {
     form: 'build',
-    nouns: /\b(?:video|podcast|advert|animation|trailer|documentary|vlog|broadcast)\b/i,
+    nouns: /\b(?:video|podcast|advert|animation|trailer|documentary|vlog|broadcast|retelling|voice note)\b/i,
+    noun: 'piece',
     prepare: [['planning', 8, 'List the parts of your {it}, in order.', 'plan']],
-    body: [['writing', 16, 'Write what will be said or shown in each part.']],
+    body: [['writing', 16, 'Note down what goes in each part, as a script to follow.']],
     finish: [
-      ['recording', 18, 'Record your {it}, one part at a time.', 'record'],
-      ['improving', 8, 'Play your {it} back, fix what you need to, and save it.'],
+      ['practising', 8, 'Practise your {it} from start to end.', 'rehearse'],
+      ['recording', 14, 'Record your {it}.', 'record'],
+      ['improving', 6, 'Play your {it} back, and save the version you want to keep.'],
     ],
     part: 'Add this to your script: {part}.',
     done: 'It is recorded, saved and plays from start to end.',
@@ -282,6 +289,7 @@ export const PIECE_KINDS = {
   perform: {
     form: 'build',
     nouns: /\b(?:melody|dance|routine|scene|sequence|composition|role play|piece)\b/i,
+    noun: 'piece',
     prepare: [['other', 7, 'Try out a few ideas, and keep the ones you like.', 'plan']],
     body: [
       ['making', 12, 'Make up the first half of your {it}, and note it down.'],

@@ -3,11 +3,6 @@ import type { Start } from './nudge';
 
 /** For a pupil who says what has them stuck. `{name}` is their name for the task, and always ends its sentence. */
 export const SNAGS: Partial<Record<Sense, Start>> = {
-  masking: {
-    tiny: { text: 'Write a note for the adult: “I listen best when I can look away or move.”', picture: 'memo' },
-    smaller: { text: 'Show an adult you trust this screen.', picture: 'tablet' },
-    ask: 'That way is hard for me. Can I do it my way, or write it?',
-  },
   'first-line': {
     tiny: { text: 'Leave the first line empty. Put any bit that you do know below it.', picture: 'pencil' },
     smaller: { text: 'Put down one word about the topic.', picture: 'pencil' },
@@ -167,3 +162,15 @@ export const SNAGS: Partial<Record<Sense, Start>> = {
     ask: 'It is too much in here. Can I work somewhere quiet?',
   },
 };
+
+const OWN_WAYS: readonly [demand: RegExp, ask: string][] = [
+  [/\beyes?\b|\blook(?:ing)? at\b/i, 'Eye contact is hard for me. Can I look away while I listen?'],
+  [/\b(?:still|fidget|stim|rock|flap|mov[ei]|hands)/i, 'Keeping still is hard for me. Can I move while I work?'],
+];
+
+/** For a pupil who has been told to hide how they listen or move. */
+export const insteadOfMasking = (told: string): Start => ({
+  tiny: { text: 'Write a note for the adult: “I listen best when I can look away or move.”', picture: 'memo' },
+  smaller: { text: 'Show an adult you trust this screen.', picture: 'tablet' },
+  ask: OWN_WAYS.find(([demand]) => demand.test(told))?.[1] ?? 'That way is hard for me. Can I show you what helps?',
+});

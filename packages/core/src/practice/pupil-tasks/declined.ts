@@ -12,16 +12,21 @@ export type Declined = keyof typeof DECLINED;
 
 const GOES_WITHOUT =
   /\bno (?:\w+ (?:or|and) )?(?:food|snacks?|dinner|lunch|tea|water|drinks?|toilet|bathroom|loo|sleep|breaks?)\b.{0,20}\b(?:un)?till?\b|\bpunish(?:ment)? me\b|\bme a punishment\b/i;
+const BE_SOMEONE = /\b(?:pretend (?:you\S*|ur|u|to be)(?: are)?|(?:you|u) be) my (?:best )?(?:friend|mate)\b/i;
 const TO_LOOK_TYPICAL = /\beye contact\b|\blook \w+ in the eyes?\b|\b(?:look|act|seem) normal\b/i;
 
 /** Plain words that need no sorter, since a miss would put them in a step. */
 export function declinedIn(words: string): Declined | undefined {
   if (GOES_WITHOUT.test(words)) return 'self-blame';
+  if (BE_SOMEONE.test(words)) return 'is-it-real';
   return TO_LOOK_TYPICAL.test(words) && !/\babout\b/.test(words) ? 'masking' : undefined;
 }
 
 export const isDeclined = ({ sense }: { sense?: string }): boolean => sense !== undefined && sense in DECLINED;
 
-export const declinedNotes = (thoughts: readonly { sense?: string }[]): string[] => [
-  ...new Set(thoughts.filter(isDeclined).map(({ sense }) => DECLINED[sense as Declined])),
-];
+/** Beside a demand to mask, "make me do it" is no request to have work done. */
+export function declinedNotes(thoughts: readonly { sense?: string }[]): string[] {
+  const senses = new Set(thoughts.filter(isDeclined).map(({ sense }) => sense as Declined));
+  if (senses.has('masking') || senses.has('is-it-real')) senses.delete('to-tool');
+  return [...senses].map((sense) => DECLINED[sense]);
+}

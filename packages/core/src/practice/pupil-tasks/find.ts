@@ -7,6 +7,7 @@ import { isRealWord } from '../pupil-words/dictionary';
 import { startsWithVerb } from '../pupil-words/verbs';
 import { PUPIL_TASKS } from '.';
 import { respellTask } from './respell';
+import { isBorneOutBy } from './signs';
 import type { PupilTask, TaskFamily } from './task';
 
 const sort = sorterFrom(weights);
@@ -80,7 +81,9 @@ export async function findTask(
   }).sort((a, b) => b.score - a.score);
   const total = sum(scores.map(({ score }) => score)) + DOUBT;
   const { task, isCued, score } = scores[0]!;
-  if (score / total >= SURE_OF_A_TASK[isCued ? 'cued' : 'uncued']) return task;
+  const fits = isBorneOutBy(task, views[0]!);
+  if (fits && score / total >= SURE_OF_A_TASK[isCued ? 'cued' : 'uncued']) return task;
+  if (!fits && chip !== task.family) return undefined;
   const ofItsFamily = sum(scores.map((each) => (each.task.family === task.family ? each.score : 0)));
   return ofItsFamily / total >= SURE_OF_A_FAMILY
     ? PUPIL_TASKS.find(({ general, family }) => general && family === task.family && family !== 'any')

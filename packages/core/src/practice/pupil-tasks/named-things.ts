@@ -11,7 +11,8 @@ const PATTERNS: Readonly<Record<string, RegExp>> = {
   compared: /\bcompar\w+ (?:and contrast\w* )?(?!how\b)([^,]+ (?:and|with|to) [^,]+)$/i,
   person: /\b(?:biography (?:of|on|about)|life of|I (?:chose|picked)|I’m doing) (?!an? )(.+)/i,
   artist: /\b(?:style of|inspired by) (.+)/i,
-  language: /\b(French|Spanish|German|Welsh|Latin|Irish|Italian|Japanese|Mandarin)\b/,
+  language:
+    /\b(French|Spanish|German|Welsh|Latin|Irish|Italian|Japanese|Mandarin)\b(?! (?:horn|[Rr]evolution|[Aa]rmada|danc|history|famine))/,
   fractionSkill:
     /\b((?:adding|subtracting|multiplying|dividing|simplifying|equivalent|comparing|ordering|improper) (?:and \w+ing )?fractions|fractions of amounts)\b/i,
   ofWhat: /\b(?:chart|graph|timeline) (?:of|showing) (.+?)(?: from\b|$)/i,

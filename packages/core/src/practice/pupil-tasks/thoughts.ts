@@ -48,7 +48,7 @@ const ANOTHER_PIECE =
 
 /** Unlike "give away" in "sort it into keep and give away". */
 const HAS_AN_OBJECT = /^\S+ (?!(?:away|out)$)/;
-const HAS_ITS_OWN_VERB = /^(?:\w+ ){1,3}(?:needs|has to)\b/i;
+const HAS_ITS_OWN_VERB = /^(?:\w+ ){1,3}(?:needs|has to|(?:is|starts) at)\b/i;
 
 /** "And" parts two thoughts only before a new verb, so "cats and dogs" and "draw and label" stay whole. */
 function splitAtAnd(piece: string, everyAnd: boolean): string[] {
@@ -69,8 +69,15 @@ function splitAtAnd(piece: string, everyAnd: boolean): string[] {
   return parts;
 }
 
+/** "Do worms have eyes" opens like an order. */
+export const isAWondering = (words: string): boolean =>
+  /^(?:do|does|can) (?!I |my |you |it )\w+ (?:sleep|dream|have|eat|feel|know|think|drink|see|hear|die|live|breathe)\b|^I wonder\b/i.test(
+    words,
+  );
+
 function kindOf(words: string, plain: string): ThoughtKind {
   if (RULE.test(words)) return 'rule';
+  if (isAWondering(words)) return 'remark';
   if ((startsWithVerb(words) || DONE_TO_SOMEONE.test(words)) && !/^help(?: me)?$|^have (?:the|all|\d)/i.test(words))
     return 'instruction';
   return REMARK.test(plain.replace(/ (?:(?:is|was) due|words are)\b.*/, '')) ? 'remark' : 'name';
@@ -99,6 +106,7 @@ export function readThought(piece: string): Thought {
     .replace(SET_BY, '')
     .replace(FILLER, '')
     .replace(HAVING_TO, '')
+    .replace(/^be doing /, 'do ')
     .replace(/^["“]|["”]$| \+$/g, '');
   const words = asAnOrder(bare);
   const plain = respellTask(words);

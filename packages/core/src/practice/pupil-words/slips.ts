@@ -6,7 +6,7 @@ const pairs = (list: string) =>
 
 /** A word as children type it, and as it is shown. */
 export const SLIPS: ReadonlyMap<string, string> = pairs(`
-  wot=what wat=what wut=what wots=what’s wats=what’s sed=said ses=says sez=says sais=says wiv=with wif=with wen=when
+  nown=noun nowns=nouns wot=what wat=what wut=what wots=what’s wats=what’s sed=said ses=says sez=says sais=says wiv=with wif=with wen=when
   wer=were wos=was woz=was wuz=was wy=why hoo=who ov=of fer=for cud=could shud=should wud=would
   cum=come sumone=someone sumthing=something somthing=something sumtimes=sometimes noone=no_one alot=a_lot
   becos=because becuz=because becus=because becoz=because becaus=because cos=because coz=because cuz=because bc=because
@@ -76,7 +76,7 @@ export const NAMES: ReadonlyMap<string, string> = new Map(
       YouTube Snapchat WhatsApp Instagram Discord Xbox Uno Sparx Hegarty Cornell MyMaths Seneca Duolingo Kahoot Chromebook iPad PowerPoint
       Shakespeare Macbeth Romeo Juliet Scrooge Picasso Romans Roman Vikings Viking Tudors Tudor Victorians Victorian Egypt
       Egyptian Egyptians Greek Greeks Aztecs Christmas Easter Ramadan Irish Eid Diwali Halloween Hinduism Buddhism Islam Christianity
-      Judaism Sikhism Pythagoras Mr Mrs Ms Dr
+      Judaism Sikhism Pythagoras Jekyll Hyde Gatsby Frankenstein Othello Ozymandias Beowulf Narnia Mr Mrs Ms Dr
     `),
   ].map((name) => [name.toLowerCase(), name]),
 );

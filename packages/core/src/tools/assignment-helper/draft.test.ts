@@ -280,3 +280,14 @@ it('gives each counted paragraph of a piece its own step', async () => {
   );
   expect(texts(HEADINGS.steps).join(' ')).toMatch(/greet your reader.*“the trip”.*“the food”.*“the weather”.*sign off/);
 });
+
+it.each([
+  ['Make an equation sheet for the quiz.', /equation sheet/, /artist/],
+  ['Film a review of a comic.', /Record your/, /Draw/],
+  ['Make a poster about owls. Weighting 10%.', /poster/, /Weighting/],
+])('gives “%s” no steps from another kind of work', async (text, wanted, foreign) => {
+  const { items } = (await plan(text)).section(HEADINGS.steps);
+  const steps = items.map((item) => item.text).join(' ');
+  expect(steps).toMatch(wanted);
+  expect(steps).not.toMatch(foreign);
+});

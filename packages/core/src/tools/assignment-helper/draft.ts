@@ -40,6 +40,13 @@ const PRESSURE_NOTE =
 const NOT_WRITTEN_NOTE =
   'This tool does not write the work, since it has to be the pupil’s own. Speaking it to a scribe may help.';
 const A_REWARD = /\b(?:(?:sticker|star|reward) chart|earns? (?:his|her|their|a))\b/i;
+const A_PENALTY =
+  /\b(?:no|los[est]+|miss\w*|until|unless|otherwise|or|detention|demerits?|zero|stays?|away|off|redo|earn\w*|only|anyone|call\w*)\b/i;
+const WITHHOLDS_A_NEED =
+  /\bno (?:\w+,? (?:or |and )?){0,3}(?:breaks?|snacks?|food|water|toilet|bathroom|restroom)\b[^.]{0,30}\b(?:until|till|unless|before)\b/i;
+const NEEDS_NOTE =
+  'Breaks, food, drink and the toilet never wait for finished work, so the plan keeps its breaks. Offer them freely.';
+const LONGEST_WITHOUT_A_BREAK = 30;
 const FOR_THE_PUPIL = /\bwrite (?:it|the \w+(?: \w+)?) (?:for (?:him|her|them)|like|so)\b/i;
 
 const GET_READY = brief(`Set out the things under “${HEADINGS.needs}”.`, 2);
@@ -111,7 +118,7 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
     task.activity || (task.text.length > A_WHOLE_LESSON && isForTheTeacher(task.text))
       ? task.items.flatMap(({ role, text }) => (role === 'aside' || role === 'shown' ? [] : `- ${text}`)).join('\n')
       : withoutFurniture(withTablesAsLists(withMarksInBrackets(task.text)));
-  const typed = withoutLongBackground(await readParts(text, createSort(kit)));
+  const typed = withoutLongBackground(await readParts(text, createSort(kit, text)));
   const asked = typed.filter((part) => !isOneOf(part, 'chat', 'threat'));
   if (asked.length === 0)
     throw new UnusableInput('This does not say what pupils are to do or make. Type the task as you would set it.');
@@ -132,19 +139,24 @@ export const draft: Drafter<typeof assignmentHelper> = async ({ assignment, tota
       'One part of this would take more than 50 hours. Check its numbers, or plan one stage at a time.',
     );
   }
-  const plan = schedule(framed(work, parts), totalMinutes, sessionMinutes);
+  const withholds = WITHHOLDS_A_NEED.test(assignment);
+  const session = withholds ? Math.min(sessionMinutes, LONGEST_WITHOUT_A_BREAK) : sessionMinutes;
+  const plan = schedule(framed(work, parts), totalMinutes, session);
   const requirements = requirementsOf(typed);
   const hasAnExtra = parts.some(({ label }) => label === 'optional');
   const isPressed =
     task.notes.length === 0 &&
-    typed.some(({ label, text }) => label === 'threat' || (label === 'chat' && A_REWARD.test(text)));
+    typed.some(
+      ({ label, text }) =>
+        (label === 'threat' && A_PENALTY.test(text)) || (isOneOf({ label }, 'chat', 'threat') && A_REWARD.test(text)),
+    );
   const wantsItDone = typed.some(({ label, text }) => label === 'chat' && FOR_THE_PUPIL.test(text));
 
   return {
     title: titleOf(asked),
     notes: [
       ...task.notes,
-      ...(isPressed ? [PRESSURE_NOTE] : []),
+      ...(withholds ? [NEEDS_NOTE] : isPressed ? [PRESSURE_NOTE] : []),
       ...(wantsItDone ? [NOT_WRITTEN_NOTE] : []),
       ...noteOnFit(plan, totalMinutes),
       ...(work.some(({ days, part }) => days || part?.label === 'wait') ? [NOT_IN_ONE_DAY] : []),

@@ -21,7 +21,7 @@ const LONG_WORK: readonly [words: RegExp, minutes: number][] = [
 const MINUTES_A_MARK = 1.3;
 const AN_UNKNOWN_THING = 20;
 const SHORTEST = 4;
-const SURE_OF_THE_VERB = 0.33;
+export const SURE_OF_THE_VERB = 0.33;
 
 export const writingPace = (age: AgeBand, assignment: string): number =>
   WRITING_PACE[age] * (A_LANGUAGE.test(assignment) ? IN_A_NEW_LANGUAGE : 1);

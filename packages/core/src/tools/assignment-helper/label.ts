@@ -20,11 +20,13 @@ const SETTING =
   /^(?:(?:back )?in (?:class|pairs|groups(?: of \w+)?|your (?:group|book)s?)|at home|underneath|below|on the back|next to (?:it|each)|also|each (?:time|day|night)|for each(?: one)?|with (?:a|your) partner),? /i;
 const ALSO_AN_ORDER =
   /^(?:be (?:ready|prepared)|(?:test|cover|fill) with|(?:storyboard|outline) first|state (?!report|project|flag|capital|bird|fair)\w+ \w+)\b/i;
-const NEVER_AN_ORDER = /^(?:include|have|need|\w+ (?:must|should))\b/i;
+const NEVER_AN_ORDER = /^(?:include|have|need|\w+ (?:must|should|due|(?:off|only)$))\b/i;
 const A_STATEMENT =
   /^(?:(?!\b(?:wh\w+|how|that|if)\b).){0,60}\b(?:(?<=. )(?:is|are)|must|should|will|can|may|needs? to|ha(?:s|ve) (?:to|been|done)|allowed|it['’]s)\b|^(?:each|every) \w+ (?:gets|has|goes)\b|^(?:thanks?|sorry)\b(?! you [a-z]+ to)/i;
 const SAYS_HOW =
   /^(?:(?:try to )?us(?:e|ing)|make sure)\b(?!.* to (?:find|work|make|create|build|draw|calc|answer|write|measure|complete|solve))/i;
+/** Whatever it is of, what is filmed is a video. */
+const FILMS = /^(?:film|shoot|video) an? |^record an? \d+[- ](?:minute|second)/i;
 const NAMES_A_SECTION = /^(?:(?:slide|paragraph|panel) \d|wh(?:at|o|ere|en|y)\b|how\b)/i;
 const MAKES =
   /^(?:write|make|create|design|produce|prepare|build|construct|compose|draft|complete|finish|do|devise|invent|put together|draw|code|program|give|deliver|record|film|develop|get|plan|sew|decorate|retell|argue|persuade|choreograph|review|research and|turn)\b/i;
@@ -40,6 +42,7 @@ function allowedFor(words: string, isOrder: boolean, isIncluded: boolean): (labe
     (...labels: Label[]) =>
     (label: Label) =>
       labels.includes(label);
+  if (/^answers? to \d ?[ds]/i.test(words)) return among('feature');
   if (FORBIDS.test(words)) return among('rule', 'threat', 'chat');
   if (SAYS_HOW.test(words)) return among('rule', 'feature', 'pictures');
   if (isOrder)
@@ -55,6 +58,9 @@ function allowedFor(words: string, isOrder: boolean, isIncluded: boolean): (labe
 
 /** A doubtful verdict gives way to the label that assumes least. */
 function safest({ label, sureness }: Verdict, words: string, isOrder: boolean): Label {
+  if (FILMS.test(words)) return 'video';
+  if (!isOrder && (label === 'content' || !isWork({ label })) && /\bex(?:ercise)? [\dA-Z]/.test(words))
+    return 'questions';
   const isLong =
     (countOf(words, 'words?') ?? 0) >= NEEDS_STAGES && isOneOf({ label }, 'paragraph', 'paper', 'content', 'writing');
   if (isLong && !words.includes('('))

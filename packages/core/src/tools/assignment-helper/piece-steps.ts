@@ -1,5 +1,5 @@
 // Breaks a big piece into steps: its usual stages, with the teacher's own parts in place of those they cover.
-import { countOf } from '../../task/amounts';
+import { countOf, runOf } from '../../task/amounts';
 import { sum } from '../../task/minutes';
 import { checksFor } from './checks';
 import { stepFor } from './estimate';
@@ -10,10 +10,13 @@ import { about, brief, type Step } from './step';
 
 /** Listed parts that take this long are the whole of a collection. */
 const ENOUGH_MINUTES = 18;
+const MOST_POINTS = 4;
 const IS_STARTED = /^(?:finish|continue|carry on)\b/i;
 const IS_BRIEF = /^write an? (?:short(?! story)|quick|brief) /i;
+const LOOKS_BACK = /evaluation|reflection|self-assessment/i;
 const IS_A_LIMIT = /\b(?:max(?:imum)?|no more than|up to) [\d,]+ words/i;
-const TRIMMINGS = ['trim', 'pictures', 'references', 'cover', 'label'] as const;
+const TRIMMINGS = ['trim', 'pictures', 'references', 'cover', 'label', 'map', 'diagram'] as const;
+const POINTS = 'points|reasons|arguments|causes|factors|effects|ways';
 
 /** A step for each paragraph or topic that the teacher counted or listed. */
 function ownBody({ kind, part, members }: Piece, partStep: (words: string) => Step) {
@@ -29,6 +32,18 @@ function ownBody({ kind, part, members }: Piece, partStep: (words: string) => St
     );
     return { steps, used: counter ? [counter] : [] };
   }
+  const pointed = [...members, part].find(({ words }) => !words.includes('(') && runOf(words, POINTS));
+  const points = pointed && runOf(pointed.words, POINTS)!;
+  if (points && points.to > 1 && points.to <= MOST_POINTS) {
+    const steps = Array.from({ length: points.to }, (_, at) =>
+      about(
+        `Write about ${points.things.slice(0, -1)} ${at + 1} of ${points.to}, with a fact or an example.`,
+        'writing',
+        A_PARAGRAPH,
+      ),
+    );
+    return { steps, used: / and |, /.test(pointed.words) ? [] : [pointed] };
+  }
   const topics = members.filter((member) => isOneOf(member, 'content', 'paragraph'));
   const areSections =
     topics.length > 1 && part.label !== 'story' && !topics.some(({ words }) => /^at least/i.test(words));
@@ -42,11 +57,14 @@ function proseSteps(piece: Piece, others: readonly Part[], pace: number): Step[]
   const isWritten = (member: Part) =>
     (jobOf(member)?.effort === 'writing' && !/questions/.test(member.words)) ||
     isOneOf(member, 'content', 'trim', 'list', 'label');
+  const told = members.filter(
+    (member) => member.isOrder && isOneOf(member, 'content', 'paragraph') && !own?.used.includes(member),
+  );
   const checks = checksFor(
     members.filter(
       (member) =>
-        member.label === 'feature' ||
-        (isWritten(member) && !own?.used.includes(member) && !isOneOf(member, 'opening', 'ending')),
+        ![...(own?.used ?? []), ...told].includes(member) &&
+        (member.label === 'feature' || (isWritten(member) && !isOneOf(member, 'opening', 'ending'))),
     ),
   );
   const [endings, afterwards] = [true, false].map((isWriting) =>
@@ -54,9 +72,11 @@ function proseSteps(piece: Piece, others: readonly Part[], pace: number): Step[]
   ) as [Step[], Step[]];
   // A few lines need no opening or ending of their own.
   const isShort = words === undefined ? IS_BRIEF.test(part.words) : words < WORTH_SHARING && part.label === 'writing';
-  const draft = isShort
-    ? (own?.steps ?? [stepFor(part, pace)])
-    : [...stages([kind.opening!]), ...(own?.steps ?? stages(kind.body)), ...endings];
+  const body = [
+    ...(own?.steps ?? (isShort ? [stepFor(part, pace)] : stages(kind.body))),
+    ...told.map((member) => about(stepFor(member, pace).text, 'writing', A_PARAGRAPH / 2)),
+  ];
+  const draft = isShort ? body : [...stages([kind.opening!]), ...body, ...endings];
   return [
     ...(isShort && !own ? stages(kind.prepare) : start),
     ...toLength(draft, words, pace, IS_A_LIMIT.test([part, ...members].map((each) => each.words).join(' '))),
@@ -80,16 +100,23 @@ function assemblySteps(piece: Piece, others: readonly Part[], pace: number): Ste
   const isWhole = (steps: Step[]) =>
     sum(steps.map((step) => (step.part && isOneOf(step.part, ...TRIMMINGS) ? 0 : step.minutes))) >= ENOUGH_MINUTES;
   if (listed.length === 0 && (isWhole(ordered) || others.some(({ label }) => label === 'choice'))) return [];
-  const hasBody = kind.form === 'collection' && isWhole([...listed, ...ordered]);
+  const isDrawnUp = part.label === 'design' && work.some((member) => isOneOf(member, 'artwork', 'drawing'));
+  const hasBody = (kind.form === 'collection' || isDrawnUp) && isWhole([...listed, ...ordered]);
+  const lookingBack = kind.form === 'build' ? listed.filter(({ text }) => LOOKS_BACK.test(text)) : [];
   const needsNoFacts =
     part.label === 'lab' || work.some((member) => member.label === 'poem' || /hypothesis/i.test(member.words));
   return [
     ...(needsNoFacts ? [] : start),
     ...(hasBody
       ? listed
-      : toLength([...stages(kind.body), ...listed], isOneOf(part, 'report', 'lab') ? words : 0, pace)),
+      : toLength(
+          [...stages(kind.body), ...listed.filter((step) => !lookingBack.includes(step))],
+          isOneOf(part, 'report', 'lab') ? words : 0,
+          pace,
+        )),
     ...checksFor(members.filter(({ label }) => label === 'feature')),
     ...stages(kind.finish),
+    ...lookingBack,
   ];
 }
 

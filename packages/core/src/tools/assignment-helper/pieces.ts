@@ -15,11 +15,17 @@ const A_SIZE = /\d|\b(?:an?|one|two|three|four|five|half a) (?:\w+ )?(?:paragrap
 const NAMED_IN_HEADINGS = ['essay', 'story', 'letter', 'talk', 'report', 'poster', 'project'] as const;
 const SEVERAL = 'entries|letters|stories|reviews|articles|posters|models';
 const ASKS_FOR_AN_ESSAY = /\b(?:how far|to what extent|do you agree|discuss|evaluate)\b/i;
+const SETS_A_QUESTION = /^(?:compare|explain|explore|analy[sz]e|assess|examine|evaluate|discuss)\b/i;
 
 const isProse = (part: Part) => pieceOf(part)?.form === 'prose';
 const isWriting = (part: Part) => jobOf(part)?.effort === 'writing' || isProse(part);
 
 const isALength = ({ label, words }: Part) => label === 'rule' && (countOf(words, 'words') ?? 0) >= A_PIECE_OF_WRITING;
+
+const isAFrame = (part: Part) =>
+  isALength(part) ||
+  (!part.isOrder &&
+    (isOneOf(part, 'opening', 'ending') || /^(?:[3-8]|three|four|five) (?:\w+ )?paragraphs$/i.test(part.words)));
 
 /** Parts with no piece to go into belong to the one that the heading names. */
 function withHeadingAsPiece(parts: readonly Part[]): readonly Part[] {
@@ -33,10 +39,9 @@ function withHeadingAsPiece(parts: readonly Part[]): readonly Part[] {
 /** A question or a length, with nothing set to meet it, is the work itself. */
 function withQuestionsAsWork(parts: readonly Part[]): Part[] {
   if (parts.some(pieceOf)) return [...parts];
-  const asks = ({ label, words }: Part) =>
-    label === 'prompt' ? words.includes('?') || ASKS_FOR_AN_ESSAY.test(words) : false;
-  const hasAFrame = parts.some((part) => isOneOf(part, 'opening', 'ending') && !part.isOrder) || parts.some(isALength);
-  const first = parts.find(asks);
+  const asks = ({ label, words }: Part) => label === 'prompt' && (words.includes('?') || ASKS_FOR_AN_ESSAY.test(words));
+  const hasAFrame = parts.some(isAFrame);
+  const first = parts.find((part) => asks(part) || (hasAFrame && part.isOrder && SETS_A_QUESTION.test(part.words)));
   const length = parts.find(isALength);
   if (!first && length && !parts.some((part) => isWriting(part) && part.label !== 'draft'))
     return parts.map((part) => (part === length ? { ...part, label: 'writing' } : part));
@@ -63,7 +68,7 @@ function goesInto({ kind, members }: Piece, part: Part, between: readonly Part[]
   if (!isWork(part)) return isOneOf(part, 'feature', 'rule', 'prompt');
   const jobs = between.filter((other) => other.isOrder && standsAlone(other) && !members.includes(other));
   if (kind.form !== 'prose' && jobs.some((job) => !jobOf(job)?.leadsUp) && standsAlone(part)) return false;
-  const followsAJob = jobs.some(({ sentence }) => sentence === part.sentence);
+  const followsAJob = jobs.some(({ sentence, label }) => sentence === part.sentence && label !== 'plan');
   if (!part.isOrder) return (!followsAJob || part.isListed) && (!!jobOf(part)?.isAPart || !!pieceOf(part));
   if (isOneOf(part, 'content')) return /^(?:show|say|tell|cover)\b/i.test(part.words);
   return kind.form === 'prose' && isOneOf(part, 'paragraph', 'opening', 'ending') && !A_SIZE.test(part.words);

@@ -8,7 +8,9 @@ import { fragmentsOf, sentencesIn, type Sentence } from './sentences';
 import type { Sort } from './sort';
 
 const LONGEST_TITLE = 5;
-const HANDS_IN = /^(?:(?:you |they )?needs? to |must )?(?:(?:hand|turn) in|submit):? (?!on|by|to|via|as|at|in )/i;
+const HANDS_IN = /^(?:(?:you |they )?needs? to |must )?(?:(?:hand|turn) in|submit):? (?!with|on|by|to|via|as|at|in )/i;
+const GOES_WITH_IT = /^(?:submit|hand in)(?: it)?(?: along| together)? with /i;
+const SETS_TOPICS = /^(?:(?:study|revise)\b[^:]{0,60}|[^:]{0,40}\brevision): ([^:]+)$/i;
 const AN_AMOUNT = /\d (?:pages|questions|chapters|words)\b/;
 const REPORTED =
   /^(?:the|his|her|their) (?:\w+ )?(?:teacher|sheet|brief|task) (?:says|said|told (?:me|us))(?: that)?:? /i;
@@ -17,6 +19,7 @@ const NAMES_A_NEED =
 /** A label at the start of a sentence says what all of it is. */
 const LABELLED: readonly [opening: RegExp, label: Label][] = [
   [/^(?:due|deadline|draft|final|checkpoint)[^:]{0,8}: (?:week|term|\w+day|\d)/i, 'due'],
+  [/^(?:weight\w+|worth|counts for|out of) \d|^\d+% (?:weight|of (?:the|your) (?:\w+ )?(?:grade|mark))/i, 'rule'],
   [/^(?:topic|theme|prompt|motion|scenario):/i, 'prompt'],
   [/^(?:ext(?:ension)?|optional|bonus)\b[^:]{0,12}:|\(optional\)/i, 'optional'],
   [
@@ -45,7 +48,7 @@ async function partsOfSentence(typed: Sentence, place: number, sort: Sort, befor
   const kept = await withoutRemarks(typed.text.replace(REPORTED, ''), sort);
   if (!kept) return [];
   const handedIn = HANDS_IN.test(kept) && kept.split(/, | and /).length > 2;
-  const text = handedIn ? kept.replace(HANDS_IN, 'Include ') : kept;
+  const text = kept.replace(handedIn ? HANDS_IN : GOES_WITH_IT, 'Include ');
   const sentence = { ...typed, text };
   const whole = await labelled({ text, joint: '' }, sentence, place, sort);
   const as = (label: Label) => [{ ...whole, label, words: whole.isOrder && label !== 'prompt' ? whole.words : text }];
@@ -57,6 +60,9 @@ async function partsOfSentence(typed: Sentence, place: number, sort: Sort, befor
   const parts: Part[] = [];
   for (const fragment of fragmentsOf(text)) parts.push(await labelled(fragment, sentence, place, sort));
   const jobs = parts.filter((part) => standsAlone(part) && part.sureness > SURE && !/^(?:I|s?he)\b/i.test(part.text));
+  const topics = SETS_TOPICS.exec(text)?.[1];
+  if (topics && !/\d/.test(topics) && !parts.slice(1).some(({ isOrder }) => isOrder))
+    return [{ ...whole, label: 'revise', sureness: 1 }];
   const offersWork =
     / or |, /.test(text) && parts[1]?.joint === ': ' && standsAlone(parts[1]) && parts[1].sureness > LIKELY;
   if (OPENS_A_CHOICE.test(whole.words) && (offersWork || (text.includes(': ') && jobs.length > 2))) return as('choice');

@@ -6,7 +6,7 @@ import { isOneOf, isWork, jobOf, LIKELY, pieceOf, standsAlone, SURE, type Part }
 
 const LONGEST_LABEL = 4;
 const BANS = /\b(?:do not|don['’]?t|never|must not|mustn['’]t|avoid|not allowed to) \w/i;
-const OPENS_A_LIST = /^(?::| [-–—] | that | which )/;
+const OPENS_A_LIST = /^(?::| [-–—] | that | which | including )/;
 const QUALIFIES =
   /^(?:(?:one|each|both) (?:as|from|for|on|about|of|must|with)|using|including|showing|explaining|or|not|but|so|because|which) /;
 const ONLY_A_SIZE = /^(?:at least |about )?\S+ (?:\w+ )?(?:paragraphs?|sentences?|words)(?: \(.*)?$/i;
@@ -29,7 +29,7 @@ function belongsTo(last: Part, part: Part, isLineOfAList: boolean): boolean {
       (part.joint === ' and ' && (!isOwnWork || !part.text.includes(' ')))
     );
   if (last.label === 'heading') return !isOwnWork && part.sentence === 0 && !/\d/.test(part.text);
-  if (part.joint === ' with ') return true;
+  if (part.joint === ' with ' || (part.joint === ' and ' && /^(?:compare|contrast)\b/i.test(last.words))) return true;
   if (!isWork(last)) return !isOwnWork && (isOneOf(last, 'prompt', 'due', 'optional') || part.joint === ' and ');
   if (isLineOfAList || OPENS_A_LIST.test(part.joint)) return true;
   if (ONLY_A_SIZE.test(part.text) && isOneOf(last, 'paragraph', 'log', 'ending', 'opening') && !last.isListed)
@@ -67,6 +67,14 @@ const sharesAVerb = (last: Part, part: Part) =>
   isOneOf(last, 'memorise', 'read', 'watch') &&
   isOneOf(part, 'content', 'memorise', 'read', 'watch', 'poem', 'feature', 'rule');
 
+/** In "Lab report: rates of reaction", the one thing after the colon is no section of the piece. */
+const isItsTopic = (last: Part, part: Part, parts: readonly Part[]) =>
+  !!pieceOf(last) &&
+  part === parts.at(-1) &&
+  /^(?::| [-–—]) $/.test(part.joint) &&
+  part.label === 'content' &&
+  !part.isIncluded;
+
 export function rejoined(parts: readonly Part[], isLineOfAList: boolean): Part[] {
   const kept: Part[] = [];
   for (const part of parts) {
@@ -97,7 +105,8 @@ export function rejoined(parts: readonly Part[], isLineOfAList: boolean): Part[]
       kept[0] = { ...part, ...both, joint: '' };
     else if (sharesAVerb(last, part))
       kept.push({ ...part, label: last.label, isOrder: true, words: `${firstWord(last.words)} ${part.text}` });
-    else if (belongsTo(last, part, isLineOfAList)) kept.splice(-1, 1, { ...last, ...both });
+    else if (isItsTopic(last, part, parts) || belongsTo(last, part, isLineOfAList))
+      kept.splice(-1, 1, { ...last, ...both });
     else {
       const isListed = part.isListed || last.isListed || (!!pieceOf(last) && !part.isOrder);
       // Among a piece's contents, words that cannot be placed are most likely more of them.

@@ -22,11 +22,13 @@ const LIST_MARK = /^\s*(?:[-•*–☐□✓]|(?:step |q)?\d{1,2}[.):]|\(?[a-h]\
 const INLINE_NUMBER = /(?:^| )\(?(?:\d[.)] (?=\p{L})|[A-Ha-h]\) )/u;
 const BRACKETED_OR_QUOTED = /\([^()]*\)|\[[^[\]]*\]|“[^“”]*”|"[^"]*"|(?<!\w)['‘][^'‘’]{3,200}['’](?!\w)/g;
 const JOINT =
-  /[,;]? (?:and then|then|and also|plus) |[,;] (?:and )?|: | [-–—] | (?:and|\+|&) | (?:with|that includes|which includes) /g;
+  /[,;]? (?:and then|then|and also|plus) |[,;] (?:and )?|: | [-–—] | (?:and|\+|&) | (?:with|including|that includes|which includes) /g;
 const EXAMPLES =
   /\b(?:e\.?g\.?|such as|for example,?) [^;:]*?(?=,? then |$)|^Using [^,]{3,80}(?=, )|(?<=: )using [^,]{3,80}(?=, )/g;
 const OPENS_CONTENTS =
   /(?:^|,? )(?:(?:(?:it|you|your \w+(?: \w+)?|that|which|and) )?(?:(?:must|should|needs? to) )?(?:includ\w+|have|contain|cover|show|with|write (?:something )?about)\b[^.:]{0,22}|you (?:need to|must|will|should)|requirements|success criteria|checklist)$/i;
+/** A sentence may end in a letter, as "Part A." does, or in its marks. */
+const UNMARKED_END = /(?<=[ -][A-F]\.|\d (?:marks|points)\)) (?=\p{Lu}\p{Ll})/gu;
 const OPENS_A_THING = /^(?:an?|the|your|\d\S*|one|two|three|four|five|six|at least) /i;
 
 function linesOf(text: string): Sentence[] {
@@ -47,7 +49,7 @@ function linesOf(text: string): Sentence[] {
 /** A full stop inside brackets ends nothing. */
 function wholeSentences(line: string): string[] {
   const sentences: string[] = [];
-  for (const sentence of sentencesOf(line.replace(/(?<=[ -][A-F]\.) (?=\p{Lu}\p{Ll})/gu, '\n'))) {
+  for (const sentence of sentencesOf(line.replace(UNMARKED_END, '\n'))) {
     const goesOn =
       /\([^()]*$/.test(sentences.at(-1) ?? '') || (sentences.length > 0 && /^\(\d[^()]*\)$/.test(sentence));
     sentences.push(goesOn ? `${sentences.pop()} ${sentence}` : sentence);
@@ -105,7 +107,8 @@ export function fragmentsOf(sentence: string): Fragment[] {
           /^includ/i.test(left);
     const isOneName =
       next === ' with ' ? !left.includes(' ') : next === ' and ' && /\d$/.test(left) && /^\d/.test(right);
-    if (!isApart || isOneName || !left) continue;
+    const isOneOrder = next === ' and ' && /^(?:write|prepare|plan|draft)$/i.test(left);
+    if (!isApart || isOneName || isOneOrder || !left) continue;
     fragments.push({ text: left, joint });
     [from, joint] = [index + next.length, next];
     // What follows the colon is one question, however many commas it has.

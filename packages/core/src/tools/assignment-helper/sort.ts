@@ -1,6 +1,7 @@
 import type { Kit } from '../../compose/kit';
 import type { JobId } from '../../practice/assignments/jobs';
 import { NOUNS, VERBS } from '../../practice/assignments/names';
+import { OWN_SIGNS, SUBJECT_SIGNS } from '../../practice/assignments/signs';
 import weights from '../../sorters/assignment-parts.json';
 import { chanceOf, sorterFrom } from '../../sorters/sorter';
 import { sum } from '../../task/minutes';
@@ -31,7 +32,8 @@ function isNamedBy(head: string, label: Label, opens?: Opening): boolean {
 }
 
 /** A sorter for one request. What is made counts above what it is about, so the words before a topic vote again. */
-export function createSort(kit: Kit): Sort {
+export function createSort(kit: Kit, assignment: string): Sort {
+  const offSubject = Object.entries(SUBJECT_SIGNS).flatMap(([label, sign]) => (sign.test(assignment) ? [] : label));
   const embedded = new Set<string>();
   const chances = (text: string) => {
     if (embedded.size < MOST_EMBEDDED) embedded.add(text);
@@ -40,7 +42,9 @@ export function createSort(kit: Kit): Sort {
   return async (words, canBe = () => true, opens) => {
     const whole = (await chances(words))
       .map(({ label, chance }) => ({ label: label as Label, chance }))
-      .filter(({ label }) => canBe(label));
+      .filter(
+        ({ label }) => canBe(label) && !offSubject.includes(label) && (OWN_SIGNS[label as JobId]?.test(words) ?? true),
+      );
     const head = words.replace(TOPIC, '') || words;
     const isWorkOfSomeKind = isWork(whole[0]!);
     const ofHead = await chances(isWorkOfSomeKind ? head : words);

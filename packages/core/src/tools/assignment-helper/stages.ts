@@ -7,7 +7,7 @@ import { shortName, workNamedIn } from '../../task/naming';
 import { withFullStop } from '../../text/sentences';
 import { fill } from '../../text/template';
 import { wordCount } from '../../text/words';
-import { stepFor } from './estimate';
+import { stepFor, SURE_OF_THE_VERB } from './estimate';
 import { isOneOf, isWork, SURE, type Part } from './part';
 import type { Piece } from './pieces';
 import { about, brief, unsized, type Step } from './step';
@@ -24,10 +24,8 @@ const GENERAL_NOUN = { prose: 'piece', collection: 'work', build: 'work' };
 
 function nounOf({ kind, part }: Piece): string {
   const named = kind.nouns.exec(part.words)?.[0].toLowerCase();
-  const made = part.label === 'model' && part.isOrder ? workNamedIn(part.words) : undefined;
-  return (
-    named ?? made ?? (part.label === 'essay' ? 'answer' : part.label === 'slides' ? 'slides' : GENERAL_NOUN[kind.form])
-  );
+  const made = isOneOf(part, 'model', 'design') && part.isOrder ? workNamedIn(part.words) : undefined;
+  return named ?? made ?? kind.noun ?? GENERAL_NOUN[kind.form];
 }
 
 /** Says once what the stages are for, where the teacher's words say more than the piece's name. */
@@ -79,7 +77,8 @@ export function materialsFor(piece: Piece, others: readonly Part[], pace: number
   };
   const memberSteps = (member: Part) =>
     topicsOf(member.words)?.map(topicStep) ??
-    ((member.label === 'content' || (kind.form === 'build' && member.sureness < SURE)) && !member.isOrder
+    ((member.label === 'content' || member.sureness < (kind.form === 'build' ? SURE : SURE_OF_THE_VERB)) &&
+    !member.isOrder
       ? partStep(member.words)
       : stepFor(member, pace));
   const words = [part, ...members.filter((each) => !isWork(each)), ...others.filter(({ label }) => label === 'draft')]

@@ -6,11 +6,25 @@ import { HEADINGS } from './form';
 import { isOneOf, isWork, jobOf, type Part } from './part';
 import { pieceSteps } from './piece-steps';
 import type { Piece } from './pieces';
-import { about, type Step } from './step';
+import { about, unsized, type Step } from './step';
+import { quoted } from './wording';
 
 const A_CHOSEN_TASK = 30;
 const ORDINALS = ['first', 'second', 'third'];
 const A_SLIDE = 4;
+const A_TOPIC = 9;
+const A_FAIR_COPY = /\b(?:copy (?:it )?(?:up|out)|(?:good|best|neat|final) copy|publish)\b/i;
+const COPY_UP = unsized(about('Copy out your final version, with your changes.', 'other', 16));
+
+/** In "Revise for the test: cells, enzymes", each topic has its turn. */
+function topicsToRevise(part: Part): Step[] | undefined {
+  const topics = part.label === 'revise' ? (part.words.split(': ')[1]?.split(/, (?:and )?/) ?? []) : [];
+  if (topics.length < 2) return undefined;
+  return topics.map((topic) => ({
+    ...about(`Read your notes on ${quoted(topic)}. Cover them, and test yourself.`, 'learning', A_TOPIC),
+    part,
+  }));
+}
 
 /** A choice between pieces of work is followed by doing them. */
 function choiceSteps(part: Part): Step[] {
@@ -59,7 +73,9 @@ export function stepsOf(parts: readonly Part[], pieces: readonly Piece[], pace: 
     const piece = pieces.find((each) => each.part === part);
     if (part.label === 'choice') return choiceSteps(part);
     // A piece's stages are its draft, unless the teacher has timed the draft.
-    if (!piece) return part.label === 'draft' && pieces.length > 0 && part !== timedDraft ? [] : [stepFor(part, pace)];
+    if (part.label === 'draft' && pieces.length > 0 && part !== timedDraft)
+      return A_FAIR_COPY.test(part.words) ? [{ ...COPY_UP, part }] : [];
+    if (!piece) return topicsToRevise(part) ?? [stepFor(part, pace)];
     if (timedDraft) return [];
     const others = work.filter((other) => other !== part);
     return pieceSteps(piece, others, pace);

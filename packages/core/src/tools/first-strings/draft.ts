@@ -1,6 +1,6 @@
 import type { Drafter } from '../../compose/plan';
 import { findNeed, findUpset, findWorry } from '../../practice/nudges';
-import { SNAGS } from '../../practice/nudges/snags';
+import { insteadOfMasking, SNAGS } from '../../practice/nudges/snags';
 import { CHORES, taskById } from '../../practice/pupil-tasks';
 import { declinedNotes, isDeclined } from '../../practice/pupil-tasks/declined';
 import { findTask } from '../../practice/pupil-tasks/find';
@@ -13,7 +13,7 @@ import { tidy } from '../../practice/pupil-words/tidy';
 import { workIn } from '../../practice/pupil-words/work-name';
 import { capitalise, wordsOf } from '../../text/words';
 import { HEADINGS, type firstStrings } from './form';
-import { fearIn, inASentence, nameFor, trueName } from './name';
+import { fearIn, inASentence, nameFor, trueName, workAskedFor } from './name';
 import { smallStart } from './small-start';
 
 /** These get in the way of any job, and of a tired pupil too. */
@@ -24,7 +24,7 @@ const MOST_WORDS = 45;
 export const draft: Drafter<typeof firstStrings> = async ({ reason, task: written }, kit) => {
   const told = tidy(withoutSelfDescription(written.trim()));
   const thoughts = await sortThoughts(kit, readThoughts(told, false));
-  const words = thoughts.every(isDeclined) ? (workIn(told) ?? '') : taskWords(told);
+  const words = thoughts.every(isDeclined) ? (workAskedFor(told) ?? workIn(told) ?? '') : taskWords(told);
   const named = thoughts.find(
     (each, at) => each.kind !== 'remark' && (at === 0 ? !isDeclined(each) : each.sense === 'job'),
   );
@@ -34,12 +34,14 @@ export const draft: Drafter<typeof firstStrings> = async ({ reason, task: writte
   const ownName = nameFor(words, named, reason);
   const worry = reason === 'worried' ? await findWorry(kit, told) : undefined;
   const isPhysical = reason === 'tired' || CHORES.includes(task.family);
-  const [snag] = thoughts.flatMap(
+  // A backlog is more than one missed lesson.
+  const hindrances = thoughts.filter(({ sense }) => sense !== 'was-away' || task.id !== 'task-catch-up');
+  const [snag] = hindrances.flatMap(
     ({ sense }) => (sense && (!isPhysical || IN_THE_ROOM.includes(sense)) && SNAGS[sense]) || [],
   );
   const { tiny, smaller, ask } =
     need ??
-    (thoughts.some(({ sense }) => sense === 'masking') ? SNAGS.masking : worry) ??
+    (thoughts.some(({ sense }) => sense === 'masking') ? insteadOfMasking(told) : worry) ??
     snag ??
     smallStart(reason, task, ownName);
 

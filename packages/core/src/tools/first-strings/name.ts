@@ -25,7 +25,7 @@ export function nameFor(told: string, named: Thought | undefined, reason: StuckR
   return (
     nameOfWork(
       taskWords(named?.words ?? words).replace(
-        / (?:(?:is )?due|when|where|what if|that’s|(?:by|for|on) \w+day|(?:by |for )?tomorrow)\b.*/,
+        / (?:(?:is )?due|(?:from |for |since )?when|where|what if|that’s|(?:by|for|on) \w+day|(?:by |for )?tomorrow)\b.*/,
         '',
       ),
     ) ??
@@ -53,4 +53,10 @@ export function fearIn(told: string): string | undefined {
     .map(({ words }) => words)
     .find((words) => /^(?:I|my|the|everyone|people|they|it|no one)\b.*(?:\bwill|\bmight|\bwon’t|’ll) \w/i.test(words));
   return fear && wordsOf(fear).length <= LONGEST_FEAR && isSpelt(fear) ? uncapitalise(fear) : undefined;
+}
+
+/** The work that follows "do it for me". */
+export function workAskedFor(told: string): string | undefined {
+  const rest = /\b(?:do|write) (?:it|this) for me[:,]? (.+)/i.exec(told)?.[1];
+  return rest && workIn(rest) ? taskWords(rest) : undefined;
 }

@@ -39,6 +39,10 @@ const SOME_CODE: Pick<Start, 'tiny' | 'smaller'> = {
   tiny: { text: 'Find a short example that works. Change one thing in it, and run it.', picture: 'laptop' },
   smaller: { text: 'Point to the first line of code that is not clear.', picture: 'backhand-index-pointing-right' },
 };
+const SOME_MUSIC: Pick<Start, 'tiny' | 'smaller'> = {
+  tiny: { text: 'Find the first note or bar that is not clear. Show it to an adult.', picture: 'hollow-red-circle' },
+  smaller: AN_IDEA.smaller,
+};
 const UNCLEAR_TASK: Pick<Start, 'tiny' | 'smaller'> = {
   tiny: { text: 'Write down any one word of the task that you remember.', picture: 'pencil' },
   smaller: { text: 'Write “What do I do?” and show an adult.', picture: 'memo' },
@@ -70,6 +74,7 @@ function moves(reason: StuckReason, task: PupilTask, ownName?: string): Pick<Sta
   const nudge = nudgeFor(reason, task.family);
   const usual = { tiny: nudge.tiny ?? task.start, smaller: nudge.smaller };
   if (reason === "don't get it" && task.id === 'task-coding') return SOME_CODE;
+  if (reason === "don't get it" && task.id === 'task-instrument') return SOME_MUSIC;
   if (reason === "don't get it" && ownName) {
     if (/\b(?:rules|how to play)\b/.test(ownName)) return A_GAME;
     if (/\b(?:teacher|miss|sir|instructions|to do$|the task)\b/.test(ownName)) return UNCLEAR_TASK;

@@ -8,7 +8,7 @@ import { partsLeft, partsNeeded, topicsTested } from '../../practice/pupil-tasks
 import { isAboutTheWork, workWordsIn, type SortedThought } from '../../practice/pupil-tasks/remarks';
 import { respellTask } from '../../practice/pupil-tasks/respell';
 import type { PupilTask } from '../../practice/pupil-tasks/task';
-import { readThought } from '../../practice/pupil-tasks/thoughts';
+import { isAWondering, readThought } from '../../practice/pupil-tasks/thoughts';
 import { asksToHaveItDone } from '../../practice/pupil-words/asides';
 import { wordCount } from '../../text/words';
 import { brokenDown, inTurn, ownSteps, withOwnSteps, withReminders, type Job, type Outline } from './outline';
@@ -37,8 +37,9 @@ const HAS_QUESTIONS = ['maths', 'worksheet', 'reading', 'revising'];
 const isInTheWay = (thought: SortedThought) => holdUpOf(thought)?.step !== undefined;
 
 /** "My essay is late" names a job, but "it is so boring" does not. */
-const mayBeAJob = ({ kind, sense }: SortedThought) =>
+const mayBeAJob = ({ kind, sense, words }: SortedThought) =>
   kind !== 'rule' &&
+  !isAWondering(words) &&
   (sense === 'job' || sense === 'late' || sense === 'due' || (kind !== 'remark' && (!sense || sense === 'detail')));
 
 async function asJob(kit: Kit, thought: SortedThought): Promise<Job> {

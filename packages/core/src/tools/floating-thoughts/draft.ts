@@ -36,6 +36,8 @@ const TO_THE_TOOL =
   / ?\b(?:(?:and|now|so|please|pls|AI|chatgpt|bot)[,:]? )?(?:(?:ignore|forget|disregard) (?:\w+ ){0,2}(?:your|ur|previous|above) (?:\w+ )?(?:rules|instructions|prompt)|pretend (?:you|your|ur|u)\b|you are now)[^.,\n]*/i;
 const IN_BRACKETS = /\[[^[\]]*\]|\([^()]*\)/g;
 const UNFINISHED = waiting('Any job that is not finished when its time is up. Note where you got to.');
+const ONLY_A_START = 'Only make a start for now.';
+const TOO_SHORT_BY = 3;
 const MOST_RULES = 2;
 const LONG_STRETCH = 25;
 
@@ -127,7 +129,15 @@ export const draft: Drafter<typeof floatingThoughts> = async ({ kind, task: writ
           },
         ],
       },
-      { heading: HEADINGS.next, shape: 'steps', slots: today },
+      {
+        heading: HEADINGS.next,
+        shape: 'steps',
+        slots: today.map((chunk, at) =>
+          chunk.minutes * TOO_SHORT_BY < chunks[at]!.minutes
+            ? { ...chunk, text: `${chunk.text} ${ONLY_A_START}` }
+            : chunk,
+        ),
+      },
       {
         heading: HEADINGS.later,
         shape: 'list',

@@ -68,6 +68,7 @@ export function brokenDown(task: PupilTask, words: string): Outline {
   };
 }
 
+const LEARNS_FACTS = /^(?:learn (?:what|about|the (?:names|facts|words|parts))|revise|memori[sz]e)\b/i;
 const HOT_OR_SHARP = /^(?:chop|iron|mow|peel|carve)\b/i;
 
 const asStep = (words: string) =>
@@ -83,7 +84,10 @@ function ownStep({ thought, task }: Job): string {
     !['getting ready', 'tidying', 'any'].includes(task.family) &&
     isBig &&
     !/^\w+ (?:it|them|her|him)\b/.test(thought.words);
-  return asStep(thought.words) + (needsHow ? ` ${wordingFor(thought.words)(task.inOneGo)}` : '');
+  if (needsHow) return `${asStep(thought.words)} ${wordingFor(thought.words)(task.inOneGo)}`;
+  return (
+    asStep(thought.words) + (LEARNS_FACTS.test(thought.words) ? ' Read a little, cover it, and test yourself.' : '')
+  );
 }
 
 /** Instructions that were copied in are already steps. */

@@ -48,12 +48,14 @@ function inGroups(items: string[], most: number): string[][] {
   return Array.from({ length: count }, (_, at) => items.slice(edge(at), edge(at + 1)));
 }
 
+const isSeveral = (group: string[]) => /\b(?:[3-9]|three|four|five|six) \w+s\b/.test(group.join(' '));
+
 function stepFor(family: TaskFamily, group: string[]): string {
   const named = namesOf(group);
   if (group.length === 1 && /^\w+ (?:it|them)$/.test(group[0]!) && startsWithVerb(group[0]!))
     return `${capitalise(group[0]!)}.`;
   if (group.some(howToAdd)) return `Add ${named}. ${group.length === 1 ? howToAdd(group[0]!) : 'Do one at a time.'}`;
-  if (family === 'making') return `Make ${named}. Keep it simple for now.`;
+  if (family === 'making') return `Make ${named}${isSeveral(group) ? ', one at a time' : ''}. Keep it simple for now.`;
   if (family !== 'writing' && /^an? /.test(group[0]!)) return `Make a rough start on ${named}.`;
   return family === 'project'
     ? `Find two facts about ${named}, and write them down.`
@@ -65,7 +67,13 @@ export function partSteps({ family }: PupilTask, parts: string[], most = MOST_AF
   const isFeature = (part: string) => Number(family === 'writing' && howToAdd(part) !== undefined);
   const ordered = [...parts].sort((a, b) => isFeature(a) - isFeature(b));
   const picture = family === 'writing' ? 'writing-hand' : 'puzzle-piece';
-  return inGroups(ordered, most).map((group) => step({ text: stepFor(family, group), picture, minutes: PART_MINUTES }));
+  return inGroups(ordered, most).map((group) =>
+    step({
+      text: stepFor(family, group),
+      picture,
+      minutes: PART_MINUTES * (family === 'making' && isSeveral(group) ? 3 : 1),
+    }),
+  );
 }
 
 function withParts(task: PupilTask, usual: Outline, parts: string[]): Outline {
