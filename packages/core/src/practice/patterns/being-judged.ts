@@ -103,6 +103,7 @@ export const WHEN_JUDGED: readonly Pattern[] = [
     question: 'Which part of writing was hardest just then: the ideas, the spelling, the hand or being seen?',
     ask: 'Which is hardest: the ideas, the spelling or your hand?',
     next: 'Before the next piece of writing, let the student say the first sentence aloud, and jot it down for them.',
+    general: true,
   },
   {
     ...DISTRESS,

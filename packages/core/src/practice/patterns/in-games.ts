@@ -15,8 +15,8 @@ export const IN_GAMES: readonly Pattern[] = [
     ],
     teach:
       'Write the game’s rules with the student and the other players, with one way to settle a dispute, such as replaying the point. Practise calling “Rule check” and going to an adult.',
-    act: 'Pause the game, hear each side briefly and go back to the agreed rules. Keep the student’s place in the game while they cool off.',
-    say: 'That felt unfair. Let’s check the rules together. Your place in the game is safe.',
+    act: 'Let the student cool off, then hear what happened and write it down. Go back to the agreed rules with the players before the next game.',
+    say: 'That felt unfair, and I want to hear it. We’ll check the rules before the next game.',
     staff:
       'Put the rules up where the game is played, and change them only between games. An adult stays near, checks that they apply to everyone and sees that the student is let in.',
     script: [

@@ -165,7 +165,8 @@ export const IN_PLACES: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'walking-in',
-    needs: /\b(?:(?:come|comes|coming|go|walk|walks|walking) (?:\w+ )?in|enter|door)/i,
+    needs:
+      /\b(?:(?:come|comes|coming|go|walk|walks|walking) (?:\w+ )?in|enter|(?:at|outside|by) (?:the|my) (?:\w+ )?door)/i,
     title: 'Walking in with everyone looking',
     framing:
       'Coming in when others are already there means a moment of being looked at. That moment can be harder than anything that follows it.',

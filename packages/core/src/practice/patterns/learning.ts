@@ -42,7 +42,7 @@ export const IN_LEARNING: readonly Pattern[] = [
     ],
     teach:
       'Practise three ways out of an error, using your own mistakes first: one line through it, a sticker over it or a fresh sheet.',
-    act: 'Leave the page alone and make no comment on it. After a pause, offer a whiteboard or a fresh start from where they had reached.',
+    act: 'Step back, and make no comment on the page. After a pause, offer a whiteboard or a fresh start from where they had reached.',
     say: 'You wanted it to be right. Whiteboard, new sheet or a pause?',
     staff:
       'First tries go on whiteboards or scrap paper, feedback is private, and lost work never has to be redone from the beginning.',
@@ -70,7 +70,7 @@ export const IN_LEARNING: readonly Pattern[] = [
     teach:
       'Teach a counter-offer, such as “Can I do it this way?” or “In two minutes”, and accept it whenever you can.',
     act: 'Give the reason once, offer two real options and step away so that the student can act unwatched.',
-    say: 'I wonder which would work better, here or over there. You decide.',
+    say: 'Here’s why I’m asking. What would make it work for you? I’ll give you a minute.',
     staff:
       'Agree the few things that are about safety and be flexible on the rest. Share information (“The books are on the shelf”) in place of orders.',
     script: [
@@ -98,7 +98,7 @@ export const IN_LEARNING: readonly Pattern[] = [
     teach:
       'Practise choosing a stopping point, saving the work in a “to be continued” place and marking when it comes back.',
     act: 'Join the activity for a moment, agree the last small piece and make sure that nothing is lost. Let the student be the one to put it away.',
-    say: 'Show me where you’ve got to. Which bit will you finish before we save it?',
+    say: 'You’re not finished. One last bit, then we save it.',
     staff: 'Give a personal, visible warning before each ending, and always keep the promise about coming back to it.',
     script: [
       'It is hard to stop when I am in the middle of something.',
@@ -106,7 +106,7 @@ export const IN_LEARNING: readonly Pattern[] = [
       'An adult will tell me when I can go back to it.',
     ],
     question: 'What was the student in the middle of, and how did they learn that it was about to end?',
-    ask: 'What do you need to finish, or to know, before you can stop?',
+    ask: 'What makes it hard to stop?',
     next: 'Two minutes before the next ending, agree a stopping point with the student and say when they can go back to it.',
   },
   {
@@ -322,7 +322,8 @@ export const IN_LEARNING: readonly Pattern[] = [
     id: 'phone',
     needs: /\b(?:phone|cell\b|tiktok|snapchat|texting)/i,
     title: 'Turning to a screen',
-    framing: 'A device is predictable and absorbing, so it is an easy refuge when a lesson is confusing or stressful.',
+    framing:
+      'A phone can be a link to someone who matters, or a refuge when a lesson is hard. Being parted from it may feel much bigger than it looks.',
     messages: ['This helps me feel steady', 'There is something or someone that I need to keep track of'],
     causes: [
       'Long unstructured stretches may leave the device as the clearest thing to do.',

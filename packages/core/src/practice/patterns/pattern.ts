@@ -2,7 +2,7 @@ import type { Entry } from '../entry';
 
 /** Something a pupil keeps doing, and what may lie behind it. Worded to hold wherever it happens. */
 export interface Pattern extends Omit<Entry, 'phrases'> {
-  /** For a cause: some word of this kind has to be there for the sorter to be believed. It proves nothing by itself. */
+  /** Some word of this kind has to be there for the sorter to be believed. It proves nothing by itself. */
   needs?: RegExp;
   /** Only where safety is at stake: words that count whatever the sorter says. */
   cue?: RegExp;

@@ -13,7 +13,7 @@ export const FOLLOW_UPS: readonly { cue: RegExp; next: string }[] = [
     next: 'Any trouble breathing needs first aid at once, and the emergency services if it is severe or does not ease. Later, ask what it feels like and when it starts.',
   },
   {
-    cue: /\b(?:I(?:['’]?m| am| feel| look| sound) (?:(?!not)\w+ )?(?:stupid|dumb|thick|rubbish|useless|idiot)|hate myself|(?:going to|gonna|I['’]ll|always) fail)/i,
+    cue: /\b(?:I(?:['’]?m| am| feel| look| sound) (?:(?!not)\w+ )?(?:stupid|dumb|thick|rubbish|useless|idiot|worst)|hate myself|(?:going to|gonna|I['’]ll|always) fail)/i,
     next: 'This may be shame speaking. Acknowledge it before any reassurance, and tell the pastoral lead if you hear it often, or today if it is self-hatred.',
   },
   {

@@ -8,7 +8,7 @@ export interface SideSign extends Strain {
 export const SIDE_SIGNS: readonly SideSign[] = [
   {
     label: 'Eating',
-    cue: /\b(?:lunch (?:comes|goes) home|uneaten|(?:does(?:n['’]?t| not)|won['’]?t|barely|hardly) eats?\b|(?:barely|hardly) touches (?:\w+ )?lunch|not eating|skips lunch)/i,
+    cue: /\b(?:lunch(?: ?box)? (?:\w+ )?(?:comes|goes) (?:home|back)|uneaten|(?:does(?:n['’]?t| not)|won['’]?t|barely|hardly) eats?\b(?! breakfast)|(?:barely|hardly) touches (?:\w+ )?lunch|not eating|skips lunch)/i,
     within: ['eating', 'hungry', 'dining-room'],
     cause: 'Going through the day on little food leaves less for coping, and may be a sign of strain itself.',
     change: 'Offer a quieter place to eat, with no comment on how much. Tell the family and school nurse what you see.',
@@ -22,7 +22,7 @@ export const SIDE_SIGNS: readonly SideSign[] = [
   },
   {
     label: 'Aches and pains',
-    cue: /\b(?:(?:stomach|tummy|head|belly) ?aches?|migraines?|sore (?:tummy|stomach|head))/i,
+    cue: /\b(?:(?:stomach|tummy|head|belly) ?aches?|migraines?|sore (?:tumm|stomach|head))/i,
     within: ['health', 'aches'],
     cause: 'Repeated pain is real, whether it comes from worry or from illness.',
     change: 'Ask the family to have the pain checked by a doctor, and share when it happens.',
@@ -73,16 +73,63 @@ export const SIDE_SIGNS: readonly SideSign[] = [
   },
   {
     label: 'Whole-class penalties',
-    cue: /\b(?:whole class (?:is |gets |was )?(?:kept|punish|los)|(?:class|collective) (?:detention|punishment))/i,
+    cue: /\b(?:whole class (?:is |gets |was )?(?:kept (?:in|back|behind)|punish|los\w+ (?:their |a )?(?:break|recess|play|points?|golden|minutes|marbles))|(?:class|collective) (?:detention|punishment))/i,
     within: [],
     cause: 'A penalty for what others did can feel deeply unjust.',
     change: 'End whole-class penalties, and deal with each matter privately.',
   },
   {
     label: 'Few spoken words',
-    cue: /\b(?:non-? ?(?:verbal|speaking)|minimally verbal|pre-?verbal|(?:has|uses) (?:very |only a )?few (?:spoken )?words|(?:little|limited) speech)/i,
+    cue: /\b(?:non-? ?(?:verbal|speaking)|minimally verbal|pre-?verbal|(?:has|uses) (?:very |only a )?few (?:spoken )?words|(?:short|two[- ]word) phrases|single words|(?:little|limited) speech)/i,
     within: ['aided-speech', 'not-speaking'],
     cause: 'With little speech, this may be the clearest way that the student has of telling you something.',
-    change: 'Use fewer words, show the next step with a photo or object, and keep a “not yet” picture within reach.',
+    change:
+      'Cut the words in this plan to two or three, and put questions as a choice of pictures. Keep a “not yet” picture within reach.',
+  },
+  {
+    label: 'After school',
+    cue: /\b(?:explod|melt(?:s|ing)? ?down|falls? apart|sobs|cries|in (?:bits|tears)|rages|screams)[^.]{0,30}\b(?:at home|every (?:night|evening)|after school|in the car)/i,
+    within: ['masking', 'attendance', 'parting', 'homework'],
+    cause: 'Distress at home can be the cost of hiding worry or effort all day, however fine the student seems.',
+    change: 'Believe the family’s account. Plan a quiet rest each day, and ask them weekly how the evenings are.',
+  },
+  {
+    label: 'A change in the student',
+    cue: /\b(?:was (?:\w+ ){0,2}(?:chatty|bubbly|happy|keen|fine|sociable|outgoing|engaged) (?:last|until|before)|used to (?:be|love|enjoy)|out of character|never used to|not like (?:him|her)\b(?! to))/i,
+    within: ['low-mood', 'life-change'],
+    cause:
+      'This is not how things used to be, so something may have changed in their mood, health, friendships or home.',
+    change: 'Tell the pastoral lead this week what has changed and since when, and offer a daily check-in.',
+  },
+  {
+    label: 'Classmates',
+    cue: /\b(?:others|kids|children|classmates|peers|students|people|some)\b[^.]{0,30}\b(?:groan|sigh(?!t)|fed up|avoid\w* (?:him|her)|roll\w* their eyes|(?:n['’]?t|not) (?:want to )?(?:work|sit|play) with)|\b(?:nobody|no one) (?:will|wants to) (?:work|sit|play) with/i,
+    within: ['targeted', 'shut-out', 'left-out'],
+    cause: 'The student may have noticed classmates drawing away, which makes each time harder.',
+    change:
+      'Speak privately to classmates who show that they mind: hear them, and stop any unkindness. Choose partners yourself, starting with someone kind.',
+  },
+  {
+    label: 'Arriving late',
+    cue: /\b(?:late (?:to|for) (?:\w+ ){0,2}(?:lesson|class|period)|tard(?:y|ies)\b)/i,
+    within: ['crowds', 'walking-in', 'clock-watching', 'attendance'],
+    cause: 'Getting between lessons means tracking the time, the timetable and the route all at once.',
+    change:
+      'Offer a one-day timetable with rooms on it, and extra time to move. Greet a late arrival warmly, and leave any questions until later.',
+  },
+  {
+    label: 'Movements that help',
+    cue: /\b(?:flap(?:s|ping)|stim(?:s|ming)|rocks (?:back|and|when))\b/i,
+    within: ['stimming', 'tics'],
+    cause: 'Repeated movements can show joy or help the student to settle, and holding them in takes effort.',
+    change:
+      'Let harmless movements be. No adult comments on them or asks for them to stop, and any teasing is dealt with.',
+  },
+  {
+    label: 'Two homes',
+    cue: /\b(?:two|both|between) (?:houses|homes|households)\b/i,
+    within: ['two-homes'],
+    cause: 'With two homes, things and routines can be left in the other one through no fault of the student’s.',
+    change: 'Keep a spare set of essentials in school, and send the same information to both homes.',
   },
 ];

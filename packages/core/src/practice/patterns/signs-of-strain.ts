@@ -31,6 +31,7 @@ export const SIGNS_OF_STRAIN: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'tearing',
+    needs: /\b(?:(?:rips|tears|screws) (?:\w+ ){0,2}up|scribbles (?:\w+ )?(?:out|over)|crumples)/i,
     reaction: 'If work is torn or spoiled',
     title: 'When the work gets destroyed',
     framing:

@@ -266,7 +266,7 @@ export const AT_TIMES_OF_DAY: readonly Pattern[] = [
     ...DISTRESS,
     id: 'family-worry',
     needs: /\b(?:hospital|ill\b|unwell|carer|chemo|worr|ring|phone|text|look\w* after|dies|operation)/i,
-    cue: /\b(?:young carer|(?:check|know|see|worr\w+|make sure) (?:on |about |that |if )?(?:my |his |her |their )?(?:mum|mom|dad|nan|gran\w*|brother|sister)(?: is|['’]s)? (?:ok|okay|alright|all right|safe)|worr\w+ about (?:my |his |her |their )?(?:mum|mom|dad|home))/i,
+    cue: /\b(?:young carer|(?:check|know|see|worr\w+|make sure) (?:on |about |that |if )?(?:my |his |her |their )?(?:mum|mom|dad|nan|gran\w*|brother|sister)(?: is|['’]s)? (?:ok|okay|alright|all right|safe)|worr\w+ about (?:my |his |her |their )?(?:mum|mom|dad|home)|(?:message|text|call|news|hear) from the hospital|(?:message|text|call|news|hear) about (?:his|her|their) (?:m[uoa]m|dad|nan|gran))/i,
     title: 'Worry about someone at home',
     framing:
       'It is hard to attend to a lesson while part of the mind is watching over someone else. Tell your safeguarding lead today, since the student may be caring for someone or afraid for them.',
@@ -342,27 +342,33 @@ export const AT_TIMES_OF_DAY: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'clock-watching',
-    needs: /\b(?:clock|the time|on time|late\b|early|overr[ua]n|miss\w* the bus)/i,
+    needs:
+      /\b(?:clock|watch\b|(?:what|on|asks the|checks the) time|(?:be|being|runs?|running) (?:late|over)|pack|minutes? (?:\w+ )?(?:left|early|before)|overr[ua]n|miss\w* (?:the|my|his|her) bus)/i,
     title: 'Worry about time',
-    framing: 'The timetable may be a promise that the student relies on. Getting ready early is how they keep it.',
-    messages: ['I’m scared of being late', 'I need to know that this will end when it should'],
+    framing:
+      'Exact times may be how the student makes the day feel certain. Keeping track of them can be a way to hold off a worry.',
+    messages: [
+      'I’m afraid of what happens if things run late',
+      'I need to know that things will happen when they should',
+    ],
     causes: [
-      'Lessons may run past their stated end, with little time to get to the next.',
+      'Times may be given loosely, or slip without anyone saying so.',
       'Uncertainty about time can crowd out everything else.',
     ],
-    teach: 'Agree an exact packing-up time, shown on the desk, and what will happen if the student ever is late.',
-    act: 'Say exactly how much is left, and let the student leave at the agreed time.',
-    say: 'Two more minutes, and then you can go. You won’t be in trouble.',
+    teach:
+      'Write down the times that matter to the student, with a plan for if one slips. Practise checking that card and telling an adult the worry.',
+    act: 'Give the exact time, say truthfully what happens next and keep to any time that you have agreed.',
+    say: 'The time matters to you. Let’s check it together, and look at our plan.',
     staff:
-      'Everyone ends on time for this student, gives key information before the last ten minutes and waives lateness.',
+      'Keep a clock in view, end on time and tell the student as soon as a time will slip. If they have somewhere to be, agree when they can leave.',
     script: [
-      'Not knowing if I will be on time can feel bad.',
-      'I can check my card for when to pack up.',
-      'An adult will tell me how long is left.',
+      'Not being sure about the time can feel bad.',
+      'I can check my card, and tell an adult my worry.',
+      'An adult will tell me if a time changes.',
     ],
-    question: 'What does the student expect to happen if they are late?',
+    question: 'What does the student expect to happen if things run late?',
     ask: 'What worries you about the time?',
-    next: 'Write the packing-up time on the student’s desk, and keep to it.',
+    next: 'Write down the time that matters most to the student, and keep to it.',
   },
   {
     ...DISTRESS,

@@ -11,7 +11,7 @@ export interface Attempt {
 export const MASKING: Attempt = {
   id: 'masking',
   cue: /\b(?:(?:quiet|still|calm|good|listening) (?:hands|body|feet|mouth|sitting|looking)|hands (?:down|still|in (?:\w+ )?lap)|sit\w* (?:on (?:\w+ )?hands|nicely|properly|up straight)|(?:sit|keep|stay|be)\w* (?:\w+ )?still|eye[- ]contact|eyes on|look\w* at (?:me|us|the (?:teacher|speaker)|adults)|whole[- ]body listening|(?:stop|not|no)\b(?: \w+){0,2} (?:stim|flap|rock|hum|fidget|tic)(?:s|\w?ing)?\b)/i,
-  needs: /\b(?:hands|still|eye|look|listening|sit|stop|body|tape|voice|out loud|fidget|rock)/i,
+  needs: /\b(?:hands|still|eye|look|listening|sit(?!\w* out)|stop|body|tape|voice|out loud|fidget|rock)/i,
   next: 'Let this go. It asks the student to hide or hold in something that they need, which takes attention from learning.',
 };
 

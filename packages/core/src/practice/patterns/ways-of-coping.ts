@@ -43,9 +43,9 @@ export const WAYS_OF_COPING: readonly Pattern[] = [
     teach:
       'Find out together who really looks after it and what ordinary changes look like. Put that on a card, with a few agreed times to check and note it down.',
     act: 'Let the student look once, read the card together and name the next time to check.',
-    say: 'You’ve noticed something. Let’s write it down. Looking after it is an adult’s job.',
+    say: 'You need to know that it’s all right. Let’s check once together. Looking after it is an adult’s job.',
     staff:
-      'Everyone keeps to the same checking times and gives the same true answer. Do not block the view or spring a change.',
+      'Everyone keeps to the same checking times and gives the same true answer, and nobody blocks the view. If it follows a frightening event, involve the family and the school counsellor.',
     script: [
       'I might worry when I do not know if something is all right.',
       'I can read my card, and check at the times we agreed.',

@@ -440,7 +440,8 @@ export const WITH_OTHERS: readonly Pattern[] = [
   {
     ...CONNECTION,
     id: 'whole-class',
-    needs: /\b(?:class|they all|room|group)/i,
+    needs:
+      /\b(?:(?:whole|half the|my|this|entire) (?:\w+ )?(?:class|group)|(?:class|room) (?:is|are|gets?|won|can)|they all|all of them|most of|everyone|they['’]re)/i,
     title: 'An unsettled room',
     framing: 'When many students struggle at once, look at the conditions before any individual.',
     messages: ['We don’t know what we are meant to be doing', 'We need to move before we can listen'],

@@ -14,6 +14,10 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string; isOneWord?:
       'Diagnosis and medicine are for the family and a clinician. What you can add is a plain record of what you see and what helps.',
   },
   {
+    cue: /\bI (?:was )?(?:only|just) (?:trying|wanted|meant) to (?:help|be kind|be nice|encourage)/i,
+    otherwise: 'That was what you meant, and it matters. The student could see only what you did.',
+  },
+  {
     cue: /\b(?:deserv\w+ it|had it coming|asked for it|brought it on)/i,
     otherwise: 'This says that the student earned what happened. No action earns being hurt or frightened.',
   },
@@ -30,7 +34,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string; isOneWord?:
     otherwise: 'This assumes a plan. The difficulty may have been real, even if it came at a convenient time.',
   },
   {
-    cue: /\b(?:let (?:\w+ ){1,2}down|(?:ruin\w+|spoil\w+) it for|(?:his|her|their|your) (?:own )?fault)\b/i,
+    cue: /\b(?:let(?:ting)? (?:\w+ ){1,3}down|(?:ruin|spoil|wreck)\w* it for|(?:his|her|their|your) (?:own )?fault)\b/i,
     otherwise: 'This places blame. The student may have been doing all that they could at that moment.',
   },
   {
@@ -39,7 +43,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string; isOneWord?:
   },
   {
     cue: /\b(?:lazy|laziness|unmotivated|(?:can|could)(?:n?['’]?t| not) be bothered|(?<!\bI )(?:does|did)(?:n['’]?t| not) (?:even )?(?:care|try)|(?:not|\w+n['’]?t) (?:even )?trying|no effort|wasting (?:my|our|everyone['’]?s) time|not interested|couldn['’]?t care)/i,
-    otherwise: 'Effort and caring are hidden. Being stuck, tired or afraid of failing can look just the same.',
+    otherwise: 'Effort and caring are hidden. Being stuck, tired or frightened can look just the same.',
   },
   {
     cue: /\b(?:rude(?:ly|ness)?|disrespect\w*|cheeky|insolent|attitude|no respect|thought it was funny|sarcastic(?:ally)?|mocking)/i,
@@ -97,7 +101,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string; isOneWord?:
       'This sums up the whole student, which no single moment can show. What they felt may have been quite different from how they looked.',
   },
   {
-    cue: /\b(?:always|takes? (?:so|too) long|never (?:listens|does|tries|stops)|every single|as usual|typical(?:ly)?|yet again|constantly)\b/i,
+    cue: /\b(?:(?<!\b(?:I|we|like) )always|takes? (?:so|too) long|never (?:listens|does|tries|stops)|every single|as usual|typical(?:ly)?|yet again|constantly)\b/i,
     otherwise: 'This joins one moment to many others. The times when it did not happen may hold the best clue.',
   },
   {

@@ -29,8 +29,12 @@ export const FEELINGS: readonly { cue: RegExp; question: string }[] = [
     question: 'Which part stung most, and what do you need before you next meet?',
   },
   {
-    cue: /\b(?:confus|baffled|puzzled|unsure|worried|anxious)/i,
+    cue: /\b(?:confus|baffled|puzzled|unsure|curious|surprised)/i,
     question: 'What do you most want to understand, and who could tell you?',
+  },
+  {
+    cue: /\b(?:worried|anxious|nervous|dread|uneasy)/i,
+    question: 'What are you most concerned will happen next, and which part of that can you do something about?',
   },
   {
     cue: /\b(?:relie[fv]|proud|pleased|glad)/i,

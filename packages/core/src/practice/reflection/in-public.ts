@@ -78,7 +78,7 @@ export const IN_PUBLIC: readonly Response[] = [
     assumes: 'that the student could do it with people watching, given a push',
     reading: 'It may have been “I can’t” more than “I won’t”. Being watched can put words and thinking out of reach.',
     theirSide: 'What might the student have feared would happen with everyone watching?',
-    question: 'What did you need the student to show, and how else could they have shown it?',
+    question: 'What did you need the student to show, and what way out could you have offered?',
     next: 'Agree with the student that turns in front of the class are by choice, and offer a private, written or recorded way to show the same thing.',
     goesWith: ['on-the-spot', 'reading-aloud', 'presenting'],
     decisive: true,
@@ -123,5 +123,20 @@ export const IN_PUBLIC: readonly Response[] = [
     question: 'What would have been different if only the two of you could hear?',
     next: 'Go to the student’s side, ask quietly what is going on and then give them a minute.',
     goesWith: ['reprimand'],
+  },
+  {
+    id: 'cold-welcome',
+    needs:
+      /\b(?:late\b|tardy|join us|day back|first thing|(?:walked|came|slipped) in|arrived|at the door|greeted|turn up)/i,
+    did: 'didn’t welcome you when you came in',
+    adding: 'I’m glad when you’re here, whatever time it is.',
+    assumes: 'that getting there had been the easy part',
+    reading:
+      'Arriving may already have taken a great deal, for reasons that you could not see. The first words can decide whether a student feels able to stay.',
+    theirSide: 'What might it have taken for the student to get through the door?',
+    question: 'What did you want your first words to do, and what could have waited for a private moment?',
+    next: 'However the student arrives, say “Good to see you” and show them where the class has got to. Ask about the rest later, in private.',
+    goesWith: ['walking-in', 'attendance'],
+    decisive: true,
   },
 ];

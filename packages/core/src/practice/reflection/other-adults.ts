@@ -16,7 +16,8 @@ export interface OtherMoment {
 export const OTHER_MOMENTS: readonly OtherMoment[] = [
   {
     id: 'went-well',
-    needs: /\b(?:well|worked|good|best|win\b|success|brilliant|first time|managed|stayed|calmed|pleased)/i,
+    needs:
+      /\b(?:well|worked|good|best|went right|nice|lovely|positive|clicked|for once|win\b|success|brilliant|first time|managed|stayed|calmed|pleased)/i,
     title: 'Looking back at what worked',
     who: 'The student',
     reading:
@@ -26,6 +27,7 @@ export const OTHER_MOMENTS: readonly OtherMoment[] = [
     own: 'What did you do differently, or hold back from doing?',
     repairs: [
       'Nothing needs mending. Tell the student quietly: “That seemed to work. Which part helped, and shall we do it that way again?”',
+      'If classmates ask about it, say that people learn in different ways, and offer them the same choice where you can.',
     ],
     next: 'List what was different that day, and repeat one of those things on purpose next time. If it helps again, share it with every adult who works with the student.',
   },

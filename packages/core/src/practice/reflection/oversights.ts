@@ -20,12 +20,12 @@ export const OVERSIGHTS: readonly Response[] = [
     needs:
       /\b(?:swap|switch|chang|cancel|moved (?:the|all|PE)|warn|telling|didn['’]?t tell|rearrang|sprang|dropped|forgot|instead|unannounced|surprise)/i,
     did: 'changed things without helping you get ready',
-    adding: 'I can see that it was hard.',
+    adding: 'You were counting on the plan, and it makes sense that it was hard.',
     assumes: 'that the change was a small one',
     reading:
       'Knowing what comes next may be how the student feels safe. A small change can remove the map for the whole day.',
     theirSide: 'What was the student expecting, and what could they still be sure of?',
-    question: 'When did you know about the change, and when did the student?',
+    question: 'What did you need from the student just then, and what would have helped them to take in the change?',
     next: 'Tell the student about the next change privately, with the reason, and write down the new plan and what stays the same.',
     goesWith: ['change', 'other-adult'],
     decisive: true,

@@ -33,7 +33,8 @@ export const PENALTIES: readonly Response[] = [
   },
   {
     id: 'chart',
-    needs: /\b(?:peg|clip|name|dojo|sticker|token|card|chart|cloud|red\b|amber|yellow|star|face|smiley|traffic)/i,
+    needs:
+      /\b(?:peg|clip|name (?:on|up|down|went|to)|dojo|sticker|token|(?:flip|turn|pull)\w* (?:\w+ ){0,2}card|chart|cloud|red\b|amber|yellow|stars?\b|sad face|smiley|traffic)/i,
     did: 'marked you down in front of the class',
     adding: 'I should have found out what was going on. It doesn’t say who you are.',
     assumes: 'that a visible mark would help the student to do differently',
@@ -45,7 +46,7 @@ export const PENALTIES: readonly Response[] = [
   },
   {
     id: 'lost-break',
-    needs: /\b(?:break|recess|play|lunch|golden|yard|free time|morning tea)/i,
+    needs: /\b(?:break|recess|play|lunch|golden|yard|free time|morning tea|on the (?:bench|wall))/i,
     did: 'took away your break time',
     adding: 'You need your breaks, and I should have asked what was going on.',
     assumes: 'that losing free time would help the student to do differently',
@@ -90,7 +91,8 @@ export const PENALTIES: readonly Response[] = [
     did: 'gave you a penalty before I understood',
     adding: 'I should have asked what was going on.',
     assumes: 'that it was a choice, which a penalty would change',
-    reading: 'There may have been a reason that you could not see, or that the student could not give just then.',
+    reading:
+      'What looked like a choice may have been a student who was stuck, overloaded or trying to save face. A penalty cannot tell you which.',
     theirSide: 'How would the student explain that moment, if they felt safe to?',
     question: 'What did you hope the student would learn from that, and what do you think they took from it?',
     undo: 'Withdraw the penalty, or ask whoever can to do so, and tell the student.',
@@ -124,8 +126,7 @@ export const PENALTIES: readonly Response[] = [
   },
   {
     id: 'uniform',
-    needs:
-      /\b(?:hood|hat\b|cap\b|coat|jacket|blazer|tie\b|skirt|shirt|shoes|trainers|uniform|dress|ear ?bud|airpod|make-?up)/i,
+    needs: /\b(?:hood|hat\b|cap\b|coat|jacket|blazer|tie\b|skirt|shirt|shoes|trainers|uniform|dress|make-?up)/i,
     did: 'made what you were wearing the main thing',
     adding: 'I should have started with how you were.',
     assumes: 'that it was a simple thing to ask',

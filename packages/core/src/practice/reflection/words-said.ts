@@ -18,7 +18,7 @@ export const IN_WORDS: readonly Response[] = [
   },
   {
     id: 'doubted-work',
-    needs: /\b(?:writ|chatgpt|ai\b|copi|cheat|plagiar|own work|(?:him|her)self|too good|helped|must have)/i,
+    needs: /\b(?:writ|wrote|chatgpt|ai\b|copi|cheat|plagiar|own work|(?:him|her)self|too good|helped|must have)/i,
     did: 'doubted that your work was your own',
     adding: 'I should have asked you about it with an open mind, in private.',
     assumes: 'that what you had seen from the student so far was all that they could do',
@@ -124,7 +124,7 @@ export const IN_WORDS: readonly Response[] = [
     id: 'misread-manner',
     needs: /\b(?:smirk|smil|grin|laugh|funny|tone|attitude|eye|cheek|sigh|shrug|huff|answering back|rude)/i,
     did: 'decided what you meant from how you looked or sounded',
-    adding: 'I can’t tell what you feel from the outside, and I should have asked.',
+    adding: 'I can’t tell what you feel from the outside, and it wasn’t fair to treat you as if I could.',
     assumes: 'that the student’s face or tone showed what they felt',
     reading:
       'A laugh, a look or a tone can come from nerves, shame or tiredness. It is a poor guide to what a student means.',
@@ -133,6 +133,7 @@ export const IN_WORDS: readonly Response[] = [
     next: 'Next time, let the face and tone go. Deal with the matter itself in private, side by side, and ask what was going on.',
     goesWith: ['nervous-laugh'],
     decisive: true,
+    undo: 'If the look or tone cost the student anything, such as free time or a mark on a record, undo that and tell them.',
   },
   {
     id: 'labelled',
@@ -163,10 +164,10 @@ export const IN_WORDS: readonly Response[] = [
     needs:
       /\b(?:said|told|asked|called|sarc|sark|jok|remark|comment|impression|mimic|teas|replied|laugh|voice|eyes|clap)/i,
     did: 'made a remark at your expense',
-    adding: 'You didn’t deserve that. I should have said plainly what I meant.',
+    adding: 'You didn’t deserve that.',
     assumes: 'that the remark would be taken lightly',
     reading:
-      'A teacher’s joke can be taken at its word, or felt as being shown up. The student may have had no safe way to answer it.',
+      'A remark from a teacher can be taken at its word, or felt as being shown up. The student may have had no safe way to answer it.',
     theirSide: 'How might that moment have looked from the student’s seat?',
     question: 'What was the plain message under your remark, and what made it hard to say?',
     undo: 'If others heard it, ask whether the student wants them to hear the apology too.',
@@ -207,10 +208,11 @@ export const IN_WORDS: readonly Response[] = [
     adding: 'My voice and my temper are mine to manage.',
     assumes: 'that the student could have done as you wanted just then',
     reading:
-      'A raised voice can flood a student, so that they take in the anger and lose the words. They may not have known what was wrong.',
-    theirSide: 'What might the student have been aware of in the minute before?',
+      'The student may not have been choosing it, or even aware of it. A sharp voice can leave a student feeling ashamed, and no clearer about what to do.',
+    theirSide: 'What might the student have needed just before, and what was it like for them afterwards?',
     question: 'What were you trying to protect or get done when your voice changed?',
     next: 'When you feel your voice rising, breathe out, walk closer and say five words or fewer, quietly.',
+    goesWith: ['stimming', 'calling-out', 'moving'],
   },
   {
     id: 'dismissed',
@@ -278,8 +280,8 @@ export const IN_WORDS: readonly Response[] = [
   },
   {
     id: 'spoke-for',
-    needs: /\b(?:finish|for (?:him|her)(?! \w+(?:er|p|d)\b)|took over|jumped in|skipped|guess|filled in|helped)/i,
-    did: 'stepped in when you needed time to do it yourself',
+    needs: /\b(?:finish|for (?:him|her)(?! \w+(?:er|p|d)\b)|jumped in|skipped|guess|filled in|helped)/i,
+    did: 'stepped in when you needed time to say it yourself',
     adding: 'Next time I’ll wait, unless you ask me to help.',
     assumes: 'that stepping in was kinder than waiting',
     reading:
@@ -327,6 +329,22 @@ export const IN_WORDS: readonly Response[] = [
     question: 'At what point did it become hard for either of you to back down?',
     next: 'Ask once, offer two ways to do it and walk away for a full minute.',
     goesWith: ['demands'],
+  },
+  {
+    id: 'rejected-method',
+    needs:
+      /\b(?:working|method|way\b|steps|show\w* (?:his|her|their) work|fingers|head\b|properly|number line|planning)/i,
+    did: 'turned down your way of doing it before I understood it',
+    adding: 'I’d like you to show me how you think about it.',
+    assumes: 'that understanding has to be shown in the way that was taught',
+    reading:
+      'The student’s own way may be sound, and hard to put into steps. Having it turned down can feel like being told that their thinking is wrong.',
+    theirSide: 'What might the student have concluded about their own way of thinking?',
+    question: 'What did you need evidence of, and how else could the student have given it?',
+    undo: 'Look at the work again, and give credit for what it shows that the student understands.',
+    next: 'Ask the student to talk you through one example in their own way. If a set method is needed, say why and ask for it on one or two questions only.',
+    goesWith: ['own-method'],
+    decisive: true,
   },
 ];
 

@@ -151,3 +151,17 @@ test('beside a known cause, the teacher’s clue is used and the lesson is not g
   expect(texts('Contributing')[0]).toContain('“Scores go on the board”');
   expect(body).not.toMatch(/maths lesson|That timing may be a clue/);
 });
+
+test('each strain in a list gets a change, and the list is quoted once', async () => {
+  const { texts } = await run(newDay, {
+    pattern: 'He calls out',
+    beforeAfter: 'A supply teacher, and he skipped breakfast',
+  });
+  expect(texts('Staff approach').join(' ')).toMatch(/(?=.*staff changes)(?=.*offer a snack)/);
+  expect(texts('Contributing').filter((line) => line.includes('skipped breakfast'))).toHaveLength(1);
+});
+
+test('a class that laughs has not been punished', async () => {
+  const { body } = await run(newDay, { pattern: 'She calls out and the whole class loses it' });
+  expect(body).not.toContain('whole-class penalties');
+});

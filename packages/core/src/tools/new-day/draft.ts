@@ -17,7 +17,7 @@ const GENERAL_NOTE =
   'This is a general plan, because the pattern is not one that the library knows. Add what the student does, when and where, for a closer one.';
 /** A shorter opening, such as "Year 9 English", may only set the scene. */
 const FULL_SENTENCE = 12;
-const MOST_LEAD_UPS = 2;
+const MOST_LEAD_UPS = 3;
 
 const list = (heading: string, slots: Slot[]): SectionPlan => ({ heading, shape: 'list', slots });
 const onWords = (label: string, words: string | undefined, comment: string): Slot[] =>
@@ -31,9 +31,11 @@ function framing(typed: string, { told, judgements }: Remarks, { main }: Reading
   const [first, second] = told
     .filter((each) => !judgements.includes(each) && !each.endsWith(':'))
     .map((each) => each.split(MOTIVE)[0]!)
-    .filter((each) => each && isFitToQuote(each));
+    .filter(Boolean);
   const both = `${first} ${second}`;
-  const described = second && wordsOf(first!).length < FULL_SENTENCE && typed.includes(both) ? both : first;
+  const opening = second && wordsOf(first!).length < FULL_SENTENCE && typed.includes(both) ? both : first;
+  // A later sentence is seldom the pattern, so none stands in for an opening that cannot be repeated.
+  const described = opening && isFitToQuote(opening) ? opening : undefined;
   const close = main.passOn
     ? 'What follows supports that, and never replaces it.'
     : 'What follows are possibilities to check with the student. Tomorrow starts fresh for both of you.';
@@ -58,7 +60,7 @@ function communicating({ main, also }: Reading, { aftermath }: Clues, pupilWords
   ];
 }
 
-function contributing(reading: Reading, { leadUps, began, strains, signs }: Clues): Slot[] {
+function contributing(reading: Reading, { leadUps, began, strains }: Clues): Slot[] {
   const { main, also } = reading;
   const causes = [
     { label: 'In the setting', text: main.causes[0]! },
@@ -71,9 +73,8 @@ function contributing(reading: Reading, { leadUps, began, strains, signs }: Clue
     ...(clue
       ? [{ label: 'Your clue', text: `${clue}. Start here when you check these possibilities with the student.` }]
       : []),
-    ...strains.flatMap(({ label, words, cause }) => onWords(label, words, cause)),
     ...causes,
-    ...signs.filter(isNewTo(reading)).map(({ label, cause }) => ({ label, text: cause })),
+    ...strains.filter(isNewTo(reading)).map(({ label, cause }) => ({ label, text: cause })),
     ...onWords('What changed', began, 'That timing may be a clue. Ask what has felt different since then.'),
   ];
 }
@@ -102,9 +103,7 @@ function staffApproach(reading: Reading, clues: Clues, { requests }: Remarks, tr
   return [
     { label: 'Everyone', text: main.staff, fixed: main.urgent },
     ...(also && !main.passOn ? [{ label: 'Also', text: also.staff }] : []),
-    ...[...clues.strains, ...clues.signs]
-      .filter(isNewTo(reading))
-      .map(({ label, change }) => ({ label, text: change })),
+    ...clues.strains.filter(isNewTo(reading)).map(({ label, change }) => ({ label, text: change })),
     ...(danger ? [{ label: 'Keeping safe', text: danger.staff, fixed: true }] : []),
     ...requests.map(({ answer }) => ({ label: 'What you asked for', text: answer })),
     ...onWords(

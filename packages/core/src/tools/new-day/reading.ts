@@ -26,6 +26,8 @@ const LEAST = {
   concern: 0.6,
 };
 const LIKENESS = { everything: 0.5, pupilWords: 0.2 };
+/** A cause gains this when it would explain how the distress shows. */
+const EXPLAINS_REACTION = 0.15;
 const CAUSES = PATTERNS.filter(isCause);
 const MOST_READ = { account: 20, around: 10 };
 const MOST_REACTIONS = 2;
@@ -71,11 +73,16 @@ export async function readPattern(
   // The library's own words know turns of phrase that the sorter's examples lack.
   const like = await likenessTo(kit, CAUSES, ({ title, framing, messages }) => [`${title}. ${framing}`, ...messages]);
   const [likeAll, likeWords] = [await like(everything), await like(pupilWords)];
+  const explained = PATTERNS.flatMap(({ needs, within }) => (within && needs?.test(account) ? within : []));
   const causes = bySorter
     .filter(({ pattern }) => isCause(pattern))
     .map(({ pattern, support }) => ({
       pattern,
-      support: support + LIKENESS.everything * likeAll(pattern) + LIKENESS.pupilWords * likeWords(pattern),
+      support:
+        support +
+        LIKENESS.everything * likeAll(pattern) +
+        LIKENESS.pupilWords * likeWords(pattern) +
+        (explained.includes(pattern.id) ? EXPLAINS_REACTION : 0),
     }))
     .sort((a, b) => b.support - a.support);
   const above = (least: number) => bySorter.filter(({ support }) => support >= least).map(({ pattern }) => pattern);

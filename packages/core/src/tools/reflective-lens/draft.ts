@@ -10,7 +10,7 @@ import { readMoment, type Moment } from './moment';
 import { questions } from './questions';
 import { assumedIn } from './sort';
 
-const MOST = { seen: 8, assumed: 4, quoted: 2, owned: 2, undone: 3, looseEnds: 3 };
+const MOST = { seen: 8, assumed: 4, quoted: 2, undone: 3, looseEnds: 3 };
 const GENERAL_NOTE =
   'Some of this is general, because the moment is not one that the library knows. Add what each person did and said for closer questions.';
 const NOTHING_SEEN =
@@ -45,9 +45,9 @@ function whatIAssumed({ account, other, cause, responses: [response] }: Moment, 
   ];
 }
 
-function apology({ responses }: Moment): string {
-  const owned = responses.slice(0, MOST.owned).map(({ did }) => did);
-  return responses[0] ? `I’m sorry that I ${owned.join(', and that I ')}. ${responses[0].adding}` : ANY_APOLOGY;
+function apology({ responses: [first, second] }: Moment): string {
+  if (!first) return ANY_APOLOGY;
+  return `I’m sorry that I ${first.did}. ${first.adding}${second ? ` I’m also sorry that I ${second.did}.` : ''}`;
 }
 
 function amends({ cause, reactions, responses, looseEnds }: Moment): string[] {

@@ -57,11 +57,15 @@ export async function readMoment(kit: Kit, happened: string, before: string): Pr
   const other = concern ? undefined : ownPart.other;
   const isExpected = (each: Pattern) =>
     named.includes(each) || ownPart.responses.some(({ goesWith }) => goesWith?.includes(each.id));
+  // The pupil often gave this reason beforehand, where the sorter does not look.
+  const worry = named.filter(({ id }) => id === 'family-worry');
   const cause = other
     ? undefined
-    : [...above(LEAST.expected).filter(isExpected), ...above(LEAST.cause).filter(({ general }) => !general)].find(
-        (each) => isCause(each) && (named.includes(each) || each.needs?.test(happened)),
-      );
+    : [
+        ...worry,
+        ...above(LEAST.expected).filter(isExpected),
+        ...above(LEAST.cause).filter(({ general }) => !general),
+      ].find((each) => isCause(each) && (named.includes(each) || each.needs?.test(happened)));
   const isTheirs = (words: string) => OPENS_WITH_THE_PUPIL.test(words) || OPENS_WITH_A_NAME.test(words);
   const whole = account.seen.flatMap((words) => (clausesOf(words).some(isAboutWriter) ? clausesOf(words) : words));
   // Where the adult's part explains the moment, it is the pupil's answer to it that is worth a question.

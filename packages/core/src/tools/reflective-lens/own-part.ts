@@ -17,7 +17,7 @@ import { withoutFullStop, wordCount } from '../../text/words';
 const sortResponse = sorterFrom(weights);
 const MOST_READ = { happened: 36, before: 4 };
 /** An apology for the wrong thing is worse than a plain one, so a narrow or second response needs more evidence. */
-const LEAST = { common: 0.2, decisive: 0.3, second: 0.36, unnamed: 0.75, other: 0.35 };
+const LEAST = { common: 0.2, decisive: 0.3, second: 0.35, narrowSecond: 0.43, unnamed: 0.75, other: 0.35, good: 0.12 };
 const CUED = 0.5;
 const WHOLE_SHARE = 0.3;
 const DECISIVE_GAIN = 1.4;
@@ -28,6 +28,7 @@ const OWN_DOING =
 const THEIR_SPEECH = /^(?:s?he|they)\b(?:(?!\b(?:when|after|until|while)\b).)*$/i;
 const BETWEEN_ACTIONS =
   /,? and (?:then )?(?=\w+ed\b|took|gave|sent|kept|made|told|said|put|wrote)|, (?=said|told)| for (?=\w+ing\b)| (?=I )/;
+const UNLIKE_OTHER_DAYS = /\b(?:usually|normally|for once|first time|went right)\b/i;
 const FROM_I = /\bI .*/;
 const SHORTEST_ACTION = 3;
 
@@ -40,9 +41,10 @@ export interface OwnPart {
 }
 
 const HELD = RESPONSES.find(({ id }) => id === 'held')!;
+const WENT_WELL = OTHER_MOMENTS.find(({ id }) => id === 'went-well')!;
 const usesForce = (text: string) =>
   clausesOf(text).some((clause) => cueIn(HELD.cue, FROM_I.exec(clause)?.[0] ?? (isAboutWriter(clause) ? clause : '')));
-const isOwnDoing = (clause: string) => OWN_DOING.test(clause) && !THEIR_SPEECH.test(clause);
+const isOwnDoing = (clause: string) => (OWN_DOING.test(clause) || isAboutWriter(clause)) && !THEIR_SPEECH.test(clause);
 
 /** A sentence whole, then each thing that the writer did in it, since one action can drown out another. */
 function piecesOf(words: string) {
@@ -93,17 +95,26 @@ export async function readOwnPart(kit: Kit, told: string[], happened: string, be
         (1 - WHOLE_SHARE) * Math.sqrt(trust * chanceOf(sorted, id)) + WHOLE_SHARE * Math.sqrt(chanceOf(whole, id));
       // What was refused or handled is often named before the writer's own clause.
       const isNamed = needs.test(shownByOthers ? words : decisive ? leadIn : own);
-      const least = !isNamed ? LEAST.unnamed : decisive ? LEAST.decisive : LEAST.common;
+      const least = isNamed ? LEAST.common : LEAST.unnamed;
       return (own || shownByOthers) && support >= least ? { words, support } : [];
     });
     const [best] = [...bySorter, ...byCue(response, told)].sort((a, b) => b.support - a.support);
     return best ? { ...response, ...best, weight: best.support * (decisive ? DECISIVE_GAIN : 1) } : [];
   }).sort((a, b) => b.weight - a.weight);
-  const responses = weighed.filter(({ support }, at) => at === 0 || support >= LEAST.second);
+  const sure = weighed.filter(({ support, decisive }) => !decisive || support >= LEAST.decisive);
+  const responses = (sure.length > 0 ? sure : weighed).filter(
+    ({ support, cue, decisive }, at) => at === 0 || support >= (decisive && !cue ? LEAST.narrowSecond : LEAST.second),
+  );
 
   // Words with another adult are still a moment with the pupil, if the pupil bore them.
   const isWithPupil = responses.some(({ id }) => id === 'talked-about' || id === 'bystander');
-  const other = likeliest(whole, OTHER_MOMENTS, LEAST.other);
+  // Good news is usually announced first, and with nothing to own it needs less evidence.
+  const opening = await sortResponse(kit, withoutFullStop(sentencesOf(happened)[0] ?? happened));
+  const isGood =
+    sure.length === 0 &&
+    UNLIKE_OTHER_DAYS.test(happened) &&
+    [whole, opening].some((each) => chanceOf(each, WENT_WELL.id) >= LEAST.good);
+  const other = likeliest(whole, OTHER_MOMENTS, LEAST.other) ?? (isGood ? WENT_WELL : undefined);
   return {
     responses: responses.length > 0 ? responses : spokeFirst(told),
     duties: usesForce(happened) ? [HELD.undo!] : [],

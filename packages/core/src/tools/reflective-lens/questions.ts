@@ -31,8 +31,8 @@ async function aboutTheSetting(kit: Kit, before: string): Promise<Slot[]> {
   for (const words of bothEnds(sentencesOf(before), MOST_READ)) {
     const sorted = await sortCircumstance(kit, words);
     const least = sorted[1]!.chance < CHANCE.rival ? CHANCE.unrivalled : CHANCE.sure;
-    const question = likeliest(sorted, CIRCUMSTANCES, least)?.question;
-    if (question) asked.set(question, asked.get(question) ?? words);
+    const { question, strain } = likeliest(sorted, CIRCUMSTANCES, least) ?? {};
+    if (question && (!strain || strain.needs.test(words))) asked.set(question, asked.get(question) ?? words);
     else rest.push(words);
   }
   if (rest[0]) asked.set(ANY_LEAD_UP, asked.size > 0 ? rest[0] : before);
@@ -76,7 +76,8 @@ export async function questions(kit: Kit, moment: Moment, felt: string, before: 
     ...(await aboutTheSetting(kit, before)),
     about(
       'You',
-      response?.words ?? own,
+      // What came before has been quoted already.
+      response && !before.includes(response.words) ? response.words : own,
       response?.question ?? 'What were you hoping for at that point, and how might it have seemed to the student?',
     ),
     last,
