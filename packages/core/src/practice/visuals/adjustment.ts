@@ -1,4 +1,4 @@
-import type { Format } from './formats';
+import type { Format, FormatId } from './formats';
 import type { Need } from './support';
 
 /** What to add to any board when the teacher says one thing about the student, the difficulty or the place. */
@@ -11,5 +11,7 @@ export interface Adjustment {
   /** Why the board suits what was said. */
   fit?: string;
   tip?: string;
-  alternative?: Format['alternatives'][number];
+  /** In place of a format's own way in, and of the tip. */
+  introduce?: Partial<Record<FormatId, readonly string[]>>;
+  alternatives?: readonly Format['alternatives'][number][];
 }

@@ -5,7 +5,7 @@ export const DIFFICULTY_ADJUSTMENTS: readonly Adjustment[] = [
     id: 'keeps-asking',
     needs: ['sequence', 'time', 'change'],
     fit: 'A spoken answer fades, and this one is there each time the question comes back.',
-    tip: 'When the student asks again, answer kindly and point to the card as you do.',
+    tip: 'Treat a repeated question as a need for reassurance: give the same kind answer each time, pointing to the card.',
   },
   {
     id: 'waits-for-prompt',
@@ -74,7 +74,17 @@ export const DIFFICULTY_ADJUSTMENTS: readonly Adjustment[] = [
     id: 'short-notice',
     needs: ['change'],
     fit: 'It can be learned beforehand, so that it is already familiar when the news comes late.',
-    tip: 'Go through it on an ordinary day and keep it to hand. When you hear, show this student before you tell the class.',
+    tip: 'Keep it to hand for next time, and ask whoever decides to tell you first, so that the student gets a few minutes’ warning.',
+    alternatives: [
+      [
+        'Two-sided sign',
+        'Put “Same as usual” on one side and “{focus}” on the other, where the student can check it before getting ready.',
+      ],
+      [
+        'Question mark on the timetable',
+        'Mark the part that may change with a question mark, and swap it together for the real plan as soon as you hear.',
+      ],
+    ],
   },
   {
     id: 'avoids-new-place',

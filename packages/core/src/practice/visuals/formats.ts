@@ -39,7 +39,7 @@ export const FORMATS: Record<FormatId, Format> = {
   sequence: {
     need: 'sequence',
     name: 'Picture schedule',
-    why: 'Spoken steps vanish. These {count} cards stay in view, in order, from “{first}” to “{last}”.',
+    why: 'A spoken list is gone as soon as it is said. These {count} cards keep the order in view, from “{first}” to “{last}”, so what comes next can be checked at any time.',
     introduce: [
       'At a calm time, go through it together once, from “{first}” to “{last}”. Let the student choose where it is kept.',
       'In use, point to the card for now in place of a spoken reminder. The student ticks or covers it when that part is over, then looks at the next.',
@@ -246,7 +246,7 @@ export const FORMATS: Record<FormatId, Format> = {
     name: '“How much longer” strip',
     why: 'It measures the wait in things that happen. The student can see how many are left before “{last}” without having to ask.',
     introduce: [
-      'Go through it together at the start, and add a clock time to any card where you are sure of it. Put a peg on “{first}”.',
+      'Go through it together at the start, and put a peg on “{first}”. Keep it where the student can see it.',
       'Let the student move the peg as each part ends. When they ask how long, answer, and count the cards left before “{last}” together.',
     ],
     alternatives: [

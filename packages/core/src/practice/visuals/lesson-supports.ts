@@ -187,6 +187,16 @@ export const LESSON_SUPPORTS: readonly Support[] = [
       ['I need a minute', 'pause-button'],
     ],
     tip: 'Laminate it, and write the details under “New plan” and “Still the same” each time. Start with changes that the student will like.',
+    alternatives: [
+      [
+        'One “change” card',
+        'Keep one bright card to lay over any part of the timetable, with the new plan written beside it.',
+      ],
+      [
+        'Sure and maybe',
+        'Each morning, mark the parts of the day that are certain, and put a question mark beside the rest.',
+      ],
+    ],
   },
   {
     ...CHANGE,
@@ -342,9 +352,9 @@ export const LESSON_SUPPORTS: readonly Support[] = [
     ...CHANGE,
     id: 'special-day',
     name: 'Different-day board',
-    why: 'It replaces the missing timetable, and shows that the day still has lunch and an end.',
+    why: 'It shows that something different is happening, and that the day still has lunch and an end.',
     cards: [
-      ['Usual lessons: not today', 'cross-mark'],
+      ['Today is different', 'shuffle-tracks-button'],
       ['Special event', 'star'],
       ['Lunch', 'sandwich'],
       ['I need a break', 'pause-button'],

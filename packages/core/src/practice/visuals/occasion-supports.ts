@@ -28,7 +28,17 @@ export const OCCASION_SUPPORTS: readonly Support[] = [
       ['Ways to move', 'person-walking'],
       ['Check again later', 'spiral-calendar'],
     ],
-    tip: 'Let the student check the weather sign with you each morning, so that the news comes before they are at the door.',
+    tip: 'Check the forecast together each morning, and say when break might be inside. Make “inside or outside?” the step before getting ready.',
+    alternatives: [
+      [
+        'Inside or outside sign',
+        'Hang a sign by the coats that turns to “Inside”, “Outside” or “Not known yet”, and let the student turn it.',
+      ],
+      [
+        'Indoor break box',
+        'Keep a box of things that the student chose for indoor breaks, and hand over its photo with the news.',
+      ],
+    ],
   },
   {
     ...CHANGE,

@@ -46,9 +46,11 @@ export const PUPIL_ADJUSTMENTS: readonly Adjustment[] = [
     stated: /\b(?:visual(?:ly)? impair|low vision|(?<!colou?r |time )blind\b|CVI\b)/i,
     fit: 'Each card can be shown by itself, large and plain.',
     tip: 'Show one card at a time on a plain, contrasting background, and allow time to look. Ask the student’s vision specialist about size, colour and position.',
-    alternative: [
-      'Real objects',
-      'Hand over one real object for each card, starting with one for “{first}”, so that it can be felt as well as seen.',
+    alternatives: [
+      [
+        'Real objects',
+        'Hand over one real object for each card, starting with one for “{first}”, so that it can be felt as well as seen.',
+      ],
     ],
   },
   {
@@ -70,19 +72,23 @@ export const PUPIL_ADJUSTMENTS: readonly Adjustment[] = [
     id: 'needs-objects',
     stated: /\bobjects? of reference\b/i,
     tip: 'Start with the real object or a photo of it on each card, and bring in symbols only once those are understood.',
-    alternative: [
-      'Real objects',
-      'Use one real object for each card, starting with one for “{first}”, and keep to the same object every time.',
+    alternatives: [
+      [
+        'Real objects',
+        'Use one real object for each card, starting with one for “{first}”, and keep to the same object every time.',
+      ],
     ],
   },
   {
     id: 'no-clock',
     needs: ['time'],
     fit: 'It does not depend on reading a clock face.',
-    tip: 'Use a countdown timer or a digital display to show when each card is reached.',
-    alternative: [
-      'Shrinking timer',
-      'Use a silent timer whose coloured part shrinks, so that the time left can be seen without reading a clock.',
+    tip: 'Ask every adult to give the time in cards, such as “two more cards to go”, in place of a clock time.',
+    alternatives: [
+      [
+        'Shrinking timer',
+        'Use a silent timer whose coloured part shrinks, so that the time left can be seen without reading a clock.',
+      ],
     ],
   },
   {
@@ -90,9 +96,11 @@ export const PUPIL_ADJUSTMENTS: readonly Adjustment[] = [
     needs: ['time'],
     fit: 'Nothing on it ticks or beeps.',
     tip: 'Keep any timer out of the student’s sight and move the marker calmly yourself. Stop if the strip becomes something to watch anxiously.',
-    alternative: [
-      'Count things, not minutes',
-      'Agree a small number of things to do before “{last}”, with a box to tick for each.',
+    alternatives: [
+      [
+        'Count things, not minutes',
+        'Agree a small number of things to do before “{last}”, with a box to tick for each.',
+      ],
     ],
   },
   {

@@ -388,6 +388,21 @@ export const ROUTINE_SUPPORTS: readonly Support[] = [
     tip: 'If the student picks none, ask later what makes this work hard, and change that.',
   },
   {
+    ...ASKING,
+    id: 'safe-instead',
+    name: '“What I can do instead” cards',
+    declines:
+      'A card that only forbids is left out because it gives the pupil nothing to do in its place; these cards give safe ways to say the same thing.',
+    why: 'Hitting out often means “stop”, “move away” or “this is too much”. These cards give the student a safe way to say that, which works as fast.',
+    cards: [
+      ['Stop, please', 'stop-sign'],
+      ['Space, please', 'left-right-arrow'],
+      ['I need a break', 'pause-button'],
+      ['Help, please', 'person-raising-hand'],
+    ],
+    tip: 'Offer a card at the first signs of distress. If someone may be hurt, make space and follow the student’s support plan first. Afterwards, note what came just before.',
+  },
+  {
     ...SEQUENCE,
     id: 'progress',
     format: 'progress',

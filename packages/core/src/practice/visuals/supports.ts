@@ -254,9 +254,10 @@ export const SUPPORTS: readonly Support[] = [
       ['Hold a fidget', 'yarn'],
       ['Stretch', 'person-cartwheeling'],
       ['Carry something', 'package'],
-      ['Sit on a chair', 'chair'],
+      ['Sit another way', 'chair'],
+      ['Movement break', 'person-walking'],
     ],
-    tip: 'Agree where each one can happen, so that the student can use it without asking.',
+    tip: 'Agree where each one can happen, so that the student can use it without asking. Movement is never something to earn.',
     alternatives: [
       [
         'Marked zones',
@@ -274,9 +275,10 @@ export const SUPPORTS: readonly Support[] = [
       ['Look away', 'eyes'],
       ['Doodle', 'pencil'],
       ['Hold a fidget', 'yarn'],
-      ['Read it too', 'page-facing-up'],
+      ['Stand or move', 'person-standing'],
+      ['I need a break', 'pause-button'],
     ],
-    tip: 'Check understanding by asking for the first step.',
+    tip: 'Only the student points to the cards. Movement and breaks come when they are needed, and are never earned. Check understanding by asking for the first step.',
     alternatives: [
       ['“About me” card', 'Help the student make a card for other adults: “I listen best when I look away or move.”'],
       ['Steps in view', 'Leave the key points drawn or written, so that listening is not the only way in.'],
@@ -518,6 +520,16 @@ export const SUPPORTS: readonly Support[] = [
       ['Choose an activity', 'puzzle-piece'],
     ],
     tip: 'Look out of the window together before break, and include a way to move indoors.',
+    alternatives: [
+      [
+        'Inside or outside sign',
+        'Hang a two-sided sign by the door, and let the student turn it once break is decided.',
+      ],
+      [
+        'Wet break box',
+        'Keep a box of things that the student chose for wet days, and hand over its photo with the news.',
+      ],
+    ],
   },
   {
     ...SEQUENCE,

@@ -3,6 +3,7 @@ import { isAffirming } from '../../safety/affirming';
 import detailSorter from '../../sorters/visual-details.json';
 import purposeSorter from '../../sorters/visual-purposes.json';
 import { ADJUSTMENTS } from './adjustments';
+import { SUPPORT_EVIDENCE } from './evidence';
 import { FORMATS } from './formats';
 import { SUPPORTS } from './supports';
 
@@ -23,4 +24,8 @@ test('no wording would be dropped by the check on affirming language', () => {
 
 test('every label has four words or fewer', () => {
   expect(SUPPORTS.flatMap(({ cards }) => cards).filter(([label]) => label.split(' ').length > 4)).toEqual([]);
+});
+
+test('evidence is asked only of boards that exist', () => {
+  expect(idsOf(SUPPORTS)).toEqual(expect.arrayContaining(Object.keys(SUPPORT_EVIDENCE)));
 });

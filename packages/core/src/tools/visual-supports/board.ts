@@ -11,6 +11,7 @@ import type { Need, Support } from '../../practice/visuals/support';
 import { SUPPORTS } from '../../practice/visuals/supports';
 import { apartFromPenalties, isLeftOut } from '../../task/left-out';
 import { card, fromLines, type Board } from './cards';
+import { ASKS_FOR_A_PAIR } from './first-then';
 import { namedActivities } from './labels';
 import { listIn } from './lists';
 import { messagesIn } from './messages';
@@ -18,7 +19,7 @@ import { ownBoard } from './own-board';
 import { purposeOf, type Purpose } from './purpose';
 
 /** A chosen need narrows the field, so less certainty is enough. */
-const LEAST = { withinANeed: 0.1, anyNeed: 0.12, declined: 0.3, sure: 0.5 };
+const LEAST = { chosenNeed: 0.04, withinANeed: 0.1, anyNeed: 0.08, declined: 0.3, sure: 0.5 };
 const MEDICAL = /\b(?:epi-?pen|anaphyla\w+|seizures?|asthma|inhaler|insulin|diabet\w+|epilep\w+|chok(?:e|es|ing))\b/i;
 const CARE_PLAN =
   'Check every card against the student’s care plan. In an emergency, act and call for help before any card.';
@@ -30,7 +31,6 @@ const A_DELAY =
   /(?<!\b(?:leave|no) (?:my )?)\b(?:finish|tidy|pack|save|coats?|bags?|shoes|toilet|collect|fetch|get (?:my|the)|grab)\b/i;
 const DRILL_TIP =
   'Check it against your school’s emergency plan and rehearse beforehand. In a real alarm, getting safe comes before any card.';
-const ASKS_FOR_A_PAIR = /\b(?:now(?: and | ?[/&-] ?| )next|first(?: and | ?[/&-] ?| )then)\b/i;
 const A_CHART = /\b(?:chart|token|stickers?|points|dojo|leaderboard|traffic light|sad face|names? on the board)/i;
 const IN_PLACE_OF_MASKING = ['listening', 'movement'];
 const EARNS_A_BREAK = /\b(?:earn\w*|token|working for)\b/i;
@@ -102,7 +102,9 @@ async function libraryBoard(text: string, chosen: Need | '', purpose: Purpose, k
   const [best] = purpose.supports;
   const fitting =
     purpose.supports.find(
-      ({ support, chance }) => support.need === need && chance >= Math.max(LEAST.withinANeed, best!.chance / 4),
+      ({ support, chance }) =>
+        support.need === need &&
+        chance >= Math.max(chosen ? LEAST.chosenNeed : LEAST.withinANeed, best!.chance / (chosen ? 8 : 4)),
     ) ?? (best!.chance >= (chosen ? LEAST.sure : LEAST.anyNeed) ? best : undefined);
   const mayBeSteps =
     (need ?? 'sequence') === 'sequence' &&
@@ -124,14 +126,21 @@ async function starterBoard(text: string, need: Need | undefined, kit: Kit): Pro
   const cards = fromLines(FORMATS[format].starter);
   if (format === 'time' && awaited)
     return { format, origin: 'starter', cards: [...cards.slice(0, -1), await card(kit, awaited.label, 'Next')] };
-  const own = format === 'asking' ? await messagesIn(text, kit) : [];
-  const others = cards.filter(({ picture }) => !own.some((each) => each.picture === picture));
   return {
     format,
     origin: 'starter',
     tip: format === 'sequence' ? FIND_THE_STEPS : undefined,
-    cards: [...own, ...others],
+    cards,
   };
+}
+
+/** A message that the teacher names is never lost to a ready-made set. */
+async function withNamedMessages(board: Board, text: string, kit: Kit): Promise<Board> {
+  const named = board.format === 'asking' ? await messagesIn(text, kit) : [];
+  const subject = ({ text: words }: Draft) => /(\w+)(?:, please)?\W*$/.exec(words.toLowerCase())?.[1] ?? words;
+  const isNew = (each: Draft) =>
+    !board.cards.some((other) => other.picture === each.picture || other.text.toLowerCase().includes(subject(each)));
+  return { ...board, cards: [...named.filter(isNew), ...board.cards] };
 }
 
 /** The teacher's own steps for a drill are used, unless one of them would hold up getting safe. */
@@ -180,5 +189,6 @@ export async function chooseBoard(text: string, chosen: Need | '', kit: Kit): Pr
           : undefined),
     };
   if (isLeftOut(text) && (!chosen || MEETS_A_NEED.includes(support.id))) return inPlaceOfChart(text, kit);
-  return (await libraryBoard(text, chosen, purpose, kit)) ?? starterBoard(text, need, kit);
+  const board = (await libraryBoard(text, chosen, purpose, kit)) ?? (await starterBoard(text, need, kit));
+  return withNamedMessages(board, text, kit);
 }

@@ -9,6 +9,8 @@ import type { Format, FormatId } from '../../practice/visuals/formats';
 export interface Board {
   format: FormatId;
   cards: Draft[];
+  /** Shown after the cards, and no part of their order. */
+  beside?: Draft[];
   name?: string;
   why?: string;
   tip?: string;
@@ -27,7 +29,7 @@ export const fromLines = (lines: readonly PicturedLine[] = []): Draft[] =>
 export async function card(kit: Kit, text: string, label?: string): Promise<Draft> {
   // A picture of PE says “PE”, whatever the words beside it say.
   if (/^(?:no|not|never|don['’]t|do not) /i.test(text)) return { text, label, picture: 'cross-mark' };
-  const itself = PICTURE_IDS.find((id) => id === text.toLowerCase());
+  const itself = PICTURE_IDS.find((id) => [id, `${id}s`].includes(text.toLowerCase()));
   const picture = namedPicture(text) ?? itself ?? (await choosePicture(kit, text));
   return { text, label, picture };
 }

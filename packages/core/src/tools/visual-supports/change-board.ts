@@ -7,6 +7,7 @@ import { changesIn, dayOfChange, type Fact, type Role } from './changes';
 
 const MOST_FACTS = 7;
 const ORDER: readonly Role[] = ['usual', 'off', 'away', 'new', 'same'];
+export const ROLE_LABELS = { usual: 'Usually', off: 'Not on', away: 'Not here', new: 'New', same: 'Same' };
 const AFTER_A_CHANGE = fromLines([
   ['I have a question', 'red-question-mark'],
   ['I need a minute', 'pause-button'],
@@ -51,11 +52,8 @@ export async function changeBoard(text: string, kit: Kit): Promise<Board | undef
   const unnamed = has('new') ? undefined : UNNAMED[has('away') ? 'adult' : isClosed ? 'day' : 'plan'];
   const facts: Fact[] = unnamed ? [...found, { role: 'new', text: unnamed.text }] : found;
   const labels = {
-    usual: 'Usually',
-    off: 'Not on',
-    away: 'Not here',
+    ...ROLE_LABELS,
     new: dayOfChange(text.replace(BACK_ON, '')) ?? (has('off') ? 'Instead' : 'New'),
-    same: 'Same',
   };
   const ordered = ORDER.flatMap((role) => facts.filter((fact) => fact.role === role));
   const cards = await Promise.all(ordered.map((fact) => card(kit, fact.text, labels[fact.role])));

@@ -17,7 +17,7 @@ type Found = readonly (readonly [Role, string | undefined | false])[];
 const SENTENCES_READ = 10;
 const CLAUSES_READ = 12;
 const LONGEST_CLAUSE = 140;
-const DAY = String.raw`(?:today|tomorrow|(?:mon|tues|wednes|thurs|fri)day|mon|tues?|weds?|thur?s?|fri)`;
+const DAY = String.raw`(?:today|tomorrow|(?:mon|tues|wednes|thurs|fri)days?|mon|tues?|weds?|thur?s?|fri)`;
 const WHEN = new RegExp(
   String.raw`\b(?:(?:from |next )?${DAY}(?: (?:and|to) ${DAY})?|(?:this|next|all) (?:week|term))\b`,
   'i',
@@ -33,7 +33,7 @@ const ANY_WHEN = new RegExp(
 const BETWEEN_CLAUSES =
   /[,;:] (?!not )| [-–] |,? (?:but|so|because(?! of)|while|as(?= the | I| we| it)|and(?= (?:\S+ ){1,4}(?:is|are|will|has|have|instead)\b| (?:s?he|we|they|I|it|no|same|different|an?|new)\b)) /i;
 const A_REASON =
-  /(?<!swapped|changed|switched|covering| is| be|['’][ms]) (?:because of|due to|for (?:the|an?)|(?<=(?:off|out|away|closed|shut) )(?:for|with)|on (?:an? )?(?:course|training))\b.*/i;
+  /(?<!swapped|changed|switched|covering| is| be|['’][ms]) (?:because of|due to|for (?:the|an?)|(?<=(?:off|out|away|closed|shut) )(?:for|with|after|having)|on (?:an? )?(?:course|training))\b.*/i;
 const A_REACTION = /^(?:s?he|they|one \w+)(?: \w+s\b(?<! is| has)| (?:can['’]?t|won['’]?t|doesn['’]?t)|['’]s had)/i;
 const UP_TO_THE_THING =
   /^.*\b(?:when|if|that|(?:s?he|we|they|it|there|I)(?:['’](?:re|s|ll|m)| are| is| will| can)?(?: be)?(?: (?:doing|having|have|has|do|getting|go(?:es|ing)? to|going on))?|is|are|be|doing|having|going to) /i;
@@ -41,7 +41,7 @@ const BE = String.raw`(?:['’]s| is| are| was| will be| has been| have been| ha
 const A_COVER = /\b(?:sub(?:stitute)?|supply|relie(?:f|ver)|cover|casual|guest)(?: teacher)?\b(?<!cover|casual|guest)/i;
 const A_CHILD = /\b(?:friend|partner|buddy|mate|brother|sister)\b/i;
 const AN_ADULT =
-  /^(?:M(?:rs?|s|iss|x)|Dr|Mme|Whaea|Matua)\b|\b(?:teacher|TA|SNA|EA|LSA|aide|para|driver|escort|mum|mom|dad)$/i;
+  /\b(?:M(?:rs?|s|iss|x)|Dr|Mme|Whaea|Matua)\b|\b(?:teacher|TA|SNA|EA|LSA|aide|para|driver|escort|mum|mom|dad)$/i;
 
 const rule = (source: string) => new RegExp(source, 'i');
 const thing = (words = '') =>
@@ -50,6 +50,7 @@ const thing = (words = '') =>
       .trim()
       .replace(UP_TO_THE_THING, '')
       .replace(/^me$/, 'his teacher')
+      .replace(/^(?:his|her|our|the) (?:\w+ ){1,2}(?=M(?:rs?|s|iss|x)\b)/i, '')
       .replace(/^going out(?:side)?$/, 'outside')
       .replace(/^(?:y|year |grade )\d+ (?=\w)/i, '')
       .replace(/^(?:(?:the|his|her|our) )?(?:usual|regular|normal) (?=\S+ \S|teacher)/i, ''),
@@ -155,7 +156,7 @@ const RULES: readonly (readonly [RegExp, (...groups: string[]) => Found])[] = [
   ],
   [
     rule(
-      String.raw`^(.+?)${BE}? (?:covering|relieving|subbing|teaching|taking (?:us|them|over|the class|(?:his|her|my) \w+)|filling in|stepping in|starting$|coming in$)`,
+      String.raw`^(.+?)${BE}? (?:covering|relieving|subbing|teaching|taking (?:us|them|over|the class|(?:his|her|my) \w+)|filling in|stepping in|(?<=will be )with (?:him|her|us|them)|starting$|coming in$)`,
     ),
     (who) => [['new', A_COVER.test(who) && !/\p{Lu}\w+$/u.test(who.slice(1)) ? 'Different teacher' : thing(who)]],
   ],
@@ -250,7 +251,9 @@ function factsOf(clause: string): Fact[] {
 
 function factsInSentence(sentence: string): Fact[] {
   // "A new one, Aoife, is starting" is about Aoife.
-  const words = withoutFullStop(sentence).replace(/\ban? new \w+, ([^,]{2,20}), /, '$1 ');
+  const words = withoutFullStop(sentence)
+    .replace(/\ban? new \w+, ([^,]{2,20}), /, '$1 ')
+    .replace(/,? which (?:is|was|s?he) [^,]*|,(?= from [^,]{1,30} to )/g, '');
   const facts: Fact[] = [];
   for (const clause of words.split(BETWEEN_CLAUSES, CLAUSES_READ).filter(({ length }) => length <= LONGEST_CLAUSE)) {
     // In "no swimming as the pool is closed", the pool is only the reason.
@@ -262,7 +265,10 @@ function factsInSentence(sentence: string): Fact[] {
       words.includes(`, ${clause}`) &&
       !hasFiniteVerb(clause) &&
       !WHEN.test(clause);
-    const named = stated.length === 0 && isInARun && nameLabel(clause);
+    const inItsPlace =
+      facts.some(({ role }) => role === 'usual') &&
+      / it(?:['’]s| is| will be) (?!too |an? \w+$|\w+$)(.+)/.exec(` ${clause}`)?.[1];
+    const named = stated.length === 0 && nameLabel(isInARun ? clause : inItsPlace || '');
     facts.push(...(named ? [{ role: 'new' as const, text: named }] : stated));
   }
   return facts;

@@ -80,7 +80,12 @@ export async function countdownBoard(text: string, kit: Kit): Promise<Board | un
     A_BIG_DAY.test(awaited ?? /\bwhen\b[^.]{0,30}/.exec(text)?.[0] ?? '');
   if (!isDays || !(COUNTS_DAYS.test(text) || ASKS_WHEN.test(text) || (IS_IN.test(text) && / is in /.test(text))))
     return undefined;
-  const event = [awaited, IS_IN.exec(text)?.[1], A_BIG_DAY.exec(text)?.[0]]
+  const event = [
+    awaited,
+    IS_IN.exec(text)?.[1],
+    A_BIG_DAY.exec(text)?.[0],
+    /\b(?:his|her|the) \w+(?= is in )/i.exec(text)?.[0],
+  ]
     .map((words) => nameLabel(words))
     .find(Boolean);
   if (!event && !COUNTS_DAYS.test(text)) return undefined;

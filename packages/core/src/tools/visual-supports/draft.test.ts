@@ -225,3 +225,32 @@ test('no part of a list that asks for masking reaches a card', async () => {
     /lips|feet/i,
   );
 });
+
+test.each([
+  ['stretches then spinner', '', ['First Stretches', 'Then Spinner']],
+  ['A first/then for phonics and lego', '', ['First Phonics', 'Then Lego']],
+  [
+    'Could not tell us he was thirsty last week. Needs toilet, help',
+    'asking',
+    ['I need a drink', 'I need the toilet', 'Help, please', 'Something else'],
+  ],
+  [
+    'No art on Friday. No choir. Register, quiz, picnic, games, film, home.',
+    'change',
+    ['1 Register', '2 Quiz', '3 Picnic', '4 Games', '5 Film', '6 Home', 'Not on Art', 'Not on Choir'],
+  ],
+  [
+    'Steps: mark wood, clamp it (adult checks it), saw',
+    'sequence',
+    ['1 Mark wood', '2 Clamp it', '3 Adult checks it', '4 Saw'],
+  ],
+])('terse and roundabout notes reach the cards: %s', async (situation, need, labels) => {
+  expect(await board(situation, need)).toEqual(labels);
+});
+
+test('no two options share a picture', async () => {
+  const { items } = (
+    await run(visualSupports, { situation: 'Options: toast, crackers, milk', need: 'choice' })
+  ).section('Words and pictures');
+  expect(items.filter(({ picture }) => picture === 'bread')).toHaveLength(1);
+});

@@ -46,9 +46,9 @@ function splitTip(cards: readonly Draft[]): string[] {
 function alternativesFor(board: Board, format: Format, adjustments: readonly Adjustment[], isDiscreet: boolean) {
   if (board.alternatives) return board.alternatives;
   const [usual, other] = format.alternatives;
-  const needed = adjustments.find(({ alternative }) => alternative)?.alternative;
+  const needed = adjustments.find(({ alternatives }) => alternatives)?.alternatives;
   const discreet = isDiscreet ? format.discreet : undefined;
-  return [needed ?? discreet?.[0] ?? usual, discreet?.[1] ?? other];
+  return [needed?.[0] ?? discreet?.[0] ?? usual, needed?.[1] ?? discreet?.[1] ?? other];
 }
 
 const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) => {
@@ -73,6 +73,7 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
         ? { ...card, label: card.label ? `${index + 1} (${card.label})` : String(index + 1) }
         : card,
     ),
+    ...(board.beside ?? []),
     ...(details.reminder && !board.cards.some(({ text }) => fold(text).includes(fold(details.reminder!)))
       ? [{ label: 'Remember', text: details.reminder, picture: 'backpack' }]
       : []),
@@ -93,7 +94,9 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
   const reasons = adjustments
     .flatMap(({ fit, needs }) => (fit && !(board.why && needs) ? fit : []))
     .slice(0, MOST_REASONS);
-  const tips = adjustments.flatMap(({ tip, needs }) => (tip && !(board.why && needs) ? tip : []));
+  const tips = adjustments.flatMap(({ tip, needs, introduce }) =>
+    tip && !(board.why && needs) && !introduce?.[board.format] ? tip : [],
+  );
   return {
     title: board.name ?? `${kind}: ${board.focus ?? [...new Set(texts)].slice(0, 2).join(', ')}`,
     notes: [
@@ -122,7 +125,10 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
         slots: [
           ...(isDiscreet ? [] : pictureTip(cards)),
           ...(IN_ORDER.includes(board.format) ? splitTip(cards) : []),
-          ...format.introduce.map(filled),
+          ...(
+            adjustments.find(({ introduce }) => introduce?.[board.format])?.introduce?.[board.format] ??
+            format.introduce
+          ).map(filled),
           ...[...(board.tip ? [board.tip] : []), ...tips].slice(0, MOST_TIPS),
           ...rules
             .filter((rule) => !isShort(rule))

@@ -15,7 +15,7 @@ const LIGHT_VERB =
 const TAIL =
   / (?:and|or|with|in|on|at|to|for|from|by|of|into|onto|about|before|after|when|while|because|but|so|as|which|that|until|till|without|during|instead|if|using|under|over|outside|inside|beside|behind|along|around|through|near|next to)\b/gi;
 const NO_THING =
-  /^(?:(?:go|put|sit|come|get|line|listen|wait|look|walk|take|back|turn|hand|log|fill|pick|ask|talk|return|be|have|do|no|not|want|need|able|lots?|bit|piece|one|end|start|front|rest)(?:ing)?\b ?|\b(?:in|out|up|down|on|off|over|away|it|them|to)\b ?)+$/i;
+  /^(?:(?:go|put|sit|come|get|line|listen|wait|look|walk|take|back|turn|hand|log|fill|pick|ask|talk|return|be|have|do|don['’]?t|no|not|want|need|able|lots?|bit|piece|one|end|start|front|rest)(?:ing)?\b ?|\b(?:in|out|up|down|on|off|over|away|it|them|to)\b ?)+$/i;
 const HOLDS_THE_BODY =
   /\b(?:(?:still|quiet|calm) (?:feet|body|legs|mouth)|(?:feet|body|legs) (?:still|quiet)|(?:mouth|lips) (?:closed|shut|zipped|quiet)|eyes (?:looking|watching|front|forward)|no (?:crying|noises?))\b/i;
 const DANGLES = /\b(?:and|or|with|to|for|from|of|is|are|at|in|by)$/i;
@@ -24,7 +24,10 @@ const WHO_DOES_IT =
 
 /** Ways to say the same in fewer words, most faithful first. */
 function shorter(phrase: string): string[] {
-  const bare = phrase.replace(FILLER, '').replace(/ (?:it|them)(?= (?:back|away|in|on)\b)/, '');
+  const bare = phrase
+    .replace(/ in my head$/, ' silently')
+    .replace(FILLER, '')
+    .replace(/ (?:it|them)(?= (?:back|away|in|on)\b)/, '');
   const joints = [...bare.matchAll(TAIL)];
   const heads = joints.map(({ index }) => bare.slice(0, index)).reverse();
   const tails = joints
@@ -39,6 +42,8 @@ function shorter(phrase: string): string[] {
     bare.replace(/^(fill|write|tidy|clean|wipe|wash|pack|check) (?:in|out|up|down) /i, '$1 '),
     bare.replace(/^((?:\S+ ){1,2}(?:in|on|into|from)) [a-z]+ ([a-z]+)$/, '$1 $2'),
     bare.replace(' and ', ', '),
+    bare.replace(/^(?:check|make sure) (?:that )?(?:it['’]s |it is )?/i, 'check: ').replace(/ (?:is|are) /, ' '),
+    bare.replace(/^(?:have |do )?(\d+ min\w*) of (\w+(?: (?!before|after|with|in|on|at)\w+)?).*/i, '$2: $1'),
     ...[...heads, ...(isPlainOrder ? tails : [])].filter((part) => part && !NO_THING.test(part) && !DANGLES.test(part)),
   ];
 }
@@ -46,7 +51,7 @@ function shorter(phrase: string): string[] {
 /** Four words or fewer where they can be cut at the end of a phrase, and otherwise whole. Undefined for what no card may say. */
 export function asLabel(words: string): string | undefined {
   const phrase = withoutFullStop(
-    oneLine(words.replace(/["“”]|\([^()]{0,80}\)| etc\b/g, ''))
+    oneLine(words.replace(/["“”]|^['‘]|['’]$(?<!s.)|\([^()]{0,80}\)| etc\b/g, ''))
       .replace(POSSESSIVE, 'my ')
       .replace(/\b(?:him|her)self\b/g, 'myself')
       .replace(/\b(?:him|her)\b/g, 'me')
@@ -75,7 +80,7 @@ export function stepLabel(piece: string): string | undefined {
       .replace(/^(show|give|tell) (M\w+\.? \w+) (?:the|his|her) \w+$/i, '$1 $2')
       .replace(/\bme\b/, 'the teacher')
       .replace(/\bmy (?=desk|table)/, 'teacher’s ')
-      .replace(/^I(?: will|['’]ll)? (\w+[^shoy ])\b(?<!have|am|can|be)/, 'teacher $1s')
+      .replace(/^I(?: will|['’]ll)? (\w+[^shoy '’])\b(?!['’])(?<!have|am|can|be)/, 'teacher $1s')
       .replace(/^I(?: will|['’]ll)? (?!am|can)/, 'teacher will '),
   );
 }

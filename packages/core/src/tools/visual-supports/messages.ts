@@ -20,7 +20,7 @@ const BETWEEN = /,? (?:or|and) (?!drink\b(?<=food and drink))|[,;] | ?\/ ?/;
 const AFTERWARDS =
   /,? (?:but|because|so|as(?= (?:we|I|s?he|it)\b)|without|instead|rather|during|and (?:then|ends)|(?:and )?just(?= \w+s\b))\b.*| [-–] .*/i;
 const RESTATED =
-  /^(?:(?:or|and|also|even|just(?! right)|sometimes|often|usually|it['’]s(?= that)|to (?:say|ask|tell \w+|show)|say|ask(?: for)?|for|that|when|if|whether) )+/i;
+  /^(?:(?:or|and|also|even|just(?! right)|sometimes|often|usually|it['’]s(?= that)|to (?:say|ask|tell \w+|show)|say|tell (?:me|us)|let (?:me|us) know|ask(?: for)?|for|that|when|if|whether) )+/i;
 const A_STATE =
   /^(?:too \w+|stuck|finished|done|fine|ok|ready|tired|hot|cold|wet|lost|worried|scared|sad|upset|angry|bored|hungry|thirsty|dizzy|shaky|sore|low|confused|overwhelmed)$/i;
 const SAID_OF_THEM =
@@ -29,10 +29,17 @@ const A_QUESTION =
   /^(?:(?:can|could|may) (?:I|s?he|you|we)|(?:what|where|when|how|who)(?:['’]s| is| are| do| does| long| many)|is it)\b/i;
 const HAS_DONE =
   /^['’]s (?=(?:burnt|burned|cut|had|got|forgotten|made|missed|been|run|(?:hurt|lost|wet) (?:h|an?\b|the))\w*)/;
+const ONE_OCCASION = /\b(?:was|were|felt|needed|wanted|(?<=he )had|yesterday|last \w+|this morning)\b/i;
 const DENIES = /\b(?:not|no|never)\b|n['’]t\b/i;
 const WANTS = /^I (?:need|want|would like|have to) (.+)/;
 const PARTICULAR_HELP = /^help (?:with|to|\w+ing) /i;
 const ONE_THING = /^(?:an?|the|his|her|to) \S+$/i;
+
+const BRIEFER: readonly (readonly [RegExp, string])[] = [
+  [/^(?:can|could|may) (?:I|you|we) (?:have )?/i, ''],
+  [/^I (?:don['’]?t have|haven['’]?t got) (?:his |her |my |an? |any )?(\w+)$/i, 'My $1 is missing'],
+  [/^I don['’]?t want to /i, 'Rather not '],
+];
 
 const ALL = [...MESSAGES_IN_A_LIST, ...MESSAGES];
 
@@ -58,11 +65,19 @@ const usualFor = (piece: string) =>
 
 /** The teacher's own words where they fit on a card, then the library's, and last the teacher's cut short. */
 function wordingOf(piece: string, usual: string | undefined, isInAList: boolean): string | undefined {
+  // A card is for now, so an account of one occasion gives only the kind of message.
+  if (ONE_OCCASION.test(piece)) return usual;
   const said = inFirstPerson(piece);
   const wanted = said && WANTS.exec(said)?.[1];
   if (said && wordCount(said) <= MOST_WORDS && !(usual && /^\w+ing\b/.test(wanted ?? ''))) return asLabel(said);
   if (usual && !PARTICULAR_HELP.test(wanted ?? piece)) return usual;
   if (wanted?.startsWith('me to ')) return asLabel(`please ${wanted.slice('me to '.length)}`);
+  const brief =
+    said &&
+    BRIEFER.map(([long, short]) => said.replace(/ today$/, '').replace(long, short)).find(
+      (words) => wordCount(words) <= MOST_WORDS,
+    );
+  if (brief) return asLabel(brief);
   if (said) return nameLabel(wanted) ?? asLabel(said.replace(/^I (?:am )?/, ''));
   if (ONE_THING.test(piece)) return asLabel(`I need ${piece}`);
   return isInAList || usual || /^(?:an?|more) /.test(piece) ? asLabel(piece) : undefined;

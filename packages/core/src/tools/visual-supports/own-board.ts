@@ -4,7 +4,7 @@ import type { Draft } from '../../compose/plan';
 import type { Need } from '../../practice/visuals/support';
 import { sentencesOf } from '../../text/sentences';
 import { card, type Board } from './cards';
-import { changeBoard } from './change-board';
+import { changeBoard, ROLE_LABELS } from './change-board';
 import { changesIn } from './changes';
 import { countdownBoard, weekBoard } from './days';
 import { firstAndThen, firstThenBoard } from './first-then';
@@ -18,6 +18,10 @@ type Maker = (text: string, kit: Kit) => Promise<Board | undefined>;
 
 const SAYS_IT_DIFFERS = /\b(?:differ\w+|instead|no|not|chang\w+|moved|special|late|early|normal|usual)\b/i;
 const OF_TELLING = /\b(?:tell|say|ask|know|request|signal|communicat)/i;
+const A_NAMED_DAY =
+  /^(?!(?:the|an?|one|this|that|next|every|each|all|whole|normal|usual|his|her|my|our|no|on|for|it|we)\b)\w+(?: [A-Z]\w+)? day\b/i;
+const THE_WHOLE_DAY = /\b(?:timetable|schedule|lessons|classes|day)$/i;
+const SENTENCES_READ = 8;
 const EVENTS_TO_A_CHANGE = 4;
 const SOMETHING_ELSE: Draft = { text: 'Something else', picture: 'shuffle-tracks-button' };
 
@@ -29,6 +33,10 @@ function namedLesson(label: string, text: string): string {
     : label;
 }
 
+/** Two options with one picture could not be told apart. */
+const unlikeTheOthers = (option: Draft, at: number, all: Draft[]): Draft =>
+  all.slice(0, at).some(({ picture }) => picture === option.picture) ? { ...option, picture: undefined } : option;
+
 const listBoard =
   (wanted?: 'sequence' | 'choice'): Maker =>
   async (text, kit) => {
@@ -36,17 +44,27 @@ const listBoard =
     if (!items) return undefined;
     const cards = await Promise.all(items.map(({ label, time }) => card(kit, namedLesson(label, text), time)));
     const format = wanted ?? kind;
-    return { format, cards: format === 'choice' ? [...cards, SOMETHING_ELSE] : cards };
+    return { format, cards: format === 'choice' ? [...cards.map(unlikeTheOthers), SOMETHING_ELSE] : cards };
   };
 
 /** A run of events, as opposed to a run of statements about what changes. */
 const changedDayBoard: Maker = async (text, kit) => {
   const board = await listBoard()(text, kit);
   const count = board?.format === 'sequence' ? board.cards.length : 0;
-  const changes = changesIn(text).length;
+  const sentences = sentencesOf(text).slice(0, SENTENCES_READ);
+  const listing = sentences.find((sentence) => count > 3 && listIn(sentence)?.items.length === count);
+  const changes = changesIn(listing ?? text).length;
   const isInOrder = /, (?:and )?then\b/i.test(text) || (board?.cards.filter(({ label }) => label).length ?? 0) > 1;
   if (!board || count === 0 || (!isInOrder && changes * EVENTS_TO_A_CHANGE > count)) return undefined;
-  return { ...board, format: 'changed-day' };
+  const others = changesIn(listing ? text.replace(listing, '') : '').filter(
+    (fact) =>
+      fact.role !== 'usual' && !THE_WHOLE_DAY.test(fact.text) && !board.cards.some((each) => each.text === fact.text),
+  );
+  const beside = await Promise.all(others.map((fact) => card(kit, fact.text, ROLE_LABELS[fact.role])));
+  const name = nameLabel(A_NAMED_DAY.exec(text)?.[0]);
+  const why =
+    name && `${name} replaces the usual timetable. This shows every part of it in order, to check as often as needed.`;
+  return { ...board, format: 'changed-day', beside, name: name && `${name} timetable`, why };
 };
 
 const askingBoard: Maker = async (text, kit) => {

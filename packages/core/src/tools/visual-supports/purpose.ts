@@ -1,5 +1,6 @@
 // What a visual is needed for: the kind of need, and the ready-made board that meets it.
 import type { Kit } from '../../compose/kit';
+import { SUPPORT_EVIDENCE } from '../../practice/visuals/evidence';
 import type { Need, Support } from '../../practice/visuals/support';
 import { SUPPORTS } from '../../practice/visuals/supports';
 import { chanceOf, sorterFrom } from '../../sorters/sorter';
@@ -34,6 +35,9 @@ export async function purposeOf(text: string, kit: Kit): Promise<Purpose> {
   const [need] = NEEDS.filter((each) => chance(`need-${each}`) >= SURE_OF_A_NEED).sort(
     (a, b) => chance(`need-${b}`) - chance(`need-${a}`),
   );
-  const supports = SUPPORTS.map((support) => ({ support, chance: chance(support.id) }));
+  const supports = SUPPORTS.filter(({ id }) => SUPPORT_EVIDENCE[id]?.test(text) ?? true).map((support) => ({
+    support,
+    chance: chance(support.id),
+  }));
   return { need, supports: supports.sort((a, b) => b.chance - a.chance) };
 }

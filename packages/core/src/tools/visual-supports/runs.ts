@@ -21,12 +21,12 @@ const LEADS: readonly (readonly [Kind | undefined, RegExp])[] = [
   ],
   [
     'sequence',
-    /\b(?:(?:needs?|has|have|supposed|meant|expected|remember|got) to(?: do is| be(?! able))?|(?:want|need|like) (?:him|her|them) to|I (?:want|need|expect)(?! (?:him|her|them) to)|(?:should|must)(?: be)?|(?:routine|order|steps|morning|afternoon|\w*day|timetable|schedule|plan|lesson|session|stations|rotation|process|it)s? (?:always |usually )?(?:is|are|goes|runs|will be)) /gi,
+    /\b(?:(?:needs?|has|have|supposed|meant|expected|remember|got) to(?: do is| be(?! able))?|(?:want|need|like) (?:him|her|them) to|I (?:want|need|expect)(?! (?:him|her|them) to)|(?:should|must)(?: be)?|please(?: (?:do|have (?:him|her|them)(?: do)?))?(?! not| do not)|(?:recommends?|suggests?)|(?:routine|order|steps|morning|afternoon|\w*day|timetable|schedule|plan|lesson|session|stations|rotation|process|it)s? (?:always |usually )?(?:is|are|goes|runs|will be)) /gi,
   ],
   [
     undefined,
     new RegExp(
-      String.raw`(?:\b(?:${SUBJECT}(?:['’]ve got| have got| (?:have|has|do|does|needs?)(?! to\b)|(?:['’]ll| will)(?: be| have)?|(?:['’]re| are) going to)|there(?: is| are| will be|['’]s)|(?:can|could)(?: have| do| use| be)?|includes?|such as|e\.?g\.?|(?<=s )are)|^needs(?! to\b)|^it['’]s|\b${SUBJECT}(?= \w)(?<!class|kids|children|students|pupils)) `,
+      String.raw`(?:\b(?:${SUBJECT}(?:['’]ve got| have got| (?:have|has|do|does|needs?)(?! to\b)|(?:['’]ll| will)(?: be| have)?|(?:['’]re| are) going to)|there(?: is| are| will be|['’]s)|(?:can|could)(?: have| do| use| be)?|includes?|such as|e\.?g\.?|(?<=s )are)|^needs(?! to\b)|^(?:(?:after|before|at|on|in|every) (?:\w+ ){1,3})?it['’]s|\b${SUBJECT}(?= \w)(?<!class|kids|children|students|pupils)) `,
       'gi',
     ),
   ],
@@ -35,12 +35,13 @@ const ONLY_WHO =
   /^(?:(?:an?|one|my|autistic|adhd|asd|eal|non[- ]?(?:verbal|speaking)|[yps](?:ear|r)? ?\d+s?|\d+(?:th|st|nd|rd|yo)?|grader?|class|years?|old|age[ds]?|(?:life skills|special|autism) (?:class|unit|group)|boy|girl|lad|pupil|student|child|kid|reception|kindergarten)\b[- ]?){1,6}$/i;
 /** Words of an account of what goes wrong, which no step or choice has. */
 export const AN_ACCOUNT =
-  /\b(?:can['’]?t|cannot|won['’]?t|doesn['’]?t|isn['’]?t|(?<=. )(?:never|always(?! goes))|(?:never|always) (?!goes)\w+s|often|usually|especially|refus\w+|cries|(?<!be )crying|scream\w*|shouts|hits|eats (?:the|paper)|chews|kicks|bites|bolts|throws|grabs|snatches|dumps|wanders|freezes|panics|hates|struggl\w+|forgets|keeps|loses|lost|melts|meltdowns?|shuts down|hides|upset|anxious|distressed|overwhelm\w+|distracted|frustrated|wrong|everywhere|chaos|nightmare|ends up|takes (?:him|her|ages|forever|\d+ ?min\w*)|too (?:loud|much|many|hard|noisy)|no (?:speech|words|English|language|idea)|autistic|dyslexic|(?:reads?|reader) (?:fine|ok|well)|non-\w+|just \w+s|is hard)\b/i;
+  /\b(?:can['’]?t|cannot|won['’]?t|doesn['’]?t|(?:I|we) don['’]?t know|isn['’]?t|(?<=. )(?:never|always(?! goes))|(?:never|always) (?!goes)\w+s|often|usually|especially|refus\w+|cries|(?<!be )crying|scream\w*|shouts|hits|eats (?:the|paper)|chews|kicks|bites|bolts|throws|grabs|snatches|dumps|wanders|freezes|panics|hates|struggl\w+|forgets|keeps|loses|lost|melts|meltdowns?|shuts down|hides|upset|anxious|distressed|overwhelm\w+|distracted|frustrated|wrong|everywhere|chaos|nightmare|ends up|takes (?:him|her|ages|forever|\d+ ?min\w*)|too (?:loud|much|many|hard|noisy)|no (?:speech|words|English|language|idea)|autistic|dyslexic|(?:reads?|reader) (?:fine|ok|well)|non-\w+|just \w+s|is hard)\b/i;
+const ONLY_ANNOUNCES = /\b(?:\d|two|three|four|few|these) (?:choices|options|steps)$/i;
 const A_TURN =
   /(?:^| )(?:but|because|so(?= (?:s?he|they|we|I|it|that)\b)|which|otherwise|although|depending|and(?= (?:s?he|it|I|everyone|nobody)\b(?! can\b| will\b)))(?!\w)/i;
 const AN_ASIDE = / ?\((?!\d{1,2}[.:]\d\d\))[^()]*\)/g;
 const A_SAFETY_RULE =
-  / (?:\(|but |and )?((?:only )?with (?:an? |the )?(?:adult|grown[- ]up)|adults? only|(?<=\(|but |and )(?:never|don['’]t|do not) [^()]{1,40})\)?$/i;
+  / (?:\(|but |and )?((?:only )?with (?:an? |the )?(?:adult|grown[- ]up)|adults? only|(?<=\()[^()]{0,16}\b(?:teacher|adult|staff|TA|careful|hot|sharp)\b[^()]{0,24}|(?<=\(|but |and )(?:never|don['’]t|do not) [^()]{1,40})\)?$/i;
 export const A_CLOCK_TIME =
   /(?:\b(?:at|by|for|from|around|till|until) |\()?\b(\d{1,2}(?:[.:][0-5]\d(?: ?[ap]m)?| ?[ap]m)\b|(?<=(?:at|by|back for) )\d{1,2}(?:$| o['’]?clock))\)?(?: [-–](?= ))?/i;
 
@@ -92,7 +93,7 @@ export function runIn({ items, isMarked }: TypedList): { pieces: string[]; kind?
   const all = items
     .flatMap(withRuleApart)
     .map((item) => item.replace(AN_ASIDE, ''))
-    .filter((item) => !ONLY_WHO.test(item));
+    .filter((item) => !ONLY_WHO.test(item) && !ONLY_ANNOUNCES.test(item));
   const isStep = (piece: string) => (isOrder(piece) || / will be /.test(piece)) && !AN_ACCOUNT.test(piece);
   // Once a step has come, words such as "has to" are inside the list and do not start it.
   const at = all.slice(0, isMarked ? 1 : LATEST_START + 1).findIndex((piece, index) => {

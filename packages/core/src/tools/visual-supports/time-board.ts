@@ -19,12 +19,13 @@ const AN_END = /\b(?:home|back to class|finish\w*|done|(?:mum|mom|dad) \w+)$/i;
 const AWAITS_A_TURN = /\bwait\w* (?:\w+ ){0,2}turn\b|\b(?:shar(?:e|ing)|turns)\b.{0,60}\beach\b/i;
 const ROUGHLY = /\b(?:about|around|nearly|roughly|almost|up to|approx\w*|over|~) ?$/i;
 const WHAT_LASTS =
-  /(?:^|[.,] )([^.,]{2,40}?) (?:is|are|lasts?|runs|goes(?: on)?)(?: for)?(?: about| around| nearly| only| usually)? $/i;
+  /(?:^|[.,] )([^.,]{2,40}?) (?:is|are|lasts?|runs|(?:ends|stops|finishes) after|goes(?: on)?)(?: for)?(?: about| around| nearly| only| usually)? $/i;
 const WHAT_IS_LEFT =
   /\b(?:leav(?:e|ing)|(?:com(?:e|ing)|get(?:ting)?) (?:off|out of)) the (\w+(?: room| corner| area| tent| pit)?)/i;
 const WORK_AGAIN = /^[^.]{0,80}?\b((?:movement |sensory |short )?break)\b[^.]{0,20}?\bthen (?:another )?(\d{1,2})\b/i;
 const SPENT_ON = /^\S+ ?\w* (?:of|on|in|at|with|for) (?:the |his |her )?$|^\S+[- ]\w+ $/i;
 const WHAT_FOLLOWS = /\b(?:then|before|until|followed by) (?:s?he (?:can|gets to) )?(?:\S+ ){0,3}$/i;
+const THEN_CAN = /\bthen (?:(?:s?he |they )?(?:can|gets? to|ha(?:s|ve) to)|it['’]s|we have) ([^.,]{2,30})(?:$|[.,])/i;
 const A_PAPER = /\b(?:exam|test|paper|mock|prelim|assessment|quiz)s?\b/i;
 const LOSES_PACE =
   /\b(?:questions?|sections?|essay|Q\d|pac(?:e|ing)|out of time|too long on|(?:never|not) (?:finish|reach)\w*)\b/i;
@@ -104,7 +105,7 @@ async function minutesBoard(text: string, kit: Kit): Promise<Board | undefined> 
     (/\bwaits? (?:for |about )?$/i.test(before) ? 'Waiting' : undefined) ??
     nameLabel(WHAT_IS_LEFT.exec(text)?.[1]) ??
     namedActivities(after).find((named) => SPENT_ON.test(after.slice(0, named.at)))?.label ??
-    namedActivities(before).find(({ end }) => /^(?: time)? for (?:about )?$/.test(before.slice(end)))?.label;
+    namedActivities(before).find(({ end }) => /^(?: time)? for (?:about |the first )?$/.test(before.slice(end)))?.label;
   const [, rest, more] = WORK_AGAIN.exec(after) ?? [];
   if (rest && more) {
     const work = now ?? namedActivities(text)[0]?.label ?? 'Work';
@@ -113,6 +114,7 @@ async function minutesBoard(text: string, kit: Kit): Promise<Board | undefined> 
   }
   const next = [
     nextIn(after),
+    nameLabel(THEN_CAN.exec(after)?.[1]),
     awaitedIn(text),
     now === 'Waiting' && namedActivities(after)[0]?.label,
     /\btidy[- ]up\b/i.test(text) && 'Tidy up',

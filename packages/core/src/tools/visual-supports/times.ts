@@ -6,7 +6,7 @@ const NUMBERS = 'one two three four five six seven eight nine ten'.split(' ');
 export const NUMBER = String.raw`(\d{1,3}|${NUMBERS.join('|')}|fifteen|twenty|thirty)`;
 const USES_UP = String.raw`(?:takes|took)(?: him| her)?|spen(?:ds?|t|ding)|use[sd](?: up)?|waste[sd]`;
 const MINUTES = new RegExp(
-  String.raw`(?<!(?:after|every|within|only|${USES_UP}|first|last|manages)(?: about| over| nearly)? |[\d-]|\d (?:to|or) )\b${NUMBER}(?: more)?[- ]?min(?:ute)?s?\b(?! (?:warning|late|early|in\b(?! the)|before))`,
+  String.raw`(?<!(?:(?<!(?:ends|stops|stop|finishes|come off|swap) )after|every|within|only|${USES_UP}|(?<!for the )first|last|manages)(?: about| over| nearly)? |[\d-]|\d (?:to|or) )\b${NUMBER}(?: more)?[- ]?min(?:ute)?s?\b(?! (?:warning|late|early|in\b(?! the)|before))`,
   'i',
 );
 const SPENT = new RegExp(`${MINUTES.source}(?= (?:of|on|each|to) )`, 'i');

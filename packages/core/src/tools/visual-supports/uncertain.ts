@@ -6,7 +6,7 @@ import { changesIn } from './changes';
 import { nameLabel, stepLabel } from './labels';
 import { listIn } from './lists';
 
-const A_WAIT = /\b(?:wait\w*|until|till|late|how (?:much )?long(?:er)?)\b/i;
+const A_WAIT = /\b(?:wait\w*|until|till|late|arrives?|comes?|turns? up|delay\w*)\b/i;
 const NO_KNOWN_END =
   /\b(?:(?:could|might|can) (?:be|take) \d+[^.]{0,20}?\b(?:(?:could|might|can) (?:be|take)|or|to) \d|(?:any(?:thing|where| ?time)|some ?time) (?:from|between|up to)|\d+ ?(?:to|or|[-–]) ?\d+ ?min|sometimes \d+[^.]{0,20}sometimes|varies|unpredictable|no (?:set|fixed) (?:time|end)|(?:(?:we|I) (?:never|don['’]?t|can['’]?t) (?:know|say|tell)|nobody knows) (?:\w+ )?(?:how long|when))/i;
 const WHILE_WAITING = fromLines([['Choose something to do', 'puzzle-piece']]);
@@ -45,7 +45,7 @@ const ONE_OR_OTHER = /\beither ([^.,]{1,50}?),? or ([^.,]{1,50}?)(?= and | depen
 const IF_OTHERWISE =
   /\bif [^.]{1,40}? ((?:we|s?he|they|it['’]s) [^.,]{1,40}?)[.,]? (?:otherwise|if not),? ([^.,]{1,40})/i;
 const IF_IT_IS_OFF =
-  /\bif (?:it['’]s (?:off|wet|cancell?ed)|it rains|not|so),? ((?:we|s?he|they|it)\b(?! \w+n['’]t| only)[^.,]{1,40})/i;
+  /\bif (?:it['’]s (?:off|wet|cancell?ed)|it rains|not|so),? ((?:we|s?he|they|it)\b(?! \w+n['’]t| only|\S* (?:will )?(?:know|hear|find out|decide))[^.,]{1,40})/i;
 const WHO = /^(?:we|s?he|they|it)(?:['’](?:re|s|ll be)| (?:are|is|will be|do|does|have|has)) /i;
 
 const planLabel = (words?: string) => words && stepLabel(words.replace(WHO, '').replace(/\bme$/, 'my teacher'));
