@@ -1,6 +1,7 @@
 // Which situation in the library a request is about.
 import type { Kit } from '../compose/kit';
 import { SITUATIONS } from '../practice/situations';
+import { idForOccasion, SITUATION_EVIDENCE } from '../practice/situations/evidence';
 import { SAFETY_SITUATIONS } from '../practice/situations/safety';
 import type { SafetySituation, Situation } from '../practice/situations/situation';
 import weights from '../sorters/situations.json';
@@ -25,19 +26,23 @@ const isFamily = ({ label }: Sorted) => label.startsWith(FAMILY);
 
 /** Among hundreds of entries, one that is far ahead of the rest is right long before its own chance is high. */
 function leadingEntry(sorted: readonly Sorted[]): Situation | undefined {
-  const [best, next] = sorted.filter((each) => !isFamily(each));
+  const [best, ...others] = sorted.filter((each) => !isFamily(each));
+  const next = others.find(({ label }) => label !== best!.label);
   const least = Math.min(LEAST.entry, Math.max(LEAST.entryThatStandsOut, LEAST.lead * next!.chance));
   return best!.chance >= least ? entryFor(best) : undefined;
 }
 
 /** People name the subject first, and what worries the pupil about it afterwards, so the opening counts most. */
-async function sortSituation(kit: Kit, text: string): Promise<Sorted[]> {
+async function sortSituation(kit: Kit, text: string, whole = text): Promise<Sorted[]> {
   const read = text.slice(0, CHARACTERS_READ);
   const subject = subjectOf(read).split(SECOND_CLAUSE)[0]!;
   const sentence = sentencesOf(read).find((each) => each.includes(subject)) ?? read;
   const readings = await Promise.all([read, sentence, subject].map((words) => sort(kit, words)));
   const mean = (label: string) => readings.reduce((sum, each) => sum + chanceOf(each, label), 0) / readings.length;
-  return readings[0]!.map(({ label }) => ({ label, chance: mean(label) })).sort((a, b) => b.chance - a.chance);
+  return readings[0]!
+    .filter(({ label }) => SITUATION_EVIDENCE[label]?.test(whole) ?? true)
+    .map(({ label }) => ({ label: idForOccasion(label, whole), chance: mean(label) }))
+    .sort((a, b) => b.chance - a.chance);
 }
 
 /** A danger that is only named in passing does not take over a request that is surely about something else. */
@@ -64,10 +69,11 @@ export async function findSureSituation(kit: Kit, text: string): Promise<Situati
 
 /** The entry that fits best, or else the one that is true of its whole family. */
 export async function findSituation(kit: Kit, text: string, details: string): Promise<Situation | undefined> {
-  const sorted = await sortSituation(kit, text);
+  const whole = `${text}\n${details}`;
+  const sorted = await sortSituation(kit, text, whole);
   const known = dangerIn(text, details, sorted) ?? leadingEntry(sorted);
   if (known) return known;
-  const detailed = await sortSituation(kit, `${text}\n${details}`);
+  const detailed = await sortSituation(kit, whole);
   const family = [...sorted, ...detailed].find((each) => isFamily(each) && each.chance >= LEAST.family);
   return leadingEntry(detailed) ?? entryFor(family);
 }

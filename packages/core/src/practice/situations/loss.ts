@@ -45,6 +45,30 @@ export const LOSS: readonly Situation[] = [
   },
   {
     ...CHANGE,
+    id: 'tangihanga',
+    title: 'Going to a tangihanga',
+    happens: [
+      [
+        'At a tangihanga, the body of the person who died is usually there, and may be seen.',
+        'Their body',
+        'fallen-leaf',
+      ],
+      [
+        'A body that has died has stopped working. It cannot feel anything or wake up.',
+        'The body has stopped',
+        'fallen-leaf',
+      ],
+    ],
+    why: 'A tangihanga is a Māori funeral. People gather to grieve, to say goodbye and to support the whānau.',
+    feel: 'I might feel sad, unsure or nothing much. I might miss the person.',
+    can: [
+      ['I can tell or show my adult if I do not want to look or go close.', 'eyes'],
+      ['I can plan with an adult how I will greet people.', 'waving-hand'],
+    ],
+    adult: 'An adult I know can stay with me, explain each part and answer my questions.',
+  },
+  {
+    ...CHANGE,
     id: 'dying',
     title: 'When someone is not going to get better',
     happens: [

@@ -167,7 +167,7 @@ export const WITH_PEOPLE: readonly Situation[] = [
     feel: 'Looking at eyes might feel too strong. I might think best when I look away.',
     can: [
       ['I can look wherever is comfortable.', 'eyes'],
-      ['I can flap, rock or fiddle while I listen.', 'thumbs-up'],
+      ['I can hum, flap, rock or fiddle when it helps me.', 'thumbs-up'],
     ],
     adult: 'An adult can explain to others how I listen.',
   },

@@ -23,6 +23,13 @@ export const PLANNING_WORRIES: readonly Worry[] = [
     notFor: ['mislaid', 'death', 'pet-died', 'losing'],
   },
   {
+    id: 'locker',
+    feel: 'I might worry about using a locker.',
+    answer: 'Locks take practice for most people.',
+    can: ['I can ask to practise with a locker at a quiet time, and get help if it sticks.', 'key'],
+    notFor: ['locker', 'changing', 'swimming', 'pe'],
+  },
+  {
     id: 'left-behind',
     feel: 'I might worry about how I will get home.',
     answer: 'An adult can check how I am getting home.',

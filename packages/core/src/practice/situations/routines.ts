@@ -169,12 +169,12 @@ export const ROUTINES: readonly Situation[] = [
       ['The ride may be noisy or slow. Then it ends.', 'The ride ends', 'chequered-flag'],
     ],
     why: 'A vehicle can stop suddenly. Seats and belts help protect people when it does.',
-    feel: 'I might feel restless or squashed. A belt might feel tight.',
+    feel: 'I might feel restless or squashed. A belt might feel tight or scratchy.',
     can: [
+      ['If a belt rubs or feels wrong, I can keep it on and tell or show an adult.', 'person-raising-hand'],
       ['I can move my hands and feet, or hold something I like.', 'yarn'],
-      ['I can tell or show an adult if something feels wrong.', 'person-raising-hand'],
     ],
-    adult: 'An adult can help me get comfortable before we set off.',
+    adult: 'An adult can check how my belt fits, and help me get comfortable before we set off.',
   },
   {
     ...EVENT,

@@ -54,7 +54,7 @@ export const SENSORY_WORRIES: readonly Worry[] = [
     feel: 'What I wear might feel stiff, tight or itchy.',
     answer: 'Being comfortable matters.',
     can: ['I can try it on beforehand, and show an adult what feels wrong.', 't-shirt'],
-    notFor: ['uniform', 'clothes-on', 'sun-safety', 'wearing'],
+    notFor: ['uniform', 'clothes-on', 'sun-safety', 'wearing', 'seat-belt'],
   },
   {
     id: 'mess',

@@ -4,6 +4,7 @@ import { isEasyToRead, readingGrade } from '../../safety/reading';
 import worrySorter from '../../sorters/script-worries.json';
 import situationSorter from '../../sorters/situations.json';
 import { SITUATIONS } from '.';
+import { idForOccasion, SITUATION_EVIDENCE } from './evidence';
 import { SAFETY_SITUATIONS } from './safety';
 import { WORRIES } from './worries';
 
@@ -38,4 +39,13 @@ test('words for pupils are short and affirming, give no orders and promise no "a
 
 test('every label has four words or fewer', () => {
   expect(situations.flatMap(({ happens }) => happens).filter(([, label]) => label.split(' ').length > 4)).toEqual([]);
+});
+
+test('evidence is asked only of situations that exist', () => {
+  expect(idsOf(situations)).toEqual(expect.arrayContaining(Object.keys(SITUATION_EVIDENCE)));
+});
+
+test('a funeral is never explained as a welcome', () => {
+  expect(idForOccasion('marae', 'a funeral on the marae')).toBe('tangihanga');
+  expect(idForOccasion('marae', 'a visit to the marae')).toBe('marae');
 });

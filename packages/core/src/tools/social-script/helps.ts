@@ -12,6 +12,8 @@ const AN_ORDER =
 const SAYS_IT_ALL = /^(?:he|she|they|I|it|we|can)\b|\bhelps?\b/i;
 const SOMEONE_ACTS =
   /^(?:(?:M(?:rs?|s|iss|x)\.? )?\p{Lu}\p{L}+|m[uoa]m|dad|(?:an? |the )?(?:adult|teacher|aide)) \w+s /u;
+const IS_AGREED =
+  / \(?(?:(?:ha(?:s|ve) been|is|are) )?(?:approved|agreed|allowed|permitted|arranged)\)?$| (?:usually |really )?works?(?: (?:really )?well| best)$/i;
 const ONE_THING =
   /^(?:[\w-]+(?<![^s]s) ){0,2}?[\w-]+(?<!\b(?:first|down|up|off|out|early|only|open))(?:$| (?:in|at|on|with|by|for|of|to|from|near|over|under) )/;
 
@@ -25,7 +27,8 @@ function listed(things: string[], isFirst = true): string[] {
   return [line(fitting), ...listed(things.slice(fitting.length), false)];
 }
 
-export function helpLines(pieces: string[], voice: (words: string) => string): string[] {
+export function helpLines(typed: string[], voice: (words: string) => string): string[] {
+  const pieces = typed.map((piece) => piece.replace(IS_AGREED, ''));
   const isDoneForMe = (piece: string) => SOMEONE_ACTS.test(piece) && hasFiniteVerb(piece) && !SAYS_IT_ALL.test(piece);
   const isSentence = (piece: string) => SAYS_IT_ALL.test(piece) || AN_ORDER.test(piece) || isDoneForMe(piece);
   const asThing = (piece: string) => {

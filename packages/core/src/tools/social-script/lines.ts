@@ -23,7 +23,7 @@ const EVERYDAY = new Set(
 const SAME_THING = [
   /\b(?:travel|coach|minibus|bus|train|tube)\b/i,
   /\b(?:register|roll|checks? who is|attendance|head ?count)\b/i,
-  /\b(?:meeting place|assembly point|muster|(?:line up|meet) (?:on|in|at|by))\b/i,
+  /\b(?:meeting place|assembly point|muster|(?:line up|meet) (?:on|in|at|by)|(?:walk|go) out [^.]{0,30}to the)\b/i,
   /\b(?:lights? (?:may )?(?:go|are|off|change)|off the lights|be dark|goes dark)/i,
   /\block(?:s|ed)\b/i,
   /\bclap/i,
@@ -126,10 +126,11 @@ export function inTellingOrder(facts: PicturedLine[], usual: PicturedLine[]): Pi
 }
 
 const A_SIGNAL = /\b(?:alarm|siren|signal|bell|announc\w+|intercom|tone)\b/i;
+const THE_WAY_THERE = /^(?:I|We|\w+ class) (?:will )?(?:walk|go|leave|exit|use|line up|meet)(?:e?s)?\b(?! back)/;
 const BEFORE_A_DRILL = /\b(?:which day|the day|the date|when|drill|practice|^It is (?:on|at|next|sometime))\b/i;
 
 /** The teacher's details go between the rule for getting safe and the rule for staying there, and neither is dropped. */
-export function inDrillOrder(facts: PicturedLine[], { happens }: Situation): PicturedLine[] {
+export function inDrillOrder(facts: PicturedLine[], { id, happens }: Situation): PicturedLine[] {
   const [signal, ...steps] = happens.map(([text, , picture]) => [text, picture] as const);
   const said = facts.map(([text]) => text);
   const isEarly = ([text]: PicturedLine) => A_SIGNAL.test(text) || BEFORE_A_DRILL.test(text);
@@ -140,11 +141,16 @@ export function inDrillOrder(facts: PicturedLine[], { happens }: Situation): Pic
   });
   const rules = middle.map(([text]) => text).join(' ');
   const isInARule = ([text]: PicturedLine) => contentStems(text).every((word) => contentStems(rules).includes(word));
+  const later = facts.filter((fact) => !isEarly(fact) && !isInARule(fact));
+  // In any other drill, going somewhere may come only after sheltering.
+  const onTheWay = id === 'evacuation' ? later.filter(([text]) => THE_WAY_THERE.test(text)) : [];
   return [
     ...facts.filter(isEarly),
     ...(A_SIGNAL.test(said.join(' ')) && /\b(?:drill|practice)\b/i.test(said.join(' ')) ? [] : [signal!]),
-    ...middle,
-    ...facts.filter((fact) => !isEarly(fact) && !isInARule(fact)),
+    ...middle.slice(0, 1),
+    ...onTheWay,
+    ...middle.slice(1),
+    ...later.filter((fact) => !onTheWay.includes(fact)),
     ...steps.slice(-1),
   ];
 }

@@ -75,6 +75,7 @@ function thereIs(things: string[], { isAhead }: Setting): string {
 
 /** How many of the pieces that follow a sentence are the rest of a list that it starts. */
 function restOfList(opening: string, later: readonly string[]): number {
+  if (/ (?:there|back|home|together|inside|outside)$/.test(opening)) return 0;
   const isItem = (piece: string) => !isClause(piece) && wordCount(piece) <= 7 && !/^(?:no|not|but|so)\b/i.test(piece);
   const run = [...later, 'no'].findIndex((piece) => !isItem(piece));
   const closing = later.slice(0, run).findIndex(closesAList);

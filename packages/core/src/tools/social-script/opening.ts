@@ -18,7 +18,7 @@ const SURE_FACT = 0.3;
 const SURE_REQUEST = 0.5;
 const LONGEST_TOPIC = 15;
 const WHO_THE_PUPIL_IS =
-  / (?:for|with) (?:an? |my )?(?:autistic|y(?:ear ?)?\d+|\d+[- ]?(?:year|yo|th))\b.*|\s?\([^)]{0,40}\)| aged \d+| for an? (?:\w+ ){1,4}who\b.*|, (?:y(?:r|ear)? ?|aged? )\d+(?=,|$)/i;
+  /^(?:y(?:ea)?r? ?|grade )\d+(?: (?:student|pupil|boy|girl))?,? (?=first |getting |starting |moving |going )| (?:for|with) (?:an? |my )?(?:autistic|y(?:ear ?)?\d+|\d+[- ]?(?:year|yo|th))\b.*|\s?\([^)]{0,40}\)| aged \d+| for an? (?:\w+ ){1,4}who\b.*|, (?:y(?:r|ear)? ?|aged? )\d+(?=,|$)|(?<=[a-z]), 1?\d$/i;
 const NEW_CLAUSE =
   /(,? (?:and|but|so|because|which|(?<!know |yet |sure |decided )who(?! s?he)) (?=(?:s?he|they|we|I|it|there|one of|last (?:time|year)|what|is|has|gets|keeps|makes|does|won|can|will|finds|hates|wants|needs|thinks|worr\w+|scared|(?:\w+ )?\w+ (?:has|have|is|needs|gets|finds|wants|keeps|asked))\b)|, (?=\S+ \S|\w+(?:ed|ic|ous)\b)| [-–] |: )/;
 const TO_THE_WRITER =
@@ -93,7 +93,11 @@ export async function readAccount(kit: Kit, situation: string): Promise<Account>
 function asTopic(topic: string, { inOrder, aboutAnother }: Situation): string | undefined {
   const phrase = inSentence(topic);
   const isAhead = inOrder || STILL_TO_COME.test(topic);
-  if (wordCount(topic) > LONGEST_TOPIC || /^(?:when|what|how|why|if)\b|\be\.g\b/i.test(topic)) return undefined;
+  if (
+    wordCount(topic) > LONGEST_TOPIC ||
+    /^(?:when|what|how|why|if)\b|\be\.g\b|^\w+s (?:every\w+|others|people|other)\b/i.test(topic)
+  )
+    return undefined;
   if (SOMETHING_I_DO.test(topic)) return `${isAhead && !aboutAnother ? 'I will be' : 'This is about'} ${phrase}`;
   if (/^first (?:time|day|ever)\b/i.test(topic)) return `It will be my ${phrase}`;
   if (/^\w{2,}ing (?:the|an?|his|her|to|for|with)\b/i.test(topic) && !/^(?:meeting|training|outing)/i.test(topic))

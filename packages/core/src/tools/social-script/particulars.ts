@@ -22,8 +22,11 @@ const SURELY_A_FACT = 0.9;
 const THEIRS = { likely: 0.4, unlikely: 0.1 };
 const AN_ADULT =
   /\b(?:M(?:rs?|s|iss|x|me)|Dr|Coach|Nurse|Whaea|Matua|Múinteoir|Aunt(?:ie|y)?|Uncle)\.? \p{Lu}[\p{L}-]*(?:['’]\p{Lu}\p{L}+)?|(?<=\b(?:supervisor|manager|mentor|TA|aide|SNA|key ?worker) is )\p{Lu}\p{Ll}+(?=\.$)/gu;
+const A_TOY = /\b(?:hold|hugg|cuddl|squeez|carry|bring)ing M(?:rs?|iss)\.? \w+\b(?!['’])/g;
 const THE_OTHER_PERSON =
   /^(?:M(?:rs?|s|iss|x)\.? \w+|M[uoa]m|Dad|Gran\w*|Nana?|My (?:\w+ )?(?:teacher|friend|TA|aide|m[uoa]m|dad|brother|sister))(?= (?:is|will|has)\b)/;
+/** What the pupil says is a worry to answer. It is not something that happens. */
+const A_COMPLAINT = /^s?he (?:says|said|complains|(?:tells|told) (?:us|me))\b(?!.*\b(?:can|may|will)\b(?!['’]))/i;
 const A_RULE = /\b(?:no|never|not|only|must|rule|allerg\w+|emergency)\b/i;
 const NOT_THERE =
   /\b(?:leaving|left|last day|away|is off|be off|be out|is out|absent|died|ill|sick\b(?! bay)|maternity|leave$|retir\w+|conference|course|back|hospital|holiday|instead of|replac\w+|(?<!as )usual|not|won['’]t|had|was)\b/i;
@@ -129,7 +132,8 @@ export async function readParticulars(
         isAboutOthers(piece) ||
         isMoreOfTheSame(piece, pieces) ||
         (wordCount(piece.words) < 3 && piece.chance('pupil') < -SURELY_NO_FACT)) &&
-      !onlyDescribesThePupil(piece.words);
+      !onlyDescribesThePupil(piece.words) &&
+      !A_COMPLAINT.test(piece.words);
     const isKept = (piece: Said) => isFact(piece) && isUsable(piece);
     // What follows words that are left out leans on them, unless it is a sentence by itself.
     const kept = pieces.filter(
@@ -139,7 +143,7 @@ export async function readParticulars(
           (!/^(?:s?he|it|they)\b/.test(piece.words) && (isClause(piece.words) || factLead(piece) > SURELY_A_FACT))),
     );
     const dropped = pieces.filter((piece) => !kept.includes(piece));
-    asides.push(...dropped.filter((piece) => factLead(piece) < 0));
+    asides.push(...dropped.filter((piece) => factLead(piece) < 0 || A_COMPLAINT.test(piece.words)));
     leftOut.push(...dropped.filter(({ words }) => !onlyDescribesThePupil(words)).map(({ words }) => words));
     const lines = write(kept.map(({ words }) => words)).flatMap(({ words, isNote }) => {
       if (!isNote)
@@ -169,7 +173,7 @@ export async function readParticulars(
     opening,
     facts: facts.slice(0, MOST_FACTS),
     helps: helpsTold,
-    adults: adultsIn([...opening, ...facts, ...helpsTold]),
+    adults: adultsIn([...opening, ...facts, ...helpsTold].map((line) => line.replace(A_TOY, ''))),
     asides,
     unread,
     inPupilsVoice: (words) => asScriptLine(newVoice()(words)),

@@ -53,6 +53,25 @@ const SET_FORMS: readonly Rule[] = [
   ],
   [pattern(`^${AMOUNT} (?:on|by|in|each way)\\b`), (note) => `It is ${uncapitalise(note)}`],
   [A_CHOICE, (note) => `I ${uncapitalise(note.replace(/^\S+/, plainVerb))}`],
+  [
+    /^(?:due|expected|aiming to be|should be) (?:back|home) /i,
+    (note) =>
+      note.replace(
+        /^.*?(back|home) (.*)/i,
+        (_, where: string, time: string) => `The plan is to be ${where} ${withItsPreposition(time)}`,
+      ),
+  ],
+  [
+    /^no (?:labels?|logos?|phones?|watches|talking|running|diving|touching|jewell?e?ry|gum|nuts)\b(?!.* allowed)/i,
+    (note) => `The rule is ${uncapitalise(note)}`,
+  ],
+  [
+    /^(?:an? )?(?:togs|swimmers|bathers|swimsuit|trunks|towel|wellies|gumboots|raincoat|sunscreen|hat|water bottle) and /i,
+    (note) =>
+      `I will need my ${uncapitalise(note)
+        .replace(/\ban? /g, '')
+        .replace(/ and (?=.* and )/g, ', ')}`,
+  ],
   [/^(?:not )?allowed /i, (note) => `I am ${uncapitalise(note)}`],
   [/^(?:don['’]t|do not|won['’]t) (?:yet )?know\b/i, (note) => `We ${uncapitalise(note)}`],
   [/^(?:not sure|unsure|not told)\b/i, (note) => `We are ${uncapitalise(note)}`],
@@ -87,9 +106,12 @@ const SET_FORMS: readonly Rule[] = [
     (note) => `I will be ${/^end/i.test(note) ? 'at' : 'in'} the ${uncapitalise(note)}`,
   ],
   [/^[£$€]\d[\d.]*(?: each| entry| (?:on|at) the door)?$/, (note) => `It costs ${note}`],
-  [/^(?:about )?\d[\d.]* ?(?:km|m|miles?|metres|meters)$/i, (note) => `It is ${uncapitalise(note)}`],
   [
-    /^(?:announced|held|done|given out|run|led|chosen|picked|decided) (?:in|on|at|by|every) /i,
+    /^(?:about )?\d[\d.]* ?(?:km|m|miles?|metres|meters)(?:$| (?:a?round|along|through|across) )/i,
+    (note) => `It is ${uncapitalise(note)}`,
+  ],
+  [
+    /^(?:announced|parked|held|done|given out|run|led|chosen|picked|decided) (?:in|on|at|by|every) /i,
     (note) => `It is ${uncapitalise(note)}`,
   ],
   [
@@ -264,7 +286,7 @@ function asPlace(note: string): string | undefined {
   if (/^\w+['’]s(?: house)?$/.test(note) && FAMILY_NAME.test(words[0]!)) return `I will be at ${note}`;
   if (/^(?:hospital|clinic|leisure cent(?:re|er))$/i.test(note)) return `It is at the ${note.toLowerCase()}`;
   const isVenue =
-    /^(?:the )?(?:medical|music|art|meeting|staff) room$|^(?:the )?(?:(?:main|school|sports|big|town|village|parish|local|leisure) )?(?:hall|gym|library|church|cafeteria|auditorium|cent(?:re|er))$/i;
+    /^(?:the )?(?:medical|music|art|meeting|staff|nurse['’]s) (?:room|office)$|^(?:the )?(?:(?:main|school|sports|big|town|village|parish|local|leisure) )?(?:hall|gym|library|church|cafeteria|auditorium|cent(?:re|er))$/i;
   return isVenue.test(note) ? `It is in the ${note.toLowerCase().replace(/^the /, '')}` : undefined;
 }
 
@@ -299,7 +321,7 @@ function withItsSubject(note: string, who: string): string | undefined {
 export function asSentence(note: string, who = 'I'): string | undefined {
   const words = note.split(' ');
   const set =
-    isClause(note) && !A_CHOICE.test(note) && !/^(?:don|not sure|might|may |could)/i.test(note)
+    isClause(note) && !A_CHOICE.test(note) && !/^(?:don|not sure|might|may |could|due |should be)/i.test(note)
       ? undefined
       : SET_FORMS.find(([test]) => test.test(note));
   if (set) return set[1](note);

@@ -12,6 +12,9 @@ const MIXES_I_AND_THE_PUPIL =
   /\bI\b[^.A-Z]{0,60}\b(?:him|her|s?he)\b|\b(?:[Ss]he|[Hh]e) (?:can|will|is|sits)\b[^.]{0,60}\b(?:with|to|by|near|ask|tell) me\b/;
 const STAFF_THINGS =
   /\b(?:on|by|near|to) my desk\b|\bnot me\b|\bI(?:['’]m|['’]ll be| am| will be) (?:back|away|off|out)\b(?! (?:at|by|for|in time|home))|(?:^|, )me(?:,| and)|\b(?:with|tell|show|ask) me\b(?<!\b(?:be|comes?|stays?|sits?) with me)/;
+const DOES_NOT_KNOW = /\bI(?: \w+ly| just| still)?(?: (?:don['’]t|do not) know| have no idea|(?:['’]m| am) not sure)/g;
+const NOT_YET_HIRED =
+  /\bWe have(?:n['’]t| not) (?:hired|appointed|recruited) (?:any(?:one|body)|(?:an?|the|his|her) \w+)(?: yet)?(?=[.,]| and |$)/g;
 const AN_ADULT = /\b(?:Mrs?|Ms|Miss|Dr|teacher|nurse|dentist|doctor|driver|m[uo]m|dad|sister|brother|friend)\b/i;
 const AGREEING: Record<string, string> = {
   am: 'is',
@@ -49,7 +52,15 @@ const tellsOfThePupil = (facts: string) => {
 
 /** Facts that are already in the pupil's voice stay as they are. */
 export function withWriterNamed<T extends { situation: string; facts: string; helps: string }>(inputs: T): T {
-  const { situation, facts, helps } = inputs;
+  const { helps } = inputs;
+  const asAdults = (text: string) =>
+    tellsOfThePupil(inputs.situation)
+      ? text
+          .replace(DOES_NOT_KNOW, 'the adults do not know')
+          .replace(NOT_YET_HIRED, 'Nobody knows yet who the new adult will be')
+          .replace(/(?<=^|[.?!] )the adults/g, capitalise)
+      : text;
+  const [situation, facts] = [asAdults(inputs.situation), asAdults(inputs.facts)];
   const isStaff = SPEAKS_AS_STAFF.test(situation);
   const isOfAThirdPerson =
     NAMES_THE_PUPIL.test(situation) && (tellsOfThePupil(situation) || !IN_THE_PUPILS_VOICE.test(situation));
@@ -85,4 +96,10 @@ const withStaffNamed = (line: string) =>
         .replace(/^We/, 'Adults at school')
     : line.replace(/(?<=\b(?:home|in|live|stay) with )them\b/, 'us');
 
-export const asScriptLine = (line: string): string => capitalise(withMyTeacher(withStaffNamed(line)));
+/** An instruction that has become "I press" cannot go on with "when you hear". */
+const withOneVoice = (line: string) =>
+  /^I [^"“']*$/.test(line)
+    ? line.replace(/\b(when|if|until) you( are)?\b/, (_, joint, are) => `${joint} I${are ? ' am' : ''}`)
+    : line;
+
+export const asScriptLine = (line: string): string => capitalise(withMyTeacher(withStaffNamed(withOneVoice(line))));
