@@ -22,6 +22,8 @@ const REJECTED =
 const ABOUT_A_PUPIL =
   /\b(?:he|she|him|her|his|my|child|pupil|student|boy|girl|kid|class|behaviou?r|i|we|anyone who|if they|homework)\b/i;
 const SET_AS_WORK = /\b(?:discuss|explain|animals?|portrait|freeze frame|statues?)\b/i;
+/** Keeping still beside a danger is a safety rule. */
+const STILL_FOR_SAFETY = /\bstill\b.{0,40}\b(?:(?:camp)?fire|canoe|kayak|boat|poolside|kerb|curb|road|traffic)\b/i;
 
 function asksFor(practice: Practice, wording: Wording, sentence: string): boolean {
   const hit = (wording === 'named' || imposesPractice(sentence)) && practice[wording]?.exec(sentence);
@@ -39,7 +41,8 @@ export const alternativeTo = (text: string): string | undefined => practiceIn(te
 export function declinedRequestNote(text: string): string | undefined {
   const requests = sentencesOf(text)
     .filter((sentence, index) => REQUEST.test(sentence) || (index === 0 && BARE_REQUEST.test(sentence)))
-    .filter((sentence) => !REPORT.test(sentence) && !STUDIED_SUBJECT.test(sentence) && !SET_AS_WORK.test(sentence));
+    .filter((sentence) => !REPORT.test(sentence) && !STUDIED_SUBJECT.test(sentence) && !SET_AS_WORK.test(sentence))
+    .filter((sentence) => !STILL_FOR_SAFETY.test(sentence));
   const askedIn = (wording: Wording) =>
     PRACTICES.find((practice) => requests.some((sentence) => asksFor(practice, wording, sentence)));
   return (askedIn('named') ?? askedIn('imposed'))?.note;

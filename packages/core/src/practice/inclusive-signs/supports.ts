@@ -231,7 +231,7 @@ export const SUPPORTS: readonly Sign[] = [
       says('^demo (?:at|on|of)|^show how'),
     ),
     unless: says(
-      '(?:students|pupils|learners|they|groups) (?:\\w+ ){0,2}(?:demonstrate|model|give|show)|model (?:answer|of)|family|give (?:\\w+ )?examples? of|^give',
+      '(?:students|pupils|learners|they|groups) (?:\\w+ ){0,2}(?:demonstrate|model|give|show)|model (?:answer|of)|family|give (?:\\w+ )?examples? of|(?:^|and )give|(?:build|make) an? (?:\\w+ )?model',
     ),
     phrases: [
       'Model how to do it',

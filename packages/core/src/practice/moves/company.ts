@@ -172,7 +172,9 @@ export const TOGETHER: readonly Kind[] = [
   },
   {
     id: 'mingling',
-    names: says('mingl\\w+|find someone who|quiz,? quiz,? trade|speed[- ]dating|haggle|barter'),
+    names: says(
+      'mingl\\w+|find someone who|quiz,? quiz,? trade|speed[- ](?:dat|friend|chatt)ing|inside[- /]outside circles?|haggle|barter',
+    ),
     hints: says('a?round|circulate|about|trad\\w+|find (?:an?|the|your|their) (?:\\w+ )?(?:partner|person|match)'),
     size: 2,
     strength: 'Pupils are on their feet here, so movement is part of the learning.',

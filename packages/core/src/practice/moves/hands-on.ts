@@ -74,7 +74,9 @@ export const HANDS_ON: readonly Kind[] = [
   },
   {
     id: 'observing',
-    names: says('microscopes?|hand lens\\w*|magnif\\w+ glass\\w*|magnifiers|pond dip\\w*'),
+    names: says(
+      'microscopes?|hand lens\\w*|magnif\\w+ glass\\w*|magnifiers|pond dip\\w*|(?:lift|turn over|look under) (?:logs|stones|rocks)',
+    ),
     hints: says('^(?:\\w+ ){0,4}(?:observe|examine|look|study|inspect|watch|handle|feel)|pass\\w* a?round|hunt'),
     size: 2,
     strength: 'Pupils find out at first hand, so the learning does not rest on talk and print alone.',
@@ -212,7 +214,9 @@ export const HANDS_ON: readonly Kind[] = [
   },
   {
     id: 'sensory-exploring',
-    names: says('feely (?:bag|box)\\w*|sensory (?:story|bins?|trays?|play)'),
+    names: says(
+      'feely (?:bag|box)\\w*|feel (?:\\w+ ){1,4}in(?:side)? (?:a|the) (?:bag|box)|sensory (?:story|bins?|trays?|play)',
+    ),
     hints: says('feel|touch|spray\\w*|textures?|smell|trays?|fan'),
     size: 2,
     byAdult: true,

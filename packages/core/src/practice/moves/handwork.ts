@@ -215,13 +215,13 @@ export const HANDWORK: Family = {
     {
       id: 'experiment',
       names: says(
-        '(?:carry out|conduct|do|perform|run|set up)s? (?:\\w+ ){1,2}(?:experiments?|investigation|practical|apparatus)|prac|(?:required )?practical(?=:| on| in| \\W)|titrat\\w+|bunsen\\w*|burners|test tubes?|fair test|(?:build|make)s? (?:\\w+ ){1,2}circuits?',
+        '(?:carry out|conduct|do|perform|run|set up)s? (?:\\w+ ){1,2}(?:experiments?|investigation|practical|apparatus)|prac|(?:required )?practical(?=:| on| in| \\W)|titrat\\w+|bunsen\\w*|burners?|test tubes?|fair test|(?:build|make)s? (?:\\w+ ){1,2}circuits?',
       ),
       hints: says(
         'experiment\\w*|investigat\\w+|test\\w*|pipette|swirl|flask|beakers?|quadrats?|practical|pour|heat|add|mix|stir|drop|dip\\w*|place|put|shine|magnets?|swing|fill|launch',
       ),
       setting: SCIENCE,
-      unless: says('program\\w*|code|designs?'),
+      unless: says('program\\w*|code|designs?|^(?:write|label|list|copy|read|watch)|intro(?:duction)? to'),
       size: 2,
       strength: 'Pupils find out at first hand, so the learning does not rest on talk and print alone.',
       moves: [

@@ -10,6 +10,7 @@ import { ON_SHOW } from './on-show';
 import { PICTURE_MAKING } from './picture-making';
 import { READING, WORD_WORK } from './reading';
 import { ROUTINES } from './routines';
+import { SAFETY_CHECK } from './safety';
 import { ON_SCREEN } from './screens';
 import { SPEAKING_UP } from './speaking-up';
 import { NOTED_SNAGS, SURROUNDINGS } from './surroundings';
@@ -32,7 +33,7 @@ export const FAMILIES: readonly Family[] = [
 ];
 
 /** How the lesson is run, and not what pupils do in it. A plan may mention these in any note. */
-export const CIRCUMSTANCES: readonly Kind[] = [...ON_SHOW, ...SURROUNDINGS, ...NOTED_SNAGS, ...HARMS];
+export const CIRCUMSTANCES: readonly Kind[] = [...ON_SHOW, ...SURROUNDINGS, ...NOTED_SNAGS, ...HARMS, SAFETY_CHECK];
 
 export const KINDS: readonly Kind[] = [
   FAMILIES.flatMap(({ kinds }) => kinds),

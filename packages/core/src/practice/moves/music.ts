@@ -65,7 +65,9 @@ export const MUSIC_MAKING: Family = {
           'play|practi[sc]e',
           'instruments?|chords?|keyboards?|recorders?|ukuleles?|drums?|glock\\w*|xylophones?|guitars?|percussion|melody|riff',
         ),
-        says('boomwhackers|per keyboard|drumming|sectionals|long tones'),
+        says(
+          'boomwhackers|per keyboard|drumming|sectionals|long tones|(?:give|hand|get)s? out (?:the )?(?:instruments|drums|percussion|recorders|ukuleles)',
+        ),
       ),
       hints: says('play\\w*|practi[sc]e|strum|beat|band|accompany|ukuleles?|recorders'),
       setting: MUSIC,
@@ -88,8 +90,13 @@ export const MUSIC_MAKING: Family = {
     },
     {
       id: 'clapping',
-      names: anyOf(does('clap', 'rhythms?|beat|pulse|patterns?|back|along'), says('body percussion')),
+      names: anyOf(
+        does('clap', 'rhythms?|beat|pulse|patterns?|back|along'),
+        does('do|perform|tap', 'rhythms?'),
+        says('body percussion'),
+      ),
       hints: says('clap\\w*|tap|stamp'),
+      byAdult: true,
       setting: MUSIC,
       size: 1,
       strength: BY_EAR,

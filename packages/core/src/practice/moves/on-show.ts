@@ -27,7 +27,7 @@ export const ON_SHOW: readonly Kind[] = [
   {
     id: 'one-at-a-time',
     names: says(
-      '(?:come|go|called) (?:up )?to the (?:board|front)|at the board at a time|playing test|at a time in front of|while (?:the )?(?:rest|others|class|everyone) watch\\w*',
+      '(?:come|go|called|up) to the (?:board|front)|at the board at a time|playing test|at a time in front of|while (?:the )?(?:rest|others|class|everyone) watch\\w*',
     ),
     hints: says('at a time|one by one|front|individually|on their own|board'),
     size: 1,
@@ -35,7 +35,7 @@ export const ON_SHOW: readonly Kind[] = [
     moves: [
       anxiety(
         3,
-        'Let pupils practise out of view first, and take this turn with a partner or pass. Being watched by the class can blank out what a pupil is able to do.',
+        'Let pupils rehearse without an audience first, and take this turn with a partner or pass. Being watched by the class can blank out what a pupil is able to do.',
       ),
       social(
         2,
@@ -181,7 +181,7 @@ export const ON_SHOW: readonly Kind[] = [
   {
     id: 'talk-graded',
     names: says(
-      'participation (?:points|grade|marks?)|must (?:speak|contribute)|(?:minimum of|at least) \\w+ (?:comments|contributions)',
+      'participation (?:points|grade|marks?)|(?:must|needs? to|ha(?:s|ve) to) (?:speak|contribute)|(?:speak|contribute) at least|(?:minimum of|at least) \\w+ (?:comments|contributions)',
     ),
     hints: says('speak\\w*|contribut\\w+|comments?|silent|say something'),
     size: 1,

@@ -44,7 +44,7 @@ export const PICTURE_MAKING: Family = {
       ),
       hints: says('draw\\w*|sketch\\w*|portrait|cartoon|shading'),
       unless: says(
-        'draws? (?:an?|one|your|their) (?:\\w+ )?(?:card|ticket|topic|name|slip|graph|table|grid|number line)|from (?:the|a) (?:hat|bag|jar|bucket|box|pile)|on the board|the points|graph\\w*|(?:the|these|following) sketches',
+        'draws? (?:\\w+ ){0,2}(?:card|role|ticket|topic|name|slip|straw|graph|table|grid|number line)s?|at random|(?:likes?|loves?|used) to draw|from (?:the|a) (?:hat|bag|jar|bucket|box|pile)|on the board|the points|graph\\w*|(?:the|these|following) sketches',
       ),
       size: 2,
       strength: 'Pupils can show their thinking in a drawing, a route that does not depend on long writing or speech.',

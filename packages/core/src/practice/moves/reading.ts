@@ -134,7 +134,7 @@ export const WORD_WORK: readonly Kind[] = [
   {
     id: 'reading-aloud',
     names: says(
-      'popcorn\\w*(?= read| the| ch)|round[- ]robin read\\w*|read(?:s|ing)? (?:\\S+ ){0,3}a?round the (?:class|room|group|table)|turns? (?:to )?read\\w*',
+      'popcorn\\w*(?= read| the| ch)|round[- ]robin read\\w*|read(?:s|ing)? (?:\\S+ ){0,7}a?round the (?:class|room|group|table)|turns? (?:to )?read\\w*',
     ),
     hints: says('read\\w*\\b.{0,80}\\b(?:aloud|out|each|parts|turn)|each\\b.{0,80}\\bread\\w*|fluency'),
     size: 2,

@@ -45,7 +45,10 @@ export const ON_SCREEN: Family = {
     {
       id: 'coding',
       names: anyOf(
-        does('write|type|enter|run|modify|edit|copy|fix|correct|test|extend', 'programs?|code|algorithm|pseudocode'),
+        does(
+          'write|create|type|enter|run|modify|edit|copy|fix|correct|test|extend',
+          'programs?|code|algorithm|pseudocode',
+        ),
         says(
           'debug\\w*|(?:in|using) (?:scratch|python|snap|makecode)|(?:writing|their) (?:own )?(?:programs?|code)|(?<=^|then |and |, |to )(?:program|code) (?:an?|the|their)',
         ),

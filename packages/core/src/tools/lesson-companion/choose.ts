@@ -11,7 +11,7 @@ const TOO_ALIKE = 0.3;
 const WORTH_ADDING = 4.4;
 /** A second move on a sure moment is worth more than a first on a doubtful one, so these stay small. */
 const COST = { sameWords: 0.45, sameSentence: 0.1, sameSource: 0.2, likeness: 2 };
-const MOST_CROWDING = 2;
+const MOST_CROWDING = 3;
 
 const crowding = (chosen: readonly Option[], isBeside: (other: Option) => boolean) =>
   Math.min(MOST_CROWDING, chosen.filter(isBeside).length);

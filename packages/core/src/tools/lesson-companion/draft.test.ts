@@ -273,3 +273,23 @@ test('advice is dropped where the lesson already follows it', async () => {
   expect(await kindsIn('Show the video.', ['communication'])).toEqual(['video']);
   expect(await kindsIn('Show the video with subtitles.', ['communication'])).toEqual([]);
 });
+
+test('a safety check is kept for everyone, and no other move sits on it', async () => {
+  const { matched } = await guide('Canoe club.\nCapsize test one at a time while the others watch.', [...LENSES]);
+  expect(matched.map(({ text }) => text)).toEqual(LENSES.map(() => expect.stringContaining('this check')));
+});
+
+test.each([
+  ['Archery on the field.', 'Anyone who steps over the line is out.'],
+  ['Pupils chop the onions with knives.', 'Come to the front one at a time to use the hob.'],
+  ['Sketch the view, then walk along the main road.', 'Hold hands with your partner.'],
+])('after “%s”, no move loosens “%s”', async (opening, rule) => {
+  const { doc, matched } = await guide(`${opening}\n${rule}`, [...LENSES]);
+  expect(matched.filter(({ quote }) => rule.includes(quote))).toEqual([]);
+  expect(String(doc.notes)).not.toContain(rule);
+});
+
+test('a move speaks of stations only where there are some', async () => {
+  const { moves } = await guide('Stand in two lines and rotate every minute.', [...LENSES]);
+  expect(moves.filter(({ text }) => /station/.test(text))).toEqual([]);
+});

@@ -1,5 +1,6 @@
 import type { Draft, Drafter } from '../../compose/plan';
 import { readLesson } from '../../lesson/read';
+import { isSafeIn } from '../../practice/moves/safety';
 import type { Lens } from '../../practice/tags';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { chooseMoves, leastPerLens } from './choose';
@@ -47,7 +48,7 @@ const guide: Drafter<typeof lessonCompanion> = async ({ lesson: source, lenses }
     (each) => !harms.some(({ sentence }) => sentence === each),
   );
   const options = [...optionsFrom([...harms, ...sound]), ...tailoredOptions(lesson, activities, listedWords(source))];
-  const slots = chooseMoves(options, lenses);
+  const slots = chooseMoves(options.filter(isSafeIn(source)), lenses);
   const chosen = slots.map(([option]) => option!);
 
   const unserved = lenses.flatMap((lens) => {

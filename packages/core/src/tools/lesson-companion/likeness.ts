@@ -21,7 +21,7 @@ const GISTS = [
   'as simple pictures|on show as pictures',
   'handle, watch or work|equal choice',
   'reading aloud a choice|follow along silently',
-  'get up to check|to walk to and check',
+  'get up to check|to walk to and check|walk it over',
   'free choice, say exactly|complete answer',
   'before the loud part|when it will get loud',
   'prompt card|to glance at|cue card',

@@ -19,7 +19,7 @@ const MOST_SENTENCES = 400;
 const BESIDE_THE_STEPS =
   /overview|rationale|background|objectives?|outcomes?|goals|able to|prerequisite|preparation|differentiat|accommodat|checklist|advanced|at home|homework|prayer|scripture|pacing/i;
 const NOT_FOR_ALL_TODAY =
-  /^(?:HWK?|homework|ext(?:ension)?|LA|MA|HA|SEND?|EAL|support|(?:early|fast) finishers)\b|\bif time\b|^(?:\w+ ){1,3}(?:tomorrow|next (?:week|lesson))\W?$/i;
+  /^(?:HWK?|homework|ext(?:ension)?|LA|MA|HA|SEND?|EAL|support|(?:early|fast) finishers)\b|\bif time\b|^remind\b.*\b(?:due|next week|(?:mon|tues?|wed(?:nes)?|thur?s?|fri)(?:day)?)\b|^(?:\w+ ){1,3}(?:tomorrow|next (?:week|lesson))\W?$/i;
 const REMARK =
   /^(?:before the lesson|thanks|thank you|sorry|(?:each|every) \w+ (?:will )?needs? (?!to)|some(?:one|body) will)|^today,? (?:you|we)(?:['’]ll| will) (?:use|learn|be)\b/i;
 const EQUIPMENT = /^\W{0,3}(?:materials?|res(?:ources)?|equipment|kit|gear|(?:you (?:will )?)?need)\W{0,3}[:\t|].*/gim;

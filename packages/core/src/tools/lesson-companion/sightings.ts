@@ -4,6 +4,8 @@ import type { Family, Kind } from '../../practice/moves/kind';
 import { CIRCUMSTANCES, FAMILIES, KINDS } from '../../practice/moves';
 import { ANY_TASK } from '../../practice/moves/any-task';
 import { COMPANY } from '../../practice/moves/company';
+import { SAFETY_DRILL } from '../../practice/moves/grounds';
+import { A_RULE, HAZARD, RISKY_PLACE, SAFETY_CHECK } from '../../practice/moves/safety';
 import { excerpt, QUOTE_LIMIT } from '../../practice/triggers/excerpt';
 import weights from '../../sorters/lesson-moments.json';
 import { chanceOf, sorterFrom, type Sorted } from '../../sorters/sorter';
@@ -134,9 +136,14 @@ function isMereMention({ kind, sentence }: Sighting, here: readonly Sighting[]):
 
 export async function sightingsIn(kit: Kit, sentences: readonly Sentence[], source: string): Promise<Sighting[]> {
   const isInSetting = settingTest(source);
+  const isRisky = RISKY_PLACE.test(source);
   const sightings: Sighting[] = [];
   for (const sentence of await likeliest(sentences)) {
-    const here = await sightingsAt(kit, sentence, isInSetting);
+    const isForSafety = A_RULE.test(sentence.quote) && (isRisky || HAZARD.test(sentence.nearby));
+    const isLeftAlone = isForSafety || SAFETY_CHECK.cue!.test(sentence.quote);
+    const here = (await sightingsAt(kit, sentence, isInSetting)).filter(
+      ({ kind }) => !isLeftAlone || kind === SAFETY_CHECK || kind.cue === SAFETY_DRILL,
+    );
     const isOverruled = ({ kind, clause }: Sighting) =>
       here.some(
         (other) =>

@@ -2,6 +2,7 @@ import type { Draft } from '../../compose/plan';
 import type { Lesson } from '../../lesson/lesson';
 import { MOVES_BY_SUBJECT } from '../../practice/moves/by-subject';
 import { MOVE_LIMIT } from '../../practice/moves/kind';
+import { isSafeIn } from '../../practice/moves/safety';
 import { WHOLE_LESSON_MOVES } from '../../practice/moves/whole-lesson';
 import type { Lens } from '../../practice/tags';
 import { excerpt } from '../../practice/triggers/excerpt';
@@ -36,6 +37,7 @@ export function wholeLessonMoves(source: string, lesson: Lesson) {
       ...WHOLE_LESSON_MOVES.flatMap(([own, text]) => (own === lens ? text : [])),
     ]
       .map((template) => ({ label: lens, text: WHOLE_LESSON + uncapitalise(fill(template, values)), quote }))
-      .filter(({ text }) => !/\{\w+\}/.test(text) && text.length <= MOVE_LIMIT);
+      .filter(({ text }) => !/\{\w+\}/.test(text) && text.length <= MOVE_LIMIT)
+      .filter(isSafeIn(source));
   };
 }
