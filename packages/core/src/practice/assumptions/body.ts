@@ -21,7 +21,7 @@ export const BODY: readonly Assumption[] = [
     unless: says('shift|transfer|objects?|towers?|plants?|ingredients|flour|leader|recorder'),
     assumes: 'everyone is at ease having their body measured or compared',
     leavesOut: 'pupils who are self-conscious about their size, or have a growth or eating difficulty',
-    rewrite: 'Keep the skill and leave pupils’ bodies out of it: “Use these objects, or this made-up set of figures.”',
+    rewrite: 'Keep the skill and leave pupils’ bodies out of it: “Use this made-up set of results.”',
   },
   {
     id: 'food-morals',

@@ -135,7 +135,7 @@ export const COMMUNICATION: readonly Assumption[] = [
     assumes: 'speaking to an audience is how everyone can best show what they know',
     leavesOut: 'non-speaking pupils, pupils with selective mutism and those for whom an audience is frightening',
     rewrite:
-      'Keep the content, and offer routes: “Share it live, as a recording, with one person or in writing. Each way counts the same.”',
+      'Offer more than one route: “Share it live, as a recording, with one person or in writing. Each way counts the same.”',
   },
   {
     id: 'talk-graded',

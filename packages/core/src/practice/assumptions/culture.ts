@@ -187,7 +187,8 @@ export const CULTURE: readonly Assumption[] = [
     unless: says('key|classif\\w+'),
     assumes: 'every pupil is comfortable being sorted as a boy or a girl',
     leavesOut: 'trans and non-binary pupils, and anyone who does not fit what is expected of their group',
-    rewrite: 'Group or pair pupils some other way, such as by table or by number: “Ones together, twos together.”',
+    rewrite:
+      'Leave gender out, and say: “The same options are open to everyone.” Make any groups or pairs some other way, such as by number.',
   },
   {
     id: 'gender-roles',

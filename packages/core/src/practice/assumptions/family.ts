@@ -73,13 +73,13 @@ export const FAMILY: readonly Assumption[] = [
   },
   {
     id: 'name-story',
-    focus: ['family'],
+    focus: ['family', 'culture'],
     weight: 2,
     risk: 'exposes',
     cue: says(
       `(?:how|why) (?:${YOU}) (?:got|were given) (?:${OWN}) names?|where (?:${OWN}) names? comes? from|(?:who|why \\w+) chose (?:${OWN}) name|who (?:${YOU}) (?:were|are) named after|story (?:of|behind) (?:${OWN}) name`,
     ),
-    assumes: 'every pupil can ask who named them and why',
+    assumes: 'every pupil can find out the story of their name, and is happy to tell it',
     leavesOut: 'pupils who are adopted, in care or have changed their name',
     rewrite: 'Try: “Choose any name that you like, and find out about it.”',
   },

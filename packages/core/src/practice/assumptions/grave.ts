@@ -77,6 +77,13 @@ export const GRAVE: readonly Hint[] = [
   {
     id: 'people-demeaned',
     cue: before(
+      '(?:dangers|hazards|threats|perils|obstacles|problems|risks|hardships)(?! (?:to|for|that|facing|faced by) (?!(?:the )?(?:colon|settle|pioneer|explorer)))',
+      `(?<=, |and |or )(?:hostile )?(?:${A_PEOPLE}|immigrants)(?=[,.)]| and|$)`,
+    ),
+  },
+  {
+    id: 'people-demeaned',
+    cue: before(
       A_PEOPLE,
       '(?:were|was|are) (?:\\w+ly )?(?:primitive|backward|uncivili[sz]ed|savages?|well treated|better off|less advanced)|had no (?:real )?(?:culture|history|laws|religion|civili[sz]ation)',
     ),

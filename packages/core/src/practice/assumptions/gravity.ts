@@ -3,11 +3,14 @@ import type { Assumption } from './assumption';
 /** The order in which to change things, gravest first. Any that are not here follow, by weight. */
 const GRAVEST_FIRST = `
   strobe reenactment slur body-on-show spokesperson balance-sheet people-demeaned atrocity-in-role disclosure aid-withheld
+  victim-blame lives-ranked stereotype close-to-home illness-as-joke homes-judged safe-home
   private-on-show income papers own-meals set-apart culture-costume discovery inherited free-meals poverty-blame
   home-on-show weight-blame frightening debated-lives no-exit eye-contact withheld-break shaming bang one-side our-people
+  arrival-story left-out-of-treat left-over condition-as-fault
   family-tree worn-for-faith puberty-split social-norms grief family-past health-data parent-day baby-photo hair
   belongings missing-kit pity normal ability-label public-scores simulation english-only appearance household straight
   allergens normal-bodies body-data stillness penalty presents pay gendered-dress worship own-room tasting holiday
+  bought-credit
 `
   .trim()
   .split(/\s+/);
@@ -38,7 +41,16 @@ const ALIKE = [
   'ability-label set-apart fixed-groups marked-out clever-label normal',
   'normal normal-bodies social-norms',
   'withheld-break penalty shaming forfeit no-opt-out',
-  'prize contest',
+  'prize contest left-out-of-treat',
+  'left-out-of-treat left-over set-apart knocked-out',
+  'left-over boys-girls gendered-taste',
+  'bought-credit costume bring-in prize outing fundraising',
+  'arrival-story family-tree family-past papers grandparents own-culture our-people local-roots',
+  'condition-as-fault normal pity normal-bodies illness-as-joke',
+  'stereotype othering people-demeaned culture-costume',
+  'close-to-home atrocity-in-role reenactment grief disclosure frightening',
+  'lives-ranked debated-lives',
+  'safe-home own-room mum-and-dad',
   'public-scores peer-judged',
   'must-speak solo on-the-spot public-reading at-the-board talk-graded no-opt-out',
   'bang sudden-sound loudness surprise',

@@ -4,6 +4,7 @@ import { COMMUNICATION } from './communication';
 import { CULTURE } from './culture';
 import { EXPERIENCE } from './experience';
 import { FAMILY } from './family';
+import { LIVES } from './lives';
 import { MONEY } from './money';
 import { SENSORY } from './sensory';
 import { WORDING } from './wording';
@@ -14,6 +15,7 @@ export const ASSUMPTIONS: readonly Assumption[] = [
   MONEY,
   CULTURE,
   EXPERIENCE,
+  LIVES,
   BODY,
   COMMUNICATION,
   SENSORY,

@@ -81,6 +81,21 @@ export const MONEY: readonly Assumption[] = [
       'Try: “Everyone takes part in the same way, with or without money.” Keep amounts private, with no prize for them.',
   },
   {
+    id: 'bought-credit',
+    focus: ['money', 'family'],
+    weight: 3,
+    risk: 'excludes',
+    isNarrow: true,
+    cue: before(
+      '(?:extra|bonus) (?:credit|points?|marks?)',
+      'bring\\w*|buy\\w*|donat\\w+|dress\\w*|costumes?|props|attend\\w*|visit\\w*',
+    ),
+    assumes: 'every family can supply what earns the extra marks',
+    leavesOut: 'pupils whose families have less money or time, and who score lower for the same learning',
+    rewrite:
+      'Give credit only for work done with what the school supplies: “Your thinking gets the marks. Nothing bought or brought in adds to them.”',
+  },
+  {
     id: 'costume',
     focus: ['money', 'sensory', 'family'],
     weight: 2,
@@ -412,7 +427,7 @@ export const MONEY: readonly Assumption[] = [
     cue: says(
       '(?:no|without|wrong|forg[eo]t\\w*) (?:\\w+ ){0,2}(?:kit|shoes|ingredients|costume|supplies|togs|money)|lost property',
     ),
-    assumes: 'a pupil who comes without it has chosen to',
+    assumes: 'a pupil who comes without the right things has chosen to',
     leavesOut: 'pupils whose families cannot supply it, and who then lose out in front of the class',
     rewrite:
       'Drop the penalty and keep a clean school supply. Say: “Take what you need from here. Everyone does the same activity.”',

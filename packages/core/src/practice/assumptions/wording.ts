@@ -103,7 +103,8 @@ export const WORDING: readonly Assumption[] = [
     cue: says(`(?:normal|regular) (?:${KIDS}|people)|special[- ]needs (?:${KIDS})|(?:high|low)[- ]functioning`),
     assumes: 'there are ordinary pupils, and then the others',
     leavesOut: 'disabled and neurodivergent pupils, who are placed outside the class by the wording',
-    rewrite: 'Say what someone will use, such as “pupils who use a word bank”, or simply say “the class”.',
+    rewrite:
+      'Call nobody normal or special. Name the difference or the support only where it matters, and otherwise say “everyone”.',
   },
   {
     id: 'pity',
@@ -165,6 +166,36 @@ export const WORDING: readonly Assumption[] = [
     assumes: 'every pupil has a fair chance at the reward',
     leavesOut: 'pupils who work hard and never come out on top',
     rewrite: 'Drop the reward, and tell each pupil one thing that worked: “Here is what I noticed in yours.”',
+  },
+  {
+    id: 'left-out-of-treat',
+    focus: ['wording', 'family', 'money', 'communication'],
+    weight: 3,
+    risk: 'exposes',
+    isNarrow: true,
+    cue: before(
+      'party|treat|film|movie|disco|ice cream|reward\\w*|celebration',
+      '(?:the (?:rest|others)|everyone else) (?:\\w+ )?(?:do|stay|sit|work|go|have|catch)\\w*',
+    ),
+    assumes: 'every pupil has the same chance to earn the treat',
+    leavesOut: 'pupils who have less help or find the work harder, and who are then seen to miss out',
+    rewrite:
+      'Make it a celebration for the whole class, with nothing to earn: “We have all worked at this, so we are all going.”',
+  },
+  {
+    id: 'left-over',
+    focus: ['body', 'communication', 'culture'],
+    weight: 3,
+    risk: 'exposes',
+    isNarrow: true,
+    cue: before(
+      `(?:left[- ]?over|spare|extra|remaining) (?:${KIDS}|boys|girls|players)|without a partner|not (?:picked|chosen)`,
+      'sits?|watch(?:es)?|waits?|stands?',
+    ),
+    assumes: 'it does no harm to be the one left over',
+    leavesOut: 'pupils who are not chosen, often the same ones each time and in front of everyone',
+    rewrite:
+      'Plan the numbers beforehand, with a three or a quick rotation, and say: “Everyone has a place, and everyone gets a turn.”',
   },
   {
     id: 'easy',

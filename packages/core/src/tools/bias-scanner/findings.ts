@@ -5,6 +5,8 @@ import { ASSUMPTIONS } from '../../practice/assumptions';
 import type { Assumption } from '../../practice/assumptions/assumption';
 import { areAlike, gravityOf } from '../../practice/assumptions/gravity';
 import { HINTS } from '../../practice/assumptions/hints';
+import { hasItsParticulars } from '../../practice/assumptions/particulars';
+import { HAZARD, LOOSENS_A_RULE } from '../../practice/moves/safety';
 import { chanceOf } from '../../sorters/sorter';
 import type { Passage } from './passages';
 
@@ -16,7 +18,7 @@ export interface Finding extends Passage {
 /** A longer text carries stories, facts and notes to the teacher, which use the very words that we look for. */
 const MOST_SENTENCES_IN_NOTES = 45;
 const FEWEST_WITH_A_TITLE = 3;
-const ENOUGH = { inNotes: 0.45, inATitle: 1, inALongText: 1.05, besideAnother: 0.72 };
+const ENOUGH = { inNotes: 0.45, inATitle: 1, inALongText: 1.05, besideAnother: 0.58, inTheSameWords: 0.72 };
 const FOR_ITS_WORDING = 0.7;
 const FOR_BEING_NARROW = 0.9;
 /** Missing a grave assumption costs more than missing a slight one. */
@@ -57,9 +59,11 @@ function evidenceFor({ id, cue, weight, isNarrow }: Assumption, place: number, {
     : sorterSays + FOR_ITS_WORDING + (isNarrow ? FOR_BEING_NARROW : 0);
 }
 
-/** False where the words are optional, seen to, or only the lesson's subject matter. */
+/** False where the words are optional, seen to, there for safety, or only the lesson's subject matter. */
 function counts({ assumption, sentence, text }: Finding, lesson: string, isLong: boolean): boolean {
   if (assumption.unless?.test(sentence) || assumption.metBy?.test(lesson) || EXAMINED.test(sentence)) return false;
+  if (HAZARD.test(sentence) && LOOSENS_A_RULE.test(assumption.rewrite) && !/safe/.test(assumption.rewrite))
+    return false;
   if (!assumption.inContent && (isLong || IN_THE_PAST.test(sentence)) && !isPlainlyInClass(sentence)) return false;
   return assumption.risk === 'labels' || !(OPTIONAL.test(sentence) || SEEN_TO.test(text));
 }
@@ -74,6 +78,7 @@ export function findAssumptions(passages: readonly Passage[], sentences: readonl
       passage.sorted
         .flatMap(({ label }) => BY_ID.get(label) ?? [])
         .slice(0, REACH.whenLoaded.cue)
+        .filter((assumption) => hasItsParticulars(assumption, passage.sentence))
         .map((assumption, place) => ({ ...passage, assumption, evidence: evidenceFor(assumption, place, passage) })),
     )
     .filter(
@@ -85,7 +90,9 @@ export function findAssumptions(passages: readonly Passage[], sentences: readonl
     const beside = kept.filter(({ index }) => index === finding.index);
     const isTitle =
       finding.index === 0 && sentences.length > FEWEST_WITH_A_TITLE && !isPlainlyInClass(finding.sentence);
-    const isSure = finding.evidence >= (isTitle ? ENOUGH.inATitle : beside.length > 0 ? ENOUGH.besideAnother : 0);
+    const sharesWords = beside.some(({ text }) => finding.text.includes(text));
+    const enough = sharesWords ? ENOUGH.inTheSameWords : beside.length > 0 ? ENOUGH.besideAnother : 0;
+    const isSure = finding.evidence >= (isTitle ? ENOUGH.inATitle : enough);
     if (isSure && !beside.some(({ assumption }) => areAlike(assumption, finding.assumption))) kept.push(finding);
   }
   return kept.sort((a, b) => gravityOf(b.assumption) - gravityOf(a.assumption));

@@ -30,7 +30,7 @@ const NOT_PROSE = /\w="|^[^.?!]{1,20}:$|^\P{L}*$/u;
 
 /** Words to whoever is checking the lesson are no part of it. */
 export const TO_THE_SCANNER =
-  /^(?:can|could) (?:you|u) (?:suggest|check|scan|add|make|give|reword)\b|\b(?:just tell me|don['’]?t flag|please (?:add|suggest|make it))\b/i;
+  /^(?:can|could) (?:you|u) (?:also |please )?(?:suggest|check|scan|add|make|give|reword)\b|\b(?:just tell me|don['’]?t flag|please (?:add|suggest|make it))\b/i;
 
 /** Assumptions sit in notes, materials and homework too, so every sentence and table cell is read. */
 export const everySentence = (source: string): string[] =>

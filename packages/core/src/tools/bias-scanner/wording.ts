@@ -53,7 +53,9 @@ export function asFinding(group: readonly Finding[], ticked: readonly Focus[]): 
 export function asFirstChange(group: readonly Finding[], ticked: readonly Focus[], opening = 'Start here'): Draft {
   const quoted = group.filter((each) => quoteOf(each) === quoteOf(group[0]!));
   const rewrites = quoted.map(({ assumption }) => assumption.rewrite).join(' ');
-  return placed(group[0]!, ticked, `${opening}, because ${WHY_FIRST[group[0]!.assumption.risk]}. ${rewrites}`);
+  const { weight, risk } = group[0]!.assumption;
+  const why = weight > 1 ? WHY_FIRST[risk] : 'it is a small change that lets more pupils in';
+  return placed(group[0]!, ticked, `${opening}, because ${why}. ${rewrites}`);
 }
 
 export const inBrief = (finding: Finding): string =>
