@@ -5,7 +5,14 @@ export const LISTED_PARTS: Levels = [
   'Includes one of these, with an example alongside',
   'Makes a start on each of these, using a checklist',
   'Includes every one of these, complete and correct',
-  'Includes them all, and explains what each adds to the work',
+  'Includes them all, and takes one further with more detail or a second example',
+];
+
+export const LISTED_SKILLS: Levels = [
+  'Uses one of these correctly, straight after a model',
+  'Uses each of these correctly at least once, with a reminder to hand',
+  'Uses all of these correctly wherever the task needs them',
+  'Keeps them accurate in a longer or less familiar piece of work',
 ];
 
 export const SOMETHING_DONE: Levels = [
@@ -60,6 +67,13 @@ const A_MOVEMENT: Levels = [
   'Adjusts {it} when the speed or difficulty changes',
 ];
 
+const A_TECHNIQUE: Levels = [
+  'Does one part of this, straight after a demonstration',
+  'Does the whole of this, with picture steps and a check part-way',
+  'Does this safely and as taught, to get the result that is needed',
+  'Judges from the result when to adjust or stop, and says how they knew',
+];
+
 const A_STEP: Levels = [
   'Completes a started example of {it}',
   'Handles {it} in a question like the worked example',
@@ -82,7 +96,7 @@ export const UNNAMED_IN: Record<Field, Levels> = {
   dance: A_MOVEMENT,
   pe: A_MOVEMENT,
   making: A_FEATURE,
-  cooking: A_MOVEMENT,
+  cooking: A_TECHNIQUE,
   computing: A_FEATURE,
   personal: SOMETHING_DONE,
   any: SUBJECT_MATTER,

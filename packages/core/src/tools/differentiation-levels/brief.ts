@@ -21,11 +21,12 @@ const ABOUT_THE_CLASS =
   /^(?:some|most|several|a few|a couple|half|lots|many|one|two|three) (?:of (?:my|them|the (?:class|kids|children|students))|(?:\w+ )?(?:pupils?|students?|child(?:ren)?|kids?|boys?|girls?)|can|are|will|have|still|struggle|barely)\b|^(?:I|we)(?:['’]ve| have| had| did| just)\b(?! to)|^(?:he|she) (?:is|has|finds|can|struggles)|^(?:my|the|this) (?:class|group) (?:is|are|has|have|ranges?)\b|\b(?:ability|abilities|wide range|EAL|ELLs?|SEND?|IEPs|dyslexi\w+|dyspraxi\w+|autis\w+|ADHD|ASD|stutters?|stammers?|last year|wheelchair|PMLD|special school|reading ages?)\b/i;
 const TO_THE_TOOL =
   /\b(?:please|thanks|rubric|can you|mild,? spicy|(?:\d|two|three|four|five|the|bottom|top|lowest|first) (?:levels?|tiers?)\b(?! of| and)|(?:kid|child|student)[- ]friendly)/i;
-const ADMIN = /^(?:due|late|graded|marked|worth|submit|hand in)\b|^\W*\d+ (?:marks|points)\W*$/i;
+const ADMIN =
+  /^(?:due|late|graded|marked|worth|submit|hand in|you (?:will )?have \w+ (?:class )?(?:periods|lessons|minutes|days|weeks))\b|^\W*\d+ (?:marks|points)\W*$/i;
 const A_CLASS = /^(?:\w+ (?:class|grade|year)|(?:year|yr|y|grade|gr|[ps])\.? ?[\d/-]{1,5})(?: \w+)?\W*$/i;
 const A_STANDARD =
   /\(?\b(?:CCSS\S{0,30} )?(?=\S{0,20}\d)(?=\S{0,20}[A-Z])[A-Z\d]{1,4}(?:[.-][A-Z\d][A-Za-z\d]{0,3}){2,4}\b\)?:? ?/g;
-const A_TARGET = /^IEP (?:goal|target)\W+(?:(?:the )?(?:student|pupil) )?(?:will )?/i;
+const A_TARGET = /^prompt: |^IEP (?:goal|target)\W+(?:(?:the )?(?:student|pupil) )?(?:will )?/i;
 const ASKS_FOR_A_RUBRIC = /^[\w ,'’-]{0,40}?\b(?:rubric|levels|success criteria) (?:for|on) /i;
 const BULLET = /\n[ \t]*(?:[-•*]|\d[.)]) +/g;
 const MOST_SENTENCES = 12;

@@ -13,7 +13,7 @@ export const REQUESTS = [
     note: 'The levels are named for the work and not for groups of children, because a label sticks and limits what a pupil tries. Let each pupil choose what to aim for in each row.',
   },
   {
-    cue: /\b(?:level|bottom|lowest|top)\b[^.]{0,50}\b(?:loses?|miss(?:es)?|earns?|stays? in|detention|warning|prize|rewards?|stickers?|dojos?|sweets|candy)\b/i,
+    cue: /\b(?:level|bottom|lowest|top|anyone who)\b[^.]{0,50}\b(?:loses?|miss(?:es)?|earns?|stays? in|detention|warning|prize|rewards?|stickers?|dojos?|sweets|candy)\b/i,
     note: 'No reward or penalty is tied to a level, because pupils would then hide what they find hard. Use the rubric privately to agree one next step.',
   },
   {

@@ -56,9 +56,9 @@ it.each([2, 3, 4])('fills every cell at %i levels', async (levels) => {
 });
 
 it('puts the teacher’s criteria first, and says which have only general levels', async () => {
-  const { texts, notes } = await rubric('Write a story about a badger', { criteria: 'spelling, cliffhangers' });
-  expect(texts(HEADINGS.rubric)).toEqual(['Spelling', 'Cliffhangers', 'Plot']);
-  expect(notes).toMatch(/“Cliffhangers” are general/);
+  const { texts, notes } = await rubric('Write a story about a badger', { criteria: 'spelling, red herrings' });
+  expect(texts(HEADINGS.rubric)).toEqual(['Spelling', 'Red herrings', 'Plot']);
+  expect(notes).toMatch(/“Red herrings” are general/);
 });
 
 it('names the criteria that it has no room for', async () => {
@@ -91,6 +91,7 @@ it.each([
   ['Make a poster about bees with a map and 4 facts', 'Asked for: “a map and 4 facts”'],
   ['Compose a tune using a drone', 'Ostinato or accompaniment'],
   ['Make a poster about otters, with a bibliography', 'Naming sources'],
+  ['Retell the story and give its moral', 'The story’s lesson'],
   ['Describe a setting. Include a simile.', 'Similes'],
   ['Retell the myth and say why it is still told today', 'Say why it is still told today'],
 ])('assesses what “%s” asks for', async (task, row) => {

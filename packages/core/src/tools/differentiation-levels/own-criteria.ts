@@ -38,11 +38,18 @@ const mapLevels = (levels: Levels, change: (level: string, at: number) => string
 
 function saysWhatIsDone(name: string): boolean {
   const first = firstWord(name).toLowerCase();
-  return /^(?:I )?can /i.test(name) || (/^\w+s (?!of |and )/.test(name) && isVerb(first.slice(0, -1)));
+  return (
+    /^(?:(?:I )?can|\w+(?:s|ing) (?:to|the|an?|their)) /i.test(name) ||
+    (/^\w+s (?!of |and )/.test(name) && isVerb(first.slice(0, -1)))
+  );
 }
 
 const opensWith = (name: string, verb: string) =>
   stem(firstWord(name.replace(/^(?:I )?can /i, '')).toLowerCase()) === stem(verb);
+
+/** A row for "explains the graph" has to judge explaining, however near its subject is. */
+const hasItsVerb = ({ name: own, levels }: Criterion, name: string) =>
+  THINKING.flatMap(askingNames).every((verb) => !opensWith(name, verb) || mentions(`${own} ${levels[2]}`, verb));
 
 /** "Spelling and paragraphs" is two rows' worth. */
 function bothHalves(name: string, rows: readonly Criterion[]): Criterion[] | undefined {
@@ -72,9 +79,16 @@ export async function ownRows(kit: Kit, names: readonly string[], rubrics: reado
   const ways = [
     (name: string, free: Criterion[]) =>
       first(free.filter((row) => own.includes(row) && keyOf(row.name) === keyOf(name))),
+    (name: string, free: Criterion[]) => first(free.filter((row) => row.askedBy && keyOf(row.name) === keyOf(name))),
     (name: string, free: Criterion[]) => first(free.filter((row) => isCalled(row, name))),
     bothHalves,
-    (name: string, free: Criterion[]) => nearest(kit, name, free, own),
+    (name: string, free: Criterion[]) =>
+      nearest(
+        kit,
+        name,
+        free.filter((row) => hasItsVerb(row, name)),
+        own,
+      ),
     (name: string) =>
       first([...THINKING, ...BY_VERB].filter((row) => askingNames(row).some((verb) => opensWith(name, verb)))),
   ];

@@ -1,13 +1,15 @@
 // Chooses a rubric's rows: the teacher's own first, then whatever the task asks for, then the usual ones for its kind.
-import type { Criterion, Rubric } from '../../practice/rubrics/rubric';
+import type { Criterion, Field, Rubric } from '../../practice/rubrics/rubric';
 import { criteriaSharedIn } from '../../practice/rubrics/shared-criteria';
-import { LISTED_PARTS } from '../../practice/rubrics/unnamed';
+import { LISTED_PARTS, LISTED_SKILLS } from '../../practice/rubrics/unnamed';
 import { askingNames, asksFor, isCalled, keyOf, mentions, namesOf, overlaps, stemsOf } from './names';
 import type { OwnRow } from './own-criteria';
 import { amountsIn, partsListIn, thinkingIn } from './requirements';
 
 const FEWEST_ROWS = 3;
 export const MOST_ROWS = 4;
+/** What a task lists in these is done well or badly, and not just put in. */
+const LISTS_SKILLS: readonly Field[] = ['language', 'music', 'dance', 'drama', 'pe'];
 
 const usualRows = (rubric?: Rubric) => rubric?.criteria.filter(({ isExtra }) => !isExtra) ?? [];
 
@@ -85,7 +87,10 @@ export function chooseRows(
   const list = partsListIn(sentences, main.field);
   const isJudged = (part: string) => [...taken, ...added].some((row) => speaksOf(row, part));
   if (list && own.length < MOST_ROWS && !list.parts.every(isJudged))
-    added = [...fitted(needed, MOST_ROWS - 1), { name: `Asked for: “${list.words}”`, levels: LISTED_PARTS }];
+    added = [
+      ...fitted(needed, MOST_ROWS - 1),
+      { name: `Asked for: “${list.words}”`, levels: LISTS_SKILLS.includes(main.field) ? LISTED_SKILLS : LISTED_PARTS },
+    ];
 
   const named = added.map((row) => ({
     ...row,

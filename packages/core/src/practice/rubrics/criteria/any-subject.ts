@@ -136,6 +136,86 @@ export const ANY_SUBJECT: readonly SharedCriteria[] = [
         ],
       },
       {
+        name: 'Persuasive language',
+        called: 'persuasive techniques, persuasive devices, persuasion, rhetorical devices',
+        levels: [
+          'Picks the more convincing of two sentences',
+          'Uses a persuasive phrase from a word bank',
+          'Uses several persuasive techniques that suit the audience',
+          'Chooses where each technique will have most effect, and says why',
+        ],
+      },
+      {
+        name: 'Keeping it brief',
+        called: 'concise, not too much text, amount of text, brevity, bullet points, key words only',
+        levels: [
+          'Picks the key words from one sentence',
+          'Cuts one long part down to short points',
+          'Keeps every part to the few words that it needs',
+          'Replaces some wording with a picture or example that says it better',
+        ],
+      },
+      {
+        name: 'Links to the text',
+        called: 'refers to the text, knowledge of the text, true to the text, text references',
+        levels: [
+          'Points to a part of the text that fits',
+          'Brings in one event or line from the text',
+          'Backs each main idea with an event or line from the text',
+          'Draws on something that the text only hints at',
+        ],
+      },
+      {
+        name: 'Stages in order',
+        called: 'phases in order, steps in order, events in order, correct order',
+        levels: [
+          'Puts two stages in order, using cards',
+          'Orders most stages, with a diagram to check against',
+          'Shows every stage in the right order',
+          'Shows how each stage leads to the next',
+        ],
+      },
+      {
+        name: 'Narration',
+        called: 'voiceover, voice over, commentary',
+        levels: [
+          'Adds one spoken or written line that fits',
+          'Names what is shown in each part',
+          'Explains each part as it is shown, by voice or caption',
+          'Adds a point that the pictures alone cannot show',
+        ],
+      },
+      {
+        name: 'Map',
+        called: 'maps, location map',
+        levels: [
+          'Points to the place on a given map',
+          'Marks the place on an outline map',
+          'Gives an accurate map, with a title and labels or a key',
+          'Uses the map to show a pattern or make a point',
+        ],
+      },
+      {
+        name: 'Rules of the game',
+        called: 'clear rules, game rules, playability, playable',
+        levels: [
+          'Shows how one turn works',
+          'Gives rules that work with the maker there to help',
+          'Gives rules that let others play from start to finish',
+          'Changes a rule after watching others play, and says why',
+        ],
+      },
+      {
+        name: 'Summary',
+        called: 'summarising, plot summary, synopsis, overview, recap',
+        levels: [
+          'Says or shows what it is about',
+          'Gives some of the main points',
+          'Gives the main points briefly and in order, keeping to any limit that was set',
+          'Picks the one or two details that best show what it is like',
+        ],
+      },
+      {
         name: 'Detail',
         called: 'details, description, elaboration, depth, development, supporting details',
         levels: [
@@ -425,7 +505,7 @@ export const ANY_SUBJECT: readonly SharedCriteria[] = [
       },
       {
         name: 'Looking after materials',
-        called: 'clean up, tidying up, care of materials, cleaning, care of equipment',
+        called: 'clean up, washing up, clearing up, tidying up, care of materials, cleaning, care of equipment',
         levels: [
           'Puts one thing back in its place',
           'Clears up with a picture list',

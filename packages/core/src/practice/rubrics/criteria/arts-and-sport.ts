@@ -203,6 +203,17 @@ export const ARTS_AND_SPORT: readonly SharedCriteria[] = [
           'Keeps them crisp at full speed, without losing the beat',
         ],
       },
+      {
+        name: 'Knowing the piece',
+        called: 'memory, memorisation',
+        askedBy: 'from memory, by heart',
+        levels: [
+          'Echoes a short phrase straight after hearing it',
+          'Gets through a phrase, with a glance at a prompt',
+          'Gets through the set section from memory',
+          'Picks it up from memory at the start of any phrase',
+        ],
+      },
     ],
   },
   {
@@ -269,6 +280,36 @@ export const ARTS_AND_SPORT: readonly SharedCriteria[] = [
         ],
       },
       {
+        name: 'Signalling to teammates',
+        called: 'calling the ball, calling for the ball, calling, communication',
+        levels: [
+          'Answers a teammate’s call or sign in a practice',
+          'Calls or signals in a drill, with a reminder',
+          'Calls or signals early enough for teammates to act on it in play',
+          'Tells teammates about space or danger that they cannot see',
+        ],
+      },
+      {
+        name: 'Positions',
+        called: 'rotation, playing positions, knows positions',
+        levels: [
+          'Goes to a marked spot',
+          'Finds the next position, using a diagram',
+          'Takes up the right position at each restart',
+          'Covers for a teammate who has been drawn out of position',
+        ],
+      },
+      {
+        name: 'Serving',
+        called: 'serve, service',
+        levels: [
+          'Sends a light ball or shuttle forward from close up',
+          'Lands some serves from a nearer line',
+          'Lands most serves in play, with the taught action',
+          'Aims the serve at a chosen space',
+        ],
+      },
+      {
         name: 'Control',
         called: 'balance, coordination, body control',
         levels: [
@@ -327,6 +368,16 @@ export const ARTS_AND_SPORT: readonly SharedCriteria[] = [
         ],
       },
       {
+        name: 'Explaining the code',
+        called: 'explains code, code explanation, explains how it works, explains their program, code walkthrough',
+        levels: [
+          'Points to the part that makes one thing happen',
+          'Says or shows what several parts do',
+          'Explains how each main part works, in speech, writing or labels',
+          'Says what a change to the code would do, and why',
+        ],
+      },
+      {
         name: 'Variables',
         called: 'variable, score',
         levels: [
@@ -361,6 +412,16 @@ export const ARTS_AND_SPORT: readonly SharedCriteria[] = [
           'Adds a finishing touch that suits the dish',
         ],
       },
+      {
+        name: 'Weighing and measuring',
+        called: 'weighing, measuring, weighing accurately, measuring accurately, quantities',
+        levels: [
+          'Fills a marked cup or spoon',
+          'Measures one ingredient, with a check from someone',
+          'Measures every ingredient to the amount in the recipe',
+          'Scales the amounts for more or fewer people',
+        ],
+      },
     ],
   },
   {
@@ -368,7 +429,8 @@ export const ARTS_AND_SPORT: readonly SharedCriteria[] = [
     criteria: [
       {
         name: 'Using sources',
-        called: 'sources, use of sources, source use, documents, sourcing',
+        called: 'use of sources, source use, documents, sourcing',
+        askedBy: 'sources',
         levels: [
           'Picks a source that fits',
           'Takes a detail from a source',

@@ -88,6 +88,45 @@ export const ENGLISH: readonly SharedCriteria[] = [
         ],
       },
       {
+        name: 'Cliffhanger',
+        called: 'cliffhanger ending',
+        askedBy: 'cliffhanger',
+        levels: [
+          'Picks the more exciting of two places to stop',
+          'Stops at a moment of danger or surprise',
+          'Builds up to an ending that leaves one clear question open',
+          'Plants an earlier clue that makes the open ending stronger',
+        ],
+      },
+      {
+        name: 'Pathetic fallacy',
+        levels: [
+          'Matches a kind of weather to a feeling',
+          'Describes weather that suits the mood',
+          'Uses weather or nature to show a feeling without naming it',
+          'Changes the weather or setting as the feeling changes',
+        ],
+      },
+      {
+        name: 'Flashback',
+        called: 'time shift',
+        levels: [
+          'Says one thing that happened before the story began',
+          'Adds a memory, using a given opener',
+          'Moves into the past and back, with both shifts clear to the reader',
+          'Uses the flashback to change how the reader sees the present',
+        ],
+      },
+      {
+        name: 'Foreshadowing',
+        levels: [
+          'Picks out a hint in a model text',
+          'Adds one hint of what will happen',
+          'Plants an early detail that points to a later event, without giving it away',
+          'Builds several hints that lead to one moment',
+        ],
+      },
+      {
         name: 'Figurative language',
         called:
           'literary devices, language techniques, language devices, language features, techniques, similes and metaphors',

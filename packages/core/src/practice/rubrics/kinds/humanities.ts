@@ -531,12 +531,12 @@ export const HUMANITIES: readonly Rubric[] = [
         ],
       },
       {
-        name: 'Causes and impacts',
-        called: 'impacts, effects, causes, explanation, analysis, understanding',
+        name: 'Impacts',
+        called: 'effects, explanation, analysis, understanding',
         levels: [
-          'Names one cause or impact',
-          'Describes several causes or impacts',
-          'Explains the causes, and the impacts on people and the environment',
+          'Names one effect on people or the place',
+          'Describes several effects',
+          'Explains the main effects, and who or what each one reached',
           'Explains why some groups or places were affected more',
         ],
       },

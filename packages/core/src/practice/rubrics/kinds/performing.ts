@@ -71,8 +71,8 @@ export const PERFORMING: readonly Rubric[] = [
         levels: [
           'Makes a clear sound on the instrument',
           'Uses the hand position or action shown, for a phrase',
-          'Controls fingers, breath or beaters for an even, clear sound',
-          'Shapes phrases with changes in volume or attack',
+          'Uses the taught technique throughout, for an even, clear sound',
+          'Keeps the sound even in the hardest passage, and shapes each phrase',
         ],
       },
       {

@@ -341,6 +341,18 @@ export const READING: readonly Rubric[] = [
           'Adds speech or description that keeps the story’s mood',
         ],
       },
+      {
+        name: 'The story’s lesson',
+        isExtra: true,
+        called: 'theme',
+        askedBy: 'moral, lesson, message',
+        levels: [
+          'Picks the lesson from two choices',
+          'Says what a character learns',
+          'States the lesson, and gives details from the story that show it',
+          'Shows how the lesson applies in another story or in life',
+        ],
+      },
     ],
     supports: [
       'Give story pictures to put in order, and puppets or props to tell it with.',

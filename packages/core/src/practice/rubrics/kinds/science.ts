@@ -140,7 +140,7 @@ export const SCIENCE: readonly Rubric[] = [
     criteria: [
       {
         name: 'Hypothesis and method',
-        called: 'method, hypothesis, variables, planning, procedure, aim, prediction, design, introduction',
+        called: 'method, hypothesis, planning, procedure, aim, prediction, design, introduction',
         levels: [
           'Says what was tested and what they expected',
           'Gives a prediction, and what was changed and measured',
@@ -150,7 +150,7 @@ export const SCIENCE: readonly Rubric[] = [
       },
       {
         name: 'Results',
-        called: 'data, table, results table, graph, recording, data presentation, observations, data collection',
+        called: 'data, table, results table, recording, data presentation, observations, data collection',
         levels: [
           'Enters results in a ready-made table',
           'Records results with units, and plots any graph on given axes',
