@@ -3,7 +3,7 @@ import { hasLooseTail, holdsTwoJobs } from './jobs';
 import type { Step } from './steps';
 
 const BESIDE_THE_WORK =
-  /^(?:(?:Watch|Listen to) (?:the teacher|how|from)|Talk to your partner|Call out|Put the \w+s (?:and \w+ )?(?:back )?(?:in|on) (?:the|your) (?:box|tray|bin|bag|tub|beaker|counter)|Clear away|Rinse|Tidy|Wipe|Throw away|Get|Find (?:a|your)(?: \w+)? (?:partner|spot|space)|Move one|Take an? (?:piece|sheet) of paper$|Ask (?:your|the) (?:teacher|educator)|Stand (?:behind|round|up)|Line up for|Trim the sheet|Sweep|Clean up|Switch|Swap (?:jobs|roles))|\b(?:at \d+[.:]\d\d|if time)$/;
+  /^(?:(?:Watch|Listen to) (?:the teacher|how|from)|Talk to your partner|Discuss .* in your group$|Call out|Put the \w+s (?:and \w+ )?(?:back )?(?:in|on) (?:the|your) (?:box|tray|bin|bag|tub|beaker|counter)|Clear away|Rinse|Tidy|Wipe|Throw away|Get|Find (?:a|your)(?: \w+)? (?:partner|spot|space)|Move one|Take an? (?:piece|sheet) of paper$|Ask (?:your|the) (?:teacher|educator)|Stand (?:behind|round|up)|Line up for|Trim the sheet|Sweep|Clean up|Switch|Swap (?:jobs|roles))|\b(?:at \d+[.:]\d\d|if time)$/;
 // It may be what keeps the next step safe.
 const ADULTS_CHECK = /^(?:Get|Have) .{2,30} checked\b|^(?:Show|Ask|Check .{0,20}with) the teacher\b.* before /i;
 const QUESTION = /^Answer(?: the question)?:/;
