@@ -4,8 +4,9 @@ import type { Load } from './demand';
 const PARTICULARS: readonly (readonly [named: RegExp, shownBy: RegExp])[] = [
   [
     /^Changing is|half dressed/,
-    /\b(?:chang|dress|undress|cloth|uniform|kit\b|PE\b|gym|swim|shoe|sock|boot|coat|jacket|jumper|shirt|togs|costume|snow|winter)/i,
+    /\b(?:changed\b|chang(?:e|ing) (?:for|into|out of|back|room)|dress|undress|cloth|uniform|kit\b|PE\b|gym|swim|shoe|sock|boot|coat|jacket|jumper|shirt|togs|costume|snow|winter)/i,
   ],
+  [/\bany plotting\b/, /graph|chart|plot|\bax[ei]s|histogram|pictogram/i],
   [/\balphabet/, /\b(?:dictionar|thesaur|glossar|index|alphabet|ABC|word)/i],
   [/\b[Tt]he lock\b/, /lock|\bcomb/i],
   [/\bthe bag\b/, /bag|pack|\bhome|\bbring/i],

@@ -67,10 +67,11 @@ function piecesOf(sentence: string): Piece[] {
     const { words, hadSubject } = withoutSubject(typed);
     // "Each child takes a card, reads it" goes on in the third person.
     if (hadSubject && !typed.endsWith(words)) endings = /s$/;
+    const standsAlone = words.includes(' ') || !isAnd(cuts[at]?.[0] ?? '');
     return {
       joint: cuts[at - 1]?.[0] ?? '',
       typed,
-      words: hasAnObject(words) || areDoings ? withPlainVerb(words, endings) : words,
+      words: hasAnObject(words) || (areDoings && standsAlone) ? withPlainVerb(words, endings) : words,
       hadSubject,
     };
   });
