@@ -11,7 +11,7 @@ import { isLeftOut } from '../../task/left-out';
 import { sentencesOf } from '../../text/sentences';
 
 const MOST = { sentences: 10, listed: 3, strains: 4 };
-const LEAST = { likeliest: 0.18, doubt: 0.2, strain: 0.35, sure: 0.55, aftermath: 0.7 };
+const LEAST = { doubt: 0.2, strain: 0.35, sure: 0.55, aftermath: 0.7 };
 const BETWEEN_LISTED = /, (?:and |or )?| (?:and|or) /;
 
 const NOT_A_LEAD_UP = [...AFTERMATHS, { id: 'afterwards' }, { id: 'goes-well' }];
@@ -37,8 +37,7 @@ async function strainsIn(kit: Kit, words: string): Promise<Strain[]> {
   const strains: Strain[] = [];
   for (const piece of [words, ...listed.slice(0, MOST.listed)]) {
     const sorted = await sortCircumstance(kit, piece);
-    const fits = (id: string) => chanceOf(sorted, id) >= (sorted[0]!.label === id ? LEAST.likeliest : LEAST.strain);
-    strains.push(...named(piece).flatMap(({ id, strain }) => (fits(id) ? strain! : [])));
+    strains.push(...named(piece).flatMap(({ id, strain }) => (chanceOf(sorted, id) >= LEAST.strain ? strain! : [])));
   }
   return strains;
 }

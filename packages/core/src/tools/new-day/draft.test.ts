@@ -155,10 +155,10 @@ test('beside a known cause, the teacher’s clue is used and the lesson is not g
 test('each strain in a list gets a change, and the list is quoted once', async () => {
   const { texts } = await run(newDay, {
     pattern: 'He calls out',
-    beforeAfter: 'A supply teacher, and he skipped breakfast',
+    beforeAfter: 'Very loud, straight after lunch',
   });
-  expect(texts('Staff approach').join(' ')).toMatch(/(?=.*staff changes)(?=.*offer a snack)/);
-  expect(texts('Contributing').filter((line) => line.includes('skipped breakfast'))).toHaveLength(1);
+  expect(texts('Staff approach').join(' ')).toMatch(/(?=.*ear defenders)(?=.*five quiet minutes)/);
+  expect(texts('Contributing').filter((line) => line.includes('Very loud'))).toHaveLength(1);
 });
 
 test('a class that laughs has not been punished', async () => {
