@@ -5,8 +5,8 @@ export type Give = 'never' | 'shrink' | 'move' | 'stop';
 
 export interface DayActivity extends Entry {
   give: Give;
-  /** It happens at a set time, so it can be missed but not put off. */
-  isTimetabled?: boolean;
+  /** How to do without it today, unless that is to rest instead, as for a lesson. */
+  without?: string;
   /** A way to make it cost less. */
   lighter: string;
   /** What helps afterwards. */

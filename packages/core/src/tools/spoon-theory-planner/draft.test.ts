@@ -71,10 +71,25 @@ test.each(['Keeping still', 'Not stimming', 'Eye contact'])('%s never has to sta
 test('an unknown activity may be a need, so it stays and gets help', async () => {
   const { items } = await plan(2, [row('Zorbing', 6), row('Lunch', 1)]);
   const advice = items[2].filter(({ label }) => label === 'Zorbing').map(({ text }) => text);
-  expect(advice).toEqual([expect.stringMatching(/^Keep this in your day/)]);
+  expect(advice).toEqual([expect.stringMatching(/^Tell an adult which part is hardest.*Aim for 3 spoons, not 6/)]);
 });
 
 test('a timetabled lesson is swapped for rest, since it cannot be put off', async () => {
   const { items } = await plan(1, [row('Drama', 4), row('Lunch', 1)]);
   expect(items[2][0].text).toMatch(/rest somewhere quiet instead/);
+});
+
+test.each(['Not fidgeting during assembly', 'Hiding my stims at school', 'Earn my break'])(
+  '“%s” is never kept as a basic need',
+  async (name) => {
+    expect((await plan(2, [row(name, 3, true)])).texts[1]).toMatch(/You do not have to do this/);
+  },
+);
+
+test('a meal stays even when it comes with masking', async () => {
+  expect((await plan(2, [row('Acting normal at lunch', 3)])).texts[1]).toMatch(/This always stays/);
+});
+
+test('something at a set time is missed, and not put off', async () => {
+  expect((await plan(1, [row('Lunch', 1), row('Choir', 3)])).texts[2]).toMatch(/sit this one out/);
 });

@@ -29,9 +29,7 @@ function changeLine({ row, saves, moved }: Change<Activity>): Draft {
   if (row.give === 'stop')
     return line(`${row.lighter} ${thatSaves(saves)}`, { label: labelOf(row), picture: 'open-hands' });
   const how = moved
-    ? row.isTimetabled
-      ? 'Ask an adult if you can rest somewhere quiet instead today.'
-      : 'Ask if this can wait for another day.'
+    ? (row.without ?? 'Ask an adult if you can rest somewhere quiet instead today.')
     : `${row.lighter} ${aimFor(row.cost, saves)}`;
   return line(`${how} ${thatSaves(saves)}`, {
     label: labelOf(row),
@@ -98,8 +96,8 @@ function recharge(day: Activity[], spoons: number): Draft[] {
 export const draft: Drafter<typeof spoonTheoryPlanner> = async ({ spoons, activities }, kit) => {
   const day = await Promise.all(
     activities.map(async (row): Promise<Activity> => {
-      const { give, lighter, recharge, isTimetabled } = await adviceFor(kit, row.name);
-      return { ...row, give, lighter, recharge, isTimetabled };
+      const { give, lighter, recharge, without } = await adviceFor(kit, row.name);
+      return { ...row, give, lighter, recharge, without };
     }),
   );
   const used = totalCost(day);
