@@ -789,4 +789,18 @@ export const ARITHMETIC_CONCEPTS: readonly Concept[] = [
     answer: '6 litres per minute',
     seeAlso: ['unit rate'],
   },
+  {
+    term: 'dividing by zero',
+    subject: 'maths',
+    definition: 'Asking how many groups of nothing make a number. It has no answer.',
+    example: '6 ÷ 2 = 3, because 3 × 2 = 6. But no number times 0 makes 6.',
+    steps: [
+      'Turn it into a times question, like “What times 0 makes 6?”',
+      'Try some numbers. Each one gives 0, so none works.',
+    ],
+    watchOut: 'Zero shared by another number is fine. 0 ÷ 6 = 0.',
+    question: 'Which has no answer: 0 ÷ 4 or 4 ÷ 0?',
+    answer: '4 ÷ 0',
+    seeAlso: ['division'],
+  },
 ];

@@ -69,7 +69,7 @@ test('explains a word that tells the pupil what to do in a task', async () => {
 
 test('an interest supplies the things in an example, or is left out', async () => {
   expect((await explain('fractions', { likes: 'sharks' })).texts[1]).toMatch(/8 sharks/);
-  expect((await explain('friction', { likes: 'zorbing' })).notes).toMatch(/no example about what you like/);
+  expect((await explain('friction', { likes: 'zorbing' })).notes).toMatch(/no extra example made for what you like/);
 });
 
 test('two ideas may share their last word', async () => {
@@ -102,4 +102,9 @@ test.each([
 test('a word in a remark or a why question is not taken for the thing asked about', async () => {
   expect((await explain('hemiola (it was in the volcano video)')).texts[1]).toContain('“hemiola”');
   expect((await explain('why are crisps salty')).texts[0]).toContain('will not guess');
+});
+
+test('a question about a method gets that method, and not each word in it', async () => {
+  expect((await explain('why is a negative times a negative a positive')).texts[0]).toMatch(/signs/);
+  expect((await explain('working out 30% of an amount')).texts[0]).not.toMatch(/cannot explain/);
 });

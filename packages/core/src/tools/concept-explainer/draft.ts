@@ -8,7 +8,7 @@ import { findSaying } from '../../practice/sayings';
 import { capitalise, listOf, overlap } from '../../text/words';
 import { findConcepts } from './find-concepts';
 import { HEADINGS, type conceptExplainer } from './form';
-import { asksForTheWork, ideaBehindComparison, ideaBehindSum } from './homework';
+import { asksForTheWork, ideaBehindQuestion, ideaBehindSum } from './homework';
 import { exampleWith } from './interest';
 import { sayingExplained } from './saying';
 import { nameAsked, unknownConcept } from './unknown';
@@ -51,7 +51,7 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
   const notes = idea || asksForTheWork(typed) ? [NO_HOMEWORK] : [];
   const { concepts, otherMeanings, mentioned, wasRespelt, isPartial } = await findConcepts(
     kit,
-    idea ?? ideaBehindComparison(typed) ?? typed,
+    idea ?? ideaBehindQuestion(typed) ?? typed,
   );
   const [main, second] = concepts;
   const saying = main ? undefined : findSaying(`what does ${nameAsked(typed)} mean`);
@@ -70,7 +70,7 @@ export const draft: Drafter<typeof conceptExplainer> = async ({ concept: typed, 
   if (otherMeanings.length > 0)
     notes.push(`This is the meaning in ${main.subject}. Other meanings are in “${HEADINGS.words}”.`);
   if (likes && !ownExamples.some(Boolean))
-    notes.push('There is no example about what you like for this idea, so here is the usual one.');
+    notes.push('This idea has no extra example made for what you like, so here is the usual one.');
 
   const labelled = (concept: Concept, text: string): Draft => ({
     text,

@@ -24,7 +24,6 @@ const A_QUESTION = /\b(?:how|why|when|where)\b/i;
 const ABOUT_THE_SAME_IDEA = /\b(?:rules?|formula|equation|questions?|problems?|steps|stuff|sums|method|diagram)\b/i;
 /** "Kinetic and potential energy". */
 const SHARING_A_WORD = /\b(\w+) (?:and|or|vs|v) (\w+) (\w+)\b/i;
-const ANY_PERCENTAGE = /\b\d+ ?(?:%|percent) of (?:something|a number|an amount|things|stuff)\b/i;
 const CONTRASTS = /\b(?:and|or|vs|same as|isn’t it)\b/i;
 /** A bracket or dash ends a name as surely as "like" does. */
 const AN_ASIDE = /[(,:]| [-–] /;
@@ -91,7 +90,7 @@ async function byInnerName(kit: Kit, asked: string): Promise<Concept | undefined
 export async function findConcepts(kit: Kit, typed: string): Promise<Found> {
   const words = typed.replace(/\b[123](?:st|nd|rd)\b/gi, (ordinal) => ORDINALS[ordinal.toLowerCase()] ?? ordinal);
   const both = SHARING_A_WORD.test(words) ? lookUp(words.replace(SHARING_A_WORD, '$1 $3 and $2 $3')) : undefined;
-  const whole = lookUp(words.replace(ANY_PERCENTAGE, 'percentage of an amount'));
+  const whole = lookUp(words);
   if (both?.concepts.length === 2 && whole.concepts.length !== 1) return both;
   // A question that uses several terms is about the first of them.
   if (whole.concepts.length > 2 && /\b(?:why|how)\b/i.test(words) && !NAMES_TWO.test(words))

@@ -30,10 +30,28 @@ const COMPARISONS: readonly (readonly [RegExp, string])[] = [
   [/\b(?:bigger|smaller|larger|greater|more|less)\b/i, 'comparing fractions'],
 ];
 
-export const ideaBehindComparison = (typed: string): string | undefined =>
+const ideaBehindComparison = (typed: string): string | undefined =>
   typed.match(new RegExp(ANY_FRACTION, 'gi'))?.length === 2
     ? COMPARISONS.find(([words]) => words.test(typed))?.[1]
     : undefined;
+
+const NEGATIVE = String.raw`(?:minus|negative)(?:e?s)?`;
+
+/** A question about a method that does not use its name. The first that fits is taken. */
+const METHODS: readonly (readonly [RegExp, string])[] = [
+  [/\d ?(?:%|percent) of (?:something|a number|an amount|things|stuff)\b/i, 'percentage of an amount'],
+  [new RegExp(`${ANY_FRACTION} of (?:something|a number|an amount)`, 'i'), 'fraction of an amount'],
+  [new RegExp(`(?:minus\\w*|subtract\\w*|tak\\w+ away) (?:an? )?${NEGATIVE}`, 'i'), 'subtracting negative numbers'],
+  [
+    new RegExp(`${NEGATIVE} (?:times|x|multiplied by) (?:an? )?${NEGATIVE}|(?:negatives|minuses) make`, 'i'),
+    'multiplying negative numbers',
+  ],
+  [/\bdivid\w+ by (?:zero|0)(?![\d.])/i, 'dividing by zero'],
+  [/\bproduct of (?:its )?prime/i, 'prime factorisation'],
+];
+
+export const ideaBehindQuestion = (typed: string): string | undefined =>
+  METHODS.find(([words]) => words.test(typed))?.[1] ?? ideaBehindComparison(typed);
 
 export const ideaBehindSum = (typed: string): string | undefined => SUMS.find(([sum]) => sum.test(typed))?.[1];
 
