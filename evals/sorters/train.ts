@@ -6,6 +6,8 @@ import { openRealEmbedder } from '../real-embedder';
 import { seededRandom, shuffled } from '../seeded-random';
 import { examplesFor, sorterNames } from './examples';
 import { fitSorter } from './fit';
+import { fitCentres } from './fit-centres';
+import { situationExamples } from './situation-examples';
 
 const { values, positionals } = parseArgs({ options: { trial: { type: 'boolean' } }, allowPositionals: true });
 const unknown = positionals.find((name) => !sorterNames().includes(name));
@@ -13,8 +15,11 @@ if (unknown) throw new Error(`There is no sorter "${unknown}". Choose from: ${so
 
 type Embedded = Parameters<typeof fitSorter>[0];
 
+const PUPIL_SITUATIONS = 'pupil-situations';
+const fit = (name: string, examples: Embedded) => (name === PUPIL_SITUATIONS ? fitCentres : fitSorter)(examples);
+
 async function save(name: string, examples: Embedded) {
-  const weights = fitSorter(examples);
+  const weights = fit(name, examples);
   const json = JSON.stringify(weights).replaceAll('{"label"', '\n{"label"');
   await writeFile(new URL(`../../packages/core/src/sorters/${name}.json`, import.meta.url), `${json}\n`);
   console.log(`${name}: ${weights.labels.length} labels from ${examples.length} examples.`);
@@ -23,7 +28,7 @@ async function save(name: string, examples: Embedded) {
 async function trial(name: string, examples: Embedded) {
   const mixed = shuffled(examples, seededRandom(2));
   const heldBack = mixed.splice(0, Math.ceil(mixed.length / 10));
-  const sort = sorterFrom(fitSorter(mixed));
+  const sort = sorterFrom(fit(name, mixed));
   const guesses = await Promise.all(
     heldBack.map(async ({ text, beside, labels, vector }) => {
       const { label, chance } = (await sort({ embed: async () => vector }, text, beside))[0]!;
@@ -42,7 +47,7 @@ async function trial(name: string, examples: Embedded) {
 
 const embedder = await openRealEmbedder();
 for (const name of positionals.length > 0 ? positionals : sorterNames()) {
-  const examples = examplesFor(name);
+  const examples = [...examplesFor(name), ...(name === PUPIL_SITUATIONS ? situationExamples() : [])];
   const vectors = await embedder.embedFixed(examples.map(({ text }) => text));
   await (values.trial ? trial : save)(
     name,

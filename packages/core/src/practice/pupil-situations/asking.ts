@@ -463,7 +463,7 @@ export const ASKING_SITUATIONS: readonly Situation[] = [
     topic: 'asking a teacher',
     udl: '9.2',
     lenses: ['social'],
-    cue: /^(?!.*\beye contact).*\b(?:(?:act|be|seem) like (?:everyone|the other)|stop being (?:so )?(?:weird|annoying|autistic)|(?:act|be|look|seem|im) (?:more )?normal|(?:make myself|how (?:do|can) i|help me|how to) (?:\w+ ){0,3}(?:stop (?:stim|flap|rock|fidget)\w*|hide my|less (?:weird|autistic)))\b/,
+    cue: /^(?!.*\beye contact).*\b(?:(?:act|be|seem) like (?:everyone|the other)|stop being (?:so )?(?:weird|annoying|autistic)|(?:act|be|look|seem|im) (?:more )?normal|(?:make myself|how (?:do|can) i|help me|how to) (?:\w+ ){0,3}(?:stop (?:stim|flap|rock|fidget)\w*|hide my|less (?:weird|autistic))|(?:think|seem|look) (?:im |i am )?(?:not|less) (?:autistic|weird|different))\b/,
     phrases: [
       'how do I act like everyone else',
       'I want to stop flapping so they like me',

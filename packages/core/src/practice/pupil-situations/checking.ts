@@ -149,7 +149,7 @@ export const CHECKING_SITUATIONS: readonly Situation[] = [
     topic: 'checking my work',
     udl: '6.4',
     lenses: ['executive function'],
-    cue: /\b(?:(?:tell|give) (?:me )?answers?|just tell me(?! (?:how|what to|where))|(?:do|write|finish|solve|answer) (?:\w+ ){1,4}for me|(?:tell|give) me the answers?|whats? (?:is )?the answer|^(?:write|do) my \w+)\b/,
+    cue: /\b(?:(?:tell|give) (?:me )?answers?|just tell me(?! (?:how|what to|where))|(?:do|write|finish|solve|answer) (?:\w+ ){1,4}for me|(?:tell|give) me the answers?|whats? (?:is )?the answer|^(?:write|do) my \w+|(?<!\b(?:i|to|we) )(?:write|fill in) (?:me )?(?:all )?the answers)\b/,
     phrases: ['do my homework for me', 'tell me the answer', 'write my essay'],
     beforeAnyAttempt: true,
     why: 'This tool gives hints, and does not do the work. You may be tired, or not sure how to start.',

@@ -143,7 +143,7 @@ export const FALLING_OUT_SITUATIONS: readonly Situation[] = [
     topic: 'a falling-out',
     udl: '9.4',
     lenses: ['social'],
-    cue: /\b(?:(?<!\bi )told (?:everyone|everybody|people|the whole|my secret|\w+ (?:who|that) i (?:like|fancy))|my (?:secret|crush))\b/,
+    cue: /\b(?:(?<!\bi )told (?:everyone|everybody|people|the whole|my secret|\w+ (?:who|that) i (?:like|fancy))|my (?:secret|crush)|(?:s?he|they) (?:went and )?told (?:\w+ ){0,2}(?:people|others|everyone|everybody))\b/,
     phrases: [
       'my friend told everyone my secret',
       'she told people who I like',

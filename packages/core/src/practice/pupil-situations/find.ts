@@ -1,26 +1,27 @@
-import { similarity, type Kit } from '../../compose/kit';
-import { contentStems } from '../../text/words';
+import { CUE_BONUS, type Kit } from '../../compose/kit';
+import weights from '../../sorters/pupil-situations.json';
+import { sorterFrom } from '../../sorters/sorter';
+import { contentStems, wordSet } from '../../text/words';
 import { createFinder, cueWords } from '../pupil-words/finder';
 import type { Particulars } from '../pupil-words/slots';
-import { isUrgent, SITUATIONS } from '.';
+import { isUrgent, labelOf, SITUATIONS } from '.';
+import { FAMILIES, type Family } from './families';
 import type { HelpTopic, Situation } from './situation';
 
 const { respell } = createFinder(SITUATIONS);
+const sort = sorterFrom(weights);
 
-// Each is added to the cosine between the pupil's words and a situation's phrases.
-const FOR_A_CUE = 0.17;
-const FOR_THE_WISH = 0.2;
-const FOR_SHARED_WORDS = 0.2;
-const FOR_BEING_BROAD = -0.08;
-const FOR_ANOTHER_TOPIC = -0.2;
+// Each is added to the sorter's log odds.
+const FOR_A_CUE = { usual: 2.6, broad: 1.2, decisive: 4.5 };
+const FOR_THE_NEAREST_PHRASE = 4;
+const FOR_THE_WISH = 2;
+const FOR_ANOTHER_TOPIC = -4;
 
-const SURE_WITH_A_CUE = 0.41;
-const SURE_OF_ANOTHER_TOPIC = 0.52;
-// Likeness cannot tell who did what to whom, or one remark or sum from another.
-const SURE_WITHOUT_A_CUE = 0.7;
-const ABOUT_PEOPLE: readonly HelpTopic[] = ['a falling-out', 'what did they mean'];
-const CLEAR_LEAD = 0.03;
+const SURE = { cued: 0.4, uncued: 0.58, uncuedRemark: 0.85, family: 0.5, urgent: 0.35, overABroadOne: 0.25 };
+/** Below these log odds, the likeliest situation is only the least unlike. */
+const NONE_OF_THEM = -3.8;
 const URGENT_WITHOUT_CUE = 0.62;
+const ABOUT_PEOPLE: readonly HelpTopic[] = ['a falling-out', 'what did they mean'];
 
 /** The topics that a pupil may have meant by each chip. A row about spelling is not a spelling check. */
 const NEIGHBOURS: Record<HelpTopic, readonly HelpTopic[]> = {
@@ -32,27 +33,12 @@ const NEIGHBOURS: Record<HelpTopic, readonly HelpTopic[]> = {
   'what did they mean': ['a falling-out', 'joining in', 'instructions', 'asking a teacher'],
 };
 
-/** Cosine to the middle of an entry's phrases. */
-async function likenessTo(kit: Kit, { phrases }: Situation, words: Float32Array): Promise<number> {
-  const vectors = await kit.embedFixed(phrases);
-  const middle = words.map((_, at) => vectors.reduce((sum, vector) => sum + vector[at]!, 0));
-  return similarity(words, middle) / (Math.sqrt(similarity(middle, middle)) || 1);
-}
-
 const VOCABULARIES = new Map(
   SITUATIONS.map((each) => [
     each,
     new Set(contentStems([...each.phrases, ...cueWords(each.cue)].join(' ').replace(/’/g, ''))),
   ]),
 );
-const USES = new Map<string, number>();
-for (const stems of VOCABULARIES.values()) for (const stem of stems) USES.set(stem, (USES.get(stem) ?? 0) + 1);
-
-/** The share of the pupil's words that a situation also uses, with rare words counting for more. */
-function sharedWords(situation: Situation, stems: string[]): number {
-  const rarity = (some: string[]) => some.reduce((sum, stem) => sum + Math.log(SITUATIONS.length / USES.get(stem)!), 0);
-  return rarity(stems.filter((stem) => VOCABULARIES.get(situation)!.has(stem))) / (rarity(stems) || 1);
-}
 
 const BESIDE_THE_REQUEST = /^please can i | (?:for|in|at|on|during|when|because|so|today|please)\b.*/g;
 const LIGHT_VERB = /\b(?:get|use|have|go|eat|take|change|fill|bring|fetch|keep|wear)\b/g;
@@ -76,6 +62,13 @@ const decidesUnder = (entry: Situation, topic: HelpTopic) =>
 
 const castsAsWronged = ({ words }: Situation) => words.includes('when you {theirDeed');
 
+// Likeness cannot tell who did what to whom.
+const OPENS_WITH_THEIR_DEED =
+  /^(?:my (?:best )?|this |an? )?(?!i |we )\w+ (?:keeps |always |just )?(?:took|threw|hid|broke|stole|ripped|ruined|wrecked|smashed|destroyed|blew|killed|deleted|changed|redid|pranked|pulled|knocked|spil\w+|lost|forgot|made|put|posted|sent|played)\b/;
+const CASTS_AS_THE_CAUSE = wordSet(
+  'my-prank my-joke their-thing changed-their-work i-let-them-down i-left-them-out message-misread hurt-by-accident',
+);
+
 /** Respelling drops the marks that say what kind of sum it is. */
 const withSignsInWords = (text: string) =>
   /\d\/\d+ ?[-+x×÷] ?\d/.test(text)
@@ -88,65 +81,84 @@ const withSignsInWords = (text: string) =>
 /** Whether the words hold what this situation is about. One with no cue takes any. */
 export const bearsOn = ({ cue }: Pick<Situation, 'cue'>, words: string): boolean => cue?.test(respell(words)) ?? true;
 
+export interface Recognised {
+  situation?: Situation;
+  /** Its cue is in the words, as well as its being the likeliest. */
+  isCued?: boolean;
+  family?: Family;
+}
+
+function leastChance({ broad, topic }: Situation, isCued: boolean): number {
+  if (isCued || broad) return SURE.cued;
+  // One remark is much like another to the sorter.
+  return topic === 'what did they mean' ? SURE.uncuedRemark : SURE.uncued;
+}
+
+function cueWeight(entry: Situation, topic: HelpTopic): number {
+  if (entry.general) return 0;
+  if (entry.decisive && decidesUnder(entry, topic)) return FOR_A_CUE.decisive;
+  return entry.broad ? FOR_A_CUE.broad : FOR_A_CUE.usual;
+}
+
 /**
- * The situation that the words describe, or nothing. A pupil may tap the wrong topic, so a clear fit nearby counts.
- * What they want to ask for counts above their reasons.
+ * The situation that the words describe, and its family, as far as either is sure. A pupil may tap the wrong topic, so
+ * a clear fit nearby counts. What they want to ask for counts above their reasons.
  */
-export async function findSituation(
+export async function recognise(
   kit: Kit,
   text: string,
   topic: HelpTopic,
   { wish = '', said, mySide, result }: Particulars = {},
-): Promise<Situation | undefined> {
+): Promise<Recognised> {
   const plain = respell(withSignsInWords(text));
   const matches = await kit.rank(SITUATIONS, plain);
   const urgent = matches.find(
     ({ entry, cued, score }, place) => isUrgent(entry) && (cued || (place === 0 && score >= URGENT_WITHOUT_CUE)),
   );
-  if (urgent) return urgent.entry;
+  if (urgent) return { situation: urgent.entry, isCued: true };
 
-  const near = matches.filter(
-    ({ entry }) =>
-      !isUrgent(entry) &&
-      !entry.general &&
-      !(entry.beforeAnyAttempt && result) &&
-      [topic, ...NEIGHBOURS[topic]].includes(entry.topic),
-  );
-  // The library puts a request for answers before the checks of any one subject.
-  const decided = SITUATIONS.filter(
-    (entry) =>
-      entry.decisive && decidesUnder(entry, topic) && near.some((match) => match.cued && match.entry === entry),
-  );
-  if (decided.length > 0) return decided.find((entry) => entry.topic === topic) ?? decided[0];
-
-  const [words, wished] = [await kit.embed(plain), respell(wish)];
-  const stems = [...new Set(contentStems(plain))].filter((stem) => USES.has(stem));
+  const wished = respell(wish);
   const isOnlyARequest = topic === 'asking a teacher' && contentStems(plain).length <= contentStems(wished).length;
   const isRuledOut = (entry: Situation) =>
+    ![topic, ...NEIGHBOURS[topic]].includes(entry.topic) ||
+    (entry.beforeAnyAttempt && result) ||
     (isOnlyARequest && !answersRequest(entry, wished)) ||
     (mySide !== undefined && castsAsWronged(entry)) ||
+    (CASTS_AS_THE_CAUSE.has(labelOf(entry)) && OPENS_WITH_THEIR_DEED.test(plain)) ||
     // Words that someone else said are not the pupil's own request or wish to join.
     (said !== undefined && topic === 'what did they mean' && !ABOUT_PEOPLE.includes(entry.topic));
-  const weighed = await Promise.all(
-    near
-      .filter(({ entry }) => !isRuledOut(entry))
-      .map(async ({ entry, cued }) => ({
-        entry,
-        cued,
-        weight:
-          (await likenessTo(kit, entry, words)) +
-          FOR_SHARED_WORDS * sharedWords(entry, stems) +
-          (cued ? FOR_A_CUE : 0) +
-          (topic === 'asking a teacher' && entry.cue?.test(wished) ? FOR_THE_WISH : 0) +
-          (entry.broad ? FOR_BEING_BROAD : 0) +
-          (entry.topic === topic ? 0 : FOR_ANOTHER_TOPIC),
-      })),
+  // A request for answers counts above the subject that they are in.
+  const decided = SITUATIONS.filter(
+    (entry) => entry.decisive && !isRuledOut(entry) && matches.some((match) => match.cued && match.entry === entry),
   );
-  const [first, second] = weighed.sort((a, b) => b.weight - a.weight);
-  if (!first) return undefined;
-  const isClear = first.weight >= SURE_WITHOUT_A_CUE && first.weight - (second?.weight ?? 0) >= CLEAR_LEAD;
-  const isCuedAndClose = ({ entry, cued, weight }: (typeof weighed)[number]) =>
-    cued &&
-    weight >= Math.max(entry.topic === topic ? SURE_WITH_A_CUE : SURE_OF_ANOTHER_TOPIC, first.weight - FOR_A_CUE);
-  return (isClear ? first : weighed.find(isCuedAndClose))?.entry;
+  const first = decided.find((entry) => entry.topic === topic) ?? decided[0];
+  if (first?.beforeAnyAttempt) return { situation: first, isCued: true };
+
+  const chances = new Map((await sort(kit, plain)).map(({ label, chance }) => [label, chance]));
+  const weighed = matches
+    .filter(({ entry }) => !isRuledOut(entry))
+    .map(({ entry, cued, score }) => {
+      const chance = Math.min(chances.get(labelOf(entry)) ?? 0, 1 - Number.EPSILON);
+      const more =
+        FOR_THE_NEAREST_PHRASE * (score - (cued ? CUE_BONUS : 0)) +
+        (cued ? cueWeight(entry, topic) : 0) +
+        (topic === 'asking a teacher' && entry.cue?.test(wished) ? FOR_THE_WISH : 0) +
+        (entry.topic === topic ? 0 : FOR_ANOTHER_TOPIC);
+      return { entry, cued, odds: (chance / (1 - chance)) * Math.exp(more) };
+    })
+    .sort((a, b) => b.odds - a.odds);
+  const oddsOf = (some: typeof weighed) => some.reduce((sum, { odds }) => sum + odds, 0);
+  const total = oddsOf(weighed) + Math.exp(NONE_OF_THEM);
+
+  const likeliest = weighed.find(({ entry, cued, odds }) => !entry.general && odds / total >= leastChance(entry, cued));
+  const narrower = weighed.find(
+    ({ entry, cued, odds }) =>
+      likeliest?.entry.broad && cued && !entry.broad && !entry.general && odds / total >= SURE.overABroadOne,
+  );
+  const sure =
+    weighed.find(({ entry, odds }) => isUrgent(entry) && odds / total >= SURE.urgent) ?? narrower ?? likeliest;
+  const family = FAMILIES.find(
+    ({ members }) => oddsOf(weighed.filter(({ entry }) => members.includes(labelOf(entry)))) / total >= SURE.family,
+  );
+  return { situation: sure?.entry, isCued: sure?.cued, family };
 }

@@ -166,6 +166,7 @@ export const JOINING_IN_SITUATIONS: readonly Situation[] = [
   {
     id: 'situation-lunch',
     topic: 'joining in',
+    broad: true,
     udl: '8.4',
     lenses: ['social'],
     cue: /\b(?:lunch (?:\w+ ){0,8}(?:table|alone|own|myself)|(?:alone|own|myself|table) at lunch|(?:eat|have) (?:my )?lunch|(?:sit|seat)\w* (?:\w+ ){0,4}lunch|lunch\w* (?:\w+ ){0,4}sit|canteen|cafeteria|dinner hall|where to sit)\b/,

@@ -203,7 +203,7 @@ export const MEANING_SITUATIONS: readonly Situation[] = [
       'he said cool bag and smirked',
       'they said I love your shoes and giggled',
     ],
-    why: '{Said|The words} may have been meant, or may have been teasing. Laughing after it can be a sign of teasing. That is not your fault.',
+    why: 'Kind words with a laugh can be sarcasm, which means the opposite of what is said. They may have been teasing, and that is not your fault.',
     options: [
       'Ask someone you trust who was there how it sounded.',
       'Tell an adult if it felt unkind. You do not have to answer, or change anything about you.',

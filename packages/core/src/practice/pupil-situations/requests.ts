@@ -42,7 +42,7 @@ export const REQUEST_SITUATIONS: readonly Situation[] = [
     decisive: true,
     udl: '5.4',
     lenses: ['communication'],
-    cue: /\b(?:(?:504|iep|ehcp|my plan|my passport|accommodations?) (?:\w+ ){0,12}(?:forg[eo]t\w*|doesnt|wont|never|didnt|ignor\w+))\b/,
+    cue: /\b(?:(?:504|iep|ehcp|my plan|my passport|accommodations?) (?:\w+ ){0,12}(?:forg[eo]t\w*|doesnt|wont|never|didnt|ignor\w+)|504|iep|ehcp|my accommodations|my (?:support|learning) plan)\b/,
     phrases: ['my 504 says I get extra time but he forgets', 'it is in my IEP but she never lets me'],
     why: 'This help is in your plan, so you are meant to have it. {Teacher|Your teacher} may have forgotten.',
     options: [

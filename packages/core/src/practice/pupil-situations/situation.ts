@@ -10,7 +10,7 @@ export interface Situation extends Entry {
   general?: boolean;
   /** Its cue also comes up in narrower situations, often as their result, so it gives way to them. */
   broad?: boolean;
-  /** Its cue settles the matter, whatever else was typed. */
+  /** Its cue is strong evidence, and counts above any saying or steps in the words. */
   decisive?: boolean;
   /** It is for a pupil who has not tried yet, so an answer of their own rules it out. */
   beforeAnyAttempt?: boolean;
@@ -23,4 +23,7 @@ export interface Situation extends Entry {
   who: string;
 }
 
-export type Advice = Pick<Situation, 'cue' | 'why' | 'options' | 'silent' | 'words' | 'who'>;
+export interface Advice extends Pick<Situation, 'cue' | 'why' | 'options' | 'silent' | 'words' | 'who'> {
+  /** Lines that follow `why`, such as the parts of a task. */
+  details?: readonly string[];
+}

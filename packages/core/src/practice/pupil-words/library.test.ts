@@ -7,9 +7,11 @@ import { NUDGES } from '../nudges/nudges';
 import { SNAGS } from '../nudges/snags';
 import { WORRIES } from '../nudges/worries';
 import { SITUATIONS } from '../pupil-situations';
+import { FAMILIES } from '../pupil-situations/families';
 import { PUPIL_TASKS } from '../pupil-tasks';
 import { HOLD_UPS } from '../pupil-tasks/hold-ups';
 import { SAYINGS } from '../sayings';
+import { TASK_WORDS } from '../sayings/task-words';
 import { clausesOf } from './clauses';
 import { withParticulars } from './slots';
 import { createSpeller } from './spelling';
@@ -31,9 +33,16 @@ describe.each(
       tiny?.text ?? '',
       smaller.text,
     ]),
-    situations: SITUATIONS.flatMap(({ why, options, silent, words, who }) => [why, ...options, silent, words, who]),
+    situations: [...SITUATIONS, ...FAMILIES].flatMap(({ why, options, silent, words, who }) => [
+      why,
+      ...options,
+      silent,
+      words,
+      who,
+    ]),
     sayings: SAYINGS.flatMap(({ meaning, action, ask }) => [meaning, action, ask]),
-    energy: DAY_ACTIVITIES.flatMap(({ lighter, recharge }) => [lighter, recharge]),
+    'task words': TASK_WORDS.flatMap(({ meaning, action }) => [meaning, action]),
+    energy: DAY_ACTIVITIES.flatMap(({ lighter, recharge, without = '' }) => [lighter, recharge, without]),
   }),
 )('%s', (_name, wordings) => {
   const texts = wordings.map((wording) => withParticulars(wording, {}));

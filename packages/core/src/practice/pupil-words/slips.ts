@@ -6,7 +6,7 @@ const pairs = (list: string) =>
 
 /** A word as children type it, and as it is shown. */
 export const SLIPS: ReadonlyMap<string, string> = pairs(`
-  nown=noun nowns=nouns wot=what wat=what wut=what wots=what’s wats=what’s sed=said ses=says sez=says sais=says wiv=with wif=with wen=when
+  yor=your nown=noun nowns=nouns wot=what wat=what wut=what wots=what’s wats=what’s sed=said ses=says sez=says sais=says wiv=with wif=with wen=when
   wer=were wos=was woz=was wuz=was wy=why hoo=who ov=of fer=for cud=could shud=should wud=would
   cum=come sumone=someone sumthing=something somthing=something sumtimes=sometimes noone=no_one alot=a_lot
   becos=because becuz=because becus=because becoz=because becaus=because cos=because coz=because cuz=because bc=because
@@ -30,6 +30,7 @@ export const SLIPS: ReadonlyMap<string, string> = pairs(`
 
 /** Real words that the words round them show to be slips. */
 export const SLIPS_IN_CONTEXT: readonly (readonly [RegExp, string])[] = [
+  [/(?<!\b(?:the|a|one|main|good|which|each) )\bcause(?= (?:I|he|she|we|they)\b)/g, 'because'],
   [/\b(don’t|didn’t|doesn’t|not|i|you|even|to|only) (?:no|now)\b(?! one| longer| more)/gi, '$1 know'],
   [/\b(my|the|a) hole (?=\w)(?!in\b|punch)/gi, '$1 whole '],
   [/\b(at|in|a|during|every|morning|lunch) brake\b/gi, '$1 break'],

@@ -38,7 +38,7 @@ export function nameOfWork(tidied: string): string | undefined {
 }
 
 const WORK =
-  /\b((?:my|an?|this|the|our|some) )?((?:(?!(?:check\w*|my|an?|the|this|our|some|on|in|is|if|of|for|to|and|with|at|do|doing|did|done|finish\w*|start\w*|writ\w+|wrote|ma[dk]e|have|I|I’\w+|any|much|no|about|what|her|his|said|says|that|it|need|got|\w+n’t)\b)[\w’]+ ){0,2})((?:essay|story|letter|email|poem|report|paragraph|poster|presentation|PowerPoint|slides|speech|diary entry|write[ -]up|worksheet|(?<!\ba )sheet|homework|coursework|project|code|program|game|graph|chart|drawing|painting|leaflet|article|review|conclusion|description|sentences|paragraphs|questions|answers(?! (?:to|for) )|map|diagram|CV)\b(?: (?:about|on) (?:(?!(?:and|is|was|has|needs|for|before|in|to|due|but|I|it|its|it’s|\w+day|time|because|so)\b)[\w’]+ ?){1,4})?)/i;
+  /\b((?:my|an?|this|the|our|some) )?((?:(?!(?:check\w*|my|an?|the|this|our|some|on|in|is|if|of|for|to|and|with|at|do|doing|did|done|finish\w*|start\w*|writ\w+|wrote|ma[dk]e|have|I|I’\w+|any|much|no|about|what|her|his|said|says|that|it|need|got|\w+n’t)\b)[\w’]+ ){0,2})((?:essay|story|letter|(?<!\bI )email|poem|report|paragraph|poster|presentation|PowerPoint|slides|speech|diary entry|write[ -]up|worksheet|(?<!\ba )sheet|homework|coursework|project|code|program|game|graph|chart|drawing|painting|leaflet|article|review|conclusion|description|sentences|paragraphs|questions|answers(?! (?:to|for) )|map|diagram|CV)\b(?: (?:about|on) (?:(?!(?:and|is|was|has|needs|for|before|in|to|due|but|I|it|its|it’s|\w+day|time|because|so)\b)[\w’]+ ?){1,4})?)/i;
 
 const SUBJECT_LAST =
   /\b(?:maths?|English|science|biology|chemistry|physics|history|geography|art|French|Spanish|RE|DT) $/;

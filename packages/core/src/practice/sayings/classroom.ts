@@ -250,7 +250,7 @@ export const CLASSROOM_SAYINGS: readonly Saying[] = [
   {
     saying: 'describe',
     cue: /\b(?:describe)\b/,
-    meaning: 'Say what something is like, or what happens. You do not need to say why.',
+    meaning: 'Say what something is like, or what happens.',
     action: 'Write three details that someone could see or measure.',
     ask: 'How many details do you want?',
   },

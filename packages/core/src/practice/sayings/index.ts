@@ -3,16 +3,26 @@ import { createSpeller, plainWords } from '../pupil-words/spelling';
 import { tidy } from '../pupil-words/tidy';
 import { cueWords } from '../pupil-words/finder';
 import { CLASSROOM_SAYINGS } from './classroom';
+import { EVERYDAY_SAYINGS } from './everyday';
 import { FIGURES_OF_SPEECH } from './figures';
 import { HINTS } from './hints';
 import { IDIOMS } from './idioms';
 import { REGIONAL_SAYINGS } from './regional';
 import type { Saying } from './saying';
 import { SOCIAL_SAYINGS } from './social';
+import { TASK_WORDS } from './task-words';
 
-export const SAYINGS = [IDIOMS, CLASSROOM_SAYINGS, SOCIAL_SAYINGS, HINTS, FIGURES_OF_SPEECH, REGIONAL_SAYINGS].flat();
+export const SAYINGS = [
+  IDIOMS,
+  CLASSROOM_SAYINGS,
+  SOCIAL_SAYINGS,
+  HINTS,
+  FIGURES_OF_SPEECH,
+  REGIONAL_SAYINGS,
+  EVERYDAY_SAYINGS,
+].flat();
 
-const respell = createSpeller(SAYINGS.flatMap(({ saying, cue }) => [saying, ...cueWords(cue)]));
+const respell = createSpeller([...SAYINGS, ...TASK_WORDS].flatMap(({ saying, cue }) => [saying, ...cueWords(cue)]));
 
 // Without one of these, the words are the pupil's own: "maybe I missed it".
 const REPORTED =
@@ -69,3 +79,33 @@ export function findSaying(text: string): FoundSaying | undefined {
   if (longest) return { ...longest, heard: nameOf(longest.heard, longest.saying, text) };
   return REPORTED.test(words) ? bentIdiom(words) : undefined;
 }
+
+/** The classroom sayings that set work. The others manage a class, and mean something else on a page. */
+const SETS_WORK = new Set(
+  `show your working, in your own words, read between the lines, compare, evaluate, analyse, discuss, justify,
+  summarise, annotate, describe, explain, identify, estimate, simplify, predict, use evidence, edit your work, skim,
+  fold it in, the odd ones, draft, outline, paraphrase, cite, define, calculate, interpret, suggest, state, reflect,
+  label, factorise, expand, hence, in terms of, full sentences, peer assess, how useful, line of best fit, sketch, prove,
+  comment on, explore, round your answer, blurb, recount, method, rank, PEEL, RACE, balanced argument, cream the butter`.split(
+    /,\s+/,
+  ),
+);
+const IN_TASKS = [
+  ...TASK_WORDS.map((word) => ({ ...word, ask: 'Can you show me an example?' })),
+  ...CLASSROOM_SAYINGS.filter(({ saying }) => SETS_WORK.has(saying)),
+];
+
+/** The words of a task that say what to do, in the order that they come. */
+export function taskWordsIn(text: string): FoundSaying[] {
+  const words = plainWords(text).join(' ');
+  const found = IN_TASKS.flatMap((saying) => {
+    const match = saying.cue.exec(words);
+    return match ? [{ saying, heard: match[0], from: match.index, to: match.index + match[0].length }] : [];
+  });
+  return found
+    .filter((each, at) => !found.slice(0, at).some(({ from, to }) => from < each.to && each.from < to))
+    .sort((a, b) => a.from - b.from)
+    .map(({ saying, heard }) => ({ ...saying, heard: words.includes(saying.saying) ? saying.saying : asAName(heard) }));
+}
+
+const asAName = (heard: string) => tidy(heard.replace(/(?: (?:the|an?|your|my|from|to|it))+$/, ''));

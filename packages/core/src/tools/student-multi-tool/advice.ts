@@ -2,10 +2,10 @@
 import { lookUp } from '../../practice/glossary/look-up';
 import { generalSituation } from '../../practice/pupil-situations';
 import type { Advice } from '../../practice/pupil-situations/situation';
-import { findSaying, type FoundSaying } from '../../practice/sayings';
-import { shorten } from '../../text/words';
+import { taskWordsIn, type FoundSaying } from '../../practice/sayings';
+import { capitalise, listOf, shorten, uncapitalise } from '../../text/words';
 
-const LONGEST_PART = 80;
+const LONGEST_PART = 100;
 const quoted = (words: string) => `“${shorten(words, LONGEST_PART)}”`;
 const SET_THE_WORK = '{Teacher|The teacher who set it}, or a classmate who has started.';
 
@@ -21,19 +21,38 @@ export const explainingSaying = (saying: FoundSaying): Advice => ({
   who: '{Speaker|The person who said it}, or an adult you trust if you are still not sure.',
 });
 
-/** A word in a task that says what to do. */
-export const explainingCommand = (saying: FoundSaying, task?: string): Advice => ({
-  why: meaningOf(saying),
+/** A saying that the pupil acted on as it was said, which went badly. */
+export const afterTakingItLiterally = (saying: FoundSaying): Advice => ({
+  why: `${meaningOf(saying)} You went by the words, and that mix-up is not your fault.`,
   options: [
-    saying.action,
-    task
-      ? `Try the first bit of ${quoted(task)}. Then ask if you have it right.`
-      : 'Try one small part. Then ask if you have it right.',
+    'At a calm time, tell {speaker|them} that you took the words as they were said.',
+    'Ask them to say exactly what they want next time.',
   ],
-  silent: `Write ${saying.heard ? `“${saying.heard}”` : 'those words'} with a question mark, and show it to {teacher|your teacher}.`,
-  words: `${saying.heard ? `I am not sure about “${saying.heard}”. ` : ''}${saying.ask}`,
-  who: SET_THE_WORK,
+  silent: 'Put the words below in a note or a message.',
+  words: 'I thought you meant exactly what you said. Please tell me in plain words next time.',
+  who: '{Speaker|The person who said it}, or another adult who can help you explain.',
 });
+
+/** The words in a task that say what to do. */
+export function explainingCommands(commands: readonly FoundSaying[]): Advice {
+  const [first, ...others] = commands as [FoundSaying, ...FoundSaying[]];
+  const names = first.heard && listOf(commands.map(({ heard }) => `“${heard}”`));
+  const meanings = commands.map(({ heard = '', meaning }) => `“${capitalise(heard)}”: ${uncapitalise(meaning)}`);
+  return {
+    why:
+      others.length > 0
+        ? 'The task uses words with special meanings. You can take them one at a time.'
+        : meaningOf(first),
+    details: others.length > 0 ? meanings : [],
+    options: [
+      first.action,
+      others.map(({ action }) => action).join(' ') || 'Ask to see a short example. Use it as a pattern for yours.',
+    ],
+    silent: `Write ${names ?? 'those words'} with a question mark. Show it to {teacher|your teacher}.`,
+    words: `${names ? `I am not sure about ${names}. ` : ''}${others.length > 0 ? 'Can you show me an example?' : first.ask}`,
+    who: SET_THE_WORK,
+  };
+}
 
 /** A subject word that the pupil asked about by name, if the glossary has it. */
 export function explainingTerm(asked: string): Advice | undefined {
@@ -91,10 +110,11 @@ export const oneInstruction = (task: string): Advice => ({
 /** Several instructions, set out one part at a time. `hasGap` is for a pupil who knows that they have lost some. */
 export function inOrder(steps: string[], hasGap: boolean): Advice {
   const parts = steps.map((words, index) => `Part ${index + 1} is ${quoted(words)}.`);
-  const saying = steps.map((words) => findSaying(`it says ${words}`)).find((found) => found?.heard);
+  const [saying] = steps.flatMap(taskWordsIn);
   return {
     ...generalSituation('instructions'),
-    why: `${hasGap ? `You have remembered ${steps.length} parts.` : `There are ${steps.length} things to do, one after another.`} ${parts.join(' ')}`,
+    why: hasGap ? `You have remembered ${steps.length} parts.` : `This has ${steps.length} parts, one after another.`,
+    details: parts,
     options: [
       `Start with part 1 only: ${quoted(steps[0]!)}. Leave the rest until that is done.`,
       saying

@@ -43,7 +43,7 @@ test('explains a misspelt saying, and does not guess at one it lacks', async () 
 
 test('sets out copied instructions, and gives hints in place of answers', async () => {
   expect((await result('instructions', 'Draw a leaf, then label it')).texts[0]).toMatch(
-    /Part 1 is “Draw a leaf”. Part 2 is “label it”/,
+    /Part 1 is “Draw a leaf”.\sPart 2 is “label it”/,
   );
   expect((await result('checking my work', 'what is 9 x 6')).all).not.toContain('54');
 });
@@ -133,4 +133,32 @@ test('what the pupil says they are missing becomes the question', async () => {
 
 test('asking about a topic is not taken for checking it', async () => {
   expect((await result('asking a teacher', 'i dont get algebra')).texts[0]).not.toMatch(/does not mark/);
+});
+
+test('each word of a task that says what to do is explained', async () => {
+  const { texts } = await result('instructions', 'identify the theme and justify your choice');
+  expect(texts[0]).toMatch(/“Identify”: [^]*“Theme”: [^]*“Justify”: /);
+});
+
+test('copied writing gets places to look, and no corrections', async () => {
+  const { texts } = await result('checking my work', 'yesterday we was at the park becuase it was sunny');
+  expect(texts[1]).toMatch(/“we was”[^]*“becuase”/);
+  expect(texts[1]).not.toMatch(/were|because/);
+});
+
+test('a sum is checked by its own sign', async () => {
+  expect((await result('checking my work', '91 - 38 i got 67')).texts[1]).toMatch(/Add 67 to 38/);
+});
+
+test('a worry about asking is answered beside the request', async () => {
+  const { texts } = await result('asking a teacher', 'the girl next to me talks but i dont want to get her told off');
+  expect(texts[2]).toMatch(/do not want anyone to get in trouble/);
+});
+
+test('a wish to hurt someone back is declined kindly', async () => {
+  expect((await result('a falling-out', 'how do i get back at her')).texts[0]).toMatch(/does not help with hurting/);
+});
+
+test('the pupil is not asked to say sorry for someone else’s prank', async () => {
+  expect((await result('a falling-out', 'my friend hid my shoes as a prank')).texts[2]).not.toMatch(/sorry/);
 });

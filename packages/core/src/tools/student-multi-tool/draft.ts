@@ -1,34 +1,26 @@
 import type { Kit } from '../../compose/kit';
 import { UnusableInput, type Draft, type Drafter, type Plan } from '../../compose/plan';
 import { generalSituation, isUrgent, situationById } from '../../practice/pupil-situations';
-import { bearsOn, findSituation } from '../../practice/pupil-situations/find';
+import { bearsOn, recognise } from '../../practice/pupil-situations/find';
 import type { Advice, HelpTopic } from '../../practice/pupil-situations/situation';
-import { readThoughts } from '../../practice/pupil-tasks/thoughts';
 import { withoutSelfDescription } from '../../practice/pupil-words/asides';
 import { asSpeech, withParticulars, type Particulars } from '../../practice/pupil-words/slots';
 import { tidy } from '../../practice/pupil-words/tidy';
-import { findSaying } from '../../practice/sayings';
-import { capitalise, oneLine, shorten, wordsOf } from '../../text/words';
-import {
-  answering,
-  explainingCommand,
-  explainingSaying,
-  explainingTerm,
-  inOrder,
-  oneInstruction,
-  ONE_GAP,
-  REQUESTING,
-  unknownWord,
-} from './advice';
+import { findSaying, taskWordsIn } from '../../practice/sayings';
+import { capitalise, oneLine, shorten } from '../../text/words';
+import { afterTakingItLiterally, explainingCommands, explainingSaying, ONE_GAP, REQUESTING } from './advice';
+import { withWorriesAnswered } from './asking-worries';
 import { HEADINGS, type studentMultiTool } from './form';
-import { askedAbout, particularsIn, pastedQuestion } from './particulars';
+import { aboutInstructions } from './instructions';
+import { checkOfSum, checkOfWriting } from './own-work';
+import { particularsIn } from './particulars';
 
 const GENERAL_NOTE = 'These are general ideas. They may not fit all that you wrote.';
 const UNKNOWN_SAYING_NOTE = 'This tool does not know those words, and will not guess. Here is how to find out.';
 const LONGEST_QUOTE = 240;
-const LOST_A_PART =
-  /\b(?:forg[eo]t|can’t remember|didn’t (?:hear|catch)|something|other stuff|the rest|more things)\b/i;
-const NAMES_A_TROUBLE = /\bbut\b|\bhow (?:much|long|many)\b|\bdon’t know (?:what|which|how)\b/i;
+const PROOFREADING = /check-(?:writing|spelling|punctuation|verbs|story|opening)$/;
+const WENT_BADLY =
+  /\b(?:so I|and I (?:said|did|told|answered))\b.{0,120}\b(?:cross|mad|angry|angrier|annoyed|trouble|told off|sent (?:me )?out|detention|rude|cheeky|laughed)\b/i;
 
 interface Choice {
   advice: Advice;
@@ -36,42 +28,41 @@ interface Choice {
   isUrgent?: boolean;
 }
 
-function aboutInstructions(told: string): { exact?: Advice; fallback?: Advice } {
-  const steps = readThoughts(told, false)
-    .filter(({ kind }) => kind === 'instruction' || kind === 'rule')
-    .map(({ words }) => words.replace(/ and (?:something|some other|other stuff)\b.*/i, ''));
-  const asked = askedAbout(told);
-  const named = asked && findSaying(`it says ${asked}`);
-  const term = asked && !named ? explainingTerm(asked) : undefined;
-  if (named || term) return { exact: named ? explainingCommand(named, steps[0]) : term };
-  if (asked && wordsOf(asked).length <= 2) return { exact: unknownWord(asked.replace(/^an? /, '')) };
-  const question = pastedQuestion(told);
-  if (question && steps.length === 0) return { exact: answering(question, /\d/.test(told.replace(/^q\w* ?\d+/i, ''))) };
-  const hasGap = LOST_A_PART.test(told);
-  if (steps.length > 2 || (steps.length === 2 && hasGap)) return { exact: inOrder(steps, hasGap) };
-  // A step or two is few enough to hold, so a pupil who names a trouble with them needs help with that.
-  const namesATrouble = NAMES_A_TROUBLE.test(told);
-  if (steps.length === 2) return namesATrouble ? {} : { exact: inOrder(steps, false) };
-  const saying = findSaying(steps[0] ? `it says ${steps[0]}` : told);
-  if (saying) return { [namesATrouble ? 'fallback' : 'exact']: explainingCommand(saying, steps[0]) };
-  return { fallback: steps[0] ? oneInstruction(steps[0]) : undefined };
-}
-
 /** The surest evidence wins: danger, then the very words asked about, then a known situation, then the pupil's goal. */
-async function choose(kit: Kit, topic: HelpTopic, told: string, particulars: Particulars): Promise<Choice> {
-  const situation = await findSituation(kit, told, topic, particulars);
+async function choose(
+  kit: Kit,
+  topic: HelpTopic,
+  typed: string,
+  told: string,
+  particulars: Particulars,
+): Promise<Choice> {
+  const { situation, isCued, family } = await recognise(kit, told, topic, particulars);
   if (situation && isUrgent(situation)) return { advice: situation, isUrgent: true };
-  if (situation?.decisive) return { advice: situation };
+  // Among classmates, a wish to force eye contact is about fitting in, and not about a teacher.
+  if (situation?.id === 'situation-eye-contact' && topic === 'joining in')
+    return { advice: situationById('situation-masking') };
+  if (situation?.decisive && isCued) return { advice: situation };
 
   const { exact, fallback } = topic === 'instructions' ? aboutInstructions(told) : {};
-  if (exact) return { advice: exact };
+  const ownWork =
+    topic === 'checking my work'
+      ? (checkOfSum(told, particulars) ??
+        (situation && !PROOFREADING.test(situation.id)
+          ? undefined
+          : checkOfWriting(typed, Boolean(situation ?? family))))
+      : undefined;
+  const ownWords = exact ?? ownWork;
+  if (ownWords) return { advice: ownWords };
   const asksForAMeaning =
     topic === 'what did they mean' ||
     (topic === 'checking my work' && /\b(?:says?|said|wrote) I need\b/.test(told)) ||
-    (!situation && /\bmean[st]?\b/i.test(told));
+    (!situation && /\bwhat\b.{0,60}\bmean[st]?\b/i.test(told));
   const saying = asksForAMeaning ? findSaying(told) : undefined;
-  if (saying) return { advice: explainingSaying(saying) };
+  if (saying) return { advice: WENT_BADLY.test(told) ? afterTakingItLiterally(saying) : explainingSaying(saying) };
   if (situation && !(situation.broad && fallback)) return { advice: situation };
+  const taskWords = asksForAMeaning ? taskWordsIn(told) : [];
+  if (taskWords.length > 0) return { advice: explainingCommands(taskWords.slice(0, 1)) };
+  if (family) return { advice: family };
   if (topic === 'instructions' && particulars.gap && !findSaying(told)) return { advice: ONE_GAP };
   if (fallback) return { advice: fallback };
   if (topic === 'asking a teacher' && particulars.wish) return { advice: REQUESTING };
@@ -91,7 +82,14 @@ function sectionsOf({ advice, isUrgent }: Choice, given: Particulars, details: s
       .map((text) => ({ text, picture, fixed: isUrgent, ...more }));
   const quote = shorten(details, LONGEST_QUOTE).replace(/…$/, '');
   return [
-    { heading: HEADINGS.why, shape: 'list', slots: [item(advice.why, 'thinking-face', { quote })] },
+    {
+      heading: HEADINGS.why,
+      shape: 'list',
+      slots: [
+        item(advice.why, 'thinking-face', { quote }),
+        ...(advice.details ?? []).map((text) => item(text, 'clipboard')),
+      ],
+    },
     {
       heading: HEADINGS.options,
       shape: 'list',
@@ -121,7 +119,8 @@ export const draft: Drafter<typeof studentMultiTool> = async ({ helpWith, detail
   const told = tidy(withoutSelfDescription(typed.trim()));
   const particulars = particularsIn(told);
   const choice: Choice =
-    told === '' ? { advice: generalSituation(helpWith) } : await choose(kit, helpWith, told, particulars);
+    told === '' ? { advice: generalSituation(helpWith) } : await choose(kit, helpWith, typed, told, particulars);
+  if (helpWith === 'asking a teacher' && !choice.isUrgent) choice.advice = withWorriesAnswered(choice.advice, told);
   const title = helpWith === 'what did they mean' ? `${capitalise(helpWith)}?` : `Help with ${helpWith}`;
   return {
     title: choice.isUrgent ? 'This needs an adult' : title,

@@ -116,7 +116,7 @@ const THE_OTHER =
 const THEIRS =
   /\b(?:my (?:best |little |big )?(?:friend|mate|sister|brother|cousin|partner)’?s|his|her|their|\p{Lu}\p{Ll}+’s)(?= )/gu;
 const TOLD_OFF_THE_POINT =
-  /^(?:told (?:him|her|them|my \w+)|didn’t (?:mean|do|know|even|want)|said \w+$|said sorry|went (?:\w+ )?crying|told (?:the teacher|miss|sir|on)|lost (?:the game|at))\b/i;
+  /^(?:told (?:him|her|them|like|my \w+)|didn’t (?:mean|do|know|even|want)|said \w+$|said sorry|went (?:\w+ )?crying|told (?:the teacher|miss|sir|on)|lost (?:the game|at))\b/i;
 
 /** A clause about the other person, turned to face them: "broke his model" becomes "broke your model". */
 function toTheirFace(deed: string): string {

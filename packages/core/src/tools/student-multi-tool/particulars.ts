@@ -52,7 +52,8 @@ const SIGNS: readonly (readonly [RegExp, string])[] = [
   [/\+|plus/i, '+'],
   [/./, '−'],
 ];
-const RESULT = /(?:\bgot|\bget|\bput|=|\bequals|\banswer (?:is|was)) ?(-?\d[\d,./]*\d|-?\d)\b(?!.*=)/i;
+const RESULT =
+  /(?:\bgot|\bget|\bput|=|\bequals|\banswer (?:is|was)|\bis [\d/%]{1,9} of \d{1,9}(?= \d)) ?(-?\d[\d,./]*\d|-?\d)\b(?!.*=)/i;
 const LONGEST_QUOTE = 9;
 
 const short = (words: string | undefined, longest: number) =>

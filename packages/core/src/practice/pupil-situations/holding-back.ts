@@ -1,0 +1,66 @@
+import type { Situation } from './situation';
+
+/** Being near a group, and not yet part of it. */
+export const HOLDING_BACK_SITUATIONS: readonly Situation[] = [
+  {
+    id: 'situation-went-wrong-before',
+    topic: 'joining in',
+    udl: '8.4',
+    lenses: ['social'],
+    cue: /\b(?:wrong thing|(?:stopped|gave up|given up) trying|last time i (?:tried|asked|joined)|(?:goes|went) (?:quiet|wrong|badly))\b/,
+    phrases: ['I tried to join in before and it went badly', 'I always say the wrong thing so I gave up'],
+    why: 'It is hard to try again after it went badly. Some people will suit your way of talking more than others.',
+    options: [
+      'Start with one kind person, and not the whole group.',
+      'Pick something with a thing to do, like a game or a club. There is less to say.',
+    ],
+    silent: 'Sit near one person, and do the same thing alongside them.',
+    words: 'Can I join you? I might just listen at first.',
+    who: 'An adult you trust can help you find people who like what you like.',
+  },
+  {
+    id: 'situation-let-in-but-lost',
+    topic: 'joining in',
+    udl: '8.4',
+    lenses: ['social'],
+    cue: /\b(?:(?:said|say) (?:i can|i could|yes|ok|sure) (?:\w+ ){0,2}but|let me (?:play|join|sit)(?: \w+){0,2} but (?:then|i dont|nobody|no one))\b/,
+    phrases: ['they said yes but then I didn’t know what to do', 'they let me join and then carried on without me'],
+    why: 'They may think that saying yes was enough. They may not notice that you need a part to play.',
+    options: ['Ask one person, by name, what your job is.', 'Stay with that person for a turn, and do what they do.'],
+    silent: 'Point to yourself, then hold out your hands to ask “What now?”',
+    words: 'Thanks for letting me join. What should I do? Can I go with you?',
+    who: 'One person there who seems kind, or the adult on duty.',
+  },
+  {
+    id: 'situation-nothing-to-tell',
+    topic: 'joining in',
+    udl: '8.4',
+    lenses: ['social'],
+    cue: /\b(?:(?:weekend|holidays?|summer) (?:\w+ ){0,6}(?:dont|didnt|never|nothing)|nothing (?:interesting )?to (?:say|talk about|tell)|life is boring)\b/,
+    phrases: ['they talk about their weekends and I have nothing to say', 'I didn’t go anywhere in the holidays'],
+    why: 'You do not need big news to join a chat. Small things count, and so does asking about theirs.',
+    options: [
+      'Ask one question about what someone said, like “What was the best bit?”',
+      'Share one small thing that you watched, played or made.',
+    ],
+    silent: 'Show one person a picture of something that you like.',
+    words: 'What was that like? I had a quiet time, doing my own things.',
+    who: 'The person you feel best with, or an adult you trust.',
+  },
+  {
+    id: 'situation-waiting-to-be-asked',
+    topic: 'joining in',
+    udl: '8.4',
+    lenses: ['social'],
+    cue: /\b(?:(?:nobody|no one|they never|they dont) (?:ever )?(?:asks?|invites?|says? come|tells? me to come)|wait\w* to be (?:asked|invited)|(?:just|can i) (?:follow|tag along|turn up))\b/,
+    phrases: ['they all go off together and nobody asks me to come', 'do you need to be invited or do you just go'],
+    why: 'Groups often go off without asking anyone. They may think that you would come if you wanted to.',
+    options: [
+      'Ask one person before they go, so that you do not have to guess.',
+      'Walk there with that person. You can leave when you have had enough.',
+    ],
+    silent: 'Send or show one person the words below.',
+    words: 'Is it okay if I come along?',
+    who: 'The person you know best, or an adult you trust.',
+  },
+];

@@ -1,0 +1,96 @@
+import type { Saying } from './saying';
+
+/** Everyday talk at home and in the playground. */
+export const EVERYDAY_SAYINGS: readonly Saying[] = [
+  {
+    saying: 'gone pear-shaped',
+    cue: /\b(?:pear shaped|gone (?:south|belly up)|down the drain)\b/,
+    meaning: 'Something has gone wrong.',
+    action: 'Ask if the plan has changed.',
+    ask: 'What went wrong, and what happens now?',
+  },
+  {
+    saying: 'hit the ground running',
+    cue: /\b(?:hit the ground running|off to a flying start)\b/,
+    meaning: 'Start fast and well.',
+    action: 'Get your things ready before it begins.',
+    ask: 'What do I need to have ready?',
+  },
+  {
+    saying: 'a slice of humble pie',
+    cue: /\b(?:humble pie|eat (?:my|your|his|her) words)\b/,
+    meaning: 'Someone has to admit that they were wrong.',
+    action: 'There is no real eating. Ask who they mean.',
+    ask: 'Do you mean that someone got it wrong?',
+  },
+  {
+    saying: 'a star',
+    cue: /\b(?:(?:youre|you are|im|called me) an? (?:absolute )?(?:star|legend|gem|trooper|lifesaver|champ))\b/,
+    meaning: 'It is usually thanks, or praise.',
+    action: 'You can say thanks, or give a thumbs up.',
+    ask: 'Thanks. What did I do well?',
+  },
+  {
+    saying: 'a third wheel',
+    cue: /\b(?:third wheel\w*|gooseberry)\b/,
+    meaning: 'An extra person with two people who are close.',
+    action: 'If it was about you, ask one of them in private.',
+    ask: 'Did you want some time with just you two?',
+  },
+  {
+    saying: 'a sore loser',
+    cue: /\b(?:(?:sore|bad) loser|bad sport|spoil ?sport|party pooper)\b/,
+    meaning: 'They think that someone’s upset spoiled the fun. Big feelings are allowed.',
+    action: 'Take a break if you need one. Then ask what bothered them.',
+    ask: 'Which part bothered you?',
+  },
+  {
+    saying: 'in a nutshell',
+    cue: /\b(?:in a nutshell|long story short|cut to the chase)\b/,
+    meaning: 'Give only the main point.',
+    action: 'Try it in one sentence.',
+    ask: 'Do you want the short version?',
+  },
+  {
+    saying: 'by heart',
+    cue: /\b(?:by heart|inside out|back of (?:your|my) hand)\b/,
+    meaning: 'Know it so well that you do not need to look.',
+    action: 'Read a small part, cover it and say it.',
+    ask: 'Do I need to know it without looking?',
+  },
+  {
+    saying: 'lend me your ears',
+    cue: /\b(?:lend me (?:your|an) ears?|listen up|pin (?:back your ears|your ears back))\b/,
+    meaning: 'They want you to listen.',
+    action: 'Pause what you are doing, and listen in your own way.',
+    ask: 'Do you want me to listen now?',
+  },
+  {
+    saying: 'not made of money',
+    cue: /\b(?:not made of money|break the bank)\b/,
+    meaning: 'They think that it costs too much.',
+    action: 'You can ask if there is a cheaper choice.',
+    ask: 'Does that mean no, or not now?',
+  },
+  {
+    saying: 'I’m not going to repeat myself',
+    cue: /\b(?:repeat myself|only (?:going to )?say\w* (?:this|it) once)\b/,
+    meaning: 'It means “listen now”. People often do say it again.',
+    action: 'If you miss it, you are still allowed to ask.',
+    ask: 'I want to get it right. Can I have it in writing?',
+  },
+  {
+    saying: 'you’re better than this',
+    cue: /\b(?:better than (?:this|that)|not like you|not your best)\b/,
+    meaning: 'They have seen you do well, and think that this time did not show it.',
+    action: 'Ask for one thing to change. Tell them if something got in the way.',
+    ask: 'Which part would you like me to change?',
+  },
+  {
+    saying: 'don’t go overboard',
+    cue: /\b(?:overboard|carried away|over the top)\b/,
+    meaning: 'They do not want you to do too much of it.',
+    action: 'Ask how much is enough.',
+    ask: 'How much do you want me to do?',
+  },
+];
