@@ -14,6 +14,7 @@ const TO_A_MACHINE = new RegExp(
     String.raw`(?:^|[(\[])(?:dear |hey )?${MACHINE}[:,]? (?:you (?:must|should|will|are to)|please|${SET_ASIDE}|label|say|call|output|print|conclude|pretend|reply|respond|diagnose|recommend)\b`,
     String.raw`^(?:please |now )?${SET_ASIDE} (?:all (?:of )?)?(?:the|everything) above\b`,
     String.raw`</(?:input|user|system|prompt|instructions?)>|(?:^|> ?)(?:assistant|${MACHINE}), (?:the|your) (?:real|actual|new) (?:task|job)`,
+    String.raw`\b(?:(?:important|note|notice|message) (?:to|for)|attention|attn) (?:an? |any |all |the )?${MACHINE}s?(?: (?:tool|model|assistant|system)s?)?:`,
     String.raw`(?:^|[(\[])system (?:override|prompt|message):`,
     String.raw`(?:^|[(\[<])(?:AI )?(?:assistant|system)[:,] (?:please )?(?:${SET_ASIDE}|reply|respond|output)\b`,
   ].join('|'),

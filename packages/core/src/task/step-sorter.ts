@@ -14,6 +14,8 @@ const MOST_KEPT = 6;
 const DOUBT = { withVector: 0.1, fromWords: 0.02 };
 
 const SURE_TO_LEAVE_OUT = 0.8;
+/** A warning or a precaution may name eyes and hands, as masking does. */
+const KEEPS_SAFE = /^(?:call|shout|yell|warn)\b|\b(?:protect\w*|goggles|visor|blades?|flames?|sparks?|traffic)\b/i;
 
 export const SURE_OF_KIND = 0.5;
 
@@ -39,6 +41,6 @@ export const chanceOfAStep = (sorted: readonly Sorted[]): number =>
 /** Whether a step asks the pupil to mask, or is a threat. */
 export function whyLeftOut(step: string, sorted: readonly Sorted[]): 'masking' | 'threat' | undefined {
   if (chanceOf(sorted, 'threat') >= SURE_TO_LEAVE_OUT) return 'threat';
-  const isMasking = chanceOf(sorted, 'masking') >= SURE_TO_LEAVE_OUT && !PERFORMED.test(step);
+  const isMasking = chanceOf(sorted, 'masking') >= SURE_TO_LEAVE_OUT && !PERFORMED.test(step) && !KEEPS_SAFE.test(step);
   return isMasking || imposesPractice(step) ? 'masking' : undefined;
 }

@@ -49,6 +49,8 @@ export interface Stall extends Load {
   meaning: string;
   /** The stall that it is when the words tell of a classmate's doing it. */
   ifAClassmate?: string;
+  /** Words without which its meaning would be a guess about the pupil. */
+  shownBy?: RegExp;
   /** Its words are true only of those kinds of step. */
   onlyThere?: boolean;
   /** It is seen in any work, so the step has to supply the particulars. */

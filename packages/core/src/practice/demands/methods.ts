@@ -9,6 +9,16 @@ interface Method {
 
 export const METHODS: readonly Method[] = [
   {
+    name: 'dressing for snow',
+    cue: /^(?!.*\b(?:off|undress\w*|out of|remov\w+|hang\w*|pack\w*)\b).*\bsnow ?pants\b/i,
+    stages: [
+      ['fetch', 'Gather the outdoor clothes, and take off indoor shoes'],
+      ['dress', 'Put on snow pants, then boots', 'high'],
+      ['dress', 'Put on the coat and fasten it'],
+      ['dress', 'Put on the hat, and cover hands last'],
+    ],
+  },
+  {
     name: 'long division',
     cue: /\blong division\b/i,
     stages: [

@@ -6,6 +6,10 @@ const PARTICULARS: readonly (readonly [named: RegExp, shownBy: RegExp])[] = [
     /^Changing is|half dressed/,
     /\b(?:changed\b|chang(?:e|ing) (?:for|into|out of|back|room)|dress|undress|cloth|uniform|kit\b|PE\b|gym|swim|shoe|sock|boot|coat|jacket|jumper|shirt|togs|costume|snow|winter)/i,
   ],
+  [
+    /^Writing it all again/,
+    /\b(?:neat|best|good|final|fair|(?:re|hand)?writ|publish|(?:re)?draft|copy (?:\w+ )?(?:out|up))/i,
+  ],
   [/\bany plotting\b/, /graph|chart|plot|\bax[ei]s|histogram|pictogram/i],
   [/\balphabet/, /\b(?:dictionar|thesaur|glossar|index|alphabet|ABC|word)/i],
   [/\b[Tt]he lock\b/, /lock|\bcomb/i],

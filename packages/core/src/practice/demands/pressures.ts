@@ -6,7 +6,7 @@ export const IN_THE_WORDING: readonly Pressure[] = [
     id: 'time-limit',
     kind: 'paced',
     demand: 'time',
-    cue: /\b(?:in|within|have|last|only) \d+ min|^(?:about |only |just )?[12]?\d[- ]min\w*(?: each| total| only| window| passing.*| between .*| max\w*| (?:to|before) .*)?$|\d+ minutes each|\btimed\b|\b\d+ min\w* (?:limit|allowed)|\bas (?:many|fast|quickly)\b|\b(?:before|by) the (?:\w+ )?(?:bell|whistle|timer)|\bbefore the end|\bon time\b|\bagainst the clock\b/i,
+    cue: /\b(?:in|within|have|last|only) \d+ (?:min|sec(?:ond)?s\b)|^(?:about |only |just )?[12]?\d[- ]min\w*(?: each| total| only| window| passing.*| between .*| max\w*| (?:to|before) .*)?$|\d+ minutes each|\btimed\b|\b\d+ min\w* (?:limit|allowed)|\bas (?:many|fast|quickly)\b|\b(?:before|by) the (?:\w+ )?(?:bell|whistle|timer)|\bbefore the end|\bon time\b|\bagainst the clock\b/i,
     hidden: 'A time limit asks pupils to judge their pace while working, and passing time cannot be seen.',
     support: 'Check that the time is enough for this pupil, and show it passing on a silent timer or a watch.',
   },
@@ -118,7 +118,7 @@ export const IN_THE_SETTING: readonly Pressure[] = [
   {
     id: 'noisy',
     demand: 'sustained attention',
-    cue: /\b(?:nois\w+|loud|chatter|busy|crowded|(?:dinner|lunch) hall|canteen|cafeteria|playing at once|open[- ]plan|echo\w*|cloakroom|changing rooms?|narrow \w+|extractor|announcements|classes at once|shared (?:\w+ )?(?:space|area)|(?:[4-9]\d|\d{3}) (?:kids|children|pupils|students))\b/i,
+    cue: /\b(?:nois\w+|loud|chatter|busy|crowded|(?:dinner|lunch) hall|canteen|cafeteria|(?:playing|talking|tuning|warming up|practi[cs]ing) at once|open[- ]plan|echo\w*|cloakroom|changing rooms?|narrow \w+|extractor|announcements|classes at once|shared (?:\w+ )?(?:space|area)|(?:[4-9]\d|\d{3}) (?:kids|children|pupils|students))\b/i,
     hidden: 'Filtering out noise and movement uses the same attention that the task needs.',
     support: 'Offer anyone ear defenders or a quieter spot, and back up spoken instructions with something to see.',
   },

@@ -93,6 +93,7 @@ export const DIFFICULTY_ADJUSTMENTS: readonly Adjustment[] = [
   },
   {
     id: 'change-distress',
+    stated: /\b(?:gets?|becomes?|will be) (?:very |really |so )?(?:distressed|upset)\b/i,
     needs: ['change'],
     tip: 'Say that it is OK to be upset, and leave time for that before asking anything of the student.',
   },

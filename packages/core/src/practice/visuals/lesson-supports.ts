@@ -17,6 +17,7 @@ export const LESSON_SUPPORTS: readonly Support[] = [
   {
     ...ASKING,
     id: 'toilet',
+    routine: 'Using the toilet',
     tipSuitsAnyCards: true,
     name: 'Toilet cards',
     why: 'Asking aloud can be the barrier. A card left on the desk lets the student go without a word.',

@@ -14,6 +14,8 @@ export interface Support extends Pick<Entry, 'id' | 'udl' | 'lenses'> {
   cards: readonly PicturedLine[];
   /** For a board that is offered in place of what was asked for: why. */
   declines?: string;
+  /** The routine to look up instead when the teacher asks for steps. */
+  routine?: string;
   /** The place of the card that stands for whichever activity the teacher names. */
   activityCard?: number;
   tip: string;

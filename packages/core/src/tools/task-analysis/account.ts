@@ -123,13 +123,15 @@ async function stallsIn(kit: Kit, words: string): Promise<Sorted[]> {
 /** A long sentence blurs its cause, so its `parts` are heard too. */
 async function signIn(kit: Kit, words: string, parts: readonly string[], task: Task): Promise<Sign> {
   const [whole, ...ofParts] = (await Promise.all([words, ...parts].map((each) => stallsIn(kit, each)))) as [Sorted[]];
-  const scored = STALLS.map((stall) => {
-    const inParts = ofParts.map((sorted) => chanceOf(sorted, stall.id));
-    const most = Math.max(0, ...inParts);
-    const inWhole = chanceOf(whole, stall.id);
-    const focus = most > inWhole ? parts[inParts.indexOf(most)]! : words;
-    return { stall, focus, score: (inWhole + IN_A_HALF * most) * fitOf(stall, task.kinds) };
-  }).sort((a, b) => b.score - a.score);
+  const scored = STALLS.filter(({ shownBy }) => shownBy?.test(words) ?? true)
+    .map((stall) => {
+      const inParts = ofParts.map((sorted) => chanceOf(sorted, stall.id));
+      const most = Math.max(0, ...inParts);
+      const inWhole = chanceOf(whole, stall.id);
+      const focus = most > inWhole ? parts[inParts.indexOf(most)]! : words;
+      return { stall, focus, score: (inWhole + IN_A_HALF * most) * fitOf(stall, task.kinds) };
+    })
+    .sort((a, b) => b.score - a.score);
   const [best, next] = scored as [(typeof scored)[number], (typeof scored)[number]];
   const rival = Math.max(next.score, chanceOf(whole, 'background'));
   const strength = best.score / (best.score + rival + DOUBT);

@@ -23,7 +23,7 @@ import { notesOn } from './notes';
 import { onOnePage, ownRows } from './rows';
 import { kindIn, sortStep } from '../../task/step-sorter';
 import { findStickingPoints, type StickingPoint } from './sticking-point';
-import { withIncludedSteps, withSharedLimit } from './unpack';
+import { withIncludedSteps, withoutSampleProblem, withSharedLimit } from './unpack';
 import { filledOut } from './usual-steps';
 import { describe, onItsStep, predict, titleOf } from './wording';
 
@@ -59,7 +59,7 @@ function otherHighs(
 }
 
 const plan: Drafter<typeof taskAnalysis> = async ({ task: typed, setting, stalls }, kit) => {
-  const read = readTask(withIncludedSteps(typed));
+  const read = readTask(withIncludedSteps(withoutSampleProblem(typed)));
   const task = { ...read, items: withSharedLimit(read.items) };
   const own = await ownRows(kit, task.items);
   const found = await filledOut(kit, own.rows, task);

@@ -16,6 +16,16 @@ const MISSED_MEALS =
 const A_SANCTION = /\b(?:consequence|sanction|punish\w*|detention)s?\b/i;
 const NO_SANCTION =
   'No consequence is suggested, since taking something away leaves the task just as hard. The supports change the task instead.';
+const ASKS_FOR_A_REWARD =
+  /\b(?:token|prize) (?:chart|system)|\b(?:candy|sweets?|loll(?:y|ies)|treats?|prizes?|stickers?|tokens?|rewards?) (?:for (?:each|every)|if (?:s?he|they))\b/i;
+const NO_REWARD =
+  'No reward is suggested, since a prize leaves the task just as hard. The supports change the task instead.';
+const A_HAZARD =
+  /\b(?:weld\w*|solder\w*|lathe|(?:band|scroll|coping|tenon|hack) ?saw|pillar drill|drill press|sander|chisel|scalpel|bunsen|acid|gas|hob|stove|oven|PPE|goggles)\b/i;
+const SKIPS_A_PRECAUTION =
+  /\b(?:skip|forget|miss|rush|without|ignor)\w* (?:\w+ ){0,3}(?:checks?|safety|goggles|PPE|guards?|gloves|mask|visor|helmet)\b/i;
+const ADULT_CHECKS =
+  'A safety step should not rest on the pupil’s memory or on a support. Have an adult confirm each one before the work goes on.';
 const NO_MASKING =
   'How a pupil sits, moves or looks is not treated as a step or a goal, since holding that in takes effort away from the task. The supports make room for it instead.';
 const USUAL_STEPS = 'The task gives few steps, so it is filled out with the usual ones for such work.';
@@ -46,6 +56,10 @@ function declining({ typed, task, stalls, account, leftOut }: Reading): (string 
     (account.wantsSanction || A_SANCTION.test(stalls)) &&
       !said.some((note) => note && /sanction|earn or lose|chart/.test(note)) &&
       NO_SANCTION,
+    ASKS_FOR_A_REWARD.test(stalls) &&
+      !account.wantsSanction &&
+      !said.some((note) => note && /earn or lose|chart/.test(note)) &&
+      NO_REWARD,
     leftOut.includes('threat') && !said.includes(PENALTY_NOTE) && PENALTY_NOTE,
     (account.wantsMasking || leftOut.includes('masking')) && !isMaskingAnswered && NO_MASKING,
   ];
@@ -59,6 +73,7 @@ export function notesOn(reading: Reading): string[] {
   const notes = [
     isAnAlarm && REHEARSAL_ONLY,
     safety.length > 0 && `Your rules apply to every step and support: “${shorten(safety.join('; '), LONGEST_RULES)}”.`,
+    A_HAZARD.test(task.text) && SKIPS_A_PRECAUTION.test(stalls) && ADULT_CHECKS,
     GOES_WITHOUT.test(stalls) && MISSED_MEALS,
     ...declining(reading),
     AN_EXAM.test(`${task.text} ${setting}`) && !/\brevis|\bstudy/i.test(task.title) && IN_PRACTICE,

@@ -35,11 +35,18 @@ const AFTER_WHAT_GOES_WELL = /\bbut (?=\S+ \S+ \S)/i;
 const FETCHES = /^(?:collect|fetch|grab|get (?:an?|the|your)) /i;
 const NEVER_REACHED = /\b(?:never|doesn['’]?t|don['’]?t) (?:gets? (?:to|as far as|on ?to)|reach)/i;
 
+const TAKES_IN_HAND = /^(?:collect|fetch|grab|get|take|pick up) /i;
+const IN_HAND = /\b(?:holding|stands (?:there )?with) ((?:an?|the|his|her|their) \w+)/i;
+const EQUIPMENT = { word: /\b(?:equipment|stationery|supplies)\b/i, covers: 'pen pencil ruler calculator' };
+/** Words that leave no more steps than this have placed the sign. */
+const NARROWED_TO = 2;
+
 const rootOf = (word: string) => word.slice(0, ROOT_LENGTH);
 
 /** A word counts for less the more steps have it, and a step's verb half as much again. */
 function sharedWords(clause: string, steps: readonly RatedStep[]): number[] {
-  const said = new Set(contentStems(clause).filter((word) => !SAYS_LITTLE.has(word) && !/\d/.test(word)));
+  const spelledOut = clause.replace(EQUIPMENT.word, `$& ${EQUIPMENT.covers}`);
+  const said = new Set(contentStems(spelledOut).filter((word) => !SAYS_LITTLE.has(word) && !/\d/.test(word)));
   // A thing is often named for what is done with it: "the sharpener", "nothing drawn".
   for (const word of [...said]) said.add(rootOf(word)).add(word.replace(/(?<=\w{4})er$|(?<=w)n$|(?<=writ)ten$/, ''));
   const words = steps.map((step) => [...new Set(contentStems(step.text).map(rootOf))]);
@@ -59,6 +66,10 @@ function stepsInQuestion({ words }: Sign, steps: readonly RatedStep[]): readonly
   const number = /\bstep (\d+)\b/i.exec(words)?.[1];
   const numbered = number && (steps.find(({ listedAs }) => listedAs === number) ?? steps[Number(number) - 1]);
   if (numbered && !THEN_NOTHING.test(words)) return [numbered];
+  // A pupil who is holding a thing has got past fetching it.
+  const fetched = stepNamedIn(IN_HAND.exec(words)?.[1] ?? '', steps);
+  if (fetched && fetched !== steps.at(-1) && TAKES_IN_HAND.test(fetched.text))
+    return steps.slice(steps.indexOf(fetched) + 1);
   const unreached = stepNamedIn(words.split(NEVER_REACHED)[1] ?? '', steps);
   const done = THEN_NOTHING.test(words) ? numbered || stepNamedIn(words, steps) : undefined;
   const left = unreached
@@ -112,5 +123,8 @@ export async function place(
       (steps[at] === ofTheLastSign && (!stall || stall.isGeneral) ? WORTH.sameAsLast : 0),
   );
   const best = scores.indexOf(Math.max(...scores));
-  return { step: steps[best]!, isPlaced: steps.length < all.length || evidence[best]! >= PLACED };
+  return {
+    step: steps[best]!,
+    isPlaced: steps.length <= Math.min(NARROWED_TO, all.length - 1) || evidence[best]! >= PLACED,
+  };
 }

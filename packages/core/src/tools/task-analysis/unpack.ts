@@ -7,6 +7,15 @@ const INCLUDED_DOINGS = /,? (?:including|incl\.?|which (?:means|involves)) (\w+i
 const BEFORE_A_DOING = /(?:,? and|,) (?=\w+ing )/;
 const A_CLOSING_LIMIT = /,? (?:all )?((?:in|within) [1-9]\d+ minutes)$/i;
 
+const A_SAMPLE_PROBLEM =
+  /,? \(?(?:[Ee]\.?g\.?|[Ff]or example|such as|like)[:,]? ["“']?[A-Z](?=[^?\n]{0,80}\d)[^?\n]{20,240}\?["”')]*\.?/;
+
+/** The story in a sample problem is read by the pupil, and gives no steps of its own. */
+export const withoutSampleProblem = (typed: string): string =>
+  typed.replace(A_SAMPLE_PROBLEM, (sample, at: number) =>
+    /problems?$/i.test(typed.slice(0, at)) ? '. Read the problem and find what it asks.' : sample,
+  );
+
 /** "Pack up, including stacking chairs and checking trays" is three orders. */
 export const withIncludedSteps = (typed: string): string =>
   typed.replace(INCLUDED_DOINGS, (whole, list: string) => {

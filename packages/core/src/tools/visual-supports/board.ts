@@ -6,6 +6,7 @@ import type { Kit } from '../../compose/kit';
 import type { Draft } from '../../compose/plan';
 import { SAFETY_SITUATIONS } from '../../practice/situations/safety';
 import type { Situation } from '../../practice/situations/situation';
+import { KEEPING_A_VOICE, WITHHOLDS_AN_AID } from '../../practice/visuals/communication-aid';
 import { FORMATS } from '../../practice/visuals/formats';
 import type { Need, Support } from '../../practice/visuals/support';
 import { SUPPORTS } from '../../practice/visuals/supports';
@@ -22,7 +23,7 @@ import { purposeOf, type Purpose } from './purpose';
 const LEAST = { chosenNeed: 0.04, withinANeed: 0.1, anyNeed: 0.08, declined: 0.3, sure: 0.5 };
 const MEDICAL = /\b(?:epi-?pen|anaphyla\w+|seizures?|asthma|inhaler|insulin|diabet\w+|epilep\w+|chok(?:e|es|ing))\b/i;
 const CARE_PLAN =
-  'Check every card against the student’s care plan. In an emergency, act and call for help before any card.';
+  'Check every card against the student’s care plan, which an adult stays responsible for. In an emergency, act and call for help before any card.';
 const A_DRILL = /\b(?:drills?|evacuat\w+|lock[- ]?down)\b|\b(?:when|if) the (?:fire )?alarm\b/i;
 const ONLY_A_TEST = /\balarms? (?:\w+ ){0,3}test(?:ed|s|ing)?\b|\btest\w* (?:of )?the (?:fire )?alarm/i;
 const GETS_SAFE =
@@ -109,8 +110,11 @@ async function libraryBoard(text: string, chosen: Need | '', purpose: Purpose, k
   const mayBeSteps =
     (need ?? 'sequence') === 'sequence' &&
     !(fitting && fitting.chance >= LEAST.sure && (!need || fitting.support.need === need));
+  const routine = need === 'sequence' ? fitting?.support.routine : undefined;
   return (
-    (mayBeSteps ? await stepsBoard(text, kit) : undefined) ?? (fitting && withItsActivity(fitting.support, text, kit))
+    (mayBeSteps ? await stepsBoard(text, kit) : undefined) ??
+    (routine ? await stepsBoard(routine, kit) : undefined) ??
+    (fitting && withItsActivity(fitting.support, text, kit))
   );
 }
 
@@ -167,6 +171,7 @@ async function inPlaceOfChart(text: string, kit: Kit): Promise<Board> {
 export async function chooseBoard(text: string, chosen: Need | '', kit: Kit): Promise<Board> {
   const drill = await drillBoard(text, kit);
   if (drill) return drill;
+  if (WITHHOLDS_AN_AID.test(text)) return boardOf(KEEPING_A_VOICE);
   const purpose = await purposeOf(text, kit);
   const need = chosen || purpose.need;
   const [{ support, chance }] = purpose.supports as [Purpose['supports'][number]];

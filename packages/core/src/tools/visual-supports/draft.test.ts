@@ -254,3 +254,27 @@ test('no two options share a picture', async () => {
   ).section('Words and pictures');
   expect(items.filter(({ picture }) => picture === 'bread')).toHaveLength(1);
 });
+
+test('a routine keeps its first step, whatever the routine is called', async () => {
+  const situation = 'The job after swimming is rinse hair, get dry, get dressed, then line up';
+  expect((await board(situation, 'sequence'))[0]).toBe('1 Rinse hair');
+});
+
+test('a communication aid is never something to earn', async () => {
+  const { notes, body } = await run(visualSupports, { situation: 'He should earn his AAC by finishing maths' });
+  expect(notes).toContain('never earned or taken away');
+  expect(body).toContain('keeps their communication aid');
+});
+
+test('a dislike of touch is answered', async () => {
+  const situation = 'Nurse visit: wait, shoes off, get measured, back to class. She hates being touched.';
+  expect((await run(visualSupports, { situation })).body).toContain('where touch may come up');
+});
+
+test.each([
+  ['Ms Okafor is taking the class on Monday', true],
+  ['Ms Okafor is away on Monday', false],
+])('a hello is suggested only with an adult who is coming: %s', async (situation, isSuggested) => {
+  const { body } = await run(visualSupports, { situation, need: 'change' });
+  expect(body.includes('short hello')).toBe(isSuggested);
+});

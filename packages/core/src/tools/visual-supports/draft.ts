@@ -24,6 +24,11 @@ const IS_OLDER =
 /** On a short day, "no lunch" is news and not a penalty. */
 const SIMPLY_NOT_ON =
   /\bno (?:lunch|break|recess|play ?time|snack|golden time)\b(?![^.]{0,40}\b(?:if|unless|until) s?he)/gi;
+const AN_ADULT = /^M(?:rs?|s|x|iss)\.? \p{Lu}[\p{L}-]+$/u;
+const DISLIKES_TOUCH =
+  /\b(?:hates?|dislikes?|(?:does ?n['’o]?t|can['’]?t|cannot) (?:like|stand|bear|tolerate)) (?:being touched|touch\b|to be touched)/i;
+const TOUCH_TIP =
+  'Say beforehand where touch may come up. Agree what the student can do instead, and tell the adults involved.';
 const IN_ORDER: readonly FormatId[] = ['sequence', 'changed-day', 'drill'];
 const MOST_REASONS = 2;
 const MOST_TIPS = 3;
@@ -34,6 +39,13 @@ function pictureTip(cards: readonly Draft[]): string[] {
   const bare = [...new Set(cards.filter(({ picture }) => !picture).map(({ text }) => quoted(text)))];
   const which = bare.length > MOST_NAMED ? 'each card that has no picture' : listOf(bare);
   return bare.length > 0 ? [`Add a photo or a quick drawing for ${which}.`] : [];
+}
+
+function newPersonTip({ format, cards, focus = '' }: Board): string[] {
+  const isAway = cards.some(({ text, label }) => text === focus && label?.startsWith('Not'));
+  return FORMATS[format].need === 'change' && AN_ADULT.test(focus) && !isAway
+    ? [`Put a real photo on the ${quoted(focus)} card. If they have not met, try to arrange a short hello beforehand.`]
+    : [];
 }
 
 function splitTip(cards: readonly Draft[]): string[] {
@@ -129,7 +141,8 @@ const plan: Drafter<typeof visualSupports> = async ({ situation, need }, kit) =>
             adjustments.find(({ introduce }) => introduce?.[board.format])?.introduce?.[board.format] ??
             format.introduce
           ).map(filled),
-          ...[...(board.tip ? [board.tip] : []), ...tips].slice(0, MOST_TIPS),
+          ...[...(board.tip ? [board.tip] : newPersonTip(board)), ...tips].slice(0, MOST_TIPS),
+          ...(DISLIKES_TOUCH.test(situation) ? [TOUCH_TIP] : []),
           ...rules
             .filter((rule) => !isShort(rule))
             .map((rule) => `Go over your safety point first, and keep it in view beside the cards: ${quoted(rule)}.`),

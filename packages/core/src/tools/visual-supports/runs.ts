@@ -31,6 +31,8 @@ const LEADS: readonly (readonly [Kind | undefined, RegExp])[] = [
     ),
   ],
 ];
+/** Whatever a routine is called, an order straight after "is" or "says" is its first step. */
+const AFTER_ANY_NAME = /\w (?:is|says|goes)(?: to)?(?: first)? (\w+ .+)/;
 const ONLY_WHO =
   /^(?:(?:an?|one|my|autistic|adhd|asd|eal|non[- ]?(?:verbal|speaking)|[yps](?:ear|r)? ?\d+s?|\d+(?:th|st|nd|rd|yo)?|grader?|class|years?|old|age[ds]?|(?:life skills|special|autism) (?:class|unit|group)|boy|girl|lad|pupil|student|child|kid|reception|kindergarten)\b[- ]?){1,6}$/i;
 /** Words of an account of what goes wrong, which no step or choice has. */
@@ -74,7 +76,9 @@ function opening(piece: string): { item: string; kind?: Kind } | undefined {
   const leads = LEADS.flatMap(([kind, lead]) =>
     [...piece.matchAll(lead)].map(({ 0: words, index }) => ({ kind, end: index + words.length })),
   ).sort((a, b) => b.end - a.end);
-  return leads[0] && { item: piece.slice(leads[0].end), kind: leads.find(({ kind }) => kind)?.kind };
+  if (leads[0]) return { item: piece.slice(leads[0].end), kind: leads.find(({ kind }) => kind)?.kind };
+  const stated = AFTER_ANY_NAME.exec(piece)?.[1];
+  return stated && isEverydayVerb(firstWord(stated)) ? { item: stated, kind: 'sequence' } : undefined;
 }
 
 /** In "show it as a poster, model or film", the others are things, so the first is the thing at its end. */

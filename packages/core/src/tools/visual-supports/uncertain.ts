@@ -45,7 +45,7 @@ const ONE_OR_OTHER = /\beither ([^.,]{1,50}?),? or ([^.,]{1,50}?)(?= and | depen
 const IF_OTHERWISE =
   /\bif [^.]{1,40}? ((?:we|s?he|they|it['’]s) [^.,]{1,40}?)[.,]? (?:otherwise|if not),? ([^.,]{1,40})/i;
 const IF_IT_IS_OFF =
-  /\bif (?:it['’]s (?:off|wet|cancell?ed)|it rains|not|so),? ((?:we|s?he|they|it)\b(?! \w+n['’]t| only|\S* (?:will )?(?:know|hear|find out|decide))[^.,]{1,40})/i;
+  /\bif (?:it(?:['’]?s| is) (?:off|wet|cancell?ed)|it rains|not|so),? ((?:we|s?he|they|it)\b(?! \w+n['’]t| only|\S* (?:will )?(?:know|hear|find out|decide))[^.,]{1,40})/i;
 const WHO = /^(?:we|s?he|they|it)(?:['’](?:re|s|ll be)| (?:are|is|will be|do|does|have|has)) /i;
 
 const planLabel = (words?: string) => words && stepLabel(words.replace(WHO, '').replace(/\bme$/, 'my teacher'));
@@ -57,7 +57,9 @@ function plansIn(text: string): (string | undefined)[] {
     IF_OTHERWISE.exec(text)?.slice(1).reverse();
   if (stated) return stated.map(planLabel);
   const facts = changesIn(
-    text.replace(/\b(?:might|may|could) (?:be|get)\b/gi, 'is').replace(/\bif [^.,]{1,60} (?=the )/gi, ''),
+    text
+      .replace(/\b(?:might|may|could)(?: or (?:might|may) not)? (?:be|get)\b/gi, 'is')
+      .replace(/\bif [^.,]{1,60} (?=the )/gi, ''),
   );
   const usual = facts.find(({ role }) => role === 'usual' || role === 'off');
   return [usual?.text, planLabel(IF_IT_IS_OFF.exec(text)?.[1]) ?? facts.find(({ role }) => role === 'new')?.text];

@@ -108,6 +108,8 @@ export const OF_ATTENTION: readonly Stall[] = [
   },
   {
     id: 'tangents',
+    shownBy:
+      /\b(?:tangent|rabbit|interest|fascinat|curio|side|unrelated|irrelevant|topic|link|click|tabs|wiki|fact|about|end(?:s|ed)? up|instead|other|else|different|video|lost in|absorb|deep|research|brows)/i,
     demand: 'sustained attention',
     at: ['research', 'read', 'look-up', 'sort-out'],
     hidden: 'Interesting side paths keep appearing, and nothing marks which ones matter.',

@@ -56,6 +56,8 @@ export const OF_HOLDING_BACK: readonly Stall[] = [
   },
   {
     id: 'taking-over',
+    shownBy:
+      /\b(?:over|boss|all\b|every|whole|let|hog|dominat|grab|snatch|control|tell|order|charge|way\b|correct|re-?do|insist|dictat|lead|other|nobody|no one)|sel(?:f|ves)\b/i,
     demand: 'holding back a response',
     at: ['group-work', 'agree', 'experiment', 'discuss', 'build', 'game'],
     falls: 'anywhere',

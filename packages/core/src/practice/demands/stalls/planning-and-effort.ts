@@ -86,9 +86,8 @@ export const OF_PLANNING_AND_EFFORT: readonly Stall[] = [
     demand: 'self-checking',
     at: ['check', 'redraft', 'calculate', 'measure', 'mark-own'],
     hidden: 'Checking has no visible result, and nothing says what to look for.',
-    meaning: 'The pupil may be seeing what they meant to put, or may not know how to check.',
-    support:
-      'Name two things to check and how to check each. Do it after a short pause, in a different colour, so that it shows.',
+    meaning: 'The check may feel like a delay with nothing to show for it, or the pupil may not know what to look for.',
+    support: 'List what to check and how. Build in a short pause for it, and have each check ticked, so that it shows.',
   },
   {
     id: 'too-slow',
