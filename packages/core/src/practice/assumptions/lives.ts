@@ -47,7 +47,7 @@ export const LIVES: readonly Assumption[] = [
     assumes: 'nobody in the room has been close to this in real life',
     leavesOut: 'pupils who have, and who would have to relive it or hide it',
     rewrite:
-      'Tell pupils the topic beforehand, and name an adult they can talk to. Swap the pretending for a carefully chosen account, and ask: “What helped, or could have helped?”',
+      'Check with your safeguarding lead, tell pupils the topic beforehand, and name an adult they can talk to. Swap the pretending for a carefully chosen account, and ask: “What helped, or could have helped?”',
   },
   {
     id: 'lives-ranked',

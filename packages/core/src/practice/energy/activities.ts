@@ -410,7 +410,7 @@ export const DAY_ACTIVITIES: readonly DayActivity[] = [
     cue: /\b(?:(?:phone|video) call|call\w*|facetime|texts?|texting|repl\w+|messages?|emails?|group chat)\b/,
     phrases: ['answer my messages', 'a phone call'],
     give: 'move',
-    without: 'Let them know that you will do it another day.',
+    without: 'If it is to get help, do it today. If not, let them know that you will do it another day.',
     lighter: 'Keep it to a few minutes, or send one short line.',
     recharge: 'Put your phone down, and have some time with no talking.',
   },

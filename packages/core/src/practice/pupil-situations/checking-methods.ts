@@ -43,7 +43,7 @@ export const CHECKING_METHOD_SITUATIONS: readonly Situation[] = [
     phrases: ['I used BIDMAS and want to check it', 'check my order of operations'],
     why: 'This tool does not mark answers, but you can test them. With more than one sign, the order matters.',
     options: [
-      'Do brackets first, then powers. Next do times and divide, from left to right. Add and take away last.',
+      'Do brackets first, then powers. Next do times and divide, from left to right. Last, add and take away, from left to right.',
       'Write a new line for each step, and change only one thing on it.',
     ],
     silent: 'Number the signs in the order that you did them. Show that to an adult.',
@@ -73,10 +73,10 @@ export const CHECKING_METHOD_SITUATIONS: readonly Situation[] = [
     lenses: ['executive function'],
     cue: /\b(?:pythag\w*|hypotenuse|trig\w*|sohcahtoa)\b/,
     phrases: ['I used Pythagoras to find the missing side', 'check my trigonometry'],
-    why: 'This tool does not mark answers, but you can test them. The side across from the right angle must be the longest.',
+    why: 'This tool does not mark answers, but you can test them. In a right-angled triangle, the side across from the right angle is the longest.',
     options: [
-      'Write your answer on a sketch. Check that the longest side is across from the right angle.',
-      'Square the two shorter sides and add them. See if that matches the longest side squared.',
+      'Write your answer on a sketch. Check that the longest side is across from the biggest angle.',
+      'If there is a right angle, square the two shorter sides and add them. That should match the longest side squared, apart from rounding.',
     ],
     silent: 'Label each side on your sketch, and show it with your working.',
     words: '[I got {result}. ]Did I label the sides the right way round?',
@@ -89,7 +89,7 @@ export const CHECKING_METHOD_SITUATIONS: readonly Situation[] = [
     lenses: ['executive function'],
     cue: /\b(?:ratios?)\b/,
     phrases: ['I shared an amount in a ratio', 'check my ratio answers'],
-    why: 'This tool does not mark answers, but you can test them. In a ratio, every part is the same size.',
+    why: 'This tool does not mark answers, but you can test them. A ratio counts parts of equal size, so 2:3 has five equal parts.',
     options: [
       'Divide each amount by its own number in the ratio. See if you get the same each time.',
       'If you shared out a total, add the shares. See if they make that total.',
@@ -107,7 +107,7 @@ export const CHECKING_METHOD_SITUATIONS: readonly Situation[] = [
     phrases: ['check my probability answers', 'I worked out the chance of picking a red one'],
     why: 'This tool does not mark answers, but you can test them. A probability is never less than 0 or more than 1.',
     options: [
-      'List everything that could happen. Check that the bottom of your fraction counts them all.',
+      'List all the equally likely results. Before you simplify, the bottom of your fraction should count them all.',
       'Add the chances of all the results. See if they make 1.',
     ],
     silent: 'Show your list, with a question mark by the part you are not sure of.',

@@ -41,7 +41,7 @@ export const FRIENDSHIP_MIX_UP_SITUATIONS: readonly Situation[] = [
     lenses: ['social'],
     cue: /\b(?:(?:said|says|called me|calls me|thinks) (?:i was |im |i am )?(?:being )?(?:selfish|greedy|mean|unfair|a show ?off|a bad friend|fake|spoilt|spoiled))\b/,
     phrases: ['my friend called me selfish', 'she says I am a bad friend'],
-    why: 'That word can hurt. {Them|The other person} may be upset about one thing, and it does not sum you up.',
+    why: 'That word can hurt. {Them|The other person} may be upset about one thing, and one word does not say who you are.',
     options: [
       'When you are ready, ask which thing upset them. Then say how you saw it.',
       'If you wish you had done it another way, say so. Offer one thing to put it right.',

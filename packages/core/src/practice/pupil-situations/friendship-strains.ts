@@ -17,7 +17,7 @@ export const FRIENDSHIP_STRAIN_SITUATIONS: readonly Situation[] = [
     ],
     silent: 'Give them a note or a drawing that shows you still want to be friends.',
     words: 'I still want to be your friend. I can have other friends and like you too.',
-    who: 'An adult you trust can help you both talk about it.',
+    who: 'An adult you trust. Tell them if you feel scared to be with other people.',
   },
   {
     id: 'situation-went-without-me',
@@ -42,7 +42,7 @@ export const FRIENDSHIP_STRAIN_SITUATIONS: readonly Situation[] = [
     lenses: ['social'],
     cue: /\b(?:(?:as a|for a) (?:joke|prank|laugh)|i pranked|thought it (?:would be|was) funny)\b/,
     phrases: ['I hid his bag as a prank and he is really upset', 'I did it for a laugh and she didn’t find it funny'],
-    why: 'You may have meant it as fun. It can still have mattered a lot to {them|them}, and they may need to hear that.',
+    why: 'You may have meant it as fun. It can still have mattered a lot to {them|them}. They may need to hear that you understand.',
     options: [
       'Say sorry once, with no “but” after it. Then give them time.',
       'Offer one thing that would help to put it right.',
@@ -192,7 +192,7 @@ export const FRIENDSHIP_STRAIN_SITUATIONS: readonly Situation[] = [
     why: 'When something hurts, it can feel as if it was meant. You can be sorry that it hurt, even though it was an accident.',
     options: [
       'Ask if they are okay first. Then say that it was an accident.',
-      'Tell an adult what happened, so that they can check on them.',
+      'Tell an adult straight away, so that they can check on the person who is hurt.',
     ],
     silent: 'Copy the words below onto a note, and pass it on.',
     words: 'Are you okay? It was an accident, and I am sorry that it hurt.',

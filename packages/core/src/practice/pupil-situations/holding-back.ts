@@ -57,7 +57,7 @@ export const HOLDING_BACK_SITUATIONS: readonly Situation[] = [
     why: 'Groups often go off without asking anyone. They may think that you would come if you wanted to.',
     options: [
       'Ask one person before they go, so that you do not have to guess.',
-      'Walk there with that person. You can leave when you have had enough.',
+      'If it is out of school, ask an adult at home first. Then walk there with that person.',
     ],
     silent: 'Send or show one person the words below.',
     words: 'Is it okay if I come along?',

@@ -105,7 +105,7 @@ export const KIND_OF_TASK_SITUATIONS: readonly Situation[] = [
     lenses: ['executive function'],
     cue: /\b(?:(?:imagine|pretend) (?:you|youre|we|i|im|to be)|as if (?:you|we|i)|point of view|in role)\b/,
     phrases: ['it says imagine you are a Viking but I am not one', 'I have to write as if I was the character'],
-    why: 'The task wants you to write as that person, using “I”. It is not lying, as the reader knows it is made up.',
+    why: 'The task wants you to write as that character, usually using “I”. It is not lying, as the reader knows it is made up.',
     options: [
       'List three facts about where they are, or what happens to them.',
       'Turn each fact into a sentence that starts “I saw”, “I heard” or “I had to”.',

@@ -107,7 +107,7 @@ export const MISSING_DETAIL_SITUATIONS: readonly Situation[] = [
     phrases: ['we have to fill in the sheet while we watch', 'I can’t listen and write at the same time'],
     why: 'You have been asked to do two things at once. Lots of people work better with one at a time.',
     options: [
-      'Read the questions first, if there are any. Then only listen, and jot down single words.',
+      'Read the questions first, if there are any. Then listen, and jot down only single words.',
       'Ask for a pause, or for a few minutes afterwards to write.',
     ],
     silent: 'Write “Can I fill this in after?” on a note, and show it.',

@@ -9,7 +9,7 @@ export const PRIVATE_MATTER_SITUATIONS: readonly Situation[] = [
     lenses: ['communication'],
     cue: /\b(?:(?:reads?|calls?|says?|shows?|holds?|puts?) (?:out |up )?(?:my|our) (?:\w+ )?(?:scores?|marks?|grades?|results?|work)|as an example|singles? me out|praises? me)\b/,
     phrases: ['she reads out our marks and I hate it', 'he shows my work to the class'],
-    why: 'It can feel bad to have everyone’s eyes on you or your work. {Teacher|Your teacher} may not know that you mind.',
+    why: 'It can feel bad to have everyone look at you or your work. {Teacher|Your teacher} may not know that you mind.',
     options: [
       'Tell them in private what you would like them to stop.',
       'Suggest what they could do instead, like a note or a quiet word.',
@@ -111,7 +111,7 @@ export const PRIVATE_MATTER_SITUATIONS: readonly Situation[] = [
       'If you feel able, ask the teacher in private how you are getting on.',
     ],
     silent: 'Write down two things that happened, and show an adult you trust.',
-    words: 'I can’t always tell how people feel. If there is a problem, please tell me in plain words.',
+    words: 'I am not sure how you think I am doing. If there is a problem, please tell me in plain words.',
     who: 'An adult you trust, at school or at home.',
   },
   {
@@ -137,7 +137,7 @@ export const PRIVATE_MATTER_SITUATIONS: readonly Situation[] = [
     lenses: ['communication'],
     cue: /\b(?:(?:check|look at|read) my (?:draft|work|essay|plan|answer)|(?:doing|done) it right|on the right track)\b/,
     phrases: ['I want her to check I am doing it right', 'can I ask him to read my draft'],
-    why: 'It is fair to want to know that you are on course. An early check can save a lot of work.',
+    why: 'It is fair to want to know that you are doing it right. An early check can save a lot of work.',
     options: [
       'Pick one part to show, and one question to ask about it.',
       'If they are busy, ask when they could look.',

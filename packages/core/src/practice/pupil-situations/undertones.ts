@@ -26,7 +26,7 @@ export const UNDERTONE_SITUATIONS: readonly Situation[] = [
     lenses: ['communication'],
     cue: /\b(?:(?:good|smart|clever|pretty|well|fast|normal) for (?:a|an|someone)|(?:is|thats) good for you|dont (?:look|seem|act) (?:autistic|dyslexic|like)|actually (?:good|quite|really|kind of|pretty)|so brave|backhanded)\b/,
     phrases: ['he said that is good for you and I don’t know if it was nice', 'she said I don’t seem autistic'],
-    why: 'That sounds like praise, but it has an unfair idea inside it. They may not have noticed. It is okay if it felt bad.',
+    why: 'That sounds like praise, but it may have an unfair idea inside it. They may not have noticed. It is okay if it felt bad.',
     options: [
       'You do not have to say thanks. If you feel safe, ask what they meant.',
       'Tell someone you trust the exact words, and how they felt.',

@@ -40,15 +40,15 @@ export const EVERYDAY_SAYINGS: readonly Saying[] = [
   {
     saying: 'a sore loser',
     cue: /\b(?:(?:sore|bad) loser|bad sport|spoil ?sport|party pooper)\b/,
-    meaning: 'They think that someone’s upset spoiled the fun. Big feelings are allowed.',
+    meaning: 'They think that someone spoiled the fun by being upset, or by saying no. Both are allowed.',
     action: 'Take a break if you need one. Then ask what bothered them.',
     ask: 'Which part bothered you?',
   },
   {
     saying: 'in a nutshell',
     cue: /\b(?:in a nutshell|long story short|cut to the chase)\b/,
-    meaning: 'Give only the main point.',
-    action: 'Try it in one sentence.',
+    meaning: 'Only the main point. They may be giving it, or asking you for it.',
+    action: 'If they are asking you, try it in one sentence.',
     ask: 'Do you want the short version?',
   },
   {

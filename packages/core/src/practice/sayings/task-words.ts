@@ -36,8 +36,8 @@ export const TASK_WORDS: readonly Omit<Saying, 'ask'>[] = [
   {
     saying: 'product',
     cue: /\b(?:the product)\b/,
-    meaning: 'The answer you get when you multiply.',
-    action: 'Write the numbers with a times sign between them.',
+    meaning: 'In maths, the answer you get when you multiply. In other work, a thing that is made.',
+    action: 'In maths, write the numbers with a times sign between them.',
   },
   {
     saying: 'find the difference',
@@ -54,7 +54,7 @@ export const TASK_WORDS: readonly Omit<Saying, 'ask'>[] = [
   {
     saying: 'partition',
     cue: /\b(?:partition\w*|decompose)\b/,
-    meaning: 'Split a number into parts, like tens and ones.',
+    meaning: 'In maths, split a number into parts, like tens and ones.',
     action: 'Write what each digit is worth.',
   },
   {
@@ -85,7 +85,7 @@ export const TASK_WORDS: readonly Omit<Saying, 'ask'>[] = [
     saying: 'substitute',
     cue: /\b(?:substitute (?:the|[a-z]|\d+|in\w*))\b/,
     meaning: 'Put the number in place of the letter.',
-    action: 'Copy the line, with the number where the letter was.',
+    action: 'Copy the line, with the number in brackets where the letter was.',
   },
   {
     saying: 'expression',
@@ -103,7 +103,7 @@ export const TASK_WORDS: readonly Omit<Saying, 'ask'>[] = [
     saying: 'plot',
     cue: /\b(?:plot (?:the points|the results|your|a graph|these))\b/,
     meaning: 'Mark points on a graph.',
-    action: 'Go along first, then up. Mark the place with a small cross.',
+    action: 'Go along first, then up or down. Mark the place with a small cross.',
   },
   {
     saying: 'classify',
@@ -248,7 +248,7 @@ export const TASK_WORDS: readonly Omit<Saying, 'ask'>[] = [
     saying: 'lowest terms',
     cue: /\b(?:lowest terms|simplest form)\b/,
     meaning: 'The same fraction, written with the smallest whole numbers you can.',
-    action: 'Divide the top and the bottom by the same number. Repeat until you cannot.',
+    action: 'Divide the top and the bottom by a number above 1 that goes into both. Repeat until none does.',
   },
   {
     saying: 'own knowledge',
@@ -284,6 +284,6 @@ export const TASK_WORDS: readonly Omit<Saying, 'ask'>[] = [
     saying: 'reliability',
     cue: /\b(?:reliability)\b/,
     meaning: 'How far you can trust it.',
-    action: 'Note who made it, when and why.',
+    action: 'For a source, note who made it, when and why. For an experiment, see if repeats agree.',
   },
 ];

@@ -157,9 +157,10 @@ export const CLASSROOM: readonly Skill[] = [
       ['Hold the scissors in your cutting hand and the sheet in the other.', 'Hold both', 'scissors'],
       ['Snip along the line at one edge, sliding forward after each snip.', 'Cut one edge', 'right-arrow'],
       ['Turn the sheet and cut each other edge in the same way.', 'Turn and cut', 'repeat-button'],
-      ['Put the scissors down and the scraps in the bin.', 'Scraps away', 'check-mark-button'],
+      ['Close the scissors, put them down and bin the scraps.', 'Scraps away', 'check-mark-button'],
     ],
-    adapt: 'Draw a thick line along each edge, and offer loop or left-handed scissors as needed.',
+    adapt:
+      'Draw a thick line along each edge, and offer loop or left-handed scissors as needed. Stay close, and check that fingers are clear of the line.',
   },
   {
     ...BODY_SKILL,
