@@ -22,6 +22,11 @@ const VOCABULARY = /^(?:key )?(?:vocab\w*|words|terms): ?(.+)/im;
 const A_TABLE_ROW = /^(?:(?:[^\t\n]*\t){2}|(?:[^|\n]*\|){3}).*/gm;
 /** In a plan, an aside that is long or holds a number is about the arrangements. */
 const ON_ARRANGEMENTS = / \((?:[^()]{28,}|[^()\d]*\d[^()]*)\)/g;
+/** What comes in another lesson must not shape this one. */
+const ON_ANOTHER_LESSON = / \((?=[^()]{0,60}\b(?:next|last) (?:lesson|week|time)\b)[^(),;]{0,60}\)/gi;
+const THE_CLASS_BOOK = /\bwe(?: are|['’]re| have been|['’]ve been) (?:just )?reading /i;
+/** “Read it, annotate, one paragraph” is a note, and cannot follow “pupils”. */
+const ENDS_AS_A_NOTE = /, (?:an?|one|two|three|\d+) (?![^,]*\b(?:and|or) )[^,]*$/;
 const AFTER_A_NAME = /^(.{3,60}?)(?::| [–—-]) (.+)/;
 const LOOKING_ATTENTIVE = /\b(?:listen|sit)/i;
 const NO_TOPIC = 'No topic was found. Say what pupils will learn, such as “Year 4: equivalent fractions”.';
@@ -75,6 +80,7 @@ function sentencesToRead(typed: string): string[] {
   const prose = typed
     .replace(VOCABULARY, '')
     .replace(A_TABLE_ROW, '')
+    .replace(ON_ANOTHER_LESSON, '')
     .replace(/\b(ch|sc|gr|yr)\. (?=\d)/gi, '$1 ');
   const sentences = sentencesOf(prose)
     .filter((each) => !each.includes('___'))
@@ -106,12 +112,17 @@ export async function readAsked(kit: Kit, typed: string): Promise<Asked> {
     )
     .map((clause) => ({
       ...clause,
-      action: clause.role === 'detail' ? undefined : ownAim(clause.words, expectsAVerb(clause)),
+      action:
+        clause.role === 'detail' || ENDS_AS_A_NOTE.test(clause.words)
+          ? undefined
+          : ownAim(clause.words, expectsAVerb(clause)),
     }));
 
   const [, name = '', afterName = ''] = AFTER_A_NAME.exec(statement) ?? [];
   const [whole, named] = [ownAim(statement, expectsAVerb(main)) ?? aimWithList(statement), ownAim(afterName)];
-  const stated = whole || named ? undefined : others.find(({ role, action }) => role === 'goal' && action);
+  const givesTheGoal = ({ role }: Clause) =>
+    role === 'goal' || (role === 'task' && THE_CLASS_BOOK.test(main?.typed ?? ''));
+  const stated = whole || named ? undefined : others.find((each) => givesTheGoal(each) && each.action);
   const isASubject = Object.values(SUBJECTS).some(({ cue }) => cue.test(name));
   // The steps of a whole plan are too many to repeat, so only what it leads to is kept.
   const extras = others

@@ -48,9 +48,9 @@ export const BIOLOGY: readonly Topic[] = [
     check: 'Show a different plant. Pupils name two of today’s parts and say what each does.',
     job: 'checks that each label has a job beside it',
     ways: [
-      'Ask the student to invent a plant that belongs in {setting}. They sketch it and label how its roots, stem, leaves and flower do their jobs there.',
-      'Give a real plant and a picture of {object}. The student labels each part of both with its job, and says what would fail without it.',
-      'Have the student choose a flower to decorate {event}, and write a label that says what its roots, stem and leaves do to keep it alive.',
+      'Ask the student to sketch a favourite thing from {interest}, and say what job each part does. They draw a plant beside it, and label the jobs of its roots, stem, leaves and flower.',
+      'Give a real plant and four blank cards. The student makes a fact card for each part, as they would for {interest}, with its name, a picture and its special job.',
+      'Have the student invent and draw a plant with a name and colours taken from {interest}, and label what its roots, stem, leaves and flower do.',
     ],
   },
   {

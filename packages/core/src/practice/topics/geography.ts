@@ -82,7 +82,7 @@ export const GEOGRAPHY: readonly Topic[] = [
     name: 'rivers',
     cue: says('rivers?|meanders?|waterfalls?|oxbow|flood\\w*'),
     unless: says('nile|egypt\\w*|of the (?:world|UK)|locat\\w+'),
-    covers: 'landform process',
+    covers: 'landform process transport transportation',
     goal: 'describe how a river changes the land along its course',
     snag: 'The changes are too slow to see, and many new terms arrive together.',
     words: ['source', 'erosion', 'deposition'],

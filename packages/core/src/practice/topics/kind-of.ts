@@ -35,9 +35,13 @@ const TELLING_WORDS: Record<string, RegExp> = {
   'following-a-method': /\b(?:lab|prac|practical|dissection)\b/i,
   'acting-a-script': /\bperform(?:ing)? (?:\w+ ){0,2}(?:poems?|poetry|scene|script)\b/i,
   making: /^(?:build|make) and (?:fly|test|launch|race|float) /i,
+  'reading-music': /\b(?:staves?|(?:treble|bass) clef|staff notation)\b/i,
   inference: /\binfer/i,
   judging: /\b(?:evaluate|assess) whether\b/i,
 };
+/** Where a subject's general kind is about explaining, it does not suit a goal that is a method to follow. */
+const EXPLAINING = ['geography', 'society', 'science'];
+const A_METHOD = /^(?:read|use) an? (?:\w+ ){0,2}(?:table|chart|timetable|gauge|meter|compass|scale)\b/i;
 /** A shorter cue, such as “light”, has too many meanings. */
 const TELLING_LENGTH = 8;
 const MOST_LABEL = 200;
@@ -95,5 +99,6 @@ export async function kindOf(kit: Kit, wordings: readonly string[], named: reado
   const isBacked = isBackedBy(best.kind, wordings.join('\n'));
   const kind = isBacked && (best.merit >= LEAST_MERIT || standsOut) ? best.kind : kindNamed(likely ?? 'any');
   const subject = strongest(kind.subjects) ?? likely;
+  if (EXPLAINING.includes(kind.id) && A_METHOD.test(wordings[0]!)) return { kind: kindNamed('skill'), isSure: false };
   return { kind, subject, isSure: isBacked && best.merit >= SURE_MERIT };
 }

@@ -254,7 +254,7 @@ export const PHYSICS: readonly Topic[] = [
     job: 'records what is vibrating in each test',
     ways: [
       'Ask for a sound that you would hear in {setting}. The student works out what vibrates and sketches how it reaches the ear.',
-      'Give an elastic band and a box. The student makes a high and a low sound effect for {event}, and draws each wave.',
+      'Give an elastic band and a box. The student makes a high and a low sound effect for {event}, and shows what is vibrating and what they changed.',
       'Have the student plan a quiet corner for {event}, and show on a sketch how it stops vibrations from reaching people’s ears.',
     ],
   },

@@ -30,7 +30,9 @@ const ALSO_DECLINED_ELSEWHERE = ['asks-sanction', 'asks-masking'];
 /** Wording with no other meaning. */
 const OUTRIGHT: Record<string, RegExp> = {
   'asks-styles': /\b(?:by|their|into) learning styles?\b|\bVA[KR][TK]?\b/i,
-  'asks-reward': /\bas (?:an?|the|his|her) (?:reward|bribe)\b/i,
+  'asks-reward': /\bas (?:an?|the|his|her) (?:reward|bribe)\b|\bearns? \w+ min\w* (?:of|with|on)\b/i,
+  'asks-ranking':
+    /\b(?:wall|display|read out)\b[^.]{0,20}\b(?:everyone['’]?s|their) (?:scores|marks|grades)\b|\b(?:everyone['’]?s|their) (?:scores|marks|grades) (?:up )?on the wall\b/i,
 };
 
 export function requestsIn(sorted: readonly Sorted[], text: string): string[] {

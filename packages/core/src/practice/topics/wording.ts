@@ -15,7 +15,7 @@ const OF_ANY_LESSON = new Set(
   stemsOf(`
     able accurately activity after analyse answer apply appropriate argue most still assessment basic before begin between book build
     calculate challenge compare confidently consolidate context continue contrast convert correct correctly create
-    decide describe determine difference different discuss doing draw during efficiently eoc etc evaluate exam example
+    decide describe determine diff difference different discuss doing draw during efficiently eoc etc evaluate exam example
     explain explore extend fact find first focus form foundation four gcse get give given group happen higher idea
     identify incl including independently interpret intervention intro introduce introduction investigate keep key
     kind know label learn lesson look made main make many measure method mock more much name need new order own part

@@ -4,6 +4,7 @@ import weights from '../../sorters/lesson-barrier.json';
 import { wordCount } from '../../text/words';
 import { fineSorterFrom, hasClearLead } from '../topics/fine-sorter';
 import { BARRIERS } from './barriers';
+import { barriersNamedIn } from './named';
 import type { Barrier } from './option';
 
 const sort = fineSorterFrom(weights);
@@ -50,6 +51,9 @@ export async function barriersIn(kit: Kit, sentence: string, isExpected: boolean
     // One clause may name two things, but half of it can mislead, so each half must be sure.
     const halves = clause.split(BETWEEN_HALVES);
     if (halves.length === 2) for (const half of halves) answers.push(await lookIn(half, SURE));
+    const named = barriersNamedIn(clause);
+    for (const id of named) if (!found.has(id)) found.set(id, clause);
+    answers.push(named.length > 0);
     if (standsAlone && wordCount(clause) >= LEAST_TO_QUOTE && !answers.includes(true)) unknown.push(clause);
   }
   if (found.size === 0) await lookIn(sentence, isExpected ? BETTER_THAN_NOTHING : SURE);

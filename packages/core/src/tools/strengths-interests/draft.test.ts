@@ -117,6 +117,7 @@ test('a class or a curriculum code is not taken for the goal', async () => {
 
 test.each([
   ['goats!! talks about nothing else', ['goats']],
+  ['helping at her aunt’s stables', ['the stables']],
   ['kayaking w/ her auntie', ['kayaking']],
   ['kites. NOT balloons, those upset him', ['kites']],
 ])('finds only the interests in “%s”', (typed, names) => {
@@ -141,11 +142,17 @@ test('a team is not taken for its animal, nor a detail for a second interest', a
 
 test('takes the goal from the task that follows the class’s book', async () => {
   const { doc } = await plan('We’re reading Holes. Pupils will compare two characters.', 'trains');
-  expect(docText(doc)).toContain('they will compare two characters.');
+  expect(docText(doc)).toContain('the same goal as the class: to compare two characters.');
 });
 
 test('the note names just what is left out, and no section uses it', async () => {
   const { doc } = await plan('Angles', 'literally only Mortal Kombat and kites');
   expect(doc.notes.join(' ')).toContain('nothing here is built on “Mortal Kombat”');
   expect(JSON.stringify(doc.sections)).not.toMatch(/kombat|literally/i);
+});
+
+test('an aid listed among the strengths is allowed for', async () => {
+  const { doc } = await plan('Angles', 'kites', 'jokes with her AAC, wears ear defenders');
+  expect(doc.sections[0].items[1].text).toContain('ear defenders');
+  expect(JSON.stringify(doc.sections[2])).toContain('in their own system');
 });

@@ -5,7 +5,9 @@ import { designLesson, worded, type Lesson } from '../../practice/topics/lesson'
 import { AS_A_PRIZE } from '../../practice/topics/remarks';
 import { notesOn } from '../../practice/topics/requests';
 import { quoted } from '../../practice/topics/wording';
+import { BARRIERS } from '../../practice/udl-options/barriers';
 import { barriersIn } from '../../practice/udl-options/find';
+import { barriersNamedIn } from '../../practice/udl-options/named';
 import { ignoringMachineLines } from '../../task/machine-lines';
 import { withFullStop } from '../../text/sentences';
 import { capitalise, listOf, shorten } from '../../text/words';
@@ -17,6 +19,8 @@ import { waysIn, waysToFindOut } from './ways';
 const LONGEST_TITLE_TOPIC = 60;
 const MOST_REMARKS = 4;
 const MOST_ADJUSTMENTS = 2;
+/** Teachers list what a student uses among the strengths, and the whole lesson must allow for it. */
+const SHOWN_BY_AN_AID = ['aac', 'noise'];
 const NO_INTEREST =
   'No interest was found. Name something the student enjoys, such as “trains”, or ask them what they would do with a free hour.';
 const GENERAL_NOTE =
@@ -35,12 +39,20 @@ function goalOf({ heading, aim, tasks, details }: Asked, { goal }: Lesson): stri
   return `${topic}The student has the same goal as the class: to ${withFullStop(aim ?? usual)}${work}${noted} The interest is a way into that from the first minute, and never has to be earned.`;
 }
 
-/** Answers what the teacher said about the student beside the topic. */
-async function adjustments(kit: Kit, { remarks }: Asked, { particulars }: Lesson): Promise<string[]> {
+/** Answers what the teacher said about the student beside the topic and the strengths. */
+async function adjustments(
+  kit: Kit,
+  { remarks }: Asked,
+  { particulars }: Lesson,
+  strengths: string,
+): Promise<string[]> {
   const found = await Promise.all(remarks.slice(0, MOST_REMARKS).map((remark) => barriersIn(kit, remark, false)));
-  const options = [
-    ...new Set(found.flatMap(({ known }) => known).map(({ barrier }) => worded(barrier.option.text, particulars))),
+  const aided = barriersNamedIn(strengths).filter((id) => SHOWN_BY_AN_AID.includes(id));
+  const barriers = [
+    ...BARRIERS.filter(({ id }) => aided.includes(id)),
+    ...found.flatMap(({ known }) => known).map(({ barrier }) => barrier),
   ];
+  const options = [...new Set(barriers.map(({ option }) => worded(option.text, particulars)))];
   return options.length > 0
     ? [`Allow for what you noted about the student. ${options.slice(0, MOST_ADJUSTMENTS).join(' ')}`]
     : [];
@@ -101,7 +113,10 @@ const plan: Drafter<typeof strengthsInterests> = async (inputs, kit) => {
       {
         heading: HEADINGS.goal,
         shape: 'paragraph',
-        slots: [{ text: goalOf(asked, lesson), fixed: true }, ...(await adjustments(kit, asked, lesson))],
+        slots: [
+          { text: goalOf(asked, lesson), fixed: true },
+          ...(await adjustments(kit, asked, lesson, inputs.strengths)),
+        ],
       },
       { heading: HEADINGS.ways, shape: 'list', slots: lead ? waysIn(lesson, interests) : waysToFindOut(lesson) },
       {

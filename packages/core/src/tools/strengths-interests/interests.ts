@@ -24,6 +24,9 @@ const FILLER =
   /^(?:(?:(?:this week|right now|currently|lately|at the moment)(?: it['’]?s)?|also|honestly|literally|basically|only|probably|pretty much|absolutely|obviously|definitely|maybe|mainly|mostly|especially|esp|particularly|really|just|and|watching|playing|collecting|all things|anything(?: with)?(?! that)) )+/iu;
 const COMPANY =
   / (?:(?:on|in|at) (?:his|her|their|the (?:shed|garage|weekend)|home|lunch|break)\b.*|in general|with (?:his|her|their|my|grand\w+|mum|mom|mam|dad|nana?|koro|uncle|aunt\w*)\b.*|stuff|etc|a lot|at the (?:moment|minute))$/i;
+/** In “helping at her aunt’s stables”, the place is the interest. */
+const HELPING_AT = /^(?:help(?:s|ing)|work(?:s|ing))(?: out)? (?:on|in|at) (?:his|her|their|the) (?:\S+s (?=\w+$))?/i;
+const A_SERIES = /^ (?:books?|films?|movies|series)$/i;
 // “Buses - knows every route” says more about one interest, and names no second.
 const ABOUT_THE_STUDENT =
   /^(?:knows|can|will|has|is|talks|tells|reads|watches|plays|spends|wants|goes|brings|could|would|those|these|they|it|that|which|all|every\w*)\b/i;
@@ -64,6 +67,7 @@ export function interestNames(text: string): string[] {
       beforeRemark(
         withoutFullStop(piece.trim())
           .replace(FILLER, '')
+          .replace(HELPING_AT, 'the ')
           .replace(COMPANY, '')
           .replace(/^(?:his|her|their) (?:(?:two|three|four|five|\d+) )?(?=.*s$)/i, '')
           .replace(/\b(?:his|her)\b/i, 'their'),
@@ -83,6 +87,7 @@ export function interestNames(text: string): string[] {
 function isTheInterest(name: string, cue: RegExp, { 0: words, index }: RegExpExecArray): boolean {
   if (words.includes(' ') || !isRealWord(words.toLowerCase())) return true;
   const [before, after] = [name.slice(0, index), name.slice(index + words.length)];
+  if (A_MAKE.test(before) && A_SERIES.test(after)) return false;
   const isATitle =
     /^\p{Lu}/u.test(words) && (words.endsWith('s') ? /\p{L}/u.test(before + after) : !/^(?:the )?$/i.test(before));
   const isPlainBefore =

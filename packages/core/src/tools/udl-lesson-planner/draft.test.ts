@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { GLOSSARY } from '../../practice/glossary';
 import { UDL } from '../../practice/udl';
 import { BARRIERS } from '../../practice/udl-options/barriers';
+import { NAMED_BY } from '../../practice/udl-options/named';
 import { TOPICS } from '../../practice/topics';
 import { kindNamed } from '../../practice/topics/kinds';
 import weights from '../../sorters/lesson-barrier.json';
@@ -181,4 +182,18 @@ it.each(['Years 5 and 6 combined', 'P4/5 composite'])('does not teach the class 
 
 it('says why pupils are not grouped by learning style', async () => {
   expect(JSON.stringify(await plan('Magnets. Group the kids by VAK.'))).toContain('not grouped by learning style');
+});
+
+it('has an entry for each barrier that can be named outright', () => {
+  expect(BARRIERS.map(({ id }) => id)).toEqual(expect.arrayContaining(Object.keys(NAMED_BY)));
+});
+
+it('gives the piece that the lesson ends in its own time and check', async () => {
+  const { body } = await plan('Y8 history: why the Normans won at Hastings. Pupils will write a PEEL paragraph.');
+  expect(body).toMatch(/practice time for the paragraph[^]*In each paragraph/);
+});
+
+it('does not plan what belongs to another lesson', async () => {
+  const { body } = await plan('Y8 science: the heart (dissection next week)');
+  expect(body).not.toMatch(/dissection|practical/);
 });

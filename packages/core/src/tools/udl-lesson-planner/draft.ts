@@ -33,9 +33,9 @@ const TOO_MUCH_NOTE =
   'That is more than these minutes can hold. Use this plan for the first part, and carry the rest over to another lesson.';
 const ONE_WAY = 'If there is only one way to do the task, some pupils cannot show what they have learnt.';
 const ASK_THEM =
-  'Before the lesson, ask those concerned privately what would help, and offer it to everyone. Check in with them first when practice starts.';
+  'Show those pupils the task beforehand, and let them pick from the ways of working below. Do the first step with them when practice starts, and change whatever gets in the way.';
 const PREPARE_THEM =
-  'Say at the start how this may affect the lesson, and agree what anyone can do if it gets in the way: pause, move or signal for help.';
+  'Keep the steps and a finished example on show, and look at everyone’s first try early in practice. If this is getting in the way, cut the task to one example and work it together.';
 const NEXT_STEP =
   'Accept any of the ways of answering above. Note who is ready to go on and who needs another example, and start the next lesson from there.';
 

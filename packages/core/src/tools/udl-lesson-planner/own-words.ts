@@ -5,6 +5,7 @@ import { isAnOrder } from '../../practice/topics/own-aim';
 import { quoted, withoutUnit } from '../../practice/topics/wording';
 import { withFullStop } from '../../text/sentences';
 import { listOf } from '../../text/words';
+import { outcomeOf } from './outcomes';
 
 /** Nobody can be set these as a task. */
 const A_STATE = /^(?:understand|know|learn)\b/;
@@ -25,7 +26,10 @@ function secondPartOf(aim = ''): string {
     : '';
 }
 
-export function practiceOf({ statement, aim, tasks, details }: Asked, { fit, practice }: Lesson): string {
+export function practiceOf(asked: Asked, lesson: Lesson): string {
+  const { statement, aim, tasks, details } = asked;
+  const { fit, practice } = lesson;
+  const outcome = outcomeOf(asked, lesson);
   const task = aim && !A_STATE.test(aim) ? `The task is to ${withFullStop(aim)}` : '';
   const focus = fit ? '' : `The focus is ${withFullStop(quoted(statement))}`;
   const isCovered = fit?.isWhole && fit.beyond.length === 0;
@@ -33,15 +37,19 @@ export function practiceOf({ statement, aim, tasks, details }: Asked, { fit, pra
   return [
     isCovered ? '' : task || focus,
     practice,
-    fit ? '' : secondPartOf(aim),
+    fit || outcome ? '' : secondPartOf(aim),
     tasks.length > 0 ? `As you planned, pupils also ${withFullStop(tasks.join(', then '))}` : '',
     planned.length > 0 ? `Build in what you noted: ${withFullStop(listOf(planned))}` : '',
+    outcome ? `Keep the second half of the practice time for ${outcome.practice}.` : '',
   ]
     .filter(Boolean)
     .join(' ');
 }
 
-export const checkOf = ({ aim }: Asked, { fit, check }: Lesson): string =>
-  aim && !fit?.isWhole
-    ? `Use the work from the main task to see whether each pupil can ${withFullStop(aim)} ${check}`
-    : check;
+export function checkOf(asked: Asked, lesson: Lesson): string {
+  const ownGoal =
+    asked.aim && !lesson.fit?.isWhole
+      ? `Use the work from the main task to see whether each pupil can ${withFullStop(asked.aim)}`
+      : '';
+  return [ownGoal, outcomeOf(asked, lesson)?.check, lesson.check].filter(Boolean).join(' ');
+}

@@ -7,9 +7,10 @@ import { listOf, overlap, uncapitalise, withoutFullStop } from '../../text/words
 const MOST_USES = 6;
 const ALIKE = 0.3;
 const MOST_NAME_WORDS = 4;
-const LACKING = /\b(?:no|none|not|nothing|without|broken|banned|locked|unavailable|n\/a)\b|n['’]t\b/i;
+const LACKING =
+  /\b(?:no|none|not|nothing|without|broken|banned|locked|unavailable|(?:is|are|wi-?fi|internet) down|n\/a)\b|n['’]t\b/i;
 const AMOUNT =
-  /^(?:(?:we have|I have|just|only|an?|the|some|one|two(?! colou?r)|three|four|five|six|ten|\d+x?|(?:class )?sets? of|lots of|a few|access to|1:1) )+/i;
+  /^(?:(?:we have|I have|just|only|a few|an?|the|some|one|two(?! colou?r)|three|four|five|six|ten|\d+x?|(?:class )?sets? of|lots of|access to|1:1) )+/i;
 const PLACE =
   /\b(?:hall|gym|room|suite|lab|studio|space|grounds|playground|field|garden|kitchen|pool|library|outdoors?|area|yards?|sinks?|oval|court|carpet|rug|classroom)$/i;
 const HAZARD =

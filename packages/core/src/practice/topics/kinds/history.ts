@@ -43,7 +43,7 @@ export const HISTORY: readonly Kind[] = [
     ways: [
       'Ask what has changed {interest} most, and how the student can tell. They put the same tests to today’s topic: who was affected, how much and for how long.',
       'Bring an old and a new picture to do with {interest}. The student says who gained and who lost by the change, then asks the same of each of today’s effects.',
-      'Have the student make a “before and after” guide like one about {interest}, with three changes from today’s sources.',
+      'Have the student draw a “before and after” for one thing that made a big difference to {interest}, then draw another for today’s topic, with evidence from the sources.',
     ],
   },
   {

@@ -102,7 +102,7 @@ export const LANGUAGES: readonly Kind[] = [
     job: 'checks the verb form in each sentence against the model',
     ways: [
       'Ask the student to pick someone or something to do with {interest}, and make three sentences about them with today’s verb forms.',
-      'Make four picture cards of things that happen in {interest}, each with one of today’s verbs. The student builds a sentence for each.',
+      'Make four picture cards on the theme of {interest}, each with one of today’s verbs. The student builds a sentence for each.',
       'Have the student caption a short comic about {interest} with today’s verb forms, and read or show it to a partner.',
     ],
   },

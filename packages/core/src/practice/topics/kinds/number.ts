@@ -166,7 +166,7 @@ export const NUMBER: readonly Kind[] = [
     ways: [
       'Ask what the student would buy for {interest}[, such as {item}], and agree some prices together. They use those prices for today’s questions.',
       'Make a small shop of pictures to do with {interest}, priced with today’s amounts. The student buys and sells with play money, recording each sum.',
-      'Have the student choose and price three things to do with {interest}, and check the money that a partner pays for each.',
+      'Have the student run a stall for fans of {interest}: they price three items, and check the money that a partner pays for each.',
     ],
   },
   {

@@ -336,7 +336,7 @@ export const ENGLISH = lessonsIn(SHARED, [
   },
   {
     name: 'suffixes',
-    cue: says('suffix\\w*'),
+    cue: says('suffix\\w*|add(?:ing)? -(?:ing|ed|er|est|ly|ful)|doubl\\w+ (?:the )?(?:final |last )?consonants?'),
     covers: 'ing ed ly ful less ness ment ous tion er est spelling spell add rule double consonant drop vowel',
     goal: 'add a suffix, and make any change that the root needs',
     snag: 'The root sometimes changes its spelling, and the change cannot be heard.',

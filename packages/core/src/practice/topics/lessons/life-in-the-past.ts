@@ -48,7 +48,7 @@ export const LIFE_IN_THE_PAST = lessonsIn(SHARED, [
     job: 'asks “Who did that help?” about each change',
     ways: [
       'Ask how people and things get to where they are needed in {interest}, and what happens if they cannot. The student uses that to explain why Rome needed roads.',
-      'Give a map of Roman roads. The student plans a delivery to do with {interest} between two towns, and lists what the Romans moved that way and what it changed.',
+      'Give a map of Roman roads. The student plans the most direct route between two towns for {character}, then says who used that road in Roman times, and why straight was best.',
     ],
   },
   {

@@ -364,16 +364,17 @@ export const LIFE_SCIENCE = lessonsIn(SHARED, [
   {
     name: 'osmosis',
     cue: says('osmosis'),
-    covers: 'potato egg gummy bear practical experiment lab required cell plant diffusion',
+    covers: 'potato egg gummy bear practical experiment lab required cell plant diffusion conc',
     goal: 'predict which way water will move by osmosis',
     snag: 'Pupils think that the sugar moves, and “concentrated” can describe either substance.',
     words: ['osmosis', 'membrane', 'concentration'],
-    choice: 'Let pupils choose to weigh, record or plot, and then swap.',
-    show: 'Draw large and small dots on each side of a membrane, beside the real samples.',
-    opener: 'Show a raisin before and after soaking, and ask what went in.',
+    choice: 'Let pupils choose which example to explain first: potato, raisin or a wilting plant.',
+    show: 'Draw large and small dots on each side of a membrane, beside a sample or a picture of one.',
+    opener: 'Show a raisin, or a picture of one, before and after soaking, and ask what went in.',
     model:
-      'Move water counters through the membrane from the dilute side to the concentrated one. Show how to blot and weigh a sample.',
-    practice: 'Pupils predict, then find or study the change in mass in each solution.',
+      'Move water counters through the membrane from the dilute side to the concentrated one. Link that to a sample gaining or losing mass. If pupils will weigh samples today, show how to blot them first.',
+    practice:
+      'For each solution, pupils draw which way the water moves and predict the change in mass, then compare with results, their own or supplied.',
     stretch: 'Pupils analyse what it means when the mass does not change.',
     check: 'A piece of potato sits in strong sugar solution. Look for it losing mass, because water leaves its cells.',
     job: 'checks which way each water arrow points',

@@ -48,7 +48,7 @@ export const MATTER_AND_ENERGY = lessonsIn(SHARED, [
     ways: [
       'Ask how the student would arrange things from {interest} so that similar ones share a column. They look for the same pattern in the table.',
       'Give element cards. The student lays them out like a collection to do with {interest}, and groups them by their properties.',
-      'Have the student spell a word to do with {interest} in element symbols, as nearly as they can, and give each element’s group and period.',
+      'Have the student line up three related things from {interest} to show a trend. They do the same for three elements down one group, and predict what the next is like.',
     ],
   },
   {
