@@ -40,6 +40,12 @@ export const quotedAtLength = (words: string): string => quotedUpTo(LONG_QUOTE_L
 const ONLY_WHO =
   /^(?:(?:an?|my|autistic|adhd|y(?:ear|r)? ?\d+|\d+\w*|grade|grader|class|years?|old|age|boy|girl|pupil|student|child|reception|nursery|kindergarten|post)\b[- ]?){1,6}$/i;
 
+/** Such as "Year 8, autistic." */
+export const saysOnlyWho = (sentence: string): boolean =>
+  withoutFullStop(sentence)
+    .split(', ')
+    .every((piece) => ONLY_WHO.test(piece));
+
 /** The opening phrase, after any that says only who the pupil is. */
 export const subjectOf = (text: string): string =>
   sentencesOf(text)

@@ -222,7 +222,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     act: 'Move others out of range, quietly clear hard objects and call a second adult if anyone is at risk. Leave the mess for later.',
     say: 'That was too much. We’re stopping. I’m over here.',
     staff:
-      'Keep hard objects out of reach at the usual times, and treat the first push-away or groan as a request for a pause. Put things right together once the student has recovered.',
+      'Keep spare hard objects out of the way at the usual times, and offer a pause at the first sign of strain. Put things right together once the student has recovered.',
     script: [
       'Sometimes a feeling gets too big for my body.',
       'I can show “stop”, then push a wall or carry something heavy.',
@@ -231,7 +231,7 @@ export const IN_DISTRESS: readonly Pattern[] = [
     question: 'What smaller signs came first, and what happened when the student showed them?',
     ask: 'What had become too much just then?',
     next: 'Put a “stop” card on the student’s desk, and pause the demand at the first push-away or groan.',
-    reaction: 'If throwing or kicking could hurt someone',
+    reaction: 'If throwing, kicking or slamming could hurt someone',
   },
   {
     ...BODY,
@@ -395,7 +395,8 @@ export const IN_DISTRESS: readonly Pattern[] = [
   {
     ...BODY,
     id: 'ears',
-    needs: /\b(?:nois|loud|ears?\b|sound|quiet|echo|music|sing|band\b|drum|volume|voices|bell\b|bang|tune)/i,
+    needs:
+      /\b(?:(?:nois|sound)(?<!\b(?:makes|making|made) (?:silly |animal |odd |funny )?\w{4,5}(?=e?s\b))|loud|ears?\b|quiet|echo|music|sing(?!le)|band\b|drum|volume|voices|bell\b|bang|tune)/i,
     title: 'When sound hurts',
     framing: 'A sound that others barely notice can be painful. Believe the reaction, and start with the room.',
     messages: ['This hurts', 'I can’t think with all this going on'],

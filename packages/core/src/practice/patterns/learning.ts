@@ -326,18 +326,19 @@ export const IN_LEARNING: readonly Pattern[] = [
       'A phone can be a link to someone who matters, or a refuge when a lesson is hard. Being parted from it may feel much bigger than it looks.',
     messages: ['This helps me feel steady', 'There is something or someone that I need to keep track of'],
     causes: [
-      'Long unstructured stretches may leave the device as the clearest thing to do.',
+      'There may be no other agreed way to get a message, or to take a pause from a hard lesson.',
       'It may be blocking out noise, or keeping contact with someone they worry about.',
     ],
     teach:
       'Work out together what the device does for them, and try something else that does the same job, with set times to check it.',
     act: 'Speak privately, let the student put it away themselves and go straight to the next step of the work.',
     say: 'Bag or pocket, you choose. Then show me where you got to.',
-    staff: 'Agree one arrangement for all lessons, and leave alone any device used for communication or access.',
+    staff:
+      'Agree one arrangement for all lessons, including how an urgent message will reach the student. Raise it in private, and leave alone any device used for communication or access.',
     script: [
-      'A screen can feel easier than a busy room.',
-      'I can say or show that I am stuck or stressed.',
-      'An adult will help me find the next step.',
+      'It can be hard to put my phone away.',
+      'I can tell or show an adult what I need it for.',
+      'An adult will plan with me when I can check it.',
     ],
     question: 'What might the device have been doing for the student just then?',
     ask: 'What does it help you with in lessons?',

@@ -25,6 +25,14 @@ export const FOLLOW_UPS: readonly { cue: RegExp; next: string }[] = [
     next: 'Take the pain as real. Ask where it hurts and what sets it off, and tell the school nurse if it lasts.',
   },
   {
+    cue: /\b(?:every(?:one|body)|they|people)(?:['’]s|['’]re| is| are| all| will)? (?:star(?:e|ing)|look\w* at (?:me|you)|watch\w* (?:me|you))/i,
+    next: 'Feeling watched may be part of it. Ask when that is worst, and agree a way through that moment that draws no attention.',
+  },
+  {
+    cue: /^\W*what if\b/i,
+    next: 'Treat it as a real question. Ask what the student pictures happening, then say truthfully what the plan is and who would help.',
+  },
+  {
     cue: /^\W*(?:I )?(?:dunno|don['’]?t (?:know(?: why)?|care)|idk|cba|can['’]?t be \w+|whatever|nothing|(?:just )?shrugs?|won['’]?t say|(?:I['’]?m |it['’]?s )?fine)\W*$/i,
     next: 'A short answer can mean that the reason is hard to find, or hard to say. Offer guesses to point to, and let the student say neither.',
   },

@@ -15,7 +15,7 @@ export const SIDE_SIGNS: readonly SideSign[] = [
   },
   {
     label: 'The toilet',
-    cue: /\b(?:(?:n['’]?t|not|never|avoids?) (?:\w+ ){0,3}us(?:e|es|ing) the (?:school )?(?:toilet|bathroom|washroom|restroom|loo)|holds? (?:it|on) all day)/i,
+    cue: /\b(?:(?:(?:wo|does)n['’]?t|not|never|avoids?) (?:\w+ ){0,3}us(?:e|es|ing) the (?:school )?(?:toilet|bathroom|washroom|restroom|loo)|holds? (?:it|on) all day)/i,
     within: ['accidents', 'toilets'],
     cause: 'Holding on all day is uncomfortable, and can cause stomach pain.',
     change: 'Offer a quiet toilet that can be used without asking, and let the family and school nurse know.',
@@ -103,7 +103,7 @@ export const SIDE_SIGNS: readonly SideSign[] = [
   },
   {
     label: 'Classmates',
-    cue: /\b(?:others|kids|children|classmates|peers|students|people|some)\b[^.]{0,30}\b(?:groan|sigh(?!t)|fed up|avoid\w* (?:him|her)|roll\w* their eyes|(?:n['’]?t|not) (?:want to )?(?:work|sit|play) with)|\b(?:nobody|no one) (?:will|wants to) (?:work|sit|play) with/i,
+    cue: /\b(?:others|kids|children|classmates|peers|students|people|some)\b[^.]{0,30}\b(?:groan|sigh(?!t)|fed up|avoid\w* (?:him|her)|roll\w* their eyes|(?:[dw]on['’]?t|not) (?:(?:want to )?(?:work|sit|play) with|(?:want|pick) (?:him|her)\b(?! to| up)))|\b(?:nobody|no one) (?:will|wants to) (?:work|sit|play) with/i,
     within: ['targeted', 'shut-out', 'left-out'],
     cause: 'The student may have noticed classmates drawing away, which makes each time harder.',
     change:
@@ -111,7 +111,7 @@ export const SIDE_SIGNS: readonly SideSign[] = [
   },
   {
     label: 'Arriving late',
-    cue: /\b(?:late (?:to|for) (?:\w+ ){0,2}(?:lesson|class|period)|tard(?:y|ies)\b)/i,
+    cue: /\b(?:late (?:to|for) (?:(?:almost|nearly|most|every|each|all|many|several|his|her|their|single|of) ){0,3}(?:lesson|class|period)|tard(?:y|ies)\b)/i,
     within: ['crowds', 'walking-in', 'clock-watching', 'attendance'],
     cause: 'Getting between lessons means tracking the time, the timetable and the route all at once.',
     change:
@@ -131,5 +131,27 @@ export const SIDE_SIGNS: readonly SideSign[] = [
     within: ['two-homes'],
     cause: 'With two homes, things and routines can be left in the other one through no fault of the student’s.',
     change: 'Keep a spare set of essentials in school, and send the same information to both homes.',
+  },
+  {
+    label: 'A tight space',
+    cue: /\b(?:tiny|cramped|windowless|airless) (?:space|room|classroom)\b(?<!\b(?:hid|crawl|squeez|curl|lik|lov)[^.]{0,40})/i,
+    within: ['crowds', 'smells'],
+    cause: 'A small or airless room can bring heat, smells and other people very close.',
+    change: 'Give the student a place near the door, and agree a way to step out for air before it gets too much.',
+  },
+  {
+    label: 'Being on camera',
+    cue: /\b(?:(?:camera|webcam) off|off (?:his|her|their) (?:camera|webcam))\b/i,
+    within: [],
+    cause: 'On camera, a student can feel watched all the time, and it is harder to tell when to speak.',
+    change:
+      'Let the camera stay off, accept answers in the chat and tell the student beforehand when a turn is coming.',
+  },
+  {
+    label: 'Being sent out',
+    cue: /\b(?:(?:gets|getting|is|being) removed from|sen(?:t|ds?) (?:him |her )?(?:out\b(?! (?:an?|the|letters?)\b)|to (?:the )?(?:corridor|hallway|isolation)))/i,
+    within: [],
+    cause: 'Being sent out can bring relief as well as shame, so it may have become the surest way to get a break.',
+    change: 'Offer a short break in a quiet, staffed place before it gets that far, and welcome the student back.',
   },
 ];

@@ -160,7 +160,7 @@ export const AT_TIMES_OF_DAY: readonly Pattern[] = [
   {
     ...DISTRESS,
     id: 'own-place',
-    needs: /\b(?:first|front|seat|spot|place|chair|leader)/i,
+    needs: /\b(?:first|front|leader|(?:seat|spot|place|chair)(?<!\b(?:out of|leav(?:es|ing)|stay in) (?:\w+ )?\w+))/i,
     title: 'Needing a place to count on',
     framing:
       'A regular place can be what makes a crowded room predictable. Losing it may feel much bigger than it looks.',

@@ -113,7 +113,8 @@ export const TO_BUILD_ON: readonly Attempt[] = [
   },
   {
     id: 'visuals',
-    needs: /\b(?:visual|timetable|schedule|list|board|planner|map|diary|written|card|notes|calendar)/i,
+    needs:
+      /\b(?:visual|timetable|schedule|list|board|planner|map|diary|written|card|notes(?! (?:home|in|to)\b)|calendar)/i,
     next: 'This helps only if it shows what the student needs to know. Ask them what it leaves out.',
   },
   {
@@ -139,7 +140,8 @@ export const TO_BUILD_ON: readonly Attempt[] = [
   },
   {
     id: 'family',
-    needs: /\b(?:home|parent|m[uoa]m|dad|famil|carer|gran|nan\b|wh[aā]nau|letter)/i,
+    needs:
+      /\b(?:home|parent|m[uoa]m|dad|famil|carer|gran|nan\b|wh[aā]nau|letter)(?!\w{0,4} (?:took|takes|bought|tried)\b)/i,
     next: 'Keep talking with the family: ask what they see and what helps, and share good moments too.',
   },
   {

@@ -122,7 +122,7 @@ export const WITH_OTHERS: readonly Pattern[] = [
       'It can rise with worry, concentration, hunger or toothache.',
     ],
     teach: 'Let the student test a safe chew, a straw bottle and putty, and keep the favourite within reach.',
-    act: 'Put the alternative on the desk without remark. See to any broken skin privately.',
+    act: 'Put a safe chew within reach without remark. If the student has something that could choke or injure them, calmly ask for it straight away.',
     say: 'This is here if you want it.',
     staff:
       'A safe chew or fidget goes to every lesson and is never taken away. Tell the family and school nurse about broken skin or a sudden increase.',

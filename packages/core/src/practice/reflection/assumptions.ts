@@ -26,7 +26,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string; isOneWord?:
     otherwise: 'This names a motive. It could also have been a bid for help or for a place in the group.',
   },
   {
-    cue: /\b(?:(?:to |trying to )?(?:wind|winding|annoy|provoke|undermine|embarrass|spite|test|testing) (?:me|us|my \w+|(?:the )?boundaries)(?: up)?|push\w* my buttons|show\w* me up|make me look|(?:get|for) a (?:rise|reaction)\b|payback|get(?:ting)? (?:back )?at me|power (?:struggle|trip|play)|challeng\w+ my authority|personal(?:ly)?\b(?! space)|(?:hates|doesn['’]?t like|has it in for) me)/i,
+    cue: /\b(?:(?:to |trying to )?(?:wind|winding|annoy|provoke|undermine|embarrass|spite|test|testing) (?:me|us|my \w+|(?:the )?boundaries)(?: up)?|push\w* my buttons|show\w* me up|make me look|(?:get|for) a (?:rise|reaction)\b(?<!^I (?:kept|carried|went|pushed)(?:(?!\b(?:s?he|they|was)\b).){0,100})|payback|get(?:ting)? (?:back )?at me|power (?:struggle|trip|play)|challeng\w+ my authority|personal(?:ly)?\b(?! space)|(?:hates|doesn['’]?t like|has it in for) me)/i,
     otherwise: 'It landed on you, but it may not have been aimed at you at all.',
   },
   {
@@ -51,9 +51,19 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string; isOneWord?:
       'This is a reading of how the student came across. Distress, nerves and plain speaking can all look this way.',
   },
   {
-    cue: /\b(?:ignor(?:ed|ing|es) (?:me|us|my|the)|(?:was|is)(?:n['’]?t| not) (?:listening|paying attention)|not listening|listens to a word|never listens)/i,
+    cue: /\bignor(?:ed|ing|es) (?:me|us|my|the)/i,
     otherwise:
       'What could be seen was no response. The words may not have got through yet, or may have needed more time.',
+  },
+  {
+    cue: /\b(?:(?:was|is)(?:n['’]?t| not) (?:listening|paying attention)|not listening|listens to a word|never listens)/i,
+    otherwise:
+      'Listening cannot be seen. A student who looks busy elsewhere may be taking it all in, or may have lost the thread.',
+  },
+  {
+    cue: /\b(?:fine|no (?:problems?|issues?)) (?:here|(?:at|in) school)\b/i,
+    otherwise:
+      'Looking fine in school does not show what the day costs. Some students hold everything in until they are home.',
   },
   {
     cue: /\b(?:defian\w+|stubborn|naughty|arrogant|know[- ]it[- ]all|smart[- ]?(?:alec|arse)k?|oppositional|non-?compliant|(?:being|so|just) (?:difficult|awkward|silly|disruptive)|spoil[te]d?\b|selfish|ungrateful|sore loser|drama queen|brat\b|bossy|unkind|nasty|spiteful|cruel|vile|a bully|aggressive(?:ly)?|immature|badly behaved|playing up)/i,
@@ -105,7 +115,7 @@ export const ASSUMPTIONS: readonly { cue: RegExp; otherwise: string; isOneWord?:
     otherwise: 'This joins one moment to many others. The times when it did not happen may hold the best clue.',
   },
   {
-    cue: /\b(?:(?<!what )I (?:just |honestly |really |don['’]t )?(?:assumed|thought|think|figured|presumed|reckon|suspect|was sure|bet)\b(?! (?:I|about|of)\b)|obviously|blatantly|clearly (?:did|was|just|want|had|th[io])\w*|(?:is|was|were) (?:clearly|just trying|only trying)|(?<!\bI )(?:does|did) (?:it|this|that) (?:to (?:get|make|see|show|be|avoid)|for (?:fun|a laugh|effect))\b|^s?he (?:\w+ )?(?:thinks|reckons|believes)\b|seem(?:ed|s)|must have(?! been (?:about )?\d)|probably(?! (?:about |only )?\d)|assumed|(?<!(?:if|whether) )(?:he|she|they) (?:just |only )?want(?:ed|s) to|(?:was|were) trying to (?:get|make|avoid))/i,
+    cue: /\b(?:(?<!what )I (?:just |honestly |really |don['’]t )?(?:assumed|thought|think|figured|presumed|reckon|suspect|was sure|bet)\b(?! (?:I|about|of)\b)|obviously|blatantly|clearly (?:did|was|just|want|had|th[io])\w*|(?:is|was|were) (?:clearly|just trying|only trying)|(?<!\bI )(?:does|did) (?:it|this|that) (?:to (?:get|make|see|show|be|avoid)|for (?:fun|a laugh|effect))\b|^s?he (?:\w+ )?(?:thinks|reckons|believes)\b|seem(?:ed|s)|must have(?! been (?:about )?(?:\d|\w+ (?:times|minutes|seconds)))|probably(?! (?:about |only )?\d)|assumed|(?<!(?:if|whether) )(?:he|she|they) (?:just |only )?want(?:ed|s) to|(?:was|were) trying to (?:get|make|avoid))/i,
     otherwise: A_READING,
   },
 ];

@@ -280,11 +280,11 @@ export const OVER_BODY_AND_NEEDS: readonly Response[] = [
     assumes: 'that taking it would settle things',
     reading:
       'It may have mattered more to the student than it looked, and not knowing when it would come back can be the worst part.',
-    theirSide: 'What might that thing have been giving the student?',
+    theirSide: 'What might the student have been getting from the thing that you took?',
     question: 'What did taking it solve, and what might you have learned by asking first?',
     undo: 'Give back anything that you took, unless it is unsafe.',
     next: 'Unless it is dangerous, ask about the thing before acting. If it has to go away, let the student put it somewhere safe, and say exactly when they can have it.',
-    goesWith: ['own-book', 'comfort-item', 'collecting', 'phone'],
+    goesWith: ['own-book', 'comfort-item', 'collecting', 'phone', 'doodling'],
   },
   {
     id: 'took-voice',

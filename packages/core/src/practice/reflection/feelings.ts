@@ -5,7 +5,7 @@ export const FEELINGS: readonly { cue: RegExp; question: string }[] = [
     question: 'Whose opinion were you most aware of, and what might you have done with no audience?',
   },
   {
-    cue: /\b(?:scared|afraid|frighten|shaken|unsafe|panick|shock)/i,
+    cue: /\b(?:scared|afraid|frighten|terrified|shak(?:en|y|ing)|unsafe|panick|shock)/i,
     question: 'What did you fear would happen, and who can you talk that through with today?',
   },
   {
@@ -29,7 +29,7 @@ export const FEELINGS: readonly { cue: RegExp; question: string }[] = [
     question: 'Which part stung most, and what do you need before you next meet?',
   },
   {
-    cue: /\b(?:confus|baffled|puzzled|unsure|curious|surprised)/i,
+    cue: /\b(?:confus|baffled|puzzled|unsure|curious|surprised|blindsided)/i,
     question: 'What do you most want to understand, and who could tell you?',
   },
   {

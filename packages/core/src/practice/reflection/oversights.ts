@@ -18,7 +18,7 @@ export const OVERSIGHTS: readonly Response[] = [
   {
     id: 'changed-plan',
     needs:
-      /\b(?:swap|switch|chang|cancel|moved (?:the|all|PE)|warn|telling|didn['’]?t tell|rearrang|sprang|dropped|forgot|instead|unannounced|surprise)/i,
+      /\b(?:swap|switch|chang|cancel|moved (?:the|all|PE)|warn|telling|without (?:saying|a word|explaining)|didn['’]?t tell|rearrang|sprang|dropped|forgot|instead|unannounced|surprise)/i,
     did: 'changed things without helping you get ready',
     adding: 'You were counting on the plan, and it makes sense that it was hard.',
     assumes: 'that the change was a small one',

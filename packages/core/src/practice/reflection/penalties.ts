@@ -4,7 +4,8 @@ import type { Response } from './response';
 export const PENALTIES: readonly Response[] = [
   {
     id: 'whole-class-penalty',
-    needs: /\b(?:class|every|all\b|nobody|table|group)/i,
+    needs:
+      /\b(?:class|every|all\b(?! (?:of )?(?:his|her|recess|break|play|lunch|day|morning|afternoon|lesson))|nobody|table|group)/i,
     did: 'made everyone pay for what only some people did',
     adding: 'That wasn’t fair, and it made sense to be upset.',
     assumes: 'that a shared penalty would settle the class',
@@ -148,6 +149,6 @@ export const PENALTIES: readonly Response[] = [
     theirSide: 'What might the old seat have given the student, or the new one have meant?',
     question: 'What did you want the move to solve, and did the student know?',
     next: 'Raise any move in private, give the reason and offer a choice of two seats.',
-    goesWith: ['own-place'],
+    goesWith: ['own-place', 'calling-out', 'floor-sitting'],
   },
 ];

@@ -5,7 +5,7 @@ export interface Response {
   needs: RegExp;
   /** A sentence about someone else can show it, as "It wasn’t him" does. */
   shownByOthers?: boolean;
-  /** Only where safety or a basic need is at stake: words that count whatever the sorter says. */
+  /** Only for force, a threat or a basic need: words that count whatever the sorter says. */
   cue?: RegExp;
   /** Follows "I’m sorry that I". */
   did: string;

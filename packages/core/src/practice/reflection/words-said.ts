@@ -189,6 +189,7 @@ export const IN_WORDS: readonly Response[] = [
   },
   {
     id: 'ultimatum',
+    cue: /\bI (?:\w+ ){0,2}(?:said|saying|told|telling|snapp|warn|shout|yell)[^.]{0,30}\bif (?:s?he|they|you)\b[^.]{0,50}\b(?:s?he|they|you)(?: (?:would|wo|could|ca)n['’]?t (?:go|come|be (?:going|coming|allowed))|(?: would| will|['’]d|['’]ll) (?:lose|miss) (?:\w+ )?(?:break|recess|play|lunch|golden|trip))/i,
     needs:
       /\b(?:threat|or (?:else|you|s?he|I|the|nothing)|if (?:you|s?he)|one more|never|count|warned|(?:you|s?he)(?: would| won['’]t|['’](?:d|ll)\b))/i,
     did: 'said something that came out as a threat',
@@ -351,7 +352,8 @@ export const IN_WORDS: readonly Response[] = [
 /** For words of no known kind. */
 export const SPOKE_FIRST: Response = {
   id: 'spoke-first',
-  needs: /(?:^|\bI (?:\w+ )?)(?:said|told|replied|gave out)\b(?! (?:the|my|them|everyone)\b)/i,
+  needs:
+    /(?:^|\bI (?:\w+ )?)(?:said|told|replied|gave out)\b(?! (?:the|my|them|everyone)\b)|^I .{0,40}\bgave out to\b/i,
   did: 'said that before I understood',
   adding: 'I wish I had asked what was going on for you.',
   assumes: 'that the student could have done differently just then, and that saying so would help',

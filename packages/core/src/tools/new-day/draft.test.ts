@@ -165,3 +165,22 @@ test('a class that laughs has not been punished', async () => {
   const { body } = await run(newDay, { pattern: 'She calls out and the whole class loses it' });
   expect(body).not.toContain('whole-class penalties');
 });
+
+test.each([
+  ['She is always out of her seat', /place to count on/],
+  ['He keeps making noises for a laugh', /sound hurts/],
+])('“%s” is not read as its opposite', async (pattern, title) => {
+  expect((await run(newDay, { pattern })).doc.title).not.toMatch(title);
+});
+
+test('the framing quotes what happens, and not who the pupil is', async () => {
+  const { texts } = await run(newDay, { pattern: 'Year 5, ADHD. He calls out answers.' });
+  expect(texts('Framing')[0]).toContain('You noticed: “He calls out answers”');
+});
+
+test.each([
+  ['She won’t use the school toilets', /quiet toilet/],
+  ['Other children don’t want to sit with her', /Choose partners yourself/],
+])('“%s” gets its own answer', async (beforeAfter, advice) => {
+  expect((await run(newDay, { pattern: 'She calls out answers', beforeAfter })).body).toMatch(advice);
+});

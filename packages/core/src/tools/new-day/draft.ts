@@ -1,4 +1,4 @@
-import { MOTIVE, quoted, quotedAtLength } from '../../account/clauses';
+import { MOTIVE, quoted, quotedAtLength, saysOnlyWho } from '../../account/clauses';
 import { readRemarks, type Remarks } from '../../account/remarks';
 import type { Drafter, SectionPlan, Slot } from '../../compose/plan';
 import type { Strain } from '../../practice/patterns/circumstances';
@@ -29,7 +29,7 @@ const isNewTo =
 
 function framing(typed: string, { told, judgements }: Remarks, { main }: Reading): Slot[] {
   const [first, second] = told
-    .filter((each) => !judgements.includes(each) && !each.endsWith(':'))
+    .filter((each) => !judgements.includes(each) && !each.endsWith(':') && !saysOnlyWho(each))
     .map((each) => each.split(MOTIVE)[0]!)
     .filter(Boolean);
   const both = `${first} ${second}`;
@@ -71,7 +71,12 @@ function contributing(reading: Reading, { leadUps, began, strains }: Clues): Slo
   const clue = listOf(leadUps.slice(0, MOST_LEAD_UPS).map(quotedAtLength));
   return [
     ...(clue
-      ? [{ label: 'Your clue', text: `${clue}. Start here when you check these possibilities with the student.` }]
+      ? [
+          {
+            label: 'Your clue',
+            text: `${clue}. Weigh the possibilities below against this, and check them with the student.`,
+          },
+        ]
       : []),
     ...causes,
     ...strains.filter(isNewTo(reading)).map(({ label, cause }) => ({ label, text: cause })),

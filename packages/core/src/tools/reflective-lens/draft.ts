@@ -19,7 +19,7 @@ const ANY_ASSUMPTION = 'that the moment looked the same to the student as it did
 const ANY_READING =
   'You saw what the student did, and not why. From where they stood it may have made good sense, or been all that they could manage.';
 const ANY_APOLOGY =
-  'I’ve been thinking about what happened, and I’m sorry for my part in how it went. I’d like to understand it.';
+  'I’m sorry that I didn’t understand what was going on for you. I’d like to hear your side, and we can start fresh.';
 const OPEN_QUESTION = 'What was that like for you, and what would have helped?';
 
 const fixed = (text: string) => ({ text, fixed: true });

@@ -18,7 +18,8 @@ const OPENS_WITH_THE_PUPIL =
 const OPENS_WITH_A_NAME =
   /^(?!We|It|Th|Nothing|Every|Nobody|Properly|M[uoa]m|Dad)\p{Lu}\p{L}+ (?:\p{Ll}+ed|was|hid|kept|came|lost|got|had|would\S*)(?: \S+){3}/u;
 const ONE_PUPIL = /\b(?:s?he|him|her|his|boy|girl|student|pupil|kid|child)\b/i;
-const THE_CLASS = /\b(?:class|everyone|them all|they all)\b/i;
+const THE_CLASS =
+  /\b(?:class|everyone|them all|they all)\b(?<!\b(?:(?:front|out) of (?:\w+ ){0,2}\w+|(?:in|during|after) class))/i;
 /** One moment is thin evidence, so a pattern that it only resembles is left out. */
 const LEAST = { expected: 0.35, cause: 0.55, reaction: 0.75, concern: 0.9 };
 
@@ -38,6 +39,8 @@ export interface Moment extends OwnPart {
   /** Something that the pupil did, as typed. */
   theirs?: string;
 }
+
+const ofTheClass = (text: string) => text.replace(/\b([Tt]he) student\b/g, '$1 class');
 
 export async function readMoment(kit: Kit, happened: string, before: string): Promise<Moment> {
   const remarks = await readRemarks(kit, happened);
@@ -71,8 +74,19 @@ export async function readMoment(kit: Kit, happened: string, before: string): Pr
   // Where the adult's part explains the moment, it is the pupil's answer to it that is worth a question.
   const [response] = ownPart.responses;
   const from = response?.decisive ? happened.indexOf(response.words) : -1;
+  const isClass = THE_CLASS.test(happened) && !ONE_PUPIL.test(happened);
   return {
     ...ownPart,
+    responses: ownPart.responses.map((each) =>
+      isClass
+        ? {
+            ...each,
+            assumes: ofTheClass(each.assumes),
+            reading: ofTheClass(each.reading),
+            theirSide: ofTheClass(each.theirSide),
+          }
+        : each,
+    ),
     other,
     account,
     requests: remarks.requests,
@@ -80,7 +94,7 @@ export async function readMoment(kit: Kit, happened: string, before: string): Pr
     reactions: [...new Set([...named, ...above(LEAST.reaction)])].filter(({ reaction }) => reaction),
     concern,
     danger,
-    isClass: THE_CLASS.test(happened) && !ONE_PUPIL.test(happened),
+    isClass,
     // With a concern, the safeguarding lead decides who is told.
     looseEnds: concern ? [] : LOOSE_ENDS.filter(({ cue }) => cue.test(happened)),
     theirs: whole.find(

@@ -26,6 +26,7 @@ const HEARSAY = 0.6;
 const OWN_DOING =
   /\b(?:I|we)\b|^(?:\w+ed|gave|kept|let|made|put|said|sent|told|took|drew|held|read|lost|wrote|had|rang|set|left|forgot|tore|threw|stood|was \w+ing)\b/i;
 const THEIR_SPEECH = /^(?:s?he|they)\b(?:(?!\b(?:when|after|until|while)\b).)*$/i;
+const THEIR_OPINION = /\b(?:thinks|reckons|feels|believes) (?:that )?I\b/i;
 const BETWEEN_ACTIONS =
   /,? and (?:then )?(?=\w+ed\b|took|gave|sent|kept|made|told|said|put|wrote)|, (?=said|told)| for (?=\w+ing\b)| (?=I )/;
 const UNLIKE_OTHER_DAYS = /\b(?:usually|normally|for once|first time|went right)\b/i;
@@ -44,7 +45,8 @@ const HELD = RESPONSES.find(({ id }) => id === 'held')!;
 const WENT_WELL = OTHER_MOMENTS.find(({ id }) => id === 'went-well')!;
 const usesForce = (text: string) =>
   clausesOf(text).some((clause) => cueIn(HELD.cue, FROM_I.exec(clause)?.[0] ?? (isAboutWriter(clause) ? clause : '')));
-const isOwnDoing = (clause: string) => (OWN_DOING.test(clause) || isAboutWriter(clause)) && !THEIR_SPEECH.test(clause);
+const isOwnDoing = (clause: string) =>
+  (OWN_DOING.test(clause) || isAboutWriter(clause)) && !THEIR_SPEECH.test(clause) && !THEIR_OPINION.test(clause);
 
 /** A sentence whole, then each thing that the writer did in it, since one action can drown out another. */
 function piecesOf(words: string) {
@@ -98,8 +100,11 @@ export async function readOwnPart(kit: Kit, told: string[], happened: string, be
       const least = isNamed ? LEAST.common : LEAST.unnamed;
       return (own || shownByOthers) && support >= least ? { words, support } : [];
     });
-    const [best] = [...bySorter, ...byCue(response, told)].sort((a, b) => b.support - a.support);
-    return best ? { ...response, ...best, weight: best.support * (decisive ? DECISIVE_GAIN : 1) } : [];
+    const cued = byCue(response, told);
+    const [best] = [...bySorter, ...cued].sort((a, b) => b.support - a.support);
+    if (!best) return [];
+    // Force or a refused need is owned first, whatever was said along with it.
+    return { ...response, ...best, weight: decisive ? best.support * DECISIVE_GAIN + cued.length : best.support };
   }).sort((a, b) => b.weight - a.weight);
   const sure = weighed.filter(({ support, decisive }) => !decisive || support >= LEAST.decisive);
   const responses = (sure.length > 0 ? sure : weighed).filter(

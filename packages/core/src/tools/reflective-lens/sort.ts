@@ -58,7 +58,7 @@ function seenIn(clause: string, cue: RegExp): string[] {
   const thought = pieces.findIndex((piece) => /\bI (?:\w+ )?(?:thought|think|assumed|knew|figured)\b/i.test(piece));
   return pieces
     .slice(0, thought < 0 ? undefined : thought)
-    .filter((piece, index) => isObservation(piece) && (index === 0 || /^(?:I|s?he|they)\b|^\w+ed\b/i.test(piece)));
+    .filter((piece, index) => isObservation(piece) && (index === 0 || /^(?:I|s?he|they|then)\b|^\w+ed\b/i.test(piece)));
 }
 
 /** Pieces that stood next to each other, joined again by their own words. */
@@ -97,7 +97,8 @@ export function sortAccount({ told, judgements }: Remarks): SortedAccount {
       if (WONDERING.test(clause)) return [];
       const assumption = assumptionIn(clause);
       const word = assumption?.isOneWord ? assumption.cue.exec(clause)?.[0] : undefined;
-      if (assumption) sorted.assumed.push({ words: word ?? clause, otherwise: assumption.otherwise });
+      const part = clause.split(', then ').find((each) => assumption?.cue.test(each));
+      if (assumption) sorted.assumed.push({ words: word ?? part ?? clause, otherwise: assumption.otherwise });
       else if (FEELING.test(clause)) sorted.felt.push(clause);
       else return clause;
       return word ? clause : assumption ? seenIn(clause, assumption.cue) : [];
