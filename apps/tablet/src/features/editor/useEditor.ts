@@ -76,8 +76,10 @@ export function useEditor(generation: Generation | undefined, onStored?: (stored
     },
     finish() {
       if (problem || needsHelp) return;
-      if (unstored) store.mutate(unstored, { onSuccess: () => setHistory(undefined) });
-      else setHistory(undefined);
+      const close = () => setHistory(undefined);
+      // Callbacks given to `mutate` are dropped if the pause starts another save. A failure shows through `failed`.
+      if (unstored) store.mutateAsync(unstored).then(close, () => undefined);
+      else close();
     },
   };
 }
