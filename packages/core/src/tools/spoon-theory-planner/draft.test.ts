@@ -91,5 +91,5 @@ test('a meal stays even when it comes with masking', async () => {
 });
 
 test('something at a set time is missed, and not put off', async () => {
-  expect((await plan(1, [row('Lunch', 1), row('Choir', 3)])).texts[2]).toMatch(/sit this one out/);
+  expect((await plan(1, [row('Lunch', 1), row('Choir', 3)])).texts[2]).toMatch(/miss it this time/);
 });
