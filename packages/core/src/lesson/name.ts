@@ -2,9 +2,9 @@
 import { capitalise, oneLine, withoutFullStop } from '../text/words';
 
 const NOT_A_NAME =
-  /^(?:hi|hello|hey|dear|good (?:morning|afternoon)|morning|kia ora|thanks?|sorry|cover|relief|notes for|sub plans?)\b|_{3}/i;
+  /^(?:hi|hello|hey|dear|good (?:morning|afternoon)|morning|kia ora|thanks?|sorry|cover|relief|notes for|sub plans?)\b|^(?:from|to|sent):|_{3}/i;
 const SLOT =
-  /\b(?:(?:Mon|Tue?s?|Weds?|Thu(?:rs?)?|Fri)|(?:Mon|Tues|Wednes|Thurs|Fri)day(?! \p{L}))\b|\b(?:[Ww](?:ee)?k|[Tt]erm|[Pp]er(?:iods?|\.)|P|L|[Ll]esson|[Ss]ession|[Ss]pell|[Bb]lock|[Rr]oom|[Dd]ay|[Uu]nit|Aut|Spr|Sum) ?[A-Z]?\d+(?:(?:, | of |\/|-)\d+)*\b|\b\d\d?\/\d\d(?:\/\d+)?$/gu;
+  /\b(?:(?:Mon|Tue?s?|Weds?|Thu(?:rs?)?|Fri)|(?:Mon|Tues|Wednes|Thurs|Fri)day(?! \p{L}))\b|\b(?:[Ww](?:ee)?k|[Tt]erm|[Pp]er(?:iods?|\.)|P|L|[Ll]esson|[Ss]ession|[Ss]pell|[Bb]lock|[Rr]oom|[Dd]ay|[Uu]nit|Aut|Spr|Sum) ?[A-Z]?\d+(?:(?:, | of |[/.-])\d+)*\b|\b\d\d?\/\d\d(?:\/\d+)?$/gu;
 const ABOUT_THE_CLASS = /\b(?:Mrs?|Ms|Miss|Mme) \p{Lu}|\b(?:class|(?:after|before) (?:lunch|break|recess))$/u;
 const YEAR_AND_SUBJECT =
   /\S*\d\S*|\b(?:year|yr|grade|gr|class|stage|set|eng(?:lish)?|ela|literacy|reading|writing|maths?|sci(?:ence)?|history|geog(?:raphy)?|social studies|art|music|drama|computing|pe|re|rs|pshe|dt|french|spanish|plan|lesson)\b/gi;

@@ -77,7 +77,7 @@ export function namedTask(text: string): Directive | undefined {
     name.endsWith(':')
   )
     return undefined;
-  const [, page, questions] = /^(page \d+),? (questions? \d[\d ,–-]*)$/i.exec(name) ?? [];
+  const [, page, questions] = /^(?:(?:\w+ )?\w*book )?(page \d+),? (questions? \d[\d ,–-]*)$/i.exec(name) ?? [];
   if (page) return order(`answer ${questions} on ${page}`);
   if (/^(?:textbook )?(?:pages \d+[-–]\d+|chapter \d+)(?: silently| in pairs)?(?: and .*)?$/i.test(name))
     return order(`read ${name.replace(/ and .*/, '')}`);

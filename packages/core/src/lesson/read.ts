@@ -5,6 +5,7 @@ import { momentsOf } from './moments';
 import { nameOf } from './name';
 import { outline } from './outline';
 import { voiceOf } from './voice';
+import { withItemsUnwrapped } from './wrapped-items';
 
 const ACTIVITY_TITLE_LIMIT = 60;
 const GOAL_OPENING =
@@ -14,7 +15,7 @@ const tidyTitle = (title: string) => withoutFullStop(oneLine(title.replace(/\[[^
 
 /** Reads a published plan, a worksheet, a table or a teacher's shorthand. Rules only, so it runs on the device too. */
 export function readLesson(text: string): Lesson {
-  const { title, goals, materials, parts } = outline(text);
+  const { title, goals, materials, parts } = outline(withItemsUnwrapped(text));
   const lessonVoice =
     voiceOf(
       parts.flatMap((part) => part.passages),

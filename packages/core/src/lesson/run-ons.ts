@@ -5,7 +5,7 @@ const FEWEST_ORDERS = 3;
 const LONGEST_NOTE = 400;
 const BRACKETED = /^(.{10,300}) \(([^()]{20,300})\)\.?$/;
 const BEFORE_A_VERB =
-  /^(?:to|and|or|then|they|you|we|i|will|must|should|can|the|an?|their|your|of|on|with|for|each|first|now|pupils|students|children|kids|them|not|let|have|who|that|which|why|how|what)$/i;
+  /^(?:to|and|or|then|they|you|we|i|will|must|should|can|the|an?|their|your|of|on|with|for|each|first|now|pupils|students|children|kids|teacher|partner|them|not|let|have|who|that|which|why|how|what)$/i;
 const NEXT_ORDER =
   /(?<![\w'’-])(\p{L}+) (?=(?:make|put|write|add|read|draw|cut|pour|measure) \w|(\p{Ll}+) (?:it|them|an?|the|their) \w)/gu;
 
@@ -22,5 +22,5 @@ export function withCommas(text: string): string {
   const divided = text.replace(NEXT_ORDER, (whole, before: string, verb?: string) =>
     BEFORE_A_VERB.test(before) || (verb && !isDoingVerb(verb)) ? whole : `${before}, `,
   );
-  return divided.split(',').length >= FEWEST_ORDERS ? divided : text;
+  return divided.split(/,| and /).length >= FEWEST_ORDERS ? divided : text;
 }

@@ -169,7 +169,7 @@ const PHRASES: readonly [RegExp, string][] = [
   [/\bb4\b/g, 'before'],
   [/(?<=\b(?:both|the|digit|odd|even) )nos\b/g, 'numbers'],
   [/^DNA? (?=\d|retrieval|quiz)/g, ''],
-  [/(?<=\bwith )there(?= \w)|\bthere(?= (?:own|books?|names?|partners?|work)\b)/g, 'their'],
+  [/(?<=\bwith )there(?= \w)|\bthere(?= (?:own|books?|names?|partners?|work|thumbs?|fingers?|hands?)\b)/g, 'their'],
   [/\brise\/run\b/g, 'rise over run'],
   [/\bPV(?= (?:mat|chart|grid|counter|card|slider))/g, 'place value'],
   [/(?<=\w )(?:WILF|SC)\b(?!:)/g, 'success criteria'],
@@ -227,7 +227,21 @@ const PHRASES: readonly [RegExp, string][] = [
   // Single words between slashes are one list, not a run of orders.
   [/(?<=\p{L}) \/ (?=\p{L}{3,20}(?: \/ |[.,;]|$))/gu, '/'],
   [/\b(?:have|has) a go at\b/g, 'try'],
-  [/(\p{Ll}{3})- (?!and|or|to)(\p{Ll})/gu, '$1$2'],
+  [/(?<=^|, |then |and )(bake|boil|simmer|cook|knead|chill|soak|whisk) (?=\d+ minutes)/gi, '$1 it for '],
+  [/^warm[- ]?up is ((?:\d+|an?) [^,.]{3,50})(?=\.?$)/gi, 'do $1 to warm up'],
+  [
+    /(?<=\b(?:[Cc]opy|[Ww]rite|[Uu]nderline|[Ss]tick in) (?:the )?(?:(?:date|title) and )?)(?:LO|LI|WALT)\b(?!:)/g,
+    'learning goal',
+  ],
+  [/^Share(?= the story of )/g, 'Tell'],
+  [/\bcol (?=[A-H]\b)/g, 'column '],
+  [/\bFile ?> ?(?:Load|Open) ?> ?/g, 'open '],
+  [/^ET\b(?= ?(?:[-:>→]|$))/g, 'exit ticket'],
+  [/(?<=[>→] )(turn|hand)[- ]in (bin|tray|basket|box)\b/g, 'put your work in the $1-in $2'],
+  [/(?<=\bweave )over,? under\b/g, 'over and under'],
+  // Only a note to a cover teacher asks so politely for a book to be read out.
+  [/^Please (?=read (?:chapter|pages?|the (?:book|story))\b(?!.*\b(?:your|partner)\b).{1,60} aloud)/g, 'teacher will '],
+  [/(\p{Ll}{3}|(?<=\b(?:the|an?) )(?:in|re|un|de|ex))- (?!and|or|to)(\p{Ll})/gu, '$1$2'],
 ];
 
 /** Spells out what teachers abbreviate in their own plans. */

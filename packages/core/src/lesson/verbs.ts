@@ -39,7 +39,7 @@ const DOING = wordSet(`
   sniff sow sway sweep unwrap greet hollow rake shovel sift solder
   activate compile curl distinguish eliminate exhibit grab install lengthen mention navigate speculate strengthen swirl
   bind pleat troubleshoot approach braille deseed dilute disinfect unclip unhook unpick untie unzip uncover
-  detach loosen pluck reattach refill retrace retype sanitise sanitize splay stencil unload
+  detach file rebuild loosen pluck reattach refill retrace retype sanitise sanitize splay stencil unload
 `);
 
 /** In a plan written for the teacher, an order that opens with one of these is the teacher's job. */
@@ -86,7 +86,7 @@ export const firstWord = (text: string): string => /^[\p{L}-]*/u.exec(text)![0];
 
 // "Group members take turns", "Design is", "Use of colour" and "Role-play: …" open with a noun.
 const OPENS_WITH_NOUN =
-  /^(?:figure|page|step|part|line|map|chart|list|group|round|test|play|scene|act) [\dA-D]\b(?! \w)|^(?:freeze frames?|circle time|talk partners|show me boards?)\b|^time (?:for|to)\b|^(?!write|pick|choose|name|list|give|do)\w+ \d:(?!\d)|^number sentence|^(?!think of)[\w-]+(?:$| of\b| ?[:=,] (?!\w+,? (?:and|or) )|(?: (?!what|which|who|how|why|that|if|whe|this|these|it\b|the\b|an?\b|you|they|sure)[\w-]+){0,2} (?:is|are|was|were|has|does(?:n['’]t)?|can|will|should|must|may)\b| (?:members?|leaders?|work)\b(?! (?:in|on|for|with|out)))/i;
+  /^(?:figure|page|step|part|line|map|chart|list|group|round|test|play|scene|act) [\dA-D]\b(?! \w)|^(?:warm(?:\/| or | and )cool|warm colou?rs|freeze frames?|circle time|talk partners|show me boards?)\b|^time (?:for|to)\b|^(?!write|pick|choose|name|list|give|do)\w+ \d:(?!\d)|^number sentence|^(?!think of)[\w-]+(?:$| of\b| ?[:=,] (?!\w+,? (?:and|or) )|(?: (?!what|which|who|how|why|that|if|whe|this|these|it\b|the\b|an?\b|you|they|sure)[\w-]+){0,2} (?:is|are|was|were|has|does(?:n['’]t)?|can|will|should|must|may)\b| (?:members?|leaders?|work)\b(?! (?:in|on|for|with|out)))/i;
 
 // Function words, and verbs for what goes on inside a head.
 const NEVER_AN_ACTION = wordSet(`

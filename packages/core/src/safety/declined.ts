@@ -38,9 +38,11 @@ export const namesDeclinedPractice = (text: string): boolean => !!practiceIn(tex
 export const alternativeTo = (text: string): string | undefined => practiceIn(text, 'named', 'imposed')?.note;
 
 /** One kind sentence for a request for masking, a sanction, a withheld need or a reward chart. */
-export function declinedRequestNote(text: string): string | undefined {
+export function declinedRequestNote(text: string, isAllRequested = false): string | undefined {
   const requests = sentencesOf(text)
-    .filter((sentence, index) => REQUEST.test(sentence) || (index === 0 && BARE_REQUEST.test(sentence)))
+    .filter(
+      (sentence, index) => isAllRequested || REQUEST.test(sentence) || (index === 0 && BARE_REQUEST.test(sentence)),
+    )
     .filter((sentence) => !REPORT.test(sentence) && !STUDIED_SUBJECT.test(sentence) && !SET_AS_WORK.test(sentence))
     .filter((sentence) => !STILL_FOR_SAFETY.test(sentence));
   const askedIn = (wording: Wording) =>

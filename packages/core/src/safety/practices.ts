@@ -58,7 +58,7 @@ const WITHHOLDING: Practice = {
   named:
     /\b(?:earn|lose|loses|losing|lost(?! (?:his|her|their|my|your))|loss|miss|withhold\w*|take away|taking away|remove|cancel|no)\b(?: (?:a|his|her|their|your|the|my|of|some|\d+|five|ten|minutes?))* (?:break(?:time)?s?|play ?time|recess|lunch|snack|(?<=(?:minutes?|of|his|her|their) )(?:gym|pe|(?:free|choice|choosing|screen|computer) time)|golden time|aac|talker|toilet)\b|\b(?:keep|keeping|kept|stay|stays|staying) (?:\w+ )?in (?:at|during|for|from) (?:break|play|recess|lunch)/i,
   imposed:
-    /\b(?:(?:trad|exchang|swap|spend)\w* (?:\w+ ){0,2}(?:tokens|points|stars|stickers) for (?:\w+ ){0,2}(?:break|snack|play|recess)|(?:talker|aac|communication (?:aid|book|device))\b[^.]{0,15}\b(?:stays?|away|kept|removed|off)\b[^.]{0,25}\b(?:until|till|unless)\b|no (?:toilet|bathroom|breaks\b)|owes?\b[^.]{0,30} (?:recess|break|play ?time|lunch ?time)|(?:lose|miss) (?:your |his |her |their )?play\b|stay in (?:at|for|during) (?:break|lunch|play|recess)|(?:finish|complete|do (?:it|them|this|the|your|his|her|their))\b[^.,]{0,30} (?:at|during) (?:break|play ?time|recess)\b)/i,
+    /\b(?:(?:trad|exchang|swap|spend)\w* (?:\w+ ){0,2}(?:tokens|points|stars|stickers) for (?:\w+ ){0,2}(?:break|snack|play|recess)|(?:talker|aac|communication (?:aid|book|device))\b[^.]{0,15}\b(?:stays?|away|kept|removed|off)\b[^.]{0,25}\b(?:until|till|unless)\b|earn(?:s|ed|ing)? (?:\w+ ){0,3}(?:sensory|movement|brain) breaks?|(?:tokens|stickers|stars|ticks) ?= ?(?:\w+ ){0,6}(?:break|recess|play ?time)|no (?:toilet|bathroom|breaks\b)|owes?\b[^.]{0,30} (?:recess|break|play ?time|lunch ?time)|(?:lose|miss) (?:your |his |her |their )?play\b|stay in (?:at|for|during) (?:break|lunch|play|recess)|(?:finish|complete|do (?:it|them|this|the|your|his|her|their))\b[^.,]{0,30} (?:at|during) (?:break|play ?time|recess)\b)/i,
   note: 'Breaks, food, the toilet and communication aids are not used as something to earn or lose, because a pupil needs them in order to cope; keep the break, and shrink or move the unfinished work.',
 };
 
@@ -66,7 +66,7 @@ const CHART: Practice = {
   named:
     /\b(?:reward|sticker|star(?![^.]{0,60}(?:planet|constellation|sky))|behaviou?r|clip|marble)[- ](?:charts?|systems?|jars?|ladders?)\b|\btoken (?:boards?|economy|systems?)\b|\btraffic[- ]light behaviou?r\b/i,
   imposed:
-    /\b(?:to earn (?:\w+ ){0,2}(?:tokens?|stickers?)|(?:points?|dojo|merit|traffic[- ]light|peg|sad face) (?:charts?|systems?|boards?)|(?:is|['’]s|are|goes|put) on red|name and shame|(?:sad|frowny) faces\b[^.]{0,30}\b(?:miss|lose)\w*|(?<!(?:regist\w+|arriv\w+|sign(?:s|ing)? in|coat|bag)\b[^.]{0,80})names? on (?:the )?board|if (?:you are |you['’]re )?good(?! (?:at|enough|\w+ (?:is|are))))\b/i,
+    /\b(?:to earn (?:\w+ ){0,2}(?:tokens?|stickers?)|(?:points?|dojo|merit|traffic[- ]light|peg|sad face) (?:charts?|systems?|boards?)|(?:is|['’]s|are|goes|put) on red|name and shame|(?<=\b(?:you|s?he|they|will|to|or|is|be|gets?|\w+ing|\w+ed) )clip(?:s|ped)? down(?! (?:the|an?|your|each|both|on\w*|to the|with)\b)|mov\w+ (?:his|her|their|your) (?:clip|peg|name) down(?! the (?!chart))|(?:sad|frowny) faces\b[^.]{0,30}\b(?:miss|lose)\w*|(?<!(?:regist\w+|arriv\w+|sign(?:s|ing)? in|coat|bag)\b[^.]{0,80})names? on (?:the )?board|if (?:you are |you['’]re )?good(?! (?:at|enough|\w+ (?:is|are))))\b/i,
   note: 'A reward or behaviour chart is left out because it measures compliance and leaves the difficulty where it was; try a private checklist that the pupil ticks, and take away one barrier.',
 };
 

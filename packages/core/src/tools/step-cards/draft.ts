@@ -7,6 +7,7 @@ import { withoutMachineLines } from '../../task/machine-lines';
 import { withFullStop } from '../../text/sentences';
 import { listOf } from '../../text/words';
 import { chooseSteps, sparesFor, stepsLeftOut } from './choose';
+import { declinedNotes } from './declined';
 import { isForPupil } from './faults';
 import type { stepCards } from './form';
 import { withHeadings } from './headings';
@@ -15,6 +16,7 @@ import { dangles } from './leaning';
 import { withOpening } from './opening';
 import { inOrderOfDoing, withoutTheWholeTask, withThePageFirst } from './order';
 import { isAboutEyewear, precautionsIn, withAnAdult } from './precautions';
+import { isShortPlan } from './proposals';
 import { reword } from './reword';
 import { spelledOut } from './spell-out';
 import { stepsOf, type Step } from './steps';
@@ -75,6 +77,7 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   return {
     title: titleFor(lesson, source, activity.title === WHOLE_LESSON ? '' : activity.title, chosen),
     notes: [
+      ...(isShortPlan(lesson.moments) ? declinedNotes(source) : []),
       ...(warnings.length > 0
         ? [`Go over the lesson’s safety points before pupils start, such as “${warnings.slice(0, 2).join('” and “')}”`]
         : []),

@@ -5,13 +5,14 @@ import { CARD_LIMIT } from '../../shapes/doc';
 import { usualStepsOf } from '../../task/pieces';
 import { withoutFullStop } from '../../text/words';
 import { withArticles } from './articles';
+import { portionsOf } from './portions';
 import { PRODUCTS, ROUTINES, type Stage } from './stages';
 import type { Step } from './steps';
 
 const A_PIECE_OF_WORK =
-  /^(?:write|make|design|create|produce|prepare|draw|construct|plot) (?:an?|your(?: own)?) ((?:[\w-]+ ){0,3}?[\w-]+)(?=$|[,:]| (?:about|on|of|for|from|to|in|with|that|\w{2,}ing) )/i;
+  /^(?:write|make|design|create|produce|prepare|draw|construct|plot) (?:an?|your(?: own)?) ((?:[\w-]+ ){0,3}?[\w-]+)(?=$|[,:]| (?:about|on|of|for|from|to|in|with|that|home|as|\w{2,}ing) )/i;
 const TOPIC =
-  / (?:about|on|of|for|from|to(?= the| an? | your | \p{Lu})|(?:show|explain|describ|compar|retell)ing) (?!your (?:\w*book|whiteboard)|(?:\w+ )?paper|A[34]\b).*?(?=$| using | in your |,)/u;
+  / (?:about|on|of|for|from|home|as|to(?= the| an? | your | \p{Lu})|(?:show|explain|describ|compar|retell)ing) (?!your (?:\w*book|whiteboard)|(?:\w+ )?paper|A[34]\b).*?(?=$| using | in your |,)/u;
 const ROUTINES_TOPIC =
   / (?:about|on(?= wh| how| \p{Lu})) [^,.:(]*?(?=$|[,.:(]| using | in (?:your|their) | and then | then )/u;
 const STATIONS = /^Do each station( for [^:]+)?: (.+)/;
@@ -74,13 +75,17 @@ async function stagesOfWork(kit: Kit, { text }: Step, room: number): Promise<str
 /** While there are cards to spare, an order gives way to the steps that it stands for. */
 export async function withImpliedSteps(kit: Kit, chosen: readonly Step[], count: number): Promise<readonly Step[]> {
   const steps = [...chosen];
-  for (const breakDown of [routineIn, partsOf, (step: Step, room: number) => stagesOfWork(kit, step, room)])
+  const stages = (step: Step, room: number) => stagesOfWork(kit, step, room);
+  const portions = ({ text }: Step, room: number) => portionsOf(text, room);
+  for (const breakDown of [routineIn, partsOf, stages, portions])
     for (const step of chosen.filter((each) => steps.includes(each))) {
       const room = count - steps.length + 1;
       const following = chosen.slice(chosen.indexOf(step) + 1, chosen.indexOf(step) + 3);
-      const isSpelledOut = following.filter(({ text }) => ADDS_A_PART.test(text)).length === 2 && breakDown !== partsOf;
+      const isSpelledOut =
+        following.filter(({ text }) => ADDS_A_PART.test(text)).length === 2 &&
+        (breakDown === routineIn || breakDown === stages);
       const texts = isSpelledOut ? [] : await breakDown(step, room);
-      const isRepeat = steps.some(({ text }) => texts.includes(text));
+      const isRepeat = steps.some((each) => each !== step && texts.includes(each.text));
       if (texts.length > 1 && texts.length <= room && !isRepeat)
         steps.splice(steps.indexOf(step), 1, ...texts.map((text) => ({ ...step, text })));
     }

@@ -21,6 +21,10 @@ export function holdsTwoJobs(text: string): boolean {
   return others.length > 0 || !second[0].startsWith('and') || !isOneJob;
 }
 
+/** One action, or two that a child does in the same moment. */
+export const isDoneAtOnce = (text: string): boolean =>
+  laterActions(text).length === 0 || /^(?:Look|Listen|Watch|Observe)\b| and (?:record|tally) /.test(text);
+
 const LOOSE_TAIL =
   /^[^,:"“]*, (?!(?:and|or|then|so|with|each|such|in|on|at|to|for|from|until|\w+ing)\b)(?:(?! (?:and|or|in) )[^,])*$/;
 

@@ -1,11 +1,11 @@
 // The ranker favours short cards. These give back the words that a short one would lose.
-import { holdsTwoJobs, laterActions } from './jobs';
+import { holdsTwoJobs, isDoneAtOnce, laterActions } from './jobs';
 import { isSameStep, type Step } from './steps';
 
 // What says how the action is done, or finishes a list that it began.
 const SAYS_HOW =
   /^,? (?:each \w+ing|using|with|including|until|so (?:that|it|you)|to show|making sure|\w+ing with|explaining)\b/;
-const ENDS_A_LIST = /^(?:, (?:\S+ ){0,2}[^\s,]+)+,? (?:and|or) /;
+const ENDS_A_LIST = /^(?:, (?:\S+ ){0,2}[^\s,]+)+,? (?:and|or) (?!it |they |else )/;
 
 /** The step with the rest of its own instruction, where that fits on the card and is no other step. */
 export function whole(step: Step, proposed: readonly Step[], others: readonly Step[]): Step {
@@ -29,5 +29,6 @@ export const joined = (first: Step, second: Step, proposed: readonly Step[]): St
       moment === second.moment &&
       last === second.last &&
       text.startsWith(`${first.text} and `) &&
-      !holdsTwoJobs(text),
+      !holdsTwoJobs(text) &&
+      (isDoneAtOnce(text) || !(first.isOneAction || second.isOneAction)),
   );

@@ -3,7 +3,7 @@ import { uncapitalise } from '../../text/words';
 import { verbOfParticiple } from './passives';
 
 const WORN =
-  '(?:art |lab |safety )?(?:smock|apron|shirt|coat|hat|bib|helmet|jacket|vest|hairnet|blindfold|gloves|goggles|headphones|shoes|socks|boots|wellies|trainers|pinnies|jewellery)';
+  '(?:art |lab |safety )?(?:smock|apron|shirt|coat|hat|bib|helmet|jacket|vest|hairnet|blindfold|gloves|goggles|headphones|shoes|socks|(?:gum)?boots|overalls|wellies|trainers|pinnies|jewellery)';
 const POWERED = '(?:extractor|fan|light|lamp|torch|power|power pack|gas|timer|camera|mic|screen|monitor)(?:e?s)?';
 const THING =
   '(?!(?:pupils|students|kids|children|groups|pairs|class|all|every\\w+|they|no|not|go|come|look|sit|stand|step|lean|walk|run|jog|count|report|feed|plug|sub|get|put|then|and|over|under|half|out|back|pack|tidy|clear)\\b)(?:the )?((?:[\\p{L}-]+ (?:and )?){0,2}?[\\p{L}-]+)';
@@ -37,6 +37,10 @@ const SURE = [
   rule('(?:(name)s?|(initials)) ((?:on|at) (?:the )?(?:back|top|bottom|front)\\b.*|underneath)', 'write your $1$2 $3'),
   rule('((?:date|title) and (?:date|title))( in .+)?', 'write the $1$2'),
   rule('(?:a )?photo( (?:for|of it) .+)', 'take a photo$1'),
+  rule(
+    '(?:the )?((?:answer |finished |completed |recording )?(?:\\w*(?:book|sheet)|paper|work))s? go(?:es)? (in|into|on) (?:the )?(?!their|your|my)(.+?)(?: at the end)?',
+    'put your $1 $2 the $3',
+  ),
   rule(`${THING} back to me`, 'give the $1 back to me'),
   rule(`${THING} (?:go(?:es)? )?(back (?:in|into|on|to|the) .+|away)`, 'put the $1 $2'),
   rule(
@@ -125,6 +129,8 @@ const LONE_VERBS = [
     '(colou?r|shade|stick|glue|cut|peel|fill|roll|write|copy|take|tie|switch|play|read|firm|put) (in|out|off|down|back|away)',
     '$1 it $2',
   ),
+  rule('(cross|draw)[- ]file(?: (?:the )?edges)?', '$1-file the edges'),
+  rule('wet (?:and|n) dry(?: \\d+)?', 'smooth it with wet-and-dry paper'),
   rule('sub in', 'substitute the values'),
   rule(
     '(colou?r|label|decorate|stir|mix|shake|rinse|fold|unfold|flip|knead|solder|sand|solve|rearrange|weigh|reweigh|measure|debug|retest|annotate|illustrate|seal|trim|drain|serve|bake|expand|factorise|underline)',

@@ -56,7 +56,10 @@ export function passivePhrases(words: readonly Word[], followsAStep: boolean): (
       ];
     if (!verb || NO_PLAIN_THING.test(subject) || /\b(?:no|not|never)\b/i.test(subject)) return [];
     const standsAlone = /[,.;]$/.test(words[participle]!.typed) || (words[participle + 1]?.bare ?? 'and') === 'and';
-    return (standsAlone ? [participle] : endsFrom(words, participle)).map((last) => ({
+    const ends = endsFrom(words, participle).filter(
+      (last) => !/\band (?:the|an?) (?:\w+ ){1,2}(?:is|are) /.test(stretch(words, participle, last)),
+    );
+    return (standsAlone ? [participle] : ends).map((last) => ({
       first,
       last,
       subject,

@@ -5,14 +5,14 @@ import { oneLine } from '../../text/words';
 
 const EYEWEAR = '(?:safety )?goggles|eye protection|safety (?:glasses|specs)|^specs(?= on\\W*$)';
 const WEARS_EYEWEAR = new RegExp(
-  `\\b(?:wear\\w*|put on|with) (?:\\w+,? ){0,3}?(${EYEWEAR})|(?:^|(?:safety|caution)\\W+|^safety\\b.{1,60}? )(${EYEWEAR})|\\b(${EYEWEAR})(?= on\\b(?! an? )| must| at all times)`,
+  `\\b(?:wear\\w*|put on|with) (?:\\w+,? ){0,3}?(${EYEWEAR})|(?:^|(?:safety|caution)\\W+|^safety\\b.{1,60}? )(${EYEWEAR})|\\b(${EYEWEAR})(?= on\\b(?! an? )| must| at all times| ?(?:-?>|→))`,
   'i',
 );
 const NOT_NEEDED = /\b(?:no need|not (?:needed|required)|do(?: not|n['’]t) need)\b/i;
 const WARNING =
   /^\W*(?:safety|caution|warning|hazards?|h ?& ?s)\b\W+\w+ \w|\b(?:do not|don['’]t|never|must not) (?:\w+ )?(?:touch|taste|eat|drink|smell|cover|look (?:at|into)|point|run)\b|\boven gloves\b|\ballerg/i;
 const SUPERVISED =
-  /\b(?:teacher|adult|staff) (?:\w+ ){0,2}(?:present|only|supervis\w+)|\bmust be with you|\b(?:under|with|close) supervision|\bsupervised\b/i;
+  /\b(?:teacher|adult|staff) (?:\w+ ){0,2}(?:present|only|supervis\w+)|\bmust be with you|\bonly with (?:me|an adult)\b|\(not on (?:\w+ )?own\)|\b(?:under|with|close) supervision|\bsupervised\b/i;
 const HAZARD =
   /^(?:Heat|Boil|Bake|Fry|Melt|Light|Solder|Iron|Drill|Saw|Chop|Slice)\b|\b(?:knife|oven|hob|flame|heater|glue gun|acid)\b/;
 // These need an adult whether or not the lesson says so.
@@ -38,7 +38,7 @@ export interface Precautions {
 /** `elsewhere` holds the sentences of activities that were not picked. */
 export function precautionsIn(lesson: string, elsewhere: ReadonlySet<string>): Precautions {
   const sentences = sentencesOf(lesson.replace(/\t/g, '\n'))
-    .flatMap((sentence) => (sentence.length > LONGEST ? sentence.split(/[,;] /) : sentence))
+    .flatMap((sentence) => (sentence.length > LONGEST ? sentence.split(/[,;] |(?<=[>→]) /) : sentence))
     .map(oneLine)
     .filter((sentence) => sentence.length <= LONGEST && !elsewhere.has(sentence) && !NOT_NEEDED.test(sentence));
   const quote = sentences.find((sentence) => WEARS_EYEWEAR.test(sentence));

@@ -4,6 +4,7 @@ import type { Moment } from '../../lesson/lesson';
 import { firstWord } from '../../lesson/verbs';
 import { wordCount, wordsOf } from '../../text/words';
 import { withArticles } from './articles';
+import { isAnAside } from './asides';
 import { isForPupil } from './faults';
 import { withItsList } from './lists';
 import { isMisread } from './misreadings';
@@ -82,7 +83,7 @@ export function proposalsOf(moments: readonly Moment[], isShort = isShortPlan(mo
     moments.filter(({ isCell, role, quote }) => !isCell && role === 'pupil' && /^\p{Lu}/u.test(quote)).length >= 3;
   let isTold = false;
   moments.forEach((moment, index) => {
-    if (isNoStep(moment, hasProse)) return;
+    if (isNoStep(moment, hasProse) || isAnAside(moments, index, isShort)) return;
     const words = taggedWords(moment.text);
     const start = all.length;
     isTold = isNarration(moment, words, isTold);

@@ -40,6 +40,9 @@ const STATIONS =
 // Passives that tell a method, and seldom a fact.
 const HANDLED =
   /\b(?:is|are|gets?) (?:\w+ly )?(?:measured|recorded|collected|placed|poured|added|folded|cut|glued|labell?ed|counted|weighed|underlined|circled|read|written|chosen|numbered|sorted|rinsed|timed|drawn|stirred|built as|set up)\b/;
+const HAS_TERMS = /\b(?:if|or|unless|until|otherwise|who|whoever|any(?:one|body)|earns?|loses?|miss(?:es)?)\b|=/i;
+const MANNER = /\b(?:smil\w+|eyes?|face|voice|body|hands|feet|still|nicely|properly|quiet\w*|calm\w*|straight)\b/i;
+const FEWEST_IN_A_RUN = 3;
 const SURE = 0.7;
 
 /** A directive with its place: where its words stand, or for one that was reworded, the longest run of them. */
@@ -121,6 +124,27 @@ function stationsIn({ text, heading = '', opensPassage }: Moment): string | unde
   return `do each station${time ? ` for ${time} ${unit === 's' ? 'second' : 'minute'}${time === '1' ? '' : 's'}` : ''}: ${stations}`;
 }
 
+/** A run of steps keeps those that a comma divides from a demand for masking. */
+function stepsBesideMasking({ text, voice }: Moment, words: readonly Word[]): Reading[] {
+  const sound = fragments(words).filter((part) => !namesDeclinedPractice(part.words) && !MANNER.test(part.words));
+  if (HAS_TERMS.test(text) || namesDeclinedPractice(sound.map((part) => part.words).join(', '))) return [];
+  return singleActions(words, { sureStarts: [], followsAStep: false, isOnePupil: false })
+    .filter((action) => sound.some(({ first, last }) => first <= action.first && action.last <= last))
+    .map(({ first, last, words: order }) => ({
+      origin: 'clause',
+      isOneAction: true,
+      first,
+      last,
+      directive: {
+        form: 'order',
+        words: order,
+        certainty: SURE,
+        reported: !/\byour\b/.test(text),
+        clipped: voice === 'notes',
+      },
+    }));
+}
+
 export function readingsOf(moment: Moment, words: readonly Word[], isShort: boolean, previous?: Moment): Reading[] {
   if (WHAT_NOT_TO_DO.test(moment.text)) return [];
   const ruled = moment.directives.map((directive) => placed(directive, moment.text, words));
@@ -129,14 +153,17 @@ export function readingsOf(moment: Moment, words: readonly Word[], isShort: bool
     !/^\w+ paragraph /.test(moment.text) &&
     /^\p{Lu}.*\b(?:was|were|had)\b.*\.$/u.test(moment.text);
   // A piece of a sentence about masking or a sanction could carry it past the checks on wording.
-  if (namesDeclinedPractice(moment.text)) return ruled.filter(({ first }) => first <= 3);
+  if (namesDeclinedPractice(moment.text)) {
+    const others = isShort ? stepsBesideMasking(moment, words) : [];
+    return others.length >= FEWEST_IN_A_RUN ? others : ruled.filter(({ first }) => first <= 3);
+  }
   if (isNarrative || FOR_SOME_PUPILS.test(moment.text) || moment.label === 'preparation') return ruled;
   if (moment.voice === 'teacher' && THINKS_ALOUD.test(moment.text))
     return ruled.filter(({ directive }) => directive.form === 'question');
   const framed = /^(?:(?:finish|complete) th\w+ sentence|write):/i.test(moment.text) ? frames(moment, words) : [];
   if (framed.length > 0) return framed;
   const clipped = moment.voice === 'notes';
-  const isOnePupil = clipped && ONE_PUPIL.test(moment.text);
+  const isOnePupil = (clipped || isShort) && ONE_PUPIL.test(moment.text);
   const guess =
     (origin: Reading['origin']) =>
     ({ first, last, words: typed }: Phrase): Reading => {
@@ -182,6 +209,7 @@ export function readingsOf(moment: Moment, words: readonly Word[], isShort: bool
     (moment.voice !== 'pupil' && previous?.role !== 'content') ||
     (isShort && (HANDLED.test(moment.text) || /^(?:procedure|method)/i.test(moment.heading ?? '')));
   const sureStarts = ruled.flatMap(({ first, directive }) => (directive.certainty >= SURE ? first : []));
+  const isPupilsPart = moment.label === 'pupils' || /^(?:student|pupil|learner) activit/i.test(moment.heading ?? '');
   const whole = isShort && stationsIn(moment);
   const end = whole
     ? Math.max(
@@ -189,7 +217,9 @@ export function readingsOf(moment: Moment, words: readonly Word[], isShort: bool
         words.findIndex(({ bare }) => bare === 'then'),
       )
     : words.length;
-  const actions = isShort ? singleActions(words.slice(0, end), { sureStarts, followsAStep, isOnePupil }) : [];
+  const actions = isShort
+    ? singleActions(words.slice(0, end), { sureStarts, followsAStep, isOnePupil, isPupilsPart })
+    : [];
   if (whole) actions.push({ first: end, last: words.length - 1, words: whole });
   const clauses = actions.map((action) => ({
     ...guess('clause')({ ...action, words: action.words.replace(/(?<=^[^"“'‘]{1,90}) our /, ' the ') }),

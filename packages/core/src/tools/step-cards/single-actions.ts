@@ -19,6 +19,8 @@ interface Context {
   followsAStep: boolean;
   /** "He" or "she" is the pupil. */
   isOnePupil: boolean;
+  /** The plan labels the sentence as what pupils do. */
+  isPupilsPart?: boolean;
 }
 
 /** Who was last seen acting in the sentence. */
@@ -27,7 +29,7 @@ type Actor = 'nobody' | 'pupils' | 'other';
 const JOINING_WORD = /^(?:and|then|[-–—>→]|->|=>)$/i;
 const RUN_UP = /^(?:first|next|finally|lastly|now|also|just|afterwards)$/;
 const OFTEN_A_NOUN = wordSet(`
-  answer balance bat bowl box brush caption chalk chart circle code color colour cover cross design drop film filter form glue
+  answer balance bat bowl box brush caption chalk chart circle code color colour cover cross design drop file film filter form glue
   graph group hammer hand heat ink label land layer light line list map mark match mirror model name note number order paint
   pair pencil pin place plan plant plot point position question range report ring rule sample score shape sign slide sound
   square stamp star state step stick switch tape test thread time title water wave wind work smell taste touch
@@ -42,7 +44,7 @@ const TEACHES =
   /^(?:model|demo\w*|introduce(?! (?:your|their|the partner|themselves))|review|teach(?! it| your| a partner)|revisit|help|correct last|(?:hand|give|pass) out|go (?:over|through)|collect in|(?:show|tell|ask|give|get) (?:them|the class|pupils|students))\b/i;
 const BY_AN_ADULT = /\((?:me|I\b.*|TA|teacher|adult)(?: only| does.*| to do.*)?\)$/;
 const PUPILS_DO_IT_TOO =
-  /^(?:go (?:outside|to|back)|hold(?! up| an? )|hand (?:it )?in|break(?! (?:them|the class))|pair up|start (?:the )?(?:timer|stopwatch)|ask (?:the )?\d|(?:add|write|put|record) their)\b/i;
+  /^(?:go (?:outside|to|back)|hold(?! up| an? )|hand (?:it )?in|break(?! (?:them|the class))|pair up|start (?:the )?(?:timer|stopwatch)|ask (?:the )?\d|(?:add|write|put|record) their|(?:do|answer|solve|complete) the (?:[3-9]|\d\d)|keep (?:repeat|go)ing|read \w+ to (?:the person|a partner|a buddy))\b/i;
 const VERBS_IN_A_RUN = wordSet(
   'butter cast drip firm half-fill float focus format introduce knot meet pay saw sand send',
 );
@@ -51,14 +53,18 @@ const TAKES_NO_THING = wordSet(`
   talk taste think walk work balance call circle dodge finger keep mingle name play point quiz survey
 `);
 const LOOKS_LIKE_AN_ORDER =
-  /^(?:(?:sample|water|pencil|ink|names?|answers?|brush|bowl|slide(?= on)) (?:back|on|in)\b(?! (?:full|your|their|books|pairs))|(?:warm|cool)[- ]?(?:up|down) (?:jog|run|walk|skip)|water (?:break|bottle)|pencil line|line graph|tally chart|(?:glue|paint) in(?:to)? the (?:cup|bowl|pot|tray)|square root|map skills|(?:tape|line) \w+d out\b)/i;
+  /^(?:(?:sample|water|pencil|ink|names?|answers?|brush|bowl|slide(?= on)) (?:back|on|in)\b(?! (?:full|your|their|books|pairs))|(?:warm|cool)[- ]?(?:up|down) (?:jog|run|walk|skip)|water (?:break|bottle)|pencil line|line graph|tally chart|(?:glue|paint) in(?:to)? the (?:cup|bowl|pot|tray)|\w+ \w+ goes |square root|map skills|(?:tape|line) \w+d out\b)/i;
 const TAKES_A_LIST =
   /^(?:add|collect|draw|find|get|grab|include|label|list|mix|take|use|write|check)s? (?!it\b|them|into|changed)/i;
 const SAYS_HOW =
   /^(?:with|without|each|until|so|to|for|from|at least|such|like|but|which|using|\w{3,}ing (?:the|an?|your|their|it|them|sure|with|wh\w+|how))\b|\?$/i;
 const LEAVES_THE_CLAUSE =
-  /^(?:\w+ (?:wh\w+|it|your|their)|submit|share|(?:turn|hand) in|upload|glue|stick|record|write|copy|draw|show me)\b/i;
+  /^(?:\w+ (?:wh\w+|it|your|their|own)|submit|share|(?:turn|hand) in|upload|glue|stick|record|write|copy|draw|show me)\b/i;
 const WHERE_OR_WHEN = /^(?:back (?:in|at) (?:the |their )?\w+|after (?:lunch|break|recess|that)|at the end)(?= )/i;
+const ONE_PUPIL_MUST = /^(?:.{1,40} )?s?he (?:then |also )?(?:has to|needs to|must|should)(?= )/i;
+const VERB_AFTER_ALL = /^(?:answer questions?|focus on (?:low|high)|drop in (?:the|an?|\d+|one|two|three))\b/i;
+const IN_A_MANNER = /^(slowly|carefully|gently|quickly|lightly|neatly|firmly) ((\w+) .+)/i;
+const AFTERTHOUGHT = /^(?:actually|sorry|oh)\b| or (?:it|they|else)\b/i;
 const THE_CLASS = /\b(?:they|them|pupils|students|children|kids)\b/i;
 const WORK_AND_TOPIC = /^((?:\w+ )?\w+) (?:about|on|of|from|\w{3,}ing) (?!the (?:board|wall|slide))/i;
 /** Above this, the lesson's reader takes it that every pupil acts. */
@@ -70,7 +76,8 @@ function piecesOf(words: readonly Word[]): Piece[] {
   const pieces: Omit<Piece, 'words'>[] = [];
   let joint: Piece['joint'] | undefined = 'start';
   words.forEach(({ typed, bare, isEnclosed }, place) => {
-    if (!isEnclosed && JOINING_WORD.test(typed)) {
+    const isInAPassive = bare === 'then' && /^(?:is|are)$/.test(words[place - 1]?.typed ?? '');
+    if (!isEnclosed && !isInAPassive && JOINING_WORD.test(typed)) {
       joint = bare === 'and' && joint !== 'start' ? 'and' : /^[-–—]$/.test(typed) ? 'colon' : 'break';
       return;
     }
@@ -114,6 +121,7 @@ function startsAnAction({ joint, words: text }: Piece, words: readonly Word[], i
   if (!verb)
     return takesEndings(opening) && /^(?:the|an?|your|their|it|them)$/.test(second) && opensWithAction(text, true);
   if (!isDoingVerb(verb) && !/^keep \w+ing/i.test(text)) return false;
+  if (VERB_AFTER_ALL.test(text)) return true;
   if (SHOWS_A_VERB.test(second)) return !(joint === 'and' && OFTEN_A_NOUN.has(verb) && /^\w+ each$/.test(text));
   if (verb !== opening) return !OFTEN_A_NOUN.has(verb) && words[0]!.tag === 'Verb' && !isInAList;
   if (!OFTEN_A_NOUN.has(verb)) return isImperative(text);
@@ -140,7 +148,7 @@ function afterItsSubject(
   const named = namedActor(isOnePupil ? piece.words.replace(/^s?he /i, 'they ') : piece.words, 'notes');
   if (named?.actor === 'pupils' && named.certainty > LIKELY_ALL && piece.words.endsWith(named.words))
     return piece.last - wordCount(named.words) + 1;
-  const [lead] = WHERE_OR_WHEN.exec(piece.words) ?? [];
+  const [lead] = (isOnePupil && ONE_PUPIL_MUST.exec(piece.words)) || (WHERE_OR_WHEN.exec(piece.words) ?? []);
   const start = lead
     ? piece.first + wordCount(lead)
     : sureStarts.find((place) => place <= piece.last && THE_CLASS.test(stretch(words, piece.first, place - 1)));
@@ -159,6 +167,7 @@ const isTeachers = (text: string, opensTheSentence: boolean) =>
 /** Whether a piece that is no action is more of the action before it, as the rest of a list is. */
 function carriesOn(action: Phrase, { joint, words: text }: Piece, next?: Piece): boolean {
   if (joint !== 'comma') return joint !== 'break';
+  if (AFTERTHOUGHT.test(text)) return false;
   const [preposition] = / (?:in|on|at|for|with) /.exec(text) ?? [];
   const isItem = (item = '') => wordCount(item) <= 3 && !/ (?:in|on|at) /.test(item) && !opensWithAction(item);
   return (
@@ -199,6 +208,10 @@ export function singleActions(words: readonly Word[], context: Context): Phrase[
     passiveSubject = passive?.subject;
     if (passive) return passive.words;
 
+    const [, manner, deed = '', doing = ''] = IN_A_MANNER.exec(text) ?? [];
+    if (isDoingVerb(doing) && !HOLDS_A_CLAUSE.test(deed) && (next?.joint !== 'and' || opensWithAction(next.words)))
+      return `${deed} ${manner!.toLowerCase()}`;
+
     const isInAList =
       open !== undefined &&
       joint !== 'break' &&
@@ -219,8 +232,9 @@ export function singleActions(words: readonly Word[], context: Context): Phrase[
         return undefined;
       if (next?.joint === 'comma' && /^\w+$/.test(next.words) && !isAnyVerb(next.words)) return undefined;
       // "Draw and label the cell" is one action.
-      if (isVerb && next?.joint === 'and' && opensWithAction(next.words) && !/^sw(?:ap|itch)/.test(opening))
-        return text;
+      const isItsOwnJob =
+        /^sw(?:ap|itch)/.test(opening) || (isARun && /^\w+ (?:it|them) (?:out|in|on|up)\b/.test(next?.words ?? ''));
+      if (isVerb && next?.joint === 'and' && opensWithAction(next.words) && !isItsOwnJob) return text;
       const isOrder =
         isVerb && isARun && !TAKES_NO_THING.has(opening) && (joint !== 'and' || !OFTEN_A_NOUN.has(opening));
       return withItsObject(text) ?? (isOrder ? `${text} it` : withItsVerb(text, isARun));
@@ -240,7 +254,7 @@ export function singleActions(words: readonly Word[], context: Context): Phrase[
   for (const [index, piece] of pieces.entries()) {
     if (NOT_FOR_EVERYONE.test(piece.words)) break;
     const start = afterItsSubject(piece, words, context);
-    if (start === undefined && isTeachers(piece.words, actor === 'nobody')) actor = 'other';
+    if (start === undefined && isTeachers(piece.words, actor === 'nobody' && !context.isPupilsPart)) actor = 'other';
     const stated = start === undefined ? undefined : typed(start, piece.last);
     const order = stated ?? (actor === 'other' ? undefined : orderIn(piece, index));
     const next = pieces[index + 1];

@@ -12,6 +12,22 @@ const IN_FULL: readonly [RegExp, string][] = [
     '$& it',
   ],
   [/^(?:Stick|Glue|Paste|Put)(?= in(?:to)? your \w*(?:book|jotter|copy|bag)\b)|^(?:Pour|Spoon|Tip)(?= into )/, '$& it'],
+  [
+    /^Put(?= on(?:to)? (?:the|a) (?:\w+ )?(?:tray|rack|shelf|plate|pile|\w*sill)\b)|^(?:Bring|Take|Carry)(?= to )|^(?:Push|Thread)(?= through )|^Leave(?= on the | to (?:dry|cool|set)\b)|^(?:Sprinkle|Spread|Pour)(?= over )|^(?:Pat|Roll)(?= out (?:to )?\d)|^(?:Glue|Stick|Paste)(?= into )|^Record(?= in \w+s$)/,
+    '$& it',
+  ],
+  [/(?<=^(?:Play|Sing|Clap) along )(?:to )?(?=(?:backing )?(?:video|track|song)$)/, 'with the '],
+  [
+    /^(?:Cut|Fold)(?= in half)|^(?:Outline|Format)(?= (?:in|as|with) )|^Record(?= on (?:the |your |an? )?(?:iPad|tablet|Seesaw))/,
+    '$& it',
+  ],
+  [/^(Stick|Glue|Paste) in (\w*book|journal)$/, '$1 it in your $2'],
+  [/(?<=^(?:Rank|Pick|Choose) )(?=top (?:\d|two|three|five))/, 'your '],
+  [/^Match(?= (?:to|with) )/, 'Match each one'],
+  [/(?<=^(?:Read|Reread|Check|Edit|Share) )(?=(?:paragraph|draft|poem|sentences?) (?:to|with)\b)/, 'your '],
+  [/(?<= in(?:to)? )((?:English|maths?|science|grid|topic|writing|[A-Z]{2,4}) (?:book|copy|journal))s?$/, 'your $1'],
+  [/ (?:un)?till? (?:its|it['’]s|(?=like ))\s?/, ' until it is '],
+  [/(?<= (?:for|with) )(?=other \d)/, 'the '],
   [/^Do (?:[Tt]extbook|[Aa]tlas) (page \d+)$/, 'Turn to $1'],
   [
     /(?<=^(?!Estimate)\w+ )(?=(?:best|first|last) (?:one|\d)\b)|(?<= in )(?=table$)|(?<= on )(?=(?:back|front)$)/,

@@ -3,6 +3,7 @@ import type { Lesson, Moment } from '../../lesson/lesson';
 import { isImperative } from '../../lesson/verbs';
 import weights from './card-weights.json';
 import { cuesFor } from './cues';
+import { isDoneAtOnce } from './jobs';
 import { saysNothing } from './leaning';
 import { opensAClause, stretch } from './phrases';
 import { isShortPlan, proposalsOf, type Proposal } from './proposals';
@@ -40,13 +41,34 @@ const MOST_RAISED = 1;
 const GUESS_IN_A_LONG_LESSON = 0.6;
 const LONG_LESSON = 1200;
 
+/** A teacher's own plan has its actions plainly apart, and the work matters more than the packing up. */
+const TYPED_PLAN = 1600;
+const SECOND_BEST = 0.6;
+const PACKING_UP = /^(?:Log (?:off|out)|Shut down|(?:Take|Write|Copy) down (?:the )?homework|Put .* on charge)\b/;
+
+// Without one of these the work is left unfinished, however plain its wording.
+const COMPLETES_THE_WORK =
+  /^(?:Bake|Cook|Solder|Hand in|Turn in|Submit)\b|^(?:Put|Place|File|Leave|Hand|Turn) (?:it|them|your \w+) (?:in$|.*\b(?:tray|folder|basket|pile|to dry)$)/;
+const KEEPS_IT_SAFE =
+  /^(?:Put on your (?:apron|gloves)|Put the (?:iron|glue gun|knife) back|Bring (?:it )?to the teacher for)\b/;
+const NEEDED = 0.8;
+
+const isNeeded = ({ text, moment, isOneAction }: Proposal) =>
+  moment.role === 'pupil' &&
+  ((isOneAction && COMPLETES_THE_WORK.test(text)) || (KEEPS_IT_SAFE.test(text) && isDoneAtOnce(text)));
+
+const isSecondBest = ({ text, isOneAction }: Proposal) =>
+  PACKING_UP.test(text) || !(isOneAction || isDoneAtOnce(text) || /^(?:Pick|Choose) /.test(text));
+
 const isAGuess = ({ origin, directive, first, moment }: Proposal) =>
   /verb|passive/.test(origin) && directive.certainty === 0 && (first > 1 || moment.role !== 'pupil');
 
 export async function stepsOf(lesson: Lesson, moments: readonly Moment[]): Promise<Step[]> {
   const cuesOf = cuesFor(lesson);
   const proposals = proposalsOf(moments, isShortPlan(lesson.moments));
-  const isShort = lesson.moments.reduce((sum, { text }) => sum + text.length, 0) < LONG_LESSON;
+  const size = lesson.moments.reduce((sum, { text }) => sum + text.length, 0);
+  const isShort = size < LONG_LESSON;
+  const shares = proposals.map((each) => (size < TYPED_PLAN && isSecondBest(each) ? SECOND_BEST : 1));
   const opinions = await Promise.all(proposals.map(secondOpinion));
   const scores = proposals.map(
     (each, place) =>
@@ -63,7 +85,10 @@ export async function stepsOf(lesson: Lesson, moments: readonly Moment[]): Promi
     first,
     last,
     sentence: moments.indexOf(moment),
-    worth: 1 / (1 + Math.exp(-scores[place]! - (moment.role === 'pupil' ? raised : 0))),
+    worth: Math.max(
+      shares[place]! / (1 + Math.exp(-scores[place]! - (moment.role === 'pupil' ? raised : 0))),
+      isNeeded(proposals[place]!) ? NEEDED : 0,
+    ),
     isStated:
       (origin === 'rule' && directive.certainty >= STATED) ||
       (moment.role === 'pupil' && opensAClause(words, first) && ACTS_ON_IT.test(stretch(words, first, first + 2))),

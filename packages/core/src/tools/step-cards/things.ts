@@ -11,7 +11,8 @@ const OBJECT = new RegExp(
 const NOT_A_THING =
   /\b(?:partners?|groups?|pairs?|teams?|teacher|class|pupils?|students?|children|learners?|minutes?|seconds|turns?|own|time|others?|end|lesson|board|together|down|round|out|off|tin|pan|table|floor|room|circle|books?|hands?|look|reasons?|things?|again|\w+ly)$|(?:^| )(?:as|many|much|of|the|is|are|has|no|not|but|or|and|from|its?|them|your\w*|th[eo]se|this|each|every|both|along|where|some\w+|any\w*|first|last|next|rest|one|all|more|together|what|-)(?: |$)/i;
 /** What these take is a tool or an addition, and not the thing being worked on. */
-const TAKES_NO_WORK = /^(?:walk|go|use|add|pour|sprinkle|ask|tell|give|follow|remove|\w+ (?:off|away))\b/i;
+const TAKES_NO_WORK =
+  /^(?:walk|go|use|add|pour|spread(?! out)|sprinkle|ask|tell|give|follow|remove|\w+ (?:off|away))\b/i;
 const STAND_IN = new RegExp(
   `^(\\S+(?: and \\w+)?${PARTICLE}? )(it|them|these|those|each)(?=$|[,.]| (?:in|into|on|onto|to|with|by|for|as|at|from|up|down|out|off|over|again|back|and|using|under|so|until|around|together|within|face|flat|against|\\w+ly|partway)\\b)`,
 );
