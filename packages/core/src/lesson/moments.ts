@@ -19,6 +19,7 @@ const EQUATION = /^(?=.*\b[xyn]\b|.*\d[xyn]\b)(?!.*\p{L}{4})[^=]+(?:=[^=]+){1,2}
 const MUST_BE_DONE = /\b(?:must|should) (?:then |now )?be \w+(?:ed|en|wn)\b/;
 // "Pass Law" and "plot complications;" only look like orders.
 const FRAGMENT = /^\S+(?: \p{Lu}\S*){1,3}(?: \(.*\))?$(?<![.!?])|^\p{Ll}\S* \S+[;,.]?$/u;
+const TITLED = /^\p{Lu}\p{Ll}+ the \p{Lu}\p{Ll}+$/u;
 
 const clean = (raw: string) =>
   withCommas(expandShorthand(unshouted(withoutMarkup(raw))))
@@ -36,6 +37,7 @@ function quotable(raw: string): string {
 // A short quotation or bracket that opens inside a sentence, and is still open at a full stop.
 const LEFT_OPEN = /\S (?:["“][^"“”]{1,90}|\([^()]{1,60})$/;
 const CLOSES = /^[^"“”()]{1,60}\S["”)](?:$|[.,])/;
+const MISSING_SPACE = /(?<= \p{Ll}{3,20}[.?])(?=\p{Lu}\p{Ll}+(?: \p{Ll}|[:,] ))/u;
 
 /** "Mark it with an X. Bring it outside" is two sentences, though "X." could be an initial. */
 function splitAfterLetter(sentence: string): string[] {
@@ -48,7 +50,9 @@ function splitAfterLetter(sentence: string): string[] {
 
 function rejoined(sentences: readonly string[]): string[] {
   return sentences.reduce<string[]>((all, sentence) => {
-    const isInside = LEFT_OPEN.test(all[all.length - 1] ?? '') && CLOSES.test(sentence);
+    const before = all[all.length - 1] ?? '';
+    const followsInitials = / (?:[A-Z]\.){2,4}$/.test(before) && /^\p{Ll}/u.test(sentence) && !isImperative(sentence);
+    const isInside = followsInitials || (LEFT_OPEN.test(before) && CLOSES.test(sentence));
     all.push(isInside ? `${all.pop()} ${sentence}` : sentence);
     return all;
   }, []);
@@ -57,6 +61,7 @@ function rejoined(sentences: readonly string[]): string[] {
 function sentencesIn({ raw }: Passage, voice: Voice): string[] {
   const pieces = raw.split(voice === 'notes' ? /\s*;\s*|\s[•●]\s|(?<=[!?]{2})\s/ : /\s[•●]\s/);
   return pieces
+    .flatMap((piece) => piece.split(MISSING_SPACE))
     .flatMap((piece) => rejoined(splitSentences(piece).flatMap(splitAfterLetter)))
     .flatMap(splitBracketedOrders);
 }
@@ -99,7 +104,8 @@ function momentOf(raw: string, passage: Passage, voice: Voice, inSpeech: boolean
   const asOrder = passage.kind === 'pupils' && isImperative(text);
   const read = readSentence(text, asOrder || voice === 'pupil' ? 'pupil' : isNote ? 'notes' : voice);
 
-  const isNoStep = FOR_SOME_PUPILS.test(text) || (!isNote && FRAGMENT.test(text));
+  const isStrayHeading = voice === 'teacher' && !passage.listed && passage.raw === raw && TITLED.test(text);
+  const isNoStep = FOR_SOME_PUPILS.test(text) || (!isNote && (FRAGMENT.test(text) || isStrayHeading));
   const found = isNoStep
     ? []
     : question

@@ -2,7 +2,7 @@
 import type { Directive } from './directive';
 
 const AUDIENCE =
-  / (?<!of )(?:(?:to|with|for|a?round) )?(?:the |your )?(?:whole )?(?:students|pupils|learners|children|class)\b| as a (?:whole )?(?:class|group)| (?:aloud|out loud|together|yourself)\b/gi;
+  / (?<!of )(?:(?:to|with|for|a?round) )?(?:the |your )?(?:whole )?(?:students|pupils|learners|participants|children|class)\b| as a (?:whole )?(?:class|group)| (?:aloud|out loud|together|yourself)\b/gi;
 
 const PUPILS_PART: readonly [RegExp, string, number][] = [
   [/^(?:show|play|watch) (.*\b(?:video|clip|film|animation)\b.*)/i, 'watch $1', 0.7],

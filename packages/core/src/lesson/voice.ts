@@ -9,7 +9,9 @@ const ABOUT_PUPILS =
   /\b(?:have|let|ask|tell|invite|encourage|remind|give|show|get|help) (?:the |each |your |a few |a (?!class))?(?:students?|pupils?|learners?|children|kids?|class|them)\b|^(?:ask|say): ?["“]|\b(?:students|pupils|learners|tamariki|their own)\b|ākonga|\b(?:children|kids) (?:will|to|should|can|work)\b|\beach (?:child|kid|pair|group)\b|(?:^|[.:] )(?:children|kids) (?:then|may|fill|write|draw|make|sort|read|use|choose|cut)\b|\bthey(?:['’]ll| (?:should|need to|are to|will then))\b|\bI(?:['’]ll| will)\b|\btoday we\b/gim;
 const TO_PUPIL = /\b(?:your|yourself)\b(?! (?:students|pupils|class|learners|children))/gi;
 const RUNS_THE_CLASS =
-  /\b(?:have|let|ask|tell|invite|encourage|remind|guide) (?:the |each |your |a few )?(?:students?|pupils?|learners?|children|kids?|them)\b|\b(?:students|pupils)\b|\b(?:learners|children) (?:will|should)\b|\bgive (?:out|each (?:pair|group|child)|teams|groups)\b|^(?:students|pupils|learners|children) \w|^(?:ask|say): ?["“]/gim;
+  /\b(?:have|let|ask|tell|invite|encourage|remind|guide) (?:the |each |your |a few )?(?:students?|pupils?|learners?|participants|children|kids?|them)\b|\b(?:students|pupils)\b|\b(?:learners|children) (?:will|should)\b|\bgive (?:out|each (?:pair|group|child)|teams|groups)\b|^(?:students|pupils|learners|children) \w|^(?:ask|say): ?["“]/gim;
+const IN_A_TEACHERS_GUIDE =
+  /\bteacher['’]s guide\b|^teacher says\b|^\W*lesson (?:starter|activities|reflection)$|\b(?:your|my) students\b/gim;
 const ON_A_WORKSHEET =
   /\byour (?:teacher|educator)\b|(?<![_….])[_….]{6,}|^(?:answer|read|study|complete) the following\b/gim;
 const NAMES_A_CLASS = /^.{0,20}\b(?:(?:[YP]|Yr ?|Year |Gr\.? ?|Grade )\d|\w+(?:st|nd|rd|th) (?:grade|class|year))/i;
@@ -60,7 +62,7 @@ export function voiceOf(passages: readonly Passage[], lesson: string): Voice | u
     return 'notes';
   if (lessonLength > PUBLISHED) {
     // A long worksheet may mention learners or "each group" in passing.
-    const forTeacher = aboutPupils + 3 * count(text, RUNS_THE_CLASS);
+    const forTeacher = aboutPupils + 3 * count(text, RUNS_THE_CLASS) + 3 * count(lesson, IN_A_TEACHERS_GUIDE);
     const forPupil = toPupil + 2 * count(raw, ON_A_WORKSHEET) + count(raw, /\bthe following\b/g);
     return forTeacher >= Math.max(forPupil, 4) ? 'teacher' : forPupil > forTeacher ? 'pupil' : undefined;
   }

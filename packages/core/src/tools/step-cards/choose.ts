@@ -1,9 +1,10 @@
 // Which of a lesson's steps go on the cards. A child follows them in turn, so each must make sense after those before it.
 import { distinctSteps, echoes } from './distinct';
+import { trustIn } from './doubts';
 import { joined } from './join';
 import { needsOf, type Need } from './needs';
 import { isSameStep, type Step } from './steps';
-import { isBesideTheWork, valueOf } from './value';
+import { isAskedAloud, isBesideTheWork, valueOf } from './value';
 
 const SURE = 0.4;
 const WORTH_A_MENTION = 0.5;
@@ -17,6 +18,8 @@ const SECOND_ACTION = 0.25;
 const CLEAR = 0.5;
 /** How much of its worth a card keeps after one that says much the same. */
 const ECHO = 0.5;
+/** How much of its worth a spoken question keeps for each one before it, so that talk does not crowd out the work. */
+const ANOTHER_QUESTION = 0.7;
 /** What a step that the lesson only takes for granted is worth. */
 const USUAL = 0.21;
 const ECHO_REACH = 15;
@@ -72,7 +75,8 @@ function grown(
   const unmet = needs.filter(({ metBy }) => !metBy.some((place) => run.clear.includes(place)));
   const clarity = unmet.reduce((share, { otherwise }) => share * otherwise, 1);
   const novelty = echoed.some((place) => run.clear.includes(place)) ? ECHO : 1;
-  const gain = value * clarity * novelty;
+  const variety = isAskedAloud(card) ? ANOTHER_QUESTION ** run.cards.filter(isAskedAloud).length : 1;
+  const gain = value * clarity * novelty * variety;
   const passed = steps
     .slice(Math.max(run.end, places[0]! - LONGEST_GAP * 2), places[0])
     .filter(
@@ -99,7 +103,7 @@ const best = (runs: readonly Run[]) => [...runs].sort((a, b) => b.value - a.valu
  * when doubtful ones would serve worse than the usual steps, of which `usualWith` says how many could go with the rest.
  */
 export function chooseSteps(proposed: readonly Step[], count: number, usualWith = (_: readonly Step[]) => 0): Step[] {
-  const steps = distinctSteps(proposed);
+  const steps = distinctSteps(proposed).filter((step) => trustIn(step) > 0);
   const ending = steps.filter((step) => valueOf(step) >= WORTH_A_MENTION).pop();
   const values = steps.map((step) => valueOf(step) + (step === ending ? ENDING_BONUS : 0));
   const sure = new Set(steps.filter((step) => step.worth >= SURE && !isBesideTheWork(step)));

@@ -4,13 +4,19 @@ import { namesDeclinedPractice } from '../../safety/declined';
 import { ordersWrongdoing } from './wrongdoing';
 
 const NOTHING_TO_SEE =
-  /^(?:click here|explain that|place (?:\w+ )?emphasis|find it (?:difficult|hard|easy)|\w+ (?:on )?(?:\w+day|tomorrow)$|track the (?:screen|board)|(?:note|notice|observe) that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get it\b(?! (?:checked|marked|signed))|start with|draw attention|pay attention|keep .* in mind|make use|find out for|work (?:on your own|alone|together)$|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|(?:look|sound) (?:like|different|similar)|succeed)\b/i;
+  /^(?:click here|hear th(?:is|at)|make it through|leave feeling|stop working$|work on (?:this|it) for a while|explain that|place (?:\w+ )?emphasis|find it (?:difficult|hard|easy)|\w+ (?:on )?(?:\w+day|tomorrow)$|track the (?:screen|board)|(?:note|notice|observe) that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get it\b(?! (?:checked|marked|signed))|start with|draw attention|pay attention|keep .* in mind|make use|find out for|work (?:on your own|alone|together)$|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|(?:look|sound) (?:like|different|similar)|succeed)\b/i;
 // Shorthand that means something to the teacher and nothing to a child.
 const CRYPTIC =
   /->|→|\w—\w| > \p{L}{3}|\p{Ll}{2}\. \p{Ll}|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|\(the teacher\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV|LQ|ELL?s?|[LMH]A)\b/u;
 // What is left when a label or an aside has been cut from the middle.
 const BROKEN =
   / (?:the|an?) (?:in|the|per|on|to|and|from|at|about)\b(?!-| [b-z]\b)|^\w+[’']|^(?:Talk about with|(?:Listen to|Look at) the \w+ the|Open with|(?!Think)\w+ of)\b|\b(?:answering|saying|asking|showing|including|just|e\.g)$|=$| ! |^\w+ and (?:up|down|out)$|^\w{4,}ing | and (?:left|\w{3,}[^e]ed) (?:in|on|about) (?:the|an?)\b|^[^:]*; |^(?!Answer: |Solve: )[^"“'‘]*[a-z]{4}[.?!] [A-Z]/;
+// A story's past tense, or a noun that was taken for a verb.
+const NO_ORDER =
+  /^(?:Became|Began|Bought|Brought|Came|Caught|Chose|Drew|Fell|Found|Gave|Got|Grew|Heard|Held|Kept|Knew|Lost|Made|Met|Ran|Said|Sat|Stood|Took|Told|Went|Wrote|(?!Shred|Embed)\w{2,}[^e\W]ed) |^\w+ (?:can|could|may|might|must|should|will|would) (?:also |not )?be |^(?!Help|Let|Make|Check|Say|Show|Pretend)\w+ [a-z]{3,}[^s\W]s (?:assume|require|seem|tend|depend|consist)\b|^\w+ (?:forms|plays|provides|involves|requires) an? (?!few|second)/;
+const STOPS_SHORT = /\b(?:(?<!\b(?:word|using|use|and|or|with|you) )(?:must|should)|(?<=(?: \w+){3} )and (?:say|ask))$/;
+const LEADS_THE_CLASS =
+  /^Facili\w+|\b(?:pull|bring|call) them (?:back )?(?:together )?(?:to|for) an? [\w -]{0,15}discussion|^(?:Talk about|Discuss) the fact that|^Listen to the teacher introduce the [Aa]ctivity$/;
 // The teacher's part, mentioned away from where it happens, would be a card out of order.
 const OUT_OF_PLACE = /^(?:Watch|Listen to) the teacher .*\b(?:after|before|between) the\b/;
 // The name of a game, but a child may take it literally.
@@ -28,6 +34,9 @@ export const isForPupil = (text: string): boolean =>
   !NOTHING_TO_SEE.test(text) &&
   !CRYPTIC.test(text) &&
   !BROKEN.test(text) &&
+  !NO_ORDER.test(text) &&
+  !STOPS_SHORT.test(text) &&
+  !LEADS_THE_CLASS.test(text) &&
   !OUT_OF_PLACE.test(text) &&
   !WRONG_VOICE.test(text.replace(/["“].*["”]|(?<= )['‘].*['’]|: .*\?$/, '')) &&
   !/: .*\b(?:students|pupils|learners)\b/.test(text) &&

@@ -16,7 +16,7 @@ const ownWords = (card: string) =>
     .replace(/\beach other\b|\b(?:one|a little) at a time\b|\bthis (?:sheet|lesson|week|term|page)\b/g, '');
 
 const PRONOUN = new RegExp(
-  `\\b(?:it|its|them|they|theirs?)\\b|\\b(?:this|these|those)${NOTHING_MORE}|(?<=^\\w+ )that${NOTHING_MORE}`,
+  `\\b(?:it|its|them|they|theirs?)\\b|\\b(?:this|these|those)${NOTHING_MORE}|(?<=^\\w+ (?:down )?)their\\b|(?<=^\\w+ )that${NOTHING_MORE}`,
   'i',
 );
 const UNCOUNTED = new RegExp(
@@ -45,7 +45,7 @@ const NEEDS_NO_OBJECT = wordSet(`
   run search sing sit skip speak sprint stand start step stretch talk think tidy travel vote wait walk warm work zoom
 `);
 const STANDS_WITH_ITS_PARTICLE =
-  /^(?:(?:fill|type|hand|turn|colou?r|shade|put|switch|stick|pour|glue) (?:in|on) (?!to\b|order|(?:your|the) (?:\w*book|copy|jotter|drying|rack))\S|(?:wash|clean|clear|pack) (?:up|away)|(?:write|read) (?:about|through|.*\b(?:wh\w+|how)\b)|change into|draw a?round|(?:note|predict|explain|say|describe) .*\b(?:wh\w+|how)\b)/i;
+  /^(?:(?:fill|type|hand|turn|colou?r|shade|put|switch|stick|pour|glue) (?:in|on) (?!to\b|order|(?:your|the) (?:\w*book|copy|jotter|drying|rack))\S|(?:wash|clean|clear|pack) (?:up|away)|(?:write|read) (?:about|through|.*\b(?:wh\w+|how)\b)|\w+ in (?:red|blue|green|pen|pencil) (?:each|every|all|the) |change into|draw a?round|(?:note|predict|explain|say|describe) .*\b(?:wh\w+|how)\b)/i;
 const BARE_VERB = new RegExp(
   `^((?:[\\w-]+(?:,| and| or) )*[\\w-]+)(?: (?:${PARTICLE}|\\w+ly))*(?=$|[,.]| (?:${PREPOSITION}|and|then|so|while|when|twice|first|well|\\d+ (?:more )?(?:minutes?|seconds|times))\\b)`,
   'i',
@@ -56,7 +56,8 @@ export function lacksItsObject(card: string): boolean {
   const [whole = '', verbs = ''] = BARE_VERB.exec(card) ?? [];
   const [, next = ''] = /^(?:,| and| or) (\w+)/.exec(card.slice(whole.length)) ?? [];
   const verb = verbs.toLowerCase().split(' ').pop()!;
-  const isPaired = whole === verbs && isDoingVerb(next);
+  const isPaired =
+    whole === verbs && (isDoingVerb(next) || /^ and \w+ (?:the|an?|your) /.test(card.slice(whole.length)));
   return whole !== '' && !isPaired && !NEEDS_NO_OBJECT.has(verb) && !STANDS_WITH_ITS_PARTICLE.test(card);
 }
 
@@ -73,6 +74,7 @@ export function pointsAway(card: string): boolean {
   const isNamed = / \p{Lu}|\b(?:partner|character|hero|author|poet|person|friend)\b/u.test(words);
   return (
     (/\b(?:he|she|him|his|her)\b/i.test(words) && !isNamed) ||
+    /^(?:Has|Did|Does|Was|Is) that\b|\b(?:is|was) that\?$/.test(words) ||
     /\b(?:here|as (?:shown|indicated|above|before|with)|like (?:this|so)|previous (?:activity|exercise))\b|\b(?:then|(?<!(?:is|are|were|be) )there|above|below|shown|the(?:se)? (?:questions|information)|(?:saying|^Explain|^Say|^Write) why)\??$/.test(
       words,
     )
@@ -90,6 +92,12 @@ const EMPTY_WORDS = new Set(
 // These say how another step is done.
 const ONLY_A_MANNER =
   /^(?:use (?!.* to (?!help)\p{Ll})|include\b|show (?:all )?(?:your )?(?:working|calculations)|give (?:a )?reasons?$)/iu;
+
+const VAGUE_OBJECT =
+  /^(?:Come up with|Write(?: down)?|Give|Think of|Do research on) (?:the (?:word|topics)|your information|(?:a few|a couple of|some|two|three|four|five) (?:examples|ideas))$/;
+
+/** "Give a few examples" does not say of what. */
+export const isVague = (card: string): boolean => VAGUE_OBJECT.test(card);
 
 /** "Complete the task" could be said in any lesson. */
 export const saysNothing = (card: string): boolean =>

@@ -64,7 +64,7 @@ const STILL_FORBIDS = /(?:\bdo not|\bdon['’]t|\bnever) [^,;:–—]* (?:and|or
 
 // These are nouns, or a preposition, unless what follows shows them to be verbs.
 const NOUN_AFTER_ALL =
-  /^(?:log|line(?! up)|sound|hand|light|star|sample|title|grade|stage) (?!(?:the|this|these|an?|your|their|each|every|one|two|\w+ (?:in|up)$|it|them|any|all|in|on|off|out|up|back|over|to|into|onto|wh\w+|how|\d+ \w+s)\b)|^names? (?:and \w+ |tags? |labels? )?on\b|^number (?:sentences?|lines?|bonds)\b|^does\b.*\?|^round (?!.*(?:nearest|\d|decimal|answer|number|figure|place))/i;
+  /^(?:log|line(?! up)|sound|hand|light|star|sample|title|grade|stage) (?!(?:the|this|these|an?|your|their|each|every|one|two|\w+ (?:in|up)$|it|them|any|all|in|on|off|out|up|back|over|to|into|onto|wh\w+|how|\d+ \w+s)\b)|^names? (?:and \w+ |tags? |labels? )?on\b|^number (?:sentences?|lines?|bonds)\b|^(?:research|design) (?:assignment|activity|task|project)\b|^does\b.*\?|^round (?!.*(?:nearest|\d|decimal|answer|number|figure|place))/i;
 
 /** "Plant fossils provide proof of forests" has a subject and a verb of its own. */
 function isStatement(words: readonly Word[]): boolean {
@@ -89,8 +89,10 @@ export function isMisread(words: readonly Word[], first: number, last: number, i
   const isInAQuestion = /\?\W*$/.test(typed) && !/[:"“'‘(–—]|, | - |^talk to/i.test(typed);
   const lead = stretch(words, Math.max(0, first - 2), first - 1);
   const isOnlyWhen = /^(?:when|until|if|unless) (?:they|you)$/i.test(lead);
+  const cutsARange = /^\d+ [-–] \d+\b/.test(stretch(words, last, last + 2)) && !/ into /.test(typed);
   return (
     isAim ||
+    cutsARange ||
     STILL_FORBIDS.test(stretch(words, Math.max(0, first - 10), first - 1)) ||
     isOnlyWhen ||
     /^(?:we|they|you) (?:usually|often|sometimes|normally)$/i.test(lead) ||

@@ -1,6 +1,6 @@
 // What the cards before a step must have set up, for a child who sees only the cards to follow it.
 import { contentStems } from '../../text/words';
-import { dangles, leansBack, pointsAway, saysNothing } from './leaning';
+import { dangles, isVague, leansBack, pointsAway, saysNothing } from './leaning';
 import type { Step } from './steps';
 
 export interface Need {
@@ -71,6 +71,11 @@ function stepBefore({ moment, sentence }: Step, place: number, steps: readonly S
     .filter((at) => isNear(steps[at]!));
 }
 
+function questionBefore({ sentence }: Step, place: number, steps: readonly Step[]): number[] {
+  const before = steps[place - 1];
+  return before && QUESTION.test(before.text) && sentence - before.sentence <= 1 ? [place - 1] : [];
+}
+
 /** "How many did you circle?" needs the step that circles them, or failing that, some work to look back on. */
 function workLookedBackOn(text: string, place: number, steps: readonly Step[]): Need[] {
   const match = LOOKS_BACK.exec(text);
@@ -104,6 +109,7 @@ export function needsOf(card: Step, place: number, steps: readonly Step[]): Need
   const onItsOwn = dangles(text) ? 0.25 : leansBack(text) ? 0.35 : steps[place - 1]?.moment === moment ? 0.85 : 1;
   return [
     { metBy: [], otherwise: pointsAway(text) || saysNothing(text) ? 0.35 : 1 },
+    { metBy: questionBefore(card, place, steps), otherwise: isVague(text) && !card.isExpected ? 0.35 : 1 },
     { metBy: stepBefore(card, place, steps), otherwise: onItsOwn },
     ...thingsNeeded(text, place, steps),
     ...workLookedBackOn(text, place, steps),

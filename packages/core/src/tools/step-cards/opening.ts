@@ -5,13 +5,17 @@ import type { Step } from './steps';
 
 const FEWEST_SENTENCES = 5;
 const LONGEST_TOPIC = 50;
+const SERIES = /^.* (?:\||--) /;
 /** Below a plain order of the lesson's own, and above a doubtful one. */
 const WORTH = 0.5;
+/** Listening is no part of the work, as reading the text is, so it gives way to any likely step. */
+const WORTH_OF_LISTENING = 0.3;
 
 const isProse = ({ role, text, voice }: Moment) =>
   role !== 'pupil' && voice !== 'notes' && /\w \w+ \w.*[.!?]["”)]?$/.test(text);
 
-export function openingFor({ voice }: Moment, { title, name }: Lesson, sheet = 'text'): string | undefined {
+export function openingFor({ voice }: Moment, { title, name: fullName }: Lesson, sheet = 'text'): string | undefined {
+  const name = fullName.replace(SERIES, '');
   const topic =
     title && name && name.length <= LONGEST_TOPIC && !/^To |\d/.test(name) && !isImperative(name)
       ? `“${name}”`
@@ -32,6 +36,7 @@ export function withOpening(lesson: Lesson, steps: readonly Step[]): readonly St
   const text = openingFor(moment, lesson);
   if (!text) return steps;
   const sentence = likely[0].sentence - (start - lesson.moments.indexOf(moment));
-  const opening = { text, moment, sentence, first: -1, last: -1, worth: WORTH, isStated: false, isLeadIn: false };
+  const worth = moment.voice === 'pupil' ? WORTH : WORTH_OF_LISTENING;
+  const opening = { text, moment, sentence, first: -1, last: -1, worth, isStated: false, isLeadIn: false };
   return [opening, ...steps.filter((step) => step.sentence >= sentence)];
 }

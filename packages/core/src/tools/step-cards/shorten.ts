@@ -1,6 +1,6 @@
 import nlp from 'compromise';
 import { CARD_LIMIT } from '../../shapes/doc';
-import { characterCount, withoutFullStop } from '../../text/words';
+import { capitalise, characterCount, withoutFullStop } from '../../text/words';
 
 /** Leaves room for the full stop. */
 const fits = (text: string) => characterCount(text) < CARD_LIMIT;
@@ -16,7 +16,7 @@ const CARRIES_THE_POINT = /^ (?:about |on (?!the |an? |your |each |\w* ?paper))/
 const LEFT_HANGING =
   /\b(?:the|an?|of|to|and|or|in|on|for|with|your|is|are|be|that|what|how|which|whether|if|but|not|sure|such|as|who|to determine|in order to \w+|each|both|either|between (?!(?:\w+ )?\w+s$)\w+(?: \w+)?|as (?:many|much)(?: \w+){0,2}|you|think|happens?|indicate|show|see|(?:is|are) \w+ing|(?:that|which|and) (?:is|are) \w+ed)$/i;
 const CAN_END_A_SENTENCE =
-  /\b(?:A|between them|(?:or|and) (?:how|what)|think|happens?|is|are|you|each|both|in|on|show|see|\w+ing|(?<=\bwh\w+ .{5,60})(?:for|of|with|to|be))$/;
+  /\b(?:A|between them|(?:or|and) (?:how|what)|think|happens?|is|are|you|each|both|in|on|show|see|\w+ing|(?<=\b(?:wh\w+|you (?:could|can|would)) .{5,60})(?:for|of|with|to|be))$/;
 /** Fewer words that say the same, tried in turn before anything is cut. */
 const BRIEFER: readonly [RegExp, string][] = [
   [/ (?:attentively|briefly|successfully|actually|respectively|in the spaces? provided)\b/g, ''],
@@ -37,7 +37,8 @@ const ONLY_LEADS_IN =
   /,? (?:as follows|(?:(?:that|which) \w+|with|using|in|like|exploring|including|according to) the following(?: (?:ways?|manner|order|format|steps|guidelines|headings|questions|features|information|points))?(?::.*)?)$/i;
 const ENDS_IN_A_LEAD_IN = /,? (?:(?:which|that) (?:\w+ )?(?:includes?|ha(?:s|ve)|shows?)|showing|including)$/;
 const THE_TEACHERS_REASON =
-  / to (?:reinforce|consolidate|assess|demonstrate (?:\w+ )?understanding)\b.*| using your [\w-]+ (?:procedures?|routines?)$/;
+  / to (?:reinforce|consolidate|assess|demonstrate (?:\w+ )?understanding)\b.*| using your [\w-]+ (?:procedures?|routines?)$| with (?:minimal|little) (?:instructor|teacher) \w+$|,? and make sure you understand$/;
+const BEFORE_THE_VERB = /^(?:(?:Get|Have) (?:an?|the) (?:opportunity|chance)|Begin) to (.*)/;
 const POINTS_AHEAD = /\b(?:the following|as follows|these steps)\b/i;
 const PLACE_ON_THE_PAGE =
   /(?<=\bthe (?:\w+ ){0,2}\w{3,20})(?<!\b(?:line|row|one|number|box|space|square))(?: (?:listed|shown|given|provided|printed))? (?:above|below|that follows?|on (?:this|the next) page)(?=$|[,:?]| (?:and|in|into|on|to|with|for|by|from|using|that|which)\b)/g;
@@ -68,6 +69,10 @@ function selfContained(typed: string): string | undefined {
   const order = typed
     .replace(PLACE_ON_THE_PAGE, '')
     .replace(THE_TEACHERS_REASON, '')
+    .replace(/ student(?= (?:solutions|responses)\b)/, '')
+    .replace(BEFORE_THE_VERB, (_, action: string) => capitalise(action.replace(/(?<=^\w+ )its\b/, 'your')))
+    .replace(/\bthey (?=(?:were|have been) (?:given|assigned)$)|(?<=^(?:Act|Move|Walk) as (?:if|though) )they /, 'you ')
+    .replace(/(?<=\bthe (?:\w+ )?)(?:above-?|afore)mentioned /, '')
     .replace(/(?<=^Read (?:through )?)the (?:above|following)(?= \w+ly\b| and\b|$)/, 'the text');
   if (!POINTS_AHEAD.test(order)) return order.replace(ENDS_IN_A_LEAD_IN, '');
   const trimmed = order

@@ -1,4 +1,5 @@
 // How much a step is worth to a set of cards, given what part it plays in the lesson.
+import { trustIn } from './doubts';
 import { hasLooseTail, holdsTwoJobs } from './jobs';
 import type { Step } from './steps';
 
@@ -15,13 +16,14 @@ const MAIN_WORK =
 const OVERVIEW_OR_ASIDE =
   /^\(|(?:^|\. )the (?:goal|aim|purpose) |^today,? we|^(?:in|during|by the end of) (?:this|the|the next) (?:lesson|activity|unit|module|project|session)/i;
 const OPTIONAL =
-  /^(?:if|bonus|optional|alternative\w*|for (?:example|instance))\b|\bif (?:desired|time|possible|necessary|needed|available)\b|^(?:you|they|students|pupils) (?:may|might|could|can also)\b/i;
+  /^(?:if|bonus|optional|alternative\w*|for (?:example|instance))\b|\bif (?:desired|time|possible|necessary|needed|available)\b|^(?:you|they|students|pupils) (?:may|might|could|can also)\b|\b(?:may|might) (?:want|wish) to\b/i;
 const OUTSIDE_THE_LESSON =
   /^Answer.*\b(?:your (?:m[uoa]m|dad|parents|family|house)|at home)\b|\b(?:next (?:week|lesson)|tomorrow|for homework|during the (?:year|term))$|^(?:Bring in|Practi[sc]e at home|Take .* home)\b|\b(?:each night|over the weekend|daily|weekly)\b(?! \w+$)|\bfor (?:several|a few|\d) weeks\b/;
 
 /** A question on a worksheet is the work itself, but one that the teacher asks aloud is not. */
-export const isBesideTheWork = ({ text, moment }: Step): boolean =>
-  BESIDE_THE_WORK.test(text) || (QUESTION.test(text) && moment.voice !== 'pupil');
+export const isAskedAloud = ({ text, moment }: Step): boolean => QUESTION.test(text) && moment.voice !== 'pupil';
+
+export const isBesideTheWork = (step: Step): boolean => BESIDE_THE_WORK.test(step.text) || isAskedAloud(step);
 
 export const asOneCard = ({ worth, text }: Step): number =>
   worth * (holdsTwoJobs(text) ? 0.4 : hasLooseTail(text) ? 0.6 : 1);
@@ -29,6 +31,7 @@ export const asOneCard = ({ worth, text }: Step): number =>
 export const valueOf = (step: Step): number =>
   (ADULTS_CHECK.test(step.text) ? 1.5 : asOneCard(step)) *
   (step.moment.voice === 'notes' && step.text.startsWith('Watch the teacher') ? 0.6 : 1) *
+  trustIn(step) *
   (step.isBeforeTheWork ? 0.7 : 1) *
   (OVERVIEW_OR_ASIDE.test(step.moment.text) ? 0.5 : 1) *
   (OPTIONAL.test(step.moment.text) ? 0.7 : 1) *
