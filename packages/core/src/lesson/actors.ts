@@ -106,7 +106,7 @@ function aboutPupils(text: string, voice: Voice): Opening | undefined {
       text.slice(delegated[0].length),
       isNudge ? 0.6 : 1,
       true,
-      / to $|(?:students|pupils|learners) $/.test(delegated[0]),
+      / to $|(?:students|pupils|learners|participants) $/.test(delegated[0]),
     );
   }
   const asked = voice !== 'pupil' && !text.includes('?') && ASKED.exec(text);

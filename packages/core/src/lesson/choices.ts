@@ -13,10 +13,12 @@ const A_LONG_LESSON = 24;
 const FEWEST_STEPS = 2;
 /** Just enough for the usual set of cards, and so many that more would be no better. */
 const [ENOUGH_STEPS, AMPLE_STEPS] = [5, 8];
+/** Two verbs in a sentence often make one card, so fewer orders than this will not fill a set. */
+const FEWEST_SENTENCES = 4;
 const SURE = 0.65;
-// These only lead into a step, or say how to do one.
+// These only lead into a step, say how to do one, or tell a story.
 const NO_STEP_BY_ITSELF =
-  /^(?:keep|remember|make sure|think|use (?!.* to )|work (?:in|with)|\w+ the (?:following|questions)(?: questions| that follow)?\W*$|\S+(?: \S+)?$)/i;
+  /^(?:found|became|keep|remember|make sure|think|use (?!.* to )|work (?:in|with)|\w+ the (?:following|questions)(?: questions| that follow)?\W*$|\S+(?: \S+)?$)/i;
 const BEFORE_OR_AFTER = /warm(?:ing|ed)?[- ]up|cool(?:ing)?[- ]down/i;
 
 const stepCount = ({ moments }: Activity) =>
@@ -28,7 +30,9 @@ const fullStepCount = ({ moments }: Activity) =>
     .filter(({ certainty, words }) => certainty >= SURE && !NO_STEP_BY_ITSELF.test(words)).length;
 
 const isMainWork = ({ title, moments }: Activity) =>
-  title !== OPENING && !BEFORE_OR_AFTER.test(`${title} ${moments[0]?.text}`);
+  moments.filter((moment) => fullStepCount({ title, moments: [moment] }) > 0).length >= FEWEST_SENTENCES &&
+  title !== OPENING &&
+  !BEFORE_OR_AFTER.test(`${title} ${moments[0]?.text}`);
 
 /**
  * What the teacher may pick from. A request's `activity` is a position in `choices`.

@@ -4,11 +4,17 @@ import { trustIn } from './doubts';
 import { joined } from './join';
 import { needsOf, type Need } from './needs';
 import { isSameStep, type Step } from './steps';
-import { isAskedAloud, isBesideTheWork, valueOf } from './value';
+import { couldFinishTheWork, isAskedAloud, isTheWorkItself, valueOf } from './value';
 
 const SURE = 0.4;
 const WORTH_A_MENTION = 0.5;
 const ENDING_BONUS = 0.1;
+/** The last piece of work in a typed plan is what finishes it. */
+const FINISH_BONUS = 0.15;
+/** So few cards have room only for the heart of the work. */
+const FEWEST_CARDS = 4;
+/** Hands are washed before food is touched, however few the cards. */
+const HYGIENE_BONUS = 0.3;
 /** What it costs to pass over a sure step, between two cards or earlier in the first card's stage or a short plan. */
 const GAP = 0.05;
 const LONGEST_GAP = 3;
@@ -105,8 +111,17 @@ const best = (runs: readonly Run[]) => [...runs].sort((a, b) => b.value - a.valu
 export function chooseSteps(proposed: readonly Step[], count: number, usualWith = (_: readonly Step[]) => 0): Step[] {
   const steps = distinctSteps(proposed).filter((step) => trustIn(step) > 0);
   const ending = steps.filter((step) => valueOf(step) >= WORTH_A_MENTION).pop();
-  const values = steps.map((step) => valueOf(step) + (step === ending ? ENDING_BONUS : 0));
-  const sure = new Set(steps.filter((step) => step.worth >= SURE && !isBesideTheWork(step)));
+  const keepsItsFinish = count > FEWEST_CARDS && steps.some(({ isOneAction }) => isOneAction);
+  const finish = steps
+    .filter((step) => keepsItsFinish && valueOf(step) >= WORTH_A_MENTION && couldFinishTheWork(step))
+    .pop();
+  const values = steps.map(
+    (step, place) =>
+      valueOf(step) +
+      (step === finish ? FINISH_BONUS : step === ending ? ENDING_BONUS : 0) +
+      (place < 3 && /^Wash (?:your )?hands/.test(step.text) ? HYGIENE_BONUS : 0),
+  );
+  const sure = new Set(steps.filter((step) => step.worth >= SURE && isTheWorkItself(step)));
   const wanted = Math.min(count, steps.length);
   // runs[n] holds the best runs of n cards so far.
   const runs = Array.from({ length: wanted + 1 }, (): Run[] => []);

@@ -1,6 +1,8 @@
 // A lesson gives many wordings of each step, and a step goes on one card at most.
 import { contentStems } from '../../text/words';
+import { isDoneAtOnce } from './jobs';
 import { whole } from './join';
+import { leansBack, pointsAway } from './leaning';
 import { isSameStep, type Step } from './steps';
 import { asOneCard } from './value';
 
@@ -11,10 +13,25 @@ const SAME_STEP = 0.7;
 /** The least that a step counts for when pupils surely do it, however unfamiliar its words are to the ranker. */
 const STATED = 0.35;
 const NUMBERED = 0.7;
+/** A stated order that names its own work serves better than most questions. */
+const WHOLE_TASK = 0.68;
+const SETS_WORK =
+  /^(?:Write|Rewrite|Build|Design|Create|Compose|Calculate|Make an?|Draw|Sketch|Underline|Circle|Label|List|Measure|Colou?r|Match|Sort|Arrange|Compare|Interview|Research|Complete|Fill in|Describe|Brainstorm|Identify|Explain|Subtract|Solve) /;
 /** In a short plan, a wording with exactly one action beats any but a much better one. */
 const ONE_ACTION = 0.35;
+const NAMES_ITS_WORK = 0.15;
 
-const asAWording = (step: Step) => asOneCard(step) + (step.isOneAction ? ONE_ACTION : 0);
+const isWholeTask = ({ text, moment }: Step) =>
+  moment.voice !== 'notes' &&
+  SETS_WORK.test(text) &&
+  / (?:an?|the|your|each) /.test(text) &&
+  contentStems(text).length >= 4 &&
+  !leansBack(text) &&
+  !pointsAway(text) &&
+  isDoneAtOnce(text);
+
+const asAWording = (step: Step) =>
+  asOneCard(step) + (step.isOneAction ? ONE_ACTION : step.isStated && isWholeTask(step) ? NAMES_ITS_WORK : 0);
 
 const stemsOf = ({ text }: Step) => [
   ...new Set(contentStems(text.replace(/^Place /, 'Put ').replace(/^Answer the question:/, 'Answer'))),
@@ -36,9 +53,10 @@ export function echoes(first: Step, second: Step): boolean {
 /** "Log in" and "Log out" share all their main words. */
 const areSeparate = (a: Step, b: Step) => a.isOneAction && b.isOneAction && a.text !== b.text && stemsOf(a).length <= 2;
 
-function leastWorth({ moment, first }: Step, steps: readonly Step[]): number {
+function leastWorth(step: Step, steps: readonly Step[]): number {
+  const { moment, first } = step;
   if (!steps.some((each) => each.isStated && each.moment === moment && each.first === first)) return 0;
-  return moment.opensNumberedItem && first <= 1 ? NUMBERED : STATED;
+  return moment.opensNumberedItem && first <= 1 ? NUMBERED : isWholeTask(step) ? WHOLE_TASK : STATED;
 }
 
 /** The best wording of each thing that pupils do, in lesson order. */
@@ -52,7 +70,7 @@ export function distinctSteps(steps: readonly Step[]): Step[] {
     .filter(
       (step) =>
         step.isOneAction ||
-        (step.isExpected && step.isStated) ||
+        ((step.isExpected || isWholeTask(step)) && step.isStated) ||
         step.worth >= (step.isStated ? FAINTEST_STATED : FAINTEST),
     );
   for (const step of open.sort((a, b) => asAWording(b) - asAWording(a))) {

@@ -13,6 +13,7 @@ import type { stepCards } from './form';
 import { withHeadings } from './headings';
 import { withImpliedSteps } from './implied';
 import { dangles } from './leaning';
+import { homeworkIn, withLecture } from './lecture';
 import { withOpening } from './opening';
 import { inOrderOfDoing, withoutTheWholeTask, withThePageFirst } from './order';
 import { isAboutEyewear, precautionsIn, withAnAdult } from './precautions';
@@ -40,13 +41,14 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   const room = first ? stepCount - 1 : stepCount;
   const moments = inOrderOfDoing(activity.moments.filter(({ text }) => withoutMachineLines(text) !== ''));
   const stated = (await stepsOf(lesson, moments)).filter(({ text }) => !first || !isAboutEyewear(text));
-  const steps = withOpening(lesson, withHeadings(withoutTheWholeTask(stated), moments));
+  const steps = withOpening(lesson, withLecture(lesson, withHeadings(withoutTheWholeTask(stated), moments), moments));
   const chosen = chooseSteps(steps, room, (cards) => usualStepsBefore(lesson, cards).length);
   if (chosen.length === 0) throw new UnusableInput(NO_STEPS);
   const own = await withImpliedSteps(kit, withThePageFirst(chosen), room);
   const usual = usualStepsBefore(lesson, own)
     .slice(0, room - own.length)
     .reverse();
+  const homework = own.length + usual.length < room && homeworkIn(source);
   const unclear = chosen.filter(({ text }) => dangles(text) && !text.endsWith('?')).slice(0, MOST_REWORDINGS);
 
   const madeSafe = (text: string) => (needsAnAdult(text) ? withAnAdult(text) : text);
@@ -70,6 +72,7 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
       const spares = chosen.includes(step) ? sparesFor(chosen.indexOf(step), chosen, steps) : [];
       yield [...(unclear.includes(step) ? [reworded(step)] : []), ...(await Promise.all([step, ...spares].map(card)))];
     }
+    if (homework) yield [{ ...(await card(homework)), quote: homework.quote }];
   }
 
   const [leftOut] = stepsLeftOut(steps, chosen);

@@ -4,7 +4,7 @@ import { namesDeclinedPractice } from '../../safety/declined';
 import { ordersWrongdoing } from './wrongdoing';
 
 const NOTHING_TO_SEE =
-  /^(?:click here|hear th(?:is|at)|make it through|leave feeling|stop working$|work on (?:this|it) for a while|explain that|place (?:\w+ )?emphasis|find it (?:difficult|hard|easy)|\w+ (?:on )?(?:\w+day|tomorrow)$|track the (?:screen|board)|(?:note|notice|observe) that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get it\b(?! (?:checked|marked|signed))|start with|draw attention|pay attention|keep .* in mind|make use|find out for|work (?:on your own|alone|together)$|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|(?:look|sound) (?:like|different|similar)|succeed)\b/i;
+  /^(?:click here|hear th(?:is|at)|make it through|leave feeling|stop working$|work on (?:this|it) for a while|explain that|place (?:\w+ )?emphasis|find it (?:difficult|hard|easy)|\w+ (?:on )?(?:\w+day|tomorrow)$|track the (?:screen|board)|(?:note|notice|observe) that|think (?:about|that|it)|feel (?!the)|keep in mind|make sure|take (?:care|note)|come to|get to|get it\b(?! (?:checked|marked|signed))|start with|draw attention|pay attention|keep .* in mind|make use|use th(?:e|is) information$|find out for|work (?:on your own|alone|together)$|get (?:a sense|an idea|the idea)|develop an? (?:understanding|sense)|(?:look|sound) (?:like|different|similar)|succeed)\b/i;
 // Shorthand that means something to the teacher and nothing to a child.
 const CRYPTIC =
   /->|→|\w—\w| > \p{L}{3}|\p{Ll}{2}\. \p{Ll}|[a-z] ?\/|\p{L}{3} = \p{L}{3}|[:;][)(|]|::|\(\s*\)|\(the teacher\)|<.*>|https?:|\betc\b|\b(?:LO|SC|AfL|TA|KO|PV|LQ|ELL?s?|[LMH]A)\b/u;

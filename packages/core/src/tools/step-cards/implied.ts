@@ -18,6 +18,8 @@ const ROUTINES_TOPIC =
 const STATIONS = /^Do each station( for [^:]+)?: (.+)/;
 const PARTS = /^(Add|Include|Label|Draw|Write) ((?:[^,:]{3,30}, )+[^,:]{3,50})$/;
 const ADDS_A_PART = /^(?:Add|Write|Draw|Label|Plot|Include|Explain|Start|State|Give)\b/;
+// Ideas come before the stages of the work, even when the work was named first.
+const PLANS_IT = /^(?:Brainstorm|Plan)\b/;
 const FEWEST_STAGES = 3;
 
 /** All the main stages and as many extra ones as fit, or none when the main ones do not. */
@@ -86,8 +88,12 @@ export async function withImpliedSteps(kit: Kit, chosen: readonly Step[], count:
         (breakDown === routineIn || breakDown === stages);
       const texts = isSpelledOut ? [] : await breakDown(step, room);
       const isRepeat = steps.some((each) => each !== step && texts.includes(each.text));
-      if (texts.length > 1 && texts.length <= room && !isRepeat)
-        steps.splice(steps.indexOf(step), 1, ...texts.map((text) => ({ ...step, text })));
+      if (texts.length <= 1 || texts.length > room || isRepeat) continue;
+      const place = steps.indexOf(step);
+      const planning = steps
+        .slice(place + 1, place + 2)
+        .filter(({ text }) => breakDown === stages && PLANS_IT.test(text));
+      steps.splice(place, 1 + planning.length, ...planning, ...texts.map((text) => ({ ...step, text })));
     }
   return steps;
 }

@@ -1,5 +1,5 @@
 // The ranker favours short cards. These give back the words that a short one would lose.
-import { holdsTwoJobs, isDoneAtOnce, laterActions } from './jobs';
+import { hasActionsApart, holdsTwoJobs, isDoneAtOnce, laterActions } from './jobs';
 import { isSameStep, type Step } from './steps';
 
 // What says how the action is done, or finishes a list that it began.
@@ -30,5 +30,5 @@ export const joined = (first: Step, second: Step, proposed: readonly Step[]): St
       last === second.last &&
       text.startsWith(`${first.text} and `) &&
       !holdsTwoJobs(text) &&
-      (isDoneAtOnce(text) || !(first.isOneAction || second.isOneAction)),
+      (isDoneAtOnce(text) || !(first.isOneAction || second.isOneAction || hasActionsApart(text))),
   );

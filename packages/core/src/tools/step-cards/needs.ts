@@ -25,6 +25,8 @@ const ALWAYS_THERE = new Set(
 );
 const QUESTION = /^Answer(?: the question)?:/;
 const OWN_WORK = /^(?!look|listen|watch|get|read|find|talk|discuss|choose|pick|answer(?: the question)?:)/i;
+const A_CHORE = /^(?:Wash up|Wipe (?:down )?(?:your|the) (?:unit|table|bench|desk)|Tidy|Clear away)/;
+const BACKS_UP = /^(?:Cite|Give|Quote|Justify|Explain|Support)\b.*\b(?:evidence|your (?:answer|choice))$/;
 const LOOKS_BACK = /\b(?:did|have|could) you (\w+)|\byou (?:have )?(\w{3,}ed|got|made|found|saw)\b|\bwhat happened\b/i;
 /** Work that has nothing to go on until an earlier kind of work is done. */
 const FOLLOWS: readonly [later: RegExp, earlier: RegExp][] = [
@@ -62,11 +64,15 @@ function thingsNeeded(text: string, place: number, steps: readonly Step[]): Need
   });
 }
 
-/** The step that a leaning card leans on. A question in between hands nothing on. */
+/** The step that a leaning card leans on. A question or a chore in between hands nothing on. */
 function stepBefore({ moment, sentence }: Step, place: number, steps: readonly Step[]): number[] {
   const isNear = (step: Step) =>
     sentence - step.sentence <= 3 && (step.moment.heading === moment.heading || moment.opensNumberedItem === true);
-  return placesOf(steps, place, (step) => !QUESTION.test(step.text))
+  return placesOf(
+    steps,
+    place,
+    (step) => !QUESTION.test(step.text) && !(step.moment !== moment && A_CHORE.test(step.text)),
+  )
     .slice(-1)
     .filter((at) => isNear(steps[at]!));
 }
@@ -74,6 +80,12 @@ function stepBefore({ moment, sentence }: Step, place: number, steps: readonly S
 function questionBefore({ sentence }: Step, place: number, steps: readonly Step[]): number[] {
   const before = steps[place - 1];
   return before && QUESTION.test(before.text) && sentence - before.sentence <= 1 ? [place - 1] : [];
+}
+
+/** Evidence is for the answer to the question before it. */
+function answerBackedUp(card: Step, place: number, steps: readonly Step[]): Need[] {
+  const metBy = BACKS_UP.test(card.text) ? questionBefore(card, place, steps) : [];
+  return metBy.length > 0 ? [{ metBy, otherwise: 0.3 }] : [];
 }
 
 /** "How many did you circle?" needs the step that circles them, or failing that, some work to look back on. */
@@ -110,6 +122,7 @@ export function needsOf(card: Step, place: number, steps: readonly Step[]): Need
   return [
     { metBy: [], otherwise: pointsAway(text) || saysNothing(text) ? 0.35 : 1 },
     { metBy: questionBefore(card, place, steps), otherwise: isVague(text) && !card.isExpected ? 0.35 : 1 },
+    ...answerBackedUp(card, place, steps),
     { metBy: stepBefore(card, place, steps), otherwise: onItsOwn },
     ...thingsNeeded(text, place, steps),
     ...workLookedBackOn(text, place, steps),

@@ -5,7 +5,7 @@ import type { Step } from './steps';
 
 const FEWEST_SENTENCES = 5;
 const LONGEST_TOPIC = 50;
-const SERIES = /^.* (?:\||--) /;
+const SERIES = /^.* (?:\||--) |^Intro(?:duction)? to |: An? (?:\w+ )?(?:Activity|Lesson)$/;
 /** Below a plain order of the lesson's own, and above a doubtful one. */
 const WORTH = 0.5;
 /** Listening is no part of the work, as reading the text is, so it gives way to any likely step. */
@@ -14,12 +14,16 @@ const WORTH_OF_LISTENING = 0.3;
 const isProse = ({ role, text, voice }: Moment) =>
   role !== 'pupil' && voice !== 'notes' && /\w \w+ \w.*[.!?]["”)]?$/.test(text);
 
-export function openingFor({ voice }: Moment, { title, name: fullName }: Lesson, sheet = 'text'): string | undefined {
+/** The lesson's name in quotation marks, if it reads as a topic. */
+export function topicOf({ title, name: fullName }: Pick<Lesson, 'title' | 'name'>): string | undefined {
   const name = fullName.replace(SERIES, '');
-  const topic =
-    title && name && name.length <= LONGEST_TOPIC && !/^To |\d/.test(name) && !isImperative(name)
-      ? `“${name}”`
-      : undefined;
+  return title && name && name.length <= LONGEST_TOPIC && !/^To |\d/.test(name) && !isImperative(name)
+    ? `“${name}”`
+    : undefined;
+}
+
+export function openingFor({ voice }: Moment, lesson: Lesson, sheet = 'text'): string | undefined {
+  const topic = topicOf(lesson);
   return voice !== 'pupil'
     ? topic && `Listen to the teacher introduce ${topic}`
     : `Read the ${sheet} ${topic ?? 'in front of you'}`;

@@ -32,7 +32,9 @@ export interface Proposal extends Reading {
 type Wording = Pick<Proposal, 'text' | 'thingFrom' | 'isUnnamed'>;
 
 const ARTICLE = /\b(?:the|an?|your|their)\b/gi;
-const RUNS_INTO_A_LIST = /\w{3}(?<!fill|hand|colour) (?:in|on|of|for|with|as|from|about|to|an?):$/i;
+const OUR = /(?<=^[^"“'‘:?]{1,90}) our (?!own)/;
+const RUNS_INTO_A_LIST =
+  /\w{3}(?<!fill|hand|colour) (?:in|on|of|for|with|as|from|about|to|an?|that (?:name|show|mean|contain|describe)s?):$/i;
 /** How many proposals back the action before is looked for. */
 const REACH = 25;
 const WHILE_AN_ADULT_LEADS = /^(?:watch the teacher|listen to|finish the sentence)/;
@@ -96,7 +98,8 @@ export function proposalsOf(moments: readonly Moment[], isShort = isShortPlan(mo
       if (isTold && reading.directive.form === 'order' && reading.origin !== 'frame') continue;
       const isTheirs = reading.first < others && !WHILE_AN_ADULT_LEADS.test(reading.directive.words);
       if (isTheirs || (words[reading.last]?.from ?? 0) >= penalty) continue;
-      const order = orderFrom(reading.directive);
+      const worded = orderFrom(reading.directive);
+      const order = moment.voice === 'pupil' && reading.origin === 'rule' ? worded?.replace(OUR, ' the ') : worded;
       if (!order || !firstWord(order)) continue;
       const opensWithItsVerb = reading.directive.form === 'order' && !['passive', 'frame'].includes(reading.origin);
       const isReworded = reading.isOneAction && !moment.text.includes(reading.directive.words);

@@ -30,7 +30,7 @@ const FRAME = /^(?:[\w ]{1,30}: )?["“]?(\p{Lu}\p{Ll}*(?: [\p{L}’']+){1,9} _{
 const TRAILS_OFF = /(?<=^(?:write|complete|finish)[\w ]{0,20}: ["“][^"”]{5,70}\w)(?:\.{3}|…)(?=["”]$)/i;
 const ONE_PUPIL = /\bs?he (?:has to|needs to|must|should)\b|^s?he \w+s [^,]{1,80}, \w+s [^,]{1,80}, /i;
 const WHAT_NOT_TO_DO =
-  /^(?:(?:common|typical|likely|usual) )?(?:error|mistake|misconception|pitfall)s?(?::| [-–=] | is )/i;
+  /^(?:(?:common|typical|likely|usual) )?(?:error|mistake|misconception|pitfall)s?(?::| [-–=] | is | when | include)/i;
 const THINKS_ALOUD =
   /^(?!.*\b(?:they|them|their|students?|pupils?|children|kids|learners|class|today|going to|will|ll)\b).*\b(?:we|let['’]s)\b/i;
 const LEAD =

@@ -3,12 +3,12 @@ import type { Lesson, Moment } from '../../lesson/lesson';
 import { isImperative } from '../../lesson/verbs';
 import weights from './card-weights.json';
 import { cuesFor } from './cues';
-import { isDoneAtOnce } from './jobs';
+import { hasActionsApart, isDoneAtOnce } from './jobs';
 import { saysNothing } from './leaning';
 import { opensAClause, stretch } from './phrases';
 import { isShortPlan, proposalsOf, type Proposal } from './proposals';
 import { secondOpinion } from './second-opinion';
-import { beforeTheWork } from './starter';
+import { aheadOfTheProcedure, beforeTheWork } from './starter';
 
 export interface Step extends Pick<Proposal, 'text' | 'moment' | 'first' | 'last' | 'isOneAction'> {
   /** Its sentence's place in the lesson. */
@@ -20,6 +20,7 @@ export interface Step extends Pick<Proposal, 'text' | 'moment' | 'first' | 'last
   /** It is stated in a plan so short that the teacher would miss it. */
   isExpected?: boolean;
   isBeforeTheWork?: boolean;
+  isOverview?: boolean;
   /** It comes from the few words that introduce the rest of its sentence, as "Exit ticket:" does. */
   isLeadIn: boolean;
 }
@@ -68,7 +69,9 @@ export async function stepsOf(lesson: Lesson, moments: readonly Moment[]): Promi
   const proposals = proposalsOf(moments, isShortPlan(lesson.moments));
   const size = lesson.moments.reduce((sum, { text }) => sum + text.length, 0);
   const isShort = size < LONG_LESSON;
-  const shares = proposals.map((each) => (size < TYPED_PLAN && isSecondBest(each) ? SECOND_BEST : 1));
+  const shares = proposals.map((each) =>
+    (size < TYPED_PLAN ? isSecondBest(each) : hasActionsApart(each.text)) ? SECOND_BEST : 1,
+  );
   const opinions = await Promise.all(proposals.map(secondOpinion));
   const scores = proposals.map(
     (each, place) =>
@@ -78,6 +81,7 @@ export async function stepsOf(lesson: Lesson, moments: readonly Moment[]): Promi
   const [, , third = USUAL_BEST] = [...scores].sort((a, b) => b - a);
   const raised = Math.min(MOST_RAISED, Math.max(0, USUAL_BEST - third));
   const leadUp = beforeTheWork(lesson.moments);
+  const overview = aheadOfTheProcedure(moments);
   return proposals.map(({ text, moment, first, last, origin, directive, words, isOneAction }, place) => ({
     isOneAction,
     text,
@@ -94,6 +98,7 @@ export async function stepsOf(lesson: Lesson, moments: readonly Moment[]): Promi
       (moment.role === 'pupil' && opensAClause(words, first) && ACTS_ON_IT.test(stretch(words, first, first + 2))),
     isExpected: isShort && directive.certainty >= STATED && !saysNothing(text),
     isBeforeTheWork: leadUp.has(moment),
+    isOverview: !isShort && overview.has(moment),
     isLeadIn:
       (last < 3 || (first === 0 && !isImperative(moment.text))) &&
       /^\S*(?::| [-–—]) /.test(stretch(words, last, last + 2)),

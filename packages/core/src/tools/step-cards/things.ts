@@ -3,7 +3,7 @@ import { uncapitalise } from '../../text/words';
 
 const PARTICLE = '(?: (?:up|out|down|off|back|away|through|at|a?round|over|for(?= (?:an?|the) )))';
 const AFTER_A_THING =
-  '(?=$| (?:in|into|on|onto|with|from|to|for|at|by|using|up|down|out|off|over|together|that|which|about|as|so|around|under|you|\\w+ly)\\b)';
+  '(?=$| (?:in|into|on|onto|with|from|to|for|at|by|using|up|down|out|off|over|together|that|which|about|as|so|around|under|underneath|you|\\w+ly)\\b)';
 const OBJECT = new RegExp(
   `^\\S+${PARTICLE}? (?!(?:in|on|to|with|into|for|wh\\w+|how|if|that)\\b)(?:(the|your|an?|each|some|\\d+|one|two|three|four|five|six|eight|ten) )?((?:[\\p{L}\\d’'-]+ ){0,2}?[\\p{L}-]{3,})${AFTER_A_THING}`,
   'iu',
