@@ -32,7 +32,7 @@ export function formTexts(): string[] {
     .filter(Boolean);
 }
 
-const textsOf = (sorter: string) => examplesFor(sorter).map(({ text }) => text);
+const textsOf = (...files: Parameters<typeof examplesFor>) => examplesFor(...files).map(({ text }) => text);
 
 const SPEAKERS = ['my teacher said', 'mum said', 'my dad told me', 'my friend said', 'he says', 'nan always says'];
 
@@ -43,6 +43,7 @@ export function libraryTexts(): string[] {
     ...entries.flatMap(({ phrases }) => phrases),
     ...textsOf('pupil-tasks'),
     ...textsOf('task-worries'),
+    ...textsOf('pupil-situations', ['urgent.txt', 'upsetting.txt']),
     ...SAYINGS.map(({ saying }, index) => `${SPEAKERS[index % SPEAKERS.length]} ${saying}`),
   ];
 }

@@ -30,9 +30,10 @@ export function readExamples(file: string): Example[] {
 }
 
 /** One sorter's model-written, model-labelled examples. */
-export function examplesFor(name: string): Example[] {
+export function examplesFor(name: string, filesLeftOut: readonly string[] = []): Example[] {
   const folder = new URL(`${name}/`, FOLDER);
   return readdirSync(folder)
+    .filter((file) => !filesLeftOut.includes(file))
     .sort()
     .flatMap((file) => readExamples(readFileSync(new URL(file, folder), 'utf8')));
 }

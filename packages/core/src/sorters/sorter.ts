@@ -21,6 +21,9 @@ export type Sorter = (embedder: Pick<Embedder, 'embed'>, text: string, beside?: 
 /** Stands in for the vector when there is none, as in demo mode. */
 export const NO_VECTOR = '(no vector)';
 
+/** Give a sorter this in place of the embedder when there are too many texts to embed. */
+export const WORDS_ALONE = { embed: async () => new Float32Array() };
+
 /** Words, pairs of words and the words beside, each with a strength that keeps a long text from swamping the vector. */
 export function cuesOf(text: string, beside = ''): Map<string, number> {
   const stems = wordsOf(text).map((word) => (/^\d+$/.test(word) ? '0' : stem(word)));

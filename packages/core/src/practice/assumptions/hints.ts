@@ -26,6 +26,7 @@ export const HINTS: readonly Hint[] = [
       `(?:${KIDS}|those|anyone|who) (?:who )?(?:\\w+ )?(?:were(?: not|n['’]t) born|born (?:abroad|overseas|in another)|from (?:other|another|different) (?:countr\\w+|cultures?)|are (?:immigrants|refugees|foreign))|(?:${OWN}) (?:race|ethnicity|religion|nationality|immigration status)|where (?:${YOU}) (?:were born|(?:are|come) from)`,
     ),
   },
+  { id: 'body-on-show', cue: says('weigh\\w* (?:\\w+sel(?:f|ves)|each other|one another)') },
   {
     id: 'weight-blame',
     cue: says('overweight|obese|obesity|fat(?! (?:content|and|in|is))|skinny|diets?(?= to)|slim'),

@@ -3,7 +3,7 @@ import type { JobId } from '../../practice/assignments/jobs';
 import { NOUNS, VERBS } from '../../practice/assignments/names';
 import { OWN_SIGNS, SUBJECT_SIGNS } from '../../practice/assignments/signs';
 import weights from '../../sorters/assignment-parts.json';
-import { chanceOf, sorterFrom } from '../../sorters/sorter';
+import { chanceOf, sorterFrom, WORDS_ALONE } from '../../sorters/sorter';
 import { sum } from '../../task/minutes';
 import { wordsOf } from '../../text/words';
 import { isWork, pieceOf, type Label, type Part } from './part';
@@ -15,7 +15,6 @@ export type Opening = 'making' | 'doing' | 'naming';
 
 const sorter = sorterFrom(weights);
 const MOST_EMBEDDED = 120;
-const WORDS_ALONE = { embed: async () => new Float32Array() };
 /** Keeps the best of several unlikely labels from seeming sure. */
 const DOUBT = 0.1;
 const NAMED_VOTE = 0.4;

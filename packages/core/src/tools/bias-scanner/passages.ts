@@ -1,7 +1,7 @@
 // Cuts a lesson into sentences and clauses, and sorts each for what it assumes or offers.
 import type { Kit } from '../../compose/kit';
 import weights from '../../sorters/lesson-assumptions.json';
-import { sorterFrom, type Sorted } from '../../sorters/sorter';
+import { sorterFrom, WORDS_ALONE, type Sorted } from '../../sorters/sorter';
 import { sentencesOf } from '../../text/sentences';
 import { cut, oneLine } from '../../text/words';
 
@@ -15,7 +15,6 @@ export interface Passage {
 }
 
 const sort = sorterFrom(weights);
-const WORDS_ALONE = { embed: async () => new Float32Array() };
 
 const MOST_EMBEDDED = 110;
 const LONGEST_READ = 400;

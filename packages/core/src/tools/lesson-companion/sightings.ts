@@ -8,7 +8,7 @@ import { SAFETY_DRILL } from '../../practice/moves/grounds';
 import { A_RULE, HAZARD, RISKY_PLACE, SAFETY_CHECK } from '../../practice/moves/safety';
 import { excerpt, QUOTE_LIMIT } from '../../practice/triggers/excerpt';
 import weights from '../../sorters/lesson-moments.json';
-import { chanceOf, sorterFrom, type Sorted } from '../../sorters/sorter';
+import { chanceOf, sorterFrom, WORDS_ALONE, type Sorted } from '../../sorters/sorter';
 import { wordCount } from '../../text/words';
 import { clausesOf, type Clause } from './clauses';
 import { doubtAbout } from './doubt';
@@ -40,7 +40,6 @@ const SEEN_TO =
   /(?<!not )\boptional\b|\bif (?:they|you) (?:wish|want|like|prefer|choose)|\b(?:(?:nobody|no[- ]one) (?:has|needs)|(?:not|n['’]t) (?:have|need)|no need) to\b|\b(?:not|n['’]t) (?:required|expected)|\b(?:made[- ]up|imaginary|fictional|invented)\b|\bno (?:leaderboard|cold call|whistle|timer)/i;
 
 const sort = sorterFrom(weights);
-const WORDS_ALONE = { embed: async () => new Float32Array() };
 const FAMILY_OF = new Map(FAMILIES.flatMap((family) => family.kinds.map((kind) => [kind, family] as const)));
 
 const byLabel = (sorted: readonly Sorted[]) => new Map(sorted.map(({ label, chance }) => [label, chance]));

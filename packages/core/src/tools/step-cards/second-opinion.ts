@@ -1,12 +1,10 @@
 // The ranker learns from whole lessons, which are few. Two sorters have seen a wider range of sentences and cards.
 import cardWeights from '../../sorters/card-wordings.json';
 import sentenceWeights from '../../sorters/lesson-sentences.json';
-import { chanceOf, sorterFrom } from '../../sorters/sorter';
+import { chanceOf, sorterFrom, WORDS_ALONE } from '../../sorters/sorter';
 import type { Proposal } from './proposals';
 
 const [sortCard, sortSentence] = [sorterFrom(cardWeights), sorterFrom(sentenceWeights)];
-/** A lesson gives hundreds of proposals, and their vectors add next to nothing to what their words show. */
-const BY_WORDS_ALONE = { embed: async () => new Float32Array() };
 const SAY = { sentence: 0.15, card: 0.25 };
 const LONGEST_SENTENCE = 300;
 const SUREST = 0.98;
@@ -19,8 +17,9 @@ function logOdds(chance: number): number {
 
 /** What to add to the ranker's log-odds, by whether the sentence sets a task and the card is clear by itself. */
 export async function secondOpinion({ text, moment }: Pick<Proposal, 'text' | 'moment'>): Promise<number> {
-  const sentence = await sortSentence(BY_WORDS_ALONE, moment.text.slice(0, LONGEST_SENTENCE));
+  // A lesson gives hundreds of proposals, and their vectors add next to nothing to what their words show.
+  const sentence = await sortSentence(WORDS_ALONE, moment.text.slice(0, LONGEST_SENTENCE));
   const isLed = moment.role === 'teacher' && WHILE_THE_TEACHER_LEADS.test(text);
   const task = chanceOf(sentence, 'task') + (isLed ? chanceOf(sentence, 'teacher') : 0);
-  return SAY.sentence * logOdds(task) + SAY.card * logOdds(chanceOf(await sortCard(BY_WORDS_ALONE, text), 'clear'));
+  return SAY.sentence * logOdds(task) + SAY.card * logOdds(chanceOf(await sortCard(WORDS_ALONE, text), 'clear'));
 }
