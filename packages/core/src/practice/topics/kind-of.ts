@@ -3,11 +3,12 @@ import type { Kit } from '../../compose/kit';
 import weights from '../../sorters/lesson-kind.json';
 import { chanceOf, sorterFrom, type Sorted } from '../../sorters/sorter';
 import { fold } from '../../text/words';
+import { showsField } from '../practical-fields';
 import { TOPICS } from '.';
 import { fineSorterFrom } from './fine-sorter';
 import { GRAVE_SUBJECT } from './grave';
 import { kindNamed, KINDS } from './kinds';
-import { isBackedBy } from './kinds/particulars';
+import { hasParticulars, isBackedBy } from './kinds/particulars';
 import { SUBJECTS } from './subjects';
 import { subjectOfTerm } from './terms';
 import type { Kind, Subject } from './topic';
@@ -99,6 +100,10 @@ export async function kindOf(kit: Kit, wordings: readonly string[], named: reado
   const isBacked = isBackedBy(best.kind, wordings.join('\n'));
   const kind = isBacked && (best.merit >= LEAST_MERIT || standsOut) ? best.kind : kindNamed(likely ?? 'any');
   const subject = strongest(kind.subjects) ?? likely;
+  const isSure = isBacked && best.merit >= SURE_MERIT;
+  const speaksForItself = kind.id !== subject && (isSure || hasParticulars(kind));
+  if (subject && !named.includes(subject) && !speaksForItself && !showsField(subject, wordings.join('\n')))
+    return { kind: kind.subjects.length > 0 ? kindNamed('any') : kind, isSure: false };
   if (EXPLAINING.includes(kind.id) && A_METHOD.test(wordings[0]!)) return { kind: kindNamed('skill'), isSure: false };
-  return { kind, subject, isSure: isBacked && best.merit >= SURE_MERIT };
+  return { kind, subject, isSure };
 }

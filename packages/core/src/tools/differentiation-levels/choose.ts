@@ -1,5 +1,7 @@
 // Finds the rubric for a task: its own kind's where the sorter is sure enough, and otherwise its field's.
 import type { Kit } from '../../compose/kit';
+import { showsField } from '../../practice/practical-fields';
+import { ANY_SKILL } from '../../practice/rubrics/any-skill';
 import type { Field, Rubric } from '../../practice/rubrics/rubric';
 import { RUBRICS } from '../../practice/rubrics/rubrics';
 import weights from '../../sorters/kinds-of-work.json';
@@ -17,6 +19,8 @@ const WITHOUT_ITS_FIELD = 0.25;
 const LEAST_FIT = { alone: 0.1, withItsField: 0.025 };
 const LIKELY_FIELD = 0.3;
 const SECOND_KIND = 0.5;
+/** A narrow kind that fits this well needs no word of its field. */
+const SURE_FIT = 0.8;
 const WEIGHT = { whole: 1, opening: 0.4, clause: 0.2 };
 const MOST_CLAUSES = 8;
 const SHORTLIST = 6;
@@ -99,6 +103,8 @@ export async function findRubrics(
   const hasItsField = best && fieldChance(best.rubric, whole) >= LIKELY_FIELD;
   if (!best || withNames(best) < (hasItsField ? LEAST_FIT.withItsField : LEAST_FIT.alone))
     return [RUBRICS.find(({ id }) => id === 'any-topic')!];
+  const isSure = !isBroad(best.rubric) && best.fit >= SURE_FIT;
+  if (!isSure && !showsField(best.rubric.field, [...sentences, ...names].join('\n'))) return [ANY_SKILL];
   const second = others.find(({ rubric, fit }) => fit >= SECOND_KIND && canJoin(best.rubric, rubric));
   return second ? [best.rubric, second.rubric] : [best.rubric];
 }

@@ -134,3 +134,10 @@ it.each([
 ])('keeps all but the work out of the goal: %s', async (task, goal) => {
   expect((await rubric(task)).texts(HEADINGS.goal)[0]).toContain(goal);
 });
+
+it('marks work as music only when its words show music', async () => {
+  const verse = await rubric('Compose an englyn and mark its repeating sound patterns');
+  expect(verse.body).not.toMatch(/\b(?:musical|beat|headphones)\b/i);
+  expect(verse.notes).toMatch(/general ones/);
+  expect((await rubric('Compose an eight-bar melody on the keyboard')).notes).not.toMatch(/general ones/);
+});

@@ -17,6 +17,7 @@ const LEVEL_NAMES: Record<number, string[]> = {
   4: ['Starting', 'Developing', 'Secure', 'Extending'],
 };
 
+const GENERAL_RUBRICS = ['any-topic', 'any-skill'];
 const GENERAL_NOTE =
   'The library has no rubric for this kind of task, so the levels are general ones. Say what pupils will make or do for a closer fit.';
 /** Goals of these kinds are so often worded as compliance or masking that the teacher's words are not repeated. */
@@ -63,7 +64,7 @@ const plan: Drafter<typeof differentiationLevels> = async ({ task, levels, crite
   const { title, goal, note } = OWN_GOALS[rubric.id] ?? {
     title: brief.title,
     goal: `“${brief.goal}”`,
-    note: rubric.id === 'any-topic' ? GENERAL_NOTE : undefined,
+    note: GENERAL_RUBRICS.includes(rubric.id) ? GENERAL_NOTE : undefined,
   };
 
   return {

@@ -197,3 +197,10 @@ it('does not plan what belongs to another lesson', async () => {
   const { body } = await plan('Y8 science: the heart (dissection next week)');
   expect(body).not.toMatch(/dissection|practical/);
 });
+
+it.each(['Inspect a horse’s hoof and frame, and spot signs of laminitis', 'Grade a fleece by its staple and crimp'])(
+  'plans no design-and-make lesson for an unfamiliar subject: %s',
+  async (topic) => {
+    expect((await plan(topic)).body).not.toMatch(/make something that works|clamps/);
+  },
+);

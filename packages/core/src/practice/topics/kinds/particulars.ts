@@ -41,10 +41,18 @@ const SHOWN_BY: Record<string, RegExp> = {
   clay: opening('clay|pot|ceramic|coil|slab|glaz|kiln'),
   painting: opening('paint|\\w*colou?r|acrylic|brush|wash|tint|tone|mix|gouache|tempera'),
   sewing: opening('sew|\\w*stitch|embroider|appliqu|needle|fabric|felt|textile|seam|hem|button'),
+  cooking: opening(
+    'cook|bak|food|recipe|dish|meal|kitchen|ingredient|mak|prepar|chop|knife|knead|dough|fry|boil|sauce|soup|salad|bread|pastry|scone|home ec',
+  ),
+  growing: opening(
+    'grow|sow|plant|seed|garden|soil|compost|prun|graft|cutting|harvest|crop|farm|agricultur|horticultur|animal|livestock|feed|groom',
+  ),
   spreadsheets: opening('spreadsheet|excel|sheets|formula|cell|sum\\b|\\w*lookup'),
   swimming: opening('swim|\\w*stroke|crawl|freestyle|div(?:e|ing)|pool|water|float|aquatic|scull|butterfly|glid'),
   singing: opening('sing|song|choir|chor|round|vocal|voice|harmon|waiata|canon|unison|carol|anthem'),
   voting: opening('vot|elect|ballot|referend|democra|campaign|first past|MMP|part(?:y|ies)'),
 };
+
+export const hasParticulars = ({ id }: Kind): boolean => id in SHOWN_BY;
 
 export const isBackedBy = ({ id }: Kind, words: string): boolean => SHOWN_BY[id]?.test(words) ?? true;
