@@ -474,6 +474,9 @@ export const BODY: readonly Assumption[] = [
     weight: 3,
     risk: 'exposes',
     cue: says('lunch ?box(?:es)?|food (?:diary|log)|count\\w* (?:\\w+ )?calories'),
+    // A box to carry cooking home in is only equipment.
+    unless:
+      /\b(?:apron|ingredients)\b[^.]{0,40}\b(?:an?|empty) lunch ?box|\b(?:an?|empty) lunch ?box[^.]{0,40}\b(?:apron|to (?:take|carry|bring))\b/i,
     assumes: 'pupils choose what they eat, and can have it counted or judged without harm',
     leavesOut: 'pupils with an eating difficulty or a restricted diet, and those with little food at home',
     rewrite:

@@ -248,6 +248,8 @@ export const COMMUNICATION: readonly Assumption[] = [
       says('scruffy|untidy|neat work|joined script|presentation counts|handwritten'),
       says('cursive'),
     ),
+    unless:
+      /(?<!\b(?:not|never|no) (?:be )?(?:\w+ )?)\b(?:or (?:be )?(?:typ|dictat)(?:e|ed|ing)\b|(?:typed|dictated)(?:,| or) hand-?written)/i,
     assumes: 'neat handwriting is within everyone’s reach if they try',
     leavesOut: 'dyspraxic pupils and anyone for whom handwriting is slow or painful',
     rewrite:
