@@ -319,7 +319,7 @@ export const SUPPORTS: readonly Sign[] = [
       'Write a rough draft',
       'Work at your own pace',
     ],
-    text: 'This takes away the pressure to be perfect, which makes it easier for an anxious pupil to begin.',
+    text: 'This takes away the pressure to be perfect, which makes it easier to begin.',
   },
   {
     id: 'warned',

@@ -257,7 +257,9 @@ export const TOGETHER: readonly Kind[] = [
       'carousel|rotations|rotate (?:through|round|around|every)|(?<!power |weather |radio |news |train |police )stations|(?:literacy|math|learning) cent(?:er|re)s',
     ),
     hints: says('stations?|rotat\\w+|cent(?:er|re)s|circuit|tables'),
-    unless: says('(?:only \\d+|their) (?:\\w+ )?stations'),
+    unless: says(
+      '(?:only \\d+|their) (?:\\w+ )?stations|(?:power|radio|railway|train|bus|police|fire|petrol|space|magnetic|polling) stations?',
+    ),
     size: 2,
     strength: 'The work comes in short turns with a move between them, which suits pupils who need to get up.',
     moves: [

@@ -20,6 +20,10 @@ export const SEVERAL_QUESTIONS = says(
   'questions|problems|sums|calculations|equations|exercises?|qs|q\\d+ ?(?:-|–|to) ?q?\\d+|worksheet|sheet|workbook|textbook|page|pg|booklet|packet|handout|assignment|lab',
 );
 export const LOOSE_PIECES = says('cards?|strips|slips|tiles|dominoes|sticky notes|post-its|cut');
+/** A picture made for its own sake, unlike a diagram or a quick drawing to count with. */
+export const AN_ARTWORK = says(
+  'art\\w*|pictures?|portraits?|posters?|paint\\w*|illustrat\\w+|scenes?|landscapes?|comics?|cartoons?|design\\w*|collages?|murals?|shad\\w+|sketch\\w*|drawings?|colou?r\\w*|decorat\\w+|still life|charcoal|pastels?',
+);
 
 export const HAS_FRAMES = says('sentence (?:stems?|starters?|frames?|builders?)|stems|writing frames?');
 export const HAS_WORD_BANK = says('word (?:banks?|mats?|walls?|box|list)|sentence builders?|list provided');

@@ -102,7 +102,10 @@ export const HANDWORK: Family = {
         says('junk model\\w*'),
       ),
       hints: says('build\\w*|construct\\w*|assembl\\w+|mak(?:e|es|ing)|attach|tape|tie|join|fix|affix|stack|lego'),
-      unless: says('sequence|argument|sentences?|graph|on (?:prior|what)'),
+      unless: anyOf(
+        says('sequence|argument|sentences?|graph|on (?:prior|what)'),
+        /\b(?:attach|tape|affix) (?:[“"]|(?:the |a )?labels?)/i,
+      ),
       size: 2,
       strength: 'Pupils can show an idea by making it, so success does not rest on reading or writing.',
       moves: [
@@ -113,6 +116,7 @@ export const HANDWORK: Family = {
         anxiety(
           2,
           'Say that first tries at making this often go wrong, and keep spare materials in view. Let pupils see you fix one of your own, so a setback is not the end.',
+          { only: says('build\\w*|construct\\w*|assembl\\w+|mak(?:e|es|ing)|model\\w*') },
         ),
         social(
           2,

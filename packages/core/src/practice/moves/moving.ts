@@ -121,7 +121,7 @@ export const MOVING: Family = {
         ),
         sensory(
           3,
-          'Mark a calmer zone in this game where nobody is chased or challenged, and let pupils step into it at will. Shouting and sudden contact overwhelm some.',
+          'Mark a calm place beside this game, and let pupils step out to it and rejoin at will. Shouting and fast movement close by overwhelm some.',
         ),
         executive(
           2,

@@ -180,6 +180,7 @@ export const SHAPE_AND_DATA: readonly Kind[] = [
       anxiety(
         2,
         'Check each pupil’s scale quietly before they go on with the graph, and have spare sheets out. Finding a slip only at the end can be crushing.',
+        { unless: says('picto\\w+|pie|tally') },
       ),
       literacy(
         1,

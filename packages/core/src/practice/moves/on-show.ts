@@ -193,7 +193,7 @@ export const ON_SHOW: readonly Kind[] = [
       ),
       anxiety(
         3,
-        'Drop the requirement to speak, and give the questions beforehand so that everyone can bring one prepared point. Counting turns makes an anxious pupil stop listening.',
+        'Drop the requirement to speak, and give the questions beforehand so that everyone can bring one prepared point. Counting turns can leave a pupil too worried to listen.',
       ),
     ],
   },

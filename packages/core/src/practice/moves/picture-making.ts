@@ -1,4 +1,5 @@
 import { anyOf, does, says } from '../triggers/cues';
+import { AN_ARTWORK } from './grounds';
 import { anxiety, attention, communication, executive, literacy, sensory, social, type Family } from './kind';
 
 export const PICTURE_MAKING: Family = {
@@ -7,10 +8,11 @@ export const PICTURE_MAKING: Family = {
     sensory(
       1,
       'Offer a choice of things to draw or colour with, such as soft pencils and unscented pens. The squeak, smell or smear of one tool can be enough to stop a pupil.',
+      { only: AN_ARTWORK },
     ),
     attention(
       1,
-      'Let pupils work on this standing or on a clipboard, and step back now and then to look at it. Give notice before the end to anyone who is absorbed.',
+      'Let pupils work on this standing or on a clipboard. Give notice before the end to anyone who is absorbed.',
     ),
     anxiety(
       1,
@@ -27,6 +29,7 @@ export const PICTURE_MAKING: Family = {
     social(
       1,
       'Agree that pupils ask before they look at or comment on someone’s picture, and give the words “I like how you…”. Working quietly side by side counts as company.',
+      { only: AN_ARTWORK },
     ),
     literacy(
       1,
@@ -52,6 +55,7 @@ export const PICTURE_MAKING: Family = {
         anxiety(
           2,
           'Show a quick, imperfect drawing of your own first, and keep spare paper where anyone can take it. Pupils who believe that they cannot draw are then able to start.',
+          { only: AN_ARTWORK },
         ),
         executive(
           2,
@@ -60,6 +64,7 @@ export const PICTURE_MAKING: Family = {
         sensory(
           2,
           'Let pupils try a few drawing tools and papers, and use what feels best. The scratch, smell or smear of one can be enough to stop a pupil.',
+          { only: AN_ARTWORK },
         ),
       ],
     },

@@ -164,6 +164,8 @@ export const WORD_WORK: readonly Kind[] = [
   },
   {
     id: 'research',
+    // With nothing to look up, the word heads an experiment just as often.
+    unless: /^let(?: us|['’]s) (?:do )?(?:some )?research\W*$/i,
     names: anyOf(
       does('research'),
       says(

@@ -32,7 +32,7 @@ export const SPEAKING_UP: readonly Kind[] = [
       ),
       literacy(
         1,
-        'If this question goes on the board, read it out and explain its key word before you take answers. Slower readers then get the same thinking time as the rest.',
+        'If this question goes on the board, read it out and explain its key word before you take answers. Everyone then gets the same thinking time.',
       ),
       executive(
         1,
@@ -124,7 +124,7 @@ export const SPEAKING_UP: readonly Kind[] = [
       ),
       literacy(
         2,
-        'Read this question aloud as pupils look at it, and have them pick out its key words with you. A slow reader then spends their effort on the answer.',
+        'Read this question aloud as pupils look at it, and have them pick out its key words with you. Pupils can then spend their effort on the answer.',
       ),
       anxiety(
         1,
@@ -197,7 +197,9 @@ export const SPEAKING_UP: readonly Kind[] = [
       'performances?|perform\\w*(?! (?:the|an?) (?:\\w+ )?(?:experiment|test|calculation|investigation|task|operation|exercise|movement))|showcase|show back',
     ),
     hints: says('recite|show|solos?|concert|stage|audience'),
-    unless: says('performances you'),
+    unless: says(
+      'performances you|(?:(?:discussion|review|description|recording|video|analysis) of|about|review|discuss|describe) (?:the|an?|this|his|her) (?:\\w+ )?performances?|perform\\w* (?:the|an?|this|that|each|these) (?:\\w+ )?(?:action|check|search|command|instruction)s?',
+    ),
     size: 2,
     overrules: ['group-work', 'pair-work'],
     moves: [

@@ -32,7 +32,7 @@ export const TALK: Family = {
     ),
     literacy(
       1,
-      'Read out the prompt for this talk, and put up two or three words that it needs, saying each as you write it. Slower readers then start level with the rest.',
+      'Read out the prompt for this talk, and put up two or three words that it needs, saying each as you write it. Joining in then does not depend on reading speed.',
     ),
   ],
   kinds: [
@@ -113,6 +113,7 @@ export const TALK: Family = {
         communication(
           3,
           'Have everyone jot one idea on a slip and put it in the middle before the group talks. A pupil who cannot keep up with quick talk still has their point considered.',
+          { only: says('groups?|teams?|tables?|circles?|threes|fours|fives|trios') },
         ),
         sensory(
           2,

@@ -208,7 +208,7 @@ export const WATCHING_AND_LISTENING: readonly Kind[] = [
       ),
       literacy(
         1,
-        'Read out any text that appears in the video, pausing on it if you need to. It is often gone before a slower reader reaches the end.',
+        'Read out any text that appears in the video, pausing on it if you need to. It is often gone before everyone has reached the end.',
       ),
     ],
   },

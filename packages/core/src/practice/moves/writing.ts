@@ -2,6 +2,8 @@ import { anyOf, does, says } from '../triggers/cues';
 import { COMPANY_SETTLED, HAS_FRAMES, HAS_WORD_BANK, IN_COMPANY } from './grounds';
 import { anxiety, attention, communication, executive, literacy, sensory, social, type Family } from './kind';
 
+const UNDER_TEST = says('timed|(?:exam|test) conditions');
+
 const PERHAPS_UNWRITTEN = says('lab|activity|complete the(?= \\[)');
 
 export const WRITING: Family = {
@@ -29,7 +31,7 @@ export const WRITING: Family = {
     sensory(
       1,
       'Keep the room quiet for this written work, and offer ear defenders and a choice of pen or soft pencil. Small noises, or the feel of a tool on paper, can be what stops a pupil.',
-      { unless: anyOf(PERHAPS_UNWRITTEN, IN_COMPANY, says('discuss')) },
+      { unless: anyOf(PERHAPS_UNWRITTEN, IN_COMPANY, says('discuss|listen\\w*')) },
     ),
     communication(
       1,
@@ -38,7 +40,7 @@ export const WRITING: Family = {
     social(
       1,
       'Say whether pupils may confer on this, and name a neighbour for each to check with. Give the words “Can I compare with you?”, so that asking is not left to the confident.',
-      { done: COMPANY_SETTLED },
+      { done: COMPANY_SETTLED, unless: says('listen\\w*') },
     ),
   ],
   kinds: [
@@ -55,12 +57,20 @@ export const WRITING: Family = {
       ),
       hints: says('writ\\w+|draft\\w*|essay|para\\w*|recount|account|entry|compose'),
       size: 2,
+      unless: says(
+        '(?:correct|right|missing|initial) letters?|(?:at|on) (?:\\w+ )?whiteboards|write (?:the )?(?:short |long )?date',
+      ),
       overrules: ['short-writing'],
       moves: [
         executive(
           3,
           'Give three boxes to plan this writing in: how it opens, the main part and how it ends. Offer a first line to borrow, as the blank page is often the hardest part.',
-          { unless: says('PEEL?|PETAL|TEEL|CER|RACE|plans?|planner|frames?|organi[sz]er|haiku|acrostic|limerick') },
+          {
+            unless: says(
+              'PEEL?|PETAL|TEEL|CER|RACE|plans?|planner|frames?|organi[sz]er|poems?|haiku|acrostic|limerick',
+            ),
+            done: says('planners?|organi[sz]ers?|story maps?'),
+          },
         ),
         executive(
           2,
@@ -69,11 +79,12 @@ export const WRITING: Family = {
         literacy(
           3,
           'Let pupils say this piece aloud first, then write, type or dictate it, with the likely words on a card. Respond to the ideas before the spelling.',
-          { done: HAS_WORD_BANK },
+          { done: HAS_WORD_BANK, unless: UNDER_TEST },
         ),
         attention(
           2,
           'Split this writing into short bursts with a stretch between, and offer a place to do it standing. Let anyone in full flow carry on.',
+          { unless: UNDER_TEST },
         ),
         anxiety(
           2,
@@ -82,6 +93,7 @@ export const WRITING: Family = {
         communication(
           2,
           'Let pupils sketch or talk through what they mean before this writing, while you or a partner note their key words. They then write from words that they have already found.',
+          { unless: UNDER_TEST },
         ),
       ],
     },
@@ -306,7 +318,7 @@ export const WRITING: Family = {
       moves: [
         literacy(
           3,
-          'Offer the notes ready printed, for pupils to highlight and add a word or sketch to. Writing while taking in new ideas leaves slow writers with neither.',
+          'Offer the notes ready printed, for pupils to highlight and add a word or sketch to. Writing while taking in new ideas leaves some pupils with neither.',
         ),
         executive(
           3,
@@ -479,7 +491,7 @@ export const WRITING: Family = {
         ),
         literacy(
           2,
-          'Read the exit task aloud, and let pupils tell you their answer instead of writing it. Rushed writing at the end hides what slower writers have learnt.',
+          'Read the exit task aloud, and let pupils tell you their answer instead of writing it. Rushed writing at the end can hide what pupils have learnt.',
         ),
         communication(
           1,

@@ -103,7 +103,7 @@ export const FEELINGS_AND_GROUPS: readonly Barrier[] = [
   {
     id: 'taking-over',
     label: 'Uneven turns',
-    text: 'When turns are left to chance, the quickest pupils get most of the practice.',
+    text: 'When turns are left to chance, whoever gets in first has most of the practice.',
     option: {
       udl: '8.3',
       text: 'Keep groups to two or three, give everyone thinking time and a named job, and swap jobs on a signal so that each pupil has a turn at the main one.',

@@ -293,3 +293,21 @@ test('a move speaks of stations only where there are some', async () => {
   const { moves } = await guide('Stand in two lines and rotate every minute.', [...LENSES]);
   expect(moves.filter(({ text }) => /station/.test(text))).toEqual([]);
 });
+
+test.each([
+  ['Students roll the dice and perform the matching action.', /audience|watches them perform/],
+  ['Students discuss the recorded performance.', /audience|watches them perform/],
+  ['Draw six counters in each box.', /someone’s picture|drawing tools|unscented/],
+  ['Write the missing letter in each word.', /three boxes|short bursts/],
+  ['Students find the railway stations on the map.', /the stations|of stations/],
+  ['Students make a pie chart of the votes.', /scale/],
+])('“%s” gets no move meant for another sense of its words', async (step, wrong) => {
+  const { moves } = await guide(`Tuesday\n${step}`, [...LENSES]);
+  expect(moves.filter(({ text }) => wrong.test(text))).toEqual([]);
+});
+
+test('no move labels a pupil by speed or ability', () => {
+  const label = /\b(?:slow|weak|poor|struggling|reluctant)\w* (?:reader|writer|speller|learner|pupil)/i;
+  const moves = [...KINDS, ...FAMILIES, ANY_TASK].flatMap((each) => each.moves);
+  expect(moves.filter(({ text }) => label.test(text))).toEqual([]);
+});

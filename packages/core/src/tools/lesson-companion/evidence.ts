@@ -53,6 +53,7 @@ const BARE_QUESTION =
 const WHO_AND_WHEN =
   /^.{0,80}?\b(?:students|pupils|learners|children|class|them|they|you)\b(?: (?:are|then|will|should|must|be|have|asked|invited|able|to))* /i;
 const NARRATIVE = /^(?:The|He|She|It)(?: \w+){1,7}? (?:was|were|had|\w{3,12}ed)\b/;
+const STANDING_ADVICE = /^(?:always|never|avoid|be|make use of|keep (?:\w+ ){1,4}(?:clean|tidy|dry))\b/i;
 const HEAD_WORDS = 3;
 
 const scaled = (chance: number, odds: number) => (chance * odds) / (chance * odds + 1 - chance);
@@ -76,6 +77,7 @@ export const isPlainTask = ({ sentence: { role, quote }, whole }: Evidence): boo
   whole.chances.get(BY_PUPILS)! >= PLAIN_TASK.chance &&
   wordCount(quote) >= PLAIN_TASK.words &&
   !quote.includes('?') &&
+  !STANDING_ADVICE.test(quote) &&
   !FOR_SAFETY.test(quote) &&
   !HARMS.some(({ hints }) => hints?.test(quote));
 
