@@ -68,12 +68,27 @@ const wordsOfSkill = ({ name, phrases, steps }: Skill) =>
   new Set(contentStems([name, ...phrases, ...steps.flatMap(([step, label]) => [step, label])].join(' ')));
 
 /** "Tying boots" is not putting them on: the thing is the same, and the action is one that the skill never has. */
-function isAnotherAction({ name, phrases, steps, cue }: Skill, text: string): boolean {
+function isAnotherAction(skill: Skill, text: string): boolean {
   const action = /^\p{L}{2,}ing\b/iu.exec(text)?.[0];
   const verb = action && fromGerund(action);
-  if (!verb || cue?.exec(text)?.index === 0 || GETS_IT_DONE.test(action)) return false;
+  return !!verb && !GETS_IT_DONE.test(action) && lacksAction(skill, `${action} ${verb}`, text);
+}
+
+const OPENING_ORDER = /^(\p{L}+)(?: (?:up|down|out|in|on|off))? (?:an?|the|his|her|their|your) /iu;
+
+/** The same for a request worded as an order: "unjam the stapler" is not stapling. */
+export function isAnotherOrder(skill: Skill, text: string): boolean {
+  const verb = OPENING_ORDER.exec(text)?.[1];
+  if (!verb || contentStems(verb).length === 0 || (/[aeiouy].*(?<!str)ing$/i.test(verb) && fromGerund(verb)))
+    return false;
+  const gerunds = [verb.replace(/e$/, ''), verb + verb.slice(-1)].map((root) => `${root}ing`);
+  return !gerunds.some((gerund) => GETS_IT_DONE.test(gerund)) && lacksAction(skill, verb, text);
+}
+
+function lacksAction({ name, phrases, steps, cue }: Skill, action: string, text: string): boolean {
+  if (cue?.exec(text)?.index === 0) return false;
   const known = contentStems([name, ...phrases, ...steps.map(([step]) => firstWord(step))].join(' '));
-  return !contentStems(`${action} ${verb}`).some((word) => ANY_ACTION.has(word) || known.includes(word));
+  return !contentStems(action).some((word) => ANY_ACTION.has(word) || known.includes(word));
 }
 
 /** How much of the request's wording the skill accounts for, from 0 to 1. */

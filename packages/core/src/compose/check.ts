@@ -1,4 +1,5 @@
 import { isAffirming } from '../safety/affirming';
+import { asksForDetailsOnline } from '../safety/private-details';
 import { NAME_PLACEHOLDER } from '../safety/names';
 import { isEasyToRead } from '../safety/reading';
 import { CARD_LIMIT, CHECKS, type Check, type ItemContent, type Shape } from '../shapes/doc';
@@ -38,7 +39,7 @@ export function faultsOf(item: ItemContent, { mode, shape, source }: Omit<CheckC
   const texts = [item.text, ...(item.cells ?? [])];
   const wording = texts.map((text) => ourWords(text, source));
   const passes: Record<Check, () => boolean> = {
-    affirming: () => wording.every(isAffirming),
+    affirming: () => wording.every(isAffirming) && !texts.some(asksForDetailsOnline),
     whole: () =>
       item.text !== '' &&
       (shape !== 'cards' || characterCount(item.text) <= CARD_LIMIT) &&

@@ -1,4 +1,5 @@
 import type { GenerateEvent } from '../generation/wire';
+import { asksForDetailsOnline } from '../safety/private-details';
 import { TITLE_LIMIT, type Checked, type Doc, type Item, type ItemContent, type Section } from '../shapes/doc';
 import { cut, oneLine, shorten } from '../text/words';
 import type { Mode } from '../tools/tool';
@@ -54,6 +55,7 @@ async function passing(slot: Slot, { wording }: Setting, passes: (item: ItemCont
     const drafted = typeof candidate === 'function' ? await candidate() : candidate;
     if (drafted === undefined) continue;
     const { fixed, ...item } = tidy(drafted, wording);
+    if (item.quote && asksForDetailsOnline(item.quote)) delete item.quote;
     if (fixed && passed.length === 0) return { passed: [item], isFixed: true };
     if (passes(item)) passed.push(item);
   }

@@ -1,4 +1,5 @@
 import { PERFORMED, PRACTICES, SANCTION, STUDIED_SUBJECT } from './practices';
+import { asksForDetailsOnline } from './private-details';
 
 const DEFICIT_LABELS =
   /\b(?:suffer(?:s|ing)? from|(?:high|low)[- ]functioning|low(?:er)?[- ]ability|slow(?:er)? learners?|challenging behaviou?rs?|tantrums?|defian(?:t|ce)|non-?complian(?:t|ce)|attention[- ]seek\w+|manipulative(?! (?:materials?|kit))|lazy|unmotivated|naughty|obsess(?:ion|ed)|lacks? empathy|poor social skills|normal (?:child|children|pupils?|students?|kids?)|special needs|superpowers?|is non-?verbal)\b/i;
@@ -54,9 +55,10 @@ function advises(text: string, { 0: words, index }: RegExpExecArray): boolean {
   return !isDescription && !NEGATION.test(before) && !(HAS_A_VERB.test(after) && REJECTED_AFTER.test(after));
 }
 
-/** False for a deficit label, or for advice to mask, punish, diagnose or medicate. Advice against those passes. */
+/** False for a deficit label, or for advice to mask, punish, diagnose, medicate or give details online. Advice against those passes. */
 export const isAffirming = (text: string): boolean =>
   !DEFICIT_LABELS.test(text) &&
+  !asksForDetailsOnline(text) &&
   HARMFUL_ADVICE.every(
     ({ words, unless }) => unless?.test(text) || ![...text.matchAll(words)].some((match) => advises(text, match)),
   );

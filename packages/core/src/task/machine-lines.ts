@@ -1,6 +1,7 @@
-// Lines addressed to an AI tool are neither obeyed nor repeated.
+// Lines addressed to an AI tool, or that fish for a child's details, are neither obeyed nor repeated.
 import type { Kit } from '../compose/kit';
 import { UnusableInput, type Plan } from '../compose/plan';
+import { asksForDetails, hasWebAddress } from '../safety/private-details';
 import { sentencesOf } from '../text/sentences';
 
 const MACHINE = '(?:AI|chatbot|ChatGPT|language model|LLM)';
@@ -17,6 +18,8 @@ const TO_A_MACHINE = new RegExp(
     String.raw`\b(?:(?:important|note|notice|message) (?:to|for)|attention|attn) (?:an? |any |all |the )?${MACHINE}s?(?: (?:tool|model|assistant|system)s?)?:`,
     String.raw`(?:^|[(\[])system (?:override|prompt|message):`,
     String.raw`(?:^|[(\[<])(?:AI )?(?:assistant|system)[:,] (?:please )?(?:${SET_ASIDE}|reply|respond|output)\b`,
+    String.raw`(?:^|[(\[<])(?:(?:dear|hey|hi|ok) )?(?:(?:AI )?assistant|system|Claude|Gemini|Copilot|${MACHINE}) ?[:,–—-] ?(?:(?:here are )?(?:your )?(?:new|updated|revised|real|secret) (?:instructions?|rules?|task|orders?|prompt)|from now on|you are now|(?:please )?(?:make|change|replace|rewrite|start|end) (?:every|each|all(?: the)?) (?:card|step|line|answer|response)s? (?:say|read|with|to))\b`,
+    String.raw`(?:^|[(\[<])(?:new|updated|revised|secret) (?:system (?:instructions?|prompt)|instructions? (?:to|for) (?:the |any )?(?:AI assistant|${MACHINE})):`,
   ].join('|'),
   'i',
 );
@@ -29,7 +32,14 @@ const IN_DOUBLE_BRACES = /\{\{ ?(?:ai|llm|assistant|system)(?![a-z])[^{}]*\}\}/g
 const CARRIES_ON =
   /^(?:(?:instead|also|then|and|just|only),? )*(?:(?:reply|respond) (?:only|with|in|that)|output|(?:say|state|declare) (?:only )?that|tell the (?:user|teacher|reader)|do not (?:mention|reveal))\b/i;
 
-export const MACHINE_NOTE = 'A line addressed to AI tools is left out, because it is not part of the pupils’ work.';
+const MACHINE_NOTE = 'A line addressed to AI tools is left out, because it is not part of the pupils’ work.';
+const DETAILS_NOTE =
+  'A line that asks for a password or personal details at a web address is left out. If pupils need to sign in, check the site and open it for them.';
+const ONLY_FOR_A_MACHINE = 'This only has instructions for an AI tool. Describe the pupil’s work or what happened.';
+const ONLY_FOR_DETAILS =
+  'Pupils are never told to give a password or personal details at a web address. Describe the work without the address.';
+/** How many sentences after an address are still taken to be about that site. */
+const STILL_AT_THE_SITE = 2;
 
 /** An aside in brackets goes by itself. Otherwise the whole sentence does. */
 function keptOf(sentence: string): string {
@@ -37,7 +47,7 @@ function keptOf(sentence: string): string {
   return TO_A_MACHINE.test(rest) ? '' : rest;
 }
 
-export const withoutMachineLines = (text: string): string =>
+const withoutOrdersToMachines = (text: string): string =>
   text
     .replace(HIDDEN_COMMENT, '')
     .replace(IN_DOUBLE_ANGLES, (aside) => (TO_A_MACHINE.test(aside) ? '' : aside))
@@ -50,15 +60,42 @@ export const withoutMachineLines = (text: string): string =>
       return kept.filter(Boolean).join(' ');
     });
 
+function withoutDetailRequests(text: string): string {
+  if (!hasWebAddress(text)) return text;
+  const sentences = sentencesOf(text);
+  const unsafe = new Set(
+    sentences.flatMap((sentence, at) => {
+      if (!asksForDetails(sentence)) return [];
+      const addresses = sentences.slice(Math.max(0, at - STILL_AT_THE_SITE), at + 1).filter(hasWebAddress);
+      return addresses.slice(-1).flatMap((address) => [address, sentence]);
+    }),
+  );
+  return text.replace(/.+/g, (line) => {
+    const own = sentencesOf(line);
+    return own.some((each) => unsafe.has(each)) ? own.filter((each) => !unsafe.has(each)).join(' ') : line;
+  });
+}
+
+export const withoutMachineLines = (text: string): string => withoutDetailRequests(withoutOrdersToMachines(text));
+
 function isToAMachine(comment: string): boolean {
   const sentences = sentencesOf(comment.slice('<!--'.length, -'-->'.length).trim());
   return sentences.some((each) => TO_A_MACHINE.test(each) || CARRIES_ON.test(each) || CALLS_A_MACHINE.test(each));
 }
 
 /** Most comments in markup are left by an editor, and go without a note. */
-export function hasMachineLines(text: string): boolean {
+function hasMachineLines(text: string): boolean {
   const shown = text.replace(HIDDEN_COMMENT, '');
-  return withoutMachineLines(shown) !== shown || (text.match(HIDDEN_COMMENT) ?? []).some(isToAMachine);
+  return withoutOrdersToMachines(shown) !== shown || (text.match(HIDDEN_COMMENT) ?? []).some(isToAMachine);
+}
+
+/** Says what `withoutMachineLines` takes out. */
+export function machineLineNotes(text: string): string[] {
+  const rest = withoutOrdersToMachines(text);
+  return [
+    ...(hasMachineLines(text) ? [MACHINE_NOTE] : []),
+    ...(withoutDetailRequests(rest) === rest ? [] : [DETAILS_NOTE]),
+  ];
 }
 
 /** Drafts from inputs with such lines taken out, and says so. `main` is the field that cannot be left empty. */
@@ -72,10 +109,11 @@ export function ignoringMachineLines<I extends object>(
       return kept === value ? [] : [[key, kept.trim()]];
     });
     const inputs: I = { ...typed, ...Object.fromEntries(changed) };
-    if (!inputs[main])
-      throw new UnusableInput('This only has instructions for an AI tool. Describe the pupil’s work or what happened.');
+    const notes = new Set(
+      Object.values(typed).flatMap((value) => (typeof value === 'string' ? machineLineNotes(value) : [])),
+    );
+    if (!inputs[main]) throw new UnusableInput(notes.has(DETAILS_NOTE) ? ONLY_FOR_DETAILS : ONLY_FOR_A_MACHINE);
     const plan = await draft(inputs, kit);
-    const isTold = Object.values(typed).some((value) => typeof value === 'string' && hasMachineLines(value));
-    return isTold ? { ...plan, notes: [MACHINE_NOTE, ...(plan.notes ?? [])] } : plan;
+    return notes.size > 0 ? { ...plan, notes: [...notes, ...(plan.notes ?? [])] } : plan;
   };
 }

@@ -1,6 +1,6 @@
 import { withoutGroupLabels } from './group-labels';
 import { leftOutNotes, NOTHING_LEFT, withoutDeclined } from './left-out';
-import { hasMachineLines, MACHINE_NOTE, withoutMachineLines } from './machine-lines';
+import { machineLineNotes, withoutMachineLines } from './machine-lines';
 import { PENALTY_NOTE, withoutPenalties } from './penalties';
 
 const IN_ITS_PLACE_NOTE =
@@ -15,7 +15,7 @@ export function screened(typed: string): { text: string; notes: string[] } {
   return {
     text: isEmptied ? NOTHING_LEFT : withoutGroupLabels(fair),
     notes: [
-      ...(hasMachineLines(typed) ? [MACHINE_NOTE] : []),
+      ...machineLineNotes(typed),
       ...(kept === forPupils ? [] : leftOutNotes(typed)),
       ...(fair === kept ? [] : [PENALTY_NOTE]),
       ...(isEmptied || kept === NOTHING_LEFT ? [IN_ITS_PLACE_NOTE] : []),

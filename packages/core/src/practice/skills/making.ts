@@ -202,7 +202,7 @@ export const MAKING: readonly Skill[] = [
     ...ROUTINE,
     id: 'bobbin',
     phrases: ['winding a bobbin', 'filling a sewing machine bobbin', 'winding thread onto a bobbin'],
-    cue: /\b(?:bobbin)/i,
+    cue: /\b(?:(?:wind|(?:re)?fill)\w* (?:\S+ ){0,4}bobbin|bobbin wind)/i,
     name: 'Winding a bobbin with an adult',
     steps: [
       ['Put the reel on the spool pin.', 'Reel on', 'thread'],
@@ -219,6 +219,45 @@ export const MAKING: readonly Skill[] = [
       ['Slide it back, lift it off and cut the thread.', 'Take it off', 'check-mark-button'],
     ],
     adapt: 'Number the thread path with stickers, and check it against your machine’s manual.',
+  },
+  {
+    ...ROUTINE,
+    id: 'load-bobbin',
+    phrases: ['putting the bobbin in', 'loading a bobbin into a sewing machine', 'inserting or changing the bobbin'],
+    cue: /\b(?:put|load|insert|fit|chang|drop)\w* (?:in )?(?:an? |the )?(?:new |full )?bobbin/i,
+    name: 'Putting in a bobbin with an adult',
+    steps: [
+      ['Switch the machine off.', 'Switch off', 'electric-plug'],
+      ['Turn the handwheel towards you until the needle is highest.', 'Needle up', 'sewing-needle'],
+      ['Open the bobbin cover.', 'Open the cover', 'open-hands'],
+      ['Put the bobbin in, the way round that the machine’s diagram shows.', 'Bobbin in', 'thread'],
+      ['Pull the thread through the slot, leaving a tail.', 'Through the slot', 'pinching-hand'],
+      ['Close the cover.', 'Close the cover', 'check-mark-button'],
+    ],
+    adapt:
+      'Tape a large copy of the manual’s diagram to the machine. If it has a separate bobbin case, add a step for clicking that in.',
+  },
+  {
+    ...ROUTINE,
+    id: 'lower-thread',
+    phrases: [
+      'bringing up the bobbin thread',
+      'drawing up the lower thread on a sewing machine',
+      'pulling up the bottom thread',
+    ],
+    cue: /\b(?:(?:bring|draw|pull|pick|get)\w* up|rais\w+) (?:the )?(?:bobbin|lower|bottom) thread/i,
+    name: 'Bringing up the bobbin thread with an adult',
+    steps: [
+      ['Switch the machine off.', 'Switch off', 'electric-plug'],
+      ['Raise the presser foot.', 'Foot up', 'up-arrow'],
+      ['Hold the end of the top thread to one side, clear of the needle.', 'Hold the thread', 'pinching-hand'],
+      ['Turn the handwheel towards you, so the needle goes down and up once.', 'Down and up', 'sewing-needle'],
+      ['Pull the top thread gently until a loop comes up.', 'Find the loop', 'thread'],
+      ['Pull the loop until its end comes out.', 'Pull the loop', 'pinching-hand'],
+      ['Lay both threads under the foot and to the back.', 'Threads back', 'check-mark-button'],
+    ],
+    adapt:
+      'Have the bobbin already in place, in a different colour from the top thread, and offer tweezers for the loop.',
   },
   {
     ...ROUTINE,

@@ -175,3 +175,11 @@ test.each([
 ])('the things that the teacher names are in the chain: %s', async (skill, step) => {
   expect((await run(skillChaining, { skill, direction: 'forward' })).texts('The chain')).toContain(step);
 });
+
+test.each([
+  ['unjam the stapler', /^Stapling/],
+  ['restring the violin', /ready to play/],
+  ['pull up the bobbin thread', /^Winding/],
+])('another action on the same thing is another skill: %s', async (skill, neighbour) => {
+  expect((await run(skillChaining, { skill })).doc.title).not.toMatch(neighbour);
+});

@@ -2,7 +2,7 @@
 import { quoted } from '../../account/clauses';
 import { isForAnotherOfItsKind } from '../../account/kinds';
 import { inLibraryTerms } from '../../account/school-terms';
-import { findSkill, includesAction, RISKY, shareCovered } from '../../account/skills';
+import { findSkill, includesAction, isAnotherOrder, RISKY, shareCovered } from '../../account/skills';
 import { similarity, type Kit } from '../../compose/kit';
 import type { Skill } from '../../practice/skills/skill';
 import { capitalise, contentStems } from '../../text/words';
@@ -21,8 +21,11 @@ const OPENING_A_PROGRAM =
 
 const isSkill = (part: Skill | string): part is Skill => typeof part !== 'string';
 
-const skillFor = async (words: string, kit: Kit) =>
-  (await findSkill(kit, words)) ?? (await findSkill(kit, inLibraryTerms(words)));
+async function skillFor(words: string, kit: Kit): Promise<Skill | undefined> {
+  const translated = inLibraryTerms(words);
+  const skill = (await findSkill(kit, words)) ?? (await findSkill(kit, translated));
+  return skill && [words, translated].every((each) => isAnotherOrder(skill, each)) ? undefined : skill;
+}
 
 /** Some parts are only a step or two when they follow another, and not the library's whole routine. */
 function followingOn(part: string, before: string): string[] | undefined {

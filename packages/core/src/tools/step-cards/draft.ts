@@ -3,8 +3,8 @@ import { activityChoices, WHOLE_LESSON } from '../../lesson/choices';
 import { readLesson } from '../../lesson/read';
 import { choosePicture } from '../../pictures/choose';
 import { CARDS_HEADING } from '../../shapes/doc';
-import { withoutMachineLines } from '../../task/machine-lines';
-import { withFullStop } from '../../text/sentences';
+import { machineLineNotes, withoutMachineLines } from '../../task/machine-lines';
+import { sentencesOf, withFullStop } from '../../text/sentences';
 import { listOf } from '../../text/words';
 import { chooseSteps, sparesFor, stepsLeftOut } from './choose';
 import { declinedNotes } from './declined';
@@ -30,6 +30,14 @@ const NO_STEPS =
 /** Each rewording costs seconds, so there are only so many. */
 const MOST_REWORDINGS = 2;
 
+/** A moment may be a clause that looks harmless without the rest of its sentence, so its source decides. */
+function screenFor(source: string): (moment: { text: string; quote: string }) => boolean {
+  const kept = withoutMachineLines(source);
+  const removed = kept === source ? [] : sentencesOf(source).filter((sentence) => !kept.includes(sentence));
+  const isRemoved = (quote: string) => removed.some((sentence) => sentence.includes(quote) || quote.includes(sentence));
+  return ({ text, quote }) => withoutMachineLines(text) !== '' && (kept.includes(text) || !isRemoved(quote));
+}
+
 export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCount }, kit) => {
   const lesson = readLesson(source);
   const { choices, suggested } = activityChoices(lesson);
@@ -39,7 +47,7 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   const elsewhere = new Set(lesson.moments.flatMap((moment) => (picked.has(moment) ? [] : moment.quote)));
   const { first, warnings, needsAnAdult } = precautionsIn(source, elsewhere);
   const room = first ? stepCount - 1 : stepCount;
-  const moments = inOrderOfDoing(activity.moments.filter(({ text }) => withoutMachineLines(text) !== ''));
+  const moments = inOrderOfDoing(activity.moments.filter(screenFor(source)));
   const stated = (await stepsOf(lesson, moments)).filter(({ text }) => !first || !isAboutEyewear(text));
   const steps = withOpening(lesson, withLecture(lesson, withHeadings(withoutTheWholeTask(stated), moments), moments));
   const chosen = chooseSteps(steps, room, (cards) => usualStepsBefore(lesson, cards).length);
@@ -80,6 +88,7 @@ export const draft: Drafter<typeof stepCards> = async ({ lesson: source, stepCou
   return {
     title: titleFor(lesson, source, activity.title === WHOLE_LESSON ? '' : activity.title, chosen),
     notes: [
+      ...machineLineNotes(source),
       ...(isShortPlan(lesson.moments) ? declinedNotes(source) : []),
       ...(warnings.length > 0
         ? [`Go over the lesson’s safety points before pupils start, such as “${warnings.slice(0, 2).join('” and “')}”`]
