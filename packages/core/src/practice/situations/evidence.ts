@@ -1,44 +1,37 @@
-const A_DEATH =
-  /\b(?:die[ds]?|dying|death|dead|passed|lost (?:his|her|their|my)|killed|bereave|griev|funeral|tangi|wake|memorial|cremat|burial|buried|coffin|casket|shiva|janazah|laid out|repos|viewing|put (?:down|to sleep)|euthan|suicide|stillb|miscarr|run over|celebration of life|heaven|s body)/i;
+// A pupil is told that something is happening only when the request names it.
+import { OWN_WORDS } from './own-words';
+import { SAFETY_SITUATIONS } from './safety';
 
-/** An entry that tells of a particular thing is used only when the request has that thing too. */
-export const SITUATION_EVIDENCE: Readonly<Record<string, RegExp>> = {
-  boat: /boat|ferry|sail|kayak|canoe|cruise|ship\b|waka|raft|rowing|barge/i,
-  braces: /brace|orthodont|retainer|expander|aligner|train tracks/i,
-  clocks: /clock|daylight|time change/i,
-  communion: /communion|eucharist|wafer|the host/i,
-  confession: /confession|reconciliation|penance|priest/i,
-  confirmation: /confirm|anoint/i,
-  cycling: /bik(?:e|ing)|cycl|scoot/i,
-  death: A_DEATH,
-  dementia: /dementia|alzheimer|forg[eo]t|remember|memory|recogni[sz]e|confused|know who/i,
-  dentist: /dent|teeth|tooth|filling|hygienist|fluoride|orthodont/i,
-  dogs: /dog|pupp/i,
-  driving: /driv|\bcar\b|learner|permit/i,
-  earthquake: /quake|shak|tremor|\bdrop\b|and cover/i,
-  eclipse: /eclipse/i,
-  'eye-test': /\beye|vision|sight|optic|optom|glasses|letter chart/i,
-  flight: /\bfl(?:y|ight|ies)|plane|airport/i,
-  funeral: A_DEATH,
-  haircut: /hair|barber|clipper|trim/i,
-  'hearing-test': /hear|\bears?\b|audiolog/i,
-  lice: /\blice|\bnits?\b|kutu|hair|head/i,
-  locker: /lock/i,
-  'loose-tooth': /tooth|teeth/i,
-  marae: /marae|p[oō]w?hiri|whakatau|hongi|m[aā]ori/i,
-  'nose-spray': /\bflu|spray|nasal|nose/i,
-  'parental-leave': /baby|pregnan|[mp]aternity|mat leave|parental|expecting|birth|\bdue\b/i,
-  'pet-died': A_DEATH,
-  prison: /prison|jail|gaol|custody|incarcerat|sentence|remand|arrest|correction|locked up|inside/i,
-  santa: /santa|christmas|costume|mascot|bunny|dress|character|\belf/i,
-  seizure: /seizure|epilep|\bfits?\b|convuls/i,
-  'snow-sport': /\bski|skat|snow|\bice\b|\brink|sled|tobog/i,
-  tangihanga: /\btangi(?:hanga)?\b|marae|m[aā]ori|wharenui|kaum[aā]tua/i,
-  tornado: /tornado|twister|weather|storm|cyclone/i,
-  tsunami: /tsunami|wave|get gone|high(?:er)? ground/i,
-  wake: A_DEATH,
-  'working-dog': /dog|pupp|canine/i,
-};
+const NEEDED = new Map(
+  Object.entries(OWN_WORDS).map(([id, words]) => [
+    id,
+    [words].flat().map(({ source }) => new RegExp(String.raw`\b(?:${source})`, 'i')),
+  ]),
+);
+const OUT_IN_PUBLIC =
+  /\b(?:trip|excursion|outing|public|shop|store|supermarket|mall|town|park|zoo|museum|beach|station|airport|fair|festival|camp|hike|stadium|market)(?:s|ping|ing)?\b(?! (?:\w+ )?(?:school|college|academy|high|secondary|primary))/i;
+const NOT_LOST_OUTSIDE =
+  /\b(?:school|secondary|college|campus|building|corridor|hallway|class|lesson|room|timetable|math|work|instruction|reading|thought|conversation|game|worr|anxi|nervous|scared|afraid|fear)/i;
+const SHORTEST_STEM = 6;
+
+const hasOwnWords = (id: string, text: string) => NEEDED.get(id)?.every((words) => words.test(text)) ?? false;
+
+/** Waiting for a police officer is no answer to being lost in a school or a lesson. */
+export const isOutOfPlace = (id: string, text: string): boolean =>
+  id === 'lost' && (hasOwnWords('new-school', text) || (NOT_LOST_OUTSIDE.test(text) && !OUT_IN_PUBLIC.test(text)));
+
+export function isNamedIn(id: string, text: string): boolean {
+  return (
+    (hasOwnWords(id, text) || SAFETY_SITUATIONS.some((each) => each.id === id && each.cue.test(text))) &&
+    !isOutOfPlace(id, text)
+  );
+}
+
+/** "Diwali" and "Ofsted" look like a pupil's name. */
+export const namesAnEvent = (word: string): boolean =>
+  [...NEEDED.values()]
+    .flat()
+    .some((words) => (words.exec(word)?.[0].length ?? 0) >= Math.min(word.length, SHORTEST_STEM));
 
 /** These share a place or a crowd with a funeral, and would give it a happy reason. */
 const IN_MOURNING: Readonly<Record<string, string>> = { marae: 'tangihanga', wedding: 'funeral', service: 'funeral' };

@@ -171,7 +171,7 @@ export const SAFETY_SITUATIONS: readonly SafetySituation[] = [
   {
     ...PEOPLE,
     id: 'bullying',
-    cue: /\b(?:bull(?:y|ied|ies)|teas(?:e|ing)|pick(?:s|ed|ing)? on\b|name[- ]calling|call\w* (?:him|her|them|me) (?:names|weird|stupid)|mak\w+ fun of|laugh\w* at (?:him|her|them|me)|(?:mean|unkind|nasty) to (?:him|her|them|me)|(?:boys?|girls?|kids|children|pupils?|students?|someone|others) (?:\w+ ){0,2}(?:hit|push|kick|hurt|threaten)\w* (?:him|her|me)|(?:exclud|whisper)\w* (?:about )?(?:him|her|them)|rumou?rs|gang\w* up)/i,
+    cue: /\b(?:bull(?:y|ied|ies)|teas(?:e|ing)|pick(?:s|ed|ing)? on\b|name[- ]calling|call\w* (?:him|her|them|me) (?:names|weird|stupid)|mak\w+ fun of|laugh\w* at (?:him|her|them|me)|(?:mean|unkind|nasty) to (?:him|her|them|me)|(?:boys?|girls?|kids|child(?:ren)?|pupils?|students?|someone|others) (?:\w+ ){0,2}(?:hit|push|kick|hurt|threaten)\w* (?:him|her|me)|(?:exclud|whisper)\w* (?:about )?(?:him|her|them)|rumou?rs|gang\w* up)/i,
     title: 'If someone is unkind or hurts me',
     happens: [
       ['Sometimes a person says or does things that hurt someone.', 'Someone is unkind', 'pensive-face'],

@@ -4,7 +4,8 @@ import { isEasyToRead, readingGrade } from '../../safety/reading';
 import worrySorter from '../../sorters/script-worries.json';
 import situationSorter from '../../sorters/situations.json';
 import { SITUATIONS } from '.';
-import { idForOccasion, SITUATION_EVIDENCE } from './evidence';
+import { idForOccasion, isNamedIn } from './evidence';
+import { OWN_WORDS } from './own-words';
 import { SAFETY_SITUATIONS } from './safety';
 import { WORRIES } from './worries';
 
@@ -41,8 +42,16 @@ test('every label has four words or fewer', () => {
   expect(situations.flatMap(({ happens }) => happens).filter(([, label]) => label.split(' ').length > 4)).toEqual([]);
 });
 
-test('evidence is asked only of situations that exist', () => {
-  expect(idsOf(situations)).toEqual(expect.arrayContaining(Object.keys(SITUATION_EVIDENCE)));
+test('every situation needs words of its own', () => {
+  expect(Object.keys(OWN_WORDS).sort()).toEqual(idsOf(situations));
+});
+
+test.each([
+  ['new-class', 'She moves up to Year 5 soon', 'She is in Year 4 and her class plays chess'],
+  ['dentist', 'A dental check', 'A student had an accident'],
+  ['lost', 'She gets lost on school trips', 'She keeps getting lost in the college corridors'],
+])('%s needs its event to be named', (id, named, unnamed) => {
+  expect([isNamedIn(id, named), isNamedIn(id, unnamed)]).toEqual([true, false]);
 });
 
 test('a funeral is never explained as a welcome', () => {

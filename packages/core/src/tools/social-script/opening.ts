@@ -17,6 +17,7 @@ const CLAUSES_READ = 4;
 const SURE_FACT = 0.3;
 const SURE_REQUEST = 0.5;
 const LONGEST_TOPIC = 15;
+const ONLY_A_YEAR_GROUP = /^\S+ is in (?:(?:year|grade) \d+|\w+ (?:grade|class|year))\.?$/i;
 const WHO_THE_PUPIL_IS =
   /^(?:y(?:ea)?r? ?|grade )\d+(?: (?:student|pupil|boy|girl))?,? (?=first |getting |starting |moving |going )| (?:for|with) (?:an? |my )?(?:autistic|y(?:ear ?)?\d+|\d+[- ]?(?:year|yo|th))\b.*|\s?\([^)]{0,40}\)| aged \d+| for an? (?:\w+ ){1,4}who\b.*|, (?:y(?:r|ear)? ?|aged? )\d+(?=,|$)|(?<=[a-z]), 1?\d$/i;
 const NEW_CLAUSE =
@@ -116,6 +117,7 @@ function asTopic(topic: string, { inOrder, aboutAnother }: Situation): string | 
 /** After the first plan, less than a sentence is told only if it says where, when or how. */
 export function asOpening({ words }: Said, isFirst: boolean, situation: Situation): string | undefined {
   const note = withArticles(spelledOut(words.replace(/^(?:and|but|so) /i, '')));
+  if (ONLY_A_YEAR_GROUP.test(words)) return undefined;
   if (isClause(note) && !/^(?:when|what|how|why|if|which)\b/i.test(note) && !SOMETHING_I_DO.test(note))
     return asSentence(note);
   if (isFirst)
