@@ -206,13 +206,13 @@ export const IN_WORDS: readonly Response[] = [
     needs:
       /\b(?:shout|yell|scream|snap|voice|temper|lost (?:it|my)|bellow|roar|sharp|bark|hiss|harsh|blew up|explod|head off|shut up|went off)/i,
     did: 'spoke to you so harshly',
-    adding: 'My voice and my temper are mine to manage.',
+    adding: 'My voice is mine to manage.',
     assumes: 'that the student could have done as you wanted just then',
     reading:
       'The student may not have been choosing it, or even aware of it. A sharp voice can leave a student feeling ashamed, and no clearer about what to do.',
     theirSide: 'What might the student have needed just before, and what was it like for them afterwards?',
     question: 'What were you trying to protect or get done when your voice changed?',
-    next: 'When you feel your voice rising, breathe out, walk closer and say five words or fewer, quietly.',
+    next: 'If anyone is in danger, call out and act at once. At any other time, when you feel your voice rising, breathe out, walk closer and say five words or fewer, quietly.',
     goesWith: ['stimming', 'calling-out', 'moving'],
   },
   {
@@ -353,7 +353,7 @@ export const IN_WORDS: readonly Response[] = [
 export const SPOKE_FIRST: Response = {
   id: 'spoke-first',
   needs:
-    /(?:^|\bI (?:\w+ )?)(?:said|told|replied|gave out)\b(?! (?:the|my|them|everyone)\b)|^I .{0,40}\bgave out to\b/i,
+    /(?:^|\bI (?:\w+ )?)(?:said|told|replied|gave out)\b(?! (?:the|my|them|everyone|nothing)\b)|^I .{0,40}\bgave out to\b/i,
   did: 'said that before I understood',
   adding: 'I wish I had asked what was going on for you.',
   assumes: 'that the student could have done differently just then, and that saying so would help',

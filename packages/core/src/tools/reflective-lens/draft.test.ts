@@ -188,3 +188,18 @@ test('the class is the subject only when it was more than the audience', async (
 test.each(['It must have been ten times', 'I kept on to get a reaction'])('“%s” reads nobody’s mind', (words) => {
   expect(sorted(words).assumed).toEqual([]);
 });
+
+test.each([
+  'She leaned over a lit Bunsen with her hair down. I yelled at her. She cried.',
+  'He ran towards the road at home time and I screamed his name.',
+  'A boy reached past the guard on the band saw. I shouted and hit the stop button.',
+  'She was waving a knife about in cooking. I snatched it off her.',
+  'He was climbing over the stair railing. I bellowed at him to get down.',
+  'A non-swimmer jumped in at the deep end. I raised my voice and she hid afterwards.',
+  'I shouted at him. He was poking a paperclip in the socket.',
+  'He went to sniff the acid, so I ran over and knocked it away.',
+])('stopping a danger is never called temper, or slowed down: %s', async (happened) => {
+  const { texts, all } = await run(reflectiveLens, { happened });
+  expect(texts('One thing to try')[0]).toMatch(/still act at once/);
+  expect(all).not.toMatch(/my temper|five words/);
+});

@@ -5,6 +5,7 @@ import { cueIn } from '../../account/match';
 import { bothEnds, likeliest } from '../../account/sorters';
 import { withoutNames } from '../../account/unnamed';
 import type { Kit } from '../../compose/kit';
+import { namesAHazard, STOPPED_DANGER, WAYS_TO_STOP } from '../../practice/reflection/emergency';
 import { OTHER_MOMENTS, type OtherMoment } from '../../practice/reflection/other-adults';
 import type { Response } from '../../practice/reflection/response';
 import { RESPONSES } from '../../practice/reflection/responses';
@@ -30,6 +31,8 @@ const THEIR_OPINION = /\b(?:thinks|reckons|feels|believes) (?:that )?I\b/i;
 const BETWEEN_ACTIONS =
   /,? and (?:then )?(?=\w+ed\b|took|gave|sent|kept|made|told|said|put|wrote)|, (?=said|told)| for (?=\w+ing\b)| (?=I )/;
 const UNLIKE_OTHER_DAYS = /\b(?:usually|normally|for once|first time|went right)\b/i;
+const ANOTHER_ADULT =
+  /\b(?:colleague|(?:head)?teacher|head|principal|deputy|aide|assistant|para\w*|TA|EA|SNA|LSA|SLT|AP|HOD|SENCO|coach|supervisor|staff|adult|sub(?:stitute)?|supply|reliever|driver|mentor|lead|dean|librarian|instructor|monitor|lady|officer|nurse|therapist|volunteer|M(?:rs?|s|iss|x))s?\b/i;
 const FROM_I = /\bI .*/;
 const SHORTEST_ACTION = 3;
 
@@ -80,6 +83,17 @@ function spokeFirst(told: string[]): OwnPart['responses'] {
   return words ? [{ ...SPOKE_FIRST, words }] : [];
 }
 
+/** The danger has to be named by the time that the adult acts, or as their reason straight afterwards. */
+function withEmergency(responses: OwnPart['responses'], told: string[]): OwnPart['responses'] {
+  const words = told.find(
+    (sentence, at) =>
+      STOPPED_DANGER.needs.test(sentence) && namesAHazard(told.slice(Math.max(0, at - 2), at + 2).join(' ')),
+  );
+  return words
+    ? [{ ...STOPPED_DANGER, words }, ...responses.filter(({ id }) => !WAYS_TO_STOP.includes(id))]
+    : responses;
+}
+
 export async function readOwnPart(kit: Kit, told: string[], happened: string, before: string): Promise<OwnPart> {
   const unnamed = withoutNames(happened);
   const whole = await sortResponse(kit, unnamed(happened));
@@ -92,6 +106,7 @@ export async function readOwnPart(kit: Kit, told: string[], happened: string, be
   );
   const weighed = RESPONSES.flatMap((response) => {
     const { id, needs, shownByOthers, decisive } = response;
+    if (id === 'bystander' && !ANOTHER_ADULT.test(`${happened} ${before}`)) return [];
     const bySorter = pieces.flatMap(({ words, own, leadIn, sorted, trust }) => {
       const support =
         (1 - WHOLE_SHARE) * Math.sqrt(trust * chanceOf(sorted, id)) + WHOLE_SHARE * Math.sqrt(chanceOf(whole, id));
@@ -121,7 +136,7 @@ export async function readOwnPart(kit: Kit, told: string[], happened: string, be
     [whole, opening].some((each) => chanceOf(each, WENT_WELL.id) >= LEAST.good);
   const other = likeliest(whole, OTHER_MOMENTS, LEAST.other) ?? (isGood ? WENT_WELL : undefined);
   return {
-    responses: responses.length > 0 ? responses : spokeFirst(told),
+    responses: withEmergency(responses.length > 0 ? responses : spokeFirst(told), told),
     duties: usesForce(happened) ? [HELD.undo!] : [],
     other: !isWithPupil && other?.needs.test(happened) ? other : undefined,
   };
