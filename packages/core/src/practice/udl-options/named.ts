@@ -9,6 +9,9 @@ export const NAMED_BY: Record<string, RegExp> = {
   'eye-contact': says('looks? at the floor'),
   'mix-ups': says('confuses? (?:\\w+ ){0,2}(?:w|with)'),
   'no-devices': says('(?:wi-?fi|internet|network) (?:is )?(?:down|off)|no (?:wi-?fi|internet)(?! at home)'),
+  worry: says(
+    '(?:worr\\w+|scared|afraid|anxious|nervous|fears?) (?:\\w+ )?(?:(?:being|getting \\w+) wrong|(?:making )?(?:a )?mistakes?)',
+  ),
   tired: says(
     'tires? (?:quickly|easily)|fri(?:day)? (?:afternoon|pm|p[5-8])|last (?:period|lesson) (?:of the day|on a \\w+day)',
   ),
