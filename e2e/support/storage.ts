@@ -16,8 +16,11 @@ export async function siteFiles(page: Page) {
         if (entry instanceof FileSystemDirectoryHandle) await walk(entry);
         else {
           const reader = new FileReader();
-          reader.readAsDataURL(await (entry as FileSystemFileHandle).getFile());
-          await new Promise((resolve) => (reader.onloadend = resolve));
+          // A read fails if the app writes to the file meanwhile.
+          while (reader.result === null) {
+            reader.readAsDataURL(await (entry as FileSystemFileHandle).getFile());
+            await new Promise((resolve) => (reader.onloadend = resolve));
+          }
           found.push({ name: entry.name, url: reader.result as string });
         }
       }
