@@ -39,14 +39,15 @@ export function createSort(kit: Kit, assignment: string): Sort {
     return sorter(embedded.has(text) ? kit : WORDS_ALONE, text);
   };
   return async (words, canBe = () => true, opens) => {
-    const whole = (await chances(words))
+    const sorted = await chances(words);
+    const whole = sorted
       .map(({ label, chance }) => ({ label: label as Label, chance }))
       .filter(
         ({ label }) => canBe(label) && !offSubject.includes(label) && (OWN_SIGNS[label as JobId]?.test(words) ?? true),
       );
     const head = words.replace(TOPIC, '') || words;
     const isWorkOfSomeKind = isWork(whole[0]!);
-    const ofHead = await chances(isWorkOfSomeKind ? head : words);
+    const ofHead = isWorkOfSomeKind && head !== words ? await chances(head) : sorted;
     const named = whole.filter(({ label }) => isNamedBy(head, label, opens));
     const votes = whole
       .map((each) => ({
